@@ -1,0 +1,39 @@
+/**
+ * A date is 'YYYY-MM-DD', a month 'YYYY-MM', and an instant milliseconds since the epoch.
+ * A stamp is an ISO time with the offset it was logged in, so it keeps its date after a flight.
+ */
+import dayjs from 'dayjs';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** The date of an instant in the zone the program runs in. */
+export const dateOf = (instant) => dayjs(instant).format('YYYY-MM-DD');
+export const clockOf = (instant) => dayjs(instant).format('HH:mm');
+export const stampOf = (instant) => dayjs(instant).format();
+
+export const instantOf = (stamp) => Date.parse(stamp);
+export const dateOfStamp = (stamp) => stamp.slice(0, 10);
+export const clockOfStamp = (stamp) => stamp.slice(11, 16);
+
+/** The instant at which the wall clock reads `clock` ('HH:mm') on `date`. */
+export const atClock = (date, clock = '00:00') => dayjs(`${date}T${clock}`).valueOf();
+
+// A bare date parses as UTC, where every day has 24 hours, so these count calendar days.
+export const addDays = (date, days) =>
+  dateOfStamp(new Date(Date.parse(date) + days * DAY).toISOString());
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+/** 0 is Sunday. */
+export const weekdayOf = (date) => new Date(date).getUTCDay();
+
+/** Every date from `from` to `to`, both included. */
+export const datesBetween = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => addDays(from, offset));
+
+export const yearOf = (date) => Number(date.slice(0, 4));
+export const monthOf = (date) => date.slice(0, 7);
+export const addMonths = (month, months) =>
+  dayjs(`${month}-01`).add(months, 'month').format('YYYY-MM');
+export const datesOfMonth = (month) =>
+  datesBetween(`${month}-01`, addDays(`${addMonths(month, 1)}-01`, -1));

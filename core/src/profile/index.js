@@ -1,0 +1,3 @@
+export * from './budget.js';
+export * from './safety.js';
+export * from './settings.js';

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { numberIn, RANGES } from '../input/index.js';
+import { dateField, idField, stampField } from './fields.js';
+
+export const MEASUREMENT_SITES = ['waistCm', 'hipCm', 'thighCm', 'armCm'];
+
+export const weightFields = { createdAt: stampField, kg: numberIn(RANGES.weightKg) };
+
+export const measurementFields = {
+  createdAt: stampField,
+  ...Object.fromEntries(
+    MEASUREMENT_SITES.map((site) => [site, numberIn(RANGES.measurementCm).optional()]),
+  ),
+};
+
+export const waterFields = { at: stampField, ml: numberIn(RANGES.waterMl) };
+
+export const periodFields = { startDate: dateField, endDate: dateField.nullable() };
+
+export const fastFields = {
+  start: stampField,
+  end: stampField.nullable(),
+  targetHours: z.number().min(1).max(24),
+  state: z.enum(['fasting', 'completed', 'broken_early']),
+};
+
+export const workoutLogFields = {
+  workoutId: idField,
+  completedAt: stampField,
+  minutes: z.int().min(0).max(600),
+  estKcal: z.int().min(0).max(5000),
+};

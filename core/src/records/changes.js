@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { numberIn, RANGES } from '../input/index.js';
+
+export const ACTIVITY_LEVELS = ['sedentary', 'light', 'moderate', 'active'];
+export const PLAN_TYPES = ['14:10', '16:8', '5:2'];
+/** What she can say that she does not eat. `meat` covers pork, beef and poultry. */
+export const EXCLUSIONS = [
+  'meat',
+  'pork',
+  'beef',
+  'fish',
+  'shellfish',
+  'eggs',
+  'dairy',
+  'gluten',
+  'nuts',
+  'soy',
+  'sesame',
+  'honey',
+];
+
+const profile = z.strictObject({
+  displayName: z.string().max(40),
+  heightCm: numberIn(RANGES.heightCm),
+  startWeightKg: numberIn(RANGES.weightKg),
+  targetWeightKg: numberIn(RANGES.weightKg).nullable(),
+  birthYear: z.int().min(1900).max(2200),
+  activity: z.enum(ACTIVITY_LEVELS),
+  cycleTracking: z.boolean(),
+  avgCycleDays: numberIn(RANGES.cycleDays),
+  avgPeriodDays: numberIn(RANGES.periodDays),
+  waterGoalMl: numberIn(RANGES.waterGoalMl),
+  exclusions: z.array(z.enum(EXCLUSIONS)).max(EXCLUSIONS.length),
+  gentleMode: z.boolean(),
+  maintaining: z.boolean(),
+  hideNumbers: z.boolean(),
+  aiConsent: z.boolean(),
+});
+
+const plan = z.strictObject({
+  type: z.enum(PLAN_TYPES),
+  eatWindowStart: z.iso.time({ precision: -1 }),
+  lowDays: z
+    .array(z.int().min(0).max(6))
+    .length(2)
+    .refine(([first, second]) => first !== second),
+  lowDayKcal: numberIn(RANGES.lowDayKcal),
+  cycleAdjust: z.boolean(),
+  remindWindowOpens: z.boolean(),
+  remindClosingSoon: z.boolean(),
+  remindWindowCloses: z.boolean(),
+  remindTargetReached: z.boolean(),
+});
+
+/** One dated change to her profile or plan, holding only the fields that she changed. */
+export const changeFields = {
+  order: z.int().min(0),
+  profile: profile.partial().optional(),
+  plan: plan.partial().optional(),
+  // Holds for the change's date alone: a 5:2 low day becomes a normal one, or goes back.
+  normalDay: z.boolean().optional(),
+};

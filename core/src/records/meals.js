@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { numberIn, RANGES, TEXT_LIMITS } from '../input/index.js';
+import { idField, nameField, nutrientFields, photoFields, stampField } from './fields.js';
+
+export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'];
+export const MAX_MEAL_ITEMS = 40;
+
+const portionFields = { grams: numberIn(RANGES.grams), ...nutrientFields };
+
+export const mealItemSchema = z.strictObject({
+  name: nameField,
+  ...portionFields,
+  confidence: z.number().min(0).max(1).optional(),
+  foodId: idField.optional(),
+  // The figures as first given. Every change of amount starts from them, so rounding never adds up.
+  basis: z.strictObject(portionFields).optional(),
+  // A quick-add has calories but no real weight.
+  unweighed: z.literal(true).optional(),
+});
+
+const items = z.array(mealItemSchema).min(1).max(MAX_MEAL_ITEMS);
+
+export const mealFields = {
+  eatenAt: stampField,
+  type: z.enum(MEAL_TYPES),
+  source: z.enum(['photo', 'text', 'recipe']),
+  items,
+  note: z.string().max(TEXT_LIMITS.note).optional(),
+  ...photoFields,
+};
+
+export const ownFoodFields = { name: nameField, ...portionFields };
+
+export const favouriteMealFields = { items };
