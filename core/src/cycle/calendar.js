@@ -1,0 +1,34 @@
+import { dateOf } from '../dates/index.js';
+import { currentSettings } from '../profile/index.js';
+import { cycleOn, phaseOn } from './outlook.js';
+import { periodSpans, usualEndDate } from './spans.js';
+
+/**
+ * What a calendar shows on each of `dates`, as `{ date, logged, predicted, easing }`.
+ * - `logged`: a day of a period, up to today.
+ * - `predicted`: the likely rest of a running period, or a day of the next one that has not passed.
+ * - `easing`: cycle adjustment is on and covers the day. Whether that changes her plan depends on
+ *   the plan: see `comingDays`.
+ */
+export function cycleCalendar({ now, changes, periods }, dates) {
+  const today = dateOf(now);
+  const { profile, plan } = currentSettings(changes);
+  const history = { spans: periodSpans(periods), profile };
+  const { currentPeriod, likelyEndDate, nextPeriod } = cycleOn(history, today);
+  const expected = [
+    currentPeriod && { from: today, to: currentPeriod.endDate ?? likelyEndDate },
+    nextPeriod && { from: nextPeriod, to: usualEndDate(nextPeriod, profile) },
+  ].filter(Boolean);
+
+  return dates.map((date) => {
+    const phase = phaseOn(history, date);
+    const logged = phase === 'period' && date <= today;
+    const isExpected = date >= today && expected.some(({ from, to }) => from <= date && date <= to);
+    return {
+      date,
+      logged,
+      predicted: isExpected && !logged,
+      easing: plan.cycleAdjust && phase !== null,
+    };
+  });
+}

@@ -1,0 +1,102 @@
+import { addDays, daysBetween } from '../dates/index.js';
+import { RANGES } from '../input/index.js';
+import { usualEndDate } from './spans.js';
+
+const CYCLES_AVERAGED = 3;
+const CYCLES_SHOWN = 6;
+const DAYS_BEFORE_PERIOD = 3;
+const WATER_DAYS_AFTER_PERIOD = 1;
+
+const startedBy = (spans, date) => spans.filter(({ startDate }) => startDate <= date);
+
+function latestCycleLengths(spans, count) {
+  const lengths = [];
+  for (let place = spans.length - 1; place > 0 && lengths.length < count; place -= 1) {
+    const days = daysBetween(spans[place - 1].startDate, spans[place].startDate);
+    // A shorter gap is likely spotting, and a longer one a period that was not logged.
+    if (days >= RANGES.cycleDays.min && days <= RANGES.cycleDays.max) lengths.unshift(days);
+  }
+  return lengths;
+}
+
+function expectedCycleDays(spans, profile) {
+  const lengths = latestCycleLengths(spans, CYCLES_AVERAGED);
+  if (lengths.length < CYCLES_AVERAGED) return profile.avgCycleDays;
+  return Math.round(lengths.reduce((sum, days) => sum + days) / CYCLES_AVERAGED);
+}
+
+const predictedStart = (spans, profile) =>
+  addDays(spans.at(-1).startDate, expectedCycleDays(spans, profile));
+
+/**
+ * 'period' in a logged period, 'beforePeriod' in the 3 days before the predicted start, else null.
+ * `spans` come from `periodSpans`. Later periods are left out, so a past day keeps its answer.
+ */
+export function phaseOn({ spans, profile }, date) {
+  const known = startedBy(spans, date);
+  if (known.length === 0) return null;
+  if (date <= known.at(-1).endDate) return 'period';
+  const daysToGo = daysBetween(date, predictedStart(known, profile));
+  return daysToGo >= 1 && daysToGo <= DAYS_BEFORE_PERIOD ? 'beforePeriod' : null;
+}
+
+const NOTHING_LOGGED = {
+  cycleDay: null,
+  nextPeriod: null,
+  daysUntilNext: null,
+  due: false,
+  currentPeriod: null,
+  likelyEndDate: null,
+  prompt: null,
+};
+
+/**
+ * Her cycle as it stands on `date`. Screens read it as `describeDay(…).cycle`.
+ * - `phase`: see `phaseOn`.
+ * - `cycleDays`: the length the prediction uses. `recentLengths`: up to six, oldest first.
+ * - `cycleDay`: 1 on the day her last period started. Null with nothing logged, like those below.
+ * - `nextPeriod`: the predicted start, which never rolls forward. `daysUntilNext` stops at 0, and
+ *   from then on `due` is true.
+ * - `currentPeriod`: the record to hand to `endPeriod`, while one is running or was never ended,
+ *   and `likelyEndDate`: where her usual length would end it.
+ * - `prompt`: 'periodStarted' offers the one-tap start, 'periodEnded' asks about an unended period.
+ *   Null while cycle tracking is off.
+ */
+export function cycleOn({ spans, profile }, date) {
+  const known = startedBy(spans, date);
+  const phase = phaseOn({ spans, profile }, date);
+  const overview = {
+    phase,
+    cycleDays: expectedCycleDays(known, profile),
+    recentLengths: latestCycleLengths(known, CYCLES_SHOWN),
+  };
+  if (known.length === 0) return { ...overview, ...NOTHING_LOGGED };
+
+  const { startDate, record } = known.at(-1);
+  const nextPeriod = predictedStart(known, profile);
+  const due = phase !== 'period' && date >= nextPeriod;
+  const unended = record.endDate === null;
+  const canEnd = phase === 'period' || (unended && !due);
+  const likelyEndDate = usualEndDate(startDate, profile);
+  const endPrompt = unended && date > likelyEndDate ? 'periodEnded' : null;
+  const prompt = due ? 'periodStarted' : endPrompt;
+  return {
+    ...overview,
+    cycleDay: daysBetween(startDate, date) + 1,
+    nextPeriod,
+    daysUntilNext: Math.max(0, daysBetween(date, nextPeriod)),
+    due,
+    currentPeriod: canEnd ? record : null,
+    likelyEndDate: canEnd ? likelyEndDate : null,
+    prompt: profile.cycleTracking ? prompt : null,
+  };
+}
+
+/** Whether a gain on `date` may well be water: from 3 days before a period to the day after it. */
+export const isAroundPeriod = ({ spans, profile }, date) =>
+  phaseOn({ spans, profile }, date) !== null ||
+  spans.some(
+    ({ startDate, endDate }) =>
+      daysBetween(date, startDate) <= DAYS_BEFORE_PERIOD &&
+      daysBetween(endDate, date) <= WATER_DAYS_AFTER_PERIOD,
+  );

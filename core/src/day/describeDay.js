@@ -1,0 +1,63 @@
+import { cycleOn } from '../cycle/index.js';
+import { runningFast, scheduleOf, statusAt } from '../fasting/index.js';
+import { settingsOn } from '../profile/index.js';
+import { energyOf } from './energy.js';
+
+function factsOf(schedule, { window: _, ...day }, input) {
+  return {
+    ...day,
+    profile: schedule.profile,
+    settingsPlan: schedule.plan,
+    ...energyOf(schedule, day, input),
+  };
+}
+
+const offersMaintenance = ({ targetWeightKg, maintaining }, { kg, gentle }) =>
+  !gentle && !maintaining && targetWeightKg !== null && kg <= targetWeightKg;
+
+/**
+ * The one answer to "what is today?", for a member who has finished onboarding.
+ *
+ * The input is `{ now, changes, weights, periods, fasts, meals, workoutLogs }`, lists oldest first.
+ * It needs all changes and periods, but only the latest weights and fasts and today's meals and
+ * workouts. It gives:
+ * - `date`, `profile`, `settingsPlan` (the plan settings she chose), `kg` and `gentle`.
+ * - `budget`, `eaten: { kcal, proteinG, carbsG, fatG }`, `burnedKcal` and `remaining`.
+ * - `offerMaintenance`: she has reached her target and still has a deficit.
+ * - `plan`: the type in force today, null in gentle mode.
+ * - `eased`: her cycle changed today's plan; then `easedBy` is 'period' or 'beforePeriod'.
+ * - `lowDay`, and `madeNormal` on a low day that she made a normal one.
+ * - `cycle`: see `cycleOn`.
+ * - `fasting.state`: 'fasting', 'goal_reached', 'eating', 'closing_soon', 'window_closed',
+ *   'low_day', 'normal_day' or 'off'.
+ * - `fasting.startedAt` and `.endsAt`: the ends of the ring. 'closing_soon' keeps those of the whole
+ *   window, 'goal_reached' starts at the target and has no end, and 'off' has neither.
+ * - `fasting.window`: `{ opensAt, closesAt }` of the current window, else the next; while fasting,
+ *   of the one she will next eat in. Null on 5:2 and in gentle mode.
+ * - `fasting.openFast` (the record) and `.targetHours` (which a period may have lowered), or nulls.
+ *   A fast left open in gentle mode is still given, so that she can end it.
+ * - `fasting.canStart`, and `.askWhenSheAte` once a fast has been open for 24 hours.
+ * - `changesAt`: the next instant at which this answer changes by itself.
+ */
+export function describeDay(input) {
+  const schedule = scheduleOf(input);
+  const running = runningFast(schedule, input.fasts);
+  const { day, fasting, changesAt } = statusAt(schedule, running, input.now);
+  return {
+    ...factsOf(schedule, day, input),
+    offerMaintenance: offersMaintenance(schedule.profile, day),
+    cycle: cycleOn(schedule, day.date),
+    fasting,
+    changesAt,
+  };
+}
+
+/**
+ * Any date under the settings it had, from `{ date, changes, weights, periods, meals, workoutLogs }`;
+ * `weights` must hold her last weigh-in up to that date. It gives the fields of `describeDay` except
+ * `offerMaintenance`, `cycle`, `fasting` and `changesAt`.
+ */
+export function describePastDay(input) {
+  const schedule = scheduleOf(input, settingsOn(input.changes, input.date));
+  return factsOf(schedule, schedule.on(input.date), input);
+}

@@ -1,0 +1,19 @@
+import { normalBudget } from '../profile/index.js';
+
+const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
+const toTenth = (grams) => Math.round(grams * 10) / 10;
+
+/** The budget of one of a schedule's days, and what she has eaten and burned of it. */
+export function energyOf({ profile, plan }, day, { meals, workoutLogs }) {
+  const isOfDay = ({ date }) => date === day.date;
+  const items = meals.filter(isOfDay).flatMap((meal) => meal.items);
+  const budget = day.lowDay ? plan.lowDayKcal : normalBudget(profile, day);
+  const eaten = {
+    kcal: Math.round(total(items, 'kcal')),
+    proteinG: toTenth(total(items, 'proteinG')),
+    carbsG: toTenth(total(items, 'carbsG')),
+    fatG: toTenth(total(items, 'fatG')),
+  };
+  const burnedKcal = total(workoutLogs.filter(isOfDay), 'estKcal');
+  return { budget, eaten, burnedKcal, remaining: budget - eaten.kcal + burnedKcal };
+}

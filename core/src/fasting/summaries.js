@@ -1,0 +1,31 @@
+import { addDays, datesBetween, datesOfMonth } from '../dates/index.js';
+import { hoursOf } from './fasts.js';
+
+const totalHours = (fasts) => fasts.reduce((sum, fast) => sum + hoursOf(fast), 0);
+const isCompleted = ({ state }) => state === 'completed';
+
+function summarize(fasts, dates) {
+  const [from, to] = [dates[0], dates.at(-1)];
+  const ended = fasts.filter(({ date, end }) => end !== null && from <= date && date <= to);
+  const days = dates.map((date) => {
+    const own = ended.filter((fast) => fast.date === date);
+    return { date, fasts: own, hours: totalHours(own), completed: own.some(isCompleted) };
+  });
+  return {
+    days,
+    count: ended.length,
+    completedCount: ended.filter(isCompleted).length,
+    averageHours: ended.length > 0 ? totalHours(ended) / ended.length : null,
+  };
+}
+
+/**
+ * The ended fasts of the 7 days up to `lastDate`, each on the date it started:
+ * `{ days: [{ date, fasts, hours, completed }], count, completedCount, averageHours }`.
+ * The average is per fast, so a day off never lowers it; with no fasts it is null.
+ */
+export const weekSummary = (fasts, lastDate) =>
+  summarize(fasts, datesBetween(addDays(lastDate, -6), lastDate));
+
+/** The same for a month ('YYYY-MM'). */
+export const monthSummary = (fasts, month) => summarize(fasts, datesOfMonth(month));
