@@ -1,0 +1,66 @@
+// Picks a food's household portions. The first is always what a bare number counts: "2 eggs".
+
+const SURVEY_ONLY =
+  /guideline|(?:cubic|surface|linear) inch|not specified|not eaten|school|child|100 calorie|with ice|^skin|^topping|(?:dry|raw|shell|unpopped).*yield|^1 (?:oz|lb)\b|NLEA|RACC/i;
+const MEASURE = /\b(?:cup|tablespoon|teaspoon|fl oz|quart|dash)\b/;
+const ODD_SIZE =
+  /small|large|mini|thin|thick|bite|snack|fun|king|jumbo|tiny|baby|cocktail|sharing|personal|half|^1\/2/;
+const PART = /slice|piece|chunk|wedge|ring|strip|stick|section|cube|floret|leaf/;
+const PACKAGING = /bag|package|packet|container|pouch|box|tub|jar|\bcan\b|bottle|order|tray|sleeve/;
+const FEEDS_SEVERAL =
+  /pizza|loaf|baguette|\bpie\b|\bcake$|whole fish|melon|head|pot$|lasagna|quiche/;
+const WHOLE_ONE = /^1 (?:medium|regular|fruit|whole|item|egg|sandwich|drink|glass)\b/;
+
+const LABEL_REWORDINGS = [
+  [/\((?:\.?\d[\d.]* fl oz)[^)]*\)|\([^)]*\)?/g, ''],
+  [/,? (?:NFS|NS as to \w+|any (?:size|cut)|yields)/g, ''],
+  [/small\/regular|medium or regular|medium\/regular(?:\/sandwich size)?/, 'medium'],
+  [/regular\/large|regular or small|regular\/thin|small or medium/, 'regular'],
+  [/thin\/very thin/, 'thin'],
+  [/single serving /, ''],
+  [/\btbsp\b/i, 'tablespoon'],
+  [/\btsp\b/, 'teaspoon'],
+  [/floweret/, 'floret'],
+  [/miniature/, 'mini'],
+  [/(?<=[a-z]) ?\/ ?(?=[a-z])/gi, ' or '],
+  [/\s+(?=[ ,]|$)/g, ''],
+];
+
+/** How unlikely it is that "one" of the food means this portion. */
+function oddness({ label, grams, isTypical }, name, servingGrams) {
+  const isNamesake = name.toLowerCase().includes(label.split(' ').at(-1).replace(/y$/, ''));
+  return (
+    (ODD_SIZE.test(label) ? 3 : 0) +
+    (FEEDS_SEVERAL.test(label) ? 5 : 0) +
+    (PACKAGING.test(label) ? 2.5 : 0) +
+    (PART.test(label) ? 1.5 : 0) -
+    (isTypical || isNamesake || WHOLE_ONE.test(label) ? 1 : 0) +
+    Math.abs(Math.log(grams / servingGrams)) / 4
+  );
+}
+
+export const withoutRepeats = (portions) =>
+  portions.filter(({ label }, at) => portions.findIndex((other) => other.label === label) === at);
+
+export const isCountable = ({ label }) => !MEASURE.test(label);
+
+export const householdPortions = (listed) =>
+  listed
+    .filter(({ label, grams }) => grams > 0 && !SURVEY_ONLY.test(label))
+    .map(({ label, grams }) => ({
+      label: LABEL_REWORDINGS.reduce((text, [from, to]) => text.replace(from, to), label),
+      grams,
+      isTypical: /NFS|NS as to|any (?:size|cut)|standard/.test(label),
+    }))
+    .filter(({ label, grams }) => label.length <= 40 && grams <= 3000);
+
+export function withCountedFirst(portions, name, servingGrams) {
+  const ranked = portions
+    .filter(isCountable)
+    .map((portion) => ({ ...portion, oddness: oddness(portion, name, servingGrams) }))
+    .sort((a, b) => a.oddness - b.oddness);
+  const counted = ranked[0]?.oddness < 3 ? ranked[0] : { label: '1 serving', grams: servingGrams };
+  // Where sizes share a label, such as three cans, the likeliest stands for them all.
+  const likeliest = (portion) => ranked.find(({ label }) => label === portion.label) ?? portion;
+  return withoutRepeats([counted, ...portions.map(likeliest)]);
+}

@@ -1,0 +1,43 @@
+import { termSet } from '../words.js';
+
+/** Words that tie the parts of a name together: "mac and cheese", "beans on toast". */
+export const JOINERS = termSet('and with on in');
+
+/** Words that a name can gain or lose and stay the same name. */
+export const PARTICLES = termSet('a an the of or made from style type');
+
+/** Words that describe a food without making it a different one. */
+export const DESCRIPTORS = termSet(`
+  raw cooked fresh freshly plain natural organic homemade regular classic original simple whole
+  boiled steamed poached grilled baked roasted toasted sauteed seared stewed braised microwaved
+  smoked charred wilted blanched reheated leftover frozen canned bottled boxed packaged instant
+  chopped sliced diced grated shredded crumbled crushed mashed smashed melted shaved cubed peeled
+  pitted drained squeezed rolled flaked ground mixed assorted ripe baby hot cold warm chilled iced
+  crispy crunchy smooth soft hard firm thin thick lean boneless skinless skinon seedless spicy mild
+  mature sharp strong weak salted unsalted unsweetened seasoned marinated undressed dry extra virgin
+  white brown red green yellow black wild king free range runny restaurant bakery deli flavored
+`);
+
+/** Words that change a food's figures, so a match that ignores one is a guess. */
+export const VARIANTS = termSet(`
+  fried battered breaded crumbed creamy cheesy buttered buttery glazed candied stuffed loaded
+  dried sweetened sweet diet zero light lowfat nonfat reduced fat sugarfree glutenfree nondairy
+  vegan vegetarian keto protein decaf double triple uncooked pickled frosted dressed
+`);
+
+/** Dishes named after what is in them, perhaps two things: "leek and potato soup". */
+export const FILLED_DISHES = termSet(`
+  sandwich toasty panini wrap sub baguette burger burrito taco quesadilla enchilada pizza pie pasty
+  quiche omelette frittata soup stew casserole curry risotto stirfry salad dumpling gyoza ravioli
+  tortellini lasagna smoothie muffin crumble tart crisp
+`);
+
+/** Foods named after a flavour or a main ingredient: "strawberry jam" is jam. */
+export const FLAVOURED_FOODS = termSet(`
+  jam jelly yogurt icecream gelato sorbet cake cupcake cheesecake cookie biscuit brownie scone
+  danish doughnut croissant pancake waffle crepe pudding mousse bar ball bread loaf bagel bun roll
+  juice tea latte milkshake shake soda water kombucha lemonade lassi cider margarita martini syrup
+  creamer sauce dressing vinaigrette dip gravy chutney salsa hummus pesto oil vinegar broth stock
+  chip cracker granola oatmeal ramen pho laksa noodle pasta congee biryani korma masala kebab gyro
+  shawarma skewer satay samosa sushi nigiri sashimi fritter sausage meatball patty nugget dal bao
+`);

@@ -1,0 +1,40 @@
+// Each group is one term, then the words and two-word phrases that mean the same. Table and typed
+// text both pass through it, so British, Australian and American words meet in the middle.
+export const SYNONYMS = `
+  and: n | with: w | without: wo
+  zucchini: courgette | eggplant: aubergine, brinjal | arugula: rocket | beet: beetroot
+  cilantro: coriander | rutabaga: swede | romaine: cos | chard: silverbeet | corn: sweetcorn, sweet corn
+  snowpea: mangetout, snow pea, mange tout | chickpea: garbanzo, chick pea | avocado: avo
+  vegetable: veg, veggie, vege, vegie | potato: spud, tattie | cantaloupe: rockmelon, rock melon
+  papaya: pawpaw | kiwi: kiwifruit, kiwi fruit | raspberry: rasp | strawberry: strawb
+  cucumber: cuke | cauliflower: cauli | mushroom: shroom | beansprout: bean sprout
+  passionfruit: passion fruit | dragonfruit: dragon fruit | watermelon: water melon
+  flaxseed: linseed, flax seed, flax | chili: chilli, chile, chilly | leaf: leave | half: halve
+  shrimp: prawn | ground: mince, minced | chicken: chook, chx, chkn | sausage: snag, banger
+  meatloaf: meat loaf | meatball: meat ball | hotdog: hot dog | fillet: filet | ribeye: rib eye
+  kebab: kabob, shishkabob | gyro: yiro | omelette: omelet | barbecue: bbq, barbeque, barbecued
+  yogurt: yoghurt, yog, yogourt, yoghourt | parmesan: parm, parmigiano | mozzarella: mozz
+  halloumi: haloumi | soy: soya | margarine: marg, marge | mayonnaise: mayo
+  hummus: houmous, hommus, humous, hoummos | falafel: felafel | guacamole: guac
+  pita: pitta | chapati: chappatti, chapatti, chappati | dal: dhal, daal, dahl | lasagna: lasagne
+  couscous: cous cous | sourdough: sour dough | cornflake: corn flake | oatmeal: porridge
+  sandwich: sarnie, sanga, butty, sando, sammie, sanger | biscuit: bikkie, biccy, bickie, bicky
+  chocolate: choc, choccy, choco | doughnut: donut | icing: frosting | icecream: ice cream
+  milkshake: milk shake, thickshake, thick shake | cheesecake: cheese cake | popcorn: pop corn
+  cheeseburger: cheese burger | licorice: liquorice | whiskey: whisky | espresso: expresso
+  decaf: decaffeinated, decaff | canned: tinned | roasted: roast | flavored: flavoured
+  stirfry: stir fry, stir fried, stirfried | fried: pan fried, deep fried, panfried
+  boiled: hard boiled, soft boiled, hardboiled | grilled: chargrilled, broiled, griddled
+  baked: air fried, oven baked | homemade: home made | restaurant: takeaway, takeout, take away
+  wholemeal: whole wheat, wholewheat, whole grain, wholegrain, whole meal
+  multigrain: granary, multi grain, seeded | glutenfree: gluten free, gf
+  nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat | lowfat: low fat | light: lite
+  semiskimmed: semi skimmed, semi skim | whole: full fat, full cream | sugarfree: sugar free
+  nondairy: non dairy, dairy free, plant based | vegetarian: meatless, meat free
+  skinless: no skin, without skin, skin off, skin removed | skinon: skin on, with skin
+  tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
+  g: gram, gramme, gr, gm, grm, gms | kg: kilo, kilogram, kgs | oz: ounce | lb: pound, lbs
+  ml: milliliter, millilitre, mls, mil | l: liter, litre, ltr | floz: fl oz, fluid ounce
+  piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
+  mini: miniature, fun size, bite size, funsize | jumbo: extra large, xl, king size
+`;
