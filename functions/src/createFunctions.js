@@ -1,0 +1,20 @@
+import { accountFunctions } from './accounts/index.js';
+import { labelFunctions } from './labels/index.js';
+import { mealFunctions } from './meals/index.js';
+import { mediaFunctions } from './media/index.js';
+import { membershipFunctions } from './membership/index.js';
+import { recipeFunctions } from './recipes/index.js';
+import { suggestionFunctions } from './suggestion/index.js';
+import { syncFunctions } from './sync/index.js';
+
+/** Every Cloud Function, working through the ports that an entry hands in. */
+export const createFunctions = (ports) => ({
+  ...accountFunctions(ports),
+  ...labelFunctions(ports),
+  ...mealFunctions(ports),
+  ...mediaFunctions(ports),
+  ...membershipFunctions(ports),
+  ...recipeFunctions(ports),
+  ...suggestionFunctions(ports),
+  ...syncFunctions(ports),
+});
