@@ -1,0 +1,11 @@
+import { oauthProvider } from '@demilune/app/src/services/auth/oauthProvider';
+import { STAND_INS_URL } from '../addresses.js';
+
+export const loopbackProvider = oauthProvider({
+  name: 'Test ID',
+  clientId: 'demilune-dev',
+  endpoints: {
+    authorizationEndpoint: `${STAND_INS_URL}/sign-in/provider/authorize`,
+    tokenEndpoint: `${STAND_INS_URL}/sign-in/provider/token`,
+  },
+});
