@@ -40,11 +40,13 @@ function placedAmong(others, fast) {
 }
 
 function plannedHours(schedule, start) {
-  const date = dateOf(start);
-  const eve = schedule.on(addDays(date, -1));
-  // After an eased window that ran past midnight, 16 hours would reach into the next window.
-  const followsEasedWindow = eve.eased && eve.window && dateOf(eve.window.closesAt) === date;
-  return FAST_HOURS[(followsEasedWindow ? eve : schedule.on(date)).plan];
+  const day = schedule.on(dateOf(start));
+  const eve = schedule.on(addDays(day.date, -1));
+  // A fast that follows a window running past midnight belongs to that window's day.
+  // After the last eased one, 16 hours would reach into the next window.
+  const followsEve =
+    eve.window && dateOf(eve.window.closesAt) === day.date && start < day.window?.opensAt;
+  return FAST_HOURS[(followsEve && eve.eased ? eve : day).plan];
 }
 
 function todaysHours(schedule, now) {

@@ -1,9 +1,9 @@
 export * from './commands.js';
-export * from './fasts.js';
+export { hoursOf, openFastOf, surplusOpenFasts } from './fasts.js';
 export * from './reminders.js';
 export * from './schedule.js';
 export * from './snapshot.js';
 export * from './stateAt.js';
 export * from './status.js';
 export * from './summaries.js';
-export * from './windows.js';
+export { closingClock, FAST_HOURS } from './windows.js';
