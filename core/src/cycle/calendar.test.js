@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { datesOfMonth } from '../dates/index.js';
+import { aDayInput, aPeriod } from '../testing/index.js';
+import { cycleCalendar } from './index.js';
+
+process.env.TZ = 'UTC';
+
+function januaryOn(day, given) {
+  const input = aDayInput(`2027-01-${day}T12:00:00Z`, given);
+  const calendar = cycleCalendar(input, datesOfMonth('2027-01'));
+  const daysWith = (mark) => calendar.flatMap((entry, place) => (entry[mark] ? place + 1 : []));
+  return {
+    logged: daysWith('logged'),
+    predicted: daysWith('predicted'),
+    easing: daysWith('easing'),
+  };
+}
+
+it('marks the last period, the next, and the days that adjustment covers', () => {
+  const given = { periods: [aPeriod('2027-01-01', '2027-01-03')], plan: { cycleAdjust: true } };
+  assert.deepEqual(januaryOn('12', given), {
+    logged: [1, 2, 3],
+    predicted: [29, 30, 31],
+    easing: [1, 2, 3, 26, 27, 28],
+  });
+});
+
+it('shows the rest of a running period as predicted', () => {
+  assert.deepEqual(januaryOn('11', { periods: [aPeriod('2027-01-10')] }), {
+    logged: [10, 11],
+    predicted: [12, 13, 14],
+    easing: [],
+  });
+});
+
+it('drops predicted days that passed with nothing logged', () => {
+  assert.deepEqual(
+    januaryOn('12', { periods: [aPeriod('2026-12-12', '2026-12-16')] }).predicted,
+    [12, 13],
+  );
+});
+
+it('is blank with nothing logged', () => {
+  assert.deepEqual(januaryOn('12'), { logged: [], predicted: [], easing: [] });
+});
