@@ -1,7 +1,7 @@
 // Picks a food's household portions. The first is always what a bare number counts: "2 eggs".
 
 const SURVEY_ONLY =
-  /guideline|(?:cubic|surface|linear) inch|not specified|not eaten|school|child|100 calorie|with ice|^skin|^topping|(?:dry|raw|shell|unpopped).*yield|^1 (?:oz|lb)\b|NLEA|RACC/i;
+  /guideline|(?:cubic|surface|linear) inch|not specified|not eaten|school|child|100 calorie|with ice|^skin|^topping|(?:dry|raw|shell|unpopped).*yield|^1 (?:oz|lb)\b|NLEA|RACC|microwav|Keurig|Spaghettio/i;
 const MEASURE = /\b(?:cup|tablespoon|teaspoon|fl oz|quart|dash)\b/;
 const ODD_SIZE =
   /small|large|mini|thin|thick|bite|snack|fun|king|jumbo|tiny|baby|cocktail|sharing|personal|half|^1\/2/;

@@ -28,12 +28,11 @@ function catalogueOf(rows) {
   const byPhrase = new Map();
 
   for (const { id, name, aliases, keywords, kind, isEveryday, popularity, own } of rows) {
-    const names = [name, ...aliases].map((text) =>
-      tokensOf(text, stemmer).map(({ term }) => (term === '&' ? 'and' : term)),
-    );
+    const written = [name, ...aliases];
+    const names = written.map((text) => tokensOf(text, stemmer).map(({ term }) => term));
     const rarity =
       (isEveryday ? 0 : UNCOMMON_FOOD) + PER_POPULARITY * (TOP_POPULARITY - popularity);
-    const entry = { id, kind, names, rarity, own };
+    const entry = { id, kind, written, names, rarity, own };
     for (const terms of [...names, keywords]) {
       for (const term of terms) {
         if (!byTerm.has(term)) byTerm.set(term, new Set());
@@ -90,7 +89,8 @@ function unsaidCosts(name) {
   return name.map((term, at) => {
     if (!isContent(term)) return 0;
     if (at === headLength - 1) return UNSAID.headNoun;
-    if (DESCRIPTORS.has(term)) return UNSAID.descriptor;
+    // Dry toast is toast, but dry rice has three times the energy of the rice on a plate.
+    if (DESCRIPTORS.has(term) && term !== 'dry') return UNSAID.descriptor;
     return at < headLength ? UNSAID.headWord : UNSAID.detail;
   });
 }

@@ -1,7 +1,7 @@
 import { SYNONYMS } from './lexicon/synonyms.js';
 
 const PIECE =
-  /\d+(?:[.,]\d+)?e[+-]?\d+|\d+(?:\.\d+)? ?%|\d+[/⁄]\d+|\d+(?:[.,]\d+)*|[\p{L}\p{M}]+(?:['’]\p{L}+)*|\n|\S/giu;
+  /\d+(?:[.,]\d+)?e[+-]?\d+|\d+(?:\.\d+)? ?%|\d+[/⁄]\d+|\d+(?:[.,]\d+)*|\B\.\d+|\bw\/(?:o\b)?|[\p{L}\p{M}]+(?:['’]\p{L}+)*|\n|\S/giu;
 const PLURALS = [
   [/(ss|us)$/, '$1'],
   [/(..)ies?$/, '$1y'],
@@ -58,7 +58,7 @@ export function tokensOf(text, stemmer = stemOf) {
   return tokens;
 }
 
-export const isWord = (term) => /^[\p{L}\d]/u.test(term);
+export const isWord = (term) => /^(?:\p{L}|\.?\d)/u.test(term);
 
 export const termsOf = (text, stemmer) =>
   tokensOf(text, stemmer)

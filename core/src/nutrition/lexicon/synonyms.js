@@ -1,7 +1,7 @@
 // Each group is one term, then the words and two-word phrases that mean the same. Table and typed
 // text both pass through it, so British, Australian and American words meet in the middle.
 export const SYNONYMS = `
-  and: n | with: w | without: wo
+  and: n, & | with: w, w/ | without: wo, w/o
   zucchini: courgette | eggplant: aubergine, brinjal | arugula: rocket | beet: beetroot
   cilantro: coriander | rutabaga: swede | romaine: cos | chard: silverbeet | corn: sweetcorn, sweet corn
   snowpea: mangetout, snow pea, mange tout | chickpea: garbanzo, chick pea | avocado: avo
@@ -10,7 +10,7 @@ export const SYNONYMS = `
   cucumber: cuke | cauliflower: cauli | mushroom: shroom | beansprout: bean sprout
   passionfruit: passion fruit | dragonfruit: dragon fruit | watermelon: water melon
   flaxseed: linseed, flax seed, flax | chili: chilli, chile, chilly | leaf: leave | half: halve
-  shrimp: prawn | ground: mince, minced | chicken: chook, chx, chkn | sausage: snag, banger
+  shrimp: prawn | mince: minced | chicken: chook, chx, chkn | sausage: snag, banger
   meatloaf: meat loaf | meatball: meat ball | hotdog: hot dog | fillet: filet | ribeye: rib eye
   kebab: kabob, shishkabob | gyro: yiro | omelette: omelet | barbecue: bbq, barbeque, barbecued
   yogurt: yoghurt, yog, yogourt, yoghourt | parmesan: parm, parmigiano | mozzarella: mozz

@@ -1,0 +1,148 @@
+import { stemOf } from '../words.js';
+
+const byTerm = (entries) =>
+  new Map(Object.entries(entries).map(([word, value]) => [stemOf(word), value]));
+
+const numbered = (words, valueOf) => words.split(/\s+/).map((word, at) => [word, valueOf(at)]);
+
+export const NUMBER_WORDS = new Map([
+  ...numbered(
+    `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
+    sixteen seventeen eighteen nineteen`,
+    (at) => at + 1,
+  ),
+  ...numbered('twenty thirty forty fifty sixty seventy eighty ninety', (at) => 20 + at * 10),
+]);
+export const MULTIPLIERS = byTerm({ dozen: 12, hundred: 100, thousand: 1000 });
+export const FRACTIONS = byTerm({ half: 1 / 2, third: 1 / 3, quarter: 1 / 4, eighth: 1 / 8 });
+export const LOOSE_COUNTS = byTerm({ couple: 2, pair: 2, few: 3, several: 4 });
+
+/** `labels` are the words that mark the size in a portion; `factor` serves where none does. */
+export const SIZES = byTerm({
+  mini: { labels: ['mini', 'small'], factor: 0.4 },
+  tiny: { labels: ['tiny', 'mini', 'small'], factor: 0.5 },
+  small: { labels: ['small'], factor: 0.75 },
+  little: { labels: ['small'], factor: 0.6 },
+  thin: { labels: ['thin'], factor: 0.7 },
+  medium: { labels: ['medium', 'regular'], factor: 1 },
+  regular: { labels: ['regular', 'medium'], factor: 1 },
+  level: { labels: [], factor: 1 },
+  thick: { labels: ['thick'], factor: 1.4 },
+  large: { labels: ['large'], factor: 1.25 },
+  big: { labels: ['large'], factor: 1.3 },
+  generous: { labels: ['large'], factor: 1.3 },
+  heaped: { labels: [], factor: 1.4 },
+  heaping: { labels: [], factor: 1.4 },
+  jumbo: { labels: ['jumbo', 'large'], factor: 1.5 },
+  huge: { labels: ['jumbo', 'large'], factor: 1.6 },
+  massive: { labels: ['jumbo', 'large'], factor: 1.6 },
+  giant: { labels: ['jumbo', 'large'], factor: 1.6 },
+});
+
+export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 };
+
+const PACKET = { labels: ['packet', 'package', 'bag', 'pouch', 'container'], servings: 1 };
+const POT = { labels: ['container', 'tub'], servings: 1 };
+const CAN = { labels: ['can'], ml: 330 };
+const SPOON = { labels: ['spoon', 'tablespoon'], ml: ML.tablespoon, loose: true };
+const SERVING = { labels: [], servings: 1, loose: true };
+
+/**
+ * An `exact` unit is a weight or a volume. Any other is first looked for among the food's own
+ * portions, by its name and then its `labels`; failing that it is so many `grams`, `ml` or
+ * `servings`, or else one piece. A `loose` unit makes the item a guess.
+ */
+export const UNITS = byTerm({
+  g: { exact: true, grams: 1 },
+  mg: { exact: true, grams: 0.001 },
+  kg: { exact: true, grams: 1000 },
+  oz: { exact: true, grams: 28.35 },
+  lb: { exact: true, grams: 453.6 },
+  ml: { exact: true, ml: 1 },
+  cl: { exact: true, ml: 10 },
+  dl: { exact: true, ml: 100 },
+  l: { exact: true, ml: 1000 },
+  floz: { exact: true, ml: ML.floz },
+  cup: { ml: ML.cup },
+  tablespoon: { ml: ML.tablespoon },
+  teaspoon: { ml: ML.teaspoon },
+  dessertspoon: { ml: 10 },
+  spoon: SPOON,
+  spoonful: SPOON,
+  pint: { ml: 568 },
+  schooner: { ml: 425 },
+  glass: { ml: 240 },
+  flute: { ml: 125 },
+  mug: { ml: 300 },
+  tall: { ml: 355 },
+  grande: { ml: 473 },
+  venti: { ml: 591 },
+  shot: { ml: 35 },
+  pump: { ml: 8 },
+  bottle: { ml: 500 },
+  can: CAN,
+  tin: CAN,
+  carton: { labels: ['box', 'container'], ml: 250 },
+  bowl: { ml: 350, loose: true },
+  plate: { ml: 400, loose: true },
+  scoop: { ml: 90 },
+  handful: { ml: 100, loose: true },
+  ladle: { ml: 120, loose: true },
+  splash: { ml: 30, loose: true },
+  sip: { ml: 20, loose: true },
+  dollop: { ml: 30, loose: true },
+  bite: { grams: 15, loose: true },
+  knob: { grams: 10, loose: true },
+  drizzle: { grams: 7, loose: true },
+  squeeze: { grams: 8, loose: true },
+  squirt: { grams: 10, loose: true },
+  smear: { grams: 7, loose: true },
+  scrape: { grams: 4, loose: true },
+  sprinkle: { grams: 4, loose: true },
+  dash: { servings: 0.1, loose: true },
+  pinch: { grams: 1, loose: true },
+  pat: { grams: 7 },
+  square: { grams: 10 },
+  cube: { grams: 8 },
+  clove: { grams: 3 },
+  sprig: { grams: 1 },
+  leaf: { grams: 5 },
+  floret: { grams: 12 },
+  slice: { labels: ['piece', 'wedge'], grams: 30 },
+  rasher: { labels: ['slice'], grams: 25 },
+  strip: { labels: ['slice'], grams: 15 },
+  wedge: { labels: ['slice'], grams: 30 },
+  chunk: { labels: ['piece'], grams: 20 },
+  segment: { labels: ['section'], grams: 15 },
+  stick: { labels: ['stalk'] },
+  link: {},
+  stalk: {},
+  spear: {},
+  ear: {},
+  sheet: {},
+  fillet: {},
+  bar: {},
+  ball: {},
+  piece: {},
+  block: { grams: 200, loose: true },
+  row: { grams: 25 },
+  footlong: { servings: 2 },
+  bag: PACKET,
+  pack: PACKET,
+  packet: PACKET,
+  package: PACKET,
+  pouch: PACKET,
+  box: PACKET,
+  punnet: { grams: 200, loose: true },
+  pot: POT,
+  tub: POT,
+  jar: POT,
+  container: POT,
+  order: { servings: 1 },
+  serving: SERVING,
+  serve: SERVING,
+  portion: SERVING,
+  helping: SERVING,
+  bunch: SERVING,
+  side: SERVING,
+});

@@ -1,0 +1,111 @@
+// Gives each amount to the food before it or the food after it. "Oats 50g milk 200ml" and "50g oats
+// 200ml milk" differ only at their ends, so the choice is made for the whole meal at once.
+import { isExact, isStated } from './amounts.js';
+import { weigh } from './weights.js';
+
+// What it costs for an amount to reach its food across a part of each type.
+const FORWARD = { stop: Infinity, joiner: Infinity, negated: Infinity, pause: 2.6, unknown: 0.4 };
+const BACKWARD = { stop: 3, joiner: 1.5, pause: 1.2, unknown: 0.6 };
+const ACROSS_ANY_OTHER = 0.08;
+const FURTHEST_BACK = 3;
+const LEFT_OVER = { numbered: 5, unnumbered: 2.2, article: 0.7 };
+const PER_LOG_OF_A_SERVING = 0.2;
+const MOST_UNLIKELY = 0.8;
+
+const isNumbered = (amount) => amount.count !== undefined;
+const across = (between, costs) =>
+  between.reduce((sum, { type }) => sum + (costs[type] ?? ACROSS_ANY_OTHER), 0);
+
+function unlikeliness(amount, mention) {
+  const distance = Math.abs(Math.log(weigh(amount, mention).grams / mention.food.servingGrams));
+  return Math.min(MOST_UNLIKELY, PER_LOG_OF_A_SERVING * distance || 0);
+}
+
+function forwardCost(amount, between) {
+  if (between.some(({ terms }) => terms[0] === ')')) return Infinity;
+  return across(between, FORWARD) + (amount.trails ? 1 : 0);
+}
+
+function backwardCost(amount, between, following) {
+  // In "toast and 2 blorps" the 2 belongs to a food that was not understood.
+  const countsTheUnknown = following?.type === 'unknown' && between.length > 0;
+  const weighsTheUnknown = between.some(
+    ({ type }, at) => type === 'unknown' && between[at - 1]?.type in BACKWARD,
+  );
+  if (amount.leads || countsTheUnknown || weighsTheUnknown) return Infinity;
+  const usuallyTrails = amount.trails || (isNumbered(amount) && amount.unit);
+  return Math.min(FURTHEST_BACK, across(between, BACKWARD)) + (usuallyTrails ? 0.02 : 0.6);
+}
+
+function choicesFor(at, parts) {
+  const { amount } = parts[at];
+  const before = parts.findLastIndex(({ type }, index) => index < at && type === 'food');
+  const after = parts.findIndex(({ type }, index) => index > at && type === 'food');
+  const leftOver = isStated(amount) || amount.size ? 'unnumbered' : 'article';
+  const reaches = [
+    { to: before, cost: backwardCost(amount, parts.slice(before + 1, at), parts[at + 1]) },
+    { to: after, cost: forwardCost(amount, parts.slice(at + 1, after)) },
+  ];
+  return [
+    ...reaches
+      .filter(({ to, cost }) => to >= 0 && cost < Infinity)
+      .map(({ to, cost }) => ({ to, cost: cost + unlikeliness(amount, parts[to]) })),
+    { cost: LEFT_OVER[isNumbered(amount) ? 'numbered' : leftOver] },
+  ];
+}
+
+/** One food may have two amounts, "a pint of lager 568ml", but seldom two of a kind. */
+function sharingCost(first, second) {
+  if (!isNumbered(first) || !isNumbered(second)) return 0.4;
+  return isExact(first) === isExact(second) ? 2 : 0.9;
+}
+
+function cheapestPairs(parts) {
+  // Only the last food to be given an amount bears on the next choice: keep one path for each.
+  let paths = [{ cost: 0, pairs: [] }];
+  parts.forEach(({ type, amount }, at) => {
+    if (type !== 'amount') return;
+    const byLastFood = new Map();
+    for (const { to, cost: own } of choicesFor(at, parts)) {
+      for (const path of paths) {
+        const last = path.pairs.at(-1);
+        const shared = last && last.to === to ? sharingCost(parts[last.at].amount, amount) : 0;
+        const cost = path.cost + own + shared;
+        const pairs = to === undefined ? path.pairs : [...path.pairs, { at, to }];
+        const lastFood = pairs.at(-1)?.to;
+        if (!(byLastFood.get(lastFood)?.cost <= cost)) byLastFood.set(lastFood, { cost, pairs });
+      }
+    }
+    paths = [...byLastFood.values()].sort((a, b) => a.cost - b.cost).slice(0, 3);
+  });
+  return paths[0].pairs;
+}
+
+function combined(first, second) {
+  const [exact, other] = isExact(second) ? [second, first] : [first, second];
+  const isShareOfIt = second.count < 1 && !second.unit;
+  if (isShareOfIt) return { ...first, count: (first.count ?? 1) * second.count };
+  if (isExact(exact))
+    return exact.isEach ? { ...exact, count: exact.count * (other.count ?? 1) } : exact;
+  return {
+    ...(isNumbered(second) || !isNumbered(first) ? second : first),
+    size: second.size ?? first.size,
+    unit: second.unit ?? first.unit,
+  };
+}
+
+/** The same parts, with an `amount` on each food that has one, and those amounts marked `isUsed`. */
+export function paired(parts, text) {
+  const result = parts.map((part) => ({ ...part }));
+  for (const { at, to } of cheapestPairs(parts)) {
+    const { start, end } = parts[at];
+    const isEach = parts[at + 1]?.terms[0] === 'each';
+    const amount = { ...parts[at].amount, isEach, typed: text.slice(start, end) };
+    result[at].isUsed = true;
+    result[to].amount = result[to].amount ? combined(result[to].amount, amount) : amount;
+    // "Two ounces each of brie and baguette."
+    const alsoTheNext = isEach && to > at && parts[to + 2]?.type === 'food';
+    if (alsoTheNext) result[to + 2].amount = amount;
+  }
+  return result;
+}

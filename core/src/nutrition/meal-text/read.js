@@ -1,0 +1,96 @@
+import { RANGES, TEXT_LIMITS } from '../../input/index.js';
+import { Problem } from '../../problems/index.js';
+import { MAX_MEAL_ITEMS } from '../../records/index.js';
+import { cataloguesWith, foodOf } from '../catalogue.js';
+import { amountOutOfRange, GUESS, isLoggable, itemOf } from '../items.js';
+import { isExact, isStated } from './amounts.js';
+import { DOUBTFUL_MISFIT, settled } from './context.js';
+import { paired } from './pairing.js';
+import { partsOf } from './parts.js';
+import { countedOnce } from './repeats.js';
+import { mealTokens } from './tokens.js';
+import { weigh } from './weights.js';
+
+const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
+const MILK_IN_A_HOT_DRINK_GRAMS = 30;
+const HEAVIEST_PAIR_GRAMS = 260;
+
+/** With no amount said: a serving, two of something small and plural, or a splash in her tea. */
+function guessedGrams({ food, entry, isPlural }, before) {
+  if (entry.kind === 'milk' && before.some((other) => other.entry.kind === 'brew'))
+    return MILK_IN_A_HOT_DRINK_GRAMS;
+  const [{ label, grams }] = food.portions;
+  const isPair = isPlural && label !== '1 serving' && 2 * grams <= HEAVIEST_PAIR_GRAMS;
+  return Math.max(food.servingGrams, isPair ? 2 * grams : 0);
+}
+
+function statedWeight(mention) {
+  const { amount, food } = mention;
+  const { grams, isGuess } = weigh(amount, mention);
+  if (Number.isNaN(grams))
+    throw new Problem('amountNotANumber', { food: food.name, amount: amount.typed });
+  // A quarter teaspoon of cinnamon is a fair thing to say, and our weight for it only an estimate.
+  const isTrace = !isExact(amount) && grams > 0 && grams < RANGES.grams.min;
+  if (isTrace) return { grams: RANGES.grams.min, isGuess: true };
+  if (!isLoggable(grams)) throw amountOutOfRange(food, amount.typed);
+  return { grams, isGuess };
+}
+
+function weightOf(mention, before, usualGrams) {
+  const { amount, food } = mention;
+  const usual = usualGrams[food.id];
+  if (!isStated(amount) && !amount?.size && isLoggable(usual)) return { grams: usual };
+  return amount ? statedWeight(mention) : { grams: guessedGrams(mention, before), isGuess: true };
+}
+
+function itemFor(mention, before, usualGrams) {
+  const { grams, isGuess } = weightOf(mention, before, usualGrams);
+  const isSure = !isGuess && !mention.isDoubtful && mention.misfit <= DOUBTFUL_MISFIT;
+  const confidence = isExact(mention.amount) ? CONFIDENCE.weighed : CONFIDENCE.counted;
+  return { ...itemOf(mention.food, grams), confidence: isSure ? confidence : GUESS };
+}
+
+/** A poor match with no amount beside it is more likely an ordinary word than a food. */
+const unlessFarFetched = (part) =>
+  part.type === 'food' && part.misfit > 1.5 * DOUBTFUL_MISFIT && !part.amount
+    ? { ...part, type: 'unknown' }
+    : part;
+
+function unreadPhrases(parts, text) {
+  const spans = [];
+  parts.forEach(({ type, amount, isUsed, start, end }, at) => {
+    const isStrayAmount = type === 'amount' && !isUsed && amount.count !== undefined;
+    if (type !== 'unknown' && !isStrayAmount) return;
+    const last = spans.at(-1);
+    const gap = last && parts.slice(last.at + 1, at);
+    if (gap?.every(({ terms }) => terms[0] === 'of')) Object.assign(last, { at, end });
+    else spans.push({ at, start, end });
+  });
+  return spans.map(({ start, end }) => text.slice(start, end));
+}
+
+/** The foods and other parts of a text, before any amount is given to a food. */
+export function mealParts(text, ownFoods = []) {
+  const catalogues = cataloguesWith(ownFoods);
+  const parts = partsOf(mealTokens(text, catalogues), catalogues);
+  return settled(parts, catalogues.at(-1)).map((part) =>
+    part.type === 'food' ? { ...part, food: foodOf(part.entry) } : part,
+  );
+}
+
+/**
+ * Reads a typed or dictated meal into `{ items, unread }`. An item whose food or amount is a guess
+ * has a confidence below 0.6, and `unread` holds the phrases that were not understood.
+ */
+export function readMealText(text, { ownFoods = [], usualGrams = {} } = {}) {
+  if (text.length > TEXT_LIMITS.mealText)
+    throw new Problem('textTooLong', { max: TEXT_LIMITS.mealText });
+
+  const parts = paired(mealParts(text, ownFoods), text).map(unlessFarFetched);
+  const foods = countedOnce(parts);
+  if (foods.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
+  return {
+    items: foods.map((food, at) => itemFor(food, foods.slice(Math.max(0, at - 2), at), usualGrams)),
+    unread: unreadPhrases(parts, text),
+  };
+}

@@ -1,0 +1,93 @@
+// Turns "2 large slices" of a food into grams.
+import { ML, SIZES, UNITS } from '../lexicon/units.js';
+import { termSet, termsOf } from '../words.js';
+
+const DRINKS = new Set(['drink', 'brew', 'milk', 'alcohol']);
+// Counted by the slice or piece, yet "a pizza" and "half a baguette" speak of the whole.
+const WHOLES = termSet('pizza roll baguette');
+const SMALLEST_BARE_WEIGHT = 25;
+const HANDFUL = { richAboveKcal: 250, rich: 28, least: 20 };
+const FULLEST_BOWL_SERVINGS = 2;
+
+const labelTerms = new Map();
+const termsOfLabel = (label) =>
+  labelTerms.get(label) ?? labelTerms.set(label, termsOf(label)).get(label);
+const says = (portion, word) => termsOfLabel(portion.label).includes(word);
+
+/** The portions that bear the first of these words that any bears. */
+const labelled = (portions, words) =>
+  words
+    .map((word) => portions.filter((portion) => says(portion, word)))
+    .find((found) => found.length > 0) ?? [];
+
+const isOddSize = (portion) =>
+  termsOfLabel(portion.label).some((term) => SIZES.has(term) && SIZES.get(term).factor !== 1);
+
+function gramsPerMl({ portions }, ml) {
+  const nearestFirst = ml < 60 ? ['tablespoon', 'teaspoon', 'floz', 'cup'] : Object.keys(ML);
+  for (const unit of nearestFirst) {
+    const portion = portions.find(({ label }) => termsOfLabel(label)[1] === unit);
+    if (portion?.label.startsWith('1 ')) return portion.grams / ML[unit];
+  }
+  return 1;
+}
+
+function sized(portions, size) {
+  const [match] = labelled(portions, size?.labels ?? []);
+  const usual = portions.find((portion) => !isOddSize(portion)) ?? portions[0];
+  return match?.grams ?? usual.grams * (size?.factor ?? 1);
+}
+
+function gramsOfOne({ count = 1, size }, { food, terms }) {
+  const [counted] = food.portions;
+  // "A three egg omelette" counts eggs.
+  const byEgg = count > 1 && terms[0] === 'egg' ? ['egg'] : [];
+  const asWhole = count <= 1 && WHOLES.has(terms.at(-1)) ? [terms.at(-1)] : [];
+  const whole = food.portions.filter((portion) => !says(portion, 'piece'));
+  const named = labelled(whole, [...byEgg, ...asWhole]);
+  if (named.length > 0) return sized(named, SIZES.get(size));
+  if (!size) return counted.grams;
+
+  const { labels, factor } = SIZES.get(size);
+  const sameCut = food.portions.filter(
+    (portion) => says(portion, 'slice') === says(counted, 'slice'),
+  );
+  return labelled(sameCut, labels)[0]?.grams ?? counted.grams * factor;
+}
+
+function gramsOfMeasure(name, { food, entry }) {
+  const { grams, ml, servings } = UNITS.get(name);
+  if (name === 'slice' && entry.kind === 'dish') return food.portions[0].grams;
+  if (!ml) return grams ?? (servings ? servings * food.servingGrams : food.portions[0].grams);
+
+  const byVolume = ml * gramsPerMl(food, ml);
+  if (name === 'handful')
+    return food.per100g.kcal > HANDFUL.richAboveKcal
+      ? HANDFUL.rich
+      : Math.max(HANDFUL.least, byVolume);
+  if (name !== 'bowl' && name !== 'plate') return byVolume;
+  return Math.max(food.servingGrams, Math.min(byVolume, FULLEST_BOWL_SERVINGS * food.servingGrams));
+}
+
+function gramsOfUnit(amount, mention) {
+  const name = amount.unit === 'oz' && DRINKS.has(mention.entry.kind) ? 'floz' : amount.unit;
+  const { exact, labels = [] } = UNITS.get(name);
+  const size = SIZES.get(amount.size);
+  const own = exact ? [] : labelled(mention.food.portions, [name, ...labels]);
+  return own.length > 0 ? sized(own, size) : gramsOfMeasure(name, mention) * (size?.factor ?? 1);
+}
+
+/** The weight of an amount of a mentioned food, and whether it is more guessed than said. */
+export function weigh(amount, mention) {
+  const { count = 1, unit } = amount;
+  if (unit) return { grams: count * gramsOfUnit(amount, mention), isGuess: UNITS.get(unit).loose };
+
+  const one = gramsOfOne(amount, mention);
+  const isByTheServing = says(mention.food.portions[0], 'serving') && !mention.food.own;
+  // "Rice 150" leaves out the grams, where "150 almonds" and "60 eggs" count.
+  const isBareWeight =
+    count >= SMALLEST_BARE_WEIGHT && !amount.trails && (isByTheServing || !mention.isPlural);
+  return isBareWeight
+    ? { grams: count, isGuess: true }
+    : { grams: count * one, isGuess: isByTheServing };
+}

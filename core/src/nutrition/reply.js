@@ -1,0 +1,123 @@
+// Checks the figures that a model gave for a photo. The model saw the plate and the table did not,
+// so the table only settles figures that contradict each other or the laws of food.
+import { RANGES, TEXT_LIMITS } from '../input/index.js';
+import { GUESS, isLoggable, rounded, scaled, tenths } from './items.js';
+import { DOUBTFUL_MISFIT } from './meal-text/context.js';
+import { mealParts } from './meal-text/read.js';
+
+const FIGURES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
+const KJ_PER_KCAL = 4.184;
+const MOST_KCAL_PER_GRAM = { food: 9.02, spirit: 3.5 };
+const MIXED_DISH_PER_100G = { kcal: 150, proteinG: 7.5, carbsG: 16.5, fatG: 6 };
+const UNNAMED = 'Food';
+
+const energyOf = ({ proteinG, carbsG, fatG }) => 4 * proteinG + 4 * carbsG + 9 * fatG;
+const massOf = ({ proteinG, carbsG, fatG }) => proteinG + carbsG + fatG;
+const isNear = (value, target, share, slack) => Math.abs(value - target) <= share * target + slack;
+const gap = (value, target) => Math.abs(Math.log((value + 5) / (target + 5)));
+
+const macrosFit = (figures, grams) =>
+  massOf(figures) <= Math.min(1.05 * grams + 1, RANGES.grams.max);
+const kcalFit = (kcal, grams) => kcal <= MOST_KCAL_PER_GRAM.food * grams + 5;
+const agrees = (kcal, figures) => isNear(kcal, energyOf(figures), 0.25, 12);
+
+/** What the table knows of a name: its figures if it is plainly one food, and if it has alcohol. */
+function lookUp(name) {
+  const parts = mealParts(name);
+  const foods = parts.filter(({ type }) => type === 'food');
+  const isPlain =
+    foods.length === 1 &&
+    !foods[0].isDoubtful &&
+    foods[0].misfit <= DOUBTFUL_MISFIT &&
+    !parts.some(({ type }) => type === 'unknown' || type === 'variant');
+  return {
+    per100g: isPlain ? foods[0].food.per100g : undefined,
+    hasAlcohol: foods.some(({ entry }) => entry.kind === 'alcohol'),
+  };
+}
+
+const arePer100g = (figures, per100g) =>
+  Boolean(per100g) &&
+  per100g.kcal > 10 &&
+  isNear(figures.kcal, per100g.kcal, 0.12, 2) &&
+  isNear(massOf(figures), massOf(per100g), 0.2, 1);
+
+/** Figures that agree with each other may still not be those of this weight. */
+function forTheWeight(figures, grams, { per100g }) {
+  const isPossible = macrosFit(figures, grams) && kcalFit(figures.kcal, grams);
+  const isFarFrom100g = grams >= 150 || grams <= 60;
+  const fromTable = per100g && scaled(per100g, grams / 100);
+  if ((isFarFrom100g || !isPossible) && arePer100g(figures, per100g))
+    return scaled(figures, grams / 100);
+  if (isPossible) {
+    const isLeftEmpty = figures.kcal === 0 && per100g?.kcal > 15 && fromTable.kcal > 15;
+    return isLeftEmpty ? fromTable : figures;
+  }
+  const couldBePer100g = macrosFit(figures, 100) && kcalFit(figures.kcal, 100);
+  return fromTable ?? scaled(couldBePer100g ? figures : MIXED_DISH_PER_100G, grams / 100);
+}
+
+/** Alcohol has energy that no macro shows; fibre and polyols have less than other carbohydrate. */
+function isExplained(figures, grams, { per100g, hasAlcohol }) {
+  const { kcal, proteinG, carbsG, fatG } = figures;
+  const energy = energyOf(figures);
+  const expected = per100g && scaled(per100g, grams / 100);
+  if (kcal < energy) {
+    const withoutCarbs = 0.85 * (energy - 4 * carbsG);
+    if (!expected) return kcal > 0 && kcal >= withoutCarbs + carbsG;
+    return gap(kcal, expected.kcal) < 0.3 && gap(energy, energyOf(expected)) < 0.4;
+  }
+  const couldBeADrink = hasAlcohol || (!per100g && proteinG + fatG < 1 && grams <= 100);
+  const isInKj = expected && gap(kcal / KJ_PER_KCAL, expected.kcal) < 0.3;
+  return couldBeADrink && !isInKj && kcal - energy <= MOST_KCAL_PER_GRAM.spirit * grams;
+}
+
+/** The energy and the macros disagree, so one of them is kept and the other made to fit it. */
+function reconciled(figures, grams, { per100g, hasAlcohol }) {
+  const { kcal } = figures;
+  const energy = energyOf(figures);
+  const expected = per100g && (per100g.kcal * grams) / 100;
+  const isCloser = (one, other) => Boolean(per100g) && gap(one, expected) < gap(other, expected);
+  const macrosAreUsable = macrosFit(figures, grams) && energy > 0;
+  const kcalIsUsable = kcalFit(kcal, grams) && kcal > 0;
+
+  const fromKj = kcal / KJ_PER_KCAL;
+  const isInKj =
+    macrosAreUsable && !hasAlcohol
+      ? agrees(fromKj, figures) && !isCloser(kcal, fromKj)
+      : isCloser(fromKj, kcal);
+  if (isInKj && (macrosAreUsable || hasAlcohol)) return { ...figures, kcal: fromKj };
+  if (macrosAreUsable && !(kcalIsUsable && isCloser(kcal, energy)))
+    return { ...figures, kcal: energy };
+
+  const ownShape = energy > 0 ? { ...figures, kcal: energy } : MIXED_DISH_PER_100G;
+  const shape = per100g?.kcal > 0 ? per100g : ownShape;
+  if (isInKj || kcalIsUsable) return scaled(shape, (isInKj ? fromKj : kcal) / shape.kcal);
+  return scaled(per100g ?? MIXED_DISH_PER_100G, grams / 100);
+}
+
+/** A weight that cannot be logged is worked out again from the energy. */
+function weightFrom(figures, { per100g }) {
+  const energy = figures.kcal || energyOf(figures);
+  const grams = (100 * energy) / (per100g?.kcal || MIXED_DISH_PER_100G.kcal) || 100;
+  return tenths(Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, grams)));
+}
+
+function checked(item) {
+  const name = item.name.trim().slice(0, TEXT_LIMITS.name).trim() || UNNAMED;
+  const known = lookUp(name);
+  const isFigure = (key) => Number.isFinite(item[key]) && item[key] >= 0;
+  const given = Object.fromEntries(FIGURES.map((key) => [key, isFigure(key) ? item[key] : 0]));
+  const grams = isLoggable(item.grams) ? item.grams : weightFrom(given, known);
+
+  const isCoherent = agrees(given.kcal, given) || isExplained(given, grams, known);
+  const figures = forTheWeight(isCoherent ? given : reconciled(given, grams, known), grams, known);
+
+  const isSound = figures === given && grams === item.grams && FIGURES.every(isFigure);
+  const said = item.confidence >= 0 && item.confidence <= 1 ? item.confidence : undefined;
+  if (isSound) return { name, grams, ...given, ...(Number.isFinite(said) && { confidence: said }) };
+  return { name, grams, ...rounded(figures), confidence: Math.min(said ?? GUESS, GUESS) };
+}
+
+/** A model's items with sound figures kept and impossible ones repaired, and marked as guesses. */
+export const checkMealReply = (items) => items.map(checked);
