@@ -1,0 +1,37 @@
+import { COLLECTION_NAMES, FORMAT_VERSION } from '@demilune/core/records';
+import { createValues } from './createValues.js';
+import { createDisk } from './disk.js';
+import { ACCOUNT_VALUES, accountKeys } from './keys.js';
+import { createLog } from './log/createLog.js';
+import { openShelves } from './log/shelves.js';
+import { migrate } from './migrations.js';
+
+/** Opens one account's `{ uid, log, values, close }` with a single read, and none of her records. */
+export async function openAccount({ storage, uid, now, newId }) {
+  const disk = createDisk(storage);
+  const keys = accountKeys(uid);
+  const values = createValues({ storage, defaults: ACCOUNT_VALUES, keyOf: keys.value });
+  const headKeys = [keys.format, ...COLLECTION_NAMES.map(keys.catalogue), ...values.keys];
+
+  let texts = await disk.read(headKeys);
+  const version = Number(texts.get(keys.format));
+  if (!version) {
+    await disk.tidy([[keys.format, String(FORMAT_VERSION)]]);
+  } else if (version !== FORMAT_VERSION) {
+    await migrate({ disk, keys, from: version, to: FORMAT_VERSION });
+    texts = await disk.read(headKeys);
+  }
+
+  values.fill(texts);
+  const log = createLog({ shelves: await openShelves({ disk, keys, texts, newId }), now, newId });
+  return { uid, log, values, close: () => log.close().then(values.settled) };
+}
+
+/** Removes all that is stored for an account that is not open. */
+export async function eraseAccount({ storage, uid }) {
+  const disk = createDisk(storage);
+  const keys = accountKeys(uid);
+  // What says "this phone is up to date" goes first, so that a half-erased account is refilled.
+  await disk.remove([keys.value('firstPageLoaded'), ...COLLECTION_NAMES.map(keys.catalogue)]);
+  await disk.remove(await disk.keysUnder(keys.prefix));
+}

@@ -1,0 +1,36 @@
+/** The small values that belong to the phone, each with what it is until first set. */
+export const DEVICE_VALUES = {
+  session: null,
+  appearance: 'system',
+  signInMethods: null,
+  widgetSnapshot: null,
+  askedForNotifications: false,
+};
+
+/** The same for one account. */
+export const ACCOUNT_VALUES = {
+  membership: null,
+  pendingReceipts: [],
+  suggestion: null,
+  mealDraft: null,
+  workoutSession: null,
+  fridgeChips: [],
+  dismissedPrompts: {},
+  firstPageLoaded: false,
+  photoDiscards: [],
+};
+
+export const deviceKey = (name) => `demilune/device/${name}`;
+
+/** Every key of one account. A slot is the day or month that a partition holds. */
+export function accountKeys(uid) {
+  const prefix = `demilune/accounts/${encodeURIComponent(uid)}/`;
+  return {
+    prefix,
+    format: `${prefix}format`,
+    value: (name) => `${prefix}values/${name}`,
+    catalogue: (collection) => `${prefix}catalogues/${collection}`,
+    partition: (collection, slot) => `${prefix}log/${collection}/${slot}`,
+    setAside: (collection, slot, id) => `${prefix}damaged/${collection}/${slot}/${id}`,
+  };
+}

@@ -1,0 +1,86 @@
+import { COLLECTION_NAMES } from '@demilune/core/records';
+import { createStore } from 'zustand/vanilla';
+import { catalogueOf, parseCatalogue } from './catalogue.js';
+import { slotsFiledUnder } from './placing.js';
+import { select } from './select.js';
+import { createShelf } from './shelf.js';
+import { slotsIn } from './slots.js';
+
+async function readCatalogues({ disk, keys, texts }) {
+  const catalogues = new Map(
+    COLLECTION_NAMES.map((name) => [name, parseCatalogue(texts.get(keys.catalogue(name)))]),
+  );
+  const lost = COLLECTION_NAMES.filter((name) => !catalogues.get(name));
+  if (lost.length === 0) return catalogues;
+
+  const stored = await disk.keysUnder(keys.prefix);
+  for (const name of lost) {
+    const prefix = keys.partition(name, '');
+    const own = stored.filter((key) => key.startsWith(prefix));
+    catalogues.set(name, catalogueOf(own.map((key) => key.slice(prefix.length))));
+  }
+  await disk.tidy(lost.map((name) => [keys.catalogue(name), JSON.stringify(catalogues.get(name))]));
+  return catalogues;
+}
+
+/** An account's collections, loaded on demand, with any move that a kill cut short finished. */
+export async function openShelves({ disk, keys, texts, newId }) {
+  const shelves = new Map();
+  for (const [collection, catalogue] of await readCatalogues({ disk, keys, texts }))
+    shelves.set(collection, createShelf({ collection, catalogue, disk, keys, newId }));
+  const damage = createStore(() => ({ partitions: 0 }));
+
+  /** Loads `[shelf, slots]` pairs with one read. */
+  async function load(wanted) {
+    const missing = wanted.flatMap(([shelf, slots]) =>
+      [...new Set(slots)]
+        .filter((slot) => !shelf.loaded(slot))
+        .map((slot) => ({ shelf, slot, key: keys.partition(shelf.collection, slot) })),
+    );
+    if (missing.length === 0) return;
+    const read = await disk.read(missing.map(({ key }) => key));
+    for (const { shelf, slot, key } of missing) {
+      if (shelf.absorb(slot, read.get(key))) continue;
+      await shelf.setAside(slot, read.get(key));
+      damage.setState(({ partitions }) => ({ partitions: partitions + 1 }));
+    }
+  }
+
+  async function read(queries) {
+    const answers = queries.map(([collection, range]) => select(shelves.get(collection), range));
+    if (answers.every(({ records }) => records)) return answers.map(({ records }) => records);
+    await load(queries.map(([collection], at) => [shelves.get(collection), answers[at].missing]));
+    return read(queries);
+  }
+
+  async function place(collection, records, origin) {
+    const shelf = shelves.get(collection);
+    // A copy filed where the server has never seen it is one that is still unsent.
+    const unsent = origin.fromServer ? slotsIn(shelf.catalogue().unsent) : [];
+    const named = records.flatMap((record) => slotsFiledUnder(collection, record));
+    await load([[shelf, [...named, ...unsent]]]);
+    return shelf.place(records, origin);
+  }
+
+  /** The copy now held of `record`, which may be a deletion marker. */
+  async function find(collection, record) {
+    const shelf = shelves.get(collection);
+    await load([[shelf, slotsFiledUnder(collection, record)]]);
+    return shelf.find(record.id);
+  }
+
+  async function finishMoves(shelf) {
+    const slots = [...slotsIn(shelf.catalogue().moving)];
+    if (slots.length === 0) return;
+    await load([[shelf, slots]]);
+    const moved = slots
+      .flatMap((slot) => [...shelf.loaded(slot).values()])
+      .filter(({ record }) => record.formerDates);
+    for (const { record, pending } of moved)
+      await place(shelf.collection, [record], { fromServer: !pending });
+    await shelf.review(slots);
+  }
+
+  for (const shelf of shelves.values()) await finishMoves(shelf);
+  return { of: (collection) => shelves.get(collection), read, place, find, damage };
+}

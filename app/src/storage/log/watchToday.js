@@ -1,0 +1,55 @@
+import { dateOf, MINUTE } from '@demilune/core/dates';
+import { describeDay } from '@demilune/core/day';
+import { shallow } from 'zustand/vanilla/shallow';
+import { concernsHome, peekHome, readHome } from './homeRecords.js';
+
+// The parts that have not changed keep their identity, so that their selectors redraw nothing.
+function sharingWith(last, next) {
+  if (!last) return next;
+  const parts = Object.entries(next).map(([name, part]) => [
+    name,
+    JSON.stringify(part) === JSON.stringify(last[name]) ? last[name] : part,
+  ]);
+  const shared = Object.fromEntries(parts);
+  return shallow(last, shared) ? last : shared;
+}
+
+/** Reads what Home needs. From `refresh()` until `stop()`, `show` is given `describeDay` for now. */
+export async function watchToday({ log, now, show }) {
+  let lists = await readHome(log, dateOf(now()));
+  let today = null;
+  let timer;
+  let isStopped = false;
+
+  const input = () => ({ ...lists, now: now() });
+
+  function refreshAt(instant) {
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(refresh, instant - now());
+  }
+
+  function refresh() {
+    if (isStopped) return;
+    const atHand = peekHome(log, dateOf(now()));
+    if (!atHand) {
+      readHome(log, dateOf(now())).then(refresh, () => refreshAt(now() + MINUTE));
+      return;
+    }
+    lists = atHand;
+    today = sharingWith(today, describeDay(input()));
+    // A timer counts elapsed time, so it is kept short enough to notice a change of clock or zone.
+    refreshAt(Math.min(today.changesAt, now() + MINUTE));
+    show(today);
+  }
+
+  const unsubscribe = log.subscribe(({ collection }) => concernsHome(collection) && refresh());
+  return {
+    input,
+    refresh,
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      unsubscribe();
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { MINUTE } from '@demilune/core/dates';
+import { Problem } from '@demilune/core/problems';
+import { writing } from '../disk.js';
+
+const WITH_PHOTOS = ['meals', 'scans'];
+// Far longer than any Undo stays on the screen.
+const UNDO_GRACE_MS = 10 * MINUTE;
+
+const fileOf = ({ photoId, photoKey }) => photoId ?? photoKey;
+
+/** Runs every job even if some fail, and then throws the first failure. */
+async function runEach(jobs) {
+  const failures = [];
+  for (const job of jobs) await job().catch((error) => failures.push(error));
+  if (failures.length > 0) throw failures[0];
+}
+
+/** Lets callers who ask for the same thing at the same time share one piece of work. */
+function sharing() {
+  const running = new Map();
+  return (name, work) => {
+    if (!running.has(name))
+      running.set(
+        name,
+        work().finally(() => running.delete(name)),
+      );
+    return running.get(name);
+  };
+}
+
+/** An account's photos: its own copies in `files`, and the server's in the MediaStore `media`. */
+export function createPhotos({ account: { log, values }, files, media, now, newId }) {
+  const uploadOnce = sharing();
+  const fetchOnce = sharing();
+
+  const discardsBut = (photo) =>
+    values.get('photoDiscards').filter((other) => fileOf(other) !== fileOf(photo));
+  const queueDiscard = (discard) => values.set('photoDiscards', [...discardsBut(discard), discard]);
+
+  async function forgetDiscard(photo) {
+    const rest = discardsBut(photo);
+    if (rest.length < values.get('photoDiscards').length) await values.set('photoDiscards', rest);
+  }
+
+  async function follow({ before, after }, { collection, fromServer }) {
+    if (fileOf(after)) await forgetDiscard(after);
+    if (!before || !fileOf(before) || fileOf(before) === fileOf(after)) return;
+    await queueDiscard({
+      photoId: fileOf(before),
+      // The phone that removed the record sees to the server's copy, since only it can undo.
+      photoKey: fromServer ? undefined : before.photoKey,
+      usedBy: { collection, date: before.date },
+      dueAt: now() + UNDO_GRACE_MS,
+    });
+  }
+
+  log.subscribe(({ changes, ...source }) => {
+    if (!WITH_PHOTOS.includes(source.collection)) return;
+    // A discard that cannot be noted leaves a spare file until sign-out, and no more than that.
+    Promise.allSettled(changes.map((change) => follow(change, source)));
+  });
+
+  const upload = (photoId) =>
+    uploadOnce(photoId, async () => {
+      const uri = await files.uriOf(photoId);
+      if (!uri) throw new Problem('photoMissing');
+      if (!log.isOpen()) throw new Problem('signedOut');
+      return media.put(uri, { photoId });
+    });
+
+  async function attach(collection, record) {
+    // With no copy here, the photo is another phone's to upload.
+    if (!(await files.uriOf(record.photoId))) return;
+    const photoKey = await upload(record.photoId);
+    const stillWaiting = await log.read(collection, { mark: 'unfinished' });
+    for (const waiting of stillWaiting.filter(({ photoId }) => photoId === record.photoId))
+      await log.update(collection, waiting, { photoKey });
+  }
+
+  async function isInUse({ usedBy, ...photo }) {
+    if (!usedBy) return false;
+    const records = await log.read(usedBy.collection, { from: usedBy.date, to: usedBy.date });
+    return records.some((record) => fileOf(record) === fileOf(photo));
+  }
+
+  async function carryOut(discard) {
+    if (!(await isInUse(discard))) {
+      await files.remove(fileOf(discard));
+      if (discard.photoKey) await media.remove(discard.photoKey);
+    }
+    await forgetDiscard(discard);
+  }
+
+  return {
+    upload,
+
+    async keep(uri) {
+      const photoId = newId();
+      await writing(() => files.keep(photoId, uri));
+      return photoId;
+    },
+
+    async discard({ photoId, photoKey }) {
+      if (photoKey) await queueDiscard({ photoId, photoKey, dueAt: 0 });
+      if (photoId) await files.remove(photoId);
+    },
+
+    uriOf: (photo) =>
+      fetchOnce(`${photo.photoId}/${photo.photoKey}`, async () => {
+        const own = await files.uriOf(fileOf(photo));
+        if (own || !photo.photoKey) return own;
+        const fetched = await media.url(photo.photoKey);
+        // On a full disk the photo is still shown, and fetched again next time.
+        if (log.isOpen()) await files.keep(fileOf(photo), fetched).catch(() => {});
+        return (await files.uriOf(fileOf(photo))) ?? fetched;
+      }),
+
+    /** Uploads the photos of stored records that have no key yet, and discards those that are due. */
+    async catchUp() {
+      const waiting = await log.readAll(WITH_PHOTOS.map((name) => [name, { mark: 'unfinished' }]));
+      const due = values.get('photoDiscards').filter(({ dueAt }) => dueAt <= now());
+      await runEach([
+        ...WITH_PHOTOS.flatMap((name, at) =>
+          waiting[at].map((record) => () => attach(name, record)),
+        ),
+        ...due.map((discard) => () => carryOut(discard)),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { del, get, keys, set } from 'idb-keyval';
+
+const objectUrls = new Map();
+
+async function removeKey(key) {
+  await del(key);
+  URL.revokeObjectURL(objectUrls.get(key));
+  objectUrls.delete(key);
+}
+
+/** One account's photos, in the browser's IndexedDB. */
+export function photoFiles(uid) {
+  const prefix = `photos/${uid}/`;
+
+  return {
+    keep: async (name, uri) => set(prefix + name, await (await fetch(uri)).blob()),
+    async uriOf(name) {
+      const key = prefix + name;
+      const photo = await get(key);
+      if (photo && !objectUrls.has(key)) objectUrls.set(key, URL.createObjectURL(photo));
+      return objectUrls.get(key);
+    },
+    remove: (name) => removeKey(prefix + name),
+    async removeAll() {
+      await Promise.all((await keys()).filter((key) => key.startsWith(prefix)).map(removeKey));
+    },
+  };
+}

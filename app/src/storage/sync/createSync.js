@@ -1,0 +1,123 @@
+import { dateOf } from '@demilune/core/dates';
+import { surplusOpenFasts } from '@demilune/core/fasting';
+import { Problem } from '@demilune/core/problems';
+import { checkRecord, COLLECTION_NAMES, FORMAT_VERSION } from '@demilune/core/records';
+import { PUSH_LIMITS, takeWithin } from '@demilune/core/sync';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+export const IDLE_STATUS = {
+  unsent: 0,
+  syncing: false,
+  restoring: null,
+  firstPageLoaded: false,
+  problem: null,
+};
+
+const nameOf = ({ collection, record }) => `${collection}/${record.id}/${record.rev}`;
+
+function understood({ collection, record }) {
+  const checked = COLLECTION_NAMES.includes(collection) && checkRecord(collection, record).data;
+  // The cursor stays before it, so the record arrives once the app has been updated.
+  if (!checked) throw new Problem('appOutdated');
+  return { collection, record: checked };
+}
+
+/** Two-way sync of an open account. `send(request)` reaches `syncLogs`; `status` is a zustand store. */
+export function createSync({ account: { uid, log, values }, send, now }) {
+  const inTurn = pLimit(1);
+  // These stay on the phone, and are offered again after an edit or a restart.
+  const refused = new Set();
+
+  function standingProblem() {
+    const { partitions } = log.damage.getState();
+    if (partitions > 0) return new Problem('damagedData', { count: partitions });
+    return refused.size > 0 ? new Problem('recordsRefused', { count: refused.size }) : null;
+  }
+
+  const status = createStore(() => ({
+    ...IDLE_STATUS,
+    firstPageLoaded: values.get('firstPageLoaded'),
+    problem: standingProblem(),
+  }));
+  log.damage.subscribe(() => status.setState({ problem: standingProblem() }));
+
+  /** Everything still to be sent, which also brings the count in `status` up to date. */
+  async function listUnsent() {
+    const lists = await log.readAll(COLLECTION_NAMES.map((name) => [name, { mark: 'unsent' }]));
+    const unsent = COLLECTION_NAMES.flatMap((collection, at) =>
+      lists[at].map((record) => ({ collection, record })),
+    );
+    const names = new Set(unsent.map(nameOf));
+    for (const name of refused) if (!names.has(name)) refused.delete(name);
+    if (unsent.length !== status.getState().unsent) status.setState({ unsent: unsent.length });
+    return unsent;
+  }
+
+  const nextPush = async () =>
+    takeWithin(
+      (await listUnsent()).filter((item) => !refused.has(nameOf(item))),
+      PUSH_LIMITS,
+    );
+
+  async function exchange(push) {
+    const cursor = log.cursor();
+    const isNewPhone = !status.getState().firstPageLoaded;
+    const page = await send({
+      format: FORMAT_VERSION,
+      // The token is attached later, by when another member may have signed in.
+      account: uid,
+      cursor,
+      push,
+      ...(isNewPhone && { homeDate: dateOf(now()) }),
+    });
+
+    for (const { index } of page.refused) refused.add(nameOf(push[index]));
+    const accepted = push.filter((item) => !refused.has(nameOf(item)));
+    const onServer = [...accepted, ...page.records.map(understood)];
+    for (const name of COLLECTION_NAMES) {
+      const records = onServer
+        .filter(({ collection }) => collection === name)
+        .map(({ record }) => record);
+      await log.receive(name, records, { from: cursor[name], to: page.cursor[name] });
+    }
+
+    if (isNewPhone && page.hasHome) await values.set('firstPageLoaded', true);
+    status.setState({
+      firstPageLoaded: values.get('firstPageLoaded'),
+      restoring: page.more ? page.progress : null,
+    });
+    return page;
+  }
+
+  async function keepOneOpenFast() {
+    const open = await log.read('fasts', { mark: 'unfinished' });
+    for (const fast of surplusOpenFasts(open)) await log.remove('fasts', fast);
+  }
+
+  async function catchUp() {
+    let push = await nextPush();
+    let more;
+    do {
+      ({ more } = await exchange(push));
+      // A fast that looks open on one page may be ended on the next.
+      if (!more) await keepOneOpenFast();
+      push = await nextPush();
+    } while (more || push.length > 0);
+  }
+
+  /** Sends and fetches until nothing is left. A failure is thrown, and also shown in `status`. */
+  const run = () =>
+    inTurn(async () => {
+      status.setState({ syncing: true });
+      try {
+        await catchUp();
+        status.setState({ syncing: false, problem: standingProblem() });
+      } catch (problem) {
+        status.setState({ syncing: false, problem });
+        throw problem;
+      }
+    });
+
+  return { status, run, listUnsent };
+}
