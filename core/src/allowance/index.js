@@ -1,0 +1,3 @@
+export * from './allowance.js';
+export * from './usage.js';
+export { isZone } from './zones.js';

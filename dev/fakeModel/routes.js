@@ -1,0 +1,31 @@
+import { Router } from 'express';
+import { switchesOf } from '../switches/state.js';
+import { fridgeRecipeReply } from './replies/fridgeRecipe.js';
+import { mealReply } from './replies/meal.js';
+import { suggestionReply } from './replies/suggestion.js';
+
+const REPLIES = { fridgeRecipe: fridgeRecipeReply, meal: mealReply, suggestion: suggestionReply };
+
+const completion = (content) => ({
+  object: 'chat.completion',
+  model: 'stand-in',
+  choices: [{ index: 0, message: { role: 'assistant', content }, finish_reason: 'stop' }],
+});
+
+/** A server of the OpenAI-compatible chat protocol that misbehaves on demand. */
+export const modelRoutes = () =>
+  Router().post('/:uid/chat/completions', async ({ params, body }, response) => {
+    const switches = switchesOf(params.uid);
+    const mode = switches.model;
+    switches.modelCalls += 1;
+    if (mode === 'invalidOnce') switches.model = 'working';
+
+    // Slow means silent: the client has to give up by itself.
+    if (mode === 'slow') return;
+    if (mode === 'failing') return response.status(503).json({ error: { message: 'Overloaded' } });
+    if (mode === 'invalid' || mode === 'invalidOnce')
+      return response.json(completion('That looks delicious!'));
+
+    const reply = REPLIES[body.response_format.json_schema.name];
+    response.json(completion(JSON.stringify(await reply({ messages: body.messages, mode }))));
+  });

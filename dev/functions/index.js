@@ -1,0 +1,25 @@
+import { createFunctions } from '@demilune/functions/src/createFunctions.js';
+import { devPorts } from './ports.js';
+
+export const {
+  accountStatus,
+  analyzeLabel,
+  analyzeMeal,
+  confirmPurchase,
+  deleteAccount,
+  fridgeRecipe,
+  getPhoto,
+  housekeeping,
+  lookupNutrition,
+  membership,
+  passkeys,
+  passkeySignIn,
+  putPhoto,
+  removePhoto,
+  requestCode,
+  signInMethods,
+  storeEvents,
+  suggestion,
+  syncLogs,
+  verifyCode,
+} = createFunctions(devPorts());

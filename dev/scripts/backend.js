@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import { execa } from 'execa';
+import { PROJECT_ID } from '../addresses.js';
+
+export const ROOT = join(import.meta.dirname, '../..');
+
+const MISSING_CLI = 'The Firebase CLI is not on your PATH. The README names what to install first.';
+
+/** Runs `command`, a list of words, while the emulators and the stand-ins are up. */
+export async function runWithBackend(command, { dataFolder, emulatorFlags = [] }) {
+  // Ctrl-C reaches the emulators by itself. Wait for them to save their data and free their ports.
+  process.on('SIGINT', () => {});
+
+  const flags = ['--config', 'firebase.dev.json', '--project', PROJECT_ID, ...emulatorFlags];
+  const { code, exitCode } = await execa(
+    'firebase',
+    [
+      'emulators:exec',
+      '--only',
+      'auth,firestore,functions',
+      ...flags,
+      'node dev/scripts/besideEmulators.js',
+    ],
+    {
+      cwd: ROOT,
+      stdio: 'inherit',
+      reject: false,
+      // A second signal would make the CLI quit without stopping the Firestore emulator.
+      cleanup: false,
+      env: {
+        // The CLI hands its script to a shell, so the words travel apart from it, unquoted.
+        DEMILUNE_COMMAND: JSON.stringify(command),
+        DEMILUNE_DATA: dataFolder,
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_OFFLINE: '1',
+        // Otherwise firebase-admin looks for Google's metadata server.
+        METADATA_SERVER_DETECTION: 'none',
+      },
+    },
+  );
+  if (code === 'ENOENT') console.error(MISSING_CLI);
+  process.exitCode = exitCode ?? 1;
+}

@@ -1,0 +1,28 @@
+import { join } from 'node:path';
+import { execa } from 'execa';
+import waitFor from 'p-wait-for';
+import { PORTS } from '../addresses.js';
+import { ROOT } from './backend.js';
+
+const address = `http://localhost:${PORTS.app}`;
+
+const modelNote = process.env.AI_BASE_URL
+  ? `Photos go to the model at ${process.env.AI_BASE_URL}.`
+  : 'No model is set: meal results come from a stand-in that does not look at the photo.';
+
+const isServed = () =>
+  fetch(address).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+
+execa('expo', ['start', '--web', '--port', String(PORTS.app)], {
+  cwd: join(ROOT, 'dev'),
+  env: { BROWSER: 'none' },
+  stdio: 'inherit',
+  preferLocal: true,
+  reject: false,
+}).then(({ exitCode }) => process.exit(exitCode));
+
+await waitFor(isServed, { interval: 500 });
+console.log(`\nDemilune is ready at ${address} (Ctrl-C stops it).\n${modelNote}\n`);

@@ -1,0 +1,12 @@
+// node dev/scripts/withBackend.js COMMAND…  runs it against an empty backend that is then thrown away.
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { runWithBackend } from './backend.js';
+
+const dataFolder = await mkdtemp(join(tmpdir(), 'demilune-'));
+await runWithBackend(process.argv.slice(2), {
+  dataFolder,
+  emulatorFlags: ['--log-verbosity', 'QUIET'],
+});
+await rm(dataFolder, { recursive: true });

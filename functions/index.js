@@ -1,0 +1,40 @@
+import { configuredSignIn } from './src/accounts/configuredSignIn.js';
+import { configuredModel } from './src/ai/configuredModel.js';
+import { createFunctions } from './src/createFunctions.js';
+import { labelReaderFor } from './src/labels/labelReader.js';
+import { firestoreMedia } from './src/media/firestoreMedia.js';
+import { noReceipts } from './src/membership/noReceipts.js';
+import { firebasePorts } from './src/platform/firebasePorts.js';
+
+const firebase = firebasePorts();
+const model = configuredModel(process.env);
+
+export const {
+  accountStatus,
+  analyzeLabel,
+  analyzeMeal,
+  confirmPurchase,
+  deleteAccount,
+  fridgeRecipe,
+  getPhoto,
+  housekeeping,
+  lookupNutrition,
+  membership,
+  passkeys,
+  passkeySignIn,
+  putPhoto,
+  removePhoto,
+  requestCode,
+  signInMethods,
+  storeEvents,
+  suggestion,
+  syncLogs,
+  verifyCode,
+} = createFunctions({
+  ...firebase,
+  model,
+  labelReader: labelReaderFor(model),
+  media: firestoreMedia(firebase.db),
+  signIn: configuredSignIn(),
+  receipts: noReceipts,
+});

@@ -1,0 +1,54 @@
+import { DAY } from '@demilune/core/dates';
+import { Problem } from '@demilune/core/problems';
+import { idField } from '@demilune/core/records';
+import sharp from 'sharp';
+import { z } from 'zod';
+import { accountRef, refuseIfDeleted } from '../platform/account.js';
+
+// A Firestore document holds 1 MiB.
+export const MAX_PHOTO_BYTES = 900 * 1024;
+// A small file can still unpack to more pixels than a function has memory for.
+const MAX_SIDE = 4096;
+export const MAX_UPLOADS_A_DAY = 200;
+
+export const input = z.object({ photoId: idField, jpeg: z.string() });
+export const rate = { calls: 60, seconds: 60 };
+// Base64 takes four characters for three bytes.
+export const maxBytes = (MAX_PHOTO_BYTES * 4) / 3 + 1024;
+
+async function checkPhoto(photo) {
+  if (photo.length > MAX_PHOTO_BYTES) throw new Problem('tooLarge');
+  let header;
+  try {
+    header = await sharp(photo, { limitInputPixels: false }).metadata();
+  } catch (cause) {
+    throw new Problem('notAnImage', {}, { cause });
+  }
+  if (header.format !== 'jpeg') throw new Problem('notAnImage');
+  if (Math.max(header.width, header.height) > MAX_SIDE) throw new Problem('tooLarge');
+}
+
+/** The notes are both the count for her daily cap and the list that housekeeping goes through. */
+function noteUpload(account, key, at) {
+  const uploads = account.collection('uploads');
+  return account.firestore.runTransaction(async (transaction) => {
+    refuseIfDeleted(await transaction.get(account));
+    const recent = await transaction.get(uploads.where('at', '>', at - DAY).count());
+    if (recent.data().count >= MAX_UPLOADS_A_DAY) throw new Problem('tooManyRequests');
+    transaction.set(uploads.doc(key), { at });
+  });
+}
+
+// The phone's id is the key, so an upload that is sent twice is stored once.
+export async function handle({ input: { photoId: photoKey, jpeg }, uid }, { db, media, now }) {
+  const photo = Buffer.from(jpeg, 'base64');
+  await checkPhoto(photo);
+  await noteUpload(accountRef(db, uid), photoKey, now());
+  await media.write(uid, photoKey, photo);
+
+  // A deletion that ran during the write has already swept, and would leave this photo behind.
+  const account = await accountRef(db, uid).get();
+  if (account.get('deletedAt')) await media.remove(uid, photoKey);
+  refuseIfDeleted(account);
+  return { photoKey };
+}
