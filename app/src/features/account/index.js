@@ -1,0 +1,1 @@
+export { resumeSession, signInWithToken, signOut, useSession } from './session';
