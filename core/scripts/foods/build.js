@@ -6,7 +6,7 @@ import { withCountedFirst, withoutRepeats } from './portions.js';
 import { readCsv, readSources } from './sources.js';
 
 const OUTPUT = new URL('../../src/nutrition/foods.generated.js', import.meta.url);
-const MAX_KEYWORDS = 12;
+const MAX_KEYWORDS = 10;
 
 const readPortion = (text) => {
   const [label, grams] = text.split('=');
@@ -58,10 +58,12 @@ function keywordsOf({ name, aliases, notes }) {
 
 const tenths = (value) => Math.round(value * 10) / 10;
 
-function portionsText({ name, portions, servingGrams, ownPortions = [] }) {
-  const [counted, ...rest] = withCountedFirst(portions, name, servingGrams);
+function portionsText(food) {
+  const { ownPortions = [] } = food;
+  const [counted, ...rest] = withCountedFirst(food);
   const ownIsCounted = ownPortions.length > 0 && !/^1 (?:cup|\w+spoon)$/.test(ownPortions[0].label);
-  const ordered = ownIsCounted ? [...ownPortions, counted] : [counted, ...ownPortions];
+  const unlessServing = counted.label === '1 serving' ? [] : [counted];
+  const ordered = ownIsCounted ? [...ownPortions, ...unlessServing] : [counted, ...ownPortions];
   return withoutRepeats([...ordered, ...rest])
     .map(({ label, grams }) => `${label}=${tenths(grams) || 0.1}`)
     .join(';');

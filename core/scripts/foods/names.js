@@ -60,7 +60,7 @@ const REWORDINGS = [
 const oneOf = (list) => new RegExp(`^(?:${list.trim().split(/,\s+/).join('|')})$`, 'i');
 
 const SAYS_NOTHING = oneOf(`other, 100%, regular, regular or quick, from raw, from other sources,
-  reconsi?tituted, ready-to-eat, all \\w+( varieties)?, mixed species, retail, average,
+  reconsi?tituted, reheated, ready-to-eat, all \\w+( varieties)?, mixed species, retail, average,
   year round average, (un)?enriched, (un)?fortified, mature seeds, fluid, commercial`);
 const AISLE = oneOf('fish, spices, nuts, seeds, crustaceans, mollusks, melons, leavening agents');
 const STANDS_ALONE = oneOf(`(iced )?(latte|cafe mocha), cappuccino, espresso, macchiato, brownie,

@@ -2,14 +2,15 @@
 
 const SURVEY_ONLY =
   /guideline|(?:cubic|surface|linear) inch|not specified|not eaten|school|child|100 calorie|with ice|^skin|^topping|(?:dry|raw|shell|unpopped).*yield|^1 (?:oz|lb)\b|NLEA|RACC|microwav|Keurig|Spaghettio/i;
+const BRANDED = /[A-Z]/;
 const MEASURE = /\b(?:cup|tablespoon|teaspoon|fl oz|quart|dash)\b/;
 const ODD_SIZE =
-  /small|large|mini|thin|thick|bite|snack|fun|king|jumbo|tiny|baby|cocktail|sharing|personal|half|^1\/2/;
+  /small|large|mini|thin|thick|bite|snack|fun|king|jumbo|tiny|baby|cocktail|sharing|personal|popcorn|curd|half|^1\/2/;
 const PART = /slice|piece|chunk|wedge|ring|strip|stick|section|cube|floret|leaf/;
 const PACKAGING = /bag|package|packet|container|pouch|box|tub|jar|\bcan\b|bottle|order|tray|sleeve/;
 const FEEDS_SEVERAL =
-  /pizza|loaf|baguette|\bpie\b|\bcake$|whole fish|melon|head|pot$|lasagna|quiche/;
-const WHOLE_ONE = /^1 (?:medium|regular|fruit|whole|item|egg|sandwich|drink|glass)\b/;
+  /pizza|loaf|baguette|\bpie\b|\bcake$|whole fish|melon|head|pot$|lasagna|quiche|moussaka|cornbread|roast/;
+const WHOLE_ONE = /^1 (?:medium|regular|fruit|whole|egg|sandwich|drink|glass)\b/;
 
 const LABEL_REWORDINGS = [
   [/\((?:\.?\d[\d.]* fl oz)[^)]*\)|\([^)]*\)?/g, ''],
@@ -21,6 +22,9 @@ const LABEL_REWORDINGS = [
   [/\btbsp\b/i, 'tablespoon'],
   [/\btsp\b/, 'teaspoon'],
   [/floweret/, 'floret'],
+  [/\bitem\b/, 'piece'],
+  [/prepackaged single serving/, 'mini box'],
+  [/Naan|Potato|Belgian|French|English/, (word) => word.toLowerCase()],
   [/miniature/, 'mini'],
   [/(?<=[a-z]) ?\/ ?(?=[a-z])/gi, ' or '],
   [/\s+(?=[ ,]|$)/g, ''],
@@ -28,21 +32,20 @@ const LABEL_REWORDINGS = [
 
 /** How unlikely it is that "one" of the food means this portion. */
 function oddness({ label, grams, isTypical }, name, servingGrams) {
+  const fromServing = Math.abs(Math.log(grams / servingGrams));
   const isNamesake = name.toLowerCase().includes(label.split(' ').at(-1).replace(/y$/, ''));
   return (
     (ODD_SIZE.test(label) ? 3 : 0) +
     (FEEDS_SEVERAL.test(label) ? 5 : 0) +
-    (PACKAGING.test(label) ? 2.5 : 0) +
-    (PART.test(label) ? 1.5 : 0) -
+    (PACKAGING.test(label) ? 2.5 + 2 * fromServing : 0) +
+    (PART.test(label) && !isTypical ? 1.5 : 0) -
     (isTypical || isNamesake || WHOLE_ONE.test(label) ? 1 : 0) +
-    Math.abs(Math.log(grams / servingGrams)) / 4
+    fromServing / 4
   );
 }
 
 export const withoutRepeats = (portions) =>
   portions.filter(({ label }, at) => portions.findIndex((other) => other.label === label) === at);
-
-export const isCountable = ({ label }) => !MEASURE.test(label);
 
 export const householdPortions = (listed) =>
   listed
@@ -52,11 +55,13 @@ export const householdPortions = (listed) =>
       grams,
       isTypical: /NFS|NS as to|any (?:size|cut)|standard/.test(label),
     }))
-    .filter(({ label, grams }) => label.length <= 40 && grams <= 3000);
+    .filter(({ label, grams }) => label.length <= 40 && !BRANDED.test(label) && grams <= 3000);
 
-export function withCountedFirst(portions, name, servingGrams) {
+export function withCountedFirst({ name, kind, portions, servingGrams }) {
+  // A chain's "medium" drink is half a litre or more, which is not what "a latte" means.
+  const isDrink = kind === 'drink' || kind === 'brew';
   const ranked = portions
-    .filter(isCountable)
+    .filter(({ label, grams }) => !MEASURE.test(label) && !(isDrink && grams !== servingGrams))
     .map((portion) => ({ ...portion, oddness: oddness(portion, name, servingGrams) }))
     .sort((a, b) => a.oddness - b.oddness);
   const counted = ranked[0]?.oddness < 3 ? ranked[0] : { label: '1 serving', grams: servingGrams };

@@ -38,12 +38,17 @@ const SURVEY_KINDS = [
 ];
 const NOT_FOR_ADULTS =
   /^(?:Infant|Toddler|Baby|Topping from)|, baby$|school|as ingredient|for use (?:on|with)|from Puerto Rican/;
+// Rows that differ from a neighbour only in a fat or a dressing that nobody would name.
+const TOO_FINE =
+  /made with (?:margarine|animal fat|(?:light )?mayonnaise-type|light (?:creamy|Italian))|reduced sodium, cooked|^Rice, \w+, with .*(?:fat added|NS as to fat)$/;
 const CUPS_IN_A_MAIN_DISH = 1.5;
 
 /** The survey falls back on a cup or less of a main dish, which is far short of a plate. */
 function surveyServing(kind, unspecified, portions) {
   const cup = portions.find(({ label }) => label === '1 cup')?.grams;
-  const isServedByTheCup = portions.every(({ label }) => /cup|can|bowl|package|meal/.test(label));
+  const isServedByTheCup = portions.every(({ label }) =>
+    /cup|can|bowl|package|meal|container/.test(label),
+  );
   if (kind === 'dish' && cup && isServedByTheCup)
     return Math.min(cup * CUPS_IN_A_MAIN_DISH, 2 * (unspecified || cup));
   return unspecified || portions[0]?.grams || 100;
@@ -69,7 +74,7 @@ function surveyFoods(folder) {
       servingGrams: surveyServing(kind, unspecified, portions),
       timesReported: Number(reportsOf(row.food_code)[0]?.times_reported ?? 0),
       notes: row.additional_descriptions.replace(/\b(?:NS as to|not?|without|excl\w+) [^;]*/gi, ''),
-      listed: !NOT_FOR_ADULTS.test(row.description),
+      listed: !NOT_FOR_ADULTS.test(row.description) && !TOO_FINE.test(row.description),
     };
   });
 }
@@ -131,7 +136,11 @@ const britishFoods = (folder) =>
       kind: row.group.startsWith('Q') ? 'alcohol' : kind,
       portions: [],
       servingGrams,
-      listed: Boolean(pattern && row.kcal) && !/weighed|raw|uncooked/.test(row.description),
+      listed:
+        Boolean(pattern && row.kcal) &&
+        !/weighed|raw|uncooked|reduced fat|skimmed|(?:sunflower|vegetable|corn) oil|with butter,/.test(
+          row.description,
+        ),
     };
   });
 

@@ -19,42 +19,47 @@ const gap = (value, target) => Math.abs(Math.log((value + 5) / (target + 5)));
 const macrosFit = (figures, grams) =>
   massOf(figures) <= Math.min(1.05 * grams + 1, RANGES.grams.max);
 const kcalFit = (kcal, grams) => kcal <= MOST_KCAL_PER_GRAM.food * grams + 5;
-const agrees = (kcal, figures) => isNear(kcal, energyOf(figures), 0.25, 12);
+const agrees = (kcal, figures) => isNear(kcal, energyOf(figures), 0.25, 9);
 
-/** What the table knows of a name: its figures if it is plainly one food, and if it has alcohol. */
+/** What the table knows of a name: `per100g` is there only if it is plainly one food. */
 function lookUp(name) {
   const parts = mealParts(name);
   const foods = parts.filter(({ type }) => type === 'food');
   const isPlain =
     foods.length === 1 &&
     !foods[0].isDoubtful &&
+    !foods[0].hasFilling &&
     foods[0].misfit <= DOUBTFUL_MISFIT &&
     !parts.some(({ type }) => type === 'unknown' || type === 'variant');
   return {
     per100g: isPlain ? foods[0].food.per100g : undefined,
+    roughly: foods[0]?.food.per100g ?? MIXED_DISH_PER_100G,
     hasAlcohol: foods.some(({ entry }) => entry.kind === 'alcohol'),
   };
 }
 
-const arePer100g = (figures, per100g) =>
-  Boolean(per100g) &&
-  per100g.kcal > 10 &&
-  isNear(figures.kcal, per100g.kcal, 0.12, 2) &&
-  isNear(massOf(figures), massOf(per100g), 0.2, 1);
+/** Like the table's figures for 100 g, and too far from those for this weight to be chance. */
+function arePer100g(figures, grams, per100g) {
+  if (!(per100g?.kcal > 10)) return false;
+  const offBy = gap(figures.kcal, (per100g.kcal * grams) / 100);
+  const isAlike = (share) =>
+    isNear(figures.kcal, per100g.kcal, share, 1) &&
+    isNear(massOf(figures), massOf(per100g), share, 1);
+  return (offBy > Math.log(1.7) && isAlike(0.25)) || (offBy > Math.log(1.45) && isAlike(0.07));
+}
 
 /** Figures that agree with each other may still not be those of this weight. */
-function forTheWeight(figures, grams, { per100g }) {
+function forTheWeight(figures, grams, { per100g, roughly }) {
   const isPossible = macrosFit(figures, grams) && kcalFit(figures.kcal, grams);
-  const isFarFrom100g = grams >= 150 || grams <= 60;
+
   const fromTable = per100g && scaled(per100g, grams / 100);
-  if ((isFarFrom100g || !isPossible) && arePer100g(figures, per100g))
-    return scaled(figures, grams / 100);
+  if (arePer100g(figures, grams, per100g)) return scaled(figures, grams / 100);
   if (isPossible) {
     const isLeftEmpty = figures.kcal === 0 && per100g?.kcal > 15 && fromTable.kcal > 15;
     return isLeftEmpty ? fromTable : figures;
   }
   const couldBePer100g = macrosFit(figures, 100) && kcalFit(figures.kcal, 100);
-  return fromTable ?? scaled(couldBePer100g ? figures : MIXED_DISH_PER_100G, grams / 100);
+  return fromTable ?? scaled(couldBePer100g ? figures : roughly, grams / 100);
 }
 
 /** Alcohol has energy that no macro shows; fibre and polyols have less than other carbohydrate. */
@@ -67,25 +72,26 @@ function isExplained(figures, grams, { per100g, hasAlcohol }) {
     if (!expected) return kcal > 0 && kcal >= withoutCarbs + carbsG;
     return gap(kcal, expected.kcal) < 0.3 && gap(energy, energyOf(expected)) < 0.4;
   }
-  const couldBeADrink = hasAlcohol || (!per100g && proteinG + fatG < 1 && grams <= 100);
+  const couldBeADrink =
+    hasAlcohol || (!per100g && proteinG + fatG < 1 && !agrees(kcal / KJ_PER_KCAL, figures));
   const isInKj = expected && gap(kcal / KJ_PER_KCAL, expected.kcal) < 0.3;
   return couldBeADrink && !isInKj && kcal - energy <= MOST_KCAL_PER_GRAM.spirit * grams;
 }
 
 /** The energy and the macros disagree, so one of them is kept and the other made to fit it. */
-function reconciled(figures, grams, { per100g, hasAlcohol }) {
+function reconciled(figures, grams, { per100g, roughly, hasAlcohol }) {
   const { kcal } = figures;
   const energy = energyOf(figures);
-  const expected = per100g && (per100g.kcal * grams) / 100;
-  const isCloser = (one, other) => Boolean(per100g) && gap(one, expected) < gap(other, expected);
+  const expected = (roughly.kcal * grams) / 100;
+  const isCloser = (one, other) => gap(one, expected) < gap(other, expected);
   const macrosAreUsable = macrosFit(figures, grams) && energy > 0;
   const kcalIsUsable = kcalFit(kcal, grams) && kcal > 0;
 
   const fromKj = kcal / KJ_PER_KCAL;
   const isInKj =
     macrosAreUsable && !hasAlcohol
-      ? agrees(fromKj, figures) && !isCloser(kcal, fromKj)
-      : isCloser(fromKj, kcal);
+      ? agrees(fromKj, figures) && !(per100g && gap(kcal, expected) < 0.3)
+      : Boolean(per100g) && gap(fromKj, expected) < 0.3;
   if (isInKj && (macrosAreUsable || hasAlcohol)) return { ...figures, kcal: fromKj };
   if (macrosAreUsable && !(kcalIsUsable && isCloser(kcal, energy)))
     return { ...figures, kcal: energy };
@@ -93,7 +99,7 @@ function reconciled(figures, grams, { per100g, hasAlcohol }) {
   const ownShape = energy > 0 ? { ...figures, kcal: energy } : MIXED_DISH_PER_100G;
   const shape = per100g?.kcal > 0 ? per100g : ownShape;
   if (isInKj || kcalIsUsable) return scaled(shape, (isInKj ? fromKj : kcal) / shape.kcal);
-  return scaled(per100g ?? MIXED_DISH_PER_100G, grams / 100);
+  return scaled(roughly, grams / 100);
 }
 
 /** A weight that cannot be logged is worked out again from the energy. */

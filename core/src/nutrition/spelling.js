@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-const SHORTEST_MENDED = 4;
+const SHORTEST_MENDED = 3;
 const LONG_WORD = 7;
 
 const sortedLetters = (word) => [...word].sort().join('');
@@ -26,6 +26,8 @@ export function likeliestWord(forms, words, commonness) {
   for (const word of words) {
     if (word.length < 3 || Math.abs(word.length - typed.length) > 3) continue;
     const found = Math.min(...forms.map((form) => slips(form, word)));
+    // Three letters are one change from too many words, so they may only have lost or swapped one.
+    if (typed.length === SHORTEST_MENDED && word.length === SHORTEST_MENDED && found >= 1) continue;
     const keepsFirstLetter = word[0] === typed[0];
     if (found > (keepsFirstLetter ? allowed : allowed - 1)) continue;
     const cost = found - commonness(word) / 2;

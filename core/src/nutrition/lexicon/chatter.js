@@ -11,7 +11,7 @@ export const CHATTER = termSet(`
   if as at to for by into onto off out up down over under about around through thru after before
   during between along alongside inside outside near until till per than too also again already
   still even ever never always usually usual normal normally just only really very quite pretty
-  rather fairly kind kinda sort sorta bit lot load plenty much many more most less least enough
+  rather fairly kind kinda sort sorta lot load plenty much many more most less least enough
   some any all both each every other same own such like approx approximately roughly maybe perhaps
   probably possibly almost nearly exactly basically literally actually honestly definitely totally
   mostly mainly finally quickly ish say guess think thought reckon believe suppose remember know
@@ -43,6 +43,15 @@ export const CHATTER = termSet(`
   colleague coworker boss neighbour neighbor girl guy people babysitting good great nice lovely
   delicious amazing best bad awful decent proper healthy quick easy lazy busy tired sick hungry
   starving peckish full new old favourite favorite cheap fancy free entire single standard long
+  chat talk call phone laptop show episode telly binge book reading exam test deadline interview
+  appointment doctor dentist hospital church concert festival trip travel travelling commute
+  shopping mall spin swim hike bike ride jog training session exercise sleep nap wake sitting
+  standing waiting rushing rush hurry stress stressed bored sad hungover period cramp headache
+  energy fast fasting window month year minute moment end middle rest part sample taste tasted
+  tasting flavor super mega naughty guilty cheeky sneaky random weird fine love loved hate keen
+  caved resist offered handed baking stole swiped popped downed chugged scoffed wolfed washed
+  vending machine bodega diner bistro delivery delivered uber grand gran uncle cousin dog cat
+  innocent chipotle itsu leon wagamama sweetgreen nero
   starbucks costa pret greggs mcdonalds maccas kfc subway dominos nandos wendys dunkin panera
   tesco sainsburys aldi lidl waitrose coles woolies costco trader joes heinz kelloggs quaker alpro
 `);

@@ -1,4 +1,4 @@
-import { termSet } from '../words.js';
+import { termSet, termsOf } from '../words.js';
 
 /** Words that tie the parts of a name together: "mac and cheese", "beans on toast". */
 export const JOINERS = termSet('and with on in');
@@ -16,6 +16,7 @@ export const DESCRIPTORS = termSet(`
   crispy crunchy smooth soft hard firm thin thick lean boneless skinless skinon seedless spicy mild
   mature sharp strong weak salted unsalted unsweetened seasoned marinated undressed dry extra virgin
   white brown red green yellow black wild king free range runny restaurant bakery deli flavored
+  scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
 `);
 
 /** Words that change a food's figures, so a match that ignores one is a guess. */
@@ -40,4 +41,21 @@ export const FLAVOURED_FOODS = termSet(`
   creamer sauce dressing vinaigrette dip gravy chutney salsa hummus pesto oil vinegar broth stock
   chip cracker granola oatmeal ramen pho laksa noodle pasta congee biryani korma masala kebab gyro
   shawarma skewer satay samosa sushi nigiri sashimi fritter sausage meatball patty nugget dal bao
+  boba frappuccino mocha chai macaron mochi
 `);
+
+/** A word that means another food when one of its cues is near. */
+export const SENSES = [
+  ['chips', 'salsa guacamole queso', 'tortilla chips'],
+  ['chips', 'bag packet pack handful dip oz', 'potato crisps'],
+  ['beans', 'toast jacket heinz', 'baked beans'],
+  ['biscuit', 'gravy chicken', 'buttermilk biscuit'],
+  ['squash', 'glass pint ml', 'cordial'],
+  ['pepper', 'pinch teaspoon salt', 'black pepper'],
+  ['chili', 'pinch teaspoon garlic ginger lime', 'chili pepper'],
+  ['coconut milk', 'smoothie coffee cereal glass', 'coconut milk drink'],
+].map(([said, cues, meant]) => ({
+  said: termsOf(said).join(' '),
+  cues: termSet(cues),
+  meant: termsOf(meant).join(' '),
+}));

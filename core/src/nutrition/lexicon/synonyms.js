@@ -35,6 +35,6 @@ export const SYNONYMS = `
   tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
   g: gram, gramme, gr, gm, grm, gms | kg: kilo, kilogram, kgs | oz: ounce | lb: pound, lbs
   ml: milliliter, millilitre, mls, mil | l: liter, litre, ltr | floz: fl oz, fluid ounce
-  piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
+  black: blk | egg: egs | piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
   mini: miniature, fun size, bite size, funsize | jumbo: extra large, xl, king size
 `;

@@ -109,12 +109,19 @@ export function readAmount(terms, at) {
     return isBare ? { count: times.value, trails: true, next: times.next } : undefined;
   }
 
+  // "A bagel and a half."
+  const added = readAndAFraction(terms, at);
+  if (added && !/^(?!with$|and$|for$)\p{L}/u.test(terms[added.next] ?? ''))
+    return { count: added.value, adds: true, trails: true, next: added.next };
+
   const afterArticle = past(terms, at, ARTICLES);
   const counted = readCount(terms, afterArticle);
   let next = counted?.next ?? afterArticle;
   let count = counted?.value;
   const size = SIZES.has(terms[next]) ? terms[next++] : undefined;
-  const unit = UNITS.has(terms[next]) ? terms[next++] : undefined;
+  const word = counted && terms[next] === 'c' ? 'cup' : terms[next];
+  const unit = UNITS.has(word) ? word : undefined;
+  if (unit) next += 1;
   if (next === at || (next === at + 1 && UNITS.get(unit)?.exact)) return undefined;
 
   const extra = unit && readAndAFraction(terms, next);
@@ -127,4 +134,5 @@ export function readAmount(terms, at) {
 }
 
 export const isStated = (amount) => amount?.count !== undefined || Boolean(amount?.unit);
+export const isCut = ({ unit }) => UNITS.has(unit) && !UNITS.get(unit).ml && !UNITS.get(unit).loose;
 export const isExact = (amount) => Boolean(UNITS.get(amount?.unit)?.exact);

@@ -1,8 +1,8 @@
 // Settles what neighbouring words do to a food, before amounts are paired with foods.
-import { FILLED_DISHES } from '../lexicon/food-words.js';
+import { SENSES } from '../lexicon/food-words.js';
 import { termSet } from '../words.js';
 import { isStated } from './amounts.js';
-import { isDishWord } from './food-match.js';
+import { withFillings } from './fillings.js';
 
 /** A match that fits worse than this is offered only as a guess. */
 export const DOUBTFUL_MISFIT = 0.85;
@@ -10,7 +10,6 @@ export const DOUBTFUL_MISFIT = 0.85;
 const WITHIN_A_NEGATION = termSet('a an the any of have eat get want take add added extra my');
 const NOT_EATEN_BEFORE = termSet('place shop spot truck stall night break');
 const BEFORE_A_PRONOUN = termSet('the that this which');
-const NEVER_A_FILLING = termSet('toast bread rice chip fry fries');
 
 const asChatter = (part) => ({ ...part, type: 'chatter' });
 const isOneOf = (part, words) => part?.terms.every((term) => words.has(term));
@@ -30,42 +29,16 @@ function withModifiers(parts) {
   return merged;
 }
 
-const couldFlavour = (part) =>
-  part?.type === 'food' &&
-  !part.isPlural &&
-  !part.entry.own &&
-  !isDishWord(part.terms.at(-1)) &&
-  !isOneOf(part, NEVER_A_FILLING);
-
-/** How many of the parts before a dish only say what is in it: 3 for "leek and potato" soup. */
-function fillingLength(before, dish) {
-  const noun = dish.terms.at(-1);
-  if (dish.type !== 'food' || !isDishWord(noun)) return 0;
-  const isFilling = (part) => couldFlavour(part) && part.entry.kind === 'ingredient';
-  if (dish.terms.length === 1) return couldFlavour(before.at(-1)) ? 1 : 0;
-  if (!FILLED_DISHES.has(noun) || !dish.opensWithFilling) return 0;
-  if (isFilling(before.at(-1))) return 1;
-  const isWeighed = Boolean(before.findLast(({ type }) => type === 'amount')?.amount.unit);
-  const isPair = before.at(-1)?.terms[0] === 'and' && isFilling(before.at(-2));
-  return isPair && !(isWeighed && noun === 'salad') ? 2 : 0;
-}
-
-function withFillings(parts, table) {
-  const merged = [];
-  for (const part of parts) {
-    let dish = {
-      ...part,
-      opensWithFilling: table.byPhrase.get(part.terms[0])?.kind === 'ingredient',
-    };
-    for (let length; (length = fillingLength(merged, dish)) > 0;) {
-      const filling = merged.splice(-length);
-      const terms = [...filling, dish].flatMap((each) => each.terms);
-      const isDoubtful = dish.isDoubtful || dish.entry.kind === 'dish';
-      dish = { ...dish, terms, start: filling[0].start, opensWithFilling: true, isDoubtful };
-    }
-    merged.push(dish);
-  }
-  return merged;
+/** "Chips" beside salsa are tortilla chips, and "beans" on toast are baked. */
+function inItsSense(part, at, parts, table) {
+  const nearby = parts.slice(Math.max(0, at - 4), at + 4).flatMap(({ terms }) => terms);
+  const sense =
+    part.type === 'food' &&
+    !part.entry.own &&
+    SENSES.find(
+      ({ said, cues }) => said === part.terms.join(' ') && nearby.some((term) => cues.has(term)),
+    );
+  return sense ? { ...part, entry: table.byPhrase.get(sense.meant) } : part;
 }
 
 /** "No ketchup or mayo", "skipped the granola". */
@@ -99,5 +72,7 @@ function inContext(part, at, parts) {
   return isStated(part.amount) && (isPronoun || isVerb) ? asChatter(part) : part;
 }
 
-export const settled = (parts, table) =>
-  withFillings(withoutNegated(withModifiers(parts)).map(inContext), table);
+export function settled(parts, table) {
+  const eaten = withoutNegated(withModifiers(parts)).map(inContext);
+  return withFillings(eaten, table).map((part, at, all) => inItsSense(part, at, all, table));
+}

@@ -7,9 +7,14 @@ import { isGrammar, isModifier } from './tokens.js';
 const OWN_FOOD = -0.2;
 const REORDERED = 0.15;
 const NEARLY_THE_NAME = 0.22;
+const ANOTHER_WORD = 0.54;
+const WORSE_THAN_TWO_FOODS = 1.05;
 const WORST_FIT = 1.6;
 // A word on so few foods is a brand or a regional name, which says much though it fits no name.
 const TELLING_WORD_FOODS = 4;
+
+const isSmallWord = (term) => isGrammar(term) && !isModifier(term);
+const isJoined = (terms) => terms.some((term) => JOINERS.has(term));
 
 export const isDishWord = (term) => FILLED_DISHES.has(term) || FLAVOURED_FOODS.has(term);
 
@@ -32,16 +37,26 @@ function namedMatch(catalogue, terms, isList) {
   if (!entry) return undefined;
   const words = terms.filter((term) => isContent(term) || JOINERS.has(term));
   if (catalogue.byPhrase.has(words.join(' '))) return { entry, misfit: 0 };
-  return isList || terms.some(isGrammar) ? undefined : { entry, misfit: REORDERED };
+  return isList || terms.some(isSmallWord) ? undefined : { entry, misfit: REORDERED };
+}
+
+function runsLike(name, terms) {
+  const places = terms
+    .filter((term) => isContent(term) && !isModifier(term))
+    .map((term) => name.indexOf(term));
+  const isInOrder = places.every((place, at) => place > (places[at - 1] ?? -1));
+  return isInOrder && isJoined(name) === isJoined(terms);
 }
 
 function closestMatch(catalogue, terms, isList) {
   const content = terms.filter(isContent);
-  if (terms.includes(',') || content.every((term) => isGrammar(term) || isModifier(term)))
+  if (
+    terms.includes(',') ||
+    content.every((term) => isGrammar(term) || isModifier(term) || term.length < 3)
+  )
     return undefined;
   const words = content.map((term) => [term]);
-  const isJoined = (some) => some.some((term) => JOINERS.has(term));
-  const mustBeTheName = isList || terms.some(isGrammar);
+  const mustBeTheName = isList || terms.some(isSmallWord);
   const entries = entriesWithAll(catalogue, words);
   const said = new Set(content);
 
@@ -49,11 +64,16 @@ function closestMatch(catalogue, terms, isList) {
   for (const entry of entries) {
     const cost = misfit(entry, words, said);
     const isTheName =
-      cost - entry.rarity <= NEARLY_THE_NAME && isJoined(entry.names[0]) === isJoined(terms);
+      cost - entry.rarity <= NEARLY_THE_NAME && entry.names.some((name) => runsLike(name, terms));
     if ((isTheName || !(mustBeTheName || entry.own)) && !(best?.misfit <= cost))
       best = { entry, misfit: cost };
   }
-  if (!best || best.misfit <= WORST_FIT) return best;
+  if (!best) return undefined;
+  // "Mayo sandwich" is not a tuna mayo sandwich: leave it to be read as a sandwich with a filling.
+  const addsAFood =
+    isDishWord(terms.at(-1)) && terms.length > 1 && best.misfit - best.entry.rarity > ANOTHER_WORD;
+  if (best.misfit <= WORST_FIT)
+    return addsAFood ? { ...best, misfit: Math.max(best.misfit, WORSE_THAN_TWO_FOODS) } : best;
   const isTelling = content.length === 1 && entries.length <= TELLING_WORD_FOODS;
   return isTelling ? { ...best, misfit: WORST_FIT } : undefined;
 }

@@ -1,7 +1,7 @@
 // Gives each amount to the food before it or the food after it. "Oats 50g milk 200ml" and "50g oats
 // 200ml milk" differ only at their ends, so the choice is made for the whole meal at once.
-import { isExact, isStated } from './amounts.js';
-import { weigh } from './weights.js';
+import { isCut, isExact, isStated } from './amounts.js';
+import { suits, weigh } from './weights.js';
 
 // What it costs for an amount to reach its food across a part of each type.
 const FORWARD = { stop: Infinity, joiner: Infinity, negated: Infinity, pause: 2.6, unknown: 0.4 };
@@ -11,6 +11,8 @@ const FURTHEST_BACK = 3;
 const LEFT_OVER = { numbered: 5, unnumbered: 2.2, article: 0.7 };
 const PER_LOG_OF_A_SERVING = 0.2;
 const MOST_UNLIKELY = 0.8;
+const FOREIGN_UNIT = 0.3;
+const MOST_OF_AN_ADDITION = { grams: 170, servings: 6 };
 
 const isNumbered = (amount) => amount.count !== undefined;
 const across = (between, costs) =>
@@ -18,7 +20,10 @@ const across = (between, costs) =>
 
 function unlikeliness(amount, mention) {
   const distance = Math.abs(Math.log(weigh(amount, mention).grams / mention.food.servingGrams));
-  return Math.min(MOST_UNLIKELY, PER_LOG_OF_A_SERVING * distance || 0);
+  return (
+    Math.min(MOST_UNLIKELY, PER_LOG_OF_A_SERVING * distance || 0) +
+    (suits(amount, mention) ? 0 : FOREIGN_UNIT)
+  );
 }
 
 function forwardCost(amount, between) {
@@ -37,13 +42,36 @@ function backwardCost(amount, between, following) {
   return Math.min(FURTHEST_BACK, across(between, BACKWARD)) + (usuallyTrails ? 0.02 : 0.6);
 }
 
+const foodBefore = (at, parts) =>
+  parts.findLastIndex(({ type }, index) => index < at && type === 'food');
+
+/** "Pasta with pesto 300g" is not 300 g of pesto. */
+function weighsTheWholeDish(amount, at, parts) {
+  const isAddition = parts[at - 1]?.type === 'joiner' && parts[at - 2]?.type === 'food';
+  if (!isAddition) return false;
+  const { grams } = weigh(amount, parts[at]);
+  return (
+    grams >
+    Math.max(MOST_OF_AN_ADDITION.grams, MOST_OF_AN_ADDITION.servings * parts[at].food.servingGrams)
+  );
+}
+
 function choicesFor(at, parts) {
   const { amount } = parts[at];
-  const before = parts.findLastIndex(({ type }, index) => index < at && type === 'food');
+  const nearest = foodBefore(at, parts);
+  const before = weighsTheWholeDish(amount, nearest, parts) ? foodBefore(nearest, parts) : nearest;
+  // "Celery stalks", "salmon fillet": a cut named straight after a food is that food's.
+  const isItsCut =
+    nearest >= 0 &&
+    nearest === at - 1 &&
+    parts[at].terms.length === 1 &&
+    isCut(amount) &&
+    !amount.leads;
+  if (isItsCut) return [{ to: nearest, cost: 0 }];
   const after = parts.findIndex(({ type }, index) => index > at && type === 'food');
   const leftOver = isStated(amount) || amount.size ? 'unnumbered' : 'article';
   const reaches = [
-    { to: before, cost: backwardCost(amount, parts.slice(before + 1, at), parts[at + 1]) },
+    { to: before, cost: backwardCost(amount, parts.slice(nearest + 1, at), parts[at + 1]) },
     { to: after, cost: forwardCost(amount, parts.slice(at + 1, after)) },
   ];
   return [
@@ -83,6 +111,7 @@ function cheapestPairs(parts) {
 
 function combined(first, second) {
   const [exact, other] = isExact(second) ? [second, first] : [first, second];
+  if (second.adds) return { ...first, count: (first.count ?? 1) + second.count };
   const isShareOfIt = second.count < 1 && !second.unit;
   if (isShareOfIt) return { ...first, count: (first.count ?? 1) * second.count };
   if (isExact(exact))
@@ -98,9 +127,9 @@ function combined(first, second) {
 export function paired(parts, text) {
   const result = parts.map((part) => ({ ...part }));
   for (const { at, to } of cheapestPairs(parts)) {
-    const { start, end } = parts[at];
+    const { start, end, isPlural } = parts[at];
     const isEach = parts[at + 1]?.terms[0] === 'each';
-    const amount = { ...parts[at].amount, isEach, typed: text.slice(start, end) };
+    const amount = { ...parts[at].amount, isEach, isPlural, typed: text.slice(start, end) };
     result[at].isUsed = true;
     result[to].amount = result[to].amount ? combined(result[to].amount, amount) : amount;
     // "Two ounces each of brie and baguette."

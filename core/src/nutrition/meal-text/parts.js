@@ -59,7 +59,8 @@ export function partsOf(tokens, catalogues) {
   for (let at = 0; at < tokens.length; at = cheapest[at].part.next) {
     const { next, ...part } = cheapest[at].part;
     const { end, isPlural } = tokens[next - 1];
-    parts.push({ ...part, terms: terms.slice(at, next), start: tokens[at].start, end, isPlural });
+    const { start, isMended } = tokens[at];
+    parts.push({ ...part, terms: terms.slice(at, next), start, end, isPlural, isMended });
   }
   return parts;
 }

@@ -3,6 +3,8 @@ import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { cataloguesWith, foodOf } from '../catalogue.js';
 import { amountOutOfRange, GUESS, isLoggable, itemOf } from '../items.js';
+import { UNITS } from '../lexicon/units.js';
+import { termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { DOUBTFUL_MISFIT, settled } from './context.js';
 import { paired } from './pairing.js';
@@ -14,11 +16,21 @@ import { weigh } from './weights.js';
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
 const MILK_IN_A_HOT_DRINK_GRAMS = 30;
 const HEAVIEST_PAIR_GRAMS = 260;
+const LONGEST_DOUBTFUL_TYPO = 4;
+const SHAKY_MISFIT = 0.6;
+const FAR_FETCHED_MISFIT = 1.3;
+const BEFORE_A_FOOD = termSet(
+  'had have having ate drank got some of just also breakfast lunch dinner snack',
+);
 
-/** With no amount said: a serving, two of something small and plural, or a splash in her tea. */
-function guessedGrams({ food, entry, isPlural }, before) {
-  if (entry.kind === 'milk' && before.some((other) => other.entry.kind === 'brew'))
-    return MILK_IN_A_HOT_DRINK_GRAMS;
+function isSplashOfMilk({ entry, amount }, before) {
+  const drink = before.findLast((other) => other.entry.kind !== 'topping');
+  const isMeasured = isStated(amount) && !UNITS.get(amount.unit)?.loose;
+  return entry.kind === 'milk' && drink?.entry.kind === 'brew' && !isMeasured;
+}
+
+/** With no amount said: a serving, or two of something small and plural. */
+function guessedGrams({ food, isPlural }) {
   const [{ label, grams }] = food.portions;
   const isPair = isPlural && label !== '1 serving' && 2 * grams <= HEAVIEST_PAIR_GRAMS;
   return Math.max(food.servingGrams, isPair ? 2 * grams : 0);
@@ -39,22 +51,40 @@ function statedWeight(mention) {
 function weightOf(mention, before, usualGrams) {
   const { amount, food } = mention;
   const usual = usualGrams[food.id];
+  if (isSplashOfMilk(mention, before)) return { grams: MILK_IN_A_HOT_DRINK_GRAMS, isGuess: true };
   if (!isStated(amount) && !amount?.size && isLoggable(usual)) return { grams: usual };
-  return amount ? statedWeight(mention) : { grams: guessedGrams(mention, before), isGuess: true };
+  return amount ? statedWeight(mention) : { grams: guessedGrams(mention), isGuess: true };
 }
 
-function itemFor(mention, before, usualGrams) {
-  const { grams, isGuess } = weightOf(mention, before, usualGrams);
-  const isSure = !isGuess && !mention.isDoubtful && mention.misfit <= DOUBTFUL_MISFIT;
+/** A dish that the table knows only in general keeps her words: "Carrot and coriander soup". */
+function nameOf({ food, hasFilling, isMended }, typed) {
+  const words = typed.replace(/\s+/g, ' ');
+  const keepsHerWords = hasFilling && !isMended && words.length <= TEXT_LIMITS.name;
+  return keepsHerWords ? words[0].toUpperCase() + words.slice(1) : food.name;
+}
+
+function itemFor(mention, { grams, isGuess }, text) {
+  const typed = text.slice(mention.start, mention.end);
+  const isLongShot = mention.isMended && typed.length <= LONGEST_DOUBTFUL_TYPO;
+  const isSure =
+    !isGuess && !isLongShot && !mention.isDoubtful && mention.misfit <= DOUBTFUL_MISFIT;
   const confidence = isExact(mention.amount) ? CONFIDENCE.weighed : CONFIDENCE.counted;
-  return { ...itemOf(mention.food, grams), confidence: isSure ? confidence : GUESS };
+  return {
+    ...itemOf(mention.food, grams),
+    name: nameOf(mention, typed),
+    confidence: isSure ? confidence : GUESS,
+  };
 }
 
-/** A poor match with no amount beside it is more likely an ordinary word than a food. */
-const unlessFarFetched = (part) =>
-  part.type === 'food' && part.misfit > 1.5 * DOUBTFUL_MISFIT && !part.amount
-    ? { ...part, type: 'unknown' }
-    : part;
+/** A poor match with no amount, above all in running talk, is likelier an ordinary word. */
+function unlessFarFetched(part, at, parts) {
+  if (part.type !== 'food' || isStated(part.amount)) return part;
+  const before = parts[at - (part.amount ? 2 : 1)];
+  const isInTalk = before?.type === 'chatter' && !BEFORE_A_FOOD.has(before.terms[0]);
+  const isShaky = part.misfit > SHAKY_MISFIT || (part.isMended && part.terms.length === 1);
+  const isFarFetched = (isInTalk && isShaky) || (!part.amount && part.misfit > FAR_FETCHED_MISFIT);
+  return isFarFetched ? { ...part, type: 'unknown' } : part;
+}
 
 function unreadPhrases(parts, text) {
   const spans = [];
@@ -90,7 +120,9 @@ export function readMealText(text, { ownFoods = [], usualGrams = {} } = {}) {
   const foods = countedOnce(parts);
   if (foods.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
   return {
-    items: foods.map((food, at) => itemFor(food, foods.slice(Math.max(0, at - 2), at), usualGrams)),
+    items: foods.map((food, at) =>
+      itemFor(food, weightOf(food, foods.slice(0, at), usualGrams), text),
+    ),
     unread: unreadPhrases(parts, text),
   };
 }

@@ -8,7 +8,10 @@ const BREADS = 'bread toast bun roll sourdough rye wheat wholemeal multigrain ci
 const COMES_WITH = [
   ['cake cupcake doughnut brownie roll bun', 'icing buttercream'],
   ['sandwich toasty sub blt melt burger hamburger cheeseburger hotdog wrap taco burrito', BREADS],
-  ['latte cappuccino mocha flat cortado cocoa chai hot milkshake frappuccino', 'milk'],
+  ['latte cappuccino mocha flat cortado cocoa chai chocolate milkshake frappuccino', 'milk'],
+  ['burrito poke bibimbap', 'rice bean chicken beef steak pork salmon tuna cheese vegetable'],
+  ['smoothie', 'fruit banana berry strawberry blueberry mango spinach kale milk yogurt'],
+  ['stirfry curry', 'sauce vegetable'],
   ['tuna sardine', 'water brine'],
   ['pizza quesadilla cheeseburger lasagna nacho', 'cheese mozzarella'],
   ['ramen pho laksa', 'noodle broth beef chicken pork tofu'],
@@ -21,32 +24,39 @@ const BUILT_FROM = [
   ['sandwich toasty wrap', BREADS],
   ['shake', 'whey protein powder'],
 ].map(dishRule);
+const ASIDE = /(?:the (?:kind|one) with|\( the)$/;
 const OPENS_A_LIST = new Set([':', '-', '–', '—', '(', '=', 'made', 'using', 'of']);
 
 const links = (rules, dish, part) =>
   rules.some(
     ({ dishes, parts }) =>
-      dish.terms.some((term) => dishes.has(term)) && parts.has(part.terms.at(-1)),
+      [...dish.terms, ...dish.entry.names[0]].some((term) => dishes.has(term)) &&
+      parts.has(part.terms.at(-1)),
   );
 
 /** "Fish and chips: 1 cod, 250 g chips", "a smoothie with 1 banana and 200 ml milk". */
-function isHeading(food, [first, second]) {
-  if (!isStated(first?.amount) || first.lead.includes('and')) return false;
+function isHeading(food, [first, ...rest]) {
+  if (!first) return false;
+  if (!isStated(first.amount))
+    return (
+      first.lead.join() === 'and' && /^[:–—-]$/.test(rest[0]?.lead[0]) && isHeading(first, rest)
+    );
+  if (first.lead.includes('and')) return false;
   if (links(BUILT_FROM, food, first)) return true;
   const opensAList = OPENS_A_LIST.has(first.lead[0]);
   const isBlended = food.terms.at(-1) === 'smoothy' && first.lead[0] === 'with';
-  return (opensAList || isBlended) && isStated(second?.amount);
+  return (opensAList || isBlended) && isStated(rest[0]?.amount);
 }
 
-/** "A cupcake with icing", "a ham sandwich on rye". */
-function isPartOf(food, host) {
-  if (!host) return false;
-  const says = (word) => food.lead.includes(word);
-  return ['with', 'on', 'in'].some(says) && !says('and') && links(COMES_WITH, host, food);
+/** "A cupcake with icing", "potato salad, the kind with egg and mayo". */
+function isPartOf(host, food, before) {
+  const lead = food.lead.join(' ');
+  const continues = before.isPart && /^(?:,|and|, and)$/.test(lead);
+  const isAdded = /^(?:made )?(?:with|on|in)\b/.test(lead);
+  return continues
+    ? before.isAside || links(COMES_WITH, host, food)
+    : ASIDE.test(lead) || (isAdded && links(COMES_WITH, host, food));
 }
-
-/** "Potato salad, the kind with egg and mayo." */
-const opensAnAside = (lead) => /(?:the (?:kind|one) with|\( the)$/.test(lead.join(' '));
 
 /** "We made pancakes and I had three pancakes." */
 const isSaidAgain = (food, others) =>
@@ -57,26 +67,27 @@ const isSaidAgain = (food, others) =>
       other.entry === food.entry,
   );
 
-/** The foods to log. Each has `lead`, the terms between it and the food before. */
-export function countedOnce(parts) {
+/** Each food with `lead`, the terms between it and the food before, and whether it `isPart` of one. */
+function foodsWithLeads(parts) {
   const foods = [];
   let lead = [];
   for (const part of parts) {
     if (part.type === 'food') {
-      const continuesAside = foods.at(-1)?.isAside && lead.join() === 'and';
-      const isAside = foods.length > 0 && (opensAnAside(lead) || continuesAside);
-      foods.push({ ...part, lead, isAside });
+      const before = foods.at(-1);
+      const host = foods.findLast(({ isPart }) => !isPart);
+      const isPart = Boolean(before) && isPartOf(host, { ...part, lead }, before);
+      const isAside = isPart && (before.isAside || ASIDE.test(lead.join(' ')));
+      foods.push({ ...part, lead, isPart, isAside });
     }
     lead = part.type === 'food' ? [] : [...lead, ...part.terms];
   }
-  return foods.filter(
-    (food, at) =>
-      isStated(food.amount) ||
-      !(
-        food.isAside ||
-        isHeading(food, foods.slice(at + 1)) ||
-        isPartOf(food, foods[at - 1]) ||
-        isSaidAgain(food, foods)
-      ),
-  );
+  return foods;
 }
+
+/** The foods to log. One with a stated amount always is. */
+export const countedOnce = (parts) =>
+  foodsWithLeads(parts).filter(
+    (food, at, foods) =>
+      isStated(food.amount) ||
+      !(food.isPart || isHeading(food, foods.slice(at + 1)) || isSaidAgain(food, foods)),
+  );

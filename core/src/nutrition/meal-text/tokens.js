@@ -22,6 +22,9 @@ const IMPLIED_NOUNS = [
   ['powder', 'scoop', 'protein'],
 ].map(([noun, units, kinds]) => ({ noun, units: termSet(units), kinds: termSet(kinds) }));
 
+const QUALIFIER = /^(?:wholemeal|multigrain|greek|semiskimmed)$|%$/;
+const SQUEEZED = /juice (?:of|from) (?:\S+ ){0,3}(?:lemon|lime)/;
+
 const GRAMMAR = [CHATTER, NEGATIONS, TURNS, JOINERS, PARTICLES, AMOUNT_WORDS];
 const MODIFIERS = [DESCRIPTORS, VARIANTS];
 const MENDABLE = [...AMOUNT_WORDS, ...DESCRIPTORS, ...VARIANTS];
@@ -39,20 +42,61 @@ function withImpliedNoun(token, at, tokens) {
   return implied ? [token, { ...token, term: implied.noun }] : [token];
 }
 
+/** "Juice of half a lemon" becomes "half a lemon juice", whose portions count lemons. */
+function withJuiceLast(token, at, tokens) {
+  const phrase = (from, to) =>
+    tokens
+      .slice(Math.max(0, from), to)
+      .map(({ term }) => term)
+      .join(' ');
+  const opensIt = (from) => phrase(from, from + 6).search(SQUEEZED) === 0;
+  if (opensIt(at) || opensIt(at - 1)) return [];
+  const isSqueezed = /^(?:lemon|lime)$/.test(token.term) && SQUEEZED.test(phrase(at - 5, at + 1));
+  return isSqueezed
+    ? [
+        { ...token, isPlural: false },
+        { ...token, term: 'juice' },
+      ]
+    : [token];
+}
+
+/** The comma of "bread, wholemeal" and the bracket of "pasta (dry)" do not end the food. */
+function setsOffAQualifier(at, tokens) {
+  if (!/^[,(]$/.test(tokens[at].term) || isGrammar(tokens[at - 1]?.term ?? '')) return false;
+  const rest = tokens
+    .slice(at + 1)
+    .map(({ term }) => term)
+    .concat('');
+  const length = rest.findIndex((term) => !isModifier(term) && !QUALIFIER.test(term));
+  return length > 0 && /^(?:\P{L}|weight$|in$|$)/u.test(rest[length]);
+}
+
 export function mealTokens(text, catalogues) {
   const blanked = NOT_AMOUNTS.reduce(
     (rest, pattern) => rest.replace(pattern, (found) => ' '.repeat(found.length)),
     text,
   );
+  const mendedWords = new Map();
   const mended = (word) => {
     const stem = stemOf(word);
     const isKnown = isGrammar(stem) || isModifier(stem) || isFoodWord(catalogues, stem);
-    return isKnown ? stem : (mendedStem(catalogues, word, MENDABLE) ?? stem);
+    if (isKnown) return stem;
+    const typed = folded(word);
+    if (!mendedWords.has(typed))
+      mendedWords.set(typed, mendedStem(catalogues, word, { also: MENDABLE, never: CHATTER }));
+    return mendedWords.get(typed) ?? stem;
   };
   return tokensOf(blanked, mended)
     .map((token) => {
       const typed = folded(text.slice(token.start, token.end));
-      return { ...token, typed, isPlural: /[^su]s$/.test(typed) };
+      return {
+        ...token,
+        typed,
+        isPlural: /..[^su]s$/.test(typed),
+        isMended: mendedWords.has(typed),
+      };
     })
-    .flatMap(withImpliedNoun);
+    .filter((_, at, tokens) => !setsOffAQualifier(at, tokens))
+    .flatMap(withImpliedNoun)
+    .flatMap(withJuiceLast);
 }

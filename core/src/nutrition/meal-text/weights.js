@@ -38,8 +38,12 @@ function sized(portions, size) {
   return match?.grams ?? usual.grams * (size?.factor ?? 1);
 }
 
-function gramsOfOne({ count = 1, size }, { food, terms }) {
+function gramsOfOne({ count = 1, size }, { food, terms, isPlural }) {
   const [counted] = food.portions;
+  // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
+  const isMorsel = counted.grams < food.servingGrams / (isPlural ? 3 : 100);
+  if (count <= 1 && isMorsel) return food.servingGrams * (SIZES.get(size)?.factor ?? 1);
+
   // "A three egg omelette" counts eggs.
   const byEgg = count > 1 && terms[0] === 'egg' ? ['egg'] : [];
   const asWhole = count <= 1 && WHOLES.has(terms.at(-1)) ? [terms.at(-1)] : [];
@@ -74,13 +78,25 @@ function gramsOfUnit(amount, mention) {
   const { exact, labels = [] } = UNITS.get(name);
   const size = SIZES.get(amount.size);
   const own = exact ? [] : labelled(mention.food.portions, [name, ...labels]);
+  // Snacks come in bags of three sizes, and the one without a word for it is the small one.
+  if (!size && own.length > 1 && says(own[0], 'bag')) return sized(own, SIZES.get('small'));
   return own.length > 0 ? sized(own, size) : gramsOfMeasure(name, mention) * (size?.factor ?? 1);
+}
+
+/** Whether the food is ever had in this unit: bread comes in slices, and soup does not. */
+export function suits({ unit }, { food }) {
+  const { exact, labels = [] } = UNITS.get(unit) ?? {};
+  return !unit || exact || unit in ML || labelled(food.portions, [unit, ...labels]).length > 0;
 }
 
 /** The weight of an amount of a mentioned food, and whether it is more guessed than said. */
 export function weigh(amount, mention) {
   const { count = 1, unit } = amount;
-  if (unit) return { grams: count * gramsOfUnit(amount, mention), isGuess: UNITS.get(unit).loose };
+  // "Apple slices" gives no number, and "two bits of toast" are pieces.
+  if (unit && amount.isPlural && amount.count === undefined)
+    return { grams: mention.food.servingGrams, isGuess: true };
+  if (unit && !(unit === 'bit' && count > 1))
+    return { grams: count * gramsOfUnit(amount, mention), isGuess: UNITS.get(unit).loose };
 
   const one = gramsOfOne(amount, mention);
   const isByTheServing = says(mention.food.portions[0], 'serving') && !mention.food.own;
