@@ -1,0 +1,26 @@
+import { HOUR } from '@demilune/core/dates';
+import { Problem } from '@demilune/core/problems';
+import { FieldValue } from 'firebase-admin/firestore';
+
+/** Stops only a flood, as many people may share an address. The limits that matter are stored. */
+export const SIGNED_OUT_RATE = { calls: 300, seconds: 60 };
+
+export const secondsUntil = (instant, now) => Math.ceil((instant - now) / 1000);
+
+export const tooManyUntil = (instant, now) =>
+  new Problem('tooManyRequests', { retryAfterSeconds: secondsUntil(instant, now) });
+
+export function refuseIfOff(method, { signIn }) {
+  if (!signIn.methods[method]) throw new Problem('signInMethodOff');
+}
+
+/** Counts one more of the caller's `attempts` (codes, guesses or challenges) in this hour. */
+export async function countAgainstCaller(attempts, caller, { db, now, signIn }) {
+  const at = now();
+  const discardAt = (Math.floor(at / HOUR) + 1) * HOUR;
+  const tally = db.collection('signInCallers').doc(signIn.fingerprint(caller, discardAt));
+  // Adding first and reading after needs no lock, and can only err on the strict side.
+  await tally.set({ [attempts]: FieldValue.increment(1), discardAt }, { merge: true });
+  const count = (await tally.get()).get(attempts);
+  if (count > signIn.hourlyLimitsByCaller[attempts]) throw tooManyUntil(discardAt, at);
+}
