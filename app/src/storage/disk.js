@@ -1,7 +1,7 @@
 import { Problem } from '@demilune/core/problems';
 
-// AsyncStorage has no error codes. These are the words of SQLite, iOS and the browsers.
-const OUT_OF_SPACE = /SQLITE_FULL|disk is full|no space|out of space|enough space|quota/i;
+// AsyncStorage has no error codes. These are the words of Android and the browsers; iOS gives none.
+const OUT_OF_SPACE = /SQLITE_FULL|disk is full|no space|quota/i;
 
 async function reading(read) {
   try {

@@ -58,7 +58,7 @@ export async function storePush(db, uid, items) {
     items.forEach(({ collection, record }, at) => {
       const held = recordIn(collection, snapshots[at]);
       const merged = mergeCopies(held ?? record, record);
-      if (held && isSameCopy(held, merged)) return;
+      if (held && snapshots[at].get('seq') && isSameCopy(held, merged)) return;
       counters[collection] += 1;
       const seq = counters[collection];
       transaction.set(refs[at], { ...merged, seq });

@@ -18,8 +18,8 @@ function settle(held, incoming, { fromServer }) {
 
 /**
  * Works out where `records`, her own edits or the server's, go on a shelf that has their slots
- * loaded. It gives `changes` (`{ before, after }`) and three maps of slot to entries: `grown`, to
- * write first; `pruned`, without the copies that have moved away; and `final`, both together.
+ * loaded. It gives `changes` (`{ before, after }`), `homes` (id to slot) and three maps of slot to
+ * entries: `grown`, to write first; `pruned`, less the copies that moved away; and `final`, both.
  */
 export function planPlacing(shelf, records, origin) {
   const grown = new Map();
@@ -54,5 +54,5 @@ export function planPlacing(shelf, records, origin) {
     if (!pruned.has(slot)) pruned.set(slot, new Map(entriesAt(slot)));
     pruned.get(slot).delete(id);
   }
-  return { changes, grown, pruned, final: new Map([...grown, ...pruned]) };
+  return { changes, homes, grown, pruned, final: new Map([...grown, ...pruned]) };
 }

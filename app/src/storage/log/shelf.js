@@ -8,9 +8,6 @@ export function createShelf({ collection, catalogue: opened, disk, keys, newId }
   const homes = new Map();
   let catalogue = opened;
 
-  const catalogueWrite = (next) => [[keys.catalogue(collection), JSON.stringify(next)]];
-  const catalogueChange = (next) =>
-    JSON.stringify(next) === JSON.stringify(catalogue) ? [] : catalogueWrite(next);
   const partitionWrites = (bySlot) =>
     [...bySlot].map(([slot, entries]) => [
       keys.partition(collection, slot),
@@ -18,15 +15,11 @@ export function createShelf({ collection, catalogue: opened, disk, keys, newId }
     ]);
   const asLoaded = (slots) => new Map([...slots].map((slot) => [slot, partitions.get(slot)]));
 
-  function hold(slot, entries) {
-    partitions.set(slot, entries);
-    for (const id of entries.keys()) homes.set(id, slot);
-  }
-
+  /** Makes `next` the catalogue, and gives the write that this calls for, if any. */
   function adopt(next) {
-    const write = catalogueChange(next);
+    const [lastText, text] = [JSON.stringify(catalogue), JSON.stringify(next)];
     catalogue = next;
-    return write;
+    return text === lastText ? [] : [[keys.catalogue(collection), text]];
   }
 
   return {
@@ -39,7 +32,8 @@ export function createShelf({ collection, catalogue: opened, disk, keys, newId }
     /** Takes in a partition's stored text, and says whether it was sound. */
     absorb(slot, text) {
       const { entries, damaged } = parsePartition(collection, slot, text);
-      hold(slot, entries);
+      partitions.set(slot, entries);
+      for (const id of entries.keys()) homes.set(id, slot);
       return !damaged;
     },
 
@@ -53,19 +47,19 @@ export function createShelf({ collection, catalogue: opened, disk, keys, newId }
 
     /** Stores records in an order that a kill can cut anywhere, and gives what changed. */
     async place(records, origin) {
-      const { changes, grown, pruned, final } = planPlacing(this, records, origin);
+      const { changes, homes: newHomes, grown, pruned, final } = planPlacing(this, records, origin);
       if (final.size === 0) return changes;
 
-      const wide = adopt(widened(catalogue, final, { hasMoves: pruned.size > 0 }));
-      await disk.tidy(wide);
+      await disk.tidy(adopt(widened(catalogue, final, { hasMoves: pruned.size > 0 })));
       try {
-        if (grown.size > 0) await disk.write(partitionWrites(grown));
+        await disk.write(partitionWrites(grown));
       } catch (error) {
-        // Some of several partitions may have been written, and she is told that none was.
-        if (grown.size > 1) await disk.tidy(partitionWrites(asLoaded(grown.keys())));
+        // Part of it may have been written, and she is told that none was.
+        await disk.tidy(partitionWrites(asLoaded(grown.keys())));
         throw error;
       }
-      for (const [slot, entries] of final) hold(slot, entries);
+      for (const [slot, entries] of final) partitions.set(slot, entries);
+      for (const [id, slot] of newHomes) homes.set(id, slot);
       await disk.tidy(partitionWrites(pruned), adopt(narrowed(catalogue, final)));
       return changes;
     },

@@ -49,35 +49,37 @@ export async function openShelves({ disk, keys, texts, newId }) {
   async function read(queries) {
     const answers = queries.map(([collection, range]) => select(shelves.get(collection), range));
     if (answers.every(({ records }) => records)) return answers.map(({ records }) => records);
-    await load(queries.map(([collection], at) => [shelves.get(collection), answers[at].missing]));
+    await load(
+      queries.map(([collection], at) => [shelves.get(collection), answers[at].missing ?? []]),
+    );
     return read(queries);
   }
 
-  async function place(collection, records, origin) {
+  /** Loads every partition that can hold a copy of one of `records`, and gives their shelf. */
+  async function shelfHolding(collection, records) {
     const shelf = shelves.get(collection);
-    // A copy filed where the server has never seen it is one that is still unsent.
-    const unsent = origin.fromServer ? slotsIn(shelf.catalogue().unsent) : [];
     const named = records.flatMap((record) => slotsFiledUnder(collection, record));
-    await load([[shelf, [...named, ...unsent]]]);
-    return shelf.place(records, origin);
+    // A copy filed where the server has never seen it is one that is still unsent.
+    await load([[shelf, [...named, ...slotsIn(shelf.catalogue().unsent)]]]);
+    return shelf;
   }
 
+  const place = async (collection, records, origin) =>
+    (await shelfHolding(collection, records)).place(records, origin);
+
   /** The copy now held of `record`, which may be a deletion marker. */
-  async function find(collection, record) {
-    const shelf = shelves.get(collection);
-    await load([[shelf, slotsFiledUnder(collection, record)]]);
-    return shelf.find(record.id);
-  }
+  const find = async (collection, record) =>
+    (await shelfHolding(collection, [record])).find(record.id);
 
   async function finishMoves(shelf) {
     const slots = [...slotsIn(shelf.catalogue().moving)];
     if (slots.length === 0) return;
     await load([[shelf, slots]]);
-    const moved = slots
-      .flatMap((slot) => [...shelf.loaded(slot).values()])
-      .filter(({ record }) => record.formerDates);
-    for (const { record, pending } of moved)
-      await place(shelf.collection, [record], { fromServer: !pending });
+    const records = slots.flatMap((slot) =>
+      [...shelf.loaded(slot).values()].map(({ record }) => record),
+    );
+    const moved = records.filter(({ formerDates }) => formerDates);
+    await place(shelf.collection, moved, { fromServer: false });
     await shelf.review(slots);
   }
 

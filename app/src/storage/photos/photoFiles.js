@@ -1,9 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 async function copyInto(file, uri) {
-  if (uri.startsWith('data:'))
-    await file.write(uri.slice(uri.indexOf(',') + 1), { encoding: 'base64' });
-  else if (uri.startsWith('http')) await File.downloadFileAsync(uri, file, { idempotent: true });
+  if (uri.startsWith('data:')) file.write(uri.slice(uri.indexOf(',') + 1), { encoding: 'base64' });
   else await new File(uri).copy(file, { overwrite: true });
 }
 
