@@ -1,3 +1,28 @@
+import { firebasePorts } from '@demilune/functions/src/platform/firebasePorts.js';
 import { Router } from 'express';
+import { createMember } from './createMember.js';
+import { believableHistory } from './history.js';
 
-export const loginRoutes = () => Router();
+const PERSONAS = {
+  free: { email: 'free@example.com', days: 3 },
+  subscriber: { email: 'subscriber@example.com', days: 60, subscriber: true },
+};
+
+export function loginRoutes() {
+  const firebase = firebasePorts();
+  const loginOf = async (uid) => ({ uid, token: await firebase.auth.createCustomToken(uid) });
+
+  async function accountOf({ email, days, subscriber }) {
+    const { users } = await firebase.auth.getUsers([{ email }]);
+    const records = believableHistory({ days, now: firebase.now() });
+    return users[0]?.uid ?? createMember({ email, records, subscriber }, firebase);
+  }
+
+  return Router()
+    .post('/', async ({ body }, response) =>
+      response.json(await loginOf(await createMember(body, firebase))),
+    )
+    .post('/:persona', async ({ params }, response) =>
+      response.json(await loginOf(await accountOf(PERSONAS[params.persona]))),
+    );
+}

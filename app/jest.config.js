@@ -1,0 +1,43 @@
+const SHIPPED_UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@?expo',
+  '@?firebase',
+  '@bugsnag',
+  '@gluestack',
+  '@gorhom',
+  '@legendapp',
+  '@shopify',
+  'd3-',
+  'lucide-react-native',
+  'p-limit',
+  'yocto-queue',
+];
+
+const babelFor = (platform) => [
+  'babel-jest',
+  {
+    presets: ['expo/internal/babel-preset'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  },
+];
+
+const phone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  transform: { '\\.[jt]sx?$': babelFor(platform), '\\.mjs$': babelFor(platform) },
+  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js'],
+});
+
+// Every test runs as on iOS. Those of whole flows run as on Android too.
+export default {
+  testTimeout: 60_000,
+  projects: [
+    phone('ios', ['**/*.test.js', '!**/*.android.test.js']),
+    phone('android', ['**/*.flow.test.js', '**/*.android.test.js']),
+  ],
+};

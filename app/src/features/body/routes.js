@@ -1,0 +1,2 @@
+export const bodyRoutes = {};
+export const bodyTab = () => require('react-native').View;

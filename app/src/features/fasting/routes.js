@@ -1,0 +1,2 @@
+export const fastingRoutes = {};
+export const fastingTab = () => require('react-native').View;

@@ -1,0 +1,47 @@
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Screen } from '../../../shared/components/Screen';
+import { formatLongDate } from '../../../shared/copy';
+import { useToday } from '../../../storage';
+import { SessionNotice } from '../../account/components/SessionNotice';
+import { BodyNotices } from '../../body/components/BodyNotices';
+import { WaterCard } from '../../body/components/WaterCard';
+import { FastingCard } from '../../fasting/components/FastingCard';
+import { FastingNotices } from '../../fasting/components/FastingNotices';
+import { CalorieCard } from '../../meals/components/CalorieCard';
+import { SuggestionCard } from '../../suggestion/components/SuggestionCard';
+import { QUICK_ADD_CLEARANCE, QuickAddButton } from '../components/QuickAddButton';
+import { SyncLine } from '../components/SyncLine';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation('home');
+  const date = useToday((today) => today.date);
+  return (
+    <>
+      <Screen
+        tab
+        title={t('title')}
+        eyebrow={formatLongDate(date)}
+        action={
+          <IconButton
+            icon={Settings}
+            label={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+        contentStyle={{ paddingBottom: QUICK_ADD_CLEARANCE }}
+      >
+        <SessionNotice />
+        <SyncLine />
+        <FastingCard />
+        <FastingNotices />
+        <CalorieCard />
+        <BodyNotices />
+        <SuggestionCard />
+        <WaterCard />
+      </Screen>
+      <QuickAddButton />
+    </>
+  );
+}

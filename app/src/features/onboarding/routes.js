@@ -1,0 +1,1 @@
+export const onboardingRoutes = { Onboarding: () => require('react-native').View };

@@ -1,0 +1,2 @@
+export const recipeRoutes = {};
+export const recipesTab = () => require('react-native').View;

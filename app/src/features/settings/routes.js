@@ -1,0 +1,2 @@
+export const settingsRoutes = {};
+export const legalRoutes = {};

@@ -1,0 +1,2 @@
+export const workoutRoutes = {};
+export const workoutsTab = () => require('react-native').View;

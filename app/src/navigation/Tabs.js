@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMembershipUpkeep } from '../features/membership';
+import { useReminderTaps } from '../features/reminders';
+import { TABS } from './routes';
+import { TabBar } from './TabBar';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+export function Tabs() {
+  useMembershipUpkeep();
+  useReminderTaps();
+  return (
+    <Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {Object.entries(TABS).map(([name, load]) => (
+        <Screen key={name} name={name} getComponent={load} />
+      ))}
+    </Navigator>
+  );
+}

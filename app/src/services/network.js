@@ -1,0 +1,16 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { watchConnection } from './connection';
+
+export const useOnline = create(() => true);
+
+watchConnection((online) => useOnline.setState(online, true));
+
+export const isOnline = () => useOnline.getState();
+
+export const onReconnect = (listener) => useOnline.subscribe((online) => online && listener());
+
+export function onForeground(listener) {
+  const watch = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => watch.remove();
+}

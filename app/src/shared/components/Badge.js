@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, useTheme, wash } from '../theme';
+import { Text } from './Text';
+
+export function Badge({ label, color = 'accent', style }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: wash(colors[color]) }, style]}>
+      <Text variant="smallStrong" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { formatLongDate } from '../copy';
+import { radius, size, themedStyles, useTheme, wash } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const LOOKS = {
+  filled: (ink) => ({ backgroundColor: ink }),
+  washed: (ink) => ({ backgroundColor: wash(ink, 0.22) }),
+  dashed: (ink) => ({ borderWidth: 1, borderStyle: 'dashed', borderColor: ink }),
+};
+
+/** One date of a calendar or strip. `mark` is `{ look: filled | washed | dashed, color, spoken }`. */
+export function DayDot({ date, mark, isToday, muted, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const Cell = onPress ? Touchable : View;
+  const behaviour = onPress ? { onPress: () => onPress(date) } : { role: 'img', accessible: true };
+  const plainInk = muted ? 'secondary' : 'text';
+  return (
+    <Cell
+      aria-label={[formatLongDate(date), mark?.spoken].filter(Boolean).join(', ')}
+      style={styles.cell}
+      {...behaviour}
+    >
+      <View style={[styles.dot, mark && LOOKS[mark.look](colors[mark.color])]}>
+        <Text
+          variant={muted ? 'small' : 'smallStrong'}
+          color={mark?.look === 'filled' ? 'onAccent' : plainInk}
+          mostGrowth={1.4}
+        >
+          {Number(date.slice(-2))}
+        </Text>
+      </View>
+      {isToday && <View style={styles.today} />}
+    </Cell>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  cell: { flex: 1, height: size.touch + 2, alignItems: 'center', justifyContent: 'center' },
+  dot: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
+  today: {
+    position: 'absolute',
+    bottom: 0,
+    width: 4,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: colors.text,
+  },
+}));

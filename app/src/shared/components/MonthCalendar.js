@@ -1,0 +1,86 @@
+import {
+  addDays,
+  addMonths,
+  datesBetween,
+  datesOfMonth,
+  monthOf,
+  weekdayOf,
+} from '@demilune/core/dates';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { formatMonth, weekdayInitial } from '../copy';
+import { DayDot } from './DayDot';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
+
+const weeksOf = (month) =>
+  [...new Set(datesOfMonth(month).map(mondayOf))].map((monday) =>
+    datesBetween(monday, addDays(monday, 6)),
+  );
+
+/**
+ * A month of `DayDot`s, marked by `markOf(date)`. Days up to today can be pressed,
+ * and she can page as far as `lastMonth`.
+ */
+export function MonthCalendar({
+  month,
+  onMonthChange,
+  today,
+  lastMonth = monthOf(today),
+  markOf,
+  onPressDay,
+}) {
+  const { t } = useTranslation();
+  const weeks = weeksOf(month);
+  return (
+    <Stack>
+      <Row spread>
+        <IconButton
+          plain
+          icon={ChevronLeft}
+          label={t('calendar.previous')}
+          onPress={() => onMonthChange(addMonths(month, -1))}
+        />
+        <Text variant="heading" aria-live="polite">
+          {formatMonth(month)}
+        </Text>
+        <IconButton
+          plain
+          icon={ChevronRight}
+          label={t('calendar.next')}
+          disabled={month >= lastMonth}
+          onPress={() => onMonthChange(addMonths(month, 1))}
+        />
+      </Row>
+      <Row gap="none" aria-hidden>
+        {weeks[0].map((date) => (
+          <Stack key={date} fill align="center">
+            <Text variant="eyebrow">{weekdayInitial(date)}</Text>
+          </Stack>
+        ))}
+      </Row>
+      {weeks.map((week) => (
+        <Row key={week[0]} gap="none">
+          {week.map((date) =>
+            monthOf(date) === month ? (
+              <DayDot
+                key={date}
+                date={date}
+                mark={markOf(date)}
+                isToday={date === today}
+                muted={date > today}
+                onPress={date <= today ? onPressDay : undefined}
+              />
+            ) : (
+              <Stack key={date} fill />
+            ),
+          )}
+        </Row>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,39 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet } from 'react-native';
+import { problemMessage } from '../copy';
+import { radius, space, useTheme, wash } from '../theme';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+/** A calm line on a wash of colour. Children, such as small buttons, go under the text. */
+export function Notice({ text, icon: Icon = Info, color = 'accent', children, ...props }) {
+  const ink = useTheme().colors[color];
+  return (
+    <Stack gap="sm" style={[styles.notice, { backgroundColor: wash(ink) }]} {...props}>
+      <Row align="flex-start">
+        <Icon size={19} color={ink} />
+        <Stack fill>
+          <Text variant="small">{text}</Text>
+        </Stack>
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+/** Explains a failure in place, and draws nothing while there is none. */
+export function ProblemNotice({ problem, ...props }) {
+  if (!problem) return null;
+  return (
+    <Notice
+      role="alert"
+      icon={CircleAlert}
+      color="caution"
+      text={problemMessage(problem)}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.gap, borderRadius: radius.md } });

@@ -1,0 +1,105 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { use, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../hooks/useBackButton';
+import { SheetContext } from '../overlays/sheets';
+import { radius, space, themedStyles, wash } from '../theme';
+import { IconButton } from './IconButton';
+import { AboveKeyboard } from './keyboard';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+/** The sliding panel, its backdrop and its title. A `pinned` one cannot be swiped away. */
+export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { closing, close, remove } = use(SheetContext);
+  const panel = useRef(null);
+  const position = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+
+  useBackButton(onDismiss, !closing);
+  useEffect(() => {
+    if (!closing) return undefined;
+    panel.current.forceClose();
+    const timer = setTimeout(remove, SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [closing, remove]);
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fade]} />
+      <AboveKeyboard style={styles.fill}>
+        <View role="dialog" aria-label={title} aria-modal style={styles.fill}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.fill} />
+          <BottomSheet
+            ref={panel}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animatedIndex={position}
+            animationConfigs={SLIDE}
+            enablePanDownToClose={!pinned}
+            topInset={insets.top + space.lg}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            onClose={() => close()}
+          >
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              showsVerticalScrollIndicator={false}
+            >
+              <Stack gap="md" style={[styles.content, { paddingBottom: insets.bottom + space.md }]}>
+                <Row>
+                  <Stack fill>
+                    <Text variant="title" role="heading">
+                      {title}
+                    </Text>
+                    {caption}
+                  </Stack>
+                  <IconButton plain icon={X} label={t('actions.close')} onPress={onDismiss} />
+                </Row>
+                {children}
+              </Stack>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </AboveKeyboard>
+    </GestureHandlerRootView>
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: wash(colors.scrim, 0.6) },
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.faint,
+  },
+  content: { paddingHorizontal: space.md },
+}));

@@ -1,0 +1,29 @@
+import { Text as NativeText } from 'react-native';
+import { textStyles, useTheme } from '../theme';
+
+// Type that is already large grows less, so that a figure still fits at double-size text.
+const MOST_GROWTH = { hero: 1.2, display: 1.3, title: 1.5 };
+
+/**
+ * `variant` names a text style and `color` a role in the palette. `mostGrowth` caps how far the
+ * phone's text size enlarges it, for text inside a fixed shape.
+ */
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  mostGrowth = MOST_GROWTH[variant] ?? 2,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const role = color ?? (variant === 'eyebrow' ? 'secondary' : 'text');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostGrowth}
+      dataSet={{ mostGrowth }}
+      style={[textStyles[variant], { color: colors[role], textAlign: align, flexShrink: 1 }, style]}
+      {...props}
+    />
+  );
+}

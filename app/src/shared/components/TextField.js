@@ -1,0 +1,72 @@
+import { Input, InputField } from '@gluestack-ui/themed/build/components/Input';
+import { useState } from 'react';
+import { fonts, space, themedStyles, useTheme } from '../theme';
+import { Field, useFieldStyles } from './Field';
+import { Text } from './Text';
+
+/**
+ * A labelled text input; other props go to the input. `numeric` brings the decimal keypad,
+ * `unit` follows the text, and `labelHidden` leaves the label to screen readers.
+ */
+export function TextField({
+  label,
+  labelHidden,
+  hint,
+  error,
+  icon: Icon,
+  unit,
+  trailing,
+  numeric,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const frame = useFieldStyles();
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={labelHidden ? undefined : label} hint={hint} error={error} style={style}>
+      <Input
+        isInvalid={Boolean(error)}
+        style={[frame.box, focused && frame.focused, Boolean(error) && frame.invalid]}
+      >
+        {Icon && <Icon size={19} color={colors.secondary} />}
+        <InputField
+          aria-label={label}
+          inputMode={numeric ? 'decimal' : undefined}
+          selectTextOnFocus={numeric}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.secondary}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {unit ? <Text color="secondary">{unit}</Text> : null}
+        {trailing}
+      </Input>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 132, paddingVertical: space.gap, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,3 @@
+// A browser makes room for its own keyboard.
+export { Fragment as KeyboardProvider } from 'react';
+export { View as AboveKeyboard } from 'react-native';

@@ -1,0 +1,34 @@
+import { daysBetween, MINUTE, yearOf } from '@demilune/core/dates';
+import dayjs from 'dayjs';
+import { t } from 'i18next';
+
+const NEARBY_DAYS = { '-1': 'days.yesterday', 0: 'days.today', 1: 'days.tomorrow' };
+
+/** 1,422, or with `decimals` at most that many: 60.5. */
+export const formatNumber = (value, decimals = 0) =>
+  // Adding zero turns the -0 that a small loss rounds to into 0.
+  (Number(value.toFixed(decimals)) + 0).toLocaleString('en');
+
+/** Thursday 7 January */
+export const formatLongDate = (date) => dayjs(date).format('dddd D MMMM');
+/** 7 Jan */
+export const formatShortDate = (date) => dayjs(date).format('D MMM');
+/** January 2027 */
+export const formatMonth = (month) => dayjs(`${month}-01`).format('MMMM YYYY');
+/** T */
+export const weekdayInitial = (date) => dayjs(date).format('dd')[0];
+
+/** Today, Yesterday, Mon 4 Jan, or in another year 4 Jan 2026. */
+export function formatDay(date, today) {
+  const nearby = NEARBY_DAYS[daysBetween(today, date)];
+  if (nearby) return t(nearby);
+  return dayjs(date).format(yearOf(date) === yearOf(today) ? 'ddd D MMM' : 'D MMM YYYY');
+}
+
+/** 9 h 55 min */
+export function formatDuration(milliseconds) {
+  const all = Math.floor(milliseconds / MINUTE);
+  const [hours, minutes] = [Math.floor(all / 60), all % 60];
+  if (hours === 0) return t('duration.minutes', { minutes });
+  return t(minutes === 0 ? 'duration.hours' : 'duration.both', { hours, minutes });
+}

@@ -1,0 +1,18 @@
+import { use as plugIn } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { commonCopy } from './common';
+
+/** Each feature's copy is a namespace. A key that it lacks is looked up in the common copy. */
+export function setUpCopy(featureCopy) {
+  const en = { common: commonCopy, ...featureCopy };
+  plugIn(initReactI18next).init({
+    lng: 'en',
+    resources: { en },
+    ns: Object.keys(en),
+    defaultNS: 'common',
+    fallbackNS: 'common',
+    initAsync: false,
+    // React Native draws text as text, so escaping would only garble her words.
+    interpolation: { escapeValue: false },
+  });
+}

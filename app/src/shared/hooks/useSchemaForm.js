@@ -1,0 +1,35 @@
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { useRef, useState } from 'react';
+import { reportIfFault } from '../overlays';
+
+/**
+ * A form checked by a zod `schema`, first on saving and then as she types. `onSave` is given the
+ * parsed values; what it throws becomes `problem`, and what she typed stays.
+ */
+export function useSchemaForm({ schema, values, onSave }) {
+  const [defaultValues] = useState(values);
+  const [problem, setProblem] = useState(null);
+  const underWay = useRef(null);
+  const form = useForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    onSubmit: ({ value }) => onSave(schema.parse(value)),
+  });
+  const edited = useStore(form.store, (state) => !state.isDefaultValue);
+
+  async function submit() {
+    setProblem(null);
+    try {
+      await form.handleSubmit();
+    } catch (error) {
+      reportIfFault(error);
+      setProblem(error);
+    }
+    underWay.current = null;
+  }
+
+  // The keyboard's Done key and the button may both ask, and only one save may follow.
+  const save = () => (underWay.current ??= submit());
+  return { form, save, problem, edited };
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { SheetContext, useSheets } from './sheets';
+
+/** Draws the open sheets over `children`. Only the top layer can be touched, focused or read out. */
+export function SheetHost({ children }) {
+  const sheets = useSheets((state) => state.sheets);
+  const top = sheets.findLast(({ closing }) => !closing);
+  return (
+    <>
+      <Layer covered={Boolean(top)}>{children}</Layer>
+      {sheets.map((sheet) => (
+        <Layer key={sheet.id} covered={sheet !== top}>
+          <SheetContext value={sheet}>
+            <sheet.Content {...sheet.props} close={sheet.close} />
+          </SheetContext>
+        </Layer>
+      ))}
+    </>
+  );
+}
+
+const Layer = ({ covered, children }) => (
+  <View
+    aria-hidden={covered}
+    inert={covered}
+    style={[StyleSheet.absoluteFill, covered && styles.covered]}
+  >
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({ covered: { pointerEvents: 'none' } });

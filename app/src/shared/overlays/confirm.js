@@ -1,0 +1,14 @@
+import { t } from 'i18next';
+import { openSheet } from './sheets';
+
+/** Asks `{ title, body, confirmLabel, cancelLabel? }` in a sheet, and resolves with her yes or no. */
+export const confirm = async (question) =>
+  Boolean(await openSheet(require('./ConfirmSheet').ConfirmSheet, question));
+
+export const confirmDiscard = () =>
+  confirm({
+    title: t('discard.title'),
+    body: t('discard.body'),
+    confirmLabel: t('discard.confirm'),
+    cancelLabel: t('discard.cancel'),
+  });

@@ -1,0 +1,3 @@
+export { confirm, confirmDiscard } from './confirm';
+export { closeSheets, openSheet } from './sheets';
+export { reportIfFault, showProblem, showToast, showUndo } from './toasts';

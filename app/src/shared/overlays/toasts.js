@@ -1,0 +1,27 @@
+import { isProblem } from '@demilune/core/problems';
+import { t } from 'i18next';
+import { create } from 'zustand';
+import { ports } from '../../services/ports';
+import { problemMessage } from '../copy';
+
+export const useToast = create(() => ({ toast: null }));
+
+/** A short line over the screen, with an optional `{ label, onPress }`. */
+export const showToast = (message, action) => useToast.setState({ toast: { message, action } });
+
+export const hideToast = () => useToast.setState({ toast: null });
+
+export const dropToastAction = () => useToast.getState().toast?.action && hideToast();
+
+export const showUndo = (message, undo) =>
+  showToast(message, { label: t('actions.undo'), onPress: undo });
+
+/** A Problem is expected and explained; anything else is a fault of ours. */
+export function reportIfFault(error) {
+  if (!isProblem(error)) ports.crashReports.report(error);
+}
+
+export function showProblem(error) {
+  reportIfFault(error);
+  showToast(problemMessage(error));
+}

@@ -1,0 +1,3 @@
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './typography';

@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+import tests from '../playwright.config.js';
+
+export default defineConfig({
+  ...tests,
+  testDir: 'tours',
+  testMatch: '*.js',
+  timeout: 600_000,
+  outputDir: '../test-results',
+});

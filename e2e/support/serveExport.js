@@ -1,0 +1,3 @@
+import { serveExportedApp } from './exportedApp.js';
+
+await serveExportedApp();
