@@ -47,16 +47,17 @@ service cloud.firestore {
         "remindClosingSoon", "remindWindowCloses", "remindTargetReached"];
     }
 
-    // Known fields only: so no role, no paid flag, and none of the server's own sync fields.
+    // Known fields only, so there is nowhere to put a role or a paid flag.
     function isRecord(collection, data) {
-      return data.keys().hasOnly(envelopeFields().concat(fieldsByCollection()[collection]))
+      return data.keys().removeAll(['seq'])
+          .hasOnly(envelopeFields().concat(fieldsByCollection()[collection]))
         && data.get('profile', {}).keys().hasOnly(profileFields())
         && data.get('plan', {}).keys().hasOnly(planFields());
     }
 
     function isDeletionMarker(data) {
       return data.get('deleted', false) == true
-        && data.keys().hasOnly(envelopeFields().concat(['deleted']));
+        && data.keys().removeAll(['seq']).hasOnly(envelopeFields().concat(['deleted']));
     }
 
     match /users/{uid}/{collection}/{id} {
@@ -71,10 +72,14 @@ service cloud.firestore {
       }
 
       allow read: if isHers();
-      allow create: if isHers() && isWellFormed(request.resource.data);
+      // `seq` is the server's own sync field: she can neither set, change nor remove it.
+      allow create: if isHers()
+        && isWellFormed(request.resource.data)
+        && !('seq' in request.resource.data);
       // A deletion is final, and travels as a marker: her other phones would miss a real delete.
       allow update: if isHers()
         && isWellFormed(request.resource.data)
+        && !('seq' in request.resource.data.diff(resource.data).affectedKeys())
         && !('deleted' in resource.data);
     }
 

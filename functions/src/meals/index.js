@@ -1,1 +1,11 @@
-export const mealFunctions = () => ({});
+import { callable } from '../platform/callable.js';
+
+export const mealFunctions = (ports) => ({
+  analyzeMeal: callable(
+    ports,
+    // Each waiting call holds a few copies of its photo.
+    { secrets: ports.model.secrets, memory: '1GiB' },
+    () => import('./analyzeMeal.js'),
+  ),
+  lookupNutrition: callable(ports, { memory: '512MiB' }, () => import('./lookupNutrition.js')),
+});

@@ -29,12 +29,16 @@ async function checkPhoto(photo) {
 }
 
 /** The notes are both the count for her daily cap and the list that housekeeping goes through. */
-function noteUpload(account, key, at) {
+async function noteUpload(account, key, at) {
   const uploads = account.collection('uploads');
-  return account.firestore.runTransaction(async (transaction) => {
+  // Counted outside the transaction, where it would make uploads that overlap wait on each other.
+  const recent = await uploads
+    .where('at', '>', at - DAY)
+    .count()
+    .get();
+  if (recent.data().count >= MAX_UPLOADS_A_DAY) throw new Problem('tooManyRequests');
+  await account.firestore.runTransaction(async (transaction) => {
     refuseIfDeleted(await transaction.get(account));
-    const recent = await transaction.get(uploads.where('at', '>', at - DAY).count());
-    if (recent.data().count >= MAX_UPLOADS_A_DAY) throw new Problem('tooManyRequests');
     transaction.set(uploads.doc(key), { at });
   });
 }

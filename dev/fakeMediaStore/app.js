@@ -1,0 +1,12 @@
+import { loadFirebase } from '@demilune/app/src/services/firebase';
+import { createMediaStore } from '@demilune/app/src/services/media/createMediaStore';
+import { readBase64 } from '@demilune/app/src/services/media/readBase64';
+import { callFolder } from './callFolder.js';
+
+async function call(name, data) {
+  const { auth } = await loadFirebase();
+  await auth.authStateReady();
+  return callFolder(name, data, () => auth.currentUser?.getIdToken());
+}
+
+export const fakeMediaStore = createMediaStore({ call, readBase64 });

@@ -1,0 +1,196 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { after, describe, test } from 'node:test';
+import {
+  changeFields,
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  envelopeFields,
+} from '@demilune/core/records';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import fc from 'fast-check';
+import { deleteField, setLogLevel } from 'firebase/firestore';
+
+setLogLevel('silent');
+const rules = await readFile(new URL('../../../firestore.rules', import.meta.url), 'utf8');
+// A project of its own, so that the odd documents written here meet no other test.
+const environment = await initializeTestEnvironment({
+  projectId: 'demo-rules',
+  firestore: { rules },
+});
+after(() => environment.cleanup());
+
+const signedInAs = (uid, claims) => environment.authenticatedContext(uid, claims).firestore();
+const uid = randomUUID();
+const owner = signedInAs(uid);
+const stranger = signedInAs(randomUUID(), { admin: true, role: 'admin' });
+const signedOut = environment.unauthenticatedContext().firestore();
+
+const seed = (path, data) =>
+  environment.withSecurityRulesDisabled((server) => server.firestore().doc(path).set(data));
+
+const aRecord = (fields) => ({
+  id: randomUUID(),
+  date: '2027-01-07',
+  rev: '00mxyz0000-testtest',
+  ...fields,
+});
+
+const isAllowed = (attempt) =>
+  attempt.then(
+    () => true,
+    (error) => {
+      assert.equal(error.code, 'permission-denied');
+      return false;
+    },
+  );
+
+const mayCreate = (who, collection, record, account = uid) =>
+  isAllowed(who.doc(`users/${account}/${collection}/${record.id}`).set(record));
+
+/** Which of the five operations `who` may do around a stored document. */
+async function rightsOf(who, path) {
+  const stored = who.doc(path);
+  const sibling = aRecord();
+  const attempts = {
+    get: () => stored.get(),
+    list: () => stored.parent.get(),
+    create: () => stored.parent.doc(sibling.id).set(sibling),
+    update: () => stored.update({ date: '2027-01-08' }),
+    delete: () => stored.delete(),
+  };
+  const rights = [];
+  for (const [name, attempt] of Object.entries(attempts))
+    if (await isAllowed(attempt())) rights.push(name);
+  return rights;
+}
+
+describe('the owner, a stranger and the signed-out', () => {
+  const OWNER_RIGHTS = [
+    ...COLLECTION_NAMES.map((name) => [
+      `users/UID/${name}/one`,
+      ['get', 'list', 'create', 'update'],
+    ]),
+    ['entitlements/UID', ['get']],
+    ['aiUsage/UID', ['get']],
+    ...[
+      'users/UID',
+      'users/UID/entitlements/one',
+      'users/UID/meals/one/items/one',
+      'accounts/UID',
+      'accounts/UID/photos/one',
+      'accounts/UID/uploads/one',
+      'accounts/UID/aiAnswers/one',
+      'receipts/UID',
+      'passkeys/UID',
+      'codes/UID',
+      'roles/UID',
+    ].map((path) => [path, []]),
+  ];
+  for (const [pattern, rights] of OWNER_RIGHTS)
+    test(pattern, async () => {
+      const path = pattern.replace('UID', uid);
+      await seed(path, aRecord({ id: path.split('/').at(-1) }));
+      const found = await Promise.all(
+        [owner, stranger, signedOut].map((who) => rightsOf(who, path)),
+      );
+      assert.deepEqual(found, [rights, [], []]);
+    });
+});
+
+test('nobody reads across accounts', async () => {
+  assert.equal(await isAllowed(owner.collectionGroup('meals').get()), false);
+});
+
+test('she cannot create her own entitlement, count or account document', async () => {
+  const newcomer = randomUUID();
+  const her = signedInAs(newcomer);
+  for (const collection of ['entitlements', 'aiUsage', 'accounts'])
+    assert.equal(await isAllowed(her.doc(`${collection}/${newcomer}`).set({ count: 0 })), false);
+});
+
+test('a deleted account’s token is refused, though it is still valid', async () => {
+  const leaver = randomUUID();
+  const her = signedInAs(leaver);
+  const paths = [`users/${leaver}/water/${leaver}`, `entitlements/${leaver}`, `aiUsage/${leaver}`];
+  for (const path of paths) await seed(path, aRecord({ id: leaver }));
+  await seed(`accounts/${leaver}`, { water: 1 });
+  assert.equal(await mayCreate(her, 'water', aRecord(), leaver), true);
+
+  await seed(`accounts/${leaver}`, { deletedAt: 1 });
+  for (const path of paths) assert.deepEqual(await rightsOf(her, path), []);
+});
+
+test('no role or paid flag fits in a record, a profile, a plan or a deletion marker', async () => {
+  assert.equal(
+    await mayCreate(
+      owner,
+      'changes',
+      aRecord({ profile: { heightCm: 165 }, plan: { type: '16:8' } }),
+    ),
+    true,
+  );
+  for (const claim of [{ role: 'admin' }, { subscriber: true }, { entitlement: { active: true } }])
+    for (const fields of [claim, { profile: claim }, { plan: claim }, { deleted: true, ...claim }])
+      assert.equal(await mayCreate(owner, 'changes', aRecord(fields)), false);
+});
+
+test('the server’s sync field cannot be set, changed or removed', async () => {
+  assert.equal(await mayCreate(owner, 'water', aRecord({ seq: 1 })), false);
+  const record = aRecord({ ml: 250, seq: 7 });
+  const stored = owner.doc(`users/${uid}/water/${record.id}`);
+  await seed(stored.path, record);
+  for (const seq of [8, deleteField()])
+    assert.equal(await isAllowed(stored.update({ seq })), false);
+  assert.equal(await isAllowed(stored.update({ ml: 500 })), true);
+});
+
+test('a record keeps its id, and its deletion is final', async () => {
+  const record = aRecord();
+  assert.equal(await isAllowed(owner.doc(`users/${uid}/water/another`).set(record)), false);
+  assert.equal(await mayCreate(owner, 'water', { ...record, deleted: true }), true);
+  assert.equal(await mayCreate(owner, 'water', record), false);
+});
+
+test('the rules list the very fields that core defines', () => {
+  const listed = (name) =>
+    JSON.parse(rules.match(`function ${name}\\(\\) {\\s*return ([^;]+);`)[1]);
+  assert.deepEqual(listed('envelopeFields'), Object.keys(envelopeFields));
+  assert.deepEqual(listed('profileFields'), Object.keys(changeFields.profile.unwrap().shape));
+  assert.deepEqual(listed('planFields'), Object.keys(changeFields.plan.unwrap().shape));
+  assert.deepEqual(
+    listed('fieldsByCollection'),
+    Object.fromEntries(
+      COLLECTION_NAMES.map((name) => [name, Object.keys(COLLECTIONS[name].fields)]),
+    ),
+  );
+});
+
+test('any write is allowed exactly when it is hers and holds only that collection’s fields', async () => {
+  const fieldsOf = (name) => Object.keys(COLLECTIONS[name].fields);
+  const anyField = fc.constantFrom(
+    ...COLLECTION_NAMES.flatMap(fieldsOf),
+    'seq',
+    'role',
+    'expiresAt',
+  );
+  const aWrite = fc.constantFrom(...COLLECTION_NAMES).chain((collection) =>
+    fc.record({
+      collection: fc.constant(collection),
+      who: fc.constantFrom('owner', 'owner', 'owner', 'stranger', 'signedOut'),
+      own: fc.subarray(fieldsOf(collection)),
+      extra: fc.array(anyField, { maxLength: 1 }),
+    }),
+  );
+  await fc.assert(
+    fc.asyncProperty(aWrite, async ({ collection, who, own, extra }) => {
+      const record = aRecord(Object.fromEntries([...own, ...extra].map((field) => [field, {}])));
+      assert.equal(
+        await mayCreate({ owner, stranger, signedOut }[who], collection, record),
+        who === 'owner' && extra.every((field) => fieldsOf(collection).includes(field)),
+      );
+    }),
+    { seed: 2, numRuns: 100 },
+  );
+});
