@@ -1,1 +1,5 @@
+export { askToUseAi } from './askToUseAi';
+export { useAllowance } from './hooks/useAllowance';
+export { callAi } from './standing';
+
 export const useMembershipUpkeep = () => {};
