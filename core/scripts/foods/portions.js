@@ -25,7 +25,11 @@ const LABEL_REWORDINGS = [
   [/\bitem\b/, 'piece'],
   [/prepackaged single serving/, 'mini box'],
   [/Naan|Potato|Belgian|French|English/, (word) => word.toLowerCase()],
-  [/miniature/, 'mini'],
+  [/miniature(?:\/bite size)?/, 'mini'],
+  [/fun\/snack size/, 'fun size'],
+  [/pouch\/regular size/, 'regular pack'],
+  [/large\/king size/, 'king size'],
+  [/small\/medium/, 'medium'],
   [/(?<=[a-z]) ?\/ ?(?=[a-z])/gi, ' or '],
   [/\s+(?=[ ,]|$)/g, ''],
 ];

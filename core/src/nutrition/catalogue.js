@@ -5,7 +5,7 @@ import { foodById, foodIds, rowById } from './table.js';
 import { isWord, stemOf, tokensOf } from './words.js';
 
 // What it costs a match to leave a word of the food's name unsaid.
-const UNSAID = { headNoun: 1.1, headWord: 0.55, detail: 0.2, descriptor: 0.08 };
+const UNSAID = { headNoun: 1.1, headWord: 0.55, uncooked: 0.3, detail: 0.2, descriptor: 0.08 };
 const SAID_BUT_NOT_IN_NAME = 0.25;
 const UNCOMMON_FOOD = 0.2;
 const PER_POPULARITY = 0.012;
@@ -26,6 +26,11 @@ function catalogueOf(rows) {
   const stemmer = (word) => stems.get(word) ?? stems.set(word, stemOf(word)).get(word);
   const byTerm = new Map();
   const byPhrase = new Map();
+  const keywordsOf = [];
+  const file = (entry, terms) => {
+    for (const term of terms)
+      (byTerm.get(term) ?? byTerm.set(term, new Set()).get(term)).add(entry);
+  };
 
   for (const { id, name, aliases, keywords, kind, isEveryday, popularity, own } of rows) {
     const written = [name, ...aliases];
@@ -33,16 +38,14 @@ function catalogueOf(rows) {
     const rarity =
       (isEveryday ? 0 : UNCOMMON_FOOD) + PER_POPULARITY * (TOP_POPULARITY - popularity);
     const entry = { id, kind, written, names, rarity, own };
-    for (const terms of [...names, keywords]) {
-      for (const term of terms) {
-        if (!byTerm.has(term)) byTerm.set(term, new Set());
-        byTerm.get(term).add(entry);
-      }
-    }
+    for (const terms of names) file(entry, terms);
+    keywordsOf.push([entry, keywords]);
     if (!isEveryday) continue;
     for (const key of names.flatMap(phraseKeys)) if (!byPhrase.has(key)) byPhrase.set(key, entry);
   }
-  return { byTerm, byPhrase, terms: [...byTerm.keys()].filter(isWord) };
+  const nameTerms = [...byTerm.keys()].filter(isWord);
+  for (const [entry, keywords] of keywordsOf) file(entry, keywords);
+  return { byTerm, byPhrase, nameTerms, terms: [...byTerm.keys()].filter(isWord) };
 }
 
 const ownRow = (record) => ({
@@ -89,8 +92,9 @@ function unsaidCosts(name) {
   return name.map((term, at) => {
     if (!isContent(term)) return 0;
     if (at === headLength - 1) return UNSAID.headNoun;
-    // Dry toast is toast, but dry rice has three times the energy of the rice on a plate.
-    if (DESCRIPTORS.has(term) && term !== 'dry') return UNSAID.descriptor;
+    // What is on a plate has been cooked, and dry rice has three times its energy.
+    if (term === 'raw' || term === 'dry') return UNSAID.uncooked;
+    if (DESCRIPTORS.has(term)) return UNSAID.descriptor;
     return at < headLength ? UNSAID.headWord : UNSAID.detail;
   });
 }

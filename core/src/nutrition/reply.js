@@ -43,9 +43,8 @@ function arePer100g(figures, grams, per100g) {
   if (!(per100g?.kcal > 10)) return false;
   const offBy = gap(figures.kcal, (per100g.kcal * grams) / 100);
   const isAlike = (share) =>
-    isNear(figures.kcal, per100g.kcal, share, 1) &&
-    isNear(massOf(figures), massOf(per100g), share, 1);
-  return (offBy > Math.log(1.7) && isAlike(0.25)) || (offBy > Math.log(1.45) && isAlike(0.07));
+    FIGURES.every((key) => isNear(figures[key], per100g[key], share, 10 * share));
+  return (offBy > Math.log(1.6) && isAlike(0.25)) || (offBy > Math.log(1.45) && isAlike(0.07));
 }
 
 /** Figures that agree with each other may still not be those of this weight. */

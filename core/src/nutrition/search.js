@@ -7,7 +7,7 @@ import {
   isContent,
   misfit,
 } from './catalogue.js';
-import { isFoodWord, mendedStem } from './vocabulary.js';
+import { isFoodWord, menderFor } from './vocabulary.js';
 import { stemOf, TERM_BY_SYNONYM, termsOf } from './words.js';
 
 const DEFAULT_LIMIT = 25;
@@ -42,10 +42,11 @@ const ownFirstThenBest = (a, b) => !a.entry.own - !b.entry.own || a.cost - b.cos
 /** Foods for what she has typed so far, best first, with her own foods ahead of the table's. */
 export function searchFoods(query, { ownFoods = [], limit = DEFAULT_LIMIT } = {}) {
   const catalogues = cataloguesWith(ownFoods);
+  const mend = menderFor(catalogues);
   const terms = termsOf(query.slice(0, TEXT_LIMITS.name), (word) => {
     const stem = stemOf(word);
     const isKnown = isFoodWord(catalogues, stem) || completions(catalogues, stem).length > 0;
-    return isKnown ? stem : (mendedStem(catalogues, word) ?? stem);
+    return isKnown ? stem : (mend(word) ?? stem);
   }).slice(0, MAX_WORDS);
   if (terms.length === 0) return [];
 

@@ -6,11 +6,14 @@ const LONG_WORD = 7;
 const sortedLetters = (word) => [...word].sort().join('');
 const undoubled = (word) => word.replace(/(.)\1/g, '$1');
 
-/** Edit distance, but the commonest slips, swapped and doubled letters, count for less. */
+const consonants = (word) => undoubled(word).replace(/[aeiou]/g, '');
+
+/** Edit distance, but swapped letters, doubled letters and vowels spelt by ear count for less. */
 function slips(typed, word) {
   const edits = distance(typed, word);
   if (edits > 3) return edits;
   if (edits === 2 && sortedLetters(typed) === sortedLetters(word)) return 0.8;
+  if (edits === 2 && typed.length > 4 && consonants(typed) === consonants(word)) return 1;
   return Math.min(edits, distance(undoubled(typed), undoubled(word)) + 0.5);
 }
 
@@ -25,10 +28,12 @@ export function likeliestWord(forms, words, commonness) {
   let best = { cost: Infinity };
   for (const word of words) {
     if (word.length < 3 || Math.abs(word.length - typed.length) > 3) continue;
+    const keepsFirstLetter = word[0] === typed[0];
+    if (!keepsFirstLetter && word.at(-2) !== typed.at(-2)) continue;
     const found = Math.min(...forms.map((form) => slips(form, word)));
     // Three letters are one change from too many words, so they may only have lost or swapped one.
     if (typed.length === SHORTEST_MENDED && word.length === SHORTEST_MENDED && found >= 1) continue;
-    const keepsFirstLetter = word[0] === typed[0];
+
     if (found > (keepsFirstLetter ? allowed : allowed - 1)) continue;
     const cost = found - commonness(word) / 2;
     if (cost < best.cost) best = { word, cost };

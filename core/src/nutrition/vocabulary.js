@@ -2,22 +2,40 @@ import { likeliestWord } from './spelling.js';
 import { folded, stemOf, TERM_BY_SYNONYM } from './words.js';
 
 const SYNONYM_WORDS = new Set([...TERM_BY_SYNONYM.keys()].flatMap((phrase) => phrase.split(' ')));
+const FAIRLY_COMMON = 0.5;
 
 export const isFoodWord = (catalogues, stem) =>
   SYNONYM_WORDS.has(stem) || catalogues.some(({ byTerm }) => byTerm.has(stem));
 
-/** The stem of the food word (or of `also`) that a misspelt word was meant to be. */
-export function mendedStem(catalogues, word, { also = [], never = new Set() } = {}) {
-  if (!/^[a-z]+$/.test(folded(word))) return undefined;
-  const commonness = (stem) => {
-    const term = TERM_BY_SYNONYM.get(stem) ?? stem;
-    const entries = catalogues.map(({ byTerm }) => byTerm.get(term)).find(Boolean);
-    if (!entries) return 0.5;
-    const [commonest] = entries;
-    return 0.8 - 2 * commonest.rarity + Math.min(0.2, entries.size / 200);
+/** From 0 to 1: how popular the word's first food is, and a little for how many foods have it. */
+function commonness(catalogues, stem) {
+  const term = TERM_BY_SYNONYM.get(stem) ?? stem;
+  const entries = catalogues.map(({ byTerm }) => byTerm.get(term)).find(Boolean);
+  if (!entries) return FAIRLY_COMMON;
+  const [first] = entries;
+  return 0.8 - 2 * first.rarity + Math.min(0.2, entries.size / 200);
+}
+
+/** "Oatmilk" is "oat milk". */
+const asTwoWords = (catalogues, stem) =>
+  [...stem]
+    .map((_, at) => `${stem.slice(0, at)} ${stem.slice(at)}`)
+    .find((phrase) => catalogues.some(({ byPhrase }) => byPhrase.has(phrase)));
+
+/** Gives a function from a misspelt word to the stem that was meant, among food names and `also`. */
+export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
+  let stems;
+  return (word) => {
+    if (!/^[a-z]{1,24}$/.test(folded(word))) return undefined;
+    stems ??= [
+      ...catalogues.flatMap(({ nameTerms }) => nameTerms),
+      ...SYNONYM_WORDS,
+      ...also,
+    ].filter((stem) => !never.has(stem));
+    const forms = [...new Set([folded(word), stemOf(word)])];
+    return (
+      asTwoWords(catalogues, stemOf(word)) ??
+      likeliestWord(forms, stems, (stem) => commonness(catalogues, stem))
+    );
   };
-  const words = [...catalogues.flatMap(({ terms }) => terms), ...SYNONYM_WORDS, ...also].filter(
-    (stem) => !never.has(stem),
-  );
-  return likeliestWord([...new Set([folded(word), stemOf(word)])], words, commonness);
 }

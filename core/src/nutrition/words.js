@@ -40,7 +40,7 @@ export const stemOf = (word) => stem(folded(word));
 
 /**
  * Splits text into words, numbers and marks, each as `{ term, start, end }`.
- * `stemmer` is there for callers that remember stems or mend spelling.
+ * `stemmer` is there for callers that remember stems or mend spelling, perhaps into two words.
  */
 export function tokensOf(text, stemmer = stemOf) {
   const tokens = [];
@@ -52,6 +52,8 @@ export function tokensOf(text, stemmer = stemOf) {
     const word = stemmer(piece);
     const pair = opener && TERM_BY_SYNONYM.get(`${opener} ${word}`);
     if (pair) tokens.push({ term: pair, start: tokens.pop().start, end });
+    else if (word.includes(' '))
+      tokens.push(...word.split(' ').map((term) => ({ term, start, end })));
     else tokens.push({ term: TERM_BY_SYNONYM.get(word) ?? word, start, end });
     opener = !pair && PAIR_OPENERS.has(word) && word;
   }

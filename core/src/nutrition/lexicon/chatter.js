@@ -42,7 +42,10 @@ export const CHATTER = termSet(`
   son daughter husband wife partner boyfriend girlfriend friend mate flatmate roommate housemate
   colleague coworker boss neighbour neighbor girl guy people babysitting good great nice lovely
   delicious amazing best bad awful decent proper healthy quick easy lazy busy tired sick hungry
-  starving peckish full new old favourite favorite cheap fancy free entire single standard long
+  starving peckish full new old favourite favorite cheap fancy free entire single standard long straight opening farmers garden chippy gallery museum theatre dance
+  club outdoors upstairs downstairs counter table plateful version variety brand flavour combo
+  platter leftovers remainder whatever anyways unfortunately apparently obviously simply barely
+  hardly slightly lightly finely thinly thickly heavily far skin bone peel stack mouthful junior ballpark stadium
   chat talk call phone laptop show episode telly binge book reading exam test deadline interview
   appointment doctor dentist hospital church concert festival trip travel travelling commute
   shopping mall spin swim hike bike ride jog training session exercise sleep nap wake sitting
@@ -63,3 +66,14 @@ export const NEGATIONS = termSet(
 
 /** Words that end a clause as a comma does. */
 export const TURNS = termSet('so but then plus followed');
+
+/** Places to eat whose names would otherwise be read as food or as an amount. */
+export const PLACES = new RegExp(
+  `\\b(?:${`burger king, taco bell, pizza hut, pizza express, olive garden, chick.?fil.?a, five guys,
+    dunkin.? donuts, cheesecake factory, panera bread, shake shack, red lobster, panda express,
+    dairy queen, whole foods, waffle house, 7.?eleven, smoothie king, jamba juice, boost juice,
+    buffalo wild wings, in.n.out, hungry jack.?s, tim hortons, morning tea, for tea, chippy tea`
+    .split(/,\s+/)
+    .join('|')})\\b`,
+  'gi',
+);

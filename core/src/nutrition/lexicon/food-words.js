@@ -22,7 +22,7 @@ export const DESCRIPTORS = termSet(`
 /** Words that change a food's figures, so a match that ignores one is a guess. */
 export const VARIANTS = termSet(`
   fried battered breaded crumbed creamy cheesy buttered buttery glazed candied stuffed loaded
-  dried sweetened sweet diet zero light lowfat nonfat reduced fat sugarfree glutenfree nondairy
+  dried sweetened sweet diet zero light lowfat nonfat reduced fat sugarfree lactosefree glutenfree nondairy
   vegan vegetarian keto protein decaf double triple uncooked pickled frosted dressed
 `);
 
@@ -30,7 +30,7 @@ export const VARIANTS = termSet(`
 export const FILLED_DISHES = termSet(`
   sandwich toasty panini wrap sub baguette burger burrito taco quesadilla enchilada pizza pie pasty
   quiche omelette frittata soup stew casserole curry risotto stirfry salad dumpling gyoza ravioli
-  tortellini lasagna smoothie muffin crumble tart crisp
+  tortellini lasagna smoothie muffin pasta crumble tart crisp mcmuffin
 `);
 
 /** Foods named after a flavour or a main ingredient: "strawberry jam" is jam. */
@@ -40,8 +40,16 @@ export const FLAVOURED_FOODS = termSet(`
   juice tea latte milkshake shake soda water kombucha lemonade lassi cider margarita martini syrup
   creamer sauce dressing vinaigrette dip gravy chutney salsa hummus pesto oil vinegar broth stock
   chip cracker granola oatmeal ramen pho laksa noodle pasta congee biryani korma masala kebab gyro
-  shawarma skewer satay samosa sushi nigiri sashimi fritter sausage meatball patty nugget dal bao
+  shawarma skewer satay samosa sushi nigiri sashimi fritter sausage meatball patty nugget dal bao linguine spaghetti penne tagliatelle gnocchi stroganoff tagine
+  paella chowder fajita nachos schnitzel madras jalfrezi vindaloo bhuna balti rib wing
   boba frappuccino mocha chai macaron mochi
+`);
+
+/** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */
+export const AISLE_WORDS = termSet(`
+  cheese cereal candy sweets lollies chocolate chips crisps crackers biscuits cookies sauce dip
+  dressing bread pasta noodles fish nuts melon lettuce soda beer wine coffee tea yogurt soup sausage
+  peppers beans sushi sandwich burger dumplings icecream cake pastry curry juice milk oil pizza muffin
 `);
 
 /** A word that means another food when one of its cues is near. */
@@ -50,6 +58,16 @@ export const SENSES = [
   ['chips', 'bag packet pack handful dip oz', 'potato crisps'],
   ['beans', 'toast jacket heinz', 'baked beans'],
   ['biscuit', 'gravy chicken', 'buttermilk biscuit'],
+  ['wrap', 'with', 'tortilla'],
+  ['turkey', 'slice', 'deli turkey'],
+  ['hot dog', 'no-bun', 'frankfurter'],
+  ['burger', 'no-bun', 'beef patty'],
+  ['hamburger', 'no-bun', 'beef patty'],
+  ['veggie burger', 'no-bun', 'veggie patty'],
+  ['tomato sauce', 'pie chips sausage', 'ketchup'],
+  ['hot chocolate', 'teaspoon tablespoon', 'hot chocolate powder'],
+  ['milo', 'teaspoon tablespoon', 'hot chocolate powder'],
+  ['cocoa', 'teaspoon tablespoon g', 'cocoa powder'],
   ['squash', 'glass pint ml', 'cordial'],
   ['pepper', 'pinch teaspoon salt', 'black pepper'],
   ['chili', 'pinch teaspoon garlic ginger lime', 'chili pepper'],

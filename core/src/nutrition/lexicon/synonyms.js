@@ -28,13 +28,16 @@ export const SYNONYMS = `
   baked: air fried, oven baked | homemade: home made | restaurant: takeaway, takeout, take away
   wholemeal: whole wheat, wholewheat, whole grain, wholegrain, whole meal
   multigrain: granary, multi grain, seeded | glutenfree: gluten free, gf
-  nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat | lowfat: low fat | light: lite
+  nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat, zero percent | lowfat: low fat | light: lite
   semiskimmed: semi skimmed, semi skim | whole: full fat, full cream | sugarfree: sugar free
   nondairy: non dairy, dairy free, plant based | vegetarian: meatless, meat free
   skinless: no skin, without skin, skin off, skin removed | skinon: skin on, with skin
   tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
   g: gram, gramme, gr, gm, grm, gms | kg: kilo, kilogram, kgs | oz: ounce | lb: pound, lbs
   ml: milliliter, millilitre, mls, mil | l: liter, litre, ltr | floz: fl oz, fluid ounce
+  1%: one percent, 1 percent | 2%: two percent, 2 percent | medium: reg
+  banana: nanner | nugget: nug, nugg, nuggie | drummette: drumette | tomato: tomatoe
   black: blk | egg: egs | piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
-  mini: miniature, fun size, bite size, funsize | jumbo: extra large, xl, king size
+  lactosefree: lactose free | double: dbl | stick: baton | scrambled: scramble
+  mini: miniature, bite size | funsize: fun size, snack size | jumbo: extra large, xl, king size
 `;

@@ -20,6 +20,7 @@ export const LOOSE_COUNTS = byTerm({ couple: 2, pair: 2, few: 3, several: 4 });
 /** `labels` are the words that mark the size in a portion; `factor` serves where none does. */
 export const SIZES = byTerm({
   mini: { labels: ['mini', 'small'], factor: 0.4 },
+  funsize: { labels: ['funsize', 'mini', 'small'], factor: 0.4 },
   tiny: { labels: ['tiny', 'mini', 'small'], factor: 0.5 },
   small: { labels: ['small'], factor: 0.75 },
   little: { labels: ['small'], factor: 0.6 },

@@ -10,6 +10,7 @@ import {
 } from '../lexicon/units.js';
 
 const ARTICLES = new Set(['a', 'an', 'another']);
+const WHOLE_ONE = new Set([...ARTICLES, 'one']);
 const TIMES = new Set(['x', '×', '*']);
 const RANGE_MARKS = new Set(['-', '–', 'to', 'or']);
 const FRACTION = /^(\d+)[/⁄](\d+)$/;
@@ -89,7 +90,7 @@ function readCount(terms, at) {
   if (!first) return undefined;
   const next =
     first.value < 1
-      ? past(terms, pastOf(terms, first.next), ARTICLES)
+      ? past(terms, pastOf(terms, first.next), WHOLE_ONE)
       : past(terms, first.next, TIMES);
   const second = readNumber(terms, next);
   const multiplies = second && (UNITS.get(terms[second.next])?.exact || terms[next] === 'dozen');
@@ -119,9 +120,7 @@ export function readAmount(terms, at) {
   let next = counted?.next ?? afterArticle;
   let count = counted?.value;
   const size = SIZES.has(terms[next]) ? terms[next++] : undefined;
-  const word = counted && terms[next] === 'c' ? 'cup' : terms[next];
-  const unit = UNITS.has(word) ? word : undefined;
-  if (unit) next += 1;
+  const unit = UNITS.has(terms[next]) ? terms[next++] : undefined;
   if (next === at || (next === at + 1 && UNITS.get(unit)?.exact)) return undefined;
 
   const extra = unit && readAndAFraction(terms, next);
@@ -129,8 +128,10 @@ export function readAmount(terms, at) {
   if (extra && !startsAnother) [count, next] = [(count ?? 1) + extra.value, extra.next];
 
   const isArticle = next === afterArticle;
-  const isOfWhatFollows = terms[next] === 'of' && !/^(?:it|them|that|those)$/.test(terms[next + 1]);
-  return { count, size, unit, leads: isArticle || isOfWhatFollows, next };
+  const ofWhat = terms[next] === 'of' ? terms[next + 1] : '';
+  const trails = /^(?:it|them)$/.test(ofWhat);
+  const leads = isArticle || (Boolean(ofWhat) && !trails && !/^(?:that|those)$/.test(ofWhat));
+  return { count, size, unit, leads, trails, next };
 }
 
 export const isStated = (amount) => amount?.count !== undefined || Boolean(amount?.unit);

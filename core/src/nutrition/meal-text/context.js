@@ -1,37 +1,27 @@
 // Settles what neighbouring words do to a food, before amounts are paired with foods.
 import { SENSES } from '../lexicon/food-words.js';
 import { termSet } from '../words.js';
+import { withEggsCounted, withKindsRead } from './afterthoughts.js';
 import { isStated } from './amounts.js';
 import { withFillings } from './fillings.js';
+import { isModifying, withModifiers } from './modifiers.js';
 
 /** A match that fits worse than this is offered only as a guess. */
 export const DOUBTFUL_MISFIT = 0.85;
 
 const WITHIN_A_NEGATION = termSet('a an the any of have eat get want take add added extra my');
 const NOT_EATEN_BEFORE = termSet('place shop spot truck stall night break');
+const PACKING_LIQUIDS = termSet('water juice brine');
 const BEFORE_A_PRONOUN = termSet('the that this which');
 
 const asChatter = (part) => ({ ...part, type: 'chatter' });
 const isOneOf = (part, words) => part?.terms.every((term) => words.has(term));
-const isModifier = (part) => part?.type === 'descriptor' || part?.type === 'variant';
-
-/** "Fried tofu steak" starts at "fried", and is a guess if the match took no account of that word. */
-function withModifiers(parts) {
-  const merged = [];
-  for (const part of parts) {
-    let food = part;
-    while (food.type === 'food' && isModifier(merged.at(-1))) {
-      const { type, start } = merged.pop();
-      food = { ...food, start, isDoubtful: food.isDoubtful || type === 'variant' };
-    }
-    merged.push(food);
-  }
-  return merged;
-}
 
 /** "Chips" beside salsa are tortilla chips, and "beans" on toast are baked. */
 function inItsSense(part, at, parts, table) {
-  const nearby = parts.slice(Math.max(0, at - 4), at + 4).flatMap(({ terms }) => terms);
+  const nearby = parts
+    .slice(Math.max(0, at - 5), at + 5)
+    .flatMap(({ type, terms }) => (type === 'negated' ? `no-${terms.at(-1)}` : terms));
   const sense =
     part.type === 'food' &&
     !part.entry.own &&
@@ -60,19 +50,31 @@ function inContext(part, at, parts) {
   const [before, after] = [parts[at - 1], parts[at + 1]];
   if (part.type === 'food') {
     if (isOneOf(after, NOT_EATEN_BEFORE)) return asChatter(part);
-    const onlyDescribesTheNext = part.misfit > DOUBTFUL_MISFIT && after?.type === 'food';
-    return onlyDescribesTheNext ? { ...part, type: 'unknown' } : part;
+    if (before?.terms[0] === 'in' && isOneOf(part, PACKING_LIQUIDS)) return asChatter(part);
+    const onlyDescribesItsNeighbour =
+      part.misfit > DOUBTFUL_MISFIT &&
+      [before, after].some((other) => other?.misfit <= DOUBTFUL_MISFIT);
+    const isHalfABrand =
+      (part.isMended || part.misfit > DOUBTFUL_MISFIT) &&
+      part.misfit > 0 &&
+      [before, after].some((other) => other?.type === 'unknown');
+    return onlyDescribesItsNeighbour || isHalfABrand ? { ...part, type: 'unknown' } : part;
   }
   // "The big one", "the lamb one": no count.
   const isPronoun =
     part.terms.join() === 'one' &&
     after?.type !== 'food' &&
-    (isModifier(before) || before?.type === 'food' || isOneOf(before, BEFORE_A_PRONOUN));
+    (isModifying(before) ||
+      (after?.terms[0] === 'with' && /pause|joiner/.test(before?.type)) ||
+      before?.type === 'food' ||
+      isOneOf(before, BEFORE_A_PRONOUN));
   const isVerb = part.terms.join() === 'can' && /^(?:you|i|we)$/.test(after?.terms[0]);
   return isStated(part.amount) && (isPronoun || isVerb) ? asChatter(part) : part;
 }
 
-export function settled(parts, table) {
-  const eaten = withoutNegated(withModifiers(parts)).map(inContext);
+export function settled(parts, catalogues) {
+  const table = catalogues.at(-1);
+  const said = withoutNegated(withModifiers(parts, catalogues)).map(inContext);
+  const eaten = withKindsRead(withEggsCounted(said), table);
   return withFillings(eaten, table).map((part, at, all) => inItsSense(part, at, all, table));
 }

@@ -1,9 +1,12 @@
-// Joins foods that only say what is in a dish to that dish: "leek and potato soup" is one item.
-import { FILLED_DISHES, JOINERS } from '../lexicon/food-words.js';
+// Joins foods that stand side by side in one name: "leek and potato soup", "Cheerios cereal".
+import { entriesWithAll, misfit } from '../catalogue.js';
+import { AISLE_WORDS, FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/food-words.js';
 import { termSet } from '../words.js';
 import { isDishWord } from './food-match.js';
 
 const EATEN_BESIDE = termSet('toast bread rice pita naan chips fries coffee wine beer');
+const CARRIERS = termSet('bagel crepe roll');
+const LOOSEST_KIND = 0.95;
 
 function headOf({ terms }) {
   const joinerAt = terms.findIndex((term) => JOINERS.has(term) && term !== 'and');
@@ -14,49 +17,87 @@ const couldFlavour = (part) =>
   part?.type === 'food' &&
   !part.isPlural &&
   !part.entry.own &&
+  !part.terms.some((term) => FILLED_DISHES.has(term)) &&
   !isDishWord(part.terms.at(-1)) &&
   !EATEN_BESIDE.has(part.terms.at(-1));
 
-const isIngredient = (part) => couldFlavour(part) && part.entry.kind === 'ingredient';
+const isIngredient = (part) => couldFlavour(part) && /ingredient|topping/.test(part.entry.kind);
+
+const isBakedIn = ({ entry, terms }, noun, table) =>
+  terms.length === 1 && entry.kind !== 'topping' && Boolean(dishWith(terms[0], noun, table));
 
 /** How many of the parts just before a dish belong to its name. */
-function fillingLength(before, dish, table) {
+function fillingLength(before, dish, table, isPunctuated) {
   const head = headOf(dish);
   const noun = head.at(-1);
   const last = before.at(-1);
-  const isAlreadyInIt =
-    isIngredient(last) && last.terms.every((term) => dish.entry.names[0].includes(term));
-  if (isAlreadyInIt) return 1;
+  if (isIngredient(last) && last.terms.every((term) => dish.entry.names[0].includes(term)))
+    return 1;
+  // A blueberry bagel is a kind of bagel, where a tuna bagel is a bagel and some tuna.
+  if (CARRIERS.has(noun) && head.length === 1)
+    return couldFlavour(last) && isBakedIn(last, noun, table) ? 1 : 0;
+  if (isPunctuated && couldFlavour(last) && !EATEN_BESIDE.has(noun)) return 1;
   if (head.length === 1) return isDishWord(noun) && couldFlavour(last) ? 1 : 0;
 
-  const opensWithFilling = dish.hasFilling || table.byPhrase.get(head[0])?.kind === 'ingredient';
+  const opensWithFilling =
+    dish.hasFilling || /ingredient|topping/.test(table.byPhrase.get(head[0])?.kind);
   if (!FILLED_DISHES.has(noun) || !opensWithFilling) return 0;
   if (isIngredient(last)) return 1;
-  // "150 g salmon and potato salad" is two foods; "a tomato and feta salad" is one.
-  const isBeside = noun === 'salad' && before.at(-2)?.entry && !dish.hasFilling;
+  // "Salmon and potato salad" ends in a salad of its own; "tomato and feta salad" does not.
+  const isBeside = noun === 'salad' && !dish.hasFilling;
   return last?.terms[0] === 'and' && isIngredient(before.at(-2)) && !isBeside ? 2 : 0;
+}
+
+/** The table's nearest dish with this main ingredient, such as chicken pie. */
+function dishWith(ingredient, noun, table) {
+  const words = [[ingredient], [noun]];
+  const [nearest] = entriesWithAll(table, words).sort(
+    (a, b) => misfit(a, words) - misfit(b, words),
+  );
+  return nearest && misfit(nearest, words) <= LOOSEST_KIND ? nearest : undefined;
 }
 
 function filled(dish, filling, table) {
   const [main] = filling;
-  const ofThatKind = table.byPhrase.get(`${main.terms.at(-1)} ${headOf(dish).at(-1)}`);
+  const noun = headOf(dish).at(-1);
+  const isOpenToKinds = isDishWord(noun) && headOf(dish) === dish.terms;
   return {
     ...dish,
-    entry: (headOf(dish) === dish.terms && ofThatKind) || dish.entry,
+    entry: (isOpenToKinds && dishWith(main.terms.at(-1), noun, table)) || dish.entry,
     terms: [...filling, dish].flatMap(({ terms }) => terms),
     start: main.start,
     hasFilling: true,
     isMended: dish.isMended || main.isMended,
-    isDoubtful: dish.isDoubtful || FILLED_DISHES.has(headOf(dish).at(-1)),
+    isDoubtful: dish.isDoubtful || !FLAVOURED_FOODS.has(noun),
   };
 }
 
+/** Whether `part` only says which aisle the food before it comes from. */
+const namesItsAisle = (part, food, table) =>
+  part.type === 'food' &&
+  food?.type === 'food' &&
+  AISLE_WORDS.has(part.terms.join()) &&
+  part.entry.names.some((name) => table.byTerm.get(name.at(-1))?.has(food.entry));
+
+/** Whoever marks off all her other foods does not leave two side by side: those are one name. */
+function marksOffFoods(parts) {
+  const count = (test) => parts.filter(test).length;
+  const sideBySide = count(({ type }, at) => type === 'food' && parts[at + 1]?.type === 'food');
+  const marks =
+    count(({ type }) => type === 'pause' || type === 'stop') +
+    count(({ type }) => type === 'chatter') / 2;
+  return sideBySide <= 2 && marks >= 2 * sideBySide;
+}
+
 export function withFillings(parts, table) {
+  const isPunctuated = marksOffFoods(parts);
   const merged = [];
   for (const part of parts) {
-    let dish = part;
+    let dish = namesItsAisle(part, merged.at(-1), table)
+      ? { ...merged.pop(), isPlural: part.isPlural }
+      : part;
     while (dish.type === 'food') {
-      const length = fillingLength(merged, dish, table);
+      const length = fillingLength(merged, dish, table, isPunctuated);
       if (length === 0) break;
       dish = filled(dish, merged.splice(-length), table);
     }

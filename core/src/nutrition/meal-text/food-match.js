@@ -2,34 +2,34 @@
 import { entriesWithAll, entryNamed, isContent, misfit } from '../catalogue.js';
 import { FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/food-words.js';
 import { folded } from '../words.js';
-import { isGrammar, isModifier } from './tokens.js';
+import { isGrammar, isModifier, isQualifier } from './tokens.js';
 
 const OWN_FOOD = -0.2;
 const REORDERED = 0.15;
 const NEARLY_THE_NAME = 0.22;
 const ANOTHER_WORD = 0.54;
-const WORSE_THAN_TWO_FOODS = 1.05;
+const ANOTHER_DISH = 0.65;
 const WORST_FIT = 1.6;
 // A word on so few foods is a brand or a regional name, which says much though it fits no name.
 const TELLING_WORD_FOODS = 4;
 
-const isSmallWord = (term) => isGrammar(term) && !isModifier(term);
+const isSmallWord = (term) => isGrammar(term) && !isQualifier(term);
 const isJoined = (terms) => terms.some((term) => JOINERS.has(term));
 
 export const isDishWord = (term) => FILLED_DISHES.has(term) || FLAVOURED_FOODS.has(term);
 
 /** "Eggs toast" and "chicken rice" are lists, where "chicken soup" is one dish. */
 function readsAsList(terms, table) {
-  const foods = terms.filter((term) => !isModifier(term) && table.byPhrase.has(term));
+  const foods = terms.filter((term) => !isQualifier(term) && table.byPhrase.has(term));
   return foods.length > 1 && !isDishWord(terms.findLast((term) => !isModifier(term)));
 }
 
 /** A plural ends a food ("oats milk"), unless the name itself has it ("Brussels sprouts"). */
 const splitsAtPlural = (tokens, entry) =>
-  tokens.some(({ isPlural, typed }, at) => {
+  tokens.some(({ isPlural, isMended, typed }, at) => {
     const next = tokens[at + 1]?.term;
     const isBeforeNoun = next && !isGrammar(next) && !isModifier(next);
-    return isPlural && isBeforeNoun && !folded(entry.written.join()).includes(typed);
+    return isPlural && !isMended && isBeforeNoun && !folded(entry.written.join()).includes(typed);
   });
 
 function namedMatch(catalogue, terms, isList) {
@@ -48,34 +48,38 @@ function runsLike(name, terms) {
   return isInOrder && isJoined(name) === isJoined(terms);
 }
 
+/** "Tomato pasta sauce" is a sauce, which "Pasta with tomato sauce" is not. */
+const isAKindOf = (noun, entry) =>
+  entry.names.some(
+    (name) => name.includes(noun) && !name.slice(0, name.indexOf(noun)).includes('with'),
+  );
+
 function closestMatch(catalogue, terms, isList) {
   const content = terms.filter(isContent);
-  if (
-    terms.includes(',') ||
-    content.every((term) => isGrammar(term) || isModifier(term) || term.length < 3)
-  )
-    return undefined;
+  const nouns = content.filter((term) => !isGrammar(term) && !isModifier(term) && term.length > 2);
+  if (terms.includes(',') || nouns.length === 0) return undefined;
+
   const words = content.map((term) => [term]);
-  const mustBeTheName = isList || terms.some(isSmallWord);
-  const entries = entriesWithAll(catalogue, words);
   const said = new Set(content);
+  const isTelling = (term) =>
+    catalogue.byTerm.get(term)?.size <= TELLING_WORD_FOODS && !catalogue.byPhrase.has(term);
+  const hasTellingWord = nouns.some(isTelling);
+  const mustBeTheName = isList || isJoined(terms) || (terms.some(isSmallWord) && !hasTellingWord);
+  const dish = terms.length > 1 && !isJoined(terms) && isDishWord(terms.at(-1)) && terms.at(-1);
 
   let best;
-  for (const entry of entries) {
-    const cost = misfit(entry, words, said);
+  for (const entry of entriesWithAll(catalogue, words)) {
+    const unsaid = misfit(entry, words, said) - entry.rarity;
     const isTheName =
-      cost - entry.rarity <= NEARLY_THE_NAME && entry.names.some((name) => runsLike(name, terms));
-    if ((isTheName || !(mustBeTheName || entry.own)) && !(best?.misfit <= cost))
-      best = { entry, misfit: cost };
+      unsaid <= NEARLY_THE_NAME && entry.names.some((name) => runsLike(name, terms));
+    if (!isTheName && (mustBeTheName || entry.own)) continue;
+    // "Mayo sandwich" is no tuna mayo sandwich: better read as a sandwich with a filling.
+    const isAnotherDish = dish && (unsaid > ANOTHER_WORD || !isAKindOf(dish, entry));
+    const cost = unsaid + entry.rarity + (isAnotherDish ? ANOTHER_DISH : 0);
+    if (!(best?.misfit <= cost)) best = { entry, misfit: cost };
   }
-  if (!best) return undefined;
-  // "Mayo sandwich" is not a tuna mayo sandwich: leave it to be read as a sandwich with a filling.
-  const addsAFood =
-    isDishWord(terms.at(-1)) && terms.length > 1 && best.misfit - best.entry.rarity > ANOTHER_WORD;
-  if (best.misfit <= WORST_FIT)
-    return addsAFood ? { ...best, misfit: Math.max(best.misfit, WORSE_THAN_TWO_FOODS) } : best;
-  const isTelling = content.length === 1 && entries.length <= TELLING_WORD_FOODS;
-  return isTelling ? { ...best, misfit: WORST_FIT } : undefined;
+  if (!best || best.misfit <= WORST_FIT) return best;
+  return hasTellingWord ? { ...best, misfit: WORST_FIT } : undefined;
 }
 
 /** The food that these tokens name, as `{ entry, misfit }`, or undefined. */

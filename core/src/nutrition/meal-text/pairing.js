@@ -1,16 +1,19 @@
 // Gives each amount to the food before it or the food after it. "Oats 50g milk 200ml" and "50g oats
 // 200ml milk" differ only at their ends, so the choice is made for the whole meal at once.
+import { foodBefore } from './afterthoughts.js';
 import { isCut, isExact, isStated } from './amounts.js';
 import { suits, weigh } from './weights.js';
 
 // What it costs for an amount to reach its food across a part of each type.
 const FORWARD = { stop: Infinity, joiner: Infinity, negated: Infinity, pause: 2.6, unknown: 0.4 };
 const BACKWARD = { stop: 3, joiner: 1.5, pause: 1.2, unknown: 0.6 };
+const ENDS_AN_AMOUNT = new Set([')', 'over', 'for', 'at', 'before', 'after', 'alongside']);
 const ACROSS_ANY_OTHER = 0.08;
 const FURTHEST_BACK = 3;
-const LEFT_OVER = { numbered: 5, unnumbered: 2.2, article: 0.7 };
+const LEFT_OVER = { numbered: 6.5, unnumbered: 2.2, article: 0.7 };
 const PER_LOG_OF_A_SERVING = 0.2;
 const MOST_UNLIKELY = 0.8;
+const WHOLE_DISH_GRAMS = 280;
 const FOREIGN_UNIT = 0.3;
 const MOST_OF_AN_ADDITION = { grams: 170, servings: 6 };
 
@@ -27,29 +30,37 @@ function unlikeliness(amount, mention) {
 }
 
 function forwardCost(amount, between) {
-  if (between.some(({ terms }) => terms[0] === ')')) return Infinity;
-  return across(between, FORWARD) + (amount.trails ? 1 : 0);
+  const isCutOff = between.some(({ terms }) => ENDS_AN_AMOUNT.has(terms[0]));
+  return across(between, FORWARD) + (isCutOff ? 1.5 : 0) + (amount.trails ? 3 : 0);
 }
 
 function backwardCost(amount, between, following) {
   // In "toast and 2 blorps" the 2 belongs to a food that was not understood.
   const countsTheUnknown = following?.type === 'unknown' && between.length > 0;
   const weighsTheUnknown = between.some(
-    ({ type }, at) => type === 'unknown' && between[at - 1]?.type in BACKWARD,
+    ({ type }, at) =>
+      type === 'unknown' &&
+      between[at - 1]?.type in BACKWARD &&
+      !between.some(({ terms }) => terms[0] === ')'),
   );
-  if (amount.leads || countsTheUnknown || weighsTheUnknown) return Infinity;
+  const opensAnAddition = between.at(-1)?.terms[0] === 'with' && !amount.trails;
+  if (amount.leads || opensAnAddition || countsTheUnknown || weighsTheUnknown) return Infinity;
   const usuallyTrails = amount.trails || (isNumbered(amount) && amount.unit);
   return Math.min(FURTHEST_BACK, across(between, BACKWARD)) + (usuallyTrails ? 0.02 : 0.6);
 }
-
-const foodBefore = (at, parts) =>
-  parts.findLastIndex(({ type }, index) => index < at && type === 'food');
 
 /** "Pasta with pesto 300g" is not 300 g of pesto. */
 function weighsTheWholeDish(amount, at, parts) {
   const isAddition = parts[at - 1]?.type === 'joiner' && parts[at - 2]?.type === 'food';
   if (!isAddition) return false;
   const { grams } = weigh(amount, parts[at]);
+  const host = parts[at - 2];
+  if (
+    /dish|brew/.test(host.entry.kind) &&
+    parts[at - 1].terms[0] !== 'and' &&
+    grams >= WHOLE_DISH_GRAMS
+  )
+    return true;
   return (
     grams >
     Math.max(MOST_OF_AN_ADDITION.grams, MOST_OF_AN_ADDITION.servings * parts[at].food.servingGrams)
@@ -116,11 +127,22 @@ function combined(first, second) {
   if (isShareOfIt) return { ...first, count: (first.count ?? 1) * second.count };
   if (isExact(exact))
     return exact.isEach ? { ...exact, count: exact.count * (other.count ?? 1) } : exact;
-  return {
-    ...(isNumbered(second) || !isNumbered(first) ? second : first),
-    size: second.size ?? first.size,
-    unit: second.unit ?? first.unit,
-  };
+  const [main, aside] = isNumbered(second) || !isStated(first) ? [second, first] : [first, second];
+  return { ...main, size: main.size ?? aside.size, unit: main.unit ?? aside.unit };
+}
+
+/** "Two waffles with a tablespoon of jam on each", "three coffees, each with a sugar". */
+function forEachOne(part, at, parts) {
+  if (part.type !== 'food' || !part.amount) return part;
+  const hostAt = foodBefore(at, parts);
+  const says = (pattern, some) => pattern.test(some.flatMap(({ terms }) => terms).join(' '));
+  const isForEach =
+    says(/each with/, parts.slice(hostAt + 1, at)) ||
+    says(/^[oi]n each/, parts.slice(at + 1, at + 3));
+  const times = isForEach && !isExact(parts[hostAt]?.amount) && parts[hostAt]?.amount?.count;
+  return times
+    ? { ...part, amount: { ...part.amount, count: (part.amount.count ?? 1) * times } }
+    : part;
 }
 
 /** The same parts, with an `amount` on each food that has one, and those amounts marked `isUsed`. */
@@ -129,12 +151,12 @@ export function paired(parts, text) {
   for (const { at, to } of cheapestPairs(parts)) {
     const { start, end, isPlural } = parts[at];
     const isEach = parts[at + 1]?.terms[0] === 'each';
-    const amount = { ...parts[at].amount, isEach, isPlural, typed: text.slice(start, end) };
+    const amount = { ...parts[at].amount, isEach, isPlural, start, typed: text.slice(start, end) };
     result[at].isUsed = true;
     result[to].amount = result[to].amount ? combined(result[to].amount, amount) : amount;
     // "Two ounces each of brie and baguette."
     const alsoTheNext = isEach && to > at && parts[to + 2]?.type === 'food';
     if (alsoTheNext) result[to + 2].amount = amount;
   }
-  return result;
+  return result.map(forEachOne);
 }

@@ -58,9 +58,9 @@ export function partsOf(tokens, catalogues) {
   const parts = [];
   for (let at = 0; at < tokens.length; at = cheapest[at].part.next) {
     const { next, ...part } = cheapest[at].part;
-    const { end, isPlural } = tokens[next - 1];
+    const { end, isPlural, typed: lastWord } = tokens[next - 1];
     const { start, isMended } = tokens[at];
-    parts.push({ ...part, terms: terms.slice(at, next), start, end, isPlural, isMended });
+    parts.push({ ...part, terms: terms.slice(at, next), start, end, lastWord, isPlural, isMended });
   }
   return parts;
 }

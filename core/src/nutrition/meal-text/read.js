@@ -15,6 +15,8 @@ import { weigh } from './weights.js';
 
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
 const MILK_IN_A_HOT_DRINK_GRAMS = 30;
+const COOKING_FAT_GRAMS = 5;
+const PURE_FAT_PER_100G = 78;
 const HEAVIEST_PAIR_GRAMS = 260;
 const LONGEST_DOUBTFUL_TYPO = 4;
 const SHAKY_MISFIT = 0.6;
@@ -22,6 +24,9 @@ const FAR_FETCHED_MISFIT = 1.3;
 const BEFORE_A_FOOD = termSet(
   'had have having ate drank got some of just also breakfast lunch dinner snack',
 );
+
+const isCookingFat = ({ amount, lead, food }) =>
+  !amount && /\bin$/.test(lead) && food.per100g.fatG > PURE_FAT_PER_100G;
 
 function isSplashOfMilk({ entry, amount }, before) {
   const drink = before.findLast((other) => other.entry.kind !== 'topping');
@@ -32,7 +37,7 @@ function isSplashOfMilk({ entry, amount }, before) {
 /** With no amount said: a serving, or two of something small and plural. */
 function guessedGrams({ food, isPlural }) {
   const [{ label, grams }] = food.portions;
-  const isPair = isPlural && label !== '1 serving' && 2 * grams <= HEAVIEST_PAIR_GRAMS;
+  const isPair = isPlural && !/serving|order/.test(label) && 2 * grams <= HEAVIEST_PAIR_GRAMS;
   return Math.max(food.servingGrams, isPair ? 2 * grams : 0);
 }
 
@@ -51,6 +56,7 @@ function statedWeight(mention) {
 function weightOf(mention, before, usualGrams) {
   const { amount, food } = mention;
   const usual = usualGrams[food.id];
+  if (isCookingFat(mention)) return { grams: COOKING_FAT_GRAMS, isGuess: true };
   if (isSplashOfMilk(mention, before)) return { grams: MILK_IN_A_HOT_DRINK_GRAMS, isGuess: true };
   if (!isStated(amount) && !amount?.size && isLoggable(usual)) return { grams: usual };
   return amount ? statedWeight(mention) : { grams: guessedGrams(mention), isGuess: true };
@@ -103,7 +109,7 @@ function unreadPhrases(parts, text) {
 export function mealParts(text, ownFoods = []) {
   const catalogues = cataloguesWith(ownFoods);
   const parts = partsOf(mealTokens(text, catalogues), catalogues);
-  return settled(parts, catalogues.at(-1)).map((part) =>
+  return settled(parts, catalogues).map((part) =>
     part.type === 'food' ? { ...part, food: foodOf(part.entry) } : part,
   );
 }

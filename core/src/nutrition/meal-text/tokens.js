@@ -1,7 +1,7 @@
 // Prepares a typed meal for reading: spelling mended, asides blanked, unsaid nouns put back.
-import { CHATTER, NEGATIONS, TURNS } from '../lexicon/chatter.js';
+import { CHATTER, NEGATIONS, PLACES, TURNS } from '../lexicon/chatter.js';
 import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from '../lexicon/food-words.js';
-import { isFoodWord, mendedStem } from '../vocabulary.js';
+import { isFoodWord, menderFor } from '../vocabulary.js';
 import { folded, stemOf, termSet, tokensOf } from '../words.js';
 import { AMOUNT_WORDS } from './amounts.js';
 
@@ -11,8 +11,11 @@ const NOT_AMOUNTS = [
   /\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\b\d{1,2}:\d\d\b|\b\w+ o['’]?clock\b/gi,
   /\bat (?:about |around )?(?:\d{1,2}|six|seven|eight|nine|ten|eleven)\b(?![.,]\d| ?(?:g|ml|oz)\b)/gi,
   /\b\w+ (?:hours?|minutes|mins|days|km|miles?|people|of us)\b/gi,
-  /\b(?:6|six)[ -]?(?:inch\b|["”])/gi,
+  /\b(?:\d+|six|ten|twelve)[ -]?(?:inch\b|["”])/gi,
 ];
+
+const ABBREVIATION_DOT =
+  /(?<=(?:\b|\d)(?:fl|oz|[Tt]bsp|tsp|lbs?|pcs|med|lg|sm|approx))\.(?= ?[a-z\d])/g;
 
 const IMPLIED_NOUNS = [
   ['wine', 'glass bottle ml', 'red white'],
@@ -22,7 +25,10 @@ const IMPLIED_NOUNS = [
   ['powder', 'scoop', 'protein'],
 ].map(([noun, units, kinds]) => ({ noun, units: termSet(units), kinds: termSet(kinds) }));
 
-const QUALIFIER = /^(?:wholemeal|multigrain|greek|semiskimmed)$|%$/;
+const LETTER_UNITS = new Map(
+  Object.entries({ c: 'cup', C: 'cup', T: 'tablespoon', t: 'teaspoon' }),
+);
+const QUALIFIER = /^(?:wholemeal|multigrain|rye|greek|semiskimmed|vanilla|decaf)$|%$/;
 const SQUEEZED = /juice (?:of|from) (?:\S+ ){0,3}(?:lemon|lime)/;
 
 const GRAMMAR = [CHATTER, NEGATIONS, TURNS, JOINERS, PARTICLES, AMOUNT_WORDS];
@@ -32,13 +38,20 @@ const MENDABLE = [...AMOUNT_WORDS, ...DESCRIPTORS, ...VARIANTS];
 export const isGrammar = (term) => !/^\p{L}/u.test(term) || GRAMMAR.some((set) => set.has(term));
 export const isModifier = (term) => MODIFIERS.some((set) => set.has(term));
 
+export const isQualifier = (term) => isModifier(term) || QUALIFIER.test(term);
+
 /** "A glass of red" is wine, and "a scoop of vanilla" ice cream. */
 function withImpliedNoun(token, at, tokens) {
   const unit = tokens[at - (tokens[at - 1]?.term === 'of' ? 2 : 1)]?.term;
+  const standsAlone = isGrammar(tokens[at - 1]?.term ?? '');
   const endsTheFood = !token.isPlural && isGrammar(tokens[at + 1]?.term ?? '');
   const implied =
     endsTheFood &&
-    IMPLIED_NOUNS.find(({ units, kinds }) => units.has(unit) && kinds.has(token.term));
+    IMPLIED_NOUNS.find(
+      ({ units, kinds }) =>
+        (units.has(unit) || (standsAlone && units.has(tokens[at + 2]?.term))) &&
+        kinds.has(token.term),
+    );
   return implied ? [token, { ...token, term: implied.noun }] : [token];
 }
 
@@ -67,32 +80,35 @@ function setsOffAQualifier(at, tokens) {
     .slice(at + 1)
     .map(({ term }) => term)
     .concat('');
-  const length = rest.findIndex((term) => !isModifier(term) && !QUALIFIER.test(term));
-  return length > 0 && /^(?:\P{L}|weight$|in$|$)/u.test(rest[length]);
+  const length = rest.findIndex((term) => !isQualifier(term));
+  return length > 0 && /^(?:\P{L}|(?:weight|in|x)?$)/u.test(rest[length]);
 }
 
 export function mealTokens(text, catalogues) {
-  const blanked = NOT_AMOUNTS.reduce(
+  const blanked = [...NOT_AMOUNTS, ABBREVIATION_DOT, PLACES].reduce(
     (rest, pattern) => rest.replace(pattern, (found) => ' '.repeat(found.length)),
     text,
   );
+  const mend = menderFor(catalogues, { also: MENDABLE, never: CHATTER });
   const mendedWords = new Map();
   const mended = (word) => {
     const stem = stemOf(word);
     const isKnown = isGrammar(stem) || isModifier(stem) || isFoodWord(catalogues, stem);
     if (isKnown) return stem;
     const typed = folded(word);
-    if (!mendedWords.has(typed))
-      mendedWords.set(typed, mendedStem(catalogues, word, { also: MENDABLE, never: CHATTER }));
+    if (!mendedWords.has(typed)) mendedWords.set(typed, mend(word));
     return mendedWords.get(typed) ?? stem;
   };
   return tokensOf(blanked, mended)
-    .map((token) => {
-      const typed = folded(text.slice(token.start, token.end));
+    .map((token, at, tokens) => {
+      const written = text.slice(token.start, token.end);
+      const typed = folded(written);
+      const isAfterNumber = /\d$/.test(tokens[at - 1]?.term);
       return {
         ...token,
+        term: (isAfterNumber && LETTER_UNITS.get(written)) || token.term,
         typed,
-        isPlural: /..[^su]s$/.test(typed),
+        isPlural: /..[^su'’]s$/i.test(written),
         isMended: mendedWords.has(typed),
       };
     })

@@ -1,18 +1,25 @@
 // Turns "2 large slices" of a food into grams.
 import { ML, SIZES, UNITS } from '../lexicon/units.js';
-import { termSet, termsOf } from '../words.js';
+import { stemOf, termSet, termsOf } from '../words.js';
 
 const DRINKS = new Set(['drink', 'brew', 'milk', 'alcohol']);
 // Counted by the slice or piece, yet "a pizza" and "half a baguette" speak of the whole.
 const WHOLES = termSet('pizza roll baguette');
 const SMALLEST_BARE_WEIGHT = 25;
+// Beans and vegetables are drained.
+const TIN_GRAMS = { dish: 420, ingredient: 240 };
 const HANDFUL = { richAboveKcal: 250, rich: 28, least: 20 };
 const FULLEST_BOWL_SERVINGS = 2;
 
 const labelTerms = new Map();
 const termsOfLabel = (label) =>
   labelTerms.get(label) ?? labelTerms.set(label, termsOf(label)).get(label);
-const says = (portion, word) => termsOfLabel(portion.label).includes(word);
+
+/** "1 cup, pieces" is a cup and no piece. */
+function says({ label }, word) {
+  const terms = termsOfLabel(label);
+  return terms[1] === 'cup' ? word === 'cup' : terms.includes(word);
+}
 
 /** The portions that bear the first of these words that any bears. */
 const labelled = (portions, words) =>
@@ -38,25 +45,31 @@ function sized(portions, size) {
   return match?.grams ?? usual.grams * (size?.factor ?? 1);
 }
 
-function gramsOfOne({ count = 1, size }, { food, terms, isPlural }) {
+function gramsOfOne({ count = 1, size }, { food, terms, lastWord, isPlural, countsEggs }) {
   const [counted] = food.portions;
-  // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
-  const isMorsel = counted.grams < food.servingGrams / (isPlural ? 3 : 100);
-  if (count <= 1 && isMorsel) return food.servingGrams * (SIZES.get(size)?.factor ?? 1);
+  const { labels = [], factor = 1 } = SIZES.get(size) ?? {};
 
   // "A three egg omelette" counts eggs.
-  const byEgg = count > 1 && terms[0] === 'egg' ? ['egg'] : [];
-  const asWhole = count <= 1 && WHOLES.has(terms.at(-1)) ? [terms.at(-1)] : [];
-  const whole = food.portions.filter((portion) => !says(portion, 'piece'));
-  const named = labelled(whole, [...byEgg, ...asWhole]);
+  const byEgg = countsEggs || (count > 1 && terms[0] === 'egg') ? ['egg'] : [];
+  const isWhole = WHOLES.has(terms.at(-1)) || (terms.at(-1) === 'chicken' && count < 1);
+  const asWhole = isWhole && count <= (isPlural ? 2 : 1) ? [terms.at(-1)] : [];
+  const uncut = food.portions.filter((portion) => !says(portion, 'piece'));
+  const named = labelled(uncut, [...byEgg, ...asWhole]);
   if (named.length > 0) return sized(named, SIZES.get(size));
-  if (!size) return counted.grams;
 
-  const { labels, factor } = SIZES.get(size);
   const sameCut = food.portions.filter(
     (portion) => says(portion, 'slice') === says(counted, 'slice'),
   );
-  return labelled(sameCut, labels)[0]?.grams ?? counted.grams * factor;
+  const [ofThatSize] = labelled(sameCut, labels);
+  if (ofThatSize) return ofThatSize.grams;
+
+  // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
+  const isMorsel = counted.grams < food.servingGrams / (isPlural ? 3 : 100);
+  if (count <= 1 && isMorsel) return food.servingGrams * factor;
+  const namesake = food.portions.find(
+    ({ label, grams }) => label === `1 ${stemOf(lastWord)}` && grams <= 2 * counted.grams,
+  );
+  return (namesake || counted).grams * factor;
 }
 
 function gramsOfMeasure(name, { food, entry }) {
@@ -65,6 +78,8 @@ function gramsOfMeasure(name, { food, entry }) {
   if (!ml) return grams ?? (servings ? servings * food.servingGrams : food.portions[0].grams);
 
   const byVolume = ml * gramsPerMl(food, ml);
+  if ((name === 'can' || name === 'tin') && !DRINKS.has(entry.kind))
+    return TIN_GRAMS[entry.kind] ?? TIN_GRAMS.dish;
   if (name === 'handful')
     return food.per100g.kcal > HANDFUL.richAboveKcal
       ? HANDFUL.rich
@@ -75,9 +90,14 @@ function gramsOfMeasure(name, { food, entry }) {
 
 function gramsOfUnit(amount, mention) {
   const name = amount.unit === 'oz' && DRINKS.has(mention.entry.kind) ? 'floz' : amount.unit;
-  const { exact, labels = [] } = UNITS.get(name);
+  const { exact, servings, labels = [] } = UNITS.get(name);
   const size = SIZES.get(amount.size);
   const own = exact ? [] : labelled(mention.food.portions, [name, ...labels]);
+  const [miniPack] =
+    /mini|funsize/.test(amount.size) && servings
+      ? labelled(mention.food.portions, ['funsize', 'mini'])
+      : [];
+  if (miniPack) return miniPack.grams;
   // Snacks come in bags of three sizes, and the one without a word for it is the small one.
   if (!size && own.length > 1 && says(own[0], 'bag')) return sized(own, SIZES.get('small'));
   return own.length > 0 ? sized(own, size) : gramsOfMeasure(name, mention) * (size?.factor ?? 1);
@@ -105,5 +125,5 @@ export function weigh(amount, mention) {
     count >= SMALLEST_BARE_WEIGHT && !amount.trails && (isByTheServing || !mention.isPlural);
   return isBareWeight
     ? { grams: count, isGuess: true }
-    : { grams: count * one, isGuess: isByTheServing };
+    : { grams: count * one, isGuess: isByTheServing && !amount.size };
 }

@@ -1,0 +1,66 @@
+// A food named after another, only to say more about that one.
+import { entryNamed } from '../catalogue.js';
+import { AISLE_WORDS } from '../lexicon/food-words.js';
+import { termSet } from '../words.js';
+
+const MADE_OF_EGGS = termSet('omelette frittata shakshuka scrambled');
+
+export const foodBefore = (at, parts) =>
+  parts.findLastIndex(({ type }, index) => index < at && type === 'food');
+
+const wordsOf = (parts) => parts.flatMap(({ terms }) => terms).join(' ');
+const isNumbered = (part) => part?.type === 'amount' && part.amount.count !== undefined;
+
+/** In "cheese omelette (3 eggs)" the eggs are the omelette's amount. */
+export function withEggsCounted(parts) {
+  const result = [...parts];
+  parts.forEach((part, at) => {
+    if (part.terms.join() !== 'egg' || !isNumbered(parts[at - 1])) return;
+    const dishAt = foodBefore(at, parts);
+    const isSeparate = parts
+      .slice(dishAt + 1, at)
+      .some(({ type, terms }) => type === 'stop' || terms[0] === 'and');
+    if (isSeparate || !parts[dishAt]?.terms.some((term) => MADE_OF_EGGS.has(term))) return;
+    result[dishAt] = { ...parts[dishAt], countsEggs: true };
+    result[at - 1] = { ...parts[at - 1], amount: { ...parts[at - 1].amount, trails: true } };
+    result[at] = { ...part, type: 'stop' };
+  });
+  return result;
+}
+
+/** Whether the food at `at` can only (`surely`), or might (`perhaps`), be a kind of its host. */
+function standing(parts, hostAt, at) {
+  const lead = wordsOf(parts.slice(hostAt + 1, at));
+  if (/\bthe$/.test(lead) && /^(?:one|kind)$/.test(parts[at + 1]?.terms[0])) return 'surely';
+
+  if (/\([^)]*$/.test(lead) && !/\bwith\b/.test(lead)) {
+    const open = parts.findLastIndex(({ terms }, index) => index < at && terms[0] === '(');
+    const close = parts.findIndex(({ terms }, index) => index > at && terms[0] === ')');
+    if (close > 0 && !parts.slice(open, close).some(isNumbered)) return 'surely';
+    return open === at - 1 && parts[at + 1]?.type === 'pause' ? 'perhaps' : undefined;
+  }
+  const isCatalogueStyle =
+    lead === ',' &&
+    AISLE_WORDS.has(parts[hostAt].terms.join()) &&
+    !/amount|chatter/.test(parts[hostAt - 1]?.type) &&
+    parts[at + 1]?.terms[0] === ',' &&
+    isNumbered(parts[at + 2]) &&
+    !/food|chatter/.test(parts[at + 3]?.type);
+  return isCatalogueStyle ? 'perhaps' : undefined;
+}
+
+/** "Tortilla (corn)", "pho, the chicken one", "juice, orange, 250 ml". */
+export function withKindsRead(parts, table) {
+  const result = [...parts];
+  parts.forEach((part, at) => {
+    const hostAt = part.type === 'food' ? foodBefore(at, result) : -1;
+    const isAKind = hostAt >= 0 && standing(result, hostAt, at);
+    if (!isAKind) return;
+    const host = result[hostAt];
+    const entry = entryNamed(table, [...part.terms, ...host.terms]);
+    if (entry) result[hostAt] = { ...host, entry };
+    if (entry || isAKind === 'surely')
+      result[at] = { ...part, type: entry ? 'chatter' : 'unknown' };
+  });
+  return result;
+}
