@@ -23,7 +23,8 @@ export async function openAccount({ storage, uid, now, newId }) {
   }
 
   values.fill(texts);
-  const log = createLog({ shelves: await openShelves({ disk, keys, texts, newId }), now, newId });
+  const shelves = await openShelves({ disk, keys, texts, now, newId });
+  const log = createLog({ shelves, now, newId });
   return { uid, log, values, close: () => log.close().then(values.settled) };
 }
 

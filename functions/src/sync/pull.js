@@ -5,6 +5,8 @@ import { recordIn, recordsRef } from './stored.js';
 
 const DAYS_BEFORE_HOME = 2;
 const MOST_OF_RECENT_DAYS = 100;
+// A page of these fills up by size first, and what is read but left off is paid for twice.
+const MOST_OF_LARGE = { scans: 100, recipes: 300 };
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -45,9 +47,10 @@ export async function pullPage({ db, uid, counters, cursor: given, homeDate, lim
 
   for (const name of COLLECTION_NAMES.filter(isBehind)) {
     const changed = recordsOf(name).where('seq', '>', cursor[name]).orderBy('seq');
-    const found = await itemsOf(name, changed.limit(room.records));
+    const most = Math.min(room.records, MOST_OF_LARGE[name] ?? Infinity);
+    const found = await itemsOf(name, changed.limit(most));
     const taken = takeWithin(found, room);
-    const isComplete = taken.length === found.length && found.length < room.records;
+    const isComplete = taken.length === found.length && found.length < most;
     cursor[name] = Math.max(taken.at(-1)?.seq ?? 0, isComplete ? counters[name] : cursor[name]);
     items.push(...taken);
     if (!isComplete) break;

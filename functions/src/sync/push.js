@@ -2,11 +2,17 @@ import { checkRecord, COLLECTION_NAMES, isSameCopy, mergeCopies } from '@demilun
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
 import { recordIn, recordsRef } from './stored.js';
 
+// Half an emoji, left by a cut at a length limit, would make Firestore fail the whole transaction.
+const wellFormed = (record) =>
+  JSON.parse(JSON.stringify(record), (_, value) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+
 function judge({ collection, record }) {
   if (!COLLECTION_NAMES.includes(collection))
     return { refusal: { reason: 'notHerCollection', name: collection } };
   const { data, error } = checkRecord(collection, record);
-  if (data) return { collection, record: data };
+  if (data) return { collection, record: wellFormed(data) };
   const stray = error.issues.find(({ code }) => code === 'unrecognized_keys');
   return {
     refusal: stray

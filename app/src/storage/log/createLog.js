@@ -20,7 +20,8 @@ export function createLog({ shelves, now, newId }) {
   async function place(collection, records, { fromServer }) {
     const changes = await shelves.place(collection, records, { fromServer });
     if (changes.length === 0) return;
-    for (const listener of [...listeners]) listener({ collection, changes, fromServer });
+    // Each in a promise of its own, so that a listener's fault cannot make a save look failed.
+    [...listeners].forEach(async (listener) => listener({ collection, changes, fromServer }));
   }
 
   async function save(collection, record) {
@@ -77,7 +78,7 @@ export function createLog({ shelves, now, newId }) {
         COLLECTION_NAMES.map((name) => [name, shelves.of(name).catalogue().cursor]),
       ),
 
-    /** Takes in copies that the server holds, which bring a collection's cursor `from` one `to` another. */
+    /** Takes in copies that the server holds, then moves the cursor on `from` the one sent. */
     receive: inTurn(async (collection, records, { from, to }) => {
       if (records.length > 0) await place(collection, records, { fromServer: true });
       // Damage found in the meantime has wound the cursor back, and there it must stay.
@@ -91,7 +92,7 @@ export function createLog({ shelves, now, newId }) {
       return () => listeners.delete(listener);
     },
 
-    /** A store that counts the damaged `partitions` found since the log was opened. */
+    /** A store whose `foundAt` is when a damaged partition was last met. */
     damage: shelves.damage,
 
     isOpen: () => isOpen,

@@ -24,11 +24,11 @@ async function readCatalogues({ disk, keys, texts }) {
 }
 
 /** An account's collections, loaded on demand, with any move that a kill cut short finished. */
-export async function openShelves({ disk, keys, texts, newId }) {
+export async function openShelves({ disk, keys, texts, now, newId }) {
   const shelves = new Map();
   for (const [collection, catalogue] of await readCatalogues({ disk, keys, texts }))
     shelves.set(collection, createShelf({ collection, catalogue, disk, keys, newId }));
-  const damage = createStore(() => ({ partitions: 0 }));
+  const damage = createStore(() => ({ foundAt: -Infinity }));
 
   /** Loads `[shelf, slots]` pairs with one read. */
   async function load(wanted) {
@@ -42,7 +42,7 @@ export async function openShelves({ disk, keys, texts, newId }) {
     for (const { shelf, slot, key } of missing) {
       if (shelf.absorb(slot, read.get(key))) continue;
       await shelf.setAside(slot, read.get(key));
-      damage.setState(({ partitions }) => ({ partitions: partitions + 1 }));
+      damage.setState({ foundAt: now() });
     }
   }
 

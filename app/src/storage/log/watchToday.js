@@ -1,5 +1,6 @@
 import { dateOf, MINUTE } from '@demilune/core/dates';
 import { describeDay } from '@demilune/core/day';
+import { isOnboarded } from '@demilune/core/profile';
 import { shallow } from 'zustand/vanilla/shallow';
 import { concernsHome, peekHome, readHome } from './homeRecords.js';
 
@@ -14,7 +15,10 @@ function sharingWith(last, next) {
   return shallow(last, shared) ? last : shared;
 }
 
-/** Reads what Home needs. From `refresh()` until `stop()`, `show` is given `describeDay` for now. */
+/**
+ * Reads what Home needs. From `refresh()` until `stop()`, `show` is given `describeDay` for now,
+ * or null while she has no profile to work it out from.
+ */
 export async function watchToday({ log, now, show }) {
   let lists = await readHome(log, dateOf(now()));
   let today = null;
@@ -39,7 +43,7 @@ export async function watchToday({ log, now, show }) {
     today = sharingWith(today, describeDay(input()));
     // A timer counts elapsed time, so it is kept short enough to notice a change of clock or zone.
     refreshAt(Math.min(today.changesAt, now() + MINUTE));
-    show(today);
+    show(isOnboarded(today.profile) ? today : null);
   }
 
   const unsubscribe = log.subscribe(({ collection }) => concernsHome(collection) && refresh());

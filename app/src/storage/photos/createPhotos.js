@@ -1,5 +1,5 @@
 import { MINUTE } from '@demilune/core/dates';
-import { Problem } from '@demilune/core/problems';
+import { isProblem, Problem } from '@demilune/core/problems';
 import { writing } from '../disk.js';
 
 const WITH_PHOTOS = ['meals', 'scans'];
@@ -32,6 +32,7 @@ function sharing() {
 export function createPhotos({ account: { log, values }, files, media, now, newId }) {
   const uploadOnce = sharing();
   const fetchOnce = sharing();
+  const refused = new Set();
 
   const discardsBut = (photo) =>
     values.get('photoDiscards').filter((other) => fileOf(other) !== fileOf(photo));
@@ -70,8 +71,11 @@ export function createPhotos({ account: { log, values }, files, media, now, newI
 
   async function attach(collection, record) {
     // With no copy here, the photo is another phone's to upload.
-    if (!(await files.uriOf(record.photoId))) return;
-    const photoKey = await upload(record.photoId);
+    if (refused.has(record.photoId) || !(await files.uriOf(record.photoId))) return;
+    const photoKey = await upload(record.photoId).catch((error) => {
+      if (isProblem(error, 'notAnImage', 'tooLarge')) refused.add(record.photoId);
+      throw error;
+    });
     const stillWaiting = await log.read(collection, { mark: 'unfinished' });
     for (const waiting of stillWaiting.filter(({ photoId }) => photoId === record.photoId))
       await log.update(collection, waiting, { photoKey });

@@ -1,10 +1,11 @@
-import { dateOf } from '@demilune/core/dates';
+import { dateOf, MINUTE } from '@demilune/core/dates';
 import { surplusOpenFasts } from '@demilune/core/fasting';
 import { Problem } from '@demilune/core/problems';
 import { checkRecord, COLLECTION_NAMES, FORMAT_VERSION } from '@demilune/core/records';
 import { PUSH_LIMITS, takeWithin } from '@demilune/core/sync';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 export const IDLE_STATUS = {
   unsent: 0,
@@ -13,6 +14,11 @@ export const IDLE_STATUS = {
   firstPageLoaded: false,
   problem: null,
 };
+
+// The collections that open Home go last, so that it opens with the rest of the page in place.
+const PLACING_ORDER = [...COLLECTION_NAMES].reverse();
+// The refill takes a moment, but she is to have time to read that there was damage.
+const DAMAGE_NOTICE_MS = 10 * MINUTE;
 
 const nameOf = ({ collection, record }) => `${collection}/${record.id}/${record.rev}`;
 
@@ -30,17 +36,23 @@ export function createSync({ account: { uid, log, values }, send, now }) {
   const refused = new Set();
 
   function standingProblem() {
-    const { partitions } = log.damage.getState();
-    if (partitions > 0) return new Problem('damagedData', { count: partitions });
+    if (now() - log.damage.getState().foundAt < DAMAGE_NOTICE_MS) return new Problem('damagedData');
     return refused.size > 0 ? new Problem('recordsRefused', { count: refused.size }) : null;
   }
 
   const status = createStore(() => ({
     ...IDLE_STATUS,
     firstPageLoaded: values.get('firstPageLoaded'),
-    problem: standingProblem(),
   }));
-  log.damage.subscribe(() => status.setState({ problem: standingProblem() }));
+
+  // Her profile may be among what was lost, and its absence must not be taken for a new member.
+  function startAsNewPhone() {
+    status.setState({ firstPageLoaded: false, problem: standingProblem() });
+    // If the disk refuses this, the damage is not repaired either, and is found again next time.
+    values.set('firstPageLoaded', false).catch(() => {});
+  }
+  log.damage.subscribe(startAsNewPhone);
+  if (log.damage.getState().foundAt > -Infinity) startAsNewPhone();
 
   /** Everything still to be sent, which also brings the count in `status` up to date. */
   async function listUnsent() {
@@ -54,11 +66,14 @@ export function createSync({ account: { uid, log, values }, send, now }) {
     return unsent;
   }
 
-  const nextPush = async () =>
-    takeWithin(
-      (await listUnsent()).filter((item) => !refused.has(nameOf(item))),
-      PUSH_LIMITS,
-    );
+  async function nextPush() {
+    const waiting = (await listUnsent()).filter((item) => !refused.has(nameOf(item)));
+    const push = takeWithin(waiting, PUSH_LIMITS);
+    if (push.length > 0 || waiting.length === 0) return push;
+    // Too large for any request, so the rest go without it.
+    refused.add(nameOf(waiting[0]));
+    return nextPush();
+  }
 
   async function exchange(push) {
     const cursor = log.cursor();
@@ -75,19 +90,20 @@ export function createSync({ account: { uid, log, values }, send, now }) {
     for (const { index } of page.refused) refused.add(nameOf(push[index]));
     const accepted = push.filter((item) => !refused.has(nameOf(item)));
     const onServer = [...accepted, ...page.records.map(understood)];
-    for (const name of COLLECTION_NAMES) {
+    for (const name of PLACING_ORDER) {
       const records = onServer
         .filter(({ collection }) => collection === name)
         .map(({ record }) => record);
       await log.receive(name, records, { from: cursor[name], to: page.cursor[name] });
     }
 
-    if (isNewPhone && page.hasHome) await values.set('firstPageLoaded', true);
-    status.setState({
-      firstPageLoaded: values.get('firstPageLoaded'),
-      restoring: page.more ? page.progress : null,
-    });
-    return page;
+    const isWoundBack = !shallow(log.cursor(), page.cursor);
+    if (isNewPhone && page.hasHome && !isWoundBack) {
+      await values.set('firstPageLoaded', true);
+      status.setState({ firstPageLoaded: true });
+    }
+    status.setState({ restoring: page.more ? page.progress : null });
+    return { more: page.more || isWoundBack };
   }
 
   async function keepOneOpenFast() {
