@@ -1,0 +1,2 @@
+export { storedFinding } from './findings.js';
+export { judgeLabel } from './judge.js';

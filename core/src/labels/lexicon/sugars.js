@@ -1,0 +1,152 @@
+import { readNames } from './names.js';
+
+const SWEET_FRUITS =
+  `Fruit Apple Apricot Banana Blackberry Blackcurrant Blueberry Cherry Cranberry Date Fig Grape
+  Grapefruit Guava Kiwi Lychee Mandarin Mango Melon Orange Papaya Passionfruit Peach Pear Pineapple
+  Plum Pomegranate Prune Raisin Raspberry Strawberry Tangerine Watermelon`.split(/\s+/);
+
+const concentrateOf = (fruit) =>
+  [
+    `${fruit} juice concentrate`,
+    `${fruit} juice concentrated`,
+    `concentrated ${fruit} juice`,
+    `concentrated white/red/passion ${fruit} juice`,
+    `${fruit} concentrate`,
+  ].join('|');
+
+const FAMILIES = [
+  {
+    reason: 'Plain added sugar, from cane or beet.',
+    kinds: [
+      'Sugar | white/granulated/refined/table/liquid sugar',
+      'Sucrose | saccharose',
+      'Cane sugar',
+      'Beet sugar',
+      'Caster sugar | castor sugar',
+      'Icing sugar | powdered/confectioner sugar',
+      'Rock sugar | mishri',
+      'Fondant',
+    ],
+  },
+  {
+    reason: 'Less refined than white sugar, but the body treats it the same.',
+    kinds: [
+      'Brown sugar | brown cane sugar',
+      'Raw sugar | raw cane sugar',
+      'Demerara sugar | demerara',
+      'Muscovado sugar | muscovado',
+      'Turbinado sugar | turbinado',
+      'Jaggery | gur',
+      'Panela | rapadura | piloncillo',
+      'Sucanat',
+      'Khandsari | khand',
+      'Coconut sugar | coconut palm/blossom sugar',
+      'Palm sugar',
+      'Date sugar',
+      'Maple sugar',
+    ],
+  },
+  {
+    reason: 'Another name for sugar from cane.',
+    kinds: [
+      'Cane juice | evaporated/dried/dehydrated cane juice | sugarcane juice | sugar cane juice | cane crystal',
+      'Cane syrup | cane sugar syrup | sugar cane syrup',
+    ],
+  },
+  {
+    reason: 'A syrup made from cane or beet sugar.',
+    kinds: [
+      'Sugar syrup | simple syrup',
+      'Invert sugar | invert/inverted sugar/syrup | invert/inverted sugar/cane syrup | invert cane sugar',
+      'Golden syrup',
+      'Refiner’s syrup | refiner syrup',
+      'Molasses | cane/sugar molasses | cane sugar molasses | sugar cane molasses | blackstrap molasses',
+      'Treacle',
+      'Beet syrup | sugar beet syrup',
+    ],
+  },
+  {
+    reason: 'Sugar that has been cooked until brown.',
+    kinds: [
+      'Caramelised sugar | caramelised/burnt sugar syrup | burnt sugar',
+      'Caramel syrup | caramel sugar syrup',
+    ],
+  },
+  {
+    reason: 'An added sugar made from starch.',
+    kinds: [
+      'Glucose syrup | liquid glucose | glucose solid | glucose syrup solid',
+      'Corn syrup | maize syrup | corn sweetener',
+      'Corn syrup solids',
+      'Tapioca syrup | cassava syrup',
+      'Wheat syrup',
+      'Oat syrup',
+      'Starch syrup',
+      'Sorghum syrup',
+      'Maltose syrup | high maltose corn syrup',
+    ],
+  },
+  {
+    reason: 'An added sugar made from rice starch.',
+    kinds: ['Rice syrup | rice malt syrup | rice malt', 'Brown rice syrup'],
+  },
+  {
+    reason: 'A starch syrup, made sweeter by turning some of it to fructose.',
+    kinds: [
+      'High-fructose corn syrup | hfcs',
+      'Glucose-fructose syrup | glucose fructose | fructose glucose syrup | isoglucose',
+      'Fructose syrup',
+    ],
+  },
+  {
+    reason: 'A simple sugar that is absorbed quickly.',
+    kinds: ['Glucose | grape sugar', 'Dextrose | corn sugar', 'Maltose | malt sugar', 'Galactose'],
+  },
+  {
+    reason: 'Fruit sugar, added without the fruit’s fibre.',
+    kinds: ['Fructose | fruit sugar | levulose'],
+  },
+  { reason: 'Milk sugar, added as an ingredient of its own.', kinds: ['Lactose'] },
+  {
+    reason: 'A less sweet sugar that still counts as added.',
+    kinds: ['Trehalose', 'Isomaltulose | palatinose'],
+  },
+  {
+    reason: 'Barely sweet, but digests as fast as sugar.',
+    kinds: ['Maltodextrin | malto dextrin | maltodextrine'],
+  },
+  {
+    reason: 'A sweet extract of sprouted grain, mostly maltose.',
+    kinds: [
+      'Malt extract | barley malt extract | malted/malt barley extract',
+      'Malt syrup | barley malt syrup | barley syrup',
+    ],
+  },
+  {
+    reason: 'Natural, but it counts as added sugar all the same.',
+    kinds: [
+      'Honey | acacia honey',
+      'Maple syrup',
+      'Agave syrup | agave | agave nectar',
+      'Date syrup | date nectar | silan',
+      'Coconut nectar | coconut syrup | coconut blossom/flower nectar/syrup',
+      'Palm syrup',
+      'Carob syrup',
+      'Yacon syrup',
+      'Birch syrup',
+      'Fruit syrup | apple/pear/grape/fig syrup',
+      'Concentrated grape must | grape must concentrate',
+    ],
+  },
+  { reason: 'Sugar dissolved in water.', kinds: ['Syrup'] },
+  {
+    reason: 'Juice boiled down until it is mostly sugar.',
+    canColour: true,
+    kinds: SWEET_FRUITS.map(concentrateOf),
+  },
+];
+
+/** Each kind of added sugar. Its risk depends on where a list puts it, so it has none here. */
+export const SUGARS = FAMILIES.flatMap(({ kinds, ...shared }) =>
+  kinds.map((names) => ({ category: 'hidden_sugar', ...shared, ...readNames(names) })),
+);

@@ -1,0 +1,112 @@
+import { ADDITIVES } from './lexicon/additives/index.js';
+
+const BY_CODE = new Map(ADDITIVES.map((additive) => [additive.code, additive]));
+
+const US_COLOURS = new Map(
+  Object.entries({
+    'red 2': 'e123',
+    'red 3': 'e127',
+    'red 40': 'e129',
+    'yellow 5': 'e102',
+    'yellow 6': 'e110',
+    'yellow 10': 'e104',
+    'blue 1': 'e133',
+    'blue 2': 'e132',
+    'green 3': 'e143',
+  }),
+);
+const HUES = new Set(['red', 'yellow', 'blue', 'green']);
+const AROUND_A_SHADE = new Set([
+  'no',
+  'n',
+  'number',
+  'lake',
+  'dye',
+  'fd',
+  'and',
+  'c',
+  'color',
+  ',',
+]);
+const LONGEST_SHADE_RUN = 8;
+
+const DIGIT_FOR = { o: '0', l: '1', i: '1', s: '5', b: '8' };
+const CODE = /^(e|ins)?(\d{4}|[\dolisb]{3})([a-hj])?(?:i{1,3}|iv|vi{0,3})?$/;
+const UNITS = new Set([
+  'g',
+  'gm',
+  'gram',
+  'mg',
+  'mcg',
+  'ug',
+  'kg',
+  'ml',
+  'l',
+  'oz',
+  'iu',
+  'kcal',
+  'kj',
+  'ppm',
+  '%',
+]);
+const PREFIXES = new Set(['e', 'ins']);
+
+const isAmount = (tokens, at) => UNITS.has(tokens[at + 1]?.stem) || /^\d+g$/.test(tokens[at].stem);
+
+/** Whether this token is the "E" or "INS" of a number, and not the E of a vitamin. */
+export const isNumberPrefix = (tokens, at) =>
+  PREFIXES.has(tokens[at]?.stem) && !['vitamin', 'vit'].includes(tokens[at - 1]?.stem);
+
+const unlisted = (code) => ({
+  category: 'additive',
+  risk: 'low',
+  code,
+  name: `E${code.slice(1)}`,
+  reason: 'An uncommon additive that we have no notes on. It is not among those we flag.',
+});
+
+/**
+ * The additive whose E or INS number is token `at`, as `{ substance, from }`. A number with no
+ * prefix counts only if `isExpected`, as it is after the name of a job.
+ */
+export function numberedAt(tokens, at, isExpected) {
+  const [, prefix, figures, letter = ''] =
+    (tokens[at].kind === 'number' && CODE.exec(tokens[at].stem)) || [];
+  if (!figures || (!prefix && isAmount(tokens, at))) return undefined;
+
+  const before = ['n', 'no', ':', '-', '.'].includes(tokens[at - 1]?.stem) ? at - 2 : at - 1;
+  const from = !prefix && isNumberPrefix(tokens, before) ? before : at;
+  const isPrefixed = Boolean(prefix) || from < at;
+  if (!isPrefixed && !isExpected) return undefined;
+
+  const number = figures.replace(/\D/g, (char) => DIGIT_FOR[char]);
+  const code = `e${number}`;
+  const known =
+    BY_CODE.get(code + letter) ??
+    BY_CODE.get(code) ??
+    BY_CODE.get(`${code}a`) ??
+    BY_CODE.get(`${code}b`);
+  if (known) return { substance: known, from };
+  const isPlausible = isPrefixed && number === figures && number >= 100 && number < 1600;
+  return isPlausible ? { substance: unlisted(code), from } : undefined;
+}
+
+/** The dye whose US shade is token `at`: the 40 of "Red No. 40", or the 6 of "Yellow 5 & 6". */
+export function usColourAt(tokens, at) {
+  const shade = /^[li]$/.test(tokens[at].stem)
+    ? '1'
+    : /^\d\d?(?=$|lake)/.exec(tokens[at].stem)?.[0];
+  if (!shade || isAmount(tokens, at)) return undefined;
+
+  let inherits = false;
+  for (let back = at - 1; back >= Math.max(0, at - LONGEST_SHADE_RUN); back--) {
+    const { stem, kind } = tokens[back];
+    if (HUES.has(stem)) {
+      const code = US_COLOURS.get(`${stem} ${shade}`);
+      return code && { substance: BY_CODE.get(code), from: inherits ? at : back };
+    }
+    if (kind === 'number') inherits = true;
+    else if (!AROUND_A_SHADE.has(stem)) break;
+  }
+  return undefined;
+}

@@ -1,0 +1,85 @@
+import { eachWordAt } from './vocabulary.js';
+
+// The cheapest reading of a run of letters wins.
+const COST = {
+  word: 1,
+  shortWord: 1.6,
+  slip: 0.4,
+  edit: 1.7,
+  strangeStart: 1.6,
+  strangeLetter: 0.55,
+};
+const SHORT_WORDS = new Set(['of', 'or', 'in', 'to', 'as', 'no', 'by', 'e']);
+const SHORTEST_TO_EDIT = 5;
+const SHORTEST_TO_EDIT_TWICE = 10;
+const LONGEST_WORD = 24;
+
+// A letter apart and of different risk, so a misspelling of one is never guessed to be another.
+const TWINS = /^(?:[cn]itr[ai]te)s?$/;
+
+function costOf({ spelling, kind }, { slips, edits }) {
+  const { length } = spelling;
+  if (length < 3)
+    return SHORT_WORDS.has(spelling) && slips + edits === 0 ? COST.shortWord : Infinity;
+  if (kind === 'foreign') return Infinity;
+  if (edits > 0 && length < (edits > 1 ? SHORTEST_TO_EDIT_TWICE : SHORTEST_TO_EDIT))
+    return Infinity;
+  return COST.word + slips * COST.slip + edits * COST.edit;
+}
+
+function cheapestReading(letters) {
+  const best = [{ cost: 0 }];
+  // The cheapest reading so far that ends in letters which spell nothing.
+  let strange = { cost: Infinity };
+
+  function offer(start, end, cost, piece) {
+    const total = best[start].cost + cost;
+    const rival = best[end];
+    if (total < (rival?.cost ?? Infinity)) best[end] = { cost: total, start, end, ...piece };
+    else if (total === rival?.cost && rival.stem !== piece.stem && TWINS.test(piece.stem)) {
+      best[end] = { cost: total, start, end };
+    }
+  }
+
+  for (let start = 0; start < letters.length; start++) {
+    const mayBeOneLongWord =
+      start === 0 && letters.length >= SHORTEST_TO_EDIT_TWICE - 1 && letters.length <= LONGEST_WORD;
+    eachWordAt(letters, start, mayBeOneLongWord ? 2 : 1, (word, end, faults) =>
+      offer(start, end, costOf(word, faults), word),
+    );
+    const digits = /^\d+(?:[a-g]$)?/.exec(letters.slice(start, start + LONGEST_WORD))?.[0];
+    if (digits) offer(start, start + digits.length, COST.word, { kind: 'number', stem: digits });
+
+    const afresh = best[start].cost + COST.strangeStart;
+    if (afresh < strange.cost) strange = { cost: afresh, start };
+    strange = { ...strange, cost: strange.cost + COST.strangeLetter, end: start + 1 };
+    if (strange.cost < (best[start + 1]?.cost ?? Infinity)) best[start + 1] = strange;
+  }
+
+  const pieces = [];
+  for (let end = letters.length; end > 0; end = best[end].start) pieces.push(best[end]);
+  return pieces.reverse();
+}
+
+/**
+ * Reads a run of letters that is no known word: a misspelling, or several words that have lost
+ * their spaces. Gives its pieces as `{ start, end, stem, kind, spelling? }`.
+ */
+export function respell(letters) {
+  const pieces = cheapestReading(letters);
+  // "Honeycomb" and "vinegared" are words of their own, not a known word with some noise.
+  const isOneStrangeWord =
+    pieces.length === 2 &&
+    letters.length < 12 &&
+    pieces.some(({ kind }) => !kind) &&
+    !/\d/.test(letters);
+  return (isOneStrangeWord ? [{ start: 0, end: letters.length }] : pieces).map(
+    ({ start, end, stem = letters.slice(start, end), kind = 'unknown', spelling }) => ({
+      start,
+      end,
+      stem,
+      kind,
+      spelling,
+    }),
+  );
+}
