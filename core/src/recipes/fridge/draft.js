@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { checkMealReply, itemOf } from '../../nutrition/index.js';
+import { recipeFields } from '../../records/index.js';
+import { namesExcludedFood, toneFaults } from '../../tone/index.js';
+import { isChipFor } from '../matching.js';
+import { totalsOf, weightOf } from '../totals.js';
+import { foodNamed } from './foods.js';
+
+export const MOST_PANTRY_EXTRAS = 6;
+// No good dish uses a whole fridge.
+const MOST_CHIPS_REQUIRED = 4;
+const ONE_SERVING = { leastKcal: 30, mostKcal: 1100, mostGrams: 1500 };
+// Dry rice has three times the energy of cooked, and a name does not always say which it is.
+const MOST_TIMES_OFF_THE_TABLE = 3.2;
+const NEGLIGIBLE_KCAL = 10;
+const WORD = /\p{L}+/gu;
+
+const savable = z.object(recipeFields).omit({ createdAt: true, origin: true });
+
+export const chipsRequired = (chips) => Math.min(chips.length, MOST_CHIPS_REQUIRED);
+
+/** The model's figures stand, unless no form of that food could have them. */
+function heldToTable(item) {
+  const food = foodNamed(item.name);
+  if (!food) return item;
+  const expected = itemOf(food, item.grams);
+  const ratio = (item.kcal + NEGLIGIBLE_KCAL) / (expected.kcal + NEGLIGIBLE_KCAL);
+  return Math.max(ratio, 1 / ratio) > MOST_TIMES_OFF_THE_TABLE ? expected : item;
+}
+
+/** A method may call coconut milk "the milk", so only foods that it adds to the list count against it. */
+function isKindAndSuitable({ title, ingredients, steps }, exclusions) {
+  const names = ingredients.map(({ name }) => name).join('; ');
+  const method = [title, ...steps].join('. ');
+  const listed = new Set(names.toLowerCase().match(WORD));
+  const unlisted = method.replace(WORD, (word) => (listed.has(word.toLowerCase()) ? '' : word));
+  return (
+    toneFaults(`${names}. ${method}`).length === 0 &&
+    !namesExcludedFood(`${names}. ${unlisted}`, exclusions)
+  );
+}
+
+/**
+ * A model's draft as a recipe that she can save, with pantry extras marked and the totals added up
+ * here. It gives nothing if the draft leaves her chips out, breaks a tone rule or is not one serving.
+ */
+export function checkDraft(draft, { chips, exclusions }) {
+  const ingredients = draft.ingredients.map(({ name, grams }) => ({
+    name,
+    // A pinch of salt weighs less than the least that can be stored.
+    grams: grams >= 0 ? Math.max(1, Math.round(grams)) : grams,
+    ...(!chips.some((chip) => isChipFor(chip, name)) && { pantry: true }),
+  }));
+  const steps = draft.steps.map((step) => step.trim().replace(/^(?:step )?\d+[.):] /i, ''));
+  const { data: recipe } = savable.safeParse({ ...draft, ...totalsOf([]), ingredients, steps });
+  if (!recipe) return undefined;
+
+  const names = ingredients.map(({ name }) => name);
+  const weighed = draft.ingredients.map((item, place) => ({ ...item, ...ingredients[place] }));
+  const totals = totalsOf(checkMealReply(weighed).map(heldToTable));
+  const used = chips.filter((chip) => names.some((name) => isChipFor(chip, name)));
+  const isFit =
+    used.length >= chipsRequired(chips) &&
+    ingredients.filter(({ pantry }) => pantry).length <= MOST_PANTRY_EXTRAS &&
+    totals.kcal >= ONE_SERVING.leastKcal &&
+    totals.kcal <= ONE_SERVING.mostKcal &&
+    weightOf(ingredients) <= ONE_SERVING.mostGrams &&
+    isKindAndSuitable(recipe, exclusions);
+  return isFit ? { ...recipe, ...totals } : undefined;
+}

@@ -1,0 +1,2 @@
+export { planSuggestion } from './plan.js';
+export { wordPicks } from './wording.js';

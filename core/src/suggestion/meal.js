@@ -1,0 +1,81 @@
+import { MENU, suitsDiet } from '../recipes/menu/index.js';
+
+const SHORTLIST = { least: 2, within: 0.22 };
+const SNACK_KCAL = 180;
+const SMALL_MEAL_KCAL = 240;
+const LARGEST_TARGET_KCAL = { breakfast: 400, lunch: 480, dinner: 520, snack: SNACK_KCAL };
+// With less than this left, nothing worth eating fits, and hunger matters more than the number.
+const LEAST_TO_PLAN_KCAL = 50;
+const ROOM_TO_SPARE_KCAL = 200;
+const LOW_DAY_ROOM_KCAL = 80;
+const QUICKEST_MINUTES = 5;
+const MINUTES_TO_EAT = 10;
+const CLOSING_MINUTES = 45;
+const HIGH_PROTEIN_G = 25;
+const LOW_PROTEIN_SHARE = 0.15;
+const KCAL_PER_G_PROTEIN = 4;
+
+const isShortOfProtein = ({ kcal, proteinG }) =>
+  kcal >= SMALL_MEAL_KCAL && proteinG * KCAL_PER_G_PROTEIN < kcal * LOW_PROTEIN_SHARE;
+
+function targetKcal({ day, mealType, mealsLeft }) {
+  if (day.remaining < LEAST_TO_PLAN_KCAL) return SNACK_KCAL;
+  if (mealType === 'snack') return Math.min(SNACK_KCAL, day.remaining / (1 + 3 * mealsLeft));
+  // Two small meals make a kinder low day than three tiny ones.
+  const shares = day.lowDay ? Math.min(2, mealsLeft) : mealsLeft;
+  return Math.min(LARGEST_TARGET_KCAL[mealType], Math.max(SMALL_MEAL_KCAL, day.remaining / shares));
+}
+
+function typeCost(wanted, type) {
+  if (wanted === type) return 0;
+  return [wanted, type].every((each) => each === 'lunch' || each === 'dinner') ? 0.15 : 0.8;
+}
+
+function reasonFor(dish, occasion) {
+  const { day, waitsFor, mealType, mealsLeft, minutesLeft } = occasion;
+  const spare = day.remaining - dish.kcal;
+  const isLast = mealsLeft <= (mealType === 'snack' ? 0 : 1);
+  if (day.remaining < LEAST_TO_PLAN_KCAL) return 'stillHungry';
+  if (waitsFor === 'morning') return 'morning';
+  if (day.lowDay) return isLast && spare < LOW_DAY_ROOM_KCAL ? 'lowDayFilled' : 'lowDay';
+  if (waitsFor === 'window' || waitsFor === 'fastEnd') return waitsFor;
+  if (day.fasting.state === 'goal_reached') return 'fastDone';
+  if (minutesLeft <= CLOSING_MINUTES) return 'closing';
+  if (isShortOfProtein(day.eaten) && dish.proteinG >= HIGH_PROTEIN_G) return 'protein';
+  if (isLast && spare >= ROOM_TO_SPARE_KCAL) return 'roomToSpare';
+  if (waitsFor === 'appetite') return 'later';
+  return dish.mealType === 'snack' ? 'snack' : 'fits';
+}
+
+/** A dish for the occasion, and the reason for it. Each `turn` gives the next of a shortlist. */
+export function pickMeal(occasion, { eatenToday, turn }) {
+  const { day, mealType, waitsFor, minutesLeft } = occasion;
+  const target = targetKcal(occasion);
+  const mostKcal = day.remaining < LEAST_TO_PLAN_KCAL ? Infinity : day.remaining;
+  const mostMinutes = waitsFor
+    ? Infinity
+    : Math.max(QUICKEST_MINUTES, minutesLeft - MINUTES_TO_EAT);
+
+  const costOf = (dish) =>
+    typeCost(mealType, dish.mealType) +
+    Math.abs(dish.kcal - target) / target +
+    (eatenToday.includes(dish.title) ? 2 : 0) -
+    (day.cycle.phase === 'period' && dish.hasIron ? 0.3 : 0) -
+    (isShortOfProtein(day.eaten) && dish.proteinG >= HIGH_PROTEIN_G ? 0.25 : 0);
+
+  const ranked = MENU.filter(
+    (dish) =>
+      suitsDiet(dish, day.profile.exclusions) &&
+      dish.kcal <= mostKcal &&
+      dish.minutes <= mostMinutes &&
+      (!dish.overnight || waitsFor === 'morning'),
+  )
+    .map((dish) => ({ dish, cost: costOf(dish) }))
+    .sort((a, b) => a.cost - b.cost);
+
+  const shortlist = ranked.filter(
+    ({ cost }, place) => place < SHORTLIST.least || cost <= ranked[0].cost + SHORTLIST.within,
+  );
+  const { dish } = shortlist[turn % shortlist.length];
+  return { dish, reason: reasonFor(dish, occasion) };
+}

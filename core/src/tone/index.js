@@ -1,0 +1,2 @@
+export { toneFaults } from './check.js';
+export { foodKindsIn, namesExcludedFood } from './foods.js';
