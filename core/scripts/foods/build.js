@@ -2,16 +2,16 @@
 import { writeFileSync } from 'node:fs';
 import { TEXT_LIMITS } from '../../src/input/index.js';
 import { termsOf } from '../../src/nutrition/words.js';
-import { withCountedFirst, withoutRepeats } from './portions.js';
+import { indexModule, tableModule } from './output.js';
+import { orderedPortions } from './portions.js';
 import { readCsv, readSources } from './sources.js';
 
-const OUTPUT = new URL('../../src/nutrition/foods.generated.js', import.meta.url);
-const MAX_KEYWORDS = 10;
+const OUTPUT = new URL('../../src/nutrition/', import.meta.url);
 
-const readPortion = (text) => {
+function readPortion(text) {
   const [label, grams] = text.split('=');
   return { label: `1 ${label}`, grams: Number(grams) };
-};
+}
 
 /** An id such as f92101900_flat-white borrows the figures of f92101900 for a food of its own. */
 function everydayFood(row, sources) {
@@ -26,71 +26,34 @@ function everydayFood(row, sources) {
     aliases,
     isEveryday: true,
     notes: variant ? '' : `${source.name} ${source.notes}`,
-    timesReported: variant ? 0 : source.timesReported,
+    timesReported: variant ? Math.sqrt(source.timesReported) : source.timesReported,
     servingGrams: Number(row.serving) || source.servingGrams,
     ownPortions: row.portions ? row.portions.split(';').map(readPortion) : [],
   };
 }
+
+const mostEatenFirst = (a, b) => b.timesReported - a.timesReported;
 
 function chooseFoods(folder) {
   const sources = new Map(readSources(folder).map((food) => [food.id, food]));
   const everyday = readCsv(import.meta.dirname, 'everyday-foods.csv').map((row) =>
     everydayFood(row, sources),
   );
+  const phrases = everyday.flatMap(({ name, aliases }) => [
+    ...new Set([name, ...aliases].map((each) => termsOf(each).join(' '))),
+  ]);
+  const repeated = phrases.filter((phrase, at) => phrases.indexOf(phrase) < at);
+  if (repeated.length > 0)
+    throw new Error(`everyday-foods.csv: two foods are called ${repeated.join(', ')}`);
+
   const renamed = new Set(everyday.map(({ id }) => id));
+  const keyOf = (name) => termsOf(name).sort().join();
+  const taken = new Set(everyday.flatMap(({ name, aliases }) => [name, ...aliases].map(keyOf)));
   const others = [...sources.values()]
     .filter(({ id, name, listed }) => listed && !renamed.has(id) && name.length <= TEXT_LIMITS.name)
-    .sort((a, b) => b.timesReported - a.timesReported);
-
-  const byName = new Map();
-  for (const food of [...everyday, ...others]) {
-    const key = termsOf(food.name).join(' ');
-    if (!byName.has(key)) byName.set(key, food);
-  }
-  return [...byName.values()];
-}
-
-function keywordsOf({ name, aliases, notes }) {
-  const named = new Set(termsOf([name, ...aliases, 'nfs all any type or and with'].join(';')));
-  const unnamed = termsOf(notes).filter((term) => !named.has(term) && /^[a-z]{3,}$/.test(term));
-  return [...new Set(unnamed)].slice(0, MAX_KEYWORDS);
-}
-
-const tenths = (value) => Math.round(value * 10) / 10;
-
-function portionsText(food) {
-  const { ownPortions = [] } = food;
-  const [counted, ...rest] = withCountedFirst(food);
-  const ownIsCounted = ownPortions.length > 0 && !/^1 (?:cup|\w+spoon)$/.test(ownPortions[0].label);
-  const unlessServing = counted.label === '1 serving' ? [] : [counted];
-  const ordered = ownIsCounted ? [...ownPortions, ...unlessServing] : [counted, ...ownPortions];
-  return withoutRepeats([...ordered, ...rest])
-    .map(({ label, grams }) => `${label}=${tenths(grams) || 0.1}`)
-    .join(';');
-}
-
-function tableSource(foods) {
-  const portionSets = [...new Set(foods.map(portionsText))];
-  const rowOf = (food) =>
-    [
-      food.name,
-      ...food.figures.map(tenths),
-      Math.max(1, Math.round(food.servingGrams)),
-      portionSets.indexOf(portionsText(food)),
-      food.kind,
-      Math.round(Math.log2(1 + food.timesReported)),
-      food.isEveryday ? 1 : '',
-      food.aliases.join(';'),
-      keywordsOf(food).join(' '),
-    ]
-      .join('|')
-      .replace(/\|+$/, '');
-  const rows = foods.map((food) => `${JSON.stringify(food.id)}:${JSON.stringify(rowOf(food))}`);
-  return `// Written by core/scripts/foods/build.js. Figures: USDA FNDDS 2021–2023 and SR28 (public domain)
-// and CoFID 2021 (public sector information licensed under the Open Government Licence v3.0).
-export const PORTION_SETS = [\n${portionSets.map((set) => JSON.stringify(set)).join(',\n')}\n];
-export const ROWS = {\n${rows.join(',\n')}\n};
-`;
+    .sort(mostEatenFirst)
+    .filter(({ name }) => !taken.has(keyOf(name)) && taken.add(keyOf(name)));
+  return [...everyday.sort(mostEatenFirst), ...others];
 }
 
 const [folder] = process.argv.slice(2);
@@ -98,6 +61,7 @@ if (!folder) {
   console.error('Usage: node core/scripts/foods/build.js SOURCE_FOLDER');
   process.exit(2);
 }
-const foods = chooseFoods(folder);
-writeFileSync(OUTPUT, tableSource(foods));
+const foods = chooseFoods(folder).map((food) => ({ ...food, portions: orderedPortions(food) }));
+writeFileSync(new URL('foods.generated.js', OUTPUT), tableModule(foods));
+writeFileSync(new URL('index.generated.js', OUTPUT), indexModule(foods));
 console.log(`Wrote ${foods.length} foods.`);

@@ -1,5 +1,7 @@
 // Turns a source's catalogue entry, "Soup, tomato, NFS", into what people say, "Tomato soup".
 
+import { capitalised } from '../../src/nutrition/words.js';
+
 const REWORDINGS = [
   [/\s+/g, ' '],
   [/ ?,(?=\S)| ,|;/g, ', '],
@@ -48,6 +50,9 @@ const REWORDINGS = [
   [/^Hot chocolate \/ cocoa/, 'Hot chocolate'],
   [/^Nutritional drink or shake/, 'Nutrition shake'],
   [/^Fried (?=broccoli|cauliflower|mushrooms|green beans|eggplant|summer)/, 'Battered '],
+  [/, (?:broilers? or fryers|retail parts|domesticated)| \(n x [\d.]+\)/, ''],
+  [/^Egg white,? omelet, scrambled, or fried/, 'Egg white omelette'],
+  [/with regular peanut butter, (?:regular jelly, )?/, ''],
   [/^Soybean curd/, 'Tofu'],
   [/^Summer squash, (?:yellow or )?green/, 'Zucchini'],
   [/^Classic mixed/, 'Mixed'],
@@ -71,7 +76,7 @@ const AISLE = oneOf('fish, spices, nuts, seeds, crustaceans, mollusks, melons, l
 const STANDS_ALONE = oneOf(`(iced )?(latte|cafe mocha), cappuccino, espresso, macchiato, brownie,
   french fries, home fries, hash brown, cola, root beer, ginger ale, cream soda, arugula`);
 const FOLLOWS_THE_NAME = oneOf(`steak, chop, ribs, shortribs, brisket, tenderloin, belly, bacon,
-  oxtails, roll, drumstick, thigh, wing, neck, back, tail, nuggets, stick, cake, cake or patty,
+  oxtails, roll, breast, leg, drumstick, thigh, wing, neck, back, tail, nuggets, stick, cake, cake or patty,
   ears, bones, cracklings, salad, Benedict, yolk only, white only, leaves, flour, powder`);
 const PREPARATION = oneOf(`raw, cooked, baked, boiled, fried, grilled, roasted, steamed, stewed,
   sauteed, smoked, toasted, canned, dried, dry, frozen, pickled, rotisserie, ground, iced, plain`);
@@ -99,12 +104,14 @@ export function spokenName(description) {
 
   let name = first;
   if (details.length > 0 && !JOINING_WORD.test(first)) {
-    const joined = details[0] === 'fresh' ? undefined : withKind(first, details[0]);
+    const joined = /^(?:fresh|restaurant|fast food)$/.test(details[0])
+      ? undefined
+      : withKind(first, details[0]);
     if (joined) details.shift();
     name = joined ?? first;
     const preparation = details.findIndex((part) => PREPARATION.test(part));
     if (preparation >= 0 && !PREPARATION.test(name.split(' ')[0]))
       name = `${details.splice(preparation, 1)[0]} ${lowered(name)}`;
   }
-  return [name[0].toUpperCase() + name.slice(1), ...details].join(', ').replace(/ +/g, ' ');
+  return [capitalised(name), ...details].join(', ').replace(/ +/g, ' ');
 }

@@ -22,6 +22,7 @@ const LABEL_REWORDINGS = [
   [/\btbsp\b/i, 'tablespoon'],
   [/\btsp\b/, 'teaspoon'],
   [/floweret/, 'floret'],
+  [/,? without refuse/, ''],
   [/\bitem\b/, 'piece'],
   [/prepackaged single serving/, 'mini box'],
   [/Naan|Potato|Belgian|French|English/, (word) => word.toLowerCase()],
@@ -48,7 +49,7 @@ function oddness({ label, grams, isTypical }, name, servingGrams) {
   );
 }
 
-export const withoutRepeats = (portions) =>
+const withoutRepeats = (portions) =>
   portions.filter(({ label }, at) => portions.findIndex((other) => other.label === label) === at);
 
 export const householdPortions = (listed) =>
@@ -59,9 +60,12 @@ export const householdPortions = (listed) =>
       grams,
       isTypical: /NFS|NS as to|any (?:size|cut)|standard/.test(label),
     }))
-    .filter(({ label, grams }) => label.length <= 40 && !BRANDED.test(label) && grams <= 3000);
+    .filter(
+      ({ label, grams }) =>
+        /^1 [a-z\d].{0,36}$/.test(label) && !BRANDED.test(label) && grams <= 3000,
+    );
 
-export function withCountedFirst({ name, kind, portions, servingGrams }) {
+function withCountedFirst({ name, kind, portions, servingGrams }) {
   // A chain's "medium" drink is half a litre or more, which is not what "a latte" means.
   const isDrink = kind === 'drink' || kind === 'brew';
   const ranked = portions
@@ -72,4 +76,15 @@ export function withCountedFirst({ name, kind, portions, servingGrams }) {
   // Where sizes share a label, such as three cans, the likeliest stands for them all.
   const likeliest = (portion) => ranked.find(({ label }) => label === portion.label) ?? portion;
   return withoutRepeats([counted, ...portions.map(likeliest)]);
+}
+
+/** Portions given in everyday-foods.csv come before the source's, and replace their namesakes. */
+export function orderedPortions({ ownPortions = [], ...food }) {
+  const [counted, ...rest] = withCountedFirst(food);
+  if (ownPortions.length === 0 || MEASURE.test(ownPortions[0].label))
+    return withoutRepeats([counted, ...ownPortions, ...rest]);
+  return withoutRepeats([
+    ...ownPortions,
+    ...[counted, ...rest].filter(({ label }) => label !== '1 serving'),
+  ]);
 }

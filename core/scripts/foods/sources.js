@@ -125,6 +125,9 @@ const BRITISH_SERVINGS = [
   [/^(?:AS|BR)/, 'other', 130],
 ];
 
+const NOT_BY_THE_SERVING =
+  /weighed|raw|uncooked|dried|powder|condensed|reduced fat|skimmed| oil|with butter|samosa|pakora|fritter|cutlet|rissole|burger|croquette|falafel|dosa|coleslaw|guacamole|sushi|sauce,/i;
+
 const britishFoods = (folder) =>
   readCsv(folder, 'cofid-foods.csv').map((row) => {
     const [pattern, kind = 'other', servingGrams = 100] =
@@ -136,11 +139,7 @@ const britishFoods = (folder) =>
       kind: row.group.startsWith('Q') ? 'alcohol' : kind,
       portions: [],
       servingGrams,
-      listed:
-        Boolean(pattern && row.kcal) &&
-        !/weighed|raw|uncooked|reduced fat|skimmed|(?:sunflower|vegetable|corn) oil|with butter,/.test(
-          row.description,
-        ),
+      listed: Boolean(pattern && row.kcal) && !NOT_BY_THE_SERVING.test(row.description),
     };
   });
 

@@ -72,7 +72,7 @@ function isExplained(figures, grams, { per100g, hasAlcohol }) {
     return gap(kcal, expected.kcal) < 0.3 && gap(energy, energyOf(expected)) < 0.4;
   }
   const couldBeADrink =
-    hasAlcohol || (!per100g && proteinG + fatG < 1 && !agrees(kcal / KJ_PER_KCAL, figures));
+    hasAlcohol || (!per100g && proteinG + fatG < 1 && !isNear(kcal / KJ_PER_KCAL, energy, 0.12, 1));
   const isInKj = expected && gap(kcal / KJ_PER_KCAL, expected.kcal) < 0.3;
   return couldBeADrink && !isInKj && kcal - energy <= MOST_KCAL_PER_GRAM.spirit * grams;
 }

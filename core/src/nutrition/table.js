@@ -1,33 +1,32 @@
-import { PORTION_SETS, ROWS } from './foods.generated.js';
+import { KINDS, LABELS, PORTION_SETS, ROWS } from './foods.generated.js';
 
-/** One row of the table, with the fields that only matching needs. */
-export function rowById(id) {
-  const [name, kcal, proteinG, carbsG, fatG, serving, portionSet, kind, popularity, ...rest] =
-    ROWS[id].split('|');
-  const [isEveryday, aliases, keywords] = rest;
+const idOf = (line) => line.slice(0, line.indexOf('|'));
+
+/** One row of the table. Everyday foods come first, then the rest by how often they are eaten. */
+export function rowAt(index) {
+  const [id, names, kcal, proteinG, carbsG, fatG, serving, portionSet, kind, popularity] =
+    ROWS[index].split('|');
   return {
     id,
-    name,
+    names: names.split(';'),
     per100g: { kcal: +kcal, proteinG: +proteinG, carbsG: +carbsG, fatG: +fatG },
     servingGrams: +serving,
     portionSet,
-    kind,
+    kind: KINDS[kind],
     popularity: +popularity,
-    isEveryday: Boolean(isEveryday),
-    aliases: aliases ? aliases.split(';') : [],
-    keywords: keywords ? keywords.split(' ') : [],
   };
 }
 
-export const foodIds = () => Object.keys(ROWS);
+let indexById;
 
 /** The table's food with this id. Its first portion is the one that a bare number counts. */
 export function foodById(id) {
-  if (!Object.hasOwn(ROWS, id)) return undefined;
-  const { name, per100g, servingGrams, portionSet } = rowById(id);
+  indexById ??= new Map(ROWS.map((line, index) => [idOf(line), index]));
+  if (!indexById.has(id)) return undefined;
+  const { names, per100g, servingGrams, portionSet } = rowAt(indexById.get(id));
   const portions = PORTION_SETS[portionSet].split(';').map((portion) => {
     const [label, grams] = portion.split('=');
-    return { label, grams: +grams };
+    return { label: LABELS[label], grams: +grams };
   });
-  return { id, name, per100g, portions, servingGrams };
+  return { id, name: names[0], per100g, portions, servingGrams };
 }

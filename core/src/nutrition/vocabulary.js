@@ -2,18 +2,20 @@ import { likeliestWord } from './spelling.js';
 import { folded, stemOf, TERM_BY_SYNONYM } from './words.js';
 
 const SYNONYM_WORDS = new Set([...TERM_BY_SYNONYM.keys()].flatMap((phrase) => phrase.split(' ')));
+const SHORTEST_CLIPPING = 4;
 const FAIRLY_COMMON = 0.5;
 
 export const isFoodWord = (catalogues, stem) =>
-  SYNONYM_WORDS.has(stem) || catalogues.some(({ byTerm }) => byTerm.has(stem));
+  SYNONYM_WORDS.has(stem) || catalogues.some(({ known }) => known.has(stem));
 
 /** From 0 to 1: how popular the word's first food is, and a little for how many foods have it. */
 function commonness(catalogues, stem) {
   const term = TERM_BY_SYNONYM.get(stem) ?? stem;
-  const entries = catalogues.map(({ byTerm }) => byTerm.get(term)).find(Boolean);
-  if (!entries) return FAIRLY_COMMON;
-  const [first] = entries;
-  return 0.8 - 2 * first.rarity + Math.min(0.2, entries.size / 200);
+  const catalogue = catalogues.find(({ known }) => known.has(term));
+  if (!catalogue) return FAIRLY_COMMON;
+  const rows = catalogue.rowsWith(term);
+  const [first] = rows;
+  return 0.8 - 2 * catalogue.entryAt(first).rarity + Math.min(0.2, rows.size / 200);
 }
 
 /** "Oatmilk" is "oat milk". */
@@ -21,6 +23,12 @@ const asTwoWords = (catalogues, stem) =>
   [...stem]
     .map((_, at) => `${stem.slice(0, at)} ${stem.slice(at)}`)
     .find((phrase) => catalogues.some(({ byPhrase }) => byPhrase.has(phrase)));
+
+/** "Brocc" is broccoli. */
+const isClipped = (catalogues, typed, stem) =>
+  typed.length >= SHORTEST_CLIPPING &&
+  stem.startsWith(typed) &&
+  catalogues.some(({ byPhrase }) => byPhrase.has(stem));
 
 /** Gives a function from a misspelt word to the stem that was meant, among food names and `also`. */
 export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
@@ -35,7 +43,8 @@ export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
     const forms = [...new Set([folded(word), stemOf(word)])];
     return (
       asTwoWords(catalogues, stemOf(word)) ??
-      likeliestWord(forms, stems, (stem) => commonness(catalogues, stem))
+      likeliestWord(forms, stems, (stem) => commonness(catalogues, stem)) ??
+      stems.find((stem) => isClipped(catalogues, forms.at(-1), stem))
     );
   };
 }

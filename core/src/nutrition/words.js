@@ -22,6 +22,8 @@ export const folded = (text) =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’ ]/g, '');
 
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
 const stemmed = (phrase) => phrase.trim().split(' ').map(stem).join(' ');
 
 /** Other ways to say a term, as stems: "courgette" and "whole wheat" among them. */

@@ -12,6 +12,8 @@ export const COMES_WITH = [
   [`${SANDWICHES} wrap taco burrito fajita quesadilla`, `${BREADS} pita`],
   ['latte cappuccino mocha flat cortado chai chocolate milkshake frappuccino', 'milk'],
   ['sandwich sub', 'lettuce tomato ham turkey chicken'],
+  ['icecream gelato', 'cone'],
+  ['sushi maki', 'salmon tuna avocado cucumber'],
   ['bubble', 'pearls tapioca milk boba'],
   ['burrito poke bibimbap', 'rice beans chicken beef steak pork salmon tuna cheese vegetables egg'],
   ['smoothie', 'fruit banana berries strawberries blueberries mango spinach kale milk yogurt'],

@@ -16,7 +16,9 @@ export const DESCRIPTORS = termSet(`
   crispy crunchy smooth soft hard firm thin thick lean boneless skinless skinon seedless spicy mild
   mature sharp strong weak salted unsalted unsweetened seasoned marinated undressed dry extra virgin
   white brown red green yellow black wild king free range runny restaurant bakery deli flavored
-  scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
+  vanilla crusty soaked overnight steeped pressed milled pureed halved julienned
+  fluffy tender juicy tangy savoury savory salty fizzy still sparkling short traditional
+  japanese chinese korean thai indian mexican italian vietnamese asian scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
 `);
 
 /** Words that change a food's figures, so a match that ignores one is a guess. */
@@ -43,6 +45,12 @@ export const FLAVOURED_FOODS = termSet(`
   shawarma skewer satay samosa sushi nigiri sashimi fritter sausage meatball patty nugget dal bao linguine spaghetti penne tagliatelle gnocchi stroganoff tagine
   paella chowder fajita nachos schnitzel madras jalfrezi vindaloo bhuna balti rib wing
   boba frappuccino mocha chai macaron mochi
+`);
+
+/** Flavours, which belong to the food after them however long its name: "mango protein shake". */
+export const FLAVOURS = termSet(`
+  chocolate strawberry raspberry blueberry berry cherry mango peach lemon lime coconut caramel mint
+  hazelnut pistachio cinnamon maple honey matcha ginger garlic sesame pumpkin
 `);
 
 /** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */

@@ -120,6 +120,8 @@ export const UNITS = byTerm({
   segment: { labels: ['section'], grams: 15 },
   stick: { labels: ['stalk'] },
   link: {},
+  ring: { labels: ['slice'], grams: 10 },
+  sleeve: { servings: 5, loose: true },
   finger: {},
   stalk: {},
   spear: {},

@@ -1,6 +1,13 @@
 // Joins foods that stand side by side in one name: "leek and potato soup", "Cheerios cereal".
-import { entriesWithAll, misfit } from '../catalogue.js';
-import { AISLE_WORDS, FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/food-words.js';
+import { asWords, entriesWithAll } from '../catalogue.js';
+import { misfit } from '../fit.js';
+import {
+  AISLE_WORDS,
+  FILLED_DISHES,
+  FLAVOURED_FOODS,
+  FLAVOURS,
+  JOINERS,
+} from '../lexicon/food-words.js';
 import { termSet } from '../words.js';
 import { isDishWord } from './food-match.js';
 
@@ -37,6 +44,7 @@ function fillingLength(before, dish, table, isPunctuated) {
   if (CARRIERS.has(noun) && head.length === 1)
     return couldFlavour(last) && isBakedIn(last, noun, table) ? 1 : 0;
   if (isPunctuated && couldFlavour(last) && !EATEN_BESIDE.has(noun)) return 1;
+  if (isDishWord(noun) && couldFlavour(last) && FLAVOURS.has(last.terms.join())) return 1;
   if (head.length === 1) return isDishWord(noun) && couldFlavour(last) ? 1 : 0;
 
   const opensWithFilling =
@@ -50,7 +58,7 @@ function fillingLength(before, dish, table, isPunctuated) {
 
 /** The table's nearest dish with this main ingredient, such as chicken pie. */
 function dishWith(ingredient, noun, table) {
-  const words = [[ingredient], [noun]];
+  const words = asWords([ingredient, noun]);
   const [nearest] = entriesWithAll(table, words).sort(
     (a, b) => misfit(a, words) - misfit(b, words),
   );
@@ -77,7 +85,9 @@ const namesItsAisle = (part, food, table) =>
   part.type === 'food' &&
   food?.type === 'food' &&
   AISLE_WORDS.has(part.terms.join()) &&
-  part.entry.names.some((name) => table.byTerm.get(name.at(-1))?.has(food.entry));
+  part.entry.names.some(
+    (name) => !food.entry.own && table.rowsWith(name.at(-1)).has(food.entry.row),
+  );
 
 /** Whoever marks off all her other foods does not leave two side by side: those are one name. */
 function marksOffFoods(parts) {

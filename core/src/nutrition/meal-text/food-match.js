@@ -1,5 +1,6 @@
 // Decides which food, if any, a run of words names.
-import { entriesWithAll, entryNamed, isContent, misfit } from '../catalogue.js';
+import { asWords, entriesWithAll, entryNamed, isContent } from '../catalogue.js';
+import { misfit } from '../fit.js';
 import { FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/food-words.js';
 import { folded } from '../words.js';
 import { isGrammar, isModifier, isQualifier } from './tokens.js';
@@ -59,23 +60,25 @@ function closestMatch(catalogue, terms, isList) {
   const nouns = content.filter((term) => !isGrammar(term) && !isModifier(term) && term.length > 2);
   if (terms.includes(',') || nouns.length === 0) return undefined;
 
-  const words = content.map((term) => [term]);
-  const said = new Set(content);
+  const words = asWords(content);
   const isTelling = (term) =>
-    catalogue.byTerm.get(term)?.size <= TELLING_WORD_FOODS && !catalogue.byPhrase.has(term);
+    catalogue.rowsWith(term).size <= TELLING_WORD_FOODS && !catalogue.byPhrase.has(term);
   const hasTellingWord = nouns.some(isTelling);
   const mustBeTheName = isList || isJoined(terms) || (terms.some(isSmallWord) && !hasTellingWord);
   const dish = terms.length > 1 && !isJoined(terms) && isDishWord(terms.at(-1)) && terms.at(-1);
 
   let best;
   for (const entry of entriesWithAll(catalogue, words)) {
-    const unsaid = misfit(entry, words, said) - entry.rarity;
+    const unsaid = misfit(entry, words) - entry.rarity;
     const isTheName =
       unsaid <= NEARLY_THE_NAME && entry.names.some((name) => runsLike(name, terms));
     if (!isTheName && (mustBeTheName || entry.own)) continue;
     // "Mayo sandwich" is no tuna mayo sandwich: better read as a sandwich with a filling.
     const isAnotherDish = dish && (unsaid > ANOTHER_WORD || !isAKindOf(dish, entry));
-    const cost = unsaid + entry.rarity + (isAnotherDish ? ANOTHER_DISH : 0);
+    // However rare the food, its whole name of several words is no accident.
+    const rarity =
+      isTheName && unsaid < 0.01 && content.length > 1 ? entry.rarity / 10 : entry.rarity;
+    const cost = unsaid + rarity + (isAnotherDish ? ANOTHER_DISH : 0);
     if (!(best?.misfit <= cost)) best = { entry, misfit: cost };
   }
   if (!best || best.misfit <= WORST_FIT) return best;

@@ -1,24 +1,39 @@
 // Gives each food the describing words that did not fit into its name.
 import { matchFood } from './food-match.js';
+import { isQualifier } from './tokens.js';
 
 const CLOSE_FIT = 0.5;
+const NAMES_TRIED = 2;
 
 export const isModifying = (part) => part?.type === 'descriptor' || part?.type === 'variant';
 
 /** "Boiled king prawns" are boiled prawns. A variant that the table lacks makes the food a guess. */
 function modified(food, { type, terms }, catalogues) {
-  const tokens = [...terms, ...food.terms].map((term) => ({ term }));
-  const match = !food.entry.own && !food.isRefined && matchFood(tokens, catalogues);
-  if (match?.misfit <= CLOSE_FIT)
-    return { ...food, entry: match.entry, isRefined: match.entry !== food.entry };
+  const names = food.entry.own || food.isRefined ? [] : [food.terms, ...food.entry.names];
+  const match = names
+    .slice(0, NAMES_TRIED)
+    .map((name) =>
+      matchFood(
+        [...terms, ...name].map((term) => ({ term })),
+        catalogues,
+      ),
+    )
+    .find((found) => found?.misfit <= CLOSE_FIT);
+  if (match) return { ...food, entry: match.entry, isRefined: match.entry !== food.entry };
   return { ...food, isDoubtful: food.isDoubtful || type === 'variant' };
 }
+
+/** Alone, "wholemeal" is bread; before pita or pasta it is only a kind. */
+const isGrain = (part, food) =>
+  part?.type === 'food' &&
+  part.terms.every(isQualifier) &&
+  !/ingredient|topping/.test(food.entry.kind);
 
 export function withModifiers(parts, catalogues) {
   const merged = [];
   for (const part of parts) {
     let food = part;
-    while (food.type === 'food' && isModifying(merged.at(-1))) {
+    while (food.type === 'food' && (isModifying(merged.at(-1)) || isGrain(merged.at(-1), food))) {
       const modifier = merged.pop();
       food = { ...modified(food, modifier, catalogues), start: modifier.start };
     }

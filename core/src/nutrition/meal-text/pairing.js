@@ -10,7 +10,7 @@ const BACKWARD = { stop: 3, joiner: 1.5, pause: 1.2, unknown: 0.6 };
 const ENDS_AN_AMOUNT = new Set([')', 'over', 'for', 'at', 'before', 'after', 'alongside']);
 const ACROSS_ANY_OTHER = 0.08;
 const FURTHEST_BACK = 3;
-const LEFT_OVER = { numbered: 6.5, unnumbered: 2.2, article: 0.7 };
+const LEFT_OVER = { numbered: 6.5, unnumbered: 2.9, beforeUnknown: 1.2, article: 0.7 };
 const PER_LOG_OF_A_SERVING = 0.2;
 const MOST_UNLIKELY = 0.8;
 const WHOLE_DISH_GRAMS = 280;
@@ -43,7 +43,7 @@ function backwardCost(amount, between, following) {
       between[at - 1]?.type in BACKWARD &&
       !between.some(({ terms }) => terms[0] === ')'),
   );
-  const opensAnAddition = between.at(-1)?.terms[0] === 'with' && !amount.trails;
+  const opensAnAddition = between.at(-1)?.type === 'joiner' && !amount.trails;
   if (amount.leads || opensAnAddition || countsTheUnknown || weighsTheUnknown) return Infinity;
   const usuallyTrails = amount.trails || (isNumbered(amount) && amount.unit);
   return Math.min(FURTHEST_BACK, across(between, BACKWARD)) + (usuallyTrails ? 0.02 : 0.6);
@@ -67,6 +67,12 @@ function weighsTheWholeDish(amount, at, parts) {
   );
 }
 
+function leftOverCost(amount, following) {
+  if (!isStated(amount) && !amount.size) return LEFT_OVER.article;
+  if (following?.type === 'unknown') return LEFT_OVER.beforeUnknown;
+  return isNumbered(amount) ? LEFT_OVER.numbered : LEFT_OVER.unnumbered;
+}
+
 function choicesFor(at, parts) {
   const { amount } = parts[at];
   const nearest = foodBefore(at, parts);
@@ -80,7 +86,7 @@ function choicesFor(at, parts) {
     !amount.leads;
   if (isItsCut) return [{ to: nearest, cost: 0 }];
   const after = parts.findIndex(({ type }, index) => index > at && type === 'food');
-  const leftOver = isStated(amount) || amount.size ? 'unnumbered' : 'article';
+
   const reaches = [
     { to: before, cost: backwardCost(amount, parts.slice(nearest + 1, at), parts[at + 1]) },
     { to: after, cost: forwardCost(amount, parts.slice(at + 1, after)) },
@@ -89,7 +95,7 @@ function choicesFor(at, parts) {
     ...reaches
       .filter(({ to, cost }) => to >= 0 && cost < Infinity)
       .map(({ to, cost }) => ({ to, cost: cost + unlikeliness(amount, parts[to]) })),
-    { cost: LEFT_OVER[isNumbered(amount) ? 'numbered' : leftOver] },
+    { cost: leftOverCost(amount, parts[at + 1]) },
   ];
 }
 

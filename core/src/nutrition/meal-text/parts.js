@@ -1,14 +1,17 @@
 // Cuts a meal's tokens into foods, amounts and the words between. Every way of cutting has a cost,
 // and the cheapest wins: so "mac and cheese" is one food and "toast and cheese" two.
+import { isContent } from '../catalogue.js';
 import { NEGATIONS, TURNS } from '../lexicon/chatter.js';
 import { DESCRIPTORS, JOINERS, VARIANTS } from '../lexicon/food-words.js';
+import { isFoodWord } from '../vocabulary.js';
 import { isWord } from '../words.js';
 import { readAmount } from './amounts.js';
 import { matchFood } from './food-match.js';
-import { isGrammar } from './tokens.js';
+import { isGrammar, isModifier } from './tokens.js';
 
 const COSTS = { food: 1, amount: 0.6, descriptor: 0.55, variant: 0.95, unknown: 3 };
 const OTHER_COST = 0.05;
+const CUT_SHORT_COST = 0.1;
 const LONGEST_NAME = 8;
 const ENERGY = /^(?:k?cal|calory|kj)$/;
 
@@ -24,23 +27,49 @@ function typeOf(term) {
   return isGrammar(term) && !/^\d/.test(term) ? 'chatter' : 'unknown';
 }
 
-function partsFrom(at, tokens, terms, catalogues) {
-  const amount = readAmount(terms, at);
-  if (amount && ENERGY.test(terms[amount.next]))
-    return [{ type: 'unknown', next: amount.next + 1 }];
-  const parts = [
-    amount
-      ? { type: 'amount', amount, next: amount.next }
-      : { type: typeOf(terms[at]), next: at + 1 },
-  ];
-  const furthest = Math.min(terms.length, at + LONGEST_NAME);
-  for (let last = at; last < furthest && (isWord(terms[last]) || terms[last] === ','); last += 1) {
-    const match = matchFood(tokens.slice(at, last + 1), catalogues);
-    if (match) parts.push({ type: 'food', ...match, next: last + 1 });
+/** The amount here, then shorter readings that leave a word to the food: "2 Big Macs". */
+function amountsFrom(at, terms) {
+  const amounts = [];
+  let amount = readAmount(terms, at);
+  while (amount) {
+    amounts.push({
+      type: 'amount',
+      amount,
+      next: amount.next,
+      cost: amounts.length * CUT_SHORT_COST,
+    });
+    amount = readAmount(terms.slice(0, amount.next - 1), at);
   }
-  // A name made only of small words, such as "flat white", would otherwise be cheaper passed over.
-  const opensAName = parts.some(({ misfit, next }) => misfit <= 0 && next > at + 1);
-  return opensAName && !amount && parts[0].type !== 'unknown' ? parts.slice(1) : parts;
+  return amounts;
+}
+
+function foodsFrom(at, tokens, catalogues) {
+  const foods = [];
+  const furthest = Math.min(tokens.length, at + LONGEST_NAME);
+  for (let next = at + 1; next <= furthest; next += 1) {
+    const { term } = tokens[next - 1];
+    if (!isWord(term) && term !== ',') break;
+    if (isContent(term) && !isFoodWord(catalogues, term)) break;
+    const match = matchFood(tokens.slice(at, next), catalogues);
+    if (match) foods.push({ type: 'food', ...match, next, cost: match.misfit });
+  }
+  return foods;
+}
+
+function partsFrom(at, tokens, terms, catalogues) {
+  const amounts = amountsFrom(at, terms);
+  if (ENERGY.test(terms[amounts[0]?.next])) return [{ type: 'unknown', next: amounts[0].next + 1 }];
+
+  const foods = foodsFrom(at, tokens, catalogues);
+  // A name made only of small words, such as "long black", would otherwise be cheaper passed over.
+  const opensSuchAName = foods.some(
+    ({ misfit, next }) =>
+      misfit <= 0 &&
+      next > at + 1 &&
+      terms.slice(at, next).every((term) => isGrammar(term) || isModifier(term)),
+  );
+  if (amounts.length > 0 || opensSuchAName) return [...amounts, ...foods];
+  return [{ type: typeOf(terms[at]), next: at + 1 }, ...foods];
 }
 
 /** Each part has a `type`, its `terms`, and its `start` and `end` in the text. */
@@ -50,14 +79,14 @@ export function partsOf(tokens, catalogues) {
   cheapest[tokens.length] = { cost: 0 };
   for (let at = tokens.length - 1; at >= 0; at -= 1) {
     for (const part of partsFrom(at, tokens, terms, catalogues)) {
-      const cost = (COSTS[part.type] ?? OTHER_COST) + (part.misfit ?? 0) + cheapest[part.next].cost;
+      const cost = (COSTS[part.type] ?? OTHER_COST) + (part.cost ?? 0) + cheapest[part.next].cost;
       if (!(cheapest[at]?.cost < cost)) cheapest[at] = { part, cost };
     }
   }
 
   const parts = [];
   for (let at = 0; at < tokens.length; at = cheapest[at].part.next) {
-    const { next, ...part } = cheapest[at].part;
+    const { next, cost, ...part } = cheapest[at].part;
     const { end, isPlural, typed: lastWord } = tokens[next - 1];
     const { start, isMended } = tokens[at];
     parts.push({ ...part, terms: terms.slice(at, next), start, end, lastWord, isPlural, isMended });

@@ -1,10 +1,10 @@
 import { RANGES, TEXT_LIMITS } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
-import { cataloguesWith, foodOf } from '../catalogue.js';
+import { asWords, cataloguesWith, foodOf } from '../catalogue.js';
 import { amountOutOfRange, GUESS, isLoggable, itemOf } from '../items.js';
 import { UNITS } from '../lexicon/units.js';
-import { termSet } from '../words.js';
+import { capitalised, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { DOUBTFUL_MISFIT, settled } from './context.js';
 import { paired } from './pairing.js';
@@ -66,7 +66,7 @@ function weightOf(mention, before, usualGrams) {
 function nameOf({ food, hasFilling, isMended }, typed) {
   const words = typed.replace(/\s+/g, ' ');
   const keepsHerWords = hasFilling && !isMended && words.length <= TEXT_LIMITS.name;
-  return keepsHerWords ? words[0].toUpperCase() + words.slice(1) : food.name;
+  return keepsHerWords ? capitalised(words) : food.name;
 }
 
 function itemFor(mention, { grams, isGuess }, text) {
@@ -110,7 +110,7 @@ export function mealParts(text, ownFoods = []) {
   const catalogues = cataloguesWith(ownFoods);
   const parts = partsOf(mealTokens(text, catalogues), catalogues);
   return settled(parts, catalogues).map((part) =>
-    part.type === 'food' ? { ...part, food: foodOf(part.entry) } : part,
+    part.type === 'food' ? { ...part, food: foodOf(part.entry, asWords(part.terms)) } : part,
   );
 }
 

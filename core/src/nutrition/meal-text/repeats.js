@@ -20,7 +20,7 @@ function isHeading(food, following) {
   if (!first) return false;
   if (!isStated(first.amount))
     return first.lead === 'and' && /^[:–—-]/.test(rest[0]?.lead) && isHeading(first, rest);
-  if (/\b(?:and|plus|side)\b|\+/.test(first.lead)) return false;
+  if (/\b(?:and|plus|side)\b|[+)]/.test(first.lead)) return false;
   if (following.some((part) => isStated(part.amount) && links(BUILT_FROM, food, part))) return true;
   const isBlended = food.terms.at(-1) === 'smoothy' && first.lead.startsWith('with');
   return (OPENS_A_LIST.test(first.lead) || isBlended) && isStated(rest[0]?.amount);

@@ -112,8 +112,9 @@ export function suits({ unit }, { food }) {
 /** The weight of an amount of a mentioned food, and whether it is more guessed than said. */
 export function weigh(amount, mention) {
   const { count = 1, unit } = amount;
-  // "Apple slices" gives no number, and "two bits of toast" are pieces.
-  if (unit && amount.isPlural && amount.count === undefined)
+  // Neither "latte, 2 shots" nor "apple slices" says how much; "two bits of toast" are pieces.
+  const isItsStrength = unit === 'shot' && mention.entry.kind === 'brew' && !suits(amount, mention);
+  if (isItsStrength || (unit && amount.isPlural && amount.count === undefined))
     return { grams: mention.food.servingGrams, isGuess: true };
   if (unit && !(unit === 'bit' && count > 1))
     return { grams: count * gramsOfUnit(amount, mention), isGuess: UNITS.get(unit).loose };

@@ -1,0 +1,37 @@
+// How well some words name a food.
+import { isContent } from './catalogue.js';
+import { DESCRIPTORS } from './lexicon/food-words.js';
+
+// What it costs to leave a word of the food's name unsaid.
+const UNSAID = { headNoun: 1.1, headWord: 0.55, uncooked: 0.3, detail: 0.2, descriptor: 0.08 };
+const SAID_BUT_NOT_IN_NAME = 0.25;
+const ENDS_THE_HEAD = new Set([',', '(', 'with', 'on', 'in', 'made']);
+
+function unsaidCosts(name) {
+  const headEnd = name.findIndex((term) => ENDS_THE_HEAD.has(term));
+  const headLength = headEnd > 0 ? headEnd : name.length;
+  return name.map((term, at) => {
+    if (!isContent(term) || name.indexOf(term) < at) return 0;
+    if (at === headLength - 1) return UNSAID.headNoun;
+    // What is on a plate has been cooked, and dry rice has three times its energy.
+    if (term === 'raw' || term === 'dry') return UNSAID.uncooked;
+    if (DESCRIPTORS.has(term)) return UNSAID.descriptor;
+    return at < headLength ? UNSAID.headWord : UNSAID.detail;
+  });
+}
+
+/** For each of the food's names, how far the words are from it: 0 is exact, 1 or more a stretch. */
+export function distancesFromNames(entry, words) {
+  entry.unsaidCosts ??= entry.names.map(unsaidCosts);
+  return entry.names.map((name, n) => {
+    const places = words.map((word) => name.findIndex((term) => word.has(term)));
+    return entry.unsaidCosts[n].reduce(
+      (sum, cost, at) => (places.includes(at) ? sum : sum + cost),
+      SAID_BUT_NOT_IN_NAME * places.filter((at) => at < 0).length,
+    );
+  });
+}
+
+/** The distance from its nearest name, and a little more the rarer the food is. */
+export const misfit = (entry, words) =>
+  Math.min(...distancesFromNames(entry, words)) + entry.rarity;

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { mealItemSchema } from '../records/index.js';
+import { checkMealReply } from './index.js';
+
+const item = (name, grams, kcal, proteinG, carbsG, fatG) => ({
+  name,
+  grams,
+  kcal,
+  proteinG,
+  carbsG,
+  fatG,
+  confidence: 0.9,
+});
+const check = (given) => checkMealReply([given])[0];
+
+const SOUND = {
+  'a food richer than the table’s': item('mashed potato', 200, 300, 4, 32, 17),
+  'a food leaner than the table’s': item('egg whites', 175, 91, 19, 1, 0.3),
+  'a dish that the table lacks': item('khoresh bademjan', 350, 480, 24, 22, 33),
+  wine: item('dry white wine', 175, 144, 0, 4, 0),
+  'a spirit': item('whisky', 40, 100, 0, 0, 0),
+  'a drink that the table lacks': item('caipirinha', 150, 230, 0, 18, 0),
+  fibre: item('cocoa powder', 30, 68, 6, 17, 4),
+  polyols: item('erythritol fudge', 40, 95, 1, 28, 6),
+  'no energy at all': item('green tea', 250, 0, 0, 0, 0),
+};
+
+for (const [kind, given] of Object.entries(SOUND))
+  test(`sound figures are kept: ${kind}`, () => assert.deepEqual(check(given), given));
+
+const IMPOSSIBLE = {
+  'energy in kJ': [item('grilled salmon', 120, 1029, 27, 0, 15), 246],
+  'a beer’s energy in kJ': [item('beer', 330, 590, 1.5, 12, 0), 141],
+  'energy left out': [item('cheddar', 30, 0, 7, 1, 10), 122],
+  'everything left out': [item('banana', 120, 0, 0, 0, 0), 116],
+  'a slipped decimal point in the energy': [item('apple', 150, 800, 0.4, 21, 0.3), 88],
+  'a slipped decimal point in a macro': [item('white rice', 150, 195, 4, 42, 45), 195],
+  'figures for 100 g of a large helping': [item('cooked pasta', 260, 158, 5.8, 31, 0.9), 411],
+  'figures for 100 g of a small one': [item('butter', 10, 717, 0.9, 0, 81), 72],
+  'no weight': [item('boiled egg', 0, 72, 6.3, 0.5, 5), 72],
+  'a negative macro': [item('toast', 30, 85, 3, 16, -1), 85],
+};
+
+for (const [kind, [given, kcal]] of Object.entries(IMPOSSIBLE)) {
+  test(`a repair is made and marked: ${kind}`, () => {
+    const repaired = check(given);
+    assert.ok(Math.abs(repaired.kcal - kcal) <= 0.05 * kcal, `${repaired.kcal} kcal`);
+    assert.ok(repaired.confidence < 0.6);
+  });
+}
+
+test('whatever a model says, the item is valid and physically possible', () => {
+  const figure = fc.oneof(fc.nat(60), fc.nat(4000), fc.double(), fc.constantFrom(null, undefined));
+  const name = fc.oneof(
+    fc.constantFrom('olive oil', 'vodka', 'water', 'rice'),
+    fc.string({ maxLength: 150, size: 'max' }),
+  );
+  fc.assert(
+    fc.property(
+      fc.record({
+        name,
+        grams: figure,
+        kcal: figure,
+        proteinG: figure,
+        carbsG: figure,
+        fatG: figure,
+        confidence: figure,
+      }),
+      (given) => {
+        const { grams, kcal, proteinG, carbsG, fatG } = mealItemSchema.parse(check(given));
+        assert.ok(kcal <= 9.1 * grams + 6);
+        assert.ok(proteinG + carbsG + fatG <= 1.05 * grams + 1.2);
+      },
+    ),
+    { seed: 1, numRuns: 400 },
+  );
+});

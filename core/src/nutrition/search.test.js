@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { itemOf, searchFoods } from './index.js';
+
+const FIRST_HITS = {
+  'plain foods': { apple: 'Apple', egg: 'Egg', milk: 'Milk', rice: 'Rice', coffee: 'Coffee' },
+  'plurals, case and accents': {
+    EGGS: 'Egg',
+    strawberry: 'Strawberries',
+    jalapeno: 'Jalapeños',
+    'crème brûlée': 'Creme brulee',
+  },
+  typos: {
+    brocoli: 'Broccoli',
+    'chiken brest': 'Chicken breast',
+    slamon: 'Salmon',
+    oatmilk: 'Oat milk',
+  },
+  'a half-typed word': {
+    avoc: 'Avocado',
+    'greek y': 'Greek yogurt',
+    'ice cr': 'Ice cream',
+    blueberri: 'Blueberries',
+    'mac and': 'Mac and cheese',
+  },
+  'British and Australian words': {
+    courgette: 'Zucchini',
+    rockmelon: 'Cantaloupe',
+    crisps: 'Potato crisps',
+    'canned tomatoes': 'Tinned tomatoes',
+  },
+  'another name of a food': { twix: 'Twix', marmite: 'Marmite', chips: 'French fries' },
+  'ingredients for cooking': {
+    'raw chicken breast': 'Raw chicken breast',
+    'red lentils': 'Dry red lentils',
+    'pasta dry': 'Dry pasta',
+  },
+};
+
+for (const [kind, hits] of Object.entries(FIRST_HITS)) {
+  test(`the right food comes first for ${kind}`, () => {
+    for (const [query, name] of Object.entries(hits))
+      assert.equal(searchFoods(query)[0]?.name, name);
+  });
+}
+
+test('her own foods come first, in the shape of the table’s', () => {
+  const record = {
+    id: 'a1',
+    name: 'Mum’s apple cake',
+    grams: 80,
+    kcal: 240,
+    proteinG: 4,
+    carbsG: 32,
+    fatG: 10,
+  };
+  const [hers, plain] = searchFoods('appl', { ownFoods: [record] });
+  assert.deepEqual(hers, {
+    id: 'a1',
+    name: record.name,
+    per100g: { kcal: 300, proteinG: 5, carbsG: 40, fatG: 12.5 },
+    portions: [{ label: '1 serving', grams: 80 }],
+    servingGrams: 80,
+    own: true,
+  });
+  assert.equal(itemOf(hers, 80).kcal, 240);
+  assert.equal(plain.name, 'Apple');
+});
+
+test('one unknown word does not hide the rest, and nothing known finds nothing', () => {
+  assert.equal(searchFoods('xqzzy hummus')[0].name, 'Hummus');
+  for (const query of ['', '  ', '?!', 'xqzzy']) assert.deepEqual(searchFoods(query), []);
+});
+
+test('any text gives distinct foods, up to the limit', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })),
+      fc.nat(30),
+      (query, limit) => {
+        const ids = searchFoods(query, { limit }).map(({ id }) => id);
+        assert.ok(ids.length <= limit);
+        assert.equal(new Set(ids).size, ids.length);
+      },
+    ),
+    { seed: 1, numRuns: 150 },
+  );
+});

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { mealItemSchema } from '../records/index.js';
+import { cataloguesWith } from './catalogue.js';
+import { ROWS } from './foods.generated.js';
+import { foodById, itemOf } from './index.js';
+import { SENSES } from './lexicon/food-words.js';
+import { rowAt } from './table.js';
+import { termsOf } from './words.js';
+
+const foods = ROWS.map((_, index) => foodById(rowAt(index).id));
+const namesOf = (some) => some.map(({ name }) => name);
+const [, table] = cataloguesWith([]);
+
+test('over 5,000 foods have a household portion, and each has its own id', () => {
+  const measured = foods.filter(({ portions }) =>
+    portions.some(({ label }) => label !== '1 serving'),
+  );
+  assert.ok(measured.length >= 5000, `${measured.length} foods`);
+  assert.equal(new Set(foods.map(({ id }) => id)).size, foods.length);
+});
+
+test('a serving of any food is a valid meal item', () => {
+  const invalid = foods.filter(
+    (food) => !mealItemSchema.safeParse(itemOf(food, food.servingGrams)).success,
+  );
+  assert.deepEqual(namesOf(invalid), []);
+});
+
+test('no food holds more than its own weight', () => {
+  const impossible = foods.filter(
+    ({ per100g: { kcal, proteinG, carbsG, fatG } }) => kcal > 902 || proteinG + carbsG + fatG > 106,
+  );
+  assert.deepEqual(namesOf(impossible), []);
+});
+
+test('names and portions are free of survey jargon', () => {
+  const jargon = /\bNFS\b|\bNS\b|guideline|yields|cubic inch|not specified/i;
+  const withJargon = foods.filter(({ name, portions }) =>
+    [name, ...portions.map(({ label }) => label)].some((text) => jargon.test(text)),
+  );
+  assert.deepEqual(namesOf(withJargon), []);
+});
+
+test('the index was built with the synonyms as they are now', () => {
+  const unindexed = foods.filter((_, row) =>
+    rowAt(row).names.some((name) => termsOf(name).some((term) => !table.rowsWith(term).has(row))),
+  );
+  assert.deepEqual(namesOf(unindexed), []);
+});
+
+test('every other sense of a word names a food', () => {
+  assert.deepEqual(
+    SENSES.filter(({ meant }) => !table.byPhrase.has(meant)),
+    [],
+  );
+});
+
+test('an unknown id gives nothing', () => {
+  assert.equal(foodById('f0'), undefined);
+  assert.equal(foodById('constructor'), undefined);
+});
+
+test('an item scales the figures per 100 g', () => {
+  assert.deepEqual(itemOf(foodById('s05062'), 200), {
+    name: 'Raw chicken breast',
+    grams: 200,
+    kcal: 240,
+    proteinG: 45,
+    carbsG: 0,
+    fatG: 5.2,
+    foodId: 's05062',
+  });
+});
+
+test('an item of an impossible weight is refused', () => {
+  for (const grams of [0, 3001, NaN])
+    assert.throws(() => itemOf(foodById('s05062'), grams), { kind: 'amountOutOfRange' });
+});
