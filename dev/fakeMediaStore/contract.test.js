@@ -83,6 +83,7 @@ for (const [name, store] of Object.entries({ production, standIn })) {
       for (const bytes of [
         Buffer.from('Dear diary'),
         Buffer.alloc(0),
+        (await aJpeg(800, 600)).subarray(0, 1000),
         await aPicture().png().toBuffer(),
       ])
         await assert.rejects(her.upload(bytes), { kind: 'notAnImage' });

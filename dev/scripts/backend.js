@@ -11,16 +11,11 @@ export async function runWithBackend(command, { dataFolder, emulatorFlags = [] }
   // Ctrl-C reaches the emulators by itself. Wait for them to save their data and free their ports.
   process.on('SIGINT', () => {});
 
+  const script = 'node dev/scripts/besideEmulators.js';
   const flags = ['--config', 'firebase.dev.json', '--project', PROJECT_ID, ...emulatorFlags];
   const { code, exitCode } = await execa(
     'firebase',
-    [
-      'emulators:exec',
-      '--only',
-      'auth,firestore,functions',
-      ...flags,
-      'node dev/scripts/besideEmulators.js',
-    ],
+    ['emulators:exec', script, '--only', 'auth,firestore,functions', ...flags],
     {
       cwd: ROOT,
       stdio: 'inherit',

@@ -6,7 +6,11 @@ import { isProblem, Problem } from '@demilune/core/problems';
  * A reply that breaks the schema, or for which `check` gives nothing, is asked for once more,
  * and so is one that a busy server turned away. Both tries share the deadline.
  */
-export async function askChecked(model, { check, ...question }, { uid, deadline }) {
+export async function askChecked(
+  model,
+  { check = (reply) => reply, ...question },
+  { uid, deadline },
+) {
   const signal = AbortSignal.timeout(Math.max(0, deadline - Date.now()));
 
   async function attempt() {

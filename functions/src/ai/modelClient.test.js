@@ -18,7 +18,6 @@ const question = {
   name: 'food',
   schema: z.object({ food: z.string() }),
   instructions: 'Name the food.',
-  check: (reply) => reply,
 };
 
 /** A loopback server of the protocol that gives these answers in turn, then the last again. */

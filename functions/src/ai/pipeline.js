@@ -39,9 +39,10 @@ async function claim(member, request, deadline, ports) {
 
 /**
  * Does `work({ uid, deadline }, prepared)` as one use of her allowance, and gives its result with
- * `allowance`. `prepare` runs first, so what it refuses costs her nothing.
+ * `allowance`. `prepare` runs first, so what it refuses costs her nothing. The use is given back
+ * if `work` fails, or if `isOfNoUse` says that its answer only explains a failure.
  */
-export async function spendUse({ input, uid }, ports, { name, prepare, work }) {
+export async function spendUse({ input, uid }, ports, { name, prepare, work, isOfNoUse }) {
   const deadline = Date.now() + TIME_LIMIT;
   const member = { uid, zone: input.zone };
   const prepared = await prepare().catch(async (error) => {
@@ -54,6 +55,7 @@ export async function spendUse({ input, uid }, ports, { name, prepare, work }) {
 
   try {
     const answer = await work({ uid, deadline }, prepared);
+    if (isOfNoUse?.(answer)) return { ...answer, allowance: await giveUseBack(member, use, ports) };
     await keepAnswer(uid, use.key, answer, ports);
     return { ...answer, allowance: use.allowance };
   } catch (error) {

@@ -1,1 +1,12 @@
-export const labelFunctions = () => ({});
+import { callable } from '../platform/callable.js';
+
+// The embedded reader keeps both cores busy and peaks under 3 GB, so an instance reads one photo.
+const READER_SIZE = { memory: '4GiB', cpu: 2, concurrency: 1 };
+
+export const labelFunctions = (ports) => ({
+  analyzeLabel: callable(
+    ports,
+    { secrets: ports.model.secrets, ...READER_SIZE },
+    () => import('./analyzeLabel.js'),
+  ),
+});

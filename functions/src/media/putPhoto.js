@@ -10,22 +10,27 @@ export const MAX_PHOTO_BYTES = 900 * 1024;
 // A small file can still unpack to more pixels than a function has memory for.
 const MAX_SIDE = 4096;
 export const MAX_UPLOADS_A_DAY = 200;
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 export const input = z.object({ photoId: idField, jpeg: z.string() });
 export const rate = { calls: 60, seconds: 60 };
 // Base64 takes four characters for three bytes.
 export const maxBytes = (MAX_PHOTO_BYTES * 4) / 3 + 1024;
 
+function refuseAsNoImage(cause) {
+  throw new Problem('notAnImage', {}, { cause });
+}
+
 async function checkPhoto(photo) {
   if (photo.length > MAX_PHOTO_BYTES) throw new Problem('tooLarge');
-  let header;
-  try {
-    header = await sharp(photo, { limitInputPixels: false }).metadata();
-  } catch (cause) {
-    throw new Problem('notAnImage', {}, { cause });
-  }
-  if (header.format !== 'jpeg') throw new Problem('notAnImage');
-  if (Math.max(header.width, header.height) > MAX_SIDE) throw new Problem('tooLarge');
+  // Checked first, so that no other format's decoder ever sees an upload.
+  if (!photo.subarray(0, JPEG_START.length).equals(JPEG_START)) refuseAsNoImage();
+
+  const image = sharp(photo, { limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(refuseAsNoImage);
+  if (Math.max(width, height) > MAX_SIDE) throw new Problem('tooLarge');
+  // A file that is cut short has a sound header, and fails only when it is decoded.
+  await image.resize(1, 1, { fit: 'fill' }).raw().toBuffer().catch(refuseAsNoImage);
 }
 
 /** The notes are both the count for her daily cap and the list that housekeeping goes through. */
