@@ -1,0 +1,101 @@
+import { Problem } from '@demilune/core/problems';
+import { useNavigation } from '@react-navigation/native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '../../../services/network';
+import { Button } from '../../../shared/components/Button';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { reportIfFault } from '../../../shared/overlays';
+import { space } from '../../../shared/theme';
+import { discardPhoto } from '../../../storage';
+import { AllowanceLine } from '../../membership/components/AllowanceLine';
+import { useAiGate } from '../hooks/useAiGate';
+import { useCamera } from '../hooks/useCamera';
+import { preparePhoto } from '../preparePhoto';
+import { CameraControls } from './CameraControls';
+import { NoCamera } from './NoCamera';
+import { Viewfinder } from './Viewfinder';
+
+async function pickFromLibrary() {
+  try {
+    return (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0].uri;
+  } catch (cause) {
+    throw new Problem('notAnImage', {}, { cause });
+  }
+}
+
+/**
+ * The camera screen, for a `purpose` of meal or label. `onPhoto({ photoId })` is given a kept photo
+ * that is ready to upload. Children go under the viewfinder.
+ */
+export function PhotoCapture({
+  purpose,
+  title,
+  hint,
+  headerAction,
+  manualLabel,
+  onManual,
+  onPhoto,
+  children,
+}) {
+  const { t } = useTranslation('camera');
+  const navigation = useNavigation();
+  const online = useOnline();
+  const gate = useAiGate({ purpose, onManual });
+  const camera = useCamera(gate.passed);
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState(null);
+  const noCamera = camera.denied || camera.broken;
+
+  async function capture(source) {
+    setProblem(null);
+    try {
+      const uri = (await gate.pass()) && (await source());
+      if (!uri) return;
+      setBusy(true);
+      const photo = { photoId: await preparePhoto(uri, purpose) };
+      // She may have gone back while a large photo was being resized.
+      await (navigation.isFocused() ? onPhoto(photo) : discardPhoto(photo));
+    } catch (error) {
+      reportIfFault(error);
+      setProblem(error);
+    }
+    setBusy(false);
+  }
+  const pick = () => capture(pickFromLibrary);
+
+  const footer = (
+    <>
+      {!noCamera && (
+        <CameraControls
+          camera={camera}
+          busy={busy}
+          onShoot={() => capture(camera.shoot)}
+          onPick={pick}
+        />
+      )}
+      <Button small kind="quiet" icon={Keyboard} label={manualLabel} onPress={onManual} />
+    </>
+  );
+
+  return (
+    <Screen title={title} action={headerAction} footer={footer} contentStyle={styles.content}>
+      {!online && <Notice icon={WifiOff} text={t(`offline.${purpose}`)} />}
+      <ProblemNotice problem={problem} />
+      {noCamera ? (
+        <NoCamera camera={camera} purpose={purpose} onPick={pick} />
+      ) : (
+        <Viewfinder camera={camera} hint={hint} busy={busy} />
+      )}
+      {children}
+      <AllowanceLine />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.xs } });

@@ -1,0 +1,95 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { Screen } from '../../../shared/components/Screen';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { useBackButton } from '../../../shared/hooks/useBackButton';
+import { radius, space, useTheme, wash } from '../../../shared/theme';
+import { Photo } from './Photo';
+
+const SWEEP_MS = 2200;
+const BEAM_HEIGHT = 140;
+const FEELS_LONG_MS = 8000;
+
+/** Her photo with a beam passing over it, while it is read. */
+export function PhotoProgress({ photo, message, onCancel }) {
+  const { t } = useTranslation('camera');
+  const { colors } = useTheme();
+  const [long, setLong] = useState(false);
+  useBackButton(onCancel);
+  useEffect(() => {
+    const timer = setTimeout(() => setLong(true), FEELS_LONG_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Screen
+      bare
+      scrolls={false}
+      footer={<Button kind="secondary" label={t('actions.cancel')} onPress={onCancel} />}
+    >
+      <View style={styles.stage}>
+        <Photo photo={photo} label={t('yourPhoto')} style={StyleSheet.absoluteFill} />
+        <Beam color={colors.accent} />
+        <Card role="status" aria-live="polite" style={styles.status}>
+          <Row gap="gap">
+            <ActivityIndicator aria-hidden color={colors.accent} />
+            <Stack fill>
+              <Text variant="heading" role="heading">
+                {message}
+              </Text>
+              <Text variant="small" color="secondary">
+                {t(long ? 'patience.longer' : 'patience.usual')}
+              </Text>
+            </Stack>
+          </Row>
+        </Card>
+      </View>
+    </Screen>
+  );
+}
+
+function Beam({ color }) {
+  const travel = useSharedValue(0);
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withRepeat(withTiming(1, { duration: SWEEP_MS }), -1)), [progress]);
+  const sweep = useAnimatedStyle(() => ({
+    transform: [{ translateY: progress.get() * travel.get() - BEAM_HEIGHT }],
+  }));
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => travel.set(nativeEvent.layout.height + BEAM_HEIGHT)}
+    >
+      <Animated.View style={sweep}>
+        <LinearGradient
+          colors={[wash(color, 0), wash(color, 0.45)]}
+          style={[styles.beam, { borderColor: color }]}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    margin: space.md,
+    marginBottom: space.sm,
+    borderRadius: radius.xl,
+    overflow: 'hidden',
+  },
+  status: { margin: space.gap },
+  beam: { height: BEAM_HEIGHT, borderBottomWidth: 2 },
+});

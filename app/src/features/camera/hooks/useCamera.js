@@ -1,0 +1,58 @@
+import { Problem } from '@demilune/core/problems';
+import { useIsFocused } from '@react-navigation/native';
+import { useCameraPermissions } from 'expo-camera';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { onForeground } from '../../../services/network';
+
+/**
+ * The camera's permission, torch and shutter. It asks only once it is `wanted`, and is `running`
+ * only while its screen is in front. `view` holds the props for a CameraView.
+ */
+export function useCamera(wanted) {
+  const focused = useIsFocused();
+  const [permission, ask, recheck] = useCameraPermissions({ get: false });
+  const [phase, setPhase] = useState('starting');
+  const [torch, setTorch] = useState(false);
+  const view = useRef(null);
+
+  useEffect(() => {
+    if (!wanted) return undefined;
+    ask();
+    // She may be coming back from Settings.
+    return onForeground(recheck);
+  }, [wanted, ask, recheck]);
+
+  const attach = useCallback((mounted) => {
+    view.current = mounted;
+    if (mounted) return;
+    setTorch(false);
+    setPhase((was) => (was === 'broken' ? was : 'starting'));
+  }, []);
+
+  async function shoot() {
+    try {
+      return (await view.current.takePictureAsync({ imageType: 'jpg', shutterSound: false })).uri;
+    } catch (cause) {
+      throw new Problem('photoNotTaken', {}, { cause });
+    }
+  }
+
+  return {
+    denied: permission?.granted === false,
+    canAskAgain: permission?.canAskAgain,
+    broken: phase === 'broken',
+    running: focused && Boolean(permission?.granted),
+    ready: phase === 'ready',
+    torch,
+    ask,
+    shoot,
+    restart: () => setPhase('starting'),
+    toggleTorch: () => setTorch(!torch),
+    view: {
+      ref: attach,
+      enableTorch: torch,
+      onCameraReady: () => setPhase((was) => (was === 'broken' ? was : 'ready')),
+      onMountError: () => setPhase('broken'),
+    },
+  };
+}
