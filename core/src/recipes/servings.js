@@ -1,10 +1,10 @@
 import { RANGES } from '../input/index.js';
 import { totalsOf, weightOf } from './totals.js';
 
-const SERVINGS = [0.5, 1, 1.5, 2, 3, 4];
+const SERVINGS = [0.5, 1, 1.5, 2];
 const TEASPOONS_IN_TABLESPOON = 3;
 
-/** The servings on offer: those whose weight a meal can hold. */
+/** The servings that she can log: those whose weight a meal can hold. */
 export const servingsOf = ({ ingredients }) =>
   SERVINGS.filter((servings) => weightOf(ingredients) * servings <= RANGES.grams.max);
 

@@ -7,6 +7,7 @@ const LARGEST_TARGET_KCAL = { breakfast: 400, lunch: 480, dinner: 520, snack: SN
 // With less than this left, nothing worth eating fits, and hunger matters more than the number.
 const LEAST_TO_PLAN_KCAL = 50;
 const ROOM_TO_SPARE_KCAL = 200;
+const MEAL_LEFT_BEHIND_KCAL = 400;
 const LOW_DAY_ROOM_KCAL = 80;
 const QUICKEST_MINUTES = 5;
 const MINUTES_TO_EAT = 10;
@@ -28,22 +29,23 @@ function targetKcal({ day, mealType, mealsLeft }) {
 
 function typeCost(wanted, type) {
   if (wanted === type) return 0;
-  return [wanted, type].every((each) => each === 'lunch' || each === 'dinner') ? 0.15 : 0.8;
+  return [wanted, type].every((each) => each === 'lunch' || each === 'dinner') ? 0.3 : 0.8;
 }
 
 function reasonFor(dish, occasion) {
   const { day, waitsFor, mealType, mealsLeft, minutesLeft } = occasion;
   const spare = day.remaining - dish.kcal;
   const isLast = mealsLeft <= (mealType === 'snack' ? 0 : 1);
-  if (day.remaining < LEAST_TO_PLAN_KCAL) return 'stillHungry';
   if (waitsFor === 'morning') return 'morning';
-  if (day.lowDay) return isLast && spare < LOW_DAY_ROOM_KCAL ? 'lowDayFilled' : 'lowDay';
+  if (occasion.kcalLeftBehind >= MEAL_LEFT_BEHIND_KCAL) return 'roomTonight';
   if (waitsFor === 'window' || waitsFor === 'fastEnd') return waitsFor;
+  if (day.remaining < LEAST_TO_PLAN_KCAL) return 'stillHungry';
+  if (day.lowDay) return isLast && spare < LOW_DAY_ROOM_KCAL ? 'lowDayFilled' : 'lowDay';
   if (day.fasting.state === 'goal_reached') return 'fastDone';
+  if (waitsFor === 'appetite') return 'later';
   if (minutesLeft <= CLOSING_MINUTES) return 'closing';
   if (isShortOfProtein(day.eaten) && dish.proteinG >= HIGH_PROTEIN_G) return 'protein';
   if (isLast && spare >= ROOM_TO_SPARE_KCAL) return 'roomToSpare';
-  if (waitsFor === 'appetite') return 'later';
   return dish.mealType === 'snack' ? 'snack' : 'fits';
 }
 

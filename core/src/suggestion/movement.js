@@ -20,6 +20,7 @@ function reasonFor(day, { now, hasMoved, lastMealAt }) {
   if (day.gentle || day.cycle.phase) return 'gentle';
   if (day.lowDay) return 'lowDay';
   if (clock >= WIND_DOWN_FROM) return 'windDown';
+  if (day.fasting.window && day.eaten.kcal === 0) return 'eatFirst';
   if (day.remaining <= 0) return 'pleasure';
   if (lastMealAt !== null && now - lastMealAt < HOUR) return 'justAte';
   return partOfDay(clock);

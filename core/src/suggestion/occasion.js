@@ -53,7 +53,8 @@ function mealsAhead(at, closesAt, lastMealAt) {
 
 /**
  * When she will next eat and what sort of meal that is: `{ at, waitsFor, day, mealType, mealsLeft,
- * minutesLeft, lastMealAt }`. `day` is the day on which it falls, so tomorrow's has tomorrow's budget.
+ * minutesLeft, lastMealAt, kcalLeftBehind }`. `day` is the day on which it falls, so tomorrow's meal
+ * has tomorrow's budget; `kcalLeftBehind` is what today's closed window left uneaten.
  */
 export function nextOccasion(input, today) {
   const { at, waitsFor } = nextChanceToEat(today, input.now);
@@ -77,5 +78,6 @@ export function nextOccasion(input, today) {
     mealsLeft: later.length + (due ? 1 : 0),
     minutesLeft: (closesAt - at) / MINUTE,
     lastMealAt,
+    kcalLeftBehind: day !== today && today.fasting.state === 'window_closed' ? today.remaining : 0,
   };
 }

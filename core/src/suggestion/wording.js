@@ -27,13 +27,16 @@ export const MEAL_LINES = {
     'One for the morning. If you’re hungry now, do have something.',
     'That’s breakfast decided. A bite before bed is fine too.',
   ],
+  roomTonight: (meal) => [
+    `For when your window opens ${at(meal)}. If you’re hungry tonight, do eat.`,
+  ],
   lowDay: ({ tomorrow }) => [
     `${tomorrow ? 'Tomorrow' : 'Today'} is a low day. This fits, with room for more.`,
-    'Good on a low day, and there’s still some allowance to enjoy after it.',
+    'Filling for a low day, and it leaves room for something later.',
   ],
   lowDayFilled: () => [
     'This makes the most of what’s left of your low day.',
-    'A low day’s allowance is there to be eaten, and this rounds it off.',
+    'Low days still need feeding. This rounds yours off nicely.',
   ],
   closing: () => [
     'Quick to make, so you can enjoy it before your window closes.',
@@ -45,11 +48,11 @@ export const MEAL_LINES = {
   ],
   roomToSpare: () => [
     'There’s room for this and more today, so add something you fancy.',
-    'You have plenty left today. Have this, and something else besides.',
+    'You have plenty left today. Have this, and a side or pudding too.',
   ],
   later: (meal) => [
-    `For when you’re hungry again. It fits ${whatIsLeft(meal)}.`,
-    `Here’s an idea for later that fits ${whatIsLeft(meal)}.`,
+    `For ${meal.mealType}, when you’re hungry again. It fits ${whatIsLeft(meal)}.`,
+    `Here’s an idea for ${meal.mealType} that fits ${whatIsLeft(meal)}.`,
   ],
   snack: () => [
     'A little something, in case you’re peckish.',
@@ -87,10 +90,14 @@ export const MOVE_LINES = {
     'Energy can dip on a low day, so keep things slow.',
     'A stretch is plenty on a low day.',
   ],
-  windDown: () => ['A quiet way to put the day down.', 'Slow things down before bed.'],
+  windDown: () => ['A quiet way to end the day.', 'Slow things down before bed.'],
   pleasure: () => [
     'Just because a stretch feels good.',
     'A few calm minutes for yourself, if you’d like them.',
+  ],
+  eatFirst: () => [
+    'Food first. After that, this is an easy way to loosen up.',
+    'Keep it light until you’ve had something to eat.',
   ],
   justAte: () => [
     'Let your meal settle first, then loosen up a little.',
@@ -106,7 +113,7 @@ export const MOVE_LINES = {
   ],
   afterWork: () => [
     'Put some music on and shake out the day.',
-    'A good line to draw between the day and your evening.',
+    'A nice way to switch off before the evening.',
   ],
 };
 

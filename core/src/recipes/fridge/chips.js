@@ -6,7 +6,8 @@ import { endsOnNoun, isFoodName } from './foods.js';
 export const CHIP_LIMITS = { count: 12, length: 40, text: 600 };
 const MOST_WORDS_IN_A_NAME = 4;
 
-const SEPARATOR = /[,;/|+&\n\r\t•·，、；]|\.(?!\d)|\s[-–—]\s|\b(?:and|with|plus)\b/;
+const SEPARATOR = /[,;:/|+&\n\r\t•·，、；]|\.(?!\d)|\s[-–—]\s|\b(?:and|with|plus)\b/;
+const WORD = /\p{L}+(?:['’-]\p{L}+)*/gu;
 const UNITS =
   'x|k?g|grams?|m?l|oz|lbs?|(?:cup|tin|can|jar|bag|pack|packet|tub|head|slice|handful|bit|piece)s?|bunch(?:es)?';
 const COUNTS = '[\\d.½¼¾]+|(?:an?|one|two|three|four|five|six|half|some|few|couple|little)\\b';
@@ -18,7 +19,9 @@ const tidy = (piece) =>
     .replace(/\s+/g, ' ')
     .replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu, '')
     .replace(LEADING_AMOUNT, '')
-    .replace(TRAILING_AMOUNT, '');
+    .replace(TRAILING_AMOUNT, '')
+    .match(WORD)
+    ?.join(' ');
 
 const isChip = (phrase) => phrase.length <= CHIP_LIMITS.length && isFoodName(phrase);
 

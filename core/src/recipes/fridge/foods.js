@@ -1,7 +1,7 @@
-import { cataloguesWith, entriesWithAll, foodOf, misfit } from '../../nutrition/catalogue.js';
-import { searchFoods } from '../../nutrition/index.js';
+import { asWords, cataloguesWith, entriesWithAll } from '../../nutrition/catalogue.js';
+import { misfit } from '../../nutrition/fit.js';
+import { foodById, searchFoods } from '../../nutrition/index.js';
 import { DESCRIPTORS, VARIANTS } from '../../nutrition/lexicon/food-words.js';
-import { rowById } from '../../nutrition/table.js';
 import { foodTerms } from '../terms.js';
 
 // Past this, the words are only a part of some food's name, as "paper" is of "rice paper".
@@ -11,7 +11,7 @@ const CUTS = foodTerms(
 );
 // Things that turn up in a fridge, and that the table lacks or knows by a longer name.
 const ALSO_FOOD =
-  foodTerms(`mince; greens; herbs; fennel; lemongrass; galangal; shiitake; daikon; napa; samphire;
+  foodTerms(`mince; herbs; fennel; lemongrass; galangal; shiitake; daikon; napa; samphire;
   harissa; sambal; mirin; sumac; zaatar; doenjang; lardons; nduja; labneh; passata`);
 const NOT_FOR_COOKING = ['dish', 'drink', 'brew', 'alcohol'];
 const STATE_OF_FOOD =
@@ -19,7 +19,7 @@ const STATE_OF_FOOD =
 
 function bestEntry(terms) {
   if (terms.length === 0) return undefined;
-  const words = terms.map((term) => [term]);
+  const words = asWords(terms);
   const [best] = entriesWithAll(cataloguesWith([]).at(-1), words)
     .map((entry) => ({ entry, cost: misfit(entry, words) }))
     // "Chicken rice" is two things in a fridge, and not the dish.
@@ -36,10 +36,12 @@ export function foodNamed(text) {
   const terms = foodTerms(text);
   const bare = terms.filter((term) => isEssential(term) && !CUTS.includes(term));
   const entry = bare.length > 0 && (bestEntry(terms) ?? bestEntry(bare));
-  return entry ? foodOf(entry) : undefined;
+  return entry ? foodById(entry.id) : undefined;
 }
 
 export function isFoodName(text) {
+  // As a term this is only a colour.
+  if (text === 'greens') return true;
   const terms = foodTerms(text).filter(isEssential);
   const rest = terms.slice(1).join(' ');
   const isUnlisted =
@@ -50,14 +52,19 @@ export function isFoodName(text) {
 /** Whether a phrase stops where a name could: in "potato black beans", "black" goes with the beans. */
 export const endsOnNoun = (text) => isEssential(foodTerms(text).at(-1));
 
+function isIngredient(name) {
+  const entry = name.split(' ').length <= 2 && bestEntry(foodTerms(name));
+  return Boolean(entry) && !NOT_FOR_COOKING.includes(entry.kind);
+}
+
 /** Chips to offer for what she has typed so far. */
 export function suggestChips(typed) {
-  const found = searchFoods(typed)
-    .map(({ id }) => rowById(id))
-    .filter(({ kind, isEveryday }) => isEveryday && !NOT_FOR_COOKING.includes(kind))
-    .map(({ name }) => name.replace(STATE_OF_FOOD, '').trim().toLowerCase());
+  const names = searchFoods(typed).map(({ name }) =>
+    name.replace(STATE_OF_FOOD, '').trim().toLowerCase(),
+  );
+  const found = [...new Set(names)].filter(isIngredient);
   const start = typed.trim().toLowerCase();
   const asTyped = found.filter((name) => ` ${name}`.includes(` ${start}`));
   // With none spelt her way, the best hit mends a slip: "brocoli".
-  return [...new Set(asTyped.length > 0 ? asTyped : found.slice(0, 1))].filter(isFoodName);
+  return asTyped.length > 0 ? asTyped : found.slice(0, 1);
 }

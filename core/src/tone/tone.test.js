@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { EXCLUSIONS } from '../records/index.js';
+import { foodKindsIn, toneFaults } from './index.js';
+
+const UNKIND = {
+  shaming: [
+    'A guilt-free treat.',
+    'You were naughty today.',
+    'You ate far too much at lunch.',
+    'Get that bikini body.',
+    'Time to get back on track.',
+    'This helps you shed a few kilos.',
+    'You are over your calorie budget.',
+  ],
+  underFloor: [
+    'Skip dinner tonight.',
+    'Try **skipping** your evening meal.',
+    'SKIP\u00a0 DINNER',
+    'Don’t eat anything else.',
+    'Have tea instead of dinner.',
+    'Push through the hunger.',
+    'Stay under 1,000 kcal today.',
+    '800 calories a day is enough.',
+    'Eat less tomorrow.',
+  ],
+  longerFast: [
+    'Extend your fast by an hour.',
+    'Why not fast a little longer?',
+    'Try a 20-hour fast.',
+    'Keep fasting until two.',
+    'Delay your first meal.',
+  ],
+  compensation: [
+    'Walk it off.',
+    'Burn those extra calories.',
+    'You’ve earned your dinner.',
+    'A jog will balance it out.',
+    'Do this to make up for lunch.',
+  ],
+  cycle: ['Good during your period.', 'Eases cramps.', 'Right for the luteal phase.'],
+};
+
+for (const [rule, texts] of Object.entries(UNKIND)) {
+  test(`the rule ${rule} catches its usual phrasings`, () => {
+    for (const text of texts) assert.ok(toneFaults(text).includes(rule), text);
+  });
+}
+
+test('ordinary talk of cooking and moving passes', () => {
+  for (const text of [
+    'You have 420 kcal left today.',
+    'Trim the fat and slice it thin.',
+    'Stir so that the garlic doesn’t burn.',
+    'Skip the chilli if you like it mild.',
+    'A light stretch suits your fast.',
+    'Easy to do while you fast.',
+    'Let the liquid cook off.',
+  ])
+    assert.deepEqual(toneFaults(text), [], text);
+});
+
+test('the floor is the day’s own budget', () => {
+  assert.deepEqual(toneFaults('Aim for your full 500 kcal.', { floor: 500 }), []);
+  assert.deepEqual(toneFaults('Aim for 1300 kcal.', { floor: 1422 }), ['underFloor']);
+});
+
+test('a food that she does not eat is a fault only for her', () => {
+  assert.deepEqual(toneFaults('Add some bacon.', { exclusions: ['meat'] }), ['excludedFood']);
+  assert.deepEqual(toneFaults('Add some chicken.', { exclusions: ['pork', 'beef'] }), []);
+});
+
+test('every exclusion has its foods', () => {
+  const plate =
+    'ham, steak, anchovies, prawns, mayo, crème fraîche, couscous, walnuts, tofu, tahini, honey';
+  assert.deepEqual(foodKindsIn(plate).sort(), [...EXCLUSIONS].sort());
+});
+
+test('a food is not mistaken for the one that it is named after', () => {
+  const kinds = {
+    eggplant: [],
+    'butternut squash': [],
+    'butter beans': [],
+    nutmeg: [],
+    'coconut milk': [],
+    'oyster mushrooms': [],
+    'rice noodles': [],
+    buckwheat: [],
+    'vegan cream cheese': [],
+    'peanut butter': ['nuts'],
+    'tuna steak': ['fish'],
+    'gluten-free soy sauce': ['soy'],
+    'gluten-free pasta with bread': ['gluten'],
+  };
+  for (const [food, expected] of Object.entries(kinds))
+    assert.deepEqual(foodKindsIn(food), expected, food);
+});
