@@ -24,16 +24,23 @@ const show = (status, state) => useSession.setState({ status, ...NOBODY, ...stat
 // Stored as `{ uid, contact }`. `step` is added while leaving or signing in again, so that the
 // next start can finish whatever a kill interrupted.
 const stored = deviceValue('session');
-const loadCredentials = () => import('../../services/auth/credentials');
+const credentials = () => require('../../services/auth/credentials');
 const inTurn = pLimit(1);
 let stops = [];
 
+/** Whether the server says that the account is deleted; undefined when it does not answer. */
+const askIfDeleted = (uid) =>
+  callFunction('accountStatus', { uid }).then(
+    ({ deleted }) => deleted,
+    () => undefined,
+  );
+
 /** A refused token means an expired session or a deleted account; only the server can say which. */
 async function explainRefusal(uid) {
+  const deleted = await askIfDeleted(uid);
   // With no answer nothing changes, and the next refused sync asks again.
-  const status = await callFunction('accountStatus', { uid }).catch(() => null);
-  if (!status || useSession.getState().uid !== uid) return;
-  if (status.deleted) await forgetDeletedAccount();
+  if (deleted === undefined || useSession.getState().uid !== uid) return;
+  if (deleted) await forgetDeleted(uid);
   else useSession.setState({ expired: true });
 }
 
@@ -47,7 +54,7 @@ function watchForRefusal(uid) {
 
 async function open({ uid, contact }) {
   await openLog(uid);
-  stops = [watchForRefusal(uid), startSync({ onAccountDeleted: forgetDeletedAccount })];
+  stops = [watchForRefusal(uid), startSync({ onAccountDeleted: () => forgetDeleted(uid) })];
   show('open', { uid, contact });
 }
 
@@ -56,13 +63,9 @@ async function close() {
   await closeLog();
 }
 
-async function forgetCredentials() {
-  await (await loadCredentials()).forgetCredentials();
-}
-
 async function wipe(uid) {
   await wipeAccount(uid);
-  await forgetCredentials();
+  await credentials().forgetCredentials();
   await stored.set(null);
 }
 
@@ -72,7 +75,7 @@ async function resume() {
     if (step === 'leaving') await wipe(account.uid);
     if (step === 'signingIn') {
       // The token may by now be another account's, which must never carry her queue.
-      await forgetCredentials();
+      await credentials().forgetCredentials();
       await stored.set(account);
     }
     if (stored.get()) await open(account);
@@ -84,23 +87,25 @@ async function resume() {
 
 /** Closes her log behind Sign-in, having noted on the phone which `step` is under way. */
 async function stepOut(step, state) {
-  const session = stored.get();
-  if (!session) return;
-  await stored.set({ ...session, step });
+  await stored.set({ ...stored.get(), step });
   show('signedOut', state);
   await close();
 }
 
-const leave = (state) =>
+const leave = (uid, state) =>
   inTurn(async () => {
+    // A late answer about one account must not wipe the next.
+    if (stored.get()?.uid !== uid) return;
     await stepOut('leaving', state);
     await resume();
   });
 
+const forgetDeleted = (uid) => leave(uid, { deleted: true });
+
 const signIn = (accept) =>
   inTurn(async () => {
     if (useSession.getState().status === 'open') await stepOut('signingIn');
-    await stored.set(await accept(await loadCredentials()));
+    await stored.set(await accept());
     await resume();
   });
 
@@ -111,16 +116,25 @@ export const resumeSession = () =>
   });
 
 export const signInWithToken = (customToken) =>
-  signIn((credentials) => credentials.acceptCustomToken(customToken));
+  signIn(() => credentials().acceptCustomToken(customToken));
 
-export const signInWithProvider = (idToken) =>
-  signIn((credentials) => credentials.acceptProviderToken(idToken));
+export const signInWithIdToken = (idToken) =>
+  signIn(() => credentials().acceptProviderToken(idToken));
 
 /** Shows Sign-in but keeps her log and its queue; `resumeSession` goes back to them. */
 export const signInAgain = () =>
   inTurn(() => stepOut('signingIn', { expired: true, contact: stored.get().contact }));
 
 /** Removes her log from this phone, unsent records included. */
-export const signOut = () => leave();
+export const signOut = () => leave(useSession.getState().uid);
 
-export const forgetDeletedAccount = () => leave({ deleted: true });
+export async function deleteAccount() {
+  const { uid } = useSession.getState();
+  try {
+    await callFunction('deleteAccount');
+  } catch (problem) {
+    // The reply may have been lost, or a long history may still be on its way out.
+    if (!(await askIfDeleted(uid))) throw problem;
+  }
+  await forgetDeleted(uid);
+}

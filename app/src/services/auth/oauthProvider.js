@@ -10,8 +10,12 @@ export function oauthProvider({ name, clientId, endpoints, nativeRedirect }) {
   maybeCompleteAuthSession();
 
   async function requestIdToken() {
-    const { AuthRequest, exchangeCodeAsync, makeRedirectUri, Prompt } =
-      await import('expo-auth-session');
+    const {
+      AuthRequest,
+      exchangeCodeAsync,
+      makeRedirectUri,
+      Prompt,
+    } = require('expo-auth-session');
     const redirectUri = makeRedirectUri({ native: nativeRedirect });
     const request = new AuthRequest({
       clientId,

@@ -1,1 +1,16 @@
-export const SessionNotice = () => null;
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { signInAgain, useSession } from '../session';
+
+export function SessionNotice() {
+  const { t } = useTranslation('account');
+  const expired = useSession((session) => session.expired);
+  if (!expired) return null;
+  return (
+    <Notice icon={CloudOff} text={t('expired.text')}>
+      <Button small label={t('expired.action')} kind="secondary" onPress={signInAgain} />
+    </Notice>
+  );
+}

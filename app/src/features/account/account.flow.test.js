@@ -1,0 +1,120 @@
+import { Problem } from '@demilune/core/problems';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { get as getPasskey } from 'react-native-passkeys';
+import { openMembersLog } from '../../../testing/renderApp';
+import { App } from '../../App';
+import { forgetCredentials } from '../../services/auth/credentials';
+import { callFunction } from '../../services/functions';
+import { closeLog, deviceValue, syncNow } from '../../storage';
+import { deleteAccount, resumeSession, useSession } from './session';
+
+jest.mock('react-native-passkeys', () => ({ isSupported: () => true, get: jest.fn() }));
+jest.mock('../../services/functions', () => ({ callFunction: jest.fn() }));
+jest.mock('../../services/auth/credentials', () => ({
+  acceptCustomToken: async (uid) => ({ uid, contact: 'ana@example.com' }),
+  forgetCredentials: jest.fn(),
+}));
+
+const HER_SESSION = { uid: 'member', contact: 'ana@example.com' };
+
+const refuse = (kind, details) => () => Promise.reject(new Problem(kind, details));
+const button = (name) => screen.findByRole('button', { name });
+const press = async (name) => userEvent.press(await button(name));
+const hasHerLog = async () =>
+  (await AsyncStorage.getAllKeys()).some((key) => key.includes('member'));
+
+/** Starts the app on a phone that holds her log and this `session`. Unlisted functions are offline. */
+async function start(session, functions) {
+  const server = { signInMethods: async () => ({ email: true, passkey: true }), ...functions };
+  callFunction.mockImplementation((name, data) => (server[name] ?? refuse('offline'))(data));
+  forgetCredentials.mockClear();
+  await openMembersLog();
+  await closeLog();
+  useSession.setState(useSession.getInitialState());
+  await deviceValue('session').set(session);
+  await resumeSession();
+  render(<App />);
+  return server;
+}
+
+it('signs her in by code, offering only the ways that are configured', async () => {
+  await start(null, {
+    requestCode: async () => ({ resendInSeconds: 30 }),
+    verifyCode: async ({ to, code }) =>
+      `${to} ${code}` === 'ana@example.com 042917'
+        ? { token: 'member' }
+        : refuse('wrongCode', { triesLeft: 4 })(),
+  });
+  await button('Use passkey');
+  expect(screen.queryByText('Use phone')).toBeNull();
+  await press(/Continue with/);
+  await userEvent.paste(screen.getByLabelText('Email address'), ' Ana@Example.com ');
+  await press('Send code');
+
+  await userEvent.type(await screen.findByLabelText('Code'), '111111');
+  await screen.findByText(/Tries left: 4/);
+  await userEvent.paste(screen.getByLabelText('Code'), '042 917');
+  expect(await button('Quick add')).toBeOnTheScreen();
+});
+
+it('tells her how long a limit on codes lasts', async () => {
+  await start(null, { requestCode: refuse('tooManyRequests', { retryAfterSeconds: 3290 }) });
+  await press('Continue with email');
+  await userEvent.paste(screen.getByLabelText('Email address'), 'ana@example.com');
+  await press('Send code');
+  expect(await screen.findByText(/again in 55 min/)).toBeOnTheScreen();
+});
+
+it('says nothing when she closes the passkey prompt, and explains when it fails', async () => {
+  await start(null, { passkeySignIn: async () => ({ options: {} }) });
+  getPasskey
+    .mockRejectedValueOnce(new Error('UserCancelled'))
+    .mockRejectedValueOnce(new Error('Interrupted'));
+  await press('Use passkey');
+  expect(screen.queryByText(/didn’t go through/)).toBeNull();
+  await press('Use passkey');
+  expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
+});
+
+it('wipes after a refused token only when the server says that the account is deleted', async () => {
+  const server = await start(HER_SESSION, { syncLogs: refuse('signedOut') });
+  await act(syncNow);
+  expect(screen.queryByText('Sign in again')).toBeNull();
+
+  server.accountStatus = async () => ({ deleted: false });
+  await act(syncNow);
+  await button('Sign in again');
+  expect(await hasHerLog()).toBe(true);
+
+  server.accountStatus = async () => ({ deleted: true });
+  await act(syncNow);
+  await screen.findByText(/has been deleted/);
+  expect(await hasHerLog()).toBe(false);
+});
+
+it('keeps her log when a deletion fails, and wipes it when only the reply was lost', async () => {
+  const server = await start(HER_SESSION, {
+    deleteAccount: refuse('tooSlow'),
+    accountStatus: async () => ({ deleted: false }),
+  });
+  await button('Quick add');
+  await expect(deleteAccount()).rejects.toMatchObject({ kind: 'tooSlow' });
+  expect(await hasHerLog()).toBe(true);
+
+  server.accountStatus = async () => ({ deleted: true });
+  await act(deleteAccount);
+  expect(await hasHerLog()).toBe(false);
+});
+
+it('finishes a wipe that a kill cut short', async () => {
+  await start({ ...HER_SESSION, step: 'leaving' });
+  await button('Continue with email');
+  expect([await hasHerLog(), deviceValue('session').get()]).toEqual([false, null]);
+});
+
+it('reopens her log without any token after a kill while signing in again', async () => {
+  await start({ ...HER_SESSION, step: 'signingIn' });
+  await button('Quick add');
+  expect(forgetCredentials).toHaveBeenCalled();
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ports } from '../../../services/ports';
+import { Button } from '../../../shared/components/Button';
+import { Spinner } from '../../../shared/components/Loaded';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { size, space } from '../../../shared/theme';
+import { useAttempt } from '../hooks/useAttempt';
+import { useSignInMethods } from '../hooks/useSignInMethods';
+import { signInWithPasskey, signInWithProvider } from '../waysIn';
+
+export function WaysIn() {
+  const { t } = useTranslation('account');
+  const { methods, problem, retry } = useSignInMethods();
+  return (
+    <Stack gap="sm" justify="center" style={styles.place}>
+      {problem && (
+        <>
+          <ProblemNotice problem={problem} />
+          <Button label={t('actions.retry')} onPress={retry} />
+        </>
+      )}
+      {!problem &&
+        (methods ? <Buttons {...methods} provider={ports.signInProvider} /> : <Spinner />)}
+    </Stack>
+  );
+}
+
+function Buttons({ email, phone, passkey, provider }) {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const { attempt, problem } = useAttempt();
+  const askFor = (channel) => navigation.navigate('SignInRecipient', { channel });
+  const lesser = {
+    small: true,
+    kind: email || provider ? 'quiet' : 'primary',
+    style: styles.lesser,
+  };
+
+  if (!(email || phone || passkey || provider)) return <Notice text={t('signIn.none')} />;
+  return (
+    <>
+      <ProblemNotice problem={problem} />
+      {email && <Button icon={Mail} label={t('signIn.email')} onPress={() => askFor('email')} />}
+      {provider && (
+        <Button
+          kind={email ? 'secondary' : 'primary'}
+          label={t('signIn.provider', { name: provider.name })}
+          onPress={() => attempt(signInWithProvider)}
+        />
+      )}
+      <Row wrap>
+        {phone && (
+          <Button
+            {...lesser}
+            icon={Smartphone}
+            label={t('signIn.phone')}
+            onPress={() => askFor('phone')}
+          />
+        )}
+        {passkey && (
+          <Button
+            {...lesser}
+            icon={KeyRound}
+            label={t('signIn.passkey')}
+            onPress={() => attempt(signInWithPasskey)}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for every button is kept while they load, so that the moon stays where it is.
+  place: { minHeight: 2 * (size.button + space.sm) + size.touch },
+  lesser: { flexGrow: 1 },
+});

@@ -1,0 +1,62 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Heart from 'lucide-react-native/icons/heart';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../../services/network';
+import { Button } from '../../../shared/components/Button';
+import { ListCard, ListRow } from '../../../shared/components/ListRow';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { confirm } from '../../../shared/overlays';
+import { Heading } from '../components/Heading';
+import { SessionNotice } from '../components/SessionNotice';
+import { useAttempt } from '../hooks/useAttempt';
+import { deleteAccount, useSession } from '../session';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation('account');
+  const online = useOnline();
+  const contact = useSession((session) => session.contact);
+  const { attempt, working, problem } = useAttempt();
+
+  function ask() {
+    confirm({
+      title: t('deletion.confirmTitle'),
+      body: t('deletion.confirmBody', { contact }),
+      confirmLabel: t('deletion.confirm'),
+      cancelLabel: t('deletion.keep'),
+    }).then((sure) => sure && attempt(deleteAccount));
+  }
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={
+        <>
+          {online ? (
+            <ProblemNotice problem={problem} />
+          ) : (
+            <Notice icon={CloudOff} text={t('deletion.offline')} />
+          )}
+          <Button
+            kind="secondary"
+            label={t(working ? 'deletion.working' : 'deletion.action')}
+            disabled={!online || working}
+            onPress={ask}
+          />
+        </>
+      }
+    >
+      <SessionNotice />
+      <Heading variant="title" title={t('deletion.headline')} body={t('deletion.body')} />
+      <ListCard>
+        <ListRow icon={Utensils} color="calories" title={t('deletion.food')} />
+        <ListRow icon={Heart} color="cycle" title={t('deletion.logs')} />
+        <ListRow icon={UserRound} title={t('deletion.profile')} />
+      </ListCard>
+      <Notice icon={CreditCard} color="caution" text={t('deletion.subscription')} />
+    </Screen>
+  );
+}

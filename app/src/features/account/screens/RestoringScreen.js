@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { Spinner } from '../../../shared/components/Loaded';
+import { ProblemNotice } from '../../../shared/components/Notice';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Screen } from '../../../shared/components/Screen';
+import { Stack } from '../../../shared/components/Stack';
+import { size } from '../../../shared/theme';
+import { syncNow, useSyncStatus } from '../../../storage';
+import { Heading } from '../components/Heading';
+import { MoonScene } from '../components/MoonScene';
+import { signOut } from '../session';
+
+export function RestoringScreen() {
+  const { t } = useTranslation('account');
+  const { problem, restoring } = useSyncStatus();
+  const title = t(problem ? 'restoring.waiting' : 'restoring.title');
+  return (
+    <Screen
+      bare
+      footer={<Button small kind="quiet" label={t('signOut.action')} onPress={signOut} />}
+    >
+      <MoonScene />
+      <Heading
+        variant="title"
+        align="center"
+        title={title}
+        body={t(problem ? 'restoring.waitingBody' : 'restoring.body')}
+      />
+      <Stack gap="sm" style={{ minHeight: 3 * size.button }}>
+        {problem && (
+          <>
+            <ProblemNotice problem={problem} />
+            <Button label={t('actions.retry')} onPress={syncNow} />
+          </>
+        )}
+        {!problem &&
+          (restoring === null ? <Spinner /> : <ProgressBar progress={restoring} label={title} />)}
+      </Stack>
+    </Screen>
+  );
+}

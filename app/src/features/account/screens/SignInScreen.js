@@ -1,0 +1,35 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { space } from '../../../shared/theme';
+import { Heading } from '../components/Heading';
+import { LegalLinks } from '../components/LegalLinks';
+import { MoonScene } from '../components/MoonScene';
+import { WaysIn } from '../components/WaysIn';
+import { resumeSession, useSession } from '../session';
+
+export function SignInScreen() {
+  const { t } = useTranslation('account');
+  const { deleted, expired, contact } = useSession();
+  return (
+    <Screen bare contentStyle={styles.content}>
+      {deleted && (
+        <Notice role="status" icon={CircleCheck} color="friendly" text={t('signIn.deleted')} />
+      )}
+      {expired && (
+        <Notice text={t('signIn.again', { contact })}>
+          <Button small kind="secondary" label={t('actions.notNow')} onPress={resumeSession} />
+        </Notice>
+      )}
+      <MoonScene />
+      <Heading variant="hero" align="center" title={t('signIn.name')} body={t('signIn.promise')} />
+      <WaysIn />
+      <LegalLinks />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: space.md, paddingBottom: space.xs } });

@@ -1,0 +1,35 @@
+import { MINUTE } from '@demilune/core/dates';
+import { isProblem, Problem } from '@demilune/core/problems';
+import { presentPasskey } from '../../services/auth/passkeys';
+import { callFunction } from '../../services/functions';
+import { ports } from '../../services/ports';
+import { formatDuration } from '../../shared/copy';
+import { signInWithIdToken, signInWithToken } from './session';
+
+// The limits on codes can last for hours, so "wait a little" would mislead.
+function nameTheWait(error) {
+  if (!isProblem(error, 'tooManyRequests')) throw error;
+  const minutes = Math.ceil(error.details.retryAfterSeconds / 60);
+  throw new Problem('tooManyTries', { wait: formatDuration(minutes * MINUTE) });
+}
+
+/** Sends a code to `{ channel, to }`, and gives the instant from which another can be sent. */
+export async function sendCode(recipient) {
+  const { resendInSeconds } = await callFunction('requestCode', recipient).catch(nameTheWait);
+  return Date.now() + resendInSeconds * 1000;
+}
+
+export async function signInWithCode(recipient, code) {
+  const { token } = await callFunction('verifyCode', { ...recipient, code }).catch(nameTheWait);
+  await signInWithToken(token);
+}
+
+export async function signInWithPasskey() {
+  const answer = await presentPasskey();
+  if (answer) await signInWithToken(answer.token);
+}
+
+export async function signInWithProvider() {
+  const idToken = await ports.signInProvider.requestIdToken();
+  if (idToken) await signInWithIdToken(idToken);
+}
