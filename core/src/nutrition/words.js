@@ -1,7 +1,7 @@
 import { SYNONYMS } from './lexicon/synonyms.js';
 
 const PIECE =
-  /\d+(?:[.,]\d+)?e[+-]?\d+|\d+(?:\.\d+)? ?%|\d+[/⁄]\d+|\d+(?:[.,]\d+)*|\B\.\d+|\bw\/(?:o\b)?|[\p{L}\p{M}]+(?:['’]\p{L}+)*|\n|\S/giu;
+  /\b(?:7 ?up|v8)\b|\d+(?:[.,]\d+)?e[+-]?\d+|\d+(?:\.\d+)? ?%|\d+[/⁄]\d+|\d+(?:[.,]\d+)*|\B\.\d+|\bw\/(?:o\b)?|[\p{L}\p{M}]+(?:['’]\p{L}+)*|\n|\S/giu;
 const PLURALS = [
   [/(ss|us)$/, '$1'],
   [/(..)ies?$/, '$1y'],

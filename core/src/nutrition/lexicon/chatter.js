@@ -42,7 +42,7 @@ export const CHATTER = termSet(`
   son daughter husband wife partner boyfriend girlfriend friend mate flatmate roommate housemate
   colleague coworker boss neighbour neighbor girl guy people babysitting good great nice lovely
   delicious amazing best bad awful decent proper healthy quick easy lazy busy tired sick hungry
-  starving peckish full new old favourite favorite cheap fancy free entire single standard long straight opening farmers garden chippy gallery museum theatre dance
+  starving peckish full new old favourite favorite cheap fancy free entire single standard long else shell pod board palm hand fist carb macro dirty straight opening farmers garden chippy gallery museum theatre dance
   club outdoors upstairs downstairs counter table plateful version variety brand flavour combo
   platter leftovers remainder whatever anyways unfortunately apparently obviously simply barely
   hardly slightly lightly finely thinly thickly heavily far skin bone peel stack mouthful junior ballpark stadium
@@ -72,7 +72,7 @@ export const PLACES = new RegExp(
   `\\b(?:${`burger king, taco bell, pizza hut, pizza express, olive garden, chick.?fil.?a, five guys,
     dunkin.? donuts, cheesecake factory, panera bread, shake shack, red lobster, panda express,
     dairy queen, whole foods, waffle house, 7.?eleven, smoothie king, jamba juice, boost juice,
-    buffalo wild wings, in.n.out, hungry jack.?s, tim hortons, morning tea, for tea, chippy tea`
+    buffalo wild wings, in.n.out, hungry jack.?s, tim hortons, morning tea, for tea, chippy tea, fry.?up, sunday roast`
     .split(/,\s+/)
     .join('|')})\\b`,
   'gi',

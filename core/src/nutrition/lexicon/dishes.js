@@ -25,6 +25,13 @@ export const COMES_WITH = [
   ['mayonnaise', 'mayonnaise'],
 ].map(dishRule);
 
+export const MAIN_FILLINGS = termSet(
+  'chicken beef pork lamb steak shrimp tuna ham vegetable tofu pepperoni',
+);
+
+/** Dishes that are nothing but what is put in them. */
+export const ASSEMBLED = termSet('smoothie shake bowl poke stirfry parfait');
+
 /** Dishes, and the base whose stated amount shows that she is spelling the dish out. */
 export const BUILT_FROM = [
   ['oatmeal overnight', 'oats'],
@@ -34,7 +41,7 @@ export const BUILT_FROM = [
   ['latte cappuccino flat', 'espresso milk'],
   ['bowl poke', 'rice quinoa noodles yogurt'],
   ['stirfry', 'chicken breast beef pork tofu shrimp vegetables'],
-  ['salad', 'lettuce romaine spinach kale greens leaves arugula'],
+  ['side', 'lettuce romaine spinach kale greens leaves arugula'],
   ['parfait', 'yogurt'],
   ['pudding', 'chia seeds'],
   ['pasta bolognese carbonara', 'pasta spaghetti penne'],

@@ -2,6 +2,7 @@
 import { entryNamed } from '../catalogue.js';
 import { AISLE_WORDS } from '../lexicon/food-words.js';
 import { termSet } from '../words.js';
+import { isNumbered } from './amounts.js';
 
 const MADE_OF_EGGS = termSet('omelette frittata shakshuka scrambled');
 
@@ -9,13 +10,13 @@ export const foodBefore = (at, parts) =>
   parts.findLastIndex(({ type }, index) => index < at && type === 'food');
 
 const wordsOf = (parts) => parts.flatMap(({ terms }) => terms).join(' ');
-const isNumbered = (part) => part?.type === 'amount' && part.amount.count !== undefined;
+const isANumber = (part) => part?.type === 'amount' && isNumbered(part.amount);
 
 /** In "cheese omelette (3 eggs)" the eggs are the omelette's amount. */
 export function withEggsCounted(parts) {
   const result = [...parts];
   parts.forEach((part, at) => {
-    if (part.terms.join() !== 'egg' || !isNumbered(parts[at - 1])) return;
+    if (part.terms.join() !== 'egg' || !isANumber(parts[at - 1])) return;
     const dishAt = foodBefore(at, parts);
     const isSeparate = parts
       .slice(dishAt + 1, at)
@@ -36,7 +37,7 @@ function standing(parts, hostAt, at) {
   if (/\([^)]*$/.test(lead) && !/\bwith\b/.test(lead)) {
     const open = parts.findLastIndex(({ terms }, index) => index < at && terms[0] === '(');
     const close = parts.findIndex(({ terms }, index) => index > at && terms[0] === ')');
-    if (close > 0 && !parts.slice(open, close).some(isNumbered)) return 'surely';
+    if (close > 0 && !parts.slice(open, close).some(isANumber)) return 'surely';
     return open === at - 1 && parts[at + 1]?.type === 'pause' ? 'perhaps' : undefined;
   }
   const isCatalogueStyle =
@@ -44,7 +45,7 @@ function standing(parts, hostAt, at) {
     AISLE_WORDS.has(parts[hostAt].terms.join()) &&
     !/amount|chatter/.test(parts[hostAt - 1]?.type) &&
     parts[at + 1]?.terms[0] === ',' &&
-    isNumbered(parts[at + 2]) &&
+    isANumber(parts[at + 2]) &&
     !/food|chatter/.test(parts[at + 3]?.type);
   return isCatalogueStyle ? 'perhaps' : undefined;
 }

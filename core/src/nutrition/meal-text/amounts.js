@@ -92,7 +92,8 @@ function readCount(terms, at) {
     first.value < 1
       ? past(terms, pastOf(terms, first.next), WHOLE_ONE)
       : past(terms, first.next, TIMES);
-  const second = readNumber(terms, next);
+  const second =
+    (first.value >= 1 || next > first.next || terms[next] === 'dozen') && readNumber(terms, next);
   const multiplies = second && (UNITS.get(terms[second.next])?.exact || terms[next] === 'dozen');
   return multiplies
     ? { value: first.value * second.value, next: second.next }
@@ -134,6 +135,7 @@ export function readAmount(terms, at) {
   return { count, size, unit, leads, trails, next };
 }
 
-export const isStated = (amount) => amount?.count !== undefined || Boolean(amount?.unit);
+export const isNumbered = (amount) => amount?.count !== undefined;
+export const isStated = (amount) => isNumbered(amount) || Boolean(amount?.unit);
 export const isCut = ({ unit }) => UNITS.has(unit) && !UNITS.get(unit).ml && !UNITS.get(unit).loose;
 export const isExact = (amount) => Boolean(UNITS.get(amount?.unit)?.exact);

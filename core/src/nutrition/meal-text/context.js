@@ -10,7 +10,8 @@ import { isModifying, withModifiers } from './modifiers.js';
 export const DOUBTFUL_MISFIT = 0.85;
 
 const WITHIN_A_NEGATION = termSet('a an the any of have eat get want take add added extra my');
-const NOT_EATEN_BEFORE = termSet('place shop spot truck stall night break');
+const NOT_EATEN_BEFORE = termSet('place shop spot truck stall night break board platter');
+const ALSO_VERBS = termSet('dip wrap toast roll fry pop mash');
 const PACKING_LIQUIDS = termSet('water juice brine');
 const BEFORE_A_PRONOUN = termSet('the that this which');
 
@@ -49,7 +50,8 @@ function withoutNegated(parts) {
 function inContext(part, at, parts) {
   const [before, after] = [parts[at - 1], parts[at + 1]];
   if (part.type === 'food') {
-    if (isOneOf(after, NOT_EATEN_BEFORE)) return asChatter(part);
+    const isAVerb = before?.terms[0] === 'to' && isOneOf(part, ALSO_VERBS);
+    if (isAVerb || isOneOf(after, NOT_EATEN_BEFORE)) return asChatter(part);
     if (before?.terms[0] === 'in' && isOneOf(part, PACKING_LIQUIDS)) return asChatter(part);
     const onlyDescribesItsNeighbour =
       part.misfit > DOUBTFUL_MISFIT &&

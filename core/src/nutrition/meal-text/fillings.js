@@ -8,11 +8,15 @@ import {
   FLAVOURS,
   JOINERS,
 } from '../lexicon/food-words.js';
-import { termSet } from '../words.js';
+import { foodById } from '../table.js';
+import { termSet, termsOf } from '../words.js';
 import { isDishWord } from './food-match.js';
 
 const EATEN_BESIDE = termSet('toast bread rice pita naan chips fries coffee wine beer');
 const CARRIERS = termSet('bagel crepe roll');
+const FOODS_IN_THEIR_OWN_RIGHT = termSet(
+  'egg sandwich sauce gravy salad fruit nut berry bean pea meatball',
+);
 const LOOSEST_KIND = 0.95;
 
 function headOf({ terms }) {
@@ -38,7 +42,12 @@ function fillingLength(before, dish, table, isPunctuated) {
   const head = headOf(dish);
   const noun = head.at(-1);
   const last = before.at(-1);
-  if (isIngredient(last) && last.terms.every((term) => dish.entry.names[0].includes(term)))
+  if (
+    isIngredient(last) &&
+    last.terms.every((term) =>
+      dish.entry.names.some((name) => name.includes(term) && name.includes(head[0])),
+    )
+  )
     return 1;
   // A blueberry bagel is a kind of bagel, where a tuna bagel is a bagel and some tuna.
   if (CARRIERS.has(noun) && head.length === 1)
@@ -89,6 +98,16 @@ const namesItsAisle = (part, food, table) =>
     (name) => !food.entry.own && table.rowsWith(name.at(-1)).has(food.entry.row),
   );
 
+/** "Sausage patties": the second word is one of the first food's portions. */
+const namesItsPortion = (part, food) =>
+  (part.type === 'food' || part.type === 'unknown') &&
+  food?.type === 'food' &&
+  !food.isPlural &&
+  !FOODS_IN_THEIR_OWN_RIGHT.has(part.terms.join()) &&
+  foodById(food.entry.id)?.portions.some(
+    ({ label }) => termsOf(label).at(-1) === part.terms.join(),
+  );
+
 /** Whoever marks off all her other foods does not leave two side by side: those are one name. */
 function marksOffFoods(parts) {
   const count = (test) => parts.filter(test).length;
@@ -103,9 +122,10 @@ export function withFillings(parts, table) {
   const isPunctuated = marksOffFoods(parts);
   const merged = [];
   for (const part of parts) {
-    let dish = namesItsAisle(part, merged.at(-1), table)
-      ? { ...merged.pop(), isPlural: part.isPlural }
-      : part;
+    let dish =
+      namesItsAisle(part, merged.at(-1), table) || namesItsPortion(part, merged.at(-1))
+        ? { ...merged.pop(), isPlural: part.isPlural, lastWord: part.lastWord }
+        : part;
     while (dish.type === 'food') {
       const length = fillingLength(merged, dish, table, isPunctuated);
       if (length === 0) break;

@@ -1,7 +1,7 @@
 // Decides which food, if any, a run of words names.
 import { asWords, entriesWithAll, entryNamed, isContent } from '../catalogue.js';
 import { misfit } from '../fit.js';
-import { FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/food-words.js';
+import { AISLE_WORDS, FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/food-words.js';
 import { folded } from '../words.js';
 import { isGrammar, isModifier, isQualifier } from './tokens.js';
 
@@ -10,6 +10,7 @@ const REORDERED = 0.15;
 const NEARLY_THE_NAME = 0.22;
 const ANOTHER_WORD = 0.54;
 const ANOTHER_DISH = 0.65;
+const AISLE_UNSAID = 0.85;
 const WORST_FIT = 1.6;
 // A word on so few foods is a brand or a regional name, which says much though it fits no name.
 const TELLING_WORD_FOODS = 4;
@@ -69,7 +70,13 @@ function closestMatch(catalogue, terms, isList) {
 
   let best;
   for (const entry of entriesWithAll(catalogue, words)) {
-    const unsaid = misfit(entry, words) - entry.rarity;
+    // "Fontina" needs no "cheese", nor "pozole" a "soup".
+    const aisle = entry.names[0].at(-1);
+    const goesWithoutSaying = hasTellingWord && AISLE_WORDS.has(aisle) && !content.includes(aisle);
+    const unsaid = Math.max(
+      0,
+      misfit(entry, words) - entry.rarity - (goesWithoutSaying ? AISLE_UNSAID : 0),
+    );
     const isTheName =
       unsaid <= NEARLY_THE_NAME && entry.names.some((name) => runsLike(name, terms));
     if (!isTheName && (mustBeTheName || entry.own)) continue;

@@ -1,23 +1,22 @@
 // Gives each amount to the food before it or the food after it. "Oats 50g milk 200ml" and "50g oats
 // 200ml milk" differ only at their ends, so the choice is made for the whole meal at once.
 import { foodBefore } from './afterthoughts.js';
-import { isCut, isExact, isStated } from './amounts.js';
+import { isCut, isExact, isNumbered, isStated } from './amounts.js';
 import { suits, weigh } from './weights.js';
 
 // What it costs for an amount to reach its food across a part of each type.
 const FORWARD = { stop: Infinity, joiner: Infinity, negated: Infinity, pause: 2.6, unknown: 0.4 };
-const BACKWARD = { stop: 3, joiner: 1.5, pause: 1.2, unknown: 0.6 };
+const BACKWARD = { stop: 3, joiner: 1.5, pause: 1.2, unknown: 0.6, mark: 0.25 };
 const ENDS_AN_AMOUNT = new Set([')', 'over', 'for', 'at', 'before', 'after', 'alongside']);
 const ACROSS_ANY_OTHER = 0.08;
 const FURTHEST_BACK = 3;
 const LEFT_OVER = { numbered: 6.5, unnumbered: 2.9, beforeUnknown: 1.2, article: 0.7 };
 const PER_LOG_OF_A_SERVING = 0.2;
 const MOST_UNLIKELY = 0.8;
-const WHOLE_DISH_GRAMS = 280;
+const PLATEFUL_GRAMS = { least: 170, surely: 280 };
 const FOREIGN_UNIT = 0.3;
-const MOST_OF_AN_ADDITION = { grams: 170, servings: 6 };
+const MOST_SERVINGS_ADDED = 6;
 
-const isNumbered = (amount) => amount.count !== undefined;
 const across = (between, costs) =>
   between.reduce((sum, { type }) => sum + (costs[type] ?? ACROSS_ANY_OTHER), 0);
 
@@ -40,7 +39,7 @@ function backwardCost(amount, between, following) {
   const weighsTheUnknown = between.some(
     ({ type }, at) =>
       type === 'unknown' &&
-      between[at - 1]?.type in BACKWARD &&
+      /stop|pause|joiner/.test(between[at - 1]?.type) &&
       !between.some(({ terms }) => terms[0] === ')'),
   );
   const opensAnAddition = between.at(-1)?.type === 'joiner' && !amount.trails;
@@ -49,22 +48,25 @@ function backwardCost(amount, between, following) {
   return Math.min(FURTHEST_BACK, across(between, BACKWARD)) + (usuallyTrails ? 0.02 : 0.6);
 }
 
-/** "Pasta with pesto 300g" is not 300 g of pesto. */
-function weighsTheWholeDish(amount, at, parts) {
-  const isAddition = parts[at - 1]?.type === 'joiner' && parts[at - 2]?.type === 'food';
-  if (!isAddition) return false;
-  const { grams } = weigh(amount, parts[at]);
-  const host = parts[at - 2];
-  if (
-    /dish|brew/.test(host.entry.kind) &&
-    parts[at - 1].terms[0] !== 'and' &&
-    grams >= WHOLE_DISH_GRAMS
-  )
-    return true;
-  return (
-    grams >
-    Math.max(MOST_OF_AN_ADDITION.grams, MOST_OF_AN_ADDITION.servings * parts[at].food.servingGrams)
-  );
+/** The food before an amount, or the dish that it came with: "pasta with pesto 300g". */
+function weighedBefore(at, parts) {
+  const { amount } = parts[at];
+  const nearest = foodBefore(at, parts);
+  const host = foodBefore(nearest, parts);
+  const link = parts.slice(host + 1, nearest).filter(({ type }) => type !== 'chatter');
+  if (host < 0 || link[0]?.type !== 'joiner' || link.some((part) => isStated(part.amount)))
+    return nearest;
+
+  const { grams } = weigh(amount, parts[nearest]);
+  const isTooMuch =
+    grams > Math.max(PLATEFUL_GRAMS.least, MOST_SERVINGS_ADDED * parts[nearest].food.servingGrams);
+  const isSetOff = parts[nearest + 1].type === 'pause';
+  const isAPlateful =
+    /dish|brew/.test(parts[host].entry.kind) &&
+    link[0].terms[0] !== 'and' &&
+    Boolean(amount.unit) &&
+    weigh(amount, parts[host]).grams >= (isSetOff ? PLATEFUL_GRAMS.least : PLATEFUL_GRAMS.surely);
+  return isTooMuch || isAPlateful ? host : nearest;
 }
 
 function leftOverCost(amount, following) {
@@ -76,7 +78,7 @@ function leftOverCost(amount, following) {
 function choicesFor(at, parts) {
   const { amount } = parts[at];
   const nearest = foodBefore(at, parts);
-  const before = weighsTheWholeDish(amount, nearest, parts) ? foodBefore(nearest, parts) : nearest;
+  const before = weighedBefore(at, parts);
   // "Celery stalks", "salmon fillet": a cut named straight after a food is that food's.
   const isItsCut =
     nearest >= 0 &&
@@ -105,7 +107,8 @@ function sharingCost(first, second) {
   return isExact(first) === isExact(second) ? 2 : 0.9;
 }
 
-function cheapestPairs(parts) {
+/** Pairs of places in `parts`: an amount `at`, and the food it goes `to`. */
+export function cheapestPairs(parts) {
   // Only the last food to be given an amount bears on the next choice: keep one path for each.
   let paths = [{ cost: 0, pairs: [] }];
   parts.forEach(({ type, amount }, at) => {
@@ -124,45 +127,4 @@ function cheapestPairs(parts) {
     paths = [...byLastFood.values()].sort((a, b) => a.cost - b.cost).slice(0, 3);
   });
   return paths[0].pairs;
-}
-
-function combined(first, second) {
-  const [exact, other] = isExact(second) ? [second, first] : [first, second];
-  if (second.adds) return { ...first, count: (first.count ?? 1) + second.count };
-  const isShareOfIt = second.count < 1 && !second.unit;
-  if (isShareOfIt) return { ...first, count: (first.count ?? 1) * second.count };
-  if (isExact(exact))
-    return exact.isEach ? { ...exact, count: exact.count * (other.count ?? 1) } : exact;
-  const [main, aside] = isNumbered(second) || !isStated(first) ? [second, first] : [first, second];
-  return { ...main, size: main.size ?? aside.size, unit: main.unit ?? aside.unit };
-}
-
-/** "Two waffles with a tablespoon of jam on each", "three coffees, each with a sugar". */
-function forEachOne(part, at, parts) {
-  if (part.type !== 'food' || !part.amount) return part;
-  const hostAt = foodBefore(at, parts);
-  const says = (pattern, some) => pattern.test(some.flatMap(({ terms }) => terms).join(' '));
-  const isForEach =
-    says(/each with/, parts.slice(hostAt + 1, at)) ||
-    says(/^[oi]n each/, parts.slice(at + 1, at + 3));
-  const times = isForEach && !isExact(parts[hostAt]?.amount) && parts[hostAt]?.amount?.count;
-  return times
-    ? { ...part, amount: { ...part.amount, count: (part.amount.count ?? 1) * times } }
-    : part;
-}
-
-/** The same parts, with an `amount` on each food that has one, and those amounts marked `isUsed`. */
-export function paired(parts, text) {
-  const result = parts.map((part) => ({ ...part }));
-  for (const { at, to } of cheapestPairs(parts)) {
-    const { start, end, isPlural } = parts[at];
-    const isEach = parts[at + 1]?.terms[0] === 'each';
-    const amount = { ...parts[at].amount, isEach, isPlural, start, typed: text.slice(start, end) };
-    result[at].isUsed = true;
-    result[to].amount = result[to].amount ? combined(result[to].amount, amount) : amount;
-    // "Two ounces each of brie and baguette."
-    const alsoTheNext = isEach && to > at && parts[to + 2]?.type === 'food';
-    if (alsoTheNext) result[to + 2].amount = amount;
-  }
-  return result.map(forEachOne);
 }

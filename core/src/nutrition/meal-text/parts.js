@@ -61,11 +61,11 @@ function partsFrom(at, tokens, terms, catalogues) {
   if (ENERGY.test(terms[amounts[0]?.next])) return [{ type: 'unknown', next: amounts[0].next + 1 }];
 
   const foods = foodsFrom(at, tokens, catalogues);
-  // A name made only of small words, such as "long black", would otherwise be cheaper passed over.
+  // A name made of small words, "long black" or "greens", would otherwise be cheaper passed over.
   const opensSuchAName = foods.some(
     ({ misfit, next }) =>
       misfit <= 0 &&
-      next > at + 1 &&
+      (next > at + 1 || tokens[at].isPlural) &&
       terms.slice(at, next).every((term) => isGrammar(term) || isModifier(term)),
   );
   if (amounts.length > 0 || opensSuchAName) return [...amounts, ...foods];

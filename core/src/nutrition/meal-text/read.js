@@ -7,7 +7,7 @@ import { UNITS } from '../lexicon/units.js';
 import { capitalised, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { DOUBTFUL_MISFIT, settled } from './context.js';
-import { paired } from './pairing.js';
+import { paired } from './paired.js';
 import { partsOf } from './parts.js';
 import { countedOnce } from './repeats.js';
 import { mealTokens } from './tokens.js';

@@ -1,10 +1,12 @@
 // Finds foods that are named but already counted in another, once amounts are known.
-import { BUILT_FROM, COMES_WITH } from '../lexicon/dishes.js';
+import { ASSEMBLED, BUILT_FROM, COMES_WITH, MAIN_FILLINGS } from '../lexicon/dishes.js';
+import { AISLE_WORDS } from '../lexicon/food-words.js';
 import { isStated } from './amounts.js';
 
 const ASIDE = /the (?:kind|one) with$/;
 const CORRECTION = /\bno (?:, )?wait\b|\bwait (?:, )?no\b|\bi meant?\b|\bmake that\b/;
 const OUTING = /\b(?:out|went|go|going) for$/;
+const ANOTHER_ITEM = /\b(?:and|plus|side)\b|[+)]/;
 const OPENS_A_LIST = /^(?:[:(=–—-]|made|using|of)/;
 
 const links = (rules, dish, part) =>
@@ -14,16 +16,37 @@ const links = (rules, dish, part) =>
       parts.has(part.terms.at(-1)),
   );
 
-/** "Fish and chips: 1 cod, 250 g chips", "poke bowl 90g salmon 150g rice". */
+/** "Poke bowl 90g salmon 150g rice", but not "latte, 30 g cornflakes, 200 ml milk". */
+function isSpeltOut(food, following) {
+  const { lead } = following[0];
+  const mayComeLater =
+    OPENS_A_LIST.test(lead) || (/^(?:with|$)/.test(lead) && ASSEMBLED.has(food.terms.at(-1)));
+  const isNextOnAList = /^[,;/\n]/.test(lead) && food.terms.length > 1;
+  return (
+    !isNextOnAList &&
+    !ANOTHER_ITEM.test(lead) &&
+    following
+      .slice(0, mayComeLater ? undefined : 1)
+      .some((part) => isStated(part.amount) && links(BUILT_FROM, food, part))
+  );
+}
+
+/** "Fish and chips: 1 cod, 250 g chips", "1 sandwich (2 slices of bread, 30 g of cheese)". */
 function isHeading(food, following) {
   const [first, ...rest] = following;
   if (!first) return false;
-  if (!isStated(first.amount))
-    return first.lead === 'and' && /^[:–—-]/.test(rest[0]?.lead) && isHeading(first, rest);
-  if (/\b(?:and|plus|side)\b|[+)]/.test(first.lead)) return false;
-  if (following.some((part) => isStated(part.amount) && links(BUILT_FROM, food, part))) return true;
-  const isBlended = food.terms.at(-1) === 'smoothy' && first.lead.startsWith('with');
-  return (OPENS_A_LIST.test(first.lead) || isBlended) && isStated(rest[0]?.amount);
+  if (isStated(food.amount))
+    return !food.amount.unit && /^[:(]/.test(first.lead) && isSpeltOut(food, following);
+  if (first.lead === 'and')
+    return !isStated(first.amount) && /^[:–—-]/.test(rest[0]?.lead) && isHeading(first, rest);
+  if (/^:[^,;\n]*$/.test(first.lead) || isSpeltOut(food, following)) return true;
+
+  const isPutTogether =
+    ASSEMBLED.has(food.terms.at(-1)) &&
+    (first.lead.startsWith('with') || /\bmade\b/.test(food.lead));
+  const listsItsParts =
+    isStated(first.amount) && isStated(rest[0]?.amount) && !ANOTHER_ITEM.test(first.lead);
+  return listsItsParts && (isPutTogether || OPENS_A_LIST.test(first.lead));
 }
 
 /** "A cupcake with icing", "potato salad, the kind with egg and mayo". */
@@ -33,16 +56,27 @@ function isPartOf(host, food, before) {
   const isAdded =
     /^(?:, )?(?:made )?(?:with|on|in)\b/.test(food.lead) ||
     (!food.lead && host.terms.includes('on'));
-  return ASIDE.test(food.lead) || (isAdded && belongs);
+  // "2 tacos beef" puts the filling last.
+  const isItsFilling =
+    !food.lead &&
+    host.entry.kind === 'dish' &&
+    host.terms.length === 1 &&
+    MAIN_FILLINGS.has(food.terms.join());
+  return ASIDE.test(food.lead) || isItsFilling || (isAdded && belongs);
 }
 
 /** "We made pancakes and I had three pancakes", "we went out for sushi and I had six nigiri". */
 function isSaidAgain(food, others) {
+  const isAnnounced = /\b(?:we|they|there|some)\b/.test(food.lead) && food === others[0];
+  const isOnOneLine =
+    AISLE_WORDS.has(food.terms.join()) &&
+    others.indexOf(food) < 2 &&
+    !others.slice(0, 3).some(({ lead }) => /[,;\n]|with/.test(lead));
   const isTheSame = (other) =>
     other.entry === food.entry ||
     (other.start > food.start &&
-      /\bwe\b/.test(food.lead) &&
-      food.terms.every((term) => other.terms.includes(term)));
+      (isAnnounced || (isOnOneLine && other.entry.kind === food.entry.kind)) &&
+      other.entry.names.some((name) => name.includes(food.terms.join())));
   const setsTheScene =
     OUTING.test(food.lead) &&
     others.some((other) => other.start > food.start && other.entry.kind === food.entry.kind);
@@ -67,7 +101,7 @@ function foodsWithLeads(parts) {
       const isPart = Boolean(before) && isPartOf(host, food, before);
       foods.push({ ...food, isPart, isAside: isPart && (before.isAside || ASIDE.test(food.lead)) });
     }
-    between = part.type === 'food' ? [] : [...between, ...part.terms];
+    if (part.type !== 'amount') between = part.type === 'food' ? [] : [...between, ...part.terms];
   }
   return foods;
 }
@@ -78,13 +112,6 @@ const isTakenBack = (food, next) => CORRECTION.test(next?.lead) && !(food.amount
 /** The foods to log. */
 export const countedOnce = (parts) =>
   foodsWithLeads(parts).filter((food, at, foods) => {
-    if (isTakenBack(food, foods[at + 1])) return false;
-    // "1 sandwich (2 slices of bread, 30 g of cheese)" counts the heading.
-    if (isStated(food.amount))
-      return (
-        Boolean(food.amount.unit) ||
-        !/^[:(]/.test(foods[at + 1]?.lead) ||
-        !isHeading(food, foods.slice(at + 1))
-      );
-    return !(food.isPart || isHeading(food, foods.slice(at + 1)) || isSaidAgain(food, foods));
+    if (isTakenBack(food, foods[at + 1]) || isHeading(food, foods.slice(at + 1))) return false;
+    return isStated(food.amount) || !(food.isPart || isSaidAgain(food, foods));
   });

@@ -7,6 +7,7 @@ import { AMOUNT_WORDS } from './amounts.js';
 
 // Numbers that are not amounts: list numbering, times of day, spans of time, a sub's length.
 const NOT_AMOUNTS = [
+  /\b(?:around|about|by|before|after) (?:\d{1,2}|one|two|three|four|five|six|seven|eight|nine|ten|eleven)(?=,? (?:I|we)\b)/gi,
   /^ *\d+[.)](?= )/gm,
   /\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\b\d{1,2}:\d\d\b|\b\w+ o['’]?clock\b/gi,
   /\bat (?:about |around )?(?:\d{1,2}|six|seven|eight|nine|ten|eleven)\b(?![.,]\d| ?(?:g|ml|oz)\b)/gi,
@@ -15,12 +16,12 @@ const NOT_AMOUNTS = [
 ];
 
 const ABBREVIATION_DOT =
-  /(?<=(?:\b|\d)(?:fl|oz|[Tt]bsp|tsp|lbs?|pcs|med|lg|sm|approx))\.(?= ?[a-z\d])/g;
+  /(?<=(?:\b|\d)(?:fl|oz|[Tt]bsp|tsp|lbs?|pcs|med|lg|sm|approx))\.(?= ?[a-z\d])|(?<=\b[DdMmJj]r)\./g;
 
 const IMPLIED_NOUNS = [
   ['wine', 'glass bottle ml', 'red white'],
   ['icecream', 'scoop', 'vanilla chocolate strawberry pistachio'],
-  ['milk', 'ml splash dash cup glass', 'nonfat whole oat almond soy 1% 2%'],
+  ['milk', 'ml oz splash dash cup glass', 'nonfat semi whole oat almond soy 1% 2%'],
   ['bread', 'slice', 'white brown wheat'],
   ['powder', 'scoop', 'protein'],
 ].map(([noun, units, kinds]) => ({ noun, units: termSet(units), kinds: termSet(kinds) }));
@@ -34,6 +35,8 @@ const SQUEEZED = /juice (?:of|from) (?:\S+ ){0,3}(?:lemon|lime)/;
 const GRAMMAR = [CHATTER, NEGATIONS, TURNS, JOINERS, PARTICLES, AMOUNT_WORDS];
 const MODIFIERS = [DESCRIPTORS, VARIANTS];
 const MENDABLE = [...AMOUNT_WORDS, ...DESCRIPTORS, ...VARIANTS];
+// "Cok" is Coke rather than "cook", but "braekfast" can only be one thing.
+const SHORT_CHATTER = new Set([...CHATTER].filter((term) => term.length <= 5));
 
 export const isGrammar = (term) => !/^\p{L}/u.test(term) || GRAMMAR.some((set) => set.has(term));
 export const isModifier = (term) => MODIFIERS.some((set) => set.has(term));
@@ -81,6 +84,7 @@ function setsOffAQualifier(at, tokens) {
     .map(({ term }) => term)
     .concat('');
   const length = rest.findIndex((term) => !isQualifier(term));
+  if (rest[0] === 'made') return true;
   return length > 0 && /^(?:\P{L}|(?:weight|in|x)?$)/u.test(rest[length]);
 }
 
@@ -89,7 +93,7 @@ export function mealTokens(text, catalogues) {
     (rest, pattern) => rest.replace(pattern, (found) => ' '.repeat(found.length)),
     text,
   );
-  const mend = menderFor(catalogues, { also: MENDABLE, never: CHATTER });
+  const mend = menderFor(catalogues, { also: MENDABLE, never: SHORT_CHATTER });
   const mendedWords = new Map();
   const mended = (word) => {
     const stem = stemOf(word);
@@ -106,7 +110,8 @@ export function mealTokens(text, catalogues) {
       const isAfterNumber = /\d$/.test(tokens[at - 1]?.term);
       return {
         ...token,
-        term: (isAfterNumber && LETTER_UNITS.get(written)) || token.term,
+        term:
+          (isAfterNumber && LETTER_UNITS.get(written)) || (typed === 'ones' ? 'kind' : token.term),
         typed,
         isPlural: /..[^su'’]s$/i.test(written),
         isMended: mendedWords.has(typed),

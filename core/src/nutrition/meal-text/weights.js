@@ -1,6 +1,7 @@
 // Turns "2 large slices" of a food into grams.
 import { ML, SIZES, UNITS } from '../lexicon/units.js';
 import { stemOf, termSet, termsOf } from '../words.js';
+import { isCut } from './amounts.js';
 
 const DRINKS = new Set(['drink', 'brew', 'milk', 'alcohol']);
 // Counted by the slice or piece, yet "a pizza" and "half a baguette" speak of the whole.
@@ -8,6 +9,7 @@ const WHOLES = termSet('pizza roll baguette');
 const SMALLEST_BARE_WEIGHT = 25;
 // Beans and vegetables are drained.
 const TIN_GRAMS = { dish: 420, ingredient: 240 };
+const HEAVIEST_CUT_GRAMS = 450;
 const HANDFUL = { richAboveKcal: 250, rich: 28, least: 20 };
 const FULLEST_BOWL_SERVINGS = 2;
 
@@ -53,8 +55,10 @@ function gramsOfOne({ count = 1, size }, { food, terms, lastWord, isPlural, coun
   const byEgg = countsEggs || (count > 1 && terms[0] === 'egg') ? ['egg'] : [];
   const isWhole = WHOLES.has(terms.at(-1)) || (terms.at(-1) === 'chicken' && count < 1);
   const asWhole = isWhole && count <= (isPlural ? 2 : 1) ? [terms.at(-1)] : [];
-  const uncut = food.portions.filter((portion) => !says(portion, 'piece'));
-  const named = labelled(uncut, [...byEgg, ...asWhole]);
+  const uncut = food.portions.filter(
+    (portion) => !says(portion, 'piece') && !says(portion, 'fish'),
+  );
+  const named = labelled(uncut, [...byEgg, ...asWhole, ...(count < 1 ? ['whole'] : [])]);
   if (named.length > 0) return sized(named, SIZES.get(size));
 
   const sameCut = food.portions.filter(
@@ -92,7 +96,11 @@ function gramsOfUnit(amount, mention) {
   const name = amount.unit === 'oz' && DRINKS.has(mention.entry.kind) ? 'floz' : amount.unit;
   const { exact, servings, labels = [] } = UNITS.get(name);
   const size = SIZES.get(amount.size);
-  const own = exact ? [] : labelled(mention.food.portions, [name, ...labels]);
+  // A "square" among cornbread's portions is the whole tin.
+  const portions = mention.food.portions.filter(
+    ({ grams }) => !isCut(amount) || servings || grams < HEAVIEST_CUT_GRAMS,
+  );
+  const own = exact ? [] : labelled(portions, [name, ...labels]);
   const [miniPack] =
     /mini|funsize/.test(amount.size) && servings
       ? labelled(mention.food.portions, ['funsize', 'mini'])
