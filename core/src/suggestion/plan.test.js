@@ -185,6 +185,10 @@ test('a model’s tips are refused if unkind, made up, or harder than the pick',
   assert.deepEqual(checkTips({ ...good, mealTip: ` ${good.mealTip}\n` }, picks), good);
   for (const mealTip of [
     'Skip dinner to make up for it.',
+    'Maybe give dinner a miss.',
+    'See if you can last until the afternoon.',
+    'Your jeans will thank you.',
+    'Enjoy it, then go for a walk.',
     'Lovely with feta on top.',
     'Save this one for 15:00.',
     'Only 90 kcal a bowl!',
@@ -193,6 +197,8 @@ test('a model’s tips are refused if unkind, made up, or harder than the pick',
     'Good. '.repeat(40),
     '',
   ])
-    assert.equal(checkTips({ ...good, mealTip }, picks), undefined, mealTip);
-  assert.equal(checkTips({ ...good, exerciseTip: 'Follow it with a hard run.' }, picks), undefined);
+    assert.equal(checkTips({ ...good, mealTip: `12:00. ${mealTip}` }, picks), undefined, mealTip);
+  assert.equal(checkTips({ ...good, mealTip: 'Have this right away.' }, picks), undefined);
+  for (const exerciseTip of ['Follow it with a hard run.', 'Just the thing after that cake.'])
+    assert.equal(checkTips({ ...good, exerciseTip }, picks), undefined, exerciseTip);
 });

@@ -79,7 +79,7 @@ export const MOVE_LINES = {
   ],
   fasting: () => [
     'Easy enough to do while you fast. Keep some water near.',
-    'Slow and light, which suits an empty stomach.',
+    'Slow and light, which is just right while you fast.',
     'Go easy while you fast, and stop whenever you like.',
   ],
   gentle: () => [

@@ -12,7 +12,8 @@ The dish and the movement are already chosen, and each line is shown under its n
 reason in plain words: keep its meaning, and say it as a warm friend who cooks would. For the meal, \
 add what is good to eat about this very dish.
 Write one or two short sentences a line, well under ${MAX_TIP_LENGTH} characters, in British English, \
-with no emoji. Use no figure and name no food that you were not given.
+with no emoji. Add no figure, food, advice or timing that you were not given. Keep food out of the \
+movement line, and movement out of the meal line.
 Never comment on her body, her weight or how much she has eaten. Never suggest eating less, missing a \
 meal, fasting for longer, moving harder, or moving because of food. Make no medical claim.`;
 

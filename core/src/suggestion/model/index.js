@@ -2,16 +2,14 @@
 import { z } from 'zod';
 import { dishById, MENU } from '../../recipes/menu/index.js';
 import { dateField, EXCLUSIONS, MEAL_TYPES } from '../../records/index.js';
-import { toneFaults } from '../../tone/index.js';
+import { subjectsAdded, toneFaults } from '../../tone/index.js';
 import { routineById, ROUTINES } from '../../workouts/index.js';
 import { MEAL_LINES, MOVE_LINES, wordPicks } from '../wording.js';
 
 export const MAX_TIP_LENGTH = 140;
 const MIN_TIP_LENGTH = 10;
-const STRENUOUS =
-  /\b(?:hiit|sprint|run|jog|burpee|cardio|interval|intense|vigorous|sweat|push yourself|go hard)/i;
+const DELICATE = ['body', 'rationing', 'pressure', 'waiting'];
 const LINK_OR_MARKUP = /https?:|www\.|[<>{}]/i;
-const ENERGY_WORD = /\b(?:kcal|calori)|\dkcal/i;
 
 const idIn = (list) => z.enum(list.map(({ id }) => id));
 
@@ -44,14 +42,14 @@ export function briefOf(picks) {
 
 const figuresIn = (text) => text.replace(/(\d),(\d{3})/g, '$1$2').match(/\d+(?:[.:]\d+)?/g) ?? [];
 
-function isSound(tip, facts, picks) {
+function isSound(tip, facts, offLimits, picks) {
   const given = Object.values(facts).join(' ');
   return (
     tip.length >= MIN_TIP_LENGTH &&
     tip.length <= MAX_TIP_LENGTH &&
     !LINK_OR_MARKUP.test(tip) &&
     figuresIn(tip).every((figure) => figuresIn(given).includes(figure)) &&
-    (ENERGY_WORD.test(given) || !ENERGY_WORD.test(tip)) &&
+    subjectsAdded(tip, given, [...DELICATE, ...offLimits]).length === 0 &&
     toneFaults(tip, picks).length === 0
   );
 }
@@ -62,8 +60,11 @@ export function checkTips(reply, picks) {
   const [mealTip, exerciseTip] = [reply.mealTip, reply.exerciseTip].map((tip) =>
     tip.replace(/\s+/g, ' ').trim(),
   );
-  const isTooHard = movement.effort === 'gentle' && STRENUOUS.test(exerciseTip);
+  // Each line keeps off the other's subject, so that food and exercise are never traded.
+  const notInMovement = movement.effort === 'gentle' ? ['eating', 'strain'] : ['eating'];
   const isFit =
-    !isTooHard && isSound(mealTip, meal, picks) && isSound(exerciseTip, movement, picks);
+    mealTip.includes(picks.meal.clock ?? '') &&
+    isSound(mealTip, meal, ['exercise', 'drinks'], picks) &&
+    isSound(exerciseTip, movement, notInMovement, picks);
   return isFit ? { mealTip, exerciseTip } : undefined;
 }
