@@ -1,3 +1,4 @@
 export * from './budget.js';
+export * from './forms.js';
 export * from './safety.js';
 export * from './settings.js';

@@ -1,1 +1,3 @@
-export const onboardingRoutes = { Onboarding: () => require('react-native').View };
+export const onboardingRoutes = {
+  Onboarding: () => require('./screens/OnboardingScreen').OnboardingScreen,
+};

@@ -1,1 +1,78 @@
-export const settingsCopy = {};
+import { legalCopy } from './legalCopy';
+
+export const settingsCopy = {
+  title: 'Settings',
+  saved: 'Saved',
+  targetLifted: 'Saved. Your target is now {{kg}} kg, the lowest healthy weight for that height.',
+  sections: { you: 'You', care: 'Peace of mind', app: 'The app', data: 'Your data' },
+  membership: {
+    title: 'Membership',
+    free: 'Free · {{left}} of {{limit}} AI uses left today',
+    paid: 'Member · {{left}} of {{limit}} AI uses left today',
+  },
+  profile: { title: 'Profile', name: 'Name (optional)' },
+  goals: {
+    title: 'Goals',
+    aim: 'Your aim',
+    lose: 'Lose weight slowly',
+    maintain: 'Stay where I am',
+    none: 'No weight goal in gentle mode',
+    budget: '{{kcal, number}} kcal a day',
+    start: 'Start weight',
+    targetHint: 'Leave it empty to go without a target.',
+    water: 'Water a day',
+  },
+  cycle: {
+    title: 'Cycle',
+    on: 'Tracked',
+    off: 'Not tracked',
+    detail: 'Turning this off keeps the periods you have logged.',
+    lengthHint: 'Used until you have logged three whole cycles.',
+    periodDays: 'Usual period length',
+  },
+  exclusions: {
+    title: 'What you don’t eat',
+    body: 'Suggestions and recipes will leave these out. This is no allergen check, so still read the pack.',
+    none: 'Nothing left out',
+    foods: {
+      meat: 'All meat',
+      pork: 'Pork',
+      beef: 'Beef',
+      fish: 'Fish',
+      shellfish: 'Shellfish',
+      eggs: 'Eggs',
+      dairy: 'Dairy',
+      gluten: 'Gluten',
+      nuts: 'Nuts',
+      soy: 'Soy',
+      sesame: 'Sesame',
+      honey: 'Honey',
+    },
+  },
+  gentle: {
+    title: 'Gentle mode',
+    detail: 'No deficit, no fasting and no weight target',
+    staysOn:
+      'On for now, because eating less wouldn’t be good for you. A clinician can tell you more.',
+    leaveTitle: 'Turn off gentle mode?',
+    leaveBody:
+      'Fasting and weight goals come back. If you are pregnant or breastfeeding, have had disordered eating or take diabetes medication, talk to a clinician first.',
+    leave: 'Turn it off',
+  },
+  hideNumbers: { title: 'Hide calorie numbers', detail: 'Log as usual, without the figures' },
+  reminders: 'Reminders',
+  widgets: 'Fasting widget',
+  appearance: { title: 'Appearance', system: 'Same as my phone', light: 'Light', dark: 'Dark' },
+  units: { title: 'Units', metric: 'Metric: kg, cm, g and ml' },
+  ai: {
+    title: 'Use AI features',
+    detail:
+      'Sends the photos, notes and ingredients you choose, and a few facts about your day, to an AI model',
+  },
+  export: { title: 'Export my records', detail: 'Everything as JSON and CSV' },
+  legal: legalCopy,
+  issues: { notAdult: 'Demilune is for adults, so we can’t use that year.' },
+  problems: {
+    stillRestoring: 'Your history is still coming back to this phone. Export once it is all here.',
+  },
+};

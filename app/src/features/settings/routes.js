@@ -1,2 +1,11 @@
-export const settingsRoutes = {};
-export const legalRoutes = {};
+const legalScreen = () => require('./screens/LegalScreen').LegalScreen;
+
+export const legalRoutes = { Privacy: legalScreen, Terms: legalScreen };
+
+export const settingsRoutes = {
+  Settings: () => require('./screens/SettingsScreen').SettingsScreen,
+  Profile: () => require('./screens/ProfileScreen').ProfileScreen,
+  Goals: () => require('./screens/GoalsScreen').GoalsScreen,
+  CycleSettings: () => require('./screens/CycleSettingsScreen').CycleSettingsScreen,
+  Reminders: () => require('./screens/RemindersScreen').RemindersScreen,
+};

@@ -4,7 +4,7 @@ import { reportIfFault } from '../overlays';
 
 /**
  * A form checked by a zod `schema`, first on saving and then as she types. `onSave` is given the
- * parsed values; what it throws becomes `problem`, and what she typed stays.
+ * parsed values and the typed ones; what it throws becomes `problem`, and what she typed stays.
  */
 export function useSchemaForm({ schema, values, onSave }) {
   const [defaultValues] = useState(values);
@@ -14,7 +14,7 @@ export function useSchemaForm({ schema, values, onSave }) {
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
-    onSubmit: ({ value }) => onSave(schema.parse(value)),
+    onSubmit: ({ value }) => onSave(schema.parse(value), value),
   });
   const edited = useStore(form.store, (state) => !state.isDefaultValue);
 

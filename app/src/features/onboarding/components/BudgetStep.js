@@ -1,0 +1,45 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { Notice } from '../../../shared/components/Notice';
+import { Ring } from '../../../shared/components/Ring';
+import { Text } from '../../../shared/components/Text';
+import { formatNumber } from '../../../shared/copy';
+import { space } from '../../../shared/theme';
+import { log, saveSettings } from '../../../storage';
+import { StepFrame } from './StepFrame';
+
+export function BudgetStep({ outcome: { budget, gentle, profile, plan, period }, ...frame }) {
+  const { t } = useTranslation('onboarding');
+  const kcal = formatNumber(budget);
+
+  // Her profile goes last, since it is what opens Home. The fixed id makes a second try harmless.
+  async function finish() {
+    if (period) await log.add('periods', { id: `first-${period.startDate}`, ...period });
+    await saveSettings({ profile, plan });
+  }
+
+  return (
+    <StepFrame
+      title={t('budget.title')}
+      footer={<Button label={t('budget.start')} onPress={finish} />}
+      {...frame}
+    >
+      <Card glow="accent" gap="md" style={{ alignItems: 'center', padding: space.lg }}>
+        <Text variant="eyebrow">{t('budget.eyebrow')}</Text>
+        <Ring size={208} thickness={14} progress={1} label={`${kcal} ${t('budget.unit')}`}>
+          <Text variant="hero">{kcal}</Text>
+          <Text color="secondary" mostGrowth={1.3}>
+            {t('budget.unit')}
+          </Text>
+        </Ring>
+        <Text color="secondary" align="center">
+          {t(gentle ? 'budget.gentle' : 'budget.usual')}
+          {plan.type === '5:2' && ` ${t('budget.lowDays', { kcal: plan.lowDayKcal })}`}
+        </Text>
+      </Card>
+      {gentle && <Notice icon={HeartHandshake} color="friendly" text={t('clinician')} />}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,22 @@
+import { lowestHealthyKg, typedTargetKg } from '@demilune/core/profile';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../shared/components/Chip';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { TextField } from '../../../shared/components/TextField';
+
+/** Her target weight. One that is declined as too low comes with the lowest healthy one to tap. */
+export function TargetField({ heightCm, onChange, ...field }) {
+  const { t } = useTranslation('onboarding');
+  const kg = lowestHealthyKg(heightCm);
+  const issue = typedTargetKg(heightCm).safeParse(field.value).error?.issues[0];
+  return (
+    <Stack gap="sm">
+      <TextField numeric label={t('fields.target')} unit="kg" onChangeText={onChange} {...field} />
+      {Boolean(field.error) && issue?.message === 'targetTooLow' && (
+        <Row>
+          <Chip label={t('fields.useLowest', { kg })} onPress={() => onChange(String(kg))} />
+        </Row>
+      )}
+    </Stack>
+  );
+}

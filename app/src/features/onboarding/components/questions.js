@@ -1,0 +1,127 @@
+import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../shared/components/DateField';
+import { FormField } from '../../../shared/components/FormField';
+import { ListCard } from '../../../shared/components/ListRow';
+import { OptionCards } from '../../../shared/components/OptionCards';
+import { SwitchRow } from '../../../shared/components/SwitchRow';
+import { Text } from '../../../shared/components/Text';
+import { PlanPicker } from '../../fasting/components/PlanPicker';
+import { ActivityChoice } from './ActivityChoice';
+import { TargetField } from './TargetField';
+
+function About({ form, next }) {
+  const { t } = useTranslation('onboarding');
+  return (
+    <FormField
+      form={form}
+      name="birthYear"
+      label={t('fields.birthYear')}
+      inputMode="numeric"
+      onSubmitEditing={next}
+    />
+  );
+}
+
+function Body({ form, next }) {
+  const { t } = useTranslation('onboarding');
+  return (
+    <>
+      <FormField form={form} name="heightCm" numeric label={t('fields.height')} unit="cm" />
+      <FormField
+        form={form}
+        name="startWeightKg"
+        numeric
+        label={t('body.weight')}
+        unit="kg"
+        onSubmitEditing={next}
+      />
+    </>
+  );
+}
+
+function Care({ form }) {
+  const { t } = useTranslation('onboarding');
+  const options = [
+    { value: 'yes', label: t('care.yes'), detail: t('care.yesDetail') },
+    { value: 'no', label: t('care.no') },
+    { value: 'skip', label: t('care.skip') },
+  ];
+  return (
+    <>
+      <FormField
+        form={form}
+        name="needsCare"
+        as={OptionCards}
+        label={t('care.title')}
+        options={options}
+      />
+      <Text variant="small" color="secondary">
+        {t('care.privacy')}
+      </Text>
+    </>
+  );
+}
+
+const Goal = ({ form, answers, next }) => (
+  <FormField
+    form={form}
+    name="targetWeightKg"
+    as={TargetField}
+    heightCm={answers.heightCm}
+    onSubmitEditing={next}
+  />
+);
+
+const Activity = ({ form }) => <FormField form={form} name="activity" as={ActivityChoice} />;
+
+const Plan = ({ form }) => <FormField form={form} name="plan" as={PlanPicker} />;
+
+function Cycle({ form }) {
+  const { t } = useTranslation('onboarding');
+  return (
+    <form.Subscribe selector={({ values }) => values}>
+      {({ cycleTracking, knowsLastStart }) => (
+        <>
+          <ListCard>
+            <FormField
+              form={form}
+              name="cycleTracking"
+              as={SwitchRow}
+              title={t('fields.tracking')}
+            />
+            {cycleTracking && (
+              <FormField
+                form={form}
+                name="knowsLastStart"
+                as={SwitchRow}
+                title={t('cycle.knowsLastStart')}
+              />
+            )}
+          </ListCard>
+          {cycleTracking && knowsLastStart && (
+            <FormField form={form} name="lastStart" as={DateField} label={t('cycle.lastStart')} />
+          )}
+          {cycleTracking && (
+            <FormField
+              form={form}
+              name="avgCycleDays"
+              numeric
+              label={t('fields.cycleDays')}
+              unit={t('fields.days')}
+            />
+          )}
+        </>
+      )}
+    </form.Subscribe>
+  );
+}
+
+export const QUESTIONS = {
+  about: About,
+  body: Body,
+  care: Care,
+  goal: Goal,
+  activity: Activity,
+  plan: Plan,
+  cycle: Cycle,
+};

@@ -1,0 +1,63 @@
+import { dateOf } from '@demilune/core/dates';
+import { blankAnswers, outcomeOf, schemaOfStep, stepsFor } from '@demilune/core/onboarding';
+import { adulthoodOn } from '@demilune/core/profile';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../../shared/overlays';
+import { BudgetStep } from '../components/BudgetStep';
+import { ForAdults } from '../components/ForAdults';
+import { QuestionStep } from '../components/QuestionStep';
+
+/** Her answers stay in memory until the last step, so leaving early stores nothing. */
+export function OnboardingScreen() {
+  const { t } = useTranslation('onboarding');
+  const [now] = useState(Date.now);
+  const today = dateOf(now);
+  const [{ place, typed, answers }, setProgress] = useState({
+    place: 0,
+    typed: blankAnswers(today),
+    answers: {},
+  });
+  const [tooYoung, setTooYoung] = useState(false);
+  const steps = stepsFor(answers);
+  const name = steps[place];
+
+  async function isAdult(birthYear) {
+    const adulthood = adulthoodOn(today, birthYear);
+    if (adulthood !== 'unsure') return adulthood === 'adult';
+    return confirm({
+      title: t('eighteen.title'),
+      body: t('eighteen.body'),
+      confirmLabel: t('eighteen.yes'),
+      cancelLabel: t('eighteen.no'),
+    });
+  }
+
+  async function goOn(answered, nowTyped) {
+    const mayGoOn = name !== 'about' || (await isAdult(answered.birthYear));
+    setTooYoung(!mayGoOn);
+    setProgress({
+      place: mayGoOn ? place + 1 : place,
+      typed: nowTyped,
+      answers: { ...answers, ...answered },
+    });
+  }
+
+  const goBack = (nowTyped = typed) => setProgress({ place: place - 1, typed: nowTyped, answers });
+  const frame = { step: place + 1, steps: steps.length, onBack: goBack };
+
+  if (tooYoung) return <ForAdults onBack={() => setTooYoung(false)} />;
+  if (name === 'budget') return <BudgetStep outcome={outcomeOf(answers, now)} {...frame} />;
+  return (
+    <QuestionStep
+      key={name}
+      name={name}
+      body={t(name === 'cycle' && !steps.includes('plan') ? 'cycle.gentleBody' : `${name}.body`)}
+      schema={schemaOfStep(name, answers, today)}
+      typed={typed}
+      answers={answers}
+      onNext={goOn}
+      {...frame}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { profileChange } from '@demilune/core/profile';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ProblemNotice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { confirmDiscard, showToast } from '../../../shared/overlays';
+import { space } from '../../../shared/theme';
+import { saveSettings, useToday } from '../../../storage';
+
+const asTyped = (value) => (typeof value === 'number' ? String(value) : (value ?? ''));
+
+/** A page that edits the profile fields in `schema`. `children(form)` draws them. */
+export function ProfileForm({ title, schema, children }) {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const [profile] = useState(() => useToday.getState().profile);
+  const saved = useRef(false);
+
+  async function onSave(fields) {
+    const change = profileChange(profile, fields);
+    // A plan cannot follow a cycle that is no longer tracked.
+    const plan = change.cycleTracking === false && { plan: { cycleAdjust: false } };
+    if (Object.keys(change).length > 0) await saveSettings({ profile: change, ...plan });
+    const lifted = 'targetWeightKg' in change && !('targetWeightKg' in fields);
+    showToast(lifted ? t('targetLifted', { kg: change.targetWeightKg }) : t('saved'));
+    saved.current = true;
+    navigation.goBack();
+  }
+
+  const values = Object.fromEntries(
+    Object.entries(profile).map(([field, value]) => [field, asTyped(value)]),
+  );
+  const { form, save, problem, edited } = useSchemaForm({ schema, values, onSave });
+  usePreventRemove(edited, async ({ data }) => {
+    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  const footer = (
+    <>
+      <ProblemNotice problem={problem} />
+      <Button label={t('actions.save')} onPress={save} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer} contentStyle={{ gap: space.md }}>
+      {children(form)}
+    </Screen>
+  );
+}

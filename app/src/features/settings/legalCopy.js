@@ -1,0 +1,72 @@
+// These pages describe what the code does. When that changes, they change with it.
+export const legalCopy = {
+  Privacy: {
+    title: 'Privacy',
+    sections: [
+      [
+        'In short',
+        'Your records are yours. Demilune shows no adverts, has no analytics or trackers, and never sells your data.',
+      ],
+      [
+        'What we keep',
+        'The address, number or passkey you sign in with; your profile and plan; what you log, which may include meals, photos, scans, fasts, weight, measurements, water, periods, workouts and recipes; your membership; and your time zone with the day’s count of AI uses. If gentle mode is on we keep that it is on, never why.',
+      ],
+      [
+        'Where it lives',
+        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it.',
+      ],
+      [
+        'What goes to the AI',
+        'Nothing, until you agree. Then a model receives the photo you take and its note, the fridge ingredients you list and what you don’t eat, and for a suggestion a few facts about your day. It is never given your name, address, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
+      ],
+      [
+        'Your cycle',
+        'It appears only inside the app. Widgets and reminders never mention it, or why a plan changed.',
+      ],
+      [
+        'Crash reports',
+        'If the app fails, Bugsnag receives the kind of error, its place in our code, and facts about the app and phone such as their versions. Reports hold nothing that you logged or typed.',
+      ],
+      [
+        'Taking it with you',
+        'Settings exports all your records, free, even offline. Signing out removes them from that phone.',
+      ],
+      [
+        'Deleting it',
+        'Deleting your account empties this phone at once, and removes every record and photo from our servers within 30 days. We keep only a mark that a random account number was deleted, so that another phone cannot bring it back.',
+      ],
+      ['Questions', 'Write to {{email}}.'],
+    ],
+  },
+  Terms: {
+    title: 'Terms',
+    sections: [
+      ['Who it is for', 'Demilune is for people aged 18 and over, for their own use.'],
+      [
+        'Not medical advice',
+        'Budgets, suggestions, recipes and workouts are general guidance. Talk to a clinician before you fast or eat less if you are pregnant or breastfeeding, have had an eating disorder, take medication for diabetes or have a health condition. Stop if you feel unwell. Period predictions are not contraception.',
+      ],
+      [
+        'Estimates',
+        'Calories from a photo or a description are estimates, and a label can be misread. A verdict is not an allergen check: always read the pack.',
+      ],
+      [
+        'Free use',
+        'Logging, fasting, search, typed meals and lists, recipes, workouts and export are free. So are 3 AI uses and one AI suggestion a day.',
+      ],
+      [
+        'Membership',
+        'Membership gives up to 50 AI uses a day. Your app store bills it weekly or monthly at the price shown when you join, and renews it until you cancel there at least 24 hours before the period ends. A cancelled plan runs to its end. Refunds are the store’s to give, and end the membership at once. Deleting your account does not cancel it.',
+      ],
+      [
+        'Your content',
+        'What you log stays yours. You allow us to store and process it only to run Demilune for you.',
+      ],
+      [
+        'Fair use',
+        'Don’t use Demilune to harm others or to get round its limits. We work to keep it running, but cannot promise that it will never be interrupted. Nothing here limits the rights that the law gives you.',
+      ],
+      ['Questions', 'Write to {{email}}.'],
+    ],
+  },
+};

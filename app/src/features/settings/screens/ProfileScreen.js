@@ -1,0 +1,57 @@
+import { RANGES, typedNumber } from '@demilune/core/input';
+import { adulthoodOn, typedBirthYear } from '@demilune/core/profile';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormField } from '../../../shared/components/FormField';
+import { useToday } from '../../../storage';
+import { ActivityChoice } from '../../onboarding/components/ActivityChoice';
+import { ProfileForm } from '../components/ProfileForm';
+
+const schemaOn = (today) =>
+  z.object({
+    displayName: z.string().trim().max(40, 'tooLong'),
+    birthYear: typedBirthYear(today).refine(
+      (year) => adulthoodOn(today, year) !== 'minor',
+      'notAdult',
+    ),
+    heightCm: typedNumber(RANGES.heightCm),
+    activity: z.string(),
+  });
+
+export function ProfileScreen() {
+  const { t } = useTranslation('settings');
+  const date = useToday((today) => today.date);
+  return (
+    <ProfileForm title={t('profile.title')} schema={schemaOn(date)}>
+      {(form) => (
+        <>
+          <FormField
+            form={form}
+            name="displayName"
+            label={t('profile.name')}
+            autoComplete="given-name"
+          />
+          <FormField
+            form={form}
+            name="birthYear"
+            label={t('onboarding:fields.birthYear')}
+            inputMode="numeric"
+          />
+          <FormField
+            form={form}
+            name="heightCm"
+            numeric
+            label={t('onboarding:fields.height')}
+            unit="cm"
+          />
+          <FormField
+            form={form}
+            name="activity"
+            as={ActivityChoice}
+            label={t('onboarding:fields.activity')}
+          />
+        </>
+      )}
+    </ProfileForm>
+  );
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { yearOf } from '../dates/index.js';
+import { RANGES, typedNumber } from '../input/index.js';
+import { isBelowHealthyWeight, lowestHealthyKg } from './safety.js';
+
+const OLDEST_AGE = 110;
+
+export const typedBirthYear = (today) =>
+  z
+    .string()
+    .transform((typed) => typed.normalize('NFKC').trim())
+    .refine(
+      (year) => /^\d{4}$/.test(year) && year <= yearOf(today) && year >= yearOf(today) - OLDEST_AGE,
+      'notAYear',
+    )
+    .transform(Number);
+
+export const typedTargetKg = (heightCm) =>
+  typedNumber(RANGES.weightKg).refine((kg) => !isBelowHealthyWeight(kg, heightCm), {
+    message: 'targetTooLow',
+    params: { lowestKg: lowestHealthyKg(heightCm) },
+  });
+
+/**
+ * The fields of `edited` that differ from her profile, so that another phone's edits to the rest
+ * stand. A new height also lifts a target that it would leave below a healthy weight.
+ */
+export function profileChange(profile, edited) {
+  const { heightCm, targetWeightKg } = { ...profile, ...edited };
+  const tooLow = targetWeightKg !== null && isBelowHealthyWeight(targetWeightKg, heightCm);
+  const wanted = tooLow ? { ...edited, targetWeightKg: lowestHealthyKg(heightCm) } : edited;
+  return Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => value !== profile[field]),
+  );
+}
