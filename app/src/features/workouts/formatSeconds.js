@@ -1,0 +1,3 @@
+/** 0:45 */
+export const formatSeconds = (seconds) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

@@ -1,0 +1,44 @@
+import { pauseSession, resumeSession } from '@demilune/core/workouts';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { openSheet, showProblem, showToast } from '../../../shared/overlays';
+import { LeaveSheet } from '../components/LeaveSheet';
+import {
+  currentWorkout,
+  doneSoFar,
+  dropWorkout,
+  logWorkout,
+  steerWorkout,
+} from '../currentWorkout';
+
+/** Gives `checkIn`. Leaving the player any other way first offers to keep what she did. */
+export function useWayOut() {
+  const { t } = useTranslation('workouts');
+  const navigation = useNavigation();
+
+  async function end(choice) {
+    if (choice === 'keep') {
+      await logWorkout(currentWorkout.get());
+      showToast(t('finish.saved'));
+    }
+    await dropWorkout();
+  }
+
+  async function settle() {
+    const { minutes } = doneSoFar(currentWorkout.get());
+    if (minutes === 0) return end('discard');
+    await steerWorkout(pauseSession);
+    const choice = await openSheet(LeaveSheet, { minutes });
+    return choice ? end(choice) : steerWorkout(resumeSession);
+  }
+
+  usePreventRemove(true, async ({ data }) => {
+    if (currentWorkout.get()) await settle().catch(showProblem);
+    if (!currentWorkout.get()) navigation.dispatch(data.action);
+  });
+
+  return async function checkIn() {
+    await end('keep');
+    navigation.goBack();
+  };
+}

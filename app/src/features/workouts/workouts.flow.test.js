@@ -1,0 +1,39 @@
+import { MOVES, ROUTINES } from '@demilune/core/workouts';
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from '../../../testing/renderApp';
+import { CLIPS } from './clips';
+import { COVER_MOVES } from './covers';
+
+const mockPlayer = {
+  status: 'readyToPlay',
+  play: jest.fn(),
+  pause: jest.fn(),
+  addListener: () => ({ remove() {} }),
+};
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: (_source, setUp) => setUp(mockPlayer),
+}));
+
+const press = (role, name) => userEvent.press(screen.getByRole(role, { name }));
+
+it('has a clip for every move, and covers each routine with one of its own', () => {
+  expect(Object.keys(CLIPS).sort()).toEqual(Object.keys(MOVES).sort());
+  for (const { id, steps } of ROUTINES)
+    expect(steps.map(({ moveId }) => moveId)).toContain(COVER_MOVES[id]);
+});
+
+it('plays a silent loop for each step, and pauses it with the timer', async () => {
+  await renderApp();
+  await press('tab', 'Workouts');
+  await press('button', /^Desk break/);
+  await press('button', 'Start workout');
+  expect(await screen.findByText('Step 1 of 9')).toBeOnTheScreen();
+  expect(mockPlayer).toMatchObject({ loop: true, muted: true, audioMixingMode: 'mixWithOthers' });
+  expect(mockPlayer.play).toHaveBeenCalled();
+
+  await press('button', 'Skip step');
+  await press('button', 'Pause');
+  expect(screen.getByText('Step 2 of 9')).toBeOnTheScreen();
+  expect(mockPlayer.pause).toHaveBeenCalled();
+});
