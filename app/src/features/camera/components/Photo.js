@@ -5,7 +5,7 @@ import { themedStyles, useTheme } from '../../../shared/theme';
 import { usePhotoUri } from '../../../storage';
 
 /** One of her photos, `{ photoId, photoKey }`, sized by `style`. With no `label` it is decoration. */
-export function Photo({ photo, label, fit = 'cover', style }) {
+export function Photo({ photo, label, fit = 'cover', fullSize, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const uri = usePhotoUri(photo);
@@ -17,6 +17,7 @@ export function Photo({ photo, label, fit = 'cover', style }) {
           source={{ uri }}
           accessibilityLabel=""
           contentFit={fit}
+          allowDownscaling={!fullSize}
           // A copy in the disk cache would outlive a photo that she deletes.
           cachePolicy="memory"
           recyclingKey={uri}

@@ -25,7 +25,9 @@ function startAnalysis(functionName, { photoId, photoKey }, data) {
 
   uploading
     .then(async () => {
-      if (!over) end({ photoKey, result: await callAi(functionName, { ...data, photoKey }) });
+      // With the photo's id as the request's, trying again after a lost answer costs no second use.
+      const request = { requestId: photoId, ...data, photoKey };
+      if (!over) end({ photoKey, result: await callAi(functionName, request) });
     })
     .catch((problem) => {
       if (!over) reportIfFault(problem);

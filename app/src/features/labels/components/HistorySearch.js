@@ -1,0 +1,54 @@
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../../shared/components/Chip';
+import { Stack } from '../../../shared/components/Stack';
+import { TextField } from '../../../shared/components/TextField';
+import { space } from '../../../shared/theme';
+import { VERDICT_LOOKS } from '../looks';
+
+const FILTERS = ['all', ...Object.keys(VERDICT_LOOKS)];
+
+export function HistorySearch({ search, onChange }) {
+  const { t } = useTranslation('labels');
+  return (
+    <Stack gap="sm" style={styles.bar}>
+      <TextField
+        labelHidden
+        label={t('history.search')}
+        placeholder={t('history.searchExample')}
+        icon={Search}
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        enterKeyHint="search"
+        value={search.query}
+        onChangeText={(query) => onChange({ query })}
+        style={styles.inset}
+      />
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('history.filter')}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.inset, styles.chips]}
+      >
+        {FILTERS.map((verdict) => (
+          <Chip
+            key={verdict}
+            role="radio"
+            label={t(`history.filters.${verdict}`)}
+            selected={verdict === search.verdict}
+            onPress={() => onChange({ verdict })}
+          />
+        ))}
+      </ScrollView>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingVertical: space.xs },
+  inset: { paddingHorizontal: space.md },
+  chips: { gap: space.sm },
+});

@@ -1,0 +1,57 @@
+import { isProblem } from '@demilune/core/problems';
+import Camera from 'lucide-react-native/icons/camera';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '../../../services/network';
+import { Button } from '../../../shared/components/Button';
+import { Screen } from '../../../shared/components/Screen';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { problemMessage } from '../../../shared/copy';
+import { radius, space } from '../../../shared/theme';
+import { Photo } from '../../camera/components/Photo';
+
+const KINDS = ['primary', 'secondary', 'quiet'];
+
+/** Says why a photo gave no verdict, and offers the ways on, the likeliest to work first. */
+export function ReadingFailed({ photo, problem, onRetry, onRetake, onType }) {
+  const { t } = useTranslation('labels');
+  const online = useOnline();
+  const retry = { icon: RotateCw, label: t('actions.retry'), onPress: onRetry };
+  const retake = { icon: Camera, label: t('retake'), onPress: onRetake };
+  const type = { icon: Keyboard, label: t('type'), onPress: onType };
+
+  function waysOn() {
+    if (isProblem(problem, 'noList', 'unreadable', 'notAnImage', 'tooLarge', 'photoMissing'))
+      return [retake, type];
+    return online ? [retry, type, retake] : [type, retry, retake];
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      contentStyle={styles.content}
+      footer={waysOn().map((way, rank) => (
+        <Button key={way.label} kind={KINDS[rank]} small={KINDS[rank] === 'quiet'} {...way} />
+      ))}
+    >
+      <Photo photo={photo} label={t('labelPhoto')} style={styles.photo} />
+      <Stack gap="xs" role="alert" style={styles.words}>
+        <Text variant="title" align="center">
+          {t([`failed.titles.${problem.kind}`, 'failed.titles.other'])}
+        </Text>
+        <Text color="secondary" align="center">
+          {problemMessage(problem)}
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.xs },
+  photo: { flexGrow: 1, minHeight: 120, borderRadius: radius.xl },
+  words: { padding: space.sm },
+});

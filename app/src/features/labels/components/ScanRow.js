@@ -1,0 +1,76 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../shared/components/Card';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { space, themedStyles, useTheme } from '../../../shared/theme';
+import { deleteScan } from '../deleteScan';
+import { VERDICT_LOOKS } from '../looks';
+import { findingsIn, titleOf, verdictOf } from '../scans';
+import { Thumbnail } from './Thumbnail';
+
+/** A scan in History. Given `picked`, true or false, it is a choice and cannot be deleted. */
+export function ScanRow({ scan, picked, onPress }) {
+  const { t } = useTranslation('labels');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const picking = picked !== undefined;
+  const Tick = picked ? CircleCheck : Circle;
+  const name = titleOf(scan);
+  const verdict = verdictOf(scan);
+  const counts = [
+    t('history.sugars', { count: findingsIn(scan, 'hidden_sugar').length }),
+    t('history.additives', { count: findingsIn(scan, 'additive').length }),
+  ];
+
+  return (
+    <Card style={[styles.card, picked && styles.picked]}>
+      <Touchable
+        role={picking ? 'checkbox' : 'button'}
+        aria-checked={picked}
+        onPress={onPress}
+        style={[styles.scan, picking && styles.choice]}
+      >
+        <Thumbnail scan={scan} size={56} />
+        <Stack fill>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="smallStrong" color={VERDICT_LOOKS[verdict].color}>
+            {t(`verdicts.${verdict}`)}
+          </Text>
+          <Text variant="small" color="secondary">
+            {scan.complete ? counts.join(' · ') : t('readings.partial')}
+          </Text>
+        </Stack>
+        {picking && <Tick size={24} color={picked ? colors.accent : colors.faint} />}
+      </Touchable>
+      {!picking && (
+        <IconButton
+          plain
+          icon={Trash}
+          label={t('history.delete', { name })}
+          onPress={() => deleteScan(scan)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: space.xs },
+  picked: { borderColor: colors.accent },
+  scan: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingVertical: space.sm,
+    paddingLeft: space.sm,
+  },
+  choice: { paddingRight: 10 },
+}));
