@@ -9,7 +9,20 @@ const FIGURES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
 const KJ_PER_KCAL = 4.184;
 const MOST_KCAL_PER_GRAM = { food: 9.02, spirit: 3.5 };
 const MIXED_DISH_PER_100G = { kcal: 150, proteinG: 7.5, carbsG: 16.5, fatG: 6 };
+// How many `times` off for the weight, and `within` what share of the table's 100 g. A small helping
+// needs more proof, since a little oil is enough to double its energy.
+const PER_100G_EVIDENCE = {
+  small: [{ times: 1.8, within: 0.07 }],
+  large: [
+    { times: 1.45, within: 0.07 },
+    { times: 1.6, within: 0.25 },
+    { times: 2.3, within: 0.33 },
+  ],
+};
 const UNNAMED = 'Food';
+const MAY_HAVE_NO_ENERGY = /sweetener|stevia|itol\b|allulose|monk fruit|\b(?:tea|soda)\b/i;
+// Drying makes a tomato 13 times as rich, and cooking makes oats 6 times as light.
+const WIDEST_RANGE = { above: 15, below: 8 };
 
 const energyOf = ({ proteinG, carbsG, fatG }) => 4 * proteinG + 4 * carbsG + 9 * fatG;
 const massOf = ({ proteinG, carbsG, fatG }) => proteinG + carbsG + fatG;
@@ -33,6 +46,9 @@ function lookUp(name) {
     !parts.some(({ type }) => type === 'unknown' || type === 'variant');
   return {
     per100g: isPlain ? foods[0].food.per100g : undefined,
+    pieceGrams: isPlain ? foods[0].food.portions[0].grams : undefined,
+    isBasic: isPlain && /ingredient|topping/.test(foods[0].entry.kind),
+    mayHaveNoEnergy: MAY_HAVE_NO_ENERGY.test(name),
     roughly: foods[0]?.food.per100g ?? MIXED_DISH_PER_100G,
     hasAlcohol: foods.some(({ entry }) => entry.kind === 'alcohol'),
   };
@@ -44,29 +60,39 @@ function arePer100g(figures, grams, per100g) {
   const offBy = gap(figures.kcal, (per100g.kcal * grams) / 100);
   const isAlike = (share) =>
     FIGURES.every((key) => isNear(figures[key], per100g[key], share, 10 * share));
-  return (offBy > Math.log(1.6) && isAlike(0.25)) || (offBy > Math.log(1.45) && isAlike(0.07));
+  return PER_100G_EVIDENCE[grams < 100 ? 'small' : 'large'].some(
+    ({ times, within }) => offBy > Math.log(times) && isAlike(within),
+  );
+}
+
+/** No energy in a banana, or a cake's worth in a cucumber. */
+function cannotBeThatFood({ kcal }, expected, { isBasic, mayHaveNoEnergy }) {
+  if (mayHaveNoEnergy) return false;
+  if (kcal === 0) return expected.kcal > 25;
+  const times = kcal > expected.kcal ? WIDEST_RANGE.above : WIDEST_RANGE.below;
+  return isBasic && gap(kcal, expected.kcal) > Math.log(times);
 }
 
 /** Figures that agree with each other may still not be those of this weight. */
-function forTheWeight(figures, grams, { per100g, roughly }) {
-  const isPossible = macrosFit(figures, grams) && kcalFit(figures.kcal, grams);
+function forTheWeight(figures, grams, known) {
+  const { per100g, roughly } = known;
+  if (arePer100g(figures, grams, per100g)) return scaled(figures, grams / 100);
 
   const fromTable = per100g && scaled(per100g, grams / 100);
-  if (arePer100g(figures, grams, per100g)) return scaled(figures, grams / 100);
-  if (isPossible) {
-    const isLeftEmpty = figures.kcal === 0 && per100g?.kcal > 15 && fromTable.kcal > 15;
-    return isLeftEmpty ? fromTable : figures;
-  }
+  if (macrosFit(figures, grams) && kcalFit(figures.kcal, grams))
+    return fromTable && cannotBeThatFood(figures, fromTable, known) ? fromTable : figures;
+
   const couldBePer100g = macrosFit(figures, 100) && kcalFit(figures.kcal, 100);
   return fromTable ?? scaled(couldBePer100g ? figures : roughly, grams / 100);
 }
 
 /** Alcohol has energy that no macro shows; fibre and polyols have less than other carbohydrate. */
-function isExplained(figures, grams, { per100g, hasAlcohol }) {
+function isExplained(figures, grams, { per100g, hasAlcohol, mayHaveNoEnergy }) {
   const { kcal, proteinG, carbsG, fatG } = figures;
   const energy = energyOf(figures);
   const expected = per100g && scaled(per100g, grams / 100);
   if (kcal < energy) {
+    if (mayHaveNoEnergy && carbsG > grams / 2) return true;
     const withoutCarbs = 0.85 * (energy - 4 * carbsG);
     if (!expected) return kcal > 0 && kcal >= withoutCarbs + carbsG;
     return gap(kcal, expected.kcal) < 0.3 && gap(energy, energyOf(expected)) < 0.4;
@@ -113,7 +139,13 @@ function checked(item) {
   const known = lookUp(name);
   const isFigure = (key) => Number.isFinite(item[key]) && item[key] >= 0;
   const given = Object.fromEntries(FIGURES.map((key) => [key, isFigure(key) ? item[key] : 0]));
-  const grams = isLoggable(item.grams) ? item.grams : weightFrom(given, known);
+  const fromEnergy = weightFrom(given, known);
+  // A banana of "1" gram and 105 kcal is one banana.
+  const isACount =
+    !macrosFit(given, item.grams) &&
+    known.pieceGrams > 40 &&
+    isNear(item.grams * known.pieceGrams, fromEnergy, 0.4, 0);
+  const grams = isLoggable(item.grams) && !isACount ? item.grams : fromEnergy;
 
   const isCoherent = agrees(given.kcal, given) || isExplained(given, grams, known);
   const figures = forTheWeight(isCoherent ? given : reconciled(given, grams, known), grams, known);

@@ -24,6 +24,7 @@ const SOUND = {
   'a drink that the table lacks': item('caipirinha', 150, 230, 0, 18, 0),
   fibre: item('cocoa powder', 30, 68, 6, 17, 4),
   polyols: item('erythritol fudge', 40, 95, 1, 28, 6),
+  'a sweetener': item('erythritol', 12, 0, 0, 12, 0),
   'no energy at all': item('green tea', 250, 0, 0, 0, 0),
 };
 
@@ -39,6 +40,8 @@ const IMPOSSIBLE = {
   'a slipped decimal point in a macro': [item('white rice', 150, 195, 4, 42, 45), 195],
   'figures for 100 g of a large helping': [item('cooked pasta', 260, 158, 5.8, 31, 0.9), 411],
   'figures for 100 g of a small one': [item('butter', 10, 717, 0.9, 0, 81), 72],
+  'a count in place of the weight': [item('pear', 1, 101, 0.6, 27, 0.2), 101],
+  'another food’s figures': [item('lettuce', 100, 450, 10, 60, 19), 20],
   'no weight': [item('boiled egg', 0, 72, 6.3, 0.5, 5), 72],
   'a negative macro': [item('toast', 30, 85, 3, 16, -1), 85],
 };

@@ -2,7 +2,7 @@ import { likeliestWord } from './spelling.js';
 import { folded, stemOf, TERM_BY_SYNONYM } from './words.js';
 
 const SYNONYM_WORDS = new Set([...TERM_BY_SYNONYM.keys()].flatMap((phrase) => phrase.split(' ')));
-const SHORTEST_CLIPPING = 4;
+const SHORTEST_CLIPPING = 5;
 const FAIRLY_COMMON = 0.5;
 
 export const isFoodWord = (catalogues, stem) =>
@@ -43,8 +43,8 @@ export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
     const forms = [...new Set([folded(word), stemOf(word)])];
     return (
       asTwoWords(catalogues, stemOf(word)) ??
-      likeliestWord(forms, stems, (stem) => commonness(catalogues, stem)) ??
-      stems.find((stem) => isClipped(catalogues, forms.at(-1), stem))
+      stems.find((stem) => isClipped(catalogues, forms.at(-1), stem)) ??
+      likeliestWord(forms, stems, (stem) => commonness(catalogues, stem))
     );
   };
 }

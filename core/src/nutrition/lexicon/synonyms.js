@@ -38,6 +38,6 @@ export const SYNONYMS = `
   1%: one percent, 1 percent | 2%: two percent, 2 percent | medium: reg
   banana: nanner | nugget: nug, nugg, nuggie | drummette: drumette | tomato: tomatoe
   black: blk | egg: egs | piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
-  lactosefree: lactose free | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton | scrambled: scramble
+  lactosefree: lactose free | english: eng | broccoli: broc | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton | scrambled: scramble
   mini: miniature, bite size | funsize: fun size, snack size | jumbo: extra large, xl, king size
 `;

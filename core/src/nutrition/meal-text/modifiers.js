@@ -4,6 +4,7 @@ import { isQualifier } from './tokens.js';
 
 const CLOSE_FIT = 0.5;
 const NAMES_TRIED = 2;
+const FOLLOWS_ITS_FOOD = /^(?:no|with|without)skin$/;
 
 export const isModifying = (part) => part?.type === 'descriptor' || part?.type === 'variant';
 
@@ -34,6 +35,7 @@ export function withModifiers(parts, catalogues) {
   for (const part of parts) {
     let food = part;
     while (food.type === 'food' && (isModifying(merged.at(-1)) || isGrain(merged.at(-1), food))) {
+      if (FOLLOWS_ITS_FOOD.test(merged.at(-1).lastWord)) break;
       const modifier = merged.pop();
       food = { ...modified(food, modifier, catalogues), start: modifier.start };
     }

@@ -5,12 +5,20 @@ import { isCut, isExact, isNumbered, isStated } from './amounts.js';
 import { suits, weigh } from './weights.js';
 
 // What it costs for an amount to reach its food across a part of each type.
-const FORWARD = { stop: Infinity, joiner: Infinity, negated: Infinity, pause: 2.6, unknown: 0.4 };
+const FORWARD = {
+  stop: Infinity,
+  joiner: Infinity,
+  negated: Infinity,
+  pause: 2.6,
+  unknown: 0.4,
+  descriptor: 0.5,
+};
 const BACKWARD = { stop: 3, joiner: 1.5, pause: 1.2, unknown: 0.6, mark: 0.25 };
 const ENDS_AN_AMOUNT = new Set([')', 'over', 'for', 'at', 'before', 'after', 'alongside']);
 const ACROSS_ANY_OTHER = 0.08;
 const FURTHEST_BACK = 3;
 const LEFT_OVER = { numbered: 6.5, unnumbered: 2.9, beforeUnknown: 1.2, article: 0.7 };
+const SHARED = { unnumbered: 0.4, countAndWeight: 0.9, twoCounts: 2 };
 const PER_LOG_OF_A_SERVING = 0.2;
 const MOST_UNLIKELY = 0.8;
 const PLATEFUL_GRAMS = { least: 170, surely: 280 };
@@ -54,8 +62,8 @@ function weighedBefore(at, parts) {
   const nearest = foodBefore(at, parts);
   const host = foodBefore(nearest, parts);
   const link = parts.slice(host + 1, nearest).filter(({ type }) => type !== 'chatter');
-  if (host < 0 || link[0]?.type !== 'joiner' || link.some((part) => isStated(part.amount)))
-    return nearest;
+  const hasAmount = [parts[host - 1], ...link].some((part) => isNumbered(part?.amount));
+  if (host < 0 || link[0]?.type !== 'joiner' || hasAmount) return nearest;
 
   const { grams } = weigh(amount, parts[nearest]);
   const isTooMuch =
@@ -103,8 +111,10 @@ function choicesFor(at, parts) {
 
 /** One food may have two amounts, "a pint of lager 568ml", but seldom two of a kind. */
 function sharingCost(first, second) {
-  if (!isNumbered(first) || !isNumbered(second)) return 0.4;
-  return isExact(first) === isExact(second) ? 2 : 0.9;
+  if (!isNumbered(first) || !isNumbered(second)) return SHARED.unnumbered;
+  if (isExact(first) !== isExact(second)) return SHARED.countAndWeight;
+  // Two weights contradict each other, and she should be shown the one left over.
+  return first.unit && second.unit ? Infinity : SHARED.twoCounts;
 }
 
 /** Pairs of places in `parts`: an amount `at`, and the food it goes `to`. */

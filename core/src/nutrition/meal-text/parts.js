@@ -68,6 +68,7 @@ function partsFrom(at, tokens, terms, catalogues) {
       (next > at + 1 || tokens[at].isPlural) &&
       terms.slice(at, next).every((term) => isGrammar(term) || isModifier(term)),
   );
+  if (opensSuchAName && tokens[at].isPlural) return foods;
   if (amounts.length > 0 || opensSuchAName) return [...amounts, ...foods];
   return [{ type: typeOf(terms[at]), next: at + 1 }, ...foods];
 }

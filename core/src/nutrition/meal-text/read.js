@@ -1,66 +1,24 @@
-import { RANGES, TEXT_LIMITS } from '../../input/index.js';
+import { TEXT_LIMITS } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { asWords, cataloguesWith, foodOf } from '../catalogue.js';
-import { amountOutOfRange, GUESS, isLoggable, itemOf } from '../items.js';
-import { UNITS } from '../lexicon/units.js';
+import { GUESS, itemOf } from '../items.js';
 import { capitalised, termSet } from '../words.js';
-import { isExact, isStated } from './amounts.js';
+import { isExact, isNumbered, isStated } from './amounts.js';
 import { DOUBTFUL_MISFIT, settled } from './context.js';
 import { paired } from './paired.js';
 import { partsOf } from './parts.js';
 import { countedOnce } from './repeats.js';
+import { weightOf } from './servings.js';
 import { mealTokens } from './tokens.js';
-import { weigh } from './weights.js';
 
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
-const MILK_IN_A_HOT_DRINK_GRAMS = 30;
-const COOKING_FAT_GRAMS = 5;
-const PURE_FAT_PER_100G = 78;
-const HEAVIEST_PAIR_GRAMS = 260;
 const LONGEST_DOUBTFUL_TYPO = 4;
 const SHAKY_MISFIT = 0.6;
 const FAR_FETCHED_MISFIT = 1.3;
 const BEFORE_A_FOOD = termSet(
   'had have having ate drank got some of just also breakfast lunch dinner snack',
 );
-
-const isCookingFat = ({ amount, lead, food }) =>
-  !amount && /\bin$/.test(lead) && food.per100g.fatG > PURE_FAT_PER_100G;
-
-function isSplashOfMilk({ entry, amount }, before) {
-  const drink = before.findLast((other) => other.entry.kind !== 'topping');
-  const isMeasured = isStated(amount) && !UNITS.get(amount.unit)?.loose;
-  return entry.kind === 'milk' && drink?.entry.kind === 'brew' && !isMeasured;
-}
-
-/** With no amount said: a serving, or two of something small and plural. */
-function guessedGrams({ food, isPlural }) {
-  const [{ label, grams }] = food.portions;
-  const isPair = isPlural && !/serving|order/.test(label) && 2 * grams <= HEAVIEST_PAIR_GRAMS;
-  return Math.max(food.servingGrams, isPair ? 2 * grams : 0);
-}
-
-function statedWeight(mention) {
-  const { amount, food } = mention;
-  const { grams, isGuess } = weigh(amount, mention);
-  if (Number.isNaN(grams))
-    throw new Problem('amountNotANumber', { food: food.name, amount: amount.typed });
-  // A quarter teaspoon of cinnamon is a fair thing to say, and our weight for it only an estimate.
-  const isTrace = !isExact(amount) && grams > 0 && grams < RANGES.grams.min;
-  if (isTrace) return { grams: RANGES.grams.min, isGuess: true };
-  if (!isLoggable(grams)) throw amountOutOfRange(food, amount.typed);
-  return { grams, isGuess };
-}
-
-function weightOf(mention, before, usualGrams) {
-  const { amount, food } = mention;
-  const usual = usualGrams[food.id];
-  if (isCookingFat(mention)) return { grams: COOKING_FAT_GRAMS, isGuess: true };
-  if (isSplashOfMilk(mention, before)) return { grams: MILK_IN_A_HOT_DRINK_GRAMS, isGuess: true };
-  if (!isStated(amount) && !amount?.size && isLoggable(usual)) return { grams: usual };
-  return amount ? statedWeight(mention) : { grams: guessedGrams(mention), isGuess: true };
-}
 
 /** A dish that the table knows only in general keeps her words: "Carrot and coriander soup". */
 function nameOf({ food, hasFilling, isMended }, typed) {
@@ -95,7 +53,7 @@ function unlessFarFetched(part, at, parts) {
 function unreadPhrases(parts, text) {
   const spans = [];
   parts.forEach(({ type, amount, isUsed, start, end }, at) => {
-    const isStrayAmount = type === 'amount' && !isUsed && amount.count !== undefined;
+    const isStrayAmount = type === 'amount' && !isUsed && isNumbered(amount);
     if (type !== 'unknown' && !isStrayAmount) return;
     const last = spans.at(-1);
     const gap = last && parts.slice(last.at + 1, at);

@@ -68,12 +68,14 @@ function isPartOf(host, food, before) {
 /** "We made pancakes and I had three pancakes", "we went out for sushi and I had six nigiri". */
 function isSaidAgain(food, others) {
   const isAnnounced = /\b(?:we|they|there|some)\b/.test(food.lead) && food === others[0];
+  // "Cheese n crackers 30g cheddar 5 water crackers."
   const isOnOneLine =
     AISLE_WORDS.has(food.terms.join()) &&
     others.indexOf(food) < 2 &&
     !others.slice(0, 3).some(({ lead }) => /[,;\n]|with/.test(lead));
   const isTheSame = (other) =>
-    other.entry === food.entry ||
+    (other.entry === food.entry &&
+      (isStated(other.amount) || other.food.name === food.food.name)) ||
     (other.start > food.start &&
       (isAnnounced || (isOnOneLine && other.entry.kind === food.entry.kind)) &&
       other.entry.names.some((name) => name.includes(food.terms.join())));
@@ -89,7 +91,7 @@ function isSaidAgain(food, others) {
   );
 }
 
-/** Each food with `lead`, the terms between it and the food before, and whether it `isPart` of one. */
+/** Each food with its `lead`, the words since the food before, and whether it `isPart` of one. */
 function foodsWithLeads(parts) {
   const foods = [];
   let between = [];
