@@ -12,7 +12,7 @@ const MIXED_DISH_PER_100G = { kcal: 150, proteinG: 7.5, carbsG: 16.5, fatG: 6 };
 // How many `times` off for the weight, and `within` what share of the table's 100 g. A small helping
 // needs more proof, since a little oil is enough to double its energy.
 const PER_100G_EVIDENCE = {
-  small: [{ times: 1.8, within: 0.07 }],
+  small: [{ times: 1.6, within: 0.07 }],
   large: [
     { times: 1.45, within: 0.07 },
     { times: 1.6, within: 0.25 },

@@ -56,8 +56,7 @@ function fillingLength(before, dish, table, isPunctuated) {
   if (isDishWord(noun) && couldFlavour(last) && FLAVOURS.has(last.terms.join())) return 1;
   if (head.length === 1) return isDishWord(noun) && couldFlavour(last) ? 1 : 0;
 
-  const opensWithFilling =
-    dish.hasFilling || /ingredient|topping/.test(table.byPhrase.get(head[0])?.kind);
+  const opensWithFilling = dish.hasFilling || table.byPhrase.has(head[0]);
   if (!FILLED_DISHES.has(noun) || !opensWithFilling) return 0;
   if (isIngredient(last)) return 1;
   // "Salmon and potato salad" ends in a salad of its own; "tomato and feta salad" does not.

@@ -62,7 +62,13 @@ function isPartOf(host, food, before) {
     host.entry.kind === 'dish' &&
     host.terms.length === 1 &&
     MAIN_FILLINGS.has(food.terms.join());
-  return ASIDE.test(food.lead) || isItsFilling || (isAdded && belongs);
+  // "Noodle soup with chicken 400 ml" measures the two together.
+  const isMeasuredWithIt = host.entry.kind === 'dish' && host.amount?.start > food.end;
+  return (
+    ASIDE.test(food.lead) ||
+    isItsFilling ||
+    (isAdded && (belongs || (isMeasuredWithIt && food.entry.kind === 'ingredient')))
+  );
 }
 
 /** "We made pancakes and I had three pancakes", "we went out for sushi and I had six nigiri". */

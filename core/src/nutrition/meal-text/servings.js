@@ -3,7 +3,7 @@ import { RANGES } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
 import { amountOutOfRange, isLoggable } from '../items.js';
 import { UNITS } from '../lexicon/units.js';
-import { isExact, isStated } from './amounts.js';
+import { isExact, isNumbered, isStated } from './amounts.js';
 import { weigh } from './weights.js';
 
 const MILK_IN_A_HOT_DRINK_GRAMS = 30;
@@ -13,6 +13,9 @@ const HEAVIEST_PAIR_GRAMS = 260;
 
 const isCookingFat = ({ amount, lead, food }) =>
   !amount && /\bin$/.test(lead) && food.per100g.fatG > PURE_FAT_PER_100G;
+
+const isShared = ({ amount, lead }) =>
+  amount && !isNumbered(amount) && /\b(?:split|shared)$/.test(lead);
 
 function isSplashOfMilk({ entry, amount }, before) {
   const drink = before.findLast((other) => other.entry.kind !== 'topping');
@@ -44,6 +47,8 @@ export function weightOf(mention, before, usualGrams) {
   const usual = usualGrams[food.id];
   if (isCookingFat(mention)) return { grams: COOKING_FAT_GRAMS, isGuess: true };
   if (isSplashOfMilk(mention, before)) return { grams: MILK_IN_A_HOT_DRINK_GRAMS, isGuess: true };
+  if (isShared(mention))
+    return { ...statedWeight({ ...mention, amount: { ...amount, count: 1 / 2 } }), isGuess: true };
   if (!isStated(amount) && !amount?.size && isLoggable(usual)) return { grams: usual };
   return amount ? statedWeight(mention) : { grams: guessedGrams(mention), isGuess: true };
 }
