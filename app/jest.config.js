@@ -28,7 +28,11 @@ const phone = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
-  transform: { '\\.[jt]sx?$': babelFor(platform), '\\.mjs$': babelFor(platform) },
+  transform: {
+    '\\.[jt]sx?$': babelFor(platform),
+    '\\.mjs$': babelFor(platform),
+    '\\.webp$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js'],
 });
