@@ -7,7 +7,7 @@ export const ROOT = join(import.meta.dirname, '../..');
 const MISSING_CLI = 'The Firebase CLI is not on your PATH. The README names what to install first.';
 
 /** Runs `command`, a list of words, while the emulators and the stand-ins are up. */
-export async function runWithBackend(command, { dataFolder, emulatorFlags = [] }) {
+export async function runWithBackend(command, { dataFolder, emulatorFlags }) {
   // Ctrl-C reaches the emulators by itself. Wait for them to save their data and free their ports.
   process.on('SIGINT', () => {});
 
@@ -28,6 +28,8 @@ export async function runWithBackend(command, { dataFolder, emulatorFlags = [] }
         DEMILUNE_DATA: dataFolder,
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
+        // On a busy machine the CLI's 10 s run out, and it then starts with no functions.
+        FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         // Otherwise firebase-admin looks for Google's metadata server.
         METADATA_SERVER_DETECTION: 'none',
       },

@@ -4,6 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runWithBackend } from './backend.js';
 
+// Tests count on the stand-in model, even in a shell that names a real one.
+delete process.env.AI_BASE_URL;
+delete process.env.AI_MODEL;
+
 const dataFolder = await mkdtemp(join(tmpdir(), 'demilune-'));
 await runWithBackend(process.argv.slice(2), {
   dataFolder,

@@ -54,5 +54,7 @@ const manifest = {
   ),
 };
 await writeFile('dist/package.json', JSON.stringify(manifest, null, 2));
-await writeFile('dist/.npmrc', 'ignore-scripts=true\n');
+// `npm install` prunes this to what the functions need, and keeps indirect dependencies as tested.
+await writeFile('dist/package-lock.json', JSON.stringify(lock));
+await writeFile('dist/.npmrc', 'ignore-scripts=true\nomit-lockfile-registry-resolved=true\n');
 await writeFile('dist/.env', dotEnv);

@@ -42,8 +42,12 @@ async function claim(member, request, deadline, ports) {
  * `allowance`. `prepare` runs first, so what it refuses costs her nothing. The use is given back
  * if `work` fails, or if `isOfNoUse` says that its answer only explains a failure.
  */
-export async function spendUse({ input, uid }, ports, { name, prepare, work, isOfNoUse }) {
-  const deadline = Date.now() + TIME_LIMIT;
+export async function spendUse(
+  { input, uid, receivedAt },
+  ports,
+  { name, prepare, work, isOfNoUse },
+) {
+  const deadline = receivedAt + TIME_LIMIT;
   const member = { uid, zone: input.zone };
   const prepared = await prepare().catch(async (error) => {
     throw withAllowance(error, await readAllowance(member, ports));

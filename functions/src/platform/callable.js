@@ -4,17 +4,17 @@ import { refuseIfTooLarge, refuseIfTooOften } from './limits.js';
 
 /**
  * Runs one operation: `{ input, handle, open?, rate?, maxBytes? }`. `input` is the zod schema of
- * what it takes, `handle({ input, uid, caller }, ports)` does the work, and `open` lets the
- * signed-out in. `rate` is `{ calls, seconds }` for each account, or each signed-out caller.
+ * what it takes, `handle({ input, uid, caller, receivedAt }, ports)` does the work, and `open` lets
+ * the signed-out in. `rate` is `{ calls, seconds }` for each account, or each signed-out caller.
  */
-export async function perform(operation, { data, uid, caller }, ports) {
+export async function perform(operation, { data, uid, caller, receivedAt = Date.now() }, ports) {
   if (!uid && !operation.open) throw new Problem('signedOut');
   await refuseIfTooOften(operation, uid ?? caller);
   refuseIfTooLarge(operation, data);
   const input = operation.input.safeParse(data);
   if (!input.success)
     throw new Problem('badRequest', { field: input.error.issues[0].path.join('.') });
-  return operation.handle({ input: input.data, uid, caller }, ports);
+  return operation.handle({ input: input.data, uid, caller, receivedAt }, ports);
 }
 
 // Google's front end adds the caller's address last; whatever precedes it, the caller wrote.
@@ -24,7 +24,12 @@ const callerOf = (request) => request.get('X-Forwarded-For')?.split(',').at(-1).
 export const callable = (ports, options, loadOperation) =>
   onCall(options, async ({ data, auth, rawRequest }) => {
     try {
-      const request = { data, uid: auth?.uid, caller: callerOf(rawRequest) };
+      const request = {
+        data,
+        uid: auth?.uid,
+        caller: callerOf(rawRequest),
+        receivedAt: Date.now(),
+      };
       return await perform(await loadOperation(), request, ports);
     } catch (error) {
       if (!isProblem(error)) throw error;
