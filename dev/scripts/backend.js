@@ -7,7 +7,7 @@ export const ROOT = join(import.meta.dirname, '../..');
 const MISSING_CLI = 'The Firebase CLI is not on your PATH. The README names what to install first.';
 
 /** Runs `command`, a list of words, while the emulators and the stand-ins are up. */
-export async function runWithBackend(command, { dataFolder, emulatorFlags }) {
+export async function runWithBackend(command, { dataFolder, emulatorFlags, stdout = 'inherit' }) {
   // Ctrl-C reaches the emulators by itself. Wait for them to save their data and free their ports.
   process.on('SIGINT', () => {});
 
@@ -18,7 +18,7 @@ export async function runWithBackend(command, { dataFolder, emulatorFlags }) {
     ['emulators:exec', script, '--only', 'auth,firestore,functions', ...flags],
     {
       cwd: ROOT,
-      stdio: 'inherit',
+      stdio: ['inherit', stdout, 'inherit'],
       reject: false,
       // A second signal would make the CLI quit without stopping the Firestore emulator.
       cleanup: false,

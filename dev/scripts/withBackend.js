@@ -8,9 +8,15 @@ import { runWithBackend } from './backend.js';
 delete process.env.AI_BASE_URL;
 delete process.env.AI_MODEL;
 
+// Firebase logs a line for every call, which would bury the results.
+function* withoutDebugLogs(line) {
+  if (!line.includes('"severity":"DEBUG"')) yield line;
+}
+
 const dataFolder = await mkdtemp(join(tmpdir(), 'demilune-'));
 await runWithBackend(process.argv.slice(2), {
   dataFolder,
   emulatorFlags: ['--log-verbosity', 'QUIET'],
+  stdout: [withoutDebugLogs, 'inherit'],
 });
 await rm(dataFolder, { recursive: true });
