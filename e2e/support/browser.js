@@ -10,4 +10,6 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   colorScheme: 'dark',
+  // A page that was loaded while offline no longer counts as local to the emulators.
+  permissions: ['local-network-access'],
 };

@@ -18,7 +18,8 @@ export async function perform(operation, { data, uid, caller, receivedAt = Date.
 }
 
 // Google's front end adds the caller's address last; whatever precedes it, the caller wrote.
-const callerOf = (request) => request.get('X-Forwarded-For')?.split(',').at(-1).trim() ?? 'local';
+export const callerOf = (request) =>
+  request.get('X-Forwarded-For')?.split(',').at(-1).trim() ?? 'local';
 
 /** A callable function. Its module loads at the first call, so no function pays for another's. */
 export const callable = (ports, options, loadOperation) =>

@@ -1,6 +1,7 @@
 export const homeCopy = {
   title: 'Today',
   settings: 'Settings',
+  scanHistory: 'Your scans',
   quickAdd: {
     open: 'Quick add',
     title: 'Add',

@@ -1,3 +1,4 @@
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -24,11 +25,18 @@ export function HomeScreen({ navigation }) {
         title={t('title')}
         eyebrow={formatLongDate(date)}
         action={
-          <IconButton
-            icon={Settings}
-            label={t('settings')}
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <>
+            <IconButton
+              icon={ScanText}
+              label={t('scanHistory')}
+              onPress={() => navigation.navigate('ScanHistory')}
+            />
+            <IconButton
+              icon={Settings}
+              label={t('settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
         }
         contentStyle={{ paddingBottom: QUICK_ADD_CLEARANCE }}
       >
