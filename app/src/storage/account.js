@@ -25,7 +25,7 @@ export async function openAccount({ storage, uid, now, newId }) {
   values.fill(texts);
   const shelves = await openShelves({ disk, keys, texts, now, newId });
   const log = createLog({ shelves, now, newId });
-  return { uid, log, values, close: () => log.close().then(values.settled) };
+  return { uid, log, values, close: () => log.close().then(values.close) };
 }
 
 /** Removes all that is stored for an account that is not open. */

@@ -1,3 +1,4 @@
+import { Problem } from '@demilune/core/problems';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createDisk } from './disk.js';
@@ -13,6 +14,8 @@ export function createValues({ storage, defaults, keyOf }) {
   const store = createStore(() => defaults);
   const stored = { ...defaults };
   const names = Object.keys(defaults);
+  const settled = () => inTurn(() => {});
+  let isOpen = true;
 
   return {
     store,
@@ -25,7 +28,8 @@ export function createValues({ storage, defaults, keyOf }) {
 
     get: (name) => store.getState()[name],
 
-    set(name, value) {
+    async set(name, value) {
+      if (!isOpen) throw new Problem('signedOut');
       const written = inTurn(async () => {
         try {
           await disk.write([[keyOf(name), JSON.stringify(value ?? null)]]);
@@ -39,6 +43,11 @@ export function createValues({ storage, defaults, keyOf }) {
       return written;
     },
 
-    settled: () => inTurn(() => {}),
+    settled,
+
+    close() {
+      isOpen = false;
+      return settled();
+    },
   };
 }

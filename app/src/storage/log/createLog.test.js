@@ -85,6 +85,7 @@ describe('saving', () => {
     const phone = await aPhone();
     phone.log.add('water', aDrink());
     await phone.close();
+    await expect(phone.values.set('fridgeChips', [])).rejects.toMatchObject({ kind: 'signedOut' });
     await expect(phone.log.add('water', aDrink())).rejects.toMatchObject({ kind: 'signedOut' });
     expect(await (await phone.restart()).log.read('water')).toHaveLength(1);
   });

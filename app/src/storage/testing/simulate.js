@@ -1,4 +1,4 @@
-// Usage: node app/src/storage/testing/simulate.js [runs] [seed]
+// Usage: npm run simulate -- [runs] [seed]
 import { simulate } from './simulation/index.js';
 
 const [runs = 1000, seed] = process.argv.slice(2).map(Number);

@@ -1,8 +1,8 @@
 const COMPARISONS = { '>': (a, b) => a > b, '>=': (a, b) => a >= b, '==': (a, b) => a === b };
 
 /**
- * The part of Firestore that syncLogs uses, in memory, so that a simulation can run it a hundred
- * thousand times. syncLogs.test.js runs the same code on the emulator.
+ * The part of Firestore that syncLogs uses, in memory, so that a simulation can run it tens of
+ * thousands of times. syncLogs.test.js runs the same code on the emulator.
  */
 export function memoryFirestore() {
   const collections = new Map();
