@@ -1,4 +1,10 @@
-import { DAY } from '@demilune/core/dates';
+import { handle as confirmPurchase } from '@demilune/functions/src/membership/confirmPurchase.js';
+import { fakeReceipts } from './fakeReceipts.js';
+import { storeBilling } from './storeBilling.js';
 
-export const grantMembership = (uid, { db, now }) =>
-  db.doc(`entitlements/${uid}`).set({ plan: 'month', expiresAt: now() + 30 * DAY });
+/** Makes a subscriber the way the app does, so that every store event works on her afterwards. */
+export async function grantMembership(uid, firebase) {
+  const { receipt } = await storeBilling(() => uid).purchase('month');
+  const ports = { ...firebase, receipts: fakeReceipts() };
+  await confirmPurchase({ uid, input: { receipt, zone: 'UTC' } }, ports);
+}

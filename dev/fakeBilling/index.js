@@ -1,1 +1,4 @@
-export const fakeBilling = {};
+import { useSession } from '@demilune/app/src/features/account';
+import { storeBilling } from './storeBilling.js';
+
+export const fakeBilling = storeBilling(() => useSession.getState().uid);

@@ -1,1 +1,3 @@
-export * from './allowanceAt.js';
+export * from './entitlement.js';
+export * from './offers.js';
+export * from './standing.js';

@@ -1,1 +1,14 @@
-export const membershipFunctions = () => ({});
+import { onRequest } from 'firebase-functions/v2/https';
+import { callable } from '../platform/callable.js';
+
+export function membershipFunctions(ports) {
+  const { secrets } = ports.receipts;
+  return {
+    membership: callable(ports, {}, () => import('./membership.js')),
+    confirmPurchase: callable(ports, { secrets }, () => import('./confirmPurchase.js')),
+    storeEvents: onRequest({ secrets }, async (request, response) => {
+      const { answerStore } = await import('./storeEvents.js');
+      await answerStore(request, response, ports);
+    }),
+  };
+}

@@ -1,9 +1,33 @@
-import { openSheet } from '../../shared/overlays';
+import { limitReached, membershipStateAt } from '@demilune/core/membership';
+import { openSheet, reportIfFault } from '../../shared/overlays';
 import { useToday } from '../../storage';
+import { visitPaywall } from './paywallVisit';
+import { catchUpWithStore } from './purchases';
+import { currentAllowance, standing, standingSettled } from './standing';
 
+const askIn = async (Sheet, purpose) => (await openSheet(Sheet, { purpose })) ?? 'declined';
+
+async function limitFor(purpose) {
+  const reached = () => limitReached(currentAllowance(), purpose);
+  if (reached() !== 'freeLimit') return reached();
+  // Someone who may well have paid is not shown the Paywall before that has been looked into.
+  if (membershipStateAt(standing.get(), Date.now()) === 'renewalDue')
+    await catchUpWithStore().catch(reportIfFault);
+  else if (standing.get().allowance.subscriber) await standingSettled();
+  return reached();
+}
+
+/**
+ * The gate before every use of the AI, for a `purpose` of 'meal', 'label', 'fridge' or
+ * 'suggestion'. Resolves 'granted', 'manual' (she will do it by hand) or 'declined'.
+ */
 export async function askToUseAi({ purpose }) {
-  if (useToday.getState().profile.aiConsent) return 'granted';
-  return (
-    (await openSheet(require('./components/ConsentSheet').ConsentSheet, { purpose })) ?? 'declined'
-  );
+  // Consent comes first, so that she never pays for something she would not agree to.
+  if (!useToday.getState().profile.aiConsent) {
+    const answer = await askIn(require('./components/ConsentSheet').ConsentSheet, purpose);
+    if (answer !== 'granted') return answer;
+  }
+  const limit = await limitFor(purpose);
+  if (limit === 'fairUse') return askIn(require('./components/FairUseSheet').FairUseSheet, purpose);
+  return limit === 'freeLimit' ? visitPaywall(purpose) : 'granted';
 }

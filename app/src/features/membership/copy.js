@@ -3,5 +3,139 @@ export const membershipCopy = {
     free: '{{left}} of {{limit}} free uses left today',
     member: '{{left}} of {{limit}} uses left today',
   },
-  consent: { title: 'Before you use the AI', agree: 'Agree and continue' },
+  reset: { midnight: 'at midnight', other: 'at {{clock}} on {{date}}' },
+  instead: {
+    meal: 'Enter manually',
+    label: 'Enter manually',
+    fridge: 'Use a library recipe',
+    suggestion: 'Keep this suggestion',
+  },
+  plans: { week: 'Weekly', month: 'Monthly' },
+  periods: { week: 'week', month: 'month' },
+
+  consent: {
+    title: 'Before you use the AI',
+    body: 'To answer, Demilune sends a few things to an AI model, which another company may run.',
+    photos: {
+      title: 'Photos you choose',
+      detail: 'A meal or a label, with any note you add. The location is taken out first.',
+    },
+    fridge: { title: 'Fridge recipes', detail: 'Your ingredients, and what you don’t eat.' },
+    suggestion: {
+      title: 'Today’s suggestion',
+      detail: 'The dish and movement picked for you, and why they suit your day.',
+    },
+    never: 'We never send it your name, contact details, weight or cycle.',
+    withdraw: 'You can turn this off in Settings at any time.',
+    agree: 'Agree and continue',
+  },
+
+  fairUse: {
+    title: 'That’s all {{limit}} for today',
+    body: 'Membership includes up to {{limit}} AI uses a day. Yours start again {{when}}.',
+    free: 'Search, typed meals and typed ingredient lists have no limit.',
+  },
+
+  paywall: {
+    title: 'Membership',
+    usedUp: 'Today’s {{limit}} free uses are spent. They come back {{when}}.',
+    suggestionUsed: 'You’ve had today’s free AI suggestion. The next one comes {{when}}.',
+    usesBack: 'It’s a new day, and your free uses are back.',
+    useFree: 'Continue for free',
+    headline: 'Up to {{limit}} AI uses a day',
+    compared: 'Instead of {{limit}}, on any of these',
+    perks: {
+      meal: 'Meal photos',
+      label: 'Label scans',
+      fridge: 'Fridge recipes',
+      suggestion: 'Suggestions',
+    },
+    staysFree: 'Everything else in Demilune stays free.',
+    choosePlan: 'Choose a plan',
+    perPeriod: 'a {{period}}',
+    perWeek: 'About {{price}} a week',
+    shortest: 'A week at a time',
+    saving: 'Save {{percent}}%',
+    subscribe: 'Subscribe for {{price}} a {{period}}',
+    renews: 'Renews every {{period}} until you cancel.',
+    terms:
+      'Your store account is charged {{price}} now, and again every {{period}} unless you cancel in the store at least 24 hours before. If you cancel, you keep the time you paid for.',
+    restore: 'Restore',
+    termsLink: 'Terms',
+    privacyLink: 'Privacy',
+  },
+
+  outcomes: {
+    cancelled: 'No purchase was made, and you haven’t been charged.',
+    nothingToRestore: 'We found no current membership on this phone’s store account.',
+    restored: 'Your membership is restored.',
+    stillPending: 'The store hasn’t approved it yet.',
+  },
+  noOffers: {
+    title: 'Membership isn’t available',
+    body: 'There is nothing to buy here right now. You still have {{limit}} free AI uses a day, and everything else stays free.',
+  },
+  pending: {
+    title: 'Waiting for the store',
+    body: 'Your payment needs approval first. Membership starts by itself once it goes through, so you needn’t wait here.',
+    check: 'Check again',
+  },
+  unconfirmed: {
+    title: 'Confirming your purchase',
+    body: 'Your payment went through, so there’s no need to buy again. If we’re interrupted, this finishes the next time you open Demilune.',
+  },
+  welcome: {
+    title: 'Welcome to membership',
+    body: 'You have up to {{limit}} AI uses a day, starting now. Thank you for supporting Demilune.',
+    manage: 'See or cancel your plan under Settings, then Membership.',
+  },
+
+  page: {
+    title: 'Membership',
+    yourPlan: 'Your plan',
+    free: 'Free',
+    switches: 'Changes to {{plan}} when it renews.',
+    today: 'AI uses today',
+    left: 'of {{limit}} left',
+    used: '{{used}} used',
+    resets: 'Starts again {{when}}',
+    seePlans: 'See plans',
+    restore: 'Restore purchase',
+    restoreDetail: 'If you subscribed before, or on another phone',
+    manage: 'Manage in the store',
+    manageDetail: 'Cancel, change plan or update your payment',
+  },
+  states: {
+    free: { line: '{{limit}} AI uses and one AI suggestion a day.' },
+    renewing: { badge: 'Active', line: 'Renews on {{date}}.' },
+    cancelled: { badge: 'Won’t renew', line: 'Ends on {{date}}. You keep everything until then.' },
+    grace: {
+      badge: 'Payment due',
+      line: 'The store couldn’t take your payment. Update it by {{date}} to stay a member.',
+    },
+    renewalDue: {
+      badge: 'Renewal due',
+      line: 'Your membership was due to renew on {{date}}. It carries on once the store confirms that.',
+    },
+    onHold: {
+      badge: 'On hold',
+      line: 'The store couldn’t take your payment. Update it there, and your membership comes back.',
+    },
+    paused: { badge: 'Paused', line: 'Your membership is paused. You can resume it in the store.' },
+    expired: { line: 'Your membership ended on {{date}}.' },
+    refunded: { line: 'Your membership was refunded, and ended on {{date}}.' },
+  },
+
+  problems: {
+    freeLimit: 'Today’s free AI uses are spent.',
+    fairUse: 'That’s all of today’s AI uses.',
+    membershipUnavailable: 'Membership isn’t available right now.',
+    storeUnavailable: 'We can’t reach the store. Check your connection and try again.',
+    purchaseFailed:
+      'The store couldn’t finish the purchase. Check your payment method there and try again.',
+    receiptInvalid: 'The store doesn’t recognise that purchase. If you were charged, try Restore.',
+    receiptExpired: 'That membership has ended.',
+    receiptTaken:
+      'This store account’s membership belongs to another Demilune account. Sign in to that one to use it.',
+  },
 };

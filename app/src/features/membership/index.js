@@ -1,5 +1,4 @@
 export { askToUseAi } from './askToUseAi';
 export { useAllowance } from './hooks/useAllowance';
+export { useMembershipUpkeep } from './hooks/useMembershipUpkeep';
 export { callAi } from './standing';
-
-export const useMembershipUpkeep = () => {};

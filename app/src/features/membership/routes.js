@@ -1,1 +1,4 @@
-export const membershipRoutes = {};
+export const membershipRoutes = {
+  Paywall: () => require('./screens/PaywallScreen').PaywallScreen,
+  Membership: () => require('./screens/MembershipScreen').MembershipScreen,
+};

@@ -1,17 +1,54 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Notice } from '../../../shared/components/Notice';
 import { Sheet } from '../../../shared/components/Sheet';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
 import { saveSettings } from '../../../storage';
+import { InsteadButton } from './InsteadButton';
 
-export function ConsentSheet({ close }) {
+const SENT = [
+  { name: 'photos', icon: Camera, color: 'calories' },
+  { name: 'fridge', icon: Refrigerator, color: 'water' },
+  { name: 'suggestion', icon: Sparkles, color: 'accent' },
+];
+
+export function ConsentSheet({ purpose, close }) {
   const { t } = useTranslation('membership');
+
   async function agree() {
     await saveSettings({ profile: { aiConsent: true } });
     close('granted');
   }
+
   return (
     <Sheet title={t('consent.title')}>
-      <Button label={t('consent.agree')} onPress={agree} />
+      <Stack gap="xs">
+        <Text color="secondary">{t('consent.body')}</Text>
+        <Stack>
+          {SENT.map(({ name, ...tile }) => (
+            <ListRow
+              key={name}
+              title={t(`consent.${name}.title`)}
+              detail={t(`consent.${name}.detail`)}
+              {...tile}
+            />
+          ))}
+        </Stack>
+        <Notice icon={ShieldCheck} color="friendly" text={t('consent.never')} />
+      </Stack>
+      <Stack gap="sm">
+        <Button label={t('consent.agree')} onPress={agree} />
+        <InsteadButton purpose={purpose} onAnswer={close} />
+        <Text variant="small" color="secondary" align="center">
+          {t('consent.withdraw')}
+        </Text>
+      </Stack>
     </Sheet>
   );
 }

@@ -1,0 +1,97 @@
+import { savingOf } from '@demilune/core/membership';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { Spinner } from '../../../shared/components/Loaded';
+import { ProblemNotice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { restore } from '../purchases';
+import { priceAndPeriod } from '../wording';
+import { ErrandNotice } from './ErrandNotice';
+import { InsteadButton } from './InsteadButton';
+import { LimitNotice } from './LimitNotice';
+import { OfferCard } from './OfferCard';
+import { PerksCard } from './PerksCard';
+
+/** The Paywall proper: what she gets, what it costs, and every way out. */
+export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...visit }) {
+  const { t } = useTranslation('membership');
+  const navigation = useNavigation();
+  const [plan, setPlan] = useState('month');
+  const chosen = offers?.find((offer) => offer.plan === plan) ?? offers?.[0];
+  const cost = chosen && priceAndPeriod(chosen);
+  const quiet = { small: true, kind: 'quiet' };
+
+  return (
+    <Screen
+      closes
+      title={t('paywall.title')}
+      footer={
+        <>
+          <ErrandNotice errand={errand} />
+          {chosen && (
+            <>
+              <Text variant="small" color="secondary" align="center" mostGrowth={1.4}>
+                {t('paywall.renews', cost)}
+              </Text>
+              <Button
+                label={t('paywall.subscribe', cost)}
+                disabled={errand.busy}
+                onPress={() => onBuy(chosen.plan)}
+              />
+            </>
+          )}
+          <InsteadButton {...quiet} {...visit} />
+        </>
+      }
+    >
+      <LimitNotice {...visit} />
+      <PerksCard />
+      {!offers && !problem && <Spinner />}
+      <ProblemNotice problem={problem}>
+        <Button small kind="secondary" label={t('actions.retry')} onPress={retry} />
+      </ProblemNotice>
+      {chosen && (
+        <Stack gap="sm" role="radiogroup" aria-label={t('paywall.choosePlan')}>
+          {offers.map((offer) => (
+            <OfferCard
+              key={offer.plan}
+              offer={offer}
+              saving={savingOf(offer, offers)}
+              selected={offer === chosen}
+              onPress={() => setPlan(offer.plan)}
+            />
+          ))}
+        </Stack>
+      )}
+      <Stack>
+        <Row wrap justify="center">
+          <Button
+            {...quiet}
+            label={t('paywall.restore')}
+            disabled={errand.busy}
+            onPress={() => errand.run(restore)}
+          />
+          <Button
+            {...quiet}
+            label={t('paywall.termsLink')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <Button
+            {...quiet}
+            label={t('paywall.privacyLink')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </Row>
+        {chosen && (
+          <Text variant="small" color="secondary" align="center">
+            {t('paywall.terms', cost)}
+          </Text>
+        )}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { FREE_DAILY_USES, SUBSCRIBER_DAILY_USES } from '@demilune/core/allowance';
+import Camera from 'lucide-react-native/icons/camera';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../shared/components/Card';
+import { IconTile } from '../../../shared/components/IconTile';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { Emblem } from './Emblem';
+
+const PERKS = [
+  { name: 'meal', icon: Camera, color: 'calories' },
+  { name: 'label', icon: ScanText, color: 'caution' },
+  { name: 'fridge', icon: Refrigerator, color: 'water' },
+  { name: 'suggestion', icon: Sparkles, color: 'accent' },
+];
+
+export function PerksCard() {
+  const { t } = useTranslation('membership');
+  return (
+    <Card glow="accent">
+      <Row>
+        <Stack fill gap="xs">
+          <Text variant="title" role="heading" aria-level={2}>
+            {t('paywall.headline', { limit: SUBSCRIBER_DAILY_USES })}
+          </Text>
+          <Text variant="small" color="secondary">
+            {t('paywall.compared', { limit: FREE_DAILY_USES })}
+          </Text>
+        </Stack>
+        <Emblem size={88} />
+      </Row>
+      <Row wrap>
+        {PERKS.map(({ name, ...tile }) => (
+          <Row key={name} style={styles.perk}>
+            <IconTile size={34} {...tile} />
+            <Text variant="smallStrong">{t(`paywall.perks.${name}`)}</Text>
+          </Row>
+        ))}
+      </Row>
+      <Text variant="small" color="secondary">
+        {t('paywall.staysFree')}
+      </Text>
+    </Card>
+  );
+}
+
+// Two to a line, or one where her text size needs the room.
+const styles = StyleSheet.create({ perk: { minWidth: '48%', maxWidth: '100%' } });

@@ -1,0 +1,47 @@
+import { membershipStateAt } from '@demilune/core/membership';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../shared/components/Badge';
+import { Card } from '../../../shared/components/Card';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { useStanding } from '../hooks/useAllowance';
+import { formatExpiry } from '../wording';
+
+const BADGE_COLORS = {
+  renewing: 'friendly',
+  cancelled: 'accent',
+  paused: 'accent',
+  renewalDue: 'accent',
+  grace: 'caution',
+  onHold: 'caution',
+};
+
+/** Her plan, and when it renews or ends. `art` goes beside its name. */
+export function PlanCard({ art, children }) {
+  const { t } = useTranslation('membership');
+  const { known, now, allowance } = useStanding();
+  const { plan, nextPlan, expiresAt } = known?.entitlement ?? {};
+  const state = membershipStateAt(known, now);
+  const date = expiresAt && formatExpiry(expiresAt);
+  return (
+    <Card glow="accent" gap="sm">
+      <Row>
+        <Stack fill>
+          <Text variant="eyebrow">{t('page.yourPlan')}</Text>
+          <Row wrap>
+            <Text variant="display">{t(allowance.subscriber ? `plans.${plan}` : 'page.free')}</Text>
+            {state in BADGE_COLORS && (
+              <Badge color={BADGE_COLORS[state]} label={t(`states.${state}.badge`)} />
+            )}
+          </Row>
+        </Stack>
+        {art}
+      </Row>
+      <Text>{t(`states.${state}.line`, { date, limit: allowance.limit })}</Text>
+      {state === 'renewing' && nextPlan && (
+        <Text color="secondary">{t('page.switches', { plan: t(`plans.${nextPlan}`) })}</Text>
+      )}
+      {children}
+    </Card>
+  );
+}

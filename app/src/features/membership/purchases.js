@@ -1,0 +1,63 @@
+import { isProblem } from '@demilune/core/problems';
+import { ports } from '../../services/ports';
+import { reportIfFault } from '../../shared/overlays';
+import { accountValue } from '../../storage';
+import { askForStanding, currentAllowance, refreshStanding, standing } from './standing';
+
+/** Receipts that she has paid for and the server has not yet answered. */
+export const unconfirmed = accountValue('pendingReceipts');
+
+/** Whether the server has said no to a receipt, as against not having answered. */
+export const isRefusal = (error) =>
+  isProblem(error, 'receiptInvalid', 'receiptExpired', 'receiptTaken', 'badRequest', 'tooLarge');
+
+const claim = (receipt) => askForStanding('confirmPurchase', { receipt });
+
+async function confirmPaid(receipt) {
+  const forget = () => unconfirmed.set(unconfirmed.get().filter((kept) => kept !== receipt));
+  try {
+    await claim(receipt);
+  } catch (error) {
+    if (isRefusal(error)) await forget();
+    throw error;
+  }
+  await forget();
+}
+
+export async function finishUnconfirmed() {
+  for (const receipt of unconfirmed.get()) await confirmPaid(receipt);
+}
+
+/** Gives 'purchased', 'pending' or 'cancelled'. */
+export async function buy(plan) {
+  const { outcome, receipt } = await ports.billing.purchase(plan);
+  if (outcome === 'purchased') {
+    // A full phone must not keep her from what she has paid for.
+    await unconfirmed.set([...unconfirmed.get(), receipt]).catch(reportIfFault);
+    await confirmPaid(receipt);
+  }
+  return outcome;
+}
+
+/** Gives 'restored' or 'nothingToRestore'. */
+export async function restore() {
+  const claims = await Promise.allSettled((await ports.billing.restore()).map(claim));
+  if (claims.some(({ status }) => status === 'fulfilled')) return 'restored';
+  const failed = claims.find(({ reason }) => !isProblem(reason, 'receiptExpired'));
+  if (failed) throw failed.reason;
+  return 'nothingToRestore';
+}
+
+/**
+ * Fetches her standing, and shows the server whatever the store knows and it does not: a payment
+ * approved later, one that the app did not live to see, or a renewal whose event was lost.
+ * Gives whether that made her a subscriber.
+ */
+export async function catchUpWithStore() {
+  await refreshStanding();
+  const { active, expiresAt, receipt } = await ports.billing.getEntitlement();
+  if (!active || standing.get()?.entitlement?.expiresAt >= expiresAt) return false;
+  const wasSubscriber = currentAllowance().subscriber;
+  await claim(receipt);
+  return !wasSubscriber;
+}

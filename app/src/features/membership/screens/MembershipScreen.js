@@ -1,0 +1,78 @@
+import { membershipStateAt } from '@demilune/core/membership';
+import { openURL } from 'expo-linking';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Store from 'lucide-react-native/icons/store';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { ListCard, ListRow } from '../../../shared/components/ListRow';
+import { Notice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { reportIfFault } from '../../../shared/overlays';
+import { space, useTheme } from '../../../shared/theme';
+import { Emblem } from '../components/Emblem';
+import { ErrandNotice } from '../components/ErrandNotice';
+import { PlanCard } from '../components/PlanCard';
+import { UsesCard } from '../components/UsesCard';
+import { useStanding } from '../hooks/useAllowance';
+import { useStoreErrand } from '../hooks/useStoreErrand';
+import { catchUpWithStore, finishUnconfirmed, restore, unconfirmed } from '../purchases';
+
+// In any other state the store still holds a plan of hers, and a second one would charge her twice.
+const CAN_JOIN = ['free', 'expired', 'refunded'];
+
+export function MembershipScreen({ navigation }) {
+  const { t } = useTranslation('membership');
+  const { colors } = useTheme();
+  const { known, now } = useStanding();
+  const paid = unconfirmed.use().length > 0;
+  const errand = useStoreErrand();
+  const manageUrl = known?.entitlement?.manageUrl;
+
+  useEffect(() => {
+    catchUpWithStore().catch(reportIfFault);
+  }, []);
+
+  return (
+    <Screen title={t('page.title')}>
+      {paid && (
+        <Notice icon={ReceiptText} text={t('unconfirmed.body')}>
+          <Button small label={t('actions.retry')} onPress={() => errand.run(finishUnconfirmed)} />
+        </Notice>
+      )}
+      <PlanCard art={<Emblem size={72} />}>
+        {!paid && CAN_JOIN.includes(membershipStateAt(known, now)) && (
+          <Button
+            label={t('page.seePlans')}
+            onPress={() => navigation.navigate('Paywall')}
+            style={{ marginTop: space.sm }}
+          />
+        )}
+      </PlanCard>
+      <UsesCard />
+      <ErrandNotice errand={errand} />
+      <ListCard>
+        {manageUrl && (
+          <ListRow
+            role="link"
+            icon={Store}
+            title={t('page.manage')}
+            detail={t('page.manageDetail')}
+            trailing={<ExternalLink size={18} color={colors.secondary} />}
+            onPress={() => openURL(manageUrl)}
+          />
+        )}
+        <ListRow
+          icon={RotateCcw}
+          title={t('page.restore')}
+          detail={t('page.restoreDetail')}
+          trailing={Boolean(errand.busy) && <ActivityIndicator aria-hidden color={colors.accent} />}
+          onPress={() => errand.run(restore)}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

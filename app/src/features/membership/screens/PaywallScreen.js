@@ -1,0 +1,92 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Store from 'lucide-react-native/icons/store';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Spinner } from '../../../shared/components/Loaded';
+import { Screen } from '../../../shared/components/Screen';
+import { ErrandNotice } from '../components/ErrandNotice';
+import { InsteadButton } from '../components/InsteadButton';
+import { LimitNotice } from '../components/LimitNotice';
+import { Offers } from '../components/Offers';
+import { Welcome } from '../components/Welcome';
+import { useAllowance } from '../hooks/useAllowance';
+import { useOffers } from '../hooks/useOffers';
+import { useStoreErrand } from '../hooks/useStoreErrand';
+import { endPaywallVisit } from '../paywallVisit';
+import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from '../purchases';
+import { currentAllowance } from '../standing';
+
+/** Gives `leave(answer)`. The answer is passed on once the screen has gone, however she left it. */
+function useLeave(navigation) {
+  const chosen = useRef(null);
+  useEffect(
+    () => () =>
+      endPaywallVisit(chosen.current ?? (currentAllowance().subscriber ? 'granted' : 'declined')),
+    [],
+  );
+  return (answer) => {
+    if (chosen.current) return;
+    chosen.current = answer;
+    navigation.goBack();
+  };
+}
+
+export function PaywallScreen({ navigation, route }) {
+  const { t } = useTranslation('membership');
+  const { subscriber, limit } = useAllowance();
+  const paid = unconfirmed.use().length > 0;
+  const shop = useOffers();
+  const errand = useStoreErrand();
+  const [pending, setPending] = useState(false);
+  const leave = useLeave(navigation);
+  const visit = { purpose: route.params?.purpose, onAnswer: leave };
+
+  const purchase = (plan) => errand.run(async () => setPending((await buy(plan)) === 'pending'));
+  const check = () => errand.run(async () => ((await catchUpWithStore()) ? null : 'stillPending'));
+
+  if (subscriber) return <Welcome onContinue={() => leave('granted')} />;
+
+  if (paid)
+    return (
+      <Standstill name="unconfirmed" icon={ReceiptText} visit={visit}>
+        <ErrandNotice errand={errand} />
+        {errand.busy ? (
+          <Spinner />
+        ) : (
+          <Button label={t('actions.retry')} onPress={() => errand.run(finishUnconfirmed)} />
+        )}
+      </Standstill>
+    );
+
+  if (pending)
+    return (
+      <Standstill name="pending" icon={Hourglass} visit={visit}>
+        <ErrandNotice errand={errand} />
+        <Button label={t('pending.check')} onPress={check} />
+      </Standstill>
+    );
+
+  if (shop.offers?.length === 0)
+    return (
+      <Standstill name="noOffers" icon={Store} values={{ limit }} visit={visit}>
+        <LimitNotice {...visit} />
+      </Standstill>
+    );
+
+  return <Offers shop={shop} errand={errand} onBuy={purchase} {...visit} />;
+}
+
+/** The Paywall while there is nothing for her to buy. */
+function Standstill({ name, icon, values, visit, children }) {
+  const { t } = useTranslation('membership');
+  return (
+    <Screen closes title={t('paywall.title')}>
+      <EmptyState icon={icon} title={t(`${name}.title`)} body={t(`${name}.body`, values)} />
+      {children}
+      <InsteadButton {...visit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto';
+import {
+  entitlementOf,
+  expiryOf,
+  latestOf,
+  PLANS,
+  RUNNING_STATES,
+  STOPPED_STATES,
+} from '@demilune/core/membership';
+import { z } from 'zod';
+import { accountRef, refuseIfDeleted } from '../platform/account.js';
+
+const instant = z.int().positive();
+
+/** What a receipt port gives, whichever store is behind it. */
+export const subscriptionSchema = z
+  .object({
+    id: z.string().min(1),
+    plan: z.enum(PLANS),
+    nextPlan: z.enum(PLANS).nullable().default(null),
+    state: z.enum([...RUNNING_STATES, ...STOPPED_STATES]),
+    paidUntil: instant,
+    graceUntil: instant.nullable().default(null),
+    refundedAt: instant.nullable().default(null),
+    manageUrl: z.url({ protocol: /^https?$/ }),
+    asOf: instant,
+  })
+  .refine(({ state, graceUntil }) => state !== 'grace' || graceUntil, { path: ['graceUntil'] });
+
+// A store's id can be longer than a document's may be, or hold a slash.
+const receiptRef = (db, id) =>
+  db.collection('receipts').doc(createHash('sha256').update(id).digest('hex'));
+
+async function otherSubscriptions(transaction, uid, ref) {
+  const { docs } = await transaction.get(ref.parent.where('uid', '==', uid));
+  return docs.filter(({ id }) => id !== ref.id).map((receipt) => receipt.get('subscription'));
+}
+
+/**
+ * Keeps the store's latest word on a subscription, and rewrites its owner's entitlement from it.
+ * One that is running and has no owner goes to `claimant`. Gives `{ owner, running }`.
+ */
+export function recordSubscription(heard, { claimant = null }, { db, now }) {
+  const parsed = subscriptionSchema.parse(heard);
+  const ref = receiptRef(db, parsed.id);
+  return db.runTransaction(async (transaction) => {
+    if (claimant) refuseIfDeleted(await transaction.get(accountRef(db, claimant)));
+    const kept = await transaction.get(ref);
+    const subscription = latestOf(kept.get('subscription'), parsed);
+    const running = expiryOf(subscription) > now();
+
+    // The mark frees a deleted account's receipt at once, however long its purge takes.
+    const holder = kept.get('uid') && (await transaction.get(accountRef(db, kept.get('uid'))));
+    const isHeld = holder && !holder.get('deletedAt');
+    const owner = isHeld ? holder.id : running ? claimant : null;
+
+    if (owner) {
+      const all = [subscription, ...(await otherSubscriptions(transaction, owner, ref))];
+      transaction.set(db.collection('entitlements').doc(owner), entitlementOf(all));
+    }
+    transaction.set(ref, { uid: owner, subscription });
+    return { owner, running };
+  });
+}
