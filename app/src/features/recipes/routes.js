@@ -1,2 +1,4 @@
-export const recipeRoutes = {};
-export const recipesTab = () => require('react-native').View;
+export const recipeRoutes = {
+  FridgeDraft: () => require('./screens/FridgeDraftScreen').FridgeDraftScreen,
+};
+export const recipesTab = () => require('./screens/RecipesScreen').RecipesScreen;

@@ -1,0 +1,51 @@
+import { MEAL_TYPES } from '@demilune/core/records';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../../shared/components/Chip';
+import { space } from '../../../shared/theme';
+import { useToday } from '../../../storage';
+
+const KCAL_STEPS = [250, 400];
+
+export function FilterBar({ filters, onChange }) {
+  const { t } = useTranslation('recipes');
+  const countsKcal = useToday((today) => !today.profile.hideNumbers && !today.gentle);
+  const byKcal = [
+    ['fits', true, t('filters.fits')],
+    ...KCAL_STEPS.map((kcal) => ['underKcal', kcal, t('filters.under', { kcal })]),
+  ];
+  const choices = [
+    ...MEAL_TYPES.map((type) => ['mealType', type, t(`mealTypes.${type}`)]),
+    ...(countsKcal ? byKcal : []),
+    ['favourites', true, t('filters.favourites')],
+    ['own', true, t('filters.own')],
+  ];
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('filters.label')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        label={t('filters.all')}
+        selected={!Object.values(filters).some(Boolean)}
+        onPress={() => onChange({})}
+      />
+      {choices.map(([filter, value, label]) => {
+        const selected = filters[filter] === value;
+        const toggle = () => onChange({ ...filters, [filter]: selected ? undefined : value });
+        return <Chip key={label} label={label} selected={selected} onPress={toggle} />;
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.gap / 2 },
+});

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import Heart from 'lucide-react-native/icons/heart';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Search from 'lucide-react-native/icons/search';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Loaded } from '../../../shared/components/Loaded';
+import { Text } from '../../../shared/components/Text';
+import { space } from '../../../shared/theme';
+import { useLibrary } from '../hooks/useLibrary';
+import { FilterBar } from './FilterBar';
+import { RecipeCard } from './RecipeCard';
+
+const EMPTY_ICONS = { any: Search, favourites: Heart, own: Refrigerator };
+
+export function Library({ query, onClearQuery }) {
+  const { t } = useTranslation('recipes');
+  const list = useRef(null);
+  const [filters, setFilters] = useState({});
+  const { recipes, favouriteIds, hiddenCount, emptyShelf, read } = useLibrary(query, filters);
+  const empty = emptyShelf || 'any';
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters]);
+
+  function showAll() {
+    setFilters({});
+    onClearQuery();
+  }
+
+  return (
+    <>
+      <FilterBar filters={filters} onChange={setFilters} />
+      <Loaded from={read}>
+        <FlashList
+          ref={list}
+          data={recipes}
+          numColumns={2}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <RecipeCard recipe={item} favourite={favouriteIds.has(item.id)} />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.grid}
+          ListEmptyComponent={
+            <EmptyState
+              icon={EMPTY_ICONS[empty]}
+              title={t(`empty.${empty}.title`)}
+              body={t(`empty.${empty}.body`)}
+            >
+              <Button kind="secondary" label={t('empty.reset')} onPress={showAll} />
+            </EmptyState>
+          }
+          ListFooterComponent={
+            hiddenCount > 0 ? (
+              <Text variant="small" color="secondary" align="center" style={styles.hidden}>
+                {t('hidden', { count: hiddenCount })}
+              </Text>
+            ) : null
+          }
+        />
+      </Loaded>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: space.md - space.gap / 2, paddingBottom: space.md },
+  hidden: { padding: space.gap },
+});

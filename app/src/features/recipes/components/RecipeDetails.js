@@ -1,0 +1,107 @@
+import { dietOf } from '@demilune/core/recipes';
+import { suitsDiet } from '@demilune/core/recipes/menu';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../shared/components/Badge';
+import { Card } from '../../../shared/components/Card';
+import { Notice } from '../../../shared/components/Notice';
+import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Stat } from '../../../shared/components/Stat';
+import { Text } from '../../../shared/components/Text';
+import { formatNumber } from '../../../shared/copy';
+import { radius, space, themedStyles, wash } from '../../../shared/theme';
+import { useToday } from '../../../storage';
+import { Ingredients } from './Ingredients';
+import { RecipeArt } from './RecipeArt';
+
+const MACRO_COLORS = { proteinG: 'friendly', carbsG: 'caution', fatG: 'accent' };
+
+function Nutrition({ recipe, hideNumbers }) {
+  const { t } = useTranslation('recipes');
+  return (
+    <Card gap="sm">
+      <SectionTitle title={t('recipe.perServing')} />
+      <Row gap="xs" align="flex-start">
+        {!hideNumbers && <Stat value={formatNumber(recipe.kcal)} label={t('recipe.energy')} />}
+        {Object.entries(MACRO_COLORS).map(([macro, color]) => (
+          <Stat
+            key={macro}
+            value={formatNumber(recipe[macro])}
+            unit="g"
+            color={color}
+            label={t(`macros.${macro}`)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+function Method({ steps }) {
+  const { t } = useTranslation('recipes');
+  const styles = useStyles();
+  return (
+    <Card gap="md">
+      <SectionTitle title={t('recipe.method')} />
+      {steps.map((step, place) => (
+        <Row key={place} accessible gap="gap" align="flex-start">
+          <Stack align="center" justify="center" style={styles.number}>
+            <Text variant="smallStrong" color="accent" mostGrowth={1.3}>
+              {place + 1}
+            </Text>
+          </Stack>
+          <Text style={styles.step}>{step}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+/** A whole recipe, from the library, saved by her or just drafted. Children go under its name. */
+export function RecipeDetails({ recipe, children }) {
+  const { t } = useTranslation('recipes');
+  const styles = useStyles();
+  const hideNumbers = useToday((today) => today.profile.hideNumbers);
+  const suitsHer = useToday((today) => suitsDiet(recipe, today.profile.exclusions));
+  const diet = dietOf(recipe);
+  const byAi = recipe.origin === 'ai';
+  return (
+    <>
+      <Card style={styles.hero}>
+        <RecipeArt art={recipe.art} height={180} />
+      </Card>
+      <Stack gap="xs">
+        <Text variant="title" role="heading">
+          {recipe.title}
+        </Text>
+        {recipe.blurb ? <Text color="secondary">{recipe.blurb}</Text> : null}
+        <Row wrap style={styles.badges}>
+          <Badge color="calories" label={t(`mealTypes.${recipe.mealType}`)} />
+          <Badge color="water" label={t('duration.minutes', { minutes: recipe.minutes })} />
+          {byAi && <Badge label={t('own')} />}
+          {!byAi && diet && <Badge color="friendly" label={t(`recipe.${diet}`)} />}
+          {recipe.overnight && <Badge label={t('recipe.overnight')} />}
+        </Row>
+      </Stack>
+      {!suitsHer && <Notice color="caution" text={t('recipe.notHerDiet')} />}
+      {children}
+      <Nutrition recipe={recipe} hideNumbers={hideNumbers} />
+      <Ingredients recipe={recipe} />
+      <Method steps={recipe.steps} />
+      {byAi && <Notice icon={Sparkles} text={`${t('recipe.byAi')} ${t('notMedicalAdvice')}`} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  hero: { padding: 0 },
+  badges: { marginTop: space.xs },
+  number: {
+    width: 26,
+    height: 26,
+    borderRadius: radius.round,
+    backgroundColor: wash(colors.accent),
+  },
+  step: { flex: 1, paddingTop: 2 },
+}));

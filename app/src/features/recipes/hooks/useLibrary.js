@@ -1,0 +1,32 @@
+import { filterRecipes, ownRecipe, RECIPES } from '@demilune/core/recipes';
+import { useMemo } from 'react';
+import { useRecords, useToday } from '../../../storage';
+
+// The unfiltered list leads with her newest few, so that it opens as fast with hundreds saved.
+const NEWEST_OWN = { latest: 4 };
+
+/** Her own recipes and the library's, for a search and `{ mealType, underKcal, fits, favourites, own }`. */
+export function useLibrary(query, filters) {
+  const isFiltered = query.trim() !== '' || Object.values(filters).some(Boolean);
+  const saved = useRecords('recipes', isFiltered ? undefined : NEWEST_OWN);
+  const hearts = useRecords('favouriteRecipes');
+  const exclusions = useToday((today) => today.profile.exclusions);
+  const kcalLeft = useToday((today) => (filters.fits ? today.remaining : Infinity));
+  const own = useMemo(() => saved.records.map(ownRecipe).reverse(), [saved.records]);
+
+  const favouriteIds = new Set(hearts.records.map(({ recipeId }) => recipeId));
+  const shelf = (filters.own ? own : [...own, ...RECIPES]).filter(
+    ({ id }) => !filters.favourites || favouriteIds.has(id),
+  );
+  const mostKcal = Math.min(kcalLeft, filters.underKcal ? filters.underKcal - 1 : Infinity);
+  const matching = filterRecipes(shelf, { query, mealType: filters.mealType, mostKcal });
+  const recipes = filterRecipes(matching, { exclusions });
+
+  return {
+    recipes,
+    favouriteIds,
+    hiddenCount: matching.length - recipes.length,
+    emptyShelf: shelf.length === 0 && (filters.favourites ? 'favourites' : 'own'),
+    read: saved.status === 'ready' ? hearts : saved,
+  };
+}

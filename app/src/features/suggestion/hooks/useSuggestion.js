@@ -1,0 +1,60 @@
+import { MINUTE } from '@demilune/core/dates';
+import { isProblem } from '@demilune/core/problems';
+import { planSuggestion, wordPicks } from '@demilune/core/suggestion';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { isOnline } from '../../../services/network';
+import { useNow } from '../../../shared/hooks/useNow';
+import { showToast } from '../../../shared/overlays';
+import { accountValue, todayInput, useToday } from '../../../storage';
+import { askToUseAi, callAi } from '../../membership';
+
+/** `{ date, refreshes }`, and with the AI's tips the picks that they were `writtenFor`. */
+const stored = accountValue('suggestion');
+
+const refreshesOn = (date, kept) => (kept?.date === date ? kept.refreshes : 0);
+const askFirst = () => askToUseAi({ purpose: 'suggestion' });
+
+function nextTurn() {
+  const { date } = useToday.getState();
+  return { date, refreshes: refreshesOn(date, stored.get()) + 1 };
+}
+
+async function fetchTips() {
+  const turn = nextTurn();
+  const picks = planSuggestion(todayInput(), turn.refreshes);
+  const { source, mealTip, exerciseTip, generatedAt } = await callAi('suggestion', { picks });
+  const tips = { mealTip, exerciseTip, generatedAt, writtenFor: JSON.stringify(picks) };
+  await stored.set({ ...turn, ...(source === 'model' && tips) });
+  if (source !== 'model') showToast(t('suggestion:modelFailed'));
+}
+
+/**
+ * The planner's picks for this minute, in the AI's words for as long as those are still true.
+ * Only `refresh` asks the AI, so no use is ever spent unasked.
+ */
+export function useSuggestion() {
+  const { date } = useToday();
+  const kept = stored.use();
+  const [refreshing, setRefreshing] = useState(false);
+  useNow(MINUTE);
+
+  async function refresh() {
+    if (!isOnline()) {
+      await stored.set(nextTurn());
+      return showToast(t('suggestion:offline'));
+    }
+    if ((await askFirst()) !== 'granted') return;
+    setRefreshing(true);
+    try {
+      await fetchTips().finally(() => setRefreshing(false));
+    } catch (error) {
+      if (!isProblem(error, 'freeLimit', 'fairUse')) throw error;
+      await askFirst();
+    }
+  }
+
+  const picks = planSuggestion(todayInput(), refreshesOn(date, kept));
+  const byAi = kept?.writtenFor === JSON.stringify(picks);
+  return { picks, tips: byAi ? kept : wordPicks(picks), byAi, refresh, refreshing };
+}
