@@ -1,1 +1,6 @@
-export const mealRoutes = {};
+export const mealRoutes = {
+  MealCamera: () => require('./screens/MealCameraScreen').MealCameraScreen,
+  NewMeal: () => require('./screens/NewMealScreen').NewMealScreen,
+  EditMeal: () => require('./screens/EditMealScreen').EditMealScreen,
+  FoodLog: () => require('./screens/FoodLogScreen').FoodLogScreen,
+};

@@ -1,1 +1,70 @@
-export const MealShortcuts = () => null;
+import { mealKey, mealsToRepeat } from '@demilune/core/meals';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { newId } from '../../../services/ids';
+import { Chip } from '../../../shared/components/Chip';
+import { useFieldStyles } from '../../../shared/components/Field';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { useTheme } from '../../../shared/theme';
+import { useHabits } from '../hooks/useHabits';
+import { useShowsKcal } from '../hooks/useShowsKcal';
+import { logQuickKcal } from '../logQuickKcal';
+import { saveMeal } from '../saveMeal';
+import { namesOf, shortNameOf } from '../wording';
+import { ChipStrip } from './ChipStrip';
+
+const MOST_CHIPS = 8;
+
+/** The meal part of the "+" sheet: the way to search, and meals that one tap logs again. */
+export function MealShortcuts({ close }) {
+  const { t } = useTranslation('meals');
+  const { colors } = useTheme();
+  const frame = useFieldStyles();
+  const navigation = useNavigation();
+  const showsKcal = useShowsKcal();
+  const { recents, favourites, status } = useHabits();
+  // One id for as long as the sheet is open, so that a double tap logs one meal.
+  const [id] = useState(newId);
+  const meals = status === 'loading' ? [] : mealsToRepeat(recents, favourites);
+
+  const thenOpen = (open) => () => {
+    close();
+    open();
+  };
+
+  async function repeat(items) {
+    await saveMeal({ id, items });
+    close();
+  }
+
+  return (
+    <Stack gap="gap">
+      <Touchable onPress={thenOpen(() => navigation.navigate('NewMeal'))} style={frame.box}>
+        <Search size={19} color={colors.secondary} />
+        <Text color="secondary">{t('shortcuts.search')}</Text>
+      </Touchable>
+      <ChipStrip>
+        {showsKcal && <Chip icon={Zap} label={t('quick.chip')} onPress={thenOpen(logQuickKcal)} />}
+        {meals.slice(0, MOST_CHIPS).map((items) => (
+          <Chip
+            key={mealKey(items)}
+            icon={Plus}
+            label={shortNameOf(items)}
+            aria-label={t('shortcuts.repeat', { name: namesOf(items) })}
+            onPress={() => repeat(items)}
+            style={styles.meal}
+          />
+        ))}
+      </ChipStrip>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ meal: { maxWidth: 240 } });

@@ -1,0 +1,90 @@
+import { RANGES, readNumber } from '@demilune/core/input';
+import { amountForm, loggableGrams, scaleItem, vouchedFor } from '@demilune/core/meals';
+import { portionsOf, steppedGrams } from '@demilune/core/meals/entry';
+import { useStore } from '@tanstack/react-form';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { ChipChoice } from '../../../shared/components/Chip';
+import { FormField } from '../../../shared/components/FormField';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Sheet } from '../../../shared/components/Sheet';
+import { Row } from '../../../shared/components/Stack';
+import { formatNumber } from '../../../shared/copy';
+import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { space } from '../../../shared/theme';
+import { ItemActions } from './ItemActions';
+import { Nutrients } from './Nutrients';
+
+/** How much of an item she had, in grams or in household portions. */
+export function AmountSheet({ item, onSave, close }) {
+  const { t } = useTranslation('meals');
+  const [portions] = useState(
+    () => portionsOf(item) ?? [{ label: t('amount.first'), grams: (item.basis ?? item).grams }],
+  );
+  const [portion, setPortion] = useState(
+    () => item.foodId && portions.find(({ grams }) => item.grams % grams === 0),
+  );
+  const { form, save, edited } = useSchemaForm({
+    schema: amountForm,
+    values: { grams: String(item.grams) },
+    onSave({ grams }) {
+      onSave(vouchedFor(scaleItem(item, loggableGrams(grams))));
+      close();
+    },
+  });
+  const typed = useStore(form.store, ({ values }) => values.grams);
+  const grams = readNumber(typed, RANGES.grams).value ?? item.grams;
+
+  const setGrams = (next) => form.setFieldValue('grams', String(loggableGrams(next)));
+  const stepper = (icon, label, direction) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      onPress={() => setGrams(steppedGrams(grams, direction, portion))}
+      style={styles.stepper}
+    />
+  );
+
+  return (
+    <Sheet title={item.name} caption={<Nutrients item={scaleItem(item, grams)} />} edited={edited}>
+      <Row align="flex-start">
+        {stepper(Minus, t('amount.less'), -1)}
+        <FormField
+          form={form}
+          name="grams"
+          label={t('amount.grams')}
+          labelHidden
+          numeric
+          unit={t('gramUnit')}
+          hint={
+            portion &&
+            t('amount.times', {
+              times: formatNumber(grams / portion.grams, 1),
+              label: portion.label,
+            })
+          }
+          onSubmitEditing={save}
+          style={styles.field}
+        />
+        {stepper(Plus, t('amount.more'), 1)}
+      </Row>
+      <ChipChoice
+        label={t('amount.portions')}
+        options={portions.map((each, at) => ({ value: at, label: t('amount.portion', each) }))}
+        value={portions.indexOf(portion)}
+        onChange={(at) => {
+          setPortion(portions[at]);
+          setGrams(portions[at].grams);
+        }}
+      />
+      <ItemActions close={close} />
+      <Button label={t('actions.done')} onPress={save} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1 }, stepper: { marginTop: space.xs } });

@@ -1,0 +1,8 @@
+import { Text } from '../../../shared/components/Text';
+
+/** A small figure after the word for it: "Eaten 450". */
+export const Captioned = ({ caption, value }) => (
+  <Text variant="small" color="secondary">
+    {caption} <Text variant="smallStrong">{value}</Text>
+  </Text>
+);

@@ -1,0 +1,53 @@
+import { macroGuide, MACROS } from '@demilune/core/meals';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../shared/components/Card';
+import { Ring } from '../../../shared/components/Ring';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { formatNumber } from '../../../shared/copy';
+import { space } from '../../../shared/theme';
+import { DayBudget } from './DayBudget';
+import { MACRO_COLOURS } from './Nutrients';
+
+function MacroRing({ macro, grams, guide }) {
+  const { t } = useTranslation('meals');
+  const name = t(`macros.${macro}`);
+  return (
+    <Stack fill gap="xs" align="center">
+      <Ring
+        size={84}
+        progress={grams / guide}
+        color={MACRO_COLOURS[macro]}
+        label={t('log.macro', { macro: name, grams, guide })}
+      >
+        <Text variant="heading" mostGrowth={1.2}>
+          {formatNumber(grams)}
+        </Text>
+        <Text variant="small" color="secondary" mostGrowth={1.1}>
+          {t('log.guide', { guide })}
+        </Text>
+      </Ring>
+      <Text variant="eyebrow" mostGrowth={1.5} aria-hidden>
+        {name}
+      </Text>
+    </Stack>
+  );
+}
+
+export function DaySummary({ day }) {
+  return (
+    <Card glow="calories" gap="sm">
+      <DayBudget {...day} eatenKcal={day.eaten.kcal} />
+      <Row style={{ marginTop: space.sm }}>
+        {MACROS.map((macro) => (
+          <MacroRing
+            key={macro}
+            macro={macro}
+            grams={Math.round(day.eaten[macro])}
+            guide={macroGuide(macro, day.budget)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,153 @@
+import { TEXT_LIMITS } from '@demilune/core/input';
+import { itemOfOwnFood } from '@demilune/core/meals';
+import { FlashList } from '@shopify/flash-list';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Heart from 'lucide-react-native/icons/heart';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Utensils from 'lucide-react-native/icons/utensils';
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../../shared/components/Chip';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Loaded } from '../../../shared/components/Loaded';
+import { ProblemNotice } from '../../../shared/components/Notice';
+import { Segmented } from '../../../shared/components/Segmented';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { TextField } from '../../../shared/components/TextField';
+import { openSheet, showProblem } from '../../../shared/overlays';
+import { space } from '../../../shared/theme';
+import { SHELVES, useFoodChoices } from '../hooks/useFoodChoices';
+import { useShowsKcal } from '../hooks/useShowsKcal';
+import { FoodRow } from './FoodRow';
+import { KcalSheet } from './KcalSheet';
+import { OwnFoodSheet } from './OwnFoodSheet';
+import { TypedMeal } from './TypedMeal';
+
+const EMPTY_ICONS = { recent: Utensils, favourites: Heart, own: CookingPot, search: Search };
+
+/** One field for a food or a whole meal, over what she has had before. Children go under the field. */
+export function FoodPicker({ text, onType, mealType, onPick, children }) {
+  const { t } = useTranslation('meals');
+  const list = useRef(null);
+  const [shelf, setShelf] = useState(SHELVES[0]);
+  const choices = useFoodChoices({ text, shelf, mealType });
+  const { rows, meal, problem, isSearch } = choices;
+  const emptiness = isSearch ? 'search' : shelf;
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text]);
+
+  async function pickTypedMeal() {
+    if (meal) onPick(meal);
+  }
+
+  const otherWays = <OtherWays name={text.trim().slice(0, TEXT_LIMITS.name)} onPick={onPick} />;
+  const header = (
+    <Stack gap="gap" style={styles.header}>
+      {meal && <TypedMeal meal={meal} onAdd={pickTypedMeal} />}
+      <ProblemNotice problem={problem} />
+      {children}
+      {!isSearch && otherWays}
+      {!isSearch && (
+        <Segmented
+          label={t('picker.shelves')}
+          options={SHELVES.map((value) => ({ value, label: t(`picker.shelf.${value}`) }))}
+          value={shelf}
+          onChange={setShelf}
+        />
+      )}
+    </Stack>
+  );
+  const footer = (
+    <Loaded from={choices}>
+      {rows.length === 0 && !meal && !problem && (
+        <EmptyState
+          icon={EMPTY_ICONS[emptiness]}
+          color="calories"
+          title={t(`picker.empty.${emptiness}.title`)}
+          body={t(`picker.empty.${emptiness}.body`, { text: text.trim() })}
+        />
+      )}
+      {isSearch && <Stack style={styles.afterResults}>{otherWays}</Stack>}
+    </Loaded>
+  );
+
+  return (
+    <>
+      <TextField
+        label={t('shortcuts.search')}
+        labelHidden
+        placeholder={t('shortcuts.search')}
+        hint={!isSearch && t('picker.example')}
+        icon={Search}
+        autoFocus
+        autoCapitalize="none"
+        returnKeyType="done"
+        value={text}
+        onChangeText={onType}
+        onSubmitEditing={() => pickTypedMeal().catch(showProblem)}
+        trailing={
+          isSearch && (
+            <IconButton
+              plain
+              icon={X}
+              label={t('picker.clear')}
+              onPress={() => onType('')}
+              style={styles.clear}
+            />
+          )
+        }
+        style={styles.field}
+      />
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={({ item: row }) => <FoodRow {...row} onPress={() => onPick(row)} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+function OtherWays({ name, onPick }) {
+  const { t } = useTranslation('meals');
+  const showsKcal = useShowsKcal();
+  const pickOne = (item) => onPick({ items: [item] });
+
+  async function addOwnFood() {
+    const food = await openSheet(OwnFoodSheet, { name });
+    if (food) pickOne(itemOfOwnFood(food));
+  }
+
+  return (
+    <Row wrap>
+      {showsKcal && (
+        <Chip
+          icon={Zap}
+          label={t('quick.title')}
+          onPress={() => openSheet(KcalSheet, { onSave: pickOne })}
+        />
+      )}
+      <Chip icon={Plus} label={t('ownFood.new')} onPress={addOwnFood} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: space.md, marginVertical: space.xs },
+  clear: { marginRight: -space.gap },
+  list: { paddingHorizontal: space.md, paddingBottom: space.lg },
+  header: { paddingTop: space.sm, paddingBottom: space.xs },
+  afterResults: { alignItems: 'center', paddingTop: space.md },
+});

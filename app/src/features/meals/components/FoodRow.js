@@ -1,0 +1,37 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/components/IconButton';
+import { IconTile } from '../../../shared/components/IconTile';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Row } from '../../../shared/components/Stack';
+import { themedStyles } from '../../../shared/theme';
+import { useShowsKcal } from '../hooks/useShowsKcal';
+import { dotted, kcalOf, namesOf, weightOf } from '../wording';
+
+/** A food or a whole meal to add, in its household `portion`, with an optional `aside` button. */
+export function FoodRow({ items, portion, aside, onPress }) {
+  const { t } = useTranslation('meals');
+  const styles = useStyles();
+  const showsKcal = useShowsKcal();
+  const name = namesOf(items);
+  const detail = dotted(portion, weightOf(items), showsKcal && kcalOf(items));
+  return (
+    <Row gap="none" style={styles.line}>
+      <ListRow
+        label={t('picker.add', { name, detail })}
+        leading={<IconTile icon={Plus} size={34} />}
+        title={name}
+        detail={detail}
+        trailing={false}
+        onPress={onPress}
+        style={styles.food}
+      />
+      {aside && <IconButton plain {...aside} />}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  line: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  food: { flex: 1 },
+}));

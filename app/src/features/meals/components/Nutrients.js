@@ -1,0 +1,31 @@
+import { MACROS } from '@demilune/core/meals';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../shared/components/Stack';
+import { Figure } from '../../../shared/components/Stat';
+import { formatNumber } from '../../../shared/copy';
+import { useShowsKcal } from '../hooks/useShowsKcal';
+
+export const MACRO_COLOURS = { proteinG: 'friendly', carbsG: 'caution', fatG: 'accent' };
+
+/** An item's figures on one line: 247 kcal 26 P 0 C 15 F. */
+export function Nutrients({ item }) {
+  const { t } = useTranslation('meals');
+  const showsKcal = useShowsKcal();
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      {showsKcal && (
+        <Figure variant="smallStrong" value={formatNumber(item.kcal)} unit={t('kcal')} />
+      )}
+      {!item.unweighed &&
+        MACROS.map((macro) => (
+          <Figure
+            key={macro}
+            variant="smallStrong"
+            color={MACRO_COLOURS[macro]}
+            value={formatNumber(item[macro])}
+            unit={t(`macroInitials.${macro}`)}
+          />
+        ))}
+    </Row>
+  );
+}

@@ -1,0 +1,19 @@
+import { clockOf } from '@demilune/core/dates';
+import { HABIT_MEALS, mealTypeAt, recentMeals, usualFoods } from '@demilune/core/meals';
+import { useMemo, useState } from 'react';
+import { useRecords } from '../../../storage';
+import { together } from './together';
+
+/** Her `recents`, likeliest for a meal of `type` (or else of this hour) first, `usuals` and `favourites`. */
+export function useHabits(type) {
+  const [typeNow] = useState(() => mealTypeAt(clockOf(Date.now())));
+  const meals = useRecords('meals', { latest: HABIT_MEALS });
+  const favourites = useRecords('favouriteMeals');
+  const wanted = type ?? typeNow;
+  return {
+    ...together(meals, favourites),
+    recents: useMemo(() => recentMeals(meals.records, wanted), [meals.records, wanted]),
+    usuals: useMemo(() => usualFoods(meals.records), [meals.records]),
+    favourites: favourites.records,
+  };
+}

@@ -1,0 +1,3 @@
+import { useToday } from '../../../storage';
+
+export const useShowsKcal = () => useToday((today) => !today.profile.hideNumbers);

@@ -1,0 +1,1 @@
+export { saveMeal } from './saveMeal';

@@ -1,0 +1,21 @@
+import { isBegun, newDraft } from '@demilune/core/meals';
+import { newId } from '../../services/ids';
+import { reportIfFault } from '../../shared/overlays';
+import { accountValue, discardPhoto } from '../../storage';
+
+const kept = accountValue('mealDraft');
+
+// The screen has its own copy, so a failure here loses nothing yet, and saving the meal will tell.
+export const keepDraft = (draft) => kept.set(draft).catch(reportIfFault);
+
+export const freshDraft = ({ date, type } = {}) =>
+  newDraft({ id: newId(), now: Date.now(), date, type });
+
+/** The meal that she left unfinished, or else a new one with whatever she had typed. */
+export function draftToWorkOn(occasion) {
+  const left = kept.get();
+  return isBegun(left) ? left : { ...freshDraft(occasion), text: left?.text ?? '' };
+}
+
+export const discardPhotoOf = ({ photoId, photoKey }) =>
+  photoId && discardPhoto({ photoId, photoKey }).catch(reportIfFault);

@@ -1,0 +1,16 @@
+import { stampOf } from '@demilune/core/dates';
+import { typeOf } from '@demilune/core/meals';
+import { t } from 'i18next';
+import { doneFeedback } from '../../services/haptics';
+import { showUndo } from '../../shared/overlays';
+import { log } from '../../storage';
+
+/** Logs a meal, which is a typed one eaten now unless `fields` say otherwise. */
+export async function saveMeal(fields) {
+  const dated = { source: 'text', eatenAt: stampOf(Date.now()), ...fields };
+  const meal = await log.add('meals', { ...dated, type: typeOf(dated) });
+  doneFeedback();
+  showUndo(t('meals:logged', { type: t(`mealTypes.${meal.type}`) }), () =>
+    log.remove('meals', meal),
+  );
+}

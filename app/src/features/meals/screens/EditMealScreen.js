@@ -1,0 +1,61 @@
+import { draftOf, editedFields } from '@demilune/core/meals';
+import { usePreventRemove } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { newId } from '../../../services/ids';
+import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
+import { confirmDiscard, showToast, showUndo } from '../../../shared/overlays';
+import { log } from '../../../storage';
+import { MealEditor } from '../components/MealEditor';
+import { useDraft } from '../hooks/useDraft';
+import { saveMeal } from '../saveMeal';
+
+const asText = (draft) => JSON.stringify(editedFields(draft));
+
+export function EditMealScreen({ navigation, route }) {
+  const { t } = useTranslation('meals');
+  const { meal } = route.params;
+  const [draft, change] = useDraft(() => draftOf(meal));
+  const [repeatId] = useState(newId);
+  const isDone = useRef(false);
+
+  usePreventRemove(asText(draft) !== asText(draftOf(meal)), async ({ data }) => {
+    if (isDone.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  function leave() {
+    isDone.current = true;
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function save() {
+    await log.update('meals', meal, editedFields(draft));
+    showToast(t('updated'));
+    leave();
+  }
+
+  async function remove() {
+    await log.remove('meals', meal);
+    showUndo(t('deleted'), () => log.restore('meals', meal));
+    leave();
+  }
+
+  async function logAgain() {
+    await saveMeal({ id: repeatId, items: draft.items });
+    leave();
+  }
+
+  return (
+    <MealEditor
+      draft={draft}
+      change={change}
+      title={t('review.editTitle')}
+      action={<IconButton icon={Trash} label={t('review.delete')} onPress={remove} />}
+      extraChip={{ icon: Repeat, label: t('review.again'), onPress: logAgain }}
+      footer={<Button label={t('review.saveChanges')} onPress={save} />}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+/**
+ * A draft is a meal on its way to the log. Beside a meal's fields it holds `text` (what is in the
+ * search field), `unread` (phrases not understood) and `whole` (the items before she took half).
+ * Until she picks a `type`, it follows the time.
+ */
+import { clockOfStamp } from '../dates/index.js';
+import { Problem } from '../problems/index.js';
+import { MAX_MEAL_ITEMS } from '../records/index.js';
+import { loggableGrams, scaleItem } from './items.js';
+import { likelyEatenAt, mealTypeAt } from './times.js';
+
+const BLANK = { source: 'text', items: [], note: '', text: '', unread: [] };
+
+export const newDraft = ({ id, now, date, type }) => ({
+  ...BLANK,
+  id,
+  type,
+  eatenAt: likelyEatenAt({ now, date, type }),
+});
+
+export const draftOf = (meal) => ({ ...BLANK, ...meal });
+
+/** Whether there is a meal in it yet, rather than only some typing. */
+export const isBegun = (draft) => Boolean(draft?.items.length || draft?.photoId);
+
+export const typeOf = (draft) => draft.type ?? mealTypeAt(clockOfStamp(draft.eatenAt));
+
+/** The fields of a meal that she can edit. */
+export const editedFields = (draft) => ({
+  eatenAt: draft.eatenAt,
+  type: typeOf(draft),
+  items: draft.items.map(({ seen: _, ...item }) => item),
+  note: draft.note.trim() || undefined,
+});
+
+export function mealOf(draft) {
+  const { id, source, photoId, photoKey } = draft;
+  return { id, source, photoId, photoKey, ...editedFields(draft) };
+}
+
+function withItems(draft, items) {
+  if (items.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
+  return { ...draft, items, whole: undefined };
+}
+
+/** Puts `items` in the place of the one `at`; with none, that removes it. */
+export const withReplaced = (draft, at, items) =>
+  withItems(draft, [...draft.items.slice(0, at), ...items, ...draft.items.slice(at + 1)]);
+
+/** Puts a removed item back where it was. */
+export const withRestored = (draft, at, item) =>
+  withReplaced(draft, at, [item, ...draft.items.slice(at, at + 1)]);
+
+/**
+ * Takes in what she picked or typed: at the end, or in the place of the item `at`.
+ * It settles the unread `phrase` that she was looking up, if any.
+ */
+export const withPicked = (draft, { items, unread = [] }, { at = draft.items.length, phrase }) => ({
+  ...withReplaced(draft, at, items),
+  text: '',
+  unread: [...new Set([...draft.unread.filter((other) => other !== phrase), ...unread])],
+});
+
+/** Adds an item, or more of it if the meal has that food already. */
+export function withSpoonful(draft, spoonful) {
+  const at = draft.items.findIndex(({ foodId }) => foodId === spoonful.foodId);
+  if (at < 0) return withItems(draft, [...draft.items, spoonful]);
+  const item = draft.items[at];
+  return withReplaced(draft, at, [scaleItem(item, loggableGrams(item.grams + spoonful.grams))]);
+}
+
+/** Halves every item, or puts back what was halved. */
+export function withHalfToggled(draft) {
+  if (draft.whole) return withItems(draft, draft.whole);
+  const halves = draft.items.map((item) => scaleItem(item, loggableGrams(item.grams / 2)));
+  return { ...draft, items: halves, whole: draft.items };
+}
+
+/**
+ * Takes in a photo and the items `seen` in it, which replace those of an earlier photo and leave
+ * her own. If it could not be read, her note becomes the start of typing the meal.
+ */
+export function withPhoto(draft, { photoId, photoKey }, seen) {
+  const pictured = { ...draft, photoId, photoKey };
+  if (!seen) return { ...pictured, text: draft.text || draft.note };
+  const hers = draft.items.filter((item) => !item.seen);
+  const fitting = seen.slice(0, MAX_MEAL_ITEMS - hers.length);
+  const items = [...fitting.map((item) => ({ ...item, seen: true })), ...hers];
+  return { ...withItems(pictured, items), source: 'photo', text: '' };
+}

@@ -1,0 +1,2 @@
+export * from './lookUp.js';
+export * from './portions.js';

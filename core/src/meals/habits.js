@@ -1,0 +1,47 @@
+import { scaleItem, vouchedFor } from './items.js';
+
+/** How many of her latest meals her habits are read from, so that the cost stays flat. */
+export const HABIT_MEALS = 60;
+
+export const foodKey = (item) => item.foodId ?? item.name.toLowerCase();
+
+/** Equal for two meals of the same foods, in any order and amount. */
+export const mealKey = (items) =>
+  JSON.stringify(
+    items.map((item) => [item.name.toLowerCase(), item.unweighed && item.kcal]).sort(),
+  );
+
+function groupsOf(list, keyOf) {
+  const groups = new Map();
+  for (const each of list) groups.set(keyOf(each), [...(groups.get(keyOf(each)) ?? []), each]);
+  return [...groups.values()];
+}
+
+/** The first of each kind. */
+export const distinctBy = (list, keyOf) => groupsOf(list, keyOf).map(([first]) => first);
+
+/** Her different meals as lists of items, from `meals` oldest first: those of `type`, then the rest. */
+export function recentMeals(meals, type) {
+  const latestFirst = meals.filter(({ items }) => items.some((item) => !item.unweighed)).reverse();
+  const ranked = [...latestFirst.filter((meal) => meal.type === type), ...latestFirst];
+  return distinctBy(ranked, ({ items }) => mealKey(items)).map(({ items }) =>
+    items.map(vouchedFor),
+  );
+}
+
+/** Each food that she has had, latest first, at the amount she has most often, or else had last. */
+export function usualFoods(meals) {
+  const eaten = [...meals].reverse().flatMap(({ items }) => items.filter((it) => !it.unweighed));
+  return groupsOf(eaten, foodKey).map((times) => {
+    const [{ grams }] = groupsOf(times, (item) => item.grams).reduce((most, group) =>
+      group.length > most.length ? group : most,
+    );
+    return vouchedFor(scaleItem(times[0], grams));
+  });
+}
+
+/** What to offer for a single tap: the likeliest recent meal, her favourites, then other recents. */
+export function mealsToRepeat(recents, favourites) {
+  const loved = favourites.map(({ items }) => items).reverse();
+  return distinctBy([...recents.slice(0, 1), ...loved, ...recents], mealKey);
+}

@@ -1,0 +1,55 @@
+import { RANGES } from '../input/index.js';
+
+export const MACROS = ['proteinG', 'carbsG', 'fatG'];
+
+const SURE_ENOUGH = 0.6;
+// Calories alone have no weight, but need one to be scaled by.
+const NOMINAL_GRAMS = 100;
+
+const toTenth = (value) => Math.round(value * 10) / 10;
+
+const nutrientsFrom = (valueOf) => ({
+  kcal: Math.round(valueOf('kcal')),
+  ...Object.fromEntries(MACROS.map((macro) => [macro, toTenth(valueOf(macro))])),
+});
+
+/** The `{ kcal, proteinG, carbsG, fatG }` of some items together. */
+export const totalsOf = (items) =>
+  nutrientsFrom((nutrient) => items.reduce((sum, item) => sum + item[nutrient], 0));
+
+/** The nearest weight that can be logged. */
+export const loggableGrams = (grams) =>
+  Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, toTenth(grams)));
+
+/** The item at another weight. It is worked out from the first figures, so it never drifts. */
+export function scaleItem({ basis: given, ...item }, grams) {
+  const { kcal, proteinG, carbsG, fatG } = item;
+  const basis = given ?? { grams: item.grams, kcal, proteinG, carbsG, fatG };
+  if (grams === basis.grams) return { ...item, ...basis };
+  const nutrients = nutrientsFrom((nutrient) => (basis[nutrient] * grams) / basis.grams);
+  return { ...item, grams, ...nutrients, basis };
+}
+
+export const isDoubtful = ({ confidence = 1 }) => confidence < SURE_ENOUGH;
+
+/** An item that she has looked over is no longer a guess. */
+export const vouchedFor = ({ confidence: _, ...item }) => item;
+
+export const quickItem = ({ name, kcal }) => ({
+  name,
+  grams: NOMINAL_GRAMS,
+  ...totalsOf([]),
+  kcal,
+  unweighed: true,
+});
+
+/** One serving of a record of her `ownFoods`. */
+export const itemOfOwnFood = ({ id, name, grams, kcal, proteinG, carbsG, fatG }) => ({
+  name,
+  grams,
+  kcal,
+  proteinG,
+  carbsG,
+  fatG,
+  foodId: id,
+});
