@@ -9,6 +9,7 @@ const SHIPPED_UNCOMPILED = [
   '@gluestack',
   '@gorhom',
   '@legendapp',
+  '@lobehub',
   '@shopify',
   'd3-',
   'lucide-react-native',

@@ -21,7 +21,7 @@ export function Stat({ label, ...figure }) {
   return (
     <Stack fill align="center" accessible>
       <Figure variant="title" align="center" {...figure} />
-      <Text variant="eyebrow" align="center">
+      <Text variant="eyebrow" align="center" mostGrowth={1.4}>
         {label}
       </Text>
     </Stack>
