@@ -80,3 +80,21 @@ test('Passkeys, signing out and deletion', async ({ app }) => {
   await app.button('Continue with email').waitFor();
   await app.shot('account-deleted');
 });
+
+test('The account while offline', async ({ app, page }) => {
+  await app.signIn();
+  await app.button('Settings').click();
+  await app.button('Passkeys').waitFor();
+  await app.goOffline();
+  await page.getByRole('switch', { name: /^Hide/ }).click();
+  await app.button('Sign out').click();
+  await app.button('Sign out anyway').waitFor();
+  await app.shot('account-sign-out-unsent');
+  await app.button('Stay signed in').click();
+
+  await app.button('Passkeys').click();
+  await app.shot('account-passkeys-offline');
+  await app.button('Back').click();
+  await app.button('Delete account').click();
+  await app.shot('account-delete-offline');
+});

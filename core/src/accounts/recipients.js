@@ -33,6 +33,7 @@ export function readRecipient(channel, typed) {
 export const recipientField = (channel) =>
   z.string().transform((typed, context) => {
     const { value, issue } = readRecipient(channel, typed);
-    if (issue) context.addIssue({ code: 'custom', message: issue, params: { max: MAX_LENGTH } });
+    if (issue)
+      context.addIssue({ code: 'custom', message: issue, params: { maximum: MAX_LENGTH } });
     return value;
   });

@@ -1,6 +1,6 @@
 import { Problem } from '@demilune/core/problems';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { get as getPasskey } from 'react-native-passkeys';
 import { openMembersLog } from '../../../testing/renderApp';
 import { App } from '../../App';
@@ -54,7 +54,7 @@ it('signs her in by code, offering only the ways that are configured', async () 
 
   await userEvent.type(await screen.findByLabelText('Code'), '111111');
   await screen.findByText(/Tries left: 4/);
-  await userEvent.paste(screen.getByLabelText('Code'), '042 917');
+  fireEvent.changeText(screen.getByLabelText('Code'), '042 917');
   expect(await button('Quick add')).toBeOnTheScreen();
 });
 
@@ -105,6 +105,14 @@ it('keeps her log when a deletion fails, and wipes it when only the reply was lo
   server.accountStatus = async () => ({ deleted: true });
   await act(deleteAccount);
   expect(await hasHerLog()).toBe(false);
+});
+
+it('wipes a phone that is too full to note that it has begun', async () => {
+  await start(HER_SESSION, { deleteAccount: async () => ({ deleted: true }) });
+  await button('Quick add');
+  jest.spyOn(deviceValue('session'), 'set').mockImplementationOnce(refuse('storageFull'));
+  await act(deleteAccount);
+  expect([await hasHerLog(), deviceValue('session').get()]).toEqual([false, null]);
 });
 
 it('finishes a wipe that a kill cut short', async () => {

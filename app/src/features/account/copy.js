@@ -16,13 +16,13 @@ export const accountCopy = {
   recipient: {
     email: {
       title: 'What’s your email?',
-      body: 'We’ll send a code that signs you in, or starts your account. No password to remember.',
+      body: 'We’ll send a code that signs you in, or starts your account.',
       label: 'Email address',
       placeholder: 'you@example.com',
     },
     phone: {
       title: 'What’s your number?',
-      body: 'We’ll text a code that signs you in, or starts your account. Begin with your country code.',
+      body: 'We’ll text a code that signs you in, or starts your account.',
       label: 'Phone number',
       placeholder: '+44 7700 900123',
     },
@@ -40,7 +40,7 @@ export const accountCopy = {
   },
   restoring: {
     title: 'Getting things ready',
-    body: 'Anything you’ve logged before is on its way to this phone.',
+    body: 'Looking for anything you’ve logged before.',
     waiting: 'Waiting for your records',
     waitingBody: 'This phone needs to reach Demilune once. After that it works offline too.',
   },
@@ -77,8 +77,8 @@ export const accountCopy = {
   },
   deletion: {
     title: 'Delete account',
-    headline: 'Before you go',
-    body: 'This removes all of the following from this phone and from our servers. For a copy, export your records in Settings first.',
+    headline: 'What will be deleted',
+    body: 'All of this leaves your phone and our servers. For a copy, export your records in Settings first.',
     food: 'Meals, photos, scans and recipes',
     logs: 'Fasts, workouts and body logs',
     profile: 'Your profile and passkeys',
@@ -88,8 +88,7 @@ export const accountCopy = {
     action: 'Delete my account',
     working: 'Deleting…',
     confirmTitle: 'Delete everything?',
-    confirmBody:
-      'The account of {{contact}} and all its records will be gone. This can’t be undone.',
+    confirmBody: 'Your account and all its records will be gone. This can’t be undone.',
     confirm: 'Delete for good',
     keep: 'Keep my account',
   },

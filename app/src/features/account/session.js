@@ -58,7 +58,8 @@ async function open({ uid, contact }) {
   show('open', { uid, contact });
 }
 
-async function close() {
+async function closeBehindSignIn(state) {
+  show('signedOut', state);
   for (const stop of stops.splice(0)) stop();
   await closeLog();
 }
@@ -69,9 +70,9 @@ async function wipe(uid) {
   await stored.set(null);
 }
 
-async function resume() {
+async function resume(session = stored.get()) {
   try {
-    const { step, ...account } = stored.get() ?? {};
+    const { step, ...account } = session ?? {};
     if (step === 'leaving') await wipe(account.uid);
     if (step === 'signingIn') {
       // The token may by now be another account's, which must never carry her queue.
@@ -85,26 +86,27 @@ async function resume() {
   }
 }
 
-/** Closes her log behind Sign-in, having noted on the phone which `step` is under way. */
-async function stepOut(step, state) {
-  await stored.set({ ...stored.get(), step });
-  show('signedOut', state);
-  await close();
+async function setLogAside(state) {
+  await stored.set({ ...stored.get(), step: 'signingIn' });
+  await closeBehindSignIn(state);
 }
 
 const leave = (uid, state) =>
   inTurn(async () => {
     // A late answer about one account must not wipe the next.
     if (stored.get()?.uid !== uid) return;
-    await stepOut('leaving', state);
-    await resume();
+    const leaving = { uid, step: 'leaving' };
+    // A phone that is too full to take the note is wiped all the same.
+    await stored.set(leaving).catch(() => {});
+    await closeBehindSignIn(state);
+    await resume(leaving);
   });
 
 const forgetDeleted = (uid) => leave(uid, { deleted: true });
 
 const signIn = (accept) =>
   inTurn(async () => {
-    if (useSession.getState().status === 'open') await stepOut('signingIn');
+    if (useSession.getState().status === 'open') await setLogAside();
     await stored.set(await accept());
     await resume();
   });
@@ -123,7 +125,7 @@ export const signInWithIdToken = (idToken) =>
 
 /** Shows Sign-in but keeps her log and its queue; `resumeSession` goes back to them. */
 export const signInAgain = () =>
-  inTurn(() => stepOut('signingIn', { expired: true, contact: stored.get().contact }));
+  inTurn(() => setLogAside({ expired: true, contact: stored.get().contact }));
 
 /** Removes her log from this phone, unsent records included. */
 export const signOut = () => leave(useSession.getState().uid);

@@ -1,11 +1,21 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { onReconnect } from '../../../services/network';
-import { useAttempt } from './useAttempt';
+import { reportIfFault } from '../../../shared/overlays';
 
-/** Runs `load` as a screen opens, whenever the phone reconnects, and on `retry`. */
+/** Runs `load` as a screen opens, on reconnecting and on `retry`. A `problem` stays until it works. */
 export function useFetch(load) {
-  const { attempt, problem } = useAttempt();
-  const retry = useCallback(() => attempt(load), [attempt, load]);
+  const [problem, setProblem] = useState(null);
+  const retry = useCallback(
+    () =>
+      load().then(
+        () => setProblem(null),
+        (error) => {
+          reportIfFault(error);
+          setProblem(error);
+        },
+      ),
+    [load],
+  );
   useEffect(() => {
     retry();
     return onReconnect(retry);

@@ -20,6 +20,7 @@ export function CodeScreen({ navigation, route }) {
   const { t } = useTranslation('account');
   const { attempt, working, problem } = useAttempt();
   const [code, setCode] = useState('');
+  const typing = code !== '' && !isWhole(code);
 
   const check = (digits) =>
     attempt(() =>
@@ -51,7 +52,7 @@ export function CodeScreen({ navigation, route }) {
       <CodeInput
         label={t('code.label')}
         hint={t(working && isWhole(code) ? 'code.checking' : 'code.hint', CODE_RULES)}
-        error={problem && problemMessage(problem)}
+        error={problem && !typing && problemMessage(problem)}
         value={code}
         onChange={enter}
       />

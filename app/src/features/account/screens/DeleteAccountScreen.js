@@ -13,18 +13,17 @@ import { confirm } from '../../../shared/overlays';
 import { Heading } from '../components/Heading';
 import { SessionNotice } from '../components/SessionNotice';
 import { useAttempt } from '../hooks/useAttempt';
-import { deleteAccount, useSession } from '../session';
+import { deleteAccount } from '../session';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const online = useOnline();
-  const contact = useSession((session) => session.contact);
   const { attempt, working, problem } = useAttempt();
 
   function ask() {
     confirm({
       title: t('deletion.confirmTitle'),
-      body: t('deletion.confirmBody', { contact }),
+      body: t('deletion.confirmBody'),
       confirmLabel: t('deletion.confirm'),
       cancelLabel: t('deletion.keep'),
     }).then((sure) => sure && attempt(deleteAccount));
@@ -50,13 +49,13 @@ export function DeleteAccountScreen() {
       }
     >
       <SessionNotice />
+      <Notice icon={CreditCard} color="caution" text={t('deletion.subscription')} />
       <Heading variant="title" title={t('deletion.headline')} body={t('deletion.body')} />
       <ListCard>
         <ListRow icon={Utensils} color="calories" title={t('deletion.food')} />
         <ListRow icon={Heart} color="cycle" title={t('deletion.logs')} />
         <ListRow icon={UserRound} title={t('deletion.profile')} />
       </ListCard>
-      <Notice icon={CreditCard} color="caution" text={t('deletion.subscription')} />
     </Screen>
   );
 }

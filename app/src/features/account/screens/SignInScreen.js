@@ -21,7 +21,7 @@ export function SignInScreen() {
       )}
       {expired && (
         <Notice text={t('signIn.again', { contact })}>
-          <Button small kind="secondary" label={t('actions.notNow')} onPress={resumeSession} />
+          <Button small kind="quiet" label={t('actions.notNow')} onPress={resumeSession} />
         </Notice>
       )}
       <MoonScene />
