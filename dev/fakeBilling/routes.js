@@ -47,8 +47,8 @@ export async function storeRoutes({ dataFolder }) {
     return describe({ uid });
   }
   async function fire({ uid }, body) {
-    await phoneOf(uid).fire(read(firing, body).event);
-    return describe({ uid });
+    const sent = await phoneOf(uid).fire(read(firing, body).event);
+    return { ...describe({ uid }), sent };
   }
   const giveKey = () => publicKey;
   const lookUp = ({ id }) => subscription(id);

@@ -31,8 +31,9 @@ export async function openStore({ dataFolder, notify }) {
     const receiptOf = ({ id }) => sign({ sub: id }, 'receipt');
 
     async function send(subscription) {
-      if (switches.events === 'lost') return;
-      await notify(JSON.stringify({ signedPayload: await sign({ subscription }, 'event') }));
+      const body = JSON.stringify({ signedPayload: await sign({ subscription }, 'event') });
+      if (switches.events === 'delivered') await notify(body);
+      return body;
     }
 
     function record(subscription) {

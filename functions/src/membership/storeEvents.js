@@ -1,6 +1,6 @@
 import { isProblem } from '@demilune/core/problems';
 import { z } from 'zod';
-import { perform } from '../platform/callable.js';
+import { callerOf, perform } from '../platform/callable.js';
 import { recordSubscription } from './subscriptions.js';
 
 // A store sends an event again until it is answered with success.
@@ -23,7 +23,7 @@ export async function answerStore(request, response, ports) {
   if (request.method !== 'POST') return response.set('Allow', 'POST').sendStatus(405);
   const data = { body: request.rawBody?.toString(), authorization: request.get('Authorization') };
   try {
-    await perform(hearEvent, { data, caller: request.ip }, ports);
+    await perform(hearEvent, { data, caller: callerOf(request) }, ports);
     return response.sendStatus(204);
   } catch (error) {
     if (!isProblem(error)) throw error;

@@ -31,9 +31,14 @@ export const subscriptionSchema = z
 const receiptRef = (db, id) =>
   db.collection('receipts').doc(createHash('sha256').update(id).digest('hex'));
 
-async function otherSubscriptions(transaction, uid, ref) {
-  const { docs } = await transaction.get(ref.parent.where('uid', '==', uid));
-  return docs.filter(({ id }) => id !== ref.id).map((receipt) => receipt.get('subscription'));
+// Hers are also kept together, since a query for them would lock other accounts' receipts too.
+async function rewriteEntitlement(transaction, db, uid, changed) {
+  const hers = await transaction.get(
+    accountRef(db, uid).collection('billing').doc('subscriptions'),
+  );
+  const all = { ...hers.data(), ...changed };
+  transaction.set(hers.ref, all);
+  transaction.set(db.collection('entitlements').doc(uid), entitlementOf(Object.values(all)));
 }
 
 /**
@@ -54,10 +59,7 @@ export function recordSubscription(heard, { claimant = null }, { db, now }) {
     const isHeld = holder && !holder.get('deletedAt');
     const owner = isHeld ? holder.id : running ? claimant : null;
 
-    if (owner) {
-      const all = [subscription, ...(await otherSubscriptions(transaction, owner, ref))];
-      transaction.set(db.collection('entitlements').doc(owner), entitlementOf(all));
-    }
+    if (owner) await rewriteEntitlement(transaction, db, owner, { [ref.id]: subscription });
     transaction.set(ref, { uid: owner, subscription });
     return { owner, running };
   });

@@ -3,17 +3,17 @@ import { openSheet, reportIfFault } from '../../shared/overlays';
 import { useToday } from '../../storage';
 import { visitPaywall } from './paywallVisit';
 import { catchUpWithStore } from './purchases';
-import { currentAllowance, standing, standingSettled } from './standing';
+import { currentAllowance, standing } from './standing';
 
 const askIn = async (Sheet, purpose) => (await openSheet(Sheet, { purpose })) ?? 'declined';
 
 async function limitFor(purpose) {
   const reached = () => limitReached(currentAllowance(), purpose);
-  if (reached() !== 'freeLimit') return reached();
   // Someone who may well have paid is not shown the Paywall before that has been looked into.
-  if (membershipStateAt(standing.get(), Date.now()) === 'renewalDue')
-    await catchUpWithStore().catch(reportIfFault);
-  else if (standing.get().allowance.subscriber) await standingSettled();
+  const mayHavePaid =
+    standing.get()?.allowance.subscriber ||
+    membershipStateAt(standing.get(), Date.now()) === 'renewalDue';
+  if (reached() === 'freeLimit' && mayHavePaid) await catchUpWithStore().catch(reportIfFault);
   return reached();
 }
 

@@ -43,23 +43,21 @@ export const membershipCopy = {
     usesBack: 'It’s a new day, and your free uses are back.',
     useFree: 'Continue for free',
     headline: 'Up to {{limit}} AI uses a day',
-    compared: 'Instead of {{limit}}, on any of these',
+    compared: 'Instead of {{limit}}. Everything else in Demilune stays free.',
     perks: {
       meal: 'Meal photos',
       label: 'Label scans',
       fridge: 'Fridge recipes',
       suggestion: 'Suggestions',
     },
-    staysFree: 'Everything else in Demilune stays free.',
     choosePlan: 'Choose a plan',
     perPeriod: 'a {{period}}',
     perWeek: 'About {{price}} a week',
     shortest: 'A week at a time',
     saving: 'Save {{percent}}%',
     subscribe: 'Subscribe for {{price}} a {{period}}',
-    renews: 'Renews every {{period}} until you cancel.',
     terms:
-      'Your store account is charged {{price}} now, and again every {{period}} unless you cancel in the store at least 24 hours before. If you cancel, you keep the time you paid for.',
+      'Your store account is charged {{price}} now. It renews every {{period}} unless you cancel in the store at least 24 hours before. You keep the time you’ve paid for.',
     restore: 'Restore',
     termsLink: 'Terms',
     privacyLink: 'Privacy',
@@ -80,6 +78,14 @@ export const membershipCopy = {
     body: 'Your payment needs approval first. Membership starts by itself once it goes through, so you needn’t wait here.',
     check: 'Check again',
   },
+  onHold: {
+    title: 'Your membership is on hold',
+    body: 'The store couldn’t take your last payment. Update it there, and there’s no need to buy again.',
+  },
+  paused: {
+    title: 'Your membership is paused',
+    body: 'Resume it in the store, and there’s no need to buy again.',
+  },
   unconfirmed: {
     title: 'Confirming your purchase',
     body: 'Your payment went through, so there’s no need to buy again. If we’re interrupted, this finishes the next time you open Demilune.',
@@ -87,7 +93,7 @@ export const membershipCopy = {
   welcome: {
     title: 'Welcome to membership',
     body: 'You have up to {{limit}} AI uses a day, starting now. Thank you for supporting Demilune.',
-    manage: 'See or cancel your plan under Settings, then Membership.',
+    manage: 'You can manage or cancel it from Settings.',
   },
 
   page: {
@@ -101,9 +107,9 @@ export const membershipCopy = {
     resets: 'Starts again {{when}}',
     seePlans: 'See plans',
     restore: 'Restore purchase',
-    restoreDetail: 'If you subscribed before, or on another phone',
+    restoreDetail: 'If you have already subscribed',
     manage: 'Manage in the store',
-    manageDetail: 'Cancel, change plan or update your payment',
+    manageDetail: 'Cancel, or change plan or payment',
   },
   states: {
     free: { line: '{{limit}} AI uses and one AI suggestion a day.' },

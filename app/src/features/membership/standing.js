@@ -51,6 +51,3 @@ export async function callAi(name, data) {
     throw error;
   }
 }
-
-/** Resolves once every request for her standing that is under way has been answered. */
-export const standingSettled = () => inTurn(() => {});

@@ -1,6 +1,9 @@
 import { useId } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
-import { useTheme } from '../../../shared/theme';
+import { palettes } from '../../../shared/theme';
+
+// Like the app's icon, it is a night sky in either theme.
+const colors = palettes.dark;
 
 const CRATERS = [
   { cx: -38, cy: -42, r: 12 },
@@ -11,7 +14,6 @@ const STAR = 'M0 -1Q0.14 -0.14 1 0Q0.14 0.14 0 1Q-0.14 0.14 -1 0Q-0.14 -0.14 0 -
 
 /** The app's half moon, with its ring closed and stars on its dark side. */
 export function Emblem({ size }) {
-  const { colors } = useTheme();
   const [moon, halo] = [useId(), useId()];
   const paint = `url(#${moon})`;
   return (
@@ -28,7 +30,7 @@ export function Emblem({ size }) {
       </Defs>
       <Circle r={140} fill={`url(#${halo})`} />
       <G transform="rotate(-24)">
-        <Circle r={93} fill="none" stroke={paint} strokeWidth={14} />
+        <Circle r={93} fill={colors.onAccent} stroke={paint} strokeWidth={14} />
         <Path d="M2 -93A93 93 0 1 0 2 93Z" fill={paint} />
         {CRATERS.map((crater) => (
           <Circle key={crater.r} {...crater} fill={colors.card} opacity={0.22} />

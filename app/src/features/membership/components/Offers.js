@@ -16,7 +16,7 @@ import { LimitNotice } from './LimitNotice';
 import { OfferCard } from './OfferCard';
 import { PerksCard } from './PerksCard';
 
-/** The Paywall proper: what she gets, what it costs, and every way out. */
+/** The Paywall proper. Subscribe scrolls with the plans, so she has seen both before she can pay. */
 export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...visit }) {
   const { t } = useTranslation('membership');
   const navigation = useNavigation();
@@ -29,24 +29,8 @@ export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...vis
     <Screen
       closes
       title={t('paywall.title')}
-      footer={
-        <>
-          <ErrandNotice errand={errand} />
-          {chosen && (
-            <>
-              <Text variant="small" color="secondary" align="center" mostGrowth={1.4}>
-                {t('paywall.renews', cost)}
-              </Text>
-              <Button
-                label={t('paywall.subscribe', cost)}
-                disabled={errand.busy}
-                onPress={() => onBuy(chosen.plan)}
-              />
-            </>
-          )}
-          <InsteadButton {...quiet} {...visit} />
-        </>
-      }
+      footer={visit.purpose && <InsteadButton small {...visit} />}
+      contentStyle={{ paddingBottom: 0 }}
     >
       <LimitNotice {...visit} />
       <PerksCard />
@@ -67,7 +51,20 @@ export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...vis
           ))}
         </Stack>
       )}
+      <ErrandNotice errand={errand} />
+      {chosen && (
+        <Button
+          label={t('paywall.subscribe', cost)}
+          disabled={errand.busy}
+          onPress={() => onBuy(chosen.plan)}
+        />
+      )}
       <Stack>
+        {chosen && (
+          <Text variant="small" color="secondary" align="center">
+            {t('paywall.terms', cost)}
+          </Text>
+        )}
         <Row wrap justify="center">
           <Button
             {...quiet}
@@ -86,11 +83,6 @@ export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...vis
             onPress={() => navigation.navigate('Privacy')}
           />
         </Row>
-        {chosen && (
-          <Text variant="small" color="secondary" align="center">
-            {t('paywall.terms', cost)}
-          </Text>
-        )}
       </Stack>
     </Screen>
   );

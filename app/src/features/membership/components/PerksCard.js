@@ -11,11 +11,15 @@ import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Emblem } from './Emblem';
 
-const PERKS = [
-  { name: 'meal', icon: Camera, color: 'calories' },
-  { name: 'label', icon: ScanText, color: 'caution' },
-  { name: 'fridge', icon: Refrigerator, color: 'water' },
-  { name: 'suggestion', icon: Sparkles, color: 'accent' },
+const COLUMNS = [
+  [
+    { name: 'meal', icon: Camera, color: 'calories' },
+    { name: 'fridge', icon: Refrigerator, color: 'water' },
+  ],
+  [
+    { name: 'label', icon: ScanText, color: 'caution' },
+    { name: 'suggestion', icon: Sparkles, color: 'accent' },
+  ],
 ];
 
 export function PerksCard() {
@@ -24,29 +28,30 @@ export function PerksCard() {
     <Card glow="accent">
       <Row>
         <Stack fill gap="xs">
-          <Text variant="title" role="heading" aria-level={2}>
+          <Text variant="display" role="heading" aria-level={2}>
             {t('paywall.headline', { limit: SUBSCRIBER_DAILY_USES })}
           </Text>
           <Text variant="small" color="secondary">
             {t('paywall.compared', { limit: FREE_DAILY_USES })}
           </Text>
         </Stack>
-        <Emblem size={88} />
+        <Emblem size={96} />
       </Row>
       <Row wrap>
-        {PERKS.map(({ name, ...tile }) => (
-          <Row key={name} style={styles.perk}>
-            <IconTile size={34} {...tile} />
-            <Text variant="smallStrong">{t(`paywall.perks.${name}`)}</Text>
-          </Row>
+        {COLUMNS.map((perks) => (
+          <Stack key={perks[0].name} gap="sm" style={styles.column}>
+            {perks.map(({ name, ...tile }) => (
+              <Row key={name}>
+                <IconTile size={30} {...tile} />
+                <Text variant="smallStrong">{t(`paywall.perks.${name}`)}</Text>
+              </Row>
+            ))}
+          </Stack>
         ))}
       </Row>
-      <Text variant="small" color="secondary">
-        {t('paywall.staysFree')}
-      </Text>
     </Card>
   );
 }
 
-// Two to a line, or one where her text size needs the room.
-const styles = StyleSheet.create({ perk: { minWidth: '48%', maxWidth: '100%' } });
+// Side by side, unless her text size needs the room.
+const styles = StyleSheet.create({ column: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,12 +1,11 @@
 import { membershipStateAt } from '@demilune/core/membership';
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Store from 'lucide-react-native/icons/store';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Linking } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { ListCard, ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
@@ -22,7 +21,7 @@ import { useStoreErrand } from '../hooks/useStoreErrand';
 import { catchUpWithStore, finishUnconfirmed, restore, unconfirmed } from '../purchases';
 
 // In any other state the store still holds a plan of hers, and a second one would charge her twice.
-const CAN_JOIN = ['free', 'expired', 'refunded'];
+const CAN_JOIN = ['free', 'expired', 'refunded', 'renewalDue'];
 
 export function MembershipScreen({ navigation }) {
   const { t } = useTranslation('membership');
@@ -62,7 +61,7 @@ export function MembershipScreen({ navigation }) {
             title={t('page.manage')}
             detail={t('page.manageDetail')}
             trailing={<ExternalLink size={18} color={colors.secondary} />}
-            onPress={() => openURL(manageUrl)}
+            onPress={() => Linking.openURL(manageUrl)}
           />
         )}
         <ListRow

@@ -1,8 +1,11 @@
+import { membershipStateAt } from '@demilune/core/membership';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Spinner } from '../../../shared/components/Loaded';
@@ -12,7 +15,7 @@ import { InsteadButton } from '../components/InsteadButton';
 import { LimitNotice } from '../components/LimitNotice';
 import { Offers } from '../components/Offers';
 import { Welcome } from '../components/Welcome';
-import { useAllowance } from '../hooks/useAllowance';
+import { useStanding } from '../hooks/useAllowance';
 import { useOffers } from '../hooks/useOffers';
 import { useStoreErrand } from '../hooks/useStoreErrand';
 import { endPaywallVisit } from '../paywallVisit';
@@ -36,7 +39,8 @@ function useLeave(navigation) {
 
 export function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation('membership');
-  const { subscriber, limit } = useAllowance();
+  const { known, now, allowance } = useStanding();
+  const state = membershipStateAt(known, now);
   const paid = unconfirmed.use().length > 0;
   const shop = useOffers();
   const errand = useStoreErrand();
@@ -44,10 +48,15 @@ export function PaywallScreen({ navigation, route }) {
   const leave = useLeave(navigation);
   const visit = { purpose: route.params?.purpose, onAnswer: leave };
 
-  const purchase = (plan) => errand.run(async () => setPending((await buy(plan)) === 'pending'));
+  const purchase = (plan) =>
+    errand.run(async () => {
+      const outcome = await buy(plan);
+      setPending(outcome === 'pending');
+      return outcome === 'cancelled' ? outcome : null;
+    });
   const check = () => errand.run(async () => ((await catchUpWithStore()) ? null : 'stillPending'));
 
-  if (subscriber) return <Welcome onContinue={() => leave('granted')} />;
+  if (allowance.subscriber) return <Welcome onContinue={() => leave('granted')} />;
 
   if (paid)
     return (
@@ -69,9 +78,20 @@ export function PaywallScreen({ navigation, route }) {
       </Standstill>
     );
 
+  if (state === 'onHold' || state === 'paused')
+    return (
+      <Standstill name={state} icon={CirclePause} visit={visit}>
+        <LimitNotice {...visit} />
+        <Button
+          label={t('page.manage')}
+          onPress={() => Linking.openURL(known.entitlement.manageUrl)}
+        />
+      </Standstill>
+    );
+
   if (shop.offers?.length === 0)
     return (
-      <Standstill name="noOffers" icon={Store} values={{ limit }} visit={visit}>
+      <Standstill name="noOffers" icon={Store} values={{ limit: allowance.limit }} visit={visit}>
         <LimitNotice {...visit} />
       </Standstill>
     );

@@ -1,0 +1,115 @@
+import { addDays, atClock, dateOf, DAY } from '@demilune/core/dates';
+import { Problem } from '@demilune/core/problems';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { openMembersLog, renderApp } from '../../../testing/renderApp';
+import { noBilling } from '../../services/billing/noBilling';
+import { callFunction } from '../../services/functions';
+import { useToday } from '../../storage';
+import { useSession } from '../account';
+import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from './purchases';
+import { currentAllowance, standing } from './standing';
+import { askToUseAi, callAi } from '.';
+
+jest.mock('../../services/functions');
+
+const resetsAt = atClock(addDays(dateOf(Date.now()), 1));
+const SPENT = {
+  entitlement: { active: false },
+  allowance: { subscriber: false, used: 3, resetsAt, freeSuggestionUsed: true },
+};
+const subscribedUntil = (expiresAt) => ({
+  entitlement: { active: true, plan: 'month', state: 'renewing', expiresAt },
+  allowance: { ...SPENT.allowance, subscriber: true },
+});
+const SUBSCRIBED = subscribedUntil(Date.now() + 30 * DAY);
+
+const billing = {
+  ...noBilling,
+  getOffers: async () => [
+    { plan: 'week', price: 500, currency: 'JPY', displayPrice: '¥500' },
+    { plan: 'month', price: 1300, currency: 'JPY', displayPrice: '¥1,300' },
+  ],
+  purchase: async (plan) => ({ outcome: 'purchased', receipt: `paid by the ${plan}` }),
+};
+
+function serverAnswers(answers) {
+  callFunction.mockReset().mockImplementation(async (name) => {
+    const answer = answers[name] ?? new Problem('offline');
+    if (answer instanceof Problem) throw answer;
+    return answer;
+  });
+}
+
+async function ask(purpose) {
+  const answered = jest.fn();
+  await act(async () => void askToUseAi({ purpose }).then(answered));
+  return answered;
+}
+
+const press = async (name) =>
+  userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+
+beforeEach(() => serverAnswers({}));
+
+it('asks for consent, sells her a plan at the store’s price, and lets her go on', async () => {
+  await renderApp({ ports: { billing } });
+  await act(() => standing.set(SPENT));
+
+  const first = await ask('meal');
+  await press('Enter manually');
+  expect(first).toHaveBeenCalledWith('manual');
+  expect(useToday.getState().profile.aiConsent).toBe(false);
+
+  const second = await ask('meal');
+  await press('Agree and continue');
+  expect(await screen.findByText('Save 40%')).toBeOnTheScreen();
+  serverAnswers({ confirmPurchase: SUBSCRIBED });
+  await press('Subscribe for ¥1,300 a month');
+  await press('Continue');
+  expect(second).toHaveBeenCalledWith('granted');
+  expect(currentAllowance().left).toBe(47);
+});
+
+it('says calmly that there is nothing to buy when no store is handed in', async () => {
+  await renderApp({ profile: { aiConsent: true } });
+  await act(() => standing.set(SPENT));
+  const answered = await ask('label');
+  expect(await screen.findByText('Membership isn’t available')).toBeOnTheScreen();
+  await press('Close');
+  expect(answered).toHaveBeenCalledWith('declined');
+});
+
+it('keeps a paid receipt until the server has said yes or no to it', async () => {
+  await openMembersLog({ ports: { billing } });
+  await expect(buy('week')).rejects.toMatchObject({ kind: 'offline' });
+  expect(unconfirmed.get()).toEqual(['paid by the week']);
+
+  serverAnswers({ confirmPurchase: new Problem('receiptTaken') });
+  await expect(finishUnconfirmed()).rejects.toMatchObject({ kind: 'receiptTaken' });
+  expect(unconfirmed.get()).toEqual([]);
+});
+
+it('finds a renewal that only the store knows of before showing her the Paywall', async () => {
+  const getEntitlement = async () => ({ ...SUBSCRIBED.entitlement, receipt: 'renewed' });
+  await openMembersLog({ profile: { aiConsent: true }, ports: { billing: { getEntitlement } } });
+  const lapsed = { ...subscribedUntil(Date.now() - DAY), allowance: SPENT.allowance };
+  await standing.set(lapsed);
+  serverAnswers({ membership: lapsed, confirmPurchase: SUBSCRIBED });
+  expect(await askToUseAi({ purpose: 'meal' })).toBe('granted');
+
+  serverAnswers({ membership: SUBSCRIBED });
+  await catchUpWithStore();
+  expect(callFunction.mock.calls.map(([name]) => name)).toEqual(['membership']);
+});
+
+it('keeps the allowance of a refusal, but not for an account that has signed in since', async () => {
+  await openMembersLog();
+  serverAnswers({ fridgeRecipe: new Problem('freeLimit', { allowance: SPENT.allowance }) });
+  const late = callAi('fridgeRecipe');
+  useSession.setState({ uid: 'another' });
+  await expect(late).rejects.toMatchObject({ kind: 'freeLimit' });
+  expect(currentAllowance().left).toBe(3);
+
+  await expect(callAi('fridgeRecipe')).rejects.toMatchObject({ kind: 'freeLimit' });
+  expect(currentAllowance().left).toBe(0);
+});
