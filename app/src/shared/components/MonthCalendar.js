@@ -9,11 +9,12 @@ import {
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { formatMonth, weekdayInitial } from '../copy';
+import { formatMonth } from '../copy';
 import { DayDot } from './DayDot';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { WeekdayInitials } from './WeekStrip';
 
 const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
@@ -56,13 +57,7 @@ export function MonthCalendar({
           onPress={() => onMonthChange(addMonths(month, 1))}
         />
       </Row>
-      <Row gap="none" aria-hidden>
-        {weeks[0].map((date) => (
-          <Stack key={date} fill align="center">
-            <Text variant="eyebrow">{weekdayInitial(date)}</Text>
-          </Stack>
-        ))}
-      </Row>
+      <WeekdayInitials dates={weeks[0]} />
       {weeks.map((week) => (
         <Row key={week[0]} gap="none">
           {week.map((date) =>

@@ -18,7 +18,12 @@ export function Segmented({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >
-            <Text variant="strong" color={selected ? 'text' : 'secondary'} align="center">
+            <Text
+              variant="strong"
+              color={selected ? 'text' : 'secondary'}
+              align="center"
+              mostGrowth={1.4}
+            >
               {option.label}
             </Text>
           </Touchable>

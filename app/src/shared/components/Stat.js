@@ -8,7 +8,7 @@ export function Figure({ value, unit, variant = 'display', ...props }) {
       {value}
       {unit ? (
         // A nested line height would replace the figure's own on Android.
-        <Text variant="small" color="secondary" style={{ lineHeight: undefined }}>
+        <Text variant="small" color="secondary" mostGrowth={1.3} style={{ lineHeight: undefined }}>
           {` ${unit}`}
         </Text>
       ) : null}
@@ -17,13 +17,18 @@ export function Figure({ value, unit, variant = 'display', ...props }) {
 }
 
 /** One of a row of figures, each over its label. */
-export function Stat({ label, ...figure }) {
+export function Stat({ label, note, ...figure }) {
   return (
     <Stack fill align="center" accessible>
       <Figure variant="title" align="center" {...figure} />
       <Text variant="eyebrow" align="center" mostGrowth={1.4}>
         {label}
       </Text>
+      {note ? (
+        <Text variant="small" color="secondary" mostGrowth={1.4}>
+          {note}
+        </Text>
+      ) : null}
     </Stack>
   );
 }

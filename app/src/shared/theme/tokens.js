@@ -1,4 +1,4 @@
-export const space = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32, xxl: 48 };
+export const space = { none: 0, xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32, xxl: 48 };
 export const radius = { xs: 8, sm: 12, md: 16, lg: 20, xl: 28, round: 999 };
 export const size = { touch: 44, button: 56, column: 440 };
 

@@ -12,8 +12,8 @@ import { Loaded } from '../../../shared/components/Loaded';
 import { MonthCalendar } from '../../../shared/components/MonthCalendar';
 import { Screen } from '../../../shared/components/Screen';
 import { formatDay } from '../../../shared/copy';
-import { showUndo } from '../../../shared/overlays';
-import { log, useRecords, useToday } from '../../../storage';
+import { removeWithUndo } from '../../../shared/overlays';
+import { useRecords, useToday } from '../../../storage';
 import { checkInMark } from '../checkInMark';
 
 export function CheckInsScreen() {
@@ -59,10 +59,7 @@ function CheckInRow({ record }) {
     !profile.hideNumbers && t('aboutKcal', { kcal: record.estKcal }),
   ];
 
-  async function remove() {
-    await log.remove('workoutLogs', record);
-    showUndo(t('checkIns.removed'), () => log.restore('workoutLogs', record));
-  }
+  const remove = () => removeWithUndo('workoutLogs', record, t('checkIns.removed'));
 
   return (
     <ListRow

@@ -1,0 +1,39 @@
+import { addDays, atClock } from '@demilune/core/dates';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { renderApp } from '../../../testing/renderApp';
+import { log, useToday } from '../../storage';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const press = (name, role = 'button') => userEvent.press(screen.getByRole(role, { name }));
+
+async function pickDate(date) {
+  if (Platform.OS === 'android') await press(/^Date/);
+  const picker =
+    DateTimePickerAndroid.open.mock.lastCall?.[0] ?? screen.UNSAFE_getByType(DateTimePicker).props;
+  await act(() => picker.onValueChange({}, new Date(atClock(date, '12:00'))));
+}
+
+it('backdates a weigh-in with the phone’s own picker, and shows it on the gauge', async () => {
+  await renderApp();
+  const today = useToday.getState().date;
+  await press('Quick add');
+  await press('Weight');
+  fireEvent.changeText(screen.getByDisplayValue('60'), '58,5');
+
+  await pickDate(addDays(today, 1));
+  await press('Save');
+  expect(screen.getByText('That date hasn’t come yet.')).toBeOnTheScreen();
+  await pickDate(addDays(today, -1));
+  await press('Save');
+  expect(await log.read('weights')).toMatchObject([{ kg: 58.5, date: addDays(today, -1) }]);
+
+  await press('Body', 'tab');
+  expect(screen.getByLabelText('58.5 kg, 30% of the way from 60 to 55 kg')).toBeOnTheScreen();
+});

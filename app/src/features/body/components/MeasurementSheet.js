@@ -1,0 +1,58 @@
+import { stampOf } from '@demilune/core/dates';
+import { optionalTypedNumber, RANGES } from '@demilune/core/input';
+import { MEASUREMENT_SITES } from '@demilune/core/records';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { DateField } from '../../../shared/components/DateField';
+import { FormField } from '../../../shared/components/FormField';
+import { Row } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { useToday } from '../../../storage';
+import { pastDate } from '../entries';
+import { EntrySheet } from './EntrySheet';
+
+const bySite = (valueOf) =>
+  Object.fromEntries(MEASUREMENT_SITES.map((site) => [site, valueOf(site)]));
+
+const schema = z
+  .object({ ...bySite(() => optionalTypedNumber(RANGES.measurementCm)), date: pastDate })
+  .refine((entry) => MEASUREMENT_SITES.some((site) => entry[site]), {
+    message: 'oneSite',
+    path: [MEASUREMENT_SITES[0]],
+  });
+
+export function MeasurementSheet({ record, close }) {
+  const { t } = useTranslation('body');
+  const { date } = record ?? useToday.getState();
+  return (
+    <EntrySheet
+      kind="measurement"
+      collection="measurements"
+      record={record}
+      schema={schema}
+      values={{ ...bySite((site) => String(record?.[site] ?? '')), date }}
+      fieldsOf={(parsed) => ({ ...parsed, createdAt: record?.createdAt ?? stampOf(Date.now()) })}
+      close={close}
+    >
+      {(form) => (
+        <>
+          <Text color="secondary">{t('measurement.hint')}</Text>
+          <Row wrap gap="gap" align="flex-start">
+            {MEASUREMENT_SITES.map((site) => (
+              <FormField
+                key={site}
+                form={form}
+                name={site}
+                numeric
+                label={t(`measurement.sites.${site}`)}
+                unit="cm"
+                style={{ width: '45%', flexGrow: 1 }}
+              />
+            ))}
+          </Row>
+          <FormField form={form} name="date" as={DateField} label={t('date')} />
+        </>
+      )}
+    </EntrySheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { addDays, datesBetween } from '@demilune/core/dates';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../shared/components/Card';
+import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { Text } from '../../../shared/components/Text';
+import { WeekStrip } from '../../../shared/components/WeekStrip';
+import { formatShortDate } from '../../../shared/copy';
+import { useToday } from '../../../storage';
+import { useCycleMarks } from '../hooks/useCycleMarks';
+
+export function PeriodCard() {
+  const { t } = useTranslation('body');
+  const navigation = useNavigation();
+  const { date, cycle } = useToday();
+  const dates = datesBetween(addDays(date, -3), addDays(date, 3));
+  return (
+    <Card gap="sm">
+      <SectionTitle
+        title={t('period.title')}
+        action={{ label: t('period.calendar'), onPress: () => navigation.navigate('Periods') }}
+      />
+      <WeekStrip dates={dates} today={date} markOf={useCycleMarks(dates)} />
+      <Text variant="small" color="secondary">
+        {cycle.nextPeriod
+          ? t('period.nextExpected', { date: formatShortDate(cycle.nextPeriod) })
+          : t('period.nothing')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Screen } from '../../../shared/components/Screen';
+import { openSheet } from '../../../shared/overlays';
+import { useToday } from '../../../storage';
+import { MeasurementsCard } from '../components/MeasurementsCard';
+import { PeriodCard } from '../components/PeriodCard';
+import { TrendCard } from '../components/TrendCard';
+import { WaterCard } from '../components/WaterCard';
+import { WeightCard } from '../components/WeightCard';
+
+const openChoices = () => openSheet(require('../components/AddEntrySheet').AddEntrySheet);
+
+export function BodyScreen() {
+  const { t } = useTranslation('body');
+  const day = useToday(({ profile, cycle }) => profile.cycleTracking && cycle.cycleDay);
+  return (
+    <Screen
+      tab
+      title={t('title')}
+      eyebrow={day ? t('period.cycleDay', { day }) : t('eyebrow')}
+      action={<IconButton icon={Plus} label={t('add')} onPress={openChoices} />}
+    >
+      <WeightCard />
+      <TrendCard />
+      <MeasurementsCard />
+      <PeriodCard />
+      <WaterCard />
+    </Screen>
+  );
+}
