@@ -1,1 +1,66 @@
-export const FastingCard = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Badge } from '../../../shared/components/Badge';
+import { Card } from '../../../shared/components/Card';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { useToday } from '../../../storage';
+import { useLoweredTarget } from '../hooks/useLoweredTarget';
+import { useNextLowDay } from '../hooks/useNextLowDay';
+import { formatWindow, isEating } from '../wording';
+import { FastButton } from './FastButton';
+import { FastingRing, STATE_COLORS } from './FastingRing';
+import { GentleCard } from './GentleCard';
+
+export function FastingCard() {
+  const { t } = useTranslation('fasting');
+  const navigation = useNavigation();
+  const narrow = useWindowDimensions().width < 360;
+  const { state, window } = useToday((today) => today.fasting);
+  const plan = useToday((today) => today.plan);
+  const changed = useToday((today) => today.plan !== today.settingsPlan.type);
+  useLoweredTarget();
+
+  if (state === 'off') return <GentleCard />;
+  return (
+    <Card glow={STATE_COLORS[state]}>
+      <Row gap={narrow ? 'gap' : 'md'}>
+        <Touchable onPress={() => navigation.navigate('Fasting')}>
+          <FastingRing size={narrow ? 128 : 148} />
+        </Touchable>
+        <Stack fill gap="sm">
+          <Row>
+            <Badge label={t(changed ? 'plan.eased' : 'plan.usual', { plan })} />
+          </Row>
+          {window ? (
+            <Coming
+              label={t(isEating(state) ? 'facts.window' : 'facts.nextWindow')}
+              value={formatWindow(window)}
+            />
+          ) : (
+            <NextLowDay />
+          )}
+          <FastButton small />
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+function NextLowDay() {
+  const { t } = useTranslation('fasting');
+  return <Coming label={t('facts.nextLowDay')} value={useNextLowDay()} />;
+}
+
+const Coming = ({ label, value }) => (
+  <Stack accessible>
+    <Text variant="small" color="secondary" mostGrowth={1.5}>
+      {label}
+    </Text>
+    <Text variant="heading" mostGrowth={1.3}>
+      {value}
+    </Text>
+  </Stack>
+);

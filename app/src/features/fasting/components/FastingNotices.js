@@ -1,1 +1,56 @@
-export const FastingNotices = () => null;
+import Clock from 'lucide-react-native/icons/clock';
+import Leaf from 'lucide-react-native/icons/leaf';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Sun from 'lucide-react-native/icons/sun';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { useTheme } from '../../../shared/theme';
+import { saveSettings, useToday } from '../../../storage';
+import { openWhenSheAte } from '../timeSheets';
+
+const noteworthy = ({ plan, easedBy, lowDay, madeNormal, fasting }) => ({
+  plan,
+  easedBy,
+  lowDay,
+  madeNormal,
+  forgotten: fasting.askWhenSheAte,
+});
+
+export function FastingNotices() {
+  const { t } = useTranslation('fasting');
+  const { plan, easedBy, lowDay, madeNormal, forgotten } = useToday(useShallow(noteworthy));
+  const easing = plan === '5:2' ? 'easedLowDay' : 'eased';
+  return (
+    <>
+      {forgotten && (
+        <Notice icon={Clock} text={t('notices.forgotten')}>
+          <Answer label={t('notices.sayWhen')} onPress={openWhenSheAte} />
+        </Notice>
+      )}
+      {easedBy && <Notice icon={MoonStar} color="cycle" text={t(`notices.${easing}.${easedBy}`)} />}
+      {lowDay && (
+        <Notice icon={Leaf} color="water" text={t('notices.lowDay')}>
+          <Answer
+            label={t('notices.makeNormal')}
+            onPress={() => saveSettings({ normalDay: true })}
+          />
+        </Notice>
+      )}
+      {madeNormal && (
+        <Notice icon={Sun} color="friendly" text={t('notices.madeNormal')}>
+          <Answer
+            label={t('notices.backToLow')}
+            onPress={() => saveSettings({ normalDay: false })}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+function Answer(props) {
+  const { colors } = useTheme();
+  return <Button small kind="secondary" style={{ backgroundColor: colors.card }} {...props} />;
+}

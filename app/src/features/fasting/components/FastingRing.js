@@ -1,0 +1,82 @@
+import { clockOf, HOUR, MINUTE } from '@demilune/core/dates';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Sun from 'lucide-react-native/icons/sun';
+import { useTranslation } from 'react-i18next';
+import { Ring } from '../../../shared/components/Ring';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { formatDuration } from '../../../shared/copy';
+import { useNow } from '../../../shared/hooks/useNow';
+import { useTheme } from '../../../shared/theme';
+import { useToday } from '../../../storage';
+import { formatCountdown } from '../wording';
+
+export const STATE_COLORS = {
+  fasting: 'accent',
+  goal_reached: 'accent',
+  eating: 'friendly',
+  closing_soon: 'caution',
+  window_closed: 'secondary',
+  low_day: 'water',
+  normal_day: 'friendly',
+};
+
+const DAY_ICONS = { low_day: Leaf, normal_day: Sun };
+
+function faceOf({ state, startedAt, endsAt, targetHours }, { now, large, t }) {
+  if (state === 'goal_reached') {
+    const figure = formatDuration(targetHours * HOUR);
+    return { progress: 1, figure, caption: t('ring.goal_reached'), spoken: figure };
+  }
+  const timed = {
+    progress: (now - startedAt) / (endsAt - startedAt),
+    spoken: t('ring.timeLeft', { duration: formatDuration(Math.max(0, endsAt - now)) }),
+  };
+  if (state in DAY_ICONS) return { ...timed, caption: t(`ring.${state}`) };
+
+  const figure = formatCountdown(endsAt - now);
+  if (state !== 'fasting')
+    return { ...timed, figure, caption: t('ring.until', { clock: clockOf(endsAt) }) };
+  const duration = formatDuration(now - startedAt);
+  return { ...timed, figure, caption: t(large ? 'ring.soFar' : 'ring.left', { duration }) };
+}
+
+/** Her fasting state as a ring. It holds the tick, so that nothing around it redraws each second. */
+export function FastingRing({ size, large }) {
+  const { t } = useTranslation('fasting');
+  const { colors } = useTheme();
+  const fasting = useToday((today) => today.fasting);
+  const Icon = DAY_ICONS[fasting.state];
+  // A state can begin between two ticks.
+  const now = Math.max(useNow(Icon || !fasting.endsAt ? MINUTE : 1000), fasting.startedAt);
+  const { progress, figure, caption, spoken } = faceOf(fasting, { now, large, t });
+  const color = STATE_COLORS[fasting.state];
+  const name = t(`states.${fasting.state}`);
+  const fitted = { align: 'center', mostGrowth: large ? 1.3 : 1, style: { maxWidth: size * 0.68 } };
+  return (
+    <Ring
+      size={size}
+      thickness={large ? 16 : size / 13}
+      progress={progress}
+      color={color === 'accent' ? undefined : color}
+      knob={progress < 1}
+      label={`${name}, ${spoken}`}
+    >
+      <Stack align="center" gap={large || Icon ? 'xs' : undefined}>
+        <Text variant="eyebrow" color={color} {...fitted}>
+          {name}
+        </Text>
+        {Icon ? (
+          <Icon size={size / 4.2} strokeWidth={1.6} color={colors.text} />
+        ) : (
+          <Text variant={large ? 'hero' : 'title'} mostGrowth={1}>
+            {figure}
+          </Text>
+        )}
+        <Text variant="small" color="secondary" {...fitted}>
+          {caption}
+        </Text>
+      </Stack>
+    </Ring>
+  );
+}

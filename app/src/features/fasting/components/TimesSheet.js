@@ -1,0 +1,89 @@
+import { pickedTimes, refuseOverlongFast, timesToPick } from '@demilune/core/fasting';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../../shared/components/Button';
+import { DateField, TimeField } from '../../../shared/components/DateField';
+import { FormField } from '../../../shared/components/FormField';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
+import { Sheet } from '../../../shared/components/Sheet';
+import { Row, Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { formatDuration } from '../../../shared/copy';
+import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+
+const moment = z.object({ date: z.iso.date(), clock: z.iso.time() });
+const schema = z.object({ start: moment, end: moment.optional() });
+
+/** Lets her move the `asked` ones of the instants `held`, `{ start, end? }`, and saves them all. */
+export function TimesSheet({
+  title,
+  note,
+  held,
+  asked = Object.keys(held),
+  saveLabel,
+  onSave,
+  onDelete,
+  close,
+}) {
+  const { t } = useTranslation('fasting');
+  const { form, save, problem, edited } = useSchemaForm({
+    schema,
+    values: timesToPick(held),
+    async onSave(picked) {
+      const times = pickedTimes(held, picked);
+      refuseOverlongFast(times, Date.now());
+      await onSave(times);
+      close();
+    },
+  });
+
+  async function remove() {
+    await onDelete();
+    close();
+  }
+
+  return (
+    <Sheet title={title} edited={edited}>
+      {note ? <Notice text={note} /> : null}
+      {asked.map((name) => (
+        <Row key={name} gap="gap" align="flex-end">
+          <FormField
+            form={form}
+            name={`${name}.date`}
+            as={DateField}
+            label={t(`times.${name}.date`)}
+            style={{ flex: 3 }}
+          />
+          <FormField
+            form={form}
+            name={`${name}.clock`}
+            as={TimeField}
+            label={t(`times.${name}.clock`)}
+            style={{ flex: 2 }}
+          />
+        </Row>
+      ))}
+      <form.Subscribe selector={({ values }) => values}>
+        {(picked) => <Length {...pickedTimes(held, picked)} />}
+      </form.Subscribe>
+      <ProblemNotice problem={problem} />
+      <Stack gap="sm">
+        <Button label={saveLabel ?? t('actions.save')} onPress={save} />
+        {onDelete && <Button small kind="quiet" label={t('times.delete')} onPress={remove} />}
+      </Stack>
+    </Sheet>
+  );
+}
+
+function Length({ start, end }) {
+  const { t } = useTranslation('fasting');
+  const [openedAt] = useState(Date.now);
+  const length = (end ?? openedAt) - start;
+  return (
+    <Row spread accessible aria-live="polite">
+      <Text color="secondary">{t(end ? 'times.length' : 'times.soFar')}</Text>
+      <Text variant="title">{length < 0 ? '–' : formatDuration(length)}</Text>
+    </Row>
+  );
+}

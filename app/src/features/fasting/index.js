@@ -1,0 +1,2 @@
+export { offerToEndFast } from './actions';
+export { useLoweredTarget } from './hooks/useLoweredTarget';
