@@ -86,6 +86,7 @@ export const fastingCopy = {
     sayWhen: 'Set the time I ate',
   },
   gentle: {
+    eyebrow: 'On pause',
     title: 'Gentle mode',
     body: 'Fasting is off, so eat when you are hungry. A doctor, midwife or dietitian can tell you what is right for you now.',
     stillOpen: 'A fast from before is still open.',
@@ -134,6 +135,7 @@ export const fastingCopy = {
     title: 'Next 14 days',
     eased: 'Eased to 14:10',
     easedLowDay: 'Eased to a normal day',
+    expected: 'Period expected',
     nothingEased: 'Your usual plan every day.',
   },
   history: {
@@ -144,11 +146,11 @@ export const fastingCopy = {
     completed: 'Completed',
     broken_early: 'Ended early',
     outcome: '{{duration}}, {{state}}',
-    when: '{{day}} · {{range}}',
     count: 'Fasts',
     average: 'Average',
     hours: 'h',
-    emptyMonth: 'No fasts this month. Tap a day to add one.',
+    emptyMonth: 'No fasts this month.',
+    tapToAdd: 'Tap a day to add one.',
     empty: { title: 'No fasts yet', body: 'Each fast appears here when you end it.' },
   },
   links: {

@@ -1,2 +1,5 @@
-export const fastingRoutes = {};
-export const fastingTab = () => require('react-native').View;
+export const fastingTab = () => require('./screens/FastingScreen').FastingScreen;
+
+export const fastingRoutes = {
+  FastingHistory: () => require('./screens/FastingHistoryScreen').FastingHistoryScreen,
+};

@@ -1,0 +1,68 @@
+import { monthOf } from '@demilune/core/dates';
+import { FlashList } from '@shopify/flash-list';
+import Moon from 'lucide-react-native/icons/moon';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Loaded } from '../../../shared/components/Loaded';
+import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { formatMonth } from '../../../shared/copy';
+import { space, themedStyles } from '../../../shared/theme';
+import { usePastFasts } from '../hooks/usePastFasts';
+import { FastRow } from './FastRow';
+
+const PAGE_SIZE = 60;
+
+const underMonths = (fasts) =>
+  fasts.flatMap((fast, place) => {
+    const month = monthOf(fast.date);
+    const row = { key: fast.id, fast };
+    return place > 0 && monthOf(fasts[place - 1].date) === month
+      ? row
+      : [{ key: month, month }, row];
+  });
+
+export function AllFasts() {
+  const { t } = useTranslation('fasting');
+  const styles = useStyles();
+  const { fasts, read, showMore } = usePastFasts(PAGE_SIZE);
+  const rows = useMemo(() => underMonths(fasts), [fasts]);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ month }) => (month ? 'month' : 'fast')}
+      renderItem={({ item: { month, fast } }) =>
+        month ? (
+          <SectionTitle title={formatMonth(month)} style={styles.month} />
+        ) : (
+          <View style={styles.row}>
+            <FastRow fast={fast} />
+          </View>
+        )
+      }
+      onEndReached={showMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListFooterComponent={
+        <Loaded from={read}>
+          {fasts.length === 0 && (
+            <EmptyState
+              icon={Moon}
+              title={t('history.empty.title')}
+              body={t('history.empty.body')}
+            />
+          )}
+        </Loaded>
+      }
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { paddingHorizontal: space.md, paddingBottom: space.lg },
+  month: { paddingTop: space.lg, paddingBottom: space.xs },
+  row: { borderBottomWidth: 1, borderBottomColor: colors.border },
+}));

@@ -1,0 +1,46 @@
+import { addDays, HOUR } from '@demilune/core/dates';
+import { weekSummary } from '@demilune/core/fasting';
+import { useTranslation } from 'react-i18next';
+import { BarChart } from '../../../shared/components/BarChart';
+import { Card } from '../../../shared/components/Card';
+import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { Text } from '../../../shared/components/Text';
+import { formatDuration, formatLongDate, weekdayInitial } from '../../../shared/copy';
+import { useRecords, useToday } from '../../../storage';
+import { usePlannedDays } from '../hooks/usePlannedDays';
+import { spokenFasts } from '../wording';
+
+/** Her last week of fasts. A week without any draws nothing, rather than a row of gaps. */
+export function WeekCard() {
+  const { t } = useTranslation('fasting');
+  const today = useToday(({ date }) => date);
+  const read = useRecords('fasts', { from: addDays(today, -7), to: today });
+  // A fast counts on the day it began, so today's bar would nearly always stand empty.
+  const endsToday = read.records.some(({ date, end }) => date === today && end !== null);
+  const { days, count, averageHours } = weekSummary(
+    read.records,
+    addDays(today, endsToday ? 0 : -1),
+  );
+  const planned = usePlannedDays(days[0].date, days.length);
+
+  if (count === 0) return null;
+  const bars = days.map(({ date, fasts, hours, completed }, place) => ({
+    key: date,
+    label: weekdayInitial(date),
+    value: hours,
+    color: planned[place].eased ? 'cycle' : 'accent',
+    dimmed: !completed,
+    spoken: t('week.day', { day: formatLongDate(date), outcome: spokenFasts(fasts) }),
+  }));
+  return (
+    <Card>
+      <SectionTitle title={t('week.title')}>
+        <Text variant="small" color="secondary" align="right">
+          {t('week.average')}{' '}
+          <Text variant="smallStrong">{formatDuration(Math.round(averageHours * HOUR))}</Text>
+        </Text>
+      </SectionTitle>
+      <BarChart bars={bars} />
+    </Card>
+  );
+}

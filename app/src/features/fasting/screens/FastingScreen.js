@@ -1,0 +1,73 @@
+import Bell from 'lucide-react-native/icons/bell';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/components/IconButton';
+import { ListCard, ListRow } from '../../../shared/components/ListRow';
+import { Screen } from '../../../shared/components/Screen';
+import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { openSheet } from '../../../shared/overlays';
+import { space } from '../../../shared/theme';
+import { useToday } from '../../../storage';
+import { CycleCard } from '../components/CycleCard';
+import { FastingNotices } from '../components/FastingNotices';
+import { GentleCard } from '../components/GentleCard';
+import { RecentFasts } from '../components/RecentFasts';
+import { Tracker } from '../components/Tracker';
+import { WeekCard } from '../components/WeekCard';
+import { planName } from '../wording';
+
+const openPlan = () => openSheet(require('../components/PlanSheet').PlanSheet);
+
+export function FastingScreen({ navigation }) {
+  const { t } = useTranslation('fasting');
+  const gentle = useToday((today) => today.gentle);
+  const plan = useToday((today) => today.plan);
+  const chosen = useToday((today) => today.settingsPlan.type);
+
+  if (gentle)
+    return (
+      <Screen tab title={t('title')} eyebrow={t('gentle.eyebrow')}>
+        <GentleCard />
+        <FastingNotices />
+        <RecentFasts />
+      </Screen>
+    );
+  return (
+    <Screen
+      tab
+      title={t('title')}
+      eyebrow={plan === chosen ? planName(plan) : t('plan.eased', { plan })}
+      action={<IconButton icon={SlidersHorizontal} label={t('plan.change')} onPress={openPlan} />}
+    >
+      <Tracker />
+      <FastingNotices />
+      <WeekCard />
+      <CycleCard />
+      <RecentFasts />
+      <SectionTitle title={t('links.title')} style={{ marginTop: space.sm }} />
+      <ListCard>
+        <ListRow
+          icon={SlidersHorizontal}
+          title={t('plan.title')}
+          detail={planName(chosen)}
+          onPress={openPlan}
+        />
+        <ListRow
+          icon={Bell}
+          color="caution"
+          title={t('links.reminders')}
+          detail={t('links.remindersDetail')}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+        <ListRow
+          icon={LayoutGrid}
+          color="water"
+          title={t('links.widget')}
+          detail={t('links.widgetDetail')}
+          onPress={() => navigation.navigate('WidgetGuide')}
+        />
+      </ListCard>
+    </Screen>
+  );
+}
