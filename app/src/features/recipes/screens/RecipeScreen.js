@@ -1,0 +1,64 @@
+import { ownRecipe, RECIPES } from '@demilune/core/recipes';
+import { useNavigation } from '@react-navigation/native';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Loaded } from '../../../shared/components/Loaded';
+import { Screen } from '../../../shared/components/Screen';
+import { openSheet, showProblem, showUndo } from '../../../shared/overlays';
+import { log, useRecords } from '../../../storage';
+import { saveMeal } from '../../meals';
+import { FavouriteButton } from '../components/FavouriteButton';
+import { LogRecipeSheet } from '../components/LogRecipeSheet';
+import { RecipeDetails } from '../components/RecipeDetails';
+
+async function logAsMeal(recipe) {
+  const meal = await openSheet(LogRecipeSheet, { recipe });
+  if (meal) await saveMeal({ ...meal, source: 'recipe' });
+}
+
+function RecipePage({ recipe, children }) {
+  const { t } = useTranslation('recipes');
+  return (
+    <Screen
+      action={<FavouriteButton recipeId={recipe.id} />}
+      footer={
+        <Button label={t('log.open')} onPress={() => void logAsMeal(recipe).catch(showProblem)} />
+      }
+    >
+      <RecipeDetails recipe={recipe} />
+      {children}
+    </Screen>
+  );
+}
+
+function OwnRecipePage({ recipeId, date }) {
+  const { t } = useTranslation('recipes');
+  const navigation = useNavigation();
+  const saved = useRecords('recipes', date && { from: date, to: date });
+  const record = saved.records.find(({ id }) => id === recipeId);
+
+  async function remove() {
+    await log.remove('recipes', record);
+    navigation.goBack();
+    showUndo(t('recipe.deleted'), () => log.restore('recipes', record));
+  }
+
+  return record ? (
+    <RecipePage recipe={ownRecipe(record)}>
+      <Button kind="quiet" label={t('recipe.delete')} onPress={remove} />
+    </RecipePage>
+  ) : (
+    <Screen>
+      <Loaded from={saved}>
+        <EmptyState icon={CookingPot} title={t('recipe.gone.title')} body={t('recipe.gone.body')} />
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function RecipeScreen({ route: { params } }) {
+  const recipe = RECIPES.find(({ id }) => id === params.recipeId);
+  return recipe ? <RecipePage recipe={recipe} /> : <OwnRecipePage {...params} />;
+}
