@@ -2,18 +2,22 @@ export const cameraCopy = {
   takePhoto: 'Take photo',
   library: 'Photo library',
   torch: 'Torch',
+  closeUp: 'Close-up',
   preparing: 'Getting your photo ready',
   yourPhoto: 'Your photo',
-  patience: { usual: 'This takes a few seconds.', longer: 'Still on it. Nearly there.' },
+  patience: {
+    usual: 'This takes a few seconds.',
+    longer: 'Still on it. This one is taking a little longer.',
+  },
   offline: {
     meal: 'You’re offline, so a photo can’t be read. You can still take one and add the foods yourself.',
     label: 'You’re offline, so a photo can’t be read. Typing the list works without a connection.',
   },
   denied: {
     title: 'Demilune needs the camera',
-    meal: 'It uses the camera to photograph your meal, and for nothing else. You can pick a photo from your library instead.',
+    meal: 'It uses the camera to photograph your meal, so that the foods in it can be named. You can pick a photo from your library instead.',
     label:
-      'It uses the camera to read the ingredient list, and for nothing else. You can pick a photo from your library instead.',
+      'It uses the camera to read the ingredient list on a pack. You can pick a photo from your library instead.',
     allow: 'Allow camera',
     settings: 'Open Settings',
   },

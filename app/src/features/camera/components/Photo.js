@@ -4,28 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles, useTheme } from '../../../shared/theme';
 import { usePhotoUri } from '../../../storage';
 
-/** One of her photos, `{ photoId, photoKey }`, sized by `style`. With no `label` it is decoration. */
-export function Photo({ photo, label, fit = 'cover', fullSize, style }) {
+/**
+ * One of her photos, `{ photoId, photoKey }`, sized by `style`. With no `label` it is decoration.
+ * A `whole` one is neither cropped nor downscaled, and a blurred copy fills the room around it.
+ */
+export function Photo({ photo, label, whole, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const uri = usePhotoUri(photo);
   const spoken = label ? { accessible: true, role: 'img', 'aria-label': label } : {};
+  const layer = {
+    source: { uri },
+    recyclingKey: uri,
+    accessibilityLabel: '',
+    // A copy in the disk cache would outlive a photo that she deletes.
+    cachePolicy: 'memory',
+    style: StyleSheet.absoluteFill,
+  };
   return (
     <View style={[styles.place, style]} {...spoken}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          accessibilityLabel=""
-          contentFit={fit}
-          allowDownscaling={!fullSize}
-          // A copy in the disk cache would outlive a photo that she deletes.
-          cachePolicy="memory"
-          recyclingKey={uri}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <ImageIcon size={20} color={colors.faint} />
-      )}
+      {!uri && <ImageIcon size={20} color={colors.faint} />}
+      {uri && <Image {...layer} blurRadius={whole ? 32 : 0} />}
+      {uri && whole && <Image {...layer} contentFit="contain" allowDownscaling={false} />}
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function PhotoProgress({ photo, message, onCancel }) {
       footer={<Button kind="secondary" label={t('actions.cancel')} onPress={onCancel} />}
     >
       <View style={styles.stage}>
-        <Photo photo={photo} label={t('yourPhoto')} style={StyleSheet.absoluteFill} />
+        <Photo whole photo={photo} label={t('yourPhoto')} style={StyleSheet.absoluteFill} />
         <Beam color={colors.accent} />
         <Card role="status" aria-live="polite" style={styles.status}>
           <Row gap="gap">

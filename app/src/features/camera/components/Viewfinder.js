@@ -1,6 +1,9 @@
 import { CameraView } from 'expo-camera';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
 import { radius, space, themedStyles, useTheme, wash } from '../../../shared/theme';
 
@@ -11,7 +14,7 @@ const CORNERS = [
   { bottom: 0, left: 0 },
 ].map((place, turns) => ({ ...place, transform: [{ rotate: `${turns * 90}deg` }] }));
 
-/** The live picture, under a guide frame and a hint. */
+/** The live picture, under a guide frame and a hint. Close-up is for print too small to focus on. */
 export function Viewfinder({ camera, hint, busy }) {
   const { t } = useTranslation('camera');
   const styles = useStyles();
@@ -24,9 +27,27 @@ export function Viewfinder({ camera, hint, busy }) {
           <View key={turns} style={[styles.corner, corner]} />
         ))}
         {busy && <ActivityIndicator aria-hidden size="large" color={colors.onScrim} />}
+        {camera.ready && (
+          <IconButton
+            plain
+            icon={camera.zoomed ? ZoomOut : ZoomIn}
+            label={t('closeUp')}
+            role="switch"
+            aria-checked={camera.zoomed}
+            color="onScrim"
+            onPress={camera.toggleZoom}
+            style={styles.closeUp}
+          />
+        )}
       </View>
       <View style={styles.hint}>
-        <Text variant="smallStrong" color="onScrim" align="center" aria-live="polite">
+        <Text
+          variant="smallStrong"
+          color="onScrim"
+          align="center"
+          mostGrowth={1.5}
+          aria-live="polite"
+        >
           {busy ? t('preparing') : hint}
         </Text>
       </View>
@@ -46,7 +67,20 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.scrim,
     overflow: 'hidden',
   },
-  guide: { flexGrow: 1, minHeight: 100, justifyContent: 'center' },
+  guide: {
+    flexGrow: 1,
+    minHeight: 100,
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    // Dims all that is outside the frame, so that its corners show against a white label.
+    boxShadow: `0 0 0 400px ${wash(colors.scrim, 0.45)}`,
+  },
+  closeUp: {
+    position: 'absolute',
+    bottom: space.sm,
+    alignSelf: 'center',
+    backgroundColor: wash(colors.scrim, 0.6),
+  },
   corner: {
     position: 'absolute',
     width: 40,

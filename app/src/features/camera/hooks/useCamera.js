@@ -2,10 +2,14 @@ import { Problem } from '@demilune/core/problems';
 import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { onForeground } from '../../../services/network';
 
+// About twice as close. Zoom is a share of the camera's range: a power on iOS, a fraction elsewhere.
+const CLOSE_UP = Platform.select({ ios: 0.14, default: 0.22 });
+
 /**
- * The camera's permission, torch and shutter. It asks only once it is `wanted`, and is `running`
+ * The camera's permission, torch, zoom and shutter. It asks only once it is `wanted`, and is `running`
  * only while its screen is in front. `view` holds the props for a CameraView.
  */
 export function useCamera(wanted) {
@@ -13,6 +17,7 @@ export function useCamera(wanted) {
   const [permission, ask, recheck] = useCameraPermissions({ get: false });
   const [phase, setPhase] = useState('starting');
   const [torch, setTorch] = useState(false);
+  const [zoomed, setZoomed] = useState(false);
   const view = useRef(null);
 
   useEffect(() => {
@@ -44,13 +49,17 @@ export function useCamera(wanted) {
     running: focused && Boolean(permission?.granted),
     ready: phase === 'ready',
     torch,
+    zoomed,
     ask,
     shoot,
     restart: () => setPhase('starting'),
     toggleTorch: () => setTorch(!torch),
+    toggleZoom: () => setZoomed(!zoomed),
     view: {
       ref: attach,
       enableTorch: torch,
+      zoom: zoomed ? CLOSE_UP : 0,
+      responsiveOrientationWhenOrientationLocked: true,
       onCameraReady: () => setPhase((was) => (was === 'broken' ? was : 'ready')),
       onMountError: () => setPhase('broken'),
     },

@@ -31,9 +31,9 @@ function Finding({ ingredient, category, risk, reason, code, place, source }) {
     <Card accessible role="listitem" style={styles.card}>
       <Row gap="gap" align="flex-start">
         <IconTile icon={CATEGORY_ICONS[category]} color={color} size={40} />
-        <Stack fill gap="xs">
+        <Stack fill style={styles.words}>
           <Row spread wrap gap="xs">
-            <Text variant="heading">{ingredient}</Text>
+            <Text variant="strong">{ingredient}</Text>
             <Badge label={t(`risks.${risk}`)} color={color} />
           </Row>
           <Text variant="eyebrow">
@@ -53,4 +53,4 @@ function Finding({ ingredient, category, risk, reason, code, place, source }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 14 } });
+const styles = StyleSheet.create({ card: { padding: 14 }, words: { gap: 2 } });

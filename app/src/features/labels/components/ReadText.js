@@ -17,7 +17,7 @@ export function ReadText({ text, findings }) {
         {highlight(flowing, findings).map((run, place) => {
           const color = RISK_COLORS[run.risk];
           if (!color) return run.text;
-          const mark = { backgroundColor: wash(colors[color]) };
+          const mark = { backgroundColor: wash(colors[color]), borderRadius: 6 };
           return (
             <Text key={place} variant="strong" color={color} style={[AIRY, mark]}>
               {`\u202F${run.text}\u202F`}

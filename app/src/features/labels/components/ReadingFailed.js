@@ -37,7 +37,7 @@ export function ReadingFailed({ photo, problem, onRetry, onRetake, onType }) {
         <Button key={way.label} kind={KINDS[rank]} small={KINDS[rank] === 'quiet'} {...way} />
       ))}
     >
-      <Photo photo={photo} label={t('labelPhoto')} style={styles.photo} />
+      <Photo whole photo={photo} label={t('labelPhoto')} style={styles.photo} />
       <Stack gap="xs" role="alert" style={styles.words}>
         <Text variant="title" align="center">
           {t([`failed.titles.${problem.kind}`, 'failed.titles.other'])}

@@ -44,7 +44,7 @@ export function ScanRow({ scan, picked, onPress }) {
             {t(`verdicts.${verdict}`)}
           </Text>
           <Text variant="small" color="secondary">
-            {scan.complete ? counts.join(' · ') : t('readings.partial')}
+            {scan.complete && scan.verdict ? counts.join(' · ') : t('incomplete')}
           </Text>
         </Stack>
         {picking && <Tick size={24} color={picked ? colors.accent : colors.faint} />}

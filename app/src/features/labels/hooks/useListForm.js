@@ -19,7 +19,9 @@ const schema = z.object({
 
 function judgeDraft({ text, complete }) {
   const { data = '', error } = fittingText.safeParse(text);
-  return { judged: judgeScan({ text: data, complete }), lengthIssue: error?.issues[0] };
+  const judged = judgeScan({ text: data, complete });
+  const breaksOff = complete && judged.reading === 'partial';
+  return { judged, breaksOff, lengthIssue: error?.issues[0] };
 }
 
 const saveList = (list, { scan, photo }) =>

@@ -87,7 +87,7 @@ function Tally({ scan, findings }) {
       ))}
       {(!scan.complete || findings.length === 0) && (
         <ColumnText variant="small" color="secondary">
-          {t(scan.complete ? 'compare.none' : 'readings.partial')}
+          {t(scan.complete ? 'compare.none' : 'incomplete')}
         </ColumnText>
       )}
     </Card>

@@ -67,8 +67,7 @@ export function LabelPhotoScreen({ route }) {
               <Photo
                 photo={route.params.photo}
                 label={t('labelPhoto')}
-                fit="contain"
-                fullSize
+                whole
                 style={styles.photo}
               />
             </Animated.View>
@@ -82,5 +81,5 @@ export function LabelPhotoScreen({ route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, overflow: 'hidden' },
-  photo: { flex: 1, backgroundColor: 'transparent', pointerEvents: 'none' },
+  photo: { flex: 1, pointerEvents: 'none' },
 });

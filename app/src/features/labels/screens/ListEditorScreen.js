@@ -7,7 +7,7 @@ import { Card } from '../../../shared/components/Card';
 import { FormField } from '../../../shared/components/FormField';
 import { IconTile } from '../../../shared/components/IconTile';
 import { ListCard } from '../../../shared/components/ListRow';
-import { ProblemNotice } from '../../../shared/components/Notice';
+import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { Stack } from '../../../shared/components/Stack';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
@@ -31,6 +31,8 @@ export function ListEditorScreen({ navigation, route }) {
   const list = useListForm({ scan, photo });
   const { form, judged, saved } = list;
   const shownPhoto = photoOf(scan ?? photo ?? {});
+  const summary = judged.verdict || judged.reading === 'foreign' ? judged.summary : null;
+  const remark = list.breaksOff ? t('editor.breaksOff') : summary;
 
   usePreventRemove(list.edited && !saved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
@@ -59,7 +61,7 @@ export function ListEditorScreen({ navigation, route }) {
         placeholder={t('editor.example')}
         hint={t('editor.hint')}
         multiline
-        rows={7}
+        rows={6}
         autoFocus={!hasPhoto(shownPhoto) && !scan}
         autoCorrect={false}
         {...(list.lengthIssue && { error: issueMessage(list.lengthIssue) })}
@@ -83,7 +85,7 @@ export function ListEditorScreen({ navigation, route }) {
           <Photo photo={shownPhoto} style={styles.photo} />
         </Touchable>
       )}
-      {(judged.verdict || judged.reading === 'foreign') && <Text>{judged.summary}</Text>}
+      {remark && <Notice color={VERDICT_LOOKS[verdictOf(judged)].color} text={remark} />}
       <Findings findings={judged.findings} />
       {judged.verdict && <AllergenNote />}
     </Screen>

@@ -1,4 +1,4 @@
-import Columns2 from 'lucide-react-native/icons/columns-2';
+import Scale from 'lucide-react-native/icons/scale';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -34,7 +34,7 @@ export function ScanHistoryScreen({ navigation, route }) {
 
   const compareButton = (
     <IconButton
-      icon={picks ? X : Columns2}
+      icon={picks ? X : Scale}
       label={t(picks ? 'actions.cancel' : 'compare.title')}
       onPress={() => setPicks(picks ? undefined : [])}
     />
@@ -46,7 +46,7 @@ export function ScanHistoryScreen({ navigation, route }) {
       scrolls={false}
       title={t(picks ? 'compare.title' : 'history.title')}
       action={stored > 1 && !compareWith && compareButton}
-      footer={picks && <Notice role="status" icon={Columns2} text={prompt} />}
+      footer={picks && <Notice role="status" icon={Scale} text={prompt} />}
     >
       <Loaded from={history.recent}>
         {stored === 0 ? (

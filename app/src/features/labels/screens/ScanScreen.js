@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
-import Columns2 from 'lucide-react-native/icons/columns-2';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Scale from 'lucide-react-native/icons/scale';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
@@ -25,6 +25,7 @@ export function ScanScreen({ navigation, route }) {
   const { t } = useTranslation('labels');
   const { scan, judged, gone } = useScan(route.params.scan);
   const hasAnother = useRecords('scans', { latest: 2 }).records.length === 2;
+  const isWhole = judged.reading === 'complete';
   const focused = useIsFocused();
   const edit = () => navigation.navigate('ListEditor', { scan, fromResult: true });
 
@@ -33,21 +34,27 @@ export function ScanScreen({ navigation, route }) {
   }, [gone, focused, navigation]);
 
   const footer = (
-    <Button
-      icon={ScanText}
-      label={t('result.again')}
-      onPress={() => navigation.popTo('LabelCamera', {})}
-    />
+    <Row wrap>
+      {hasAnother && (
+        <Action
+          icon={Scale}
+          label={t('compare.title')}
+          onPress={() => navigation.push('ScanHistory', { compareWith: scan })}
+        />
+      )}
+      <Action
+        kind={isWhole ? 'primary' : 'secondary'}
+        icon={ScanText}
+        label={t('result.again')}
+        onPress={() => navigation.popTo('LabelCamera', {})}
+      />
+    </Row>
   );
 
   return (
-    <Screen
-      title={t('title')}
-      action={<HistoryButton />}
-      footer={judged.reading === 'complete' && footer}
-    >
+    <Screen title={t('title')} action={<HistoryButton />} footer={footer}>
       <VerdictCard judged={judged}>
-        {judged.reading !== 'complete' && (
+        {!isWhole && (
           <Row wrap>
             <Action
               kind="primary"
@@ -64,16 +71,13 @@ export function ScanScreen({ navigation, route }) {
       <SectionTitle title={t('result.read')} action={{ label: t('actions.edit'), onPress: edit }} />
       <ReadText text={scan.text} findings={judged.findings} />
       <AllergenNote />
-      <Row wrap>
-        {hasAnother && (
-          <Action
-            icon={Columns2}
-            label={t('compare.title')}
-            onPress={() => navigation.push('ScanHistory', { compareWith: scan })}
-          />
-        )}
-        <Action icon={Trash} label={t('result.delete')} onPress={() => deleteScan(scan)} />
-      </Row>
+      <Button
+        small
+        kind="quiet"
+        icon={Trash}
+        label={t('result.delete')}
+        onPress={() => deleteScan(scan)}
+      />
     </Screen>
   );
 }
