@@ -82,8 +82,11 @@ export function withHalfToggled(draft) {
  */
 export function withPhoto(draft, { photoId, photoKey }, seen) {
   const pictured = { ...draft, photoId, photoKey };
-  if (!seen) return { ...pictured, text: draft.text || draft.note };
   const hers = draft.items.filter((item) => !item.seen);
+  if (!seen) {
+    const source = hers.length < draft.items.length ? 'photo' : 'text';
+    return { ...pictured, source, text: draft.text || draft.note };
+  }
   const fitting = seen.slice(0, MAX_MEAL_ITEMS - hers.length);
   const items = [...fitting.map((item) => ({ ...item, seen: true })), ...hers];
   return { ...withItems(pictured, items), source: 'photo', text: '' };

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { doneFeedback } from '../../services/haptics';
 import { showUndo } from '../../shared/overlays';
 import { log } from '../../storage';
+import { offerToEndFast } from '../fasting';
 
 /** Logs a meal, which is a typed one eaten now unless `fields` say otherwise. */
 export async function saveMeal(fields) {
@@ -13,4 +14,6 @@ export async function saveMeal(fields) {
   showUndo(t('meals:logged', { type: t(`mealTypes.${meal.type}`) }), () =>
     log.remove('meals', meal),
   );
+  // The meal is safe by now, so the screen that saved it need not wait for her answer.
+  offerToEndFast(meal.eatenAt);
 }

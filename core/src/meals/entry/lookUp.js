@@ -1,7 +1,7 @@
 import { itemOf, readMealText, searchFoods } from '../../nutrition/index.js';
 import { isProblem } from '../../problems/index.js';
 import { distinctBy } from '../habits.js';
-import { isDoubtful } from '../items.js';
+import { isDoubtful, scaleItem } from '../items.js';
 
 const wordsOf = (text) =>
   text
@@ -33,10 +33,20 @@ function matchesFor(text, { ownFoods, usuals, usualGrams }) {
 
 /** A bare or half-typed name is a search. More foods, an amount or a strange word make a meal. */
 function mealIn(text, matches, known) {
+  const typed = plainName(text);
+  if (matches.some(({ name }) => plainName(name).startsWith(typed))) return null;
   const { items, unread } = readMealText(text, known);
   const isStrange = (phrase) => !matches.some((item) => leadsTo(phrase, item));
   const saysMore = ([item]) => !isDoubtful(item) || /\p{N}/u.test(text) || unread.some(isStrange);
   return items.length > 1 || (items.length === 1 && saysMore(items)) ? { items, unread } : null;
+}
+
+/** For one food with its amount, such as "220 g rice": brown rice and the rest, at that amount. */
+function otherKindsOf({ items: [item, ...others], unread }, known) {
+  if (others.length > 0 || unread.length > 0 || isDoubtful(item)) return null;
+  return matchesFor(item.name, known)
+    .filter(({ name }) => name !== item.name)
+    .map((other) => scaleItem(other, item.grams));
 }
 
 /**
@@ -47,10 +57,13 @@ export function lookUp(text, { ownFoods, usuals }) {
   const usualGrams = Object.fromEntries(
     usuals.filter(({ foodId }) => foodId).map(({ foodId, grams }) => [foodId, grams]),
   );
-  const matches = matchesFor(text, { ownFoods, usuals, usualGrams });
+  const known = { ownFoods, usuals, usualGrams };
+  const matches = matchesFor(text, known);
   try {
-    const meal = mealIn(text, matches, { ownFoods, usualGrams });
-    return { meal, matches };
+    const meal = mealIn(text, matches, known);
+    if (!meal) return { meal, matches };
+    const wholeDishes = matches.filter((item) => leadsTo(text, item));
+    return { meal, matches: otherKindsOf(meal, known) ?? wholeDishes };
   } catch (problem) {
     if (!isProblem(problem)) throw problem;
     return { problem, matches: [] };

@@ -64,7 +64,7 @@ export function AmountSheet({ item, onSave, close }) {
             portion &&
             t('amount.times', {
               times: formatNumber(grams / portion.grams, 1),
-              label: portion.label,
+              label: portion.label.replace(/^1 /, ''),
             })
           }
           onSubmitEditing={save}

@@ -15,7 +15,8 @@ function MacroRing({ macro, grams, guide }) {
   return (
     <Stack fill gap="xs" align="center">
       <Ring
-        size={84}
+        size={80}
+        thickness={6}
         progress={grams / guide}
         color={MACRO_COLOURS[macro]}
         label={t('log.macro', { macro: name, grams, guide })}
@@ -36,9 +37,9 @@ function MacroRing({ macro, grams, guide }) {
 
 export function DaySummary({ day }) {
   return (
-    <Card glow="calories" gap="sm">
+    <Card gap="sm">
       <DayBudget {...day} eatenKcal={day.eaten.kcal} />
-      <Row style={{ marginTop: space.sm }}>
+      <Row gap="xs" style={{ marginTop: space.sm }}>
         {MACROS.map((macro) => (
           <MacroRing
             key={macro}

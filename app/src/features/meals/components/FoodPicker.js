@@ -35,6 +35,7 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
   const { t } = useTranslation('meals');
   const list = useRef(null);
   const [shelf, setShelf] = useState(SHELVES[0]);
+  const [hasTyped, setHasTyped] = useState(false);
   const choices = useFoodChoices({ text, shelf, mealType });
   const { rows, meal, problem, isSearch } = choices;
   const emptiness = isSearch ? 'search' : shelf;
@@ -43,6 +44,11 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [text]);
 
+  function type(typed) {
+    setHasTyped(true);
+    onType(typed);
+  }
+
   async function pickTypedMeal() {
     if (meal) onPick(meal);
   }
@@ -50,9 +56,10 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
   const otherWays = <OtherWays name={text.trim().slice(0, TEXT_LIMITS.name)} onPick={onPick} />;
   const header = (
     <Stack gap="gap" style={styles.header}>
+      {/* Once she types, the room above the keyboard belongs to the results. */}
+      {!(hasTyped && isSearch) && children}
       {meal && <TypedMeal meal={meal} onAdd={pickTypedMeal} />}
       <ProblemNotice problem={problem} />
-      {children}
       {!isSearch && otherWays}
       {!isSearch && (
         <Segmented
@@ -90,7 +97,7 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
         autoCapitalize="none"
         returnKeyType="done"
         value={text}
-        onChangeText={onType}
+        onChangeText={type}
         onSubmitEditing={() => pickTypedMeal().catch(showProblem)}
         trailing={
           isSearch && (

@@ -12,7 +12,7 @@ import { Text } from '../../../shared/components/Text';
 import { radius, space, useTheme, wash } from '../../../shared/theme';
 import { Photo } from '../../camera/components/Photo';
 import { useShowsKcal } from '../hooks/useShowsKcal';
-import { dotted, kcalOf, namesOf } from '../wording';
+import { dotted, kcalOf, namesOf, weightOf } from '../wording';
 
 // Microsoft's Fluent Emoji (MIT), for a meal that has no photo.
 const ART = {
@@ -62,10 +62,13 @@ export function MealSection({ date, type, meals }) {
         <ListRow
           key={meal.id}
           leading={<Thumbnail meal={meal} />}
-          title={namesOf(meal.items)}
+          title={meal.items[0].name}
           detail={dotted(
             clockOfStamp(meal.eatenAt),
             showsKcal && meals.length > 1 && kcalOf(meal.items),
+            meal.items.length > 1
+              ? t('log.with', { names: namesOf(meal.items.slice(1)) })
+              : weightOf(meal.items),
           )}
           onPress={() => navigation.navigate('EditMeal', { meal })}
         />

@@ -8,6 +8,7 @@ import { formatNumber } from '../../../shared/copy';
 import { useToday } from '../../../storage';
 import { useDay } from '../hooks/useDay';
 import { useShowsKcal } from '../hooks/useShowsKcal';
+import { Captioned } from './Captioned';
 
 /** A draft's calories, and what they leave of its day while they leave anything. */
 export function MealTotal({ draft: { id, items, source, eatenAt } }) {
@@ -29,11 +30,11 @@ export function MealTotal({ draft: { id, items, source, eatenAt } }) {
         <Figure value={formatNumber(kcal)} unit={t('kcal')} />
       </Row>
       {day?.remaining >= kcal && (
-        <Text variant="small" color="secondary">
-          {t(isToday ? 'review.leavesToday' : 'review.leavesThatDay', {
-            kcal: day.remaining - kcal,
-          })}
-        </Text>
+        <Captioned
+          caption={t('review.leaves')}
+          value={formatNumber(day.remaining - kcal)}
+          after={t(isToday ? 'review.today' : 'review.thatDay')}
+        />
       )}
     </Row>
   );

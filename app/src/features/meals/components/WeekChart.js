@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../../shared/components/BarChart';
 import { Card } from '../../../shared/components/Card';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { Text } from '../../../shared/components/Text';
 import { formatLongDate, formatShortDate, weekdayInitial } from '../../../shared/copy';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { Captioned } from './Captioned';
@@ -26,17 +27,23 @@ export function WeekChart({ days, average, shown, budget, today }) {
           <Captioned caption={t('log.average')} value={t('kcalFigure', { kcal: average })} />
         )}
       </SectionTitle>
-      <BarChart
-        color="calories"
-        goal={showsKcal ? budget : 0}
-        bars={days.map(({ date, kcal }) => ({
-          key: date,
-          label: weekdayInitial(date),
-          value: kcal,
-          spoken: `${formatLongDate(date)}: ${spoken(kcal)}`,
-          dimmed: date !== shown,
-        }))}
-      />
+      {average === null ? (
+        <Text variant="small" color="secondary">
+          {t('log.noWeek')}
+        </Text>
+      ) : (
+        <BarChart
+          color="calories"
+          goal={showsKcal ? budget : 0}
+          bars={days.map(({ date, kcal }) => ({
+            key: date,
+            label: weekdayInitial(date),
+            value: kcal,
+            spoken: `${formatLongDate(date)}: ${spoken(kcal)}`,
+            dimmed: date !== shown,
+          }))}
+        />
+      )}
     </Card>
   );
 }

@@ -4,5 +4,5 @@ import { t } from 'i18next';
 export function dayMark(date, shown, meals) {
   if (date === shown) return { look: 'filled', color: 'accent', spoken: t('meals:log.shown') };
   if (!meals.some((meal) => meal.date === date)) return undefined;
-  return { look: 'washed', color: 'calories', spoken: t('meals:log.hasMeals') };
+  return { look: 'washed', color: 'accent', spoken: t('meals:log.hasMeals') };
 }

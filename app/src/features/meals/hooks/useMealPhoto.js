@@ -18,14 +18,15 @@ export function useMealPhoto(draft) {
   async function analysePastLimit(photo) {
     const outcome = await analyse(photo, data);
     // Another phone may have spent her last use without this one knowing.
-    const mayGoOn =
-      isProblem(outcome.problem, 'freeLimit', 'fairUse') &&
-      (await askToUseAi({ purpose: 'meal' })) === 'granted';
+    if (!isProblem(outcome.problem, 'freeLimit', 'fairUse')) return outcome;
+    setReading({ photo, atLimit: true });
+    const mayGoOn = (await askToUseAi({ purpose: 'meal' })) === 'granted';
+    setReading({ photo });
     return mayGoOn ? analyse({ ...photo, photoKey: outcome.photoKey }, data) : outcome;
   }
 
   async function read(photo) {
-    setReading(photo);
+    setReading({ photo });
     const { photoKey, result, problem, cancelled } = await analysePastLimit(photo);
     if (cancelled) return setReading(null);
 

@@ -44,8 +44,10 @@ export function MealCameraScreen({ navigation, route: { params } }) {
       </Screen>
     );
   }
+  // The progress screen takes over the back button, which the Paywall on top of it would need.
+  if (reading?.atLimit) return <Screen bare />;
   if (reading) {
-    return <PhotoProgress photo={reading} message={t('camera.reading')} onCancel={cancel} />;
+    return <PhotoProgress photo={reading.photo} message={t('camera.reading')} onCancel={cancel} />;
   }
   return (
     <PhotoCapture

@@ -22,6 +22,7 @@ function NewMeal({ navigation, params }) {
   const { t } = useTranslation('meals');
   const [draft, change] = useDraft(() => params.draft ?? draftToWorkOn(params), keepDraft);
   const [resumedId] = useState(!params.fromPhoto && isBegun(draft) && draft.id);
+  const isPhotoUnread = draft.photoId && draft.source !== 'photo' && draft.items.length === 0;
 
   async function save() {
     await saveMeal(mealOf(draft));
@@ -59,9 +60,7 @@ function NewMeal({ navigation, params }) {
           />
         </Notice>
       )}
-      {draft.photoId && draft.items.length === 0 && (
-        <UnreadPhoto draft={draft} change={change} failure={params.failure} />
-      )}
+      {isPhotoUnread && <UnreadPhoto draft={draft} change={change} failure={params.failure} />}
     </MealEditor>
   );
 }

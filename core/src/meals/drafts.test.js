@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkRecord, MAX_MEAL_ITEMS } from '../records/index.js';
+import { aMeal } from '../testing/index.js';
+import {
+  isBegun,
+  mealOf,
+  newDraft,
+  typeOf,
+  withHalfToggled,
+  withPhoto,
+  withPicked,
+  withReplaced,
+  withRestored,
+  withSpoonful,
+} from './index.js';
+import { anItem, namesIn } from './testing/items.js';
+
+const blank = newDraft({ id: 'meal', now: Date.parse('2027-01-07T12:00Z') });
+const [rice, salmon, tea] = [anItem('Rice', 155), anItem('Salmon', 120), anItem('Tea', 1)];
+const holding = (...items) => withPicked(blank, { items }, {});
+
+test('the type follows the time until she picks one', () => {
+  const early = { ...blank, eatenAt: '2027-01-07T08:00:00+09:00' };
+  assert.equal(typeOf(early), 'breakfast');
+  assert.equal(typeOf({ ...early, type: 'snack' }), 'snack');
+});
+
+test('half never goes below a gram, and can be taken back until the next edit', () => {
+  const half = withHalfToggled(holding(rice, tea));
+  assert.deepEqual(
+    half.items.map(({ grams }) => grams),
+    [77.5, 1],
+  );
+  assert.deepEqual(withHalfToggled(half).items, [rice, tea]);
+  assert.equal(withReplaced(half, 1, []).whole, undefined);
+});
+
+test('an item is swapped, removed and restored in its place', () => {
+  const draft = holding(rice, salmon);
+  assert.deepEqual(withPicked(draft, { items: [tea] }, { at: 0 }).items, [tea, salmon]);
+  for (const [at, item] of draft.items.entries())
+    assert.deepEqual(withRestored(withReplaced(draft, at, []), at, item).items, draft.items);
+});
+
+test('unread words stay until she has looked them up', () => {
+  const typed = withPicked(blank, { items: [rice], unread: ['zorb', 'blax'] }, {});
+  assert.deepEqual(withPicked(typed, { items: [tea] }, {}).unread, ['zorb', 'blax']);
+  assert.deepEqual(withPicked(typed, { items: [tea] }, { phrase: 'zorb' }).unread, ['blax']);
+});
+
+test('a second spoonful joins the first', () => {
+  const oil = anItem('Oil', 5, { foodId: 'oil' });
+  const { items } = withSpoonful(withSpoonful(holding(rice), oil), oil);
+  assert.deepEqual(
+    items.map(({ grams }) => grams),
+    [155, 10],
+  );
+});
+
+test('a full meal refuses one more food by name', () => {
+  const full = holding(...Array(MAX_MEAL_ITEMS).fill(rice));
+  assert.throws(() => withPicked(full, { items: [tea] }, {}), { kind: 'tooManyItems' });
+});
+
+test('a new photo replaces what the last one showed, keeps her own foods, and can be stored', () => {
+  const first = withPhoto(holding(tea), { photoId: 'a', photoKey: 'key' }, [rice]);
+  const meal = mealOf(withPhoto(first, { photoId: 'b' }, [salmon]));
+  assert.deepEqual(namesIn(meal.items), ['Salmon', 'Tea']);
+  assert.deepEqual([meal.source, meal.photoId, meal.photoKey], ['photo', 'b', undefined]);
+  assert.ifError(checkRecord('meals', aMeal(meal.eatenAt, 0, meal)).error);
+});
+
+test('a photo that was not read is kept, and her note starts the typing', () => {
+  const noted = { ...blank, note: 'pho', source: 'photo' };
+  const draft = withPhoto(noted, { photoId: 'a' });
+  assert.deepEqual(
+    [draft.photoId, draft.note, draft.text, draft.source],
+    ['a', 'pho', 'pho', 'text'],
+  );
+  assert.deepEqual([null, noted, draft].map(isBegun), [false, false, true]);
+});

@@ -1,0 +1,11 @@
+export const anItem = (name, grams, fields) => ({
+  name,
+  grams,
+  kcal: Math.round(grams * 1.37),
+  proteinG: 4.1,
+  carbsG: 42.3,
+  fatG: 0.5,
+  ...fields,
+});
+
+export const namesIn = (items) => items.map(({ name }) => name);
