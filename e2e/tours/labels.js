@@ -45,6 +45,12 @@ test('The camera, and readings that fail', async ({ app, page, context }) => {
   await app.shot('labels-failed');
 
   await app.button('Retake photo').click();
+  await page.unroute('**/analyzeLabel');
+  await app.choosePhoto('no-food.jpg');
+  await expect(app.text('No ingredient list found')).toBeVisible({ timeout: 25_000 });
+  await app.shot('labels-no-list');
+
+  await app.button('Retake photo').click();
   await app.goOffline();
   await app.shot('labels-camera-offline');
 });
@@ -72,11 +78,15 @@ test('Results', async ({ app, page }) => {
   await app.button('Delete scan').scrollIntoViewIfNeeded();
   await app.shot('labels-result-end');
   await app.button('View photo').click();
+  await app.button('Zoom in').click();
   await app.shot('labels-photo');
   await app.button('Close').click();
   await app.button('Back').click();
   await row(page, 'Wholegrain oats').click();
   await app.shot('labels-result-friendly');
+  await app.button('Back').click();
+  await row(page, 'Brioche').click();
+  await app.shot('labels-result-foreign');
   await app.button('Back').click();
   await row(page, 'Wholemeal').click();
   await app.shot('labels-result-partial');

@@ -19,10 +19,13 @@ export const labelCopy = {
   incomplete: 'Not read in full',
   risks: { low: 'Low', medium: 'Medium', high: 'High' },
   categories: { hidden_sugar: 'Hidden sugar', additive: 'Additive' },
-  place_ordinal_one: '{{count}}st on the list',
-  place_ordinal_two: '{{count}}nd on the list',
-  place_ordinal_few: '{{count}}rd on the list',
-  place_ordinal_other: '{{count}}th on the list',
+  // Spelt out, because i18next's ordinals need Intl.PluralRules, which Hermes lacks.
+  places: {
+    1: '1st on the list',
+    2: '2nd on the list',
+    3: '3rd on the list',
+    later: 'No. {{place}} on the list',
+  },
   source: 'Source: {{source}}',
   failed: {
     titles: {

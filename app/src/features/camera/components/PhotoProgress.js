@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +27,7 @@ export function PhotoProgress({ photo, message, onCancel }) {
   const { t } = useTranslation('camera');
   const { colors } = useTheme();
   const [long, setLong] = useState(false);
-  useBackButton(onCancel);
+  useBackButton(onCancel, useIsFocused());
   useEffect(() => {
     const timer = setTimeout(() => setLong(true), FEELS_LONG_MS);
     return () => clearTimeout(timer);

@@ -26,7 +26,7 @@ export function Findings({ findings }) {
 function Finding({ ingredient, category, risk, reason, code, place, source }) {
   const { t } = useTranslation('labels');
   const color = RISK_COLORS[risk];
-  const detail = category === 'additive' ? code : t('place', { count: place, ordinal: true });
+  const detail = category === 'additive' ? code : t([`places.${place}`, 'places.later'], { place });
   return (
     <Card accessible role="listitem" style={styles.card}>
       <Row gap="gap" align="flex-start">

@@ -1,0 +1,104 @@
+import { Problem } from '@demilune/core/problems';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { renderApp } from '../../../testing/renderApp';
+import { callFunction } from '../../services/functions';
+import { log } from '../../storage';
+import { LISTS } from './testing/scans';
+
+const mockPhone = { permission: null, photos: new Set() };
+
+jest.mock('../../services/functions');
+jest.mock('expo-camera', () => ({
+  useCameraPermissions: require('expo').createPermissionHook({
+    requestMethod: async () => mockPhone.permission,
+  }),
+  CameraView: class extends require('react').Component {
+    componentDidMount = () => this.props.onCameraReady();
+    takePictureAsync = async () => ({ uri: 'file:///cache/shot.jpg' });
+    render = () => null;
+  },
+}));
+jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('../camera/images', () => ({
+  openImage: async () => ({ width: 3000, height: 4000, release() {} }),
+  writeJpeg: async () => ({ uri: 'file:///cache/small.jpg', bytes: 400_000 }),
+  dropTemporary() {},
+}));
+jest.mock('../../storage/photos/photoFiles', () => ({
+  photoFiles: () => ({
+    keep: async (name) => mockPhone.photos.add(name),
+    uriOf: async (name) => (mockPhone.photos.has(name) ? `file:///${name}.jpg` : undefined),
+    remove: async (name) => mockPhone.photos.delete(name),
+  }),
+}));
+
+const analyzeLabel = jest.fn();
+const press = async (name) =>
+  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const heading = (name) => screen.findByRole('heading', { name });
+
+async function openScanner(permission = { granted: true }) {
+  Object.assign(mockPhone, { permission, photos: new Set() });
+  analyzeLabel.mockReset();
+  callFunction.mockImplementation(async (name, data) => {
+    if (name === 'analyzeLabel') return analyzeLabel(data);
+    throw new Problem('offline');
+  });
+  const media = { put: async (_, { photoId }) => photoId, remove: async () => {} };
+  await renderApp({ profile: { aiConsent: true }, ports: { media } });
+  await press('Quick add');
+  await press('Ingredient scan');
+}
+
+it('replaces a partly read scan with its retake, and keeps its name', async () => {
+  await openScanner();
+  analyzeLabel
+    .mockResolvedValueOnce({ text: LISTS.crackers, complete: false })
+    .mockResolvedValueOnce({ text: LISTS.granola, complete: true });
+
+  await press('Take photo');
+  await heading('No verdict yet');
+  await press('Name this product');
+  await act(() => fireEvent.changeText(screen.getByLabelText('Product name'), 'Oat crunch'));
+  await press('Save');
+  await press('Retake photo');
+  await press('Take photo');
+
+  await heading('Choose with caution');
+  expect(screen.getByText('Hidden sugar · 2nd on the list')).toBeOnTheScreen();
+  expect(await log.read('scans')).toMatchObject([{ name: 'Oat crunch', verdict: 'caution' }]);
+  await press('View photo');
+  await press('Zoom in');
+});
+
+it('tries a failed reading again as the same request, and drops a photo with no list', async () => {
+  await openScanner();
+  analyzeLabel
+    .mockRejectedValueOnce(new Problem('tooSlow'))
+    .mockRejectedValueOnce(new Problem('noList'));
+
+  await press('Take photo');
+  await press('Try again');
+  await screen.findByText('No ingredient list found');
+  const [[first], [second]] = analyzeLabel.mock.calls;
+  expect(second).toEqual(first);
+  expect(mockPhone.photos.size).toBe(1);
+
+  await press('Back');
+  await waitFor(() => expect(mockPhone.photos.size).toBe(0));
+  expect(await log.read('scans')).toEqual([]);
+});
+
+it('offers Settings and typing once the phone will no longer ask for the camera', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openScanner({ granted: false, canAskAgain: false });
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await press('Type the list');
+  await act(() => fireEvent.changeText(screen.getByLabelText('Ingredients'), LISTS.muesli));
+  await press('Save');
+  await heading('Ingredient-friendly');
+  expect(analyzeLabel).not.toHaveBeenCalled();
+});
