@@ -36,7 +36,7 @@ export const MEAL_LINES = {
   ],
   lowDayFilled: () => [
     'This makes the most of what’s left of your low day.',
-    'Low days still need feeding. This rounds yours off nicely.',
+    'A low day is still a day to eat. This rounds yours off nicely.',
   ],
   closing: () => [
     'Quick to make, so you can enjoy it before your window closes.',

@@ -43,7 +43,7 @@ export const recipeCopy = {
     fewer: 'Fewer servings',
     more: 'More servings',
     pantry: 'Pantry',
-    seasoning: 'Add salt and pepper to taste. Weights are before cooking unless a line says so.',
+    seasoning: 'Weights are before cooking unless a line says so. Salt and pepper aren’t listed.',
     method: 'Method',
     byAi: 'Drafted by AI, so the figures are estimates. Check packets if you have an allergy.',
     notHerDiet: 'This has something that you said you don’t eat.',

@@ -1,7 +1,7 @@
 export const SNACKS = [
   {
-    id: 'apple-cinnamon-peanut-dip',
-    title: 'Apple with cinnamon peanut dip',
+    id: 'apple-peanut-dip',
+    title: 'Apple with peanut dip',
     blurb: 'Yogurt turns one spoon of peanut butter into a whole bowlful.',
     minutes: 3,
     art: ['apple', 'peanuts'],

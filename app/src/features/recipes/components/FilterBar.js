@@ -10,11 +10,9 @@ const KCAL_STEPS = [250, 400];
 export function FilterBar({ filters, onChange }) {
   const { t } = useTranslation('recipes');
   const countsKcal = useToday((today) => !today.profile.hideNumbers && !today.gentle);
-  const byKcal = [
-    ['fits', true, t('filters.fits')],
-    ...KCAL_STEPS.map((kcal) => ['underKcal', kcal, t('filters.under', { kcal })]),
-  ];
+  const byKcal = KCAL_STEPS.map((kcal) => ['underKcal', kcal, t('filters.under', { kcal })]);
   const choices = [
+    ...(countsKcal ? [['fits', true, t('filters.fits')]] : []),
     ...MEAL_TYPES.map((type) => ['mealType', type, t(`mealTypes.${type}`)]),
     ...(countsKcal ? byKcal : []),
     ['favourites', true, t('filters.favourites')],

@@ -23,7 +23,7 @@ export function RecipeArt({ art: [dish, garnish], height }) {
       end={{ x: 0.8, y: 0 }}
       style={[styles.centre, { height }]}
     >
-      <View>
+      <View style={{ marginRight: side * 0.2 }}>
         <Image source={ART[dish].load()} style={square(side)} />
         <Image
           source={ART[garnish].load()}

@@ -40,8 +40,8 @@ function OwnRecipePage({ recipeId, date }) {
   const record = saved.records.find(({ id }) => id === recipeId);
 
   async function remove() {
-    await log.remove('recipes', record);
     navigation.goBack();
+    await log.remove('recipes', record);
     showUndo(t('recipe.deleted'), () => log.restore('recipes', record));
   }
 
