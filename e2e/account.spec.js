@@ -206,6 +206,7 @@ test('check 12: deletion returns to Sign-in, and signing in again starts afresh'
   await second.goOnline();
   await expect(second.text('Your account has been deleted')).toBeVisible();
   await holdsNothingOf(second, app.uid);
+  await second.page.context().unrouteAll({ behavior: 'ignoreErrors' });
   await second.page.close();
   for (const collection of ['changes', 'meals'])
     expect(await app.serverRecords(collection)).toEqual([]);

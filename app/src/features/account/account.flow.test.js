@@ -1,6 +1,13 @@
 import { Problem } from '@demilune/core/problems';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  renderAsync,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { get as getPasskey } from 'react-native-passkeys';
 import { openMembersLog } from '../../../testing/renderApp';
 import { App } from '../../App';
@@ -15,6 +22,9 @@ jest.mock('../../services/auth/credentials', () => ({
   acceptCustomToken: async (uid) => ({ uid, contact: 'ana@example.com' }),
   forgetCredentials: jest.fn(),
 }));
+
+// A screen is compiled when it is first opened, which can outlast the usual second.
+configure({ asyncUtilTimeout: 30_000 });
 
 const HER_SESSION = { uid: 'member', contact: 'ana@example.com' };
 
@@ -34,7 +44,7 @@ async function start(session, functions) {
   useSession.setState(useSession.getInitialState());
   await deviceValue('session').set(session);
   await resumeSession();
-  render(<App />);
+  await renderAsync(<App />);
   return server;
 }
 

@@ -10,7 +10,7 @@ export function SessionNotice() {
   if (!expired) return null;
   return (
     <Notice icon={CloudOff} text={t('expired.text')}>
-      <Button small label={t('expired.action')} onPress={signInAgain} />
+      <Button small kind="quiet" label={t('expired.action')} onPress={signInAgain} />
     </Notice>
   );
 }

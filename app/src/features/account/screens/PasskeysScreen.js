@@ -1,5 +1,6 @@
 import { dateOf } from '@demilune/core/dates';
 import { modelName, osName } from 'expo-device';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,11 +12,10 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ListCard, ListRow } from '../../../shared/components/ListRow';
 import { Spinner } from '../../../shared/components/Loaded';
-import { ProblemNotice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
 import { Text } from '../../../shared/components/Text';
-import { formatDay } from '../../../shared/copy';
+import { formatDay, problemMessage } from '../../../shared/copy';
 import { confirm, showToast } from '../../../shared/overlays';
 import { useToday } from '../../../storage';
 import { useFetch } from '../hooks/useFetch';
@@ -46,9 +46,16 @@ export function PasskeysScreen() {
       title={t('passkeys.title')}
       footer={passkeys && <Button icon={Plus} label={t('passkeys.add')} onPress={add} />}
     >
-      <ProblemNotice problem={problem}>
-        <Button small kind="secondary" label={t('actions.retry')} onPress={retry} />
-      </ProblemNotice>
+      {!passkeys && problem && (
+        <EmptyState
+          icon={CloudOff}
+          color="caution"
+          title={t('unread')}
+          body={problemMessage(problem)}
+        >
+          <Button kind="secondary" label={t('actions.retry')} onPress={retry} />
+        </EmptyState>
+      )}
       {!passkeys && !problem && <Spinner />}
       {passkeys?.length === 0 && (
         <EmptyState icon={KeyRound} title={t('passkeys.headline')} body={t('passkeys.body')} />
