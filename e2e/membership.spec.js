@@ -52,7 +52,8 @@ test('she is refused by the server, buys, goes on with her photo, cancels and ex
   app,
   page,
 }) => {
-  const known = page.waitForResponse('**/getEntitlement');
+  // Once the app has caught up, it cannot hear of the spent uses until the server refuses.
+  const known = page.waitForResponse('**/getEntitlement', { timeout: 0 });
   await app.signIn();
   await app.quickAdd('Meal camera');
   await expect(app.text('We never send it your name')).toBeVisible();

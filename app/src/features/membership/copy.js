@@ -43,7 +43,7 @@ export const membershipCopy = {
     usesBack: 'It’s a new day, and your free uses are back.',
     useFree: 'Continue for free',
     headline: 'Up to {{limit}} AI uses a day',
-    compared: 'Instead of {{limit}}. Everything else in Demilune stays free.',
+    compared: 'Instead of {{limit}}. Everything else stays free.',
     perks: {
       meal: 'Meal photos',
       label: 'Label scans',
@@ -80,11 +80,11 @@ export const membershipCopy = {
   },
   onHold: {
     title: 'Your membership is on hold',
-    body: 'The store couldn’t take your last payment. Update it there, and there’s no need to buy again.',
+    body: 'The store couldn’t take your last payment. Update it there rather than buying again.',
   },
   paused: {
     title: 'Your membership is paused',
-    body: 'Resume it in the store, and there’s no need to buy again.',
+    body: 'Resume it in the store rather than buying again.',
   },
   unconfirmed: {
     title: 'Confirming your purchase',

@@ -55,7 +55,8 @@ export async function restore() {
  */
 export async function catchUpWithStore() {
   await refreshStanding();
-  const { active, expiresAt, receipt } = await ports.billing.getEntitlement();
+  // Google Play tells the phone that she subscribes, but not until when.
+  const { active, expiresAt = Date.now(), receipt } = await ports.billing.getEntitlement();
   if (!active || standing.get()?.entitlement?.expiresAt >= expiresAt) return false;
   const wasSubscriber = currentAllowance().subscriber;
   await claim(receipt);

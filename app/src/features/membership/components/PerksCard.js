@@ -26,17 +26,19 @@ export function PerksCard() {
   const { t } = useTranslation('membership');
   return (
     <Card glow="accent">
-      <Row>
-        <Stack fill gap="xs">
+      <Stack>
+        <Row spread>
           <Text variant="display" role="heading" aria-level={2}>
             {t('paywall.headline', { limit: SUBSCRIBER_DAILY_USES })}
           </Text>
-          <Text variant="small" color="secondary">
-            {t('paywall.compared', { limit: FREE_DAILY_USES })}
-          </Text>
-        </Stack>
-        <Emblem size={96} />
-      </Row>
+          <Stack>
+            <Emblem size={88} />
+          </Stack>
+        </Row>
+        <Text variant="small" color="secondary">
+          {t('paywall.compared', { limit: FREE_DAILY_USES })}
+        </Text>
+      </Stack>
       <Row wrap>
         {COLUMNS.map((perks) => (
           <Stack key={perks[0].name} gap="sm" style={styles.column}>
