@@ -1,1 +1,45 @@
-export const WidgetSection = () => null;
+import { comingMessages } from '@demilune/app/src/features/reminders/messages';
+import { facesFrom } from '@demilune/app/src/features/widgets/faces';
+import { ListCard, ListRow } from '@demilune/app/src/shared/components/ListRow';
+import { SectionTitle } from '@demilune/app/src/shared/components/SectionTitle';
+import { Stack } from '@demilune/app/src/shared/components/Stack';
+import { formatShortDate } from '@demilune/app/src/shared/copy';
+import { deviceValue, todayInput, useToday } from '@demilune/app/src/storage';
+import { clockOf } from '@demilune/core/dates';
+import { useState } from 'react';
+
+const SHOWN = 3;
+
+const when = (at) => `${formatShortDate(at)}, ${clockOf(at)}`;
+
+function Group({ title, children }) {
+  return (
+    <Stack gap="sm" role="group" aria-label={title}>
+      <SectionTitle title={title} />
+      <ListCard>{children}</ListCard>
+    </Stack>
+  );
+}
+
+/** What a phone would show outside the app: the published snapshot, and the reminders to come. */
+export function WidgetSection() {
+  const [openedAt] = useState(Date.now);
+  const [{ face }, ...turns] = facesFrom(deviceValue('widgetSnapshot').use(), openedAt);
+  const messages = useToday() ? comingMessages(todayInput()) : [];
+  return (
+    <>
+      <Group title="Widget">
+        <ListRow title={face.summary} detail={`${face.eyebrow}. ${face.note}.`} />
+        {turns.slice(0, SHOWN).map(({ at, face: next }) => (
+          <ListRow key={at} title={next.eyebrow} value={when(at)} />
+        ))}
+      </Group>
+      <Group title="Planned reminders">
+        {messages.length === 0 && <ListRow title="None planned" />}
+        {messages.slice(0, SHOWN).map(({ id, at, title, body }) => (
+          <ListRow key={id} title={title} detail={body} value={when(at)} />
+        ))}
+      </Group>
+    </>
+  );
+}

@@ -1,1 +1,3 @@
-export const widgetRoutes = {};
+export const widgetRoutes = {
+  WidgetGuide: () => require('./screens/WidgetGuideScreen').WidgetGuideScreen,
+};

@@ -1,0 +1,22 @@
+/** A phone's notifications, in memory. `sheAllows` is her answer if she is asked. */
+export const centre = {};
+
+export const resetCentre = (state) =>
+  Object.assign(centre, {
+    permission: { granted: false, canAskAgain: true },
+    sheAllows: true,
+    timesAsked: 0,
+    timesScheduled: 0,
+    scheduled: new Map(),
+    presented: [],
+    lastTap: null,
+    tapListeners: new Set(),
+    ...state,
+  });
+
+export function tapNotification() {
+  centre.lastTap = { actionIdentifier: 'expo.modules.notifications.actions.DEFAULT' };
+  for (const listener of centre.tapListeners) listener(centre.lastTap);
+}
+
+resetCentre();

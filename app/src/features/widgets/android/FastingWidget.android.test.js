@@ -1,0 +1,73 @@
+import { AppRegistry, NativeModules } from 'react-native';
+import app from '../../../../app.json';
+import { setUpCopy } from '../../../shared/copy';
+import { palettes } from '../../../shared/theme';
+import { widgetCopy } from '../copy';
+import { exampleOf, EXAMPLES, january, nodesOf, wordsOf } from '../testing/examples';
+
+const SIZES = {
+  square: { width: 150, height: 170 },
+  wide: { width: 330, height: 170 },
+  strip: { width: 150, height: 70 },
+  longStrip: { width: 330, height: 70 },
+};
+
+const [, { widgets }] = app.expo.plugins.find(([name]) => name === 'react-native-android-widget');
+const placed = { widgetName: widgets[0].name, widgetId: 7 };
+
+// Only the library's native half is replaced, so the trees here are the ones that Android gets.
+const launcher = {
+  drawWidgetById: jest.fn(),
+  getWidgetInfo: async (name) => (name === placed.widgetName ? [{ ...placed, ...SIZES.wide }] : []),
+};
+NativeModules.AndroidWidget = launcher;
+const { homeScreen } = require('../homeScreen');
+
+const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
+const lastDrawn = () => launcher.drawWidgetById.mock.lastCall[0];
+
+async function wakeToDraw({ snapshot, now }, size) {
+  jest.spyOn(Date, 'now').mockReturnValue(now);
+  homeScreen.drawWhenAsked(async () => snapshot);
+  const task = registerTask.mock.lastCall[1]();
+  await task({ widgetAction: 'WIDGET_UPDATE', ...placed, ...size });
+  return lastDrawn();
+}
+
+beforeAll(() => setUpCopy({ widgets: widgetCopy }));
+
+describe.each(EXAMPLES)('$state', (example) => {
+  it.each(Object.keys(SIZES))('fills a %s in light and dark, and opens Fasting', async (size) => {
+    const drawn = await wakeToDraw(example, SIZES[size]);
+    for (const [scheme, { card }] of Object.entries(palettes)) {
+      expect(wordsOf(drawn[scheme])).toContain(example.name);
+      expect(wordsOf(drawn[scheme])).toContain(example.headline);
+      expect(drawn[scheme].props).toMatchObject({
+        backgroundColor: card,
+        accessibilityLabel: example.summary,
+        clickAction: 'OPEN_URI',
+        clickActionData: { uri: 'demilune://fasting' },
+      });
+    }
+    expect(JSON.stringify(drawn)).not.toMatch(/NaN|undefined|null/);
+  });
+});
+
+it('works out its state as it draws, from a snapshot days old', async () => {
+  const { snapshot } = exampleOf('eating');
+  const { dark } = await wakeToDraw({ snapshot, now: january(9, '19:45') }, SIZES.square);
+  expect(wordsOf(dark)).toBe('CLOSING SOON | until 20:00');
+  expect(JSON.stringify(dark)).toContain(palettes.dark.caution);
+});
+
+it('redraws a placed widget on a change, with its ring as far round as her fast', async () => {
+  const { snapshot, now } = exampleOf('fasting');
+  jest.spyOn(Date, 'now').mockReturnValue(now);
+  await homeScreen.show(snapshot);
+  const { light } = lastDrawn();
+  expect(wordsOf(light)).toBe('FASTING · 16:8 | until 12:00 | Then eat 12:00 – 20:00');
+
+  const { svgString } = nodesOf(light).find(({ type }) => type === 'SvgWidget').props;
+  const [, filled, whole] = svgString.match(/dasharray="(\S+) (\S+)"/);
+  expect(filled / whole).toBeCloseTo(12 / 16);
+});

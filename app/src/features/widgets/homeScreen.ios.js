@@ -1,0 +1,3 @@
+export const homeScreen = {
+  show: (snapshot) => require('./ios/showSnapshot').showSnapshot(snapshot),
+};
