@@ -79,8 +79,7 @@ test('a partly read list gets no all-clear until she says that it is whole', asy
 }) => {
   const scans = [aScan(daysAgo(0), LISTS.crackers, { complete: false })];
   await app.signIn({ profile, records: { scans } });
-  await app.quickAdd('Ingredient scan');
-  await app.button('History').click();
+  await app.button('Your scans').click();
   await row(page, 'Wholemeal').click();
   await expect(app.button('Retake photo')).toBeVisible();
 
@@ -107,8 +106,7 @@ test('History finds an old scan, and names, compares, deletes and restores it', 
     ),
   ];
   await app.signIn({ profile, records: { scans } });
-  await app.quickAdd('Ingredient scan');
-  await app.button('History').click();
+  await app.button('Your scans').click();
 
   await app.field('Search scans').fill('MUSLI 39');
   await expect(row(page, 'Müsli')).toHaveCount(1);

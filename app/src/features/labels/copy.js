@@ -45,7 +45,7 @@ export const labelCopy = {
     delete: 'Delete scan',
     deleted: 'Scan deleted',
   },
-  naming: { title: 'Name this product', label: 'Product name', example: 'Such as almond granola' },
+  naming: { title: 'Name this product', label: 'Product name', example: 'e.g. Almond granola' },
   editor: {
     titles: { new: 'Type the list', saved: 'Edit the list' },
     label: 'Ingredients',

@@ -1,6 +1,8 @@
 import { judgeLabel, storedFinding } from '@demilune/core/labels';
 
 const TITLE_LENGTH = 32;
+// All up to "Ingredients:", or a first word with a colon, which is that heading misread.
+const HEADING = /^(?:[^]*?ingredients?|\S+)\s*:\s*/i;
 
 export const verdictOf = ({ verdict }) => verdict ?? 'none';
 export const hasPhoto = ({ photoId, photoKey }) => Boolean(photoId ?? photoKey);
@@ -24,7 +26,7 @@ export function judgedFields({ text, complete }) {
 /** The name that she gave a scan, or else how its list begins. */
 export function titleOf({ name, text }) {
   if (name) return name;
-  const list = (text.replace(/^[^]*?ingredients?\s*:\s*/i, '') || text).replace(/\s+/g, ' ').trim();
+  const list = (text.replace(HEADING, '') || text).replace(/\s+/g, ' ').trim();
   if (list.length <= TITLE_LENGTH) return list.replace(/\.$/, '');
   return `${list.slice(0, TITLE_LENGTH).replace(/[,;:]? \S*$/, '')}…`;
 }

@@ -18,7 +18,7 @@ it.each([
 it.each([
   [{ name: 'Granola', text: LISTS.granola }, 'Granola'],
   [{ text: `Crunchy!\nINGREDIENTS:\n${LISTS.granola}` }, 'Rolled oats, brown rice syrup…'],
-  [{ text: 'Milk, cream.' }, 'Milk, cream'],
+  [{ text: 'IneredIents: Milk, cream.' }, 'Milk, cream'],
 ])('titles %j', (scan, title) => {
   expect(titleOf(scan)).toBe(title);
 });

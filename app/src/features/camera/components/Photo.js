@@ -24,7 +24,12 @@ export function Photo({ photo, label, whole, style }) {
   return (
     <View style={[styles.place, style]} {...spoken}>
       {!uri && <ImageIcon size={20} color={colors.faint} />}
-      {uri && <Image {...layer} blurRadius={whole ? 32 : 0} />}
+      {uri && (
+        <Image
+          {...layer}
+          {...(whole && { blurRadius: 32, style: [layer.style, styles.backdrop] })}
+        />
+      )}
       {uri && whole && <Image {...layer} contentFit="contain" allowDownscaling={false} />}
     </View>
   );
@@ -37,4 +42,5 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.track,
   },
+  backdrop: { opacity: 0.4 },
 }));

@@ -27,7 +27,6 @@ export function NameSheet({ scan, close }) {
         name="name"
         label={t('naming.label')}
         placeholder={t('naming.example')}
-        autoFocus
         enterKeyHint="done"
         onSubmitEditing={save}
       />
