@@ -1,4 +1,4 @@
-import { meansSubstance, nameAt, sharedNameAt } from './names.js';
+import { jobAt, nameAt, sharedNameAt, substanceMeant } from './names.js';
 import { isNumberPrefix, numberedAt, usColourAt } from './numbers.js';
 
 /**
@@ -21,6 +21,27 @@ const isSubtype = ({ stem }) => /^(?:i{1,3}|iv|vi?|[a-f])$/.test(stem);
 const isAloneInBrackets = (tokens, at) =>
   tokens[at - 1]?.mark === 'open' && ['close', 'comma'].includes(tokens[at + 1]?.mark);
 
+const JOINS_NUMBERS = new Set(['and', 'or', 'no', 'agent']);
+
+function statedBy(tokens, at, stated) {
+  // The "acid" of "folic acid" is no job, though a number may follow it.
+  const isPartOfAName = tokens[at].stem === 'acid' && /ic$/.test(tokens[at - 1]?.stem);
+  const job = isPartOfAName ? undefined : jobAt(tokens, at);
+  return stated?.depth > 0 && [undefined, stated.job].includes(job) ? stated : { job, depth: 0 };
+}
+
+function expectsANumber(tokens, at, stated, justNamed) {
+  const before = tokens[at - 1];
+  const isInSeries =
+    justNamed ||
+    before?.kind !== 'plain' ||
+    isNumberPrefix(tokens, at - 1) ||
+    JOINS_NUMBERS.has(before.stem);
+  const isAnnounced =
+    (stated && stated.job !== 'nutrient' && isInSeries) || isAloneInBrackets(tokens, at);
+  return isAnnounced && (tokens[at].zone === 'list' || stated?.depth > 0);
+}
+
 /** Every place where the tokens name a sugar or an additive, as `{ substance, from, to }`. */
 export function findMentions(tokens) {
   const mentions = [];
@@ -33,26 +54,20 @@ export function findMentions(tokens) {
     if (token.mark || token.zone === 'denied') continue;
 
     const name = sharedNameAt(tokens, at) ?? nameAt(tokens, at);
-    const to = at + (name?.words.length ?? 1) - 1;
-    let mention;
-    if (name?.substance) {
-      mention = meansSubstance(name, tokens, at, stated?.job) && {
-        substance: name.substance,
-        from: at,
-      };
-    } else if (name?.job || isNumberPrefix(tokens, at)) {
-      const isPartOfAName = token.stem === 'acid' && /ic$/.test(tokens[at - 1]?.stem);
-      if (!stated?.depth || (name && !isPartOfAName && name.job !== stated.job))
-        stated = { job: isPartOfAName ? undefined : name?.job, depth: 0 };
-    } else {
-      const isAnnounced = (stated && stated.job !== 'nutrient') || isAloneInBrackets(tokens, at);
-      const isExpected = isAnnounced && (token.zone === 'list' || stated?.depth > 0);
-      mention = usColourAt(tokens, at) ?? numberedAt(tokens, at, isExpected);
-    }
+    const substance = name?.substance && substanceMeant(name, tokens, at, stated?.job);
+    const mention = name
+      ? substance && { substance, from: at }
+      : (usColourAt(tokens, at) ??
+        numberedAt(tokens, at, expectsANumber(tokens, at, stated, justNamed)));
 
-    if (mention) mentions.push({ ...mention, to });
+    if (!mention && (jobAt(tokens, at) || isNumberPrefix(tokens, at)))
+      stated = statedBy(tokens, at, stated);
+    // One number announces the next, even where the name of their job was misread.
+    else if (mention && !name) stated ??= { depth: 0 };
+
+    at += (name?.words.length ?? 1) - 1;
+    if (mention) mentions.push({ ...mention, to: at });
     justNamed = Boolean(mention) || (justNamed && isSubtype(token));
-    at = to;
   }
   return mentions;
 }

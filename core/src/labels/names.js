@@ -29,6 +29,17 @@ const BEFORE_A_PURPOSE = new Set([
   'extract',
   'anti',
 ]);
+const TASTES = new Set([
+  'honey',
+  'maple',
+  'golden',
+  'brown',
+  'treacle',
+  'caramel',
+  'toffee',
+  'butterscotch',
+]);
+const NUTRIENT_CODES = /^e(?:30\d|160a)$/;
 const NOT_A_SUGAR_AFTER = new Set(['reduced', 'low', 'les', 'total']);
 
 /** The name of a substance, a job or a look-alike food that starts at token `at`. */
@@ -45,32 +56,42 @@ export function sharedNameAt(tokens, at) {
     : undefined;
 }
 
+/** "Vitamin C" names a substance, but it also says why the name beside it is there. */
+export const jobAt = (tokens, at) =>
+  tokens[at]?.stem === 'vitamin' ? 'nutrient' : nameAt(tokens, at)?.job;
+
 /** The job that a US label gives after the name: "turmeric (for color)". */
 function jobAfter(tokens, end) {
   let at = end;
   while (at < end + 4 && BEFORE_A_PURPOSE.has(tokens[at]?.stem)) at++;
-  return nameAt(tokens, at)?.job;
+  return jobAt(tokens, at);
 }
 
-/** Whether the name at `at` means its substance here, given the job that the label has stated. */
-export function meansSubstance({ substance, needs, words }, tokens, at, jobBefore) {
-  const end = at + words.length;
-  const after = tokens[end]?.stem;
-  if (after === 'free' && tokens[end + 1]?.stem !== 'range') return false;
+function meansSugar({ canColour, mayBeAFood }, tokens, at, end, job) {
+  const after = tokens[end];
+  const isAClaim = NOT_A_SUGAR_AFTER.has(tokens[at - 1]?.stem) && tokens[at - 2]?.stem !== 'or';
+  const isATaste = TASTES.has(tokens[at].stem) && /^flavor/.test(after?.stem);
+  const isAColour = canColour && job === 'colour';
+  // "Caramel (sugar, cream)" lists its own sugars, and "caramel wafer" is not one.
+  const isAFood =
+    mayBeAFood &&
+    (after?.kind === 'food' || (after?.mark === 'open' && tokens[end + 2]?.mark !== 'percent'));
+  return tokens[at].zone === 'list' && !isAClaim && !isATaste && !isAColour && !isAFood;
+}
 
-  const job = jobAfter(tokens, end) ?? jobBefore;
-  if (substance.category === 'hidden_sugar') {
-    const isOnlyATaste =
-      /^flavor/.test(after) && !tokens[end].startsLine && substance.name !== 'Sugar';
-    const isOnlyAColour = substance.canColour && job === 'colour';
-    return (
-      tokens[at].zone === 'list' &&
-      !isOnlyATaste &&
-      !isOnlyAColour &&
-      !(NOT_A_SUGAR_AFTER.has(tokens[at - 1]?.stem) && tokens[at - 2]?.stem !== 'or')
-    );
-  }
-  if (needs === 'ownJob') return job === substance.job;
-  if (needs === 'anyJob') return Boolean(job) && job !== 'nutrient';
-  return !(job === 'nutrient' && /^e(?:30\d|160a)$/.test(substance.code));
+/** The substance that the name at `at` means here, if any, given the job the label has stated. */
+export function substanceMeant({ substance, needs, words, otherwise }, tokens, at, jobBefore) {
+  const end = at + words.length;
+  if (tokens[end]?.stem === 'free' && !['range', 'from'].includes(tokens[end + 1]?.stem))
+    return undefined;
+
+  const jobs = [jobAfter(tokens, end), jobBefore].filter(Boolean);
+  const job = jobs.find((stated) => stated !== 'nutrient') ?? jobs[0];
+  let isMeant = !(job === 'nutrient' && NUTRIENT_CODES.test(substance.code));
+  if (substance.category === 'hidden_sugar') isMeant = meansSugar(substance, tokens, at, end, job);
+  else if (needs === 'ownJob') isMeant = job === substance.job;
+  else if (needs === 'anyJob') isMeant = Boolean(job) && job !== 'nutrient';
+
+  if (isMeant) return substance;
+  return otherwise?.substance && substanceMeant(otherwise, tokens, at, jobBefore);
 }

@@ -81,13 +81,15 @@ export function numberedAt(tokens, at, isExpected) {
 
   const number = figures.replace(/\D/g, (char) => DIGIT_FOR[char]);
   const code = `e${number}`;
+  // The letter may stand apart: "150 d", "150(d)".
+  const apart = tokens[at + (tokens[at + 1]?.mark === 'open' ? 2 : 1)]?.stem;
   const known =
-    BY_CODE.get(code + letter) ??
+    BY_CODE.get(code + (letter || (/^[a-f]$/.test(apart) ? apart : ''))) ??
     BY_CODE.get(code) ??
     BY_CODE.get(`${code}a`) ??
     BY_CODE.get(`${code}b`);
   if (known) return { substance: known, from };
-  const isPlausible = isPrefixed && number === figures && number >= 100 && number < 1600;
+  const isPlausible = isPrefixed && number === figures && !number.startsWith('0') && number < 1600;
   return isPlausible ? { substance: unlisted(code), from } : undefined;
 }
 

@@ -5,7 +5,7 @@ import { stemOf } from './vocabulary.js';
 export const phrasesMeaning = (names, meaning) =>
   readPhrases(names).map((phrase) => ({ ...phrase, ...meaning }));
 
-/** Indexes phrases word by word. Of two that are worded alike, the first is kept. */
+/** Indexes phrases word by word. Of two that are worded alike, the second is the first's `otherwise`. */
 export function indexPhrases(phrases) {
   const root = { next: new Map() };
   for (const phrase of phrases) {
@@ -14,7 +14,7 @@ export function indexPhrases(phrases) {
       if (!node.next.has(stem)) node.next.set(stem, { next: new Map() });
       node = node.next.get(stem);
     }
-    node.phrase ??= phrase;
+    node.phrase = node.phrase ? { otherwise: phrase, ...node.phrase } : phrase;
   }
   return root;
 }

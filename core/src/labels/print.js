@@ -1,7 +1,11 @@
 // What a photo reader needs to know about raw print, from the same lexicon that judges it.
+import { resemblesAFlaggedName } from './resemblance.js';
 import { tokenise } from './tokens.js';
 import { commasIn, readsLikeFood } from './wording.js';
 import { listed, markZones } from './zones.js';
+
+const MOST_STRANGE_SHARE = 0.07;
+const LONGER_THAN_A_TITLE = 60;
 
 const lettersOf = (tokens, ...kinds) =>
   tokens.reduce((sum, { kind, start, end }) => sum + (kinds.includes(kind) ? end - start : 0), 0);
@@ -38,24 +42,27 @@ export function legibilityOf(text) {
 
 /**
  * Where the ingredient list lies in a pack's print, or null if there is none. `hasEnd` says that a
- * full stop or other print closes it, and `strangeWords` are those in it that we do not know.
+ * full stop or other print closes it, and `mayHideAName` that a misread word could be a finding.
  */
 export function locateList(text) {
   const { heading, tokens } = markZones(tokenise(text));
   const list = listed(tokens);
   const isList = heading
     ? list.some(({ kind }) => kind === 'food') || commasIn(list) > 1
-    : readsLikeFood(list) && commasIn(list) > 2;
+    : readsLikeFood(list) && (commasIn(list) > 2 || lettersOf(list, 'food') > LONGER_THAN_A_TITLE);
   if (!isList) return null;
 
-  const last = list.at(-1);
+  const [start, end] = [(heading ?? list[0]).start, list.at(-1).end];
+  const strange = list.filter(
+    ({ kind, stem }) => ['unknown', 'foreign'].includes(kind) && stem.length > 2,
+  );
   return {
-    start: (heading ?? list[0]).start,
-    end: last.end,
+    start,
+    end,
     hasHeading: Boolean(heading),
-    hasEnd: last.mark === 'stop' || last !== tokens.at(-1),
-    strangeWords: list
-      .filter(({ kind }) => kind === 'unknown' || kind === 'foreign')
-      .map(({ stem }) => stem),
+    hasEnd: list.at(-1).mark === 'stop' || list.at(-1) !== tokens.at(-1),
+    mayHideAName:
+      strange.some(({ stem }) => resemblesAFlaggedName(stem)) ||
+      lettersOf(strange, 'unknown', 'foreign') > MOST_STRANGE_SHARE * (end - start),
   };
 }

@@ -17,12 +17,12 @@ const LONGEST_WORD = 24;
 // A letter apart and of different risk, so a misspelling of one is never guessed to be another.
 const TWINS = /^(?:[cn]itr[ai]te)s?$/;
 
-function costOf({ spelling, kind }, { slips, edits }) {
+function costOf({ spelling, stem, kind }, { slips, edits }) {
   const { length } = spelling;
   if (length < 3)
     return SHORT_WORDS.has(spelling) && slips + edits === 0 ? COST.shortWord : Infinity;
   if (kind === 'foreign') return Infinity;
-  if (edits > 0 && length < (edits > 1 ? SHORTEST_TO_EDIT_TWICE : SHORTEST_TO_EDIT))
+  if (edits > 0 && stem.length < (edits > 1 ? SHORTEST_TO_EDIT_TWICE : SHORTEST_TO_EDIT))
     return Infinity;
   return COST.word + slips * COST.slip + edits * COST.edit;
 }
@@ -67,12 +67,10 @@ function cheapestReading(letters) {
  */
 export function respell(letters) {
   const pieces = cheapestReading(letters);
-  // "Honeycomb" and "vinegared" are words of their own, not a known word with some noise.
+  // "Sugarloaf" is a word of its own, not a known word with some noise.
+  const strange = pieces.reduce((sum, { kind, start, end }) => sum + (kind ? 0 : end - start), 0);
   const isOneStrangeWord =
-    pieces.length === 2 &&
-    letters.length < 12 &&
-    pieces.some(({ kind }) => !kind) &&
-    !/\d/.test(letters);
+    !/\d/.test(letters) && strange > (letters.length < 12 ? 0 : letters.length / 2);
   return (isOneStrangeWord ? [{ start: 0, end: letters.length }] : pieces).map(
     ({ start, end, stem = letters.slice(start, end), kind = 'unknown', spelling }) => ({
       start,

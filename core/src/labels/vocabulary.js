@@ -1,6 +1,13 @@
 import { ADDITIVES } from './lexicon/additives/index.js';
 import { ASIDES, DENIALS, JOB_NAMES, LOOKALIKES, NEGATIONS } from './lexicon/cues.js';
-import { DESCRIPTIONS, FOODS, FOREIGN_WORDS, PLAIN_WORDS, STAPLES } from './lexicon/foodWords.js';
+import {
+  DESCRIPTIONS,
+  FOODS,
+  FOREIGN_WORDS,
+  NEAR_TWINS,
+  PLAIN_WORDS,
+  STAPLES,
+} from './lexicon/foodWords.js';
 import { readPhrases } from './lexicon/names.js';
 import { SUGARS } from './lexicon/sugars.js';
 import { once } from './once.js';
@@ -13,29 +20,6 @@ const AMERICAN_SPELLINGS = [
   [/fibre/, 'fiber'],
 ];
 
-// Real words within a letter of a name in the lexicon, which must not be "corrected" to it.
-const NEAR_TWINS = [
-  'money',
-  'cigar',
-  'lactone',
-  'sucrase',
-  'maltase',
-  'cellulase',
-  'pectinase',
-  'amylose',
-  'cystine',
-  'sulphide',
-  'bromide',
-  'unbromated',
-  'chlorine',
-  'nitric',
-  'maleic',
-  'insert',
-  'carbonic',
-  'silicon',
-  'tocopheryl',
-  'unhydrogenated',
-];
 const JOINERS = ['and', 'or', 'of', 'a'];
 
 /** One form for a word's British and American spellings, singular and plural. */

@@ -1,12 +1,12 @@
 const LEAST_FOOD_SHARE = 0.55;
 const MOST_UNKNOWN_SHARE = 0.2;
-const JOINERS = new Set(['and', 'with', 'from', 'contain', 'les', 'than', 'for']);
+const JOINERS = new Set(['and', 'with', 'from', 'contain', 'les', 'than', 'for', 'per', 'made']);
 
 function tally(tokens) {
   const counts = { food: 0, description: 0, plain: 0, foreign: 0, unknown: 0, all: 0 };
   for (const { kind, stem } of tokens) {
     const isTooShort = stem.length < 3 && /^[a-z]/.test(stem);
-    if (!kind || kind === 'number' || isTooShort || JOINERS.has(stem)) continue;
+    if (!kind || kind === 'number' || stem === 'ins' || isTooShort || JOINERS.has(stem)) continue;
     counts[kind]++;
     counts.all++;
   }
@@ -23,12 +23,25 @@ export const commasIn = (tokens) => tokens.filter(({ mark }) => mark === 'comma'
 
 export const isForeign = (tokens) => tally(tokens).foreign > 1;
 
-/** Whether we know enough of these words to say that nothing hides among the rest. */
-export function isLegible(tokens) {
-  const { foreign, unknown, all } = tally(tokens);
+/** Strange words beside a known food are mostly its variety or home: "Nicaraguan beans". */
+function strangenessOf(tokens) {
+  const items = [[]];
+  for (const token of tokens) {
+    if (token.mark === 'comma' || token.mark === 'stop') items.push([]);
+    else items.at(-1).push(token);
+  }
   // One foreign word in a long list is a name ("dulce de leche"); in a short one it is a language.
-  return readsLikeFood(tokens) && unknown + 3 * foreign <= MOST_UNKNOWN_SHARE * all;
+  return items
+    .map(tally)
+    .reduce(
+      (sum, { food, unknown, foreign }) => sum + unknown * (food > 0 ? 0.4 : 1) + 3 * foreign,
+      0,
+    );
 }
+
+/** Whether we know enough of these words to say that nothing hides among the rest. */
+export const isLegible = (tokens) =>
+  readsLikeFood(tokens) && strangenessOf(tokens) <= MOST_UNKNOWN_SHARE * tally(tokens).all;
 
 /** Whether illegible tokens are shaped like a list at all. */
 export function isListShaped(tokens) {

@@ -25,15 +25,20 @@ export const JOB_NAMES = {
 export const LOOKALIKES = `sugar snap/pea/pumpkin/alcohol/beet/kelp | sugar cane fibre | honey dew/melon/mushroom/bush/bee
   | agave inulin/fibre | fibre/inulin/oligofructose/chicory/root/allulose syrup | acacia fibre
   | lactic acid culture/starter/bacteria/bacterial | ferric/iron pyrophosphate/diphosphate
-  | tocopherol acetate | cellulose casing | glycine max | sugar content/level | blood sugar/glucose`;
+  | tocopherol acetate | cellulose casing | glycine max | sugar content/level | blood sugar/glucose | thiamin/thiamine nitrate
+  | honey crisp | resistant maltodextrin | sugar apple/substitute`;
 
 /** What follows is not in the food, up to the end of the sentence. */
-export const DENIALS = `free from/of | may contain/include | may also contain | may be present | trace of
+export const DENIALS = `free from/of | may contain/include | may also contain | may be present | contain trace
   | not contain/include | contain no | made without | facility/factory/equipment/premises that/which
   | made/produced/processed/packed/packaged/manufactured in/on a facility/factory/plant/line | never`;
 
 /** The next name is not in the food. At the start of a sentence, nor are those listed after it. */
-export const NEGATIONS = 'no | non | not | without | zero | nothing';
+export const NEGATIONS = 'no | non | not | without | zero | nothing | trace of | instead of';
+
+/** These open like a denial, but what follows them is in the food. */
+export const NOT_DENIALS = `no/not more/less than | not from/exceeding | no salt added
+  | may contain one/2/less | may also contain one/2/less`;
 
 /** Words that open the rest of a pack's print: advice, panels, storage and addresses. */
 export const ASIDES = `allergy | allergen | nutrition fact/information | nutritional information/value/fact

@@ -1,9 +1,6 @@
 import { median } from './lines.js';
 
-const LEAST_CONFIDENCE = 0.85;
-const MOST_STRANGE_SHARE = 0.05;
-// "Sugar" is the shortest name that could be hiding in a misread word.
-const SHORTEST_NAME = 5;
+const LEAST_CONFIDENCE = 0.8;
 
 const lettersPerPixel = ({ text, left, right }) => text.length / (right - left);
 
@@ -30,16 +27,9 @@ function isBlurred({ lines }) {
   );
 }
 
-function isMisread({ strangeWords, text }) {
-  return (
-    strangeWords.some(({ length }) => length >= SHORTEST_NAME) ||
-    strangeWords.join('').length > MOST_STRANGE_SHARE * text.length
-  );
-}
-
 /** Whether all of the list lies inside a photo of this `size`. */
 export const isInFrame = (list, size) => !runsOffTheEdge(list, size) && !lacksAnEnd(list, size);
 
 /** Whether the list was read from its heading on, with nothing lost that could be a finding. */
 export const isWellRead = (list) =>
-  list.hasHeading && !skipsALine(list) && !isBlurred(list) && !isMisread(list);
+  list.hasHeading && !skipsALine(list) && !isBlurred(list) && !list.mayHideAName;

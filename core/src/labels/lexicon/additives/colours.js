@@ -83,7 +83,7 @@ export const colours = [
   {
     reason: 'The yellow pigment of turmeric.',
     members: {
-      e100: 'Curcumin | turmeric oleoresin | oleoresin turmeric | turmeric? | turmeric extract?',
+      e100: 'Curcumin | turmeric oleoresin | oleoresin turmeric | turmeric extract | turmeric?',
     },
   },
   { reason: 'Vitamin B2, used here for its yellow colour.', members: { e101: 'Riboflavin?' } },
