@@ -32,11 +32,11 @@ function statedBy(tokens, at, stated) {
 
 function expectsANumber(tokens, at, stated, justNamed) {
   const before = tokens[at - 1];
-  const isInSeries =
-    justNamed ||
-    before?.kind !== 'plain' ||
-    isNumberPrefix(tokens, at - 1) ||
-    JOINS_NUMBERS.has(before.stem);
+  const followsAJob =
+    jobAt(tokens, at - 1) || jobAt(tokens, at - 2) || isNumberPrefix(tokens, at - 1);
+  const followsOtherWords =
+    ['plain', 'food'].includes(before?.kind) && !JOINS_NUMBERS.has(before.stem);
+  const isInSeries = justNamed || followsAJob || !followsOtherWords;
   const isAnnounced =
     (stated && stated.job !== 'nutrient' && isInSeries) || isAloneInBrackets(tokens, at);
   return isAnnounced && (tokens[at].zone === 'list' || stated?.depth > 0);
