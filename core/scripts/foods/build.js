@@ -17,7 +17,7 @@ function readPortion(text) {
 function everydayFood(row, sources) {
   const [sourceId, variant] = row.id.split('_');
   const source = sources.get(sourceId);
-  if (!source) throw new Error(`everyday-foods.csv: no source has the food ${sourceId}`);
+  if (!source) throw new Error(`everydayFoods.csv: no source has the food ${sourceId}`);
   const [name, ...aliases] = row.names.split(';');
   return {
     ...source,
@@ -36,7 +36,7 @@ const mostEatenFirst = (a, b) => b.timesReported - a.timesReported;
 
 function chooseFoods(folder) {
   const sources = new Map(readSources(folder).map((food) => [food.id, food]));
-  const everyday = readCsv(import.meta.dirname, 'everyday-foods.csv').map((row) =>
+  const everyday = readCsv(import.meta.dirname, 'everydayFoods.csv').map((row) =>
     everydayFood(row, sources),
   );
   const phrases = everyday.flatMap(({ name, aliases }) => [
@@ -44,7 +44,7 @@ function chooseFoods(folder) {
   ]);
   const repeated = phrases.filter((phrase, at) => phrases.indexOf(phrase) < at);
   if (repeated.length > 0)
-    throw new Error(`everyday-foods.csv: two foods are called ${repeated.join(', ')}`);
+    throw new Error(`everydayFoods.csv: two foods are called ${repeated.join(', ')}`);
 
   const renamed = new Set(everyday.map(({ id }) => id));
   const keyOf = (name) => termsOf(name).sort().join();

@@ -78,7 +78,7 @@ function withCountedFirst({ name, kind, portions, servingGrams }) {
   return withoutRepeats([counted, ...portions.map(likeliest)]);
 }
 
-/** Portions given in everyday-foods.csv come before the source's, and replace their namesakes. */
+/** Portions given in everydayFoods.csv come before the source's, and replace their namesakes. */
 export function orderedPortions({ ownPortions = [], ...food }) {
   const [counted, ...rest] = withCountedFirst(food);
   if (ownPortions.length === 0 || MEASURE.test(ownPortions[0].label))

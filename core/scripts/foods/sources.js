@@ -1,5 +1,5 @@
 // Reads the three public tables into one shape. `listed` marks the foods that ship unasked;
-// the rest ship only when everyday-foods.csv names them.
+// the rest ship only when everydayFoods.csv names them.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';

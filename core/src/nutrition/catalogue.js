@@ -2,7 +2,7 @@
 // unpacked a word and a row at a time, so that the first search need not read every name.
 import { EVERYDAY_ROWS, NAME_TERMS, ROWS_BY_TERM } from './index.generated.js';
 import { foodOfOwn } from './items.js';
-import { JOINERS, PARTICLES } from './lexicon/food-words.js';
+import { JOINERS, PARTICLES } from './lexicon/foodWords.js';
 import { foodById, rowAt } from './table.js';
 import { capitalised, isWord, tokensOf } from './words.js';
 

@@ -1,6 +1,6 @@
 // How well some words name a food.
 import { isContent } from './catalogue.js';
-import { DESCRIPTORS } from './lexicon/food-words.js';
+import { DESCRIPTORS } from './lexicon/foodWords.js';
 
 // What it costs to leave a word of the food's name unsaid.
 const UNSAID = { headNoun: 1.1, headWord: 0.55, uncooked: 0.3, detail: 0.2, descriptor: 0.08 };

@@ -1,5 +1,5 @@
 export { itemOf } from './items.js';
-export { readMealText } from './meal-text/read.js';
+export { readMealText } from './mealText/read.js';
 export { checkMealReply } from './reply.js';
 export { searchFoods } from './search.js';
 export { foodById } from './table.js';

@@ -2,8 +2,8 @@
 // so the table only settles figures that contradict each other or the laws of food.
 import { RANGES, TEXT_LIMITS } from '../input/index.js';
 import { GUESS, isLoggable, rounded, scaled, tenths } from './items.js';
-import { DOUBTFUL_MISFIT } from './meal-text/context.js';
-import { mealParts } from './meal-text/read.js';
+import { DOUBTFUL_MISFIT } from './mealText/context.js';
+import { mealParts } from './mealText/read.js';
 
 const FIGURES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
 const KJ_PER_KCAL = 4.184;

@@ -4,7 +4,7 @@ import { mealItemSchema } from '../records/index.js';
 import { cataloguesWith } from './catalogue.js';
 import { ROWS } from './foods.generated.js';
 import { foodById, itemOf } from './index.js';
-import { SENSES } from './lexicon/food-words.js';
+import { SENSES } from './lexicon/foodWords.js';
 import { rowAt } from './table.js';
 import { termsOf } from './words.js';
 

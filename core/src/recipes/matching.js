@@ -1,4 +1,4 @@
-import { DESCRIPTORS } from '../nutrition/lexicon/food-words.js';
+import { DESCRIPTORS } from '../nutrition/lexicon/foodWords.js';
 import { foodTerms } from './terms.js';
 
 /** A last word that makes another food of what is before it: having fish is not having fish sauce. */

@@ -1,7 +1,7 @@
 import { asWords, cataloguesWith, entriesWithAll } from '../../nutrition/catalogue.js';
 import { misfit } from '../../nutrition/fit.js';
 import { foodById, searchFoods } from '../../nutrition/index.js';
-import { DESCRIPTORS, VARIANTS } from '../../nutrition/lexicon/food-words.js';
+import { DESCRIPTORS, VARIANTS } from '../../nutrition/lexicon/foodWords.js';
 import { foodTerms } from '../terms.js';
 
 // Past this, the words are only a part of some food's name, as "paper" is of "rice paper".

@@ -7,10 +7,10 @@ import {
   FLAVOURED_FOODS,
   FLAVOURS,
   JOINERS,
-} from '../lexicon/food-words.js';
+} from '../lexicon/foodWords.js';
 import { foodById } from '../table.js';
 import { termSet, termsOf } from '../words.js';
-import { isDishWord } from './food-match.js';
+import { isDishWord } from './foodMatch.js';
 
 const EATEN_BESIDE = termSet('toast bread rice pita naan chips fries coffee wine beer');
 const CARRIERS = termSet('bagel crepe roll');

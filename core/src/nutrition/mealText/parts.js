@@ -2,11 +2,11 @@
 // and the cheapest wins: so "mac and cheese" is one food and "toast and cheese" two.
 import { isContent } from '../catalogue.js';
 import { NEGATIONS, TURNS } from '../lexicon/chatter.js';
-import { DESCRIPTORS, JOINERS, VARIANTS } from '../lexicon/food-words.js';
+import { DESCRIPTORS, JOINERS, VARIANTS } from '../lexicon/foodWords.js';
 import { isFoodWord } from '../vocabulary.js';
 import { isWord } from '../words.js';
 import { readAmount } from './amounts.js';
-import { matchFood } from './food-match.js';
+import { matchFood } from './foodMatch.js';
 import { isGrammar, isModifier } from './tokens.js';
 
 const COSTS = { food: 1, amount: 0.6, descriptor: 0.55, variant: 0.95, unknown: 3 };

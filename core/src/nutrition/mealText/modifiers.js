@@ -1,5 +1,5 @@
 // Gives each food the describing words that did not fit into its name.
-import { matchFood } from './food-match.js';
+import { matchFood } from './foodMatch.js';
 import { isQualifier } from './tokens.js';
 
 const CLOSE_FIT = 0.5;

@@ -1,5 +1,5 @@
 // Settles what neighbouring words do to a food, before amounts are paired with foods.
-import { SENSES } from '../lexicon/food-words.js';
+import { SENSES } from '../lexicon/foodWords.js';
 import { termSet } from '../words.js';
 import { withEggsCounted, withKindsRead } from './afterthoughts.js';
 import { isStated } from './amounts.js';

@@ -1,7 +1,7 @@
 // Decides which food, if any, a run of words names.
 import { asWords, entriesWithAll, entryNamed, isContent } from '../catalogue.js';
 import { misfit } from '../fit.js';
-import { AISLE_WORDS, FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/food-words.js';
+import { AISLE_WORDS, FILLED_DISHES, FLAVOURED_FOODS, JOINERS } from '../lexicon/foodWords.js';
 import { folded } from '../words.js';
 import { isGrammar, isModifier, isQualifier } from './tokens.js';
 

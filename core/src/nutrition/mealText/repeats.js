@@ -1,6 +1,6 @@
 // Finds foods that are named but already counted in another, once amounts are known.
 import { ASSEMBLED, BUILT_FROM, COMES_WITH, MAIN_FILLINGS } from '../lexicon/dishes.js';
-import { AISLE_WORDS } from '../lexicon/food-words.js';
+import { AISLE_WORDS } from '../lexicon/foodWords.js';
 import { isStated } from './amounts.js';
 
 const ASIDE = /the (?:kind|one) with$/;

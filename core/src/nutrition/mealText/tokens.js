@@ -1,6 +1,6 @@
 // Prepares a typed meal for reading: spelling mended, asides blanked, unsaid nouns put back.
 import { CHATTER, NEGATIONS, PLACES, TURNS } from '../lexicon/chatter.js';
-import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from '../lexicon/food-words.js';
+import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from '../lexicon/foodWords.js';
 import { isFoodWord, menderFor } from '../vocabulary.js';
 import { folded, stemOf, termSet, tokensOf } from '../words.js';
 import { AMOUNT_WORDS } from './amounts.js';

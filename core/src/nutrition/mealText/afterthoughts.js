@@ -1,6 +1,6 @@
 // A food named after another, only to say more about that one.
 import { entryNamed } from '../catalogue.js';
-import { AISLE_WORDS } from '../lexicon/food-words.js';
+import { AISLE_WORDS } from '../lexicon/foodWords.js';
 import { termSet } from '../words.js';
 import { isNumbered } from './amounts.js';
 
