@@ -3,7 +3,7 @@ import { scaleItem, vouchedFor } from './items.js';
 /** How many of her latest meals her habits are read from, so that the cost stays flat. */
 export const HABIT_MEALS = 60;
 
-export const foodKey = (item) => item.foodId ?? item.name.toLowerCase();
+const foodKey = (item) => item.foodId ?? item.name.toLowerCase();
 
 /** Equal for two meals of the same foods, in any order and amount. */
 export const mealKey = (items) =>

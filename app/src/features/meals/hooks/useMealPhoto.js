@@ -27,8 +27,14 @@ export function useMealPhoto(draft) {
 
   async function read(photo) {
     setReading({ photo });
+    // Kept already, in case the phone closes the app while she waits.
+    if (!draft.photoId) keepDraft(withPhoto(draft, photo));
     const { photoKey, result, problem, cancelled } = await analysePastLimit(photo);
-    if (cancelled) return setReading(null);
+    if (cancelled) {
+      keepDraft(draft);
+      setReading(null);
+      return;
+    }
 
     const pictured = withPhoto(draft, { ...photo, photoKey }, result?.items);
     keepDraft(pictured);
@@ -36,7 +42,7 @@ export function useMealPhoto(draft) {
     // With foods already in it, the meal opens on its review, which has no place for a failure.
     if (problem && draft.items.length > 0) showToast(problemMessage(problem));
     const failure = problem && { kind: problem.kind, details: problem.details };
-    return navigation.popTo('NewMeal', { draft: pictured, failure, fromPhoto: true });
+    navigation.popTo('NewMeal', { draft: pictured, failure, fromPhoto: true });
   }
 
   return { reading, read, cancel };
