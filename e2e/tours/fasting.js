@@ -13,7 +13,7 @@ async function onBothScreens(app, name) {
   await app.shot(`fasting-${name}`);
 }
 
-test('A running fast and its history', async ({ app, page }) => {
+test('A running fast and its history', async ({ app }) => {
   const ends = ['12:05', '12:30', '06:40', '12:10', '12:00', '12:20'];
   const fasts = ends.map((end, day) => aFast(stamp(14 + day, '20:00'), stamp(15 + day, end)));
   await app.signIn({
@@ -35,7 +35,8 @@ test('A running fast and its history', async ({ app, page }) => {
   await app.openTab('All fasts');
   await app.shot('fasting-list');
   await app.button(/^Sat 16 Jan/).click();
-  await page.getByLabel('End time').fill('21:00');
+  await app.shot('fasting-edit');
+  await app.field('End time').fill('21:00');
   await app.button('Save').click();
   await expect(app.text('overlaps another fast')).toBeVisible();
   await app.shot('fasting-edit-refused');

@@ -50,7 +50,7 @@ export const fastingCopy = {
     soFar: '{{duration}} so far',
     until: 'until {{clock}}',
     goal_reached: 'Time to eat',
-    low_day: 'until midnight',
+    low_day: 'Eat lightly',
     normal_day: 'Eat as usual',
   },
   facts: {
@@ -66,7 +66,7 @@ export const fastingCopy = {
     pair: '{{first}} and {{second}}',
     nextLowDay: 'Next low day',
     noLowDay: 'None for now',
-    thenEat: 'Next window {{window}}',
+    thenEat: 'Eating window {{window}}',
   },
   earlier: { pick: 'Start earlier', fromMeal: 'From last meal, {{clock}}' },
   notices: {
@@ -89,6 +89,8 @@ export const fastingCopy = {
     eyebrow: 'On pause',
     title: 'Gentle mode',
     body: 'Fasting is off, so eat when you are hungry. A doctor, midwife or dietitian can tell you what is right for you now.',
+    settings: 'Gentle mode is in Settings',
+    settingsDetail: 'Meals, water and workouts work as usual',
     stillOpen: 'A fast from before is still open.',
   },
   offer: {
@@ -119,6 +121,7 @@ export const fastingCopy = {
     title: 'Last 7 days',
     average: 'avg',
     day: '{{day}}, {{outcome}}',
+    underWay: 'still running',
     noFast: 'no fast',
   },
   cycle: {
@@ -129,7 +132,7 @@ export const fastingCopy = {
       weekly: 'No low days on your period and the 3 days before.',
     },
     needsPeriod: 'Log a period to see which days will be eased.',
-    logPeriod: 'Go to Body',
+    logPeriod: 'Log a period',
   },
   ahead: {
     title: 'Next 14 days',

@@ -42,5 +42,3 @@ export const spokenFasts = (fasts) =>
       }),
     )
     .join(', ') || t('fasting:week.noFast');
-
-export const isEating = (state) => state === 'eating' || state === 'closing_soon';

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
@@ -7,6 +6,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
 import { saveSettings, useToday } from '../../../storage';
+import { openPeriodSheet } from '../../body/sheets';
 import { PLAN_KEYS } from '../wording';
 import { DaysAhead } from './DaysAhead';
 
@@ -16,7 +16,6 @@ const setCycleAdjust = (cycleAdjust) =>
 
 export function CycleCard() {
   const { t } = useTranslation('fasting');
-  const navigation = useNavigation();
   const { type, cycleAdjust } = useToday((today) => today.settingsPlan);
   const hasPeriod = useToday((today) => today.cycle.nextPeriod !== null);
   return (
@@ -31,12 +30,7 @@ export function CycleCard() {
       {cycleAdjust && !hasPeriod && (
         <>
           <Notice icon={MoonStar} color="cycle" text={t('cycle.needsPeriod')} />
-          <Button
-            small
-            kind="secondary"
-            label={t('cycle.logPeriod')}
-            onPress={() => navigation.navigate('Body')}
-          />
+          <Button small kind="secondary" label={t('cycle.logPeriod')} onPress={openPeriodSheet} />
         </>
       )}
       {((cycleAdjust && hasPeriod) || type === '5:2') && (

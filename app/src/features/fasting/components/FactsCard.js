@@ -11,7 +11,7 @@ import { space, themedStyles, useTheme } from '../../../shared/theme';
 import { useToday } from '../../../storage';
 import { useNextLowDay } from '../hooks/useNextLowDay';
 import { openFastEditor } from '../timeSheets';
-import { formatMoment, isEating, WEEK_FROM_MONDAY, weekdayName } from '../wording';
+import { formatMoment, WEEK_FROM_MONDAY, weekdayName } from '../wording';
 
 /** The two facts under the ring: the ends of her fast or of her window, or else her low days. */
 export function FactsCard() {
@@ -37,7 +37,10 @@ export function FactsCard() {
   if (!window) return <LowDayFacts />;
   return (
     <Pair>
-      <Fact title={t(isEating(state) ? 'facts.opened' : 'facts.opens')} {...at(window.opensAt)} />
+      <Fact
+        title={t(state === 'window_closed' ? 'facts.opens' : 'facts.opened')}
+        {...at(window.opensAt)}
+      />
       <Fact title={t('facts.closes')} {...at(window.closesAt)} />
     </Pair>
   );
@@ -76,13 +79,13 @@ function Fact({ title, value, detail, ...press }) {
         {title}
       </Text>
       <Row gap="xs">
-        <Text variant="heading" align="center">
+        <Text variant="heading" align="center" mostGrowth={1.4}>
           {value}
         </Text>
         {press.onPress && <Pencil size={14} color={colors.accent} />}
       </Row>
       {detail ? (
-        <Text variant="small" color="secondary" align="center">
+        <Text variant="small" color="secondary" align="center" mostGrowth={1.5}>
           {detail}
         </Text>
       ) : null}

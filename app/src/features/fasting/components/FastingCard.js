@@ -9,10 +9,12 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { useToday } from '../../../storage';
 import { useLoweredTarget } from '../hooks/useLoweredTarget';
 import { useNextLowDay } from '../hooks/useNextLowDay';
-import { formatWindow, isEating } from '../wording';
+import { formatWindow } from '../wording';
 import { FastButton } from './FastButton';
-import { FastingRing, STATE_COLORS } from './FastingRing';
+import { FastingRing, glowOf } from './FastingRing';
 import { GentleCard } from './GentleCard';
+
+const WAITING = ['fasting', 'window_closed'];
 
 export function FastingCard() {
   const { t } = useTranslation('fasting');
@@ -25,7 +27,7 @@ export function FastingCard() {
 
   if (state === 'off') return <GentleCard />;
   return (
-    <Card glow={STATE_COLORS[state]}>
+    <Card glow={glowOf(state)}>
       <Row gap={narrow ? 'gap' : 'md'}>
         <Touchable onPress={() => navigation.navigate('Fasting')}>
           <FastingRing size={narrow ? 128 : 148} />
@@ -36,7 +38,7 @@ export function FastingCard() {
           </Row>
           {window ? (
             <Coming
-              label={t(isEating(state) ? 'facts.window' : 'facts.nextWindow')}
+              label={t(WAITING.includes(state) ? 'facts.nextWindow' : 'facts.window')}
               value={formatWindow(window)}
             />
           ) : (

@@ -11,7 +11,7 @@ import { useTheme } from '../../../shared/theme';
 import { useToday } from '../../../storage';
 import { formatCountdown } from '../wording';
 
-export const STATE_COLORS = {
+const STATE_COLORS = {
   fasting: 'accent',
   goal_reached: 'accent',
   eating: 'friendly',
@@ -20,6 +20,9 @@ export const STATE_COLORS = {
   low_day: 'water',
   normal_day: 'friendly',
 };
+
+/** The colour of the light around a state's ring. A grey one would only look dull. */
+export const glowOf = (state) => (state === 'window_closed' ? 'accent' : STATE_COLORS[state]);
 
 const DAY_ICONS = { low_day: Leaf, normal_day: Sun };
 
@@ -32,6 +35,7 @@ function faceOf({ state, startedAt, endsAt, targetHours }, { now, large, t }) {
     progress: (now - startedAt) / (endsAt - startedAt),
     spoken: t('ring.timeLeft', { duration: formatDuration(Math.max(0, endsAt - now)) }),
   };
+  if (state === 'low_day' && large) return { ...timed, caption: timed.spoken };
   if (state in DAY_ICONS) return { ...timed, caption: t(`ring.${state}`) };
 
   const figure = formatCountdown(endsAt - now);

@@ -1,6 +1,7 @@
 import { pickedTimes, refuseOverlongFast, timesToPick } from '@demilune/core/fasting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../shared/components/Button';
 import { DateField, TimeField } from '../../../shared/components/DateField';
@@ -27,6 +28,7 @@ export function TimesSheet({
   close,
 }) {
   const { t } = useTranslation('fasting');
+  const { fontScale } = useWindowDimensions();
   const { form, save, problem, edited } = useSchemaForm({
     schema,
     values: timesToPick(held),
@@ -47,20 +49,20 @@ export function TimesSheet({
     <Sheet title={title} edited={edited}>
       {note ? <Notice text={note} /> : null}
       {asked.map((name) => (
-        <Row key={name} gap="gap" align="flex-end">
+        <Row key={name} wrap gap="gap" align="flex-end">
           <FormField
             form={form}
             name={`${name}.date`}
             as={DateField}
             label={t(`times.${name}.date`)}
-            style={{ flex: 3 }}
+            style={{ flex: 1, minWidth: 160 * fontScale }}
           />
           <FormField
             form={form}
             name={`${name}.clock`}
             as={TimeField}
             label={t(`times.${name}.clock`)}
-            style={{ flex: 2 }}
+            style={{ flex: 1, minWidth: 136 * fontScale }}
           />
         </Row>
       ))}

@@ -6,15 +6,19 @@ import { formatWindow } from '../wording';
 import { EarlierStarts } from './EarlierStarts';
 import { FactsCard } from './FactsCard';
 import { FastButton } from './FastButton';
-import { FastingRing } from './FastingRing';
+import { FastingRing, glowOf } from './FastingRing';
+import { Halo } from './Halo';
+
+const RING_SIZE = 248;
 
 export function Tracker() {
   const { t } = useTranslation('fasting');
-  const { openFast, canStart, window } = useToday((today) => today.fasting);
+  const { state, openFast, canStart, window } = useToday((today) => today.fasting);
   return (
     <>
       <Stack align="center">
-        <FastingRing large size={244} />
+        <Halo size={RING_SIZE} color={glowOf(state)} />
+        <FastingRing large size={RING_SIZE} />
       </Stack>
       <FactsCard />
       <FastButton />

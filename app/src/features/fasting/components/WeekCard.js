@@ -1,11 +1,12 @@
-import { addDays, HOUR } from '@demilune/core/dates';
-import { weekSummary } from '@demilune/core/fasting';
+import { addDays, HOUR, instantOf } from '@demilune/core/dates';
+import { openFastOf, weekSummary } from '@demilune/core/fasting';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../../shared/components/BarChart';
 import { Card } from '../../../shared/components/Card';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
 import { Text } from '../../../shared/components/Text';
 import { formatDuration, formatLongDate, weekdayInitial } from '../../../shared/copy';
+import { useNow } from '../../../shared/hooks/useNow';
 import { useRecords, useToday } from '../../../storage';
 import { usePlannedDays } from '../hooks/usePlannedDays';
 import { spokenFasts } from '../wording';
@@ -14,6 +15,7 @@ import { spokenFasts } from '../wording';
 export function WeekCard() {
   const { t } = useTranslation('fasting');
   const today = useToday(({ date }) => date);
+  const now = useNow(HOUR);
   const read = useRecords('fasts', { from: addDays(today, -7), to: today });
   // A fast counts on the day it began, so today's bar would nearly always stand empty.
   const endsToday = read.records.some(({ date, end }) => date === today && end !== null);
@@ -24,20 +26,29 @@ export function WeekCard() {
   const planned = usePlannedDays(days[0].date, days.length);
 
   if (count === 0) return null;
-  const bars = days.map(({ date, fasts, hours, completed }, place) => ({
-    key: date,
-    label: weekdayInitial(date),
-    value: hours,
-    color: planned[place].eased ? 'cycle' : 'accent',
-    dimmed: !completed,
-    spoken: t('week.day', { day: formatLongDate(date), outcome: spokenFasts(fasts) }),
-  }));
+  const running = openFastOf(read.records);
+  const bars = days.map(({ date, fasts, hours, completed }, place) => {
+    const underWay = fasts.length === 0 && running?.date === date;
+    const outcome = underWay ? t('week.underWay') : spokenFasts(fasts);
+    return {
+      key: date,
+      label: weekdayInitial(date),
+      value: underWay
+        ? Math.min(running.targetHours, (now - instantOf(running.start)) / HOUR)
+        : hours,
+      color: planned[place].eased ? 'cycle' : 'accent',
+      dimmed: !completed,
+      spoken: t('week.day', { day: formatLongDate(date), outcome }),
+    };
+  });
   return (
     <Card>
       <SectionTitle title={t('week.title')}>
-        <Text variant="small" color="secondary" align="right">
+        <Text variant="small" color="secondary" align="right" mostGrowth={1.3}>
           {t('week.average')}{' '}
-          <Text variant="smallStrong">{formatDuration(Math.round(averageHours * HOUR))}</Text>
+          <Text variant="smallStrong" mostGrowth={1.3}>
+            {formatDuration(Math.round(averageHours * HOUR))}
+          </Text>
         </Text>
       </SectionTitle>
       <BarChart bars={bars} />

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -30,6 +31,14 @@ export function FastingScreen({ navigation }) {
       <Screen tab title={t('title')} eyebrow={t('gentle.eyebrow')}>
         <GentleCard />
         <FastingNotices />
+        <ListCard>
+          <ListRow
+            icon={Settings}
+            title={t('gentle.settings')}
+            detail={t('gentle.settingsDetail')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </ListCard>
         <RecentFasts />
       </Screen>
     );
