@@ -8,7 +8,7 @@ import { after, before, describe, it } from 'node:test';
 import { parseEnv } from 'node:util';
 
 const ROOT = resolve(import.meta.dirname, '../..');
-const CONFIGURATION = ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins'];
+const SOURCES = ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins', 'src'];
 const APP_GROUP = '<string>group.app.demilune</string>';
 const INFO = 'ios/Demilune/Info.plist';
 const ANDROID = 'android/app/src/main';
@@ -24,8 +24,7 @@ function assertHolds(file, ...texts) {
 }
 
 before(() => {
-  for (const name of CONFIGURATION)
-    cpSync(join(ROOT, 'app', name), join(app, name), { recursive: true });
+  for (const name of SOURCES) cpSync(join(ROOT, 'app', name), join(app, name), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'));
   const settings = parseEnv(readFileSync(join(ROOT, 'app/.env.example'), 'utf8'));
   execFileSync(join(ROOT, 'node_modules/.bin/expo'), ['prebuild', '--no-install'], {
@@ -80,6 +79,7 @@ describe('the Android project', () => {
       `${ANDROID}/res/xml/widgetprovider_fastingwidget.xml`,
       'resizeMode="horizontal|vertical"',
       'updatePeriodMillis="1800000"',
+      '@drawable/fastingwidget_preview',
     );
     assert.deepEqual(readdirSync(join(app, ANDROID, 'assets/fonts')), [
       'Manrope_500Medium.ttf',

@@ -8,6 +8,7 @@ const MEMBERS = {
     at: thursday('05:55'),
     records: { fasts: [aFast(stampOf(atClock('2027-01-06', '20:00')))] },
   },
+  closed: { at: thursday('21:00') },
   'low-day': { at: thursday('13:00'), plan: { type: '5:2' } },
 };
 

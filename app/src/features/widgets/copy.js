@@ -70,7 +70,7 @@ export const widgetCopy = {
   guide: {
     title: 'Fasting widget',
     heading: 'Your fast, at a glance',
-    intro: 'It turns over by itself, and turns amber when your window is about to close.',
+    intro: 'It follows your day by itself, and turns amber when your window is about to close.',
     small: 'Small widget: {{summary}}',
     medium: 'Wide widget: {{summary}}',
     how: 'How to add it',

@@ -6,6 +6,7 @@ import { ringArt, symbolArt } from './art';
 const WIDE_FROM = 260;
 const TALL_FROM = 130;
 const LARGEST_RING = 112;
+const LONGEST_LINE = 152;
 const FILL = { width: 'match_parent', height: 'match_parent' };
 const ROW = { flexDirection: 'row', alignItems: 'center' };
 
@@ -14,17 +15,17 @@ const Line = ({ text, ...style }) => (
   <TextWidget text={text} maxLines={1} truncate="END" allowFontScaling={false} style={style} />
 );
 
-const Eyebrow = ({ text, color }) => (
+// Type shrinks to its room. Headlines run to 6 times their height, names and captions to 10.
+const Eyebrow = ({ text, color, room = LONGEST_LINE }) => (
   <Line
     text={text.toUpperCase()}
     color={color}
     fontFamily={fonts.bold}
-    fontSize={11}
+    fontSize={Math.min(11, Math.floor(room / 10))}
     letterSpacing={0.6}
   />
 );
 
-// The longest headline is about six times as wide as its type is tall.
 const Headline = ({ text, colors, room, largest = 30 }) => (
   <Line
     text={text}
@@ -34,8 +35,13 @@ const Headline = ({ text, colors, room, largest = 30 }) => (
   />
 );
 
-const Aside = ({ text, colors }) => (
-  <Line text={text} color={colors.secondary} fontFamily={fonts.medium} fontSize={13} />
+const Aside = ({ text, colors, room = LONGEST_LINE }) => (
+  <Line
+    text={text}
+    color={colors.secondary}
+    fontFamily={fonts.medium}
+    fontSize={Math.min(13, Math.floor(room / 10))}
+  />
 );
 
 const Art = ({ svg, side }) => <SvgWidget svg={svg} style={{ width: side, height: side }} />;
@@ -45,7 +51,12 @@ function Bar({ progress, color, colors, room }) {
   const done = Math.max(shape.height, Math.round(room * progress));
   return (
     <FlexWidget
-      style={{ ...shape, width: room, marginTop: space.sm, backgroundColor: colors.track }}
+      style={{
+        ...shape,
+        width: room,
+        marginTop: space.sm,
+        backgroundColor: wash(colors.text, 0.1),
+      }}
     >
       <FlexWidget style={{ ...shape, width: done, backgroundColor: color }} />
     </FlexWidget>
@@ -59,19 +70,19 @@ function Square({ face, colors, progress, width }) {
     <FlexWidget style={{ ...FILL, padding: space.md }}>
       <Art svg={symbolArt(face, colors)} side={24} />
       <FlexWidget style={{ flex: 1 }} />
-      <Eyebrow text={face.name} color={color} />
+      <Eyebrow text={face.name} color={color} room={room} />
       <Headline text={face.headline} colors={colors} room={room} />
       {face.countdown ? (
         <Bar progress={progress} color={color} colors={colors} room={room} />
       ) : (
-        <Aside text={face.caption} colors={colors} />
+        <Aside text={face.caption} colors={colors} room={room} />
       )}
     </FlexWidget>
   );
 }
 
 function Wide({ face, colors, progress, width, height }) {
-  const side = Math.min(LARGEST_RING, height - 2 * space.md, Math.round(width * 0.3));
+  const side = Math.min(LARGEST_RING, height - 2 * space.md, width - LONGEST_LINE - 3 * space.md);
   return (
     <FlexWidget style={{ ...FILL, ...ROW, padding: space.md }}>
       <Art svg={ringArt(face, colors, progress)} side={side} />
@@ -86,11 +97,12 @@ function Wide({ face, colors, progress, width, height }) {
 
 function Strip({ face, colors, progress, width }) {
   const isWide = width >= WIDE_FROM;
+  const room = width - 2 * space.md;
   return (
     <FlexWidget style={{ ...FILL, ...ROW, paddingHorizontal: space.md }}>
       <FlexWidget style={{ flex: 1 }}>
-        <Eyebrow text={isWide ? face.eyebrow : face.name} color={colors[face.color]} />
-        <Headline text={face.headline} colors={colors} room={width - 2 * space.md} largest={22} />
+        <Eyebrow text={isWide ? face.eyebrow : face.name} color={colors[face.color]} room={room} />
+        <Headline text={face.headline} colors={colors} room={room} largest={22} />
       </FlexWidget>
       {isWide && <Art svg={ringArt(face, colors, progress)} side={44} />}
     </FlexWidget>

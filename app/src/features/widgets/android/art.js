@@ -29,7 +29,7 @@ export function ringArt(face, colors, progress) {
       <stop offset="0.15" stop-color="${ink}"/>
       <stop offset="0.85" stop-color="${face.color === 'accent' ? colors.cycle : ink}"/>
     </linearGradient></defs>
-    <circle ${band} stroke="${colors.track}"/>
+    <circle ${band} stroke="${colors.text}" stroke-opacity="0.1"/>
     <circle ${band} stroke="url(#band)" stroke-dasharray="${progress * ROUND} ${ROUND}" transform="rotate(-90 50 50)"/>
     ${progress < 1 ? knob : ''}
     <g transform="translate(35 35) scale(1.25)">${outline(face.symbol, ink)}</g>`,

@@ -4,14 +4,14 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Card } from '../../../shared/components/Card';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Ring } from '../../../shared/components/Ring';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useNow } from '../../../shared/hooks/useNow';
-import { radius, space, themedStyles, useTheme } from '../../../shared/theme';
+import { useTheme } from '../../../shared/theme';
 import { deviceValue } from '../../../storage';
 import { formatCountdown } from '../../fasting/wording';
 import { faceAt, progressOf } from '../faces';
@@ -23,12 +23,12 @@ const Line = (props) => <Text mostGrowth={1} {...props} />;
 function FaceIcon({ face, size }) {
   const { colors } = useTheme();
   const Icon = ICONS[face.symbol];
-  return <Icon size={size} color={colors[face.color]} />;
+  return <Icon size={size} color={colors[face.color]} style={styles.icon} />;
 }
 
 function SmallWidget({ face, now }) {
   const { t } = useTranslation('widgets');
-  const styles = useStyles();
+  const ticks = face.countdown && Platform.OS !== 'android';
   return (
     <Card glow={face.color} gap="xs" style={styles.small}>
       <Row spread fill align="flex-start" gap="xs">
@@ -38,11 +38,13 @@ function SmallWidget({ face, now }) {
         <FaceIcon face={face} size={18} />
       </Row>
       <Line variant="title">
-        {face.countdown ? formatCountdown(face.countdown.to - now) : face.headline}
+        {ticks ? formatCountdown(face.countdown.to - now) : face.headline}
       </Line>
-      <Line variant="small" color="secondary">
-        {face.caption}
-      </Line>
+      {(ticks || !face.countdown) && (
+        <Line variant="small" color="secondary">
+          {face.caption}
+        </Line>
+      )}
       {face.countdown && (
         <ProgressBar
           progress={progressOf(face, now)}
@@ -60,7 +62,7 @@ function WideWidget({ face, now }) {
     <Card glow={face.color}>
       <Row gap="md">
         <Ring
-          size={104}
+          size={92}
           progress={progressOf(face, now)}
           color={face.color === 'accent' ? undefined : face.color}
           knob={Boolean(face.countdown)}
@@ -82,39 +84,31 @@ function WideWidget({ face, now }) {
   );
 }
 
-function NeighbouringApps() {
-  const styles = useStyles();
-  const pair = (
-    <Row style={styles.pair}>
-      <View style={styles.app} />
-      <View style={styles.app} />
-    </Row>
+function laterTurn(snapshot, face, now) {
+  const turns = (snapshot?.upcoming ?? []).filter(
+    ({ at, state }) => at > now && state !== face.state,
   );
-  return (
-    <Stack fill justify="space-evenly">
-      {pair}
-      {pair}
-    </Stack>
-  );
+  return (turns.find(({ state }) => state === 'closing_soon') ?? turns[0])?.at;
 }
 
-/** A corner of a home screen, with the widgets as they would show her fast now. */
+/** The widgets as they would show her fast now, and a small one as it will be later on. */
 export function WidgetPreviews() {
   const now = useNow();
-  const face = faceAt(deviceValue('widgetSnapshot').use(), now);
+  const snapshot = deviceValue('widgetSnapshot').use();
+  const face = faceAt(snapshot, now);
+  const later = laterTurn(snapshot, face, now);
   return (
     <>
-      <Row gap="xs" align="stretch">
+      <Row gap="gap">
         <SmallWidget face={face} now={now} />
-        <NeighbouringApps />
+        {later && <SmallWidget face={faceAt(snapshot, later)} now={later} />}
       </Row>
       <WideWidget face={face} now={now} />
     </>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  small: { width: '50%', minWidth: 156, height: 160 },
-  pair: { justifyContent: 'space-evenly', gap: space.none },
-  app: { width: 56, height: 56, borderRadius: radius.md, backgroundColor: colors.track },
-}));
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+  small: { flex: 1, maxWidth: '50%', height: 160, paddingHorizontal: 14 },
+});
