@@ -5,7 +5,6 @@ import { callFolder } from './callFolder.js';
 
 async function call(name, data) {
   const { auth } = await loadFirebase();
-  await auth.authStateReady();
   return callFolder(name, data, () => auth.currentUser?.getIdToken());
 }
 

@@ -1,4 +1,4 @@
-import { Problem } from '@demilune/core/problems';
+import { isProblem, Problem } from '@demilune/core/problems';
 import { loadFirebase } from './firebase';
 import { isOnline } from './network';
 
@@ -11,27 +11,40 @@ const KIND_BY_CODE = {
 };
 
 function problemOf(error) {
+  if (isProblem(error)) return error;
   const kind = error.details?.kind ?? KIND_BY_CODE[error.code] ?? 'serverTrouble';
   return new Problem(kind, error.details?.details, { cause: error });
 }
 
-// The SDK sends a call with no token when it cannot refresh one, which would read as signed out.
+// The SDK sends a call with no token when it cannot refresh one, which reads as signed out. That is
+// right only when her session has ended: the SDK has dropped it, or its refresh token is void.
 const refreshToken = (auth) =>
   auth.currentUser?.getIdToken().catch((error) => {
-    if (auth.currentUser) throw error;
+    if (auth.currentUser && error.code !== 'auth/invalid-refresh-token') throw error;
   });
 
-/** Calls a Cloud Function with her ID token. Every failure comes back as a Problem. */
-export async function callFunction(name, data, { timeoutMs = PATIENCE_MS } = {}) {
-  if (!isOnline()) throw new Problem('offline');
+async function prepareCall(name) {
   const { auth, functions } = await loadFirebase();
-  const { httpsCallable } = require('firebase/functions');
+  await refreshToken(auth);
+  return require('firebase/functions').httpsCallable(functions, name);
+}
+
+/** Calls a Cloud Function with her ID token. Every failure comes back as a Problem. */
+export async function callFunction(name, data) {
+  if (!isOnline()) throw new Problem('offline');
+  // The SDK's own timeout starts once it has a token, for which it waits up to a minute on a phone.
+  let timer;
+  const tooSlow = new Promise((_, reject) => {
+    timer = setTimeout(() => reject(new Problem('tooSlow')), PATIENCE_MS);
+  });
   try {
-    await refreshToken(auth);
+    const call = await Promise.race([prepareCall(name), tooSlow]);
     // The SDK would send a field left undefined as null.
     const sent = JSON.parse(JSON.stringify(data ?? {}));
-    return (await httpsCallable(functions, name, { timeout: timeoutMs })(sent)).data;
+    return (await Promise.race([call(sent), tooSlow])).data;
   } catch (error) {
     throw problemOf(error);
+  } finally {
+    clearTimeout(timer);
   }
 }
