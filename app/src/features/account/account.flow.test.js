@@ -1,19 +1,12 @@
 import { Problem } from '@demilune/core/problems';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  act,
-  configure,
-  fireEvent,
-  renderAsync,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { get as getPasskey } from 'react-native-passkeys';
 import { openMembersLog } from '../../../testing/renderApp';
 import { App } from '../../App';
 import { forgetCredentials } from '../../services/auth/credentials';
 import { callFunction } from '../../services/functions';
-import { closeLog, deviceValue, syncNow } from '../../storage';
+import { closeLog, deviceValue, log, syncNow } from '../../storage';
 import { deleteAccount, resumeSession, useSession } from './session';
 
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true, get: jest.fn() }));
@@ -22,9 +15,6 @@ jest.mock('../../services/auth/credentials', () => ({
   acceptCustomToken: async (uid) => ({ uid, contact: 'ana@example.com' }),
   forgetCredentials: jest.fn(),
 }));
-
-// A screen is compiled when it is first opened, which can outlast the usual second.
-configure({ asyncUtilTimeout: 30_000 });
 
 const HER_SESSION = { uid: 'member', contact: 'ana@example.com' };
 
@@ -35,11 +25,12 @@ const hasHerLog = async () =>
   (await AsyncStorage.getAllKeys()).some((key) => key.includes('member'));
 
 /** Starts the app on a phone that holds her log and this `session`. Unlisted functions are offline. */
-async function start(session, functions) {
+async function start(session, functions, mishap) {
   const server = { signInMethods: async () => ({ email: true, passkey: true }), ...functions };
   callFunction.mockImplementation((name, data) => (server[name] ?? refuse('offline'))(data));
   forgetCredentials.mockClear();
   await openMembersLog();
+  await mishap?.();
   await closeLog();
   useSession.setState(useSession.getInitialState());
   await deviceValue('session').set(session);
@@ -123,6 +114,18 @@ it('wipes a phone that is too full to note that it has begun', async () => {
   jest.spyOn(deviceValue('session'), 'set').mockImplementationOnce(refuse('storageFull'));
   await act(deleteAccount);
   expect([await hasHerLog(), deviceValue('session').get()]).toEqual([false, null]);
+});
+
+it('counts what is unsent before she signs out while her profile is being fetched again', async () => {
+  await start(HER_SESSION, {}, async () => {
+    await log.add('water', { at: new Date().toISOString(), ml: 250 });
+    const profileKey = (await AsyncStorage.getAllKeys()).find((key) => /log\/changes/.test(key));
+    await AsyncStorage.setItem(profileKey, 'damaged');
+  });
+  await button('Try again');
+  await press('Sign out');
+  expect(await button('Sign out anyway')).toBeOnTheScreen();
+  expect(await hasHerLog()).toBe(true);
 });
 
 it('finishes a wipe that a kill cut short', async () => {

@@ -1,4 +1,4 @@
-import { addDays, atClock, dateOf, DAY } from '@demilune/core/dates';
+import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { openMembersLog, renderApp } from '../../../testing/renderApp';
@@ -12,7 +12,8 @@ import { askToUseAi, callAi } from '.';
 
 jest.mock('../../services/functions');
 
-const resetsAt = atClock(addDays(dateOf(Date.now()), 1));
+// Not the coming midnight, which may fall during the test.
+const resetsAt = Date.now() + DAY;
 const SPENT = {
   entitlement: { active: false },
   allowance: { subscriber: false, used: 3, resetsAt, freeSuggestionUsed: true },
@@ -73,10 +74,10 @@ it('asks for consent, sells her a plan at the store’s price, and lets her go o
 it('says calmly that there is nothing to buy when no store is handed in', async () => {
   await renderApp({ profile: { aiConsent: true } });
   await act(() => standing.set(SPENT));
-  const answered = await ask('label');
+  const answers = [await ask('label'), await ask('suggestion')];
   expect(await screen.findByText('Membership isn’t available')).toBeOnTheScreen();
   await press('Close');
-  expect(answered).toHaveBeenCalledWith('declined');
+  for (const answered of answers) expect(answered).toHaveBeenCalledWith('declined');
 });
 
 it('keeps a paid receipt until the server has said yes or no to it', async () => {
@@ -86,6 +87,19 @@ it('keeps a paid receipt until the server has said yes or no to it', async () =>
 
   serverAnswers({ confirmPurchase: new Problem('receiptTaken') });
   await expect(finishUnconfirmed()).rejects.toMatchObject({ kind: 'receiptTaken' });
+  expect(unconfirmed.get()).toEqual([]);
+});
+
+it('shows a receipt again when the server granted it but could not tell the store', async () => {
+  const getEntitlement = async () => ({ active: true, receipt: 'approved later' });
+  await openMembersLog({ ports: { billing: { getEntitlement } } });
+  serverAnswers({ membership: SPENT, confirmPurchase: new Problem('storeUnavailable') });
+  await expect(catchUpWithStore()).rejects.toMatchObject({ kind: 'storeUnavailable' });
+  await expect(finishUnconfirmed()).rejects.toMatchObject({ kind: 'storeUnavailable' });
+  expect(unconfirmed.get()).toEqual(['approved later']);
+
+  serverAnswers({ confirmPurchase: SUBSCRIBED });
+  await finishUnconfirmed();
   expect(unconfirmed.get()).toEqual([]);
 });
 

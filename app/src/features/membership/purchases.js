@@ -11,30 +11,35 @@ export const unconfirmed = accountValue('pendingReceipts');
 export const isRefusal = (error) =>
   isProblem(error, 'receiptInvalid', 'receiptExpired', 'receiptTaken', 'badRequest', 'tooLarge');
 
-const claim = (receipt) => askForStanding('confirmPurchase', { receipt });
+const unconfirmedBut = (receipt) => unconfirmed.get().filter((kept) => kept !== receipt);
 
-async function confirmPaid(receipt) {
-  const forget = () => unconfirmed.set(unconfirmed.get().filter((kept) => kept !== receipt));
+// A full phone must not keep her from what she has paid for.
+const remember = (receipt) =>
+  unconfirmed.set([...unconfirmedBut(receipt), receipt]).catch(reportIfFault);
+const forget = (receipt) => unconfirmed.set(unconfirmedBut(receipt)).catch(reportIfFault);
+
+async function claim(receipt) {
   try {
-    await claim(receipt);
+    await askForStanding('confirmPurchase', { receipt });
   } catch (error) {
-    if (isRefusal(error)) await forget();
+    if (isRefusal(error)) await forget(receipt);
+    // It may have been granted but not acknowledged, and a store refunds such a purchase.
+    else if (isProblem(error, 'storeUnavailable')) await remember(receipt);
     throw error;
   }
-  await forget();
+  await forget(receipt);
 }
 
 export async function finishUnconfirmed() {
-  for (const receipt of unconfirmed.get()) await confirmPaid(receipt);
+  for (const receipt of unconfirmed.get()) await claim(receipt);
 }
 
 /** Gives 'purchased', 'pending' or 'cancelled'. */
 export async function buy(plan) {
   const { outcome, receipt } = await ports.billing.purchase(plan);
   if (outcome === 'purchased') {
-    // A full phone must not keep her from what she has paid for.
-    await unconfirmed.set([...unconfirmed.get(), receipt]).catch(reportIfFault);
-    await confirmPaid(receipt);
+    await remember(receipt);
+    await claim(receipt);
   }
   return outcome;
 }

@@ -6,16 +6,9 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../shared/components/ListRow';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { openSheet } from '../../../shared/overlays';
-import { syncNow } from '../../../storage';
+import { askToSignOut } from '../askToSignOut';
 import { useSignInMethods } from '../hooks/useSignInMethods';
 import { useSession } from '../session';
-
-function askToSignOut() {
-  // What is unsent gets one more try while she reads the question.
-  syncNow();
-  openSheet(require('./SignOutSheet').SignOutSheet);
-}
 
 export function AccountSection() {
   const { t } = useTranslation('account');

@@ -7,19 +7,19 @@ import { Screen } from '../../../shared/components/Screen';
 import { Stack } from '../../../shared/components/Stack';
 import { size } from '../../../shared/theme';
 import { syncNow, useSyncStatus } from '../../../storage';
+import { askToSignOut } from '../askToSignOut';
 import { Heading } from '../components/Heading';
 import { MoonScene } from '../components/MoonScene';
 import { signOut } from '../session';
 
 export function RestoringScreen() {
   const { t } = useTranslation('account');
-  const { problem, restoring } = useSyncStatus();
+  const { problem, restoring, unsent } = useSyncStatus();
+  // She also comes here when damage has taken her profile, and may then have records to lose.
+  const leave = unsent > 0 ? askToSignOut : signOut;
   const title = t(problem ? 'restoring.waiting' : 'restoring.title');
   return (
-    <Screen
-      bare
-      footer={<Button small kind="quiet" label={t('signOut.action')} onPress={signOut} />}
-    >
+    <Screen bare footer={<Button small kind="quiet" label={t('signOut.action')} onPress={leave} />}>
       <MoonScene />
       <Heading
         variant="title"
