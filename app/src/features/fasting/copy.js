@@ -89,8 +89,8 @@ export const fastingCopy = {
     eyebrow: 'On pause',
     title: 'Gentle mode',
     body: 'Fasting is off, so eat when you are hungry. A doctor, midwife or dietitian can tell you what is right for you now.',
-    settings: 'Gentle mode is in Settings',
-    settingsDetail: 'Meals, water and workouts work as usual',
+    settings: 'Settings',
+    settingsDetail: 'Review gentle mode',
     stillOpen: 'A fast from before is still open.',
   },
   offer: {

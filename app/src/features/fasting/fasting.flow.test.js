@@ -20,7 +20,8 @@ it('starts earlier, ends, and finds the fast in her history', async () => {
   await press('Start earlier');
   await press('Start fast');
   await press('End fast');
-  await press(/1 h.*Ended early/);
+  expect(await screen.findByText(/^Fast ended after 1 h/)).toBeOnTheScreen();
+  await press(/Ended early/);
   expect(screen.getByRole('heading', { name: 'Edit fast' })).toBeOnTheScreen();
   expect(await log.read('fasts')).toMatchObject([{ state: 'broken_early', targetHours: 16 }]);
 
