@@ -1,6 +1,6 @@
 import { anOnboarding } from '@demilune/core/testing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, configure, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { featureCopy } from '../src/featureCopy';
 import { useSession } from '../src/features/account';
@@ -11,6 +11,8 @@ import { setUpCopy } from '../src/shared/copy';
 import { closeLog, openLog, saveSettings } from '../src/storage';
 
 setUpCopy(featureCopy);
+// A screen is compiled when it is first opened, which can outlast the usual second.
+configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(async () => {
   await act(closeLog);

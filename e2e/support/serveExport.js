@@ -1,3 +1,4 @@
+import { PORTS } from '../../dev/addresses.js';
 import { serveExportedApp } from './exportedApp.js';
 
-await serveExportedApp();
+await serveExportedApp(PORTS.app);

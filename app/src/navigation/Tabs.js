@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLoweredTarget } from '../features/fasting';
 import { useMembershipUpkeep } from '../features/membership';
 import { useReminderTaps } from '../features/reminders';
 import { TABS } from './routes';
@@ -7,6 +8,7 @@ import { TabBar } from './TabBar';
 const { Navigator, Screen } = createBottomTabNavigator();
 
 export function Tabs() {
+  useLoweredTarget();
   useMembershipUpkeep();
   useReminderTaps();
   return (

@@ -42,8 +42,9 @@ async function open(uid) {
     now,
     show: (day) => useToday.setState(day, true),
   });
-  const sync = createSync({ account, now, send: (request) => callFunction('syncLogs', request) });
   const photos = createPhotos({ account, files: photoFiles(uid), media: ports.media, now, newId });
+  const send = (request) => callFunction('syncLogs', request);
+  const sync = createSync({ account, now, send, listUnuploaded: photos.listUnuploaded });
   const stops = [today.stop, onForeground(today.refresh)];
 
   useOpenAccount.setState({ ...account, today, sync, photos, stops }, true);

@@ -1,2 +1,3 @@
+export * from './formatNumber.js';
 export * from './numbers.js';
 export * from './ranges.js';

@@ -1,11 +1,10 @@
 import { daysBetween } from '../dates/index.js';
+import { formatNumber } from '../input/index.js';
 
 export const dayNumber = (date) => daysBetween('1970-01-01', date);
 
 const whatIsLeft = ({ kcalLeft }) =>
-  kcalLeft === null
-    ? 'the rest of your day'
-    : `the ${kcalLeft.toLocaleString('en')} kcal you have left`;
+  kcalLeft === null ? 'the rest of your day' : `the ${formatNumber(kcalLeft)} kcal you have left`;
 const at = ({ clock, tomorrow }) => `at ${clock}${tomorrow ? ' tomorrow' : ''}`;
 
 /** Ways to say each reason. A line sits under the dish's name, so it need not repeat it. */

@@ -3,7 +3,7 @@ import { renderApp } from '../../../testing/renderApp';
 
 it('opens on Home with no network, and offers both cameras under +', async () => {
   await renderApp();
-  expect(screen.getByText(/Saved on this phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
 
   await userEvent.press(screen.getByRole('button', { name: 'Quick add' }));
   expect(screen.getByRole('button', { name: 'Meal camera' })).toBeOnTheScreen();

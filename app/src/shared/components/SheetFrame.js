@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +49,7 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
             animationConfigs={SLIDE}
             enablePanDownToClose={!pinned}
             topInset={insets.top + space.lg}
+            containerStyle={styles.container}
             backgroundComponent={Background}
             handleComponent={Handle}
             onClose={() => close()}
@@ -87,6 +88,8 @@ function Handle() {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  // A browser would scroll a merely hidden overflow to a field that takes focus mid-slide.
+  container: Platform.select({ web: { overflow: 'clip' }, default: {} }),
   backdrop: { backgroundColor: wash(colors.scrim, 0.6) },
   background: {
     backgroundColor: colors.card,

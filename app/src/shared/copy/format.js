@@ -4,10 +4,7 @@ import { t } from 'i18next';
 
 const NEARBY_DAYS = { '-1': 'days.yesterday', 0: 'days.today', 1: 'days.tomorrow' };
 
-/** 1,422, or with `decimals` at most that many: 60.5. */
-export const formatNumber = (value, decimals = 0) =>
-  // Adding zero turns the -0 that a small loss rounds to into 0.
-  (Number(value.toFixed(decimals)) + 0).toLocaleString('en');
+export { formatNumber } from '@demilune/core/input';
 
 /** Thursday 7 January */
 export const formatLongDate = (date) => dayjs(date).format('dddd D MMMM');

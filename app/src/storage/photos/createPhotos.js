@@ -33,6 +33,7 @@ export function createPhotos({ account: { log, values }, files, media, now, newI
   const uploadOnce = sharing();
   const fetchOnce = sharing();
   const refused = new Set();
+  const uploads = new Map();
 
   const discardsBut = (photo) =>
     values.get('photoDiscards').filter((other) => fileOf(other) !== fileOf(photo));
@@ -66,12 +67,21 @@ export function createPhotos({ account: { log, values }, files, media, now, newI
       const uri = await files.uriOf(photoId);
       if (!uri) throw new Problem('photoMissing');
       if (!log.isOpen()) throw new Problem('signedOut');
-      return media.put(uri, { photoId });
+      uploads.set(photoId, media.put(uri, { photoId }));
+      return uploads.get(photoId);
     });
 
-  async function attach(collection, record) {
-    // With no copy here, the photo is another phone's to upload.
-    if (refused.has(record.photoId) || !(await files.uriOf(record.photoId))) return;
+  /** The `{ collection, record }` of each photo still to upload. One with no copy here is another phone's. */
+  async function listUnuploaded() {
+    const lists = await log.readAll(WITH_PHOTOS.map((name) => [name, { mark: 'unfinished' }]));
+    const waiting = WITH_PHOTOS.flatMap((collection, at) =>
+      lists[at].map((record) => ({ collection, record })),
+    );
+    const copies = await Promise.all(waiting.map(({ record }) => files.uriOf(record.photoId)));
+    return waiting.filter(({ record }, at) => copies[at] && !refused.has(record.photoId));
+  }
+
+  async function attach({ collection, record }) {
     const photoKey = await upload(record.photoId).catch((error) => {
       if (isProblem(error, 'notAnImage', 'tooLarge')) refused.add(record.photoId);
       throw error;
@@ -97,6 +107,7 @@ export function createPhotos({ account: { log, values }, files, media, now, newI
 
   return {
     upload,
+    listUnuploaded,
 
     async keep(uri) {
       const photoId = newId();
@@ -105,7 +116,10 @@ export function createPhotos({ account: { log, values }, files, media, now, newI
     },
 
     async discard({ photoId, photoKey }) {
-      if (photoKey) await queueDiscard({ photoId, photoKey, dueAt: 0 });
+      const leaveServer = (key) => queueDiscard({ photoId, photoKey: key, dueAt: 0 });
+      if (photoKey) await leaveServer(photoKey);
+      // An upload that she gave up on may land all the same.
+      else Promise.allSettled([uploads.get(photoId)?.then(leaveServer)]);
       if (photoId) await files.remove(photoId);
     },
 
@@ -121,12 +135,10 @@ export function createPhotos({ account: { log, values }, files, media, now, newI
 
     /** Uploads the photos of stored records that have no key yet, and discards those that are due. */
     async catchUp() {
-      const waiting = await log.readAll(WITH_PHOTOS.map((name) => [name, { mark: 'unfinished' }]));
+      const waiting = await listUnuploaded();
       const due = values.get('photoDiscards').filter(({ dueAt }) => dueAt <= now());
       await runEach([
-        ...WITH_PHOTOS.flatMap((name, at) =>
-          waiting[at].map((record) => () => attach(name, record)),
-        ),
+        ...waiting.map((entry) => () => attach(entry)),
         ...due.map((discard) => () => carryOut(discard)),
       ]);
     },

@@ -140,3 +140,25 @@ test('nothing is uploaded once the account has closed', async () => {
   await expect(uploading).rejects.toMatchObject({ kind: 'signedOut' });
   expect(uploaded.size).toBe(0);
 });
+
+test('a synced meal still counts as unsent while its photo is', async () => {
+  const phone = withPhotos(
+    await aPhone({ send: aServer(), listUnuploaded: () => phone.photos.listUnuploaded() }),
+  );
+  await photograph(phone);
+  await phone.sync.run();
+  expect(phone.sync.status.getState().unsent).toBe(1);
+
+  await phone.photos.catchUp();
+  await phone.sync.run();
+  expect(phone.sync.status.getState().unsent).toBe(0);
+});
+
+test('an upload that lands after she gave up on it leaves the server too', async () => {
+  const { photos } = withPhotos(await aPhone());
+  const photoId = await photos.keep('lunch.jpg');
+  await photos.upload(photoId);
+  await photos.discard({ photoId });
+  await photos.catchUp();
+  expect(uploaded.size).toBe(0);
+});

@@ -29,8 +29,16 @@ function understood({ collection, record }) {
   return { collection, record: checked };
 }
 
-/** Two-way sync of an open account. `send(request)` reaches `syncLogs`; `status` is a zustand store. */
-export function createSync({ account: { uid, log, values }, send, now }) {
+/**
+ * Two-way sync of an open account. `send(request)` reaches `syncLogs`; `status` is a zustand store.
+ * A record also counts as unsent while `listUnuploaded` says that its photo is.
+ */
+export function createSync({
+  account: { uid, log, values },
+  send,
+  now,
+  listUnuploaded = async () => [],
+}) {
   const inTurn = pLimit(1);
   // These stay on the phone, and are offered again after an edit or a restart.
   const refused = new Set();
@@ -56,13 +64,18 @@ export function createSync({ account: { uid, log, values }, send, now }) {
 
   /** Everything still to be sent, which also brings the count in `status` up to date. */
   async function listUnsent() {
+    // Trouble with photo files must not hold up her records.
+    const unuploaded = await listUnuploaded().catch(() => []);
     const lists = await log.readAll(COLLECTION_NAMES.map((name) => [name, { mark: 'unsent' }]));
     const unsent = COLLECTION_NAMES.flatMap((collection, at) =>
       lists[at].map((record) => ({ collection, record })),
     );
     const names = new Set(unsent.map(nameOf));
     for (const name of refused) if (!names.has(name)) refused.delete(name);
-    if (unsent.length !== status.getState().unsent) status.setState({ unsent: unsent.length });
+    const count = new Set(
+      [...unsent, ...unuploaded].map(({ collection, record }) => collection + record.id),
+    ).size;
+    if (count !== status.getState().unsent) status.setState({ unsent: count });
     return unsent;
   }
 

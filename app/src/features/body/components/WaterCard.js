@@ -28,7 +28,6 @@ export function WaterCard() {
         title={t('water.title')}
         action={{
           label: t('water.total', { ml, goal }),
-          color: 'water',
           onPress: () => navigation.navigate('Water'),
         }}
       />

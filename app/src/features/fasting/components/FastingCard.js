@@ -7,7 +7,6 @@ import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useToday } from '../../../storage';
-import { useLoweredTarget } from '../hooks/useLoweredTarget';
 import { useNextLowDay } from '../hooks/useNextLowDay';
 import { formatWindow } from '../wording';
 import { FastButton } from './FastButton';
@@ -23,7 +22,6 @@ export function FastingCard() {
   const { state, window } = useToday((today) => today.fasting);
   const plan = useToday((today) => today.plan);
   const changed = useToday((today) => today.plan !== today.settingsPlan.type);
-  useLoweredTarget();
 
   if (state === 'off') return <GentleCard />;
   return (

@@ -20,7 +20,7 @@ export function QuickAddSheet({ close }) {
     navigation.navigate(route);
   };
   return (
-    <Sheet title={t('quickAdd.title')} caption={<AllowanceLine />}>
+    <Sheet title={t('quickAdd.title')} caption={<AllowanceLine align="left" />}>
       <Row gap="gap" align="stretch">
         <CameraTile
           icon={Camera}
