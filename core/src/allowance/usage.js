@@ -8,7 +8,7 @@ import { Problem } from '../problems/index.js';
 import { allowanceOf, dailyLimit } from './allowance.js';
 import { dateIn, endOfDateIn } from './zones.js';
 
-export const DAILY_GIVE_BACKS = 5;
+const DAILY_GIVE_BACKS = 5;
 // The day on which the clocks go forward.
 const SHORTEST_DAY = 23 * HOUR;
 

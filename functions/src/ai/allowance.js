@@ -1,11 +1,12 @@
 import { allowanceOf, usageAt, withoutUse, withUse } from '@demilune/core/allowance';
+import { entitlementAt } from '@demilune/core/membership';
 import { Problem } from '@demilune/core/problems';
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
 
 const usageRef = (db, uid) => db.collection('aiUsage').doc(uid);
 
 /** `reader` is the database or a transaction. Nothing that she can write is consulted. */
-async function readStanding(reader, { uid, zone }, { db, now }) {
+async function readStored(reader, { uid, zone }, { db, now }) {
   const [account, entitlement, stored] = await reader.getAll(
     accountRef(db, uid),
     db.collection('entitlements').doc(uid),
@@ -13,21 +14,22 @@ async function readStanding(reader, { uid, zone }, { db, now }) {
   );
   refuseIfDeleted(account);
   return {
-    subscriber: entitlement.get('expiresAt') > now(),
+    entitlement: entitlementAt(entitlement.data(), now()),
     usage: usageAt(stored.data(), { now: now(), zone }),
   };
 }
 
-/** Her allowance as it stands, with nothing counted. */
-export async function readAllowance(member, ports) {
-  const { usage, subscriber } = await readStanding(ports.db, member, ports);
-  return allowanceOf(usage, subscriber);
+/** Her `{ entitlement, allowance }` as they stand, with nothing counted. */
+export async function readStanding(member, ports) {
+  const { usage, entitlement } = await readStored(ports.db, member, ports);
+  return { entitlement, allowance: allowanceOf(usage, entitlement.active) };
 }
 
 /** Counts one use, unless `key` has been counted. Gives `{ key, at, isRepeat, allowance }`. */
 export const reserveUse = (member, { key, isSuggestion }, ports) =>
   ports.db.runTransaction(async (transaction) => {
-    const { usage, subscriber } = await readStanding(transaction, member, ports);
+    const { usage, entitlement } = await readStored(transaction, member, ports);
+    const subscriber = entitlement.active;
     const earlier = usage.requests.find((request) => request.key === key);
     if (earlier)
       return { key, at: earlier.at, isRepeat: true, allowance: allowanceOf(usage, subscriber) };

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isProblem, Problem } from '@demilune/core/problems';
 import { readPhoto } from '../media/readPhoto.js';
-import { giveUseBack, readAllowance, reserveUse } from './allowance.js';
+import { giveUseBack, readStanding, reserveUse } from './allowance.js';
 import { findAnswer, keepAnswer } from './answers.js';
 import { askChecked } from './askChecked.js';
 
@@ -50,7 +50,7 @@ export async function spendUse(
   const deadline = receivedAt + TIME_LIMIT;
   const member = { uid, zone: input.zone };
   const prepared = await prepare().catch(async (error) => {
-    throw withAllowance(error, await readAllowance(member, ports));
+    throw withAllowance(error, (await readStanding(member, ports)).allowance);
   });
 
   const request = { key: keyOf(name, input), isSuggestion: name === 'suggestion' };

@@ -15,7 +15,7 @@ import {
   subscribe,
   testPorts,
 } from '../testing/index.js';
-import { readAllowance } from './allowance.js';
+import { readStanding } from './allowance.js';
 import { answerWithModel } from './pipeline.js';
 import { aiInput } from './request.js';
 
@@ -41,7 +41,7 @@ function aMember(...replies) {
       () => 'answered',
       (error) => error.kind ?? error,
     );
-  her.used = async () => (await readAllowance({ uid: her.uid, zone: 'UTC' }, ports)).used;
+  her.used = async () => (await readStanding({ uid: her.uid, zone: 'UTC' }, ports)).allowance.used;
   her.askTimes = async (times) => {
     for (let done = 0; done < times; done += 1) await her.ask();
   };
@@ -114,12 +114,14 @@ describe('the allowance', { concurrency: true }, () => {
     assert.equal((await her.ask({ name: 'suggestion' })).allowance.used, 4);
   });
 
-  test('with no model, or with a made-up zone, nothing is counted', async () => {
+  test('a zone that the server does not know counts as UTC', async () => {
     const her = aMember(KIND);
-    await assert.rejects(her.ask({ zone: 'Mars/Olympus' }), {
-      kind: 'badRequest',
-      details: { field: 'zone' },
-    });
+    const { allowance } = await her.ask({ zone: 'GMT+08:00' });
+    assert.equal(allowance.resetsAt, new Date(her.now).setUTCHours(24, 0, 0, 0));
+  });
+
+  test('with no model, nothing is counted', async () => {
+    const her = aMember(KIND);
     her.model.isSet = false;
     const { kind, details } = await her.ask().catch((error) => error);
     assert.deepEqual([kind, details.allowance.limit], ['aiUnavailable', 3]);

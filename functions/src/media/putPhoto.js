@@ -1,15 +1,14 @@
-import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { idField } from '@demilune/core/records';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
+import { noteUpload } from './uploads.js';
 
 // A Firestore document holds 1 MiB.
 export const MAX_PHOTO_BYTES = 900 * 1024;
 // A small file can still unpack to more pixels than a function has memory for.
 const MAX_SIDE = 4096;
-export const MAX_UPLOADS_A_DAY = 200;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 export const input = z.object({ photoId: idField, jpeg: z.string() });
@@ -31,21 +30,6 @@ async function checkPhoto(photo) {
   if (Math.max(width, height) > MAX_SIDE) throw new Problem('tooLarge');
   // A file that is cut short has a sound header, and fails only when it is decoded.
   await image.resize(1, 1, { fit: 'fill' }).raw().toBuffer().catch(refuseAsNoImage);
-}
-
-/** The notes are both the count for her daily cap and the list that housekeeping goes through. */
-async function noteUpload(account, key, at) {
-  const uploads = account.collection('uploads');
-  // Counted outside the transaction, where it would make uploads that overlap wait on each other.
-  const recent = await uploads
-    .where('at', '>', at - DAY)
-    .count()
-    .get();
-  if (recent.data().count >= MAX_UPLOADS_A_DAY) throw new Problem('tooManyRequests');
-  await account.firestore.runTransaction(async (transaction) => {
-    refuseIfDeleted(await transaction.get(account));
-    transaction.set(uploads.doc(key), { at });
-  });
 }
 
 // The phone's id is the key, so an upload that is sent twice is stored once.

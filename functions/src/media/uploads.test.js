@@ -5,7 +5,7 @@ import { perform } from '../platform/callable.js';
 import { db, markDeleted, newUid, testPorts } from '../testing/index.js';
 import { aJpeg } from '../testing/photos.js';
 import * as putPhoto from './putPhoto.js';
-import { removeUnusedPhotos } from './removeUnusedPhotos.js';
+import { MAX_UPLOADS_A_DAY } from './uploads.js';
 
 const { media } = testPorts();
 const jpeg = (await aJpeg()).toString('base64');
@@ -16,7 +16,7 @@ const upload = (uid, photoId, ports) =>
 test('the daily cap counts uploads that other instances took, and lifts a day later', async () => {
   const uid = newUid();
   const batch = db.batch();
-  for (let count = 1; count < putPhoto.MAX_UPLOADS_A_DAY; count += 1)
+  for (let count = 1; count < MAX_UPLOADS_A_DAY; count += 1)
     batch.set(db.doc(`accounts/${uid}/uploads/${count}`), { at: Date.now() });
   await batch.commit();
 
@@ -32,18 +32,4 @@ test('a photo that lands while her account is being deleted is not left behind',
     kind: 'accountDeleted',
   });
   assert.equal(await media.read(uid, 'late'), undefined);
-});
-
-test('housekeeping removes only old photos that no record shows', async () => {
-  const uid = newUid();
-  for (const key of ['meal', 'scan', 'forgotten']) await upload(uid, key, inDays(-29));
-  await upload(uid, 'recent');
-  await db.doc(`users/${uid}/meals/one`).set({ photoKey: 'meal' });
-  await db.doc(`users/${uid}/scans/one`).set({ photoKey: 'scan' });
-
-  await removeUnusedPhotos(testPorts(inDays(2)));
-  const photos = await Promise.all(
-    ['meal', 'scan', 'recent', 'forgotten'].map((key) => media.read(uid, key)),
-  );
-  assert.deepEqual(photos.map(Boolean), [true, true, true, false]);
 });

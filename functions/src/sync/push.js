@@ -1,4 +1,5 @@
 import { checkRecord, COLLECTION_NAMES, isSameCopy, mergeCopies } from '@demilune/core/records';
+import { noteRelease } from '../media/uploads.js';
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
 import { recordIn, recordsRef } from './stored.js';
 
@@ -50,7 +51,7 @@ function countersIn(account) {
  * Merges items into her records, and numbers each one that changes from its collection's counter.
  * Gives the `counters` afterwards, and what was `written`, as `{ collection, seq, isAsSent }`.
  */
-export async function storePush(db, uid, items) {
+export async function storePush(db, uid, items, receivedAt) {
   const account = accountRef(db, uid);
   if (items.length === 0) return { counters: countersIn(await account.get()), written: [] };
 
@@ -68,6 +69,8 @@ export async function storePush(db, uid, items) {
       counters[collection] += 1;
       const seq = counters[collection];
       transaction.set(refs[at], { ...merged, seq });
+      if (held?.photoKey && held.photoKey !== merged.photoKey)
+        noteRelease(transaction, account, held.photoKey, receivedAt);
       written.push({ collection, seq, isAsSent: isSameCopy(merged, record) });
     });
     if (written.length > 0) transaction.set(account, { seq: counters }, { merge: true });

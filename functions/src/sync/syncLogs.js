@@ -30,7 +30,7 @@ function startingCursor(sent, { counters, written }) {
 }
 
 /** Stores a phone's unsent records, and gives it one page of what it has not yet seen. */
-export async function handle({ input: request, uid }, { db }, limits = PAGE_LIMITS) {
+export async function handle({ input: request, uid, receivedAt }, { db }, limits = PAGE_LIMITS) {
   const { format, account, push, homeDate } = request;
   if (account !== uid) throw new Problem('signedOut');
   if (format < FORMAT_VERSION) throw new Problem('appOutdated');
@@ -39,7 +39,7 @@ export async function handle({ input: request, uid }, { db }, limits = PAGE_LIMI
     throw new Problem('tooLarge', PUSH_LIMITS);
 
   const { accepted, refused } = sortPush(push);
-  const stored = await storePush(db, uid, accepted);
+  const stored = await storePush(db, uid, accepted, receivedAt);
   const cursor = startingCursor(request.cursor, stored);
   const page = await pullPage({ db, uid, counters: stored.counters, cursor, homeDate, limits });
   return { ...page, refused };
