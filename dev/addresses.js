@@ -11,6 +11,11 @@ export const PORTS = {
   smtp: 2525,
 };
 
-export const STAND_INS_URL = `http://${HOST}:${PORTS.standIns}`;
-export const FUNCTIONS_URL = `http://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`;
-export const AUTH_URL = `http://${HOST}:${PORTS.auth}`;
+/** This computer's address on a phone's network, if given. Expo hands the setting to the app too. */
+export const SHARED_HOST = process.env.EXPO_PUBLIC_DEV_HOST;
+
+const urlOf = (port) => `http://${SHARED_HOST || HOST}:${port}`;
+
+export const STAND_INS_URL = urlOf(PORTS.standIns);
+export const FUNCTIONS_URL = `${urlOf(PORTS.functions)}/${PROJECT_ID}/us-central1`;
+export const AUTH_URL = urlOf(PORTS.auth);

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { execa } from 'execa';
 import waitFor from 'p-wait-for';
-import { PORTS } from '../addresses.js';
+import { PORTS, SHARED_HOST } from '../addresses.js';
 import { ROOT } from './backend.js';
 
 const address = `http://localhost:${PORTS.app}`;
@@ -16,7 +16,10 @@ const isServed = () =>
     () => false,
   );
 
-execa('expo', ['start', '--web', '--port', String(PORTS.app)], {
+// Left to itself, Expo serves the project's source to the whole network.
+const reach = SHARED_HOST ? ['--lan', '--dev-client'] : ['--localhost'];
+
+execa('expo', ['start', '--web', ...reach, '--port', String(PORTS.app)], {
   cwd: join(ROOT, 'dev'),
   env: { BROWSER: 'none' },
   stdio: 'inherit',

@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runWithBackend } from './backend.js';
 
-// Tests count on the stand-in model, even in a shell that names a real one.
+// Tests count on loopback and the stand-in model, even in a shell that names others.
+delete process.env.EXPO_PUBLIC_DEV_HOST;
 delete process.env.AI_BASE_URL;
 delete process.env.AI_MODEL;
 

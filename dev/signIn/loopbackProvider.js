@@ -8,4 +8,5 @@ export const loopbackProvider = oauthProvider({
     authorizationEndpoint: `${STAND_INS_URL}/sign-in/provider/authorize`,
     tokenEndpoint: `${STAND_INS_URL}/sign-in/provider/token`,
   },
+  nativeRedirect: 'demilune://oauthredirect',
 });
