@@ -47,10 +47,17 @@ function chooseFoods(folder) {
     throw new Error(`everydayFoods.csv: two foods are called ${repeated.join(', ')}`);
 
   const renamed = new Set(everyday.map(({ id }) => id));
-  const keyOf = (name) => termsOf(name).sort().join();
+  const keyOf = (name) =>
+    termsOf(name)
+      .filter((term) => term !== 'plain')
+      .sort()
+      .join();
   const taken = new Set(everyday.flatMap(({ name, aliases }) => [name, ...aliases].map(keyOf)));
   const others = [...sources.values()]
     .filter(({ id, name, listed }) => listed && !renamed.has(id) && name.length <= TEXT_LIMITS.name)
+    .filter(
+      ({ isRawFruit, name }) => !isRawFruit || !taken.has(keyOf(name.replace(/^Raw |,.*/g, ''))),
+    )
     .sort(mostEatenFirst)
     .filter(({ name }) => !taken.has(keyOf(name)) && taken.add(keyOf(name)));
   return [...everyday.sort(mostEatenFirst), ...others];

@@ -7,7 +7,7 @@ const MEASURE = /\b(?:cup|tablespoon|teaspoon|fl oz|quart|dash)\b/;
 const ODD_SIZE =
   /small|large|mini|thin|thick|bite|snack|fun|king|jumbo|tiny|baby|cocktail|sharing|personal|popcorn|curd|half|^1\/2/;
 const PART = /slice|piece|chunk|wedge|ring|strip|stick|section|cube|floret|leaf/;
-const PACKAGING = /bag|package|packet|container|pouch|box|tub|jar|\bcan\b|bottle|order|tray|sleeve/;
+const PACKAGING = /bag|pack|carton|container|pouch|box|tub|jar|\bcan\b|bottle|order|tray|sleeve/;
 const FEEDS_SEVERAL =
   /pizza|loaf|baguette|\bpie\b|\bcake$|whole fish|melon|head|pot$|lasagna|quiche|moussaka|cornbread|roast/;
 const WHOLE_ONE = /^1 (?:medium|regular|fruit|whole|egg|sandwich|drink|glass)\b/;

@@ -108,6 +108,7 @@ function referenceFoods(folder) {
       portions,
       servingGrams: (isSeasoning && 2) || (isDense && 40) || 100,
       notes: row.common_names,
+      isRawFruit: row.category === 'Fruits and Fruit Juices',
       listed:
         portions.length > 0 &&
         PANTRY[row.category]?.test(row.description) &&

@@ -1,18 +1,35 @@
 // How well some words name a food.
 import { isContent } from './catalogue.js';
-import { DESCRIPTORS } from './lexicon/foodWords.js';
+import { DESCRIPTORS, LIGHTENED } from './lexicon/foodWords.js';
 
 // What it costs to leave a word of the food's name unsaid.
-const UNSAID = { headNoun: 1.1, headWord: 0.55, uncooked: 0.3, detail: 0.2, descriptor: 0.08 };
+const UNSAID = {
+  headNoun: 1.1,
+  lightened: 0.7,
+  headWord: 0.55,
+  uncooked: 0.3,
+  detail: 0.2,
+  descriptor: 0.08,
+};
 const SAID_BUT_NOT_IN_NAME = 0.25;
 const ENDS_THE_HEAD = new Set([',', '(', 'with', 'on', 'in', 'made']);
 
+function headLengthOf(name) {
+  const end = name.findIndex((term) => ENDS_THE_HEAD.has(term));
+  return end > 0 ? end : name.length;
+}
+
+/** Whether the terms say what the food is: "cobbler" does, and "marble" (cake) does not. */
+export const saysWhatItIs = ({ entry, terms }) =>
+  entry.names.some((name) => terms.includes(name[headLengthOf(name) - 1]));
+
 function unsaidCosts(name) {
-  const headEnd = name.findIndex((term) => ENDS_THE_HEAD.has(term));
-  const headLength = headEnd > 0 ? headEnd : name.length;
+  const headLength = headLengthOf(name);
   return name.map((term, at) => {
     if (!isContent(term) || name.indexOf(term) < at) return 0;
     if (at === headLength - 1) return UNSAID.headNoun;
+    if (LIGHTENED.has(term) || (term === 'white' && name[at - 1] === 'egg'))
+      return UNSAID.lightened;
     // What is on a plate has been cooked, and dry rice has three times its energy.
     if (term === 'raw' || term === 'dry') return UNSAID.uncooked;
     if (DESCRIPTORS.has(term)) return UNSAID.descriptor;

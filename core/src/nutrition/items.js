@@ -1,6 +1,8 @@
 import { RANGES } from '../input/index.js';
 import { Problem } from '../problems/index.js';
 
+const PURE_FAT_PER_100G = 78;
+
 /** The confidence of an item that she should look over: the app marks anything below 0.6. */
 export const GUESS = 0.5;
 
@@ -19,6 +21,8 @@ export const rounded = ({ kcal, proteinG, carbsG, fatG }) => ({
   carbsG: tenths(carbsG),
   fatG: tenths(fatG),
 });
+
+export const isPureFat = ({ per100g }) => per100g.fatG > PURE_FAT_PER_100G;
 
 export const isLoggable = (grams) => grams >= RANGES.grams.min && grams <= RANGES.grams.max;
 

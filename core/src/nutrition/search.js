@@ -9,7 +9,14 @@ const MAX_WORDS = 8;
 
 // One letter matches thousands of foods, and the best of them are among the commonest.
 const MOST_RANKED = 400;
-const COSTS = { halfTyped: 0.3, byAnotherName: 0.25, wordNotInName: 0.6, startsOtherwise: 0.1 };
+const RARITY_WEIGHT = 2;
+const COSTS = {
+  halfTyped: 0.9,
+  saysMore: 0.2,
+  byAnotherName: 0.15,
+  wordNotInName: 0.6,
+  startsOtherwise: 0.1,
+};
 
 function completions(catalogues, start) {
   // "Berri" and "cooki" are on their way to words whose stems end in y.
@@ -26,13 +33,14 @@ function costOf(entry, words, lastTerm) {
     const name = entry.names[n];
     return (
       distance +
+      (distance > 0 ? COSTS.saysMore : 0) +
       (n > 0 ? COSTS.byAnotherName : 0) +
       (name.includes(lastTerm) ? 0 : COSTS.halfTyped) +
       (words[0].has(name[0]) ? 0 : COSTS.startsOtherwise) +
       (words.every((word) => name.some((term) => word.has(term))) ? 0 : COSTS.wordNotInName)
     );
   });
-  return Math.min(...costs) + entry.rarity;
+  return Math.min(...costs) + RARITY_WEIGHT * entry.rarity;
 }
 
 /** The query as lists of words. "Ice c" is "ice" and a word in c, or else the start of one term. */
@@ -43,7 +51,8 @@ function readingsOf(query, terms, catalogues) {
     .map((term) => (isFoodWord(catalogues, term) ? [term] : completions(catalogues, term)));
   // As typed too, since "w" is short for "with" but also the start of "walnut".
   const typed = query.split(/[\s-]+/).map(stemOf);
-  const starts = [...new Set([terms.at(-1), typed.at(-1)])].filter(Boolean);
+  const endsInAPair = TERM_BY_SYNONYM.has(typed.slice(-2).join(' '));
+  const starts = [...new Set([terms.at(-1), !endsInAPair && typed.at(-1)])].filter(Boolean);
   const last = [terms.at(-1), ...starts.flatMap((start) => completions(catalogues, start))];
   const pair = earlier.length > 0 ? completions(catalogues, typed.slice(-2).join(' ')) : [];
   return [

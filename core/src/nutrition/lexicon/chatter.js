@@ -53,10 +53,14 @@ export const CHATTER = termSet(`
   energy fast fasting window month year minute moment end middle rest part sample taste tasted
   tasting flavor super mega naughty guilty cheeky sneaky random weird fine love loved hate keen
   caved resist offered handed baking stole swiped popped downed chugged scoffed wolfed washed
+  individual fair pantry raided lifting dipping snuck sneaked slathered dunked smothered heated warmed
   vending machine bodega diner bistro delivery delivered uber grand gran uncle cousin dog cat
   innocent chipotle itsu leon wagamama sweetgreen nero
   starbucks costa pret greggs mcdonalds maccas kfc subway dominos nandos wendys dunkin panera
   tesco sainsburys aldi lidl waitrose coles woolies costco trader joes heinz kelloggs quaker alpro
+  campbells progresso kraft hellmanns jif skippy barilla tyson kirkland dannon danone siggis oikos
+  silk sabra pepperidge farm nabisco pillsbury mcvities arnotts warburtons hovis lurpak asda morrisons
+  walmart target ihop dennys popeyes arbys
 `);
 
 /** Words that take the next food off the plate. */
@@ -72,7 +76,7 @@ export const PLACES = new RegExp(
   `\\b(?:${`burger king, taco bell, pizza hut, pizza express, olive garden, chick.?fil.?a, five guys,
     dunkin.? donuts, cheesecake factory, panera bread, shake shack, red lobster, panda express,
     dairy queen, whole foods, waffle house, 7.?eleven, smoothie king, jamba juice, boost juice,
-    buffalo wild wings, in.n.out, hungry jack.?s, tim hortons, morning tea, for tea, chippy tea, fry.?up, sunday roast`
+    buffalo wild wings, in.n.out, hungry jack.?s, tim hortons, morning tea, for tea, for pudding, chippy tea, fry.?up, sunday roast`
     .split(/,\s+/)
     .join('|')})\\b`,
   'gi',

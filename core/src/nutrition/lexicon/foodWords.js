@@ -19,6 +19,8 @@ export const DESCRIPTORS = termSet(`
   vanilla crusty soaked overnight steeped pressed milled pureed halved julienned
   fluffy tender juicy tangy savoury savory salty fizzy still sparkling short traditional
   japanese chinese korean thai indian mexican italian vietnamese asian scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
+  lowsalt smokehouse blackened cajun heirloom grassfed artisan chunky chewy spreadable jarred crustless
+  caramelized caramelised blistered spiralized shelled unpeeled deseeded quartered flaky storebought
 `);
 
 /** Words that change a food's figures, so a match that ignores one is a guess. */
@@ -27,6 +29,9 @@ export const VARIANTS = termSet(`
   dried sweetened sweet diet zero light lowfat nonfat reduced fat sugarfree lactosefree glutenfree nondairy
   vegan vegetarian keto protein decaf double triple uncooked pickled frosted dressed
 `);
+
+/** Versions of a food that nobody means without saying so. */
+export const LIGHTENED = termSet('diet light lowfat nonfat reduced sugarfree unsweetened decaf');
 
 /** Dishes named after what is in them, perhaps two things: "leek and potato soup". */
 export const FILLED_DISHES = termSet(`
@@ -53,12 +58,18 @@ export const FLAVOURS = termSet(`
   hazelnut pistachio cinnamon maple honey matcha ginger garlic sesame pumpkin
 `);
 
+/** Too slight to log apart from the food that they season: "lemon pepper chicken". */
+export const SEASONINGS = termSet('garlic lemon lime pepper cilantro basil herb ginger chili');
+
 /** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */
 export const AISLE_WORDS = termSet(`
   cheese cereal candy sweets lollies chocolate chips crisps crackers biscuits cookies sauce dip
   dressing bread pasta noodles fish nuts melon lettuce soda beer wine coffee tea yogurt soup sausage
   peppers beans sushi sandwich burger dumplings icecream cake pastry curry juice milk oil pizza muffin
 `);
+
+/** Words that may only announce the food after them: "fish, two tilapia fillets". */
+export const FOOD_GROUPS = termSet('fish steak cereal fruit cheese nuts candy sweets');
 
 /** A word that means another food when one of its cues is near. */
 export const SENSES = [
@@ -71,6 +82,7 @@ export const SENSES = [
   ['pie', 'chips mash', 'meat pie'],
   ['wrap', 'with', 'tortilla'],
   ['turkey', 'slice', 'deli turkey'],
+  ['ramen', 'pack packet package block', 'instant noodles'],
   ['hot dog', 'no-bun', 'frankfurter'],
   ['burger', 'no-bun', 'beef patty'],
   ['hamburger', 'no-bun', 'beef patty'],

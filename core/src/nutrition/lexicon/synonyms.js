@@ -22,14 +22,14 @@ export const SYNONYMS = `
   chocolate: choc, choccy, choco | doughnut: donut | icing: frosting | icecream: ice cream
   milkshake: milk shake, thickshake, thick shake | cheesecake: cheese cake | popcorn: pop corn
   cheeseburger: cheese burger | licorice: liquorice | whiskey: whisky | espresso: expresso
-  decaf: decaffeinated, decaff | canned: tinned | roasted: roast | flavored: flavoured
+  decaf: decaffeinated, decaff, caffeine free | canned: tinned | roasted: roast | flavored: flavoured
   stirfry: stir fry, stir fried, stirfried | fried: pan fried, deep fried, panfried
-  boiled: hard boiled, soft boiled, hardboiled | grilled: chargrilled, broiled, griddled
+  boiled: hard boiled, soft boiled, hardboiled, hb | grilled: chargrilled, broiled, griddled
   baked: air fried, oven baked | homemade: home made | restaurant: takeaway, takeout, take away
-  wholemeal: whole wheat, wholewheat, whole grain, wholegrain, whole meal
+  wholemeal: whole wheat, wholewheat, whole grain, wholegrain, whole meal, ww
   multigrain: granary, multi grain, seeded | glutenfree: gluten free, gf
   nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat, zero percent | lowfat: low fat | light: lite
-  semiskimmed: semi skimmed, semi skim | whole: full fat, full cream | sugarfree: sugar free
+  semiskimmed: semi skimmed, semi skim | whole: full fat, full cream | sugarfree: sugar free, zero sugar
   nondairy: non dairy, dairy free, plant based | vegetarian: meatless, meat free
   skinless: no skin, without skin, skin off, skin removed | skinon: skin on, with skin
   tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
@@ -39,5 +39,8 @@ export const SYNONYMS = `
   banana: nanner | nugget: nug, nugg, nuggie | drummette: drumette | tomato: tomatoe
   black: blk | egg: egs | piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
   lactosefree: lactose free | english: eng | broccoli: broc | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton | scrambled: scramble
-  mini: miniature, bite size | funsize: fun size, snack size | jumbo: extra large, xl, king size
+  lowsalt: low sodium, reduced sodium, lower sodium, low salt, reduced salt | unsweetened: unsweet
+  cheesesteak: cheese steak | grassfed: grass fed | caesar: ceaser, ceasar | slice: sl, slc | mountain: mtn | sweet: sw, swt
+  covered: dipped, coated | lactosefree: lactaid | walnut: walnut halves | pecan: pecan halves
+  mini: miniature, bite size, silver dollar | funsize: fun size, snack size | jumbo: extra large, xl, king size
 `;

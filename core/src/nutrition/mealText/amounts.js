@@ -44,10 +44,13 @@ function readFigures(terms, at) {
 function readNumberWords(terms, at) {
   let value = 0;
   let next = at;
+  const isSpokenShort = /^(?:\w+ ){2,3}(?:g|ml) of\b/.test(terms.slice(at, at + 5).join(' '));
   for (; ; next += 1) {
     const word = NUMBER_WORDS.get(terms[next]);
     const isAfterHundreds = value > 0 && value % 100 === 0;
     if (MULTIPLIERS.has(terms[next])) value = (value || 1) * MULTIPLIERS.get(terms[next]);
+    // "One fifty grams."
+    else if (word >= 20 && value > 0 && value < 10 && isSpokenShort) value = value * 100 + word;
     else if (word && (value % 100 === 0 || (value % 10 === 0 && word < 10))) value += word;
     else if (!(isAfterHundreds && terms[next] === 'and' && NUMBER_WORDS.has(terms[next + 1])))
       break;
@@ -138,4 +141,5 @@ export function readAmount(terms, at) {
 export const isNumbered = (amount) => amount?.count !== undefined;
 export const isStated = (amount) => isNumbered(amount) || Boolean(amount?.unit);
 export const isCut = ({ unit }) => UNITS.has(unit) && !UNITS.get(unit).ml && !UNITS.get(unit).loose;
+export const isLoose = (amount) => Boolean(UNITS.get(amount.unit)?.loose);
 export const isExact = (amount) => Boolean(UNITS.get(amount?.unit)?.exact);

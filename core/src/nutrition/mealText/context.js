@@ -1,4 +1,5 @@
 // Settles what neighbouring words do to a food, before amounts are paired with foods.
+import { saysWhatItIs } from '../fit.js';
 import { SENSES } from '../lexicon/foodWords.js';
 import { termSet } from '../words.js';
 import { withEggsCounted, withKindsRead } from './afterthoughts.js';
@@ -55,6 +56,7 @@ function inContext(part, at, parts) {
     if (before?.terms[0] === 'in' && isOneOf(part, PACKING_LIQUIDS)) return asChatter(part);
     const onlyDescribesItsNeighbour =
       part.misfit > DOUBTFUL_MISFIT &&
+      !(saysWhatItIs(part) && after?.type !== 'food') &&
       [before, after].some((other) => other?.misfit <= DOUBTFUL_MISFIT);
     const isHalfABrand =
       (part.isMended || part.misfit > DOUBTFUL_MISFIT) &&

@@ -1,22 +1,25 @@
 // Joins foods that stand side by side in one name: "leek and potato soup", "Cheerios cereal".
 import { asWords, entriesWithAll } from '../catalogue.js';
-import { misfit } from '../fit.js';
+import { misfit, saysWhatItIs } from '../fit.js';
 import {
   AISLE_WORDS,
   FILLED_DISHES,
   FLAVOURED_FOODS,
   FLAVOURS,
   JOINERS,
+  SEASONINGS,
 } from '../lexicon/foodWords.js';
 import { foodById } from '../table.js';
 import { termSet, termsOf } from '../words.js';
 import { isDishWord } from './foodMatch.js';
 
-const EATEN_BESIDE = termSet('toast bread rice pita naan chips fries coffee wine beer');
+const EATEN_BESIDE = termSet('toast bread rice pita naan chips fries mash coffee wine beer');
 const CARRIERS = termSet('bagel crepe roll');
 const FOODS_IN_THEIR_OWN_RIGHT = termSet(
   'egg sandwich sauce gravy salad fruit nut berry bean pea meatball',
 );
+const TIES_A_FILLING = termSet('filled covered');
+const LACKS_A_WORD = 0.7;
 const LOOSEST_KIND = 0.95;
 
 function headOf({ terms }) {
@@ -34,6 +37,9 @@ const couldFlavour = (part) =>
 
 const isIngredient = (part) => couldFlavour(part) && /ingredient|topping/.test(part.entry.kind);
 
+const isSeasoning = (part, before) =>
+  couldFlavour(part) && SEASONINGS.has(part.terms.join()) && before?.type !== 'amount';
+
 const isBakedIn = ({ entry, terms }, noun, table) =>
   terms.length === 1 && entry.kind !== 'topping' && Boolean(dishWith(terms[0], noun, table));
 
@@ -49,12 +55,16 @@ function fillingLength(before, dish, table, isPunctuated) {
     )
   )
     return 1;
+  if (TIES_A_FILLING.has(last?.terms.join())) return couldFlavour(before.at(-2)) ? 2 : 0;
+  if (last?.type === 'food' && !last.isPlural && !saysWhatItIs(last)) return 1;
+  if (couldFlavour(last) && dish.misfit > LACKS_A_WORD && saysWhatItIs(dish)) return 1;
+  if (isSeasoning(last, before.at(-2)) && /ingredient|other/.test(dish.entry.kind)) return 1;
   // A blueberry bagel is a kind of bagel, where a tuna bagel is a bagel and some tuna.
   if (CARRIERS.has(noun) && head.length === 1)
     return couldFlavour(last) && isBakedIn(last, noun, table) ? 1 : 0;
   if (isPunctuated && couldFlavour(last) && !EATEN_BESIDE.has(noun)) return 1;
   if (isDishWord(noun) && couldFlavour(last) && FLAVOURS.has(last.terms.join())) return 1;
-  if (head.length === 1) return isDishWord(noun) && couldFlavour(last) ? 1 : 0;
+  if (head.length === 1) return isDishWord(noun) && noun !== 'water' && couldFlavour(last) ? 1 : 0;
 
   const opensWithFilling = dish.hasFilling || table.byPhrase.has(head[0]);
   if (!FILLED_DISHES.has(noun) || !opensWithFilling) return 0;

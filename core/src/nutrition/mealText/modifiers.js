@@ -4,6 +4,7 @@ import { isQualifier } from './tokens.js';
 
 const CLOSE_FIT = 0.5;
 const NAMES_TRIED = 2;
+const NAMES_NO_FOOD = /^(?:not?|something|anything|nothing|so|too|very)$/;
 const FOLLOWS_ITS_FOOD = /^(?:no|with|without)skin$/;
 
 export const isModifying = (part) => part?.type === 'descriptor' || part?.type === 'variant';
@@ -30,6 +31,14 @@ const isGrain = (part, food) =>
   part.terms.every(isQualifier) &&
   !/ingredient|topping/.test(food.entry.kind);
 
+/** "A decaf" is a food itself. A word that matters but describes nothing is shown to her. */
+function standingAlone(part, foodBefore, catalogues) {
+  const match = part.type === 'variant' && matchFood([{ term: part.terms[0] }], catalogues);
+  if (match) return { ...part, ...match, type: 'food' };
+  const isLost = !foodBefore && (part.type === 'variant' || part.isMended);
+  return isLost ? { ...part, type: 'unknown' } : part;
+}
+
 export function withModifiers(parts, catalogues) {
   const merged = [];
   for (const part of parts) {
@@ -45,10 +54,15 @@ export function withModifiers(parts, catalogues) {
   // One with no food after it speaks of the food before: "75 g pasta dry", "Coke, the diet one".
   let lastFoodAt = -1;
   merged.forEach((part, at) => {
-    if (part.type === 'food') lastFoodAt = at;
-    else if (/stop|negation|unknown/.test(part.type)) lastFoodAt = -1;
-    else if (isModifying(part) && lastFoodAt >= 0)
-      merged[lastFoodAt] = modified(merged[lastFoodAt], part, catalogues);
+    const opensAnother = part.amount?.leads && merged[at - 1]?.terms[0] === 'and';
+    if (isModifying(part)) {
+      const food = merged[lastFoodAt] && modified(merged[lastFoodAt], part, catalogues);
+      if (!food?.isRefined && !NAMES_NO_FOOD.test(merged[at - 1]?.terms[0]))
+        merged[at] = standingAlone(part, food, catalogues);
+      if (food && isModifying(merged[at])) merged[lastFoodAt] = food;
+    }
+    if (merged[at].type === 'food') lastFoodAt = at;
+    else if (opensAnother || /stop|negation|unknown/.test(part.type)) lastFoodAt = -1;
   });
   return merged;
 }

@@ -1,6 +1,6 @@
 // Sets on each food the one amount that all of those paired with it come to.
 import { foodBefore } from './afterthoughts.js';
-import { isExact, isNumbered, isStated } from './amounts.js';
+import { isExact, isLoose, isNumbered, isStated } from './amounts.js';
 import { cheapestPairs } from './pairing.js';
 
 function combined(first, second) {
@@ -10,6 +10,8 @@ function combined(first, second) {
   if (isShareOfIt) return { ...first, count: (first.count ?? 1) * second.count };
   if (isExact(exact))
     return exact.isEach ? { ...exact, count: exact.count * (other.count ?? 1) } : exact;
+  // "A handful of almonds, maybe fifteen", "a bowl of soup, about a cup".
+  if (isLoose(first) && first.leads && isStated(second)) return second;
   const [main, aside] = isNumbered(second) || !isStated(first) ? [second, first] : [first, second];
   return {
     ...main,
@@ -39,6 +41,8 @@ export function paired(parts, text) {
     const { start, end, isPlural } = parts[at];
     const isEach = parts[at + 1]?.terms[0] === 'each';
     const amount = { ...parts[at].amount, isEach, isPlural, start, typed: text.slice(start, end) };
+    // A "yogurt cup" is the pot it comes in, and no measure.
+    if (to === at - 1 && parts[at].terms.join() === 'cup') amount.unit = 'pot';
     result[at].isUsed = true;
     result[to].amount = result[to].amount ? combined(result[to].amount, amount) : amount;
     // "Two ounces each of brie and baguette."

@@ -1,5 +1,7 @@
 // Gives each amount to the food before it or the food after it. "Oats 50g milk 200ml" and "50g oats
 // 200ml milk" differ only at their ends, so the choice is made for the whole meal at once.
+import { isPureFat } from '../items.js';
+import { termSet } from '../words.js';
 import { foodBefore } from './afterthoughts.js';
 import { isCut, isExact, isNumbered, isStated } from './amounts.js';
 import { suits, weigh } from './weights.js';
@@ -15,6 +17,7 @@ const FORWARD = {
 };
 const BACKWARD = { stop: 3, joiner: 1.5, pause: 1.2, unknown: 0.6, mark: 0.25 };
 const ENDS_AN_AMOUNT = new Set([')', 'over', 'for', 'at', 'before', 'after', 'alongside']);
+const SPREADS = termSet('butter pb avocado jam honey nutella marmite vegemite hummus cinnamon');
 const ACROSS_ANY_OTHER = 0.08;
 const FURTHEST_BACK = 3;
 const LEFT_OVER = { numbered: 6.5, unnumbered: 2.9, beforeUnknown: 1.2, article: 0.7 };
@@ -24,6 +27,7 @@ const MOST_UNLIKELY = 0.8;
 const PLATEFUL_GRAMS = { least: 170, surely: 280 };
 const FOREIGN_UNIT = 0.3;
 const MOST_SERVINGS_ADDED = 6;
+const MOST_FAT_ADDED_GRAMS = 50;
 
 const across = (between, costs) =>
   between.reduce((sum, { type }) => sum + (costs[type] ?? ACROSS_ANY_OTHER), 0);
@@ -62,12 +66,15 @@ function weighedBefore(at, parts) {
   const nearest = foodBefore(at, parts);
   const host = foodBefore(nearest, parts);
   const link = parts.slice(host + 1, nearest).filter(({ type }) => type !== 'chatter');
-  const hasAmount = [parts[host - 1], ...link].some((part) => isNumbered(part?.amount));
-  if (host < 0 || link[0]?.type !== 'joiner' || hasAmount) return nearest;
+  const isAddedToIt = link[0]?.type === 'joiner' && !link.some((part) => isNumbered(part.amount));
+  if (host < 0 || !isAddedToIt) return nearest;
 
+  const { food } = parts[nearest];
   const { grams } = weigh(amount, parts[nearest]);
-  const isTooMuch =
-    grams > Math.max(PLATEFUL_GRAMS.least, MOST_SERVINGS_ADDED * parts[nearest].food.servingGrams);
+  if (isPureFat(food) && grams > MOST_FAT_ADDED_GRAMS && link[0].terms[0] !== 'and') return host;
+  if (isNumbered(parts[host - 1]?.amount)) return nearest;
+
+  const isTooMuch = grams > Math.max(PLATEFUL_GRAMS.least, MOST_SERVINGS_ADDED * food.servingGrams);
   const isSetOff = parts[nearest + 1].type === 'pause';
   const isAPlateful =
     /dish|brew/.test(parts[host].entry.kind) &&
@@ -96,10 +103,16 @@ function choicesFor(at, parts) {
     !amount.leads;
   if (isItsCut) return [{ to: nearest, cost: 0 }];
   const after = parts.findIndex(({ type }, index) => index > at && type === 'food');
+  // "Two slices of peanut butter toast."
+  const isOnToast =
+    after >= 0 &&
+    parts[after + 1]?.terms.join() === 'toast' &&
+    SPREADS.has(parts[after].terms.at(-1)) &&
+    /slice|piece/.test(amount.unit ?? 'piece');
 
   const reaches = [
     { to: before, cost: backwardCost(amount, parts.slice(nearest + 1, at), parts[at + 1]) },
-    { to: after, cost: forwardCost(amount, parts.slice(at + 1, after)) },
+    { to: isOnToast ? after + 1 : after, cost: forwardCost(amount, parts.slice(at + 1, after)) },
   ];
   return [
     ...reaches

@@ -83,10 +83,12 @@ export function readMealText(text, { ownFoods = [], usualGrams = {} } = {}) {
   const parts = paired(mealParts(text, ownFoods), text).map(unlessFarFetched);
   const foods = countedOnce(parts);
   if (foods.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
+  const unread = unreadPhrases(parts, text);
+  const isAllPassedOver = unread.length === 0 && !parts.some(({ entry }) => entry) && text.trim();
   return {
     items: foods.map((food, at) =>
       itemFor(food, weightOf(food, foods.slice(0, at), usualGrams), text),
     ),
-    unread: unreadPhrases(parts, text),
+    unread: isAllPassedOver ? [text.trim()] : unread,
   };
 }

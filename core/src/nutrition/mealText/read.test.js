@@ -44,7 +44,7 @@ const MEALS = {
     'two boiled eggs, no wait, three': '150 Boiled egg',
     'cheese omelette (3 eggs)': '195 Cheese omelette',
     'we split a pizza': '225 Cheese pizza',
-    'noodle soup w chicken 400g': '400 Noodle soup',
+    'noodle soup w chicken 400g': '400 Chicken noodle soup',
     'a vanilla cupcake with icing': '90 Vanilla cupcake',
   },
   'describing words, typos and slang': {

@@ -1,13 +1,19 @@
 // Finds foods that are named but already counted in another, once amounts are known.
 import { ASSEMBLED, BUILT_FROM, COMES_WITH, MAIN_FILLINGS } from '../lexicon/dishes.js';
-import { AISLE_WORDS } from '../lexicon/foodWords.js';
+import { AISLE_WORDS, FOOD_GROUPS } from '../lexicon/foodWords.js';
 import { isStated } from './amounts.js';
 
 const ASIDE = /the (?:kind|one) with$/;
 const CORRECTION = /\bno (?:, )?wait\b|\bwait (?:, )?no\b|\bi meant?\b|\bmake that\b/;
+const NOT_HERS =
+  /\b(?:wanted|craving|fancied|(?:he|she|they|\w*friend|husband|partner|sister|kid) (?:had|ate))(?: the| some)?$/;
+const HERS_INSTEAD = /\b(?:i|but)(?: just| only)? (?:had|got|ate|ordered|went for)(?: the| some)?$/;
 const OUTING = /\b(?:out|went|go|going) for$/;
 const ANOTHER_ITEM = /\b(?:and|plus|side)\b|[+)]/;
 const OPENS_A_LIST = /^(?:[:(=–—-]|made|using|of)/;
+
+// The first two digits of a survey code are its food group.
+const groupOf = ({ id }) => id?.slice(0, 3);
 
 const links = (rules, dish, part) =>
   rules.some(
@@ -21,12 +27,13 @@ function isSpeltOut(food, following) {
   const { lead } = following[0];
   const mayComeLater =
     OPENS_A_LIST.test(lead) || (/^(?:with|$)/.test(lead) && ASSEMBLED.has(food.terms.at(-1)));
-  const isNextOnAList = /^[,;/\n]/.test(lead) && food.terms.length > 1;
+  const isToldOf = food.terms.at(-1) === 'sandwich' && /\b(?:had|made|was)\b/.test(food.lead);
+  const isNextOnAList = /^[,;/\n]/.test(lead) && food.terms.length > 1 && !isToldOf;
   return (
     !isNextOnAList &&
     !ANOTHER_ITEM.test(lead) &&
     following
-      .slice(0, mayComeLater ? undefined : 1)
+      .filter((part, at) => at === 0 || mayComeLater || (isToldOf && part.lead.startsWith('on')))
       .some((part) => isStated(part.amount) && links(BUILT_FROM, food, part))
   );
 }
@@ -54,7 +61,7 @@ function isPartOf(host, food, before) {
   const belongs = links(COMES_WITH, host, food);
   if (before.isPart && /^(?:,|\+|and|, and|)$/.test(food.lead)) return before.isAside || belongs;
   const isAdded =
-    /^(?:, )?(?:made )?(?:with|on|in)\b/.test(food.lead) ||
+    /^(?:from (?:\w+ )?)?(?:, )?(?:made )?(?:with|on|in)\b/.test(food.lead) ||
     (!food.lead && host.terms.includes('on'));
   // "2 tacos beef" puts the filling last.
   const isItsFilling =
@@ -71,6 +78,16 @@ function isPartOf(host, food, before) {
   );
 }
 
+/** "Some cheese, two ounces of cheddar", "cheese, Gouda: 40 g". */
+function isNarrowedDown({ terms, entry }, next) {
+  if (!next?.amount || /\b(?:and|with|plus|then)\b|[+;\n]/.test(next.lead)) return false;
+  const noun = terms.join();
+  if (FOOD_GROUPS.has(noun)) return groupOf(next.entry) === groupOf(entry);
+  const leavesItUnsaid =
+    !next.terms.includes(noun) && next.entry.names.some((name) => name.at(-1) === noun);
+  return AISLE_WORDS.has(noun) && isStated(next.amount) && leavesItUnsaid;
+}
+
 /** "We made pancakes and I had three pancakes", "we went out for sushi and I had six nigiri". */
 function isSaidAgain(food, others) {
   const isAnnounced = /\b(?:we|they|there|some)\b/.test(food.lead) && food === others[0];
@@ -81,7 +98,7 @@ function isSaidAgain(food, others) {
     !others.slice(0, 3).some(({ lead }) => /[,;\n]|with/.test(lead));
   const isTheSame = (other) =>
     (other.entry === food.entry &&
-      (isStated(other.amount) || other.food.name === food.food.name)) ||
+      ((isStated(other.amount) && !food.amount) || other.food.name === food.food.name)) ||
     (other.start > food.start &&
       (isAnnounced || (isOnOneLine && other.entry.kind === food.entry.kind)) &&
       other.entry.names.some((name) => name.includes(food.terms.join())));
@@ -90,6 +107,7 @@ function isSaidAgain(food, others) {
     others.some((other) => other.start > food.start && other.entry.kind === food.entry.kind);
   return (
     setsTheScene ||
+    isNarrowedDown(food, others[others.indexOf(food) + 1]) ||
     others.some(
       (other) =>
         other !== food && (isStated(other.amount) || other.start < food.start) && isTheSame(other),
@@ -114,8 +132,10 @@ function foodsWithLeads(parts) {
   return foods;
 }
 
-/** "A latte, no wait, a cappuccino", but not "two eggs, no wait, three, and toast". */
-const isTakenBack = (food, next) => CORRECTION.test(next?.lead) && !(food.amount?.start > food.end);
+/** "A latte, no wait, a mocha", "he had a burger and I had soup", but not "two eggs, no wait, three". */
+const isTakenBack = (food, next) =>
+  (CORRECTION.test(next?.lead) || (NOT_HERS.test(food.lead) && HERS_INSTEAD.test(next?.lead))) &&
+  !(food.amount?.start > food.end);
 
 /** The foods to log. */
 export const countedOnce = (parts) =>

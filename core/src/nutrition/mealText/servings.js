@@ -1,32 +1,31 @@
 // The weight to log for a food: the one she gave, her usual one, or a guess.
 import { RANGES } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
-import { amountOutOfRange, isLoggable } from '../items.js';
-import { UNITS } from '../lexicon/units.js';
-import { isExact, isNumbered, isStated } from './amounts.js';
+import { amountOutOfRange, isLoggable, isPureFat } from '../items.js';
+import { isExact, isLoose, isNumbered, isStated } from './amounts.js';
 import { weigh } from './weights.js';
 
 const MILK_IN_A_HOT_DRINK_GRAMS = 30;
 const COOKING_FAT_GRAMS = 5;
-const PURE_FAT_PER_100G = 78;
 const HEAVIEST_PAIR_GRAMS = 260;
 
 const isCookingFat = ({ amount, lead, food }) =>
-  !amount && /\bin$/.test(lead) && food.per100g.fatG > PURE_FAT_PER_100G;
+  !amount && /\bin(?: some)?$/.test(lead) && isPureFat(food);
 
 const isShared = ({ amount, lead }) =>
   amount && !isNumbered(amount) && /\b(?:split|shared)$/.test(lead);
 
 function isSplashOfMilk({ entry, amount }, before) {
   const drink = before.findLast((other) => other.entry.kind !== 'topping');
-  const isMeasured = isStated(amount) && !UNITS.get(amount.unit)?.loose;
+  const isMeasured = isStated(amount) && !isLoose(amount);
   return entry.kind === 'milk' && drink?.entry.kind === 'brew' && !isMeasured;
 }
 
-/** With no amount said: a serving, or two of something small and plural. */
-function guessedGrams({ food, isPlural }) {
+/** With no amount said: a serving, or two of something small and plural, or of a sandwich's bread. */
+function guessedGrams({ food, isPlural, lead }) {
   const [{ label, grams }] = food.portions;
-  const isPair = isPlural && !/serving|order/.test(label) && 2 * grams <= HEAVIEST_PAIR_GRAMS;
+  const isTwo = isPlural || (lead === 'on' && /\bbread$/i.test(food.name));
+  const isPair = isTwo && !/serving|order/.test(label) && 2 * grams <= HEAVIEST_PAIR_GRAMS;
   return Math.max(food.servingGrams, isPair ? 2 * grams : 0);
 }
 

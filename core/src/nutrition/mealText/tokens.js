@@ -5,9 +5,10 @@ import { isFoodWord, menderFor } from '../vocabulary.js';
 import { folded, stemOf, termSet, tokensOf } from '../words.js';
 import { AMOUNT_WORDS } from './amounts.js';
 
-// Numbers that are not amounts: list numbering, times of day, spans of time, a sub's length.
+// What only looks like an amount: list numbering, times of day, spans of time, a sub's length.
 const NOT_AMOUNTS = [
   /\b(?:around|about|by|before|after) (?:\d{1,2}|one|two|three|four|five|six|seven|eight|nine|ten|eleven)(?=,? (?:I|we)\b)/gi,
+  /\bon the side\b/gi,
   /^ *\d+[.)](?= )/gm,
   /\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\b\d{1,2}:\d\d\b|\b\w+ o['’]?clock\b/gi,
   /\bat (?:about |around )?(?:\d{1,2}|six|seven|eight|nine|ten|eleven)\b(?![.,]\d| ?(?:g|ml|oz)\b)/gi,
@@ -16,13 +17,14 @@ const NOT_AMOUNTS = [
 ];
 
 const ABBREVIATION_DOT =
-  /(?<=(?:\b|\d)(?:fl|oz|[Tt]bsp|tsp|lbs?|pcs|med|lg|sm|approx))\.(?= ?[a-z\d])|(?<=\b[DdMmJj]r)\./g;
+  /(?<=(?:\b|\d)(?:fl|oz|[Tt]bsp|tsp|lbs?|pcs|med|lg|sm|approx)|\d ?[cCtT])\.(?= ?[a-z\d])|(?<=\b[DdMmJj]r)\./g;
 
 const IMPLIED_NOUNS = [
   ['wine', 'glass bottle ml', 'red white'],
-  ['icecream', 'scoop', 'vanilla chocolate strawberry pistachio'],
+  ['icecream', 'scoop cone', 'vanilla chocolate strawberry pistachio'],
   ['milk', 'ml oz splash dash cup glass', 'nonfat semi whole oat almond soy 1% 2%'],
-  ['bread', 'slice', 'white brown wheat'],
+  ['bread', 'slice on', 'white brown wheat'],
+  ['syrup', 'pump', 'vanilla caramel hazelnut'],
   ['powder', 'scoop', 'protein'],
 ].map(([noun, units, kinds]) => ({ noun, units: termSet(units), kinds: termSet(kinds) }));
 

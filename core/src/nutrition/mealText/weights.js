@@ -12,6 +12,7 @@ const TIN_GRAMS = { dish: 420, ingredient: 240 };
 const HEAVIEST_CUT_GRAMS = 450;
 const HANDFUL = { richAboveKcal: 250, rich: 28, least: 20 };
 const FULLEST_BOWL_SERVINGS = 2;
+const MOST_LIKELY_SERVINGS = 6;
 
 const labelTerms = new Map();
 const termsOfLabel = (label) =>
@@ -53,8 +54,9 @@ function gramsOfOne({ count = 1, size }, { food, terms, lastWord, isPlural, coun
 
   // "A three egg omelette" counts eggs.
   const byEgg = countsEggs || (count > 1 && terms[0] === 'egg') ? ['egg'] : [];
-  const isWhole = WHOLES.has(terms.at(-1)) || (terms.at(-1) === 'chicken' && count < 1);
-  const asWhole = isWhole && count <= (isPlural ? 2 : 1) ? [terms.at(-1)] : [];
+  const noun = terms[0] === 'pizza' ? 'pizza' : terms.at(-1);
+  const isWhole = WHOLES.has(noun) || (noun === 'chicken' && count < 1);
+  const asWhole = isWhole && count <= (isPlural ? 2 : 1) ? [noun] : [];
   const uncut = food.portions.filter(
     (portion) => !says(portion, 'piece') && !says(portion, 'fish'),
   );
@@ -124,15 +126,19 @@ export function weigh(amount, mention) {
   const isItsStrength = unit === 'shot' && mention.entry.kind === 'brew' && !suits(amount, mention);
   if (isItsStrength || (unit && amount.isPlural && amount.count === undefined))
     return { grams: mention.food.servingGrams, isGuess: true };
-  if (unit && !(unit === 'bit' && count > 1))
-    return { grams: count * gramsOfUnit(amount, mention), isGuess: UNITS.get(unit).loose };
+  if (unit && !(unit === 'bit' && count > 1)) {
+    const { loose, grams, ml } = UNITS.get(unit);
+    // A "bar" of something that has no bars was probably another food.
+    const hasNoWeight = unit !== 'piece' && !grams && !ml && !suits(amount, mention);
+    return { grams: count * gramsOfUnit(amount, mention), isGuess: loose || hasNoWeight };
+  }
 
   const one = gramsOfOne(amount, mention);
   const isByTheServing = says(mention.food.portions[0], 'serving') && !mention.food.own;
   // "Rice 150" leaves out the grams, where "150 almonds" and "60 eggs" count.
   const isBareWeight =
     count >= SMALLEST_BARE_WEIGHT && !amount.trails && (isByTheServing || !mention.isPlural);
-  return isBareWeight
-    ? { grams: count, isGuess: true }
-    : { grams: count * one, isGuess: isByTheServing && !amount.size };
+  if (isBareWeight) return { grams: count, isGuess: true };
+  const isUnlikely = count * one > MOST_LIKELY_SERVINGS * mention.food.servingGrams;
+  return { grams: count * one, isGuess: isUnlikely || (isByTheServing && !amount.size) };
 }
