@@ -3,3 +3,6 @@ export async function shareFile({ name, mimeType, bytes }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+// A download leaves no copy in the page.
+export function removeSharedFiles() {}
