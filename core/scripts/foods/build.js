@@ -7,6 +7,7 @@ import { orderedPortions } from './portions.js';
 import { readCsv, readSources } from './sources.js';
 
 const OUTPUT = new URL('../../src/nutrition/', import.meta.url);
+const LONGEST_FORMER_NAME = 44;
 
 function readPortion(text) {
   const [label, grams] = text.split('=');
@@ -25,6 +26,7 @@ function everydayFood(row, sources) {
     name,
     aliases,
     isEveryday: true,
+    formerName: variant ? undefined : source.name,
     notes: variant ? '' : `${source.name} ${source.notes}`,
     timesReported: variant ? Math.sqrt(source.timesReported) : source.timesReported,
     servingGrams: Number(row.serving) || source.servingGrams,
@@ -33,6 +35,12 @@ function everydayFood(row, sources) {
 }
 
 const mostEatenFirst = (a, b) => b.timesReported - a.timesReported;
+
+const keyOf = (name) =>
+  termsOf(name)
+    .filter((term) => term !== 'plain')
+    .sort()
+    .join();
 
 function chooseFoods(folder) {
   const sources = new Map(readSources(folder).map((food) => [food.id, food]));
@@ -47,20 +55,21 @@ function chooseFoods(folder) {
     throw new Error(`everydayFoods.csv: two foods are called ${repeated.join(', ')}`);
 
   const renamed = new Set(everyday.map(({ id }) => id));
-  const keyOf = (name) =>
-    termsOf(name)
-      .filter((term) => term !== 'plain')
-      .sort()
-      .join();
   const taken = new Set(everyday.flatMap(({ name, aliases }) => [name, ...aliases].map(keyOf)));
+  const claim = (name) => !taken.has(keyOf(name)) && taken.add(keyOf(name));
+  // A renamed food still answers to the name that the rules gave it.
+  for (const { aliases, formerName } of everyday.sort(mostEatenFirst))
+    if (formerName?.length <= LONGEST_FORMER_NAME && claim(formerName)) aliases.push(formerName);
+
+  // "Raw avocados, Florida" only clutters a search that has found "Avocado".
+  const repeatsAFruit = ({ isRawFruit, name }) =>
+    isRawFruit && taken.has(keyOf(name.replace(/^Raw |,.*/g, '')));
   const others = [...sources.values()]
     .filter(({ id, name, listed }) => listed && !renamed.has(id) && name.length <= TEXT_LIMITS.name)
-    .filter(
-      ({ isRawFruit, name }) => !isRawFruit || !taken.has(keyOf(name.replace(/^Raw |,.*/g, ''))),
-    )
+    .filter((food) => !repeatsAFruit(food))
     .sort(mostEatenFirst)
-    .filter(({ name }) => !taken.has(keyOf(name)) && taken.add(keyOf(name)));
-  return [...everyday.sort(mostEatenFirst), ...others];
+    .filter(({ name }) => claim(name));
+  return [...everyday, ...others];
 }
 
 const [folder] = process.argv.slice(2);

@@ -53,6 +53,7 @@ const REWORDINGS = [
   [/, (?:broilers? or fryers|retail parts|domesticated)| \(n x [\d.]+\)/, ''],
   [/^Egg white,? omelet, scrambled, or fried/, 'Egg white omelette'],
   [/with regular peanut butter, (?:regular jelly, )?/, ''],
+  [/^Tea, hot, with milk/, 'Chai latte'],
   [/^Soybean curd/, 'Tofu'],
   [/^Summer squash, (?:yellow or )?green/, 'Zucchini'],
   [/^Classic mixed/, 'Mixed'],

@@ -65,15 +65,18 @@ function surveyFoods(folder) {
     const unspecified = all.find(({ label }) => label === 'Quantity not specified')?.grams;
     const portions = householdPortions(all);
     const kind = kindFrom(SURVEY_KINDS, row.category_code);
-    const isFruit = row.category_code.startsWith('60');
-    const description = isFruit ? row.description.replace(/, raw$/, '') : row.description;
+    const isRawFruit = row.category_code.startsWith('60') && row.description.endsWith(', raw');
+    const description = isRawFruit ? row.description.replace(/, raw$/, '') : row.description;
     return {
       ...basics(`f${row.food_code}`, { ...row, description }, row.carbs_g),
       kind,
       portions,
       servingGrams: surveyServing(kind, unspecified, portions),
       timesReported: Number(reportsOf(row.food_code)[0]?.times_reported ?? 0),
-      notes: row.additional_descriptions.replace(/\b(?:NS as to|not?|without|excl\w+) [^;]*/gi, ''),
+      notes: `${isRawFruit ? 'raw;' : ''}${row.additional_descriptions}`.replace(
+        /\b(?:NS as to|not?|without|excl\w+) [^;]*/gi,
+        '',
+      ),
       listed: !NOT_FOR_ADULTS.test(row.description) && !TOO_FINE.test(row.description),
     };
   });

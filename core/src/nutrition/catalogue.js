@@ -98,8 +98,10 @@ export function foodOf(entry, words) {
   const asked = entry.written.find((_, n) =>
     words.every((word) => entry.names[n].some((term) => word.has(term))),
   );
-  const isSlang = !asked || (asked.length <= LONGEST_SLANG && asked === asked.toLowerCase());
-  return isSlang ? food : { ...food, name: capitalised(asked) };
+  if (!asked) return food;
+  const isSlang = asked.length <= LONGEST_SLANG && asked === asked.toLowerCase();
+  const isCatalogueStyle = asked.includes(',');
+  return isSlang || isCatalogueStyle ? food : { ...food, name: capitalised(asked) };
 }
 
 /** The everyday food that goes by exactly this name. */

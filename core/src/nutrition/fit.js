@@ -40,10 +40,13 @@ function unsaidCosts(name) {
 /** For each of the food's names, how far the words are from it: 0 is exact, 1 or more a stretch. */
 export function distancesFromNames(entry, words) {
   entry.unsaidCosts ??= entry.names.map(unsaidCosts);
+  // "Low fat" will do for "light".
+  const isLightened = words.some((word) => word.size === 1 && LIGHTENED.has([...word][0]));
+  const eased = (cost) => (isLightened && cost === UNSAID.lightened ? UNSAID.detail : cost);
   return entry.names.map((name, n) => {
     const places = words.map((word) => name.findIndex((term) => word.has(term)));
     return entry.unsaidCosts[n].reduce(
-      (sum, cost, at) => (places.includes(at) ? sum : sum + cost),
+      (sum, cost, at) => (places.includes(at) ? sum : sum + eased(cost)),
       SAID_BUT_NOT_IN_NAME * places.filter((at) => at < 0).length,
     );
   });

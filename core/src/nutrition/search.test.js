@@ -68,6 +68,12 @@ test('her own foods come first, in the shape of the table’s', () => {
   assert.equal(plain.name, 'Apple');
 });
 
+test('a whole word ranks above a longer word that starts with it', () => {
+  const names = searchFoods('butter').map(({ name }) => name);
+  assert.deepEqual(names.slice(0, 2), ['Butter', 'Peanut butter']);
+  assert.ok(searchFoods('ice cream').every(({ name }) => name !== 'Cream'));
+});
+
 test('one unknown word does not hide the rest, and nothing known finds nothing', () => {
   assert.equal(searchFoods('xqzzy hummus')[0].name, 'Hummus');
   for (const query of ['', '  ', '?!', 'xqzzy']) assert.deepEqual(searchFoods(query), []);

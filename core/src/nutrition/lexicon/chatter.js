@@ -42,7 +42,7 @@ export const CHATTER = termSet(`
   son daughter husband wife partner boyfriend girlfriend friend mate flatmate roommate housemate
   colleague coworker boss neighbour neighbor girl guy people babysitting good great nice lovely
   delicious amazing best bad awful decent proper healthy quick easy lazy busy tired sick hungry
-  starving peckish full new old favourite favorite cheap fancy free entire single standard long else shell pod board palm hand fist carb macro dirty straight opening farmers garden chippy gallery museum theatre dance
+  starving peckish full new old favourite favorite cheap fancy free single standard long else shell pod board palm hand fist carb macro dirty straight opening farmers garden chippy gallery museum theatre dance
   club outdoors upstairs downstairs counter table plateful version variety brand flavour combo
   platter leftovers remainder whatever anyways unfortunately apparently obviously simply barely
   hardly slightly lightly finely thinly thickly heavily far skin bone peel stack mouthful junior ballpark stadium
@@ -53,7 +53,7 @@ export const CHATTER = termSet(`
   energy fast fasting window month year minute moment end middle rest part sample taste tasted
   tasting flavor super mega naughty guilty cheeky sneaky random weird fine love loved hate keen
   caved resist offered handed baking stole swiped popped downed chugged scoffed wolfed washed
-  individual fair pantry raided lifting dipping snuck sneaked slathered dunked smothered heated warmed
+  individual shook somehow removed fair pantry raided lifting dipping snuck sneaked slathered dunked smothered heated warmed
   vending machine bodega diner bistro delivery delivered uber grand gran uncle cousin dog cat
   innocent chipotle itsu leon wagamama sweetgreen nero
   starbucks costa pret greggs mcdonalds maccas kfc subway dominos nandos wendys dunkin panera

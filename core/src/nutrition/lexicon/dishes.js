@@ -43,6 +43,7 @@ export const BUILT_FROM = [
   ['stirfry', 'chicken breast beef pork tofu shrimp vegetables'],
   ['side', 'lettuce romaine spinach kale greens leaves arugula'],
   ['parfait', 'yogurt'],
+  ['omelette', 'whites'],
   ['pudding', 'chia seeds'],
   ['pasta bolognese carbonara', 'pasta spaghetti penne'],
   ['nachos', 'chips'],

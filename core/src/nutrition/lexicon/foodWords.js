@@ -59,7 +59,7 @@ export const FLAVOURS = termSet(`
 `);
 
 /** Too slight to log apart from the food that they season: "lemon pepper chicken". */
-export const SEASONINGS = termSet('garlic lemon lime pepper cilantro basil herb ginger chili');
+export const SEASONINGS = termSet('garlic lemon lime cilantro basil herb ginger chili');
 
 /** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */
 export const AISLE_WORDS = termSet(`
@@ -81,6 +81,7 @@ export const SENSES = [
   ['cod', 'chips', 'battered cod'],
   ['pie', 'chips mash', 'meat pie'],
   ['wrap', 'with', 'tortilla'],
+  ['caesar', 'tablespoon teaspoon packet', 'caesar dressing'],
   ['turkey', 'slice', 'deli turkey'],
   ['ramen', 'pack packet package block', 'instant noodles'],
   ['hot dog', 'no-bun', 'frankfurter'],

@@ -29,7 +29,7 @@ export const SYNONYMS = `
   wholemeal: whole wheat, wholewheat, whole grain, wholegrain, whole meal, ww
   multigrain: granary, multi grain, seeded | glutenfree: gluten free, gf
   nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat, zero percent | lowfat: low fat | light: lite
-  semiskimmed: semi skimmed, semi skim | whole: full fat, full cream | sugarfree: sugar free, zero sugar
+  semiskimmed: semi skimmed, semi skim | whole: entire, full fat, full cream | sugarfree: sugar free, zero sugar
   nondairy: non dairy, dairy free, plant based | vegetarian: meatless, meat free
   skinless: no skin, without skin, skin off, skin removed | skinon: skin on, with skin
   tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
@@ -40,7 +40,8 @@ export const SYNONYMS = `
   black: blk | egg: egs | piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
   lactosefree: lactose free | english: eng | broccoli: broc | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton | scrambled: scramble
   lowsalt: low sodium, reduced sodium, lower sodium, low salt, reduced salt | unsweetened: unsweet
-  cheesesteak: cheese steak | grassfed: grass fed | caesar: ceaser, ceasar | slice: sl, slc | mountain: mtn | sweet: sw, swt
+  cheesesteak: cheese steak | grassfed: grass fed | tub: dipping cup | bologna: baloney | california: cali
+  frappuccino: frap, frapp | caesar: ceaser, ceasar | slice: sl, slc | mountain: mtn | sweet: sw, swt
   covered: dipped, coated | lactosefree: lactaid | walnut: walnut halves | pecan: pecan halves
   mini: miniature, bite size, silver dollar | funsize: fun size, snack size | jumbo: extra large, xl, king size
 `;

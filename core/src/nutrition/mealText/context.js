@@ -62,7 +62,10 @@ function inContext(part, at, parts) {
       (part.isMended || part.misfit > DOUBTFUL_MISFIT) &&
       part.misfit > 0 &&
       [before, after].some((other) => other?.type === 'unknown');
-    return onlyDescribesItsNeighbour || isHalfABrand ? { ...part, type: 'unknown' } : part;
+    const isAnOrdinaryWord = part.isMended && part.misfit > DOUBTFUL_MISFIT && !saysWhatItIs(part);
+    return onlyDescribesItsNeighbour || isHalfABrand || isAnOrdinaryWord
+      ? { ...part, type: 'unknown' }
+      : part;
   }
   // "The big one", "the lamb one": no count.
   const isPronoun =

@@ -11,7 +11,9 @@ import {
 } from '../lexicon/foodWords.js';
 import { foodById } from '../table.js';
 import { termSet, termsOf } from '../words.js';
+import { isExact, isNumbered } from './amounts.js';
 import { isDishWord } from './foodMatch.js';
+import { weigh } from './weights.js';
 
 const EATEN_BESIDE = termSet('toast bread rice pita naan chips fries mash coffee wine beer');
 const CARRIERS = termSet('bagel crepe roll');
@@ -20,6 +22,7 @@ const FOODS_IN_THEIR_OWN_RIGHT = termSet(
 );
 const TIES_A_FILLING = termSet('filled covered');
 const LACKS_A_WORD = 0.7;
+const LIKELY_SERVINGS = { least: 0.15, most: 8 };
 const LOOSEST_KIND = 0.95;
 
 function headOf({ terms }) {
@@ -38,7 +41,21 @@ const couldFlavour = (part) =>
 const isIngredient = (part) => couldFlavour(part) && /ingredient|topping/.test(part.entry.kind);
 
 const isSeasoning = (part, before) =>
-  couldFlavour(part) && SEASONINGS.has(part.terms.join()) && before?.type !== 'amount';
+  couldFlavour(part) &&
+  SEASONINGS.has(part.terms[0]) &&
+  (part.terms.length === 1 || /^(?:pepper|lime|herb)$/.test(part.terms.at(-1))) &&
+  before?.type !== 'amount';
+
+/** "2 blueberry waffles", "3 cups butter popcorn": nobody has that amount of the first food. */
+function isOnlyItsFlavour(part, before) {
+  if (!couldFlavour(part) || !isNumbered(before?.amount) || isExact(before.amount)) return false;
+  if (!FLAVOURS.has(part.terms.join()) && part.entry.kind !== 'topping') return false;
+  const food = foodById(part.entry.id);
+  const servings = weigh(before.amount, { ...part, food }).grams / food.servingGrams;
+  return (
+    servings > LIKELY_SERVINGS.most || (!before.amount.unit && servings < LIKELY_SERVINGS.least)
+  );
+}
 
 const isBakedIn = ({ entry, terms }, noun, table) =>
   terms.length === 1 && entry.kind !== 'topping' && Boolean(dishWith(terms[0], noun, table));
@@ -56,8 +73,10 @@ function fillingLength(before, dish, table, isPunctuated) {
   )
     return 1;
   if (TIES_A_FILLING.has(last?.terms.join())) return couldFlavour(before.at(-2)) ? 2 : 0;
-  if (last?.type === 'food' && !last.isPlural && !saysWhatItIs(last)) return 1;
+  if (last?.type === 'food' && last.entry.kind === 'other' && !last.isPlural && !saysWhatItIs(last))
+    return 1;
   if (couldFlavour(last) && dish.misfit > LACKS_A_WORD && saysWhatItIs(dish)) return 1;
+  if (isOnlyItsFlavour(last, before.at(-2))) return 1;
   if (isSeasoning(last, before.at(-2)) && /ingredient|other/.test(dish.entry.kind)) return 1;
   // A blueberry bagel is a kind of bagel, where a tuna bagel is a bagel and some tuna.
   if (CARRIERS.has(noun) && head.length === 1)

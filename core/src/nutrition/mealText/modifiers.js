@@ -48,6 +48,10 @@ export function withModifiers(parts, catalogues) {
       const modifier = merged.pop();
       food = { ...modified(food, modifier, catalogues), start: modifier.start };
     }
+    // "I baked six ounces of cod."
+    const [subject, verb, amount] = merged.slice(-3);
+    if (food.type === 'food' && amount?.amount && isModifying(verb) && subject.terms[0] === 'i')
+      food = modified(food, ...merged.splice(-2, 1), catalogues);
     merged.push(food);
   }
 

@@ -65,16 +65,21 @@ function weighedBefore(at, parts) {
   const { amount } = parts[at];
   const nearest = foodBefore(at, parts);
   const host = foodBefore(nearest, parts);
-  const link = parts.slice(host + 1, nearest).filter(({ type }) => type !== 'chatter');
+  const link = parts
+    .slice(host + 1, nearest)
+    .filter(({ type }) => !/chatter|descriptor|variant/.test(type));
   const isAddedToIt = link[0]?.type === 'joiner' && !link.some((part) => isNumbered(part.amount));
   if (host < 0 || !isAddedToIt) return nearest;
 
-  const { food } = parts[nearest];
+  const { food, entry } = parts[nearest];
   const { grams } = weigh(amount, parts[nearest]);
   if (isPureFat(food) && grams > MOST_FAT_ADDED_GRAMS && link[0].terms[0] !== 'and') return host;
   if (isNumbered(parts[host - 1]?.amount)) return nearest;
 
-  const isTooMuch = grams > Math.max(PLATEFUL_GRAMS.least, MOST_SERVINGS_ADDED * food.servingGrams);
+  const isTooMuch =
+    grams > PLATEFUL_GRAMS.least &&
+    ((entry.kind === 'topping' && amount.unit !== 'ml') ||
+      grams > MOST_SERVINGS_ADDED * food.servingGrams);
   const isSetOff = parts[nearest + 1].type === 'pause';
   const isAPlateful =
     /dish|brew/.test(parts[host].entry.kind) &&
@@ -99,7 +104,7 @@ function choicesFor(at, parts) {
     nearest >= 0 &&
     nearest === at - 1 &&
     parts[at].terms.length === 1 &&
-    isCut(amount) &&
+    (isCut(amount) || (amount.unit === 'cup' && parts[at + 1]?.type === 'amount')) &&
     !amount.leads;
   if (isItsCut) return [{ to: nearest, cost: 0 }];
   const after = parts.findIndex(({ type }, index) => index > at && type === 'food');

@@ -15,7 +15,7 @@ import { mealTokens } from './tokens.js';
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
 const LONGEST_DOUBTFUL_TYPO = 4;
 const SHAKY_MISFIT = 0.6;
-const FAR_FETCHED_MISFIT = 1.3;
+const FAR_FETCHED_MISFIT = 1.15;
 const BEFORE_A_FOOD = termSet(
   'had have having ate drank got some of just also breakfast lunch dinner snack',
 );

@@ -59,6 +59,27 @@ const MEALS = {
       '150 Doughnut; 240 Coffee',
     'We went to Burger King and I had a Whopper but only ate half of it': '135 Whopper',
   },
+  'an amount that could go to the wrong food': {
+    'mushrooms fried in butter 100g': '100 Fried mushrooms; 5 Butter',
+    '2 slices peanut butter toast': '32 Peanut butter; 50 Toast',
+    'five cherry tomatoes on the side': '85 Cherry tomatoes',
+    'a handful of almonds, maybe fifteen': '18 Almonds',
+    '1 yogurt cup 2 bacon': '150 Yogurt; 16 Bacon',
+    '3 cups butter microwave popcorn': '42 Butter microwave popcorn',
+    '15 m&ms, 10 walnut halves, half a pepperoni pizza':
+      "14 M&M's; 20 Walnuts; 240 Pepperoni pizza",
+  },
+  'a food named in two steps': {
+    'I had fish for dinner, two tilapia fillets': '180 Tilapia',
+    'fish, 5 prawns': '90 Fish; 100 Shrimp',
+    'We ordered pizza and I had two slices, pepperoni, thin crust':
+      '182 Thin crust pepperoni pizza',
+    'I had juice, orange, about eight ounces': '248 Orange juice',
+    'I baked six ounces of cod': '170 Baked cod',
+    'a shrimp taco and two fish tacos': '100 Shrimp taco; 200 Fish taco',
+    'my friend had fries and I had a burger': '145 Burger',
+    'toast and a decaf': '25 Toast; 360 Decaf coffee',
+  },
   'real servings': {
     pho: '600 Pho',
     'tea with milk': '360 Tea; 30 Milk',
@@ -85,6 +106,10 @@ test('what was not understood is handed back as typed, with its amount', () => {
   assert.equal(summary(text), '25 Toast');
   assert.deepEqual(readMealText(text).unread, ['2 Blorps', '包子', '150 g xqzzy']);
   assert.deepEqual(readMealText(' \n'), { items: [], unread: [] });
+});
+
+test('text with no food in it is handed back whole', () => {
+  assert.deepEqual(readMealText('a full english'), { items: [], unread: ['a full english'] });
 });
 
 test('her own food is preferred to the table’s', () => {

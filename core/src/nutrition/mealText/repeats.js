@@ -8,6 +8,7 @@ const CORRECTION = /\bno (?:, )?wait\b|\bwait (?:, )?no\b|\bi meant?\b|\bmake th
 const NOT_HERS =
   /\b(?:wanted|craving|fancied|(?:he|she|they|\w*friend|husband|partner|sister|kid) (?:had|ate))(?: the| some)?$/;
 const HERS_INSTEAD = /\b(?:i|but)(?: just| only)? (?:had|got|ate|ordered|went for)(?: the| some)?$/;
+const IN_TALK = /\b(?:had|ate|made|was|some)\b/;
 const OUTING = /\b(?:out|went|go|going) for$/;
 const ANOTHER_ITEM = /\b(?:and|plus|side)\b|[+)]/;
 const OPENS_A_LIST = /^(?:[:(=–—-]|made|using|of)/;
@@ -27,7 +28,7 @@ function isSpeltOut(food, following) {
   const { lead } = following[0];
   const mayComeLater =
     OPENS_A_LIST.test(lead) || (/^(?:with|$)/.test(lead) && ASSEMBLED.has(food.terms.at(-1)));
-  const isToldOf = food.terms.at(-1) === 'sandwich' && /\b(?:had|made|was)\b/.test(food.lead);
+  const isToldOf = food.terms.at(-1) === 'sandwich' && IN_TALK.test(food.lead);
   const isNextOnAList = /^[,;/\n]/.test(lead) && food.terms.length > 1 && !isToldOf;
   return (
     !isNextOnAList &&
@@ -79,9 +80,12 @@ function isPartOf(host, food, before) {
 }
 
 /** "Some cheese, two ounces of cheddar", "cheese, Gouda: 40 g". */
-function isNarrowedDown({ terms, entry }, next) {
+function isNarrowedDown({ terms, entry, lead }, next) {
   if (!next?.amount || /\b(?:and|with|plus|then)\b|[+;\n]/.test(next.lead)) return false;
   const noun = terms.join();
+  // On a plain list, "cheese, 100 g cottage cheese" is two things.
+  const isOnAList = !IN_TALK.test(lead) && !(next.lead === ',' && next.amount.start > next.end + 1);
+  if (isOnAList) return false;
   if (FOOD_GROUPS.has(noun)) return groupOf(next.entry) === groupOf(entry);
   const leavesItUnsaid =
     !next.terms.includes(noun) && next.entry.names.some((name) => name.at(-1) === noun);
