@@ -53,7 +53,7 @@ export const CHATTER = termSet(`
   energy fast fasting window month year minute moment end middle rest part sample taste tasted
   tasting flavor super mega naughty guilty cheeky sneaky random weird fine love loved hate keen
   caved resist offered handed baking stole swiped popped downed chugged scoffed wolfed washed
-  individual shook somehow removed fair pantry raided lifting dipping snuck sneaked slathered dunked smothered heated warmed
+  individual wrapped practice shook somehow removed fair pantry raided lifting dipping snuck sneaked slathered dunked smothered heated warmed
   vending machine bodega diner bistro delivery delivered uber grand gran uncle cousin dog cat
   innocent chipotle itsu leon wagamama sweetgreen nero
   starbucks costa pret greggs mcdonalds maccas kfc subway dominos nandos wendys dunkin panera

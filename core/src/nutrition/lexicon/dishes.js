@@ -25,6 +25,8 @@ export const COMES_WITH = [
   ['mayonnaise', 'mayonnaise'],
 ].map(dishRule);
 
+export const WRAPPERS = termSet(BREADS);
+
 export const MAIN_FILLINGS = termSet(
   'chicken beef pork lamb steak shrimp tuna ham vegetable tofu pepperoni',
 );

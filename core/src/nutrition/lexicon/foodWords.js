@@ -20,7 +20,7 @@ export const DESCRIPTORS = termSet(`
   fluffy tender juicy tangy savoury savory salty fizzy still sparkling short traditional
   japanese chinese korean thai indian mexican italian vietnamese asian scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
   lowsalt smokehouse blackened cajun heirloom grassfed artisan chunky chewy spreadable jarred crustless
-  caramelized caramelised blistered spiralized shelled unpeeled deseeded quartered flaky storebought
+  caramelized caramelised blistered spiralized shelled unpeeled deseeded quartered flaky storebought granules
 `);
 
 /** Words that change a food's figures, so a match that ignores one is a guess. */

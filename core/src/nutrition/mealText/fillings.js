@@ -49,11 +49,12 @@ const isSeasoning = (part, before) =>
 /** "2 blueberry waffles", "3 cups butter popcorn": nobody has that amount of the first food. */
 function isOnlyItsFlavour(part, before) {
   if (!couldFlavour(part) || !isNumbered(before?.amount) || isExact(before.amount)) return false;
-  if (!FLAVOURS.has(part.terms.join()) && part.entry.kind !== 'topping') return false;
+  if (!FLAVOURS.has(part.terms.join()) && !/topping|dish/.test(part.entry.kind)) return false;
   const food = foodById(part.entry.id);
   const servings = weigh(before.amount, { ...part, food }).grams / food.servingGrams;
   return (
-    servings > LIKELY_SERVINGS.most || (!before.amount.unit && servings < LIKELY_SERVINGS.least)
+    servings > LIKELY_SERVINGS.most ||
+    (!before.amount.unit && part.entry.kind !== 'dish' && servings < LIKELY_SERVINGS.least)
   );
 }
 
@@ -78,6 +79,7 @@ function fillingLength(before, dish, table, isPunctuated) {
   if (couldFlavour(last) && dish.misfit > LACKS_A_WORD && saysWhatItIs(dish)) return 1;
   if (isOnlyItsFlavour(last, before.at(-2))) return 1;
   if (isSeasoning(last, before.at(-2)) && /ingredient|other/.test(dish.entry.kind)) return 1;
+  if (last?.entry?.kind === 'dish' && noun === 'salsa') return 0;
   // A blueberry bagel is a kind of bagel, where a tuna bagel is a bagel and some tuna.
   if (CARRIERS.has(noun) && head.length === 1)
     return couldFlavour(last) && isBakedIn(last, noun, table) ? 1 : 0;

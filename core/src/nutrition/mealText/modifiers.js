@@ -39,6 +39,13 @@ function standingAlone(part, foodBefore, catalogues) {
   return isLost ? { ...part, type: 'unknown' } : part;
 }
 
+/** "I baked six ounces of" comes before baked cod. */
+function cookingVerbAt(before) {
+  const amountAt = before.findLastIndex(({ terms }) => terms[0] !== 'of');
+  const isHerDoing = before[amountAt - 2]?.terms[0] === 'i' && isModifying(before[amountAt - 1]);
+  return isHerDoing && before[amountAt].amount ? amountAt - 1 : -1;
+}
+
 export function withModifiers(parts, catalogues) {
   const merged = [];
   for (const part of parts) {
@@ -48,10 +55,8 @@ export function withModifiers(parts, catalogues) {
       const modifier = merged.pop();
       food = { ...modified(food, modifier, catalogues), start: modifier.start };
     }
-    // "I baked six ounces of cod."
-    const [subject, verb, amount] = merged.slice(-3);
-    if (food.type === 'food' && amount?.amount && isModifying(verb) && subject.terms[0] === 'i')
-      food = modified(food, ...merged.splice(-2, 1), catalogues);
+    const verbAt = food.type === 'food' ? cookingVerbAt(merged) : -1;
+    if (verbAt >= 0) food = modified(food, ...merged.splice(verbAt, 1), catalogues);
     merged.push(food);
   }
 

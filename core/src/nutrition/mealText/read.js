@@ -2,9 +2,10 @@ import { TEXT_LIMITS } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { asWords, cataloguesWith, foodOf } from '../catalogue.js';
+import { saysWhatItIs } from '../fit.js';
 import { GUESS, itemOf } from '../items.js';
 import { capitalised, termSet } from '../words.js';
-import { isExact, isNumbered, isStated } from './amounts.js';
+import { isExact, isLoose, isNumbered, isStated } from './amounts.js';
 import { DOUBTFUL_MISFIT, settled } from './context.js';
 import { paired } from './paired.js';
 import { partsOf } from './parts.js';
@@ -46,18 +47,23 @@ function unlessFarFetched(part, at, parts) {
   const before = parts[at - (part.amount ? 2 : 1)];
   const isInTalk = before?.type === 'chatter' && !BEFORE_A_FOOD.has(before.terms[0]);
   const isShaky = part.misfit > SHAKY_MISFIT || (part.isMended && part.terms.length === 1);
-  const isFarFetched = (isInTalk && isShaky) || (!part.amount && part.misfit > FAR_FETCHED_MISFIT);
+  const isFarFetched =
+    (isInTalk && isShaky) ||
+    (!part.amount && part.misfit > FAR_FETCHED_MISFIT && !saysWhatItIs(part));
   return isFarFetched ? { ...part, type: 'unknown' } : part;
 }
 
 function unreadPhrases(parts, text) {
   const spans = [];
-  parts.forEach(({ type, amount, isUsed, start, end }, at) => {
-    const isStrayAmount = type === 'amount' && !isUsed && isNumbered(amount);
+  parts.forEach(({ type, amount, terms, isUsed, start, end }, at) => {
+    const isStrayAmount =
+      type === 'amount' &&
+      !isUsed &&
+      (isNumbered(amount) || (isStated(amount) && !isLoose(amount) && terms.length > 1));
     if (type !== 'unknown' && !isStrayAmount) return;
     const last = spans.at(-1);
     const gap = last && parts.slice(last.at + 1, at);
-    if (gap?.every(({ terms }) => terms[0] === 'of')) Object.assign(last, { at, end });
+    if (gap?.every((part) => part.terms[0] === 'of')) Object.assign(last, { at, end });
     else spans.push({ at, start, end });
   });
   return spans.map(({ start, end }) => text.slice(start, end));

@@ -43,6 +43,7 @@ const MEALS = {
     'poke bowl: 100g raw salmon, 150g rice': '100 Raw salmon; 150 Rice',
     'two boiled eggs, no wait, three': '150 Boiled egg',
     'cheese omelette (3 eggs)': '195 Cheese omelette',
+    'turkey sandwich on 2 slices of rye': '115 Turkey sandwich',
     'we split a pizza': '225 Cheese pizza',
     'noodle soup w chicken 400g': '400 Chicken noodle soup',
     'a vanilla cupcake with icing': '90 Vanilla cupcake',

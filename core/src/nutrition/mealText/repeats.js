@@ -1,5 +1,5 @@
 // Finds foods that are named but already counted in another, once amounts are known.
-import { ASSEMBLED, BUILT_FROM, COMES_WITH, MAIN_FILLINGS } from '../lexicon/dishes.js';
+import { ASSEMBLED, BUILT_FROM, COMES_WITH, MAIN_FILLINGS, WRAPPERS } from '../lexicon/dishes.js';
 import { AISLE_WORDS, FOOD_GROUPS } from '../lexicon/foodWords.js';
 import { isStated } from './amounts.js';
 
@@ -39,10 +39,21 @@ function isSpeltOut(food, following) {
   );
 }
 
+/** "A turkey sandwich on two slices of rye" does not spell out what is in it. */
+const isOnlyItsBread = (food, later) =>
+  food.isPart &&
+  WRAPPERS.has(food.terms.at(-1)) &&
+  /\b(?:on|in)\b/.test(food.lead) &&
+  !(
+    isStated(later[0]?.amount) &&
+    later[0].entry.kind === 'ingredient' &&
+    !/\band$/.test(later[0].lead)
+  );
+
 /** "Fish and chips: 1 cod, 250 g chips", "1 sandwich (2 slices of bread, 30 g of cheese)". */
 function isHeading(food, following) {
   const [first, ...rest] = following;
-  if (!first) return false;
+  if (!first || isOnlyItsBread(first, rest)) return false;
   if (isStated(food.amount))
     return !food.amount.unit && /^[:(]/.test(first.lead) && isSpeltOut(food, following);
   if (first.lead === 'and')
@@ -62,7 +73,7 @@ function isPartOf(host, food, before) {
   const belongs = links(COMES_WITH, host, food);
   if (before.isPart && /^(?:,|\+|and|, and|)$/.test(food.lead)) return before.isAside || belongs;
   const isAdded =
-    /^(?:from (?:\w+ )?)?(?:, )?(?:made )?(?:with|on|in)\b/.test(food.lead) ||
+    /^(?:from (?:\w+ )?)?(?:, )?(?:made |wrapped )?(?:with|on|in)\b/.test(food.lead) ||
     (!food.lead && host.terms.includes('on'));
   // "2 tacos beef" puts the filling last.
   const isItsFilling =
@@ -145,5 +156,6 @@ const isTakenBack = (food, next) =>
 export const countedOnce = (parts) =>
   foodsWithLeads(parts).filter((food, at, foods) => {
     if (isTakenBack(food, foods[at + 1]) || isHeading(food, foods.slice(at + 1))) return false;
+    if (isOnlyItsBread(food, foods.slice(at + 1))) return false;
     return isStated(food.amount) || !(food.isPart || isSaidAgain(food, foods));
   });

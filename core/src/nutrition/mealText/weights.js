@@ -80,7 +80,8 @@ function gramsOfOne({ count = 1, size }, { food, terms, lastWord, isPlural, coun
 
 function gramsOfMeasure(name, { food, entry }) {
   const { grams, ml, servings } = UNITS.get(name);
-  if (name === 'slice' && entry.kind === 'dish') return food.portions[0].grams;
+  const isServedInSlices = entry.kind === 'dish' || /\b(?:cake|tart|gateau)\b/i.test(food.name);
+  if (name === 'slice' && isServedInSlices) return food.portions[0].grams;
   if (!ml) return grams ?? (servings ? servings * food.servingGrams : food.portions[0].grams);
 
   const byVolume = ml * gramsPerMl(food, ml);
