@@ -13,9 +13,9 @@ const nutrientsFrom = (valueOf) => ({
   ...Object.fromEntries(MACROS.map((macro) => [macro, toTenth(valueOf(macro))])),
 });
 
-/** The `{ kcal, proteinG, carbsG, fatG }` of some items together. */
-export const totalsOf = (items) =>
-  nutrientsFrom((nutrient) => items.reduce((sum, item) => sum + item[nutrient], 0));
+/** The `{ kcal, proteinG, carbsG, fatG }` of some items together, `times` over. */
+export const totalsOf = (items, times = 1) =>
+  nutrientsFrom((nutrient) => times * items.reduce((sum, item) => sum + item[nutrient], 0));
 
 /** The nearest weight that can be logged. */
 export const loggableGrams = (grams) =>

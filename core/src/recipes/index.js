@@ -1,3 +1,3 @@
 export { dietOf, filterRecipes, ownRecipe, RECIPES } from './library.js';
 export { rankByChips } from './matching.js';
-export { kitchenMeasure, mealItemOf, scaleRecipe, servingsOf } from './servings.js';
+export { kitchenMeasure, likelyMealType, mealItemOf, scaleRecipe, servingsOf } from './servings.js';

@@ -9,6 +9,7 @@ import {
   dietOf,
   filterRecipes,
   kitchenMeasure,
+  likelyMealType,
   mealItemOf,
   ownRecipe,
   rankByChips,
@@ -82,6 +83,12 @@ test('any serving of any recipe is a valid meal item', () => {
       assert.equal(item.kcal, Math.round(recipe.kcal * servings));
     }
   }
+});
+
+test('a recipe is logged as the meal that is due, and between mealtimes as what it is', () => {
+  assert.equal(likelyMealType({ mealType: 'dinner' }, '13:00'), 'lunch');
+  assert.equal(likelyMealType({ mealType: 'dinner' }, '17:10'), 'dinner');
+  assert.equal(likelyMealType({ mealType: 'snack' }, '13:00'), 'snack');
 });
 
 test('weights are also given as a cook measures them', () => {

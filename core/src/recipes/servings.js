@@ -1,4 +1,5 @@
 import { RANGES } from '../input/index.js';
+import { mealTypeAt } from '../meals/index.js';
 import { totalsOf, weightOf } from './totals.js';
 
 const SERVINGS = [0.5, 1, 1.5, 2];
@@ -23,6 +24,12 @@ export const mealItemOf = (recipe) => ({
   grams: Math.max(RANGES.grams.min, Math.round(weightOf(recipe.ingredients))),
   ...totalsOf([recipe]),
 });
+
+/** The meal that a recipe is likeliest to be at `clock`. A main dish is no snack between mealtimes. */
+export function likelyMealType({ mealType }, clock) {
+  const due = mealTypeAt(clock);
+  return mealType === 'snack' || due === 'snack' ? mealType : due;
+}
 
 const toHalves = (count) => Math.round(count * 2) / 2;
 

@@ -4,8 +4,7 @@ const SHORTLIST = { least: 2, within: 0.22 };
 const SNACK_KCAL = 180;
 const SMALL_MEAL_KCAL = 240;
 const LARGEST_TARGET_KCAL = { breakfast: 400, lunch: 480, dinner: 520, snack: SNACK_KCAL };
-// With less than this left, nothing worth eating fits, and hunger matters more than the number.
-const LEAST_TO_PLAN_KCAL = 50;
+export const LIGHT_BITE_KCAL = 100;
 const ROOM_TO_SPARE_KCAL = 200;
 const MEAL_LEFT_BEHIND_KCAL = 400;
 const LOW_DAY_ROOM_KCAL = 80;
@@ -20,7 +19,7 @@ const isShortOfProtein = ({ kcal, proteinG }) =>
   kcal >= SMALL_MEAL_KCAL && proteinG * KCAL_PER_G_PROTEIN < kcal * LOW_PROTEIN_SHARE;
 
 function targetKcal({ day, mealType, mealsLeft }) {
-  if (day.remaining < LEAST_TO_PLAN_KCAL) return SNACK_KCAL;
+  if (day.remaining < LIGHT_BITE_KCAL) return LIGHT_BITE_KCAL;
   if (mealType === 'snack') return Math.min(SNACK_KCAL, day.remaining / (1 + 3 * mealsLeft));
   // Two small meals make a kinder low day than three tiny ones.
   const shares = day.lowDay ? Math.min(2, mealsLeft) : mealsLeft;
@@ -39,8 +38,11 @@ function reasonFor(dish, occasion) {
   if (waitsFor === 'morning') return 'morning';
   if (occasion.kcalLeftBehind >= MEAL_LEFT_BEHIND_KCAL) return 'roomTonight';
   if (waitsFor === 'window' || waitsFor === 'fastEnd') return waitsFor;
-  if (day.remaining < LEAST_TO_PLAN_KCAL) return 'stillHungry';
-  if (day.lowDay) return isLast && spare < LOW_DAY_ROOM_KCAL ? 'lowDayFilled' : 'lowDay';
+  if (spare < 0) return 'stillHungry';
+  if (day.remaining < LIGHT_BITE_KCAL) return 'littleLeft';
+  if (day.lowDay) return spare < LOW_DAY_ROOM_KCAL ? 'lowDayFilled' : 'lowDay';
+  // A snack where a meal is due must not read as advice to go without the meal.
+  if (dish.mealType === 'snack' && day.remaining < SMALL_MEAL_KCAL) return 'littleLeft';
   if (day.fasting.state === 'goal_reached') return 'fastDone';
   if (waitsFor === 'appetite') return 'later';
   if (minutesLeft <= CLOSING_MINUTES) return 'closing';
@@ -53,7 +55,6 @@ function reasonFor(dish, occasion) {
 export function pickMeal(occasion, { eatenToday, turn }) {
   const { day, mealType, waitsFor, minutesLeft } = occasion;
   const target = targetKcal(occasion);
-  const mostKcal = day.remaining < LEAST_TO_PLAN_KCAL ? Infinity : day.remaining;
   const mostMinutes = waitsFor
     ? Infinity
     : Math.max(QUICKEST_MINUTES, minutesLeft - MINUTES_TO_EAT);
@@ -65,13 +66,18 @@ export function pickMeal(occasion, { eatenToday, turn }) {
     (day.cycle.phase === 'period' && dish.hasIron ? 0.3 : 0) -
     (isShortOfProtein(day.eaten) && dish.proteinG >= HIGH_PROTEIN_G ? 0.25 : 0);
 
-  const ranked = MENU.filter(
+  const possible = MENU.filter(
     (dish) =>
       suitsDiet(dish, day.profile.exclusions) &&
-      dish.kcal <= mostKcal &&
       dish.minutes <= mostMinutes &&
       (!dish.overnight || waitsFor === 'morning'),
-  )
+  );
+  // When nothing fits, hunger matters more than the number.
+  const mostKcal = possible.some(({ kcal }) => kcal <= day.remaining)
+    ? day.remaining
+    : LIGHT_BITE_KCAL;
+  const ranked = possible
+    .filter(({ kcal }) => kcal <= mostKcal)
     .map((dish) => ({ dish, cost: costOf(dish) }))
     .sort((a, b) => a.cost - b.cost);
 

@@ -1,9 +1,9 @@
 import { clockOf, HOUR } from '../dates/index.js';
 import { ROUTINES } from '../workouts/index.js';
+import { LIGHT_BITE_KCAL } from './meal.js';
 import { isNight } from './occasion.js';
 
 const WIND_DOWN_FROM = '20:00';
-const UNFED_STATES = ['fasting', 'goal_reached', 'window_closed'];
 const LIVELY_REASONS = ['morning', 'daytime', 'afterWork'];
 
 function partOfDay(clock) {
@@ -13,16 +13,19 @@ function partOfDay(clock) {
 
 function reasonFor(day, { now, hasMoved, lastMealAt }) {
   const clock = clockOf(now);
+  const { state, window } = day.fasting;
+  const justAte = lastMealAt !== null && now - lastMealAt < HOUR;
+  const isFasting = state === 'fasting' || (state === 'window_closed' && !justAte);
   if (isNight(clock)) return 'rest';
   if (hasMoved) return 'done';
-  if (UNFED_STATES.includes(day.fasting.state) && clock < WIND_DOWN_FROM) return 'fasting';
+  if (isFasting && clock < WIND_DOWN_FROM) return 'fasting';
   // One reason for gentle mode and her cycle, so that neither can be read from what is sent.
   if (day.gentle || day.cycle.phase) return 'gentle';
   if (day.lowDay) return 'lowDay';
   if (clock >= WIND_DOWN_FROM) return 'windDown';
-  if (day.fasting.window && day.eaten.kcal === 0) return 'eatFirst';
-  if (day.remaining <= 0) return 'pleasure';
-  if (lastMealAt !== null && now - lastMealAt < HOUR) return 'justAte';
+  if (state === 'goal_reached' || (window && day.eaten.kcal === 0)) return 'eatFirst';
+  if (day.remaining < LIGHT_BITE_KCAL) return 'pleasure';
+  if (justAte) return 'justAte';
   return partOfDay(clock);
 }
 

@@ -1,5 +1,6 @@
 import { addDays, atClock, clockOf, dateOf, HOUR, instantOf, MINUTE } from '../dates/index.js';
 import { describeDay } from '../day/index.js';
+import { totalsOf } from '../meals/index.js';
 
 const NIGHT = { from: '22:00', to: '05:00' };
 const USUAL_BREAKFAST = '08:00';
@@ -12,6 +13,8 @@ const MAIN_MEALS = [
 const LONGEST_WAIT_FOR_WINDOW = 2 * HOUR;
 const FULL_FOR = 2 * HOUR;
 const SMALLEST_MAIN_KCAL = 200;
+// Between mealtimes the clock calls everything a snack, a late lunch too.
+const LARGEST_SNACK_KCAL = 350;
 
 export const isNight = (clock) => clock >= NIGHT.from || clock < NIGHT.to;
 
@@ -35,19 +38,21 @@ function nextChanceToEat({ fasting, date }, now) {
 const mainMealAt = (clock) => MAIN_MEALS.find(({ from, to }) => clock >= from && clock < to)?.type;
 
 const isMainMeal = ({ type, items }) =>
-  type !== 'snack' && items.reduce((sum, { kcal }) => sum + kcal, 0) >= SMALLEST_MAIN_KCAL;
+  totalsOf(items).kcal >= (type === 'snack' ? LARGEST_SNACK_KCAL : SMALLEST_MAIN_KCAL);
 
 /** The main meals that she still has time for, the one that is due first. */
-function mealsAhead(at, closesAt, lastMealAt) {
+function mealsAhead(at, { closesAt, lastMealAt, typesHad }) {
   const clock = clockOf(at);
   const later = MAIN_MEALS.filter(
-    ({ from }) => from > clock && atClock(dateOf(at), from) < closesAt,
+    ({ type, from }) =>
+      !typesHad.includes(type) && from > clock && atClock(dateOf(at), from) < closesAt,
   ).map(({ type }) => type);
   if (lastMealAt === null) {
     return { due: mainMealAt(clock) ?? (later.length > 0 ? 'lunch' : 'dinner'), later };
   }
   const due = mainMealAt(clock);
-  const hasHadIt = at - lastMealAt < FULL_FOR || due === mainMealAt(clockOf(lastMealAt));
+  const hasHadIt =
+    at - lastMealAt < FULL_FOR || [...typesHad, mainMealAt(clockOf(lastMealAt))].includes(due);
   return { due: hasHadIt ? undefined : due, later };
 }
 
@@ -62,11 +67,11 @@ export function nextOccasion(input, today) {
   const { window } = day.fasting;
   const closesAt = window && window.opensAt <= at ? window.closesAt : Infinity;
 
-  const eatenAt = input.meals
-    .filter((meal) => meal.date === day.date && isMainMeal(meal))
-    .map((meal) => instantOf(meal.eatenAt));
+  const had = input.meals.filter((meal) => meal.date === day.date && isMainMeal(meal));
+  const typesHad = had.map(({ type }) => type);
+  const eatenAt = had.map((meal) => instantOf(meal.eatenAt));
   const lastMealAt = eatenAt.length > 0 ? Math.max(...eatenAt) : null;
-  const { due, later } = mealsAhead(at, closesAt, lastMealAt);
+  const { due, later } = mealsAhead(at, { closesAt, lastMealAt, typesHad });
   const isFull = lastMealAt !== null && at - lastMealAt < FULL_FOR;
   const upcoming = !due && isFull && !waitsFor ? later[0] : undefined;
 

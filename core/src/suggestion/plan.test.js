@@ -39,13 +39,36 @@ test('the meal never holds what she does not eat', () => {
 
 test('the meal fits what is left of its day', () => {
   onDays(
-    ({ picks, day }) => !picks.meal.tomorrow && day.remaining >= 50,
+    ({ picks, day }) => !picks.meal.tomorrow && day.remaining >= 20,
     ({ dish, day }) => dish.kcal <= day.remaining,
   );
   onDays(
     ({ picks }) => picks.meal.tomorrow,
     ({ dish, picks }) => dish.kcal <= picks.floor,
   );
+});
+
+test('when nothing fits she is offered a light bite, and a snack never stands in for a meal unsaid', () => {
+  onDays(
+    ({ picks, day }) => !picks.meal.tomorrow && day.remaining <= 0,
+    ({ dish }) => dish.kcal <= 100,
+  );
+  const { budget } = at('18:00').day;
+  for (const left of [10, 30, 60, 150]) {
+    const { mealTip } = at('18:00', { meals: [aMeal(stamp('12:30'), budget - left)] });
+    assert.match(mealTip, /do eat/, `${left} left`);
+  }
+});
+
+test('a low day’s tip promises room for more only when there is some', () => {
+  onDays(
+    ({ picks }) => picks.meal.reason === 'lowDay' && !picks.meal.tomorrow,
+    ({ dish, day }) => day.remaining - dish.kcal >= 80,
+  );
+});
+
+test('a line is short enough for the card', () => {
+  onDays(always, ({ mealTip, exerciseTip }) => Math.max(mealTip.length, exerciseTip.length) <= 55);
 });
 
 test('the planner’s own words pass every check that a model’s must', () => {
@@ -74,7 +97,7 @@ test('with nothing left she is still welcome to eat, and is offered only gentle 
   );
   onDays(
     ({ day, picks }) => day.remaining <= 0 && !picks.meal.tomorrow && !picks.meal.clock,
-    ({ mealTip }) => /do eat|do have|Have this|is fine/.test(mealTip),
+    ({ mealTip }) => /do eat|is fine/.test(mealTip),
   );
 });
 
@@ -154,10 +177,25 @@ test('the meal follows her day: lunch, then dinner, a snack between, and tomorro
   assert.equal(at('08:00', { fasts }, '2027-01-13').dish, tonight.dish);
 });
 
+test('a meal between mealtimes counts as the meal that it was', () => {
+  const lateLunch = at('15:30', { meals: [aMeal(stamp('15:10'), 600, { type: 'snack' })] });
+  assert.deepEqual(
+    [lateLunch.picks.meal.mealType, lateLunch.picks.move.reason],
+    ['dinner', 'justAte'],
+  );
+  const earlyDinner = at('19:00', { meals: [aMeal(stamp('16:30'), 600, { type: 'dinner' })] });
+  assert.equal(earlyDinner.dish.mealType, 'snack');
+});
+
+test('only someone who is fasting hears "while you fast"', () => {
+  assert.doesNotMatch(at('13:00', { fasts: [aFast(stamp('20:00', MONDAY))] }).exerciseTip, /fast/);
+  assert.doesNotMatch(at('10:00', { meals: [aMeal(stamp('09:30'), 300)] }).exerciseTip, /fast/);
+});
+
 test('a closed window is no reason to go to bed hungry', () => {
   assert.match(
     at('21:00', { meals: [aMeal(stamp('12:40'), 300)] }).mealTip,
-    /hungry tonight, do eat/,
+    /Hungry tonight\? Do eat/,
   );
 });
 

@@ -133,4 +133,40 @@ export const SNACKS = [
       'Lay them on a plate with their juice, dust with the cinnamon and add the mint.',
     ],
   },
+  {
+    id: 'dill-cucumber-ribbons',
+    title: 'Cucumber ribbons with dill',
+    blurb: 'A pickle for people who can’t wait for one.',
+    minutes: 5,
+    art: ['cucumber', 'herb'],
+    grams: { cucumber: 100, vinegar: 10, dill: 2 },
+    steps: [
+      'Shave the cucumber into long ribbons with a peeler.',
+      'Scrunch them with the vinegar, chopped dill and a good pinch of salt, and leave for 3 minutes.',
+    ],
+  },
+  {
+    id: 'balsamic-tomatoes',
+    title: 'Balsamic tomatoes with basil',
+    blurb: 'Best with tomatoes that have never seen the fridge.',
+    minutes: 3,
+    art: ['tomato', 'herb'],
+    grams: { cherryTomatoes: 130, balsamic: 5, basil: 3 },
+    steps: [
+      'Halve the tomatoes and salt their cut sides, to draw out the juice.',
+      'Stir in the vinegar and tear the basil over them.',
+    ],
+  },
+  {
+    id: 'mug-of-miso-soup',
+    title: 'A mug of miso soup',
+    blurb: 'Warm, savoury and made with nothing but a kettle.',
+    minutes: 4,
+    art: ['pot', 'greens'],
+    grams: { miso: 15, silkenTofu: 50, spinach: 15, springOnion: 8 },
+    steps: [
+      'Loosen the miso with a splash of hot water in a large mug, then fill it from the kettle.',
+      'Drop in the diced tofu, spinach and sliced spring onion, and give them 2 minutes to warm through.',
+    ],
+  },
 ];

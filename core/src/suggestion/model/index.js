@@ -6,7 +6,7 @@ import { subjectsAdded, toneFaults } from '../../tone/index.js';
 import { routineById, ROUTINES } from '../../workouts/index.js';
 import { MEAL_LINES, MOVE_LINES, wordPicks } from '../wording.js';
 
-export const MAX_TIP_LENGTH = 140;
+export const MAX_TIP_LENGTH = 100;
 const MIN_TIP_LENGTH = 10;
 const DELICATE = ['body', 'rationing', 'pressure', 'waiting'];
 const LINK_OR_MARKUP = /https?:|www\.|[<>{}]/i;

@@ -1,6 +1,5 @@
 import { clockOf } from '@demilune/core/dates';
-import { mealTypeAt } from '@demilune/core/meals';
-import { mealItemOf, scaleRecipe, servingsOf } from '@demilune/core/recipes';
+import { likelyMealType, mealItemOf, scaleRecipe, servingsOf } from '@demilune/core/recipes';
 import { MEAL_TYPES } from '@demilune/core/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +15,7 @@ export function LogRecipeSheet({ recipe, close }) {
   const { t } = useTranslation('recipes');
   const hideNumbers = useToday((today) => today.profile.hideNumbers);
   const [servings, setServings] = useState(1);
-  const [type, setType] = useState(() =>
-    recipe.mealType === 'snack' ? 'snack' : mealTypeAt(clockOf(Date.now())),
-  );
+  const [type, setType] = useState(() => likelyMealType(recipe, clockOf(Date.now())));
   const item = mealItemOf(scaleRecipe(recipe, servings));
 
   return (
