@@ -41,10 +41,14 @@ export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
       ...also,
     ].filter((stem) => !never.has(stem));
     const forms = [...new Set([folded(word), stemOf(word)])];
-    return (
-      asTwoWords(catalogues, stemOf(word)) ??
-      stems.find((stem) => isClipped(catalogues, forms.at(-1), stem)) ??
-      likeliestWord(forms, stems, (stem) => commonness(catalogues, stem))
-    );
+    const howCommon = (stem) => commonness(catalogues, stem);
+    // "Cheeze" is likelier cheese misspelt than Cheezels cut short.
+    const [likelier] = [
+      stems.find((stem) => isClipped(catalogues, forms.at(-1), stem)),
+      likeliestWord(forms, stems, howCommon),
+    ]
+      .filter(Boolean)
+      .sort((a, b) => howCommon(b) - howCommon(a));
+    return asTwoWords(catalogues, stemOf(word)) ?? likelier;
   };
 }

@@ -51,6 +51,7 @@ const MEALS = {
   'describing words, typos and slang': {
     '75g pasta (dry weight), bread, wholemeal, 2 slices': '75 Dry pasta; 72 Wholemeal bread',
     'chiken brest 130g n 80g brocolli': '130 Chicken breast; 80 Broccoli',
+    '30g cheeze, 50g red peper, 80g brocc': '30 Cheese; 50 Red bell pepper; 80 Broccoli',
     'half an avo, 30g rocket': '75 Avocado; 30 Arugula',
     '10 chips and salsa': '30 Tortilla chips; 32 Salsa',
   },
