@@ -1,3 +1,5 @@
+import { aScan, LISTS } from '@demilune/app/src/features/labels/testing/scans.js';
+import { DAY, stampOf } from '@demilune/core/dates';
 import { firebasePorts } from '@demilune/functions/src/platform/firebasePorts.js';
 import { Router } from 'express';
 import { createMember } from './createMember.js';
@@ -8,6 +10,13 @@ const PERSONAS = {
   subscriber: { email: 'subscriber@example.com', days: 60, subscriber: true },
 };
 
+const SCANNED = { granola: 'Almond granola', sweets: 'Fruit gums', muesli: 'Hazelnut muesli' };
+
+const sampleScans = (now) =>
+  Object.entries(SCANNED).map(([list, name], place) =>
+    aScan(stampOf(now - (place + 1) * DAY), LISTS[list], { name }),
+  );
+
 export function loginRoutes() {
   const firebase = firebasePorts();
   const loginOf = async (uid) => ({ uid, token: await firebase.auth.createCustomToken(uid) });
@@ -15,6 +24,7 @@ export function loginRoutes() {
   async function accountOf({ email, days, subscriber }) {
     const { users } = await firebase.auth.getUsers([{ email }]);
     const records = believableHistory({ days, now: firebase.now() });
+    if (subscriber) records.scans = sampleScans(firebase.now());
     return users[0]?.uid ?? createMember({ email, records, subscriber }, firebase);
   }
 

@@ -6,6 +6,7 @@ import { callFunction } from '../services/functions';
 import { newId } from '../services/ids';
 import { onForeground } from '../services/network';
 import { ports } from '../services/ports';
+import { removeSharedFiles } from '../services/shareFile';
 import { eraseAccount, openAccount } from './account';
 import { ACCOUNT_VALUES } from './keys';
 import { watchToday } from './log/watchToday';
@@ -72,12 +73,13 @@ export const openLog = (uid) =>
 /** Closes the log. What is unsent stays on the phone for when the same account opens it again. */
 export const closeLog = () => inTurn(close);
 
-/** Removes an account's records, values and photos from this phone. */
+/** Removes an account's records, values, photos and exports from this phone. */
 export const wipeAccount = (uid) =>
   inTurn(async () => {
     if (useOpenAccount.getState()?.uid === uid) await close();
     await eraseAccount({ storage: AsyncStorage, uid });
     await photoFiles(uid).removeAll();
+    removeSharedFiles();
   });
 
 /** What `useToday` was worked out from, with a fresh `now`, for core's commands. */

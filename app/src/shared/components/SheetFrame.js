@@ -7,13 +7,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
-import { SheetContext } from '../overlays/sheets';
+import { SheetContext, useSheets } from '../overlays/sheets';
 import { radius, space, themedStyles, wash } from '../theme';
 import { IconButton } from './IconButton';
 import { AboveKeyboard } from './keyboard';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+// The library hides what overflows, and a browser would scroll that to a field that takes focus
+// mid-slide. So there the sheet is detached from that container, and clipped by ours.
+const IN_BROWSER = Platform.OS === 'web';
 const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 /** The sliding panel, its backdrop and its title. A `pinned` one cannot be swiped away. */
@@ -21,21 +24,14 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { closing, close, remove } = use(SheetContext);
+  const { close } = use(SheetContext);
   const panel = useRef(null);
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
-  useBackButton(onDismiss, !closing);
-  useEffect(() => {
-    if (!closing) return undefined;
-    panel.current.forceClose();
-    const timer = setTimeout(remove, SLIDE.duration);
-    return () => clearTimeout(timer);
-  }, [closing, remove]);
-
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={styles.root}>
+      <WayOut panel={panel} onDismiss={onDismiss} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fade]} />
       <AboveKeyboard style={styles.fill}>
         <View role="dialog" aria-label={title} aria-modal style={styles.fill}>
@@ -49,7 +45,8 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
             animationConfigs={SLIDE}
             enablePanDownToClose={!pinned}
             topInset={insets.top + space.lg}
-            containerStyle={styles.container}
+            detached={IN_BROWSER}
+            enableOverDrag={false}
             backgroundComponent={Background}
             handleComponent={Handle}
             onClose={() => close()}
@@ -78,6 +75,20 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
   );
 }
 
+/** Answers the back button, and once the sheet is closed slides its `panel` away. */
+function WayOut({ panel, onDismiss }) {
+  const { id, remove } = use(SheetContext);
+  const open = useSheets(({ sheets }) => sheets.some((sheet) => sheet.id === id && !sheet.closing));
+  useBackButton(onDismiss, open);
+  useEffect(() => {
+    if (open) return undefined;
+    panel.current.forceClose();
+    const timer = setTimeout(remove, SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [open, panel, remove]);
+  return null;
+}
+
 function Background({ style }) {
   return <View style={[style, useStyles().background]} />;
 }
@@ -88,8 +99,7 @@ function Handle() {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  // A browser would scroll a merely hidden overflow to a field that takes focus mid-slide.
-  container: Platform.select({ web: { overflow: 'clip' }, default: {} }),
+  root: { flex: 1, overflow: IN_BROWSER ? 'clip' : 'hidden' },
   backdrop: { backgroundColor: wash(colors.scrim, 0.6) },
   background: {
     backgroundColor: colors.card,

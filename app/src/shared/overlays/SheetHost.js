@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SheetContext, useSheets } from './sheets';
+import { useSheets } from './sheets';
 
 /** Draws the open sheets over `children`. Only the top layer can be touched, focused or read out. */
 export function SheetHost({ children }) {
@@ -10,9 +10,7 @@ export function SheetHost({ children }) {
       <Layer covered={Boolean(top)}>{children}</Layer>
       {sheets.map((sheet) => (
         <Layer key={sheet.id} covered={sheet !== top}>
-          <SheetContext value={sheet}>
-            <sheet.Content {...sheet.props} close={sheet.close} />
-          </SheetContext>
+          {sheet.view}
         </Layer>
       ))}
     </>

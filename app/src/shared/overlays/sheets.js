@@ -25,9 +25,15 @@ export const openSheet = (Content, props) =>
       );
       resolve(answer);
     };
+    // Made once, so that closing a sheet or opening another does not redraw it.
+    const view = (
+      <SheetContext value={{ id, close, remove }}>
+        <Content {...props} close={close} />
+      </SheetContext>
+    );
     hideToast();
     Keyboard.dismiss();
-    change((sheets) => [...sheets, { id, Content, props, close, remove, closing: false }]);
+    change((sheets) => [...sheets, { id, view, close, closing: false }]);
   });
 
 export const closeSheets = () => useSheets.getState().sheets.forEach(({ close }) => close());

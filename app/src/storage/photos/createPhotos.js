@@ -120,6 +120,7 @@ export function createPhotos({ account: { log, values }, files, media, now, newI
       if (photoKey) await leaveServer(photoKey);
       // An upload that she gave up on may land all the same.
       else Promise.allSettled([uploads.get(photoId)?.then(leaveServer)]);
+      uploads.delete(photoId);
       if (photoId) await files.remove(photoId);
     },
 

@@ -1,0 +1,1 @@
+module.exports = require('@demilune/app/metroConfigFor.cjs')(__dirname);
