@@ -9,7 +9,7 @@ export function Figure({ value, unit, variant = 'display', ...props }) {
       {unit ? (
         // A nested line height would replace the figure's own on Android.
         <Text variant="small" color="secondary" mostGrowth={1.3} style={{ lineHeight: undefined }}>
-          {` ${unit}`}
+          {`  ${unit}`}
         </Text>
       ) : null}
     </Text>
