@@ -64,7 +64,8 @@ export const schemaOfStep = (step, { heightCm }, today) =>
       heightCm: typedNumber(RANGES.heightCm),
       startWeightKg: typedNumber(RANGES.weightKg),
     }),
-    care: z.object({ needsCare: z.string() }),
+    // Skipping is a choice of its own, so that a double tap on Continue cannot pass this question.
+    care: z.object({ needsCare: z.enum(['yes', 'no', 'skip'], 'chooseOne') }),
     goal: z.object({ targetWeightKg: typedTargetKg(heightCm) }),
     activity: z.object({ activity: z.enum(ACTIVITY_LEVELS, 'chooseOne') }),
     plan: z.object({ plan: z.looseObject({}) }),
@@ -84,8 +85,8 @@ export function outcomeOf(answers, now) {
     ...(cycleTracking && { avgCycleDays }),
     gentleMode: answers.needsCare === 'yes',
     targetWeightKg: gentle ? null : answers.targetWeightKg,
-    // With no target there is no deficit, even once gentle mode is over.
-    maintaining: gentle,
+    // With no weight to lose there is no deficit, even once gentle mode is over.
+    maintaining: gentle || answers.targetWeightKg >= startWeightKg,
   };
   return {
     gentle,

@@ -10,6 +10,7 @@ const TYPED = {
   birthYear: '1998',
   heightCm: '165',
   startWeightKg: '60,0',
+  needsCare: 'skip',
   targetWeightKg: '55',
   activity: 'light',
 };
@@ -37,6 +38,14 @@ it('asks for no target or plan in gentle mode, and stores no reason', () => {
     assert.ok(!('needsCare' in profile));
   }
   assert.equal(onboard({ needsCare: 'yes' }).budget, 1822);
+});
+
+it('gives no deficit to someone who wants to stay where she is, or to gain', () => {
+  for (const targetWeightKg of ['60', '63']) assert.equal(onboard({ targetWeightKg }).budget, 1822);
+});
+
+it('passes the health question only once she has answered or skipped it', () => {
+  assert.throws(() => onboard({ needsCare: '' }), /chooseOne/);
 });
 
 it('keeps her last period, and refuses one that has not started', () => {

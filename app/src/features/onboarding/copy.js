@@ -4,6 +4,13 @@ export const onboardingCopy = {
   about: {
     title: 'Welcome. Let’s start with you.',
     body: 'A few short questions, and you’ll have a plan that fits. You can change any answer later.',
+    why: 'Your age goes into your daily budget.',
+  },
+  highlights: {
+    meals: { title: 'Photograph a meal', detail: 'See its calories and nutrients' },
+    labels: { title: 'Scan a label', detail: 'Find hidden sugars and additives' },
+    fasting: { title: 'Fast at your own pace', detail: 'On a plan that can follow your cycle' },
+    privacy: { title: 'Your records stay yours', detail: 'Read what we keep, and why' },
   },
   eighteen: {
     title: 'Have you turned 18?',
@@ -20,9 +27,10 @@ export const onboardingCopy = {
     title: 'Your height and weight',
     body: 'They tell us how much energy you need. They are only numbers, and they stay private.',
     weight: 'Current weight',
+    roughly: 'A rough figure is fine. There is no need to weigh yourself now.',
   },
   care: {
-    title: 'Does any of these apply?',
+    title: 'Do any of these apply?',
     body: 'Pregnant or breastfeeding, a history of disordered eating, or medication for diabetes.',
     yes: 'Yes, one does',
     yesDetail: 'Turns on gentle mode: no deficit, no fasting and no weight target.',
@@ -33,6 +41,7 @@ export const onboardingCopy = {
   goal: {
     title: 'Where would you like to settle?',
     body: 'There is no deadline. Staying where you are is a fine goal too.',
+    stay: 'Stay at {{kg}} kg',
   },
   activity: {
     title: 'How much do you move?',
@@ -45,7 +54,7 @@ export const onboardingCopy = {
   cycle: {
     title: 'Follow your cycle?',
     body: 'Demilune can ease your plan during your period and the three days before it.',
-    gentleBody: 'Demilune can keep a calendar of your periods and say when the next is likely.',
+    calendarBody: 'Demilune can keep a calendar of your periods and say when the next is likely.',
     lastStart: 'Last period started',
     knowsLastStart: 'I know when my last period started',
   },
@@ -54,8 +63,10 @@ export const onboardingCopy = {
     eyebrow: 'Your daily budget',
     unit: 'kcal a day',
     usual: 'A little under what your body uses, and never below 1,200. It is a guide, not a test.',
-    gentle: 'Enough to meet your needs, with no deficit.',
-    lowDays: 'On your two low days it is {{kcal, number}} kcal.',
+    noDeficit: 'Enough to meet your needs, with no deficit.',
+    lowDays: 'Two low days a week, of {{kcal, number}} kcal each.',
+    target: 'Target {{kg}} kg',
+    targetDetail: 'No deadline. Change it whenever you like.',
     start: 'Open Demilune',
   },
   fields: {

@@ -8,6 +8,7 @@ import { Text } from '../../../shared/components/Text';
 import { formatNumber } from '../../../shared/copy';
 import { space } from '../../../shared/theme';
 import { log, saveSettings } from '../../../storage';
+import { PlanSummary } from './PlanSummary';
 import { StepFrame } from './StepFrame';
 
 export function BudgetStep({ outcome: { budget, gentle, profile, plan, period }, ...frame }) {
@@ -21,11 +22,10 @@ export function BudgetStep({ outcome: { budget, gentle, profile, plan, period },
   }
 
   return (
-    <StepFrame
-      title={t('budget.title')}
-      footer={<Button label={t('budget.start')} onPress={finish} />}
-      {...frame}
-    >
+    <StepFrame footer={<Button label={t('budget.start')} onPress={finish} />} {...frame}>
+      <Text variant="display" role="heading">
+        {t('budget.title')}
+      </Text>
       <Card glow="accent" gap="md" style={{ alignItems: 'center', padding: space.lg }}>
         <Text variant="eyebrow">{t('budget.eyebrow')}</Text>
         <Ring size={208} thickness={14} progress={1} label={`${kcal} ${t('budget.unit')}`}>
@@ -35,11 +35,14 @@ export function BudgetStep({ outcome: { budget, gentle, profile, plan, period },
           </Text>
         </Ring>
         <Text color="secondary" align="center">
-          {t(gentle ? 'budget.gentle' : 'budget.usual')}
-          {plan.type === '5:2' && ` ${t('budget.lowDays', { kcal: plan.lowDayKcal })}`}
+          {t(profile.maintaining ? 'budget.noDeficit' : 'budget.usual')}
         </Text>
       </Card>
-      {gentle && <Notice icon={HeartHandshake} color="friendly" text={t('clinician')} />}
+      {gentle ? (
+        <Notice icon={HeartHandshake} color="friendly" text={t('clinician')} />
+      ) : (
+        <PlanSummary profile={profile} plan={plan} />
+      )}
     </StepFrame>
   );
 }

@@ -3,19 +3,20 @@ import { Button } from '../../../shared/components/Button';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { QUESTIONS } from './questions';
 import { StepFrame } from './StepFrame';
+import { StepHeading } from './StepHeading';
 
 /** Whichever way she leaves, what she typed goes with her, so that coming back finds it there. */
-export function QuestionStep({ name, schema, typed, answers, onNext, onBack, ...frame }) {
+export function QuestionStep({ name, body, schema, typed, answers, onNext, onBack, ...frame }) {
   const { t } = useTranslation('onboarding');
   const { form, save } = useSchemaForm({ schema, values: typed, onSave: onNext });
   const Question = QUESTIONS[name];
   return (
     <StepFrame
-      title={t(`${name}.title`)}
       onBack={() => onBack(form.state.values)}
       footer={<Button label={t('actions.continue')} onPress={save} />}
       {...frame}
     >
+      <StepHeading name={name} title={t(`${name}.title`)} body={body} />
       <Question form={form} answers={answers} next={save} />
     </StepFrame>
   );

@@ -11,8 +11,8 @@ import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { space } from '../../../shared/theme';
 import { signOut } from '../../account';
 
-/** One page of onboarding: how far she is, the question, and its answer as children. */
-export function StepFrame({ step, steps, title, body, onBack, footer, children }) {
+/** One page of onboarding: how far she is, and the way back. */
+export function StepFrame({ step, steps, onBack, footer, children }) {
   const { t } = useTranslation('onboarding');
   const isFirst = step === 1;
   useBackButton(onBack, !isFirst);
@@ -29,12 +29,6 @@ export function StepFrame({ step, steps, title, body, onBack, footer, children }
         </Stack>
         <Text variant="smallStrong" color="secondary" aria-hidden>{`${step} / ${steps}`}</Text>
       </Row>
-      <Stack gap="sm" style={styles.question}>
-        <Text variant="display" role="heading">
-          {title}
-        </Text>
-        {body ? <Text color="secondary">{body}</Text> : null}
-      </Stack>
       {children}
     </Screen>
   );
@@ -42,5 +36,4 @@ export function StepFrame({ step, steps, title, body, onBack, footer, children }
 
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingTop: space.md },
-  question: { marginVertical: space.sm },
 });

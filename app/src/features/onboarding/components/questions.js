@@ -1,24 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../shared/components/DateField';
+import { Field } from '../../../shared/components/Field';
 import { FormField } from '../../../shared/components/FormField';
 import { ListCard } from '../../../shared/components/ListRow';
 import { OptionCards } from '../../../shared/components/OptionCards';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { Text } from '../../../shared/components/Text';
 import { PlanPicker } from '../../fasting/components/PlanPicker';
 import { ActivityChoice } from './ActivityChoice';
+import { Highlights } from './Highlights';
 import { TargetField } from './TargetField';
 
 function About({ form, next }) {
   const { t } = useTranslation('onboarding');
   return (
-    <FormField
-      form={form}
-      name="birthYear"
-      label={t('fields.birthYear')}
-      inputMode="numeric"
-      onSubmitEditing={next}
-    />
+    <>
+      <FormField
+        form={form}
+        name="birthYear"
+        label={t('fields.birthYear')}
+        hint={t('about.why')}
+        inputMode="numeric"
+        onSubmitEditing={next}
+      />
+      <Highlights />
+    </>
   );
 }
 
@@ -33,13 +38,14 @@ function Body({ form, next }) {
         numeric
         label={t('body.weight')}
         unit="kg"
+        hint={t('body.roughly')}
         onSubmitEditing={next}
       />
     </>
   );
 }
 
-function Care({ form }) {
+function CareChoice({ error, ...choice }) {
   const { t } = useTranslation('onboarding');
   const options = [
     { value: 'yes', label: t('care.yes'), detail: t('care.yesDetail') },
@@ -47,20 +53,13 @@ function Care({ form }) {
     { value: 'skip', label: t('care.skip') },
   ];
   return (
-    <>
-      <FormField
-        form={form}
-        name="needsCare"
-        as={OptionCards}
-        label={t('care.title')}
-        options={options}
-      />
-      <Text variant="small" color="secondary">
-        {t('care.privacy')}
-      </Text>
-    </>
+    <Field hint={t('care.privacy')} error={error}>
+      <OptionCards label={t('care.title')} options={options} {...choice} />
+    </Field>
   );
 }
+
+const Care = ({ form }) => <FormField form={form} name="needsCare" as={CareChoice} />;
 
 const Goal = ({ form, answers, next }) => (
   <FormField
@@ -68,6 +67,7 @@ const Goal = ({ form, answers, next }) => (
     name="targetWeightKg"
     as={TargetField}
     heightCm={answers.heightCm}
+    currentKg={answers.startWeightKg}
     onSubmitEditing={next}
   />
 );

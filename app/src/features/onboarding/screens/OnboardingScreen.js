@@ -21,6 +21,7 @@ export function OnboardingScreen() {
   const [tooYoung, setTooYoung] = useState(false);
   const steps = stepsFor(answers);
   const name = steps[place];
+  const canBeEased = steps.includes('plan') && answers.plan?.type !== '14:10';
 
   async function isAdult(birthYear) {
     const adulthood = adulthoodOn(today, birthYear);
@@ -52,7 +53,7 @@ export function OnboardingScreen() {
     <QuestionStep
       key={name}
       name={name}
-      body={t(name === 'cycle' && !steps.includes('plan') ? 'cycle.gentleBody' : `${name}.body`)}
+      body={t(name === 'cycle' && !canBeEased ? 'cycle.calendarBody' : `${name}.body`)}
       schema={schemaOfStep(name, answers, today)}
       typed={typed}
       answers={answers}
