@@ -16,6 +16,7 @@ test('Onboarding', async ({ app, page }) => {
   await app.field('Current weight').fill('60');
   await goOn();
   await app.shot('onboarding-care');
+  await page.getByRole('radio', { name: 'Skip this question' }).click();
   await goOn();
   await app.field('Target weight').fill('45');
   await goOn();
@@ -45,6 +46,7 @@ test('Settings', async ({ app }) => {
     Appearance: 'Close',
     Privacy: 'Back',
     Terms: 'Back',
+    Credits: 'Back',
   };
   for (const [name, wayOut] of Object.entries(pages)) {
     await app.button(new RegExp(`^${name}`)).click();

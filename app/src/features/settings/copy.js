@@ -4,7 +4,13 @@ export const settingsCopy = {
   title: 'Settings',
   saved: 'Saved',
   targetLifted: 'Saved. Your target is now {{kg}} kg, the lowest healthy weight for that height.',
-  sections: { you: 'You', care: 'Peace of mind', app: 'The app', data: 'Your data' },
+  sections: {
+    you: 'You',
+    care: 'Peace of mind',
+    app: 'The app',
+    data: 'Your data',
+    about: 'About Demilune {{version}}',
+  },
   membership: {
     title: 'Membership',
     free: 'Free · {{left}} of {{limit}} AI uses left today',
@@ -53,7 +59,7 @@ export const settingsCopy = {
     title: 'Gentle mode',
     detail: 'No deficit, no fasting and no weight target',
     staysOn:
-      'On for now, because eating less wouldn’t be good for you. A clinician can tell you more.',
+      'On for now: going by your height and latest weight, eating less wouldn’t be good for you. A clinician can tell you more.',
     leaveTitle: 'Turn off gentle mode?',
     leaveBody:
       'Fasting and weight goals come back. If you are pregnant or breastfeeding, have had disordered eating or take diabetes medication, talk to a clinician first.',
@@ -67,9 +73,9 @@ export const settingsCopy = {
   ai: {
     title: 'Use AI features',
     detail:
-      'Sends the photos, notes and ingredients you choose, and a few facts about your day, to an AI model',
+      'Sends what you choose, and a few facts about your day, to a model that another company may run',
   },
-  export: { title: 'Export my records', detail: 'Everything as JSON and CSV' },
+  export: { title: 'Export my records', detail: 'As JSON and CSV, without photos' },
   legal: legalCopy,
   issues: { notAdult: 'Demilune is for adults, so we can’t use that year.' },
   problems: {

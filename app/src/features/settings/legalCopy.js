@@ -1,3 +1,5 @@
+import { credits } from './credits';
+
 // These pages describe what the code does. When that changes, they change with it.
 export const legalCopy = {
   Privacy: {
@@ -9,15 +11,19 @@ export const legalCopy = {
       ],
       [
         'What we keep',
-        'The address, number or passkey you sign in with; your profile and plan; what you log, which may include meals, photos, scans, fasts, weight, measurements, water, periods, workouts and recipes; your membership; and your time zone with the day’s count of AI uses. If gentle mode is on we keep that it is on, never why.',
+        'The address, number or passkey you sign in with; your profile and plan; what you log, which may include meals, photos, scans, fasts, weight, measurements, water, periods, workouts and recipes; your membership and its store receipts; and your time zone with the day’s count of AI uses. If gentle mode is on we keep that it is on, never why.',
+      ],
+      [
+        'What we keep for a short while',
+        'An AI answer is kept for about two days, so that a dropped connection doesn’t cost you another use. A photo that no meal or scan shows is removed after about 30 days. To stop abuse, sign-in attempts are counted against a scrambled form of your network address.',
       ],
       [
         'Where it lives',
-        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it.',
+        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. A sign-in code reaches you through an e-mail or text message service. Your app store takes any payment, so we never see your card.',
       ],
       [
         'What goes to the AI',
-        'Nothing, until you agree. Then a model receives the photo you take and its note, the fridge ingredients you list and what you don’t eat, and for a suggestion a few facts about your day. It is never given your name, address, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
+        'Nothing, until you agree. Then a model, which another company may run, receives the meal or label photo you choose and any note with it; for a fridge recipe, your ingredients and what you don’t eat; and for a suggestion, the dish and kind of movement picked for you and why, which can tell it your calories left, when you next eat, or that you are fasting, on a low day or have worked out. We never send it your name, contact details, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
       ],
       [
         'Your cycle',
@@ -29,7 +35,7 @@ export const legalCopy = {
       ],
       [
         'Taking it with you',
-        'Settings exports all your records, free, even offline. Signing out removes them from that phone.',
+        'Settings exports all your records, without their photos, free and even offline. Signing out removes them from that phone.',
       ],
       [
         'Deleting it',
@@ -69,4 +75,5 @@ export const legalCopy = {
       ['Questions', 'Write to {{email}}.'],
     ],
   },
+  Credits: credits,
 };

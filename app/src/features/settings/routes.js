@@ -7,5 +7,6 @@ export const settingsRoutes = {
   Profile: () => require('./screens/ProfileScreen').ProfileScreen,
   Goals: () => require('./screens/GoalsScreen').GoalsScreen,
   CycleSettings: () => require('./screens/CycleSettingsScreen').CycleSettingsScreen,
+  Credits: legalScreen,
   Reminders: () => require('./screens/RemindersScreen').RemindersScreen,
 };

@@ -1,7 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import FileText from 'lucide-react-native/icons/file-text';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -13,7 +10,6 @@ const shareExport = () => require('../export/shareExport').shareExport();
 
 export function DataSection() {
   const { t } = useTranslation('settings');
-  const { navigate } = useNavigation();
   const agreed = useToday((today) => today.profile.aiConsent);
   return (
     <Section title={t('sections.data')}>
@@ -30,18 +26,6 @@ export function DataSection() {
         title={t('export.title')}
         detail={t('export.detail')}
         onPress={shareExport}
-      />
-      <ListRow
-        icon={ShieldCheck}
-        color="friendly"
-        title={t('legal.Privacy.title')}
-        onPress={() => navigate('Privacy')}
-      />
-      <ListRow
-        icon={FileText}
-        color="secondary"
-        title={t('legal.Terms.title')}
-        onPress={() => navigate('Terms')}
       />
     </Section>
   );

@@ -25,7 +25,11 @@ export function ProfileForm({ title, schema, children }) {
     const plan = change.cycleTracking === false && { plan: { cycleAdjust: false } };
     if (Object.keys(change).length > 0) await saveSettings({ profile: change, ...plan });
     const lifted = 'targetWeightKg' in change && !('targetWeightKg' in fields);
-    showToast(lifted ? t('targetLifted', { kg: change.targetWeightKg }) : t('saved'));
+    showToast(
+      lifted && !useToday.getState().gentle
+        ? t('targetLifted', { kg: change.targetWeightKg })
+        : t('saved'),
+    );
     saved.current = true;
     navigation.goBack();
   }

@@ -5,7 +5,7 @@ import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/theme';
 
-/** Privacy or Terms, by the name of its route. */
+/** Privacy, Terms or Credits, by the name of its route. */
 export function LegalScreen({ route }) {
   const { t } = useTranslation('settings');
   const email = Constants.expoConfig.extra.supportEmail;

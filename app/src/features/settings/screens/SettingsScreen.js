@@ -6,6 +6,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { space } from '../../../shared/theme';
 import { AccountSection } from '../../account/components/AccountSection';
 import { useAllowance } from '../../membership';
+import { AboutSection } from '../components/AboutSection';
 import { AppSection } from '../components/AppSection';
 import { CareSection } from '../components/CareSection';
 import { DataSection } from '../components/DataSection';
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }) {
       <CareSection />
       <AppSection />
       <DataSection />
+      <AboutSection />
       <AccountSection />
     </Screen>
   );

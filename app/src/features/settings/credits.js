@@ -1,0 +1,34 @@
+// The MIT and ISC licences ask for their notices to travel with every copy, word for word.
+export const credits = {
+  title: 'Credits',
+  sections: [
+    [
+      'Food figures',
+      'From the US Department of Agriculture’s Food and Nutrient Database for Dietary Studies 2021–2023 and Standard Reference 28, which are in the public domain, and from McCance and Widdowson’s Composition of Foods Integrated Dataset 2021. Contains public sector information licensed under the Open Government Licence v3.0.',
+    ],
+    [
+      'Energy',
+      'Your budget uses the Mifflin-St Jeor equation (1990). Workout estimates follow the Compendium of Physical Activities (Ainsworth and others, 2011).',
+    ],
+    [
+      'Pictures',
+      'Fluent Emoji, copyright © Microsoft Corporation, as packaged by LobeHub, copyright © 2023. Both are under the MIT licence.',
+    ],
+    [
+      'Icons',
+      'Lucide, copyright © 2026 Lucide Icons and Contributors, under the ISC licence. Some come from Feather, copyright © 2013-present Cole Bemis, under the MIT licence.',
+    ],
+    [
+      'Typeface',
+      'Manrope, copyright © 2018 The Manrope Project Authors, under the SIL Open Font License, Version 1.1 (scripts.sil.org/OFL).',
+    ],
+    [
+      'The MIT licence',
+      'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:\n\nThe above copyright notice and this permission notice shall be included in all copies or substantial portions of the Software.\n\nTHE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.',
+    ],
+    [
+      'The ISC licence',
+      'Permission to use, copy, modify, and/or distribute this software for any purpose with or without fee is hereby granted, provided that the above copyright notice and this permission notice appear in all copies.\n\nTHE SOFTWARE IS PROVIDED "AS IS" AND THE AUTHOR DISCLAIMS ALL WARRANTIES WITH REGARD TO THIS SOFTWARE INCLUDING ALL IMPLIED WARRANTIES OF MERCHANTABILITY AND FITNESS. IN NO EVENT SHALL THE AUTHOR BE LIABLE FOR ANY SPECIAL, DIRECT, INDIRECT, OR CONSEQUENTIAL DAMAGES OR ANY DAMAGES WHATSOEVER RESULTING FROM LOSS OF USE, DATA OR PROFITS, WHETHER IN AN ACTION OF CONTRACT, NEGLIGENCE OR OTHER TORTIOUS ACTION, ARISING OUT OF OR IN CONNECTION WITH THE USE OR PERFORMANCE OF THIS SOFTWARE.',
+    ],
+  ],
+};
