@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { createMediaStore } from '@demilune/app/src/services/media/createMediaStore.js';
-import { MAX_PHOTO_BYTES } from '@demilune/functions/src/media/putPhoto.js';
+import { MAX_PHOTO_BYTES } from '@demilune/core/input';
 import { perform } from '@demilune/functions/src/platform/callable.js';
 import {
   markDeleted,

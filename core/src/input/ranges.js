@@ -13,3 +13,6 @@ export const RANGES = {
 
 /** The most characters that each kind of text may hold. */
 export const TEXT_LIMITS = { name: 120, note: 500, mealText: 1000, labelText: 6000 };
+
+/** The largest JPEG that can be uploaded. A Firestore document holds 1 MiB. */
+export const MAX_PHOTO_BYTES = 900 * 1024;

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_BYTES } from '@demilune/core/input';
 import { Problem } from '@demilune/core/problems';
 import { idField } from '@demilune/core/records';
 import sharp from 'sharp';
@@ -5,8 +6,6 @@ import { z } from 'zod';
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
 import { noteUpload } from './uploads.js';
 
-// A Firestore document holds 1 MiB.
-export const MAX_PHOTO_BYTES = 900 * 1024;
 // A small file can still unpack to more pixels than a function has memory for.
 const MAX_SIDE = 4096;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);

@@ -1,11 +1,10 @@
+import { MAX_PHOTO_BYTES } from '@demilune/core/input';
 import { Problem } from '@demilune/core/problems';
 import { keepPhoto } from '../../storage';
 import { dropTemporary, openImage, writeJpeg } from './images';
 
 const LONG_SIDE = { label: 2000, meal: 1280 };
 const QUALITY = 0.8;
-// What the putPhoto function accepts.
-const MAX_BYTES = 900 * 1024;
 
 const scaled = ({ width, height }, scale) => ({
   width: Math.max(1, Math.round(width * scale)),
@@ -14,10 +13,10 @@ const scaled = ({ width, height }, scale) => ({
 
 async function writeSmallEnough(image, scale) {
   const { uri, bytes } = await writeJpeg(image, scaled(image, scale), QUALITY);
-  if (bytes <= MAX_BYTES) return uri;
+  if (bytes <= MAX_PHOTO_BYTES) return uri;
   dropTemporary(uri);
   // A JPEG's size goes roughly with its area. Aiming a little under makes one more try enough.
-  return writeSmallEnough(image, scale * Math.sqrt(MAX_BYTES / bytes) * 0.97);
+  return writeSmallEnough(image, scale * Math.sqrt(MAX_PHOTO_BYTES / bytes) * 0.97);
 }
 
 /** Keeps an upright copy of a photo, small enough to upload and with no EXIF. Gives its `photoId`. */

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_BYTES } from '@demilune/core/input';
 import { preparePhoto } from './preparePhoto';
 
 const mockCache = new Map();
@@ -51,7 +52,7 @@ it.each([
 
 it('shrinks a grainy photo only as far as the server needs', async () => {
   const { bytes } = await keptCopyOf({ width: 4000, height: 3000, bytesAPixel: 0.9 }, 'label');
-  expect(bytes).toBeLessThanOrEqual(900 * 1024);
+  expect(bytes).toBeLessThanOrEqual(MAX_PHOTO_BYTES);
   expect(bytes).toBeGreaterThan(800 * 1024);
 });
 

@@ -4,6 +4,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { onForeground } from '../../../services/network';
+import { onFirstFrame } from '../firstFrame';
 
 // About twice as close. Zoom is a share of the camera's range: a power on iOS, a fraction elsewhere.
 const CLOSE_UP = Platform.select({ ios: 0.14, default: 0.22 });
@@ -34,6 +35,10 @@ export function useCamera(wanted) {
     setPhase((was) => (was === 'broken' ? was : 'starting'));
   }, []);
 
+  function becomeReady() {
+    if (view.current) setPhase((was) => (was === 'broken' ? was : 'ready'));
+  }
+
   async function shoot() {
     try {
       return (await view.current.takePictureAsync({ imageType: 'jpg', shutterSound: false })).uri;
@@ -60,7 +65,7 @@ export function useCamera(wanted) {
       enableTorch: torch,
       zoom: zoomed ? CLOSE_UP : 0,
       responsiveOrientationWhenOrientationLocked: true,
-      onCameraReady: () => setPhase((was) => (was === 'broken' ? was : 'ready')),
+      onCameraReady: () => onFirstFrame(becomeReady),
       onMountError: () => setPhase('broken'),
     },
   };
