@@ -4,15 +4,14 @@ import { cycleOn, phaseOn } from './outlook.js';
 import { periodSpans, usualEndDate } from './spans.js';
 
 /**
- * What a calendar shows on each of `dates`, as `{ date, logged, predicted, easing }`.
+ * What a calendar shows on each of `dates`, as `{ date, logged, predicted }`.
  * - `logged`: a day of a period, up to today.
  * - `predicted`: the likely rest of a running period, or a day of the next one that has not passed.
- * - `easing`: cycle adjustment is on and covers the day. Whether that changes her plan depends on
- *   the plan: see `comingDays`.
+ *   Nothing is predicted while cycle tracking is off.
  */
 export function cycleCalendar({ now, changes, periods }, dates) {
   const today = dateOf(now);
-  const { profile, plan } = currentSettings(changes);
+  const { profile } = currentSettings(changes);
   const history = { spans: periodSpans(periods), profile };
   const { currentPeriod, likelyEndDate, nextPeriod } = cycleOn(history, today);
   const expected = [
@@ -21,14 +20,8 @@ export function cycleCalendar({ now, changes, periods }, dates) {
   ].filter(Boolean);
 
   return dates.map((date) => {
-    const phase = phaseOn(history, date);
-    const logged = phase === 'period' && date <= today;
+    const logged = phaseOn(history, date) === 'period' && date <= today;
     const isExpected = date >= today && expected.some(({ from, to }) => from <= date && date <= to);
-    return {
-      date,
-      logged,
-      predicted: isExpected && !logged,
-      easing: plan.cycleAdjust && phase !== null,
-    };
+    return { date, logged, predicted: profile.cycleTracking && isExpected && !logged };
   });
 }

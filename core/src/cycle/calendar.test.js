@@ -7,22 +7,24 @@ import { cycleCalendar } from './index.js';
 process.env.TZ = 'UTC';
 
 function januaryOn(day, given) {
-  const input = aDayInput(`2027-01-${day}T12:00:00Z`, given);
+  const input = aDayInput(`2027-01-${day}T12:00:00Z`, {
+    profile: { cycleTracking: true },
+    ...given,
+  });
   const calendar = cycleCalendar(input, datesOfMonth('2027-01'));
   const daysWith = (mark) => calendar.flatMap((entry, place) => (entry[mark] ? place + 1 : []));
-  return {
-    logged: daysWith('logged'),
-    predicted: daysWith('predicted'),
-    easing: daysWith('easing'),
-  };
+  return { logged: daysWith('logged'), predicted: daysWith('predicted') };
 }
 
-it('marks the last period, the next, and the days that adjustment covers', () => {
-  const given = { periods: [aPeriod('2027-01-01', '2027-01-03')], plan: { cycleAdjust: true } };
+it('marks the last period, and the next while she tracks her cycle', () => {
+  const given = { periods: [aPeriod('2027-01-01', '2027-01-03')] };
   assert.deepEqual(januaryOn('12', given), {
     logged: [1, 2, 3],
     predicted: [29, 30, 31],
-    easing: [1, 2, 3, 26, 27, 28],
+  });
+  assert.deepEqual(januaryOn('12', { ...given, profile: { cycleTracking: false } }), {
+    logged: [1, 2, 3],
+    predicted: [],
   });
 });
 
@@ -30,7 +32,6 @@ it('shows the rest of a running period as predicted', () => {
   assert.deepEqual(januaryOn('11', { periods: [aPeriod('2027-01-10')] }), {
     logged: [10, 11],
     predicted: [12, 13, 14],
-    easing: [],
   });
 });
 
@@ -42,5 +43,5 @@ it('drops predicted days that passed with nothing logged', () => {
 });
 
 it('is blank with nothing logged', () => {
-  assert.deepEqual(januaryOn('12'), { logged: [], predicted: [], easing: [] });
+  assert.deepEqual(januaryOn('12'), { logged: [], predicted: [] });
 });

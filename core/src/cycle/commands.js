@@ -46,10 +46,6 @@ export function editPeriod({ now, periods }, period, edits) {
   return placedAmong(others, { startDate, endDate });
 }
 
-/** `period`, usually `cycle.currentPeriod`, ended today or on an earlier date. */
-export const endPeriod = (input, period, endDate = dateOf(input.now)) =>
-  editPeriod(input, period, { endDate });
-
 /** The last start that she gives at onboarding, as a period of her usual length. */
 export function onboardingPeriod(
   { now, periods = [] },

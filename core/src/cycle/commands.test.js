@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { atClock } from '../dates/index.js';
 import { aPeriod } from '../testing/index.js';
-import { addPeriod, editPeriod, endPeriod, onboardingPeriod, startPeriod } from './index.js';
+import { addPeriod, editPeriod, onboardingPeriod, startPeriod } from './index.js';
 
 const inputWith = (...periods) => ({ now: atClock('2027-01-12', '09:00'), periods });
 const fields = (startDate, endDate) => ({ date: startDate, startDate, endDate });
 
 const december = aPeriod('2026-12-10', '2026-12-14');
 const running = aPeriod('2027-01-08');
+const endPeriod = (input, period, endDate = '2027-01-12') => editPeriod(input, period, { endDate });
 
-it('starts and ends today unless told otherwise', () => {
+it('starts today unless told otherwise, and may end on its first day', () => {
   assert.deepEqual(startPeriod(inputWith(december)), fields('2027-01-12', null));
   assert.deepEqual(startPeriod(inputWith(december), '2027-01-10'), fields('2027-01-10', null));
   assert.deepEqual(endPeriod(inputWith(running), running), fields('2027-01-08', '2027-01-12'));

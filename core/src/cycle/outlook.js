@@ -43,22 +43,21 @@ export function phaseOn({ spans, profile }, date) {
 const NOTHING_LOGGED = {
   cycleDay: null,
   nextPeriod: null,
-  daysUntilNext: null,
-  due: false,
   currentPeriod: null,
   likelyEndDate: null,
+  nextStep: 'start',
   prompt: null,
 };
 
 /**
  * Her cycle as it stands on `date`. Screens read it as `describeDay(…).cycle`.
  * - `phase`: see `phaseOn`.
- * - `cycleDays`: the length the prediction uses. `recentLengths`: up to six, oldest first.
+ * - `recentLengths`: the lengths of up to six cycles, oldest first.
  * - `cycleDay`: 1 on the day her last period started. Null with nothing logged, like those below.
- * - `nextPeriod`: the predicted start, which never rolls forward. `daysUntilNext` stops at 0, and
- *   from then on `due` is true.
- * - `currentPeriod`: the record to hand to `endPeriod`, while one is running or was never ended,
+ * - `nextPeriod`: the predicted start, which never rolls forward.
+ * - `currentPeriod`: the record of a period that covers the date or was never ended,
  *   and `likelyEndDate`: where her usual length would end it.
+ * - `nextStep`: 'start' a period, 'end' the current one, or 'edit' it once she has ended it.
  * - `prompt`: 'periodStarted' offers the one-tap start, 'periodEnded' asks about an unended period.
  *   Null while cycle tracking is off.
  */
@@ -67,7 +66,6 @@ export function cycleOn({ spans, profile }, date) {
   const phase = phaseOn({ spans, profile }, date);
   const overview = {
     phase,
-    cycleDays: expectedCycleDays(known, profile),
     recentLengths: latestCycleLengths(known, CYCLES_SHOWN),
   };
   if (known.length === 0) return { ...overview, ...NOTHING_LOGGED };
@@ -76,7 +74,8 @@ export function cycleOn({ spans, profile }, date) {
   const nextPeriod = predictedStart(known, profile);
   const due = phase !== 'period' && date >= nextPeriod;
   const unended = record.endDate === null;
-  const canEnd = phase === 'period' || (unended && !due);
+  const isCurrent = phase === 'period' || (unended && !due);
+  const stepForCurrent = unended || record.endDate > date ? 'end' : 'edit';
   const likelyEndDate = usualEndDate(startDate, profile);
   const endPrompt = unended && date > likelyEndDate ? 'periodEnded' : null;
   const prompt = due ? 'periodStarted' : endPrompt;
@@ -84,10 +83,9 @@ export function cycleOn({ spans, profile }, date) {
     ...overview,
     cycleDay: daysBetween(startDate, date) + 1,
     nextPeriod,
-    daysUntilNext: Math.max(0, daysBetween(date, nextPeriod)),
-    due,
-    currentPeriod: canEnd ? record : null,
-    likelyEndDate: canEnd ? likelyEndDate : null,
+    currentPeriod: isCurrent ? record : null,
+    likelyEndDate: isCurrent ? likelyEndDate : null,
+    nextStep: isCurrent ? stepForCurrent : 'start',
     prompt: profile.cycleTracking ? prompt : null,
   };
 }

@@ -1,9 +1,11 @@
 import { addDays, atClock } from '@demilune/core/dates';
+import { aPeriod, aWeight } from '@demilune/core/testing';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from '../../../testing/renderApp';
 import { log, useToday } from '../../storage';
+import { openWeightSheet } from './sheets';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -36,4 +38,27 @@ it('backdates a weigh-in with the phone’s own picker, and shows it on the gaug
 
   await press('Body', 'tab');
   expect(screen.getByLabelText('58.5 kg, 30% of the way from 60 to 55 kg')).toBeOnTheScreen();
+});
+
+it('ends a long period no sooner than she said, and then offers only to edit it', async () => {
+  await renderApp({ profile: { cycleTracking: true } });
+  const today = useToday.getState().date;
+  await act(() => log.add('periods', aPeriod(addDays(today, -7))));
+  await press('Not yet');
+  for (const answer of ['End period', 'Save']) {
+    await press('Quick add');
+    await press('Period');
+    await press(answer);
+    expect(await log.read('periods')).toMatchObject([{ endDate: today }]);
+  }
+});
+
+it('lets her correct a weigh-in that a flight west has left dated tomorrow', async () => {
+  await renderApp();
+  const date = addDays(useToday.getState().date, 1);
+  const record = await act(() => log.add('weights', aWeight(date, 95)));
+  await act(async () => openWeightSheet({ record }));
+  fireEvent.changeText(screen.getByDisplayValue('95'), '59');
+  await press('Save');
+  expect(await log.read('weights')).toMatchObject([{ kg: 59, date }]);
 });

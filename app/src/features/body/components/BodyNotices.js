@@ -13,17 +13,18 @@ import { openPeriodSheet } from '../sheets';
 
 const dismissed = accountValue('dismissedPrompts');
 
-const questionsOf = ({ date, cycle, offerMaintenance, profile }) => ({
+const questionsOf = ({ date, cycle, offerMaintenance, profile, kg }) => ({
   date,
   prompt: cycle.prompt,
   nextPeriod: cycle.nextPeriod,
   reachedKg: offerMaintenance ? profile.targetWeightKg : null,
+  wantsToGain: profile.targetWeightKg > Math.max(kg, profile.startWeightKg),
 });
 
 /** What Home asks about her period and her target. */
 export function BodyNotices() {
   const { t } = useTranslation('body');
-  const { date, prompt, nextPeriod, reachedKg } = useToday(useShallow(questionsOf));
+  const { date, prompt, nextPeriod, reachedKg, wantsToGain } = useToday(useShallow(questionsOf));
   const aboutPeriod = {
     name: 'period',
     occasion: date,
@@ -66,7 +67,7 @@ export function BodyNotices() {
           occasion={reachedKg}
           icon={Sparkles}
           color="friendly"
-          text={t('prompts.reached')}
+          text={t(wantsToGain ? 'prompts.wantsToGain' : 'prompts.reached')}
           yes={t('prompts.maintain')}
           no={t('actions.notNow')}
           onYes={maintain}

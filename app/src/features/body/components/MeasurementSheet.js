@@ -8,18 +8,19 @@ import { FormField } from '../../../shared/components/FormField';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useToday } from '../../../storage';
-import { pastDate } from '../entries';
+import { dateFor } from '../entries';
 import { EntrySheet } from './EntrySheet';
 
 const bySite = (valueOf) =>
   Object.fromEntries(MEASUREMENT_SITES.map((site) => [site, valueOf(site)]));
 
-const schema = z
-  .object({ ...bySite(() => optionalTypedNumber(RANGES.measurementCm)), date: pastDate })
-  .refine((entry) => MEASUREMENT_SITES.some((site) => entry[site]), {
-    message: 'oneSite',
-    path: [MEASUREMENT_SITES[0]],
-  });
+const schemaFor = (record) =>
+  z
+    .object({ ...bySite(() => optionalTypedNumber(RANGES.measurementCm)), date: dateFor(record) })
+    .refine((entry) => MEASUREMENT_SITES.some((site) => entry[site]), {
+      message: 'oneSite',
+      path: [MEASUREMENT_SITES[0]],
+    });
 
 export function MeasurementSheet({ record, close }) {
   const { t } = useTranslation('body');
@@ -29,7 +30,7 @@ export function MeasurementSheet({ record, close }) {
       kind="measurement"
       collection="measurements"
       record={record}
-      schema={schema}
+      schema={schemaFor(record)}
       values={{ ...bySite((site) => String(record?.[site] ?? '')), date }}
       fieldsOf={(parsed) => ({ ...parsed, createdAt: record?.createdAt ?? stampOf(Date.now()) })}
       close={close}

@@ -12,7 +12,7 @@ import { useCycleMarks } from '../hooks/useCycleMarks';
 export function PeriodCard() {
   const { t } = useTranslation('body');
   const navigation = useNavigation();
-  const { date, cycle } = useToday();
+  const { date, cycle, profile } = useToday();
   const dates = datesBetween(addDays(date, -3), addDays(date, 3));
   return (
     <Card gap="sm">
@@ -22,7 +22,7 @@ export function PeriodCard() {
       />
       <WeekStrip dates={dates} today={date} markOf={useCycleMarks(dates)} />
       <Text variant="small" color="secondary">
-        {cycle.nextPeriod
+        {profile.cycleTracking && cycle.nextPeriod
           ? t('period.nextExpected', { date: formatShortDate(cycle.nextPeriod) })
           : t('period.nothing')}
       </Text>

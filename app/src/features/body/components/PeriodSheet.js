@@ -7,7 +7,7 @@ import { DateField } from '../../../shared/components/DateField';
 import { FormField } from '../../../shared/components/FormField';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
 import { showProblem } from '../../../shared/overlays';
-import { saveSettings, todayInput, useToday } from '../../../storage';
+import { accountValue, saveSettings, todayInput, useToday } from '../../../storage';
 import { EntrySheet } from './EntrySheet';
 
 const schema = z
@@ -15,10 +15,9 @@ const schema = z
   .transform(({ startDate, ended, endDate }) => ({ startDate, endDate: ended ? endDate : null }));
 
 /** A period whose usual length is already over starts out as ended, on its likely last day. */
-function firstValues({ date, profile }, { startDate = date, endDate }, ending) {
+function valuesOf({ date, profile }, { startDate = date, endDate }) {
   const likelyEnd = addDays(startDate, profile.avgPeriodDays - 1);
   const isOver = likelyEnd < date;
-  if (ending) return { startDate, ended: true, endDate: isOver ? likelyEnd : date };
   return {
     startDate,
     ended: endDate === undefined ? isOver : endDate !== null,
@@ -26,12 +25,20 @@ function firstValues({ date, profile }, { startDate = date, endDate }, ending) {
   };
 }
 
-/** Edits `record` or adds a period from `startDate`. With neither, it ends the running one or starts one. */
+/** It lasted at least until she last told Home "Not yet". */
+function valuesToEnd({ date, cycle }) {
+  const { period: stillOn = '' } = accountValue('dismissedPrompts').get();
+  const likelyEnd = stillOn > cycle.likelyEndDate ? stillOn : cycle.likelyEndDate;
+  const { startDate } = cycle.currentPeriod;
+  return { startDate, ended: true, endDate: likelyEnd < date ? likelyEnd : date };
+}
+
+/** Edits `record` or adds a period from `startDate`. With neither, it takes her cycle's next step. */
 export function PeriodSheet({ record: given, startDate, close }) {
   const { t } = useTranslation('body');
   const [today] = useState(useToday.getState);
-  const isShortcut = !given && !startDate;
-  const record = isShortcut ? today.cycle.currentPeriod : given;
+  const step = given || startDate ? null : today.cycle.nextStep;
+  const record = step ? today.cycle.currentPeriod : given;
 
   function closeAndTrack(saved) {
     close();
@@ -45,11 +52,11 @@ export function PeriodSheet({ record: given, startDate, close }) {
       collection="periods"
       record={record}
       schema={schema}
-      values={firstValues(today, record ?? { startDate }, isShortcut && record)}
+      values={step === 'end' ? valuesToEnd(today) : valuesOf(today, record ?? { startDate })}
       fieldsOf={(dates) =>
         record ? editPeriod(todayInput(), record, dates) : addPeriod(todayInput(), dates)
       }
-      saveLabel={isShortcut && t(record ? 'period.end' : 'period.start')}
+      saveLabel={['start', 'end'].includes(step) && t(`period.${step}`)}
       close={closeAndTrack}
     >
       {(form) => (

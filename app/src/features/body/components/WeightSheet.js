@@ -10,10 +10,10 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { Row } from '../../../shared/components/Stack';
 import { TextField } from '../../../shared/components/TextField';
 import { useToday } from '../../../storage';
-import { pastDate } from '../entries';
+import { dateFor } from '../entries';
 import { EntrySheet } from './EntrySheet';
 
-const schema = z.object({ kg: typedNumber(RANGES.weightKg), date: pastDate });
+const schemaFor = (record) => z.object({ kg: typedNumber(RANGES.weightKg), date: dateFor(record) });
 
 export function WeightSheet({ record, close }) {
   const { t } = useTranslation('body');
@@ -23,7 +23,7 @@ export function WeightSheet({ record, close }) {
       kind="weight"
       collection="weights"
       record={record}
-      schema={schema}
+      schema={schemaFor(record)}
       values={{ kg: String(kg), date }}
       fieldsOf={(parsed) => ({ ...parsed, createdAt: record?.createdAt ?? stampOf(Date.now()) })}
       close={close}

@@ -20,7 +20,7 @@ const LISTED = 6;
 
 export function PeriodsScreen({ navigation }) {
   const { t } = useTranslation('body');
-  const { date: today, cycle } = useToday();
+  const { date: today, cycle, profile } = useToday();
   const [month, setMonth] = useState(monthOf(today));
   const periods = useRecords('periods').records;
 
@@ -41,14 +41,9 @@ export function PeriodsScreen({ navigation }) {
           onPress={() => navigation.navigate('CycleSettings')}
         />
       }
-      footer={
-        <Button
-          label={t(cycle.currentPeriod ? 'period.end' : 'period.start')}
-          onPress={openPeriodSheet}
-        />
-      }
+      footer={<Button label={t(`period.${cycle.nextStep}`)} onPress={openPeriodSheet} />}
     >
-      {cycle.cycleDay && (
+      {profile.cycleTracking && cycle.cycleDay && (
         <Card glow="cycle" gap="xs">
           <Text variant="title">{t('period.cycleDay', { day: cycle.cycleDay })}</Text>
           <Text color="secondary">
