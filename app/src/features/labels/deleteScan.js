@@ -1,8 +1,4 @@
 import { t } from 'i18next';
-import { showUndo } from '../../shared/overlays';
-import { log } from '../../storage';
+import { removeWithUndo } from '../../shared/overlays';
 
-export async function deleteScan(scan) {
-  await log.remove('scans', scan);
-  showUndo(t('labels:result.deleted'), () => log.restore('scans', scan));
-}
+export const deleteScan = (scan) => removeWithUndo('scans', scan, t('labels:result.deleted'));

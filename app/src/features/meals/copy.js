@@ -43,7 +43,7 @@ export const mealCopy = {
     title: 'Meal camera',
     hint: 'Fit the whole plate in the frame',
     note: 'Note',
-    notePrompt: 'Add a note, such as “with oat milk”',
+    notePrompt: 'Note, e.g. “with oat milk”',
     manual: 'Type it instead',
     reading: 'Looking at your meal',
     unread: 'This photo hasn’t been read.',

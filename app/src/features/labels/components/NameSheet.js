@@ -27,6 +27,7 @@ export function NameSheet({ scan, close }) {
         name="name"
         label={t('naming.label')}
         placeholder={t('naming.example')}
+        autoFocus
         enterKeyHint="done"
         onSubmitEditing={save}
       />

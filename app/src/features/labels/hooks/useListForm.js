@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from '@demilune/core/input';
 import { useStore } from '@tanstack/react-form';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { z } from 'zod';
+import { newId } from '../../../services/ids';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { log } from '../../../storage';
 import { useUnsavedPhoto } from '../../camera/hooks/useUnsavedPhoto';
@@ -24,14 +25,15 @@ function judgeDraft({ text, complete }) {
   return { judged, breaksOff, lengthIssue: error?.issues[0] };
 }
 
-const saveList = (list, { scan, photo }) =>
+const saveList = (list, { id, scan, photo }) =>
   scan
     ? log.update('scans', scan, judgedFields(list))
-    : log.add('scans', { createdAt: stampOf(Date.now()), ...photo, ...judgedFields(list) });
+    : log.add('scans', { id, createdAt: stampOf(Date.now()), ...photo, ...judgedFields(list) });
 
 /** The form for a new list or the text of a `scan`, `judged` as she types. `saved` is its record. */
 export function useListForm({ scan, photo }) {
   const unsaved = useUnsavedPhoto(photo);
+  const [id] = useState(newId);
   const [saved, setSaved] = useState(null);
   // No edit makes a list whole that was not read in full: only her word does.
   const [needsHerWord] = useState(() => Boolean(scan) && judgeScan(scan).reading !== 'complete');
@@ -39,7 +41,7 @@ export function useListForm({ scan, photo }) {
     schema,
     values: { text: scan?.text ?? '', complete: !needsHerWord },
     async onSave(list) {
-      const record = await saveList(list, { scan, photo });
+      const record = await saveList(list, { id, scan, photo });
       unsaved.handOver();
       setSaved(record);
     },

@@ -6,11 +6,13 @@ import { DayDot } from '../../../shared/components/DayDot';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { formatDay, weekdayInitial } from '../../../shared/copy';
+import { WeekdayInitials } from '../../../shared/components/WeekStrip';
+import { formatDay } from '../../../shared/copy';
 import { dayMark } from './dayMark';
 
 export function DateStrip({ shown, today, week, meals, onShow }) {
   const { t } = useTranslation('meals');
+  const dates = datesBetween(week.from, week.to);
   return (
     <Stack>
       <Row spread>
@@ -31,21 +33,16 @@ export function DateStrip({ shown, today, week, meals, onShow }) {
           onPress={() => onShow(addDays(shown, 1))}
         />
       </Row>
+      <WeekdayInitials dates={dates} />
       <Row gap="none">
-        {datesBetween(week.from, week.to).map((date) => (
-          <Stack key={date} fill>
-            <Text variant="eyebrow" align="center" aria-hidden>
-              {weekdayInitial(date)}
-            </Text>
-            <Row>
-              <DayDot
-                date={date}
-                mark={dayMark(date, shown, meals)}
-                isToday={date === today}
-                onPress={onShow}
-              />
-            </Row>
-          </Stack>
+        {dates.map((date) => (
+          <DayDot
+            key={date}
+            date={date}
+            mark={dayMark(date, shown, meals)}
+            isToday={date === today}
+            onPress={onShow}
+          />
         ))}
       </Row>
     </Stack>

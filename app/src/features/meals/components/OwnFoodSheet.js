@@ -10,7 +10,7 @@ import { Sheet } from '../../../shared/components/Sheet';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { showUndo } from '../../../shared/overlays';
+import { removeWithUndo } from '../../../shared/overlays';
 import { log } from '../../../storage';
 
 const FIGURES = ['grams', 'kcal', ...MACROS];
@@ -34,9 +34,8 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
   });
 
   async function remove() {
-    await log.remove('ownFoods', food);
+    await removeWithUndo('ownFoods', food, t('ownFood.deleted', { name }));
     close();
-    showUndo(t('ownFood.deleted', { name }), () => log.restore('ownFoods', food));
   }
 
   const figureField = (figure, label, unit = t('gramUnit')) => (

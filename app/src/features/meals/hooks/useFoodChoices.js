@@ -4,8 +4,8 @@ import { t } from 'i18next';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo } from 'react';
-import { openSheet, showUndo } from '../../../shared/overlays';
-import { log, useRecords } from '../../../storage';
+import { openSheet, removeWithUndo } from '../../../shared/overlays';
+import { useRecords } from '../../../storage';
 import { OwnFoodSheet } from '../components/OwnFoodSheet';
 import { namesOf } from '../wording';
 import { together } from './together';
@@ -24,10 +24,7 @@ const favouriteRow = (favourite) => ({
   aside: {
     icon: HeartOff,
     label: t('meals:picker.unfavourite', { name: namesOf(favourite.items) }),
-    async onPress() {
-      await log.remove('favouriteMeals', favourite);
-      showUndo(t('meals:picker.unfavourited'), () => log.restore('favouriteMeals', favourite));
-    },
+    onPress: () => removeWithUndo('favouriteMeals', favourite, t('meals:picker.unfavourited')),
   },
 });
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { newId } from '../../../services/ids';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
-import { confirmDiscard, showToast, showUndo } from '../../../shared/overlays';
+import { confirmDiscard, removeWithUndo, showToast } from '../../../shared/overlays';
 import { log } from '../../../storage';
 import { MealEditor } from '../components/MealEditor';
 import { useDraft } from '../hooks/useDraft';
@@ -38,8 +38,7 @@ export function EditMealScreen({ navigation, route }) {
   }
 
   async function remove() {
-    await log.remove('meals', meal);
-    showUndo(t('deleted'), () => log.restore('meals', meal));
+    await removeWithUndo('meals', meal, t('deleted'));
     leave();
   }
 
