@@ -45,6 +45,7 @@ export const workoutCopy = {
   },
   leave: {
     title: 'Stop here?',
+    finishedTitle: 'Check in first?',
     body: 'You moved for {{minutes}} min, and that counts.',
     keep: 'Check in what I did',
     carryOn: 'Carry on',

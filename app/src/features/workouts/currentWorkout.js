@@ -8,7 +8,7 @@ export const currentWorkout = accountValue('workoutSession');
 
 function keep(workout, session) {
   const now = Date.now();
-  const endsBy = now + sessionView(session, now).totalSecondsLeft * 1000;
+  const endsBy = session.pausedAt ?? now + sessionView(session, now).totalSecondsLeft * 1000;
   return currentWorkout.set({ ...workout, session, endsBy });
 }
 

@@ -1,8 +1,11 @@
-import { MOVES, ROUTINES } from '@demilune/core/workouts';
-import { screen, userEvent } from '@testing-library/react-native';
+import { dateOf, DAY, MINUTE } from '@demilune/core/dates';
+import { MOVES, routineById, ROUTINES, startSession } from '@demilune/core/workouts';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/renderApp';
+import { log } from '../../storage';
 import { CLIPS } from './clips';
 import { COVER_MOVES } from './covers';
+import { currentWorkout } from './currentWorkout';
 
 const mockPlayer = {
   status: 'readyToPlay',
@@ -36,4 +39,16 @@ it('plays a silent loop for each step, and pauses it with the timer', async () =
   await press('button', 'Pause');
   expect(screen.getByText('Step 2 of 9')).toBeOnTheScreen();
   expect(mockPlayer.pause).toHaveBeenCalled();
+});
+
+it('keeps a workout on the day she did it, when she closes the player days later', async () => {
+  const endsBy = Date.now() - 2 * DAY;
+  const session = startSession(routineById('desk-break'), endsBy - 5 * MINUTE);
+  await renderApp();
+  await act(() => currentWorkout.set({ id: 'earlier', routineId: 'desk-break', session, endsBy }));
+  await press('tab', 'Workouts');
+  await press('button', /^Pick up where you left off/);
+  await press('button', 'Close');
+  await press('button', 'Check in what I did');
+  expect(await log.read('workoutLogs')).toMatchObject([{ date: dateOf(endsBy), minutes: 5 }]);
 });

@@ -1,9 +1,9 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
+import { onForeground } from '../../../services/network';
 import { CLIPS } from '../clips';
 import { MoveStill } from './MoveStill';
-import { onForeground } from '../../../services/network';
 
 // Mixing lets her own music play on.
 const SILENT_LOOP = { loop: true, muted: true, audioMixingMode: 'mixWithOthers' };

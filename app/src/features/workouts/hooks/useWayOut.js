@@ -1,4 +1,4 @@
-import { pauseSession, resumeSession } from '@demilune/core/workouts';
+import { pauseSession, resumeSession, sessionView } from '@demilune/core/workouts';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { openSheet, showProblem, showToast } from '../../../shared/overlays';
@@ -25,11 +25,14 @@ export function useWayOut() {
   }
 
   async function settle() {
-    const { minutes } = doneSoFar(currentWorkout.get());
+    const workout = currentWorkout.get();
+    const { minutes } = doneSoFar(workout);
     if (minutes === 0) return end('discard');
-    await steerWorkout(pauseSession);
-    const choice = await openSheet(LeaveSheet, { minutes });
-    return choice ? end(choice) : steerWorkout(resumeSession);
+    const { paused, finished } = sessionView(workout.session, Date.now());
+    const running = !paused && !finished;
+    if (running) await steerWorkout(pauseSession);
+    const choice = await openSheet(LeaveSheet, { minutes, finished });
+    return choice ? end(choice) : running && steerWorkout(resumeSession);
   }
 
   usePreventRemove(true, async ({ data }) => {
