@@ -3,7 +3,7 @@ import { addPastFast, editFast, endFast, resumeFast, startFast } from '@demilune
 import { isProblem, Problem } from '@demilune/core/problems';
 import { t } from 'i18next';
 import { formatDuration } from '../../shared/copy';
-import { confirm, showProblem, showToast, showUndo } from '../../shared/overlays';
+import { confirm, removeWithUndo, showProblem, showToast, showUndo } from '../../shared/overlays';
 import { log, todayInput, useToday } from '../../storage';
 import { askForReminders } from '../reminders';
 import { formatLength, formatMoment } from './wording';
@@ -63,10 +63,7 @@ export async function moveFast(fast, times) {
   showToast(t('fasting:toasts.saved'));
 }
 
-export async function deleteFast(fast) {
-  await log.remove('fasts', fast);
-  showUndo(t('fasting:toasts.deleted'), () => log.restore('fasts', fast));
-}
+export const deleteFast = (fast) => removeWithUndo('fasts', fast, t('fasting:toasts.deleted'));
 
 /** Asks whether a meal eaten during the open fast ends it. An earlier meal asks nothing. */
 export async function offerToEndFast(eatenAt) {

@@ -62,3 +62,11 @@ it('always keeps two low days, stores only what changed, and hides kcal if she a
   expect((await log.read('changes')).at(-1).plan).toEqual({ type: '5:2', lowDays: [1, 6] });
   expect(useToday.getState().fasting.canStart).toBe(false);
 });
+
+it('asks when she ate, rather than store days, when she ends a forgotten fast', async () => {
+  await renderApp();
+  await act(() => log.add('fasts', aFast(stampOf(Date.now() - 120 * HOUR))));
+  await press('End fast');
+  expect(await screen.findByRole('heading', { name: 'When did you eat?' })).toBeOnTheScreen();
+  expect(await log.read('fasts')).toMatchObject([{ end: null }]);
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { useToday } from '../../../storage';
 import { beginFast, finishFast } from '../actions';
+import { openWhenSheAte } from '../timeSheets';
 
 // Start turns into End under her finger, so the second half of a double tap must land on nothing.
 const DOUBLE_TAP_MS = 400;
@@ -10,7 +11,7 @@ const DOUBLE_TAP_MS = 400;
 /** Start or End, whichever applies. On a plan with no hours to count it draws nothing. */
 export function FastButton({ small }) {
   const { t } = useTranslation('fasting');
-  const { state, openFast, canStart } = useToday((today) => today.fasting);
+  const { state, openFast, canStart, askWhenSheAte } = useToday((today) => today.fasting);
   const [resting, setResting] = useState(false);
 
   useEffect(() => {
@@ -20,6 +21,8 @@ export function FastButton({ small }) {
   }, [resting]);
 
   function press() {
+    // Ending a forgotten fast now would store days that she did not fast.
+    if (askWhenSheAte) return openWhenSheAte();
     setResting(true);
     return openFast ? finishFast() : beginFast();
   }
