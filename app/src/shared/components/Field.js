@@ -1,9 +1,11 @@
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, themedStyles } from '../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** The label over a control, and its hint or error under it. */
 export function Field({ label, hint, error, style, children }) {
+  useAnnouncement(error);
   return (
     <Stack gap="xs" style={style}>
       {label ? (

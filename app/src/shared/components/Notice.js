@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { problemMessage } from '../copy';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, useTheme, wash } from '../theme';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -24,16 +25,10 @@ export function Notice({ text, icon: Icon = Info, color = 'accent', children, ..
 
 /** Explains a failure in place, and draws nothing while there is none. */
 export function ProblemNotice({ problem, ...props }) {
+  const text = problem && (props.text ?? problemMessage(problem));
+  useAnnouncement(text);
   if (!problem) return null;
-  return (
-    <Notice
-      role="alert"
-      icon={CircleAlert}
-      color="caution"
-      text={problemMessage(problem)}
-      {...props}
-    />
-  );
+  return <Notice role="alert" icon={CircleAlert} color="caution" text={text} {...props} />;
 }
 
 const styles = StyleSheet.create({ notice: { padding: space.gap, borderRadius: radius.md } });

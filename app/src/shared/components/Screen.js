@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../theme';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard, useFieldInView } from './keyboard';
 import { BackHeader, TabHeader } from './ScreenHeader';
 
 /**
@@ -12,6 +12,7 @@ import { BackHeader, TabHeader } from './ScreenHeader';
 export function Screen({ tab, bare, scrolls = true, footer, contentStyle, children, ...header }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scroller = useFieldInView();
   const Header = tab ? TabHeader : BackHeader;
   return (
     <AboveKeyboard style={styles.screen}>
@@ -21,6 +22,7 @@ export function Screen({ tab, bare, scrolls = true, footer, contentStyle, childr
         {!bare && <Header {...header} />}
         {scrolls ? (
           <ScrollView
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}

@@ -10,7 +10,7 @@ import { useBackButton } from '../hooks/useBackButton';
 import { SheetContext, useSheets } from '../overlays/sheets';
 import { radius, space, themedStyles, wash } from '../theme';
 import { IconButton } from './IconButton';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard, useFieldInView } from './keyboard';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -18,6 +18,14 @@ import { Text } from './Text';
 // mid-slide. So there the sheet is detached from that container, and clipped by ours.
 const IN_BROWSER = Platform.OS === 'web';
 const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+const SETTLED_MS = SLIDE.duration + 100;
+
+// When the keyboard leaves less room than a sheet needs, the library skips the move to the very
+// top, and keeps the content from scrolling until the sheet is there.
+function refit(panel) {
+  panel.snapToIndex(0);
+  return new Promise((resolve) => setTimeout(resolve, SETTLED_MS));
+}
 
 /** The sliding panel, its backdrop and its title. A `pinned` one cannot be swiped away. */
 export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
@@ -26,6 +34,7 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
   const insets = useSafeAreaInsets();
   const { close } = use(SheetContext);
   const panel = useRef(null);
+  const scroller = useFieldInView(() => refit(panel.current));
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
@@ -52,6 +61,7 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
             onClose={() => close()}
           >
             <BottomSheetScrollView
+              ref={scroller}
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
             >

@@ -17,8 +17,10 @@ export function SheetHost({ children }) {
   );
 }
 
+// If a phone could flatten an uncovered layer, each sheet would detach every native screen under it.
 const Layer = ({ covered, children }) => (
   <View
+    collapsable={false}
     aria-hidden={covered}
     inert={covered}
     style={[StyleSheet.absoluteFill, covered && styles.covered]}

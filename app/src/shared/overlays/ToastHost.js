@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardIsUp } from '../components/keyboard';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { radius, size, space, themedStyles, wash } from '../theme';
@@ -15,6 +16,7 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
   const overSheet = useSheets(({ sheets }) => sheets.some(({ closing }) => !closing));
+  const keyboardIsUp = useKeyboardIsUp();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -25,9 +27,10 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, action } = toast;
-  const place = overSheet
-    ? { top: insets.top + space.sm }
-    : { bottom: insets.bottom + ABOVE_ADD_BUTTON };
+  const place =
+    overSheet || keyboardIsUp
+      ? { top: insets.top + space.sm }
+      : { bottom: insets.bottom + ABOVE_ADD_BUTTON };
   const act = () => {
     hideToast();
     return action.onPress();

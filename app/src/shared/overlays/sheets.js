@@ -18,7 +18,11 @@ export const openSheet = (Content, props) =>
   new Promise((resolve) => {
     const id = ++opened;
     const remove = () => change((sheets) => sheets.filter((sheet) => sheet.id !== id));
+    let isClosed = false;
     const close = (answer) => {
+      // The end of the slide asks again, by when the keyboard may belong to the next sheet.
+      if (isClosed) return;
+      isClosed = true;
       Keyboard.dismiss();
       change((sheets) =>
         sheets.map((sheet) => (sheet.id === id ? { ...sheet, closing: true } : sheet)),

@@ -1,7 +1,8 @@
 import { StyledProvider } from '@gluestack-style/react';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { deviceValue } from '../../storage';
+import { tintSystemSurfaces } from './systemSurfaces';
 import { palettes, radius, space } from './tokens';
 
 const THEMES = {
@@ -17,6 +18,9 @@ const ThemeContext = createContext(THEMES.dark);
 export function ThemeProvider({ children }) {
   const chosen = deviceValue('appearance').use();
   const phones = useColorScheme();
+  useEffect(() => {
+    tintSystemSurfaces(THEMES[chosen]?.scheme);
+  }, [chosen]);
   return (
     <ThemeContext value={THEMES[chosen] ?? THEMES[phones] ?? THEMES.light}>
       <StyledProvider config={GLUESTACK_CONFIG}>{children}</StyledProvider>

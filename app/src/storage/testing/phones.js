@@ -6,7 +6,7 @@ import { accountKeys } from '../keys.js';
 import { createSync } from '../sync/createSync.js';
 import { memoryStorage } from './memoryStorage.js';
 
-export const UID = 'ana';
+const UID = 'ana';
 export const KEYS = accountKeys(UID);
 export const TODAY = '2027-03-24';
 export const NOON = new Date(`${TODAY}T12:00:00`).getTime();
