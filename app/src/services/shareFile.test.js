@@ -1,0 +1,13 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { removeSharedFiles, shareFile } from './shareFile';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+it('keeps a shared file for the app that takes it, until it is removed', async () => {
+  await shareFile({ name: 'export.zip', mimeType: 'application/zip', bytes: Uint8Array.of(7) });
+  const file = new File(shareAsync.mock.lastCall[0]);
+  expect([...(await file.bytes())]).toEqual([7]);
+  removeSharedFiles();
+  expect(file.exists).toBe(false);
+});
