@@ -18,7 +18,7 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: (_source, setUp) => setUp(mockPlayer),
 }));
 
-const press = (role, name) => userEvent.press(screen.getByRole(role, { name }));
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 it('has a clip for every move, and covers each routine with one of its own', () => {
   expect(Object.keys(CLIPS).sort()).toEqual(Object.keys(MOVES).sort());
@@ -50,5 +50,6 @@ it('keeps a workout on the day she did it, when she closes the player days later
   await press('button', /^Pick up where you left off/);
   await press('button', 'Close');
   await press('button', 'Check in what I did');
+  await screen.findByRole('tab', { name: 'Workouts' });
   expect(await log.read('workoutLogs')).toMatchObject([{ date: dateOf(endsBy), minutes: 5 }]);
 });
