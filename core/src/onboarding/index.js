@@ -85,8 +85,8 @@ export function outcomeOf(answers, now) {
     ...(cycleTracking && { avgCycleDays }),
     gentleMode: answers.needsCare === 'yes',
     targetWeightKg: gentle ? null : answers.targetWeightKg,
-    // With no weight to lose there is no deficit, even once gentle mode is over.
-    maintaining: gentle || answers.targetWeightKg >= startWeightKg,
+    // With no target there is no deficit, even once gentle mode is over.
+    maintaining: gentle,
   };
   return {
     gentle,

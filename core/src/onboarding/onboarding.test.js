@@ -40,8 +40,8 @@ it('asks for no target or plan in gentle mode, and stores no reason', () => {
   assert.equal(onboard({ needsCare: 'yes' }).budget, 1822);
 });
 
-it('gives no deficit to someone who wants to stay where she is, or to gain', () => {
-  for (const targetWeightKg of ['60', '63']) assert.equal(onboard({ targetWeightKg }).budget, 1822);
+it('gives the same first budget whatever her target, leaving maintenance to be offered', () => {
+  for (const targetWeightKg of ['60', '63']) assert.equal(onboard({ targetWeightKg }).budget, 1422);
 });
 
 it('passes the health question only once she has answered or skipped it', () => {

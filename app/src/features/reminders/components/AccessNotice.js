@@ -1,7 +1,7 @@
+import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { useAccess } from '../hooks/useAccess';
@@ -17,7 +17,7 @@ export function AccessNotice() {
       {access === 'askable' ? (
         <Button small label={t('access.allow')} onPress={ask} />
       ) : (
-        <Button small label={t('access.openSettings')} onPress={() => Linking.openSettings()} />
+        <Button small label={t('access.openSettings')} onPress={openSettings} />
       )}
     </Notice>
   );
