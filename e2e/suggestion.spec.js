@@ -34,7 +34,7 @@ test('the card changes after a meal and after Start, and never asks the AI by it
   await expect(app.page.getByRole('heading', { name: routine })).toBeVisible();
 });
 
-test('a bad model never reaches her, her free refresh is kept, and the next opens the Paywall', async ({
+test('her free refresh outlasts a bad model and a lost answer, and the next opens the Paywall', async ({
   app,
 }) => {
   await app.signIn();
@@ -45,6 +45,11 @@ test('a bad model never reaches her, her free refresh is kept, and the next open
   await expect(app.page.getByText('skip dinner')).toHaveCount(0);
 
   await app.setSwitches({ model: 'working' });
+  await app.page.route('**/suggestion', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await app.button('Refresh suggestion').click();
+  await expect(app.text('We can’t reach Demilune')).toBeVisible();
   await app.button('Refresh suggestion').click();
   await expect(app.text(BY_AI)).toBeVisible();
   await app.restart();

@@ -14,7 +14,7 @@ jest.mock('expo-camera', () => ({
     requestMethod: async () => mockPhone.permission,
   }),
   CameraView: class extends require('react').Component {
-    componentDidMount = () => this.props.onCameraReady();
+    componentDidMount = () => Promise.resolve().then(this.props.onCameraReady);
     takePictureAsync = async () => ({ uri: 'file:///cache/shot.jpg' });
     render = () => null;
   },

@@ -62,7 +62,7 @@ export const ART = {
   },
   taco: { tint: 'water', load: () => require('@lobehub/fluent-emoji-3d/assets/1f32e.webp') },
   takeaway: { tint: 'cycle', load: () => require('@lobehub/fluent-emoji-3d/assets/1f961.webp') },
-  tomato: { load: () => require('@lobehub/fluent-emoji-3d/assets/1f345.webp') },
+  tomato: { tint: 'calories', load: () => require('@lobehub/fluent-emoji-3d/assets/1f345.webp') },
   watermelon: {
     tint: 'friendly',
     load: () => require('@lobehub/fluent-emoji-3d/assets/1f349.webp'),

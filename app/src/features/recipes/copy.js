@@ -23,6 +23,10 @@ export const recipeCopy = {
   hidden_other: '{{count}} recipes with food you don’t eat are hidden.',
   empty: {
     any: { title: 'Nothing matches', body: 'Try another word, or fewer filters.' },
+    fits: {
+      title: 'Still hungry? Do eat',
+      body: 'Hunger matters more than a number, so pick whatever appeals.',
+    },
     favourites: { title: 'No favourites yet', body: 'Tap the heart on a recipe to keep it here.' },
     own: {
       title: 'None of your own yet',

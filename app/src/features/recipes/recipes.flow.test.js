@@ -1,7 +1,9 @@
+import { quickItem } from '@demilune/core/meals';
 import { ownRecipe, RECIPES } from '@demilune/core/recipes';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/renderApp';
 import { useToday } from '../../storage';
+import { saveMeal } from '../meals';
 import { ART } from './art';
 
 const press = async (name, role = 'button') =>
@@ -22,6 +24,14 @@ it('logs the recipe that Home suggests', async () => {
   await press('Log as meal');
   await press(/^Log \d+ kcal$/);
   await waitFor(() => expect(useToday.getState().eaten.kcal).toBeGreaterThan(0));
+});
+
+it('still welcomes her to eat when no recipe fits what is left', async () => {
+  await renderApp();
+  await act(() => saveMeal({ items: [quickItem({ name: 'Feast', kcal: 2000 })] }));
+  await press('Recipes', 'tab');
+  await press('Fits what I have left', 'checkbox');
+  expect(await screen.findByText('Still hungry? Do eat')).toBeOnTheScreen();
 });
 
 it('offers library recipes for her chips while offline, with no kcal if she hides them', async () => {

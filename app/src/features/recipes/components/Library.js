@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Heart from 'lucide-react-native/icons/heart';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Search from 'lucide-react-native/icons/search';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,14 +15,13 @@ import { useLibrary } from '../hooks/useLibrary';
 import { FilterBar } from './FilterBar';
 import { RecipeCard } from './RecipeCard';
 
-const EMPTY_ICONS = { any: Search, favourites: Heart, own: Refrigerator };
+const EMPTY_ICONS = { any: Search, fits: Utensils, favourites: Heart, own: Refrigerator };
 
 export function Library({ query, onClearQuery }) {
   const { t } = useTranslation('recipes');
   const list = useRef(null);
   const [filters, setFilters] = useState({});
-  const { recipes, favouriteIds, hiddenCount, emptyShelf, read } = useLibrary(query, filters);
-  const empty = emptyShelf || 'any';
+  const { recipes, favouriteIds, hiddenCount, empty, read } = useLibrary(query, filters);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

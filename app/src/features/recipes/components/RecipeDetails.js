@@ -12,10 +12,9 @@ import { Text } from '../../../shared/components/Text';
 import { formatNumber } from '../../../shared/copy';
 import { radius, space, themedStyles, wash } from '../../../shared/theme';
 import { useToday } from '../../../storage';
+import { MACRO_COLOURS } from '../../meals/components/Nutrients';
 import { Ingredients } from './Ingredients';
 import { RecipeArt } from './RecipeArt';
-
-const MACRO_COLORS = { proteinG: 'friendly', carbsG: 'caution', fatG: 'accent' };
 
 function Nutrition({ recipe, hideNumbers }) {
   const { t } = useTranslation('recipes');
@@ -24,7 +23,7 @@ function Nutrition({ recipe, hideNumbers }) {
       <SectionTitle title={t('recipe.perServing')} />
       <Row gap="xs" align="flex-start">
         {!hideNumbers && <Stat value={formatNumber(recipe.kcal)} label={t('recipe.energy')} />}
-        {Object.entries(MACRO_COLORS).map(([macro, color]) => (
+        {Object.entries(MACRO_COLOURS).map(([macro, color]) => (
           <Stat
             key={macro}
             value={formatNumber(recipe[macro])}

@@ -3,6 +3,7 @@ import { addChips, usableChips } from '@demilune/core/recipes/fridge';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { newId } from '../../../services/ids';
 import { reportIfFault } from '../../../shared/overlays';
 import { accountValue, useToday } from '../../../storage';
 import { askToUseAi, callAi } from '../../membership';
@@ -18,6 +19,8 @@ export function useFridge() {
   const [entry, setEntry] = useState({ text: '', problem: null });
   const [failure, setFailure] = useState(null);
   const [creating, setCreating] = useState(false);
+  // Kept until it is answered, so that trying again after a lost answer costs no second use.
+  const [requestId, setRequestId] = useState(newId);
 
   function setChips(next) {
     setFailure(null);
@@ -37,7 +40,8 @@ export function useFridge() {
     Keyboard.dismiss();
     if ((await askFirst()) !== 'granted') return;
     setCreating(true);
-    const { recipe } = await callAi('fridgeRecipe', { chips: usable, exclusions });
+    const { recipe } = await callAi('fridgeRecipe', { chips: usable, exclusions, requestId });
+    setRequestId(newId());
     navigation.navigate('FridgeDraft', { recipe, chips: usable });
   }
 

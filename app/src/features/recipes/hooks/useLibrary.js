@@ -22,11 +22,16 @@ export function useLibrary(query, filters) {
   const matching = filterRecipes(shelf, { query, mealType: filters.mealType, mostKcal });
   const recipes = filterRecipes(matching, { exclusions });
 
+  function emptiness() {
+    if (shelf.length === 0) return filters.favourites ? 'favourites' : 'own';
+    return RECIPES.every(({ kcal }) => kcal > kcalLeft) ? 'fits' : 'any';
+  }
+
   return {
     recipes,
     favouriteIds,
     hiddenCount: matching.length - recipes.length,
-    emptyShelf: shelf.length === 0 && (filters.favourites ? 'favourites' : 'own'),
+    empty: emptiness(),
     read: saved.status === 'ready' ? hearts : saved,
   };
 }

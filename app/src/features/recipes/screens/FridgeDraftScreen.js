@@ -2,9 +2,10 @@ import { stampOf } from '@demilune/core/dates';
 import { ownRecipe, rankByChips } from '@demilune/core/recipes';
 import { usePreventRemove } from '@react-navigation/native';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { newId } from '../../../services/ids';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
@@ -19,6 +20,7 @@ const store = (recipe) =>
 export function FridgeDraftScreen({ navigation, route }) {
   const { t } = useTranslation('recipes');
   const { recipe, chips } = route.params;
+  const [id] = useState(newId);
   const hasDecided = useRef(false);
   const [match] = rankByChips([recipe], chips);
   const unused = chips.filter((chip) => !match?.used.includes(chip));
@@ -42,9 +44,9 @@ export function FridgeDraftScreen({ navigation, route }) {
   }
 
   async function save() {
-    const { id, date } = await store(recipe);
+    const { date } = await store({ ...recipe, id });
     hasDecided.current = true;
-    navigation.replace('Recipe', { recipeId: id, date });
+    if (navigation.isFocused()) navigation.replace('Recipe', { recipeId: id, date });
     showToast(t('draft.saved'));
   }
 

@@ -6,8 +6,8 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Loaded } from '../../../shared/components/Loaded';
 import { Screen } from '../../../shared/components/Screen';
-import { openSheet, showProblem, showUndo } from '../../../shared/overlays';
-import { log, useRecords } from '../../../storage';
+import { openSheet, removeWithUndo, showProblem } from '../../../shared/overlays';
+import { useRecords } from '../../../storage';
 import { saveMeal } from '../../meals';
 import { FavouriteButton } from '../components/FavouriteButton';
 import { LogRecipeSheet } from '../components/LogRecipeSheet';
@@ -41,8 +41,7 @@ function OwnRecipePage({ recipeId, date }) {
 
   async function remove() {
     navigation.goBack();
-    await log.remove('recipes', record);
-    showUndo(t('recipe.deleted'), () => log.restore('recipes', record));
+    await removeWithUndo('recipes', record, t('recipe.deleted'));
   }
 
   return record ? (

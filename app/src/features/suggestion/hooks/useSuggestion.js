@@ -23,7 +23,9 @@ function nextTurn() {
 async function fetchTips() {
   const turn = nextTurn();
   const picks = planSuggestion(todayInput(), turn.refreshes);
-  const { source, mealTip, exerciseTip, generatedAt } = await callAi('suggestion', { picks });
+  // The turn names the request, so that trying again after a lost answer costs no second use.
+  const request = { picks, requestId: `${turn.date}-${turn.refreshes}` };
+  const { source, mealTip, exerciseTip, generatedAt } = await callAi('suggestion', request);
   const tips = { mealTip, exerciseTip, generatedAt, writtenFor: JSON.stringify(picks) };
   await stored.set({ ...turn, ...(source === 'model' && tips) });
   if (source !== 'model') showToast(t('suggestion:modelFailed'));
