@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../shared/components/Chip';
+import { ChipStrip } from '../../../shared/components/ChipStrip';
 import { Stack } from '../../../shared/components/Stack';
 import { TextField } from '../../../shared/components/TextField';
 import { space } from '../../../shared/theme';
@@ -23,16 +24,8 @@ export function HistorySearch({ search, onChange }) {
         enterKeyHint="search"
         value={search.query}
         onChangeText={(query) => onChange({ query })}
-        style={styles.inset}
       />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('history.filter')}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.inset, styles.chips]}
-      >
+      <ChipStrip role="radiogroup" aria-label={t('history.filter')}>
         {FILTERS.map((verdict) => (
           <Chip
             key={verdict}
@@ -42,13 +35,11 @@ export function HistorySearch({ search, onChange }) {
             onPress={() => onChange({ verdict })}
           />
         ))}
-      </ScrollView>
+      </ChipStrip>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingVertical: space.xs },
-  inset: { paddingHorizontal: space.md },
-  chips: { gap: space.sm },
+  bar: { paddingVertical: space.xs, paddingHorizontal: space.md },
 });

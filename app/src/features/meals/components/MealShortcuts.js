@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { newId } from '../../../services/ids';
 import { Chip } from '../../../shared/components/Chip';
+import { ChipStrip } from '../../../shared/components/ChipStrip';
 import { useFieldStyles } from '../../../shared/components/Field';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
@@ -18,7 +19,6 @@ import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
 import { saveMeal } from '../saveMeal';
 import { namesOf, shortNameOf } from '../wording';
-import { ChipStrip } from './ChipStrip';
 
 const MOST_CHIPS = 8;
 

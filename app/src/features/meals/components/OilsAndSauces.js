@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../shared/components/Chip';
-import { ChipStrip } from './ChipStrip';
+import { ChipStrip } from '../../../shared/components/ChipStrip';
 
 export function OilsAndSauces({ onAdd }) {
   const { t } = useTranslation('meals');

@@ -2,12 +2,12 @@ import { suggestChips } from '@demilune/core/recipes/fridge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../shared/components/Chip';
+import { ChipStrip } from '../../../shared/components/ChipStrip';
 import { IconButton } from '../../../shared/components/IconButton';
 import { TextField } from '../../../shared/components/TextField';
 import { problemMessage } from '../../../shared/copy';
-import { space } from '../../../shared/theme';
 
 const MOST_SUGGESTIONS = 6;
 const LAST_NAME = /[^,;]{0,60}$/;
@@ -47,13 +47,7 @@ export function ChipEntry({ entry: { text, problem }, chips, onType, onAdd }) {
         }
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.suggestions}
-        >
+        <ChipStrip>
           {suggestions.map((chip) => (
             <Chip
               key={chip}
@@ -63,7 +57,7 @@ export function ChipEntry({ entry: { text, problem }, chips, onType, onAdd }) {
               onPress={() => onAdd(text.replace(LAST_NAME, chip))}
             />
           ))}
-        </ScrollView>
+        </ChipStrip>
       )}
     </>
   );
@@ -71,6 +65,4 @@ export function ChipEntry({ entry: { text, problem }, chips, onType, onAdd }) {
 
 const styles = StyleSheet.create({
   add: { marginRight: -10 },
-  strip: { flexGrow: 0, marginHorizontal: -space.md },
-  suggestions: { gap: space.sm, paddingHorizontal: space.md },
 });

@@ -1,7 +1,8 @@
 import { MEAL_TYPES } from '@demilune/core/records';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../shared/components/Chip';
+import { ChipStrip } from '../../../shared/components/ChipStrip';
 import { space } from '../../../shared/theme';
 import { useToday } from '../../../storage';
 
@@ -20,15 +21,7 @@ export function FilterBar({ filters, onChange }) {
   ];
 
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('filters.label')}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip role="group" aria-label={t('filters.label')} style={styles.bar}>
       <Chip
         label={t('filters.all')}
         selected={!Object.values(filters).some(Boolean)}
@@ -39,11 +32,10 @@ export function FilterBar({ filters, onChange }) {
         const toggle = () => onChange({ ...filters, [filter]: selected ? undefined : value });
         return <Chip key={label} label={label} selected={selected} onPress={toggle} />;
       })}
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.gap / 2 },
+  bar: { marginHorizontal: 0, marginBottom: space.gap / 2 },
 });

@@ -10,6 +10,7 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
 import { IconTile } from '../../../shared/components/IconTile';
+import { useFieldInView } from '../../../shared/components/keyboard';
 import { Notice, ProblemNotice } from '../../../shared/components/Notice';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
 import { Row, Stack } from '../../../shared/components/Stack';
@@ -60,6 +61,7 @@ function HerChips({ chips, exclusions, onChange }) {
 }
 
 export function Fridge() {
+  const scroller = useFieldInView();
   const { t } = useTranslation('recipes');
   const online = useOnline();
   const exclusions = useToday((today) => today.profile.exclusions);
@@ -67,6 +69,7 @@ export function Fridge() {
 
   return (
     <ScrollView
+      ref={scroller}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

@@ -1,18 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler';
-import { space } from '../../../shared/theme';
+import { space } from '../theme';
 
-/** One line of chips that scrolls out to the screen's edges, inside a sheet too. */
-export const ChipStrip = ({ children }) => (
-  <GestureHandlerRootView style={styles.strip}>
+/** One line of chips that scrolls out past its parent's padding, inside a sheet too. */
+export const ChipStrip = ({ style, ...props }) => (
+  <GestureHandlerRootView style={[styles.strip, style]}>
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   </GestureHandlerRootView>
 );
 
