@@ -5,13 +5,11 @@ import { judgeLabel } from '@demilune/core/labels';
 import { readLabelPhoto } from '@demilune/functions/src/labels/ocr/index.js';
 import sharp from 'sharp';
 
-const UNHURRIED_MS = 120_000;
-
 const sample = (name) => sharp(path.join(import.meta.dirname, `${name}.jpg`));
 
 async function judgePhoto(photo) {
   const jpeg = await photo.jpeg().toBuffer();
-  const { text, complete } = await readLabelPhoto(jpeg, { deadline: Date.now() + UNHURRIED_MS });
+  const { text, complete } = await readLabelPhoto(jpeg, { deadline: Infinity });
   return judgeLabel(text, { complete });
 }
 
@@ -28,6 +26,54 @@ test('clears a plain list that is read in full', async () => {
 test('gives no verdict on a list that runs off the photo', async () => {
   const { verdict, reading } = await judgePhoto(sample('label-cut-off'));
   assert.deepEqual([verdict, reading], [null, 'partial']);
+});
+
+test('reads a label that is upside down', async () => {
+  const { verdict, findings } = await judgePhoto(sample('label-sweets').rotate(180));
+  assert.equal(verdict, 'avoid');
+  assert.deepEqual(findings.flatMap(({ code }) => code ?? []).sort(), [
+    'e102',
+    'e129',
+    'e171',
+    'e330',
+    'e903',
+  ]);
+});
+
+test('reads light print on a dark pack', async () => {
+  const { verdict, reading } = await judgePhoto(sample('label-granola').negate());
+  assert.deepEqual([verdict, reading], ['caution', 'complete']);
+});
+
+test('gives no verdict on a blurred photo, even of a plain list', async () => {
+  assert.equal((await judgePhoto(sample('label-plain-yoghurt').blur(7))).verdict, null);
+});
+
+test('gives no verdict when glare hides the sugars', async () => {
+  const glare = { create: { width: 560, height: 54, channels: 3, background: 'white' } };
+  const photo = sample('label-granola').composite([{ input: glare, left: 388, top: 450 }]);
+  const { verdict, reading } = await judgePhoto(photo);
+  assert.deepEqual([verdict, reading], [null, 'partial']);
+});
+
+test('gives no verdict when the photo stops above the end of the list', async () => {
+  const photo = sample('label-plain-yoghurt').extract({
+    left: 0,
+    top: 0,
+    width: 1200,
+    height: 510,
+  });
+  assert.equal((await judgePhoto(photo)).verdict, null);
+});
+
+test('finds no list on a photo with no print', async () => {
+  assert.equal((await judgePhoto(sample('no-food'))).reading, 'none');
+});
+
+test('refuses a file that is empty, cut short or no image', async () => {
+  const jpeg = await sample('label-sweets').toBuffer();
+  for (const file of [Buffer.alloc(0), jpeg.subarray(0, 5000), Buffer.from('Sugar, salt')])
+    await assert.rejects(readLabelPhoto(file), { name: 'Problem', kind: 'notAnImage' });
 });
 
 test('answers with nothing once its deadline has passed', async () => {

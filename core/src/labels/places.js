@@ -48,7 +48,8 @@ function unmarkedStarts(tokens, mentions) {
 
 /**
  * Gives each mention its `place` on the list. One that is part of another ingredient `isNested`
- * in its parent's place: "jam (sugar)", "cranberries with sugar", "honey roasted nuts".
+ * in its parent's place: "jam (sugar)", "cranberries with sugar", "honey roasted nuts". Its
+ * `earliestPlace` is where it could stand if the brackets that have no partner were misread.
  */
 export function placeMentions(tokens, mentions) {
   const paired = pairedBrackets(tokens);
@@ -66,10 +67,26 @@ export function placeMentions(tokens, mentions) {
     if (isBetweenItems && isName) [place, isBetweenItems] = [place + 1, false];
     return { place: Math.max(1, place), isNested: depth > 0 || isPart };
   });
+
+  // A lost bracket may have made one ingredient of many, and what follows them an earlier one.
+  const strays = (side) =>
+    tokens.flatMap(({ mark, zone }, at) =>
+      mark === side && zone === 'list' && !paired.has(at) ? [at] : [],
+    );
+  const [firstUnclosed, lastUnopened] = [strays('open')[0], strays('close').at(-1)];
+  const earliestPlaceAt = (at) =>
+    Math.max(
+      1,
+      positions[Math.min(at, firstUnclosed ?? at)].place -
+        (positions[lastUnopened]?.place ?? 1) +
+        1,
+    );
+
   return mentions.map(({ substance, from, to }) => ({
     substance,
     span: [tokens[from].start, tokens[to].end],
     place: positions[from].place,
+    earliestPlace: earliestPlaceAt(from),
     isNested: positions[from].isNested || AFTER_A_PART.has(tokens[to + 1]?.stem),
   }));
 }

@@ -14,7 +14,8 @@ const MARKS = [
 // Noise to skip, a decimal, a run of letters and digits, a spaced dash, a mark.
 const PIECE =
   /(&[a-z]+;|['’]s\b|\?(?=\S))|(\d+\.\d+|\d{1,2},\d{1,2}(?=\s?(?:%|m?g\b)))|([a-z0-9]+|\p{L}+)|[-–—](?=\s)|[()[\]{},·•●|、;:.!?。%&]/gu;
-const NUMBER = /^(?:\d+[a-z]{0,4}|(?:e|ins)(?=.*\d)[\dolisb]{3,4}[a-z]{0,4}|[bdk]\d{1,2})$/;
+const NUMBER =
+  /^(?!.*and$)(?:\d+[a-z]{0,4}|\do\d|(?:e|ins)(?=.*\d)[\dolisb]{3,4}[a-z]{0,4}|[bdk]\d{1,2})$/;
 const ABBREVIATIONS = new Set([
   'no',
   'vit',

@@ -57,7 +57,8 @@ export const vocabulary = once(() => {
   return known;
 });
 
-const letterTree = once(() => {
+/** The vocabulary letter by letter: nodes of `{ next, word? }`. */
+export const letterTree = once(() => {
   const root = { next: new Map() };
   for (const [spelling, word] of vocabulary()) {
     let node = root;

@@ -113,5 +113,6 @@ export const NEAR_TWINS = words(`
   amylose arginine aspartate bromide carbonic cellulase chlorine cigar cystine galactosidase
   glucuronolactone insert inspection isomalto lactone maleic maltase money nitric pectinase
   saccharate saccharide saccharomyces silicon sucrase sugary sulphide tocopheryl unbromated
-  unhydrogenated
+  unhydrogenated colophony citranaxanthin cryptoxanthin flavoxanthin rhodoxanthin violaxanthin
+  glycerophosphate thiodipropionic
 `);

@@ -1,35 +1,60 @@
-import { median } from './lines.js';
+import { restoreSpaces } from '@demilune/core/labels';
+import { median } from './ribbons.js';
 
 const LEAST_CONFIDENCE = 0.8;
+const FEWEST_LETTERS_IN_A_ROW = 22;
 
-const lettersPerPixel = ({ text, left, right }) => text.length / (right - left);
+const densityOf = ({ text, width, height }) => (text.length * height) / width;
+const pointsOf = ({ lines }) => lines.flatMap(({ path }) => path);
 
-function runsOffTheEdge({ lines }, { width }) {
-  return lines.some(({ left, right }) => left < 1 || right > width - 1);
-}
-
-/** With no full stop, a list has ended only if the photo has room for a line that is not there. */
-function lacksAnEnd({ lines, hasEnd }, { height }) {
-  const last = lines.at(-1);
-  return !hasEnd && (/[,([]$/.test(last.text) || last.bottom + 1.5 * last.height > height);
-}
-
-function skipsALine({ lines }) {
-  const height = median(lines.map((line) => line.height));
-  const steps = lines.slice(1).map((line, at) => line.middle - lines[at].middle);
-  return steps.some((step) => step > 2 * height || step > 1.7 * median(steps));
-}
-
-function isBlurred({ lines }) {
-  const usual = Math.max(median(lines.map(lettersPerPixel)), lettersPerPixel(lines[0]));
-  return lines.some(
-    (line) => line.confidence < LEAST_CONFIDENCE || lettersPerPixel(line) < 0.6 * usual,
+function runsOffTheEdge({ rows }, { width }) {
+  return rows.some((row) =>
+    pointsOf(row).some(({ x }) => Math.min(x, width - x) < 0.2 * row.height),
   );
 }
 
-/** Whether all of the list lies inside a photo of this `size`. */
-export const isInFrame = (list, size) => !runsOffTheEdge(list, size) && !lacksAnEnd(list, size);
+/** A list has ended if legible print of another kind follows, or a full stop, or empty space. */
+function lacksAnEnd({ rows, nextRow, hasEnd }, { height }) {
+  const last = rows.at(-1);
+  if (nextRow?.step < 2 * last.height) return !hasEnd || nextRow.confidence < LEAST_CONFIDENCE;
+  return !hasEnd && pointsOf(last).some(({ y }) => y + 2 * last.height > height);
+}
 
-/** Whether the list was read from its heading on, with nothing lost that could be a finding. */
-export const isWellRead = (list) =>
-  list.hasHeading && !skipsALine(list) && !isBlurred(list) && !list.mayHideAName;
+function skipsARow({ rows }) {
+  const height = median(rows.map((row) => row.height));
+  const steps = rows.slice(1).map(({ step }) => step);
+  return steps.some((step) => step > 2.4 * height || step > 1.7 * median(steps));
+}
+
+/** Glare or a thumb leaves a gap in a row, or cuts one so short that the next word would have fitted. */
+function hasAHole({ rows }) {
+  const hasAGap = ({ lines, height }) =>
+    lines.slice(1).some(({ left }, at) => left - lines[at].right > 1.5 * height);
+  function endsEarly({ text, width }, at) {
+    const fullWidth = Math.max(...rows.slice(Math.max(0, at - 2), at + 3).map((row) => row.width));
+    const lettersToSpare = ((fullWidth - width) * text.length) / width;
+    const [nextWord] = restoreSpaces(rows[at + 1].text).split(' ');
+    return !/(?:[.:]|ingredients)$/i.test(text) && lettersToSpare > nextWord.length + 3;
+  }
+  return rows.some(hasAGap) || rows.slice(0, -1).some(endsEarly);
+}
+
+/** Rows that are all cut short look even, but no pack sets a list in so narrow a column. */
+function isTooNarrow({ rows }) {
+  return rows.length > 2 && rows.every(({ text }) => text.length < FEWEST_LETTERS_IN_A_ROW);
+}
+
+function isBlurred({ rows }) {
+  const usual = median(rows.map(densityOf));
+  return rows.some((row) => row.confidence < LEAST_CONFIDENCE || densityOf(row) < 0.6 * usual);
+}
+
+/** Whether all of the list is on a photo of this `size`, with nothing lost that could be a finding. */
+export const isComplete = (list, size) =>
+  list.hasHeading &&
+  !list.breaksOff &&
+  !list.mayHideAName &&
+  !list.mayMisplaceASugar &&
+  ![runsOffTheEdge, lacksAnEnd, skipsARow, hasAHole, isTooNarrow, isBlurred].some((isSo) =>
+    isSo(list, size),
+  );

@@ -1,83 +1,116 @@
-import { legibilityOf } from '@demilune/core/labels';
-import { isInFrame, isWellRead } from './completeness.js';
-import { legibilityOfLines, listIn, median, mergeLines } from './lines.js';
-import { closeUp, decode, turn } from './pictures.js';
+import { isComplete } from './completeness.js';
+import { detect } from './detect.js';
+import { covers, evidenceIn, legibilityOfLines, mergeLines, sum } from './layout.js';
+import { listIn } from './list.js';
+import { areaAround, decode, turn, wholeOf } from './pictures.js';
 import { recognise } from './recognise.js';
+import { angleOf, lengthOf, median } from './ribbons.js';
 
 const USUAL_TIME_MS = 16_000;
 
-const OVERVIEW = { megapixels: 0.8, stretch: 1.6 };
-const SMALL_PRINT = { megapixels: 2.2, stretch: 1.6 };
+const OVERVIEW_MEGAPIXELS = 0.8;
+const MOST_MEGAPIXELS = 1.8;
+const CLOSE_LINE_HEIGHT = 28;
+const MOST_LINES = 90;
+const LINES_TO_TELL_WAY_UP = 3;
+const SURE = 0.95;
+
+const FIRST_VIEW = { room: 1.3, stretch: 1.5 };
 // Each loses different letters, so their best lines together beat any one of them.
-const CLOSE_VIEWS = [
-  { lineHeight: 32, stretch: 2 },
-  { lineHeight: 44, stretch: 1.3 },
-  { lineHeight: 26, stretch: 2.8 },
+const OTHER_VIEWS = [
+  { room: 1.6, stretch: 2.2 },
+  { room: 1.15, stretch: 1.1 },
 ];
-const MOST_CLOSE_MEGAPIXELS = 1.4;
-// Upside-down print still yields a few short words by chance.
-const PLAINLY_UPRIGHT = 60;
 
-/** Gives a `recognise` that answers with no lines once there is no time for another reading. */
-function readerUntil(deadline) {
-  let lastTookMs = 0;
-  return async (picture, view) => {
-    const started = Date.now();
-    if (started + lastTookMs >= deadline) return [];
-    let timer;
-    const timeUp = new Promise((resolve) => (timer = setTimeout(resolve, deadline - started, [])));
-    const lines = await Promise.race([recognise(picture, view), timeUp]).finally(() =>
-      clearTimeout(timer),
-    );
-    lastTookMs = Date.now() - started;
-    return lines;
-  };
-}
+const slendernessOf = (ribbon) => lengthOf(ribbon) / ribbon.height;
+const runsAcross = (ribbon) => Math.abs(angleOf(ribbon)) < Math.PI / 4;
+const reversed = (ribbon) => ({ ...ribbon, path: [...ribbon.path].reverse() });
+const isSure = ({ confidence }) => confidence >= SURE;
 
-async function findUpright(photo, read) {
-  let best = { picture: photo, lines: await read(photo, OVERVIEW) };
-  const wide = best.lines.filter(({ left, right, height }) => right - left > 2 * height);
-  const looksSideways = wide.length <= best.lines.length / 2;
-  let legibility = looksSideways ? 0 : legibilityOfLines(best.lines);
+/** A list's lines are among the longest, so those come first in case time runs out. */
+const worthReading = (ribbons) =>
+  ribbons
+    .filter(runsAcross)
+    .sort((a, b) => slendernessOf(b) - slendernessOf(a))
+    .slice(0, MOST_LINES);
 
-  for (const degrees of looksSideways ? [90, 270, 180] : [180, 90, 270]) {
-    if (legibility > 0 && (legibility >= PLAINLY_UPRIGHT || listIn(best.lines))) break;
-    const picture = await turn(photo, degrees);
-    const lines = await read(picture, OVERVIEW);
-    if (legibilityOfLines(lines) > legibility)
-      [best, legibility] = [{ picture, lines }, legibilityOfLines(lines)];
+const find = ({ picture, deadline }, area = wholeOf(picture), megapixels = OVERVIEW_MEGAPIXELS) =>
+  Date.now() < deadline ? detect(picture, area, Math.min(megapixels, MOST_MEGAPIXELS)) : [];
+
+async function read({ picture, deadline }, ribbons, view = FIRST_VIEW) {
+  const lines = [];
+  for (const ribbon of ribbons) {
+    const unread = { ...ribbon, text: '', confidence: 0 };
+    lines.push(Date.now() < deadline ? await recognise(picture, ribbon, view) : unread);
   }
-  return best;
+  return lines;
 }
 
-async function readClosely(picture, glimpsed, read) {
-  const part = await closeUp(picture, glimpsed.lines);
-  const printHeight = median(glimpsed.lines.map(({ height }) => height));
-  let best = glimpsed;
-  let lines = [];
-  for (const { lineHeight, stretch } of CLOSE_VIEWS) {
-    const pixels = part.info.width * part.info.height * stretch * (lineHeight / printHeight) ** 2;
-    lines = mergeLines(
-      lines,
-      await read(part, { megapixels: Math.min(pixels / 1e6, MOST_CLOSE_MEGAPIXELS), stretch }),
-    );
-    const list = listIn(lines);
-    if (list && legibilityOf(list.text) >= legibilityOf(best.text)) best = list;
-    if (isWellRead(best)) break;
-  }
-  return best;
+const turned = async (page, degrees) => ({ ...page, picture: await turn(page.picture, degrees) });
+
+/** Reads the print that runs across a page, turning the page over if that is upside down. */
+async function readRightWayUp(page, found) {
+  const ribbons = worthReading(found);
+  const trial = await read(page, ribbons.slice(0, LINES_TO_TELL_WAY_UP));
+  if (trial.every(isSure) || evidenceIn(trial) >= evidenceIn(await read(page, trial.map(reversed))))
+    return { page, lines: [...trial, ...(await read(page, ribbons.slice(trial.length)))] };
+
+  const over = await turned(page, 180);
+  return { page: over, lines: await read(over, worthReading(await find(over))) };
 }
+
+/** Reads the way that most of the print runs, and the other way too if that shows no list. */
+async function overview(page) {
+  const ribbons = await find(page);
+  const across = () => readRightWayUp(page, ribbons);
+  async function sideways() {
+    const onItsSide = await turned(page, 90);
+    return readRightWayUp(onItsSide, await find(onItsSide));
+  }
+
+  const share = sum(ribbons.filter(runsAcross), slendernessOf) / sum(ribbons, slendernessOf);
+  const [likelier, other] = share > 0.5 ? [across, sideways] : [sideways, across];
+  const first = await likelier();
+  if (listIn(first.lines)) return first;
+  const second = await other();
+  const isBetter =
+    listIn(second.lines) || legibilityOfLines(second.lines) > legibilityOfLines(first.lines);
+  return isBetter ? second : first;
+}
+
+/** Finds the list's lines afresh at the size that suits the detector; with no list, small print. */
+async function lookCloser(page, list, lines) {
+  const isInDoubt = (ribbon) => !lines.some((line) => isSure(line) && covers(line, ribbon));
+  if (!list)
+    return read(page, worthReading(await find(page, undefined, MOST_MEGAPIXELS)).filter(isInDoubt));
+  const area = areaAround(page.picture, list.lines);
+  const scale = CLOSE_LINE_HEIGHT / median(list.rows.map(({ height }) => height));
+  const ribbons = await find(page, area, (area.width * area.height * scale ** 2) / 1e6);
+  return read(page, worthReading(ribbons).filter(isInDoubt));
+}
+
+const SECOND_LOOKS = [
+  lookCloser,
+  ...OTHER_VIEWS.map(
+    (view) => (page, list) => read(page, list?.lines.filter((line) => !isSure(line)) ?? [], view),
+  ),
+];
 
 /**
- * Reads the ingredient list on a photo, with no model and no network. Gives `{ text, complete }`;
- * `text` is '' when there is no list. By `deadline` (epoch ms) it answers with its best so far.
+ * Reads the ingredient list on a photo, with no hosted model. Gives `{ text, complete }`; `text` is
+ * '' when there is no list. At `deadline` (epoch ms) it answers with its best so far.
  */
 export async function readLabelPhoto(jpeg, { deadline = Date.now() + USUAL_TIME_MS } = {}) {
-  const read = readerUntil(deadline);
-  const { picture, lines } = await findUpright(await decode(jpeg), read);
-  const glimpsed = listIn(lines) ?? listIn(mergeLines(lines, await read(picture, SMALL_PRINT)));
-  if (!glimpsed) return { text: '', complete: false };
+  const { page, lines: glimpsed } = await overview({ picture: await decode(jpeg), deadline });
+  const sawEveryLine = Date.now() < deadline;
+  const isWhole = (list) => sawEveryLine && Boolean(list) && isComplete(list, page.picture.info);
 
-  const list = await readClosely(picture, glimpsed, read);
-  return { text: list.text, complete: isInFrame(glimpsed, picture.info) && isWellRead(list) };
+  let lines = glimpsed;
+  let list = listIn(lines);
+  for (const look of SECOND_LOOKS) {
+    if (isWhole(list) && list.rows.every(isSure)) break;
+    lines = mergeLines(lines, await look(page, list, lines));
+    list = listIn(lines) ?? list;
+  }
+  return { text: list?.text ?? '', complete: isWhole(list) };
 }

@@ -1,46 +1,47 @@
+import { Problem } from '@demilune/core/problems';
 import sharp from 'sharp';
-import { median } from './lines.js';
+import { median } from './ribbons.js';
 
 const LONGEST_SIDE = 2000;
 const MOST_PIXELS = 25e6;
-const MARGIN_IN_LINES = 2.5;
-const MID_GREY = 110;
+const MARGIN_IN_LINES = 4;
 
 const open = ({ data, info }) => sharp(data, { raw: info });
 const pixelsOf = (image) => image.raw().toBuffer({ resolveWithObject: true });
 
-export const decode = (jpeg) =>
-  pixelsOf(
-    sharp(jpeg, { limitInputPixels: MOST_PIXELS })
-      .autoOrient()
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .toColourspace('srgb')
-      .removeAlpha(),
-  );
+export async function decode(jpeg) {
+  try {
+    return await pixelsOf(
+      sharp(jpeg, { limitInputPixels: MOST_PIXELS })
+        .autoOrient()
+        .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+        .toColourspace('srgb')
+        .removeAlpha(),
+    );
+  } catch (cause) {
+    throw new Problem('notAnImage', {}, { cause });
+  }
+}
+
+export const wholeOf = ({ info: { width, height } }) => ({ left: 0, top: 0, width, height });
 
 export const turn = (picture, degrees) => pixelsOf(open(picture).rotate(degrees));
 
-/** The part of the picture around `lines`: level, at full contrast, and dark on light. */
-export async function closeUp(picture, lines) {
-  const margin = MARGIN_IN_LINES * median(lines.map(({ height }) => height));
-  const from = (side) =>
-    Math.max(0, Math.floor(Math.min(...lines.map((line) => line[side])) - margin));
-  const to = (side, limit) =>
-    Math.min(limit, Math.ceil(Math.max(...lines.map((line) => line[side])) + margin));
-  const [left, top] = [from('left'), from('top')];
-  const part = await pixelsOf(
+export const resized = (picture, area, size) =>
+  pixelsOf(
     open(picture)
-      .extract({
-        left,
-        top,
-        width: to('right', picture.info.width) - left,
-        height: to('bottom', picture.info.height) - top,
-      })
-      .normalise(),
+      .extract(area)
+      .resize({ ...size, fit: 'fill' }),
   );
 
-  const { dominant: background } = await open(part).stats();
-  const isLightOnDark = (background.r + background.g + background.b) / 3 < MID_GREY;
-  const degrees = (median(lines.map(({ slope }) => slope)) * 180) / Math.PI;
-  return pixelsOf(open(part).rotate(-degrees, { background }).negate(isLightOnDark));
+/** The part of the picture that holds `ribbons`, with room for print that was missed beside them. */
+export function areaAround({ info }, ribbons) {
+  const margin = MARGIN_IN_LINES * median(ribbons.map(({ height }) => height));
+  function extent(axis, limit) {
+    const values = ribbons.flatMap(({ path }) => path.map((point) => point[axis]));
+    const from = Math.max(0, Math.floor(Math.min(...values) - margin));
+    return [from, Math.min(limit, Math.ceil(Math.max(...values) + margin)) - from];
+  }
+  const [[left, width], [top, height]] = [extent('x', info.width), extent('y', info.height)];
+  return { left, top, width, height };
 }

@@ -1,57 +1,47 @@
-import sharp from 'sharp';
+import { models, run } from './models.js';
+import { lengthOf, straighten } from './ribbons.js';
+import { spell } from './spell.js';
 
-// The detector pads anything else to a multiple of this, which would move the photo's edges.
-const TILE = 32;
+const STRIP_HEIGHT = 48;
+const WIDEST_STRIP = 3200;
+const LEAST_LIKELIHOOD = 0.001;
 
-// ONNX's arena keeps the largest block it ever needed, which doubles the peak memory.
-const ONNX_OPTIONS = { enableCpuMemArena: false, enableMemPattern: false, intraOpNumThreads: 2 };
+/** The likely characters at one step, with a letter's cases and look-alike forms taken as one. */
+function guessesFrom(likelihoods, alphabet) {
+  const likely = [];
+  for (let at = 0; at < likelihoods.length; at++)
+    if (likelihoods[at] > LEAST_LIKELIHOOD) likely.push(at);
+  likely.sort((a, b) => likelihoods[b] - likelihoods[a]);
 
-let engine;
-
-async function loadEngine() {
-  const { default: Ocr } = await import('@gutenye/ocr-node');
-  return Ocr.create({ onnxOptions: ONNX_OPTIONS });
-}
-
-const tiled = (length) => Math.max(1, Math.round(length / TILE)) * TILE;
-
-function lineFrom(text, confidence, corners) {
-  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
-  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
-  return {
-    // The model also knows Chinese, and sees full-width commas and stray characters in specks.
-    text: text
-      .normalize('NFKC')
-      .replace(/\p{Script=Han}/gu, ' ')
-      .trim(),
-    confidence,
-    left: Math.min(...xs),
-    right: Math.max(...xs),
-    top: Math.min(...ys),
-    bottom: Math.max(...ys),
-    middle: (topLeft.y + topRight.y + bottomRight.y + bottomLeft.y) / 4,
-    height: (bottomLeft.y - topLeft.y + bottomRight.y - topRight.y) / 2,
-    slope: Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x),
-  };
+  const guesses = new Map([['', { character: '', likelihood: LEAST_LIKELIHOOD ** 2 }]]);
+  for (const at of likely) {
+    const key = alphabet[at].toLowerCase();
+    if (!guesses.has(key)) guesses.set(key, { character: alphabet[at], likelihood: 0 });
+    guesses.get(key).likelihood += likelihoods[at];
+  }
+  return [...guesses.values()];
 }
 
 /**
- * Reads a picture once, scaled to `megapixels` and widened `stretch` times, since narrow type loses
- * letters otherwise. Gives its lines from top to bottom, measured in the picture's own pixels.
+ * Reads the print under a ribbon. The view takes in `room` times the ribbon's height, and widens it
+ * `stretch` times, since narrow type loses letters otherwise.
  */
-export async function recognise({ data, info }, { megapixels, stretch }) {
-  const shape = (stretch * info.width) / info.height;
-  const width = tiled(Math.sqrt(megapixels * 1e6 * shape));
-  const height = tiled(Math.sqrt((megapixels * 1e6) / shape));
-  const page = await sharp(data, { raw: info })
-    .resize(width, height, { fit: 'fill' })
-    .png({ compressionLevel: 0 })
-    .toBuffer();
+export async function recognise(picture, ribbon, { room, stretch }) {
+  const height = room * ribbon.height;
+  const shape = Math.max(1, (stretch * lengthOf(ribbon)) / height);
+  const size = {
+    width: Math.min(Math.round(shape * STRIP_HEIGHT), WIDEST_STRIP),
+    height: STRIP_HEIGHT,
+  };
+  const strip = straighten(picture, { ...ribbon, height }, size);
+  // The recogniser loses fewer letters at half the contrast.
+  const pale = { ...strip, data: strip.data.map((level) => 128 + level / 2) };
 
-  engine ??= loadEngine();
-  const lines = await (await engine).detect(page);
-  const inPicture = ([x, y]) => ({ x: (x * info.width) / width, y: (y * info.height) / height });
-  return lines
-    .map(({ text, mean, box }) => lineFrom(text, mean, box.map(inPicture)))
-    .sort((a, b) => a.middle - b.middle);
+  const { recogniser, alphabet } = await models();
+  const { data, dims } = await run(recogniser, pale);
+  const [, length, choices] = dims;
+  const steps = Array.from({ length }, (_, step) =>
+    guessesFrom(data.subarray(step * choices, (step + 1) * choices), alphabet),
+  );
+  return { ...ribbon, ...spell(steps) };
 }

@@ -31,11 +31,11 @@ export const colours = [
       'A synthetic dye. The EU requires a note that it may affect children’s activity and attention.',
     members: {
       e102: 'Tartrazine (Yellow 5) | tartrazine',
-      e104: 'Quinoline yellow',
-      e110: 'Sunset yellow (Yellow 6) | sunset yellow | orange yellow s',
-      e122: 'Carmoisine | azorubine',
-      e124: 'Ponceau 4R | ponceau | cochineal red a',
-      e129: 'Allura red (Red 40) | allura red | allura',
+      e104: 'Quinoline yellow | food yellow 13',
+      e110: 'Sunset yellow (Yellow 6) | sunset yellow | orange yellow s | food yellow 3',
+      e122: 'Carmoisine | azorubine | acid red 14',
+      e124: 'Ponceau 4R | ponceau | cochineal red a | brilliant scarlet | food red 7',
+      e129: 'Allura red (Red 40) | allura red | allura | food red 17',
     },
   },
   {
@@ -46,7 +46,7 @@ export const colours = [
     members: {
       e150c: 'Ammonia caramel | caramel iii | caramel colour/class iii | class iii caramel',
       e150d:
-        'Sulphite ammonia caramel | ammonia sulphite caramel | caramel iv | caramel colour/class iv | class iv caramel',
+        'Sulphite ammonia caramel | ammonia sulphite caramel | caramel iv | caramel colour/class iv | class iv caramel | acid proof caramel',
     },
   },
   {
@@ -83,7 +83,7 @@ export const colours = [
   {
     reason: 'The yellow pigment of turmeric.',
     members: {
-      e100: 'Curcumin | turmeric oleoresin | oleoresin turmeric | turmeric extract | turmeric?',
+      e100: 'Curcumin | turmeric oleoresin | oleoresin turmeric | turmeric/curcuma extract | turmeric?',
     },
   },
   { reason: 'Vitamin B2, used here for its yellow colour.', members: { e101: 'Riboflavin?' } },

@@ -109,6 +109,10 @@ export const flourTreatments = [
     members: { e920: 'L-cysteine | cysteine' },
   },
   {
+    reason: 'An iodine salt that strengthens dough.',
+    members: { e916: 'Calcium iodate?', e917: 'Potassium iodate?' },
+  },
+  {
     reason: 'Whitens or strengthens flour, and breaks down in baking.',
     members: { e928: 'Benzoyl peroxide', e930: 'Calcium peroxide' },
   },

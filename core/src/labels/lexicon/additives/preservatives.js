@@ -4,8 +4,8 @@ export const preservatives = [
     source: 'EU Directive 2006/52/EC',
     reason: 'A preservative that the EU no longer allows in food.',
     members: {
-      e216: 'Propylparaben | propyl paraben/hydroxybenzoate | propyl p/para hydroxybenzoate',
-      e217: 'Sodium propylparaben | sodium propyl paraben | sodium propyl p hydroxybenzoate',
+      e216: 'Propylparaben | propyl paraben/hydroxybenzoate | propyl p/para hydroxybenzoate | propyl p/para hydroxy benzoate/benzoic',
+      e217: 'Sodium propylparaben | sodium propyl paraben | sodium propyl p/para hydroxybenzoate',
     },
   },
   {

@@ -58,7 +58,7 @@ export const flavourEnhancers = [
     reason: 'Adds a savoury taste. The same glutamate is in tomatoes and cheese.',
     members: {
       e620: 'Glutamic acid',
-      e621: 'Monosodium glutamate | msg | sodium glutamate',
+      e621: 'Monosodium glutamate | msg | sodium glutamate | monosodium/sodium l glutamate',
       e622: 'Monopotassium glutamate',
       e623: 'Calcium glutamate | calcium diglutamate',
       e624: 'Monoammonium glutamate',
@@ -76,7 +76,7 @@ export const flavourEnhancers = [
       e631: 'Disodium inosinate | inosinate',
       e632: 'Dipotassium inosinate',
       e633: 'Calcium inosinate',
-      e634: 'Calcium ribonucleotides',
+      e634: 'Calcium ribonucleotides | calcium 5 ribonucleotide',
       e635: 'Disodium ribonucleotides | ribonucleotide',
     },
   },
