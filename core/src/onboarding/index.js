@@ -31,6 +31,7 @@ export function blankAnswers(today) {
     startWeightKg: '',
     needsCare: '',
     targetWeightKg: '',
+    askedToStay: false,
     activity: '',
     plan: { type, eatWindowStart, lowDays, lowDayKcal },
     cycleTracking: false,
@@ -66,7 +67,7 @@ export const schemaOfStep = (step, { heightCm }, today) =>
     }),
     // Skipping is a choice of its own, so that a double tap on Continue cannot pass this question.
     care: z.object({ needsCare: z.enum(['yes', 'no', 'skip'], 'chooseOne') }),
-    goal: z.object({ targetWeightKg: typedTargetKg(heightCm) }),
+    goal: z.object({ targetWeightKg: typedTargetKg(heightCm), askedToStay: z.boolean() }),
     activity: z.object({ activity: z.enum(ACTIVITY_LEVELS, 'chooseOne') }),
     plan: z.object({ plan: z.looseObject({}) }),
     cycle: cycleSchema(today),
@@ -86,7 +87,7 @@ export function outcomeOf(answers, now) {
     gentleMode: answers.needsCare === 'yes',
     targetWeightKg: gentle ? null : answers.targetWeightKg,
     // With no target there is no deficit, even once gentle mode is over.
-    maintaining: gentle,
+    maintaining: gentle || (answers.askedToStay && answers.targetWeightKg === startWeightKg),
   };
   return {
     gentle,

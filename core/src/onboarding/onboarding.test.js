@@ -40,8 +40,9 @@ it('asks for no target or plan in gentle mode, and stores no reason', () => {
   assert.equal(onboard({ needsCare: 'yes' }).budget, 1822);
 });
 
-it('gives the same first budget whatever her target, leaving maintenance to be offered', () => {
+it('gives the same first budget whatever her target, unless she asks to stay where she is', () => {
   for (const targetWeightKg of ['60', '63']) assert.equal(onboard({ targetWeightKg }).budget, 1422);
+  assert.equal(onboard({ targetWeightKg: '60', askedToStay: true }).budget, 1822);
 });
 
 it('passes the health question only once she has answered or skipped it', () => {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../shared/components/Chip';
 import { DateField } from '../../../shared/components/DateField';
 import { Field } from '../../../shared/components/Field';
 import { FormField } from '../../../shared/components/FormField';
@@ -61,16 +62,25 @@ function CareChoice({ error, ...choice }) {
 
 const Care = ({ form }) => <FormField form={form} name="needsCare" as={CareChoice} />;
 
-const Goal = ({ form, answers, next }) => (
-  <FormField
-    form={form}
-    name="targetWeightKg"
-    as={TargetField}
-    heightCm={answers.heightCm}
-    currentKg={answers.startWeightKg}
-    onSubmitEditing={next}
-  />
-);
+function Goal({ form, answers: { heightCm, startWeightKg: kg }, next }) {
+  const { t } = useTranslation('onboarding');
+  function stay() {
+    form.setFieldValue('askedToStay', true);
+    form.setFieldValue('targetWeightKg', String(kg));
+  }
+  return (
+    <>
+      <FormField
+        form={form}
+        name="targetWeightKg"
+        as={TargetField}
+        heightCm={heightCm}
+        onSubmitEditing={next}
+      />
+      <Chip label={t('goal.stay', { kg })} onPress={stay} style={{ alignSelf: 'flex-start' }} />
+    </>
+  );
+}
 
 const Activity = ({ form }) => <FormField form={form} name="activity" as={ActivityChoice} />;
 
