@@ -28,4 +28,8 @@ execa('expo', ['start', '--web', ...reach, '--port', String(PORTS.app)], {
 }).then(({ exitCode }) => process.exit(exitCode));
 
 await waitFor(isServed, { interval: 500 });
+
+// Metro bundles at the first request, which can take a minute. Ready should mean that it opens at once.
+const [, bundle] = (await (await fetch(address)).text()).match(/<script src="([^"]+)"/);
+await (await fetch(address + bundle)).arrayBuffer();
 console.log(`\nDemilune is ready at ${address} (Ctrl-C stops it).\n${modelNote}\n`);
