@@ -48,6 +48,7 @@ const REWORDINGS = [
   ],
   [/^Cereal or granola bar/i, 'Granola bar'],
   [/^Hot chocolate \/ cocoa/, 'Hot chocolate'],
+  [/^Nutritional powder mix(?:, (?:high )?protein)?/, 'Protein powder'],
   [/^Nutritional drink or shake/, 'Nutrition shake'],
   [/^Fried (?=broccoli|cauliflower|mushrooms|green beans|eggplant|summer)/, 'Battered '],
   [/, (?:broilers? or fryers|retail parts|domesticated)| \(n x [\d.]+\)/, ''],

@@ -16,6 +16,7 @@ export function tableModule(foods) {
       .join(';');
   const portionSets = [...new Set(foods.map(portionsText))];
   const kinds = [...new Set(foods.map(({ kind }) => kind))];
+  const groups = [...new Set(foods.map(({ group }) => group))];
   const rows = foods.map((food) =>
     [
       food.id,
@@ -24,11 +25,13 @@ export function tableModule(foods) {
       Math.max(1, Math.round(food.servingGrams)),
       portionSets.indexOf(portionsText(food)),
       kinds.indexOf(food.kind),
+      groups.indexOf(food.group),
       Math.round(Math.log2(1 + food.timesReported)),
     ].join('|'),
   );
   return `${HEADER}
 export const KINDS = ${JSON.stringify(kinds)};
+export const GROUPS = ${JSON.stringify(groups)};
 export const LABELS = ${listOf(labels)};
 export const PORTION_SETS = ${listOf(portionSets)};
 export const ROWS = ${listOf(rows)};

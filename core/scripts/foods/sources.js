@@ -20,6 +20,7 @@ const basics = (id, row, carbs) => ({
   id,
   name: spokenName(row.description),
   figures: [row.kcal, row.protein_g, carbs, row.fat_g].map(Number),
+  group: 'other',
   timesReported: 0,
   aliases: [],
   notes: '',
@@ -35,6 +36,22 @@ const SURVEY_KINDS = [
   ['dish', /^3/],
   ['topping', /^8/],
   ['ingredient', /^(?:16|2|60|64)/],
+];
+const SURVEY_GROUPS = [
+  ['yogurt', /^(?:18|1904)/],
+  ['shake', /^(?:1[24]|7208|9802)/],
+  ['cheese', /^16/],
+  ['milk', /^1/],
+  ['meat', /^2[024]/],
+  ['cured', /^26/],
+  ['dish', /^3/],
+  ['bread', /^42/],
+  ['cereal', /^4[68]/],
+  ['snack', /^5[02]/],
+  ['sweet', /^(?:44|5)/],
+  ['vegetable', /^64/],
+  ['drink', /^7/],
+  ['topping', /^8/],
 ];
 const NOT_FOR_ADULTS =
   /^(?:Infant|Toddler|Baby|Topping from)|, baby$|school|as ingredient|for use (?:on|with)|from Puerto Rican/;
@@ -70,6 +87,7 @@ function surveyFoods(folder) {
     return {
       ...basics(`f${row.food_code}`, { ...row, description }, row.carbs_g),
       kind,
+      group: kindFrom(SURVEY_GROUPS, row.category_code),
       portions,
       servingGrams: surveyServing(kind, unspecified, portions),
       timesReported: Number(reportsOf(row.food_code)[0]?.times_reported ?? 0),

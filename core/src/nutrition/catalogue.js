@@ -28,8 +28,9 @@ function phraseKeys(terms) {
 }
 
 /**
- * `entryAt(row)` gives a food's `written` names, those `names` as terms, its `kind` and `rarity`.
- * `rowsWith(term)` is a set of rows, and `byPhrase` has the everyday foods by their whole names.
+ * `entryAt(row)` gives a food's `written` names, those `names` as terms, its `kind` (its part in a
+ * meal), `group` (its shelf in a shop) and `rarity`. `rowsWith(term)` is a set of rows, and
+ * `byPhrase` has the everyday foods by their whole names.
  */
 function catalogueOf({ entryAt, everydayRows, terms, nameTerms = terms, listRows }) {
   const byPhrase = new Map();
@@ -44,10 +45,10 @@ function catalogueOf({ entryAt, everydayRows, terms, nameTerms = terms, listRows
 }
 
 function tableEntry(row) {
-  const { id, names, kind, popularity } = rowAt(row);
+  const { id, names, kind, group, popularity } = rowAt(row);
   const rarity =
     (row < EVERYDAY_ROWS ? 0 : UNCOMMON_FOOD) + PER_POPULARITY * (TOP_POPULARITY - popularity);
-  return { row, id, kind, rarity, written: names, names: names.map(termsAndMarks) };
+  return { row, id, kind, group, rarity, written: names, names: names.map(termsAndMarks) };
 }
 
 function unpackRows(term) {

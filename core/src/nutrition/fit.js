@@ -10,6 +10,7 @@ const UNSAID = {
   uncooked: 0.3,
   detail: 0.2,
   descriptor: 0.08,
+  absence: 0.02,
 };
 const SAID_BUT_NOT_IN_NAME = 0.25;
 const ENDS_THE_HEAD = new Set([',', '(', 'with', 'on', 'in', 'made']);
@@ -23,11 +24,16 @@ function headLengthOf(name) {
 export const saysWhatItIs = ({ entry, terms }) =>
   entry.names.some((name) => terms.includes(name[headLengthOf(name) - 1]));
 
+/** Nobody says what a food lacks. */
+const isAnAbsence = (name, at) =>
+  name.slice(name.lastIndexOf(',', at) + 1).join(' ') === 'no added fat';
+
 function unsaidCosts(name) {
   const headLength = headLengthOf(name);
   return name.map((term, at) => {
     if (!isContent(term) || name.indexOf(term) < at) return 0;
     if (at === headLength - 1) return UNSAID.headNoun;
+    if (at > headLength && isAnAbsence(name, at)) return UNSAID.absence;
     if (LIGHTENED.has(term) || (term === 'white' && name[at - 1] === 'egg'))
       return UNSAID.lightened;
     // What is on a plate has been cooked, and dry rice has three times its energy.

@@ -8,10 +8,14 @@ const undoubled = (word) => word.replace(/(.)\1/g, '$1');
 
 const consonants = (word) => undoubled(word).replace(/[aeiou]/g, '');
 
-/** Edit distance, but swapped letters, doubled letters and vowels spelt by ear count for less. */
+const lacksAnInnerLetter = (typed, word) =>
+  typed.length > SHORTEST_MENDED && word.length > typed.length && !word.startsWith(typed);
+
+/** Edit distance, but swapped, dropped or doubled letters and vowels spelt by ear count for less. */
 function slips(typed, word) {
   const edits = distance(typed, word);
   if (edits > 3) return edits;
+  if (edits === 1 && lacksAnInnerLetter(undoubled(typed), undoubled(word))) return 0.8;
   if (edits === 2 && sortedLetters(typed) === sortedLetters(word)) return 0.8;
   if (edits === 2 && typed.length > 4 && consonants(typed) === consonants(word)) return 1;
   return Math.min(edits, distance(undoubled(typed), undoubled(word)) + 0.5);

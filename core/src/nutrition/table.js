@@ -1,10 +1,10 @@
-import { KINDS, LABELS, PORTION_SETS, ROWS } from './foods.generated.js';
+import { GROUPS, KINDS, LABELS, PORTION_SETS, ROWS } from './foods.generated.js';
 
 const idOf = (line) => line.slice(0, line.indexOf('|'));
 
 /** One row of the table. Everyday foods come first, then the rest by how often they are eaten. */
 export function rowAt(index) {
-  const [id, names, kcal, proteinG, carbsG, fatG, serving, portionSet, kind, popularity] =
+  const [id, names, kcal, proteinG, carbsG, fatG, serving, portionSet, kind, group, popularity] =
     ROWS[index].split('|');
   return {
     id,
@@ -13,6 +13,7 @@ export function rowAt(index) {
     servingGrams: +serving,
     portionSet,
     kind: KINDS[kind],
+    group: GROUPS[group],
     popularity: +popularity,
   };
 }

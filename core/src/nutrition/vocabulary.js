@@ -4,6 +4,7 @@ import { folded, stemOf, TERM_BY_SYNONYM } from './words.js';
 const SYNONYM_WORDS = new Set([...TERM_BY_SYNONYM.keys()].flatMap((phrase) => phrase.split(' ')));
 const SHORTEST_CLIPPING = 5;
 const FAIRLY_COMMON = 0.5;
+const FIT = { completesAName: 0.8, isAName: 0.2 };
 
 export const isFoodWord = (catalogues, stem) =>
   SYNONYM_WORDS.has(stem) || catalogues.some(({ known }) => known.has(stem));
@@ -30,10 +31,23 @@ const isClipped = (catalogues, typed, stem) =>
   stem.startsWith(typed) &&
   catalogues.some(({ byPhrase }) => byPhrase.has(stem));
 
-/** Gives a function from a misspelt word to the stem that was meant, among food names and `also`. */
+/** "Cornd beef" is corned beef rather than corn, and "bagl" a bagel rather than a bag. */
+function fitBetween(catalogues, stem, { before, after }) {
+  const isAName = (...stems) => {
+    const phrase = stems.map((each) => TERM_BY_SYNONYM.get(each) ?? each).join(' ');
+    return catalogues.some(({ byPhrase }) => byPhrase.has(phrase));
+  };
+  if (isAName(before, stem) || isAName(stem, after)) return FIT.completesAName;
+  return isAName(stem) ? FIT.isAName : 0;
+}
+
+/**
+ * Gives a function from a misspelt word, and the stems `before` and `after` it, to the stem that was
+ * meant, among food names and `also`.
+ */
 export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
   let stems;
-  return (word) => {
+  return (word, neighbours = {}) => {
     if (!/^[a-z]{1,24}$/.test(folded(word))) return undefined;
     stems ??= [
       ...catalogues.flatMap(({ nameTerms }) => nameTerms),
@@ -41,7 +55,8 @@ export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
       ...also,
     ].filter((stem) => !never.has(stem));
     const forms = [...new Set([folded(word), stemOf(word)])];
-    const howCommon = (stem) => commonness(catalogues, stem);
+    const howCommon = (stem) =>
+      commonness(catalogues, stem) + fitBetween(catalogues, stem, neighbours);
     // "Cheeze" is likelier cheese misspelt than Cheezels cut short.
     const [likelier] = [
       stems.find((stem) => isClipped(catalogues, forms.at(-1), stem)),

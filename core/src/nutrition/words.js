@@ -51,7 +51,7 @@ export function tokensOf(text, stemmer = stemOf) {
     const end = start + piece.length;
     const joinsWords = piece === '-' && /^\w-[a-z]/i.test(text.slice(start - 1, end + 1));
     if (joinsWords) continue;
-    const word = stemmer(piece);
+    const word = stemmer(piece, start);
     const pair = opener && TERM_BY_SYNONYM.get(`${opener} ${word}`);
     if (pair) tokens.push({ term: pair, start: tokens.pop().start, end });
     else if (word.includes(' '))

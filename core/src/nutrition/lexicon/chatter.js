@@ -54,6 +54,7 @@ export const CHATTER = termSet(`
   tasting flavor super mega naughty guilty cheeky sneaky random weird fine love loved hate keen
   caved resist offered handed baking stole swiped popped downed chugged scoffed wolfed washed
   individual wrapped practice shook somehow removed fair pantry raided lifting dipping snuck sneaked slathered dunked smothered heated warmed
+  potluck salon scratch sale barista
   vending machine bodega diner bistro delivery delivered uber grand gran uncle cousin dog cat
   innocent chipotle itsu leon wagamama sweetgreen nero
   starbucks costa pret greggs mcdonalds maccas kfc subway dominos nandos wendys dunkin panera
@@ -73,10 +74,11 @@ export const TURNS = termSet('so but then plus followed');
 
 /** Places to eat whose names would otherwise be read as food or as an amount. */
 export const PLACES = new RegExp(
-  `\\b(?:${`burger king, taco bell, pizza hut, pizza express, olive garden, chick.?fil.?a, five guys,
+  `\\b(?:${`burger king, taco bell, pizza hut, pizza express, olive garden, chick.?fil.?a(?! sauce), five guys,
     dunkin.? donuts, cheesecake factory, panera bread, shake shack, red lobster, panda express,
     dairy queen, whole foods, waffle house, 7.?eleven, smoothie king, jamba juice, boost juice,
-    buffalo wild wings, in.n.out, hungry jack.?s, tim hortons, morning tea, for tea, for pudding, chippy tea, fry.?up, sunday roast`
+    buffalo wild wings, in.n.out, hungry jack.?s, tim hortons, morning tea, for tea, for pudding, chippy tea, fry.?up, sunday roast,
+    super bowl, at the [a-z]+ bar, (?:our|first) date`
     .split(/,\s+/)
     .join('|')})\\b`,
   'gi',

@@ -25,10 +25,25 @@ export const COMES_WITH = [
   ['mayonnaise', 'mayonnaise'],
 ].map(dishRule);
 
+const FRUITS = `strawberry raspberry blueberry blackberry berry cherry cranberry mango peach apricot
+  pineapple grape lemon lime coconut`;
+const SWEET_THINGS = `chocolate caramel toffee honey maple cinnamon mint matcha pumpkin peanut pb almond
+  hazelnut pecan walnut pistachio`;
+
+/** The table's food groups, and what names a flavour or a kind when it stands just before one. */
+export const FLAVOURS_BY_GROUP = new Map(
+  [
+    ['yogurt cereal sweet shake', `${FRUITS} ${SWEET_THINGS}`],
+    ['drink', `${FRUITS} hazelnut caramel`],
+    ['snack', `${SWEET_THINGS} cheese cheddar sour onion vinegar ranch barbecue chili jalapeno`],
+    ['cured', 'chicken turkey beef pork honey maple'],
+  ].flatMap(([groups, flavours]) => groups.split(' ').map((group) => [group, termSet(flavours)])),
+);
+
 export const WRAPPERS = termSet(BREADS);
 
 export const MAIN_FILLINGS = termSet(
-  'chicken beef pork lamb steak shrimp tuna ham vegetable tofu pepperoni',
+  'chicken beef pork lamb steak shrimp tuna ham vegetable tofu lentil pepperoni',
 );
 
 /** Dishes that are nothing but what is put in them. */

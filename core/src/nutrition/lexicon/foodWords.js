@@ -19,19 +19,37 @@ export const DESCRIPTORS = termSet(`
   vanilla crusty soaked overnight steeped pressed milled pureed halved julienned
   fluffy tender juicy tangy savoury savory salty fizzy still sparkling short traditional
   japanese chinese korean thai indian mexican italian vietnamese asian scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
-  lowsalt smokehouse blackened cajun heirloom grassfed artisan chunky chewy spreadable jarred crustless
+  lowsalt smokehouse blackened cajun heirloom grassfed artisan chunky chewy spreadable jarred powdered
   caramelized caramelised blistered spiralized shelled unpeeled deseeded quartered flaky storebought granules
 `);
 
 /** Words that change a food's figures, so a match that ignores one is a guess. */
 export const VARIANTS = termSet(`
   fried battered breaded crumbed creamy cheesy buttered buttery glazed candied stuffed loaded
-  dried sweetened sweet diet zero light lowfat nonfat reduced fat sugarfree lactosefree glutenfree nondairy
+  dried sweetened sweet diet zero light lowfat nonfat reduced fat sugarfree lowsugar lowcarb lactosefree glutenfree nondairy
   vegan vegetarian keto protein decaf double triple uncooked pickled frosted dressed
 `);
 
 /** Versions of a food that nobody means without saying so. */
-export const LIGHTENED = termSet('diet light lowfat nonfat reduced sugarfree unsweetened decaf');
+export const LIGHTENED = termSet(
+  'diet light lowfat nonfat reduced lowsugar sugarfree unsweetened decaf',
+);
+
+/** A word for a lighter version, then those that will do for it, nearest first. */
+export const LIGHTER_ALIKE = new Map(
+  [
+    'nonfat lowfat light reduced',
+    'lowfat reduced light nonfat',
+    'reduced lowfat light',
+    'light reduced lowfat lowsugar diet nonfat sugarfree',
+    'sugarfree diet unsweetened light lowsugar',
+    'diet sugarfree light',
+    'zero diet sugarfree nonfat',
+    'lowsugar light sugarfree',
+  ]
+    .map((words) => words.split(' '))
+    .map((words) => [words[0], words]),
+);
 
 /** Dishes named after what is in them, perhaps two things: "leek and potato soup". */
 export const FILLED_DISHES = termSet(`
@@ -74,12 +92,17 @@ export const FOOD_GROUPS = termSet('fish steak cereal fruit cheese nuts candy sw
 /** A word that means another food when one of its cues is near. */
 export const SENSES = [
   ['chips', 'salsa guacamole queso', 'tortilla chips'],
-  ['chips', 'bag packet pack handful dip oz', 'potato crisps'],
+  ['chips', 'bag packet pack handful dip oz sandwich sub', 'potato crisps'],
   ['beans', 'toast jacket heinz', 'baked beans'],
-  ['biscuit', 'gravy chicken', 'buttermilk biscuit'],
+  [
+    'biscuit',
+    'gravy chicken egg sausage bacon honey mcdonalds popeyes kfc pillsbury',
+    'buttermilk biscuit',
+  ],
   ['fish', 'chips', 'battered fish'],
   ['cod', 'chips', 'battered cod'],
   ['pie', 'chips mash', 'meat pie'],
+  ['white', 'egg', 'egg white'],
   ['wrap', 'with', 'tortilla'],
   ['caesar', 'tablespoon teaspoon packet', 'caesar dressing'],
   ['turkey', 'slice', 'deli turkey'],

@@ -12,7 +12,7 @@ export const SYNONYMS = `
   flaxseed: linseed, flax seed, flax | chili: chilli, chile, chilly | leaf: leave | half: halve
   shrimp: prawn | mince: minced | chicken: chook, chx, chkn | sausage: snag, banger
   meatloaf: meat loaf | meatball: meat ball | hotdog: hot dog | fillet: filet | ribeye: rib eye
-  kebab: kabob, shishkabob | gyro: yiro | omelette: omelet | barbecue: bbq, barbeque, barbecued
+  kebab: kabob, shishkabob | gyro: yiro | omelette: omelet, scramble, scramble egg | barbecue: bbq, barbeque, barbecued
   yogurt: yoghurt, yog, yogourt, yoghourt | parmesan: parm, parmigiano | mozzarella: mozz
   halloumi: haloumi | soy: soya | margarine: marg, marge | mayonnaise: mayo
   hummus: houmous, hommus, humous, hoummos | falafel: felafel | guacamole: guac
@@ -28,8 +28,9 @@ export const SYNONYMS = `
   baked: air fried, oven baked | homemade: home made | restaurant: takeaway, takeout, take away
   wholemeal: whole wheat, wholewheat, whole grain, wholegrain, whole meal, ww
   multigrain: granary, multi grain, seeded | glutenfree: gluten free, gf
-  nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat, zero percent | lowfat: low fat | light: lite
-  semiskimmed: semi skimmed, semi skim | whole: entire, full fat, full cream | sugarfree: sugar free, zero sugar
+  nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat, zero percent | lowfat: low fat | light: lite, low calorie, low cal, reduced calorie
+  lowsugar: low sugar, lower sugar, reduced sugar, less sugar | lowcarb: low carb | kj: kilojoule
+  semiskimmed: semi skimmed, semi skim | whole: entire, full fat, full cream | sugarfree: sugar free, sf, zero sugar
   nondairy: non dairy, dairy free, plant based | vegetarian: meatless, meat free
   skinless: no skin, without skin, skin off, skin removed | skinon: skin on, with skin
   tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
@@ -37,10 +38,11 @@ export const SYNONYMS = `
   ml: milliliter, millilitre, mls, mil | l: liter, litre, ltr | floz: fl oz, fluid ounce
   1%: one percent, 1 percent | 2%: two percent, 2 percent | medium: reg
   banana: nanner | nugget: nug, nugg, nuggie | drummette: drumette | tomato: tomatoe
-  black: blk | egg: egs | piece: pc, pcs, pce | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
-  lactosefree: lactose free | english: eng | broccoli: broc | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton | scrambled: scramble
+  black: blk | egg: egs | piece: pc, pcs, pce, ct | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
+  lactosefree: lactose free | english: eng | broccoli: broc | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton
   lowsalt: low sodium, reduced sodium, lower sodium, low salt, reduced salt | unsweetened: unsweet
-  cheesesteak: cheese steak | grassfed: grass fed | tub: dipping cup | bologna: baloney | california: cali
+  crustless: nocrust | cake: sheet cake | protein: high protein | potpie: pot pie | thinmint: thin mint
+  cheesesteak: cheese steak | grassfed: grass fed | tub: dipping cup, snack cup | bologna: baloney | california: cali
   frappuccino: frap, frapp | caesar: ceaser, ceasar | slice: sl, slc | mountain: mtn | sweet: sw, swt
   covered: dipped, coated | lactosefree: lactaid | walnut: walnut halves | pecan: pecan halves
   mini: miniature, bite size, silver dollar | funsize: fun size, snack size | jumbo: extra large, xl, king size

@@ -25,6 +25,7 @@ export const SIZES = byTerm({
   small: { labels: ['small'], factor: 0.75 },
   little: { labels: ['small'], factor: 0.6 },
   thin: { labels: ['thin'], factor: 0.7 },
+  crustless: { labels: ['crustless'], factor: 0.8 },
   medium: { labels: ['medium', 'regular'], factor: 1 },
   regular: { labels: ['regular', 'medium'], factor: 1 },
   whole: { labels: ['whole', 'fruit'], factor: 1 },
@@ -40,6 +41,8 @@ export const SIZES = byTerm({
   massive: { labels: ['jumbo', 'large'], factor: 1.6 },
   giant: { labels: ['jumbo', 'large'], factor: 1.6 },
 });
+
+export const ENERGY_UNITS = byTerm({ kcal: 1, cal: 1, calories: 1, kj: 1 / 4.184 });
 
 export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 };
 

@@ -1,6 +1,7 @@
 // Reads an amount from a list of terms. Each reader takes the place to start at and gives what it
 // found with `next`, the place after it, or undefined.
 import {
+  ENERGY_UNITS,
   FRACTIONS,
   LOOSE_COUNTS,
   MULTIPLIERS,
@@ -14,12 +15,13 @@ const WHOLE_ONE = new Set([...ARTICLES, 'one']);
 const TIMES = new Set(['x', '×', '*']);
 const RANGE_MARKS = new Set(['-', '–', 'to', 'or']);
 const FRACTION = /^(\d+)[/⁄](\d+)$/;
+const COUNTED_IN_THOUSANDS = new Set(['g', 'ml', ...ENERGY_UNITS.keys()]);
 const THOUSANDS = /^[1-9]\d{0,2}(?:[.,]\d{3})+$/;
 
 export const AMOUNT_WORDS = new Set(
   [NUMBER_WORDS, MULTIPLIERS, FRACTIONS, LOOSE_COUNTS, SIZES, UNITS, ARTICLES, TIMES]
     .flatMap((words) => [...words.keys()])
-    .concat('point'),
+    .concat('point', 'apiece', ...ENERGY_UNITS.keys()),
 );
 
 const past = (terms, at, words) => (words.has(terms[at]) ? at + 1 : at);
@@ -36,7 +38,7 @@ function readFigures(terms, at) {
   const term = terms[at] ?? '';
   if (!/^\.?\d[\d.,e+-]*$/.test(term)) return undefined;
   // Nobody weighs to a thousandth of a gram: "1,500 g" has a separator, "1,500 kg" a decimal comma.
-  const isGrouped = THOUSANDS.test(term) && ['g', 'ml'].includes(terms[at + 1]);
+  const isGrouped = THOUSANDS.test(term) && COUNTED_IN_THOUSANDS.has(terms[at + 1]);
   const plain = isGrouped ? term.replace(/\D/g, '') : term.replace(',', '.');
   return { value: plain.includes('e') ? NaN : Number(plain), next: at + 1 };
 }
@@ -60,7 +62,7 @@ function readNumberWords(terms, at) {
   return next > at ? { value, next } : undefined;
 }
 
-const readNumber = (terms, at) => readFigures(terms, at) ?? readNumberWords(terms, at);
+export const readNumber = (terms, at) => readFigures(terms, at) ?? readNumberWords(terms, at);
 
 function readAndAFraction(terms, at) {
   const fraction = terms[at] === 'and' && terms[at + 1] === 'a' && readFraction(terms, at + 2);

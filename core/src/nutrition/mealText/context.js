@@ -6,12 +6,15 @@ import { withEggsCounted, withKindsRead } from './afterthoughts.js';
 import { isStated } from './amounts.js';
 import { withFillings } from './fillings.js';
 import { isModifying, withModifiers } from './modifiers.js';
+import { withOmelettesFilled } from './omelettes.js';
 
 /** A match that fits worse than this is offered only as a guess. */
 export const DOUBTFUL_MISFIT = 0.85;
 
 const WITHIN_A_NEGATION = termSet('a an the any of have eat get want take add added extra my');
-const NOT_EATEN_BEFORE = termSet('place shop spot truck stall night break board platter');
+const NOT_EATEN_BEFORE = termSet(
+  'place shop spot truck stall night break board platter time tooth',
+);
 const ALSO_VERBS = termSet('dip wrap toast roll fry pop mash');
 const PACKING_LIQUIDS = termSet('water juice brine');
 const BEFORE_A_PRONOUN = termSet('the that this which');
@@ -83,5 +86,6 @@ export function settled(parts, catalogues) {
   const table = catalogues.at(-1);
   const said = withoutNegated(withModifiers(parts, catalogues)).map(inContext);
   const eaten = withKindsRead(withEggsCounted(said), table);
-  return withFillings(eaten, table).map((part, at, all) => inItsSense(part, at, all, table));
+  const dishes = withOmelettesFilled(withFillings(eaten, table), table);
+  return dishes.map((part, at, all) => inItsSense(part, at, all, table));
 }

@@ -1,5 +1,5 @@
 // Joins foods that stand side by side in one name: "leek and potato soup", "Cheerios cereal".
-import { asWords, entriesWithAll } from '../catalogue.js';
+import { asWords, entriesWithAll, isContent } from '../catalogue.js';
 import { misfit, saysWhatItIs } from '../fit.js';
 import {
   AISLE_WORDS,
@@ -7,22 +7,26 @@ import {
   FLAVOURED_FOODS,
   FLAVOURS,
   JOINERS,
-  SEASONINGS,
 } from '../lexicon/foodWords.js';
 import { foodById } from '../table.js';
 import { termSet, termsOf } from '../words.js';
-import { isExact, isNumbered } from './amounts.js';
+import {
+  couldFlavour,
+  EATEN_BESIDE,
+  isNextOnAList,
+  isOnlyItsFlavour,
+  isSeasoning,
+  namesItsKind,
+} from './flavours.js';
 import { isDishWord } from './foodMatch.js';
-import { weigh } from './weights.js';
+import { lighterThan } from './lighter.js';
 
-const EATEN_BESIDE = termSet('toast bread rice pita naan chips fries mash coffee wine beer');
 const CARRIERS = termSet('bagel crepe roll');
 const FOODS_IN_THEIR_OWN_RIGHT = termSet(
   'egg sandwich sauce gravy salad fruit nut berry bean pea meatball',
 );
 const TIES_A_FILLING = termSet('filled covered');
 const LACKS_A_WORD = 0.7;
-const LIKELY_SERVINGS = { least: 0.15, most: 8 };
 const LOOSEST_KIND = 0.95;
 
 function headOf({ terms }) {
@@ -30,36 +34,10 @@ function headOf({ terms }) {
   return joinerAt > 0 ? terms.slice(0, joinerAt) : terms;
 }
 
-const couldFlavour = (part) =>
-  part?.type === 'food' &&
-  !part.isPlural &&
-  !part.entry.own &&
-  !part.terms.some((term) => FILLED_DISHES.has(term)) &&
-  !isDishWord(part.terms.at(-1)) &&
-  !EATEN_BESIDE.has(part.terms.at(-1));
-
 const isIngredient = (part) => couldFlavour(part) && /ingredient|topping/.test(part.entry.kind);
 
-const isSeasoning = (part, before) =>
-  couldFlavour(part) &&
-  SEASONINGS.has(part.terms[0]) &&
-  (part.terms.length === 1 || /^(?:pepper|lime|herb)$/.test(part.terms.at(-1))) &&
-  before?.type !== 'amount';
-
-/** "2 blueberry waffles", "3 cups butter popcorn": nobody has that amount of the first food. */
-function isOnlyItsFlavour(part, before) {
-  if (!couldFlavour(part) || !isNumbered(before?.amount) || isExact(before.amount)) return false;
-  if (!FLAVOURS.has(part.terms.join()) && !/topping|dish/.test(part.entry.kind)) return false;
-  const food = foodById(part.entry.id);
-  const servings = weigh(before.amount, { ...part, food }).grams / food.servingGrams;
-  return (
-    servings > LIKELY_SERVINGS.most ||
-    (!before.amount.unit && part.entry.kind !== 'dish' && servings < LIKELY_SERVINGS.least)
-  );
-}
-
 const isBakedIn = ({ entry, terms }, noun, table) =>
-  terms.length === 1 && entry.kind !== 'topping' && Boolean(dishWith(terms[0], noun, table));
+  terms.length === 1 && entry.kind !== 'topping' && Boolean(dishWith([terms[0], noun], table));
 
 /** How many of the parts just before a dish belong to its name. */
 function fillingLength(before, dish, table, isPunctuated) {
@@ -77,9 +55,13 @@ function fillingLength(before, dish, table, isPunctuated) {
   if (last?.type === 'food' && last.entry.kind === 'other' && !last.isPlural && !saysWhatItIs(last))
     return 1;
   if (couldFlavour(last) && dish.misfit > LACKS_A_WORD && saysWhatItIs(dish)) return 1;
-  if (isOnlyItsFlavour(last, before.at(-2))) return 1;
+  if (isNextOnAList(last, dish)) return 0;
+  if (isOnlyItsFlavour(last, before.at(-2)) || namesItsKind(last, before.at(-2), dish)) return 1;
+  // "Ham and cheese empanada."
+  const isItsOtherFilling =
+    dish.hasFilling && dish.entry.kind === 'dish' && last?.terms[0] === 'and';
+  if (isItsOtherFilling && namesItsKind(before.at(-2), before.at(-3), dish)) return 2;
   if (isSeasoning(last, before.at(-2)) && /ingredient|other/.test(dish.entry.kind)) return 1;
-  if (last?.entry?.kind === 'dish' && noun === 'salsa') return 0;
   // A blueberry bagel is a kind of bagel, where a tuna bagel is a bagel and some tuna.
   if (CARRIERS.has(noun) && head.length === 1)
     return couldFlavour(last) && isBakedIn(last, noun, table) ? 1 : 0;
@@ -95,9 +77,9 @@ function fillingLength(before, dish, table, isPunctuated) {
   return last?.terms[0] === 'and' && isIngredient(before.at(-2)) && !isBeside ? 2 : 0;
 }
 
-/** The table's nearest dish with this main ingredient, such as chicken pie. */
-function dishWith(ingredient, noun, table) {
-  const words = asWords([ingredient, noun]);
+/** The table's nearest dish with all these words, such as chicken pie. */
+function dishWith(terms, table) {
+  const words = asWords(terms.filter(isContent));
   const [nearest] = entriesWithAll(table, words).sort(
     (a, b) => misfit(a, words) - misfit(b, words),
   );
@@ -108,9 +90,15 @@ function filled(dish, filling, table) {
   const [main] = filling;
   const noun = headOf(dish).at(-1);
   const isOpenToKinds = isDishWord(noun) && headOf(dish) === dish.terms;
+  const named = dishWith([...main.terms, ...dish.terms], table);
+  // A cinnamon rice cake is no cinnamon cake, nor a chicken Cobb salad a chicken salad.
+  const isPlainDish =
+    dish.terms.length === 1 || (FILLED_DISHES.has(noun) && (noun !== 'salad' || dish.hasFilling));
+  const nearest = isOpenToKinds && isPlainDish && dishWith([main.terms.at(-1), noun], table);
+  const entry = named && named.group === dish.entry.group ? named : nearest || dish.entry;
   return {
     ...dish,
-    entry: (isOpenToKinds && dishWith(main.terms.at(-1), noun, table)) || dish.entry,
+    entry: lighterThan(entry, main.variant, table) ?? entry,
     terms: [...filling, dish].flatMap(({ terms }) => terms),
     start: main.start,
     hasFilling: true,

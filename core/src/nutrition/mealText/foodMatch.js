@@ -31,7 +31,12 @@ const splitsAtPlural = (tokens, entry) =>
   tokens.some(({ isPlural, isMended, typed }, at) => {
     const next = tokens[at + 1]?.term;
     const isBeforeNoun = next && !isGrammar(next) && !isModifier(next);
-    return isPlural && !isMended && isBeforeNoun && !folded(entry.written.join()).includes(typed);
+    const goesOn = (name) =>
+      folded(name)
+        .split(typed)
+        .slice(1)
+        .some((rest) => /^\p{L}/u.test(rest));
+    return isPlural && !isMended && isBeforeNoun && !entry.written.some(goesOn);
   });
 
 function namedMatch(catalogue, terms, isList) {

@@ -1,9 +1,11 @@
 // Gives each food the describing words that did not fit into its name.
+import { termSet } from '../words.js';
 import { matchFood } from './foodMatch.js';
+import { lighterThan } from './lighter.js';
 import { isQualifier } from './tokens.js';
 
 const CLOSE_FIT = 0.5;
-const NAMES_TRIED = 2;
+const WAYS_TO_COOK = termSet('raw boiled steamed poached grilled baked roasted fried');
 const NAMES_NO_FOOD = /^(?:not?|something|anything|nothing|so|too|very)$/;
 const FOLLOWS_ITS_FOOD = /^(?:no|with|without)skin$/;
 
@@ -11,17 +13,23 @@ export const isModifying = (part) => part?.type === 'descriptor' || part?.type =
 
 /** "Boiled king prawns" are boiled prawns. A variant that the table lacks makes the food a guess. */
 function modified(food, { type, terms }, catalogues) {
-  const names = food.entry.own || food.isRefined ? [] : [food.terms, ...food.entry.names];
+  // Potstickers are fried dumplings, so steamed ones are found by leaving out the "fried".
+  const [name] = food.entry.names;
+  const otherwiseCooked = WAYS_TO_COOK.has(terms[0])
+    ? [name.filter((term) => !WAYS_TO_COOK.has(term))]
+    : [];
+  const names = food.entry.own || food.isRefined ? [] : [food.terms, name, ...otherwiseCooked];
   const match = names
-    .slice(0, NAMES_TRIED)
-    .map((name) =>
+    .map((words) =>
       matchFood(
-        [...terms, ...name].map((term) => ({ term })),
+        [...terms, ...words].map((term) => ({ term })),
         catalogues,
       ),
     )
     .find((found) => found?.misfit <= CLOSE_FIT);
   if (match) return { ...food, entry: match.entry, isRefined: match.entry !== food.entry };
+  const lighter = lighterThan(food.entry, terms[0], catalogues.at(-1));
+  if (lighter) return { ...food, entry: lighter, isRefined: true };
   return { ...food, isDoubtful: food.isDoubtful || type === 'variant' };
 }
 
@@ -54,6 +62,8 @@ export function withModifiers(parts, catalogues) {
       if (FOLLOWS_ITS_FOOD.test(merged.at(-1).lastWord)) break;
       const modifier = merged.pop();
       food = { ...modified(food, modifier, catalogues), start: modifier.start };
+      // In "light strawberry jam" the word is meant for the jam.
+      if (modifier.type === 'variant') [food.variant] = modifier.terms;
     }
     const verbAt = food.type === 'food' ? cookingVerbAt(merged) : -1;
     if (verbAt >= 0) food = modified(food, ...merged.splice(verbAt, 1), catalogues);

@@ -16,6 +16,8 @@ function combined(first, second) {
   return {
     ...main,
     size: main.size ?? aside.size,
+    // "A pouch of mini waffles" is no mini pouch.
+    sizesItsPieces: Boolean(first.unit && second.size && !first.size && !second.unit),
     unit: main.unit ?? (aside.count < 1 ? undefined : aside.unit),
   };
 }

@@ -104,7 +104,9 @@ function choicesFor(at, parts) {
     nearest >= 0 &&
     nearest === at - 1 &&
     parts[at].terms.length === 1 &&
-    (isCut(amount) || (amount.unit === 'cup' && parts[at + 1]?.type === 'amount')) &&
+    (isCut(amount) ||
+      (amount.size === 'thin' && parts[at].isPlural) ||
+      (amount.unit === 'cup' && parts[at + 1]?.type === 'amount')) &&
     !amount.leads;
   if (isItsCut) return [{ to: nearest, cost: 0 }];
   const after = parts.findIndex(({ type }, index) => index > at && type === 'food');

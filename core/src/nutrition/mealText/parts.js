@@ -2,18 +2,20 @@
 // and the cheapest wins: so "mac and cheese" is one food and "toast and cheese" two.
 import { isContent } from '../catalogue.js';
 import { NEGATIONS, TURNS } from '../lexicon/chatter.js';
-import { DESCRIPTORS, JOINERS, VARIANTS } from '../lexicon/foodWords.js';
+import { DESCRIPTORS, JOINERS, LIGHTER_ALIKE, VARIANTS } from '../lexicon/foodWords.js';
+import { ENERGY_UNITS } from '../lexicon/units.js';
 import { isFoodWord } from '../vocabulary.js';
 import { isWord } from '../words.js';
 import { readAmount } from './amounts.js';
+import { readEnergy } from './energy.js';
 import { matchFood } from './foodMatch.js';
 import { isGrammar, isModifier } from './tokens.js';
 
 const COSTS = { food: 1, amount: 0.6, descriptor: 0.55, variant: 0.95, unknown: 3 };
 const OTHER_COST = 0.05;
 const CUT_SHORT_COST = 0.1;
+const LIGHTENING_REBATE = -0.5;
 const LONGEST_NAME = 8;
-const ENERGY = /^(?:k?cal|calory|kj)$/;
 
 function typeOf(term) {
   if (/^[\n;+|•]$/.test(term)) return 'stop';
@@ -57,9 +59,10 @@ function foodsFrom(at, tokens, catalogues) {
 }
 
 function partsFrom(at, tokens, terms, catalogues) {
-  const amounts = amountsFrom(at, terms);
-  if (ENERGY.test(terms[amounts[0]?.next])) return [{ type: 'unknown', next: amounts[0].next + 1 }];
+  const energy = readEnergy(terms, at);
+  if (energy) return [{ type: 'energy', ...energy }];
 
+  const amounts = amountsFrom(at, terms).filter(({ next }) => !ENERGY_UNITS.has(terms[next]));
   const foods = foodsFrom(at, tokens, catalogues);
   // A name made of small words, "long black" or "greens", would otherwise be cheaper passed over.
   const opensSuchAName = foods.some(
@@ -70,7 +73,9 @@ function partsFrom(at, tokens, terms, catalogues) {
   );
   if (opensSuchAName && tokens[at].isPlural) return foods;
   if (amounts.length > 0 || opensSuchAName) return [...amounts, ...foods];
-  return [{ type: typeOf(terms[at]), next: at + 1 }, ...foods];
+  // The lighter version of a food is looked for later, so that word need not be forced into a name.
+  const cost = LIGHTER_ALIKE.has(terms[at]) || terms[at] === 'fat' ? LIGHTENING_REBATE : 0;
+  return [{ type: typeOf(terms[at]), next: at + 1, cost }, ...foods];
 }
 
 /** Each part has a `type`, its `terms`, and its `start` and `end` in the text. */

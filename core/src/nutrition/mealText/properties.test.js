@@ -64,7 +64,8 @@ test('an unknown word is reported and changes nothing else', () => {
 
 test('any text gives valid items or a named problem', () => {
   const words = `a an the of and with no on in each one half 2 0 1/0 ½ 1,5 1e2 x x2 g ml cup slices large
-    whole ( ) , : - . egg omelette pizza soup milk tea juice lemon red bowl constructor w/ % 🍕`;
+    whole ( ) , : - . egg omelette pizza soup milk tea juice lemon red bowl constructor w/ % 🍕
+    kcal 900 per light ham cheese peach`;
   const jumble = fc
     .array(fc.constantFrom(...words.split(/\s+/)), { maxLength: 14, size: 'max' })
     .map((some) => some.join(' '));

@@ -7,6 +7,7 @@ import { GUESS, itemOf } from '../items.js';
 import { capitalised, termSet } from '../words.js';
 import { isExact, isLoose, isNumbered, isStated } from './amounts.js';
 import { DOUBTFUL_MISFIT, settled } from './context.js';
+import { portionAtEnergy, withEnergies } from './energy.js';
 import { paired } from './paired.js';
 import { partsOf } from './parts.js';
 import { countedOnce } from './repeats.js';
@@ -28,14 +29,18 @@ function nameOf({ food, hasFilling, isMended }, typed) {
   return keepsHerWords ? capitalised(words) : food.name;
 }
 
-function itemFor(mention, { grams, isGuess }, text) {
+function itemFor(mention, { grams, isGuess, atHerEnergy }, text) {
   const typed = text.slice(mention.start, mention.end);
   const isLongShot = mention.isMended && typed.length <= LONGEST_DOUBTFUL_TYPO;
   const isSure =
-    !isGuess && !isLongShot && !mention.isDoubtful && mention.misfit <= DOUBTFUL_MISFIT;
+    (!isGuess || atHerEnergy) &&
+    !isLongShot &&
+    !mention.isDoubtful &&
+    mention.misfit <= DOUBTFUL_MISFIT;
   const confidence = isExact(mention.amount) ? CONFIDENCE.weighed : CONFIDENCE.counted;
   return {
     ...itemOf(mention.food, grams),
+    ...atHerEnergy,
     name: nameOf(mention, typed),
     confidence: isSure ? confidence : GUESS,
   };
@@ -43,7 +48,7 @@ function itemFor(mention, { grams, isGuess }, text) {
 
 /** A poor match with no amount, above all in running talk, is likelier an ordinary word. */
 function unlessFarFetched(part, at, parts) {
-  if (part.type !== 'food' || isStated(part.amount)) return part;
+  if (part.type !== 'food' || isStated(part.amount) || part.energy) return part;
   const before = parts[at - (part.amount ? 2 : 1)];
   const isInTalk = before?.type === 'chatter' && !BEFORE_A_FOOD.has(before.terms[0]);
   const isShaky = part.misfit > SHAKY_MISFIT || (part.isMended && part.terms.length === 1);
@@ -60,7 +65,7 @@ function unreadPhrases(parts, text) {
       type === 'amount' &&
       !isUsed &&
       (isNumbered(amount) || (isStated(amount) && !isLoose(amount) && terms.length > 1));
-    if (type !== 'unknown' && !isStrayAmount) return;
+    if (type !== 'unknown' && type !== 'energy' && !isStrayAmount) return;
     const last = spans.at(-1);
     const gap = last && parts.slice(last.at + 1, at);
     if (gap?.every((part) => part.terms[0] === 'of')) Object.assign(last, { at, end });
@@ -86,15 +91,21 @@ export function readMealText(text, { ownFoods = [], usualGrams = {} } = {}) {
   if (text.length > TEXT_LIMITS.mealText)
     throw new Problem('textTooLong', { max: TEXT_LIMITS.mealText });
 
-  const parts = paired(mealParts(text, ownFoods), text).map(unlessFarFetched);
+  const parts = withEnergies(paired(mealParts(text, ownFoods), text)).map(unlessFarFetched);
   const foods = countedOnce(parts);
   if (foods.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
-  const unread = unreadPhrases(parts, text);
+  const portions = foods.map((food, at) => {
+    const weight = weightOf(food, foods.slice(0, at), usualGrams);
+    return { ...weight, atHerEnergy: food.energy && portionAtEnergy(food, weight.grams) };
+  });
+  const heeded = foods.filter((_, at) => portions[at].atHerEnergy).map(({ energy }) => energy);
+  const unread = unreadPhrases(
+    parts.filter((part) => !heeded.includes(part)),
+    text,
+  );
   const isAllPassedOver = unread.length === 0 && !parts.some(({ entry }) => entry) && text.trim();
   return {
-    items: foods.map((food, at) =>
-      itemFor(food, weightOf(food, foods.slice(0, at), usualGrams), text),
-    ),
+    items: foods.map((food, at) => itemFor(food, portions[at], text)),
     unread: isAllPassedOver ? [text.trim()] : unread,
   };
 }

@@ -52,6 +52,7 @@ const MEALS = {
     '75g pasta (dry weight), bread, wholemeal, 2 slices': '75 Dry pasta; 72 Wholemeal bread',
     'chiken brest 130g n 80g brocolli': '130 Chicken breast; 80 Broccoli',
     '30g cheeze, 50g red peper, 80g brocc': '30 Cheese; 50 Red bell pepper; 80 Broccoli',
+    '60g cornd beef, 1 bagl': '60 Corned beef; 105 Bagel',
     'half an avo, 30g rocket': '75 Avocado; 30 Arugula',
     '10 chips and salsa': '30 Tortilla chips; 32 Salsa',
   },
@@ -82,6 +83,25 @@ const MEALS = {
     'my friend had fries and I had a burger': '145 Burger',
     'toast and a decaf': '25 Toast; 360 Decaf coffee',
   },
+  'one name made of two foods': {
+    'beef fried rice 300g, peach chobani 170g': '300 Beef fried rice; 170 Peach chobani',
+    'six whole grain cheddar crackers': '18 Whole grain cheddar crackers',
+    '10 g honey chobani': '10 Honey; 150 Chobani',
+    'string cheese pretzels': '21 String cheese; 28 Pretzels',
+    'omelette with ham and cheese, salad':
+      '150 Omelette with ham and cheese; 100 Side salad, no dressing',
+  },
+  'lighter versions': {
+    '100g low fat ice cream, 20g reduced fat cheddar':
+      '100 Light ice cream; 20 Cheddar cheese, reduced fat',
+    '10g light olive oil': '10 Olive oil',
+    '100g steamed potstickers': '100 Steamed dumplings',
+  },
+  'packets and pieces': {
+    '5 starburst, a cinnamon roll': '25 Starburst; 90 Cinnamon roll',
+    'a pouch of mini frozen waffles': '65 Frozen waffle',
+    '2 multigrain bagel thins': '92 Multigrain bagel',
+  },
   'real servings': {
     pho: '600 Pho',
     'tea with milk': '360 Tea; 30 Milk',
@@ -108,6 +128,35 @@ test('what was not understood is handed back as typed, with its amount', () => {
   assert.equal(summary(text), '25 Toast');
   assert.deepEqual(readMealText(text).unread, ['2 Blorps', '包子', '150 g xqzzy']);
   assert.deepEqual(readMealText(' \n'), { items: [], unread: [] });
+});
+
+test('an energy that she states stands', () => {
+  const energies = (text) =>
+    readMealText(text)
+      .items.map(({ name, kcal }) => `${kcal} ${name}`)
+      .join('; ');
+  for (const [text, expected] of Object.entries({
+    'protein bar 210 kcal': '210 Protein bar',
+    '2 protein bars, 210 cal each': '420 Protein bar',
+    'a 100 calorie pack of almonds and a latte (880 kJ)': '100 Almonds; 210 Latte',
+    'yogurt 150g 60 kcal per 100g': '90 Yogurt',
+    'pizza 1,200 kcal': '1200 Cheese pizza',
+    'toast with butter 200 calories': '200 Toast with butter',
+  })) {
+    assert.equal(energies(text), expected);
+    assert.deepEqual(readMealText(text).unread, []);
+  }
+});
+
+test('a stated energy leaves her weight alone, and the macros follow it', () => {
+  const [{ grams, proteinG, carbsG, fatG }] = readMealText('60 g protein bar 120 kcal').items;
+  assert.equal(grams, 60);
+  assert.ok(Math.abs(4 * (proteinG + carbsG) + 9 * fatG - 120) < 12);
+});
+
+test('an energy of no food, or one that cannot be true, is handed back', () => {
+  assert.deepEqual(readMealText('toast; 300 kcal').unread, ['300 kcal']);
+  assert.deepEqual(readMealText('10 g chocolate 500 kcal').unread, ['500 kcal']);
 });
 
 test('text with no food in it is handed back whole', () => {

@@ -54,6 +54,7 @@ const isOnlyItsBread = (food, later) =>
 function isHeading(food, following) {
   const [first, ...rest] = following;
   if (!first || isOnlyItsBread(first, rest)) return false;
+  if (food.amount?.unit === 'bowl' && first.lead.startsWith(':')) return isStated(first.amount);
   if (isStated(food.amount))
     return !food.amount.unit && /^[:(]/.test(first.lead) && isSpeltOut(food, following);
   if (first.lead === 'and')
@@ -142,7 +143,8 @@ function foodsWithLeads(parts) {
       const isPart = Boolean(before) && isPartOf(host, food, before);
       foods.push({ ...food, isPart, isAside: isPart && (before.isAside || ASIDE.test(food.lead)) });
     }
-    if (part.type !== 'amount') between = part.type === 'food' ? [] : [...between, ...part.terms];
+    if (part.type !== 'amount' && part.type !== 'energy')
+      between = part.type === 'food' ? [] : [...between, ...part.terms];
   }
   return foods;
 }
@@ -155,6 +157,7 @@ const isTakenBack = (food, next) =>
 /** The foods to log. */
 export const countedOnce = (parts) =>
   foodsWithLeads(parts).filter((food, at, foods) => {
+    if (food.energy) return true;
     if (isTakenBack(food, foods[at + 1]) || isHeading(food, foods.slice(at + 1))) return false;
     if (isOnlyItsBread(food, foods.slice(at + 1))) return false;
     return isStated(food.amount) || !(food.isPart || isSaidAgain(food, foods));

@@ -22,10 +22,14 @@ function isSplashOfMilk({ entry, amount }, before) {
 }
 
 /** With no amount said: a serving, or two of something small and plural, or of a sandwich's bread. */
-function guessedGrams({ food, isPlural, lead }) {
+function guessedGrams({ food, entry, isPlural, lead }) {
   const [{ label, grams }] = food.portions;
-  const isTwo = isPlural || (lead === 'on' && /\bbread$/i.test(food.name));
-  const isPair = isTwo && !/serving|order/.test(label) && 2 * grams <= HEAVIEST_PAIR_GRAMS;
+  const isTwo =
+    (isPlural && entry.group !== 'vegetable') || (lead === 'on' && /\bbread$/i.test(food.name));
+  const isPair =
+    isTwo &&
+    !/serving|order|pack|bag|box|pouch|\bbar\b/.test(label) &&
+    2 * grams <= HEAVIEST_PAIR_GRAMS;
   return Math.max(food.servingGrams, isPair ? 2 * grams : 0);
 }
 

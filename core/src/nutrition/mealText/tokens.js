@@ -19,12 +19,23 @@ const NOT_AMOUNTS = [
 const ABBREVIATION_DOT =
   /(?<=(?:\b|\d)(?:fl|oz|[Tt]bsp|tsp|lbs?|pcs|med|lg|sm|approx)|\d ?[cCtT])\.(?= ?[a-z\d])|(?<=\b[DdMmJj]r)\./g;
 
+// Each phrase gives way to a word, or to nothing, padded so that places in the text stay true.
+const REWORDINGS = [
+  [/\bno[ -](?:added[ -]sugar|sugar[ -]added)(?= (?!and|with)[a-z]{3})/gi, 'sugarfree'],
+  [
+    /\b(?<!pizza,? )(?:no|without(?: the)?) crusts?\b|\b(?:with the )?crusts? (?:cut off|off|removed)\b/gi,
+    'nocrust',
+  ],
+  ...[...NOT_AMOUNTS, ABBREVIATION_DOT, PLACES].map((pattern) => [pattern, '']),
+];
+
 const IMPLIED_NOUNS = [
   ['wine', 'glass bottle ml', 'red white'],
   ['icecream', 'scoop cone', 'vanilla chocolate strawberry pistachio'],
   ['milk', 'ml oz splash dash cup glass', 'nonfat semi whole oat almond soy 1% 2%'],
   ['bread', 'slice on', 'white brown wheat'],
   ['syrup', 'pump', 'vanilla caramel hazelnut'],
+  ['dressing', 'tablespoon packet nonfat light', 'italian french'],
   ['powder', 'scoop', 'protein'],
 ].map(([noun, units, kinds]) => ({ noun, units: termSet(units), kinds: termSet(kinds) }));
 
@@ -90,19 +101,36 @@ function setsOffAQualifier(at, tokens) {
   return length > 0 && /^(?:\P{L}|(?:weight|in|x)?$)/u.test(rest[length]);
 }
 
+const neighboursOf = (text, start, end) => ({
+  before: stemOf(
+    text
+      .slice(0, start)
+      .trimEnd()
+      .split(/[^a-z]/i)
+      .at(-1),
+  ),
+  after: stemOf(
+    text
+      .slice(end)
+      .trimStart()
+      .split(/[^a-z]/i)[0],
+  ),
+});
+
 export function mealTokens(text, catalogues) {
-  const blanked = [...NOT_AMOUNTS, ABBREVIATION_DOT, PLACES].reduce(
-    (rest, pattern) => rest.replace(pattern, (found) => ' '.repeat(found.length)),
+  const blanked = REWORDINGS.reduce(
+    (rest, [pattern, word]) => rest.replace(pattern, (found) => word.padEnd(found.length)),
     text,
   );
   const mend = menderFor(catalogues, { also: MENDABLE, never: SHORT_CHATTER });
   const mendedWords = new Map();
-  const mended = (word) => {
+  const mended = (word, start) => {
     const stem = stemOf(word);
     const isKnown = isGrammar(stem) || isModifier(stem) || isFoodWord(catalogues, stem);
     if (isKnown) return stem;
     const typed = folded(word);
-    if (!mendedWords.has(typed)) mendedWords.set(typed, mend(word));
+    if (!mendedWords.has(typed))
+      mendedWords.set(typed, mend(word, neighboursOf(blanked, start, start + word.length)));
     return mendedWords.get(typed) ?? stem;
   };
   return tokensOf(blanked, mended)

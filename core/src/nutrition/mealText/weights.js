@@ -1,7 +1,7 @@
 // Turns "2 large slices" of a food into grams.
 import { ML, SIZES, UNITS } from '../lexicon/units.js';
 import { stemOf, termSet, termsOf } from '../words.js';
-import { isCut } from './amounts.js';
+import { isCut, isNumbered } from './amounts.js';
 
 const DRINKS = new Set(['drink', 'brew', 'milk', 'alcohol']);
 // Counted by the slice or piece, yet "a pizza" and "half a baguette" speak of the whole.
@@ -12,6 +12,7 @@ const TIN_GRAMS = { dish: 420, ingredient: 240 };
 const HEAVIEST_CUT_GRAMS = 450;
 const HANDFUL = { richAboveKcal: 250, rich: 28, least: 20 };
 const FULLEST_BOWL_SERVINGS = 2;
+const MOST_PACKS = 2;
 const MOST_LIKELY_SERVINGS = 6;
 
 const labelTerms = new Map();
@@ -48,12 +49,13 @@ function sized(portions, size) {
   return match?.grams ?? usual.grams * (size?.factor ?? 1);
 }
 
-function gramsOfOne({ count = 1, size }, { food, terms, lastWord, isPlural, countsEggs }) {
+function gramsOfOne(amount, { food, terms, lastWord, isPlural, countsEggs }) {
+  const { count = 1, size } = amount;
   const [counted] = food.portions;
   const { labels = [], factor = 1 } = SIZES.get(size) ?? {};
 
   // "A three egg omelette" counts eggs.
-  const byEgg = countsEggs || (count > 1 && terms[0] === 'egg') ? ['egg'] : [];
+  const byEgg = countsEggs || (isNumbered(amount) && terms[0] === 'egg') ? ['egg'] : [];
   const noun = terms[0] === 'pizza' ? 'pizza' : terms.at(-1);
   const isWhole = WHOLES.has(noun) || (noun === 'chicken' && count < 1);
   const asWhole = isWhole && count <= (isPlural ? 2 : 1) ? [noun] : [];
@@ -61,7 +63,8 @@ function gramsOfOne({ count = 1, size }, { food, terms, lastWord, isPlural, coun
     (portion) => !says(portion, 'piece') && !says(portion, 'fish'),
   );
   const named = labelled(uncut, [...byEgg, ...asWhole, ...(count < 1 ? ['whole'] : [])]);
-  if (named.length > 0) return sized(named, SIZES.get(size));
+  // A cinnamon roll's only portion called a roll is the mini one.
+  if (named.some((portion) => !says(portion, 'mini'))) return sized(named, SIZES.get(size));
 
   const sameCut = food.portions.filter(
     (portion) => says(portion, 'slice') === says(counted, 'slice'),
@@ -72,8 +75,13 @@ function gramsOfOne({ count = 1, size }, { food, terms, lastWord, isPlural, coun
   // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
   const isMorsel = counted.grams < food.servingGrams / (isPlural ? 3 : 100);
   if (count <= 1 && isMorsel) return food.servingGrams * factor;
+  // "5 Starburst" are not five packs.
+  const [sweet] =
+    count > MOST_PACKS && says(counted, 'pack') ? labelled(food.portions, ['piece', 'mini']) : [];
+  if (sweet) return sweet.grams;
+  const endings = [`1 ${stemOf(lastWord)}`, `1 ${terms.at(-2)} ${terms.at(-1)}`];
   const namesake = food.portions.find(
-    ({ label, grams }) => label === `1 ${stemOf(lastWord)}` && grams <= 2 * counted.grams,
+    ({ label, grams }) => endings.includes(label) && grams <= 2 * counted.grams,
   );
   return (namesake || counted).grams * factor;
 }
@@ -97,15 +105,15 @@ function gramsOfMeasure(name, { food, entry }) {
 
 function gramsOfUnit(amount, mention) {
   const name = amount.unit === 'oz' && DRINKS.has(mention.entry.kind) ? 'floz' : amount.unit;
-  const { exact, servings, labels = [] } = UNITS.get(name);
-  const size = SIZES.get(amount.size);
+  const { exact, ml, servings, labels = [] } = UNITS.get(name);
+  const size = amount.sizesItsPieces && (servings || ml) ? undefined : SIZES.get(amount.size);
   // A "square" among cornbread's portions is the whole tin.
   const portions = mention.food.portions.filter(
     ({ grams }) => !isCut(amount) || servings || grams < HEAVIEST_CUT_GRAMS,
   );
   const own = exact ? [] : labelled(portions, [name, ...labels]);
   const [miniPack] =
-    /mini|funsize/.test(amount.size) && servings
+    /mini|funsize/.test(amount.size) && servings && !amount.sizesItsPieces
       ? labelled(mention.food.portions, ['funsize', 'mini'])
       : [];
   if (miniPack) return miniPack.grams;
