@@ -34,7 +34,7 @@ const SWEET_THINGS = `chocolate caramel toffee honey maple cinnamon mint matcha 
 export const FLAVOURS_BY_GROUP = new Map(
   [
     ['yogurt cereal sweet shake', `${FRUITS} ${SWEET_THINGS}`],
-    ['drink', `${FRUITS} hazelnut caramel`],
+    ['drink', `${FRUITS} hazelnut caramel soy almond`],
     ['snack', `${SWEET_THINGS} cheese cheddar sour onion vinegar ranch barbecue chili jalapeno`],
     ['cured', 'chicken turkey beef pork honey maple'],
   ].flatMap(([groups, flavours]) => groups.split(' ').map((group) => [group, termSet(flavours)])),
@@ -53,6 +53,7 @@ export const ASSEMBLED = termSet('smoothie shake bowl poke stirfry parfait');
 export const BUILT_FROM = [
   ['oatmeal overnight', 'oats'],
   [`${SANDWICHES} wrap taco burrito fajita quesadilla`, BREADS],
+  ['toast', 'bread sourdough'],
   ['burger hamburger cheeseburger', 'patty'],
   ['shake smoothie', 'whey protein powder milk'],
   ['latte cappuccino flat', 'espresso milk'],

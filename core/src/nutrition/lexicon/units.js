@@ -21,6 +21,7 @@ export const LOOSE_COUNTS = byTerm({ couple: 2, pair: 2, few: 3, several: 4 });
 export const SIZES = byTerm({
   mini: { labels: ['mini', 'small'], factor: 0.4 },
   funsize: { labels: ['funsize', 'mini', 'small'], factor: 0.4 },
+  silverdollar: { labels: ['silverdollar', 'mini'], factor: 0.4 },
   tiny: { labels: ['tiny', 'mini', 'small'], factor: 0.5 },
   small: { labels: ['small'], factor: 0.75 },
   little: { labels: ['small'], factor: 0.6 },
@@ -102,6 +103,7 @@ export const UNITS = byTerm({
   squeeze: { grams: 8, loose: true },
   squirt: { grams: 10, loose: true },
   smear: { grams: 7, loose: true },
+  layer: { servings: 1, loose: true },
   scrape: { grams: 4, loose: true },
   sprinkle: { grams: 4, loose: true },
   dash: { servings: 0.1, loose: true },

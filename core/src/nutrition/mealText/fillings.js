@@ -51,6 +51,9 @@ function fillingLength(before, dish, table, isPunctuated) {
     )
   )
     return 1;
+  // "Barbecue chicken" and "drumstick" overlap in the name "chicken drumstick".
+  const overlap = `${last?.terms.at(-1)},${dish.terms}`;
+  if (couldFlavour(last) && dish.entry.names.some((name) => name.join() === overlap)) return 1;
   if (TIES_A_FILLING.has(last?.terms.join())) return couldFlavour(before.at(-2)) ? 2 : 0;
   if (last?.type === 'food' && last.entry.kind === 'other' && !last.isPlural && !saysWhatItIs(last))
     return 1;

@@ -27,6 +27,7 @@ const MOST_UNLIKELY = 0.8;
 const PLATEFUL_GRAMS = { least: 170, surely: 280 };
 const FOREIGN_UNIT = 0.3;
 const MOST_SERVINGS_ADDED = 6;
+const MOST_SERVINGS_IN_A_CUP = 2.4;
 const MOST_FAT_ADDED_GRAMS = 50;
 
 const across = (between, costs) =>
@@ -86,7 +87,13 @@ function weighedBefore(at, parts) {
     link[0].terms[0] !== 'and' &&
     Boolean(amount.unit) &&
     weigh(amount, parts[host]).grams >= (isSetOff ? PLATEFUL_GRAMS.least : PLATEFUL_GRAMS.surely);
-  return isTooMuch || isAPlateful ? host : nearest;
+  // "Beans with bacon - 1/2 cup."
+  const isMoreLikeTheHost =
+    link[0].terms[0] === 'with' &&
+    /pause|mark/.test(parts[nearest + 1].type) &&
+    amount.unit === 'cup' &&
+    grams > MOST_SERVINGS_IN_A_CUP * food.servingGrams;
+  return isTooMuch || isAPlateful || isMoreLikeTheHost ? host : nearest;
 }
 
 function leftOverCost(amount, following) {

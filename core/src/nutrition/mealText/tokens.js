@@ -32,7 +32,7 @@ const REWORDINGS = [
 const IMPLIED_NOUNS = [
   ['wine', 'glass bottle ml', 'red white'],
   ['icecream', 'scoop cone', 'vanilla chocolate strawberry pistachio'],
-  ['milk', 'ml oz splash dash cup glass', 'nonfat semi whole oat almond soy 1% 2%'],
+  ['milk', 'ml oz splash dash cup glass lactosefree', 'nonfat semi whole oat almond soy 1% 2%'],
   ['bread', 'slice on', 'white brown wheat'],
   ['syrup', 'pump', 'vanilla caramel hazelnut'],
   ['dressing', 'tablespoon packet nonfat light', 'italian french'],

@@ -55,7 +55,8 @@ function gramsOfOne(amount, { food, terms, lastWord, isPlural, countsEggs }) {
   const { labels = [], factor = 1 } = SIZES.get(size) ?? {};
 
   // "A three egg omelette" counts eggs.
-  const byEgg = countsEggs || (isNumbered(amount) && terms[0] === 'egg') ? ['egg'] : [];
+  const byEgg =
+    countsEggs || (isNumbered(amount) && terms.slice(0, 2).includes('egg')) ? ['egg'] : [];
   const noun = terms[0] === 'pizza' ? 'pizza' : terms.at(-1);
   const isWhole = WHOLES.has(noun) || (noun === 'chicken' && count < 1);
   const asWhole = isWhole && count <= (isPlural ? 2 : 1) ? [noun] : [];
@@ -119,7 +120,10 @@ function gramsOfUnit(amount, mention) {
   if (miniPack) return miniPack.grams;
   // Snacks come in bags of three sizes, and the one without a word for it is the small one.
   if (!size && own.length > 1 && says(own[0], 'bag')) return sized(own, SIZES.get('small'));
-  return own.length > 0 ? sized(own, size) : gramsOfMeasure(name, mention) * (size?.factor ?? 1);
+  if (own.length > 0) return sized(own, size);
+  // "A king size bar" of something whose portions go only by their sizes.
+  const [ofThatSize] = name === 'bar' ? labelled(portions, size?.labels ?? []) : [];
+  return ofThatSize?.grams ?? gramsOfMeasure(name, mention) * (size?.factor ?? 1);
 }
 
 /** Whether the food is ever had in this unit: bread comes in slices, and soup does not. */
