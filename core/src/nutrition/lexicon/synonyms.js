@@ -41,7 +41,7 @@ export const SYNONYMS = `
   black: blk | egg: egs | piece: pc, pcs, pce, ct | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
   lactosefree: lactose free | english: eng | broccoli: broc | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton
   lowsalt: low sodium, reduced sodium, lower sodium, low salt, reduced salt | unsweetened: unsweet
-  wonton: won ton | pierogi: perogy, pierogy, perogi | jr: junior | the: teh
+  wonton: won ton | pierogi: perogy, pierogy, perogi | jr: junior | the: teh | smear: thin layer
   crustless: nocrust | cake: sheet cake | protein: high protein | potpie: pot pie | thinmint: thin mint
   cheesesteak: cheese steak | grassfed: grass fed | tub: dipping cup, snack cup | bologna: baloney | california: cali
   frappuccino: frap, frapp | caesar: ceaser, ceasar | slice: sl, slc | mountain: mtn | sweet: sw, swt

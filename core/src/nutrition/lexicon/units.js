@@ -103,7 +103,6 @@ export const UNITS = byTerm({
   squeeze: { grams: 8, loose: true },
   squirt: { grams: 10, loose: true },
   smear: { grams: 7, loose: true },
-  layer: { servings: 1, loose: true },
   scrape: { grams: 4, loose: true },
   sprinkle: { grams: 4, loose: true },
   dash: { servings: 0.1, loose: true },

@@ -7,6 +7,7 @@ import { isGrammar, isModifier } from './tokens.js';
 
 const PER_STEP_FROM_HER_WORD = 0.3;
 const WORD_OF_ANOTHER_FOOD = 1.2;
+const UNLIKE_ITS_MAIN_NAME = 0.5;
 const NEEDLESS_DETAIL = 0.1;
 const WORST_STAND_IN = 2.2;
 
@@ -27,6 +28,7 @@ function difference(entry, other, table) {
     );
   return (
     fewest(entry, other) +
+    UNLIKE_ITS_MAIN_NAME * foreignTo(other, entry.names[0]).length +
     WORD_OF_ANOTHER_FOOD * fewest(other, entry) +
     NEEDLESS_DETAIL * other.names[0].filter(isModifier).length
   );
@@ -43,6 +45,7 @@ export function lighterThan(entry, word, table) {
     for (const row of table.rowsWith(alike)) {
       const other = table.entryAt(row);
       if (other.group !== entry.group || !other.names.flat().includes(alike)) continue;
+      if (isCookedInWater && !other.names[0].includes('fresh')) continue;
       const terms = other.names.flat().filter((term) => table.rowsWith(term).has(entry.row));
       // Light olive oil is no "reduced fat mayonnaise with olive oil".
       if (!saysWhatItIs({ entry: other, terms })) continue;

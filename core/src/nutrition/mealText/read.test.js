@@ -94,6 +94,7 @@ const MEALS = {
   'lighter versions': {
     '100g low fat ice cream, 20g reduced fat cheddar':
       '100 Light ice cream; 20 Cheddar cheese, reduced fat',
+    '100g steamed courgette': '100 Cooked zucchini, fresh, no added fat',
     '10g light olive oil': '10 Olive oil',
     '100g steamed potstickers': '100 Steamed dumplings',
   },
