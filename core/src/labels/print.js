@@ -12,6 +12,7 @@ import { listed, markZones } from './zones.js';
 const MOST_STRANGE_SHARE = 0.07;
 const LONGER_THAN_A_TITLE = 60;
 const JOBS_WITH_FLAGS = ['colour', 'sweetener', 'preservative', 'antioxidant', 'flour treatment'];
+const LETTERS_FOR_FIGURES = /^(?:e|ins)?(?=.*\d)(?!\d{3})[\dolisb]{3}/;
 const HEADING_IN_LETTERS = 40;
 const WEIGHT_WITH_NO_COMMA = 0.25;
 
@@ -64,12 +65,17 @@ function hasAGarbledAdditive(tokens, mentions) {
     /^(?:e|ins)\d/.test(tokens[at].stem) ||
     (['open', 'colon'].includes(tokens[at - 1]?.mark) &&
       JOBS_WITH_FLAGS.includes(jobAt(tokens, at - 2)));
-  return tokens.some(
-    ({ kind, zone }, at) =>
-      zone === 'list' &&
-      ['number', 'unknown'].includes(kind) &&
-      isAnnounced(at) &&
-      !mentions.some(({ from, to }) => from <= at && at <= to),
+  const isGuessed = ({ substance, to }) =>
+    JOBS_WITH_FLAGS.includes(substance.job) && LETTERS_FOR_FIGURES.test(tokens[to].stem);
+  return (
+    mentions.some(isGuessed) ||
+    tokens.some(
+      ({ kind, zone }, at) =>
+        zone === 'list' &&
+        ['number', 'unknown'].includes(kind) &&
+        isAnnounced(at) &&
+        !mentions.some(({ from, to }) => from <= at && at <= to),
+    )
   );
 }
 

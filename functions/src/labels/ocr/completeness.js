@@ -1,7 +1,8 @@
 import { restoreSpaces } from '@demilune/core/labels';
-import { median } from './ribbons.js';
+import { median } from './statistics.js';
 
 const LEAST_CONFIDENCE = 0.8;
+const LEAST_WORD_CONFIDENCE = 0.4;
 const FEWEST_LETTERS_IN_A_ROW = 22;
 
 const densityOf = ({ text, width, height }) => (text.length * height) / width;
@@ -13,11 +14,14 @@ function runsOffTheEdge({ rows }, { width }) {
   );
 }
 
-/** A list has ended if legible print of another kind follows, or a full stop, or empty space. */
+/**
+ * A list has ended if legible print of another kind follows, or empty space. A full stop alone is
+ * no proof, since commas are often read as one.
+ */
 function lacksAnEnd({ rows, nextRow, hasEnd }, { height }) {
   const last = rows.at(-1);
   if (nextRow?.step < 2 * last.height) return !hasEnd || nextRow.confidence < LEAST_CONFIDENCE;
-  return !hasEnd && pointsOf(last).some(({ y }) => y + 2 * last.height > height);
+  return pointsOf(last).some(({ y }) => y + 2 * last.height > height);
 }
 
 function skipsARow({ rows }) {
@@ -29,7 +33,7 @@ function skipsARow({ rows }) {
 /** Glare or a thumb leaves a gap in a row, or cuts one so short that the next word would have fitted. */
 function hasAHole({ rows }) {
   const hasAGap = ({ lines, height }) =>
-    lines.slice(1).some(({ left }, at) => left - lines[at].right > 1.5 * height);
+    lines.slice(1).some(({ left }, at) => left - lines[at].right > 1.2 * height);
   function endsEarly({ text, width }, at) {
     const fullWidth = Math.max(...rows.slice(Math.max(0, at - 2), at + 3).map((row) => row.width));
     const lettersToSpare = ((fullWidth - width) * text.length) / width;
@@ -44,6 +48,9 @@ function isTooNarrow({ rows }) {
   return rows.length > 2 && rows.every(({ text }) => text.length < FEWEST_LETTERS_IN_A_ROW);
 }
 
+/** One smudged word can be spelt as another, in a row that is plain on the whole. */
+const isSmudged = ({ lines }) => lines.some(({ weakest }) => weakest < LEAST_WORD_CONFIDENCE);
+
 function isBlurred({ rows }) {
   const usual = median(rows.map(densityOf));
   return rows.some((row) => row.confidence < LEAST_CONFIDENCE || densityOf(row) < 0.6 * usual);
@@ -55,6 +62,6 @@ export const isComplete = (list, size) =>
   !list.breaksOff &&
   !list.mayHideAName &&
   !list.mayMisplaceASugar &&
-  ![runsOffTheEdge, lacksAnEnd, skipsARow, hasAHole, isTooNarrow, isBlurred].some((isSo) =>
-    isSo(list, size),
+  ![runsOffTheEdge, lacksAnEnd, skipsARow, hasAHole, isTooNarrow, isSmudged, isBlurred].some(
+    (isSo) => isSo(list, size),
   );

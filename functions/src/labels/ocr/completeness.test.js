@@ -9,6 +9,7 @@ const column = (texts, left = 50) =>
   texts.map((text, row) => ({
     text,
     confidence: 0.99,
+    weakest: 0.9,
     height: 20,
     path: [left, left + 10 * text.length].map((x) => ({ x, y: 100 + 26 * row })),
   }));
@@ -24,6 +25,10 @@ test('keeps a nutrition panel out of the list beside it', () => {
   const list = listIn([...panel, ...column(TURKEY, 300)]);
   assert.equal(list.text, TURKEY.join(' '));
   assert.ok(isComplete(list, PHOTO));
+});
+
+test('takes no full stop at the foot of the photo for the end of a list', () => {
+  assert.equal(isComplete(listIn(column(TURKEY)), { ...PHOTO, height: 170 }), false);
 });
 
 const DOUBTFUL = {
@@ -50,6 +55,8 @@ const DOUBTFUL = {
     'Ingredients: Rolled oats, br',
     'almonds, sunflower oil, salt.',
   ]),
+  'has a letter in the number of a colour': column(['Ingredients: Water, colour (caramel 15I).']),
+  'has a smudged word': column(TURKEY).map((line) => ({ ...line, weakest: 0.2 })),
   'goes on in a second column': [
     ...column(['Ingredients: Oats, almonds, barley.']),
     ...column(['Coating: cocoa, aspartame.'], 600),

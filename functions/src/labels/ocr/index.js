@@ -1,10 +1,11 @@
 import { isComplete } from './completeness.js';
 import { detect } from './detect.js';
-import { covers, evidenceIn, legibilityOfLines, mergeLines, sum } from './layout.js';
+import { covers, evidenceIn, legibilityOfLines, mergeLines } from './layout.js';
 import { listIn } from './list.js';
 import { areaAround, decode, turn, wholeOf } from './pictures.js';
 import { recognise } from './recognise.js';
-import { angleOf, lengthOf, median } from './ribbons.js';
+import { angleOf, lengthOf } from './ribbons.js';
+import { median, sum } from './statistics.js';
 
 const USUAL_TIME_MS = 16_000;
 

@@ -1,15 +1,14 @@
 // A line is a ribbon with the `text` read on it. Lines side by side make a row, and rows a column.
 import { legibilityOf, listLikenessOf } from '@demilune/core/labels';
-import { angleOf, lengthOf, median, rotated, yAt } from './ribbons.js';
+import { angleOf, lengthOf, rotated, yAt } from './ribbons.js';
+import { median, sum } from './statistics.js';
 
 // In heights of the print.
 const SAME_ROW = 0.5;
 const NEXT_ROW = 2.2;
-const WORD_GAP = 1;
+const WORD_GAP = 0.6;
 // A line above a list and this much wider, such as the product's name, spans other columns too.
 const BANNER_WIDTH = 1.3;
-
-export const sum = (items, of) => items.reduce((total, item) => total + of(item), 0);
 
 export const legibilityOfLines = (lines) => sum(lines, ({ text }) => legibilityOf(text));
 

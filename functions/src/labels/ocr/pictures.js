@@ -1,6 +1,6 @@
 import { Problem } from '@demilune/core/problems';
 import sharp from 'sharp';
-import { median } from './ribbons.js';
+import { median } from './statistics.js';
 
 const LONGEST_SIDE = 2000;
 const MOST_PIXELS = 25e6;

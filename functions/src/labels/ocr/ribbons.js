@@ -1,14 +1,12 @@
 // A ribbon is where a line of print runs: a `path` of points along its middle, and its `height`.
 // It bends with the print, as on a can or a crumpled bag.
+import { mean } from './statistics.js';
 
 // The detector marks only the core of a line, about this many times thinner than the line.
 const HEIGHT_IN_CORES = 2.6;
 const OVERHANG_IN_CORES = 1.5;
 const STEP_IN_CORES = 6;
 
-export const median = (values) => [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
-
-const mean = (points, of) => points.reduce((sum, point) => sum + of(point), 0) / points.length;
 const centreOf = (points) => ({ x: mean(points, ({ x }) => x), y: mean(points, ({ y }) => y) });
 
 export const lengthOf = ({ path }) =>

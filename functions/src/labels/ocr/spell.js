@@ -1,4 +1,5 @@
 import { letterTree } from '@demilune/core/labels';
+import { mean } from './statistics.js';
 
 // In the units of a letter's log likelihood. They settle what the print leaves in doubt, and are
 // too small to overrule a letter that is plainly there.
@@ -11,6 +12,7 @@ const COST = {
   mark: -0.7,
   doubledMark: 1.5,
 };
+const SHORT_WORD = 4;
 const MOST_BEHIND = 14;
 const MOST_DRAFTS = 60;
 
@@ -35,7 +37,7 @@ function movesFrom({ node, text }, character) {
   ].filter(([next]) => next);
 }
 
-/** A draft's `peak` is how plainly its last letter was seen, and its `evidence` sums the others'. */
+/** A draft's `peak` is how plainly its last letter was seen. */
 function advance(drafts, guesses) {
   const byNode = new Map();
   function offer(draft) {
@@ -53,9 +55,9 @@ function advance(drafts, guesses) {
       if (last === '' || last === draft.last)
         offer({ ...draft, cost, last, peak: Math.max(draft.peak, peak) });
       else {
-        const [text, evidence] = [draft.text + character, draft.evidence + draft.peak];
+        const text = draft.text + character;
         for (const [node, extra] of movesFrom(draft, last))
-          offer({ text, evidence, peak, node, cost: cost + extra, last });
+          offer({ text, before: draft, peak, node, cost: cost + extra, last });
       }
     }
   }
@@ -70,14 +72,21 @@ function advance(drafts, guesses) {
 
 /**
  * The likeliest text, given the `{ character, likelihood }` guesses at each step along a line and
- * the words that labels use. Its `confidence` comes from the print alone.
+ * the words that labels use. Its `confidence` comes from the print alone, as does that of its
+ * `weakest` few letters.
  */
 export function spell(steps) {
   const root = letterTree();
-  const drafts = steps.reduce(advance, [
-    { text: '', evidence: 0, peak: 0, node: root, cost: 0, last: '' },
-  ]);
-  const { text, evidence, peak } =
-    drafts.find(({ node }) => node === root || node.word) ?? drafts[0];
-  return { text: text.trim(), confidence: (evidence + peak) / (text.match(/\w/g)?.length ?? 1) };
+  const drafts = steps.reduce(advance, [{ text: '', peak: 0, node: root, cost: 0, last: '' }]);
+  const best = drafts.find(({ node }) => node === root || node.word) ?? drafts[0];
+  const peaks = [];
+  for (let draft = best; draft; draft = draft.before) if (draft.peak > 0) peaks.push(draft.peak);
+  const stretches = peaks
+    .slice(SHORT_WORD - 1)
+    .map((_, at) => mean(peaks.slice(at, at + SHORT_WORD)));
+  return {
+    text: best.text.trim(),
+    confidence: mean(peaks),
+    weakest: Math.min(mean(peaks), ...stretches),
+  };
 }

@@ -26,5 +26,9 @@ test('lets the print decide between near twins', () => {
 });
 
 test('keeps a word that it does not know', () => {
-  assert.deepEqual(spell(plainly('Fizzwick E102')), { text: 'Fizzwick E102', confidence: 1 });
+  assert.deepEqual(spell(plainly('Fizzwick E102')), {
+    text: 'Fizzwick E102',
+    confidence: 1,
+    weakest: 1,
+  });
 });
