@@ -20,7 +20,6 @@ const SHIPPED_UNCOMPILED = [
 const babelFor = (platform) => [
   'babel-jest',
   {
-    presets: ['expo/internal/babel-preset'],
     caller: { name: 'metro', bundler: 'metro', platform },
   },
 ];
@@ -41,6 +40,7 @@ const phone = (platform, testMatch) => ({
 // Every test runs as on iOS. Those of whole flows run as on Android too.
 export default {
   testTimeout: 180_000,
+  maxWorkers: 2,
   projects: [
     phone('ios', ['**/*.test.js', '!**/*.android.test.js']),
     phone('android', ['**/*.flow.test.js', '**/*.android.test.js']),

@@ -1,0 +1,1 @@
+module.exports = require('@demilune/app/babel.config.cjs');
