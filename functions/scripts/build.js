@@ -21,9 +21,7 @@ const signIn = configuredSignIn(parseEnv(dotEnv));
 if (!model.isSet) console.warn('AI_BASE_URL is not in functions/.env: meal photos will be off.');
 if (!signIn.methods.email) console.warn('MAIL_FROM is not in functions/.env: codes will be off.');
 
-const [root, lock, own] = await Promise.all(
-  ['../package.json', '../package-lock.json', 'package.json'].map(readJson),
-);
+const [lock, own] = await Promise.all(['../package-lock.json', 'package.json'].map(readJson));
 const external = Object.keys(own.dependencies).filter((name) => name !== '@demilune/core');
 const versionOf = (name) =>
   (lock.packages[`functions/node_modules/${name}`] ?? lock.packages[`node_modules/${name}`])
@@ -49,9 +47,6 @@ const manifest = {
   main: 'index.js',
   engines: { node: NODE_RUNTIME },
   dependencies: Object.fromEntries(external.map((name) => [name, versionOf(name)])),
-  overrides: Object.fromEntries(
-    external.filter((name) => name in root.overrides).map((name) => [name, `$${name}`]),
-  ),
 };
 await writeFile('dist/package.json', JSON.stringify(manifest, null, 2));
 // `npm install` prunes this to what the functions need, and keeps indirect dependencies as tested.
