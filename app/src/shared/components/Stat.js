@@ -6,10 +6,11 @@ export function Figure({ value, unit, variant = 'display', ...props }) {
   return (
     <Text variant={variant} {...props}>
       {value}
+      {unit ? ' ' : null}
       {unit ? (
         // A nested line height would replace the figure's own on Android.
         <Text variant="small" color="secondary" mostGrowth={1.3} style={{ lineHeight: undefined }}>
-          {`  ${unit}`}
+          {unit}
         </Text>
       ) : null}
     </Text>
