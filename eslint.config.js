@@ -18,6 +18,35 @@ const LAYERS = [
 
 const costlyRoot = (name) => ({ name, message: 'Import the one part: the root slows start-up.' });
 
+// Node and Chromium have these, so no test would notice. Read from the source of Hermes 250829098.
+const NOT_IN_HERMES = {
+  methods: 'toSorted|getOrInsert|getOrInsertComputed|toBase64|toHex|transferToFixedLength',
+  iteratorHelpers: 'drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray',
+  statics: {
+    Array: 'fromAsync',
+    Intl: '(?!Collator|DateTimeFormat|NumberFormat|getCanonicalLocales).+',
+    JSON: 'rawJSON|isRawJSON',
+    Map: 'groupBy',
+    Math: 'f16round|sumPrecise',
+    Object: 'groupBy',
+    RegExp: 'escape',
+    Uint8Array: 'fromBase64|fromHex',
+  },
+  globals: ['Buffer', 'crypto', 'FinalizationRegistry', 'Float16Array', 'Iterator', 'WebAssembly'],
+};
+const SYNTAX_NOT_IN_HERMES = [
+  `MemberExpression[property.name=/^(${NOT_IN_HERMES.methods})$/]`,
+  ...Object.entries(NOT_IN_HERMES.statics).map(
+    ([object, names]) => `MemberExpression[object.name=${object}][property.name=/^(${names})$/]`,
+  ),
+  // Only a helper called straight on an iterator can be told from an array's method.
+  `MemberExpression[property.name=/^(${NOT_IN_HERMES.iteratorHelpers})$/] > CallExpression.object` +
+    '[callee.property.name=/^(entries|keys|matchAll|values)$/][callee.object.name!=Object]',
+  'Literal[regex.flags=/v/]',
+  'Literal[regex.pattern=/\\(\\?[ims-]+:/]',
+];
+const ON_NO_PHONE = 'Hermes, which runs the app on a phone, lacks this.';
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.build', 'dev/.data', '**/*.generated.js']),
   js.configs.recommended,
@@ -57,6 +86,20 @@ export default defineConfig([
         'error',
         { object: 'Date', property: 'now', message: 'Core is handed the time.' },
         { object: 'Math', property: 'random', message: 'Core gives the same answer every time.' },
+      ],
+    },
+  },
+  {
+    files: ['app/index.js', 'app/src/**', 'core/src/**'],
+    ignores: [...TESTS, '**/*.web.js', '**/picker/render.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_IN_HERMES.globals.map((name) => ({ name, message: ON_NO_PHONE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...SYNTAX_NOT_IN_HERMES.map((selector) => ({ selector, message: ON_NO_PHONE })),
       ],
     },
   },
