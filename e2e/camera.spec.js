@@ -37,9 +37,17 @@ test.beforeEach(({ page }) => page.route('**/analyzeLabel', () => {}));
 
 test('check 10: with the camera denied, Meal camera explains and offers the library', async ({
   app,
+  page,
 }) => {
+  await page.addInitScript(() => {
+    const { promise, reject } = Promise.withResolvers();
+    navigator.mediaDevices.getUserMedia = () => promise;
+    globalThis.refuseCamera = () => reject(new DOMException('Denied', 'NotAllowedError'));
+  });
   await app.signIn({ profile });
   await app.quickAdd('Meal camera');
+  await expect(app.button('Photo library')).toBeDisabled();
+  await page.evaluate(() => globalThis.refuseCamera());
   await expect(app.text('It uses the camera to photograph your meal')).toBeVisible();
   await expect(app.button('Take photo')).toBeHidden();
 

@@ -51,6 +51,8 @@ export function PhotoCapture({
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState(null);
   const noCamera = camera.denied || camera.broken;
+  // A refusal replaces the controls, and a press that had begun on one of them would be lost.
+  const undecided = gate.passed === null || camera.asking;
 
   async function capture(source) {
     setProblem(null);
@@ -74,7 +76,7 @@ export function PhotoCapture({
       {!noCamera && (
         <CameraControls
           camera={camera}
-          busy={busy}
+          busy={busy || undecided}
           onShoot={() => capture(camera.shoot)}
           onPick={pick}
         />

@@ -5,11 +5,12 @@ import { askToUseAi } from '../../membership';
 
 /**
  * Settles consent and her allowance as the camera opens, so that she never frames a photo that
- * cannot be read. `pass()` checks again, and resolves with whether she may go on.
+ * cannot be read. `passed` is null until then. `pass()` checks again, and resolves with whether she
+ * may go on.
  */
 export function useAiGate({ purpose, onManual }) {
   const navigation = useNavigation();
-  const [passed, setPassed] = useState(false);
+  const [passed, setPassed] = useState(null);
 
   async function pass() {
     const answer = await askToUseAi({ purpose });
@@ -20,7 +21,10 @@ export function useAiGate({ purpose, onManual }) {
 
   const passOnOpening = useEffectEvent(pass);
   useEffect(() => {
-    passOnOpening().then(setPassed, showProblem);
+    passOnOpening().then(setPassed, (problem) => {
+      showProblem(problem);
+      setPassed(false);
+    });
   }, []);
 
   return {

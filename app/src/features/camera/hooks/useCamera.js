@@ -23,7 +23,7 @@ export function useCamera(wanted) {
 
   useEffect(() => {
     if (!wanted) return undefined;
-    ask();
+    ask().catch(() => setPhase('broken'));
     // She may be coming back from Settings.
     return onForeground(recheck);
   }, [wanted, ask, recheck]);
@@ -48,6 +48,7 @@ export function useCamera(wanted) {
   }
 
   return {
+    asking: Boolean(wanted) && !permission,
     denied: permission?.granted === false,
     canAskAgain: permission?.canAskAgain,
     broken: phase === 'broken',
