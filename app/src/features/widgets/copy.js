@@ -65,6 +65,26 @@ export const widgetCopy = {
       summary: 'Sign in to Demilune',
     },
   },
+  // Android's widget may be read after its state is over, so these replace what speaks of "now".
+  stillFaces: {
+    eating: { note: 'Window {{from}} – {{to}}' },
+    closing_soon: {
+      name: 'Window closes',
+      eyebrow: 'Window closes',
+      headline: 'at {{to}}',
+      note: 'Window {{from}} – {{to}}',
+    },
+    low_day: {
+      caption: 'on {{weekday}}',
+      note: 'on {{weekday}}',
+      summary: 'Low day on {{weekday}}',
+    },
+    normal_day: {
+      caption: 'on {{weekday}}',
+      note: 'on {{weekday}}',
+      summary: 'Normal day on {{weekday}}',
+    },
+  },
   withPlan: '{{name}} · {{plan}}',
   thenEat: 'Then eat {{from}} – {{to}}',
   guide: {

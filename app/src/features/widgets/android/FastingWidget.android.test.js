@@ -1,3 +1,4 @@
+import { MINUTE } from '@demilune/core/dates';
 import { AppRegistry, NativeModules } from 'react-native';
 import app from '../../../../app.json';
 import { setUpCopy } from '../../../shared/copy';
@@ -11,6 +12,13 @@ const SIZES = {
   strip: { width: 150, height: 70 },
   longStrip: { width: 330, height: 70 },
 };
+
+const REWORDED = {
+  closing_soon: { name: 'WINDOW CLOSES', headline: 'at 20:00' },
+  low_day: { summary: 'Low day on Thursday' },
+  normal_day: { summary: 'Normal day on Friday' },
+};
+const STILL_EXAMPLES = EXAMPLES.map((example) => ({ ...example, ...REWORDED[example.state] }));
 
 const [, { widgets }] = app.expo.plugins.find(([name]) => name === 'react-native-android-widget');
 const placed = { widgetName: widgets[0].name, widgetId: 7 };
@@ -36,7 +44,7 @@ async function wakeToDraw({ snapshot, now }, size) {
 
 beforeAll(() => setUpCopy({ widgets: widgetCopy }));
 
-describe.each(EXAMPLES)('$state', (example) => {
+describe.each(STILL_EXAMPLES)('$state', (example) => {
   it.each(Object.keys(SIZES))('fills a %s in light and dark, and opens Fasting', async (size) => {
     const drawn = await wakeToDraw(example, SIZES[size]);
     for (const [scheme, { card }] of Object.entries(palettes)) {
@@ -56,8 +64,30 @@ describe.each(EXAMPLES)('$state', (example) => {
 it('works out its state as it draws, from a snapshot days old', async () => {
   const { snapshot } = exampleOf('eating');
   const { dark } = await wakeToDraw({ snapshot, now: january(9, '19:45') }, SIZES.square);
-  expect(wordsOf(dark)).toBe('CLOSING SOON | until 20:00');
+  expect(wordsOf(dark)).toBe('WINDOW CLOSES | at 20:00');
   expect(JSON.stringify(dark)).toContain(palettes.dark.caution);
+});
+
+it('warns from the last draw before the final half hour, and no sooner', async () => {
+  const { snapshot } = exampleOf('eating');
+  const wordsAt = async (now) => wordsOf((await wakeToDraw({ snapshot, now }, SIZES.square)).dark);
+  const oneDrawBefore = january(7, '19:30') - widgets[0].updatePeriodMillis;
+
+  expect(await wordsAt(oneDrawBefore - MINUTE)).toBe('EATING | until 20:00');
+  expect(await wordsAt(oneDrawBefore)).toBe('WINDOW CLOSES | at 20:00');
+  expect(await wordsAt(january(7, '19:59'))).toBe('WINDOW CLOSES | at 20:00');
+  expect(await wordsAt(january(7, '20:00'))).toBe('WINDOW CLOSED | until 12:00');
+});
+
+it.each([
+  ['fasting', january(7, '11:59'), 'FASTING · 16:8 | until 12:00 | Then eat 12:00 – 20:00'],
+  ['eating', january(7, '18:59'), 'EATING · 16:8 | until 20:00 | Window 12:00 – 20:00'],
+  ['closing_soon', january(7, '19:59'), 'WINDOW CLOSES | at 20:00 | Window 12:00 – 20:00'],
+  ['low_day', january(7, '23:59'), 'LOW DAY · 5:2 | Eat lightly | on Thursday'],
+  ['normal_day', january(8, '23:59'), 'NORMAL DAY · 5:2 | Eat as usual | on Friday'],
+])('names the time or day of %s, since its last picture outlives it', async (state, now, words) => {
+  const { light } = await wakeToDraw({ ...exampleOf(state), now }, SIZES.wide);
+  expect(wordsOf(light)).toBe(words);
 });
 
 it('redraws a placed widget on a change, with its ring as far round as her fast', async () => {

@@ -1,7 +1,8 @@
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 import { fonts, palettes, radius, space, wash } from '../../../shared/theme';
-import { faceAt, FASTING_URL, progressOf } from '../faces';
+import { FASTING_URL, progressOf } from '../faces';
 import { ringArt, symbolArt } from './art';
+import { stillFaceAt } from './stillFace';
 
 const WIDE_FROM = 260;
 const TALL_FROM = 130;
@@ -136,7 +137,7 @@ function FastingWidget({ Layout, ...props }) {
 /** The widget as it is now, in light and dark, for a size in dp. It cannot tick, so it names times. */
 export function drawWidget(snapshot, { width, height }) {
   const now = Date.now();
-  const face = faceAt(snapshot, now);
+  const face = stillFaceAt(snapshot, now);
   const props = { face, width, height, progress: progressOf(face, now) };
   const Layout = layoutFor(props);
   return {

@@ -14,9 +14,13 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { useTheme } from '../../../shared/theme';
 import { deviceValue } from '../../../storage';
 import { formatCountdown } from '../../fasting/wording';
+import { stillFaceAt } from '../android/stillFace';
 import { faceAt, progressOf } from '../faces';
 
 const ICONS = { moon: Moon, check: Check, sun: Sun, sunset: Sunset, leaf: Leaf };
+const IS_STILL = Platform.OS === 'android';
+
+const shownFaceAt = IS_STILL ? stillFaceAt : faceAt;
 
 const Line = (props) => <Text mostGrowth={1} {...props} />;
 
@@ -28,7 +32,7 @@ function FaceIcon({ face, size }) {
 
 function SmallWidget({ face, now }) {
   const { t } = useTranslation('widgets');
-  const ticks = face.countdown && Platform.OS !== 'android';
+  const ticks = face.countdown && !IS_STILL;
   return (
     <Card glow={face.color} gap="xs" style={styles.small}>
       <Row spread fill align="flex-start" gap="xs">
@@ -95,13 +99,13 @@ function laterTurn(snapshot, face, now) {
 export function WidgetPreviews() {
   const now = useNow();
   const snapshot = deviceValue('widgetSnapshot').use();
-  const face = faceAt(snapshot, now);
+  const face = shownFaceAt(snapshot, now);
   const later = laterTurn(snapshot, face, now);
   return (
     <>
       <Row gap="gap">
         <SmallWidget face={face} now={now} />
-        {later && <SmallWidget face={faceAt(snapshot, later)} now={later} />}
+        {later && <SmallWidget face={shownFaceAt(snapshot, later)} now={later} />}
       </Row>
       <WideWidget face={face} now={now} />
     </>
