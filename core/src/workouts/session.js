@@ -1,6 +1,6 @@
 /**
  * A workout in progress is plain data that holds when its step ends, never a count of ticks, so
- * it reads right at any later instant however long the app was in the background.
+ * it reads right however unevenly the player draws. It runs until it is paused.
  */
 import { estimateKcal, minutesOf } from './energy.js';
 

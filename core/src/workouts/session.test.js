@@ -24,7 +24,7 @@ function place(session, now) {
   return [index, secondsLeft];
 }
 
-test('the view is right after time in the background', () => {
+test('the view is right at any later instant', () => {
   assert.deepEqual(sessionView(started, 1.5 * MINUTE), {
     index: 1,
     step: steps[1],

@@ -1,16 +1,16 @@
 import { stampOf } from '@demilune/core/dates';
-import { sessionSummary, sessionView, startSession } from '@demilune/core/workouts';
+import { pauseSession, sessionSummary, startSession } from '@demilune/core/workouts';
 import { newId } from '../../services/ids';
 import { accountValue, log, useToday } from '../../storage';
 
-/** The workout under way, `{ id, routineId, session, endsBy }`, stored so that it outlasts a kill. */
+/**
+ * The workout under way, `{ id, routineId, session, seenAt }`, stored so that it outlasts a kill.
+ * `seenAt` is the last instant at which it is known to have been playing in front of her.
+ */
 export const currentWorkout = accountValue('workoutSession');
 
-function keep(workout, session) {
-  const now = Date.now();
-  const endsBy = session.pausedAt ?? now + sessionView(session, now).totalSecondsLeft * 1000;
-  return currentWorkout.set({ ...workout, session, endsBy });
-}
+const keep = (workout, session) =>
+  currentWorkout.set({ ...workout, session, seenAt: session.pausedAt ?? Date.now() });
 
 export const startWorkout = (routine) =>
   keep({ id: newId(), routineId: routine.id }, startSession(routine, Date.now()));
@@ -20,6 +20,18 @@ export function steerWorkout(move) {
   const workout = currentWorkout.get();
   return keep(workout, move(workout.session, Date.now()));
 }
+
+async function steerIfPlaying(move) {
+  if (currentWorkout.get()?.session.pausedAt === null) await steerWorkout(move);
+}
+
+export const pauseWorkout = () => steerIfPlaying(pauseSession);
+
+export const markWorkoutSeen = () => steerIfPlaying((session) => session);
+
+/** A workout that was playing when the app was killed earns nothing for the time since. */
+export const pauseWhereLastSeen = () =>
+  steerIfPlaying((session) => pauseSession(session, currentWorkout.get().seenAt));
 
 export const dropWorkout = () => currentWorkout.set(null);
 
@@ -32,6 +44,6 @@ export const logWorkout = (workout) =>
     id: workout.id,
     workoutId: workout.routineId,
     // Checked in the next morning, it still belongs to the evening on which she did it.
-    completedAt: stampOf(Math.min(Date.now(), workout.endsBy)),
+    completedAt: stampOf(Math.min(Date.now(), workout.seenAt)),
     ...doneSoFar(workout),
   });

@@ -1,11 +1,13 @@
 import { dateOf, DAY, MINUTE } from '@demilune/core/dates';
-import { MOVES, routineById, ROUTINES, startSession } from '@demilune/core/workouts';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { estimateKcal, MOVES, routineById, ROUTINES, startSession } from '@demilune/core/workouts';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { renderApp } from '../../../testing/renderApp';
+import { navigationRef } from '../../shared/navigationRef';
 import { log } from '../../storage';
 import { CLIPS } from './clips';
 import { COVER_MOVES } from './covers';
-import { currentWorkout } from './currentWorkout';
+import { currentWorkout, doneSoFar } from './currentWorkout';
 
 const mockPlayer = {
   status: 'readyToPlay',
@@ -20,6 +22,38 @@ jest.mock('expo-video', () => ({
 
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
+const realNow = Date.now;
+afterEach(() => {
+  Date.now = realNow;
+});
+
+function letPass(ms) {
+  const earlier = Date.now;
+  Date.now = () => earlier() + ms;
+}
+
+/** Tells only those who are still listening. */
+const appBecomes = (state) =>
+  act(async () => {
+    const { calls, results } = AppState.addEventListener.mock;
+    const listening = calls.filter((_, at) => results[at].value.remove.mock.calls.length === 0);
+    await Promise.all(listening.map(([, tell]) => tell(state)));
+  });
+
+async function startDeskBreak() {
+  await renderApp();
+  await press('tab', 'Workouts');
+  await press('button', /^Desk break/);
+  await press('button', 'Start workout');
+  await screen.findByText('Step 1 of 9');
+}
+
+async function expectPausedAfterTwoMinutes() {
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  expect(screen.getByText('Step 4 of 9')).toBeOnTheScreen();
+  expect(doneSoFar(currentWorkout.get()).minutes).toBe(2);
+}
+
 it('has a clip for every move, and covers each routine with one of its own', () => {
   expect(Object.keys(CLIPS).sort()).toEqual(Object.keys(MOVES).sort());
   for (const { id, steps } of ROUTINES)
@@ -27,11 +61,7 @@ it('has a clip for every move, and covers each routine with one of its own', () 
 });
 
 it('plays a silent loop for each step, and pauses it with the timer', async () => {
-  await renderApp();
-  await press('tab', 'Workouts');
-  await press('button', /^Desk break/);
-  await press('button', 'Start workout');
-  expect(await screen.findByText('Step 1 of 9')).toBeOnTheScreen();
+  await startDeskBreak();
   expect(mockPlayer).toMatchObject({ loop: true, muted: true, audioMixingMode: 'mixWithOthers' });
   expect(mockPlayer.play).toHaveBeenCalled();
 
@@ -41,15 +71,50 @@ it('plays a silent loop for each step, and pauses it with the timer', async () =
   expect(mockPlayer.pause).toHaveBeenCalled();
 });
 
-it('keeps a workout on the day she did it, when she closes the player days later', async () => {
-  const endsBy = Date.now() - 2 * DAY;
-  const session = startSession(routineById('desk-break'), endsBy - 5 * MINUTE);
+it.each(['background', 'inactive'])('earns nothing while the app is %s', async (state) => {
+  await startDeskBreak();
+  letPass(1.75 * MINUTE);
+  await appBecomes(state);
+  letPass(30 * MINUTE);
+  await appBecomes('active');
+  await expectPausedAfterTwoMinutes();
+
+  await press('button', 'Resume');
+  letPass(3.25 * MINUTE);
+  await press('button', 'Check in');
+  await screen.findByRole('tab', { name: 'Workouts' });
+  expect(await log.read('workoutLogs')).toMatchObject([
+    { minutes: 5, estKcal: estimateKcal(routineById('desk-break'), 60) },
+  ]);
+});
+
+it('earns nothing while another screen covers the player', async () => {
+  await startDeskBreak();
+  letPass(1.75 * MINUTE);
+  await act(async () => navigationRef.navigate('CheckIns'));
+  letPass(30 * MINUTE);
+  await act(async () => navigationRef.goBack());
+  await expectPausedAfterTwoMinutes();
+});
+
+it('keeps noting that she is there, in case the app is killed', async () => {
+  await startDeskBreak();
+  letPass(MINUTE);
+  const stillThereAt = Date.now();
+  await waitFor(() => expect(currentWorkout.get().seenAt).toBeGreaterThanOrEqual(stillThereAt));
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+it('waits where she last saw it after a kill, and keeps only that much, on that day', async () => {
+  const seenAt = Date.now() - 2 * DAY;
+  const session = startSession(routineById('desk-break'), seenAt - 1.75 * MINUTE);
   await renderApp();
-  await act(() => currentWorkout.set({ id: 'earlier', routineId: 'desk-break', session, endsBy }));
+  await act(() => currentWorkout.set({ id: 'earlier', routineId: 'desk-break', session, seenAt }));
   await press('tab', 'Workouts');
   await press('button', /^Pick up where you left off/);
+  await expectPausedAfterTwoMinutes();
   await press('button', 'Close');
   await press('button', 'Check in what I did');
   await screen.findByRole('tab', { name: 'Workouts' });
-  expect(await log.read('workoutLogs')).toMatchObject([{ date: dateOf(endsBy), minutes: 5 }]);
+  expect(await log.read('workoutLogs')).toMatchObject([{ date: dateOf(seenAt), minutes: 2 }]);
 });

@@ -1,4 +1,4 @@
-import { pauseSession, resumeSession, sessionView } from '@demilune/core/workouts';
+import { resumeSession, sessionView } from '@demilune/core/workouts';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { openSheet, showProblem, showToast } from '../../../shared/overlays';
@@ -8,6 +8,7 @@ import {
   doneSoFar,
   dropWorkout,
   logWorkout,
+  pauseWorkout,
   steerWorkout,
 } from '../currentWorkout';
 
@@ -30,7 +31,7 @@ export function useWayOut() {
     if (minutes === 0) return end('discard');
     const { paused, finished } = sessionView(workout.session, Date.now());
     const running = !paused && !finished;
-    if (running) await steerWorkout(pauseSession);
+    await pauseWorkout();
     const choice = await openSheet(LeaveSheet, { minutes, finished });
     return choice ? end(choice) : running && steerWorkout(resumeSession);
   }

@@ -12,6 +12,7 @@ import { CurrentStep } from '../components/CurrentStep';
 import { PlayerControls } from '../components/PlayerControls';
 import { WorkoutStats } from '../components/WorkoutStats';
 import { currentWorkout } from '../currentWorkout';
+import { usePauseWhenAway } from '../hooks/usePauseWhenAway';
 import { useWayOut } from '../hooks/useWayOut';
 
 // A step starts between two seconds of the clock, so once a second would show its numbers late.
@@ -29,6 +30,7 @@ function Player({ workout: { routineId, session }, checkIn }) {
   const now = useNow(TICK_MS);
   const view = sessionView(session, now);
   const { title } = routineById(routineId);
+  usePauseWhenAway(!view.paused && !view.finished);
 
   useEffect(() => {
     if (view.index > 0) doneFeedback();

@@ -7,7 +7,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { useRecords, useToday } from '../../../storage';
 import { RecentCheckIns } from '../components/RecentCheckIns';
 import { RoutineLibrary } from '../components/RoutineLibrary';
-import { currentWorkout } from '../currentWorkout';
+import { currentWorkout, pauseWhereLastSeen } from '../currentWorkout';
 
 export function WorkoutsScreen({ navigation }) {
   const { t } = useTranslation('workouts');
@@ -16,6 +16,12 @@ export function WorkoutsScreen({ navigation }) {
   const logs = useRecords('workoutLogs', { from, to });
   const unfinished = routineById(currentWorkout.use()?.routineId);
   const minutes = logs.records.reduce((sum, each) => sum + each.minutes, 0);
+
+  async function pickUp() {
+    await pauseWhereLastSeen();
+    navigation.navigate('Player');
+  }
+
   return (
     <Screen tab title={t('title')} eyebrow={minutes > 0 ? t('thisWeek', { minutes }) : t('noKit')}>
       {unfinished && (
@@ -24,7 +30,7 @@ export function WorkoutsScreen({ navigation }) {
             icon={Play}
             title={t('unfinished.title')}
             detail={unfinished.title}
-            onPress={() => navigation.navigate('Player')}
+            onPress={pickUp}
           />
         </ListCard>
       )}

@@ -1,0 +1,29 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { AppState } from 'react-native';
+import { reportIfFault, showProblem } from '../../../shared/overlays';
+import { markWorkoutSeen, pauseWorkout } from '../currentWorkout';
+
+// A crash or a flat battery gives no warning, so this is the most that she can lose to one.
+const MARK_EVERY_MS = 5000;
+const AWAY = ['inactive', 'background'];
+
+/** Lets a workout that is `playing` run only while the player is in front of her. */
+export function usePauseWhenAway(playing) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!playing) return undefined;
+      const pause = () => pauseWorkout().catch(showProblem);
+      const pauseIfAway = (state) => AWAY.includes(state) && pause();
+      const marking = setInterval(() => markWorkoutSeen().catch(reportIfFault), MARK_EVERY_MS);
+      const watch = AppState.addEventListener('change', pauseIfAway);
+      pauseIfAway(AppState.currentState);
+      return () => {
+        clearInterval(marking);
+        watch.remove();
+        // Another screen has covered the player, or she has seen the workout to its end.
+        pause();
+      };
+    }, [playing]),
+  );
+}
