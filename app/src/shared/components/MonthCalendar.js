@@ -6,12 +6,10 @@ import {
   monthOf,
   weekdayOf,
 } from '@demilune/core/dates';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { formatMonth } from '../copy';
 import { DayDot } from './DayDot';
-import { IconButton } from './IconButton';
+import { PagerHeader } from './PagerHeader';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { WeekdayInitials } from './WeekStrip';
@@ -39,24 +37,16 @@ export function MonthCalendar({
   const weeks = weeksOf(month);
   return (
     <Stack>
-      <Row spread>
-        <IconButton
-          plain
-          icon={ChevronLeft}
-          label={t('calendar.previous')}
-          onPress={() => onMonthChange(addMonths(month, -1))}
-        />
+      <PagerHeader
+        previousLabel={t('calendar.previous')}
+        nextLabel={t('calendar.next')}
+        isLast={month >= lastMonth}
+        onTurn={(months) => onMonthChange(addMonths(month, months))}
+      >
         <Text variant="heading" aria-live="polite">
           {formatMonth(month)}
         </Text>
-        <IconButton
-          plain
-          icon={ChevronRight}
-          label={t('calendar.next')}
-          disabled={month >= lastMonth}
-          onPress={() => onMonthChange(addMonths(month, 1))}
-        />
-      </Row>
+      </PagerHeader>
       <WeekdayInitials dates={weeks[0]} />
       {weeks.map((week) => (
         <Row key={week[0]} gap="none">

@@ -1,9 +1,7 @@
 import { addDays, datesBetween } from '@demilune/core/dates';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { DayDot } from '../../../shared/components/DayDot';
-import { IconButton } from '../../../shared/components/IconButton';
+import { PagerHeader } from '../../../shared/components/PagerHeader';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { WeekdayInitials } from '../../../shared/components/WeekStrip';
@@ -15,24 +13,16 @@ export function DateStrip({ shown, today, week, meals, onShow }) {
   const dates = datesBetween(week.from, week.to);
   return (
     <Stack>
-      <Row spread>
-        <IconButton
-          plain
-          icon={ChevronLeft}
-          label={t('log.previous')}
-          onPress={() => onShow(addDays(shown, -1))}
-        />
+      <PagerHeader
+        previousLabel={t('log.previous')}
+        nextLabel={t('log.next')}
+        isLast={shown >= today}
+        onTurn={(days) => onShow(addDays(shown, days))}
+      >
         <Text variant="title" role="heading" aria-level={2} aria-live="polite">
           {formatDay(shown, today)}
         </Text>
-        <IconButton
-          plain
-          icon={ChevronRight}
-          label={t('log.next')}
-          disabled={shown >= today}
-          onPress={() => onShow(addDays(shown, 1))}
-        />
-      </Row>
+      </PagerHeader>
       <WeekdayInitials dates={dates} />
       <Row gap="none">
         {dates.map((date) => (
