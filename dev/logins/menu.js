@@ -1,11 +1,4 @@
-const item = (name, grams, kcal, proteinG, carbsG, fatG) => ({
-  name,
-  grams,
-  kcal,
-  proteinG,
-  carbsG,
-  fatG,
-});
+import { aMealItem as item } from '@demilune/core/testing';
 
 const flatWhite = item('Flat white', 200, 90, 5, 7, 4.6);
 const blueberries = item('Blueberries', 60, 34, 0.4, 8.7, 0.2);

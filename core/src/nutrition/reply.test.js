@@ -2,17 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { mealItemSchema } from '../records/index.js';
+import { aMealItem } from '../testing/index.js';
 import { checkMealReply } from './index.js';
 
-const item = (name, grams, kcal, proteinG, carbsG, fatG) => ({
-  name,
-  grams,
-  kcal,
-  proteinG,
-  carbsG,
-  fatG,
-  confidence: 0.9,
-});
+const item = (...figures) => aMealItem(...figures, { confidence: 0.9 });
 const check = (given) => checkMealReply([given])[0];
 
 const SOUND = {

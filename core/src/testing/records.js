@@ -40,10 +40,19 @@ export function aFast(start, end = null, { targetHours = 16, ...fields } = {}) {
   return record(start, { start, end, targetHours, state: end ? outcome : 'fasting', ...fields });
 }
 
+export const aMealItem = (name, grams, kcal, proteinG, carbsG, fatG, fields) => ({
+  name,
+  grams,
+  kcal,
+  proteinG,
+  carbsG,
+  fatG,
+  ...fields,
+});
+
 /** A meal of one item, with a fifth of its energy from protein and half from carbohydrate. */
 export function aMeal(eatenAt, kcal, fields) {
-  const macros = { proteinG: kcal / 20, carbsG: kcal / 8, fatG: kcal / 30 };
-  const items = [{ name: 'Rice bowl', grams: 350, kcal, ...macros }];
+  const items = [aMealItem('Rice bowl', 350, kcal, kcal / 20, kcal / 8, kcal / 30)];
   return record(eatenAt, { eatenAt, type: 'lunch', source: 'text', items, ...fields });
 }
 

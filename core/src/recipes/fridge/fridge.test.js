@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { aMealItem as item } from '../../testing/index.js';
 import { addChips, checkDraft, CHIP_LIMITS, suggestChips, usableChips } from './index.js';
 
 const THREE = ['egg', 'tomato', 'spinach'];
@@ -106,14 +107,6 @@ test('suggestions complete a word or mend it', () => {
   assert.deepEqual(suggestChips('brocoli'), ['broccoli']);
 });
 
-const item = (name, grams, kcal, proteinG, carbsG, fatG) => ({
-  name,
-  grams,
-  kcal,
-  proteinG,
-  carbsG,
-  fatG,
-});
 const EGGS = item('Eggs', 100, 143, 12, 1, 10);
 const OTHERS = [item('Cherry tomatoes', 100, 20, 1, 4, 0), item('Baby spinach', 50, 12, 1, 2, 0)];
 const OIL = item('Olive oil', 10, 90, 0, 0, 10);
