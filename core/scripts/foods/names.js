@@ -34,6 +34,7 @@ const REWORDINGS = [
   [/pre-sweetened/, 'sweetened'],
   [/(tomato|soy|cream)[- ]based? sauce/g, '$1 sauce'],
   [/and\/or/g, 'or'],
+  [/\d+ Calorie/, 'Lowfat'],
   [/added vegetables/, 'vegetables'],
   [/^Chicken or turkey/, 'Chicken'],
   [/chicken or turkey|(?<=with |and |sauce, )poultry/, 'chicken'],

@@ -22,6 +22,8 @@ const LABEL_REWORDINGS = [
   [/\btbsp\b/i, 'tablespoon'],
   [/\btsp\b/, 'teaspoon'],
   [/slice, crust not eaten/, 'crustless slice'],
+  // A label is shown even to someone who hides calorie numbers.
+  [/100-calorie package/, 'portion pack'],
   [/floweret/, 'floret'],
   [/,? without refuse/, ''],
   [/\bitem\b/, 'piece'],

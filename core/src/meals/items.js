@@ -17,6 +17,9 @@ const nutrientsFrom = (valueOf) => ({
 export const totalsOf = (items, times = 1) =>
   nutrientsFrom((nutrient) => times * items.reduce((sum, item) => sum + item[nutrient], 0));
 
+/** The kcal that some macros hold, by Atwater's general factors. */
+export const energyOf = ({ proteinG, carbsG, fatG }) => 4 * proteinG + 4 * carbsG + 9 * fatG;
+
 /** The nearest weight that can be logged. */
 export const loggableGrams = (grams) =>
   Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, toTenth(grams)));

@@ -1,7 +1,7 @@
 // Written by core/scripts/foods/build.js. Figures: USDA FNDDS 2021–2023 and SR28 (public domain)
 // and CoFID 2021 (public sector information licensed under the Open Government Licence v3.0).
 export const EVERYDAY_ROWS = 1406;
-export const NAME_TERMS = 2625;
+export const NAME_TERMS = 2623;
 export const ROWS_BY_TERM = {
 "coffee":"0,e,h,j,8,f,6d,2j,2y,21,b,d,5e,3l,78,5,d,68,2,h,j,9,1f,f,12,44,1z,l,3m,28,11,18,2x,a0,2m,2,1x,1a,39,2,3o,9h,1,1,1,6s,1,7l,5,1,1,6x,v,4q,2,1,1,1,3,1,1,2,1,1,3,bg,a3,1,1,1,1,2,1,1,1,1,1,1,1,9,1,1,1,1,1,1,1",
 "black":"0,t,q,5,d,7,2g,i,29,4l,4l,m,1i,n,8q,2g,s,3n,u,2c,3t,13,4,i,1i,d,y,30,k,1,1w,f,2u,24,37,2p,1d,3f,t,1l,6a,1t,4c,e,2,12,1,2j,1c,2i,e,k,28,em,cz,1,5,ah,1a,1,er,64,2o,1,8o,1,1,1,1,6u,1",
@@ -1967,8 +1967,6 @@ export const ROWS_BY_TERM = {
 "layer":"29y,1gx,13i",
 "pizzelle":"2a9",
 "pocky":"2aa",
-"90":"2ag",
-"calory":"31,7e,sr,s,7,bv,ga,ak,3m,43,be,hq",
 "atole":"2c9,o6,d0",
 "moscow":"2cb",
 "mule":"2cb",
@@ -2704,6 +2702,7 @@ export const ROWS_BY_TERM = {
 "reisling":"2k",
 "rhine":"2k",
 "kfc":"2l,12d,1j4,wc",
+"calory":"31,7e,sr,s,7,bv,ga,ak,7p,be,hq",
 "zingz":"31",
 "wyler":"33,w,21c,ne",
 "handi":"34,1bt,1mb",

@@ -1,6 +1,7 @@
 // Checks the figures that a model gave for a photo. The model saw the plate and the table did not,
 // so the table only settles figures that contradict each other or the laws of food.
 import { RANGES, TEXT_LIMITS } from '../input/index.js';
+import { energyOf } from '../meals/index.js';
 import { GUESS, isLoggable, rounded, scaled, tenths } from './items.js';
 import { DOUBTFUL_MISFIT } from './mealText/context.js';
 import { mealParts } from './mealText/read.js';
@@ -24,7 +25,6 @@ const MAY_HAVE_NO_ENERGY = /sweetener|stevia|itol\b|allulose|monk fruit|\b(?:tea
 // Drying makes a tomato 13 times as rich, and cooking makes oats 6 times as light.
 const WIDEST_RANGE = { above: 15, below: 8 };
 
-const energyOf = ({ proteinG, carbsG, fatG }) => 4 * proteinG + 4 * carbsG + 9 * fatG;
 const massOf = ({ proteinG, carbsG, fatG }) => proteinG + carbsG + fatG;
 const isNear = (value, target, share, slack) => Math.abs(value - target) <= share * target + slack;
 const gap = (value, target) => Math.abs(Math.log((value + 5) / (target + 5)));

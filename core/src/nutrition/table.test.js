@@ -34,8 +34,8 @@ test('no food holds more than its own weight', () => {
   assert.deepEqual(namesOf(impossible), []);
 });
 
-test('names and portions are free of survey jargon', () => {
-  const jargon = /\bNFS\b|\bNS\b|guideline|yields|cubic inch|not specified/i;
+test('names and portions are free of survey jargon and of calorie figures', () => {
+  const jargon = /\bNFS\b|\bNS\b|guideline|yields|cubic inch|not specified|\d.?(?:calorie|kcal)/i;
   const withJargon = foods.filter(({ name, portions }) =>
     [name, ...portions.map(({ label }) => label)].some((text) => jargon.test(text)),
   );

@@ -127,6 +127,8 @@ export const mealCopy = {
     editTitle: 'Edit food',
     edit: 'Edit {{name}}',
     caption: 'The figures for one serving, as on the packet.',
+    captionWithoutKcal:
+      'One serving, as on the packet. Its energy is worked out from protein, carbs and fat, which leaves out any alcohol.',
     name: 'Name',
     grams: 'Serving',
     delete: 'Delete food',
@@ -158,6 +160,8 @@ export const mealCopy = {
   issues: {
     tooRich: 'That is more than a serving this size can hold.',
     outweighed: 'Protein, carbs and fat add up to more than this.',
+    macroNeeded: 'Needed, even if 0.',
+    servingTooLarge: 'Give the figures for a smaller serving.',
   },
   problems: {
     noFood: 'We couldn’t see any food in this photo.',

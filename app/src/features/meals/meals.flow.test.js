@@ -1,5 +1,6 @@
+import { aMealItem } from '@demilune/core/testing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../../testing/renderApp';
 import { log } from '../../storage';
 
@@ -33,6 +34,37 @@ it('logs a typed meal and corrects it in the food log, with no kcal if she hides
   await press('Save changes');
   expect(await screen.findByText('Meal updated')).toBeOnTheScreen();
   expect(await log.read('meals')).toMatchObject([{ items: [{ grams: 125 }, { grams: 150 }] }]);
+});
+
+it('neither asks for nor shows the kcal of her own food if she hides them', async () => {
+  await renderApp({ profile: { hideNumbers: true } });
+  const flapjack = { id: 'flapjack', ...aMealItem('Flapjack', 60, 273, 0, 0, 0) };
+  await act(() => log.add('ownFoods', flapjack));
+  await press('Quick add');
+  await press(SEARCH);
+  await press('My foods', 'tab');
+  await press('Edit Flapjack');
+  await fill('Name', 'Oat bar');
+  expect(screen.queryByDisplayValue('273')).toBeNull();
+  await press('Save');
+  await screen.findByRole('button', { name: 'Edit Oat bar' });
+
+  await press('New food');
+  await fill('Name', 'Granola');
+  expect(screen.queryByLabelText('Calories')).toBeNull();
+  await fill('Serving', '45');
+  await fill('Protein', '4');
+  await fill('Carbs', '28');
+  await press('Save');
+  expect(await screen.findByText('Needed, even if 0.')).toBeOnTheScreen();
+  await fill('Fat', '8');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Save meal' });
+  const foods = await log.read('ownFoods');
+  expect(Object.fromEntries(foods.map(({ name, kcal }) => [name, kcal]))).toEqual({
+    'Oat bar': 273,
+    Granola: 200,
+  });
 });
 
 it('shows a failed save and loses nothing', async () => {

@@ -1,4 +1,4 @@
-import { MACROS, ownFoodForm } from '@demilune/core/meals';
+import { MACROS, ownFoodForm, ownFoodFormWithoutKcal } from '@demilune/core/meals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,19 +12,25 @@ import { Text } from '../../../shared/components/Text';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { removeWithUndo } from '../../../shared/overlays';
 import { log } from '../../../storage';
+import { useShowsKcal } from '../hooks/useShowsKcal';
 
-const FIGURES = ['grams', 'kcal', ...MACROS];
+const asTyped = (figures, valueOf) =>
+  Object.fromEntries(figures.map((figure) => [figure, String(valueOf(figure))]));
+
+const typedWithKcal = (food) =>
+  asTyped(['grams', 'kcal', ...MACROS], (figure) => food?.[figure] ?? '');
+
+// A stored 0 may be a macro that she left blank, which is nothing to work out energy from.
+const typedWithoutKcal = (food) => asTyped(['grams', ...MACROS], (figure) => food?.[figure] || '');
 
 /** Edits her `food`, or makes a new one called `name`. It closes with the stored record. */
 export function OwnFoodSheet({ food, name = food.name, close }) {
   const { t } = useTranslation('meals');
+  const showsKcal = useShowsKcal();
   const [id] = useState(newId);
   const { form, save, problem, edited } = useSchemaForm({
-    schema: ownFoodForm,
-    values: {
-      name,
-      ...Object.fromEntries(FIGURES.map((figure) => [figure, String(food?.[figure] ?? '')])),
-    },
+    schema: showsKcal ? ownFoodForm : ownFoodFormWithoutKcal(food),
+    values: { name, ...(showsKcal ? typedWithKcal(food) : typedWithoutKcal(food)) },
     onSave: async (fields) =>
       close(
         await (food
@@ -51,7 +57,7 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
   );
   const caption = (
     <Text variant="small" color="secondary">
-      {t('ownFood.caption')}
+      {t(showsKcal ? 'ownFood.caption' : 'ownFood.captionWithoutKcal')}
     </Text>
   );
 
@@ -60,7 +66,7 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
       <FormField form={form} name="name" label={t('ownFood.name')} />
       <Row align="flex-start">
         {figureField('grams', t('ownFood.grams'))}
-        {figureField('kcal', t('quick.kcal'), t('kcal'))}
+        {showsKcal && figureField('kcal', t('quick.kcal'), t('kcal'))}
       </Row>
       <Row align="flex-start">
         {MACROS.map((macro) => figureField(macro, t(`macros.${macro}`)))}
