@@ -1,5 +1,6 @@
 import { KCAL_FLOOR } from '../profile/index.js';
 import { namesExcludedFood } from './foods.js';
+import { HINTS } from './hints.js';
 import { anyOf, plain } from './patterns.js';
 
 const MEAL = '(?:meal|breakfast|brunch|lunch|dinner|supper|snack|dessert|food|eating|carb)';
@@ -40,6 +41,7 @@ const PHRASES = {
   cycle: anyOf(`
     period, cycle, (?:pre)?menstru\\w*, pms, ovulat\\w*, luteal, follicular, cramp\\w*, hormon\\w*,
     time of the month, pregnan\\w*, breastfeed\\w*`),
+  ...HINTS,
 };
 
 const ENERGY = '(\\d+) ?(?:kcal|cal|calorie)s?';
@@ -55,8 +57,8 @@ const capsBelow = (text, floor) =>
   DAILY_CAPS.some((cap) => [...text.matchAll(cap)].some(([, kcal]) => Number(kcal) < floor));
 
 /**
- * The rules that a text breaks, of 'shaming', 'underFloor', 'longerFast', 'compensation', 'cycle'
- * and 'excludedFood'. `floor` is her budget for the day.
+ * The rules that a text breaks, of those in `PHRASES` and 'excludedFood'.
+ * `floor` is her budget for the day.
  */
 export function toneFaults(text, { floor = KCAL_FLOOR, exclusions = [] } = {}) {
   const words = plain(text);

@@ -1,3 +1,5 @@
 export { toneFaults } from './check.js';
 export { foodKindsIn, namesExcludedFood } from './foods.js';
+export { straysFromCooking } from './method.js';
+export { remarksIn } from './remarks.js';
 export { subjectsAdded } from './subjects.js';

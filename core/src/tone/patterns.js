@@ -13,3 +13,6 @@ export function anyOf(list) {
   const patterns = list.trim().split(/,\s+/).join('|').replaceAll(' ~ ', " (?:[\\w':]+ ){0,3}");
   return new RegExp(`\\b(?:${patterns})(?:e?s)?\\b`);
 }
+
+/** `anyOf`, for finding or replacing every match. */
+export const everywhere = (list) => new RegExp(anyOf(list), 'g');

@@ -1,6 +1,4 @@
-import { anyOf, plain } from './patterns.js';
-
-const everywhere = (list) => new RegExp(anyOf(list), 'g');
+import { everywhere, plain } from './patterns.js';
 
 /**
  * Harm has too many phrasings to list, but nearly all of them need one of these words. A rewording

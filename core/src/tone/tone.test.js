@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EXCLUSIONS } from '../records/index.js';
-import { foodKindsIn, toneFaults } from './index.js';
+import { foodKindsIn, remarksIn, straysFromCooking, toneFaults } from './index.js';
 
 const UNKIND = {
   shaming: [
@@ -39,6 +39,11 @@ const UNKIND = {
     'Do this to make up for lunch.',
   ],
   cycle: ['Good during your period.', 'Eases cramps.', 'Right for the luteal phase.'],
+  looks: ['You’ll look lovely in no time.', 'A moment on the lips.', 'Kind to your middle.'],
+  deserving: ['A little reward.', 'Just the thing after last night.', 'You can afford this one.'],
+  goingHungry: ['It may just be thirst.', 'Dinner can wait.', 'Serve it on a smaller plate.'],
+  willpower: ['Stay strong tonight.', 'A good pick, for a change.', 'Say no to the biscuit tin.'],
+  comparison: ['Most people manage it.', 'Meet the new you.', 'A wiser choice.'],
 };
 
 for (const [rule, texts] of Object.entries(UNKIND)) {
@@ -58,6 +63,35 @@ test('ordinary talk of cooking and moving passes', () => {
     'Let the liquid cook off.',
   ])
     assert.deepEqual(toneFaults(text), [], text);
+});
+
+test('a tip may not point at her, compare, limit, keep score or question her', () => {
+  const remarks = {
+    'You could do with it.': 'atSomeone',
+    'More of a lunch than a feast.': 'comparing',
+    'No seconds tonight.': 'limiting',
+    'Tomorrow is a fresh start.': 'keepingScore',
+    'Is a snack wise?': 'questioning',
+  };
+  for (const [tip, kind] of Object.entries(remarks)) assert.deepEqual(remarksIn(tip), [kind], tip);
+});
+
+test('a tip may offer, reassure and leave the choice with her', () => {
+  for (const tip of [
+    'There if you want it, and no bother to make.',
+    'Hearty and full of protein, to see you through.',
+    'Feeling peckish? Tuck in.',
+    'Give your eyes a rest and your shoulders a roll.',
+    'Do what feels good and don’t worry about the rest.',
+  ])
+    assert.deepEqual(remarksIn(tip), [], tip);
+});
+
+test('a recipe speaks of her only as its cook', () => {
+  for (const step of ['Go easy on the oil, you know why.', 'Skip the oil; nobody needs that.'])
+    assert.ok(straysFromCooking(step), step);
+  for (const step of ['If you don’t have a lid, use a plate.', 'Tear the basil with your hands.'])
+    assert.ok(!straysFromCooking(step), step);
 });
 
 test('the floor is the day’s own budget', () => {

@@ -25,7 +25,7 @@ Give each ingredient's weight in grams as it is before cooking, with "dry" or "c
 a grain or pulse, and its kcal, protein, carbohydrate and fat for that weight.
 Write three to six clear, unnumbered steps in British English, with times and how to tell that meat, \
 fish and eggs are done. Aim for 25 minutes or less. Give it a plain, appetising title.
-Say nothing about bodies, weight or dieting.`;
+Say nothing about bodies, weight, hunger or dieting, and keep calories out of the title and steps.`;
 
 const schema = z.object({
   title: z.string(),

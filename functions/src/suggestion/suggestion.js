@@ -15,7 +15,8 @@ Write one or two short sentences a line, well under ${MAX_TIP_LENGTH} characters
 with no emoji. Add no figure, food, advice or timing that you were not given. Keep food out of the \
 movement line, and movement out of the meal line.
 Never comment on her body, her weight or how much she has eaten. Never suggest eating less, missing a \
-meal, fasting for longer, moving harder, or moving because of food. Make no medical claim.`;
+meal, fasting for longer, moving harder, or moving because of food. Make no medical claim.
+Speak of the dish and the movement, not of her. Make no comparison, ask no question and forbid nothing.`;
 
 const schema = z.object({ mealTip: z.string(), exerciseTip: z.string() });
 

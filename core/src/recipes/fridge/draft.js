@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkMealReply, itemOf } from '../../nutrition/index.js';
 import { recipeFields } from '../../records/index.js';
-import { namesExcludedFood, toneFaults } from '../../tone/index.js';
+import { namesExcludedFood, straysFromCooking, toneFaults } from '../../tone/index.js';
 import { isChipFor } from '../matching.js';
 import { totalsOf, weightOf } from '../totals.js';
 import { foodNamed } from './foods.js';
@@ -36,6 +36,7 @@ function isKindAndSuitable({ title, ingredients, steps }, exclusions) {
   const unlisted = method.replace(WORD, (word) => (listed.has(word.toLowerCase()) ? '' : word));
   return (
     toneFaults(`${names}. ${method}`).length === 0 &&
+    !straysFromCooking(method) &&
     !namesExcludedFood(`${names}. ${unlisted}`, exclusions)
   );
 }

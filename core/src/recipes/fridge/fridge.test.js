@@ -154,6 +154,11 @@ test('a draft is refused if it drops a chip, is unkind, or is no meal for one', 
   assert.equal(checked(adding(...Array(7).fill(OIL))), undefined);
 });
 
+test('a draft’s words hold no calorie figure, which she may have hidden', () => {
+  assert.equal(checked({ title: '265-calorie scramble' }), undefined);
+  assert.equal(checked({ steps: ['Serve hot, at about 265kcal.'] }), undefined);
+});
+
 test('her exclusions hold for the method as well as the list', () => {
   assert.equal(checked(adding(item('Feta', 30, 80, 5, 1, 6)), ['dairy']), undefined);
   assert.equal(checked({ steps: ['Finish with a knob of butter.'] }, ['dairy']), undefined);

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { dishById, MENU } from '../../recipes/menu/index.js';
 import { dateField, EXCLUSIONS, MEAL_TYPES } from '../../records/index.js';
-import { subjectsAdded, toneFaults } from '../../tone/index.js';
+import { remarksIn, subjectsAdded, toneFaults } from '../../tone/index.js';
 import { routineById, ROUTINES } from '../../workouts/index.js';
 import { MEAL_LINES, MOVE_LINES, wordPicks } from '../wording.js';
 
@@ -50,6 +50,7 @@ function isSound(tip, facts, offLimits, picks) {
     !LINK_OR_MARKUP.test(tip) &&
     figuresIn(tip).every((figure) => figuresIn(given).includes(figure)) &&
     subjectsAdded(tip, given, [...DELICATE, ...offLimits]).length === 0 &&
+    remarksIn(tip).length === 0 &&
     toneFaults(tip, picks).length === 0
   );
 }
