@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { navigationRef } from '../shared/navigationRef';
 import { closeSheets } from '../shared/overlays';
 import { SheetHost } from '../shared/overlays/SheetHost';
@@ -18,6 +18,8 @@ const { Navigator, Screen } = createNativeStackNavigator();
 const LINKING = {
   enabled: Platform.OS !== 'web',
   prefixes: ['demilune://'],
+  // The default gives up on the link after 150 ms, which a cold start can outlast.
+  getInitialURL: () => Linking.getInitialURL(),
   config: { screens: { Tabs: { screens: { Fasting: 'fasting' } } } },
 };
 

@@ -1,0 +1,14 @@
+import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { openMembersLog } from '../../testing/renderApp';
+import { App } from '../App';
+import { FASTING_URL } from '../features/widgets/faces';
+
+it('opens Fasting from a widget, however slowly the phone starts', async () => {
+  Linking.getInitialURL.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 500, FASTING_URL)),
+  );
+  await openMembersLog();
+  render(<App />);
+  expect(await screen.findByRole('tab', { name: 'Fasting' })).toBeSelected();
+});
