@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { ports } from '../../services/ports';
+import { rereadTimeZone } from '../../services/timeZone';
 import { todayInput, useToday } from '../../storage';
 import { useSession } from '../account';
 
@@ -35,6 +36,8 @@ export const refreshFollowers = () =>
   inTurn(async () => {
     await sessionIsKnown();
     clearTimeout(timer);
+    // A background task or a widget's redraw may be the first thing to run after a flight.
+    rereadTimeZone();
     for (const follower of followers)
       await tell(follower).catch((error) => ports.crashReports.report(error));
   });

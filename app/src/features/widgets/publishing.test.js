@@ -3,6 +3,7 @@ import { endFast, startFast } from '@demilune/core/fasting';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { openMembersLog } from '../../../testing/renderApp';
+import { cacheOffsetsLikeHermes, offsetAt, OFFSETS } from '../../services/testing/hermesOffsets';
 import { closeLog, deviceValue, log, openLog, todayInput } from '../../storage';
 import { useSession } from '../account';
 import { followFasting, startWidgets } from '.';
@@ -126,6 +127,16 @@ it('waits for her log in the background task, then extends the timeline', async 
   await task;
   expect(shown()).toBe('Eating until 20:00');
   expect(widgetKit.timeline.at(-1).date.getTime()).toBeGreaterThan(Date.now() + 7 * DAY);
+});
+
+it('works in the new zone when the background task is the first to run after a flight', async () => {
+  const phone = cacheOffsetsLikeHermes(OFFSETS.berlin);
+  const offsets = [offsetAt()];
+  phone.offset = OFFSETS.tokyo;
+  anotherFollower.mockImplementationOnce(async () => offsets.push(offsetAt()));
+  await defineTask.mock.lastCall[1]();
+  phone.restore();
+  expect(offsets).toEqual([OFFSETS.berlin, OFFSETS.tokyo]);
 });
 
 it('starts a new Live Activity after iOS ends one, but only in front', async () => {
