@@ -1,7 +1,11 @@
+import { memo } from 'react';
 import { issueMessage } from '../copy';
 import { TextField } from './TextField';
 
-const TypedControl = ({ onChange, ...props }) => <TextField onChangeText={onChange} {...props} />;
+// Saving marks every field as touched, which changes nothing that she can see.
+const TypedControl = memo(function TypedControl({ onChange, ...props }) {
+  return <TextField onChangeText={onChange} {...props} />;
+});
 
 /** Binds the field `name` of a `useSchemaForm` to a text field, or `as` any value-and-onChange control. */
 export function FormField({ form, name, as: Control = TypedControl, ...props }) {

@@ -1,8 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children } from 'react';
 import { View } from 'react-native';
-import { size, space, themedStyles, useTheme } from '../theme';
+import { size, space, themedStyles } from '../theme';
 import { Card } from './Card';
+import { Chevron } from './Chevron';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -14,7 +14,6 @@ import { Touchable } from './Touchable';
  */
 export function ListRow({ icon, color, leading, title, detail, value, trailing, style, ...props }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface style={[styles.row, style]} {...props}>
@@ -32,7 +31,7 @@ export function ListRow({ icon, color, leading, title, detail, value, trailing, 
           {value}
         </Text>
       ) : null}
-      {trailing ?? (props.onPress && <ChevronRight size={18} color={colors.secondary} />)}
+      {trailing ?? (props.onPress && <Chevron />)}
     </Surface>
   );
 }

@@ -8,16 +8,19 @@ import { Text } from './Text';
  * A labelled text input; other props go to the input. `numeric` brings the decimal keypad,
  * `unit` follows the text, and `labelHidden` leaves the label to screen readers.
  */
-export function TextField({
+export const TextField = ({ label, labelHidden, hint, error, style, ...box }) => (
+  <Field label={labelHidden ? undefined : label} hint={hint} error={error} style={style}>
+    <InputBox label={label} invalid={Boolean(error)} {...box} />
+  </Field>
+);
+
+function InputBox({
   label,
-  labelHidden,
-  hint,
-  error,
+  invalid,
   icon: Icon,
   unit,
   trailing,
   numeric,
-  style,
   onFocus,
   onBlur,
   ...input
@@ -27,33 +30,31 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
-    <Field label={labelHidden ? undefined : label} hint={hint} error={error} style={style}>
-      <Input
-        isInvalid={Boolean(error)}
-        style={[frame.box, focused && frame.focused, Boolean(error) && frame.invalid]}
-      >
-        {Icon && <Icon size={19} color={colors.secondary} />}
-        <InputField
-          aria-label={label}
-          inputMode={numeric ? 'decimal' : undefined}
-          selectTextOnFocus={numeric}
-          keyboardAppearance={scheme}
-          placeholderTextColor={colors.secondary}
-          onFocus={() => {
-            setFocused(true);
-            onFocus?.();
-          }}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
-          style={[styles.input, input.multiline && styles.multiline]}
-          {...input}
-        />
-        {unit ? <Text color="secondary">{unit}</Text> : null}
-        {trailing}
-      </Input>
-    </Field>
+    <Input
+      isInvalid={invalid}
+      style={[frame.box, focused && frame.focused, invalid && frame.invalid]}
+    >
+      {Icon && <Icon size={19} color={colors.secondary} />}
+      <InputField
+        aria-label={label}
+        inputMode={numeric ? 'decimal' : undefined}
+        selectTextOnFocus={numeric}
+        keyboardAppearance={scheme}
+        placeholderTextColor={colors.secondary}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        style={[styles.input, input.multiline && styles.multiline]}
+        {...input}
+      />
+      {unit ? <Text color="secondary">{unit}</Text> : null}
+      {trailing}
+    </Input>
   );
 }
 

@@ -29,6 +29,8 @@ export function Touchable({ onPress, label, role = 'button', disabled, style, ..
       role={role}
       aria-label={label}
       disabled={disabled}
+      // No style here follows gluestack's states, and keeping them draws each control twice.
+      states={null}
       onPress={press}
       onPressIn={() => setHeld(true)}
       onPressOut={() => setHeld(false)}

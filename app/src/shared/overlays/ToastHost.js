@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardIsUp } from '../components/keyboard';
@@ -26,17 +26,25 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, action } = toast;
   const place =
     overSheet || keyboardIsUp
       ? { top: insets.top + space.sm }
       : { bottom: insets.bottom + ABOVE_ADD_BUTTON };
+  return (
+    <View role="status" style={[styles.toast, place]}>
+      <Words {...toast} />
+    </View>
+  );
+}
+
+const Words = memo(function Words({ message, action }) {
+  const styles = useStyles();
   const act = () => {
     hideToast();
     return action.onPress();
   };
   return (
-    <View role="status" style={[styles.toast, place]}>
+    <>
       <View style={styles.message}>
         <Text variant="smallStrong" color="background">
           {message}
@@ -49,9 +57,9 @@ export function ToastHost() {
           </Text>
         </Touchable>
       )}
-    </View>
+    </>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   toast: {

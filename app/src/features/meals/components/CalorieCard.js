@@ -1,6 +1,5 @@
 import { isBegun } from '@demilune/core/meals';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,12 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { Chevron } from '../../../shared/components/Chevron';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { size, space, useTheme } from '../../../shared/theme';
+import { size, space } from '../../../shared/theme';
 import { accountValue, useToday } from '../../../storage';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
@@ -47,7 +47,6 @@ function FinishMealButton() {
 
 export function CalorieCard() {
   const { t } = useTranslation('meals');
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const showsKcal = useShowsKcal();
   return (
@@ -67,7 +66,7 @@ export function CalorieCard() {
             <Text variant="small" color="secondary">
               {t('log.title')}
             </Text>
-            <ChevronRight size={18} color={colors.secondary} />
+            <Chevron />
           </Touchable>
         </Row>
       </TodaysBudget>

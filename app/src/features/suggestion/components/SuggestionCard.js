@@ -1,12 +1,13 @@
 import { dishById } from '@demilune/core/recipes/menu';
 import { routineById } from '@demilune/core/workouts';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Card } from '../../../shared/components/Card';
+import { Chevron } from '../../../shared/components/Chevron';
 import { IconButton } from '../../../shared/components/IconButton';
 import { IconTile } from '../../../shared/components/IconTile';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
@@ -16,10 +17,9 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { size, space, useTheme } from '../../../shared/theme';
 import { useToday } from '../../../storage';
 import { RecipeTile } from '../../recipes/components/RecipeArt';
-import { useSuggestion } from '../hooks/useSuggestion';
+import { useRefresh, useSuggestion } from '../hooks/useSuggestion';
 
 function Tip({ tile, title, facts, color, tip, ...props }) {
-  const { colors } = useTheme();
   return (
     <Touchable style={styles.tip} {...props}>
       {tile}
@@ -32,24 +32,69 @@ function Tip({ tile, title, facts, color, tip, ...props }) {
           {` · ${tip}`}
         </Text>
       </Stack>
-      <ChevronRight size={18} color={colors.secondary} />
+      <Chevron />
     </Touchable>
+  );
+}
+
+const MealTip = memo(function MealTip({ dishId, tip }) {
+  const { t } = useTranslation('suggestion');
+  const navigation = useNavigation();
+  const hideNumbers = useToday((today) => today.profile.hideNumbers);
+  const onPeriod = useToday((today) => today.cycle.phase === 'period');
+  const dish = dishById(dishId);
+  const dishSize = hideNumbers
+    ? t('duration.minutes', { minutes: dish.minutes })
+    : t('kcal', { kcal: dish.kcal });
+  return (
+    <Tip
+      testID="meal-tip"
+      tile={<RecipeTile art={dish.art} />}
+      title={dish.title}
+      facts={onPeriod && dish.hasIron ? t('withIron', { dishSize }) : dishSize}
+      color="calories"
+      tip={tip}
+      onPress={() => navigation.navigate('Recipe', { recipeId: dishId })}
+    />
+  );
+});
+
+const ExerciseTip = memo(function ExerciseTip({ routineId, tip }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const routine = routineById(routineId);
+  return (
+    <Tip
+      testID="exercise-tip"
+      tile={<IconTile icon={PersonStanding} />}
+      title={routine.title}
+      facts={t('duration.minutes', { minutes: routine.minutes })}
+      color="accent"
+      tip={tip}
+      onPress={() => navigation.navigate('Routine', { routineId })}
+    />
+  );
+});
+
+// Apart from the card, so that a change to her day redraws only the tip that it changes.
+function Tips() {
+  const { t } = useTranslation('suggestion');
+  const { picks, tips, byAi } = useSuggestion();
+  return (
+    <>
+      <MealTip dishId={picks.meal.dishId} tip={tips.mealTip} />
+      <ExerciseTip routineId={picks.move.routineId} tip={tips.exerciseTip} />
+      <Text variant="small" color="secondary">
+        {byAi ? `${t('byAi')} ${t('notMedicalAdvice')}` : t('notMedicalAdvice')}
+      </Text>
+    </>
   );
 }
 
 export function SuggestionCard() {
   const { t } = useTranslation('suggestion');
   const { colors } = useTheme();
-  const navigation = useNavigation();
-  const hideNumbers = useToday((today) => today.profile.hideNumbers);
-  const onPeriod = useToday((today) => today.cycle.phase === 'period');
-  const { picks, tips, byAi, refresh, refreshing } = useSuggestion();
-  const dish = dishById(picks.meal.dishId);
-  const routine = routineById(picks.move.routineId);
-  const dishSize = hideNumbers
-    ? t('duration.minutes', { minutes: dish.minutes })
-    : t('kcal', { kcal: dish.kcal });
-
+  const { refresh, refreshing } = useRefresh();
   return (
     <Card>
       <SectionTitle title={t('title')}>
@@ -69,27 +114,7 @@ export function SuggestionCard() {
           />
         )}
       </SectionTitle>
-      <Tip
-        testID="meal-tip"
-        tile={<RecipeTile art={dish.art} />}
-        title={dish.title}
-        facts={onPeriod && dish.hasIron ? t('withIron', { dishSize }) : dishSize}
-        color="calories"
-        tip={tips.mealTip}
-        onPress={() => navigation.navigate('Recipe', { recipeId: dish.id })}
-      />
-      <Tip
-        testID="exercise-tip"
-        tile={<IconTile icon={PersonStanding} />}
-        title={routine.title}
-        facts={t('duration.minutes', { minutes: routine.minutes })}
-        color="accent"
-        tip={tips.exerciseTip}
-        onPress={() => navigation.navigate('Routine', { routineId: routine.id })}
-      />
-      <Text variant="small" color="secondary">
-        {byAi ? `${t('byAi')} ${t('notMedicalAdvice')}` : t('notMedicalAdvice')}
-      </Text>
+      <Tips />
     </Card>
   );
 }

@@ -31,15 +31,9 @@ async function fetchTips() {
   if (source !== 'model') showToast(t('suggestion:modelFailed'));
 }
 
-/**
- * The planner's picks for this minute, in the AI's words for as long as those are still true.
- * Only `refresh` asks the AI, so no use is ever spent unasked.
- */
-export function useSuggestion() {
-  const { date } = useToday();
-  const kept = stored.use();
+/** Only `refresh` asks the AI, so no use is ever spent unasked. */
+export function useRefresh() {
   const [refreshing, setRefreshing] = useState(false);
-  useNow(MINUTE);
 
   async function refresh() {
     if (!isOnline()) {
@@ -56,7 +50,16 @@ export function useSuggestion() {
     }
   }
 
+  return { refresh, refreshing };
+}
+
+/** The planner's picks for this minute, in the AI's words for as long as those are still true. */
+export function useSuggestion() {
+  const { date } = useToday();
+  const kept = stored.use();
+  useNow(MINUTE);
+
   const picks = planSuggestion(todayInput(), refreshesOn(date, kept));
   const byAi = kept?.writtenFor === JSON.stringify(picks);
-  return { picks, tips: byAi ? kept : wordPicks(picks), byAi, refresh, refreshing };
+  return { picks, tips: byAi ? kept : wordPicks(picks), byAi };
 }
