@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { textStyles, useTheme } from '../theme';
+import { styleForEach, textStyles, themedStyles } from '../theme';
 
 // Type that is already large grows less, so that a figure still fits at double-size text.
 const MOST_GROWTH = { hero: 1.2, display: 1.3, title: 1.5 };
@@ -16,14 +16,25 @@ export function Text({
   style,
   ...props
 }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const role = color ?? (variant === 'eyebrow' ? 'secondary' : 'text');
   return (
     <NativeText
       maxFontSizeMultiplier={mostGrowth}
       dataSet={{ mostGrowth }}
-      style={[textStyles[variant], { color: colors[role], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        textStyles[variant],
+        styles[role],
+        styles.wraps,
+        align && { textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  ...styleForEach(colors, 'color'),
+  wraps: { flexShrink: 1 },
+}));

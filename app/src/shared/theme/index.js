@@ -1,3 +1,4 @@
+export * from './styleForEach';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './typography';
