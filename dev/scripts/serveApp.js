@@ -21,7 +21,8 @@ const reach = SHARED_HOST ? ['--lan', '--dev-client'] : ['--localhost'];
 
 execa('expo', ['start', '--web', ...reach, '--port', String(PORTS.app)], {
   cwd: join(ROOT, 'dev'),
-  env: { BROWSER: 'none' },
+  // One bundle, so that all of the app is built by the time it is said to be ready.
+  env: { BROWSER: 'none', EXPO_NO_METRO_LAZY: '1' },
   stdio: 'inherit',
   preferLocal: true,
   reject: false,

@@ -33,6 +33,10 @@ function recordsOf({
 export function driveApp(page) {
   const context = page.context();
   const isTheAppItself = (url) => url.origin === new URL(page.url()).origin;
+  let lastScript;
+  page.on('request', (request) => {
+    if (request.resourceType() === 'script') lastScript = request;
+  });
   const app = {
     page,
     uid: null,
@@ -68,6 +72,7 @@ export function driveApp(page) {
       await context.route(isTheAppItself, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
+      await (await lastScript?.response())?.finished();
       await context.setOffline(true);
     },
     goOnline: () => context.setOffline(false),

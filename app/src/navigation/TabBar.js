@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Moon from 'lucide-react-native/icons/moon';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../shared/components/Text';
@@ -11,35 +12,35 @@ import { space, themedStyles, useTheme } from '../shared/theme';
 
 const ICONS = { Home: House, Fasting: Moon, Recipes: Utensils, Workouts: Dumbbell, Body: Heart };
 
-export function TabBar({ state, navigation, insets }) {
+export const TAB_NAMES = Object.keys(ICONS);
+
+const Tab = memo(function Tab({ name, selected, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const Icon = ICONS[name];
+  return (
+    <Touchable role="tab" aria-selected={selected} onPress={() => onOpen(name)} style={styles.tab}>
+      <Icon size={23} color={selected ? colors.accent : colors.secondary} />
+      <Text
+        variant="eyebrow"
+        color={selected ? 'text' : 'secondary'}
+        mostGrowth={1}
+        style={styles.label}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ name }, place) => {
-        const Icon = ICONS[name];
-        const selected = place === state.index;
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon size={23} color={selected ? colors.accent : colors.secondary} />
-            <Text
-              variant="eyebrow"
-              color={selected ? 'text' : 'secondary'}
-              mostGrowth={1}
-              style={styles.label}
-            >
-              {t(`tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ name }, place) => (
+        <Tab key={name} name={name} selected={place === state.index} onOpen={navigation.navigate} />
+      ))}
     </View>
   );
 }

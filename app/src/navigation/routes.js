@@ -1,7 +1,6 @@
 import { accountRoutes, restoringRoutes, signInRoutes } from '../features/account/routes';
 import { bodyRoutes, bodyTab } from '../features/body/routes';
 import { fastingRoutes, fastingTab } from '../features/fasting/routes';
-import { homeTab } from '../features/home/routes';
 import { labelRoutes } from '../features/labels/routes';
 import { mealRoutes } from '../features/meals/routes';
 import { membershipRoutes } from '../features/membership/routes';
@@ -12,8 +11,7 @@ import { widgetRoutes } from '../features/widgets/routes';
 import { workoutRoutes, workoutsTab } from '../features/workouts/routes';
 
 // A route is a function that requires its screen, so a screen loads when it is first opened.
-export const TABS = {
-  Home: homeTab,
+export const OTHER_TABS = {
   Fasting: fastingTab,
   Recipes: recipesTab,
   Workouts: workoutsTab,

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler';
 import { space } from '../theme';
+import { ScrollRoot, ScrollView } from './nestedScrolling';
 
 /** One line of chips that scrolls out past its parent's padding, inside a sheet too. */
 export const ChipStrip = ({ style, ...props }) => (
-  <GestureHandlerRootView style={[styles.strip, style]}>
+  <ScrollRoot style={[styles.strip, style]}>
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -12,7 +12,7 @@ export const ChipStrip = ({ style, ...props }) => (
       contentContainerStyle={styles.chips}
       {...props}
     />
-  </GestureHandlerRootView>
+  </ScrollRoot>
 );
 
 const styles = StyleSheet.create({

@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useSheets } from './sheets';
+import { FrameContext, useSheets } from './sheets';
 
-/** Draws the open sheets over `children`. Only the top layer can be touched, focused or read out. */
-export function SheetHost({ children }) {
+/**
+ * Draws the open sheets over `children`, once `drawFrame` is there to draw their `SheetFrame`.
+ * Only the top layer can be touched, focused or read out.
+ */
+export function SheetHost({ drawFrame, children }) {
   const sheets = useSheets((state) => state.sheets);
   const top = sheets.findLast(({ closing }) => !closing);
   return (
@@ -10,12 +13,15 @@ export function SheetHost({ children }) {
       <Layer covered={Boolean(top)}>{children}</Layer>
       {sheets.map((sheet) => (
         <Layer key={sheet.id} covered={sheet !== top}>
-          {sheet.view}
+          {drawFrame && <FrameContext value={drawFrame}>{sheet.view}</FrameContext>}
         </Layer>
       ))}
     </>
   );
 }
+
+// In a StyleSheet it becomes a CSS rule on every descendant, and a browser restyles them all.
+const UNTOUCHABLE = { pointerEvents: 'none' };
 
 // If a phone could flatten an uncovered layer, each sheet would detach every native screen under it.
 const Layer = ({ covered, children }) => (
@@ -23,10 +29,8 @@ const Layer = ({ covered, children }) => (
     collapsable={false}
     aria-hidden={covered}
     inert={covered}
-    style={[StyleSheet.absoluteFill, covered && styles.covered]}
+    style={[StyleSheet.absoluteFill, covered && UNTOUCHABLE]}
   >
     {children}
   </View>
 );
-
-const styles = StyleSheet.create({ covered: { pointerEvents: 'none' } });

@@ -1,1 +1,0 @@
-export const homeTab = () => require('./screens/HomeScreen').HomeScreen;

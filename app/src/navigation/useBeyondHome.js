@@ -1,0 +1,3 @@
+import * as beyondHome from './beyondHome';
+
+export const useBeyondHome = () => beyondHome;

@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as ScrollRoot, ScrollView } from 'react-native-gesture-handler';
