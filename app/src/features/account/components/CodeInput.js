@@ -42,6 +42,14 @@ export function CodeInput({ label, hint, error, value, onChange }) {
 const styles = StyleSheet.create({
   boxes: { marginBottom: space.xs },
   box: { flex: 1, height: 64, justifyContent: 'center', paddingHorizontal: 0 },
-  // iOS sends no touches to a view that is any fainter.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    // iOS sends no touches to a view that is any fainter.
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -5,7 +5,7 @@ import { ProblemNotice } from '../../../shared/components/Notice';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Screen } from '../../../shared/components/Screen';
 import { Stack } from '../../../shared/components/Stack';
-import { size } from '../../../shared/theme';
+import { size, space } from '../../../shared/theme';
 import { syncNow, useSyncStatus } from '../../../storage';
 import { askToSignOut } from '../askToSignOut';
 import { Heading } from '../components/Heading';
@@ -19,7 +19,11 @@ export function RestoringScreen() {
   const leave = unsent > 0 ? askToSignOut : signOut;
   const title = t(problem ? 'restoring.waiting' : 'restoring.title');
   return (
-    <Screen bare footer={<Button small kind="quiet" label={t('signOut.action')} onPress={leave} />}>
+    <Screen
+      bare
+      contentStyle={{ paddingTop: space.md }}
+      footer={<Button small kind="quiet" label={t('signOut.action')} onPress={leave} />}
+    >
       <MoonScene />
       <Heading
         variant="title"
