@@ -25,7 +25,8 @@ export const fastingCopy = {
     window: 'You eat from {{opens}} to {{closes}}.',
     windowOvernight: 'You eat from {{opens}} to {{closes}} the next day.',
     lowDays: 'Your two low days',
-    lowDaysHint: 'Tap another day to swap it in. They are easiest with a day or two between.',
+    lowDaysHint:
+      'Tap another day to swap it in. Low days are easier with a day or two between them.',
     lowDayKcal: 'On a low day',
     lowDaySizes: { 500: 'Lightest', 600: 'Light', 700: 'Fuller', 800: 'Fullest' },
     keepsTarget: 'The fast you are on keeps its {{hours}}-hour goal.',

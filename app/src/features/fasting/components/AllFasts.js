@@ -4,12 +4,15 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Loaded } from '../../../shared/components/Loaded';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
 import { formatMonth } from '../../../shared/copy';
 import { space, themedStyles } from '../../../shared/theme';
+import { useCountsHours } from '../hooks/useCountsHours';
 import { usePastFasts } from '../hooks/usePastFasts';
+import { openPastFast } from '../timeSheets';
 import { FastRow } from './FastRow';
 
 const PAGE_SIZE = 60;
@@ -26,6 +29,7 @@ const underMonths = (fasts) =>
 export function AllFasts() {
   const { t } = useTranslation('fasting');
   const styles = useStyles();
+  const countsHours = useCountsHours();
   const { fasts, read, showMore } = usePastFasts(PAGE_SIZE);
   const rows = useMemo(() => underMonths(fasts), [fasts]);
   return (
@@ -49,11 +53,9 @@ export function AllFasts() {
       ListFooterComponent={
         <Loaded from={read}>
           {fasts.length === 0 && (
-            <EmptyState
-              icon={Moon}
-              title={t('history.empty.title')}
-              body={t('history.empty.body')}
-            />
+            <EmptyState icon={Moon} title={t('history.empty.title')} body={t('history.empty.body')}>
+              {countsHours && <Button label={t('times.add')} onPress={openPastFast} />}
+            </EmptyState>
           )}
         </Loaded>
       }

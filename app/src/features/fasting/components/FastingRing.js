@@ -66,14 +66,18 @@ export function FastingRing({ size, large }) {
       knob={progress < 1}
       label={`${name}, ${spoken}`}
     >
-      <Stack align="center" gap={large || Icon ? 'xs' : undefined}>
+      <Stack align="center" gap={large ? 'xs' : undefined}>
         <Text variant="eyebrow" color={color} {...fitted}>
           {name}
         </Text>
         {Icon ? (
           <Icon size={size / 4.2} strokeWidth={1.6} color={colors.text} />
         ) : (
-          <Text variant={large ? 'hero' : 'title'} mostGrowth={1}>
+          <Text
+            variant={large ? 'hero' : 'title'}
+            mostGrowth={1}
+            style={!large && { fontSize: Math.round(size * 0.15) }}
+          >
             {figure}
           </Text>
         )}

@@ -56,19 +56,23 @@ function LowDays({ plan: { lowDays, lowDayKcal }, onChange }) {
     onChange({ lowDays: [kept, weekday] });
   }
 
+  const days = WEEK_FROM_MONDAY.map((weekday) => (
+    <Chip
+      key={weekday}
+      label={weekdayName(weekday)}
+      selected={lowDays.includes(weekday)}
+      onPress={() => swapIn(weekday)}
+      style={{ paddingHorizontal: space.sm }}
+    />
+  ));
+
   return (
     <>
       <Field label={t('plan.lowDays')} hint={t('plan.lowDaysHint')}>
         <Row wrap gap="xs" role="group" aria-label={t('plan.lowDays')}>
-          {WEEK_FROM_MONDAY.map((weekday) => (
-            <Chip
-              key={weekday}
-              label={weekdayName(weekday)}
-              selected={lowDays.includes(weekday)}
-              onPress={() => swapIn(weekday)}
-              style={{ paddingHorizontal: space.sm }}
-            />
-          ))}
+          {days.slice(0, -2)}
+          {/* The weekend wraps as one, so that Sunday is never alone on a line. */}
+          <Row gap="xs">{days.slice(-2)}</Row>
         </Row>
       </Field>
       <Field label={t('plan.lowDayKcal')}>
