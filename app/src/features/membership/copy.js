@@ -57,7 +57,7 @@ export const membershipCopy = {
     saving: 'Save {{percent}}%',
     subscribe: 'Subscribe for {{price}} a {{period}}',
     terms:
-      'Your store account is charged {{price}} now. It renews every {{period}} unless you cancel in the store at least 24 hours before. You keep the time you’ve paid for.',
+      'Subscribing charges your store account {{price}}. It renews every {{period}} unless you cancel in the store at least 24 hours before. You keep the time you’ve paid for.',
     restore: 'Restore',
     termsLink: 'Terms',
     privacyLink: 'Privacy',
@@ -71,7 +71,7 @@ export const membershipCopy = {
   },
   noOffers: {
     title: 'Membership isn’t available',
-    body: 'There is nothing to buy here right now. You still have {{limit}} free AI uses a day, and everything else stays free.',
+    body: 'There is nothing to buy here right now. You still get {{limit}} free AI uses a day, and everything else stays free.',
   },
   pending: {
     title: 'Waiting for the store',
@@ -104,6 +104,7 @@ export const membershipCopy = {
     today: 'AI uses today',
     left: 'of {{limit}} left',
     used: '{{used}} used',
+    allUsed: 'All used',
     resets: 'Starts again {{when}}',
     seePlans: 'See plans',
     restore: 'Restore purchase',
@@ -114,7 +115,11 @@ export const membershipCopy = {
   states: {
     free: { line: '{{limit}} AI uses and one AI suggestion a day.' },
     renewing: { badge: 'Active', line: 'Renews on {{date}}.' },
-    cancelled: { badge: 'Won’t renew', line: 'Ends on {{date}}. You keep everything until then.' },
+    cancelled: {
+      badge: 'Won’t renew',
+      line: 'Ends on {{date}}. You keep everything until then.',
+      manage: 'Turn renewal back on',
+    },
     grace: {
       badge: 'Payment due',
       line: 'The store couldn’t take your payment. Update it by {{date}} to stay a member.',
@@ -127,9 +132,16 @@ export const membershipCopy = {
       badge: 'On hold',
       line: 'The store couldn’t take your payment. Update it there, and your membership comes back.',
     },
-    paused: { badge: 'Paused', line: 'Your membership is paused. You can resume it in the store.' },
-    expired: { line: 'Your membership ended on {{date}}.' },
-    refunded: { line: 'Your membership was refunded, and ended on {{date}}.' },
+    paused: {
+      badge: 'Paused',
+      line: 'Your membership is paused. You can resume it in the store.',
+      manage: 'Resume or cancel',
+    },
+    expired: { line: 'Your membership ended on {{date}}.', manage: 'See your past membership' },
+    refunded: {
+      line: 'Your membership was refunded, and ended on {{date}}.',
+      manage: 'See your past membership',
+    },
   },
 
   problems: {

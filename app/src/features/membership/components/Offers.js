@@ -8,6 +8,7 @@ import { ProblemNotice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { useTheme } from '../../../shared/theme';
 import { restore } from '../purchases';
 import { priceAndPeriod } from '../wording';
 import { ErrandNotice } from './ErrandNotice';
@@ -20,6 +21,7 @@ import { PerksCard } from './PerksCard';
 export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...visit }) {
   const { t } = useTranslation('membership');
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const [plan, setPlan] = useState('month');
   const chosen = offers?.find((offer) => offer.plan === plan) ?? offers?.[0];
   const cost = chosen && priceAndPeriod(chosen);
@@ -36,7 +38,13 @@ export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...vis
       <PerksCard />
       {!offers && !problem && <Spinner />}
       <ProblemNotice problem={problem}>
-        <Button small kind="secondary" label={t('actions.retry')} onPress={retry} />
+        <Button
+          small
+          kind="secondary"
+          label={t('actions.retry')}
+          onPress={retry}
+          style={{ backgroundColor: colors.card }}
+        />
       </ProblemNotice>
       {chosen && (
         <Stack gap="sm" role="radiogroup" aria-label={t('paywall.choosePlan')}>

@@ -23,16 +23,16 @@ export function PlanCard({ art, children }) {
   const { plan, nextPlan, expiresAt } = known?.entitlement ?? {};
   const state = membershipStateAt(known, now);
   const date = expiresAt && formatExpiry(expiresAt);
+  // A plan that is held up keeps its name, since it isn't the free one that the badge is about.
+  const hasPlan = state in BADGE_COLORS;
   return (
     <Card glow="accent" gap="sm">
       <Row>
         <Stack fill>
           <Text variant="eyebrow">{t('page.yourPlan')}</Text>
           <Row wrap>
-            <Text variant="display">{t(allowance.subscriber ? `plans.${plan}` : 'page.free')}</Text>
-            {state in BADGE_COLORS && (
-              <Badge color={BADGE_COLORS[state]} label={t(`states.${state}.badge`)} />
-            )}
+            <Text variant="display">{t(hasPlan ? `plans.${plan}` : 'page.free')}</Text>
+            {hasPlan && <Badge color={BADGE_COLORS[state]} label={t(`states.${state}.badge`)} />}
           </Row>
         </Stack>
         {art}

@@ -21,7 +21,7 @@ export function UsesCard() {
       <ProgressBar progress={left / limit} label={t('allowance.member', { left, limit })} />
       <Row spread wrap>
         <Text variant="small" color="secondary">
-          {t('page.used', { used })}
+          {used > limit ? t('page.allUsed') : t('page.used', { used })}
         </Text>
         <Text variant="small" color="secondary">
           {t('page.resets', { when: whenReset(resetsAt, now) })}

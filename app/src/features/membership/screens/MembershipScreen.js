@@ -27,6 +27,7 @@ export function MembershipScreen({ navigation }) {
   const { t } = useTranslation('membership');
   const { colors } = useTheme();
   const { known, now } = useStanding();
+  const state = membershipStateAt(known, now);
   const paid = unconfirmed.use().length > 0;
   const errand = useStoreErrand();
   const manageUrl = known?.entitlement?.manageUrl;
@@ -43,7 +44,7 @@ export function MembershipScreen({ navigation }) {
         </Notice>
       )}
       <PlanCard art={<Emblem size={72} />}>
-        {!paid && CAN_JOIN.includes(membershipStateAt(known, now)) && (
+        {!paid && CAN_JOIN.includes(state) && (
           <Button
             label={t('page.seePlans')}
             onPress={() => navigation.navigate('Paywall')}
@@ -59,7 +60,7 @@ export function MembershipScreen({ navigation }) {
             role="link"
             icon={Store}
             title={t('page.manage')}
-            detail={t('page.manageDetail')}
+            detail={t([`states.${state}.manage`, 'page.manageDetail'])}
             trailing={<ExternalLink size={18} color={colors.secondary} />}
             onPress={() => Linking.openURL(manageUrl)}
           />
