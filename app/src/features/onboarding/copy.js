@@ -39,7 +39,7 @@ export const onboardingCopy = {
     privacy: 'We store only whether gentle mode is on, never why.',
   },
   goal: {
-    title: 'Where would you like to settle?',
+    title: 'What weight feels right for you?',
     body: 'There is no deadline. Staying where you are is a fine goal too.',
     stay: 'Stay at {{kg}} kg',
   },

@@ -4,8 +4,8 @@ import { Chip } from '../../../shared/components/Chip';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { TextField } from '../../../shared/components/TextField';
 
-/** Her target weight, with the lowest healthy one to tap if hers is declined. */
-export function TargetField({ heightCm, onChange, ...field }) {
+/** Her target weight. Children are chips, which the lowest healthy one joins if hers is declined. */
+export function TargetField({ heightCm, onChange, children, ...field }) {
   const { t } = useTranslation('onboarding');
   const issue = typedTargetKg(heightCm).safeParse(field.value).error?.issues[0];
   const declined = Boolean(field.error) && issue?.message === 'targetTooLow';
@@ -13,9 +13,12 @@ export function TargetField({ heightCm, onChange, ...field }) {
   return (
     <Stack gap="sm">
       <TextField numeric label={t('fields.target')} unit="kg" onChangeText={onChange} {...field} />
-      {declined && (
-        <Row>
-          <Chip label={t('fields.useLowest', { kg })} onPress={() => onChange(String(kg))} />
+      {(children || declined) && (
+        <Row wrap>
+          {children}
+          {declined && (
+            <Chip label={t('fields.useLowest', { kg })} onPress={() => onChange(String(kg))} />
+          )}
         </Row>
       )}
     </Stack>

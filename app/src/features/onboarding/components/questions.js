@@ -69,16 +69,15 @@ function Goal({ form, answers: { heightCm, startWeightKg: kg }, next }) {
     form.setFieldValue('targetWeightKg', String(kg));
   }
   return (
-    <>
-      <FormField
-        form={form}
-        name="targetWeightKg"
-        as={TargetField}
-        heightCm={heightCm}
-        onSubmitEditing={next}
-      />
-      <Chip label={t('goal.stay', { kg })} onPress={stay} style={{ alignSelf: 'flex-start' }} />
-    </>
+    <FormField
+      form={form}
+      name="targetWeightKg"
+      as={TargetField}
+      heightCm={heightCm}
+      onSubmitEditing={next}
+    >
+      <Chip label={t('goal.stay', { kg })} onPress={stay} />
+    </FormField>
   );
 }
 
