@@ -91,6 +91,7 @@ export const widgetCopy = {
     title: 'Fasting widget',
     heading: 'Your fast, at a glance',
     intro: 'It follows your day by itself, and turns amber when your window is about to close.',
+    introNoWindow: 'It follows your plan by itself, and shows what kind of day today is.',
     small: 'Small widget: {{summary}}',
     medium: 'Wide widget: {{summary}}',
     how: 'How to add it',

@@ -35,7 +35,7 @@ function SmallWidget({ face, now }) {
   const ticks = face.countdown && !IS_STILL;
   return (
     <Card glow={face.color} gap="xs" style={styles.small}>
-      <Row spread fill align="flex-start" gap="xs">
+      <Row spread align="flex-start" gap="xs" style={styles.name}>
         <Line variant="eyebrow" color={face.color}>
           {face.name}
         </Line>
@@ -103,7 +103,7 @@ export function WidgetPreviews() {
   const later = laterTurn(snapshot, face, now);
   return (
     <>
-      <Row gap="gap">
+      <Row gap="gap" align="stretch">
         <SmallWidget face={face} now={now} />
         {later && <SmallWidget face={shownFaceAt(snapshot, later)} now={later} />}
       </Row>
@@ -114,5 +114,6 @@ export function WidgetPreviews() {
 
 const styles = StyleSheet.create({
   icon: { flexShrink: 0 },
-  small: { flex: 1, maxWidth: '50%', height: 160, paddingHorizontal: 14 },
+  name: { flexGrow: 1 },
+  small: { flex: 1, maxWidth: '50%', minHeight: 160, paddingHorizontal: 14 },
 });

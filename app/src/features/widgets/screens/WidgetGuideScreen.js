@@ -7,12 +7,14 @@ import { Screen } from '../../../shared/components/Screen';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { showToast } from '../../../shared/overlays';
+import { useToday } from '../../../storage';
 import { AddingSteps } from '../components/AddingSteps';
 import { WidgetPreviews } from '../components/WidgetPreviews';
 import { homeScreen } from '../homeScreen';
 
 export function WidgetGuideScreen() {
   const { t } = useTranslation('widgets');
+  const hasWindow = useToday((today) => Boolean(today.fasting.window));
 
   async function pin() {
     if (!(await homeScreen.pin())) showToast(t('guide.cannotPin'));
@@ -25,7 +27,7 @@ export function WidgetGuideScreen() {
     >
       <Stack gap="xs">
         <Text variant="title">{t('guide.heading')}</Text>
-        <Text color="secondary">{t('guide.intro')}</Text>
+        <Text color="secondary">{hasWindow ? t('guide.intro') : t('guide.introNoWindow')}</Text>
       </Stack>
       <WidgetPreviews />
       <AddingSteps />
