@@ -32,13 +32,13 @@ export const settingsCopy = {
     title: 'Cycle',
     on: 'Tracked',
     off: 'Not tracked',
-    detail: 'Turning this off keeps the periods you have logged.',
+    detail: 'Periods you have logged are kept, whether this is on or off.',
     lengthHint: 'Used until you have logged three whole cycles.',
     periodDays: 'Usual period length',
   },
   exclusions: {
     title: 'What you don’t eat',
-    body: 'Suggestions and recipes will leave these out. This is no allergen check, so still read the pack.',
+    body: 'Suggestions and recipes will leave these out. This isn’t an allergen check, so always read the pack.',
     none: 'Nothing left out',
     foods: {
       meat: 'All meat',

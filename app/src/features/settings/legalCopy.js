@@ -19,7 +19,7 @@ export const legalCopy = {
       ],
       [
         'Where it lives',
-        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. On an iPhone, your photos can also be part of your own iCloud backup. A sign-in code reaches you through an e-mail or text message service. Your app store takes any payment, so we never see your card.',
+        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. On an iPhone, your photos can also be part of your own iCloud backup. A sign-in code reaches you through an email or text message service. Your app store takes any payment, so we never see your card.',
       ],
       [
         'What goes to the AI',
