@@ -115,7 +115,7 @@ test('an unread word becomes her own food, and the draft outlasts a close and a 
 
   await app.button('Back').click();
   await app.restart();
-  await app.button('Finish your meal').click();
+  await app.button('Finish logging').click();
   await app.button('zorblax').click();
   await app.button('New food').click();
   await app.field('Serving').fill('45,5');
@@ -126,7 +126,7 @@ test('an unread word becomes her own food, and the draft outlasts a close and a 
   await page.getByRole('checkbox', { name: 'Favourite' }).click();
   await app.button('Save meal').click();
   await expect(app.text('Eaten 471')).toBeVisible();
-  await expect(app.button('Finish your meal')).toBeHidden();
+  await expect(app.button('Finish logging')).toBeHidden();
 
   await app.quickAdd(SEARCH);
   await app.field(SEARCH).fill('ric');

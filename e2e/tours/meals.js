@@ -7,7 +7,7 @@ test('From a photo to the review', async ({ app, page, context }) => {
   await context.grantPermissions(['camera', 'local-network-access']);
   await app.signIn({ profile });
   await app.quickAdd('Meal camera');
-  await app.button('Take photo').waitFor();
+  await expect(app.button('Take photo')).toBeEnabled();
   await app.shot('meals-camera');
 
   const heldCall = new Promise((hold) => page.route('**/analyzeMeal', hold));
@@ -102,4 +102,13 @@ test('An empty log, with numbers hidden', async ({ app }) => {
   await app.signIn({ profile: { hideNumbers: true } });
   await app.button('Food log').click();
   await app.shot('meals-log-empty');
+});
+
+test('A food of her own, with numbers hidden', async ({ app }) => {
+  await app.signIn({ profile: { hideNumbers: true } });
+  await app.quickAdd(SEARCH);
+  await app.button('New food').click();
+  await app.field('Name').fill('Mum’s granola');
+  await app.field('Serving').fill('45');
+  await app.shot('meals-own-food-hidden');
 });

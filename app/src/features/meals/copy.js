@@ -1,8 +1,8 @@
 export const mealCopy = {
   kcal: 'kcal',
   gramUnit: 'g',
-  kcalFigure: '{{kcal, number}} kcal',
-  gramsFigure: '{{grams, number}} g',
+  kcalFigure: '{{kcal, number}}\u00a0kcal',
+  gramsFigure: '{{grams, number}}\u00a0g',
   macroInitials: { proteinG: 'P', carbsG: 'C', fatG: 'F' },
   andMore: '{{name}} +{{more}}',
   logged: '{{type}} logged',
@@ -33,9 +33,9 @@ export const mealCopy = {
     unnamed: 'Quick calories',
   },
   unfinished: {
-    title: 'You have an unfinished meal',
+    title: 'You have an unsaved meal',
     photo: 'A photo, with no foods yet',
-    finish: 'Finish your meal',
+    finish: 'Finish logging',
     resumed: 'Picked up where you left off.',
     discard: 'Discard it',
   },

@@ -16,6 +16,7 @@ import { Row } from '../../../shared/components/Stack';
 import { formatNumber } from '../../../shared/copy';
 import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
 import { space } from '../../../shared/theme';
+import { portionNameOf } from '../wording';
 import { ItemActions } from './ItemActions';
 import { Nutrients } from './Nutrients';
 
@@ -74,7 +75,10 @@ export function AmountSheet({ item, onSave, close }) {
       </Row>
       <ChipChoice
         label={t('amount.portions')}
-        options={portions.map((each, at) => ({ value: at, label: t('amount.portion', each) }))}
+        options={portions.map((each, at) => ({
+          value: at,
+          label: t('amount.portion', { label: portionNameOf(each), grams: each.grams }),
+        }))}
         value={portions.indexOf(portion)}
         onChange={(at) => {
           setPortion(portions[at]);

@@ -52,7 +52,7 @@ export function CalorieCard() {
   return (
     <Card gap="sm" style={styles.card}>
       <TodaysBudget>
-        <Row gap="none">
+        <Row gap="none" style={styles.actions}>
           {showsKcal && (
             <IconButton
               plain
@@ -77,5 +77,7 @@ export function CalorieCard() {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.gap },
+  // The chevron's blank edge overhangs, so that the row fits beside four digits on a small phone.
+  actions: { marginLeft: 'auto', marginRight: -space.xs },
   link: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center' },
 });

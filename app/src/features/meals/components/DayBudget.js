@@ -21,7 +21,7 @@ export function DayBudget({ budget, eatenKcal, burnedKcal, remaining, children }
   const share = eatenKcal / (budget + burnedKcal);
   return (
     <>
-      <Row spread wrap>
+      <Row spread wrap gap="none">
         {showsKcal ? (
           <Figure value={formatNumber(remaining).replace('-', '−')} unit={t('day.left')} />
         ) : (

@@ -53,7 +53,9 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
     if (meal) onPick(meal);
   }
 
-  const otherWays = <OtherWays name={text.trim().slice(0, TEXT_LIMITS.name)} onPick={onPick} />;
+  const otherWays = (
+    <OtherWays name={text.trim().slice(0, TEXT_LIMITS.name)} centred={isSearch} onPick={onPick} />
+  );
   const header = (
     <Stack gap="gap" style={styles.header}>
       {/* Once she types, the room above the keyboard belongs to the results. */}
@@ -127,7 +129,7 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
   );
 }
 
-function OtherWays({ name, onPick }) {
+function OtherWays({ name, centred, onPick }) {
   const { t } = useTranslation('meals');
   const showsKcal = useShowsKcal();
   const pickOne = (item) => onPick({ items: [item] });
@@ -138,7 +140,7 @@ function OtherWays({ name, onPick }) {
   }
 
   return (
-    <Row wrap>
+    <Row wrap justify={centred && 'center'}>
       {showsKcal && (
         <Chip
           icon={Zap}
@@ -156,5 +158,5 @@ const styles = StyleSheet.create({
   clear: { marginRight: -space.gap },
   list: { paddingHorizontal: space.md, paddingBottom: space.lg },
   header: { paddingTop: space.sm, paddingBottom: space.xs },
-  afterResults: { alignItems: 'center', paddingTop: space.md },
+  afterResults: { paddingTop: space.md },
 });

@@ -48,7 +48,9 @@ export function MealShortcuts({ close }) {
     <Stack gap="gap">
       <Touchable onPress={thenOpen(() => navigation.navigate('NewMeal'))} style={frame.box}>
         <Search size={19} color={colors.secondary} />
-        <Text color="secondary">{t('shortcuts.search')}</Text>
+        <Text color="secondary" mostGrowth={1.5}>
+          {t('shortcuts.search')}
+        </Text>
       </Touchable>
       <ChipStrip>
         {showsKcal && <Chip icon={Zap} label={t('quick.chip')} onPress={thenOpen(logQuickKcal)} />}

@@ -17,7 +17,11 @@ export function TypedMeal({ meal: { items, unread }, onAdd }) {
   return (
     <Card glow="accent">
       <SectionTitle title={t('picker.understood')}>
-        {showsKcal && <Text variant="strong">{kcalOf(items)}</Text>}
+        {showsKcal && (
+          <Text variant="strong" style={{ flexShrink: 0 }}>
+            {kcalOf(items)}
+          </Text>
+        )}
       </SectionTitle>
       {items.map((item, at) => (
         <Row key={at} spread wrap accessible>

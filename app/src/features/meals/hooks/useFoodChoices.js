@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { openSheet, removeWithUndo } from '../../../shared/overlays';
 import { useRecords } from '../../../storage';
 import { OwnFoodSheet } from '../components/OwnFoodSheet';
-import { namesOf } from '../wording';
+import { namesOf, portionNameOf } from '../wording';
 import { together } from './together';
 import { useHabits } from './useHabits';
 
@@ -16,7 +16,7 @@ const RECENT_MEALS_SHOWN = 6;
 function rowOf(items) {
   const [item, ...others] = items;
   const portion = portionsOf(item)?.find(({ grams }) => grams === item.grams);
-  return { items, portion: others.length === 0 && portion?.label };
+  return { items, portion: others.length === 0 && portion && portionNameOf(portion) };
 }
 
 const favouriteRow = (favourite) => ({
