@@ -70,9 +70,9 @@ export const labelCopy = {
     sugars_zero: 'No added sugar',
     sugars_one: '1 sugar',
     sugars_other: '{{count}} sugars',
-    additives_zero: 'no additives',
-    additives_one: '1 additive',
-    additives_other: '{{count}} additives',
+    additives_zero: 'no\u00a0additives',
+    additives_one: '1\u00a0additive',
+    additives_other: '{{count}}\u00a0additives',
     delete: 'Delete {{name}}',
     empty: {
       title: 'No scans yet',

@@ -26,6 +26,8 @@ export function ScanScreen({ navigation, route }) {
   const { scan, judged, gone } = useScan(route.params.scan);
   const hasAnother = useRecords('scans', { latest: 2 }).records.length === 2;
   const isWhole = judged.reading === 'complete';
+  // Another photo of words that we don't know would read the same.
+  const isForeign = judged.reading === 'foreign';
   const focused = useIsFocused();
   const edit = () => navigation.navigate('ListEditor', { scan, fromResult: true });
 
@@ -57,12 +59,17 @@ export function ScanScreen({ navigation, route }) {
         {!isWhole && (
           <Row wrap>
             <Action
-              kind="primary"
+              kind={isForeign ? 'secondary' : 'primary'}
               icon={Camera}
               label={t('retake')}
               onPress={() => navigation.popTo('LabelCamera', { retaken: scan })}
             />
-            <Action icon={Keyboard} label={t('result.correct')} onPress={edit} />
+            <Action
+              kind={isForeign ? 'primary' : 'secondary'}
+              icon={Keyboard}
+              label={t('result.correct')}
+              onPress={edit}
+            />
           </Row>
         )}
       </VerdictCard>
