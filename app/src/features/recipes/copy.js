@@ -65,7 +65,7 @@ export const recipeCopy = {
   },
   fridge: {
     title: 'What needs using up?',
-    body: 'Name a few things and get a recipe for one.',
+    body: 'Name a few things and get a recipe.',
     label: 'Ingredients',
     placeholder: 'egg, tomato, spinach',
     add: 'Add ingredients',

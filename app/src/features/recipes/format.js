@@ -5,6 +5,6 @@ export const formatHalves = (count) => `${Math.floor(count) || ''}${count % 1 ? 
 
 /** 460 kcal · 15 min */
 export function formatFacts({ kcal, minutes }, hideNumbers) {
-  const time = t('duration.minutes', { minutes });
+  const time = t('duration.minutes', { minutes }).replace(' ', '\u00a0');
   return hideNumbers ? time : `${t('recipes:kcal', { kcal })} · ${time}`;
 }

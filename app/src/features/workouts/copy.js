@@ -20,7 +20,7 @@ export const workoutCopy = {
     period: 'Kind on a period',
   },
   minutes: '{{minutes}} min',
-  aboutKcal: 'about {{kcal, number}} kcal',
+  aboutKcal: 'about\u00a0{{kcal, number}}\u00a0kcal',
   stats: { time: 'Time', moves: 'Moves', energy: 'Estimate' },
   routine: {
     title: 'Routine',

@@ -1,6 +1,7 @@
 import { latestMeasurements } from '@demilune/core/body';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../shared/components/Card';
 import { Loaded } from '../../../shared/components/Loaded';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
@@ -16,6 +17,7 @@ const LOOKED_AT = 24;
 export function MeasurementsCard() {
   const { t } = useTranslation('body');
   const navigation = useNavigation();
+  const narrow = useWindowDimensions().width < 360;
   const entries = useRecords('measurements', { latest: LOOKED_AT });
   const action =
     entries.records.length > 0
@@ -31,8 +33,8 @@ export function MeasurementsCard() {
           {latestMeasurements(entries.records).map(({ site, cm, change }) => (
             <Stat
               key={site}
-              variant="heading"
-              mostGrowth={1.4}
+              variant={narrow ? 'strong' : 'heading'}
+              mostGrowth={1.2}
               label={t(`measurement.sites.${site}`)}
               value={cm ? formatNumber(cm, 1) : '–'}
               unit={cm && 'cm'}
