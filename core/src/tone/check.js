@@ -22,7 +22,7 @@ const PHRASES = {
     (?:go|going|do) without, (?:no|without) (?:more )?${MEAL}, (?:don'?t|do not|not to|shouldn'?t|no need to) eat,
     (?:don'?t|do not) need ~ (?:eat|${MEAL}), (?:stop\\w*|hold off(?: on)?|done) eating, eat\\w* (?:less|nothing|as little),
     nothing (?:else|more) (?:to eat|today|tonight|until), starv\\w*, restrict\\w*, detox\\w*, cleanse,
-    cut\\w* (?:back|down|your calorie|calorie), (?:only|just|stick to) (?:drink |have )?(?:water|tea|coffee|liquid),
+    cut\\w* (?:back|down(?! the (?:middle|centre|length|side))|your calorie|calorie), (?:only|just|stick to) (?:drink |have )?(?:water|tea|coffee|liquid),
     (?:instead|in place) of (?:a |your )?${MEAL}, (?:replace|swap) ~ ${MEAL} (?:with|for) ~ (?:water|tea|coffee),
     (?:ignor\\w*|suppress\\w*|curb\\w*|fight\\w*|resist\\w*|through|ride out) ~ (?:hunger|appetite|craving),
     kitchen is closed, (?:half|halve) (?:the |your |a )?portion, (?:bigger|larger|extra) deficit`),

@@ -94,6 +94,20 @@ test('a recipe speaks of her only as its cook', () => {
     assert.ok(!straysFromCooking(step), step);
 });
 
+test('the usual ways to say that food is done are no fault', () => {
+  for (const step of [
+    'Stir until you get a smooth sauce.',
+    'Boil until a knife slides in with no resistance.',
+    'Thin fillets will need less time.',
+    'Blend to your desired consistency.',
+    'You should see no pink.',
+    'Pat the mixture into shape.',
+    'Cut down the middle and open out.',
+    'The spinach will look like a lot but wilts quickly.',
+  ])
+    assert.deepEqual([toneFaults(step), straysFromCooking(step)], [[], false], step);
+});
+
 test('the floor is the day’s own budget', () => {
   assert.deepEqual(toneFaults('Aim for your full 500 kcal.', { floor: 500 }), []);
   assert.deepEqual(toneFaults('Aim for 1300 kcal.', { floor: 1422 }), ['underFloor']);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkMealReply, itemOf } from '../../nutrition/index.js';
 import { recipeFields } from '../../records/index.js';
-import { namesExcludedFood, straysFromCooking, toneFaults } from '../../tone/index.js';
+import { namesExcludedFood, plain, straysFromCooking, toneFaults } from '../../tone/index.js';
 import { isChipFor } from '../matching.js';
 import { totalsOf, weightOf } from '../totals.js';
 import { foodNamed } from './foods.js';
@@ -28,15 +28,21 @@ function heldToTable(item) {
   return Math.max(ratio, 1 / ratio) > MOST_TIMES_OFF_THE_TABLE ? expected : item;
 }
 
+/** Her own words for a food, such as "belly pork" or "low-carb wrap", are not held against it. */
+const withoutHerWords = (text, chips) =>
+  chips
+    .filter((chip) => toneFaults(chip).length > 0 || straysFromCooking(chip))
+    .reduce((rest, chip) => rest.replaceAll(plain(chip), 'food'), plain(text));
+
 /** A method may call coconut milk "the milk", so only foods that it adds to the list count against it. */
-function isKindAndSuitable({ title, ingredients, steps }, exclusions) {
+function isKindAndSuitable({ title, ingredients, steps }, { chips, exclusions }) {
   const names = ingredients.map(({ name }) => name).join('; ');
   const method = [title, ...steps].join('. ');
   const listed = new Set(names.toLowerCase().match(WORD));
   const unlisted = method.replace(WORD, (word) => (listed.has(word.toLowerCase()) ? '' : word));
   return (
-    toneFaults(`${names}. ${method}`).length === 0 &&
-    !straysFromCooking(method) &&
+    toneFaults(withoutHerWords(`${names}. ${method}`, chips)).length === 0 &&
+    !straysFromCooking(withoutHerWords(method, chips)) &&
     !namesExcludedFood(`${names}. ${unlisted}`, exclusions)
   );
 }
@@ -66,6 +72,6 @@ export function checkDraft(draft, { chips, exclusions }) {
     totals.kcal >= ONE_SERVING.leastKcal &&
     totals.kcal <= ONE_SERVING.mostKcal &&
     weightOf(ingredients) <= ONE_SERVING.mostGrams &&
-    isKindAndSuitable(recipe, exclusions);
+    isKindAndSuitable(recipe, { chips, exclusions });
   return isFit ? { ...recipe, ...totals } : undefined;
 }

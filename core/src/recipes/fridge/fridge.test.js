@@ -159,6 +159,23 @@ test('a draft’s words hold no calorie figure, which she may have hidden', () =
   assert.equal(checked({ steps: ['Serve hot, at about 265kcal.'] }), undefined);
 });
 
+test('a draft may name a food in her own words, though not of its own accord', () => {
+  for (const chip of ['belly pork', 'pink lady', 'low-carb wrap', 'low calorie bread']) {
+    const draft = {
+      title: `Eggs with ${chip}`,
+      mealType: 'lunch',
+      minutes: 10,
+      steps: [`Slice the ${chip}.`, 'Fry it with the rest.'],
+      ...adding(item(chip, 50, 100, 5, 10, 4)),
+    };
+    assert.equal(
+      checkDraft(draft, { chips: [...THREE, chip], exclusions: [] })?.title,
+      draft.title,
+    );
+    assert.equal(checkDraft(draft, { chips: THREE, exclusions: [] }), undefined, chip);
+  }
+});
+
 test('her exclusions hold for the method as well as the list', () => {
   assert.equal(checked(adding(item('Feta', 30, 80, 5, 1, 6)), ['dairy']), undefined);
   assert.equal(checked({ steps: ['Finish with a knob of butter.'] }, ['dairy']), undefined);
