@@ -41,6 +41,8 @@ test('check 10: with the camera denied, Meal camera explains and offers the libr
 }) => {
   await page.addInitScript(() => {
     const { promise, reject } = Promise.withResolvers();
+    // The refusal may come before the app has asked.
+    promise.catch(() => {});
     navigator.mediaDevices.getUserMedia = () => promise;
     globalThis.refuseCamera = () => reject(new DOMException('Denied', 'NotAllowedError'));
   });

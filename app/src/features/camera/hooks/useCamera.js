@@ -15,15 +15,17 @@ const CLOSE_UP = Platform.select({ ios: 0.14, default: 0.22 });
  */
 export function useCamera(wanted) {
   const focused = useIsFocused();
-  const [permission, ask, recheck] = useCameraPermissions({ get: false });
+  const [permission, request, recheck] = useCameraPermissions({ get: false });
   const [phase, setPhase] = useState('starting');
   const [torch, setTorch] = useState(false);
   const [zoomed, setZoomed] = useState(false);
   const view = useRef(null);
 
+  const ask = useCallback(() => request().catch(() => setPhase('broken')), [request]);
+
   useEffect(() => {
     if (!wanted) return undefined;
-    ask().catch(() => setPhase('broken'));
+    ask();
     // She may be coming back from Settings.
     return onForeground(recheck);
   }, [wanted, ask, recheck]);
@@ -37,6 +39,11 @@ export function useCamera(wanted) {
 
   function becomeReady() {
     if (view.current) setPhase((was) => (was === 'broken' ? was : 'ready'));
+  }
+
+  async function restart() {
+    setPhase('starting');
+    if (!permission) await ask();
   }
 
   async function shoot() {
@@ -58,7 +65,7 @@ export function useCamera(wanted) {
     zoomed,
     ask,
     shoot,
-    restart: () => setPhase('starting'),
+    restart,
     toggleTorch: () => setTorch(!torch),
     toggleZoom: () => setZoomed(!zoomed),
     view: {
