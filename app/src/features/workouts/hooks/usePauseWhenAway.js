@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
 import { reportIfFault, showProblem } from '../../../shared/overlays';
-import { markWorkoutSeen, pauseWorkout } from '../currentWorkout';
+import { markWorkoutSeen, pauseWhereLastSeen, pauseWorkout } from '../currentWorkout';
 
 // A crash or a flat battery gives no warning, so this is the most that she can lose to one.
 const MARK_EVERY_MS = 5000;
@@ -15,9 +15,11 @@ export function usePauseWhenAway(playing) {
       if (!playing) return undefined;
       const pause = () => pauseWorkout().catch(showProblem);
       const pauseIfAway = (state) => AWAY.includes(state) && pause();
-      const marking = setInterval(() => markWorkoutSeen().catch(reportIfFault), MARK_EVERY_MS);
+      // She is away with it still playing only if the pause could not be stored.
+      const mark = () =>
+        AWAY.includes(AppState.currentState) ? pauseWhereLastSeen() : markWorkoutSeen();
+      const marking = setInterval(() => mark().catch(reportIfFault), MARK_EVERY_MS);
       const watch = AppState.addEventListener('change', pauseIfAway);
-      pauseIfAway(AppState.currentState);
       return () => {
         clearInterval(marking);
         watch.remove();
