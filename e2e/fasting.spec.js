@@ -97,9 +97,10 @@ test('wrong times are refused by name and change nothing; right ones are judged 
   app,
   page,
 }) => {
-  const inTokyo = aFast('2026-06-10T20:00:30+09:00', '2026-06-11T12:00:30+09:00');
+  // A half-hour offset, which the zone that the tests run in never has.
+  const inDarwin = aFast('2026-06-10T20:00:30+09:30', '2026-06-11T12:00:30+09:30');
   const early = aFast(stamp(5, '20:00:30'), stamp(6, '06:00'));
-  await app.signIn({ at: january(7, '13:00'), records: { fasts: [inTokyo, early] } });
+  await app.signIn({ at: january(7, '13:00'), records: { fasts: [inDarwin, early] } });
   await app.openTab('Fasting');
   await app.button(/^Tue 5 Jan/).click();
   const refusals = [
@@ -125,7 +126,7 @@ test('wrong times are refused by name and change nothing; right ones are judged 
 
   await app.button(/^10 Jun 2026 20:00 – 12:00/).click();
   await expect(app.text('another time zone')).toBeVisible();
-  const laterEnd = instantOf(inTokyo.end) + HOUR;
+  const laterEnd = instantOf(inDarwin.end) + HOUR;
   await pick(app, { 'End date': dateOf(laterEnd), 'End time': clockOf(laterEnd) });
   await app.button('Save').click();
   await expect(app.button(/^10 Jun 2026 20:00 – .* 16 h 59 min Completed/)).toBeVisible();
