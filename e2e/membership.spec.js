@@ -70,7 +70,9 @@ test('she is refused by the server, buys, goes on with her photo, cancels and ex
   await app.button('Save meal').click();
 
   await openMembership(app);
-  await expect(page.getByRole('progressbar', { name: '46 of 50 uses left today' })).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: '46 of 50 AI uses left today' }),
+  ).toBeVisible();
   await expect(app.text('Renews on')).toBeVisible();
   const [store] = await Promise.all([
     page.context().waitForEvent('page'),
@@ -167,11 +169,11 @@ test('offline, her uses return at midnight and she is a subscriber until her exp
   await app.restart();
   await openMembership(app);
   const uses = (name) => page.getByRole('progressbar', { name, exact: true });
-  await expect(uses('0 of 50 uses left today')).toBeVisible();
+  await expect(uses('0 of 50 AI uses left today')).toBeVisible();
   await page.clock.fastForward(DAY);
-  await expect(uses('50 of 50 uses left today')).toBeVisible();
+  await expect(uses('50 of 50 AI uses left today')).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 31 * DAY);
   await page.clock.fastForward(DAY);
-  await expect(uses('3 of 3 uses left today')).toBeVisible();
+  await expect(uses('3 of 3 AI uses left today')).toBeVisible();
   await expect(app.text('was due to renew')).toBeVisible();
 });

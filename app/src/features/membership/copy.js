@@ -1,7 +1,7 @@
 export const membershipCopy = {
   allowance: {
-    free: '{{left}} of {{limit}} free uses left today',
-    member: '{{left}} of {{limit}} uses left today',
+    free: '{{left}} of {{limit}} free AI uses left today',
+    member: '{{left}} of {{limit}} AI uses left today',
   },
   reset: { midnight: 'at midnight', other: 'at {{clock}} on {{date}}' },
   instead: {

@@ -18,6 +18,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radius.round,
+    borderRadius: radius.md,
   },
 });

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import { radius, space, themedStyles, useTheme } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { radius, space, useTheme } from '../theme';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -11,7 +12,6 @@ const STUB = 6;
  * `goal` draws a line across them.
  */
 export function BarChart({ bars, color = 'accent', goal = 0 }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const scale = HEIGHT / (Math.max(goal, ...bars.map(({ value }) => value)) || 1);
   return (
@@ -21,7 +21,13 @@ export function BarChart({ bars, color = 'accent', goal = 0 }) {
       aria-label={bars.map(({ spoken }) => spoken).join('. ')}
       align="flex-start"
     >
-      {goal > 0 && <View style={[styles.goal, { top: HEIGHT - goal * scale }]} />}
+      {goal > 0 && (
+        <View style={[styles.goal, { top: HEIGHT - goal * scale }]}>
+          <Svg width="100%" height={1}>
+            <Line x2="100%" stroke={colors.faint} strokeWidth={2} strokeDasharray={[4, 4]} />
+          </Svg>
+        </View>
+      )}
       {bars.map((bar) => (
         <Stack key={bar.key} fill gap="xs">
           <View style={styles.column}>
@@ -43,14 +49,7 @@ export function BarChart({ bars, color = 'accent', goal = 0 }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   column: { height: HEIGHT, justifyContent: 'flex-end' },
-  goal: {
-    position: 'absolute',
-    left: -space.xs,
-    right: -space.xs,
-    height: 1,
-    backgroundColor: colors.faint,
-    opacity: 0.6,
-  },
-}));
+  goal: { position: 'absolute', left: -space.xs, right: -space.xs },
+});

@@ -43,7 +43,7 @@ export function MonthCalendar({
         isLast={month >= lastMonth}
         onTurn={(months) => onMonthChange(addMonths(month, months))}
       >
-        <Text variant="heading" aria-live="polite">
+        <Text variant="heading" align="center" mostGrowth={1.5} aria-live="polite">
           {formatMonth(month)}
         </Text>
       </PagerHeader>

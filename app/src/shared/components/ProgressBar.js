@@ -16,12 +16,14 @@ export function ProgressBar({ progress, label, color = 'accent' }) {
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.done, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      {progress > 0 && (
+        <View style={[styles.done, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { borderRadius: radius.round, backgroundColor: colors.track },
-  done: { height: 8, minWidth: 8, borderRadius: radius.round },
+  track: { height: 8, borderRadius: radius.round, backgroundColor: colors.track },
+  done: { flex: 1, minWidth: 8, borderRadius: radius.round },
 }));

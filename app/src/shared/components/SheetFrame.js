@@ -73,7 +73,13 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
                     </Text>
                     {caption}
                   </Stack>
-                  <IconButton plain icon={X} label={t('actions.close')} onPress={onDismiss} />
+                  <IconButton
+                    plain
+                    icon={X}
+                    label={t('actions.close')}
+                    onPress={onDismiss}
+                    style={styles.close}
+                  />
                 </Row>
                 {children}
               </Stack>
@@ -124,5 +130,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.faint,
   },
+  close: { alignSelf: 'flex-start' },
   content: { paddingHorizontal: space.md },
 }));
