@@ -8,6 +8,7 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { showToast } from '../../../shared/overlays';
 import { accountValue, todayInput, useToday } from '../../../storage';
 import { askToUseAi, callAi } from '../../membership';
+import { useSettledToday } from './useSettledToday';
 
 /** `{ date, refreshes }`, and with the AI's tips the picks that they were `writtenFor`. */
 const stored = accountValue('suggestion');
@@ -55,7 +56,7 @@ export function useRefresh() {
 
 /** The planner's picks for this minute, in the AI's words for as long as those are still true. */
 export function useSuggestion() {
-  const { date } = useToday();
+  const { date } = useSettledToday();
   const kept = stored.use();
   useNow(MINUTE);
 
