@@ -23,10 +23,12 @@ export function Chip({ label, icon: Icon, selected, style, ...props }) {
   );
 }
 
-/** One choice among `options`, each `{ value, label }`. */
-export function ChipChoice({ label, options, value, onChange }) {
+const WrappingRow = (props) => <Row wrap {...props} />;
+
+/** One choice among `options`, each `{ value, label }`. They wrap, unless laid out `as` a `ChipStrip`. */
+export function ChipChoice({ as: Group = WrappingRow, label, options, value, onChange }) {
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Group role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -36,7 +38,7 @@ export function ChipChoice({ label, options, value, onChange }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </Group>
   );
 }
 

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../../shared/components/Chip';
+import { ChipChoice } from '../../../shared/components/Chip';
 import { ChipStrip } from '../../../shared/components/ChipStrip';
 import { Stack } from '../../../shared/components/Stack';
 import { TextField } from '../../../shared/components/TextField';
@@ -25,17 +25,13 @@ export function HistorySearch({ search, onChange }) {
         value={search.query}
         onChangeText={(query) => onChange({ query })}
       />
-      <ChipStrip role="radiogroup" aria-label={t('history.filter')}>
-        {FILTERS.map((verdict) => (
-          <Chip
-            key={verdict}
-            role="radio"
-            label={t(`history.filters.${verdict}`)}
-            selected={verdict === search.verdict}
-            onPress={() => onChange({ verdict })}
-          />
-        ))}
-      </ChipStrip>
+      <ChipChoice
+        as={ChipStrip}
+        label={t('history.filter')}
+        options={FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }))}
+        value={search.verdict}
+        onChange={(verdict) => onChange({ verdict })}
+      />
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { ROUTINES } from '@demilune/core/workouts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../shared/components/Chip';
+import { ChipChoice } from '../../../shared/components/Chip';
 import { ChipStrip } from '../../../shared/components/ChipStrip';
 import { Segmented } from '../../../shared/components/Segmented';
 import { Row } from '../../../shared/components/Stack';
@@ -23,25 +23,23 @@ export function RoutineLibrary() {
   const shown = ROUTINES.filter(
     (routine) => LENGTHS[length](routine) && ['any', routine.effort].includes(effort),
   );
+  const optionsOf = (values, group) =>
+    values.map((value) => ({ value, label: t(`${group}.${value}`) }));
   return (
     <>
       <Segmented
         label={t('filters.length')}
-        options={Object.keys(LENGTHS).map((value) => ({ value, label: t(`filters.${value}`) }))}
+        options={optionsOf(Object.keys(LENGTHS), 'filters')}
         value={length}
         onChange={setLength}
       />
-      <ChipStrip role="radiogroup" aria-label={t('filters.effort')}>
-        {EFFORTS.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={t(`efforts.${value}`)}
-            selected={value === effort}
-            onPress={() => setEffort(value)}
-          />
-        ))}
-      </ChipStrip>
+      <ChipChoice
+        as={ChipStrip}
+        label={t('filters.effort')}
+        options={optionsOf(EFFORTS, 'efforts')}
+        value={effort}
+        onChange={setEffort}
+      />
       <Row wrap spread gap="none" align="stretch" style={{ rowGap: space.gap }}>
         {shown.map((routine) => (
           <RoutineCard key={routine.id} routine={routine} />
