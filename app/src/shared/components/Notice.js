@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { problemMessage } from '../copy';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, useTheme, wash } from '../theme';
+import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -21,6 +22,12 @@ export function Notice({ text, icon: Icon = Info, color = 'accent', children, ..
       {children}
     </Stack>
   );
+}
+
+/** A small button that stands out from a notice's wash. */
+export function NoticeButton(props) {
+  const { colors } = useTheme();
+  return <Button small kind="secondary" style={{ backgroundColor: colors.card }} {...props} />;
 }
 
 /** Explains a failure in place, and draws nothing while there is none. */

@@ -4,9 +4,7 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
-import { useTheme } from '../../../shared/theme';
+import { Notice, NoticeButton } from '../../../shared/components/Notice';
 import { saveSettings, useToday } from '../../../storage';
 import { openWhenSheAte } from '../timeSheets';
 
@@ -26,13 +24,13 @@ export function FastingNotices() {
     <>
       {forgotten && (
         <Notice icon={Clock} text={t('notices.forgotten')}>
-          <Answer label={t('notices.sayWhen')} onPress={openWhenSheAte} />
+          <NoticeButton label={t('notices.sayWhen')} onPress={openWhenSheAte} />
         </Notice>
       )}
       {easedBy && <Notice icon={MoonStar} color="cycle" text={t(`notices.${easing}.${easedBy}`)} />}
       {lowDay && (
         <Notice icon={Leaf} color="water" text={t('notices.lowDay')}>
-          <Answer
+          <NoticeButton
             label={t('notices.makeNormal')}
             onPress={() => saveSettings({ normalDay: true })}
           />
@@ -40,7 +38,7 @@ export function FastingNotices() {
       )}
       {madeNormal && (
         <Notice icon={Sun} color="friendly" text={t('notices.madeNormal')}>
-          <Answer
+          <NoticeButton
             label={t('notices.backToLow')}
             onPress={() => saveSettings({ normalDay: false })}
           />
@@ -48,9 +46,4 @@ export function FastingNotices() {
       )}
     </>
   );
-}
-
-function Answer(props) {
-  const { colors } = useTheme();
-  return <Button small kind="secondary" style={{ backgroundColor: colors.card }} {...props} />;
 }

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Spinner } from '../../../shared/components/Loaded';
-import { ProblemNotice } from '../../../shared/components/Notice';
+import { NoticeButton, ProblemNotice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { useTheme } from '../../../shared/theme';
 import { restore } from '../purchases';
 import { priceAndPeriod } from '../wording';
 import { ErrandNotice } from './ErrandNotice';
@@ -21,7 +20,6 @@ import { PerksCard } from './PerksCard';
 export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...visit }) {
   const { t } = useTranslation('membership');
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const [plan, setPlan] = useState('month');
   const chosen = offers?.find((offer) => offer.plan === plan) ?? offers?.[0];
   const cost = chosen && priceAndPeriod(chosen);
@@ -38,13 +36,7 @@ export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...vis
       <PerksCard />
       {!offers && !problem && <Spinner />}
       <ProblemNotice problem={problem}>
-        <Button
-          small
-          kind="secondary"
-          label={t('actions.retry')}
-          onPress={retry}
-          style={{ backgroundColor: colors.card }}
-        />
+        <NoticeButton label={t('actions.retry')} onPress={retry} />
       </ProblemNotice>
       {chosen && (
         <Stack gap="sm" role="radiogroup" aria-label={t('paywall.choosePlan')}>
