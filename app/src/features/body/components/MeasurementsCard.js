@@ -1,13 +1,13 @@
 import { latestMeasurements } from '@demilune/core/body';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../shared/components/Card';
 import { Loaded } from '../../../shared/components/Loaded';
 import { SectionTitle } from '../../../shared/components/SectionTitle';
 import { Row } from '../../../shared/components/Stack';
 import { Stat } from '../../../shared/components/Stat';
 import { formatNumber } from '../../../shared/copy';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { useRecords } from '../../../storage';
 import { openMeasurementSheet } from '../sheets';
 
@@ -17,7 +17,7 @@ const LOOKED_AT = 24;
 export function MeasurementsCard() {
   const { t } = useTranslation('body');
   const navigation = useNavigation();
-  const narrow = useWindowDimensions().width < 360;
+  const narrow = useIsNarrow();
   const entries = useRecords('measurements', { latest: LOOKED_AT });
   const action =
     entries.records.length > 0

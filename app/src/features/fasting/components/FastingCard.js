@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../../shared/components/Badge';
 import { Card } from '../../../shared/components/Card';
 import { Row, Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { useToday } from '../../../storage';
 import { useNextLowDay } from '../hooks/useNextLowDay';
 import { formatWindow } from '../wording';
@@ -18,7 +18,7 @@ const WAITING = ['fasting', 'window_closed'];
 export function FastingCard() {
   const { t } = useTranslation('fasting');
   const navigation = useNavigation();
-  const narrow = useWindowDimensions().width < 360;
+  const narrow = useIsNarrow();
   const { state, window } = useToday((today) => today.fasting);
   const plan = useToday((today) => today.plan);
   const changed = useToday((today) => today.plan !== today.settingsPlan.type);
