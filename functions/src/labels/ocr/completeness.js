@@ -1,5 +1,5 @@
 import { restoreSpaces } from '@demilune/core/labels';
-import { median } from './statistics.js';
+import { median } from '../../ocr/statistics.js';
 
 const LEAST_CONFIDENCE = 0.8;
 const LEAST_WORD_CONFIDENCE = 0.4;

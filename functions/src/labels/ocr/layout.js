@@ -1,10 +1,19 @@
-// A line is a ribbon with the `text` read on it. Lines side by side make a row, and rows a column.
+// Lines side by side make a row, and rows a column.
 import { legibilityOf, listLikenessOf } from '@demilune/core/labels';
-import { angleOf, lengthOf, rotated, yAt } from './ribbons.js';
-import { median, sum } from './statistics.js';
+import {
+  coincide,
+  drop,
+  evidenceIn,
+  isLevelWith,
+  levelled,
+  overlap,
+  spanOf,
+  widthOf,
+} from '../../ocr/lines.js';
+import { angleOf, lengthOf } from '../../ocr/ribbons.js';
+import { median, sum } from '../../ocr/statistics.js';
 
 // In heights of the print.
-const SAME_ROW = 0.5;
 const NEXT_ROW = 2.2;
 const WORD_GAP = 0.6;
 // A line above a list and this much wider, such as the product's name, spans other columns too.
@@ -12,43 +21,7 @@ const BANNER_WIDTH = 1.3;
 
 export const legibilityOfLines = (lines) => sum(lines, ({ text }) => legibilityOf(text));
 
-/** How much print was plainly seen, in letters. */
-export const evidenceIn = (lines) =>
-  sum(lines, ({ text, confidence }) => text.length * confidence ** 2);
-
 const meritOf = (lines) => legibilityOfLines(lines) + evidenceIn(lines) / 3;
-
-/** Lines measured as if the photo were turned until print at `angle` ran level. */
-const levelled = (lines, angle) =>
-  lines.map((line) => {
-    const level = rotated(line.path, -angle);
-    return { ...line, level, left: level[0].x, right: level.at(-1).x };
-  });
-
-const widthOf = ({ left, right }) => right - left;
-const overlap = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
-const spanOf = (lines) => ({
-  left: Math.min(...lines.map(({ left }) => left)),
-  right: Math.max(...lines.map(({ right }) => right)),
-});
-
-/** How far `b` lies below `a` where they come closest, which holds on a curved pack too. */
-function drop(a, b) {
-  const x = (Math.max(a.left, b.left) + Math.min(a.right, b.right)) / 2;
-  const yOf = ({ level, left, right }) => yAt(level, Math.min(Math.max(x, left), right));
-  return yOf(b) - yOf(a);
-}
-
-const isLevelWith = (a, b) => Math.abs(drop(a, b)) < (SAME_ROW * (a.height + b.height)) / 2;
-
-function coincide(a, b) {
-  const [first, second] = levelled([a, b], angleOf(lengthOf(a) > lengthOf(b) ? a : b));
-  const shorter = Math.min(widthOf(first), widthOf(second));
-  return isLevelWith(first, second) && overlap(first, second) > shorter / 2;
-}
-
-export const covers = (line, ribbon) =>
-  coincide(line, ribbon) && lengthOf(ribbon) < lengthOf(line) + line.height / 2;
 
 /** Two readings of one picture as one, with each stretch of print from whichever read it better. */
 export function mergeLines(lines, others) {

@@ -1,5 +1,5 @@
 import { letterTree } from '@demilune/core/labels';
-import { mean } from './statistics.js';
+import { mean } from '../../ocr/statistics.js';
 
 // In the units of a letter's log likelihood. They settle what the print leaves in doubt, and are
 // too small to overrule a letter that is plainly there.

@@ -25,7 +25,19 @@ export async function decode(jpeg) {
 
 export const wholeOf = ({ info: { width, height } }) => ({ left: 0, top: 0, width, height });
 
-export const turn = (picture, degrees) => pixelsOf(open(picture).rotate(degrees));
+/** The picture turned clockwise by a multiple of 90°. It remembers how far, for `inPhoto`. */
+export const turn = async (picture, degrees) => ({
+  ...(await pixelsOf(open(picture).rotate(degrees))),
+  degrees: ((picture.degrees ?? 0) + degrees) % 360,
+});
+
+/** Where a point of the picture lies in the photo as it was taken, from 0 to 1 across and down. */
+export function inPhoto({ info, degrees = 0 }, point) {
+  let [x, y] = [point.x / info.width, point.y / info.height];
+  for (let undone = 0; undone < degrees; undone += 90) [x, y] = [y, 1 - x];
+  const within = (share) => Math.min(Math.max(share, 0), 1);
+  return { x: within(x), y: within(y) };
+}
 
 export const resized = (picture, area, size) =>
   pixelsOf(

@@ -1,6 +1,5 @@
 import { models, run } from './models.js';
 import { lengthOf, straighten } from './ribbons.js';
-import { spell } from './spell.js';
 
 const STRIP_HEIGHT = 48;
 const WIDEST_STRIP = 3200;
@@ -24,9 +23,11 @@ function guessesFrom(likelihoods, alphabet) {
 
 /**
  * Reads the print under a ribbon. The view takes in `room` times the ribbon's height, and widens it
- * `stretch` times, since narrow type loses letters otherwise.
+ * `stretch` times, since narrow type loses letters otherwise. `spell` turns the guesses at each step
+ * along the line into `{ text, confidence }`. Specks are often seen as Chinese characters, so those
+ * are dropped unless `withChinese` is set.
  */
-export async function recognise(picture, ribbon, { room, stretch }) {
+export async function recognise(picture, ribbon, { room, stretch }, { spell, withChinese }) {
   const height = room * ribbon.height;
   const shape = Math.max(1, (stretch * lengthOf(ribbon)) / height);
   const size = {
@@ -37,11 +38,12 @@ export async function recognise(picture, ribbon, { room, stretch }) {
   // The recogniser loses fewer letters at half the contrast.
   const pale = { ...strip, data: strip.data.map((level) => 128 + level / 2) };
 
-  const { recogniser, alphabet } = await models();
+  const { recogniser, alphabet, westernAlphabet } = await models();
+  const characters = withChinese ? alphabet : westernAlphabet;
   const { data, dims } = await run(recogniser, pale);
   const [, length, choices] = dims;
   const steps = Array.from({ length }, (_, step) =>
-    guessesFrom(data.subarray(step * choices, (step + 1) * choices), alphabet),
+    guessesFrom(data.subarray(step * choices, (step + 1) * choices), characters),
   );
   return { ...ribbon, ...spell(steps) };
 }

@@ -19,12 +19,12 @@ async function load() {
     InferenceSession.create(files.recognitionPath, OPTIONS),
     readFile(files.dictionaryPath, 'utf8'),
   ]);
-  // The recogniser also knows Chinese, and sees full-width commas and stray characters in specks.
+  // The recogniser was trained on Chinese, and sees full-width marks in Western print too.
   const alphabet = ['', ...characters.split('\n'), ' '].map(
-    (character) =>
-      WESTERN_MARKS[character] ?? character.normalize('NFKC').replace(/\p{Script=Han}/u, ''),
+    (character) => WESTERN_MARKS[character] ?? character.normalize('NFKC'),
   );
-  return { detector, recogniser, alphabet };
+  const westernAlphabet = alphabet.map((character) => character.replace(/\p{Script=Han}/u, ''));
+  return { detector, recogniser, alphabet, westernAlphabet };
 }
 
 /** PaddleOCR's two networks, loaded on first use. A load that fails is tried again at the next. */
