@@ -14,10 +14,13 @@ export const mealTypeAt = (clock) =>
     (type) => MEALTIMES[type].from <= clock && clock < MEALTIMES[type].until,
   ) ?? 'snack';
 
+/** The time of day, 'HH:mm', at which a meal of this type is usually eaten. */
+export const usualClockOf = (type) => MEALTIMES[type]?.usually ?? USUAL_SNACK_TIME;
+
 /** The stamp that a new meal starts with: now, or its usual time if she is catching up on it. */
 export function likelyEatenAt({ now, date = dateOf(now), type = mealTypeAt(clockOf(now)) }) {
   const isUnderWay = date === dateOf(now) && ['snack', mealTypeAt(clockOf(now))].includes(type);
-  const usually = atClock(date, MEALTIMES[type]?.usually ?? USUAL_SNACK_TIME);
+  const usually = atClock(date, usualClockOf(type));
   return stampOf(isUnderWay ? now : Math.min(now, usually));
 }
 
