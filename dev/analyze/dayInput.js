@@ -1,8 +1,10 @@
-import { dateOf, dateOfStamp, instantOf } from '@demilune/core/dates';
+import { clockOfStamp, dateOfStamp, instantOf } from '@demilune/core/dates';
+import { mealTypeAt } from '@demilune/core/meals';
 import {
   changeFields,
   dateField,
   fastFields,
+  MEAL_TYPES,
   nutrientFields,
   oldestFirst,
   stampField,
@@ -11,6 +13,8 @@ import {
 import { z } from 'zod';
 
 const ENDS_BEFORE_START = 'ends before it starts';
+// The input does not say when she joined, so her start weight must come before every weigh-in.
+const LONG_AGO = '2000-01-01';
 
 const orNull = (field) => field.nullable().default(null);
 
@@ -54,7 +58,12 @@ const mealItem = z.object({
   fatG: nutrientFields.fatG.default(0),
 });
 
-const meal = z.object({ eatenAt: stampField, items: z.array(mealItem) });
+const meal = z
+  .object({ eatenAt: stampField, type: z.enum(MEAL_TYPES).optional(), items: z.array(mealItem) })
+  .transform((given) => ({
+    ...given,
+    type: given.type ?? mealTypeAt(clockOfStamp(given.eatenAt)),
+  }));
 
 const workoutLog = z.object({ completedAt: stampField, estKcal: z.number().min(0) });
 
@@ -82,6 +91,6 @@ const dayInput = z.object({
 /** Checks one line of input, whose lists may be in any order, and makes it fit for `describeDay`. */
 export function readDayInput(input) {
   const { profile, plan, ...records } = dayInput.parse(input);
-  const onboarding = { id: 'onboarding', date: dateOf(records.now), order: 0, profile, plan };
+  const onboarding = { id: 'onboarding', date: LONG_AGO, order: 0, profile, plan };
   return { ...records, changes: [onboarding] };
 }

@@ -1,7 +1,15 @@
 // Tries the app's analysis from a shell: one JSON object a line in, one a line out.
 import { createInterface } from 'node:readline';
 
-const MODES = ['meal-text', 'meal-reply', 'label-text', 'label-photo', 'day', 'suggestion'];
+const MODES = [
+  'meal-text',
+  'meal-reply',
+  'label-text',
+  'label-photo',
+  'day',
+  'suggestion',
+  'progress',
+];
 
 const [mode] = process.argv.slice(2);
 if (!MODES.includes(mode)) {

@@ -1,4 +1,5 @@
 import { daysBetween } from '../dates/index.js';
+import { currentSettings } from '../profile/index.js';
 import { MEASUREMENT_SITES } from '../records/index.js';
 
 // More dots than this merge into a smear on a phone.
@@ -9,6 +10,22 @@ const LEAST_SMOOTHING_DAYS = 3;
 export function gaugeFraction({ startWeightKg, targetWeightKg }, kg) {
   if (startWeightKg === targetWeightKg) return Number(kg <= targetWeightKg);
   return Math.min(1, Math.max(0, (startWeightKg - kg) / (startWeightKg - targetWeightKg)));
+}
+
+/**
+ * Her `weights` (oldest first) with the one she gave at onboarding among them, as the first of its
+ * day. That one is her start weight and no record, so it is marked `isStart`.
+ */
+export function weighInsOf({ changes, weights }) {
+  const { date } = changes[0];
+  const start = {
+    id: 'start',
+    isStart: true,
+    date,
+    kg: currentSettings(changes).profile.startWeightKg,
+  };
+  const before = weights.filter((weight) => weight.date < date);
+  return [...before, start, ...weights.slice(before.length)];
 }
 
 function evenlyPicked(list, count) {

@@ -26,6 +26,7 @@ export const addDays = (date, days) =>
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 /** 0 is Sunday. */
 export const weekdayOf = (date) => new Date(date).getUTCDay();
+export const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
 /** Every date from `from` to `to`, both included. */
 export const datesBetween = (from, to) =>

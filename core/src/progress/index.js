@@ -1,0 +1,2 @@
+export { describeProgress } from './describeProgress.js';
+export { DAYS_READ } from './followWeight.js';

@@ -1,0 +1,94 @@
+/** Tells a day on which she ate little from one on which she logged little, by her own habits. */
+import { group, median, sum } from 'd3-array';
+import { clockOfStamp, dateOfStamp } from '../dates/index.js';
+import { lowDaysAmong } from './lowDays.js';
+
+// The share of her days that must have a meal before its absence looks like a slip.
+// Breakfast is the one that people really do go without.
+const REGULAR_FROM = { breakfast: 0.8, lunch: 0.5, dinner: 0.5 };
+// Habits change, so each block of logged days is judged with the block on either side of it.
+const BLOCK_DAYS = 14;
+const LEAST_ALIKE_DAYS = 3;
+
+/** `'date type'` for each meal that a recorded fast shows she went without. */
+const fastedMeals = (fasts) =>
+  new Set(
+    fasts
+      .filter(({ start, end }) => end && dateOfStamp(end) > dateOfStamp(start))
+      .flatMap(({ start, end }) => [
+        clockOfStamp(start) <= '17:00' && `${dateOfStamp(start)} dinner`,
+        clockOfStamp(end) >= '11:00' && `${dateOfStamp(end)} breakfast`,
+      ]),
+  );
+
+function totalsOfDay([date, meals]) {
+  const day = { date, kcal: 0, proteinG: 0, mealCount: meals.length, kcalByType: {} };
+  for (const { type, items } of meals)
+    for (const { kcal, proteinG } of items) {
+      day.kcal += kcal;
+      day.proteinG += proteinG;
+      day.kcalByType[type] = (day.kcalByType[type] ?? 0) + kcal;
+    }
+  return day;
+}
+
+function habitsOf(days, fasted) {
+  const regular = Object.entries(REGULAR_FROM).flatMap(([type, share]) => {
+    const sizes = days.flatMap(({ kcalByType }) => kcalByType[type] ?? []);
+    return sizes.length >= share * days.length ? { type, kcal: median(sizes) } : [];
+  });
+  const kcalLacking = ({ date, kcalByType }) =>
+    sum(regular, ({ type, kcal }) =>
+      type in kcalByType || fasted.has(`${date} ${type}`) ? 0 : kcal,
+    );
+  const byLack = group(days, kcalLacking);
+  const usualWhenLacking = (kcal) =>
+    byLack.get(kcal)?.length >= LEAST_ALIKE_DAYS
+      ? median(byLack.get(kcal), (day) => day.kcal)
+      : undefined;
+  const usualKcal = usualWhenLacking(0) ?? median(days, (day) => day.kcal);
+  return { usualKcal, kcalLacking, usualWhenLacking };
+}
+
+/** The kcal that she most likely ate on `day` and did not log. */
+function missingKcalOf(day, { usualKcal, kcalLacking, usualWhenLacking }) {
+  const [lacking, shortfall] = [kcalLacking(day), usualKcal - day.kcal];
+  if (day.mealCount === 1 && day.kcal < usualKcal / 3) return shortfall;
+
+  const isLightToTheEnd =
+    day.mealCount > 1 && 'dinner' in day.kcalByType && day.kcal < 0.6 * (usualKcal - lacking);
+  if (lacking === 0 || isLightToTheEnd) return 0;
+
+  // Brunch and dinner can be a whole day. Where hers usually are, only a very short one is a slip.
+  const isAHabit = usualWhenLacking(lacking) > usualKcal - lacking / 2;
+  return shortfall > lacking * (isAHabit ? 1.25 : 0.25) ? (lacking + shortfall) / 2 : 0;
+}
+
+/**
+ * Each day with a meal, oldest first, as `{ date, kcal, proteinG, lowDay, missingKcal }`.
+ * `missingKcal` is 0 on a full day, however light, and above 0 on one that is plainly half logged.
+ */
+export function loggedDays({ meals, fasts }, planOn) {
+  const days = [...group(meals, ({ date }) => date)].map(totalsOfDay);
+  const lowDays = lowDaysAmong(days, planOn);
+  const ordinary = days.filter((day) => !lowDays.has(day));
+  const fasted = fastedMeals(fasts);
+
+  const missing = new Map();
+  for (let end = ordinary.length; end > 0; end -= BLOCK_DAYS) {
+    const start = Math.max(0, end - BLOCK_DAYS);
+    const nearFrom = Math.max(0, Math.min(start - BLOCK_DAYS, ordinary.length - 3 * BLOCK_DAYS));
+    const habits = habitsOf(ordinary.slice(nearFrom, nearFrom + 3 * BLOCK_DAYS), fasted);
+    for (const day of ordinary.slice(start, end)) missing.set(day, missingKcalOf(day, habits));
+  }
+
+  return days.map((day) => ({
+    date: day.date,
+    kcal: day.kcal,
+    proteinG: day.proteinG,
+    lowDay: lowDays.has(day),
+    missingKcal: missing.get(day) ?? 0,
+  }));
+}
+
+export const isFullDay = ({ missingKcal }) => missingKcal === 0;

@@ -1,0 +1,55 @@
+import { mean, sum } from 'd3-array';
+import { addDays } from '../dates/index.js';
+import { isFullDay } from './intake.js';
+
+/** The least that her log must hold before it gives a figure. */
+const ENOUGH = { fullDays: 14, weighIns: 4, days: 21 };
+const WIDEST_DOUBT_KCAL = 190;
+// Under this share of the formula's figure, food missing from the log is far likelier than a low need.
+const LOWEST_BELIEVABLE = 0.55;
+// The range reaches this many standard deviations each way, to be right about nine times in ten.
+const RANGE_REACH = 1.6;
+// What she ate and did not log may lean one way by about this share, and that never averages out.
+const GUESS_LEAN = 0.08;
+const WORKOUT_DAYS = 28;
+
+const toTens = (kcal) => Math.round(kcal / 10) * 10;
+
+function whatIsLacking(days, used) {
+  const alongside = used.filter(({ date }) => date >= days[0]?.date);
+  const have = {
+    fullDays: days.filter(isFullDay).length,
+    weighIns: alongside.length,
+    days: alongside.length > 0 ? alongside.at(-1).day - alongside[0].day : 0,
+  };
+  const isEnough = Object.keys(ENOUGH).every((name) => have[name] >= ENOUGH[name]);
+  return { have, isEnough };
+}
+
+/**
+ * The logged kcal a day that would hold her weight, as `{ kcal, low, high, workoutKcal, fullDays }`,
+ * where `workoutKcal` is the daily mean that it takes in. Until her log supports a figure it is
+ * `{ needs }`: 'moreLog' (with what she `has` and what it `takes`), 'moreTime' or 'fullerDays'.
+ */
+export function steadyIntake({ date, days, fit, energy, workoutLogs, formulaKcal }) {
+  const { have, isEnough } = whatIsLacking(days, fit?.used ?? []);
+  if (!isEnough) return { needs: 'moreLog', has: have, takes: ENOUGH };
+
+  const guessedKcal = mean(energy, (day) => day?.guessedKcal) ?? 0;
+  const doubtKcal = Math.hypot(fit.need.doubtKcal, GUESS_LEAN * guessedKcal);
+  if (doubtKcal > WIDEST_DOUBT_KCAL) return { needs: 'moreTime' };
+  if (fit.need.kcal < LOWEST_BELIEVABLE * formulaKcal) return { needs: 'fullerDays' };
+
+  const workoutDays = Math.min(WORKOUT_DAYS, energy.length);
+  const since = addDays(date, -workoutDays);
+  const recent = workoutLogs.filter((done) => since <= done.date && done.date < date);
+  const workoutKcal = sum(recent, ({ estKcal }) => estKcal) / workoutDays;
+  const kcal = fit.need.kcal + workoutKcal;
+  return {
+    kcal: Math.round(kcal),
+    low: toTens(kcal - RANGE_REACH * doubtKcal),
+    high: toTens(kcal + RANGE_REACH * doubtKcal),
+    workoutKcal: Math.round(workoutKcal),
+    fullDays: have.fullDays,
+  };
+}

@@ -1,0 +1,32 @@
+import { median, sort } from 'd3-array';
+import { daysBetween } from '../dates/index.js';
+
+const NEIGHBOURS = 4;
+// Water moves the scales by up to about 3% of her weight, and real change adds to that with time.
+const WATER_SHARE = 0.03;
+const MOST_KG_A_DAY = 0.1;
+
+function isWild(weighIn, index, all) {
+  const daysTo = (other) => Math.abs(daysBetween(weighIn.date, other.date));
+  const around = all.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
+  const isClose = (other) => Math.abs(other.kg - weighIn.kg) <= WATER_SHARE * other.kg;
+  if (around.length < 3 || around.every(isClose)) return false;
+
+  const nearest = sort(around, daysTo).slice(1, NEIGHBOURS + 1);
+  const excess = (other) =>
+    Math.abs(other.kg - weighIn.kg) - WATER_SHARE * other.kg - MOST_KG_A_DAY * daysTo(other);
+  // One that agrees with the weigh-in before or after it is a step, such as new scales.
+  const adjacent = [all[index - 1], all[index + 1]].filter(Boolean);
+  return median(nearest, (other) => excess(other) > 0) === 1 && !adjacent.some(isClose);
+}
+
+/**
+ * One `{ date, kg, wild }` a day from her weigh-ins, oldest first. The later of a day stands for
+ * it. A `wild` one is far from those around it, as a slip of the finger would be.
+ */
+export function dailyWeighIns(weights) {
+  const kgByDate = new Map(weights.map(({ date, kg }) => [date, kg]));
+  return [...kgByDate]
+    .map(([date, kg]) => ({ date, kg }))
+    .map((weighIn, index, all) => ({ ...weighIn, wild: isWild(weighIn, index, all) }));
+}

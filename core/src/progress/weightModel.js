@@ -1,0 +1,136 @@
+/**
+ * What the scales show is her weight plus water of three kinds. Her weight moves with what she
+ * eats less what she needs, so a Kalman filter over both can tell them apart.
+ */
+import { daysBetween } from '../dates/index.js';
+import { createFilter } from './kalman.js';
+import { WATER_STAGES } from './periodWater.js';
+
+const KCAL_PER_KG = 7700;
+const NEED_KCAL_PER_KG = 18;
+
+// The filter's states. DRIFT is her daily surplus while nothing is logged. PASSING water comes and
+// goes in days, and SETTLING water over a week or two once she starts, or is back from a break.
+const [WEIGHT, NEED, DRIFT, PASSING, SETTLING, FIRST_STAGE] = [0, 1, 2, 3, 4, 5];
+
+/** For each state that wanders: the share of it left a day later, and its standard deviation. */
+const WANDER = {
+  passing: { keeps: 0.55, sd: 0.41 },
+  settlingInGap: { keeps: 0.78, sd: 0.5 },
+  settling: { keeps: 0.78, sd: 0.1 },
+  driftInGap: { keeps: 0.99, sd: 450 },
+  drift: { keeps: 0.7, sd: 450 },
+};
+const NEED_DOUBT_KCAL = { atFirst: 300, eachDay: 7 };
+const SCALES_VARIANCE = 0.12 ** 2;
+const STAGE_CORRELATION = 0.7;
+// A weigh-in this many standard deviations from what was expected is set aside, unless the next
+// one agrees with it. Then her weight has stepped, as with new scales, and food is not the cause.
+const SURPRISE = 3.2;
+const STEP_VARIANCE = 10 ** 2;
+
+function startFilter({ kg, needKcal }) {
+  const doubts = [
+    10,
+    NEED_DOUBT_KCAL.atFirst,
+    WANDER.drift.sd,
+    WANDER.passing.sd,
+    WANDER.settlingInGap.sd,
+    ...WATER_STAGES.map(({ doubtKg }) => doubtKg),
+  ];
+  const correlation = (a, b) =>
+    Math.min(a, b) >= FIRST_STAGE ? STAGE_CORRELATION ** Math.abs(a - b) : Number(a === b);
+  return createFilter({
+    means: [kg, needKcal, 0, 0, 0, ...WATER_STAGES.map(({ usualKg }) => usualKg)],
+    covariance: doubts.map((own, a) => doubts.map((other, b) => own * other * correlation(a, b))),
+  });
+}
+
+const wander = (filter, state, { keeps, sd }) =>
+  filter.advance(state, [[state, keeps]], { variance: sd ** 2 * (1 - keeps ** 2) });
+
+function passDay(filter, energy) {
+  const surplus = energy ? [NEED, -1 / KCAL_PER_KG] : [DRIFT, 1 / KCAL_PER_KG];
+  const eatenKg = (energy?.kcal ?? 0) / KCAL_PER_KG;
+  filter.advance(WEIGHT, [[WEIGHT, 1], surplus], {
+    add: eatenKg,
+    variance: ((energy?.doubtKcal ?? WANDER.drift.sd) / KCAL_PER_KG) ** 2,
+  });
+  // A lighter body needs less.
+  const needOfSurplus = [surplus[0], surplus[1] * NEED_KCAL_PER_KG];
+  filter.advance(NEED, [[NEED, 1], needOfSurplus], {
+    add: eatenKg * NEED_KCAL_PER_KG,
+    variance: NEED_DOUBT_KCAL.eachDay ** 2,
+  });
+  wander(filter, DRIFT, energy ? WANDER.drift : WANDER.driftInGap);
+  wander(filter, PASSING, WANDER.passing);
+  wander(filter, SETTLING, energy ? WANDER.settling : WANDER.settlingInGap);
+}
+
+const onTheScales = (nearPeriod) =>
+  [WEIGHT, PASSING, SETTLING, ...(nearPeriod ? [FIRST_STAGE + nearPeriod.stage] : [])].map(
+    (state) => [state, 1],
+  );
+
+function surpriseAt(filter, { kg, terms }) {
+  const { mean, variance } = filter.expect(terms);
+  return (kg - mean) / Math.sqrt(variance + SCALES_VARIANCE);
+}
+
+/** 'usual', 'step' or 'stray'. The first two weigh-ins have too little before them to be strays. */
+function judgeWeighIn(filter, { weighIn, next, usedCount }) {
+  const surprise = surpriseAt(filter, weighIn);
+  if (Math.abs(surprise) < SURPRISE) return 'usual';
+  const isConfirmed = next && surpriseAt(filter, next) / surprise > 0.6;
+  return isConfirmed || usedCount < 2 ? 'step' : 'stray';
+}
+
+/**
+ * Follows her through `dates`, the first of which has a weigh-in. `energy` is `dailyEnergy`'s for
+ * all but the last date, `stageOn` is from `stagesAround`, and `needKcal` is a first guess. Gives:
+ * - `trendKgs`: her weight without water, on each date.
+ * - `used`: the weigh-ins that counted, as `{ date, kg, day, isStep }`.
+ * - `need`: `{ kcal, doubtKcal }`, the logged kcal that would hold her weight with no workouts.
+ * - `water`: what `waterPattern` takes.
+ */
+export function fitWeight({ dates, weighIns, energy, stageOn, needKcal }) {
+  const filter = startFilter({ kg: weighIns[0].kg, needKcal });
+  const queue = weighIns.map(({ date, kg }) => {
+    const day = daysBetween(dates[0], date);
+    return { date, kg, day, terms: onTheScales(stageOn(day)) };
+  });
+  const used = [];
+  let position = 0;
+
+  dates.forEach((_, day) => {
+    if (day > 0) passDay(filter, energy[day - 1]);
+    if (queue[position]?.day === day) {
+      const { terms, ...weighIn } = queue[position];
+      const kind = judgeWeighIn(filter, {
+        weighIn: queue[position],
+        next: queue[position + 1],
+        usedCount: used.length,
+      });
+      position += 1;
+      if (kind === 'step') filter.advance(WEIGHT, [[WEIGHT, 1]], { variance: STEP_VARIANCE });
+      if (kind !== 'stray') {
+        filter.observe(terms, { value: weighIn.kg, variance: SCALES_VARIANCE });
+        used.push({ ...weighIn, isStep: kind === 'step' });
+      }
+    }
+    filter.mark(WEIGHT);
+  });
+
+  const [need, ...stages] = [NEED, ...WATER_STAGES.map((_, stage) => FIRST_STAGE + stage)].map(
+    (state) => filter.expect([[state, 1]]),
+  );
+  return {
+    trendKgs: filter.smooth(),
+    used,
+    need: { kcal: need.mean, doubtKcal: Math.sqrt(need.variance) },
+    water: {
+      stages: stages.map(({ mean, variance }) => ({ kg: mean, doubtKg: Math.sqrt(variance) })),
+      periodsWeighed: new Set(used.flatMap(({ day }) => stageOn(day)?.startDate ?? [])).size,
+    },
+  };
+}
