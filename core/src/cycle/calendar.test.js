@@ -6,14 +6,14 @@ import { cycleCalendar } from './index.js';
 
 process.env.TZ = 'UTC';
 
-function januaryOn(day, given) {
+function januaryOn(day, given, marks = ['logged', 'predicted']) {
   const input = aDayInput(`2027-01-${day}T12:00:00Z`, {
     profile: { cycleTracking: true },
     ...given,
   });
   const calendar = cycleCalendar(input, datesOfMonth('2027-01'));
   const daysWith = (mark) => calendar.flatMap((entry, place) => (entry[mark] ? place + 1 : []));
-  return { logged: daysWith('logged'), predicted: daysWith('predicted') };
+  return Object.fromEntries(marks.map((mark) => [mark, daysWith(mark)]));
 }
 
 it('marks the last period, and the next while she tracks her cycle', () => {
@@ -44,4 +44,9 @@ it('drops predicted days that passed with nothing logged', () => {
 
 it('is blank with nothing logged', () => {
   assert.deepEqual(januaryOn('12'), { logged: [], predicted: [] });
+});
+
+it('marks the days to come on which it may start early', () => {
+  const given = { periods: [aPeriod('2026-12-20', '2026-12-24')] };
+  assert.deepEqual(januaryOn('15', given, ['possible']), { possible: [15, 16] });
 });

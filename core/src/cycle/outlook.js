@@ -1,32 +1,18 @@
-import { addDays, daysBetween } from '../dates/index.js';
-import { RANGES } from '../input/index.js';
+import { daysBetween } from '../dates/index.js';
+import {
+  latestCycleLengths,
+  likelyStartRange,
+  maybeMissedStart,
+  predictedStart,
+} from './lengths.js';
 import { usualEndDate } from './spans.js';
 
-const CYCLES_AVERAGED = 3;
 const CYCLES_SHOWN = 6;
 const DAYS_BEFORE_PERIOD = 3;
+const ABSENT_AFTER_DAYS = 90;
 const WATER_DAYS_AFTER_PERIOD = 1;
 
 const startedBy = (spans, date) => spans.filter(({ startDate }) => startDate <= date);
-
-function latestCycleLengths(spans, count) {
-  const lengths = [];
-  for (let place = spans.length - 1; place > 0 && lengths.length < count; place -= 1) {
-    const days = daysBetween(spans[place - 1].startDate, spans[place].startDate);
-    // A shorter gap is likely spotting, and a longer one a period that was not logged.
-    if (days >= RANGES.cycleDays.min && days <= RANGES.cycleDays.max) lengths.unshift(days);
-  }
-  return lengths;
-}
-
-function expectedCycleDays(spans, profile) {
-  const lengths = latestCycleLengths(spans, CYCLES_AVERAGED);
-  if (lengths.length < CYCLES_AVERAGED) return profile.avgCycleDays;
-  return Math.round(lengths.reduce((sum, days) => sum + days) / CYCLES_AVERAGED);
-}
-
-const predictedStart = (spans, profile) =>
-  addDays(spans.at(-1).startDate, expectedCycleDays(spans, profile));
 
 /**
  * 'period' in a logged period, 'beforePeriod' in the 3 days before the predicted start, else null.
@@ -40,9 +26,18 @@ export function phaseOn({ spans, profile }, date) {
   return daysToGo >= 1 && daysToGo <= DAYS_BEFORE_PERIOD ? 'beforePeriod' : null;
 }
 
+function timingOn(date, { startDate, nextPeriod, likelyRange }) {
+  if (daysBetween(startDate, date) >= ABSENT_AFTER_DAYS) return 'absent';
+  if (date > likelyRange.to) return 'late';
+  return date >= nextPeriod ? 'due' : 'ahead';
+}
+
 const NOTHING_LOGGED = {
   cycleDay: null,
   nextPeriod: null,
+  likelyRange: null,
+  timing: null,
+  maybeMissed: null,
   currentPeriod: null,
   likelyEndDate: null,
   nextStep: 'start',
@@ -54,12 +49,14 @@ const NOTHING_LOGGED = {
  * - `phase`: see `phaseOn`.
  * - `recentLengths`: the lengths of up to six cycles, oldest first.
  * - `cycleDay`: 1 on the day her last period started. Null with nothing logged, like those below.
- * - `nextPeriod`: the predicted start, which never rolls forward.
+ * - `nextPeriod`: the predicted start, which never rolls forward, and its `likelyRange`.
+ * - `timing`: 'ahead', 'due' from the predicted day, 'late' past its range, 'absent' at 90 days.
+ * - `maybeMissed`: see `maybeMissedStart`.
  * - `currentPeriod`: the record of a period that covers the date or was never ended,
  *   and `likelyEndDate`: where her usual length would end it.
  * - `nextStep`: 'start' a period, 'end' the current one, or 'edit' it once she has ended it.
  * - `prompt`: 'periodStarted' offers the one-tap start, 'periodEnded' asks about an unended period.
- *   Null while cycle tracking is off.
+ * `timing`, `maybeMissed` and `prompt` are null while cycle tracking is off.
  */
 export function cycleOn({ spans, profile }, date) {
   const known = startedBy(spans, date);
@@ -72,7 +69,10 @@ export function cycleOn({ spans, profile }, date) {
 
   const { startDate, record } = known.at(-1);
   const nextPeriod = predictedStart(known, profile);
-  const due = phase !== 'period' && date >= nextPeriod;
+  const likelyRange = likelyStartRange(known, profile);
+  const timing =
+    phase === 'period' ? 'ahead' : timingOn(date, { startDate, nextPeriod, likelyRange });
+  const due = timing !== 'ahead';
   const unended = record.endDate === null;
   const isCurrent = phase === 'period' || (unended && !due);
   const stepForCurrent = unended || record.endDate > date ? 'end' : 'edit';
@@ -80,13 +80,19 @@ export function cycleOn({ spans, profile }, date) {
   const endPrompt = unended && date > likelyEndDate ? 'periodEnded' : null;
   const prompt = due ? 'periodStarted' : endPrompt;
   return {
+    ...NOTHING_LOGGED,
     ...overview,
     cycleDay: daysBetween(startDate, date) + 1,
     nextPeriod,
+    likelyRange,
     currentPeriod: isCurrent ? record : null,
     likelyEndDate: isCurrent ? likelyEndDate : null,
     nextStep: isCurrent ? stepForCurrent : 'start',
-    prompt: profile.cycleTracking ? prompt : null,
+    ...(profile.cycleTracking && {
+      timing,
+      prompt,
+      maybeMissed: maybeMissedStart(known, profile, date),
+    }),
   };
 }
 
