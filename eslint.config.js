@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
@@ -6,15 +7,27 @@ import globals from 'globals';
 const TESTS = ['**/*.test.js', '**/testing/**', 'e2e/**', 'bench/**'];
 
 const keepOut = (target, ...from) => ({ target, from, message: 'Imports point down.' });
+const ABOVE_FEATURES = ['app/src/startup', 'app/src/navigation'];
 const LAYERS = [
   keepOut('core', 'app', 'functions', 'dev'),
   keepOut('functions', 'app', 'dev'),
   keepOut('app', 'functions', 'dev'),
-  keepOut('app/src/features', 'app/src/navigation'),
-  keepOut('app/src/shared', 'app/src/navigation', 'app/src/features'),
-  keepOut('app/src/storage', 'app/src/navigation', 'app/src/features', 'app/src/shared'),
-  keepOut('app/src/services', 'app/src/navigation', 'app/src/features', 'app/src/shared'),
+  keepOut('app/src/navigation', 'app/src/startup'),
+  keepOut('app/src/features', ...ABOVE_FEATURES),
+  keepOut('app/src/shared', ...ABOVE_FEATURES, 'app/src/features'),
+  keepOut('app/src/storage', ...ABOVE_FEATURES, 'app/src/features', 'app/src/shared'),
+  keepOut('app/src/services', ...ABOVE_FEATURES, 'app/src/features', 'app/src/shared'),
 ];
+
+const FEATURES = readdirSync(`${import.meta.dirname}/app/src/features`).map(
+  (name) => `app/src/features/${name}`,
+);
+const FEATURE_INDEXES = FEATURES.map((from) => ({
+  from,
+  except: ['./index.js'],
+  target: ['app/src/App.js', ...ABOVE_FEATURES, ...FEATURES.filter((other) => other !== from)],
+  message: 'Import a feature through its index.',
+}));
 
 const costlyRoot = (name) => ({ name, message: 'Import the one part: the root slows start-up.' });
 
@@ -54,14 +67,20 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    // This resolver is the one that understands the "exports" of a package.json.
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    // This resolver is the one that understands aliases and the "exports" of a package.json.
+    settings: {
+      'import/resolver': { typescript: { project: `${import.meta.dirname}/app/jsconfig.json` } },
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: LAYERS }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: [...LAYERS, ...FEATURE_INDEXES] },
+      ],
       'no-restricted-imports': [
         'error',
         costlyRoot('lucide-react-native'),
@@ -104,5 +123,5 @@ export default defineConfig([
     },
   },
   { files: TESTS, rules: { 'import/no-restricted-paths': 'off' } },
-  { files: ['app/**/*.test.js', 'app/testing/**'], languageOptions: { globals: globals.jest } },
+  { files: ['app/**/*.test.js', 'app/src/testing/**'], languageOptions: { globals: globals.jest } },
 ]);

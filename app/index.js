@@ -1,10 +1,10 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { googleProvider } from './src/services/auth/googleProvider';
-import { noBilling } from './src/services/billing/noBilling';
-import { bugsnagReports } from './src/services/crashReports';
-import { functionsMediaStore } from './src/services/media';
-import { startApp } from './src/startApp';
+import { googleProvider } from '@/services/auth/googleProvider';
+import { noBilling } from '@/services/billing/noBilling';
+import { bugsnagReports } from '@/services/crashReports';
+import { functionsMediaStore } from '@/services/media';
+import { startApp } from '@/startup/startApp';
 
 const { firebase, googleClientIds, bugsnag } = Constants.expoConfig.extra;
 

@@ -34,7 +34,8 @@ const phone = (platform, testMatch) => ({
     '\\.webp$': 'jest-expo/src/preset/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
-  setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/nativeModules.js'],
+  moduleNameMapper: { '^@/(.*)': '<rootDir>/src/$1', '^@assets/(.*)': '<rootDir>/assets/$1' },
 });
 
 // Every test runs as on iOS. Those of whole flows run as on Android too.

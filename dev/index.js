@@ -1,5 +1,6 @@
 // The app as it runs in development: the same code, on the emulators and the stand-ins.
-import { startApp } from '@demilune/app/src/startApp';
+import { connectAuthEmulator } from 'firebase/auth';
+import { startApp } from '@/startup/startApp';
 import { AUTH_URL, FUNCTIONS_URL, PROJECT_ID } from './addresses.js';
 import { fakeBilling } from './fakeBilling/index.js';
 import { fakeMediaStore } from './fakeMediaStore/app.js';
@@ -11,8 +12,7 @@ startApp(
     firebase: {
       options: { projectId: PROJECT_ID, apiKey: 'emulator' },
       functionsUrl: FUNCTIONS_URL,
-      prepareAuth: (auth) =>
-        require('firebase/auth').connectAuthEmulator(auth, AUTH_URL, { disableWarnings: true }),
+      prepareAuth: (auth) => connectAuthEmulator(auth, AUTH_URL, { disableWarnings: true }),
     },
     media: fakeMediaStore,
     billing: fakeBilling,

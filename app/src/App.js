@@ -4,13 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useSession } from './features/account';
-import { RootNavigator } from './navigation/RootNavigator';
-import { openStoredSession } from './openStoredSession';
-import { ErrorBoundary, FailureScreen } from './shared/components/ErrorBoundary';
-import { KeyboardProvider } from './shared/components/keyboard';
-import { problemMessage } from './shared/copy';
-import { fontFiles, size, themedStyles, ThemeProvider, useTheme } from './shared/theme';
+import { restoreSession, useSession } from '@/features/account';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { ErrorBoundary, FailureScreen } from '@/shared/components/ErrorBoundary';
+import { KeyboardProvider } from '@/shared/components/keyboard';
+import { problemMessage } from '@/shared/copy';
+import { fontFiles, size, themedStyles, ThemeProvider, useTheme } from '@/shared/theme';
 
 /** The whole app. `children` are drawn over it. */
 export const App = ({ children }) => (
@@ -43,7 +42,7 @@ function Window({ children }) {
           <View role="main" style={styles.column}>
             <ErrorBoundary>
               {status === 'failed' ? (
-                <FailureScreen message={problemMessage(problem)} onRetry={openStoredSession} />
+                <FailureScreen message={problemMessage(problem)} onRetry={restoreSession} />
               ) : (
                 <RootNavigator />
               )}

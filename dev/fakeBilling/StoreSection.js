@@ -1,10 +1,10 @@
-import { refreshStanding } from '@demilune/app/src/features/membership/standing';
-import { Chip, ChipChoice } from '@demilune/app/src/shared/components/Chip';
-import { SectionTitle } from '@demilune/app/src/shared/components/SectionTitle';
-import { Row, Stack } from '@demilune/app/src/shared/components/Stack';
-import { Text } from '@demilune/app/src/shared/components/Text';
 import { dateOf } from '@demilune/core/dates';
 import { useEffect, useState } from 'react';
+import { refreshStanding } from '@/features/membership';
+import { Chip, ChipChoice } from '@/shared/components/Chip';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { fireStoreEvent, setStore } from './askStore.js';
 import { STORE_EVENTS, STORE_SWITCHES } from './controls.js';
 

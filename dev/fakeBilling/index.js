@@ -1,4 +1,4 @@
-import { useSession } from '@demilune/app/src/features/account';
+import { useSession } from '@/features/account';
 import { storeBilling } from './storeBilling.js';
 
 export const fakeBilling = storeBilling(() => useSession.getState().uid);

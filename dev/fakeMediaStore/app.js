@@ -1,6 +1,6 @@
-import { loadFirebase } from '@demilune/app/src/services/firebase';
-import { createMediaStore } from '@demilune/app/src/services/media/createMediaStore';
-import { readBase64 } from '@demilune/app/src/services/media/readBase64';
+import { loadFirebase } from '@/services/firebase';
+import { createMediaStore } from '@/services/media/createMediaStore';
+import { readBase64 } from '@/services/media/readBase64';
 import { callFolder } from './callFolder.js';
 
 async function call(name, data) {

@@ -1,15 +1,16 @@
-import { signInWithToken } from '@demilune/app/src/features/account';
-import { Touchable } from '@demilune/app/src/shared/components/Touchable';
-import { openSheet } from '@demilune/app/src/shared/overlays';
-import { radius, size, themedStyles, useTheme } from '@demilune/app/src/shared/theme';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
+import { signInWithToken } from '@/features/account';
+import { Touchable } from '@/shared/components/Touchable';
+import { openSheet } from '@/shared/overlays';
+import { radius, size, themedStyles, useTheme } from '@/shared/theme';
+import { DevPanel } from './DevPanel.js';
 import { StandInBanner } from './StandInBanner.js';
 
 // How browser tests sign in as a member whom they have just made.
 Object.assign(globalThis, { signInWithToken });
 
-const openPanel = () => openSheet(require('./DevPanel.js').DevPanel);
+const openPanel = () => openSheet(DevPanel);
 
 /** A slim tab in the screen's margin that opens the dev panel. */
 export function DevOverlay() {

@@ -1,5 +1,5 @@
-import { useSession } from '@demilune/app/src/features/account';
-import { Sheet } from '@demilune/app/src/shared/components/Sheet';
+import { useSession } from '@/features/account';
+import { Sheet } from '@/shared/components/Sheet';
 import { StoreSection } from '../fakeBilling/StoreSection.js';
 import { WidgetSection } from '../widgets/WidgetSection.js';
 import { InboxSection } from './InboxSection.js';

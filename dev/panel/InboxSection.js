@@ -1,6 +1,6 @@
-import { ListCard, ListRow } from '@demilune/app/src/shared/components/ListRow';
-import { SectionTitle } from '@demilune/app/src/shared/components/SectionTitle';
-import { Stack } from '@demilune/app/src/shared/components/Stack';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Stack } from '@/shared/components/Stack';
 import { useStandIns } from './useStandIns.js';
 
 const SHOWN = 3;

@@ -1,7 +1,7 @@
-import { signInWithToken } from '@demilune/app/src/features/account';
-import { Button } from '@demilune/app/src/shared/components/Button';
-import { SectionTitle } from '@demilune/app/src/shared/components/SectionTitle';
-import { Stack } from '@demilune/app/src/shared/components/Stack';
+import { signInWithToken } from '@/features/account';
+import { Button } from '@/shared/components/Button';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Stack } from '@/shared/components/Stack';
 import { askStandIns } from '../askStandIns.js';
 
 const LOGINS = {

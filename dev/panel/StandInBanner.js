@@ -1,9 +1,9 @@
-import { useSession } from '@demilune/app/src/features/account';
-import { Text } from '@demilune/app/src/shared/components/Text';
-import { navigationRef } from '@demilune/app/src/shared/navigationRef';
-import { useTheme } from '@demilune/app/src/shared/theme';
 import { useSyncExternalStore } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '@/features/account';
+import { Text } from '@/shared/components/Text';
+import { navigationRef } from '@/shared/navigationRef';
+import { useTheme } from '@/shared/theme';
 import { useStandIns } from './useStandIns.js';
 
 const watchRoute = (listener) => navigationRef.addListener('state', listener);

@@ -1,6 +1,6 @@
-import { ChipChoice } from '@demilune/app/src/shared/components/Chip';
-import { SectionTitle } from '@demilune/app/src/shared/components/SectionTitle';
-import { Stack } from '@demilune/app/src/shared/components/Stack';
+import { ChipChoice } from '@/shared/components/Chip';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Stack } from '@/shared/components/Stack';
 import { SWITCH_POSITIONS } from '../switches/positions.js';
 import { useStandIns } from './useStandIns.js';
 

@@ -1,4 +1,4 @@
-import { oauthProvider } from '@demilune/app/src/services/auth/oauthProvider';
+import { oauthProvider } from '@/services/auth/oauthProvider';
 import { STAND_INS_URL } from '../addresses.js';
 
 export const loopbackProvider = oauthProvider({

@@ -1,12 +1,12 @@
-import { comingMessages } from '@demilune/app/src/features/reminders/messages';
-import { facesFrom } from '@demilune/app/src/features/widgets/faces';
-import { ListCard, ListRow } from '@demilune/app/src/shared/components/ListRow';
-import { SectionTitle } from '@demilune/app/src/shared/components/SectionTitle';
-import { Stack } from '@demilune/app/src/shared/components/Stack';
-import { formatShortDate } from '@demilune/app/src/shared/copy';
-import { deviceValue, todayInput, useToday } from '@demilune/app/src/storage';
 import { clockOf } from '@demilune/core/dates';
 import { useState } from 'react';
+import { comingMessages } from '@/features/reminders';
+import { facesFrom } from '@/features/widgets';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Stack } from '@/shared/components/Stack';
+import { formatShortDate } from '@/shared/copy';
+import { deviceValue, todayInput, useToday } from '@/storage';
 
 const SHOWN = 3;
 

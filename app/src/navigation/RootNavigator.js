@@ -1,15 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
-import { navigationRef } from '../shared/navigationRef';
-import { closeSheets } from '../shared/overlays';
-import { SheetHost } from '../shared/overlays/SheetHost';
-import { ToastHost } from '../shared/overlays/ToastHost';
-import { dropToastAction } from '../shared/overlays/toasts';
-import { useTheme } from '../shared/theme';
-import { Tabs } from './Tabs';
-import { useBeyondHome } from './useBeyondHome';
+import { navigationRef } from '@/shared/navigationRef';
+import { closeSheets } from '@/shared/overlays';
+import { SheetHost } from '@/shared/overlays/SheetHost';
+import { ToastHost } from '@/shared/overlays/ToastHost';
+import { dropToastAction } from '@/shared/overlays/toasts';
+import { useTheme } from '@/shared/theme';
+import { ROUTES_BY_STAGE } from './routes';
 import { useStage } from './useStage';
 
 const { Navigator, Screen } = createNativeStackNavigator();
@@ -23,19 +22,8 @@ const LINKING = {
   config: { screens: { Tabs: { screens: { Fasting: 'fasting' } } } },
 };
 
-/** An `onUnhandledAction` that opens a screen which she asked for before its code had `arrived`. */
-function useEarlyPress(arrived) {
-  const [action, keepAction] = useState(null);
-  useEffect(() => {
-    if (arrived && action) navigationRef.dispatch(action);
-  }, [arrived, action]);
-  return arrived ? undefined : keepAction;
-}
-
 export function RootNavigator() {
   const stage = useStage();
-  const beyondHome = useBeyondHome();
-  const keepEarlyPress = useEarlyPress(Boolean(beyondHome));
   const { colors, scheme } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -52,19 +40,16 @@ export function RootNavigator() {
     [stage],
   );
 
-  if (!beyondHome && stage !== 'member') return null;
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       linking={LINKING}
       documentTitle={{ enabled: false }}
-      onUnhandledAction={keepEarlyPress}
     >
-      <SheetHost drawFrame={beyondHome?.drawSheetFrame}>
+      <SheetHost>
         <Navigator screenOptions={{ headerShown: false }}>
-          {stage === 'member' && <Screen name="Tabs" component={Tabs} />}
-          {Object.entries(beyondHome?.ROUTES_BY_STAGE[stage] ?? {}).map(([name, load]) => (
+          {Object.entries(ROUTES_BY_STAGE[stage]).map(([name, load]) => (
             <Screen key={name} name={name} navigationKey={stage} getComponent={load} />
           ))}
         </Navigator>

@@ -6,13 +6,11 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../shared/components/Text';
-import { Touchable } from '../shared/components/Touchable';
-import { space, themedStyles, useTheme } from '../shared/theme';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { space, themedStyles, useTheme } from '@/shared/theme';
 
 const ICONS = { Home: House, Fasting: Moon, Recipes: Utensils, Workouts: Dumbbell, Body: Heart };
-
-export const TAB_NAMES = Object.keys(ICONS);
 
 const Tab = memo(function Tab({ name, selected, onOpen }) {
   const { t } = useTranslation();
@@ -25,7 +23,7 @@ const Tab = memo(function Tab({ name, selected, onOpen }) {
       <Text
         variant="eyebrow"
         color={selected ? 'text' : 'secondary'}
-        mostGrowth={1}
+        maxFontSizeMultiplier={1}
         style={styles.label}
       >
         {t(`tabs.${name}`)}

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { openMembersLog } from '../../testing/renderApp';
-import { App } from '../App';
-import { FASTING_URL } from '../features/widgets/faces';
+import { App } from '@/App';
+import { FASTING_URL } from '@/features/widgets';
+import { openMembersLog } from '@/testing/renderApp';
 
 it('opens Fasting from a widget, however slowly the phone starts', async () => {
   Linking.getInitialURL.mockImplementation(

@@ -1,5 +1,5 @@
-import { useSession } from '../features/account';
-import { useSyncStatus, useToday } from '../storage';
+import { useSession } from '@/features/account';
+import { useSyncStatus, useToday } from '@/storage';
 
 /** How far in she is: signedOut, restoring, onboarding or member. */
 export function useStage() {

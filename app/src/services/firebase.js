@@ -1,13 +1,12 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
+import { persistence } from './authPersistence';
 import { ports } from './ports';
 
 let services;
 
 function connect({ options, functionsUrl, prepareAuth }) {
-  const { initializeApp } = require('firebase/app');
-  const { initializeAuth } = require('firebase/auth');
-  const { getFunctions } = require('firebase/functions');
-  const { persistence } = require('./authPersistence');
-
   const app = initializeApp(options);
   const auth = initializeAuth(app, { persistence });
   prepareAuth?.(auth);

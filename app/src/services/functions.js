@@ -1,4 +1,5 @@
 import { isProblem, Problem } from '@demilune/core/problems';
+import { httpsCallable } from 'firebase/functions';
 import { loadFirebase } from './firebase';
 import { isOnline } from './network';
 
@@ -26,7 +27,7 @@ const refreshToken = (auth) =>
 async function prepareCall(name) {
   const { auth, functions } = await loadFirebase();
   await refreshToken(auth);
-  return require('firebase/functions').httpsCallable(functions, name);
+  return httpsCallable(functions, name);
 }
 
 /** Calls a Cloud Function with her ID token. Every failure comes back as a Problem. */

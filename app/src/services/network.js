@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { watchConnection } from './connection';
 
@@ -9,8 +8,3 @@ watchConnection((online) => useOnline.setState(online, true));
 export const isOnline = () => useOnline.getState();
 
 export const onReconnect = (listener) => useOnline.subscribe((online) => online && listener());
-
-export function onForeground(listener) {
-  const watch = AppState.addEventListener('change', (state) => state === 'active' && listener());
-  return () => watch.remove();
-}

@@ -1,5 +1,4 @@
 import { MINUTE } from '@demilune/core/dates';
-import { AppState } from 'react-native';
 
 // Twice the 32 spans of time that Hermes keeps an offset for (kCacheSize in its DateCache.h).
 const LOOKUPS = 64;
@@ -14,9 +13,5 @@ export function rereadTimeZone() {
   for (let step = 1; step <= LOOKUPS; step++) new Date((now * step) / LOOKUPS).getTimezoneOffset();
 }
 
-/** Call it before anything else listens to `AppState`, since listeners are told in order. */
-export function followTimeZone() {
-  AppState.addEventListener('change', rereadTimeZone);
-  // After landing, the phone may find its zone while the app is open.
-  setInterval(rereadTimeZone, MINUTE);
-}
+/** After landing, the phone may find its zone while the app is open. */
+export const pollTimeZone = () => setInterval(rereadTimeZone, MINUTE);

@@ -1,8 +1,8 @@
 import { DAY, MINUTE } from '@demilune/core/dates';
 import { AppState } from 'react-native';
-import { onForeground } from './network';
+import { onForeground } from './appState';
 import { cacheOffsetsLikeHermes, offsetAt, OFFSETS } from './testing/hermesOffsets';
-import { followTimeZone, rereadTimeZone } from './timeZone';
+import { pollTimeZone, rereadTimeZone } from './timeZone';
 
 const { berlin, tokyo } = OFFSETS;
 let phone;
@@ -34,14 +34,13 @@ it('moves past and coming days to the new zone, there and back', () => {
 
 it('is in the new zone before the rest of the app hears of her return', () => {
   const heard = [];
-  followTimeZone();
   onForeground(() => heard.push(offsetAt()));
   for (const [, tell] of AppState.addEventListener.mock.calls) tell('active');
   expect(heard).toEqual([tokyo]);
 });
 
 it('notices within a minute while the app stays open', () => {
-  followTimeZone();
+  pollTimeZone();
   jest.advanceTimersByTime(MINUTE);
   expect(offsetAt()).toBe(tokyo);
 });

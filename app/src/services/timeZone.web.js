@@ -1,3 +1,3 @@
 // A browser's `Date` follows the system's zone by itself.
 export const rereadTimeZone = () => {};
-export const followTimeZone = () => {};
+export const pollTimeZone = () => {};

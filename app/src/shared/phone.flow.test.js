@@ -4,8 +4,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance, Keyboard, ScrollView, TextInput } from 'react-native';
 import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
-import { drawSheetFrame } from '../navigation/beyondHome';
-import { deviceValue } from '../storage';
+import { deviceValue } from '@/storage';
 import { ProblemNotice } from './components/Notice';
 import { Screen } from './components/Screen';
 import { Sheet } from './components/Sheet';
@@ -26,7 +25,7 @@ beforeEach(() => {
 });
 
 const draw = (view) =>
-  render(<SheetHost drawFrame={drawSheetFrame}>{view}</SheetHost>, { wrapper: ThemeProvider });
+  render(<SheetHost>{view}</SheetHost>, { wrapper: ThemeProvider });
 const openASheet = () => act(() => void openSheet(Sheet, { title: 'Weight' }));
 
 /** Raises the keyboard under a view scrolled by 20 that ends at 400, and gives where it scrolls. */

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { callFunction } from '../services/functions';
 import { newId } from '../services/ids';
-import { onForeground } from '../services/network';
+import { onForeground } from '../services/appState';
 import { ports } from '../services/ports';
 import { removeSharedFiles } from '../services/shareFile';
 import { eraseAccount, openAccount } from './account';

@@ -2,11 +2,11 @@ export { estimateKcal } from './energy.js';
 export { MOVES } from './moves.js';
 export { ROUTINES, routineById } from './routines.js';
 export {
-  pauseSession,
+  pausePlayback,
   previousStep,
-  resumeSession,
-  sessionSummary,
-  sessionView,
+  resumePlayback,
+  playbackSummary,
+  playbackView,
   skipStep,
-  startSession,
-} from './session.js';
+  beginPlayback,
+} from './playback.js';

@@ -2,16 +2,17 @@ import { Problem } from '@demilune/core/problems';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { get as getPasskey } from 'react-native-passkeys';
-import { openMembersLog } from '../../../testing/renderApp';
-import { App } from '../../App';
-import { forgetCredentials } from '../../services/auth/credentials';
-import { callFunction } from '../../services/functions';
-import { closeLog, deviceValue, log, syncNow } from '../../storage';
-import { deleteAccount, resumeSession, useSession } from './session';
+import { App } from '@/App';
+import { forgetCredentials } from '@/services/auth/credentials';
+import { callFunction } from '@/services/functions';
+import { startApp } from '@/startup/startApp';
+import { closeLog, deviceValue, log, syncNow } from '@/storage';
+import { storeMembersLog } from '@/testing/renderApp';
+import { deleteAccount, restoreSession, useSession } from './session';
 
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true, get: jest.fn() }));
-jest.mock('../../services/functions', () => ({ callFunction: jest.fn() }));
-jest.mock('../../services/auth/credentials', () => ({
+jest.mock('@/services/functions', () => ({ callFunction: jest.fn() }));
+jest.mock('@/services/auth/credentials', () => ({
   acceptCustomToken: async (uid) => ({ uid, contact: 'ana@example.com' }),
   forgetCredentials: jest.fn(),
 }));
@@ -24,17 +25,19 @@ const press = async (name) => userEvent.press(await button(name));
 const hasHerLog = async () =>
   (await AsyncStorage.getAllKeys()).some((key) => key.includes('member'));
 
-/** Starts the app on a phone that holds her log and this `session`. Unlisted functions are offline. */
+beforeAll(() => startApp({}));
+
+/** Restarts the app on a phone that holds her log and this `session`. Unlisted functions are offline. */
 async function start(session, functions, mishap) {
   const server = { signInMethods: async () => ({ email: true, passkey: true }), ...functions };
   callFunction.mockImplementation((name, data) => (server[name] ?? refuse('offline'))(data));
   forgetCredentials.mockClear();
-  await openMembersLog();
+  await storeMembersLog();
   await mishap?.();
   await closeLog();
   useSession.setState(useSession.getInitialState());
   await deviceValue('session').set(session);
-  await resumeSession();
+  await restoreSession();
   await renderAsync(<App />);
   return server;
 }

@@ -1,8 +1,9 @@
-import { openSheet } from '../../shared/overlays';
-import { syncNow } from '../../storage';
+import { openSheet } from '@/shared/overlays';
+import { syncNow } from '@/storage';
+import { SignOutSheet } from './components/SignOutSheet';
 
 export function askToSignOut() {
   // What is unsent gets one more try while she reads the question.
   syncNow();
-  openSheet(require('./components/SignOutSheet').SignOutSheet);
+  openSheet(SignOutSheet);
 }

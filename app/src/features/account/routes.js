@@ -1,14 +1,21 @@
+import { CodeScreen } from './screens/CodeScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { PasskeysScreen } from './screens/PasskeysScreen';
+import { RecipientScreen } from './screens/RecipientScreen';
+import { RestoringScreen } from './screens/RestoringScreen';
+import { SignInScreen } from './screens/SignInScreen';
+
 export const signInRoutes = {
-  SignIn: () => require('./screens/SignInScreen').SignInScreen,
-  SignInRecipient: () => require('./screens/RecipientScreen').RecipientScreen,
-  SignInCode: () => require('./screens/CodeScreen').CodeScreen,
+  SignIn: () => SignInScreen,
+  SignInRecipient: () => RecipientScreen,
+  SignInCode: () => CodeScreen,
 };
 
 export const restoringRoutes = {
-  Restoring: () => require('./screens/RestoringScreen').RestoringScreen,
+  Restoring: () => RestoringScreen,
 };
 
 export const accountRoutes = {
-  Passkeys: () => require('./screens/PasskeysScreen').PasskeysScreen,
-  DeleteAccount: () => require('./screens/DeleteAccountScreen').DeleteAccountScreen,
+  Passkeys: () => PasskeysScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 };

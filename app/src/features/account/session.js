@@ -1,32 +1,35 @@
 import { isProblem } from '@demilune/core/problems';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
-import { callFunction } from '../../services/functions';
+import {
+  acceptCustomToken,
+  acceptProviderToken,
+  forgetCredentials,
+} from '@/services/auth/credentials';
+import { callFunction } from '@/services/functions';
 import {
   closeLog,
   deviceValue,
+  loadDeviceValues,
   openLog,
-  startSync,
   useSyncStatus,
   wipeAccount,
-} from '../../storage';
+} from '@/storage';
 
-const NOBODY = { uid: null, contact: null, problem: null, expired: false, deleted: false };
+const NO_USER = { uid: null, contact: null, problem: null, expired: false, deleted: false };
 
 /**
- * `status` is 'starting', 'signedOut', 'open' (her log is open and syncing) or 'failed'.
+ * `status` is 'starting', 'signedOut', 'open' (her log is open) or 'failed'.
  * `expired`: the server no longer takes her token. `deleted`: why she has just been signed out.
  */
-export const useSession = create(() => ({ status: 'starting', ...NOBODY }));
+export const useSession = create(() => ({ status: 'starting', ...NO_USER }));
 
-const show = (status, state) => useSession.setState({ status, ...NOBODY, ...state });
+const show = (status, state) => useSession.setState({ status, ...NO_USER, ...state });
 
 // Stored as `{ uid, contact }`. `step` is added while leaving or signing in again, so that the
 // next start can finish whatever a kill interrupted.
 const stored = deviceValue('session');
-const credentials = () => require('../../services/auth/credentials');
 const inTurn = pLimit(1);
-let stops = [];
 
 /** Whether the server says that the account is deleted; undefined when it does not answer. */
 const askIfDeleted = (uid) =>
@@ -36,37 +39,35 @@ const askIfDeleted = (uid) =>
   );
 
 /** A refused token means an expired session or a deleted account; only the server can say which. */
-async function explainRefusal(uid) {
+async function handleRefusedToken(uid) {
   const deleted = await askIfDeleted(uid);
   // With no answer nothing changes, and the next refused sync asks again.
   if (deleted === undefined || useSession.getState().uid !== uid) return;
-  if (deleted) await forgetDeleted(uid);
+  if (deleted) await wipeDeletedAccount(uid);
   else useSession.setState({ expired: true });
 }
 
-function watchForRefusal(uid) {
+export function watchSessionExpiry(uid) {
   return useSyncStatus.subscribe(({ problem }, before) => {
     if (problem === before.problem) return;
-    if (isProblem(problem, 'signedOut')) explainRefusal(uid);
+    if (isProblem(problem, 'signedOut')) handleRefusedToken(uid);
     else if (!problem) useSession.setState({ expired: false });
   });
 }
 
 async function open({ uid, contact }) {
   await openLog(uid);
-  stops = [watchForRefusal(uid), startSync({ onAccountDeleted: () => forgetDeleted(uid) })];
   show('open', { uid, contact });
 }
 
-async function closeBehindSignIn(state) {
+async function showSignInAndCloseLog(state) {
   show('signedOut', state);
-  for (const stop of stops.splice(0)) stop();
   await closeLog();
 }
 
 async function wipe(uid) {
   await wipeAccount(uid);
-  await credentials().forgetCredentials();
+  await forgetCredentials();
   await stored.set(null);
 }
 
@@ -76,7 +77,7 @@ async function resume(session = stored.get()) {
     if (step === 'leaving') await wipe(account.uid);
     if (step === 'signingIn') {
       // The token may by now be another account's, which must never carry her queue.
-      await credentials().forgetCredentials();
+      await forgetCredentials();
       await stored.set(account);
     }
     if (stored.get()) await open(account);
@@ -88,7 +89,7 @@ async function resume(session = stored.get()) {
 
 async function setLogAside(state) {
   await stored.set({ ...stored.get(), step: 'signingIn' });
-  await closeBehindSignIn(state);
+  await showSignInAndCloseLog(state);
 }
 
 const leave = (uid, state) =>
@@ -98,11 +99,11 @@ const leave = (uid, state) =>
     const leaving = { uid, step: 'leaving' };
     // A phone that is too full to take the note is wiped all the same.
     await stored.set(leaving).catch(() => {});
-    await closeBehindSignIn(state);
+    await showSignInAndCloseLog(state);
     await resume(leaving);
   });
 
-const forgetDeleted = (uid) => leave(uid, { deleted: true });
+export const wipeDeletedAccount = (uid) => leave(uid, { deleted: true });
 
 const signIn = (accept) =>
   inTurn(async () => {
@@ -112,18 +113,18 @@ const signIn = (accept) =>
   });
 
 /** Opens her log from the session kept on the phone, with no network. After 'failed', it retries. */
-export const resumeSession = () =>
+export const restoreSession = () =>
   inTurn(async () => {
-    if (useSession.getState().status !== 'open') await resume();
+    if (useSession.getState().status === 'open') return;
+    // A phone whose storage cannot be read is not a signed-out one, so that shows as a failure.
+    await loadDeviceValues().then(resume, (problem) => show('failed', { problem }));
   });
 
-export const signInWithToken = (customToken) =>
-  signIn(() => credentials().acceptCustomToken(customToken));
+export const signInWithToken = (customToken) => signIn(() => acceptCustomToken(customToken));
 
-export const signInWithIdToken = (idToken) =>
-  signIn(() => credentials().acceptProviderToken(idToken));
+export const signInWithIdToken = (idToken) => signIn(() => acceptProviderToken(idToken));
 
-/** Shows Sign-in but keeps her log and its queue; `resumeSession` goes back to them. */
+/** Shows Sign-in but keeps her log and its queue; `restoreSession` goes back to them. */
 export const signInAgain = () =>
   inTurn(() => setLogAside({ expired: true, contact: stored.get().contact }));
 
@@ -138,5 +139,5 @@ export async function deleteAccount() {
     // The reply may have been lost, or a long history may still be on its way out.
     if (!(await askIfDeleted(uid))) throw problem;
   }
-  await forgetDeleted(uid);
+  await wipeDeletedAccount(uid);
 }

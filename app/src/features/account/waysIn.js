@@ -1,9 +1,9 @@
 import { MINUTE } from '@demilune/core/dates';
 import { isProblem, Problem } from '@demilune/core/problems';
-import { presentPasskey } from '../../services/auth/passkeys';
-import { callFunction } from '../../services/functions';
-import { ports } from '../../services/ports';
-import { formatDuration } from '../../shared/copy';
+import { presentPasskey } from '@/services/auth/passkeys';
+import { callFunction } from '@/services/functions';
+import { ports } from '@/services/ports';
+import { formatDuration } from '@/shared/copy';
 import { signInWithIdToken, signInWithToken } from './session';
 
 // The limits on codes can last for hours, so "wait a little" would mislead.

@@ -3,8 +3,8 @@ import { aPeriod, aWeight } from '@demilune/core/testing';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { renderApp } from '../../../testing/renderApp';
-import { log, useToday } from '../../storage';
+import { log, useToday } from '@/storage';
+import { renderApp } from '@/testing/renderApp';
 import { openWeightSheet } from './sheets';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

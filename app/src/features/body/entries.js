@@ -1,6 +1,6 @@
 import { dateOf, stampOf } from '@demilune/core/dates';
 import { dateField } from '@demilune/core/records';
-import { log } from '../../storage';
+import { log } from '@/storage';
 
 export const CUP_ML = 250;
 

@@ -1,8 +1,11 @@
-export const bodyTab = () => require('./screens/BodyScreen').BodyScreen;
+import { MeasurementsScreen } from './screens/MeasurementsScreen';
+import { PeriodsScreen } from './screens/PeriodsScreen';
+import { WaterScreen } from './screens/WaterScreen';
+import { WeighInsScreen } from './screens/WeighInsScreen';
 
 export const bodyRoutes = {
-  WeighIns: () => require('./screens/WeighInsScreen').WeighInsScreen,
-  Measurements: () => require('./screens/MeasurementsScreen').MeasurementsScreen,
-  Water: () => require('./screens/WaterScreen').WaterScreen,
-  Periods: () => require('./screens/PeriodsScreen').PeriodsScreen,
+  WeighIns: () => WeighInsScreen,
+  Measurements: () => MeasurementsScreen,
+  Water: () => WaterScreen,
+  Periods: () => PeriodsScreen,
 };

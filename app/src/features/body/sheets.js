@@ -1,11 +1,11 @@
-import { openSheet } from '../../shared/overlays';
+import { openSheet } from '@/shared/overlays';
+import { MeasurementSheet } from './components/MeasurementSheet';
+import { PeriodSheet } from './components/PeriodSheet';
+import { WaterSheet } from './components/WaterSheet';
+import { WeightSheet } from './components/WeightSheet';
 
-// None gives its promise back, so that a button does not wait for the sheet to close.
-const opener = (load) => (props) => void openSheet(load(), props);
-
-export const openWeightSheet = opener(() => require('./components/WeightSheet').WeightSheet);
-export const openWaterSheet = opener(() => require('./components/WaterSheet').WaterSheet);
-export const openPeriodSheet = opener(() => require('./components/PeriodSheet').PeriodSheet);
-export const openMeasurementSheet = opener(
-  () => require('./components/MeasurementSheet').MeasurementSheet,
-);
+// None returns its promise, so that a button does not wait for the sheet to close.
+export const openWeightSheet = (props) => void openSheet(WeightSheet, props);
+export const openWaterSheet = (props) => void openSheet(WaterSheet, props);
+export const openPeriodSheet = (props) => void openSheet(PeriodSheet, props);
+export const openMeasurementSheet = (props) => void openSheet(MeasurementSheet, props);

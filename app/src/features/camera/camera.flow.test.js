@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { renderApp } from '../../../testing/renderApp';
+import { renderApp } from '@/testing/renderApp';
 
 const mockRequest = jest.fn(() => Promise.reject(new Error('No activity')));
 const mockRecheck = jest.fn();

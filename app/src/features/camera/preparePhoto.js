@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES } from '@demilune/core/input';
 import { Problem } from '@demilune/core/problems';
-import { keepPhoto } from '../../storage';
+import { keepPhoto } from '@/storage';
 import { dropTemporary, openImage, writeJpeg } from './images';
 
 const LONG_SIDE = { label: 2000, meal: 1280 };

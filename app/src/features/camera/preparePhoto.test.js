@@ -3,7 +3,7 @@ import { preparePhoto } from './preparePhoto';
 
 const mockCache = new Map();
 
-jest.mock('../../storage', () => ({ keepPhoto: async (uri) => mockCache.get(uri) }));
+jest.mock('@/storage', () => ({ keepPhoto: async (uri) => mockCache.get(uri) }));
 jest.mock('expo-file-system', () => ({
   File: function (uri) {
     const file = mockCache.get(uri);

@@ -2,10 +2,10 @@ import { addDays, clockOf, clockOfStamp, dateOf, instantOf } from '@demilune/cor
 import { addPastFast, editFast, endFast, resumeFast, startFast } from '@demilune/core/fasting';
 import { isProblem, Problem } from '@demilune/core/problems';
 import { t } from 'i18next';
-import { formatDuration } from '../../shared/copy';
-import { confirm, removeWithUndo, showProblem, showToast, showUndo } from '../../shared/overlays';
-import { log, todayInput, useToday } from '../../storage';
-import { askForReminders } from '../reminders';
+import { askForReminders } from '@/features/reminders';
+import { formatDuration } from '@/shared/copy';
+import { confirm, removeWithUndo, showProblem, showToast, showUndo } from '@/shared/overlays';
+import { log, todayInput, useToday } from '@/storage';
 import { formatLength, formatMoment } from './wording';
 
 // A day's margin covers a fast dated in another zone; the one before may have run for days.

@@ -1,8 +1,8 @@
 import { HOUR, stampOf } from '@demilune/core/dates';
 import { aFast } from '@demilune/core/testing';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { renderApp } from '../../../testing/renderApp';
-import { log, useToday } from '../../storage';
+import { log, useToday } from '@/storage';
+import { renderApp } from '@/testing/renderApp';
 import { offerToEndFast } from '.';
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,5 +1,5 @@
-export const fastingTab = () => require('./screens/FastingScreen').FastingScreen;
+import { FastingHistoryScreen } from './screens/FastingHistoryScreen';
 
 export const fastingRoutes = {
-  FastingHistory: () => require('./screens/FastingHistoryScreen').FastingHistoryScreen,
+  FastingHistory: () => FastingHistoryScreen,
 };

@@ -2,12 +2,13 @@ import { addDays, atClock, clockOf, clockOfStamp, HOUR, instantOf } from '@demil
 import { closingClock, FAST_HOURS, likelyEndOf } from '@demilune/core/fasting';
 import { DEFAULT_PLAN } from '@demilune/core/profile';
 import { t } from 'i18next';
-import { openSheet } from '../../shared/overlays';
-import { log, useToday } from '../../storage';
+import { openSheet } from '@/shared/overlays';
+import { log, useToday } from '@/storage';
 import { beginFast, deleteFast, finishFast, moveFast, recordPastFast } from './actions';
+import { TimesSheet } from './components/TimesSheet';
 
 function askForTimes(props) {
-  openSheet(require('./components/TimesSheet').TimesSheet, props);
+  openSheet(TimesSheet, props);
 }
 
 export const openEarlierStart = () =>

@@ -1,7 +1,7 @@
 import { clockOf, clockOfStamp, dateOf, instantOf } from '@demilune/core/dates';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
-import { formatDay, formatDuration } from '../../shared/copy';
+import { formatDay, formatDuration } from '@/shared/copy';
 
 /** Each plan's key in the copy, where a colon would be read as a namespace. */
 export const PLAN_KEYS = { '14:10': 'beginner', '16:8': 'classic', '5:2': 'weekly' };
@@ -11,14 +11,6 @@ export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 export const planName = (type) => t(`fasting:plans.${PLAN_KEYS[type]}.label`);
 
 export const weekdayName = (weekday) => dayjs().day(weekday).format('ddd');
-
-/** 02:14:09. It rounds up, so that it reads zero only when the time is up. */
-export function formatCountdown(milliseconds) {
-  const seconds = Math.max(0, Math.ceil(milliseconds / 1000));
-  return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
-    .map((part) => String(Math.floor(part)).padStart(2, '0'))
-    .join(':');
-}
 
 export const formatWindow = ({ opensAt, closesAt }) =>
   t('fasting:range', { from: clockOf(opensAt), to: clockOf(closesAt) });

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { renderApp } from '../../../testing/renderApp';
+import { renderApp } from '@/testing/renderApp';
 
 it('opens on Home with no network, and offers both cameras under +', async () => {
   await renderApp();

@@ -1,14 +1,14 @@
 import { Problem } from '@demilune/core/problems';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { renderApp } from '../../../testing/renderApp';
-import { callFunction } from '../../services/functions';
-import { log } from '../../storage';
+import { callFunction } from '@/services/functions';
+import { log } from '@/storage';
+import { renderApp } from '@/testing/renderApp';
 import { LISTS } from './testing/scans';
 
 const mockPhone = { permission: null, photos: new Set() };
 
-jest.mock('../../services/functions');
+jest.mock('@/services/functions');
 jest.mock('expo-camera', () => ({
   useCameraPermissions: require('expo').createPermissionHook({
     requestMethod: async () => mockPhone.permission,
@@ -20,12 +20,12 @@ jest.mock('expo-camera', () => ({
   },
 }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
-jest.mock('../camera/images', () => ({
+jest.mock('@/features/camera/images', () => ({
   openImage: async () => ({ width: 3000, height: 4000, release() {} }),
   writeJpeg: async () => ({ uri: 'file:///cache/small.jpg', bytes: 400_000 }),
   dropTemporary() {},
 }));
-jest.mock('../../storage/photos/photoFiles', () => ({
+jest.mock('@/storage/photos/photoFiles', () => ({
   photoFiles: () => ({
     keep: async (name) => mockPhone.photos.add(name),
     uriOf: async (name) => (mockPhone.photos.has(name) ? `file:///${name}.jpg` : undefined),

@@ -1,8 +1,15 @@
+import { CompareScansScreen } from './screens/CompareScansScreen';
+import { LabelCameraScreen } from './screens/LabelCameraScreen';
+import { LabelPhotoScreen } from './screens/LabelPhotoScreen';
+import { ListEditorScreen } from './screens/ListEditorScreen';
+import { ScanHistoryScreen } from './screens/ScanHistoryScreen';
+import { ScanScreen } from './screens/ScanScreen';
+
 export const labelRoutes = {
-  LabelCamera: () => require('./screens/LabelCameraScreen').LabelCameraScreen,
-  Scan: () => require('./screens/ScanScreen').ScanScreen,
-  ListEditor: () => require('./screens/ListEditorScreen').ListEditorScreen,
-  LabelPhoto: () => require('./screens/LabelPhotoScreen').LabelPhotoScreen,
-  ScanHistory: () => require('./screens/ScanHistoryScreen').ScanHistoryScreen,
-  CompareScans: () => require('./screens/CompareScansScreen').CompareScansScreen,
+  LabelCamera: () => LabelCameraScreen,
+  Scan: () => ScanScreen,
+  ListEditor: () => ListEditorScreen,
+  LabelPhoto: () => LabelPhotoScreen,
+  ScanHistory: () => ScanHistoryScreen,
+  CompareScans: () => CompareScansScreen,
 };

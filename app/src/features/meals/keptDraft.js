@@ -1,12 +1,12 @@
 import { isBegun, newDraft } from '@demilune/core/meals';
-import { newId } from '../../services/ids';
-import { reportIfFault } from '../../shared/overlays';
-import { accountValue, discardPhoto } from '../../storage';
+import { newId } from '@/services/ids';
+import { reportUnexpected } from '@/shared/overlays';
+import { accountValue, discardPhoto } from '@/storage';
 
 const kept = accountValue('mealDraft');
 
 // The screen has its own copy, so a failure here loses nothing yet, and saving the meal will tell.
-export const keepDraft = (draft) => kept.set(draft).catch(reportIfFault);
+export const keepDraft = (draft) => kept.set(draft).catch(reportUnexpected);
 
 export const freshDraft = ({ date, type } = {}) =>
   newDraft({ id: newId(), now: Date.now(), date, type });
@@ -18,4 +18,4 @@ export function draftToWorkOn(occasion) {
 }
 
 export const discardPhotoOf = ({ photoId, photoKey }) =>
-  photoId && discardPhoto({ photoId, photoKey }).catch(reportIfFault);
+  photoId && discardPhoto({ photoId, photoKey }).catch(reportUnexpected);

@@ -1,8 +1,8 @@
 import { aMealItem } from '@demilune/core/testing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { renderApp } from '../../../testing/renderApp';
-import { log } from '../../storage';
+import { log } from '@/storage';
+import { renderApp } from '@/testing/renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 

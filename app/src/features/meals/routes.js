@@ -1,6 +1,11 @@
+import { EditMealScreen } from './screens/EditMealScreen';
+import { FoodLogScreen } from './screens/FoodLogScreen';
+import { MealCameraScreen } from './screens/MealCameraScreen';
+import { NewMealScreen } from './screens/NewMealScreen';
+
 export const mealRoutes = {
-  MealCamera: () => require('./screens/MealCameraScreen').MealCameraScreen,
-  NewMeal: () => require('./screens/NewMealScreen').NewMealScreen,
-  EditMeal: () => require('./screens/EditMealScreen').EditMealScreen,
-  FoodLog: () => require('./screens/FoodLogScreen').FoodLogScreen,
+  MealCamera: () => MealCameraScreen,
+  NewMeal: () => NewMealScreen,
+  EditMeal: () => EditMealScreen,
+  FoodLog: () => FoodLogScreen,
 };

@@ -1,10 +1,10 @@
 import { stampOf } from '@demilune/core/dates';
 import { typeOf } from '@demilune/core/meals';
 import { t } from 'i18next';
-import { doneFeedback } from '../../services/haptics';
-import { showUndo } from '../../shared/overlays';
-import { log } from '../../storage';
-import { offerToEndFast } from '../fasting';
+import { offerToEndFast } from '@/features/fasting';
+import { doneFeedback } from '@/services/haptics';
+import { showUndo } from '@/shared/overlays';
+import { log } from '@/storage';
 
 /** Logs a meal, which is a typed one eaten now unless `fields` say otherwise. */
 export async function saveMeal(fields) {

@@ -1,6 +1,8 @@
 import { limitReached, membershipStateAt } from '@demilune/core/membership';
-import { openSheet, reportIfFault } from '../../shared/overlays';
-import { useToday } from '../../storage';
+import { openSheet, reportUnexpected } from '@/shared/overlays';
+import { useToday } from '@/storage';
+import { ConsentSheet } from './components/ConsentSheet';
+import { FairUseSheet } from './components/FairUseSheet';
 import { visitPaywall } from './paywallVisit';
 import { catchUpWithStore } from './purchases';
 import { currentAllowance, standing } from './standing';
@@ -13,7 +15,7 @@ async function limitFor(purpose) {
   const mayHavePaid =
     standing.get()?.allowance.subscriber ||
     membershipStateAt(standing.get(), Date.now()) === 'renewalDue';
-  if (reached() === 'freeLimit' && mayHavePaid) await catchUpWithStore().catch(reportIfFault);
+  if (reached() === 'freeLimit' && mayHavePaid) await catchUpWithStore().catch(reportUnexpected);
   return reached();
 }
 
@@ -24,10 +26,10 @@ async function limitFor(purpose) {
 export async function askToUseAi({ purpose }) {
   // Consent comes first, so that she never pays for something she would not agree to.
   if (!useToday.getState().profile.aiConsent) {
-    const answer = await askIn(require('./components/ConsentSheet').ConsentSheet, purpose);
+    const answer = await askIn(ConsentSheet, purpose);
     if (answer !== 'granted') return answer;
   }
   const limit = await limitFor(purpose);
-  if (limit === 'fairUse') return askIn(require('./components/FairUseSheet').FairUseSheet, purpose);
+  if (limit === 'fairUse') return askIn(FairUseSheet, purpose);
   return limit === 'freeLimit' ? visitPaywall(purpose) : 'granted';
 }

@@ -1,16 +1,16 @@
 import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { openMembersLog, renderApp } from '../../../testing/renderApp';
-import { noBilling } from '../../services/billing/noBilling';
-import { callFunction } from '../../services/functions';
-import { useToday } from '../../storage';
-import { useSession } from '../account';
+import { useSession } from '@/features/account';
+import { noBilling } from '@/services/billing/noBilling';
+import { callFunction } from '@/services/functions';
+import { useToday } from '@/storage';
+import { openMembersLog, renderApp } from '@/testing/renderApp';
+import { askToUseAi, callAi } from '.';
 import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from './purchases';
 import { currentAllowance, standing } from './standing';
-import { askToUseAi, callAi } from '.';
 
-jest.mock('../../services/functions');
+jest.mock('@/services/functions');
 
 // Not the coming midnight, which may fall during the test.
 const resetsAt = Date.now() + DAY;

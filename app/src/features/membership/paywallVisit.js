@@ -1,4 +1,4 @@
-import { navigationRef } from '../../shared/navigationRef';
+import { navigationRef } from '@/shared/navigationRef';
 
 // A route's params must be plain data, so whoever opened the Paywall waits here.
 const waiting = [];

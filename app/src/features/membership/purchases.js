@@ -1,7 +1,7 @@
 import { isProblem } from '@demilune/core/problems';
-import { ports } from '../../services/ports';
-import { reportIfFault } from '../../shared/overlays';
-import { accountValue } from '../../storage';
+import { ports } from '@/services/ports';
+import { reportUnexpected } from '@/shared/overlays';
+import { accountValue } from '@/storage';
 import { askForStanding, currentAllowance, refreshStanding, standing } from './standing';
 
 /** Receipts that she has paid for and the server has not yet answered. */
@@ -15,8 +15,8 @@ const unconfirmedBut = (receipt) => unconfirmed.get().filter((kept) => kept !== 
 
 // A full phone must not keep her from what she has paid for.
 const remember = (receipt) =>
-  unconfirmed.set([...unconfirmedBut(receipt), receipt]).catch(reportIfFault);
-const forget = (receipt) => unconfirmed.set(unconfirmedBut(receipt)).catch(reportIfFault);
+  unconfirmed.set([...unconfirmedBut(receipt), receipt]).catch(reportUnexpected);
+const forget = (receipt) => unconfirmed.set(unconfirmedBut(receipt)).catch(reportUnexpected);
 
 async function claim(receipt) {
   try {

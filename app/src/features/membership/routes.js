@@ -1,4 +1,7 @@
+import { MembershipScreen } from './screens/MembershipScreen';
+import { PaywallScreen } from './screens/PaywallScreen';
+
 export const membershipRoutes = {
-  Paywall: () => require('./screens/PaywallScreen').PaywallScreen,
-  Membership: () => require('./screens/MembershipScreen').MembershipScreen,
+  Paywall: () => PaywallScreen,
+  Membership: () => MembershipScreen,
 };

@@ -1,11 +1,11 @@
 import { allowanceAt } from '@demilune/core/membership';
 import { Problem } from '@demilune/core/problems';
 import pLimit from 'p-limit';
-import { callFunction } from '../../services/functions';
-import { newId } from '../../services/ids';
-import { reportIfFault } from '../../shared/overlays';
-import { accountValue } from '../../storage';
-import { useSession } from '../account';
+import { useSession } from '@/features/account';
+import { callFunction } from '@/services/functions';
+import { newId } from '@/services/ids';
+import { reportUnexpected } from '@/shared/overlays';
+import { accountValue } from '@/storage';
 
 /** The `{ entitlement, allowance }` that the server last sent. It is only ever shown, never trusted. */
 export const standing = accountValue('membership');
@@ -34,8 +34,8 @@ function keepAllowance(uid, allowance) {
   if (!allowance || uid !== currentUid()) return;
   // A renewal or a refund that this phone has not heard of.
   if (allowance.subscriber !== currentAllowance().subscriber)
-    refreshStanding().catch(reportIfFault);
-  standing.set({ ...standing.get(), allowance }).catch(reportIfFault);
+    refreshStanding().catch(reportUnexpected);
+  standing.set({ ...standing.get(), allowance }).catch(reportUnexpected);
 }
 
 /** Calls an AI function, and keeps the allowance that comes with its answer or its refusal. */

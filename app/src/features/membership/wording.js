@@ -1,7 +1,7 @@
 import { addDays, atClock, clockOf, dateOf } from '@demilune/core/dates';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
-import { formatShortDate } from '../../shared/copy';
+import { formatShortDate } from '@/shared/copy';
 
 /** "at midnight", unless she has travelled since the server began her day. */
 export const whenReset = (resetsAt, now) =>

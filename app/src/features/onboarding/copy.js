@@ -72,18 +72,9 @@ export const onboardingCopy = {
   fields: {
     birthYear: 'Year of birth',
     height: 'Height',
-    target: 'Target weight',
-    useLowest: 'Use {{kg}} kg',
-    activity: 'Activity',
     tracking: 'Track my cycle',
     cycleDays: 'Usual cycle length',
     days: 'days',
-  },
-  levels: {
-    sedentary: { label: 'Mostly seated', detail: 'Desk days and little exercise' },
-    light: { label: 'Lightly active', detail: 'Walks, or exercise 1 to 3 days a week' },
-    moderate: { label: 'Moderately active', detail: 'Exercise 3 to 5 days a week' },
-    active: { label: 'Very active', detail: 'Hard exercise or a physical job most days' },
   },
   clinician:
     'Gentle mode is on. A doctor, midwife or dietitian can tell you what is right for you now.',

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { openMembersLog } from '../../../testing/renderApp';
-import { App } from '../../App';
-import { openLog, useSyncStatus, useToday } from '../../storage';
+import { App } from '@/App';
+import { openLog, useSyncStatus, useToday } from '@/storage';
+import { openMembersLog } from '@/testing/renderApp';
 
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 

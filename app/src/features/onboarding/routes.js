@@ -1,3 +1,5 @@
+import { OnboardingScreen } from './screens/OnboardingScreen';
+
 export const onboardingRoutes = {
-  Onboarding: () => require('./screens/OnboardingScreen').OnboardingScreen,
+  Onboarding: () => OnboardingScreen,
 };

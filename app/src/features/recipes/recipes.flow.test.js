@@ -1,9 +1,9 @@
 import { quickItem } from '@demilune/core/meals';
 import { ownRecipe, RECIPES } from '@demilune/core/recipes';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../../../testing/renderApp';
-import { useToday } from '../../storage';
-import { saveMeal } from '../meals';
+import { saveMeal } from '@/features/meals';
+import { useToday } from '@/storage';
+import { renderApp } from '@/testing/renderApp';
 import { ART } from './art';
 
 const press = async (name, role = 'button') =>

@@ -1,5 +1,7 @@
+import { FridgeDraftScreen } from './screens/FridgeDraftScreen';
+import { RecipeScreen } from './screens/RecipeScreen';
+
 export const recipeRoutes = {
-  Recipe: () => require('./screens/RecipeScreen').RecipeScreen,
-  FridgeDraft: () => require('./screens/FridgeDraftScreen').FridgeDraftScreen,
+  Recipe: () => RecipeScreen,
+  FridgeDraft: () => FridgeDraftScreen,
 };
-export const recipesTab = () => require('./screens/RecipesScreen').RecipesScreen;

@@ -1,10 +1,9 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { openMembersLog, renderApp } from '../../../testing/renderApp';
-import { App } from '../../App';
-import { navigationRef } from '../../shared/navigationRef';
-import { refreshFollowers } from '../widgets';
-import { startReminders } from '.';
+import { App } from '@/App';
+import { navigationRef } from '@/shared/navigationRef';
+import { publishFasting, publishFastingOnChange } from '@/startup/publishFasting';
+import { openMembersLog, renderApp } from '@/testing/renderApp';
 import { centre, resetCentre, tapNotification } from './testing/notificationCentre';
 
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
@@ -12,15 +11,15 @@ const open = (route) => act(async () => navigationRef.navigate(route));
 const expectRoute = (name) =>
   waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(name));
 
-beforeAll(startReminders);
+beforeAll(publishFastingOnChange);
 beforeEach(() => {
   resetCentre();
 });
-afterAll(refreshFollowers);
+afterAll(publishFasting);
 
 it('asks for permission at her first fast, not at launch', async () => {
   await renderApp();
-  await refreshFollowers();
+  await publishFasting();
   expect(centre.timesAsked).toBe(0);
   await press('button', 'Start fast');
   await waitFor(() => expect(JSON.stringify([...centre.scheduled])).toContain('16-hour goal'));
@@ -51,7 +50,7 @@ it('lets her allow them from Settings, and switch each off', async () => {
 
   for (const name of [/^Window opens/, /^Closing soon/, /^Window closes/])
     await press('switch', name);
-  await refreshFollowers();
+  await publishFasting();
   expect(centre.scheduled.size).toBe(0);
 });
 

@@ -1,11 +1,11 @@
 import { clockOf } from '@demilune/core/dates';
 import { startFast } from '@demilune/core/fasting';
-import { openMembersLog } from '../../../testing/renderApp';
-import { closeLog, deviceValue, log, saveSettings, todayInput } from '../../storage';
-import { useSession } from '../account';
-import { refreshFollowers } from '../widgets';
-import { january } from '../widgets/testing/examples';
-import { askForReminders, startReminders } from '.';
+import { useSession } from '@/features/account';
+import { january } from '@/features/widgets/testing/examples';
+import { publishFasting, publishFastingOnChange } from '@/startup/publishFasting';
+import { closeLog, deviceValue, log, saveSettings, todayInput } from '@/storage';
+import { openMembersLog } from '@/testing/renderApp';
+import { askForReminders } from '.';
 import { centre, resetCentre } from './testing/notificationCentre';
 
 const settle = () => jest.advanceTimersByTimeAsync(1000);
@@ -24,7 +24,7 @@ async function start(clock) {
 
 beforeAll(() => {
   jest.useFakeTimers();
-  startReminders();
+  publishFastingOnChange();
 });
 
 beforeEach(async () => {
@@ -82,7 +82,7 @@ it('follows her switches and her plan', async () => {
 
 it('leaves a reminder that Android is late with to arrive', async () => {
   jest.setSystemTime(january(8, '12:04'));
-  await refreshFollowers();
+  await publishFasting();
   expect(inOrder()[0].trigger.date).toBe(january(8, '12:00'));
 });
 
@@ -111,6 +111,6 @@ it('asks once, and after a refusal schedules nothing and asks no more', async ()
 
 it('drops them when she withdraws permission, so that none comes back out of date', async () => {
   centre.permission = { granted: false, canAskAgain: false };
-  await refreshFollowers();
+  await publishFasting();
   expect(centre.scheduled.size).toBe(0);
 });

@@ -1,12 +1,19 @@
-const legalScreen = () => require('./screens/LegalScreen').LegalScreen;
+import { CycleSettingsScreen } from './screens/CycleSettingsScreen';
+import { GoalsScreen } from './screens/GoalsScreen';
+import { LegalScreen } from './screens/LegalScreen';
+import { ProfileScreen } from './screens/ProfileScreen';
+import { RemindersScreen } from './screens/RemindersScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+
+const legalScreen = () => LegalScreen;
 
 export const legalRoutes = { Privacy: legalScreen, Terms: legalScreen };
 
 export const settingsRoutes = {
-  Settings: () => require('./screens/SettingsScreen').SettingsScreen,
-  Profile: () => require('./screens/ProfileScreen').ProfileScreen,
-  Goals: () => require('./screens/GoalsScreen').GoalsScreen,
-  CycleSettings: () => require('./screens/CycleSettingsScreen').CycleSettingsScreen,
+  Settings: () => SettingsScreen,
+  Profile: () => ProfileScreen,
+  Goals: () => GoalsScreen,
+  CycleSettings: () => CycleSettingsScreen,
   Credits: legalScreen,
-  Reminders: () => require('./screens/RemindersScreen').RemindersScreen,
+  Reminders: () => RemindersScreen,
 };

@@ -1,3 +1,3 @@
-export const homeScreen = {
-  show: (snapshot) => require('./ios/showSnapshot').showSnapshot(snapshot),
-};
+import { showSnapshot } from './ios/showSnapshot';
+
+export const homeScreen = { show: (snapshot) => showSnapshot(snapshot) };

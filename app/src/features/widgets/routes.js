@@ -1,3 +1,5 @@
+import { WidgetGuideScreen } from './screens/WidgetGuideScreen';
+
 export const widgetRoutes = {
-  WidgetGuide: () => require('./screens/WidgetGuideScreen').WidgetGuideScreen,
+  WidgetGuide: () => WidgetGuideScreen,
 };

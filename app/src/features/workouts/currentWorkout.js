@@ -1,7 +1,7 @@
 import { stampOf } from '@demilune/core/dates';
-import { pauseSession, sessionSummary, startSession } from '@demilune/core/workouts';
-import { newId } from '../../services/ids';
-import { accountValue, log, useToday } from '../../storage';
+import { pausePlayback, playbackSummary, beginPlayback } from '@demilune/core/workouts';
+import { newId } from '@/services/ids';
+import { accountValue, log, useToday } from '@/storage';
 
 /**
  * The workout under way, `{ id, routineId, session, seenAt }`, stored so that it outlasts a kill.
@@ -13,30 +13,30 @@ const keep = (workout, session) =>
   currentWorkout.set({ ...workout, session, seenAt: session.pausedAt ?? Date.now() });
 
 export const startWorkout = (routine) =>
-  keep({ id: newId(), routineId: routine.id }, startSession(routine, Date.now()));
+  keep({ id: newId(), routineId: routine.id }, beginPlayback(routine, Date.now()));
 
 /** Applies one of core's session moves, such as `skipStep`, as of now. */
-export function steerWorkout(move) {
+export function updateWorkout(move) {
   const workout = currentWorkout.get();
   return keep(workout, move(workout.session, Date.now()));
 }
 
-async function steerIfPlaying(move) {
-  if (currentWorkout.get()?.session.pausedAt === null) await steerWorkout(move);
+async function updateIfPlaying(move) {
+  if (currentWorkout.get()?.session.pausedAt === null) await updateWorkout(move);
 }
 
-export const pauseWorkout = () => steerIfPlaying(pauseSession);
+export const pauseWorkout = () => updateIfPlaying(pausePlayback);
 
-export const markWorkoutSeen = () => steerIfPlaying((session) => session);
+export const markWorkoutSeen = () => updateIfPlaying((session) => session);
 
 /** A workout that was playing when the app was killed earns nothing for the time since. */
 export const pauseWhereLastSeen = () =>
-  steerIfPlaying((session) => pauseSession(session, currentWorkout.get().seenAt));
+  updateIfPlaying((session) => pausePlayback(session, currentWorkout.get().seenAt));
 
 export const dropWorkout = () => currentWorkout.set(null);
 
 export const doneSoFar = ({ session }) =>
-  sessionSummary(session, Date.now(), useToday.getState().kg);
+  playbackSummary(session, Date.now(), useToday.getState().kg);
 
 /** The log takes the workout's own id, so however often she taps there is one. */
 export const logWorkout = (workout) =>

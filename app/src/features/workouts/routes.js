@@ -1,7 +1,9 @@
-export const workoutsTab = () => require('./screens/WorkoutsScreen').WorkoutsScreen;
+import { CheckInsScreen } from './screens/CheckInsScreen';
+import { PlayerScreen } from './screens/PlayerScreen';
+import { RoutineScreen } from './screens/RoutineScreen';
 
 export const workoutRoutes = {
-  Routine: () => require('./screens/RoutineScreen').RoutineScreen,
-  Player: () => require('./screens/PlayerScreen').PlayerScreen,
-  CheckIns: () => require('./screens/CheckInsScreen').CheckInsScreen,
+  Routine: () => RoutineScreen,
+  Player: () => PlayerScreen,
+  CheckIns: () => CheckInsScreen,
 };

@@ -1,10 +1,10 @@
 import { dateOf, DAY, MINUTE } from '@demilune/core/dates';
-import { estimateKcal, MOVES, routineById, ROUTINES, startSession } from '@demilune/core/workouts';
+import { estimateKcal, MOVES, routineById, ROUTINES, beginPlayback } from '@demilune/core/workouts';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { renderApp } from '../../../testing/renderApp';
-import { navigationRef } from '../../shared/navigationRef';
-import { log } from '../../storage';
+import { navigationRef } from '@/shared/navigationRef';
+import { log } from '@/storage';
+import { renderApp } from '@/testing/renderApp';
 import { CLIPS } from './clips';
 import { COVER_MOVES } from './covers';
 import { currentWorkout, doneSoFar } from './currentWorkout';
@@ -107,7 +107,7 @@ it('keeps noting that she is there, in case the app is killed', async () => {
 
 it('waits where she last saw it after a kill, and keeps only that much, on that day', async () => {
   const seenAt = Date.now() - 2 * DAY;
-  const session = startSession(routineById('desk-break'), seenAt - 1.75 * MINUTE);
+  const session = beginPlayback(routineById('desk-break'), seenAt - 1.75 * MINUTE);
   await renderApp();
   await act(() => currentWorkout.set({ id: 'earlier', routineId: 'desk-break', session, seenAt }));
   await press('tab', 'Workouts');

@@ -1,4 +1,5 @@
 import { Problem } from '@demilune/core/problems';
+import { AuthRequest, exchangeCodeAsync, makeRedirectUri, Prompt } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 /**
@@ -10,12 +11,6 @@ export function oauthProvider({ name, clientId, endpoints, nativeRedirect }) {
   maybeCompleteAuthSession();
 
   async function requestIdToken() {
-    const {
-      AuthRequest,
-      exchangeCodeAsync,
-      makeRedirectUri,
-      Prompt,
-    } = require('expo-auth-session');
     const redirectUri = makeRedirectUri({ native: nativeRedirect });
     const request = new AuthRequest({
       clientId,

@@ -1,9 +1,12 @@
 import { Problem } from '@demilune/core/problems';
+import {
+  create as createCredential,
+  get as getCredential,
+  isSupported,
+} from 'react-native-passkeys';
 import { callFunction } from '../functions';
 
-const authenticator = () => require('react-native-passkeys');
-
-export const canUsePasskeys = () => authenticator().isSupported();
+export const canUsePasskeys = () => isSupported();
 
 /** Gives null when she closed the prompt. A browser, iOS and Android each say so in another field. */
 function readRefusal(cause) {
@@ -23,9 +26,9 @@ async function runCeremony(functionName, prompt, fields) {
 }
 
 /** Gives `{ token }`, or null if she backed out. */
-export const presentPasskey = () => runCeremony('passkeySignIn', authenticator().get);
+export const presentPasskey = () => runCeremony('passkeySignIn', getCredential);
 
 /** These give `{ passkeys }` as they now stand; adding gives null if she backed out. */
-export const addPasskey = (name) => runCeremony('passkeys', authenticator().create, { name });
+export const addPasskey = (name) => runCeremony('passkeys', createCredential, { name });
 export const listPasskeys = () => callFunction('passkeys', { action: 'list' });
 export const removePasskey = (id) => callFunction('passkeys', { action: 'remove', id });

@@ -3,7 +3,7 @@ import { isProblem } from '@demilune/core/problems';
 
 // Any message may quote what she typed or logged, so a report names only the kind of error and
 // where in the code it arose.
-function keepOnlyTheFault(event) {
+function stripUserData(event) {
   for (const error of event.errors) {
     // A line of the message such as "at 12:30" is parsed as a frame of the stack.
     const quoted = error.errorMessage.split('\n').slice(1).join('\n');
@@ -25,7 +25,7 @@ export function bugsnagReports({ apiKey, endpoints }) {
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     maxBreadcrumbs: 0,
-    onError: keepOnlyTheFault,
+    onError: stripUserData,
   });
   return { report: (error) => client.notify(error) };
 }

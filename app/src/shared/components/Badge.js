@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme, wash } from '../theme';
+import { radius, useTheme, withAlpha } from '../theme';
 import { Text } from './Text';
 
 export function Badge({ label, color = 'accent', style }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: wash(colors[color]) }, style]}>
+    <View style={[styles.badge, { backgroundColor: withAlpha(colors[color]) }, style]}>
       <Text variant="smallStrong" color={color}>
         {label}
       </Text>

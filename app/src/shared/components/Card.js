@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, themedStyles, useTheme, wash } from '../theme';
+import { radius, space, themedStyles, useTheme, withAlpha } from '../theme';
 import { Touchable } from './Touchable';
 
 /** A bordered surface. `glow` names a colour that lights one corner; `onPress` makes it a button. */
@@ -12,7 +12,7 @@ export function Card({ glow, gap = 'gap', style, children, ...props }) {
     <Surface style={[styles.card, { gap: space[gap] }, style]} {...props}>
       {glow && (
         <LinearGradient
-          colors={[wash(colors[glow], 0.16), wash(colors[glow], 0)]}
+          colors={[withAlpha(colors[glow], 0.16), withAlpha(colors[glow], 0)]}
           start={{ x: 0, y: 0 }}
           end={{ x: 0.6, y: 0.9 }}
           style={StyleSheet.absoluteFill}

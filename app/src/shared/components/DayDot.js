@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { formatLongDate } from '../copy';
-import { radius, size, themedStyles, useTheme, wash } from '../theme';
+import { radius, size, themedStyles, useTheme, withAlpha } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const LOOKS = {
   filled: (ink) => ({ backgroundColor: ink }),
-  washed: (ink) => ({ backgroundColor: wash(ink, 0.22) }),
+  washed: (ink) => ({ backgroundColor: withAlpha(ink, 0.22) }),
   dashed: (ink) => ({ borderWidth: 1, borderStyle: 'dashed', borderColor: ink }),
 };
 
@@ -27,7 +27,7 @@ export function DayDot({ date, mark, isToday, muted, onPress }) {
         <Text
           variant={muted ? 'small' : 'smallStrong'}
           color={mark?.look === 'filled' ? 'onAccent' : plainInk}
-          mostGrowth={1.4}
+          maxFontSizeMultiplier={1.4}
         >
           {Number(date.slice(-2))}
         </Text>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ports } from '../../services/ports';
+import { ports } from '@/services/ports';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';

@@ -12,7 +12,7 @@ import { DayDot } from './DayDot';
 import { PagerHeader } from './PagerHeader';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { WeekdayInitials } from './WeekStrip';
+import { WeekdayInitials } from './WeekDots';
 
 const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
@@ -43,7 +43,7 @@ export function MonthCalendar({
         isLast={month >= lastMonth}
         onTurn={(months) => onMonthChange(addMonths(month, months))}
       >
-        <Text variant="heading" align="center" mostGrowth={1.5} aria-live="polite">
+        <Text variant="heading" align="center" maxFontSizeMultiplier={1.5} aria-live="polite">
           {formatMonth(month)}
         </Text>
       </PagerHeader>

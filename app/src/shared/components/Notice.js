@@ -3,16 +3,16 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { problemMessage } from '../copy';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radius, space, useTheme, wash } from '../theme';
+import { radius, space, useTheme, withAlpha } from '../theme';
 import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-/** A calm line on a wash of colour. Children, such as small buttons, go under the text. */
+/** A calm line on a withAlpha of colour. Children, such as small buttons, go under the text. */
 export function Notice({ text, icon: Icon = Info, color = 'accent', children, ...props }) {
   const ink = useTheme().colors[color];
   return (
-    <Stack gap="sm" style={[styles.notice, { backgroundColor: wash(ink) }]} {...props}>
+    <Stack gap="sm" style={[styles.notice, { backgroundColor: withAlpha(ink) }]} {...props}>
       <Row align="flex-start">
         <Icon size={19} color={ink} />
         <Stack fill>
@@ -24,7 +24,7 @@ export function Notice({ text, icon: Icon = Info, color = 'accent', children, ..
   );
 }
 
-/** A small button that stands out from a notice's wash. */
+/** A small button that stands out from a notice's withAlpha. */
 export function NoticeButton(props) {
   const { colors } = useTheme();
   return <Button small kind="secondary" style={{ backgroundColor: colors.card }} {...props} />;

@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { themedStyles, useTheme, wash } from '../theme';
+import { themedStyles, useTheme, withAlpha } from '../theme';
 import { Card } from './Card';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -41,5 +41,5 @@ export function OptionCards({ label, options, value, onChange }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  selected: { borderColor: colors.accent, backgroundColor: wash(colors.accent, 0.08) },
+  selected: { borderColor: colors.accent, backgroundColor: withAlpha(colors.accent, 0.08) },
 }));

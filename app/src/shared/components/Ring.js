@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Stop } from 'react-native-svg';
-import { useTheme, wash } from '../theme';
+import { useTheme, withAlpha } from '../theme';
 import { Stack } from './Stack';
 
 /**
@@ -31,7 +31,7 @@ export function Ring({ size, thickness = size / 12, progress, color, knob, label
             <Stop offset="0.85" stopColor={colors[color ?? 'cycle']} />
           </LinearGradient>
         </Defs>
-        <Circle {...band} stroke={wash(colors.secondary, 0.15)} />
+        <Circle {...band} stroke={withAlpha(colors.secondary, 0.15)} />
         <G transform={`rotate(-90 ${centre} ${centre})`}>
           {angle > 0 && (
             <Circle

@@ -34,7 +34,13 @@ export function BackHeader({ title, action, closes, onBack }) {
       />
       <Stack fill>
         {title ? (
-          <Text variant="heading" role="heading" align="center" mostGrowth={1.5} numberOfLines={2}>
+          <Text
+            variant="heading"
+            role="heading"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={2}
+          >
             {title}
           </Text>
         ) : null}

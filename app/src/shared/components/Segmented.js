@@ -22,7 +22,7 @@ export function Segmented({ label, options, value, onChange }) {
               variant="strong"
               color={selected ? 'text' : 'secondary'}
               align="center"
-              mostGrowth={1.4}
+              maxFontSizeMultiplier={1.4}
             >
               {option.label}
             </Text>

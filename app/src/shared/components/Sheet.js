@@ -1,13 +1,13 @@
 import { use } from 'react';
 import { confirmDiscard } from '../overlays';
-import { FrameContext, SheetContext } from '../overlays/sheets';
+import { SheetContext } from '../overlays/sheets';
+import { SheetFrame } from './SheetFrame';
 
 /** What a component shown by `openSheet` draws. While `edited`, dismissing it asks her first. */
 export function Sheet({ edited, ...props }) {
-  const drawFrame = use(FrameContext);
   const { close } = use(SheetContext);
   async function dismiss() {
     if (!edited || (await confirmDiscard())) close();
   }
-  return drawFrame({ pinned: edited, onDismiss: dismiss, ...props });
+  return <SheetFrame pinned={edited} onDismiss={dismiss} {...props} />;
 }

@@ -8,7 +8,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { SheetContext, useSheets } from '../overlays/sheets';
-import { radius, space, themedStyles, wash } from '../theme';
+import { radius, space, themedStyles, withAlpha } from '../theme';
 import { IconButton } from './IconButton';
 import { AboveKeyboard, useFieldInView } from './keyboard';
 import { Row, Stack } from './Stack';
@@ -116,7 +116,7 @@ function Handle() {
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   root: { flex: 1, overflow: IN_BROWSER ? 'clip' : 'hidden' },
-  backdrop: { backgroundColor: wash(colors.scrim, 0.6) },
+  backdrop: { backgroundColor: withAlpha(colors.scrim, 0.6) },
   background: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.xl,

@@ -9,7 +9,12 @@ export function Figure({ value, unit, variant = 'display', ...props }) {
       {unit ? ' ' : null}
       {unit ? (
         // A nested line height would replace the figure's own on Android.
-        <Text variant="small" color="secondary" mostGrowth={1.3} style={{ lineHeight: undefined }}>
+        <Text
+          variant="small"
+          color="secondary"
+          maxFontSizeMultiplier={1.3}
+          style={{ lineHeight: undefined }}
+        >
           {unit}
         </Text>
       ) : null}
@@ -22,11 +27,11 @@ export function Stat({ label, note, ...figure }) {
   return (
     <Stack fill align="center" accessible>
       <Figure variant="title" align="center" {...figure} />
-      <Text variant="eyebrow" align="center" mostGrowth={1.4}>
+      <Text variant="eyebrow" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
       {note ? (
-        <Text variant="small" color="secondary" mostGrowth={1.4}>
+        <Text variant="small" color="secondary" maxFontSizeMultiplier={1.4}>
           {note}
         </Text>
       ) : null}

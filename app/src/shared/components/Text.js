@@ -2,17 +2,17 @@ import { Text as NativeText } from 'react-native';
 import { styleForEach, textStyles, themedStyles } from '../theme';
 
 // Type that is already large grows less, so that a figure still fits at double-size text.
-const MOST_GROWTH = { hero: 1.2, display: 1.3, title: 1.5 };
+const MAX_FONT_SCALE = { hero: 1.2, display: 1.3, title: 1.5 };
 
 /**
- * `variant` names a text style and `color` a role in the palette. `mostGrowth` caps how far the
+ * `variant` names a text style and `color` a role in the palette. `maxFontSizeMultiplier` caps how far the
  * phone's text size enlarges it, for text inside a fixed shape.
  */
 export function Text({
   variant = 'body',
   color,
   align,
-  mostGrowth = MOST_GROWTH[variant] ?? 2,
+  maxFontSizeMultiplier = MAX_FONT_SCALE[variant] ?? 2,
   style,
   ...props
 }) {
@@ -20,8 +20,8 @@ export function Text({
   const role = color ?? (variant === 'eyebrow' ? 'secondary' : 'text');
   return (
     <NativeText
-      maxFontSizeMultiplier={mostGrowth}
-      dataSet={{ mostGrowth }}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      dataSet={{ maxFontSizeMultiplier }}
       style={[
         textStyles[variant],
         styles[role],

@@ -1,7 +1,7 @@
 import { Pressable } from '@gluestack-ui/themed/build/components/Pressable';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { tapFeedback } from '../../services/haptics';
+import { tapFeedback } from '@/services/haptics';
 import { showProblem } from '../overlays/toasts';
 
 /**

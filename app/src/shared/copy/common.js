@@ -24,6 +24,17 @@ export const commonCopy = {
   calendar: { previous: 'Previous month', next: 'Next month' },
   mealTypes: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' },
   macros: { proteinG: 'Protein', carbsG: 'Carbs', fatG: 'Fat' },
+  profileFields: {
+    target: 'Target weight',
+    useLowest: 'Use {{kg}} kg',
+    activity: 'Activity',
+  },
+  activityLevels: {
+    sedentary: { label: 'Mostly seated', detail: 'Desk days and little exercise' },
+    light: { label: 'Lightly active', detail: 'Walks, or exercise 1 to 3 days a week' },
+    moderate: { label: 'Moderately active', detail: 'Exercise 3 to 5 days a week' },
+    active: { label: 'Very active', detail: 'Hard exercise or a physical job most days' },
+  },
   tabs: {
     Home: 'Home',
     Fasting: 'Fasting',

@@ -29,3 +29,11 @@ export function formatDuration(milliseconds) {
   if (hours === 0) return t('duration.minutes', { minutes });
   return t(minutes === 0 ? 'duration.hours' : 'duration.both', { hours, minutes });
 }
+
+/** 02:14:09. It rounds up, so that it reads zero only when the time is up. */
+export function formatCountdown(milliseconds) {
+  const seconds = Math.max(0, Math.ceil(milliseconds / 1000));
+  return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
+    .map((part) => String(Math.floor(part)).padStart(2, '0'))
+    .join(':');
+}

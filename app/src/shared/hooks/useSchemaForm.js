@@ -1,6 +1,6 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useRef, useState } from 'react';
-import { reportIfFault } from '../overlays';
+import { reportUnexpected } from '../overlays';
 
 /**
  * A form checked by a zod `schema`, first on saving and then as she types. `onSave` is given the
@@ -23,7 +23,7 @@ export function useSchemaForm({ schema, values, onSave }) {
     try {
       await form.handleSubmit();
     } catch (error) {
-      reportIfFault(error);
+      reportUnexpected(error);
       setProblem(error);
     }
     underWay.current = null;

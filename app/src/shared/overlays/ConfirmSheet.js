@@ -1,22 +1,19 @@
-import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { SheetFrame } from '../components/SheetFrame';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
-import { FrameContext } from './sheets';
 
 export function ConfirmSheet({ title, body, confirmLabel, cancelLabel, close }) {
   const { t } = useTranslation();
-  const drawFrame = use(FrameContext);
   const decline = () => close(false);
-  const children = (
-    <>
+  return (
+    <SheetFrame title={title} onDismiss={decline}>
       <Text color="secondary">{body}</Text>
       <Stack gap="sm">
         <Button label={confirmLabel} onPress={() => close(true)} />
         <Button kind="secondary" label={cancelLabel ?? t('actions.cancel')} onPress={decline} />
       </Stack>
-    </>
+    </SheetFrame>
   );
-  return drawFrame({ title, onDismiss: decline, children });
 }

@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { FrameContext, useSheets } from './sheets';
+import { useSheets } from './sheets';
 
-/**
- * Draws the open sheets over `children`, once `drawFrame` is there to draw their `SheetFrame`.
- * Only the top layer can be touched, focused or read out.
- */
-export function SheetHost({ drawFrame, children }) {
+/** Draws the open sheets over `children`. Only the top layer can be touched, focused or read out. */
+export function SheetHost({ children }) {
   const sheets = useSheets((state) => state.sheets);
   const top = sheets.findLast(({ closing }) => !closing);
   return (
@@ -13,7 +10,7 @@ export function SheetHost({ drawFrame, children }) {
       <Layer covered={Boolean(top)}>{children}</Layer>
       {sheets.map((sheet) => (
         <Layer key={sheet.id} covered={sheet !== top}>
-          {drawFrame && <FrameContext value={drawFrame}>{sheet.view}</FrameContext>}
+          {sheet.view}
         </Layer>
       ))}
     </>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardIsUp } from '../components/keyboard';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { radius, size, space, themedStyles, wash } from '../theme';
+import { radius, size, space, themedStyles, withAlpha } from '../theme';
 import { useSheets } from './sheets';
 import { hideToast, useToast } from './toasts';
 
@@ -70,7 +70,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     borderRadius: radius.md,
     backgroundColor: colors.text,
-    boxShadow: `0 8px 24px ${wash(colors.scrim, 0.3)}`,
+    boxShadow: `0 8px 24px ${withAlpha(colors.scrim, 0.3)}`,
     pointerEvents: 'box-none',
   },
   message: { flex: 1, padding: space.md, pointerEvents: 'none' },

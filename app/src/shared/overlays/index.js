@@ -1,4 +1,4 @@
 export { confirm, confirmDiscard } from './confirm';
 export { removeWithUndo } from './removeWithUndo';
 export { closeSheets, openSheet } from './sheets';
-export { reportIfFault, showProblem, showToast, showUndo } from './toasts';
+export { reportUnexpected, showProblem, showToast, showUndo } from './toasts';

@@ -1,4 +1,4 @@
-import { log } from '../../storage';
+import { log } from '@/storage';
 import { showUndo } from './toasts';
 
 /** Deletes a record, and says so with an Undo that brings it back. */

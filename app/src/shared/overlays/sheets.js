@@ -5,8 +5,6 @@ import { hideToast } from './toasts';
 
 export const useSheets = create(() => ({ sheets: [] }));
 export const SheetContext = createContext(null);
-// `SheetFrame` is handed down, since importing it would put its animation libraries in Home's file.
-export const FrameContext = createContext(null);
 
 const change = (update) => useSheets.setState(({ sheets }) => ({ sheets: update(sheets) }));
 

@@ -1,7 +1,7 @@
 import { isProblem } from '@demilune/core/problems';
 import { t } from 'i18next';
 import { create } from 'zustand';
-import { ports } from '../../services/ports';
+import { ports } from '@/services/ports';
 import { problemMessage } from '../copy';
 
 export const useToast = create(() => ({ toast: null }));
@@ -17,11 +17,11 @@ export const showUndo = (message, undo) =>
   showToast(message, { label: t('actions.undo'), onPress: undo });
 
 /** A Problem is expected and explained; anything else is a fault of ours. */
-export function reportIfFault(error) {
+export function reportUnexpected(error) {
   if (!isProblem(error)) ports.crashReports.report(error);
 }
 
 export function showProblem(error) {
-  reportIfFault(error);
+  reportUnexpected(error);
   showToast(problemMessage(error));
 }

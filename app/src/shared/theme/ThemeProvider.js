@@ -1,8 +1,8 @@
 import { StyledProvider } from '@gluestack-style/react';
 import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { deviceValue } from '../../storage';
-import { tintSystemSurfaces } from './systemSurfaces';
+import { deviceValue } from '@/storage';
+import { setSystemColorScheme } from './systemColorScheme';
 import { palettes, radius, space } from './tokens';
 
 const THEMES = {
@@ -19,7 +19,7 @@ export function ThemeProvider({ children }) {
   const chosen = deviceValue('appearance').use();
   const phones = useColorScheme();
   useEffect(() => {
-    tintSystemSurfaces(THEMES[chosen]?.scheme);
+    setSystemColorScheme(THEMES[chosen]?.scheme);
   }, [chosen]);
   return (
     <ThemeContext value={THEMES[chosen] ?? THEMES[phones] ?? THEMES.light}>

@@ -45,9 +45,11 @@ export const palettes = {
   },
 };
 
-/** A colour thinned to a wash. At the default strength, text of that colour stays readable on it. */
-export const wash = (color, strength = 0.13) =>
+/** A colour thinned to a withAlpha. At the default strength, text of that colour stays readable on it. */
+export const withAlpha = (color, strength = 0.13) =>
   color +
   Math.round(strength * 255)
     .toString(16)
     .padStart(2, '0');
+
+export const MACRO_COLORS = { proteinG: 'friendly', carbsG: 'caution', fatG: 'accent' };

@@ -1,5 +1,6 @@
 import { isProblem } from '@demilune/core/problems';
-import { onForeground, onReconnect } from '../../services/network';
+import { onForeground } from '../../services/appState';
+import { onReconnect } from '../../services/network';
 import { ports } from '../../services/ports';
 import { currentAccount } from '../openLog';
 import { createRetrier } from './createRetrier';

@@ -1,9 +1,9 @@
 import { CODE_RULES, digitsOfCode } from '@demilune/core/accounts';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Field, useFieldStyles } from '../../../shared/components/Field';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space, useTheme } from '../../../shared/theme';
+import { Field, useFieldStyles } from '@/shared/components/Field';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space, useTheme } from '@/shared/theme';
 
 const PLACES = Array.from({ length: CODE_RULES.digits }, (_, place) => place);
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space } from '../../../shared/theme';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space } from '@/shared/theme';
 
 /** The large line that opens a screen, and a sentence under it. */
 export function Heading({ title, body, variant = 'display', align, children }) {

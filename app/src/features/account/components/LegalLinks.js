@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { size, space } from '../../../shared/theme';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { size, space } from '@/shared/theme';
 
 const PAGES = { Terms: 'signIn.terms', Privacy: 'signIn.privacy' };
 

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
-import { useTheme } from '../../../shared/theme';
+import { useTheme } from '@/shared/theme';
 
 // The scene is 100 units across, with its origin at the moon's centre.
 const ORBITS = { inner: 32, outer: 43 };
@@ -13,7 +13,7 @@ const onOrbit = (orbit, degrees) => ({
   y: -orbit * Math.cos((degrees * Math.PI) / 180),
 });
 
-const MOON = { art: require('../../../../assets/splash-icon.png'), x: 0, y: 0, side: 74 };
+const MOON = { art: require('@assets/splash-icon.png'), x: 0, y: 0, side: 74 };
 const FOODS = [
   {
     art: require('@lobehub/fluent-emoji-3d/assets/1f957.webp'),

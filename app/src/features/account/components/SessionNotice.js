@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
 import { signInAgain, useSession } from '../session';
 
 export function SessionNotice() {

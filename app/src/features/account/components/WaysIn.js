@@ -4,13 +4,13 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ports } from '../../../services/ports';
-import { Button } from '../../../shared/components/Button';
-import { Spinner } from '../../../shared/components/Loaded';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { size, space } from '../../../shared/theme';
-import { useAttempt } from '../hooks/useAttempt';
+import { ports } from '@/services/ports';
+import { Button } from '@/shared/components/Button';
+import { Spinner } from '@/shared/components/Loaded';
+import { Notice, ProblemNotice } from '@/shared/components/Notice';
+import { Row, Stack } from '@/shared/components/Stack';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
+import { size, space } from '@/shared/theme';
 import { useSignInMethods } from '../hooks/useSignInMethods';
 import { signInWithPasskey, signInWithProvider } from '../waysIn';
 
@@ -34,7 +34,7 @@ export function WaysIn() {
 function Buttons({ email, phone, passkey, provider }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const { attempt, problem } = useAttempt();
+  const { run, problem } = useAsyncAction();
   const askFor = (channel) => navigation.navigate('SignInRecipient', { channel });
   const lesser = {
     small: true,
@@ -51,7 +51,7 @@ function Buttons({ email, phone, passkey, provider }) {
         <Button
           kind={email ? 'secondary' : 'primary'}
           label={t('signIn.provider', { name: provider.name })}
-          onPress={() => attempt(signInWithProvider)}
+          onPress={() => run(signInWithProvider)}
         />
       )}
       <Row wrap>
@@ -68,7 +68,7 @@ function Buttons({ email, phone, passkey, provider }) {
             {...lesser}
             icon={KeyRound}
             label={t('signIn.passkey')}
-            onPress={() => attempt(signInWithPasskey)}
+            onPress={() => run(signInWithPasskey)}
           />
         )}
       </Row>

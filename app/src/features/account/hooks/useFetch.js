@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { onReconnect } from '../../../services/network';
-import { reportIfFault } from '../../../shared/overlays';
+import { onReconnect } from '@/services/network';
+import { reportUnexpected } from '@/shared/overlays';
 
 /** Runs `load` as a screen opens, on reconnecting and on `retry`. A `problem` stays until it works. */
 export function useFetch(load) {
@@ -10,7 +10,7 @@ export function useFetch(load) {
       load().then(
         () => setProblem(null),
         (error) => {
-          reportIfFault(error);
+          reportUnexpected(error);
           setProblem(error);
         },
       ),

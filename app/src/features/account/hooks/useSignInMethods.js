@@ -1,6 +1,6 @@
-import { canUsePasskeys } from '../../../services/auth/passkeys';
-import { callFunction } from '../../../services/functions';
-import { deviceValue } from '../../../storage';
+import { canUsePasskeys } from '@/services/auth/passkeys';
+import { callFunction } from '@/services/functions';
+import { deviceValue } from '@/storage';
 import { useFetch } from './useFetch';
 
 const lastKnown = deviceValue('signInMethods');

@@ -2,15 +2,15 @@ import { CODE_RULES } from '@demilune/core/accounts';
 import { isProblem } from '@demilune/core/problems';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Screen } from '../../../shared/components/Screen';
-import { Text } from '../../../shared/components/Text';
-import { problemMessage } from '../../../shared/copy';
-import { useNow } from '../../../shared/hooks/useNow';
-import { showToast } from '../../../shared/overlays';
+import { Button } from '@/shared/components/Button';
+import { Screen } from '@/shared/components/Screen';
+import { Text } from '@/shared/components/Text';
+import { problemMessage } from '@/shared/copy';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
+import { useNow } from '@/shared/hooks/useNow';
+import { showToast } from '@/shared/overlays';
 import { CodeInput } from '../components/CodeInput';
 import { Heading } from '../components/Heading';
-import { useAttempt } from '../hooks/useAttempt';
 import { sendCode, signInWithCode } from '../waysIn';
 
 const isWhole = (code) => code.length === CODE_RULES.digits;
@@ -18,12 +18,12 @@ const isWhole = (code) => code.length === CODE_RULES.digits;
 export function CodeScreen({ navigation, route }) {
   const { recipient, resendAt } = route.params;
   const { t } = useTranslation('account');
-  const { attempt, working, problem } = useAttempt();
+  const { run, busy, problem } = useAsyncAction();
   const [code, setCode] = useState('');
   const typing = code !== '' && !isWhole(code);
 
   const check = (digits) =>
-    attempt(() =>
+    run(() =>
       signInWithCode(recipient, digits).catch((error) => {
         // After any other failure the code may well be right, so it stays for another try.
         if (isProblem(error, 'wrongCode', 'codeExpired')) setCode('');
@@ -32,13 +32,13 @@ export function CodeScreen({ navigation, route }) {
     );
 
   function enter(digits) {
-    if (working || digits === code) return;
+    if (busy || digits === code) return;
     setCode(digits);
     if (isWhole(digits)) check(digits);
   }
 
   const resend = () =>
-    attempt(async () => {
+    run(async () => {
       setCode('');
       navigation.setParams({ resendAt: await sendCode(recipient) });
       showToast(t('code.resent'));
@@ -51,7 +51,7 @@ export function CodeScreen({ navigation, route }) {
       </Heading>
       <CodeInput
         label={t('code.label')}
-        hint={t(working && isWhole(code) ? 'code.checking' : 'code.hint', CODE_RULES)}
+        hint={t(busy && isWhole(code) ? 'code.checking' : 'code.hint', CODE_RULES)}
         error={problem && !typing && problemMessage(problem)}
         value={code}
         onChange={enter}

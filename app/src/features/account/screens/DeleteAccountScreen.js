@@ -4,21 +4,21 @@ import Heart from 'lucide-react-native/icons/heart';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../../services/network';
-import { Button } from '../../../shared/components/Button';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { confirm } from '../../../shared/overlays';
+import { useOnline } from '@/services/network';
+import { Button } from '@/shared/components/Button';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Notice, ProblemNotice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
+import { confirm } from '@/shared/overlays';
 import { Heading } from '../components/Heading';
 import { SessionNotice } from '../components/SessionNotice';
-import { useAttempt } from '../hooks/useAttempt';
 import { deleteAccount } from '../session';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const online = useOnline();
-  const { attempt, working, problem } = useAttempt();
+  const { run, busy, problem } = useAsyncAction();
 
   function ask() {
     confirm({
@@ -26,7 +26,7 @@ export function DeleteAccountScreen() {
       body: t('deletion.confirmBody'),
       confirmLabel: t('deletion.confirm'),
       cancelLabel: t('deletion.keep'),
-    }).then((sure) => sure && attempt(deleteAccount));
+    }).then((sure) => sure && run(deleteAccount));
   }
 
   return (
@@ -41,8 +41,8 @@ export function DeleteAccountScreen() {
           )}
           <Button
             kind="secondary"
-            label={t(working ? 'deletion.working' : 'deletion.action')}
-            disabled={!online || working}
+            label={t(busy ? 'deletion.working' : 'deletion.action')}
+            disabled={!online || busy}
             onPress={ask}
           />
         </>

@@ -3,11 +3,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../../shared/components/Button';
-import { FormField } from '../../../shared/components/FormField';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { Button } from '@/shared/components/Button';
+import { FormField } from '@/shared/components/FormField';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { Heading } from '../components/Heading';
 import { sendCode } from '../waysIn';
 

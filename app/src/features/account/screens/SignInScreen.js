@@ -1,15 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { space } from '../../../shared/theme';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { space } from '@/shared/theme';
 import { Heading } from '../components/Heading';
 import { LegalLinks } from '../components/LegalLinks';
 import { MoonScene } from '../components/MoonScene';
 import { WaysIn } from '../components/WaysIn';
-import { resumeSession, useSession } from '../session';
+import { restoreSession, useSession } from '../session';
 
 export function SignInScreen() {
   const { t } = useTranslation('account');
@@ -21,7 +21,7 @@ export function SignInScreen() {
       )}
       {expired && (
         <Notice text={t('signIn.again', { contact })}>
-          <Button small kind="quiet" label={t('actions.notNow')} onPress={resumeSession} />
+          <Button small kind="quiet" label={t('actions.notNow')} onPress={restoreSession} />
         </Notice>
       )}
       <MoonScene />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '../../../shared/components/Sheet';
+import { Sheet } from '@/shared/components/Sheet';
 import { BodyShortcuts } from './BodyShortcuts';
 
 export function AddEntrySheet({ close }) {

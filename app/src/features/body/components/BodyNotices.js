@@ -3,12 +3,12 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { Chip } from '../../../shared/components/Chip';
-import { Notice } from '../../../shared/components/Notice';
-import { Row } from '../../../shared/components/Stack';
-import { formatShortDate } from '../../../shared/copy';
-import { showToast, showUndo } from '../../../shared/overlays';
-import { accountValue, log, saveSettings, todayInput, useToday } from '../../../storage';
+import { Chip } from '@/shared/components/Chip';
+import { Notice } from '@/shared/components/Notice';
+import { Row } from '@/shared/components/Stack';
+import { formatShortDate } from '@/shared/copy';
+import { showToast, showUndo } from '@/shared/overlays';
+import { accountValue, log, saveSettings, todayInput, useToday } from '@/storage';
 import { openPeriodSheet } from '../sheets';
 
 const dismissed = accountValue('dismissedPrompts');

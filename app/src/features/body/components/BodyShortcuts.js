@@ -4,11 +4,11 @@ import GlassWater from 'lucide-react-native/icons/glass-water';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconTile } from '../../../shared/components/IconTile';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { space } from '../../../shared/theme';
+import { IconTile } from '@/shared/components/IconTile';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { space } from '@/shared/theme';
 import { openMeasurementSheet, openPeriodSheet, openWaterSheet, openWeightSheet } from '../sheets';
 
 const SHORTCUTS = [
@@ -30,7 +30,7 @@ export function BodyShortcuts({ close }) {
       {SHORTCUTS.map(({ name, icon, color, open }) => (
         <Touchable key={name} onPress={() => swapFor(open)} style={styles.shortcut}>
           <IconTile icon={icon} color={color} size={52} />
-          <Text variant="small" color="secondary" mostGrowth={1.3}>
+          <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
             {t(`shortcuts.${name}`)}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
 import Svg, { G, Path } from 'react-native-svg';
-import { useTheme, wash } from '../../../shared/theme';
+import { useTheme, withAlpha } from '@/shared/theme';
 import { CUP_ML } from '../entries';
 
 const PITCH = 36;
@@ -24,7 +24,7 @@ export function Cups({ ml, goalMl }) {
     >
       {fills.map((fill, cup) => (
         <G key={cup} transform={`translate(${cup * PITCH} 0)`}>
-          {fill > 0 && <Path d={glassTo(0.72 * fill)} fill={wash(colors.water, 0.5)} />}
+          {fill > 0 && <Path d={glassTo(0.72 * fill)} fill={withAlpha(colors.water, 0.5)} />}
           <Path
             d={glassTo(1)}
             fill="none"

@@ -3,15 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { Loaded } from '../../../shared/components/Loaded';
-import { Screen } from '../../../shared/components/Screen';
-import { formatDay } from '../../../shared/copy';
-import { space } from '../../../shared/theme';
-import { useRecords, useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Loaded } from '@/shared/components/Loaded';
+import { Screen } from '@/shared/components/Screen';
+import { formatDay } from '@/shared/copy';
+import { space } from '@/shared/theme';
+import { useRecords, useToday } from '@/storage';
 
 const Gap = () => <View style={{ height: space.sm }} />;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Stack } from '../../../shared/components/Stack';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { removeWithUndo, showToast } from '../../../shared/overlays';
-import { log } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { Stack } from '@/shared/components/Stack';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { removeWithUndo, showToast } from '@/shared/overlays';
+import { log } from '@/storage';
 
 /**
  * Adds a record to `collection`, or edits or deletes `record`. `kind` names its part of the copy,

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Line, Path } from 'react-native-svg';
-import { useTheme } from '../../../shared/theme';
+import { useTheme } from '@/shared/theme';
 
 const GrowingPath = Animated.createAnimatedComponent(Path);
 

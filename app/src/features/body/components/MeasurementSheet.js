@@ -3,11 +3,11 @@ import { optionalTypedNumber, RANGES } from '@demilune/core/input';
 import { MEASUREMENT_SITES } from '@demilune/core/records';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { DateField } from '../../../shared/components/DateField';
-import { FormField } from '../../../shared/components/FormField';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useToday } from '../../../storage';
+import { DateField } from '@/shared/components/DateField';
+import { FormField } from '@/shared/components/FormField';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useToday } from '@/storage';
 import { dateFor } from '../entries';
 import { EntrySheet } from './EntrySheet';
 

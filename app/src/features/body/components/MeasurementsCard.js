@@ -1,14 +1,14 @@
 import { latestMeasurements } from '@demilune/core/body';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { Loaded } from '../../../shared/components/Loaded';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row } from '../../../shared/components/Stack';
-import { Stat } from '../../../shared/components/Stat';
-import { formatNumber } from '../../../shared/copy';
-import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
-import { useRecords } from '../../../storage';
+import { Card } from '@/shared/components/Card';
+import { Loaded } from '@/shared/components/Loaded';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row } from '@/shared/components/Stack';
+import { Stat } from '@/shared/components/Stat';
+import { formatNumber } from '@/shared/copy';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
+import { useRecords } from '@/storage';
 import { openMeasurementSheet } from '../sheets';
 
 // Enough entries to find each site twice, although she may not measure all four every time.
@@ -34,7 +34,7 @@ export function MeasurementsCard() {
             <Stat
               key={site}
               variant={narrow ? 'strong' : 'heading'}
-              mostGrowth={1.2}
+              maxFontSizeMultiplier={1.2}
               label={t(`measurement.sites.${site}`)}
               value={cm ? formatNumber(cm, 1) : '–'}
               unit={cm && 'cm'}

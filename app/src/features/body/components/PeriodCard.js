@@ -1,12 +1,12 @@
 import { addDays, datesBetween } from '@demilune/core/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Text } from '../../../shared/components/Text';
-import { WeekStrip } from '../../../shared/components/WeekStrip';
-import { formatShortDate } from '../../../shared/copy';
-import { useToday } from '../../../storage';
+import { Card } from '@/shared/components/Card';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Text } from '@/shared/components/Text';
+import { WeekDots } from '@/shared/components/WeekDots';
+import { formatShortDate } from '@/shared/copy';
+import { useToday } from '@/storage';
 import { useCycleMarks } from '../hooks/useCycleMarks';
 
 export function PeriodCard() {
@@ -20,7 +20,7 @@ export function PeriodCard() {
         title={t('period.title')}
         action={{ label: t('period.calendar'), onPress: () => navigation.navigate('Periods') }}
       />
-      <WeekStrip dates={dates} today={date} markOf={useCycleMarks(dates)} />
+      <WeekDots dates={dates} today={date} markOf={useCycleMarks(dates)} />
       <Text variant="small" color="secondary">
         {profile.cycleTracking && cycle.nextPeriod
           ? t('period.nextExpected', { date: formatShortDate(cycle.nextPeriod) })

@@ -3,11 +3,11 @@ import { addDays } from '@demilune/core/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { DateField } from '../../../shared/components/DateField';
-import { FormField } from '../../../shared/components/FormField';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { showProblem } from '../../../shared/overlays';
-import { accountValue, saveSettings, todayInput, useToday } from '../../../storage';
+import { DateField } from '@/shared/components/DateField';
+import { FormField } from '@/shared/components/FormField';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { showProblem } from '@/shared/overlays';
+import { accountValue, saveSettings, todayInput, useToday } from '@/storage';
 import { EntrySheet } from './EntrySheet';
 
 const schema = z

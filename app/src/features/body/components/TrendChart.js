@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { formatDay, formatNumber } from '../../../shared/copy';
-import { useTheme, wash } from '../../../shared/theme';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { formatDay, formatNumber } from '@/shared/copy';
+import { useTheme, withAlpha } from '@/shared/theme';
 
 const HEIGHT = 128;
 const INSET = 8;
@@ -50,7 +50,7 @@ export function TrendChart({ points, periods, today }) {
   const shaded = periods.filter(
     ({ startDate, endDate }) => endDate >= first.date && startDate <= last.date,
   );
-  // Over years a period is a hairline, and padding it would wash the whole chart pink.
+  // Over years a period is a hairline, and padding it would withAlpha the whole chart pink.
   const padding = shaded.length > 12 ? 0 : 3;
 
   return (
@@ -78,7 +78,7 @@ export function TrendChart({ points, periods, today }) {
                 width={x(endDate) - x(startDate) + 2 * padding}
                 height={HEIGHT}
                 rx={padding * 2}
-                fill={wash(colors.cycle)}
+                fill={withAlpha(colors.cycle)}
               />
             ))}
             <Line x1={x(read.date)} x2={x(read.date)} y2={HEIGHT} stroke={colors.border} />

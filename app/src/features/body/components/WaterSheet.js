@@ -1,15 +1,15 @@
 import { RANGES, typedNumber } from '@demilune/core/input';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../../shared/components/Button';
-import { Chip } from '../../../shared/components/Chip';
-import { FormField } from '../../../shared/components/FormField';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Row } from '../../../shared/components/Stack';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { showUndo } from '../../../shared/overlays';
-import { log } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { Chip } from '@/shared/components/Chip';
+import { FormField } from '@/shared/components/FormField';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { Row } from '@/shared/components/Stack';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { showUndo } from '@/shared/overlays';
+import { log } from '@/storage';
 import { addWater, CUP_ML } from '../entries';
 
 const USUAL_ML = [CUP_ML, 330, 500, 750];

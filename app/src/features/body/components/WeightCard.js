@@ -2,14 +2,14 @@ import { gaugeFraction } from '@demilune/core/body';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Figure } from '../../../shared/components/Stat';
-import { Text } from '../../../shared/components/Text';
-import { formatNumber } from '../../../shared/copy';
-import { space } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Figure } from '@/shared/components/Stat';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/copy';
+import { space } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { Gauge } from './Gauge';
 
 const WIDEST_GAUGE = 300;
@@ -37,8 +37,8 @@ export function WeightCard() {
         fraction={fraction}
         label={t('gauge.spoken', { kg, start, target, percent: Math.round(fraction * 100) })}
       >
-        <Figure variant="hero" mostGrowth={1} value={kg.toFixed(1)} unit="kg" />
-        <Text variant="small" color="secondary" mostGrowth={1.3}>
+        <Figure variant="hero" maxFontSizeMultiplier={1} value={kg.toFixed(1)} unit="kg" />
+        <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
           {t(`gauge.${standing}`, { kg: formatNumber(Math.abs(profile.startWeightKg - kg), 1) })}
         </Text>
       </Gauge>

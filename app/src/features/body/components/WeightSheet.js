@@ -4,12 +4,12 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { DateField } from '../../../shared/components/DateField';
-import { FormField } from '../../../shared/components/FormField';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Row } from '../../../shared/components/Stack';
-import { TextField } from '../../../shared/components/TextField';
-import { useToday } from '../../../storage';
+import { DateField } from '@/shared/components/DateField';
+import { FormField } from '@/shared/components/FormField';
+import { IconButton } from '@/shared/components/IconButton';
+import { Row } from '@/shared/components/Stack';
+import { TextField } from '@/shared/components/TextField';
+import { useToday } from '@/storage';
 import { dateFor } from '../entries';
 import { EntrySheet } from './EntrySheet';
 

@@ -1,6 +1,6 @@
 import { cycleCalendar } from '@demilune/core/cycle';
 import { useTranslation } from 'react-i18next';
-import { todayInput, useRecords } from '../../../storage';
+import { todayInput, useRecords } from '@/storage';
 
 /** Gives `markOf(date)` for a calendar of `dates`: filled where logged, dashed where predicted. */
 export function useCycleMarks(dates) {

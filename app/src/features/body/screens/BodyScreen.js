@@ -1,16 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Screen } from '../../../shared/components/Screen';
-import { openSheet } from '../../../shared/overlays';
-import { useToday } from '../../../storage';
+import { IconButton } from '@/shared/components/IconButton';
+import { Screen } from '@/shared/components/Screen';
+import { openSheet } from '@/shared/overlays';
+import { useToday } from '@/storage';
+import { AddEntrySheet } from '../components/AddEntrySheet';
 import { MeasurementsCard } from '../components/MeasurementsCard';
 import { PeriodCard } from '../components/PeriodCard';
 import { TrendCard } from '../components/TrendCard';
 import { WaterCard } from '../components/WaterCard';
 import { WeightCard } from '../components/WeightCard';
 
-const openChoices = () => openSheet(require('../components/AddEntrySheet').AddEntrySheet);
+const openChoices = () => openSheet(AddEntrySheet);
 
 export function BodyScreen() {
   const { t } = useTranslation('body');

@@ -1,7 +1,7 @@
 import { MEASUREMENT_SITES } from '@demilune/core/records';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../../shared/copy';
+import { formatNumber } from '@/shared/copy';
 import { EntryList } from '../components/EntryList';
 import { openMeasurementSheet } from '../sheets';
 

@@ -3,16 +3,16 @@ import { addMonths, datesOfMonth, daysBetween, monthOf } from '@demilune/core/da
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { MonthCalendar } from '../../../shared/components/MonthCalendar';
-import { Screen } from '../../../shared/components/Screen';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Text } from '../../../shared/components/Text';
-import { formatShortDate } from '../../../shared/copy';
-import { useRecords, useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { MonthCalendar } from '@/shared/components/MonthCalendar';
+import { Screen } from '@/shared/components/Screen';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Text } from '@/shared/components/Text';
+import { formatShortDate } from '@/shared/copy';
+import { useRecords, useToday } from '@/storage';
 import { useCycleMarks } from '../hooks/useCycleMarks';
 import { openPeriodSheet } from '../sheets';
 

@@ -1,19 +1,19 @@
 import { addDays, clockOfStamp, datesBetween } from '@demilune/core/dates';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { BarChart } from '../../../shared/components/BarChart';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { Loaded } from '../../../shared/components/Loaded';
-import { Ring } from '../../../shared/components/Ring';
-import { Screen } from '../../../shared/components/Screen';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Text } from '../../../shared/components/Text';
-import { formatDay, formatNumber, weekdayInitial } from '../../../shared/copy';
-import { removeWithUndo } from '../../../shared/overlays';
-import { useRecords, useToday } from '../../../storage';
+import { BarChart } from '@/shared/components/BarChart';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Loaded } from '@/shared/components/Loaded';
+import { Ring } from '@/shared/components/Ring';
+import { Screen } from '@/shared/components/Screen';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Text } from '@/shared/components/Text';
+import { formatDay, formatNumber, weekdayInitial } from '@/shared/copy';
+import { removeWithUndo } from '@/shared/overlays';
+import { useRecords, useToday } from '@/storage';
 import { totalMl } from '../entries';
 import { openWaterSheet } from '../sheets';
 
@@ -47,7 +47,7 @@ export function WaterScreen({ navigation }) {
             label={t('water.total', { ml, goal })}
           >
             <Text variant="display">{formatNumber(ml)}</Text>
-            <Text variant="small" color="secondary" mostGrowth={1.2}>
+            <Text variant="small" color="secondary" maxFontSizeMultiplier={1.2}>
               {t('water.ofGoal', { goal })}
             </Text>
           </Ring>

@@ -2,10 +2,10 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Row } from '../../../shared/components/Stack';
-import { Touchable } from '../../../shared/components/Touchable';
-import { radius, size, space, themedStyles } from '../../../shared/theme';
+import { IconButton } from '@/shared/components/IconButton';
+import { Row } from '@/shared/components/Stack';
+import { Touchable } from '@/shared/components/Touchable';
+import { radius, size, space, themedStyles } from '@/shared/theme';
 
 export function CameraControls({ camera, busy, onShoot, onPick }) {
   const { t } = useTranslation('camera');

@@ -2,8 +2,8 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { EmptyState } from '../../../shared/components/EmptyState';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
 
 function remedyFor(camera) {
   if (!camera.denied) return { label: 'actions.retry', onPress: camera.restart };

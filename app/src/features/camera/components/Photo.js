@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { StyleSheet, View } from 'react-native';
-import { themedStyles, useTheme } from '../../../shared/theme';
-import { usePhotoUri } from '../../../storage';
+import { themedStyles, useTheme } from '@/shared/theme';
+import { usePhotoUri } from '@/storage';
 
 /**
  * One of her photos, `{ photoId, photoKey }`, sized by `style`. With no `label` it is decoration.

@@ -6,14 +6,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '../../../services/network';
-import { Button } from '../../../shared/components/Button';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { reportIfFault } from '../../../shared/overlays';
-import { space } from '../../../shared/theme';
-import { discardPhoto } from '../../../storage';
-import { AllowanceLine } from '../../membership/components/AllowanceLine';
+import { AllowanceLine } from '@/features/membership';
+import { useOnline } from '@/services/network';
+import { Button } from '@/shared/components/Button';
+import { Notice, ProblemNotice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { reportUnexpected } from '@/shared/overlays';
+import { space } from '@/shared/theme';
+import { discardPhoto } from '@/storage';
 import { useAiGate } from '../hooks/useAiGate';
 import { useCamera } from '../hooks/useCamera';
 import { preparePhoto } from '../preparePhoto';
@@ -21,7 +21,7 @@ import { CameraControls } from './CameraControls';
 import { NoCamera } from './NoCamera';
 import { Viewfinder } from './Viewfinder';
 
-async function pickFromLibrary() {
+async function chooseLibraryPhoto() {
   try {
     return (await launchImageLibraryAsync({ mediaTypes: ['images'] })).assets?.[0].uri;
   } catch (cause) {
@@ -64,12 +64,12 @@ export function PhotoCapture({
       // She may have gone back while a large photo was being resized.
       await (navigation.isFocused() ? onPhoto(photo) : discardPhoto(photo));
     } catch (error) {
-      reportIfFault(error);
+      reportUnexpected(error);
       setProblem(error);
     }
     setBusy(false);
   }
-  const pick = () => capture(pickFromLibrary);
+  const pick = () => capture(chooseLibraryPhoto);
 
   const footer = (
     <>

@@ -9,13 +9,13 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { Screen } from '../../../shared/components/Screen';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useBackButton } from '../../../shared/hooks/useBackButton';
-import { radius, space, useTheme, wash } from '../../../shared/theme';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Screen } from '@/shared/components/Screen';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useBackButton } from '@/shared/hooks/useBackButton';
+import { radius, space, useTheme, withAlpha } from '@/shared/theme';
 import { Photo } from './Photo';
 
 const SWEEP_MS = 2200;
@@ -74,7 +74,7 @@ function Beam({ color }) {
     >
       <Animated.View style={sweep}>
         <LinearGradient
-          colors={[wash(color, 0), wash(color, 0.45)]}
+          colors={[withAlpha(color, 0), withAlpha(color, 0.45)]}
           style={[styles.beam, { borderColor: color }]}
         />
       </Animated.View>

@@ -3,9 +3,9 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Text } from '../../../shared/components/Text';
-import { radius, space, themedStyles, useTheme, wash } from '../../../shared/theme';
+import { IconButton } from '@/shared/components/IconButton';
+import { Text } from '@/shared/components/Text';
+import { radius, space, themedStyles, useTheme, withAlpha } from '@/shared/theme';
 
 const CORNERS = [
   { top: 0, left: 0 },
@@ -45,7 +45,7 @@ export function Viewfinder({ camera, hint, busy }) {
           variant="smallStrong"
           color="onScrim"
           align="center"
-          mostGrowth={1.5}
+          maxFontSizeMultiplier={1.5}
           aria-live="polite"
         >
           {busy ? t('preparing') : hint}
@@ -73,13 +73,13 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.md,
     // Dims all that is outside the frame, so that its corners show against a white label.
-    boxShadow: `0 0 0 400px ${wash(colors.scrim, 0.45)}`,
+    boxShadow: `0 0 0 400px ${withAlpha(colors.scrim, 0.45)}`,
   },
   closeUp: {
     position: 'absolute',
     bottom: space.sm,
     alignSelf: 'center',
-    backgroundColor: wash(colors.scrim, 0.6),
+    backgroundColor: withAlpha(colors.scrim, 0.6),
   },
   corner: {
     position: 'absolute',
@@ -95,6 +95,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radius.lg,
-    backgroundColor: wash(colors.scrim, 0.72),
+    backgroundColor: withAlpha(colors.scrim, 0.72),
   },
 }));

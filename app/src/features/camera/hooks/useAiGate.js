@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { showProblem } from '../../../shared/overlays';
-import { askToUseAi } from '../../membership';
+import { askToUseAi } from '@/features/membership';
+import { showProblem } from '@/shared/overlays';
 
 /**
  * Settles consent and her allowance as the camera opens, so that she never frames a photo that

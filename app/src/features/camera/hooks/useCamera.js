@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { onForeground } from '../../../services/network';
+import { onForeground } from '@/services/appState';
 import { onFirstFrame } from '../firstFrame';
 
 // About twice as close. Zoom is a share of the camera's range: a power on iOS, a fraction elsewhere.

@@ -1,8 +1,8 @@
 import { Problem } from '@demilune/core/problems';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { reportIfFault } from '../../../shared/overlays';
-import { discardPhoto, uploadPhoto } from '../../../storage';
-import { callAi } from '../../membership';
+import { callAi } from '@/features/membership';
+import { reportUnexpected } from '@/shared/overlays';
+import { discardPhoto, uploadPhoto } from '@/storage';
 
 const PATIENCE_MS = 20_000;
 
@@ -30,7 +30,7 @@ function startAnalysis(functionName, { photoId, photoKey }, data) {
       if (!over) end({ photoKey, result: await callAi(functionName, request) });
     })
     .catch((problem) => {
-      if (!over) reportIfFault(problem);
+      if (!over) reportUnexpected(problem);
       end({ photoKey, problem });
     });
 
@@ -40,7 +40,7 @@ function startAnalysis(functionName, { photoId, photoKey }, data) {
     // An upload cannot be called back, so the server's copy is removed once it has landed.
     Promise.allSettled([uploading])
       .then(() => discardPhoto({ photoId, photoKey }))
-      .catch(reportIfFault);
+      .catch(reportUnexpected);
   }
 
   return { outcome, cancel };

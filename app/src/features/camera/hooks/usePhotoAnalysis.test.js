@@ -1,10 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { discardPhoto, uploadPhoto } from '../../../storage';
-import { callAi } from '../../membership';
+import { callAi } from '@/features/membership';
+import { discardPhoto, uploadPhoto } from '@/storage';
 import { usePhotoAnalysis } from './usePhotoAnalysis';
 
-jest.mock('../../../storage', () => ({ uploadPhoto: jest.fn(), discardPhoto: jest.fn() }));
-jest.mock('../../membership', () => ({ callAi: jest.fn() }));
+jest.mock('@/storage', () => ({ uploadPhoto: jest.fn(), discardPhoto: jest.fn() }));
+jest.mock('@/features/membership', () => ({ callAi: jest.fn() }));
 jest.useFakeTimers();
 
 const after = (seconds, value) => () =>

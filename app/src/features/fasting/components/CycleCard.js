@@ -1,12 +1,12 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { Notice } from '../../../shared/components/Notice';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { saveSettings, useToday } from '../../../storage';
-import { openPeriodSheet } from '../../body/sheets';
+import { openPeriodSheet } from '@/features/body';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { saveSettings, useToday } from '@/storage';
 import { PLAN_KEYS } from '../wording';
 import { DaysAhead } from './DaysAhead';
 

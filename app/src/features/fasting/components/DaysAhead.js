@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { DayDot } from '../../../shared/components/DayDot';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { weekdayInitial } from '../../../shared/copy';
-import { useToday } from '../../../storage';
+import { DayDot } from '@/shared/components/DayDot';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { weekdayInitial } from '@/shared/copy';
+import { useToday } from '@/storage';
 import { usePlannedDays } from '../hooks/usePlannedDays';
 import { Legend } from './Legend';
 

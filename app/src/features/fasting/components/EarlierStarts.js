@@ -3,10 +3,10 @@ import { lastMealToFastFrom } from '@demilune/core/fasting';
 import History from 'lucide-react-native/icons/history';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../shared/components/Chip';
-import { Row } from '../../../shared/components/Stack';
-import { useNow } from '../../../shared/hooks/useNow';
-import { useRecords } from '../../../storage';
+import { Chip } from '@/shared/components/Chip';
+import { Row } from '@/shared/components/Stack';
+import { useNow } from '@/shared/hooks/useNow';
+import { useRecords } from '@/storage';
 import { beginFast } from '../actions';
 import { openEarlierStart } from '../timeSheets';
 

@@ -2,13 +2,13 @@ import { clockOf, dateOf, HOUR, instantOf } from '@demilune/core/dates';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { formatDay } from '../../../shared/copy';
-import { space, themedStyles, useTheme } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { Card } from '@/shared/components/Card';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { formatDay } from '@/shared/copy';
+import { space, themedStyles, useTheme } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { useNextLowDay } from '../hooks/useNextLowDay';
 import { openFastEditor } from '../timeSheets';
 import { formatMoment, WEEK_FROM_MONDAY, weekdayName } from '../wording';
@@ -75,17 +75,17 @@ function Fact({ title, value, detail, ...press }) {
   const Surface = press.onPress ? Touchable : View;
   return (
     <Surface accessible style={styles.fact} {...press}>
-      <Text variant="eyebrow" align="center" mostGrowth={1.5}>
+      <Text variant="eyebrow" align="center" maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
       <Row gap="xs">
-        <Text variant="heading" align="center" mostGrowth={1.4}>
+        <Text variant="heading" align="center" maxFontSizeMultiplier={1.4}>
           {value}
         </Text>
         {press.onPress && <Pencil size={14} color={colors.accent} />}
       </Row>
       {detail ? (
-        <Text variant="small" color="secondary" align="center" mostGrowth={1.5}>
+        <Text variant="small" color="secondary" align="center" maxFontSizeMultiplier={1.5}>
           {detail}
         </Text>
       ) : null}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { useToday } from '@/storage';
 import { beginFast, finishFast } from '../actions';
 import { openWhenSheAte } from '../timeSheets';
 

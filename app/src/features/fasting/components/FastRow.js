@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../shared/components/ListRow';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { formatDay } from '../../../shared/copy';
-import { useToday } from '../../../storage';
+import { ListRow } from '@/shared/components/ListRow';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { formatDay } from '@/shared/copy';
+import { useToday } from '@/storage';
 import { openFastEditor } from '../timeSheets';
 import { formatClocks, formatLength } from '../wording';
 
@@ -12,13 +12,13 @@ export function FastRow({ fast }) {
   const today = useToday(({ date }) => date);
   const outcome = (
     <Stack align="flex-end">
-      <Text variant="strong" mostGrowth={1.5}>
+      <Text variant="strong" maxFontSizeMultiplier={1.5}>
         {formatLength(fast)}
       </Text>
       <Text
         variant="small"
         color={fast.state === 'completed' ? 'accent' : 'secondary'}
-        mostGrowth={1.5}
+        maxFontSizeMultiplier={1.5}
       >
         {t(`history.${fast.state}`)}
       </Text>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../shared/components/Badge';
-import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
-import { useToday } from '../../../storage';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
+import { useToday } from '@/storage';
 import { useNextLowDay } from '../hooks/useNextLowDay';
 import { formatWindow } from '../wording';
 import { FastButton } from './FastButton';
@@ -56,10 +56,10 @@ function NextLowDay() {
 
 const Coming = ({ label, value }) => (
   <Stack accessible>
-    <Text variant="small" color="secondary" mostGrowth={1.5}>
+    <Text variant="small" color="secondary" maxFontSizeMultiplier={1.5}>
       {label}
     </Text>
-    <Text variant="heading" mostGrowth={1.3}>
+    <Text variant="heading" maxFontSizeMultiplier={1.3}>
       {value}
     </Text>
   </Stack>

@@ -4,8 +4,8 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { Notice, NoticeButton } from '../../../shared/components/Notice';
-import { saveSettings, useToday } from '../../../storage';
+import { Notice, NoticeButton } from '@/shared/components/Notice';
+import { saveSettings, useToday } from '@/storage';
 import { openWhenSheAte } from '../timeSheets';
 
 const noteworthy = ({ plan, easedBy, lowDay, madeNormal, fasting }) => ({

@@ -2,14 +2,13 @@ import { clockOf, HOUR, MINUTE } from '@demilune/core/dates';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
-import { Ring } from '../../../shared/components/Ring';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { formatDuration } from '../../../shared/copy';
-import { useNow } from '../../../shared/hooks/useNow';
-import { useTheme } from '../../../shared/theme';
-import { useToday } from '../../../storage';
-import { formatCountdown } from '../wording';
+import { Ring } from '@/shared/components/Ring';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { formatCountdown, formatDuration } from '@/shared/copy';
+import { useNow } from '@/shared/hooks/useNow';
+import { useTheme } from '@/shared/theme';
+import { useToday } from '@/storage';
 
 const STATE_COLORS = {
   fasting: 'accent',
@@ -56,7 +55,11 @@ export function FastingRing({ size, large }) {
   const { progress, figure, caption, spoken } = faceOf(fasting, { now, large, t });
   const color = STATE_COLORS[fasting.state];
   const name = t(`states.${fasting.state}`);
-  const fitted = { align: 'center', mostGrowth: large ? 1.3 : 1, style: { maxWidth: size * 0.68 } };
+  const fitted = {
+    align: 'center',
+    maxFontSizeMultiplier: large ? 1.3 : 1,
+    style: { maxWidth: size * 0.68 },
+  };
   return (
     <Ring
       size={size}
@@ -75,7 +78,7 @@ export function FastingRing({ size, large }) {
         ) : (
           <Text
             variant={large ? 'hero' : 'title'}
-            mostGrowth={1}
+            maxFontSizeMultiplier={1}
             style={!large && { fontSize: Math.round(size * 0.15) }}
           >
             {figure}

@@ -1,10 +1,10 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { IconTile } from '../../../shared/components/IconTile';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useToday } from '../../../storage';
+import { Card } from '@/shared/components/Card';
+import { IconTile } from '@/shared/components/IconTile';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useToday } from '@/storage';
 import { FastButton } from './FastButton';
 
 /** Takes the ring's place in gentle mode. */

@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import { useTheme } from '../../../shared/theme';
+import { useTheme } from '@/shared/theme';
 
 /** A soft light behind the figure in a ring. */
 export function Halo({ size, color }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { radius, useTheme, wash } from '../../../shared/theme';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { radius, useTheme, withAlpha } from '@/shared/theme';
 
 const SWATCH = { width: 10, height: 10, borderRadius: radius.round };
 
@@ -13,7 +13,10 @@ export function Legend({ marks }) {
       {marks.map(({ look, color, spoken }) => (
         <Row key={spoken}>
           <View
-            style={[SWATCH, { backgroundColor: wash(colors[color], look === 'filled' ? 1 : 0.35) }]}
+            style={[
+              SWATCH,
+              { backgroundColor: withAlpha(colors[color], look === 'filled' ? 1 : 0.35) },
+            ]}
           />
           <Text variant="small" color="secondary">
             {spoken}

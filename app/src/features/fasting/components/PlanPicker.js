@@ -1,12 +1,12 @@
 import { closingClock, FAST_HOURS } from '@demilune/core/fasting';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipChoice } from '../../../shared/components/Chip';
-import { TimeField } from '../../../shared/components/DateField';
-import { Field } from '../../../shared/components/Field';
-import { OptionCards } from '../../../shared/components/OptionCards';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { space } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { Chip, ChipChoice } from '@/shared/components/Chip';
+import { TimeField } from '@/shared/components/DateField';
+import { Field } from '@/shared/components/Field';
+import { OptionCards } from '@/shared/components/OptionCards';
+import { Row, Stack } from '@/shared/components/Stack';
+import { space } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { PLAN_KEYS, planName, WEEK_FROM_MONDAY, weekdayName } from '../wording';
 
 const LOW_DAY_KCAL = [500, 600, 700, 800];

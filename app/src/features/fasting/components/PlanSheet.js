@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { showToast } from '../../../shared/overlays';
-import { saveSettings, useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { showToast } from '@/shared/overlays';
+import { saveSettings, useToday } from '@/storage';
 import { PlanPicker } from './PlanPicker';
 
 export function PlanSheet({ close }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useToday } from '../../../storage';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useToday } from '@/storage';
 import { formatWindow } from '../wording';
 import { EarlierStarts } from './EarlierStarts';
 import { FactsCard } from './FactsCard';

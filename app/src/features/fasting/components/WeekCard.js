@@ -1,13 +1,13 @@
 import { addDays, HOUR, instantOf } from '@demilune/core/dates';
 import { openFastOf, weekSummary } from '@demilune/core/fasting';
 import { useTranslation } from 'react-i18next';
-import { BarChart } from '../../../shared/components/BarChart';
-import { Card } from '../../../shared/components/Card';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Text } from '../../../shared/components/Text';
-import { formatDuration, formatLongDate, weekdayInitial } from '../../../shared/copy';
-import { useNow } from '../../../shared/hooks/useNow';
-import { useRecords, useToday } from '../../../storage';
+import { BarChart } from '@/shared/components/BarChart';
+import { Card } from '@/shared/components/Card';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Text } from '@/shared/components/Text';
+import { formatDuration, formatLongDate, weekdayInitial } from '@/shared/copy';
+import { useNow } from '@/shared/hooks/useNow';
+import { useRecords, useToday } from '@/storage';
 import { usePlannedDays } from '../hooks/usePlannedDays';
 import { spokenFasts } from '../wording';
 
@@ -44,9 +44,9 @@ export function WeekCard() {
   return (
     <Card>
       <SectionTitle title={t('week.title')}>
-        <Text variant="small" color="secondary" align="right" mostGrowth={1.3}>
+        <Text variant="small" color="secondary" align="right" maxFontSizeMultiplier={1.3}>
           {t('week.average')}{' '}
-          <Text variant="smallStrong" mostGrowth={1.3}>
+          <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
             {formatDuration(Math.round(averageHours * HOUR))}
           </Text>
         </Text>

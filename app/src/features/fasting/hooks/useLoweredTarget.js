@@ -1,7 +1,7 @@
 import { lowerOpenFast } from '@demilune/core/fasting';
 import { useEffect } from 'react';
-import { reportIfFault } from '../../../shared/overlays';
-import { log, todayInput, useSyncStatus, useToday } from '../../../storage';
+import { reportUnexpected } from '@/shared/overlays';
+import { log, todayInput, useSyncStatus, useToday } from '@/storage';
 
 function fastToLower(today) {
   const { openFast, targetHours } = today?.fasting ?? {};
@@ -15,6 +15,6 @@ export function useLoweredTarget() {
   const ready = useSyncStatus(({ syncing }) => fast !== null && !syncing);
   useEffect(() => {
     const lowered = ready && lowerOpenFast(todayInput());
-    if (lowered) log.update('fasts', fast, lowered).catch(reportIfFault);
+    if (lowered) log.update('fasts', fast, lowered).catch(reportUnexpected);
   }, [fast, ready]);
 }

@@ -1,7 +1,7 @@
 import { addDays } from '@demilune/core/dates';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../../../shared/copy';
-import { useToday } from '../../../storage';
+import { formatDay } from '@/shared/copy';
+import { useToday } from '@/storage';
 import { usePlannedDays } from './usePlannedDays';
 
 // Far enough to see past the longest run of eased days.

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useRecords } from '../../../storage';
+import { useRecords } from '@/storage';
 
 /** Her ended `fasts`, newest first and `pageSize` at a time, with their `read` and `showMore`. */
 export function usePastFasts(pageSize) {

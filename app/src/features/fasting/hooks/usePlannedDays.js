@@ -1,7 +1,7 @@
 import { atClock } from '@demilune/core/dates';
 import { comingDays } from '@demilune/core/fasting';
 import { useMemo } from 'react';
-import { useRecords } from '../../../storage';
+import { useRecords } from '@/storage';
 
 /** The plan in force on each of `count` days from `firstDate`, as core's `comingDays` gives it. */
 export function usePlannedDays(firstDate, count) {

@@ -3,22 +3,23 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { Screen } from '../../../shared/components/Screen';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { openSheet } from '../../../shared/overlays';
-import { space } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Screen } from '@/shared/components/Screen';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { openSheet } from '@/shared/overlays';
+import { space } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { CycleCard } from '../components/CycleCard';
 import { FastingNotices } from '../components/FastingNotices';
 import { GentleCard } from '../components/GentleCard';
+import { PlanSheet } from '../components/PlanSheet';
 import { RecentFasts } from '../components/RecentFasts';
 import { Tracker } from '../components/Tracker';
 import { WeekCard } from '../components/WeekCard';
 import { planName } from '../wording';
 
-const openPlan = () => openSheet(require('../components/PlanSheet').PlanSheet);
+const openPlan = () => openSheet(PlanSheet);
 
 export function FastingScreen({ navigation }) {
   const { t } = useTranslation('fasting');

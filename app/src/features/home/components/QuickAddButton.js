@@ -1,13 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Touchable } from '../../../shared/components/Touchable';
-import { openSheet } from '../../../shared/overlays';
-import { radius, size, space, themedStyles, useTheme, wash } from '../../../shared/theme';
+import { Touchable } from '@/shared/components/Touchable';
+import { openSheet } from '@/shared/overlays';
+import { radius, size, space, themedStyles, useTheme, withAlpha } from '@/shared/theme';
+import { QuickAddSheet } from './QuickAddSheet';
 
 export const QUICK_ADD_CLEARANCE = size.button + 2 * space.md;
 
-const openQuickAdd = () => openSheet(require('./QuickAddSheet').QuickAddSheet);
+const openQuickAdd = () => openSheet(QuickAddSheet);
 
 export function QuickAddButton() {
   const { t } = useTranslation('home');
@@ -33,7 +34,7 @@ const useStyles = themedStyles((colors) => ({
     right: space.md,
     bottom: space.md,
     borderRadius: radius.lg,
-    boxShadow: `0 6px 22px ${wash(colors.accent, 0.35)}`,
+    boxShadow: `0 6px 22px ${withAlpha(colors.accent, 0.35)}`,
   },
   face: {
     width: size.button,

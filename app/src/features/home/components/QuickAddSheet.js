@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { IconTile } from '../../../shared/components/IconTile';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { themedStyles } from '../../../shared/theme';
-import { BodyShortcuts } from '../../body/components/BodyShortcuts';
-import { MealShortcuts } from '../../meals/components/MealShortcuts';
-import { AllowanceLine } from '../../membership/components/AllowanceLine';
+import { BodyShortcuts } from '@/features/body';
+import { MealShortcuts } from '@/features/meals';
+import { AllowanceLine } from '@/features/membership';
+import { Card } from '@/shared/components/Card';
+import { IconTile } from '@/shared/components/IconTile';
+import { Sheet } from '@/shared/components/Sheet';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { themedStyles } from '@/shared/theme';
 
 export function QuickAddSheet({ close }) {
   const { t } = useTranslation('home');
@@ -46,7 +46,7 @@ function CameraTile({ icon, color, label, onPress }) {
   return (
     <Card onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} color={color} />
-      <Text variant="strong" mostGrowth={1.5}>
+      <Text variant="strong" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Card>

@@ -1,11 +1,11 @@
 import { isProblem } from '@demilune/core/problems';
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../../../services/network';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useSyncStatus } from '../../../storage';
+import { useOnline } from '@/services/network';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useSyncStatus } from '@/storage';
 
 // Sync retries these by itself, and an expired session has a notice of its own.
 const PASSING = ['offline', 'tooSlow', 'serverTrouble', 'tooManyRequests', 'signedOut'];

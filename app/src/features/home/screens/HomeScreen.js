@@ -1,17 +1,15 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Screen } from '../../../shared/components/Screen';
-import { formatLongDate } from '../../../shared/copy';
-import { useToday } from '../../../storage';
-import { SessionNotice } from '../../account/components/SessionNotice';
-import { BodyNotices } from '../../body/components/BodyNotices';
-import { WaterCard } from '../../body/components/WaterCard';
-import { FastingCard } from '../../fasting/components/FastingCard';
-import { FastingNotices } from '../../fasting/components/FastingNotices';
-import { CalorieCard } from '../../meals/components/CalorieCard';
-import { SuggestionCard } from '../../suggestion/components/SuggestionCard';
+import { SessionNotice } from '@/features/account';
+import { BodyNotices, WaterCard } from '@/features/body';
+import { FastingCard, FastingNotices } from '@/features/fasting';
+import { CalorieCard } from '@/features/meals';
+import { SuggestionCard } from '@/features/suggestion';
+import { IconButton } from '@/shared/components/IconButton';
+import { Screen } from '@/shared/components/Screen';
+import { formatLongDate } from '@/shared/copy';
+import { useToday } from '@/storage';
 import { QUICK_ADD_CLEARANCE, QuickAddButton } from '../components/QuickAddButton';
 import { SyncLine } from '../components/SyncLine';
 

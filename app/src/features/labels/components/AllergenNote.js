@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../shared/components/Text';
+import { Text } from '@/shared/components/Text';
 
 export function AllergenNote() {
   const { t } = useTranslation('labels');

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../../shared/components/Badge';
-import { Card } from '../../../shared/components/Card';
-import { IconTile } from '../../../shared/components/IconTile';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { IconTile } from '@/shared/components/IconTile';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { CATEGORY_ICONS, RISK_COLORS } from '../looks';
 
 export function Findings({ findings }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconButton } from '@/shared/components/IconButton';
 
 export function HistoryButton() {
   const { t } = useTranslation('labels');

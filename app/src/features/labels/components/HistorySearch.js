@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChipChoice } from '../../../shared/components/Chip';
-import { ChipStrip } from '../../../shared/components/ChipStrip';
-import { Stack } from '../../../shared/components/Stack';
-import { TextField } from '../../../shared/components/TextField';
-import { space } from '../../../shared/theme';
+import { ChipChoice } from '@/shared/components/Chip';
+import { ChipStrip } from '@/shared/components/ChipStrip';
+import { Stack } from '@/shared/components/Stack';
+import { TextField } from '@/shared/components/TextField';
+import { space } from '@/shared/theme';
 import { VERDICT_LOOKS } from '../looks';
 
 const FILTERS = ['all', ...Object.keys(VERDICT_LOOKS)];

@@ -1,12 +1,12 @@
 import { TEXT_LIMITS } from '@demilune/core/input';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../../shared/components/Button';
-import { FormField } from '../../../shared/components/FormField';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { log } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { FormField } from '@/shared/components/FormField';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { log } from '@/storage';
 
 const schema = z.object({ name: z.string().trim().max(TEXT_LIMITS.name, 'tooLong') });
 

@@ -1,6 +1,6 @@
-import { Card } from '../../../shared/components/Card';
-import { Text } from '../../../shared/components/Text';
-import { useTheme, wash } from '../../../shared/theme';
+import { Card } from '@/shared/components/Card';
+import { Text } from '@/shared/components/Text';
+import { useTheme, withAlpha } from '@/shared/theme';
 import { RISK_COLORS } from '../looks';
 import { highlight } from '../scans';
 
@@ -17,7 +17,7 @@ export function ReadText({ text, findings }) {
         {highlight(flowing, findings).map((run, place) => {
           const color = RISK_COLORS[run.risk];
           if (!color) return run.text;
-          const mark = { backgroundColor: wash(colors[color]), borderRadius: 6 };
+          const mark = { backgroundColor: withAlpha(colors[color]), borderRadius: 6 };
           return (
             <Text key={place} variant="strong" color={color} style={[AIRY, mark]}>
               {`\u202F${run.text}\u202F`}

@@ -4,14 +4,14 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOnline } from '../../../services/network';
-import { Button } from '../../../shared/components/Button';
-import { Screen } from '../../../shared/components/Screen';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { problemMessage } from '../../../shared/copy';
-import { radius, space } from '../../../shared/theme';
-import { Photo } from '../../camera/components/Photo';
+import { Photo } from '@/features/camera';
+import { useOnline } from '@/services/network';
+import { Button } from '@/shared/components/Button';
+import { Screen } from '@/shared/components/Screen';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { problemMessage } from '@/shared/copy';
+import { radius, space } from '@/shared/theme';
 
 const KINDS = ['primary', 'secondary', 'quiet'];
 

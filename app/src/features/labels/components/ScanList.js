@@ -3,13 +3,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { Loaded } from '../../../shared/components/Loaded';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { formatDay } from '../../../shared/copy';
-import { space } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { Loaded } from '@/shared/components/Loaded';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { formatDay } from '@/shared/copy';
+import { space } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { ScanRow } from './ScanRow';
 
 /** The scans of a `useScanHistory`, by day. While she chooses, `picks` holds those chosen so far. */

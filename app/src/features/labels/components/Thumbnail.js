@@ -1,5 +1,5 @@
-import { IconTile } from '../../../shared/components/IconTile';
-import { Photo } from '../../camera/components/Photo';
+import { Photo } from '@/features/camera';
+import { IconTile } from '@/shared/components/IconTile';
 import { VERDICT_LOOKS } from '../looks';
 import { hasPhoto, verdictOf } from '../scans';
 

@@ -2,12 +2,12 @@ import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
-import { Badge } from '../../../shared/components/Badge';
-import { Card } from '../../../shared/components/Card';
-import { IconTile } from '../../../shared/components/IconTile';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space, useTheme } from '../../../shared/theme';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { IconTile } from '@/shared/components/IconTile';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space, useTheme } from '@/shared/theme';
 import { VERDICT_LOOKS } from '../looks';
 import { verdictOf } from '../scans';
 

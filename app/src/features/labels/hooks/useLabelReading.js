@@ -2,12 +2,11 @@ import { stampOf } from '@demilune/core/dates';
 import { isProblem } from '@demilune/core/problems';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { doneFeedback } from '../../../services/haptics';
-import { reportIfFault, showProblem } from '../../../shared/overlays';
-import { log } from '../../../storage';
-import { usePhotoAnalysis } from '../../camera/hooks/usePhotoAnalysis';
-import { useUnsavedPhoto } from '../../camera/hooks/useUnsavedPhoto';
-import { askToUseAi } from '../../membership';
+import { usePhotoAnalysis, useUnsavedPhoto } from '@/features/camera';
+import { askToUseAi } from '@/features/membership';
+import { doneFeedback } from '@/services/haptics';
+import { reportUnexpected, showProblem } from '@/shared/overlays';
+import { log } from '@/storage';
 import { judgedFields } from '../scans';
 
 async function saveScan(read, photo, retaken) {
@@ -52,7 +51,7 @@ export function useLabelReading(retaken) {
       if (navigation.isFocused()) navigation.replace('Scan', { scan });
       return { photo };
     } catch (error) {
-      reportIfFault(error);
+      reportUnexpected(error);
       unsaved.hold(photo);
       return { photo, problem: error };
     }

@@ -3,10 +3,10 @@ import { TEXT_LIMITS } from '@demilune/core/input';
 import { useStore } from '@tanstack/react-form';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { z } from 'zod';
-import { newId } from '../../../services/ids';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { log } from '../../../storage';
-import { useUnsavedPhoto } from '../../camera/hooks/useUnsavedPhoto';
+import { useUnsavedPhoto } from '@/features/camera';
+import { newId } from '@/services/ids';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { log } from '@/storage';
 import { judgedFields, judgeScan } from '../scans';
 
 const fittingText = z.string().trim().max(TEXT_LIMITS.labelText, { error: 'tooLong', abort: true });

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { reportIfFault } from '../../../shared/overlays';
-import { log, useRecords } from '../../../storage';
+import { reportUnexpected } from '@/shared/overlays';
+import { log, useRecords } from '@/storage';
 import { judgedFields, judgeScan } from '../scans';
 
 /** The latest copy of a scan and its full judgement. It is `gone` once deleted, here or elsewhere. */
@@ -13,7 +13,7 @@ export function useScan(opened) {
   // A newer lexicon may judge an old scan differently, and History must not disagree with it.
   const bringUpToDate = useEffectEvent(() => {
     if (judged.verdict === scan.verdict) return;
-    log.update('scans', scan, judgedFields(scan)).catch(reportIfFault);
+    log.update('scans', scan, judgedFields(scan)).catch(reportUnexpected);
   });
   useEffect(() => bringUpToDate(), [opened.id]);
 

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useRecords } from '../../../storage';
+import { useRecords } from '@/storage';
 import { searchScans } from '../searchScans';
 
 const RECENT = { latest: 30 };

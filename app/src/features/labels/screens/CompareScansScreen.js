@@ -1,13 +1,13 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { Notice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space, themedStyles } from '../../../shared/theme';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space, themedStyles } from '@/shared/theme';
 import { AllergenNote } from '../components/AllergenNote';
 import { Thumbnail } from '../components/Thumbnail';
 import { RISK_COLORS, VERDICT_LOOKS } from '../looks';
@@ -48,7 +48,7 @@ export function CompareScansScreen({ route }) {
 }
 
 // Half a screen is too narrow for a word such as maltodextrin at double size.
-const ColumnText = (props) => <Text mostGrowth={1.5} {...props} />;
+const ColumnText = (props) => <Text maxFontSizeMultiplier={1.5} {...props} />;
 
 function Product({ scan, lighter }) {
   const { t } = useTranslation('labels');

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PhotoCapture } from '../../camera/components/PhotoCapture';
-import { PhotoProgress } from '../../camera/components/PhotoProgress';
+import { PhotoCapture, PhotoProgress } from '@/features/camera';
 import { HistoryButton } from '../components/HistoryButton';
 import { ReadingFailed } from '../components/ReadingFailed';
 import { useLabelReading } from '../hooks/useLabelReading';

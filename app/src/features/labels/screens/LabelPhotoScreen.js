@@ -10,10 +10,10 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Screen } from '../../../shared/components/Screen';
-import { Row } from '../../../shared/components/Stack';
-import { Photo } from '../../camera/components/Photo';
+import { Photo } from '@/features/camera';
+import { IconButton } from '@/shared/components/IconButton';
+import { Screen } from '@/shared/components/Screen';
+import { Row } from '@/shared/components/Stack';
 
 const MOST_ZOOM = 4;
 

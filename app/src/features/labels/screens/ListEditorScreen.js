@@ -2,21 +2,21 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { FormField } from '../../../shared/components/FormField';
-import { IconTile } from '../../../shared/components/IconTile';
-import { ListCard } from '../../../shared/components/ListRow';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { Stack } from '../../../shared/components/Stack';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { issueMessage } from '../../../shared/copy';
-import { confirmDiscard } from '../../../shared/overlays';
-import { radius, space } from '../../../shared/theme';
-import { Photo } from '../../camera/components/Photo';
+import { Photo } from '@/features/camera';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { FormField } from '@/shared/components/FormField';
+import { IconTile } from '@/shared/components/IconTile';
+import { ListCard } from '@/shared/components/ListRow';
+import { Notice, ProblemNotice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { Stack } from '@/shared/components/Stack';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { issueMessage } from '@/shared/copy';
+import { confirmDiscard } from '@/shared/overlays';
+import { radius, space } from '@/shared/theme';
 import { AllergenNote } from '../components/AllergenNote';
 import { Findings } from '../components/Findings';
 import { HistoryButton } from '../components/HistoryButton';
@@ -100,7 +100,7 @@ function VerdictBar({ verdict, onSave }) {
     <Card glow={look.color} style={styles.bar}>
       <IconTile {...look} />
       <Stack fill role="status" aria-live="polite">
-        <Text variant="strong" mostGrowth={1.4}>
+        <Text variant="strong" maxFontSizeMultiplier={1.4}>
           {t(`verdicts.${verdict}`)}
         </Text>
       </Stack>

@@ -1,11 +1,11 @@
 import { datesOfMonth, monthOf } from '@demilune/core/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { MonthCalendar } from '../../../shared/components/MonthCalendar';
-import { Notice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { useRecords, useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { MonthCalendar } from '@/shared/components/MonthCalendar';
+import { Notice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { useRecords, useToday } from '@/storage';
 import { dayMark } from './dayMark';
 
 /** Closes with the date that she picks. */

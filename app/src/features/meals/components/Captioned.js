@@ -1,4 +1,4 @@
-import { Text } from '../../../shared/components/Text';
+import { Text } from '@/shared/components/Text';
 
 /** A small figure after the word for it: "Eaten 450". */
 export const Captioned = ({ caption, value, after }) => (

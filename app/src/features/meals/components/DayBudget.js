@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { Row } from '../../../shared/components/Stack';
-import { Figure } from '../../../shared/components/Stat';
-import { Text } from '../../../shared/components/Text';
-import { formatNumber } from '../../../shared/copy';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Row } from '@/shared/components/Stack';
+import { Figure } from '@/shared/components/Stat';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/copy';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { Captioned } from './Captioned';
 

@@ -1,15 +1,14 @@
 import { macroGuide, MACROS } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { Ring } from '../../../shared/components/Ring';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { formatNumber } from '../../../shared/copy';
-import { space } from '../../../shared/theme';
+import { Card } from '@/shared/components/Card';
+import { Ring } from '@/shared/components/Ring';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/copy';
+import { MACRO_COLORS, space } from '@/shared/theme';
 import { DayBudget } from './DayBudget';
-import { MACRO_COLOURS } from './Nutrients';
 
-function MacroRing({ macro, grams, guide }) {
+function NutrientRing({ macro, grams, guide }) {
   const { t } = useTranslation('meals');
   const name = t(`macros.${macro}`);
   return (
@@ -18,17 +17,17 @@ function MacroRing({ macro, grams, guide }) {
         size={80}
         thickness={6}
         progress={grams / guide}
-        color={MACRO_COLOURS[macro]}
+        color={MACRO_COLORS[macro]}
         label={t('log.macro', { macro: name, grams, guide })}
       >
-        <Text variant="heading" mostGrowth={1.2}>
+        <Text variant="heading" maxFontSizeMultiplier={1.2}>
           {formatNumber(grams)}
         </Text>
-        <Text variant="small" color="secondary" mostGrowth={1.1}>
+        <Text variant="small" color="secondary" maxFontSizeMultiplier={1.1}>
           {t('log.guide', { guide })}
         </Text>
       </Ring>
-      <Text variant="eyebrow" mostGrowth={1.5} aria-hidden>
+      <Text variant="eyebrow" maxFontSizeMultiplier={1.5} aria-hidden>
         {name}
       </Text>
     </Stack>
@@ -41,7 +40,7 @@ export function DaySummary({ day }) {
       <DayBudget {...day} eatenKcal={day.eaten.kcal} />
       <Row gap="xs" style={{ marginTop: space.sm }}>
         {MACROS.map((macro) => (
-          <MacroRing
+          <NutrientRing
             key={macro}
             macro={macro}
             grams={Math.round(day.eaten[macro])}

@@ -1,8 +1,8 @@
 import { editedFields, mealKey, vouchedFor } from '@demilune/core/meals';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../shared/components/Chip';
-import { log, useRecords } from '../../../storage';
+import { Chip } from '@/shared/components/Chip';
+import { log, useRecords } from '@/storage';
 
 export function FavouriteChip({ draft }) {
   const { t } = useTranslation('meals');

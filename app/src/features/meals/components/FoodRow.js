@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../shared/components/IconButton';
-import { IconTile } from '../../../shared/components/IconTile';
-import { ListRow } from '../../../shared/components/ListRow';
-import { Row } from '../../../shared/components/Stack';
-import { themedStyles } from '../../../shared/theme';
+import { IconButton } from '@/shared/components/IconButton';
+import { IconTile } from '@/shared/components/IconTile';
+import { ListRow } from '@/shared/components/ListRow';
+import { Row } from '@/shared/components/Stack';
+import { themedStyles } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { dotted, kcalOf, namesOf, weightOf } from '../wording';
 

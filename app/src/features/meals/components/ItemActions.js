@@ -2,8 +2,8 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { Row } from '../../../shared/components/Stack';
+import { Button } from '@/shared/components/Button';
+import { Row } from '@/shared/components/Stack';
 
 const ICONS = { swap: ArrowLeftRight, remove: Trash };
 

@@ -1,12 +1,12 @@
 import { isDoubtful, MACROS } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../shared/components/Badge';
-import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Figure } from '../../../shared/components/Stat';
-import { Text } from '../../../shared/components/Text';
-import { formatNumber } from '../../../shared/copy';
-import { radius, size, space, themedStyles } from '../../../shared/theme';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Figure } from '@/shared/components/Stat';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/copy';
+import { radius, size, space, themedStyles } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { kcalOf, weightOf } from '../wording';
 import { Nutrients } from './Nutrients';
@@ -35,7 +35,7 @@ export function ItemCard({ item, onPress }) {
         ) : (
           <Figure
             variant="heading"
-            mostGrowth={1.4}
+            maxFontSizeMultiplier={1.4}
             value={formatNumber(item.grams, 1)}
             unit={t('gramUnit')}
           />

@@ -1,11 +1,11 @@
 import { quickItem, quickKcalForm } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { FormField } from '../../../shared/components/FormField';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Text } from '../../../shared/components/Text';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { Button } from '@/shared/components/Button';
+import { FormField } from '@/shared/components/FormField';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { Text } from '@/shared/components/Text';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { ItemActions } from './ItemActions';
 

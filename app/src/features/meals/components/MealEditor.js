@@ -1,8 +1,8 @@
 import { typeOf, withPicked } from '@demilune/core/meals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../shared/components/Screen';
-import { useBackButton } from '../../../shared/hooks/useBackButton';
+import { Screen } from '@/shared/components/Screen';
+import { useBackButton } from '@/shared/hooks/useBackButton';
 import { FoodPicker } from './FoodPicker';
 import { MealReview } from './MealReview';
 

@@ -4,13 +4,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { radius, space, useTheme, wash } from '../../../shared/theme';
-import { Photo } from '../../camera/components/Photo';
+import { Photo } from '@/features/camera';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { radius, space, useTheme, withAlpha } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { dotted, kcalOf, namesOf, weightOf } from '../wording';
 
@@ -28,7 +28,7 @@ function Thumbnail({ meal: { photoId, photoKey, type } }) {
   return (
     <LinearGradient
       aria-hidden
-      colors={[wash(tint, 0.08), wash(tint, 0.28)]}
+      colors={[withAlpha(tint, 0.08), withAlpha(tint, 0.28)]}
       style={styles.thumbnail}
     >
       <Image source={ART[type].source} style={styles.art} />

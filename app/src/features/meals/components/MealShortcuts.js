@@ -6,14 +6,14 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { newId } from '../../../services/ids';
-import { Chip } from '../../../shared/components/Chip';
-import { ChipStrip } from '../../../shared/components/ChipStrip';
-import { useFieldStyles } from '../../../shared/components/Field';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { useTheme } from '../../../shared/theme';
+import { newId } from '@/services/ids';
+import { Chip } from '@/shared/components/Chip';
+import { ChipStrip } from '@/shared/components/ChipStrip';
+import { useFieldStyles } from '@/shared/components/Field';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { useTheme } from '@/shared/theme';
 import { useHabits } from '../hooks/useHabits';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
@@ -48,7 +48,7 @@ export function MealShortcuts({ close }) {
     <Stack gap="gap">
       <Touchable onPress={thenOpen(() => navigation.navigate('NewMeal'))} style={frame.box}>
         <Search size={19} color={colors.secondary} />
-        <Text color="secondary" mostGrowth={1.5}>
+        <Text color="secondary" maxFontSizeMultiplier={1.5}>
           {t('shortcuts.search')}
         </Text>
       </Touchable>

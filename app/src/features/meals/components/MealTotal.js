@@ -1,11 +1,11 @@
 import { dateOfStamp } from '@demilune/core/dates';
 import { isDoubtful, totalsOf } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../shared/components/Stack';
-import { Figure } from '../../../shared/components/Stat';
-import { Text } from '../../../shared/components/Text';
-import { formatNumber } from '../../../shared/copy';
-import { useToday } from '../../../storage';
+import { Row } from '@/shared/components/Stack';
+import { Figure } from '@/shared/components/Stat';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/copy';
+import { useToday } from '@/storage';
 import { useDay } from '../hooks/useDay';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { Captioned } from './Captioned';

@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from '@demilune/core/input';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../../shared/components/TextField';
+import { TextField } from '@/shared/components/TextField';
 
 export function NoteField({ placeholder, value, onChange }) {
   const { t } = useTranslation('meals');

@@ -1,11 +1,10 @@
 import { MACROS } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../shared/components/Stack';
-import { Figure } from '../../../shared/components/Stat';
-import { formatNumber } from '../../../shared/copy';
+import { Row } from '@/shared/components/Stack';
+import { Figure } from '@/shared/components/Stat';
+import { formatNumber } from '@/shared/copy';
+import { MACRO_COLORS } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
-
-export const MACRO_COLOURS = { proteinG: 'friendly', carbsG: 'caution', fatG: 'accent' };
 
 /** An item's figures on one line: 247 kcal 26 P 0 C 15 F. */
 export function Nutrients({ item }) {
@@ -21,7 +20,7 @@ export function Nutrients({ item }) {
           <Figure
             key={macro}
             variant="smallStrong"
-            color={MACRO_COLOURS[macro]}
+            color={MACRO_COLORS[macro]}
             value={formatNumber(item[macro])}
             unit={t(`macroInitials.${macro}`)}
           />

@@ -2,8 +2,8 @@ import { oilsAndSauces } from '@demilune/core/meals/entry';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../shared/components/Chip';
-import { ChipStrip } from '../../../shared/components/ChipStrip';
+import { Chip } from '@/shared/components/Chip';
+import { ChipStrip } from '@/shared/components/ChipStrip';
 
 export function OilsAndSauces({ onAdd }) {
   const { t } = useTranslation('meals');

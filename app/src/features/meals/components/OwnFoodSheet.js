@@ -2,16 +2,16 @@ import { MACROS, ownFoodForm, ownFoodFormWithoutKcal } from '@demilune/core/meal
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { newId } from '../../../services/ids';
-import { Button } from '../../../shared/components/Button';
-import { FormField } from '../../../shared/components/FormField';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { removeWithUndo } from '../../../shared/overlays';
-import { log } from '../../../storage';
+import { newId } from '@/services/ids';
+import { Button } from '@/shared/components/Button';
+import { FormField } from '@/shared/components/FormField';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { removeWithUndo } from '@/shared/overlays';
+import { log } from '@/storage';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 
 const asTyped = (figures, valueOf) =>

@@ -1,12 +1,12 @@
 import { clockOfStamp, dateOfStamp } from '@demilune/core/dates';
 import { chosenEatenAt, mealTimeForm } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { DateField, TimeField } from '../../../shared/components/DateField';
-import { FormField } from '../../../shared/components/FormField';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { Button } from '@/shared/components/Button';
+import { DateField, TimeField } from '@/shared/components/DateField';
+import { FormField } from '@/shared/components/FormField';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 
 const eatenAtOf = (chosen) => ({ eatenAt: chosenEatenAt({ ...chosen, now: Date.now() }) });
 

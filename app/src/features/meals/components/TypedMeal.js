@@ -1,12 +1,12 @@
 import { isDoubtful } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../shared/components/Badge';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { Notice } from '../../../shared/components/Notice';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Badge } from '@/shared/components/Badge';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { dotted, kcalOf, weightOf } from '../wording';
 

@@ -5,16 +5,16 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { problemMessage } from '../../../shared/copy';
-import { showProblem } from '../../../shared/overlays';
-import { radius, space } from '../../../shared/theme';
-import { uploadPhoto } from '../../../storage';
-import { Photo } from '../../camera/components/Photo';
-import { askToUseAi, callAi } from '../../membership';
+import { Photo } from '@/features/camera';
+import { askToUseAi, callAi } from '@/features/membership';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { problemMessage } from '@/shared/copy';
+import { showProblem } from '@/shared/overlays';
+import { radius, space } from '@/shared/theme';
+import { uploadPhoto } from '@/storage';
 
 /** Her photo beside the reason it was not read, with another try where one could help. */
 export function UnreadPhoto({ draft: { photoId, photoKey, note }, change, failure }) {

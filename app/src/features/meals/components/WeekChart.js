@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { BarChart } from '../../../shared/components/BarChart';
-import { Card } from '../../../shared/components/Card';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Text } from '../../../shared/components/Text';
-import { formatLongDate, formatShortDate, weekdayInitial } from '../../../shared/copy';
+import { BarChart } from '@/shared/components/BarChart';
+import { Card } from '@/shared/components/Card';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Text } from '@/shared/components/Text';
+import { formatLongDate, formatShortDate, weekdayInitial } from '@/shared/copy';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { Captioned } from './Captioned';
 

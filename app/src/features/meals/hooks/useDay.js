@@ -1,5 +1,5 @@
 import { describePastDay } from '@demilune/core/day';
-import { useRecords } from '../../../storage';
+import { useRecords } from '@/storage';
 import { together } from './together';
 
 /** `{ day, status, retry }`: the budget that `date` had and her intake, bar the meal `withoutId`. */

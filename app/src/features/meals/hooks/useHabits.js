@@ -1,7 +1,7 @@
 import { clockOf } from '@demilune/core/dates';
 import { HABIT_MEALS, mealTypeAt, recentMeals, usualFoods } from '@demilune/core/meals';
 import { useMemo, useState } from 'react';
-import { useRecords } from '../../../storage';
+import { useRecords } from '@/storage';
 import { together } from './together';
 
 /** Her `recents`, likeliest for a meal of `type` (or else of this hour) first, `usuals` and `favourites`. */

@@ -2,10 +2,10 @@ import { withPhoto } from '@demilune/core/meals';
 import { isProblem } from '@demilune/core/problems';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { problemMessage } from '../../../shared/copy';
-import { showToast } from '../../../shared/overlays';
-import { usePhotoAnalysis } from '../../camera/hooks/usePhotoAnalysis';
-import { askToUseAi } from '../../membership';
+import { usePhotoAnalysis } from '@/features/camera';
+import { askToUseAi } from '@/features/membership';
+import { problemMessage } from '@/shared/copy';
+import { showToast } from '@/shared/overlays';
 import { discardPhotoOf, keepDraft } from '../keptDraft';
 
 /** `read(photo)` takes a photo into `draft` and on to the review, whether or not it could be read. */

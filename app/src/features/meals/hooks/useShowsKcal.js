@@ -1,3 +1,3 @@
-import { useToday } from '../../../storage';
+import { useToday } from '@/storage';
 
 export const useShowsKcal = () => useToday((today) => !today.profile.hideNumbers);

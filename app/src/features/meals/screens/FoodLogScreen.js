@@ -3,13 +3,13 @@ import { MEAL_TYPES } from '@demilune/core/records';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Loaded } from '../../../shared/components/Loaded';
-import { Screen } from '../../../shared/components/Screen';
-import { openSheet } from '../../../shared/overlays';
-import { useRecords, useToday } from '../../../storage';
+import { IconButton } from '@/shared/components/IconButton';
+import { Loaded } from '@/shared/components/Loaded';
+import { Screen } from '@/shared/components/Screen';
+import { openSheet } from '@/shared/overlays';
+import { useRecords, useToday } from '@/storage';
 import { CalendarSheet } from '../components/CalendarSheet';
-import { DateStrip } from '../components/DateStrip';
+import { DayPager } from '../components/DayPager';
 import { DaySummary } from '../components/DaySummary';
 import { MealSection } from '../components/MealSection';
 import { WeekChart } from '../components/WeekChart';
@@ -40,7 +40,7 @@ export function FoodLogScreen() {
         <IconButton icon={CalendarDays} label={t('log.calendar')} onPress={pickFromCalendar} />
       }
     >
-      <DateStrip shown={shown} today={today} week={week} meals={meals.records} onShow={show} />
+      <DayPager shown={shown} today={today} week={week} meals={meals.records} onShow={show} />
       <Loaded from={together(meals, dayReading)}>
         <DaySummary day={day} />
         {MEAL_TYPES.map((type) => (

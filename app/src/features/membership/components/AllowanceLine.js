@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../shared/components/Text';
+import { Text } from '@/shared/components/Text';
 import { useAllowance } from '../hooks/useAllowance';
 
 /** "2 of 3 free AI uses left today". It takes the props of a Text. */

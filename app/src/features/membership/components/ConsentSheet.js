@@ -3,13 +3,13 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { ListRow } from '../../../shared/components/ListRow';
-import { Notice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { saveSettings } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { ListRow } from '@/shared/components/ListRow';
+import { Notice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { saveSettings } from '@/storage';
 import { InsteadButton } from './InsteadButton';
 
 const SENT = [

@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
-import { palettes } from '../../../shared/theme';
+import { palettes } from '@/shared/theme';
 
 // Like the app's icon, it is a night sky in either theme.
 const colors = palettes.dark;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Text } from '../../../shared/components/Text';
+import { Notice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { Text } from '@/shared/components/Text';
 import { useStanding } from '../hooks/useAllowance';
 import { whenReset } from '../wording';
 import { InsteadButton } from './InsteadButton';

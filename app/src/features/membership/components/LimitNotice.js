@@ -2,8 +2,8 @@ import { limitReached } from '@demilune/core/membership';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
 import { useStanding } from '../hooks/useAllowance';
 import { whenReset } from '../wording';
 

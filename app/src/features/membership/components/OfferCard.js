@@ -2,11 +2,11 @@ import { pricePerWeek } from '@demilune/core/membership';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../shared/components/Badge';
-import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space, themedStyles, useTheme, wash } from '../../../shared/theme';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space, themedStyles, useTheme, withAlpha } from '@/shared/theme';
 import { formatMoney, priceAndPeriod } from '../wording';
 
 /** One plan. The price that she is charged is the largest thing on it. */
@@ -50,7 +50,7 @@ export function OfferCard({ offer, saving, selected, ...props }) {
 
 const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.gap },
-  selected: { borderColor: colors.accent, backgroundColor: wash(colors.accent, 0.06) },
+  selected: { borderColor: colors.accent, backgroundColor: withAlpha(colors.accent, 0.06) },
   name: { rowGap: 0 },
   price: { maxWidth: '45%' },
 }));

@@ -2,22 +2,22 @@ import { savingOf } from '@demilune/core/membership';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Spinner } from '../../../shared/components/Loaded';
-import { NoticeButton, ProblemNotice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Button } from '@/shared/components/Button';
+import { Spinner } from '@/shared/components/Loaded';
+import { NoticeButton, ProblemNotice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { restore } from '../purchases';
 import { priceAndPeriod } from '../wording';
-import { ErrandNotice } from './ErrandNotice';
 import { InsteadButton } from './InsteadButton';
 import { LimitNotice } from './LimitNotice';
 import { OfferCard } from './OfferCard';
 import { PerksCard } from './PerksCard';
+import { StoreResultNotice } from './StoreResultNotice';
 
 /** The Paywall proper. Subscribe scrolls with the plans, so she has seen both before she can pay. */
-export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...visit }) {
+export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, ...visit }) {
   const { t } = useTranslation('membership');
   const navigation = useNavigation();
   const [plan, setPlan] = useState('month');
@@ -51,11 +51,11 @@ export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...vis
           ))}
         </Stack>
       )}
-      <ErrandNotice errand={errand} />
+      <StoreResultNotice storeAction={storeAction} />
       {chosen && (
         <Button
           label={t('paywall.subscribe', cost)}
-          disabled={errand.busy}
+          disabled={storeAction.busy}
           onPress={() => onBuy(chosen.plan)}
         />
       )}
@@ -69,8 +69,8 @@ export function Offers({ shop: { offers, problem, retry }, errand, onBuy, ...vis
           <Button
             {...quiet}
             label={t('paywall.restore')}
-            disabled={errand.busy}
-            onPress={() => errand.run(restore)}
+            disabled={storeAction.busy}
+            onPress={() => storeAction.run(restore)}
           />
           <Button
             {...quiet}

@@ -5,10 +5,10 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { IconTile } from '../../../shared/components/IconTile';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Card } from '@/shared/components/Card';
+import { IconTile } from '@/shared/components/IconTile';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { Emblem } from './Emblem';
 
 const COLUMNS = [

@@ -1,9 +1,9 @@
 import { membershipStateAt } from '@demilune/core/membership';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../shared/components/Badge';
-import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { useStanding } from '../hooks/useAllowance';
 import { formatExpiry } from '../wording';
 

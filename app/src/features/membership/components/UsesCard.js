@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Card } from '@/shared/components/Card';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { useStanding } from '../hooks/useAllowance';
 import { whenReset } from '../wording';
 

@@ -1,7 +1,7 @@
 import { HOUR } from '@demilune/core/dates';
 import { allowanceAt, allowanceChangesAt } from '@demilune/core/membership';
 import { useEffect, useState } from 'react';
-import { onForeground } from '../../../services/network';
+import { onForeground } from '@/services/appState';
 import { standing } from '../standing';
 
 /** Her standing, with a `now` that moves on at midnight and at her expiry. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { ports } from '../../../services/ports';
-import { reportIfFault } from '../../../shared/overlays';
+import { ports } from '@/services/ports';
+import { reportUnexpected } from '@/shared/overlays';
 
 const LOADING = { offers: null, problem: null };
 
@@ -8,7 +8,7 @@ async function loadOffers() {
   try {
     return { offers: await ports.billing.getOffers(), problem: null };
   } catch (problem) {
-    reportIfFault(problem);
+    reportUnexpected(problem);
     return { offers: null, problem };
   }
 }

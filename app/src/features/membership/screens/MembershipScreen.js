@@ -6,18 +6,18 @@ import Store from 'lucide-react-native/icons/store';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Linking } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { Notice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { reportIfFault } from '../../../shared/overlays';
-import { space, useTheme } from '../../../shared/theme';
+import { Button } from '@/shared/components/Button';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Notice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
+import { reportUnexpected } from '@/shared/overlays';
+import { space, useTheme } from '@/shared/theme';
 import { Emblem } from '../components/Emblem';
-import { ErrandNotice } from '../components/ErrandNotice';
 import { PlanCard } from '../components/PlanCard';
+import { StoreResultNotice } from '../components/StoreResultNotice';
 import { UsesCard } from '../components/UsesCard';
 import { useStanding } from '../hooks/useAllowance';
-import { useStoreErrand } from '../hooks/useStoreErrand';
 import { catchUpWithStore, finishUnconfirmed, restore, unconfirmed } from '../purchases';
 
 // In any other state the store still holds a plan of hers, and a second one would charge her twice.
@@ -29,18 +29,22 @@ export function MembershipScreen({ navigation }) {
   const { known, now } = useStanding();
   const state = membershipStateAt(known, now);
   const paid = unconfirmed.use().length > 0;
-  const errand = useStoreErrand();
+  const storeAction = useAsyncAction();
   const manageUrl = known?.entitlement?.manageUrl;
 
   useEffect(() => {
-    catchUpWithStore().catch(reportIfFault);
+    catchUpWithStore().catch(reportUnexpected);
   }, []);
 
   return (
     <Screen title={t('page.title')}>
       {paid && (
         <Notice icon={ReceiptText} text={t('unconfirmed.body')}>
-          <Button small label={t('actions.retry')} onPress={() => errand.run(finishUnconfirmed)} />
+          <Button
+            small
+            label={t('actions.retry')}
+            onPress={() => storeAction.run(finishUnconfirmed)}
+          />
         </Notice>
       )}
       <PlanCard art={<Emblem size={72} />}>
@@ -53,7 +57,7 @@ export function MembershipScreen({ navigation }) {
         )}
       </PlanCard>
       <UsesCard />
-      <ErrandNotice errand={errand} />
+      <StoreResultNotice storeAction={storeAction} />
       <ListCard>
         {manageUrl && (
           <ListRow
@@ -69,8 +73,10 @@ export function MembershipScreen({ navigation }) {
           icon={RotateCcw}
           title={t('page.restore')}
           detail={t('page.restoreDetail')}
-          trailing={Boolean(errand.busy) && <ActivityIndicator aria-hidden color={colors.accent} />}
-          onPress={() => errand.run(restore)}
+          trailing={
+            Boolean(storeAction.busy) && <ActivityIndicator aria-hidden color={colors.accent} />
+          }
+          onPress={() => storeAction.run(restore)}
         />
       </ListCard>
     </Screen>

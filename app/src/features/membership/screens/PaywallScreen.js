@@ -6,18 +6,18 @@ import Store from 'lucide-react-native/icons/store';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { Spinner } from '../../../shared/components/Loaded';
-import { Screen } from '../../../shared/components/Screen';
-import { ErrandNotice } from '../components/ErrandNotice';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { Spinner } from '@/shared/components/Loaded';
+import { Screen } from '@/shared/components/Screen';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { InsteadButton } from '../components/InsteadButton';
 import { LimitNotice } from '../components/LimitNotice';
 import { Offers } from '../components/Offers';
+import { StoreResultNotice } from '../components/StoreResultNotice';
 import { Welcome } from '../components/Welcome';
 import { useStanding } from '../hooks/useAllowance';
 import { useOffers } from '../hooks/useOffers';
-import { useStoreErrand } from '../hooks/useStoreErrand';
 import { endPaywallVisit } from '../paywallVisit';
 import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from '../purchases';
 import { currentAllowance } from '../standing';
@@ -43,29 +43,30 @@ export function PaywallScreen({ navigation, route }) {
   const state = membershipStateAt(known, now);
   const paid = unconfirmed.use().length > 0;
   const shop = useOffers();
-  const errand = useStoreErrand();
+  const storeAction = useAsyncAction();
   const [pending, setPending] = useState(false);
   const leave = useLeave(navigation);
   const visit = { purpose: route.params?.purpose, onAnswer: leave };
 
   const purchase = (plan) =>
-    errand.run(async () => {
+    storeAction.run(async () => {
       const outcome = await buy(plan);
       setPending(outcome === 'pending');
       return outcome === 'cancelled' ? outcome : null;
     });
-  const check = () => errand.run(async () => ((await catchUpWithStore()) ? null : 'stillPending'));
+  const check = () =>
+    storeAction.run(async () => ((await catchUpWithStore()) ? null : 'stillPending'));
 
   if (allowance.subscriber) return <Welcome onContinue={() => leave('granted')} />;
 
   if (paid)
     return (
       <Standstill name="unconfirmed" icon={ReceiptText} visit={visit}>
-        <ErrandNotice errand={errand} />
-        {errand.busy ? (
+        <StoreResultNotice storeAction={storeAction} />
+        {storeAction.busy ? (
           <Spinner />
         ) : (
-          <Button label={t('actions.retry')} onPress={() => errand.run(finishUnconfirmed)} />
+          <Button label={t('actions.retry')} onPress={() => storeAction.run(finishUnconfirmed)} />
         )}
       </Standstill>
     );
@@ -73,7 +74,7 @@ export function PaywallScreen({ navigation, route }) {
   if (pending)
     return (
       <Standstill name="pending" icon={Hourglass} visit={visit}>
-        <ErrandNotice errand={errand} />
+        <StoreResultNotice storeAction={storeAction} />
         <Button label={t('pending.check')} onPress={check} />
       </Standstill>
     );
@@ -96,7 +97,7 @@ export function PaywallScreen({ navigation, route }) {
       </Standstill>
     );
 
-  return <Offers shop={shop} errand={errand} onBuy={purchase} {...visit} />;
+  return <Offers shop={shop} storeAction={storeAction} onBuy={purchase} {...visit} />;
 }
 
 /** The Paywall while there is nothing for her to buy. */

@@ -1,13 +1,13 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { Notice } from '../../../shared/components/Notice';
-import { Ring } from '../../../shared/components/Ring';
-import { Text } from '../../../shared/components/Text';
-import { formatNumber } from '../../../shared/copy';
-import { space } from '../../../shared/theme';
-import { log, saveSettings } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import { Ring } from '@/shared/components/Ring';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/copy';
+import { space } from '@/shared/theme';
+import { log, saveSettings } from '@/storage';
 import { PlanSummary } from './PlanSummary';
 import { StepFrame } from './StepFrame';
 
@@ -30,7 +30,7 @@ export function BudgetStep({ outcome: { budget, gentle, profile, plan, period },
         <Text variant="eyebrow">{t('budget.eyebrow')}</Text>
         <Ring size={208} thickness={14} progress={1} label={`${kcal} ${t('budget.unit')}`}>
           <Text variant="hero">{kcal}</Text>
-          <Text color="secondary" mostGrowth={1.3}>
+          <Text color="secondary" maxFontSizeMultiplier={1.3}>
             {t('budget.unit')}
           </Text>
         </Ring>

@@ -1,9 +1,9 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { Screen } from '../../../shared/components/Screen';
-import { signOut } from '../../account';
+import { signOut } from '@/features/account';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { Screen } from '@/shared/components/Screen';
 
 export function ForAdults({ onBack }) {
   const { t } = useTranslation('onboarding');

@@ -4,7 +4,7 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
 
 /** What she is setting up, and the way to read what becomes of her answers. */
 export function Highlights() {

@@ -2,8 +2,8 @@ import { closingClock, FAST_HOURS } from '@demilune/core/fasting';
 import Moon from 'lucide-react-native/icons/moon';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { planName } from '../../fasting/wording';
+import { planName } from '@/features/fasting';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
 
 export function PlanSummary({ profile, plan }) {
   const { t } = useTranslation('onboarding');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
+import { Button } from '@/shared/components/Button';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { QUESTIONS } from './questions';
 import { StepFrame } from './StepFrame';
 import { StepHeading } from './StepHeading';

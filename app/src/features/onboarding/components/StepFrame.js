@@ -2,14 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { Screen } from '../../../shared/components/Screen';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useBackButton } from '../../../shared/hooks/useBackButton';
-import { space } from '../../../shared/theme';
-import { signOut } from '../../account';
+import { signOut } from '@/features/account';
+import { IconButton } from '@/shared/components/IconButton';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Screen } from '@/shared/components/Screen';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useBackButton } from '@/shared/hooks/useBackButton';
+import { space } from '@/shared/theme';
 
 /** One page of onboarding: how far she is, and the way back. */
 export function StepFrame({ step, steps, onBack, footer, children }) {

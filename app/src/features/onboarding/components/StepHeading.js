@@ -1,7 +1,7 @@
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Card } from '@/shared/components/Card';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 
 const LOOKS = {
   about: { glow: 'accent', art: require('@lobehub/fluent-emoji-3d/assets/1f319.webp') },

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../shared/components/Chip';
-import { DateField } from '../../../shared/components/DateField';
-import { Field } from '../../../shared/components/Field';
-import { FormField } from '../../../shared/components/FormField';
-import { ListCard } from '../../../shared/components/ListRow';
-import { OptionCards } from '../../../shared/components/OptionCards';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { PlanPicker } from '../../fasting/components/PlanPicker';
-import { ActivityChoice } from './ActivityChoice';
+import { PlanPicker } from '@/features/fasting';
+import { ActivityChoice } from '@/shared/components/ActivityChoice';
+import { Chip } from '@/shared/components/Chip';
+import { DateField } from '@/shared/components/DateField';
+import { Field } from '@/shared/components/Field';
+import { FormField } from '@/shared/components/FormField';
+import { ListCard } from '@/shared/components/ListRow';
+import { OptionCards } from '@/shared/components/OptionCards';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { TargetField } from '@/shared/components/TargetField';
 import { Highlights } from './Highlights';
-import { TargetField } from './TargetField';
 
 function About({ form, next }) {
   const { t } = useTranslation('onboarding');

@@ -3,7 +3,7 @@ import { blankAnswers, outcomeOf, schemaOfStep, stepsFor } from '@demilune/core/
 import { adulthoodOn } from '@demilune/core/profile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../../shared/overlays';
+import { confirm } from '@/shared/overlays';
 import { BudgetStep } from '../components/BudgetStep';
 import { ForAdults } from '../components/ForAdults';
 import { QuestionStep } from '../components/QuestionStep';

@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../../shared/components/Chip';
-import { ChipStrip } from '../../../shared/components/ChipStrip';
-import { IconButton } from '../../../shared/components/IconButton';
-import { TextField } from '../../../shared/components/TextField';
-import { problemMessage } from '../../../shared/copy';
+import { Chip } from '@/shared/components/Chip';
+import { ChipStrip } from '@/shared/components/ChipStrip';
+import { IconButton } from '@/shared/components/IconButton';
+import { TextField } from '@/shared/components/TextField';
+import { problemMessage } from '@/shared/copy';
 
 const MOST_SUGGESTIONS = 6;
 const LAST_NAME = /[^,;]{0,60}$/;

@@ -1,7 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../shared/components/IconButton';
-import { log, useRecords } from '../../../storage';
+import { IconButton } from '@/shared/components/IconButton';
+import { log, useRecords } from '@/storage';
 
 const FullHeart = (props) => <Heart {...props} fill={props.color} />;
 

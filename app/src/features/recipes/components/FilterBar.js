@@ -1,10 +1,10 @@
 import { MEAL_TYPES } from '@demilune/core/records';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../../shared/components/Chip';
-import { ChipStrip } from '../../../shared/components/ChipStrip';
-import { space } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { Chip } from '@/shared/components/Chip';
+import { ChipStrip } from '@/shared/components/ChipStrip';
+import { space } from '@/shared/theme';
+import { useToday } from '@/storage';
 
 const KCAL_STEPS = [250, 400];
 

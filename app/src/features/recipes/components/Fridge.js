@@ -5,20 +5,20 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useOnline } from '../../../services/network';
-import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { Chip } from '../../../shared/components/Chip';
-import { IconTile } from '../../../shared/components/IconTile';
-import { useFieldInView } from '../../../shared/components/keyboard';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { showProblem, showUndo } from '../../../shared/overlays';
-import { space, useTheme, wash } from '../../../shared/theme';
-import { useToday } from '../../../storage';
-import { AllowanceLine } from '../../membership/components/AllowanceLine';
+import { AllowanceLine } from '@/features/membership';
+import { useOnline } from '@/services/network';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { Chip } from '@/shared/components/Chip';
+import { IconTile } from '@/shared/components/IconTile';
+import { useFieldInView } from '@/shared/components/keyboard';
+import { Notice, ProblemNotice } from '@/shared/components/Notice';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { showProblem, showUndo } from '@/shared/overlays';
+import { space, useTheme, withAlpha } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { useFridge } from '../hooks/useFridge';
 import { ChipEntry } from './ChipEntry';
 import { LibraryMatches } from './LibraryMatches';
@@ -47,7 +47,7 @@ function HerChips({ chips, exclusions, onChange }) {
             label={chip}
             aria-label={t('fridge.remove', { chip })}
             onPress={() => onChange(chips.filter((other) => other !== chip))}
-            style={{ backgroundColor: wash(friendly), borderColor: wash(friendly, 0.3) }}
+            style={{ backgroundColor: withAlpha(friendly), borderColor: withAlpha(friendly, 0.3) }}
           />
         ))}
       </Row>

@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../../shared/components/Badge';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ListCard } from '../../../shared/components/ListRow';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Badge } from '@/shared/components/Badge';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListCard } from '@/shared/components/ListRow';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { formatHalves } from '../format';
 
 const MOST_SERVINGS = 6;

@@ -1,10 +1,10 @@
 import { filterRecipes, rankByChips, RECIPES } from '@demilune/core/recipes';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Text } from '../../../shared/components/Text';
-import { space } from '../../../shared/theme';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Text } from '@/shared/components/Text';
+import { space } from '@/shared/theme';
 import { useOpenRecipe } from '../hooks/useOpenRecipe';
 import { RecipeTile } from './RecipeArt';
 

@@ -3,11 +3,11 @@ import { likelyMealType, mealItemOf, scaleRecipe, servingsOf } from '@demilune/c
 import { MEAL_TYPES } from '@demilune/core/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { ChipChoice } from '../../../shared/components/Chip';
-import { Field } from '../../../shared/components/Field';
-import { Sheet } from '../../../shared/components/Sheet';
-import { useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { ChipChoice } from '@/shared/components/Chip';
+import { Field } from '@/shared/components/Field';
+import { Sheet } from '@/shared/components/Sheet';
+import { useToday } from '@/storage';
 import { formatHalves } from '../format';
 
 /** Asks how much she had and as which meal, and closes with `{ type, items }`. */

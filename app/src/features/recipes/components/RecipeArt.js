@@ -1,14 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Image, StyleSheet, View } from 'react-native';
-import { palettes, useTheme, wash } from '../../../shared/theme';
+import { palettes, useTheme, withAlpha } from '@/shared/theme';
 import { ART } from '../art';
 
 const square = (side) => ({ width: side, height: side });
 
-/** Food sits on the dark theme's pastels in both themes: the light theme's inks turn muddy as a wash. */
+/** Food sits on the dark theme's pastels in both themes: the light theme's inks turn muddy as a withAlpha. */
 function useTint(dish) {
   const boost = useTheme().scheme === 'light' ? 2 : 1;
-  return (strength) => wash(palettes.dark[ART[dish].tint], strength * boost);
+  return (strength) => withAlpha(palettes.dark[ART[dish].tint], strength * boost);
 }
 
 /** A dish and its garnish on a soft gradient, as wide as its parent. */

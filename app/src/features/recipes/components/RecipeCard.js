@@ -2,11 +2,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space, useTheme } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { Card } from '@/shared/components/Card';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space, useTheme } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { formatFacts } from '../format';
 import { useOpenRecipe } from '../hooks/useOpenRecipe';
 import { RecipeArt } from './RecipeArt';
@@ -25,14 +25,14 @@ export const RecipeCard = memo(function RecipeCard({ recipe, favourite }) {
         </View>
       )}
       <Stack style={styles.words}>
-        <Text variant="strong" numberOfLines={3} mostGrowth={1.5}>
+        <Text variant="strong" numberOfLines={3} maxFontSizeMultiplier={1.5}>
           {recipe.title}
         </Text>
-        <Text variant="small" color="secondary" mostGrowth={1.5}>
+        <Text variant="small" color="secondary" maxFontSizeMultiplier={1.5}>
           {formatFacts(recipe, hideNumbers)}
         </Text>
         {recipe.origin === 'ai' && (
-          <Text variant="smallStrong" color="accent" mostGrowth={1.5}>
+          <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.5}>
             {t('own')}
           </Text>
         )}

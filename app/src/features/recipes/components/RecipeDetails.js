@@ -2,28 +2,27 @@ import { dietOf } from '@demilune/core/recipes';
 import { suitsDiet } from '@demilune/core/recipes/menu';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../shared/components/Badge';
-import { Card } from '../../../shared/components/Card';
-import { Notice } from '../../../shared/components/Notice';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Stat } from '../../../shared/components/Stat';
-import { Text } from '../../../shared/components/Text';
-import { formatNumber } from '../../../shared/copy';
-import { radius, space, themedStyles, wash } from '../../../shared/theme';
-import { useToday } from '../../../storage';
-import { MACRO_COLOURS } from '../../meals/components/Nutrients';
+import { Badge } from '@/shared/components/Badge';
+import { Card } from '@/shared/components/Card';
+import { Notice } from '@/shared/components/Notice';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Stat } from '@/shared/components/Stat';
+import { Text } from '@/shared/components/Text';
+import { formatNumber } from '@/shared/copy';
+import { MACRO_COLORS, radius, space, themedStyles, withAlpha } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { Ingredients } from './Ingredients';
 import { RecipeArt } from './RecipeArt';
 
-function Nutrition({ recipe, hideNumbers }) {
+function NutritionFacts({ recipe, hideNumbers }) {
   const { t } = useTranslation('recipes');
   return (
     <Card gap="sm">
       <SectionTitle title={t('recipe.perServing')} />
       <Row gap="xs" align="flex-start">
         {!hideNumbers && <Stat value={formatNumber(recipe.kcal)} label={t('recipe.energy')} />}
-        {Object.entries(MACRO_COLOURS).map(([macro, color]) => (
+        {Object.entries(MACRO_COLORS).map(([macro, color]) => (
           <Stat
             key={macro}
             value={formatNumber(recipe[macro])}
@@ -46,7 +45,7 @@ function Method({ steps }) {
       {steps.map((step, place) => (
         <Row key={place} accessible gap="gap" align="flex-start">
           <Stack align="center" justify="center" style={styles.number}>
-            <Text variant="smallStrong" color="accent" mostGrowth={1.3}>
+            <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.3}>
               {place + 1}
             </Text>
           </Stack>
@@ -85,7 +84,7 @@ export function RecipeDetails({ recipe, children }) {
       </Stack>
       {!suitsHer && <Notice color="caution" text={t('recipe.notHerDiet')} />}
       {children}
-      <Nutrition recipe={recipe} hideNumbers={hideNumbers} />
+      <NutritionFacts recipe={recipe} hideNumbers={hideNumbers} />
       <Ingredients recipe={recipe} />
       <Method steps={recipe.steps} />
       {byAi && <Notice icon={Sparkles} text={`${t('recipe.byAi')} ${t('notMedicalAdvice')}`} />}
@@ -100,7 +99,7 @@ const useStyles = themedStyles((colors) => ({
     width: 26,
     height: 26,
     borderRadius: radius.round,
-    backgroundColor: wash(colors.accent),
+    backgroundColor: withAlpha(colors.accent),
   },
   step: { flex: 1, paddingTop: 2 },
 }));

@@ -3,10 +3,10 @@ import { addChips, usableChips } from '@demilune/core/recipes/fridge';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { newId } from '../../../services/ids';
-import { reportIfFault } from '../../../shared/overlays';
-import { accountValue, useToday } from '../../../storage';
-import { askToUseAi, callAi } from '../../membership';
+import { askToUseAi, callAi } from '@/features/membership';
+import { newId } from '@/services/ids';
+import { reportUnexpected } from '@/shared/overlays';
+import { accountValue, useToday } from '@/storage';
 
 const stored = accountValue('fridgeChips');
 
@@ -51,7 +51,7 @@ export function useFridge() {
     try {
       await draftFrom(read.chips).finally(() => setCreating(false));
     } catch (error) {
-      reportIfFault(error);
+      reportUnexpected(error);
       if (isProblem(error, 'freeLimit', 'fairUse')) await askFirst();
       // The usual words for an unreadable answer speak of a photo.
       else setFailure(isProblem(error, 'unreadable') ? new Problem('noRecipe') : error);

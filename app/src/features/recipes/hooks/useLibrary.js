@@ -1,6 +1,6 @@
 import { filterRecipes, ownRecipe, RECIPES } from '@demilune/core/recipes';
 import { useMemo } from 'react';
-import { useRecords, useToday } from '../../../storage';
+import { useRecords, useToday } from '@/storage';
 
 // The unfiltered list leads with her newest few, so that it opens as fast with hundreds saved.
 const NEWEST_OWN = { latest: 4 };

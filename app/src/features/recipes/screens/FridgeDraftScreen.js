@@ -5,13 +5,13 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { newId } from '../../../services/ids';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { Row } from '../../../shared/components/Stack';
-import { confirm, showToast } from '../../../shared/overlays';
-import { log } from '../../../storage';
+import { newId } from '@/services/ids';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { Row } from '@/shared/components/Stack';
+import { confirm, showToast } from '@/shared/overlays';
+import { log } from '@/storage';
 import { RecipeDetails } from '../components/RecipeDetails';
 
 const store = (recipe) =>

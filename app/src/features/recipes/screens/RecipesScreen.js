@@ -3,23 +3,18 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Screen } from '../../../shared/components/Screen';
-import { Segmented } from '../../../shared/components/Segmented';
-import { Stack } from '../../../shared/components/Stack';
-import { TextField } from '../../../shared/components/TextField';
-import { space } from '../../../shared/theme';
-import { useToday } from '../../../storage';
+import { IconButton } from '@/shared/components/IconButton';
+import { Screen } from '@/shared/components/Screen';
+import { Segmented } from '@/shared/components/Segmented';
+import { Stack } from '@/shared/components/Stack';
+import { TextField } from '@/shared/components/TextField';
+import { space } from '@/shared/theme';
+import { useToday } from '@/storage';
+import { Fridge } from '../components/Fridge';
 import { Library } from '../components/Library';
 
 const VIEWS = ['library', 'fridge'];
 const MAX_QUERY_LENGTH = 60;
-
-// The fridge needs the nutrition table, which the library should not wait for.
-function LazyFridge() {
-  const { Fridge } = require('../components/Fridge');
-  return <Fridge />;
-}
 
 export function RecipesScreen() {
   const { t } = useTranslation('recipes');
@@ -70,11 +65,7 @@ export function RecipesScreen() {
           />
         )}
       </Stack>
-      {inLibrary ? (
-        <Library query={query ?? ''} onClearQuery={() => setQuery(null)} />
-      ) : (
-        <LazyFridge />
-      )}
+      {inLibrary ? <Library query={query ?? ''} onClearQuery={() => setQuery(null)} /> : <Fridge />}
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Notice } from '../../../shared/components/Notice';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
 import { useAccess } from '../hooks/useAccess';
 
 /** Says why no reminder would arrive, with the way to change that. */

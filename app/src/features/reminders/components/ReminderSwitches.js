@@ -3,11 +3,11 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '../../../shared/components/ListRow';
-import { Notice } from '../../../shared/components/Notice';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { Text } from '../../../shared/components/Text';
-import { saveSettings, useToday } from '../../../storage';
+import { ListCard } from '@/shared/components/ListRow';
+import { Notice } from '@/shared/components/Notice';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { Text } from '@/shared/components/Text';
+import { saveSettings, useToday } from '@/storage';
 import { AccessNotice } from './AccessNotice';
 
 const SWITCHES = {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { onForeground } from '../../../services/network';
-import { notifications } from '../../../services/notifications';
+import { onForeground } from '@/services/appState';
+import { notifications } from '@/services/notifications';
 import { askForAccess } from '../scheduling';
 
 /** `[access, ask]`, read again when she comes back from the phone's settings. */

@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../shared/components/ListRow';
+import { ListRow } from '@/shared/components/ListRow';
 import { Section } from './Section';
 
 const PAGES = {

@@ -4,9 +4,9 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../shared/components/ListRow';
-import { openSheet } from '../../../shared/overlays';
-import { deviceValue } from '../../../storage';
+import { ListRow } from '@/shared/components/ListRow';
+import { openSheet } from '@/shared/overlays';
+import { deviceValue } from '@/storage';
 import { AppearanceSheet } from './AppearanceSheet';
 import { Section } from './Section';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { OptionCards } from '../../../shared/components/OptionCards';
-import { Sheet } from '../../../shared/components/Sheet';
-import { deviceValue } from '../../../storage';
+import { OptionCards } from '@/shared/components/OptionCards';
+import { Sheet } from '@/shared/components/Sheet';
+import { deviceValue } from '@/storage';
 
 const appearance = deviceValue('appearance');
 

@@ -2,10 +2,10 @@ import { isBelowHealthyWeight } from '@demilune/core/profile';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../shared/components/ListRow';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { confirm } from '../../../shared/overlays';
-import { saveSettings, useToday } from '../../../storage';
+import { ListRow } from '@/shared/components/ListRow';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { confirm } from '@/shared/overlays';
+import { saveSettings, useToday } from '@/storage';
 import { Section } from './Section';
 
 export function CareSection() {

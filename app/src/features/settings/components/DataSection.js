@@ -1,12 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../shared/components/ListRow';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { saveSettings, useToday } from '../../../storage';
+import { ListRow } from '@/shared/components/ListRow';
+import { SwitchRow } from '@/shared/components/SwitchRow';
+import { saveSettings, useToday } from '@/storage';
+import { shareExport } from '../export/shareExport';
 import { Section } from './Section';
-
-const shareExport = () => require('../export/shareExport').shareExport();
 
 export function DataSection() {
   const { t } = useTranslation('settings');
@@ -25,7 +24,7 @@ export function DataSection() {
         color="water"
         title={t('export.title')}
         detail={t('export.detail')}
-        onPress={shareExport}
+        onPress={() => shareExport()}
       />
     </Section>
   );

@@ -1,12 +1,12 @@
 import { EXCLUSIONS } from '@demilune/core/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Chip } from '../../../shared/components/Chip';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Row } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { saveSettings } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { Chip } from '@/shared/components/Chip';
+import { Sheet } from '@/shared/components/Sheet';
+import { Row } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { saveSettings } from '@/storage';
 
 export function ExclusionsSheet({ stored, close }) {
   const { t } = useTranslation('settings');

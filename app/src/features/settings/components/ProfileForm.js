@@ -2,13 +2,13 @@ import { profileChange } from '@demilune/core/profile';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { ProblemNotice } from '../../../shared/components/Notice';
-import { Screen } from '../../../shared/components/Screen';
-import { useSchemaForm } from '../../../shared/hooks/useSchemaForm';
-import { confirmDiscard, showToast } from '../../../shared/overlays';
-import { space } from '../../../shared/theme';
-import { saveSettings, useToday } from '../../../storage';
+import { Button } from '@/shared/components/Button';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { confirmDiscard, showToast } from '@/shared/overlays';
+import { space } from '@/shared/theme';
+import { saveSettings, useToday } from '@/storage';
 
 const asTyped = (value) => (typeof value === 'number' ? String(value) : (value ?? ''));
 

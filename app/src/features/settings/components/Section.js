@@ -1,5 +1,5 @@
-import { ListCard } from '../../../shared/components/ListRow';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
+import { ListCard } from '@/shared/components/ListRow';
+import { SectionTitle } from '@/shared/components/SectionTitle';
 
 export const Section = ({ title, children }) => (
   <>

@@ -4,9 +4,9 @@ import Target from 'lucide-react-native/icons/target';
 import UserRound from 'lucide-react-native/icons/user-round';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../shared/components/ListRow';
-import { openSheet } from '../../../shared/overlays';
-import { useToday } from '../../../storage';
+import { ListRow } from '@/shared/components/ListRow';
+import { openSheet } from '@/shared/overlays';
+import { useToday } from '@/storage';
 import { ExclusionsSheet } from './ExclusionsSheet';
 import { Section } from './Section';
 
@@ -15,7 +15,7 @@ export function YouSection() {
   const { navigate } = useNavigation();
   const { profile, gentle } = useToday();
   const { displayName, heightCm, activity, exclusions } = profile;
-  const about = [displayName, `${heightCm} cm`, t(`onboarding:levels.${activity}.label`)];
+  const about = [displayName, `${heightCm} cm`, t(`activityLevels.${activity}.label`)];
   return (
     <Section title={t('sections.you')}>
       <ListRow

@@ -2,8 +2,8 @@ import { stampOf } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { COLLECTION_NAMES } from '@demilune/core/records';
 import { strToU8, zipSync } from 'fflate';
-import { shareFile } from '../../../services/shareFile';
-import { log, useSyncStatus } from '../../../storage';
+import { shareFile } from '@/services/shareFile';
+import { log, useSyncStatus } from '@/storage';
 import { exportFiles } from './exportFiles';
 
 export async function shareExport() {

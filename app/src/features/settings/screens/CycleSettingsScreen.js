@@ -1,9 +1,9 @@
 import { RANGES, typedNumber } from '@demilune/core/input';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormField } from '../../../shared/components/FormField';
-import { ListCard } from '../../../shared/components/ListRow';
-import { SwitchRow } from '../../../shared/components/SwitchRow';
+import { FormField } from '@/shared/components/FormField';
+import { ListCard } from '@/shared/components/ListRow';
+import { SwitchRow } from '@/shared/components/SwitchRow';
 import { ProfileForm } from '../components/ProfileForm';
 
 const schema = z.object({

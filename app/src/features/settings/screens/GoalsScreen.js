@@ -3,11 +3,11 @@ import { normalBudget, typedTargetKg } from '@demilune/core/profile';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormField } from '../../../shared/components/FormField';
-import { Notice } from '../../../shared/components/Notice';
-import { OptionCards } from '../../../shared/components/OptionCards';
-import { useToday } from '../../../storage';
-import { TargetField } from '../../onboarding/components/TargetField';
+import { FormField } from '@/shared/components/FormField';
+import { Notice } from '@/shared/components/Notice';
+import { OptionCards } from '@/shared/components/OptionCards';
+import { TargetField } from '@/shared/components/TargetField';
+import { useToday } from '@/storage';
 import { ProfileForm } from '../components/ProfileForm';
 
 const waterSchema = z.object({ waterGoalMl: typedNumber(RANGES.waterGoalMl) });

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../shared/components/Screen';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space } from '../../../shared/theme';
+import { Screen } from '@/shared/components/Screen';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space } from '@/shared/theme';
 
 /** Privacy, Terms or Credits, by the name of its route. */
 export function LegalScreen({ route }) {

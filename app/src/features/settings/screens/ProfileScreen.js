@@ -2,9 +2,9 @@ import { RANGES, typedNumber } from '@demilune/core/input';
 import { adulthoodOn, typedBirthYear } from '@demilune/core/profile';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormField } from '../../../shared/components/FormField';
-import { useToday } from '../../../storage';
-import { ActivityChoice } from '../../onboarding/components/ActivityChoice';
+import { ActivityChoice } from '@/shared/components/ActivityChoice';
+import { FormField } from '@/shared/components/FormField';
+import { useToday } from '@/storage';
 import { ProfileForm } from '../components/ProfileForm';
 
 const schemaOn = (today) =>
@@ -48,7 +48,7 @@ export function ProfileScreen() {
             form={form}
             name="activity"
             as={ActivityChoice}
-            label={t('onboarding:fields.activity')}
+            label={t('profileFields.activity')}
           />
         </>
       )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../shared/components/Screen';
-import { ReminderSwitches } from '../../reminders';
+import { ReminderSwitches } from '@/features/reminders';
+import { Screen } from '@/shared/components/Screen';
 
 export function RemindersScreen() {
   const { t } = useTranslation('settings');

@@ -1,11 +1,11 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { ListRow } from '../../../shared/components/ListRow';
-import { Screen } from '../../../shared/components/Screen';
-import { space } from '../../../shared/theme';
-import { AccountSection } from '../../account/components/AccountSection';
-import { useAllowance } from '../../membership';
+import { AccountSection } from '@/features/account';
+import { useAllowance } from '@/features/membership';
+import { Card } from '@/shared/components/Card';
+import { ListRow } from '@/shared/components/ListRow';
+import { Screen } from '@/shared/components/Screen';
+import { space } from '@/shared/theme';
 import { AboutSection } from '../components/AboutSection';
 import { AppSection } from '../components/AppSection';
 import { CareSection } from '../components/CareSection';

@@ -6,17 +6,17 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { Chevron } from '../../../shared/components/Chevron';
-import { IconButton } from '../../../shared/components/IconButton';
-import { IconTile } from '../../../shared/components/IconTile';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { size, space, useTheme } from '../../../shared/theme';
-import { useToday } from '../../../storage';
-import { RecipeTile } from '../../recipes/components/RecipeArt';
+import { RecipeTile } from '@/features/recipes';
+import { Card } from '@/shared/components/Card';
+import { Chevron } from '@/shared/components/Chevron';
+import { IconButton } from '@/shared/components/IconButton';
+import { IconTile } from '@/shared/components/IconTile';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { size, space, useTheme } from '@/shared/theme';
+import { useToday } from '@/storage';
 import { useRefresh, useSuggestion } from '../hooks/useSuggestion';
 
 function Tip({ tile, title, facts, color, tip, ...props }) {

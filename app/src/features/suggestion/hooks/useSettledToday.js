@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useToday } from '../../../storage';
+import { useToday } from '@/storage';
 
 // As long as a sheet takes to slide away.
 const SETTLE_MS = 250;

@@ -3,11 +3,11 @@ import { isProblem } from '@demilune/core/problems';
 import { planSuggestion, wordPicks } from '@demilune/core/suggestion';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { isOnline } from '../../../services/network';
-import { useNow } from '../../../shared/hooks/useNow';
-import { showToast } from '../../../shared/overlays';
-import { accountValue, todayInput, useToday } from '../../../storage';
-import { askToUseAi, callAi } from '../../membership';
+import { askToUseAi, callAi } from '@/features/membership';
+import { isOnline } from '@/services/network';
+import { useNow } from '@/shared/hooks/useNow';
+import { showToast } from '@/shared/overlays';
+import { accountValue, todayInput, useToday } from '@/storage';
 import { useSettledToday } from './useSettledToday';
 
 /** `{ date, refreshes }`, and with the AI's tips the picks that they were `writtenFor`. */

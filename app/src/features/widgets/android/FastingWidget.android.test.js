@@ -1,8 +1,8 @@
 import { MINUTE } from '@demilune/core/dates';
 import { AppRegistry, NativeModules } from 'react-native';
+import { setUpCopy } from '@/shared/copy';
+import { palettes } from '@/shared/theme';
 import app from '../../../../app.json';
-import { setUpCopy } from '../../../shared/copy';
-import { palettes } from '../../../shared/theme';
 import { widgetCopy } from '../copy';
 import { exampleOf, EXAMPLES, january, nodesOf, wordsOf } from '../testing/examples';
 

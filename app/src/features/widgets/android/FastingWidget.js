@@ -1,5 +1,5 @@
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
-import { fonts, palettes, radius, space, wash } from '../../../shared/theme';
+import { fonts, palettes, radius, space, withAlpha } from '@/shared/theme';
 import { FASTING_URL, progressOf } from '../faces';
 import { ringArt, symbolArt } from './art';
 import { stillFaceAt } from './stillFace';
@@ -56,7 +56,7 @@ function Bar({ progress, color, colors, room }) {
         ...shape,
         width: room,
         marginTop: space.sm,
-        backgroundColor: wash(colors.text, 0.1),
+        backgroundColor: withAlpha(colors.text, 0.1),
       }}
     >
       <FlexWidget style={{ ...shape, width: done, backgroundColor: color }} />
@@ -119,7 +119,7 @@ function FastingWidget({ Layout, ...props }) {
   const { face, colors } = props;
   const ink = colors[face.color];
   const card = { ...FILL, borderRadius: radius.lg };
-  const glow = { from: wash(ink, 0.18), to: wash(ink, 0), orientation: 'TL_BR' };
+  const glow = { from: withAlpha(ink, 0.18), to: withAlpha(ink, 0), orientation: 'TL_BR' };
   return (
     <FlexWidget
       clickAction="OPEN_URI"

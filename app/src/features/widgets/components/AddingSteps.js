@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { Segmented } from '../../../shared/components/Segmented';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { radius, themedStyles, wash } from '../../../shared/theme';
+import { Card } from '@/shared/components/Card';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { Segmented } from '@/shared/components/Segmented';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { radius, themedStyles, withAlpha } from '@/shared/theme';
 
 const PLACES = Platform.select({ android: ['android'], default: ['homeScreen', 'lockScreen'] });
 
@@ -28,7 +28,7 @@ export function AddingSteps() {
       {t(`guide.steps.${place}`, { returnObjects: true }).map((step, index) => (
         <Row key={step} gap="gap">
           <Stack align="center" justify="center" style={styles.number}>
-            <Text variant="smallStrong" color="accent" mostGrowth={1.2}>
+            <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.2}>
               {index + 1}
             </Text>
           </Stack>
@@ -44,6 +44,6 @@ const useStyles = themedStyles((colors) => ({
     width: 28,
     height: 28,
     borderRadius: radius.round,
-    backgroundColor: wash(colors.accent),
+    backgroundColor: withAlpha(colors.accent),
   },
 }));

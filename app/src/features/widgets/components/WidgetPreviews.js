@@ -5,15 +5,15 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { Ring } from '../../../shared/components/Ring';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { useNow } from '../../../shared/hooks/useNow';
-import { useTheme } from '../../../shared/theme';
-import { deviceValue } from '../../../storage';
-import { formatCountdown } from '../../fasting/wording';
+import { Card } from '@/shared/components/Card';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Ring } from '@/shared/components/Ring';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { formatCountdown } from '@/shared/copy';
+import { useNow } from '@/shared/hooks/useNow';
+import { useTheme } from '@/shared/theme';
+import { deviceValue } from '@/storage';
 import { stillFaceAt } from '../android/stillFace';
 import { faceAt, progressOf } from '../faces';
 
@@ -22,7 +22,7 @@ const IS_STILL = Platform.OS === 'android';
 
 const shownFaceAt = IS_STILL ? stillFaceAt : faceAt;
 
-const Line = (props) => <Text mostGrowth={1} {...props} />;
+const Line = (props) => <Text maxFontSizeMultiplier={1} {...props} />;
 
 function FaceIcon({ face, size }) {
   const { colors } = useTheme();

@@ -1,14 +1,12 @@
 import { AppState } from 'react-native';
+import { setUpCopy } from '@/shared/copy';
+import { palettes } from '@/shared/theme';
 import app from '../../../../app.json';
-import { setUpCopy } from '../../../shared/copy';
-import { palettes } from '../../../shared/theme';
 import { widgetCopy } from '../copy';
 import { exampleOf, EXAMPLES, january, nodesOf, wordsOf } from '../testing/examples';
 import { widgetKit } from '../testing/widgetKit';
 import { loadWidgetRuntime } from '../testing/widgetRuntime';
 import { showSnapshot } from './showSnapshot';
-
-jest.mock('expo-widgets', () => require('../testing/widgetKit'));
 
 const [, { widgets }] = app.expo.plugins.find(([name]) => name === 'expo-widgets');
 const [{ name: configuredName, ios }] = widgets;

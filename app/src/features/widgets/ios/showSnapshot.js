@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { palettes, wash } from '../../../shared/theme';
+import { palettes, withAlpha } from '@/shared/theme';
 import { faceAt, faceOf, facesFrom, FASTING_URL } from '../faces';
 import { fastingActivity } from './fastingActivity';
 import { fastingWidget } from './fastingWidget';
@@ -14,7 +14,7 @@ const SF_SYMBOLS = {
 
 function inksOf(palette, role) {
   const { card, text, secondary, [role]: tint } = palette;
-  return { card, text, secondary, tint, glow: [wash(tint, 0.18), wash(tint, 0)] };
+  return { card, text, secondary, tint, glow: [withAlpha(tint, 0.18), withAlpha(tint, 0)] };
 }
 
 // The layouts run apart from the app, so all that they need comes to them as props.

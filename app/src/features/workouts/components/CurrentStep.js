@@ -1,12 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { ListCard } from '../../../shared/components/ListRow';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { Ring } from '../../../shared/components/Ring';
-import { Row, Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { radius } from '../../../shared/theme';
+import { ListCard } from '@/shared/components/ListRow';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Ring } from '@/shared/components/Ring';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { radius } from '@/shared/theme';
 import { formatSeconds } from '../formatSeconds';
 import { MoveClip } from './MoveClip';
 import { StepRow } from './StepRow';
@@ -45,7 +45,7 @@ export function CurrentStep({ view, steps }) {
             progress={1 - view.stepProgress}
             label={t('player.secondsLeft', { seconds: secondsLeft })}
           >
-            <Text variant={isShort ? 'display' : 'hero'} mostGrowth={1}>
+            <Text variant={isShort ? 'display' : 'hero'} maxFontSizeMultiplier={1}>
               {formatSeconds(secondsLeft)}
             </Text>
           </Ring>

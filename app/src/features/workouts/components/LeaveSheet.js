@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Sheet } from '../../../shared/components/Sheet';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
+import { Button } from '@/shared/components/Button';
+import { Sheet } from '@/shared/components/Sheet';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 
 /** Answers 'keep' or 'discard', or nothing if she carries on. */
 export function LeaveSheet({ minutes, finished, close }) {

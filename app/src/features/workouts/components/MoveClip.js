@@ -1,7 +1,7 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
-import { onForeground } from '../../../services/network';
+import { onForeground } from '@/services/appState';
 import { CLIPS } from '../clips';
 import { MoveStill } from './MoveStill';
 

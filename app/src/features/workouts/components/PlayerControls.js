@@ -1,15 +1,15 @@
-import { pauseSession, previousStep, resumeSession, skipStep } from '@demilune/core/workouts';
+import { pausePlayback, previousStep, resumePlayback, skipStep } from '@demilune/core/workouts';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../shared/components/Button';
-import { IconButton } from '../../../shared/components/IconButton';
-import { Row } from '../../../shared/components/Stack';
-import { size } from '../../../shared/theme';
-import { steerWorkout } from '../currentWorkout';
+import { Button } from '@/shared/components/Button';
+import { IconButton } from '@/shared/components/IconButton';
+import { Row } from '@/shared/components/Stack';
+import { size } from '@/shared/theme';
+import { updateWorkout } from '../currentWorkout';
 
 export function PlayerControls({ paused }) {
   const { t } = useTranslation('workouts');
@@ -18,19 +18,19 @@ export function PlayerControls({ paused }) {
       <IconButton
         icon={SkipBack}
         label={t('player.previous')}
-        onPress={() => steerWorkout(previousStep)}
+        onPress={() => updateWorkout(previousStep)}
         style={styles.round}
       />
       <Button
         icon={paused ? Play : Pause}
         label={t(paused ? 'player.resume' : 'player.pause')}
-        onPress={() => steerWorkout(paused ? resumeSession : pauseSession)}
+        onPress={() => updateWorkout(paused ? resumePlayback : pausePlayback)}
         style={styles.wide}
       />
       <IconButton
         icon={SkipForward}
         label={t('player.skip')}
-        onPress={() => steerWorkout(skipStep)}
+        onPress={() => updateWorkout(skipStep)}
         style={styles.round}
       />
     </Row>

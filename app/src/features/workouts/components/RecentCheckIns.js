@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { Loaded } from '../../../shared/components/Loaded';
-import { SectionTitle } from '../../../shared/components/SectionTitle';
-import { WeekStrip } from '../../../shared/components/WeekStrip';
+import { Card } from '@/shared/components/Card';
+import { Loaded } from '@/shared/components/Loaded';
+import { SectionTitle } from '@/shared/components/SectionTitle';
+import { WeekDots } from '@/shared/components/WeekDots';
 import { checkInMark } from '../checkInMark';
 
 export function RecentCheckIns({ dates, logs }) {
@@ -16,7 +16,7 @@ export function RecentCheckIns({ dates, logs }) {
         action={{ label: t('calendarLink'), onPress: () => navigation.navigate('CheckIns') }}
       />
       <Loaded from={logs}>
-        <WeekStrip
+        <WeekDots
           dates={dates}
           today={dates.at(-1)}
           markOf={(date) => checkInMark(logs.records, date)}

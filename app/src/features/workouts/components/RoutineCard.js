@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { space } from '../../../shared/theme';
+import { Card } from '@/shared/components/Card';
+import { Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space } from '@/shared/theme';
 import { COVER_MOVES } from '../covers';
 import { MoveStill } from './MoveStill';
 
@@ -15,10 +15,10 @@ export function RoutineCard({ routine: { id, title, minutes, effort } }) {
     <Card onPress={() => navigation.navigate('Routine', { routineId: id })} style={styles.card}>
       <MoveStill moveId={COVER_MOVES[id]} />
       <Stack style={styles.words}>
-        <Text variant="strong" mostGrowth={1.5}>
+        <Text variant="strong" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        <Text variant="small" color="secondary" mostGrowth={1.5}>
+        <Text variant="small" color="secondary" maxFontSizeMultiplier={1.5}>
           {`${t('minutes', { minutes })} · ${t(`efforts.${effort}`)}`}
         </Text>
       </Stack>

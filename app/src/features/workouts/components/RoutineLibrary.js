@@ -1,11 +1,11 @@
 import { ROUTINES } from '@demilune/core/workouts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipChoice } from '../../../shared/components/Chip';
-import { ChipStrip } from '../../../shared/components/ChipStrip';
-import { Segmented } from '../../../shared/components/Segmented';
-import { Row } from '../../../shared/components/Stack';
-import { space } from '../../../shared/theme';
+import { ChipChoice } from '@/shared/components/Chip';
+import { ChipStrip } from '@/shared/components/ChipStrip';
+import { Segmented } from '@/shared/components/Segmented';
+import { Row } from '@/shared/components/Stack';
+import { space } from '@/shared/theme';
 import { RoutineCard } from './RoutineCard';
 
 const SHORT_MINUTES = 10;

@@ -1,5 +1,5 @@
-import { ListRow } from '../../../shared/components/ListRow';
-import { radius } from '../../../shared/theme';
+import { ListRow } from '@/shared/components/ListRow';
+import { radius } from '@/shared/theme';
 import { formatSeconds } from '../formatSeconds';
 import { MoveStill } from './MoveStill';
 

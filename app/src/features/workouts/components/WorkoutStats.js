@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { Row } from '../../../shared/components/Stack';
-import { Stat } from '../../../shared/components/Stat';
-import { useToday } from '../../../storage';
+import { Card } from '@/shared/components/Card';
+import { Row } from '@/shared/components/Stack';
+import { Stat } from '@/shared/components/Stat';
+import { useToday } from '@/storage';
 
 export function WorkoutStats({ minutes, moves, estKcal }) {
   const { t } = useTranslation('workouts');

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import { reportIfFault, showProblem } from '../../../shared/overlays';
+import { reportUnexpected, showProblem } from '@/shared/overlays';
 import { markWorkoutSeen, pauseWhereLastSeen, pauseWorkout } from '../currentWorkout';
 
 // A crash or a flat battery gives no warning, so this is the most that she can lose to one.
@@ -18,7 +18,7 @@ export function usePauseWhenAway(playing) {
       // She is away with it still playing only if the pause could not be stored.
       const mark = () =>
         AWAY.includes(AppState.currentState) ? pauseWhereLastSeen() : markWorkoutSeen();
-      const marking = setInterval(() => mark().catch(reportIfFault), MARK_EVERY_MS);
+      const marking = setInterval(() => mark().catch(reportUnexpected), MARK_EVERY_MS);
       const watch = AppState.addEventListener('change', pauseIfAway);
       return () => {
         clearInterval(marking);

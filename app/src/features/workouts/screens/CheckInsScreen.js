@@ -4,16 +4,16 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ListCard, ListRow } from '../../../shared/components/ListRow';
-import { Loaded } from '../../../shared/components/Loaded';
-import { MonthCalendar } from '../../../shared/components/MonthCalendar';
-import { Screen } from '../../../shared/components/Screen';
-import { formatDay } from '../../../shared/copy';
-import { removeWithUndo } from '../../../shared/overlays';
-import { useRecords, useToday } from '../../../storage';
+import { Card } from '@/shared/components/Card';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Loaded } from '@/shared/components/Loaded';
+import { MonthCalendar } from '@/shared/components/MonthCalendar';
+import { Screen } from '@/shared/components/Screen';
+import { formatDay } from '@/shared/copy';
+import { removeWithUndo } from '@/shared/overlays';
+import { useRecords, useToday } from '@/storage';
 import { checkInMark } from '../checkInMark';
 
 export function CheckInsScreen() {

@@ -1,0 +1,2 @@
+export { homeCopy } from './copy';
+export { HomeScreen } from './screens/HomeScreen';

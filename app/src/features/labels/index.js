@@ -1,0 +1,2 @@
+export { labelCopy } from './copy';
+export { labelRoutes } from './routes';

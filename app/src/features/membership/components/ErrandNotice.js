@@ -1,9 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import { Notice, ProblemNotice } from '../../../shared/components/Notice';
-
-/** How her last request to the store ended, where no whole screen says so. */
-export function ErrandNotice({ errand: { outcome, problem } }) {
-  const { t } = useTranslation('membership');
-  if (!outcome) return <ProblemNotice problem={problem} />;
-  return <Notice role="status" aria-live="polite" text={t(`outcomes.${outcome}`)} />;
-}

@@ -1,0 +1,28 @@
+import { t } from 'i18next';
+import { onForeground } from '@/services/appState';
+import { onReconnect } from '@/services/network';
+import { reportUnexpected, showProblem, showToast } from '@/shared/overlays';
+import { isPaywallOpen } from './paywallVisit';
+import { catchUpWithStore, finishUnconfirmed, isRefusal, unconfirmed } from './purchases';
+import { standing } from './standing';
+
+// The first call loads Firebase, which must not compete with the drawing of Home.
+const AFTER_HOME_MS = 1500;
+
+const welcome = () => isPaywallOpen() || showToast(t('membership:welcome.title'));
+
+// She paid for this one, so she is told if it is refused.
+const explain = (error) => (isRefusal(error) ? showProblem(error) : reportUnexpected(error));
+
+async function sync() {
+  if (unconfirmed.get().length > 0) await finishUnconfirmed().then(welcome, explain);
+  await catchUpWithStore().then((joined) => joined && welcome(), reportUnexpected);
+}
+
+/** Keeps her membership in step with the server and the store, until the result is called. */
+export function startMembershipSync() {
+  // With nothing known she has only just signed in, and Firebase is loaded already.
+  const timer = setTimeout(sync, standing.get() ? AFTER_HOME_MS : 0);
+  const stops = [() => clearTimeout(timer), onForeground(sync), onReconnect(sync)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,2 @@
+export { onboardingCopy } from './copy';
+export { onboardingRoutes } from './routes';

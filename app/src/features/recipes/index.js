@@ -1,0 +1,4 @@
+export { RecipeTile } from './components/RecipeArt';
+export { recipeCopy } from './copy';
+export { recipeRoutes } from './routes';
+export { RecipesScreen } from './screens/RecipesScreen';

@@ -1,0 +1,2 @@
+export { settingsCopy } from './copy';
+export { legalRoutes, settingsRoutes } from './routes';

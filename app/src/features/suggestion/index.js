@@ -1,0 +1,2 @@
+export { SuggestionCard } from './components/SuggestionCard';
+export { suggestionCopy } from './copy';

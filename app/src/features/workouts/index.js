@@ -1,0 +1,3 @@
+export { workoutCopy } from './copy';
+export { workoutRoutes } from './routes';
+export { WorkoutsScreen } from './screens/WorkoutsScreen';

@@ -1,3 +1,0 @@
-import * as beyondHome from './beyondHome';
-
-export const useBeyondHome = () => beyondHome;

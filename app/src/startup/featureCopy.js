@@ -1,0 +1,34 @@
+import { accountCopy } from '@/features/account';
+import { bodyCopy } from '@/features/body';
+import { cameraCopy } from '@/features/camera';
+import { fastingCopy } from '@/features/fasting';
+import { homeCopy } from '@/features/home';
+import { labelCopy } from '@/features/labels';
+import { mealCopy } from '@/features/meals';
+import { membershipCopy } from '@/features/membership';
+import { onboardingCopy } from '@/features/onboarding';
+import { recipeCopy } from '@/features/recipes';
+import { reminderCopy } from '@/features/reminders';
+import { settingsCopy } from '@/features/settings';
+import { suggestionCopy } from '@/features/suggestion';
+import { widgetCopy } from '@/features/widgets';
+import { workoutCopy } from '@/features/workouts';
+
+/** The app's words, one i18next namespace a feature. */
+export const featureCopy = {
+  account: accountCopy,
+  body: bodyCopy,
+  camera: cameraCopy,
+  fasting: fastingCopy,
+  home: homeCopy,
+  labels: labelCopy,
+  meals: mealCopy,
+  membership: membershipCopy,
+  onboarding: onboardingCopy,
+  recipes: recipeCopy,
+  reminders: reminderCopy,
+  settings: settingsCopy,
+  suggestion: suggestionCopy,
+  widgets: widgetCopy,
+  workouts: workoutCopy,
+};
