@@ -13,6 +13,8 @@ import { publishFasting } from './publishFasting';
 import { startApp } from './startApp';
 
 jest.mock('@/services/functions', () => ({ callFunction: jest.fn() }));
+// Its timer never ends, and would keep Jest running.
+jest.mock('@/services/timeZone');
 jest.mock('@/services/auth/credentials', () => ({ forgetCredentials: jest.fn() }));
 jest.mock('react-native-passkeys', () => ({ isSupported: () => false }));
 jest.mock('react-native-android-widget', () => ({

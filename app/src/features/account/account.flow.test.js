@@ -12,6 +12,8 @@ import { deleteAccount, restoreSession, useSession } from './session';
 
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true, get: jest.fn() }));
 jest.mock('@/services/functions', () => ({ callFunction: jest.fn() }));
+// Its timer never ends, and would keep Jest running.
+jest.mock('@/services/timeZone');
 jest.mock('@/services/auth/credentials', () => ({
   acceptCustomToken: async (uid) => ({ uid, contact: 'ana@example.com' }),
   forgetCredentials: jest.fn(),
