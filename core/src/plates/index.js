@@ -1,0 +1,1 @@
+export { drawPlate } from './drawPlate.js';
