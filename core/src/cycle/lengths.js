@@ -7,7 +7,7 @@ const CYCLES_FOR_VARIATION = 8;
 const TYPICAL = { deviationDays: 2, cycles: 2 };
 // Four cycles in five fall within 1.28 deviations, and a mean of three adds a third to the variance.
 const LIKELY_REACH = 1.28 * Math.sqrt(1 + 1 / CYCLES_AVERAGED);
-const MOST_DAYS_EITHER_WAY = 14;
+const MAX_DAYS_EITHER_WAY = 14;
 const NEAR_TWICE = { from: 1.75, to: 2.25 };
 
 const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -38,7 +38,7 @@ export function likelyStartRange(spans, profile) {
   const variance =
     (TYPICAL.cycles * TYPICAL.deviationDays ** 2 + squares) /
     (TYPICAL.cycles + Math.max(0, lengths.length - 1));
-  const reach = Math.min(MOST_DAYS_EITHER_WAY, Math.round(LIKELY_REACH * Math.sqrt(variance)));
+  const reach = Math.min(MAX_DAYS_EITHER_WAY, Math.round(LIKELY_REACH * Math.sqrt(variance)));
   const predicted = predictedStart(spans, profile);
   return { from: addDays(predicted, -reach), to: addDays(predicted, reach) };
 }

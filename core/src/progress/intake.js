@@ -8,7 +8,7 @@ import { lowDaysAmong } from './lowDays.js';
 const REGULAR_FROM = { breakfast: 0.8, lunch: 0.5, dinner: 0.5 };
 // Habits change, so each block of logged days is judged with the block on either side of it.
 const BLOCK_DAYS = 14;
-const LEAST_ALIKE_DAYS = 3;
+const MIN_ALIKE_DAYS = 3;
 
 /** `'date type'` for each meal that a recorded fast shows she went without. */
 const fastedMeals = (fasts) =>
@@ -43,7 +43,7 @@ function habitsOf(days, fasted) {
     );
   const byLack = group(days, kcalLacking);
   const usualWhenLacking = (kcal) =>
-    byLack.get(kcal)?.length >= LEAST_ALIKE_DAYS
+    byLack.get(kcal)?.length >= MIN_ALIKE_DAYS
       ? median(byLack.get(kcal), (day) => day.kcal)
       : undefined;
   const usualKcal = usualWhenLacking(0) ?? median(days, (day) => day.kcal);

@@ -3,7 +3,7 @@ import { mondayOf, weekdayOf } from '../dates/index.js';
 import { settingsOn } from '../profile/index.js';
 
 // A low day that ran a little over its allowance is still one.
-const MOST_OVER_ALLOWANCE = 1.6;
+const MAX_OVER_ALLOWANCE = 1.6;
 
 /** Gives `planOn(date)`, folding `changes` (oldest first) once for each that a date falls under. */
 export function plansOf(changes) {
@@ -22,7 +22,7 @@ export const isPlannedLow = (plan, date) =>
 export function lowDaysAmong(days, planOn) {
   const lowEnough = days.filter(({ date, kcal }) => {
     const { type, lowDayKcal } = planOn(date);
-    return type === '5:2' && kcal <= lowDayKcal * MOST_OVER_ALLOWANCE;
+    return type === '5:2' && kcal <= lowDayKcal * MAX_OVER_ALLOWANCE;
   });
   const weeks = [...group(lowEnough, ({ date }) => mondayOf(date)).values()];
   const plannedFirst = ({ date }) => !isPlannedLow(planOn(date), date);

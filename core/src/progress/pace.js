@@ -51,8 +51,8 @@ export function paceOf({ trendKgs, used }) {
 }
 
 /**
- * When a `pace` towards the target would arrive: `{ fromMonth, toMonth, slowest, fastest }`, the
- * last two in kg a week. Null if it is too slow or too unsure to say within two years.
+ * When a `pace` towards the target would arrive: `{ fromMonth, toMonth, kgToGo, slowest, fastest }`,
+ * the last two in kg a week. Null if it is too slow or too unsure to say within two years.
  */
 export function arrivalAt({ date, kgToGo, pace }) {
   const speed = Math.abs(pace.kgAWeek);
@@ -63,7 +63,8 @@ export function arrivalAt({ date, kgToGo, pace }) {
   return {
     fromMonth: monthOf(addDays(date, daysAt(fastest))),
     toMonth: monthOf(addDays(date, daysAt(slowest))),
-    slowest: Math.sign(kgToGo) * slowest,
-    fastest: Math.sign(kgToGo) * fastest,
+    kgToGo,
+    slowest,
+    fastest,
   };
 }

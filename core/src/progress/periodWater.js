@@ -9,8 +9,8 @@ export const WATER_STAGES = [
   { from: 3, to: 5, usualKg: 0.1, doubtKg: 0.2 },
 ];
 
-const LEAST_CYCLES = 3;
-const LEAST_PATTERN_KG = 0.3;
+const MIN_CYCLES = 3;
+const MIN_PATTERN_KG = 0.3;
 // How many standard deviations from none the water must be before we tell her of it.
 const SURE_BY = 2.5;
 
@@ -33,8 +33,8 @@ export function stagesAround(startDates, firstDate) {
  */
 export function waterPattern({ stages, periodsWeighed }) {
   const peak = greatest(stages, ({ kg }) => kg);
-  if (periodsWeighed < LEAST_CYCLES) return null;
-  if (peak.kg < Math.max(LEAST_PATTERN_KG, SURE_BY * peak.doubtKg)) return null;
+  if (periodsWeighed < MIN_CYCLES) return null;
+  if (peak.kg < Math.max(MIN_PATTERN_KG, SURE_BY * peak.doubtKg)) return null;
   const held = WATER_STAGES.filter((_, stage) => stages[stage].kg >= peak.kg / 2);
   return { kg: peak.kg, daysBefore: Math.max(0, -held[0].from), goneByDay: held.at(-1).to + 2 };
 }

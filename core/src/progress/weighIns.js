@@ -4,7 +4,7 @@ import { daysBetween } from '../dates/index.js';
 const NEIGHBOURS = 4;
 // Water moves the scales by up to about 3% of her weight, and real change adds to that with time.
 const WATER_SHARE = 0.03;
-const MOST_KG_A_DAY = 0.1;
+const MAX_KG_A_DAY = 0.1;
 
 function isWild(weighIn, index, all) {
   const daysTo = (other) => Math.abs(daysBetween(weighIn.date, other.date));
@@ -14,7 +14,7 @@ function isWild(weighIn, index, all) {
 
   const nearest = sort(around, daysTo).slice(1, NEIGHBOURS + 1);
   const excess = (other) =>
-    Math.abs(other.kg - weighIn.kg) - WATER_SHARE * other.kg - MOST_KG_A_DAY * daysTo(other);
+    Math.abs(other.kg - weighIn.kg) - WATER_SHARE * other.kg - MAX_KG_A_DAY * daysTo(other);
   // One that agrees with the weigh-in before or after it is a step, such as new scales.
   const adjacent = [all[index - 1], all[index + 1]].filter(Boolean);
   return median(nearest, (other) => excess(other) > 0) === 1 && !adjacent.some(isClose);
