@@ -12,6 +12,7 @@ const SHIPPED_UNCOMPILED = [
   '@lobehub',
   '@shopify',
   'd3-',
+  'internmap',
   'lucide-react-native',
   'p-limit',
   'yocto-queue',

@@ -7,6 +7,8 @@ export const RANGES = {
   waterGoalMl: { min: 1000, max: 4000, unit: 'ml', whole: true },
   measurementCm: { min: 20, max: 200, unit: 'cm' },
   lowDayKcal: { min: 500, max: 800, unit: 'kcal', whole: true },
+  proteinGoalG: { min: 30, max: 250, unit: 'g', whole: true },
+  activityMinutes: { min: 1, max: 600, unit: 'min', whole: true },
   cycleDays: { min: 15, max: 90, unit: 'days', whole: true },
   periodDays: { min: 1, max: 10, unit: 'days', whole: true },
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { yearOf } from '../dates/index.js';
 import { RANGES, typedNumber } from '../input/index.js';
+import { aimOf } from './budget.js';
 import { isBelowHealthyWeight, lowestHealthyKg } from './safety.js';
 
 const OLDEST_AGE = 110;
@@ -32,4 +33,21 @@ export function profileChange(profile, edited) {
   return Object.fromEntries(
     Object.entries(wanted).filter(([field, value]) => value !== profile[field]),
   );
+}
+
+/**
+ * The profile fields for what she chose in Goals, when she weighs `kg`. A new target counts as set
+ * today, and so does an old one that she starts heading for again.
+ */
+export function goalFields(profile, { aim, usesLog, ...fields }, kg) {
+  const isSetToday =
+    fields.targetWeightKg !== profile.targetWeightKg ||
+    (aimOf(profile) === 'maintain' && aim !== 'maintain');
+  return {
+    ...fields,
+    maintaining: aim === 'maintain',
+    halfDeficit: aim === 'gentler',
+    ...(isSetToday && { targetSetAtKg: kg }),
+    ...(!usesLog && { logNeedKcal: null }),
+  };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { profileChange, typedBirthYear, typedTargetKg } from './index.js';
+import { aimOf, goalFields, profileChange, typedBirthYear, typedTargetKg } from './index.js';
 
 const issueOf = (schema, typed) => schema.safeParse(typed).error?.issues[0];
 
@@ -30,4 +30,15 @@ it('keeps only what changed, and lifts a target that a new height makes too low'
   assert.deepEqual(profileChange({ ...profile, targetWeightKg: null }, { heightCm: 175 }), {
     heightCm: 175,
   });
+});
+
+it('judges a target by her weight on the day she sets it', () => {
+  const profile = { startWeightKg: 62, targetWeightKg: 55 };
+  const aimAfter = (before, goals, kg) =>
+    aimOf({ ...before, ...goalFields(before, { aim: 'lose', ...goals }, kg) });
+  assert.equal(aimAfter(profile, { targetWeightKg: 58 }, 57), 'maintain');
+  assert.equal(aimAfter(profile, { targetWeightKg: 63 }, 66), 'lose');
+  assert.equal(aimAfter(profile, { targetWeightKg: 55 }, 54), 'lose');
+  const stayed = { startWeightKg: 60, targetWeightKg: 60 };
+  assert.equal(aimAfter(stayed, { targetWeightKg: 60, aim: 'gentler' }, 63), 'gentler');
 });

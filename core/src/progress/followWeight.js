@@ -1,7 +1,7 @@
 import { weighInsOf } from '../body/index.js';
 import { cycleOn, periodSpans } from '../cycle/index.js';
 import { addDays, datesBetween } from '../dates/index.js';
-import { currentSettings, normalBudget } from '../profile/index.js';
+import { currentSettings, formulaKcal } from '../profile/index.js';
 import { dailyEnergy } from './dailyEnergy.js';
 import { loggedDays } from './intake.js';
 import { plansOf } from './lowDays.js';
@@ -45,13 +45,13 @@ export function followWeight(input, from) {
   const dates = datesBetween(sound[0].date, date);
   const workoutLogs = recent(input.workoutLogs);
   const energy = dailyEnergy(dates.slice(0, -1), { days, workoutLogs, planOn });
-  const formulaKcal = normalBudget({ ...profile, maintaining: true }, { kg: sound[0].kg, date });
+  const byFormula = formulaKcal(profile, { kg: sound[0].kg, date });
   const fit = fitWeight({
     dates,
     weighIns: sound,
     energy,
     stageOn: stagesAround(periodStarts({ spans, profile }, date), dates[0]),
-    needKcal: USUALLY_LOGGED * formulaKcal,
+    needKcal: USUALLY_LOGGED * byFormula,
   });
 
   const lastDay = fit.used.at(-1).day;
@@ -64,7 +64,7 @@ export function followWeight(input, from) {
     fit,
     energy,
     workoutLogs,
-    formulaKcal,
+    formulaKcal: byFormula,
     trend: dates.slice(0, shown).map((each, day) => ({ date: each, kg: fit.trendKgs[day] })),
     weighIns: weighIns.map((each) => ({
       date: each.date,

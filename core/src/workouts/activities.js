@@ -1,6 +1,9 @@
 import { METS } from './compendium.js';
 import { estimateKcal } from './energy.js';
 
+// The most that a WorkoutLog can hold.
+const MAX_KCAL = 5000;
+
 export const EFFORTS = ['gentle', 'moderate', 'brisk'];
 
 /** Each activity's Compendium code at the three efforts. */
@@ -30,11 +33,10 @@ export const ACTIVITIES = ROWS.map(([id, title, codes]) => ({
 
 export const activityById = (id) => ACTIVITIES.find((activity) => activity.id === id);
 
-export const activityKcal = ({ workoutId, effort, minutes }, kg) =>
-  estimateKcal(
-    { steps: [{ met: activityById(workoutId).mets[effort], seconds: minutes * 60 }] },
-    kg,
-  );
+export function activityKcal({ workoutId, effort, minutes }, kg) {
+  const steps = [{ met: activityById(workoutId).mets[effort], seconds: minutes * 60 }];
+  return Math.min(MAX_KCAL, estimateKcal({ steps }, kg));
+}
 
 /** The activity of a WorkoutLog, as `{ workoutId, effort, minutes }`. An import may have no effort. */
 export const activityOf = ({ workoutId, effort = 'moderate', minutes }) => ({

@@ -1,3 +1,4 @@
+export * from './activities.js';
 export { estimateKcal } from './energy.js';
 export { MOVES } from './moves.js';
 export { ROUTINES, routineById } from './routines.js';

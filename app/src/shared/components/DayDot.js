@@ -10,7 +10,10 @@ const LOOKS = {
   dashed: (ink) => ({ borderWidth: 1, borderStyle: 'dashed', borderColor: ink }),
 };
 
-/** One date of a calendar or strip. `mark` is `{ look: filled | washed | dashed, color, spoken }`. */
+/**
+ * One date of a calendar or strip. `mark` is `{ look: filled | washed | dashed, color, spoken }`,
+ * and with `hasNote` gets a small dot at its corner.
+ */
 export function DayDot({ date, mark, isToday, muted, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -23,7 +26,7 @@ export function DayDot({ date, mark, isToday, muted, onPress }) {
       style={styles.cell}
       {...behaviour}
     >
-      <View style={[styles.dot, mark && LOOKS[mark.look](colors[mark.color])]}>
+      <View style={[styles.dot, mark?.look && LOOKS[mark.look](colors[mark.color])]}>
         <Text
           variant={muted ? 'small' : 'smallStrong'}
           color={mark?.look === 'filled' ? 'onAccent' : plainInk}
@@ -31,6 +34,7 @@ export function DayDot({ date, mark, isToday, muted, onPress }) {
         >
           {Number(date.slice(-2))}
         </Text>
+        {mark?.hasNote && <View style={styles.note} />}
       </View>
       {isToday && <View style={styles.today} />}
     </Cell>
@@ -40,6 +44,17 @@ export function DayDot({ date, mark, isToday, muted, onPress }) {
 const useStyles = themedStyles((colors) => ({
   cell: { flex: 1, height: size.touch + 2, alignItems: 'center', justifyContent: 'center' },
   dot: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
+  note: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    width: 11,
+    height: 11,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.accent,
+  },
   today: {
     position: 'absolute',
     bottom: 0,

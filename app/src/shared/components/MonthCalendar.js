@@ -3,8 +3,8 @@ import {
   addMonths,
   datesBetween,
   datesOfMonth,
+  mondayOf,
   monthOf,
-  weekdayOf,
 } from '@demilune/core/dates';
 import { useTranslation } from 'react-i18next';
 import { formatMonth } from '../copy';
@@ -13,8 +13,6 @@ import { PagerHeader } from './PagerHeader';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { WeekdayInitials } from './WeekDots';
-
-const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
 const weeksOf = (month) =>
   [...new Set(datesOfMonth(month).map(mondayOf))].map((monday) =>
