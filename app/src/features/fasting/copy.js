@@ -9,7 +9,7 @@ export const fastingCopy = {
     },
     classic: {
       label: '16:8 Classic',
-      detail: 'Fast for 16 hours and eat within 8, such as from noon to 20:00.',
+      detail: 'Fast for 16 hours and eat within 8. For most, that means a late first meal.',
     },
     weekly: {
       label: '5:2 Weekly',

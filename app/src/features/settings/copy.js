@@ -4,6 +4,8 @@ export const settingsCopy = {
   title: 'Settings',
   saved: 'Saved',
   targetLifted: 'Saved. Your target is now {{kg}} kg, the lowest healthy weight for that height.',
+  turnedGentle:
+    'Saved. At that height your weight is under the healthy range, so gentle mode is on.',
   sections: {
     you: 'You',
     care: 'Peace of mind',
@@ -16,7 +18,7 @@ export const settingsCopy = {
     free: 'Free · {{left}} of {{limit}} AI uses left today',
     paid: 'Member · {{left}} of {{limit}} AI uses left today',
   },
-  profile: { title: 'Profile', name: 'Name (optional)' },
+  profile: { title: 'Profile' },
   goals: {
     title: 'Goals',
     aim: 'Your aim',
@@ -36,25 +38,7 @@ export const settingsCopy = {
     lengthHint: 'Used until you have logged three whole cycles.',
     periodDays: 'Usual period length',
   },
-  exclusions: {
-    title: 'What you don’t eat',
-    body: 'Suggestions and recipes will leave these out. This isn’t an allergen check, so always read the pack.',
-    none: 'Nothing left out',
-    foods: {
-      meat: 'All meat',
-      pork: 'Pork',
-      beef: 'Beef',
-      fish: 'Fish',
-      shellfish: 'Shellfish',
-      eggs: 'Eggs',
-      dairy: 'Dairy',
-      gluten: 'Gluten',
-      nuts: 'Nuts',
-      soy: 'Soy',
-      sesame: 'Sesame',
-      honey: 'Honey',
-    },
-  },
+  noExclusions: 'Nothing left out',
   gentle: {
     title: 'Gentle mode',
     detail: 'No deficit, no fasting and no weight target',

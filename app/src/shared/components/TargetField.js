@@ -1,8 +1,8 @@
 import { lowestHealthyKg, typedTargetKg } from '@demilune/core/profile';
 import { useTranslation } from 'react-i18next';
 import { Chip } from './Chip';
+import { WeightField } from './profileFields';
 import { Row, Stack } from './Stack';
-import { TextField } from './TextField';
 
 /** Her target weight. Children are chips, which the lowest healthy one joins if hers is declined. */
 export function TargetField({ heightCm, onChange, children, ...field }) {
@@ -12,13 +12,7 @@ export function TargetField({ heightCm, onChange, children, ...field }) {
   const kg = lowestHealthyKg(heightCm);
   return (
     <Stack gap="sm">
-      <TextField
-        numeric
-        label={t('profileFields.target')}
-        unit="kg"
-        onChangeText={onChange}
-        {...field}
-      />
+      <WeightField label={t('profileFields.target')} onChange={onChange} {...field} />
       {(children || declined) && (
         <Row wrap>
           {children}

@@ -16,7 +16,7 @@ const asTyped = (value) => (typeof value === 'number' ? String(value) : (value ?
 export function ProfileForm({ title, schema, children }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const [profile] = useState(() => useToday.getState().profile);
+  const [{ profile, gentle: wasGentle }] = useState(useToday.getState);
   const saved = useRef(false);
 
   async function onSave(fields) {
@@ -25,11 +25,8 @@ export function ProfileForm({ title, schema, children }) {
     const plan = change.cycleTracking === false && { plan: { cycleAdjust: false } };
     if (Object.keys(change).length > 0) await saveSettings({ profile: change, ...plan });
     const lifted = 'targetWeightKg' in change && !('targetWeightKg' in fields);
-    showToast(
-      lifted && !useToday.getState().gentle
-        ? t('targetLifted', { kg: change.targetWeightKg })
-        : t('saved'),
-    );
+    if (useToday.getState().gentle) showToast(t(wasGentle ? 'saved' : 'turnedGentle'));
+    else showToast(lifted ? t('targetLifted', { kg: change.targetWeightKg }) : t('saved'));
     saved.current = true;
     navigation.goBack();
   }

@@ -43,9 +43,9 @@ export function YouSection() {
       <ListRow
         icon={WheatOff}
         color="calories"
-        title={t('exclusions.title')}
+        title={t('profileFields.exclusions')}
         detail={
-          exclusions.map((food) => t(`exclusions.foods.${food}`)).join(', ') || t('exclusions.none')
+          exclusions.map((food) => t(`excludedFoods.${food}`)).join(', ') || t('noExclusions')
         }
         onPress={() => openSheet(ExclusionsSheet, { stored: exclusions })}
       />

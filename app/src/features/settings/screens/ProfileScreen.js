@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ActivityChoice } from '@/shared/components/ActivityChoice';
 import { FormField } from '@/shared/components/FormField';
+import { HeightField, NameField } from '@/shared/components/profileFields';
 import { useToday } from '@/storage';
 import { ProfileForm } from '../components/ProfileForm';
 
@@ -25,25 +26,14 @@ export function ProfileScreen() {
     <ProfileForm title={t('profile.title')} schema={schemaOn(date)}>
       {(form) => (
         <>
-          <FormField
-            form={form}
-            name="displayName"
-            label={t('profile.name')}
-            autoComplete="given-name"
-          />
+          <FormField form={form} name="displayName" as={NameField} />
           <FormField
             form={form}
             name="birthYear"
             label={t('onboarding:fields.birthYear')}
             inputMode="numeric"
           />
-          <FormField
-            form={form}
-            name="heightCm"
-            numeric
-            label={t('onboarding:fields.height')}
-            unit="cm"
-          />
+          <FormField form={form} name="heightCm" as={HeightField} />
           <FormField
             form={form}
             name="activity"
