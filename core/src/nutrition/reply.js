@@ -3,12 +3,20 @@
 import { RANGES, TEXT_LIMITS } from '../input/index.js';
 import { energyOf } from '../meals/index.js';
 import { GUESS, isLoggable, rounded, scaled, tenths } from './items.js';
-import { DOUBTFUL_MISFIT } from './mealText/context.js';
-import { mealParts } from './mealText/read.js';
+import { isOddlyLight, weightOfCount } from './replyCounts.js';
+import {
+  agrees,
+  FIGURES,
+  figuresOf,
+  isFigure,
+  isNear,
+  kcalFit,
+  KJ_PER_KCAL,
+  macrosFit,
+  MOST_KCAL_PER_GRAM,
+} from './replyFigures.js';
+import { lookUpName } from './replyLookUp.js';
 
-const FIGURES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
-const KJ_PER_KCAL = 4.184;
-const MOST_KCAL_PER_GRAM = { food: 9.02, spirit: 3.5 };
 const MIXED_DISH_PER_100G = { kcal: 150, proteinG: 7.5, carbsG: 16.5, fatG: 6 };
 // How many `times` off for the weight, and `within` what share of the table's 100 g. A small helping
 // needs more proof, since a little oil is enough to double its energy.
@@ -24,33 +32,18 @@ const UNNAMED = 'Food';
 const MAY_HAVE_NO_ENERGY = /sweetener|stevia|itol\b|allulose|monk fruit|\b(?:tea|soda)\b/i;
 // Drying makes a tomato 13 times as rich, and cooking makes oats 6 times as light.
 const WIDEST_RANGE = { above: 15, below: 8 };
+// More than one person is usually served of one thing.
+const HUGE = { grams: 1500, kcal: 2500 };
 
-const massOf = ({ proteinG, carbsG, fatG }) => proteinG + carbsG + fatG;
-const isNear = (value, target, share, slack) => Math.abs(value - target) <= share * target + slack;
 const gap = (value, target) => Math.abs(Math.log((value + 5) / (target + 5)));
 
-const macrosFit = (figures, grams) =>
-  massOf(figures) <= Math.min(1.05 * grams + 1, RANGES.grams.max);
-const kcalFit = (kcal, grams) => kcal <= MOST_KCAL_PER_GRAM.food * grams + 5;
-const agrees = (kcal, figures) => isNear(kcal, energyOf(figures), 0.25, 9);
-
-/** What the table knows of a name: `per100g` is there only if it is plainly one food. */
 function lookUp(name) {
-  const parts = mealParts(name);
-  const foods = parts.filter(({ type }) => type === 'food');
-  const isPlain =
-    foods.length === 1 &&
-    !foods[0].isDoubtful &&
-    !foods[0].hasFilling &&
-    foods[0].misfit <= DOUBTFUL_MISFIT &&
-    !parts.some(({ type }) => type === 'unknown' || type === 'variant');
+  const known = lookUpName(name);
   return {
-    per100g: isPlain ? foods[0].food.per100g : undefined,
-    pieceGrams: isPlain ? foods[0].food.portions[0].grams : undefined,
-    isBasic: isPlain && /ingredient|topping/.test(foods[0].entry.kind),
+    ...known,
+    per100g: known.food?.per100g,
+    roughly: known.nearest?.per100g ?? MIXED_DISH_PER_100G,
     mayHaveNoEnergy: MAY_HAVE_NO_ENERGY.test(name),
-    roughly: foods[0]?.food.per100g ?? MIXED_DISH_PER_100G,
-    hasAlcohol: foods.some(({ entry }) => entry.kind === 'alcohol'),
   };
 }
 
@@ -134,26 +127,41 @@ function weightFrom(figures, { per100g }) {
   return tenths(Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, grams)));
 }
 
+/** The weight of an item, and the figures given for that weight. */
+function weighed(item, given, known) {
+  const counted = macrosFit(given, item.grams) && weightOfCount(item, known.food);
+  if (counted) return [counted, scaled(known.per100g, counted / 100)];
+
+  const fromEnergy = weightFrom(given, known);
+  // A banana of "1" gram and 105 kcal is one banana.
+  const pieceGrams = known.food?.portions[0].grams;
+  const isACount =
+    !macrosFit(given, item.grams) &&
+    (isOddlyLight(item.grams, known.food) ||
+      (pieceGrams > 40 && isNear(item.grams * pieceGrams, fromEnergy, 0.4, 0)));
+  return [isLoggable(item.grams) && !isACount ? item.grams : fromEnergy, given];
+}
+
 function checked(item) {
   const name = item.name.trim().slice(0, TEXT_LIMITS.name).trim() || UNNAMED;
   const known = lookUp(name);
-  const isFigure = (key) => Number.isFinite(item[key]) && item[key] >= 0;
-  const given = Object.fromEntries(FIGURES.map((key) => [key, isFigure(key) ? item[key] : 0]));
-  const fromEnergy = weightFrom(given, known);
-  // A banana of "1" gram and 105 kcal is one banana.
-  const isACount =
-    !macrosFit(given, item.grams) &&
-    known.pieceGrams > 40 &&
-    isNear(item.grams * known.pieceGrams, fromEnergy, 0.4, 0);
-  const grams = isLoggable(item.grams) && !isACount ? item.grams : fromEnergy;
+  const [grams, given] = weighed(item, figuresOf(item), known);
 
   const isCoherent = agrees(given.kcal, given) || isExplained(given, grams, known);
   const figures = forTheWeight(isCoherent ? given : reconciled(given, grams, known), grams, known);
 
-  const isSound = figures === given && grams === item.grams && FIGURES.every(isFigure);
+  const isSound =
+    figures === given && grams === item.grams && FIGURES.every((key) => isFigure(item[key]));
+  const isOdd =
+    isOddlyLight(grams, known.nearest) || grams > HUGE.grams || figures.kcal > HUGE.kcal;
   const said = item.confidence >= 0 && item.confidence <= 1 ? item.confidence : undefined;
-  if (isSound) return { name, grams, ...given, ...(Number.isFinite(said) && { confidence: said }) };
-  return { name, grams, ...rounded(figures), confidence: Math.min(said ?? GUESS, GUESS) };
+  const confidence = isSound && !isOdd ? said : Math.min(said ?? GUESS, GUESS);
+  return {
+    name,
+    grams,
+    ...(isSound ? given : rounded(figures)),
+    ...(Number.isFinite(confidence) && { confidence }),
+  };
 }
 
 /** A model's items with sound figures kept and impossible ones repaired, and marked as guesses. */

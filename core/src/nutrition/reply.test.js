@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { mealItemSchema } from '../records/index.js';
 import { aMealItem } from '../testing/index.js';
-import { checkMealReply } from './index.js';
+import { checkMealReply, isAMeal } from './index.js';
 
 const item = (...figures) => aMealItem(...figures, { confidence: 0.9 });
 const check = (given) => checkMealReply([given])[0];
@@ -34,6 +34,9 @@ const IMPOSSIBLE = {
   'figures for 100 g of a large helping': [item('cooked pasta', 260, 158, 5.8, 31, 0.9), 411],
   'figures for 100 g of a small one': [item('butter', 10, 717, 0.9, 0, 81), 72],
   'a count in place of the weight': [item('pear', 1, 101, 0.6, 27, 0.2), 101],
+  'a count, with figures for that many grams': [item('boiled eggs', 2, 3, 0.3, 0, 0.2), 143],
+  'a count of a dish that the table lacks': [item('khinkali', 5, 480, 24, 55, 18), 480],
+  'an unknown dish’s energy in kJ': [item('khoresh bademjan', 350, 2008, 24, 22, 33), 480],
   'another food’s figures': [item('lettuce', 100, 450, 10, 60, 19), 20],
   'no weight': [item('boiled egg', 0, 72, 6.3, 0.5, 5), 72],
   'a negative macro': [item('toast', 30, 85, 3, 16, -1), 85],
@@ -46,6 +49,56 @@ for (const [kind, [given, kcal]] of Object.entries(IMPOSSIBLE)) {
     assert.ok(repaired.confidence < 0.6);
   });
 }
+
+test('a weight that may be a count, or is huge, is kept but never passes as sure', () => {
+  for (const given of [
+    item('strawberries', 6, 2, 0, 0.5, 0),
+    item('fried onions', 2, 1, 0, 0.2, 0),
+    item('khinkali', 4, 9, 0.4, 1, 0.3),
+    item('lasagne', 3000, 4500, 270, 420, 190),
+  ])
+    assert.deepEqual(check(given), { ...given, confidence: 0.5 });
+});
+
+test('every sound or repairable item is a meal, in any script', () => {
+  const items = [...Object.values(SOUND), ...Object.values(IMPOSSIBLE).map(([given]) => given)];
+  for (const name of ['麻辣烫', '粥', '떡볶이', 'Bún bò Huế', 'BLT', 'McFlurry ice cream', 'Борщ'])
+    items.push(item(name, 300, 330, 12, 45, 11));
+  for (const given of items) assert.ok(isAMeal([given]), given.name);
+});
+
+const NO_MEAL = {
+  'punctuation for a name': item('}},', 200, 300, 10, 40, 11),
+  'one letter': item('T', 3000, 8542, 100, 1000, 460),
+  'a placeholder': item('Food item 1', 200, 300, 10, 40, 11),
+  'no name': item(' ', 200, 300, 10, 40, 11),
+  'a refusal for a name': item('No food visible', 100, 0, 0, 0, 0),
+  'random letters': item('xKqT zzrt', 200, 300, 10, 40, 11),
+  'a thing with no energy that is not food': item('wooden table', 900, 0, 0, 0, 0),
+  'an unknown word with figures that no slip explains': item('vorlap', 74, 5, 31, 88, 9),
+  'a food’s name with no figures at all': item('rice', 0, 0, 0, 0, 0),
+  'a food’s name on random figures': item('ham', 88214, 7, 930, 2, 4471),
+};
+
+for (const [kind, given] of Object.entries(NO_MEAL))
+  test(`is no meal: ${kind}`, () => assert.equal(isAMeal([given]), false));
+
+test('one item of nonsense spoils a reply, and an unknown herb does not', () => {
+  const rice = item('rice', 150, 195, 4, 42, 0.5);
+  assert.equal(isAMeal([rice, NO_MEAL['one letter']]), false);
+  assert.equal(isAMeal([rice, item('kinome', 2, 1, 0, 0.1, 0)]), true);
+});
+
+test('random characters with random figures are never a meal', () => {
+  const figure = fc.oneof(fc.nat(9), fc.nat(99), fc.integer({ min: -9999, max: 9999 }));
+  const anItem = fc
+    .tuple(fc.string({ maxLength: 30 }), figure, figure, figure, figure, figure)
+    .map((fields) => item(...fields));
+  fc.assert(
+    fc.property(fc.array(anItem, { minLength: 1, maxLength: 3 }), (items) => !isAMeal(items)),
+    { seed: 1, numRuns: 500 },
+  );
+});
 
 test('whatever a model says, the item is valid and physically possible', () => {
   const figure = fc.oneof(fc.nat(60), fc.nat(4000), fc.double(), fc.constantFrom(null, undefined));
