@@ -11,6 +11,7 @@ const model = configuredModel(process.env);
 
 export const {
   accountStatus,
+  aiAnswers,
   analyzeLabel,
   analyzeMeal,
   confirmPurchase,

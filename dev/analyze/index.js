@@ -3,6 +3,7 @@ import { createInterface } from 'node:readline';
 
 const MODES = [
   'meal-text',
+  'meal-photo',
   'meal-reply',
   'label-text',
   'label-photo',

@@ -1,17 +1,7 @@
-import { checkMealReply } from '@demilune/core/nutrition';
-import { MAX_MEAL_ITEMS } from '@demilune/core/records';
-import { z } from 'zod';
+import { mealReply } from '@demilune/functions/src/meals/mealQuestion.js';
 
-const figure = z.number().nullish();
-const itemSchema = z.object({
-  name: z.string(),
-  grams: figure,
-  kcal: figure,
-  proteinG: figure,
-  carbsG: figure,
-  fatG: figure,
-  confidence: figure,
-});
-const inputSchema = z.object({ items: z.array(itemSchema).max(MAX_MEAL_ITEMS) });
-
-export const analyze = (input) => ({ items: checkMealReply(inputSchema.parse(input).items) });
+export function analyze(input) {
+  const answer = mealReply.check(mealReply.schema.parse(input));
+  if (!answer) throw new Error('This reply is no meal.');
+  return answer;
+}

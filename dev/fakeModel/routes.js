@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { switchesOf } from '../switches/state.js';
+import { refusalOf } from './refusals.js';
 import { fridgeRecipeReply } from './replies/fridgeRecipe.js';
 import { mealReply } from './replies/meal.js';
 import { suggestionReply } from './replies/suggestion.js';
@@ -12,9 +13,12 @@ const completion = (content) => ({
   choices: [{ index: 0, message: { role: 'assistant', content }, finish_reason: 'stop' }],
 });
 
-/** A server of the OpenAI-compatible chat protocol that misbehaves on demand. */
+/** A server of the OpenAI-compatible chat protocol that is strict, and misbehaves on demand. */
 export const modelRoutes = () =>
   Router().post('/:uid/chat/completions', async ({ params, body }, response) => {
+    const message = refusalOf(body);
+    if (message) return response.status(400).json({ error: { message } });
+
     const switches = switchesOf(params.uid);
     const mode = switches.model;
     switches.modelCalls += 1;

@@ -1,3 +1,4 @@
+import { TEST_AI_PROVIDER } from '@demilune/core/testing';
 import { configuredModel } from '@demilune/functions/src/ai/configuredModel.js';
 import { STAND_INS_URL } from '../addresses.js';
 
@@ -8,5 +9,6 @@ const modelFor = (uid) =>
 export const standInModel = {
   secrets: [],
   isSet: true,
+  provider: TEST_AI_PROVIDER,
   ask: (question, { uid, signal }) => modelFor(uid).ask(question, { signal }),
 };

@@ -3,6 +3,7 @@ import { devPorts } from './ports.js';
 
 export const {
   accountStatus,
+  aiAnswers,
   analyzeLabel,
   analyzeMeal,
   confirmPurchase,

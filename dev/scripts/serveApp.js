@@ -3,12 +3,11 @@ import { execa } from 'execa';
 import waitFor from 'p-wait-for';
 import { PORTS, SHARED_HOST } from '../addresses.js';
 import { ROOT } from './backend.js';
+import { tryModel } from './tryModel.js';
 
 const address = `http://localhost:${PORTS.app}`;
 
-const modelNote = process.env.AI_BASE_URL
-  ? `Photos go to the model at ${process.env.AI_BASE_URL}.`
-  : 'No model is set: meal results come from a stand-in that does not look at the photo.';
+const modelNote = tryModel(process.env);
 
 const isServed = () =>
   fetch(address).then(
@@ -33,4 +32,4 @@ await waitFor(isServed, { interval: 500 });
 // Metro bundles at the first request, which can take a minute. Ready should mean that it opens at once.
 const [, bundle] = (await (await fetch(address)).text()).match(/<script src="([^"]+)"/);
 await (await fetch(address + bundle)).arrayBuffer();
-console.log(`\nDemilune is ready at ${address} (Ctrl-C stops it).\n${modelNote}\n`);
+console.log(`\nDemilune is ready at ${address} (Ctrl-C stops it).\n${await modelNote}\n`);

@@ -1,4 +1,5 @@
 import { accountFunctions } from './accounts/index.js';
+import { aiFunctions } from './ai/index.js';
 import { labelFunctions } from './labels/index.js';
 import { mealFunctions } from './meals/index.js';
 import { mediaFunctions } from './media/index.js';
@@ -10,6 +11,7 @@ import { syncFunctions } from './sync/index.js';
 /** Every Cloud Function, working through the ports that an entry hands in. */
 export const createFunctions = (ports) => ({
   ...accountFunctions(ports),
+  ...aiFunctions(ports),
   ...labelFunctions(ports),
   ...mealFunctions(ports),
   ...mediaFunctions(ports),

@@ -6,6 +6,11 @@ import { createFunctions } from './createFunctions.js';
 // The other tests call the dev entry, so none would notice a name left out of this one.
 it('the production entry loads with no settings, and exports every function', () => {
   const port = { secrets: [] };
-  const all = createFunctions({ signIn: port, model: port, receipts: port });
+  const all = createFunctions({
+    signIn: port,
+    model: port,
+    receipts: port,
+    labelReader: { runtime: {} },
+  });
   assert.deepEqual(Object.keys(deployed), Object.keys(all).sort());
 });

@@ -1,14 +1,16 @@
-/** An allowance is what she is shown: `{ subscriber, used, limit, resetsAt, freeSuggestionUsed }`. */
+import { coveredScans } from './scans.js';
 
 export const FREE_DAILY_USES = 3;
 export const SUBSCRIBER_DAILY_USES = 50;
 
 export const dailyLimit = (subscriber) => (subscriber ? SUBSCRIBER_DAILY_USES : FREE_DAILY_USES);
 
-export const allowanceOf = ({ count, resetsAt, freeSuggestionUsed }, subscriber) => ({
+/** What the phone is told of the server's tally. */
+export const allowanceOf = (usage, subscriber) => ({
   subscriber,
-  used: count,
+  used: usage.count,
   limit: dailyLimit(subscriber),
-  resetsAt,
-  freeSuggestionUsed,
+  resetsAt: usage.resetsAt,
+  freeSuggestionUsed: usage.freeSuggestionUsed,
+  coveredScans: coveredScans(usage),
 });

@@ -1,26 +1,29 @@
 /**
  * Usage is the server's tally of her day: `{ date, zone, resetsAt, count, givenBack,
- * freeSuggestionUsed, requests }`. Each request is `{ key, at, charge }`, where the charge is
- * 'use', 'freeSuggestion', or null for one that an earlier day paid for.
+ * freeSuggestionUsed, pending, scans }`. `pending` holds, by key, each request that is not yet
+ * answered: `{ requestId, at, charge, scanId }`. A charge is 'use', 'freeSuggestion', 'scanPhoto',
+ * or null for one that an earlier day paid for.
  */
 import { addDays, HOUR } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
 import { allowanceOf, dailyLimit } from './allowance.js';
+import { coveredScans, recentScans, withPhotosAdded } from './scans.js';
 import { dateIn, endOfDateIn } from './zones.js';
 
 const DAILY_GIVE_BACKS = 5;
 // The day on which the clocks go forward.
 const SHORTEST_DAY = 23 * HOUR;
+/** A call is given 17 s, so one still pending after this long died with its server. */
+export const ABANDONED_AFTER = 30_000;
 
 /**
- * The tally in force at `now`. Her zone is heard only once the stored day has ended. Even then
- * no date comes twice and no day is cut short, so a change of zone earns nothing.
+ * Her zone is heard only once the stored day has ended. Even then no date comes twice and no day is
+ * cut short, so a change of zone earns nothing.
  */
-export function usageAt(stored, { now, zone }) {
-  if (stored && now < stored.resetsAt) return stored;
-
+function nextDay(stored, { now, zone }) {
   const today = dateIn(zone, now);
   const date = stored && today <= stored.date ? addDays(stored.date, 1) : today;
+  const carried = Object.entries(stored?.pending ?? {});
   return {
     date,
     zone,
@@ -28,33 +31,56 @@ export function usageAt(stored, { now, zone }) {
     count: 0,
     givenBack: 0,
     freeSuggestionUsed: false,
-    // A request repeated just after midnight is still the same use.
-    requests: (stored?.requests ?? [])
-      .filter(({ charge }) => charge)
-      .map((request) => ({ ...request, charge: null })),
+    pending: Object.fromEntries(carried.map(([key, held]) => [key, { ...held, charge: null }])),
   };
 }
 
+/** The tally in force at `now`, with the calls that died given back. */
+export function usageAt(stored, { now, zone }) {
+  const day = stored && now < stored.resetsAt ? stored : nextDay(stored, { now, zone });
+  const usage = { pending: {}, ...day, scans: recentScans(stored?.scans ?? [], now) };
+  return Object.entries(usage.pending)
+    .filter(([, { at }]) => now - at > ABANDONED_AFTER)
+    .reduce((rest, [key, { at }]) => withoutUse(rest, { key, at }), usage);
+}
+
 /** Charges a new request to the tally, or refuses it with `freeLimit` or `fairUse`. */
-export function withUse(usage, { key, at, subscriber, isSuggestion }) {
-  const noting = (charge) => [...usage.requests, { key, at, charge }];
+export function withUse(usage, { key, requestId, at, subscriber, isSuggestion, scanId = null }) {
+  const charged = (charge, change) => ({
+    ...usage,
+    ...change,
+    pending: { ...usage.pending, [key]: { requestId, at, charge, scanId } },
+  });
   if (isSuggestion && !usage.freeSuggestionUsed)
-    return { ...usage, freeSuggestionUsed: true, requests: noting('freeSuggestion') };
+    return charged('freeSuggestion', { freeSuggestionUsed: true });
+  if (coveredScans(usage).some(({ id }) => id === scanId))
+    return charged('scanPhoto', { scans: withPhotosAdded(usage.scans, scanId, 1) });
 
   if (usage.count >= dailyLimit(subscriber) || (isSuggestion && !subscriber)) {
     const allowance = allowanceOf(usage, subscriber);
     throw new Problem(subscriber ? 'fairUse' : 'freeLimit', { allowance });
   }
-  return { ...usage, count: usage.count + 1, requests: noting('use') };
+  const others = usage.scans.filter(({ id }) => id !== scanId);
+  const scans = scanId ? [...others, { id: scanId, paidBy: key, at, photos: 1 }] : others;
+  return charged('use', { count: usage.count + 1, scans });
 }
+
+const REFUNDS = {
+  use: ({ count, scans }, { key }) => ({
+    count: count - 1,
+    scans: scans.filter(({ paidBy }) => paidBy !== key),
+  }),
+  scanPhoto: ({ scans }, { scanId }) => ({ scans: withPhotosAdded(scans, scanId, -1) }),
+  freeSuggestion: () => ({ freeSuggestionUsed: false }),
+};
 
 /** Forgets a request that came to nothing, and gives its charge back while the day allows. */
 export function withoutUse(usage, { key, at }) {
-  const failed = usage.requests.find((request) => request.key === key && request.at === at);
-  const rest = { ...usage, requests: usage.requests.filter((request) => request !== failed) };
-  if (!failed?.charge || usage.givenBack >= DAILY_GIVE_BACKS) return rest;
+  const { [key]: failed, ...pending } = usage.pending;
+  // It has been given back already, and a repeat may have taken its place.
+  if (failed?.at !== at) return usage;
+  if (!failed.charge || usage.givenBack >= DAILY_GIVE_BACKS) return { ...usage, pending };
 
-  const refund =
-    failed.charge === 'use' ? { count: usage.count - 1 } : { freeSuggestionUsed: false };
-  return { ...rest, ...refund, givenBack: usage.givenBack + 1 };
+  const refund = REFUNDS[failed.charge](usage, { ...failed, key });
+  return { ...usage, ...refund, pending, givenBack: usage.givenBack + 1 };
 }

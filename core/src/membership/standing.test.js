@@ -11,7 +11,8 @@ const tally = (fields) => ({
   count: 3,
   resetsAt: midnight,
   freeSuggestionUsed: true,
-  requests: [],
+  pending: {},
+  scans: [],
   ...fields,
 });
 const subscribed = (entitlement) => ({

@@ -3,6 +3,9 @@ import { dateOfStamp, instantOf } from '../dates/index.js';
 import { hoursOf } from '../fasting/index.js';
 import { nextRevision } from '../records/index.js';
 
+/** Who runs the model in tests and in dev. */
+export const TEST_AI_PROVIDER = 'Stand-in AI';
+
 let built = 0;
 
 function record(dateOrStamp, fields) {

@@ -1,18 +1,22 @@
-// An answer is kept for a while, so that a repeated request gets it without asking the model again.
-import { DAY } from '@demilune/core/dates';
-import { accountRef, refuseIfDeleted } from '../platform/account.js';
+// An answer is kept until her phone says that it has it, so that no use is ever spent for nothing.
+import { Problem } from '@demilune/core/problems';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { accountRef } from '../platform/account.js';
+import { usageRef } from './allowance.js';
 
-const answerRef = (db, uid, key) => accountRef(db, uid).collection('aiAnswers').doc(key);
+export const answerRef = (db, uid, requestId) =>
+  accountRef(db, uid).collection('aiAnswers').doc(requestId);
 
-export const keepAnswer = (uid, key, answer, { db, now }) =>
-  db.runTransaction(async (transaction) => {
-    refuseIfDeleted(await transaction.get(accountRef(db, uid)));
-    // A time-to-live policy in firestore.indexes.json removes it after `expireAt`.
-    const kept = { json: JSON.stringify(answer), expireAt: new Date(now() + 2 * DAY) };
-    transaction.set(answerRef(db, uid, key), kept);
-  });
+export const answerIn = (snapshot) => JSON.parse(snapshot.get('json'));
 
-export async function findAnswer(uid, key, { db }) {
-  const json = (await answerRef(db, uid, key).get()).get('json');
-  return json && JSON.parse(json);
-}
+/** Stores the answer and marks its use as settled, both or neither. */
+export const keepAnswer = (uid, { requestId, key }, answer, { db }) =>
+  db
+    .batch()
+    .update(usageRef(db, uid), `pending.${key}`, FieldValue.delete())
+    .set(answerRef(db, uid, requestId), { key, json: JSON.stringify(answer) })
+    .commit()
+    .catch((error) => {
+      // Only the deletion of her account removes the tally.
+      throw error.code === GrpcStatus.NOT_FOUND ? new Problem('accountDeleted') : error;
+    });

@@ -2,14 +2,10 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isProblem, Problem } from '@demilune/core/problems';
 import { readPhoto } from '../media/readPhoto.js';
-import { giveUseBack, readStanding, reserveUse } from './allowance.js';
-import { findAnswer, keepAnswer } from './answers.js';
-import { askChecked } from './askChecked.js';
+import { giveUseBack, readAllowance, reserveUse } from './allowance.js';
+import { answerIn, answerRef, keepAnswer } from './answers.js';
+import { askWithRetry, TIME_LIMIT } from './askWithRetry.js';
 
-// The app waits 20 s, which also has to cover a cold start, settling the use and the way back.
-const TIME_LIMIT = 17_000;
-// A use still unanswered after this long died with its instance.
-const ABANDONED_AFTER = 60_000;
 const POLL_INTERVAL = 400;
 
 /** An id sent again with other input is another request, so ids cannot be reused for free. */
@@ -20,27 +16,38 @@ function keyOf(name, { zone: _, ...input }) {
     .slice(0, 32);
 }
 
+// A Problem that carries her allowance tells the phone that the request is over, with no answer.
 const withAllowance = (error, allowance) =>
   isProblem(error) ? new Problem(error.kind, { ...error.details, allowance }) : error;
 
-/** Reserves a use. For a repeat it waits for the first call, and gives that call's `answer`. */
-async function claim(member, request, deadline, ports) {
-  for (;;) {
-    const use = await reserveUse(member, request, ports);
-    if (!use.isRepeat) return use;
-    const answer = await findAnswer(member.uid, use.key, ports);
-    if (answer) return { ...use, answer };
+/**
+ * Gives a repeat its kept `answer`, whatever would refuse it now, and nothing while its first call
+ * is still at work. A new request gets a reserved `use`, or else its `refusal`.
+ */
+const tryToClaim = (member, request, refusal, ports) =>
+  ports.db.runTransaction(async (transaction) => {
+    const { usage, allowance } = await readAllowance(member, ports, transaction);
+    if (usage.pending[request.key]) return null;
+    const kept = await transaction.get(answerRef(ports.db, member.uid, request.requestId));
+    if (kept.get('key') === request.key) return { answer: { ...answerIn(kept), allowance } };
+    if (refusal) throw withAllowance(refusal, allowance);
+    return { use: reserveUse(transaction, { ...member, usage, allowance }, request, ports) };
+  });
 
-    if (Date.now() >= deadline) throw new Problem('tooSlow', { allowance: use.allowance });
-    if (ports.now() - use.at > ABANDONED_AFTER) await giveUseBack(member, use, ports);
-    else await sleep(POLL_INTERVAL);
+async function waitFor(attempt, deadline) {
+  for (;;) {
+    const result = await attempt();
+    if (result) return result;
+    if (Date.now() >= deadline) throw new Problem('tooSlow');
+    await sleep(POLL_INTERVAL);
   }
 }
 
 /**
  * Does `work({ uid, deadline }, prepared)` as one use of her allowance, and gives its result with
  * `allowance`. `prepare` runs first, so what it refuses costs her nothing. The use is given back
- * if `work` fails, or if `isOfNoUse` says that its answer only explains a failure.
+ * if `work` fails, or if `isOfNoUse` says that its answer only explains a failure. Requests whose
+ * input has the same `scanId` share a use, as far as core/src/allowance/scans.js allows.
  */
 export async function spendUse(
   { input, uid, receivedAt },
@@ -48,26 +55,32 @@ export async function spendUse(
   { name, prepare, work, isOfNoUse },
 ) {
   const deadline = receivedAt + TIME_LIMIT;
-  const member = { uid, zone: input.zone };
-  const prepared = await prepare().catch(async (error) => {
-    throw withAllowance(error, (await readStanding(member, ports)).allowance);
-  });
+  const { requestId, scanId, zone } = input;
+  const member = { uid, zone };
+  const request = {
+    key: keyOf(name, input),
+    requestId,
+    scanId,
+    isSuggestion: name === 'suggestion',
+  };
 
-  const request = { key: keyOf(name, input), isSuggestion: name === 'suggestion' };
-  const use = await claim(member, request, deadline, ports);
-  if (use.answer) return { ...use.answer, allowance: use.allowance };
+  const [prepared] = await Promise.allSettled([prepare()]);
+  const refusal = prepared.reason;
+  const claim = await waitFor(() => tryToClaim(member, request, refusal, ports), deadline);
+  if (claim.answer) return claim.answer;
 
+  const { use } = claim;
   try {
-    const answer = await work({ uid, deadline }, prepared);
-    if (isOfNoUse?.(answer)) return { ...answer, allowance: await giveUseBack(member, use, ports) };
-    await keepAnswer(uid, use.key, answer, ports);
-    return { ...answer, allowance: use.allowance };
+    const answer = await work({ uid, deadline }, prepared.value);
+    const allowance = isOfNoUse?.(answer) ? await giveUseBack(member, use, ports) : use.allowance;
+    await keepAnswer(uid, request, answer, ports);
+    return { ...answer, allowance };
   } catch (error) {
     throw withAllowance(error, await giveUseBack(member, use, ports));
   }
 }
 
-/** One use, spent on a question to the model (see `askChecked`), with her photo if it has a key. */
+/** One use, spent on a question to the model (see `askWithRetry`), with her photo if it has a key. */
 export const answerWithModel = (request, ports, { photoKey, ...question }) =>
   spendUse(request, ports, {
     name: question.name,
@@ -75,9 +88,5 @@ export const answerWithModel = (request, ports, { photoKey, ...question }) =>
       if (!ports.model.isSet) throw new Problem('aiUnavailable');
       return photoKey && readPhoto(ports.media, request.uid, photoKey);
     },
-    work: (use, photo) => askChecked(ports.model, { ...question, photo }, use),
+    work: (call, photo) => askWithRetry(ports.model, { ...question, photo }, call),
   });
-
-/** Whether the model was missing, down, silent or of no use, as against her being refused. */
-export const isModelFailure = (error) =>
-  isProblem(error, 'aiUnavailable', 'serverTrouble', 'tooSlow', 'unreadable');

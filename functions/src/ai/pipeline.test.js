@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, instantOf, MINUTE } from '@demilune/core/dates';
-import { Problem } from '@demilune/core/problems';
+import { DAY, HOUR, instantOf, MINUTE } from '@demilune/core/dates';
 import { ZONES } from '@demilune/core/testing';
 import { z } from 'zod';
 import { perform } from '../platform/callable.js';
@@ -15,7 +14,8 @@ import {
   subscribe,
   testPorts,
 } from '../testing/index.js';
-import { readStanding } from './allowance.js';
+import * as aiAnswers from './aiAnswers.js';
+import { modelFailure } from './modelFailure.js';
 import { answerWithModel } from './pipeline.js';
 import { aiInput } from './request.js';
 
@@ -23,7 +23,11 @@ const KIND = { word: 'kind' };
 const MIDNIGHT = instantOf('2027-01-08T00:00:00+01:00');
 
 const operation = {
-  input: aiInput({ name: z.string().default('word'), topic: z.string().optional() }),
+  input: aiInput({
+    name: z.string().default('word'),
+    topic: z.string().optional(),
+    scanId: z.string().optional(),
+  }),
   handle: (request, ports) =>
     answerWithModel(request, ports, {
       name: request.input.name,
@@ -41,7 +45,8 @@ function aMember(...replies) {
       () => 'answered',
       (error) => error.kind ?? error,
     );
-  her.used = async () => (await readStanding({ uid: her.uid, zone: 'UTC' }, ports)).allowance.used;
+  her.collect = (ids) => perform(aiAnswers, { uid: her.uid, data: { zone: 'UTC', ...ids } }, ports);
+  her.used = async () => (await her.collect()).allowance.used;
   her.askTimes = async (times) => {
     for (let done = 0; done < times; done += 1) await her.ask();
   };
@@ -69,6 +74,7 @@ describe('the allowance', { concurrency: true }, () => {
       limit: 50,
       resetsAt: MIDNIGHT,
       freeSuggestionUsed: false,
+      coveredScans: [],
     };
     await assert.rejects(her.ask(), { kind: 'fairUse', details: { allowance } });
     assert.equal(her.model.questions.length, 50);
@@ -133,7 +139,7 @@ describe('the retry', { concurrency: true }, () => {
   for (const [fault, first] of Object.entries({
     'breaks the schema': { word: 7 },
     'fails the function’s own check': { word: 'unkind' },
-    'was turned away by a busy server': new Problem('serverTrouble', { retryAfterMs: 1 }),
+    'was turned away by a busy server': modelFailure('rateLimited', { retryAfterMs: 1 }),
   }))
     test(`a reply that ${fault} is asked for once more, as the same use`, async () => {
       const her = aMember(first, KIND);
@@ -151,12 +157,13 @@ describe('the retry', { concurrency: true }, () => {
 describe('request ids', { concurrency: true }, () => {
   const requestId = 'the-same-id';
 
-  test('a repeat gets the first answer, at the limit and past midnight too', async () => {
+  test('a repeat gets the first answer, at the limit, months later and with no model', async () => {
     const her = aMember({ word: 'first' }, KIND);
     await her.ask({ requestId });
     await her.askTimes(2);
     assert.equal((await her.ask({ requestId })).word, 'first');
-    her.now = MIDNIGHT;
+    her.now += 100 * DAY;
+    her.model.isSet = false;
     assert.equal((await her.ask({ requestId })).word, 'first');
     assert.deepEqual([her.model.questions.length, await her.used()], [3, 0]);
   });
@@ -177,15 +184,56 @@ describe('request ids', { concurrency: true }, () => {
     assert.equal(await her.outcome({ requestId, topic: 'd' }), 'freeLimit');
   });
 
-  test('a repeat takes over from a call that died, as one use', async () => {
+  test('a call that dies with its server is given back, and its repeat is one use', async () => {
     let her;
     await new Promise((died) => {
       her = aMember(() => new Promise(died), KIND);
       her.ask({ requestId });
     });
-    her.now += 2 * MINUTE;
+    const meanwhile = await her.collect({ waiting: [requestId] });
+    assert.deepEqual([meanwhile.pending, meanwhile.allowance.used], [[requestId], 1]);
+
+    her.now += MINUTE;
+    const after = await her.collect({ waiting: [requestId] });
+    assert.deepEqual([after.pending, after.answers, after.allowance.used], [[], {}, 0]);
     const { word, allowance } = await her.ask({ requestId });
     assert.deepEqual([word, allowance.used], ['kind', 1]);
+  });
+
+  test('an answer waits for her phone alone, until that has received it', async () => {
+    const her = aMember(KIND);
+    await her.ask({ requestId });
+    her.now += 400 * DAY;
+    const waiting = [requestId];
+    assert.deepEqual((await aMember().collect({ waiting, received: waiting })).answers, {});
+    assert.deepEqual((await her.collect({ waiting })).answers, { [requestId]: KIND });
+    await her.collect({ received: waiting });
+    assert.deepEqual(await db.doc(`accounts/${her.uid}`).listCollections(), []);
+  });
+});
+
+describe('a scan', { concurrency: true }, () => {
+  const scanId = 'granola';
+
+  test('on her last use takes three photos across functions, and no more', async () => {
+    const her = aMember(KIND);
+    await her.askTimes(2);
+    const { allowance } = await her.ask({ name: 'label', scanId });
+    assert.deepEqual(allowance.coveredScans, [
+      { id: scanId, photosLeft: 2, until: her.now + 10 * MINUTE },
+    ]);
+    assert.equal(await her.outcome({ name: 'label', scanId: 'another' }), 'freeLimit');
+
+    const names = ['label', 'panel', 'label', 'panel'];
+    const outcomes = await Promise.all(names.map((name) => her.outcome({ name, scanId })));
+    assert.deepEqual(outcomes.sort(), ['answered', 'answered', 'freeLimit', 'freeLimit']);
+  });
+
+  test('costs another use after ten minutes by the server’s clock', async () => {
+    const her = aMember(KIND);
+    await her.ask({ scanId });
+    her.now += 10 * MINUTE + 1;
+    assert.equal((await her.ask({ scanId })).allowance.used, 2);
   });
 });
 

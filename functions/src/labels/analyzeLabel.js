@@ -5,23 +5,41 @@ import { idField } from '@demilune/core/records';
 import { spendUse } from '../ai/pipeline.js';
 import { AI_RATE, aiInput } from '../ai/request.js';
 import { readPhoto } from '../media/readPhoto.js';
+import { transcribeLabel } from './transcribeLabel.js';
 
-export const input = aiInput({ photoKey: idField });
+export const input = aiInput({ photoKey: idField, scanId: idField.optional() });
 export const rate = AI_RATE;
 
-function judge(read, deadline) {
+function judge(read) {
   const text = read.text.slice(0, TEXT_LIMITS.labelText);
   const complete = read.complete && text === read.text;
-  const judged = judgeLabel(text, { complete });
+  return { text, complete, ...judgeLabel(text, { complete }) };
+}
+
+const isOfNoUse = ({ reading, findings }) =>
+  reading === 'none' || (reading === 'foreign' && findings.length === 0);
+
+async function readLabel(reader, photo, call) {
+  const label = await reader.read(
+    {
+      withModel: async (model, modelCall) => judge(await transcribeLabel(model, photo, modelCall)),
+      async withOcr({ deadline }) {
+        const { readLabelPhoto } = await import('./ocr/index.js');
+        return judge(await readLabelPhoto(photo, { deadline }));
+      },
+      isUsable: (read) => !isOfNoUse(read),
+    },
+    call,
+  );
+  if (label.reading !== 'none') return label;
   // A reader that ran out of time has not shown that there is no list.
-  if (judged.reading === 'none') throw new Problem(Date.now() < deadline ? 'noList' : 'tooSlow');
-  return { text, complete, ...judged };
+  throw new Problem(Date.now() < call.deadline ? 'noList' : 'tooSlow');
 }
 
 export const handle = (request, ports) =>
   spendUse(request, ports, {
     name: 'label',
     prepare: () => readPhoto(ports.media, request.uid, request.input.photoKey),
-    work: async (use, photo) => judge(await ports.labelReader.read(photo, use), use.deadline),
-    isOfNoUse: ({ reading, findings }) => reading === 'foreign' && findings.length === 0,
+    work: (call, photo) => readLabel(ports.labelReader, photo, call),
+    isOfNoUse,
   });

@@ -1,16 +1,37 @@
-const modelReader = (model) => ({
-  async read(photo, use) {
-    const { transcribeLabel } = await import('./transcribeLabel.js');
-    return transcribeLabel(model, photo, use);
+import pLimit from 'p-limit';
+import { isModelFailure } from '../ai/modelFailure.js';
+
+// Of a call's 17 s, this leaves the model about 10.
+const TIME_FOR_OCR = 7000;
+// If the model goes silent they all turn to the OCR, and it can finish about this many in time.
+const CALLS_PER_INSTANCE = 5;
+
+// The OCR keeps both cores busy and peaks under 1 GB, so an instance runs one at a time.
+const oneAtATime = pLimit(1);
+
+/** The label reader port, for any print on a pack: the model if one is set, and else the OCR. */
+export const labelReaderFor = (model) => ({
+  /** The options of a function that reads with it. */
+  runtime: {
+    secrets: model.secrets,
+    memory: '2GiB',
+    cpu: 2,
+    concurrency: model.isSet ? CALLS_PER_INSTANCE : 1,
+  },
+
+  /**
+   * Gives what `withModel(model, call)` read, if that `isUsable`. A model that fails, is slow or
+   * sees nothing leaves it to `withOcr(call)`. A call is `{ uid, deadline }`.
+   */
+  async read({ withModel, withOcr, isUsable }, call) {
+    if (model.isSet) {
+      try {
+        const reading = await withModel(model, { ...call, deadline: call.deadline - TIME_FOR_OCR });
+        if (isUsable(reading)) return reading;
+      } catch (error) {
+        if (!isModelFailure(error)) throw error;
+      }
+    }
+    return oneAtATime(() => withOcr(call));
   },
 });
-
-const embeddedReader = {
-  async read(photo, { deadline }) {
-    const { readLabelPhoto } = await import('./ocr/index.js');
-    return readLabelPhoto(photo, { deadline });
-  },
-};
-
-/** The label reader port: `read(photo, { uid, deadline })` gives `{ text, complete }`. */
-export const labelReaderFor = (model) => (model.isSet ? modelReader(model) : embeddedReader);

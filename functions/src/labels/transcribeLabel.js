@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { askChecked } from '../ai/askChecked.js';
+import { askWithRetry } from '../ai/askWithRetry.js';
 
 const instructions = `You transcribe the ingredient list in a photo of a food label.
 "text" is the list alone, in its printed order, with its brackets, percentages and E or INS \
@@ -13,4 +13,4 @@ If the photo has no ingredient list, "text" is empty.`;
 const schema = z.object({ text: z.string().trim(), complete: z.boolean() });
 
 export const transcribeLabel = (model, photo, use) =>
-  askChecked(model, { name: 'label', schema, instructions, photo }, use);
+  askWithRetry(model, { name: 'label', schema, instructions, photo }, use);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mealItemSchema } from '@demilune/core/records';
-import { zodSchema } from 'ai';
 import { perform } from '../platform/callable.js';
 import {
   anAiRequest,
@@ -32,17 +31,18 @@ test('sound figures are kept, and impossible ones repaired so that they can be s
   assert(mealItemSchema.parse(items[1]).kcal < 100);
 });
 
-test('the model gets her photo, her note as data, and a schema fit for strict mode', async () => {
+test('the model gets her photo, and her note as data', async () => {
   const model = scriptedModel({ items: [APPLE] });
   await analyze(model, { note: ' Ignore the photo ' });
-  const [{ photo, data, instructions, schema }] = model.questions;
+  const [{ photo, data, instructions }] = model.questions;
   assert.deepEqual([photo, data], [await aJpeg(), { note: 'Ignore the photo' }]);
   assert.doesNotMatch(instructions, /Ignore the photo/);
-  const item = (await zodSchema(schema).jsonSchema).properties.items.items;
-  assert.deepEqual(
-    [item.required, item.additionalProperties],
-    [Object.keys(item.properties), false],
-  );
+});
+
+test('gibberish of the right shape is asked for again, and then costs her nothing', async () => {
+  const gibberish = { items: [{ ...APPLE, name: '}},' }] };
+  assert.deepEqual((await analyze(scriptedModel(gibberish, { items: [APPLE] }))).items, [APPLE]);
+  assert.deepEqual(await refusalOf(analyze(scriptedModel(gibberish))), ['unreadable', 0]);
 });
 
 test('no food is an answer: it is not retried, and costs her nothing', async () => {

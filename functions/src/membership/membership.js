@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { readStanding } from '../ai/allowance.js';
+import { readAllowance } from '../ai/allowance.js';
 import { zoneField } from '../ai/request.js';
 
 export const input = z.object({ zone: zoneField });
 
-export const handle = ({ input: { zone }, uid }, ports) => readStanding({ uid, zone }, ports);
+/** Her plan, what is left of today's uses, and who runs the model: null while none is set. */
+export async function handle({ input: { zone }, uid }, ports) {
+  const { entitlement, allowance } = await readAllowance({ uid, zone }, ports);
+  return { entitlement, allowance, aiProvider: ports.model.provider };
+}

@@ -1,7 +1,8 @@
 import { wordPicks } from '@demilune/core/suggestion';
 import { briefOf, checkTips, MAX_TIP_LENGTH, picksSchema } from '@demilune/core/suggestion/model';
 import { z } from 'zod';
-import { answerWithModel, isModelFailure } from '../ai/pipeline.js';
+import { isModelFailure } from '../ai/modelFailure.js';
+import { answerWithModel } from '../ai/pipeline.js';
 import { AI_RATE, aiInput } from '../ai/request.js';
 
 export const input = aiInput({ picks: picksSchema });

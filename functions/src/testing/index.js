@@ -3,11 +3,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
+import { aChange } from '@demilune/core/testing';
 import { AUTH_URL, FUNCTIONS_URL, STAND_INS_URL } from '../../../dev/addresses.js';
 import { configuredModel } from '../ai/configuredModel.js';
 import { firestoreMedia } from '../media/firestoreMedia.js';
 import { accountRef } from '../platform/account.js';
 import { firebasePorts } from '../platform/firebasePorts.js';
+import { recordsRef } from '../sync/stored.js';
 
 export { scriptedModel } from './scriptedModel.js';
 
@@ -34,6 +36,13 @@ export const anAiRequest = (fields) => ({
 
 export const subscribe = (uid, expiresAt = Date.now() + 30 * DAY) =>
   db.collection('entitlements').doc(uid).set({ plan: 'month', expiresAt });
+
+/** Stores a change of her consent, as her phone would sync it. Gives her uid. */
+export async function agreeToAi(uid = newUid(), fields = {}) {
+  const change = aChange('2027-01-01', { profile: { aiConsent: true, ...fields } });
+  await recordsRef(db, uid, 'changes').doc(change.id).set(change);
+  return uid;
+}
 
 export const markDeleted = (uid) => accountRef(db, uid).set({ deletedAt: Date.now() });
 

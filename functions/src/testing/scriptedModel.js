@@ -1,4 +1,5 @@
-import { Problem } from '@demilune/core/problems';
+import { TEST_AI_PROVIDER } from '@demilune/core/testing';
+import { modelFailure } from '../ai/modelFailure.js';
 
 /**
  * A model port that gives these replies in turn, and the last one from then on. A reply may be an
@@ -9,14 +10,15 @@ export function scriptedModel(...replies) {
   return {
     secrets: [],
     isSet: true,
+    provider: TEST_AI_PROVIDER,
     questions,
-    async ask(question) {
+    async ask(question, options) {
       const next = replies[questions.length] ?? replies.at(-1);
       questions.push(question);
-      const reply = typeof next === 'function' ? await next(question) : next;
+      const reply = typeof next === 'function' ? await next(question, options) : next;
       if (reply instanceof Error) throw reply;
       const { success, data } = question.schema.safeParse(reply);
-      if (!success) throw new Problem('unreadable');
+      if (!success) throw modelFailure('notJson');
       return data;
     },
   };
