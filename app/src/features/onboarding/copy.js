@@ -62,8 +62,12 @@ export const onboardingCopy = {
     title: 'Your plan is ready',
     eyebrow: 'Your daily budget',
     unit: 'kcal a day',
-    usual: 'A little under what your body uses, and never below 1,200. It is a guide, not a test.',
-    noDeficit: 'Enough to meet your needs, with no deficit.',
+    balance: {
+      under:
+        'A little under what your body uses, and never below 1,200. It is a guide, not a test.',
+      level: 'Enough to meet your needs, with no deficit.',
+      over: 'Demilune never sets a budget below 1,200, so yours has no deficit.',
+    },
     lowDays: 'Two low days a week, of {{kcal, number}} kcal each.',
     target: 'Target {{kg}} kg',
     targetDetail: 'No deadline. Change it whenever you like.',

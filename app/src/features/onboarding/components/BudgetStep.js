@@ -1,4 +1,7 @@
+import { dateOf } from '@demilune/core/dates';
+import { budgetBalance } from '@demilune/core/profile';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -14,6 +17,8 @@ import { StepFrame } from './StepFrame';
 export function BudgetStep({ outcome: { budget, gentle, profile, plan, period }, ...frame }) {
   const { t } = useTranslation('onboarding');
   const kcal = formatNumber(budget);
+  const [date] = useState(() => dateOf(Date.now()));
+  const balance = budgetBalance(profile, { kg: profile.startWeightKg, date });
 
   // Her profile goes last, since it is what opens Home. The fixed id makes a second try harmless.
   async function finish() {
@@ -35,7 +40,7 @@ export function BudgetStep({ outcome: { budget, gentle, profile, plan, period },
           </Text>
         </Ring>
         <Text color="secondary" align="center">
-          {t(profile.maintaining ? 'budget.noDeficit' : 'budget.usual')}
+          {t(`budget.balance.${balance}`)}
         </Text>
       </Card>
       {gentle ? (
