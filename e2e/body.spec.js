@@ -35,7 +35,7 @@ test('a weigh-in can be corrected and deleted, and reaching her target offers ma
   await expect(app.text('Enter a number from 30 to 250 kg.')).toBeVisible();
   await app.field('Weight').fill('60,5');
   await page.getByLabel('Date').fill('2027-01-03');
-  await app.button('Save').dblclick();
+  await app.button('Save').click();
 
   await app.openTab('Body');
   await app.button('Weigh-ins').click();

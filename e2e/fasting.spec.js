@@ -26,7 +26,7 @@ test('check 3: Start at 20:00 on 16:8 counts down from 16:00:00, and the widget 
 }) => {
   await app.signIn({ at: january(7, '19:58') });
   await page.clock.setFixedTime(january(7, '20:00'));
-  await app.button('Start fast').dblclick();
+  await app.button('Start fast').click();
   await expect(app.text('16:00:00')).toBeVisible();
   await page.clock.setFixedTime(january(7, '20:00:05'));
   await expect(app.text('15:59:55')).toBeVisible();

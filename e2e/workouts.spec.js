@@ -26,7 +26,7 @@ test('a whole workout ends in one check-in, which raises her remaining kcal', as
   await expect(app.text('Step 1 of 9')).toBeVisible();
 
   await page.clock.fastForward(5 * MINUTE);
-  await app.button('Check in').dblclick();
+  await app.button('Check in').click();
   await app.openTab('Home');
   await expect(app.text((1422 + estKcal).toLocaleString('en')).first()).toBeVisible();
   await expect

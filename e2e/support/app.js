@@ -7,6 +7,7 @@ import { test as base, expect } from '@playwright/test';
 import { askStandIns } from '../../dev/askStandIns.js';
 import { believableHistory } from '../../dev/logins/history.js';
 import { takeShot } from './shots.js';
+import { paceTaps } from './taps.js';
 
 const SAMPLES = resolve(import.meta.dirname, '../../dev/samples');
 
@@ -33,10 +34,7 @@ function recordsOf({
 export function driveApp(page) {
   const context = page.context();
   const isTheAppItself = (url) => url.origin === new URL(page.url()).origin;
-  let lastScript;
-  page.on('request', (request) => {
-    if (request.resourceType() === 'script') lastScript = request;
-  });
+  page.addInitScript(paceTaps);
   const app = {
     page,
     uid: null,
@@ -72,7 +70,6 @@ export function driveApp(page) {
       await context.route(isTheAppItself, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
-      await (await lastScript?.response())?.finished();
       await context.setOffline(true);
     },
     goOnline: () => context.setOffline(false),

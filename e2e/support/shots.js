@@ -1,12 +1,11 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { audit, DEV_OVERLAY } from './accessibility.js';
 import { PHONE } from './browser.js';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots');
-const DEV_OVERLAY = '[data-testid=dev-overlay]';
 const SMALL = { width: 320, height: 568 };
 const GAP = 16;
 
@@ -20,44 +19,22 @@ const VIEWS = [
 
 /** A browser has no text size setting, so this grows each text as far as a phone would. */
 function growText() {
-  const texts = [...document.querySelectorAll('[data-most-growth], input, textarea')];
+  // A browser drops `maxFontSizeMultiplier`, so it is read from the React element that drew the text.
+  function limitOf(text) {
+    const fiber = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))];
+    for (let above = fiber.return; above && !above.stateNode; above = above.return)
+      if (above.memoizedProps?.maxFontSizeMultiplier)
+        return above.memoizedProps.maxFontSizeMultiplier;
+    return 2;
+  }
+  const texts = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')];
   const rules = texts.map((text, place) => {
     const { fontSize, lineHeight } = getComputedStyle(text);
-    const growth = text.dataset.mostGrowth ?? 2;
+    const growth = limitOf(text);
     text.dataset.grown = place;
     return `[data-grown="${place}"] { font-size: calc(${fontSize} * ${growth}) !important; line-height: calc(${lineHeight} * ${growth}) !important }`;
   });
   return rules.join('\n');
-}
-
-function smallTargets(overlay) {
-  const controls = document.querySelectorAll(
-    'button, input:not([type=file]), textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]',
-  );
-  return [...controls]
-    .filter(
-      (control) => control.checkVisibility() && !control.closest(`[aria-hidden=true], ${overlay}`),
-    )
-    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-    .map((control) => `Under 44 points: ${control.ariaLabel ?? control.textContent}`);
-}
-
-async function audit(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .exclude(DEV_OVERLAY)
-    .exclude('[aria-hidden=true]')
-    .setLegacyMode()
-    .analyze();
-  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  return [
-    ...serious.flatMap(({ id, nodes }) =>
-      nodes.map(
-        ({ html, failureSummary }) =>
-          `${id}: ${failureSummary} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
-      ),
-    ),
-    ...(await page.evaluate(smallTargets, DEV_OVERLAY)),
-  ];
 }
 
 /** Saves the screen in every view, side by side, and checks it for access in both themes. */

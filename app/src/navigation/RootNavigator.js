@@ -5,7 +5,6 @@ import { Linking, Platform } from 'react-native';
 import { navigationRef } from '@/shared/navigationRef';
 import { closeSheets } from '@/shared/overlays';
 import { SheetHost } from '@/shared/overlays/SheetHost';
-import { ToastHost } from '@/shared/overlays/ToastHost';
 import { dropToastAction } from '@/shared/overlays/toasts';
 import { useTheme } from '@/shared/theme';
 import { ROUTES_BY_STAGE } from './routes';
@@ -54,7 +53,6 @@ export function RootNavigator() {
           ))}
         </Navigator>
       </SheetHost>
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -1,15 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { Badge as BadgeBox } from '@gluestack-ui/themed/build/components/Badge';
+import { StyleSheet } from 'react-native';
 import { radius, useTheme, withAlpha } from '../theme';
 import { Text } from './Text';
 
 export function Badge({ label, color = 'accent', style }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: withAlpha(colors[color]) }, style]}>
+    <BadgeBox style={[styles.badge, { backgroundColor: withAlpha(colors[color]) }, style]}>
       <Text variant="smallStrong" color={color}>
         {label}
       </Text>
-    </View>
+    </BadgeBox>
   );
 }
 

@@ -7,10 +7,17 @@ import { Row } from './Stack';
 export function PagerHeader({ previousLabel, nextLabel, isLast, onTurn, children }) {
   return (
     <Row spread>
-      <IconButton plain icon={ChevronLeft} label={previousLabel} onPress={() => onTurn(-1)} />
+      <IconButton
+        plain
+        repeatable
+        icon={ChevronLeft}
+        label={previousLabel}
+        onPress={() => onTurn(-1)}
+      />
       {children}
       <IconButton
         plain
+        repeatable
         icon={ChevronRight}
         label={nextLabel}
         disabled={isLast}

@@ -1,29 +1,27 @@
-import { View } from 'react-native';
+import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed/build/components/Progress';
 import { radius, themedStyles, useTheme } from '../theme';
 
 /** `progress` runs from 0 to 1, and `label` is what a screen reader says. */
 export function ProgressBar({ progress, label, color = 'accent' }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
+    <Progress
       aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      value={progress * 100}
+      // gluestack would make it the first tab stop, and give it an attribute that ARIA forbids.
+      tabIndex={-1}
+      aria-orientation={undefined}
       style={styles.track}
     >
       {progress > 0 && (
-        <View style={[styles.done, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+        <ProgressFilledTrack style={[styles.done, { backgroundColor: colors[color] }]} />
       )}
-    </View>
+    </Progress>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   track: { height: 8, borderRadius: radius.round, backgroundColor: colors.track },
-  done: { flex: 1, minWidth: 8, borderRadius: radius.round },
+  done: { minWidth: 8, borderRadius: radius.round },
 }));

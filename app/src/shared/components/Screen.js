@@ -1,41 +1,66 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, themedStyles } from '../theme';
-import { AboveKeyboard, useFieldInView } from './keyboard';
+import { ScreenToast } from '../overlays/Toast';
+import { size, space, themedStyles } from '../theme';
+import { AboveKeyboard, ScrollViewWithFooter } from './keyboard';
 import { BackHeader, TabHeader } from './ScreenHeader';
 
+const FLOATING_BUTTON_ROOM = size.button + 2 * space.md;
+
 /**
- * Owns a screen's safe area, keyboard, header and scrolling. A `tab` has a large title, a `bare`
- * screen no header, and any other a back button. `footer` stays at the bottom. Turn `scrolls` off
- * for a screen that brings its own list.
+ * Owns a screen's safe area, keyboard, header, scrolling and toast. A `tab` has a large title, a
+ * `bare` screen no header, and any other a back button. `footer` stays at the bottom, and the
+ * content scrolls clear of a `floatingButton`. Turn `scrolls` off for a screen with its own list.
  */
-export function Screen({ tab, bare, scrolls = true, footer, contentStyle, children, ...header }) {
+export function Screen({
+  tab,
+  bare,
+  scrolls = true,
+  footer,
+  floatingButton,
+  contentStyle,
+  children,
+  ...header
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scroller = useFieldInView();
   const Header = tab ? TabHeader : BackHeader;
+  const Frame = scrolls ? View : AboveKeyboard;
+  const bottom = (
+    <View style={styles.bottom}>
+      <ScreenToast style={floatingButton && styles.besideButton} />
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
   return (
-    <AboveKeyboard style={styles.screen}>
+    <Frame style={styles.screen}>
       <View
         style={[styles.fill, { paddingTop: insets.top, paddingBottom: tab ? 0 : insets.bottom }]}
       >
         {!bare && <Header {...header} />}
         {scrolls ? (
-          <ScrollView
-            ref={scroller}
+          <ScrollViewWithFooter
+            footer={bottom}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
-            contentContainerStyle={[styles.content, contentStyle]}
+            contentContainerStyle={[
+              styles.content,
+              floatingButton && styles.aboveButton,
+              contentStyle,
+            ]}
           >
             {children}
-          </ScrollView>
+          </ScrollViewWithFooter>
         ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
+          <>
+            <View style={[styles.fill, contentStyle]}>{children}</View>
+            {bottom}
+          </>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {floatingButton}
       </View>
-    </AboveKeyboard>
+    </Frame>
   );
 }
 
@@ -49,5 +74,8 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.xs,
     paddingBottom: space.lg,
   },
+  aboveButton: { paddingBottom: FLOATING_BUTTON_ROOM },
+  besideButton: { marginRight: FLOATING_BUTTON_ROOM - space.xs, marginBottom: space.md },
+  bottom: { backgroundColor: colors.background },
   footer: { gap: space.sm, padding: space.md, paddingTop: space.sm },
 }));

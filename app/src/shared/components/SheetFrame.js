@@ -1,16 +1,19 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, useRef } from 'react';
+import { createContext, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
+import { useScrollToFocusedField } from '../hooks/useScrollToFocusedField';
 import { SheetContext, useSheets } from '../overlays/sheets';
-import { radius, space, themedStyles, withAlpha } from '../theme';
+import { Toast } from '../overlays/Toast';
+import { radius, space, themedStyles } from '../theme';
+import { isAccidentalTap } from './doubleTap';
 import { IconButton } from './IconButton';
-import { AboveKeyboard, useFieldInView } from './keyboard';
+import { AboveKeyboard } from './keyboard';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -19,6 +22,8 @@ import { Text } from './Text';
 const IN_BROWSER = Platform.OS === 'web';
 const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 const SETTLED_MS = SLIDE.duration + 100;
+
+const DismissContext = createContext(null);
 
 // When the keyboard leaves less room than a sheet needs, the library skips the move to the very
 // top, and keeps the content from scrolling until the sheet is there.
@@ -32,59 +37,63 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { close } = use(SheetContext);
+  const { id, close } = use(SheetContext);
   const panel = useRef(null);
-  const scroller = useFieldInView(() => refit(panel.current));
-  const position = useSharedValue(-1);
-  const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+  const scroller = useScrollToFocusedField(() => refit(panel.current));
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <WayOut panel={panel} onDismiss={onDismiss} />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fade]} />
+      <CloseHandler panel={panel} onDismiss={onDismiss} />
       <AboveKeyboard style={styles.fill}>
         <View role="dialog" aria-label={title} aria-modal style={styles.fill}>
-          <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.fill} />
-          <BottomSheet
-            ref={panel}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animatedIndex={position}
-            animationConfigs={SLIDE}
-            enablePanDownToClose={!pinned}
-            topInset={insets.top + space.lg}
-            detached={IN_BROWSER}
-            enableOverDrag={false}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onClose={() => close()}
-          >
-            <BottomSheetScrollView
-              ref={scroller}
-              keyboardShouldPersistTaps="handled"
-              showsVerticalScrollIndicator={false}
-            >
-              <Stack gap="md" style={[styles.content, { paddingBottom: insets.bottom + space.md }]}>
-                <Row>
-                  <Stack fill>
-                    <Text variant="title" role="heading">
-                      {title}
-                    </Text>
-                    {caption}
+          <Toast sheetId={id} style={[styles.toast, { top: insets.top }]} />
+          <View style={styles.fill}>
+            <DismissContext value={onDismiss}>
+              <BottomSheet
+                ref={panel}
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animationConfigs={SLIDE}
+                enablePanDownToClose={!pinned}
+                topInset={insets.top + space.lg}
+                detached={IN_BROWSER}
+                enableOverDrag={false}
+                backdropComponent={Backdrop}
+                backgroundComponent={Background}
+                handleComponent={Handle}
+                onClose={() => close()}
+              >
+                <BottomSheetScrollView
+                  ref={scroller}
+                  keyboardShouldPersistTaps="handled"
+                  showsVerticalScrollIndicator={false}
+                >
+                  <Stack
+                    gap="md"
+                    style={[styles.content, { paddingBottom: insets.bottom + space.md }]}
+                  >
+                    <Row>
+                      <Stack fill>
+                        <Text variant="title" role="heading">
+                          {title}
+                        </Text>
+                        {caption}
+                      </Stack>
+                      <IconButton
+                        plain
+                        icon={X}
+                        label={t('actions.close')}
+                        onPress={onDismiss}
+                        style={styles.close}
+                      />
+                    </Row>
+                    {children}
                   </Stack>
-                  <IconButton
-                    plain
-                    icon={X}
-                    label={t('actions.close')}
-                    onPress={onDismiss}
-                    style={styles.close}
-                  />
-                </Row>
-                {children}
-              </Stack>
-            </BottomSheetScrollView>
-          </BottomSheet>
+                </BottomSheetScrollView>
+              </BottomSheet>
+            </DismissContext>
+          </View>
         </View>
       </AboveKeyboard>
     </GestureHandlerRootView>
@@ -92,7 +101,7 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
 }
 
 /** Answers the back button, and once the sheet is closed slides its `panel` away. */
-function WayOut({ panel, onDismiss }) {
+function CloseHandler({ panel, onDismiss }) {
   const { id, remove } = use(SheetContext);
   const open = useSheets(({ sheets }) => sheets.some((sheet) => sheet.id === id && !sheet.closing));
   useBackButton(onDismiss, open);
@@ -103,6 +112,32 @@ function WayOut({ panel, onDismiss }) {
     return () => clearTimeout(timer);
   }, [open, panel, remove]);
   return null;
+}
+
+// The library's own press would close the sheet without asking about what she has typed.
+function Backdrop({ style, ...props }) {
+  const styles = useStyles();
+  const onDismiss = use(DismissContext);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={[style, styles.backdrop]}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={(event) => isAccidentalTap(event) || onDismiss()}
+        style={styles.fill}
+      />
+    </BottomSheetBackdrop>
+  );
 }
 
 function Background({ style }) {
@@ -116,7 +151,9 @@ function Handle() {
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   root: { flex: 1, overflow: IN_BROWSER ? 'clip' : 'hidden' },
-  backdrop: { backgroundColor: withAlpha(colors.scrim, 0.6) },
+  // It reaches up behind a toast.
+  backdrop: { top: '-100%', backgroundColor: colors.scrim },
+  toast: { zIndex: 1 },
   background: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.xl,

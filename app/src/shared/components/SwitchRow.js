@@ -1,13 +1,20 @@
-import { View } from 'react-native';
-import { radius, themedStyles } from '../theme';
+import { Switch } from '@gluestack-ui/themed/build/components/Switch';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
 import { ListRow } from './ListRow';
 
-/** A setting that is on or off. The whole row is the switch, which makes it easy to hit. */
+/** A setting that is on or off. The whole row is the control, which makes it easy to hit. */
 export function SwitchRow({ value, onChange, ...row }) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const toggle = (
-    <View style={[styles.track, value && styles.trackOn]}>
-      <View style={[styles.thumb, value && styles.thumbOn]} />
+    <View aria-hidden inert style={styles.untouchable}>
+      <Switch
+        value={Boolean(value)}
+        trackColor={{ false: colors.faint, true: colors.accent }}
+        ios_backgroundColor={colors.faint}
+        thumbColor={colors.thumb}
+        activeThumbColor={colors.thumb}
+      />
     </View>
   );
   return (
@@ -21,9 +28,4 @@ export function SwitchRow({ value, onChange, ...row }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  track: { width: 50, padding: 4, borderRadius: radius.round, backgroundColor: colors.track },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.secondary },
-  thumbOn: { backgroundColor: colors.onAccent },
-}));
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -21,7 +21,6 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      dataSet={{ maxFontSizeMultiplier }}
       style={[
         textStyles[variant],
         styles[role],

@@ -1,19 +1,31 @@
 import { Pressable } from '@gluestack-ui/themed/build/components/Pressable';
-import { useRef, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { tapFeedback } from '@/services/haptics';
 import { showProblem } from '../overlays/toasts';
+import { isAccidentalTap } from './doubleTap';
 
 /**
- * The base of everything she can press. While a promise from `onPress` is pending, further presses
- * are ignored, so a double tap saves once; if it fails, she is told why.
+ * The base of everything she can press. It ignores the second half of a double tap, and any press
+ * while a promise from `onPress` is pending, unless it is `repeatable`, as a stepper is.
+ * If `onPress` fails, she is told why.
  */
-export function Touchable({ onPress, label, role = 'button', disabled, style, ...props }) {
+export function Touchable({
+  onPress,
+  label,
+  role = 'button',
+  disabled,
+  repeatable,
+  style,
+  ...props
+}) {
+  const id = useId();
   const [held, setHeld] = useState(false);
   const pending = useRef(false);
 
-  async function press() {
-    if (pending.current) return;
+  async function press(event) {
+    if (event && isAccidentalTap(event, id, repeatable)) return;
+    if (pending.current && !repeatable) return;
     pending.current = true;
     tapFeedback();
     try {

@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { useSheets } from './sheets';
+import { topSheetId, useSheets } from './sheets';
 
-/** Draws the open sheets over `children`. Only the top layer can be touched, focused or read out. */
+/**
+ * Draws the open sheets over `children`. Only the top layer can be touched, focused or read out.
+ * `BottomSheetModal` would leave the rest open to a screen reader, and its portal passes on a render
+ * one effect late, so a controlled field would flicker back to its old text at each keystroke.
+ */
 export function SheetHost({ children }) {
   const sheets = useSheets((state) => state.sheets);
-  const top = sheets.findLast(({ closing }) => !closing);
+  const topId = useSheets(topSheetId);
   return (
     <>
-      <Layer covered={Boolean(top)}>{children}</Layer>
+      <Layer covered={Boolean(topId)}>{children}</Layer>
       {sheets.map((sheet) => (
-        <Layer key={sheet.id} covered={sheet !== top}>
+        <Layer key={sheet.id} covered={sheet.id !== topId}>
           {sheet.view}
         </Layer>
       ))}

@@ -6,6 +6,8 @@ import { hideToast } from './toasts';
 export const useSheets = create(() => ({ sheets: [] }));
 export const SheetContext = createContext(null);
 
+export const topSheetId = ({ sheets }) => sheets.findLast(({ closing }) => !closing)?.id;
+
 const change = (update) => useSheets.setState(({ sheets }) => ({ sheets: update(sheets) }));
 
 let opened = 0;

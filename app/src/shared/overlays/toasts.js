@@ -1,13 +1,17 @@
 import { isProblem } from '@demilune/core/problems';
 import { t } from 'i18next';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { ports } from '@/services/ports';
 import { problemMessage } from '../copy';
 
 export const useToast = create(() => ({ toast: null }));
 
-/** A short line over the screen, with an optional `{ label, onPress }`. */
-export const showToast = (message, action) => useToast.setState({ toast: { message, action } });
+/** A short message, with an optional `{ label, onPress }`. */
+export function showToast(message, action) {
+  useToast.setState({ toast: { message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
 
 export const hideToast = () => useToast.setState({ toast: null });
 

@@ -21,6 +21,7 @@ export const palettes = {
     friendly: '#84DDB8',
     caution: '#F3CD7E',
     scrim: '#050408',
+    thumb: '#FFFFFF',
     onScrim: '#FFFFFF',
   },
   light: {
@@ -41,6 +42,7 @@ export const palettes = {
     friendly: '#0F6E4D',
     caution: '#825700',
     scrim: '#1D1A29',
+    thumb: '#FFFFFF',
     onScrim: '#FFFFFF',
   },
 };

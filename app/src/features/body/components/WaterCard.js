@@ -33,7 +33,12 @@ export function WaterCard() {
       />
       <Loaded from={drinks}>
         <Row>
-          <Touchable label={t('water.addCup')} onPress={() => addWater(CUP_ML)} style={styles.cups}>
+          <Touchable
+            repeatable
+            label={t('water.addCup')}
+            onPress={() => addWater(CUP_ML)}
+            style={styles.cups}
+          >
             <Cups ml={ml} goalMl={goal} />
           </Touchable>
           {ml > 0 && (

@@ -43,6 +43,7 @@ function WeightField({ onChange, ...field }) {
   const kg = readNumber(field.value, RANGES.weightKg).value;
   const nudge = (icon, label, by) => (
     <IconButton
+      repeatable
       plain
       icon={icon}
       color="accent"

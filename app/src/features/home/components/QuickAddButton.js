@@ -6,8 +6,6 @@ import { openSheet } from '@/shared/overlays';
 import { radius, size, space, themedStyles, useTheme, withAlpha } from '@/shared/theme';
 import { QuickAddSheet } from './QuickAddSheet';
 
-export const QUICK_ADD_CLEARANCE = size.button + 2 * space.md;
-
 const openQuickAdd = () => openSheet(QuickAddSheet);
 
 export function QuickAddButton() {

@@ -10,44 +10,41 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { formatLongDate } from '@/shared/copy';
 import { useToday } from '@/storage';
-import { QUICK_ADD_CLEARANCE, QuickAddButton } from '../components/QuickAddButton';
+import { QuickAddButton } from '../components/QuickAddButton';
 import { SyncLine } from '../components/SyncLine';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
   const date = useToday((today) => today.date);
   return (
-    <>
-      <Screen
-        tab
-        title={t('title')}
-        eyebrow={formatLongDate(date)}
-        action={
-          <>
-            <IconButton
-              icon={ScanText}
-              label={t('scanHistory')}
-              onPress={() => navigation.navigate('ScanHistory')}
-            />
-            <IconButton
-              icon={Settings}
-              label={t('settings')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          </>
-        }
-        contentStyle={{ paddingBottom: QUICK_ADD_CLEARANCE }}
-      >
-        <SessionNotice />
-        <SyncLine />
-        <FastingCard />
-        <FastingNotices />
-        <CalorieCard />
-        <BodyNotices />
-        <SuggestionCard />
-        <WaterCard />
-      </Screen>
-      <QuickAddButton />
-    </>
+    <Screen
+      tab
+      title={t('title')}
+      eyebrow={formatLongDate(date)}
+      action={
+        <>
+          <IconButton
+            icon={ScanText}
+            label={t('scanHistory')}
+            onPress={() => navigation.navigate('ScanHistory')}
+          />
+          <IconButton
+            icon={Settings}
+            label={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+      floatingButton={<QuickAddButton />}
+    >
+      <SessionNotice />
+      <SyncLine />
+      <FastingCard />
+      <FastingNotices />
+      <CalorieCard />
+      <BodyNotices />
+      <SuggestionCard />
+      <WaterCard />
+    </Screen>
   );
 }

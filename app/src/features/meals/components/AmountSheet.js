@@ -43,6 +43,7 @@ export function AmountSheet({ item, onSave, close }) {
   const setGrams = (next) => form.setFieldValue('grams', String(loggableGrams(next)));
   const stepper = (icon, label, direction) => (
     <IconButton
+      repeatable
       icon={icon}
       label={label}
       onPress={() => setGrams(steppedGrams(grams, direction, portion))}

@@ -12,6 +12,7 @@ export function OilsAndSauces({ onAdd }) {
     <ChipStrip>
       {spoonfuls.map((item) => (
         <Chip
+          repeatable
           key={item.foodId}
           icon={Plus}
           label={item.name}

@@ -41,6 +41,7 @@ export function Ingredients({ recipe }) {
       <SectionTitle title={t('recipe.ingredients')} style={styles.title}>
         <Row>
           <IconButton
+            repeatable
             icon={Minus}
             label={t('recipe.fewer')}
             disabled={servings === 1}
@@ -50,6 +51,7 @@ export function Ingredients({ recipe }) {
             {t('recipe.serves', { count: servings })}
           </Text>
           <IconButton
+            repeatable
             icon={Plus}
             label={t('recipe.more')}
             disabled={servings === MOST_SERVINGS}
