@@ -1,5 +1,6 @@
 export const homeCopy = {
   title: 'Today',
+  greeting: 'Hi, {{name}}',
   settings: 'Settings',
   scanHistory: 'Your scans',
   quickAdd: {

@@ -16,10 +16,11 @@ import { SyncLine } from '../components/SyncLine';
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
   const date = useToday((today) => today.date);
+  const name = useToday((today) => today.profile.displayName);
   return (
     <Screen
       tab
-      title={t('title')}
+      title={name ? t('greeting', { name }) : t('title')}
       eyebrow={formatLongDate(date)}
       action={
         <>
