@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BodyScreen } from '@/features/body';
-import { FastingScreen, useLoweredTarget } from '@/features/fasting';
+import { FastingScreen } from '@/features/fasting';
 import { HomeScreen } from '@/features/home';
 import { RecipesScreen } from '@/features/recipes';
 import { useReminderTaps } from '@/features/reminders';
@@ -10,7 +10,6 @@ import { TabBar } from './TabBar';
 const { Navigator, Screen } = createBottomTabNavigator();
 
 export function Tabs() {
-  useLoweredTarget();
   useReminderTaps();
   return (
     <Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -3,28 +3,32 @@ import { createValues } from './createValues.js';
 import { createDisk } from './disk.js';
 import { ACCOUNT_VALUES, accountKeys } from './keys.js';
 import { createLog } from './log/createLog.js';
-import { openShelves } from './log/shelves.js';
-import { migrate } from './migrations.js';
+import { openRecordStore } from './log/recordStore.js';
+import { migrate } from './migrations/index.js';
 
 /** Opens one account's `{ uid, log, values, close }` with a single read, and none of her records. */
 export async function openAccount({ storage, uid, now, newId }) {
   const disk = createDisk(storage);
   const keys = accountKeys(uid);
   const values = createValues({ storage, defaults: ACCOUNT_VALUES, keyOf: keys.value });
-  const headKeys = [keys.format, ...COLLECTION_NAMES.map(keys.catalogue), ...values.keys];
+  const headKeys = [
+    keys.format,
+    keys.collections,
+    ...COLLECTION_NAMES.map(keys.catalogue),
+    ...values.keys,
+  ];
 
   let texts = await disk.read(headKeys);
-  const version = Number(texts.get(keys.format));
-  if (!version) {
-    await disk.tidy([[keys.format, String(FORMAT_VERSION)]]);
-  } else if (version !== FORMAT_VERSION) {
+  // With no version the account is new, or iOS has lost the key, and every step is safe for both.
+  const version = Number(texts.get(keys.format)) || 1;
+  if (version !== FORMAT_VERSION) {
     await migrate({ disk, keys, from: version, to: FORMAT_VERSION });
     texts = await disk.read(headKeys);
   }
 
   values.fill(texts);
-  const shelves = await openShelves({ disk, keys, texts, now, newId });
-  const log = createLog({ shelves, now, newId });
+  const store = await openRecordStore({ disk, keys, texts, now, newId });
+  const log = createLog({ store, disk, keys, values, now, newId });
   return { uid, log, values, close: () => log.close().then(values.close) };
 }
 

@@ -3,6 +3,12 @@ import { Problem } from '@demilune/core/problems';
 // AsyncStorage has no error codes. These are the words of Android and the browsers; iOS gives none.
 const OUT_OF_SPACE = /SQLITE_FULL|disk is full|no space|quota/i;
 
+/**
+ * iOS keeps every shorter value inside one manifest, which it rewrites whole on each change.
+ * Padded with spaces to this length, a value gets a file of its own and is still the same JSON.
+ */
+export const OWN_FILE_LENGTH = 1025;
+
 async function reading(read) {
   try {
     return await read();
@@ -25,34 +31,36 @@ export async function writing(write) {
  * A failed write leaves it as a kill would, so the log has only one kind of accident to survive.
  */
 export function createDisk(storage) {
-  const owed = [];
+  const deferred = [];
 
   async function store(entries) {
-    if (entries.length > 0) await writing(() => storage.multiSet(entries));
+    const padded = entries.map(([key, text]) => [key, text.padEnd(OWN_FILE_LENGTH)]);
+    if (padded.length > 0) await writing(() => storage.multiSet(padded));
   }
 
-  async function payOwed() {
-    while (owed.length > 0) {
-      await store(owed[0]);
-      owed.shift();
+  async function flushDeferred() {
+    while (deferred.length > 0) {
+      await store(deferred[0]);
+      deferred.shift();
     }
   }
 
   return {
-    read: (keys) => reading(async () => new Map(await storage.multiGet(keys))),
+    read: (keys) =>
+      reading(async () => new Map(keys.length > 0 ? await storage.multiGet(keys) : [])),
 
     keysUnder: (prefix) =>
       reading(async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix))),
 
     async write(entries) {
-      await payOwed();
+      await flushDeferred();
       await store(entries);
     },
 
-    /** Housekeeping, which fails no read or save: if it is refused, it goes before the next write. */
-    async tidy(...steps) {
-      owed.push(...steps);
-      await payOwed().catch(() => {});
+    /** For bookkeeping, which must fail no read or save: if refused, it goes before the next write. */
+    async writeOrDefer(...batches) {
+      deferred.push(...batches);
+      await flushDeferred().catch(() => {});
     },
 
     async remove(keys) {

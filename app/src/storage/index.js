@@ -1,5 +1,5 @@
 export { closeLog, openLog, todayInput, useSyncStatus, useToday, wipeAccount } from './openLog';
 export { discardPhoto, keepPhoto, uploadPhoto, usePhotoUri } from './photos';
-export { log, saveSettings, useRecords } from './records';
-export { startSync, syncNow } from './sync/startSync';
+export { answerOrphanedEdit, dismissLosses, log, saveSettings, useRecords } from './records';
+export { sendSettings, startSync, syncNow } from './sync/startSync';
 export { accountValue, deviceValue, loadDeviceValues } from './values';

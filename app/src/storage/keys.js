@@ -5,6 +5,7 @@ export const DEVICE_VALUES = {
   signInMethods: null,
   widgetSnapshot: null,
   askedForNotifications: false,
+  workoutVoiceMuted: false,
 };
 
 /** The same for one account. */
@@ -17,6 +18,9 @@ export const ACCOUNT_VALUES = {
   fridgeChips: [],
   dismissedPrompts: {},
   firstPageLoaded: false,
+  syncedAt: 0,
+  reservedUntil: '',
+  orphanedEdits: [],
   photoDiscards: [],
 };
 
@@ -28,9 +32,11 @@ export function accountKeys(uid) {
   return {
     prefix,
     format: `${prefix}format`,
+    collections: `${prefix}collections`,
+    partitions: `${prefix}log/`,
     value: (name) => `${prefix}values/${name}`,
     catalogue: (collection) => `${prefix}catalogues/${collection}`,
     partition: (collection, slot) => `${prefix}log/${collection}/${slot}`,
-    setAside: (collection, slot, id) => `${prefix}damaged/${collection}/${slot}/${id}`,
+    quarantine: (collection, slot, id) => `${prefix}damaged/${collection}/${slot}/${id}`,
   };
 }

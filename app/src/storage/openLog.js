@@ -22,7 +22,7 @@ export const useToday = create(() => null);
 export const useSyncStatus = create(() => IDLE_STATUS);
 export const useAccountValues = create(() => ACCOUNT_VALUES);
 
-const inTurn = pLimit(1);
+const oneAtATime = pLimit(1);
 const now = () => Date.now();
 
 export function currentAccount() {
@@ -46,11 +46,12 @@ async function open(uid) {
   const photos = createPhotos({ account, files: photoFiles(uid), media: ports.media, now, newId });
   const send = (request) => callFunction('syncLogs', request);
   const sync = createSync({ account, now, send, listUnuploaded: photos.listUnuploaded });
-  const stops = [today.stop, onForeground(today.refresh)];
+  const stops = [today.stop, onForeground(today.refresh), onForeground(account.log.reserveKeys)];
 
   useOpenAccount.setState({ ...account, today, sync, photos, stops }, true);
   stops.push(mirror(account.values.store, useAccountValues), mirror(sync.status, useSyncStatus));
   today.refresh();
+  account.log.reserveKeys();
 }
 
 async function close() {
@@ -64,18 +65,18 @@ async function close() {
 
 /** Opens an account's log in place of any other, reading only what Home shows. */
 export const openLog = (uid) =>
-  inTurn(async () => {
+  oneAtATime(async () => {
     if (useOpenAccount.getState()?.uid === uid) return;
     await close();
     await open(uid);
   });
 
 /** Closes the log. What is unsent stays on the phone for when the same account opens it again. */
-export const closeLog = () => inTurn(close);
+export const closeLog = () => oneAtATime(close);
 
 /** Removes an account's records, values, photos and exports from this phone. */
 export const wipeAccount = (uid) =>
-  inTurn(async () => {
+  oneAtATime(async () => {
     if (useOpenAccount.getState()?.uid === uid) await close();
     await eraseAccount({ storage: AsyncStorage, uid });
     await photoFiles(uid).removeAll();

@@ -1,4 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
+import { resolveOrphanedEdit } from './log/orphanedEdits';
 import { LOADING, watchRecords } from './log/watchRecords';
 import { currentAccount, useOpenAccount } from './openLog';
 
@@ -10,14 +11,27 @@ const onOpenLog =
 /** The open log. Each call resolves only once it is stored, and otherwise throws a Problem. */
 export const log = {
   add: onOpenLog('add'),
+  addAll: onOpenLog('addAll'),
   update: onOpenLog('update'),
   remove: onOpenLog('remove'),
+  removeAll: onOpenLog('removeAll'),
   restore: onOpenLog('restore'),
   read: onOpenLog('read'),
+  collections: onOpenLog('collections'),
 };
 
-/** Adds one change of `{ profile, plan, normalDay }`, holding only what she changed. */
+/**
+ * Adds one change of `{ profile, plan, exception }`. A form passes the `{ profile, plan }` that it
+ * opened with as well, and then only what she changed is stored.
+ */
 export const saveSettings = onOpenLog('saveSettings');
+
+/** Answers one of the account value `orphanedEdits` with `{ keep }`. */
+export const answerOrphanedEdit = async (orphaned, answer) =>
+  resolveOrphanedEdit(currentAccount(), orphaned, answer);
+
+/** Notes that she has read what `useSyncStatus` lists under `losses` for a collection. */
+export const dismissLosses = async (collection) => currentAccount().sync.dismissLosses(collection);
 
 const NO_LOG = { snapshot: () => LOADING, subscribe: () => () => {}, retry: () => {} };
 

@@ -5,7 +5,7 @@
  */
 import { dateOf } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
-import { DEFAULT_PROFILE } from '../profile/index.js';
+import { PROFILE_DEFAULTS } from '../profile/index.js';
 import { lastCountedDate, usualEndDate } from './spans.js';
 
 function refuseFuture(now, dates) {
@@ -49,7 +49,7 @@ export function editPeriod({ now, periods }, period, edits) {
 /** The last start that she gives at onboarding, as a period of her usual length. */
 export function onboardingPeriod(
   { now, periods = [] },
-  { startDate, avgPeriodDays = DEFAULT_PROFILE.avgPeriodDays },
+  { startDate, avgPeriodDays = PROFILE_DEFAULTS.avgPeriodDays },
 ) {
   refuseFuture(now, { startDate });
   return placedAmong(periods, { startDate, endDate: usualEndDate(startDate, { avgPeriodDays }) });

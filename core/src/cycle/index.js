@@ -1,4 +1,4 @@
 export * from './calendar.js';
 export * from './commands.js';
 export * from './outlook.js';
-export { periodSpans } from './spans.js';
+export { mergePeriods, periodSpans } from './spans.js';

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { addDays, datesBetween } from '../dates/index.js';
-import { DEFAULT_PROFILE } from '../profile/index.js';
+import { PROFILE_DEFAULTS } from '../profile/index.js';
 import { aPeriod } from '../testing/index.js';
 import { cycleOn, isAroundPeriod, periodSpans, phaseOn } from './index.js';
 
 const historyOf = (periods, profile) => ({
   spans: periodSpans(periods),
-  profile: { ...DEFAULT_PROFILE, cycleTracking: true, ...profile },
+  profile: { ...PROFILE_DEFAULTS, cycleTracking: true, ...profile },
 });
 const ended = historyOf([aPeriod('2027-01-01', '2027-01-05')]);
 const unended = historyOf([aPeriod('2027-01-01')]);

@@ -1,5 +1,6 @@
 import { addDays } from '../dates/index.js';
 import { RANGES } from '../input/index.js';
+import { allPartsOf, asOneRecord, oldestFirst } from '../records/index.js';
 
 /** The last date that a period counts for. One never ended counts for 10 days. */
 export const lastCountedDate = ({ startDate, endDate }) =>
@@ -8,24 +9,33 @@ export const lastCountedDate = ({ startDate, endDate }) =>
 /** The last date of a period of her usual length. */
 export const usualEndDate = (startDate, { avgPeriodDays }) => addDays(startDate, avgPeriodDays - 1);
 
-const sortKey = ({ startDate, endDate }) => startDate + (endDate ?? '');
-const byDates = (a, b) => Number(sortKey(a) > sortKey(b)) - Number(sortKey(a) < sortKey(b));
+/** The latest last day that she gave any of `parts`, or null if she has ended none. */
+function endOf(parts) {
+  // A first day edited on one phone can pass a last day set on another.
+  const dates = parts.flatMap(({ startDate, endDate }) => (endDate ? [startDate, endDate] : []));
+  return dates.sort().at(-1) ?? null;
+}
 
 /**
- * Her periods with overlapping ones merged, oldest first, as `{ startDate, endDate, record }`.
- * `endDate` is the last date that counts, and is never null. `record` is the one that starts last,
- * and says whether the span has ended: a period logged on two phones needs ending only once.
+ * Her periods as they are shown and counted, oldest first. Those that overlap are one, and it has
+ * ended once any of them has, so a period logged on two phones needs ending only once.
  */
-export function periodSpans(periods) {
-  const spans = [];
-  let latestEnd = '';
-  for (const record of [...periods].sort(byDates)) {
-    const overlaps = spans.length > 0 && record.startDate <= spans.at(-1).endDate;
-    const { startDate } = overlaps ? spans.pop() : record;
-    const ownEnd = lastCountedDate(record);
-    const endDate = ownEnd > latestEnd ? ownEnd : latestEnd;
-    if (record.endDate) latestEnd = endDate;
-    spans.push({ startDate, endDate, record });
+export function mergePeriods(periods) {
+  const merged = [];
+  let parts = [];
+  for (const period of allPartsOf(periods).sort(oldestFirst('periods'))) {
+    const overlaps = merged.length > 0 && period.startDate <= lastCountedDate(merged.at(-1));
+    if (overlaps) merged.pop();
+    parts = overlaps ? [...parts, period] : [period];
+    merged.push(asOneRecord(parts, { endDate: endOf(parts) }));
   }
-  return spans;
+  return merged;
 }
+
+/** The same as `{ startDate, endDate, record }`, where `endDate` is the last date that counts. */
+export const periodSpans = (periods) =>
+  mergePeriods(periods).map((record) => ({
+    startDate: record.startDate,
+    endDate: lastCountedDate(record),
+    record,
+  }));

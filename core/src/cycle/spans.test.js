@@ -38,12 +38,12 @@ for (const [what, pairs, expected] of [
     [1, 4],
   ],
   [
-    'runs on when the later of two has not ended',
+    'ends a period that two phones began on different days',
     [
       [1, 4],
       [3, null],
     ],
-    [1, 12],
+    [1, 4],
   ],
 ]) {
   it(what, () => assert.deepEqual(spansOf(pairs), [expected.map(march)]));

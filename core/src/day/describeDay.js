@@ -1,5 +1,5 @@
 import { cycleOn } from '../cycle/index.js';
-import { runningFast, scheduleOf, statusAt } from '../fasting/index.js';
+import { runningFast, scheduleOf, statusAt, unendedFastsOf } from '../fasting/index.js';
 import { settingsOn } from '../profile/index.js';
 import { energyOf } from './energy.js';
 
@@ -37,6 +37,7 @@ const offersMaintenance = ({ targetWeightKg, maintaining }, { kg, gentle }) =>
  * - `fasting.openFast` (the record) and `.targetHours` (which a period may have lowered), or nulls.
  *   A fast left open in gentle mode is still given, so that she can end it.
  * - `fasting.canStart`, and `.askWhenSheAte` once a fast has been open for 24 hours.
+ * - `unendedFast`: the latest fast that was never ended and has another after it, or null.
  * - `changesAt`: the next instant at which this answer changes by itself.
  */
 export function describeDay(input) {
@@ -48,6 +49,7 @@ export function describeDay(input) {
     offerMaintenance: offersMaintenance(schedule.profile, day),
     cycle: cycleOn(schedule, day.date),
     fasting,
+    unendedFast: unendedFastsOf(input.fasts).at(-1) ?? null,
     changesAt,
   };
 }
@@ -55,7 +57,7 @@ export function describeDay(input) {
 /**
  * Any date under the settings it had, from `{ date, changes, weights, periods, meals, workoutLogs }`;
  * `weights` must hold her last weigh-in up to that date. It gives the fields of `describeDay` except
- * `offerMaintenance`, `cycle`, `fasting` and `changesAt`.
+ * `offerMaintenance`, `cycle`, `fasting`, `unendedFast` and `changesAt`.
  */
 export function describePastDay(input) {
   const schedule = scheduleOf(input, settingsOn(input.changes, input.date));

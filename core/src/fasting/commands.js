@@ -7,15 +7,12 @@
 import { addDays, dateOf, dateOfStamp, instantOf, stampOf } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
 import { settingsOn } from '../profile/index.js';
-import { hoursOf, openFastOf } from './fasts.js';
+import { partsOf } from '../records/index.js';
+import { hoursOf, stateOf } from './fasts.js';
+import { mergeFasts, openFastOf } from './mergeFasts.js';
 import { scheduleOf } from './schedule.js';
 import { runningFast } from './status.js';
 import { FAST_HOURS } from './windows.js';
-
-function stateOf(fast) {
-  if (fast.end === null) return 'fasting';
-  return hoursOf(fast) >= fast.targetHours ? 'completed' : 'broken_early';
-}
 
 function fieldsOf(fast) {
   const { start, end, targetHours } = fast;
@@ -29,6 +26,13 @@ function refuseFuture(now, times) {
 }
 
 const startsBeforeEndOf = (a, b) => b.end === null || instantOf(a.start) < instantOf(b.end);
+
+/** The fasts that `fast` must keep clear of: the ended ones, and the one that is running. */
+function othersOf(fasts, fast) {
+  return mergeFasts(fasts)
+    .filter(({ end }, place, { length }) => end !== null || place === length - 1)
+    .filter((other) => !partsOf(other).some(({ id }) => id === fast?.id));
+}
 
 function placedAmong(others, fast) {
   const fields = fieldsOf(fast);
@@ -64,13 +68,8 @@ export function startFast(input, start = input.now) {
   const schedule = scheduleOf(input);
   const hoursToday = todaysHours(schedule, input.now);
   refuseFuture(input.now, { start });
-  const planned = {
-    start: stampOf(start),
-    end: null,
-    targetHours: plannedHours(schedule, start) ?? hoursToday,
-  };
-  const { targetHours } = runningFast(schedule, [planned]);
-  return placedAmong(input.fasts, { ...planned, targetHours });
+  const targetHours = plannedHours(schedule, start) ?? hoursToday;
+  return placedAmong(othersOf(input.fasts), { start: stampOf(start), end: null, targetHours });
 }
 
 /**
@@ -91,16 +90,16 @@ const restamp = (stamp, instant) =>
 /** `fast`, running or past, with a new `start` or `end`. A time left out stays as it is. */
 export function editFast(input, fast, { start, end }) {
   refuseFuture(input.now, { start, end });
-  const { targetHours } = runningFast(scheduleOf(input), [fast]) ?? fast;
-  return placedAmong(
-    input.fasts.filter(({ id }) => id !== fast.id),
-    { start: restamp(fast.start, start), end: restamp(fast.end, end), targetHours },
-  );
+  return placedAmong(othersOf(input.fasts, fast), {
+    start: restamp(fast.start, start),
+    end: restamp(fast.end, end),
+    targetHours: fast.targetHours,
+  });
 }
 
 /** `fast` running again, which undoes End. Also throws `alreadyFasting`. */
 export function resumeFast({ fasts }, fast) {
-  const others = fasts.filter(({ id }) => id !== fast.id);
+  const others = othersOf(fasts, fast);
   if (openFastOf(others)) throw new Problem('alreadyFasting');
   return placedAmong(others, { ...fast, end: null });
 }
@@ -114,16 +113,9 @@ export function addPastFast(input, { start, end }) {
   const scheduleThen = scheduleOf(input, settingsOn(input.changes, dateOf(start)));
   const targetHours =
     plannedHours(scheduleThen, start) ?? todaysHours(scheduleOf(input), input.now);
-  return placedAmong(input.fasts, { start: stampOf(start), end: stampOf(end), targetHours });
-}
-
-/**
- * The open fast with the lower target that a period has given it, or null if there is nothing new
- * to store. Storing it keeps the fast from growing again if that period is moved or deleted.
- */
-export function lowerOpenFast(input) {
-  const running = runningFast(scheduleOf(input), input.fasts);
-  return running && running.targetHours < running.fast.targetHours
-    ? fieldsOf({ ...running.fast, targetHours: running.targetHours })
-    : null;
+  return placedAmong(othersOf(input.fasts), {
+    start: stampOf(start),
+    end: stampOf(end),
+    targetHours,
+  });
 }

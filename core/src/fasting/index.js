@@ -1,5 +1,6 @@
 export * from './commands.js';
-export { hoursOf, openFastOf, surplusOpenFasts } from './fasts.js';
+export { hoursOf } from './fasts.js';
+export * from './mergeFasts.js';
 export * from './pickedTimes.js';
 export * from './reminders.js';
 export * from './schedule.js';

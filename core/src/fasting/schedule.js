@@ -12,13 +12,13 @@ const GENTLE_DAY = {
   window: null,
 };
 
-function planInForce({ profile, plan, normalDays, spans }, date) {
+function planInForce({ profile, plan, exceptions, spans }, date) {
   const usuallyLow = plan.type === '5:2' && plan.lowDays.includes(weekdayOf(date));
   const canEase = plan.cycleAdjust && (plan.type === '16:8' || usuallyLow);
   const easedBy = canEase ? phaseOn({ spans, profile }, date) : null;
   const eased = easedBy !== null;
   const type = eased && plan.type === '16:8' ? '14:10' : plan.type;
-  const madeNormal = usuallyLow && !eased && normalDays.includes(date);
+  const madeNormal = usuallyLow && !eased && Boolean(exceptions[date]?.normalDay);
   return {
     plan: type,
     eased,

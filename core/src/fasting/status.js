@@ -1,5 +1,6 @@
 import { addDays, atClock, dateOf, dateOfStamp, HOUR, instantOf } from '../dates/index.js';
-import { forgottenAt, openFastOf } from './fasts.js';
+import { forgottenAt } from './fasts.js';
+import { openFastOf } from './mergeFasts.js';
 import { closingSoonAt, FAST_HOURS } from './windows.js';
 
 const afterHours = (fast, hours) => instantOf(fast.start) + hours * HOUR;
@@ -12,7 +13,8 @@ function meetsPeriod(spans, fast) {
 
 /**
  * The open fast with the target that holds for it, `{ fast, targetHours, targetAt }`, or null.
- * A logged period lowers the target to 14 hours. A change of plan leaves it alone.
+ * A logged period lowers the target to 14 hours, which is stored only at End. A change of plan
+ * leaves it alone.
  */
 export function runningFast({ plan, spans }, fasts) {
   const fast = openFastOf(fasts);

@@ -1,12 +1,15 @@
 import { addDays, datesBetween, datesOfMonth } from '../dates/index.js';
 import { hoursOf } from './fasts.js';
+import { mergeFasts } from './mergeFasts.js';
 
 const totalHours = (fasts) => fasts.reduce((sum, fast) => sum + hoursOf(fast), 0);
 const isCompleted = ({ state }) => state === 'completed';
 
 function summarize(fasts, dates) {
   const [from, to] = [dates[0], dates.at(-1)];
-  const ended = fasts.filter(({ date, end }) => end !== null && from <= date && date <= to);
+  const ended = mergeFasts(fasts).filter(
+    ({ date, end }) => end !== null && from <= date && date <= to,
+  );
   const days = dates.map((date) => {
     const own = ended.filter((fast) => fast.date === date);
     return { date, fasts: own, hours: totalHours(own), completed: own.some(isCompleted) };

@@ -5,7 +5,7 @@ import { addDays, dateOf } from '../dates/index.js';
 import { RANGES, typedNumber } from '../input/index.js';
 import {
   DEFAULT_PLAN,
-  DEFAULT_PROFILE,
+  PROFILE_DEFAULTS,
   isGentle,
   normalBudget,
   typedBirthYear,
@@ -37,7 +37,7 @@ export function blankAnswers(today) {
     cycleTracking: false,
     knowsLastStart: true,
     lastStart: addDays(today, -14),
-    avgCycleDays: String(DEFAULT_PROFILE.avgCycleDays),
+    avgCycleDays: String(PROFILE_DEFAULTS.avgCycleDays),
   };
 }
 

@@ -1,4 +1,6 @@
-export const DEFAULT_PROFILE = {
+import { changedFields, EXCLUSIONS } from '../records/index.js';
+
+export const PROFILE_DEFAULTS = {
   displayName: '',
   targetWeightKg: null,
   cycleTracking: false,
@@ -10,6 +12,7 @@ export const DEFAULT_PROFILE = {
   maintaining: false,
   hideNumbers: false,
   aiConsent: false,
+  aiProvider: null,
 };
 
 export const DEFAULT_PLAN = {
@@ -28,27 +31,56 @@ const inOrder = (changes) =>
   [...changes].sort((a, b) => a.order - b.order || (a.id > b.id ? 1 : -1));
 
 function fold(changes) {
-  const normalDays = new Map(
-    changes
-      .filter((change) => 'normalDay' in change)
-      .map(({ date, normalDay }) => [date, normalDay]),
-  );
-  return {
-    profile: Object.assign({ ...DEFAULT_PROFILE }, ...changes.map((change) => change.profile)),
-    plan: Object.assign({ ...DEFAULT_PLAN }, ...changes.map((change) => change.plan)),
-    normalDays: [...normalDays.keys()].filter((date) => normalDays.get(date)),
-  };
+  const [profile, plan, exceptions] = [{ ...PROFILE_DEFAULTS }, { ...DEFAULT_PLAN }, {}];
+  const addException = ({ date, ...fields }) => Object.assign((exceptions[date] ??= {}), fields);
+  for (const change of changes) {
+    Object.assign(profile, change.profile);
+    Object.assign(plan, change.plan);
+    if (change.exclusions) {
+      const before = profile.exclusions;
+      profile.exclusions = EXCLUSIONS.filter(
+        (food) => change.exclusions[food] ?? before.includes(food),
+      );
+    }
+    if (change.exception) addException(change.exception);
+    if ('normalDay' in change) addException({ date: change.date, normalDay: change.normalDay });
+  }
+  return { profile, plan, exceptions };
 }
 
 /**
- * Her `{ profile, plan, normalDays }` for today and the days ahead. Dates are not looked at:
- * after a flight west, her latest change may carry tomorrow's.
+ * Her `{ profile, plan, exceptions }` for today and the days ahead, with `exceptions` by date.
+ * A change's own date is not looked at: after a flight west, her latest may carry tomorrow's.
  */
 export const currentSettings = (changes) => fold(inOrder(changes));
 
 /** The same for a past day. Days before onboarding take what she gave at onboarding. */
-export const settingsOn = (changes, date) =>
-  fold(inOrder(changes).filter((change, place) => place === 0 || change.date <= date));
+export function settingsOn(changes, date) {
+  const known = inOrder(changes).map((change, place) =>
+    place === 0 || change.date <= date ? change : { exception: change.exception },
+  );
+  return fold(known);
+}
+
+function ticksBetween(before, after) {
+  const ticked = EXCLUSIONS.filter((food) => before.includes(food) !== after.includes(food));
+  return Object.fromEntries(ticked.map((food) => [food, after.includes(food)]));
+}
+
+/**
+ * The fields of the change that saves `{ profile, plan, exception }`. It leaves out what is as it
+ * was in `opened`, the `{ profile, plan }` that her editor started from.
+ */
+export function changeOf({ profile = {}, plan = {}, ...rest }, opened) {
+  const { exclusions, ...changed } = changedFields(opened.profile ?? {}, profile);
+  const parts = {
+    profile: changed,
+    plan: changedFields(opened.plan ?? {}, plan),
+    exclusions: exclusions ? ticksBetween(opened.profile.exclusions, exclusions) : {},
+  };
+  const filled = Object.entries(parts).filter(([, part]) => Object.keys(part).length > 0);
+  return { ...rest, ...Object.fromEntries(filled) };
+}
 
 /** Puts a new change after every known one, whatever the phone's clock says. */
 export const nextChangeOrder = (changes, now) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { aChange, anOnboarding } from '../testing/index.js';
-import { currentSettings, isOnboarded, nextChangeOrder, settingsOn } from './index.js';
+import { changeOf, currentSettings, isOnboarded, nextChangeOrder, settingsOn } from './index.js';
 
 const onboarding = anOnboarding({ date: '2027-01-05' });
 
@@ -29,7 +29,36 @@ it('makes one day normal, and takes that back', () => {
     aChange('2027-01-14', { normalDay: true }),
     aChange('2027-01-14', { normalDay: false }),
   ];
-  assert.deepEqual(currentSettings(changes).normalDays, ['2027-01-11']);
+  assert.deepEqual(currentSettings(changes).exceptions, {
+    '2027-01-11': { normalDay: true },
+    '2027-01-14': { normalDay: false },
+  });
+});
+
+it('keeps each field of an exception, whichever day it was made on', () => {
+  const date = '2027-01-15';
+  const changes = [
+    onboarding,
+    aChange('2027-01-11', { exception: { date, eatWindowStart: '14:00' } }),
+    aChange('2027-01-16', { exception: { date, eased: true } }),
+  ];
+  const expected = { [date]: { eatWindowStart: '14:00', eased: true } };
+  assert.deepEqual(settingsOn(changes, date).exceptions, expected);
+});
+
+it('stores only what she changed, so that ticks on two phones add up', () => {
+  const changes = [anOnboarding({ profile: { exclusions: ['fish', 'soy'] } })];
+  const opened = currentSettings(changes);
+  const saving = (exclusions) =>
+    changeOf({ profile: { ...opened.profile, exclusions }, plan: opened.plan }, opened);
+  assert.deepEqual(saving(['fish', 'nuts']), { exclusions: { nuts: true, soy: false } });
+
+  for (const ticked of [
+    ['fish', 'nuts'],
+    ['pork', 'fish', 'soy'],
+  ])
+    changes.push(aChange('2027-01-10', saving(ticked)));
+  assert.deepEqual(currentSettings(changes).profile.exclusions, ['pork', 'fish', 'nuts']);
 });
 
 it('orders a new change last on a phone whose clock is behind', () => {

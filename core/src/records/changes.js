@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { numberIn, RANGES } from '../input/index.js';
+import { dateField } from './fields.js';
 
 export const ACTIVITY_LEVELS = ['sedentary', 'light', 'moderate', 'active'];
 export const PLAN_TYPES = ['14:10', '16:8', '5:2'];
@@ -35,11 +36,14 @@ const profile = z.strictObject({
   maintaining: z.boolean(),
   hideNumbers: z.boolean(),
   aiConsent: z.boolean(),
+  aiProvider: z.string().max(80).nullable(),
 });
+
+const clockField = z.iso.time({ precision: -1 });
 
 const plan = z.strictObject({
   type: z.enum(PLAN_TYPES),
-  eatWindowStart: z.iso.time({ precision: -1 }),
+  eatWindowStart: clockField,
   lowDays: z
     .array(z.int().min(0).max(6))
     .length(2)
@@ -52,11 +56,24 @@ const plan = z.strictObject({
   remindTargetReached: z.boolean(),
 });
 
+/** How one date, past or to come, departs from her plan. False or null takes a departure back. */
+const exception = z.strictObject({
+  date: dateField,
+  // A 5:2 low day becomes a normal one.
+  normalDay: z.boolean().optional(),
+  eased: z.boolean().optional(),
+  dayOff: z.boolean().optional(),
+  eatWindowStart: clockField.nullable().optional(),
+});
+
 /** One dated change to her profile or plan, holding only the fields that she changed. */
 export const changeFields = {
   order: z.int().min(0),
   profile: profile.partial().optional(),
   plan: plan.partial().optional(),
-  // Holds for the change's date alone: a 5:2 low day becomes a normal one, or goes back.
+  // Each food that she ticked or unticked, so that ticks on two phones add up.
+  exclusions: z.partialRecord(z.enum(EXCLUSIONS), z.boolean()).optional(),
+  exception: exception.optional(),
+  // How format 1 stored an exception, for the change's own date.
   normalDay: z.boolean().optional(),
 };

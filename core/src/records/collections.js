@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { dateOfStamp, instantOf } from '../dates/index.js';
+import { instantOf } from '../dates/index.js';
 import {
   fastFields,
   measurementFields,
@@ -9,18 +8,17 @@ import {
   workoutLogFields,
 } from './body.js';
 import { changeFields } from './changes.js';
-import { dateField, idField } from './fields.js';
 import { favouriteMealFields, mealFields, ownFoodFields } from './meals.js';
 import { favouriteRecipeFields, recipeFields } from './recipes.js';
-import { MAX_FORMER_DATES, revisionField } from './revisions.js';
-import { scanFields } from './scans.js';
+import { scanFields, scanReadingFields } from './scans.js';
 
-/** The version of the record format, on the phone and on the wire. */
-export const FORMAT_VERSION = 1;
+/** The format on the phone and on the wire. A new optional field or collection does not raise it. */
+export const FORMAT_VERSION = 2;
 
 /**
  * Everything she stores. `partition` is how much shares one storage key, `datedBy` the field that
- * gives a record its date, and `timedBy` the stamp that orders the records of one date.
+ * gives a record its date, and `timedBy` the stamp that orders the records of one date. `linked`
+ * lists groups of fields that sync as one, because some are worked out from the others.
  * A new phone restores collections in this order.
  */
 export const COLLECTIONS = {
@@ -53,50 +51,37 @@ export const COLLECTIONS = {
     timedBy: 'completedAt',
   },
   recipes: { fields: recipeFields, partition: 'day', datedBy: 'createdAt', timedBy: 'createdAt' },
-  scans: { fields: scanFields, partition: 'day', datedBy: 'createdAt', timedBy: 'createdAt' },
+  scans: {
+    fields: scanFields,
+    partition: 'day',
+    datedBy: 'createdAt',
+    timedBy: 'createdAt',
+    linked: [Object.keys(scanReadingFields)],
+  },
   meals: { fields: mealFields, partition: 'day', datedBy: 'eatenAt', timedBy: 'eatenAt' },
   water: { fields: waterFields, partition: 'day', datedBy: 'at', timedBy: 'at' },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
 
-export const envelopeFields = {
-  id: idField,
-  date: dateField,
-  rev: revisionField,
-  // Where the record has been filed before, so that every phone can find its older copy.
-  formerDates: z.array(dateField).max(MAX_FORMER_DATES).optional(),
-};
+export const COLLECTIONS_WITH_PHOTOS = COLLECTION_NAMES.filter(
+  (name) => 'photoId' in COLLECTIONS[name].fields,
+);
 
-const deletionMarker = z.strictObject({ ...envelopeFields, deleted: z.literal(true) });
+const UNKNOWN_COLLECTION = { fields: {}, partition: 'month' };
 
-const schemas = new Map();
-function schemaOf(collection) {
-  if (!schemas.has(collection)) {
-    const { fields, datedBy, holds = () => true } = COLLECTIONS[collection];
-    const isDatedRight = (record) => !datedBy || record.date === dateOfStamp(record[datedBy]);
-    schemas.set(
-      collection,
-      z
-        .strictObject({ ...envelopeFields, ...fields })
-        .refine(holds, 'ends before it starts')
-        .refine(isDatedRight, 'filed under another date'),
-    );
-  }
-  return schemas.get(collection);
-}
-
-/** Checks a record, or a deletion marker, and gives zod's `{ success, data, error }`. */
-export const checkRecord = (collection, record) =>
-  (record?.deleted ? deletionMarker : schemaOf(collection)).safeParse(record);
+/** A collection's entry above, or one that serves to keep a collection from a newer version. */
+export const definitionOf = (collection) =>
+  Object.hasOwn(COLLECTIONS, collection) ? COLLECTIONS[collection] : UNKNOWN_COLLECTION;
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 /** A comparator that puts a collection's records oldest first, the same way on every phone. */
 export function oldestFirst(collection) {
-  const { timedBy } = COLLECTIONS[collection];
+  const { timedBy } = definitionOf(collection);
   return (a, b) =>
     compareText(a.date, b.date) ||
     (timedBy && instantOf(a[timedBy]) - instantOf(b[timedBy])) ||
-    compareText(a.rev, b.rev);
+    compareText(a.rev, b.rev) ||
+    compareText(a.id, b.id);
 }

@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from '../input/index.js';
 
 export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
 export const dateField = z.iso.date();
-export const stampField = z.iso.datetime({ offset: true });
+export const stampField = z.iso.datetime({ offset: true }).max(40);
 export const nameField = z.string().trim().min(1).max(TEXT_LIMITS.name);
 
 // 3,000 g of pure fat is the most that one item can hold.
@@ -13,6 +13,3 @@ export const nutrientFields = {
   carbsG: z.number().min(0).max(3000),
   fatG: z.number().min(0).max(3000),
 };
-
-/** `photoId` names the phone's own copy; `photoKey` joins it once the upload has gone through. */
-export const photoFields = { photoId: idField.optional(), photoKey: idField.optional() };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { numberIn, RANGES, TEXT_LIMITS } from '../input/index.js';
-import { idField, nameField, nutrientFields, photoFields, stampField } from './fields.js';
+import { idField, nameField, nutrientFields, stampField } from './fields.js';
+import { photoFields } from './photos.js';
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'];
 export const MAX_MEAL_ITEMS = 40;
@@ -16,6 +17,13 @@ export const mealItemSchema = z.strictObject({
   basis: z.strictObject(portionFields).optional(),
   // A quick-add has calories but no real weight.
   unweighed: z.literal(true).optional(),
+  // The household measure that it was counted in, such as one egg of 50 g.
+  portion: z.strictObject({ label: z.string().max(60), grams: z.number().positive() }).optional(),
+  // What was guessed when it was read from her words.
+  doubts: z
+    .array(z.enum(['food', 'amount', 'usual', 'weight']))
+    .max(4)
+    .optional(),
 });
 
 const items = z.array(mealItemSchema).min(1).max(MAX_MEAL_ITEMS);

@@ -1,2 +1,3 @@
 export * from './records.js';
+export * from './samples.js';
 export * from './zones.js';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY, HOUR } from '@demilune/core/dates';
-import { FORMAT_VERSION, nextRevision } from '@demilune/core/records';
+import { deletionOf, FORMAT_VERSION } from '@demilune/core/records';
 import { aMeal } from '@demilune/core/testing';
 import { accountRef } from '../platform/account.js';
 import { perform } from '../platform/callable.js';
@@ -73,20 +73,22 @@ it('throws out only those old photos that no record shows', async () => {
   assert.deepEqual(await keptAfterHousekeeping(uid, keys), [true, true, true, false]);
 });
 
-it('throws out the photo of a meal deleted long after, unless she undid that', async () => {
+it('throws out a deleted meal’s photos within a day, unless she undid that', async () => {
   const uid = newUid();
   function send(meals) {
     const push = meals.map((record) => ({ collection: 'meals', record }));
     const data = { format: FORMAT_VERSION, account: uid, push };
-    return perform(syncLogs, { uid, data, receivedAt: Date.now() - 30 * DAY }, testPorts());
+    return perform(syncLogs, { uid, data }, testPorts({ now: () => Date.now() - 23 * HOUR }));
   }
-  const keys = await Promise.all([90, 90].map((days) => uploadDaysAgo(uid, days)));
-  const meals = keys.map((photoKey) => aMeal('2027-03-24T12:00:00Z', 400, { photoKey }));
+  const keys = [];
+  for (const days of [90, 90, 90, 1]) keys.push(await uploadDaysAgo(uid, days));
+  const [first, second, undone, neverSent] = keys.map((key) => ({ photoId: key, photoKey: key }));
+  const mealWith = (photos) => aMeal('2027-03-24T12:00:00Z', 400, photos);
+  const meals = [mealWith({ ...first, morePhotos: [second] }), mealWith(undone)];
   await send(meals);
-  assert.deepEqual(await keptAfterHousekeeping(uid, keys), [true, true]);
+  assert.deepEqual(await keptAfterHousekeeping(uid, keys), [true, true, true, true]);
 
-  const rev = nextRevision({ now: Date.now(), nonce: 'deletion' });
-  await send(meals.map(({ id, date }) => ({ id, date, rev, deleted: true })));
-  await send([{ ...meals[1], id: 'undone' }]);
-  assert.deepEqual(await keptAfterHousekeeping(uid, keys), [false, true]);
+  await send([...meals, mealWith(neverSent)].map(deletionOf));
+  await send([mealWith({ photoId: undone.photoId })]);
+  assert.deepEqual(await keptAfterHousekeeping(uid, keys), [false, false, true, false]);
 });

@@ -4,13 +4,18 @@ import { idField } from '@demilune/core/records';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
-import { noteUpload } from './uploads.js';
+import { recordsShowing } from './recordsShowing.js';
+import { countUpload } from './uploads.js';
 
 // A small file can still unpack to more pixels than a function has memory for.
 const MAX_SIDE = 4096;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-export const input = z.object({ photoId: idField, jpeg: z.string() });
+export const input = z.object({
+  photoId: idField,
+  jpeg: z.string(),
+  imported: z.boolean().optional(),
+});
 export const rate = { calls: 60, seconds: 60 };
 // Base64 takes four characters for three bytes.
 export const maxBytes = (MAX_PHOTO_BYTES * 4) / 3 + 1024;
@@ -32,11 +37,16 @@ async function checkPhoto(photo) {
 }
 
 // The phone's id is the key, so an upload that is sent twice is stored once.
-export async function handle({ input: { photoId: photoKey, jpeg }, uid }, { db, media, now }) {
+export async function handle({ input: upload, uid }, { db, media, now }) {
+  const { photoId: photoKey, jpeg, imported } = upload;
   const photo = Buffer.from(jpeg, 'base64');
   await checkPhoto(photo);
-  await noteUpload(accountRef(db, uid), photoKey, now());
-  await media.write(uid, photoKey, photo);
+  refuseIfDeleted(await accountRef(db, uid).get());
+  // An import brings years of photos at once, so only her total limits those of its records.
+  const isImported =
+    imported && (await recordsShowing(db, uid, photoKey)).some((doc) => doc.get('importId'));
+  await countUpload(accountRef(db, uid), photoKey, { at: now(), bytes: photo.length, isImported });
+  if (!(await media.read(uid, photoKey))) await media.write(uid, photoKey, photo);
 
   // A deletion that ran during the write has already swept, and would leave this photo behind.
   const account = await accountRef(db, uid).get();

@@ -1,41 +1,49 @@
-import { DAY } from '@demilune/core/dates';
-import { COLLECTION_NAMES, COLLECTIONS } from '@demilune/core/records';
+import { DAY, HOUR } from '@demilune/core/dates';
+import { accountRef } from '../platform/account.js';
+import { recordsShowing } from './recordsShowing.js';
+import { countRemoval } from './uploads.js';
 
-// A phone may upload a photo and then stay offline for weeks before its meal arrives.
-const GRACE = 30 * DAY;
+/** How long a photo that no record shows is kept, by the kind of its note. */
+const GRACE = {
+  // A phone may upload a photo and then stay offline for weeks before its meal arrives.
+  uploads: 30 * DAY,
+  // Time for an undo to arrive. Housekeeping is hourly, so the photo still goes within a day.
+  releases: 22 * HOUR,
+};
 const PAGE_SIZE = 200;
 
-const WITH_PHOTOS = COLLECTION_NAMES.filter((name) => 'photoKey' in COLLECTIONS[name].fields);
-
-async function isInUse(db, uid, photoKey) {
-  const matches = await Promise.all(
-    WITH_PHOTOS.map((name) =>
-      db
-        .collection(`users/${uid}/${name}`)
-        .where('photoKey', '==', photoKey)
-        .select()
-        .limit(1)
-        .get(),
-    ),
-  );
-  return matches.some(({ empty }) => !empty);
+/** Removes a photo unless one of her records shows it, and says whether it did. */
+export async function removeIfUnused({ db, media }, uid, photoKey) {
+  if ((await recordsShowing(db, uid, photoKey)).length > 0) return false;
+  await media.remove(uid, photoKey);
+  await countRemoval(accountRef(db, uid), photoKey);
+  return true;
 }
 
-/** Looks once at each upload past its grace, and removes the photo if no record shows it. */
-export async function removeUnusedPhotos({ db, media, now }) {
-  async function review(upload) {
-    const uid = upload.ref.parent.parent.id;
-    if (!(await isInUse(db, uid, upload.id))) await media.remove(uid, upload.id);
-    await upload.ref.delete();
+// One by one, since every removal for an account updates the same total.
+async function review(ports, uid, notes) {
+  for (const note of notes) {
+    const isRemoved = await removeIfUnused(ports, uid, note.id);
+    const bytes = note.get('bytes');
+    await (bytes && !isRemoved ? note.ref.set({ bytes }) : note.ref.delete());
   }
+}
 
-  const due = db
-    .collectionGroup('uploads')
-    .where('at', '<', now() - GRACE)
-    .limit(PAGE_SIZE);
-  let page;
-  do {
-    page = await due.get();
-    await Promise.all(page.docs.map(review));
-  } while (page.size === PAGE_SIZE);
+/** Looks once at each note past its grace, and removes the photo if no record shows it. */
+export async function removeUnusedPhotos(ports) {
+  const ownerOf = (note) => note.ref.parent.parent.id;
+  for (const [kind, grace] of Object.entries(GRACE)) {
+    const due = ports.db
+      .collectionGroup(kind)
+      .where('at', '<', ports.now() - grace)
+      .limit(PAGE_SIZE);
+    let notes;
+    do {
+      ({ docs: notes } = await due.get());
+      const notesOf = (uid) => notes.filter((note) => ownerOf(note) === uid);
+      await Promise.all(
+        [...new Set(notes.map(ownerOf))].map((uid) => review(ports, uid, notesOf(uid))),
+      );
+    } while (notes.length === PAGE_SIZE);
+  }
 }

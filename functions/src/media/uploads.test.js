@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@demilune/core/dates';
+import { QUOTA } from '@demilune/core/sync';
 import { perform } from '../platform/callable.js';
 import { db, markDeleted, newUid, testPorts } from '../testing/index.js';
 import { aJpeg } from '../testing/photos.js';
 import * as putPhoto from './putPhoto.js';
+import * as removePhoto from './removePhoto.js';
 import { MAX_UPLOADS_A_DAY } from './uploads.js';
 
 const { media } = testPorts();
@@ -13,16 +15,46 @@ const inDays = (days) => ({ now: () => Date.now() + days * DAY });
 const upload = (uid, photoId, ports) =>
   perform(putPhoto, { uid, data: { photoId, jpeg } }, testPorts(ports));
 
-test('the daily cap counts uploads that other instances took, and lifts a day later', async () => {
+async function anAccountWith({ uploadsLeft = MAX_UPLOADS_A_DAY, bytes = 0 }) {
   const uid = newUid();
-  const batch = db.batch();
-  for (let count = 1; count < MAX_UPLOADS_A_DAY; count += 1)
-    batch.set(db.doc(`accounts/${uid}/uploads/${count}`), { at: Date.now() });
-  await batch.commit();
+  const times = Array(MAX_UPLOADS_A_DAY - uploadsLeft).fill(Date.now());
+  await db.doc(`accounts/${uid}/usage/photos`).set({ times, bytes });
+  return uid;
+}
 
+const remove = (uid, photoKey) => perform(removePhoto, { uid, data: { photoKey } }, testPorts());
+
+test('the daily cap counts a repeat once, outlasts a removal, and lifts a day later', async () => {
+  const uid = await anAccountWith({ uploadsLeft: 1 });
   await upload(uid, 'last');
-  await assert.rejects(upload(uid, 'more'), { kind: 'tooManyRequests' });
+  await upload(uid, 'last');
+  await remove(uid, 'last');
+  await assert.rejects(upload(uid, 'more'), { kind: 'tooManyPhotos' });
   assert.deepEqual(await upload(uid, 'more', inDays(1)), { photoKey: 'more' });
+});
+
+test('uploads made at once cannot pass it', async () => {
+  const uid = await anAccountWith({ uploadsLeft: 1 });
+  const results = await Promise.allSettled(['a', 'b', 'c'].map((id) => upload(uid, id)));
+  const outcomes = results.map(({ reason }) => reason?.kind ?? 'stored');
+  assert.deepEqual(outcomes.sort(), ['stored', 'tooManyPhotos', 'tooManyPhotos']);
+});
+
+test('only the photo of an imported record is outside the daily cap', async () => {
+  const uid = await anAccountWith({ uploadsLeft: 0 });
+  await db.doc(`users/${uid}/scans/one`).set({ importId: 'zip', morePhotos: [{ photoId: 'old' }] });
+  const asImported = (photoId) =>
+    perform(putPhoto, { uid, data: { photoId, jpeg, imported: true } }, testPorts());
+  assert.deepEqual(await asImported('old'), { photoKey: 'old' });
+  await assert.rejects(asImported('new'), { kind: 'tooManyPhotos' });
+});
+
+test('her total is refused by name, until a removal has made room', async () => {
+  const uid = await anAccountWith({ bytes: QUOTA.photoBytes - Buffer.from(jpeg, 'base64').length });
+  await upload(uid, 'last');
+  await assert.rejects(upload(uid, 'more'), { kind: 'photosFull' });
+  await remove(uid, 'last');
+  assert.deepEqual(await upload(uid, 'more'), { photoKey: 'more' });
 });
 
 test('a photo that lands while her account is being deleted is not left behind', async () => {

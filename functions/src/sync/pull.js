@@ -4,9 +4,10 @@ import { bytesOf, HOME_NEEDS, takeWithin } from '@demilune/core/sync';
 import { recordIn, recordsRef } from './stored.js';
 
 const DAYS_BEFORE_HOME = 2;
-const MOST_OF_RECENT_DAYS = 100;
-// A page of these fills up by size first, and what is read but left off is paid for twice.
-const MOST_OF_LARGE = { scans: 100, recipes: 300 };
+const MAX_OF_RECENT_DAYS = 100;
+// For guessing how many will fit, since what is read but left off a page is paid for twice.
+const USUAL_BYTES = { scans: 3000, recipes: 1500, favouriteMeals: 800, meals: 800 };
+const USUAL_BYTES_OF_OTHERS = 200;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -26,9 +27,8 @@ async function recentItems(recordsOf, date) {
   const lastDays = (name) =>
     recordsOf(name).where('date', '>=', addDays(date, -DAYS_BEFORE_HOME)).orderBy('date', 'desc');
   const lists = await Promise.all([
-    itemsOf('fasts', recordsOf('fasts').where('state', '==', 'fasting').limit(latestCount)),
     ...latest.map((name) => itemsOf(name, newest(name).limit(latestCount))),
-    ...daily.map((name) => itemsOf(name, lastDays(name).limit(MOST_OF_RECENT_DAYS))),
+    ...daily.map((name) => itemsOf(name, lastDays(name).limit(MAX_OF_RECENT_DAYS))),
   ]);
   return lists.flat();
 }
@@ -45,12 +45,17 @@ export async function pullPage({ db, uid, counters, cursor: given, homeDate, lim
     bytes: limits.bytes - sum(items.map(bytesOf)),
   };
 
-  for (const name of COLLECTION_NAMES.filter(isBehind)) {
+  const behind = COLLECTION_NAMES.filter(isBehind);
+  for (const name of behind) {
     const changed = recordsOf(name).where('seq', '>', cursor[name]).orderBy('seq');
-    const most = Math.min(room.records, MOST_OF_LARGE[name] ?? Infinity);
-    const found = await itemsOf(name, changed.limit(most));
+    const likelyToFit = Math.ceil(room.bytes / (USUAL_BYTES[name] ?? USUAL_BYTES_OF_OTHERS));
+    const limit = Math.min(room.records, likelyToFit);
+    if (limit <= 0) break;
+    const found = await itemsOf(name, changed.limit(limit));
     const taken = takeWithin(found, room);
-    const isComplete = taken.length === found.length && found.length < most;
+    // A record larger than the page goes alone, or the phone would never get past it.
+    if (taken.length === 0 && name === behind[0]) taken.push(...found.slice(0, 1));
+    const isComplete = taken.length === found.length && found.length < limit;
     cursor[name] = Math.max(taken.at(-1)?.seq ?? 0, isComplete ? counters[name] : cursor[name]);
     items.push(...taken);
     if (!isComplete) break;
@@ -58,14 +63,12 @@ export async function pullPage({ db, uid, counters, cursor: given, homeDate, lim
     room.bytes -= sum(taken.map(bytesOf));
   }
 
-  const more = COLLECTION_NAMES.some(isBehind);
   return {
     records: items
       .filter(({ record }) => record)
       .map(({ collection, record }) => ({ collection, record })),
     cursor,
-    more,
-    progress: more ? Math.min(1, sum(Object.values(cursor)) / sum(Object.values(counters))) : 1,
+    more: behind.some(isBehind),
     hasHome: !HOME_NEEDS.whole.some(isBehind),
   };
 }

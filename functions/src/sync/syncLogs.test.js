@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { addDays } from '@demilune/core/dates';
-import { FORMAT_VERSION, nextRevision } from '@demilune/core/records';
-import { bytesOf, PUSH_LIMITS } from '@demilune/core/sync';
+import { addDays, dateOf, DAY, stampOf } from '@demilune/core/dates';
+import { deletionOf, FORMAT_VERSION, nextRevision } from '@demilune/core/records';
+import { bytesOf, PUSH_LIMITS, QUOTA } from '@demilune/core/sync';
 import { aChange, aFast, aMeal, anOnboarding, aPeriod, aWeight } from '@demilune/core/testing';
 import { perform } from '../platform/callable.js';
 import { callOverHttp, db, markDeleted, newUid, signedIn, testPorts } from '../testing/index.js';
+import { readProfileField } from './readProfileField.js';
 import { recordsRef } from './stored.js';
 import * as syncLogs from './syncLogs.js';
 
@@ -91,6 +92,18 @@ describe('what is refused', () => {
     await assert.rejects(push(uid, { weights }), { kind: 'tooLarge' });
   });
 
+  test('what passes her quota, by name, until a deletion has made room', async () => {
+    const uid = newUid();
+    const meal = aMeal(`${TODAY}T12:00:00Z`, 400, { note: 'x'.repeat(500) });
+    const weights = [aWeight(TODAY, 60)];
+    await push(uid, { meals: [meal] });
+    await db.doc(`accounts/${uid}`).update({ recordBytes: QUOTA.recordBytes });
+
+    const { refused } = await push(uid, { meals: [meal], weights });
+    assert.deepEqual(refused, [{ index: 1, reason: 'accountFull', name: 'weights' }]);
+    assert.deepEqual((await push(uid, { meals: [deletionOf(meal)], weights })).refused, []);
+  });
+
   test('not a text that was cut in the middle of an emoji', async () => {
     const uid = newUid();
     await push(uid, {
@@ -106,7 +119,8 @@ describe('merging', () => {
     const weights = [aWeight(TODAY, 60)];
     const first = await push(uid, { weights });
     assert.deepEqual(first.records, []);
-    assert.deepEqual(await push(uid, { weights: [...weights, ...weights] }, first.cursor), first);
+    const repeat = await push(uid, { weights: [...weights, ...weights] }, first.cursor);
+    assert.deepEqual([repeat.records, repeat.cursor], [[], first.cursor]);
   });
 
   test('the later edit wins in either order, and a deletion is final', async () => {
@@ -162,22 +176,17 @@ describe('pages', () => {
       while (pages.at(-1).more)
         pages.push(await pageOf(uid, limits, { cursor: pages.at(-1).cursor }));
       assert.deepEqual(pages.flatMap(recordsIn), [...weights, ...meals]);
-      pages.forEach(({ records, progress }, at) => {
+      for (const { records } of pages)
         assert(records.length <= limits.records && bytesOf(records) <= limits.bytes);
-        assert(progress > (pages[at - 1]?.progress ?? 0));
-      });
     });
 
-  test('the first on a new phone holds what Home needs, even an old open fast', async () => {
+  test('the first on a new phone holds what Home needs', async () => {
     const uid = newUid();
     const dates = daysAgo(60);
     const lists = {
       changes: [anOnboarding()],
       periods: [aPeriod(dates[0], dates[4])],
-      fasts: [
-        aFast('2025-01-01T20:00:00Z'),
-        ...dates.map((date) => aFast(`${date}T01:00:00Z`, `${date}T17:00:00Z`)),
-      ],
+      fasts: dates.map((date) => aFast(`${date}T01:00:00Z`, `${date}T17:00:00Z`)),
       weights: dates.map((date) => aWeight(date, 60)),
       meals: dates.map((date) => aMeal(`${date}T18:00:00Z`, 400)),
     };
@@ -185,9 +194,15 @@ describe('pages', () => {
 
     const page = await pageOf(uid, { records: 60, bytes: 1e6 }, { homeDate: TODAY });
     const ids = recordsIn(page).map(({ id }) => id);
-    for (const { id } of [lists.fasts[0], ...Object.values(lists).map((list) => list.at(-1))])
-      assert(ids.includes(id));
+    for (const { id } of Object.values(lists).map((list) => list.at(-1))) assert(ids.includes(id));
     assert(page.hasHome && page.more);
+  });
+
+  test('hold a record that is larger than the phone asked for', async () => {
+    const uid = newUid();
+    const weights = [aWeight(TODAY, 60), aWeight(TODAY, 61)];
+    await push(uid, { weights });
+    assert.deepEqual(recordsIn(await sync(uid, { pageBytes: 10 })), weights.slice(0, 1));
   });
 
   test('start again from a cursor that this database never issued', async () => {
@@ -196,4 +211,34 @@ describe('pages', () => {
     await push(uid, { weights });
     assert.deepEqual(recordsIn(await sync(uid, { cursor: { weights: 50 } })), weights);
   });
+});
+
+test('an account of format 1 opens whole, and a change from a wrong clock is put right', async () => {
+  const uid = newUid();
+  const now = Date.now();
+  const changeAt = (time, profile) =>
+    aChange(dateOf(time), {
+      order: time,
+      rev: nextRevision({ now: time, nonce: 'released' }),
+      profile,
+    });
+  const stored = {
+    changes: [changeAt(now, { heightCm: 165 }), changeAt(now + 365 * DAY, { aiConsent: true })],
+    meals: [aMeal(`${TODAY}T12:00:00Z`, 400, { photoId: 'lunch', photoKey: 'lunch' })],
+  };
+  await db.doc(`accounts/${uid}`).set({ seq: { changes: 2, meals: 1 } });
+  for (const [name, records] of Object.entries(stored))
+    for (const [at, record] of records.entries())
+      await recordsRef(db, uid, name)
+        .doc(record.id)
+        .set({ ...record, seq: at + 1 });
+
+  const clock = { sentAt: stampOf(Date.now()), syncedAt: 0 };
+  const [first, corrected, meal] = recordsIn(await sync(uid, { clock }));
+  assert.deepEqual([first, meal], [stored.changes[0], stored.meals[0]]);
+  assert(corrected.order <= Date.now() && corrected.date <= dateOf(Date.now()));
+
+  assert.equal(await readProfileField(db, uid, 'aiConsent'), true);
+  await push(uid, { changes: [changeAt(Date.now(), { aiConsent: false })] });
+  assert.equal(await readProfileField(db, uid, 'aiConsent'), false);
 });

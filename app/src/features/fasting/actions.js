@@ -4,7 +4,14 @@ import { isProblem, Problem } from '@demilune/core/problems';
 import { t } from 'i18next';
 import { askForReminders } from '@/features/reminders';
 import { formatDuration } from '@/shared/copy';
-import { confirm, removeWithUndo, showProblem, showToast, showUndo } from '@/shared/overlays';
+import {
+  confirm,
+  removeWithUndo,
+  saveEdit,
+  showProblem,
+  showToast,
+  showUndo,
+} from '@/shared/overlays';
 import { log, todayInput, useToday } from '@/storage';
 import { formatLength, formatMoment } from './wording';
 
@@ -41,10 +48,10 @@ export async function beginFast(start = Date.now()) {
 }
 
 export async function finishFast(end) {
-  const fields = endFast(todayInput(), end);
-  const fast = await log.update('fasts', useToday.getState().fasting.openFast, fields);
+  const { openFast } = useToday.getState().fasting;
+  const fast = await log.update('fasts', openFast, endFast(todayInput(), end));
   showUndo(t('fasting:toasts.ended', { duration: formatLength(fast) }), () =>
-    log.update('fasts', fast, resumeFast(todayInput(), fast)),
+    log.update('fasts', fast, resumeFast(todayInput(), openFast)),
   );
 }
 
@@ -59,7 +66,7 @@ export async function moveFast(fast, times) {
     const current = input.fasts.find(({ id }) => id === fast.id) ?? fast;
     return editFast(input, current, times);
   });
-  await log.update('fasts', fast, fields);
+  await saveEdit('fasts', fast, fields);
   showToast(t('fasting:toasts.saved'));
 }
 

@@ -84,6 +84,7 @@ export const fastingCopy = {
     madeNormal: 'You made today a normal day.',
     backToLow: 'Go back to a low day',
     forgotten: 'This fast has been open for over a day. When did you eat?',
+    unended: 'A fast from {{date}} was never ended. When did you eat?',
     sayWhen: 'Set the time I ate',
   },
   gentle: {

@@ -3,7 +3,6 @@ export { FastingCard } from './components/FastingCard';
 export { FastingNotices } from './components/FastingNotices';
 export { PlanPicker } from './components/PlanPicker';
 export { fastingCopy } from './copy';
-export { useLoweredTarget } from './hooks/useLoweredTarget';
 export { fastingRoutes } from './routes';
 export { FastingScreen } from './screens/FastingScreen';
 export { planName } from './wording';

@@ -43,8 +43,7 @@ export function openPastFast(date = addDays(useToday.getState().date, -1)) {
   });
 }
 
-export async function openWhenSheAte() {
-  const { openFast, targetHours } = useToday.getState().fasting;
+async function askWhenSheAte({ openFast, targetHours }, onEnd) {
   const start = instantOf(openFast.start);
   const meals = await log.read('meals', { from: openFast.date, to: addDays(openFast.date, 1) });
   const running = { start, targetAt: start + targetHours * HOUR };
@@ -53,7 +52,15 @@ export async function openWhenSheAte() {
     held: { start, end: likelyEndOf(running, { now: Date.now(), meals }) },
     asked: ['end'],
     saveLabel: t('fasting:end'),
-    onSave: ({ end }) => finishFast(end),
+    onSave: ({ end }) => onEnd(end),
     onDelete: () => deleteFast(openFast),
   });
 }
+
+export const openWhenSheAte = () => askWhenSheAte(useToday.getState().fasting, finishFast);
+
+/** The same question about a fast that was never ended and is no longer the running one. */
+export const openUnendedFast = (fast) =>
+  askWhenSheAte({ openFast: fast, targetHours: fast.targetHours }, (end) =>
+    moveFast(fast, { end }),
+  );

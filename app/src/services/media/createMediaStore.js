@@ -1,7 +1,7 @@
 /** The app half of MediaStore, over any `call(name, data)` that reaches the photo functions. */
 export const createMediaStore = ({ call, readBase64 }) => ({
-  async put(uri, { photoId }) {
-    const { photoKey } = await call('putPhoto', { photoId, jpeg: await readBase64(uri) });
+  async put(uri, { photoId, imported }) {
+    const { photoKey } = await call('putPhoto', { photoId, imported, jpeg: await readBase64(uri) });
     return photoKey;
   },
 

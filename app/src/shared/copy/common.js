@@ -69,6 +69,12 @@ export const commonCopy = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  deletedElsewhere: {
+    title: 'Deleted on another phone',
+    body: 'This was deleted while you had it open. You can keep your version as a new entry.',
+    keep: 'Keep my version',
+    drop: 'Leave it deleted',
+  },
   crash: {
     title: 'Something went wrong',
     body: 'Everything you saved is safe on this phone.',
@@ -99,7 +105,12 @@ export const commonCopy = {
     readFailed: 'Your records couldn’t be read just now. Nothing was changed.',
     invalidRecord: 'That wasn’t saved because a value is out of range.',
     damagedData:
-      'Some records on this phone were damaged. They are being restored from your account.',
+      'Some records on this phone were damaged. Those that had synced come back from your account.',
+    recordDeleted: 'This was deleted on another phone, so your change wasn’t saved.',
+    accountFull:
+      'Your account is full, so new records stay on this phone. Delete some old ones, or undo an import, to sync again.',
+    photosFull: 'Your account has no room for more photos. Delete some old ones to add new ones.',
+    tooManyPhotos: 'You’ve sent {{max}} photos in a day, which is the limit. Try again tomorrow.',
     recordsRefused: 'Some records couldn’t be synced. They are still safe on this phone.',
     newerData: 'These records come from a newer Demilune. Update the app to open them.',
     textTooLong: 'That is longer than {{max, number}} characters. Shorten it and try again.',

@@ -1,90 +1,85 @@
+import { dateOf } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
-import { nextChangeOrder } from '@demilune/core/profile';
-import { COLLECTION_NAMES } from '@demilune/core/records';
+import { asStored, photosOf, withPhotoKeys } from '@demilune/core/records';
 import pLimit from 'p-limit';
-import { createDrafts } from './drafts.js';
-import { select } from './select.js';
+import { createBulkCommands } from './bulkCommands.js';
+import { createCommands } from './commands.js';
+import { keepOrphanedEdits } from './orphanedEdits.js';
+import { reserveKeys } from './reserveKeys.js';
 
 /** Her log on this phone. Its reads and writes take turns, so each sees the whole of the last. */
-export function createLog({ shelves, now, newId }) {
-  const drafts = createDrafts({ now, newId });
-  const queue = pLimit(1);
+export function createLog({ store, disk, keys, values, now, newId }) {
+  const oneAtATime = pLimit(1);
   const listeners = new Set();
   let isOpen = true;
 
-  const inTurn =
+  const queue = (work) => (isOpen ? oneAtATime(work) : Promise.reject(new Problem('signedOut')));
+  const queued =
     (work) =>
     (...given) =>
-      isOpen ? queue(work, ...given) : Promise.reject(new Problem('signedOut'));
+      queue(() => work(...given));
 
-  async function place(collection, records, { fromServer }) {
-    const changes = await shelves.place(collection, records, { fromServer });
+  async function write(collection, records, { fromServer }) {
+    if (records.length === 0) return;
+    const changes = await store.write(collection, records, { fromServer });
     if (changes.length === 0) return;
     // Each in a promise of its own, so that a listener's fault cannot make a save look failed.
     [...listeners].forEach(async (listener) => listener({ collection, changes, fromServer }));
   }
 
-  async function save(collection, record) {
-    await place(collection, [record], { fromServer: false });
-    return shelves.find(collection, record);
-  }
+  const save = (collection, records) => write(collection, records, { fromServer: false });
 
-  // A screen's copy may be stale: another phone can have edited, moved or deleted it since.
-  async function currentCopy(collection, record) {
-    if (!(await shelves.find(collection, record))) await shelves.read([[collection]]);
-    return (await shelves.find(collection, record)) ?? record;
-  }
-
-  function alive(record) {
-    if (record.deleted) throw new Problem('invalidRecord', { field: 'deleted' });
-    return record;
-  }
-
-  async function add(collection, fields) {
-    const record = drafts.added(collection, fields);
-    return alive((await shelves.find(collection, record)) ?? (await save(collection, record)));
-  }
+  const commands = Object.entries(createCommands({ store, save, now, newId }));
 
   return {
-    add: inTurn(add),
+    ...Object.fromEntries(commands.map(([name, command]) => [name, queued(command)])),
+    ...createBulkCommands({ store, save, queue, now, newId }),
 
-    update: inTurn(async (collection, record, fields) => {
-      const held = alive(await currentCopy(collection, record));
-      return save(collection, drafts.edited(collection, held, fields));
+    read: queued(async (collection, range) => {
+      await store.open([collection]);
+      return (await store.read([[collection, range]]))[0];
     }),
-
-    remove: inTurn(async (collection, record) => {
-      const held = await currentCopy(collection, record);
-      if (!held.deleted) await save(collection, drafts.deleted(held));
-    }),
-
-    restore: inTurn((collection, { id: _, ...fields }) => add(collection, fields)),
-
-    saveSettings: inTurn(async (settings) => {
-      const [changes] = await shelves.read([['changes']]);
-      return add('changes', { ...settings, order: nextChangeOrder(changes, now()) });
-    }),
-
-    read: inTurn(async (collection, range) => (await shelves.read([[collection, range]]))[0]),
 
     /** Answers several `[collection, range]` queries with shared reads. */
-    readAll: inTurn(shelves.read),
+    readAll: queued(store.read),
 
     /** The same as `read` if that needs nothing from storage, and otherwise undefined. */
-    peek: (collection, range) => select(shelves.of(collection), range).records,
+    peek: (collection, range) => store.select(collection, range).records,
 
-    cursor: () =>
-      Object.fromEntries(
-        COLLECTION_NAMES.map((name) => [name, shelves.of(name).catalogue().cursor]),
-      ),
+    /** The name of every collection on this phone, those of a newer version too. */
+    collections: store.names,
+
+    catalogueOf: (collection) => store.of(collection).catalogue(),
+    countUnsent: queued(store.countUnsent),
+    isUnsent: (collection, { id }) => Boolean(store.of(collection).entryOf(id)?.pending),
+
+    /** Gives an uploaded photo its key in the records that wait for it. This is not an edit. */
+    noteUpload: queued(async (collection, uploaded) => {
+      const isIt = ({ photoId }) => photoId === uploaded.photoId;
+      const keyOf = (photo) => (isIt(photo) ? uploaded : photo).photoKey;
+      const [unfinished] = await store.read([[collection, { mark: 'unfinished' }]]);
+      const waiting = unfinished.filter((record) => photosOf(record).some(isIt));
+      await save(collection, asStored(waiting.map((record) => withPhotoKeys(record, keyOf))));
+    }),
 
     /** Takes in copies that the server holds, then moves the cursor on `from` the one sent. */
-    receive: inTurn(async (collection, records, { from, to }) => {
-      if (records.length > 0) await place(collection, records, { fromServer: true });
+    receive: queued(async (collection, records, { from = 0, to, serverCursor = to }) => {
+      await store.open([collection]);
+      await keepOrphanedEdits({ store, values }, collection, records);
+      await write(collection, records, { fromServer: true });
       // Damage found in the meantime has wound the cursor back, and there it must stay.
-      const shelf = shelves.of(collection);
-      if (from !== to && shelf.catalogue().cursor === from) await shelf.moveCursor(to);
+      const { cursor } = store.of(collection).catalogue();
+      await store
+        .of(collection)
+        .updateCatalogue({ cursor: cursor === from ? to : cursor, serverCursor });
     }),
+
+    /** Notes that she has been told what damage took from `collection`. */
+    clearLosses: queued((collection) => store.of(collection).updateCatalogue({ lost: {} })),
+
+    /** Never fails: without it a save is only slower. */
+    reserveKeys: () =>
+      queue(() => reserveKeys({ store, disk, keys, values, today: dateOf(now()) })).catch(() => {}),
 
     /** Tells `listener({ collection, changes, fromServer })` of every stored change. */
     subscribe(listener) {
@@ -93,14 +88,14 @@ export function createLog({ shelves, now, newId }) {
     },
 
     /** A store whose `foundAt` is when a damaged partition was last met. */
-    damage: shelves.damage,
+    damage: store.damage,
 
     isOpen: () => isOpen,
 
     /** Refuses new work, and resolves when the work already taken on is done. */
     close() {
       isOpen = false;
-      return queue(() => listeners.clear());
+      return oneAtATime(() => listeners.clear());
     },
   };
 }

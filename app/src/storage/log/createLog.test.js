@@ -1,7 +1,8 @@
-import { addDays } from '@demilune/core/dates';
+import { addDays, DAY } from '@demilune/core/dates';
 import fc from 'fast-check';
-import { fill, historyOf } from '../testing/history';
-import { aDrink, anOpenFast, aPhone, KEYS, TODAY } from '../testing/phones';
+import { everydaySaves, fill, historyOf } from '../testing/history';
+import { memoryStorage } from '../testing/memoryStorage';
+import { aDrink, anOpenFast, aPhone, KEYS, NOON, TODAY } from '../testing/phones';
 import { readHome } from './homeRecords';
 
 const YESTERDAY = addDays(TODAY, -1);
@@ -40,6 +41,9 @@ describe('saving', () => {
       kind: 'invalidRecord',
       details: { field: 'ml' },
     });
+    await expect(log.add('water', { ...aDrink(), fizzy: true })).rejects.toMatchObject({
+      details: { field: 'fizzy' },
+    });
     expect(storage.writes).toEqual([]);
   });
 
@@ -64,7 +68,7 @@ describe('saving', () => {
     const drink = await log.add('water', aDrink());
     await log.remove('water', drink);
     await expect(log.update('water', drink, { ml: 300 })).rejects.toMatchObject({
-      kind: 'invalidRecord',
+      kind: 'recordDeleted',
     });
 
     const restored = await log.restore('water', drink);
@@ -75,8 +79,8 @@ describe('saving', () => {
   test('settings saved in the same instant keep their order', async () => {
     const { log } = await aPhone();
     const [first, second] = await Promise.all([
-      log.saveSettings({ normalDay: true }),
-      log.saveSettings({ normalDay: false }),
+      log.saveSettings({ profile: { hideNumbers: true } }),
+      log.saveSettings({ profile: { hideNumbers: false } }),
     ]);
     expect(second.order).toBeGreaterThan(first.order);
   });
@@ -91,13 +95,44 @@ describe('saving', () => {
   });
 });
 
+describe('in bulk', () => {
+  const drinks = Array.from({ length: 1200 }, (_, at) => ({
+    ...aDrink(addDays(TODAY, -(at % 100))),
+    id: `row-${at}`,
+    importId: 'file',
+  }));
+
+  test('each partition is written once, with progress on the way', async () => {
+    const { log, storage } = await (await aPhone()).restart();
+    const onProgress = jest.fn();
+    expect(await log.addAll('water', drinks, { onProgress })).toBe(1200);
+    expect(keysWritten(storage).filter((key) => key.startsWith(KEYS.partitions))).toHaveLength(100);
+    expect(onProgress.mock.calls.map(([done]) => done)).toEqual([504, 1008, 1200]);
+
+    expect(await log.removeAll('water', await log.read('water', { raw: true }))).toBe(1200);
+    expect(await log.read('water')).toEqual([]);
+  });
+
+  test('adding again leaves what she has moved or deleted as it is', async () => {
+    const phone = await aPhone();
+    await phone.log.addAll('water', drinks.slice(0, 2));
+    const [deleted, other] = await phone.log.read('water');
+    await phone.log.remove('water', deleted);
+    const moved = await phone.log.update('water', other, aDrink('2026-01-01'));
+
+    const { log } = await phone.restart();
+    expect(await log.addAll('water', drinks.slice(0, 2))).toBe(0);
+    expect(await log.read('water')).toEqual([moved]);
+  });
+});
+
 describe('reading', () => {
   const dates = fc.nat(100).map((days) => addDays(TODAY, -days));
   const ranges = fc.record({ from: dates, to: dates, latest: fc.nat(12) }, { requiredKeys: [] });
 
   test.each([
     ['water', aDrink],
-    ['fasts', anOpenFast],
+    ['weights', (date) => ({ date, createdAt: `${date}T07:00:00Z`, kg: 60 })],
   ])('any range of %s is that part of the whole', (collection, fieldsOn) =>
     fc.assert(
       fc.asyncProperty(
@@ -130,7 +165,7 @@ describe('with half a year stored', () => {
   beforeAll(async () => {
     filled = await aPhone();
     await fill(filled.log, historyOf(180, TODAY));
-    oldFast = await filled.log.add('fasts', anOpenFast('2024-05-01'));
+    oldFast = await filled.log.add('fasts', anOpenFast('2024-05-10'));
   });
 
   test('start-up makes two reads, for what Home shows, and finds an old open fast', async () => {
@@ -158,5 +193,18 @@ describe('with half a year stored', () => {
     await log.add('water', aDrink());
     const partition = KEYS.partition('water', TODAY);
     expect(keysWritten(storage)).toEqual([KEYS.catalogue('water'), partition, partition]);
+  });
+
+  test('no everyday save writes over 16 KB on iOS, day after day or after months away', async () => {
+    const storage = memoryStorage(new Map(filled.storage.texts));
+    for (const days of [...Array(40).keys(), 150]) {
+      const phone = await aPhone({ storage, now: () => NOON + days * DAY });
+      for (const save of Object.values(everydaySaves(phone, addDays(TODAY, days)))) {
+        storage.bytesWritten = 0;
+        await save();
+        expect(storage.bytesWritten).toBeLessThan(16_000);
+      }
+    }
+    expect(storage.texts.has(KEYS.partition('scans', TODAY))).toBe(false);
   });
 });

@@ -14,15 +14,15 @@ async function aPhoneWithDrinks(parts) {
   return { phone, drinks, texts: phone.storage.texts };
 }
 
-const setAsideIn = (texts) =>
-  [...texts].filter(([key]) => key.includes('/damaged/')).map(([, text]) => text);
+const quarantinedIn = (texts) =>
+  [...texts].filter(([key]) => key.includes('/damaged/')).map(([, text]) => text.trim());
 
 describe('a damaged partition', () => {
   test.each([
-    ['cut short', (text) => text.slice(0, -20), [100, 200]],
+    ['cut short', (text) => text.trim().slice(0, -20), [100, 200]],
     ['with a value out of range', (text) => text.replace('"ml":200', '"ml":-2'), [100, 300]],
     ['that is not a list', () => '{"ml":1}', []],
-    ['that is empty', () => '', []],
+    ['that is blank', () => ' ', []],
   ])('%s is set aside, salvaged, reported and refilled', async (_, damage, salvagedMl) => {
     let time = NOON;
     const { phone, drinks, texts } = await aPhoneWithDrinks({ now: () => time });
@@ -32,7 +32,7 @@ describe('a damaged partition', () => {
 
     const { log, sync } = await phone.restart();
     expect((await log.read('water')).map(({ ml }) => ml)).toEqual(salvagedMl);
-    expect(setAsideIn(texts)).toEqual([damaged]);
+    expect(quarantinedIn(texts)).toEqual([damaged.trim()]);
     expect(sync.status.getState().firstPageLoaded).toBe(false);
     await sync.run();
     expect(await log.read('water')).toEqual(drinks);
@@ -40,12 +40,27 @@ describe('a damaged partition', () => {
 
     time += HOUR;
     await sync.run();
-    expect(sync.status.getState()).toMatchObject({ firstPageLoaded: true, problem: null });
+    expect(sync.status.getState()).toMatchObject({
+      firstPageLoaded: true,
+      problem: null,
+      losses: [],
+    });
+  });
+
+  test('that held an unsent record says what was lost, over a restart, until she has read it', async () => {
+    const { phone, texts } = await aPhoneWithDrinks();
+    texts.set(WATER_TODAY, texts.get(WATER_TODAY).replace('"ml":200', '"ml":'));
+    await (await phone.restart()).sync.run();
+
+    const { sync } = await phone.restart();
+    expect(sync.status.getState().losses).toEqual([{ collection: 'water', slots: [TODAY] }]);
+    await sync.dismissLosses('water');
+    expect((await phone.restart()).sync.status.getState().losses).toEqual([]);
   });
 
   test('cut at any length is noticed, and keeps every whole line', async () => {
     const { drinks, texts } = await aPhoneWithDrinks();
-    const text = texts.get(WATER_TODAY);
+    const text = texts.get(WATER_TODAY).trim();
     fc.assert(
       fc.property(fc.nat(text.length - 1), (length) => {
         const cut = text.slice(0, length);
@@ -72,7 +87,7 @@ describe('a damaged partition', () => {
 
   test('on a full disk is read, and is not overwritten until it has been set aside', async () => {
     const { phone, texts } = await aPhoneWithDrinks();
-    const damaged = texts.get(WATER_TODAY).slice(0, -20);
+    const damaged = texts.get(WATER_TODAY).trim().slice(0, -20);
     texts.set(WATER_TODAY, damaged);
     const { log, storage } = await phone.restart();
 
@@ -81,7 +96,7 @@ describe('a damaged partition', () => {
     expect(texts.get(WATER_TODAY)).toBe(damaged);
     storage.isFull = false;
     await log.add('water', aDrink());
-    expect(storage.writes[0][1]).toBe(damaged);
+    expect(storage.writes[0][1].trim()).toBe(damaged);
   });
 });
 
@@ -90,7 +105,7 @@ test('a damaged catalogue is rebuilt, with its unsent work', async () => {
   texts.set(KEYS.catalogue('water'), '{"cursor":');
   const { log, sync } = await phone.restart();
   expect(await log.read('water')).toEqual(drinks);
-  expect(await sync.listUnsent()).toHaveLength(3);
+  expect(await sync.countUnsent()).toBe(3);
 });
 
 describe('a failed read', () => {
@@ -98,6 +113,22 @@ describe('a failed read', () => {
     const storage = Object.assign(memoryStorage(), { isUnreadable: true });
     await expect(aPhone({ storage })).rejects.toMatchObject({ kind: 'readFailed' });
     expect(storage.writes).toEqual([]);
+  });
+
+  test('after which iOS forgets the key leaves a damaged day, which is refilled', async () => {
+    const { phone, drinks } = await aPhoneWithDrinks();
+    await phone.sync.run();
+    const { log, sync, storage } = await phone.restart();
+    storage.failingFiles.add(WATER_TODAY);
+    await expect(log.read('water')).rejects.toMatchObject({ kind: 'readFailed' });
+
+    await log.read('water');
+    expect(sync.status.getState()).toMatchObject({
+      incomplete: ['water'],
+      problem: { kind: 'damagedData' },
+    });
+    await sync.run();
+    expect(await log.read('water')).toEqual(drinks);
   });
 
   test('is never taken for an empty day, which a save would overwrite', async () => {

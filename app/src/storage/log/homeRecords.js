@@ -1,5 +1,5 @@
 import { addDays } from '@demilune/core/dates';
-import { oldestFirst } from '@demilune/core/records';
+import { mergeFasts } from '@demilune/core/fasting';
 import { HOME_NEEDS } from '@demilune/core/sync';
 
 const { whole, latest, latestCount, daily } = HOME_NEEDS;
@@ -15,13 +15,8 @@ const queriesOn = (date) => [
 ];
 
 function byCollection(queries, answers) {
-  const lists = {};
-  queries.forEach(([name], at) => {
-    lists[name] = lists[name]
-      ? [...new Set([...lists[name], ...answers[at]])].sort(oldestFirst(name))
-      : answers[at];
-  });
-  return lists;
+  const lists = Object.fromEntries(queries.slice(0, -1).map(([name], at) => [name, answers[at]]));
+  return { ...lists, fasts: mergeFasts([...lists.fasts, ...answers.at(-1)]) };
 }
 
 /** The lists that Home shows on `date`, by collection. This is all that start-up reads. */

@@ -3,18 +3,24 @@
  * bit n for the month's nth day and bit 0 for the month itself, so five years of days take 1.3 KB.
  */
 import { monthOf } from '@demilune/core/dates';
-import { COLLECTIONS } from '@demilune/core/records';
+import { definitionOf } from '@demilune/core/records';
 
-export const isDaily = (collection) => COLLECTIONS[collection].partition === 'day';
+export const isDaily = (collection) => definitionOf(collection).partition === 'day';
 
-export const slotOf = (collection, date) => (isDaily(collection) ? date : monthOf(date));
+/** A month that is `filed` whole, as it is by a version that does not know the collection, stays so. */
+export const slotOf = (collection, date, filed = {}) =>
+  isDaily(collection) && !(filed[monthOf(date)] & 1) ? date : monthOf(date);
+
+const bitOf = (slot) => 1 << Number(slot.slice(8));
+
+export const hasSlot = (set, slot) => Boolean(set[monthOf(slot)] & bitOf(slot));
 
 /** `set` with each of `slots` put in or taken out, as `belongs(slot)` says. */
 export function withSlots(set, slots, belongs = () => true) {
   const next = { ...set };
   for (const slot of slots) {
     const month = monthOf(slot);
-    const bit = 1 << Number(slot.slice(8));
+    const bit = bitOf(slot);
     next[month] = (belongs(slot) ? next[month] | bit : next[month] & ~bit) >>> 0;
     if (next[month] === 0) delete next[month];
   }

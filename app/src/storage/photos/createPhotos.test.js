@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { mealOfThree } from '../testing/history';
-import { aPhone, aServer, NOON, TODAY } from '../testing/phones';
-import { createPhotos } from './createPhotos';
+import { aPhone, aServer, memoryMedia, NOON, TODAY } from '../testing/phones';
 
 let time;
 let uploaded;
@@ -12,43 +10,24 @@ let media;
 beforeEach(() => {
   time = NOON;
   uploaded = new Map();
-  media = {
-    put: jest.fn(async (uri, { photoId }) => {
-      uploaded.set(`key-${photoId}`, uri);
-      return `key-${photoId}`;
-    }),
-    url: jest.fn(async (key) => uploaded.get(key)),
-    remove: jest.fn(async (key) => uploaded.delete(key)),
-  };
+  media = memoryMedia(uploaded);
+  for (const method of ['put', 'url', 'remove']) jest.spyOn(media, method);
 });
 
-function withPhotos(account, kept = new Map()) {
-  const files = {
-    keep: async (name, uri) => kept.set(name, uri),
-    uriOf: async (name) => kept.get(name),
-    remove: async (name) => kept.delete(name),
-  };
-  const photos = createPhotos({ account, files, media, now: () => time, newId: randomUUID });
-  return {
-    ...account,
-    photos,
-    kept,
-    restart: async () => withPhotos(await account.restart(), kept),
-  };
-}
+const aCameraPhone = (parts) => aPhone({ media, now: () => time, ...parts });
 
 const photograph = async ({ log, photos }, uri = 'lunch.jpg') =>
   log.add('meals', { ...mealOfThree(`${TODAY}T12:00:00Z`), photoId: await photos.keep(uri) });
 
 async function anUploadedMeal(parts) {
-  const phone = withPhotos(await aPhone(parts));
+  const phone = await aCameraPhone(parts);
   await photograph(phone);
   await phone.photos.catchUp();
   return { phone, meal: (await phone.log.read('meals'))[0] };
 }
 
 test('a failed upload holds up no other, and goes through after a restart', async () => {
-  const phone = withPhotos(await aPhone());
+  const phone = await aCameraPhone();
   const meals = [await photograph(phone), await photograph(phone, 'dinner.jpg')];
   media.put.mockRejectedValueOnce(new Problem('serverTrouble'));
   await expect(phone.photos.catchUp()).rejects.toMatchObject({ kind: 'serverTrouble' });
@@ -58,13 +37,28 @@ test('a failed upload holds up no other, and goes through after a restart', asyn
   await photos.catchUp();
   expect(await log.read('meals')).toEqual(
     expect.arrayContaining(
-      meals.map(({ id, photoId }) => expect.objectContaining({ id, photoKey: `key-${photoId}` })),
+      meals.map(({ id, photoId }) => expect.objectContaining({ id, photoKey: photoId })),
     ),
   );
 });
 
+test('each photo of a record is uploaded, and none makes an edit', async () => {
+  const { log, photos } = await aCameraPhone();
+  const [photoId, another] = [await photos.keep('front.jpg'), await photos.keep('back.jpg')];
+  const fields = {
+    ...mealOfThree(`${TODAY}T12:00:00Z`),
+    photoId,
+    morePhotos: [{ photoId: another }],
+  };
+  const meal = await log.add('meals', fields);
+  await photos.catchUp();
+  expect(await log.read('meals')).toEqual([
+    { ...meal, photoKey: photoId, morePhotos: [{ photoId: another, photoKey: another }] },
+  ]);
+});
+
 test('a photo that the server will never take is not sent again and again', async () => {
-  const phone = withPhotos(await aPhone());
+  const phone = await aCameraPhone();
   await photograph(phone);
   media.put.mockRejectedValue(new Problem('notAnImage'));
   await expect(phone.photos.catchUp()).rejects.toMatchObject({ kind: 'notAnImage' });
@@ -73,7 +67,7 @@ test('a photo that the server will never take is not sent again and again', asyn
 });
 
 test('an edit made during the upload is kept', async () => {
-  const phone = withPhotos(await aPhone());
+  const phone = await aCameraPhone();
   const meal = await photograph(phone);
   media.put.mockImplementationOnce(() =>
     phone.log.update('meals', meal, { note: 'Half' }).then(() => 'key'),
@@ -82,15 +76,15 @@ test('an edit made during the upload is kept', async () => {
   expect(await phone.log.read('meals')).toMatchObject([{ note: 'Half', photoKey: 'key' }]);
 });
 
-test('the photo of a removed record goes once it is too late to undo, over a restart', async () => {
+test('the phone’s copy of a removed photo goes once it is too late to undo, over a restart', async () => {
   const { phone, meal } = await anUploadedMeal();
   await phone.log.remove('meals', meal);
   await phone.photos.catchUp();
-  expect([phone.kept.size, uploaded.size]).toEqual([1, 1]);
+  expect([phone.keptPhotos.size, uploaded.size]).toEqual([1, 1]);
 
   time += HOUR;
   await (await phone.restart()).photos.catchUp();
-  expect([phone.kept.size, uploaded.size]).toEqual([0, 0]);
+  expect([phone.keptPhotos.size, uploaded.size]).toEqual([0, 1]);
 });
 
 test('undo keeps the photo, even if the record then moves to another day', async () => {
@@ -100,14 +94,14 @@ test('undo keeps the photo, even if the record then moves to another day', async
   await phone.log.update('meals', restored, { eatenAt: '2027-01-05T12:00:00Z' });
   time += HOUR;
   await phone.photos.catchUp();
-  expect([phone.kept.size, uploaded.size]).toEqual([1, 1]);
+  expect([phone.keptPhotos.size, uploaded.size]).toEqual([1, 1]);
 });
 
 test('a discarded photo leaves the phone at once, and the server when it can', async () => {
-  const { photos, kept } = withPhotos(await aPhone());
+  const { photos, keptPhotos } = await aCameraPhone();
   const photoId = await photos.keep('blurred.jpg');
   await photos.discard({ photoId, photoKey: await photos.upload(photoId) });
-  expect(kept.size).toBe(0);
+  expect(keptPhotos.size).toBe(0);
 
   media.remove.mockRejectedValueOnce(new Problem('offline'));
   await expect(photos.catchUp()).rejects.toMatchObject({ kind: 'offline' });
@@ -118,7 +112,7 @@ test('a discarded photo leaves the phone at once, and the server when it can', a
 test('another phone fetches a photo once, and drops only its own copy with the record', async () => {
   const send = aServer();
   const { phone, meal } = await anUploadedMeal({ send });
-  const other = withPhotos(await aPhone({ send }));
+  const other = await aCameraPhone({ send });
   await phone.sync.run();
   await other.sync.run();
   await other.photos.uriOf(meal);
@@ -130,11 +124,11 @@ test('another phone fetches a photo once, and drops only its own copy with the r
   await other.sync.run();
   time += HOUR;
   await other.photos.catchUp();
-  expect([other.kept.size, uploaded.size]).toEqual([0, 1]);
+  expect([other.keptPhotos.size, uploaded.size]).toEqual([0, 1]);
 });
 
 test('nothing is uploaded once the account has closed', async () => {
-  const { photos, close } = withPhotos(await aPhone());
+  const { photos, close } = await aCameraPhone();
   const uploading = photos.upload(await photos.keep('lunch.jpg'));
   close();
   await expect(uploading).rejects.toMatchObject({ kind: 'signedOut' });
@@ -142,9 +136,7 @@ test('nothing is uploaded once the account has closed', async () => {
 });
 
 test('a synced meal still counts as unsent while its photo is', async () => {
-  const phone = withPhotos(
-    await aPhone({ send: aServer(), listUnuploaded: () => phone.photos.listUnuploaded() }),
-  );
+  const phone = await aCameraPhone({ send: aServer() });
   await photograph(phone);
   await phone.sync.run();
   expect(phone.sync.status.getState().unsent).toBe(1);
@@ -155,7 +147,7 @@ test('a synced meal still counts as unsent while its photo is', async () => {
 });
 
 test('an upload that lands after she gave up on it leaves the server too', async () => {
-  const { photos } = withPhotos(await aPhone());
+  const { photos } = await aCameraPhone();
   const photoId = await photos.keep('lunch.jpg');
   await photos.upload(photoId);
   await photos.discard({ photoId });

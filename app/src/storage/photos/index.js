@@ -3,8 +3,8 @@ import { useOnline } from '../../services/network';
 import { currentAccount, useOpenAccount } from '../openLog';
 import { syncPhotosNow } from '../sync/startSync';
 
-/** Makes the phone's own copy of a photo, and gives its `photoId`. */
-export const keepPhoto = async (uri) => currentAccount().photos.keep(uri);
+/** Makes the phone's own copy of a photo, and gives its `photoId`, a new one unless given. */
+export const keepPhoto = async (uri, photoId) => currentAccount().photos.keep(uri, photoId);
 
 /** Uploads a kept photo, and gives its `photoKey`. */
 export const uploadPhoto = async (photoId) => currentAccount().photos.upload(photoId);

@@ -1,37 +1,40 @@
-import { dateOf, MINUTE } from '@demilune/core/dates';
-import { surplusOpenFasts } from '@demilune/core/fasting';
-import { Problem } from '@demilune/core/problems';
+import { dateOf, HOUR, MINUTE, stampOf } from '@demilune/core/dates';
+import { isProblem, Problem } from '@demilune/core/problems';
 import { checkRecord, COLLECTION_NAMES, FORMAT_VERSION } from '@demilune/core/records';
-import { PUSH_LIMITS, takeWithin } from '@demilune/core/sync';
+import { bytesOf } from '@demilune/core/sync';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
+import { createOutbox } from './createOutbox.js';
+import { createPacer } from './createPacer.js';
+import { historyStatus } from './historyStatus.js';
 
 export const IDLE_STATUS = {
   unsent: 0,
   syncing: false,
-  restoring: null,
   firstPageLoaded: false,
   problem: null,
+  incomplete: [],
+  restoring: null,
+  losses: [],
 };
 
-// The collections that open Home go last, so that it opens with the rest of the page in place.
-const PLACING_ORDER = [...COLLECTION_NAMES].reverse();
 // The refill takes a moment, but she is to have time to read that there was damage.
 const DAMAGE_NOTICE_MS = 10 * MINUTE;
 
-const nameOf = ({ collection, record }) => `${collection}/${record.id}/${record.rev}`;
-
-function understood({ collection, record }) {
-  const checked = COLLECTION_NAMES.includes(collection) && checkRecord(collection, record).data;
-  // The cursor stays before it, so the record arrives once the app has been updated.
-  if (!checked) throw new Problem('appOutdated');
-  return { collection, record: checked };
+function parsed({ collection, record }) {
+  const { data } = checkRecord(collection, record, { keepUnknown: true });
+  // A known field holds what this version cannot read. The cursor stays before it until an update.
+  if (!data) throw new Problem('appOutdated');
+  return { collection, record: data };
 }
+
+// The collections that open Home go last, so that it opens with the rest of the page in place.
+const inWritingOrder = (names) =>
+  [...names].sort((a, b) => COLLECTION_NAMES.indexOf(b) - COLLECTION_NAMES.indexOf(a));
 
 /**
  * Two-way sync of an open account. `send(request)` reaches `syncLogs`; `status` is a zustand store.
- * A record also counts as unsent while `listUnuploaded` says that its photo is.
+ * A record also counts as unsent while `listUnuploaded` says that a photo of it is.
  */
 export function createSync({
   account: { uid, log, values },
@@ -39,114 +42,119 @@ export function createSync({
   now,
   listUnuploaded = async () => [],
 }) {
-  const inTurn = pLimit(1);
-  // These stay on the phone, and are offered again after an edit or a restart.
-  const refused = new Set();
-
-  function standingProblem() {
-    if (now() - log.damage.getState().foundAt < DAMAGE_NOTICE_MS) return new Problem('damagedData');
-    return refused.size > 0 ? new Problem('recordsRefused', { count: refused.size }) : null;
-  }
-
+  const oneAtATime = pLimit(1);
+  const outbox = createOutbox(log);
+  const pacer = createPacer();
   const status = createStore(() => ({
     ...IDLE_STATUS,
+    ...historyStatus(log),
     firstPageLoaded: values.get('firstPageLoaded'),
   }));
 
+  function ongoingProblem() {
+    const isRecent = now() - log.damage.getState().foundAt < DAMAGE_NOTICE_MS;
+    return isRecent ? new Problem('damagedData') : outbox.problem();
+  }
+
   // Her profile may be among what was lost, and its absence must not be taken for a new member.
   function startAsNewPhone() {
-    status.setState({ firstPageLoaded: false, problem: standingProblem() });
+    status.setState({ ...historyStatus(log), firstPageLoaded: false, problem: ongoingProblem() });
     // If the disk refuses this, the damage is not repaired either, and is found again next time.
     values.set('firstPageLoaded', false).catch(() => {});
   }
   log.damage.subscribe(startAsNewPhone);
   if (log.damage.getState().foundAt > -Infinity) startAsNewPhone();
 
-  /** Everything still to be sent, which also brings the count in `status` up to date. */
-  async function listUnsent() {
+  /** How many records are still to be sent, which this also puts in `status`. */
+  async function countUnsent() {
     // Trouble with photo files must not hold up her records.
     const unuploaded = await listUnuploaded().catch(() => []);
-    const lists = await log.readAll(COLLECTION_NAMES.map((name) => [name, { mark: 'unsent' }]));
-    const unsent = COLLECTION_NAMES.flatMap((collection, at) =>
-      lists[at].map((record) => ({ collection, record })),
-    );
-    const names = new Set(unsent.map(nameOf));
-    for (const name of refused) if (!names.has(name)) refused.delete(name);
-    const count = new Set(
-      [...unsent, ...unuploaded].map(({ collection, record }) => collection + record.id),
-    ).size;
-    if (count !== status.getState().unsent) status.setState({ unsent: count });
+    const records = await log.countUnsent();
+    const others = unuploaded.filter(({ collection, record }) => !log.isUnsent(collection, record));
+    const unsent = records + new Set(others.map(({ record }) => record)).size;
+    if (unsent !== status.getState().unsent) status.setState({ unsent });
     return unsent;
   }
 
-  async function nextPush() {
-    const waiting = (await listUnsent()).filter((item) => !refused.has(nameOf(item)));
-    const push = takeWithin(waiting, PUSH_LIMITS);
-    if (push.length > 0 || waiting.length === 0) return push;
-    // Too large for any request, so the rest go without it.
-    refused.add(nameOf(waiting[0]));
-    return nextPush();
+  async function fetchPage(request) {
+    const sentAt = now();
+    try {
+      const page = await send({
+        format: FORMAT_VERSION,
+        // The token is attached later, by when another member may have signed in.
+        account: uid,
+        clock: { sentAt: stampOf(sentAt), syncedAt: values.get('syncedAt') },
+        pageBytes: pacer.bytes(),
+        ...request,
+      });
+      if (page.more || bytesOf(request.push) > pacer.bytes() / 2) pacer.measured(now() - sentAt);
+      return page;
+    } catch (error) {
+      if (isProblem(error, 'tooSlow')) pacer.timedOut();
+      throw error;
+    }
   }
 
   async function exchange(push) {
-    const cursor = log.cursor();
+    const cursorOf = (name) => log.catalogueOf(name).cursor;
+    const cursor = Object.fromEntries(log.collections().map((name) => [name, cursorOf(name)]));
     const isNewPhone = !status.getState().firstPageLoaded;
-    const page = await send({
-      format: FORMAT_VERSION,
-      // The token is attached later, by when another member may have signed in.
-      account: uid,
-      cursor,
-      push,
-      ...(isNewPhone && { homeDate: dateOf(now()) }),
-    });
+    const page = await fetchPage({ cursor, push, ...(isNewPhone && { homeDate: dateOf(now()) }) });
 
-    for (const { index } of page.refused) refused.add(nameOf(push[index]));
-    const accepted = push.filter((item) => !refused.has(nameOf(item)));
-    const onServer = [...accepted, ...page.records.map(understood)];
-    for (const name of PLACING_ORDER) {
+    const onServer = [...outbox.accepted(push, page.refused), ...page.records.map(parsed)];
+    const names = inWritingOrder(Object.keys(page.cursor));
+    for (const name of names) {
       const records = onServer
         .filter(({ collection }) => collection === name)
         .map(({ record }) => record);
-      await log.receive(name, records, { from: cursor[name], to: page.cursor[name] });
+      const serverCursor = page.serverCursor[name];
+      await log.receive(name, records, { from: cursor[name], to: page.cursor[name], serverCursor });
     }
+    status.setState(historyStatus(log));
 
-    const isWoundBack = !shallow(log.cursor(), page.cursor);
+    const isWoundBack = names.some((name) => cursorOf(name) !== page.cursor[name]);
     if (isNewPhone && page.hasHome && !isWoundBack) {
       await values.set('firstPageLoaded', true);
       status.setState({ firstPageLoaded: true });
     }
-    status.setState({ restoring: page.more ? page.progress : null });
-    return { more: page.more || isWoundBack };
+    return { ...page, more: page.more || isWoundBack };
   }
 
-  async function keepOneOpenFast() {
-    const open = await log.read('fasts', { mark: 'unfinished' });
-    for (const fast of surplusOpenFasts(open)) await log.remove('fasts', fast);
+  async function nextPush() {
+    await countUnsent();
+    return outbox.next(pacer.bytes());
   }
 
   async function catchUp() {
+    outbox.retryOverQuota();
     let push = await nextPush();
-    let more;
+    let page;
     do {
-      ({ more } = await exchange(push));
-      // A fast that looks open on one page may be ended on the next.
-      if (!more) await keepOneOpenFast();
+      page = await exchange(push);
       push = await nextPush();
-    } while (more || push.length > 0);
+    } while (page.more || push.length > 0);
+    // The server uses this to tell a wrong clock from a long time offline, so roughly will do.
+    if (Math.abs(page.serverTime - values.get('syncedAt')) > HOUR)
+      await values.set('syncedAt', page.serverTime);
   }
 
   /** Sends and fetches until nothing is left. A failure is thrown, and also shown in `status`. */
   const run = () =>
-    inTurn(async () => {
+    oneAtATime(async () => {
       status.setState({ syncing: true });
       try {
         await catchUp();
-        status.setState({ syncing: false, problem: standingProblem() });
+        status.setState({ syncing: false, problem: ongoingProblem() });
       } catch (problem) {
         status.setState({ syncing: false, problem });
         throw problem;
       }
     });
 
-  return { status, run, listUnsent };
+  async function dismissLosses(collection) {
+    await log.clearLosses(collection);
+    status.setState(historyStatus(log));
+  }
+
+  return { status, run, countUnsent, dismissLosses };
 }

@@ -35,7 +35,7 @@ export function startSync({ onAccountDeleted }) {
 
   function syncIn(delayMs) {
     // If the count cannot be read, the run that follows meets the same failure and reports it.
-    sync.listUnsent().catch(() => {});
+    sync.countUnsent().catch(() => {});
     forRecords.runIn(delayMs);
   }
 
@@ -58,5 +58,17 @@ export function startSync({ onAccountDeleted }) {
 
 /** Syncs at once. It resolves when the try is over; `useSyncStatus` says how it went. */
 export const syncNow = async () => retriers?.forRecords.runNow();
+
+/** Resolves once the server has her settings, or a try has failed, even in the midst of a restore. */
+export async function sendSettings() {
+  const { log, sync } = currentAccount();
+  const areSent = () => Object.keys(log.catalogueOf('changes').unsent).length === 0;
+  if (areSent()) return;
+  let unsubscribe;
+  const sent = new Promise((resolve) => {
+    unsubscribe = sync.status.subscribe(() => areSent() && resolve());
+  });
+  await Promise.race([sent, syncNow()]).finally(unsubscribe);
+}
 
 export const syncPhotosNow = () => retriers?.forPhotos.runNow();

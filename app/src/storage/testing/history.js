@@ -53,6 +53,17 @@ export function historyOf(dayCount, lastDate) {
   return history;
 }
 
+/** What she saves on most days, by name. */
+export const everydaySaves = ({ log, values }, date) => ({
+  drink: () => log.add('water', { at: `${date}T09:00:00Z`, ml: 250 }),
+  draft: () => values.set('mealDraft', mealOfThree(`${date}T12:00:00Z`)),
+  meal: () => log.add('meals', mealOfThree(`${date}T12:00:00Z`)),
+  lateDinner: () => log.add('meals', mealOfThree(`${addDays(date, -1)}T20:00:00Z`)),
+  weight: () => log.add('weights', { date, createdAt: `${date}T07:00:00Z`, kg: 60 }),
+  fast: () => log.add('fasts', aFast(`${date}T01:00:00Z`, `${date}T17:00:00Z`)),
+  setting: () => log.saveSettings({ plan: { type: '14:10' } }),
+});
+
 /** Puts a history into a log as if it had all been synced. */
 export async function fill(log, history) {
   for (const [collection, records] of Object.entries(history))

@@ -1,10 +1,11 @@
-const COMPARISONS = { '>': (a, b) => a > b, '>=': (a, b) => a >= b, '==': (a, b) => a === b };
+const COMPARISONS = { '>': (a, b) => a > b, '>=': (a, b) => a >= b };
 
 /**
  * The part of Firestore that syncLogs uses, in memory, so that a simulation can run it tens of
  * thousands of times. syncLogs.test.js runs the same code on the emulator.
  */
-export function memoryFirestore() {
+export function memoryFirestore(now) {
+  const createTimes = new Map();
   const collections = new Map();
   let lastTransaction = Promise.resolve();
 
@@ -13,7 +14,12 @@ export function memoryFirestore() {
     return collections.get(path);
   }
 
-  const snapshotOf = (id, fields) => ({ id, data: () => fields, get: (name) => fields?.[name] });
+  const snapshotOf = (id, fields) => ({
+    id,
+    createTime: { toMillis: () => createTimes.get(id) },
+    data: () => fields,
+    get: (name) => fields?.[name],
+  });
 
   const documentRef = (path, id) => ({
     path,
@@ -43,6 +49,7 @@ export function memoryFirestore() {
   const transaction = {
     getAll: (...refs) => Promise.all(refs.map((ref) => ref.get())),
     set({ path, id }, fields, { merge } = {}) {
+      if (!createTimes.has(id)) createTimes.set(id, now());
       const kept = merge ? documentsAt(path).get(id) : {};
       documentsAt(path).set(id, JSON.parse(JSON.stringify({ ...kept, ...fields })));
     },

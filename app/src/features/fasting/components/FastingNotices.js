@@ -5,10 +5,13 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Notice, NoticeButton } from '@/shared/components/Notice';
-import { saveSettings, useToday } from '@/storage';
-import { openWhenSheAte } from '../timeSheets';
+import { formatShortDate } from '@/shared/copy';
+import { saveSettings, useSyncStatus, useToday } from '@/storage';
+import { openUnendedFast, openWhenSheAte } from '../timeSheets';
 
-const noteworthy = ({ plan, easedBy, lowDay, madeNormal, fasting }) => ({
+const noteworthy = ({ date, plan, easedBy, lowDay, madeNormal, fasting, unendedFast }) => ({
+  date,
+  unendedFast,
   plan,
   easedBy,
   lowDay,
@@ -18,7 +21,11 @@ const noteworthy = ({ plan, easedBy, lowDay, madeNormal, fasting }) => ({
 
 export function FastingNotices() {
   const { t } = useTranslation('fasting');
-  const { plan, easedBy, lowDay, madeNormal, forgotten } = useToday(useShallow(noteworthy));
+  const { date, plan, easedBy, lowDay, madeNormal, forgotten, unendedFast } = useToday(
+    useShallow(noteworthy),
+  );
+  // The record that ended it may be among those still to come.
+  const hasAllFasts = useSyncStatus(({ incomplete }) => !incomplete.includes('fasts'));
   const easing = plan === '5:2' ? 'easedLowDay' : 'eased';
   return (
     <>
@@ -27,12 +34,20 @@ export function FastingNotices() {
           <NoticeButton label={t('notices.sayWhen')} onPress={openWhenSheAte} />
         </Notice>
       )}
+      {unendedFast && hasAllFasts && !forgotten && (
+        <Notice
+          icon={Clock}
+          text={t('notices.unended', { date: formatShortDate(unendedFast.date) })}
+        >
+          <NoticeButton label={t('notices.sayWhen')} onPress={() => openUnendedFast(unendedFast)} />
+        </Notice>
+      )}
       {easedBy && <Notice icon={MoonStar} color="cycle" text={t(`notices.${easing}.${easedBy}`)} />}
       {lowDay && (
         <Notice icon={Leaf} color="water" text={t('notices.lowDay')}>
           <NoticeButton
             label={t('notices.makeNormal')}
-            onPress={() => saveSettings({ normalDay: true })}
+            onPress={() => saveSettings({ exception: { date, normalDay: true } })}
           />
         </Notice>
       )}
@@ -40,7 +55,7 @@ export function FastingNotices() {
         <Notice icon={Sun} color="friendly" text={t('notices.madeNormal')}>
           <NoticeButton
             label={t('notices.backToLow')}
-            onPress={() => saveSettings({ normalDay: false })}
+            onPress={() => saveSettings({ exception: { date, normalDay: false } })}
           />
         </Notice>
       )}

@@ -10,7 +10,7 @@ import { Sheet } from '@/shared/components/Sheet';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
-import { removeWithUndo } from '@/shared/overlays';
+import { removeWithUndo, saveEdit } from '@/shared/overlays';
 import { log } from '@/storage';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 
@@ -33,9 +33,7 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
     values: { name, ...(showsKcal ? typedWithKcal(food) : typedWithoutKcal(food)) },
     onSave: async (fields) =>
       close(
-        await (food
-          ? log.update('ownFoods', food, fields)
-          : log.add('ownFoods', { id, ...fields })),
+        await (food ? saveEdit('ownFoods', food, fields) : log.add('ownFoods', { id, ...fields })),
       ),
   });
 

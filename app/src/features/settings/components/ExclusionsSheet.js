@@ -10,7 +10,7 @@ export function ExclusionsSheet({ stored, close }) {
   const [exclusions, setExclusions] = useState(stored);
 
   async function save() {
-    await saveSettings({ profile: { exclusions } });
+    await saveSettings({ profile: { exclusions } }, { profile: { exclusions: stored } });
     close();
   }
 

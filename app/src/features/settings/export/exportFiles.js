@@ -1,5 +1,5 @@
 import { currentSettings } from '@demilune/core/profile';
-import { FORMAT_VERSION } from '@demilune/core/records';
+import { contentOf, FORMAT_VERSION } from '@demilune/core/records';
 import { unparse } from 'papaparse';
 
 // Without this mark, Excel reads UTF-8 as a local code page.
@@ -39,7 +39,7 @@ function csvOf(collection, records) {
 export function exportFiles(recordsByCollection, exportedAt) {
   const kinds = Object.entries(recordsByCollection).map(([collection, records]) => [
     collection,
-    records.map(({ rev: _rev, formerDates: _dates, ...record }) => record),
+    records.map(contentOf),
   ]);
   const { profile, plan } = currentSettings(recordsByCollection.changes);
   const everything = {

@@ -1,0 +1,119 @@
+/**
+ * Turns core's record schemas into the functions that end firestore.rules.
+ *
+ * Rules have no loops, and give up after 1,000 expressions. So every field outside a list is checked
+ * for its type and size, and each entry of a list only for its keys and its total size.
+ */
+import { COLLECTION_NAMES, deletionMarker, recordSchema } from '@demilune/core/records';
+import { z } from 'zod';
+
+const HEADING = '// The rest is made from core/src/records by `npm run rules`. Do not edit it.';
+
+// A record with a longer list of objects can be stored only through syncLogs.
+const MAX_LIST_ENTRIES = 15;
+// The most characters in a number, or in a text that a pattern or a list of choices bounds.
+const SHORT_VALUE_LENGTH = 64;
+
+const quoted = (value) => JSON.stringify(value);
+// A list literal costs an expression for each entry, and this three in all.
+const listOf = (names) => `${quoted(names.join(' '))}.split(" ")`;
+const allOf = (checks) => checks.filter(Boolean).join('\n    && ');
+
+const isScalar = ({ type, anyOf }) => anyOf?.every(isScalar) ?? !['object', 'array'].includes(type);
+const maxLengthOf = ({ maxLength = SHORT_VALUE_LENGTH, anyOf = [] }) =>
+  Math.max(maxLength, ...anyOf.map(maxLengthOf));
+// `join` also fails, and so refuses the write, if the list holds a map or another list.
+const fitsIn = (list, length) => `${list}.join("").size() <= ${length}`;
+
+function createGenerator() {
+  const namesByBody = new Map();
+
+  /** A call of the function that checks `v` with `body`. Fields of the same shape share one. */
+  function call(name, body, value) {
+    if (!namesByBody.has(body)) namesByBody.set(body, name);
+    return `${namesByBody.get(body)}(${value})`;
+  }
+
+  function text({ pattern, maxLength }, value, name) {
+    const size = (of) => maxLength && `${of}.size() <= ${maxLength}`;
+    if (pattern) return call(name, allOf([`v.matches(${quoted(pattern)})`, size('v')]), value);
+    if (!maxLength) throw new Error(`${name} is a text with no greatest length.`);
+    return `${value} is string && ${size(value)}`;
+  }
+
+  function list({ items, maxItems = MAX_LIST_ENTRIES }, value, name) {
+    if (isScalar(items))
+      return `${value}.size() <= ${maxItems} && ${fitsIn(value, maxItems * maxLengthOf(items))}`;
+    const length = Math.min(maxItems, MAX_LIST_ENTRIES);
+    const entry = (_, at) =>
+      `(v.size() <= ${at} || ${check(items, `v[${at}]`, `${name}_entry`, true)})`;
+    return call(
+      name,
+      allOf([`v is list && v.size() <= ${length}`, ...Array.from({ length }, entry)]),
+      value,
+    );
+  }
+
+  function map(schema, value, name, isInList) {
+    if (schema.propertyNames) {
+      const keys = schema.propertyNames.enum;
+      const length = keys.length * maxLengthOf(schema.additionalProperties);
+      return `${value}.keys().hasOnly(${listOf(keys)}) && ${fitsIn(`${value}.values()`, length)}`;
+    }
+    const fields = Object.entries(schema.properties);
+    const singly = fields.filter(([, field]) => !isInList || !isScalar(field));
+    const checks = singly.map(([key, field]) => {
+      const ofField = check(field, `v.${key}`, `${name}_${key}`, isInList);
+      return schema.required?.includes(key) ? ofField : `(!("${key}" in v) || ${ofField})`;
+    });
+    if (isInList) {
+      const others = singly.map(([key]) => `v.get("${key}", 0)`).join(', ');
+      const length = fields.reduce((sum, [, field]) => sum + maxLengthOf(field), 0);
+      checks.push(fitsIn(others ? `v.values().removeAll([${others}])` : 'v.values()', length));
+    }
+    return call(
+      name,
+      allOf([`v.keys().hasOnly(${listOf(Object.keys(schema.properties))})`, ...checks]),
+      value,
+    );
+  }
+
+  const CHECKS = {
+    null: (_, value) => `${value} == null`,
+    boolean: (_, value) => `${value} is bool`,
+    integer: (_, value) => `${value} is int`,
+    number: (_, value) => `${value} is number`,
+    string: text,
+    array: list,
+    object: map,
+  };
+
+  /** The condition that `value` has the type and size that a JSON Schema gives it. */
+  function check(schema, value, name, isInList = false) {
+    if (schema.enum || 'const' in schema)
+      return `${value} in ${quoted(schema.enum ?? [schema.const])}`;
+    if (!schema.anyOf) return CHECKS[schema.type](schema, value, name, isInList);
+    const choices = schema.anyOf.map((one, at) => check(one, value, name + (at || ''), isInList));
+    // Null is listed last, and must be tried first.
+    return `(${choices.reverse().join(' || ')})`;
+  }
+
+  return { check, namesByBody };
+}
+
+/** `rules` with its generated part brought up to date. */
+export function withRecordRules(rules) {
+  const { check, namesByBody } = createGenerator();
+  const documentOf = (schema, name) =>
+    check(z.toJSONSchema(schema.extend({ seq: z.int().optional() })), 'v', `is_${name}`);
+  documentOf(deletionMarker, 'marker');
+  const cases = COLLECTION_NAMES.map(
+    (name) => `collection == "${name}" ? ${documentOf(recordSchema(name), name)}`,
+  );
+  const functions = [
+    ['isCollection(name)', `name in ${listOf(COLLECTION_NAMES)}`],
+    ['isRecord(collection, v)', [...cases, 'false'].join('\n    : ')],
+    ...[...namesByBody].map(([body, name]) => [`${name}(v)`, body]),
+  ].map(([signature, body]) => `function ${signature} {\n  return ${body};\n}\n`);
+  return `${rules.split(HEADING)[0]}${HEADING}\n\n${functions.join('\n')}`;
+}
