@@ -26,3 +26,6 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1 },
   registerTaskAsync: async () => {},
 }));
+
+// A test leaves no idle moments, so whatever is preloaded has to load on demand too.
+globalThis.requestIdleCallback = globalThis.cancelIdleCallback = () => {};
