@@ -1,7 +1,7 @@
 import { useTheme, withAlpha } from '../theme';
 import { Stack } from './Stack';
 
-/** An icon on a withAlpha of its own colour. */
+/** An icon on a tint of its own colour. */
 export function IconTile({ icon: Icon, color = 'accent', size = 44 }) {
   const ink = useTheme().colors[color];
   const tile = {

@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-/** A calm line on a withAlpha of colour. Children, such as small buttons, go under the text. */
+/** A calm line on a tint of colour. Children, such as small buttons, go under the text. */
 export function Notice({ text, icon: Icon = Info, color = 'accent', children, ...props }) {
   const ink = useTheme().colors[color];
   return (
@@ -24,7 +24,7 @@ export function Notice({ text, icon: Icon = Info, color = 'accent', children, ..
   );
 }
 
-/** A small button that stands out from a notice's withAlpha. */
+/** A small button that stands out from a notice's tint. */
 export function NoticeButton(props) {
   const { colors } = useTheme();
   return <Button small kind="secondary" style={{ backgroundColor: colors.card }} {...props} />;

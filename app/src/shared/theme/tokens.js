@@ -47,7 +47,7 @@ export const palettes = {
   },
 };
 
-/** A colour thinned to a withAlpha. At the default strength, text of that colour stays readable on it. */
+/** A colour thinned to a tint. At the default strength, text of that colour stays readable on it. */
 export const withAlpha = (color, strength = 0.13) =>
   color +
   Math.round(strength * 255)

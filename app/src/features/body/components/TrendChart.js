@@ -50,7 +50,7 @@ export function TrendChart({ points, periods, today }) {
   const shaded = periods.filter(
     ({ startDate, endDate }) => endDate >= first.date && startDate <= last.date,
   );
-  // Over years a period is a hairline, and padding it would withAlpha the whole chart pink.
+  // Over years a period is a hairline, and padding it would tint the whole chart pink.
   const padding = shaded.length > 12 ? 0 : 3;
 
   return (

@@ -5,7 +5,7 @@ import { ART } from '../art';
 
 const square = (side) => ({ width: side, height: side });
 
-/** Food sits on the dark theme's pastels in both themes: the light theme's inks turn muddy as a withAlpha. */
+/** Food sits on the dark theme's pastels in both themes: the light theme's inks turn muddy as a tint. */
 function useTint(dish) {
   const boost = useTheme().scheme === 'light' ? 2 : 1;
   return (strength) => withAlpha(palettes.dark[ART[dish].tint], strength * boost);
