@@ -6,6 +6,8 @@ import { isBelowHealthyWeight, lowestHealthyKg } from './safety.js';
 
 const OLDEST_AGE = 110;
 
+export const typedName = z.string().trim().max(40, 'tooLong');
+
 export const typedBirthYear = (today) =>
   z
     .string()

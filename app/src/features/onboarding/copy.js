@@ -29,6 +29,12 @@ export const onboardingCopy = {
     weight: 'Current weight',
     roughly: 'A rough figure is fine. There is no need to weigh yourself now.',
   },
+  lowWeight: {
+    title: '{{kg}} kg at {{cm}} cm: is that right?',
+    body: 'That is under the healthy range for this height, so you would start in gentle mode: no deficit, no fasting and no weight target. Logging works as usual.',
+    yes: 'Yes, that’s right',
+    no: 'Change it',
+  },
   care: {
     title: 'Do any of these apply?',
     body: 'Pregnant or breastfeeding, a history of disordered eating, or medication for diabetes.',
@@ -47,6 +53,13 @@ export const onboardingCopy = {
     title: 'How much do you move?',
     body: 'Think of an ordinary week, not your best one.',
   },
+  food: {
+    title: 'How do you eat?',
+    body: 'So that what we suggest fits your table and your evenings.',
+    exclusions: 'Is there anything you don’t eat?',
+    dinner: 'When do you usually finish dinner?',
+    dinnerHint: 'Your eating window will close then. You can move it in the next step.',
+  },
   plan: {
     title: 'Pick a fasting rhythm',
     body: 'If you are new to fasting, 14:10 is an easy start.',
@@ -55,19 +68,21 @@ export const onboardingCopy = {
     title: 'Follow your cycle?',
     body: 'Demilune can ease your plan during your period and the three days before it.',
     calendarBody: 'Demilune can keep a calendar of your periods and say when the next is likely.',
-    lastStart: 'Last period started',
-    knowsLastStart: 'I know when my last period started',
+    lastStart: 'When did your last period start?',
+    notSure: 'Not sure? Leave it, and log the next one when it comes.',
+    started: 'It started on {{date}}. Tap that day again to clear it.',
+    chosen: 'first day of your last period',
   },
   budget: {
     title: 'Your plan is ready',
+    titleByName: 'Your plan is ready, {{displayName}}',
     eyebrow: 'Your daily budget',
     unit: 'kcal a day',
-    balance: {
-      under:
-        'A little under what your body uses, and never below 1,200. It is a guide, not a test.',
-      level: 'Enough to meet your needs, with no deficit.',
-      over: 'Demilune never sets a budget below 1,200, so yours has no deficit.',
-    },
+    under: 'A little under what your body uses, and never below 1,200. It is a guide, not a test.',
+    level: 'Enough to meet your needs, with no deficit.',
+    over: 'A budget never goes below 1,200, so yours is a little over what your body is likely to use.',
+    gentleByWeight:
+      'Gentle mode is on, because your weight is under the healthy range for your height. A doctor or dietitian can tell you what is right for you.',
     lowDays: 'Two low days a week, of {{kcal, number}} kcal each.',
     target: 'Target {{kg}} kg',
     targetDetail: 'No deadline. Change it whenever you like.',
@@ -75,7 +90,6 @@ export const onboardingCopy = {
   },
   fields: {
     birthYear: 'Year of birth',
-    height: 'Height',
     tracking: 'Track my cycle',
     cycleDays: 'Usual cycle length',
     days: 'days',
@@ -87,6 +101,5 @@ export const onboardingCopy = {
     targetTooLow:
       'That is below a healthy weight for your height. The lowest we can set is {{lowestKg}} kg.',
     chooseOne: 'Choose one to go on.',
-    futureStart: 'That date hasn’t come yet. Pick the day your last period began.',
   },
 };

@@ -1,7 +1,4 @@
-import { dateOf } from '@demilune/core/dates';
-import { budgetBalance } from '@demilune/core/profile';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -14,11 +11,12 @@ import { log, saveSettings } from '@/storage';
 import { PlanSummary } from './PlanSummary';
 import { StepFrame } from './StepFrame';
 
-export function BudgetStep({ outcome: { budget, gentle, profile, plan, period }, ...frame }) {
+export function BudgetStep({
+  outcome: { budget, balance, gentle, profile, plan, period },
+  ...frame
+}) {
   const { t } = useTranslation('onboarding');
   const kcal = formatNumber(budget);
-  const [date] = useState(() => dateOf(Date.now()));
-  const balance = budgetBalance(profile, { kg: profile.startWeightKg, date });
 
   // Her profile goes last, since it is what opens Home. The fixed id makes a second try harmless.
   async function finish() {
@@ -29,7 +27,7 @@ export function BudgetStep({ outcome: { budget, gentle, profile, plan, period },
   return (
     <StepFrame footer={<Button label={t('budget.start')} onPress={finish} />} {...frame}>
       <Text variant="display" role="heading">
-        {t('budget.title')}
+        {profile.displayName ? t('budget.titleByName', profile) : t('budget.title')}
       </Text>
       <Card glow="accent" gap="md" style={{ alignItems: 'center', padding: space.lg }}>
         <Text variant="eyebrow">{t('budget.eyebrow')}</Text>
@@ -40,11 +38,15 @@ export function BudgetStep({ outcome: { budget, gentle, profile, plan, period },
           </Text>
         </Ring>
         <Text color="secondary" align="center">
-          {t(`budget.balance.${balance}`)}
+          {t(`budget.${balance}`)}
         </Text>
       </Card>
       {gentle ? (
-        <Notice icon={HeartHandshake} color="friendly" text={t('clinician')} />
+        <Notice
+          icon={HeartHandshake}
+          color="friendly"
+          text={t(profile.gentleMode ? 'clinician' : 'budget.gentleByWeight')}
+        />
       ) : (
         <PlanSummary profile={profile} plan={plan} />
       )}

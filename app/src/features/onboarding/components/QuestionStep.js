@@ -6,7 +6,17 @@ import { StepFrame } from './StepFrame';
 import { StepHeading } from './StepHeading';
 
 /** Whichever way she leaves, what she typed goes with her, so that coming back finds it there. */
-export function QuestionStep({ name, body, schema, typed, answers, onNext, onBack, ...frame }) {
+export function QuestionStep({
+  name,
+  body,
+  schema,
+  typed,
+  answers,
+  today,
+  onNext,
+  onBack,
+  ...frame
+}) {
   const { t } = useTranslation('onboarding');
   const { form, save } = useSchemaForm({ schema, values: typed, onSave: onNext });
   const Question = QUESTIONS[name];
@@ -17,7 +27,7 @@ export function QuestionStep({ name, body, schema, typed, answers, onNext, onBac
       {...frame}
     >
       <StepHeading name={name} title={t(`${name}.title`)} body={body} />
-      <Question form={form} answers={answers} next={save} />
+      <Question form={form} answers={answers} today={today} next={save} />
     </StepFrame>
   );
 }

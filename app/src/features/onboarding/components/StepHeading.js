@@ -9,11 +9,12 @@ const LOOKS = {
   care: { glow: 'accent', art: require('@lobehub/fluent-emoji-3d/assets/1f49c.webp') },
   goal: { glow: 'caution', art: require('@lobehub/fluent-emoji-3d/assets/1f9ed.webp') },
   activity: { glow: 'water', art: require('@lobehub/fluent-emoji-3d/assets/1f45f.webp') },
+  food: { glow: 'friendly', art: require('@lobehub/fluent-emoji-3d/assets/1f957.webp') },
   plan: { glow: 'calories', art: require('@lobehub/fluent-emoji-3d/assets/23f3.webp') },
   cycle: { glow: 'cycle', art: require('@lobehub/fluent-emoji-3d/assets/1f338.webp') },
 };
 
-const LEAST_WIDTH_FOR_ART = 330;
+const MIN_WIDTH_FOR_ART = 330;
 
 /** The picture sits beside the question, not over it, so that the answer stays above the keyboard. */
 export function StepHeading({ name, title, body }) {
@@ -28,7 +29,7 @@ export function StepHeading({ name, title, body }) {
           </Text>
           <Text color="secondary">{body}</Text>
         </Stack>
-        {width / fontScale >= LEAST_WIDTH_FOR_ART && (
+        {width / fontScale >= MIN_WIDTH_FOR_ART && (
           <Image aria-hidden source={art} style={styles.art} />
         )}
       </Row>

@@ -1,20 +1,28 @@
+import { DINNER_ENDS, isGentleFor, keepingDinner, planClosingAt } from '@demilune/core/onboarding';
 import { useTranslation } from 'react-i18next';
 import { PlanPicker } from '@/features/fasting';
 import { ActivityChoice } from '@/shared/components/ActivityChoice';
-import { Chip } from '@/shared/components/Chip';
-import { DateField } from '@/shared/components/DateField';
+import { Chip, ChipChoice } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
 import { FormField } from '@/shared/components/FormField';
 import { ListCard } from '@/shared/components/ListRow';
 import { OptionCards } from '@/shared/components/OptionCards';
+import {
+  ExclusionsField,
+  HeightField,
+  NameField,
+  WeightField,
+} from '@/shared/components/profileFields';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { TargetField } from '@/shared/components/TargetField';
 import { Highlights } from './Highlights';
+import { LastPeriodField } from './LastPeriodField';
 
 function About({ form, next }) {
   const { t } = useTranslation('onboarding');
   return (
     <>
+      <FormField form={form} name="displayName" as={NameField} />
       <FormField
         form={form}
         name="birthYear"
@@ -32,13 +40,12 @@ function Body({ form, next }) {
   const { t } = useTranslation('onboarding');
   return (
     <>
-      <FormField form={form} name="heightCm" numeric label={t('fields.height')} unit="cm" />
+      <FormField form={form} name="heightCm" as={HeightField} />
       <FormField
         form={form}
         name="startWeightKg"
-        numeric
+        as={WeightField}
         label={t('body.weight')}
-        unit="kg"
         hint={t('body.roughly')}
         onSubmitEditing={next}
       />
@@ -64,16 +71,14 @@ const Care = ({ form }) => <FormField form={form} name="needsCare" as={CareChoic
 
 function Goal({ form, answers: { heightCm, startWeightKg: kg }, next }) {
   const { t } = useTranslation('onboarding');
-  function stay() {
-    form.setFieldValue('askedToStay', true);
-    form.setFieldValue('targetWeightKg', String(kg));
-  }
+  const stay = () => form.setFieldValue('targetWeightKg', String(kg));
   return (
     <FormField
       form={form}
       name="targetWeightKg"
       as={TargetField}
       heightCm={heightCm}
+      restingAt={kg}
       onSubmitEditing={next}
     >
       <Chip label={t('goal.stay', { kg })} onPress={stay} />
@@ -83,45 +88,63 @@ function Goal({ form, answers: { heightCm, startWeightKg: kg }, next }) {
 
 const Activity = ({ form }) => <FormField form={form} name="activity" as={ActivityChoice} />;
 
-const Plan = ({ form }) => <FormField form={form} name="plan" as={PlanPicker} />;
+function DinnerChoice({ value, onChange, onChosen }) {
+  const { t } = useTranslation('onboarding');
+  const options = DINNER_ENDS.map((clock) => ({ value: clock, label: clock }));
+  function choose(clock) {
+    onChange(clock);
+    onChosen(clock);
+  }
+  return (
+    <Field label={t('food.dinner')} hint={t('food.dinnerHint')}>
+      <ChipChoice label={t('food.dinner')} options={options} value={value} onChange={choose} />
+    </Field>
+  );
+}
 
-function Cycle({ form }) {
+function Food({ form, answers }) {
+  const { t } = useTranslation('onboarding');
+  const moveWindow = (clock) => form.setFieldValue('plan', (plan) => planClosingAt(plan, clock));
+  return (
+    <>
+      {!isGentleFor(answers) && (
+        <FormField form={form} name="dinnerEnds" as={DinnerChoice} onChosen={moveWindow} />
+      )}
+      <FormField form={form} name="exclusions" as={ExclusionsField} label={t('food.exclusions')} />
+    </>
+  );
+}
+
+const PlanChoice = ({ value, onChange }) => (
+  <PlanPicker value={value} onChange={(edited) => onChange(keepingDinner(value, edited))} />
+);
+
+const Plan = ({ form }) => <FormField form={form} name="plan" as={PlanChoice} />;
+
+function Cycle({ form, today }) {
   const { t } = useTranslation('onboarding');
   return (
-    <form.Subscribe selector={({ values }) => values}>
-      {({ cycleTracking, knowsLastStart }) => (
-        <>
-          <ListCard>
-            <FormField
-              form={form}
-              name="cycleTracking"
-              as={SwitchRow}
-              title={t('fields.tracking')}
-            />
-            {cycleTracking && (
+    <>
+      <ListCard>
+        <FormField form={form} name="cycleTracking" as={SwitchRow} title={t('fields.tracking')} />
+      </ListCard>
+      <form.Subscribe selector={({ values }) => values.cycleTracking}>
+        {(cycleTracking) =>
+          cycleTracking && (
+            <>
+              <FormField form={form} name="lastStart" as={LastPeriodField} today={today} />
               <FormField
                 form={form}
-                name="knowsLastStart"
-                as={SwitchRow}
-                title={t('cycle.knowsLastStart')}
+                name="avgCycleDays"
+                numeric
+                label={t('fields.cycleDays')}
+                unit={t('fields.days')}
               />
-            )}
-          </ListCard>
-          {cycleTracking && knowsLastStart && (
-            <FormField form={form} name="lastStart" as={DateField} label={t('cycle.lastStart')} />
-          )}
-          {cycleTracking && (
-            <FormField
-              form={form}
-              name="avgCycleDays"
-              numeric
-              label={t('fields.cycleDays')}
-              unit={t('fields.days')}
-            />
-          )}
-        </>
-      )}
-    </form.Subscribe>
+            </>
+          )
+        }
+      </form.Subscribe>
+    </>
   );
 }
 
@@ -131,6 +154,7 @@ export const QUESTIONS = {
   care: Care,
   goal: Goal,
   activity: Activity,
+  food: Food,
   plan: Plan,
   cycle: Cycle,
 };

@@ -1,9 +1,10 @@
 import { dateOf } from '@demilune/core/dates';
 import { blankAnswers, outcomeOf, schemaOfStep, stepsFor } from '@demilune/core/onboarding';
-import { adulthoodOn } from '@demilune/core/profile';
+import { adulthoodOn, isBelowHealthyWeight } from '@demilune/core/profile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/shared/overlays';
+import { confirm, openSheet } from '@/shared/overlays';
+import { AgeSheet } from '../components/AgeSheet';
 import { BudgetStep } from '../components/BudgetStep';
 import { ForAdults } from '../components/ForAdults';
 import { QuestionStep } from '../components/QuestionStep';
@@ -15,7 +16,7 @@ export function OnboardingScreen() {
   const today = dateOf(now);
   const [{ place, typed, answers }, setProgress] = useState({
     place: 0,
-    typed: blankAnswers(today),
+    typed: blankAnswers(),
     answers: {},
   });
   const [tooYoung, setTooYoung] = useState(false);
@@ -23,20 +24,26 @@ export function OnboardingScreen() {
   const name = steps[place];
   const canBeEased = steps.includes('plan') && answers.plan?.type !== '14:10';
 
-  async function isAdult(birthYear) {
+  async function checkAge({ birthYear }) {
     const adulthood = adulthoodOn(today, birthYear);
-    if (adulthood !== 'unsure') return adulthood === 'adult';
-    return confirm({
-      title: t('eighteen.title'),
-      body: t('eighteen.body'),
-      confirmLabel: t('eighteen.yes'),
-      cancelLabel: t('eighteen.no'),
-    });
+    const isAdult = adulthood === 'unsure' ? await openSheet(AgeSheet) : adulthood === 'adult';
+    setTooYoung(isAdult === false);
+    return isAdult;
   }
 
+  // A slip of the finger would otherwise turn gentle mode on, and she would never learn why.
+  const checkWeight = ({ startWeightKg: kg, heightCm: cm }) =>
+    !isBelowHealthyWeight(kg, cm) ||
+    confirm({
+      title: t('lowWeight.title', { kg, cm }),
+      body: t('lowWeight.body'),
+      confirmLabel: t('lowWeight.yes'),
+      cancelLabel: t('lowWeight.no'),
+    });
+
   async function goOn(answered, nowTyped) {
-    const mayGoOn = name !== 'about' || (await isAdult(answered.birthYear));
-    setTooYoung(!mayGoOn);
+    const check = { about: checkAge, body: checkWeight }[name];
+    const mayGoOn = !check || (await check(answered));
     setProgress({
       place: mayGoOn ? place + 1 : place,
       typed: nowTyped,
@@ -57,6 +64,7 @@ export function OnboardingScreen() {
       schema={schemaOfStep(name, answers, today)}
       typed={typed}
       answers={answers}
+      today={today}
       onNext={goOn}
       {...frame}
     />

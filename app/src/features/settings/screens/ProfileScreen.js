@@ -1,5 +1,5 @@
 import { RANGES, typedNumber } from '@demilune/core/input';
-import { adulthoodOn, typedBirthYear } from '@demilune/core/profile';
+import { adulthoodOn, typedBirthYear, typedName } from '@demilune/core/profile';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ActivityChoice } from '@/shared/components/ActivityChoice';
@@ -10,7 +10,7 @@ import { ProfileForm } from '../components/ProfileForm';
 
 const schemaOn = (today) =>
   z.object({
-    displayName: z.string().trim().max(40, 'tooLong'),
+    displayName: typedName,
     birthYear: typedBirthYear(today).refine(
       (year) => adulthoodOn(today, year) !== 'minor',
       'notAdult',

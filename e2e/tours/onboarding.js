@@ -1,0 +1,37 @@
+import { test } from '../support/app.js';
+import { answer } from '../support/onboarding.js';
+
+test('Onboarding', async ({ app, page }) => {
+  await app.signIn({ onboarded: false });
+  await app.field('First name (optional)').fill('Maya');
+  await app.shot('onboarding-about');
+  await answer(app, { 'Year of birth': String(new Date().getFullYear() - 15) });
+  await app.shot('onboarding-minor');
+  await app.button('I mistyped my year').click();
+  await answer(app, { 'Year of birth': '1998' });
+  await answer(app, { Height: '168' });
+  await app.shot('onboarding-body');
+  await answer(app, { 'Current weight': '46' });
+  await app.shot('onboarding-low-weight');
+  await app.button('Change it').click();
+  await answer(app, { 'Current weight': '64' });
+  await app.shot('onboarding-care');
+  await answer(app, { choose: 'Skip this question' });
+  await answer(app, { 'Target weight': '45' });
+  await app.shot('onboarding-goal');
+  await app.button('Use 52.3 kg').click();
+  await answer(app);
+  await page.getByRole('radio', { name: 'Lightly active' }).click();
+  await app.shot('onboarding-activity');
+  await answer(app);
+  await page.getByRole('checkbox', { name: 'Pork' }).click();
+  await app.shot('onboarding-food');
+  await answer(app);
+  await app.shot('onboarding-plan');
+  await answer(app);
+  await page.getByRole('switch', { name: 'Track my cycle' }).click();
+  await app.button(/day 1 /).click();
+  await app.shot('onboarding-cycle');
+  await answer(app);
+  await app.shot('onboarding-budget');
+});
