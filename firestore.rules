@@ -46,7 +46,7 @@ service cloud.firestore {
 // The rest is made from core/src/records by `npm run rules`. Do not edit it.
 
 function isCollection(name) {
-  return name in "changes periods fasts weights measurements ownFoods favouriteMeals favouriteRecipes workoutLogs recipes scans meals water".split(" ");
+  return name in "changes periods fasts weights measurements cycleNotes ownFoods favouriteMeals favouriteRecipes workoutLogs recipes scans meals water".split(" ");
 }
 
 function isRecord(collection, v) {
@@ -55,6 +55,7 @@ function isRecord(collection, v) {
     : collection == "fasts" ? is_fasts(v)
     : collection == "weights" ? is_weights(v)
     : collection == "measurements" ? is_measurements(v)
+    : collection == "cycleNotes" ? is_cycleNotes(v)
     : collection == "ownFoods" ? is_ownFoods(v)
     : collection == "favouriteMeals" ? is_favouriteMeals(v)
     : collection == "favouriteRecipes" ? is_favouriteRecipes(v)
@@ -90,11 +91,12 @@ function is_marker(v) {
 }
 
 function is_changes_profile(v) {
-  return v.keys().hasOnly("displayName heightCm startWeightKg targetWeightKg birthYear activity cycleTracking avgCycleDays avgPeriodDays waterGoalMl exclusions gentleMode maintaining hideNumbers aiConsent aiProvider".split(" "))
+  return v.keys().hasOnly("displayName heightCm startWeightKg targetWeightKg targetSetAtKg birthYear activity cycleTracking avgCycleDays avgPeriodDays waterGoalMl exclusions gentleMode maintaining halfDeficit logNeedKcal logNeedDate proteinGoalG showArrival hideNumbers aiConsent aiProvider".split(" "))
     && (!("displayName" in v) || v.displayName is string && v.displayName.size() <= 40)
     && (!("heightCm" in v) || v.heightCm is number)
     && (!("startWeightKg" in v) || v.startWeightKg is number)
     && (!("targetWeightKg" in v) || (v.targetWeightKg == null || v.targetWeightKg is number))
+    && (!("targetSetAtKg" in v) || v.targetSetAtKg is number)
     && (!("birthYear" in v) || v.birthYear is int)
     && (!("activity" in v) || v.activity in ["sedentary","light","moderate","active"])
     && (!("cycleTracking" in v) || v.cycleTracking is bool)
@@ -104,6 +106,11 @@ function is_changes_profile(v) {
     && (!("exclusions" in v) || v.exclusions.size() <= 12 && v.exclusions.join("").size() <= 768)
     && (!("gentleMode" in v) || v.gentleMode is bool)
     && (!("maintaining" in v) || v.maintaining is bool)
+    && (!("halfDeficit" in v) || v.halfDeficit is bool)
+    && (!("logNeedKcal" in v) || (v.logNeedKcal == null || v.logNeedKcal is int))
+    && (!("logNeedDate" in v) || (v.logNeedDate == null || is_marker_date(v.logNeedDate)))
+    && (!("proteinGoalG" in v) || (v.proteinGoalG == null || v.proteinGoalG is int))
+    && (!("showArrival" in v) || v.showArrival is bool)
     && (!("hideNumbers" in v) || v.hideNumbers is bool)
     && (!("aiConsent" in v) || v.aiConsent is bool)
     && (!("aiProvider" in v) || (v.aiProvider == null || v.aiProvider is string && v.aiProvider.size() <= 80));
@@ -214,6 +221,19 @@ function is_measurements(v) {
     && (!("seq" in v) || v.seq is int);
 }
 
+function is_cycleNotes(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId flow symptoms seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId flow symptoms".split(" ")) && v.edits.values().join("").size() <= 256)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && (v.flow == null || v.flow in ["spotting","light","medium","heavy"])
+    && v.symptoms.size() <= 8 && v.symptoms.join("").size() <= 512
+    && (!("seq" in v) || v.seq is int);
+}
+
 function is_ownFoods(v) {
   return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG seq".split(" "))
     && is_marker_id(v.id)
@@ -293,14 +313,15 @@ function is_favouriteRecipes(v) {
 }
 
 function is_workoutLogs(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId workoutId completedAt minutes estKcal seq".split(" "))
+  return v.keys().hasOnly("id date rev formerDates edits importId workoutId effort completedAt minutes estKcal seq".split(" "))
     && is_marker_id(v.id)
     && is_marker_date(v.date)
     && is_marker_rev(v.rev)
     && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId workoutId completedAt minutes estKcal".split(" ")) && v.edits.values().join("").size() <= 384)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId workoutId effort completedAt minutes estKcal".split(" ")) && v.edits.values().join("").size() <= 448)
     && (!("importId" in v) || is_marker_id(v.importId))
     && is_marker_id(v.workoutId)
+    && (!("effort" in v) || v.effort in ["gentle","moderate","brisk"])
     && is_fasts_start(v.completedAt)
     && v.minutes is int
     && v.estKcal is int

@@ -1,4 +1,5 @@
 export * from './calendar.js';
 export * from './commands.js';
+export * from './notes.js';
 export * from './outlook.js';
-export { mergePeriods, periodSpans } from './spans.js';
+export { likelyEndBy, mergePeriods, periodSpans, unlikelyLength } from './spans.js';

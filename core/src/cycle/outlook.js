@@ -55,6 +55,7 @@ const NOTHING_LOGGED = {
  * - `currentPeriod`: the record of a period that covers the date or was never ended,
  *   and `likelyEndDate`: where her usual length would end it.
  * - `nextStep`: 'start' a period, 'end' the current one, or 'edit' it once she has ended it.
+ *   One never ended stops counting after 10 days, and then she can start the next.
  * - `prompt`: 'periodStarted' offers the one-tap start, 'periodEnded' asks about an unended period.
  * `timing`, `maybeMissed` and `prompt` are null while cycle tracking is off.
  */
@@ -87,7 +88,7 @@ export function cycleOn({ spans, profile }, date) {
     likelyRange,
     currentPeriod: isCurrent ? record : null,
     likelyEndDate: isCurrent ? likelyEndDate : null,
-    nextStep: isCurrent ? stepForCurrent : 'start',
+    nextStep: phase === 'period' ? stepForCurrent : 'start',
     ...(profile.cycleTracking && {
       timing,
       prompt,

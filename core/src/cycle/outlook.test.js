@@ -95,3 +95,8 @@ it('offers to end a period only until she has ended it', () => {
     'start',
   ]);
 });
+
+it('lets her start the next period although she never ended the last', () => {
+  const steps = ['10', '11', '24'].map((day) => cycleOn(unended, `2027-01-${day}`).nextStep);
+  assert.deepEqual(steps, ['end', 'start', 'start']);
+});

@@ -1,4 +1,4 @@
-import { addDays } from '../dates/index.js';
+import { addDays, daysBetween } from '../dates/index.js';
 import { RANGES } from '../input/index.js';
 import { allPartsOf, asOneRecord, oldestFirst } from '../records/index.js';
 
@@ -8,6 +8,18 @@ export const lastCountedDate = ({ startDate, endDate }) =>
 
 /** The last date of a period of her usual length. */
 export const usualEndDate = (startDate, { avgPeriodDays }) => addDays(startDate, avgPeriodDays - 1);
+
+/** The same, but no later than today's `date`. */
+export function likelyEndBy({ date, profile }, startDate) {
+  const usualEnd = usualEndDate(startDate, profile);
+  return usualEnd < date ? usualEnd : date;
+}
+
+/** The days that a period has lasted by `today`, if a slip of the date is likelier. Otherwise null. */
+export function unlikelyLength({ startDate, endDate }, today) {
+  const days = daysBetween(startDate, endDate ?? today) + 1;
+  return days > RANGES.periodDays.max ? days : null;
+}
 
 /** The latest last day that she gave any of `parts`, or null if she has ended none. */
 function endOf(parts) {

@@ -20,6 +20,9 @@ export const clockOfStamp = (stamp) => stamp.slice(11, 16);
 /** The instant at which the wall clock reads `clock` ('HH:mm') on `date`. */
 export const atClock = (date, clock = '00:00') => dayjs(`${date}T${clock}`).valueOf();
 
+/** A stamp for something logged on `date` with no time given: `now`, or midday on another day. */
+export const stampOn = (date, now) => stampOf(date === dateOf(now) ? now : atClock(date, '12:00'));
+
 // A bare date parses as UTC, where every day has 24 hours, so these count calendar days.
 export const addDays = (date, days) =>
   dateOfStamp(new Date(Date.parse(date) + days * DAY).toISOString());

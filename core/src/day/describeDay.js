@@ -1,6 +1,6 @@
 import { cycleOn } from '../cycle/index.js';
 import { runningFast, scheduleOf, statusAt, unendedFastsOf } from '../fasting/index.js';
-import { settingsOn } from '../profile/index.js';
+import { aimOf, settingsOn } from '../profile/index.js';
 import { energyOf } from './energy.js';
 
 function factsOf(schedule, { window: _, ...day }, input) {
@@ -12,8 +12,8 @@ function factsOf(schedule, { window: _, ...day }, input) {
   };
 }
 
-const offersMaintenance = ({ targetWeightKg, maintaining }, { kg, gentle }) =>
-  !gentle && !maintaining && targetWeightKg !== null && kg <= targetWeightKg;
+const offersMaintenance = (profile, { kg, gentle }) =>
+  !gentle && aimOf(profile) !== 'maintain' && kg <= profile.targetWeightKg;
 
 /**
  * The one answer to "what is today?", for a member who has finished onboarding.
@@ -22,7 +22,7 @@ const offersMaintenance = ({ targetWeightKg, maintaining }, { kg, gentle }) =>
  * It needs all changes and periods, but only the latest weights and fasts and today's meals and
  * workouts. It gives:
  * - `date`, `profile`, `settingsPlan` (the plan settings she chose), `kg` and `gentle`.
- * - `budget`, `eaten: { kcal, proteinG, carbsG, fatG }`, `burnedKcal` and `remaining`.
+ * - `budget`, `proteinGoalG`, `eaten: { kcal, proteinG, carbsG, fatG }`, `burnedKcal` and `remaining`.
  * - `offerMaintenance`: she has reached her target and still has a deficit.
  * - `plan`: the type in force today, null in gentle mode.
  * - `eased`: her cycle changed today's plan; then `easedBy` is 'period' or 'beforePeriod'.

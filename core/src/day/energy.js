@@ -1,3 +1,4 @@
+import { macroGuide } from '../meals/index.js';
 import { normalBudget } from '../profile/index.js';
 
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
@@ -15,5 +16,7 @@ export function energyOf({ profile, plan }, day, { meals, workoutLogs }) {
     fatG: toTenth(total(items, 'fatG')),
   };
   const burnedKcal = total(workoutLogs.filter(isOfDay), 'estKcal');
-  return { budget, eaten, burnedKcal, remaining: budget - eaten.kcal + burnedKcal };
+  // Her own goal would not fit into a low day.
+  const proteinGoalG = (!day.lowDay && profile.proteinGoalG) || macroGuide('proteinG', budget);
+  return { budget, proteinGoalG, eaten, burnedKcal, remaining: budget - eaten.kcal + burnedKcal };
 }

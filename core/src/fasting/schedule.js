@@ -1,6 +1,6 @@
 import { periodSpans, phaseOn } from '../cycle/index.js';
 import { addDays, dateOf, datesBetween, weekdayOf } from '../dates/index.js';
-import { currentSettings, isGentle } from '../profile/index.js';
+import { currentSettings, isGentle, weighInsOf, weightOn } from '../profile/index.js';
 import { FAST_HOURS, windowOn } from './windows.js';
 
 const GENTLE_DAY = {
@@ -36,10 +36,11 @@ function planInForce({ profile, plan, exceptions, spans }, date) {
 export function scheduleOf({ changes, weights, periods }, settings = currentSettings(changes)) {
   const { profile, plan } = settings;
   const spans = periodSpans(periods);
+  const weighIns = weighInsOf({ changes, weights });
   const days = new Map();
 
   function describe(date) {
-    const kg = weights.findLast((weight) => weight.date <= date)?.kg ?? profile.startWeightKg;
+    const kg = weightOn({ weighIns, profile }, date);
     const gentle = isGentle(profile, kg);
     return {
       date,

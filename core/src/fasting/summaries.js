@@ -5,7 +5,8 @@ import { mergeFasts } from './mergeFasts.js';
 const totalHours = (fasts) => fasts.reduce((sum, fast) => sum + hoursOf(fast), 0);
 const isCompleted = ({ state }) => state === 'completed';
 
-function summarize(fasts, dates) {
+/** `weekSummary` for any run of `dates`. */
+export function fastSummary(fasts, dates) {
   const [from, to] = [dates[0], dates.at(-1)];
   const ended = mergeFasts(fasts).filter(
     ({ date, end }) => end !== null && from <= date && date <= to,
@@ -28,7 +29,7 @@ function summarize(fasts, dates) {
  * The average is per fast, so a day off never lowers it; with no fasts it is null.
  */
 export const weekSummary = (fasts, lastDate) =>
-  summarize(fasts, datesBetween(addDays(lastDate, -6), lastDate));
+  fastSummary(fasts, datesBetween(addDays(lastDate, -6), lastDate));
 
 /** The same for a month ('YYYY-MM'). */
-export const monthSummary = (fasts, month) => summarize(fasts, datesOfMonth(month));
+export const monthSummary = (fasts, month) => fastSummary(fasts, datesOfMonth(month));

@@ -1,6 +1,6 @@
 import { isAroundPeriod } from '../cycle/index.js';
 import { addDays } from '../dates/index.js';
-import { isGentle } from '../profile/index.js';
+import { aimOf, weightWhenTargetSet } from '../profile/index.js';
 import { DAYS_READ, followWeight } from './followWeight.js';
 import { arrivalAt, paceOf } from './pace.js';
 import { waterPattern } from './periodWater.js';
@@ -8,31 +8,36 @@ import { steadyIntake } from './steadyIntake.js';
 
 const STALE_AFTER_DAYS = 21;
 const PLATEAU_WEEKS = 3;
-const AT_TARGET_KG = 0.5;
+const AT_TARGET_KG = 0.3;
 
-function statusOf({ pace, isStale, kgToGo }) {
-  if (isStale) return 'stale';
+/** The kg from `kg` to her target, 0 at or past it, and null with no target. */
+function kgToTarget(profile, kg) {
+  const { targetWeightKg } = profile;
+  if (targetWeightKg === null) return null;
+  const kgToGo = targetWeightKg - kg;
+  const isPast = kgToGo * (targetWeightKg - weightWhenTargetSet(profile)) < 0;
+  return isPast || Math.abs(kgToGo) < AT_TARGET_KG ? 0 : kgToGo;
+}
+
+/** Which way she means her weight to go: −1, 0 or 1. */
+function headingOf(profile, kgToGo) {
+  if (aimOf(profile) !== 'maintain') return -1;
+  return kgToGo > 0 ? 1 : 0;
+}
+
+function statusOf({ pace, kgToGo, heading }) {
   if (!pace) return 'early';
   if (pace.isTooFast) return 'tooFast';
   if (kgToGo === 0) return 'atTarget';
-  if (pace.isLevel) return kgToGo < 0 && pace.levelWeeks >= PLATEAU_WEEKS ? 'plateau' : 'level';
-  if (Math.sign(pace.kgAWeek) === Math.sign(kgToGo)) return 'onTheWay';
+  if (pace.isLevel) return heading < 0 && pace.levelWeeks >= PLATEAU_WEEKS ? 'plateau' : 'level';
+  if (Math.sign(pace.kgAWeek) === heading) return 'onTheWay';
   return pace.kgAWeek > 0 ? 'rising' : 'falling';
-}
-
-/** The kg from `kg` to her target: 0 at or past it, and null while she is not heading for one. */
-function kgToTarget({ startWeightKg, targetWeightKg, maintaining }, kg) {
-  if (targetWeightKg === null) return null;
-  const kgToGo = targetWeightKg - kg;
-  const isPast = Math.sign(kgToGo) === -Math.sign(targetWeightKg - startWeightKg);
-  if (isPast || Math.abs(kgToGo) < AT_TARGET_KG) return 0;
-  return maintaining && kgToGo < 0 ? null : kgToGo;
 }
 
 /**
  * How it is going on `date`, from `{ date, changes, weights, periods, meals, fasts, workoutLogs }`,
  * lists oldest first. It needs all changes and periods, and of the rest only `DAYS_READ`. It gives:
- * - `status`: 'gentle', 'early', 'stale' (no weigh-in for three weeks), 'tooFast', 'atTarget',
+ * - `status`: 'early', 'stale' (no weigh-in for three weeks), 'tooFast', 'atTarget',
  *   'onTheWay', 'plateau', 'level', 'rising' or 'falling'.
  * - `trendKg`: her weight without passing water.
  * - `trend` (`{ date, kg }` a day) and `weighIns` (`{ date, kg, setAside }`), for `weightChart`.
@@ -44,20 +49,20 @@ export function describeProgress(input) {
   const { date } = input;
   const followed = followWeight(input, addDays(date, -DAYS_READ.weights));
   const { profile, spans, fit, trend, weighIns } = followed;
-  const latestKg = (weighIns.at(-1) ?? input.weights.at(-1))?.kg ?? profile.startWeightKg;
-  const trendKg = trend.at(-1)?.kg ?? latestKg;
+  const trendKg = (trend.at(-1) ?? input.weights.at(-1))?.kg ?? profile.startWeightKg;
 
   const isStale = !fit || fit.used.at(-1).date < addDays(date, -STALE_AFTER_DAYS);
   const pace = isStale ? null : paceOf(fit);
   const kgToGo = kgToTarget(profile, trendKg);
-  const status = isGentle(profile, latestKg) ? 'gentle' : statusOf({ pace, isStale, kgToGo });
+  const heading = headingOf(profile, kgToGo);
+  const status = isStale ? 'stale' : statusOf({ pace, kgToGo, heading });
   return {
     status,
     trendKg,
     trend,
     weighIns,
     pace,
-    arrival: status === 'onTheWay' ? arrivalAt({ date, kgToGo, pace }) : null,
+    arrival: status === 'onTheWay' && kgToGo ? arrivalAt({ date, kgToGo, pace }) : null,
     water: fit && waterPattern(fit.water),
     aroundPeriod: profile.cycleTracking && isAroundPeriod({ spans, profile }, date),
     steady: steadyIntake({ date, ...followed }),

@@ -1,7 +1,6 @@
-import { weighInsOf } from '../body/index.js';
 import { cycleOn, periodSpans } from '../cycle/index.js';
 import { addDays, datesBetween } from '../dates/index.js';
-import { currentSettings, formulaKcal } from '../profile/index.js';
+import { currentSettings, formulaKcal, weighInsOf } from '../profile/index.js';
 import { dailyEnergy } from './dailyEnergy.js';
 import { loggedDays } from './intake.js';
 import { plansOf } from './lowDays.js';

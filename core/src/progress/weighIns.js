@@ -1,4 +1,4 @@
-import { median, sort } from 'd3-array';
+import { extent, sort } from 'd3-array';
 import { daysBetween } from '../dates/index.js';
 
 const NEIGHBOURS = 4;
@@ -13,11 +13,9 @@ function isWild(weighIn, index, all) {
   if (around.length < 3 || around.every(isClose)) return false;
 
   const nearest = sort(around, daysTo).slice(1, NEIGHBOURS + 1);
-  const excess = (other) =>
-    Math.abs(other.kg - weighIn.kg) - WATER_SHARE * other.kg - MAX_KG_A_DAY * daysTo(other);
-  // One that agrees with the weigh-in before or after it is a step, such as new scales.
-  const adjacent = [all[index - 1], all[index + 1]].filter(Boolean);
-  return median(nearest, (other) => excess(other) > 0) === 1 && !adjacent.some(isClose);
+  const [low, high] = extent(nearest, ({ kg }) => kg);
+  const beyond = Math.max(low - weighIn.kg, weighIn.kg - high);
+  return beyond > Math.max(high - low, WATER_SHARE * low + MAX_KG_A_DAY * daysTo(nearest[0]));
 }
 
 /**

@@ -81,8 +81,10 @@ function surpriseAt(filter, { kg, terms }) {
 function judgeWeighIn(filter, { weighIn, next, usedCount }) {
   const surprise = surpriseAt(filter, weighIn);
   if (Math.abs(surprise) < SURPRISE) return 'usual';
-  const isConfirmed = next && surpriseAt(filter, next) / surprise > 0.6;
-  return isConfirmed || usedCount < 2 ? 'step' : 'stray';
+  const nextShare = next ? surpriseAt(filter, next) / surprise : 0;
+  // If the next goes much further the same way, her weight really is moving that fast.
+  if (nextShare > 1.7) return 'usual';
+  return nextShare > 0.6 || usedCount < 2 ? 'step' : 'stray';
 }
 
 /**

@@ -3,6 +3,18 @@ import { numberIn, RANGES } from '../input/index.js';
 import { dateField, idField, stampField } from './fields.js';
 
 export const MEASUREMENT_SITES = ['waistCm', 'hipCm', 'thighCm', 'armCm'];
+export const EFFORTS = ['gentle', 'moderate', 'brisk'];
+export const FLOWS = ['spotting', 'light', 'medium', 'heavy'];
+export const SYMPTOMS = [
+  'cramps',
+  'bloating',
+  'headache',
+  'backache',
+  'tenderBreasts',
+  'tired',
+  'lowMood',
+  'cravings',
+];
 
 export const weightFields = { createdAt: stampField, kg: numberIn(RANGES.weightKg) };
 
@@ -17,6 +29,11 @@ export const waterFields = { at: stampField, ml: numberIn(RANGES.waterMl) };
 
 export const periodFields = { startDate: dateField, endDate: dateField.nullable() };
 
+export const cycleNoteFields = {
+  flow: z.enum(FLOWS).nullable(),
+  symptoms: z.array(z.enum(SYMPTOMS)).max(SYMPTOMS.length),
+};
+
 export const fastFields = {
   start: stampField,
   end: stampField.nullable(),
@@ -25,7 +42,9 @@ export const fastFields = {
 };
 
 export const workoutLogFields = {
+  // A routine, or an activity of her own, which also has an effort.
   workoutId: idField,
+  effort: z.enum(EFFORTS).optional(),
   completedAt: stampField,
   minutes: z.int().min(0).max(600),
   estKcal: z.int().min(0).max(5000),

@@ -1,5 +1,6 @@
 import { instantOf } from '../dates/index.js';
 import {
+  cycleNoteFields,
   fastFields,
   measurementFields,
   periodFields,
@@ -41,6 +42,7 @@ export const COLLECTIONS = {
   },
   weights: { fields: weightFields, partition: 'month', timedBy: 'createdAt' },
   measurements: { fields: measurementFields, partition: 'month', timedBy: 'createdAt' },
+  cycleNotes: { fields: cycleNoteFields, partition: 'month' },
   ownFoods: { fields: ownFoodFields, partition: 'month' },
   favouriteMeals: { fields: favouriteMealFields, partition: 'month' },
   favouriteRecipes: { fields: favouriteRecipeFields, partition: 'month' },
@@ -49,6 +51,7 @@ export const COLLECTIONS = {
     partition: 'month',
     datedBy: 'completedAt',
     timedBy: 'completedAt',
+    linked: [['workoutId', 'effort', 'minutes', 'estKcal']],
   },
   recipes: { fields: recipeFields, partition: 'day', datedBy: 'createdAt', timedBy: 'createdAt' },
   scans: {

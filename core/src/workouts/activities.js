@@ -1,10 +1,9 @@
+import { EFFORTS } from '../records/index.js';
 import { METS } from './compendium.js';
 import { estimateKcal } from './energy.js';
 
 // The most that a WorkoutLog can hold.
 const MAX_KCAL = 5000;
-
-export const EFFORTS = ['gentle', 'moderate', 'brisk'];
 
 /** Each activity's Compendium code at the three efforts. */
 const ROWS = [

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BodyShortcuts } from '@/features/body';
 import { MealShortcuts } from '@/features/meals';
 import { AllowanceLine } from '@/features/membership';
+import { ActivityShortcuts } from '@/features/workouts';
 import { Card } from '@/shared/components/Card';
 import { IconTile } from '@/shared/components/IconTile';
 import { Sheet } from '@/shared/components/Sheet';
@@ -37,6 +38,7 @@ export function QuickAddSheet({ close }) {
       </Row>
       <MealShortcuts close={close} />
       <BodyShortcuts close={close} />
+      <ActivityShortcuts close={close} />
     </Sheet>
   );
 }

@@ -44,7 +44,7 @@ export function DaySummary({ day }) {
             key={macro}
             macro={macro}
             grams={Math.round(day.eaten[macro])}
-            guide={macroGuide(macro, day.budget)}
+            guide={macro === 'proteinG' ? day.proteinGoalG : macroGuide(macro, day.budget)}
           />
         ))}
       </Row>

@@ -1,6 +1,6 @@
 import { describePastDay } from '@demilune/core/day';
+import { combineReads } from '@/shared/combineReads';
 import { useRecords } from '@/storage';
-import { together } from './together';
 
 /** `{ day, status, retry }`: the budget that `date` had and her intake, bar the meal `withoutId`. */
 export function useDay(date, withoutId) {
@@ -9,7 +9,7 @@ export function useDay(date, withoutId) {
   const weights = useRecords('weights', { to: date, latest: 1 });
   const workoutLogs = useRecords('workoutLogs', { from: date, to: date });
   const meals = useRecords('meals', { from: date, to: date });
-  const reading = together(changes, periods, weights, workoutLogs, meals);
+  const reading = combineReads(changes, periods, weights, workoutLogs, meals);
   if (reading.status !== 'ready') return reading;
   const day = describePastDay({
     date,

@@ -4,11 +4,11 @@ import { t } from 'i18next';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo } from 'react';
+import { combineReads } from '@/shared/combineReads';
 import { openSheet, removeWithUndo } from '@/shared/overlays';
 import { useRecords } from '@/storage';
 import { OwnFoodSheet } from '../components/OwnFoodSheet';
 import { namesOf, portionNameOf } from '../wording';
-import { together } from './together';
 import { useHabits } from './useHabits';
 
 const RECENT_MEALS_SHOWN = 6;
@@ -62,5 +62,5 @@ export function useFoodChoices({ text, shelf, mealType }) {
   const rows = found
     ? found.matches.map((item) => rowOf([item]))
     : ROWS_BY_SHELF[shelf]({ ...habits, ownFoods });
-  return { ...together(habits, own), ...found, rows, isSearch: Boolean(found) };
+  return { ...combineReads(habits, own), ...found, rows, isSearch: Boolean(found) };
 }

@@ -1,8 +1,8 @@
 import { clockOf } from '@demilune/core/dates';
 import { HABIT_MEALS, mealTypeAt, recentMeals, usualFoods } from '@demilune/core/meals';
 import { useMemo, useState } from 'react';
+import { combineReads } from '@/shared/combineReads';
 import { useRecords } from '@/storage';
-import { together } from './together';
 
 /** Her `recents`, likeliest for a meal of `type` (or else of this hour) first, `usuals` and `favourites`. */
 export function useHabits(type) {
@@ -11,7 +11,7 @@ export function useHabits(type) {
   const favourites = useRecords('favouriteMeals');
   const wanted = type ?? typeNow;
   return {
-    ...together(meals, favourites),
+    ...combineReads(meals, favourites),
     recents: useMemo(() => recentMeals(meals.records, wanted), [meals.records, wanted]),
     usuals: useMemo(() => usualFoods(meals.records), [meals.records]),
     favourites: favourites.records,

@@ -3,6 +3,7 @@ import { MEAL_TYPES } from '@demilune/core/records';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { combineReads } from '@/shared/combineReads';
 import { IconButton } from '@/shared/components/IconButton';
 import { Loaded } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
@@ -13,7 +14,6 @@ import { DayPager } from '../components/DayPager';
 import { DaySummary } from '../components/DaySummary';
 import { MealSection } from '../components/MealSection';
 import { WeekChart } from '../components/WeekChart';
-import { together } from '../hooks/together';
 import { useDay } from '../hooks/useDay';
 
 export function FoodLogScreen() {
@@ -41,7 +41,7 @@ export function FoodLogScreen() {
       }
     >
       <DayPager shown={shown} today={today} week={week} meals={meals.records} onShow={show} />
-      <Loaded from={together(meals, dayReading)}>
+      <Loaded from={combineReads(meals, dayReading)}>
         <DaySummary day={day} />
         {MEAL_TYPES.map((type) => (
           <MealSection

@@ -5,6 +5,7 @@ import { Loaded } from '@/shared/components/Loaded';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { WeekDots } from '@/shared/components/WeekDots';
 import { checkInMark } from '../checkInMark';
+import { ActivityShortcuts } from './ActivityShortcuts';
 
 export function RecentCheckIns({ dates, logs }) {
   const { t } = useTranslation('workouts');
@@ -22,6 +23,7 @@ export function RecentCheckIns({ dates, logs }) {
           markOf={(date) => checkInMark(logs.records, date)}
         />
       </Loaded>
+      <ActivityShortcuts />
     </Card>
   );
 }

@@ -1,20 +1,23 @@
 import { datesOfMonth, monthOf } from '@demilune/core/dates';
-import { routineById } from '@demilune/core/workouts';
+import { activityById, routineById } from '@demilune/core/workouts';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { IconButton } from '@/shared/components/IconButton';
-import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { ListCard } from '@/shared/components/ListRow';
 import { Loaded } from '@/shared/components/Loaded';
 import { MonthCalendar } from '@/shared/components/MonthCalendar';
+import { RowWithAction } from '@/shared/components/RowWithAction';
 import { Screen } from '@/shared/components/Screen';
 import { formatDay } from '@/shared/copy';
-import { removeWithUndo } from '@/shared/overlays';
+import { openSheet, removeWithUndo } from '@/shared/overlays';
 import { useRecords, useToday } from '@/storage';
+import { ACTIVITY_ICONS } from '../activityIcons';
 import { checkInMark } from '../checkInMark';
+import { ActivitySheet } from '../components/ActivitySheet';
 
 export function CheckInsScreen() {
   const { t } = useTranslation('workouts');
@@ -52,22 +55,24 @@ export function CheckInsScreen() {
 function CheckInRow({ record }) {
   const { t } = useTranslation('workouts');
   const { date, profile } = useToday();
-  const title = routineById(record.workoutId)?.title ?? t('checkIns.unknown');
+  const activity = activityById(record.workoutId);
+  const title = (activity ?? routineById(record.workoutId))?.title ?? t('checkIns.unknown');
   const facts = [
     formatDay(record.date, date),
     t('minutes', { minutes: record.minutes }),
+    record.effort && t(`efforts.${record.effort}`),
     !profile.hideNumbers && t('aboutKcal', { kcal: record.estKcal }),
   ];
 
   const remove = () => removeWithUndo('workoutLogs', record, t('checkIns.removed'));
 
   return (
-    <ListRow
+    <RowWithAction
+      icon={ACTIVITY_ICONS[record.workoutId] ?? Play}
       title={title}
       detail={facts.filter(Boolean).join(' · ')}
-      trailing={
-        <IconButton plain icon={Trash} label={t('checkIns.remove', { title })} onPress={remove} />
-      }
+      onPress={activity && (() => void openSheet(ActivitySheet, { record }))}
+      action={{ icon: Trash, label: t('checkIns.remove', { title }), onPress: remove }}
     />
   );
 }
