@@ -14,6 +14,7 @@ export const {
   aiAnswers,
   analyzeLabel,
   analyzeMeal,
+  analyzePanel,
   confirmPurchase,
   deleteAccount,
   fridgeRecipe,

@@ -1,8 +1,8 @@
 import { askWithRetry } from '@demilune/functions/src/ai/askWithRetry.js';
 import { configuredModel } from '@demilune/functions/src/ai/configuredModel.js';
 import { mealPhotoQuestion } from '@demilune/functions/src/meals/mealQuestion.js';
-import sharp from 'sharp';
 import { z } from 'zod';
+import { asUploaded } from './asUploaded.js';
 
 const inputSchema = z.object({ file: z.string().min(1), note: z.string().optional() });
 
@@ -10,11 +10,7 @@ const inputSchema = z.object({ file: z.string().min(1), note: z.string().optiona
 export async function analyze(input, model = configuredModel(process.env)) {
   const { file, note } = inputSchema.parse(input);
   if (!model.isSet) throw new Error('No model is set. Name one with AI_BASE_URL and AI_MODEL.');
-  const photo = await sharp(file)
-    .autoOrient()
-    .resize(1280, 1280, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 80 })
-    .toBuffer();
+  const photo = await asUploaded(file, 'meal');
   try {
     return await askWithRetry(model, { ...mealPhotoQuestion(note), photo }, { log() {} });
   } catch (error) {

@@ -6,6 +6,7 @@ export const {
   aiAnswers,
   analyzeLabel,
   analyzeMeal,
+  analyzePanel,
   confirmPurchase,
   deleteAccount,
   fridgeRecipe,

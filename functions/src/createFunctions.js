@@ -4,6 +4,7 @@ import { labelFunctions } from './labels/index.js';
 import { mealFunctions } from './meals/index.js';
 import { mediaFunctions } from './media/index.js';
 import { membershipFunctions } from './membership/index.js';
+import { panelFunctions } from './panels/index.js';
 import { recipeFunctions } from './recipes/index.js';
 import { suggestionFunctions } from './suggestion/index.js';
 import { syncFunctions } from './sync/index.js';
@@ -16,6 +17,7 @@ export const createFunctions = (ports) => ({
   ...mealFunctions(ports),
   ...mediaFunctions(ports),
   ...membershipFunctions(ports),
+  ...panelFunctions(ports),
   ...recipeFunctions(ports),
   ...suggestionFunctions(ports),
   ...syncFunctions(ports),

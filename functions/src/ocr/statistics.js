@@ -5,3 +5,5 @@ export const sum = (items, of = itself) => items.reduce((total, item) => total +
 export const mean = (items, of) => sum(items, of) / (items.length || 1);
 
 export const median = (values) => [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+
+export const minBy = (items, of) => items.reduce((a, b) => (of(b) < of(a) ? b : a), items[0]);

@@ -1,0 +1,124 @@
+import { readHeading } from './headings.js';
+import { energyReadings, gramReadings, weightIn } from './readings.js';
+import { amountsIn, nutrientNamed } from './terms.js';
+
+const GRAM_ROWS = ['fat', 'saturates', 'carbs', 'sugars', 'polyols', 'fibre', 'protein', 'alcohol'];
+const SAME_RATIO = 0.06;
+const MIN_DILUTION = 1.5;
+const MIN_ROWS_IN_RATIO = 3;
+
+const isNear = (a, b) => Math.abs(a / b - 1) <= SAME_RATIO;
+const likeliest = (readings = []) => [...readings].sort((a, b) => a.cost - b.cost)[0];
+
+/** The readings of each nutrient's cell in one column. */
+function cellsOf(rows, at, fromOcr) {
+  const rowOf = (nutrient) => rows.find((row) => row.nutrient === nutrient);
+  const cellOf = (nutrient) => rowOf(nutrient)?.cells[at] ?? '';
+  const amounts = GRAM_ROWS.flatMap((nutrient) => amountsIn(cellOf(nutrient)).slice(0, 1));
+  const withUnit = amounts.filter(({ unit, digits }) => unit || digits.endsWith('9'));
+  const options = { fromOcr, expectsUnit: withUnit.length > amounts.length / 2 };
+
+  const energy = rows.filter(({ nutrient }) => nutrient === 'energy');
+  return {
+    energy: energyReadings(
+      energy.map(({ cells }) => cells[at]).join(' / '),
+      energy.map(({ name }) => name).join(),
+    ),
+    ...Object.fromEntries(
+      GRAM_ROWS.map((nutrient) => [nutrient, gramReadings(cellOf(nutrient), options)]),
+    ),
+  };
+}
+
+/** How many times `other`'s figures are `column`'s, if enough rows agree on that. */
+function ratioBetween(column, other) {
+  const ratios = Object.keys(column.cells)
+    .map(
+      (nutrient) =>
+        likeliest(other.cells[nutrient])?.value / likeliest(column.cells[nutrient])?.value,
+    )
+    .filter((ratio) => ratio > 0 && ratio < Infinity);
+  const needed = Math.max(2, Math.min(MIN_ROWS_IN_RATIO, ratios.length - 1));
+  return ratios.find((ratio) => ratios.filter((each) => isNear(each, ratio)).length >= needed);
+}
+
+/** A column is for 100 g, whatever was read above it, if another holds one serving's share of it. */
+function withProvenBasis(column, columns, serving) {
+  if (!serving || isNear(serving.value, 100)) return column;
+  const ratios = columns
+    .filter((other) => other !== column)
+    .map((other) => ratioBetween(column, other));
+  if (ratios.some((ratio) => isNear(ratio, serving.value / 100)))
+    return { ...column, basis: '100g', weight: { value: 100, unit: serving.unit } };
+  if (ratios.some((ratio) => isNear(ratio, 100 / serving.value)))
+    return { ...column, basis: 'serving', weight: serving };
+  return column;
+}
+
+const PREFERENCES = [
+  ({ basis, asSold }) => basis === '100g' && asSold,
+  ({ basis, prepared }) => basis === '100g' && !prepared,
+  ({ basis, prepared, weight, at }) => basis === 'serving' && !prepared && (weight || at === 0),
+  ({ basis, prepared }) => !basis && !prepared,
+  ({ basis }) => basis === '100g',
+  ({ basis }) => basis !== 'reference',
+  () => true,
+];
+
+/** Of two columns for 100 g with no word on which is as sold, a much lighter one may be diluted. */
+function mayBeMadeUp(column, columns) {
+  const kcalOf = ({ cells }) => likeliest(cells.energy)?.value;
+  const isRicher = (other) =>
+    other.basis === '100g' && !other.prepared && kcalOf(other) > MIN_DILUTION * kcalOf(column);
+  return column.basis === '100g' && !column.asSold && columns.some(isRicher);
+}
+
+/** What a lone column is for when its heading was not read, going by the law behind its layout. */
+function basisByLayout(rows, serving) {
+  const isEuropean = rows.some(({ nutrient }) => nutrient === 'salt');
+  if (isEuropean) return serving ? undefined : '100g';
+  return serving && rows.some(({ name }) => /calor/i.test(name)) ? 'serving' : undefined;
+}
+
+/**
+ * The column of a transcript to log from: the food as sold, per 100 g where that is printed.
+ * Beside its heading's facts it has its place `at`, its `cells`, the panel's `serving`, and `echoes`:
+ * the cells of the columns that repeat it in some `ratio`.
+ */
+export function pickColumn(transcript, fromOcr) {
+  const rows = transcript.rows.map((row) => ({ nutrient: nutrientNamed(row.name), ...row }));
+  const columns = transcript.headings
+    .map((heading, at) => ({ ...readHeading(heading), at, cells: cellsOf(rows, at, fromOcr) }))
+    .filter(
+      ({ cells }) =>
+        ['energy', 'fat', 'carbs', 'protein'].filter((row) => cells[row].length > 0).length > 1,
+    );
+  if (columns.length === 0) return undefined;
+
+  const stated = weightIn(transcript.serving);
+  const headed = transcript.headings
+    .map(readHeading)
+    .find(({ basis, weight }) => basis === 'serving' && weight);
+  const serving = stated ?? headed?.weight;
+  const proven = columns.map((column) => withProvenBasis(column, columns, serving));
+  const column = PREFERENCES.map((isWanted) => proven.find(isWanted)).find(Boolean);
+  const isAlone = columns.length === 1;
+  const isFirst = column.at === 0;
+  const isHeaded = column.basis === '100g' || column.basis === 'serving';
+  const basis = isHeaded
+    ? column.basis
+    : isFirst && (isAlone || stated) && basisByLayout(rows, serving);
+  // The stated serving is the first column's. A later one may be for the whole pack.
+  const ownWeight = column.weight ?? (isFirst ? serving : undefined);
+  return {
+    ...column,
+    basis: (!mayBeMadeUp(column, proven) && basis) || undefined,
+    // An American panel's second column holds only percentages, so its heading is not about these.
+    prepared: column.prepared && !(isAlone && basis === 'serving'),
+    serving: basis === 'serving' && !(isAlone && isFirst) ? ownWeight : serving,
+    echoes: proven
+      .filter((other) => other !== column && other.prepared === column.prepared)
+      .map((other) => ({ cells: other.cells, ratio: ratioBetween(column, other) }))
+      .filter(({ ratio }) => ratio),
+  };
+}

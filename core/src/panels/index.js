@@ -1,0 +1,4 @@
+export { mentionsServing, statesPackWeight, statesServing } from './headings.js';
+export { weightIn } from './readings.js';
+export { readPanel } from './readPanel.js';
+export { termsIn } from './terms.js';

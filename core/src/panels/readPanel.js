@@ -1,0 +1,75 @@
+import { RANGES } from '../input/index.js';
+import { pickColumn } from './columns.js';
+import { settleFigures } from './figures.js';
+
+const FIELDS = { energy: 'kcal', protein: 'proteinG', carbs: 'carbsG', fat: 'fatG' };
+
+/** The commonest of some values, leaving out the undefined, and whether it `isClear` of the next. */
+function vote(values) {
+  const cast = values.filter((value) => value !== undefined);
+  const countOf = (value) => cast.filter((other) => other === value).length;
+  const [value, next] = [...new Set(cast)].sort((a, b) => countOf(b) - countOf(a));
+  return { value, isClear: countOf(value) > countOf(next) };
+}
+
+const isLoggable = (grams) => grams >= RANGES.grams.min && grams <= RANGES.grams.max;
+
+/**
+ * Reads a nutrition panel from one or more transcripts of it, each
+ * `{ serving, headings, rows: [{ name, cells }] }` in the pack's own words. `fromOcr` allows for the
+ * slips of OCR. It gives null if they show no panel, and otherwise:
+ *
+ * - `figures`: kcal, proteinG, carbsG and fatG as printed, without those that could not be read
+ * - `basis`: '100g' or 'serving', with `servingGrams` if printed, and the `unit`, 'g' or 'ml'
+ * - `doubts`: which of those she has to fill in or confirm, and `addsUp`
+ * - `per100g`, only when there is no doubt
+ * - `source`: the `transcript` and `column` that were read, by index
+ */
+export function readPanel(transcripts, { fromOcr = false } = {}) {
+  const picked = transcripts.map((transcript) => pickColumn(transcript, fromOcr));
+  const basis = vote(picked.map((column) => column?.basis));
+  const alike = picked.filter((column) => column && column.basis === basis.value);
+  if (alike.length === 0) return null;
+  const asSold = alike.filter(({ prepared }) => !prepared);
+  const lead = asSold.at(-1) ?? alike.at(-1);
+  // A look that missed the heading still counts, for the column in the same place.
+  const columns = picked.filter(
+    (column) =>
+      column &&
+      (column.basis
+        ? column.basis === lead.basis &&
+          (column.prepared === lead.prepared || column.at === lead.at)
+        : column.at === lead.at),
+  );
+
+  const serving = vote(picked.map((column) => column?.serving?.value).filter(isLoggable));
+  const grams = { '100g': 100, serving: serving.value }[basis.value];
+  const { values, unsure, addsUp } = settleFigures(columns, grams);
+  const isWhole = Object.keys(FIELDS).every((row) => row in values);
+  const doubts = [
+    ...Object.keys(FIELDS)
+      .filter((row) => !(row in values) || unsure.includes(row) || (isWhole && !addsUp))
+      .map((row) => FIELDS[row]),
+    ...(basis.isClear ? [] : ['basis']),
+    ...(basis.value === 'serving' && !serving.isClear ? ['servingGrams'] : []),
+  ];
+  const scaledBy = (factor) =>
+    Object.fromEntries(
+      Object.entries(values).map(([row, value]) => [
+        FIELDS[row],
+        Number((value * factor).toFixed(2)),
+      ]),
+    );
+
+  return {
+    figures: scaledBy(1),
+    basis: basis.value ?? '100g',
+    unit: (lead.weight ?? lead.serving)?.unit ?? 'g',
+    ...(serving.isClear && { servingGrams: serving.value }),
+    prepared: lead.prepared,
+    addsUp,
+    doubts,
+    ...(doubts.length === 0 && { per100g: scaledBy(100 / grams) }),
+    source: { transcript: picked.indexOf(lead), column: lead.at },
+  };
+}

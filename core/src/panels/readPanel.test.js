@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { readPanel } from './index.js';
+
+const OCR = { fromOcr: true };
+
+/** A transcript from `headings` and rows, each with its columns parted by "|". */
+const panel = (headings, rows, serving = '') => ({
+  serving,
+  headings: headings.split('|'),
+  rows: Object.entries(rows).map(([name, cells]) => ({ name, cells: cells.split('|') })),
+});
+
+const OATS = { Energy: '1570 kJ / 375 kcal', Fat: '8.0 g', Carbohydrate: '60 g', Protein: '11 g' };
+const oats = (changes) => panel('Per 100 g', { ...OATS, ...changes });
+const BAR = { Calories: '200', 'Total Fat': '12g', 'Total Carbohydrate': '16g', Protein: '8g' };
+const per100g = (...args) => Object.values(readPanel(...args).per100g ?? {});
+
+test('reads energy however it is printed', () => {
+  for (const Energy of ['375 kcal', '1,570kJ (375Cal)', '1 570 kJ 375 kcal', '1570/375', '1570375'])
+    assert.deepEqual(per100g([oats({ Energy })]), [375, 11, 60, 8], Energy);
+  assert.equal(per100g([oats({ Energy: '1.570 kJ' })])[0], 375.2);
+});
+
+test('takes traces for nothing, and millilitres for grams', () => {
+  const cola = panel('Per 100 ml', {
+    Energy: '42 kcal',
+    Fat: 'Trace',
+    Carbs: '10,6',
+    Protein: '<0.5 g',
+  });
+  assert.deepEqual([per100g([cola]), readPanel([cola]).unit], [[42, 0, 10.6, 0], 'ml']);
+});
+
+test('works out 100 g from a serving in grams or in ounces', () => {
+  for (const serving of ['1 bar (40g)', '1.4 oz (40 g)', '1.4 oz', '1/2 cup (125 mL) (40 g)'])
+    assert.deepEqual(per100g([panel('Amount per serving', BAR, serving)]), [500, 20, 40, 30]);
+});
+
+test('asks for the weight of a serving that has none, and keeps its figures', () => {
+  const { figures, basis, doubts, per100g } = readPanel([panel('Per serving', BAR, '1 bar')]);
+  assert.deepEqual(
+    [figures.kcal, basis, doubts, per100g],
+    [200, 'serving', ['servingGrams'], undefined],
+  );
+});
+
+test('asks what a column is for when nothing says so', () => {
+  assert.deepEqual(readPanel([panel('', OATS)]).doubts, ['basis']);
+});
+
+test('tells the column for 100 g by its ratio to the serving, whatever the headings say', () => {
+  const rows = {
+    Energy: '628 kJ|1570 kJ',
+    Fat: '3.2 g|8 g',
+    Carbs: '24 g|60 g',
+    Protein: '4.4 g|11 g',
+  };
+  for (const headings of ['|', 'Per 100 g|Per serving'])
+    assert.deepEqual(per100g([panel(headings, rows, '40 g')]), [375.2, 11, 60, 8]);
+});
+
+test('says when the only figures are for the food once prepared', () => {
+  assert.equal(readPanel([panel('Per 100 g, cooked', OATS)]).prepared, true);
+  assert.equal(readPanel([panel('Per 100 g, uncooked', OATS)]).prepared, false);
+});
+
+test('leaves a figure that it could not read blank, though the rest would give it away', () => {
+  const { figures, doubts } = readPanel([oats({ Fat: '' })], OCR);
+  assert.deepEqual([figures, doubts], [{ kcal: 375, proteinG: 11, carbsG: 60 }, ['fatG']]);
+});
+
+test('leaves blank a figure beyond pure fat', () => {
+  assert.deepEqual(readPanel([oats({ Energy: '1570 kcal' })]).doubts, ['kcal']);
+});
+
+test('mends a "g" read as 9 and a lost point from OCR, and nothing from a model', () => {
+  const slipped = oats({ Fat: '80 g', Protein: '119' });
+  assert.deepEqual(per100g([slipped], OCR), [375, 11, 60, 8]);
+  assert.deepEqual(per100g([slipped]), []);
+});
+
+test('doubts a figure on which two looks differ, until a third settles it', () => {
+  const looks = [oats(), oats({ Protein: '12 g' })];
+  assert.deepEqual(readPanel(looks, OCR).doubts, ['proteinG']);
+  assert.deepEqual(per100g([...looks, oats()], OCR), [375, 11, 60, 8]);
+});
+
+test('finds no panel in fewer than two figures', () => {
+  assert.equal(readPanel([panel('', { Protein: '20 g' })]), null);
+  assert.equal(readPanel([]), null);
+});
+
+test('any sound panel comes back as printed', () => {
+  const tenths = fc.integer({ min: 0, max: 330 }).map((count) => count / 10);
+  fc.assert(
+    fc.property(tenths, tenths, tenths, fc.boolean(), (protein, carbs, fat, fromOcr) => {
+      const kcal = Math.round(4 * protein + 4 * carbs + 9 * fat);
+      const rows = {
+        Energy: `${kcal} kcal`,
+        Fat: `${fat} g`,
+        Carbs: `${carbs} g`,
+        Protein: `${protein} g`,
+      };
+      assert.deepEqual(per100g([panel('100 g', rows)], { fromOcr }), [kcal, protein, carbs, fat]);
+    }),
+    { seed: 18, numRuns: 300 },
+  );
+});
+
+test('no transcript gives figures that no food could have', () => {
+  const cell = fc.oneof(fc.string(), fc.stringMatching(/^<?\d{1,4}([.,]\d)? ?(g|kJ|kcal)?$/));
+  const heading = fc.constantFrom('Per 100 g', 'Per serving', '');
+  fc.assert(
+    fc.property(
+      heading,
+      fc.array(cell, { minLength: 5 }),
+      (headings, [serving, Energy, Fat, Carbs, Protein]) => {
+        const read = readPanel([panel(headings, { Energy, Fat, Carbs, Protein }, serving)], OCR);
+        const { kcal = 0, ...macros } = read?.per100g ?? {};
+        assert.ok(
+          kcal <= 1000 && Object.values(macros).every((grams) => grams >= 0 && grams <= 110),
+        );
+        assert.ok(Object.values(read?.figures ?? {}).every(Number.isFinite));
+      },
+    ),
+    { seed: 18, numRuns: 500 },
+  );
+});

@@ -1,0 +1,83 @@
+// Finds the words around a panel's rows. A `page` has its located `lines`, `locate`, and the
+// `height` of its print, in which distances are given.
+import { mentionsServing, statesPackWeight, statesServing, weightIn } from '@demilune/core/panels';
+import { overlap, spanOf } from '../../ocr/lines.js';
+import { minBy } from '../../ocr/statistics.js';
+
+const HEADING_DEPTH = 7;
+const SAME_ROW = 0.7;
+const NEXT_LINE = 1.8;
+// A word, with the unit that follows a number. "Per" starts a new one even if its space was lost.
+const WORD = /\S(?:(?![Pp]er|PER|[Pp]our|每)\S|(?<=\d) (?=[gm]))*/g;
+const PER_100 = /(?:per|pour|pro|por|je) ?1[0o]{2} ?(?:g|ml)/gi;
+
+/**
+ * The words above each column, whose top amounts are the `guides`. The first also has the words
+ * above the row names, such as "Typical values per 100 g".
+ */
+export function headingsOf({ lines, locate, height }, rows, guides, serving) {
+  const top = rows.reduce((a, b) => (b.level < a.level - height / 2 ? b : a));
+  const isRunningText = rows.some((row) => row.line.labels.length > 2);
+  const span = spanOf(
+    isRunningText
+      ? lines.filter(({ line }) => rows.some((row) => row.line === line))
+      : [...rows, ...rows.flatMap(({ amounts }) => amounts.slice(0, guides.length))],
+  );
+  const isAHeading = ({ level, text, line }) =>
+    level < top.level - height / 3 &&
+    level > top.level - HEADING_DEPTH * height &&
+    line !== serving.line &&
+    !statesServing(text) &&
+    !statesPackWeight(text) &&
+    !rows.some(({ amounts }) => amounts.some((amount) => amount.line === line));
+  const wordsOf = (line, end) =>
+    [...line.text.slice(0, end).matchAll(WORD)].map(({ 0: word, index }) =>
+      locate(line, { start: index, end: index + word.length }),
+    );
+  const spansColumns = (heading) =>
+    guides.filter((guide) => overlap(guide, heading) > 0).length > 1;
+
+  const pieces = [
+    ...lines
+      .filter(isAHeading)
+      .flatMap((heading) =>
+        guides.length === 1 || spansColumns(heading) ? wordsOf(heading.line) : heading,
+      ),
+    ...wordsOf(top.line, top.start),
+  ].filter((piece) => overlap(piece, span) > -2 * height);
+  const guideUnder = (piece) => minBy(guides, (guide) => -overlap(guide, piece));
+  return guides.map((guide) =>
+    pieces
+      .filter((piece) => guideUnder(piece) === guide)
+      .map(({ text }) => text)
+      .join(' '),
+  );
+}
+
+/**
+ * The `text` that gives the serving. Its weight may stand further along the row, or on the next
+ * line. That `line` is given too when it cannot be a column's heading.
+ */
+export function servingOf({ lines, height }) {
+  const [stated] = [statesServing, mentionsServing].flatMap((says) =>
+    lines.filter(({ text }) => says(text)),
+  );
+  if (!stated) return { text: '' };
+  const rowsBelow = ({ level }) => (level - stated.level) / Math.max(height, stated.height);
+  const beside = lines
+    .filter((line) => line.x > stated.right && Math.abs(rowsBelow(line)) < SAME_ROW)
+    .sort((a, b) => a.x - b.x);
+  const below = lines.filter(
+    (line) =>
+      rowsBelow(line) > 0 &&
+      rowsBelow(line) < NEXT_LINE &&
+      [stated, ...beside.slice(0, 1)].some((above) => overlap(line, above) > 0),
+  );
+  const wordings = [stated, ...beside, ...below].map(({ line }) => ({
+    line,
+    text: line.text.slice(0, line.labels[0]?.start).replace(PER_100, ''),
+  }));
+  const { line, text } =
+    wordings.find(({ text }) => weightIn(text) && !statesPackWeight(text)) ?? wordings[0];
+  return { text, line: statesServing(stated.text) ? line : undefined };
+}

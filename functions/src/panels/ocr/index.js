@@ -1,0 +1,41 @@
+import { readPanel, weightIn } from '@demilune/core/panels';
+import { openPage, overview } from '../../ocr/page.js';
+import { inPhoto } from '../../ocr/pictures.js';
+import { FURTHER_LOOKS } from './looks.js';
+import { spell } from './spell.js';
+import { transcriptOf, withTerms } from './table.js';
+
+const USUAL_TIME_MS = 16_000;
+const MAX_LINES = 250;
+
+const namesRows = (lines) => lines.flatMap((line) => withTerms(line).labels).length > 1;
+
+/**
+ * Reads the nutrition panel on a photo, with no hosted model. Gives core's `readPanel` with `marks`,
+ * the outlines of the column that was read (0 to 1 across and down the photo), or null if there is
+ * no panel. At `deadline` (epoch ms) it answers with its best so far.
+ */
+export async function readPanelPhoto(jpeg, { deadline = Date.now() + USUAL_TIME_MS } = {}) {
+  const opened = await openPage(jpeg, { deadline, mostLines: MAX_LINES, spell, withChinese: true });
+  const { page, lines: glimpsed } = await overview(opened, { isFound: namesRows });
+
+  let lines = glimpsed.map(withTerms);
+  let transcripts = [transcriptOf(lines)].filter(Boolean);
+  let panel;
+  for (const look of FURTHER_LOOKS) {
+    lines = await look(page, lines);
+    transcripts = [...transcripts, transcriptOf(lines)].filter(Boolean);
+    panel = readPanel(transcripts, { fromOcr: true });
+    const lacksServing =
+      !panel?.servingGrams && transcripts.some(({ serving }) => weightIn(serving));
+    if ((panel?.per100g && !lacksServing) || !namesRows(lines)) break;
+  }
+  if (!panel) return null;
+
+  const { source, ...read } = panel;
+  const outlines = transcripts[source.transcript].outlines[source.column];
+  return {
+    ...read,
+    marks: outlines.map((outline) => outline.map((point) => inPhoto(page.picture, point))),
+  };
+}

@@ -1,0 +1,54 @@
+import { mean, median } from '../../ocr/statistics.js';
+
+// The recogniser is slow to see a decimal point, so between two digits a faint one counts.
+const FAINT_POINT = 0.1;
+// Digits this many times further apart than usual belong to two numbers.
+const GAP_BETWEEN_NUMBERS = 1.9;
+
+const isDigit = (seen) => /\d/.test(seen?.character ?? '');
+const likeliest = (guesses) => guesses.reduce((a, b) => (b.likelihood > a.likelihood ? b : a));
+
+/** The likeliest character at each step. One character can span several steps. */
+function plainlySeen(steps) {
+  const seen = [];
+  steps.map(likeliest).forEach(({ character, likelihood }, step, all) => {
+    if (!character) return;
+    if (character !== all[step - 1]?.character)
+      seen.push({ character: character[0], likelihood, step });
+    else seen.at(-1).likelihood = Math.max(seen.at(-1).likelihood, likelihood);
+  });
+  return seen;
+}
+
+/** The point or space that was lost between two digits, if any. */
+function lostBetween(before, after, steps, usualGap) {
+  const point = steps
+    .slice(before.step, after.step + 1)
+    .flat()
+    .filter(({ character }) => character === '.' || character === ',')
+    .reduce((total, { likelihood }) => total + likelihood, 0);
+  if (point >= FAINT_POINT) return '.';
+  return after.step - before.step >= GAP_BETWEEN_NUMBERS * usualGap ? ' ' : '';
+}
+
+/**
+ * The text of a line of a panel, from the `{ character, likelihood }` guesses at each step along it.
+ * `places` says how far along the line each character is, from 0 to 1.
+ */
+export function spell(steps) {
+  const seen = plainlySeen(steps);
+  const usualGap = median(seen.slice(1).map(({ step }, at) => step - seen[at].step));
+  const characters = seen.flatMap((each, at) => {
+    const before = seen[at - 1];
+    const lost = isDigit(before) && isDigit(each) && lostBetween(before, each, steps, usualGap);
+    return lost ? [{ character: lost, step: (before.step + each.step) / 2 }, each] : [each];
+  });
+  return {
+    text: characters.map(({ character }) => character).join(''),
+    places: characters.map(({ step }) => (step + 0.5) / steps.length),
+    confidence: mean(
+      seen.filter(({ character }) => character !== ' '),
+      ({ likelihood }) => likelihood,
+    ),
+  };
+}

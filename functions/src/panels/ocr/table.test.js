@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readPanel } from '@demilune/core/panels';
+import fc from 'fast-check';
+import { rotated } from '../../ocr/ribbons.js';
+import { LAYOUTS, linesOf } from '../testing/layouts.js';
+import { transcriptOf, withTerms } from './table.js';
+
+const panelIn = (lines) =>
+  readPanel([transcriptOf(lines.map(withTerms))].filter(Boolean), { fromOcr: true });
+const figuresIn = (lines) => Object.values(panelIn(lines)?.per100g ?? {});
+const anyLayout = fc.constantFrom(...Object.keys(LAYOUTS));
+
+for (const [name, { print, per100g, servingGrams }] of Object.entries(LAYOUTS)) {
+  test(`reads a panel that is ${name}`, () => {
+    assert.deepEqual(figuresIn(linesOf(print)), per100g);
+    assert.equal(panelIn(linesOf(print)).servingGrams, servingGrams);
+  });
+}
+
+test('reads the same on a pack that is tilted and curved', () => {
+  const share = fc.integer({ min: -10, max: 10 }).map((tenths) => tenths / 10);
+  fc.assert(
+    fc.property(anyLayout, share, share, (name, tilt, curve) => {
+      const bend = ({ x, y }) =>
+        rotated([{ x, y: y + (curve * (x - 350) ** 2) / 4000 }], 0.3 * tilt)[0];
+      assert.deepEqual(figuresIn(linesOf(LAYOUTS[name].print, bend)), LAYOUTS[name].per100g);
+    }),
+    { seed: 18, numRuns: 150 },
+  );
+});
+
+test('gives the right figures or none, whichever two runs of print are lost', () => {
+  fc.assert(
+    fc.property(anyLayout, fc.nat(), fc.nat(), (name, one, other) => {
+      const { print, per100g } = LAYOUTS[name];
+      const lines = linesOf(print).filter(
+        (_, at, all) => ![one % all.length, other % all.length].includes(at),
+      );
+      figuresIn(lines).forEach((figure, at) =>
+        assert.ok(
+          Math.abs(figure - per100g[at]) <= Math.max(0.5, 0.03 * per100g[at]),
+          `${figure} is not ${per100g[at]}`,
+        ),
+      );
+    }),
+    { seed: 18, numRuns: 400 },
+  );
+});
+
+test('outlines the column that it read, and no other', () => {
+  const lines = linesOf(LAYOUTS['Australian, in kJ alone'].print).map(withTerms);
+  const transcript = transcriptOf(lines);
+  const [[topLeft, , bottomRight]] = transcript.outlines[readPanel([transcript]).source.column];
+  const inside = lines.filter(
+    ({ path: [, , { x, y }] }) =>
+      x > topLeft.x && x < bottomRight.x && y > topLeft.y && y < bottomRight.y,
+  );
+  assert.deepEqual(
+    inside.map(({ text }) => text),
+    ['414kJ', '5.1g', '2.8g', '1.8g', '13.2g'],
+  );
+});
+
+test('finds no panel in an ingredient list', () => {
+  const print = `
+    Ingredients: whey protein (12%), fat-reduced cocoa 7%,
+    sugar, salt, emulsifier (INS 322). Net weight 250 g`;
+  assert.equal(panelIn(linesOf(print)), null);
+});
