@@ -46,7 +46,7 @@ service cloud.firestore {
 // The rest is made from core/src/records by `npm run rules`. Do not edit it.
 
 function isCollection(name) {
-  return name in "changes periods fasts weights measurements cycleNotes ownFoods favouriteMeals favouriteRecipes workoutLogs recipes scans meals water".split(" ");
+  return name in "changes periods fasts weights measurements cycleNotes imports ownFoods favouriteMeals favouriteRecipes workoutLogs recipes scans meals water".split(" ");
 }
 
 function isRecord(collection, v) {
@@ -56,6 +56,7 @@ function isRecord(collection, v) {
     : collection == "weights" ? is_weights(v)
     : collection == "measurements" ? is_measurements(v)
     : collection == "cycleNotes" ? is_cycleNotes(v)
+    : collection == "imports" ? is_imports(v)
     : collection == "ownFoods" ? is_ownFoods(v)
     : collection == "favouriteMeals" ? is_favouriteMeals(v)
     : collection == "favouriteRecipes" ? is_favouriteRecipes(v)
@@ -234,6 +235,45 @@ function is_cycleNotes(v) {
     && (!("seq" in v) || v.seq is int);
 }
 
+function is_imports_added_entry(v) {
+  return v.keys().hasOnly("collection count from to".split(" "))
+    && v.values().join("").size() <= 256;
+}
+
+function is_imports_added(v) {
+  return v is list && v.size() <= 15
+    && (v.size() <= 0 || is_imports_added_entry(v[0]))
+    && (v.size() <= 1 || is_imports_added_entry(v[1]))
+    && (v.size() <= 2 || is_imports_added_entry(v[2]))
+    && (v.size() <= 3 || is_imports_added_entry(v[3]))
+    && (v.size() <= 4 || is_imports_added_entry(v[4]))
+    && (v.size() <= 5 || is_imports_added_entry(v[5]))
+    && (v.size() <= 6 || is_imports_added_entry(v[6]))
+    && (v.size() <= 7 || is_imports_added_entry(v[7]))
+    && (v.size() <= 8 || is_imports_added_entry(v[8]))
+    && (v.size() <= 9 || is_imports_added_entry(v[9]))
+    && (v.size() <= 10 || is_imports_added_entry(v[10]))
+    && (v.size() <= 11 || is_imports_added_entry(v[11]))
+    && (v.size() <= 12 || is_imports_added_entry(v[12]))
+    && (v.size() <= 13 || is_imports_added_entry(v[13]))
+    && (v.size() <= 14 || is_imports_added_entry(v[14]));
+}
+
+function is_imports(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt sources added undone seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt sources added undone".split(" ")) && v.edits.values().join("").size() <= 384)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_fasts_start(v.createdAt)
+    && v.sources.size() <= 10 && v.sources.join("").size() <= 1200
+    && is_imports_added(v.added)
+    && (!("undone" in v) || v.undone is bool)
+    && (!("seq" in v) || v.seq is int);
+}
+
 function is_ownFoods(v) {
   return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG seq".split(" "))
     && is_marker_id(v.id)
@@ -313,15 +353,16 @@ function is_favouriteRecipes(v) {
 }
 
 function is_workoutLogs(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId workoutId effort completedAt minutes estKcal seq".split(" "))
+  return v.keys().hasOnly("id date rev formerDates edits importId workoutId effort name completedAt minutes estKcal seq".split(" "))
     && is_marker_id(v.id)
     && is_marker_date(v.date)
     && is_marker_rev(v.rev)
     && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId workoutId effort completedAt minutes estKcal".split(" ")) && v.edits.values().join("").size() <= 448)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId workoutId effort name completedAt minutes estKcal".split(" ")) && v.edits.values().join("").size() <= 512)
     && (!("importId" in v) || is_marker_id(v.importId))
     && is_marker_id(v.workoutId)
     && (!("effort" in v) || v.effort in ["gentle","moderate","brisk"])
+    && (!("name" in v) || v.name is string && v.name.size() <= 120)
     && is_fasts_start(v.completedAt)
     && v.minutes is int
     && v.estKcal is int

@@ -10,6 +10,7 @@ const MODES = [
   'day',
   'suggestion',
   'progress',
+  'import',
 ];
 
 const [mode] = process.argv.slice(2);

@@ -1,5 +1,5 @@
 export * from './commands.js';
-export { hoursOf } from './fasts.js';
+export { hoursOf, stateOf } from './fasts.js';
 export * from './mergeFasts.js';
 export * from './pickedTimes.js';
 export * from './reminders.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { numberIn, RANGES } from '../input/index.js';
-import { dateField, idField, stampField } from './fields.js';
+import { dateField, idField, nameField, stampField } from './fields.js';
 
 export const MEASUREMENT_SITES = ['waistCm', 'hipCm', 'thighCm', 'armCm'];
 export const EFFORTS = ['gentle', 'moderate', 'brisk'];
@@ -45,6 +45,8 @@ export const workoutLogFields = {
   // A routine, or an activity of her own, which also has an effort.
   workoutId: idField,
   effort: z.enum(EFFORTS).optional(),
+  // What another app called it.
+  name: nameField.optional(),
   completedAt: stampField,
   minutes: z.int().min(0).max(600),
   estKcal: z.int().min(0).max(5000),

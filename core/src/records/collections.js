@@ -9,6 +9,7 @@ import {
   workoutLogFields,
 } from './body.js';
 import { changeFields } from './changes.js';
+import { importFields } from './imports.js';
 import { favouriteMealFields, mealFields, ownFoodFields } from './meals.js';
 import { favouriteRecipeFields, recipeFields } from './recipes.js';
 import { scanFields, scanReadingFields } from './scans.js';
@@ -43,6 +44,7 @@ export const COLLECTIONS = {
   weights: { fields: weightFields, partition: 'month', timedBy: 'createdAt' },
   measurements: { fields: measurementFields, partition: 'month', timedBy: 'createdAt' },
   cycleNotes: { fields: cycleNoteFields, partition: 'month' },
+  imports: { fields: importFields, partition: 'month', timedBy: 'createdAt' },
   ownFoods: { fields: ownFoodFields, partition: 'month' },
   favouriteMeals: { fields: favouriteMealFields, partition: 'month' },
   favouriteRecipes: { fields: favouriteRecipeFields, partition: 'month' },

@@ -4,6 +4,7 @@ export * from './check.js';
 export * from './collections.js';
 export * from './edits.js';
 export * from './fields.js';
+export * from './imports.js';
 export * from './meals.js';
 export * from './merge.js';
 export * from './parts.js';

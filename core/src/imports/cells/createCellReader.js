@@ -1,0 +1,60 @@
+import { atClock, dateOf, instantOf, stampOf, yearOf } from '../../dates/index.js';
+import { Skip } from '../Skip.js';
+import { readMoment, readTime } from './dates.js';
+import { decimalMarkOf, readQuantity } from './numbers.js';
+import { isBlank } from './text.js';
+
+const NUMBER_COLUMNS = ['weight', 'energy', 'proteinG', 'carbsG', 'fatG', 'minutes'];
+
+function cached(read) {
+  const results = new Map();
+  return (cell) => results.get(cell) ?? results.set(cell, read(cell)).get(cell);
+}
+
+/**
+ * Reads the cells of one table by its own conventions and by what was `chosen` for it.
+ * A cell that cannot be read is a Problem.
+ */
+export function createCellReader({ rows, units }, { chosen, now }) {
+  const today = dateOf(now);
+  const decimalMark = decimalMarkOf(rows, NUMBER_COLUMNS);
+  const momentIn = cached((cell) => readMoment(cell, { ...chosen, thisYear: yearOf(today) }));
+  const time = cached(readTime);
+
+  function date(cell) {
+    const read = momentIn(cell).date;
+    if (!read) throw new Skip(isBlank(cell) ? 'noDate' : 'notADate', cell);
+    return read;
+  }
+
+  const instantAt = ({ date, clock, offset }) =>
+    offset ? instantOf(`${date}T${clock}${offset}`) : atClock(date, clock);
+  const localStamp = cached((written) => stampOf(Math.min(now, atClock(...written.split('T')))));
+
+  return {
+    chosen,
+    today,
+    date,
+    time,
+
+    /** The `{ date, clock, offset }` of a date that has come, with the time cell beside it if any. */
+    moment(dateCell, timeCell) {
+      const moment = { ...momentIn(dateCell), ...time(timeCell), date: date(dateCell) };
+      const isByTheClock = moment.offset || (moment.clock && moment.date === today);
+      if (isByTheClock ? instantAt(moment) > now : moment.date > today)
+        throw new Skip('inTheFuture', dateCell);
+      return moment;
+    },
+
+    /** A moment as a stamp, no later than now. With no offset, or in UTC, it gets the phone's zone. */
+    stamp({ date, clock, offset = '' }, usualClock) {
+      const written = `${date}T${clock ?? usualClock}${offset}`;
+      if (offset === 'Z') return stampOf(instantOf(written));
+      return offset ? written : localStamp(written);
+    },
+
+    /** The `{ value, unit }` of a cell, with the unit of its `column` if it names none. */
+    quantity: (cell, column, likely) =>
+      readQuantity(cell, { decimalMark, unit: units[column], likely }),
+  };
+}

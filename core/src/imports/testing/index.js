@@ -1,0 +1,3 @@
+export * from './keenYears.js';
+export * from './planFor.js';
+export * from './samples.js';
