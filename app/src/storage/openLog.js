@@ -2,6 +2,7 @@ import { Problem } from '@demilune/core/problems';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+import { removePickedFiles } from '../services/files';
 import { callFunction } from '../services/functions';
 import { newId } from '../services/ids';
 import { onForeground } from '../services/appState';
@@ -81,6 +82,7 @@ export const wipeAccount = (uid) =>
     await eraseAccount({ storage: AsyncStorage, uid });
     await photoFiles(uid).removeAll();
     removeSharedFiles();
+    removePickedFiles();
   });
 
 /** What `useToday` was worked out from, with a fresh `now`, for core's commands. */

@@ -66,6 +66,7 @@ export async function writeExport({ records: stored, ...about }, { write, readPh
   const textShare = all.length / (all.length + photos.length * RECORDS_A_PHOTO);
 
   const zip = createZip(write);
+  let missingPhotos = 0;
   await addTexts(zip, { records, ...about }, partOf(onProgress, 0, textShare));
   for (const [[name, photo], onPart] of withParts(
     photos,
@@ -74,7 +75,9 @@ export async function writeExport({ records: stored, ...about }, { write, readPh
   )) {
     const bytes = await readPhoto(photo);
     if (bytes) await zip.addBytes(`photos/${name}.jpg`, bytes);
+    else missingPhotos += 1;
     await onPart(1);
   }
   await zip.close();
+  return { missingPhotos };
 }

@@ -12,10 +12,10 @@ const isAlive = ({ deleted }) => !deleted;
 function indexesOf(readHeld, { changes, imports }) {
   const undoneImports = imports.filter(({ undone }) => undone);
   const indexes = new Map();
-  return async (collection) => {
+  return async (collection, onProgress) => {
     if (!indexes.has(collection)) {
       const index = createIndex(collection, { undoneImports });
-      const held = await readHeld(collection);
+      const held = await readHeld(collection, onProgress);
       held.forEach(index.add);
       // The weight that she gave at onboarding is no record, but she logged it here all the same.
       if (collection === 'weights') weighInsOf({ changes, weights: [] }).forEach(index.add);
@@ -42,7 +42,7 @@ async function newRecordsOf(table, { indexOf, skip, now, onProgress }) {
     sizeOf,
     partOf(onProgress, 0.8, 1),
   )) {
-    const index = await indexOf(collection);
+    const index = await indexOf(collection, partOf(onPart, 0, 0.5));
     const fresh = [];
     function judge(record) {
       const { reason, attempt } = index.judge(record);
@@ -51,7 +51,7 @@ async function newRecordsOf(table, { indexOf, skip, now, onProgress }) {
       const fields = { ...record.fields, id: idOfAttempt(firstId, attempt), importId: THIS_IMPORT };
       return fresh.push({ collection, fields, firstId, attempt });
     }
-    await forEachInSteps(records, judge, onPart);
+    await forEachInSteps(records, judge, partOf(onPart, 0.5, 1));
     fresh.forEach(({ fields }) => index.add(fields));
     accepted.push(fresh);
   }

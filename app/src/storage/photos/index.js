@@ -3,8 +3,8 @@ import { useOnline } from '../../services/network';
 import { currentAccount, useOpenAccount } from '../openLog';
 import { syncPhotosNow } from '../sync/startSync';
 
-/** Makes the phone's own copy of a photo, and gives its `photoId`, a new one unless given. */
-export const keepPhoto = async (uri, photoId) => currentAccount().photos.keep(uri, photoId);
+/** Keeps a photo, given as a uri or as bytes, and gives its `photoId`, a new one unless given. */
+export const keepPhoto = async (source, photoId) => currentAccount().photos.keep(source, photoId);
 
 /** Uploads a kept photo, and gives its `photoKey`. */
 export const uploadPhoto = async (photoId) => currentAccount().photos.upload(photoId);
@@ -15,7 +15,10 @@ export async function discardPhoto(photo) {
   syncPhotosNow();
 }
 
-/** A uri to show: the phone's own copy, or else the server's, which is then kept. */
+/** The uri of the phone's own copy, or else of the server's, which is then kept. */
+export const photoUri = async (photo) => currentAccount().photos.uriOf(photo);
+
+/** The same, to show. */
 export function usePhotoUri({ photoId, photoKey } = {}) {
   const photos = useOpenAccount((account) => account?.photos);
   const isOnline = useOnline();

@@ -2,6 +2,11 @@ import { del, get, keys, set } from 'idb-keyval';
 
 const objectUrls = new Map();
 
+const blobOf = async (source) =>
+  typeof source === 'string'
+    ? (await fetch(source)).blob()
+    : new Blob([source], { type: 'image/jpeg' });
+
 async function removeKey(key) {
   await del(key);
   URL.revokeObjectURL(objectUrls.get(key));
@@ -13,7 +18,7 @@ export function photoFiles(uid) {
   const prefix = `photos/${uid}/`;
 
   return {
-    keep: async (name, uri) => set(prefix + name, await (await fetch(uri)).blob()),
+    keep: async (name, source) => set(prefix + name, await blobOf(source)),
     async uriOf(name) {
       const key = prefix + name;
       const photo = await get(key);

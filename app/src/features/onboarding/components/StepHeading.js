@@ -1,7 +1,4 @@
-import { Image, StyleSheet, useWindowDimensions } from 'react-native';
-import { Card } from '@/shared/components/Card';
-import { Row, Stack } from '@/shared/components/Stack';
-import { Text } from '@/shared/components/Text';
+import { IntroCard } from '@/shared/components/IntroCard';
 
 const LOOKS = {
   about: { glow: 'accent', art: require('@lobehub/fluent-emoji-3d/assets/1f319.webp') },
@@ -14,27 +11,4 @@ const LOOKS = {
   cycle: { glow: 'cycle', art: require('@lobehub/fluent-emoji-3d/assets/1f338.webp') },
 };
 
-const MIN_WIDTH_FOR_ART = 330;
-
-/** The picture sits beside the question, not over it, so that the answer stays above the keyboard. */
-export function StepHeading({ name, title, body }) {
-  const { glow, art } = LOOKS[name];
-  const { width, fontScale } = useWindowDimensions();
-  return (
-    <Card glow={glow}>
-      <Row gap="gap">
-        <Stack fill gap="xs">
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          <Text color="secondary">{body}</Text>
-        </Stack>
-        {width / fontScale >= MIN_WIDTH_FOR_ART && (
-          <Image aria-hidden source={art} style={styles.art} />
-        )}
-      </Row>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({ art: { width: 84, height: 84 } });
+export const StepHeading = ({ name, ...words }) => <IntroCard {...LOOKS[name]} {...words} />;
