@@ -1,3 +1,4 @@
+import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { configuredSignIn } from './src/accounts/configuredSignIn.js';
 import { configuredModel } from './src/ai/configuredModel.js';
 import { createFunctions } from './src/createFunctions.js';
@@ -5,6 +6,9 @@ import { labelReaderFor } from './src/labels/labelReader.js';
 import { firestoreMedia } from './src/media/firestoreMedia.js';
 import { noReceipts } from './src/membership/noReceipts.js';
 import { firebasePorts } from './src/platform/firebasePorts.js';
+
+// A ceiling on the bill. A new project may allow a function only 10 CPUs, and the OCR takes 2 each.
+setGlobalOptions({ maxInstances: 5 });
 
 const firebase = firebasePorts();
 const model = configuredModel(process.env);

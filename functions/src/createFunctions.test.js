@@ -14,3 +14,10 @@ it('the production entry loads with no settings, and exports every function', ()
   });
   assert.deepEqual(Object.keys(deployed), Object.keys(all).sort());
 });
+
+it('no deployed function can scale past a new project’s 10 CPUs', () => {
+  for (const [name, { __endpoint }] of Object.entries(deployed)) {
+    const { maxInstances, cpu = 1 } = __endpoint;
+    assert.ok(Number.isInteger(maxInstances) && maxInstances * cpu <= 10, name);
+  }
+});
