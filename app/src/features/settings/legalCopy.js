@@ -1,4 +1,5 @@
 import { credits } from './credits';
+import { sourcesCopy } from './sourcesCopy';
 
 // These pages describe what the code does. When that changes, they change with it.
 export const legalCopy = {
@@ -76,4 +77,5 @@ export const legalCopy = {
     ],
   },
   Credits: credits,
+  Sources: sourcesCopy,
 };

@@ -14,6 +14,7 @@ export const commonCopy = {
     undo: 'Undo',
   },
   loading: 'Loading',
+  sources: 'Sources',
   notMedicalAdvice: 'General guidance, not medical advice.',
   days: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
   duration: {

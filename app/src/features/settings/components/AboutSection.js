@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -18,6 +19,7 @@ export function AboutSection() {
   const { navigate } = useNavigation();
   return (
     <Section title={t('sections.about', { version: Constants.expoConfig.version })}>
+      <ListRow icon={BookOpen} title={t('sources')} onPress={() => navigate('Sources')} />
       {Object.entries(PAGES).map(([name, look]) => (
         <ListRow
           key={name}
