@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-import { googleProvider } from '@/services/auth/googleProvider';
+import { signInProviders } from '@/services/auth/signInProviders';
 import { noBilling } from '@/services/billing/noBilling';
 import { bugsnagReports } from '@/services/crashReports';
 import { functionsMediaStore } from '@/services/media';
@@ -12,6 +11,6 @@ startApp({
   firebase,
   media: functionsMediaStore,
   billing: noBilling,
-  signInProvider: googleProvider({ clientId: googleClientIds[Platform.OS] }),
+  signInProviders: signInProviders(googleClientIds),
   crashReports: bugsnagReports(bugsnag),
 });

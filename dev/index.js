@@ -16,7 +16,7 @@ startApp(
     },
     media: fakeMediaStore,
     billing: fakeBilling,
-    signInProvider: loopbackProvider,
+    signInProviders: [loopbackProvider],
     crashReports: { report: (error) => console.error(error) },
   },
   { Overlay: DevOverlay },

@@ -2,6 +2,7 @@ import { oauthProvider } from '@/services/auth/oauthProvider';
 import { STAND_INS_URL } from '../addresses.js';
 
 export const loopbackProvider = oauthProvider({
+  id: 'google.com',
   name: 'Test ID',
   clientId: 'demilune-dev',
   endpoints: {

@@ -54,6 +54,29 @@ describe('the iOS project', () => {
     assertHolds('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements', APP_GROUP);
   });
 
+  it('uses the scene life cycle, without which an Xcode 27 build crashes at launch', () => {
+    assertHolds(INFO, 'UIApplicationSceneManifest', '<string>EXExpoAppSceneDelegate</string>');
+    assertHolds('ios/Demilune/AppDelegate.swift', 'ExpoReactNativeFactoryProvider');
+    assert.doesNotMatch(read('ios/Demilune/AppDelegate.swift'), /startReactNative/);
+  });
+
+  it('gives the reason for the app group in the privacy manifests of the app and the widgets', () => {
+    for (const target of ['Demilune', 'ExpoWidgetsTarget'])
+      assertHolds(`ios/${target}/PrivacyInfo.xcprivacy`, 'CategoryUserDefaults', '1C8F.1');
+    const phases = found(
+      'ios/Demilune.xcodeproj/project.pbxproj',
+      /PBXResourcesBuildPhase;([^}]*)/g,
+    );
+    assert.deepEqual(
+      phases.map((files) => files.split('PrivacyInfo.xcprivacy').length - 1),
+      [1, 1],
+    );
+  });
+
+  it('may sign in with Apple', () => {
+    assertHolds('ios/Demilune/Demilune.entitlements', 'com.apple.developer.applesignin');
+  });
+
   it('explains the camera and the photo library, and asks for nothing else', () => {
     // The local network is the development launcher's, which removes it from a release build.
     const asks = /<key>NS(?!LocalNetwork)(\w+)UsageDescription<\/key>/g;

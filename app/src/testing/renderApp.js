@@ -25,7 +25,12 @@ const rethrow = (error) => {
 
 /** Stores the log of a member who has finished onboarding, on a phone that is offline. */
 export async function storeMembersLog({ profile, plan, ports } = {}) {
-  installPorts({ crashReports: { report: rethrow }, billing: noBilling, ...ports });
+  installPorts({
+    crashReports: { report: rethrow },
+    billing: noBilling,
+    signInProviders: [],
+    ...ports,
+  });
   useOnline.setState(false, true);
   await openLog('member');
   const onboarding = anOnboarding({ profile, plan });

@@ -122,7 +122,8 @@ export const restoreSession = () =>
 
 export const signInWithToken = (customToken) => signIn(() => acceptCustomToken(customToken));
 
-export const signInWithIdToken = (idToken) => signIn(() => acceptProviderToken(idToken));
+export const signInWithIdToken = (providerId, tokens) =>
+  signIn(() => acceptProviderToken(providerId, tokens));
 
 /** Shows Sign-in but keeps her log and its queue; `restoreSession` goes back to them. */
 export const signInAgain = () =>

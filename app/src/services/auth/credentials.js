@@ -1,10 +1,5 @@
 import { Problem } from '@demilune/core/problems';
-import {
-  GoogleAuthProvider,
-  signInWithCredential,
-  signInWithCustomToken,
-  signOut,
-} from 'firebase/auth';
+import { OAuthProvider, signInWithCredential, signInWithCustomToken, signOut } from 'firebase/auth';
 import { loadFirebase } from '../firebase';
 
 async function identify(signIn) {
@@ -20,8 +15,8 @@ async function identify(signIn) {
 
 export const acceptCustomToken = (token) => identify((auth) => signInWithCustomToken(auth, token));
 
-export const acceptProviderToken = (idToken) =>
-  identify((auth) => signInWithCredential(auth, GoogleAuthProvider.credential(idToken)));
+export const acceptProviderToken = (providerId, tokens) =>
+  identify((auth) => signInWithCredential(auth, new OAuthProvider(providerId).credential(tokens)));
 
 export async function forgetCredentials() {
   const { auth } = await loadFirebase();

@@ -3,14 +3,14 @@ import { AuthRequest, exchangeCodeAsync, makeRedirectUri, Prompt } from 'expo-au
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 /**
- * The `signInProvider` port: OAuth with PKCE in the system's browser. `requestIdToken()` gives the
- * provider's ID token, or null if she closed the page or declined.
+ * A sign-in provider that uses OAuth with PKCE in the system's browser. `id` is its name in
+ * Firebase. `requestCredential()` gives `{ idToken }`, or null if she closed the page or declined.
  */
-export function oauthProvider({ name, clientId, endpoints, nativeRedirect }) {
+export function oauthProvider({ id, name, clientId, endpoints, nativeRedirect }) {
   // In a browser the provider's window comes back to the app, which hands the result to its opener.
   maybeCompleteAuthSession();
 
-  async function requestIdToken() {
+  async function requestCredential() {
     const redirectUri = makeRedirectUri({ native: nativeRedirect });
     const request = new AuthRequest({
       clientId,
@@ -24,13 +24,15 @@ export function oauthProvider({ name, clientId, endpoints, nativeRedirect }) {
 
     const extraParams = { code_verifier: request.codeVerifier };
     const exchange = { clientId, redirectUri, code: params.code, extraParams };
-    return (await exchangeCodeAsync(exchange, endpoints)).idToken;
+    const { idToken } = await exchangeCodeAsync(exchange, endpoints);
+    return { idToken };
   }
 
   return {
+    id,
     name,
-    requestIdToken: () =>
-      requestIdToken().catch((cause) => {
+    requestCredential: () =>
+      requestCredential().catch((cause) => {
         throw new Problem('signInFailed', {}, { cause });
       }),
   };

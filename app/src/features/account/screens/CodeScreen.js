@@ -11,7 +11,7 @@ import { useNow } from '@/shared/hooks/useNow';
 import { showToast } from '@/shared/overlays';
 import { CodeInput } from '../components/CodeInput';
 import { Heading } from '../components/Heading';
-import { sendCode, signInWithCode } from '../waysIn';
+import { sendCode, signInWithCode } from '../signIn';
 
 const isWhole = (code) => code.length === CODE_RULES.digits;
 

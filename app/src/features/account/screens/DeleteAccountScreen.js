@@ -14,6 +14,11 @@ import { confirm } from '@/shared/overlays';
 import { Heading } from '../components/Heading';
 import { SessionNotice } from '../components/SessionNotice';
 import { deleteAccount } from '../session';
+import { revokeProviders } from '../signIn';
+
+async function revokeAndDelete() {
+  if (await revokeProviders()) await deleteAccount();
+}
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
@@ -26,7 +31,7 @@ export function DeleteAccountScreen() {
       body: t('deletion.confirmBody'),
       confirmLabel: t('deletion.confirm'),
       cancelLabel: t('deletion.keep'),
-    }).then((sure) => sure && run(deleteAccount));
+    }).then((sure) => sure && run(revokeAndDelete));
   }
 
   return (

@@ -9,7 +9,7 @@ import { ProblemNotice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { Heading } from '../components/Heading';
-import { sendCode } from '../waysIn';
+import { sendCode } from '../signIn';
 
 const INPUTS = {
   email: { icon: Mail, inputMode: 'email', autoComplete: 'email' },

@@ -8,7 +8,7 @@ import { space } from '@/shared/theme';
 import { Heading } from '../components/Heading';
 import { LegalLinks } from '../components/LegalLinks';
 import { MoonScene } from '../components/MoonScene';
-import { WaysIn } from '../components/WaysIn';
+import { SignInOptions } from '../components/SignInOptions';
 import { restoreSession, useSession } from '../session';
 
 export function SignInScreen() {
@@ -26,7 +26,7 @@ export function SignInScreen() {
       )}
       <MoonScene />
       <Heading variant="hero" align="center" title={t('signIn.name')} body={t('signIn.promise')} />
-      <WaysIn />
+      <SignInOptions />
       <LegalLinks />
     </Screen>
   );

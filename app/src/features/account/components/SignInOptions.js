@@ -12,9 +12,10 @@ import { Row, Stack } from '@/shared/components/Stack';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { size, space } from '@/shared/theme';
 import { useSignInMethods } from '../hooks/useSignInMethods';
-import { signInWithPasskey, signInWithProvider } from '../waysIn';
+import { signInWithPasskey, signInWithProvider } from '../signIn';
+import { ProviderButton } from './ProviderButton';
 
-export function WaysIn() {
+export function SignInOptions() {
   const { t } = useTranslation('account');
   const { methods, problem, retry } = useSignInMethods();
   return (
@@ -26,34 +27,36 @@ export function WaysIn() {
         </>
       )}
       {!problem &&
-        (methods ? <Buttons {...methods} provider={ports.signInProvider} /> : <Spinner />)}
+        (methods ? <Buttons {...methods} providers={ports.signInProviders} /> : <Spinner />)}
     </Stack>
   );
 }
 
-function Buttons({ email, phone, passkey, provider }) {
+function Buttons({ email, phone, passkey, providers }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const { run, problem } = useAsyncAction();
+  const { run, busy, problem } = useAsyncAction();
   const askFor = (channel) => navigation.navigate('SignInRecipient', { channel });
+  const hasMainButton = email || providers.length > 0;
   const lesser = {
     small: true,
-    kind: email || provider ? 'quiet' : 'primary',
+    kind: hasMainButton ? 'quiet' : 'primary',
     style: styles.lesser,
   };
 
-  if (!(email || phone || passkey || provider)) return <Notice text={t('signIn.none')} />;
+  if (!(hasMainButton || phone || passkey)) return <Notice text={t('signIn.none')} />;
   return (
     <>
       <ProblemNotice problem={problem} />
       {email && <Button icon={Mail} label={t('signIn.email')} onPress={() => askFor('email')} />}
-      {provider && (
-        <Button
+      {providers.map((provider) => (
+        <ProviderButton
+          key={provider.id}
+          provider={provider}
           kind={email ? 'secondary' : 'primary'}
-          label={t('signIn.provider', { name: provider.name })}
-          onPress={() => run(signInWithProvider)}
+          onPress={() => busy || run(() => signInWithProvider(provider))}
         />
-      )}
+      ))}
       <Row wrap>
         {phone && (
           <Button

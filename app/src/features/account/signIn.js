@@ -4,6 +4,7 @@ import { presentPasskey } from '@/services/auth/passkeys';
 import { callFunction } from '@/services/functions';
 import { ports } from '@/services/ports';
 import { formatDuration } from '@/shared/copy';
+import { reportUnexpected } from '@/shared/overlays';
 import { signInWithIdToken, signInWithToken } from './session';
 
 // The limits on codes can last for hours, so "wait a little" would mislead.
@@ -29,7 +30,14 @@ export async function signInWithPasskey() {
   if (answer) await signInWithToken(answer.token);
 }
 
-export async function signInWithProvider() {
-  const idToken = await ports.signInProvider.requestIdToken();
-  if (idToken) await signInWithIdToken(idToken);
+export async function signInWithProvider(provider) {
+  const tokens = await provider.requestCredential();
+  if (tokens) await signInWithIdToken(provider.id, tokens);
+}
+
+/** Before a deletion. False if she backs out; a provider's failure does not hold the deletion up. */
+export async function revokeProviders() {
+  for (const { revoke } of ports.signInProviders)
+    if ((await revoke?.().catch(reportUnexpected)) === false) return false;
+  return true;
 }
