@@ -1,4 +1,5 @@
 export * from './activities.js';
+export { announcementOf } from './announcement.js';
 export { estimateKcal } from './energy.js';
 export { MOVES } from './moves.js';
 export { ROUTINES, routineById } from './routines.js';

@@ -42,6 +42,16 @@ export const workoutCopy = {
     resume: 'Resume',
     skip: 'Skip step',
     previous: 'Previous step',
+    mute: 'Mute the voice',
+    unmute: 'Turn the voice on',
+  },
+  spoken: {
+    move: '{{name}}. {{cue}}',
+    rest: 'Rest. Next is {{next}}.',
+    warning: '{{seconds}} more seconds.',
+    warningWithNext: '{{seconds}} more seconds, then {{next}}.',
+    countdown: '{{seconds}}',
+    finished: 'That’s the end. Take a breath.',
   },
   leave: {
     title: 'Stop here?',

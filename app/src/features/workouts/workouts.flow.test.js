@@ -1,6 +1,7 @@
 import { dateOf, DAY, MINUTE } from '@demilune/core/dates';
 import { estimateKcal, MOVES, routineById, ROUTINES, beginPlayback } from '@demilune/core/workouts';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
 import { AppState } from 'react-native';
 import { navigationRef } from '@/shared/navigationRef';
 import { log } from '@/storage';
@@ -19,6 +20,8 @@ jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
   useVideoPlayer: (_source, setUp) => setUp(mockPlayer),
 }));
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
@@ -69,6 +72,32 @@ it('plays a silent loop for each step, and pauses it with the timer', async () =
   await press('button', 'Pause');
   expect(screen.getByText('Step 2 of 9')).toBeOnTheScreen();
   expect(mockPlayer.pause).toHaveBeenCalled();
+});
+
+it('speaks each move over her music, and falls silent when paused or muted', async () => {
+  const [first, second, third] = routineById('desk-break').steps.map(
+    ({ name, cue }) => `${name}. ${cue}`,
+  );
+  const lastCallOf = ({ mock }) => mock.invocationCallOrder.at(-1);
+  const isSpeaking = () => lastCallOf(Speech.speak) > lastCallOf(Speech.stop);
+  const cuesSpoken = () =>
+    Speech.speak.mock.calls.map(([words]) => words).filter((words) => !/^\d/.test(words));
+  Speech.speak.mockClear();
+  await startDeskBreak();
+  expect(Speech.speak).toHaveBeenCalledWith(
+    first,
+    expect.objectContaining({ useApplicationAudioSession: false }),
+  );
+  await press('button', 'Skip step');
+  expect(isSpeaking()).toBe(true);
+
+  await press('button', 'Mute the voice');
+  await press('button', 'Skip step');
+  expect(isSpeaking()).toBe(false);
+  await press('button', 'Turn the voice on');
+  await press('button', 'Pause');
+  expect(isSpeaking()).toBe(false);
+  expect(cuesSpoken()).toEqual([first, second, third]);
 });
 
 it.each(['background', 'inactive'])('earns nothing while the app is %s', async (state) => {

@@ -13,7 +13,8 @@ import { StepRow } from './StepRow';
 
 const SHORT_SCREEN = 700;
 
-export function CurrentStep({ view, steps }) {
+/** A screen reader announces each move only while the voice is `muted`, or both would speak at once. */
+export function CurrentStep({ view, steps, muted }) {
   const { t } = useTranslation('workouts');
   const { step, next, index, secondsLeft, paused } = view;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
@@ -50,7 +51,11 @@ export function CurrentStep({ view, steps }) {
             </Text>
           </Ring>
           <Stack fill>
-            <Text variant={isShort ? 'title' : 'display'} role="heading" aria-live="polite">
+            <Text
+              variant={isShort ? 'title' : 'display'}
+              role="heading"
+              aria-live={muted ? 'polite' : 'off'}
+            >
               {step.name}
             </Text>
           </Stack>
