@@ -7,7 +7,7 @@ import { RECIPES } from '@demilune/core/recipes';
 import sharp from 'sharp';
 
 const FOLDER = join(import.meta.dirname, '../assets/plates');
-const WIDTH = 900;
+const WIDTH = 840;
 const CELL = { width: 390, height: 260, columns: 5 };
 
 // The drawing is 300 units wide, which sharp takes for pixels at 72 to the inch.

@@ -17,6 +17,13 @@ test('The library and a recipe', async ({ app }) => {
   await app.shot('recipes-method');
   await app.button('Log as meal').click();
   await app.shot('recipes-log');
+  await app.button(/^Log \d+ kcal/).click();
+  await app.button('Back').click();
+  await app.field('Dish or ingredient').fill('gluten free lunch');
+  await app.shot('recipes-favourite');
+  await app.openTab('Home');
+  await app.button('Food log').click();
+  await app.shot('recipes-logged');
 });
 
 test('The fridge', async ({ app }) => {
@@ -39,7 +46,12 @@ test('The fridge', async ({ app }) => {
   await app.button('Create a recipe').click();
   await expect(app.button('Save recipe')).toBeVisible();
   await app.shot('recipes-draft');
-  await app.button('Discard').click();
+  await app.button('Save recipe').click();
+  await app.button('Log as meal').waitFor();
+  await app.button('Back').click();
+  await app.openTab('Library');
+  await app.shot('recipes-own');
+  await app.openTab('Fridge');
 
   await app.setSwitches({ model: 'slow' });
   await app.button('Create a recipe').click();

@@ -1,6 +1,7 @@
 // Ways to lay pieces out in an area, which is an oval `{ x, y, rx, ry }` or a circle with no `ry`.
 import { around, polar, times } from './svg.js';
 
+export const GOLDEN_ANGLE = 137.508;
 const TRIES = 9;
 const MAX_COUNTED = 7;
 // How much room a gram takes, and how high in a heap it lies.
@@ -12,6 +13,20 @@ export const inset = ({ rx, ry = rx, ...centre }, by) => ({
   rx: Math.max(rx - by, 1),
   ry: Math.max(ry - by, 1),
 });
+
+/** Spots in a sunflower's spiral, each nudged a little, which leaves no clumps and no gaps. */
+export function evenSpots({ random }, { x = 0, y = 0, rx, ry = rx }, count) {
+  const turn = random() * 360;
+  return times(count, (index) => {
+    const unit = polar(Math.sqrt((index + 0.5) / count), turn + index * GOLDEN_ANGLE);
+    const nudge = polar((random() * 0.9) / Math.sqrt(count + 20), random() * 360);
+    return {
+      x: x + (unit.x + nudge.x) * rx,
+      y: y + (unit.y + nudge.y) * ry,
+      angle: random() * 360,
+    };
+  });
+}
 
 export function spotIn({ random }, { x = 0, y = 0, rx, ry = rx }) {
   const unit = polar(Math.sqrt(random()), random() * 360);

@@ -1,6 +1,8 @@
 // What lies under the pieces: grains, noodles, sauces, creams and breads.
-import { inset, spotIn } from './arrange.js';
+import { evenSpots, GOLDEN_ANGLE, inset, spotIn } from './arrange.js';
 import { arc, at, blob, d, line, path, shaded, specks, times } from './svg.js';
+
+const GRAIN_LAYERS = 6;
 
 const BREAD_OUTLINES = {
   slice: 'M-30 38Q-35 38-35 32V-14C-46-26-36-42-18-41Q0-44 18-41C36-42 46-26 35-14V32Q35 38 30 38Z',
@@ -15,25 +17,16 @@ const outlineOf = (canvas, { rx, ry }, wobble) =>
 const centred = ({ x, y }, ...parts) => at({ x, y }, parts);
 
 export const speckle = (canvas, area, count, colour, width, length) =>
-  specks(
-    times(count, () => spotIn(canvas, area)),
-    colour,
-    width,
-    length,
-  );
+  specks(evenSpots(canvas, area, count), colour, width, length);
 
 export function grains(canvas, { colours: [under, ...tones], length = 0.1, width }, area) {
   const { rx, ry = rx } = area;
-  const count = Math.min((rx * ry * 4.4) / ((length + width) * width), canvas.maxGrains);
-  const layers = [under, tones[1], tones[0], tones[1]];
+  const count = Math.min((rx * ry * 5.5) / ((length + width) * width), canvas.maxGrains);
+  const layer = (tone) =>
+    speckle(canvas, inset(area, 1), Math.ceil(count / GRAIN_LAYERS), tone, width, length);
   return [
-    canvas.raise('mound', centred(area, path(outlineOf(canvas, inset(area, 1.5), 0.04), under))),
-    layers.map((tone) =>
-      canvas.raise(
-        'grain',
-        speckle(canvas, inset(area, 1), Math.ceil(count / layers.length), tone, width, length),
-      ),
-    ),
+    canvas.raise('mound', centred(area, path(outlineOf(canvas, inset(area, 2.5), 0.03), under))),
+    times(GRAIN_LAYERS, (index) => canvas.raise('grain', layer(tones[index % 2]))),
   ];
 }
 
@@ -52,7 +45,7 @@ export function nest(canvas, { colours: [light, dark], width }, area) {
           sweep + canvas.between(-14, 14),
         ),
       );
-      const spot = { ...spotIn(canvas, inset(area, radius)), angle: index * 137 };
+      const spot = { ...spotIn(canvas, inset(area, radius)), angle: index * GOLDEN_ANGLE };
       return canvas.raise(
         'low',
         at(spot, line(strands, dark, width), line(strands, light, width * 0.68)),

@@ -1,20 +1,20 @@
 import alea from 'alea';
 import { lightingFilters } from './lighting.js';
-import { element, gradientsIn, join, times, transformOf } from './svg.js';
+import { circle, element, gradientsIn, join, times, transformOf } from './svg.js';
 
 export const FRAME = { width: 300, height: 200 };
 
 // On a phone each element is a native view, and filters are slow where they work at all.
 const QUALITIES = {
   light: { variants: 1, maxInHeap: 36, maxGrains: 480, lit: false },
-  full: { variants: 3, maxInHeap: 170, maxGrains: 1800, lit: true },
+  full: { variants: 3, maxInHeap: 170, maxGrains: 3600, lit: true },
 };
 
 // With no shadows, this is what tells one piece from the next.
 const OUTLINE = { stroke: '#5A32142B', 'stroke-width': 0.5 };
 
 /** What one drawing shares: its random numbers, and the shapes that it defines once and reuses. */
-export function createCanvas(seed, quality) {
+export function createCanvas(seed, quality, idPrefix) {
   const { variants, lit, ...limits } = QUALITIES[quality];
   const random = alea(seed);
   const definitions = [];
@@ -24,7 +24,9 @@ export function createCanvas(seed, quality) {
 
   function define(shape) {
     const id = `piece${definitions.length}`;
-    definitions.push(element('g', { id, ...(!lit && OUTLINE) }, shape.draw(random)));
+    // A filter's region ignores strokes, so it would crop a straight stick to nothing.
+    const bounds = lit && circle(0, 0, shape.radius, 'none');
+    definitions.push(element('g', { id, ...(!lit && OUTLINE) }, bounds, shape.draw(random)));
     return id;
   }
 
@@ -53,7 +55,7 @@ export function createCanvas(seed, quality) {
       },
       element('defs', {}, lit && lightingFilters(), gradients, definitions),
       parts,
-    );
+    ).replace(/piece\d|shade[0-9A-F]/g, (id) => idPrefix + id);
   }
 
   const between = (min, max) => min + random() * (max - min);

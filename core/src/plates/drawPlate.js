@@ -1,16 +1,11 @@
 import { breadSlice } from './bases.js';
 import { createCanvas } from './canvas.js';
 import { dishFor } from './dishes/index.js';
-import { foodsOf, inRole } from './foods/index.js';
+import { foodsOf, inRole, textOf } from './foods/index.js';
 import { at } from './svg.js';
 import { SETTINGS, tableTop, UTENSILS, VESSELS } from './table.js';
 
-const MAX_FOODS = 12;
-// With more than this much of its weight missing, the picture would be of some other dish.
-const MAX_UNKNOWN = 0.3;
 const EATEN_WITH_CHOPSTICKS = /soy sauce|fish sauce|miso|kimchi|noodle|edamame/;
-
-const gramsOf = (foods) => foods.reduce((sum, { grams }) => sum + grams, 0);
 
 /** A little of what went in, left on the table. */
 const trimmings = (canvas, foods) => [
@@ -29,23 +24,15 @@ const trimmings = (canvas, foods) => [
 ];
 
 /**
- * A recipe's plate from above, as SVG that is the same every time, or null if too little of the
- * recipe can be drawn. Only the 'light' `quality` is for a phone to draw. Given its `position` in a
- * list, it is laid on another colour than its neighbours.
+ * A recipe's plate from above, as SVG that is the same every time. Only the 'light' `quality` is for
+ * a phone. Given its `position` in a list, it is laid on another colour than its neighbours. Plates
+ * on one web page each need their own `idPrefix`.
  */
-export function drawPlate(
-  { title, ingredients, steps = [] },
-  { quality = 'light', position } = {},
-) {
-  const name = title.trim().toLowerCase();
-  const text = [name, ...steps, ...ingredients.map((item) => item.name)].join('. ').toLowerCase();
-  const visible = foodsOf(ingredients, text).filter(({ role }) => role !== 'unseen');
-  const known = visible.filter(({ role }) => role);
-  const foods = [...known].sort((a, b) => b.grams - a.grams).slice(0, MAX_FOODS);
-  const dish = dishFor(name, foods);
-  if (!dish || gramsOf(known) <= gramsOf(visible) * (1 - MAX_UNKNOWN)) return null;
-
-  const canvas = createCanvas(name, quality);
+export function drawPlate(recipe, { quality = 'light', position, idPrefix = '' } = {}) {
+  const text = textOf(recipe);
+  const foods = foodsOf(recipe);
+  const dish = dishFor(recipe.title, foods);
+  const canvas = createCanvas(recipe.title.toLowerCase(), quality, idPrefix);
   const setting =
     position === undefined ? canvas.pick(SETTINGS) : SETTINGS[position % SETTINGS.length];
   const utensil =

@@ -2,6 +2,7 @@
 import { FRAME } from './canvas.js';
 import { arc, at, circle, line, oval, path, shaded, slab } from './svg.js';
 
+// An odd number, since the library deals its four meals in turn and each should get every colour.
 export const SETTINGS = [
   { table: '#CBE5DA', cloth: '#F7F4EA', glaze: ['#3C5F86', '#243D5E'] },
   { table: '#F1D3DF', cloth: '#FFF6F2', glaze: ['#6FA79B', '#437C73'] },
@@ -11,6 +12,7 @@ export const SETTINGS = [
   { table: '#F6E7B4', cloth: '#FFFCF0', glaze: ['#7C9BD1', '#5272AE'] },
   { table: '#F5CDBF', cloth: '#FFF5EE', glaze: ['#56557F', '#38375C'] },
   { table: '#DCE7C3', cloth: '#FCFBF0', glaze: ['#A391D9', '#7865B5'] },
+  { table: '#EBD5EE', cloth: '#FDF8FB', glaze: ['#5FA3BF', '#3B7B99'] },
 ];
 
 const CHINA = ['#FFFFFF', '#F3EEE6'];
@@ -41,6 +43,14 @@ export const VESSELS = {
     hollow(72, glaze),
   ],
   glass: (canvas) => [rim(canvas, 72, '#F4F8FA'), hollow(72, ['#FFFFFF', '#D3DEE5'])],
+  covered: (canvas, { glaze }) => [
+    rim(canvas, 78, glaze[1], slab(190, 48, 16, glaze[1])),
+    canvas.raise('mound', circle(0, 0, 74, shaded(glaze))),
+    line([arc(58, 0, 359.9), arc(40, 0, 359.9)], '#FFFFFF33', 1.6),
+    line(arc(67, 195, 255), '#FFFFFF88', 2.4),
+    circle(1.5, 2.5, 15, SHADOW),
+    circle(0, 0, 14, shaded(BRASS)),
+  ],
   pan: (canvas) => [
     rim(canvas, 88, '#45434B', line('M78 28L138 56', '#3A383F', 19)),
     line('M104 40L150 61.5', '#B9814B', 21),
@@ -72,12 +82,10 @@ export const UTENSILS = {
 /** The table top, with a striped napkin tucked under the dish. */
 export const tableTop = (canvas, { table, cloth, glaze }) => [
   slab(FRAME.width, FRAME.height, 0, table),
-  canvas.raise(
-    'low',
-    at(
-      { x: -96, y: 62, angle: canvas.between(12, 40) },
-      slab(128, 128, 3, cloth),
-      line('M-63-52H63M-63-47H63M-63 52H63M-63 47H63', `${glaze[0]}77`, 1.6),
-    ),
+  at(
+    { x: -96, y: 62, angle: canvas.between(12, 40) },
+    at({ x: 1, y: 0.5 }, slab(128, 128, 3, SHADOW)),
+    slab(128, 128, 3, cloth),
+    line('M-63-52H63M-63-47H63M-63 52H63M-63 47H63', `${glaze[0]}77`, 1.6),
   ),
 ];

@@ -6,7 +6,8 @@ export const recipeCopy = {
     open: 'Search recipes',
     close: 'Close search',
     label: 'Dish or ingredient',
-    placeholder: 'Try “chickpeas”, “soup” or “vegan”',
+    placeholder: 'Try “tofu”, “dinner” or “gluten free”',
+    checkPackets: 'If it’s an allergy, check your packets too.',
   },
   filters: {
     label: 'Filters',
@@ -19,6 +20,7 @@ export const recipeCopy = {
   kcal: '{{kcal, number}} kcal',
   grams: '{{grams, number}} g',
   own: 'From your fridge',
+  highProtein: 'High protein',
   hidden_one: '1 recipe with food you don’t eat is hidden.',
   hidden_other: '{{count}} recipes with food you don’t eat are hidden.',
   empty: {

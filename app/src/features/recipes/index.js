@@ -1,4 +1,3 @@
-export { RecipeTile } from './components/RecipeArt';
 export { recipeCopy } from './copy';
 export { recipeRoutes } from './routes';
 export { RecipesScreen } from './screens/RecipesScreen';

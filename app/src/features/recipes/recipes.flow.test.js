@@ -1,26 +1,39 @@
+import { PLATES } from '@assets/plates/index.generated';
 import { quickItem } from '@demilune/core/meals';
-import { ownRecipe, RECIPES } from '@demilune/core/recipes';
+import { filterRecipes, RECIPES } from '@demilune/core/recipes';
+import { FlashList } from '@shopify/flash-list';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { saveMeal } from '@/features/meals';
-import { useToday } from '@/storage';
+import { saveSettings, useToday } from '@/storage';
 import { renderApp } from '@/testing/renderApp';
-import { ART } from './art';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
 
-it('has a picture for every recipe', () => {
-  for (const {
-    art: [dish, garnish],
-  } of [...RECIPES, ...RECIPES.map(ownRecipe)]) {
-    expect(ART).toHaveProperty([dish, 'tint']);
-    expect(ART).toHaveProperty(garnish);
-  }
+it('has a rendered plate for every library recipe', () => {
+  expect(Object.keys(PLATES)).toEqual(RECIPES.map(({ id }) => id));
+  for (const load of Object.values(PLATES)) expect(load()).toBeDefined();
 });
 
-it('logs the recipe that Home suggests', async () => {
+it('drops a kcal filter when she hides her numbers, and keeps the others', async () => {
   await renderApp();
+  await press('Recipes', 'tab');
+  await press('High protein', 'checkbox');
+  await press('Under 250 kcal', 'checkbox');
+  const listed = () => screen.UNSAFE_getByType(FlashList).props.data;
+  expect(listed()).toEqual(filterRecipes(RECIPES, { highProtein: true, maxKcal: 249 }));
+  await act(() => saveSettings({ profile: { hideNumbers: true } }));
+  await waitFor(() => expect(listed()).toEqual(filterRecipes(RECIPES, { highProtein: true })));
+});
+
+it('keeps the screen awake on the recipe that Home suggests, and logs it', async () => {
+  await renderApp();
+  expect(useKeepAwake).not.toHaveBeenCalled();
   await userEvent.press(screen.getByTestId('meal-tip'));
+  expect(useKeepAwake).toHaveBeenCalled();
   await press('Log as meal');
   await press(/^Log \d+ kcal$/);
   await waitFor(() => expect(useToday.getState().eaten.kcal).toBeGreaterThan(0));

@@ -33,8 +33,8 @@ const DISHES = [
   { title: /omelet/, draw: omelette, utensil: 'fork' },
   { title: /(summer|paper) rolls/, draw: summerRolls, utensil: 'chopsticks' },
   { title: /lettuce (cup|wrap)/, needs: has('leaves'), draw: lettuceCups },
-  { title: /taco/, needs: has('bread'), draw: tacos, holdsBread: true },
-  { title: /wrap|burrito/, needs: has('bread'), draw: wrap, holdsBread: true },
+  { title: /tacos?$/, needs: has('bread'), draw: tacos, holdsBread: true },
+  { title: /(wrap|burrito)s?$/, needs: has('bread'), draw: wrap, holdsBread: true },
   { title: /pitt?as?$|quesadilla/, needs: has('bread'), draw: pitta, holdsBread: true },
   { title: /toastie|sandwich|melt$/, needs: has('bread'), draw: sandwich, holdsBread: true },
   {
@@ -50,7 +50,6 @@ const DISHES = [
     draw: jacketPotato,
     utensil: 'fork',
   },
-  { title: /\bdip\b|sticks/, needs: has('cream'), draw: dip },
   {
     title: /curry|\bdh?al\b|saag|masala|korma|stew|tagine|chill?i$|con carne|in \w+ sauce/,
     draw: stew,
@@ -60,7 +59,7 @@ const DISHES = [
   { title: /skillet|shakshuka|ratatouille|\bhash\b|^roast|pan-roast/, draw: tossed, vessel: 'pan' },
   {
     title:
-      /^(?!.* with .*yogh?urt).*(oats|oatmeal|porridge|congee|yogh?urt( bowl| with|$)|parfait|chia p|turkish eggs|smoothie bowl)/,
+      /\boat(s|meal)|porridge|congee|yogh?urt( bowl| pot|$)|parfait|chia p|turkish eggs|smoothie bowl/,
     draw: creamyBowl,
     vessel: 'bowl',
     utensil: 'spoon',
@@ -83,6 +82,7 @@ const DISHES = [
 
 /** For a title that names no kind of dish, the foods decide. */
 const PLAIN_DISHES = [
+  { title: /with .*\bdip\b|\bsticks with/, needs: has('cream'), draw: dip },
   { needs: has('noodles', 'pasta'), draw: tossed, utensil: 'fork' },
   { needs: has('grain'), draw: composed, vessel: 'bowl', holdsBread: true, utensil: 'fork' },
   {
@@ -95,12 +95,37 @@ const PLAIN_DISHES = [
   { needs: has('leaves', 'side', 'main'), draw: tossed, utensil: 'fork' },
 ];
 
-// Once baked, set or moulded, ingredients no longer look like themselves.
-const RESHAPED =
-  /(burger|cake|\b(bread|loaf|muffin|cookie|biscuit|brownie|flapjack|bar|ball|bite|pie|tart|crumble|bake|gratin|lasagn[ea]|moussaka|fritter|patty|pattie|rosti|falafel|nugget|dumpling|gyoza|sushi|roll|enchilada|waffle|cr[eê]pe|pudding|mousse|ice cream|sorbet|juice|latte|hummus|guacamole|mash|dip))s?$|^stuffed|-stuffed (?!date)/;
+/** For what cannot be drawn truly: a pot with its lid on. */
+export const COVERED = { draw: () => [], vessel: 'covered', holdsBread: true, utensil: 'spoon' };
 
-export function dishFor(name, foods) {
-  const fits = ({ title, needs }) => (title?.test(name) ?? true) && (needs?.(foods) ?? true);
-  const [head] = name.split(/ (?:with|in|on|for) /);
-  return DISHES.find(fits) ?? (RESHAPED.test(head) ? undefined : PLAIN_DISHES.find(fits));
+// Once baked, set or moulded, ingredients no longer look like themselves.
+const RESHAPED = [
+  /(burger|(?<!pan)cake|(?<!summer |paper )roll|(?<!chia )pudding)s?$/,
+  /\b(bread|loaf|muffin|cookie|biscuit|brownie|flapjack|bar|ball|bite|waffle|cr[eê]pe)s?$/,
+  /\b(pie|tart|crumble|bake|gratin|casserole|lasagn[ea]|moussaka|enchilada|dumpling|gyoza)s?$/,
+  /\b(fritter|patty|pattie|r[oö]sti|falafel|nugget|sushi|mousse|ice cream|sorbet|juice|latte)s?$/,
+  /\b(hummus|guacamole|mash)$|stuffed (?!date|(sweet )?potato)/,
+];
+const MAX_UNKNOWN_SHARE = 0.3;
+const MAX_SEASONING_GRAMS = 25;
+
+const gramsOf = (foods) => foods.reduce((sum, { grams }) => sum + grams, 0);
+
+/** Whether the picture would be of some other dish without the foods that are not known. */
+function missesTooMuch(foods) {
+  const unknown = foods.filter(({ role }) => !role);
+  return (
+    gramsOf(unknown) >= gramsOf(foods) * MAX_UNKNOWN_SHARE ||
+    unknown.some(({ inTitle, grams }) => inTitle && grams > MAX_SEASONING_GRAMS)
+  );
+}
+
+export function dishFor(title, foods) {
+  const name = title.trim().toLowerCase();
+  // Salmon with a salad is not a salad.
+  const [head] = name.split(' with ');
+  if (missesTooMuch(foods) || RESHAPED.some((words) => words.test(head))) return COVERED;
+  const fitting = (words) => (dish) =>
+    (dish.title?.test(words) ?? true) && (dish.needs?.(foods) ?? true);
+  return DISHES.find(fitting(head)) ?? PLAIN_DISHES.find(fitting(name)) ?? COVERED;
 }

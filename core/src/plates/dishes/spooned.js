@@ -1,6 +1,6 @@
 // Dishes that are mostly a liquid or a cream.
 import { heap, inset, sectionsOf } from '../arrange.js';
-import { dollop, grains, nest, pool, speckle, swirl } from '../bases.js';
+import { dollop, nest, pool, speckle, swirl } from '../bases.js';
 import { heaviest, inRole, piecesOf, without } from '../foods/index.js';
 import { garnish } from '../garnish.js';
 import { line } from '../svg.js';
@@ -23,6 +23,8 @@ function simmered(foods, text) {
   const colours = colourFrom([...inRole(foods, 'sauce'), ...blended]);
   return { colours, blended, pieces: without(piecesOf(foods), blended) };
 }
+
+const isCreamy = (foods) => foods.some(({ id }) => id === 'coconut milk');
 
 const lentilsIn = (canvas, foods, area) =>
   inRole(foods, 'sauce')
@@ -51,7 +53,7 @@ export const soupOf = (radius) => (canvas, foods, text) => {
       ),
     // A few pieces are kept back from the blender, to say what the soup is.
     blended.length > 0 && [
-      swirl(canvas, foods.some(({ id }) => id === 'coconut milk') ? MILKY[0] : colours[0], area),
+      swirl(canvas, isCreamy(foods) ? MILKY[0] : colours[0], area),
       heap(canvas, [heaviest(blended)], { x: 12, y: 8, rx: 30 }, { cover: 0.45, scale: 0.95 }),
     ],
     heap(canvas, pieces, inset(area, 4), { cover: noodles ? 0.5 : 0.68, scale: 1.05 }),
@@ -63,16 +65,19 @@ export const soupOf = (radius) => (canvas, foods, text) => {
 export function stew(canvas, foods, text) {
   const { colours, blended, pieces } = simmered(foods, text);
   const [starch] = inRole(foods, 'grain', 'noodles');
-  const area = starch ? { x: 20, y: 12, rx: 48, ry: 54 } : { rx: 70 };
+  const area = starch ? { x: 26, y: 15, rx: 46, ry: 52 } : { rx: 70 };
+  const isCounted = pieces.some(({ look }) => look.each);
+  const hasMain = inRole(pieces, 'main').length > 0;
   return [
     pool(canvas, colours, { rx: 75 }),
     lentilsIn(canvas, foods, { rx: 75 }),
+    isCreamy(foods) && swirl(canvas, MILKY[0], { ...area, rx: 60, ry: 60 }),
     heap(canvas, inRole(blended, 'leaves'), { rx: 72 }, { cover: 0.3, scale: 0.5 }),
-    starch && portion(canvas, starch, { x: -33, y: -19, rx: 38, ry: 45 }),
-    heap(canvas, pieces, area, {
-      cover: Math.min(0.25 + pieces.length * 0.2, 1.1),
-      scale: pieces.some(({ role }) => role === 'main') ? 1.2 : 0.95,
+    heap(canvas, pieces, isCounted ? area : { rx: 71 }, {
+      cover: Math.min(0.12 + pieces.length * 0.19, 1),
+      scale: hasMain ? 1.15 : 1,
     }),
+    starch && portion(canvas, starch, { x: -36, y: -21, rx: 35, ry: 42 }),
     garnish(canvas, foods, inset(area, 8)),
   ];
 }

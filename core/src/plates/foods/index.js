@@ -2,6 +2,8 @@ import { PANTRY } from './pantry.js';
 import { PRODUCE } from './produce.js';
 import { PROTEINS } from './proteins.js';
 
+const MAX_FOODS = 12;
+
 // Enough of a stemmer for both sides of a comparison: "berries" and "berry" are both "berr".
 const wordsOf = (text) =>
   (
@@ -33,18 +35,30 @@ function foodEnding(words) {
   );
 }
 
+/** All that says how a recipe is cooked, as one text whose first sentence is the title. */
+export const textOf = ({ title, steps = [], ingredients }) =>
+  [title.trim(), ...steps, ...ingredients.map(({ name }) => name)].join('. ').toLowerCase();
+
 /**
- * Each ingredient as `{ id, role, grams, look }`, prepared as the recipe's `text` says. One that is
- * not known has no role, and is never drawn as something like it.
+ * The ingredients that show, heaviest first, as `{ id, role, grams, look }`. One that is not known
+ * has no role, and is never drawn as something like it; `inTitle` says if the dish is named after it.
  */
-export const foodsOf = (ingredients, text) =>
-  ingredients.map(({ name, grams }) => {
-    const food = foodEnding(wordsOf(name.split(/[,(]| in | for | to /)[0]));
-    if (!food) return { grams };
-    const [, look] = food.prepared.find(([words]) => words.test(text)) ?? [undefined, food.look];
+export function foodsOf(recipe) {
+  const text = textOf(recipe);
+  const titleWords = wordsOf(recipe.title);
+  const foods = recipe.ingredients.map(({ name, grams }) => {
+    const words = wordsOf(name.split(/[,(]| in | for | to /)[0]);
+    const food = foodEnding(words);
+    if (!food) return { grams, inTitle: words.some((word) => titleWords.includes(word)) };
+    const [, look] = food.prepared.find(([cue]) => cue.test(text)) ?? [undefined, food.look];
     const isSeen = look && grams >= (look.minGrams ?? 0);
     return { id: food.names[0], role: isSeen ? (look.role ?? food.role) : 'unseen', grams, look };
   });
+  return foods
+    .filter(({ role }) => role !== 'unseen')
+    .sort((a, b) => b.grams - a.grams)
+    .slice(0, MAX_FOODS);
+}
 
 export const inRole = (foods, ...roles) =>
   roles.flatMap((role) => foods.filter((food) => food.role === role));

@@ -6,7 +6,7 @@ const SHORT_PASTA = { ...griddled(24, 10, PASTA, '#D29A3877'), role: 'side', bul
 const LONG_PASTA = { colours: PASTA, width: 3.2 };
 
 export const PANTRY = [
-  grain('rice, basmati', { colours: ['#E9DFC8', '#F8F2E3', '#FFFFFF'], length: 4.2, width: 2.3 }, [
+  grain('rice, basmati', { colours: ['#EBDFC3', '#FBF4E2', '#FFFFFF'], length: 3.6, width: 2.7 }, [
     [
       /fried rice|pilaf|biryani|paella/,
       { colours: ['#C9702C', '#EBA257', '#F9C888'], length: 4, width: 2.4 },
@@ -103,6 +103,6 @@ export const PANTRY = [
   sauce('stock, broth', staining(0.05, { colours: ['#F0C873', '#D49A3C'] })),
 
   unseen(
-    'water, ice, milk, oil, butter, ghee, flour, cornflour, salt, sugar, vinegar, sauce, paste, powder, juice, wine, mustard, mayonnaise, garlic, ginger, cumin',
+    'water, ice, milk, oil, butter, ghee, flour, cornflour, salt, sugar, vinegar, sauce, paste, powder, juice, wine, mustard, mayonnaise, garlic, ginger, cumin, rice paper',
   ),
 ];

@@ -41,12 +41,12 @@ export const PRODUCE = [
   ]),
   side('bean sprout, beansprout', strip(24, 2.8, ['#FFFFFA', '#E9E2B9'], 4)),
   side('beetroot, beet', staining(4, cube(12, ['#B92F66', '#741440']))),
-  side('broccoli, broccolini, tenderstem', floret(['#63B043', '#276F2C'], '#A9D672', '#9BD36A88')),
+  side('broccoli, broccolini, tenderstem', floret(['#79C450', '#2F7D30'], '#A9D672', '#9BD36A88')),
   side('brussels sprout', ball(8, ['#A7D264', '#4F9334'])),
   side('cabbage, slaw, coleslaw, sauerkraut, fennel', strip(24, 3.8, ['#EEF8CF', '#AED47A'], 2)),
   side('red cabbage', strip(26, 3.4, ['#B565B5', '#6E2A7C'], 4)),
   side('carrot', disc(7.5, CARROT[1], CARROT, { core: '#FFB95F' }), [
-    [/matchsticks|grated carrot|slaw|rolls/, strip(24, 3, CARROT, 1)],
+    [/matchsticks|slaw|rolls/, strip(24, 3, CARROT, 1)],
     [STICKS, { ...strip(44, 7.5, CARROT), aligned: true }],
   ]),
   side('cauliflower', floret(['#FFFCEE', '#EED5A0'], '#F6EDC6', '#A85F1E99')),
@@ -131,7 +131,7 @@ export const PRODUCE = [
   herb('parsley, coriander, cilantro, herb', sprig(['#5DB544', '#2A7F30'])),
   herb('dill, thyme, rosemary', frond),
   citrus('lemon, lemon juice', citrusWedge('#F7CB1E', ['#FFF29B', '#FADB4A']), [
-    [/^[^.]*lemon/, { ...citrusSlice(14, ['#FFF29B', '#F7D02E']), role: 'topping', maxCount: 2 }],
+    [/^[^.]*lemon/, { ...citrusSlice(14, ['#FFF29B', '#F7D02E']), role: 'topping', maxCount: 3 }],
   ]),
   citrus('lime, lime juice', citrusWedge('#4E9F2F', ['#DDF09A', '#A9D456'])),
 ];

@@ -86,7 +86,7 @@ export const PROTEINS = [
   ),
   side('kidney bean, pinto bean, red bean', ball(4.4, ['#A83B35', '#61171C'], 1.65)),
   side('baked bean', ball(4.2, ['#F5A05A', '#D5622A'], 1.5)),
-  grain('lentil', { colours: ['#5F4426', '#8A6A3A', '#AE8B52'], length: 0.6, width: 4.6 }),
+  grain('lentil', { colours: ['#8A5F2E', '#B08444', '#CFA765'], length: 0.5, width: 5 }),
   sauce('red lentil, split pea', staining(5, { colours: ['#F9C54E', '#E5961F'], lumpy: true })),
 
   topping('feta, goat cheese', cube(9, WHITE_CHEESE), [

@@ -78,8 +78,8 @@ export const frond = shape(4.5, ['#5FA548', '#35793A'], () =>
 );
 
 export const floret = (colours, stalk, flecks) =>
-  shape(12, colours, (random) => [
-    path('M-3.5 15L-3 6L-9-1H9L3 6L3.5 15Z', stalk),
+  shape(13, colours, (random) => [
+    path('M-3.5 14Q-2 7-10 0H10Q2 7 3.5 14Q0 16.5-3.5 14Z', stalk),
     [
       [-7.5, -1],
       [7.5, -1],

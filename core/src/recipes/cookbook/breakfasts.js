@@ -5,7 +5,6 @@ export const BREAKFASTS = [
     blurb: 'Five minutes tonight, and breakfast is waiting.',
     minutes: 5,
     overnight: true,
-    art: ['bowl', 'blueberries'],
     grams: { oats: 45, milk: 120, yogurt: 60, chia: 4, blueberries: 80, honey: 7 },
     steps: [
       'Stir the oats, milk, yogurt and chia seeds together in a jar.',
@@ -18,7 +17,6 @@ export const BREAKFASTS = [
     title: 'Tomato and egg skillet',
     blurb: 'Soft eggs folded through jammy tomatoes, as in Chinese home kitchens.',
     minutes: 10,
-    art: ['pan', 'tomato'],
     grams: { egg: 150, tomato: 200, springOnion: 15, oil: 5 },
     steps: [
       'Beat the eggs with a pinch of salt. Cut the tomatoes into wedges.',
@@ -32,7 +30,6 @@ export const BREAKFASTS = [
     title: 'Banana oat pancakes',
     blurb: 'A spotty banana is all the sweetness these need.',
     minutes: 15,
-    art: ['pancakes', 'banana'],
     grams: {
       banana: 110,
       egg: 50,
@@ -54,7 +51,6 @@ export const BREAKFASTS = [
     title: 'Avocado toast with a jammy egg',
     blurb: 'Plenty of lemon, a little chilli and a golden yolk.',
     minutes: 10,
-    art: ['bread', 'avocado'],
     grams: { sourdough: 50, avocado: 70, egg: 50, lemon: 5, chilli: 1, rocket: 15 },
     steps: [
       'Lower the egg into boiling water for 7 minutes, then cool it under the tap and peel it.',
@@ -67,7 +63,6 @@ export const BREAKFASTS = [
     title: 'Golden tofu scramble',
     blurb: 'Savoury, sunny and entirely from plants.',
     minutes: 12,
-    art: ['pan', 'greens'],
     grams: {
       tofu: 140,
       spinach: 50,
@@ -88,7 +83,6 @@ export const BREAKFASTS = [
     title: 'Apple pie porridge',
     blurb: 'Grated apple melts into the oats, and the rest stays crisp on top.',
     minutes: 10,
-    art: ['bowl', 'apple'],
     grams: { oats: 45, soyMilk: 200, apple: 150, cinnamon: 1, walnuts: 10 },
     steps: [
       'Grate half the apple and dice the other half.',
@@ -101,7 +95,6 @@ export const BREAKFASTS = [
     title: 'Smoked salmon on rye',
     blurb: 'A Copenhagen café breakfast with no cooking at all.',
     minutes: 5,
-    art: ['bread', 'fish'],
     grams: { rye: 60, creamCheese: 30, smokedSalmon: 60, cucumber: 60, dill: 2, lemon: 5 },
     steps: [
       'Mash the cream cheese with half the dill and lots of black pepper.',
@@ -114,7 +107,6 @@ export const BREAKFASTS = [
     title: 'Shakshuka for one',
     blurb: 'Eggs poached in a smoky pepper sauce. Eat it from the pan.',
     minutes: 20,
-    art: ['skillet', 'egg'],
     grams: {
       egg: 100,
       tinnedTomatoes: 200,
@@ -139,7 +131,6 @@ export const BREAKFASTS = [
     blurb: 'Cool, creamy and sharpened with lime. It sets while you sleep.',
     minutes: 5,
     overnight: true,
-    art: ['jar', 'mango'],
     grams: { chia: 24, coconutMilk: 130, mango: 100, lime: 5, maple: 7 },
     steps: [
       'Whisk the chia seeds, coconut milk and maple syrup in a jar.',
@@ -152,7 +143,6 @@ export const BREAKFASTS = [
     title: 'Mushroom and spinach omelette',
     blurb: 'Properly browned mushrooms make this taste like more than it is.',
     minutes: 10,
-    art: ['pan', 'herb'],
     grams: { egg: 100, mushrooms: 100, spinach: 40, butter: 5, parmesan: 5 },
     steps: [
       'Fry the sliced mushrooms in half the butter until browned, wilt in the spinach and set aside.',
@@ -165,7 +155,6 @@ export const BREAKFASTS = [
     title: 'Warm peach and almond yogurt',
     blurb: 'Hot, caramelised fruit on cold, thick yogurt.',
     minutes: 7,
-    art: ['bowl', 'peach'],
     grams: { yogurt: 150, peach: 150, almonds: 8, honey: 7 },
     steps: [
       'Chop the almonds, toast them in a dry non-stick pan and tip them out.',
@@ -178,7 +167,6 @@ export const BREAKFASTS = [
     title: 'Black bean breakfast wrap',
     blurb: 'Sturdy enough to eat on the way to the train.',
     minutes: 10,
-    art: ['wrap', 'beans'],
     grams: { wrap: 60, egg: 50, blackBeans: 70, cheddar: 15, salsa: 45, oil: 3 },
     steps: [
       'Warm the beans in the oil, crushing some of them with the spoon.',
@@ -191,7 +179,6 @@ export const BREAKFASTS = [
     title: 'Turkish eggs',
     blurb: 'Poached eggs on garlicky yogurt, under paprika butter.',
     minutes: 12,
-    art: ['egg', 'herb'],
     grams: { egg: 100, yogurt: 120, garlic: 2, butter: 8, paprika: 1, dill: 3, sourdough: 40 },
     steps: [
       'Stir the grated garlic and some salt into the yogurt and spread it in a warm bowl.',
@@ -205,7 +192,6 @@ export const BREAKFASTS = [
     title: 'Peanut cocoa smoothie',
     blurb: 'Tastes like a milkshake and keeps you going until lunch.',
     minutes: 5,
-    art: ['cup', 'banana'],
     grams: { banana: 110, soyMilk: 250, peanutButter: 15, cocoa: 6, oats: 15 },
     steps: [
       'Blitz the oats on their own until they are fine.',
@@ -218,7 +204,6 @@ export const BREAKFASTS = [
     title: 'Ginger rice porridge',
     blurb: 'A quick congee for mornings that need a soft start.',
     minutes: 20,
-    art: ['rice', 'ginger'],
     grams: {
       cookedRice: 120,
       stock: 400,
@@ -239,7 +224,6 @@ export const BREAKFASTS = [
     title: 'Strawberry ricotta toast',
     blurb: 'Somewhere between toast and cheesecake.',
     minutes: 5,
-    art: ['bread', 'strawberry'],
     grams: { bread: 40, ricotta: 55, strawberries: 100, honey: 7, mint: 2 },
     steps: [
       'Slice the strawberries and toss them with the honey.',

@@ -4,7 +4,6 @@ export const DINNERS = [
     title: 'Chickpea curry',
     blurb: 'Mild, creamy and made almost wholly from tins.',
     minutes: 20,
-    art: ['curry', 'carrot'],
     grams: {
       chickpeas: 130,
       tinnedTomatoes: 150,
@@ -28,7 +27,6 @@ export const DINNERS = [
     title: 'Miso salmon with broccoli',
     blurb: 'A sticky, savoury glaze that catches under the grill.',
     minutes: 20,
-    art: ['bento', 'broccoli'],
     grams: { salmon: 120, miso: 15, honey: 7, vinegar: 5, broccoli: 150, rice: 45, sesameSeeds: 3 },
     steps: [
       'Boil the rice for 11 minutes, steaming the broccoli above it for the last 4.',
@@ -42,7 +40,6 @@ export const DINNERS = [
     title: 'Beef and broccoli noodles',
     blurb: 'Quicker than the takeaway can get to your door.',
     minutes: 15,
-    art: ['noodles', 'broccoli'],
     grams: {
       steak: 120,
       eggNoodles: 55,
@@ -64,7 +61,6 @@ export const DINNERS = [
     title: 'Lemon courgette spaghetti',
     blurb: 'The courgette cooks down into a silky sauce of its own.',
     minutes: 18,
-    art: ['pasta', 'lemon'],
     grams: {
       pasta: 75,
       courgette: 200,
@@ -86,7 +82,6 @@ export const DINNERS = [
     title: 'Chicken fajita skillet',
     blurb: 'Smoky, sizzling and only one pan to wash.',
     minutes: 18,
-    art: ['skillet', 'pepper'],
     grams: {
       chicken: 140,
       pepper: 150,
@@ -109,7 +104,6 @@ export const DINNERS = [
     title: 'Cod with tomatoes and olives',
     blurb: 'The fish steams gently on top of a punchy sauce.',
     minutes: 15,
-    art: ['skillet', 'fish'],
     grams: {
       cod: 150,
       cherryTomatoes: 180,
@@ -130,7 +124,6 @@ export const DINNERS = [
     title: 'Crispy tofu with peanut sauce',
     blurb: 'Golden cubes and a sauce you will want on everything.',
     minutes: 20,
-    art: ['rice', 'peanuts'],
     grams: {
       tofu: 140,
       greenBeans: 120,
@@ -153,7 +146,6 @@ export const DINNERS = [
     title: 'Turkey meatballs in tomato sauce',
     blurb: 'Grated courgette keeps them tender.',
     minutes: 25,
-    art: ['meatballs', 'tomato'],
     grams: {
       turkeyMince: 130,
       courgette: 100,
@@ -176,7 +168,6 @@ export const DINNERS = [
     title: 'Spinach dal',
     blurb: 'Comfort in a bowl, finished with sizzling garlic and cumin.',
     minutes: 25,
-    art: ['curry', 'greens'],
     grams: {
       redLentils: 65,
       spinach: 80,
@@ -200,7 +191,6 @@ export const DINNERS = [
     title: 'Garlic prawn linguine',
     blurb: 'A restaurant plate in the time the pasta takes.',
     minutes: 15,
-    art: ['pasta', 'prawn'],
     grams: {
       pasta: 70,
       prawns: 140,
@@ -223,7 +213,6 @@ export const DINNERS = [
     title: 'Loaded sweet potato',
     blurb: 'The microwave does the slow part.',
     minutes: 15,
-    art: ['sweetPotato', 'beans'],
     grams: {
       sweetPotato: 250,
       blackBeans: 110,
@@ -244,7 +233,6 @@ export const DINNERS = [
     title: 'Ginger pork with cabbage',
     blurb: 'Japanese shogayaki, with cold, crisp cabbage to catch the sauce.',
     minutes: 18,
-    art: ['bento', 'ginger'],
     grams: {
       pork: 140,
       ginger: 12,
@@ -267,7 +255,6 @@ export const DINNERS = [
     title: 'Weeknight beef chilli',
     blurb: 'A spoonful of cocoa makes it taste slow-cooked.',
     minutes: 25,
-    art: ['pot', 'beans'],
     grams: {
       beefMince: 120,
       kidneyBeans: 120,
@@ -292,7 +279,6 @@ export const DINNERS = [
     title: 'Fish tacos with lime slaw',
     blurb: 'Paprika-rubbed cod, crunchy cabbage and avocado.',
     minutes: 15,
-    art: ['taco', 'fish'],
     grams: {
       cod: 140,
       cornTortilla: 75,
@@ -314,7 +300,6 @@ export const DINNERS = [
     title: 'Quick saag paneer',
     blurb: 'A whole bag of spinach disappears into this.',
     minutes: 18,
-    art: ['curry', 'cheese'],
     grams: {
       paneer: 80,
       spinach: 200,
@@ -338,7 +323,6 @@ export const DINNERS = [
     title: 'Chicken souvlaki plate',
     blurb: 'Lemon, oregano and everything else you liked about that holiday.',
     minutes: 20,
-    art: ['pitta', 'chicken'],
     grams: {
       chickenThigh: 150,
       pita: 60,
@@ -362,7 +346,6 @@ export const DINNERS = [
     title: 'Roast cauliflower with tahini',
     blurb: 'Five minutes of chopping, and the oven does the rest.',
     minutes: 30,
-    art: ['salad', 'lemon'],
     grams: {
       cauliflower: 250,
       chickpeas: 130,
@@ -385,7 +368,6 @@ export const DINNERS = [
     title: 'Brothy white beans with kale',
     blurb: 'Garlicky beans, with toast to soak up the last of the bowl.',
     minutes: 15,
-    art: ['pot', 'bread'],
     grams: {
       whiteBeans: 200,
       kale: 80,
@@ -407,7 +389,6 @@ export const DINNERS = [
     title: 'Cashew chicken stir-fry',
     blurb: 'Glossy, crunchy and better than it needs to be.',
     minutes: 18,
-    art: ['takeaway', 'pepper'],
     grams: {
       chicken: 130,
       cashews: 15,
@@ -431,7 +412,6 @@ export const DINNERS = [
     title: 'Tortilla pizza margherita',
     blurb: 'Thin, crackly and on the table before a delivery is confirmed.',
     minutes: 12,
-    art: ['pizza', 'herb'],
     grams: {
       wrap: 60,
       tomatoPaste: 30,
@@ -454,7 +434,6 @@ export const DINNERS = [
     title: 'Sticky miso aubergine',
     blurb: 'Meltingly soft under a sweet and salty glaze.',
     minutes: 22,
-    art: ['rice', 'aubergine'],
     grams: {
       aubergine: 250,
       miso: 20,
@@ -477,7 +456,6 @@ export const DINNERS = [
     title: 'Steak with crushed potatoes',
     blurb: 'A bistro supper for a Tuesday.',
     minutes: 22,
-    art: ['steak', 'potato'],
     grams: {
       steak: 140,
       potato: 220,
@@ -499,7 +477,6 @@ export const DINNERS = [
     title: 'Coconut squash soup',
     blurb: 'Velvety, gently spiced and lifted with lime.',
     minutes: 25,
-    art: ['pot', 'coconut'],
     grams: {
       squash: 250,
       coconutMilk: 70,
@@ -521,7 +498,6 @@ export const DINNERS = [
     title: 'Pesto pasta with peas and asparagus',
     blurb: 'Three shades of green from one saucepan.',
     minutes: 14,
-    art: ['pasta', 'peas'],
     grams: { pasta: 70, asparagus: 120, peas: 80, pesto: 20, ricotta: 30, lemon: 5 },
     steps: [
       'Boil the pasta, adding the chopped asparagus and the peas for the last 3 minutes.',
@@ -534,7 +510,6 @@ export const DINNERS = [
     title: 'Egg and bean sprout rice noodles',
     blurb: 'The sweet, sour and salty of pad thai, from a small shop.',
     minutes: 15,
-    art: ['noodles', 'egg'],
     grams: {
       riceNoodles: 60,
       egg: 100,
@@ -558,7 +533,6 @@ export const DINNERS = [
     title: 'Lemon chicken with asparagus',
     blurb: 'A thin, golden cutlet with a sharp little pan sauce.',
     minutes: 15,
-    art: ['chicken', 'lemon'],
     grams: {
       chicken: 130,
       asparagus: 150,
@@ -579,7 +553,6 @@ export const DINNERS = [
     title: 'Ratatouille with white beans',
     blurb: 'A generous bowl of soft summer vegetables.',
     minutes: 25,
-    art: ['skillet', 'aubergine'],
     grams: {
       aubergine: 100,
       courgette: 100,

@@ -8,7 +8,7 @@ const CHAPTERS = { lunch: LUNCHES, breakfast: BREAKFASTS, dinner: DINNERS, snack
 
 /**
  * The recipes as written, each for one, with the chapters dealt in turn so that any screenful is a
- * mix. `art` names a dish and a garnish, and an `overnight` recipe has to be made the day before.
+ * mix. An `overnight` recipe has to be made the day before.
  */
 export const COOKBOOK = Object.entries(CHAPTERS)
   .flatMap(([mealType, recipes]) => recipes.map((recipe, page) => ({ ...recipe, mealType, page })))

@@ -4,7 +4,6 @@ export const LUNCHES = [
     title: 'Lentil and spinach bowl',
     blurb: 'Warm, lemony lentils with whatever is ripe on top.',
     minutes: 15,
-    art: ['salad', 'avocado'],
     grams: {
       cookedLentils: 160,
       spinach: 80,
@@ -27,7 +26,6 @@ export const LUNCHES = [
     title: 'Chicken and cucumber wrap',
     blurb: 'Last night’s chicken, with a quick minty tzatziki.',
     minutes: 8,
-    art: ['wrap', 'cucumber'],
     grams: {
       wrap: 60,
       cookedChicken: 100,
@@ -48,7 +46,6 @@ export const LUNCHES = [
     title: 'Ginger prawn noodle soup',
     blurb: 'A clear, warming broth for grey days.',
     minutes: 20,
-    art: ['noodles', 'prawn'],
     grams: {
       prawns: 130,
       riceNoodles: 55,
@@ -72,7 +69,6 @@ export const LUNCHES = [
     title: 'Tuna and white bean salad',
     blurb: 'A Tuscan cupboard lunch that travels well.',
     minutes: 8,
-    art: ['salad', 'fish'],
     grams: {
       tuna: 100,
       whiteBeans: 140,
@@ -94,7 +90,6 @@ export const LUNCHES = [
     title: 'Greek salad with chickpeas',
     blurb: 'Big, juicy chunks and a proper slab of feta.',
     minutes: 10,
-    art: ['salad', 'olive'],
     grams: {
       chickpeas: 130,
       tomato: 150,
@@ -117,7 +112,6 @@ export const LUNCHES = [
     title: 'Sesame soba with edamame',
     blurb: 'Cold, nutty noodles that are even better from a lunch box.',
     minutes: 12,
-    art: ['noodles', 'peas'],
     grams: {
       soba: 65,
       edamame: 80,
@@ -139,7 +133,6 @@ export const LUNCHES = [
     title: 'Red lentil and lemon soup',
     blurb: 'Smooth, golden and brightened at the last moment.',
     minutes: 25,
-    art: ['pot', 'lemon'],
     grams: { redLentils: 38, carrot: 70, onion: 50, stock: 400, cumin: 2, oliveOil: 3, lemon: 15 },
     steps: [
       'Soften the chopped onion and grated carrot in the oil for 4 minutes, then add the cumin.',
@@ -152,7 +145,6 @@ export const LUNCHES = [
     title: 'Miso soup with silken tofu',
     blurb: 'Light to eat, deeply savoury and ready in minutes.',
     minutes: 10,
-    art: ['pot', 'greens'],
     grams: { silkenTofu: 150, miso: 20, mushrooms: 80, pakChoi: 100, edamame: 30, springOnion: 15 },
     steps: [
       'Bring 400 ml of water to a simmer and cook the sliced mushrooms and edamame for 3 minutes.',
@@ -165,7 +157,6 @@ export const LUNCHES = [
     title: 'Halloumi and couscous salad',
     blurb: 'Salty, squeaky cheese with orange and mint.',
     minutes: 15,
-    art: ['salad', 'cheese'],
     grams: {
       halloumi: 60,
       couscous: 45,
@@ -187,7 +178,6 @@ export const LUNCHES = [
     title: 'Kimchi fried rice',
     blurb: 'The best thing that can happen to a pouch of rice.',
     minutes: 12,
-    art: ['rice', 'egg'],
     grams: {
       cookedRice: 180,
       kimchi: 90,
@@ -209,7 +199,6 @@ export const LUNCHES = [
     title: 'Hummus and crunchy carrot pitta',
     blurb: 'A cumin-spiced slaw turns hummus into lunch.',
     minutes: 7,
-    art: ['pitta', 'carrot'],
     grams: { pita: 60, hummus: 60, carrot: 70, cabbage: 50, lemon: 10, cumin: 1, pumpkinSeeds: 9 },
     steps: [
       'Grate the carrot, shred the cabbage and scrunch both with the lemon juice, cumin and salt.',
@@ -222,7 +211,6 @@ export const LUNCHES = [
     title: 'Sardines on tomato toast',
     blurb: 'Catalan tomato bread with a tin of something good.',
     minutes: 7,
-    art: ['bread', 'tomato'],
     grams: {
       sardines: 85,
       sourdough: 60,
@@ -243,7 +231,6 @@ export const LUNCHES = [
     title: 'Prawn summer rolls',
     blurb: 'Fresh, herby and fun to roll, with a sharp lime dip.',
     minutes: 20,
-    art: ['wrap', 'prawn'],
     grams: {
       ricePaper: 27,
       prawns: 100,
@@ -267,7 +254,6 @@ export const LUNCHES = [
     title: 'Pea and mint soup',
     blurb: 'Bright green and sweet, straight from the freezer.',
     minutes: 12,
-    art: ['pot', 'peas'],
     grams: { peas: 200, leek: 60, stock: 350, mint: 6, oliveOil: 3, lemon: 5 },
     steps: [
       'Soften the sliced leek in the oil with a splash of water for 4 minutes.',
@@ -280,7 +266,6 @@ export const LUNCHES = [
     title: 'Chicken lettuce cups',
     blurb: 'Hot, sour and herby, after the Lao salad larb.',
     minutes: 15,
-    art: ['greens', 'chicken'],
     grams: {
       chicken: 130,
       lettuce: 80,
@@ -303,7 +288,6 @@ export const LUNCHES = [
     title: 'Quinoa, corn and black bean bowl',
     blurb: 'Charred corn, lime and avocado. Good warm or cold.',
     minutes: 20,
-    art: ['salad', 'corn'],
     grams: {
       quinoa: 45,
       blackBeans: 100,
@@ -325,7 +309,6 @@ export const LUNCHES = [
     title: 'Ham, cheddar and apple toastie',
     blurb: 'Sharp apple and mustard cut through the melted cheese.',
     minutes: 10,
-    art: ['sandwich', 'apple'],
     grams: { bread: 75, ham: 50, cheddar: 25, apple: 75, mustard: 5, butter: 5, rocket: 25 },
     steps: [
       'Spread the mustard inside two slices of the bread and the butter outside.',
@@ -338,7 +321,6 @@ export const LUNCHES = [
     title: 'Cabbage and spring onion pancake',
     blurb: 'Crisp outside and tender within, like a weekday okonomiyaki.',
     minutes: 18,
-    art: ['flatbread', 'greens'],
     grams: {
       cabbage: 150,
       egg: 100,

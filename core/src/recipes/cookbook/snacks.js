@@ -4,7 +4,6 @@ export const SNACKS = [
     title: 'Apple with peanut dip',
     blurb: 'Yogurt turns one spoon of peanut butter into a whole bowlful.',
     minutes: 3,
-    art: ['apple', 'peanuts'],
     grams: { apple: 150, peanutButter: 15, yogurt: 40, cinnamon: 1 },
     steps: [
       'Beat the peanut butter, yogurt and cinnamon until smooth.',
@@ -16,7 +15,6 @@ export const SNACKS = [
     title: 'Chilli and lime edamame',
     blurb: 'Salty, sour and very moreish.',
     minutes: 5,
-    art: ['peas', 'lemon'],
     grams: { edamame: 100, lime: 10, chilli: 1 },
     steps: [
       'Boil the edamame for 3 minutes and drain well.',
@@ -28,7 +26,6 @@ export const SNACKS = [
     title: 'Smashed cucumber salad',
     blurb: 'The craggy edges soak up the dressing.',
     minutes: 8,
-    art: ['cucumber', 'garlic'],
     grams: { cucumber: 220, garlic: 2, soySauce: 10, vinegar: 10, sesameOil: 3, sesameSeeds: 3 },
     steps: [
       'Whack the cucumber with a rolling pin until it splits, then chop it and salt it for 5 minutes.',
@@ -40,7 +37,6 @@ export const SNACKS = [
     title: 'Watermelon with lime and mint',
     blurb: 'Cold, sweet and as good as a drink.',
     minutes: 3,
-    art: ['watermelon', 'herb'],
     grams: { watermelon: 150, lime: 5, mint: 2 },
     steps: [
       'Cut the watermelon into cubes, straight from the fridge.',
@@ -52,7 +48,6 @@ export const SNACKS = [
     title: 'Chocolate-dipped strawberries',
     blurb: 'Because some afternoons call for chocolate.',
     minutes: 15,
-    art: ['strawberry', 'chocolate'],
     grams: { strawberries: 150, darkChocolate: 20 },
     steps: [
       'Melt the chocolate in the microwave in 20-second bursts, stirring between them.',
@@ -64,7 +59,6 @@ export const SNACKS = [
     title: 'Cottage cheese crispbreads',
     blurb: 'Crunchy, creamy and surprisingly filling.',
     minutes: 4,
-    art: ['cheese', 'tomato'],
     grams: { crispbread: 20, cottageCheese: 100, cherryTomatoes: 60, basil: 2 },
     steps: [
       'Season the cottage cheese with plenty of black pepper and heap it on the crispbreads.',
@@ -76,7 +70,6 @@ export const SNACKS = [
     title: 'Smoky pan-roasted chickpeas',
     blurb: 'For when you want something to crunch by the handful.',
     minutes: 12,
-    art: ['beans', 'pepper'],
     grams: { chickpeas: 110, oliveOil: 4, paprika: 2 },
     steps: [
       'Rub the chickpeas very dry in a tea towel.',
@@ -89,7 +82,6 @@ export const SNACKS = [
     title: 'Tahini-stuffed dates',
     blurb: 'They taste remarkably like salted caramel.',
     minutes: 3,
-    art: ['jar', 'chocolate'],
     grams: { dates: 48, tahini: 10, cocoa: 1 },
     steps: [
       'Slit the dates and take out the stones.',
@@ -101,7 +93,6 @@ export const SNACKS = [
     title: 'Warm cinnamon pear',
     blurb: 'A quick pudding that smells like a long one.',
     minutes: 6,
-    art: ['pear', 'honey'],
     grams: { pear: 160, cinnamon: 1, maple: 7, pumpkinSeeds: 6 },
     steps: [
       'Halve and core the pear, then add the cinnamon and maple syrup.',
@@ -114,7 +105,6 @@ export const SNACKS = [
     title: 'Crunchy sticks with herb yogurt',
     blurb: 'A cool, garlicky dip for whatever is in the salad drawer.',
     minutes: 5,
-    art: ['carrot', 'herb'],
     grams: { carrot: 70, celery: 60, cucumber: 80, yogurt: 80, dill: 3, garlic: 2, lemon: 5 },
     steps: [
       'Stir the chopped dill, grated garlic, lemon juice and some salt into the yogurt.',
@@ -126,7 +116,6 @@ export const SNACKS = [
     title: 'Cinnamon orange slices',
     blurb: 'How a Moroccan meal ends.',
     minutes: 3,
-    art: ['orange', 'herb'],
     grams: { orange: 140, cinnamon: 1, mint: 2 },
     steps: [
       'Cut the peel off the orange and slice it into thin rounds.',
@@ -138,7 +127,6 @@ export const SNACKS = [
     title: 'Cucumber ribbons with dill',
     blurb: 'A pickle for people who can’t wait for one.',
     minutes: 5,
-    art: ['cucumber', 'herb'],
     grams: { cucumber: 100, vinegar: 10, dill: 2 },
     steps: [
       'Shave the cucumber into long ribbons with a peeler.',
@@ -150,7 +138,6 @@ export const SNACKS = [
     title: 'Balsamic tomatoes with basil',
     blurb: 'Best with tomatoes that have never seen the fridge.',
     minutes: 3,
-    art: ['tomato', 'herb'],
     grams: { cherryTomatoes: 130, balsamic: 5, basil: 3 },
     steps: [
       'Halve the tomatoes and salt their cut sides, to draw out the juice.',
@@ -162,7 +149,6 @@ export const SNACKS = [
     title: 'A mug of miso soup',
     blurb: 'Warm, savoury and made with nothing but a kettle.',
     minutes: 4,
-    art: ['pot', 'greens'],
     grams: { miso: 15, silkenTofu: 50, spinach: 15, springOnion: 8 },
     steps: [
       'Loosen the miso with a splash of hot water in a large mug, then fill it from the kettle.',

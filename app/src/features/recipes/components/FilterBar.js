@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/shared/components/Chip';
 import { ChipStrip } from '@/shared/components/ChipStrip';
 import { space } from '@/shared/theme';
-import { useToday } from '@/storage';
 
 const KCAL_STEPS = [250, 400];
 
-export function FilterBar({ filters, onChange }) {
+export function FilterBar({ filters, countsKcal, onChange }) {
   const { t } = useTranslation('recipes');
-  const countsKcal = useToday((today) => !today.profile.hideNumbers && !today.gentle);
   const byKcal = KCAL_STEPS.map((kcal) => ['underKcal', kcal, t('filters.under', { kcal })]);
   const choices = [
     ...(countsKcal ? [['fits', true, t('filters.fits')]] : []),
+    ['highProtein', true, t('highProtein')],
     ...MEAL_TYPES.map((type) => ['mealType', type, t(`mealTypes.${type}`)]),
     ...(countsKcal ? byKcal : []),
     ['favourites', true, t('filters.favourites')],

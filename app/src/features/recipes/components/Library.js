@@ -1,9 +1,10 @@
+import { leavesFoodOut } from '@demilune/core/recipes';
 import { FlashList } from '@shopify/flash-list';
 import Heart from 'lucide-react-native/icons/heart';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Search from 'lucide-react-native/icons/search';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
@@ -11,16 +12,21 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { Loaded } from '@/shared/components/Loaded';
 import { Text } from '@/shared/components/Text';
 import { space } from '@/shared/theme';
+import { useFilters } from '../hooks/useFilters';
 import { useLibrary } from '../hooks/useLibrary';
 import { FilterBar } from './FilterBar';
 import { RecipeCard } from './RecipeCard';
 
 const EMPTY_ICONS = { any: Search, fits: Utensils, favourites: Heart, own: Refrigerator };
 
+const Note = (props) => (
+  <Text variant="small" color="secondary" align="center" style={styles.note} {...props} />
+);
+
 export function Library({ query, onClearQuery }) {
   const { t } = useTranslation('recipes');
   const list = useRef(null);
-  const [filters, setFilters] = useState({});
+  const { filters, setFilters, countsKcal } = useFilters();
   const { recipes, favouriteIds, hiddenCount, empty, read } = useLibrary(query, filters);
 
   useEffect(() => {
@@ -34,7 +40,7 @@ export function Library({ query, onClearQuery }) {
 
   return (
     <>
-      <FilterBar filters={filters} onChange={setFilters} />
+      <FilterBar filters={filters} countsKcal={countsKcal} onChange={setFilters} />
       <Loaded from={read}>
         <FlashList
           ref={list}
@@ -57,12 +63,11 @@ export function Library({ query, onClearQuery }) {
               <Button kind="secondary" label={t('empty.reset')} onPress={showAll} />
             </EmptyState>
           }
+          ListHeaderComponent={
+            leavesFoodOut(query) ? <Note>{t('search.checkPackets')}</Note> : null
+          }
           ListFooterComponent={
-            hiddenCount > 0 ? (
-              <Text variant="small" color="secondary" align="center" style={styles.hidden}>
-                {t('hidden', { count: hiddenCount })}
-              </Text>
-            ) : null
+            hiddenCount > 0 ? <Note>{t('hidden', { count: hiddenCount })}</Note> : null
           }
         />
       </Loaded>
@@ -72,5 +77,5 @@ export function Library({ query, onClearQuery }) {
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: space.md - space.gap / 2, paddingBottom: space.md },
-  hidden: { padding: space.gap },
+  note: { padding: space.sm },
 });

@@ -2,14 +2,14 @@ import Heart from 'lucide-react-native/icons/heart';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FoodPicture } from '@/features/plates';
 import { Card } from '@/shared/components/Card';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { space, useTheme } from '@/shared/theme';
+import { radius, space, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { formatFacts } from '../format';
 import { useOpenRecipe } from '../hooks/useOpenRecipe';
-import { RecipeArt } from './RecipeArt';
 
 export const RecipeCard = memo(function RecipeCard({ recipe, favourite }) {
   const { t } = useTranslation('recipes');
@@ -18,10 +18,10 @@ export const RecipeCard = memo(function RecipeCard({ recipe, favourite }) {
   const hideNumbers = useToday((today) => today.profile.hideNumbers);
   return (
     <Card testID="recipe-card" onPress={() => open(recipe)} style={styles.card}>
-      <RecipeArt art={recipe.art} height={116} />
+      <FoodPicture recipe={recipe} style={styles.picture} />
       {favourite && (
-        <View style={styles.heart}>
-          <Heart size={18} color={colors.cycle} fill={colors.cycle} />
+        <View style={[styles.heart, { backgroundColor: colors.card }]}>
+          <Heart size={16} color={colors.cycle} fill={colors.cycle} />
         </View>
       )}
       <Stack style={styles.words}>
@@ -43,6 +43,13 @@ export const RecipeCard = memo(function RecipeCard({ recipe, favourite }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, margin: space.gap / 2 },
-  heart: { position: 'absolute', top: space.gap, right: space.gap },
+  picture: { aspectRatio: 10 / 7 },
+  heart: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    padding: 6,
+    borderRadius: radius.round,
+  },
   words: { gap: 2, padding: space.gap },
 });

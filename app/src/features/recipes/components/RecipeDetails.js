@@ -1,7 +1,9 @@
-import { dietOf } from '@demilune/core/recipes';
+import { dietOf, isHighProtein } from '@demilune/core/recipes';
 import { suitsDiet } from '@demilune/core/recipes/menu';
+import { useKeepAwake } from 'expo-keep-awake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { FoodPicture } from '@/features/plates';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
@@ -13,7 +15,6 @@ import { formatNumber } from '@/shared/copy';
 import { MACRO_COLORS, radius, space, themedStyles, withAlpha } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { Ingredients } from './Ingredients';
-import { RecipeArt } from './RecipeArt';
 
 function NutritionFacts({ recipe, hideNumbers }) {
   const { t } = useTranslation('recipes');
@@ -64,10 +65,12 @@ export function RecipeDetails({ recipe, children }) {
   const suitsHer = useToday((today) => suitsDiet(recipe, today.profile.exclusions));
   const diet = dietOf(recipe);
   const byAi = recipe.origin === 'ai';
+  // She reads it with her hands in the cooking.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <>
       <Card style={styles.hero}>
-        <RecipeArt art={recipe.art} height={180} />
+        <FoodPicture recipe={recipe} style={styles.picture} />
       </Card>
       <Stack gap="xs">
         <Text variant="title" role="heading">
@@ -79,6 +82,7 @@ export function RecipeDetails({ recipe, children }) {
           <Badge color="water" label={t('duration.minutes', { minutes: recipe.minutes })} />
           {byAi && <Badge label={t('own')} />}
           {!byAi && diet && <Badge color="friendly" label={t(`recipe.${diet}`)} />}
+          {isHighProtein(recipe) && <Badge color="friendly" label={t('highProtein')} />}
           {recipe.overnight && <Badge label={t('recipe.overnight')} />}
         </Row>
       </Stack>
@@ -94,6 +98,7 @@ export function RecipeDetails({ recipe, children }) {
 
 const useStyles = themedStyles((colors) => ({
   hero: { padding: 0 },
+  picture: { aspectRatio: 3 / 2 },
   badges: { marginTop: space.xs },
   number: {
     width: 26,

@@ -5,7 +5,7 @@ import { useRecords, useToday } from '@/storage';
 // The unfiltered list leads with her newest few, so that it opens as fast with hundreds saved.
 const NEWEST_OWN = { latest: 4 };
 
-/** Her own recipes and the library's, for a search and `{ mealType, underKcal, fits, favourites, own }`. */
+/** Her own recipes and the library's, for a search and the filters that FilterBar sets. */
 export function useLibrary(query, filters) {
   const isFiltered = query.trim() !== '' || Object.values(filters).some(Boolean);
   const saved = useRecords('recipes', isFiltered ? undefined : NEWEST_OWN);
@@ -15,15 +15,15 @@ export function useLibrary(query, filters) {
   const own = useMemo(() => saved.records.map(ownRecipe).reverse(), [saved.records]);
 
   const favouriteIds = new Set(hearts.records.map(({ recipeId }) => recipeId));
-  const shelf = (filters.own ? own : [...own, ...RECIPES]).filter(
+  const candidates = (filters.own ? own : [...own, ...RECIPES]).filter(
     ({ id }) => !filters.favourites || favouriteIds.has(id),
   );
-  const mostKcal = Math.min(kcalLeft, filters.underKcal ? filters.underKcal - 1 : Infinity);
-  const matching = filterRecipes(shelf, { query, mealType: filters.mealType, mostKcal });
+  const maxKcal = Math.min(kcalLeft, filters.underKcal ? filters.underKcal - 1 : Infinity);
+  const matching = filterRecipes(candidates, { ...filters, query, maxKcal });
   const recipes = filterRecipes(matching, { exclusions });
 
-  function emptiness() {
-    if (shelf.length === 0) return filters.favourites ? 'favourites' : 'own';
+  function emptyReason() {
+    if (candidates.length === 0) return filters.favourites ? 'favourites' : 'own';
     return RECIPES.every(({ kcal }) => kcal > kcalLeft) ? 'fits' : 'any';
   }
 
@@ -31,7 +31,7 @@ export function useLibrary(query, filters) {
     recipes,
     favouriteIds,
     hiddenCount: matching.length - recipes.length,
-    empty: emptiness(),
+    empty: emptyReason(),
     read: saved.status === 'ready' ? hearts : saved,
   };
 }

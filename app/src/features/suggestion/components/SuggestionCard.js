@@ -6,7 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RecipeTile } from '@/features/recipes';
+import { FoodPicture } from '@/features/plates';
 import { Card } from '@/shared/components/Card';
 import { Chevron } from '@/shared/components/Chevron';
 import { IconButton } from '@/shared/components/IconButton';
@@ -49,7 +49,7 @@ const MealTip = memo(function MealTip({ dishId, tip }) {
   return (
     <Tip
       testID="meal-tip"
-      tile={<RecipeTile art={dish.art} />}
+      tile={<FoodPicture recipe={dish} size={44} />}
       title={dish.title}
       facts={onPeriod && dish.hasIron ? t('withIron', { dishSize }) : dishSize}
       color="calories"

@@ -1,6 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { ListCard } from '@/shared/components/ListRow';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Ring } from '@/shared/components/Ring';
@@ -8,16 +7,15 @@ import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { radius } from '@/shared/theme';
 import { formatSeconds } from '../formatSeconds';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { MoveClip } from './MoveClip';
 import { StepRow } from './StepRow';
-
-const SHORT_SCREEN = 700;
 
 /** A screen reader announces each move only while the voice is `muted`, or both would speak at once. */
 export function CurrentStep({ view, steps, muted }) {
   const { t } = useTranslation('workouts');
   const { step, next, index, secondsLeft, paused } = view;
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const isShort = useIsShortScreen();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <>

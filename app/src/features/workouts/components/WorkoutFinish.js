@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Card } from '@/shared/components/Card';
+import { Ring } from '@/shared/components/Ring';
 import { Stack } from '@/shared/components/Stack';
 import { Figure } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
 import { radius } from '@/shared/theme';
 import { useToday } from '@/storage';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { MoveClip } from './MoveClip';
 
 /** The figure she has been following takes a last stretch, over what she has done. */
@@ -13,31 +16,46 @@ export function WorkoutFinish({ minutes, estKcal }) {
   const { t } = useTranslation('workouts');
   const showsKcal = useToday((today) => !today.profile.hideNumbers && !today.gentle);
   const keepsStill = useReducedMotion();
+  const isShort = useIsShortScreen();
   const ending = minutes > 0 ? 'done' : 'skipped';
   return (
     <>
-      <MoveClip moveId="sunReach" paused={keepsStill} style={styles.clip} />
-      <Stack gap="md" justify="center" style={styles.words}>
+      <MoveClip
+        moveId="sunReach"
+        paused={keepsStill}
+        style={[styles.clip, isShort && styles.smallClip]}
+      />
+      <Card glow="accent" style={styles.summary}>
+        {minutes > 0 && (
+          <Ring size={isShort ? 88 : 168} progress={1} label={t('minutes', { minutes })}>
+            <Figure
+              variant={isShort ? 'title' : 'hero'}
+              value={minutes}
+              unit="min"
+              maxFontSizeMultiplier={1}
+            />
+          </Ring>
+        )}
         <Stack gap="xs">
-          <Text variant="display" role="heading" align="center">
+          <Text variant={isShort ? 'title' : 'display'} role="heading" align="center">
             {t(`finish.${ending}Title`)}
           </Text>
           <Text color="secondary" align="center">
             {t(`finish.${ending}Body`)}
           </Text>
+          {showsKcal && estKcal > 0 && minutes > 0 && (
+            <Text variant="smallStrong" color="calories" align="center">
+              {t('aboutKcal', { kcal: estKcal })}
+            </Text>
+          )}
         </Stack>
-        {minutes > 0 && (
-          <Stack accessible align="center">
-            <Figure variant="hero" color="accent" value={minutes} unit="min" />
-            {showsKcal && <Text color="secondary">{t('aboutKcal', { kcal: estKcal })}</Text>}
-          </Stack>
-        )}
-      </Stack>
+      </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   clip: { width: '100%', borderRadius: radius.lg },
-  words: { flexGrow: 1 },
+  smallClip: { width: '76%', alignSelf: 'center' },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

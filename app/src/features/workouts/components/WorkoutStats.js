@@ -11,7 +11,7 @@ export function WorkoutStats({ minutes, moves, estKcal }) {
     <Card>
       <Row align="flex-start">
         <Stat value={minutes} unit="min" label={t('stats.time')} />
-        {moves > 0 && <Stat value={moves} label={t('stats.moves')} />}
+        <Stat value={moves} label={t('stats.moves')} />
         {!hideNumbers && <Stat value={estKcal} unit="kcal" label={t('stats.energy')} />}
       </Row>
     </Card>

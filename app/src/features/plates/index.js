@@ -1,0 +1,1 @@
+export { FoodPicture } from './components/FoodPicture';
