@@ -29,16 +29,17 @@ const KINDS_BY_WORD = new Map([
 
 const KIND = `(?:${[...KINDS_BY_WORD.keys()].join('|')})s?`;
 // Half of "free" counts, or the list would fill with gluten while she types "gluten free".
-const FREE_OF = new RegExp(`\\b${KIND}(?: (?:and|or) ${KIND})* ?f(?:r|re|ree)?\\b`, 'g');
+const FREE_OF = new RegExp(`\\b(${KIND}(?: (?:and|or) ${KIND})*) ?f(?:r|re|ree)?\\b`, 'g');
+const WITHIN_MINUTES = /\b(?:under )?(\d+) ?min\w*/;
 const LEAVING_OUT = /\b(?:no|non|without|free (?:of|from)) (\w+(?: (?:or|and) (?!no\b)\w+)*)/g;
 
 const kindsOf = (word) => KINDS_BY_WORD.get(word.replace(/s$/, '')) ?? [];
 
-/** What she typed, as the starts of words that a recipe must have and the foods that it must not. */
+/** What she typed: the starts of words that a recipe must have, foods that it must not, and a time. */
 function parseQuery(query) {
   const unwanted = [];
-  const leaveOut = (words) => {
-    unwanted.push(...words.split(' ').filter((word) => !/^(and|or|f|fr|free?)$/.test(word)));
+  const leaveOut = (_, foods) => {
+    unwanted.push(...foods.split(/ (?:and|or) /));
     return '';
   };
   const spaced = query
@@ -46,9 +47,11 @@ function parseQuery(query) {
     .replace(/[,&/]( *and\b)?/g, ' and ')
     .replace(/[^\p{L}\d]+/gu, ' ');
   const rest = REWORDINGS.reduce((text, swap) => text.replace(...swap), spaced)
+    .replace(WITHIN_MINUTES, '')
     .replace(FREE_OF, leaveOut)
-    .replace(LEAVING_OUT, (_, words) => leaveOut(words));
-  return { wanted: foodTerms(rest), unwanted };
+    .replace(LEAVING_OUT, leaveOut);
+  const maxMinutes = Number(spaced.match(WITHIN_MINUTES)?.[1] ?? Infinity);
+  return { wanted: foodTerms(rest), unwanted, maxMinutes };
 }
 
 export const leavesFoodOut = (query) => parseQuery(query).unwanted.length > 0;
@@ -74,20 +77,25 @@ function termsOf(recipe) {
 }
 
 /** A kind of food is judged as a diet is, so that coconut milk is still "dairy free". */
-const lacks = (recipe, word) =>
-  kindsOf(word).length > 0
-    ? suitsDiet(recipe, kindsOf(word))
-    : !recipe.ingredients.some(({ name }) => isChipFor(word, name));
+function lacking(food) {
+  const kinds = kindsOf(food);
+  if (kinds.length > 0) return (recipe) => suitsDiet(recipe, kinds);
+  const isFoodByName = Object.create(null);
+  return ({ ingredients }) =>
+    !ingredients.some(({ name }) => (isFoodByName[name] ??= isChipFor(food, name)));
+}
 
 /**
  * A test of whether a recipe is what she typed: a dish, an ingredient, a meal, a diet, or a food to
  * leave out. What no recipe in `library` has cannot be vouched for, so "no carbs" finds nothing.
  */
 export function matcherFor(query, library) {
-  const { wanted, unwanted } = parseQuery(query);
-  const isUnderstood = unwanted.every((word) => library.some((recipe) => !lacks(recipe, word)));
+  const { wanted, unwanted, maxMinutes } = parseQuery(query);
+  const lackTests = unwanted.map(lacking);
+  const isUnderstood = lackTests.every((lacks) => !library.every(lacks));
   return (recipe) =>
     isUnderstood &&
-    unwanted.every((word) => lacks(recipe, word)) &&
+    recipe.minutes <= maxMinutes &&
+    lackTests.every((lacks) => lacks(recipe)) &&
     wanted.every((start) => termsOf(recipe).some((term) => term.startsWith(start)));
 }

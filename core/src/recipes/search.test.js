@@ -28,6 +28,7 @@ test('every way of leaving a food out gives the same recipes, even half typed', 
       `${kind} free`,
       `${kind}-FREE `,
       `${kind} fr`,
+      `${kind}free`,
       `no ${kind}`,
       `without ${kind}`,
     ])
@@ -40,6 +41,10 @@ test('every way of leaving a food out gives the same recipes, even half typed', 
   assert.ok(found('GF').includes('chickpea-curry'));
   assert.ok(!found('GF').includes('smashed-cucumber-salad'), 'soy sauce has wheat');
   assert.deepEqual(found('miso soup no mushrooms'), ['mug-of-miso-soup']);
+});
+
+test('a time finds what can be made within it', () => {
+  assert.deepEqual(found('under 10 mins'), idsOf(RECIPES.filter(({ minutes }) => minutes <= 10)));
 });
 
 test('a claim that cannot be checked finds nothing', () => {
