@@ -1,7 +1,7 @@
 /**
  * A change of settings holds from its `date` and outranks those of a lower `order`, and the phone's
  * clock sets both. The server knows that a change was made between that phone's last sync and its
- * arrival, so one that claims otherwise is given the time at which it arrived.
+ * arrival, so one that claims otherwise is dated by when it arrived.
  */
 import { dateOfStamp, DAY, instantOf, MINUTE } from '@demilune/core/dates';
 import { FORMAT_VERSION, timeOfRevision, withEdit } from '@demilune/core/records';
@@ -27,14 +27,17 @@ export function correctionsOf(changes, { sentAt, syncedAt, arrivedAt }) {
     return isAhead(madeAt) || madeAt < syncedAt - CLOCK_TOLERANCE || isBeforeItsOrder;
   }
 
-  const inOrder = changes.filter(({ edits }) => !edits?.order).sort((a, b) => a.order - b.order);
-  const first = inOrder.findIndex((change) => isAhead(change.order) || isMisdated(change));
-  if (first < 0) return [];
-  // Those after the first move with it, so that they still outrank it.
-  return inOrder.slice(first).map((change, place, moved) => {
-    const nextWellDated = moved.slice(place).find((later) => !isMisdated(later));
-    const date = nextWellDated?.date ?? dateInZoneOf(sentAt, arrivedAt);
-    const edit = { order: arrivedAt + place, date };
+  const inOrder = changes
+    .filter(({ edits }) => !edits?.order && !edits?.date)
+    .sort((a, b) => a.order - b.order);
+  return inOrder.flatMap((change, place) => {
+    if (!isAhead(change.order) && !isMisdated(change)) return [];
+    // It was made no later than the next one whose date can be trusted.
+    const wellDated = inOrder.slice(place).find((each) => !isMisdated(each));
+    const edit = {
+      date: wellDated?.date ?? dateInZoneOf(sentAt, arrivedAt),
+      order: Math.min(change.order, arrivedAt + place),
+    };
     return withEdit('changes', change, edit, { now: 0, nonce: 'theclock' });
   });
 }

@@ -19,7 +19,7 @@ export function createCleanup({ account: { log, values }, files, media, now, lis
       await values.set('photoDiscards', [...rest, ...add]);
   }
 
-  log.subscribe(({ changes, fromServer }) => {
+  log.subscribe(({ changes }) => {
     const shown = changes.flatMap(({ after }) => photosOf(after));
     const names = new Set(shown.map(photoName));
     const released = changes
@@ -27,7 +27,7 @@ export function createCleanup({ account: { log, values }, files, media, now, lis
       .filter((photo) => !names.has(photoName(photo)))
       .map((photo) => ({
         photoId: photoName(photo),
-        dueAt: now() + (fromServer && !photo.photoKey ? ONLY_COPY_GRACE_MS : UNDO_GRACE_MS),
+        dueAt: now() + (photo.photoKey ? UNDO_GRACE_MS : ONLY_COPY_GRACE_MS),
       }));
     // A discard that cannot be noted leaves a spare file until sign-out, and no more than that.
     update({ add: released, drop: [...shown, ...released] }).catch(() => {});
