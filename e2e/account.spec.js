@@ -49,7 +49,10 @@ async function openProvider(app) {
   return driveApp(page);
 }
 
-test('an emailed code signs her in, after a slip and a resend', async ({ app, page }) => {
+test('an emailed code signs her in, after a slip, a resend and a lost answer', async ({
+  app,
+  page,
+}) => {
   await page.goto('/');
   await atSignIn(app);
   await app.goOffline();
@@ -73,7 +76,11 @@ test('an emailed code signs her in, after a slip and a resend', async ({ app, pa
   await app.button('Send a new code').click();
   await expect(app.text('A new code is on its way')).toBeVisible();
   expect(await messagesTo(app.email)).toHaveLength(2);
+  await page.route('**/verifyCode', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await pasteCode(app, app.email);
+  await app.button('Try again').click();
   await atOnboarding(app);
 });
 

@@ -7,7 +7,8 @@ const MAX_LENGTH = 254;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 function readEmail(text) {
-  const value = text.toLowerCase();
+  // A phone's keyboard curls the apostrophe of o'neil@example.com as she types it.
+  const value = text.toLowerCase().replace(/[\u2018\u2019\u02bc\u2032]/g, "'");
   // The HTML standard's pattern, which also allows a domain with no dot: here that is a slip.
   const isAddress = z.regexes.html5Email.test(value) && /@.+\../.test(value);
   return isAddress ? { value } : { issue: 'notAnEmail' };

@@ -17,7 +17,7 @@ for (const [channel, expected, spellings] of [
   [
     'email',
     { value: "o'neil+moon@xn--bcher-kva.xn--p1ai" },
-    ["O'Neil+moon@xn--bcher-kva.xn--p1ai"],
+    ["O'Neil", 'O’Neil', 'o‘neil'].map((name) => `${name}+moon@xn--bcher-kva.xn--p1ai`),
   ],
   [
     'email',

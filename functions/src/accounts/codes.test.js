@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { it } from 'node:test';
 import { HOUR, MINUTE } from '@demilune/core/dates';
 import { HOST } from '../../../dev/addresses.js';
 import { auth, callOverHttp, db, markDeleted } from '../testing/index.js';
 import { anAddress, aNumber, aVisitor, codeMailedTo, mailTo, uidOf } from './testing/index.js';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 
 const request = (visitor, to) => visitor.call('requestCode', { channel: 'email', to });
 const verify = (visitor, to, code = visitor.sent.at(-1)) =>
@@ -55,6 +56,17 @@ it('takes a code once', async () => {
   await assert.rejects(verify(visitor, to), { kind: 'codeExpired' });
 });
 
+it('lets only the phone that used a code repeat it, if the answer was lost', async () => {
+  const [visitor, to, hers] = [aVisitor(), anAddress(), randomUUID()];
+  const attempt = (attemptId) =>
+    visitor.call('verifyCode', { channel: 'email', to, code: visitor.sent[0], attemptId });
+  await request(visitor, to);
+  assert.equal(uidOf(await attempt(hers)), uidOf(await attempt(hers)));
+  await assert.rejects(attempt(randomUUID()), { kind: 'codeExpired' });
+  visitor.wait(10 * MINUTE);
+  await assert.rejects(attempt(hers), { kind: 'codeExpired' });
+});
+
 it('takes a code for ten minutes', async () => {
   const [visitor, prompt, late] = [aVisitor(), anAddress(), anAddress()];
   await request(visitor, prompt);
@@ -65,7 +77,7 @@ it('takes a code for ten minutes', async () => {
   await assert.rejects(verify(visitor, late), { kind: 'codeExpired' });
 });
 
-it('gives five tries, after which even the right code is refused', async () => {
+it('gives five tries, after which the right code is refused and a new one is sent at once', async () => {
   const [visitor, to] = [aVisitor(), anAddress()];
   await request(visitor, to);
   for (const triesLeft of [4, 3, 2, 1, 0])
@@ -74,6 +86,7 @@ it('gives five tries, after which even the right code is refused', async () => {
       details: { triesLeft },
     });
   await assert.rejects(verify(visitor, to), { kind: 'codeExpired' });
+  assert.ok(await signIn(to, visitor));
 });
 
 it('keeps the code on a repeat within 30 seconds, and replaces it after that', async () => {
@@ -155,14 +168,48 @@ it('starts afresh after a deletion that stopped short of the Auth user', async (
   assert.notEqual(await signIn(to), former);
 });
 
-it('says when the mail server refuses, and lets her try again at once', async (t) => {
-  const refusing = createServer((socket) => socket.end('554 Not now\r\n')).listen(0, HOST);
-  t.after(() => refusing.close());
-  await once(refusing, 'listening');
-  const to = anAddress();
-  const settings = { SMTP_URL: `smtp://${HOST}:${refusing.address().port}` };
-  await assert.rejects(request(aVisitor({ settings }), to), { kind: 'codeNotSent' });
+/** A visitor whose mail server answers with `greeting`, and any recipient with `toRecipient`. */
+async function withMailServer(t, { greeting = '220 Hello', toRecipient }) {
+  const server = createServer((socket) => {
+    socket.write(`${greeting}\r\n`);
+    socket.on('data', (line) => socket.write(`${/^RCPT/.test(line) ? toRecipient : '250 OK'}\r\n`));
+    socket.on('error', () => socket.destroy());
+  }).listen(0, HOST);
+  t.after(() => server.close());
+  await once(server, 'listening');
+  return aVisitor({ settings: { SMTP_URL: `smtp://${HOST}:${server.address().port}` } });
+}
+
+it('tells a mailbox that does not exist from a failure of ours', async (t) => {
+  for (const [toRecipient, kind] of [
+    ['550 5.1.1 No such user', 'codeNotSent'],
+    ['550 5.7.1 Relaying denied', 'mailOutage'],
+    ['451 4.3.0 Try later', 'mailOutage'],
+  ])
+    await assert.rejects(request(await withMailServer(t, { toRecipient }), anAddress()), { kind });
+});
+
+it('counts an outage against no limit', async (t) => {
+  const [visitor, to] = [await withMailServer(t, { greeting: '554 Not now' }), anAddress()];
+  visitor.ports.signIn.hourlyLimitsByCaller.codes = 2;
+  for (let tries = 0; tries < 6; tries += 1)
+    await assert.rejects(request(visitor, to), { kind: 'mailOutage' });
   assert.ok(await signIn(to));
+});
+
+it('keeps her last code through an outage, which allows no endless guesses', async () => {
+  const [visitor, hers, guessedAt] = [aVisitor(), anAddress(), anAddress()];
+  await request(visitor, hers);
+  visitor.wait(MINUTE);
+  visitor.ports.signIn.send = async () => {
+    await verify(visitor, guessedAt, '000000').catch(() => {});
+    throw new Error('Timed out');
+  };
+  await assert.rejects(request(visitor, hers), { kind: 'mailOutage' });
+  assert.ok(uidOf(await verify(visitor, hers)));
+
+  for (const kind of [...Array(5).fill('mailOutage'), 'tooManyRequests'])
+    await assert.rejects(request(visitor, guessedAt), { kind });
 });
 
 it('refuses what is not one address, and sends nothing', async () => {

@@ -3,7 +3,17 @@ import { createHmac } from 'node:crypto';
 const MIN_KEY_LENGTH = 32;
 
 // The phone stops waiting after 20 seconds; nodemailer by itself would wait for minutes.
-const SMTP_PATIENCE = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 8000 };
+const SMTP_TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 8000 };
+
+/** Names the fault without quoting the address, which holds a password. */
+function checkSmtpUrl(url) {
+  if (/^smtps?:\/\/.*[/?#].*@/.test(url))
+    throw new Error(
+      'The user name or password in the secret SMTP_URL holds "/", "?" or "#". Write those as %2F, %3F and %23.',
+    );
+  if (!/^smtps?:\/\//.test(url) || !URL.canParse(url))
+    throw new Error('The secret SMTP_URL must look like smtps://user:password@mail.example.com.');
+}
 
 /** The sign-in port, from its settings. A way in whose settings are absent is switched off. */
 export function configuredSignIn(settings = process.env) {
@@ -11,6 +21,8 @@ export function configuredSignIn(settings = process.env) {
   const { SMTP_URL, SIGN_IN_KEY = '' } = settings;
   if (SMS_ADDRESS && !(MAIL_FROM && SMS_ADDRESS.includes('{number}')))
     throw new Error('The setting SMS_ADDRESS must contain {number}, and needs MAIL_FROM.');
+  // Only the sign-in functions are given the secret.
+  if (MAIL_FROM && SMTP_URL) checkSmtpUrl(SMTP_URL);
 
   return {
     secrets: ['SIGN_IN_KEY', 'SMTP_URL'],
@@ -36,7 +48,7 @@ export function configuredSignIn(settings = process.env) {
     async send({ channel, to }, message) {
       const { createTransport } = await import('nodemailer');
       const address = channel === 'phone' ? SMS_ADDRESS.replace('{number}', to.slice(1)) : to;
-      const transport = createTransport({ url: SMTP_URL, ...SMTP_PATIENCE });
+      const transport = createTransport({ url: SMTP_URL, ...SMTP_TIMEOUTS });
       await transport.sendMail({ from: MAIL_FROM, to: { address }, ...message });
     },
   };

@@ -1,5 +1,5 @@
 import { HOUR } from '@demilune/core/dates';
-import { Problem } from '@demilune/core/problems';
+import { isProblem, Problem } from '@demilune/core/problems';
 import { FieldValue } from 'firebase-admin/firestore';
 
 /** Stops only a flood, as many people may share an address. The limits that matter are stored. */
@@ -14,8 +14,11 @@ export function refuseIfOff(method, { signIn }) {
   if (!signIn.methods[method]) throw new Problem('signInMethodOff');
 }
 
-/** Counts one more of the caller's `attempts` (codes, guesses or challenges) in this hour. */
-export async function countAgainstCaller(attempts, caller, { db, now, signIn }) {
+/**
+ * Does `work` as one more of the caller's `attempts` (codes, guesses or challenges) in this hour.
+ * If it fails through a fault of ours, the attempt is given back.
+ */
+export async function withCallerLimit(attempts, caller, { db, now, signIn }, work) {
   const at = now();
   const discardAt = (Math.floor(at / HOUR) + 1) * HOUR;
   const tally = db.collection('signInCallers').doc(signIn.fingerprint(caller, discardAt));
@@ -23,4 +26,11 @@ export async function countAgainstCaller(attempts, caller, { db, now, signIn }) 
   await tally.set({ [attempts]: FieldValue.increment(1), discardAt }, { merge: true });
   const count = (await tally.get()).get(attempts);
   if (count > signIn.hourlyLimitsByCaller[attempts]) throw tooManyUntil(discardAt, at);
+  try {
+    return await work();
+  } catch (error) {
+    if (!isProblem(error) || isProblem(error, 'mailOutage'))
+      await tally.update({ [attempts]: FieldValue.increment(-1) });
+    throw error;
+  }
 }

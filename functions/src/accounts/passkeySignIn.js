@@ -4,7 +4,7 @@ import {
   verifyAuthenticationResponse,
 } from '@simplewebauthn/server';
 import { z } from 'zod';
-import { countAgainstCaller, refuseIfOff } from './gates.js';
+import { refuseIfOff, withCallerLimit } from './gates.js';
 import { allowMissingUser, isDeleted } from './users.js';
 import { ceremony, CEREMONY_MS, credentialField, passkeyRef } from './webauthn.js';
 
@@ -16,8 +16,7 @@ export const input = z.discriminatedUnion('action', [
   z.object({ action: z.literal('finish'), credential: credentialField }),
 ]);
 
-async function begin(caller, ports) {
-  await countAgainstCaller('challenges', caller, ports);
+async function begin(ports) {
   // No account is named: her phone offers the passkeys that it holds.
   const options = await generateAuthenticationOptions({
     rpID: ports.signIn.relyingParty.id,
@@ -53,5 +52,7 @@ async function finish(credential, ports) {
 
 export function handle({ input: { action, credential }, caller }, ports) {
   refuseIfOff('passkey', ports);
-  return action === 'begin' ? begin(caller, ports) : finish(credential, ports);
+  return action === 'begin'
+    ? withCallerLimit('challenges', caller, ports, () => begin(ports))
+    : finish(credential, ports);
 }

@@ -34,3 +34,14 @@ it('names a setting that is wrong', () => {
   assert.throws(() => configuredSignIn({ MAIL_FROM, SMS_ADDRESS: 'texts.test' }), /SMS_ADDRESS/);
   assert.throws(() => configuredSignIn({ SIGN_IN_KEY: 'short' }).fingerprint('a'), /SIGN_IN_KEY/);
 });
+
+it('names an SMTP password that would be misread, without quoting it', () => {
+  const withPassword = (password) =>
+    configuredSignIn({ MAIL_FROM, SMTP_URL: `smtps://ana@example.com:${password}@mail.test:465` });
+  for (const password of ['Secret/x', '123/Secret', 'Secret#x', 'Secret?x'])
+    assert.throws(
+      () => withPassword(password),
+      ({ message }) => message.includes('%2F') && !message.includes('Secret'),
+    );
+  assert.ok(withPassword('Secret%2Fx').methods.email);
+});

@@ -74,13 +74,22 @@ it('tells her how long a limit on codes lasts', async () => {
 
 it('says nothing when she closes the passkey prompt, and explains when it fails', async () => {
   await start(null, { passkeySignIn: async () => ({ options: {} }) });
-  getPasskey
-    .mockRejectedValueOnce(new Error('UserCancelled'))
-    .mockRejectedValueOnce(new Error('Interrupted'));
+  // As the library's Kotlin and Swift reject.
+  const fails = (code, message) =>
+    getPasskey.mockRejectedValueOnce(Object.assign(new Error(message), { code }));
+  fails('ERR_USER_CANCELLED', 'User cancelled the passkey interaction');
   await press('Use passkey');
-  expect(screen.queryByText(/didn’t go through/)).toBeNull();
-  await press('Use passkey');
-  expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
+  expect(screen.queryByText(/with a code/)).toBeNull();
+  for (const [code, message, explained] of [
+    ['Passkey Get', 'NoCredentials', /no Demilune passkey.*with a code/],
+    ['ERR_BIOMETRIC', 'Biometrics must be enabled', /face or fingerprint.*with a code/],
+    ['Passkey Get', 'NotConfigured', /aren’t available.*with a code/],
+    ['Passkey Get', 'Interrupted', /didn’t go through.*with a code/],
+  ]) {
+    fails(code, message);
+    await press('Use passkey');
+    expect(await screen.findByText(explained)).toBeOnTheScreen();
+  }
 });
 
 it('wipes after a refused token only when the server says that the account is deleted', async () => {

@@ -101,10 +101,17 @@ export const accountCopy = {
     signInFailed: 'We couldn’t sign you in. Try again, or use another way.',
     signInMethodOff: 'That way of signing in isn’t available right now.',
     codeNotSent: 'We couldn’t send a code there. Check it and try again.',
+    mailOutage: 'We can’t send codes just now. The fault is on our side, so please try again soon.',
     codeExpired: 'That code no longer works. Ask for a new one.',
     wrongCode: 'That isn’t the code. Tries left: {{triesLeft}}.',
     tooManyTries: 'That’s a lot of tries. You can go again in {{wait}}.',
-    passkeyFailed: 'That passkey didn’t go through. Please try again.',
+    passkeyFailed: 'That passkey didn’t go through. You can always sign in with a code.',
+    noPasskey:
+      'This phone has no Demilune passkey yet. Sign in with a code, then add one in Settings.',
+    passkeyNeedsBiometrics:
+      'Passkeys here need face or fingerprint unlock, which is off on this phone. You can sign in with a code instead.',
+    passkeysUnavailable:
+      'Passkeys aren’t available on this phone. You can sign in with a code instead.',
     passkeyUnknown: 'That passkey no longer belongs to an account. Sign in another way.',
     passkeyExists: 'This phone already has a passkey for your account.',
     tooManyPasskeys: 'You have {{max}} passkeys already. Remove one to add another.',

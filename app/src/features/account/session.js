@@ -29,7 +29,7 @@ const show = (status, state) => useSession.setState({ status, ...NO_USER, ...sta
 // Stored as `{ uid, contact }`. `step` is added while leaving or signing in again, so that the
 // next start can finish whatever a kill interrupted.
 const stored = deviceValue('session');
-const inTurn = pLimit(1);
+const oneAtATime = pLimit(1);
 
 /** Whether the server says that the account is deleted; undefined when it does not answer. */
 const askIfDeleted = (uid) =>
@@ -87,13 +87,13 @@ async function resume(session = stored.get()) {
   }
 }
 
-async function setLogAside(state) {
+async function closeLogForSignIn(state) {
   await stored.set({ ...stored.get(), step: 'signingIn' });
   await showSignInAndCloseLog(state);
 }
 
 const leave = (uid, state) =>
-  inTurn(async () => {
+  oneAtATime(async () => {
     // A late answer about one account must not wipe the next.
     if (stored.get()?.uid !== uid) return;
     const leaving = { uid, step: 'leaving' };
@@ -106,15 +106,15 @@ const leave = (uid, state) =>
 export const wipeDeletedAccount = (uid) => leave(uid, { deleted: true });
 
 const signIn = (accept) =>
-  inTurn(async () => {
-    if (useSession.getState().status === 'open') await setLogAside();
+  oneAtATime(async () => {
+    if (useSession.getState().status === 'open') await closeLogForSignIn();
     await stored.set(await accept());
     await resume();
   });
 
 /** Opens her log from the session kept on the phone, with no network. After 'failed', it retries. */
 export const restoreSession = () =>
-  inTurn(async () => {
+  oneAtATime(async () => {
     if (useSession.getState().status === 'open') return;
     // A phone whose storage cannot be read is not a signed-out one, so that shows as a failure.
     await loadDeviceValues().then(resume, (problem) => show('failed', { problem }));
@@ -127,7 +127,7 @@ export const signInWithIdToken = (providerId, tokens) =>
 
 /** Shows Sign-in but keeps her log and its queue; `restoreSession` goes back to them. */
 export const signInAgain = () =>
-  inTurn(() => setLogAside({ expired: true, contact: stored.get().contact }));
+  oneAtATime(() => closeLogForSignIn({ expired: true, contact: stored.get().contact }));
 
 /** Removes her log from this phone, unsent records included. */
 export const signOut = () => leave(useSession.getState().uid);

@@ -20,8 +20,11 @@ export async function sendCode(recipient) {
   return Date.now() + resendInSeconds * 1000;
 }
 
-export async function signInWithCode(recipient, code) {
-  const { token } = await callFunction('verifyCode', { ...recipient, code }).catch(nameTheWait);
+/** With the same `attemptId`, a right code can be sent again when its answer was lost. */
+export async function signInWithCode(recipient, { code, attemptId }) {
+  const { token } = await callFunction('verifyCode', { ...recipient, code, attemptId }).catch(
+    nameTheWait,
+  );
   await signInWithToken(token);
 }
 

@@ -8,15 +8,22 @@ import { callFunction } from '../functions';
 
 export const canUsePasskeys = () => isSupported();
 
-/** Gives null when she closed the prompt. A browser, iOS and Android each say so in another field. */
+// A browser names the failure in an error's `name`, iOS in its `code` and Android in its `message`.
+const CANCELLED = /NotAllowedError|ERR_USER_CANCELLED|UserCancelled/;
+const KINDS = {
+  passkeyExists: /InvalidStateError/,
+  noPasskey: /NoCredentials/,
+  // On iOS the library refuses without Face ID or Touch ID, though a passcode would do.
+  passkeyNeedsBiometrics: /Biometric/i,
+  passkeysUnavailable: /Not_?Supported|Not_?Configured|NoCreateOption|SecurityError/i,
+};
+
+/** Gives null when she closed the prompt. */
 function readRefusal(cause) {
   const said = `${cause.name} ${cause.code} ${cause.message}`;
-  if (/NotAllowedError|User_?Cancelled/i.test(said)) return null;
-  throw new Problem(
-    said.includes('InvalidStateError') ? 'passkeyExists' : 'passkeyFailed',
-    {},
-    { cause },
-  );
+  if (CANCELLED.test(said)) return null;
+  const kind = Object.keys(KINDS).find((each) => KINDS[each].test(said)) ?? 'passkeyFailed';
+  throw new Problem(kind, {}, { cause });
 }
 
 async function runCeremony(functionName, prompt, fields) {

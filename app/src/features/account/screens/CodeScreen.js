@@ -2,6 +2,7 @@ import { CODE_RULES } from '@demilune/core/accounts';
 import { isProblem } from '@demilune/core/problems';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newId } from '@/services/ids';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
@@ -20,13 +21,17 @@ export function CodeScreen({ navigation, route }) {
   const { t } = useTranslation('account');
   const { run, busy, problem } = useAsyncAction();
   const [code, setCode] = useState('');
+  const [attemptId] = useState(newId);
   const typing = code !== '' && !isWhole(code);
 
   const check = (digits) =>
     run(() =>
-      signInWithCode(recipient, digits).catch((error) => {
+      signInWithCode(recipient, { code: digits, attemptId }).catch((error) => {
         // After any other failure the code may well be right, so it stays for another try.
         if (isProblem(error, 'wrongCode', 'codeExpired')) setCode('');
+        // A code that no longer works can be replaced at once.
+        if (isProblem(error, 'codeExpired') || error.details?.triesLeft === 0)
+          navigation.setParams({ resendAt: 0 });
         throw error;
       }),
     );
