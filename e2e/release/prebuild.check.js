@@ -85,6 +85,13 @@ describe('the iOS project', () => {
     assert.deepEqual(found(INFO, explained), ['Camera', 'PhotoLibrary']);
   });
 
+  it('keeps her photos out of the iCloud backup', () => {
+    assert.match(
+      read('ios/Demilune/AppDelegate.swift'),
+      /didFinishLaunchingWithOptions[^}]*"photos"[^}]*isExcludedFromBackup = true/,
+    );
+  });
+
   it('may refresh in the background, and opens its links', () => {
     assertHolds(INFO, '<string>processing</string>', 'com.expo.modules.backgroundtask.processing');
     assert.doesNotMatch(read(INFO), /<string>(audio|location|remote-notification)<\/string>/);

@@ -8,7 +8,10 @@ async function copyInto(file, source) {
   else await new File(source).copy(file, { overwrite: true });
 }
 
-/** One account's photos, among the app's documents, which the system never clears. */
+/**
+ * One account's photos, among the app's documents, which the system never clears.
+ * plugins/withPhotosOutOfBackup.cjs keeps the folder out of the iCloud backup.
+ */
 export function photoFiles(uid) {
   const folder = () => new Directory(Paths.document, 'photos', uid);
   const fileOf = (name) => new File(folder(), `${name}.jpg`);
