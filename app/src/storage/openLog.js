@@ -46,7 +46,7 @@ async function open(uid) {
   });
   const photos = createPhotos({ account, files: photoFiles(uid), media: ports.media, now, newId });
   const send = (request) => callFunction('syncLogs', request);
-  const sync = createSync({ account, now, send, listUnuploaded: photos.listUnuploaded });
+  const sync = createSync({ account, now, send, photos });
   const stops = [today.stop, onForeground(today.refresh), onForeground(account.log.reserveKeys)];
 
   useOpenAccount.setState({ ...account, today, sync, photos, stops }, true);

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { resolveOrphanedEdit } from './log/orphanedEdits';
 import { LOADING, watchRecords } from './log/watchRecords';
-import { currentAccount, useOpenAccount } from './openLog';
+import { currentAccount, useOpenAccount, useSyncStatus, useToday } from './openLog';
 
 const onOpenLog =
   (method) =>
@@ -35,7 +35,10 @@ export const dismissLosses = async (collection) => currentAccount().sync.dismiss
 
 const NO_LOG = { snapshot: () => LOADING, subscribe: () => () => {}, retry: () => {} };
 
-/** Live `{ records, status, retry }`, oldest first, for the dates `from` and `to` or the `latest` few. */
+/**
+ * Live `{ records, status, retry, isIncomplete }`, oldest first, for the dates `from` and `to` or
+ * the `latest` few. `isIncomplete` says that the server may have more of them than this phone.
+ */
 export function useRecords(collection, { from, to, latest } = {}) {
   const openedLog = useOpenAccount((account) => account?.log);
   const query = useMemo(
@@ -43,5 +46,13 @@ export function useRecords(collection, { from, to, latest } = {}) {
     [openedLog, collection, from, to, latest],
   );
   const snapshot = useSyncExternalStore(query.subscribe, query.snapshot);
-  return useMemo(() => ({ ...snapshot, retry: query.retry }), [snapshot, query]);
+  // A restore brings today's records first.
+  const isOnlyToday = useToday((today) => from >= today?.date);
+  const isIncomplete = useSyncStatus(
+    ({ incomplete }) => !isOnlyToday && incomplete.includes(collection),
+  );
+  return useMemo(
+    () => ({ ...snapshot, retry: query.retry, isIncomplete }),
+    [snapshot, query, isIncomplete],
+  );
 }

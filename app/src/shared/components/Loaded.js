@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { space, useTheme } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 
 export function Spinner() {
   const { t } = useTranslation();
@@ -13,10 +15,19 @@ export function Spinner() {
   );
 }
 
-/** Draws its children once a `useRecords` result is ready, so a failed read never looks empty. */
-export function Loaded({ from: { status, retry }, children }) {
+/**
+ * Draws its children once a `useRecords` result is ready, so that neither a failed read nor a
+ * restore that has yet to finish looks like an empty log.
+ */
+export function Loaded({ from: { status, retry, isIncomplete }, children }) {
   const { t } = useTranslation();
-  if (status === 'ready') return children;
+  if (status === 'ready')
+    return (
+      <>
+        {isIncomplete && <Notice icon={CloudDownload} text={t('incomplete')} />}
+        {children}
+      </>
+    );
   if (status === 'loading') return <Spinner />;
   return (
     <EmptyState

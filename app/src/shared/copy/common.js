@@ -80,6 +80,7 @@ export const commonCopy = {
     title: 'Something went wrong',
     body: 'Everything you saved is safe on this phone.',
   },
+  incomplete: 'Your history is still coming back to this phone, so some of it may be missing here.',
   unread: 'This didn’t load',
   issues: {
     required: 'Fill this in to go on.',

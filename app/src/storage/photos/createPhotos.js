@@ -36,6 +36,7 @@ export function createPhotos({ account, files, media, now, newId }) {
   const fetchOnce = singleFlight();
   const refused = new Set();
   const uploads = new Map();
+  let overQuota = null;
 
   /** Each photo that a record names and has no key for, as `{ collection, record, photoId }`. */
   async function listKeyless() {
@@ -82,6 +83,9 @@ export function createPhotos({ account, files, media, now, newId }) {
     upload,
     listUnuploaded,
 
+    /** The Problem `photosFull`, if that is what stopped the last round of uploads. */
+    problem: () => overQuota,
+
     async keep(uri, photoId = newId()) {
       await writing(() => files.keep(photoId, uri));
       return photoId;
@@ -113,6 +117,7 @@ export function createPhotos({ account, files, media, now, newId }) {
     async catchUp() {
       const uploadJobs = (await listUnuploaded()).map((waiting) => () => uploadFor(waiting));
       const failures = [...(await runEach(uploadJobs)), ...(await runEach(cleanup.dueJobs()))];
+      overQuota = failures.find((error) => isProblem(error, 'photosFull')) ?? null;
       if (failures.length > 0) throw failures[0];
     },
   };

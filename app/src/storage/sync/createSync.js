@@ -34,14 +34,9 @@ const inWritingOrder = (names) =>
 
 /**
  * Two-way sync of an open account. `send(request)` reaches `syncLogs`; `status` is a zustand store.
- * A record also counts as unsent while `listUnuploaded` says that a photo of it is.
+ * A record also counts as unsent while one of its `photos` is.
  */
-export function createSync({
-  account: { uid, log, values },
-  send,
-  now,
-  listUnuploaded = async () => [],
-}) {
+export function createSync({ account: { uid, log, values }, photos, send, now }) {
   const oneAtATime = pLimit(1);
   const outbox = createOutbox(log);
   const pacer = createPacer();
@@ -53,7 +48,7 @@ export function createSync({
 
   function ongoingProblem() {
     const isRecent = now() - log.damage.getState().foundAt < DAMAGE_NOTICE_MS;
-    return isRecent ? new Problem('damagedData') : outbox.problem();
+    return isRecent ? new Problem('damagedData') : (outbox.problem() ?? photos.problem());
   }
 
   // Her profile may be among what was lost, and its absence must not be taken for a new member.
@@ -68,7 +63,7 @@ export function createSync({
   /** How many records are still to be sent, which this also puts in `status`. */
   async function countUnsent() {
     // Trouble with photo files must not hold up her records.
-    const unuploaded = await listUnuploaded().catch(() => []);
+    const unuploaded = await photos.listUnuploaded().catch(() => []);
     const records = await log.countUnsent();
     const others = unuploaded.filter(({ collection, record }) => !log.isUnsent(collection, record));
     const unsent = records + new Set(others.map(({ record }) => record)).size;

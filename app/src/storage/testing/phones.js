@@ -76,7 +76,7 @@ export async function aPhone(given = {}) {
     photos,
     keptPhotos: parts.keptPhotos,
     storage: parts.storage,
-    sync: createSync({ ...parts, account, listUnuploaded: photos.listUnuploaded }),
+    sync: createSync({ ...parts, account, photos }),
     restart: () => aPhone({ ...parts, storage: memoryStorage(parts.storage.texts) }),
   };
 }

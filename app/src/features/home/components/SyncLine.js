@@ -5,12 +5,13 @@ import { ProblemNotice } from '@/shared/components/Notice';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { useSyncStatus } from '@/storage';
+import { accountValue, useSyncStatus } from '@/storage';
+import { LossNotice, OrphanedEditNotice } from './SyncNotices';
 
 // Sync retries these by itself, and an expired session has a notice of its own.
-const PASSING = ['offline', 'tooSlow', 'serverTrouble', 'tooManyRequests', 'signedOut'];
+const RETRIED = ['offline', 'tooSlow', 'serverTrouble', 'tooManyRequests', 'signedOut'];
 
-/** A quiet word on what has not reached the server, or not come back from it yet. */
+/** The one thing that she most needs to know about her records' way to and from the server. */
 export function SyncLine() {
   const { t } = useTranslation('home');
   const online = useOnline();
@@ -18,17 +19,21 @@ export function SyncLine() {
   const restoring = useSyncStatus((status) => status.restoring);
   // A record that is about to be sent needs no mention.
   const waiting = useSyncStatus(({ unsent }) => (problem || !online ? unsent : 0));
+  const loss = useSyncStatus(({ losses }) => losses[0]);
+  const [orphaned] = accountValue('orphanedEdits').use();
 
-  if (problem && !isProblem(problem, ...PASSING)) return <ProblemNotice problem={problem} />;
+  if (loss) return <LossNotice loss={loss} />;
+  if (orphaned) return <OrphanedEditNotice orphaned={orphaned} />;
+  if (problem && !isProblem(problem, ...RETRIED)) return <ProblemNotice problem={problem} />;
+  if (restoring !== null)
+    return (
+      <Stack gap="xs">
+        <QuietLine text={t(online && !problem ? 'sync.restoring' : 'sync.incomplete')} />
+        <ProgressBar progress={restoring} label={t('sync.restoring')} />
+      </Stack>
+    );
   if (waiting > 0) return <QuietLine text={t('sync.unsent', { count: waiting })} />;
-  if (!online) return <QuietLine text={t('sync.offline')} />;
-  if (restoring === null) return null;
-  return (
-    <Stack gap="xs">
-      <QuietLine text={t('sync.restoring')} />
-      <ProgressBar progress={restoring} label={t('sync.restoring')} />
-    </Stack>
-  );
+  return online ? null : <QuietLine text={t('sync.offline')} />;
 }
 
 const QuietLine = ({ text }) => (

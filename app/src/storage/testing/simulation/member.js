@@ -83,7 +83,7 @@ export function memberActions({ ledger, begin, newId, tally }) {
       if (!phone.removed) return;
       const { collection, record } = phone.removed;
       phone.removed = null;
-      const { id: _, photoKey: _key, ...fields } = contentOf(record);
+      const { id: _, date: _date, photoKey: _key, ...fields } = contentOf(record);
       const id = newId();
       tally('deletions undone');
       addNew(id, fields, phone.app.log.restore(collection, record, { id }));

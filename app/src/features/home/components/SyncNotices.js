@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/shared/components/Chip';
+import { Notice, NoticeButton } from '@/shared/components/Notice';
+import { Row } from '@/shared/components/Stack';
+import { formatMonth, formatShortDate } from '@/shared/copy';
+import { showToast } from '@/shared/overlays';
+import { answerOrphanedEdit, dismissLosses } from '@/storage';
+
+const MAX_DATES_NAMED = 5;
+
+const formatSlot = (slot) =>
+  (slot.length === 'YYYY-MM'.length ? formatMonth : formatShortDate)(slot);
+
+/** Offers her an edit whose record another phone has deleted. */
+export function OrphanedEditNotice({ orphaned }) {
+  const { t } = useTranslation('home');
+  const what = t([`sync.one.${orphaned.collection}`, 'sync.one.other']);
+
+  async function keep() {
+    await answerOrphanedEdit(orphaned, { keep: true });
+    showToast(t('sync.kept'));
+  }
+
+  return (
+    <Notice
+      icon={Smartphone}
+      text={t('sync.orphaned', { what, date: formatShortDate(orphaned.record.date) })}
+    >
+      <Row wrap>
+        <Chip label={t('deletedElsewhere.keep')} onPress={keep} />
+        <Chip
+          label={t('deletedElsewhere.drop')}
+          onPress={() => answerOrphanedEdit(orphaned, { keep: false })}
+        />
+      </Row>
+    </Notice>
+  );
+}
+
+/** Says which records were damaged before they had been sent. */
+export function LossNotice({ loss: { collection, slots } }) {
+  const { t } = useTranslation('home');
+  const what = t([`sync.some.${collection}`, 'sync.some.other']);
+  const named = slots.map(formatSlot);
+  const when = slots.length > MAX_DATES_NAMED ? `${named[0]} – ${named.at(-1)}` : named.join(', ');
+  return (
+    <Notice role="alert" icon={CircleAlert} color="caution" text={t('sync.lost', { what, when })}>
+      <NoticeButton label={t('sync.understood')} onPress={() => dismissLosses(collection)} />
+    </Notice>
+  );
+}
