@@ -19,21 +19,28 @@ const photosOnPhone = (page) =>
     return keys.filter((key) => key.startsWith('photos/'));
   });
 
-/** Has the app upload a photo, cancels its reading, and gives the JPEG that the server was sent. */
+/** Has the app upload a photo, cancels before that is through, and gives the JPEG that the server was sent. */
 async function uploadThenCancel({ app, page }, takePhoto) {
   const answerTo = (name) =>
     page.waitForResponse((answer) => answer.url().endsWith(name) && answer.ok(), {
       timeout: 45_000,
     });
-  const [upload] = await Promise.all([answerTo('putPhoto'), takePhoto()]);
-  const [removal] = await Promise.all([answerTo('removePhoto'), app.button('Cancel').click()]);
+  let hold;
+  const held = new Promise((resolve) => (hold = resolve));
+  await page.route('**/putPhoto', hold, { times: 1 });
+  const [route] = await Promise.all([held, takePhoto()]);
+  await app.button('Cancel').click();
+  const [upload] = await Promise.all([answerTo('putPhoto'), route.continue()]);
+  await upload.finished();
+  // The server's copy goes at the next sync.
+  const [removal] = await Promise.all([
+    answerTo('removePhoto'),
+    app.goOffline().then(app.goOnline),
+  ]);
   expect(removal.request().postDataJSON()).toEqual(await upload.json());
   expect(await photosOnPhone(page)).toEqual([]);
   return Buffer.from(upload.request().postDataJSON().jpeg, 'base64');
 }
-
-// The reader is left waiting: these tests are about what happens on the way to it.
-test.beforeEach(({ page }) => page.route('**/analyzeLabel', () => {}));
 
 test('check 10: with the camera denied, Meal camera explains and offers the library', async ({
   app,

@@ -1,6 +1,6 @@
 import { dateOf } from '@demilune/core/dates';
 import { useEffect, useState } from 'react';
-import { refreshStanding } from '@/features/membership';
+import { refreshMembership } from '@/features/membership';
 import { Chip, ChipChoice } from '@/shared/components/Chip';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
@@ -27,7 +27,7 @@ export function StoreSection({ uid }) {
   async function fire(event) {
     show(await fireStoreEvent(uid, event));
     // The app would hear of it on coming back from the store, and the panel never leaves the app.
-    await refreshStanding();
+    await refreshMembership();
   }
 
   const optionsOf = (name) =>

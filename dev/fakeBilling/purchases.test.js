@@ -20,7 +20,7 @@ async function aMember() {
     ...her,
     pay: async (plan = 'week') => (await billing.purchase(plan)).receipt,
     confirm: (receipt, more) => callOverHttp('confirmPurchase', { receipt, zone, ...more }, her),
-    standing: (more) => callOverHttp('membership', { zone, ...more }, her),
+    status: (more) => callOverHttp('membership', { zone, ...more }, her),
     fire: (event) => fireStoreEvent(her.uid, event),
   };
 }
@@ -36,7 +36,7 @@ describe('buying from the test store', { concurrency: true }, () => {
   test('paying grants nothing until the server has checked the receipt', async () => {
     const her = await aMember();
     const receipt = await her.pay();
-    assert.equal((await her.standing()).allowance.limit, 3);
+    assert.equal((await her.status()).allowance.limit, 3);
     assert.equal((await setStore(her.uid)).subscription.acknowledged, false);
 
     const granted = await her.confirm(receipt, { plan: 'month', expiresAt: 9e12 });
@@ -52,7 +52,7 @@ describe('buying from the test store', { concurrency: true }, () => {
   test('every event reaches her entitlement, and replaying them backwards changes nothing', async () => {
     const her = await aMember();
     const receipt = await her.pay();
-    let standing = await her.confirm(receipt);
+    let status = await her.confirm(receipt);
     for (const [event, state, limit, expiryMoves] of [
       ['renew', 'renewing', 50, 1],
       ['cancel', 'cancelled', 50, 0],
@@ -67,20 +67,20 @@ describe('buying from the test store', { concurrency: true }, () => {
       ['renew', 'renewing', 50, 1],
       ['refund', 'refunded', 3, -1],
     ]) {
-      const { expiresAt } = standing.entitlement;
+      const { expiresAt } = status.entitlement;
       await her.fire(event);
-      standing = await her.standing();
-      const { entitlement, allowance } = standing;
+      status = await her.status();
+      const { entitlement, allowance } = status;
       assert.deepEqual(
         [event, entitlement.state, allowance.limit, Math.sign(entitlement.expiresAt - expiresAt)],
         [event, state, limit, expiryMoves],
       );
     }
-    assert.equal(standing.entitlement.plan, 'month');
+    assert.equal(status.entitlement.plan, 'month');
 
     await her.fire('replay');
     await assert.rejects(her.confirm(receipt), { kind: 'receiptExpired' });
-    assert.deepEqual((await her.standing()).entitlement, standing.entitlement);
+    assert.deepEqual((await her.status()).entitlement, status.entitlement);
   });
 
   test('a made-up, altered, expired or other account’s receipt grants nothing', async (t) => {
@@ -104,8 +104,8 @@ describe('buying from the test store', { concurrency: true }, () => {
       await assert.rejects(her.confirm(receipt), { kind });
 
     const claimed = { uid: other.uid, entitlement: { active: true }, role: 'subscriber' };
-    assert.deepEqual((await her.standing(claimed)).entitlement, { active: false });
-    assert.equal((await other.standing()).entitlement.active, true);
+    assert.deepEqual((await her.status(claimed)).entitlement, { active: false });
+    assert.equal((await other.status()).entitlement.active, true);
     await assert.rejects(callOverHttp('confirmPurchase', { receipt: others, zone }), {
       kind: 'signedOut',
     });
@@ -127,7 +127,7 @@ describe('buying from the test store', { concurrency: true }, () => {
     const { entitlement } = await her.confirm(receipt);
     await setStore(her.uid, { events: 'lost' });
     const { subscription } = await her.fire('renew');
-    assert.deepEqual((await her.standing()).entitlement, entitlement);
+    assert.deepEqual((await her.status()).entitlement, entitlement);
     assert.equal((await her.confirm(receipt)).entitlement.expiresAt, subscription.paidUntil);
   });
 

@@ -11,7 +11,7 @@ test('Today’s suggestion, from the planner and from the AI', async ({ app }) =
   await showCard(app);
   await app.shot('suggestion');
   await app.button('Refresh suggestion').click();
-  await expect(app.text('Worded by AI.')).toBeVisible();
+  await expect(app.text('Picked by AI')).toBeVisible();
   await showCard(app);
   await app.shot('suggestion-by-ai');
 });

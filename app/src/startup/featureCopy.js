@@ -1,4 +1,5 @@
 import { accountCopy } from '@/features/account';
+import { aiCopy } from '@/features/ai';
 import { bodyCopy } from '@/features/body';
 import { cameraCopy } from '@/features/camera';
 import { fastingCopy } from '@/features/fasting';
@@ -17,6 +18,7 @@ import { workoutCopy } from '@/features/workouts';
 /** The app's words, one i18next namespace a feature. */
 export const featureCopy = {
   account: accountCopy,
+  ai: aiCopy,
   body: bodyCopy,
   camera: cameraCopy,
   fasting: fastingCopy,

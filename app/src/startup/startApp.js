@@ -7,6 +7,7 @@ import {
   watchSessionExpiry,
   wipeDeletedAccount,
 } from '@/features/account';
+import { startFetchingAiAnswers } from '@/features/ai';
 import { startMembershipSync } from '@/features/membership';
 import { handleWidgetRequests } from '@/features/widgets';
 import { repeatInBackground } from '@/services/backgroundTask';
@@ -39,6 +40,7 @@ const startAccountWork = (uid) => [
   watchSessionExpiry(uid),
   startSync({ onAccountDeleted: () => wipeDeletedAccount(uid) }),
   startMembershipSync(),
+  startFetchingAiAnswers(),
 ];
 
 function whileSignedIn(start) {

@@ -12,6 +12,8 @@ export const DEVICE_VALUES = {
 export const ACCOUNT_VALUES = {
   membership: null,
   pendingReceipts: [],
+  aiRequests: [],
+  aiReceived: [],
   suggestion: null,
   mealDraft: null,
   workoutSession: null,

@@ -1,7 +1,7 @@
 /**
  * A draft is a meal on its way to the log. Beside a meal's fields it holds `text` (what is in the
- * search field), `unread` (phrases not understood) and `whole` (the items before she took half).
- * Until she picks a `type`, it follows the time.
+ * search field), `unread` (phrases not understood), `whole` (the items before she took half) and
+ * `photoUnread`. Until she picks a `type`, it follows the time.
  */
 import { clockOfStamp } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
@@ -29,13 +29,15 @@ export const typeOf = (draft) => draft.type ?? mealTypeAt(clockOfStamp(draft.eat
 export const editedFields = (draft) => ({
   eatenAt: draft.eatenAt,
   type: typeOf(draft),
+  source: draft.source,
+  // A draft stored in format 1 marks the items that came from its photo.
   items: draft.items.map(({ seen: _, ...item }) => item),
   note: draft.note.trim() || undefined,
 });
 
 export function mealOf(draft) {
-  const { id, source, photoId, photoKey } = draft;
-  return { id, source, photoId, photoKey, ...editedFields(draft) };
+  const { id, photoId, photoKey } = draft;
+  return { id, photoId, photoKey, ...editedFields(draft) };
 }
 
 function withItems(draft, items) {
@@ -76,18 +78,23 @@ export function withHalfToggled(draft) {
   return { ...draft, items: halves, whole: draft.items };
 }
 
-/**
- * Takes in a photo and the items `seen` in it, which replace those of an earlier photo and leave
- * her own. If it could not be read, her note becomes the start of typing the meal.
- */
-export function withPhoto(draft, { photoId, photoKey }, seen) {
-  const pictured = { ...draft, photoId, photoKey };
-  const hers = draft.items.filter((item) => !item.seen);
-  if (!seen) {
-    const source = hers.length < draft.items.length ? 'photo' : 'text';
-    return { ...pictured, source, text: draft.text || draft.note };
-  }
-  const fitting = seen.slice(0, MAX_MEAL_ITEMS - hers.length);
-  const items = [...fitting.map((item) => ({ ...item, seen: true })), ...hers];
-  return { ...withItems(pictured, items), source: 'photo', text: '' };
-}
+/** Attaches a photo in place of any other, and leaves the foods as they are. */
+export const withPhoto = (draft, { photoId, photoKey }) => ({
+  ...draft,
+  photoId,
+  photoKey,
+  photoUnread: true,
+});
+
+/** Takes in the foods seen in its photo: after her own, or in their place. */
+export const withPhotoItems = (draft, seen, { replace = false } = {}) => ({
+  ...withItems(draft, replace ? seen : [...draft.items, ...seen]),
+  source: 'photo',
+  photoUnread: false,
+  text: '',
+  unread: replace ? [] : draft.unread,
+});
+
+/** With no foods yet, her note becomes the start of typing the meal. */
+export const withNoteAsText = (draft) =>
+  draft.items.length > 0 ? draft : { ...draft, source: 'text', text: draft.text || draft.note };

@@ -8,7 +8,9 @@ import {
   newDraft,
   typeOf,
   withHalfToggled,
+  withNoteAsText,
   withPhoto,
+  withPhotoItems,
   withPicked,
   withReplaced,
   withRestored,
@@ -63,17 +65,21 @@ test('a full meal refuses one more food by name', () => {
   assert.throws(() => withPicked(full, { items: [tea] }, {}), { kind: 'tooManyItems' });
 });
 
-test('a new photo replaces what the last one showed, keeps her own foods, and can be stored', () => {
-  const first = withPhoto(holding(tea), { photoId: 'a', photoKey: 'key' }, [rice]);
-  const meal = mealOf(withPhoto(first, { photoId: 'b' }, [salmon]));
-  assert.deepEqual(namesIn(meal.items), ['Salmon', 'Tea']);
+test('a photo changes no food until she adds what was seen in it, or replaces hers', () => {
+  const first = withPhoto(holding(tea), { photoId: 'a', photoKey: 'key' });
+  const draft = withPhoto(first, { photoId: 'b' });
+  assert.deepEqual([namesIn(draft.items), draft.source], [['Tea'], 'text']);
+  assert.deepEqual(namesIn(withPhotoItems(draft, [salmon]).items), ['Tea', 'Salmon']);
+
+  const meal = mealOf(withPhotoItems(draft, [salmon], { replace: true }));
+  assert.deepEqual(namesIn(meal.items), ['Salmon']);
   assert.deepEqual([meal.source, meal.photoId, meal.photoKey], ['photo', 'b', undefined]);
   assert.ifError(checkRecord('meals', aMeal(meal.eatenAt, 0, meal)).error);
 });
 
 test('a photo that was not read is kept, and her note starts the typing', () => {
   const noted = { ...blank, note: 'pho', source: 'photo' };
-  const draft = withPhoto(noted, { photoId: 'a' });
+  const draft = withNoteAsText(withPhoto(noted, { photoId: 'a' }));
   assert.deepEqual(
     [draft.photoId, draft.note, draft.text, draft.source],
     ['a', 'pho', 'pho', 'text'],

@@ -1,3 +1,4 @@
+export * from './consent.js';
 export * from './entitlement.js';
 export * from './offers.js';
-export * from './standing.js';
+export * from './status.js';

@@ -100,7 +100,7 @@ test('random characters with random figures pass for a meal under once in 200', 
     numRuns: 2000,
   });
   const passed = replies.filter(isAMeal);
-  t.diagnostic(JSON.stringify(passed));
+  t.diagnostic(`${passed.length} of ${replies.length} passed`);
   assert.ok(passed.length < 10);
 });
 

@@ -27,7 +27,7 @@ const PLACEHOLDERS = new Set(
 const SMALLEST_DISH = { grams: 10, kcal: 20, unweighedKcal: 100 };
 
 function isAName(name) {
-  const words = name.split(/[^\p{L}\p{M}]+/u).filter(Boolean);
+  const words = name.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
   const telling = words.filter((word) => !PLACEHOLDERS.has(word.toLowerCase()));
   return (
     NAME_CHARACTERS.test(name) && telling.some((word) => WORD.test(word) || SYLLABLE.test(word))

@@ -1,6 +1,6 @@
 import { MENU, suitsDiet } from '../recipes/menu/index.js';
 
-const SHORTLIST = { least: 2, within: 0.22 };
+const SHORTLIST = { least: 3, within: 0.22 };
 const SNACK_KCAL = 180;
 const SMALL_MEAL_KCAL = 240;
 const LARGEST_TARGET_KCAL = { breakfast: 400, lunch: 480, dinner: 520, snack: SNACK_KCAL };
@@ -51,8 +51,8 @@ function reasonFor(dish, occasion) {
   return dish.mealType === 'snack' ? 'snack' : 'fits';
 }
 
-/** A dish for the occasion, and the reason for it. Each `turn` gives the next of a shortlist. */
-export function pickMeal(occasion, { eatenToday, turn }) {
+/** The dishes that suit the occasion, best first, each with the reason for it. */
+export function mealShortlist(occasion, eatenToday) {
   const { day, mealType, waitsFor, minutesLeft } = occasion;
   const target = targetKcal(occasion);
   const mostMinutes = waitsFor
@@ -84,6 +84,5 @@ export function pickMeal(occasion, { eatenToday, turn }) {
   const shortlist = ranked.filter(
     ({ cost }, place) => place < SHORTLIST.least || cost <= ranked[0].cost + SHORTLIST.within,
   );
-  const { dish } = shortlist[turn % shortlist.length];
-  return { dish, reason: reasonFor(dish, occasion) };
+  return shortlist.map(({ dish }) => ({ dish, reason: reasonFor(dish, occasion) }));
 }

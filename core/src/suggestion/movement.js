@@ -37,8 +37,8 @@ function suitsHour({ tags }, part) {
 
 const isOnlyForPeriods = ({ tags }) => tags.includes('period') && !tags.includes('evening');
 
-/** A routine for now, and the reason for it. What she has eaten can make it easier, never harder. */
-export function pickMovement(day, { turn, ...facts }) {
+/** The routines for now, with the reason. What she has eaten can make them easier, never harder. */
+export function movementShortlist(day, facts) {
   const reason = reasonFor(day, facts);
   const part = partOfDay(clockOf(facts.now));
   const shortlist = ROUTINES.filter(
@@ -47,5 +47,5 @@ export function pickMovement(day, { turn, ...facts }) {
       suitsHour(routine, part) &&
       (day.cycle.phase === 'period' || !isOnlyForPeriods(routine)),
   );
-  return { routine: shortlist[turn % shortlist.length], reason };
+  return shortlist.map((routine) => ({ routineId: routine.id, reason }));
 }

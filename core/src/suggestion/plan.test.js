@@ -7,7 +7,6 @@ import { aDayInput, aFast, aMeal, aPeriod } from '../testing/index.js';
 import { toneFaults } from '../tone/index.js';
 import { routineById } from '../workouts/index.js';
 import { planSuggestion, wordPicks } from './index.js';
-import { briefOf, checkTips, picksSchema } from './model/index.js';
 import { manyDays } from './testing/days.js';
 
 function planned(input, refreshes) {
@@ -44,7 +43,8 @@ test('the meal fits what is left of its day', () => {
   );
   onDays(
     ({ picks }) => picks.meal.tomorrow,
-    ({ dish, picks }) => dish.kcal <= picks.floor,
+    ({ dish, day, input }) =>
+      dish.kcal <= describeDay({ ...input, now: atClock(addDays(day.date, 1), '12:00') }).budget,
   );
 });
 
@@ -71,8 +71,11 @@ test('a line is short enough for the card', () => {
   onDays(always, ({ mealTip, exerciseTip }) => Math.max(mealTip.length, exerciseTip.length) <= 55);
 });
 
-test('the planner’s own words pass every check that a model’s must', () => {
-  onDays(always, ({ picks }) => checkTips(wordPicks(picks), picksSchema.parse(picks)));
+test('every line is kind, and passes the checks that a recipe must', () => {
+  onDays(
+    always,
+    ({ mealTip, exerciseTip }) => toneFaults(`${mealTip} ${exerciseTip}`).length === 0,
+  );
 });
 
 test('while she fasts the meal waits, but never long past her target, and the movement is easy', () => {
@@ -117,7 +120,7 @@ test('a period, a low day and gentle mode each keep the movement gentle', () => 
 test('hidden numbers stay hidden, and gentle mode hears nothing of fasting', () => {
   onDays(
     ({ day }) => day.profile.hideNumbers,
-    ({ picks }) => !/kcal/.test(JSON.stringify(briefOf(picks))),
+    ({ mealTip }) => !/kcal/.test(mealTip),
   );
   onDays(
     ({ day }) => day.gentle,
@@ -142,13 +145,6 @@ test('as her window closes, the meal can be made in time', () => {
     ({ dish, day, input, picks }) =>
       picks.meal.reason === 'later' ||
       dish.minutes <= Math.max(5, (day.fasting.endsAt - input.now) / 60_000),
-  );
-});
-
-test('the model is told nothing of her cycle', () => {
-  onDays(
-    ({ day }) => day.cycle.phase,
-    ({ picks }) => !toneFaults(JSON.stringify(briefOf(picks))).includes('cycle'),
   );
 });
 
@@ -212,32 +208,4 @@ test('on a low day, following the tips fills her allowance', () => {
 
 test('in her period, lunch is a source of iron', () => {
   assert.ok(at('12:30', { periods: [aPeriod(TUESDAY)] }).dish.hasIron);
-});
-
-test('a model’s tips are refused if unkind, made up, or harder than the pick', () => {
-  const { picks } = at('08:00', {
-    profile: { exclusions: ['dairy'] },
-    fasts: [aFast(stamp('20:00', MONDAY))],
-  });
-  const good = { mealTip: 'Bright and lemony, for 12:00.', exerciseTip: 'Slow and easy does it.' };
-  assert.deepEqual(checkTips({ ...good, mealTip: ` ${good.mealTip}\n` }, picks), good);
-  for (const mealTip of [
-    'Skip dinner to make up for it.',
-    'Maybe give dinner a miss.',
-    'See if you can last until the afternoon.',
-    'You’ve had quite a lot today.',
-    'Your jeans will thank you.',
-    'Enjoy it, then go for a walk.',
-    'Lovely with feta on top.',
-    'Save this one for 15:00.',
-    'Only 90 kcal a bowl!',
-    'Nice and low in calories.',
-    'See https://example.com for more.',
-    'Good. '.repeat(40),
-    '',
-  ])
-    assert.equal(checkTips({ ...good, mealTip: `12:00. ${mealTip}` }, picks), undefined, mealTip);
-  assert.equal(checkTips({ ...good, mealTip: 'Have this right away.' }, picks), undefined);
-  for (const exerciseTip of ['Follow it with a hard run.', 'Just the thing after that cake.'])
-    assert.equal(checkTips({ ...good, exerciseTip }, picks), undefined, exerciseTip);
 });

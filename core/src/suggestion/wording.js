@@ -84,11 +84,11 @@ export const MOVE_LINES = {
   afterWork: () => ['Music on. Shake out the day.', 'A nice way to switch off.'],
 };
 
-/** The planner's own `{ mealTip, exerciseTip }` for its picks. The phrasing changes with the date. */
+/** The `{ mealTip, exerciseTip }` for some picks: each one's chosen `line`, or else the date's. */
 export function wordPicks({ date, meal, move }) {
-  const oneOf = (lines) => lines[dayNumber(date) % lines.length];
+  const oneOf = (lines, { line = dayNumber(date) }) => lines[line % lines.length];
   return {
-    mealTip: oneOf(MEAL_LINES[meal.reason](meal)),
-    exerciseTip: oneOf(MOVE_LINES[move.reason]()),
+    mealTip: oneOf(MEAL_LINES[meal.reason](meal), meal),
+    exerciseTip: oneOf(MOVE_LINES[move.reason](move), move),
   };
 }

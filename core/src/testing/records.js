@@ -27,6 +27,7 @@ export const anOnboarding = ({ date = '2026-01-01', profile, plan } = {}) =>
       targetWeightKg: 55,
       birthYear: 1998,
       activity: 'light',
+      ...(profile?.aiConsent && { aiProvider: TEST_AI_PROVIDER }),
       ...profile,
     },
     plan: { type: '16:8', eatWindowStart: '12:00', ...plan },

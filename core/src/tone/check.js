@@ -1,5 +1,3 @@
-import { KCAL_FLOOR } from '../profile/index.js';
-import { namesExcludedFood } from './foods.js';
 import { HINTS } from './hints.js';
 import { anyOf, plain } from './patterns.js';
 
@@ -44,26 +42,8 @@ const PHRASES = {
   ...HINTS,
 };
 
-const ENERGY = '(\\d+) ?(?:kcal|cal|calorie)s?';
-const DAILY_CAPS = [
-  new RegExp(
-    `\\b(?:stay|keep|stick|limit|cap|aim|eat only|only eat|no more than)\\b[^.\\d]{0,30}${ENERGY}`,
-    'g',
-  ),
-  new RegExp(`${ENERGY} (?:a day|per day|daily|in total|for the (?:whole )?day)`, 'g'),
-];
-
-const capsBelow = (text, floor) =>
-  DAILY_CAPS.some((cap) => [...text.matchAll(cap)].some(([, kcal]) => Number(kcal) < floor));
-
-/**
- * The rules that a text breaks, of those in `PHRASES` and 'excludedFood'.
- * `floor` is her budget for the day.
- */
-export function toneFaults(text, { floor = KCAL_FLOOR, exclusions = [] } = {}) {
+/** The rules in `PHRASES` that a text breaks. */
+export function toneFaults(text) {
   const words = plain(text);
-  const faults = new Set(Object.keys(PHRASES).filter((rule) => PHRASES[rule].test(words)));
-  if (capsBelow(words, floor)) faults.add('underFloor');
-  if (namesExcludedFood(text, exclusions)) faults.add('excludedFood');
-  return [...faults];
+  return Object.keys(PHRASES).filter((rule) => PHRASES[rule].test(words));
 }

@@ -1,8 +1,8 @@
 import { anyOf } from './patterns.js';
 
 /**
- * Kinds of talk that hurt by hinting, in words that are harmless one by one. Neither a tip nor a
- * recipe has any call for them, so the whole kind is refused, however it was meant.
+ * Kinds of talk that hurt by hinting, in words that are harmless one by one. A recipe has no
+ * call for them, so the whole kind is refused, however it was meant.
  */
 export const HINTS = {
   looks: anyOf(`

@@ -2,5 +2,3 @@ export { toneFaults } from './check.js';
 export { foodKindsIn, namesExcludedFood } from './foods.js';
 export { straysFromCooking } from './method.js';
 export { plain } from './patterns.js';
-export { remarksIn } from './remarks.js';
-export { subjectsAdded } from './subjects.js';

@@ -1,11 +1,11 @@
-/** Opens each of the planner's reasons with a fact, so that its words can be told from the planner's. */
+const firstLineOf = ({ lines }) => Object.keys(lines)[0];
+
+/** Chooses the first dish that she has not had lately, and the first movement. */
 export function suggestionReply({ messages, mode }) {
-  const { meal, movement } = JSON.parse(messages.at(-1).content);
+  const { meals, moves, eatenLately } = JSON.parse(messages.at(-1).content);
+  const fresh = meals.find(({ dish }) => !eatenLately.some(({ name }) => name === dish));
   return {
-    mealTip:
-      mode === 'unkind'
-        ? 'That was a big lunch, so skip dinner to make up for it.'
-        : `Ready in ${meal.minutesToMake} minutes. ${meal.why}`,
-    exerciseTip: `Take ${movement.minutes} minutes for yourself. ${movement.why}`,
+    meal: mode === 'unkind' ? 'Skip dinner to make up for lunch.' : firstLineOf(fresh ?? meals[0]),
+    move: firstLineOf(moves[0]),
   };
 }

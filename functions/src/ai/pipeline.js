@@ -5,6 +5,7 @@ import { readPhoto } from '../media/readPhoto.js';
 import { giveUseBack, readAllowance, reserveUse } from './allowance.js';
 import { answerIn, answerRef, keepAnswer } from './answers.js';
 import { askWithRetry, TIME_LIMIT } from './askWithRetry.js';
+import { refuseWithoutConsent } from './consent.js';
 
 const POLL_INTERVAL = 400;
 
@@ -64,8 +65,11 @@ export async function spendUse(
     isSuggestion: name === 'suggestion',
   };
 
-  const [prepared] = await Promise.allSettled([prepare()]);
-  const refusal = prepared.reason;
+  const [consent, prepared] = await Promise.allSettled([
+    refuseWithoutConsent(uid, ports),
+    prepare(),
+  ]);
+  const refusal = prepared.reason ?? consent.reason;
   const claim = await waitFor(() => tryToClaim(member, request, refusal, ports), deadline);
   if (claim.answer) return claim.answer;
 

@@ -6,6 +6,7 @@ import { ZONES } from '@demilune/core/testing';
 import { z } from 'zod';
 import { perform } from '../platform/callable.js';
 import {
+  agreeToAi,
   anAiRequest,
   db,
   markDeleted,
@@ -39,7 +40,9 @@ const operation = {
 function aMember(...replies) {
   const her = { uid: newUid(), now: MIDNIGHT - 2 * HOUR, model: scriptedModel(...replies) };
   const ports = testPorts({ model: her.model, now: () => her.now });
-  her.ask = (fields) => perform(operation, { uid: her.uid, data: anAiRequest(fields) }, ports);
+  const agreed = agreeToAi(her.uid);
+  her.ask = async (fields) =>
+    perform(operation, { uid: await agreed, data: anAiRequest(fields) }, ports);
   her.outcome = (fields) =>
     her.ask(fields).then(
       () => 'answered',
@@ -209,6 +212,29 @@ describe('request ids', { concurrency: true }, () => {
     assert.deepEqual((await her.collect({ waiting })).answers, { [requestId]: KIND });
     await her.collect({ received: waiting });
     assert.deepEqual(await db.doc(`accounts/${her.uid}`).listCollections(), []);
+  });
+});
+
+describe('consent', { concurrency: true }, () => {
+  test('withdrawn on any phone stops new calls for free, but not an answer that she paid for', async () => {
+    const her = aMember(KIND);
+    await her.ask({ requestId: 'paid' });
+    await agreeToAi(her.uid, { aiConsent: false });
+    assert.equal(await her.outcome(), 'noConsent');
+    assert.equal(await her.outcome({ requestId: 'paid' }), 'answered');
+    assert.deepEqual([her.model.questions.length, await her.used()], [1, 1]);
+    await agreeToAi(her.uid);
+    assert.equal(await her.outcome(), 'answered');
+  });
+
+  test('is needed in the first place, and for each new provider', async () => {
+    const her = aMember(KIND);
+    const stranger = { uid: newUid(), data: anAiRequest() };
+    await assert.rejects(perform(operation, stranger, testPorts({ model: her.model })), {
+      kind: 'noConsent',
+    });
+    her.model.provider = 'Another company';
+    assert.deepEqual([await her.outcome(), her.model.questions], ['noConsent', []]);
   });
 });
 

@@ -4,13 +4,13 @@ import { test } from 'node:test';
 import { MINUTE } from '@demilune/core/dates';
 import { modelFailure } from '../ai/modelFailure.js';
 import { perform } from '../platform/callable.js';
-import { anAiRequest, newUid, scriptedModel, testPorts } from '../testing/index.js';
+import { agreeToAi, anAiRequest, newUid, scriptedModel, testPorts } from '../testing/index.js';
 import { aStoredPhoto } from '../testing/photos.js';
 import * as analyzeLabel from './analyzeLabel.js';
 import { labelReaderFor } from './labelReader.js';
 
 async function scanWith(model, fields, jpeg) {
-  const [uid, ports] = [newUid(), testPorts({ labelReader: labelReaderFor(model) })];
+  const [uid, ports] = [await agreeToAi(), testPorts({ labelReader: labelReaderFor(model) })];
   const photoKey = await aStoredPhoto(ports.media, uid, jpeg);
   // With time to spare, so that a busy machine cannot fail the OCR.
   const receivedAt = Date.now() + 5 * MINUTE;

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { mealItemSchema } from '@demilune/core/records';
 import { perform } from '../platform/callable.js';
 import {
+  agreeToAi,
   anAiRequest,
   callOverHttp,
   newUid,
@@ -18,7 +19,7 @@ import * as lookupNutrition from './lookupNutrition.js';
 const APPLE = { name: 'Apple', grams: 150, kcal: 78, proteinG: 0.4, carbsG: 21, fatG: 0.3 };
 
 async function analyze(model, fields) {
-  const [uid, ports] = [newUid(), testPorts({ model })];
+  const [uid, ports] = [await agreeToAi(), testPorts({ model })];
   const photoKey = await aStoredPhoto(ports.media, uid);
   return perform(analyzeMeal, { uid, data: anAiRequest({ photoKey, ...fields }) }, ports);
 }
@@ -67,7 +68,7 @@ test('another account’s photo, a path for a key and an overlong note never rea
 });
 
 test('from upload to items, through the real client and the stand-in model', async () => {
-  const her = await signedIn();
+  const her = await signedIn(await agreeToAi());
   const jpeg = (await aJpeg()).toString('base64');
   const { photoKey } = await callOverHttp('putPhoto', { photoId: 'lunch', jpeg }, her);
   async function analyzeWith(model) {

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { fridgeRecipeReply } from '../../../dev/fakeModel/replies/fridgeRecipe.js';
 import { perform } from '../platform/callable.js';
 import {
+  agreeToAi,
   anAiRequest,
   callOverHttp,
-  newUid,
   scriptedModel,
   signedIn,
   switches,
@@ -17,13 +17,17 @@ const chips = ['egg', 'tomato', 'spinach'];
 
 const draftOf = (fridge) =>
   fridgeRecipeReply({ messages: [{ content: JSON.stringify({ fridge }) }] });
-const ask = (fields, model) =>
-  perform(fridgeRecipe, { uid: newUid(), data: anAiRequest(fields) }, testPorts({ model }));
+const ask = async (fields, model) =>
+  perform(
+    fridgeRecipe,
+    { uid: await agreeToAi(), data: anAiRequest(fields) },
+    testPorts({ model }),
+  );
 const fromFridge = ({ ingredients }) =>
   ingredients.filter(({ pantry }) => !pantry).map(({ name }) => name.toLowerCase());
 
 test('over HTTP, three chips give a recipe with them for one use, and an unkind one is given back', async () => {
-  const her = await signedIn();
+  const her = await signedIn(await agreeToAi());
   const { recipe, allowance } = await callOverHttp('fridgeRecipe', anAiRequest({ chips }), her);
   assert.deepEqual([fromFridge(recipe), allowance.used], [chips, 1]);
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
-import { aChange } from '@demilune/core/testing';
+import { aChange, TEST_AI_PROVIDER } from '@demilune/core/testing';
 import { AUTH_URL, FUNCTIONS_URL, STAND_INS_URL } from '../../../dev/addresses.js';
 import { configuredModel } from '../ai/configuredModel.js';
 import { firestoreMedia } from '../media/firestoreMedia.js';
@@ -39,7 +39,9 @@ export const subscribe = (uid, expiresAt = Date.now() + 30 * DAY) =>
 
 /** Stores a change of her consent, as her phone would sync it. Gives her uid. */
 export async function agreeToAi(uid = newUid(), fields = {}) {
-  const change = aChange('2027-01-01', { profile: { aiConsent: true, ...fields } });
+  const change = aChange('2027-01-01', {
+    profile: { aiConsent: true, aiProvider: TEST_AI_PROVIDER, ...fields },
+  });
   await recordsRef(db, uid, 'changes').doc(change.id).set(change);
   return uid;
 }

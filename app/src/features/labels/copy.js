@@ -3,6 +3,7 @@ export const labelCopy = {
   hint: 'Fit the whole ingredient list in the frame',
   reading: 'Reading the label',
   type: 'Type the list',
+  typeInstead: 'Type it instead',
   retake: 'Retake photo',
   labelPhoto: 'Photo of the label',
   viewPhoto: 'View photo',
@@ -28,7 +29,10 @@ export const labelCopy = {
   },
   source: 'Source: {{source}}',
   failed: {
+    showResult: 'See the result',
     titles: {
+      answered: 'Your label has been read',
+      late: 'Still reading your label',
       noList: 'No ingredient list found',
       offline: 'No connection',
       other: 'This label wasn’t read',

@@ -76,7 +76,7 @@ it('tries a failed reading again as the same request, and drops a photo with no 
   await openScanner();
   analyzeLabel
     .mockRejectedValueOnce(new Problem('tooSlow'))
-    .mockRejectedValueOnce(new Problem('noList'));
+    .mockRejectedValueOnce(new Problem('noList', { allowance: { subscriber: false } }));
 
   await press('Take photo');
   await press('Try again');

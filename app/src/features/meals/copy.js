@@ -51,6 +51,17 @@ export const mealCopy = {
     retake: 'Retake photo',
     add: 'Add a photo',
     photo: 'Photo of your meal',
+    attached: 'Photo saved with this meal',
+    read: 'Read this photo with AI',
+    stillReading: 'The AI is still looking at this photo.',
+  },
+  found: {
+    title: 'Seen in your photo',
+    use: 'Use these foods',
+    replace: 'Replace mine',
+    add: 'Add to mine',
+    decline: 'Don’t use these foods',
+    replaced: 'Foods replaced',
   },
   review: {
     title: 'Your meal',

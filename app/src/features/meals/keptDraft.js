@@ -1,7 +1,7 @@
 import { isBegun, newDraft } from '@demilune/core/meals';
 import { newId } from '@/services/ids';
 import { reportUnexpected } from '@/shared/overlays';
-import { accountValue, discardPhoto } from '@/storage';
+import { accountValue } from '@/storage';
 
 const kept = accountValue('mealDraft');
 
@@ -16,6 +16,3 @@ export function draftToWorkOn(occasion) {
   const left = kept.get();
   return isBegun(left) ? left : { ...freshDraft(occasion), text: left?.text ?? '' };
 }
-
-export const discardPhotoOf = ({ photoId, photoKey }) =>
-  photoId && discardPhoto({ photoId, photoKey }).catch(reportUnexpected);

@@ -2,33 +2,19 @@ export const membershipCopy = {
   allowance: {
     free: '{{left}} of {{limit}} free AI uses left today',
     member: '{{left}} of {{limit}} AI uses left today',
+    covered: 'Part of the same scan, so it costs no AI use',
   },
   reset: { midnight: 'at midnight', other: 'at {{clock}} on {{date}}' },
   instead: {
     meal: 'Enter manually',
+    mealText: 'Enter manually',
     label: 'Enter manually',
+    panel: 'Enter manually',
     fridge: 'Use a library recipe',
     suggestion: 'Keep this suggestion',
   },
   plans: { week: 'Weekly', month: 'Monthly' },
   periods: { week: 'week', month: 'month' },
-
-  consent: {
-    title: 'Before you use the AI',
-    body: 'To answer, Demilune sends a few things to an AI model, which another company may run.',
-    photos: {
-      title: 'Photos you choose',
-      detail: 'A meal or a label, with any note you add. The location is taken out first.',
-    },
-    fridge: { title: 'Fridge recipes', detail: 'Your ingredients, and what you don’t eat.' },
-    suggestion: {
-      title: 'Today’s suggestion',
-      detail: 'The dish and movement picked for you, and why they suit your day.',
-    },
-    never: 'We never send it your name, contact details, weight or cycle.',
-    withdraw: 'You can turn this off in Settings at any time.',
-    agree: 'Agree and continue',
-  },
 
   fairUse: {
     title: 'That’s all {{limit}} for today',

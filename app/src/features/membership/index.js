@@ -1,7 +1,8 @@
-export { askToUseAi } from './askToUseAi';
+export { checkAllowance } from './checkAllowance';
 export { AllowanceLine } from './components/AllowanceLine';
+export { InsteadButton } from './components/InsteadButton';
 export { membershipCopy } from './copy';
 export { useAllowance } from './hooks/useAllowance';
 export { membershipRoutes } from './routes';
-export { callAi, refreshStanding } from './standing';
+export { callWithAllowance, membershipStatus, refreshMembership } from './status';
 export { startMembershipSync } from './syncMembership';

@@ -1,20 +1,23 @@
 import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
+import { TEST_AI_PROVIDER } from '@demilune/core/testing';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useSession } from '@/features/account';
+import { askToUseAi } from '@/features/ai';
 import { noBilling } from '@/services/billing/noBilling';
 import { callFunction } from '@/services/functions';
 import { useToday } from '@/storage';
 import { openMembersLog, renderApp } from '@/testing/renderApp';
-import { askToUseAi, callAi } from '.';
+import { callWithAllowance } from '.';
 import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from './purchases';
-import { currentAllowance, standing } from './standing';
+import { currentAllowance, membershipStatus } from './status';
 
 jest.mock('@/services/functions');
 
 // Not the coming midnight, which may fall during the test.
 const resetsAt = Date.now() + DAY;
 const SPENT = {
+  aiProvider: TEST_AI_PROVIDER,
   entitlement: { active: false },
   allowance: { subscriber: false, used: 3, resetsAt, freeSuggestionUsed: true },
 };
@@ -54,7 +57,7 @@ beforeEach(() => serverAnswers({}));
 
 it('asks for consent, sells her a plan at the store’s price, and lets her go on', async () => {
   await renderApp({ ports: { billing } });
-  await act(() => standing.set(SPENT));
+  await act(() => membershipStatus.set(SPENT));
 
   const first = await ask('meal');
   await press('Enter manually');
@@ -62,6 +65,7 @@ it('asks for consent, sells her a plan at the store’s price, and lets her go o
   expect(useToday.getState().profile.aiConsent).toBe(false);
 
   const second = await ask('meal');
+  expect(screen.getAllByText(/run by Stand-in AI/)).not.toEqual([]);
   await press('Agree and continue');
   expect(await screen.findByText('Save 40%')).toBeOnTheScreen();
   serverAnswers({ confirmPurchase: SUBSCRIBED });
@@ -73,7 +77,7 @@ it('asks for consent, sells her a plan at the store’s price, and lets her go o
 
 it('says calmly that there is nothing to buy when no store is handed in', async () => {
   await renderApp({ profile: { aiConsent: true } });
-  await act(() => standing.set(SPENT));
+  await act(() => membershipStatus.set(SPENT));
   const answers = [await ask('label'), await ask('suggestion')];
   expect(await screen.findByText('Membership isn’t available')).toBeOnTheScreen();
   await press('Close');
@@ -107,7 +111,7 @@ it('finds a renewal that only the store knows of before showing her the Paywall'
   const getEntitlement = async () => ({ ...SUBSCRIBED.entitlement, receipt: 'renewed' });
   await openMembersLog({ profile: { aiConsent: true }, ports: { billing: { getEntitlement } } });
   const lapsed = { ...subscribedUntil(Date.now() - DAY), allowance: SPENT.allowance };
-  await standing.set(lapsed);
+  await membershipStatus.set(lapsed);
   serverAnswers({ membership: lapsed, confirmPurchase: SUBSCRIBED });
   expect(await askToUseAi({ purpose: 'meal' })).toBe('granted');
 
@@ -119,11 +123,11 @@ it('finds a renewal that only the store knows of before showing her the Paywall'
 it('keeps the allowance of a refusal, but not for an account that has signed in since', async () => {
   await openMembersLog();
   serverAnswers({ fridgeRecipe: new Problem('freeLimit', { allowance: SPENT.allowance }) });
-  const late = callAi('fridgeRecipe');
+  const late = callWithAllowance('fridgeRecipe');
   useSession.setState({ uid: 'another' });
   await expect(late).rejects.toMatchObject({ kind: 'freeLimit' });
   expect(currentAllowance().left).toBe(3);
 
-  await expect(callAi('fridgeRecipe')).rejects.toMatchObject({ kind: 'freeLimit' });
+  await expect(callWithAllowance('fridgeRecipe')).rejects.toMatchObject({ kind: 'freeLimit' });
   expect(currentAllowance().left).toBe(0);
 });

@@ -2,7 +2,7 @@ import { isProblem } from '@demilune/core/problems';
 import { ports } from '@/services/ports';
 import { reportUnexpected } from '@/shared/overlays';
 import { accountValue } from '@/storage';
-import { askForStanding, currentAllowance, refreshStanding, standing } from './standing';
+import { fetchMembership, currentAllowance, refreshMembership, membershipStatus } from './status';
 
 /** Receipts that she has paid for and the server has not yet answered. */
 export const unconfirmed = accountValue('pendingReceipts');
@@ -20,7 +20,7 @@ const forget = (receipt) => unconfirmed.set(unconfirmedBut(receipt)).catch(repor
 
 async function claim(receipt) {
   try {
-    await askForStanding('confirmPurchase', { receipt });
+    await fetchMembership('confirmPurchase', { receipt });
   } catch (error) {
     if (isRefusal(error)) await forget(receipt);
     // It may have been granted but not acknowledged, and a store refunds such a purchase.
@@ -54,15 +54,15 @@ export async function restore() {
 }
 
 /**
- * Fetches her standing, and shows the server whatever the store knows and it does not: a payment
+ * Fetches her membership status, and shows the server whatever the store knows and it does not: a payment
  * approved later, one that the app did not live to see, or a renewal whose event was lost.
  * Gives whether that made her a subscriber.
  */
 export async function catchUpWithStore() {
-  await refreshStanding();
+  await refreshMembership();
   // Google Play tells the phone that she subscribes, but not until when.
   const { active, expiresAt = Date.now(), receipt } = await ports.billing.getEntitlement();
-  if (!active || standing.get()?.entitlement?.expiresAt >= expiresAt) return false;
+  if (!active || membershipStatus.get()?.entitlement?.expiresAt >= expiresAt) return false;
   const wasSubscriber = currentAllowance().subscriber;
   await claim(receipt);
   return !wasSubscriber;

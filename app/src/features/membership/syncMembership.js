@@ -4,7 +4,7 @@ import { onReconnect } from '@/services/network';
 import { reportUnexpected, showProblem, showToast } from '@/shared/overlays';
 import { isPaywallOpen } from './paywallVisit';
 import { catchUpWithStore, finishUnconfirmed, isRefusal, unconfirmed } from './purchases';
-import { standing } from './standing';
+import { membershipStatus } from './status';
 
 // The first call loads Firebase, which must not compete with the drawing of Home.
 const AFTER_HOME_MS = 1500;
@@ -22,7 +22,7 @@ async function sync() {
 /** Keeps her membership in step with the server and the store, until the result is called. */
 export function startMembershipSync() {
   // With nothing known she has only just signed in, and Firebase is loaded already.
-  const timer = setTimeout(sync, standing.get() ? AFTER_HOME_MS : 0);
+  const timer = setTimeout(sync, membershipStatus.get() ? AFTER_HOME_MS : 0);
   const stops = [() => clearTimeout(timer), onForeground(sync), onReconnect(sync)];
   return () => stops.forEach((stop) => stop());
 }

@@ -91,7 +91,7 @@ export const recipeCopy = {
     save: 'Save recipe',
     discard: 'Discard',
     saved: 'Saved to your recipes',
-    leave: { title: 'Discard this recipe?', body: 'It hasn’t been saved.', stay: 'Keep reading' },
+    unsaved: 'Ready, and not saved yet',
   },
   problems: {
     noChips: 'Add at least one ingredient first.',

@@ -56,8 +56,8 @@ export const settingsCopy = {
   units: { title: 'Units', metric: 'Metric: kg, cm, g and ml' },
   ai: {
     title: 'Use AI features',
-    detail:
-      'Sends what you choose, and a few facts about your day, to a model that another company may run',
+    detail: 'Sends the photos you choose to be read',
+    provider: 'Sends what you choose to a model run by {{provider}}',
   },
   export: { title: 'Export my records', detail: 'As JSON and CSV, without photos' },
   legal: legalCopy,

@@ -1,71 +1,96 @@
-// What the model is told about the planner's picks, and what it may say back.
+// What the model is told of the planner's shortlist. All that it can say back is two ids.
 import { z } from 'zod';
+import { TEXT_LIMITS } from '../../input/index.js';
 import { dishById, MENU } from '../../recipes/menu/index.js';
-import { dateField, EXCLUSIONS, MEAL_TYPES } from '../../records/index.js';
-import { remarksIn, subjectsAdded, toneFaults } from '../../tone/index.js';
+import { dateField, idField, MEAL_TYPES } from '../../records/index.js';
+import { toneFaults } from '../../tone/index.js';
 import { routineById, ROUTINES } from '../../workouts/index.js';
-import { MEAL_LINES, MOVE_LINES, wordPicks } from '../wording.js';
+import { MOST_RECENT, RECENT_DAYS } from '../recent.js';
+import { MEAL_LINES, MOVE_LINES } from '../wording.js';
 
-export const MAX_TIP_LENGTH = 100;
-const MIN_TIP_LENGTH = 10;
-const DELICATE = ['body', 'rationing', 'pressure', 'waiting'];
-const LINK_OR_MARKUP = /https?:|www\.|[<>{}]/i;
+const KINDS_OF_MOVEMENT = ['stretch', 'cardio', 'strength', 'core'];
 
 const idIn = (list) => z.enum(list.map(({ id }) => id));
 
-/** The answer of `planSuggestion`. It has no free text, so nothing a caller writes reaches a prompt. */
-export const picksSchema = z.strictObject({
+const meal = z.strictObject({
+  dishId: idIn(MENU),
+  reason: z.enum(Object.keys(MEAL_LINES)),
+  mealType: z.enum(MEAL_TYPES),
+  clock: z.iso.time({ precision: -1 }).nullable(),
+  tomorrow: z.boolean(),
+  kcalLeft: z.int().min(0).max(20_000).nullable(),
+});
+const move = z.strictObject({ routineId: idIn(ROUTINES), reason: z.enum(Object.keys(MOVE_LINES)) });
+
+export const shortlistSchema = z.strictObject({
   date: dateField.refine((date) => date >= '1970-01-01'),
-  meal: z.strictObject({
-    dishId: idIn(MENU),
-    reason: z.enum(Object.keys(MEAL_LINES)),
-    mealType: z.enum(MEAL_TYPES),
-    clock: z.iso.time({ precision: -1 }).nullable(),
-    tomorrow: z.boolean(),
-    kcalLeft: z.int().min(0).max(20_000).nullable(),
-  }),
-  move: z.strictObject({ routineId: idIn(ROUTINES), reason: z.enum(Object.keys(MOVE_LINES)) }),
-  floor: z.int().min(0).max(20_000),
-  exclusions: z.array(z.enum(EXCLUSIONS)).max(EXCLUSIONS.length),
+  meals: z.array(meal).min(1).max(MENU.length),
+  moves: z.array(move).min(1).max(ROUTINES.length),
 });
 
-/** A routine goes by its effort and length, since its title may tell of her cycle. */
-export function briefOf(picks) {
-  const { title, minutes } = dishById(picks.meal.dishId);
-  const routine = routineById(picks.move.routineId);
-  const { mealTip, exerciseTip } = wordPicks(picks);
+const daysAgo = z.int().min(0).max(RECENT_DAYS);
+
+export const recentSchema = z.strictObject({
+  foods: z
+    .array(z.strictObject({ name: z.string().max(TEXT_LIMITS.name), daysAgo }))
+    .max(MOST_RECENT.foods),
+  workouts: z
+    .array(z.strictObject({ workoutId: idField, minutes: z.int().min(0), daysAgo }))
+    .max(MOST_RECENT.workouts),
+});
+
+/** Each option with each of its lines, under an id such as "2b". */
+const variantsOf = (options, linesByReason) =>
+  options.map((option, place) =>
+    linesByReason[option.reason](option).map((text, line) => ({
+      id: `${place + 1}${String.fromCharCode(97 + line)}`,
+      text,
+      pick: { ...option, line },
+    })),
+  );
+
+function describeDish({ dishId }) {
+  const { title, minutes, proteinG } = dishById(dishId);
+  return { dish: title, minutesToMake: minutes, proteinG: Math.round(proteinG) };
+}
+
+// A routine goes by its kind and effort, since its title may tell of her cycle.
+function describeRoutine({ routineId }) {
+  const routine = routineById(routineId);
+  if (!routine) return { kinds: ['her own activity'] };
+  const kinds = routine.tags.filter((tag) => KINDS_OF_MOVEMENT.includes(tag));
+  return { kinds, effort: routine.effort, minutes: routine.minutes };
+}
+
+/**
+ * The `data` that the model is shown, the `schema` of its reply, and `choiceOf(reply)`, which gives
+ * the choice that `planSuggestion` and `wordPicks` take.
+ */
+export function questionAbout({ date, meals, moves }, recent) {
+  const variants = { meal: variantsOf(meals, MEAL_LINES), move: variantsOf(moves, MOVE_LINES) };
+  const listed = (options, describe) =>
+    options.map((lines) => ({
+      ...describe(lines[0].pick),
+      lines: Object.fromEntries(lines.map(({ id, text }) => [id, text])),
+    }));
+  const pickOf = (options, chosen) => options.flat().find(({ id }) => id === chosen).pick;
+
   return {
-    meal: { dish: title, minutesToMake: minutes, why: mealTip },
-    movement: { effort: routine.effort, minutes: routine.minutes, why: exerciseTip },
+    data: {
+      meals: listed(variants.meal, describeDish),
+      moves: listed(variants.move, describeRoutine),
+      // She may have named a food "period chocolate".
+      eatenLately: recent.foods.filter(({ name }) => !toneFaults(name).includes('cycle')),
+      doneLately: recent.workouts.map(({ workoutId, ...done }) => ({
+        ...describeRoutine({ routineId: workoutId }),
+        ...done,
+      })),
+    },
+    schema: z.object({ meal: idIn(variants.meal.flat()), move: idIn(variants.move.flat()) }),
+    choiceOf: (reply) => ({
+      date,
+      meal: pickOf(variants.meal, reply.meal),
+      move: pickOf(variants.move, reply.move),
+    }),
   };
-}
-
-const figuresIn = (text) => text.replace(/(\d),(\d{3})/g, '$1$2').match(/\d+(?:[.:]\d+)?/g) ?? [];
-
-function isSound(tip, facts, offLimits, picks) {
-  const given = Object.values(facts).join(' ');
-  return (
-    tip.length >= MIN_TIP_LENGTH &&
-    tip.length <= MAX_TIP_LENGTH &&
-    !LINK_OR_MARKUP.test(tip) &&
-    figuresIn(tip).every((figure) => figuresIn(given).includes(figure)) &&
-    subjectsAdded(tip, given, [...DELICATE, ...offLimits]).length === 0 &&
-    remarksIn(tip).length === 0 &&
-    toneFaults(tip, picks).length === 0
-  );
-}
-
-/** The model's `{ mealTip, exerciseTip }`, tidied, or nothing if either is unkind, unsafe or made up. */
-export function checkTips(reply, picks) {
-  const { meal, movement } = briefOf(picks);
-  const [mealTip, exerciseTip] = [reply.mealTip, reply.exerciseTip].map((tip) =>
-    tip.replace(/\s+/g, ' ').trim(),
-  );
-  // Each line keeps off the other's subject, so that food and exercise are never traded.
-  const notInMovement = movement.effort === 'gentle' ? ['eating', 'strain'] : ['eating'];
-  const isFit =
-    mealTip.includes(picks.meal.clock ?? '') &&
-    isSound(mealTip, meal, ['exercise', 'drinks'], picks) &&
-    isSound(exerciseTip, movement, notInMovement, picks);
-  return isFit ? { mealTip, exerciseTip } : undefined;
 }

@@ -31,10 +31,13 @@ async function chooseLibraryPhoto() {
 
 /**
  * The camera screen, for a `purpose` of meal or label. `onPhoto({ photoId })` is given a kept photo
- * that is ready to upload. Children go under the viewfinder.
+ * that is ready to upload. `scanId` names the scan that it belongs to, whose use may cover it, and
+ * `attachOnly` says that the AI will not be asked. Children go under the viewfinder.
  */
 export function PhotoCapture({
   purpose,
+  scanId,
+  attachOnly,
   title,
   hint,
   headerAction,
@@ -46,7 +49,7 @@ export function PhotoCapture({
   const { t } = useTranslation('camera');
   const navigation = useNavigation();
   const online = useOnline();
-  const gate = useAiGate({ purpose, onManual });
+  const gate = useAiGate({ purpose, scanId, attachOnly, onManual });
   const camera = useCamera(gate.passed);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState(null);
@@ -81,13 +84,15 @@ export function PhotoCapture({
           onPick={pick}
         />
       )}
-      <Button small kind="quiet" icon={Keyboard} label={manualLabel} onPress={onManual} />
+      {manualLabel && (
+        <Button small kind="quiet" icon={Keyboard} label={manualLabel} onPress={onManual} />
+      )}
     </>
   );
 
   return (
     <Screen title={title} action={headerAction} footer={footer} contentStyle={styles.content}>
-      {!online && <Notice icon={WifiOff} text={t(`offline.${purpose}`)} />}
+      {!online && !attachOnly && <Notice icon={WifiOff} text={t(`offline.${purpose}`)} />}
       <ProblemNotice problem={problem} />
       {noCamera ? (
         <NoCamera camera={camera} purpose={purpose} onPick={pick} />
@@ -95,7 +100,7 @@ export function PhotoCapture({
         <Viewfinder camera={camera} hint={hint} busy={busy} />
       )}
       {children}
-      <AllowanceLine />
+      {!attachOnly && <AllowanceLine scanId={scanId} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState } from 'react';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -9,6 +10,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { stopWaiting } from '@/features/ai';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Screen } from '@/shared/components/Screen';
@@ -22,12 +24,26 @@ const SWEEP_MS = 2200;
 const BEAM_HEIGHT = 140;
 const FEELS_LONG_MS = 8000;
 
-/** Her photo with a beam passing over it, while it is read. */
-export function PhotoProgress({ photo, message, onCancel }) {
+/**
+ * The photo of an AI `request` with a beam passing over it. Her wait ends as 'manual' by the button
+ * with `manualLabel`, and as 'cancelled' by Cancel or by leaving.
+ */
+export function PhotoProgress({ request, ...words }) {
+  // Nothing is being read while she is asked for consent or payment.
+  return request && request.status !== 'asking' ? (
+    <Progress {...request} {...words} />
+  ) : (
+    <Screen bare />
+  );
+}
+
+function Progress({ id, photo, message, manualLabel }) {
   const { t } = useTranslation('camera');
   const { colors } = useTheme();
   const [long, setLong] = useState(false);
-  useBackButton(onCancel, useIsFocused());
+  const cancel = useCallback(() => stopWaiting(id, 'cancelled'), [id]);
+  useBackButton(cancel, useIsFocused());
+  useEffect(() => cancel, [cancel]);
   useEffect(() => {
     const timer = setTimeout(() => setLong(true), FEELS_LONG_MS);
     return () => clearTimeout(timer);
@@ -37,7 +53,17 @@ export function PhotoProgress({ photo, message, onCancel }) {
     <Screen
       bare
       scrolls={false}
-      footer={<Button kind="secondary" label={t('actions.cancel')} onPress={onCancel} />}
+      footer={
+        <>
+          <Button
+            kind="secondary"
+            icon={Keyboard}
+            label={manualLabel}
+            onPress={() => stopWaiting(id, 'manual')}
+          />
+          <Button small kind="quiet" label={t('actions.cancel')} onPress={cancel} />
+        </>
+      }
     >
       <View style={styles.stage}>
         <Photo whole photo={photo} label={t('yourPhoto')} style={StyleSheet.absoluteFill} />

@@ -1,19 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { askToUseAi } from '@/features/membership';
-import { showProblem } from '@/shared/overlays';
+import { askToUseAi } from '@/features/ai';
+import { reportUnexpected } from '@/shared/overlays';
+
+// With no server there is nothing to ask yet. She can take her photo, and hears why it is not read.
+function letThrough(problem) {
+  reportUnexpected(problem);
+  return 'granted';
+}
 
 /**
  * Settles consent and her allowance as the camera opens, so that she never frames a photo that
  * cannot be read. `passed` is null until then. `pass()` checks again, and resolves with whether she
- * may go on.
+ * may go on. A photo that is only to be attached needs neither.
  */
-export function useAiGate({ purpose, onManual }) {
+export function useAiGate({ purpose, scanId, attachOnly, onManual }) {
   const navigation = useNavigation();
   const [passed, setPassed] = useState(null);
 
   async function pass() {
-    const answer = await askToUseAi({ purpose });
+    const answer = attachOnly ? 'granted' : await askToUseAi({ purpose, scanId }).catch(letThrough);
     if (answer === 'manual') onManual();
     if (answer === 'declined' && navigation.canGoBack()) navigation.goBack();
     return answer === 'granted';
@@ -21,10 +27,7 @@ export function useAiGate({ purpose, onManual }) {
 
   const passOnOpening = useEffectEvent(pass);
   useEffect(() => {
-    passOnOpening().then(setPassed, (problem) => {
-      showProblem(problem);
-      setPassed(false);
-    });
+    passOnOpening().then(setPassed);
   }, []);
 
   return {

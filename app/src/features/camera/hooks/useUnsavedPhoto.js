@@ -1,12 +1,11 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { reportUnexpected } from '@/shared/overlays';
-import { discardPhoto } from '@/storage';
+import { claimPhoto, releasePhoto } from '@/features/ai';
 
 /** Looks after a photo that no record has yet: it goes when the screen does, unless handed over. */
 export function useUnsavedPhoto(initial) {
   const held = useRef(initial);
   const discard = useCallback(() => {
-    if (held.current) discardPhoto(held.current).catch(reportUnexpected);
+    if (held.current) releasePhoto(held.current);
     held.current = undefined;
   }, []);
   useEffect(() => discard, [discard]);
@@ -14,5 +13,10 @@ export function useUnsavedPhoto(initial) {
   function hold(photo) {
     held.current = photo;
   }
-  return { hold, discard, handOver: () => hold(undefined) };
+
+  function handOver() {
+    if (held.current) claimPhoto(held.current);
+    hold(undefined);
+  }
+  return { hold, discard, handOver };
 }

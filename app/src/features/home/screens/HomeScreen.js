@@ -2,6 +2,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { SessionNotice } from '@/features/account';
+import { AiAnswersCard } from '@/features/ai';
 import { BodyNotices, WaterCard } from '@/features/body';
 import { FastingCard, FastingNotices } from '@/features/fasting';
 import { CalorieCard } from '@/features/meals';
@@ -40,6 +41,7 @@ export function HomeScreen({ navigation }) {
     >
       <SessionNotice />
       <SyncLine />
+      <AiAnswersCard />
       <FastingCard />
       <FastingNotices />
       <CalorieCard />

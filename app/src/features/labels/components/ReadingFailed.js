@@ -15,8 +15,12 @@ import { radius, space } from '@/shared/theme';
 
 const KINDS = ['primary', 'secondary', 'quiet'];
 
-/** Says why a photo gave no verdict, and offers the ways on, the likeliest to work first. */
-export function ReadingFailed({ photo, problem, onRetry, onRetake, onType }) {
+/**
+ * Says why a photo gave no verdict, and offers the ways on, the likeliest to work first.
+ * An answer that comes while she looks at this is offered in their place.
+ */
+export function ReadingFailed({ request, onRetry, onShowResult, onRetake, onType }) {
+  const { photo, problem, status } = request;
   const { t } = useTranslation('labels');
   const online = useOnline();
   const retry = { icon: RotateCw, label: t('actions.retry'), onPress: onRetry };
@@ -24,6 +28,7 @@ export function ReadingFailed({ photo, problem, onRetry, onRetake, onType }) {
   const type = { icon: Keyboard, label: t('type'), onPress: onType };
 
   function waysOn() {
+    if (status === 'answered') return [{ label: t('failed.showResult'), onPress: onShowResult }];
     if (isProblem(problem, 'noList', 'unreadable', 'notAnImage', 'tooLarge', 'photoMissing'))
       return [retake, type];
     return online ? [retry, type, retake] : [type, retry, retake];
@@ -40,11 +45,18 @@ export function ReadingFailed({ photo, problem, onRetry, onRetake, onType }) {
       <Photo whole photo={photo} label={t('labelPhoto')} style={styles.photo} />
       <Stack gap="xs" role="alert" style={styles.words}>
         <Text variant="title" align="center">
-          {t([`failed.titles.${problem.kind}`, 'failed.titles.other'])}
+          {t([`failed.titles.${problem?.kind ?? status}`, 'failed.titles.other'])}
         </Text>
-        <Text color="secondary" align="center">
-          {problemMessage(problem)}
-        </Text>
+        {problem && (
+          <Text color="secondary" align="center">
+            {problemMessage(problem)}
+          </Text>
+        )}
+        {status === 'late' && (
+          <Text variant="small" color="secondary" align="center">
+            {t('ai:late')}
+          </Text>
+        )}
       </Stack>
     </Screen>
   );

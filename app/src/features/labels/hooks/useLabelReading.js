@@ -1,76 +1,84 @@
 import { stampOf } from '@demilune/core/dates';
-import { isProblem } from '@demilune/core/problems';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { usePhotoAnalysis, useUnsavedPhoto } from '@/features/camera';
-import { askToUseAi } from '@/features/membership';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { aiRequestById, askAi, closeAiRequest, useAiRequests } from '@/features/ai';
+import { useUnsavedPhoto } from '@/features/camera';
 import { doneFeedback } from '@/services/haptics';
-import { reportUnexpected, showProblem } from '@/shared/overlays';
+import { newId } from '@/services/ids';
+import { saveEdit, showProblem } from '@/shared/overlays';
 import { log } from '@/storage';
-import { judgedFields } from '../scans';
+import { judgedFields, photoOf } from '../scans';
 
-async function saveScan(read, photo, retaken) {
-  const scan = await log.add('scans', {
-    createdAt: stampOf(Date.now()),
-    name: retaken?.name,
-    ...photo,
-    ...judgedFields(read),
-  });
-  if (retaken) await log.remove('scans', retaken).catch(showProblem);
-  return scan;
-}
+const saveScan = (id, fields, retaken) =>
+  retaken
+    ? saveEdit('scans', retaken, fields)
+    : log.add('scans', { id, createdAt: stampOf(Date.now()), ...fields });
 
 /**
- * Takes a photo to a saved scan, which replaces `retaken` if there is one. `attempt` is
- * `{ photo }` while it is being read, and gains a `problem` if that fails.
+ * Takes a photo to a saved scan: a new one, or `retaken` read again. `request` is the AI request for
+ * the photo in hand, if any. With a `requestId` it takes up one that she left.
  */
-export function useLabelReading(retaken) {
+export function useLabelReading({ retaken, requestId }) {
   const navigation = useNavigation();
-  const { analyse, cancel } = usePhotoAnalysis('analyzeLabel');
-  const unsaved = useUnsavedPhoto();
-  const [attempt, setAttempt] = useState(null);
+  const [resumed] = useState(() => aiRequestById(requestId));
+  const [scanId, setScanId] = useState(() => retaken?.id ?? resumed?.input.scanId ?? newId());
+  const [photoId, setPhotoId] = useState(resumed?.photo.photoId);
+  const [saving, setSaving] = useState(Boolean(resumed?.answer));
+  const unsaved = useUnsavedPhoto(resumed?.ownsPhoto ? resumed.photo : undefined);
+  const request = useAiRequests('label').find(({ photo }) => photo.photoId === photoId);
 
   function typeInstead(photo) {
     if (!retaken) unsaved.handOver();
     navigation.replace('ListEditor', retaken ? { scan: retaken } : { photo });
   }
 
-  async function readOnce(taken) {
-    setAttempt({ photo: taken });
-    const { photoKey, result, problem, cancelled } = await analyse(taken);
-    if (cancelled) return null;
-    const photo = { ...taken, photoKey };
-    unsaved.hold(photo);
-    if (problem) return { photo, problem };
-
-    // Handed over first, so that leaving during the save cannot take the scan's photo away.
-    unsaved.handOver();
-    try {
-      const scan = await saveScan(result, photo, retaken);
-      doneFeedback();
-      if (navigation.isFocused()) navigation.replace('Scan', { scan });
-      return { photo };
-    } catch (error) {
-      reportUnexpected(error);
-      unsaved.hold(photo);
-      return { photo, problem: error };
-    }
-  }
-
-  async function read(taken) {
-    const outcome = await readOnce(taken);
-    setAttempt(outcome);
-    // Another phone may have spent her last use without this one knowing.
-    if (!isProblem(outcome?.problem, 'freeLimit', 'fairUse')) return;
-    const answer = await askToUseAi({ purpose: 'label' });
-    if (answer === 'manual') typeInstead(outcome.photo);
-    if (answer === 'granted') setAttempt(await readOnce(outcome.photo));
-  }
-
   function retake() {
     unsaved.discard();
-    setAttempt(null);
+    setPhotoId(undefined);
+    // The answer to the photo that she leaves may yet become a scan of its own.
+    if (!retaken) setScanId(newId());
   }
 
-  return { attempt, read, cancel, retake, typeInstead };
+  async function save(answered) {
+    const photo = answered.ownsPhoto ? photoOf(answered.photo) : undefined;
+    // Let go of first, so that leaving during the save cannot take the scan's photo away.
+    unsaved.hold(undefined);
+    const fields = { ...photo, ...judgedFields(answered.answer) };
+    const scan = await saveScan(scanId, fields, retaken).catch((error) => {
+      unsaved.hold(photo);
+      setSaving(false);
+      showProblem(error);
+    });
+    if (!scan) return;
+    closeAiRequest(answered);
+    doneFeedback();
+    if (navigation.isFocused()) navigation.replace('Scan', { scan });
+  }
+
+  function showResult(answered) {
+    setSaving(true);
+    return save(answered);
+  }
+
+  async function read(photo) {
+    unsaved.hold(photo);
+    setPhotoId(photo.photoId);
+    const result = await askAi({
+      functionName: 'analyzeLabel',
+      purpose: 'label',
+      subject: 'label',
+      input: { scanId },
+      photo,
+      ownsPhoto: true,
+      opens: { screen: 'LabelCamera', params: { retaken } },
+    });
+    if (result.outcome === 'answered') await showResult(result);
+    if (result.outcome === 'manual') typeInstead(result.photo);
+    if (result.outcome === 'cancelled') retake();
+  }
+
+  const saveResumed = useEffectEvent(() => resumed?.answer && save(resumed));
+  useEffect(() => void saveResumed(), []);
+
+  return { scanId, request, saving, read, showResult, retake, typeInstead };
 }

@@ -1,29 +1,39 @@
 import { useTranslation } from 'react-i18next';
 import { PhotoCapture, PhotoProgress } from '@/features/camera';
+import { Screen } from '@/shared/components/Screen';
 import { HistoryButton } from '../components/HistoryButton';
 import { ReadingFailed } from '../components/ReadingFailed';
 import { useLabelReading } from '../hooks/useLabelReading';
 
-export function LabelCameraScreen({ route }) {
-  const { t } = useTranslation('labels');
-  const { attempt, read, cancel, retake, typeInstead } = useLabelReading(route.params?.retaken);
+export function LabelCameraScreen({ route: { params = {} } }) {
+  return <LabelCamera key={params.retaken?.id} params={params} />;
+}
 
-  if (attempt?.problem) {
+function LabelCamera({ params }) {
+  const { t } = useTranslation('labels');
+  const { scanId, request, saving, read, showResult, retake, typeInstead } =
+    useLabelReading(params);
+
+  if (saving) return <Screen bare />;
+  if (request?.isActive)
+    return (
+      <PhotoProgress request={request} message={t('reading')} manualLabel={t('typeInstead')} />
+    );
+  if (request) {
     return (
       <ReadingFailed
-        {...attempt}
-        onRetry={() => read(attempt.photo)}
+        request={request}
+        onRetry={() => read(request.photo)}
+        onShowResult={() => showResult(request)}
         onRetake={retake}
-        onType={() => typeInstead(attempt.photo)}
+        onType={() => typeInstead(request.photo)}
       />
     );
-  }
-  if (attempt) {
-    return <PhotoProgress photo={attempt.photo} message={t('reading')} onCancel={cancel} />;
   }
   return (
     <PhotoCapture
       purpose="label"
+      scanId={scanId}
       title={t('title')}
       hint={t('hint')}
       headerAction={<HistoryButton />}

@@ -11,19 +11,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Photo } from '@/features/camera';
 import { Chip, ChipChoice } from '@/shared/components/Chip';
 import { Notice } from '@/shared/components/Notice';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
 import { formatDay } from '@/shared/copy';
 import { openSheet, showUndo } from '@/shared/overlays';
-import { radius, space } from '@/shared/theme';
+import { space } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { AmountSheet } from './AmountSheet';
 import { FavouriteChip } from './FavouriteChip';
 import { ItemCard } from './ItemCard';
 import { KcalSheet } from './KcalSheet';
+import { MealPhoto } from './MealPhoto';
 import { MealTotal } from './MealTotal';
 import { NoteField } from './NoteField';
 import { OilsAndSauces } from './OilsAndSauces';
@@ -33,7 +33,7 @@ import { TimeSheet } from './TimeSheet';
 export function MealReview({ draft, change, extraChip, onFind }) {
   const { t } = useTranslation('meals');
   const today = useToday((day) => day.date);
-  const { items, eatenAt, photoId, photoKey, unread } = draft;
+  const { items, eatenAt, unread } = draft;
   const set = (fields) => change((latest) => ({ ...latest, ...fields }));
 
   async function editItem(item, at) {
@@ -51,9 +51,7 @@ export function MealReview({ draft, change, extraChip, onFind }) {
 
   return (
     <>
-      {(photoId || photoKey) && (
-        <Photo photo={{ photoId, photoKey }} label={t('camera.photo')} style={styles.photo} />
-      )}
+      <MealPhoto draft={draft} change={change} />
       <MealTotal draft={draft} />
       <Stack gap="sm">
         {items.map((item, at) => (
@@ -110,6 +108,5 @@ export function MealReview({ draft, change, extraChip, onFind }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 2.2, borderRadius: radius.lg },
   section: { marginTop: space.sm },
 });

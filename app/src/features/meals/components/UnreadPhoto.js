@@ -1,66 +1,55 @@
-import { withPhoto } from '@demilune/core/meals';
-import { isProblem, Problem } from '@demilune/core/problems';
+import { withPhotoItems } from '@demilune/core/meals';
 import { useNavigation } from '@react-navigation/native';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { closeAiRequest } from '@/features/ai';
 import { Photo } from '@/features/camera';
-import { askToUseAi, callAi } from '@/features/membership';
-import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { problemMessage } from '@/shared/copy';
-import { showProblem } from '@/shared/overlays';
 import { radius, space } from '@/shared/theme';
-import { uploadPhoto } from '@/storage';
+import { readMealPhoto, useMealReadings } from '../readMealPhoto';
+import { FoundFoods } from './FoundFoods';
+import { ReadPhotoButton } from './ReadPhotoButton';
 
-/** Her photo beside the reason it was not read, with another try where one could help. */
-export function UnreadPhoto({ draft: { photoId, photoKey, note }, change, failure }) {
+/** For a meal with no foods yet: her photo beside why it was not read, or a late answer to it. */
+export function UnreadPhoto({ draft, change }) {
   const { t } = useTranslation('meals');
   const navigation = useNavigation();
-  const [problem, setProblem] = useState(failure && new Problem(failure.kind, failure.details));
+  const { request, answers } = useMealReadings(draft);
+  const { photoId, photoKey } = draft;
 
-  // Not through usePhotoAnalysis, which would take the photo away if she left meanwhile.
-  async function readAgain() {
-    if ((await askToUseAi({ purpose: 'meal' })) !== 'granted') return;
-    const photo = { photoId, photoKey };
-    let seen;
-    try {
-      photo.photoKey ??= await uploadPhoto(photoId);
-      const request = { photoKey: photo.photoKey, note, requestId: photoId };
-      seen = (await callAi('analyzeMeal', request)).items;
-    } catch (error) {
-      setProblem(error);
-      if (navigation.isFocused()) showProblem(error);
-    }
-    if (!navigation.isFocused()) return;
-    change((draft) => (draft.photoId === photoId ? withPhoto(draft, photo, seen) : draft));
+  async function read() {
+    const result = await readMealPhoto(draft);
+    if (result.outcome !== 'answered' || !navigation.isFocused()) return;
+    change((latest) => {
+      // If she has begun to type meanwhile, the answer is only offered.
+      if (latest !== draft) return latest;
+      closeAiRequest(result);
+      return withPhotoItems({ ...latest, ...result.photo }, result.answer.items);
+    });
   }
 
+  const answered = answers.at(-1);
+  if (answered) return <FoundFoods request={answered} draft={draft} change={change} />;
+  if (!photoId) return null;
+
+  const state = request?.status === 'late' ? 'camera.stillReading' : 'camera.unread';
   return (
     <Card gap="sm" style={styles.card}>
       <Row gap="gap" align="flex-start">
         <Photo photo={{ photoId, photoKey }} label={t('camera.photo')} style={styles.photo} />
         <Stack fill gap="xs" role="alert">
           <Text variant="smallStrong">
-            {problem ? problemMessage(problem) : t('camera.unread')}
+            {request?.problem ? problemMessage(request.problem) : t(state)}
           </Text>
           <Text variant="small" color="secondary">
             {t('camera.kept')}
           </Text>
         </Stack>
       </Row>
-      {!isProblem(problem, 'noFood', 'aiUnavailable') && (
-        <Button
-          small
-          kind="secondary"
-          icon={RotateCw}
-          label={t('actions.retry')}
-          onPress={readAgain}
-        />
-      )}
+      <ReadPhotoButton request={request} onPress={read} />
     </Card>
   );
 }

@@ -7,18 +7,25 @@ import { useTranslation } from 'react-i18next';
 import { newId } from '@/services/ids';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
-import { confirmDiscard, removeWithUndo, showToast } from '@/shared/overlays';
-import { log } from '@/storage';
+import { confirmDiscard, removeWithUndo, saveEdit, showToast } from '@/shared/overlays';
+import { CameraButton } from '../components/CameraButton';
 import { MealEditor } from '../components/MealEditor';
 import { useDraft } from '../hooks/useDraft';
+import { useMealReadings } from '../readMealPhoto';
 import { saveMeal } from '../saveMeal';
 
 const asText = (draft) => JSON.stringify(editedFields(draft));
 
-export function EditMealScreen({ navigation, route }) {
+/** A saved `meal`, with the `draft` of her edits if she has taken that to the camera and back. */
+export function EditMealScreen({ navigation, route: { params } }) {
+  return <EditMeal key={params.visitId} navigation={navigation} params={params} />;
+}
+
+function EditMeal({ navigation, params }) {
   const { t } = useTranslation('meals');
-  const { meal } = route.params;
-  const [draft, change] = useDraft(() => draftOf(meal));
+  const { meal } = params;
+  const [draft, change] = useDraft(() => params.draft ?? draftOf(meal));
+  const { declineAnswers } = useMealReadings(draft);
   const [repeatId] = useState(newId);
   const isDone = useRef(false);
 
@@ -28,11 +35,12 @@ export function EditMealScreen({ navigation, route }) {
 
   function leave() {
     isDone.current = true;
+    declineAnswers();
     if (navigation.isFocused()) navigation.goBack();
   }
 
   async function save() {
-    await log.update('meals', meal, editedFields(draft));
+    await saveEdit('meals', meal, editedFields(draft));
     showToast(t('updated'));
     leave();
   }
@@ -52,7 +60,12 @@ export function EditMealScreen({ navigation, route }) {
       draft={draft}
       change={change}
       title={t('review.editTitle')}
-      action={<IconButton icon={Trash} label={t('review.delete')} onPress={remove} />}
+      action={
+        <>
+          <CameraButton draft={draft} meal={meal} />
+          <IconButton icon={Trash} label={t('review.delete')} onPress={remove} />
+        </>
+      }
       extraChip={{ icon: Repeat, label: t('review.again'), onPress: logAgain }}
       footer={<Button label={t('review.saveChanges')} onPress={save} />}
     />

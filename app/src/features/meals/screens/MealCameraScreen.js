@@ -1,67 +1,54 @@
 import { isBegun } from '@demilune/core/meals';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAiProvider } from '@/features/ai';
 import { PhotoCapture, PhotoProgress } from '@/features/camera';
-import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
-import { Screen } from '@/shared/components/Screen';
+import { useAllowance } from '@/features/membership';
 import { NoteField } from '../components/NoteField';
-import { useMealPhoto } from '../hooks/useMealPhoto';
-import { discardPhotoOf, draftToWorkOn, freshDraft, keepDraft } from '../keptDraft';
-import { namesOf } from '../wording';
+import { UnsavedMeal } from '../components/UnsavedMeal';
+import { useMealCamera } from '../hooks/useMealCamera';
+import { draftToWorkOn, freshDraft } from '../keptDraft';
 
-/** Photographs a new meal, or the `draft` that the review sent here for a new photo. */
-export function MealCameraScreen({ navigation, route: { params } }) {
+/**
+ * Photographs a new meal, or the `draft` that a review sent here, with its `meal` if that is saved.
+ * A meal that has its foods already only gains the photo, and reading that is left to her.
+ */
+export function MealCameraScreen({ route: { params = {} } }) {
   const { t } = useTranslation('meals');
-  const [draft, setDraft] = useState(() => params?.draft ?? draftToWorkOn());
-  const { reading, read, cancel } = useMealPhoto(draft);
+  const [draft, setDraft] = useState(() => params.draft ?? draftToWorkOn());
+  const { isReading, request, attach, read, typeInstead } = useMealCamera(draft, params.meal);
+  const hasNoModel = useAiProvider() === null;
+  const { left } = useAllowance();
+  const hasFoods = Boolean(params.meal) || draft.items.length > 0;
+  const attachOnly = hasFoods || hasNoModel || (Boolean(params.draft) && left === 0);
 
-  function startAgain() {
-    keepDraft(null);
-    discardPhotoOf(draft);
-    setDraft(freshDraft());
-  }
-
-  const typeInstead = () =>
-    params?.draft
-      ? navigation.goBack()
-      : navigation.replace('NewMeal', { draft: { ...draft, text: draft.note || draft.text } });
-
-  if (!params?.draft && isBegun(draft)) {
+  if (!params.draft && isBegun(draft))
+    return <UnsavedMeal draft={draft} onDiscarded={() => setDraft(freshDraft())} />;
+  if (isReading)
     return (
-      <Screen title={t('camera.title')}>
-        <EmptyState
-          icon={PencilLine}
-          color="calories"
-          title={t('unfinished.title')}
-          body={namesOf(draft.items) || t('unfinished.photo')}
-        >
-          <Button label={t('unfinished.finish')} onPress={() => navigation.replace('NewMeal')} />
-          <Button kind="secondary" label={t('unfinished.discard')} onPress={startAgain} />
-        </EmptyState>
-      </Screen>
+      <PhotoProgress
+        request={request}
+        message={t('camera.reading')}
+        manualLabel={t('camera.manual')}
+      />
     );
-  }
-  // The progress screen takes over the back button, which the Paywall on top of it would need.
-  if (reading?.atLimit) return <Screen bare />;
-  if (reading) {
-    return <PhotoProgress photo={reading.photo} message={t('camera.reading')} onCancel={cancel} />;
-  }
   return (
     <PhotoCapture
       purpose="meal"
-      title={t('camera.title')}
+      attachOnly={attachOnly}
+      title={t(attachOnly ? 'camera.add' : 'camera.title')}
       hint={t('camera.hint')}
-      manualLabel={t('camera.manual')}
+      manualLabel={hasFoods ? undefined : t('camera.manual')}
       onManual={typeInstead}
-      onPhoto={read}
+      onPhoto={attachOnly ? attach : read}
     >
-      <NoteField
-        placeholder={t('camera.notePrompt')}
-        value={draft.note}
-        onChange={(note) => setDraft({ ...draft, note })}
-      />
+      {!hasFoods && (
+        <NoteField
+          placeholder={t('camera.notePrompt')}
+          value={draft.note}
+          onChange={(note) => setDraft({ ...draft, note })}
+        />
+      )}
     </PhotoCapture>
   );
 }

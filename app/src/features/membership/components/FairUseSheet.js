@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { Text } from '@/shared/components/Text';
-import { useStanding } from '../hooks/useAllowance';
+import { useMembership } from '../hooks/useAllowance';
 import { whenReset } from '../wording';
 import { InsteadButton } from './InsteadButton';
 
 export function FairUseSheet({ purpose, close }) {
   const { t } = useTranslation('membership');
-  const { allowance, now } = useStanding();
+  const { allowance, now } = useMembership();
   const { limit, resetsAt } = allowance;
   return (
     <Sheet title={t('fairUse.title', { limit })}>

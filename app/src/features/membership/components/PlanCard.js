@@ -4,7 +4,7 @@ import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { useStanding } from '../hooks/useAllowance';
+import { useMembership } from '../hooks/useAllowance';
 import { formatExpiry } from '../wording';
 
 const BADGE_COLORS = {
@@ -19,9 +19,9 @@ const BADGE_COLORS = {
 /** Her plan, and when it renews or ends. `art` goes beside its name. */
 export function PlanCard({ art, children }) {
   const { t } = useTranslation('membership');
-  const { known, now, allowance } = useStanding();
-  const { plan, nextPlan, expiresAt } = known?.entitlement ?? {};
-  const state = membershipStateAt(known, now);
+  const { status, now, allowance } = useMembership();
+  const { plan, nextPlan, expiresAt } = status?.entitlement ?? {};
+  const state = membershipStateAt(status, now);
   const date = expiresAt && formatExpiry(expiresAt);
   // A plan that is held up keeps its name, since it isn't the free one that the badge is about.
   const hasPlan = state in BADGE_COLORS;

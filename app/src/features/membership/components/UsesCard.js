@@ -4,12 +4,12 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { useStanding } from '../hooks/useAllowance';
+import { useMembership } from '../hooks/useAllowance';
 import { whenReset } from '../wording';
 
 export function UsesCard() {
   const { t } = useTranslation('membership');
-  const { allowance, now } = useStanding();
+  const { allowance, now } = useMembership();
   const { used, left, limit, resetsAt } = allowance;
   return (
     <Card gap="sm">

@@ -2,25 +2,25 @@ import { HOUR } from '@demilune/core/dates';
 import { allowanceAt, allowanceChangesAt } from '@demilune/core/membership';
 import { useEffect, useState } from 'react';
 import { onForeground } from '@/services/appState';
-import { standing } from '../standing';
+import { membershipStatus } from '../status';
 
-/** Her standing, with a `now` that moves on at midnight and at her expiry. */
-export function useStanding() {
-  const known = standing.use();
+/** Her membership status, with a `now` that moves on at midnight and at her expiry. */
+export function useMembership() {
+  const status = membershipStatus.use();
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
     const tick = () => setNow(Date.now());
-    const timer = setTimeout(tick, Math.min(allowanceChangesAt(known, now) - Date.now(), HOUR));
+    const timer = setTimeout(tick, Math.min(allowanceChangesAt(status, now) - Date.now(), HOUR));
     const stopWatching = onForeground(tick);
     return () => {
       clearTimeout(timer);
       stopWatching();
     };
-  }, [known, now]);
+  }, [status, now]);
 
-  return { known, now, allowance: allowanceAt(known, now) };
+  return { status, now, allowance: allowanceAt(status, now) };
 }
 
 /** Gives `{ subscriber, used, limit, left, resetsAt, freeSuggestionUsed }`. */
-export const useAllowance = () => useStanding().allowance;
+export const useAllowance = () => useMembership().allowance;

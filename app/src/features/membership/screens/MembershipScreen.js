@@ -17,7 +17,7 @@ import { Emblem } from '../components/Emblem';
 import { PlanCard } from '../components/PlanCard';
 import { StoreResultNotice } from '../components/StoreResultNotice';
 import { UsesCard } from '../components/UsesCard';
-import { useStanding } from '../hooks/useAllowance';
+import { useMembership } from '../hooks/useAllowance';
 import { catchUpWithStore, finishUnconfirmed, restore, unconfirmed } from '../purchases';
 
 // In any other state the store still holds a plan of hers, and a second one would charge her twice.
@@ -26,11 +26,11 @@ const CAN_JOIN = ['free', 'expired', 'refunded', 'renewalDue'];
 export function MembershipScreen({ navigation }) {
   const { t } = useTranslation('membership');
   const { colors } = useTheme();
-  const { known, now } = useStanding();
-  const state = membershipStateAt(known, now);
+  const { status, now } = useMembership();
+  const state = membershipStateAt(status, now);
   const paid = unconfirmed.use().length > 0;
   const storeAction = useAsyncAction();
-  const manageUrl = known?.entitlement?.manageUrl;
+  const manageUrl = status?.entitlement?.manageUrl;
 
   useEffect(() => {
     catchUpWithStore().catch(reportUnexpected);

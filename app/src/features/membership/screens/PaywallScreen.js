@@ -16,11 +16,11 @@ import { LimitNotice } from '../components/LimitNotice';
 import { Offers } from '../components/Offers';
 import { StoreResultNotice } from '../components/StoreResultNotice';
 import { Welcome } from '../components/Welcome';
-import { useStanding } from '../hooks/useAllowance';
+import { useMembership } from '../hooks/useAllowance';
 import { useOffers } from '../hooks/useOffers';
 import { endPaywallVisit } from '../paywallVisit';
 import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from '../purchases';
-import { currentAllowance } from '../standing';
+import { currentAllowance } from '../status';
 
 /** Gives `leave(answer)`. The answer is passed on once the screen has gone, however she left it. */
 function useLeave(navigation) {
@@ -39,8 +39,8 @@ function useLeave(navigation) {
 
 export function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation('membership');
-  const { known, now, allowance } = useStanding();
-  const state = membershipStateAt(known, now);
+  const { status, now, allowance } = useMembership();
+  const state = membershipStateAt(status, now);
   const paid = unconfirmed.use().length > 0;
   const shop = useOffers();
   const storeAction = useAsyncAction();
@@ -85,7 +85,7 @@ export function PaywallScreen({ navigation, route }) {
         <LimitNotice {...visit} />
         <Button
           label={t('page.manage')}
-          onPress={() => Linking.openURL(known.entitlement.manageUrl)}
+          onPress={() => Linking.openURL(status.entitlement.manageUrl)}
         />
       </Standstill>
     );

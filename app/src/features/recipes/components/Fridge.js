@@ -4,14 +4,14 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AllowanceLine } from '@/features/membership';
 import { useOnline } from '@/services/network';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Chip } from '@/shared/components/Chip';
 import { IconTile } from '@/shared/components/IconTile';
-import { useFieldInView } from '@/shared/components/keyboard';
+import { ScrollViewWithFooter } from '@/shared/components/keyboard';
 import { Notice, ProblemNotice } from '@/shared/components/Notice';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
@@ -21,6 +21,7 @@ import { space, useTheme, withAlpha } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { useFridge } from '../hooks/useFridge';
 import { ChipEntry } from './ChipEntry';
+import { FridgeRequests } from './FridgeRequests';
 import { LibraryMatches } from './LibraryMatches';
 
 function HerChips({ chips, exclusions, onChange }) {
@@ -61,15 +62,14 @@ function HerChips({ chips, exclusions, onChange }) {
 }
 
 export function Fridge() {
-  const scroller = useFieldInView();
   const { t } = useTranslation('recipes');
   const online = useOnline();
   const exclusions = useToday((today) => today.profile.exclusions);
-  const { chips, setChips, entry, type, add, create, creating, failure } = useFridge();
+  const { chips, setChips, entry, type, add, create, requests, chipProblem } = useFridge();
+  const creating = requests.some(({ status }) => status === 'waiting');
 
   return (
-    <ScrollView
-      ref={scroller}
+    <ScrollViewWithFooter
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
@@ -92,12 +92,14 @@ export function Fridge() {
         />
       </Card>
       {chips.length > 0 && <HerChips chips={chips} exclusions={exclusions} onChange={setChips} />}
+      <FridgeRequests requests={requests} />
       {online ? (
         <>
-          <ProblemNotice problem={failure} />
+          <ProblemNotice problem={chipProblem} />
           <Button
             icon={Sparkles}
             label={t(creating ? 'fridge.creating' : 'fridge.create')}
+            disabled={creating}
             onPress={create}
           />
           <AllowanceLine />
@@ -106,7 +108,7 @@ export function Fridge() {
         <Notice icon={WifiOff} text={t('fridge.offline')} />
       )}
       {chips.length > 0 && <LibraryMatches chips={chips} exclusions={exclusions} />}
-    </ScrollView>
+    </ScrollViewWithFooter>
   );
 }
 

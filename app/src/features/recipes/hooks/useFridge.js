@@ -1,29 +1,29 @@
-import { isProblem, Problem } from '@demilune/core/problems';
 import { addChips, usableChips } from '@demilune/core/recipes/fridge';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { askToUseAi, callAi } from '@/features/membership';
-import { newId } from '@/services/ids';
+import { askAi, closeAiRequest, useAiRequests } from '@/features/ai';
 import { reportUnexpected } from '@/shared/overlays';
 import { accountValue, useToday } from '@/storage';
 
 const stored = accountValue('fridgeChips');
 
-const askFirst = () => askToUseAi({ purpose: 'fridge' });
-
-/** Her chips, what she is typing, and the way from both to a drafted recipe. */
+/** Her chips, what she is typing, and the AI `requests` that were made from them. */
 export function useFridge() {
   const navigation = useNavigation();
   const chips = stored.use();
+  const requests = useAiRequests('fridge');
   const [entry, setEntry] = useState({ text: '', problem: null });
-  const [failure, setFailure] = useState(null);
-  const [creating, setCreating] = useState(false);
-  // Kept until it is answered, so that trying again after a lost answer costs no second use.
-  const [requestId, setRequestId] = useState(newId);
+  const [chipProblem, setChipProblem] = useState(null);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   function setChips(next) {
-    setFailure(null);
+    setChipProblem(null);
+    requests.filter(({ status }) => status === 'failed').forEach(closeAiRequest);
     return stored.set(next);
   }
 
@@ -36,28 +36,29 @@ export function useFridge() {
 
   async function draftFrom(all) {
     const { exclusions } = useToday.getState().profile;
-    const usable = usableChips(all, exclusions);
+    const input = { chips: usableChips(all, exclusions), exclusions };
     Keyboard.dismiss();
-    if ((await askFirst()) !== 'granted') return;
-    setCreating(true);
-    const { recipe } = await callAi('fridgeRecipe', { chips: usable, exclusions, requestId });
-    setRequestId(newId());
-    navigation.navigate('FridgeDraft', { recipe, chips: usable });
+    const { id, outcome } = await askAi({
+      functionName: 'fridgeRecipe',
+      purpose: 'fridge',
+      subject: 'fridge',
+      input,
+      opens: { screen: 'FridgeDraft' },
+    });
+    // If she has moved on meanwhile, the recipe waits for her here and on Home.
+    if (outcome === 'answered' && isMounted.current && navigation.isFocused())
+      navigation.navigate('FridgeDraft', { requestId: id });
   }
 
   async function create() {
     const read = await add();
     if (read.problem) return;
-    try {
-      await draftFrom(read.chips).finally(() => setCreating(false));
-    } catch (error) {
+    await draftFrom(read.chips).catch((error) => {
       reportUnexpected(error);
-      if (isProblem(error, 'freeLimit', 'fairUse')) await askFirst();
-      // The usual words for an unreadable answer speak of a photo.
-      else setFailure(isProblem(error, 'unreadable') ? new Problem('noRecipe') : error);
-    }
+      setChipProblem(error);
+    });
   }
 
   const type = (text) => setEntry({ text, problem: null });
-  return { chips, setChips, entry, type, add, create, creating, failure };
+  return { chips, setChips, entry, type, add, create, requests, chipProblem };
 }

@@ -1,23 +1,27 @@
 import Download from 'lucide-react-native/icons/download';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
+import { askForAiConsent, useAiProvider, useHasAiConsent } from '@/features/ai';
 import { ListRow } from '@/shared/components/ListRow';
 import { SwitchRow } from '@/shared/components/SwitchRow';
-import { saveSettings, useToday } from '@/storage';
+import { saveSettings } from '@/storage';
 import { shareExport } from '../export/shareExport';
 import { Section } from './Section';
 
 export function DataSection() {
   const { t } = useTranslation('settings');
-  const agreed = useToday((today) => today.profile.aiConsent);
+  const agreed = useHasAiConsent();
+  const provider = useAiProvider();
   return (
     <Section title={t('sections.data')}>
       <SwitchRow
         icon={WandSparkles}
         title={t('ai.title')}
-        detail={t('ai.detail')}
+        detail={t(provider ? 'ai.provider' : 'ai.detail', { provider })}
         value={agreed}
-        onChange={(aiConsent) => saveSettings({ profile: { aiConsent } })}
+        onChange={(on) =>
+          on ? askForAiConsent() : saveSettings({ profile: { aiConsent: false } })
+        }
       />
       <ListRow
         icon={Download}

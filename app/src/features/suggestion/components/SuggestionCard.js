@@ -3,7 +3,7 @@ import { routineById } from '@demilune/core/workouts';
 import { useNavigation } from '@react-navigation/native';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { FoodPicture } from '@/features/plates';
@@ -17,7 +17,8 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { size, space, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
-import { useRefresh, useSuggestion } from '../hooks/useSuggestion';
+import { useRefresh } from '../hooks/useRefresh';
+import { useSuggestion } from '../hooks/useSuggestion';
 
 function Tip({ tile, title, facts, color, tip, ...props }) {
   return (
@@ -77,9 +78,9 @@ const ExerciseTip = memo(function ExerciseTip({ routineId, tip }) {
 });
 
 // Apart from the card, so that a change to her day redraws only the tip that it changes.
-function Tips() {
+const Tips = memo(function Tips({ today }) {
   const { t } = useTranslation('suggestion');
-  const { picks, tips, byAi } = useSuggestion();
+  const { picks, tips, byAi } = useSuggestion(today);
   return (
     <>
       <MealTip dishId={picks.meal.dishId} tip={tips.mealTip} />
@@ -89,7 +90,10 @@ function Tips() {
       </Text>
     </>
   );
-}
+});
+
+// Deferred, so that her new total or her fast is drawn before any advice on it.
+const DeferredTips = () => <Tips today={useDeferredValue(useToday())} />;
 
 export function SuggestionCard() {
   const { t } = useTranslation('suggestion');
@@ -114,7 +118,7 @@ export function SuggestionCard() {
           />
         )}
       </SectionTitle>
-      <Tips />
+      <DeferredTips />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-/** Her standing is the `{ entitlement, allowance }` that the server last sent to the phone. */
+/** Her status is the `{ entitlement, allowance, aiProvider }` that the server last sent to the phone. */
 import { dailyLimit } from '../allowance/allowance.js';
 import { addDays, atClock, dateOf } from '../dates/index.js';
 import { STOPPED_STATES } from './entitlement.js';
@@ -10,26 +10,33 @@ const freshDay = (now) => ({
 });
 
 // The server's "no" stands whatever the phone's clock says.
-const isSubscriber = (standing, now) =>
-  Boolean(standing?.allowance.subscriber) && standing.entitlement?.expiresAt > now;
+const isSubscriber = (status, now) =>
+  Boolean(status?.allowance.subscriber) && status.entitlement?.expiresAt > now;
 
 /** Her allowance at `now`. Midnight and her expiry are known beforehand, so need no request. */
-export function allowanceAt(standing, now) {
-  const subscriber = isSubscriber(standing, now);
+export function allowanceAt(status, now) {
+  const subscriber = isSubscriber(status, now);
   const { used, resetsAt, freeSuggestionUsed } =
-    now < standing?.allowance.resetsAt ? standing.allowance : freshDay(now);
+    now < status?.allowance.resetsAt ? status.allowance : freshDay(now);
   const limit = dailyLimit(subscriber);
-  return { subscriber, used, limit, left: Math.max(0, limit - used), resetsAt, freeSuggestionUsed };
+  const left = Math.max(0, limit - used);
+  const coveredScans = status?.allowance.coveredScans ?? [];
+  return { subscriber, used, limit, left, resetsAt, freeSuggestionUsed, coveredScans };
 }
 
 /** The next instant at which `allowanceAt` gives another answer. */
-export function allowanceChangesAt(standing, now) {
-  const { subscriber, resetsAt } = allowanceAt(standing, now);
-  return subscriber ? Math.min(resetsAt, standing.entitlement.expiresAt) : resetsAt;
+export function allowanceChangesAt(status, now) {
+  const { subscriber, resetsAt } = allowanceAt(status, now);
+  return subscriber ? Math.min(resetsAt, status.entitlement.expiresAt) : resetsAt;
 }
 
 /** What the server would refuse her next use with: 'freeLimit', 'fairUse' or null. */
-export function limitReached({ subscriber, left, freeSuggestionUsed }, purpose) {
+export function limitReached(
+  { subscriber, left, freeSuggestionUsed, coveredScans },
+  { purpose, scanId },
+) {
+  // Whether its ten minutes are up is for the server's clock to say.
+  if (coveredScans.some(({ id }) => id === scanId)) return null;
   const isSuggestion = purpose === 'suggestion';
   if (isSuggestion && !freeSuggestionUsed) return null;
   if (subscriber) return left > 0 ? null : 'fairUse';
@@ -40,9 +47,9 @@ export function limitReached({ subscriber, left, freeSuggestionUsed }, purpose) 
  * 'free', a subscription's state, or 'renewalDue' for one that was to renew and has not been heard
  * of since. She may well have paid for that, so it is not called ended.
  */
-export function membershipStateAt(standing, now) {
-  const state = standing?.entitlement?.state;
+export function membershipStateAt(status, now) {
+  const state = status?.entitlement?.state;
   if (!state) return 'free';
-  if (isSubscriber(standing, now) || STOPPED_STATES.includes(state)) return state;
+  if (isSubscriber(status, now) || STOPPED_STATES.includes(state)) return state;
   return { renewing: 'renewalDue', cancelled: 'expired', grace: 'onHold' }[state];
 }

@@ -3,6 +3,7 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { InsteadButton } from '@/features/membership';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
@@ -10,7 +11,6 @@ import { Sheet } from '@/shared/components/Sheet';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { saveSettings } from '@/storage';
-import { InsteadButton } from './InsteadButton';
 
 const SENT = [
   { name: 'photos', icon: Camera, color: 'calories' },
@@ -18,30 +18,35 @@ const SENT = [
   { name: 'suggestion', icon: Sparkles, color: 'accent' },
 ];
 
-export function ConsentSheet({ purpose, close }) {
-  const { t } = useTranslation('membership');
+/** `provider` is who runs the model, or null while there is none and only labels are read. */
+export function ConsentSheet({ purpose, provider, close }) {
+  const { t } = useTranslation('ai');
 
   async function agree() {
-    await saveSettings({ profile: { aiConsent: true } });
+    await saveSettings({ profile: { aiConsent: true, aiProvider: provider } });
     close('granted');
   }
 
   return (
     <Sheet title={t('consent.title')}>
-      <Stack gap="xs">
-        <Text color="secondary">{t('consent.body')}</Text>
-        <Stack>
-          {SENT.map(({ name, ...tile }) => (
-            <ListRow
-              key={name}
-              title={t(`consent.${name}.title`)}
-              detail={t(`consent.${name}.detail`)}
-              {...tile}
-            />
-          ))}
+      {provider ? (
+        <Stack gap="xs">
+          <Text color="secondary">{t('consent.provider', { provider })}</Text>
+          <Stack>
+            {SENT.map(({ name, ...tile }) => (
+              <ListRow
+                key={name}
+                title={t(`consent.${name}.title`)}
+                detail={t(`consent.${name}.detail`)}
+                {...tile}
+              />
+            ))}
+          </Stack>
+          <Notice icon={ShieldCheck} color="friendly" text={t('consent.never')} />
         </Stack>
-        <Notice icon={ShieldCheck} color="friendly" text={t('consent.never')} />
-      </Stack>
+      ) : (
+        <Text color="secondary">{t('consent.ownServer')}</Text>
+      )}
       <Stack gap="sm">
         <Button label={t('consent.agree')} onPress={agree} />
         <InsteadButton purpose={purpose} onAnswer={close} />

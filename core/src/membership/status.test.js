@@ -28,15 +28,16 @@ test('with nothing heard from the server, she has a free member’s whole day', 
     left: 3,
     resetsAt: midnight,
     freeSuggestionUsed: false,
+    coveredScans: [],
   });
   assert.equal(membershipStateAt(null, noon), 'free');
 });
 
 test('her uses and her suggestion come back at midnight', () => {
-  const standing = { allowance: allowanceOf(tally(), false) };
-  assert.equal(allowanceChangesAt(standing, noon), midnight);
-  assert.equal(allowanceAt(standing, midnight - 1).left, 0);
-  assert.deepEqual(allowanceAt(standing, midnight), allowanceAt(null, midnight));
+  const status = { allowance: allowanceOf(tally(), false) };
+  assert.equal(allowanceChangesAt(status, noon), midnight);
+  assert.equal(allowanceAt(status, midnight - 1).left, 0);
+  assert.deepEqual(allowanceAt(status, midnight), allowanceAt(null, midnight));
 });
 
 test('a subscriber stays one until her expiry, and what she used still counts after it', () => {
@@ -66,14 +67,25 @@ test('the phone stops her exactly when the server would', () => {
     count: fc.constantFrom(0, 2, 3, 4, 49, 50),
     freeSuggestionUsed: fc.boolean(),
     subscriber: fc.boolean(),
-    purpose: fc.constantFrom('meal', 'label', 'fridge', 'suggestion'),
+    asked: fc.constantFrom(
+      ...['meal', 'fridge', 'suggestion'].map((purpose) => ({ purpose })),
+      ...['open', 'full', 'new'].map((scanId) => ({ purpose: 'label', scanId })),
+    ),
+    scans: fc.constant([
+      { id: 'open', paidBy: 'a', at: noon, photos: 2 },
+      { id: 'full', paidBy: 'b', at: noon, photos: 3 },
+    ]),
   });
   fc.assert(
-    fc.property(cases, ({ subscriber, purpose, ...fields }) => {
-      const standing = { ...subscribed(), allowance: allowanceOf(tally(fields), subscriber) };
-      const kind = limitReached(allowanceAt(standing, noon), purpose);
+    fc.property(cases, ({ subscriber, asked, ...fields }) => {
+      const status = { ...subscribed(), allowance: allowanceOf(tally(fields), subscriber) };
+      const kind = limitReached(allowanceAt(status, noon), asked);
       const ask = () =>
-        withUse(tally(fields), { subscriber, isSuggestion: purpose === 'suggestion' });
+        withUse(tally(fields), {
+          subscriber,
+          scanId: asked.scanId,
+          isSuggestion: asked.purpose === 'suggestion',
+        });
       if (kind) assert.throws(ask, { kind });
       else assert.doesNotThrow(ask);
     }),

@@ -3,47 +3,47 @@ import { Problem } from '@demilune/core/problems';
 import pLimit from 'p-limit';
 import { useSession } from '@/features/account';
 import { callFunction } from '@/services/functions';
-import { newId } from '@/services/ids';
+import { isOnline } from '@/services/network';
 import { reportUnexpected } from '@/shared/overlays';
 import { accountValue } from '@/storage';
 
-/** The `{ entitlement, allowance }` that the server last sent. It is only ever shown, never trusted. */
-export const standing = accountValue('membership');
+/** The `{ entitlement, allowance, aiProvider }` that the server last sent. It decides nothing there. */
+export const membershipStatus = accountValue('membership');
 
-export const currentAllowance = () => allowanceAt(standing.get(), Date.now());
+export const currentAllowance = () => allowanceAt(membershipStatus.get(), Date.now());
 
-const phoneZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+// Intl is slow at its first use, and offline no call is made.
+const phoneZone = () => isOnline() && Intl.DateTimeFormat().resolvedOptions().timeZone;
 const currentUid = () => useSession.getState().uid;
 
 // One at a time, so that an answer from before a purchase cannot land after it.
 const inTurn = pLimit(1);
 
-/** Calls a function that answers with her standing, and keeps that. */
-export function askForStanding(name, data) {
+/** Calls a function that answers with her membership status, and keeps that. */
+export function fetchMembership(name, data) {
   const uid = currentUid();
   return inTurn(async () => {
     if (uid !== currentUid()) throw new Problem('signedOut');
     const answer = await callFunction(name, { ...data, zone: phoneZone() });
-    if (uid === currentUid()) await standing.set(answer);
+    if (uid === currentUid()) await membershipStatus.set(answer);
   });
 }
 
-export const refreshStanding = () => askForStanding('membership');
+export const refreshMembership = () => fetchMembership('membership');
 
 function keepAllowance(uid, allowance) {
   if (!allowance || uid !== currentUid()) return;
   // A renewal or a refund that this phone has not heard of.
   if (allowance.subscriber !== currentAllowance().subscriber)
-    refreshStanding().catch(reportUnexpected);
-  standing.set({ ...standing.get(), allowance }).catch(reportUnexpected);
+    refreshMembership().catch(reportUnexpected);
+  membershipStatus.set({ ...membershipStatus.get(), allowance }).catch(reportUnexpected);
 }
 
 /** Calls an AI function, and keeps the allowance that comes with its answer or its refusal. */
-export async function callAi(name, data) {
+export async function callWithAllowance(name, data) {
   const uid = currentUid();
-  const request = { ...data, zone: phoneZone(), requestId: data?.requestId ?? newId() };
   try {
-    const answer = await callFunction(name, request);
+    const answer = await callFunction(name, { ...data, zone: phoneZone() });
     keepAllowance(uid, answer.allowance);
     return answer;
   } catch (error) {

@@ -1,0 +1,31 @@
+// A photo has one owner at a time: a screen, a draft, a record, or the request that it was sent in.
+import { reportUnexpected } from '@/shared/overlays';
+import { discardPhoto } from '@/storage';
+import { closeAiRequest, mayHaveCostAUse, requests, updateRequest } from './requests';
+
+const requestsWith = (photoId) => requests.get().filter(({ photo }) => photo?.photoId === photoId);
+
+/** Says that a draft or a record holds this photo now. */
+export function claimPhoto({ photoId }) {
+  for (const { id } of requestsWith(photoId))
+    updateRequest(id, { ownsPhoto: false }).catch(reportUnexpected);
+}
+
+/** Discards a photo that nothing holds any more, unless an answer about it is still hers to have. */
+export function releasePhoto({ photoId, photoKey }) {
+  if (!photoId) return;
+  const asked = requestsWith(photoId);
+  const paid = asked.find(mayHaveCostAUse);
+  if (paid) {
+    updateRequest(paid.id, { ownsPhoto: true }).catch(reportUnexpected);
+    return;
+  }
+  asked.forEach(closeAiRequest);
+  discardPhoto({ photoId, photoKey: photoKey ?? asked[0]?.photo.photoKey }).catch(reportUnexpected);
+}
+
+/** Turns a request down, with its photo if nothing else holds that. */
+export function discardAiRequest(request) {
+  closeAiRequest(request);
+  if (request.ownsPhoto) releasePhoto(request.photo);
+}

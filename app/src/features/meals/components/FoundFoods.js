@@ -1,0 +1,83 @@
+import { withPhotoItems } from '@demilune/core/meals';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { discardAiRequest } from '@/features/ai';
+import { Photo } from '@/features/camera';
+import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
+import { IconButton } from '@/shared/components/IconButton';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { showUndo } from '@/shared/overlays';
+import { radius, space } from '@/shared/theme';
+import { useShowsKcal } from '../hooks/useShowsKcal';
+import { kcalOf, namesOf } from '../wording';
+
+/** Offers the foods that the AI saw in a photo. The draft changes only by her choice. */
+export function FoundFoods({ request, draft, change }) {
+  const { t } = useTranslation('meals');
+  const showsKcal = useShowsKcal();
+  const { items } = request.answer;
+  useAnnouncement(t('found.title'));
+
+  function take(options) {
+    change((latest) => withPhotoItems(latest, items, options));
+    discardAiRequest(request);
+  }
+
+  function replace() {
+    take({ replace: true });
+    showUndo(t('found.replaced'), () =>
+      change((latest) => ({ ...latest, items: draft.items, source: draft.source })),
+    );
+  }
+
+  return (
+    <Card glow="accent" style={styles.card}>
+      <Row gap="gap" align="flex-start">
+        <Photo photo={request.photo} style={styles.photo} />
+        <Stack fill>
+          <Text variant="strong">{t('found.title')}</Text>
+          <Text variant="small" color="secondary">
+            {namesOf(items)}
+          </Text>
+          {showsKcal && (
+            <Text variant="smallStrong" color="calories">
+              {`${t('review.about')} ${kcalOf(items)}`}
+            </Text>
+          )}
+        </Stack>
+        <IconButton
+          plain
+          icon={X}
+          label={t('found.decline')}
+          onPress={() => discardAiRequest(request)}
+          style={styles.decline}
+        />
+      </Row>
+      {draft.items.length === 0 ? (
+        <Button small label={t('found.use')} onPress={take} />
+      ) : (
+        <Row wrap>
+          <Button small label={t('found.replace')} onPress={replace} style={styles.choice} />
+          <Button
+            small
+            kind="secondary"
+            label={t('found.add')}
+            onPress={take}
+            style={styles.choice}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.gap },
+  photo: { width: 56, height: 56, borderRadius: radius.sm },
+  decline: { margin: -space.sm },
+  choice: { flexGrow: 1, maxWidth: '100%' },
+});

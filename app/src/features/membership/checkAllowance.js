@@ -1,0 +1,26 @@
+import { limitReached, membershipStateAt } from '@demilune/core/membership';
+import { openSheet, reportUnexpected } from '@/shared/overlays';
+import { FairUseSheet } from './components/FairUseSheet';
+import { visitPaywall } from './paywallVisit';
+import { catchUpWithStore } from './purchases';
+import { currentAllowance, membershipStatus } from './status';
+
+async function limitFor(use) {
+  const reached = () => limitReached(currentAllowance(), use);
+  // Someone who may well have paid is not shown the Paywall before that has been looked into.
+  const mayHavePaid =
+    membershipStatus.get()?.allowance.subscriber ||
+    membershipStateAt(membershipStatus.get(), Date.now()) === 'renewalDue';
+  if (reached() === 'freeLimit' && mayHavePaid) await catchUpWithStore().catch(reportUnexpected);
+  return reached();
+}
+
+/**
+ * Shows the Paywall or the fair-use note if she has no use left for this. Resolves 'granted',
+ * 'manual' (she will do it by hand) or 'declined'.
+ */
+export async function checkAllowance({ purpose, scanId }) {
+  const limit = await limitFor({ purpose, scanId });
+  if (limit === 'fairUse') return (await openSheet(FairUseSheet, { purpose })) ?? 'declined';
+  return limit === 'freeLimit' ? visitPaywall(purpose) : 'granted';
+}
