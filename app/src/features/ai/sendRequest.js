@@ -3,7 +3,7 @@ import { callWithAllowance, refreshMembership } from '@/features/membership';
 import { reportUnexpected } from '@/shared/overlays';
 import { sendSettings, syncNow, uploadPhoto } from '@/storage';
 import { fetchAnswers } from './fetchAnswers';
-import { keepAnswer, requestById, updateRequest } from './requests';
+import { keepAnswer, updateRequest } from './requests';
 
 async function call({ id, functionName, input, photo }) {
   // The server checks her consent, which she may have given a moment ago.
