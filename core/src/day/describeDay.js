@@ -54,12 +54,20 @@ export function describeDay(input) {
   };
 }
 
+export const isBeforeJoining = (changes, date) => changes.every((change) => date < change.date);
+
 /**
  * Any date under the settings it had, from `{ date, changes, weights, periods, meals, workoutLogs }`;
  * `weights` must hold her last weigh-in up to that date. It gives the fields of `describeDay` except
  * `offerMaintenance`, `cycle`, `fasting`, `unendedFast` and `changesAt`.
  */
 export function describePastDay(input) {
-  const schedule = scheduleOf(input, settingsOn(input.changes, input.date));
-  return factsOf(schedule, schedule.on(input.date), input);
+  const { date, changes } = input;
+  const settings = settingsOn(changes, date);
+  // A plan that she chose later never makes a low day of one that she ate as normal.
+  const exceptions = isBeforeJoining(changes, date)
+    ? { [date]: { normalDay: true } }
+    : settings.exceptions;
+  const schedule = scheduleOf(input, { ...settings, exceptions });
+  return factsOf(schedule, schedule.on(date), input);
 }

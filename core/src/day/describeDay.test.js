@@ -192,3 +192,11 @@ describe('gentle mode', () => {
     assert.equal(day.fasting.openFast, fasts[0]);
   });
 });
+
+it('makes no low day of a day before she joined', () => {
+  const input = aDayInput(MONDAY, { plan: { type: '5:2' } });
+  const [before, after] = ['2025-12-29', '2026-01-05'].map((date) =>
+    describePastDay({ ...input, date }),
+  );
+  assert.deepEqual([before.lowDay, after.lowDay], [false, true]);
+});

@@ -11,6 +11,8 @@ export const mealCopy = {
   day: {
     left: 'kcal left',
     eaten: 'Eaten',
+    kcalEaten: 'kcal eaten',
+    beforeJoining: 'This was before you joined Demilune, so it has no budget.',
     moved: 'Moved',
     budget: 'Budget',
     share: 'Share of the day’s food so far',

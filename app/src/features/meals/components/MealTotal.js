@@ -29,7 +29,7 @@ export function MealTotal({ draft: { id, items, source, eatenAt } }) {
         )}
         <Figure value={formatNumber(kcal)} unit={t('kcal')} />
       </Row>
-      {day?.remaining >= kcal && (
+      {day?.remaining >= kcal && !day.beforeJoining && (
         <Captioned
           caption={t('review.leaves')}
           value={formatNumber(day.remaining - kcal)}

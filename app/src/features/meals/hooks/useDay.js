@@ -1,4 +1,4 @@
-import { describePastDay } from '@demilune/core/day';
+import { describePastDay, isBeforeJoining } from '@demilune/core/day';
 import { combineReads } from '@/shared/combineReads';
 import { useRecords } from '@/storage';
 
@@ -19,5 +19,5 @@ export function useDay(date, withoutId) {
     workoutLogs: workoutLogs.records,
     meals: meals.records.filter(({ id }) => id !== withoutId),
   });
-  return { ...reading, day };
+  return { ...reading, day: { ...day, beforeJoining: isBeforeJoining(changes.records, date) } };
 }

@@ -12,6 +12,7 @@ import { useRecords, useToday } from '@/storage';
 import { CalendarSheet } from '../components/CalendarSheet';
 import { DayPager } from '../components/DayPager';
 import { DaySummary } from '../components/DaySummary';
+import { DayTotals } from '../components/DayTotals';
 import { MealSection } from '../components/MealSection';
 import { WeekChart } from '../components/WeekChart';
 import { useDay } from '../hooks/useDay';
@@ -42,7 +43,7 @@ export function FoodLogScreen() {
     >
       <DayPager shown={shown} today={today} week={week} meals={meals.records} onShow={show} />
       <Loaded from={combineReads(meals, dayReading)}>
-        <DaySummary day={day} />
+        {day?.beforeJoining ? <DayTotals day={day} /> : <DaySummary day={day} />}
         {MEAL_TYPES.map((type) => (
           <MealSection
             key={type}
@@ -54,7 +55,7 @@ export function FoodLogScreen() {
         <WeekChart
           {...kcalByDay(meals.records, week)}
           shown={shown}
-          budget={day?.budget}
+          budget={day?.beforeJoining ? 0 : day?.budget}
           today={today}
         />
       </Loaded>
