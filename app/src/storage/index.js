@@ -1,5 +1,5 @@
 export { closeLog, openLog, todayInput, useSyncStatus, useToday, wipeAccount } from './openLog';
-export { discardPhoto, keepPhoto, uploadPhoto, usePhotoUri } from './photos';
+export { discardPhoto, keepPhoto, photoUri, uploadPhoto, usePhotoUri } from './photos';
 export { answerOrphanedEdit, dismissLosses, log, saveSettings, useRecords } from './records';
 export { createRetrier } from './sync/createRetrier';
 export { sendSettings, startSync, syncNow } from './sync/startSync';

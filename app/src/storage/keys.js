@@ -24,6 +24,8 @@ export const ACCOUNT_VALUES = {
   reservedUntil: '',
   orphanedEdits: [],
   photoDiscards: [],
+  importOfferDate: null,
+  unfinishedImport: null,
 };
 
 export const deviceKey = (name) => `demilune/device/${name}`;

@@ -36,7 +36,7 @@ export const legalCopy = {
       ],
       [
         'Taking it with you',
-        'Settings exports all your records, without their photos, free and even offline. Signing out removes them from that phone.',
+        'Settings exports all your records and photos, free. Files that you import are read on your phone, and only the records that you add are kept. Signing out removes your records from that phone.',
       ],
       [
         'Deleting it',
