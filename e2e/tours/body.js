@@ -1,5 +1,5 @@
-import { addDays, dateOf } from '@demilune/core/dates';
-import { aWeight } from '@demilune/core/testing';
+import { atClock, DAY } from '@demilune/core/dates';
+import { aPeriod } from '@demilune/core/testing';
 import { expect, test } from '../support/app.js';
 
 test('Body with nothing logged', async ({ app }) => {
@@ -35,18 +35,35 @@ test('Body with two months logged', async ({ app }) => {
   await app.shot('body-end');
 });
 
-for (const count of [1, 2, 3650]) {
-  test(`The trend of ${count} weigh-ins`, async ({ app }) => {
-    const weights = Array.from({ length: count }, (_, ago) =>
-      aWeight(
-        addDays(dateOf(Date.now()), -ago),
-        Math.round(580 + ago / 60 + 12 * Math.sin(ago / 150) + 5 * Math.sin(ago * 7)) / 10,
-      ),
-    );
-    await app.signIn({ records: { weights }, profile: { gentleMode: count === 1 } });
-    await expect(app.text('Bringing back your history')).toBeHidden({ timeout: 60_000 });
-    await app.openTab('Body');
-    await app.openTab('All');
-    await app.shot(`body-trend-${count}`);
-  });
-}
+test('A late, a missed and an absent period', async ({ app, page }) => {
+  const at = atClock('2027-01-05', '13:00');
+  const periods = [aPeriod('2026-12-01', '2026-12-05')];
+  await app.signIn({ at, profile: { cycleTracking: true }, records: { periods } });
+  for (const [name, days] of Object.entries({ late: 0, missed: 20, absent: 60 })) {
+    await page.clock.setSystemTime(at + days * DAY);
+    await app.restart();
+    await app.button('Period started').scrollIntoViewIfNeeded();
+    await app.shot(`body-period-${name}`);
+  }
+});
+
+test('A day of the cycle, and a drink', async ({ app, page }) => {
+  await app.signIn({ at: atClock('2027-01-05', '13:00'), historyDays: 60 });
+  await app.openTab('Body');
+  await app.button('Calendar').click();
+  await app.button(/^Monday 4 January/).click();
+  for (const name of ['Spotting', 'Cramps', 'Tired'])
+    await page.getByRole('checkbox', { name }).click();
+  await app.shot('body-cycle-day');
+  await app.button('Save').click();
+  await app.shot('body-cycle-notes');
+  await app.button('Back').click();
+  await app.button(/ of 2,000 ml$/).click();
+  await app.button('Previous day').click();
+  await app.shot('body-water-yesterday');
+  await app
+    .button(/^250 ml/)
+    .first()
+    .click();
+  await app.shot('body-drink');
+});

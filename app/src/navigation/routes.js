@@ -5,6 +5,7 @@ import { labelRoutes } from '@/features/labels';
 import { mealRoutes } from '@/features/meals';
 import { membershipRoutes } from '@/features/membership';
 import { onboardingRoutes } from '@/features/onboarding';
+import { progressRoutes } from '@/features/progress';
 import { recipeRoutes } from '@/features/recipes';
 import { legalRoutes, settingsRoutes } from '@/features/settings';
 import { widgetRoutes } from '@/features/widgets';
@@ -28,6 +29,7 @@ export const ROUTES_BY_STAGE = {
     ...legalRoutes,
     ...mealRoutes,
     ...membershipRoutes,
+    ...progressRoutes,
     ...recipeRoutes,
     ...settingsRoutes,
     ...widgetRoutes,

@@ -8,6 +8,7 @@ import { labelCopy } from '@/features/labels';
 import { mealCopy } from '@/features/meals';
 import { membershipCopy } from '@/features/membership';
 import { onboardingCopy } from '@/features/onboarding';
+import { progressCopy } from '@/features/progress';
 import { recipeCopy } from '@/features/recipes';
 import { reminderCopy } from '@/features/reminders';
 import { settingsCopy } from '@/features/settings';
@@ -27,6 +28,7 @@ export const featureCopy = {
   meals: mealCopy,
   membership: membershipCopy,
   onboarding: onboardingCopy,
+  progress: progressCopy,
   recipes: recipeCopy,
   reminders: reminderCopy,
   settings: settingsCopy,

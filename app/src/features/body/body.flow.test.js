@@ -22,7 +22,7 @@ async function pickDate(date) {
   await act(() => picker.onValueChange({}, new Date(atClock(date, '12:00'))));
 }
 
-it('backdates a weigh-in with the phone’s own picker, and shows it on the gauge', async () => {
+it('backdates a weigh-in with the phone’s own picker, to before her start weight', async () => {
   await renderApp();
   const today = useToday.getState().date;
   await press('Quick add');
@@ -37,7 +37,8 @@ it('backdates a weigh-in with the phone’s own picker, and shows it on the gaug
   expect(await log.read('weights')).toMatchObject([{ kg: 58.5, date: addDays(today, -1) }]);
 
   await press('Body', 'tab');
-  expect(screen.getByLabelText('58.5 kg, 30% of the way from 60 to 55 kg')).toBeOnTheScreen();
+  expect(screen.getByLabelText('60 kg, 0% of the way from 60 to 55 kg')).toBeOnTheScreen();
+  expect(await screen.findByText(/Early days/)).toBeOnTheScreen();
 });
 
 it('ends a long period no sooner than she said, and then offers only to edit it', async () => {

@@ -1,13 +1,24 @@
-import { dateOf, stampOf } from '@demilune/core/dates';
-import { dateField } from '@demilune/core/records';
+import { periodSpans } from '@demilune/core/cycle';
+import { dateOf, stampOn } from '@demilune/core/dates';
 import { log } from '@/storage';
 
 export const CUP_ML = 250;
 
 export const totalMl = (drinks) => drinks.reduce((sum, { ml }) => sum + ml, 0);
 
-export const addWater = (ml) => log.add('water', { at: stampOf(Date.now()), ml });
+export const addWater = (ml, date) =>
+  log.add('water', { at: stampOn(date ?? dateOf(Date.now()), Date.now()), ml });
 
-/** No date to come, except the one that `record` has: after a flight west, that may be tomorrow. */
-export const dateFor = (record) =>
-  dateField.refine((date) => date === record?.date || date <= dateOf(Date.now()), 'futureDate');
+export const periodOn = (periods, date) =>
+  periodSpans(periods).find(({ startDate, endDate }) => startDate <= date && date <= endDate)
+    ?.record;
+
+/** Stores a day's flow and symptoms in one record, in place of those behind its `note`. */
+export async function saveCycleNote(note, fields) {
+  const [kept, ...others] = note?.records ?? [];
+  const isEmpty = !fields.flow && fields.symptoms.length === 0;
+  if (!isEmpty)
+    await (kept ? log.update('cycleNotes', kept, fields) : log.add('cycleNotes', fields));
+  for (const record of isEmpty && kept ? [kept, ...others] : others)
+    await log.remove('cycleNotes', record);
+}

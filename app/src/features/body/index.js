@@ -1,5 +1,6 @@
-export { BodyNotices } from './components/BodyNotices';
 export { BodyShortcuts } from './components/BodyShortcuts';
+export { MaintenancePrompt } from './components/MaintenanceOffer';
+export { PeriodPrompt } from './components/PeriodPrompt';
 export { WaterCard } from './components/WaterCard';
 export { bodyCopy } from './copy';
 export { bodyRoutes } from './routes';

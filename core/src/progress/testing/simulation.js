@@ -63,11 +63,11 @@ function mealsEaten({ chance, normal }, habits, { kcal, isLowDay }) {
     .map(([type, share]) => [type, kcal * share * appetite * Math.exp(normal(0.2) - 0.025)]);
 }
 
-function simulateMember(source, habits) {
+function simulateMember(source, habits, today) {
   const { chance, between, normal } = source;
   const awayDays = habits.away?.days ?? 0;
   const days = habits.days ?? Math.round(between(45, 160)) + awayDays;
-  const dateOf = (day) => addDays(TODAY, day - days);
+  const dateOf = (day) => addDays(today, day - days);
   const heightCm = Math.round(between(150, 180));
   const startKg = Math.round(between(23.5, 33) * (heightCm / 100) ** 2);
   const formulaKcal = 1.375 * (10 * startKg + 6.25 * heightCm - 306);
@@ -133,7 +133,7 @@ function simulateMember(source, habits) {
     .filter((day) => day <= days)
     .map((day) => aPeriod(dateOf(day), day + 4 <= days ? dateOf(day + 4) : null));
   return {
-    input: { date: TODAY, changes: [onboarding], periods, ...log },
+    input: { date: today, changes: [onboarding], periods, ...log },
     steadyKcal: (needKcal + meanWorkoutKcal) * accuracy,
     formulaKcal: formulaKcal + 13.75 * (kg - startKg),
     trendKg: kg + (habits.changesScales ? newScales.kg : 0),
@@ -141,7 +141,9 @@ function simulateMember(source, habits) {
 }
 
 /** `count` members, each as `describeProgress`'s `input` with her true `steadyKcal` and `trendKg`. */
-export function simulateMembers(lifestyle, { count, seed }) {
+export function simulateMembers(lifestyle, { count, seed, today = TODAY }) {
   const source = randomSource(seed);
-  return Array.from({ length: count }, () => simulateMember(source, { ...EVERYDAY, ...lifestyle }));
+  return Array.from({ length: count }, () =>
+    simulateMember(source, { ...EVERYDAY, ...lifestyle }, today),
+  );
 }

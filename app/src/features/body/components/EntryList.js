@@ -11,22 +11,21 @@ import { Loaded } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
 import { formatDay } from '@/shared/copy';
 import { space } from '@/shared/theme';
-import { useRecords, useToday } from '@/storage';
+import { useToday } from '@/storage';
 
 const Gap = () => <View style={{ height: space.sm }} />;
 
-/** A screen of every record in `collection`, newest first. `describe` gives a row its words. */
-export function EntryList({ kind, collection, icon, describe, openSheet }) {
+/** A screen of a `useRecords` result, newest first. `describe` gives a row its words. */
+export function EntryList({ kind, entries, icon, describe, openSheet }) {
   const { t } = useTranslation('body');
   const today = useToday(({ date }) => date);
-  const entries = useRecords(collection);
   const newestFirst = useMemo(() => [...entries.records].reverse(), [entries.records]);
   const rowOf = ({ item: record }) => (
     <ListCard>
       <ListRow
         title={formatDay(record.date, today)}
-        {...describe(record)}
         onPress={() => openSheet({ record })}
+        {...describe(record)}
       />
     </ListCard>
   );

@@ -4,19 +4,18 @@ import { MEASUREMENT_SITES } from '@demilune/core/records';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateField } from '@/shared/components/DateField';
+import { entryDate, EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useToday } from '@/storage';
-import { dateFor } from '../entries';
-import { EntrySheet } from './EntrySheet';
 
 const bySite = (valueOf) =>
   Object.fromEntries(MEASUREMENT_SITES.map((site) => [site, valueOf(site)]));
 
 const schemaFor = (record) =>
   z
-    .object({ ...bySite(() => optionalTypedNumber(RANGES.measurementCm)), date: dateFor(record) })
+    .object({ ...bySite(() => optionalTypedNumber(RANGES.measurementCm)), date: entryDate(record) })
     .refine((entry) => MEASUREMENT_SITES.some((site) => entry[site]), {
       message: 'oneSite',
       path: [MEASUREMENT_SITES[0]],
@@ -27,7 +26,7 @@ export function MeasurementSheet({ record, close }) {
   const { date } = record ?? useToday.getState();
   return (
     <EntrySheet
-      kind="measurement"
+      copy="body:measurement"
       collection="measurements"
       record={record}
       schema={schemaFor(record)}

@@ -5,14 +5,14 @@ import { Card } from '@/shared/components/Card';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Text } from '@/shared/components/Text';
 import { WeekDots } from '@/shared/components/WeekDots';
-import { formatShortDate } from '@/shared/copy';
 import { useToday } from '@/storage';
 import { useCycleMarks } from '../hooks/useCycleMarks';
+import { predictionSentence } from '../wording';
 
 export function PeriodCard() {
   const { t } = useTranslation('body');
   const navigation = useNavigation();
-  const { date, cycle, profile } = useToday();
+  const { date, cycle } = useToday();
   const dates = datesBetween(addDays(date, -3), addDays(date, 3));
   return (
     <Card gap="sm">
@@ -20,11 +20,9 @@ export function PeriodCard() {
         title={t('period.title')}
         action={{ label: t('period.calendar'), onPress: () => navigation.navigate('Periods') }}
       />
-      <WeekDots dates={dates} today={date} markOf={useCycleMarks(dates)} />
+      <WeekDots dates={dates} today={date} markOf={useCycleMarks(dates).markOf} />
       <Text variant="small" color="secondary">
-        {profile.cycleTracking && cycle.nextPeriod
-          ? t('period.nextExpected', { date: formatShortDate(cycle.nextPeriod) })
-          : t('period.nothing')}
+        {cycle.timing ? predictionSentence({ date, cycle }) : t('period.nothing')}
       </Text>
     </Card>
   );

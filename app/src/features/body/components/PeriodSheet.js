@@ -1,44 +1,65 @@
-import { addPeriod, editPeriod } from '@demilune/core/cycle';
-import { addDays } from '@demilune/core/dates';
-import { useState } from 'react';
+import { addPeriod, editPeriod, likelyEndBy, unlikelyLength } from '@demilune/core/cycle';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateField } from '@/shared/components/DateField';
+import { EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
 import { SwitchRow } from '@/shared/components/SwitchRow';
-import { showProblem } from '@/shared/overlays';
+import { confirm, showProblem } from '@/shared/overlays';
 import { accountValue, saveSettings, todayInput, useToday } from '@/storage';
-import { EntrySheet } from './EntrySheet';
 
 const schema = z
   .object({ startDate: z.string(), ended: z.boolean(), endDate: z.string() })
   .transform(({ startDate, ended, endDate }) => ({ startDate, endDate: ended ? endDate : null }));
 
-/** A period whose usual length is already over starts out as ended, on its likely last day. */
-function valuesOf({ date, profile }, { startDate = date, endDate }) {
-  const likelyEnd = addDays(startDate, profile.avgPeriodDays - 1);
-  const isOver = likelyEnd < date;
-  return {
-    startDate,
-    ended: endDate === undefined ? isOver : endDate !== null,
-    endDate: endDate ?? (isOver ? likelyEnd : date),
-  };
+/** A new period whose usual length is already over starts out as ended, on its likely last day. */
+function likelyValues(today, startDate) {
+  const endDate = likelyEndBy(today, startDate);
+  return { startDate, ended: endDate < today.date, endDate };
+}
+
+/** The period from onboarding can have an end that is still to come. Until then it is running. */
+function storedValues(today, { startDate, endDate }) {
+  const ended = endDate !== null && endDate <= today.date;
+  return { startDate, ended, endDate: ended ? endDate : likelyEndBy(today, startDate) };
 }
 
 /** It lasted at least until she last told Home "Not yet". */
-function valuesToEnd({ date, cycle }) {
+function valuesToEnd(today) {
   const { period: stillOn = '' } = accountValue('dismissedPrompts').get();
-  const likelyEnd = stillOn > cycle.likelyEndDate ? stillOn : cycle.likelyEndDate;
-  const { startDate } = cycle.currentPeriod;
-  return { startDate, ended: true, endDate: likelyEnd < date ? likelyEnd : date };
+  const { startDate, endDate } = likelyValues(today, today.cycle.currentPeriod.startDate);
+  return {
+    startDate,
+    ended: true,
+    endDate: stillOn > endDate && stillOn <= today.date ? stillOn : endDate,
+  };
 }
 
-/** Edits `record` or adds a period from `startDate`. With neither, it takes her cycle's next step. */
-export function PeriodSheet({ record: given, startDate, close }) {
+/** Edits `record` or adds a period from `startDate`. With neither, it takes a `step` of her cycle. */
+export function PeriodSheet({ record: given, startDate, step: asked, close }) {
   const { t } = useTranslation('body');
   const [today] = useState(useToday.getState);
-  const step = given || startDate ? null : today.cycle.nextStep;
-  const record = step ? today.cycle.currentPeriod : given;
+  const step = given || startDate ? null : (asked ?? today.cycle.nextStep);
+  const record = step && step !== 'start' ? today.cycle.currentPeriod : given;
+  const values =
+    (step === 'end' && valuesToEnd(today)) ||
+    (record ? storedValues(today, record) : likelyValues(today, startDate ?? today.date));
+
+  async function fieldsOf(dates) {
+    const fields = record
+      ? editPeriod(todayInput(), record, dates)
+      : addPeriod(todayInput(), dates);
+    const days = unlikelyLength(dates, today.date);
+    if (!days) return fields;
+    const isMeant = await confirm({
+      title: t(dates.endDate ? 'period.long.ended' : 'period.long.running', { days }),
+      body: t('period.long.body'),
+      confirmLabel: t('period.long.keep'),
+      cancelLabel: t('period.long.change'),
+    });
+    return isMeant ? fields : null;
+  }
 
   function closeAndTrack(saved) {
     close();
@@ -48,30 +69,51 @@ export function PeriodSheet({ record: given, startDate, close }) {
 
   return (
     <EntrySheet
-      kind="period"
+      copy="body:period"
       collection="periods"
       record={record}
       schema={schema}
-      values={step === 'end' ? valuesToEnd(today) : valuesOf(today, record ?? { startDate })}
-      fieldsOf={(dates) =>
-        record ? editPeriod(todayInput(), record, dates) : addPeriod(todayInput(), dates)
-      }
+      values={values}
+      fieldsOf={fieldsOf}
       saveLabel={['start', 'end'].includes(step) && t(`period.${step}`)}
       close={closeAndTrack}
     >
-      {(form) => (
-        <>
-          <FormField form={form} name="startDate" as={DateField} label={t('period.firstDay')} />
-          <FormField form={form} name="ended" as={SwitchRow} title={t('period.hasEnded')} />
-          <form.Subscribe selector={({ values }) => values.ended}>
-            {(ended) =>
-              ended && (
-                <FormField form={form} name="endDate" as={DateField} label={t('period.lastDay')} />
-              )
-            }
-          </form.Subscribe>
-        </>
-      )}
+      {(form) => <PeriodFields form={form} today={today} record={record} />}
     </EntrySheet>
+  );
+}
+
+function PeriodFields({ form, today, record }) {
+  const { t } = useTranslation('body');
+  const suggested = useRef(form.state.values);
+
+  // The last day follows the first, unless she has set it here or it is stored and still plausible.
+  function followFirstDay({ value: startDate }) {
+    const { ended, endDate } = form.state.values;
+    const isPlausible = endDate >= startDate && !unlikelyLength({ startDate, endDate }, today.date);
+    if (endDate !== suggested.current.endDate || (endDate === record?.endDate && isPlausible))
+      return;
+    const likely = likelyValues(today, startDate);
+    form.setFieldValue('endDate', likely.endDate);
+    if (!record && ended === suggested.current.ended) form.setFieldValue('ended', likely.ended);
+    suggested.current = likely;
+  }
+
+  return (
+    <>
+      <form.Field name="startDate" listeners={{ onChange: followFirstDay }}>
+        {({ state, handleChange }) => (
+          <DateField label={t('period.firstDay')} value={state.value} onChange={handleChange} />
+        )}
+      </form.Field>
+      <FormField form={form} name="ended" as={SwitchRow} title={t('period.hasEnded')} />
+      <form.Subscribe selector={({ values }) => values.ended}>
+        {(ended) =>
+          ended && (
+            <FormField form={form} name="endDate" as={DateField} label={t('period.lastDay')} />
+          )
+        }
+      </form.Subscribe>
+    </>
   );
 }

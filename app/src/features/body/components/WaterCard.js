@@ -21,7 +21,7 @@ export function WaterCard() {
   const goal = useToday((today) => today.profile.waterGoalMl);
   const drinks = useRecords('water', { from: date, to: date });
   const ml = totalMl(drinks.records);
-  const takeBack = () => removeWithUndo('water', drinks.records.at(-1), t('water.removed'));
+  const takeBack = () => removeWithUndo('water', drinks.records.at(-1), t('drink.removed'));
   return (
     <Card gap="sm" style={styles.card}>
       <SectionTitle

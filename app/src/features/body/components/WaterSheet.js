@@ -7,6 +7,7 @@ import { FormField } from '@/shared/components/FormField';
 import { ProblemNotice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { Row } from '@/shared/components/Stack';
+import { formatShortDate } from '@/shared/copy';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { showUndo } from '@/shared/overlays';
 import { log } from '@/storage';
@@ -15,11 +16,12 @@ import { addWater, CUP_ML } from '../entries';
 const USUAL_ML = [CUP_ML, 330, 500, 750];
 const schema = z.object({ ml: typedNumber(RANGES.waterMl) });
 
-export function WaterSheet({ close }) {
+/** Adds a drink today, or on a past `date`. */
+export function WaterSheet({ date, close }) {
   const { t } = useTranslation('body');
 
   async function add({ ml }) {
-    const drink = await addWater(ml);
+    const drink = await addWater(ml, date);
     close();
     showUndo(t('water.added', { ml }), () => log.remove('water', drink));
   }
@@ -30,7 +32,10 @@ export function WaterSheet({ close }) {
     onSave: add,
   });
   return (
-    <Sheet title={t('water.title')} edited={edited}>
+    <Sheet
+      title={date ? t('water.on', { date: formatShortDate(date) }) : t('water.title')}
+      edited={edited}
+    >
       <Row wrap>
         {USUAL_ML.map((ml) => (
           <Chip

@@ -1,4 +1,4 @@
-import { gaugeFraction } from '@demilune/core/body';
+import { gaugeFraction, gaugeStartKg } from '@demilune/core/body';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -21,7 +21,7 @@ export function WeightCard() {
   if (gentle || profile.targetWeightKg === null) return <LatestWeight kg={kg} gentle={gentle} />;
 
   const fraction = gaugeFraction(profile, kg);
-  const [start, target] = [profile.startWeightKg, profile.targetWeightKg].map((each) =>
+  const [start, target] = [gaugeStartKg(profile), profile.targetWeightKg].map((each) =>
     formatNumber(each, 1),
   );
   const standing = (fraction === 1 && 'reached') || (fraction > 0 ? 'along' : 'steady');
@@ -39,7 +39,7 @@ export function WeightCard() {
       >
         <Figure variant="hero" maxFontSizeMultiplier={1} value={kg.toFixed(1)} unit="kg" />
         <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
-          {t(`gauge.${standing}`, { kg: formatNumber(Math.abs(profile.startWeightKg - kg), 1) })}
+          {t(`gauge.${standing}`, { kg: formatNumber(Math.abs(gaugeStartKg(profile) - kg), 1) })}
         </Text>
       </Gauge>
       <Row spread>

@@ -1,26 +1,22 @@
 import { stampOf } from '@demilune/core/dates';
-import { RANGES, readNumber, typedNumber } from '@demilune/core/input';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import { RANGES, typedNumber } from '@demilune/core/input';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateField } from '@/shared/components/DateField';
+import { entryDate, EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
-import { IconButton } from '@/shared/components/IconButton';
-import { Row } from '@/shared/components/Stack';
-import { TextField } from '@/shared/components/TextField';
 import { useToday } from '@/storage';
-import { dateFor } from '../entries';
-import { EntrySheet } from './EntrySheet';
+import { WeighInField } from './WeighInField';
 
-const schemaFor = (record) => z.object({ kg: typedNumber(RANGES.weightKg), date: dateFor(record) });
+const schemaFor = (record) =>
+  z.object({ kg: typedNumber(RANGES.weightKg), date: entryDate(record) });
 
 export function WeightSheet({ record, close }) {
   const { t } = useTranslation('body');
   const { kg, date } = record ?? useToday.getState();
   return (
     <EntrySheet
-      kind="weight"
+      copy="body:weight"
       collection="weights"
       record={record}
       schema={schemaFor(record)}
@@ -30,42 +26,10 @@ export function WeightSheet({ record, close }) {
     >
       {(form, save) => (
         <>
-          <FormField form={form} name="kg" as={WeightField} onSubmitEditing={save} />
+          <FormField form={form} name="kg" as={WeighInField} onSubmitEditing={save} />
           <FormField form={form} name="date" as={DateField} label={t('date')} />
         </>
       )}
     </EntrySheet>
-  );
-}
-
-function WeightField({ onChange, ...field }) {
-  const { t } = useTranslation('body');
-  const kg = readNumber(field.value, RANGES.weightKg).value;
-  const nudge = (icon, label, by) => (
-    <IconButton
-      repeatable
-      plain
-      icon={icon}
-      color="accent"
-      label={label}
-      disabled={!kg}
-      onPress={() => onChange((kg + by).toFixed(1))}
-    />
-  );
-  const nudges = (
-    <Row gap="none">
-      {nudge(Minus, t('weight.less'), -0.1)}
-      {nudge(Plus, t('weight.more'), 0.1)}
-    </Row>
-  );
-  return (
-    <TextField
-      numeric
-      label={t('weight.field')}
-      unit="kg"
-      trailing={nudges}
-      onChangeText={onChange}
-      {...field}
-    />
   );
 }

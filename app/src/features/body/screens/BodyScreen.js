@@ -1,13 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { TrendCard } from '@/features/progress';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { openSheet } from '@/shared/overlays';
 import { useToday } from '@/storage';
 import { AddEntrySheet } from '../components/AddEntrySheet';
+import { MaintenanceOffer } from '../components/MaintenanceOffer';
 import { MeasurementsCard } from '../components/MeasurementsCard';
 import { PeriodCard } from '../components/PeriodCard';
-import { TrendCard } from '../components/TrendCard';
 import { WaterCard } from '../components/WaterCard';
 import { WeightCard } from '../components/WeightCard';
 
@@ -24,6 +25,7 @@ export function BodyScreen() {
       action={<IconButton icon={Plus} label={t('add')} onPress={openChoices} />}
     >
       <WeightCard />
+      <MaintenanceOffer />
       <TrendCard />
       <MeasurementsCard />
       <PeriodCard />

@@ -2,6 +2,7 @@ import { MEASUREMENT_SITES } from '@demilune/core/records';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/shared/copy';
+import { useRecords } from '@/storage';
 import { EntryList } from '../components/EntryList';
 import { openMeasurementSheet } from '../sheets';
 
@@ -17,7 +18,7 @@ export function MeasurementsScreen() {
   return (
     <EntryList
       kind="measurement"
-      collection="measurements"
+      entries={useRecords('measurements')}
       icon={Ruler}
       describe={describe}
       openSheet={openMeasurementSheet}

@@ -1,5 +1,5 @@
 import { periodSpans } from '@demilune/core/cycle';
-import { addMonths, datesOfMonth, daysBetween, monthOf } from '@demilune/core/dates';
+import { addMonths, datesOfMonth, monthOf } from '@demilune/core/dates';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,29 +7,28 @@ import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Loaded } from '@/shared/components/Loaded';
 import { MonthCalendar } from '@/shared/components/MonthCalendar';
 import { Screen } from '@/shared/components/Screen';
 import { SectionTitle } from '@/shared/components/SectionTitle';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { Text } from '@/shared/components/Text';
-import { formatShortDate } from '@/shared/copy';
+import { formatDay } from '@/shared/copy';
+import { openSheet } from '@/shared/overlays';
 import { useRecords, useToday } from '@/storage';
+import { CycleDaySheet } from '../components/CycleDaySheet';
+import { PeriodList } from '../components/PeriodList';
 import { useCycleMarks } from '../hooks/useCycleMarks';
 import { openPeriodSheet } from '../sheets';
-
-const LISTED = 6;
+import { noteSummary, predictionSentence } from '../wording';
 
 export function PeriodsScreen({ navigation }) {
   const { t } = useTranslation('body');
-  const { date: today, cycle, profile } = useToday();
+  const { date: today, cycle } = useToday();
   const [month, setMonth] = useState(monthOf(today));
-  const periods = useRecords('periods').records;
-
-  function openDay(date) {
-    const span = periodSpans(periods).find(
-      ({ startDate, endDate }) => startDate <= date && date <= endDate,
-    );
-    openPeriodSheet(span ? { record: span.record } : { startDate: date });
-  }
+  const spans = periodSpans(useRecords('periods').records);
+  const { markOf, notes, ...notesRead } = useCycleMarks(datesOfMonth(month));
+  const openDay = (date) => void openSheet(CycleDaySheet, { date, note: notes.get(date) });
 
   return (
     <Screen
@@ -43,14 +42,12 @@ export function PeriodsScreen({ navigation }) {
       }
       footer={<Button label={t(`period.${cycle.nextStep}`)} onPress={openPeriodSheet} />}
     >
-      {profile.cycleTracking && cycle.cycleDay && (
+      {cycle.timing && (
         <Card glow="cycle" gap="xs">
           <Text variant="title">{t('period.cycleDay', { day: cycle.cycleDay })}</Text>
-          <Text color="secondary">
-            {t('period.nextExpected', { date: formatShortDate(cycle.nextPeriod) })}
-          </Text>
+          <Text color="secondary">{predictionSentence({ date: today, cycle })}</Text>
           {cycle.recentLengths.length > 0 && (
-            <Text color="secondary">
+            <Text variant="small" color="secondary">
               {t('period.lengths', { lengths: cycle.recentLengths.join(', ') })}
             </Text>
           )}
@@ -62,41 +59,32 @@ export function PeriodsScreen({ navigation }) {
           onMonthChange={setMonth}
           today={today}
           lastMonth={addMonths(monthOf(today), 3)}
-          markOf={useCycleMarks(datesOfMonth(month))}
+          markOf={markOf}
           onPressDay={openDay}
         />
         <Text variant="small" color="secondary">
           {t('period.tapHint')}
         </Text>
       </Card>
-      {periods.length > 0 && (
-        <>
-          <SectionTitle title={t('period.recent')} />
-          <ListCard>
-            {periods
-              .slice(-LISTED)
-              .reverse()
-              .map((record) => (
-                <PeriodRow key={record.id} record={record} />
+      <Loaded from={notesRead}>
+        {notes.size > 0 && (
+          <>
+            <SectionTitle title={t('note.list')} />
+            <ListCard>
+              {[...notes.values()].reverse().map((note) => (
+                <ListRow
+                  key={note.date}
+                  title={formatDay(note.date, today)}
+                  detail={noteSummary(note)}
+                  onPress={() => openDay(note.date)}
+                />
               ))}
-          </ListCard>
-        </>
-      )}
+            </ListCard>
+          </>
+        )}
+      </Loaded>
+      <PeriodList spans={spans} today={today} />
+      <SourcesLink topic="cycle" />
     </Screen>
-  );
-}
-
-function PeriodRow({ record }) {
-  const { t } = useTranslation('body');
-  const { startDate, endDate } = record;
-  const start = formatShortDate(startDate);
-  return (
-    <ListRow
-      title={
-        endDate ? `${start} – ${formatShortDate(endDate)}` : t('period.since', { date: start })
-      }
-      value={endDate && t('period.days', { count: daysBetween(startDate, endDate) + 1 })}
-      onPress={() => openPeriodSheet({ record })}
-    />
   );
 }

@@ -3,9 +3,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { SessionNotice } from '@/features/account';
 import { AiAnswersCard } from '@/features/ai';
-import { BodyNotices, WaterCard } from '@/features/body';
+import { MaintenancePrompt, PeriodPrompt, WaterCard } from '@/features/body';
 import { FastingCard, FastingNotices } from '@/features/fasting';
 import { CalorieCard } from '@/features/meals';
+import { BigDayPrompt, ProgressLink, WeekReviewPrompt } from '@/features/progress';
 import { SuggestionCard } from '@/features/suggestion';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
@@ -45,9 +46,13 @@ export function HomeScreen({ navigation }) {
       <FastingCard />
       <FastingNotices />
       <CalorieCard />
-      <BodyNotices />
+      <PeriodPrompt />
+      <MaintenancePrompt />
+      <BigDayPrompt />
+      <WeekReviewPrompt />
       <SuggestionCard />
       <WaterCard />
+      <ProgressLink />
     </Screen>
   );
 }

@@ -12,8 +12,11 @@ import { saveSettings, useToday } from '@/storage';
 
 const asTyped = (value) => (typeof value === 'number' ? String(value) : (value ?? ''));
 
-/** A page that edits the profile fields in `schema`. `children(form)` draws them. */
-export function ProfileForm({ title, schema, children }) {
+/**
+ * A page that edits the profile fields that `schema` gives. `children(form)` draws the form, which
+ * holds her profile and any `moreValues`.
+ */
+export function ProfileForm({ title, schema, moreValues, children }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const [{ profile, gentle: wasGentle }] = useState(useToday.getState);
@@ -32,7 +35,7 @@ export function ProfileForm({ title, schema, children }) {
   }
 
   const values = Object.fromEntries(
-    Object.entries(profile).map(([field, value]) => [field, asTyped(value)]),
+    Object.entries({ ...profile, ...moreValues }).map(([field, value]) => [field, asTyped(value)]),
   );
   const { form, save, problem, edited } = useSchemaForm({ schema, values, onSave });
   usePreventRemove(edited, async ({ data }) => {

@@ -1,3 +1,4 @@
+import { aimOf, weightWhenTargetSet } from '@demilune/core/profile';
 import { useNavigation } from '@react-navigation/native';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Target from 'lucide-react-native/icons/target';
@@ -9,6 +10,9 @@ import { openSheet } from '@/shared/overlays';
 import { useToday } from '@/storage';
 import { ExclusionsSheet } from './ExclusionsSheet';
 import { Section } from './Section';
+
+const goalOf = (profile) =>
+  profile.targetWeightKg > weightWhenTargetSet(profile) ? 'gain' : aimOf(profile);
 
 export function YouSection() {
   const { t } = useTranslation('settings');
@@ -28,9 +32,7 @@ export function YouSection() {
         icon={Target}
         color="friendly"
         title={t('goals.title')}
-        detail={t(
-          (gentle && 'goals.none') || (profile.maintaining ? 'goals.maintain' : 'goals.lose'),
-        )}
+        detail={t(`goals.${gentle ? 'none' : goalOf(profile)}`)}
         onPress={() => navigate('Goals')}
       />
       <ListRow

@@ -31,6 +31,8 @@ const activitySchema = z.object({
 /** What she left as it was in `record` keeps its time, and the estimate for her weight of that day. */
 const workoutLogOf = ({ date, ...activity }, record) => ({
   ...activity,
+  // The name that an import gave it no longer fits another activity.
+  ...(record?.name && record.workoutId !== activity.workoutId && { name: undefined }),
   completedAt: date === record?.date ? record.completedAt : stampOn(date, Date.now()),
   estKcal:
     record && shallow(activity, activityOf(record))

@@ -12,6 +12,7 @@ import { Loaded } from '@/shared/components/Loaded';
 import { MonthCalendar } from '@/shared/components/MonthCalendar';
 import { RowWithAction } from '@/shared/components/RowWithAction';
 import { Screen } from '@/shared/components/Screen';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { formatDay } from '@/shared/copy';
 import { openSheet, removeWithUndo } from '@/shared/overlays';
 import { useRecords, useToday } from '@/storage';
@@ -48,6 +49,7 @@ export function CheckInsScreen() {
           </ListCard>
         )}
       </Loaded>
+      <SourcesLink topic="exercise" />
     </Screen>
   );
 }
@@ -56,7 +58,8 @@ function CheckInRow({ record }) {
   const { t } = useTranslation('workouts');
   const { date, profile } = useToday();
   const activity = activityById(record.workoutId);
-  const title = (activity ?? routineById(record.workoutId))?.title ?? t('checkIns.unknown');
+  const title =
+    record.name ?? (activity ?? routineById(record.workoutId))?.title ?? t('checkIns.unknown');
   const facts = [
     formatDay(record.date, date),
     t('minutes', { minutes: record.minutes }),

@@ -6,6 +6,7 @@ import { Button } from '@/shared/components/Button';
 import { ListCard } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { SectionTitle } from '@/shared/components/SectionTitle';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { confirm } from '@/shared/overlays';
@@ -70,6 +71,7 @@ export function RoutineScreen({ route, navigation }) {
           <StepRow key={place} step={step} />
         ))}
       </ListCard>
+      <SourcesLink topic="exercise" />
     </Screen>
   );
 }

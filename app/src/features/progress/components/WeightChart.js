@@ -1,0 +1,63 @@
+import { addDays, daysBetween } from '@demilune/core/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '@/shared/components/Stack';
+import { formatDay, formatNumber } from '@/shared/copy';
+import { axisDate } from '../wording';
+import { ChartFrame } from './ChartFrame';
+import { Readout } from './Readout';
+import { WeightMarks } from './WeightMarks';
+
+const HEIGHT = 140;
+const MIN_DAYS = 7;
+
+/** Draws core's `weightChart`. A touch reads out the nearest weigh-in. */
+export function WeightChart({ chart, today }) {
+  const { t } = useTranslation('progress');
+  const [touchedDate, setTouchedDate] = useState(null);
+  const { dots, line, outlook, scale } = chart;
+  const [first, last] = [line[0], line.at(-1)];
+  const days = Math.max(MIN_DAYS, daysBetween(first.date, last.date));
+  const from = addDays(last.date, -days);
+  const shareOf = (date) => daysBetween(from, date) / daysBetween(from, (outlook ?? last).date);
+
+  function touch(share) {
+    const distanceOf = ({ date }) => Math.abs(shareOf(date) - share);
+    const nearest = dots.reduce((best, dot) => (distanceOf(dot) < distanceOf(best) ? dot : best));
+    setTouchedDate(nearest.date);
+  }
+
+  const touched = dots.find(({ date }) => date === touchedDate);
+  const day = touched && formatDay(touched.date, today);
+  return (
+    <Stack gap="xs">
+      <Readout
+        value={`${(touched ?? last).kg.toFixed(1)} kg`}
+        caption={
+          (touched?.setAside && t('chart.setAside', { day })) || day || t('chart.withoutWater')
+        }
+      />
+      <ChartFrame
+        height={HEIGHT}
+        scale={scale}
+        unit="kg"
+        dates={[from, addDays(from, Math.round(days / 2)), last.date].map((date) => ({
+          share: shareOf(date),
+          text: axisDate(date, { from, today }),
+        }))}
+        label={t('chart.spoken', {
+          first: formatNumber(first.kg, 1),
+          last: formatNumber(last.kg, 1),
+          from: formatDay(first.date, today),
+          to: formatDay(last.date, today),
+        })}
+        onTouch={touch}
+        onScrollAway={() => setTouchedDate(null)}
+      >
+        {({ x, y }) => (
+          <WeightMarks chart={chart} touched={touched} x={(date) => x(shareOf(date))} y={y} />
+        )}
+      </ChartFrame>
+    </Stack>
+  );
+}

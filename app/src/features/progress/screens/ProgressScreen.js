@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/shared/components/Loaded';
+import { Screen } from '@/shared/components/Screen';
+import { SourcesLink } from '@/shared/components/SourcesLink';
+import { Text } from '@/shared/components/Text';
+import { useToday } from '@/storage';
+import { HabitsCard } from '../components/HabitsCard';
+import { LastWeekCard } from '../components/LastWeekCard';
+import { PlateauFacts } from '../components/PlateauFacts';
+import { StatusCard } from '../components/StatusCard';
+import { SteadyCard } from '../components/SteadyCard';
+import { WaterPatternCard } from '../components/WaterPatternCard';
+import { useProgress } from '../hooks/useProgress';
+
+export function ProgressScreen() {
+  const { t } = useTranslation('progress');
+  const { input, progress, ...read } = useProgress();
+  const showsWeight = !useToday(({ gentle }) => gentle) && progress !== null;
+  return (
+    <Screen title={t('title')}>
+      <Loaded from={read}>
+        {showsWeight && <StatusCard input={input} progress={progress} />}
+        {showsWeight && progress.status === 'plateau' && <PlateauFacts progress={progress} />}
+        <LastWeekCard input={input} />
+        {showsWeight && <SteadyCard progress={progress} />}
+        {showsWeight && progress.water && <WaterPatternCard water={progress.water} />}
+        <HabitsCard />
+        <Text variant="small" color="secondary" align="center">
+          {t('notMedicalAdvice')}
+        </Text>
+        <SourcesLink topic="budget" />
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { scoreMembers } from './score.js';
+export { LIFESTYLES, simulateMembers } from './simulation.js';
