@@ -274,13 +274,18 @@ function is_imports(v) {
     && (!("seq" in v) || v.seq is int);
 }
 
+function is_ownFoods_barcode(v) {
+  return v.matches("^\\d{13}$")
+    && v.size() <= 13;
+}
+
 function is_ownFoods(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG seq".split(" "))
+  return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict seq".split(" "))
     && is_marker_id(v.id)
     && is_marker_date(v.date)
     && is_marker_rev(v.rev)
     && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId name grams kcal proteinG carbsG fatG".split(" ")) && v.edits.values().join("").size() <= 512)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict".split(" ")) && v.edits.values().join("").size() <= 832)
     && (!("importId" in v) || is_marker_id(v.importId))
     && v.name is string && v.name.size() <= 120
     && v.grams is number
@@ -288,6 +293,11 @@ function is_ownFoods(v) {
     && v.proteinG is number
     && v.carbsG is number
     && v.fatG is number
+    && (!("per" in v) || v.per in ["100g","serving"])
+    && (!("unit" in v) || v.unit in ["g","ml"])
+    && (!("barcode" in v) || is_ownFoods_barcode(v.barcode))
+    && (!("scanId" in v) || is_marker_id(v.scanId))
+    && (!("verdict" in v) || v.verdict in ["friendly","caution","avoid"])
     && (!("seq" in v) || v.seq is int);
 }
 
@@ -370,8 +380,8 @@ function is_workoutLogs(v) {
 }
 
 function is_recipes_ingredients_entry(v) {
-  return v.keys().hasOnly("name grams pantry".split(" "))
-    && v.values().join("").size() <= 248;
+  return v.keys().hasOnly("name grams pantry kcal proteinG carbsG fatG foodId".split(" "))
+    && v.values().join("").size() <= 568;
 }
 
 function is_recipes_ingredients(v) {
@@ -394,24 +404,26 @@ function is_recipes_ingredients(v) {
 }
 
 function is_recipes(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients steps seq".split(" "))
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients servings cookedGrams steps seq".split(" "))
     && is_marker_id(v.id)
     && is_marker_date(v.date)
     && is_marker_rev(v.rev)
     && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients steps".split(" ")) && v.edits.values().join("").size() <= 832)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients servings cookedGrams steps".split(" ")) && v.edits.values().join("").size() <= 960)
     && (!("importId" in v) || is_marker_id(v.importId))
     && is_fasts_start(v.createdAt)
-    && v.origin in ["ai"]
+    && v.origin in ["ai","own"]
     && v.title is string && v.title.size() <= 120
     && v.mealType in ["breakfast","lunch","dinner","snack"]
-    && v.minutes is int
+    && (!("minutes" in v) || v.minutes is int)
     && v.kcal is number
     && v.proteinG is number
     && v.carbsG is number
     && v.fatG is number
     && is_recipes_ingredients(v.ingredients)
-    && v.steps.size() <= 15 && v.steps.join("").size() <= 7500
+    && (!("servings" in v) || v.servings is number)
+    && (!("cookedGrams" in v) || v.cookedGrams is number)
+    && v.steps.size() <= 30 && v.steps.join("").size() <= 30000
     && (!("seq" in v) || v.seq is int);
 }
 

@@ -65,7 +65,7 @@ test('a recent meal is repeated in 2 actions, and the log lets her put any day r
 }) => {
   await app.signIn({ records: { meals: [yesterdaysLunch()] } });
   await app.button('Quick add').click();
-  await app.button('Log Rice bowl again').click();
+  await app.button(/^Log \d+\sg Rice bowl again/).click();
   await expect(app.text('Eaten 450')).toBeVisible();
   await app.button('Undo').click();
   await expect(app.text('Eaten 0')).toBeVisible();
@@ -73,7 +73,7 @@ test('a recent meal is repeated in 2 actions, and the log lets her put any day r
   await app.button('Food log').click();
   await app.button('Previous day').click();
   await app.button(/^Rice bowl/).click();
-  await page.getByRole('checkbox', { name: 'Ate half' }).click();
+  await page.getByRole('radio', { name: '1/2' }).click();
   await app.button('Back').click();
   await app.button('Keep editing').click();
   await app.button('Save changes').click();

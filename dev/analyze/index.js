@@ -7,6 +7,7 @@ const MODES = [
   'meal-reply',
   'label-text',
   'label-photo',
+  'panel-photo',
   'day',
   'suggestion',
   'progress',

@@ -1,9 +1,9 @@
 /**
  * A draft is a meal on its way to the log. Beside a meal's fields it holds `text` (what is in the
- * search field), `unread` (phrases not understood), `whole` (the items before she took half) and
+ * search field), `unread` (phrases not understood), `whole` (the items before she took her `share`) and
  * `photoUnread`. Until she picks a `type`, it follows the time.
  */
-import { clockOfStamp } from '../dates/index.js';
+import { clockOfStamp, dateOfStamp } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../records/index.js';
 import { loggableGrams, scaleItem } from './items.js';
@@ -25,6 +25,10 @@ export const isBegun = (draft) => Boolean(draft?.items.length || draft?.photoId)
 
 export const typeOf = (draft) => draft.type ?? mealTypeAt(clockOfStamp(draft.eatenAt));
 
+/** Whether a draft is for this `date` and `type`, where those are given. */
+export const isDraftFor = (draft, { date, type }) =>
+  (!date || date === dateOfStamp(draft.eatenAt)) && (!type || type === typeOf(draft));
+
 /** The fields of a meal that she can edit. */
 export const editedFields = (draft) => ({
   eatenAt: draft.eatenAt,
@@ -42,7 +46,7 @@ export function mealOf(draft) {
 
 function withItems(draft, items) {
   if (items.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
-  return { ...draft, items, whole: undefined };
+  return { ...draft, items, whole: undefined, share: undefined };
 }
 
 /** Puts `items` in the place of the one `at`; with none, that removes it. */
@@ -57,8 +61,13 @@ export const withRestored = (draft, at, item) =>
  * Takes in what she picked or typed: at the end, or in the place of the item `at`.
  * It settles the unread `phrase` that she was looking up, if any.
  */
-export const withPicked = (draft, { items, unread = [] }, { at = draft.items.length, phrase }) => ({
+export const withPicked = (
+  draft,
+  { items, unread = [], mealType },
+  { at = draft.items.length, phrase },
+) => ({
   ...withReplaced(draft, at, items),
+  type: draft.type ?? mealType,
   text: '',
   unread: [...new Set([...draft.unread.filter((other) => other !== phrase), ...unread])],
 });
@@ -71,11 +80,15 @@ export function withSpoonful(draft, spoonful) {
   return withReplaced(draft, at, [scaleItem(item, loggableGrams(item.grams + spoonful.grams))]);
 }
 
-/** Halves every item, or puts back what was halved. */
-export function withHalfToggled(draft) {
-  if (draft.whole) return withItems(draft, draft.whole);
-  const halves = draft.items.map((item) => scaleItem(item, loggableGrams(item.grams / 2)));
-  return { ...draft, items: halves, whole: draft.items };
+// A draft stored by the first release has no `share`, and could only be halved.
+export const shareOf = ({ whole, share = 0.5 }) => (whole ? share : 1);
+
+/** Her share of every item, always worked out from the whole. */
+export function withShare(draft, share) {
+  const whole = draft.whole ?? draft.items;
+  if (share === 1) return withItems(draft, whole);
+  const items = whole.map((item) => scaleItem(item, loggableGrams(item.grams * share)));
+  return { ...draft, items, whole, share };
 }
 
 /** Attaches a photo in place of any other, and leaves the foods as they are. */

@@ -6,14 +6,15 @@ import {
   isBegun,
   mealOf,
   newDraft,
+  shareOf,
   typeOf,
-  withHalfToggled,
   withNoteAsText,
   withPhoto,
   withPhotoItems,
   withPicked,
   withReplaced,
   withRestored,
+  withShare,
   withSpoonful,
 } from './index.js';
 import { anItem, namesIn } from './testing/items.js';
@@ -28,14 +29,11 @@ test('the type follows the time until she picks one', () => {
   assert.equal(typeOf({ ...early, type: 'snack' }), 'snack');
 });
 
-test('half never goes below a gram, and can be taken back until the next edit', () => {
-  const half = withHalfToggled(holding(rice, tea));
-  assert.deepEqual(
-    half.items.map(({ grams }) => grams),
-    [77.5, 1],
-  );
-  assert.deepEqual(withHalfToggled(half).items, [rice, tea]);
-  assert.equal(withReplaced(half, 1, []).whole, undefined);
+test('a share is of the whole, never under a gram, and can be taken back until the next edit', () => {
+  const third = withShare(withShare(holding(rice, tea), 1 / 2), 1 / 3);
+  assert.deepEqual([shareOf(third), ...third.items.map(({ grams }) => grams)], [1 / 3, 51.7, 1]);
+  assert.deepEqual(withShare(third, 1).items, [rice, tea]);
+  assert.equal(shareOf(withReplaced(third, 1, [])), 1);
 });
 
 test('an item is swapped, removed and restored in its place', () => {

@@ -5,26 +5,33 @@ export const HABIT_MEALS = 60;
 
 const foodKey = (item) => item.foodId ?? item.name.toLowerCase();
 
-/** Equal for two meals of the same foods, in any order and amount. */
-export const mealKey = (items) =>
+const keyOf = (items, amountOf) =>
   JSON.stringify(
-    items.map((item) => [item.name.toLowerCase(), item.unweighed && item.kcal]).sort(),
+    items
+      .map((item) => [item.name.toLowerCase(), item.unweighed ? item.kcal : amountOf(item)])
+      .sort(),
   );
 
-function groupsOf(list, keyOf) {
+/** Equal for two meals of the same foods at the same amounts, in any order. */
+export const mealKey = (items) => keyOf(items, ({ grams }) => grams);
+
+/** The same, whatever the amounts. */
+export const foodsKey = (items) => keyOf(items, () => null);
+
+function groupsOf(list, keyFor) {
   const groups = new Map();
-  for (const each of list) groups.set(keyOf(each), [...(groups.get(keyOf(each)) ?? []), each]);
+  for (const each of list) groups.set(keyFor(each), [...(groups.get(keyFor(each)) ?? []), each]);
   return [...groups.values()];
 }
 
 /** The first of each kind. */
-export const distinctBy = (list, keyOf) => groupsOf(list, keyOf).map(([first]) => first);
+export const distinctBy = (list, keyFor) => groupsOf(list, keyFor).map(([first]) => first);
 
 /** Her different meals as lists of items, from `meals` oldest first: those of `type`, then the rest. */
 export function recentMeals(meals, type) {
   const latestFirst = meals.filter(({ items }) => items.some((item) => !item.unweighed)).reverse();
   const ranked = [...latestFirst.filter((meal) => meal.type === type), ...latestFirst];
-  return distinctBy(ranked, ({ items }) => mealKey(items)).map(({ items }) =>
+  return distinctBy(ranked, ({ items }) => foodsKey(items)).map(({ items }) =>
     items.map(vouchedFor),
   );
 }

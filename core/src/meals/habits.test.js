@@ -35,3 +35,10 @@ test('favourites never push her likeliest meal out of reach', () => {
   const offered = mealsToRepeat([soup, pho], [{ items: soup }, { items: oats }]);
   assert.deepEqual(namesIn(offered.flat()), ['Soup', 'Oats', 'Pho']);
 });
+
+test('a favourite keeps its amounts beside a smaller bowl of the same', () => {
+  const large = [anItem('Oats', 80), anItem('Milk', 300)];
+  const small = [anItem('Oats', 30), anItem('Milk', 100)];
+  assert.deepEqual(mealsToRepeat([small], [{ items: large }]), [small, large]);
+  assert.deepEqual(mealsToRepeat([[...large].reverse()], [{ items: large }]).length, 1);
+});

@@ -2,6 +2,10 @@ import { RANGES } from '../input/index.js';
 
 export const MACROS = ['proteinG', 'carbsG', 'fatG'];
 
+export const MAX_TYPED_KCAL = 5000;
+// Lard has 902 kcal in 100 g, and nothing has more.
+export const MAX_KCAL_A_GRAM = 9.02;
+
 const SURE_ENOUGH = 0.6;
 // Calories alone have no weight, but need one to be scaled by.
 const NOMINAL_GRAMS = 100;
@@ -16,6 +20,8 @@ const nutrientsFrom = (valueOf) => ({
 /** The `{ kcal, proteinG, carbsG, fatG }` of some items together, `times` over. */
 export const totalsOf = (items, times = 1) =>
   nutrientsFrom((nutrient) => times * items.reduce((sum, item) => sum + item[nutrient], 0));
+
+export const weightOf = (items) => items.reduce((sum, { grams }) => sum + grams, 0);
 
 /** The kcal that some macros hold, by Atwater's general factors. */
 export const energyOf = ({ proteinG, carbsG, fatG }) => 4 * proteinG + 4 * carbsG + 9 * fatG;
@@ -36,7 +42,7 @@ export function scaleItem({ basis: given, ...item }, grams) {
 export const isDoubtful = ({ confidence = 1 }) => confidence < SURE_ENOUGH;
 
 /** An item that she has looked over is no longer a guess. */
-export const vouchedFor = ({ confidence: _, ...item }) => item;
+export const vouchedFor = ({ confidence: _, doubts: __, ...item }) => item;
 
 export const quickItem = ({ name, kcal }) => ({
   name,
@@ -44,15 +50,4 @@ export const quickItem = ({ name, kcal }) => ({
   ...totalsOf([]),
   kcal,
   unweighed: true,
-});
-
-/** One serving of a record of her `ownFoods`. */
-export const itemOfOwnFood = ({ id, name, grams, kcal, proteinG, carbsG, fatG }) => ({
-  name,
-  grams,
-  kcal,
-  proteinG,
-  carbsG,
-  fatG,
-  foodId: id,
 });

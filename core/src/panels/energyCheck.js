@@ -35,3 +35,15 @@ export function checkEnergy(readings, minor) {
     cost: Math.min(8, 2 * Math.log(1 + (gap / spread) ** 2 / 2)),
   };
 }
+
+/** The same check, of kcal and macros that she has typed. */
+export function figuresAddUp({ kcal, proteinG, carbsG, fatG }) {
+  const typed = (value) => ({ value, slack: Number.isInteger(value) ? 0.5 : 0.05 });
+  const readings = {
+    energy: typed(kcal),
+    protein: typed(proteinG),
+    carbs: typed(carbsG),
+    fat: typed(fatG),
+  };
+  return checkEnergy(readings, {}).addsUp;
+}

@@ -1,4 +1,5 @@
 export { mentionsServing, statesPackWeight, statesServing } from './headings.js';
 export { weightIn } from './readings.js';
 export { readPanel } from './readPanel.js';
+export { doubtsOf, panelForm, valuesOfPanel } from './review.js';
 export { termsIn } from './terms.js';

@@ -1,3 +1,1 @@
-export { totalsOf } from '../meals/items.js';
-
-export const weightOf = (ingredients) => ingredients.reduce((sum, { grams }) => sum + grams, 0);
+export { totalsOf, weightOf } from '../meals/items.js';

@@ -10,8 +10,14 @@ import {
 } from './body.js';
 import { changeFields } from './changes.js';
 import { importFields } from './imports.js';
-import { favouriteMealFields, mealFields, ownFoodFields } from './meals.js';
-import { favouriteRecipeFields, recipeFields } from './recipes.js';
+import {
+  favouriteMealFields,
+  mealFields,
+  ownFoodFields,
+  ownFoodFigureFields,
+  ownFoodScanFields,
+} from './meals.js';
+import { favouriteRecipeFields, recipeFields, recipeFigureFields } from './recipes.js';
 import { scanFields, scanReadingFields } from './scans.js';
 
 /** The format on the phone and on the wire. A new optional field or collection does not raise it. */
@@ -45,7 +51,11 @@ export const COLLECTIONS = {
   measurements: { fields: measurementFields, partition: 'month', timedBy: 'createdAt' },
   cycleNotes: { fields: cycleNoteFields, partition: 'month' },
   imports: { fields: importFields, partition: 'month', timedBy: 'createdAt' },
-  ownFoods: { fields: ownFoodFields, partition: 'month' },
+  ownFoods: {
+    fields: ownFoodFields,
+    partition: 'month',
+    linked: [ownFoodFigureFields, ownFoodScanFields].map(Object.keys),
+  },
   favouriteMeals: { fields: favouriteMealFields, partition: 'month' },
   favouriteRecipes: { fields: favouriteRecipeFields, partition: 'month' },
   workoutLogs: {
@@ -55,7 +65,13 @@ export const COLLECTIONS = {
     timedBy: 'completedAt',
     linked: [['workoutId', 'effort', 'minutes', 'estKcal']],
   },
-  recipes: { fields: recipeFields, partition: 'day', datedBy: 'createdAt', timedBy: 'createdAt' },
+  recipes: {
+    fields: recipeFields,
+    partition: 'day',
+    datedBy: 'createdAt',
+    timedBy: 'createdAt',
+    linked: [Object.keys(recipeFigureFields)],
+  },
   scans: {
     fields: scanFields,
     partition: 'day',

@@ -37,6 +37,28 @@ export const mealFields = {
   ...photoFields,
 };
 
-export const ownFoodFields = { name: nameField, ...portionFields };
+/** One serving of her own food, and what its figures were given `per`. */
+export const ownFoodFigureFields = {
+  ...portionFields,
+  per: z.enum(['100g', 'serving']).optional(),
+};
+
+/** The ingredient scan that a food was logged from, and its verdict, which outlasts the scan. */
+export const ownFoodScanFields = {
+  scanId: idField.optional(),
+  verdict: z.enum(['friendly', 'caution', 'avoid']).optional(),
+};
+
+export const ownFoodFields = {
+  name: nameField,
+  ...ownFoodFigureFields,
+  unit: z.enum(['g', 'ml']).optional(),
+  barcode: z
+    .string()
+    .max(13)
+    .regex(/^\d{13}$/)
+    .optional(),
+  ...ownFoodScanFields,
+};
 
 export const favouriteMealFields = { items };

@@ -1,18 +1,41 @@
-import { isBegun, newDraft } from '@demilune/core/meals';
+import { isBegun, isDraftFor, newDraft } from '@demilune/core/meals';
 import { newId } from '@/services/ids';
 import { reportUnexpected } from '@/shared/overlays';
 import { accountValue } from '@/storage';
 
+// Her latest unfinished meal, with any that she left before it as its `earlier`.
 const kept = accountValue('mealDraft');
 
+function draftsOtherThan({ id }) {
+  const { earlier = [], ...latest } = kept.get() ?? { items: [] };
+  return [latest, ...earlier].filter((draft) => draft.id !== id && isBegun(draft));
+}
+
 // The screen has its own copy, so a failure here loses nothing yet, and saving the meal will tell.
-export const keepDraft = (draft) => kept.set(draft).catch(reportUnexpected);
+const store = ([latest, ...earlier]) =>
+  kept.set(latest ? { ...latest, earlier } : null).catch(reportUnexpected);
+
+export function keepDraft(draft) {
+  const others = draftsOtherThan(draft);
+  return store(isBegun(draft) || others.length === 0 ? [draft, ...others] : others);
+}
+
+export const forgetDraft = (draft) => store(draftsOtherThan(draft));
+
+/** The latest meal, other than this draft, that she left unfinished. */
+export const unfinishedBesides = (draft) => draftsOtherThan(draft)[0];
 
 export const freshDraft = ({ date, type } = {}) =>
   newDraft({ id: newId(), now: Date.now(), date, type });
 
-/** The meal that she left unfinished, or else a new one with whatever she had typed. */
-export function draftToWorkOn(occasion) {
-  const left = kept.get();
-  return isBegun(left) ? left : { ...freshDraft(occasion), text: left?.text ?? '' };
-}
+/**
+ * The meal that she left unfinished, provided that it is for any `date` and `type` given.
+ * Or else a new one, with whatever she had typed.
+ */
+export const draftToWorkOn = (occasion = {}) =>
+  draftsOtherThan({}).find((draft) => isDraftFor(draft, occasion)) ?? {
+    ...freshDraft(occasion),
+    text: isBegun(kept.get()) ? '' : (kept.get()?.text ?? ''),
+  };
+
+export const unfinishedWithId = (id) => draftsOtherThan({}).find((draft) => draft.id === id);

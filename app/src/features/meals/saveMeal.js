@@ -5,13 +5,18 @@ import { offerToEndFast } from '@/features/fasting';
 import { doneFeedback } from '@/services/haptics';
 import { showUndo } from '@/shared/overlays';
 import { log } from '@/storage';
+import { amountsOf } from './wording';
 
-/** Logs a meal, which is a typed one eaten now unless `fields` say otherwise. */
-export async function saveMeal(fields) {
+/**
+ * Logs a meal, which is a typed one eaten now unless `fields` say otherwise. With `namesFoods`, for
+ * a meal that she has not reviewed, the toast says what was logged.
+ */
+export async function saveMeal(fields, { namesFoods } = {}) {
   const dated = { source: 'text', eatenAt: stampOf(Date.now()), ...fields };
   const meal = await log.add('meals', { ...dated, type: typeOf(dated) });
   doneFeedback();
-  showUndo(t('meals:logged', { type: t(`mealTypes.${meal.type}`) }), () =>
+  const words = { type: t(`mealTypes.${meal.type}`), foods: amountsOf(meal.items) };
+  showUndo(t(namesFoods ? 'meals:loggedFoods' : 'meals:logged', words), () =>
     log.remove('meals', meal),
   );
   // The meal is safe by now, so the screen that saved it need not wait for her answer.

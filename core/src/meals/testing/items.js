@@ -9,3 +9,6 @@ export const anItem = (name, grams, fields) => ({
 });
 
 export const namesIn = (items) => items.map(({ name }) => name);
+
+export const issuesOf = (form, typed) =>
+  form.safeParse(typed).error?.issues.map(({ path, message }) => `${path}: ${message}`);

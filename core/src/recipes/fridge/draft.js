@@ -15,7 +15,11 @@ const MOST_TIMES_OFF_THE_TABLE = 3.2;
 const NEGLIGIBLE_KCAL = 10;
 const WORD = /\p{L}+/gu;
 
-const savable = z.object(recipeFields).omit({ createdAt: true, origin: true });
+const savable = z
+  .object(recipeFields)
+  .omit({ createdAt: true, origin: true, servings: true, cookedGrams: true })
+  .required({ minutes: true })
+  .extend({ steps: z.array(z.string().min(1).max(500)).min(1).max(15) });
 
 export const chipsRequired = (chips) => Math.min(chips.length, MOST_CHIPS_REQUIRED);
 

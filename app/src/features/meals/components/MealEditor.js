@@ -6,8 +6,20 @@ import { useBackButton } from '@/shared/hooks/useBackButton';
 import { FoodPicker } from './FoodPicker';
 import { MealReview } from './MealReview';
 
-/** A whole screen for a draft: its review, or the search while she adds to it. Children go on top. */
-export function MealEditor({ draft, change, title, action, extraChip, footer, children }) {
+/**
+ * A whole screen for a draft: its review, or the search while she adds to it. Children go on top.
+ * `renderReview(onFind)` takes the place of a meal's review, and is shown even with no foods.
+ */
+export function MealEditor({
+  draft,
+  change,
+  title,
+  action,
+  extraChip,
+  footer,
+  renderReview,
+  children,
+}) {
   const { t } = useTranslation('meals');
   // While she searches: `at` is the item to swap, and `phrase` the unread words to settle, if any.
   const [picking, setPicking] = useState(null);
@@ -28,11 +40,13 @@ export function MealEditor({ draft, change, title, action, extraChip, footer, ch
     setPicking(wish);
   }
 
-  if (!picking && draft.items.length > 0) {
+  if (!picking && (renderReview || draft.items.length > 0)) {
     return (
       <Screen title={title} action={action} footer={footer}>
         {children}
-        <MealReview draft={draft} change={change} extraChip={extraChip} onFind={startPicking} />
+        {renderReview?.(startPicking) ?? (
+          <MealReview draft={draft} change={change} extraChip={extraChip} onFind={startPicking} />
+        )}
       </Screen>
     );
   }

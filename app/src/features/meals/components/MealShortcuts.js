@@ -18,9 +18,9 @@ import { useHabits } from '../hooks/useHabits';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
 import { saveMeal } from '../saveMeal';
-import { namesOf, shortNameOf } from '../wording';
+import { amountsOf } from '../wording';
 
-const MOST_CHIPS = 8;
+const MAX_CHIPS = 8;
 
 /** The meal part of the "+" sheet: the way to search, and meals that one tap logs again. */
 export function MealShortcuts({ close }) {
@@ -32,7 +32,7 @@ export function MealShortcuts({ close }) {
   const { recents, favourites, status } = useHabits();
   // One id for as long as the sheet is open, so that a double tap logs one meal.
   const [id] = useState(newId);
-  const meals = status === 'loading' ? [] : mealsToRepeat(recents, favourites);
+  const meals = status === 'ready' ? mealsToRepeat(recents, favourites) : [];
 
   const thenOpen = (open) => () => {
     close();
@@ -40,7 +40,7 @@ export function MealShortcuts({ close }) {
   };
 
   async function repeat(items) {
-    await saveMeal({ id, items });
+    await saveMeal({ id, items }, { namesFoods: true });
     close();
   }
 
@@ -54,12 +54,12 @@ export function MealShortcuts({ close }) {
       </Touchable>
       <ChipStrip>
         {showsKcal && <Chip icon={Zap} label={t('quick.chip')} onPress={thenOpen(logQuickKcal)} />}
-        {meals.slice(0, MOST_CHIPS).map((items) => (
+        {meals.slice(0, MAX_CHIPS).map((items) => (
           <Chip
             key={mealKey(items)}
             icon={Plus}
-            label={shortNameOf(items)}
-            aria-label={t('shortcuts.repeat', { name: namesOf(items) })}
+            label={amountsOf(items)}
+            aria-label={t('shortcuts.repeat', { name: amountsOf(items) })}
             onPress={() => repeat(items)}
             style={styles.meal}
           />
@@ -69,4 +69,4 @@ export function MealShortcuts({ close }) {
   );
 }
 
-const styles = StyleSheet.create({ meal: { maxWidth: 240 } });
+const styles = StyleSheet.create({ meal: { maxWidth: 300 } });

@@ -1,36 +1,28 @@
-import { MACROS, ownFoodForm, ownFoodFormWithoutKcal } from '@demilune/core/meals';
+import { foodValues, ownFoodForm, valuesOfFood } from '@demilune/core/meals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { newId } from '@/services/ids';
 import { Button } from '@/shared/components/Button';
 import { FormField } from '@/shared/components/FormField';
 import { ProblemNotice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
-import { Row, Stack } from '@/shared/components/Stack';
+import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { removeWithUndo, saveEdit } from '@/shared/overlays';
 import { log } from '@/storage';
 import { useShowsKcal } from '../hooks/useShowsKcal';
-
-const asTyped = (figures, valueOf) =>
-  Object.fromEntries(figures.map((figure) => [figure, String(valueOf(figure))]));
-
-const typedWithKcal = (food) =>
-  asTyped(['grams', 'kcal', ...MACROS], (figure) => food?.[figure] ?? '');
-
-// A stored 0 may be a macro that she left blank, which is nothing to work out energy from.
-const typedWithoutKcal = (food) => asTyped(['grams', ...MACROS], (figure) => food?.[figure] || '');
+import { FoodFields } from './FoodFields';
 
 /** Edits her `food`, or makes a new one called `name`. It closes with the stored record. */
 export function OwnFoodSheet({ food, name = food.name, close }) {
   const { t } = useTranslation('meals');
-  const showsKcal = useShowsKcal();
   const [id] = useState(newId);
+  const hidesKcal = !useShowsKcal();
+  const opened = food ? valuesOfFood(food, { hidesKcal }) : foodValues({ name });
   const { form, save, problem, edited } = useSchemaForm({
-    schema: showsKcal ? ownFoodForm : ownFoodFormWithoutKcal(food),
-    values: { name, ...(showsKcal ? typedWithKcal(food) : typedWithoutKcal(food)) },
+    schema: ownFoodForm({ hidesKcal, opened }),
+    values: opened,
     onSave: async (fields) =>
       close(
         await (food ? saveEdit('ownFoods', food, fields) : log.add('ownFoods', { id, ...fields })),
@@ -42,33 +34,16 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
     close();
   }
 
-  const figureField = (figure, label, unit = t('gramUnit')) => (
-    <FormField
-      key={figure}
-      form={form}
-      name={figure}
-      label={label}
-      unit={unit}
-      numeric
-      style={styles.figure}
-    />
-  );
   const caption = (
     <Text variant="small" color="secondary">
-      {t(showsKcal ? 'ownFood.caption' : 'ownFood.captionWithoutKcal')}
+      {t(hidesKcal ? 'ownFood.captionWithoutKcal' : 'ownFood.caption')}
     </Text>
   );
 
   return (
     <Sheet title={t(food ? 'ownFood.editTitle' : 'ownFood.new')} caption={caption} edited={edited}>
       <FormField form={form} name="name" label={t('ownFood.name')} />
-      <Row align="flex-start">
-        {figureField('grams', t('ownFood.grams'))}
-        {showsKcal && figureField('kcal', t('quick.kcal'), t('kcal'))}
-      </Row>
-      <Row align="flex-start">
-        {MACROS.map((macro) => figureField(macro, t(`macros.${macro}`)))}
-      </Row>
+      <FoodFields form={form} />
       <ProblemNotice problem={problem} />
       <Stack gap="sm">
         <Button label={t('actions.save')} onPress={save} />
@@ -77,5 +52,3 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ figure: { flex: 1 } });

@@ -5,7 +5,7 @@ import { releasePhoto } from '@/features/ai';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Screen } from '@/shared/components/Screen';
-import { keepDraft } from '../keptDraft';
+import { forgetDraft } from '../keptDraft';
 import { namesOf } from '../wording';
 
 /** Stands in the way of a new meal until she has finished or discarded the `draft` that she left. */
@@ -14,7 +14,7 @@ export function UnsavedMeal({ draft, onDiscarded }) {
   const navigation = useNavigation();
 
   function discard() {
-    keepDraft(null);
+    forgetDraft(draft);
     releasePhoto(draft);
     onDiscarded();
   }

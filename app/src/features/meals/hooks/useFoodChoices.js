@@ -1,15 +1,16 @@
-import { distinctBy, itemOfOwnFood, mealKey } from '@demilune/core/meals';
+import { distinctBy, foodsKey, itemOfOwnFood } from '@demilune/core/meals';
 import { lookUp, portionsOf } from '@demilune/core/meals/entry';
 import { t } from 'i18next';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo } from 'react';
 import { combineReads } from '@/shared/combineReads';
+import { navigationRef } from '@/shared/navigationRef';
 import { openSheet, removeWithUndo } from '@/shared/overlays';
-import { useRecords } from '@/storage';
 import { OwnFoodSheet } from '../components/OwnFoodSheet';
 import { namesOf, portionNameOf } from '../wording';
 import { useHabits } from './useHabits';
+import { useOwnFoods } from './useOwnFoods';
 
 const RECENT_MEALS_SHOWN = 6;
 
@@ -33,7 +34,10 @@ const ownFoodRow = (food) => ({
   aside: {
     icon: Pencil,
     label: t('meals:ownFood.edit', { name: food.name }),
-    onPress: () => openSheet(OwnFoodSheet, { food }),
+    onPress: () =>
+      food.isRecipe
+        ? navigationRef.navigate('Recipe', { recipeId: food.id, date: food.date })
+        : openSheet(OwnFoodSheet, { food }),
   },
 });
 
@@ -41,7 +45,7 @@ const ROWS_BY_SHELF = {
   recent: ({ recents, usuals }) =>
     distinctBy(
       [...recents.slice(0, RECENT_MEALS_SHOWN), ...usuals.map((item) => [item])],
-      mealKey,
+      foodsKey,
     ).map(rowOf),
   favourites: ({ favourites }) => favourites.map(favouriteRow).reverse(),
   own: ({ ownFoods }) => ownFoods.map(ownFoodRow).reverse(),
@@ -52,7 +56,7 @@ export const SHELVES = Object.keys(ROWS_BY_SHELF);
 /** The `rows` to offer for her `text`, with `lookUp`'s `meal` or `problem`; with no text, a `shelf`'s. */
 export function useFoodChoices({ text, shelf, mealType }) {
   const habits = useHabits(mealType);
-  const own = useRecords('ownFoods');
+  const own = useOwnFoods();
   const { usuals } = habits;
   const ownFoods = own.records;
   const found = useMemo(

@@ -3,12 +3,13 @@ import { HABIT_MEALS, mealTypeAt, recentMeals, usualFoods } from '@demilune/core
 import { useMemo, useState } from 'react';
 import { combineReads } from '@/shared/combineReads';
 import { useRecords } from '@/storage';
+import { useCurrentMeals } from './useCurrentMeals';
 
 /** Her `recents`, likeliest for a meal of `type` (or else of this hour) first, `usuals` and `favourites`. */
 export function useHabits(type) {
   const [typeNow] = useState(() => mealTypeAt(clockOf(Date.now())));
-  const meals = useRecords('meals', { latest: HABIT_MEALS });
-  const favourites = useRecords('favouriteMeals');
+  const meals = useCurrentMeals(useRecords('meals', { latest: HABIT_MEALS }));
+  const favourites = useCurrentMeals(useRecords('favouriteMeals'));
   const wanted = type ?? typeNow;
   return {
     ...combineReads(meals, favourites),

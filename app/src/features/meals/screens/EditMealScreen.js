@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { newId } from '@/services/ids';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
-import { confirmDiscard, removeWithUndo, saveEdit, showToast } from '@/shared/overlays';
+import { confirmDiscard, openSheet, removeWithUndo, saveEdit, showToast } from '@/shared/overlays';
 import { CameraButton } from '../components/CameraButton';
+import { LogAgainSheet } from '../components/LogAgainSheet';
 import { MealEditor } from '../components/MealEditor';
+import { useCurrentItems } from '../hooks/useCurrentMeals';
 import { useDraft } from '../hooks/useDraft';
 import { useMealReadings } from '../readMealPhoto';
 import { saveMeal } from '../saveMeal';
@@ -28,8 +30,10 @@ function EditMeal({ navigation, params }) {
   const { declineAnswers } = useMealReadings(draft);
   const [repeatId] = useState(newId);
   const isDone = useRef(false);
+  const isEdited = asText(draft) !== asText(draftOf(meal));
+  const itemsNow = useCurrentItems(editedFields(draft).items);
 
-  usePreventRemove(asText(draft) !== asText(draftOf(meal)), async ({ data }) => {
+  usePreventRemove(isEdited, async ({ data }) => {
     if (isDone.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
@@ -51,7 +55,10 @@ function EditMeal({ navigation, params }) {
   }
 
   async function logAgain() {
-    await saveMeal({ id: repeatId, items: draft.items });
+    const edits = isEdited ? await openSheet(LogAgainSheet) : 'none';
+    if (!edits) return;
+    if (edits === 'both') await saveEdit('meals', meal, editedFields(draft));
+    await saveMeal({ id: repeatId, items: itemsNow }, { namesFoods: true });
     leave();
   }
 
@@ -66,7 +73,7 @@ function EditMeal({ navigation, params }) {
           <IconButton icon={Trash} label={t('review.delete')} onPress={remove} />
         </>
       }
-      extraChip={{ icon: Repeat, label: t('review.again'), onPress: logAgain }}
+      extraChip={{ icon: Repeat, label: t('review.again'), disabled: !itemsNow, onPress: logAgain }}
       footer={<Button label={t('review.saveChanges')} onPress={save} />}
     />
   );

@@ -1,13 +1,12 @@
 import { addDays, dateOfStamp } from '@demilune/core/dates';
-import { draftOf, isBegun, withPhoto } from '@demilune/core/meals';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { draftOf, withPhoto } from '@demilune/core/meals';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { aiRequestById, claimPhoto } from '@/features/ai';
 import { Loaded } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
 import { useRecords } from '@/storage';
-import { UnsavedMeal } from '../components/UnsavedMeal';
-import { draftToWorkOn, keepDraft } from '../keptDraft';
+import { keepDraft, unfinishedWithId } from '../keptDraft';
 
 // She may have moved the meal to another day since she asked.
 const DAYS_AROUND = 7;
@@ -25,13 +24,11 @@ export function MealAnswerScreen({ navigation, route }) {
     to: addDays(date, DAYS_AROUND),
   });
   const saved = meals.records.find(({ id }) => id === meal.id);
-  const [left, setLeft] = useState(draftToWorkOn);
   const isLoaded = meals.status === 'ready';
-  const isBlocked = !saved && isBegun(left) && left.id !== meal.id;
 
   const openReview = useEffectEvent(() => {
     if (saved) return navigation.replace('EditMeal', { meal: saved });
-    let draft = left?.id === meal.id ? left : draftOf(meal);
+    let draft = unfinishedWithId(meal.id) ?? draftOf(meal);
     const { photo, ownsPhoto } = aiRequestById(requestId) ?? {};
     if (ownsPhoto && !draft.photoId) {
       draft = withPhoto(draft, photo);
@@ -41,10 +38,9 @@ export function MealAnswerScreen({ navigation, route }) {
     return navigation.replace('NewMeal', { draft, fromPhoto: true });
   });
   useEffect(() => {
-    if (isLoaded && !isBlocked) openReview();
-  }, [isLoaded, isBlocked]);
+    if (isLoaded) openReview();
+  }, [isLoaded]);
 
-  if (isLoaded && isBlocked) return <UnsavedMeal draft={left} onDiscarded={() => setLeft(null)} />;
   return (
     <Screen title={t('review.title')}>
       <Loaded from={meals} />

@@ -7,10 +7,11 @@ import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { confirmDiscard } from '@/shared/overlays';
 import { CameraButton } from '../components/CameraButton';
+import { DraftOffer } from '../components/DraftOffer';
 import { MealEditor } from '../components/MealEditor';
 import { UnreadPhoto } from '../components/UnreadPhoto';
 import { useDraft } from '../hooks/useDraft';
-import { draftToWorkOn, freshDraft, keepDraft } from '../keptDraft';
+import { draftToWorkOn, forgetDraft, freshDraft, keepDraft } from '../keptDraft';
 import { useMealReadings } from '../readMealPhoto';
 import { saveMeal } from '../saveMeal';
 
@@ -28,13 +29,14 @@ function NewMeal({ navigation, params }) {
 
   async function save() {
     await saveMeal(mealOf(draft));
-    keepDraft(null);
+    forgetDraft(draft);
     declineAnswers();
     if (navigation.isFocused()) navigation.goBack();
   }
 
   async function startAgain() {
     if (!(await confirmDiscard())) return;
+    forgetDraft(draft);
     change(() => freshDraft(params));
     declineAnswers();
     releasePhoto(draft);
@@ -58,6 +60,7 @@ function NewMeal({ navigation, params }) {
           />
         </Notice>
       )}
+      {!isBegun(draft) && <DraftOffer draft={draft} change={change} />}
       {isUnread && <UnreadPhoto draft={draft} change={change} />}
     </MealEditor>
   );
