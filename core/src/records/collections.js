@@ -100,9 +100,11 @@ const compareText = (a, b) => Number(a > b) - Number(a < b);
 /** A comparator that puts a collection's records oldest first, the same way on every phone. */
 export function oldestFirst(collection) {
   const { timedBy } = definitionOf(collection);
+  // A deletion marker has no time.
+  const timeOf = (record) => (record[timedBy] ? instantOf(record[timedBy]) : 0);
   return (a, b) =>
     compareText(a.date, b.date) ||
-    (timedBy && instantOf(a[timedBy]) - instantOf(b[timedBy])) ||
+    timeOf(a) - timeOf(b) ||
     compareText(a.rev, b.rev) ||
     compareText(a.id, b.id);
 }
