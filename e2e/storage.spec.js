@@ -1,7 +1,12 @@
 import { stampOf } from '@demilune/core/dates';
 import { aMeal } from '@demilune/core/testing';
 import { expect, test } from './support/app.js';
-import { cutRestoreShort, damageDrinks, deleteElsewhere } from './support/storage.js';
+import {
+  cutRestoreShort,
+  damageDrinks,
+  deleteElsewhere,
+  editElsewhere,
+} from './support/storage.js';
 
 test('a full phone keeps her entry, and a damaged day comes back or says what it lost', async ({
   app,
@@ -23,7 +28,7 @@ test('a full phone keeps her entry, and a damaged day comes back or says what it
   await expect(app.field('Weight')).toHaveValue('59,5');
 
   await app.restart();
-  await page.waitForFunction(() => !JSON.stringify(localStorage).includes('pending\\":true'));
+  await page.waitForFunction(() => !Object.values(localStorage).join().includes('"pending":true'));
   await damageDrinks(app);
   await expect(app.text('Some records on this phone were damaged')).toBeVisible();
   await expect(app.button('250 of 2,000 ml')).toBeVisible();
@@ -57,24 +62,45 @@ test('a restore that was cut short says so after a restart, and finishes later',
   await expect(app.text(/your history/)).toBeHidden();
 });
 
-test('her edit of a meal that another phone deleted is offered as a new one', async ({
+test('her edit joins another phone’s, and is offered back if that phone deleted the meal', async ({
   app,
   page,
 }) => {
-  const at = new Date().setHours(14, 0, 0, 0);
-  const meal = aMeal(stampOf(at - 60_000), 400);
-  await app.signIn({ at, records: { meals: [meal] } });
+  const onServer = () => app.serverRecords('meals');
+  const openMeal = () => page.getByRole('button', { name: /^Rice bowl/ }).click();
+  async function saveAs(type) {
+    await page.getByRole('radio', { name: type }).click();
+    await app.button('Save changes').click();
+  }
+  const meal = aMeal(stampOf(Date.now() - 60_000), 400);
+  await app.signIn({ records: { meals: [meal] } });
   await app.button('Food log').click();
-  await page.getByRole('button', { name: /^Rice bowl/ }).click();
-  await app.goOffline();
-  await deleteElsewhere(app, 'meals', meal);
-  await page.getByRole('radio', { name: 'Dinner' }).click();
-  await app.button('Save changes').click();
-  await expect(app.text('Meal updated')).toBeVisible();
-  await app.button('Back').click();
 
+  await openMeal();
+  const items = [{ ...meal.items[0], grams: 200 }];
+  await editElsewhere(app, 'meals', meal, { items });
+  await saveAs('Snack');
+  await expect.poll(onServer).toMatchObject([{ type: 'snack', items }]);
+
+  // The deletion arrives while she has the meal open.
+  await openMeal();
+  await app.goOffline();
+  await deleteElsewhere(app, 'meals', (await onServer())[0]);
+  await app.goOnline();
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('"deleted":true'));
+  await saveAs('Breakfast');
+  await app.button('Keep my version').click();
+  await expect.poll(onServer).toMatchObject([{ type: 'breakfast' }]);
+
+  // And now only after she has saved.
+  await openMeal();
+  await app.goOffline();
+  await deleteElsewhere(app, 'meals', (await onServer())[0]);
+  await saveAs('Dinner');
+  await app.button('Previous day').waitFor();
+  await app.button('Back').click();
   await app.goOnline();
   await expect(app.text(/You edited a meal .* deleted on another phone/)).toBeVisible();
   await app.button('Keep my version').click();
-  await expect.poll(() => app.serverRecords('meals')).toMatchObject([{ type: 'dinner' }]);
+  await expect.poll(onServer).toMatchObject([{ type: 'dinner' }]);
 });

@@ -1,4 +1,4 @@
-import { deletionOf } from '@demilune/core/records';
+import { deletionOf, withEdit } from '@demilune/core/records';
 import { firebasePorts } from '@demilune/functions/src/platform/firebasePorts.js';
 import { storePush } from '@demilune/functions/src/sync/push.js';
 
@@ -28,6 +28,15 @@ export async function cutRestoreShort(app) {
   await app.page.unroute('**/syncLogs');
 }
 
-/** Deletes a record on the server, as her other phone would. */
-export const deleteElsewhere = ({ uid }, collection, record) =>
-  storePush(firebasePorts(), uid, [{ collection, record: deletionOf(record) }]);
+const sendFromAnotherPhone = ({ uid }, collection, record) =>
+  storePush(firebasePorts(), uid, [{ collection, record }]);
+
+export const editElsewhere = (app, collection, record, fields) =>
+  sendFromAnotherPhone(
+    app,
+    collection,
+    withEdit(collection, record, fields, { now: Date.now(), nonce: 'herother' }),
+  );
+
+export const deleteElsewhere = (app, collection, record) =>
+  sendFromAnotherPhone(app, collection, deletionOf(record));

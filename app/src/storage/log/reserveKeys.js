@@ -5,7 +5,7 @@ import { slotsIn } from './slots.js';
 
 const DAYS_BEHIND = 7;
 const DAYS_AHEAD = 35;
-const FEWEST_DAYS_LEFT = 5;
+const MIN_DAYS_LEFT = 5;
 
 /**
  * iOS lists every key in one manifest, and rewrites it whole for each new key. So about once a month
@@ -14,8 +14,7 @@ const FEWEST_DAYS_LEFT = 5;
 export async function reserveKeys({ store, disk, keys, values, today }) {
   const until = addDays(today, DAYS_AHEAD);
   const reservedUntil = values.get('reservedUntil');
-  if (reservedUntil >= addDays(today, FEWEST_DAYS_LEFT) && reservedUntil <= addDays(until, 1))
-    return;
+  if (reservedUntil >= addDays(today, MIN_DAYS_LEFT) && reservedUntil <= addDays(until, 1)) return;
 
   const keysOf = (slotsOf) =>
     store

@@ -82,7 +82,8 @@ export function createSync({ account: { uid, log, values }, photos, send, now })
         pageBytes: pacer.bytes(),
         ...request,
       });
-      if (page.more || bytesOf(request.push) > pacer.bytes() / 2) pacer.measured(now() - sentAt);
+      if (page.more || bytesOf(request.push) > pacer.bytes() / 2)
+        pacer.measured(bytesOf([request, page]), now() - sentAt);
       return page;
     } catch (error) {
       if (isProblem(error, 'tooSlow')) pacer.timedOut();

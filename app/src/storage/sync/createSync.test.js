@@ -1,8 +1,11 @@
 import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { currentSettings } from '@demilune/core/profile';
+import { QUOTA } from '@demilune/core/sync';
+import { memoryFirestore } from '../../../../functions/src/sync/testing/memoryFirestore';
 import { readHome } from '../log/homeRecords';
 import { historyOf, mealOfThree } from '../testing/history';
+import { memoryStorage } from '../testing/memoryStorage';
 import { aDrink, aPhone, aServer, NOON, slowLink, syncInTurn, TODAY } from '../testing/phones';
 
 const twoPhones = (send = aServer()) => Promise.all([aPhone({ send }), aPhone({ send })]);
@@ -72,6 +75,23 @@ test('a refused record stays on her phone, blocks nothing, and goes once it is e
   await one.log.update('water', refused, { ml: 600 });
   await one.sync.run();
   expect(one.sync.status.getState()).toMatchObject({ unsent: 0, problem: null });
+});
+
+test('a full account says so, keeps her records, and takes them once there is room', async () => {
+  const db = memoryFirestore(() => NOON);
+  const setUsed = (recordBytes) =>
+    db.runTransaction((transaction) =>
+      transaction.set(db.collection('accounts').doc('ana'), { recordBytes }),
+    );
+  const { log, sync } = await aPhone({ send: aServer({ db }) });
+  await setUsed(QUOTA.recordBytes);
+  await log.add('water', aDrink());
+  await sync.run();
+  expect(sync.status.getState()).toMatchObject({ unsent: 1, problem: { kind: 'accountFull' } });
+
+  await setUsed(0);
+  await sync.run();
+  expect(sync.status.getState()).toMatchObject({ unsent: 0, problem: null });
 });
 
 test('a record too large for any request blocks nothing', async () => {
@@ -157,6 +177,21 @@ describe('from a newer version', () => {
       cursor: { sleep: 1 },
       push: [{ record: { ...meals, note: 'Half' } }],
     });
+  });
+
+  test('a kept collection is read and edited once an update knows it', async () => {
+    const drink = { id: 'cup', ...envelope, ...aDrink() };
+    const before = await aPhone({ send: sending({ sips: drink }) });
+    await before.sync.run();
+    const texts = [...before.storage.texts].map(([key, text]) => [
+      key.replace('/sips', '/water'),
+      text,
+    ]);
+
+    const phone = await aPhone({ storage: memoryStorage(new Map(texts)) });
+    await phone.log.update('water', drink, { ml: 500 });
+    const { log } = await phone.restart();
+    expect(await log.read('water', { from: TODAY, to: TODAY })).toMatchObject([{ ml: 500 }]);
   });
 
   test('a value that this version cannot read is not skipped', async () => {
