@@ -37,6 +37,8 @@ test('check 5: with 3 uses spent, a label scan opens the Paywall and sends no re
   await expect(page.getByRole('radio', { name: /Weekly.*£2\.99/ })).toBeVisible();
   await expect(page.getByRole('radio', { name: /Monthly.*Save 38%.*£7\.99/ })).toBeChecked();
 
+  for (const name of ['Restore', 'Terms', 'Privacy'])
+    await expect(app.button(name)).toBeInViewport();
   await app.button('Terms').click();
   await app.button('Back').click();
   await app.button('Close').click();
@@ -133,6 +135,11 @@ test('a pending payment, and one cut off before it was confirmed, finish at the 
   await openMembership(app);
   await app.button('See plans').click();
   await app.button(SUBSCRIBE).click();
+  await expect(app.text('Waiting for the store')).toBeVisible();
+  await app.restart();
+  await openMembership(app);
+  await expect(app.text('Your payment needs approval first')).toBeVisible();
+  await app.button('See plans').click();
   await app.button('Check again').click();
   await expect(app.text('The store hasn’t approved it yet.')).toBeVisible();
   await fireStoreEvent(app.uid, 'approve');
@@ -154,6 +161,28 @@ test('a pending payment, and one cut off before it was confirmed, finish at the 
   await page.unroute('**/confirmPurchase');
   await app.restart();
   await expect(app.text('Welcome to membership')).toBeVisible();
+});
+
+test('a cancellation and a refund whose events are lost still reach her plan', async ({
+  app,
+  page,
+}) => {
+  await app.signIn({ subscriber: true });
+  await setStore(app.uid, { events: 'lost' });
+  await openMembership(app);
+  await row(app, 'Restore purchase').click();
+  await expect(app.text('Your membership is restored.')).toBeVisible();
+
+  for (const [event, text] of [
+    ['cancel', 'Won’t renew'],
+    ['refund', 'Your membership was refunded'],
+  ]) {
+    await fireStoreEvent(app.uid, event);
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(app.text(text)).toBeVisible();
+  }
+  await expect(app.text('of 3 left')).toBeVisible();
+  await expect(app.text('Your membership is restored.')).toBeHidden();
 });
 
 test('offline, her uses return at midnight and she is a subscriber until her expiry', async ({

@@ -67,9 +67,15 @@ for (const [name, { receipts, newShopper }] of Object.entries(ADAPTERS)) {
         await receipts.acknowledge(receipt);
         await receipts.acknowledge(receipt);
 
-        const { receipt: held, expiresAt, ...entitlement } = await billing.getEntitlement();
+        const {
+          receipt: held,
+          expiresAt,
+          willRenew,
+          ...entitlement
+        } = await billing.getEntitlement();
         assert.deepEqual(entitlement, { active: true, plan });
         assert([undefined, bought.paidUntil].includes(expiresAt));
+        assert.notEqual(willRenew, false);
         const [restored] = await billing.restore();
         const boughtAgain = (await billing.purchase(plan)).receipt;
         for (const same of [held, restored, boughtAgain])

@@ -31,10 +31,9 @@ test('From consent to the welcome', async ({ app, page }) => {
     await shoot(app, text, `paywall-${purchase}`);
   }
 
-  await app.button('Close').click();
+  await app.button('It wasn’t approved: see plans').click();
   await setStore(app.uid, { purchase: 'succeeds' });
   await page.route('**/confirmPurchase', (route) => route.abort());
-  await app.quickAdd('Ingredient scan');
   await app.button(SUBSCRIBE).click();
   await shoot(app, 'We can’t reach Demilune', 'paywall-unconfirmed');
   await page.unroute('**/confirmPurchase');
@@ -52,7 +51,7 @@ test('A free member, and a store with nothing to show', async ({ app, page }) =>
   await useUpAllowance(app);
   await page.route('**/getOffers', () => {}, { times: 1 });
   await app.quickAdd('Ingredient scan');
-  await shoot(app, 'Up to 50 AI uses a day', 'paywall-loading');
+  await shoot(app, 'Up to 50 a day', 'paywall-loading');
   await app.button('Close').click();
   await setStore(app.uid, { shop: 'unreachable' });
   await app.quickAdd('Ingredient scan');

@@ -12,6 +12,8 @@ export const DEVICE_VALUES = {
 export const ACCOUNT_VALUES = {
   membership: null,
   pendingReceipts: [],
+  lastReceipt: null,
+  purchasePendingSince: null,
   aiRequests: [],
   aiReceived: [],
   suggestion: null,

@@ -88,7 +88,13 @@ export async function openStore({ dataFolder, notify }) {
           const owned = running();
           if (!owned) return { active: false };
           const receipt = await receiptOf(owned);
-          return { active: true, plan: owned.plan, expiresAt: expiryOf(owned), receipt };
+          return {
+            active: true,
+            plan: owned.plan,
+            expiresAt: expiryOf(owned),
+            willRenew: owned.state !== 'cancelled',
+            receipt,
+          };
         },
       },
     };

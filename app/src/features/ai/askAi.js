@@ -19,9 +19,9 @@ const WAIT_MS = 20_000;
  * Settles consent and then her allowance, so that she never pays for what she would not agree to.
  * Resolves 'granted', 'manual' (she will do it by hand) or 'declined'.
  */
-export async function askToUseAi({ purpose, scanId }) {
+export async function askToUseAi({ purpose, scanId, photo }) {
   const consent = hasConsent() ? 'granted' : await askForAiConsent(purpose);
-  return consent === 'granted' ? checkAllowance({ purpose, scanId }) : consent;
+  return consent === 'granted' ? checkAllowance({ purpose, scanId, photo }) : consent;
 }
 
 /** Ends her wait with that outcome. If the request has been sent, its answer is still fetched. */
@@ -50,7 +50,8 @@ async function attempt(id) {
   // A repeat is the same use, so it needs none left.
   if (request.sentAt && hasConsent()) return sendAndWait(request);
   useActive.setState({ [id]: { status: 'asking' } });
-  const outcome = await askToUseAi({ purpose: request.purpose, scanId: request.input?.scanId });
+  const { purpose, input, photo } = request;
+  const outcome = await askToUseAi({ purpose, scanId: input?.scanId, photo });
   return outcome === 'granted' ? sendAndWait(request) : { outcome };
 }
 

@@ -19,8 +19,8 @@ async function limitFor(use) {
  * Shows the Paywall or the fair-use note if she has no use left for this. Resolves 'granted',
  * 'manual' (she will do it by hand) or 'declined'.
  */
-export async function checkAllowance({ purpose, scanId }) {
+export async function checkAllowance({ purpose, scanId, photo }) {
   const limit = await limitFor({ purpose, scanId });
   if (limit === 'fairUse') return (await openSheet(FairUseSheet, { purpose })) ?? 'declined';
-  return limit === 'freeLimit' ? visitPaywall(purpose) : 'granted';
+  return limit === 'freeLimit' ? visitPaywall({ purpose, photo }) : 'granted';
 }

@@ -28,13 +28,23 @@ export const membershipCopy = {
     suggestionUsed: 'You’ve had today’s free AI suggestion. The next one comes {{when}}.',
     usesBack: 'It’s a new day, and your free uses are back.',
     useFree: 'Continue for free',
-    headline: 'Up to {{limit}} AI uses a day',
-    compared: 'Instead of {{limit}}. Everything else stays free.',
-    perks: {
-      meal: 'Meal photos',
-      label: 'Label scans',
-      fridge: 'Fridge recipes',
-      suggestion: 'Suggestions',
+    headline: 'Every meal and every label, just by a photo',
+    offer:
+      'Up to {{limit}} a day, with fridge recipes and fresh suggestions. Everything else stays free.',
+    examples: {
+      meal: 'Miso salmon',
+      listStart: 'Ingredients: oats, almonds, ',
+      flagged: 'maltodextrin',
+      listEnd: ', sunflower oil, sea salt',
+      finding: 'Hidden sugar',
+    },
+    next: {
+      meal: 'Join, and we’ll read your meal now',
+      mealText: 'Join, and we’ll work out your meal now',
+      label: 'Join, and we’ll read your label now',
+      panel: 'Join, and we’ll read your pack now',
+      fridge: 'Join, and we’ll write your recipe now',
+      suggestion: 'Join for a fresh suggestion now',
     },
     choosePlan: 'Choose a plan',
     perPeriod: 'a {{period}}',
@@ -63,6 +73,7 @@ export const membershipCopy = {
     title: 'Waiting for the store',
     body: 'Your payment needs approval first. Membership starts by itself once it goes through, so you needn’t wait here.',
     check: 'Check again',
+    declined: 'It wasn’t approved: see plans',
   },
   onHold: {
     title: 'Your membership is on hold',

@@ -6,8 +6,8 @@ const waiting = [];
 export const isPaywallOpen = () => navigationRef.getCurrentRoute()?.name === 'Paywall';
 
 /** Pushes the Paywall, and resolves with her answer once it has gone again. */
-export function visitPaywall(purpose) {
-  navigationRef.navigate('Paywall', { purpose });
+export function visitPaywall({ purpose, photo }) {
+  navigationRef.navigate('Paywall', { purpose, photo });
   return new Promise((resolve) => waiting.push(resolve));
 }
 

@@ -7,6 +7,12 @@ import { fetchMembership, currentAllowance, refreshMembership, membershipStatus 
 /** Receipts that she has paid for and the server has not yet answered. */
 export const unconfirmed = accountValue('pendingReceipts');
 
+/** When the store left a purchase waiting for approval, until she is a subscriber. */
+export const pendingSince = accountValue('purchasePendingSince');
+
+// After a refund the store gives no receipt, and the server needs one to ask it what happened.
+const lastReceipt = accountValue('lastReceipt');
+
 /** Whether the server has said no to a receipt, as against not having answered. */
 export const isRefusal = (error) =>
   isProblem(error, 'receiptInvalid', 'receiptExpired', 'receiptTaken', 'badRequest', 'tooLarge');
@@ -17,6 +23,8 @@ const unconfirmedBut = (receipt) => unconfirmed.get().filter((kept) => kept !== 
 const remember = (receipt) =>
   unconfirmed.set([...unconfirmedBut(receipt), receipt]).catch(reportUnexpected);
 const forget = (receipt) => unconfirmed.set(unconfirmedBut(receipt)).catch(reportUnexpected);
+const noteGranted = (receipt) =>
+  Promise.all([lastReceipt.set(receipt), pendingSince.set(null)]).catch(reportUnexpected);
 
 async function claim(receipt) {
   try {
@@ -28,6 +36,7 @@ async function claim(receipt) {
     throw error;
   }
   await forget(receipt);
+  await noteGranted(receipt);
 }
 
 export async function finishUnconfirmed() {
@@ -37,6 +46,7 @@ export async function finishUnconfirmed() {
 /** Gives 'purchased', 'pending' or 'cancelled'. */
 export async function buy(plan) {
   const { outcome, receipt } = await ports.billing.purchase(plan);
+  if (outcome === 'pending') await pendingSince.set(Date.now());
   if (outcome === 'purchased') {
     await remember(receipt);
     await claim(receipt);
@@ -53,17 +63,38 @@ export async function restore() {
   return 'nothingToRestore';
 }
 
+/** Whether the store, which says that she subscribes, knows something that the server does not. */
+function isNewsToServer({ expiresAt = Date.now(), willRenew }) {
+  const known = membershipStatus.get()?.entitlement;
+  if (!(known?.expiresAt >= expiresAt)) return true;
+  return willRenew !== undefined && willRenew === (known.state === 'cancelled');
+}
+
+async function recheckLastReceipt() {
+  try {
+    await fetchMembership('confirmPurchase', { receipt: lastReceipt.get() });
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    await lastReceipt.set(null);
+    await refreshMembership();
+  }
+}
+
 /**
- * Fetches her membership status, and shows the server whatever the store knows and it does not: a payment
- * approved later, one that the app did not live to see, or a renewal whose event was lost.
- * Gives whether that made her a subscriber.
+ * Fetches her membership, and where the phone's store disagrees with it, has the server ask the
+ * store again. That covers a payment approved later, and a renewal, cancellation or refund whose
+ * event was lost. Gives whether it made her a subscriber.
  */
 export async function catchUpWithStore() {
   await refreshMembership();
-  // Google Play tells the phone that she subscribes, but not until when.
-  const { active, expiresAt = Date.now(), receipt } = await ports.billing.getEntitlement();
-  if (!active || membershipStatus.get()?.entitlement?.expiresAt >= expiresAt) return false;
+  const owned = await ports.billing.getEntitlement();
   const wasSubscriber = currentAllowance().subscriber;
-  await claim(receipt);
-  return !wasSubscriber;
+  if (owned.active) {
+    if (isNewsToServer(owned)) await claim(owned.receipt);
+    else if (lastReceipt.get() !== owned.receipt || pendingSince.get())
+      await noteGranted(owned.receipt);
+  } else if (wasSubscriber && lastReceipt.get()) {
+    await recheckLastReceipt();
+  }
+  return !wasSubscriber && currentAllowance().subscriber;
 }

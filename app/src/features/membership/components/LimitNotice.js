@@ -1,14 +1,19 @@
 import { limitReached } from '@demilune/core/membership';
+import { Image } from 'expo-image';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
+import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
+import { radius, space } from '@/shared/theme';
+import { usePhotoUri } from '@/storage';
 import { useMembership } from '../hooks/useAllowance';
 import { whenReset } from '../wording';
 
-/** Why the Paywall opened, and when she can go on without paying. */
-export function LimitNotice({ purpose, onAnswer }) {
+/** What she was about to do, with her `photo` if she took one, and when she can go on for free. */
+export function LimitNotice({ purpose, photo, canJoin, onAnswer }) {
   const { t } = useTranslation('membership');
   const { allowance, now } = useMembership();
   if (!purpose) return null;
@@ -22,5 +27,24 @@ export function LimitNotice({ purpose, onAnswer }) {
 
   const key = purpose === 'suggestion' ? 'paywall.suggestionUsed' : 'paywall.usedUp';
   const when = whenReset(allowance.resetsAt, now);
-  return <Notice icon={Moon} text={t(key, { limit: allowance.limit, when })} />;
+  const text = t(key, { limit: allowance.limit, when });
+  if (!canJoin) return <Notice icon={Moon} text={text} />;
+  return (
+    <ListRow
+      icon={photo ? null : Moon}
+      leading={photo && <Thumbnail photo={photo} />}
+      title={t(`paywall.next.${purpose}`)}
+      detail={text}
+      style={styles.row}
+    />
+  );
 }
+
+const Thumbnail = ({ photo }) => (
+  <Image alt="" source={usePhotoUri(photo)} cachePolicy="memory" style={styles.photo} />
+);
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 0, paddingHorizontal: space.xs },
+  photo: { width: 56, height: 56, borderRadius: radius.sm },
+});

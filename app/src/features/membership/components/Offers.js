@@ -13,7 +13,7 @@ import { priceAndPeriod } from '../wording';
 import { InsteadButton } from './InsteadButton';
 import { LimitNotice } from './LimitNotice';
 import { OfferCard } from './OfferCard';
-import { PerksCard } from './PerksCard';
+import { PaywallHero } from './PaywallHero';
 import { StoreResultNotice } from './StoreResultNotice';
 
 /** The Paywall proper. Subscribe scrolls with the plans, so she has seen both before she can pay. */
@@ -29,11 +29,33 @@ export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, .
     <Screen
       closes
       title={t('paywall.title')}
-      footer={visit.purpose && <InsteadButton small {...visit} />}
+      footer={
+        <Stack>
+          <InsteadButton small purpose={visit.purpose} onAnswer={visit.onAnswer} />
+          <Row wrap justify="center">
+            <Button
+              {...quiet}
+              label={t('paywall.restore')}
+              disabled={storeAction.busy}
+              onPress={() => storeAction.run(restore)}
+            />
+            <Button
+              {...quiet}
+              label={t('paywall.termsLink')}
+              onPress={() => navigation.navigate('Terms')}
+            />
+            <Button
+              {...quiet}
+              label={t('paywall.privacyLink')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </Row>
+        </Stack>
+      }
       contentStyle={{ paddingBottom: 0 }}
     >
-      <LimitNotice {...visit} />
-      <PerksCard />
+      <PaywallHero />
+      <LimitNotice canJoin {...visit} />
       {!offers && !problem && <Spinner />}
       <ProblemNotice problem={problem}>
         <NoticeButton label={t('actions.retry')} onPress={retry} />
@@ -59,31 +81,11 @@ export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, .
           onPress={() => onBuy(chosen.plan)}
         />
       )}
-      <Stack>
-        {chosen && (
-          <Text variant="small" color="secondary" align="center">
-            {t('paywall.terms', cost)}
-          </Text>
-        )}
-        <Row wrap justify="center">
-          <Button
-            {...quiet}
-            label={t('paywall.restore')}
-            disabled={storeAction.busy}
-            onPress={() => storeAction.run(restore)}
-          />
-          <Button
-            {...quiet}
-            label={t('paywall.termsLink')}
-            onPress={() => navigation.navigate('Terms')}
-          />
-          <Button
-            {...quiet}
-            label={t('paywall.privacyLink')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-        </Row>
-      </Stack>
+      {chosen && (
+        <Text variant="small" color="secondary" align="center">
+          {t('paywall.terms', cost)}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { membershipStateAt } from '@demilune/core/membership';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Store from 'lucide-react-native/icons/store';
@@ -18,6 +19,7 @@ import { PlanCard } from '../components/PlanCard';
 import { StoreResultNotice } from '../components/StoreResultNotice';
 import { UsesCard } from '../components/UsesCard';
 import { useMembership } from '../hooks/useAllowance';
+import { useIsPurchasePending } from '../hooks/useIsPurchasePending';
 import { catchUpWithStore, finishUnconfirmed, restore, unconfirmed } from '../purchases';
 
 // In any other state the store still holds a plan of hers, and a second one would charge her twice.
@@ -29,6 +31,7 @@ export function MembershipScreen({ navigation }) {
   const { status, now } = useMembership();
   const state = membershipStateAt(status, now);
   const paid = unconfirmed.use().length > 0;
+  const pending = useIsPurchasePending();
   const storeAction = useAsyncAction();
   const manageUrl = status?.entitlement?.manageUrl;
 
@@ -47,6 +50,7 @@ export function MembershipScreen({ navigation }) {
           />
         </Notice>
       )}
+      {pending && <Notice icon={Hourglass} text={t('pending.body')} />}
       <PlanCard art={<Emblem size={72} />}>
         {!paid && CAN_JOIN.includes(state) && (
           <Button

@@ -3,7 +3,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '@/shared/components/Button';
@@ -17,9 +17,10 @@ import { Offers } from '../components/Offers';
 import { StoreResultNotice } from '../components/StoreResultNotice';
 import { Welcome } from '../components/Welcome';
 import { useMembership } from '../hooks/useAllowance';
+import { useIsPurchasePending } from '../hooks/useIsPurchasePending';
 import { useOffers } from '../hooks/useOffers';
 import { endPaywallVisit } from '../paywallVisit';
-import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from '../purchases';
+import { buy, catchUpWithStore, finishUnconfirmed, pendingSince, unconfirmed } from '../purchases';
 import { currentAllowance } from '../status';
 
 /** Gives `leave(answer)`. The answer is passed on once the screen has gone, however she left it. */
@@ -44,14 +45,13 @@ export function PaywallScreen({ navigation, route }) {
   const paid = unconfirmed.use().length > 0;
   const shop = useOffers();
   const storeAction = useAsyncAction();
-  const [pending, setPending] = useState(false);
+  const pending = useIsPurchasePending();
   const leave = useLeave(navigation);
-  const visit = { purpose: route.params?.purpose, onAnswer: leave };
+  const visit = { ...route.params, onAnswer: leave };
 
   const purchase = (plan) =>
     storeAction.run(async () => {
       const outcome = await buy(plan);
-      setPending(outcome === 'pending');
       return outcome === 'cancelled' ? outcome : null;
     });
   const check = () =>
@@ -61,53 +61,64 @@ export function PaywallScreen({ navigation, route }) {
 
   if (paid)
     return (
-      <Standstill name="unconfirmed" icon={ReceiptText} visit={visit}>
+      <PaywallMessage name="unconfirmed" icon={ReceiptText} visit={visit}>
         <StoreResultNotice storeAction={storeAction} />
         {storeAction.busy ? (
           <Spinner />
         ) : (
           <Button label={t('actions.retry')} onPress={() => storeAction.run(finishUnconfirmed)} />
         )}
-      </Standstill>
+      </PaywallMessage>
     );
 
   if (pending)
     return (
-      <Standstill name="pending" icon={Hourglass} visit={visit}>
+      <PaywallMessage name="pending" icon={Hourglass} visit={visit}>
         <StoreResultNotice storeAction={storeAction} />
         <Button label={t('pending.check')} onPress={check} />
-      </Standstill>
+        <Button
+          small
+          kind="quiet"
+          label={t('pending.declined')}
+          onPress={() => storeAction.run(() => pendingSince.set(null))}
+        />
+      </PaywallMessage>
     );
 
   if (state === 'onHold' || state === 'paused')
     return (
-      <Standstill name={state} icon={CirclePause} visit={visit}>
+      <PaywallMessage name={state} icon={CirclePause} visit={visit}>
         <LimitNotice {...visit} />
         <Button
           label={t('page.manage')}
           onPress={() => Linking.openURL(status.entitlement.manageUrl)}
         />
-      </Standstill>
+      </PaywallMessage>
     );
 
   if (shop.offers?.length === 0)
     return (
-      <Standstill name="noOffers" icon={Store} values={{ limit: allowance.limit }} visit={visit}>
+      <PaywallMessage
+        name="noOffers"
+        icon={Store}
+        values={{ limit: allowance.limit }}
+        visit={visit}
+      >
         <LimitNotice {...visit} />
-      </Standstill>
+      </PaywallMessage>
     );
 
   return <Offers shop={shop} storeAction={storeAction} onBuy={purchase} {...visit} />;
 }
 
 /** The Paywall while there is nothing for her to buy. */
-function Standstill({ name, icon, values, visit, children }) {
+function PaywallMessage({ name, icon, values, visit, children }) {
   const { t } = useTranslation('membership');
   return (
     <Screen closes title={t('paywall.title')}>
       <EmptyState icon={icon} title={t(`${name}.title`)} body={t(`${name}.body`, values)} />
       {children}
-      <InsteadButton {...visit} />
+      <InsteadButton purpose={visit.purpose} onAnswer={visit.onAnswer} />
     </Screen>
   );
 }
