@@ -1,6 +1,7 @@
 import { accountRoutes, restoringRoutes, signInRoutes } from '@/features/account';
 import { bodyRoutes } from '@/features/body';
 import { fastingRoutes } from '@/features/fasting';
+import { importExportRoutes } from '@/features/importExport';
 import { labelRoutes } from '@/features/labels';
 import { mealRoutes } from '@/features/meals';
 import { membershipRoutes } from '@/features/membership';
@@ -25,6 +26,7 @@ export const ROUTES_BY_STAGE = {
     ...accountRoutes,
     ...bodyRoutes,
     ...fastingRoutes,
+    ...importExportRoutes,
     ...labelRoutes,
     ...legalRoutes,
     ...mealRoutes,

@@ -1,14 +1,34 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Problem } from '@demilune/core/problems';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const folder = () => new Directory(Paths.cache, 'shared');
 
-/** Hands `bytes` to the share sheet as a file. The app she picks may read it long after. */
-export async function shareFile({ name, mimeType, bytes }) {
+function write(handle, bytes) {
+  try {
+    handle.writeBytes(bytes);
+  } catch (cause) {
+    throw new Problem('fileNotWritten', {}, { cause });
+  }
+}
+
+/**
+ * Has `fill(write)` write a file's bytes, hands the file to the share sheet, and gives what `fill`
+ * gave. The app that she picks may read the file long after.
+ */
+export async function shareFile({ name, mimeType, fill }) {
+  removeSharedFiles();
   const file = new File(folder(), name);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
+  file.create({ intermediates: true });
+  const handle = file.open(FileMode.WriteOnly);
+  const result = await fill((bytes) => write(handle, bytes))
+    .finally(() => handle.close())
+    .catch((error) => {
+      file.delete();
+      throw error;
+    });
   await shareAsync(file.uri, { mimeType });
+  return result;
 }
 
 /** Removes the copies that sharing left on the phone. */

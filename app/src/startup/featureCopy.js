@@ -4,6 +4,7 @@ import { bodyCopy } from '@/features/body';
 import { cameraCopy } from '@/features/camera';
 import { fastingCopy } from '@/features/fasting';
 import { homeCopy } from '@/features/home';
+import { importExportCopy } from '@/features/importExport';
 import { labelCopy } from '@/features/labels';
 import { mealCopy } from '@/features/meals';
 import { membershipCopy } from '@/features/membership';
@@ -24,6 +25,7 @@ export const featureCopy = {
   camera: cameraCopy,
   fasting: fastingCopy,
   home: homeCopy,
+  importExport: importExportCopy,
   labels: labelCopy,
   meals: mealCopy,
   membership: membershipCopy,

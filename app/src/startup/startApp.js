@@ -8,6 +8,7 @@ import {
   wipeDeletedAccount,
 } from '@/features/account';
 import { startFetchingAiAnswers } from '@/features/ai';
+import { undoInterruptedImport } from '@/features/importExport';
 import { startMembershipSync } from '@/features/membership';
 import { handleWidgetRequests } from '@/features/widgets';
 import { repeatInBackground } from '@/services/backgroundTask';
@@ -40,6 +41,7 @@ const startAccountWork = (uid) => [
   watchSessionExpiry(uid),
   startSync({ onAccountDeleted: () => wipeDeletedAccount(uid) }),
   startMembershipSync(),
+  undoInterruptedImport(),
   startFetchingAiAnswers(),
 ];
 

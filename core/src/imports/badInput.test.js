@@ -21,13 +21,13 @@ import {
   planFor,
   WITHINGS,
   ZERO,
+  zipOf,
 } from './testing/index.js';
 
 const SEEDED = { seed: 21, numRuns: 150 };
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
-const zipOf = (files) => zipSync({ Export: mapValues(files, (text) => strToU8(text)) });
 
 async function lockedZip() {
   const zip = new ZipWriter(new Uint8ArrayWriter(), { password: 'secret', zipCrypto: true });

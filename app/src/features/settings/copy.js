@@ -69,10 +69,8 @@ export const settingsCopy = {
     detail: 'Sends the photos you choose to be read',
     provider: 'Sends what you choose to a model run by {{provider}}',
   },
-  export: { title: 'Export my records', detail: 'As JSON and CSV, without photos' },
+  import: { title: 'Import my history', detail: 'From other apps, or a Demilune export' },
+  export: { title: 'Export my records', detail: 'As JSON and CSV, with photos if you like' },
   legal: legalCopy,
   issues: { notAdult: 'Demilune is for adults, so we can’t use that year.' },
-  problems: {
-    stillRestoring: 'Your history is still coming back to this phone. Export once it is all here.',
-  },
 };

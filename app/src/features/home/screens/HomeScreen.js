@@ -5,6 +5,7 @@ import { SessionNotice } from '@/features/account';
 import { AiAnswersCard } from '@/features/ai';
 import { MaintenancePrompt, PeriodPrompt, WaterCard } from '@/features/body';
 import { FastingCard, FastingNotices } from '@/features/fasting';
+import { ImportOffer } from '@/features/importExport';
 import { CalorieCard } from '@/features/meals';
 import { BigDayPrompt, ProgressLink, WeekReviewPrompt } from '@/features/progress';
 import { SuggestionCard } from '@/features/suggestion';
@@ -43,6 +44,7 @@ export function HomeScreen({ navigation }) {
       <SessionNotice />
       <SyncLine />
       <AiAnswersCard />
+      <ImportOffer />
       <FastingCard />
       <FastingNotices />
       <CalorieCard />

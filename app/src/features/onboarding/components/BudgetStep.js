@@ -1,13 +1,15 @@
+import { dateOf } from '@demilune/core/dates';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { Ring } from '@/shared/components/Ring';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/copy';
 import { space } from '@/shared/theme';
-import { log, saveSettings } from '@/storage';
+import { accountValue, log, saveSettings } from '@/storage';
 import { PlanSummary } from './PlanSummary';
 import { StepFrame } from './StepFrame';
 
@@ -21,6 +23,7 @@ export function BudgetStep({
   // Her profile goes last, since it is what opens Home. The fixed id makes a second try harmless.
   async function finish() {
     if (period) await log.add('periods', { id: `first-${period.startDate}`, ...period });
+    await accountValue('importOfferDate').set(dateOf(Date.now()));
     await saveSettings({ profile, plan });
   }
 
@@ -50,6 +53,7 @@ export function BudgetStep({
       ) : (
         <PlanSummary profile={profile} plan={plan} />
       )}
+      <SourcesLink topic="budget" />
     </StepFrame>
   );
 }

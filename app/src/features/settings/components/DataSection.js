@@ -1,15 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { askForAiConsent, useAiProvider, useHasAiConsent } from '@/features/ai';
 import { ListRow } from '@/shared/components/ListRow';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { saveSettings } from '@/storage';
-import { shareExport } from '../export/shareExport';
 import { Section } from './Section';
 
 export function DataSection() {
   const { t } = useTranslation('settings');
+  const { navigate } = useNavigation();
   const agreed = useHasAiConsent();
   const provider = useAiProvider();
   return (
@@ -25,10 +27,17 @@ export function DataSection() {
       />
       <ListRow
         icon={Download}
+        color="friendly"
+        title={t('import.title')}
+        detail={t('import.detail')}
+        onPress={() => navigate('Import')}
+      />
+      <ListRow
+        icon={Upload}
         color="water"
         title={t('export.title')}
         detail={t('export.detail')}
-        onPress={() => shareExport()}
+        onPress={() => navigate('Export')}
       />
     </Section>
   );

@@ -1,0 +1,96 @@
+import { oldestFirst } from '@demilune/core/records';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Images from 'lucide-react-native/icons/images';
+import Layers from 'lucide-react-native/icons/layers';
+import Scale from 'lucide-react-native/icons/scale';
+import Timer from 'lucide-react-native/icons/timer';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
+import { space } from '@/shared/theme';
+import { useToday } from '@/storage';
+import { formatFullDate, formatSpans, SAMPLE_OF, totalOf } from '../wording';
+
+const LOOKS = {
+  meals: { icon: Utensils, color: 'calories' },
+  weights: { icon: Scale, color: 'friendly' },
+  fasts: { icon: Timer, color: 'accent' },
+  periods: { icon: Droplet, color: 'cycle' },
+  workoutLogs: { icon: Dumbbell, color: 'water' },
+};
+
+/** From the start, the middle and the end of the files, where a misread date or unit would show. */
+const samplesOf = (collection, records) =>
+  [...new Set([records[0], records[records.length >> 1], records.at(-1)])].sort(
+    oldestFirst(collection),
+  );
+
+function Sample({ collection, record }) {
+  const { t } = useTranslation('importExport');
+  const hideNumbers = useToday((today) => today.profile.hideNumbers);
+  const { title, at, kcal } = SAMPLE_OF[collection](record);
+  const detail = [at, !hideNumbers && kcal && t('sample.kcal', { kcal })]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Row accessible gap="gap" align="flex-start" style={{ paddingVertical: space.sm }}>
+      <Stack fill>
+        <Text variant="smallStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      <Text variant="small" color="secondary" maxFontSizeMultiplier={1.4}>
+        {formatFullDate(record.date)}
+      </Text>
+    </Row>
+  );
+}
+
+export function FoundRecords({ plan: { summary, records, photos } }) {
+  const { t } = useTranslation('importExport');
+  const others = summary.added.filter(({ collection }) => !LOOKS[collection]);
+  const countRow = (name, spans) => ({
+    title: t(`counts.${name}`, { count: totalOf(spans) }),
+    detail: formatSpans(spans),
+  });
+  return (
+    <>
+      {Object.keys(LOOKS)
+        .filter((name) => records[name])
+        .map((name) => (
+          <ListCard key={name}>
+            <ListRow
+              {...LOOKS[name]}
+              {...countRow(
+                name,
+                summary.added.filter(({ collection }) => collection === name),
+              )}
+            />
+            {samplesOf(name, records[name]).map((record) => (
+              <Sample key={record.id} collection={name} record={record} />
+            ))}
+          </ListCard>
+        ))}
+      {others.length + photos.length > 0 && (
+        <ListCard>
+          {others.length > 0 && <ListRow icon={Layers} {...countRow('others', others)} />}
+          {photos.length > 0 && (
+            <ListRow
+              icon={Images}
+              color="caution"
+              title={t('counts.photos', { count: photos.length })}
+            />
+          )}
+        </ListCard>
+      )}
+    </>
+  );
+}
