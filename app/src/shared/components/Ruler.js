@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  Easing,
   useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
-  withDecay,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
@@ -19,7 +19,8 @@ const TICK_GAP = 10;
 const TICKS_A_LABEL = 10;
 const SECTION_WIDTH = TICK_GAP * TICKS_A_LABEL;
 const HEIGHT = 60;
-const SETTLE = { duration: 150 };
+const SETTLE = { duration: 300, easing: Easing.out(Easing.cubic) };
+const FLICK = { minVelocity: 300, seconds: 0.12 };
 const STEPS = { increment: 1, decrement: -1 };
 const KEY_STEPS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
@@ -60,12 +61,12 @@ export function Ruler({ label, range, step, value, restingAt, onChange }) {
   const [first, last] = [range.min / step, range.max / step];
   const shown = value ?? restingAt;
   const position = useSharedValue(shown / step);
-  const isMoving = useSharedValue(false);
+  const isDragged = useSharedValue(false);
   const width = useSharedValue(0);
 
   useEffect(() => {
-    if (!isMoving.get()) position.set(withTiming(shown / step, SETTLE));
-  }, [shown, step, position, isMoving]);
+    if (!isDragged.get()) position.set(withTiming(shown / step, SETTLE));
+  }, [shown, step, position, isDragged]);
 
   function choose(tick) {
     selectionFeedback();
@@ -74,7 +75,7 @@ export function Ruler({ label, range, step, value, restingAt, onChange }) {
   const stepBy = (ticks) => ticks && choose(shown / step + ticks);
 
   useAnimatedReaction(
-    () => (isMoving.get() ? Math.round(position.get()) : null),
+    () => (isDragged.get() ? Math.round(position.get()) : null),
     (tick, before) => {
       if (tick !== null && tick !== before) scheduleOnRN(choose, tick);
     },
@@ -83,20 +84,17 @@ export function Ruler({ label, range, step, value, restingAt, onChange }) {
   const drag = Gesture.Pan()
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
-    .onStart(() => isMoving.set(true))
+    .onStart(() => isDragged.set(true))
     .onChange(({ changeX }) =>
       position.set(clamp(position.get() - changeX / TICK_GAP, first, last)),
     )
     .onEnd(({ velocityX }) => {
-      const coast = { velocity: -velocityX / TICK_GAP, deceleration: 0.99, clamp: [first, last] };
-      position.set(
-        withDecay(coast, (hasStopped) => {
-          if (!hasStopped) return;
-          isMoving.set(false);
-          scheduleOnRN(choose, position.get());
-          position.set(withTiming(Math.round(position.get()), SETTLE));
-        }),
-      );
+      // A flick's figure is settled as she lets go, so it cannot overwrite what she types next.
+      const carry = Math.abs(velocityX) < FLICK.minVelocity ? 0 : velocityX * FLICK.seconds;
+      const tick = clamp(Math.round(position.get() - carry / TICK_GAP), first, last);
+      isDragged.set(false);
+      position.set(withTiming(tick, SETTLE));
+      scheduleOnRN(choose, tick);
     });
   const tap = Gesture.Tap().onEnd(({ x }) =>
     scheduleOnRN(choose, position.get() + (x - width.get() / 2) / TICK_GAP),
