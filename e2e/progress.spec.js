@@ -56,7 +56,7 @@ test('her own exercise is logged in three taps, then edited, repeated and delete
   await app.openTab('Brisk');
   await page.getByLabel('Date').fill('2027-01-04');
   await app.button('Save').click();
-  await app.button(/^Swim Yesterday · 40 min · Brisk/).click();
+  await app.button(/^Swim Yesterday · 40 min/).click();
   await app.button('Log it again today').click();
   await expect(app.button('Delete Swim')).toHaveCount(2);
   await app.button('Delete Swim').last().click();

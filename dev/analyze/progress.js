@@ -2,7 +2,7 @@ import { dateOf } from '@demilune/core/dates';
 import { describeProgress } from '@demilune/core/progress';
 import { readDayInput } from './dayInput.js';
 
-/** Her weight without passing water and, once her log supports it, the intake that would hold it. */
+/** Her weight without water swings and, once her log supports it, the intake that would hold it. */
 export function analyze(given) {
   const input = readDayInput(given);
   const { trendKg, steady } = describeProgress({ ...input, date: dateOf(input.now) });

@@ -39,7 +39,7 @@ function statusOf({ pace, kgToGo, heading }) {
  * lists oldest first. It needs all changes and periods, and of the rest only `DAYS_READ`. It gives:
  * - `status`: 'early', 'stale' (no weigh-in for three weeks), 'tooFast', 'atTarget',
  *   'onTheWay', 'plateau', 'level', 'rising' or 'falling'.
- * - `trendKg`: her weight without passing water.
+ * - `trendKg`: her weight without water swings.
  * - `trend` (`{ date, kg }` a day) and `weighIns` (`{ date, kg, setAside }`), for `weightChart`.
  * - `pace` (see `paceOf`), `arrival` (see `arrivalAt`) and `water` (see `waterPattern`), or nulls.
  * - `aroundPeriod`: whether the scales may be showing period water now.

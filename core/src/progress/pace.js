@@ -1,10 +1,14 @@
-import { deviation, range, sum } from 'd3-array';
+import { mean, sum } from 'd3-array';
 import { addDays, monthOf } from '../dates/index.js';
 
 const WEEK = 7;
 const PACE_DAYS = 28;
-const LEAST = { days: 14, weighIns: 3 };
-const SCALES_DOUBT_KG = 0.5;
+const ENOUGH = { days: 14, weighIns: 3 };
+// Water moves a weigh-in by about this much, and those within a few days share the same water.
+const WATER_DOUBT_KG = 0.45;
+const WATER_LASTS_DAYS = 3;
+const SURE_BY = 1.7;
+const MAX_DOUBT_FOR_LEVEL = 0.14;
 // Slower than this cannot be told from standing still.
 const LEVEL_KG_A_WEEK = 0.08;
 const LEVEL_WITHIN_KG = 0.4;
@@ -13,40 +17,64 @@ const FASTEST_SAFE_SHARE = 0.01;
 const PACE_SPREAD = { slower: 0.3, faster: 0.15 };
 const FURTHEST_ARRIVAL_DAYS = 730;
 
-/**
- * Her pace over the four weeks up to her last weigh-in, or null while they are too few:
- * `{ kgAWeek, doubt, days, isLevel, isTooFast, levelWeeks }`. A loss is below zero.
- */
-export function paceOf({ trendKgs, used }) {
-  const last = used.at(-1).day;
-  if (last < LEAST.days || used.length < LEAST.weighIns) return null;
+/** The slope of the weigh-ins of her last `days`, by least squares, as `{ kgAWeek, doubt }`. */
+function slopeOver(weighIns, days) {
+  const since = weighIns.findLastIndex(({ day }) => day <= weighIns.at(-1).day - days);
+  const points = weighIns.slice(Math.max(0, since));
+  const middle = mean(points, ({ day }) => day);
+  const spread = mean(points, ({ day }) => (day - middle) ** 2);
+  const independent = Math.min(
+    points.length,
+    (points.at(-1).day - points[0].day) / WATER_LASTS_DAYS,
+  );
+  return {
+    kgAWeek: (WEEK * mean(points, ({ day, kg }) => (day - middle) * kg)) / spread,
+    doubt: (WEEK * WATER_DOUBT_KG) / Math.sqrt(spread * independent),
+  };
+}
 
-  const days = Math.min(last, PACE_DAYS);
-  const recent = used.slice(
-    Math.max(
-      0,
-      used.findLastIndex(({ day }) => day <= last - days),
-    ),
+/** Her trend and weigh-ins with period water taken off, and as if she had always had today's scales. */
+function evened({ trendKgs, used }) {
+  const recentSteps = used.filter(
+    ({ day, isStep }) => isStep && day > used.at(-1).day - 2 * PACE_DAYS,
   );
   // One step is new scales. Several are a change too quick for the model, and must count.
-  const steps = recent.slice(1).filter(({ isStep }) => isStep);
-  const skippedDay = steps.length === 1 ? steps[0].day : null;
-  const change = sum(range(last - days + 1, last + 1), (day) =>
-    day === skippedDay ? 0 : trendKgs[day] - trendKgs[day - 1],
-  );
-  const kgAWeek = (WEEK * change) / days;
+  const steps = recentSteps.length === 1 ? recentSteps : [];
+  const stepsAfter = (day) =>
+    sum(steps, (step) => (step.day > day ? trendKgs[step.day] - trendKgs[step.day - 1] : 0));
+  return {
+    kgs: trendKgs.map((kg, day) => kg + stepsAfter(day)),
+    weighIns: used.map(({ day, kg, waterKg }) => ({ day, kg: kg - waterKg + stepsAfter(day) })),
+  };
+}
 
-  const spread = deviation(recent, ({ day }) => day) * Math.sqrt(recent.length);
-  const lastMoved = trendKgs.findLastIndex(
-    (kg, day) => day < last && Math.abs(kg - trendKgs[last]) > LEVEL_WITHIN_KG,
+/**
+ * Her pace over the four weeks up to her last weigh-in, or null while it cannot be told:
+ * `{ kgAWeek, doubt, days, isLevel, isTooFast, levelWeeks }`. A loss is below zero.
+ */
+export function paceOf(fit) {
+  const last = fit.used.at(-1).day;
+  if (last < ENOUGH.days || fit.used.length < ENOUGH.weighIns) return null;
+
+  const { kgs, weighIns } = evened(fit);
+  const days = Math.min(last, PACE_DAYS);
+  const [recent, longer] = [PACE_DAYS, 2 * PACE_DAYS].map((span) => slopeOver(weighIns, span));
+  // The trend leans on her meals too. She is told of a change only if the scales alone bear it out.
+  const kgAWeek = mean([(WEEK * (kgs[last] - kgs[last - days])) / days, recent.kgAWeek]);
+  const bearsOut = (slope) => Math.sign(kgAWeek) * slope.kgAWeek > SURE_BY * slope.doubt;
+  const isLevel = Math.abs(kgAWeek) < LEVEL_KG_A_WEEK || ![recent, longer].some(bearsOut);
+  if (isLevel && longer.doubt > MAX_DOUBT_FOR_LEVEL) return null;
+
+  const lastMoved = kgs.findLastIndex(
+    (kg, day) => day < last && Math.abs(kg - kgs[last]) > LEVEL_WITHIN_KG,
   );
   return {
     kgAWeek,
-    doubt: (WEEK * SCALES_DOUBT_KG) / spread,
+    doubt: longer.doubt,
     days,
-    isLevel: Math.abs(kgAWeek) < LEVEL_KG_A_WEEK,
-    isTooFast: -kgAWeek > FASTEST_SAFE_SHARE * trendKgs[last],
-    levelWeeks: Math.floor((last - lastMoved - 1) / WEEK),
+    isLevel,
+    isTooFast: -kgAWeek > FASTEST_SAFE_SHARE * kgs[last],
+    levelWeeks: Math.round((last - lastMoved - 1) / WEEK),
   };
 }
 

@@ -23,6 +23,13 @@ function evenlyPicked(list) {
   return Array.from({ length: MAX_POINTS }, (_, index) => list[Math.round(index * stride)]);
 }
 
+/** A point a week, back from the last, so that one big or light day puts no kink in the line. */
+const weekly = (line) =>
+  line.filter(
+    (_, day) =>
+      day === 0 || day === line.length - 1 || (day > 3 && (line.length - 1 - day) % 7 === 0),
+  );
+
 /** A few round values that take in `low` and `high`, lowest first. */
 export function scaleBetween(low, high) {
   const step = tickStep(low, high, TICK_COUNT);
@@ -70,7 +77,7 @@ export function weightChart(input, progress, { range, arrival }) {
   const outlook = arrival ? outlookOf(line, arrival) : null;
   return {
     dots: evenlyPicked(dots),
-    line: evenlyPicked(line),
+    line: evenlyPicked(weekly(line)),
     outlook,
     periods: periodsAlong(line, input.periods),
     scale: kgScale([low, high, ...dots.map(({ kg }) => kg), ...(outlook?.kgs ?? [])]),

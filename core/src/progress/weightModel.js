@@ -91,7 +91,7 @@ function judgeWeighIn(filter, { weighIn, next, usedCount }) {
  * Follows her through `dates`, the first of which has a weigh-in. `energy` is `dailyEnergy`'s for
  * all but the last date, `stageOn` is from `stagesAround`, and `needKcal` is a first guess. Gives:
  * - `trendKgs`: her weight without water, on each date.
- * - `used`: the weigh-ins that counted, as `{ date, kg, day, isStep }`.
+ * - `used`: the weigh-ins that counted, as `{ date, kg, day, isStep }` with their period `waterKg`.
  * - `need`: `{ kcal, doubtKcal }`, the logged kcal that would hold her weight with no workouts.
  * - `water`: what `waterPattern` takes.
  */
@@ -128,7 +128,7 @@ export function fitWeight({ dates, weighIns, energy, stageOn, needKcal }) {
   );
   return {
     trendKgs: filter.smooth(),
-    used,
+    used: used.map((each) => ({ ...each, waterKg: stages[stageOn(each.day)?.stage]?.mean ?? 0 })),
     need: { kcal: need.mean, doubtKcal: Math.sqrt(need.variance) },
     water: {
       stages: stages.map(({ mean, variance }) => ({ kg: mean, doubtKg: Math.sqrt(variance) })),

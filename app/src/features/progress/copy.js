@@ -4,11 +4,12 @@ export const progressCopy = {
   open: 'See your progress',
   trend: 'Trend',
   weighIns: 'Weigh-ins',
+  restoring: 'Your history is still coming back to this phone, so these figures may change.',
   ranges: { label: 'Time shown', month: '1M', quarter: '3M', year: '1Y', all: 'All' },
   status: {
     early: {
       title: 'Early days',
-      body: 'Three weigh-ins over two weeks will show your pace. Once a week is plenty.',
+      body: 'A few weeks of weigh-ins will show your pace. Once a week is plenty.',
     },
     stale: {
       title: 'Whenever you’re ready',
@@ -22,7 +23,7 @@ export const progressCopy = {
     onTheWay: { title: 'Gently on your way', body: '{{pace}}' },
     plateau: {
       title: 'You’re on a plateau',
-      body: 'Your weight has held level for the last {{weeks}} weeks. That is common, and no fault of yours.',
+      body: 'Your weight has held level for the last {{weeks}}\u00a0weeks. That is common, and no fault of yours.',
     },
     level: { title: 'Holding steady', body: '{{pace}}' },
     rising: { title: 'Up a little lately', body: '{{pace}} Nothing needs making up for.' },
@@ -32,21 +33,21 @@ export const progressCopy = {
     },
   },
   pace: {
-    down: 'Down about {{kg}} kg a week over the last {{weeks}} weeks.',
-    up: 'Up about {{kg}} kg a week over the last {{weeks}} weeks.',
-    level: 'Your weight has been level over the last {{weeks}} weeks.',
+    down: 'Down about {{kg}} kg a week over the last {{weeks}}\u00a0weeks.',
+    up: 'Up about {{kg}} kg a week over the last {{weeks}}\u00a0weeks.',
+    level: 'Your weight has been level over the last {{weeks}}\u00a0weeks.',
   },
   arrival: {
     ask: 'When might I arrive?',
-    hide: 'Hide the arrival',
+    hide: 'Hide the forecast',
     oneMonth: 'At this pace you would arrive in {{to}}.',
     twoMonths: 'At this pace you would arrive in {{from}} or {{to}}.',
     months: 'At this pace you would arrive between {{from}} and {{to}}.',
     unsure: 'It’s too soon to say when you would arrive.',
   },
   chart: {
-    spoken: 'Weight without water, from {{first}} kg on {{from}} to {{last}} kg on {{to}}',
-    withoutWater: 'without passing water',
+    spoken: 'Weight without water swings, from {{first}} kg on {{from}} to {{last}} kg on {{to}}',
+    withoutWater: 'without water swings',
     setAside: '{{day}} · unusual, so not counted',
     empty: 'No weigh-ins in this stretch.',
   },
@@ -63,14 +64,14 @@ export const progressCopy = {
   water: {
     title: 'Your pattern',
     before:
-      'You carry about {{kg}} kg of water from {{daysBefore}} days before your period. It has mostly left by day {{goneByDay}}.',
+      'You carry about {{kg}} kg of water from {{daysBefore}} days before your period. It has mostly left by day\u00a0{{goneByDay}}.',
     during:
-      'You carry about {{kg}} kg of water during your period. It has mostly left by day {{goneByDay}}.',
+      'You carry about {{kg}} kg of water during your period. It has mostly left by day\u00a0{{goneByDay}}.',
   },
   steady: {
     title: 'What your log suggests',
-    unit: 'kcal a day',
-    basis: 'keeps your weight steady. From {{count}} full days, with passing water set aside.',
+    basis:
+      'kcal a day keeps your weight steady. From {{count}} full days, with water swings set aside.',
     hidden: 'Your meals and weigh-ins over {{count}} full days show what keeps your weight steady.',
     needs: {
       moreLog: 'With a little more logged, this will show what keeps your own weight steady.',
@@ -134,7 +135,7 @@ export const progressCopy = {
     kcal: { name: 'Intake', caption: 'kcal a day', value: '{{value, number}}', bar: 'kcal' },
     proteinG: { name: 'Protein', caption: 'protein a day', value: '{{value}} g', bar: 'protein' },
     fastHours: { name: 'Fasting', caption: 'a fast', value: '{{value}} h', bar: 'fast' },
-    minutes: { name: 'Movement', caption: 'moving', value: '{{value, number}} min', bar: 'moving' },
+    minutes: { name: 'Moving', caption: 'moving', value: '{{value, number}} min', bar: 'moving' },
   },
   habits: {
     title: 'Over time',
@@ -142,8 +143,8 @@ export const progressCopy = {
     aWeek: 'a week, on average',
     spoken: '{{name}} from {{from}} to {{to}}',
     empty: {
-      kcal: 'Full days of meals will show here, from the day after.',
-      proteinG: 'Full days of meals will show here, from the day after.',
+      kcal: 'Each full day of meals will show here.',
+      proteinG: 'Each full day of meals will show here.',
       fastHours: 'Fasts that you finish will show here.',
       minutes: 'Workouts and your own exercise will show here.',
     },

@@ -44,7 +44,8 @@ export const settingsCopy = {
     title: 'Cycle',
     on: 'Tracked',
     off: 'Not tracked',
-    detail: 'Periods you have logged are kept, whether this is on or off.',
+    detail:
+      'Easing your fasting plan around your period turns on and off with this. Periods you have logged are always kept.',
     lengthHint: 'Used until you have logged three whole cycles.',
     periodDays: 'Usual period length',
   },

@@ -8,7 +8,7 @@ export const credits = {
     ],
     [
       'Energy',
-      'Your budget uses the Mifflin-St Jeor equation (1990). Workout estimates follow the Compendium of Physical Activities (Ainsworth and others, 2011).',
+      'Your budget uses the Mifflin-St Jeor equation (1990). Workout estimates follow the 2024 Adult Compendium of Physical Activities (Herrmann and others).',
     ],
     [
       'Pictures',

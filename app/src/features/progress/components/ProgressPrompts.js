@@ -78,7 +78,6 @@ function BigDay({ date }) {
       name="bigDay"
       occasion={date}
       icon={Sun}
-      color="calories"
       text={sentences.filter(Boolean).join(' ')}
       dismissLabel={t('prompts.seen')}
     />

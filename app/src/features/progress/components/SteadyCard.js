@@ -3,7 +3,6 @@ import { Card } from '@/shared/components/Card';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
-import { Figure } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/copy';
 import { useToday } from '@/storage';
@@ -22,10 +21,7 @@ export function SteadyCard({ progress }) {
       ) : (
         <Stack>
           {!hideNumbers && (
-            <Figure
-              value={`${formatNumber(steady.low)} – ${formatNumber(steady.high)}`}
-              unit={t('steady.unit')}
-            />
+            <Text variant="display">{`${formatNumber(steady.low)} – ${formatNumber(steady.high)}`}</Text>
           )}
           <Text variant="small" color="secondary">
             {t(hideNumbers ? 'steady.hidden' : 'steady.basis', { count: steady.fullDays })}

@@ -27,7 +27,8 @@ export function WeightChart({ chart, today }) {
     setTouchedDate(nearest.date);
   }
 
-  const touched = dots.find(({ date }) => date === touchedDate);
+  // One weigh-in has no trend yet, so it is read out as it is.
+  const touched = dots.length === 1 ? dots[0] : dots.find(({ date }) => date === touchedDate);
   const day = touched && formatDay(touched.date, today);
   return (
     <Stack gap="xs">

@@ -40,13 +40,15 @@ export function WeightMarks({ chart: { dots, line, outlook, periods, scale }, to
           fill={colors.faint}
         />
       ))}
-      <Path
-        d={lineThrough().curve(curveMonotoneX)(line.map(pointOf))}
-        fill="none"
-        stroke={colors.friendly}
-        strokeWidth={3}
-        strokeLinecap="round"
-      />
+      {dots.length > 1 && (
+        <Path
+          d={lineThrough().curve(curveMonotoneX)(line.map(pointOf))}
+          fill="none"
+          stroke={colors.friendly}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+      )}
       {touched && (
         <Circle
           cx={x(touched.date)}

@@ -24,8 +24,8 @@ export function ProfileForm({ title, schema, moreValues, children }) {
 
   async function onSave(fields) {
     const change = profileChange(profile, fields);
-    // A plan cannot follow a cycle that is no longer tracked.
-    const plan = change.cycleTracking === false && { plan: { cycleAdjust: false } };
+    // As at onboarding, her plan starts and stops following her cycle along with the tracking.
+    const plan = 'cycleTracking' in change && { plan: { cycleAdjust: change.cycleTracking } };
     if (Object.keys(change).length > 0) await saveSettings({ profile: change, ...plan });
     const lifted = 'targetWeightKg' in change && !('targetWeightKg' in fields);
     if (useToday.getState().gentle) showToast(t(wasGentle ? 'saved' : 'turnedGentle'));

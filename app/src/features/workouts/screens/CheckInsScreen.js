@@ -63,7 +63,6 @@ function CheckInRow({ record }) {
   const facts = [
     formatDay(record.date, date),
     t('minutes', { minutes: record.minutes }),
-    record.effort && t(`efforts.${record.effort}`),
     !profile.hideNumbers && t('aboutKcal', { kcal: record.estKcal }),
   ];
 
