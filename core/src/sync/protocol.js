@@ -2,7 +2,7 @@
 export const PUSH_LIMITS = { records: 400, bytes: 1_000_000 };
 export const PAGE_LIMITS = { records: 1000, bytes: 1_000_000 };
 
-/** The most that one account may keep on the server. Twenty keen years take 50 MB and 6 GB. */
+/** The most that one account may keep on the server. Twenty keen years take 50 MB and 5 GB. */
 export const QUOTA = { recordBytes: 300_000_000, photoBytes: 20_000_000_000 };
 
 /** What Home needs: these collections whole, these up to their latest few, and these by the day. */

@@ -1,4 +1,4 @@
-import { FORMAT_VERSION } from '@demilune/core/records';
+import { FORMAT_VERSION, oldestFirst } from '@demilune/core/records';
 import { createDisk, OWN_FILE_LENGTH } from '../disk';
 import { migrate } from '.';
 // What version 1 stored. Phones hold the like of it, so it is never edited or made anew.
@@ -24,7 +24,9 @@ async function expectWhole(storage) {
 
   for (const name of log.collections())
     expect(await log.read(name, { raw: true })).toEqual(
-      rowsOf(name).map(({ pending: _, ...record }) => record),
+      rowsOf(name)
+        .map(({ pending: _, ...record }) => record)
+        .sort(oldestFirst(name)),
     );
   expect(await log.read('fasts', { mark: 'unfinished' })).toHaveLength(1);
   expect([values.get('fridgeChips'), values.get('mealDraft')]).toEqual([['豆腐'], DRAFT]);
