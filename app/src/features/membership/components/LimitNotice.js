@@ -41,7 +41,12 @@ export function LimitNotice({ purpose, photo, canJoin, onAnswer }) {
 }
 
 const Thumbnail = ({ photo }) => (
-  <Image alt="" source={usePhotoUri(photo)} cachePolicy="memory" style={styles.photo} />
+  <Image
+    accessibilityLabel=""
+    source={usePhotoUri(photo)}
+    cachePolicy="memory"
+    style={styles.photo}
+  />
 );
 
 const styles = StyleSheet.create({

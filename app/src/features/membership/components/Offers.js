@@ -30,27 +30,24 @@ export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, .
       closes
       title={t('paywall.title')}
       footer={
-        <Stack>
-          <InsteadButton small purpose={visit.purpose} onAnswer={visit.onAnswer} />
-          <Row wrap justify="center">
-            <Button
-              {...quiet}
-              label={t('paywall.restore')}
-              disabled={storeAction.busy}
-              onPress={() => storeAction.run(restore)}
-            />
-            <Button
-              {...quiet}
-              label={t('paywall.termsLink')}
-              onPress={() => navigation.navigate('Terms')}
-            />
-            <Button
-              {...quiet}
-              label={t('paywall.privacyLink')}
-              onPress={() => navigation.navigate('Privacy')}
-            />
-          </Row>
-        </Stack>
+        <Row wrap justify="center">
+          <Button
+            {...quiet}
+            label={t('paywall.restore')}
+            disabled={storeAction.busy}
+            onPress={() => storeAction.run(restore)}
+          />
+          <Button
+            {...quiet}
+            label={t('paywall.termsLink')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <Button
+            {...quiet}
+            label={t('paywall.privacyLink')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </Row>
       }
       contentStyle={{ paddingBottom: 0 }}
     >
@@ -86,6 +83,7 @@ export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, .
           {t('paywall.terms', cost)}
         </Text>
       )}
+      <InsteadButton small purpose={visit.purpose} onAnswer={visit.onAnswer} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import plate from '@assets/plates/miso-salmon-broccoli.webp';
 import { Card } from '@/shared/components/Card';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { palettes, radius, space, themedStyles, withAlpha } from '@/shared/theme';
 
 // A label is print on paper in either theme.
@@ -15,25 +16,29 @@ const paper = palettes.light;
 export function PaywallHero() {
   const { t } = useTranslation('membership');
   const styles = useStyles();
+  // On a small phone the pictures would push both plans out of sight.
+  const hasRoom = !useIsNarrow();
   const examples = t('paywall.examples', { returnObjects: true });
   return (
     <Card glow="accent" gap="sm">
-      <Row aria-hidden gap="none" justify="center" style={styles.examples}>
-        <Example caption={examples.meal} color="text" tilt="-5deg">
-          <Image source={plate} alt="" style={styles.picture} />
-        </Example>
-        <Example caption={examples.finding} color="caution" tilt="4deg">
-          <View style={[styles.picture, styles.label]}>
-            <Text maxFontSizeMultiplier={1} style={styles.print}>
-              {examples.listStart}
-              <Text maxFontSizeMultiplier={1} style={[styles.print, styles.flagged]}>
-                {examples.flagged}
+      {hasRoom && (
+        <Row aria-hidden gap="none" justify="center" style={styles.examples}>
+          <Example caption={examples.meal} color="text" tilt="-5deg">
+            <Image source={plate} accessibilityLabel="" style={styles.picture} />
+          </Example>
+          <Example caption={examples.finding} color="caution" tilt="4deg">
+            <View style={[styles.picture, styles.label]}>
+              <Text maxFontSizeMultiplier={1} style={styles.print}>
+                {examples.listStart}
+                <Text maxFontSizeMultiplier={1} style={[styles.print, styles.flagged]}>
+                  {examples.flagged}
+                </Text>
+                {examples.listEnd}
               </Text>
-              {examples.listEnd}
-            </Text>
-          </View>
-        </Example>
-      </Row>
+            </View>
+          </Example>
+        </Row>
+      )}
       <Text variant="title" align="center" role="heading" aria-level={2}>
         {t('paywall.headline')}
       </Text>
