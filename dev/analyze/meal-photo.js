@@ -14,8 +14,6 @@ export async function analyze(input, model = configuredModel(process.env)) {
   try {
     return await askWithRetry(model, { ...mealPhotoQuestion(note), photo }, { log() {} });
   } catch (error) {
-    if (error.kind === 'noFood')
-      throw new Error('The model saw no food. If there is some, it may not see images.');
     throw new Error(error.cause?.advice ?? error.message);
   }
 }

@@ -135,10 +135,12 @@ function weighed(item, given, known) {
   const fromEnergy = weightFrom(given, known);
   // A banana of "1" gram and 105 kcal is one banana.
   const pieceGrams = known.food?.portions[0].grams;
+  const isLight = isOddlyLight(item.grams, known.food);
+  const fitsPieces = isNear(item.grams * pieceGrams, fromEnergy, 0.4, 0);
+  const mayBePer100g = isNear(given.kcal, known.per100g?.kcal, 0.25, 0);
   const isACount =
     !macrosFit(given, item.grams) &&
-    (isOddlyLight(item.grams, known.food) ||
-      (pieceGrams > 40 && isNear(item.grams * pieceGrams, fromEnergy, 0.4, 0)));
+    (fitsPieces ? isLight || pieceGrams > 40 : isLight && !mayBePer100g);
   return [isLoggable(item.grams) && !isACount ? item.grams : fromEnergy, given];
 }
 

@@ -33,6 +33,7 @@ const IMPOSSIBLE = {
   'a slipped decimal point in a macro': [item('white rice', 150, 195, 4, 42, 45), 195],
   'figures for 100 g of a large helping': [item('cooked pasta', 260, 158, 5.8, 31, 0.9), 411],
   'figures for 100 g of a small one': [item('butter', 10, 717, 0.9, 0, 81), 72],
+  'figures for 100 g of a pinch': [item('walnuts', 2, 654, 15, 14, 65), 13],
   'a count in place of the weight': [item('pear', 1, 101, 0.6, 27, 0.2), 101],
   'a count, with figures for that many grams': [item('boiled eggs', 2, 3, 0.3, 0, 0.2), 143],
   'a count of a dish that the table lacks': [item('khinkali', 5, 480, 24, 55, 18), 480],
@@ -77,6 +78,7 @@ const NO_MEAL = {
   'a thing with no energy that is not food': item('wooden table', 900, 0, 0, 0, 0),
   'an unknown word with figures that no slip explains': item('vorlap', 74, 5, 31, 88, 9),
   'a food’s name with no figures at all': item('rice', 0, 0, 0, 0, 0),
+  'a food among random words': item('rice house tower', 900, 0, 9, -22, 0),
   'a food’s name on random figures': item('ham', 88214, 7, 930, 2, 4471),
 };
 

@@ -2,10 +2,12 @@
 // item needs evidence first: the table knows its name, or its own figures make sense.
 import { RANGES, TEXT_LIMITS } from '../input/index.js';
 import { energyOf } from '../meals/index.js';
+import { isLoggable } from './items.js';
 import {
   agrees,
   FIGURES,
   figuresOf,
+  isFigure,
   kcalFit,
   KJ_PER_KCAL,
   macrosFit,
@@ -25,6 +27,8 @@ const PLACEHOLDERS = new Set(
   confidence`.split(/\s+/),
 );
 const SMALLEST_DISH = { grams: 10, kcal: 20, unweighedKcal: 100 };
+// Well past any slip of unit or decimal point.
+const LARGEST_FIGURE = 30_000;
 
 function isAName(name) {
   const words = name.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
@@ -49,27 +53,48 @@ function addUp(figures, grams) {
     figures.proteinG + figures.fatG < 1 &&
     figures.kcal >= energyOf(figures) &&
     figures.kcal <= MOST_KCAL_PER_GRAM.spirit * grams;
+  const mayBeFibre = agrees(figures.kcal, { ...figures, carbsG: figures.carbsG / 2 });
   return (
     macrosFit(figures, most) &&
     kcalFit(figures.kcal, most) &&
-    (agrees(figures.kcal, figures) || mayBeADrink)
+    (agrees(figures.kcal, figures) || mayBeADrink || mayBeFibre)
   );
 }
 
-/** 'food', 'trace' for an unknown thing with next to no energy (a herb, a tea), or 'nonsense'. */
+function isAbout(kcal, { per100g }, grams) {
+  const times = (kcal + 5) / ((per100g.kcal * grams) / 100 + 5);
+  return Math.max(times, 1 / times) <= 2;
+}
+
+/** 'food', 'trace' for an unknown thing with next to no energy, such as a herb, or 'nonsense'. */
 function kindOf(item) {
+  const { grams } = item;
   const name = item.name.replace(/\s+/g, ' ').trim().slice(0, TEXT_LIMITS.name);
-  if (!isAName(name)) return 'nonsense';
-  const isWeighed = item.grams > 0 && item.grams <= RANGES.grams.max;
-  const sensible = withoutOneSlip(figuresOf(item)).find((figures) => addUp(figures, item.grams));
-  if (lookUpName(name).nearest) return isWeighed || sensible?.kcal > 0 ? 'food' : 'nonsense';
-  if (INITIALS.test(name) || !sensible || item.grams < 0 || item.grams > RANGES.grams.max)
+  const wild = FIGURES.filter((key) => !isFigure(item[key]) || item[key] > LARGEST_FIGURE);
+  if (!isAName(name) || !(grams >= 0 && grams <= LARGEST_FIGURE) || wild.length > 1)
     return 'nonsense';
+
+  const { food, nearest } = lookUpName(name);
+  const given = figuresOf(item);
+  const sensible = withoutOneSlip(given).find((figures) => addUp(figures, grams));
+  const fitsTable =
+    nearest && [given.kcal, energyOf(given)].some((kcal) => isAbout(kcal, nearest, grams));
+  if (food) {
+    const isRepairable = isLoggable(grams)
+      ? sensible || fitsTable
+      : sensible?.kcal >= SMALLEST_DISH.kcal;
+    return isRepairable ? 'food' : 'nonsense';
+  }
+  if (wild.length > 0 || grams > RANGES.grams.max || INITIALS.test(name)) return 'nonsense';
+
+  const isWeighed = grams >= SMALLEST_DISH.grams;
+  const isSound = given.kcal >= SMALLEST_DISH.kcal / 2 && sensible === given;
+  if (isWeighed && (fitsTable || (nearest && isSound))) return 'food';
+  if (!sensible) return 'nonsense';
   // With a count for its weight, or none, the rest has to be right as given.
-  const isADish =
-    item.grams >= SMALLEST_DISH.grams
-      ? sensible.kcal >= SMALLEST_DISH.kcal
-      : item.kcal >= SMALLEST_DISH.unweighedKcal && agrees(item.kcal, figuresOf(item));
+  const isADish = isWeighed
+    ? sensible.kcal >= SMALLEST_DISH.kcal
+    : given.kcal >= SMALLEST_DISH.unweighedKcal && agrees(given.kcal, given);
   return isADish ? 'food' : 'trace';
 }
 

@@ -36,6 +36,7 @@ const CAUSES = {
   ],
   declined: ['unreadable', 'The model declined to answer, or a content filter stopped it.'],
   notJson: ['unreadable', 'The reply was not JSON of the shape asked for. Try a stronger model.'],
+  sawNoFood: ['noFood', 'The model found no food. If there was some, it may not see images.'],
   failedChecks: [
     'unreadable',
     'The reply had the right shape but failed our checks of its content. Try a stronger model.',

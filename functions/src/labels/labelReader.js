@@ -1,3 +1,4 @@
+import { warn } from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { isModelFailure } from '../ai/modelFailure.js';
 
@@ -5,6 +6,7 @@ import { isModelFailure } from '../ai/modelFailure.js';
 const TIME_FOR_OCR = 7000;
 // If the model goes silent they all turn to the OCR, and it can finish about this many in time.
 const CALLS_PER_INSTANCE = 5;
+const READ_NOTHING = 'The model read nothing on a label. If that is usual, it may not see images.';
 
 // The OCR keeps both cores busy and peaks under 1 GB, so an instance runs one at a time.
 const oneAtATime = pLimit(1);
@@ -28,6 +30,7 @@ export const labelReaderFor = (model) => ({
       try {
         const reading = await withModel(model, { ...call, deadline: call.deadline - TIME_FOR_OCR });
         if (isUsable(reading)) return reading;
+        warn(READ_NOTHING, { cause: 'readNothing' });
       } catch (error) {
         if (!isModelFailure(error)) throw error;
       }

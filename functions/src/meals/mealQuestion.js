@@ -1,7 +1,7 @@
 import { checkMealReply, isAMeal } from '@demilune/core/nutrition';
-import { Problem } from '@demilune/core/problems';
 import { MAX_MEAL_ITEMS } from '@demilune/core/records';
 import { z } from 'zod';
+import { modelFailure } from '../ai/modelFailure.js';
 
 // No ranges here: core repairs an impossible figure, which is quicker and surer than asking again.
 // A server that ignores the schema may send a number in quotes, or null for nought.
@@ -21,7 +21,7 @@ const item = z.object({
 export const mealReply = {
   schema: z.object({ items: z.array(item).max(MAX_MEAL_ITEMS) }),
   check({ items }) {
-    if (items.length === 0) throw new Problem('noFood');
+    if (items.length === 0) throw modelFailure('sawNoFood');
     return isAMeal(items) && { items: checkMealReply(items) };
   },
 };
