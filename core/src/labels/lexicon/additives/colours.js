@@ -3,11 +3,11 @@ export const colours = [
     risk: 'high',
     source: 'US FDA, 21 CFR 81.10',
     reason: 'A synthetic red dye that the US no longer allows in food.',
-    members: { e123: 'Amaranth dye | amaranth?' },
+    members: { e123: 'Amaranth dye | amaranth?', e125: 'Ponceau SX (Red 4) | ponceau sx' },
   },
   {
     risk: 'high',
-    source: 'US FDA, order revoking 21 CFR 74.303',
+    source: 'US FDA, 90 FR 4628',
     reason: 'A synthetic pink dye. The US FDA has withdrawn its approval for food.',
     members: { e127: 'Erythrosine (Red 3) | erythrosine | erythrosin' },
   },
@@ -19,9 +19,21 @@ export const colours = [
   },
   {
     risk: 'high',
+    source: 'EU Regulation 1333/2008, Annex II; US FDA',
+    reason: 'A synthetic dye that the EU does not allow, and the US FDA has moved to withdraw.',
+    members: { e121: 'Citrus Red 2 | citrus red | citrus red no 2' },
+    unnumbered: ['Orange B'],
+  },
+  {
+    risk: 'high',
+    source: 'EU Regulation 1129/2011',
+    reason: 'A synthetic dye that the EU no longer allows in food.',
+    members: { e154: 'Brown FK', e160f: 'Apocarotenoic ester' },
+  },
+  {
+    risk: 'high',
     source: 'EU Regulation 2022/63',
-    reason:
-      'A whitener that the EU has withdrawn from food as a precaution. The US still allows it.',
+    reason: 'A whitener that the EU has withdrawn from food as a precaution.',
     members: { e171: 'Titanium dioxide | titanium oxide' },
   },
   {
@@ -50,6 +62,15 @@ export const colours = [
     },
   },
   {
+    risk: 'medium',
+    source: 'EU Regulation 1333/2008, Annex II',
+    reason: 'A synthetic dye that is not among those the EU allows in food.',
+    members: {
+      e107: 'Yellow 2G',
+      e143: 'Fast green (Green 3) | fast green',
+    },
+  },
+  {
     narrowedBy: /^e150./,
     reason:
       'A brown colour made by heating sugar. The label doesn’t say which of its four classes; two can hold traces of 4-MEI.',
@@ -69,16 +90,10 @@ export const colours = [
       e132: 'Indigo carmine (Blue 2) | indigo carmine | indigotine',
       e133: 'Brilliant blue (Blue 1) | brilliant blue',
       e142: 'Green S',
-      e143: 'Fast green (Green 3) | fast green',
       e151: 'Brilliant black | black pn',
-      e154: 'Brown FK',
       e155: 'Brown HT',
       e180: 'Lithol rubine',
     },
-  },
-  {
-    reason: 'A synthetic dye for orange peel, which the US FDA is reviewing.',
-    members: { e121: 'Citrus Red 2' },
   },
   {
     reason: 'The yellow pigment of turmeric.',
@@ -124,7 +139,6 @@ export const colours = [
     members: {
       e160d: 'Lycopene',
       e160e: 'Apocarotenal | carotenal',
-      e160f: 'Apocarotenoic ester',
       e161b: 'Lutein',
       e161g: 'Canthaxanthin',
       e161h: 'Zeaxanthin',

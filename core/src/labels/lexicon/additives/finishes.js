@@ -1,5 +1,11 @@
 export const glazes = [
   {
+    risk: 'high',
+    source: 'EU Regulation 957/2014',
+    reason: 'A wax for the peel of fruit, which the EU has withdrawn.',
+    members: { e912: 'Montan acid esters | montan wax' },
+  },
+  {
     reason: 'A plant wax that adds shine.',
     members: { e902: 'Candelilla wax', e903: 'Carnauba wax | carnauba', e908: 'Rice bran wax' },
   },

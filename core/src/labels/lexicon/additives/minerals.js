@@ -59,6 +59,16 @@ export const mineralSalts = [
 
 export const antiCakingAgents = [
   {
+    risk: 'high',
+    source: 'EU Regulation 380/2012',
+    reason: 'A mineral that holds aluminium. The EU has withdrawn it as an additive.',
+    members: {
+      e556: 'Calcium aluminium silicate',
+      e558: 'Bentonite',
+      e559: 'Kaolin | aluminium silicate',
+    },
+  },
+  {
     reason: 'A fine mineral that keeps powders from clumping.',
     members: {
       e504: 'Magnesium carbonate',
@@ -68,9 +78,6 @@ export const antiCakingAgents = [
       e553: 'Magnesium silicate | talc',
       e554: 'Sodium aluminosilicate | silicoaluminate | sodium aluminium silicate',
       e555: 'Potassium aluminium silicate | mica',
-      e556: 'Calcium aluminium silicate',
-      e558: 'Bentonite',
-      e559: 'Kaolin | aluminium silicate',
     },
   },
   {
@@ -94,14 +101,14 @@ export const antiCakingAgents = [
 export const flourTreatments = [
   {
     risk: 'high',
-    source: 'EU Regulation 1333/2008; IARC Monographs, volume 73',
+    source: 'EU Regulation 1333/2008, Annex II',
     reason: 'A dough strengthener that the EU does not allow in food.',
     members: { e924: 'Potassium bromate | bromate | bromated' },
   },
   {
     risk: 'high',
-    source: 'EU Regulation 1333/2008',
-    reason: 'A dough conditioner that the EU does not allow. The US allows small amounts.',
+    source: 'EU Regulation 1333/2008, Annex II',
+    reason: 'A dough conditioner that the EU does not allow in food.',
     members: { e927a: 'Azodicarbonamide' },
   },
   {

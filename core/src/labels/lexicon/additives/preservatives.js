@@ -9,6 +9,18 @@ export const preservatives = [
     },
   },
   {
+    risk: 'high',
+    source: 'EU Regulation 2018/98',
+    reason: 'A preservative that the EU has withdrawn, for lack of safety data.',
+    members: { e203: 'Calcium sorbate' },
+  },
+  {
+    risk: 'high',
+    source: 'EU Regulation 1333/2008, Annex II',
+    reason: 'A preservative that the EU allows in no food but caviar.',
+    members: { e284: 'Boric acid', e285: 'Borax | sodium tetraborate/borate | tetraborate' },
+  },
+  {
     risk: 'medium',
     source: 'IARC Monographs, volume 94',
     reason:
@@ -16,7 +28,7 @@ export const preservatives = [
     members: {
       e249: 'Potassium nitrite',
       e250: 'Sodium nitrite | nitrite',
-      e251: 'Sodium nitrate',
+      e251: 'Sodium nitrate | nitrate',
       e252: 'Potassium nitrate | saltpetre | saltpeter',
     },
   },
@@ -26,7 +38,6 @@ export const preservatives = [
       e200: 'Sorbic acid',
       e201: 'Sodium sorbate',
       e202: 'Potassium sorbate | sorbate',
-      e203: 'Calcium sorbate',
     },
   },
   {
@@ -95,6 +106,12 @@ export const preservatives = [
 
 export const antioxidants = [
   {
+    risk: 'high',
+    source: 'EU Regulation 2018/1481',
+    reason: 'Keeps fats fresh. The EU has withdrawn it, for lack of safety data.',
+    members: { e311: 'Octyl gallate', e312: 'Dodecyl gallate | lauryl gallate' },
+  },
+  {
     risk: 'medium',
     source: 'IARC Monographs, volume 40',
     reason:
@@ -107,8 +124,6 @@ export const antioxidants = [
       e319: 'TBHQ | butylhydroquinone | butyl/butylated hydroquinone',
       e321: 'BHT | butylated hydroxytoluene',
       e310: 'Propyl gallate',
-      e311: 'Octyl gallate',
-      e312: 'Dodecyl gallate',
     },
   },
   {

@@ -7,9 +7,9 @@ export const sweeteners = [
   },
   {
     risk: 'medium',
-    source: 'IARC and JECFA assessments of aspartame',
+    source: 'IARC Monographs, volume 134',
     reason:
-      'An intense sweetener. IARC rates it a possible hazard (group 2B); the WHO’s experts kept its daily limit.',
+      'An intense sweetener, allowed within limits. IARC rates aspartame a possible hazard (group 2B).',
     members: {
       e951: 'Aspartame',
       e962: 'Aspartame-acesulfame salt | salt of aspartame acesulfame',
@@ -19,7 +19,7 @@ export const sweeteners = [
     risk: 'medium',
     source: 'WHO guideline on non-sugar sweeteners',
     reason:
-      'An intense artificial sweetener. It is allowed, though the WHO suggests not relying on these.',
+      'An intense artificial sweetener. It is allowed, though the WHO suggests not relying on sweeteners to manage weight.',
     members: {
       e950: 'Acesulfame K | acesulfame | acesulfame potassium | ace k',
       e954: 'Saccharin | saccharine | sodium/calcium saccharin',
@@ -29,7 +29,9 @@ export const sweeteners = [
     },
   },
   {
-    reason: 'A sweetener from plants, with almost no calories.',
+    source: 'WHO guideline on non-sugar sweeteners',
+    reason:
+      'An intense sweetener made from plants. The WHO suggests not relying on sweeteners to manage weight, these included.',
     members: {
       e957: 'Thaumatin',
       e958: 'Glycyrrhizin',

@@ -110,6 +110,12 @@ export const emulsifiers = [
     members: { e443: 'Brominated vegetable oil | brominated | bvo' },
   },
   {
+    risk: 'high',
+    source: 'EU Regulation 2023/2379',
+    reason: 'An emulsifier that the EU has withdrawn, for lack of safety data.',
+    members: { e483: 'Stearyl tartrate' },
+  },
+  {
     reason: 'Keeps oil and water mixed. It comes from soy, sunflower or egg.',
     members: { e322: 'Lecithin | soy/soya/sunflower/rapeseed lecithin | lecithine' },
   },
@@ -171,7 +177,6 @@ export const emulsifiers = [
     members: {
       e481: 'Sodium stearoyl lactylate | sodium stearoyl | lactylate',
       e482: 'Calcium stearoyl lactylate | calcium stearoyl 2 lactylate',
-      e483: 'Stearyl tartrate',
     },
   },
 ];
@@ -179,7 +184,7 @@ export const emulsifiers = [
 export const fats = [
   {
     risk: 'high',
-    source: 'US FDA, 80 FR 34650',
+    source: 'US FDA, 80 FR 34650; EU Regulation 2019/649',
     reason: 'The main source of industrial trans fat. The US has withdrawn it and the EU caps it.',
     unnumbered: ['Partially hydrogenated oil | partially/partly/part hydrogenated'],
   },
