@@ -427,6 +427,48 @@ function is_recipes(v) {
     && (!("seq" in v) || v.seq is int);
 }
 
+function is_scans_outlines_entry_points_entry(v) {
+  return v.keys().hasOnly("x y".split(" "))
+    && v.values().join("").size() <= 128;
+}
+
+function is_scans_outlines_entry_points(v) {
+  return v is list && v.size() <= 8
+    && (v.size() <= 0 || is_scans_outlines_entry_points_entry(v[0]))
+    && (v.size() <= 1 || is_scans_outlines_entry_points_entry(v[1]))
+    && (v.size() <= 2 || is_scans_outlines_entry_points_entry(v[2]))
+    && (v.size() <= 3 || is_scans_outlines_entry_points_entry(v[3]))
+    && (v.size() <= 4 || is_scans_outlines_entry_points_entry(v[4]))
+    && (v.size() <= 5 || is_scans_outlines_entry_points_entry(v[5]))
+    && (v.size() <= 6 || is_scans_outlines_entry_points_entry(v[6]))
+    && (v.size() <= 7 || is_scans_outlines_entry_points_entry(v[7]));
+}
+
+function is_scans_outlines_entry(v) {
+  return v.keys().hasOnly("photoId points".split(" "))
+    && is_scans_outlines_entry_points(v.points)
+    && v.values().removeAll([v.get("points", 0)]).join("").size() <= 128;
+}
+
+function is_scans_outlines(v) {
+  return v is list && v.size() <= 15
+    && (v.size() <= 0 || is_scans_outlines_entry(v[0]))
+    && (v.size() <= 1 || is_scans_outlines_entry(v[1]))
+    && (v.size() <= 2 || is_scans_outlines_entry(v[2]))
+    && (v.size() <= 3 || is_scans_outlines_entry(v[3]))
+    && (v.size() <= 4 || is_scans_outlines_entry(v[4]))
+    && (v.size() <= 5 || is_scans_outlines_entry(v[5]))
+    && (v.size() <= 6 || is_scans_outlines_entry(v[6]))
+    && (v.size() <= 7 || is_scans_outlines_entry(v[7]))
+    && (v.size() <= 8 || is_scans_outlines_entry(v[8]))
+    && (v.size() <= 9 || is_scans_outlines_entry(v[9]))
+    && (v.size() <= 10 || is_scans_outlines_entry(v[10]))
+    && (v.size() <= 11 || is_scans_outlines_entry(v[11]))
+    && (v.size() <= 12 || is_scans_outlines_entry(v[12]))
+    && (v.size() <= 13 || is_scans_outlines_entry(v[13]))
+    && (v.size() <= 14 || is_scans_outlines_entry(v[14]));
+}
+
 function is_scans_findings_entry(v) {
   return v.keys().hasOnly("ingredient category risk reason code".split(" "))
     && v.values().join("").size() <= 660;
@@ -464,17 +506,20 @@ function is_scans_morePhotos(v) {
 }
 
 function is_scans(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId createdAt name text complete verdict findings summary photoId photoKey morePhotos seq".split(" "))
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt name text complete outlines judgeVersion reading verdict findings summary photoId photoKey morePhotos seq".split(" "))
     && is_marker_id(v.id)
     && is_marker_date(v.date)
     && is_marker_rev(v.rev)
     && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt name text complete verdict findings summary photoId photoKey morePhotos".split(" ")) && v.edits.values().join("").size() <= 768)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt name text complete outlines judgeVersion reading verdict findings summary photoId photoKey morePhotos".split(" ")) && v.edits.values().join("").size() <= 960)
     && (!("importId" in v) || is_marker_id(v.importId))
     && is_fasts_start(v.createdAt)
     && (!("name" in v) || v.name is string && v.name.size() <= 120)
     && v.text is string && v.text.size() <= 6000
     && v.complete is bool
+    && (!("outlines" in v) || is_scans_outlines(v.outlines))
+    && (!("judgeVersion" in v) || v.judgeVersion is int)
+    && (!("reading" in v) || v.reading in ["complete","unsure","partial","foreign","none"])
     && (v.verdict == null || v.verdict in ["friendly","caution","avoid"])
     && is_scans_findings(v.findings)
     && v.summary is string && v.summary.size() <= 600

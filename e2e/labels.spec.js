@@ -36,6 +36,26 @@ test('check 6: a photo of a label with maltodextrin gives a hidden sugar and a v
   await expect(row(page, 'Rolled oats').locator('img')).toBeVisible();
 });
 
+test('a blurred last line is asked about, and a photo of the rest joins the scan for the one use', async ({
+  app,
+  page,
+}) => {
+  await app.signIn({ profile });
+  await app.quickAdd('Ingredient scan');
+  await app.choosePhoto('label-ham-blurred.jpg');
+  await expect(heading(page, 'Does the list end at “garlic”?')).toBeVisible({ timeout: 25_000 });
+  await expect(app.button('Enlarge the photo').locator('polygon')).toHaveCount(3);
+
+  await app.button('There’s more: add a photo').click();
+  await app.choosePhoto('label-ham-rest.jpg');
+  await expect(heading(page, 'Choose with caution')).toBeVisible({ timeout: 25_000 });
+  await expect
+    .poll(() => app.serverRecords('scans'))
+    .toMatchObject([{ reading: 'complete', findings: [{ code: 'e250' }], morePhotos: [{}] }]);
+  await app.button('Scan another').click();
+  await expect(app.text('2 of 3 free')).toBeVisible();
+});
+
 test('offline, a photo leads to typing, and the verdict follows what she types', async ({
   app,
   page,
@@ -54,6 +74,10 @@ test('offline, a photo leads to typing, and the verdict follows what she types',
   await app.button('Save').click();
   await expect(app.text('This doesn’t read like an ingredient list')).toBeVisible();
   await expect(app.text('No verdict yet')).toBeVisible();
+
+  await list.fill('Water, citric acid, aspartane');
+  await app.button('Yes, it does').click();
+  await expect(list).toHaveValue('Water, citric acid, aspartame');
 
   await list.fill(LISTS.muesli);
   await expect(app.text('Ingredient-friendly')).toBeVisible();
@@ -81,7 +105,7 @@ test('a partly read list gets no all-clear until she says that it is whole', asy
   await app.signIn({ profile, records: { scans } });
   await app.button('Your scans').click();
   await row(page, 'Wholemeal').click();
-  await expect(app.button('Retake photo')).toBeVisible();
+  await expect(app.button('Add a photo')).toBeVisible();
 
   await app.button('Correct the text').click();
   await app.field('Ingredients').fill(`${LISTS.crackers}, sea salt.`);
@@ -112,7 +136,7 @@ test('History finds an old scan, and names, compares, deletes and restores it', 
   await expect(row(page, 'Müsli')).toHaveCount(1);
   await page.getByRole('radio', { name: 'Caution' }).click();
   await app.button('Show all scans').click();
-  await app.field('Search scans').fill('e322');
+  await app.field('Search scans').fill('E-322');
   await row(page, 'Rolled oats').click();
 
   await app.button('Name this product').click();

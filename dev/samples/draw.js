@@ -4,6 +4,26 @@ import sharp from 'sharp';
 import { labelArt } from './labelArt.js';
 import { emptyDesk, salmonPlate } from './tableArt.js';
 
+const HAM = {
+  brand: 'WILLOWMERE',
+  product: 'Peppered Ham',
+  colour: '#7A3B3B',
+  ingredients: [
+    'Pork (87%), water, sea salt, potato starch,',
+    'white pepper, thyme, onion powder, garlic',
+    'powder, preservative (sodium nitrite).',
+  ],
+  note: 'Keep refrigerated. Once opened, eat within 2 days.',
+  nutrition: {
+    Energy: '118 kcal',
+    Fat: '3.4 g',
+    Carbohydrate: '2.1 g',
+    'of which sugars': '0.3 g',
+    Protein: '19.5 g',
+    Salt: '1.9 g',
+  },
+};
+
 const SAMPLES = {
   'label-granola': labelArt({
     brand: 'LARK & LADLE',
@@ -84,6 +104,8 @@ const SAMPLES = {
       Salt: '1.2 g',
     },
   }),
+  'label-ham-blurred': labelArt({ ...HAM, blurred: [2] }),
+  'label-ham-rest': labelArt({ ...HAM, blurred: [-1, 0] }),
   'meal-salmon': salmonPlate,
   'no-food': emptyDesk,
 };

@@ -1,10 +1,20 @@
 const escaped = (text) => text.replaceAll('&', '&amp;');
 
-/** The back of a pack on a shop shelf. `offset` slides it sideways, out of the frame. */
-export function labelArt({ brand, product, colour, ingredients, note, nutrition, offset = 0 }) {
+/** The back of a pack on a shop shelf. `offset` slides it sideways, out of the frame, and the rows of the list that are `blurred` cannot be read. The heading is row -1. */
+export function labelArt({
+  brand,
+  product,
+  colour,
+  ingredients,
+  note,
+  nutrition,
+  offset = 0,
+  blurred = [],
+}) {
   const noteAt = 520 + ingredients.length * 52;
+  const focus = (row) => (blurred.includes(row) ? ' filter="url(#blur)"' : '');
   const list = ingredients.map(
-    (line, row) => `<text x="190" y="${490 + row * 52}">${escaped(line)}</text>`,
+    (line, row) => `<text x="190" y="${490 + row * 52}"${focus(row)}>${escaped(line)}</text>`,
   );
   const panel = Object.entries(nutrition).map(([name, amount], row) => {
     const y = noteAt + 160 + row * 56;
@@ -20,6 +30,7 @@ export function labelArt({ brand, product, colour, ingredients, note, nutrition,
         <stop offset=".7" stop-opacity=".02"/><stop offset="1" stop-opacity=".24"/>
       </linearGradient>
       <filter id="soft"><feGaussianBlur stdDeviation="22"/></filter>
+      <filter id="blur" y="-100%" height="300%"><feGaussianBlur stdDeviation="9"/></filter>
     </defs>
     <rect width="1200" height="1500" fill="url(#shelf)"/>
     <g transform="translate(${offset}) rotate(-1.5 600 750)" fill="#26211C"
@@ -31,7 +42,7 @@ export function labelArt({ brand, product, colour, ingredients, note, nutrition,
         <text x="600" y="290" font-size="76" font-weight="bold" font-family="Liberation Serif, serif">${product}</text>
       </g>
       <rect x="150" y="355" width="900" height="1005" rx="26" fill="#FBF7EE"/>
-      <text x="190" y="435" font-weight="bold">INGREDIENTS:</text>
+      <text x="190" y="435" font-weight="bold"${focus(-1)}>INGREDIENTS:</text>
       ${list.join('')}
       <text x="190" y="${noteAt}" font-size="32">${note}</text>
       <text x="190" y="${noteAt + 100}" font-size="34" font-weight="bold">Typical values per 100 g</text>

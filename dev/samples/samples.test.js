@@ -3,7 +3,9 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { judgeLabel } from '@demilune/core/labels';
 import { readLabelPhoto } from '@demilune/functions/src/labels/ocr/index.js';
+import fc from 'fast-check';
 import sharp from 'sharp';
+import { photoOf, spoiledLabels } from './spoiledLabels.js';
 
 const sample = (name) => sharp(path.join(import.meta.dirname, `${name}.jpg`));
 
@@ -25,7 +27,7 @@ test('clears a plain list that is read in full', async () => {
 
 test('gives no verdict on a list that runs off the photo', async () => {
   const { verdict, reading } = await judgePhoto(sample('label-cut-off'));
-  assert.deepEqual([verdict, reading], [null, 'partial']);
+  assert.deepEqual([verdict, reading], [null, 'unsure']);
 });
 
 test('reads a label that is upside down', async () => {
@@ -53,7 +55,7 @@ test('gives no verdict when glare hides the sugars', async () => {
   const glare = { create: { width: 560, height: 54, channels: 3, background: 'white' } };
   const photo = sample('label-granola').composite([{ input: glare, left: 388, top: 450 }]);
   const { verdict, reading } = await judgePhoto(photo);
-  assert.deepEqual([verdict, reading], [null, 'partial']);
+  assert.deepEqual([verdict, reading], [null, 'unsure']);
 });
 
 test('gives no verdict when the photo stops above the end of the list', async () => {
@@ -64,6 +66,27 @@ test('gives no verdict when the photo stops above the end of the list', async ()
     height: 510,
   });
   assert.equal((await judgePhoto(photo)).verdict, null);
+});
+
+test('asks only about the end when the last line is blurred, and outlines what it read', async () => {
+  const jpeg = await sample('label-ham-blurred').rotate(90).jpeg().toBuffer();
+  const { text, outlines } = await readLabelPhoto(jpeg, { deadline: Infinity });
+  assert.deepEqual(
+    judgeLabel(text).questions.map(({ kind, read }) => [kind, read]),
+    [['end', 'garlic']],
+  );
+  // Turned clockwise, the list stands to the right of the middle.
+  assert.equal(outlines.length, 3);
+  assert.ok(outlines.every(({ points }) => points.every(({ x }) => x > 0.6 && x < 0.75)));
+});
+
+test('no blur, thumb, glare or crop turns a warning into an all-clear', async () => {
+  await fc.assert(
+    fc.asyncProperty(spoiledLabels, async (label) => {
+      assert.notEqual((await judgePhoto(await photoOf(label))).verdict, 'friendly');
+    }),
+    { seed: 7, numRuns: 16, endOnFailure: true },
+  );
 });
 
 test('finds no list on a photo with no print', async () => {
@@ -78,5 +101,9 @@ test('refuses a file that is empty, cut short or no image', async () => {
 
 test('answers with nothing once its deadline has passed', async () => {
   const jpeg = await sample('label-sweets').toBuffer();
-  assert.deepEqual(await readLabelPhoto(jpeg, { deadline: 0 }), { text: '', complete: false });
+  assert.deepEqual(await readLabelPhoto(jpeg, { deadline: 0 }), {
+    text: '',
+    outlines: [],
+    complete: false,
+  });
 });

@@ -55,6 +55,26 @@ test('The camera, and readings that fail', async ({ app, page, context }) => {
   await app.shot('labels-camera-offline');
 });
 
+test('Questions', async ({ app }) => {
+  await app.signIn({ profile });
+  await app.quickAdd('Ingredient scan');
+  await app.choosePhoto('label-ham-blurred.jpg');
+  await expect(app.text('Does the list end at')).toBeVisible({ timeout: 25_000 });
+  await app.shot('labels-question');
+  await app.button('There’s more: add a photo').click();
+  await app.choosePhoto('label-ham-rest.jpg');
+  await expect(app.text('Choose with caution')).toBeVisible({ timeout: 25_000 });
+  await app.shot('labels-joined');
+
+  await app.button('Edit').click();
+  await app.field('Ingredients').fill('Water, sugar, lemon juice, salt, aspartane, dried zorbex');
+  await app.shot('labels-type-question');
+  await app.button('Save').click();
+  await app.shot('labels-result-question');
+  await app.text('Not recognised').scrollIntoViewIfNeeded();
+  await app.shot('labels-result-unrecognised');
+});
+
 test('Typing a list', async ({ app }) => {
   await app.signIn({ profile });
   await app.quickAdd('Ingredient scan');

@@ -42,6 +42,12 @@ export function findingsFrom(mentions) {
     .sort((a, b) => RISKS.indexOf(a.risk) - RISKS.indexOf(b.risk) || a.spans[0][0] - b.spans[0][0]);
 }
 
+/** 'avoid' or 'caution' if these findings already give that, whatever else is on the list. */
+export function warningFrom(findings) {
+  if (findings.some(({ risk }) => risk === 'high')) return 'avoid';
+  return findings.some(({ risk }) => risk === 'medium') ? 'caution' : null;
+}
+
 /** The part of a finding that a saved scan keeps. The rest is judged again from its text. */
 export const storedFinding = ({ ingredient, category, risk, reason, code }) => ({
   ingredient,

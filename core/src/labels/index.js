@@ -1,4 +1,15 @@
+export { combineReadings } from './combine.js';
 export { storedFinding } from './findings.js';
-export { judgeLabel } from './judge.js';
-export { legibilityOf, listLikenessOf, locateList, restoreSpaces } from './print.js';
+export { JUDGE_VERSION, judgeLabel } from './judge.js';
+export {
+  fitted,
+  legibilityOf,
+  listLikenessOf,
+  locateList,
+  restoreSpaces,
+  withoutDoubts,
+  wordsIn,
+} from './print.js';
+export { applyEdits } from './questions.js';
+export { GAP, UNSURE } from './tokens.js';
 export { letterTree } from './vocabulary.js';

@@ -1,4 +1,6 @@
-import { jobAt, nameAt, sharedNameAt, substanceMeant } from './names.js';
+import { groupsIn } from './groups.js';
+import { depthChange } from './items.js';
+import { jobAt, nameAt, sharedNameAt, substanceMeant, substanceNamed } from './names.js';
 import { isNumberPrefix, numberedAt, usColourAt } from './numbers.js';
 
 /**
@@ -7,9 +9,9 @@ import { isNumberPrefix, numberedAt, usColourAt } from './numbers.js';
  */
 function followJob(stated, { mark }, justNamed) {
   if (!stated || !mark) return stated;
-  const depth = stated.depth + Number(mark === 'open') - Number(mark === 'close');
+  const depth = stated.depth + depthChange({ mark });
   if (mark === 'colon') return { ...stated, isSeries: true };
-  if (depth < 0 || mark === 'stop') return null;
+  if (depth < 0 || (depth === 0 && mark === 'stop')) return null;
   if (depth > 0 || mark === 'percent') return { ...stated, depth };
   if (mark === 'semicolon' || !justNamed) return null;
   // Past its own series a job still announces numbers, but no longer turns a spice into a colour.
@@ -42,8 +44,61 @@ function expectsANumber(tokens, at, stated, justNamed) {
   return isAnnounced && (tokens[at].zone === 'list' || stated?.depth > 0);
 }
 
-/** Every place where the tokens name a sugar or an additive, as `{ substance, from, to }`. */
+function numberAt(tokens, at, stated, justNamed) {
+  const isExpected = expectsANumber(tokens, at, stated, justNamed);
+  const numbered =
+    usColourAt(tokens, at) ?? numberedAt(tokens, at, { isExpected, job: stated?.job });
+  // "Caramel 151" is a misreading, most likely of the commonest caramel.
+  const isBare = /^\d/.test(tokens[at].stem) && tokens[at - 1]?.stem === 'caramel';
+  const disagrees = isBare && numbered && !numbered.substance.code.startsWith('e150');
+  return disagrees
+    ? { substance: substanceNamed(['caramel', 'iv']), from: at, isGuess: true }
+    : numbered;
+}
+
+/** What the words from token `at` name: `{ to, found }`, where `to` is the last of those words. */
+function readAt(tokens, at, { groups, stated, justNamed }) {
+  const group = groups.get(at);
+  if (group) {
+    const words = tokens.slice(at, group.to + 1);
+    const found = group.substances
+      .filter((substance) => substanceMeant({ substance, words }, tokens, at, stated?.job))
+      .map((substance) => ({ substance, from: at }));
+    return { to: group.to, found };
+  }
+  const name = sharedNameAt(tokens, at) ?? nameAt(tokens, at);
+  if (!name)
+    return {
+      to: at,
+      found: [numberAt(tokens, at, stated, justNamed) ?? []].flat(),
+      isNumber: true,
+    };
+  const substance = name.substance && substanceMeant(name, tokens, at, stated?.job);
+  return { to: at + name.words.length - 1, found: substance ? [{ substance, from: at }] : [] };
+}
+
+/** "Milk chocolate chip cookie" is one sweetened ingredient, and "honey sweetened" only honey. */
+function withoutEchoes(mentions) {
+  const sweetens = ({ substance }) =>
+    (substance.category === 'hidden_sugar' && !substance.countsAlone) ||
+    substance.job === 'sweetener';
+  const namesASweetener = mentions.some(sweetens);
+  return mentions.filter(({ substance, from }, at) => {
+    if (substance.countsAlone) return !namesASweetener;
+    return !(
+      substance.isSweetened &&
+      mentions[at - 1]?.to === from - 1 &&
+      sweetens(mentions[at - 1])
+    );
+  });
+}
+
+/**
+ * Every place where the tokens name a sugar or an additive, outside claims and trace warnings, as
+ * `{ substance, from, to }`. One that has another plausible reading `isGuess`.
+ */
 export function findMentions(tokens) {
+  const groups = groupsIn(tokens);
   const mentions = [];
   let stated = null;
   let justNamed = false;
@@ -53,21 +108,19 @@ export function findMentions(tokens) {
     stated = followJob(stated, token, justNamed);
     if (token.mark || token.zone === 'denied') continue;
 
-    const name = sharedNameAt(tokens, at) ?? nameAt(tokens, at);
-    const substance = name?.substance && substanceMeant(name, tokens, at, stated?.job);
-    const mention = name
-      ? substance && { substance, from: at }
-      : (usColourAt(tokens, at) ??
-        numberedAt(tokens, at, expectsANumber(tokens, at, stated, justNamed)));
-
-    if (!mention && (jobAt(tokens, at) || isNumberPrefix(tokens, at)))
+    const { to, found, isNumber } = readAt(tokens, at, { groups, stated, justNamed });
+    const isNamed = found.length > 0;
+    if (!isNamed && (jobAt(tokens, at) || isNumberPrefix(tokens, at)))
       stated = statedBy(tokens, at, stated);
     // One number announces the next, even where the name of their job was misread.
-    else if (mention && !name) stated ??= { depth: 0 };
+    else if (isNamed && isNumber) stated ??= { depth: 0 };
 
-    at += (name?.words.length ?? 1) - 1;
-    if (mention) mentions.push({ ...mention, to: at });
-    justNamed = Boolean(mention) || (justNamed && isSubtype(token));
+    const isGuess = tokens.slice(at, to + 1).some(({ isUnsure }) => isUnsure);
+    mentions.push(
+      ...found.map((one) => ({ ...one, to, isGuess: isGuess || Boolean(one.isGuess) })),
+    );
+    justNamed = isNamed || (justNamed && isSubtype(token));
+    at = to;
   }
-  return mentions;
+  return withoutEchoes(mentions);
 }

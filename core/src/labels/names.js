@@ -1,3 +1,4 @@
+import { isAllergen, isSeparator } from './items.js';
 import { ADDITIVES } from './lexicon/additives/index.js';
 import { JOB_NAMES, LOOKALIKES } from './lexicon/cues.js';
 import { SUGARS } from './lexicon/sugars.js';
@@ -41,9 +42,17 @@ const TASTES = new Set([
 ]);
 const NUTRIENT_CODES = /^e(?:30\d|160a)$/;
 const NOT_A_SUGAR_AFTER = new Set(['reduced', 'low', 'les', 'total']);
+const NOT_SWEETENED = new Set(['unsweetened', 'free', 'stevia', 'artificially']);
+const MAX_TOKENS_IN_A_NAME = 14;
 
 /** The name of a substance, a job or a look-alike food that starts at token `at`. */
 export const nameAt = (tokens, at) => phraseAt(names(), tokens, at);
+
+export const substanceNamed = (stems) =>
+  nameAt(
+    stems.map((stem) => ({ stem })),
+    0,
+  )?.substance;
 
 /** A word that borrows the rest of its name: the "malic" of "malic and lactic acids". */
 export function sharedNameAt(tokens, at) {
@@ -67,16 +76,42 @@ function jobAfter(tokens, end) {
   return jobAt(tokens, at);
 }
 
-function meansSugar({ canColour, mayBeAFood }, tokens, at, end, job) {
+/** Whether parts follow the name that ends before token `end`. A percentage or an allergen is none. */
+function listsItsParts(tokens, end) {
+  let [isInside, isBehind] = [false, false];
+  for (const token of tokens.slice(end, end + MAX_TOKENS_IN_A_NAME)) {
+    if (['open', 'colon'].includes(token.mark) || /^contain/.test(token.stem)) isInside = true;
+    else if (token.mark === 'close' && isInside) isInside = false;
+    else if (isInside && token.kind === 'food' && !isAllergen(token)) return !isBehind;
+    else if (!isInside)
+      isBehind ||=
+        isSeparator(token) || ['close', 'stop'].includes(token.mark) || token.stem === 'and';
+  }
+  return false;
+}
+
+function meansSweetened(tokens, at, end) {
+  const isOnlyATaste = tokens
+    .slice(end, end + 2)
+    .some(({ stem }, step) => /^flavor/.test(stem) && !tokens[end + step - 1].mark);
+  return (
+    tokens[at].zone === 'list' &&
+    !isOnlyATaste &&
+    !['with', 'only'].includes(tokens[end]?.stem) &&
+    !(NOT_SWEETENED.has(tokens[at - 1]?.stem) && !isAllergen(tokens[at - 2] ?? {})) &&
+    !listsItsParts(tokens, end)
+  );
+}
+
+function meansSugar({ canColour, mayBeAFood, isSweetened }, tokens, at, end, job) {
+  if (isSweetened) return meansSweetened(tokens, at, end);
   const after = tokens[end];
   const isAClaim = NOT_A_SUGAR_AFTER.has(tokens[at - 1]?.stem) && tokens[at - 2]?.stem !== 'or';
   const isATaste = TASTES.has(tokens[at].stem) && /^flavor/.test(after?.stem);
   const isAColour = canColour && job === 'colour';
   // "Caramel (sugar, cream)" lists its own sugars, and "caramel wafer" is not one.
-  const isAFood =
-    mayBeAFood &&
-    (after?.kind === 'food' || (after?.mark === 'open' && tokens[end + 2]?.mark !== 'percent'));
-  return tokens[at].zone === 'list' && !isAClaim && !isATaste && !isAColour && !isAFood;
+  const isAFood = mayBeAFood && (after?.kind === 'food' || listsItsParts(tokens, end));
+  return !isAClaim && !isATaste && !isAColour && !isAFood;
 }
 
 /** The substance that the name at `at` means here, if any, given the job the label has stated. */

@@ -6,6 +6,7 @@ const US_COLOURS = new Map(
   Object.entries({
     'red 2': 'e123',
     'red 3': 'e127',
+    'red 4': 'e125',
     'red 40': 'e129',
     'yellow 5': 'e102',
     'yellow 6': 'e110',
@@ -15,6 +16,7 @@ const US_COLOURS = new Map(
     'green 3': 'e143',
   }),
 );
+export const US_COLOUR_NAMES = [...US_COLOURS.keys()];
 const HUES = new Set(['red', 'yellow', 'blue', 'green']);
 const AROUND_A_SHADE = new Set([
   'no',
@@ -31,7 +33,7 @@ const AROUND_A_SHADE = new Set([
 const LONGEST_SHADE_RUN = 8;
 
 const DIGIT_FOR = { o: '0', l: '1', i: '1', s: '5', b: '8' };
-const CODE = /^(e|ins)?(\d{4}|[\dolisb]{3})([a-hj])?(?:i{1,3}|iv|vi{0,3})?$/;
+const CODE = /^(e|ins|sin)?(\d{4}|[\dolisb]{3})([a-hj])?(?:i{1,3}|iv|vi{0,3})?$/;
 const UNITS = new Set([
   'g',
   'gm',
@@ -49,7 +51,7 @@ const UNITS = new Set([
   'ppm',
   '%',
 ]);
-const PREFIXES = new Set(['e', 'ins']);
+const PREFIXES = new Set(['e', 'ins', 'sin']);
 
 const isAmount = (tokens, at) => UNITS.has(tokens[at + 1]?.stem) || /^\d+g$/.test(tokens[at].stem);
 
@@ -65,11 +67,26 @@ const unlisted = (code) => ({
   reason: 'An uncommon additive that we have no notes on. It is not among those we flag.',
 });
 
+const KINDRED_JOBS = { antioxidant: 'preservative' };
+const isSameJob = (a, b) => (KINDRED_JOBS[a] ?? a) === (KINDRED_JOBS[b] ?? b);
+
 /**
- * The additive whose E or INS number is token `at`, as `{ substance, from }`. A number with no
- * prefix counts only if `isExpected`, as it is after the name of a job.
+ * Whether a number has another plausible reading. One misread figure turns a plain additive into a
+ * flagged one, so a number must agree with the job that the label states, or have its prefix.
  */
-export function numberedAt(tokens, at, isExpected) {
+function isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter }) {
+  const isFlagged = substance.risk !== 'low';
+  if (hasSpareLetter && (isRepaired || substance.job === 'colour')) return true;
+  if (isPrefixed || isSameJob(substance.job, job)) return false;
+  if (!job) return isRepaired;
+  return isFlagged || [job, substance.job].includes('colour');
+}
+
+/**
+ * The additive whose E or INS number is token `at`, as `{ substance, from, isGuess }`. A number
+ * with no prefix counts only if `isExpected`, as it is after the name of a `job`.
+ */
+export function numberedAt(tokens, at, { isExpected, job }) {
   const [, prefix, figures, letter = ''] =
     (tokens[at].kind === 'number' && CODE.exec(tokens[at].stem)) || [];
   if (!figures || (!prefix && isAmount(tokens, at))) return undefined;
@@ -80,16 +97,20 @@ export function numberedAt(tokens, at, isExpected) {
   if (!isPrefixed && !isExpected) return undefined;
 
   const number = figures.replace(/\D/g, (char) => DIGIT_FOR[char]);
-  const code = `e${number}`;
+  const [code, isRepaired] = [`e${number}`, number !== figures];
   // The letter may stand apart: "150 d", "150(d)".
   const apart = tokens[at + (tokens[at + 1]?.mark === 'open' ? 2 : 1)]?.stem;
-  const known =
+  const substance =
     BY_CODE.get(code + (letter || (/^[a-f]$/.test(apart) ? apart : ''))) ??
     BY_CODE.get(code) ??
     BY_CODE.get(`${code}a`) ??
     BY_CODE.get(`${code}b`);
-  if (known) return { substance: known, from };
-  const isPlausible = isPrefixed && number === figures && !number.startsWith('0') && number < 1600;
+  if (substance) {
+    const hasSpareLetter = !substance.code.endsWith(letter);
+    const isGuess = isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter });
+    return { substance, from, isGuess };
+  }
+  const isPlausible = isPrefixed && !isRepaired && !number.startsWith('0') && number < 1600;
   return isPlausible ? { substance: unlisted(code), from } : undefined;
 }
 
@@ -105,7 +126,9 @@ export function usColourAt(tokens, at) {
     const { stem, kind } = tokens[back];
     if (HUES.has(stem)) {
       const code = US_COLOURS.get(`${stem} ${shade}`);
-      return code && { substance: BY_CODE.get(code), from: inherits ? at : back };
+      // Red 4 is long gone from food, and is more often Red 40 cut short.
+      const isGuess = code === 'e125';
+      return code && { substance: BY_CODE.get(code), from: inherits ? at : back, isGuess };
     }
     if (kind === 'number') inherits = true;
     else if (!AROUND_A_SHADE.has(stem)) break;

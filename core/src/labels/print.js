@@ -1,23 +1,30 @@
 // What a photo reader needs to know about raw print, from the same lexicon that judges it.
-import { findingsFrom } from './findings.js';
-import { findMentions } from './mentions.js';
-import { jobAt } from './names.js';
-import { isNumberPrefix } from './numbers.js';
-import { placeMentions } from './places.js';
-import { resemblesAFlaggedName } from './resemblance.js';
-import { tokenise } from './tokens.js';
+import { TEXT_LIMITS } from '../input/index.js';
+import { isStrange, itemsOf, runsOn } from './items.js';
+import { parseLabel } from './parse.js';
+import { namesSetAside } from './setAside.js';
+import { GAP, tokenise, UNSURE } from './tokens.js';
 import { commasIn, readsLikeFood } from './wording.js';
 import { listed, markZones } from './zones.js';
 
-const MOST_STRANGE_SHARE = 0.07;
 const LONGER_THAN_A_TITLE = 60;
-const JOBS_WITH_FLAGS = ['colour', 'sweetener', 'preservative', 'antioxidant', 'flour treatment'];
-const LETTERS_FOR_FIGURES = /^(?:e|ins)?(?=.*\d)(?!\d{3})[\dolisb]{3}/;
+const WORDS_TO_TELL_A_SECTION = 4;
 const HEADING_IN_LETTERS = 40;
 const WEIGHT_WITH_NO_COMMA = 0.25;
 
 const lettersOf = (tokens, ...kinds) =>
   tokens.reduce((sum, { kind, start, end }) => sum + (kinds.includes(kind) ? end - start : 0), 0);
+
+/** A text cut to the length that can be judged, with a gap for what was lost. */
+export const fitted = (text) =>
+  text.length > TEXT_LIMITS.labelText ? text.slice(0, TEXT_LIMITS.labelText - 1) + GAP : text;
+
+/** A text without a reader's marks, once she has checked it against the pack. */
+export const withoutDoubts = (text) =>
+  text
+    .replaceAll(UNSURE, '')
+    .replace(new RegExp(`\\s*(?:${GAP}\\s*)+`, 'g'), ' ')
+    .trim();
 
 /** Puts back the spaces that a reader dropped. No letter is changed, so she sees what was read. */
 export function restoreSpaces(text) {
@@ -37,9 +44,7 @@ export function restoreSpaces(text) {
 /** How well a piece of print was read: letters in known words count for it, strange ones against. */
 export function legibilityOf(text) {
   const tokens = tokenise(text).filter(({ start, end }) => end - start > 2);
-  const repaired = tokens.filter(
-    ({ spelling, start, end }) => spelling && spelling !== text.slice(start, end).toLowerCase(),
-  );
+  const repaired = tokens.filter(({ misspelt }) => misspelt);
   const punctuation = text.match(/[,()[\]:.]/g)?.length ?? 0;
   return (
     lettersOf(tokens, 'food', 'description', 'plain', 'number') +
@@ -58,71 +63,103 @@ export function listLikenessOf(text) {
   return weight * lettersOf(tokens, 'food') + (hasHeading ? HEADING_IN_LETTERS : 0);
 }
 
-/** "Colour (1?2)" or "INS 95" announces an additive and fails to name it. */
-function hasAGarbledAdditive(tokens, mentions) {
-  const isAnnounced = (at) =>
-    isNumberPrefix(tokens, at - 1) ||
-    /^(?:e|ins)\d/.test(tokens[at].stem) ||
-    (['open', 'colon'].includes(tokens[at - 1]?.mark) &&
-      JOBS_WITH_FLAGS.includes(jobAt(tokens, at - 2)));
-  const isGuessed = ({ substance, to }) =>
-    JOBS_WITH_FLAGS.includes(substance.job) && LETTERS_FOR_FIGURES.test(tokens[to].stem);
-  return (
-    mentions.some(isGuessed) ||
-    tokens.some(
-      ({ kind, zone }, at) =>
-        zone === 'list' &&
-        ['number', 'unknown'].includes(kind) &&
-        isAnnounced(at) &&
-        !mentions.some(({ from, to }) => from <= at && at <= to),
-    )
-  );
-}
+/** The words of a piece of print, as `{ start, end, isNumber, isKnown, isExact, mayBeCut }`. */
+export const wordsIn = (text) =>
+  tokenise(text)
+    .filter(({ kind }) => kind)
+    .map((token) => ({
+      start: token.start,
+      end: token.end,
+      isNumber: token.kind === 'number',
+      isKnown: !isStrange(token),
+      isExact: token.kind !== 'unknown' && !token.misspelt,
+      mayBeCut: token.kind === 'unknown' || Boolean(token.spelling?.includes(token.misspelt)),
+    }));
 
-/** A few letters that spell nothing at the end of a line are what is left of a hidden word. */
-const hasACutWord = (list) =>
-  list.some(
-    ({ kind, stem }, at) => kind === 'unknown' && stem.length < 5 && list[at + 1]?.startsLine,
-  );
-
-function mayMisplaceASugar(tokens, mentions) {
-  const placed = placeMentions(tokens, mentions);
-  const atEarliest = placed.map((mention) => ({ ...mention, place: mention.earliestPlace }));
-  const flagsIn = (mentions) => findingsFrom(mentions).filter(({ risk }) => risk !== 'low').length;
-  return flagsIn(atEarliest) > flagsIn(placed);
+/** The list cut at each stop, each new line and each stretch of other print. */
+function piecesOf(tokens) {
+  const pieces = [];
+  tokens.forEach((token, at) => {
+    if (token.zone !== 'list') return;
+    const before = tokens[at - 1];
+    const followsOn = before?.zone === 'list';
+    if (followsOn && before.mark !== 'stop' && !token.startsLine) pieces.at(-1).tokens.push(token);
+    else pieces.push({ before: followsOn && before, tokens: [token] });
+  });
+  return pieces;
 }
 
 /**
- * Where the ingredient list lies in a pack's print, or null if there is none. `hasEnd` says that a
- * full stop or other print closes it, `breaksOff` that it stops where no list would,
- * `mayHideAName` that a misread word could be a finding, and
- * `mayMisplaceASugar` that a misread bracket could have lowered a sugar's risk.
+ * The list less what only seems to belong to it, since a photo shows all manner of print around
+ * it. Past other print, or two pieces that name no food, only a new finding carries it on.
+ */
+function withoutTail(tokens, placed) {
+  const firsts = placed.filter(
+    (one, at) => placed.findIndex(({ substance }) => substance === one.substance) === at,
+  );
+  const [list, held] = [[], []];
+  let misses = 0;
+  for (const { before, tokens: own } of piecesOf(tokens)) {
+    if (!before && readsLikeFood(list)) misses = Infinity;
+    const hasAFinding = firsts.some(({ span }) => own.some(({ start }) => start === span[0]));
+    const isAwaited =
+      before &&
+      before.mark !== 'stop' &&
+      (runsOn(before) || (own.at(-1).mark === 'stop' && own.length <= 4));
+    held.push(...own);
+    if (
+      list.length === 0 ||
+      hasAFinding ||
+      (misses < 2 && readsLikeFood(own)) ||
+      (misses === 0 && isAwaited)
+    ) {
+      list.push(...held.splice(0));
+      misses = 0;
+    } else misses++;
+  }
+  return list;
+}
+
+/** "Cola drink contains:" and "Made from:" serve as headings too. */
+const isALeadIn = ({ from, words }, list) =>
+  ['contain', 'from'].includes(words.at(-1).stem) && list[from + words.length]?.mark === 'colon';
+
+const opensAList = (tokens) => commasIn(tokens) > 0 && readsLikeFood(tokens);
+
+/** Whether these tokens open another part of the pack: advice, a claim, a panel or an address. */
+const opensASection = (tokens) =>
+  tokens
+    .filter(({ kind }) => kind)
+    .slice(0, WORDS_TO_TELL_A_SECTION)
+    .some(({ opensNote, heading }) => opensNote || heading);
+
+/**
+ * Where the ingredient list lies in a pack's print, as `{ start, end }`, or null if there is none.
+ * It may also have `hasHeading`, `hasStop` at its end and `hasSection` straight after it. It
+ * `breaksOff` if it stops where no list would, and `mayGoOn` if later print names a finding.
  */
 export function locateList(text) {
-  const { heading, tokens } = markZones(tokenise(text));
-  const list = listed(tokens);
+  const { tokens, mentions, placed } = parseLabel(text);
+  const heading = listed(tokens).find((token) => token.heading)?.heading;
+  const printed = tokens.filter(({ start, isLineEnd }) => !isLineEnd && !(start < heading?.start));
+  const list = withoutTail(printed, placed);
   const isList = heading
     ? list.some(({ kind }) => kind === 'food') || commasIn(list) > 1
     : readsLikeFood(list) && (commasIn(list) > 2 || lettersOf(list, 'food') > LONGER_THAN_A_TITLE);
   if (!isList) return null;
 
-  const [start, end] = [(heading ?? list[0]).start, list.at(-1).end];
-  const mentions = findMentions(tokens);
-  const { mark, kind } = list.at(-1);
-  const strange = list.filter(
-    ({ kind, stem }) => ['unknown', 'foreign'].includes(kind) && stem.length > 2,
-  );
+  const { end, mark, kind } = list.at(-1);
+  // With no heading to go by, what comes before the first food is a name or an address.
+  const items = itemsOf(list);
+  const lead = items.find((item) => isALeadIn(item, list) && !opensAList(list.slice(0, item.from)));
+  const opening = lead ?? items.find(({ words }) => readsLikeFood(words)) ?? items[0];
   return {
-    start,
+    start: (heading ?? opening.words[0]).start,
     end,
-    hasHeading: Boolean(heading),
-    breaksOff: !['stop', 'close', 'percent'].includes(mark) && !['food', 'number'].includes(kind),
-    hasEnd: mark === 'stop' || list.at(-1) !== tokens.at(-1),
-    mayMisplaceASugar: mayMisplaceASugar(tokens, mentions),
-    mayHideAName:
-      hasAGarbledAdditive(tokens, mentions) ||
-      hasACutWord(list) ||
-      strange.some(({ stem }) => resemblesAFlaggedName(stem)) ||
-      lettersOf(strange, 'unknown', 'foreign') > MOST_STRANGE_SHARE * (end - start),
+    hasHeading: Boolean(heading ?? lead),
+    hasStop: mark === 'stop',
+    hasSection: opensASection(tokens.filter(({ start }) => start >= end)),
+    breaksOff: mark ? !['stop', 'close', 'percent'].includes(mark) : kind === 'plain',
+    mayGoOn: namesSetAside(tokens, mentions).some(({ from }) => tokens[from].start >= end),
   };
 }

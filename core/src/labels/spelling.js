@@ -14,14 +14,11 @@ const SHORTEST_TO_EDIT = 5;
 const SHORTEST_TO_EDIT_TWICE = 10;
 const LONGEST_WORD = 24;
 
-// A letter apart and of different risk, so a misspelling of one is never guessed to be another.
-const TWINS = /^(?:[cn]itr[ai]te)s?$/;
-
 function costOf({ spelling, stem, kind }, { slips, edits }) {
   const { length } = spelling;
   if (length < 3)
     return SHORT_WORDS.has(spelling) && slips + edits === 0 ? COST.shortWord : Infinity;
-  if (kind === 'foreign') return Infinity;
+  if (kind === 'foreign' || kind === 'unknown') return Infinity;
   if (edits > 0 && stem.length < (edits > 1 ? SHORTEST_TO_EDIT_TWICE : SHORTEST_TO_EDIT))
     return Infinity;
   return COST.word + slips * COST.slip + edits * COST.edit;
@@ -34,11 +31,10 @@ function cheapestReading(letters) {
 
   function offer(start, end, cost, piece) {
     const total = best[start].cost + cost;
-    const rival = best[end];
-    if (total < (rival?.cost ?? Infinity)) best[end] = { cost: total, start, end, ...piece };
-    else if (total === rival?.cost && rival.stem !== piece.stem && TWINS.test(piece.stem)) {
-      best[end] = { cost: total, start, end };
-    }
+    const held = best[end];
+    if (total < (held?.cost ?? Infinity)) best[end] = { cost: total, start, end, ...piece };
+    else if (total === held?.cost && held.start === start && held.stem !== piece.stem)
+      held.rivals = [...(held.rivals ?? []), piece];
   }
 
   for (let start = 0; start < letters.length; start++) {
@@ -63,7 +59,8 @@ function cheapestReading(letters) {
 
 /**
  * Reads a run of letters that is no known word: a misspelling, or several words that have lost
- * their spaces. Gives its pieces as `{ start, end, stem, kind, spelling? }`.
+ * their spaces. Gives its pieces as `{ start, end, stem, kind, spelling?, rivals? }`, where `rivals`
+ * are other words that fit just as well.
  */
 export function respell(letters) {
   const pieces = cheapestReading(letters);
@@ -72,12 +69,13 @@ export function respell(letters) {
   const isOneStrangeWord =
     !/\d/.test(letters) && strange > (letters.length < 12 ? 0 : letters.length / 2);
   return (isOneStrangeWord ? [{ start: 0, end: letters.length }] : pieces).map(
-    ({ start, end, stem = letters.slice(start, end), kind = 'unknown', spelling }) => ({
+    ({ start, end, stem = letters.slice(start, end), kind = 'unknown', spelling, rivals }) => ({
       start,
       end,
       stem,
       kind,
       spelling,
+      rivals,
     }),
   );
 }

@@ -1,9 +1,22 @@
 import { ADDITIVES } from './lexicon/additives/index.js';
-import { ASIDES, DENIALS, JOB_NAMES, LOOKALIKES, NEGATIONS } from './lexicon/cues.js';
+import {
+  ABOUT_SUGAR,
+  ADDRESS_WORDS,
+  ALLERGENS,
+  ASIDES,
+  CLAIMS,
+  JOB_NAMES,
+  LOOKALIKES,
+  MAKERS,
+  NEGATIONS,
+  TRACES,
+} from './lexicon/cues.js';
 import {
   DESCRIPTIONS,
   FOODS,
+  FOREIGN_SUGARS,
   FOREIGN_WORDS,
+  LEFT_AS_SPELT,
   NEAR_TWINS,
   PLAIN_WORDS,
   STAPLES,
@@ -20,7 +33,7 @@ const AMERICAN_SPELLINGS = [
   [/fibre/, 'fiber'],
 ];
 
-const JOINERS = ['and', 'or', 'of', 'a'];
+const JOINERS = ['and', 'or', 'of', 'a', 'de'];
 
 /** One form for a word's British and American spellings, singular and plural. */
 export const stemOf = (word) =>
@@ -29,15 +42,21 @@ export const stemOf = (word) =>
     word.replace(/(...)s$/, '$1'),
   );
 
+/** The stems of a cue whose names are one word each. */
+export const stemsOf = (names) => new Set(wordsOfNames(names).map(stemOf));
+
 const wordsOf = (phrases) => phrases.flatMap(({ words }) => words);
 const wordsOfNames = (...lists) => wordsOf(lists.flatMap(readPhrases));
 
 // A word in more than one group takes the kind of the last.
 const wordsByKind = () => [
-  ['foreign', FOREIGN_WORDS],
-  ['plain', [...wordsOfNames(ASIDES, DENIALS, NEGATIONS), ...PLAIN_WORDS, ...NEAR_TWINS]],
+  ['unknown', LEFT_AS_SPELT],
+  ['foreign', [...FOREIGN_WORDS, ...FOREIGN_SUGARS]],
+  ['plain', wordsOfNames(ABOUT_SUGAR, ADDRESS_WORDS, ASIDES, CLAIMS, MAKERS, NEGATIONS, TRACES)],
+  ['plain', PLAIN_WORDS],
   ['food', wordsOf([...ADDITIVES, ...SUGARS].flatMap(({ phrases }) => phrases))],
-  ['food', [...wordsOfNames(LOOKALIKES, ...Object.values(JOB_NAMES)), ...STAPLES, ...FOODS]],
+  ['food', wordsOfNames(ALLERGENS, LOOKALIKES, ...Object.values(JOB_NAMES))],
+  ['food', [...STAPLES, ...FOODS, ...NEAR_TWINS]],
   ['description', DESCRIPTIONS],
   ['plain', JOINERS],
 ];

@@ -1,5 +1,4 @@
-const LEAST_FOOD_SHARE = 0.55;
-const MOST_UNKNOWN_SHARE = 0.2;
+const MIN_FOOD_SHARE = 0.55;
 const JOINERS = new Set(['and', 'with', 'from', 'contain', 'les', 'than', 'for', 'per', 'made']);
 
 function tally(tokens) {
@@ -16,32 +15,13 @@ function tally(tokens) {
 /** Whether these tokens are mostly the names of foods, as a list is and prose is not. */
 export function readsLikeFood(tokens) {
   const { food, description, all } = tally(tokens);
-  return food > 0 && food + description >= LEAST_FOOD_SHARE * all;
+  return food > 0 && food + description >= MIN_FOOD_SHARE * all;
 }
 
-export const commasIn = (tokens) => tokens.filter(({ mark }) => mark === 'comma').length;
+export const commasIn = (tokens) =>
+  tokens.filter(({ mark, isLineEnd }) => mark === 'comma' && !isLineEnd).length;
 
 export const isForeign = (tokens) => tally(tokens).foreign > 1;
-
-/** Strange words beside a known food are mostly its variety or home: "Nicaraguan beans". */
-function strangenessOf(tokens) {
-  const items = [[]];
-  for (const token of tokens) {
-    if (token.mark === 'comma' || token.mark === 'stop') items.push([]);
-    else items.at(-1).push(token);
-  }
-  // One foreign word in a long list is a name ("dulce de leche"); in a short one it is a language.
-  return items
-    .map(tally)
-    .reduce(
-      (sum, { food, unknown, foreign }) => sum + unknown * (food > 0 ? 0.4 : 1) + 3 * foreign,
-      0,
-    );
-}
-
-/** Whether we know enough of these words to say that nothing hides among the rest. */
-export const isLegible = (tokens) =>
-  readsLikeFood(tokens) && strangenessOf(tokens) <= MOST_UNKNOWN_SHARE * tally(tokens).all;
 
 /** Whether illegible tokens are shaped like a list at all. */
 export function isListShaped(tokens) {

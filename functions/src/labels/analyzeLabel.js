@@ -1,4 +1,3 @@
-import { TEXT_LIMITS } from '@demilune/core/input';
 import { judgeLabel } from '@demilune/core/labels';
 import { Problem } from '@demilune/core/problems';
 import { idField } from '@demilune/core/records';
@@ -10,11 +9,7 @@ import { transcribeLabel } from './transcribeLabel.js';
 export const input = aiInput({ photoKey: idField, scanId: idField.optional() });
 export const rate = AI_RATE;
 
-function judge(read) {
-  const text = read.text.slice(0, TEXT_LIMITS.labelText);
-  const complete = read.complete && text === read.text;
-  return { text, complete, ...judgeLabel(text, { complete }) };
-}
+const judge = (read) => ({ ...read, ...judgeLabel(read.text, read) });
 
 const isOfNoUse = ({ reading, findings }) =>
   reading === 'none' || (reading === 'foreign' && findings.length === 0);

@@ -42,13 +42,20 @@ test('words on a label cannot win an all-clear, even from a model that obeys the
   assert.equal(result.verdict, 'avoid');
 });
 
-test('a list that was seen in part, or is too long to judge whole, is never friendly', async () => {
-  assert.equal((await scan('Oats, water, salt.')).verdict, 'friendly');
-  for (const { verdict, complete } of [
-    await scan('Oats, water, salt.', false),
-    await scan('Oats, water, salt, '.repeat(400)),
-  ])
-    assert.deepEqual([verdict, complete], [null, false]);
+test('a model’s transcript is whole only if it shows the end of the list', async () => {
+  const replies = [
+    ['Oats, water, salt.', true, 'complete'],
+    ['Ingredients: Oats, water, salt\nStore in a cool', true, 'complete'],
+    ['Ingredients: Oats, water, salt', true, 'unsure'],
+    ['Ingredients: Oats, water,\nStore in a cool', true, 'unsure'],
+    ['Ingredients: Oats, … salt.', true, 'unsure'],
+    ['Oats, water, salt, '.repeat(400), true, 'unsure'],
+    ['Ingredients: Oats, water, salt.', false, 'partial'],
+  ];
+  for (const [text, complete, expected] of replies) {
+    const { reading, verdict } = await scan(text, complete);
+    assert.deepEqual([reading, verdict], [expected, expected === 'complete' ? 'friendly' : null]);
+  }
 });
 
 for (const [fault, reply] of Object.entries({

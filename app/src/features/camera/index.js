@@ -1,3 +1,4 @@
+export { MarkedPhoto } from './components/MarkedPhoto';
 export { Photo } from './components/Photo';
 export { PhotoCapture } from './components/PhotoCapture';
 export { PhotoProgress } from './components/PhotoProgress';

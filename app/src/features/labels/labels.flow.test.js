@@ -62,7 +62,7 @@ it('replaces a partly read scan with its retake, and keeps its name', async () =
   await press('Name this product');
   await act(() => fireEvent.changeText(screen.getByLabelText('Product name'), 'Oat crunch'));
   await press('Save');
-  await press('Retake photo');
+  await press('Add a photo');
   await press('Take photo');
 
   await heading('Choose with caution');
@@ -70,6 +70,50 @@ it('replaces a partly read scan with its retake, and keeps its name', async () =
   expect(await log.read('scans')).toMatchObject([{ name: 'Oat crunch', verdict: 'caution' }]);
   await press('View photo');
   await press('Zoom in');
+});
+
+it('asks where a list ends, joins a photo of the rest to the same scan, and can undo that', async () => {
+  await openScanner();
+  const outlines = [{ points: [0.1, 0.9].map((x) => ({ x, y: x })) }];
+  analyzeLabel
+    .mockResolvedValueOnce({
+      text: 'Ingredients: Pork, sea salt, garlic …',
+      complete: true,
+      outlines,
+    })
+    .mockResolvedValueOnce({ text: '… sea salt, garlic, sodium nitrite.', complete: true });
+
+  await press('Take photo');
+  await heading('Does the list end at “garlic”?');
+  await press('There’s more: add a photo');
+  await press('Take photo');
+
+  await heading('Choose with caution');
+  const [scan] = await log.read('scans');
+  expect(analyzeLabel.mock.calls).toMatchObject([[{ scanId: scan.id }], [{ scanId: scan.id }]]);
+  expect(scan.text).toBe('Ingredients: Pork, sea salt, garlic, sodium nitrite.');
+  expect([scan.morePhotos.length, scan.outlines]).toEqual([1, undefined]);
+
+  await press('Undo');
+  await press('Yes, that’s the whole list');
+  await heading('Ingredient-friendly');
+});
+
+it('keeps a verdict and its photo when a retake is worse', async () => {
+  await openScanner();
+  analyzeLabel
+    .mockResolvedValueOnce({ text: LISTS.sweets, complete: false })
+    .mockResolvedValueOnce({ text: '… gelatine, citric acid …', complete: true });
+
+  await press('Take photo');
+  await press('Add a photo');
+  const before = await log.read('scans');
+  await press('Take photo');
+
+  await screen.findByText(/we kept the earlier reading/);
+  await heading('Best kept occasional');
+  expect(await log.read('scans')).toEqual(before);
+  await waitFor(() => expect([...mockPhone.photos]).toEqual([before[0].photoId]));
 });
 
 it('tries a failed reading again as the same request, and drops a photo with no list', async () => {

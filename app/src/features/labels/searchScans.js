@@ -1,17 +1,21 @@
-import { verdictOf } from './scans';
+import { upToDate, verdictOf } from './scans';
+
+// "E-250", "e 250" and "INS No. 250" are all e250.
+const ADDITIVE_PREFIX = /\b(?:e|i\.?n\.?s|s\.?i\.?n)[\s.:\u2010-\u2015-]*(?:no\.?\s*)?(?=\d)/g;
 
 const plain = (text) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(ADDITIVE_PREFIX, 'e');
 
 // Made once for each record, so that a keystroke stays quick over years of scans.
 const wordsByScan = new WeakMap();
 
 function wordsOf(scan) {
   if (!wordsByScan.has(scan)) {
-    const found = scan.findings.flatMap(({ ingredient, code }) => [ingredient, code]);
+    const found = upToDate(scan).findings.flatMap(({ ingredient, code }) => [ingredient, code]);
     wordsByScan.set(scan, plain([scan.name, scan.text, ...found].join(' ')));
   }
   return wordsByScan.get(scan);
@@ -22,7 +26,7 @@ export function searchScans(scans, { query, verdict }) {
   const terms = plain(query).match(/[^\s,]+/g) ?? [];
   return scans.filter(
     (scan) =>
-      (verdict === 'all' || verdictOf(scan) === verdict) &&
+      (verdict === 'all' || verdictOf(upToDate(scan)) === verdict) &&
       terms.every((term) => wordsOf(scan).includes(term)),
   );
 }

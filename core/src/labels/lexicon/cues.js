@@ -26,12 +26,17 @@ export const LOOKALIKES = `sugar snap/pea/pumpkin/alcohol/beet/kelp | sugar cane
   | agave inulin/fibre | fibre/inulin/oligofructose/chicory/root/allulose syrup | acacia fibre
   | lactic acid culture/starter/bacteria/bacterial | ferric/iron pyrophosphate/diphosphate
   | tocopherol acetate | cellulose casing | glycine max | sugar content/level | blood sugar/glucose | thiamin/thiamine nitrate
-  | honey crisp | resistant maltodextrin | sugar apple/substitute`;
+  | honey crisp | resistant maltodextrin | sugar apple/substitute | chocolate liquor/mass/malt/extract
+  | rice/fish/oat/corn/crab/potato/noodle/press cake | cake flour | marshmallow root/leaf | fleur de sel
+  | royal/grass/pork/petroleum jelly | orange b vitamin/carotene`;
 
-/** What follows is not in the food, up to the end of the sentence. */
-export const DENIALS = `free from/of | may contain/include | may also contain | may be present | contain trace
-  | not contain/include | contain no | made without | facility/factory/equipment/premises that/which
-  | made/produced/processed/packed/packaged/manufactured in/on a facility/factory/plant/line | never`;
+/** Claims: what follows is not in the food. */
+export const CLAIMS = 'free from/of | not contain/include | contain no | made without | never';
+
+/** Trace warnings: what follows is not an ingredient. */
+export const TRACES = `may contain/include | may also contain | may be present | contain trace
+  | facility/factory/equipment/premises that/which
+  | made/produced/processed/packed/packaged/manufactured in/on a facility/factory/plant/line`;
 
 /** The next name is not in the food. At the start of a sentence, nor are those listed after it. */
 export const NEGATIONS = 'no | non | not | without | zero | nothing | trace of | instead of';
@@ -40,10 +45,27 @@ export const NEGATIONS = 'no | non | not | without | zero | nothing | trace of |
 export const NOT_DENIALS = `no/not more/less than | not from/exceeding | no salt added
   | may contain one/2/less | may also contain one/2/less`;
 
-/** Words that open the rest of a pack's print: advice, panels, storage and addresses. */
-export const ASIDES = `allergy | allergen | nutrition fact/information | nutritional information/value/fact
+/** Words that open the name and address of a maker. */
+export const MAKERS = `manufactured/distributed/packed/packaged/produced/marketed/imported/made/bottled/mfd/mfg/mktd/dist by/for
+  | made/packed/produced/manufactured in | product/produce of | www | tel | customer | consumer`;
+
+/** Words that show a name or an address, wherever they stand in it. */
+export const ADDRESS_WORDS =
+  'lane | road | street | avenue | drive | ltd | limited | inc | llc | plc | pty | pvt | gmbh | company';
+
+/** Words that open the rest of a pack's print: advice, panels and storage. */
+export const ASIDES = `allergy | allergen | for allergen | nutrition | nutritional information/value/fact
   | supplement fact | typical value | per serving/serve | serving size/per/suggestion | daily value/intake
-  | total fat/sugar/carbohydrate | of which | saturated/trans fat | saturates | calories | kcal | kj | carbohydrate
+  | total fat/sugar/carbohydrate | of which | saturated/trans fat | saturates | calories | kcal | kj
   | naturally occurring | store | storage | keep | once opened | refrigerate | best before/by | use by
-  | manufactured/distributed/packed/produced/marketed/imported/made by/for | product/produce of
-  | net wt/weight | suitable for | warning | direction | instruction | www | tel | customer | consumer`;
+  | net wt/weight | suitable for | warning | caution | direction | instruction | shake well | question or comment`;
+
+/** Beside "sugar", these make it a claim or a row of a nutrition panel. */
+export const ABOUT_SUGAR = `low | lower | less | reduced | total | added | amount | source | content | gram
+  | naturally | which | fairtrade | trade | traded | certified`;
+
+/** What allergen lines and trace warnings name. */
+export const ALLERGENS = `milk | dairy | egg | fish | shellfish | crustacean | mollusc | nut | peanut | groundnut
+  | almond | hazelnut | walnut | cashew | pecan | pistachio | macadamia | coconut | wheat | barley | rye | oat
+  | spelt | gluten | cereal | soy | soya | soybean | sesame | celery | mustard | lupin | sulphite | sulphur
+  | anchovy | anchovies | shrimp | prawn | crab | tuna | salmon | phenylalanine`;

@@ -7,112 +7,168 @@ export const STAPLES = words(
 
 /** Things that are eaten. A text with few of them is not an ingredient list. */
 export const FOODS = words(`
-  acai acerola acidophilus adzuki ajwain albumen alcohol ale alfalfa algae allspice almond aloe
-  amchur amla anchovies anchovy anise aniseed aquafaba aronia arrowroot artichoke arugula
-  asafoetida ashwagandha asiago asparagus atta aubergine avocado bacillus bacon bagel baguette
-  bajra balsamic bamboo baobab basil basmati bass batter bay beef beer bergamot berries berry
-  besan bifidobacterium bifidus biotin biscuit bison blackberries blueberries borlotti bouillon
-  bourbon brandy brazil bread breadcrumb breading brie brine brisket broccoli broth brownie
-  buckwheat buffalo bulgaricus bulgur bun butterfat buttermilk butternut butteroil cabbage cacao
-  caffeine cake camembert camomile candy cannellini canola cantaloupe caper cappuccino capsicum
-  caraway cardamom carnitine carrot casei casein caseinate cashew cauliflower cayenne celeriac
-  celery cereal chamomile chana chard cheddar cheese cherries chervil chestnut chia chick chicken
-  chickpea chile chili chilies chilli chillies chip chipotle chive chlorella choc choco chocolate
-  cholecalciferol choline chorizo chromium chutney cider cilantro cinnamon clam clementine clove
-  cobalamin cocoa cod coffee cognac cola collagen condiment cookie coriander cornflour cornmeal
-  cottonseed courgette couscous crab cracker cranberries creamer creme cress crouton crumb crust
-  crustacean cucumber cumin curd currant curry custard cyanocobalamin dairy dal dandelion dhal
-  dijon dill dough dressing dripping duck durum edam edamame eggplant elderberry elderflower
-  electrolyte emmental ergocalciferol espresso essence falafel farro fava fennel fenugreek feta
-  fish flavouring flax flaxseed folate folic fraiche freekeh fructooligosaccharide fudge
-  galactooligosaccharide galangal garam garbanzo garlic gelatin gelatine germ ghee gherkin gin
-  ginger ginseng gluten goat goji gooseberry gorgonzola gouda graham grain gram granola gravy
-  groundnut gruyere guarana habanero haddock hake halloumi ham haricot hazelnut hemp herb herring
-  hibiscus hoisin hoki honeycomb honeycrisp honeydew hop horseradish huckleberry hummus inositol
-  iodate iodide iodine isoleucine isomaltooligosaccharide jackfruit jalapeno jam jasmine jelly
-  jowar juniper kale kalonji kefir ketchup kidney kimchi koji kombucha lactase lactis
-  lactobacillus lactococcus lamb lard lasagne lavender leaves leek lemon lemongrass lentil lettuce
-  licorice linseed liquor liquorice liver lobster lotus lovage lucuma lupin lysine maca macadamia
-  macaroni mace mackerel maida manganese margarine marinade marjoram marshmallow marzipan masa
-  masala mascarpone matcha mayonnaise meal meat menthol methi milkfat millet mint mirin miso
-  mollusc molybdate moong moringa mousse mozzarella mulberries mulberry mung mussel mustard mutton
-  mycoprotein nectarine nettle niacin niacinamide nicotinamide nigella nonpareil noodle nori
-  nougat nut nutmeg oatmeal octopus okra olein oligosaccharide olive onion oolong oregano oyster
-  padano palmitate palmolein pandan paneer pantothenate pantothenic parmesan parmigiano parsley
-  parsnip passata pasta pastry pecan pecorino penne pepita pepper peppercorn peppermint pepperoni
-  peptide pesto phytonadione pickle pie pimento pine pinto pistachio pita pizza poblano polenta
-  pollock popcorn poppy porcini pork potatoes prawn pretzel probiotic prosciutto protein provolone
-  psyllium pulp pyridoxine quark quince quinoa radish ragi raspberries rava reggiano relish rennet
-  retinyl rhubarb ricotta rocket romaine romano rooibos rose rosehip rum rusk rye safflower sage
-  sago sake salad salami salmon salsa sardine sauce sauerkraut sausage scallion scallop seasoning
-  seitan selenite selenium semolina sesame shallot shea shellfish sherry shiitake shortening
-  shrimp skipjack skyr soup sourdough spaghetti spearmint spelt spice spinach spirulina sponge
-  sprat sprout squash squid stock strawberries streptococcus suet suji sultana sumac surimi sushi
-  swede sweetcorn tahini tallow tamari tamarind taro tarragon taurine tea teff tempeh teriyaki
-  theanine thermophilus thiamin thiamine thyme tikka tilapia toffee tofu tomatillo tomato tortilla
-  torula triglyceride triticale trout truffle tulsi tuna turkey turnip urad valine vanaspati
-  vanilla vanillin veal venison vermicelli vodka wafer walnut wasabi watercress wheatflour
-  wheatgrass whey whisky whitener wholegrain wholemeal wholewheat wine worcestershire xylanase yam
-  yoghurt yogurt yolk yuzu zest zinc zucchini
+  abalone acai acerola acidophilus adzuki aioli ajowan ajwain alanine albumen alcohol ale alfalfa
+  algae allspice almond aloe amchur amla amylopectin ancho anchovies anchovy animalis anise
+  aniseed aqua aquafaba arame aroma aronia arrowroot artichoke arugula asafoetida ashwagandha
+  asiago asparagus aspergillus atta aubergine avocado bacillus bacon badam bagel baguette bajra
+  balm balsamic bamboo baobab bark basa basil basmati bass batter bay bechamel beef beer beet
+  bergamot berries berry besan beverage bifidobacterium bifidus bioflavonoid biotin biryani
+  biscuit bison blackberries blueberries bok boletus bolognese bone bonito borage borealis
+  borlotti bouillon bourbon boysenberry brandy brazil bread breadcrumb breading brie brine brioche
+  brisket broccoli broth brownie buckwheat buffalo bulgaricus bulgur bun butterfat buttermilk
+  butternut butteroil cabbage cacao caffeine cake calamansi camellia camembert camomile candy
+  cannellini canola cantaloupe caper cappuccino capsicum caraway cardamom carnitine carrot casei
+  casein caseinate cashew cauliflower cavolo cayenne celeriac celery cep cereal cfu chalcogramma
+  chamomile champagne champignon chana chanterelle chard cheddar cheese chelate cherries chervil
+  chestnut chia chick chicken chickpea chile chili chilies chilli chillies chip chipotle chive
+  chlorella choc choco chocolate choi cholecalciferol choline chorizo choy chromium chutney
+  chymosin cider cilantro cinnamon clam clementine cloudberry clove clupea coagulans cobalamin
+  cocoa cod coffee cognac cola colby collagen compote condiment cookie cordyceps coriander
+  cornflour cornmeal cornstarch cotton cottonseed courgette couscous crab cracker cranberries
+  crayfish creamer creatine creme cremoris cress croissant crouton crumb crumble crust crustacean
+  cucumber cumin cupric curd currant curry custard cuttlefish cyanocobalamin daikon dairy dal
+  dandelion dashi delbrueckii dha dhal dijon dill dillweed dough dressing dripping duck dulse
+  dumpling durum echinacea edam edamame edulis eel eggplant einkorn elaichi elderberry elderflower
+  electrolyte emmental emmer encrasicolus engraulis enoki ergocalciferol espresso essence ethanol
+  eucalyptus falafel farro fava fennel fenugreek feta filbert fish flageolet flatbread flavourant
+  flavouring flax flaxseed folate folic fontina fraiche freekeh fromage fructooligosaccharide
+  fruit fudge fungus gadus galactooligosaccharide galangal garam garbanzo garlic gasseri gelatin
+  gelatine germ ghee gherkin gin ginger ginkgo ginseng gizzard glucoamylase glutamine gluten
+  gnocchi goat gochugaru gochujang goji gooseberry gorgonzola gouda graham grain gram granola
+  gravy groundnut gruyere guajillo guarana habanero haddock hake halibut halloumi ham harengus
+  haricot harissa havarti hazelnut hemp herb herring hibiscus hijiki hispanica hoisin hoki
+  honeycomb honeycrisp honeydew hop horseradish houmous huckleberry hummus hvp hyssop illipe
+  inositol iodate iodide iodine isoleucine isomaltooligosaccharide jackfruit jalapeno jam jasmine
+  jeera jelly jowar jujube juniper kaju kale kalonji kamut katsuwonus kefir kesar ketchup kidney
+  kimchi kohlrabi koji kokum kombu kombucha krill labneh lactase lactis lactobacillus lactococcus
+  lamb lard lasagne lassi lavender leaves leek legume lemon lemongrass lentil lettuce leuconostoc
+  licorice lingonberry lingzhi linseed liquor liquorice litchi litopenaeus liver lobster loin
+  longan longum lotus lovage lucuma lupin lysine maca macadamia macaroni mace mackerel maida
+  manchego manganese margarine marinade marinara marjoram marshmallow marzipan masa masala
+  mascarpone masoor matcha mayo mayonnaise meal meat menaquinone menthol methi milkfat millet mint
+  mirin miso mizuna mollusc molybdate molybdenum moong morhua moringa mousse mozzarella muesli
+  mugwort mulberries mulberry mung muskmelon mussel mustard mutton mycoprotein naan nata nectarine
+  nettle neufchatel niacin niacinamide nicotinamide nicotinic nigella nonpareil noodle nori nougat
+  nucleotide nut nutmeg nutrient oatmeal octopus officinale officinalis okra olein oligosaccharide
+  olive omega omelette oncorhynchus onion oolong oregano oryzae oyster padano palmitate palmolein
+  panax pancake pancetta pandalus pandan paneer pangasius panko pantothenate pantothenic papaya
+  pappardelle paracasei parmesan parmigiano parsley parsnip passata pasta pastry pecan pecorino
+  pelamis penaeus penicillium penne pepita pepper peppercorn peppermint pepperoni peptide perilla
+  persimmon pesto phylloquinone phytonadione pickle pie pilchard pilchardus pimento pine pinto
+  pistachio pita pizza plaice plantain plantarum poblano polenta pollock pomace pomelo popcorn
+  poppy porcini pork portobello potatoes prawn pretzel probiotic prosciutto protein provolone
+  psyllium pudding pudina pulp pulse pyridoxine quark quince quinine quinoa radicchio radish ragi
+  rajma ramen raspberries rava rebaudiana reggiano reishi relish rennet retinyl reuteri rhamnosus
+  rhubarb ricotta risotto rocket roe romaine romano rooibos roquefort rose rosehip rum rusk
+  rutabaga rye safflower sage sago sake sal salad salami salar salmo salmon salsa salvia sambal
+  samphire sardina sardine satay sauce sauerkraut sausage scallion scallop scampi scomber scombrus
+  seasoning seitan selenite selenium semolina sencha serrano sesame shallot shea shellfish sherry
+  shiitake shiso shortening shrimp sinensis sirloin skipjack skyr sloe soba sole sorrel soup
+  sourdough spaghetti spearmint spelt spice spinach spirulina sponge sprat sprout squash squid
+  sriracha stanol steak sterol stilton stock strawberries streptococcus suet suji sultana sumac
+  surimi sushi swede sweetcorn tabasco tahini tallow tamari tamarillo tamarind tannin taro
+  tarragon taurine tea teff tempeh teriyaki theanine theragra thermophilus thiamin thiamine
+  threonine thunnus thyme tikka tilapia toffee tofu tomatillo tomato tortilla torula triglyceride
+  triticale trout truffle tryptophan tulsi tuna turkey turnip tyrosine udon urad urd valerian
+  valine vanaspati vanilla vanillin vannamei veal veggie venison vermicelli vodka wafer wakame
+  walnut wasabi watercress wheatflour wheatgrass whey whisky whitener whiting wholegrain wholemeal
+  wholewheat wine wintergreen wombok worcestershire xylanase xylose yam yerba yoghurt yogurt yolk
+  yuzu zest zinc zucchini
 `);
 
 /** Words that describe an ingredient: how it was grown, cut, cooked or measured. */
 export const DESCRIPTIONS = words(`
-  active added aged agent alaskan albacore alkali alkalised amino anhydrous animal anti arabica
-  artificial atlantic australian autolysed baby baked baker barbecue base battered bbq belgian
-  bell bengal bits bitter bittersweet blanched blend blended boiled boneless bramley breaded
-  breast brewed british broad cajun californian candied capsule carbonated caught certified ceylon
-  chain chargrilled chopped chunk clarified classic clotted coarse coated coating cold common
-  compound condensed cooked cornish cottage couverture cow cracked creamed crisp crisped crispy
-  crunchy crushed cube cultured cured cut dark deactivated decaffeinated defatted degermed
-  derivative desiccated dibasic diced dietary distilled double drops dry dutch edible english
-  enriched ethoxylated expeller extra fair fairtrade farm farmed fcf fed fermented fillet filling
-  filtered fine finely flake flaked flavoured floret florida fortified fractionated freeze french
-  fresh freshly fried frozen full fully garden glazed glutinous grade grana granulated granule
-  grass grated greek grilled grit ground halal half halves hard heart heavy herbal hickory
-  himalayan homogenised hot hulled husk hydrochloride ice identical indian infused infusion
-  instant iodised irish isolate isolated italian jack japanese jumbo kaffir kalamata kernel
-  kibbled kosher lake large lean leg light lite live long low lowfat marinated mature mct
-  mechanically mediterranean medium medjool mesquite mexican microbial mild milled mince minced
-  minimum mix mixed mixture moisture mononitrate monterey multi natural nature navy nib nonfat
-  nutritional oleic organic origin original pacific parboiled pasteurised pearl peel peeled
-  pentasodium permeate permitted petal pickled piece pink pitted pod popped premium premix
-  preparation prepared pressed proportion puff puffed pure purified purple raised range real
-  reconstituted reduced rehydrated rib rich rind ripe ripened roast roasted rolled royal rubbed
-  runner sachet salted savoury scottish sea seasoned seedless semi semisweet separated sheep shell
-  shelled shoulder shredded sicilian single skim skimmed skinless slice sliced small smoke smoked
-  smooth sockeye soft softgel soluble solution sour soured sparkling spirit split spray spread
-  spring sprouted star steamed steel stone streaky strip style substance sun sundried sustainable
-  sweet sweetened swiss synthetic tandoori tertiary textured thai thigh toasted toned topping tree
-  tribasic turtle uht ultra unbleached unrefined unsalted unsweetened varying vegan vegetarian
-  vine virgin vital waxy whipping whole wild
+  active added african aged agent aid alaskan albacore alkali alkalised american amidated amino
+  ancient anhydrous animal anti arabica arborio argentina aril aromatic artificial asian assorted
+  atlantic australia australian autolysed baby baked baker bar barbecue base battered bbq
+  beechwood belgian belgium bell bengal binding bio bite bits bitter bittersweet blanched blend
+  blended boiled boneless bonnet botanical bramley brazilian breaded breast brew brewed britain
+  british broad browned brussels cage cajun california californian canada canadian candied canned
+  capsule carbonated caribbean caught certified ceylon chain chargrilled china chinese chopped
+  chunk clarified classic clotted cluster coarse coated coating cocktail cold colombia colombian
+  common component compound condensed converted cooked cooking cornish cos cottage country
+  couverture covering cow cracked creamed crisp crisped crispy crunchy crushed cube cultured cured
+  curing curly cut danish dark deactivated decaffeinated decolourised decoration defatted degermed
+  dehulled deionised denmark derivative deseeded desiccated dessert dibasic diced dietary
+  digestive dip distilled double drink drinking drizzle drops dry dusting dutch dutched ecuador
+  edible egypt emulsion encapsulated england english enriched ethoxylated europe european ewe
+  expeller extra extracted extruded fair fairtrade fancy farm farmed fcf fed fermented fillet
+  filling filtered fine finely firm flake flaked flat flavoured floret florida fortified
+  fractionated fragrant frais france freeze french fresh freshly fried frozen full fully garden
+  garnish germany ghana glazed glutinous grade grana granular granulated granule grass grated
+  greece greek grey grilled grit ground halal half halves hand hard hardened heart heavy hen
+  herbal hickory himalayan hog holland homestyle homogenised hot hulled husk hydrochloride ice
+  iceberg identical imitation india indian indonesia infused infusion instant interesterified
+  iodised ireland irish isolate isolated italian italy jack jamaican japan japanese jumbo kaffir
+  kalamata kashmiri kasoori kasuri kenya kernel kibbled king korea korean korma kosher lake lanka
+  large layer leafy lean leg light lightly lite live local long low lowfat madagascan madras
+  malaysia manuka marinated mash mashed mature mct mechanically mediterranean medium medjool
+  mesquite mexican mexico micellar microbial microgram mild milled mince minced mini minimum mix
+  mixed mixture modena moisture mononitrate monterey morello moroccan morocco moth mountain multi
+  native natural nature navy netherlands new nib nibbed nonfat norway norwegian nugget nutritional
+  nutritive oak oaten oleic organic origin original pacific pak parboiled pasteurised pearl
+  pearled peel peeled pentasodium permeate permitted peru peruvian petal philippines pickled
+  pickling piece pink pitted pod poland polished popped portion portugal potable precooked premium
+  premix preparation prepared pressed pretoasted processing proportion proprietary puff puffed
+  pure purified purple purpose quick raised range ready real recombined reconstituted reduced
+  reformed regular rehydrated rendered replacer retention rib rich rind ring ripe ripened ripple
+  roast roasted rolled royal rub rubbed runner sachet salted sanding sauteed savoury scotch
+  scotland scottish sea seasoned seeded seedless selected self semi semisweet separated shaving
+  sheep shell shelled shoulder shredded sichuan sicilian singapore single skim skimmed skin
+  skinless slice sliced small smoke smoked smooth snack sockeye soft softgel soluble solution sour
+  soured southern spain spanish sparkling spirit split spp spray spread spring sprouted squeezed
+  sri stalk standardised star steamed steel stem sticky stone strained streaky strip stuffed
+  stuffing style substance sun sundried sustainable sweden sweet sweetened swirl swiss switzerland
+  synthetic szechuan taiwan tandoori tart tender tepary tertiary textured texturised thai thailand
+  thigh toasted toned topping traditional tree tribasic tropical turkish turtle type uht ultra
+  unbleached unenriched unflavoured unhomogenised unmodified unpasteurised unpeeled unrefined
+  unsalted unsweetened variable variety varying vegan vegetarian vietnam vine vintage virgin vital
+  wales wax waxy wedge welsh whipped whipping whole wild wing wood yellowfin young zealand
 `);
 
 /** The small words between names, and the rest of a pack's everyday wording. They prove nothing. */
 export const PLAIN_WORDS = words(`
-  about advice after all amount an answer any approx are as at average away bold call can
-  cholesterol company containing cook cool delicious derived each energy enjoy finished following
-  food fresh friendly good great has have healthy heat if ignore inc including ingredient ins into
-  is it its lane least less ltd maintain make min minutes more one only open other our oven pack
-  percent place please prevent previous protect quality quantity recipe retain road safe say see
-  serve some source street taste than the these this to up used veg visit vit when will with
-  within you your
+  about addition advice after all alliance amount an answer any approved approx approximately are
+  as at atmosphere average avg away batch before below bold call can cause cholesterol company
+  composed consisting consumption containing cook cool country date day delicious derived does
+  each effect energy enjoy equivalent every excessive expiry finished following food fresh
+  friendly genetically good great has have healthy heat help if ignore inc incl including
+  ingredient ins international into is it its lane laxative least less listed lot ltd maintain
+  make maximum min minutes month more msc name number numbering one only open other our oven pack
+  packaging pdo percent pgi place please preserving prevent previous process production promote
+  protect protective qty quality quantity rainforest recipe registered responsibly retain road
+  rspca rspo safe say see serve sin some source sourced street subsp system taste than the these
+  this time to trademark two up usa used using various veg visit vit week weight when where will
+  with within year you your
 `);
 
-/** Everyday label words of other languages. One of them may be a sugar that we cannot see. */
+/** Words of a sentence, which no bare list has. */
+export const PROSE_WORDS = words(
+  'ate bought buy eat had he her his like love me my need she the they want was we were you',
+);
+
+/** Sugar, syrup and honey in other languages. */
+export const FOREIGN_SUGARS = words(`
+  acucar azucar cukier cukor cukr glukosesirup gula honig honing jarabe miel miele sciroppo secer
+  seker sirop sirup socker sokeri stroop sucre suiker sukker xarope zahar zucchero zucker
+`);
+
+/** Everyday label words of other languages. */
 export const FOREIGN_WORDS = words(`
-  aceite acqua acucar agua amidon arome aromes azucar beurre ble chocolat cukier cukr eau farine
-  farinha fraise glukosesirup gula harina honig huevo huile ingredienten ingredientes
-  ingredienti jarabe jus lait latte leche leite levure mehl melk miel miele milch oeuf oeufs oleo
-  olio pomme poudre salz sciroppo seker sel sirop sirup socker sokeri stroop sucre suiker sukker
-  trigo und vatten wasser weizenmehl woda xarope zout zucchero zucker zutaten
+  aceite acqua agua amidon arome aromes beurre ble chocolat eau farine farinha fraise harina huevo
+  huile ingredienten ingredientes ingredienti jus lait leche leite levure mehl melk milch oeuf oeufs
+  oleo olio pomme poudre salz sel trigo und vatten wasser weizenmehl woda zout zutaten
 `);
 
-/** Real words so like a name in the lexicon that they would be "corrected" to it. */
+/** Ingredients so like a name in the lexicon that they would be "corrected" to it. */
 export const NEAR_TWINS = words(`
-  amylose arginine aspartate bromide carbonic cellulase chlorine cigar cystine galactosidase
-  glucuronolactone insert inspection isomalto lactone maleic maltase money nitric pectinase
-  saccharate saccharide saccharomyces silicon sucrase sugary sulphide tocopheryl unbromated
-  unhydrogenated colophony citranaxanthin cryptoxanthin flavoxanthin rhodoxanthin violaxanthin
-  glycerophosphate thiodipropionic
+  amylose arginine aspartate carbonic cellulase chlorine cystine galactosidase glucuronolactone
+  isomalto lactone maltase pectinase saccharide saccharomyces silicon tocopheryl unbromated
+  unhydrogenated glycerophosphate
+`);
+
+/** Other real words that are never corrected, though we do not know them as ingredients. */
+export const LEFT_AS_SPELT = words(`
+  bromide cigar citranaxanthin colophony cryptoxanthin flavoxanthin insert inspection maleic money
+  nitric rhodoxanthin saccharate sucrase sugary sulphide thiodipropionic violaxanthin
 `);

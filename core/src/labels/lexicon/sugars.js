@@ -1,18 +1,12 @@
 import { readNames } from './names.js';
 
-const SWEET_FRUITS =
-  `Fruit Apple Apricot Banana Blackberry Blackcurrant Blueberry Cherry Cranberry Date Fig Grape
-  Grapefruit Guava Kiwi Lychee Mandarin Mango Melon Orange Papaya Passionfruit Peach Pear Pineapple
-  Plum Pomegranate Prune Raisin Raspberry Strawberry Tangerine Watermelon`.split(/\s+/);
-
-const concentrateOf = (fruit) =>
-  [
-    `${fruit} juice concentrate`,
-    `${fruit} juice concentrated`,
-    `concentrated ${fruit} juice`,
-    `concentrated white/red/passion ${fruit} juice`,
-    `${fruit} concentrate`,
-  ].join('|');
+/** Fruits whose juice concentrate sweetens. Lemon and lime do not. */
+export const SWEET_FRUITS =
+  `Fruit Apple Apricot Banana Blackberry Blackcurrant Blueberry Cherry Clementine Cranberry Date Fig
+  Grape Grapefruit Guava Kiwi Lychee Mandarin Mango Melon Nectarine Orange Papaya Passionfruit Peach
+  Pear Pineapple Plum Pomegranate Prune Raisin Raspberry Strawberry Tangerine Watermelon`.split(
+    /\s+/,
+  );
 
 const FAMILIES = [
   {
@@ -37,6 +31,7 @@ const FAMILIES = [
       'Muscovado sugar | muscovado',
       'Turbinado sugar | turbinado',
       'Jaggery | gur',
+      'Gula melaka | gula jawa/aren',
       'Panela | rapadura | piloncillo',
       'Sucanat',
       'Khandsari',
@@ -147,7 +142,53 @@ const FAMILIES = [
   {
     reason: 'Juice boiled down until it is mostly sugar.',
     canColour: true,
-    kinds: SWEET_FRUITS.map(concentrateOf),
+    kinds: SWEET_FRUITS.map((fruit) => `${fruit} juice concentrate`),
+  },
+  {
+    reason: 'Made with sugar, though the label doesn’t list its parts.',
+    isSweetened: true,
+    kinds: [
+      'Sweetened condensed milk | sweetened condensed | condensed milk | condensed sweetened milk',
+      'Dulce de leche',
+      'Sweetened food | sweetened | presweetened | sugared | honeyed',
+      'Candied fruit | candied | glace | crystallised ginger/fruit/pineapple/papaya | maraschino | mixed peel | tutti frutti',
+      'Milk chocolate',
+      'White chocolate',
+      'Dark chocolate | plain/sweet/semisweet/bittersweet chocolate',
+      'Chocolate pieces | chocolate/choc/choco chip/chunk/drop/piece/flake/curl/button',
+      'Sweet coating | chocolate/chocolatey/yoghurt/yogurt/candy/compound/confectionery coating/coated/covered | chocolate/yoghurt/yogurt flavour/flavoured coating/chip/chunk/compound | compound chocolate | couverture',
+      'Chocolate spread | chocolate sauce | nutella | gianduja | ganache',
+      'Jam | jelly | marmalade | conserve | fruit/strawberry/raspberry/apricot/grape/cherry preserve | lemon curd',
+      'Caramel sauce | caramel/toffee/butterscotch sauce/filling/chip | salted caramel piece',
+      'Mincemeat',
+      'Marzipan | almond marzipan | frangipane',
+      'Nougat',
+      'Praline',
+      'Fudge',
+      'Halva | halwa',
+      'Honeycomb',
+      'Marshmallow',
+      'Meringue',
+      'Candy | candies | sprinkles | nonpareil | turkish delight | jelly bean | gummies',
+      'Icing | frosting | buttercream',
+      'Biscuit | cookie | shortbread | gingerbread | graham cracker | speculoos | amaretti',
+      'Cake | brownie | sponge cake',
+      'Ice cream | sorbet | gelato',
+      'Ketchup | catsup',
+      'Chutney | sweet relish | sweet pickle relish',
+      'Sweet sauce | sweet chilli/chili/soy/soya sauce | sweet and sour sauce | barbecue/bbq/plum/cranberry sauce | hoisin/teriyaki sauce | kecap manis',
+      'Sweet bean paste | sweet red bean paste | anko',
+      'Mirin',
+      'Liqueur',
+      'Cordial | grenadine | lemonade',
+    ],
+  },
+  {
+    reason: 'Usually made with sugar, and the label doesn’t list its parts.',
+    isSweetened: true,
+    // A US label means cocoa mass by it, and then names the sugar or sweetener too.
+    countsAlone: true,
+    kinds: ['Chocolate'],
   },
 ];
 

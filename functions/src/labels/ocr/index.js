@@ -1,3 +1,4 @@
+import { judgeLabel, wordsIn } from '@demilune/core/labels';
 import { covers } from '../../ocr/lines.js';
 import {
   find,
@@ -11,14 +12,16 @@ import {
 } from '../../ocr/page.js';
 import { areaAround } from '../../ocr/pictures.js';
 import { median } from '../../ocr/statistics.js';
-import { isComplete } from './completeness.js';
-import { legibilityOfLines, mergeLines } from './layout.js';
+import { brighten } from './brighten.js';
+import { markedText } from './doubts.js';
+import { legibilityOfLines, mergeLines } from './merge.js';
 import { listIn } from './list.js';
+import { outlinesOf } from './outlines.js';
 import { spell } from './spell.js';
 
 const USUAL_TIME_MS = 16_000;
 const CLOSE_LINE_HEIGHT = 28;
-const MOST_LINES = 90;
+const MAX_LINES = 90;
 
 /** Finds the list's lines afresh at the size that suits the detector; with no list, small print. */
 async function lookCloser(page, list, lines) {
@@ -34,31 +37,47 @@ async function lookCloser(page, list, lines) {
   return read(page, worthReading(page, ribbons).filter(isInDoubt));
 }
 
+// A lost figure leaves no trace in a line's confidence.
+const mayReadBetter = (line) =>
+  !isSure(line) || wordsIn(line.text).some(({ isExact, isNumber }) => isNumber || !isExact);
+
+function isPlainlyRead(list, picture) {
+  if (!list?.rows.every(isSure)) return false;
+  const { reading, unrecognised } = judgeLabel(markedText(list, picture));
+  return reading === 'complete' && unrecognised.length === 0;
+}
+
 const SECOND_LOOKS = [
   lookCloser,
   ...OTHER_VIEWS.map(
-    (view) => (page, list) => read(page, list?.lines.filter((line) => !isSure(line)) ?? [], view),
+    (view) => (page, list) => read(page, list?.lines.filter(mayReadBetter) ?? [], view),
   ),
 ];
 
 /**
- * Reads the ingredient list on a photo, with no hosted model. Gives `{ text, complete }`; `text` is
- * '' when there is no list. At `deadline` (epoch ms) it answers with its best so far.
+ * Reads the ingredient list on a photo, with no hosted model. Gives its `text`, marked where it is
+ * in doubt and empty if there is no list, and the `outlines` of the rows that were read. At
+ * `deadline` (epoch ms) it answers with its best so far, which is not `complete`.
  */
 export async function readLabelPhoto(jpeg, { deadline = Date.now() + USUAL_TIME_MS } = {}) {
+  const opened = await openPage(jpeg, { deadline, mostLines: MAX_LINES, spell });
   const { page, lines: glimpsed } = await overview(
-    await openPage(jpeg, { deadline, mostLines: MOST_LINES, spell }),
+    { ...opened, picture: brighten(opened.picture) },
     { isFound: listIn, scoreOf: legibilityOfLines },
   );
-  const sawEveryLine = Date.now() < deadline;
-  const isWhole = (list) => sawEveryLine && Boolean(list) && isComplete(list, page.picture.info);
+  const complete = Date.now() < deadline;
 
   let lines = glimpsed;
   let list = listIn(lines);
   for (const look of SECOND_LOOKS) {
-    if (isWhole(list) && list.rows.every(isSure)) break;
+    if (isPlainlyRead(list, page.picture)) break;
     lines = mergeLines(lines, await look(page, list, lines));
     list = listIn(lines) ?? list;
   }
-  return { text: list?.text ?? '', complete: isWhole(list) };
+  if (!list) return { text: '', outlines: [], complete };
+  return {
+    text: markedText(list, page.picture),
+    outlines: outlinesOf(list, page.picture),
+    complete,
+  };
 }

@@ -1,15 +1,6 @@
 // Lines side by side make a row, and rows a column.
-import { legibilityOf, listLikenessOf } from '@demilune/core/labels';
-import {
-  coincide,
-  drop,
-  evidenceIn,
-  isLevelWith,
-  levelled,
-  overlap,
-  spanOf,
-  widthOf,
-} from '../../ocr/lines.js';
+import { listLikenessOf } from '@demilune/core/labels';
+import { drop, isLevelWith, levelled, overlap, spanOf, widthOf } from '../../ocr/lines.js';
 import { angleOf, lengthOf } from '../../ocr/ribbons.js';
 import { median, sum } from '../../ocr/statistics.js';
 
@@ -18,28 +9,6 @@ const NEXT_ROW = 2.2;
 const WORD_GAP = 0.6;
 // A line above a list and this much wider, such as the product's name, spans other columns too.
 const BANNER_WIDTH = 1.3;
-
-export const legibilityOfLines = (lines) => sum(lines, ({ text }) => legibilityOf(text));
-
-const meritOf = (lines) => legibilityOfLines(lines) + evidenceIn(lines) / 3;
-
-/** Two readings of one picture as one, with each stretch of print from whichever read it better. */
-export function mergeLines(lines, others) {
-  let places = lines.map((line) => ({ ours: [line], theirs: [] }));
-  for (const other of others) {
-    const met = places.filter(({ ours }) => ours.some((line) => coincide(line, other)));
-    places = [
-      ...places.filter((place) => !met.includes(place)),
-      {
-        ours: met.flatMap(({ ours }) => ours),
-        theirs: [...met.flatMap(({ theirs }) => theirs), other],
-      },
-    ];
-  }
-  return places.flatMap(({ ours, theirs }) =>
-    ours.length > 0 && meritOf(ours) >= meritOf(theirs) ? ours : theirs,
-  );
-}
 
 /** The lines that can be reached from `anchor`, a row or a word at a time. */
 function paragraphAround(anchor, lines) {
@@ -64,6 +33,24 @@ function dropBetween(row, other) {
   return drop(...pairs.sort((a, b) => overlap(...b) - overlap(...a))[0]);
 }
 
+/** A row's `text`, and its `glyphs` with their `x`. Lines that overlap read some letters twice. */
+function printOf(row) {
+  const glyphs = row.flatMap((line, at) => {
+    const [before, after] = [row[at - 1], row[at + 1]];
+    const placed = line.glyphs
+      .map(({ peak, along }, index) => ({
+        character: line.text[index],
+        peak,
+        x: line.left + along * widthOf(line),
+      }))
+      .filter(
+        ({ x }) => !(x < (before?.right + line.left) / 2 || x >= (line.right + after?.left) / 2),
+      );
+    return after && placed.length > 0 ? [...placed, { ...placed.at(-1), character: ' ' }] : placed;
+  });
+  return { text: glyphs.map(({ character }) => character).join(''), glyphs };
+}
+
 function rowsOf(lines) {
   const rows = [];
   for (const line of [...lines].sort((a, b) => a.left - b.left)) {
@@ -72,27 +59,28 @@ function rowsOf(lines) {
     else rows.push([line]);
   }
   return rows
+    .filter((row) => printOf(row).text)
     .sort((a, b) => dropBetween(b, a))
-    .map((row, at) => ({
+    .map((row, at, sorted) => ({
       lines: row,
-      text: row.map(({ text }) => text).join(' '),
+      ...printOf(row),
       confidence: sum(row, (line) => line.confidence * widthOf(line)) / sum(row, widthOf),
       width: sum(row, widthOf),
       height: median(row.map(({ height }) => height)),
-      step: at > 0 ? dropBetween(rows[at - 1], row) : 0,
+      step: at > 0 ? dropBetween(sorted[at - 1], row) : 0,
     }));
 }
 
-/** The rows, from top to bottom, of the column of print that reads most like an ingredient list. */
+/** The column of print that reads most like an ingredient list: its `rows` from the top, and their `angle`. */
 export function listColumn(allLines) {
   const ranked = allLines
     .map((line) => ({ ...line, likeness: listLikenessOf(line.text) }))
     .sort((a, b) => b.likeness - a.likeness);
-  if (!(ranked[0]?.likeness > 0)) return [];
+  if (!(ranked[0]?.likeness > 0)) return { rows: [] };
 
-  const lines = levelled(ranked, angleOf(ranked[0])).filter(
-    (line) =>
-      widthOf(line) > 0.8 * lengthOf(line) && (line.text || widthOf(line) > 3 * line.height),
+  const angle = angleOf(ranked[0]);
+  const lines = levelled(ranked, angle).filter(
+    (line) => line.text && widthOf(line) > 0.8 * lengthOf(line),
   );
   const paragraphs = [];
   let loose = lines.filter(({ likeness }) => likeness > 0);
@@ -102,7 +90,6 @@ export function listColumn(allLines) {
   }
   const likenessOf = (paragraph) => sum(paragraph, ({ likeness }) => likeness);
   const span = spanOf(paragraphs.sort((a, b) => likenessOf(b) - likenessOf(a))[0]);
-  return rowsOf(
-    lines.filter((line) => overlap(line, span) > Math.min(widthOf(line), widthOf(span)) / 2),
-  );
+  const isInColumn = (line) => overlap(line, span) > Math.min(widthOf(line), widthOf(span)) / 2;
+  return { rows: rowsOf(lines.filter(isInColumn)), angle };
 }

@@ -12,9 +12,8 @@ const COST = {
   mark: -0.7,
   doubledMark: 1.5,
 };
-const SHORT_WORD = 4;
-const MOST_BEHIND = 14;
-const MOST_DRAFTS = 60;
+const MAX_BEHIND = 14;
+const MAX_DRAFTS = 60;
 
 const STRANGE_WORD = { next: new Map(), word: true };
 
@@ -37,8 +36,8 @@ function movesFrom({ node, text }, character) {
   ].filter(([next]) => next);
 }
 
-/** A draft's `peak` is how plainly its last letter was seen. */
-function advance(drafts, guesses) {
+/** A draft's `peak` is how plainly its last character was seen, and `step` is where. */
+function advance(drafts, guesses, step) {
   const byNode = new Map();
   function offer(draft) {
     if (!byNode.has(draft.node)) byNode.set(draft.node, new Map());
@@ -46,18 +45,17 @@ function advance(drafts, guesses) {
     if (draft.cost < (rivals.get(draft.last)?.cost ?? Infinity)) rivals.set(draft.last, draft);
   }
 
-  for (const { character, likelihood } of guesses) {
+  for (const { character, likelihood: peak } of guesses) {
     const last = character.toLowerCase();
-    const peak = /\w/.test(character) ? likelihood : 0;
     for (const draft of drafts) {
-      const cost = draft.cost - Math.log(likelihood);
+      const cost = draft.cost - Math.log(peak);
       // One character can span several steps, so a double letter has a blank step inside it.
       if (last === '' || last === draft.last)
         offer({ ...draft, cost, last, peak: Math.max(draft.peak, peak) });
       else {
         const text = draft.text + character;
         for (const [node, extra] of movesFrom(draft, last))
-          offer({ text, before: draft, peak, node, cost: cost + extra, last });
+          offer({ text, before: draft, peak, step, node, cost: cost + extra, last });
       }
     }
   }
@@ -66,27 +64,32 @@ function advance(drafts, guesses) {
     .sort((a, b) => a.cost - b.cost);
   return next.filter(
     ({ cost, node }, rank) =>
-      node === STRANGE_WORD || (rank < MOST_DRAFTS && cost < next[0].cost + MOST_BEHIND),
+      node === STRANGE_WORD || (rank < MAX_DRAFTS && cost < next[0].cost + MAX_BEHIND),
   );
 }
 
+/** How plainly the letters and figures of a reading were seen. */
+export const confidenceOf = ({ text, glyphs }) =>
+  mean(
+    glyphs.filter((_, at) => /\w/.test(text[at])),
+    ({ peak }) => peak,
+  );
+
 /**
  * The likeliest text, given the `{ character, likelihood }` guesses at each step along a line and
- * the words that labels use. Its `confidence` comes from the print alone, as does that of its
- * `weakest` few letters.
+ * the words that labels use. Its `confidence` comes from the print alone. For each of its
+ * characters, `glyphs` has how plainly it was seen (`peak`) and how far `along` the line, from 0 to 1.
  */
 export function spell(steps) {
   const root = letterTree();
   const drafts = steps.reduce(advance, [{ text: '', peak: 0, node: root, cost: 0, last: '' }]);
   const best = drafts.find(({ node }) => node === root || node.word) ?? drafts[0];
-  const peaks = [];
-  for (let draft = best; draft; draft = draft.before) if (draft.peak > 0) peaks.push(draft.peak);
-  const stretches = peaks
-    .slice(SHORT_WORD - 1)
-    .map((_, at) => mean(peaks.slice(at, at + SHORT_WORD)));
-  return {
-    text: best.text.trim(),
-    confidence: mean(peaks),
-    weakest: Math.min(mean(peaks), ...stretches),
-  };
+  const all = [];
+  for (let draft = best; draft.before; draft = draft.before) {
+    const glyph = { peak: draft.peak, along: (draft.step + 0.5) / steps.length };
+    all.unshift(...Array(draft.text.length - draft.before.text.length).fill(glyph));
+  }
+  const text = best.text.trim();
+  const glyphs = all.slice(best.text.indexOf(text)).slice(0, text.length);
+  return { text, glyphs, confidence: confidenceOf({ text, glyphs }) };
 }

@@ -8,7 +8,7 @@ import { usePhotoUri } from '@/storage';
  * One of her photos, `{ photoId, photoKey }`, sized by `style`. With no `label` it is decoration.
  * A `whole` one is neither cropped nor downscaled, and a blurred copy fills the room around it.
  */
-export function Photo({ photo, label, whole, style }) {
+export function Photo({ photo, label, whole, style, onLoad }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const uri = usePhotoUri(photo);
@@ -30,7 +30,9 @@ export function Photo({ photo, label, whole, style }) {
           {...(whole && { blurRadius: 32, style: [layer.style, styles.backdrop] })}
         />
       )}
-      {uri && whole && <Image {...layer} contentFit="contain" allowDownscaling={false} />}
+      {uri && whole && (
+        <Image {...layer} contentFit="contain" allowDownscaling={false} onLoad={onLoad} />
+      )}
     </View>
   );
 }

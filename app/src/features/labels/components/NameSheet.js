@@ -6,7 +6,7 @@ import { FormField } from '@/shared/components/FormField';
 import { ProblemNotice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
-import { log } from '@/storage';
+import { saveEdit } from '@/shared/overlays';
 
 const schema = z.object({ name: z.string().trim().max(TEXT_LIMITS.name, 'tooLong') });
 
@@ -16,7 +16,7 @@ export function NameSheet({ scan, close }) {
     schema,
     values: { name: scan.name ?? '' },
     async onSave({ name }) {
-      await log.update('scans', scan, { name: name || undefined });
+      await saveEdit('scans', scan, { name: name || undefined });
       close();
     },
   });

@@ -1,20 +1,22 @@
 import { clockOfStamp } from '@demilune/core/dates';
+import { photoName, photosOf } from '@demilune/core/records';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
+import { Row } from '@/shared/components/Stack';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatDay } from '@/shared/copy';
 import { openSheet } from '@/shared/overlays';
 import { size, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
-import { hasPhoto, photoOf } from '../scans';
+import { hasPhoto } from '../scans';
 import { NameSheet } from './NameSheet';
 import { Thumbnail } from './Thumbnail';
 
-/** Which product a scan is of: its photo, the name that she gives it, and when it was saved. */
+/** Which product a scan is of: its photos, the name that she gives it, and when it was saved. */
 export function ProductCard({ scan }) {
   const { t } = useTranslation('labels');
   const navigation = useNavigation();
@@ -24,12 +26,17 @@ export function ProductCard({ scan }) {
   return (
     <Card style={styles.card}>
       {hasPhoto(scan) && (
-        <Touchable
-          label={t('viewPhoto')}
-          onPress={() => navigation.navigate('LabelPhoto', { photo: photoOf(scan) })}
-        >
-          <Thumbnail scan={scan} size={size.touch} />
-        </Touchable>
+        <Row gap="xs">
+          {photosOf(scan).map((photo, at) => (
+            <Touchable
+              key={photoName(photo)}
+              label={at === 0 ? t('viewPhoto') : t('viewNthPhoto', { nth: at + 1 })}
+              onPress={() => navigation.navigate('LabelPhoto', { photo })}
+            >
+              <Thumbnail scan={photo} size={size.touch} />
+            </Touchable>
+          ))}
+        </Row>
       )}
       <ListRow
         label={name ? t('result.rename', { name }) : t('result.unnamed')}

@@ -5,16 +5,23 @@ import { RISK_COLORS } from '../looks';
 import { highlight } from '../scans';
 
 const AIRY = { lineHeight: 26 };
+const UNKNOWN = { textDecorationLine: 'underline', textDecorationStyle: 'dotted' };
 
 /** The list as it was read, with each finding marked in the colour of its risk. */
-export function ReadText({ text, findings }) {
+export function ReadText({ text, judged }) {
   const { colors } = useTheme();
-  // A pack's line ends are not this screen's. Only where there are no commas do they part the list.
-  const flowing = text.includes(',') ? text.replaceAll('\n', ' ') : text;
+  // A pack's line ends are not this screen's, but those of one ingredient a line part the list.
+  const flowing = /[,…]\s*\n|\n…/.test(text) ? text.replaceAll('\n', ' ') : text;
   return (
     <Card>
       <Text selectable color="secondary" style={AIRY}>
-        {highlight(flowing, findings).map((run, place) => {
+        {highlight(flowing, judged).map((run, place) => {
+          if (run.risk === 'unknown')
+            return (
+              <Text key={place} color="secondary" style={[AIRY, UNKNOWN]}>
+                {run.text}
+              </Text>
+            );
           const color = RISK_COLORS[run.risk];
           if (!color) return run.text;
           const mark = { backgroundColor: withAlpha(colors[color]), borderRadius: 6 };

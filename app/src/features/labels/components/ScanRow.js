@@ -10,7 +10,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { space, themedStyles, useTheme } from '@/shared/theme';
 import { deleteScan } from '../deleteScan';
 import { VERDICT_LOOKS } from '../looks';
-import { findingsIn, titleOf, verdictOf } from '../scans';
+import { findingsIn, isWhole, titleOf, upToDate, verdictOf } from '../scans';
 import { Thumbnail } from './Thumbnail';
 
 /** A scan in History. Given `picked`, true or false, it is a choice and cannot be deleted. */
@@ -21,10 +21,11 @@ export function ScanRow({ scan, picked, onPress }) {
   const picking = picked !== undefined;
   const Tick = picked ? CircleCheck : Circle;
   const name = titleOf(scan);
-  const verdict = verdictOf(scan);
+  const judged = upToDate(scan);
+  const verdict = verdictOf(judged);
   const counts = [
-    t('history.sugars', { count: findingsIn(scan, 'hidden_sugar').length }),
-    t('history.additives', { count: findingsIn(scan, 'additive').length }),
+    t('history.sugars', { count: findingsIn(judged, 'hidden_sugar').length }),
+    t('history.additives', { count: findingsIn(judged, 'additive').length }),
   ];
 
   return (
@@ -35,7 +36,7 @@ export function ScanRow({ scan, picked, onPress }) {
         onPress={onPress}
         style={[styles.scan, picking && styles.choice]}
       >
-        <Thumbnail scan={scan} size={56} />
+        <Thumbnail scan={judged} size={56} />
         <Stack fill>
           <Text variant="strong" numberOfLines={2}>
             {name}
@@ -44,7 +45,7 @@ export function ScanRow({ scan, picked, onPress }) {
             {t(`verdicts.${verdict}`)}
           </Text>
           <Text variant="small" color="secondary">
-            {scan.complete && scan.verdict ? counts.join(' · ') : t('incomplete')}
+            {isWhole(judged) ? counts.join(' · ') : t(`readings.${judged.reading}`)}
           </Text>
         </Stack>
         {picking && <Tick size={24} color={picked ? colors.accent : colors.faint} />}

@@ -1,5 +1,5 @@
 import Scale from 'lucide-react-native/icons/scale';
-import { Fragment, useMemo } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
@@ -11,17 +11,13 @@ import { space, themedStyles } from '@/shared/theme';
 import { AllergenNote } from '../components/AllergenNote';
 import { Thumbnail } from '../components/Thumbnail';
 import { RISK_COLORS, VERDICT_LOOKS } from '../looks';
-import { compareScans, findingsIn, judgedFields, titleOf, verdictOf } from '../scans';
+import { compareScans, findingsIn, isWhole, titleOf, upToDate, verdictOf } from '../scans';
 
 const SECTIONS = { hidden_sugar: 'compare.sugars', additive: 'compare.additives' };
 
 export function CompareScansScreen({ route }) {
   const { t } = useTranslation('labels');
-  // Judged afresh, so that an old scan and a new one are held to the same lexicon.
-  const scans = useMemo(
-    () => route.params.scans.map((scan) => ({ ...scan, ...judgedFields(scan) })),
-    [route.params.scans],
-  );
+  const scans = route.params.scans.map(upToDate);
   const { outcome, scan: lighter } = compareScans(...scans);
 
   return (
@@ -73,7 +69,7 @@ function Product({ scan, lighter }) {
 function Tally({ scan, findings }) {
   const { t } = useTranslation('labels');
   const styles = useStyles();
-  const isUnknown = !scan.complete && findings.length === 0;
+  const isUnknown = !isWhole(scan) && findings.length === 0;
   return (
     <Card role="group" aria-label={titleOf(scan)} gap="sm" style={styles.column}>
       <Text variant="display">{isUnknown ? '?' : findings.length}</Text>
@@ -85,9 +81,9 @@ function Tally({ scan, findings }) {
           </ColumnText>
         </Stack>
       ))}
-      {(!scan.complete || findings.length === 0) && (
+      {(!isWhole(scan) || findings.length === 0) && (
         <ColumnText variant="small" color="secondary">
-          {t(scan.complete ? 'compare.none' : 'incomplete')}
+          {t(isWhole(scan) ? 'compare.none' : 'incomplete')}
         </ColumnText>
       )}
     </Card>

@@ -6,7 +6,7 @@ import { ReadingFailed } from '../components/ReadingFailed';
 import { useLabelReading } from '../hooks/useLabelReading';
 
 export function LabelCameraScreen({ route: { params = {} } }) {
-  return <LabelCamera key={params.retaken?.id} params={params} />;
+  return <LabelCamera key={params.addTo?.id} params={params} />;
 }
 
 function LabelCamera({ params }) {
@@ -35,7 +35,7 @@ function LabelCamera({ params }) {
       purpose="label"
       scanId={scanId}
       title={t('title')}
-      hint={t('hint')}
+      hint={t(params.addTo ? 'hintForMore' : 'hint')}
       headerAction={<HistoryButton />}
       manualLabel={t('type')}
       onManual={() => typeInstead()}

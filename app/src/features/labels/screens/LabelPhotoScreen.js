@@ -15,7 +15,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { Row } from '@/shared/components/Stack';
 
-const MOST_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 /** Keeps an offset small enough that a photo, enlarged by `scale`, still fills a stage of `length`. */
 function withinStage(offset, length, scale) {
@@ -33,7 +33,7 @@ export function LabelPhotoScreen({ route }) {
   const y = useSharedValue(0);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    scale.set(clamp(scale.get() * scaleChange, 1, MOST_ZOOM));
+    scale.set(clamp(scale.get() * scaleChange, 1, MAX_ZOOM));
   });
   const drag = Gesture.Pan().onChange(({ changeX, changeY }) => {
     x.set(withinStage(x.get() + changeX / scale.get(), width, scale.get()));
@@ -46,7 +46,7 @@ export function LabelPhotoScreen({ route }) {
       { translateY: withinStage(y.get(), height, scale.get()) },
     ],
   }));
-  const zoomBy = (factor) => scale.set(withTiming(clamp(scale.get() * factor, 1, MOST_ZOOM)));
+  const zoomBy = (factor) => scale.set(withTiming(clamp(scale.get() * factor, 1, MAX_ZOOM)));
 
   return (
     <Screen

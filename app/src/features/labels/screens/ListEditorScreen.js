@@ -1,3 +1,4 @@
+import { GAP } from '@demilune/core/labels';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +19,11 @@ import { issueMessage } from '@/shared/copy';
 import { confirmDiscard } from '@/shared/overlays';
 import { radius, space } from '@/shared/theme';
 import { AllergenNote } from '../components/AllergenNote';
+import { Answers } from '../components/Answers';
 import { Findings } from '../components/Findings';
 import { HistoryButton } from '../components/HistoryButton';
+import { QuestionCard } from '../components/QuestionCard';
+import { Unrecognised } from '../components/Unrecognised';
 import { useListForm } from '../hooks/useListForm';
 import { VERDICT_LOOKS } from '../looks';
 import { hasPhoto, photoOf, verdictOf } from '../scans';
@@ -32,7 +36,7 @@ export function ListEditorScreen({ navigation, route }) {
   const { form, judged, saved } = list;
   const shownPhoto = photoOf(scan ?? photo ?? {});
   const summary = judged.verdict || judged.reading === 'foreign' ? judged.summary : null;
-  const remark = list.breaksOff ? t('editor.breaksOff') : summary;
+  const [question] = judged.questions;
 
   usePreventRemove(list.edited && !saved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
@@ -59,18 +63,28 @@ export function ListEditorScreen({ navigation, route }) {
         name="text"
         label={t('editor.label')}
         placeholder={t('editor.example')}
-        hint={t('editor.hint')}
+        hint={t(list.text.includes(GAP) ? 'editor.gapHint' : 'editor.hint')}
         multiline
         rows={6}
         autoFocus={!hasPhoto(shownPhoto) && !scan}
         autoCorrect={false}
         {...(list.lengthIssue && { error: issueMessage(list.lengthIssue) })}
       />
-      {list.needsHerWord && (
+      {question && !list.isInDoubt && (
+        <QuestionCard question={question}>
+          <Answers
+            small
+            question={question}
+            text={list.text}
+            onAnswer={(text) => form.setFieldValue('text', text)}
+          />
+        </QuestionCard>
+      )}
+      {list.isInDoubt && (
         <ListCard>
           <FormField
             form={form}
-            name="complete"
+            name="isChecked"
             as={SwitchRow}
             title={t('editor.whole')}
             detail={t('editor.wholeDetail')}
@@ -85,8 +99,9 @@ export function ListEditorScreen({ navigation, route }) {
           <Photo photo={shownPhoto} style={styles.photo} />
         </Touchable>
       )}
-      {remark && <Notice color={VERDICT_LOOKS[verdictOf(judged)].color} text={remark} />}
+      {summary && <Notice color={VERDICT_LOOKS[verdictOf(judged)].color} text={summary} />}
       <Findings findings={judged.findings} />
+      <Unrecognised judged={judged} />
       {judged.verdict && <AllergenNote />}
     </Screen>
   );

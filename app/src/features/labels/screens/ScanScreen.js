@@ -1,83 +1,88 @@
 import { useIsFocused } from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import Scale from 'lucide-react-native/icons/scale';
-import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { SectionTitle } from '@/shared/components/SectionTitle';
-import { Row } from '@/shared/components/Stack';
-import { useRecords } from '@/storage';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { AllergenNote } from '../components/AllergenNote';
+import { Answers } from '../components/Answers';
 import { Findings } from '../components/Findings';
 import { HistoryButton } from '../components/HistoryButton';
 import { ProductCard } from '../components/ProductCard';
+import { QuestionCard } from '../components/QuestionCard';
+import { ReadPhotos } from '../components/ReadPhotos';
 import { ReadText } from '../components/ReadText';
+import { RepairActions, ScanActions } from '../components/ScanActions';
+import { Unrecognised } from '../components/Unrecognised';
 import { VerdictCard } from '../components/VerdictCard';
 import { deleteScan } from '../deleteScan';
 import { useScan } from '../hooks/useScan';
+import { changeReading } from '../saveReading';
+import { hasPhoto, judgedFields } from '../scans';
 
+/** A scan's result. While only her answer stands between it and a verdict, the question leads. */
 export function ScanScreen({ navigation, route }) {
   const { t } = useTranslation('labels');
   const { scan, judged, gone } = useScan(route.params.scan);
-  const hasAnother = useRecords('scans', { latest: 2 }).records.length === 2;
-  const isWhole = judged.reading === 'complete';
-  // Another photo of words that we don't know would read the same.
-  const isForeign = judged.reading === 'foreign';
   const focused = useIsFocused();
-  const edit = () => navigation.navigate('ListEditor', { scan, fromResult: true });
+  const [question] = judged.questions;
+  const questionLeads = Boolean(question) && judged.reading === 'unsure' && !judged.verdict;
+  const needsRepair = judged.reading !== 'complete' && !(question && judged.reading === 'unsure');
 
   useEffect(() => {
     if (gone && focused) navigation.goBack();
   }, [gone, focused, navigation]);
 
-  const footer = (
-    <Row wrap>
-      {hasAnother && (
-        <Action
-          icon={Scale}
-          label={t('compare.title')}
-          onPress={() => navigation.push('ScanHistory', { compareWith: scan })}
-        />
-      )}
-      <Action
-        kind={isWhole ? 'primary' : 'secondary'}
-        icon={ScanText}
-        label={t('result.again')}
-        onPress={() => navigation.popTo('LabelCamera', {})}
-      />
-    </Row>
+  const edit = () => navigation.navigate('ListEditor', { scan, fromResult: true });
+  const addPhoto = () => navigation.push('LabelCamera', { addTo: scan, fromResult: true });
+  const answers = question && (
+    <Answers
+      small={!questionLeads}
+      question={question}
+      text={scan.text}
+      onAnswer={(text) =>
+        changeReading(scan, judgedFields({ ...scan, text }), t('questions.answered'))
+      }
+      onAddPhoto={hasPhoto(scan) ? addPhoto : undefined}
+      onEdit={edit}
+    />
+  );
+  const readText = (
+    <>
+      <SectionTitle title={t('result.read')} action={{ label: t('actions.edit'), onPress: edit }} />
+      <ReadText text={scan.text} judged={judged} />
+    </>
   );
 
   return (
-    <Screen title={t('title')} action={<HistoryButton />} footer={footer}>
-      <VerdictCard judged={judged}>
-        {!isWhole && (
-          <Row wrap>
-            <Action
-              kind={isForeign ? 'secondary' : 'primary'}
-              icon={Camera}
-              label={t('retake')}
-              onPress={() => navigation.popTo('LabelCamera', { retaken: scan })}
-            />
-            <Action
-              kind={isForeign ? 'primary' : 'secondary'}
-              icon={Keyboard}
-              label={t('result.correct')}
-              onPress={edit}
-            />
-          </Row>
-        )}
-      </VerdictCard>
+    <Screen
+      title={t('title')}
+      action={<HistoryButton />}
+      footer={questionLeads ? answers : <ScanActions scan={scan} judged={judged} />}
+    >
+      {questionLeads ? (
+        <>
+          <ReadPhotos scan={scan} kind={question.kind} />
+          <QuestionCard
+            question={question}
+            lead={t(scan.outlines?.length ? 'questions.clearInMarked' : 'questions.clearSoFar')}
+          />
+          {readText}
+        </>
+      ) : (
+        <VerdictCard judged={judged}>
+          {needsRepair && <RepairActions judged={judged} onAddPhoto={addPhoto} onEdit={edit} />}
+        </VerdictCard>
+      )}
       <ProductCard scan={scan} />
+      {question && !questionLeads && <QuestionCard question={question}>{answers}</QuestionCard>}
       <Findings findings={judged.findings} />
-      <SectionTitle title={t('result.read')} action={{ label: t('actions.edit'), onPress: edit }} />
-      <ReadText text={scan.text} findings={judged.findings} />
+      <Unrecognised judged={judged} />
+      {!questionLeads && readText}
       <AllergenNote />
+      <SourcesLink topic="additives" />
       <Button
         small
         kind="quiet"
@@ -88,7 +93,3 @@ export function ScanScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const Action = (props) => <Button small kind="secondary" style={styles.action} {...props} />;
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

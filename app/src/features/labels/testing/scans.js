@@ -13,7 +13,7 @@ export const LISTS = {
 
 let built = 0;
 
-/** A stored scan of `text`, judged as the app would. */
+/** A stored scan of `text`, with only the fields that the first release wrote. */
 export function aScan(createdAt, text, { complete = true, ...fields } = {}) {
   built += 1;
   const { verdict, summary, findings } = judgeLabel(text, { complete });

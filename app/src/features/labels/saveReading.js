@@ -1,0 +1,52 @@
+import { stampOf } from '@demilune/core/dates';
+import { combineReadings } from '@demilune/core/labels';
+import { MAX_OUTLINES, MAX_PHOTOS, photoName, photosOf } from '@demilune/core/records';
+import { t } from 'i18next';
+import { saveEdit, showToast, showUndo } from '@/shared/overlays';
+import { log } from '@/storage';
+import { judgedFields } from './scans';
+
+const outlinesOn = (photo, { outlines = [] }) =>
+  photo ? outlines.map(({ points }) => ({ photoId: photoName(photo), points })) : [];
+
+function fieldsOf(list, outlines, [first, ...more]) {
+  return {
+    ...judgedFields({ ...list, outlines: outlines.slice(-MAX_OUTLINES) }),
+    photoId: first?.photoId,
+    photoKey: first?.photoKey,
+    morePhotos: more.length > 0 ? more.slice(1 - MAX_PHOTOS) : undefined,
+  };
+}
+
+export const saveNewScan = (id, read, photo) =>
+  log.add('scans', {
+    id,
+    createdAt: stampOf(Date.now()),
+    ...fieldsOf(read, outlinesOn(photo, read), [photo]),
+  });
+
+/** Changes a scan's reading, and says so with an Undo. */
+export async function changeReading(scan, fields, message) {
+  const saved = await saveEdit('scans', scan, fields);
+  const before = fieldsOf(scan, scan.outlines ?? [], photosOf(scan));
+  showUndo(message, () => log.update('scans', saved, before));
+  return saved;
+}
+
+/** Adds what was `read` on another photo to a scan, which keeps whichever reading is better, or both. */
+export async function addReading(opened, read, photo) {
+  // A late answer may find the scan changed since the camera was opened.
+  const ofThatDay = await log.read('scans', { from: opened.date, to: opened.date });
+  const scan = ofThatDay.find(({ id }) => id === opened.id) ?? opened;
+  const { from, ...list } = combineReadings(scan, read);
+  const message = t(`labels:added.${from}`);
+  if (from === 'first') {
+    showToast(message);
+    return scan;
+  }
+
+  const [first, ...more] = photosOf(scan);
+  const photos = from === 'both' ? [first, ...more, photo] : [photo ?? first, ...more];
+  const outlines = [...((from === 'both' && scan.outlines) || []), ...outlinesOn(photo, read)];
+  return changeReading(scan, fieldsOf(list, outlines, photos.filter(Boolean)), message);
+}

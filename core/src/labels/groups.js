@@ -1,0 +1,97 @@
+// Names that a label may word in any order, or several at once: juice concentrates and salts.
+// Each token is given a letter for the part that it plays, and the wordings are patterns of those.
+import { SWEET_FRUITS } from './lexicon/sugars.js';
+import { substanceNamed } from './names.js';
+
+const setOf = (words) => new Set(words.toLowerCase().split(' '));
+
+const FRUITS = setOf(SWEET_FRUITS.join(' '));
+const METALS = setOf(
+  'sodium potassium calcium ammonium magnesium titanium disodium trisodium soda potash',
+);
+const OLD_NAMES = { soda: 'sodium', potash: 'potassium' };
+const SHADES = setOf('red white black green yellow blood passion');
+const MARK_LETTERS = { open: '(', close: ')', comma: ',', colon: ':', percent: '' };
+const WORD_LETTERS = new Map(Object.entries({ and: '&', or: '&', of: 'o' }));
+
+const CONCENTRATES = {
+  trigger: /^conc(?:entrated?)?$/,
+  // F is a sweet fruit or an unknown one, V another food, J juice, C concentrate, K concentrates
+  // and D concentrated.
+  letterOf({ stem, kind, spelling }) {
+    if (spelling === 'concentrates') return 'K';
+    if (stem === 'juice') return 'J';
+    if (this.trigger.test(stem)) return stem === 'concentrate' ? 'C' : 'D';
+    if (kind === 'description' || kind === 'number' || SHADES.has(stem)) return '';
+    if (FRUITS.has(stem)) return 'F';
+    return { food: 'V', unknown: 'U' }[kind];
+  },
+  wordings: [
+    // "juice concentrates (apple, pear)", "concentrated juices of apple and pear"
+    /(?:F?J[CK]|F[CK]|DF?J)(?:\([FVUJ&,]*F[FVUJ&,]*|[o:][FVU]+(?:[,&]+[FVU]+)*)/,
+    /[CK]o[FVU]+(?:[,&]+[FVU]+)*J?/,
+    // "concentrated apple, grape and pear juice"
+    /[CD](?:[FVU]+(?:(?:,[FVU]+)*,?&+[FVU]+)?)?J/,
+    // "apple, grape, pear juice concentrates"
+    /(?:F,)+FJK/,
+    // "apple and pear juice concentrates", "grape juice (concentrated)"
+    /(?:(?:F,)*[FV]+,?&+)?[FVU]*(?:\(?J\(?[CKD]|J,[CD](?![FVUJ]))/,
+    /(?:(?:F,)*F,?&+)?F[CK]/,
+  ],
+  substancesIn(parts) {
+    const fruits = parts.filter(({ letter }) => letter === 'F').map(({ stem }) => stem);
+    const named = fruits.filter((fruit) => fruit !== 'fruit');
+    const isSweet = fruits.length > 0 || !parts.some(({ letter }) => letter === 'V');
+    const isMonkFruit = parts.some(({ stem }) => stem === 'monk');
+    const kinds = named.length === 0 && isSweet && !isMonkFruit ? ['fruit'] : named;
+    return kinds.map((fruit) => substanceNamed([fruit, 'juice', 'concentrate']));
+  },
+};
+
+const SALTS = {
+  trigger: /ium$|^soda$|^potash$/,
+  // M is a metal and A what is left of the acid.
+  letterOf({ stem, kind }) {
+    if (METALS.has(stem)) return 'M';
+    return kind === 'food' && /(?:[ai]te|ide)$/.test(stem) ? 'A' : undefined;
+  },
+  wordings: [
+    // "carbonates of ammonium and sodium", "nitrates (sodium, potassium)"
+    /A(?:&A)?oM(?:(?:,M)*,?&+M(?!A))?/,
+    /A\(M(?:[,&]+M)*(?=\))/,
+    // "sodium and potassium nitrates", "sodium nitrite and nitrate"
+    /(?:M,)*M,?&+MA|MA&+A(?!o)/,
+  ],
+  substancesIn(parts) {
+    const stems = (wanted) =>
+      parts.filter(({ letter }) => letter === wanted).map(({ stem }) => OLD_NAMES[stem] ?? stem);
+    return stems('M').flatMap((metal) => stems('A').map((acid) => substanceNamed([metal, acid])));
+  },
+};
+
+function groupsOf(grammar, tokens) {
+  if (!tokens.some(({ stem }) => grammar.trigger.test(stem))) return [];
+  const parts = tokens
+    .map(({ mark, stem, ...word }, at) => {
+      const letter =
+        MARK_LETTERS[mark] ?? WORD_LETTERS.get(stem) ?? grammar.letterOf({ stem, ...word });
+      return { at, stem, letter: letter ?? '.' };
+    })
+    .filter(({ letter }) => letter);
+  const anyWording = new RegExp(grammar.wordings.map(({ source }) => source).join('|'), 'g');
+  const letters = parts.map(({ letter }) => letter).join('');
+  return [...letters.matchAll(anyWording)].map(({ 0: { length }, index }) => {
+    const own = parts.slice(index, index + length);
+    const substances = grammar.substancesIn(own).filter(Boolean);
+    return { from: own[0].at, to: own.at(-1).at, substances };
+  });
+}
+
+/** The groups among `tokens`, as `{ to, substances }` by the index of their first token. */
+export const groupsIn = (tokens) =>
+  new Map(
+    [CONCENTRATES, SALTS]
+      .flatMap((grammar) => groupsOf(grammar, tokens))
+      .filter(({ substances }) => substances.length > 0)
+      .map((group) => [group.from, group]),
+  );

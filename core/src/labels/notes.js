@@ -1,0 +1,121 @@
+// A note is print that is no ingredient: a claim, a trace warning, advice, a panel or an address.
+import {
+  depthChange,
+  isAllergen,
+  isPlainIngredient,
+  isWeight,
+  itemsOf,
+  opensALine,
+} from './items.js';
+import { ASIDES, CLAIMS, MAKERS, NEGATIONS, NOT_DENIALS, TRACES } from './lexicon/cues.js';
+import { once } from './once.js';
+import { indexPhrases, phraseAt, phrasesMeaning } from './phrases.js';
+
+const cues = once(() =>
+  indexPhrases([
+    ...phrasesMeaning(CLAIMS, { zone: 'denied', isClaim: true }),
+    ...phrasesMeaning(TRACES, { zone: 'denied' }),
+    ...phrasesMeaning(NEGATIONS, { zone: 'denied', isClaim: true, isBrief: true }),
+    ...phrasesMeaning(NOT_DENIALS, {}),
+    ...phrasesMeaning(MAKERS, { zone: 'address' }),
+    ...phrasesMeaning(ASIDES, { zone: 'aside' }),
+  ]),
+);
+
+const NUTRIENTS = new Set(
+  'energy fat protein sugar sodium salt fiber cholesterol carbohydrate'.split(' '),
+);
+const IN_AN_ALLERGEN = new Set(['seed', 'bean', 'dioxide', 'brazil', 'pine', 'solid']);
+const ENDS_A_NAME = new Set(['and', 'in', 'with']);
+const FEWEST_ROWS_IN_A_PANEL = 3;
+const FEWEST_TO_BE_A_LIST = 3;
+
+/** Whether token `at` is a nutrient with its amount, as in "Sugars 12 g". */
+export function isPanelRow(tokens, at) {
+  if (!NUTRIENTS.has(tokens[at].stem)) return false;
+  const next = tokens.slice(at + 1, at + 5).filter(({ mark }) => !mark);
+  return isWeight(next[0]) || (next[0]?.kind === 'number' && isWeight(next[1]));
+}
+
+/** "Contains: milk, soy", as against "Contains 2% or less of salt" or "Contains: milk, sugar". */
+function isAllergenLine(tokens, at) {
+  const opening = tokens.slice(0, at);
+  if (!tokens[at].startsLine && opening.some(({ kind }) => kind === 'food')) return false;
+  const rest = tokens.slice(at + 1);
+  const end = rest.findIndex((_, step) => phraseAt(cues(), rest, step));
+  const foods = rest.slice(0, end < 0 ? undefined : end).filter(({ kind }) => kind === 'food');
+  return (
+    foods.length > 0 && foods.every((food) => isAllergen(food) || IN_AN_ALLERGEN.has(food.stem))
+  );
+}
+
+function cuesIn(tokens) {
+  const rows = tokens.map((_, at) => isPanelRow(tokens, at));
+  const isPanel = rows.filter(Boolean).length >= FEWEST_ROWS_IN_A_PANEL;
+  return tokens.map(({ stem, spelling }, at) => {
+    if (rows[at] && (isPanel || spelling === 'sugars')) return { zone: 'aside' };
+    const isNumbering = stem === 'no' && tokens[at + 1]?.kind === 'number';
+    const cue = isNumbering ? undefined : phraseAt(cues(), tokens, at);
+    if (!cue && stem === 'contain' && isAllergenLine(tokens, at)) return { zone: 'aside' };
+    return cue?.zone && cue;
+  });
+}
+
+function untilBracketCloses(tokens) {
+  let depth = 0;
+  const end = tokens.findIndex((token) => (depth += depthChange(token)) < 0);
+  return end < 0 ? tokens : tokens.slice(0, end);
+}
+
+/** Inside a list, "no" denies one name, and the "non" of "non-GMO cane sugar" one word. */
+function briefLength(tokens) {
+  if (tokens[0].stem === 'non') return Math.min(2, tokens.length);
+  const end = tokens.findIndex(({ mark, stem }) => mark || ENDS_A_NAME.has(stem));
+  return end < 0 ? tokens.length : end;
+}
+
+/**
+ * How far a note reaches, as indexes of `tokens`: the list goes on at `end`, and from `doubtFrom`
+ * the words could as well be ingredients, so they are set aside and no longer denied. So are those of a new line.
+ */
+function reachOf(tokens, cue, isInList) {
+  const nextLine = tokens.findIndex((_, at) => opensALine(tokens, at));
+  // "No added hormone beef (70%), water" opens a list, as no claim goes on so.
+  const opensAList =
+    tokens[0].stem === 'non' || (nextLine < 0 && tokens.some(({ stem }) => stem === 'water'));
+  if (cue.isBrief && (isInList || opensAList)) return { end: briefLength(tokens) };
+  if (!isInList && cue.zone === 'denied' && tokens[nextLine - 1]?.isLineEnd)
+    return { end: nextLine - 1 };
+
+  const later = itemsOf(tokens).filter(({ from }) => from > (cue.words?.length ?? 0) + 1);
+  const isNoAllergen = ({ words }) => !words.some(isAllergen);
+  const ingredients = (cue.zone === 'denied' ? later : itemsOf(tokens)).filter(isPlainIngredient);
+  const enough = isInList && cue.zone !== 'denied' ? 1 : FEWEST_TO_BE_A_LIST;
+  if (!cue.isClaim && ingredients.filter(isNoAllergen).length >= enough)
+    return { end: Math.max(1, ingredients[0].from) };
+
+  return { end: tokens.length, doubtFrom: isInList ? later.find(isNoAllergen)?.from : undefined };
+}
+
+/** Gives each token of a sentence its `zone`, taking all that is not in a note to be list. */
+export function markNotes(tokens, isHeaded) {
+  const found = cuesIn(tokens);
+  const zones = [];
+  while (zones.length < tokens.length) {
+    const start = zones.length;
+    if (!found[start]) {
+      zones.push('list');
+      continue;
+    }
+    const isInList = start === 0 ? isHeaded : !opensALine(tokens, start);
+    const note = untilBracketCloses(tokens.slice(start));
+    const { end, doubtFrom } = reachOf(note, found[start], isInList);
+    for (let at = 0, zone; at < end; at++) {
+      const isInDoubt = opensALine(note, at) || (at >= doubtFrom && note[at - 1].mark);
+      if (isInDoubt && zone === 'denied') zone = 'aside';
+      if (zone !== 'denied') zone = found[start + at]?.zone ?? zone;
+      zones.push(zone);
+    }
+  }
+  return tokens.map((token, at) => ({ ...token, zone: zones[at], opensNote: Boolean(found[at]) }));
+}

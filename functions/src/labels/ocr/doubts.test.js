@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { judgeLabel } from '@demilune/core/labels';
+import { markedText } from './doubts.js';
+import { listIn } from './list.js';
+import { mergeLines } from './merge.js';
+
+const [LETTER, PITCH, WIDTH] = [10, 26, 1200];
+
+/** Lines as the engine gives them. A "~" stands for nothing, and "^" makes the rest of a word faint. */
+const column = (texts, left = 50) =>
+  texts.flatMap((drawn, row) => {
+    const letters = [...drawn.replace('^', '')];
+    const faint = /\^\w+/.exec(drawn);
+    const glyphs = letters
+      .map((letter, at) => ({
+        letter,
+        peak: at >= faint?.index && at < faint.index + faint[0].length - 1 ? 0.3 : 0.99,
+        along: (at + 1.5) / (letters.length + 2),
+      }))
+      .filter(({ letter }) => letter !== '~');
+    const path = [0, letters.length + 2].map((at) => ({
+      x: left + LETTER * at,
+      y: 100 + PITCH * row,
+    }));
+    const text = glyphs.map(({ letter }) => letter).join('');
+    return text ? { text, glyphs, confidence: 0.99, height: 20, path } : [];
+  });
+
+/** Grey paper with a stroke of ink for each letter. */
+function pictureOf(lines, height) {
+  const data = new Uint8Array(3 * WIDTH * height).fill(220);
+  for (const { glyphs, path } of lines) {
+    for (const { along } of glyphs) {
+      const x = Math.round(path[0].x + along * (path[1].x - path[0].x));
+      for (let y = path[0].y - 7; y < path[0].y + 7; y++)
+        data.fill(20, 3 * (y * WIDTH + x - 1), 3 * (y * WIDTH + x + 2));
+    }
+  }
+  return { data, info: { width: WIDTH, height } };
+}
+
+const read = (lines, height = 400) => markedText(listIn(lines), pictureOf(lines, height));
+
+const OATS = [
+  'Ingredients: Oats, almonds, rye flakes,',
+  'barley, hazelnuts, linseed, puffed rice.',
+];
+
+test('keeps a nutrition panel out of the list beside it', () => {
+  const panel = column(['Nutrition Facts', 'Amount per serving', 'Total Sugars 1g']);
+  assert.equal(read([...panel, ...column(OATS, 300)]), OATS.join(' '));
+});
+
+test('starts a list at its lead-in, and not at the address before it', () => {
+  const rows = [
+    'NSW 2152, AUSTRALIA, OWNER OF THE',
+    'MARK. COLA CONTAINS: WATER, SUGAR,',
+    'FLAVOUR, CAFFEINE.',
+  ];
+  assert.equal(read(column(rows)), 'COLA CONTAINS: WATER, SUGAR, FLAVOUR, CAFFEINE.');
+});
+
+test('takes a following section for the end of a list with no stop', () => {
+  assert.equal(read(column([OATS[0], 'salt', 'Keep in a cool place'])), `${OATS[0]} salt`);
+});
+
+test('takes no stop on a full row at the foot of the photo for the end', () => {
+  assert.equal(read(column(OATS), 140), `${OATS.join(' ')} …`);
+});
+
+const DOUBTFUL = {
+  'has nothing below it, but no stop': [column([OATS[0], 'barley']), 'end'],
+  'breaks off before other print': [column([OATS[0], 'Keep in a cool place']), 'end'],
+  'goes on in a second column': [
+    [...column(OATS), ...column(['Coating: cocoa, aspartame.'], 700)],
+    'end',
+  ],
+  'has no heading': [column(['oats, almonds, sunflower oil, sea salt.']), 'start'],
+  'lost the end of a row': [column([OATS[0], 'salt,', OATS[1]]), 'gap'],
+  'lost a row': [column([OATS[0], '', OATS[1]]), 'gap'],
+  'lost a word': [column([OATS[0], 'barley, ~~~~~~ linseed, rice.']), 'gap'],
+  'has a smudged word': [column([OATS[0], 'barley, ^salt, rice.']), 'word'],
+  'has a faint number': [column([OATS[0], 'colour (^160).']), 'word'],
+};
+
+for (const [fault, [lines, kind]] of Object.entries(DOUBTFUL)) {
+  test(`asks about a list that ${fault}`, () => {
+    const { verdict, questions } = judgeLabel(read(lines));
+    assert.deepEqual([verdict, questions.map((question) => question.kind)], [null, [kind]]);
+  });
+}
+
+test('takes each word of a line from the look that read it better', () => {
+  const [first] = column(['Water, su~ar, acid (E330), salt']);
+  const [second] = column(['Water, sugar, acid (E3~0), salt']);
+  const [{ text }] = mergeLines([first], [{ ...second, path: first.path }]);
+  assert.equal(text, 'Water, sugar, acid (E330), salt');
+});

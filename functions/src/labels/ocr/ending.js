@@ -1,0 +1,51 @@
+import { mean } from '../../ocr/statistics.js';
+import {
+  END,
+  isCutOff,
+  isSetApart,
+  roomAt,
+  SHORTEST_NAME,
+  surfaceBeside,
+  surfaceUnder,
+} from './margins.js';
+
+const MIN_STOP_CONFIDENCE = 0.4;
+const MAX_SHARE_OF_STOPS = 0.2;
+const LEGIBLE = 0.75;
+// In letters. A row that leaves room for so long a word has ended its paragraph.
+const [USUAL_WORD, LONG_WORD] = [8, 12];
+
+/** In small print commas are read as stops, and then a last stop proves nothing by itself. */
+function isStopPlain({ rows, end }) {
+  const last = rows.at(-1);
+  const print = [...rows.slice(0, -1).map(({ text }) => text), last.text.slice(0, end - 1)];
+  const count = (shape) => print.join(' ').match(shape)?.length ?? 0;
+  const isAmongCommas = count(/\.(?![\d,])/g) - 1 < MAX_SHARE_OF_STOPS * count(/,/g);
+  return isAmongCommas && last.glyphs[end - 1].peak > MIN_STOP_CONFIDENCE;
+}
+
+/**
+ * Whether a measured list was seen to end: at its closing stop or where another section begins,
+ * with nothing unread straight after it. That no more print was found is no evidence.
+ */
+export function isEndSeen(list) {
+  const { rows, nextRow, hasStop, hasSection, breaksOff, mayGoOn, end } = list;
+  if (breaksOff || mayGoOn || !(hasStop || hasSection)) return false;
+  const row = rows.at(-1);
+  const isPlain = hasStop && isStopPlain(list);
+
+  const rest = row.glyphs.slice(end);
+  if (rest.length > SHORTEST_NAME)
+    return hasSection || (isPlain && mean(rest, ({ peak }) => peak) > LEGIBLE);
+  const isOnlyArtwork = isPlain && surfaceBeside(list, row, END) === 'marks';
+  if (isCutOff(list, row, END) && !isOnlyArtwork) return false;
+
+  const room = roomAt(list, row, END);
+  const isClosed = isPlain || (hasStop && room > LONG_WORD);
+  if (nextRow && !isSetApart(list, nextRow))
+    return hasSection || (isClosed && nextRow.confidence > LEGIBLE);
+
+  const below = surfaceUnder(list, row);
+  if (below === 'paper') return isClosed || room > USUAL_WORD;
+  return below !== 'cover' && isClosed && (hasSection || room > USUAL_WORD);
+}

@@ -1,0 +1,87 @@
+// What lies around the rows of a list. A `side` is END or START, and lengths are in letters.
+import { wordsIn } from '@demilune/core/labels';
+import { median } from '../../ocr/statistics.js';
+import { isInPhoto, surfaceAlong } from './paper.js';
+
+export const [START, END] = [-1, 1];
+export const SHORTEST_NAME = 4;
+export const CLEAR_OF_THE_INK = 1.2;
+const ROWS_TO_SHOW_A_MARGIN = 3;
+// In distances from one row to the next.
+const SKIPPED_ROW = 1.7;
+const NEAR_SIDE_OF_A_ROW = 0.88;
+
+const xAt = ({ glyphs }, side) => glyphs.at(side === END ? -1 : 0).x;
+const lineAt = ({ lines }, side) => lines.at(side === END ? -1 : 0);
+const beyond = ({ letter }, row, side, letters) => xAt(row, side) + side * letters * letter;
+
+function surfaceBeyond(list, row, side, { from, to, drop }) {
+  const [left, right] = [from, to].map((at) => beyond(list, row, side, at)).sort((a, b) => a - b);
+  const above = list.rows[list.rows.indexOf(row) - 1]?.lines.find(
+    (line) => !drop && line.left < left && right < line.right,
+  );
+  return surfaceAlong(list, lineAt(row, side), { left, right, drop, above });
+}
+
+/**
+ * The rows that the photo's edge cuts. A tight crop also comes close to the print, but it leaves a
+ * whole word at the end of row after row, which a cut does not.
+ */
+function croppedRows(list, side) {
+  const isWithin = (letters) => (row) =>
+    !isInPhoto(list, lineAt(row, side), beyond(list, row, side, letters));
+  // Past the edge, the photo's last pixels are repeated.
+  const isBroken = (row) =>
+    wordsIn(row.text).at(side === END ? -1 : 0)?.mayBeCut ||
+    surfaceBeyond(list, row, side, { from: 3, to: 4 }) === 'marks';
+  const near = list.rows.filter(isWithin(2 * CLEAR_OF_THE_INK));
+  if (near.some(isBroken)) return near;
+  return near.length < ROWS_TO_SHOW_A_MARGIN ? near.filter(isWithin(CLEAR_OF_THE_INK)) : [];
+}
+
+/** The list on its `picture`, with the width of a `letter` and the `pitch` of its rows. */
+export function measured(list, picture) {
+  const { rows } = list;
+  const letter = median(rows.map((row) => row.width / (row.text.length + 2)));
+  const steps = rows.slice(1).map(({ step }) => step);
+  const widest = 1.5 * median(rows.map(({ height }) => height));
+  const pitch = steps.length > 0 ? Math.min(median([0, ...steps]), widest) : widest;
+  const sized = { ...list, picture, letter, pitch };
+  const cropped = new Map([START, END].map((side) => [side, croppedRows(sized, side)]));
+  return { ...sized, cropped };
+}
+
+/** The room between a row and the margin that the rows around it keep. */
+export function roomAt({ rows, letter }, row, side) {
+  const at = rows.indexOf(row);
+  const near = rows.slice(Math.max(0, at - 2), at + 3);
+  return Math.max(...near.map((other) => side * (xAt(other, side) - xAt(row, side)))) / letter;
+}
+
+/** What lies where one more name could stand in a row: a surface, or the photo's 'edge'. */
+export function surfaceBeside(list, row, side) {
+  if (list.cropped.get(side).includes(row)) return 'edge';
+  return surfaceBeyond(list, row, side, { from: CLEAR_OF_THE_INK, to: SHORTEST_NAME + 2 });
+}
+
+/** Past the margin anything may lie, but a list of a row or two shows no margin. */
+export function isCutOff(list, row, side) {
+  const surface = surfaceBeside(list, row, side);
+  if (surface === 'edge' || roomAt(list, row, side) > SHORTEST_NAME) return surface !== 'paper';
+  return surface === 'cover' && side === END && list.rows.length < ROWS_TO_SHOW_A_MARGIN;
+}
+
+/**
+ * What lies where a row below this one would start, or above it if `down` is -1: a surface, the
+ * photo's 'edge', or 'artwork' for a cover that runs past the margin, which hidden print does not.
+ */
+export function surfaceUnder(list, row, down = 1) {
+  const drop = down * NEAR_SIDE_OF_A_ROW * list.pitch;
+  if (!isInPhoto(list, lineAt(row, START), xAt(row, START), drop)) return 'edge';
+  const surface = surfaceBeyond(list, row, START, { from: 0, to: -2 * SHORTEST_NAME, drop });
+  const runsPast = () => surfaceBeyond(list, row, START, { from: 1.5, to: 2.5, drop }) !== 'paper';
+  return surface === 'cover' && runsPast() ? 'artwork' : surface;
+}
+
+/** Whether another row would fit between this one and the one above. */
+export const isSetApart = ({ pitch }, { step }) => step >= SKIPPED_ROW * pitch;
