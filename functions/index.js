@@ -18,6 +18,7 @@ export const {
   aiAnswers,
   analyzeLabel,
   analyzeMeal,
+  analyzeMealText,
   analyzePanel,
   confirmPurchase,
   deleteAccount,

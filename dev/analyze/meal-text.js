@@ -1,6 +1,9 @@
-import { readMealText } from '@demilune/core/nutrition';
+import { readMealOnline } from '@demilune/core/nutrition/online';
 import { z } from 'zod';
 
 const inputSchema = z.object({ text: z.string() });
 
-export const analyze = (input) => readMealText(inputSchema.parse(input).text);
+export function analyze(input) {
+  const { items, unread } = readMealOnline(inputSchema.parse(input).text);
+  return { items, unread };
+}

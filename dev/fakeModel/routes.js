@@ -3,9 +3,15 @@ import { switchesOf } from '../switches/state.js';
 import { refusalOf } from './refusals.js';
 import { fridgeRecipeReply } from './replies/fridgeRecipe.js';
 import { mealReply } from './replies/meal.js';
+import { mealTextReply } from './replies/mealText.js';
 import { suggestionReply } from './replies/suggestion.js';
 
-const REPLIES = { fridgeRecipe: fridgeRecipeReply, meal: mealReply, suggestion: suggestionReply };
+const REPLIES = {
+  fridgeRecipe: fridgeRecipeReply,
+  meal: mealReply,
+  mealText: mealTextReply,
+  suggestion: suggestionReply,
+};
 
 const completion = (content) => ({
   object: 'chat.completion',

@@ -6,6 +6,7 @@ export const {
   aiAnswers,
   analyzeLabel,
   analyzeMeal,
+  analyzeMealText,
   analyzePanel,
   confirmPurchase,
   deleteAccount,

@@ -1,83 +1,63 @@
-// Writes the app's nutrition table. docs/foods.md lists the files that the folder must hold.
-import { writeFileSync } from 'node:fs';
+// Writes the phone's nutrition table and the server's. docs/foods.md lists the files that it needs.
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { TEXT_LIMITS } from '../../src/input/index.js';
-import { termsOf } from '../../src/nutrition/words.js';
-import { indexModule, tableModule } from './output.js';
-import { orderedPortions } from './portions.js';
-import { readCsv, readSources } from './sources.js';
+import { grouped } from './csv.js';
+import { readMenus } from './menus.js';
+import { tableModule } from './output.js';
+import { keyOf, readDishes, readEverydayFoods } from './ownFiles.js';
+import { readSources } from './sources.js';
 
-const OUTPUT = new URL('../../src/nutrition/', import.meta.url);
-const LONGEST_FORMER_NAME = 44;
+const PHONE_TABLE = new URL('../../src/nutrition/data/foods.generated.js', import.meta.url);
+const ONLINE_TABLE = new URL('../../src/nutrition/online/foods.generated.js', import.meta.url);
 
-function readPortion(text) {
-  const [label, grams] = text.split('=');
-  return { label: `1 ${label}`, grams: Number(grams) };
+function refuseSharedNames(foods) {
+  const keys = foods.flatMap(({ names }) => [...new Set(names.map(keyOf))]);
+  const shared = [...grouped(keys, String)].filter(([, all]) => all.length > 1).map(([key]) => key);
+  if (shared.length > 0) throw new Error(`Two foods are called ${shared.join(', ')}`);
 }
 
-/** An id such as f92101900_flat-white borrows the figures of f92101900 for a food of its own. */
-function everydayFood(row, sources) {
-  const [sourceId, variant] = row.id.split('_');
-  const source = sources.get(sourceId);
-  if (!source) throw new Error(`everydayFoods.csv: no source has the food ${sourceId}`);
-  const [name, ...aliases] = row.names.split(';');
-  return {
-    ...source,
-    id: row.id,
-    name,
-    aliases,
-    isEveryday: true,
-    formerName: variant ? undefined : source.name,
-    notes: variant ? '' : `${source.name} ${source.notes}`,
-    timesReported: variant ? Math.sqrt(source.timesReported) : source.timesReported,
-    servingGrams: Number(row.serving) || source.servingGrams,
-    ownPortions: row.portions ? row.portions.split(';').map(readPortion) : [],
-  };
+/** Meals and recipes hold ids, so none may go. */
+function refuseLostIds(foods) {
+  const kept = new Set(foods.map(({ id }) => id));
+  const shipped = existsSync(PHONE_TABLE) ? readFileSync(PHONE_TABLE, 'utf8') : '';
+  const lost = (shipped.match(/(?<=^|`)[\w-]+(?=\|)/gm) ?? []).filter((id) => !kept.has(id));
+  if (lost.length > 0) throw new Error(`These foods would lose their ids: ${lost.join(', ')}`);
 }
 
-const mostEatenFirst = (a, b) => b.timesReported - a.timesReported;
-
-const keyOf = (name) =>
-  termsOf(name)
-    .filter((term) => term !== 'plain')
-    .sort()
-    .join();
-
-function chooseFoods(folder) {
-  const sources = new Map(readSources(folder).map((food) => [food.id, food]));
-  const everyday = readCsv(import.meta.dirname, 'everydayFoods.csv').map((row) =>
-    everydayFood(row, sources),
-  );
-  const phrases = everyday.flatMap(({ name, aliases }) => [
-    ...new Set([name, ...aliases].map((each) => termsOf(each).join(' '))),
-  ]);
-  const repeated = phrases.filter((phrase, at) => phrases.indexOf(phrase) < at);
-  if (repeated.length > 0)
-    throw new Error(`everydayFoods.csv: two foods are called ${repeated.join(', ')}`);
-
-  const renamed = new Set(everyday.map(({ id }) => id));
-  const taken = new Set(everyday.flatMap(({ name, aliases }) => [name, ...aliases].map(keyOf)));
-  const claim = (name) => !taken.has(keyOf(name)) && taken.add(keyOf(name));
-  // A renamed food still answers to the name that the rules gave it.
-  for (const { aliases, formerName } of everyday.sort(mostEatenFirst))
-    if (formerName?.length <= LONGEST_FORMER_NAME && claim(formerName)) aliases.push(formerName);
-
-  // "Raw avocados, Florida" only clutters a search that has found "Avocado".
-  const repeatsAFruit = ({ isRawFruit, name }) =>
-    isRawFruit && taken.has(keyOf(name.replace(/^Raw |,.*/g, '')));
-  const others = [...sources.values()]
-    .filter(({ id, name, listed }) => listed && !renamed.has(id) && name.length <= TEXT_LIMITS.name)
-    .filter((food) => !repeatsAFruit(food))
-    .sort(mostEatenFirst)
-    .filter(({ name }) => claim(name));
-  return [...everyday, ...others];
-}
+const isUsable = ({ names, figures: [kcal, ...macros], servingGrams }) =>
+  names[0]?.length <= TEXT_LIMITS.name &&
+  !/[|;]/.test(names[0]) &&
+  kcal <= 902 &&
+  macros.reduce((sum, grams) => sum + grams) <= 106 &&
+  servingGrams <= 3000;
 
 const [folder] = process.argv.slice(2);
 if (!folder) {
   console.error('Usage: node core/scripts/foods/build.js SOURCE_FOLDER');
   process.exit(2);
 }
-const foods = chooseFoods(folder).map((food) => ({ ...food, portions: orderedPortions(food) }));
-writeFileSync(new URL('foods.generated.js', OUTPUT), tableModule(foods));
-writeFileSync(new URL('index.generated.js', OUTPUT), indexModule(foods));
-console.log(`Wrote ${foods.length} foods.`);
+
+const sources = new Map(readSources(folder).map((food) => [food.id, food]));
+const everyday = readEverydayFoods(sources);
+const dishes = readDishes(sources, everyday);
+[everyday, dishes].forEach(refuseSharedNames);
+// A dish takes its names from the rough stand-in that had them, which keeps its id.
+const dishNames = new Set(dishes.flatMap(({ names }) => names.map(keyOf)));
+for (const food of everyday)
+  food.takenNames = food.names.filter((name) => dishNames.has(keyOf(name)));
+
+const renamed = new Set(everyday.map(({ id }) => id));
+const others = [...sources.values()].filter((food) => !renamed.has(food.id) && isUsable(food));
+const onPhone = [...everyday, ...dishes, ...others.filter((food) => food.onPhone)];
+const longTail = [
+  ...readMenus(folder).filter(isUsable),
+  ...others.filter((food) => food.online && !food.onPhone),
+];
+const online = [...grouped(longTail, ({ names }) => names[0]).values()].map(([first]) => first);
+
+refuseLostIds(onPhone);
+writeFileSync(PHONE_TABLE, tableModule(onPhone));
+writeFileSync(ONLINE_TABLE, tableModule(online));
+console.log(
+  `Wrote ${onPhone.length} foods for the phone, ${dishes.length} of them dishes, and ${online.length} for the server.`,
+);

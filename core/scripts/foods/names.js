@@ -28,6 +28,7 @@ const REWORDINGS = [
   [/made from home recipe or purchased at (?:a )?bakery/, 'bakery'],
   [/(?:made )?(?:from )?home recipe/, 'homemade'],
   [/from (fast food|restaurant|frozen|canned|fresh|pre-?cooked)/, '$1'],
+  [/, \d (\w+) patt(?:y|ies)/, ', $1'],
   [/ready-to-heat/, 'ready-made'],
   [/not reconstituted/, 'powder'],
   [/pre-lightened/, 'whitened'],
@@ -116,5 +117,8 @@ export function spokenName(description) {
     if (preparation >= 0 && !PREPARATION.test(name.split(' ')[0]))
       name = `${details.splice(preparation, 1)[0]} ${lowered(name)}`;
   }
-  return [capitalised(name), ...details].join(', ').replace(/ +/g, ' ');
+  return [capitalised(name), ...details]
+    .join(', ')
+    .replace(/ +/g, ' ')
+    .replace(/\b(\w+) \1\b/, '$1');
 }

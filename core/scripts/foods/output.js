@@ -1,72 +1,201 @@
-// The text of the two generated modules. src/nutrition's table.js and catalogue.js read them back.
+// The text of a generated table, which src/nutrition/table.js reads back.
+import { pinyin } from 'pinyin-pro';
 import { tenths } from '../../src/nutrition/items.js';
+import { CHAINS, CHATTER } from '../../src/nutrition/lexicon/chatter.js';
+import { AISLES } from '../../src/nutrition/lexicon/dishes.js';
+import { DESCRIPTORS } from '../../src/nutrition/lexicon/foodWords.js';
+import { indexedName, indexOf, isLink } from '../../src/nutrition/names.js';
+import { weighedName } from '../../src/nutrition/score.js';
+import { isEnglishWord } from '../../src/nutrition/spelling.js';
 import { termsOf } from '../../src/nutrition/words.js';
+import { orderedPortions } from './portions.js';
 
-const HEADER = `// Written by core/scripts/foods/build.js. Figures: USDA FNDDS 2021–2023 and SR28 (public domain)
-// and CoFID 2021 (public sector information licensed under the Open Government Licence v3.0).`;
-const MAX_KEYWORDS = 16;
+const MAX_KEYWORDS = 12;
+const MAX_NOTE_WORDS = 3;
+const MIN_PINYIN_LENGTH = 6;
+const RARITY = {
+  everyday: 0,
+  menu: 0.1,
+  other: 0.2,
+  unmeasured: 0.26,
+  online: 0.45,
+  note: 0.25,
+  perHalving: 0.012,
+  halvings: 14,
+};
+// A dish has no count of reports. It ranks with an everyday food that was reported this often.
+const DISH_REPORTS = 6;
 
-const listOf = (lines) => `[\n${lines.map((line) => JSON.stringify(line)).join(',\n')}\n]`;
+function rarityOf({ portions, isEveryday, isOnAMenu, onPhone, timesReported = DISH_REPORTS }) {
+  const kind =
+    (isEveryday && 'everyday') ||
+    (isOnAMenu && 'menu') ||
+    (!onPhone && 'online') ||
+    (portions.length > 1 ? 'other' : 'unmeasured');
+  return RARITY[kind] + RARITY.perHalving * (RARITY.halvings - Math.log2(1 + timesReported));
+}
 
-export function tableModule(foods) {
-  const labels = [...new Set(foods.flatMap(({ portions }) => portions.map(({ label }) => label)))];
+const wordsOf = (text = '') => indexedName(text).terms.filter((term) => /^[a-z]{3,}$/.test(term));
+
+const inPinyin = (name) =>
+  /^\p{Script=Han}{2,}$/u.test(name)
+    ? pinyin(name, { toneType: 'none', separator: '' }).replace(/ü/g, 'u')
+    : '';
+
+/** A source's note with a word that no name has, a brand above all, is one more name: "Chianti". */
+function withNotedNames(foods) {
+  const named = new Set(
+    foods.flatMap((food) => wordsOf([...food.names, food.description].join(', '))),
+  );
+  const isNew = (term) =>
+    term.length > 3 &&
+    !named.has(term) &&
+    !isEnglishWord(term) &&
+    !CHATTER.has(term) &&
+    !CHAINS.has(term);
+  return foods.map((food) => {
+    const notes = food.keywords
+      .split(';')
+      .map((note) => note.replace(/,.*/, '').trim())
+      .filter((note) => termsOf(note).length <= MAX_NOTE_WORDS && wordsOf(note).some(isNew));
+    return { ...food, names: [...food.names, ...notes], notesFrom: food.names.length };
+  });
+}
+
+/** A food is found by its names, by the pinyin of the Chinese ones, and by its source's description. */
+function namesOf(food, row) {
+  const rarity = rarityOf(food);
+  const unwritten = food.names.length;
+  // A name that is only a part of the first is shown as the first: "red lentils" as "Dry red lentils".
+  const written = food.names.map(indexedName).map((name, at, [first]) => ({
+    ...name,
+    written: name.terms.every((term) => first.terms.includes(term)) ? 0 : at,
+  }));
+  const spelt = food.names
+    .map(inPinyin)
+    .filter((word) => word.length >= MIN_PINYIN_LENGTH && !isEnglishWord(word))
+    .filter((word) => !written.some(({ phrase }) => phrase?.join('') === word))
+    .map((word) => ({ ...indexedName(word), written: unwritten }));
+
+  // The survey's "NS as to fat" says nothing of the food, so its words are only keywords.
+  const unspecified = food.description?.match(/NS as to [^,]*|NFS/g)?.join(' ') ?? '';
+  const { terms } = food.description
+    ? indexedName(food.description.replace(/,? (?:NS as to [^,]*|NFS)/g, ''))
+    : written[0];
+  const notes = wordsOf(food.keywords).filter(
+    (term) => !terms.includes(term) && !CHATTER.has(term) && !CHAINS.has(term),
+  );
+  const keywords = [...termsOf(unspecified), ...[...new Set(notes)].slice(0, MAX_KEYWORDS)];
+  const described = {
+    terms: [...terms, ...keywords.map((term) => `?${term}`)],
+    written: unwritten,
+  };
+  const distinct = new Map();
+  for (const name of [...written, ...spelt, described]) {
+    const isNote = name.written >= food.notesFrom && name.written < unwritten;
+    const isTaken =
+      food.takenNames?.includes(food.names[name.written]) ||
+      (name === described && !food.description && food.takenNames?.length);
+    if (!isTaken && name.terms.length > 0 && !distinct.has(String(name.terms)))
+      distinct.set(String(name.terms), {
+        ...name,
+        row,
+        rarity: rarity + (isNote ? RARITY.note : 0),
+        phrase: food.isEveryday && !isNote ? name.phrase : undefined,
+      });
+  }
+  return [...distinct.values()];
+}
+
+/** The words for what a food is made of, beyond those of its first name. */
+function partsOf({ parts, description, names, isEveryday }) {
+  const named = wordsOf(names[0]);
+  return [
+    ...new Set(
+      parts ??
+        (isEveryday
+          ? wordsOf(description?.replace(/(?:NS as to|excluding|other than) .*/, ''))
+          : []),
+    ),
+  ].filter(
+    (term) =>
+      !named.includes(term) && !DESCRIPTORS.has(term) && !CHATTER.has(term) && !isLink(term),
+  );
+}
+
+/** The word that goes without saying after a food of one word: "cheese" for cheddar. */
+function impliedWords(foods) {
+  const implied = new Map();
+  for (const { names, description = '' } of foods.filter(({ isEveryday }) => isEveryday)) {
+    const all = names.map(termsOf);
+    const [aisle, kind] = description.split(', ').map(termsOf);
+    for (const [word] of all.filter(({ length }) => length === 1)) {
+      const pair = all.find(
+        (terms) => terms.length === 2 && terms[0] === word && AISLES.has(terms[1]),
+      );
+      const after = pair?.[1] ?? (String(kind) === word && aisle.length === 1 && aisle[0]);
+      if (after) implied.set(word, after);
+    }
+  }
+  return implied;
+}
+
+const numbered = (list) => new Map([...new Set(list)].map((each, at) => [each, at]));
+
+export function tableModule(unsorted) {
+  const foods = withNotedNames(unsorted)
+    .map((food) => ({ ...food, portions: orderedPortions(food) }))
+    .sort((a, b) => (`${a.id}|` < `${b.id}|` ? -1 : 1));
+  const labels = numbered(foods.flatMap(({ portions }) => portions.map(({ label }) => label)));
   const portionsText = ({ portions }) =>
-    portions
-      .map(({ label, grams }) => `${labels.indexOf(label)}=${tenths(grams) || 0.1}`)
-      .join(';');
-  const portionSets = [...new Set(foods.map(portionsText))];
-  const kinds = [...new Set(foods.map(({ kind }) => kind))];
-  const groups = [...new Set(foods.map(({ group }) => group))];
+    portions.map(({ label, grams }) => `${labels.get(label)}=${tenths(grams) || 0.1}`).join(';');
+  const portionSets = numbered(foods.map(portionsText));
+  const groups = numbered(foods.map(({ group }) => group));
   const rows = foods.map((food) =>
     [
       food.id,
-      [food.name, ...food.aliases].join(';'),
-      ...food.figures.map(tenths),
+      food.names.join(';'),
+      food.figures.map(tenths).join(' '),
       Math.max(1, Math.round(food.servingGrams)),
-      portionSets.indexOf(portionsText(food)),
-      kinds.indexOf(food.kind),
-      groups.indexOf(food.group),
-      Math.round(Math.log2(1 + food.timesReported)),
+      portionSets.get(portionsText(food)),
+      groups.get(food.group),
+      Math.round(100 * rarityOf(food)),
+      partsOf(food).join(' '),
     ].join('|'),
   );
-  return `${HEADER}
-export const KINDS = ${JSON.stringify(kinds)};
-export const GROUPS = ${JSON.stringify(groups)};
-export const LABELS = ${listOf(labels)};
-export const PORTION_SETS = ${listOf(portionSets)};
-export const ROWS = ${listOf(rows)};
-`;
-}
 
-const nameTermsOf = ({ name, aliases }) => termsOf([name, ...aliases].join(';'));
-
-/** Words from the source's notes, brands above all, that find a food without being in its name. */
-const keywordsOf = ({ notes }) =>
-  [...new Set(termsOf(notes))]
-    .filter((term) => /^(?!(?:nfs|and|with|all|any|type)$)[a-z]{3,}$/.test(term))
-    .slice(0, MAX_KEYWORDS);
-
-const packed = (rows) =>
-  [...rows]
-    .sort((a, b) => a - b)
-    .map((row, at, sorted) => (row - (sorted[at - 1] ?? 0)).toString(36))
-    .join();
-
-export function indexModule(foods) {
-  const rowsByTerm = new Map();
-  const file = (termsOfFood) =>
-    foods.forEach((food, row) => {
-      for (const term of termsOfFood(food))
-        rowsByTerm.set(term, (rowsByTerm.get(term) ?? new Set()).add(row));
-    });
-  file(nameTermsOf);
-  const nameTerms = rowsByTerm.size;
-  file(keywordsOf);
-
-  const lines = [...rowsByTerm].map(([term, rows]) => `${JSON.stringify(term)}:"${packed(rows)}"`);
-  return `${HEADER}
-export const EVERYDAY_ROWS = ${foods.filter(({ isEveryday }) => isEveryday).length};
-export const NAME_TERMS = ${nameTerms};
-export const ROWS_BY_TERM = {\n${lines.join(',\n')}\n};
-`;
+  const implied = impliedWords(foods);
+  const marked = (term, at, terms) => {
+    const kind =
+      at === 0 && terms[1] === ',' && !/^[a-z]/.test(terms[3] ?? '') ? terms[2] : terms[at - 1];
+    return implied.get(kind) === term ? `~${term}` : term;
+  };
+  const names = foods
+    .flatMap(namesOf)
+    .map((name) => ({
+      ...name,
+      terms: name.terms.map(marked),
+      cost: weighedName(name.terms).unsaid + 2 * name.rarity,
+    }))
+    .sort((a, b) => a.cost - b.cost);
+  const { terms, postings, phrases } = indexOf(names);
+  const lists = {
+    GROUPS: [...groups.keys()],
+    LABELS: [...labels.keys()],
+    PORTION_SETS: [...portionSets.keys()],
+    ROWS: rows,
+    NAMES: names.map((name) =>
+      [name.row, name.written, Math.round(100 * name.rarity), ...name.terms].join(' '),
+    ),
+    TERMS: terms,
+    POSTINGS: postings.map((numbers) =>
+      numbers.map((number, at) => number - (numbers[at - 1] ?? 0)).join(),
+    ),
+    PHRASES: phrases,
+  };
+  const exported = Object.entries(lists).map(
+    ([name, lines]) =>
+      `export const ${name} = \`${lines.join('\n').replace(/[`\\$]/g, '\\$&')}\`;\n`,
+  );
+  return `// Written by core/scripts/foods/build.js. docs/credits.md names the sources and their licences.\n${exported.join('')}`;
 }

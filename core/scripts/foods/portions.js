@@ -68,9 +68,9 @@ export const householdPortions = (listed) =>
         /^1 [a-z\d].{0,36}$/.test(label) && !BRANDED.test(label) && grams <= 3000,
     );
 
-function withCountedFirst({ name, kind, portions, servingGrams }) {
+function withCountedFirst({ names: [name], group, portions, servingGrams }) {
   // A chain's "medium" drink is half a litre or more, which is not what "a latte" means.
-  const isDrink = kind === 'drink' || kind === 'brew';
+  const isDrink = /drink|cafe|shake/.test(group);
   const ranked = portions
     .filter(({ label, grams }) => !MEASURE.test(label) && !(isDrink && grams !== servingGrams))
     .map((portion) => ({ ...portion, oddness: oddness(portion, name, servingGrams) }))

@@ -1,101 +1,64 @@
-// Reads the three public tables into one shape. `listed` marks the foods that ship unasked;
-// the rest ship only when everydayFoods.csv names them.
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import Papa from 'papaparse';
+// Reads the public tables into one shape. A food that is `onPhone` ships in the app, one that is
+// `online` ships on the server, and any food ships in the app once one of our own files names it.
+import { grouped, readCsv } from './csv.js';
+import { britishGroup, referenceGroup, surveyGroup, taiwaneseGroup } from './groups.js';
 import { spokenName } from './names.js';
 import { householdPortions } from './portions.js';
 
-export const readCsv = (...parts) =>
-  Papa.parse(readFileSync(path.join(...parts), 'utf8'), { header: true, skipEmptyLines: true })
-    .data;
-
-function grouped(rows, key) {
-  const groups = new Map();
-  for (const row of rows) groups.set(row[key], [...(groups.get(row[key]) ?? []), row]);
-  return (value) => groups.get(value) ?? [];
-}
-
-const basics = (id, row, carbs) => ({
+const basics = (id, row, name, carbs = row.carbs_g) => ({
   id,
-  name: spokenName(row.description),
+  names: [name],
   figures: [row.kcal, row.protein_g, carbs, row.fat_g].map(Number),
+  description: row.description,
   group: 'other',
+  portions: [],
+  servingGrams: 100,
   timesReported: 0,
-  aliases: [],
-  notes: '',
+  keywords: '',
 });
 
-const kindFrom = (kinds, code) => kinds.find(([, pattern]) => pattern.test(code))?.[0] ?? 'other';
-
-const SURVEY_KINDS = [
-  ['alcohol', /^75/],
-  ['brew', /^73/],
-  ['milk', /^(?:10|1404|1902)/],
-  ['drink', /^(?:7|12|14)/],
-  ['dish', /^3/],
-  ['topping', /^8/],
-  ['ingredient', /^(?:16|2|60|64)/],
-];
-const SURVEY_GROUPS = [
-  ['yogurt', /^(?:18|1904)/],
-  ['shake', /^(?:1[24]|7208|9802)/],
-  ['cheese', /^16/],
-  ['milk', /^1/],
-  ['meat', /^2[024]/],
-  ['cured', /^26/],
-  ['dish', /^3/],
-  ['bread', /^42/],
-  ['cereal', /^4[68]/],
-  ['snack', /^5[02]/],
-  ['sweet', /^(?:44|5)/],
-  ['vegetable', /^64/],
-  ['drink', /^7/],
-  ['topping', /^8/],
-];
 const NOT_FOR_ADULTS =
-  /^(?:Infant|Toddler|Baby|Topping from)|, baby$|school|as ingredient|for use (?:on|with)|from Puerto Rican/;
-// Rows that differ from a neighbour only in a fat or a dressing that nobody would name.
-const TOO_FINE =
-  /made with (?:margarine|animal fat|(?:light )?mayonnaise-type|light (?:creamy|Italian))|reduced sodium, cooked|^Rice, \w+, with .*(?:fat added|NS as to fat)$/;
+  /^(?:Infant|Toddler|Baby|Topping from)|, baby$|school|as ingredient|for use (?:on|with)/;
 const CUPS_IN_A_MAIN_DISH = 1.5;
 
 /** The survey falls back on a cup or less of a main dish, which is far short of a plate. */
-function surveyServing(kind, unspecified, portions) {
+function surveyServing(group, unspecified, portions) {
   const cup = portions.find(({ label }) => label === '1 cup')?.grams;
   const isServedByTheCup = portions.every(({ label }) =>
     /cup|can|bowl|package|meal|container/.test(label),
   );
-  if (kind === 'dish' && cup && isServedByTheCup)
+  if (/dish|soup/.test(group) && cup && isServedByTheCup)
     return Math.min(cup * CUPS_IN_A_MAIN_DISH, 2 * (unspecified || cup));
   return unspecified || portions[0]?.grams || 100;
 }
 
 function surveyFoods(folder) {
-  const portionsOf = grouped(readCsv(folder, 'fndds-portions.csv'), 'food_code');
-  const reportsOf = grouped(readCsv(folder, 'fndds-popularity.csv'), 'food_code');
+  const byCode = (file) => grouped(readCsv(folder, file), (row) => row.food_code);
+  const [portionRows, reports] = ['fndds-portions.csv', 'fndds-popularity.csv'].map(byCode);
   return readCsv(folder, 'fndds-foods.csv').map((row) => {
-    const all = portionsOf(row.food_code).map((each) => ({
+    const all = (portionRows.get(row.food_code) ?? []).map((each) => ({
       label: each.portion,
       grams: Number(each.grams),
     }));
     const unspecified = all.find(({ label }) => label === 'Quantity not specified')?.grams;
     const portions = householdPortions(all);
-    const kind = kindFrom(SURVEY_KINDS, row.category_code);
-    const isRawFruit = row.category_code.startsWith('60') && row.description.endsWith(', raw');
-    const description = isRawFruit ? row.description.replace(/, raw$/, '') : row.description;
+    const group = surveyGroup(row.category_code);
+    const name = spokenName(
+      group === 'fruit' ? row.description.replace(/, raw$/, '') : row.description,
+    );
     return {
-      ...basics(`f${row.food_code}`, { ...row, description }, row.carbs_g),
-      kind,
-      group: kindFrom(SURVEY_GROUPS, row.category_code),
+      ...basics(`f${row.food_code}`, row, name),
+      // The survey's tea with milk is a sweet chai latte, which nobody means by those words.
+      description: row.description.replace(/^Tea, hot, with milk$/, ''),
+      group,
       portions,
-      servingGrams: surveyServing(kind, unspecified, portions),
-      timesReported: Number(reportsOf(row.food_code)[0]?.times_reported ?? 0),
-      notes: `${isRawFruit ? 'raw;' : ''}${row.additional_descriptions}`.replace(
+      servingGrams: surveyServing(group, unspecified, portions),
+      timesReported: Number(reports.get(row.food_code)?.[0].times_reported ?? 0),
+      keywords: row.additional_descriptions.replace(
         /\b(?:NS as to|not?|without|excl\w+) [^;]*/gi,
         '',
       ),
-      listed: !NOT_FOR_ADULTS.test(row.description) && !TOO_FINE.test(row.description),
+      onPhone: !NOT_FOR_ADULTS.test(row.description),
     };
   });
 }
@@ -112,39 +75,40 @@ const PANTRY = {
 };
 const BRANDED = /[A-Z]{3}/;
 
+const unshouted = (text) =>
+  text.replace(/\b[A-Z][A-Z']{2,}/g, (word) => word[0] + word.slice(1).toLowerCase());
+
 function referenceFoods(folder) {
-  const weightsOf = grouped(readCsv(folder, 'sr28-weights.csv'), 'ndb_no');
+  const weights = grouped(readCsv(folder, 'sr28-weights.csv'), (row) => row.ndb_no);
   return readCsv(folder, 'sr28-foods.csv').map((row) => {
     const portions = householdPortions(
-      weightsOf(row.ndb_no).map(({ amount, measure, grams }) => ({
+      (weights.get(row.ndb_no) ?? []).map(({ amount, measure, grams }) => ({
         label: `1 ${measure}`,
         grams: grams / amount,
       })),
     );
-    const isSeasoning = row.category === 'Spices and Herbs';
-    const isDense = row.kcal > 300;
+    const group = referenceGroup(row.category);
+    const isBranded = BRANDED.test(row.description);
+    const usual = (group === 'spice' && 2) || (row.kcal > 300 && 40) || 100;
     return {
-      ...basics(`s${row.ndb_no}`, row, row.carbs_g),
-      kind: 'ingredient',
+      ...basics(`s${row.ndb_no}`, row, spokenName(unshouted(row.description))),
+      group,
       portions,
-      servingGrams: (isSeasoning && 2) || (isDense && 40) || 100,
-      notes: row.common_names,
-      isRawFruit: row.category === 'Fruits and Fruit Juices',
-      listed:
-        portions.length > 0 &&
-        PANTRY[row.category]?.test(row.description) &&
-        !BRANDED.test(row.description),
+      servingGrams: (isBranded && Number(weights.get(row.ndb_no)?.[0].grams)) || usual,
+      keywords: row.common_names,
+      onPhone: portions.length > 0 && PANTRY[row.category]?.test(row.description) && !isBranded,
+      // Its chain menus are older than MenuStat's.
+      online: isBranded && !/^(?:Baby|Fast|Restaurant)/.test(row.category),
     };
   });
 }
 
 // CoFID has no portions, so its dishes and bakes take a serving by food group.
 const BRITISH_SERVINGS = [
-  [/^(?:MR|DR|JR)/, 'dish', 300],
-  [/^WA[AC]/, 'dish', 300],
-  [/^AM/, 'other', 15],
-  [/^A[NP]/, 'other', 65],
-  [/^(?:AS|BR)/, 'other', 130],
+  [/^(?:MR|DR|JR|WA[AC])/, 300],
+  [/^AM/, 15],
+  [/^A[NP]/, 65],
+  [/^(?:AS|BR)/, 130],
 ];
 
 const NOT_BY_THE_SERVING =
@@ -152,18 +116,62 @@ const NOT_BY_THE_SERVING =
 
 const britishFoods = (folder) =>
   readCsv(folder, 'cofid-foods.csv').map((row) => {
-    const [pattern, kind = 'other', servingGrams = 100] =
-      BRITISH_SERVINGS.find(([group]) => group.test(row.group)) ?? [];
+    const [, servingGrams] = BRITISH_SERVINGS.find(([group]) => group.test(row.group)) ?? [];
     // The American tables count fibre as carbohydrate, and one table should have one meaning.
     const carbs = Number(row.carbs_available_g) + Number(row.fibre_g);
     return {
-      ...basics(`c${row.code}`, row, carbs),
-      kind: row.group.startsWith('Q') ? 'alcohol' : kind,
-      portions: [],
-      servingGrams,
-      listed: Boolean(pattern && row.kcal) && !NOT_BY_THE_SERVING.test(row.description),
+      ...basics(`c${row.code}`, row, spokenName(row.description), carbs),
+      group: britishGroup(row.group),
+      servingGrams: servingGrams ?? 100,
+      onPhone: Boolean(servingGrams && row.kcal) && !NOT_BY_THE_SERVING.test(row.description),
+      online: Boolean(row.kcal) && !/weighed/.test(row.description),
     };
   });
 
+const unflagged = (folder, file) => readCsv(folder, file).filter(({ flag }) => !flag);
+
+const singaporeanFoods = (folder) =>
+  unflagged(folder, 'singapore-foods.csv').map((row) => basics(`g${row.id}`, row, row.name));
+
+/** These two tables have no servings, so a rich food is taken to be eaten in a smaller amount. */
+const servingByEnergy = ({ kcal }) => (kcal > 350 && 30) || (kcal > 250 && 60) || 100;
+
+const taiwaneseFoods = (folder) =>
+  unflagged(folder, 'taiwan-foods.csv').map((row) => {
+    const names = [
+      row.local_name.replace(/^冷[凍藏],?|平均值|\(.*/g, ''),
+      ...row.other_names.split(','),
+    ];
+    const group = taiwaneseGroup(row.id);
+    return {
+      ...basics(`t${row.id}`, row, ''),
+      names: names.filter((name) => /^\p{Script=Han}{2,}$/u.test(name)),
+      group,
+      servingGrams: { drink: 350, sauce: 15 }[group] ?? servingByEnergy(row),
+      // Dry grains, pulses, noodles and powders go by the same names as what is made of them.
+      online: !(/^[AHO]|^R[1248]/.test(row.id) && row.kcal > 250),
+    };
+  });
+
+const japaneseFoods = (folder) =>
+  unflagged(folder, 'japan-foods.csv').map((row) => ({
+    ...basics(
+      `j${row.id}`,
+      row,
+      row.local_name.split(' ').find((word) => /^[^＜（［].*[^類]$/.test(word)),
+    ),
+    group: row.group === '15' ? 'sweet' : 'dish',
+    servingGrams: servingByEnergy(row),
+    // Its sweets and dishes have the names that people use; the rest are catalogued by species.
+    online: /^1[58]$/.test(row.group),
+  }));
+
 export const readSources = (folder) =>
-  [surveyFoods, referenceFoods, britishFoods].flatMap((read) => read(folder));
+  [
+    surveyFoods,
+    referenceFoods,
+    britishFoods,
+    singaporeanFoods,
+    taiwaneseFoods,
+    japaneseFoods,
+  ].flatMap((read) => read(folder));

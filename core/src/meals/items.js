@@ -44,6 +44,9 @@ export const isDoubtful = ({ confidence = 1 }) => confidence < SURE_ENOUGH;
 /** An item that she has looked over is no longer a guess. */
 export const vouchedFor = ({ confidence: _, doubts: __, ...item }) => item;
 
+/** False for calories alone. */
+export const hasMacros = (item) => !item.unweighed || MACROS.some((macro) => item[macro] > 0);
+
 export const quickItem = ({ name, kcal }) => ({
   name,
   grams: NOMINAL_GRAMS,

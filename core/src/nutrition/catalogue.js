@@ -1,131 +1,116 @@
-// The word index that search and the meal reader share. The table's is written at build time and
-// unpacked a word and a row at a time, so that the first search need not read every name.
-import { EVERYDAY_ROWS, NAME_TERMS, ROWS_BY_TERM } from './index.generated.js';
+// A set of foods with its word index. The table, her own foods and foods from the server are each one.
 import { foodOfOwn } from './items.js';
-import { JOINERS, PARTICLES } from './lexicon/foodWords.js';
-import { foodById, rowAt } from './table.js';
-import { capitalised, isWord, tokensOf } from './words.js';
+import { ALIKE } from './lexicon/foodWords.js';
+import { indexedName, indexOf } from './names.js';
+import { remembered } from './remembered.js';
+import { weighedName } from './score.js';
+import { inAny } from './sets.js';
+import { isIn, placeOf } from './sorted.js';
+import { phoneTable } from './table.js';
+import { capitalised, isCjk, termsOf } from './words.js';
 
-const UNCOMMON_FOOD = 0.2;
-const PER_POPULARITY = 0.012;
-const TOP_POPULARITY = 14;
 const LONGEST_SLANG = 5;
+const UNUSED = { first: Number.MAX_SAFE_INTEGER, size: 0 };
+const NONE = new Set();
 
-export const isContent = (term) => isWord(term) && !JOINERS.has(term) && !PARTICLES.has(term);
-
-const remembered =
-  (compute, results = new Map()) =>
-  (key) =>
-    results.get(key) ?? results.set(key, compute(key)).get(key);
-
-const termsAndMarks = (name) => tokensOf(name).map(({ term }) => term);
-
-/** Word order counts only round a joiner: "milk, oat" is oat milk, "toast on beans" is nothing. */
-function phraseKeys(terms) {
-  const words = terms.filter((term) => JOINERS.has(term) || isContent(term));
-  const inOrder = words.join(' ');
-  return words.some((term) => JOINERS.has(term)) ? [inOrder] : [inOrder, `~${words.sort()}`];
-}
-
-/**
- * `entryAt(row)` gives a food's `written` names, those `names` as terms, its `kind` (its part in a
- * meal), `group` (its shelf in a shop) and `rarity`. `rowsWith(term)` is a set of rows, and
- * `byPhrase` has the everyday foods by their whole names.
- */
-function catalogueOf({ entryAt, everydayRows, terms, nameTerms = terms, listRows }) {
-  const byPhrase = new Map();
-  for (let row = 0; row < everydayRows; row += 1) {
-    for (const key of entryAt(row).names.flatMap(phraseKeys))
-      if (!byPhrase.has(key)) byPhrase.set(key, entryAt(row));
-  }
-  const known = new Set(terms);
-  const rowsOfKnown = remembered((term) => new Set(listRows(term)));
-  const rowsWith = (term) => (known.has(term) ? rowsOfKnown(term) : new Set());
-  return { entryAt, byPhrase, known, terms, nameTerms, rowsWith };
-}
-
-function tableEntry(row) {
-  const { id, names, kind, group, popularity } = rowAt(row);
-  const rarity =
-    (row < EVERYDAY_ROWS ? 0 : UNCOMMON_FOOD) + PER_POPULARITY * (TOP_POPULARITY - popularity);
-  return { row, id, kind, group, rarity, written: names, names: names.map(termsAndMarks) };
-}
-
-function unpackRows(term) {
-  let row = 0;
-  return ROWS_BY_TERM[term].split(',').map((step) => (row += parseInt(step, 36)));
-}
-
-const ownEntry = remembered(
-  (record) => ({
-    kind: 'other',
-    rarity: 0,
-    written: [record.name],
-    names: [termsAndMarks(record.name)],
-    own: foodOfOwn(record),
-  }),
-  new WeakMap(),
-);
-
-function ownCatalogue(ownFoods) {
-  const entries = ownFoods.map((record, row) => ({ ...ownEntry(record), row }));
-  return catalogueOf({
-    entryAt: (row) => entries[row],
-    everydayRows: entries.length,
-    terms: [...new Set(entries.flatMap(({ names }) => names[0]))].filter(isWord),
-    listRows: (term) =>
-      entries.filter(({ names }) => names[0].includes(term)).map(({ row }) => row),
+function rememberedNames(namesOfTerm) {
+  const known = remembered((term) => {
+    const names = namesOfTerm(term);
+    return names.size > 0 && names;
   });
+  return (term) => known(term) || NONE;
 }
 
-let table;
-
-/** Her own foods, then the table. */
-export function cataloguesWith(ownFoods) {
-  table ??= catalogueOf({
-    entryAt: remembered(tableEntry),
-    everydayRows: EVERYDAY_ROWS,
-    terms: Object.keys(ROWS_BY_TERM),
-    nameTerms: Object.keys(ROWS_BY_TERM).slice(0, NAME_TERMS),
-    listRows: unpackRows,
+export function catalogueOf({ terms, phrases, postingsAt, usageAt, nameAt, foodAt }) {
+  /** The numbers of the names that have this term, likeliest first. */
+  const namesWith = rememberedNames((term) => {
+    const place = placeOf(terms(), term);
+    return terms()[place] === term ? new Set(postingsAt(place)) : NONE;
   });
-  return [ownCatalogue(ownFoods), table];
+  const usageOf = remembered((term) => {
+    const place = placeOf(terms(), term);
+    return { term, ...(terms()[place] === term ? usageAt(place) : UNUSED) };
+  });
+  const weighedAt = remembered((number) => {
+    const { row, written, rarity, terms: said } = nameAt(number);
+    return Object.assign(weighedName(said), { rarity, written, food: () => foodAt(row) });
+  });
+  return {
+    terms,
+    nameAt: weighedAt,
+    knows: remembered((term) => isIn(terms(), term) || isIn(terms(), `?${term}`)),
+    namesWith,
+
+    /** Those, and the names that have it as a keyword or have a word that will do for it. */
+    namesLike: rememberedNames((term) =>
+      inAny([term, `?${term}`, ...(ALIKE.get(term) ?? [])].map(namesWith)),
+    ),
+
+    /** Some of many terms: those in the likeliest names, and those in the most names. */
+    commonest(some, count) {
+      if (some.length <= count) return some;
+      const top = (order) =>
+        some
+          .map(usageOf)
+          .sort(order)
+          .slice(0, count / 2);
+      const chosen = [...top((a, b) => a.first - b.first), ...top((a, b) => b.size - a.size)];
+      return chosen.map(({ term }) => term);
+    },
+
+    /** Looks up words joined without spaces: the `whole` name that they are, and whether one `goesOn`. */
+    phrase(key) {
+      const line = phrases()[placeOf(phrases(), key)] ?? '';
+      if (!line.startsWith(`${key} `)) return { goesOn: line.startsWith(key) };
+      const [, number, ...words] = line.split(' ');
+      return { goesOn: true, whole: { words, name: () => weighedAt(+number) } };
+    },
+  };
 }
 
-/** The entry's food, under another of its names if she asked for that: Twix, not Kit Kat. */
-export function foodOf(entry, words) {
-  if (entry.own) return entry.own;
-  const food = foodById(entry.id);
-  const asked = entry.written.find((_, n) =>
-    words.every((word) => entry.names[n].some((term) => word.has(term))),
-  );
-  if (!asked) return food;
-  const isSlang = asked.length <= LONGEST_SLANG && asked === asked.toLowerCase();
-  const isCatalogueStyle = asked.includes(',');
-  return isSlang || isCatalogueStyle ? food : { ...food, name: capitalised(asked) };
-}
+const namesOf = remembered((food) => food.names.map(indexedName), new WeakMap());
 
-/** The everyday food that goes by exactly this name. */
-export const entryNamed = ({ byPhrase }, terms) =>
-  phraseKeys(terms)
-    .map((key) => byPhrase.get(key))
-    .find(Boolean);
-
-/** A word, here, is the set of terms that it might be: several only while it is half typed. */
-export const asWords = (terms) => terms.map((term) => new Set([term]));
-
-/** The foods that have every word, commonest first, and no more than `most` of them. */
-export function entriesWithAll({ rowsWith, entryAt }, words, most) {
-  const [first, ...others] = words
-    .map(([term, ...more]) =>
-      more.length === 0
-        ? rowsWith(term)
-        : new Set([term, ...more].flatMap((each) => [...rowsWith(each)])),
+function catalogueOfFoods(foods) {
+  const names = foods
+    .flatMap((food, row) =>
+      namesOf(food).map(({ terms, phrase }, written) => {
+        return { terms, phrase, row, written, rarity: food.rarity };
+      }),
     )
-    .sort((a, b) => a.size - b.size);
-  return [...first]
-    .filter((row) => others.every((rows) => rows.has(row)))
-    .sort((a, b) => a - b)
-    .slice(0, most)
-    .map(entryAt);
+    .sort((a, b) => a.terms.length - b.terms.length);
+  const { terms, postings, phrases } = indexOf(names);
+  return catalogueOf({
+    terms: () => terms,
+    phrases: () => phrases,
+    postingsAt: (place) => postings[place],
+    usageAt: (place) => ({ first: postings[place][0], size: postings[place].length }),
+    nameAt: (number) => names[number],
+    foodAt: (row) => foods[row],
+  });
+}
+
+const ownFood = remembered(foodOfOwn, new WeakMap());
+const ownCatalogue = remembered((records) => catalogueOfFoods(records.map(ownFood)), new WeakMap());
+const onlineCatalogue = remembered(catalogueOfFoods, new WeakMap());
+const table = catalogueOf(phoneTable);
+
+/** Works out the terms of some of her foods ahead of a search, which then has less to do. */
+export const prepareOwnFoods = (records) => records.map(ownFood).forEach(namesOf);
+
+/** Her own foods, the table, and foods from the server. An index lasts as long as its array does. */
+export const cataloguesWith = ({ ownFoods = [], onlineFoods = [] } = {}) => [
+  ...(ownFoods.length > 0 ? [ownCatalogue(ownFoods)] : []),
+  table,
+  ...(onlineFoods.length > 0 ? [onlineCatalogue(onlineFoods)] : []),
+];
+
+/** The table's everyday food that goes by exactly this name. */
+export const foodCalled = (name) => table.phrase(termsOf(name).join('')).whole?.name().food();
+
+/** What to call a food that was found by this name: Twix, not Kit Kat, but not slang or pinyin. */
+export function titleOf(name) {
+  const food = name.food();
+  const written = food.names[name.written] ?? food.name;
+  const isSlang = written.length <= LONGEST_SLANG && /^[a-z]/.test(written) && !isCjk(written);
+  return isSlang && !food.own ? food.name : capitalised(written);
 }

@@ -1,5 +1,7 @@
-export { itemOf } from './items.js';
-export { readMealText } from './mealText/read.js';
+export { itemOf, portionOf } from './items.js';
+export { soleName } from './mealText/oneFood.js';
+export { mealTypeIn, readMealText } from './mealText/read.js';
+export { searchPreparation } from './prepare.js';
 export { checkMealReply } from './reply.js';
 export { isAMeal } from './replyValidity.js';
 export { searchFoods } from './search.js';

@@ -1,45 +1,69 @@
+// Mends slips of the thumb and spellings by ear. Nothing else is mended, since a word that is merely
+// near a food's ("macho" and mocha, "cai" and chai) is far likelier to be another word.
 import { distance } from 'fastest-levenshtein';
+import { COMMON_WORDS, OTHER_WORDS } from './data/english.generated.js';
+import { remembered } from './remembered.js';
+import { isIn } from './sorted.js';
 
-const SHORTEST_MENDED = 3;
-const LONG_WORD = 7;
+const SHORTEST = { doubled: 3, slip: 5, anyLetter: 7, twoLetters: 9 };
+const SOUNDS = [
+  [/ph/g, 'f'],
+  [/c(?=[ei])|z/g, 's'],
+  [/ck|c(?!h)|q/g, 'k'],
+  [/y|ee|ie|ea/g, 'i'],
+  [/(.)\1+/g, '$1'],
+  // The first vowel is seldom misspelt, and the last tells "pasto" from "pasta".
+  [/(?<=[aeiou][^aeiou]+)[aeiou]+(?=[^aeiou])/g, 'a'],
+  [/e$/, ''],
+];
 
-const sortedLetters = (word) => [...word].sort().join('');
-const undoubled = (word) => word.replace(/(.)\1/g, '$1');
+const listOf = remembered((words) => words.split(' '));
 
-const consonants = (word) => undoubled(word).replace(/[aeiou]/g, '');
+/** Whether a stem is among the few thousand commonest English words. */
+export const isCommonWord = (stem) => isIn(listOf(COMMON_WORDS), stem);
 
-const lacksAnInnerLetter = (typed, word) =>
-  typed.length > SHORTEST_MENDED && word.length > typed.length && !word.startsWith(typed);
+export const isEnglishWord = (stem) => isCommonWord(stem) || isIn(listOf(OTHER_WORDS), stem);
 
-/** Edit distance, but swapped, dropped or doubled letters and vowels spelt by ear count for less. */
-function slips(typed, word) {
+const undoubled = (word) => word.replace(/(.)\1+/g, '$1');
+const byEar = (word) => SOUNDS.reduce((text, [from, to]) => text.replace(from, to), word);
+
+function isSwapOrDrop(typed, word) {
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at += 1;
+  const [rest, meant] = [typed.slice(at), word.slice(at)];
+  return rest === meant.slice(1) || rest === meant[1] + meant[0] + meant.slice(2);
+}
+
+/** How unlikely it is that `typed` is a misspelling of `word`, or Infinity. */
+function unlikeliness(typed, word, isExpected) {
   const edits = distance(typed, word);
-  if (edits > 3) return edits;
-  if (edits === 1 && lacksAnInnerLetter(undoubled(typed), undoubled(word))) return 0.8;
-  if (edits === 2 && sortedLetters(typed) === sortedLetters(word)) return 0.8;
-  if (edits === 2 && typed.length > 4 && consonants(typed) === consonants(word)) return 1;
-  return Math.min(edits, distance(undoubled(typed), undoubled(word)) + 0.5);
+  if (edits > 3) return Infinity;
+  const isLongEnough = (length) => typed.length >= length || isExpected();
+  if (undoubled(typed) === undoubled(word) && typed.length > SHORTEST.doubled) return 0.4;
+  const isSlip = isSwapOrDrop(typed, word) || isSwapOrDrop(undoubled(typed), undoubled(word));
+  // Four letters are enough if one was dropped from the middle: "bagl".
+  const isShortened = typed.length === 4 && word.length === 5 && typed[3] === word[4];
+  if (isSlip && (isShortened || isLongEnough(SHORTEST.slip)))
+    return word.startsWith(typed) ? 0.8 : 0.5 + edits / 10;
+  if (edits <= 2 && byEar(typed) === byEar(word) && isLongEnough(SHORTEST.slip)) return 0.8;
+  if (edits === 1 && typed.length >= SHORTEST.slip && isLongEnough(SHORTEST.anyLetter)) return 1;
+  return edits === 2 && typed.length >= SHORTEST.twoLetters ? 2 : Infinity;
 }
 
 /**
- * The word that was likeliest meant, or undefined if none is close. `forms` is the typed word with
- * and without its plural ending; `commonness` (0 to 1) settles ties.
+ * Which of `words` was meant, or undefined. `forms` is the typed word with and without its plural
+ * ending. `isExpected(word)` says that it would complete a name, and `rarity(word)` settles ties.
  */
-export function likeliestWord(forms, words, commonness) {
+export function likeliestWord(forms, words, { isExpected, rarity }) {
   const [typed] = forms;
-  if (typed.length < SHORTEST_MENDED) return undefined;
-  const allowed = typed.length >= LONG_WORD ? 2 : 1;
+  const isRealWord = forms.some(isEnglishWord);
   let best = { cost: Infinity };
   for (const word of words) {
-    if (word.length < 3 || Math.abs(word.length - typed.length) > 3) continue;
-    const keepsFirstLetter = word[0] === typed[0];
-    if (!keepsFirstLetter && word.at(-2) !== typed.at(-2)) continue;
-    const found = Math.min(...forms.map((form) => slips(form, word)));
-    // Three letters are one change from too many words, so they may only have lost or swapped one.
-    if (typed.length === SHORTEST_MENDED && word.length === SHORTEST_MENDED && found >= 1) continue;
-
-    if (found > (keepsFirstLetter ? allowed : allowed - 1)) continue;
-    const cost = found - commonness(word) / 2;
+    if (Math.abs(word.length - typed.length) > 2) continue;
+    const fits = () => isExpected(word);
+    const slip = Math.min(...forms.map((form) => unlikeliness(form, word, fits)));
+    if (slip === Infinity || (isRealWord && (slip >= 1 || !fits()))) continue;
+    const cost = slip + rarity(word) - (fits() ? 1 : 0);
     if (cost < best.cost) best = { word, cost };
   }
   return best.word;

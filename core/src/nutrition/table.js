@@ -1,33 +1,59 @@
-import { GROUPS, KINDS, LABELS, PORTION_SETS, ROWS } from './foods.generated.js';
+// Reads a table that core/scripts/foods wrote. A row or a name is unpacked only when it is needed.
+import * as PHONE_TABLE from './data/foods.generated.js';
+import { remembered } from './remembered.js';
+import { placeOf } from './sorted.js';
 
-const idOf = (line) => line.slice(0, line.indexOf('|'));
+/** A generated module as the index and the foods that `catalogueOf` takes. */
+export function unpacked(generated) {
+  const lines = remembered((list) => generated[list].split('\n'));
 
-/** One row of the table. Everyday foods come first, then the rest by how often they are eaten. */
-export function rowAt(index) {
-  const [id, names, kcal, proteinG, carbsG, fatG, serving, portionSet, kind, group, popularity] =
-    ROWS[index].split('|');
+  const portionOf = (text) => {
+    const [label, grams] = text.split('=');
+    return { label: lines('LABELS')[label], grams: +grams };
+  };
+
+  const foodAt = remembered((row) => {
+    const [id, names, figures, serving, portionSet, group, rarity, parts] =
+      lines('ROWS')[row].split('|');
+    const [kcal, proteinG, carbsG, fatG] = figures.split(' ').map(Number);
+    return {
+      id,
+      name: names.split(';', 1)[0],
+      names: names.split(';'),
+      per100g: { kcal, proteinG, carbsG, fatG },
+      portions: lines('PORTION_SETS')[portionSet].split(';').map(portionOf),
+      servingGrams: +serving,
+      group: lines('GROUPS')[group],
+      rarity: rarity / 100,
+      parts: parts ? parts.split(' ') : [],
+    };
+  });
+
   return {
-    id,
-    names: names.split(';'),
-    per100g: { kcal: +kcal, proteinG: +proteinG, carbsG: +carbsG, fatG: +fatG },
-    servingGrams: +serving,
-    portionSet,
-    kind: KINDS[kind],
-    group: GROUPS[group],
-    popularity: +popularity,
+    size: () => lines('ROWS').length,
+    foodAt,
+    terms: () => lines('TERMS'),
+    phrases: () => lines('PHRASES'),
+    nameAt(number) {
+      const [row, written, ...terms] = lines('NAMES')[number].split(' ');
+      return { row: +row, written: +written, rarity: terms.shift() / 100, terms };
+    },
+    postingsAt(place) {
+      let number = 0;
+      return JSON.parse(`[${lines('POSTINGS')[place]}]`).map((step) => (number += step));
+    },
+    usageAt(place) {
+      const line = lines('POSTINGS')[place];
+      return { first: parseInt(line, 10), size: line.length };
+    },
+    foodById(id) {
+      const row = placeOf(lines('ROWS'), `${id}|`);
+      return lines('ROWS')[row]?.startsWith(`${id}|`) ? foodAt(row) : undefined;
+    },
   };
 }
 
-let indexById;
+export const phoneTable = unpacked(PHONE_TABLE);
 
 /** The table's food with this id. Its first portion is the one that a bare number counts. */
-export function foodById(id) {
-  indexById ??= new Map(ROWS.map((line, index) => [idOf(line), index]));
-  if (!indexById.has(id)) return undefined;
-  const { names, per100g, servingGrams, portionSet } = rowAt(indexById.get(id));
-  const portions = PORTION_SETS[portionSet].split(';').map((portion) => {
-    const [label, grams] = portion.split('=');
-    return { label: LABELS[label], grams: +grams };
-  });
-  return { id, name: names[0], per100g, portions, servingGrams };
-}
+export const { foodById } = phoneTable;

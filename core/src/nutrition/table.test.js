@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mealItemSchema } from '../records/index.js';
-import { cataloguesWith } from './catalogue.js';
-import { ROWS } from './foods.generated.js';
+import { cataloguesWith, foodCalled } from './catalogue.js';
 import { foodById, itemOf } from './index.js';
+import { BASES, MILKS } from './lexicon/dishes.js';
 import { SENSES } from './lexicon/foodWords.js';
-import { rowAt } from './table.js';
-import { termsOf } from './words.js';
+import { indexedName, isLink } from './names.js';
+import { phoneTable } from './table.js';
 
-const foods = ROWS.map((_, index) => foodById(rowAt(index).id));
+const foods = Array.from({ length: phoneTable.size() }, (_, row) => phoneTable.foodAt(row));
 const namesOf = (some) => some.map(({ name }) => name);
-const [, table] = cataloguesWith([]);
+const [table] = cataloguesWith();
 
 test('over 5,000 foods have a household portion, and each has its own id', () => {
   const measured = foods.filter(({ portions }) =>
@@ -43,15 +43,17 @@ test('names and portions are free of survey jargon and of calorie figures', () =
 });
 
 test('the index was built with the synonyms as they are now', () => {
-  const unindexed = foods.filter((_, row) =>
-    rowAt(row).names.some((name) => termsOf(name).some((term) => !table.rowsWith(term).has(row))),
+  const unindexed = foods.filter(({ name }) =>
+    indexedName(name).terms.some((term) => !isLink(term) && !table.knows(term)),
   );
   assert.deepEqual(namesOf(unindexed), []);
 });
 
-test('every other sense of a word names a food', () => {
+test('every food that the word lists name is in the table', () => {
+  const bases = [...BASES.values()].flatMap(({ base, bare = base }) => [base, bare]);
+  const names = [...SENSES.map(({ meant }) => meant), ...MILKS.values(), ...bases];
   assert.deepEqual(
-    SENSES.filter(({ meant }) => !table.byPhrase.has(meant)),
+    names.filter((name) => !foodCalled(name)),
     [],
   );
 });

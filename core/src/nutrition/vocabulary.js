@@ -1,69 +1,120 @@
-import { likeliestWord } from './spelling.js';
-import { folded, stemOf, TERM_BY_SYNONYM } from './words.js';
+// Brings her words to those of the catalogues: splits Chinese, settles spacing and mends spelling.
+import { CHAINS, CHATTER, NEGATIONS } from './lexicon/chatter.js';
+import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from './lexicon/foodWords.js';
+import { AMOUNT_TERMS } from './lexicon/units.js';
+import { remembered } from './remembered.js';
+import { placeOf, startingWith } from './sorted.js';
+import { isCommonWord, likeliestWord } from './spelling.js';
+import { folded, inPlaceOf, isCjk, piecesOf, TERMS_BY_SYNONYM, withoutSynonyms } from './words.js';
 
-const SYNONYM_WORDS = new Set([...TERM_BY_SYNONYM.keys()].flatMap((phrase) => phrase.split(' ')));
-const SHORTEST_CLIPPING = 5;
-const FAIRLY_COMMON = 0.5;
-const FIT = { completesAName: 0.8, isAName: 0.2 };
+const SHORTEST_RESPACED = 6;
+// Mending is the slowest step, and a text with more strange words than this is no meal.
+const MAX_MENDED = 16;
+const GRAMMAR = [CHATTER, JOINERS, PARTICLES, NEGATIONS];
+const LEXICON = [DESCRIPTORS, VARIANTS, AMOUNT_TERMS, CHAINS];
 
-export const isFoodWord = (catalogues, stem) =>
-  SYNONYM_WORDS.has(stem) || catalogues.some(({ known }) => known.has(stem));
+/** The sorted words that mean something though no name need have them. */
+export const lexiconWords = remembered(() =>
+  [...TERMS_BY_SYNONYM.keys(), ...LEXICON.flatMap((words) => [...words])].sort(),
+);
 
-/** From 0 to 1: how popular the word's first food is, and a little for how many foods have it. */
-function commonness(catalogues, stem) {
-  const term = TERM_BY_SYNONYM.get(stem) ?? stem;
-  const catalogue = catalogues.find(({ known }) => known.has(term));
-  if (!catalogue) return FAIRLY_COMMON;
-  const rows = catalogue.rowsWith(term);
-  const [first] = rows;
-  return 0.8 - 2 * catalogue.entryAt(first).rarity + Math.min(0.2, rows.size / 200);
+export const isFoodTerm = (catalogues, term) => catalogues.some(({ knows }) => knows(term));
+
+const isKnown = (catalogues, term) =>
+  GRAMMAR.some((words) => words.has(term)) ||
+  LEXICON.some((words) => words.has(term)) ||
+  isFoodTerm(catalogues, term);
+
+/** A run of characters as the fewest known words. What is left between them stays in one piece. */
+function splitRun({ term: run, start }, catalogues) {
+  const lists = [lexiconWords(), ...catalogues.map(({ terms }) => terms())];
+  const best = [{ cost: 0 }];
+  const offer = (to, step) => best[to]?.cost <= step.cost || (best[to] = step);
+  for (let from = 0; from < run.length; from += 1) {
+    const { cost, isStrange } = best[from];
+    offer(from + 1, { cost: cost + 2, from: isStrange ? best[from].from : from, isStrange: true });
+    for (let to = from + 1; to <= run.length; to += 1) {
+      const word = run.slice(from, to);
+      const nearest = lists.map((list) => list[placeOf(list, word)]);
+      if (nearest.includes(word)) offer(to, { cost: cost + 1, from });
+      if (!nearest.some((known) => known?.startsWith(word))) break;
+    }
+  }
+  const words = [];
+  for (let to = run.length; to > 0; to = best[to].from) {
+    const { from } = best[to];
+    words.unshift({ term: run.slice(from, to), start: start + from, end: start + to });
+  }
+  return words;
 }
 
-/** "Oatmilk" is "oat milk". */
-const asTwoWords = (catalogues, stem) =>
-  [...stem]
-    .map((_, at) => `${stem.slice(0, at)} ${stem.slice(at)}`)
-    .find((phrase) => catalogues.some(({ byPhrase }) => byPhrase.has(phrase)));
+/** The longest whole name that starts at a token, however it is spaced: `{ words, length }`. */
+function phraseAt(tokens, at, catalogues) {
+  let [key, found] = ['', undefined];
+  for (let to = at; to < tokens.length; to += 1) {
+    key += tokens[to].term;
+    const results = catalogues.map(({ phrase }) => phrase(key));
+    if (!results.some(({ goesOn }) => goesOn)) break;
+    const words = results.find(({ whole }) => whole)?.whole.words;
+    const typed = tokens.slice(at, to + 1).map(({ term }) => term);
+    // "A corn" is no acorn, and "man go" no mango.
+    const mayRespace = key.length >= SHORTEST_RESPACED && !PARTICLES.has(typed[0]);
+    if (words && (mayRespace || String(words) === String(typed)))
+      found = { words, length: typed.length };
+  }
+  return found;
+}
 
-/** "Brocc" is broccoli. */
-const isClipped = (catalogues, typed, stem) =>
-  typed.length >= SHORTEST_CLIPPING &&
-  stem.startsWith(typed) &&
-  catalogues.some(({ byPhrase }) => byPhrase.has(stem));
+/** Gives the tokens of each whole name the table's spacing, and their `phrase`. */
+function withPhrases(tokens, catalogues) {
+  const result = [];
+  for (let at = 0; at < tokens.length;) {
+    const phrase = phraseAt(tokens, at, catalogues);
+    const typed = tokens.slice(at, (at += phrase?.length ?? 1));
+    const isRespaced = phrase && typed.some(({ term }, n) => term !== phrase.words[n]);
+    for (const token of isRespaced ? inPlaceOf(typed, phrase.words) : typed)
+      result.push(Object.assign(token, { phrase }));
+  }
+  return result;
+}
 
-/** "Cornd beef" is corned beef rather than corn, and "bagl" a bagel rather than a bag. */
-function fitBetween(catalogues, stem, { before, after }) {
-  const isAName = (...stems) => {
-    const phrase = stems.map((each) => TERM_BY_SYNONYM.get(each) ?? each).join(' ');
-    return catalogues.some(({ byPhrase }) => byPhrase.has(phrase));
-  };
-  if (isAName(before, stem) || isAName(stem, after)) return FIT.completesAName;
-  return isAName(stem) ? FIT.isAName : 0;
+function mended(tokens, at, text, catalogues) {
+  const { term, start, end } = tokens[at];
+  const isName = (key) => catalogues.some(({ phrase }) => phrase(key).whole);
+  const words = [...catalogues.map(({ terms }) => terms()), lexiconWords()].flatMap((list) =>
+    startingWith(list, term[0]),
+  );
+  return likeliestWord([...new Set([term, folded(text.slice(start, end))])], words, {
+    isExpected: (word) =>
+      isName(tokens[at - 1]?.term + word) || isName(word + tokens[at + 1]?.term),
+    rarity: (word) =>
+      (isName(word) || AMOUNT_TERMS.has(word) ? 0 : 0.2) +
+      0.3 / (1 + Math.max(...catalogues.map(({ namesWith }) => namesWith(word).size))),
+  });
 }
 
 /**
- * Gives a function from a misspelt word, and the stems `before` and `after` it, to the stem that was
- * meant, among food names and `also`.
+ * The tokens of a normalised text in the catalogues' terms. One in a whole name has its `phrase`,
+ * and one whose spelling was changed `isMended`. `isLeftAlone(token)` spares a half-typed word.
  */
-export function menderFor(catalogues, { also = [], never = new Set() } = {}) {
-  let stems;
-  return (word, neighbours = {}) => {
-    if (!/^[a-z]{1,24}$/.test(folded(word))) return undefined;
-    stems ??= [
-      ...catalogues.flatMap(({ nameTerms }) => nameTerms),
-      ...SYNONYM_WORDS,
-      ...also,
-    ].filter((stem) => !never.has(stem));
-    const forms = [...new Set([folded(word), stemOf(word)])];
-    const howCommon = (stem) =>
-      commonness(catalogues, stem) + fitBetween(catalogues, stem, neighbours);
-    // "Cheeze" is likelier cheese misspelt than Cheezels cut short.
-    const [likelier] = [
-      stems.find((stem) => isClipped(catalogues, forms.at(-1), stem)),
-      likeliestWord(forms, stems, howCommon),
-    ]
-      .filter(Boolean)
-      .sort((a, b) => howCommon(b) - howCommon(a));
-    return asTwoWords(catalogues, stemOf(word)) ?? likelier;
-  };
+export function knownTokens(text, catalogues, isLeftAlone = () => false) {
+  const pieces = piecesOf(text).flatMap((piece) =>
+    isCjk(piece.term) ? splitRun(piece, catalogues) : piece,
+  );
+  const tokens = withPhrases(withoutSynonyms(pieces), catalogues);
+  const isStrange = (token) =>
+    !token.phrase &&
+    /^[a-z]{3,20}$/.test(token.term) &&
+    !isKnown(catalogues, token.term) &&
+    !isCommonWord(token.term) &&
+    !isLeftAlone(token);
+
+  const strange = tokens.filter(isStrange).slice(0, MAX_MENDED);
+  for (const token of strange) {
+    const term = mended(tokens, tokens.indexOf(token), text, catalogues);
+    if (term) Object.assign(token, { term, isMended: true });
+  }
+  return strange.some(({ isMended }) => isMended)
+    ? withPhrases(withoutSynonyms(tokens), catalogues)
+    : tokens;
 }

@@ -7,5 +7,10 @@ export const mealFunctions = (ports) => ({
     { secrets: ports.model.secrets, memory: '1GiB' },
     () => import('./analyzeMeal.js'),
   ),
+  analyzeMealText: callable(
+    ports,
+    { secrets: ports.model.secrets, memory: '512MiB' },
+    () => import('./analyzeMealText.js'),
+  ),
   lookupNutrition: callable(ports, { memory: '512MiB' }, () => import('./lookupNutrition.js')),
 });

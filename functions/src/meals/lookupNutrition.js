@@ -1,14 +1,18 @@
 import { TEXT_LIMITS } from '@demilune/core/input';
-import { readMealText, searchFoods } from '@demilune/core/nutrition';
+import { readMealText } from '@demilune/core/nutrition';
+import { onlineFoodsFor } from '@demilune/core/nutrition/online';
 import { z } from 'zod';
 
-/** `{ query }` gives `{ foods }`, and `{ text }` gives `{ items, unread }`. Neither is an AI use. */
-export const input = z.union([
-  z.strictObject({ query: z.string().max(TEXT_LIMITS.name) }),
-  z.strictObject({ text: z.string() }),
-]);
-// A search may be sent for every keystroke.
-export const rate = { calls: 300, seconds: 60 };
+export const input = z.strictObject({ text: z.string().max(TEXT_LIMITS.mealText) });
+// The app asks whenever she pauses over something that its own table lacks.
+export const rate = { calls: 120, seconds: 60 };
 
-export const handle = ({ input: { query, text } }) =>
-  text === undefined ? { foods: searchFoods(query) } : readMealText(text);
+/**
+ * The `foods` beyond the phone's table that a search or a typed meal may mean, and the meal's
+ * `items` and `unread` when it is read with them. It is not an AI use, and her words are not kept.
+ */
+export function handle({ input: { text } }) {
+  const foods = onlineFoodsFor(text);
+  const { items, unread } = readMealText(text, { onlineFoods: foods });
+  return { foods, items, unread };
+}

@@ -1,13 +1,11 @@
 import { totalsOf } from '@demilune/core/meals';
+import { countedAs, isEstimate, portionInWords } from '@demilune/core/meals/entry';
 import { t } from 'i18next';
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Egg, Toast, Butter */
 export const namesOf = (items) => items.map(({ name }) => name).join(', ');
-
-/** 1 × 6 oz container, since “1 6 oz” reads as sixteen. */
-export const portionNameOf = ({ label }) => label.replace(/^1 (?=[\d.]+[ -])/, '1 × ');
 
 export const kcalOf = (items) => t('meals:kcalFigure', { kcal: totalsOf(items).kcal });
 
@@ -25,4 +23,15 @@ export function amountsOf(items) {
     .join(', ');
   const more = items.length - MAX_AMOUNTS_NAMED;
   return more > 0 ? t('meals:andMore', { name, more }) : name;
+}
+
+/** A lone item's portion and weight: 2 eggs, 100 g. */
+export const portionAndWeightOf = (items) =>
+  weightOf(items) && [portionInWords(items[0]), weightOf(items)].filter(Boolean).join(', ');
+
+/** Where a lone item's figures came from, if its name does not say: Counted as Kit Kat. */
+export function sourceOf([item, ...others]) {
+  if (others.length > 0) return '';
+  const food = countedAs(item);
+  return dotted(food && t('meals:countedAs', { food }), isEstimate(item) && t('meals:estimate'));
 }

@@ -4,9 +4,13 @@ import { fonts, space, themedStyles, useTheme } from '../theme';
 import { Field, useFieldStyles } from './Field';
 import { Text } from './Text';
 
+// A phone reads `submitBehavior`, and react-native-web only the older `blurOnSubmit`.
+const GROWING = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true };
+
 /**
  * A labelled text input; other props go to the input. `numeric` brings the decimal keypad,
- * `unit` follows the text, and `labelHidden` leaves the label to screen readers.
+ * `unit` follows the text, and `labelHidden` leaves the label to screen readers. One that `grows`
+ * is a single line, submitted by Return, that wraps to show all of a long text.
  */
 export const TextField = ({ label, labelHidden, hint, error, style, ...box }) => (
   <Field label={labelHidden ? undefined : label} hint={hint} error={error} style={style}>
@@ -21,6 +25,7 @@ function InputBox({
   unit,
   trailing,
   numeric,
+  grows,
   onFocus,
   onBlur,
   ...input
@@ -49,7 +54,8 @@ function InputBox({
           setFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, input.multiline && styles.multiline]}
+        style={[styles.input, input.multiline && styles.multiline, grows && styles.growing]}
+        {...(grows && GROWING)}
         {...input}
       />
       {unit ? <Text color="secondary">{unit}</Text> : null}
@@ -68,6 +74,14 @@ const useStyles = themedStyles((colors) => ({
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  // A phone's multiline input grows by itself, and a browser's by `fieldSizing`.
+  growing: {
+    maxHeight: 160,
+    paddingTop: 14,
+    paddingBottom: 14,
+    lineHeight: 22,
+    fieldSizing: 'content',
   },
   multiline: { minHeight: 132, paddingVertical: space.gap, textAlignVertical: 'top' },
 }));

@@ -1,2 +1,3 @@
 export * from './lookUp.js';
 export * from './portions.js';
+export * from './sources.js';

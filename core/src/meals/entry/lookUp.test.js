@@ -21,6 +21,8 @@ test('a bare or half-typed name is only a search', () => {
 test('an amount, a second food or a strange word makes a meal', () => {
   assert.deepEqual(namesIn(find('two eggs').meal.items), ['Egg']);
   assert.deepEqual(namesIn(find('toast w butter').meal.items), ['Toast', 'Butter']);
+  assert.equal(find('smoothie with banana, spinach and almond milk').meal.items.length, 3);
+  assert.equal(find('apple for breakfast').meal.mealType, 'breakfast');
   assert.deepEqual(find('apple zorblax').meal.unread, ['zorblax']);
 });
 

@@ -1,70 +1,117 @@
+// What dishes are made of, for telling a dish's own parts from what was eaten with it.
 import { termSet } from '../words.js';
 
-const dishRule = ([dishes, parts]) => ({ dishes: termSet(dishes), parts: termSet(parts) });
+const groups = (list) => new Set(list.split(' '));
 
-const BREADS = `bread toast bun roll bap sourdough rye wheat wholemeal multigrain ciabatta baguette
-  tortilla brioche`;
-const SANDWICHES = 'sandwich toastie sub blt melt burger hamburger cheeseburger hotdog gyro';
+const MAINS = 'meat cured fish egg bean cheese';
+const STAPLES = 'bread grain cereal potato fruit milk yogurt powder';
 
-/** Dishes, and what their figures already include even if she goes on to name it. */
+/** The table's food groups, by the part that they play in a meal. */
+export const GROUPS = {
+  composite: groups('dish sandwich soup'),
+  drink: groups('cafe drink alcohol milk shake'),
+  main: groups(MAINS),
+  staple: groups(STAPLES),
+  ingredient: groups(`${MAINS} ${STAPLES} vegetable nut sauce sugar fat spice`),
+  mixed: groups('cafe shake alcohol cereal egg yogurt sweet potato'),
+  sweet: groups('sweet yogurt shake sugar'),
+  flavoured: groups('sweet yogurt shake sugar cereal snack sauce cafe drink alcohol bread powder'),
+};
+
+/** Dishes named after what is in them, so that "soup with leek" is leek soup. */
+export const FILLED_DISHES = termSet(`
+  sandwich toastie panini wrap sub burger burrito taco quesadilla enchilada fajita pizza pie pasty
+  quiche omelette frittata soup stew casserole curry risotto stirfry dumpling gyoza ravioli
+  tortellini lasagna ramen pho biryani sausage meatball patty nugget fritter skewer kebab schnitzel
+`);
+
+/** Flavours, which belong to the food after them: "mango protein shake". */
+export const FLAVOURS = termSet(`
+  chocolate strawberry raspberry blueberry blackberry berry cherry cranberry mango peach lemon lime
+  coconut passionfruit lychee caramel toffee mint hazelnut pistachio almond cinnamon maple honey
+  matcha ginger garlic sesame pumpkin taro oreo biscoff
+`);
+
+/** Too slight to log apart from the food that they season: "lemon pepper chicken". */
+export const SEASONINGS = termSet(`
+  garlic lemon lime cilantro basil herb rosemary ginger chili pepper honey maple miso soy sesame
+  barbecue teriyaki harissa periperi masala truffle
+`);
+
+/** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */
+export const AISLES = termSet(`
+  cheese cereal candy sweets lollies chocolate chips crisps crackers biscuits cookies sauce dip
+  dressing bread pasta noodles fish meat nuts fruit melon lettuce soda beer wine cocktail coffee tea
+  yogurt soup sausage peppers beans sushi sandwich burger dumplings icecream cake pastry curry juice
+  milk oil pizza muffin
+`);
+
+/** Before one of these, "oat" or "almond milk" only says which milk it was made with. */
+export const MILKY_DRINKS = termSet(`
+  latte cappuccino cap capp flat mocha chai matcha cortado piccolo macchiato frappuccino shaken
+`);
+
+export const MILKS = new Map([
+  ['oat', 'oat milk'],
+  ['soy', 'soy milk'],
+  ['almond', 'almond milk'],
+  ['coconut', 'coconut milk drink'],
+  ['nonfat', 'skimmed milk'],
+  ['whole', 'whole milk'],
+]);
+
+/** Dishes, and the words or groups of what their figures include though their names do not say so. */
 export const COMES_WITH = [
-  ['cake cupcake doughnut brownie roll bun', 'icing buttercream sprinkles'],
-  [`${SANDWICHES} wrap taco burrito fajita quesadilla`, `${BREADS} pita`],
-  ['latte cappuccino mocha flat cortado chai chocolate milkshake frappuccino', 'milk'],
-  ['sandwich sub', 'lettuce tomato ham turkey chicken'],
+  ['cake cupcake doughnut brownie', 'icing buttercream sprinkles'],
+  ['sandwich wrap taco burrito fajita quesadilla', 'bread'],
+  ['burger hamburger cheeseburger', 'patty beef'],
+  ['latte cappuccino mocha cortado chai milkshake frappuccino', 'milk espresso coffee'],
   ['icecream gelato', 'cone'],
-  ['sushi maki', 'salmon tuna avocado cucumber'],
-  ['bubble', 'pearls tapioca milk boba'],
-  ['burrito poke bibimbap', 'rice beans chicken beef steak pork salmon tuna cheese vegetables egg'],
-  ['smoothie', 'fruit banana berries strawberries blueberries mango spinach kale milk yogurt'],
-  ['stirfry curry', 'sauce vegetables chicken beef shrimp tofu'],
-  ['pizza', 'cheese mozzarella pepperoni mushrooms peppers onions ham pineapple sausage olives'],
-  ['quesadilla cheeseburger lasagna nachos taco enchilada', 'cheese'],
-  ['ramen pho laksa pad mein', 'noodles broth beef chicken pork tofu shrimp'],
-  ['parfait', 'granola berries fruit'],
-  ['mayonnaise', 'mayonnaise'],
-].map(dishRule);
+  ['sushi maki', 'fish vegetable avocado rice sushi'],
+  ['burrito poke bibimbap', 'rice bean meat fish cheese vegetable egg'],
+  ['stirfry curry stew casserole soup', 'sauce vegetable meat shrimp tofu'],
+  ['pizza', 'cheese cured vegetable pineapple olives sauce'],
+  ['quesadilla cheeseburger lasagna nachos taco enchilada', 'cheese meat'],
+  ['ramen pho laksa pad mein', 'noodles broth meat tofu shrimp vegetable'],
+  ['cai economy thali bento', 'meat vegetable'],
+  ['parfait', 'granola fruit yogurt'],
+  ['oatmeal overnight', 'oats water'],
+  ['overnight', 'milk'],
+  ['omelette', 'egg'],
+].map(([dishes, parts]) => ({ dishes: termSet(dishes), parts: [...termSet(parts)] }));
 
-const FRUITS = `strawberry raspberry blueberry blackberry berry cherry cranberry mango peach apricot
-  pineapple grape lemon lime coconut`;
-const SWEET_THINGS = `chocolate caramel toffee honey maple cinnamon mint matcha pumpkin peanut pb almond
-  hazelnut pecan walnut pistachio`;
+const bread = (base) => ({ base, unless: groups('bread'), isFilled: true });
 
-/** The table's food groups, and what names a flavour or a kind when it stands just before one. */
-export const FLAVOURS_BY_GROUP = new Map(
-  [
-    ['yogurt cereal sweet shake', `${FRUITS} ${SWEET_THINGS}`],
-    ['drink', `${FRUITS} hazelnut caramel soy almond`],
-    ['snack', `${SWEET_THINGS} cheese cheddar sour onion vinegar ranch barbecue chili jalapeno`],
-    ['cured', 'chicken turkey beef pork honey maple'],
-  ].flatMap(([groups, flavours]) => groups.split(' ').map((group) => [group, termSet(flavours)])),
+/**
+ * Dishes that are only what is put in them. Each is its `base` plus its fillings, `unless` a
+ * filling is of a group that is the base; it is then the `bare` food, if any, plus its fillings.
+ */
+export const BASES = new Map(
+  Object.entries({
+    sandwich: bread('sandwich bread and spread'),
+    toasty: bread('sandwich bread and spread'),
+    panini: bread('panini bread'),
+    sub: bread('sub roll and spread'),
+    baguette: bread('baguette and spread'),
+    roll: bread('roll and spread'),
+    wrap: bread('wrap and sauce'),
+    bowl: { base: 'rice and greens', unless: groups('grain cereal yogurt potato') },
+    poke: { base: 'rice and greens', unless: groups('grain'), isFilled: true },
+    'poke bowl': { base: 'rice and greens', unless: groups('grain'), isFilled: true },
+    salad: { base: 'dressed salad leaves', unless: groups('sauce fat'), bare: 'salad leaves' },
+    stirfry: { base: 'stir-fry oil and sauce', unless: groups('sauce fat') },
+    smoothy: { base: 'milk', unless: groups('milk yogurt drink') },
+    'protein shake': { base: 'protein powder', unless: groups('powder') },
+    'protein smoothy': { base: 'protein powder', unless: groups('powder') },
+  }),
 );
 
-export const WRAPPERS = termSet(BREADS);
-
-export const MAIN_FILLINGS = termSet(
-  'chicken beef pork lamb steak shrimp tuna ham vegetable tofu lentil pepperoni',
-);
-
-/** Dishes that are nothing but what is put in them. */
-export const ASSEMBLED = termSet('smoothie shake bowl poke stirfry parfait');
-
-/** Dishes, and the base whose stated amount shows that she is spelling the dish out. */
-export const BUILT_FROM = [
-  ['oatmeal overnight', 'oats'],
-  [`${SANDWICHES} wrap taco burrito fajita quesadilla`, BREADS],
-  ['toast', 'bread sourdough'],
-  ['burger hamburger cheeseburger', 'patty'],
-  ['shake smoothie', 'whey protein powder milk'],
-  ['latte cappuccino flat', 'espresso milk'],
-  ['bowl poke', 'rice quinoa noodles yogurt'],
-  ['stirfry', 'chicken breast beef pork tofu shrimp vegetables'],
-  ['side', 'lettuce romaine spinach kale greens leaves arugula'],
-  ['parfait', 'yogurt'],
-  ['omelette', 'whites'],
-  ['pudding', 'chia seeds'],
-  ['pasta bolognese carbonara', 'pasta spaghetti penne'],
-  ['nachos', 'chips'],
-  ['pancakes', 'flour'],
-  ['tonic', 'gin vodka'],
-].map(dishRule);
+/** The most of a group that goes into a sandwich or onto a dish, in grams, when she does not say. */
+export const FILLING_GRAMS = {
+  cheese: 40,
+  vegetable: 40,
+  sauce: 20,
+  fruit: 40,
+  egg: 60,
+  other: 80,
+};

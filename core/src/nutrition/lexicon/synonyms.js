@@ -1,50 +1,90 @@
-// Each group is one term, then the words and two-word phrases that mean the same. Table and typed
-// text both pass through it, so British, Australian and American words meet in the middle.
+// Each group is a term or terms, then the words and phrases that mean the same. Table and typed text
+// both pass through it, so a change here needs the table to be rebuilt.
 export const SYNONYMS = `
-  and: n, & | with: w, w/ | without: wo, w/o
-  zucchini: courgette | eggplant: aubergine, brinjal | arugula: rocket | beet: beetroot
+  and: n, &, and / or, aur | with: w, w/, including, featuring, filled with, stuffed with | without: wo, w/o
+  madewith: made with, made from, made of, made using, prepared with, consisting of, containing, cooked with, mixed with
+  plus: served with, along with, together with, paired with, accompanied by, accompanied with, followed by, as well as, alongside, complemented by, washed down with
+  zucchini: courgette | eggplant: aubergine, brinjal, baingan | arugula: rocket | beet: beetroot
   cilantro: coriander | rutabaga: swede | romaine: cos | chard: silverbeet | corn: sweetcorn, sweet corn
   snowpea: mangetout, snow pea, mange tout | chickpea: garbanzo, chick pea | avocado: avo
   vegetable: veg, veggie, vege, vegie | potato: spud, tattie | cantaloupe: rockmelon, rock melon
-  papaya: pawpaw | kiwi: kiwifruit, kiwi fruit | raspberry: rasp | strawberry: strawb
+  papaya: pawpaw | kiwi: kiwifruit, kiwi fruit | raspberry: rasp | strawberry: strawb | blueberry: bloob
   cucumber: cuke | cauliflower: cauli | mushroom: shroom | beansprout: bean sprout
-  passionfruit: passion fruit | dragonfruit: dragon fruit | watermelon: water melon
-  flaxseed: linseed, flax seed, flax | chili: chilli, chile, chilly | leaf: leave | half: halve
-  shrimp: prawn | mince: minced | chicken: chook, chx, chkn | sausage: snag, banger
+  passionfruit: passion fruit | dragonfruit: dragon fruit | watermelon: water melon | lychee: litchi
+  flaxseed: linseed, flax seed, flax | chili: chilli, chile, chilly | leaf: leave | half: halve | loaf: loave
+  shrimp: prawn | mince: minced | chicken: chook, chx, chkn, murgh | sausage: snag, banger
   meatloaf: meat loaf | meatball: meat ball | hotdog: hot dog | fillet: filet | ribeye: rib eye
-  kebab: kabob, shishkabob | gyro: yiro | omelette: omelet, scramble, scramble egg | barbecue: bbq, barbeque, barbecued
+  fishball: fish ball | kebab: kabob, shishkabob, kabab | gyro: yiro
+  omelette: omelet, scramble, scramble egg | barbecue: bbq, barbeque, barbecued
   yogurt: yoghurt, yog, yogourt, yoghourt | parmesan: parm, parmigiano | mozzarella: mozz
-  halloumi: haloumi | soy: soya | margarine: marg, marge | mayonnaise: mayo
+  halloumi: haloumi | soy: soya | margarine: marge | mayonnaise: mayo
   hummus: houmous, hommus, humous, hoummos | falafel: felafel | guacamole: guac
   pita: pitta | chapati: chappatti, chapatti, chappati | dal: dhal, daal, dahl | lasagna: lasagne
+  sabzi: sabji, subzi, subji, sabjee | paratha: parantha | puri: poori | dosa: thosai, dosai | idli: idly
+  biryani: briyani, biriyani | pulao: pulav, pilao | khichdi: khichri, kitchari, khichadi | aloo: alu
+  ladoo: laddu, laddoo | pakora: pakoda | vada: wada, vadai | moong: mung | gobi: gobhi | matar: mutter
+  halwa: halva | barfi: burfi | chaat: chat masala | chana: channa | chole: chhole | sambar: sambhar
+  kimbap: gimbap | tteokbokki: topokki, ddeokbokki, tokbokki, dukbokki | jjigae: jigae, chigae
+  galbi: kalbi | sundubu: soondubu | jajangmyeon: jjajangmyeon, jjajangmyun | ramyeon: ramyun
+  beehoon: bee hoon, bihun, mee hoon | kwayteow: kway teow, kuey teow, kuay teow, koay teow
+  charsiu: char siu, char siew | wonton: won ton, wanton, wantan | siumai: siu mai, siew mai, shumai, shu mai
+  bao: pau | kueh: kuih | hong kong: hk | periperi: peri peri, piri piri
   couscous: cous cous | sourdough: sour dough | cornflake: corn flake | oatmeal: porridge
-  sandwich: sarnie, sanga, butty, sando, sammie, sanger | biscuit: bikkie, biccy, bickie, bicky
-  chocolate: choc, choccy, choco | doughnut: donut | icing: frosting | icecream: ice cream
+  sandwich: sarnie, sanga, butty, sando, sammie, sanger, sambo | biscuit: bikkie, biccy, bickie, bicky
+  chocolate: choc, choccy, choco, chocolat | doughnut: donut | icing: frosting | icecream: ice cream
   milkshake: milk shake, thickshake, thick shake | cheesecake: cheese cake | popcorn: pop corn
   cheeseburger: cheese burger | licorice: liquorice | whiskey: whisky | espresso: expresso
+  bacon and egg: b & e | bacon egg and cheese: bec | peanut butter: pb
+  peanut butter and jelly: pbj, pb & j, pb and j, pb n j | gin and tonic: g & t, gnt | salt and vinegar: s & v
+  glass of red wine: glass of red, glass of red wine | glass of white wine: glass of white, glass of white wine
   decaf: decaffeinated, decaff, caffeine free | canned: tinned | roasted: roast | flavored: flavoured
-  stirfry: stir fry, stir fried, stirfried | fried: pan fried, deep fried, panfried
-  boiled: hard boiled, soft boiled, hardboiled, hb | grilled: chargrilled, broiled, griddled
-  baked: air fried, oven baked | homemade: home made | restaurant: takeaway, takeout, take away
+  stirfry: stir fry, stir fried, stirfried | fried: pan fried, deep fried, panfried, fryed
+  boiled: hard boiled, soft boiled, hardboiled, hb, half boiled | grilled: chargrilled, broiled, griddled, char grilled
+  baked: air fried, oven baked | homemade: home made, home cooked, home recipe, ghar ka, ghar ki
+  restaurant: takeaway, takeout, take away | fastfood: fast food
   wholemeal: whole wheat, wholewheat, whole grain, wholegrain, whole meal, ww
   multigrain: granary, multi grain, seeded | glutenfree: gluten free, gf
-  nonfat: fat free, non fat, skim, skimmed, skinny, 0%, zero fat, zero percent | lowfat: low fat | light: lite, low calorie, low cal, reduced calorie
-  lowsugar: low sugar, lower sugar, reduced sugar, less sugar | lowcarb: low carb | kj: kilojoule
-  semiskimmed: semi skimmed, semi skim | whole: entire, full fat, full cream | sugarfree: sugar free, sf, zero sugar
+  nonfat: fat free, non fat, skim, skimmed, skinny, 0%, 0% fat, zero fat, zero percent | lowfat: low fat
+  reducedfat: reduced fat, lower fat, half fat | light: lite, low calorie, low cal, reduced calorie
+  diet: slimline | lowcarb: low carb | kj: kilojoule | kcal: cal, cals, calorie, kilocalorie
+  semiskimmed: semi skimmed, semi skim, semi - skimmed | whole: entire, full fat, full cream
+  sugarfree: sugar free, sf, zero sugar, 0% sugar, 0% sweet, 0% sweetness
+  lowsugar: low sugar, lower sugar, reduced sugar, less sugar, less sweet, siew dai, siu dai, kurang manis, 70% sugar, 75% sugar, 80% sugar, 70% sweet, 75% sweet, 70% sweetness, 75% sweetness
+  halfsugar: half sugar, half sweet, half sweetness, 50% sugar, 50% sweet, 50% sweetness
+  quartersugar: quarter sugar, light sugar, 25% sugar, 30% sugar, 25% sweet, 30% sweet, 25% sweetness, 30% sweetness
+  regular: full sugar, 100% sugar, 100% sweet, 100% sweetness, normal sugar | cold: ice cold | iced: less ice, no ice, light ice, peng, on ice, over ice
+  unsweetened: unsweet, kosong, no added sugar, no sugar added
   nondairy: non dairy, dairy free, plant based | vegetarian: meatless, meat free
-  skinless: no skin, without skin, skin off, skin removed | skinon: skin on, with skin
+  skinless: no skin, without skin, without the skin, skin off, skin removed, skin not eaten | skinon: skin on, with skin, with the skin, skin eaten, with skin on, with the skin on, skin and all
   tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
   g: gram, gramme, gr, gm, grm, gms | kg: kilo, kilogram, kgs | oz: ounce | lb: pound, lbs
-  ml: milliliter, millilitre, mls, mil | l: liter, litre, ltr | floz: fl oz, fluid ounce
-  1%: one percent, 1 percent | 2%: two percent, 2 percent | medium: reg
-  banana: nanner | nugget: nug, nugg, nuggie | drummette: drumette | tomato: tomatoe
-  black: blk | egg: egs | piece: pc, pcs, pce, ct | packet: pkt, sachet | medium: med | small: sm, sml | large: lg, lrg
-  lactosefree: lactose free | english: eng | broccoli: broc | double: dbl | cappuccino: cappucino | cheese: chz | stick: baton
-  lowsalt: low sodium, reduced sodium, lower sodium, low salt, reduced salt | unsweetened: unsweet
-  wonton: won ton | pierogi: perogy, pierogy, perogi | jr: junior | the: teh | smear: thin layer
+  ml: milliliter, millilitre, mls, mil, cc | l: liter, litre, ltr | floz: fl oz, fl . oz, fluid ounce, fluid oz
+  1%: one percent, 1 percent | 2%: two percent, 2 percent | medium: reg, med
+  banana: nanner | nugget: nug, nugg, nuggie | drummette: drumette | wing: wing drum | shepherd: shepard | tomato: tomatoe
+  black: blk | egg: egs, anda | piece: pc, pcs, pce, ct, count | packet: pkt, sachet | small: sm, sml | large: lg, lrg
+  lactosefree: lactose free, lactaid | english: eng | broccoli: broc, brocc | double: dbl | cheese: chz | stick: baton
+  lowsalt: low sodium, reduced sodium, lower sodium, low salt, reduced salt
+  pierogi: perogy, pierogy, perogi | jr: junior | smear: thin layer, thin spread | skewer: satay stick
   crustless: nocrust | cake: sheet cake | protein: high protein | potpie: pot pie | thinmint: thin mint
   cheesesteak: cheese steak | grassfed: grass fed | tub: dipping cup, snack cup | bologna: baloney | california: cali
-  frappuccino: frap, frapp | caesar: ceaser, ceasar | slice: sl, slc | mountain: mtn | sweet: sw, swt
-  covered: dipped, coated | lactosefree: lactaid | walnut: walnut halves | pecan: pecan halves
-  mini: miniature, bite size | silverdollar: silver dollar | funsize: fun size, snack size | jumbo: extra large, xl, king size
+  frappuccino: frap, frapp | caesar: ceaser, ceasar | slice: sl, slc | mountain: mtn | sweet: sw, swt | honey: hunny
+  walnut: walnut halves | pecan: pecan halves | sixinch: 6 inch, six inch, 6 in | footlong: foot long, 12 inch
+  mini: miniature, bite size, bite sized | silverdollar: silver dollar | funsize: fun size, snack size, fun sized | jumbo: extra large, xl, king size
+  burgerking: burger king, bk, hungry jack | tacobell: taco bell | pizzahut: pizza hut | pizzaexpress: pizza express
+  olivegarden: olive garden | chickfila: chick fil a, chick fila, cfa | fiveguy: five guy, 5 guy | dunkin: dunkin donut
+  panera: panera bread | shakeshack: shake shack | pandaexpress: panda express | dairyqueen: dairy queen, dq
+  wholefood: whole food | seveneleven: 7 - 11, 7 eleven, seven eleven, 7/11 | jamba: jamba juice
+  boostjuice: boost juice | innout: in n out, in and out | timhorton: tim horton, timmie | starbuck: sbux, sbuck
+  mcdonald: macca, mcd, mcds, maccie, mickey d, mc donald | pret: pret a manger | traderjoe: trader joe, trader joes, tjs
+  marksandspencer: m & s, mark and spencer, mark & spencer | papajohn: papa john | littlecaesar: little caesar
+  jerseymike: jersey mike | jimmyjohn: jimmy john | auntieanne: auntie anne | baskinrobbin: baskin robbin
+  cpk: california pizza kitchen | carlsjr: carl jr | deltaco: del taco | einsteinbro: einstein bro
+  polloloco: el pollo loco, pollo loco | jackinthebox: jack in the box | krispykreme: krispy kreme
+  noodlesandcompany: noodle & company, noodle and company | pfchang: pf chang | tgifriday: tgi friday, tgif
+  whitecastle: white castle | yardhouse: yard house | gyg: guzman y gomez, guzman
+  cheesecakefactory: cheesecake factory | redlobster: red lobster | wafflehouse: waffle house
+  smoothieking: smoothie king | bww: buffalo wild wing | nero: caffe nero, cafe nero | gongcha: gong cha
+  dintaifung: din tai fung, dtf | cafedecoral: cafe de coral | oldchangkee: old chang kee | yakun: ya kun
+  toastbox: toast box | familymart: family mart, famima | mosburger: mos burger | cocoichi: coco ichibanya, coco curry
+  joeandthejuice: joe and the juice, joe & the juice | parisbaguette: paris baguette | yosushi: yo sushi
 `;

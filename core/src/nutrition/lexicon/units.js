@@ -30,6 +30,7 @@ export const SIZES = byTerm({
   medium: { labels: ['medium', 'regular'], factor: 1 },
   regular: { labels: ['regular', 'medium'], factor: 1 },
   whole: { labels: ['whole', 'fruit'], factor: 1 },
+  sixinch: { labels: ['sixinch'], factor: 1 },
   level: { labels: [], factor: 1 },
   thick: { labels: ['thick'], factor: 1.4 },
   large: { labels: ['large'], factor: 1.25 },
@@ -43,7 +44,7 @@ export const SIZES = byTerm({
   giant: { labels: ['jumbo', 'large'], factor: 1.6 },
 });
 
-export const ENERGY_UNITS = byTerm({ kcal: 1, cal: 1, calories: 1, kj: 1 / 4.184 });
+export const ENERGY_UNITS = byTerm({ kcal: 1, kj: 1 / 4.184 });
 
 export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 };
 
@@ -64,6 +65,7 @@ export const UNITS = byTerm({
   kg: { exact: true, grams: 1000 },
   oz: { exact: true, grams: 28.35 },
   lb: { exact: true, grams: 453.6 },
+  jin: { exact: true, grams: 500 },
   ml: { exact: true, ml: 1 },
   cl: { exact: true, ml: 10 },
   dl: { exact: true, ml: 100 },
@@ -83,6 +85,11 @@ export const UNITS = byTerm({
   tall: { ml: 355 },
   grande: { ml: 473 },
   venti: { ml: 591 },
+  trenta: { ml: 887 },
+  middy: { ml: 285 },
+  stubby: { ml: 375 },
+  peg: { ml: 30 },
+  katori: { ml: 150 },
   shot: { ml: 35 },
   pump: { ml: 8 },
   bottle: { ml: 500 },
@@ -98,6 +105,17 @@ export const UNITS = byTerm({
   sip: { ml: 20, loose: true },
   dollop: { ml: 30, loose: true },
   bite: { grams: 15, loose: true },
+  mouthful: { grams: 20, loose: true },
+  forkful: { grams: 15, loose: true },
+  glug: { ml: 15, loose: true },
+  swirl: { grams: 10, loose: true },
+  dab: { grams: 5, loose: true },
+  touch: { grams: 5, loose: true },
+  hint: { grams: 3, loose: true },
+  dusting: { grams: 3, loose: true },
+  scattering: { grams: 10, loose: true },
+  sprinkling: { grams: 4, loose: true },
+  shaving: { grams: 8, loose: true },
   knob: { grams: 10, loose: true },
   drizzle: { grams: 7, loose: true },
   squeeze: { grams: 8, loose: true },
@@ -117,7 +135,9 @@ export const UNITS = byTerm({
   leaf: { grams: 5 },
   floret: { grams: 12 },
   slice: { labels: ['piece', 'wedge'], grams: 30 },
-  rasher: { labels: ['slice'], grams: 25 },
+  sliver: { servings: 0.4, loose: true },
+  hunk: { grams: 60, loose: true },
+  slab: { servings: 1.4, loose: true },
   strip: { labels: ['slice'], grams: 15 },
   wedge: { labels: ['slice'], grams: 30 },
   triangle: { labels: ['triangular', 'slice', 'wedge'] },
@@ -136,6 +156,10 @@ export const UNITS = byTerm({
   bar: {},
   ball: {},
   piece: {},
+  item: {},
+  skewer: { labels: ['stick'] },
+  basket: { servings: 1 },
+  stack: { servings: 1.5, loose: true },
   block: { grams: 200, loose: true },
   rack: { grams: 420, loose: true },
   row: { grams: 25 },
@@ -156,6 +180,18 @@ export const UNITS = byTerm({
   serve: SERVING,
   portion: SERVING,
   helping: SERVING,
+  plateful: SERVING,
+  bowlful: SERVING,
+  bed: SERVING,
+  mound: SERVING,
+  pile: SERVING,
+  heap: SERVING,
   bunch: SERVING,
   side: SERVING,
 });
+
+export const AMOUNT_TERMS = new Set(
+  [NUMBER_WORDS, MULTIPLIERS, FRACTIONS, LOOSE_COUNTS, SIZES, UNITS, ENERGY_UNITS].flatMap(
+    (table) => [...table.keys()],
+  ),
+);

@@ -1,101 +1,120 @@
-// Cuts a meal's tokens into foods, amounts and the words between. Every way of cutting has a cost,
-// and the cheapest wins: so "mac and cheese" is one food and "toast and cheese" two.
-import { isContent } from '../catalogue.js';
-import { NEGATIONS, TURNS } from '../lexicon/chatter.js';
-import { DESCRIPTORS, JOINERS, LIGHTER_ALIKE, VARIANTS } from '../lexicon/foodWords.js';
-import { ENERGY_UNITS } from '../lexicon/units.js';
-import { isFoodWord } from '../vocabulary.js';
-import { isWord } from '../words.js';
-import { readAmount } from './amounts.js';
-import { readEnergy } from './energy.js';
-import { matchFood } from './foodMatch.js';
-import { isGrammar, isModifier } from './tokens.js';
+// Stage 3: lines the foods up with the amounts, energies and unread words between them.
+import { foodCalled, titleOf } from '../catalogue.js';
+import { CHAINS } from '../lexicon/chatter.js';
+import { SENSES } from '../lexicon/foodWords.js';
+import { UNITS } from '../lexicon/units.js';
+import { isCjk } from '../words.js';
 
-const COSTS = { food: 1, amount: 0.6, descriptor: 0.55, variant: 0.95, unknown: 3 };
-const OTHER_COST = 0.05;
-const CUT_SHORT_COST = 0.1;
-const LIGHTENING_REBATE = -0.5;
-const LONGEST_NAME = 8;
+// Past the first a match is a guess, and past the second she has not said what the food is.
+const MAX_SURE_COST = 0.6;
+const MAX_LIKELY_COST = 1.15;
+const CUE_DISTANCE = 4;
+// Of two links side by side, as in ", with" and ":\n", the later in this list holds.
+const LINK_ORDER = ['', 'and', 'comma', 'line', 'with', 'colon', 'stop'];
 
-function typeOf(term) {
-  if (/^[\n;+|•]$/.test(term)) return 'stop';
-  if (/^[,./!?]$/.test(term) || TURNS.has(term)) return 'pause';
-  if (/^\p{So}/u.test(term)) return 'unknown';
-  if (!isWord(term)) return 'mark';
-  if (JOINERS.has(term)) return 'joiner';
-  if (NEGATIONS.has(term)) return 'negation';
-  if (DESCRIPTORS.has(term) || term.endsWith('%')) return 'descriptor';
-  if (VARIANTS.has(term)) return 'variant';
-  return isGrammar(term) && !/^\d/.test(term) ? 'chatter' : 'unknown';
+function foodPart({ name, cost, tokens: own }, tokens) {
+  const terms = own.map(({ term }) => term);
+  const at = tokens.indexOf(own[0]);
+  const near = tokens.slice(Math.max(0, at - CUE_DISTANCE), at + own.length + CUE_DISTANCE);
+  const said = terms.join(' ');
+  const sense =
+    !name.food().own &&
+    !CHAINS.has(name.terms[0]) &&
+    SENSES.find((each) => each.said === said && near.some(({ term }) => each.cues.has(term)));
+  const food = sense ? foodCalled(sense.meant) : name.food();
+  return {
+    type: 'food',
+    food,
+    title: sense ? food.name : titleOf(name),
+    keepsHerWords: isCjk(said) && own.length === 1,
+    terms,
+    head: own.findLast(({ role }) => role === 'food').term,
+    nameStart: own[0].start,
+    nameTerms: name.terms.filter((_, place) => name.costs[place] > 0),
+    nameEnd: own.at(-1).end,
+    end: own.at(-1).end,
+    isPlural: own.some(({ isPlural }) => isPlural),
+    isGuess: !sense && cost > MAX_SURE_COST,
+    isFarFetched: !sense && cost > MAX_LIKELY_COST,
+    isMended: own.some(({ isMended }) => isMended),
+  };
 }
 
-/** The amount here, then shorter readings that leave a word to the food: "2 Big Macs". */
-function amountsFrom(at, terms) {
-  const amounts = [];
-  let amount = readAmount(terms, at);
-  while (amount) {
-    amounts.push({
-      type: 'amount',
-      amount,
-      next: amount.next,
-      cost: amounts.length * CUT_SHORT_COST,
-    });
-    amount = readAmount(terms.slice(0, amount.next - 1), at);
-  }
-  return amounts;
+function otherPart(token) {
+  const { role, term, amount, energy, isPlural, isBeforeOf } = token;
+  if (role === 'energy') return { type: 'energy', energy };
+  if (role === 'unknown' || (role === 'food' && !token.isTalk)) return { type: 'unread' };
+  if (role !== 'amount' && role !== 'measure') return undefined;
+  const said = amount ?? (UNITS.has(term) ? { unit: term } : { size: term });
+  const typed = { start: token.start, end: token.end };
+  return {
+    type: 'amount',
+    amount: { ...said, ...typed, isPlural, isBeforeOf },
+    isEach: token.isBeforeEach,
+  };
 }
 
-function foodsFrom(at, tokens, catalogues) {
-  const foods = [];
-  const furthest = Math.min(tokens.length, at + LONGEST_NAME);
-  for (let next = at + 1; next <= furthest; next += 1) {
-    const { term } = tokens[next - 1];
-    if (!isWord(term) && term !== ',') break;
-    if (isContent(term) && !isFoodWord(catalogues, term)) break;
-    const match = matchFood(tokens.slice(at, next), catalogues);
-    if (match) foods.push({ type: 'food', ...match, next, cost: match.misfit });
-  }
-  return foods;
+/** "A lovely big bowl" is one amount, and two strange words are one phrase. */
+function merged(last, part) {
+  if (!last || part.link || part.type !== last.type) return false;
+  const addsToAmount =
+    part.type === 'amount' && part.amount.count === undefined && !last.amount.unit;
+  if (addsToAmount) last.amount = { ...last.amount, ...part.amount, start: last.start };
+  else if (part.type !== 'unread') return false;
+  last.end = part.end;
+  return true;
 }
 
-function partsFrom(at, tokens, terms, catalogues) {
-  const energy = readEnergy(terms, at);
-  if (energy) return [{ type: 'energy', ...energy }];
-
-  const amounts = amountsFrom(at, terms).filter(({ next }) => !ENERGY_UNITS.has(terms[next]));
-  const foods = foodsFrom(at, tokens, catalogues);
-  // A name made of small words, "long black" or "greens", would otherwise be cheaper passed over.
-  const opensSuchAName = foods.some(
-    ({ misfit, next }) =>
-      misfit <= 0 &&
-      (next > at + 1 || tokens[at].isPlural) &&
-      terms.slice(at, next).every((term) => isGrammar(term) || isModifier(term)),
+/**
+ * The parts of a meal in order, each of `type` food, amount, energy or unread. A part has the `link`
+ * and the `joiner` before it, the unmatched terms that `lead` up to it, and those `after` it.
+ */
+export function partsOf(tokens, matches) {
+  // A word that had to be mended and then fits no name well was some other word.
+  const likely = matches.filter(
+    (match) => match.cost <= MAX_LIKELY_COST || !match.tokens.every(({ isMended }) => isMended),
   );
-  if (opensSuchAName && tokens[at].isPlural) return foods;
-  if (amounts.length > 0 || opensSuchAName) return [...amounts, ...foods];
-  // The lighter version of a food is looked for later, so that word need not be forced into a name.
-  const cost = LIGHTER_ALIKE.has(terms[at]) || terms[at] === 'fat' ? LIGHTENING_REBATE : 0;
-  return [{ type: typeOf(terms[at]), next: at + 1, cost }, ...foods];
-}
-
-/** Each part has a `type`, its `terms`, and its `start` and `end` in the text. */
-export function partsOf(tokens, catalogues) {
-  const terms = tokens.map(({ term }) => term);
-  const cheapest = [];
-  cheapest[tokens.length] = { cost: 0 };
-  for (let at = tokens.length - 1; at >= 0; at -= 1) {
-    for (const part of partsFrom(at, tokens, terms, catalogues)) {
-      const cost = (COSTS[part.type] ?? OTHER_COST) + (part.cost ?? 0) + cheapest[part.next].cost;
-      if (!(cheapest[at]?.cost < cost)) cheapest[at] = { part, cost };
-    }
-  }
-
+  const matchOf = new Map(likely.flatMap((match) => match.tokens.map((token) => [token, match])));
   const parts = [];
-  for (let at = 0; at < tokens.length; at = cheapest[at].part.next) {
-    const { next, cost, ...part } = cheapest[at].part;
-    const { end, isPlural, typed: lastWord } = tokens[next - 1];
-    const { start, isMended } = tokens[at];
-    parts.push({ ...part, terms: terms.slice(at, next), start, end, lastWord, isPlural, isMended });
-  }
+  let [link, joiner, loose] = ['', '', []];
+  const leaveLoose = () =>
+    parts.findLast(({ type }) => type === 'food')?.after.push(...loose.splice(0));
+
+  tokens.forEach((token, at) => {
+    const [match, last] = [matchOf.get(token), parts.at(-1)];
+    const isInsideAName =
+      token.start < last?.end && last.type === 'food' && token.role !== 'amount';
+    if (match ? match.tokens[0] !== token : isInsideAName) {
+      if (!match && !token.link) last.lead.push(token.term);
+      last.innerLink ??= token.link;
+    } else if (token.link) {
+      const isWeaker = LINK_ORDER.indexOf(token.link) < LINK_ORDER.indexOf(link);
+      if (!isWeaker || (link !== 'stop' && !tokens[at - 1].link))
+        [link, joiner] = [token.link, token.term];
+      leaveLoose();
+      loose = [];
+    } else {
+      const found = match ? foodPart(match, tokens) : otherPart(token);
+      if (!found) {
+        loose.push(token.term);
+        if (token.term[0] === '-') leaveLoose();
+        // "And I had" starts afresh.
+        if (token.term === 'i') link = 'stop';
+        return;
+      }
+      const part = {
+        start: token.start,
+        end: token.end,
+        link,
+        joiner,
+        lead: loose,
+        after: [],
+        ...found,
+      };
+      if (!merged(last, part)) parts.push(part);
+      [link, joiner, loose] = ['', '', []];
+    }
+  });
+  leaveLoose();
   return parts;
 }

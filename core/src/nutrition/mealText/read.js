@@ -1,111 +1,91 @@
+// Reads a typed or dictated meal. Each stage is a file of this folder, in the order of `mealParts`.
 import { TEXT_LIMITS } from '../../input/index.js';
+import { quickItem } from '../../meals/index.js';
 import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
-import { asWords, cataloguesWith, foodOf } from '../catalogue.js';
-import { saysWhatItIs } from '../fit.js';
-import { GUESS, itemOf } from '../items.js';
-import { capitalised, termSet } from '../words.js';
-import { isExact, isLoose, isNumbered, isStated } from './amounts.js';
-import { DOUBTFUL_MISFIT, settled } from './context.js';
-import { portionAtEnergy, withEnergies } from './energy.js';
-import { paired } from './paired.js';
+import { cataloguesWith } from '../catalogue.js';
+import { MEAL_TYPE_BY_TERM } from '../lexicon/chatter.js';
+import { normalised, termSet } from '../words.js';
+import { withCompounds } from './compounds.js';
+import { withDishes } from './dishes.js';
+import { withDrinkOrders } from './drinks.js';
+import { withEnergies } from './energy.js';
+import { itemFor, itemName } from './items.js';
+import { foodMatches } from './matches.js';
+import { asBought } from './oneFood.js';
+import { withAmounts } from './owners.js';
 import { partsOf } from './parts.js';
-import { countedOnce } from './repeats.js';
-import { weightOf } from './servings.js';
 import { mealTokens } from './tokens.js';
 
-const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
-const LONGEST_DOUBTFUL_TYPO = 4;
-const SHAKY_MISFIT = 0.6;
-const FAR_FETCHED_MISFIT = 1.15;
-const BEFORE_A_FOOD = termSet(
-  'had have having ate drank got some of just also breakfast lunch dinner snack',
-);
+const MAX_QUICK_KCAL = 5000;
+const OF_ANOTHER_MEAL = termSet('after before since until till from pre post time');
 
-/** A dish that the table knows only in general keeps her words: "Carrot and coriander soup". */
-function nameOf({ food, hasFilling, isMended }, typed) {
-  const words = typed.replace(/\s+/g, ' ');
-  const keepsHerWords = hasFilling && !isMended && words.length <= TEXT_LIMITS.name;
-  return keepsHerWords ? capitalised(words) : food.name;
+/** The meal that she says this is: "for breakfast", but not "after breakfast". */
+function mealTypeOf(tokens, matches, text) {
+  const said = tokens.find(
+    (token, at) =>
+      MEAL_TYPE_BY_TERM.has(token.term) &&
+      !matches.some((match) => match.tokens.includes(token)) &&
+      !tokens.slice(Math.max(0, at - 2), at).some(({ term }) => OF_ANOTHER_MEAL.has(term)) &&
+      !/\b(?:no|skipped) $/i.test(text.slice(0, token.start)),
+  );
+  return MEAL_TYPE_BY_TERM.get(said?.term);
 }
 
-function itemFor(mention, { grams, isGuess, atHerEnergy }, text) {
-  const typed = text.slice(mention.start, mention.end);
-  const isLongShot = mention.isMended && typed.length <= LONGEST_DOUBTFUL_TYPO;
-  const isSure =
-    (!isGuess || atHerEnergy) &&
-    !isLongShot &&
-    !mention.isDoubtful &&
-    mention.misfit <= DOUBTFUL_MISFIT;
-  const confidence = isExact(mention.amount) ? CONFIDENCE.weighed : CONFIDENCE.counted;
+/** A normalised text as `{ parts, mealType, isAtAChain }`, before any food is weighed. */
+export function mealParts(text, catalogues) {
+  const tokens = mealTokens(text, catalogues);
+  const matches = foodMatches(tokens, catalogues);
+  const owned = withAmounts(partsOf(tokens, matches));
   return {
-    ...itemOf(mention.food, grams),
-    ...atHerEnergy,
-    name: nameOf(mention, typed),
-    confidence: isSure ? confidence : GUESS,
+    parts: withEnergies(withDishes(withCompounds(withDrinkOrders(owned))), text),
+    mealType: mealTypeOf(tokens, matches, text),
+    isAtAChain: tokens.some(({ role }) => role === 'chain'),
   };
 }
 
-/** A poor match with no amount, above all in running talk, is likelier an ordinary word. */
-function unlessFarFetched(part, at, parts) {
-  if (part.type !== 'food' || isStated(part.amount) || part.energy) return part;
-  const before = parts[at - (part.amount ? 2 : 1)];
-  const isInTalk = before?.type === 'chatter' && !BEFORE_A_FOOD.has(before.terms[0]);
-  const isShaky = part.misfit > SHAKY_MISFIT || (part.isMended && part.terms.length === 1);
-  const isFarFetched =
-    (isInTalk && isShaky) ||
-    (!part.amount && part.misfit > FAR_FETCHED_MISFIT && !saysWhatItIs(part));
-  return isFarFetched ? { ...part, type: 'unknown' } : part;
-}
+export const mealTypeIn = (text) => mealParts(normalised(text), cataloguesWith()).mealType;
 
-function unreadPhrases(parts, text) {
-  const spans = [];
-  parts.forEach(({ type, amount, terms, isUsed, start, end }, at) => {
-    const isStrayAmount =
-      type === 'amount' &&
-      !isUsed &&
-      (isNumbered(amount) || (isStated(amount) && !isLoose(amount) && terms.length > 1));
-    if (type !== 'unknown' && type !== 'energy' && !isStrayAmount) return;
-    const last = spans.at(-1);
-    const gap = last && parts.slice(last.at + 1, at);
-    if (gap?.every((part) => part.terms[0] === 'of')) Object.assign(last, { at, end });
-    else spans.push({ at, start, end });
-  });
-  return spans.map(({ start, end }) => text.slice(start, end));
-}
-
-/** The foods and other parts of a text, before any amount is given to a food. */
-export function mealParts(text, ownFoods = []) {
-  const catalogues = cataloguesWith(ownFoods);
-  const parts = partsOf(mealTokens(text, catalogues), catalogues);
-  return settled(parts, catalogues).map((part) =>
-    part.type === 'food' ? { ...part, food: foodOf(part.entry, asWords(part.terms)) } : part,
-  );
+/** "Lunch 600 calories", or a name that the table lacks with its energy. */
+function quickAdd(part, typed, mealType) {
+  const { kcal, per, macros } = (part.type === 'energy' ? part : part.energy)?.energy ?? {};
+  const total = Math.round(kcal * (per === 'each' ? (part.amount?.count ?? 1) : 1));
+  const fits = Object.values(macros ?? {}).every((grams) => 4 * grams <= total);
+  if (per === '100g' || !fits || !(total > 0 && total <= MAX_QUICK_KCAL)) return undefined;
+  const name = part.type === 'energy' ? (mealType ?? 'quick add') : typed;
+  return { ...quickItem({ name: itemName(name), kcal: total }), ...macros };
 }
 
 /**
- * Reads a typed or dictated meal into `{ items, unread }`. An item whose food or amount is a guess
- * has a confidence below 0.6, and `unread` holds the phrases that were not understood.
+ * Reads a meal into `{ items, unread, mealType, wantsLookUp }`. `unread` holds the phrases that were
+ * not understood, an item's `doubts` say what about it is a guess, and `wantsLookUp` says that the
+ * server's table may do better. Beside the table it knows her `ownFoods`, `onlineFoods` from the
+ * server and her `usualGrams` by food id. `uncooked` reads a recipe's ingredients.
  */
-export function readMealText(text, { ownFoods = [], usualGrams = {} } = {}) {
-  if (text.length > TEXT_LIMITS.mealText)
+export function readMealText(typedText, { usualGrams = {}, uncooked, ...known } = {}) {
+  if (typedText.length > TEXT_LIMITS.mealText)
     throw new Problem('textTooLong', { max: TEXT_LIMITS.mealText });
+  const text = normalised(typedText);
+  const { parts: asEaten, mealType, isAtAChain } = mealParts(text, cataloguesWith(known));
+  const parts = uncooked ? asEaten.map(asBought) : asEaten;
+  const foods = parts.filter(({ type }) => type === 'food');
+  const typed = ({ start, end }) => text.slice(start, end);
 
-  const parts = withEnergies(paired(mealParts(text, ownFoods), text)).map(unlessFarFetched);
-  const foods = countedOnce(parts);
-  if (foods.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
-  const portions = foods.map((food, at) => {
-    const weight = weightOf(food, foods.slice(0, at), usualGrams);
-    return { ...weight, atHerEnergy: food.energy && portionAtEnergy(food, weight.grams) };
-  });
-  const heeded = foods.filter((_, at) => portions[at].atHerEnergy).map(({ energy }) => energy);
-  const unread = unreadPhrases(
-    parts.filter((part) => !heeded.includes(part)),
-    text,
-  );
-  const isAllPassedOver = unread.length === 0 && !parts.some(({ entry }) => entry) && text.trim();
-  return {
-    items: foods.map((food, at) => itemFor(food, portions[at], text)),
-    unread: isAllPassedOver ? [text.trim()] : unread,
-  };
+  const [items, unread] = [[], []];
+  for (const part of parts) {
+    if (part.type === 'food') {
+      const earlier = foods.slice(0, foods.indexOf(part));
+      const { item, isEnergyRefused } = itemFor(part, earlier, { text, usualGrams, isAtAChain });
+      items.push(item);
+      if (isEnergyRefused) unread.push(typed(part.energy));
+    } else {
+      const item = quickAdd(part, typed(part), mealType);
+      if (item) items.push(item);
+      else unread.push(typed(part));
+    }
+    if (items.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
+  }
+  if (parts.length === 0 && text.trim()) unread.push(text.trim());
+  const isInDoubt = unread.length > 0 || items.some(({ doubts }) => doubts?.includes('food'));
+  return { items, unread, mealType, isAtAChain, wantsLookUp: isAtAChain || isInDoubt };
 }

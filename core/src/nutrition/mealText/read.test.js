@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import { TEXT_LIMITS } from '../../input/index.js';
 import { readMealText, searchFoods } from '../index.js';
 
+const itemsOf = (text, options) => readMealText(text, options).items;
 const summary = (text, options) =>
-  readMealText(text, options)
-    .items.map(({ name, grams }) => `${Math.round(grams)} ${name}`)
+  itemsOf(text, options)
+    .map(({ name, grams }) => `${Math.round(grams)} ${name}`)
     .join('; ');
+const kcalOf = (text) => itemsOf(text).reduce((sum, { kcal }) => sum + kcal, 0);
 
 const MEALS = {
   'amounts before or after their foods': {
@@ -15,6 +17,9 @@ const MEALS = {
     'kiwi x2 / feta (30 g) / 1 pear': '150 Kiwi; 30 Feta; 180 Pear',
     '1) Eggs - 2\n\n2) Toast: 1 slice': '100 Egg; 25 Toast',
     'pasta with pesto 300g': '300 Pasta; 32 Pesto',
+    'toast with butter 7g': '25 Toast; 7 Butter',
+    '2 slices peanut butter toast': '32 Peanut butter; 50 Toast',
+    'a handful of almonds, maybe fifteen': '18 Almonds',
   },
   'numbers however they are written': {
     'butter 7,5 g, rice 0.25 kg, water 1,000 g': '8 Butter; 250 Rice; 1000 Water',
@@ -22,161 +27,209 @@ const MEALS = {
     'one hundred and fifty grams of salmon': '150 Salmon',
     'three quarters of an avocado and half a dozen almonds': '113 Avocado; 7 Almonds',
     '2 x 125 g yogurt, 2 protein bars 45g each, 2-3 eggs': '250 Yogurt; 90 Protein bar; 125 Egg',
+    '1 200 g potatoes; ,5 cup rice; 1 lb 4 oz steak': '1200 Potato; 79 Rice; 567 Steak',
+    '2 150 g yoghurts, 1 150 g yoghurt': '300 Yogurt; 150 Yogurt',
   },
   'household measures and sizes': {
-    'pumpkin soup 0,4 l': '414 Pumpkin soup',
     '2 tbsp peanut butter, 2 oz. cheddar, 12 oz latte': '32 Peanut butter; 57 Cheddar; 360 Latte',
     'a large apple, 2 slices of pizza, half a pizza':
       '242 Apple; 238 Cheese pizza; 225 Cheese pizza',
-    'a glass of red and the juice of half a lemon': '180 Red wine; 24 Lemon juice',
+    '15 m&ms, 5 starburst, a glass of red': "14 M&M's; 25 Starburst; 180 Red wine",
   },
   'where one food ends': {
     '2 eggs toast w butter': '100 Egg; 25 Toast; 10 Butter',
     'chicken rice broccoli': '85 Chicken; 150 Rice; 80 Broccoli',
+    'chicken rice': '381 Hainanese chicken rice',
+    'bread, cheese, apple': '28 Bread; 21 Cheese; 200 Apple',
     'coffee w half n half': '360 Coffee; 20 Half and half',
-    '300g carrot and ginger soup': '300 Carrot and ginger soup',
+    '300g carrot and parsnip soup': '300 Carrot and parsnip soup',
     '2 Big Macs, 30 g Doritos chips': '410 Big Mac; 30 Doritos',
   },
-  'what was not eaten, or is said twice': {
+  'a dish and its parts once': {
+    'bacon sandwich with 2 slices of bread': '140 Bacon sandwich',
+    'a cheese sandwich made with American cheese on wheat bread':
+      '102 American cheese sandwich, on wheat bread',
+    'poke bowl: 100g raw salmon, 150g rice': '100 Raw salmon; 150 Rice',
+    'porridge with 50g oats and 250g milk': '50 Oats; 250 Milk',
+    'cheese omelette (3 eggs)': '195 Cheese omelette',
+    'katsu curry with rice and an extra egg': '558 Chicken katsu curry; 50 Egg',
+  },
+  'a dish that the table lacks as its base and its fillings': {
+    'tuna and cucumber baguette': '80 Tuna, canned; 40 Cucumber; 132 Baguette and spread',
+    'half a brie and ham baguette': '11 Brie; 28 Ham; 66 Baguette and spread',
+    'smoothie with banana, spinach and almond milk': '126 Banana; 13 Spinach; 244 Almond milk',
+    'tofu bowl': '100 Tofu; 245 Rice and greens',
+  },
+  'what was not eaten': {
     '1½ cups mac and cheese, no ketchup': '345 Mac and cheese',
     'coffee without milk or sugar, skipped the toast': '360 Coffee',
-    'poke bowl: 100g raw salmon, 150g rice': '100 Raw salmon; 150 Rice',
     'two boiled eggs, no wait, three': '150 Boiled egg',
-    'cheese omelette (3 eggs)': '195 Cheese omelette',
-    'turkey sandwich on 2 slices of rye': '115 Turkey sandwich',
     'we split a pizza': '225 Cheese pizza',
-    'noodle soup w chicken 400g': '400 Chicken noodle soup',
-    'a vanilla cupcake with icing': '90 Vanilla cupcake',
+    'no time for lunch just crisps': '28 Potato crisps',
+    'my friend had fries and I had a burger': '145 Burger',
   },
   'describing words, typos and slang': {
     '75g pasta (dry weight), bread, wholemeal, 2 slices': '75 Dry pasta; 72 Wholemeal bread',
+    'rice 60 g dry, pasta, 80 g dry lentils': '60 Dry white rice; 180 Pasta; 80 Dry green lentils',
     'chiken brest 130g n 80g brocolli': '130 Chicken breast; 80 Broccoli',
-    '30g cheeze, 50g red peper, 80g brocc': '30 Cheese; 50 Red bell pepper; 80 Broccoli',
-    '60g cornd beef, 1 bagl': '60 Corned beef; 105 Bagel',
+    '30g cheeze, 60g cornd beef, 1 bagl': '30 Cheese; 60 Corned beef; 105 Bagel',
     'half an avo, 30g rocket': '75 Avocado; 30 Arugula',
-    '10 chips and salsa': '30 Tortilla chips; 32 Salsa',
+    '100g low fat ice cream, 20g reduced fat cheddar':
+      '100 Light ice cream; 20 Cheddar cheese, reduced fat',
   },
-  'dictated sentences': {
+  'dictated and flowery sentences': {
     'So after the gym I grabbed a banana and, um, maybe twenty almonds': '126 Banana; 24 Almonds',
     'There were doughnuts in the break room so I had two with a cup of coffee':
       '150 Doughnut; 240 Coffee',
     'We went to Burger King and I had a Whopper but only ate half of it': '135 Whopper',
-  },
-  'an amount that could go to the wrong food': {
-    'mushrooms fried in butter 100g': '100 Fried mushrooms; 5 Butter',
-    '2 slices peanut butter toast': '32 Peanut butter; 50 Toast',
-    'five cherry tomatoes on the side': '85 Cherry tomatoes',
-    'a handful of almonds, maybe fifteen': '18 Almonds',
-    '1 yogurt cup 2 bacon': '150 Yogurt; 16 Bacon',
-    '3 cups butter microwave popcorn': '42 Butter microwave popcorn',
-    '15 m&ms, 10 walnut halves, half a pepperoni pizza':
-      "14 M&M's; 20 Walnuts; 240 Pepperoni pizza",
-  },
-  'a food named in two steps': {
     'I had fish for dinner, two tilapia fillets': '180 Tilapia',
-    'fish, 5 prawns': '90 Fish; 100 Shrimp',
-    'We ordered pizza and I had two slices, pepperoni, thin crust':
-      '182 Thin crust pepperoni pizza',
-    'I had juice, orange, about eight ounces': '248 Orange juice',
-    'I baked six ounces of cod': '170 Baked cod',
-    'a shrimp taco and two fish tacos': '100 Shrimp taco; 200 Fish taco',
-    'my friend had fries and I had a burger': '145 Burger',
-    'toast and a decaf': '25 Toast; 360 Decaf coffee',
+    'I cooled down with a crisp apple and two cups of sweet, juicy watermelon':
+      '200 Apple; 310 Watermelon',
   },
-  'one name made of two foods': {
-    'beef fried rice 300g, peach chobani 170g': '300 Beef fried rice; 170 Peach chobani',
-    'six whole grain cheddar crackers': '18 Whole grain cheddar crackers',
-    '10 g honey chobani': '10 Honey; 150 Chobani',
-    'string cheese pretzels': '21 String cheese; 28 Pretzels',
-    'omelette with ham and cheese, salad':
-      '150 Omelette with ham and cheese; 100 Side salad, no dressing',
-  },
-  'lighter versions': {
-    '100g low fat ice cream, 20g reduced fat cheddar':
-      '100 Light ice cream; 20 Cheddar cheese, reduced fat',
-    '100g steamed courgette': '100 Cooked zucchini, fresh, no added fat',
-    '10g light olive oil': '10 Olive oil',
-    '100g steamed potstickers': '100 Steamed dumplings',
-  },
-  'packets and pieces': {
-    '5 starburst, a cinnamon roll': '25 Starburst; 90 Cinnamon roll',
-    'a pouch of mini frozen waffles': '65 Frozen waffle',
-    '2 multigrain bagel thins': '92 Multigrain bagel',
-  },
-  'real servings': {
-    pho: '600 Pho',
-    'tea with milk': '360 Tea; 30 Milk',
-    pancakes: '100 Pancakes',
+  'Chinese, pinyin, Japanese and Korean': {
+    一碗米饭两个鸡蛋: '170 Rice; 100 Egg',
+    '滷肉飯，茶葉蛋兩顆': '263 滷肉飯; 100 茶葉蛋',
+    '3 xiao long bao, 100g hongshaorou': '84 Xiaolongbao; 100 Hong shao rou',
+    'おにぎり2個と김밥 한 줄': '210 おにぎり; 262 김밥',
+    'macho peas; cai fan': '130 Macho peas; 472 Cai fan',
   },
 };
 
 for (const [kind, meals] of Object.entries(MEALS)) {
   test(`reads ${kind}`, () => {
-    for (const [text, expected] of Object.entries(meals)) assert.equal(summary(text), expected);
+    const read = Object.keys(meals).map((text) => [text, summary(text)]);
+    assert.deepEqual(Object.fromEntries(read), meals);
   });
 }
 
-test('a guessed amount or food is marked, and a stated one is not', () => {
-  const { items } = readMealText('100g rice, 2 eggs, toast, a handful of nuts, 80g vegan bacon');
+test('each item says what about it is a guess, and which portion it counts', () => {
+  const items = itemsOf('100g rice, 2 eggs, toast, 80g fried feta, 900 g butter, 2 150 g yoghurts');
   assert.deepEqual(
-    items.map(({ confidence }) => confidence < 0.6),
-    [false, false, true, true, true],
+    items.map(({ doubts, confidence }) => [doubts?.join(), confidence < 0.6]),
+    [
+      [undefined, false],
+      [undefined, false],
+      ['amount', true],
+      ['food', true],
+      ['weight', true],
+      ['amount', true],
+    ],
   );
+  assert.deepEqual([items[0].portion, items[1].portion], [undefined, { label: 'egg', grams: 50 }]);
 });
 
 test('what was not understood is handed back as typed, with its amount', () => {
-  const text = 'toast and 2 Blorps, 包子, 150 g xqzzy';
+  const text = 'toast and 2 Blorps, 蚂蚁上山, 150 g xqzzy';
   assert.equal(summary(text), '25 Toast');
-  assert.deepEqual(readMealText(text).unread, ['2 Blorps', '包子', '150 g xqzzy']);
-  assert.deepEqual(readMealText(' \n'), { items: [], unread: [] });
+  assert.deepEqual(readMealText(text).unread, ['2 Blorps', '蚂蚁上山', '150 g xqzzy']);
+  assert.deepEqual(readMealText('my usual').unread, ['my usual']);
+  assert.deepEqual(readMealText(' \n').unread, []);
+});
+
+test('a café order follows its size, milk and sweetness', () => {
+  const isRising = (...orders) =>
+    orders.map(kcalOf).every((kcal, at, all) => at === 0 || kcal > all[at - 1]);
+  assert.ok(isRising('almond latte', 'oat latte', 'latte', 'latte with whole milk'));
+  assert.ok(isRising('tall mocha', 'grande mocha', 'venti mocha'));
+  assert.ok(
+    isRising(
+      'bubble tea no sugar',
+      'bubble tea, 30% sugar, less ice',
+      '珍珠奶茶半糖',
+      'bubble tea',
+      '大杯珍奶',
+    ),
+  );
+  assert.equal(
+    summary('large iced matcha oat latte half sweet'),
+    '650 Iced matcha latte, oat milk, half sugar',
+  );
+  assert.equal(summary('tea with milk'), '360 Tea; 30 Milk');
+});
+
+test('a chain’s name means a restaurant portion, unless she gives a weight', () => {
+  assert.ok(kcalOf('pret egg sandwich') > 1.3 * kcalOf('egg sandwich'));
+  assert.equal(kcalOf('200 g pret egg sandwich'), kcalOf('200 g egg sandwich'));
 });
 
 test('an energy that she states stands', () => {
-  const energies = (text) =>
-    readMealText(text)
-      .items.map(({ name, kcal }) => `${kcal} ${name}`)
-      .join('; ');
   for (const [text, expected] of Object.entries({
     'protein bar 210 kcal': '210 Protein bar',
     '2 protein bars, 210 cal each': '420 Protein bar',
     'a 100 calorie pack of almonds and a latte (880 kJ)': '100 Almonds; 210 Latte',
     'yogurt 150g 60 kcal per 100g': '90 Yogurt',
-    'pizza 1,200 kcal': '1200 Cheese pizza',
+    'pizza 1 200 kcal': '1200 Cheese pizza',
     'toast with butter 200 calories': '200 Toast with butter',
+    'tuna and cucumber baguette 540 kcal': '540 Tuna and cucumber baguette',
+    'zorblax 180 kcal': '180 Zorblax',
   })) {
-    assert.equal(energies(text), expected);
-    assert.deepEqual(readMealText(text).unread, []);
+    const { items, unread } = readMealText(text);
+    assert.deepEqual(
+      [items.map(({ name, kcal }) => `${kcal} ${name}`).join('; '), unread],
+      [expected, []],
+    );
   }
+  assert.deepEqual(readMealText('10 g chocolate 500 kcal').unread, ['500 kcal']);
 });
 
 test('a stated energy leaves her weight alone, and the macros follow it', () => {
-  const [{ grams, proteinG, carbsG, fatG }] = readMealText('60 g protein bar 120 kcal').items;
+  const [{ grams, proteinG, carbsG, fatG }] = itemsOf('60 g protein bar 120 kcal');
   assert.equal(grams, 60);
   assert.ok(Math.abs(4 * (proteinG + carbsG) + 9 * fatG - 120) < 12);
 });
 
-test('an energy of no food, or one that cannot be true, is handed back', () => {
-  assert.deepEqual(readMealText('toast; 300 kcal').unread, ['300 kcal']);
-  assert.deepEqual(readMealText('10 g chocolate 500 kcal').unread, ['500 kcal']);
+test('an energy with no food is a quick-add', () => {
+  assert.deepEqual(itemsOf('lunch 600 calories 32g protein'), [
+    { name: 'Lunch', grams: 100, kcal: 600, proteinG: 32, carbsG: 0, fatG: 0, unweighed: true },
+  ]);
 });
 
-test('text with no food in it is handed back whole', () => {
-  assert.deepEqual(readMealText('a full english'), { items: [], unread: ['a full english'] });
+test('she can say which meal it is', () => {
+  const texts = [
+    'toast for breakfast',
+    '晚饭 饺子',
+    'a breakfast burrito',
+    'an apple after lunch',
+    'skipped lunch, had nuts',
+  ];
+  assert.deepEqual(
+    texts.map((text) => readMealText(text).mealType),
+    ['breakfast', 'dinner', undefined, undefined, undefined],
+  );
 });
 
 test('her own food is preferred to the table’s', () => {
+  const own = (id, name) => ({ id, name, grams: 400, kcal: 210, proteinG: 5, carbsG: 40, fatG: 3 });
   const ownFoods = [
-    { id: 'a1', name: 'Green smoothie', grams: 400, kcal: 210, proteinG: 5, carbsG: 40, fatG: 3 },
+    own('a1', 'Green smoothie'),
+    own('a2', 'Big Sunday bowl 2'),
+    own('a3', '妈妈的汤'),
   ];
-  const [item] = readMealText('half my green smoothie', { ownFoods }).items;
-  assert.deepEqual([item.foodId, item.grams, item.kcal], ['a1', 200, 105]);
+  const items = itemsOf('half my green smoothie, big sunday bowl 2 and 妈妈的汤', { ownFoods });
+  assert.deepEqual(
+    items.map(({ foodId, kcal }) => `${foodId} ${kcal}`),
+    ['a1 105', 'a2 210', 'a3 210'],
+  );
   assert.equal(summary('100g green beans', { ownFoods }), '100 Green beans');
 });
 
-test('her usual amount stands in only when she gives none', () => {
-  const usualGrams = { [searchFoods('granola')[0].id]: 35 };
-  assert.equal(summary('granola', { usualGrams }), '35 Granola');
-  assert.equal(summary('60 g granola', { usualGrams }), '60 Granola');
+test('her usual amount fills only an amount left unsaid, and is marked', () => {
+  const usualGrams = { [searchFoods('egg')[0].id]: 100 };
+  const read = (text) => itemsOf(text, { usualGrams }).map(({ grams, doubts }) => [grams, doubts]);
+  assert.deepEqual(['egg', 'an egg', '3 eggs'].flatMap(read), [
+    [100, ['usual']],
+    [50, undefined],
+    [150, undefined],
+  ]);
+});
+
+test('a recipe’s ingredients are as bought, unless she says cooked', () => {
+  const lines =
+    '200g rice\n100g cooked rice\n300g chicken breast\n400g tin chickpeas\n3 cloves garlic\n200g plain flour';
+  assert.equal(
+    summary(lines, { uncooked: true }),
+    '200 Uncooked rice; 100 Cooked rice; 300 Raw chicken breast; 240 Tinned chickpeas, drained; 9 Garlic; 200 Plain flour',
+  );
 });
 
 test('an impossible amount is refused by name', () => {

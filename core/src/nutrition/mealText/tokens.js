@@ -1,153 +1,173 @@
-// Prepares a typed meal for reading: spelling mended, asides blanked, unsaid nouns put back.
-import { CHATTER, NEGATIONS, PLACES, TURNS } from '../lexicon/chatter.js';
+// Stage 1: gives each word, number and mark its role.
+import {
+  BEFORE_A_FOOD,
+  CHAINS,
+  CHATTER,
+  NEGATIONS,
+  NOT_FOOD,
+  SOMEONE_ELSES,
+} from '../lexicon/chatter.js';
+import { FLAVOURS, MILKS, MILKY_DRINKS } from '../lexicon/dishes.js';
 import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from '../lexicon/foodWords.js';
-import { isFoodWord, menderFor } from '../vocabulary.js';
-import { folded, stemOf, termSet, tokensOf } from '../words.js';
-import { AMOUNT_WORDS } from './amounts.js';
+import { ML, SIZES, UNITS } from '../lexicon/units.js';
+import { isCommonWord, isEnglishWord } from '../spelling.js';
+import { isFoodTerm, knownTokens } from '../vocabulary.js';
+import { isWord, termSet } from '../words.js';
+import { readAmount, readEnergy, readMacro } from './amounts.js';
 
-// What only looks like an amount: list numbering, times of day, spans of time, a sub's length.
-const NOT_AMOUNTS = [
-  /\b(?:around|about|by|before|after) (?:\d{1,2}|one|two|three|four|five|six|seven|eight|nine|ten|eleven)(?=,? (?:I|we)\b)/gi,
-  /\bon the side\b/gi,
-  /^ *\d+[.)](?= )/gm,
-  /\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\b\d{1,2}:\d\d\b|\b\w+ o['’]?clock\b/gi,
-  /\bat (?:about |around )?(?:\d{1,2}|six|seven|eight|nine|ten|eleven)\b(?![.,]\d| ?(?:g|ml|oz)\b)/gi,
-  /\b\w+ (?:hours?|minutes|mins|days|km|miles?|people|of us)\b/gi,
-  /\b(?:\d+|six|ten|twelve)[ -]?(?:inch\b|["”])/gi,
-];
-
-const ABBREVIATION_DOT =
-  /(?<=(?:\b|\d)(?:fl|oz|[Tt]bsp|tsp|lbs?|pcs|med|lg|sm|approx)|\d ?[cCtT])\.(?= ?[a-z\d])|(?<=\b[DdMmJj]r)\./g;
-
-// Each phrase gives way to a word, or to nothing, padded so that places in the text stay true.
-const REWORDINGS = [
-  [/\bno[ -](?:added[ -]sugar|sugar[ -]added)(?= (?!and|with)[a-z]{3})/gi, 'sugarfree'],
-  [
-    /\b(?<!pizza,? )(?:no|without(?: the)?) crusts?\b|\b(?:with the )?crusts? (?:cut off|off|removed)\b/gi,
-    'nocrust',
-  ],
-  ...[...NOT_AMOUNTS, ABBREVIATION_DOT, PLACES].map((pattern) => [pattern, '']),
-];
-
-const IMPLIED_NOUNS = [
-  ['wine', 'glass bottle ml', 'red white'],
-  ['icecream', 'scoop cone', 'vanilla chocolate strawberry pistachio'],
-  ['milk', 'ml oz splash dash cup glass lactosefree', 'nonfat semi whole oat almond soy 1% 2%'],
-  ['bread', 'slice on', 'white brown wheat'],
-  ['syrup', 'pump', 'vanilla caramel hazelnut'],
-  ['dressing', 'tablespoon packet nonfat light', 'italian french'],
-  ['powder', 'scoop', 'protein'],
-].map(([noun, units, kinds]) => ({ noun, units: termSet(units), kinds: termSet(kinds) }));
-
-const LETTER_UNITS = new Map(
-  Object.entries({ c: 'cup', C: 'cup', T: 'tablespoon', t: 'teaspoon' }),
+const LINKS = new Map(
+  Object.entries({
+    and: 'and or',
+    with: 'with on in madewith',
+    comma: ', ; / ) ]',
+    line: '\n + • | plus',
+    colon: ': ( [ - =',
+    stop: '. ! ? so but then',
+  }).flatMap(([link, terms]) => terms.split(' ').map((term) => [term, link])),
 );
-const QUALIFIER = /^(?:wholemeal|multigrain|rye|greek|semiskimmed|vanilla|decaf)$|%$/;
-const SQUEEZED = /juice (?:of|from) (?:\S+ ){0,3}(?:lemon|lime)/;
+// "No added sugar" lacks sugar, where "no time for lunch, just crisps" does not lack crisps.
+const WITHIN_A_NEGATION = termSet('a an of the any added have eat get want my');
+const NOT_A_NOUN = /(?:ly|ing|ed|ful|ous|ive|able|less|est|ness|tion|[ae]nt|ic|al|ish|some)$/;
+const STANDS_ALONE = termSet('decaf wholemeal multigrain');
+const PICTOGRAM = /^[\ud83c-\ud83e]/;
 
-const GRAMMAR = [CHATTER, NEGATIONS, TURNS, JOINERS, PARTICLES, AMOUNT_WORDS];
-const MODIFIERS = [DESCRIPTORS, VARIANTS];
-const MENDABLE = [...AMOUNT_WORDS, ...DESCRIPTORS, ...VARIANTS];
-// "Cok" is Coke rather than "cook", but "braekfast" can only be one thing.
-const SHORT_CHATTER = new Set([...CHATTER].filter((term) => term.length <= 5));
+const blanked = (match) => ' '.repeat(match.length);
 
-export const isGrammar = (term) => !/^\p{L}/u.test(term) || GRAMMAR.some((set) => set.has(term));
-export const isModifier = (term) => MODIFIERS.some((set) => set.has(term));
-
-export const isQualifier = (term) => isModifier(term) || QUALIFIER.test(term);
-
-/** "A glass of red" is wine, and "a scoop of vanilla" ice cream. */
-function withImpliedNoun(token, at, tokens) {
-  const unit = tokens[at - (tokens[at - 1]?.term === 'of' ? 2 : 1)]?.term;
-  const standsAlone = isGrammar(tokens[at - 1]?.term ?? '');
-  const endsTheFood = !token.isPlural && isGrammar(tokens[at + 1]?.term ?? '');
-  const implied =
-    endsTheFood &&
-    IMPLIED_NOUNS.find(
-      ({ units, kinds }) =>
-        (units.has(unit) || (standsAlone && units.has(tokens[at + 2]?.term))) &&
-        kinds.has(token.term),
-    );
-  return implied ? [token, { ...token, term: implied.noun }] : [token];
+/** Words of a name are no amount: "half and half", "big mac". But "2 cups noodles" are not Cup Noodles. */
+function isInAName(tokens, at) {
+  const { phrase, term } = tokens[at];
+  if (term === 'bowl' && /^(?:with|:)$/.test(tokens[at + 1]?.term))
+    return tokens[at - 2]?.term !== 'in';
+  if (!(phrase?.words.length > 1)) return false;
+  const [before, after] = [tokens[at - 1], tokens[at + 1]];
+  if (term in ML && before?.phrase !== phrase && /\d/.test(before?.term)) return false;
+  return !(UNITS.has(term) && after?.term === 'of' && after.phrase !== phrase);
 }
 
-/** "Juice of half a lemon" becomes "half a lemon juice", whose portions count lemons. */
-function withJuiceLast(token, at, tokens) {
-  const phrase = (from, to) =>
-    tokens
-      .slice(Math.max(0, from), to)
-      .map(({ term }) => term)
-      .join(' ');
-  const opensIt = (from) => phrase(from, from + 6).search(SQUEEZED) === 0;
-  if (opensIt(at) || opensIt(at - 1)) return [];
-  const isSqueezed = /^(?:lemon|lime)$/.test(token.term) && SQUEEZED.test(phrase(at - 5, at + 1));
-  return isSqueezed
-    ? [
-        { ...token, isPlural: false },
-        { ...token, term: 'juice' },
-      ]
-    : [token];
+function isMilkOfADrink(tokens, at) {
+  const { term, isPlural } = tokens[at];
+  if (term === 'milk') return tokens[at - 1]?.isMilkOfADrink;
+  if (!MILKS.has(term) || isPlural) return false;
+  const [next, afterNext] = tokens.slice(tokens[at + 1]?.term === 'milk' ? at + 2 : at + 1, at + 4);
+  const isDescribed = DESCRIPTORS.has(next?.term) || FLAVOURS.has(next?.term);
+  return MILKY_DRINKS.has(next?.term) || (isDescribed && MILKY_DRINKS.has(afterNext?.term));
 }
 
-/** The comma of "bread, wholemeal" and the bracket of "pasta (dry)" do not end the food. */
-function setsOffAQualifier(at, tokens) {
-  if (!/^[,(]$/.test(tokens[at].term) || isGrammar(tokens[at - 1]?.term ?? '')) return false;
-  const rest = tokens
-    .slice(at + 1)
-    .map(({ term }) => term)
-    .concat('');
-  const length = rest.findIndex((term) => !isQualifier(term));
-  if (rest[0] === 'made') return true;
-  return length > 0 && /^(?:\P{L}|(?:weight|in|x)?$)/u.test(rest[length]);
-}
-
-const neighboursOf = (text, start, end) => ({
-  before: stemOf(
-    text
-      .slice(0, start)
-      .trimEnd()
-      .split(/[^a-z]/i)
-      .at(-1),
-  ),
-  after: stemOf(
-    text
-      .slice(end)
-      .trimStart()
-      .split(/[^a-z]/i)[0],
-  ),
-});
-
-export function mealTokens(text, catalogues) {
-  const blanked = REWORDINGS.reduce(
-    (rest, [pattern, word]) => rest.replace(pattern, (found) => word.padEnd(found.length)),
-    text,
+/** Whether an ordinary word is part of the talk, and so cannot be the name of something she ate. */
+function isTalk({ term, role, phrase }, earlier, next) {
+  if (!isEnglishWord(term)) return false;
+  if (NOT_A_NOUN.test(term) && !phrase) return true;
+  // Of the words in the table's names, only the commonest have other uses.
+  if (role === 'food' && !isCommonWord(term)) return false;
+  const before = earlier.findLast(
+    (each) => !/detail|particle/.test(each.role) && !each.amount?.isArticle,
   );
-  const mend = menderFor(catalogues, { also: MENDABLE, never: SHORT_CHATTER });
-  const mendedWords = new Map();
-  const mended = (word, start) => {
-    const stem = stemOf(word);
-    const isKnown = isGrammar(stem) || isModifier(stem) || isFoodWord(catalogues, stem);
-    if (isKnown) return stem;
-    const typed = folded(word);
-    if (!mendedWords.has(typed))
-      mendedWords.set(typed, mend(word, neighboursOf(blanked, start, start + word.length)));
-    return mendedWords.get(typed) ?? stem;
-  };
-  return tokensOf(blanked, mended)
-    .map((token, at, tokens) => {
-      const written = text.slice(token.start, token.end);
-      const typed = folded(written);
-      const isAfterNumber = /\d$/.test(tokens[at - 1]?.term);
-      return {
-        ...token,
-        term:
-          (isAfterNumber && LETTER_UNITS.get(written)) || (typed === 'ones' ? 'kind' : token.term),
-        typed,
-        isPlural: /..[^su'’]s$/i.test(written),
-        isMended: mendedWords.has(typed),
-      };
-    })
-    .filter((_, at, tokens) => !setsOffAQualifier(at, tokens))
-    .flatMap(withImpliedNoun)
-    .flatMap(withJuiceLast);
+  if (before?.role === 'chatter' && !BEFORE_A_FOOD.has(before.term)) return true;
+  return isWord(next?.term ?? '') && (isCommonWord(term) || term.endsWith('y'));
+}
+
+/** "Greens" and "a decaf" are foods, though "green" and "decaf" describe one. So is "a tofu bowl". */
+function standsForAFood({ term, phrase, isPlural }, before, next) {
+  if (!phrase || next?.term === 'of') return false;
+  if (UNITS.has(term)) return /food|chain/.test(before?.role) || isPlural;
+  const isAlone =
+    (before?.role === 'amount' || /^(?:of|on)$/.test(before?.term)) &&
+    (!next || LINKS.has(next.term));
+  return isPlural || (isAlone && STANDS_ALONE.has(term));
+}
+
+/** The comma of "two cups of sweet, juicy melon" divides nothing. */
+function isBetweenAdjectives({ term }, earlier, next) {
+  const from = earlier.findLastIndex(({ role }) => !/detail|chatter|particle/.test(role));
+  const followsAnAmount = earlier[from]?.role === 'amount' && earlier[from - 1]?.role !== 'food';
+  const describes = (word) =>
+    DESCRIPTORS.has(word) || VARIANTS.has(word) || NOT_A_NOUN.test(word) || /y$/.test(word);
+  return (
+    /^(?:,|and)$/.test(term) &&
+    followsAnAmount &&
+    from < earlier.length - 1 &&
+    describes(earlier.at(-1).term) &&
+    describes(next?.term) &&
+    !next.phrase?.words.every((word) => word === next.term)
+  );
+}
+
+function roleOf(token, earlier, next, catalogues) {
+  const { term, phrase } = token;
+  if (LINKS.has(term)) return isBetweenAdjectives(token, earlier, next) ? 'particle' : 'link';
+  if (PICTOGRAM.test(term)) return 'unknown';
+  if (PARTICLES.has(term) || !isWord(term)) return 'particle';
+  if (token.isMilkOfADrink && !VARIANTS.has(term)) return 'particle';
+  if (token.isInAName && next?.phrase !== phrase) return 'food';
+  if (CHAINS.has(term) && !token.isInAName) return 'chain';
+  if (standsForAFood(token, earlier.at(-1), next)) return 'food';
+  if (UNITS.has(term) || SIZES.has(term)) return 'measure';
+  if (DESCRIPTORS.has(term) || VARIANTS.has(term) || term.endsWith('%')) return 'detail';
+  if (CHATTER.has(term) || JOINERS.has(term)) return 'chatter';
+  if (isFoodTerm(catalogues, term)) return 'food';
+  const isAPlace = /^(?:at|from)$/.test(earlier.at(earlier.at(-1)?.term === 'the' ? -2 : -1)?.term);
+  return isAPlace ? 'chatter' : 'unknown';
+}
+
+function quantityAt(terms, at) {
+  const energy = readEnergy(terms, at);
+  if (energy) return { role: 'energy', energy, next: energy.next };
+  const macro = readMacro(terms, at);
+  if (macro && !isWord(terms[macro.next] ?? '')) return { role: 'particle', next: macro.next };
+  const amount = !(/^an?$/.test(terms[at]) && readEnergy(terms, at + 1)) && readAmount(terms, at);
+  return amount && { role: 'amount', amount, next: amount.next };
+}
+
+/**
+ * The tokens of a normalised text. A role is `amount`, `energy`, `link`, `chain`, `food`, `unknown`,
+ * or one that may be passed over: `detail`, `measure`, `chatter` and `particle`. What she did not
+ * eat is a detail such as "-cheese".
+ */
+export function mealTokens(text, catalogues) {
+  const spoken = text.replace(NOT_FOOD, blanked).replace(SOMEONE_ELSES, blanked);
+  const tokens = knownTokens(spoken, catalogues);
+  tokens.forEach((token, at) => {
+    token.isInAName = isInAName(tokens, at);
+    token.isPlural = /[^su']s$/i.test(text.slice(token.start, token.end));
+    token.isMilkOfADrink = isMilkOfADrink(tokens, at);
+  });
+  // A word of a name stands here as a plain word, which no amount takes.
+  const terms = tokens.map(({ term, isInAName: isNamed }) => (isNamed ? 'name' : term));
+
+  const result = [];
+  let isLacking = false;
+  for (let at = 0; at < tokens.length; at += 1) {
+    const [token, next] = [tokens[at], tokens[at + 1]];
+    if (NEGATIONS.has(token.term)) {
+      isLacking = true;
+      continue;
+    }
+    const staysLacking = isLacking && WITHIN_A_NEGATION.has(token.term);
+    const quantity = !staysLacking && quantityAt(terms, at);
+    if (quantity) {
+      const { end, isPlural } = tokens[quantity.next - 1];
+      // "2 oz. cheddar".
+      const isAbbreviated =
+        terms[quantity.next] === '.' && /oz|sp|lbs?$/i.test(text.slice(end - 3, end));
+      at = isAbbreviated ? quantity.next : quantity.next - 1;
+      Object.assign(token, quantity, { end, isPlural });
+    } else token.role = roleOf(token, result, next, catalogues);
+
+    if (token.role === 'link') token.link = LINKS.get(token.term);
+    if (/food|unknown/.test(token.role) && !token.isInAName) {
+      token.isTalk = isTalk(token, result, next);
+      if (token.isTalk && token.role === 'unknown') token.role = 'chatter';
+    }
+    if (isLacking) {
+      const isThing = /food|unknown|detail/.test(token.role);
+      const goesOn = token.role === 'detail' || (token.phrase && token.phrase === next?.phrase);
+      isLacking = staysLacking || goesOn || token.term === 'or' || next?.term === 'or';
+      if (isThing || (staysLacking && token.role === 'chatter'))
+        Object.assign(token, { role: 'detail', term: `-${token.term}` });
+    }
+    token.isBeforeOf = terms[at + 1] === 'of';
+    token.isBeforeEach = terms[at + 1] === 'each';
+    result.push(token);
+  }
+  return result;
 }

@@ -1,10 +1,10 @@
 import { Problem } from '../../problems/index.js';
 import { namesExcludedFood } from '../../tone/index.js';
 import { foodTerms } from '../terms.js';
-import { endsOnNoun, isFoodName } from './foods.js';
+import { endsOnNoun, foodNamed } from './foods.js';
 
 export const CHIP_LIMITS = { count: 12, length: 40, text: 600 };
-const MOST_WORDS_IN_A_NAME = 4;
+const MAX_WORDS_IN_A_NAME = 4;
 
 const SEPARATOR = /[,;:/|+&\n\r\t•·，、；]|\.(?!\d)|\s[-–—]\s|\b(?:and|with|plus)\b/;
 const WORD = /\p{L}+(?:['’-]\p{L}+)*/gu;
@@ -14,7 +14,7 @@ const COUNTS = '[\\d.½¼¾]+|(?:an?|one|two|three|four|five|six|half|some|few|c
 const LEADING_AMOUNT = new RegExp(`^(?:(?:${COUNTS})[ )%]*)+(?:(?:${UNITS}) )?(?:of )?`);
 const TRAILING_AMOUNT = new RegExp(` (?:\\(.*|x? ?[\\d.]+ ?(?:${UNITS})?)$`);
 
-const tidy = (piece) =>
+const withoutAmount = (piece) =>
   piece
     .replace(/\s+/g, ' ')
     .replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu, '')
@@ -23,7 +23,7 @@ const tidy = (piece) =>
     .match(WORD)
     ?.join(' ');
 
-const isChip = (phrase) => phrase.length <= CHIP_LIMITS.length && isFoodName(phrase);
+const isChip = (phrase) => phrase.length <= CHIP_LIMITS.length && Boolean(foodNamed(phrase));
 
 /** Foods with only spaces between them, longest names first; nothing unless every word is taken. */
 function foodsAmong(piece) {
@@ -31,8 +31,8 @@ function foodsAmong(piece) {
   const words = piece.split(' ');
   const foods = [];
   for (let from = 0; from < words.length;) {
-    const name = Array.from({ length: MOST_WORDS_IN_A_NAME }, (_, fewer) =>
-      words.slice(from, from + MOST_WORDS_IN_A_NAME - fewer).join(' '),
+    const name = Array.from({ length: MAX_WORDS_IN_A_NAME }, (_, fewer) =>
+      words.slice(from, from + MAX_WORDS_IN_A_NAME - fewer).join(' '),
     ).find((phrase) => endsOnNoun(phrase) && isChip(phrase));
     if (!name) return undefined;
     foods.push(name);
@@ -53,7 +53,7 @@ export function addChips(existing, text) {
     return { chips: existing, rest: text, problem };
   }
   const all = new Map(existing.map((chip) => [keyOf(chip), chip]));
-  const pieces = text.toLowerCase().split(SEPARATOR).map(tidy).filter(Boolean);
+  const pieces = text.toLowerCase().split(SEPARATOR).map(withoutAmount).filter(Boolean);
   const unknown = pieces.length === 0 && /[^\s,;]/.test(text) ? [text.trim()] : [];
   for (const piece of pieces) {
     const foods = foodsAmong(piece);

@@ -55,6 +55,21 @@ test('names of several words stay whole between bare spaces', () => {
   ]);
 });
 
+test('the fridge knows the names that a typed meal does', () => {
+  const chips = [
+    'chicken stock',
+    'enoki',
+    'gai lan',
+    'greens',
+    'paneer',
+    'salmon fillets',
+    'lemongrass',
+    '金针菇',
+    '鸡蛋',
+  ];
+  assert.deepEqual(addChips([], chips.join(', ')), { chips, rest: '', problem: null });
+});
+
 test('what is not food is named, and stays for her to mend', () => {
   for (const words of [
     'soap',

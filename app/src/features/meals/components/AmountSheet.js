@@ -1,6 +1,6 @@
 import { RANGES, readNumber } from '@demilune/core/input';
 import { amountForm, loggableGrams, scaleItem, vouchedFor } from '@demilune/core/meals';
-import { portionsOf, steppedGrams } from '@demilune/core/meals/entry';
+import { isEstimate, portionInWords, portionsOf, steppedGrams } from '@demilune/core/meals/entry';
 import { useStore } from '@tanstack/react-form';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,27 +13,27 @@ import { FormField } from '@/shared/components/FormField';
 import { IconButton } from '@/shared/components/IconButton';
 import { Sheet } from '@/shared/components/Sheet';
 import { Row } from '@/shared/components/Stack';
-import { formatNumber } from '@/shared/copy';
+import { Text } from '@/shared/components/Text';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { space } from '@/shared/theme';
-import { portionNameOf } from '../wording';
 import { ItemActions } from './ItemActions';
 import { Nutrients } from './Nutrients';
 
 /** How much of an item she had, in grams or in household portions. */
 export function AmountSheet({ item, onSave, close }) {
   const { t } = useTranslation('meals');
-  const [portions] = useState(
-    () => portionsOf(item) ?? [{ label: t('amount.first'), grams: (item.basis ?? item).grams }],
-  );
-  const [portion, setPortion] = useState(
-    () => item.foodId && portions.find(({ grams }) => item.grams % grams === 0),
-  );
+  const [portions] = useState(() => {
+    const known = portionsOf(item);
+    return known.length > 0
+      ? known
+      : [{ label: t('amount.first'), grams: (item.basis ?? item).grams }];
+  });
+  const [portion, setPortion] = useState(item.portion);
   const { form, save, edited } = useSchemaForm({
     schema: amountForm,
     values: { grams: String(item.grams) },
     onSave({ grams }) {
-      onSave(vouchedFor(scaleItem(item, loggableGrams(grams))));
+      onSave({ ...vouchedFor(scaleItem(item, loggableGrams(grams))), ...(portion && { portion }) });
       close();
     },
   });
@@ -62,13 +62,7 @@ export function AmountSheet({ item, onSave, close }) {
           labelHidden
           numeric
           unit={t('gramUnit')}
-          hint={
-            portion &&
-            t('amount.times', {
-              times: formatNumber(grams / portion.grams, 1),
-              label: portion.label.replace(/^1 /, ''),
-            })
-          }
+          hint={portionInWords({ grams, portion })}
           onSubmitEditing={save}
           style={styles.field}
         />
@@ -78,7 +72,10 @@ export function AmountSheet({ item, onSave, close }) {
         label={t('amount.portions')}
         options={portions.map((each, at) => ({
           value: at,
-          label: t('amount.portion', { label: portionNameOf(each), grams: each.grams }),
+          label: t('amount.portion', {
+            label: portionInWords({ grams: each.grams, portion: each }),
+            grams: each.grams,
+          }),
         }))}
         value={portions.indexOf(portion)}
         onChange={(at) => {
@@ -86,6 +83,11 @@ export function AmountSheet({ item, onSave, close }) {
           setGrams(portions[at].grams);
         }}
       />
+      {isEstimate(item) && (
+        <Text variant="small" color="secondary">
+          {t('amount.estimate')}
+        </Text>
+      )}
       <ItemActions close={close} />
       <Button label={t('actions.done')} onPress={save} />
     </Sheet>

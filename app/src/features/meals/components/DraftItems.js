@@ -1,4 +1,4 @@
-import { withReplaced, withRestored } from '@demilune/core/meals';
+import { withPicked, withReplaced, withRestored } from '@demilune/core/meals';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/components/Chip';
@@ -6,8 +6,10 @@ import { Notice } from '@/shared/components/Notice';
 import { Row, Stack } from '@/shared/components/Stack';
 import { openSheet, showUndo } from '@/shared/overlays';
 import { AmountSheet } from './AmountSheet';
+import { AskAiButton } from './AskAiButton';
 import { ItemCard } from './ItemCard';
 import { KcalSheet } from './KcalSheet';
+import { TextAnswers } from './TextAnswers';
 
 /** A draft's foods, each a tap from being corrected, and the words that were not understood. */
 export function DraftItems({ draft: { items, unread }, change, onFind }) {
@@ -26,6 +28,13 @@ export function DraftItems({ draft: { items, unread }, change, onFind }) {
     );
   }
 
+  function addAnswer(picked, asked) {
+    change((latest) => {
+      const stillUnread = latest.unread.filter((phrase) => !asked.includes(phrase));
+      return withPicked({ ...latest, unread: stillUnread }, picked, {});
+    });
+  }
+
   return (
     <>
       <Stack gap="sm">
@@ -42,6 +51,8 @@ export function DraftItems({ draft: { items, unread }, change, onFind }) {
           </Row>
         </Notice>
       )}
+      {unread.length > 0 && <AskAiButton text={unread.join(', ')} />}
+      <TextAnswers onPick={addAnswer} />
     </>
   );
 }

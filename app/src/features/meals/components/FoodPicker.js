@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from '@demilune/core/input';
-import { itemOfOwnFood } from '@demilune/core/meals';
+import { isDoubtful, itemOfOwnFood } from '@demilune/core/meals';
 import { FlashList } from '@shopify/flash-list';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Heart from 'lucide-react-native/icons/heart';
@@ -18,14 +18,18 @@ import { Loaded } from '@/shared/components/Loaded';
 import { ProblemNotice } from '@/shared/components/Notice';
 import { Segmented } from '@/shared/components/Segmented';
 import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
 import { openSheet, showProblem } from '@/shared/overlays';
 import { space } from '@/shared/theme';
-import { SHELVES, useFoodChoices } from '../hooks/useFoodChoices';
+import { useTextAnswers } from '../askAboutText';
+import { TABS, useFoodChoices } from '../hooks/useFoodChoices';
 import { useShowsKcal } from '../hooks/useShowsKcal';
+import { AskAiButton } from './AskAiButton';
 import { FoodRow } from './FoodRow';
 import { KcalSheet } from './KcalSheet';
 import { OwnFoodSheet } from './OwnFoodSheet';
+import { TextAnswers } from './TextAnswers';
 import { TypedMeal } from './TypedMeal';
 
 const EMPTY_ICONS = { recent: Utensils, favourites: Heart, own: CookingPot, search: Search };
@@ -34,11 +38,14 @@ const EMPTY_ICONS = { recent: Utensils, favourites: Heart, own: CookingPot, sear
 export function FoodPicker({ text, onType, mealType, onPick, children }) {
   const { t } = useTranslation('meals');
   const list = useRef(null);
-  const [shelf, setShelf] = useState(SHELVES[0]);
+  const [tab, setTab] = useState(TABS[0]);
   const [hasTyped, setHasTyped] = useState(false);
-  const choices = useFoodChoices({ text, shelf, mealType });
-  const { rows, meal, problem, isSearch } = choices;
-  const emptiness = isSearch ? 'search' : shelf;
+  const choices = useFoodChoices({ text, tab, mealType });
+  const { rows, meal, problem, isSearch, isLooking } = choices;
+  const isUnknown = isSearch && rows.length === 0 && !meal && !problem;
+  const hasAnswer = useTextAnswers(text.trim()).length > 0;
+  const isInDoubt = meal && (meal.unread.length > 0 || meal.items.some(isDoubtful));
+  const emptiness = isSearch ? 'search' : tab;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -60,22 +67,24 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
     <Stack gap="gap" style={styles.header}>
       {/* Once she types, the room above the keyboard belongs to the results. */}
       {!(hasTyped && isSearch) && children}
+      <TextAnswers text={text.trim()} onPick={onPick} />
       {meal && <TypedMeal meal={meal} onAdd={pickTypedMeal} />}
+      {isInDoubt && <AskAiButton text={text.trim()} />}
       <ProblemNotice problem={problem} />
       {!isSearch && otherWays}
       {!isSearch && (
         <Segmented
-          label={t('picker.shelves')}
-          options={SHELVES.map((value) => ({ value, label: t(`picker.shelf.${value}`) }))}
-          value={shelf}
-          onChange={setShelf}
+          label={t('picker.tabs')}
+          options={TABS.map((value) => ({ value, label: t(`picker.tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
         />
       )}
     </Stack>
   );
   const footer = (
     <Loaded from={choices}>
-      {rows.length === 0 && !meal && !problem && (
+      {rows.length === 0 && !meal && !problem && !hasAnswer && (
         <EmptyState
           icon={EMPTY_ICONS[emptiness]}
           color="calories"
@@ -83,7 +92,17 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
           body={t(`picker.empty.${emptiness}.body`, { text: text.trim() })}
         />
       )}
-      {isSearch && <Stack style={styles.afterResults}>{otherWays}</Stack>}
+      {isSearch && (
+        <Stack gap="md" style={styles.afterResults}>
+          {(isUnknown || (!meal && choices.wantsLookUp)) && <AskAiButton text={text.trim()} />}
+          {otherWays}
+          {isLooking && (
+            <Text variant="small" color="secondary" align="center">
+              {t('picker.looking')}
+            </Text>
+          )}
+        </Stack>
+      )}
     </Loaded>
   );
 
@@ -95,6 +114,7 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
         placeholder={t('shortcuts.search')}
         hint={!isSearch && t('picker.example')}
         icon={Search}
+        grows
         autoFocus
         autoCapitalize="none"
         returnKeyType="done"

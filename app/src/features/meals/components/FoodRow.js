@@ -6,15 +6,21 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Row } from '@/shared/components/Stack';
 import { themedStyles } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
-import { dotted, kcalOf, namesOf, weightOf } from '../wording';
+import { portionAndWeightOf, dotted, kcalOf, namesOf, sourceOf } from '../wording';
+import { spokenDoubts } from './Doubts';
 
-/** A food or a whole meal to add, in its household `portion`, with an optional `aside` button. */
-export function FoodRow({ items, portion, aside, onPress }) {
+/** A food or a whole meal to add, with an optional `aside` button. */
+export function FoodRow({ items, aside, onPress }) {
   const { t } = useTranslation('meals');
   const styles = useStyles();
   const showsKcal = useShowsKcal();
   const name = namesOf(items);
-  const detail = dotted(portion, weightOf(items), showsKcal && kcalOf(items));
+  const detail = dotted(
+    portionAndWeightOf(items),
+    showsKcal && kcalOf(items),
+    ...items.flatMap(spokenDoubts),
+    sourceOf(items),
+  );
   return (
     <Row gap="none" style={styles.line}>
       <ListRow

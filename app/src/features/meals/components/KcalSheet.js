@@ -1,4 +1,4 @@
-import { quickItem, quickKcalForm } from '@demilune/core/meals';
+import { quickItem, quickKcalForm, totalsOf } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
 import { FormField } from '@/shared/components/FormField';
@@ -17,7 +17,9 @@ export function KcalSheet({ item, onSave, close }) {
     schema: quickKcalForm,
     values: { kcal: String(item?.kcal ?? ''), name: item?.name ?? '' },
     async onSave({ kcal, name }) {
-      await onSave(quickItem({ kcal, name: name || t('quick.unnamed') }));
+      // Any macros that it has keep their share of the energy.
+      const macros = item?.kcal > 0 && totalsOf([item], kcal / item.kcal);
+      await onSave({ ...quickItem({ kcal, name: name || t('quick.unnamed') }), ...macros });
       close();
     },
   });

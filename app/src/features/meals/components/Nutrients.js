@@ -1,4 +1,4 @@
-import { MACROS } from '@demilune/core/meals';
+import { hasMacros, MACROS } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/shared/components/Stack';
 import { Figure } from '@/shared/components/Stat';
@@ -15,7 +15,7 @@ export function Nutrients({ item }) {
       {showsKcal && (
         <Figure variant="smallStrong" value={formatNumber(item.kcal)} unit={t('kcal')} />
       )}
-      {!item.unweighed &&
+      {hasMacros(item) &&
         MACROS.map((macro) => (
           <Figure
             key={macro}

@@ -1,24 +1,19 @@
 import { distinctBy, foodsKey, itemOfOwnFood } from '@demilune/core/meals';
-import { lookUp, portionsOf } from '@demilune/core/meals/entry';
 import { t } from 'i18next';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo } from 'react';
 import { combineReads } from '@/shared/combineReads';
 import { navigationRef } from '@/shared/navigationRef';
 import { openSheet, removeWithUndo } from '@/shared/overlays';
 import { OwnFoodSheet } from '../components/OwnFoodSheet';
-import { namesOf, portionNameOf } from '../wording';
+import { namesOf } from '../wording';
+import { useFoodSearch } from './useFoodSearch';
 import { useHabits } from './useHabits';
 import { useOwnFoods } from './useOwnFoods';
 
 const RECENT_MEALS_SHOWN = 6;
 
-function rowOf(items) {
-  const [item, ...others] = items;
-  const portion = portionsOf(item)?.find(({ grams }) => grams === item.grams);
-  return { items, portion: others.length === 0 && portion && portionNameOf(portion) };
-}
+const rowOf = (items) => ({ items });
 
 const favouriteRow = (favourite) => ({
   ...rowOf(favourite.items),
@@ -41,7 +36,7 @@ const ownFoodRow = (food) => ({
   },
 });
 
-const ROWS_BY_SHELF = {
+const ROWS_BY_TAB = {
   recent: ({ recents, usuals }) =>
     distinctBy(
       [...recents.slice(0, RECENT_MEALS_SHOWN), ...usuals.map((item) => [item])],
@@ -51,20 +46,17 @@ const ROWS_BY_SHELF = {
   own: ({ ownFoods }) => ownFoods.map(ownFoodRow).reverse(),
 };
 
-export const SHELVES = Object.keys(ROWS_BY_SHELF);
+export const TABS = Object.keys(ROWS_BY_TAB);
 
-/** The `rows` to offer for her `text`, with `lookUp`'s `meal` or `problem`; with no text, a `shelf`'s. */
-export function useFoodChoices({ text, shelf, mealType }) {
+/** The `rows` to offer for her `text`, with `lookUp`'s `meal` or `problem`; with no text, a `tab`'s. */
+export function useFoodChoices({ text, tab, mealType }) {
   const habits = useHabits(mealType);
   const own = useOwnFoods();
   const { usuals } = habits;
   const ownFoods = own.records;
-  const found = useMemo(
-    () => (text.trim() ? lookUp(text, { ownFoods, usuals }) : null),
-    [text, ownFoods, usuals],
-  );
+  const found = useFoodSearch(text, { ownFoods, usuals });
   const rows = found
     ? found.matches.map((item) => rowOf([item]))
-    : ROWS_BY_SHELF[shelf]({ ...habits, ownFoods });
+    : ROWS_BY_TAB[tab]({ ...habits, ownFoods });
   return { ...combineReads(habits, own), ...found, rows, isSearch: Boolean(found) };
 }

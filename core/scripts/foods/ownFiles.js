@@ -1,0 +1,114 @@
+// Reads the files in this folder that name foods: everydayFoods.csv, and the dishes of each region.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { termsOf } from '../../src/nutrition/words.js';
+import { readCsv } from './csv.js';
+
+const DISHES = path.join(import.meta.dirname, 'dishes');
+// An ingredient below this share of a dish's weight, such as the egg in a batter, is not one of its parts.
+const MIN_PART_SHARE = 0.03;
+
+export const keyOf = (name) => termsOf(name).join('');
+
+const slugOf = (name) =>
+  name
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z0-9 -]/g, '')
+    .trim()
+    .replace(/[ -]+/g, '-');
+
+function readPortion(text) {
+  const [label, grams] = text.split('=');
+  return { label: `1 ${label}`, grams: Number(grams) };
+}
+
+/** The survey spreads "chicken breast" over dozens of codes, so a name has the reports of them all. */
+function reportCounter(sources) {
+  const reported = [...sources.values()]
+    .filter(({ timesReported }) => timesReported > 0)
+    .map((food) => ({ ...food, terms: new Set(termsOf(food.description)) }));
+  return (name, group) => {
+    const terms = termsOf(name.replace(/[,(].*/, ''));
+    return reported
+      .filter((food) => food.group === group && terms.every((term) => food.terms.has(term)))
+      .reduce((sum, food) => sum + food.timesReported, 0);
+  };
+}
+
+/** An id such as f92101900_flat-white borrows the figures of f92101900 for a food of its own. */
+export function readEverydayFoods(sources) {
+  const reportsOf = reportCounter(sources);
+  return readCsv(import.meta.dirname, 'everydayFoods.csv').map((row) => {
+    const names = row.names.split(';');
+    const [sourceId, variant] = row.id.split('_');
+    const source = sources.get(sourceId);
+    if (!source) throw new Error(`everydayFoods.csv: no source has the food ${sourceId}`);
+    return {
+      ...source,
+      ...(variant && { description: '', keywords: '' }),
+      timesReported: Math.max(
+        reportsOf(names[0], source.group),
+        source.timesReported ** (variant ? 0.5 : 1),
+      ),
+      id: row.id,
+      names,
+      group: row.group || source.group,
+      isEveryday: true,
+      servingGrams: Number(row.serving) || source.servingGrams,
+      ownPortions: row.portions ? row.portions.split(';').map(readPortion) : [],
+    };
+  });
+}
+
+/** A dish's portions: "bowl" is the whole recipe, "6 piece" a sixth of it, and "cup=240" a weight. */
+const dishPortions = (text, grams) =>
+  text.split(';').map((portion) => {
+    const [, count = 1, label] = /^(?:([\d.]+) )?(.+)$/.exec(portion);
+    return label.includes('=') ? readPortion(label) : { label: `1 ${label}`, grams: grams / count };
+  });
+
+/**
+ * A recipe is one serving, as weights of everyday foods, earlier dishes or sources' ids. One that
+ * is a single source's food has that food's measured figures; any other is an estimate, "r_…".
+ */
+export function readDishes(sources, everyday) {
+  const known = new Map(everyday.flatMap((food) => food.names.map((name) => [keyOf(name), food])));
+  const readDish = (file) => (row) => {
+    const names = row.names.split(';');
+    const ingredients = row.recipe.split(';').map((text) => {
+      const [, grams, name] = /^([\d.]+) (.+)$/.exec(text) ?? [];
+      const food = name && (sources.get(name) ?? known.get(keyOf(name)));
+      if (!food) throw new Error(`${file}: ${names[0]} has an unknown ingredient, "${text}"`);
+      return { food, name, grams: Number(grams) };
+    });
+    const grams = ingredients.reduce((sum, each) => sum + each.grams, 0);
+    const isMeasured = ingredients.length === 1 && sources.has(ingredients[0].name);
+    const dish = {
+      id: `${isMeasured ? ingredients[0].name : 'r'}_${slugOf(names[0])}`,
+      names,
+      figures: [0, 1, 2, 3].map(
+        (at) =>
+          ingredients.reduce((sum, each) => sum + each.food.figures[at] * each.grams, 0) / grams,
+      ),
+      group: row.group,
+      servingGrams: grams,
+      portions: [],
+      ownPortions: dishPortions(row.portions, grams),
+      parts: ingredients
+        .filter((each) => each.grams >= MIN_PART_SHARE * grams && !sources.has(each.name))
+        .flatMap(({ name, food }) => [
+          ...termsOf(name),
+          ...(food.parts ?? []),
+          ...(food.group === 'cheese' ? ['cheese'] : []),
+        ]),
+      keywords: '',
+      isEveryday: true,
+    };
+    for (const name of names) known.set(keyOf(name), dish);
+    return dish;
+  };
+  return readdirSync(DISHES)
+    .sort()
+    .flatMap((file) => readCsv(DISHES, file).map(readDish(file)));
+}

@@ -1,0 +1,61 @@
+// Chinese (simplified), Japanese and Korean words, in the form of synonyms.js. Once translated they
+// combine as English does, so 鸡肉沙拉 is chicken salad. Dishes have their own names in the table.
+export const TRANSLATIONS = `
+  one: 一, 한, 하나 | two: 二, 两, 俩, 두 | three: 三, 세 | four: 四, 네 | five: 五, 다섯 | six: 六 | seven: 七
+  eight: 八 | nine: 九 | ten: 十 | eleven: 十一 | twelve: 十二 | thirteen: 十三 | fourteen: 十四 | fifteen: 十五, 十几
+  sixteen: 十六 | seventeen: 十七 | eighteen: 十八 | nineteen: 十九 | twenty: 二十 | thirty: 三十 | forty: 四十
+  fifty: 五十 | sixty: 六十 | seventy: 七十 | eighty: 八十 | ninety: 九十 | hundred: 百 | half: 半, 一半, 半分, 반 | few: 几
+  item: 个, 颗, 只, 根, 条, 粒, 枚, 张, 支, 本, つ, 개, 마리, 줄 | piece: 块, 贯, 切れ, 조각 | slice: 片, 장
+  bowl: 碗, 그릇, 공기 | serving: 杯, 份, 客, 人前, 잔, 인분 | plate: 盘, 碟, 皿, 접시 | skewer: 串 | basket: 笼, 屉
+  bottle: 瓶, 병 | can: 罐, 听, 缶, 캔 | spoon: 勺, 匙 | pack: 包, 袋, 봉지 | carton: 盒 | handful: 把 | bite: 口
+  g: 克, 公克, グラム, 그램 | kg: 公斤, 千克 | jin: 斤 | 50 g: 一两 | 100 g: 二两 | 150 g: 三两 | ml: 毫升 | l: 升, 公升
+  kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | a little: 一点, 一点点, 少许, 少量, 少し, 조금
+  small: 小, 小杯, 小份 | medium: 中, 中杯, 中份, 并盛 | large: 大, 大杯, 大份, 大盛, 大盛り | jumbo: 超大杯, 特大
+  and: 和, 跟, 与, 及, 还有, 以及, と, 랑, 이랑, 하고, 와, 과, 그리고 | with: 加, 加了, 配, 夹, 蘸, 带
+  no: 不要, 不加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | then: 然后
+  had: 吃, 吃了, 喝, 喝了, 点了, 买了, 食べた, 饮んだ, 먹었어, 먹음 | some: 一些, 些 | the: 的, 了, の, を, は
+  i: 我 | today: 今天, 今日, 오늘 | yesterday: 昨天 | about: 大概, 大约, 左右, 约 | also: 还, 又, 就, 是, 也
+  breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
+  dinner: 晚餐, 晚饭, 晚上, 夕食, 저녁 | snack: 宵夜, 夜宵, 下午茶, 加餐, 零食, おやつ, 간식
+  restaurant: 外卖 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 便利店, 超商, コンビニ, 편의점
+  sugarfree: 无糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
+  lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
+  boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
+  sauteed: 炒, 清炒, 蒜蓉 | braised: 卤, 红烧, 炖 | cold: 凉拌 | spicy: 辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜
+  wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
+  egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀 | fried egg: 荷包蛋, 目玉焼き, 계란후라이 | egg white: 蛋白
+  chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살 | chicken leg: 鸡腿 | chicken wing: 鸡翅 | chicken nugget: 鸡块
+  beef: 牛肉, 肥牛, 소고기 | steak: 牛排, ステーキ | pork: 猪肉, 瘦肉, 肉丝, 肉片, 豚肉, 돼지고기 | pork belly: 五花肉 | pork chop: 猪排, 大排 | rib: 排骨
+  lamb: 羊肉 | duck: 鸭肉, 鸭, 鸭腿 | bacon: 培根, ベーコン | ham: 火腿, ハム | sausage: 香肠, ソーセージ
+  fish: 鱼, 鱼肉, 鱼片, 생선 | salmon: 三文鱼, 鲑鱼, 鲑, サーモン, 연어 | tuna: 金枪鱼, 鲔鱼, 吞拿鱼, ツナ, 참치 | cod: 鳕鱼 | mackerel: 鲭鱼, 鲭, 고등어
+  sea bass: 鲈鱼 | shrimp: 虾, 虾仁, 大虾, えび, エビ, 새우 | crab: 螃蟹, 蟹, 大闸蟹 | squid: 鱿鱼, 花枝 | clam: 蛤蜊, 花甲 | oyster: 生蚝 | seafood: 海鲜
+  tofu: 豆腐, 두부 | edamame: 毛豆, 枝豆 | cheese: 芝士, 起司, 奶酪, チーズ, 치즈 | butter: 黄油, バター
+  milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유 | yogurt: 酸奶, 优格, ヨーグルト, 요거트 | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
+  rice: 米饭, 白饭, 白米饭, 饭, ご饭, ごはん, 白米, ライス, 밥, 공기밥, 쌀밥 | brown rice: 糙米, 糙米饭, 玄米, 현미밥 | sticky rice: 糯米饭
+  noodle: 面条, 面 | rice noodle: 米粉, 河粉 | glass noodle: 粉丝, 冬粉 | pasta: 意面, 意大利面, 义大利面, パスタ, 파스타
+  udon: 乌冬面, 乌龙面, うどん, 우동 | soba: 荞麦面, そば | ramen: 拉面, ラーメン | instant noodle: 泡面, 方便面, カップ麺, 컵라면
+  fried rice: 炒饭, チャーハン, 볶음밥 | chow mein: 炒面 | congee: 粥, 白粥, 稀饭, おかゆ, 죽 | soup: 汤, スープ, 국 | curry: 咖喱, 咖哩, 카레
+  bread: 面包, パン, 食パン, 빵 | toast: 吐司, 土司, トースト, 토스트 | sandwich: 三明治, サンド, サンドイッチ, 샌드위치
+  bagel: 贝果, 베이글 | croissant: 可颂, 牛角包, クロワッサン | burger: 汉堡, 汉堡包, ハンバーガー, 햄버거 | pizza: 披萨, 比萨, ピザ, 피자
+  oat: 燕麦, 燕麦片, 麦片 | oatmeal: 燕麦粥, オートミール | quinoa: 藜麦 | sushi: 寿司, すし, 초밥 | salad: 沙拉, 色拉, サラダ, 샐러드
+  french fry: 薯条, ポテト, 감자튀김 | potato crisp: 薯片, 洋芋片 | hash brown: 薯饼 | hotdog: 热狗 | popcorn: 爆米花
+  vegetable: 蔬菜, 时蔬, 野菜, 야채 | bok choy: 青菜, 小白菜, 上海青 | cabbage: 高丽菜, 卷心菜, 包菜, キャベツ | napa: 白菜, 大白菜, 娃娃菜
+  broccoli: 西兰花, 花椰菜, ブロッコリー | cauliflower: 花菜 | spinach: 菠菜, ほうれん草 | lettuce: 生菜 | cucumber: 黄瓜, 小黄瓜, 오이 | celery: 芹菜
+  tomato: 番茄, 西红柿, 蕃茄, トマト, 토마토 | cherry tomato: 小番茄, 圣女果, 방울토마토 | carrot: 胡萝卜, 红萝卜 | daikon: 萝卜, 白萝卜, 大根
+  potato: 土豆, 马铃薯, 감자 | sweet potato: 红薯, 地瓜, 番薯, 紫薯, さつまいも, 고구마 | corn on the cob: 玉米, 옥수수 | pumpkin: 南瓜
+  mushroom: 蘑菇, 香菇, 菌菇 | eggplant: 茄子 | onion: 洋葱 | green pepper: 青椒 | beansprout: 豆芽 | asparagus: 芦笋 | kimchi: 泡菜, キムチ, 김치
+  fruit: 水果, 과일 | apple: 苹果, りんご, 사과 | banana: 香蕉, バナナ, 바나나 | orange: 橙子, 柳橙, 柳丁, 橙 | mandarin: 橘子, 砂糖橘, みかん, 귤
+  pear: 梨, 梨子 | peach: 桃子, 水蜜桃 | grape: 葡萄, 포도 | strawberry: 草莓, いちご, 딸기 | blueberry: 蓝莓 | cherry: 樱桃, 车厘子
+  watermelon: 西瓜, 수박 | cantaloupe: 哈密瓜 | mango: 芒果 | pineapple: 菠萝, 凤梨 | kiwi: 猕猴桃, 奇异果 | papaya: 木瓜 | lemon: 柠檬
+  dragonfruit: 火龙果 | passionfruit: 百香果 | lychee: 荔枝 | guava: 芭乐 | avocado: 牛油果, 酪梨, アボカド | grapefruit: 西柚, 葡萄柚 | persimmon: 柿子
+  nut: 坚果, 견과류 | peanut: 花生 | walnut: 核桃 | almond: 杏仁, 巴旦木 | cashew: 腰果 | sesame: 芝麻 | peanut butter: 花生酱
+  coffee: 咖啡, 黑咖啡, コーヒー, 커피 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼
+  cappuccino: 卡布奇诺 | mocha: 摩卡 | flat white: 澳白, 馥芮白 | matcha: 抹茶, 말차 | vanilla: 香草, 바닐라 | caramel: 焦糖
+  tea: 茶, 红茶, お茶 | green tea: 绿茶, 緑茶, 녹차 | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
+  cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐 | sprite: 雪碧 | beer: 啤酒, ビール, 生ビール, 맥주 | red wine: 红酒, 葡萄酒, ワイン, 와인
+  cake: 蛋糕, ケーキ, 케이크 | biscuit: 饼干 | cookie: 曲奇, クッキー | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
+  icecream: 冰淇淋, 冰激凌, 雪糕, アイスクリーム, 아이스크림 | doughnut: 甜甜圈 | tiramisu: 提拉米苏 | waffle: 松饼 | protein powder: 蛋白粉, プロテイン
+  sugar: 糖 | honey: 蜂蜜 | jam: 果酱 | soy sauce: 酱油 | vinegar: 醋 | ketchup: 番茄酱 | chili oil: 辣油, 辣椒油 | sauce: 酱 | mayonnaise: マヨ
+  starbuck: 星巴克, スタバ, 스타벅스 | mcdonald: 麦当劳, マック, 맥도날드 | kfc: 肯德基 | subway: 赛百味 | luckin: 瑞幸 | heytea: 喜茶, 奈雪
+  mixue: 蜜雪冰城 | chagee: 霸王茶姬 | familymart: 全家, ファミマ | lawson: 罗森, ローソン | haidilao: 海底捞 | dintaifung: 鼎泰丰 | yoshinoya: 吉野家
+`;

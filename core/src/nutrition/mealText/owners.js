@@ -1,0 +1,126 @@
+// Stage 4: gives each amount to its food.
+import { termSet } from '../words.js';
+import { isExact, isStated } from './amounts.js';
+import { hasPortion, weigh } from './weights.js';
+
+const CORRECTIONS = termSet('wait actually sorry mean make');
+const OF_WHAT_SHE_HAD = termSet('ate had finished managed only drank');
+// "Steak 6oz mash" is commoner than "steak, 6oz mash" without its comma.
+const TRAILING_BIAS = 0.4;
+
+const canOwn = (part) => part?.type === 'food' || part?.type === 'unread';
+const isNumbered = ({ count, isArticle }) => count !== undefined && !isArticle;
+const suits = ({ unit }, part) => Boolean(unit && part?.food) && hasPortion(part.food, unit);
+
+/** How far from a serving this amount of the part's food would be. */
+function oddness(amount, part) {
+  if (!part.food) return 1;
+  return Math.abs(Math.log(weigh(amount, part).grams / part.food.servingGrams)) || 0;
+}
+
+/**
+ * Whether an amount between two foods is that of the first. Foods and amounts take turns up to the
+ * next link: if an amount comes last they all trail, and if a food does, the likelier weights decide.
+ */
+function trails(parts, at) {
+  const { amount, lead, link } = parts[at];
+  const before = parts[at - 1];
+  if (link || !canOwn(before)) return false;
+  if (amount.trails) return true;
+  if (amount.isArticle || amount.isBeforeOf || lead.includes('had')) return false;
+  // "4 celery sticks hummus".
+  if (amount.count === undefined)
+    return !amount.size && !before.amount?.unit && suits(amount, before);
+  if (isStated(before.amount)) return false;
+
+  let lean = amount.unit ? TRAILING_BIAS : -Infinity;
+  for (let next = at; parts[next]?.type === 'amount' && !parts[next].link; next += 2) {
+    const after = parts[next + 1];
+    if (!canOwn(after) || after.link) return true;
+    lean += oddness(parts[next].amount, after) - oddness(parts[next].amount, parts[next - 1]);
+  }
+  return lean > 0;
+}
+
+/** A part's amount with a later one added, or undefined if the two cannot both be meant. */
+function combined({ amount: first, after }, { amount: later, lead, link, isEach }) {
+  const isShare = !later.unit && later.count < 1;
+  // "A banana and a half".
+  if (link === 'and')
+    return isShare && first?.count ? { ...first, count: first.count + later.count } : undefined;
+  if (!first) return later;
+  if ([...after, ...lead].some((term) => CORRECTIONS.has(term)))
+    return { ...first, isArticle: false, ...later };
+  if (isShare && (lead.some((term) => OF_WHAT_SHE_HAD.has(term)) || !isStated(first)))
+    return { ...first, share: later.count };
+  if (isExact(first))
+    return isNumbered(later) && isExact(later) ? undefined : { container: later.unit, ...first };
+  if (isExact(later)) return isEach ? { ...later, count: later.count * (first.count ?? 1) } : later;
+  if (!isNumbered(later)) return { ...later, ...first };
+  // "A handful of almonds, maybe fifteen", "1 pack (2 bars)".
+  return first.count > 1 ? undefined : { size: first.size, ...later };
+}
+
+/** The part after an amount that it belongs to: a food, or the rest of the amount ("a 200 g glass"). */
+function ownerAfter(parts, at) {
+  const [{ amount, link }, after, next] = parts.slice(at, at + 3);
+  if (!after || after.link) return undefined;
+  if (after.type === 'amount') {
+    const followsAFood =
+      !link && canOwn(parts[at - 1]) && !amount.isArticle && !after.amount.isBeforeOf;
+    return (amount.isArticle || after.amount.count === undefined) && !followsAFood
+      ? after
+      : undefined;
+  }
+  if (!canOwn(after) || trails(parts, at)) return undefined;
+  // "2 slices peanut butter toast".
+  const isForNext =
+    amount.unit === 'slice' && !suits(amount, after) && !next?.link && suits(amount, next);
+  return isForNext ? next : after;
+}
+
+/** The food that an amount with no food after it speaks of: "pasta with pesto, 300 g" is the pasta. */
+function ownerBefore(parts, at) {
+  const { amount, link, lead } = parts[at];
+  // "With a friend" and "at the bar" are talk.
+  const isTalk =
+    !isNumbered(amount) && (amount.isArticle ? !amount.unit || link === 'with' : lead.length > 1);
+  if (isTalk || link === 'line') return undefined;
+
+  const owners = parts.slice(0, at).filter(canOwn);
+  let place = owners.length - 1;
+  while (place > 0 && !owners[place].amount && /^(?:and)?$/.test(owners[place].link)) place -= 1;
+  const dish = owners[place]?.link === 'with' && !owners[place].amount && owners[place - 1];
+  const isForDish = dish && !isExact(dish.amount) && isNumbered(amount);
+  return isForDish && oddness(amount, dish) < oddness(amount, owners.at(-1)) ? dish : owners.at(-1);
+}
+
+/** The parts with each amount moved onto its food. A number that no food can take is unread. */
+export function withAmounts(parts) {
+  return parts.filter((part, at) => {
+    if (part.type !== 'amount') return true;
+    const { start, link, joiner, lead } = part;
+    const after = ownerAfter(parts, at);
+    if (after) {
+      const amount =
+        after.type === 'amount' ? (combined(part, after) ?? after.amount) : part.amount;
+      after.amount = { ...amount, start };
+      Object.assign(parts[at + 1], { start, link, joiner, lead: [...lead, ...parts[at + 1].lead] });
+      return false;
+    }
+
+    const before = ownerBefore(parts, at);
+    const amount = before && combined(before, part);
+    if (amount)
+      Object.assign(before, { amount, end: before === parts[at - 1] ? part.end : before.end });
+    if (amount) before.after.push(...lead);
+    // "And a slice" was something to eat.
+    const isUnread =
+      !amount &&
+      (isNumbered(part.amount) || (link === 'and' && part.amount.isArticle && part.amount.unit));
+    if (isUnread) part.type = 'unread';
+    else if (parts[at + 1] && (!parts[at + 1].link || link === 'stop'))
+      parts[at + 1].link = link || parts[at + 1].link;
+    return isUnread;
+  });
+}
