@@ -13,7 +13,8 @@ test('Body with nothing logged', async ({ app }) => {
     await app.button('Close').click();
   }
   await app.button('Weigh-ins').click();
-  await app.shot('body-weigh-ins-empty');
+  await app.button(/Start weight/).click();
+  await app.shot('body-start-weight');
 });
 
 test('Body with two months logged', async ({ app }) => {

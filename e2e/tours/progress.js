@@ -1,5 +1,6 @@
-import { atClock } from '@demilune/core/dates';
+import { addDays, atClock } from '@demilune/core/dates';
 import { simulateMembers } from '@demilune/core/progress/testing';
+import { aWeight } from '@demilune/core/testing';
 import { expect, test } from '../support/app.js';
 import { memberOnAPlateau } from '../support/plateau.js';
 
@@ -16,7 +17,7 @@ test('Progress on her first day', async ({ app }) => {
   await app.shot('progress-empty-end');
 });
 
-test('Progress after four months', async ({ app }) => {
+test('Progress after four months', async ({ app, page }) => {
   const lifestyle = { days: 120, exercises: 0.4 };
   const [{ input }] = simulateMembers(lifestyle, { count: 1, seed: 40028, today: TODAY });
   const { date: _, ...records } = input;
@@ -29,6 +30,11 @@ test('Progress after four months', async ({ app }) => {
   await app.shot('progress');
   await scrollTo(app.text('What your log suggests'));
   await app.shot('progress-end');
+  await app.goOffline();
+  await page.getByRole('radio', { name: 'Moving' }).click();
+  await page.getByRole('tab', { name: '1Y' }).last().click();
+  await page.getByRole('img', { name: 'Moving from' }).click({ position: { x: 280, y: 80 } });
+  await app.shot('progress-year');
 });
 
 test('A plateau, on a Monday after a big day', async ({ app }) => {
@@ -40,6 +46,26 @@ test('A plateau, on a Monday after a big day', async ({ app }) => {
   await app.shot('progress-plateau');
   await app.button('Earlier weeks').click();
   await app.shot('progress-week');
+});
+
+test('Ten years of weigh-ins, the last of them falling too fast', async ({ app }) => {
+  const kgAt = (ago) =>
+    60 + Math.min(ago, 35) / 7 + ago / 600 + 1.2 * Math.sin(ago / 150) + 0.4 * Math.sin(ago * 7);
+  const weights = Array.from({ length: 1825 }, (_, index) =>
+    aWeight(addDays(TODAY, -2 * index), Number(kgAt(2 * index).toFixed(1))),
+  );
+  await app.signIn({ at, records: { weights } });
+  await app.button(/^Progress/).click();
+  await expect(app.text('What your log suggests')).toBeVisible({ timeout: 60_000 });
+  await app.openTab('All');
+  await app.shot('progress-too-fast');
+});
+
+test('Progress in gentle mode, with numbers hidden', async ({ app }) => {
+  await app.signIn({ at, historyDays: 40, profile: { gentleMode: true, hideNumbers: true } });
+  await app.button(/^Progress/).click();
+  await expect(app.text('on average')).toBeVisible();
+  await app.shot('progress-gentle');
 });
 
 test('Her own exercise', async ({ app }) => {

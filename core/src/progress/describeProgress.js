@@ -8,6 +8,7 @@ import { steadyIntake } from './steadyIntake.js';
 
 const STALE_AFTER_DAYS = 21;
 const PLATEAU_WEEKS = 3;
+const NOTICEABLE_KG = 0.2;
 const AT_TARGET_KG = 0.3;
 
 /** The kg from `kg` to her target, 0 at or past it, and null with no target. */
@@ -42,7 +43,8 @@ function statusOf({ pace, kgToGo, heading }) {
  * - `trendKg`: her weight without water swings.
  * - `trend` (`{ date, kg }` a day) and `weighIns` (`{ date, kg, setAside }`), for `weightChart`.
  * - `pace` (see `paceOf`), `arrival` (see `arrivalAt`) and `water` (see `waterPattern`), or nulls.
- * - `aroundPeriod`: whether the scales may be showing period water now.
+ * - `aroundPeriod`: whether she may be holding period water now, and `likelyWater` if a weigh-in
+ *   of today or yesterday shows some.
  * - `steady`: see `steadyIntake`.
  */
 export function describeProgress(input) {
@@ -56,6 +58,8 @@ export function describeProgress(input) {
   const kgToGo = kgToTarget(profile, trendKg);
   const heading = headingOf(profile, kgToGo);
   const status = isStale ? 'stale' : statusOf({ pace, kgToGo, heading });
+  const aroundPeriod = profile.cycleTracking && isAroundPeriod({ spans, profile }, date);
+  const latest = weighIns.findLast((weighIn) => weighIn.date >= addDays(date, -1));
   return {
     status,
     trendKg,
@@ -64,7 +68,8 @@ export function describeProgress(input) {
     pace,
     arrival: status === 'onTheWay' && kgToGo ? arrivalAt({ date, kgToGo, pace }) : null,
     water: fit && waterPattern(fit.water),
-    aroundPeriod: profile.cycleTracking && isAroundPeriod({ spans, profile }, date),
+    aroundPeriod,
+    likelyWater: aroundPeriod && latest?.kg > trendKg + NOTICEABLE_KG,
     steady: steadyIntake({ date, ...followed }),
   };
 }

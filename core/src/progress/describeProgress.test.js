@@ -132,7 +132,8 @@ describe('period water', () => {
     });
 
   it('is told once three cycles show it, and is left out of her weight', () => {
-    const { water, trendKg } = cycles(96, 0.8);
+    const { water, trendKg, likelyWater } = cycles(96, 0.8);
+    assert.deepEqual([likelyWater, cycles(85, 0.8).likelyWater], [true, false]);
     assertNear(water.kg, 0.8, 0.15);
     assert.deepEqual([water.daysBefore, water.goneByDay], [3, 4]);
     assertNear(trendKg, 70, 0.1);

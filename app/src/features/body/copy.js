@@ -24,9 +24,6 @@ export const bodyCopy = {
     more: '0.1 kg more',
     saved: 'Weigh-in saved',
     removed: 'Weigh-in deleted',
-    emptyTitle: 'No weigh-ins yet',
-    emptyBody: 'Once a week is plenty to see a trend.',
-    first: 'Add a weigh-in',
     start: 'Start weight',
     startHint: 'The weight you gave when you joined. The gauge starts from it too.',
   },
@@ -77,7 +74,7 @@ export const bodyCopy = {
       ahead: 'Next period expected around {{date}}, most likely between {{from}} and {{to}}.',
       today: 'Your period is expected around today, most likely by {{to}}.',
       due: 'Your period was expected around {{date}}. Any day up to {{to}} would be usual.',
-      late: 'Your period was expected around {{date}}. Cycles do vary, with stress, travel, illness, eating less or pregnancy.',
+      late: 'Your period was expected around {{date}}. Cycles do vary. Stress, travel, eating less or pregnancy can each be why.',
       absent:
         'No period has been logged for 90 days or more. If there hasn’t been one, it’s worth talking to a doctor or nurse.',
     },
@@ -101,7 +98,7 @@ export const bodyCopy = {
     days_other: '{{count}} days',
     lengths: 'Recent cycles: {{lengths}} days',
     tapHint:
-      'Filled days are logged and dashed ones predicted. It may start early on a tinted day. Tap a day for its period, flow and symptoms.',
+      'Solid days are logged and tinted ones predicted. It may start early on a dashed day. Tap a day for its period, flow and symptoms.',
     settings: 'Cycle settings',
     long: {
       ended: 'Did it last {{days}} days?',
@@ -112,7 +109,7 @@ export const bodyCopy = {
     },
   },
   note: {
-    list: 'This month’s notes',
+    list: 'Flow and symptoms',
     flow: 'Flow',
     flows: { spotting: 'Spotting', light: 'Light', medium: 'Medium', heavy: 'Heavy' },
     flowNamed: {

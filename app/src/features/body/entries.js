@@ -1,5 +1,6 @@
 import { periodSpans } from '@demilune/core/cycle';
 import { dateOf, stampOn } from '@demilune/core/dates';
+import { saveEdit } from '@/shared/overlays';
 import { log } from '@/storage';
 
 export const CUP_ML = 250;
@@ -17,8 +18,7 @@ export const periodOn = (periods, date) =>
 export async function saveCycleNote(note, fields) {
   const [kept, ...others] = note?.records ?? [];
   const isEmpty = !fields.flow && fields.symptoms.length === 0;
-  if (!isEmpty)
-    await (kept ? log.update('cycleNotes', kept, fields) : log.add('cycleNotes', fields));
+  if (!isEmpty) await (kept ? saveEdit('cycleNotes', kept, fields) : log.add('cycleNotes', fields));
   for (const record of isEmpty && kept ? [kept, ...others] : others)
     await log.remove('cycleNotes', record);
 }

@@ -62,6 +62,7 @@ export const progressCopy = {
     betweenPeriods: 'The line already sets aside the water around your period.',
   },
   water: {
+    now: 'A little extra around your period is usually water.',
     title: 'Your pattern',
     before:
       'You carry about {{kg}} kg of water from {{daysBefore}} days before your period. It has mostly left by day\u00a0{{goneByDay}}.',

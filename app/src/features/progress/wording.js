@@ -3,6 +3,8 @@ import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { formatMonth, formatShortDate } from '@/shared/copy';
 
+export const paragraph = (...sentences) => sentences.filter(Boolean).join(' ');
+
 const kgAWeekOf = ({ kgAWeek }) => Math.abs(kgAWeek).toFixed(1);
 
 function paceSentence(pace) {
@@ -10,11 +12,11 @@ function paceSentence(pace) {
   return t(`progress:pace.${way}`, { kg: kgAWeekOf(pace), weeks: Math.round(pace.days / 7) });
 }
 
-export const statusSentence = ({ status, pace }) =>
-  t(
-    `progress:status.${status}.body`,
-    pace ? { pace: paceSentence(pace), kg: kgAWeekOf(pace), weeks: pace.levelWeeks } : {},
-  );
+export function statusSentence({ status, pace, likelyWater }, forecast) {
+  const facts = pace && { pace: paceSentence(pace), kg: kgAWeekOf(pace), weeks: pace.levelWeeks };
+  const sentence = t(`progress:status.${status}.body`, { ...facts });
+  return paragraph(sentence, forecast, likelyWater && t('progress:water.now'));
+}
 
 export function arrivalSentence(arrival, today) {
   if (!arrival) return t('progress:arrival.unsure');

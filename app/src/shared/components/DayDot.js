@@ -46,8 +46,8 @@ const useStyles = themedStyles((colors) => ({
   dot: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
   note: {
     position: 'absolute',
-    top: -1,
-    right: -1,
+    top: 1,
+    right: 1,
     width: 11,
     height: 11,
     borderRadius: radius.round,

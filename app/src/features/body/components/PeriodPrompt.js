@@ -1,5 +1,5 @@
 import { startPeriod } from '@demilune/core/cycle';
-import { mondayOf } from '@demilune/core/dates';
+import { mondayOf, monthOf } from '@demilune/core/dates';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
@@ -17,9 +17,7 @@ export function PeriodPrompt({ dueActions = [] }) {
   const { t } = useTranslation('body');
   const today = useToday(useShallow(({ date, cycle, gentle }) => ({ date, cycle, gentle })));
   const { date, cycle, gentle } = today;
-  const absent = { name: 'periodAbsent', occasion: cycle.nextPeriod };
   const missed = { name: 'periodMissed', occasion: cycle.maybeMissed };
-  const hasSeenAbsent = useDismissal(absent.name, absent.occasion).isDismissed;
   const hasSeenMissed = useDismissal(missed.name, missed.occasion).isDismissed;
 
   async function logStart() {
@@ -35,12 +33,19 @@ export function PeriodPrompt({ dueActions = [] }) {
   const started = { label: t('prompts.started'), onPress: logStart };
   const isDue = cycle.prompt === 'periodStarted';
 
-  if (cycle.timing === 'absent' && !hasSeenAbsent) {
+  if (cycle.timing === 'absent') {
     const actions = [
       started,
       ...(gentle ? [] : [{ label: t('prompts.gentle'), onPress: goGentle }]),
     ];
-    return <CyclePrompt {...absent} text={predictionSentence(today)} actions={actions} />;
+    return (
+      <CyclePrompt
+        name="periodAbsent"
+        occasion={monthOf(date)}
+        text={predictionSentence(today)}
+        actions={actions}
+      />
+    );
   }
 
   if (cycle.maybeMissed && !hasSeenMissed) {

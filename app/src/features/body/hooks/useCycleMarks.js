@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { todayInput, useRecords } from '@/storage';
 import { noteSummary } from '../wording';
 
-const LOOKS = { logged: 'filled', predicted: 'dashed', possible: 'washed' };
+const LOOKS = { logged: 'filled', predicted: 'washed', possible: 'dashed' };
 
 /** For a calendar of `dates`: `markOf(date)`, her `notes` by date, and how reading those went. */
 export function useCycleMarks(dates) {

@@ -6,6 +6,7 @@ import { Text } from '@/shared/components/Text';
 import { formatShortDate } from '@/shared/copy';
 import { confirm, showUndo } from '@/shared/overlays';
 import { saveSettings, useToday } from '@/storage';
+import { paragraph } from '../wording';
 
 /** Offers to base her budget on her log, or says why it stays as it is. */
 export function BudgetOffer({ progress }) {
@@ -28,7 +29,7 @@ export function BudgetOffer({ progress }) {
     ];
     const agreed = await confirm({
       title: t('offer.title'),
-      body: sentences.filter(Boolean).join(' '),
+      body: paragraph(...sentences),
       confirmLabel: t('offer.confirm'),
       cancelLabel: t('actions.notNow'),
     });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Prompt, useDismissal } from '@/shared/components/Prompt';
 import { useRecords, useToday } from '@/storage';
 import { useLogBetween } from '../hooks/useLogBetween';
+import { paragraph } from '../wording';
 
 // Each prompt is in two parts, so that Home reads a week of records only on a day that needs them.
 
@@ -78,7 +79,7 @@ function BigDay({ date }) {
       name="bigDay"
       occasion={date}
       icon={Sun}
-      text={sentences.filter(Boolean).join(' ')}
+      text={paragraph(...sentences)}
       dismissLabel={t('prompts.seen')}
     />
   );

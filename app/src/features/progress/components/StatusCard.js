@@ -17,17 +17,14 @@ export function StatusCard({ input, progress }) {
   const [range, setRange] = useState('quarter');
   const { showArrival, targetWeightKg } = useToday(({ profile }) => profile);
   const canArrive = progress.status === 'onTheWay' && targetWeightKg !== null;
-  const sentences = [
-    statusSentence(progress),
-    canArrive && showArrival && arrivalSentence(progress.arrival, input.date),
-  ];
+  const forecast = canArrive && showArrival && arrivalSentence(progress.arrival, input.date);
   return (
     <Card glow="friendly">
       <Stack gap="xs">
         <Text variant="title" role="heading" aria-level={2}>
           {t(`status.${progress.status}.title`)}
         </Text>
-        <Text color="secondary">{sentences.filter(Boolean).join(' ')}</Text>
+        <Text color="secondary">{statusSentence(progress, forecast)}</Text>
       </Stack>
       <WeightHistory
         input={input}
