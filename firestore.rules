@@ -122,9 +122,10 @@ function is_changes_plan_eatWindowStart(v) {
 }
 
 function is_changes_plan(v) {
-  return v.keys().hasOnly("type eatWindowStart lowDays lowDayKcal cycleAdjust remindWindowOpens remindClosingSoon remindWindowCloses remindTargetReached".split(" "))
+  return v.keys().hasOnly("type eatWindowStart weekendWindowStart lowDays lowDayKcal cycleAdjust remindWindowOpens remindClosingSoon remindWindowCloses remindTargetReached".split(" "))
     && (!("type" in v) || v.type in ["14:10","16:8","5:2"])
     && (!("eatWindowStart" in v) || is_changes_plan_eatWindowStart(v.eatWindowStart))
+    && (!("weekendWindowStart" in v) || (v.weekendWindowStart == null || is_changes_plan_eatWindowStart(v.weekendWindowStart)))
     && (!("lowDays" in v) || v.lowDays.size() <= 2 && v.lowDays.join("").size() <= 128)
     && (!("lowDayKcal" in v) || v.lowDayKcal is int)
     && (!("cycleAdjust" in v) || v.cycleAdjust is bool)

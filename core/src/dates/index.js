@@ -13,9 +13,13 @@ export const dateOf = (instant) => dayjs(instant).format('YYYY-MM-DD');
 export const clockOf = (instant) => dayjs(instant).format('HH:mm');
 export const stampOf = (instant) => dayjs(instant).format();
 
+/** Counts whole minutes, so that two instants which show the same time compare as equal. */
+export const minuteOf = (instant) => Math.floor(instant / MINUTE);
+
 export const instantOf = (stamp) => Date.parse(stamp);
 export const dateOfStamp = (stamp) => stamp.slice(0, 10);
 export const clockOfStamp = (stamp) => stamp.slice(11, 16);
+export const minuteOfStamp = (stamp) => minuteOf(instantOf(stamp));
 
 /** The instant at which the wall clock reads `clock` ('HH:mm') on `date`. */
 export const atClock = (date, clock = '00:00') => dayjs(`${date}T${clock}`).valueOf();

@@ -1,6 +1,13 @@
 import { cycleOn } from '../cycle/index.js';
-import { runningFast, scheduleOf, statusAt, unendedFastsOf } from '../fasting/index.js';
-import { aimOf, settingsOn } from '../profile/index.js';
+import {
+  runningFast,
+  scheduleAsOf,
+  scheduleOf,
+  statusAt,
+  unendedFastsOf,
+} from '../fasting/index.js';
+import { aimOf } from '../profile/index.js';
+import { eatingOf } from './eating.js';
 import { energyOf } from './energy.js';
 
 function factsOf(schedule, { window: _, ...day }, input) {
@@ -25,7 +32,8 @@ const offersMaintenance = (profile, { kg, gentle }) =>
  * - `budget`, `proteinGoalG`, `eaten: { kcal, proteinG, carbsG, fatG }`, `burnedKcal` and `remaining`.
  * - `offerMaintenance`: she has reached her target and still has a deficit.
  * - `plan`: the type in force today, null in gentle mode.
- * - `eased`: her cycle changed today's plan; then `easedBy` is 'period' or 'beforePeriod'.
+ * - `eased`: today's plan is a gentler one; then `easedBy` is 'period', 'beforePeriod' or 'choice'.
+ * - `dayOff` and `windowMoved`: what she did to this one day of a timed plan.
  * - `lowDay`, and `madeNormal` on a low day that she made a normal one.
  * - `cycle`: see `cycleOn`.
  * - `fasting.state`: 'fasting', 'goal_reached', 'eating', 'closing_soon', 'window_closed',
@@ -33,10 +41,14 @@ const offersMaintenance = (profile, { kg, gentle }) =>
  * - `fasting.startedAt` and `.endsAt`: the ends of the ring. 'closing_soon' keeps those of the whole
  *   window, 'goal_reached' starts at the target and has no end, and 'off' has neither.
  * - `fasting.window`: `{ opensAt, closesAt }` of the current window, else the next; while fasting,
- *   of the one she will next eat in. Null on 5:2 and in gentle mode.
- * - `fasting.openFast` (the record) and `.targetHours` (which a period may have lowered), or nulls.
+ *   of the one she will next eat in. Null where that is a day off, on 5:2 and in gentle mode.
+ * - `fasting.eatsAt`: when she can really eat, or null if she can now. That includes the wait for a
+ *   window once she has ended a fast in it. `.endedFast` is the fast that she ended today, or null.
+ * - `fasting.runsLate`: her fast goes on after its window has opened. If that costs today's window
+ *   an hour or more, `.lateWindow` is the `{ opensAt, closesAt }` to offer in its place.
+ * - `fasting.openFast` (the record) and `.targetHours` (which an eased day may have lowered), or nulls.
  *   A fast left open in gentle mode is still given, so that she can end it.
- * - `fasting.canStart`, and `.askWhenSheAte` once a fast has been open for 24 hours.
+ * - `fasting.canStart`, and `.isForgotten` once a fast has been open for 24 hours.
  * - `unendedFast`: the latest fast that was never ended and has another after it, or null.
  * - `changesAt`: the next instant at which this answer changes by itself.
  */
@@ -48,13 +60,11 @@ export function describeDay(input) {
     ...factsOf(schedule, day, input),
     offerMaintenance: offersMaintenance(schedule.profile, day),
     cycle: cycleOn(schedule, day.date),
-    fasting,
+    fasting: { ...fasting, ...eatingOf(schedule, { day, fasting }, input.fasts) },
     unendedFast: unendedFastsOf(input.fasts).at(-1) ?? null,
     changesAt,
   };
 }
-
-export const isBeforeJoining = (changes, date) => changes.every((change) => date < change.date);
 
 /**
  * Any date under the settings it had, from `{ date, changes, weights, periods, meals, workoutLogs }`;
@@ -62,12 +72,6 @@ export const isBeforeJoining = (changes, date) => changes.every((change) => date
  * `offerMaintenance`, `cycle`, `fasting`, `unendedFast` and `changesAt`.
  */
 export function describePastDay(input) {
-  const { date, changes } = input;
-  const settings = settingsOn(changes, date);
-  // A plan that she chose later never makes a low day of one that she ate as normal.
-  const exceptions = isBeforeJoining(changes, date)
-    ? { [date]: { normalDay: true } }
-    : settings.exceptions;
-  const schedule = scheduleOf(input, { ...settings, exceptions });
-  return factsOf(schedule, schedule.on(date), input);
+  const schedule = scheduleAsOf(input, input.date);
+  return factsOf(schedule, schedule.on(input.date), input);
 }

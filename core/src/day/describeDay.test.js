@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { stampOf } from '../dates/index.js';
+import { clockOf, stampOf } from '../dates/index.js';
 import {
   aChange,
   aDayInput,
@@ -138,17 +138,76 @@ describe('an open fast', () => {
 
   it('stays open past its target, and asks when she ate after 24 hours', () => {
     assert.deepEqual(ringOf(dayAt('2027-01-12T14:00:00+01:00', { fasts })), ['goal_reached', null]);
-    assert.equal(dayAt('2027-01-12T21:59:59+01:00', { fasts }).fasting.askWhenSheAte, false);
-    assert.equal(dayAt('2027-01-12T22:00:00+01:00', { fasts }).fasting.askWhenSheAte, true);
+    assert.equal(dayAt('2027-01-12T21:59:59+01:00', { fasts }).fasting.isForgotten, false);
+    assert.equal(dayAt('2027-01-12T22:00:00+01:00', { fasts }).fasting.isForgotten, true);
   });
 
-  it('is lowered by a logged period, but not by a predicted one', () => {
-    const targetWith = (period, cycleAdjust) =>
-      dayAt(TUESDAY, { fasts, periods: [period], plan: { cycleAdjust } }).fasting.targetHours;
-    assert.equal(targetWith(aPeriod('2027-01-12'), true), 14);
-    assert.equal(targetWith(aPeriod('2027-01-07', '2027-01-11'), true), 14);
-    assert.equal(targetWith(aPeriod('2027-01-12'), false), 16);
-    assert.equal(targetWith(aPeriod('2026-12-18', '2026-12-22'), true), 16);
+  it('aims at 14 hours from the first eased day that it meets', () => {
+    const targetWith = (period, { stamp = TUESDAY, cycleAdjust = true } = {}) =>
+      dayAt(stamp, { fasts, periods: [period], plan: { cycleAdjust } }).fasting.targetHours;
+    const dueOnFriday = aPeriod('2026-12-18', '2026-12-22');
+    assert.equal(targetWith(aPeriod('2027-01-12')), 14);
+    assert.equal(targetWith(aPeriod('2027-01-07', '2027-01-11')), 14);
+    assert.equal(targetWith(aPeriod('2027-01-12'), { cycleAdjust: false }), 16);
+    assert.equal(targetWith(dueOnFriday, { stamp: '2027-01-11T23:59:00+01:00' }), 16);
+    assert.equal(targetWith(dueOnFriday), 14);
+  });
+});
+
+describe('when she can really eat', () => {
+  const on = (day, clock) => `2027-01-${day}T${clock}+01:00`;
+  function eatingAt(stamp, fast) {
+    const given = { plan: { eatWindowStart: '10:00' }, fasts: [fast] };
+    const { eatsAt, runsLate, lateWindow } = dayAt(stamp, given).fasting;
+    const offer = lateWindow && Object.values(lateWindow).map(clockOf).join('–');
+    return [eatsAt && clockOf(eatsAt), runsLate, offer];
+  }
+
+  for (const [what, now, start, end, expected] of [
+    ['on time', '10:00:10', on(11, '18:00:23'), null, ['10:00', false, null]],
+    ['a little late', '08:00:00', on(11, '18:20:00'), null, ['10:20', true, null]],
+    ['after a late dinner', '10:30:00', on(11, '22:40:23'), null, ['14:40', true, '14:40–22:40']],
+    ['past the whole window', '09:00:00', on(12, '03:00:00'), null, ['19:00', true, '19:00–03:00']],
+    ['ended late', '15:00:00', on(11, '22:40:00'), '14:50:00', [null, false, '14:40–22:40']],
+    ['kept on past its goal', '13:00:00', on(11, '18:00:00'), '12:30:00', [null, false, null]],
+    ['ended before the window', '09:10:00', on(11, '17:00:00'), '09:05:00', [null, false, null]],
+    ['a false start', '08:10:00', on(12, '08:00:00'), '08:01:00', ['10:00', false, null]],
+  ]) {
+    it(`follows a fast that is ${what}`, () =>
+      assert.deepEqual(eatingAt(on(12, now), aFast(start, end && on(12, end))), expected));
+  }
+});
+
+describe('one day of her own', () => {
+  const changes = (fields) => [
+    aChange('2027-01-10', { exception: { date: '2027-01-12', ...fields } }),
+  ];
+  const hoursOf = (day) => Object.values(day.fasting.window).map(clockOf);
+
+  it('can be moved and eased, and the next is as usual', () => {
+    const given = { changes: changes({ eatWindowStart: '13:00', eased: true }) };
+    const day = dayAt(TUESDAY, given);
+    assert.deepEqual(
+      [day.plan, day.easedBy, ...hoursOf(day)],
+      ['14:10', 'choice', '13:00', '23:00'],
+    );
+    assert.deepEqual(hoursOf(dayAt('2027-01-13T08:00:00+01:00', given)), ['12:00', '20:00']);
+  });
+
+  it('can be a day off with the usual budget, from which she can start the next fast', () => {
+    const day = dayAt(TUESDAY, { changes: changes({ dayOff: true }) });
+    assert.deepEqual(ringOf(day), ['normal_day', '2027-01-13T00:00:00+01:00']);
+    assert.deepEqual([day.budget, day.fasting.window, day.fasting.canStart], [1422, null, true]);
+  });
+
+  it('is any Saturday or Sunday, with a weekend window', () => {
+    const openings = [15, 16, 17, 18].map(
+      (date) =>
+        hoursOf(
+          dayAt(`2027-01-${date}T08:00:00+01:00`, { plan: { weekendWindowStart: '14:00' } }),
+        )[0],
+    );
+    assert.deepEqual(openings, ['12:00', '14:00', '14:00', '12:00']);
   });
 });
 

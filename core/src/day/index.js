@@ -1,1 +1,3 @@
+export { isBeforeJoining } from '../fasting/index.js';
 export * from './describeDay.js';
+export * from './keepNormalDays.js';

@@ -1,46 +1,54 @@
 /**
  * Each command takes the input of `describeDay`, and times as instants. It gives the fields to store,
- * `{ date, start, end, targetHours, state }`, or throws a Problem: `inTheFuture` (details: the
- * `field`), `endsBeforeStart`, `overlapsFast` (details: the other fast's `start` and `end`), or one
- * that the command names. To find an overlap, `fasts` must hold those around the times given.
+ * `{ date, start, end, targetHours, state }`, or throws a Problem. Times that she picked can be
+ * `inTheFuture` (details: the `field`), `endsBeforeStart`, `endsAtStart`, `fastTooLong` (`days`),
+ * `tooLongAgo` (`years`) or `overlapsFast` (the other's `start` and `end`). To find an overlap,
+ * `fasts` must hold those around the times given.
  */
-import { addDays, dateOf, dateOfStamp, instantOf, stampOf } from '../dates/index.js';
+import { addDays, dateOf, dateOfStamp, DAY, instantOf, stampOf } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
-import { settingsOn } from '../profile/index.js';
 import { partsOf } from '../records/index.js';
-import { hoursOf, stateOf } from './fasts.js';
-import { mergeFasts, openFastOf } from './mergeFasts.js';
-import { scheduleOf } from './schedule.js';
-import { runningFast } from './status.js';
+import { lengthBetween, stateOf, timesOf, timesOverlap } from './fasts.js';
+import { goalAt, withGoal } from './goal.js';
+import { countedFastsOf, openFastOf } from './mergeFasts.js';
+import { livedSchedule, scheduleOf } from './schedule.js';
 import { FAST_HOURS } from './windows.js';
 
-function fieldsOf(fast) {
-  const { start, end, targetHours } = fast;
-  if (end !== null && hoursOf(fast) < 0) throw new Problem('endsBeforeStart');
-  return { date: dateOfStamp(start), start, end, targetHours, state: stateOf(fast) };
-}
+// Anything longer or older is a slip of the date, and would swamp her averages or her history.
+const MAX_PICKED_DAYS = 3;
+const MAX_YEARS_AGO = 10;
 
-function refuseFuture(now, times) {
-  const field = Object.keys(times).find((name) => times[name] > now);
+function checkPickedTimes(now, { start, end = null }) {
+  const field = (start > now && 'start') || (end > now && 'end');
   if (field) throw new Problem('inTheFuture', { field });
+  if (Math.min(start, end ?? now) < now - MAX_YEARS_AGO * 366 * DAY)
+    throw new Problem('tooLongAgo', { years: MAX_YEARS_AGO });
+  const length = lengthBetween(start, end ?? now);
+  if (length < 0) throw new Problem('endsBeforeStart');
+  if (length === 0 && end !== null) throw new Problem('endsAtStart');
+  if (length > MAX_PICKED_DAYS * DAY) throw new Problem('fastTooLong', { days: MAX_PICKED_DAYS });
 }
 
-const startsBeforeEndOf = (a, b) => b.end === null || instantOf(a.start) < instantOf(b.end);
-
-/** The fasts that `fast` must keep clear of: the ended ones, and the one that is running. */
-function othersOf(fasts, fast) {
-  return mergeFasts(fasts)
-    .filter(({ end }, place, { length }) => end !== null || place === length - 1)
-    .filter((other) => !partsOf(other).some(({ id }) => id === fast?.id));
-}
-
-function placedAmong(others, fast) {
-  const fields = fieldsOf(fast);
-  const clash = others.find(
-    (other) => startsBeforeEndOf(fast, other) && startsBeforeEndOf(other, fast),
-  );
+function checkNoOverlap(others, times) {
+  const clash = others.find((other) => timesOverlap(timesOf(other), times));
   if (clash) throw new Problem('overlapsFast', { start: clash.start, end: clash.end });
-  return fields;
+}
+
+const fastsOtherThan = (fasts, { id }) =>
+  countedFastsOf(fasts).filter((other) => !partsOf(other).some((part) => part.id === id));
+
+const fieldsOf = ({ start, end, targetHours }) => ({
+  date: dateOfStamp(start),
+  start,
+  end,
+  targetHours,
+  state: stateOf({ start, end, targetHours }),
+});
+
+/** The same for an ended fast, with the goal that it had by its end. */
+function endedFieldsOf(schedule, fast) {
+  const { targetHours } = goalAt(withGoal(schedule, fast), instantOf(fast.end));
+  return fieldsOf({ ...fast, targetHours });
 }
 
 function plannedHours(schedule, start) {
@@ -67,41 +75,54 @@ export function startFast(input, start = input.now) {
   if (openFastOf(input.fasts)) throw new Problem('alreadyFasting');
   const schedule = scheduleOf(input);
   const hoursToday = todaysHours(schedule, input.now);
-  refuseFuture(input.now, { start });
+  checkPickedTimes(input.now, { start });
+  checkNoOverlap(countedFastsOf(input.fasts), { start, end: Infinity });
   const targetHours = plannedHours(schedule, start) ?? hoursToday;
-  return placedAmong(othersOf(input.fasts), { start: stampOf(start), end: null, targetHours });
+  return fieldsOf({ start: stampOf(start), end: null, targetHours });
 }
 
 /**
- * The open fast, ended now or when she says she ate. Also throws `notFasting`.
+ * The open fast, ended now or at the `pickedEnd` when she says she ate. Also throws `notFasting`.
  * A fast that arrived from another phone never stands in the way of ending this one.
  */
-export function endFast(input, end = input.now) {
-  const running = runningFast(scheduleOf(input), input.fasts);
-  if (!running) throw new Problem('notFasting');
-  refuseFuture(input.now, { end });
-  return fieldsOf({ ...running.fast, end: stampOf(end), targetHours: running.targetHours });
+export function endFast(input, pickedEnd) {
+  const fast = openFastOf(input.fasts);
+  if (!fast) throw new Problem('notFasting');
+  const start = instantOf(fast.start);
+  if (pickedEnd !== undefined) checkPickedTimes(input.now, { start, end: pickedEnd });
+  // The phone that started it may have a clock that runs ahead of this one's.
+  const end = pickedEnd ?? Math.max(start, input.now);
+  return endedFieldsOf(scheduleOf(input), { ...fast, end: stampOf(end) });
 }
 
 // A time that she did not move keeps the offset it was logged in, and so its date.
 const restamp = (stamp, instant) =>
   typeof instant === 'number' && instant !== instantOf(stamp) ? stampOf(instant) : stamp;
 
-/** `fast`, running or past, with a new `start` or `end`. A time left out stays as it is. */
-export function editFast(input, fast, { start, end }) {
-  refuseFuture(input.now, { start, end });
-  return placedAmong(othersOf(input.fasts, fast), {
-    start: restamp(fast.start, start),
-    end: restamp(fast.end, end),
-    targetHours: fast.targetHours,
-  });
+/**
+ * `fast`, running or past, with a new `start` or `end`. A time left out stays as it is. Moved to
+ * another date it takes that day's goal, except that a running fast's goal never rises.
+ */
+export function editFast(input, fast, times) {
+  const [start, end] = [restamp(fast.start, times.start), restamp(fast.end, times.end)];
+  checkPickedTimes(input.now, { start: instantOf(start), end: end && instantOf(end) });
+  checkNoOverlap(fastsOtherThan(input.fasts, fast), timesOf({ start, end }));
+
+  const schedule = livedSchedule(input);
+  const hasNewDate = dateOfStamp(start) !== dateOfStamp(fast.start);
+  const hours = (hasNewDate && plannedHours(schedule, instantOf(start))) || fast.targetHours;
+  return end === null
+    ? fieldsOf({ start, end, targetHours: Math.min(hours, fast.targetHours) })
+    : endedFieldsOf(schedule, { start, end, targetHours: hours });
 }
 
 /** `fast` running again, which undoes End. Also throws `alreadyFasting`. */
 export function resumeFast({ fasts }, fast) {
-  const others = othersOf(fasts, fast);
+  const others = fastsOtherThan(fasts, fast);
   if (openFastOf(others)) throw new Problem('alreadyFasting');
-  return placedAmong(others, { ...fast, end: null });
+  const resumed = { ...fast, end: null };
+  checkNoOverlap(others, timesOf(resumed));
+  return fieldsOf(resumed);
 }
 
 /**
@@ -109,13 +130,9 @@ export function resumeFast({ fasts }, fast) {
  * Also throws `noTimedPlan` when neither counts hours.
  */
 export function addPastFast(input, { start, end }) {
-  refuseFuture(input.now, { start, end });
-  const scheduleThen = scheduleOf(input, settingsOn(input.changes, dateOf(start)));
-  const targetHours =
-    plannedHours(scheduleThen, start) ?? todaysHours(scheduleOf(input), input.now);
-  return placedAmong(othersOf(input.fasts), {
-    start: stampOf(start),
-    end: stampOf(end),
-    targetHours,
-  });
+  checkPickedTimes(input.now, { start, end });
+  checkNoOverlap(countedFastsOf(input.fasts), { start, end });
+  const schedule = livedSchedule(input);
+  const targetHours = plannedHours(schedule, start) ?? todaysHours(schedule, input.now);
+  return endedFieldsOf(schedule, { start: stampOf(start), end: stampOf(end), targetHours });
 }

@@ -1,12 +1,20 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { atClock, HOUR, instantOf } from '../dates/index.js';
+import { atClock, HOUR, instantOf, minuteOfStamp, stampOf } from '../dates/index.js';
 import { isProblem } from '../problems/index.js';
 import { checkRecord } from '../records/index.js';
 import { aChange, aDayInput, aFast, aPeriod } from '../testing/index.js';
 import { forManyLives } from '../testing/lives.js';
-import { addPastFast, editFast, endFast, resumeFast, startFast } from './index.js';
+import {
+  addPastFast,
+  editFast,
+  endFast,
+  hoursOf,
+  openFastOf,
+  resumeFast,
+  startFast,
+} from './index.js';
 
 process.env.TZ = 'Europe/Berlin';
 
@@ -31,6 +39,14 @@ describe('startFast', () => {
       at(11, '12:00'),
     );
     assert.deepEqual([earlier.date, earlier.targetHours], ['2027-01-11', 14]);
+  });
+
+  it('may start in the minute that the last one ended, and is then the running one', () => {
+    for (const start of [stamp(11, '20:00'), '2027-01-12T09:00:10+01:00']) {
+      const fasts = [aFast(start, '2027-01-12T09:00:40+01:00')];
+      const next = aFast(startFast(inputWith({ fasts }), at(12, '09:00')).start);
+      assert.equal(openFastOf([...fasts, next]), next);
+    }
   });
 
   it('aims at 14 hours on an eased day, and after an eased window that ran past midnight', () => {
@@ -104,6 +120,30 @@ describe('editFast', () => {
     assert.equal(editFast(input, running, { start: at(11, '21:00'), end: null }).state, 'fasting');
   });
 
+  it('judges in the whole minutes that she sees', () => {
+    const fast = aFast('2027-01-10T20:00:23+01:00', stamp(11, '09:00'));
+    const edited = editFast(inputWith({ fasts: [fast] }), fast, { end: at(11, '12:00') });
+    assert.deepEqual([hoursOf(edited), edited.state], [16, 'completed']);
+  });
+
+  it('takes the goal of the day that it is moved to, but never raises a running one', () => {
+    const eased = { plan: { cycleAdjust: true }, periods: [aPeriod('2027-01-06', '2027-01-10')] };
+    const goalAfter = (fast, times) => {
+      const { targetHours, state } = editFast(inputWith({ ...eased, fasts: [fast] }), fast, times);
+      return [targetHours, state];
+    };
+    const night = (day) => ({ start: at(day, '20:00'), end: at(day, '20:00') + 14 * HOUR });
+    const fastOn = (day, fields) => aFast(stamp(day, '20:00'), stampOf(night(day).end), fields);
+    assert.deepEqual(goalAfter(fastOn('02'), night('07')), [14, 'completed']);
+    assert.deepEqual(goalAfter(fastOn('02'), night('05')), [14, 'completed']);
+    assert.deepEqual(goalAfter(fastOn('07', { targetHours: 14 }), night('02')), [
+      16,
+      'broken_early',
+    ]);
+    const open = aFast(stamp(10, '23:50'), null, { targetHours: 14 });
+    assert.deepEqual(goalAfter(open, { start: at(11, '00:10') }), [14, 'fasting']);
+  });
+
   it('leaves a start logged abroad on its own date', () => {
     const abroad = aFast('2027-01-05T01:00:00+08:00', '2027-01-05T15:00:00+08:00');
     const times = { start: instantOf(abroad.start), end: instantOf(abroad.end) + 2 * HOUR };
@@ -117,6 +157,13 @@ describe('editFast', () => {
   it('refuses by name', () => {
     const edit = (times) => () => editFast(input, past, times);
     assert.throws(edit({ end: at(10, '19:00') }), { kind: 'endsBeforeStart' });
+    assert.throws(edit({ end: at(10, '20:00') }), { kind: 'endsAtStart' });
+    assert.throws(edit({ start: at('07', '20:00') }), {
+      kind: 'fastTooLong',
+      details: { days: 3 },
+    });
+    const longAgo = { start: atClock('1926-01-10', '20:00'), end: atClock('1926-01-11', '12:00') };
+    assert.throws(edit(longAgo), { kind: 'tooLongAgo' });
     assert.throws(edit({ start: at(13, '19:00') }), { kind: 'inTheFuture' });
     assert.throws(edit({ end: at(11, '22:01') }), {
       kind: 'overlapsFast',
@@ -186,7 +233,7 @@ it('any run of commands leaves valid fasts that do not overlap, with one open at
         input.fasts.sort((a, b) => instantOf(a.start) - instantOf(b.start));
         assert.ok(input.fasts.filter(({ end }) => end === null).length <= 1);
         input.fasts.slice(1).forEach(({ start }, place) => {
-          assert.ok(instantOf(input.fasts[place].end) <= instantOf(start));
+          assert.ok(minuteOfStamp(input.fasts[place].end) <= minuteOfStamp(start));
         });
       }
     },

@@ -1,6 +1,9 @@
 export * from './commands.js';
-export { hoursOf, stateOf } from './fasts.js';
+export * from './dayChanges.js';
+export { forgottenAt, hoursOf, isFalseStart, lengthBetween, stateOf } from './fasts.js';
+export * from './goal.js';
 export * from './mergeFasts.js';
+export * from './missedTaps.js';
 export * from './pickedTimes.js';
 export * from './reminders.js';
 export * from './schedule.js';
@@ -8,4 +11,4 @@ export * from './snapshot.js';
 export * from './stateAt.js';
 export * from './status.js';
 export * from './summaries.js';
-export { closingClock, FAST_HOURS } from './windows.js';
+export { closingClock, FAST_HOURS, windowOn, windowsBetween } from './windows.js';

@@ -1,21 +1,24 @@
-import { dateOfStamp, instantOf, MINUTE } from '../dates/index.js';
+import { addDays, dateOf, dateOfStamp, instantOf, minuteOfStamp } from '../dates/index.js';
 import { allPartsOf, asOneRecord } from '../records/index.js';
 import { forgottenAt, stateOf } from './fasts.js';
 
-// Overlaps are judged in the whole minutes that she sees.
-const minuteOf = (stamp) => Math.floor(instantOf(stamp) / MINUTE);
+// How far the date of a stamp from another zone can be from its date here.
+const ZONE_MARGIN_DAYS = 2;
 
 /** The minutes that a fast covers. An open one is taken to run to its target. */
 function spanOf(fast) {
-  const from = minuteOf(fast.start);
-  const to = fast.end === null ? from + fast.targetHours * 60 : minuteOf(fast.end);
+  const from = minuteOfStamp(fast.start);
+  const to = fast.end === null ? from + fast.targetHours * 60 : minuteOfStamp(fast.end);
   // A start edited on one phone can pass an end set on another.
   const end = to <= from && instantOf(fast.end) < instantOf(fast.start) ? fast.start : fast.end;
   return { from, to: Math.max(from, to), end, parts: [fast] };
 }
 
 const byStart = (a, b) =>
-  instantOf(a.start) - instantOf(b.start) || !a.end - !b.end || (a.id > b.id ? 1 : -1);
+  minuteOfStamp(a.start) - minuteOfStamp(b.start) ||
+  !a.end - !b.end ||
+  instantOf(a.start) - instantOf(b.start) ||
+  (a.id > b.id ? 1 : -1);
 const overlap = (a, b) => a.from < b.to && b.from < a.to;
 
 /** Whether two spans began so close together that they share most of the shorter one. */
@@ -71,14 +74,36 @@ export function mergeFasts(fasts) {
   return [...ended, ...joinNeighbours(stillOpen, beganTogether)].map(fastOf).sort(byStart);
 }
 
+/** The merged fasts that a new one must keep clear of: the ended ones, and the one that is running. */
+export const countedFastsOf = (fasts) =>
+  mergeFasts(fasts).filter(({ end }, place, { length }) => end !== null || place === length - 1);
+
+/** Merges from her first open fast on, which spares the work of the years before it. */
+function mergeSinceFirstOpen(fasts) {
+  const [date] = fasts
+    .filter(({ end }) => end === null)
+    .map(({ start }) => dateOfStamp(start))
+    .sort();
+  if (!date) return [];
+  const from = addDays(date, -ZONE_MARGIN_DAYS);
+  return mergeFasts(fasts.filter(({ end }) => end === null || end >= from));
+}
+
 /** The fast that is running, or null: only her latest can be. */
 export function openFastOf(fasts) {
-  const latest = mergeFasts(fasts).at(-1);
+  const latest = mergeSinceFirstOpen(fasts).at(-1);
   return latest?.end === null ? latest : null;
 }
 
 /** Fasts that were never ended and have a later one after them. The app asks her about each. */
 export const unendedFastsOf = (fasts) =>
-  mergeFasts(fasts)
+  mergeSinceFirstOpen(fasts)
     .slice(0, -1)
     .filter(({ end }) => end === null);
+
+/** The last of `fasts` (oldest first) to have ended on `date` in this zone, or null. */
+export function fastEndedOn(fasts, date) {
+  const from = addDays(date, -ZONE_MARGIN_DAYS);
+  const recent = fasts.slice(fasts.findLastIndex(({ end }) => end !== null && end < from) + 1);
+  return mergeFasts(recent).findLast(({ end }) => end && dateOf(instantOf(end)) === date) ?? null;
+}

@@ -1,7 +1,7 @@
-import { addDays, dateOf, datesBetween, MINUTE } from '../dates/index.js';
+import { addDays, dateOf, minuteOf } from '../dates/index.js';
+import { runningFast } from './goal.js';
 import { scheduleOf } from './schedule.js';
-import { runningFast } from './status.js';
-import { closingSoonAt } from './windows.js';
+import { closingSoonAt, windowsBetween } from './windows.js';
 
 // iOS keeps only the 64 soonest notifications. At three a day, 60 last for 20 days.
 const MAX_REMINDERS = 60;
@@ -14,19 +14,20 @@ const SWITCHES = {
   windowCloses: 'remindWindowCloses',
 };
 
-const minuteOf = (instant) => Math.floor(instant / MINUTE);
-
 function windowEvents(schedule, today) {
-  return datesBetween(addDays(today, -1), addDays(today, DAYS_AHEAD))
-    .flatMap((date) => schedule.on(date).window ?? [])
-    .flatMap((window) => [
-      { kind: 'windowOpens', at: window.opensAt, window },
-      { kind: 'closingSoon', at: closingSoonAt(window), window },
-      { kind: 'windowCloses', at: window.closesAt, window },
-    ]);
+  return (
+    windowsBetween(schedule, addDays(today, -1), addDays(today, DAYS_AHEAD))
+      .flatMap((window) => [
+        { kind: 'windowOpens', at: window.opensAt, window },
+        { kind: 'closingSoon', at: closingSoonAt(window), window },
+        { kind: 'windowCloses', at: window.closesAt, window },
+      ])
+      // A window can run into a day off, which has nothing to announce.
+      .filter(({ at }) => schedule.on(dateOf(at)).window)
+  );
 }
 
-function behindFast({ targetAt, targetHours }, events) {
+function behindFast({ reachedAt: targetAt, targetHours }, events) {
   const fromTarget = events
     .filter(({ at }) => minuteOf(at) >= minuteOf(targetAt))
     .map((event) => ({ ...event, at: Math.max(event.at, targetAt) }));

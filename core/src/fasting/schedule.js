@@ -1,32 +1,55 @@
-import { periodSpans, phaseOn } from '../cycle/index.js';
+import { cycleOn, periodSpans, phaseOn } from '../cycle/index.js';
 import { addDays, dateOf, datesBetween, weekdayOf } from '../dates/index.js';
-import { currentSettings, isGentle, weighInsOf, weightOn } from '../profile/index.js';
+import { currentSettings, isGentle, settingsOn, weighInsOf, weightOn } from '../profile/index.js';
 import { FAST_HOURS, windowOn } from './windows.js';
 
-const GENTLE_DAY = {
+const WEEKEND = [6, 0];
+
+const NO_PLAN = {
   plan: null,
   eased: false,
   easedBy: null,
   lowDay: false,
   madeNormal: false,
+  dayOff: false,
+  windowMoved: false,
   window: null,
 };
 
-function planInForce({ profile, plan, exceptions, spans }, date) {
-  const usuallyLow = plan.type === '5:2' && plan.lowDays.includes(weekdayOf(date));
-  const canEase = plan.cycleAdjust && (plan.type === '16:8' || usuallyLow);
-  const easedBy = canEase ? phaseOn({ spans, profile }, date) : null;
-  const eased = easedBy !== null;
-  const type = eased && plan.type === '16:8' ? '14:10' : plan.type;
-  const madeNormal = usuallyLow && !eased && Boolean(exceptions[date]?.normalDay);
+function easingOf({ profile, plan, spans }, exception, date) {
+  const phase = plan.cycleAdjust ? phaseOn({ spans, profile }, date) : null;
+  return phase ?? (exception.eased ? 'choice' : null);
+}
+
+function timedDay(settings, exception, date) {
+  const { plan } = settings;
+  if (exception.dayOff) return { ...timedDay(settings, {}, date), dayOff: true, window: null };
+  const easedBy = plan.type === '16:8' ? easingOf(settings, exception, date) : null;
+  const type = easedBy ? '14:10' : plan.type;
+  const usualStart =
+    (WEEKEND.includes(weekdayOf(date)) && plan.weekendWindowStart) || plan.eatWindowStart;
+  const eatWindowStart = exception.eatWindowStart ?? usualStart;
   return {
     plan: type,
-    eased,
     easedBy,
-    lowDay: usuallyLow && !eased && !madeNormal,
-    madeNormal,
-    window: type in FAST_HOURS ? windowOn(date, { ...plan, type }) : null,
+    windowMoved: eatWindowStart !== usualStart,
+    window: windowOn(date, { type, eatWindowStart }),
   };
+}
+
+function weeklyDay(settings, exception, date) {
+  const { plan } = settings;
+  if (!plan.lowDays.includes(weekdayOf(date))) return { plan: plan.type };
+  const easedBy = easingOf(settings, exception, date);
+  // She may have taken the day off before she changed to this plan.
+  const madeNormal = !easedBy && Boolean(exception.normalDay || exception.dayOff);
+  return { plan: plan.type, easedBy, madeNormal, lowDay: !easedBy && !madeNormal };
+}
+
+function planInForce(settings, date) {
+  const describe = settings.plan.type in FAST_HOURS ? timedDay : weeklyDay;
+  const day = describe(settings, settings.exceptions[date] ?? {}, date);
+  return { ...NO_PLAN, ...day, eased: Boolean(day.easedBy) };
 }
 
 /**
@@ -46,7 +69,7 @@ export function scheduleOf({ changes, weights, periods }, settings = currentSett
       date,
       kg,
       gentle,
-      ...(gentle ? GENTLE_DAY : planInForce({ ...settings, spans }, date)),
+      ...(gentle ? NO_PLAN : planInForce({ ...settings, spans }, date)),
     };
   }
 
@@ -58,12 +81,41 @@ export function scheduleOf({ changes, weights, periods }, settings = currentSett
   return { profile, plan, spans, on };
 }
 
+export const isBeforeJoining = (changes, date) => changes.every((change) => date < change.date);
+
+/** `scheduleOf` under the settings that she had on `date`. */
+export function scheduleAsOf(input, date) {
+  const settings = settingsOn(input.changes, date);
+  // A plan that she chose later never makes a low day of one that she ate as normal.
+  const exceptions = isBeforeJoining(input.changes, date)
+    ? { [date]: { normalDay: true } }
+    : settings.exceptions;
+  return scheduleOf(input, { ...settings, exceptions });
+}
+
+/** A schedule's `{ on }` in which each day before today has the settings that it had. */
+export function livedSchedule(input) {
+  const today = dateOf(input.now);
+  return { on: (date) => (date < today ? scheduleAsOf(input, date) : scheduleOf(input)).on(date) };
+}
+
+/** Her periods with the running one ended after her usual length, or today if that has passed. */
+function withLikelyEnd(input, today) {
+  const schedule = scheduleOf(input);
+  const { phase, currentPeriod, likelyEndDate } = cycleOn(schedule, today);
+  if (phase !== 'period' || currentPeriod.endDate) return input.periods;
+  const { id, date, startDate } = currentPeriod;
+  const ended = { id, date, startDate, endDate: likelyEndDate > today ? likelyEndDate : today };
+  return schedule.spans.map(({ record }) => (record === currentPeriod ? ended : record));
+}
+
 /**
- * `count` days from today, if she logs nothing more, each as
- * `{ date, kg, gentle, plan, eased, easedBy, lowDay, madeNormal, window }`. The input and the fields
- * are those of `describeDay`; `window` is the one that opens on that date, or null.
+ * `count` days from today as they are likely to be, each as `{ date, kg, gentle, plan, eased,
+ * easedBy, lowDay, madeNormal, dayOff, windowMoved, window }`. The input and the fields are those of
+ * `describeDay`; `window` is the one that opens on that date, or null.
  */
 export function comingDays(input, count) {
   const today = dateOf(input.now);
-  return datesBetween(today, addDays(today, count - 1)).map(scheduleOf(input).on);
+  const schedule = scheduleOf({ ...input, periods: withLikelyEnd(input, today) });
+  return datesBetween(today, addDays(today, count - 1)).map(schedule.on);
 }

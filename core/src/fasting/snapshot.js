@@ -1,6 +1,7 @@
 import { addDays, atClock, dateOf } from '../dates/index.js';
+import { runningFast } from './goal.js';
 import { scheduleOf } from './schedule.js';
-import { runningFast, statusAt } from './status.js';
+import { statusAt } from './status.js';
 
 const WHOLE_DAYS_AHEAD = 8;
 const FACE_FIELDS = ['state', 'startedAt', 'endsAt', 'plan'];

@@ -1,5 +1,5 @@
 import { addDays, datesBetween, datesOfMonth } from '../dates/index.js';
-import { hoursOf } from './fasts.js';
+import { hoursOf, isFalseStart } from './fasts.js';
 import { mergeFasts } from './mergeFasts.js';
 
 const totalHours = (fasts) => fasts.reduce((sum, fast) => sum + hoursOf(fast), 0);
@@ -15,18 +15,19 @@ export function fastSummary(fasts, dates) {
     const own = ended.filter((fast) => fast.date === date);
     return { date, fasts: own, hours: totalHours(own), completed: own.some(isCompleted) };
   });
+  const averaged = ended.filter((fast) => !isFalseStart(fast));
   return {
     days,
     count: ended.length,
     completedCount: ended.filter(isCompleted).length,
-    averageHours: ended.length > 0 ? totalHours(ended) / ended.length : null,
+    averageHours: averaged.length > 0 ? totalHours(averaged) / averaged.length : null,
   };
 }
 
 /**
  * The ended fasts of the 7 days up to `lastDate`, each on the date it started:
  * `{ days: [{ date, fasts, hours, completed }], count, completedCount, averageHours }`.
- * The average is per fast, so a day off never lowers it; with no fasts it is null.
+ * The average is per fast of an hour or more, so a day off never lowers it. With none it is null.
  */
 export const weekSummary = (fasts, lastDate) =>
   fastSummary(fasts, datesBetween(addDays(lastDate, -6), lastDate));

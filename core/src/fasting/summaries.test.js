@@ -29,3 +29,10 @@ it('counts a fast in the month it started', () => {
 it('has no average without a fast', () => {
   assert.equal(monthSummary(fasts, '2027-04').averageHours, null);
 });
+
+it('keeps a fast of under an hour in the history and out of the average', () => {
+  const slip = aFast('2027-03-24T18:00:00+01:00', '2027-03-24T18:59:00+01:00');
+  const { count, averageHours } = monthSummary([...fasts, slip], '2027-03');
+  assert.deepEqual([count, averageHours], [4, 17]);
+  assert.equal(monthSummary([slip], '2027-03').averageHours, null);
+});

@@ -23,6 +23,7 @@ export const PROFILE_DEFAULTS = {
 export const DEFAULT_PLAN = {
   type: '14:10',
   eatWindowStart: '10:00',
+  weekendWindowStart: null,
   lowDays: [1, 4],
   lowDayKcal: 500,
   cycleAdjust: false,

@@ -51,6 +51,7 @@ const clockField = z.iso.time({ precision: -1 });
 const plan = z.strictObject({
   type: z.enum(PLAN_TYPES),
   eatWindowStart: clockField,
+  weekendWindowStart: clockField.nullable(),
   lowDays: z
     .array(z.int().min(0).max(6))
     .length(2)

@@ -171,5 +171,8 @@ export const fastingCopy = {
     noTimedPlan: 'Your plan has no hours to count. Choose 14:10 or 16:8 to time a fast.',
     overlapsFast: 'That overlaps another fast ({{other}}). Pick times outside it.',
     fastTooLong: 'That is longer than {{days}} days. Check the date.',
+    tooLongAgo: 'That is more than {{years}} years ago. Check the year.',
+    endsAtStart: 'The end is the same as the start. Pick a later time.',
+    dayHasPassed: 'That day has passed, so it stays as it was.',
   },
 };

@@ -3,7 +3,7 @@ import { closingClock, FAST_HOURS, likelyEndOf } from '@demilune/core/fasting';
 import { DEFAULT_PLAN } from '@demilune/core/profile';
 import { t } from 'i18next';
 import { openSheet } from '@/shared/overlays';
-import { log, useToday } from '@/storage';
+import { log, todayInput, useToday } from '@/storage';
 import { beginFast, deleteFast, finishFast, moveFast, recordPastFast } from './actions';
 import { TimesSheet } from './components/TimesSheet';
 
@@ -46,10 +46,9 @@ export function openPastFast(date = addDays(useToday.getState().date, -1)) {
 async function askWhenSheAte({ openFast, targetHours }, onEnd) {
   const start = instantOf(openFast.start);
   const meals = await log.read('meals', { from: openFast.date, to: addDays(openFast.date, 1) });
-  const running = { start, targetAt: start + targetHours * HOUR };
   askForTimes({
     title: t('fasting:times.forgotten'),
-    held: { start, end: likelyEndOf(running, { now: Date.now(), meals }) },
+    held: { start, end: likelyEndOf({ ...openFast, targetHours }, { ...todayInput(), meals }) },
     asked: ['end'],
     saveLabel: t('fasting:end'),
     onSave: ({ end }) => onEnd(end),

@@ -4,6 +4,7 @@ import { asStored, photosOf, withPhotoKeys } from '@demilune/core/records';
 import pLimit from 'p-limit';
 import { createBulkCommands } from './bulkCommands.js';
 import { createCommands } from './commands.js';
+import { keepPastBudgets } from './keepPastBudgets.js';
 import { keepOrphanedEdits } from './orphanedEdits.js';
 import { reserveKeys } from './reserveKeys.js';
 
@@ -27,12 +28,16 @@ export function createLog({ store, disk, keys, values, now, newId }) {
     [...listeners].forEach(async (listener) => listener({ collection, changes, fromServer }));
   }
 
-  const save = (collection, records) => write(collection, records, { fromServer: false });
+  async function save(collection, records) {
+    if (collection === 'periods')
+      await keepPastBudgets({ store, saveSettings: commands.saveSettings, now }, records);
+    await write(collection, records, { fromServer: false });
+  }
 
-  const commands = Object.entries(createCommands({ store, save, now, newId }));
+  const commands = createCommands({ store, save, now, newId });
 
   return {
-    ...Object.fromEntries(commands.map(([name, command]) => [name, queued(command)])),
+    ...Object.fromEntries(Object.entries(commands).map(([name, run]) => [name, queued(run)])),
     ...createBulkCommands({ store, save, queue, now, newId }),
 
     read: queued(async (collection, range) => {

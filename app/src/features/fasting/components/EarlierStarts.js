@@ -1,12 +1,12 @@
 import { addDays, clockOf, dateOf, MINUTE } from '@demilune/core/dates';
-import { lastMealToFastFrom } from '@demilune/core/fasting';
+import { earlierStarts } from '@demilune/core/fasting';
 import History from 'lucide-react-native/icons/history';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/components/Chip';
 import { Row } from '@/shared/components/Stack';
 import { useNow } from '@/shared/hooks/useNow';
-import { useRecords } from '@/storage';
+import { todayInput, useRecords } from '@/storage';
 import { beginFast } from '../actions';
 import { openEarlierStart } from '../timeSheets';
 
@@ -16,7 +16,7 @@ export function EarlierStarts() {
   const now = useNow(MINUTE);
   const meals = useRecords('meals', { from: addDays(dateOf(now), -1), to: dateOf(now) }).records;
   const fasts = useRecords('fasts', { latest: 1 }).records;
-  const lastMealAt = lastMealToFastFrom({ now, meals, fasts });
+  const { lastMealAt } = earlierStarts({ ...todayInput(), meals, fasts });
   return (
     <Row wrap justify="center">
       <Chip icon={History} label={t('earlier.pick')} onPress={openEarlierStart} />

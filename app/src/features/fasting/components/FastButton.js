@@ -7,11 +7,11 @@ import { openWhenSheAte } from '../timeSheets';
 /** Start or End, whichever applies. On a plan with no hours to count it draws nothing. */
 export function FastButton({ small }) {
   const { t } = useTranslation('fasting');
-  const { state, openFast, canStart, askWhenSheAte } = useToday((today) => today.fasting);
+  const { state, openFast, canStart, isForgotten } = useToday((today) => today.fasting);
 
   function press() {
     // Ending a forgotten fast now would store days that she did not fast.
-    if (askWhenSheAte) return openWhenSheAte();
+    if (isForgotten) return openWhenSheAte();
     return openFast ? finishFast() : beginFast();
   }
 

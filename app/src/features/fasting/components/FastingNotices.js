@@ -16,7 +16,7 @@ const noteworthy = ({ date, plan, easedBy, lowDay, madeNormal, fasting, unendedF
   easedBy,
   lowDay,
   madeNormal,
-  forgotten: fasting.askWhenSheAte,
+  forgotten: fasting.isForgotten,
 });
 
 export function FastingNotices() {

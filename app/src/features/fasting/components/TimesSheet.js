@@ -1,4 +1,4 @@
-import { pickedTimes, refuseOverlongFast, timesToPick } from '@demilune/core/fasting';
+import { pickedTimes, timesToPick } from '@demilune/core/fasting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -33,9 +33,7 @@ export function TimesSheet({
     schema,
     values: timesToPick(held),
     async onSave(picked) {
-      const times = pickedTimes(held, picked);
-      refuseOverlongFast(times, Date.now());
-      await onSave(times);
+      await onSave(pickedTimes(held, picked));
       close();
     },
   });
