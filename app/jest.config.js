@@ -38,7 +38,12 @@ const phone = (platform, testMatch) => ({
   },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/src/testing/nativeModules.js'],
-  moduleNameMapper: { '^@/(.*)': '<rootDir>/src/$1', '^@assets/(.*)': '<rootDir>/assets/$1' },
+  moduleNameMapper: {
+    '^@/(.*)': '<rootDir>/src/$1',
+    '^@assets/(.*)': '<rootDir>/assets/$1',
+    // Its exports have only the "import" condition, which Metro uses and Jest does not.
+    '^@zip.js/.*': '<rootDir>/../node_modules/$0',
+  },
 });
 
 // Every test runs as on iOS. Those of whole flows run as on Android too.

@@ -29,3 +29,13 @@ jest.mock('expo-background-task', () => ({
 
 // A test leaves no idle moments, so whatever is preloaded has to load on demand too.
 globalThis.requestIdleCallback = globalThis.cancelIdleCallback = () => {};
+
+// It takes Node's Buffer to mean that TextDecoder is Node's too, so it loads without, as on a phone.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  library.legacyHookDecode(Uint8Array.of(0));
+  globalThis.Buffer = Buffer;
+  return library;
+});

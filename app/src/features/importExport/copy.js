@@ -141,9 +141,9 @@ export const importExportCopy = {
     missingPhotos_other:
       '{{count}} photos are left out, because they haven’t left the phone that took them.',
   },
-  stillRestoring:
-    'Part of your history is still to come back to this phone. Stay connected, and this will be ready once it is all here.',
   problems: {
+    stillRestoring:
+      'Your history is still coming back to this phone. Import or export once it is all here.',
     stopped: 'Stopped.',
     fileNotWritten: 'The file couldn’t be written. Free some space on this phone and try again.',
     photosNeedConnection:

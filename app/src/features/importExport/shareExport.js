@@ -6,14 +6,14 @@ import { useSession } from '@/features/account';
 import { readFileBytes } from '@/services/files';
 import { shareFile } from '@/services/shareFile';
 import { log, photoUri } from '@/storage';
-import { readCollection } from './readCollection';
+import { readHeld } from './readHeld';
 
 const RATE_LIMIT_PAUSE_MS = 5000;
 
 async function readEverything(onProgress) {
   const records = {};
   for (const [collection, onPart] of withParts(await log.collections(), () => 1, onProgress)) {
-    const held = await readCollection(log, collection, onPart);
+    const held = await readHeld(collection, onPart);
     records[collection] = held.filter(({ deleted }) => !deleted);
   }
   return records;

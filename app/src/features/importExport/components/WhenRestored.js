@@ -6,5 +6,5 @@ import { useSyncStatus } from '@/storage';
 export function WhenRestored({ children }) {
   const { t } = useTranslation('importExport');
   const isRestored = useSyncStatus(({ restoring }) => restoring === null);
-  return isRestored ? children : <Notice text={t('stillRestoring')} />;
+  return isRestored ? children : <Notice text={t('problems.stillRestoring')} />;
 }

@@ -5,13 +5,11 @@ import { useEffect, useState } from 'react';
 import { pickFiles, removePickedFiles } from '@/services/files';
 import { doneFeedback } from '@/services/haptics';
 import { confirm, showToast } from '@/shared/overlays';
-import { log, syncNow } from '@/storage';
+import { syncNow } from '@/storage';
 import { importer } from '../importer';
-import { readCollection } from '../readCollection';
+import { readHeld } from '../readHeld';
 import { totalOf } from '../wording';
 import { useLongTask } from './useLongTask';
-
-const readHeld = (collection, onProgress) => readCollection(log, collection, onProgress);
 
 /** The next question about what was read, or with none left, the preview. */
 async function stepAfter(reading, onProgress) {
