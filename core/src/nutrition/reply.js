@@ -30,6 +30,7 @@ const PER_100G_EVIDENCE = {
 };
 const UNNAMED = 'Food';
 const MAY_HAVE_NO_ENERGY = /sweetener|stevia|itol\b|allulose|monk fruit|\b(?:tea|soda)\b/i;
+const RICH_IN_FIBRE = /bran\b|fib(?:re|er)|sugar.free|low.carb|keto|konjac|psyllium/i;
 // Drying makes a tomato 13 times as rich, and cooking makes oats 6 times as light.
 const WIDEST_RANGE = { above: 15, below: 8 };
 // More than one person is usually served of one thing.
@@ -43,6 +44,7 @@ function lookUp(name) {
     ...known,
     per100g: known.food?.per100g,
     roughly: known.nearest?.per100g ?? MIXED_DISH_PER_100G,
+    isRichInFibre: RICH_IN_FIBRE.test(name),
     mayHaveNoEnergy: MAY_HAVE_NO_ENERGY.test(name),
   };
 }
@@ -80,14 +82,14 @@ function forTheWeight(figures, grams, known) {
 }
 
 /** Alcohol has energy that no macro shows; fibre and polyols have less than other carbohydrate. */
-function isExplained(figures, grams, { per100g, hasAlcohol, mayHaveNoEnergy }) {
+function isExplained(figures, grams, { per100g, hasAlcohol, isRichInFibre, mayHaveNoEnergy }) {
   const { kcal, proteinG, carbsG, fatG } = figures;
   const energy = energyOf(figures);
   const expected = per100g && scaled(per100g, grams / 100);
   if (kcal < energy) {
     if (mayHaveNoEnergy && carbsG > grams / 2) return true;
     const withoutCarbs = 0.85 * (energy - 4 * carbsG);
-    if (!expected) return kcal > 0 && kcal >= withoutCarbs + carbsG;
+    if (!expected || isRichInFibre) return kcal > 0 && kcal >= withoutCarbs + carbsG;
     return gap(kcal, expected.kcal) < 0.3 && gap(energy, energyOf(expected)) < 0.4;
   }
   const couldBeADrink =
@@ -129,7 +131,7 @@ function weightFrom(figures, { per100g }) {
 
 /** The weight of an item, and the figures given for that weight. */
 function weighed(item, given, known) {
-  const counted = macrosFit(given, item.grams) && weightOfCount(item, known.food);
+  const counted = macrosFit(given, item.grams) && weightOfCount(item, known);
   if (counted) return [counted, scaled(known.per100g, counted / 100)];
 
   const fromEnergy = weightFrom(given, known);

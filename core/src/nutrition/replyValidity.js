@@ -8,56 +8,42 @@ import {
   FIGURES,
   figuresOf,
   isFigure,
+  isNear,
   kcalFit,
   KJ_PER_KCAL,
   macrosFit,
   MOST_KCAL_PER_GRAM,
 } from './replyFigures.js';
 import { lookUpName } from './replyLookUp.js';
+import { isAName, isOnlyInitials } from './replyNames.js';
 
-const NAME_CHARACTERS = /^[\p{L}\p{N}"“'‘][\p{L}\p{M}\p{N}\p{Pd} ,.:;'‘’"“”&%+/()~×®™·、，（）]*$/u;
-const SYLLABLE = /[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}]/u;
-// Three letters or more, with no capital after a small letter and, if Latin, a vowel.
-const WORD = /^(?![b-df-hj-np-tv-xzB-DF-HJ-NP-TV-XZ]{4,}$)(?=.{3})\p{Lu}*[\p{Ll}\p{Lo}\p{M}]*$/u;
-const INITIALS = /^\P{L}*(?:\p{Lu}{1,4}(?:\P{L}+|$))+$/u;
-const PLACEHOLDERS = new Set(
-  `a an the of no not none nothing null undefined n food foods item items meal dish drink snack
-  name string text value object example sample test placeholder lorem ipsum unknown unidentified
-  unclear visible detected found empty plate bowl photo image picture total grams kcal calories
-  confidence`.split(/\s+/),
-);
 const SMALLEST_DISH = { grams: 10, kcal: 20, unweighedKcal: 100 };
 // Well past any slip of unit or decimal point.
 const LARGEST_FIGURE = 30_000;
 
-function isAName(name) {
-  const words = name.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
-  const telling = words.filter((word) => !PLACEHOLDERS.has(word.toLowerCase()));
-  return (
-    NAME_CHARACTERS.test(name) && telling.some((word) => WORD.test(word) || SYLLABLE.test(word))
-  );
-}
+// Alcohol has energy that no macro shows, and the macros may be left out.
+const mayBeADrink = (figures, grams) =>
+  figures.proteinG + figures.fatG < 1 &&
+  figures.kcal >= energyOf(figures) &&
+  figures.kcal <= MOST_KCAL_PER_GRAM.spirit * grams;
 
-/** The figures as given, and as they would be but for each slip that models make. */
+const mayBeFibre = (figures) => agrees(figures.kcal, { ...figures, carbsG: figures.carbsG / 2 });
+
+/** The figures as they would be but for each slip that models make. */
 const withoutOneSlip = (figures) => [
-  figures,
   { ...figures, kcal: figures.kcal / KJ_PER_KCAL },
   { ...figures, kcal: figures.kcal || energyOf(figures) },
   ...FIGURES.flatMap((key) => [0.1, 10].map((by) => ({ ...figures, [key]: figures[key] * by }))),
 ];
 
-function addUp(figures, grams) {
-  // They may be for 100 g. Alcohol has energy that no macro shows, and the macros may be left out.
+/** Figures that make sense for the weight, or for 100 g: as given, or else after one slip. */
+function sensibleFigures(given, grams, maySlip) {
   const most = grams >= SMALLEST_DISH.grams ? Math.max(grams, 100) : RANGES.grams.max;
-  const mayBeADrink =
-    figures.proteinG + figures.fatG < 1 &&
-    figures.kcal >= energyOf(figures) &&
-    figures.kcal <= MOST_KCAL_PER_GRAM.spirit * grams;
-  const mayBeFibre = agrees(figures.kcal, { ...figures, carbsG: figures.carbsG / 2 });
-  return (
-    macrosFit(figures, most) &&
-    kcalFit(figures.kcal, most) &&
-    (agrees(figures.kcal, figures) || mayBeADrink || mayBeFibre)
+  const addsUp = agrees(given.kcal, given) || mayBeADrink(given, grams) || mayBeFibre(given);
+  // Ten slips are tried, so one has to fit closely to be more than chance.
+  const mended = withoutOneSlip(given).filter((each) => isNear(each.kcal, energyOf(each), 0.1, 1));
+  return [...(addsUp ? [given] : []), ...(maySlip ? mended : [])].find(
+    (figures) => macrosFit(figures, most) && kcalFit(figures.kcal, most),
   );
 }
 
@@ -71,12 +57,12 @@ function kindOf(item) {
   const { grams } = item;
   const name = item.name.replace(/\s+/g, ' ').trim().slice(0, TEXT_LIMITS.name);
   const wild = FIGURES.filter((key) => !isFigure(item[key]) || item[key] > LARGEST_FIGURE);
-  if (!isAName(name) || !(grams >= 0 && grams <= LARGEST_FIGURE) || wild.length > 1)
-    return 'nonsense';
+  if (!isAName(name) || !(grams >= 0 && grams <= LARGEST_FIGURE)) return 'nonsense';
+  if (wild.length > 1 || item.confidence < 0 || item.confidence > 100) return 'nonsense';
 
   const { food, nearest } = lookUpName(name);
   const given = figuresOf(item);
-  const sensible = withoutOneSlip(given).find((figures) => addUp(figures, grams));
+  const sensible = sensibleFigures(given, grams, wild.length === 0);
   const fitsTable =
     nearest && [given.kcal, energyOf(given)].some((kcal) => isAbout(kcal, nearest, grams));
   if (food) {
@@ -85,7 +71,7 @@ function kindOf(item) {
       : sensible?.kcal >= SMALLEST_DISH.kcal;
     return isRepairable ? 'food' : 'nonsense';
   }
-  if (wild.length > 0 || grams > RANGES.grams.max || INITIALS.test(name)) return 'nonsense';
+  if (wild.length > 0 || grams > RANGES.grams.max || isOnlyInitials(name)) return 'nonsense';
 
   const isWeighed = grams >= SMALLEST_DISH.grams;
   const isSound = given.kcal >= SMALLEST_DISH.kcal / 2 && sensible === given;

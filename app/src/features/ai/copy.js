@@ -16,7 +16,7 @@ export const aiCopy = {
     withdraw: 'You can turn this off in Settings at any time.',
     agree: 'Agree and continue',
   },
-  late: 'If an answer is on its way, it will appear here, for no extra use.',
+  late: 'A late answer will appear here, for no extra use.',
   offer: {
     titles: {
       meal: 'Your meal photo',

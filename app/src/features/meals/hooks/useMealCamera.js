@@ -21,7 +21,7 @@ export function useMealCamera(draft, meal) {
   }
 
   function reviewWithPhoto(next) {
-    keepDraft(next);
+    keepDraft(withNoteAsText(next));
     releasePhoto(draft);
     review(next, { fromPhoto: true });
   }
