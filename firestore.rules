@@ -242,22 +242,23 @@ function is_imports_added_entry(v) {
 }
 
 function is_imports_added(v) {
-  return v is list && v.size() <= 15
-    && (v.size() <= 0 || is_imports_added_entry(v[0]))
-    && (v.size() <= 1 || is_imports_added_entry(v[1]))
-    && (v.size() <= 2 || is_imports_added_entry(v[2]))
-    && (v.size() <= 3 || is_imports_added_entry(v[3]))
-    && (v.size() <= 4 || is_imports_added_entry(v[4]))
-    && (v.size() <= 5 || is_imports_added_entry(v[5]))
-    && (v.size() <= 6 || is_imports_added_entry(v[6]))
-    && (v.size() <= 7 || is_imports_added_entry(v[7]))
-    && (v.size() <= 8 || is_imports_added_entry(v[8]))
-    && (v.size() <= 9 || is_imports_added_entry(v[9]))
-    && (v.size() <= 10 || is_imports_added_entry(v[10]))
-    && (v.size() <= 11 || is_imports_added_entry(v[11]))
-    && (v.size() <= 12 || is_imports_added_entry(v[12]))
-    && (v.size() <= 13 || is_imports_added_entry(v[13]))
-    && (v.size() <= 14 || is_imports_added_entry(v[14]));
+  return v is list
+    && (v.size() == 0 || is_imports_added_entry(v[0])
+    && (v.size() == 1 || is_imports_added_entry(v[1])
+    && (v.size() == 2 || is_imports_added_entry(v[2])
+    && (v.size() == 3 || is_imports_added_entry(v[3])
+    && (v.size() == 4 || is_imports_added_entry(v[4])
+    && (v.size() == 5 || is_imports_added_entry(v[5])
+    && (v.size() == 6 || is_imports_added_entry(v[6])
+    && (v.size() == 7 || is_imports_added_entry(v[7])
+    && (v.size() == 8 || is_imports_added_entry(v[8])
+    && (v.size() == 9 || is_imports_added_entry(v[9])
+    && (v.size() == 10 || is_imports_added_entry(v[10])
+    && (v.size() == 11 || is_imports_added_entry(v[11])
+    && (v.size() == 12 || is_imports_added_entry(v[12])
+    && (v.size() == 13 || is_imports_added_entry(v[13])
+    && (v.size() == 14 || is_imports_added_entry(v[14])
+    && v.size() == 15)))))))))))))));
 }
 
 function is_imports(v) {
@@ -321,22 +322,23 @@ function is_favouriteMeals_items_entry(v) {
 }
 
 function is_favouriteMeals_items(v) {
-  return v is list && v.size() <= 15
-    && (v.size() <= 0 || is_favouriteMeals_items_entry(v[0]))
-    && (v.size() <= 1 || is_favouriteMeals_items_entry(v[1]))
-    && (v.size() <= 2 || is_favouriteMeals_items_entry(v[2]))
-    && (v.size() <= 3 || is_favouriteMeals_items_entry(v[3]))
-    && (v.size() <= 4 || is_favouriteMeals_items_entry(v[4]))
-    && (v.size() <= 5 || is_favouriteMeals_items_entry(v[5]))
-    && (v.size() <= 6 || is_favouriteMeals_items_entry(v[6]))
-    && (v.size() <= 7 || is_favouriteMeals_items_entry(v[7]))
-    && (v.size() <= 8 || is_favouriteMeals_items_entry(v[8]))
-    && (v.size() <= 9 || is_favouriteMeals_items_entry(v[9]))
-    && (v.size() <= 10 || is_favouriteMeals_items_entry(v[10]))
-    && (v.size() <= 11 || is_favouriteMeals_items_entry(v[11]))
-    && (v.size() <= 12 || is_favouriteMeals_items_entry(v[12]))
-    && (v.size() <= 13 || is_favouriteMeals_items_entry(v[13]))
-    && (v.size() <= 14 || is_favouriteMeals_items_entry(v[14]));
+  return v is list
+    && (v.size() == 0 || is_favouriteMeals_items_entry(v[0])
+    && (v.size() == 1 || is_favouriteMeals_items_entry(v[1])
+    && (v.size() == 2 || is_favouriteMeals_items_entry(v[2])
+    && (v.size() == 3 || is_favouriteMeals_items_entry(v[3])
+    && (v.size() == 4 || is_favouriteMeals_items_entry(v[4])
+    && (v.size() == 5 || is_favouriteMeals_items_entry(v[5])
+    && (v.size() == 6 || is_favouriteMeals_items_entry(v[6])
+    && (v.size() == 7 || is_favouriteMeals_items_entry(v[7])
+    && (v.size() == 8 || is_favouriteMeals_items_entry(v[8])
+    && (v.size() == 9 || is_favouriteMeals_items_entry(v[9])
+    && (v.size() == 10 || is_favouriteMeals_items_entry(v[10])
+    && (v.size() == 11 || is_favouriteMeals_items_entry(v[11])
+    && (v.size() == 12 || is_favouriteMeals_items_entry(v[12])
+    && (v.size() == 13 || is_favouriteMeals_items_entry(v[13])
+    && (v.size() == 14 || is_favouriteMeals_items_entry(v[14])
+    && v.size() == 15)))))))))))))));
 }
 
 function is_favouriteMeals(v) {
@@ -386,22 +388,23 @@ function is_recipes_ingredients_entry(v) {
 }
 
 function is_recipes_ingredients(v) {
-  return v is list && v.size() <= 15
-    && (v.size() <= 0 || is_recipes_ingredients_entry(v[0]))
-    && (v.size() <= 1 || is_recipes_ingredients_entry(v[1]))
-    && (v.size() <= 2 || is_recipes_ingredients_entry(v[2]))
-    && (v.size() <= 3 || is_recipes_ingredients_entry(v[3]))
-    && (v.size() <= 4 || is_recipes_ingredients_entry(v[4]))
-    && (v.size() <= 5 || is_recipes_ingredients_entry(v[5]))
-    && (v.size() <= 6 || is_recipes_ingredients_entry(v[6]))
-    && (v.size() <= 7 || is_recipes_ingredients_entry(v[7]))
-    && (v.size() <= 8 || is_recipes_ingredients_entry(v[8]))
-    && (v.size() <= 9 || is_recipes_ingredients_entry(v[9]))
-    && (v.size() <= 10 || is_recipes_ingredients_entry(v[10]))
-    && (v.size() <= 11 || is_recipes_ingredients_entry(v[11]))
-    && (v.size() <= 12 || is_recipes_ingredients_entry(v[12]))
-    && (v.size() <= 13 || is_recipes_ingredients_entry(v[13]))
-    && (v.size() <= 14 || is_recipes_ingredients_entry(v[14]));
+  return v is list
+    && (v.size() == 0 || is_recipes_ingredients_entry(v[0])
+    && (v.size() == 1 || is_recipes_ingredients_entry(v[1])
+    && (v.size() == 2 || is_recipes_ingredients_entry(v[2])
+    && (v.size() == 3 || is_recipes_ingredients_entry(v[3])
+    && (v.size() == 4 || is_recipes_ingredients_entry(v[4])
+    && (v.size() == 5 || is_recipes_ingredients_entry(v[5])
+    && (v.size() == 6 || is_recipes_ingredients_entry(v[6])
+    && (v.size() == 7 || is_recipes_ingredients_entry(v[7])
+    && (v.size() == 8 || is_recipes_ingredients_entry(v[8])
+    && (v.size() == 9 || is_recipes_ingredients_entry(v[9])
+    && (v.size() == 10 || is_recipes_ingredients_entry(v[10])
+    && (v.size() == 11 || is_recipes_ingredients_entry(v[11])
+    && (v.size() == 12 || is_recipes_ingredients_entry(v[12])
+    && (v.size() == 13 || is_recipes_ingredients_entry(v[13])
+    && (v.size() == 14 || is_recipes_ingredients_entry(v[14])
+    && v.size() == 15)))))))))))))));
 }
 
 function is_recipes(v) {
@@ -434,15 +437,16 @@ function is_scans_outlines_entry_points_entry(v) {
 }
 
 function is_scans_outlines_entry_points(v) {
-  return v is list && v.size() <= 8
-    && (v.size() <= 0 || is_scans_outlines_entry_points_entry(v[0]))
-    && (v.size() <= 1 || is_scans_outlines_entry_points_entry(v[1]))
-    && (v.size() <= 2 || is_scans_outlines_entry_points_entry(v[2]))
-    && (v.size() <= 3 || is_scans_outlines_entry_points_entry(v[3]))
-    && (v.size() <= 4 || is_scans_outlines_entry_points_entry(v[4]))
-    && (v.size() <= 5 || is_scans_outlines_entry_points_entry(v[5]))
-    && (v.size() <= 6 || is_scans_outlines_entry_points_entry(v[6]))
-    && (v.size() <= 7 || is_scans_outlines_entry_points_entry(v[7]));
+  return v is list
+    && (v.size() == 0 || is_scans_outlines_entry_points_entry(v[0])
+    && (v.size() == 1 || is_scans_outlines_entry_points_entry(v[1])
+    && (v.size() == 2 || is_scans_outlines_entry_points_entry(v[2])
+    && (v.size() == 3 || is_scans_outlines_entry_points_entry(v[3])
+    && (v.size() == 4 || is_scans_outlines_entry_points_entry(v[4])
+    && (v.size() == 5 || is_scans_outlines_entry_points_entry(v[5])
+    && (v.size() == 6 || is_scans_outlines_entry_points_entry(v[6])
+    && (v.size() == 7 || is_scans_outlines_entry_points_entry(v[7])
+    && v.size() == 8))))))));
 }
 
 function is_scans_outlines_entry(v) {
@@ -452,22 +456,23 @@ function is_scans_outlines_entry(v) {
 }
 
 function is_scans_outlines(v) {
-  return v is list && v.size() <= 15
-    && (v.size() <= 0 || is_scans_outlines_entry(v[0]))
-    && (v.size() <= 1 || is_scans_outlines_entry(v[1]))
-    && (v.size() <= 2 || is_scans_outlines_entry(v[2]))
-    && (v.size() <= 3 || is_scans_outlines_entry(v[3]))
-    && (v.size() <= 4 || is_scans_outlines_entry(v[4]))
-    && (v.size() <= 5 || is_scans_outlines_entry(v[5]))
-    && (v.size() <= 6 || is_scans_outlines_entry(v[6]))
-    && (v.size() <= 7 || is_scans_outlines_entry(v[7]))
-    && (v.size() <= 8 || is_scans_outlines_entry(v[8]))
-    && (v.size() <= 9 || is_scans_outlines_entry(v[9]))
-    && (v.size() <= 10 || is_scans_outlines_entry(v[10]))
-    && (v.size() <= 11 || is_scans_outlines_entry(v[11]))
-    && (v.size() <= 12 || is_scans_outlines_entry(v[12]))
-    && (v.size() <= 13 || is_scans_outlines_entry(v[13]))
-    && (v.size() <= 14 || is_scans_outlines_entry(v[14]));
+  return v is list
+    && (v.size() == 0 || is_scans_outlines_entry(v[0])
+    && (v.size() == 1 || is_scans_outlines_entry(v[1])
+    && (v.size() == 2 || is_scans_outlines_entry(v[2])
+    && (v.size() == 3 || is_scans_outlines_entry(v[3])
+    && (v.size() == 4 || is_scans_outlines_entry(v[4])
+    && (v.size() == 5 || is_scans_outlines_entry(v[5])
+    && (v.size() == 6 || is_scans_outlines_entry(v[6])
+    && (v.size() == 7 || is_scans_outlines_entry(v[7])
+    && (v.size() == 8 || is_scans_outlines_entry(v[8])
+    && (v.size() == 9 || is_scans_outlines_entry(v[9])
+    && (v.size() == 10 || is_scans_outlines_entry(v[10])
+    && (v.size() == 11 || is_scans_outlines_entry(v[11])
+    && (v.size() == 12 || is_scans_outlines_entry(v[12])
+    && (v.size() == 13 || is_scans_outlines_entry(v[13])
+    && (v.size() == 14 || is_scans_outlines_entry(v[14])
+    && v.size() == 15)))))))))))))));
 }
 
 function is_scans_findings_entry(v) {
@@ -476,22 +481,23 @@ function is_scans_findings_entry(v) {
 }
 
 function is_scans_findings(v) {
-  return v is list && v.size() <= 15
-    && (v.size() <= 0 || is_scans_findings_entry(v[0]))
-    && (v.size() <= 1 || is_scans_findings_entry(v[1]))
-    && (v.size() <= 2 || is_scans_findings_entry(v[2]))
-    && (v.size() <= 3 || is_scans_findings_entry(v[3]))
-    && (v.size() <= 4 || is_scans_findings_entry(v[4]))
-    && (v.size() <= 5 || is_scans_findings_entry(v[5]))
-    && (v.size() <= 6 || is_scans_findings_entry(v[6]))
-    && (v.size() <= 7 || is_scans_findings_entry(v[7]))
-    && (v.size() <= 8 || is_scans_findings_entry(v[8]))
-    && (v.size() <= 9 || is_scans_findings_entry(v[9]))
-    && (v.size() <= 10 || is_scans_findings_entry(v[10]))
-    && (v.size() <= 11 || is_scans_findings_entry(v[11]))
-    && (v.size() <= 12 || is_scans_findings_entry(v[12]))
-    && (v.size() <= 13 || is_scans_findings_entry(v[13]))
-    && (v.size() <= 14 || is_scans_findings_entry(v[14]));
+  return v is list
+    && (v.size() == 0 || is_scans_findings_entry(v[0])
+    && (v.size() == 1 || is_scans_findings_entry(v[1])
+    && (v.size() == 2 || is_scans_findings_entry(v[2])
+    && (v.size() == 3 || is_scans_findings_entry(v[3])
+    && (v.size() == 4 || is_scans_findings_entry(v[4])
+    && (v.size() == 5 || is_scans_findings_entry(v[5])
+    && (v.size() == 6 || is_scans_findings_entry(v[6])
+    && (v.size() == 7 || is_scans_findings_entry(v[7])
+    && (v.size() == 8 || is_scans_findings_entry(v[8])
+    && (v.size() == 9 || is_scans_findings_entry(v[9])
+    && (v.size() == 10 || is_scans_findings_entry(v[10])
+    && (v.size() == 11 || is_scans_findings_entry(v[11])
+    && (v.size() == 12 || is_scans_findings_entry(v[12])
+    && (v.size() == 13 || is_scans_findings_entry(v[13])
+    && (v.size() == 14 || is_scans_findings_entry(v[14])
+    && v.size() == 15)))))))))))))));
 }
 
 function is_scans_morePhotos_entry(v) {
@@ -500,10 +506,11 @@ function is_scans_morePhotos_entry(v) {
 }
 
 function is_scans_morePhotos(v) {
-  return v is list && v.size() <= 3
-    && (v.size() <= 0 || is_scans_morePhotos_entry(v[0]))
-    && (v.size() <= 1 || is_scans_morePhotos_entry(v[1]))
-    && (v.size() <= 2 || is_scans_morePhotos_entry(v[2]));
+  return v is list
+    && (v.size() == 0 || is_scans_morePhotos_entry(v[0])
+    && (v.size() == 1 || is_scans_morePhotos_entry(v[1])
+    && (v.size() == 2 || is_scans_morePhotos_entry(v[2])
+    && v.size() == 3)));
 }
 
 function is_scans(v) {
