@@ -34,4 +34,7 @@ test('Onboarding', async ({ app, page }) => {
   await app.shot('onboarding-cycle');
   await answer(app);
   await app.shot('onboarding-budget');
+  await app.button('Open Demilune').click();
+  await app.button('Import my history').waitFor();
+  await app.shot('onboarding-first-home');
 });

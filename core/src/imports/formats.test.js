@@ -140,6 +140,7 @@ it('reads any table with a date and a weight', async () => {
     'Date,Weight\n,kg\n44370,61.5\n',
     'timestamp,weight_kg\n2021-06-23T00:00:00Z,61.500\n',
     '20210623\t61.5 kg\n',
+    'Day,Date recorded,Goal weight (kg),Weight (kg) morning\nWed,2021-06-23,58,61.5\n',
   ])
     assert.deepEqual(await weightsIn(text), [['2021-06-23', 61.5]], text);
 });

@@ -2,18 +2,29 @@ import { squash } from './cells/text.js';
 import { UNIT_WORDS, unitNamed } from './cells/units.js';
 
 const ONLY_A_UNIT = new RegExp(`^(?:(?:in)?(?:${UNIT_WORDS}))?$`);
-const LAST_UNIT = new RegExp(`(?:${UNIT_WORDS})$`);
+const JOINED_UNIT = /(kg|lb)s?$/;
 
 const isNamed = (heading, name) =>
   heading.startsWith(name) && ONLY_A_UNIT.test(heading.slice(name.length));
 
-/** The place of the first of `names` that is a heading, with or without a unit after it. */
+function placesNamed(headings, name) {
+  if (name instanceof RegExp) return headings.findIndex((heading) => name.test(heading));
+  const wanted = squash(name);
+  return [headings.indexOf(wanted), headings.findIndex((heading) => isNamed(heading, wanted))];
+}
+
+/** The place of the first of `names`, texts or patterns, that is a heading with or without a unit. */
 const placeOf = (headings, names) =>
   [names]
     .flat()
-    .map(squash)
-    .flatMap((name) => [headings.indexOf(name), headings.findIndex((it) => isNamed(it, name))])
+    .flatMap((name) => placesNamed(headings, name))
     .find((place) => place >= 0);
+
+const unitIn = (heading) =>
+  heading
+    .split(/[^\p{L}]+/u)
+    .map(unitNamed)
+    .findLast(Boolean) ?? unitNamed(JOINED_UNIT.exec(squash(heading))?.[0]);
 
 /**
  * Where a format's columns are, if `cells` is its header, as `{ places, units, width }` by the
@@ -27,8 +38,7 @@ export function findColumns({ columns, optional, unless = [] }, cells, below = [
   const places = Object.entries({ ...columns, ...optional })
     .map(([name, names]) => [name, placeOf(headings, names)])
     .filter(([, place]) => place !== undefined);
-  const unitAt = (place) =>
-    unitNamed(squash(below[place])) ?? unitNamed(headings[place].match(LAST_UNIT)?.[0]);
+  const unitAt = (place) => unitNamed(below[place]) ?? unitIn(cells[place]);
   return {
     places: Object.fromEntries(places),
     units: Object.fromEntries(places.map(([name, place]) => [name, unitAt(place)])),

@@ -6,7 +6,7 @@ export const importExportCopy = {
   },
   start: {
     title: 'Bring your history with you',
-    body: 'Pick the files or the zip that another app gave you. They are read on this phone, and nothing is added until you have seen what is in them.',
+    body: 'Pick the files or the zip that another app gave you. They are read on this phone, and you see what is in them first.',
     pick: 'Choose files',
     sources: 'What Demilune reads',
     past: 'Your imports',
@@ -30,7 +30,7 @@ export const importExportCopy = {
     },
     scales: {
       title: 'Scales and spreadsheets',
-      detail: 'Withings, Renpho, openScale or your own',
+      detail: 'Withings, Renpho, openScale, yours',
       how: 'Any CSV file with a column headed Date and one headed Weight will do, in kg, lb or stone. From a spreadsheet, save or export as CSV first.',
     },
     own: {
@@ -70,6 +70,7 @@ export const importExportCopy = {
     store_one: 'Add {{count, number}} record',
     store_other: 'Add {{count, number}} records',
     note: 'Your settings and start weight stay as they are, and you can undo this later.',
+    leftOut: '{{count, number}} left out. The reasons are at the end.',
     nothing: 'Nothing to add',
     nothingBody: 'Your log is as it was. The reasons are below.',
     pickAgain: 'Choose other files',

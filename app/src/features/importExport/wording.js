@@ -19,7 +19,7 @@ export function formatSpans(spans) {
 /** A record as `{ title, at, kcal }`, for the collections whose rows the preview shows. */
 export const SAMPLE_OF = {
   meals: ({ items, type }) => ({
-    title: items.map(({ name }) => name).join(', '),
+    title: items.map(({ name }) => name).join(' · '),
     at: t(`mealTypes.${type}`),
     kcal: totalsOf(items).kcal,
   }),

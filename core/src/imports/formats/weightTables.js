@@ -5,7 +5,7 @@ import { isBlank } from '../cells/text.js';
 const DATE = [
   ...['Date', 'Date time', 'Date and time', 'Time of measurement', 'Measurement date'],
   ...['Measurement time', 'Measured at', 'Recorded at', 'Weigh-in date', 'Timestamp'],
-  ...['Datum', 'Fecha', 'Data', 'Dato', 'Дата', '日付', '日期', '날짜', 'Day', 'When', 'Time'],
+  ...['Datum', 'Fecha', 'Data', 'Dato', 'Дата', '日付', '日期', '날짜'],
 ];
 const TIME = ['Time', 'Zeit', 'Uhrzeit', 'Heure', 'Hora', 'Ora', 'Tijd', '時刻', '时间'];
 const WEIGHT = [
@@ -27,6 +27,11 @@ const WEIGHT = [
   ],
 ];
 
+// Failing those, any heading with the word in it, unless it is some other weight than hers.
+const ANY_DATE = /date/;
+const ANY_WEIGHT =
+  /^(?!.*(goal|target|ideal|optimal|start|trend|average|avg|los[st]|gain|change|diff|fat|lean|muscle|bone|water|unit)).*weight/;
+
 const looksLikeWeight = (cell) => /^\s*([3-9]\d|[1-4]\d\d)([.,]\d+)?\s*[a-z]*\s*$/i.test(cell);
 
 /** A table with no headings is taken for weights if every row starts with a date and one. */
@@ -46,7 +51,7 @@ export const WEIGHT_TABLES = [
   },
   {
     collection: 'weights',
-    columns: { date: DATE, weight: WEIGHT },
+    columns: { date: [...DATE, ANY_DATE, 'Day', 'When', 'Time'], weight: [...WEIGHT, ANY_WEIGHT] },
     optional: {
       time: TIME,
       unit: ['Unit', 'Units', 'Weight unit'],

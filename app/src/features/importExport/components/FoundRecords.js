@@ -1,10 +1,9 @@
-import { oldestFirst } from '@demilune/core/records';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Images from 'lucide-react-native/icons/images';
 import Layers from 'lucide-react-native/icons/layers';
+import Moon from 'lucide-react-native/icons/moon';
 import Scale from 'lucide-react-native/icons/scale';
-import Timer from 'lucide-react-native/icons/timer';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '@/shared/components/ListRow';
@@ -17,16 +16,16 @@ import { formatFullDate, formatSpans, SAMPLE_OF, totalOf } from '../wording';
 const LOOKS = {
   meals: { icon: Utensils, color: 'calories' },
   weights: { icon: Scale, color: 'friendly' },
-  fasts: { icon: Timer, color: 'accent' },
+  fasts: { icon: Moon, color: 'accent' },
   periods: { icon: Droplet, color: 'cycle' },
   workoutLogs: { icon: Dumbbell, color: 'water' },
 };
 
-/** From the start, the middle and the end of the files, where a misread date or unit would show. */
-const samplesOf = (collection, records) =>
-  [...new Set([records[0], records[records.length >> 1], records.at(-1)])].sort(
-    oldestFirst(collection),
-  );
+/** The first, the middle and the last, since a misread date shows at one of the ends. */
+function samplesOf(records, { from, to }) {
+  const on = (wanted) => records.find(({ date }) => date === wanted);
+  return [...new Set([on(from), records[Math.floor(records.length / 2)], on(to)])];
+}
 
 function Sample({ collection, record }) {
   const { t } = useTranslation('importExport');
@@ -56,6 +55,9 @@ function Sample({ collection, record }) {
 
 export function FoundRecords({ plan: { summary, records, photos } }) {
   const { t } = useTranslation('importExport');
+  const shown = Object.keys(LOOKS).flatMap((name) =>
+    summary.added.filter(({ collection }) => collection === name),
+  );
   const others = summary.added.filter(({ collection }) => !LOOKS[collection]);
   const countRow = (name, spans) => ({
     title: t(`counts.${name}`, { count: totalOf(spans) }),
@@ -63,22 +65,14 @@ export function FoundRecords({ plan: { summary, records, photos } }) {
   });
   return (
     <>
-      {Object.keys(LOOKS)
-        .filter((name) => records[name])
-        .map((name) => (
-          <ListCard key={name}>
-            <ListRow
-              {...LOOKS[name]}
-              {...countRow(
-                name,
-                summary.added.filter(({ collection }) => collection === name),
-              )}
-            />
-            {samplesOf(name, records[name]).map((record) => (
-              <Sample key={record.id} collection={name} record={record} />
-            ))}
-          </ListCard>
-        ))}
+      {shown.map((span) => (
+        <ListCard key={span.collection}>
+          <ListRow {...LOOKS[span.collection]} {...countRow(span.collection, [span])} />
+          {samplesOf(records[span.collection], span).map((record) => (
+            <Sample key={record.id} collection={span.collection} record={record} />
+          ))}
+        </ListCard>
+      ))}
       {others.length + photos.length > 0 && (
         <ListCard>
           {others.length > 0 && <ListRow icon={Layers} {...countRow('others', others)} />}

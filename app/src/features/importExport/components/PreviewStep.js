@@ -38,6 +38,11 @@ export function PreviewStep({ flow: { step, problem, pick, store }, ...screen })
               t('preview.from', { sources: summary.sources.join(', ') })}
             {t('preview.note')}
           </Text>
+          {skipped.length > 0 && (
+            <Text variant="smallStrong" color="caution">
+              {t('preview.leftOut', { count: skipped.length })}
+            </Text>
+          )}
         </Card>
       ) : (
         <IntroCard

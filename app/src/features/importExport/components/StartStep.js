@@ -1,7 +1,7 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Droplet from 'lucide-react-native/icons/droplet';
-import MoonStar from 'lucide-react-native/icons/moon-star';
+import Moon from 'lucide-react-native/icons/moon';
 import Scale from 'lucide-react-native/icons/scale';
-import Timer from 'lucide-react-native/icons/timer';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
@@ -19,10 +19,10 @@ import { WhenRestored } from './WhenRestored';
 const ART = require('@lobehub/fluent-emoji-3d/assets/1f9f3.webp');
 const SOURCES = {
   food: { icon: Utensils, color: 'calories' },
-  fasting: { icon: Timer, color: 'accent' },
+  fasting: { icon: Moon, color: 'accent' },
   cycle: { icon: Droplet, color: 'cycle' },
   scales: { icon: Scale, color: 'friendly' },
-  own: { icon: MoonStar, color: 'water' },
+  own: { icon: Archive, color: 'water' },
 };
 
 const HowToSheet = ({ title, how }) => (
