@@ -1,4 +1,4 @@
-import { asPicked, CLUE, CRONOMETER, ZERO } from '@demilune/core/imports/testing';
+import { asPicked, CLUE, CRONOMETER, keenYears, ZERO } from '@demilune/core/imports/testing';
 import { aPhone, aServer, syncInTurn } from '@/storage/testing/phones';
 import { importerOn } from './testing/importerOn';
 
@@ -75,6 +75,22 @@ it('finishes an undo that was killed', async () => {
   const { wasKilled, restarted } = await killAfter(phone, 3, () => importerOn(phone).undo(summary));
   expect(wasKilled).toBe(true);
   expect(await countsOn(restarted)).toEqual(NOTHING);
+});
+
+it('takes an import out again when storage has reached a size that it cannot pass', async () => {
+  const phone = await aPhone();
+  const { storage } = phone;
+  const [multiSet, maxKeys] = [storage.multiSet.bind(storage), storage.texts.size + 5];
+  storage.multiSet = async (entries) => {
+    for (const entry of entries) {
+      if (storage.texts.size >= maxKeys && !storage.texts.has(entry[0])) throw new Error('quota');
+      await multiSet([entry]);
+    }
+  };
+  const files = asPicked(keenYears(0.05, '2026-12-31'));
+  await expect(importerOn(phone).run(files)).rejects.toMatchObject({ kind: 'storageFull' });
+  expect(await phone.log.read('imports')).toMatchObject([{ undone: true }]);
+  expect(await countsOn(await phone.restart())).toEqual(NOTHING);
 });
 
 it('says that the phone is full, and clears up once there is room', async () => {

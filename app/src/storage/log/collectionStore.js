@@ -36,6 +36,13 @@ export function createCollectionStore({ collection, catalogue: opened, disk, key
     );
   }
 
+  /** Puts `slots` back as they were. One that was never written is left, so this needs no room. */
+  async function rollBack(slots) {
+    const writes = partitionWrites(asLoaded(slots));
+    const stored = await disk.read(writes.map(([key]) => key)).catch(() => new Map());
+    await disk.writeOrDefer(writes.filter(([key]) => stored.get(key) !== null));
+  }
+
   return {
     collection,
     catalogue: () => catalogue,
@@ -69,7 +76,7 @@ export function createCollectionStore({ collection, catalogue: opened, disk, key
         await disk.write(partitionWrites(grown));
       } catch (error) {
         // Part of it may have been written, and she is told that none was.
-        await disk.writeOrDefer(partitionWrites(asLoaded(grown.keys())));
+        await rollBack(grown.keys());
         throw error;
       }
       for (const [slot, entries] of final) partitions.set(slot, entries);

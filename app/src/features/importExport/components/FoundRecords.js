@@ -3,7 +3,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Images from 'lucide-react-native/icons/images';
 import Layers from 'lucide-react-native/icons/layers';
 import Moon from 'lucide-react-native/icons/moon';
-import Scale from 'lucide-react-native/icons/scale';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '@/shared/components/ListRow';
@@ -15,7 +15,7 @@ import { formatFullDate, formatSpans, SAMPLE_OF, totalOf } from '../wording';
 
 const LOOKS = {
   meals: { icon: Utensils, color: 'calories' },
-  weights: { icon: Scale, color: 'friendly' },
+  weights: { icon: Gauge, color: 'friendly' },
   fasts: { icon: Moon, color: 'accent' },
   periods: { icon: Droplet, color: 'cycle' },
   workoutLogs: { icon: Dumbbell, color: 'water' },

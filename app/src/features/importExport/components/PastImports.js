@@ -4,7 +4,7 @@ import { ListCard, ListRow } from '@/shared/components/ListRow';
 import { Loaded } from '@/shared/components/Loaded';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { formatDay } from '@/shared/copy';
-import { useRecords, useToday } from '@/storage';
+import { accountValue, useRecords, useToday } from '@/storage';
 import { totalOf } from '../wording';
 
 function PastImport({ summary, onUndo }) {
@@ -32,7 +32,10 @@ function PastImport({ summary, onUndo }) {
 export function PastImports({ onUndo }) {
   const { t } = useTranslation('importExport');
   const imports = useRecords('imports');
-  const kept = imports.records.filter(({ undone }) => !undone).reverse();
+  const unfinished = accountValue('unfinishedImport').use();
+  const kept = imports.records
+    .filter(({ id, undone }) => !undone && id !== unfinished?.id)
+    .reverse();
   return (
     <Loaded from={imports}>
       {kept.length > 0 && (

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Moon from 'lucide-react-native/icons/moon';
-import Scale from 'lucide-react-native/icons/scale';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
@@ -21,7 +21,7 @@ const SOURCES = {
   food: { icon: Utensils, color: 'calories' },
   fasting: { icon: Moon, color: 'accent' },
   cycle: { icon: Droplet, color: 'cycle' },
-  scales: { icon: Scale, color: 'friendly' },
+  scales: { icon: Gauge, color: 'friendly' },
   own: { icon: Archive, color: 'water' },
 };
 
