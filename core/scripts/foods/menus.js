@@ -88,7 +88,9 @@ function menuFood(sizes) {
   const noun = row.isSlice ? ' slice' : '';
   return {
     id: `m${row.id}`,
-    names: [`${CHAIN_NAMES[row.group] ?? row.group} ${row.name}`],
+    names: [...new Set([row.name, row.name.replace(/ (?:Sub|Pizza)$/, '')])].map(
+      (name) => `${CHAIN_NAMES[row.group] ?? row.group} ${name}`,
+    ),
     figures: [row.kcal, row.protein_g, row.carbs_g, row.fat_g].map(
       (value) => (100 * value) / grams,
     ),

@@ -4,7 +4,7 @@ import { tenths } from '../../src/nutrition/items.js';
 import { CHAINS, CHATTER } from '../../src/nutrition/lexicon/chatter.js';
 import { AISLES } from '../../src/nutrition/lexicon/dishes.js';
 import { DESCRIPTORS } from '../../src/nutrition/lexicon/foodWords.js';
-import { indexedName, indexOf, isLink } from '../../src/nutrition/names.js';
+import { indexedName, indexOf } from '../../src/nutrition/names.js';
 import { weighedName } from '../../src/nutrition/score.js';
 import { isEnglishWord } from '../../src/nutrition/spelling.js';
 import { termsOf } from '../../src/nutrition/words.js';
@@ -63,7 +63,7 @@ function withNotedNames(foods) {
 }
 
 /** A food is found by its names, by the pinyin of the Chinese ones, and by its source's description. */
-function namesOf(food, row) {
+function namesOf(food, row, everyday) {
   const rarity = rarityOf(food);
   const unwritten = food.names.length;
   // A name that is only a part of the first is shown as the first: "red lentils" as "Dry red lentils".
@@ -95,7 +95,7 @@ function namesOf(food, row) {
     const isNote = name.written >= food.notesFrom && name.written < unwritten;
     const isTaken =
       food.takenNames?.includes(food.names[name.written]) ||
-      (name === described && !food.description && food.takenNames?.length);
+      (name === described && (everyday.get(String(terms)) ?? food.id) !== food.id);
     if (!isTaken && name.terms.length > 0 && !distinct.has(String(name.terms)))
       distinct.set(String(name.terms), {
         ...name,
@@ -107,19 +107,14 @@ function namesOf(food, row) {
   return [...distinct.values()];
 }
 
-/** The words for what a food is made of, beyond those of its first name. */
+/** The words for what a food is made of, whichever of its names she uses. */
 function partsOf({ parts, description, names, isEveryday }) {
-  const named = wordsOf(names[0]);
-  return [
-    ...new Set(
-      parts ??
-        (isEveryday
-          ? wordsOf(description?.replace(/(?:NS as to|excluding|other than) .*/, ''))
-          : []),
-    ),
-  ].filter(
-    (term) =>
-      !named.includes(term) && !DESCRIPTORS.has(term) && !CHATTER.has(term) && !isLink(term),
+  const named = isEveryday && names.length > 1 ? wordsOf(names[0]) : [];
+  const described = isEveryday
+    ? wordsOf(description?.replace(/(?:NS as to|excluding|other than) .*/, ''))
+    : [];
+  return [...new Set([...named, ...(parts ?? described)])].filter(
+    (term) => !DESCRIPTORS.has(term) && !CHATTER.has(term),
   );
 }
 
@@ -164,6 +159,16 @@ export function tableModule(unsorted) {
     ].join('|'),
   );
 
+  // The survey's "Coconut milk" is the drink, but we have given that name to the tinned kind.
+  const everyday = new Map(
+    unsorted
+      .filter(({ isEveryday }) => isEveryday)
+      .flatMap(({ id, names, takenNames = [] }) =>
+        names
+          .filter((name) => !takenNames.includes(name))
+          .map((name) => [String(indexedName(name).terms), id]),
+      ),
+  );
   const implied = impliedWords(foods);
   const marked = (term, at, terms) => {
     const kind =
@@ -171,7 +176,7 @@ export function tableModule(unsorted) {
     return implied.get(kind) === term ? `~${term}` : term;
   };
   const names = foods
-    .flatMap(namesOf)
+    .flatMap((food, row) => namesOf(food, row, everyday))
     .map((name) => ({
       ...name,
       terms: name.terms.map(marked),

@@ -1,5 +1,5 @@
 export { itemOf, portionOf } from './items.js';
-export { soleName } from './mealText/oneFood.js';
+export { soleName } from './oneFood.js';
 export { mealTypeIn, readMealText } from './mealText/read.js';
 export { searchPreparation } from './prepare.js';
 export { checkMealReply } from './reply.js';

@@ -1,4 +1,5 @@
 import { cataloguesWith } from './catalogue.js';
+import { DESCRIPTORS } from './lexicon/foodWords.js';
 import { isFoodInDoubt } from './mealText/items.js';
 import { mealParts } from './mealText/read.js';
 import { normalised } from './words.js';
@@ -12,7 +13,11 @@ const BASIC = /^(?:cheese|meat|fish|egg|cured|nut|bean|fruit|vegetable|fat|sugar
 export function lookUpName(name) {
   const { parts } = mealParts(normalised(name), cataloguesWith());
   const foods = parts.filter(({ type }) => type === 'food').map(({ food }) => food);
-  const isPlain = parts.length === 1 && foods.length === 1 && !isFoodInDoubt(parts[0]);
+  const isPlain =
+    parts.length === 1 &&
+    foods.length === 1 &&
+    !isFoodInDoubt(parts[0]) &&
+    parts[0].after.every((term) => DESCRIPTORS.has(term) || term[0] === '-');
   return {
     nearest: foods[0],
     food: isPlain ? foods[0] : undefined,

@@ -25,7 +25,8 @@ function unsaidCost(terms, at, head) {
   if (term[0] === '-') return /^-(?:added|fat)$/.test(term) ? UNSAID.nothing : UNSAID.absence;
   if (CHAINS.has(term)) return UNSAID.chain;
   if (at === head) return UNSAID.headNoun;
-  if (LIGHTENED.has(term) || (term === 'white' && terms[at - 1] === 'egg')) return UNSAID.lightened;
+  if (LIGHTENED.has(term) || term === 'powder' || (term === 'white' && terms[at - 1] === 'egg'))
+    return UNSAID.lightened;
   // What is on a plate has been cooked, and dry rice has three times its energy.
   if (term === 'raw' || term === 'dry') return UNSAID.uncooked;
   if (DESCRIPTORS.has(term)) return UNSAID.descriptor;

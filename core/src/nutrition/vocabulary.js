@@ -58,7 +58,7 @@ function phraseAt(tokens, at, catalogues) {
     const words = results.find(({ whole }) => whole)?.whole.words;
     const typed = tokens.slice(at, to + 1).map(({ term }) => term);
     // "A corn" is no acorn, and "man go" no mango.
-    const mayRespace = key.length >= SHORTEST_RESPACED && !PARTICLES.has(typed[0]);
+    const mayRespace = key.length >= SHORTEST_RESPACED && !typed.some(PARTICLES.has, PARTICLES);
     if (words && (mayRespace || String(words) === String(typed)))
       found = { words, length: typed.length };
   }

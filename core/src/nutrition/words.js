@@ -44,6 +44,7 @@ export const normalised = (text) =>
     .replace(/[、・]/g, ',')
     .replace(/。/g, '. ')
     .replace(/×/g, 'x')
+    .replace(/(?<=\d)(?:["”]|′′)/g, ' inch')
     .replace(/[^\S\n]+/g, ' ');
 
 export const isCjk = (word) => STARTS_CJK.test(word);

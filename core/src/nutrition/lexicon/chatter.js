@@ -60,7 +60,7 @@ export const CHATTER = termSet(`
   delightful delectable tasty hearty refreshing satisfying comforting nutritious nourishing
   flavorful gorgeous glorious beautiful wonderful perfect perfectly rich fragrant aromatic velvety
   succulent luscious decadent zesty piping humble modest entirely heart soul bear moms wash round
-  rounded complete finishing bf bfs roomie bestie hubby bday sis bro hawker kopitiam konbini dhaba
+  rounded complete finishing bf bfs roomie bestie hubby bday sis bro hawker izakaya kopitiam konbini dhaba
   tiffin swiggy zomato deliveroo doordash seamless bondi soho ns nfs type style percent source
   ready heat method purchased ki ka ke wala thoda tbh idk prob probs def bc cuz rn btw etc
   approximate estimated yummiest halloween christmas xmas easter diwali thanksgiving innocent erewhon traderjoe wholefood marksandspencer seveneleven
@@ -79,7 +79,7 @@ export const BEFORE_A_FOOD = termSet(`
 
 /** Words that take the next food off the plate. */
 export const NEGATIONS = termSet(
-  'no not without skipped skipping hold minus sans except excluding didnt instead',
+  'no not less without skipped skipping hold minus sans except excluding didnt instead',
 );
 
 /** Restaurants, whose portions are larger than those at home and whose own dishes come first. */
@@ -108,11 +108,16 @@ export const MEAL_TYPE_BY_TERM = new Map(
 /** Phrases that look like a food or an amount and are neither. */
 export const NOT_FOOD = new RegExp(
   [
+    // Prices, and the numbers on a menu.
+    /[$£€₹¥] ?\d[\d.,]*|\b\d[\d.]* ?(?:quid|bucks|dollars|rs|rupees|yen|yuan)\b|(?:\bno\.? ?|\bnumber |#)\d+\b(?! ?%)/,
+    // Dates, sizes in inches and shorthand for macros.
+    /\b(?:day|week|table|floor) \d+(?= ?[:,.-](?!\d)|$)|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b(?:[5-9]|[12]\d|3[01])\/[1-4]\b/,
+    /\b(?:[7-9]|1[013-8])[ -]?inch\b|\b\d+p \d+c \d+f\b/,
     // A list's numbers and bullets.
     /^ ?(?:\d{1,2}[.)](?!\d)|[-*•](?= ))|(?<= )\d{1,2}\)(?<!\([^)]{0,60}\))/,
     /\b\d{1,2}(?::\d\d|(?:[.:]\d\d)? ?(?:[ap]m|o'?clock))\b|\bat \d{1,2}(?:\.\d\d)?(?= ?(?:$|[,.;:](?!\d)|i\b|and\b))/,
-    /\b(?:\d+|an?|one|two|three|few|half an) ?(?:hours?|hrs?|min(?:ute)?s?|days?|km?|miles?|people)\b(?! noodle)/,
-    /\b(?:on the side|on top|(?:the )?juice of(?= [\w/ ]{0,9}(?:lemon|lime))|for (?:tea|pudding|two)|(?:morning|afternoon|chippy) tea(?=:| ?-| i\b| was))\b/,
+    /\b(?:\d+|an?|one|two|three|four|five|few|couple of|half an) ?(?:hours?|hrs?|min(?:ute)?s?|days?|weeks?|km?|miles?|steps|times|people|ppl|pax|friends|mates|others|colleagues|coworkers|kids|girls|of us|ways|meetings|episodes)\b(?! noodle)/,
+    /\b(?:(?:(?<=(?:salad|caesar|chicken),? )dressing )?on the side|on top|(?:the )?juice of(?= [\w/ ]{0,9}(?:lemon|lime))|for (?:tea|pudding|two)|(?:morning|afternoon|chippy) tea(?=:| ?-| i\b| was))\b/,
     /\b(?:(?:on a|my|our|first|dinner|lunch) date(?! [a-z]{3})|date night|sweet tooth|(?:coffee|tea) break|to wrap (?:it |things )?up|a (?:little )?bit (?=hungry|later|peckish|tired)|a little later)/,
     /\b(?:at|from|in|to|tried) (?:the|a|an|my|our|that) (?:[a-z]+ ){1,3}(?:place|shop|restaurant|truck|stall|stand|joint|house)\b|\bat (?:the|a) (?:[a-z]+ )?bar\b/,
   ]

@@ -14,8 +14,6 @@ export const GROUPS = {
   staple: groups(STAPLES),
   ingredient: groups(`${MAINS} ${STAPLES} vegetable nut sauce sugar fat spice`),
   mixed: groups('cafe shake alcohol cereal egg yogurt sweet potato'),
-  sweet: groups('sweet yogurt shake sugar'),
-  flavoured: groups('sweet yogurt shake sugar cereal snack sauce cafe drink alcohol bread powder'),
 };
 
 /** Dishes named after what is in them, so that "soup with leek" is leek soup. */
@@ -23,6 +21,12 @@ export const FILLED_DISHES = termSet(`
   sandwich toastie panini wrap sub burger burrito taco quesadilla enchilada fajita pizza pie pasty
   quiche omelette frittata soup stew casserole curry risotto stirfry dumpling gyoza ravioli
   tortellini lasagna ramen pho biryani sausage meatball patty nugget fritter skewer kebab schnitzel
+`);
+
+/** Whole meals, which are whatever she lists after them: "nasi padang, rendang and sayur". */
+export const SETS = termSet(`
+  meal deal set thali bento teishoku platter padang fan png tapas sum cha mezze omakase pot hotpot
+  steamboat 火锅 便当 烧烤
 `);
 
 /** Flavours, which belong to the food after them: "mango protein shake". */
@@ -33,10 +37,23 @@ export const FLAVOURS = termSet(`
 `);
 
 /** Too slight to log apart from the food that they season: "lemon pepper chicken". */
-export const SEASONINGS = termSet(`
+const SEASONINGS = termSet(`
   garlic lemon lime cilantro basil herb rosemary ginger chili pepper honey maple miso soy sesame
   barbecue teriyaki harissa periperi masala truffle
 `);
+
+/** For each group, the groups and words that only say what kind it is when they stand before it. */
+export const MODIFIERS = new Map(
+  [
+    ['dish', groups(`${MAINS} vegetable nut sauce spice`), SEASONINGS],
+    ['soup', groups(`${MAINS} vegetable grain potato spice`), SEASONINGS],
+    ['sweet yogurt shake sugar', groups('fruit nut spice'), FLAVOURS],
+    ['cereal snack sauce cafe drink alcohol bread powder', groups('spice'), FLAVOURS],
+    [`${MAINS} grain potato nut fat`, groups('spice'), SEASONINGS],
+  ].flatMap(([list, kinds, words]) =>
+    [...groups(list)].map((group) => [group, new Set([...kinds, ...words])]),
+  ),
+);
 
 /** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */
 export const AISLES = termSet(`
@@ -60,6 +77,20 @@ export const MILKS = new Map([
   ['whole', 'whole milk'],
 ]);
 
+/** How much of a drink's sugar is left, and what to call that. */
+export const SWEETNESS = new Map([
+  ['sugarfree', { share: 0, words: 'no sugar' }],
+  ['unsweetened', { share: 0, words: 'no sugar' }],
+  ['-sugar', { share: 0, words: 'no sugar' }],
+  ['-syrup', { share: 0, words: 'no syrup' }],
+  ['quartersugar', { share: 0.3, words: 'a little sugar' }],
+  ['halfsugar', { share: 0.5, words: 'half sugar' }],
+  ['lowsugar', { share: 0.7, words: 'less sugar' }],
+]);
+
+/** What she may leave out of a dish, or have less of. */
+export const STAPLES_OF_DISHES = termSet('rice noodles bun');
+
 /** Dishes, and the words or groups of what their figures include though their names do not say so. */
 export const COMES_WITH = [
   ['cake cupcake doughnut brownie', 'icing buttercream sprinkles'],
@@ -74,6 +105,7 @@ export const COMES_WITH = [
   ['quesadilla cheeseburger lasagna nachos taco enchilada', 'cheese meat'],
   ['ramen pho laksa pad mein', 'noodles broth meat tofu shrimp vegetable'],
   ['cai economy thali bento', 'meat vegetable'],
+  ['fried', 'egg peas'],
   ['parfait', 'granola fruit yogurt'],
   ['oatmeal overnight', 'oats water'],
   ['overnight', 'milk'],
@@ -91,6 +123,11 @@ export const BASES = new Map(
     sandwich: bread('sandwich bread and spread'),
     toasty: bread('sandwich bread and spread'),
     panini: bread('panini bread'),
+    ciabatta: bread('panini bread'),
+    focaccia: bread('panini bread'),
+    pita: bread('pita'),
+    flatbread: bread('flatbread'),
+    bagel: bread('bagel'),
     sub: bread('sub roll and spread'),
     baguette: bread('baguette and spread'),
     roll: bread('roll and spread'),
@@ -99,6 +136,7 @@ export const BASES = new Map(
     poke: { base: 'rice and greens', unless: groups('grain'), isFilled: true },
     'poke bowl': { base: 'rice and greens', unless: groups('grain'), isFilled: true },
     salad: { base: 'dressed salad leaves', unless: groups('sauce fat'), bare: 'salad leaves' },
+    oatmeal: { base: 'porridge', unless: groups('cereal') },
     stirfry: { base: 'stir-fry oil and sauce', unless: groups('sauce fat') },
     smoothy: { base: 'milk', unless: groups('milk yogurt drink') },
     'protein shake': { base: 'protein powder', unless: groups('powder') },
@@ -108,7 +146,7 @@ export const BASES = new Map(
 
 /** The most of a group that goes into a sandwich or onto a dish, in grams, when she does not say. */
 export const FILLING_GRAMS = {
-  cheese: 40,
+  cheese: 38,
   vegetable: 40,
   sauce: 20,
   fruit: 40,

@@ -1,8 +1,8 @@
 // Each group is a term or terms, then the words and phrases that mean the same. Table and typed text
 // both pass through it, so a change here needs the table to be rebuilt.
 export const SYNONYMS = `
-  and: n, &, and / or, aur | with: w, w/, including, featuring, filled with, stuffed with | without: wo, w/o
-  madewith: made with, made from, made of, made using, prepared with, consisting of, containing, cooked with, mixed with
+  and: n, &, and / or, aur | with: w, w/, including, featuring, containing, cooked with, mixed with, shaken with, filled with, stuffed with | without: wo, w/o
+  madewith: made with, made from, made of, made using, prepared with, consisting of
   plus: served with, along with, together with, paired with, accompanied by, accompanied with, followed by, as well as, alongside, complemented by, washed down with
   zucchini: courgette | eggplant: aubergine, brinjal, baingan | arugula: rocket | beet: beetroot
   cilantro: coriander | rutabaga: swede | romaine: cos | chard: silverbeet | corn: sweetcorn, sweet corn
@@ -46,6 +46,13 @@ export const SYNONYMS = `
   multigrain: granary, multi grain, seeded | glutenfree: gluten free, gf
   nonfat: fat free, non fat, skim, skimmed, skinny, 0%, 0% fat, zero fat, zero percent | lowfat: low fat
   reducedfat: reduced fat, lower fat, half fat | light: lite, low calorie, low cal, reduced calorie
+  white wine: house white | red wine: house red | rxbar: rx bar
+  fivespice: five spice, 5 spice | threebean: three bean, 3 bean, five bean, 5 bean | layer: seven layer, 7 layer
+  thousandisland: thousand island, 1000 island | multigrain: 7 grain, 9 grain, 12 grain, seven grain, nine grain
+  oreo: cookie and cream, cookie n cream, cookie & cream | cream and onion: cream and chive, cream & chive
+  700 g of: loaf of | sharebag: share bag, sharing bag, family bag, family size bag, party bag
+  pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
+  half rice: less rice | half noodle: less noodle
   diet: slimline | lowcarb: low carb | kj: kilojoule | kcal: cal, cals, calorie, kilocalorie
   semiskimmed: semi skimmed, semi skim, semi - skimmed | whole: entire, full fat, full cream
   sugarfree: sugar free, sf, zero sugar, 0% sugar, 0% sweet, 0% sweetness

@@ -12,7 +12,7 @@ export const TRANSLATIONS = `
   kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | a little: 一点, 一点点, 少许, 少量, 少し, 조금
   small: 小, 小杯, 小份 | medium: 中, 中杯, 中份, 并盛 | large: 大, 大杯, 大份, 大盛, 大盛り | jumbo: 超大杯, 特大
   and: 和, 跟, 与, 及, 还有, 以及, と, 랑, 이랑, 하고, 와, 과, 그리고 | with: 加, 加了, 配, 夹, 蘸, 带
-  no: 不要, 不加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | then: 然后
+  no: 不要, 不加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | half rice: 少饭, 饭少, 半饭 | less: 少 | then: 然后
   had: 吃, 吃了, 喝, 喝了, 点了, 买了, 食べた, 饮んだ, 먹었어, 먹음 | some: 一些, 些 | the: 的, 了, の, を, は
   i: 我 | today: 今天, 今日, 오늘 | yesterday: 昨天 | about: 大概, 大约, 左右, 约 | also: 还, 又, 就, 是, 也
   breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
@@ -38,7 +38,7 @@ export const TRANSLATIONS = `
   bread: 面包, パン, 食パン, 빵 | toast: 吐司, 土司, トースト, 토스트 | sandwich: 三明治, サンド, サンドイッチ, 샌드위치
   bagel: 贝果, 베이글 | croissant: 可颂, 牛角包, クロワッサン | burger: 汉堡, 汉堡包, ハンバーガー, 햄버거 | pizza: 披萨, 比萨, ピザ, 피자
   oat: 燕麦, 燕麦片, 麦片 | oatmeal: 燕麦粥, オートミール | quinoa: 藜麦 | sushi: 寿司, すし, 초밥 | salad: 沙拉, 色拉, サラダ, 샐러드
-  french fry: 薯条, ポテト, 감자튀김 | potato crisp: 薯片, 洋芋片 | hash brown: 薯饼 | hotdog: 热狗 | popcorn: 爆米花
+  french fry: 薯条, ポテト, 감자튀김 | small fry: 小薯 | medium fry: 中薯 | large fry: 大薯 | potato crisp: 薯片, 洋芋片 | hash brown: 薯饼 | hotdog: 热狗 | popcorn: 爆米花
   vegetable: 蔬菜, 时蔬, 野菜, 야채 | bok choy: 青菜, 小白菜, 上海青 | cabbage: 高丽菜, 卷心菜, 包菜, キャベツ | napa: 白菜, 大白菜, 娃娃菜
   broccoli: 西兰花, 花椰菜, ブロッコリー | cauliflower: 花菜 | spinach: 菠菜, ほうれん草 | lettuce: 生菜 | cucumber: 黄瓜, 小黄瓜, 오이 | celery: 芹菜
   tomato: 番茄, 西红柿, 蕃茄, トマト, 토마토 | cherry tomato: 小番茄, 圣女果, 방울토마토 | carrot: 胡萝卜, 红萝卜 | daikon: 萝卜, 白萝卜, 大根
@@ -51,11 +51,11 @@ export const TRANSLATIONS = `
   nut: 坚果, 견과류 | peanut: 花生 | walnut: 核桃 | almond: 杏仁, 巴旦木 | cashew: 腰果 | sesame: 芝麻 | peanut butter: 花生酱
   coffee: 咖啡, 黑咖啡, コーヒー, 커피 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼
   cappuccino: 卡布奇诺 | mocha: 摩卡 | flat white: 澳白, 馥芮白 | matcha: 抹茶, 말차 | vanilla: 香草, 바닐라 | caramel: 焦糖
-  tea: 茶, 红茶, お茶 | green tea: 绿茶, 緑茶, 녹차 | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
+  tea: 茶, 红茶, お茶 | green tea: 绿茶, 无糖绿, 緑茶, 녹차 | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
   cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐 | sprite: 雪碧 | beer: 啤酒, ビール, 生ビール, 맥주 | red wine: 红酒, 葡萄酒, ワイン, 와인
   cake: 蛋糕, ケーキ, 케이크 | biscuit: 饼干 | cookie: 曲奇, クッキー | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
   icecream: 冰淇淋, 冰激凌, 雪糕, アイスクリーム, 아이스크림 | doughnut: 甜甜圈 | tiramisu: 提拉米苏 | waffle: 松饼 | protein powder: 蛋白粉, プロテイン
-  sugar: 糖 | honey: 蜂蜜 | jam: 果酱 | soy sauce: 酱油 | vinegar: 醋 | ketchup: 番茄酱 | chili oil: 辣油, 辣椒油 | sauce: 酱 | mayonnaise: マヨ
+  sugar: 糖 | oil: 油 | salt: 盐 | honey: 蜂蜜 | jam: 果酱 | soy sauce: 酱油 | vinegar: 醋 | ketchup: 番茄酱 | chili oil: 辣油, 辣椒油 | sauce: 酱 | mayonnaise: マヨ
   starbuck: 星巴克, スタバ, 스타벅스 | mcdonald: 麦当劳, マック, 맥도날드 | kfc: 肯德基 | subway: 赛百味 | luckin: 瑞幸 | heytea: 喜茶, 奈雪
   mixue: 蜜雪冰城 | chagee: 霸王茶姬 | familymart: 全家, ファミマ | lawson: 罗森, ローソン | haidilao: 海底捞 | dintaifung: 鼎泰丰 | yoshinoya: 吉野家
 `;

@@ -170,6 +170,7 @@ export const UNITS = byTerm({
   package: PACKET,
   pouch: PACKET,
   box: PACKET,
+  sharebag: { grams: 150, loose: true },
   punnet: { grams: 200, loose: true },
   pot: POT,
   tub: POT,

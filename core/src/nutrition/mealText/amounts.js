@@ -1,5 +1,6 @@
 // An amount is `{ count, unit, size }`, each of them optional: "2 large slices", "150 g", "a".
 import { ENERGY_UNITS, SIZES, UNITS } from '../lexicon/units.js';
+import { isWord } from '../words.js';
 import { addedFraction, isArticle, readNumber } from './numbers.js';
 
 const MACROS = new Map([
@@ -8,7 +9,16 @@ const MACROS = new Map([
   ['carbohydrate', 'carbsG'],
   ['fat', 'fatG'],
 ]);
-const SMALLER_UNIT = { kg: 'g', lb: 'oz', l: 'ml' };
+// Units that are added together, and how many of the second make one of the first.
+const UNIT_PAIRS = {
+  'kg g': 1000,
+  'lb oz': 16,
+  'l ml': 1000,
+  'pint oz': 20,
+  'pint floz': 20,
+  'cup tablespoon': 16,
+  'tablespoon teaspoon': 3,
+};
 const ENERGY_BASES = [
   ['100g', /^(?:per|\/) 100 (?:g|ml)\b/],
   ['each', /^(?:each|apiece|per (?:piece|slice|bar|serving|pot|can|scoop))\b/],
@@ -42,12 +52,14 @@ function withUnit(number, terms) {
 
   const { value, next } = addedFraction(terms, at + 1);
   Object.assign(amount, { unit, count: amount.count + value, next });
-  const rest = readNumber(terms, terms[next] === 'and' ? next + 1 : next);
-  if (!rest || !SMALLER_UNIT[unit] || terms[rest.next] !== SMALLER_UNIT[unit]) return amount;
-  // "1 lb 4 oz".
-  const [large, small] = [unit, SMALLER_UNIT[unit]].map((name) => UNITS.get(name));
-  const share = (small.grams ?? small.ml) / (large.grams ?? large.ml);
-  return { ...amount, count: amount.count + rest.value * share, next: rest.next + 1 };
+  // "1 lb 4 oz", but not "rice 1 cup 2 tbsp soy sauce".
+  const rest = readNumber(terms, terms[next] === 'and' && UNITS.get(unit).exact ? next + 1 : next);
+  const ratio = UNIT_PAIRS[`${unit} ${terms[rest?.next]}`];
+  const isPair =
+    rest?.value < ratio && (UNITS.get(unit).exact || !isWord(terms[number.start - 1] ?? ''));
+  return isPair
+    ? { ...amount, count: amount.count + rest.value / ratio, next: rest.next + 1 }
+    : amount;
 }
 
 function plainAmount(terms, at) {
@@ -55,7 +67,7 @@ function plainAmount(terms, at) {
   const number = readNumber(terms, hasArticle ? at + 1 : at);
   if (number?.value === 0.5 && terms.slice(number.next, number.next + 2).includes('dozen'))
     return { count: 6, next: terms.indexOf('dozen', at) + 1 };
-  if (number) return withUnit(number, terms);
+  if (number) return withUnit({ ...number, start: at }, terms);
   const one = hasArticle && withUnit({ value: 1, next: at + 1 }, terms);
   return one && { ...one, isArticle: one.count === 1 };
 }
@@ -96,7 +108,10 @@ export function readMacro(terms, at) {
 
 /** The energy that starts here as `{ kcal, per, macros, next }`, or undefined. */
 export function readEnergy(terms, at) {
-  const number = (terms[at] === '1' && spacedThousands(terms, at)) || readNumber(terms, at);
+  const number =
+    ((terms[at] === '1' || terms[at + 2] === 'kj' || !isWord(terms[at + 3] ?? '')) &&
+      spacedThousands(terms, at)) ||
+    readNumber(terms, at);
   if (!number || !ENERGY_UNITS.has(terms[number.next])) return undefined;
   const after = terms.slice(number.next + 1, number.next + 4).join(' ');
   const [per, pattern] = ENERGY_BASES.find(([, basis]) => basis.test(after)) ?? [];

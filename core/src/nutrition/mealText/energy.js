@@ -1,4 +1,4 @@
-// An energy that she states, "protein bar 210 kcal", stands in place of the table's.
+// Stage 8: an energy that she states, "protein bar 210 kcal", stands in place of the table's.
 import { isLoggable, rounded, scaled, tenths } from '../items.js';
 import { GROUPS } from '../lexicon/dishes.js';
 import { UNITS } from '../lexicon/units.js';
@@ -22,18 +22,11 @@ export function withEnergies(parts, text) {
       return Object.assign(after, { energy: part, link: part.link });
     if (!canOwn(before) || /^(?:and|line)$/.test(part.link)) return result.push(part);
 
-    const isAdded = before.link === 'with' && !isStated(before.amount);
-    const size = Math.max(
-      isAdded ? 2 : 1,
-      result.length - 1 - result.findLastIndex((each) => each.times === undefined && !each.isBase),
-    );
-    const whole = result.splice(-Math.min(size, result.length)).filter(canOwn);
-    const [first] = whole;
-    const title =
-      whole.length > 1
-        ? text.slice(Math.min(...whole.map(({ start }) => start)), before.end)
-        : first.title;
-    return result.push({ ...(whole.find(({ isBase }) => isBase) ?? first), title, energy: part });
+    const first = before.whole ? result.findIndex(({ whole }) => whole === before.whole) : -1;
+    const isAdded = before.link === 'with' && !isStated(before.amount) && canOwn(result.at(-2));
+    const [dish, ...others] = result.splice(first < 0 && isAdded ? -2 : first);
+    const title = others.length > 0 ? text.slice(dish.start, before.end) : dish.title;
+    return result.push({ ...(dish.whole ?? dish), title, energy: part });
   });
   return result;
 }

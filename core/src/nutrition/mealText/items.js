@@ -1,4 +1,4 @@
-// Stage 7: settles each food's weight, and says what about it is a guess.
+// Stage 9: settles each food's weight, and says what about it is a guess.
 import { RANGES, TEXT_LIMITS } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
 import { amountOutOfRange, GUESS, isLoggable, isPureFat, itemOf, portionOf } from '../items.js';
@@ -7,7 +7,6 @@ import { FILLING_GRAMS, GROUPS } from '../lexicon/dishes.js';
 import { VARIANTS } from '../lexicon/foodWords.js';
 import { capitalised, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
-import { isSplashOfMilk } from './drinks.js';
 import { portionAtEnergy } from './energy.js';
 import { servingOf, weigh } from './weights.js';
 
@@ -15,65 +14,63 @@ const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
 const SPLASH = { label: '1 splash', grams: 30 };
 const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIR_GRAMS = 260;
-// A chain's main dish is half as large again as the survey's, up to the median one on their menus.
-const RESTAURANT = { factor: 1.5, kcal: 650 };
+const FEEDS_ONE = /serving|portion|order|pack|bag|box|pouch|bowl|plate|pot|\bbar\b/;
+// A chain's main dish is taken to be this much larger than one at home, up to a full meal.
+const RESTAURANT = { factor: 1.25, kcal: 650 };
 const PLAUSIBLE = { kcal: 1500, grams: 1000, drinkGrams: 2000, spiceGrams: 40, leastOfADish: 0.06 };
 const SHARING = termSet('shared split sharing');
 
 export const itemName = (words) => capitalised(words).slice(0, TEXT_LIMITS.name).trim();
 
-const one = (portion) => ({ grams: portion.grams, portion, isGuess: true });
+const some = (portion, count = 1) => ({ grams: count * portion.grams, portion, isGuess: true });
 
 /** With no amount said: a serving, or two of something small and plural, or of a sandwich's bread. */
-function guessedWeight({ food, isPlural, isFilling, isSandwichBread, joiner }) {
-  const [counted] = food.portions;
-  const isTwo =
-    (isPlural && food.group !== 'vegetable') ||
-    ((isSandwichBread || (joiner === 'on' && /\bbread$/i.test(food.name))) &&
-      /slice/.test(counted.label));
-  const isPair =
-    isTwo &&
-    !/serving|order|pack|bag|box|pouch|bowl|plate|\bbar\b/.test(counted.label) &&
-    2 * counted.grams <= MAX_PAIR_GRAMS;
-  const serving = Math.max(food.servingGrams, isPair ? 2 * counted.grams : 0);
-  const most = isFilling ? (FILLING_GRAMS[food.group] ?? FILLING_GRAMS.other) : Infinity;
-  return { grams: Math.min(serving, most), isGuess: true };
+function guessedWeight({ food, isPlural, role, joiner }) {
+  const [{ label, grams }] = food.portions;
+  const isBread = role === 'bread' || (joiner === 'on' && /\bbread$/i.test(food.name));
+  const isTwo = isBread
+    ? /slice/.test(label)
+    : isPlural && food.group !== 'vegetable' && !FEEDS_ONE.test(label);
+  const serving = Math.max(food.servingGrams, isTwo && 2 * grams <= MAX_PAIR_GRAMS ? 2 * grams : 0);
+  const most = role === 'filling' ? (FILLING_GRAMS[food.group] ?? FILLING_GRAMS.other) : Infinity;
+  return {
+    grams: most < Infinity && food.group === 'cheese' ? most : Math.min(serving, most),
+    isGuess: true,
+  };
 }
 
-/** A dish or a coffee from a chain that the table has no figures of. */
-function atAChain(weight, part) {
-  const { food, amount } = part;
-  // Only the surveys' servings are those of home.
-  if (!/^[fc]\d/.test(food.id) || food.own || amount?.unit || amount?.size || amount?.count > 2)
-    return weight;
-  if (food.group === 'cafe' && food.servingGrams > 300)
-    return { ...weigh({ ...amount, size: 'medium' }, part), isGuess: true };
-  const kcal = (food.servingGrams * food.per100g.kcal) / 100;
-  const factor = Math.min(RESTAURANT.factor, RESTAURANT.kcal / kcal);
-  const isAChainsOwn = /.[A-Z]/.test(food.name) || food.parts.some((term) => CHAINS.has(term));
-  if (
-    !/dish|sandwich/.test(food.group) ||
-    factor <= 1 ||
-    isAChainsOwn ||
-    food.portions[0].grams < food.servingGrams / 2
-  )
-    return weight;
-  const portion = { label: '1 restaurant portion', grams: food.servingGrams * factor };
-  return { grams: portion.grams * (amount?.count ?? 1), portion, isGuess: true };
+/** One of a survey's main dishes, whose servings are those of home, as a chain would serve it. */
+function restaurantPortion({ food, amount }) {
+  const { id, name, group, parts, portions, servingGrams, per100g } = food;
+  const grams = Math.min(servingGrams * RESTAURANT.factor, (100 * RESTAURANT.kcal) / per100g.kcal);
+  const isAChainsOwn = /.[A-Z]/.test(name) || parts.some((term) => CHAINS.has(term));
+  const isMain =
+    /^[fc]\d/.test(id) && /dish|sandwich/.test(group) && portions[0].grams > servingGrams / 3;
+  const isOne = !amount?.unit && !amount?.size && !(amount?.count > 1);
+  return (
+    isMain &&
+    isOne &&
+    !isAChainsOwn && { label: '1 restaurant portion', grams: Math.max(grams, servingGrams) }
+  );
 }
 
 function weightOf(part, earlier, { usualGrams, isAtAChain }) {
-  const { amount, food, joiner, times = 1 } = part;
-  if (isSplashOfMilk(part, earlier)) return one(SPLASH);
-  if (!amount && /^(?:in|madewith)$/.test(joiner) && isPureFat(food)) return one(COOKING_FAT);
-  if (!amount && part.times === undefined && isLoggable(usualGrams[food.id]))
+  const { amount, food, joiner, times } = part;
+  const drink = food.group === 'milk' && earlier.findLast((other) => other.food.group !== 'sugar');
+  if (drink?.food?.group === 'cafe' && !isStated(amount)) return some(SPLASH);
+  if (!amount && /^(?:in|madewith)$/.test(joiner) && isPureFat(food)) return some(COOKING_FAT);
+  if (!amount && !times && isLoggable(usualGrams[food.id]))
     return { grams: usualGrams[food.id], isUsual: true };
 
-  const plain = amount ? weigh(amount, part) : guessedWeight(part);
-  const weight = isAtAChain ? atAChain(plain, part) : plain;
+  const served = isAtAChain && restaurantPortion(part);
+  const weight = served
+    ? some(served, amount?.count)
+    : amount
+      ? weigh(amount, part)
+      : guessedWeight(part);
   const isShared =
     !isStated(amount) && [...part.lead, ...part.after].some((term) => SHARING.has(term));
-  const share = amount?.share ?? (isShared ? 1 / 2 : amount ? 1 : times);
+  const share = amount?.share ?? ((isShared && 1 / 2) || (!amount && times) || 1);
   return { ...weight, grams: weight.grams * share, isGuess: weight.isGuess || isShared };
 }
 
@@ -113,12 +110,9 @@ export function itemFor(part, earlier, context) {
   const grams = loggable(weight, part, context.text);
   const atHerEnergy = part.energy && portionAtEnergy(part, grams);
   const { portion: nearest, ...item } = { ...itemOf(part.food, grams), ...atHerEnergy };
-  const portion =
-    isExact(part.amount) || atHerEnergy
-      ? undefined
-      : weight.portion
-        ? portionOf(weight.portion)
-        : (nearest ?? (grams === part.food.servingGrams && portionOf(servingOf(part.food))));
+  const counted =
+    weight.portion ?? (!nearest && grams === part.food.servingGrams && servingOf(part.food));
+  const portion = !isExact(part.amount) && !atHerEnergy && (counted ? portionOf(counted) : nearest);
 
   const doubts = Object.entries({
     food: isFoodInDoubt(part) && !atHerEnergy,

@@ -6,7 +6,7 @@ import { emptyMatch, extend, UNSAID } from '../score.js';
 import { firstOf, inAny, inBoth } from '../sets.js';
 import { phrasesOf, spansFrom } from './phrases.js';
 
-const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, herChain: -1.1 };
+const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, herChain: 0.25 };
 // Names are indexed shortest and commonest first, so the best is among the first that have every word.
 const MAX_SCORED = 8;
 // A phrase that fits no name better than this will fit none when it is longer.
@@ -44,14 +44,13 @@ function matchFrom(words, from, { catalogue, ofHerChains }, { isHopeless, offer 
       const distance = match.cost - (isHerChains ? UNSAID.chain : 0);
       const cost =
         distance + (distance > 0.01 ? COSTS.inexact : 0) + (acrossAList ? COSTS.acrossAList : 0);
+      // Her chain's own dish wins over the table's, even with a word of its name unsaid.
+      const isFavoured = isHerChains && cost < 1 && match.places.includes(match.name.head);
+      const price = cost + match.name.rarity;
       offer(
         to,
         { match, cost },
-        COSTS.food +
-          cost +
-          match.unmatched +
-          match.name.rarity +
-          (isHerChains ? COSTS.herChain : 0),
+        COSTS.food + match.unmatched + (isFavoured ? price / 5 - COSTS.herChain : price),
       );
     }
     if (mismatch > MAX_MISMATCH) return;
@@ -59,12 +58,12 @@ function matchFrom(words, from, { catalogue, ofHerChains }, { isHopeless, offer 
 }
 
 /** The cheapest way to read a phrase as foods, with the other words left unmatched. */
-function foodsIn(words, sources, leastCost) {
+function foodsIn(words, sources) {
   // `best[n]` is the last step of the cheapest reading of the first n words.
   const best = [{ total: 0 }];
   words.forEach((word, from) => {
     const { total } = best[from];
-    const isHopeless = (to) => best[to + 1]?.total <= total + leastCost;
+    const isHopeless = (to) => best[to + 1]?.total <= total + COSTS.food + OWN_RARITY;
     function offer(to, step, cost) {
       if (!(best[to + 1]?.total <= total + cost))
         best[to + 1] = { ...step, from, total: total + cost };
@@ -91,8 +90,7 @@ export function foodMatches(tokens, catalogues) {
     catalogue,
     ofHerChains: inAny(chains.map(catalogue.namesWith)),
   }));
-  const leastCost = COSTS.food + (chains.length > 0 ? COSTS.herChain : OWN_RARITY);
   return phrasesOf(tokens)
     .filter((words) => words.some(({ isFood }) => isFood))
-    .flatMap((words) => foodsIn(words, sources, leastCost));
+    .flatMap((words) => foodsIn(words, sources));
 }

@@ -5,7 +5,7 @@ import { hasPortion, weigh } from './weights.js';
 
 const CORRECTIONS = termSet('wait actually sorry mean make');
 const OF_WHAT_SHE_HAD = termSet('ate had finished managed only drank');
-// "Steak 6oz mash" is commoner than "steak, 6oz mash" without its comma.
+// A weight more often follows its food ("steak 6oz mash"), and a cup or a slice leads up to it.
 const TRAILING_BIAS = 0.4;
 
 const canOwn = (part) => part?.type === 'food' || part?.type === 'unread';
@@ -31,9 +31,9 @@ function trails(parts, at) {
   // "4 celery sticks hummus".
   if (amount.count === undefined)
     return !amount.size && !before.amount?.unit && suits(amount, before);
-  if (isStated(before.amount)) return false;
+  if (isExact(amount) ? isStated(before.amount) : before.amount) return false;
 
-  let lean = amount.unit ? TRAILING_BIAS : -Infinity;
+  let lean = amount.unit ? (isExact(amount) ? 1 : -1) * TRAILING_BIAS : -Infinity;
   for (let next = at; parts[next]?.type === 'amount' && !parts[next].link; next += 2) {
     const after = parts[next + 1];
     if (!canOwn(after) || after.link) return true;
@@ -81,11 +81,16 @@ function ownerAfter(parts, at) {
 
 /** The food that an amount with no food after it speaks of: "pasta with pesto, 300 g" is the pasta. */
 function ownerBefore(parts, at) {
-  const { amount, link, lead } = parts[at];
+  const { amount, link, joiner, lead } = parts[at];
   // "With a friend" and "at the bar" are talk.
   const isTalk =
     !isNumbered(amount) && (amount.isArticle ? !amount.unit || link === 'with' : lead.length > 1);
-  if (isTalk || link === 'line') return undefined;
+  if (
+    isTalk ||
+    link === 'line' ||
+    (link === 'with' && !/^(?:in|on)$/.test(joiner) && amount.unit !== 'shot')
+  )
+    return undefined;
 
   const owners = parts.slice(0, at).filter(canOwn);
   let place = owners.length - 1;

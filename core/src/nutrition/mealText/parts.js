@@ -12,8 +12,22 @@ const CUE_DISTANCE = 4;
 // Of two links side by side, as in ", with" and ":\n", the later in this list holds.
 const LINK_ORDER = ['', 'and', 'comma', 'line', 'with', 'colon', 'stop'];
 
+/**
+ * A lone word that is only a part of some name ("bliss" of bliss ball) is not that food. Nor is a
+ * loose or mended match beside a strange word, which is likelier part of a name that the table lacks.
+ */
+function isLikely({ cost, tokens: own }, tokens) {
+  const beside = [tokens[tokens.indexOf(own[0]) - 1], tokens[tokens.indexOf(own.at(-1)) + 1]];
+  const isLoose = cost > MAX_SURE_COST || own.some(({ isMended }) => isMended);
+  return (
+    !(cost > MAX_LIKELY_COST && own.length === 1) &&
+    !(isLoose && beside.some((token) => token?.role === 'unknown'))
+  );
+}
+
 function foodPart({ name, cost, tokens: own }, tokens) {
   const terms = own.map(({ term }) => term);
+  const nouns = own.filter(({ role }) => role === 'food').map(({ term }) => term);
   const at = tokens.indexOf(own[0]);
   const near = tokens.slice(Math.max(0, at - CUE_DISTANCE), at + own.length + CUE_DISTANCE);
   const said = terms.join(' ');
@@ -28,7 +42,9 @@ function foodPart({ name, cost, tokens: own }, tokens) {
     title: sense ? food.name : titleOf(name),
     keepsHerWords: isCjk(said) && own.length === 1,
     terms,
-    head: own.findLast(({ role }) => role === 'food').term,
+    nouns,
+    head: nouns.at(-1),
+    countsEggs: terms[0] === 'egg',
     nameStart: own[0].start,
     nameTerms: name.terms.filter((_, place) => name.costs[place] > 0),
     nameEnd: own.at(-1).end,
@@ -70,10 +86,7 @@ function merged(last, part) {
  * and the `joiner` before it, the unmatched terms that `lead` up to it, and those `after` it.
  */
 export function partsOf(tokens, matches) {
-  // A word that had to be mended and then fits no name well was some other word.
-  const likely = matches.filter(
-    (match) => match.cost <= MAX_LIKELY_COST || !match.tokens.every(({ isMended }) => isMended),
-  );
+  const likely = matches.filter((match) => isLikely(match, tokens));
   const matchOf = new Map(likely.flatMap((match) => match.tokens.map((token) => [token, match])));
   const parts = [];
   let [link, joiner, loose] = ['', '', []];
@@ -98,6 +111,12 @@ export function partsOf(tokens, matches) {
       if (!found) {
         loose.push(token.term);
         if (token.term[0] === '-') leaveLoose();
+        // "A light lunch of sushi" is neither one piece nor a light one.
+        if (token.term === 'of' && tokens[at - 1]?.role === 'chatter' && !link) {
+          if (last?.type === 'amount' && last.amount.isArticle && !last.amount.unit)
+            ({ link, joiner } = parts.pop());
+          loose = [];
+        }
         // "And I had" starts afresh.
         if (token.term === 'i') link = 'stop';
         return;

@@ -5,14 +5,14 @@ import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { cataloguesWith } from '../catalogue.js';
 import { MEAL_TYPE_BY_TERM } from '../lexicon/chatter.js';
+import { asBought } from '../oneFood.js';
 import { normalised, termSet } from '../words.js';
 import { withCompounds } from './compounds.js';
 import { withDishes } from './dishes.js';
-import { withDrinkOrders } from './drinks.js';
 import { withEnergies } from './energy.js';
 import { itemFor, itemName } from './items.js';
 import { foodMatches } from './matches.js';
-import { asBought } from './oneFood.js';
+import { withOrders } from './orders.js';
 import { withAmounts } from './owners.js';
 import { partsOf } from './parts.js';
 import { mealTokens } from './tokens.js';
@@ -38,7 +38,7 @@ export function mealParts(text, catalogues) {
   const matches = foodMatches(tokens, catalogues);
   const owned = withAmounts(partsOf(tokens, matches));
   return {
-    parts: withEnergies(withDishes(withCompounds(withDrinkOrders(owned))), text),
+    parts: withEnergies(withDishes(withOrders(withCompounds(owned))), text),
     mealType: mealTypeOf(tokens, matches, text),
     isAtAChain: tokens.some(({ role }) => role === 'chain'),
   };
@@ -52,7 +52,12 @@ function quickAdd(part, typed, mealType) {
   const total = Math.round(kcal * (per === 'each' ? (part.amount?.count ?? 1) : 1));
   const fits = Object.values(macros ?? {}).every((grams) => 4 * grams <= total);
   if (per === '100g' || !fits || !(total > 0 && total <= MAX_QUICK_KCAL)) return undefined;
-  const name = part.type === 'energy' ? (mealType ?? 'quick add') : typed;
+  const name =
+    part.type === 'energy'
+      ? (part.lead.map((term) => MEAL_TYPE_BY_TERM.get(term)).find(Boolean) ??
+        mealType ??
+        'quick calories')
+      : typed;
   return { ...quickItem({ name: itemName(name), kcal: total }), ...macros };
 }
 

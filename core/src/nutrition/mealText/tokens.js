@@ -27,9 +27,10 @@ const LINKS = new Map(
 );
 // "No added sugar" lacks sugar, where "no time for lunch, just crisps" does not lack crisps.
 const WITHIN_A_NEGATION = termSet('a an of the any added have eat get want my');
-const NOT_A_NOUN = /(?:ly|ing|ed|ful|ous|ive|able|less|est|ness|tion|[ae]nt|ic|al|ish|some)$/;
+const NO_FOOD = /(?:ly|ed|ful|ous|able|less|ness|tion)$/;
+const MAYBE_AN_ADJECTIVE = /(?:ing|ive|est|[ae]nt|ic|al|ish|some|y)$/;
 const STANDS_ALONE = termSet('decaf wholemeal multigrain');
-const PICTOGRAM = /^[\ud83c-\ud83e]/;
+const FOOD_EMOJI = /^[\u{1f32d}-\u{1f37f}\u{1f950}-\u{1f96f}\u{1f9c0}-\u{1f9cb}]/u;
 
 const blanked = (match) => ' '.repeat(match.length);
 
@@ -56,46 +57,46 @@ function isMilkOfADrink(tokens, at) {
 /** Whether an ordinary word is part of the talk, and so cannot be the name of something she ate. */
 function isTalk({ term, role, phrase }, earlier, next) {
   if (!isEnglishWord(term)) return false;
-  if (NOT_A_NOUN.test(term) && !phrase) return true;
+  if (NO_FOOD.test(term) && !phrase) return true;
   // Of the words in the table's names, only the commonest have other uses.
-  if (role === 'food' && !isCommonWord(term)) return false;
+  if (role === 'food' && (!isCommonWord(term) || !phrase)) return isCommonWord(term);
   const before = earlier.findLast(
     (each) => !/detail|particle/.test(each.role) && !each.amount?.isArticle,
   );
   if (before?.role === 'chatter' && !BEFORE_A_FOOD.has(before.term)) return true;
-  return isWord(next?.term ?? '') && (isCommonWord(term) || term.endsWith('y'));
+  const goesOn =
+    isWord(next?.term ?? '') ||
+    term.endsWith('ing') ||
+    (next?.term === ',' && earlier.at(-1)?.amount);
+  return goesOn && (isCommonWord(term) || MAYBE_AN_ADJECTIVE.test(term));
 }
 
 /** "Greens" and "a decaf" are foods, though "green" and "decaf" describe one. So is "a tofu bowl". */
 function standsForAFood({ term, phrase, isPlural }, before, next) {
   if (!phrase || next?.term === 'of') return false;
   if (UNITS.has(term)) return /food|chain/.test(before?.role) || isPlural;
-  const isAlone =
-    (before?.role === 'amount' || /^(?:of|on)$/.test(before?.term)) &&
-    (!next || LINKS.has(next.term));
-  return isPlural || (isAlone && STANDS_ALONE.has(term));
+  const isAlone = !/food|link/.test(before?.role) || /and|with/.test(before.link);
+  return isPlural || (STANDS_ALONE.has(term) && isAlone && (!next || LINKS.has(next.term)));
 }
 
 /** The comma of "two cups of sweet, juicy melon" divides nothing. */
 function isBetweenAdjectives({ term }, earlier, next) {
   const from = earlier.findLastIndex(({ role }) => !/detail|chatter|particle/.test(role));
   const followsAnAmount = earlier[from]?.role === 'amount' && earlier[from - 1]?.role !== 'food';
-  const describes = (word) =>
-    DESCRIPTORS.has(word) || VARIANTS.has(word) || NOT_A_NOUN.test(word) || /y$/.test(word);
+  const isAfterAnAdjective = followsAnAmount && /detail|chatter/.test(earlier.at(-1).role);
   return (
     /^(?:,|and)$/.test(term) &&
-    followsAnAmount &&
-    from < earlier.length - 1 &&
-    describes(earlier.at(-1).term) &&
-    describes(next?.term) &&
-    !next.phrase?.words.every((word) => word === next.term)
+    isAfterAnAdjective &&
+    isWord(next?.term ?? '') &&
+    next.phrase?.words.length !== 1 &&
+    !readAmount([next.term], 0)
   );
 }
 
 function roleOf(token, earlier, next, catalogues) {
   const { term, phrase } = token;
   if (LINKS.has(term)) return isBetweenAdjectives(token, earlier, next) ? 'particle' : 'link';
-  if (PICTOGRAM.test(term)) return 'unknown';
+  if (FOOD_EMOJI.test(term)) return 'unknown';
   if (PARTICLES.has(term) || !isWord(term)) return 'particle';
   if (token.isMilkOfADrink && !VARIANTS.has(term)) return 'particle';
   if (token.isInAName && next?.phrase !== phrase) return 'food';

@@ -59,13 +59,14 @@ function sized(portions, size, usual = portions.find((each) => !isOddSize(each))
 }
 
 /** What a bare number counts: "2 eggs", "half a pizza". */
-function countedPortion({ count = 1, size }, { food, terms, isPlural }) {
+function countedPortion({ count = 1, size }, { food, terms, isPlural, countsEggs }) {
   const [counted] = food.portions;
   const noun = terms[0] === 'pizza' ? 'pizza' : terms.at(-1);
   const isWhole =
-    (WHOLES.has(noun) || (noun === 'chicken' && count < 1)) && count <= (isPlural ? 2 : 1);
+    (WHOLES.has(noun) || (noun === 'chicken' && (count < 1 || size === 'whole'))) &&
+    count <= (isPlural ? 2 : 1);
   // "A three egg omelette" counts eggs.
-  const words = [count > 1 && terms[0] === 'egg' && 'egg', isWhole && noun, count < 1 && 'whole'];
+  const words = [count > 1 && countsEggs && 'egg', isWhole && noun, count < 1 && 'whole'];
   const uncut = food.portions.filter(
     (each) => !['piece', 'fish', 'mini'].some((word) => says(each, word)),
   );
@@ -74,10 +75,14 @@ function countedPortion({ count = 1, size }, { food, terms, isPlural }) {
 
   // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
   const isMorsel =
-    count <= 1 && counted.grams < food.servingGrams / (isPlural || count < 1 ? 3 : 100);
-  // "5 Starburst" are not five packs.
+    count <= 1 &&
+    counted.grams <
+      food.servingGrams / (isPlural || (count < 1 && food.group !== 'sweet') ? 3 : 100);
+  // "5 Starburst" are not five packs, nor "3 pani puri" three plates.
   const [sweet] =
-    count > MAX_PACKS && says(counted, 'pack') ? labelled(food.portions, ['piece', 'mini']) : [];
+    count > MAX_PACKS && /pack|plate|bowl|portion|basket|meal/.test(counted.label)
+      ? labelled(food.portions, ['piece', 'mini'])
+      : [];
   const namesake = food.portions.find(
     ({ label, grams }) =>
       termsOfLabel(label).join(' ') === `1 ${noun}` && grams <= 2 * counted.grams,

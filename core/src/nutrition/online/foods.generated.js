@@ -5248,8 +5248,8 @@ m10023|Applebee's Oriental Chicken Salad, Lunch|89.7 3.1 5.8 6|513|12|1|27|
 m10025|Applebee's Caesar Salad|103.3 1.9 4.7 8.5|213|13|1|27|
 m10052|Applebee's Oriental Chicken Salad|91 2.5 6.2 6.3|1560|14|1|27|
 m10056|Applebee's Oriental Grilled Chicken Salad|88.4 3.4 5.8 5.8|1460|15|1|27|
-m100618|Sbarro NY Classic Hawaiian Pizza|203.5 10.8 24.7 6.5|231|16|1|27|
-m100620|Sbarro NY Meat Primo Pizza|223.8 11.5 19.2 11.2|286|17|1|27|
+m100618|Sbarro NY Classic Hawaiian Pizza;Sbarro NY Classic Hawaiian|203.5 10.8 24.7 6.5|231|16|1|27|
+m100620|Sbarro NY Meat Primo Pizza;Sbarro NY Meat Primo|223.8 11.5 19.2 11.2|286|17|1|27|
 m10068|Applebee's Pecan Crusted Chicken Salad|83.1 3.2 7 4.8|1540|18|1|27|
 m10082|Applebee's Clubhouse Grille|232.8 11.2 17.5 13.4|464|19|1|27|
 m10087|Applebee's Chicken Fajita Rollup, Lunch|237.1 10.3 17.3 14.3|329|20|1|27|
@@ -5294,7 +5294,7 @@ m102288|Subway Cheese Flatizza|254.8 13.4 27.4 10.2|157|54|1|27|
 m102289|Subway Pepperoni Flatizza|276.2 14.4 24.3 14.4|181|55|1|27|
 m102290|Subway Spicy Italian Flatizza|276.2 14.4 24.3 13.8|181|55|1|27|
 m102291|Subway Veggie Flatizza|214.7 11.5 23.6 8.9|191|56|1|27|
-m102305|Subway Steak, Egg & Cheese Sub|202.8 12.9 21.2 6.9|217|57|6|27|
+m102305|Subway Steak, Egg & Cheese Sub;Subway Steak, Egg & Cheese|202.8 12.9 21.2 6.9|217|57|6|27|
 m102309|Subway Creamy Chicken & Wild Rice|83.7 3.1 7 4.8|227|58|1|27|
 m102310|Subway Black Bean Soup|92.5 5.3 17.2 0.4|227|58|23|27|
 m102312|Subway Tomato Basil|55.1 1.7 6.4 2.5|236|59|1|27|
@@ -5800,9 +5800,9 @@ m11896|California Pizza Kitchen Bolognese Spaghetti|213.4 8.6 24.5 8.9|417|235|1
 m11902|California Pizza Kitchen Chicken Milanese|259 14.9 7.9 19.2|390|339|1|27|
 m11903|California Pizza Kitchen Chicken Piccata|226.1 18 13.2 10.8|721|340|1|27|
 m1195|Jack in the Box Crispy Chicken Strips|285.7 17.3 26.5 12.2|98|341|1|27|
-m11961|California Pizza Kitchen Hand Tossed Original Crust Pizza|163.8 5.4 35.9 0.7|354|342|1|27|
-m11962|California Pizza Kitchen Hand Tossed Wheat Whole Grain Crust Pizza|180 6 33 3|400|34|1|27|
-m11963|California Pizza Kitchen Crispy Thin Crust Pizza|166.2 5.5 35.6 0.9|343|343|1|27|
+m11961|California Pizza Kitchen Hand Tossed Original Crust Pizza;California Pizza Kitchen Hand Tossed Original Crust|163.8 5.4 35.9 0.7|354|342|1|27|
+m11962|California Pizza Kitchen Hand Tossed Wheat Whole Grain Crust Pizza;California Pizza Kitchen Hand Tossed Wheat Whole Grain Crust|180 6 33 3|400|34|1|27|
+m11963|California Pizza Kitchen Crispy Thin Crust Pizza;California Pizza Kitchen Crispy Thin Crust|166.2 5.5 35.6 0.9|343|343|1|27|
 m11972|California Pizza Kitchen White Corn Guacamole & Chips|215.1 3.2 27.4 11.3|186|110|1|27|
 m11977|California Pizza Kitchen Belgian Chocolate Souffle Cake|419.2 5.4 35.3 29.3|167|205|3|27|
 m11979|California Pizza Kitchen Red Velvet Cake|385.7 3.3 45.7 21|210|79|3|27|
@@ -5865,8 +5865,8 @@ m120390|Applebee's Tropicana Pink Lemonade|21.1 0 5.7 0|473|109|15|27|
 m120391|Applebee's Bottled Water|0 0 0 0|470|63|15|27|
 m120410|Applebee's All Day Brunch Burger|250 12.5 12.9 16.6|464|19|6|27|
 m12044|California Pizza Kitchen San Pellegrino Sparkling Mineral Water|0 0 0 0|470|63|15|27|
-m120472|Auntie Anne's Personal Cheese Pretzel Pizza|254.2 8.9 40.3 5.9|236|59|1|27|
-m120473|Auntie Anne's Personal Pepperoni Pretzel Pizza|274.5 9.8 37.3 9|255|334|1|27|
+m120472|Auntie Anne's Personal Cheese Pretzel Pizza;Auntie Anne's Personal Cheese Pretzel|254.2 8.9 40.3 5.9|236|59|1|27|
+m120473|Auntie Anne's Personal Pepperoni Pretzel Pizza;Auntie Anne's Personal Pepperoni Pretzel|274.5 9.8 37.3 9|255|334|1|27|
 m12047|California Pizza Kitchen Coffee|0 0 0 0|470|63|26|27|
 m12055|California Pizza Kitchen Tazo Hot Teas|0 0 0 0|10|356|1|27|
 m120608|Baskin Robbins Peanut Butter n Chocolate Milkshake|167.6 4.2 17.3 9.7|710|357|27|27|
@@ -6229,7 +6229,7 @@ m128755|Pizza Hut Baked Wing, Saucy BBQ|240 20 8 14|25|523|1|27|
 m12883|Chili's Kraft Macaroni & Cheese|198.2 6.9 29.5 5.5|217|257|1|27|
 m12910|Chili's Big Mouth Bites, Lunch Combos|239.2 12.9 14.9 14.1|255|334|1|27|
 m12915|Chili's Classic Ribeye|238.6 18.4 9.1 14.5|440|8|1|27|
-m12916|Chili's Pizza, Cheese Sub|211.8 8 25 9|288|524|6|27|
+m12916|Chili's Pizza, Cheese Sub;Chili's Pizza, Cheese|211.8 8 25 9|288|524|6|27|
 m12917|Chili's Homestyle Fries|217.9 2.8 29.6 9.5|179|137|12|27|
 m129240|Yard House Gardein Buffalo Wings|258.6 9.5 14.3 18.2|495|470|1|27|
 m129241|Yard House Gardein Firecracker Wings|232 8.7 20.6 12.7|543|525|1|27|
@@ -6313,26 +6313,26 @@ m129826|Papa John's Wings with Buffalo Sauce|265.6 21.2 2.5 18.3|945|557|7|27|
 m129827|Papa John's Wings with Honey Chipotle Sauce|251.9 18.6 7.6 15.8|1076|558|7|27|
 m129828|Papa John's Unsauced Roasted Wings|267.9 21.9 1.3 18.7|907|559|1|27|
 m129842|Papa John's Chicken & Veggie Pizza, Pizza For One|193.9 9.2 26.5 6.1|98|560|1|27|
-m129844|Papa John's Chicken & Veggie Pizza|193.5 7.5 29 5.4|93|561|1|27|
+m129844|Papa John's Chicken & Veggie Pizza;Papa John's Chicken & Veggie|193.5 7.5 29 5.4|93|561|1|27|
 m129847|Papa John's Chicken & Veggie Pizza on Thin Crust|220.9 9.3 23.3 9.3|86|562|1|27|
 m129849|Papa John's Chicken Poppers|231.4 14.4 18.3 9.2|229|563|1|27|
 m129855|Papa John's Double Chocolate Chip Brownie|347.8 2.9 49.3 17.4|69|32|3|27|
 m129858|Papa John's Grilled Chicken & Canadian Bacon Pizza, Pizza For One|200 11 25 6|100|564|1|27|
-m129860|Papa John's Grilled Chicken & Canadian Bacon Pizza|202.1 9.6 27.7 4.8|94|565|1|27|
+m129860|Papa John's Grilled Chicken & Canadian Bacon Pizza;Papa John's Grilled Chicken & Canadian Bacon|202.1 9.6 27.7 4.8|94|565|1|27|
 m129863|Papa John's Grilled Chicken & Canadian Bacon Pizza on Thin Crust|211.1 12.2 21.1 8.9|90|566|1|27|
 m129864|Papa John's Hawaiian Chicken Pizza, Pizza For One|204.1 9.2 27.6 5.1|98|560|1|27|
-m129866|Papa John's Hawaiian Chicken Pizza|197.9 9.4 28.1 4.7|96|567|1|27|
+m129866|Papa John's Hawaiian Chicken Pizza;Papa John's Hawaiian Chicken|197.9 9.4 28.1 4.7|96|567|1|27|
 m129869|Papa John's Hawaiian Chicken Pizza on Thin Crust|211.1 11.1 23.3 7.8|90|568|1|27|
 m129870|Papa John's Mediterranean Veggie Pizza, Pizza For One|204.5 6.8 29.5 5.7|88|569|1|27|
-m129872|Papa John's Mediterranean Veggie Pizza|202.2 6.7 30.3 5.1|89|570|1|27|
+m129872|Papa John's Mediterranean Veggie Pizza;Papa John's Mediterranean Veggie|202.2 6.7 30.3 5.1|89|570|1|27|
 m129875|Papa John's Mediterranean Veggie Pizza on Thin Crust|227.8 6.3 25.3 10.1|79|571|1|27|
 m129876|Papa John's Spinach Alfredo Chicken Tomato Pizza, Pizza For One|209.5 10.5 23.8 7.6|105|572|1|27|
-m129878|Papa John's Spinach Alfredo Chicken Tomato Pizza|200 9.5 24.8 7.6|105|573|1|27|
+m129878|Papa John's Spinach Alfredo Chicken Tomato Pizza;Papa John's Spinach Alfredo Chicken Tomato|200 9.5 24.8 7.6|105|573|1|27|
 m129881|Papa John's Spinach Alfredo Chicken Tomato Pizza on Thin Crust|230 11 19 12|100|564|1|27|
-m129883|Papa John's Big Bonanza Pizza|206.3 8.7 25.4 7.9|126|574|1|27|
+m129883|Papa John's Big Bonanza Pizza;Papa John's Big Bonanza|206.3 8.7 25.4 7.9|126|574|1|27|
 m129886|Papa John's Big Bonanza Pizza on Thin Crust|232.6 10.1 20.9 10.9|129|575|1|27|
 m129887|Papa John's Tropical Luau Pizza, Pizza For One|193.9 8.2 27.6 6.1|98|560|1|27|
-m129889|Papa John's Tropical Luau Pizza|195.7 7.6 29.3 4.9|92|576|1|27|
+m129889|Papa John's Tropical Luau Pizza;Papa John's Tropical Luau|195.7 7.6 29.3 4.9|92|576|1|27|
 m12988|Chili's Chilis Premium Blend Coffee|0 0 0 0|470|63|26|27|
 m129892|Papa John's Tropical Luau Pizza on Thin Crust|209.3 8.1 24.4 9.3|86|562|1|27|
 m129901|Papa John's Garlic Knots|224.5 4.1 28.6 9.2|49|577|1|27|
@@ -6469,10 +6469,10 @@ m134340|Chili's Asparagus & Garlic Roasted Tomatoes|166.7 9.5 28.6 3.6|42|422|1|
 m134355|Chili's Ranchero Chicken Tacos|227.1 18.6 11.6 11.8|414|625|1|27|
 m134359|Chili's Burger Bun|198.5 5.1 30.9 5.9|136|626|6|27|
 m134360|Chili's Garlic Dill Pickles|50 0 10 0|10|356|1|27|
-m134363|Subway Carved Turkey Sandwich Sub|133.6 10.1 18.2 2|247|627|6|27|
-m134364|Subway Rotisserie Style Chicken Sandwich Sub|141.7 11.7 18.2 2.4|247|627|6|27|
+m134363|Subway Carved Turkey Sandwich Sub;Subway Carved Turkey Sandwich|133.6 10.1 18.2 2|247|627|6|27|
+m134364|Subway Rotisserie Style Chicken Sandwich Sub;Subway Rotisserie Style Chicken Sandwich|141.7 11.7 18.2 2.4|247|627|6|27|
 m134368|Subway Rotisserie Style Chicken Salad|45.7 6.2 3.2 1.2|372|628|1|27|
-m134369|Subway Turkey & Bacon Avocado Sub|155.6 8.9 18.5 5.2|270|629|6|27|
+m134369|Subway Turkey & Bacon Avocado Sub;Subway Turkey & Bacon Avocado|155.6 8.9 18.5 5.2|270|629|6|27|
 m134370|Subway Subway Vinaigrette Salad Dressing|255.8 0 7 25.6|43|310|7|27|
 m134428|Tim Hortons Turkey Sausage, Egg White & Cheese on Biscuit|195.8 11.1 17.5 9|189|112|2|27|
 m134429|Tim Hortons Sausage, Egg & Cheese on Maple Flatbread|278.1 10.7 18.3 17.8|169|61|2|27|
@@ -6489,10 +6489,10 @@ m134596|Taco Bell Nacho Cheese Doritos Double Decker Taco|213.3 9.3 24 8.7|150|3
 m134597|Taco Bell Diet Mtn Dew|1.1 0 0.2 0|473|425|15|27|
 m134607|Sbarro Meat Lasagna|220 9.2 22.3 10.5|650|544|1|27|
 m134608|Sbarro Chicken Vesuvio with Spaghetti|229.8 7.9 22 12.1|605|630|1|27|
-m134622|Sbarro NY Classic Hawaiian Pizza, 17", XL NY Pizza|201.4 10.8 24.6 6.6|1395|631|1|27|
+m134622|Sbarro NY Classic Hawaiian Pizza, 17", XL NY Pizza;Sbarro NY Classic Hawaiian Pizza, 17", XL NY|201.4 10.8 24.6 6.6|1395|631|1|27|
 m134646|Wingstop Boneless Wings, Plain|224.3 12.2 18.9 10.8|74|449|1|27|
 m134655|White Castle Mello Yello|45.1 0 12.3 0|887|632|1|27|
-m134666|Subway Big Philly Cheesesteak Sub|168.4 12.8 17.2 5.7|297|633|6|27|
+m134666|Subway Big Philly Cheesesteak Sub;Subway Big Philly Cheesesteak|168.4 12.8 17.2 5.7|297|633|6|27|
 m134671|Subway Subway Melt|166.7 10.6 19.5 5.3|246|634|6|27|
 m134986|Qdoba Smoked Bacon|437.5 37.5 0 37.5|8|635|1|27|
 m134989|Qdoba Cotija Cheese|357.1 21.4 7.1 28.6|28|309|8|27|
@@ -7115,18 +7115,18 @@ m151252|Domino's Spinach & Feta Stuffed Cheesy Bread|333.3 14.6 35.4 14.6|48|136
 m151258|Domino's Boneless Chicken|209.9 11.1 22.2 8.6|81|166|1|27|
 m151259|Domino's Plain Chicken Wings|240.5 16.5 8.9 16.5|79|31|1|27|
 m151260|Domino's Classic Hot Buffalo Specialty Chicken|227.8 11.4 17.7 12.7|79|31|1|27|
-m151265|Domino's Buffalo Chicken Pizza|214.9 10.7 21.5 9.9|121|843|1|27|
-m151269|Domino's Cali Chicken Bacon Ranch Pizza|272.7 11.8 23.6 13.6|110|844|1|27|
-m151273|Domino's Deluxe Pizza|209.1 8.2 24.5 9.1|110|845|1|27|
-m151277|Domino's ExtravaganZZa Pizza|222.2 9.5 22.2 10.3|126|846|1|27|
-m151281|Domino's Honolulu Hawaiian Pizza|205.1 9.4 23.9 8.5|117|847|1|27|
-m151285|Domino's MeatZZa Pizza|217.7 9.7 21.8 10.5|124|848|1|27|
-m151289|Domino's Memphis BBQ Chicken Pizza|214.9 9.9 24 8.3|121|849|1|27|
-m151293|Domino's Pacific Veggie Pizza|209.1 9.1 24.5 7.3|110|850|1|27|
-m151297|Domino's Philly Cheese Steak Pizza|209.1 9.1 23.6 9.1|110|851|1|27|
-m151301|Domino's Spinach & Feta Pizza|218.2 9.1 23.6 9.1|110|852|1|27|
-m151305|Domino's Ultimate Pepperoni Pizza|223.1 9.9 21.5 10.7|121|853|1|27|
-m151309|Domino's Wisconsin 6 Cheese Pizza|210.1 10.1 22.7 9.2|119|854|1|27|
+m151265|Domino's Buffalo Chicken Pizza;Domino's Buffalo Chicken|214.9 10.7 21.5 9.9|121|843|1|27|
+m151269|Domino's Cali Chicken Bacon Ranch Pizza;Domino's Cali Chicken Bacon Ranch|272.7 11.8 23.6 13.6|110|844|1|27|
+m151273|Domino's Deluxe Pizza;Domino's Deluxe|209.1 8.2 24.5 9.1|110|845|1|27|
+m151277|Domino's ExtravaganZZa Pizza;Domino's ExtravaganZZa|222.2 9.5 22.2 10.3|126|846|1|27|
+m151281|Domino's Honolulu Hawaiian Pizza;Domino's Honolulu Hawaiian|205.1 9.4 23.9 8.5|117|847|1|27|
+m151285|Domino's MeatZZa Pizza;Domino's MeatZZa|217.7 9.7 21.8 10.5|124|848|1|27|
+m151289|Domino's Memphis BBQ Chicken Pizza;Domino's Memphis BBQ Chicken|214.9 9.9 24 8.3|121|849|1|27|
+m151293|Domino's Pacific Veggie Pizza;Domino's Pacific Veggie|209.1 9.1 24.5 7.3|110|850|1|27|
+m151297|Domino's Philly Cheese Steak Pizza;Domino's Philly Cheese Steak|209.1 9.1 23.6 9.1|110|851|1|27|
+m151301|Domino's Spinach & Feta Pizza;Domino's Spinach & Feta|218.2 9.1 23.6 9.1|110|852|1|27|
+m151305|Domino's Ultimate Pepperoni Pizza;Domino's Ultimate Pepperoni|223.1 9.9 21.5 10.7|121|853|1|27|
+m151309|Domino's Wisconsin 6 Cheese Pizza;Domino's Wisconsin 6 Cheese|210.1 10.1 22.7 9.2|119|854|1|27|
 m151312|Domino's Chicken Habanero Sandwich|207.3 11.9 21.8 8.3|193|277|6|27|
 m151313|Domino's Kens Caesar Dressing|488.4 2.3 4.7 53.5|43|310|7|27|
 m151314|Domino's Kens Golden Italian Dressing|372.1 0 9.3 39.5|43|310|7|27|
@@ -7257,7 +7257,7 @@ m153829|Little Caesars Cinnamon Loaded Crazy Bites|209.5 2.7 30.5 8.8|845|903|1|
 m153831|Little Caesars Classic Round Specialty Pizzas, Italian Sausage|206.1 9.9 23.7 8.4|131|904|1|27|
 m153832|Little Caesars Deep Deep Dish Specialty Pizza, 3 Meat Treat|218.1 10.1 21.3 10.6|188|905|1|27|
 m153833|Little Caesars Deep Deep Dish Specialty Pizza, Ultimate Supreme|218.6 9.8 22.4 9.8|183|906|1|27|
-m153834|Little Caesars Deep Deep Dish Specialty Pizza, Hula Hawaiian Pizza|201.2 10.1 24.9 7.1|169|907|1|27|
+m153834|Little Caesars Deep Deep Dish Specialty Pizza, Hula Hawaiian Pizza;Little Caesars Deep Deep Dish Specialty Pizza, Hula Hawaiian|201.2 10.1 24.9 7.1|169|907|1|27|
 m1538|Wendy's Chili|70.8 6.3 6.7 2.1|240|908|23|27|
 m153|Jack in the Box Jumbo Jack|233.2 10.3 14.3 14.8|223|409|1|27|
 m154423|McDonald's Yoplait Go Gurt Low Fat Strawberry Yogurt|185.2 11.1 29.6 1.9|27|295|1|27|
@@ -7357,16 +7357,16 @@ m154947|Papa John's BBQ Chicken Bacon Pizza on Pan Crust|212.5 8.1 26.3 7.5|160|
 m154948|Papa John's Hawaiian BBQ Chicken Pizza, Pizza For One|201.6 9.7 25.8 6.5|124|931|1|27|
 m154949|Papa John's Hawaiian BBQ Chicken Pizza on Pan Crust|207.3 7.9 26.8 7.3|164|936|1|27|
 m154950|Papa John's Hawaiian Chicken Pizza on Pan Crust|193.5 8.9 28.2 4.8|124|931|1|27|
-m154952|Papa John's Zesty Jalapeno Meats Pizza|224.3 8.4 24.3 9.3|107|937|1|27|
+m154952|Papa John's Zesty Jalapeno Meats Pizza;Papa John's Zesty Jalapeno Meats|224.3 8.4 24.3 9.3|107|937|1|27|
 m154955|Papa John's Zesty Jalapeno Meats Pizza on Thin Crust|241.1 9.8 17.9 14.3|112|938|1|27|
 m154956|Papa John's Buffalo Chicken Pizza on Pan Crust|229.3 7.6 23.6 10.8|157|939|1|27|
 m154957|Papa John's Pepperoni & Sausage Pizza, Pizza For One|232.1 8 22.3 11.6|112|938|1|27|
-m154959|Papa John's Pepperoni & Sausage Pizza|222.2 7.7 23.1 11.1|117|940|1|27|
+m154959|Papa John's Pepperoni & Sausage Pizza;Papa John's Pepperoni & Sausage|222.2 7.7 23.1 11.1|117|940|1|27|
 m154962|Papa John's Pepperoni & Sausage Pizza on Pan Crust|226.7 7.3 24 10.7|150|926|1|27|
 m154963|Papa John's Pepperoni & Sausage Pizza on Thin Crust|256.2 9.1 16.5 16.5|121|941|1|27|
-m154969|Papa John's Thin Crust Pizza|200 5.5 29.1 7.3|55|942|1|27|
+m154969|Papa John's Thin Crust Pizza;Papa John's Thin Crust|200 5.5 29.1 7.3|55|942|1|27|
 m15496|Dunkin Sausage, Egg & Cheese on an English Muffin|413.5 16.5 27.8 25.6|133|77|3|27|
-m154970|Papa John's Pan Crust Pizza|191.5 5.3 34 2.7|94|943|1|27|
+m154970|Papa John's Pan Crust Pizza;Papa John's Pan Crust|191.5 5.3 34 2.7|94|943|1|27|
 m154|Jack in the Box Cheeseburger|308.9 13 26 17.1|123|441|6|27|
 m15509|Dunkin Tuna Salad Sandwich on a Plain Bagel|75.6 2.9 8.9 3.3|767|944|6|27|
 m15516|Dunkin Veggie Egg White Wake Up Wrap|216.2 10.8 20.3 10.8|74|98|6|27|
@@ -7398,9 +7398,9 @@ m155521|Pizza Hut Four Pepper Pepperoni Pizza on Original Stuffed Crust|216.2 9.
 m155522|Pizza Hut Hawaiian Chicken Pizza on Original Stuffed Crust|203.9 10.5 24.3 7.2|152|615|1|27|
 m155527|Pizza Hut Four Pepper Pepperoni Pizza on Thin N Crispy Slices|206.6 9.1 24.8 8.3|121|956|1|27|
 m15552|Einstein Bros Cinnamon Twist|409.1 4.5 56.8 18.2|88|131|1|27|
-m155531|Pizza Hut Buffalo Chicken Pizza|196.1 8.8 27.5 5.9|102|957|1|27|
-m155532|Pizza Hut Cheese Pizza|205.9 8.8 25.5 7.8|102|958|1|27|
-m155533|Pizza Hut Four Pepper Pepperoni Pizza|200 9 26 7|100|959|1|27|
+m155531|Pizza Hut Buffalo Chicken Pizza;Pizza Hut Buffalo Chicken|196.1 8.8 27.5 5.9|102|957|1|27|
+m155532|Pizza Hut Cheese Pizza;Pizza Hut Cheese|205.9 8.8 25.5 7.8|102|958|1|27|
+m155533|Pizza Hut Four Pepper Pepperoni Pizza;Pizza Hut Four Pepper Pepperoni|200 9 26 7|100|959|1|27|
 m155534|Pizza Hut Hawaiian Chicken Pizza on Original Pan Crust|210.1 9.2 24.4 8.4|119|960|1|27|
 m155537|Pizza Hut Cheese Pizza on Thin N Crispy Crust|204.5 9.1 25 8|88|961|1|27|
 m155538|Pizza Hut Four Pepper Pepperoni Pizza on Thin N Crispy Crust|200 8.9 25.6 7.8|90|962|1|27|
@@ -7417,12 +7417,12 @@ m155553|Pizza Hut Supreme Pizza on Rectangular Crust|223.1 8.3 24 9.9|121|941|1|
 m155554|Pizza Hut Veggie Lovers Pizza on Rectangular Crust|205.6 7.5 27.1 7.5|107|966|1|27|
 m15557|Einstein Bros Garlic Bagel|261.7 9.3 53.3 1.9|107|214|2|27|
 m155754|Pizza Hut Pepperoni Lovers Pizza on Udis Gluten Free Crust|217.4 8.7 21.7 11.6|69|964|1|27|
-m155762|Pizza Hut Hawaiian Chicken Pizza|200 9.5 25.7 6.7|105|967|1|27|
+m155762|Pizza Hut Hawaiian Chicken Pizza;Pizza Hut Hawaiian Chicken|200 9.5 25.7 6.7|105|967|1|27|
 m155765|Pizza Hut Cheese Pizza on Original Pan Crust|214.9 9.1 23.1 9.9|121|968|1|27|
 m155766|Pizza Hut Chicken Bacon Parmesan Pizza on Original Pan Crust|222.2 10.3 21.4 10.3|126|969|1|27|
 m155767|Pizza Hut Four Pepper Pepperoni Pizza on Original Pan Crust|213.7 8.5 23.9 9.4|117|970|1|27|
 m155772|Pizza Hut Primo Meats Pizza on Original Stuffed Crust|232 9.9 19.3 12.7|181|971|1|27|
-m155774|Pizza Hut Primo Meats Pizza|231.4 9.1 20.7 12.4|121|972|1|27|
+m155774|Pizza Hut Primo Meats Pizza;Pizza Hut Primo Meats|231.4 9.1 20.7 12.4|121|972|1|27|
 m155775|Pizza Hut Primo Meats Pizza on Original Pan Crust|228.6 9.3 20 12.9|140|973|1|27|
 m155776|Pizza Hut Primo Meats Pizza on Thin N Crispy Crust|227.3 10 20 11.8|110|974|1|27|
 m155777|Pizza Hut Primo Meats Pizza on Pan Crust, Personal|227.3 9.1 19.3 13.6|88|569|1|27|
@@ -7444,8 +7444,8 @@ m15651|Einstein Bros Chocolate Chunk Cookie|500 5.1 65.4 25.6|78|161|3|27|
 m156569|Sbarro Garlic Breadstick|230.8 4.9 24.5 12.6|143|328|1|27|
 m15656|Einstein Bros Coffee|1.1 0 0 0|470|63|26|27|
 m156570|Sbarro Spaghetti|216 4.9 27.2 9.9|162|979|1|27|
-m156572|Sbarro NY Pepperoni Pizza|212.3 9.6 23.5 8.8|260|980|1|27|
-m156574|Sbarro NY Supremo Pizza|216 10 22.4 9.6|250|981|1|27|
+m156572|Sbarro NY Pepperoni Pizza;Sbarro NY Pepperoni|212.3 9.6 23.5 8.8|260|980|1|27|
+m156574|Sbarro NY Supremo Pizza;Sbarro NY Supremo|216 10 22.4 9.6|250|981|1|27|
 m156577|Sbarro Garden Salad|105.3 0.4 4.9 9.7|247|982|1|27|
 m15657|Einstein Bros Coffee Decaf|1.1 0 0 0|470|63|26|27|
 m15673|Einstein Bros Hot White Chocolate Mocha|76.1 2.5 12.3 2.1|473|983|26|27|
@@ -7560,13 +7560,13 @@ m160132|Starbucks Chicken Artichoke on Ancient Grain Flatbread|281.8 13.3 20.4 1
 m160133|Starbucks Chicken & Double Smoked Bacon|308.5 15.4 32.3 12.9|201|52|1|27|
 m160194|Subway Chocolate Chip with Rainbow Gems|466.7 4.4 66.7 22.2|45|207|15|27|
 m160198|Subway Black Forest Ham, Egg & Cheese with Egg on Flatbread|197 11.8 22.2 6.9|203|1037|2|27|
-m160202|Subway Chicken Parmesan Sub|173.3 8.7 22.7 5.8|277|1038|6|27|
-m160203|Subway Chicken Salad Sub|149.8 7.7 20.6 4|247|627|6|27|
-m160204|Subway Egg Salad Sub|194.3 6.9 18.2 10.5|247|627|6|27|
-m160205|Subway Malibu Garden Veggie Patty Sub|153.8 5.3 25.9 4|247|627|6|27|
-m160206|Subway Orchard Chicken Salad Sub|149.8 8.1 21.9 3.2|247|627|6|27|
-m160207|Subway Pizza Sub|251.3 10.3 25.1 12.3|195|1039|6|27|
-m160208|Subway BBQ Pulled Pork Sub|152.2 8.3 22.5 3.3|276|1040|6|27|
+m160202|Subway Chicken Parmesan Sub;Subway Chicken Parmesan|173.3 8.7 22.7 5.8|277|1038|6|27|
+m160203|Subway Chicken Salad Sub;Subway Chicken Salad|149.8 7.7 20.6 4|247|627|6|27|
+m160204|Subway Egg Salad Sub;Subway Egg Salad|194.3 6.9 18.2 10.5|247|627|6|27|
+m160205|Subway Malibu Garden Veggie Patty Sub;Subway Malibu Garden Veggie Patty|153.8 5.3 25.9 4|247|627|6|27|
+m160206|Subway Orchard Chicken Salad Sub;Subway Orchard Chicken Salad|149.8 8.1 21.9 3.2|247|627|6|27|
+m160207|Subway Pizza Sub;Subway Pizza|251.3 10.3 25.1 12.3|195|1039|6|27|
+m160208|Subway BBQ Pulled Pork Sub;Subway BBQ Pulled Pork|152.2 8.3 22.5 3.3|276|1040|6|27|
 m160210|Subway Egg White & Cheese Flatbread|185.8 10.9 23.5 5.5|183|1041|2|27|
 m160211|Subway Mega Melt Flatbread with Egg White|219.6 14.1 17.6 10.2|255|1042|6|27|
 m160212|Subway Bacon, Egg White & Cheese Flatbread|217.2 13.1 22.2 7.6|198|1043|2|27|
@@ -7654,8 +7654,8 @@ m161733|Yard House Red Quinoa Salad|81.1 2.4 7.7 4.9|900|1067|1|27|
 m161734|Yard House Parmesan Crusted Pork Loin|210 18.6 15.1 8.4|538|919|1|27|
 m161737|Yard House Mediterranean Salmon|256.6 14.2 9.7 18.1|452|477|1|27|
 m161739|Yard House Bucatini Carbonara|245.8 5.5 23.4 13.1|602|1068|1|27|
-m161740|Yard House Gardein BBQ Chicken Pizza|205.4 12.7 21.4 7.9|560|48|1|27|
-m161742|Yard House Carnivore Pizza|228 13.5 15.9 12.6|636|1069|1|27|
+m161740|Yard House Gardein BBQ Chicken Pizza;Yard House Gardein BBQ Chicken|205.4 12.7 21.4 7.9|560|48|1|27|
+m161742|Yard House Carnivore Pizza;Yard House Carnivore|228 13.5 15.9 12.6|636|1069|1|27|
 m161743|Yard House Nashville Hot Chicken Sandwich|223.4 10.9 19.7 11.4|376|138|6|27|
 m161745|Yard House Fried Chicken Sandwich|233 10.4 18.7 12.9|412|593|6|27|
 m161746|Yard House California Reuben|265.1 9.4 12.7 19.8|479|151|1|27|
@@ -7856,29 +7856,29 @@ m170948|California Pizza Kitchen Banh Mi Bowl|225 11.7 16.7 13.8|240|11|1|27|
 m170949|California Pizza Kitchen Santa Fe Bowl|228.5 11.6 17.9 12.6|302|1084|1|27|
 m170950|California Pizza Kitchen Crispy Ahi Tuna Rolls|251.7 10.6 14.2 17.2|302|1084|1|27|
 m170951|California Pizza Kitchen Wild Caught Sesame Seared Ahi|226.5 15.6 14.4 12.1|340|60|1|27|
-m170955|California Pizza Kitchen Original BBQ Chicken Pizza|193.9 11.2 25.5 5.1|98|560|1|27|
-m170956|California Pizza Kitchen Works Pizza|210 9 24 9|100|564|1|27|
-m170957|California Pizza Kitchen Thai Chicken Pizza|200 10.5 24.8 6.7|105|572|1|27|
-m170958|California Pizza Kitchen Wild Mushroom Pizza|204.8 8.4 26.5 7.2|83|1116|1|27|
-m170959|California Pizza Kitchen Hawaiian Pizza|191.5 11.7 25.5 4.8|94|943|1|27|
-m170960|California Pizza Kitchen Five Cheese & Fresh Tomato Pizza|211.1 10 24.4 7.8|90|568|1|27|
-m170961|California Pizza Kitchen Spicy Chipotle Chicken Pizza|205.6 10.3 23.4 8.4|107|966|1|27|
-m170962|California Pizza Kitchen Carne Asada Pizza|205.9 10.8 22.5 8.8|102|1117|1|27|
-m170963|California Pizza Kitchen California Club Pizza|209.5 11.4 21.9 8.6|105|572|1|27|
-m170964|California Pizza Kitchen California Veggie Pizza|200 8.9 27.8 5.6|90|568|1|27|
-m170965|California Pizza Kitchen Pepperoni Pizza|215.9 9.1 25 8|88|569|1|27|
-m170966|California Pizza Kitchen Mushroom Pepperoni Sausage Pizza|210.5 9.5 24.2 8.4|95|1118|1|27|
-m170967|California Pizza Kitchen Roasted Garlic Chicken Pizza|209.1 10 23.6 8.2|110|1119|1|27|
-m170968|California Pizza Kitchen Sicilian Pizza|209.5 11.4 21 9.5|105|572|1|27|
+m170955|California Pizza Kitchen Original BBQ Chicken Pizza;California Pizza Kitchen Original BBQ Chicken|193.9 11.2 25.5 5.1|98|560|1|27|
+m170956|California Pizza Kitchen Works Pizza;California Pizza Kitchen Works|210 9 24 9|100|564|1|27|
+m170957|California Pizza Kitchen Thai Chicken Pizza;California Pizza Kitchen Thai Chicken|200 10.5 24.8 6.7|105|572|1|27|
+m170958|California Pizza Kitchen Wild Mushroom Pizza;California Pizza Kitchen Wild Mushroom|204.8 8.4 26.5 7.2|83|1116|1|27|
+m170959|California Pizza Kitchen Hawaiian Pizza;California Pizza Kitchen Hawaiian|191.5 11.7 25.5 4.8|94|943|1|27|
+m170960|California Pizza Kitchen Five Cheese & Fresh Tomato Pizza;California Pizza Kitchen Five Cheese & Fresh Tomato|211.1 10 24.4 7.8|90|568|1|27|
+m170961|California Pizza Kitchen Spicy Chipotle Chicken Pizza;California Pizza Kitchen Spicy Chipotle Chicken|205.6 10.3 23.4 8.4|107|966|1|27|
+m170962|California Pizza Kitchen Carne Asada Pizza;California Pizza Kitchen Carne Asada|205.9 10.8 22.5 8.8|102|1117|1|27|
+m170963|California Pizza Kitchen California Club Pizza;California Pizza Kitchen California Club|209.5 11.4 21.9 8.6|105|572|1|27|
+m170964|California Pizza Kitchen California Veggie Pizza;California Pizza Kitchen California Veggie|200 8.9 27.8 5.6|90|568|1|27|
+m170965|California Pizza Kitchen Pepperoni Pizza;California Pizza Kitchen Pepperoni|215.9 9.1 25 8|88|569|1|27|
+m170966|California Pizza Kitchen Mushroom Pepperoni Sausage Pizza;California Pizza Kitchen Mushroom Pepperoni Sausage|210.5 9.5 24.2 8.4|95|1118|1|27|
+m170967|California Pizza Kitchen Roasted Garlic Chicken Pizza;California Pizza Kitchen Roasted Garlic Chicken|209.1 10 23.6 8.2|110|1119|1|27|
+m170968|California Pizza Kitchen Sicilian Pizza;California Pizza Kitchen Sicilian|209.5 11.4 21 9.5|105|572|1|27|
 m170969|California Pizza Kitchen Tostada|193.9 8.2 26.5 7.1|98|147|1|27|
 m17096|IHOP Chorizo & Eggs|244.6 10 16.7 15.4|552|1120|1|27|
-m170970|California Pizza Kitchen Margherita Pizza|231.6 9.5 22.1 10.5|95|1118|1|27|
-m170971|California Pizza Kitchen Jamaican Jerk Chicken Pizza|200 10.9 24.5 6.4|110|1119|1|27|
-m170972|California Pizza Kitchen Roasted Artichoke & Spinach Pizza|211.1 8.9 25.6 7.8|90|568|1|27|
-m170973|California Pizza Kitchen GF BBQ Chicken Pizza|224.5 9.2 23.5 9.2|98|560|1|27|
-m170974|California Pizza Kitchen GF Pepperoni Pizza|233.3 7.8 22.2 12.2|90|568|1|27|
-m170975|California Pizza Kitchen GF Mushroom Pepperoni Sausage Pizza|242.1 7.4 22.1 12.6|95|1118|1|27|
-m170976|California Pizza Kitchen GF Margherita Pizza|255.1 7.1 20.4 14.3|98|560|1|27|
+m170970|California Pizza Kitchen Margherita Pizza;California Pizza Kitchen Margherita|231.6 9.5 22.1 10.5|95|1118|1|27|
+m170971|California Pizza Kitchen Jamaican Jerk Chicken Pizza;California Pizza Kitchen Jamaican Jerk Chicken|200 10.9 24.5 6.4|110|1119|1|27|
+m170972|California Pizza Kitchen Roasted Artichoke & Spinach Pizza;California Pizza Kitchen Roasted Artichoke & Spinach|211.1 8.9 25.6 7.8|90|568|1|27|
+m170973|California Pizza Kitchen GF BBQ Chicken Pizza;California Pizza Kitchen GF BBQ Chicken|224.5 9.2 23.5 9.2|98|560|1|27|
+m170974|California Pizza Kitchen GF Pepperoni Pizza;California Pizza Kitchen GF Pepperoni|233.3 7.8 22.2 12.2|90|568|1|27|
+m170975|California Pizza Kitchen GF Mushroom Pepperoni Sausage Pizza;California Pizza Kitchen GF Mushroom Pepperoni Sausage|242.1 7.4 22.1 12.6|95|1118|1|27|
+m170976|California Pizza Kitchen GF Margherita Pizza;California Pizza Kitchen GF Margherita|255.1 7.1 20.4 14.3|98|560|1|27|
 m170977|California Pizza Kitchen Poke Chop Chop Salad|74.1 4.2 7.6 3.3|1107|1121|1|27|
 m170978|California Pizza Kitchen Poke Chop Chop Salad, 1/2|74.1 4.7 7.2 3.1|580|291|1|27|
 m170979|California Pizza Kitchen House Salad|61.9 2.7 10.6 1.8|113|160|1|27|
@@ -8541,8 +8541,8 @@ m174778|Little Caesars Pepperoni Cheese Bread|333.3 15.6 33.3 15.6|45|207|2|27|
 m174779|Little Caesars Zesty Cheese Bread|348.8 14 34.9 16.3|43|310|2|27|
 m174782|Little Caesars Deep Deep Dish Specialty Pizza, Veggie|203.6 9.6 24.6 7.8|167|1286|1|27|
 m174783|Little Caesars Deep Deep Dish Specialty Pizza, Italian Sausage|207.1 9.5 23.7 8.9|169|907|1|27|
-m174784|Little Caesars Thin Crust, Pepperoni Pizza|241.9 11.3 17.7 12.9|62|1287|1|27|
-m174785|Little Caesars Thin Crust, Cheese Pizza|236.4 10.9 20 10.9|55|942|1|27|
+m174784|Little Caesars Thin Crust, Pepperoni Pizza;Little Caesars Thin Crust, Pepperoni|241.9 11.3 17.7 12.9|62|1287|1|27|
+m174785|Little Caesars Thin Crust, Cheese Pizza;Little Caesars Thin Crust, Cheese|236.4 10.9 20 10.9|55|942|1|27|
 m174786|Little Caesars Stuffed Crust Classic Round Pizza, Pepperoni|219.4 11 20.6 10.3|155|934|1|27|
 m174787|Little Caesars Classic Round Stuffed Crust Pizza, Cheese|213.8 11 22.1 9|145|932|1|27|
 m174788|Little Caesars Deep Deep Stuffed Crust Pizza, Pepperoni|217.6 10.4 21.2 10.4|193|1288|1|27|
@@ -8577,7 +8577,7 @@ m174819|Little Caesars Black Olive, Deep Deep Dish|150 0 0 20|10|356|1|27|
 m174820|Little Caesars Jalapeno Peppers, Deep Deep Dish|0 0 0 0|10|356|1|27|
 m174821|Little Caesars Mild Banana Peppers, Deep Deep Dish|0 0 0 0|10|356|1|27|
 m174822|Little Caesars Pineapple, Deep Deep Dish|150 0 40 0|10|356|1|27|
-m174824|Little Caesars Beef, Deep Deep Dish Pizza|250 10 0 20|10|1290|1|27|
+m174824|Little Caesars Beef, Deep Deep Dish Pizza;Little Caesars Beef, Deep Deep Dish|250 10 0 20|10|1290|1|27|
 m174|McDonald's Hamburger|201.6 10.5 25 6.5|124|360|6|27|
 m175000|McDonald's Fanta Orange|25.5 0 7 0|470|1291|15|27|
 m175003|McDonald's Americano with Espresso|0 0 0.2 0|470|1292|26|27|
@@ -8639,10 +8639,10 @@ m175078|Moe's Ground Beef, Double|225.5 20 9.1 12.7|110|215|1|27|
 m175079|Moe's Lime Wedge|30 0 10 0|10|356|1|27|
 m17508|Jack in the Box Regular Tacos|209.9 7.4 20.4 11.7|162|1306|1|27|
 m175095|Moe's Scorpion Pepper Salsa|70 0 20 0|10|356|7|27|
-m175098|Moe's Corn Tortilla Sub|209.7 3.2 25.8 12.9|31|1307|6|27|
+m175098|Moe's Corn Tortilla Sub;Moe's Corn Tortilla|209.7 3.2 25.8 12.9|31|1307|6|27|
 m175099|Moe's Tomatillos Hot Friend Salsa|70 0 20 10|10|356|7|27|
 m1750|Jack in the Box Chicken Club Salad with Grilled Chicken|98.4 10.4 2.9 5.3|376|138|1|27|
-m175101|Moe's Corn Tortillas Sub|209.7 3.2 25.8 12.9|62|1308|6|27|
+m175101|Moe's Corn Tortillas Sub;Moe's Corn Tortillas|209.7 3.2 25.8 12.9|62|1308|6|27|
 m175103|Moe's Southwest Vinaigrette, Side|320.3 1.6 7.8 32.8|64|85|1|27|
 m175104|Moe's Chipotle Ranch, Side|339.4 1.4 4.2 36.6|71|159|1|27|
 m175106|Noodles & Company Pineapple|155.2 3.4 37.9 0|29|346|1|27|
@@ -8932,27 +8932,27 @@ m175712|Papa John's Meat Calzone|216.6 8.9 23.6 9.6|157|54|1|27|
 m175713|Papa John's Seven Cheese Calzone|216 9.9 22.8 9.3|162|212|1|27|
 m175714|Papa John's Spicy Italian Calzone, 1 Piece|220 8 24.7 9.3|150|30|1|27|
 m175715|Papa John's Veggie Calzone|207.1 7.9 27.1 7.1|140|489|1|27|
-m175718|Papa John's Bacon Cheddarburger Pizza|223.1 8.3 22.3 11.6|121|1358|6|27|
+m175718|Papa John's Bacon Cheddarburger Pizza;Papa John's Bacon Cheddarburger|223.1 8.3 22.3 11.6|121|1358|6|27|
 m175720|Papa John's Bacon Cheddarburger Pizza on Thin Crust|248.1 9.3 15.5 17.1|129|575|6|27|
-m175721|Papa John's Bacon, Egg & Cheese Pizza|221.6 9.1 21.6 11.4|176|1359|1|27|
+m175721|Papa John's Bacon, Egg & Cheese Pizza;Papa John's Bacon, Egg & Cheese|221.6 9.1 21.6 11.4|176|1359|1|27|
 m175722|Papa John's Bacon, Egg & Cheese, Pizza For One|219.3 9.6 21.9 10.5|114|928|1|27|
 m175723|Papa John's BBQ Chicken Bacon Pizza on Gluten Free Crust|204.8 9.6 24.1 8.4|83|1116|1|27|
-m175726|Papa John's Bennys Italian Beef Pizza|205.4 10.7 24.1 7.1|112|1360|1|27|
+m175726|Papa John's Bennys Italian Beef Pizza;Papa John's Bennys Italian Beef|205.4 10.7 24.1 7.1|112|1360|1|27|
 m175727|Papa John's Bennys Italian Beef, Pizza For One|214.3 9.2 25.5 7.1|98|560|1|27|
 m175729|Papa John's Bennys Italian Beef Pizza on Pan Crust|209.8 9.1 25.2 7.7|143|1361|1|27|
 m175730|Papa John's Bennys Italian Beef Pizza on Thin Crust|228.1 12.3 18.4 11.4|114|928|1|27|
 m175731|Papa John's Cheese Pizza, on Gluten Free Crust|203.1 7.8 25 9.4|64|1362|1|27|
 m175732|Papa John's Chicken Bacon Ranch Pizza on Gluten Free Crust|227.8 7.6 20.3 13.9|79|571|1|27|
-m175735|Papa John's Chicken Bacon Ranch Pizza|222.2 9.4 23.1 9.4|117|1363|1|27|
+m175735|Papa John's Chicken Bacon Ranch Pizza;Papa John's Chicken Bacon Ranch|222.2 9.4 23.1 9.4|117|1363|1|27|
 m175736|Papa John's Chicken Bacon Ranch, Pizza For One|218.5 10.1 21.8 10.1|119|929|1|27|
 m175738|Papa John's Chicken Bacon Ranch Pizza on Pan Crust|220 8.7 23.3 10|150|926|1|27|
 m175739|Papa John's Chicken Bacon Ranch Pizza on Thin Crust|243.7 10.9 16.8 14.3|119|929|1|27|
-m175742|Papa John's Chicken BBQ Pizza|201.6 9.7 25.8 6.5|124|1364|1|27|
+m175742|Papa John's Chicken BBQ Pizza;Papa John's Chicken BBQ|201.6 9.7 25.8 6.5|124|1364|1|27|
 m175743|Papa John's Chicken BBQ, Pizza For One|201.7 10.1 25.2 6.7|119|929|1|27|
 m175745|Papa John's Chicken BBQ Pizza on Pan Crust|210.5 9.4 25.1 7.6|171|1365|1|27|
 m175746|Papa John's Chicken BBQ Pizza on Thin Crust|222.2 11.1 21.4 9.5|126|930|1|27|
 m175747|Papa John's Chicken Club Pizza on Gluten Free Crust|202.5 10.1 21.5 10.1|79|571|1|27|
-m175750|Papa John's Chicken Club Pizza|205.4 9.8 25 7.1|112|1366|1|27|
+m175750|Papa John's Chicken Club Pizza;Papa John's Chicken Club|205.4 9.8 25 7.1|112|1366|1|27|
 m175751|Papa John's Chicken Club, Pizza For One|205.4 10.7 24.1 7.1|112|938|1|27|
 m175753|Papa John's Chicken Club Pizza on Pan Crust|209.5 8.8 25 8.1|148|933|1|27|
 m175754|Papa John's Chicken Club Pizza on Thin Crust|232.1 11.6 18.8 11.6|112|938|1|27|
@@ -8960,73 +8960,73 @@ m175755|Papa John's Chicken Cordon Bleu Pizza on Gluten Free Crust|228.9 12 18.1
 m175756|Papa John's Chicken Cordon Bleu, Pizza For One|214.9 12.4 20.7 9.1|121|941|1|27|
 m175757|Papa John's Chicken Cordon Bleu Pizza on Pan Crust|213.4 10.4 22.6 9.1|164|936|1|27|
 m17575|Jack in the Box Gourmet Seasoned Croutons|500 7.1 64.3 21.4|14|714|1|27|
-m175760|Papa John's Chicken Veggie Lite, Chicken Delight Pizza|205.9 9.8 26.5 5.9|102|1367|1|27|
+m175760|Papa John's Chicken Veggie Lite, Chicken Delight Pizza;Papa John's Chicken Veggie Lite, Chicken Delight|205.9 9.8 26.5 5.9|102|1367|1|27|
 m175761|Papa John's Chicken Veggie Lite, Chicken Delight, Pizza For One|200 10 26 6|100|564|1|27|
 m175763|Papa John's Chicken Veggie Lite, Chicken Delight Pizza on Pan Crust|207.1 8.6 26.4 7.1|140|1368|1|27|
 m175764|Papa John's Chicken Veggie Lite, Chicken Delight Pizza on Thin Crust|220 11 21 10|100|564|1|27|
-m175767|Papa John's Dawg Pound Deluxe Pizza|210 8 27 7|100|1369|1|27|
+m175767|Papa John's Dawg Pound Deluxe Pizza;Papa John's Dawg Pound Deluxe|210 8 27 7|100|1369|1|27|
 m175768|Papa John's Dawg Pound Deluxe, Pizza For One|219 7.6 24.8 9.5|105|572|1|27|
 m175770|Papa John's Dawg Pound Deluxe Pizza on Pan Crust|216.8 7.7 25.2 9.1|143|1361|1|27|
 m175771|Papa John's Dawg Pound Deluxe Pizza on Thin Crust|233.6 8.4 19.6 14|107|966|1|27|
 m175772|Papa John's Defender Pizza on Gluten Free Crust|236.6 9.7 17.2 15.1|93|1370|1|27|
-m175775|Papa John's Defender Pizza|224.8 9.3 20.9 11.6|129|1371|1|27|
+m175775|Papa John's Defender Pizza;Papa John's Defender|224.8 9.3 20.9 11.6|129|1371|1|27|
 m175776|Papa John's Defender, Pizza For One|230.2 9.5 20.6 11.9|126|930|1|27|
 m175778|Papa John's Defender Pizza on Pan Crust|230.8 9.5 21.3 11.2|169|907|1|27|
 m175779|Papa John's Defender Pizza on Thin Crust|246.4 10.9 15.2 15.9|138|1372|1|27|
 m175780|Papa John's Double Bacon Six Cheese Pizza, Pizza For One|218.2 10 22.7 9.1|110|1119|1|27|
 m175781|Papa John's Double Bacon Six Cheese Pizza on Pan Crust|212.5 10.6 22.5 8.8|160|935|1|27|
-m175782|Papa John's Egg & Cheese Pizza|216.6 8.3 23.6 10.2|157|1373|1|27|
+m175782|Papa John's Egg & Cheese Pizza;Papa John's Egg & Cheese|216.6 8.3 23.6 10.2|157|1373|1|27|
 m175783|Papa John's Egg & Cheese, Pizza For One|218.2 9.1 22.7 10|110|1119|1|27|
 m175784|Papa John's Garden Fresh Pizza on Gluten Free Crust|209 7.5 25.4 9|67|1374|1|27|
 m175785|Papa John's Garden Special White Pizza on Gluten Free Crust|223.9 7.5 23.9 10.4|67|1374|1|27|
-m175788|Papa John's Garden Special White Pizza|205.9 7.8 26.5 7.8|102|1375|1|27|
+m175788|Papa John's Garden Special White Pizza;Papa John's Garden Special White|205.9 7.8 26.5 7.8|102|1375|1|27|
 m175789|Papa John's Garden Special White, Pizza For One|204.3 7.5 26.9 7.5|93|1370|1|27|
 m175791|Papa John's Garden Special White Pizza on Pan Crust|213.2 7.4 25.7 8.8|136|924|1|27|
 m175792|Papa John's Garden Special White Pizza on Thin Crust|231.6 8.4 21.1 12.6|95|1118|1|27|
-m175795|Papa John's Giardineiera Pizza|211.1 7.8 27.8 6.7|90|1376|1|27|
+m175795|Papa John's Giardineiera Pizza;Papa John's Giardineiera|211.1 7.8 27.8 6.7|90|1376|1|27|
 m175796|Papa John's Giardineiera, Pizza For One|204.5 8 27.3 6.8|88|569|1|27|
 m175798|Papa John's Giardineiera Pizza on Pan Crust|218 6.8 27.1 8.3|133|975|1|27|
 m175799|Papa John's Giardineiera Pizza on Thin Crust|228.9 8.4 21.7 12|83|1116|1|27|
-m175802|Papa John's Ham Veggie Lite, Ham Delight Pizza|204.1 8.2 27.6 6.1|98|1377|1|27|
+m175802|Papa John's Ham Veggie Lite, Ham Delight Pizza;Papa John's Ham Veggie Lite, Ham Delight|204.1 8.2 27.6 6.1|98|1377|1|27|
 m175803|Papa John's Ham Veggie Lite, Ham Delight, Pizza For One|210.5 8.4 27.4 6.3|95|1118|1|27|
 m175805|Papa John's Ham Veggie Lite, Ham Delight Pizza on Pan Crust|205.9 7.4 27.2 7.4|136|924|1|27|
 m175806|Papa John's Ham Veggie Lite, Ham Delight Pizza on Thin Crust|231.6 9.5 22.1 10.5|95|1118|1|27|
-m175807|Papa John's Ham, Egg, Cheese Pizza|215.6 9.6 22.2 10.2|167|1378|1|27|
+m175807|Papa John's Ham, Egg, Cheese Pizza;Papa John's Ham, Egg, Cheese|215.6 9.6 22.2 10.2|167|1378|1|27|
 m175808|Papa John's Ham, Egg, Cheese, Pizza For One|215.7 9.8 23.5 8.8|102|1117|1|27|
 m175809|Papa John's Hawaiian BBQ Chicken Pizza on Gluten Free Crust|204.5 9.1 25 8|88|569|1|27|
 m175810|Papa John's Hawaiian Pizza on Gluten Free Crust|217.4 8.7 24.6 8.7|69|964|1|27|
-m175813|Papa John's Hawaiian Pizza|200 8.6 26.7 6.7|105|1379|1|27|
+m175813|Papa John's Hawaiian Pizza;Papa John's Hawaiian|200 8.6 26.7 6.7|105|1379|1|27|
 m175814|Papa John's Hawaiian, Pizza For One|205.9 8.8 26.5 6.9|102|1117|1|27|
 m175816|Papa John's Hawaiian Pizza on Pan Crust|210.1 8 26.8 7.2|138|1372|1|27|
 m175817|Papa John's Hawaiian Pizza on Thin Crust|220 10 22 10|100|564|1|27|
 m175818|Papa John's Hawaiian Volcano Pizza on Gluten Free Crust|196.4 7.1 26.8 8|56|950|1|27|
-m175821|Papa John's Hawaiian Volcano Pizza|209.1 9.1 25.5 7.3|110|1380|1|27|
+m175821|Papa John's Hawaiian Volcano Pizza;Papa John's Hawaiian Volcano|209.1 9.1 25.5 7.3|110|1380|1|27|
 m175822|Papa John's Hawaiian Volcano, Pizza For One|215 9.3 25.2 7.5|107|966|1|27|
 m175824|Papa John's Hawaiian Volcano Pizza on Pan Crust|217.1 7.9 25.7 8.6|152|925|1|27|
 m175825|Papa John's Hawaiian Volcano Pizza on Thin Crust|232.1 9.8 20.5 11.6|112|938|1|27|
 m175826|Papa John's Hawaiian with Cream Cheese Pizza on Gluten Free Crust|211.3 8.5 22.5 11.3|71|951|1|27|
-m175829|Papa John's Hawaiian with Cream Cheese Pizza|215 8.4 26.2 7.5|107|1381|1|27|
+m175829|Papa John's Hawaiian with Cream Cheese Pizza;Papa John's Hawaiian with Cream Cheese|215 8.4 26.2 7.5|107|1381|1|27|
 m175830|Papa John's Hawaiian with Cream Cheese, Pizza For One|209.5 8.6 25.7 7.6|105|572|1|27|
 m175832|Papa John's Hawaiian with Cream Cheese Pizza on Pan Crust|209.5 8.1 25.7 8.1|148|933|1|27|
 m175833|Papa John's Hawaiian with Cream Cheese Pizza on Thin Crust|224.3 9.3 21.5 11.2|107|966|1|27|
-m175836|Papa John's Hearty Italian Meats Pizza|217.7 9.7 21.8 10.5|124|1382|1|27|
+m175836|Papa John's Hearty Italian Meats Pizza;Papa John's Hearty Italian Meats|217.7 9.7 21.8 10.5|124|1382|1|27|
 m175837|Papa John's Hearty Italian Meats, Pizza For One|227.3 9.1 22.7 10|110|1119|1|27|
 m175839|Papa John's Hearty Italian Meats Pizza on Pan Crust|225.8 9 22.6 10.3|155|934|1|27|
 m175840|Papa John's Hearty Italian Meats Pizza on Thin Crust|247.9 10.7 16.5 14.9|121|941|1|27|
-m175843|Papa John's Island Fresh Pizza|200 8 28 6|100|1383|1|27|
+m175843|Papa John's Island Fresh Pizza;Papa John's Island Fresh|200 8 28 6|100|1383|1|27|
 m175844|Papa John's Island Fresh, Pizza For One|210.5 7.4 28.4 6.3|95|1118|1|27|
 m175846|Papa John's Island Fresh Pizza on Pan Crust|205.9 7.4 27.2 7.4|136|924|1|27|
 m175847|Papa John's Island Fresh Pizza on Thin Crust|221.1 8.4 23.2 10.5|95|1118|1|27|
-m175850|Papa John's Island Fresh with Chicken Pizza|200 9.5 26.7 5.7|105|1384|1|27|
+m175850|Papa John's Island Fresh with Chicken Pizza;Papa John's Island Fresh with Chicken|200 9.5 26.7 5.7|105|1384|1|27|
 m175851|Papa John's Island Fresh with Chicken, Pizza For One|200 10.5 25.7 5.7|105|572|1|27|
 m175853|Papa John's Island Fresh with Chicken Pizza on Pan Crust|207.1 8.6 26.4 7.1|140|1368|1|27|
 m175854|Papa John's Island Fresh with Chicken Pizza on Thin Crust|215.7 10.8 21.6 9.8|102|1117|1|27|
-m175857|Papa John's Italian Sausage Pizza|209.1 8.2 24.5 9.1|110|1385|1|27|
+m175857|Papa John's Italian Sausage Pizza;Papa John's Italian Sausage|209.1 8.2 24.5 9.1|110|1385|1|27|
 m175858|Papa John's Italian Sausage, Pizza For One|225.5 7.8 24.5 9.8|102|1117|1|27|
 m175860|Papa John's Italian Sausage Pizza on Pan Crust|223 7.4 24.3 10.1|148|933|1|27|
 m175861|Papa John's Italian Sausage Pizza on Thin Crust|238.1 8.6 19 14.3|105|572|1|27|
-m175862|Papa John's Jack-O-Lantern Pizza|213.3 8 25.3 8.7|150|1386|1|27|
-m175865|Papa John's Papas St Louis Pizza|233.9 8.9 21 12.1|124|1387|1|27|
+m175862|Papa John's Jack-O-Lantern Pizza;Papa John's Jack-O-Lantern|213.3 8 25.3 8.7|150|1386|1|27|
+m175865|Papa John's Papas St Louis Pizza;Papa John's Papas St Louis|233.9 8.9 21 12.1|124|1387|1|27|
 m175866|Papa John's Papas St Louis, Pizza For One|228.1 8.8 21.9 11.4|114|928|1|27|
 m175868|Papa John's Papas St Louis Pizza on Pan Crust|227.5 9 21.6 11.4|167|1286|1|27|
 m175869|Papa John's Papas St Louis Pizza on Thin Crust|251.9 9.9 15.3 16.8|131|904|1|27|
@@ -9036,94 +9036,94 @@ m175874|Papa John's Pepperoni Pizzazz|222.2 9.4 22.2 10.3|117|1389|1|27|
 m175875|Papa John's Pepperoni Pizzazz, Pizza For One|218.2 9.1 22.7 10|110|1119|1|27|
 m175877|Papa John's Pepperoni Pizzazz on Pan Crust|218.8 8.8 22.5 10.6|160|935|1|27|
 m175878|Papa John's Pepperoni Pizzazz on Thin Crust|241.9 10.5 16.1 15.3|124|931|1|27|
-m175881|Papa John's Pepperoni Specialty Pizza|219.3 8.8 23.7 9.6|114|1390|1|27|
+m175881|Papa John's Pepperoni Specialty Pizza;Papa John's Pepperoni Specialty|219.3 8.8 23.7 9.6|114|1390|1|27|
 m175883|Papa John's Pepperoni Specialty Pizza on Pan Crust|223.1 9.1 22.3 10.7|121|941|1|27|
 m175884|Papa John's Pepperoni Specialty Pizza on Thin Crust|245.6 9.6 17.5 14.9|114|928|1|27|
-m175885|Papa John's Sauerkraut Pizza|207.1 8.6 27.1 6.4|140|1391|1|27|
+m175885|Papa John's Sauerkraut Pizza;Papa John's Sauerkraut|207.1 8.6 27.1 6.4|140|1391|1|27|
 m175886|Papa John's Sausage Pizza on Gluten Free Crust|223.7 7.9 21.1 13.2|76|1392|1|27|
-m175887|Papa John's Sausage, Egg & Cheese Pizza|233 8.5 21 12.5|176|1359|1|27|
+m175887|Papa John's Sausage, Egg & Cheese Pizza;Papa John's Sausage, Egg & Cheese|233 8.5 21 12.5|176|1359|1|27|
 m175888|Papa John's Sausage, Egg & Cheese, Pizza For One|232.1 8.9 21.4 11.6|112|938|1|27|
-m175891|Papa John's Sicilian Classic Pizza|218.5 9.2 22.7 10.1|119|1393|1|27|
+m175891|Papa John's Sicilian Classic Pizza;Papa John's Sicilian Classic|218.5 9.2 22.7 10.1|119|1393|1|27|
 m175892|Papa John's Sicilian Classic, Pizza For One|228.1 9.6 21.9 10.5|114|928|1|27|
 m175894|Papa John's Sicilian Classic Pizza on Pan Crust|219.4 8.4 23.2 10.3|155|934|1|27|
 m175895|Papa John's Sicilian Classic Pizza on Thin Crust|247.9 10.7 16.5 14.9|121|941|1|27|
 m175896|Papa John's Smokehouse Bacon & Ham Pizza on Gluten Free Crust|209.9 9.9 21 11.1|81|609|1|27|
-m175899|Papa John's Smokehouse Bacon & Ham Pizza|210.5 9.6 24.6 7.9|114|1394|1|27|
+m175899|Papa John's Smokehouse Bacon & Ham Pizza;Papa John's Smokehouse Bacon & Ham|210.5 9.6 24.6 7.9|114|1394|1|27|
 m175900|Papa John's Smokehouse Bacon & Ham, Pizza For One|209.1 9.1 24.5 8.2|110|1119|1|27|
 m175902|Papa John's Smokehouse Bacon & Ham Pizza on Pan Crust|213.3 8.7 24.7 8.7|150|926|1|27|
 m175903|Papa John's Smokehouse Bacon & Ham Pizza on Thin Crust|228.1 10.5 19.3 12.3|114|928|1|27|
 m175904|Papa John's Spicy Italian Pizza on Gluten Free Crust|228.9 8.4 19.3 14.5|83|1116|1|27|
 m175905|Papa John's Spinach Alfredo Chicken Tomato Pizza on Gluten Free|202.9 10.1 21.7 10.1|69|964|1|27|
 m175906|Papa John's Spinach Alfredo Delight Pizza on Gluten Free Crust|225.4 9.9 21.1 11.3|71|951|1|27|
-m175909|Papa John's Spinach Alfredo Delight Pizza|205.9 8.8 25.5 7.8|102|1395|1|27|
+m175909|Papa John's Spinach Alfredo Delight Pizza;Papa John's Spinach Alfredo Delight|205.9 8.8 25.5 7.8|102|1395|1|27|
 m175910|Papa John's Spinach Alfredo Delight, Pizza For One|214.3 8.2 25.5 8.2|98|560|1|27|
 m175912|Papa John's Spinach Alfredo Delight Pizza on Pan Crust|216.8 8.4 24.5 9.1|143|1361|1|27|
 m175913|Papa John's Spinach Alfredo Delight Pizza on Thin Crust|231.6 9.5 20 12.6|95|1118|1|27|
 m175914|Papa John's Spinach Alfredo Deluxe Pizza on Gluten Free Crust|210.5 9.2 21.1 11.8|76|1392|1|27|
-m175917|Papa John's Spinach Alfredo Deluxe Pizza|205.9 8.8 25.5 7.8|102|1395|1|27|
+m175917|Papa John's Spinach Alfredo Deluxe Pizza;Papa John's Spinach Alfredo Deluxe|205.9 8.8 25.5 7.8|102|1395|1|27|
 m175918|Papa John's Spinach Alfredo Deluxe, Pizza For One|214.3 8.2 25.5 8.2|98|560|1|27|
 m175920|Papa John's Spinach Alfredo Deluxe Pizza on Pan Crust|221.4 7.9 25 9.3|140|1368|1|27|
 m175921|Papa John's Spinach Alfredo Deluxe Pizza on Thin Crust|209.5 9.5 19 13.3|105|572|1|27|
 m175922|Papa John's Spinach Alfredo Pizza on Gluten Free Crust|218.8 7.8 23.4 10.9|64|1362|1|27|
-m175925|Papa John's Spinach Alfredo Six Cheese Pizza|218.2 9.1 23.6 9.1|110|1396|1|27|
+m175925|Papa John's Spinach Alfredo Six Cheese Pizza;Papa John's Spinach Alfredo Six Cheese|218.2 9.1 23.6 9.1|110|1396|1|27|
 m175926|Papa John's Spinach Alfredo Six Cheese, Pizza For One|219 9.5 22.9 9.5|105|572|1|27|
 m175928|Papa John's Spinach Alfredo Six Cheese Pizza on Pan Crust|220.7 9 23.4 9.7|145|932|1|27|
 m175929|Papa John's Spinach Alfredo Six Cheese Pizza on Thin Crust|243 11.2 16.8 14|107|966|1|27|
 m175930|Papa John's Taco Pizza on Gluten Free Crust|220 9 21 12|100|564|1|27|
-m175933|Papa John's Taco Pizza|213.7 8.4 24.4 9.2|131|1397|1|27|
+m175933|Papa John's Taco Pizza;Papa John's Taco|213.7 8.4 24.4 9.2|131|1397|1|27|
 m175934|Papa John's Taco Pizza, Pizza For One|225.8 11.6 18.7 11.6|155|934|1|27|
 m175936|Papa John's Taco Pizza on Pan Crust|215.6 7.8 24.6 9.6|167|1286|1|27|
 m175937|Papa John's Taco Pizza on Thin Crust|237.8 9.1 19.6 13.3|143|1361|1|27|
 m175938|Papa John's Big Bonanza Pizza on Gluten Free Crust|222.2 8.9 23.3 10|90|568|1|27|
 m175939|Papa John's Big Bonanza, Pizza For One|209.7 8.9 25 8.1|124|931|1|27|
 m175940|Papa John's Big Bonanza Pizza on Pan Crust|215.6 7.8 25.7 8.4|167|1286|1|27|
-m175943|Papa John's Fiesta Pizza|209.5 7.6 25.7 8.6|105|1398|1|27|
+m175943|Papa John's Fiesta Pizza;Papa John's Fiesta|209.5 7.6 25.7 8.6|105|1398|1|27|
 m175944|Papa John's Fiesta, Pizza For One|215.7 7.8 25.5 8.8|102|1117|1|27|
 m175946|Papa John's Fiesta Pizza on Pan Crust|217.4 7.2 26.1 8.7|138|1372|1|27|
 m175947|Papa John's Fiesta Pizza on Thin Crust|238.1 8.6 19 14.3|105|572|1|27|
 m175948|Papa John's Meats Pizza on Gluten Free Crust|232.6 9.3 18.6 14|86|562|1|27|
-m175951|Papa John's Workin Fire Pizza|224.3 8.4 24.3 9.3|107|937|1|27|
+m175951|Papa John's Workin Fire Pizza;Papa John's Workin Fire|224.3 8.4 24.3 9.3|107|937|1|27|
 m175952|Papa John's Workin Fire, Pizza For One|224.3 8.4 23.4 10.3|107|966|1|27|
 m175954|Papa John's Workin Fire Pizza on Pan Crust|220 8 24 10|150|926|1|27|
 m175955|Papa John's Workin Fire Pizza on Thin Crust|241.1 9.8 17.9 14.3|112|938|1|27|
 m175956|Papa John's Works Pizza on Gluten Free Crust|215.2 8.9 20.3 12.7|79|571|1|27|
 m175957|Papa John's Tuscan Garden Special Pizza on Gluten Free Crust|210.5 6.6 25 10.5|76|1392|1|27|
-m175960|Papa John's Tuscan Garden Special Pizza|209.1 7.3 27.3 7.3|110|1399|1|27|
+m175960|Papa John's Tuscan Garden Special Pizza;Papa John's Tuscan Garden Special|209.1 7.3 27.3 7.3|110|1399|1|27|
 m175961|Papa John's Tuscan Garden Special, Pizza For One|205.9 6.9 27.5 7.8|102|1117|1|27|
 m175963|Papa John's Tuscan Garden Special Pizza on Pan Crust|213.8 6.9 26.9 8.3|145|932|1|27|
 m175964|Papa John's Tuscan Garden Special Pizza on Thin Crust|233.6 7.5 22.4 12.1|107|966|1|27|
 m175965|Papa John's Tuscan Garlic Chicken Pizza on Gluten Free Crust|217.4 8.7 23.2 10.1|69|964|1|27|
-m175968|Papa John's Tuscan Garlic Chicken Pizza|223.1 9.9 23.1 9.1|121|1400|1|27|
+m175968|Papa John's Tuscan Garlic Chicken Pizza;Papa John's Tuscan Garlic Chicken|223.1 9.9 23.1 9.1|121|1400|1|27|
 m175969|Papa John's Tuscan Garlic Chicken, Pizza For One|225.8 9.7 21.8 10.5|124|931|1|27|
 m175971|Papa John's Tuscan Garlic Chicken Pizza on Pan Crust|218.8 9.4 23.1 9.4|160|935|1|27|
 m175972|Papa John's Tuscan Garlic Chicken Pizza on Thin Crust|240.3 11.6 17.1 13.2|129|575|1|27|
 m175973|Papa John's Tuscan Six Cheese Pizza on Gluten Free Crust|216.2 9.5 21.6 10.8|74|1388|1|27|
-m175976|Papa John's Ultimate Meats Pizza|223.1 9.1 22.3 10.7|121|1401|1|27|
+m175976|Papa John's Ultimate Meats Pizza;Papa John's Ultimate Meats|223.1 9.1 22.3 10.7|121|1401|1|27|
 m175977|Papa John's Ultimate Meats, Pizza For One|225.8 9.7 21 11.3|124|931|1|27|
 m175979|Papa John's Ultimate Meats Pizza on Pan Crust|225.8 8.4 23.2 10.3|155|934|1|27|
 m175980|Papa John's Ultimate Meats Pizza on Thin Crust|248.1 10.5 15.8 15.8|133|975|1|27|
 m175981|Papa John's Ultimate Pepperoni Pizza on Gluten Free Crust|238.6 9.1 18.2 14.8|88|569|1|27|
-m175984|Papa John's Ultimate Pepperoni Pizza|231.4 9.1 22.3 10.7|121|1402|1|27|
+m175984|Papa John's Ultimate Pepperoni Pizza;Papa John's Ultimate Pepperoni|231.4 9.1 22.3 10.7|121|1402|1|27|
 m175985|Papa John's Ultimate Pepperoni, Pizza For One|236.8 8.8 21.9 11.4|114|928|1|27|
 m175987|Papa John's Ultimate Pepperoni Pizza on Pan Crust|229.3 8.3 22.9 10.8|157|939|1|27|
 m175988|Papa John's Ultimate Pepperoni Pizza on Thin Crust|248.1 10.1 15.5 16.3|129|575|1|27|
-m175989|Papa John's Western Omelet Pizza|222.2 9.4 22.2 10.5|171|1403|1|27|
+m175989|Papa John's Western Omelet Pizza;Papa John's Western Omelet|222.2 9.4 22.2 10.5|171|1403|1|27|
 m175990|Papa John's Western Omelet, Pizza For One|218.2 10 22.7 9.1|110|1119|1|27|
 m175991|Papa John's White Pizza on Gluten Free Crust|218.8 7.8 23.4 10.9|64|1362|1|27|
-m175994|Papa John's White Pizza|204.1 8.2 26.5 7.1|98|1404|1|27|
+m175994|Papa John's White Pizza;Papa John's White|204.1 8.2 26.5 7.1|98|1404|1|27|
 m175995|Papa John's White Pizza, Pizza For One|204.5 8 27.3 6.8|88|569|1|27|
 m175997|Papa John's White Pizza on Pan Crust|213.2 7.4 25.7 8.8|136|924|1|27|
 m175999|Papa John's White Veggie Pizza on Gluten Free Crust|220 4 28 10|50|1405|1|27|
 m175|McDonald's Cheeseburger|209.8 10.5 23.1 8.4|143|328|6|27|
-m176002|Papa John's White Veggie Pizza|220 7 26 9|100|1406|1|27|
+m176002|Papa John's White Veggie Pizza;Papa John's White Veggie|220 7 26 9|100|1406|1|27|
 m176003|Papa John's White Veggie, Pizza For One|214.3 7.1 25.5 9.2|98|560|1|27|
 m176005|Papa John's White Veggie Pizza on Pan Crust|242 5.7 22.3 14|157|939|1|27|
 m176006|Papa John's White Veggie Pizza on Thin Crust|242.1 7.4 20 14.7|95|1118|1|27|
-m176009|Papa John's Who Dey Pizza|224.3 8.4 24.3 9.3|107|1407|1|27|
+m176009|Papa John's Who Dey Pizza;Papa John's Who Dey|224.3 8.4 24.3 9.3|107|1407|1|27|
 m176010|Papa John's Who Dey, Pizza For One|224.3 8.4 23.4 10.3|107|966|1|27|
 m176012|Papa John's Who Dey Pizza on Pan Crust|223 8.1 23.6 10.1|148|933|1|27|
 m176013|Papa John's Who Dey Pizza on Thin Crust|236.8 9.6 17.5 14.9|114|928|1|27|
-m176014|Papa John's XL Double Topping Pizza|223.5 8.4 22.9 10.6|179|1408|1|27|
+m176014|Papa John's XL Double Topping Pizza;Papa John's XL Double Topping|223.5 8.4 22.9 10.6|179|1408|1|27|
 m176015|Papa John's Zesty Jalapeno Meats, Pizza For One|224.3 8.4 23.4 10.3|107|966|1|27|
 m176016|Papa John's Zesty Jalapeno Meats Pizza on Pan Crust|220 8 24 10|150|926|1|27|
 m176025|Papa John's Papas Garden Salad|78.4 3.9 6.5 4.6|153|259|1|27|
@@ -9144,8 +9144,8 @@ m176209|Pizza Hut Create Your Own 1 or 2 Topping Pizza on Udis Gluten Free Crust
 m176210|Pizza Hut Create Your Own 3+ Topping Pizza on Udis Gluten Free Crust|195.7 6.5 28.3 7.6|46|1410|1|27|
 m176217|Pizza Hut Create Your Own 1 or 2 Topping Pizza on Original Stuffed Crust|213.7 9.2 24.4 8.4|131|1411|1|27|
 m176218|Pizza Hut Create Your Own 3+ Topping Pizza on Original Stuffed Crust|213.7 9.2 24.4 8.4|131|1411|1|27|
-m176221|Pizza Hut Create Your Own 1 or 2 Topping Pizza|204.5 8 27.3 6.8|88|1412|1|27|
-m176222|Pizza Hut Create Your Own 3+ Topping Pizza|204.5 8 27.3 6.8|88|1412|1|27|
+m176221|Pizza Hut Create Your Own 1 or 2 Topping Pizza;Pizza Hut Create Your Own 1 or 2 Topping|204.5 8 27.3 6.8|88|1412|1|27|
+m176222|Pizza Hut Create Your Own 3+ Topping Pizza;Pizza Hut Create Your Own 3+ Topping|204.5 8 27.3 6.8|88|1412|1|27|
 m176223|Pizza Hut Create Your Own 1 or 2 Topping Pizza on Original Pan Crust|209.5 8.6 24.8 8.6|105|1413|1|27|
 m176224|Pizza Hut Create Your Own 3+ Pizza on Original Pan Crust|209.5 8.6 24.8 8.6|105|1414|1|27|
 m176225|Pizza Hut Create Your Own 1, 2 Topping Pizza on Thin N Crispy Crust|197.4 9.2 26.3 6.6|76|1415|1|27|
@@ -9506,51 +9506,51 @@ m177128|Sbarro Scrambled Eggs with Veggies|272.7 19.8 3.3 19|121|364|1|27|
 m177130|Sbarro Spaghetti & Meatballs|228.1 6.7 23 12.4|526|1459|1|27|
 m177131|Sbarro Supremo Stromboli|222.5 9.6 21.7 10.7|364|393|1|27|
 m177132|Sbarro Vegetable Breakfast Stromboli|215.5 9.8 22.7 9.5|348|1198|1|27|
-m177133|Sbarro Ham & Cheese Breakfast Stuffed Pizza|219.8 11.3 20.6 10.2|364|393|1|27|
-m177134|Sbarro Meat Delight Breakfast Stuffed Pizza|226.1 10.9 19.9 11.2|376|138|1|27|
-m177135|Sbarro NY BBQ Chicken Pizza|197.9 9.9 25.8 6.4|283|1460|1|27|
+m177133|Sbarro Ham & Cheese Breakfast Stuffed Pizza;Sbarro Ham & Cheese Breakfast Stuffed|219.8 11.3 20.6 10.2|364|393|1|27|
+m177134|Sbarro Meat Delight Breakfast Stuffed Pizza;Sbarro Meat Delight Breakfast Stuffed|226.1 10.9 19.9 11.2|376|138|1|27|
+m177135|Sbarro NY BBQ Chicken Pizza;Sbarro NY BBQ Chicken|197.9 9.9 25.8 6.4|283|1460|1|27|
 m177136|Sbarro NY BBQ Chicken Pizza, 17"|199.4 9.9 25.8 6.3|1690|1461|1|27|
-m177137|Sbarro NY Buffalo Chicken Pizza|216.7 12.1 20.4 9.6|240|1462|1|27|
+m177137|Sbarro NY Buffalo Chicken Pizza;Sbarro NY Buffalo Chicken|216.7 12.1 20.4 9.6|240|1462|1|27|
 m177138|Sbarro NY Buffalo Chicken Pizza, 17"|217.8 11.8 20.2 10|1474|1463|1|27|
-m177139|Sbarro NY Double Duo Pepperoni Pizza|232.2 10.1 19.9 12|267|201|1|27|
+m177139|Sbarro NY Double Duo Pepperoni Pizza;Sbarro NY Double Duo Pepperoni|232.2 10.1 19.9 12|267|201|1|27|
 m17713|Jack in the Box Shake, Chocolate|152.9 2.4 20.2 7.5|510|1464|27|27|
 m177140|Sbarro NY Double Duo Pepperoni Pizza, 17"|229.5 10.2 19.8 12|1612|1465|1|27|
-m177141|Sbarro NY Hot & Spicy Pizza|220 10.4 21.6 10|250|981|1|27|
+m177141|Sbarro NY Hot & Spicy Pizza;Sbarro NY Hot & Spicy|220 10.4 21.6 10|250|981|1|27|
 m177142|Sbarro NY Hot & Spicy Pizza, 17"|219.4 10.4 21.6 10|1495|1466|1|27|
-m177143|Sbarro NY Mamas Meatball Pizza|219.3 10.4 21.2 10.4|269|1467|1|27|
+m177143|Sbarro NY Mamas Meatball Pizza;Sbarro NY Mamas Meatball|219.3 10.4 21.2 10.4|269|1467|1|27|
 m177144|Sbarro NY Mamas Meatball Pizza, 17"|219 10.4 21.1 10.5|1621|1468|1|27|
 m177145|Sbarro NY Meat Primo Pizza, 17"|224.5 11.6 19.3 11.1|1719|1469|1|27|
 m177146|Sbarro NY Pepperoni Pizza, 17"|214.2 9.6 23.7 8.7|1545|1470|1|27|
-m177147|Sbarro NY Veggie Pizza|200.9 9.6 25.6 6.8|219|1471|1|27|
+m177147|Sbarro NY Veggie Pizza;Sbarro NY Veggie|200.9 9.6 25.6 6.8|219|1471|1|27|
 m177148|Sbarro NY Veggie Pizza, 17"|201.7 9.6 25.5 6.9|1319|1472|1|27|
-m177149|Sbarro Roman 4 Cheese White Pizza|223.3 9.7 20.7 11.7|300|347|1|27|
+m177149|Sbarro Roman 4 Cheese White Pizza;Sbarro Roman 4 Cheese White|223.3 9.7 20.7 11.7|300|347|1|27|
 m177150|Sbarro Roman 4 Cheese White Pizza, 16"|222.2 9.5 20.8 11.7|1800|1473|1|27|
-m177151|Sbarro Roman BBQ Chicken Pizza|203.6 9.7 24.6 7.6|329|20|1|27|
+m177151|Sbarro Roman BBQ Chicken Pizza;Sbarro Roman BBQ Chicken|203.6 9.7 24.6 7.6|329|20|1|27|
 m177152|Sbarro Roman BBQ Chicken Pizza, 16"|205.9 9.7 24.6 7.7|1962|1474|1|27|
-m177153|Sbarro Roman Buffalo Chicken Pizza|219.7 10.6 21.6 9.8|264|1475|1|27|
+m177153|Sbarro Roman Buffalo Chicken Pizza;Sbarro Roman Buffalo Chicken|219.7 10.6 21.6 9.8|264|1475|1|27|
 m177154|Sbarro Roman Buffalo Chicken Pizza, 16"|217.5 10.6 21.6 9.8|1586|1476|1|27|
 m177156|Sbarro Roman Cheese Pizza, 16"|213.9 9.1 23.7 9.2|1552|1477|1|27|
-m177157|Sbarro Roman Classic Hawaiian Pizza|210 10 23.5 8.5|281|1478|1|27|
+m177157|Sbarro Roman Classic Hawaiian Pizza;Sbarro Roman Classic Hawaiian|210 10 23.5 8.5|281|1478|1|27|
 m177158|Sbarro Roman Classic Hawaiian Pizza, 16"|212.1 9.9 23.4 8.7|1683|1479|1|27|
-m177159|Sbarro Roman Double Duo Pizza|235.7 9.6 19.4 13.1|314|315|1|27|
+m177159|Sbarro Roman Double Duo Pizza;Sbarro Roman Double Duo|235.7 9.6 19.4 13.1|314|315|1|27|
 m17715|Jack in the Box Shake, Oreo Cookie|373.8 5.6 44.4 20.1|214|1480|3|27|
 m177160|Sbarro Roman Double Duo Pizza, 16"|234.8 9.5 19.4 13.1|1895|1481|1|27|
-m177161|Sbarro Roman Hot & Spicy Pizza|223.7 9.8 21 11.2|295|226|1|27|
+m177161|Sbarro Roman Hot & Spicy Pizza;Sbarro Roman Hot & Spicy|223.7 9.8 21 11.2|295|226|1|27|
 m177162|Sbarro Roman Hot & Spicy Pizza, 16"|225.6 9.7 21 11.3|1769|1482|1|27|
-m177163|Sbarro Roman Mamas Meatball Pizza|225.7 10 20.7 11.3|319|373|1|27|
+m177163|Sbarro Roman Mamas Meatball Pizza;Sbarro Roman Mamas Meatball|225.7 10 20.7 11.3|319|373|1|27|
 m177164|Sbarro Roman Mamas Meatball Pizza, 16"|223.2 10 20.7 11.3|1931|1483|1|27|
-m177165|Sbarro Roman Meat Primo Pizza|229.2 10.7 19 12.2|336|391|1|27|
+m177165|Sbarro Roman Meat Primo Pizza;Sbarro Roman Meat Primo|229.2 10.7 19 12.2|336|391|1|27|
 m177166|Sbarro Roman Meat Primo Pizza, 16"|229.9 10.7 19.1 12.2|2005|1484|1|27|
-m177167|Sbarro Roman Pepperoni & Bacon Pizza|229 10 20 11.9|310|783|1|27|
+m177167|Sbarro Roman Pepperoni & Bacon Pizza;Sbarro Roman Pepperoni & Bacon|229 10 20 11.9|310|783|1|27|
 m177168|Sbarro Roman Pepperoni & Bacon Pizza, 16"|229.5 10.1 20 11.9|1852|1485|1|27|
-m177169|Sbarro Roman Sausage & Pepperoni Pizza|229.3 9.9 19.7 12.4|314|315|1|27|
+m177169|Sbarro Roman Sausage & Pepperoni Pizza;Sbarro Roman Sausage & Pepperoni|229.3 9.9 19.7 12.4|314|315|1|27|
 m177170|Sbarro Roman Sausage & Pepperoni Pizza, 16"|230.1 9.9 19.8 12.3|1886|1486|1|27|
-m177171|Sbarro Roman Supremo Pizza|223.3 9.3 21.3 11.3|300|347|1|27|
+m177171|Sbarro Roman Supremo Pizza;Sbarro Roman Supremo|223.3 9.3 21.3 11.3|300|347|1|27|
 m177172|Sbarro Roman Supremo Pizza, 16"|224.4 9.3 21.3 11.3|1800|1473|1|27|
-m177173|Sbarro Roman Veggie Pizza|215.9 8.7 24.2 9.1|264|1475|1|27|
+m177173|Sbarro Roman Veggie Pizza;Sbarro Roman Veggie|215.9 8.7 24.2 9.1|264|1475|1|27|
 m177174|Sbarro Roman Veggie Pizza, 16"|212.1 8.7 24.2 9.1|1598|1487|1|27|
-m177175|Sbarro Sausage, Ham & Bacon Breakfast Stuffed Pizza|224.3 11.1 19.8 11.1|379|216|1|27|
-m177176|Sbarro Vegetable Breakfast Stuffed Pizza|218.7 9.9 22.2 9.9|343|1488|1|27|
+m177175|Sbarro Sausage, Ham & Bacon Breakfast Stuffed Pizza;Sbarro Sausage, Ham & Bacon Breakfast Stuffed|224.3 11.1 19.8 11.1|379|216|1|27|
+m177176|Sbarro Vegetable Breakfast Stuffed Pizza;Sbarro Vegetable Breakfast Stuffed|218.7 9.9 22.2 9.9|343|1488|1|27|
 m177177|Sbarro Greek Salad, 12oz|77.3 4.3 5.8 4.8|207|177|1|27|
 m177178|Sbarro Greek Salad|48.5 2.6 3.5 3.1|227|58|1|27|
 m177179|Sbarro Mushroom & Three Pepper Salad, 10oz|65.9 4.2 7.2 3.6|167|205|1|27|
@@ -9667,25 +9667,25 @@ m178266|Subway Cinnamon Rolls|374.2 5.5 50.9 16.6|163|821|1|27|
 m178267|Subway Bacon Pizza, 8 in|260.1 11.5 30.3 9.6|323|803|1|27|
 m178268|Subway Meatball Pizza, 8 in|250 10.8 29.1 9.6|344|1525|1|27|
 m178269|Subway Black Forest Ham, Egg & Cheese on Flatbread|194.3 10.9 20.9 7.6|211|1526|2|27|
-m178270|Subway Big Cheesy Sub|309.5 14.3 34.1 13.5|126|1527|6|27|
+m178270|Subway Big Cheesy Sub;Subway Big Cheesy|309.5 14.3 34.1 13.5|126|1527|6|27|
 m178271|Subway Breakfast BMT with Egg White on Flatbread|177.8 11.1 17 7.4|270|629|2|27|
-m178272|Subway Breakfast BMT with Egg White Sub|180.1 11.5 18 6.5|261|1528|6|27|
+m178272|Subway Breakfast BMT with Egg White Sub;Subway Breakfast BMT with Egg White|180.1 11.5 18 6.5|261|1528|6|27|
 m178273|Subway Breakfast BMT with Regular Egg on Flatbread|192.6 10.4 17 9.3|270|629|2|27|
-m178274|Subway Breakfast BMT Sub|191.6 11.1 18 8.8|261|1528|6|27|
-m178275|Subway Caesar Chicken Melt Sub|182.8 10.8 17.2 8.2|268|1529|6|27|
-m178276|Subway Chicken Fingers Sub|171.7 8.2 24.9 4.7|233|1530|6|27|
-m178277|Subway Corned Beef Reuben Sub|149.4 11.9 15.9 4.6|328|1531|6|27|
-m178278|Subway Crunchy Chicken Enchilada Sub|191.4 8.6 19.8 8.6|303|1532|6|27|
-m178279|Subway Cubano Sub|149.8 10.4 15.6 4.6|307|1533|6|27|
-m178280|Subway Falafel Sub|210.1 6.5 26.4 8.7|276|1040|6|27|
-m178281|Subway Mediterranean Chicken Sub|173.1 10.6 16.3 7.1|283|1534|6|27|
-m178282|Subway Mediterranean Steak Sub|183.7 10.2 17.3 7.8|283|1534|6|27|
-m178283|Subway Pastrami Sub|182.6 8.7 20 7.4|230|1535|6|27|
+m178274|Subway Breakfast BMT Sub;Subway Breakfast BMT|191.6 11.1 18 8.8|261|1528|6|27|
+m178275|Subway Caesar Chicken Melt Sub;Subway Caesar Chicken Melt|182.8 10.8 17.2 8.2|268|1529|6|27|
+m178276|Subway Chicken Fingers Sub;Subway Chicken Fingers|171.7 8.2 24.9 4.7|233|1530|6|27|
+m178277|Subway Corned Beef Reuben Sub;Subway Corned Beef Reuben|149.4 11.9 15.9 4.6|328|1531|6|27|
+m178278|Subway Crunchy Chicken Enchilada Sub;Subway Crunchy Chicken Enchilada|191.4 8.6 19.8 8.6|303|1532|6|27|
+m178279|Subway Cubano Sub;Subway Cubano|149.8 10.4 15.6 4.6|307|1533|6|27|
+m178280|Subway Falafel Sub;Subway Falafel|210.1 6.5 26.4 8.7|276|1040|6|27|
+m178281|Subway Mediterranean Chicken Sub;Subway Mediterranean Chicken|173.1 10.6 16.3 7.1|283|1534|6|27|
+m178282|Subway Mediterranean Steak Sub;Subway Mediterranean Steak|183.7 10.2 17.3 7.8|283|1534|6|27|
+m178283|Subway Pastrami Sub;Subway Pastrami|182.6 8.7 20 7.4|230|1535|6|27|
 m178284|Subway Sunrise Subway Melt with Egg White on Flatbread|169 12.1 16.2 5.9|290|1536|6|27|
 m178285|Subway Sunrise Subway Melt with Egg White|167.3 12.8 17.1 5.3|281|1537|6|27|
-m178286|Subway Turkey & Bacon Guacamole Sub|163 8.9 18.5 5.6|270|629|6|27|
-m178287|Subway Turkey & Bacon Sub|153.8 9.8 20.1 3.8|234|1538|6|27|
-m178288|Subway Turkey Italiano Melt Sub|190.5 8.7 19 9.1|252|1539|6|27|
+m178286|Subway Turkey & Bacon Guacamole Sub;Subway Turkey & Bacon Guacamole|163 8.9 18.5 5.6|270|629|6|27|
+m178287|Subway Turkey & Bacon Sub;Subway Turkey & Bacon|153.8 9.8 20.1 3.8|234|1538|6|27|
+m178288|Subway Turkey Italiano Melt Sub;Subway Turkey Italiano Melt|190.5 8.7 19 9.1|252|1539|6|27|
 m178289|Subway Sunrise Subway Melt with Regular Egg on Flatbread|182.8 11.7 16.2 7.6|290|1536|6|27|
 m178290|Subway Sunrise Subway Melt|181.5 12.1 17.1 7.1|281|1537|6|27|
 m178291|Subway Black Forest Ham, Egg White & Cheese, 6in|177.3 12.3 22.2 4.4|203|121|1|27|
@@ -10327,13 +10327,13 @@ m20867|Panera Organic Chocolate Milk|63.3 3.4 9.7 1.1|237|129|15|27|
 m20868|Panera Organic White Milk|46.4 3.4 5.5 1.1|237|129|15|27|
 m20884|Papa John's BBQ Chicken Bacon Pizza, Pizza For One|201.7 10.1 25.2 6.7|119|929|1|27|
 m20889|Papa John's Cheese Pizza, Pizza For One|210.5 8.4 26.3 7.4|95|1118|1|27|
-m20893|Papa John's Chicken Cordon Bleu Pizza|209.7 11.3 21.8 8.9|124|1628|1|27|
+m20893|Papa John's Chicken Cordon Bleu Pizza;Papa John's Chicken Cordon Bleu|209.7 11.3 21.8 8.9|124|1628|1|27|
 m20902|Papa John's Garden Fresh Pizza, Pizza For One|204.3 7.5 28 6.5|93|1370|1|27|
-m20910|Papa John's Johns Favorite Pizza|235.3 9.2 21 11.8|119|1629|1|27|
+m20910|Papa John's Johns Favorite Pizza;Papa John's Johns Favorite|235.3 9.2 21 11.8|119|1629|1|27|
 m20911|Papa John's Johns Favorite Pizza, Pizza For One|235.3 9.2 20.2 12.6|119|929|1|27|
 m20916|Papa John's Pepperoni Pizza, Pizza For One|215.7 7.8 24.5 9.8|102|1117|1|27|
 m20921|Papa John's Sausage Pizza, Pizza For One|225.5 7.8 24.5 9.8|102|1117|1|27|
-m20930|Papa John's Spicy Italian Pizza|226.9 8.4 22.7 10.9|119|1630|1|27|
+m20930|Papa John's Spicy Italian Pizza;Papa John's Spicy Italian|226.9 8.4 22.7 10.9|119|1630|1|27|
 m20931|Papa John's Spicy Italian Pizza, Pizza For One|226.9 8.4 21.8 11.8|119|929|1|27|
 m20945|Papa John's Works Pizza, Pizza For One|215 8.4 24.3 9.3|107|966|1|27|
 m20950|Papa John's Tuscan Six Cheese Pizza, Pizza For One|209.5 9.5 23.8 8.6|105|572|1|27|
@@ -10351,8 +10351,8 @@ m2107|White Castle Clam Strips, Sack|161.5 6.3 3.6 13.3|384|1267|1|27|
 m2108|White Castle Fish Nibblers|225.2 11.5 19.5 11.1|262|1634|1|27|
 m2109|White Castle Fish Nibblers, Sack|227.7 11.4 19.7 11|483|1614|1|27|
 m2115|Carl's Jr. Fried Zucchini|273.4 3.6 28.1 16.5|139|116|1|27|
-m21174|Pizza Hut Pepperoni Lovers Pizza|226.9 9.2 21.8 10.9|119|1635|1|27|
-m21181|Pizza Hut Ultimate Cheese Lovers Pizza|215 9.3 23.4 9.3|107|1636|1|27|
+m21174|Pizza Hut Pepperoni Lovers Pizza;Pizza Hut Pepperoni Lovers|226.9 9.2 21.8 10.9|119|1635|1|27|
+m21181|Pizza Hut Ultimate Cheese Lovers Pizza;Pizza Hut Ultimate Cheese Lovers|215 9.3 23.4 9.3|107|1636|1|27|
 m21185|Pizza Hut Pepperoni Lovers Pizza on Original Pan Crust|231.9 9.4 20.3 12.3|138|1637|1|27|
 m21188|Pizza Hut Ultimate Cheese Lovers Pizza on Original Pan Crust|222.2 9.5 21.4 11.1|126|1638|1|27|
 m21199|Pizza Hut Pepperoni Lovers Pizza on Thin N Crispy Crust|227.3 10 20 11.8|110|1639|1|27|
@@ -10410,10 +10410,10 @@ m2149|Jack in the Box Egg Rolls|252.9 9.2 26.4 12.6|174|1099|1|27|
 m21|Burger King Whopper Sandwich with Cheese & Mayo|253.4 11 17.1 15.8|292|641|7|27|
 m228|Wendy's Jr Cheeseburger|217.1 12.4 19.4 10.1|129|519|6|27|
 m22943|Sbarro Pepperoni Stromboli|239.4 9.6 19.1 13.3|376|138|1|27|
-m22951|Sbarro NY Cheese Pizza|207.7 10.1 24.6 7.2|207|1656|1|27|
-m22964|Sbarro NY Mushroom Pizza|206.9 9.2 24.7 8|174|1657|1|27|
-m22966|Sbarro NY Sausage Pizza|220.3 10.6 21.2 10.2|236|1658|1|27|
-m22972|Sbarro NY 4 Cheese White Pizza|214.3 9.7 22.3 10.1|238|1659|1|27|
+m22951|Sbarro NY Cheese Pizza;Sbarro NY Cheese|207.7 10.1 24.6 7.2|207|1656|1|27|
+m22964|Sbarro NY Mushroom Pizza;Sbarro NY Mushroom|206.9 9.2 24.7 8|174|1657|1|27|
+m22966|Sbarro NY Sausage Pizza;Sbarro NY Sausage|220.3 10.6 21.2 10.2|236|1658|1|27|
+m22972|Sbarro NY 4 Cheese White Pizza;Sbarro NY 4 Cheese White|214.3 9.7 22.3 10.1|238|1659|1|27|
 m229|Wendy's Jr Bacon Cheeseburger|237.5 11.9 16.3 13.8|160|81|6|27|
 m230|Wendy's Double Stack|230.8 14.8 14.8 12.4|169|61|1|27|
 m231|Wendy's Jr Cheeseburger Deluxe|223 10.8 18.2 12.8|148|332|6|27|
@@ -10478,28 +10478,28 @@ m23831|Subway Italian BMT Salad|65.5 4 3.7 4.3|351|1684|1|27|
 m23832|Subway Meatball Marinara Salad|72.8 3.5 6.3 4|426|820|1|27|
 m23836|Subway Spicy Italian Salad|89.3 4 3.7 6.6|347|1430|1|27|
 m23838|Subway Steak & Cheese Salad|56.8 5.4 4.3 2.2|370|168|1|27|
-m23851|Subway Bacon, Egg & Cheese Sub|236.8 13.2 23.2 9.5|190|1685|6|27|
-m23852|Subway Bacon, Egg White & Cheese Sub|215.8 13.7 23.7 6.8|190|1685|6|27|
-m23854|Subway BBQ Rib Sub|204.2 8.3 20 10.4|240|1044|6|27|
-m23857|Subway BLT Sub|230.3 12.1 26.7 7.9|165|1686|6|27|
-m23862|Subway Chicken Pizziola Melt Sub|157 10.9 17.1 5.1|293|1687|6|27|
-m23864|Subway Egg & Cheese Sub|212.6 10.9 25.3 7.5|174|1688|6|27|
-m23865|Subway Egg White & Cheese Sub|189.7 11.5 25.3 4.6|174|1688|6|27|
-m23866|Subway Egg White & Cheese with Ham Sub|177.3 12.3 22.2 4.4|203|1037|6|27|
-m23867|Subway Mega Melt with Regular Egg Sub|239.8 14.2 18.3 11.8|246|634|6|27|
-m23868|Subway Mega Melt with Egg White Sub|223.6 14.6 18.7 9.8|246|634|6|27|
-m23869|Subway Pastrami Melt, Big Hot Sub|202.1 10.1 16.4 9.8|287|1689|6|27|
-m23871|Subway Sausage, Egg White & Cheese Sub|203.5 13 19.5 7.8|231|1690|6|27|
-m23874|Subway Steak & Cheese Sub|155.1 10.6 20 4.1|245|1691|6|27|
-m23877|Subway Steak, Egg White & Cheese Sub|184.3 13.4 21.2 4.6|217|57|6|27|
+m23851|Subway Bacon, Egg & Cheese Sub;Subway Bacon, Egg & Cheese|236.8 13.2 23.2 9.5|190|1685|6|27|
+m23852|Subway Bacon, Egg White & Cheese Sub;Subway Bacon, Egg White & Cheese|215.8 13.7 23.7 6.8|190|1685|6|27|
+m23854|Subway BBQ Rib Sub;Subway BBQ Rib|204.2 8.3 20 10.4|240|1044|6|27|
+m23857|Subway BLT Sub;Subway BLT|230.3 12.1 26.7 7.9|165|1686|6|27|
+m23862|Subway Chicken Pizziola Melt Sub;Subway Chicken Pizziola Melt|157 10.9 17.1 5.1|293|1687|6|27|
+m23864|Subway Egg & Cheese Sub;Subway Egg & Cheese|212.6 10.9 25.3 7.5|174|1688|6|27|
+m23865|Subway Egg White & Cheese Sub;Subway Egg White & Cheese|189.7 11.5 25.3 4.6|174|1688|6|27|
+m23866|Subway Egg White & Cheese with Ham Sub;Subway Egg White & Cheese with Ham|177.3 12.3 22.2 4.4|203|1037|6|27|
+m23867|Subway Mega Melt with Regular Egg Sub;Subway Mega Melt with Regular Egg|239.8 14.2 18.3 11.8|246|634|6|27|
+m23868|Subway Mega Melt with Egg White Sub;Subway Mega Melt with Egg White|223.6 14.6 18.7 9.8|246|634|6|27|
+m23869|Subway Pastrami Melt, Big Hot Sub;Subway Pastrami Melt, Big Hot|202.1 10.1 16.4 9.8|287|1689|6|27|
+m23871|Subway Sausage, Egg White & Cheese Sub;Subway Sausage, Egg White & Cheese|203.5 13 19.5 7.8|231|1690|6|27|
+m23874|Subway Steak & Cheese Sub;Subway Steak & Cheese|155.1 10.6 20 4.1|245|1691|6|27|
+m23877|Subway Steak, Egg White & Cheese Sub;Subway Steak, Egg White & Cheese|184.3 13.4 21.2 4.6|217|57|6|27|
 m23887|Subway Subway Seafood Sensation|180.3 5.6 21.9 8.2|233|1530|1|27|
 m2392|Little Caesars Cheese, Hot N Ready Classic|206.6 9.9 25.6 6.6|121|364|1|27|
 m2393|Little Caesars Pepperoni, Hot N Ready Classic|221.4 9.9 23.7 8.4|131|29|1|27|
-m2394|Little Caesars Pepperoni, Hot N Ready Deep Deep Dish Pizza|209.6 9.6 24 8.4|167|1286|1|27|
-m2395|Little Caesars Cheese, Hot N Ready Deep Deep Dish Pizza|206.5 9.7 25.2 7.1|155|934|1|27|
+m2394|Little Caesars Pepperoni, Hot N Ready Deep Deep Dish Pizza;Little Caesars Pepperoni, Hot N Ready Deep Deep Dish|209.6 9.6 24 8.4|167|1286|1|27|
+m2395|Little Caesars Cheese, Hot N Ready Deep Deep Dish Pizza;Little Caesars Cheese, Hot N Ready Deep Deep Dish|206.5 9.7 25.2 7.1|155|934|1|27|
 m23971|Subway Black Forest Ham, Egg White & Cheese Flatbread|175.4 11.8 20.9 5.2|211|1526|2|27|
-m2398|Little Caesars Ultimate Supreme Pizza|214.3 10 22.9 9.3|140|1368|1|27|
-m2399|Little Caesars 3 Meat Treat Pizza|223 10.1 20.9 10.8|148|933|1|27|
+m2398|Little Caesars Ultimate Supreme Pizza;Little Caesars Ultimate Supreme|214.3 10 22.9 9.3|140|1368|1|27|
+m2399|Little Caesars 3 Meat Treat Pizza;Little Caesars 3 Meat Treat|223 10.1 20.9 10.8|148|933|1|27|
 m24000|Subway Apple Slices, 1 Package|49.3 0 12.7 0|71|159|1|27|
 m2400|Little Caesars Hula Hawaiian with Ham|192.9 10.7 25 6.4|140|489|1|27|
 m24017|Subway American Cheese|363.6 18.2 9.1 31.8|11|842|8|27|
@@ -10520,7 +10520,7 @@ m24065|Subway Tuna Salad|85.6 4.1 3 6.6|362|618|1|27|
 m24066|Subway Turkey Breast|87.7 15.8 3.5 1.8|57|91|1|27|
 m24067|Subway Veggie Patty|188.2 17.6 14.1 5.9|85|778|1|27|
 m24068|Subway Vinegar|0 0 0 0|8|635|1|27|
-m2406|Papa John's Spinach Alfredo Pizza|158.7 7.9 28.6 5.6|126|1693|1|27|
+m2406|Papa John's Spinach Alfredo Pizza;Papa John's Spinach Alfredo|158.7 7.9 28.6 5.6|126|1693|1|27|
 m24077|Subway Raspberry Cheesecake|444.4 4.4 64.4 20|45|207|3|27|
 m24093|TGI Friday's White Cheddar Broccoli Cheese Soup|85.6 3.4 5.5 6.1|327|805|23|27|
 m24094|TGI Friday's French Onion Soup|87.8 3.1 7.1 4.8|353|1425|23|27|
@@ -10530,19 +10530,19 @@ m24102|TGI Friday's Million Dollar Cobb Salad with Grilled Chicken & Green Godde
 m24104|TGI Friday's Pecan Crusted Chicken Salad|88.9 2.9 6 6.1|1373|1695|1|27|
 m24114|TGI Friday's Jack Daniels Chicken Sandwich|222 10.6 20 11.4|500|122|6|27|
 m24116|TGI Friday's Jack Daniels Burger|221.1 9.2 21.9 11|502|141|6|27|
-m2411|Papa John's Cheese Pizza|210 8 27 7|100|1696|1|27|
+m2411|Papa John's Cheese Pizza;Papa John's Cheese|210 8 27 7|100|1696|1|27|
 m24120|TGI Friday's Turkey Burger|216.7 12.9 20 9.2|240|11|6|27|
-m2412|Papa John's Pepperoni Pizza|225.5 7.8 25.5 8.8|102|1697|1|27|
+m2412|Papa John's Pepperoni Pizza;Papa John's Pepperoni|225.5 7.8 25.5 8.8|102|1697|1|27|
 m24135|TGI Friday's BBQ Ribs, Full Rack|239 8.6 18.7 14.7|498|44|1|27|
 m24136|TGI Friday's BBQ Ribs, 1/2 Rack|232.5 6.7 21.6 13.7|357|33|1|27|
 m2413|Papa John's Pepperoni Pizza on Thin Crust|245.1 8.8 19.6 13.7|102|1117|1|27|
 m24140|TGI Friday's Fried Shrimp|208.3 8.6 25.3 8.1|360|370|1|27|
 m24156|TGI Friday's Sesame Jack Chicken Strips|195.7 7.1 28.6 6.3|552|1120|1|27|
 m24158|TGI Friday's Pan Seared Pot Stickers|215.3 6.6 26.3 9.1|274|639|1|27|
-m2415|Papa John's Tuscan Six Cheese Pizza|209.1 9.1 24.5 8.2|110|1698|1|27|
+m2415|Papa John's Tuscan Six Cheese Pizza;Papa John's Tuscan Six Cheese|209.1 9.1 24.5 8.2|110|1698|1|27|
 m24162|TGI Friday's Jack Daniels Sampler|203.2 7.9 26.6 7.5|876|1699|1|27|
 m24164|TGI Friday's Sizzling Chicken & Shrimp|261.3 13.4 11.5 17.1|486|1046|1|27|
-m2416|Papa John's Sausage Pizza|218.2 7.3 24.5 10|110|1700|1|27|
+m2416|Papa John's Sausage Pizza;Papa John's Sausage|218.2 7.3 24.5 10|110|1700|1|27|
 m24186|TGI Friday's Bruschetta Chicken Pasta|212.3 10.4 23 8.6|405|240|1|27|
 m24187|TGI Friday's Cajun Shrimp & Chicken Pasta|243.5 12.5 16.2 13.4|538|919|1|27|
 m24188|TGI Friday's Parmesan Crusted Chicken|232.8 14.7 14.2 13.1|464|19|1|27|
@@ -10570,27 +10570,27 @@ m24233|TGI Friday's Dr Pepper|31.9 0 8.7 0|470|63|15|27|
 m24235|TGI Friday's Sprite|34 0 8.5 0|470|63|15|27|
 m24237|TGI Friday's Coffee, Black|1.1 0 0 0|470|63|26|27|
 m24239|TGI Friday's Blue Raspberry Slush|173.2 0 41.9 0|179|137|1|27|
-m2423|Papa John's Meats Pizza|222.2 9.4 23.1 9.4|117|1702|1|27|
+m2423|Papa John's Meats Pizza;Papa John's Meats|222.2 9.4 23.1 9.4|117|1702|1|27|
 m24240|TGI Friday's Mango Peach Lemonade Slush|36.2 0 9.4 0|470|63|15|27|
 m24241|TGI Friday's Red Bull Passion Slush|160.3 0.8 41.2 0|131|29|1|27|
 m24243|TGI Friday's Strawberry Lemonade Slush|31.9 0.2 8.1 0|470|63|15|27|
 m2427|Papa John's Meats Pizza on Thin Crust|241.9 10.5 16.1 15.3|124|931|1|27|
-m2428|Papa John's BBQ Chicken Bacon Pizza|198.3 9.1 26.4 6.6|121|1703|1|27|
+m2428|Papa John's BBQ Chicken Bacon Pizza;Papa John's BBQ Chicken Bacon|198.3 9.1 26.4 6.6|121|1703|1|27|
 m24319|Taco Bell Fiesta Taco Salad with Beef|80.9 2.9 8 4.1|940|1704|1|27|
-m2431|Papa John's Works Pizza|215 8.4 25.2 8.4|107|1705|1|27|
+m2431|Papa John's Works Pizza;Papa John's Works|215 8.4 25.2 8.4|107|1705|1|27|
 m24321|Taco Bell Fiesta Taco Salad with Steak|78.2 3.3 8 3.6|933|1706|1|27|
 m24325|Taco Bell Cheesy Potato Burrito|218.8 8 24.1 9.8|224|402|1|27|
 m24326|Taco Bell Combo Burrito|210.3 9.8 23.8 8.4|214|152|1|27|
 m24327|Taco Bell 7 Layer Burrito|207.5 6.6 27.8 7.5|212|80|1|27|
 m24329|Taco Bell Beefy 5 Layer Burrito|205.8 7.8 26.3 7.8|243|481|1|27|
-m2432|Papa John's Garden Fresh Pizza|204.1 7.1 27.6 7.1|98|1707|1|27|
+m2432|Papa John's Garden Fresh Pizza;Papa John's Garden Fresh|204.1 7.1 27.6 7.1|98|1707|1|27|
 m2433|Papa John's BBQ Chicken Bacon Pizza on Thin Crust|217.7 10.5 21.8 9.7|124|931|1|27|
 m24344|Taco Bell Breakfast Quesadilla with Bacon|232.9 11.9 16.9 13.2|219|712|1|27|
 m24345|Taco Bell Cheesy Bean & Rice Burrito|212.9 5.4 28.2 8.4|202|178|1|27|
 m24346|Taco Bell Cheesy Gordita Crunch|235.8 9.4 19.3 13.2|212|80|1|27|
 m24350|Taco Bell Soft Taco with Chicken|209.9 12.3 19.8 9.9|81|166|1|27|
 m24351|Taco Bell Chili Cheese Burrito|212.6 9.2 23 9.8|174|292|1|27|
-m2435|Papa John's Hawaiian BBQ Chicken Pizza|201.6 8.9 26.6 6.5|124|1708|1|27|
+m2435|Papa John's Hawaiian BBQ Chicken Pizza;Papa John's Hawaiian BBQ Chicken|201.6 8.9 26.6 6.5|124|1708|1|27|
 m24365|Taco Bell Fresco Soft Taco with Shredded Chicken|202.7 12.2 21.6 8.1|74|98|1|27|
 m2438|Papa John's Works Pizza on Thin Crust|241.1 9.8 18.8 13.4|112|1709|1|27|
 m24397|Taco Bell XXL Grilled Stuft Burrito with Beef|217.5 8 24 10|400|34|1|27|
@@ -10702,27 +10702,27 @@ m25594|White Castle Vanilla Shake, Chicago Region|75.5 1.9 13.8 1.4|887|1736|27|
 m25598|White Castle Strawberry Shake, Chicago Region|87.9 1.9 16.7 1.4|887|1737|27|27|
 m2567|Pizza Hut Veggie Lovers Pizza on Original Pan Crust|210.5 7.9 25.4 8.8|114|1738|1|27|
 m2569|Pizza Hut Veggie Lovers Pizza on Pan Crust, Personal|209 7.5 26.9 7.5|67|1374|1|27|
-m2570|Pizza Hut Veggie Lovers Pizza|204.1 8.2 26.5 7.1|98|1739|1|27|
+m2570|Pizza Hut Veggie Lovers Pizza;Pizza Hut Veggie Lovers|204.1 8.2 26.5 7.1|98|1739|1|27|
 m2583|Pizza Hut Veggie Lovers Pizza on Original Stuffed Crust|206.9 9 24.8 8.3|145|1740|1|27|
 m2585|Pizza Hut Veggie Lovers Pizza on Thin N Crispy Crust|193.2 8 27.3 6.8|88|1741|1|27|
 m2586|Pizza Hut Supreme Pizza on Original Pan Crust|222.2 8.7 22.2 11.1|126|1742|1|27|
-m2597|Pizza Hut Supreme Pizza|214.3 8.9 23.2 9.8|112|1743|1|27|
+m2597|Pizza Hut Supreme Pizza;Pizza Hut Supreme|214.3 8.9 23.2 9.8|112|1743|1|27|
 m25|Burger King Double Whopper Sandwich with Mayo|254.2 13.6 13.8 16.4|354|179|7|27|
 m2610|Pizza Hut Supreme Pizza on Original Stuffed Crust|219.5 9.1 22 11|164|1744|1|27|
 m2613|Pizza Hut Pepperoni Pizza on Original Pan Crust|218.5 8.4 22.7 10.9|119|1745|1|27|
 m2618|Pizza Hut Pepperoni Pizza on Original Pan Crust, Personal|211.3 8.5 23.9 9.9|71|951|1|27|
 m2619|Pizza Hut Supreme Pizza on Thin N Crispy Crust|214.3 9.2 23.5 9.2|98|1640|1|27|
-m2624|Pizza Hut Pepperoni Pizza|209.5 8.6 23.8 9.5|105|1746|1|27|
+m2624|Pizza Hut Pepperoni Pizza;Pizza Hut Pepperoni|209.5 8.6 23.8 9.5|105|1746|1|27|
 m2625|Pizza Hut Meat Lovers Pizza on Original Pan Crust|228.6 9.3 20 12.9|140|973|1|27|
 m2628|Pizza Hut Meat Lovers Pizza on Pan Crust, Personal|238.6 9.1 19.3 13.6|88|569|1|27|
 m2632|Pizza Hut Pepperoni Pizza on Original Stuffed Crust|219.4 9 22.6 10.3|155|1644|1|27|
-m2634|Pizza Hut Meat Lovers Pizza|225.8 9.7 20.2 12.1|124|1747|1|27|
+m2634|Pizza Hut Meat Lovers Pizza;Pizza Hut Meat Lovers|225.8 9.7 20.2 12.1|124|1747|1|27|
 m2635|Pizza Hut Meat Lovers Pizza on Original Stuffed Crust|235 9.8 19.1 13.1|183|1748|1|27|
 m2636|Pizza Hut Pepperoni Pizza on Thin N Crispy Crust|215.1 8.6 23.7 9.7|93|1749|1|27|
 m2638|Pizza Hut Meat Lovers Pizza on Thin N Crispy Crust|232.1 9.8 19.6 12.5|112|1750|1|27|
-m2641|Subway Cheese Pizza|245.7 9.6 33.1 7.8|293|186|1|27|
-m2642|Subway Pepperoni Pizza|260.1 10.8 30 10.2|323|803|1|27|
-m2643|Subway Sausage Pizza|256 10.4 29.2 10.4|336|391|1|27|
+m2641|Subway Cheese Pizza;Subway Cheese|245.7 9.6 33.1 7.8|293|186|1|27|
+m2642|Subway Pepperoni Pizza;Subway Pepperoni|260.1 10.8 30 10.2|323|803|1|27|
+m2643|Subway Sausage Pizza;Subway Sausage|256 10.4 29.2 10.4|336|391|1|27|
 m2659|Pizza Hut Creamy Chicken Alfredo, Whole Pan|232.4 9.9 19.3 12.8|383|1097|1|27|
 m2660|Pizza Hut Meaty Marinara, Whole Pan|216.4 10 22.4 9.5|379|216|1|27|
 m26775|Arby's Brewed Iced Tea, Small Cup|1.4 0 0.3 0|358|640|26|27|
@@ -10753,7 +10753,7 @@ m26973|Dunkin Garlic Bagel|261.9 9.5 54.8 0.8|126|302|2|27|
 m26974|Dunkin Big N Toasted|240.5 11.1 16.4 14.5|262|909|1|27|
 m26981|Dunkin Hot Coffee with Skim Milk & Splenda|7.2 0.5 1.2 0|414|861|26|27|
 m26984|Dunkin Hot Coffee with Splenda|3.6 0.2 0.7 0|414|1761|26|27|
-m26987|Subway Sausage, Egg & Cheese Sub|220.8 12.6 19.5 10.4|231|1690|6|27|
+m26987|Subway Sausage, Egg & Cheese Sub;Subway Sausage, Egg & Cheese|220.8 12.6 19.5 10.4|231|1690|6|27|
 m27041|Dunkin Bacon, Egg & Cheese Wake Up Wrap|238.6 10.2 17 14.8|88|131|6|27|
 m27042|Dunkin Ham, Egg & Cheese Wake Up Wrap|228.9 10.8 18.1 13.3|83|76|6|27|
 m27043|Dunkin Sausage, Egg & Cheese Wake Up Wrap|263.6 10 13.6 18.2|110|215|6|27|
@@ -10831,8 +10831,8 @@ m2764|Del Taco Chicken Spicy Jack Quesadilla|255.8 15.8 16.7 14.4|215|890|1|27|
 m2767|Taco Bell Chicken Quesadilla|230.8 12.2 17.2 12.7|221|1433|1|27|
 m2768|Taco Bell Breakfast Quesadilla with Steak|226.2 13.1 17.2 11.8|221|1433|1|27|
 m2773|Taco Bell MexiMelt|227.3 12.7 17.3 11.8|110|215|6|27|
-m27759|Subway Veggie Patty Sub|157.9 9.3 22.7 2.8|247|627|6|27|
-m2777|Taco Bell Mexican Pizza|231.1 8.8 20.6 12.6|238|211|1|27|
+m27759|Subway Veggie Patty Sub;Subway Veggie Patty|157.9 9.3 22.7 2.8|247|627|6|27|
+m2777|Taco Bell Mexican Pizza;Taco Bell Mexican|231.1 8.8 20.6 12.6|238|211|1|27|
 m2781|Taco Bell Crunchwrap Supreme|206.2 6.2 27.6 8.2|257|1036|6|27|
 m27821|Subway Buffalo Sauce|35.7 0 7.1 0|14|714|7|27|
 m27823|Subway Light Mayonnaise|333.3 0 6.7 33.3|15|94|1|27|
@@ -11120,9 +11120,9 @@ m32143|Panera Premium Orange Juice|47.1 0.9 10.9 0|340|60|15|27|
 m32154|Panera Green Goddess Cobb Salad with Chicken|88.7 5.8 3.9 5.3|620|808|1|27|
 m32174|Panera Bistro French Onion Soup|76.9 3.2 8.5 3.2|247|1823|23|27|
 m32199|Panera Classic Grilled Cheese|237.9 5.2 27.1 9.7|269|410|1|27|
-m32212|Papa John's Double Bacon Six Cheese Pizza|205.1 10.3 23.1 8.5|117|1824|1|27|
+m32212|Papa John's Double Bacon Six Cheese Pizza;Papa John's Double Bacon Six Cheese|205.1 10.3 23.1 8.5|117|1824|1|27|
 m32214|Papa John's Double Bacon Six Cheese Pizza on Thin Crust|239.3 12 17.1 12.8|117|965|1|27|
-m32224|Papa John's Buffalo Chicken Pizza|222.2 8.5 23.1 10.3|117|1825|1|27|
+m32224|Papa John's Buffalo Chicken Pizza;Papa John's Buffalo Chicken|222.2 8.5 23.1 10.3|117|1825|1|27|
 m32226|Papa John's Buffalo Chicken Pizza on Thin Crust|247.9 9.1 18.2 14.9|121|941|1|27|
 m32281|PF Chang's Wonton Soup|68.8 6.3 6.9 1.9|160|1826|23|27|
 m32317|PF Chang's GF Changs Spicy Chicken, Lunch|210.3 13.7 19.6 8.9|271|64|1|27|
@@ -11242,7 +11242,7 @@ m3421|Starbucks Butter Croissant|419.4 8.1 43.5 24.2|62|142|2|27|
 m3424|El Pollo Loco Corn Tortillas|282.1 5.1 56.4 3.8|39|1831|2|27|
 m3429|KFC KFC Cornbread Muffin|368.4 5.3 49.1 15.8|57|91|3|27|
 m34304|Starbucks Steamed Apple Juice|46.5 0 11.6 0|473|1832|15|27|
-m34506|Subway Buffalo Chicken Sub|156.1 9.3 17.1 5.9|269|1833|6|27|
+m34506|Subway Buffalo Chicken Sub;Subway Buffalo Chicken|156.1 9.3 17.1 5.9|269|1833|6|27|
 m34522|Subway Spinach|28.6 0 0 0|7|501|1|27|
 m34534|Subway Creamy Chicken & Dumpling|66.1 3.5 8.8 2|227|41|1|27|
 m34543|Subway Broccoli & Cheddar|74.9 2.2 7.9 4|227|41|1|27|
@@ -11477,13 +11477,13 @@ m4345|Tim Hortons Cherry Cheese Danish|329.9 4.1 42.3 16.5|97|512|3|27|
 m4352|Arby's Curly Fries, Snack|324.7 3.9 37.7 16.9|77|158|1|27|
 m4353|Burger King Hersheys Sundae Pie|392.4 3.8 40.5 24.1|79|31|3|27|
 m4354|Chick-fil-A Buttered Biscuit|337.1 4.5 46.1 14.6|89|38|2|27|
-m435|Subway Sweet Onion Chicken Teriyaki Sub|137.5 9.3 21.6 1.5|269|1833|6|27|
+m435|Subway Sweet Onion Chicken Teriyaki Sub;Subway Sweet Onion Chicken Teriyaki|137.5 9.3 21.6 1.5|269|1833|6|27|
 m4364|Dairy Queen Biscuits & Gravy|300.9 3.1 22.6 16.4|226|408|1|27|
 m4365|Dairy Queen Biscuit Sandwich, Sausage|294.1 11 13.2 17.6|136|626|6|27|
 m4366|Dairy Queen Biscuit Sandwich, Bacon|300 10 13.6 18.6|140|489|6|27|
 m4367|Dairy Queen Biscuit Sandwich, Ham|294.1 10.9 16 15.1|119|324|6|27|
 m4368|Dairy Queen Sausage Biscuit, Twin Pak|316 8 16 17.9|212|80|1|27|
-m436|Subway Chicken & Bacon Ranch Melt Sub|204.7 12.8 15.8 10.1|298|1849|6|27|
+m436|Subway Chicken & Bacon Ranch Melt Sub;Subway Chicken & Bacon Ranch Melt|204.7 12.8 15.8 10.1|298|1849|6|27|
 m4379|Dairy Queen Hash Browns|243.2 1.4 24.3 16.2|74|98|12|27|
 m4380|McDonald's Side Salad|55.6 3.7 11.1 0|27|295|1|27|
 m4385|McDonald's Hash Browns|241.9 1.6 25.8 14.5|62|142|12|27|
@@ -11493,7 +11493,7 @@ m4391|Panera Sesame Semolina Miche|245.6 8.8 52.6 1.8|57|91|1|27|
 m4406|Panera Sourdough Bread Bowl|267.2 9.3 53.4 1.2|247|982|1|27|
 m4407|Panera Sourdough XL Loaf|245.6 8.8 49.1 0.9|57|91|3|27|
 m4408|Panera Tomato Basil XL Loaf|263.2 10.5 49.1 1.8|57|91|3|27|
-m440|Subway Oven Roasted Chicken Sub|137.3 9.9 19.7 2.1|233|1530|6|27|
+m440|Subway Oven Roasted Chicken Sub;Subway Oven Roasted Chicken|137.3 9.9 19.7 2.1|233|1530|6|27|
 m4410|Panera Cheese Pastry|233 4.5 24.4 13.1|176|230|1|27|
 m4411|Panera Cherry Pastry|222.2 3.4 28 10.6|207|177|1|27|
 m4412|Panera Chocolate Pastry|89.4 1.5 9.8 5.1|470|63|15|27|
@@ -12003,7 +12003,7 @@ m48200|Moe's Fish, Tacos|152.8 30.6 2.8 8.3|36|1950|1|27|
 m48204|Moe's Pinto Beans|154 12 28 2|50|636|13|27|
 m48212|Moe's Queso|243.8 11.2 11.2 19.7|233|1951|7|27|
 m48226|Moe's Salad Bowl|92.3 1.4 6.9 6.7|493|47|1|27|
-m48228|Moe's Flour Tortilla Sub|187.5 4.2 31.3 6.3|48|1952|6|27|
+m48228|Moe's Flour Tortilla Sub;Moe's Flour Tortilla|187.5 4.2 31.3 6.3|48|1952|6|27|
 m48230|Moe's Flour Tortilla, 8 in|187.5 4.7 31.3 6.3|64|85|1|27|
 m48232|Moe's El Guapo|90 10 20 0|10|356|1|27|
 m48233|Moe's Tomatillo|80 10 20 10|10|356|1|27|
@@ -12067,7 +12067,7 @@ m58189|Yard House Vanilla Ice Cream|388.9 5.6 42.6 22.2|54|648|3|27|
 m58191|Yard House Shiitake Garlic Noodles|233.3 4.7 23.7 13.7|300|347|1|27|
 m58196|Yard House California Roll|232 6.5 22.5 13|431|1104|1|27|
 m58198|Yard House Grilled Sweet Korean BBQ Beef|231.1 9.1 20.4 12.4|450|28|1|27|
-m581|Subway Spicy Italian Sub|216.2 9 20.7 10.8|222|1970|6|27|
+m581|Subway Spicy Italian Sub;Subway Spicy Italian|216.2 9 20.7 10.8|222|1970|6|27|
 m58204|Yard House Ahi Sashimi|259.1 15 8.8 18.1|193|277|1|27|
 m58205|Yard House Spicy Tuna Roll|262.1 14.5 7.7 19.8|248|703|1|27|
 m58207|Yard House Gardein Chicken Rice Bowl|223.7 10.1 21 10.9|514|1971|1|27|
@@ -12085,12 +12085,12 @@ m58276|Yard House Lobster Garlic Noodles|229.9 12.3 17 12.7|448|430|1|27|
 m58285|Yard House Porcini Crusted Halibut|278.4 11.8 9.2 21|467|1110|1|27|
 m58287|Yard House Vodka Shrimp Pasta|256 10.2 19.4 12.4|500|1978|1|27|
 m58290|Yard House Pepper Crusted Filet|274.4 10.8 11.4 19.8|481|411|1|27|
-m582|Subway Italian BMT Sub|181.4 8.8 20.4 7.1|226|1979|6|27|
+m582|Subway Italian BMT Sub;Subway Italian BMT|181.4 8.8 20.4 7.1|226|1979|6|27|
 m58333|Yard House Sweet Potato Fries|227.3 2.4 27.3 12.2|286|17|12|27|
 m58334|Yard House Truffle Fries|246.5 3.8 22.9 15.3|288|75|12|27|
-m58352|Yard House Four Cheese Pizza|213.3 11.3 21.3 9.3|450|28|1|27|
-m58354|Yard House Ham & Pineapple Pizza|200.4 12.3 22.3 7.3|479|151|1|27|
-m58358|Yard House Pepperoni & Mushroom Pizza|212.3 11.5 20.6 10|471|1064|1|27|
+m58352|Yard House Four Cheese Pizza;Yard House Four Cheese|213.3 11.3 21.3 9.3|450|28|1|27|
+m58354|Yard House Ham & Pineapple Pizza;Yard House Ham & Pineapple|200.4 12.3 22.3 7.3|479|151|1|27|
+m58358|Yard House Pepperoni & Mushroom Pizza;Yard House Pepperoni & Mushroom|212.3 11.5 20.6 10|471|1064|1|27|
 m58397|Yard House Classic Ranch Salad|94.1 3.1 4.6 7.4|393|621|1|27|
 m58441|Yard House Ahi Crunchy Salad|97.6 2.1 4.9 8|840|1980|1|27|
 m58442|Yard House BBQ Chicken Salad|88.2 3 6.2 5.8|1553|1981|1|27|
@@ -12161,7 +12161,7 @@ m60583|Chili's Iced Tea, Blackberry|17 0 4 0|470|63|26|27|
 m60597|Chili's Bacon Ranch Chicken Quesadilla, Lunch Combos|272.2 10.9 10.1 21|338|916|1|27|
 m60601|Chili's California Grilled Chicken Flatbread|416.1 16.8 16.3 31.9|411|1522|2|27|
 m60608|Chili's Margherita Flatbread|417.6 15.3 18.2 31.5|340|60|2|27|
-m60609|Chili's Pepperoni Pizza Sub|222.9 8.3 22.9 10.8|314|1993|6|27|
+m60609|Chili's Pepperoni Pizza Sub;Chili's Pepperoni Pizza|222.9 8.3 22.9 10.8|314|1993|6|27|
 m60610|Chili's California Grilled Chicken Flatbread, Lunch Combo|271.3 11 10.4 20.5|317|521|1|27|
 m60612|Chili's Margherita Flatbread, Lunch Combo|271 9.9 11.8 20.2|262|909|1|27|
 m60615|Chili's Bacon Avocado Chicken Sandwich|223.8 15.6 14.7 11.7|505|1264|6|27|
@@ -12480,8 +12480,8 @@ m69097|Krispy Kreme Iced Caramel Mocha with Skim Milk|61.7 2 9.7 1.5|454|2081|26
 m69100|Krispy Kreme Iced Caramel Mocha|68.3 2 9.7 2.4|454|2082|26|27|
 m69103|Krispy Kreme Caramel Mocha with Skim Milk|66.1 3.1 11.2 1|454|2083|26|27|
 m69106|Krispy Kreme Caramel Mocha|77.1 3.1 11 2.2|454|2084|26|27|
-m701|Subway Roast Beef Sub|137.3 10.7 19.3 2.1|233|1530|6|27|
-m702|Subway Turkey Breast Sub|127.9 8.2 21 1.6|219|2085|6|27|
+m701|Subway Roast Beef Sub;Subway Roast Beef|137.3 10.7 19.3 2.1|233|1530|6|27|
+m702|Subway Turkey Breast Sub;Subway Turkey Breast|127.9 8.2 21 1.6|219|2085|6|27|
 m70316|Moe's Chopped Romaine|170 20 20 0|10|356|1|27|
 m70377|Noodles & Company Naturally Raised Pork|231.9 31.9 0 10.1|69|32|1|27|
 m70381|Noodles & Company Alfredo Montamore|243.6 8.1 19.2 14.8|583|2086|1|27|
@@ -12491,10 +12491,10 @@ m70391|Noodles & Company Tossed Green Side Salad with Med Dressing|81.1 2.7 8.1 
 m70392|Noodles & Company Tossed Green Side Salad with Caesar|123.3 1.4 2.7 11|73|162|1|27|
 m70393|Noodles & Company Caesar Side Salad, Side|123.3 1.4 2.7 11|73|162|1|27|
 m70398|Noodles & Company Tomato Basil Bisque, Side|87.5 1.9 7.5 5.6|160|81|23|27|
-m703|Subway Black Forest Ham Sub|132.4 8.2 21 2.1|219|2085|6|27|
+m703|Subway Black Forest Ham Sub;Subway Black Forest Ham|132.4 8.2 21 2.1|219|2085|6|27|
 m70400|Noodles & Company Chicken Noodle Soup, Side|65.9 6.6 6.6 1.8|167|205|23|27|
-m704|Subway Turkey Breast & Black Forest Ham Sub|127.9 8.2 21 1.8|219|2085|6|27|
-m705|Subway Cold Cut Combo Sub|159.3 7.5 20.4 5.3|226|1979|6|27|
+m704|Subway Turkey Breast & Black Forest Ham Sub;Subway Turkey Breast & Black Forest Ham|127.9 8.2 21 1.8|219|2085|6|27|
+m705|Subway Cold Cut Combo Sub;Subway Cold Cut Combo|159.3 7.5 20.4 5.3|226|1979|6|27|
 m706|Subway Subway Club|129.2 9.6 19.2 1.9|240|1044|1|27|
 m72455|Sbarro Sausage, Pepperoni & Bacon Stromboli|234.5 10 19.4 12.7|371|330|1|27|
 m72477|Sbarro Spinach Stromboli|222.2 8.7 22.2 11.1|333|134|1|27|
@@ -12505,14 +12505,14 @@ m75202|Yard House Mini Trio Sampler|239.2 2.6 25.2 14.2|648|2089|1|27|
 m75204|Yard House Caramel Ice Cream|349.2 4.8 50.8 14.3|63|130|3|27|
 m75205|Yard House Smores Brownie|343.4 3 53.8 13.1|396|96|3|27|
 m75214|Yard House Cobb Salad with Turkey|88.5 5.7 3.2 6.2|1040|2090|1|27|
-m758|Subway Meatball Marinara Sub|159.5 7 19.9 6|301|2091|6|27|
+m758|Subway Meatball Marinara Sub;Subway Meatball Marinara|159.5 7 19.9 6|301|2091|6|27|
 m775|Einstein Bros Harvest Chicken Salad on Multigrain|198.7 11.1 21.5 8.4|297|311|1|27|
 m776|Einstein Bros Albacore Tuna Salad on Multigrain|193.1 11 19.7 8.3|290|43|1|27|
 m778|Jimmy John's Totally Tuna|160.9 6.4 17.4 7|345|839|1|27|
 m779|Jimmy John's JJBLT Sandwich|252.2 9.1 25 12.6|224|402|6|27|
 m780|Jimmy John's Club Tuna Sandwich|200.7 10.1 15.5 11.3|426|820|6|27|
 m786|Panera Napa Almond Chicken Salad Sandwich|79.5 1.8 10.2 3|880|1076|6|27|
-m793|Subway Tuna Sub|202.5 8.4 18.6 10.5|237|2092|6|27|
+m793|Subway Tuna Sub;Subway Tuna|202.5 8.4 18.6 10.5|237|2092|6|27|
 m797|Burger King BK Veggie Burger with Mayo|178.1 10 19.2 6.8|219|712|7|27|
 m7|Burger King Hamburger|236.6 11.8 28 8.6|93|670|6|27|
 m80331|Auntie Anne's Nestle Hot Cocoa|400 5 75 15|20|97|1|27|
@@ -12539,7 +12539,7 @@ m82106|Einstein Bros Pretzel Bagel|277.2 8.9 51.5 4|101|589|2|27|
 m82700|Jersey Mike's Subs Flour Tortilla Wrap|298.1 8.7 50 7.7|104|317|6|27|
 m827|Jimmy John's Vegetarian|217.7 8.8 18.9 12.3|317|521|1|27|
 m828|Jimmy John's Gourmet Veggie Club|248.7 12.3 16.6 15.8|398|535|1|27|
-m833|Subway Veggie Delite Sub|142 4.9 27.2 1.5|162|2105|6|27|
+m833|Subway Veggie Delite Sub;Subway Veggie Delite|142 4.9 27.2 1.5|162|2105|6|27|
 m85348|Taco Bell Triple Layer Nachos|213.3 4.7 27.3 10|150|30|1|27|
 m85873|Yard House Classic Cheese Burger|251.4 13.5 12.4 16|362|618|6|27|
 m874|Burger King Croissanwich Egg & Cheese|263.2 9.6 26.3 13.2|114|132|1|27|
@@ -12605,7 +12605,7 @@ m91389|California Pizza Kitchen Fresh Strawberry Mango Cooler|177.8 0 42.2 0|45|
 m913|Dunkin Sausage, Egg & Cheese on a Croissant|400 12.6 23.4 29.1|175|1075|2|27|
 m91400|California Pizza Kitchen Bianco Flatbread|342.3 16.2 35.1 13.5|111|252|2|27|
 m91401|California Pizza Kitchen Shaved Mushroom & Spinach Flatbread|341.9 15.4 34.2 15.4|117|70|2|27|
-m91419|California Pizza Kitchen Gluten Free Crust Pizza|222.9 1.7 32.6 7.7|350|646|1|27|
+m91419|California Pizza Kitchen Gluten Free Crust Pizza;California Pizza Kitchen Gluten Free Crust|222.9 1.7 32.6 7.7|350|646|1|27|
 m91843|Carl's Jr. 1/2 lb Original Six Dollar Thickburger|242 11.4 14.6 17|405|240|6|27|
 m91844|Carl's Jr. 1/3 lb Original Six Dollar Thickburger|230.8 9.8 16.3 14.2|338|916|6|27|
 m91847|Carl's Jr. 1/2 lb Guacamole Bacon Thickburger|269.7 10.3 11.5 20|445|1079|6|27|
@@ -12887,8 +12887,8 @@ m99740|Pizza Hut Backyard BBQ Chicken Pizza on Original Pan Crust|206.1 8.4 25.2
 m99748|Pizza Hut Buffalo Chicken Pizza on Thin N Crispy Crust|193.5 9.7 26.9 5.4|93|2164|1|27|
 m99750|Pizza Hut Chicken Bacon Parmesan Pizza on Thin N Crispy Crust|220 11 21 10|100|2165|1|27|
 m99752|Pizza Hut Backyard BBQ Chicken Pizza on Thin N Crispy Crust|214.3 9.2 25.5 7.1|98|2166|1|27|
-m99762|Pizza Hut Chicken Bacon Parmesan Pizza|215 10.3 23.4 8.4|107|1636|1|27|
-m99764|Pizza Hut Backyard BBQ Chicken Pizza|193 8.8 27.2 6.1|114|2167|1|27|
+m99762|Pizza Hut Chicken Bacon Parmesan Pizza;Pizza Hut Chicken Bacon Parmesan|215 10.3 23.4 8.4|107|1636|1|27|
+m99764|Pizza Hut Backyard BBQ Chicken Pizza;Pizza Hut Backyard BBQ Chicken|193 8.8 27.2 6.1|114|2167|1|27|
 m99786|Pizza Hut Chicken Bacon Parmesan Pizza on Original Stuffed Crust|212.5 10.6 21.3 10|160|2168|1|27|
 m99788|Pizza Hut Backyard BBQ Chicken Pizza on Original Stuffed Crust|203.6 9.6 24.6 7.8|167|1378|1|27|
 m99830|Pizza Hut Backyard BBQ Chicken Pizza on Rectangular Crust|201.6 8.5 26.4 7|129|575|1|27|
@@ -24886,10 +24886,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1433 1 62 chocolate , milk
 1470 1 62 popcorn , candied
 1476 1 62 dressing , french
+1490 1 62 dressing , thousandisland
 1491 1 62 pickle , sweet
-1501 1 62 horlick , powder
-1503 1 62 milkshake , powder
-1504 1 62 ovaltine , powder
 1521 1 62 lager , premium
 1535 1 62 stout , guinness
 1536 1 62 liqueur , cream
@@ -24922,7 +24920,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 980 0 62 walnut , kernel only
 1281 1 62 shrimp , standard , dried
 1301 1 62 oil , evening primrose
-1384 1 62 mustard , powder , up
 1432 1 62 sweet , chew sweet
 1437 1 62 mayonnaise , standard , retail
 1776 1 62 chicken , skin , casseroled
@@ -25069,7 +25066,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1328 1 62 truffle , mocha , homemade
 1336 1 62 coffee , infusion , strong
 1337 1 62 coffee , infusion , weak
-1341 1 62 coffee , powder , instant
 1346 0 62 black tea , infusion
 1352 0 62 green tea , infusion
 1352 1 62 tea , green , infusion
@@ -25428,6 +25424,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3358 0 27 panera mocha
 3359 0 27 panera cappuccino
 3388 0 27 chilis ranch
+3390 0 27 chilis thousandisland
 3426 0 27 noodlesandcompany broccoli
 3427 0 27 noodlesandcompany applesauce
 3503 0 27 dunkin bismark
@@ -25449,12 +25446,16 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3838 0 27 applebee fry
 3937 0 27 chickfila nugget
 3957 0 27 chilis odoul
+4043 0 27 domino deluxe
+4044 0 27 domino extravaganzza
+4046 0 27 domino meatzza
 4073 0 27 jackinthebox hamburger
 4149 0 27 ihop icecream
 4173 0 27 krispykreme latte
 4184 0 27 wendy chili
 4254 0 27 panera italian
 4293 0 27 jackinthebox cheeseburger
+4325 0 27 pizzahut cheese
 4368 0 27 einsteinbro coffee
 4369 0 27 sbarro spaghetti
 4381 0 27 einsteinbro lemonade
@@ -25472,14 +25473,22 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4450 0 27 fiveguy mustard
 4451 0 27 fiveguy relish
 4453 0 27 fiveguy pickle
+4491 0 27 subway pizza
 4505 0 27 subway gorgonzola
+4508 0 27 subway thousandisland
 4514 0 27 tgifriday perrier
 4517 0 27 tgifriday vitaminwater
+4581 0 27 yardhouse carnivore
 4586 0 27 yardhouse blackened
 4655 0 27 applebee sprite
 4683 0 27 arby coffee
 4773 0 27 cpk chambord
+4783 0 27 cpk work
+4786 0 27 cpk hawaiian
+4792 0 27 cpk pepperoni
+4795 0 27 cpk sicilian
 4796 0 27 cpk tostada
+4798 0 27 cpk margherita
 4869 0 27 chilis salsa
 4871 0 27 chipotle blueberry
 4874 0 27 chipotle queso
@@ -25515,6 +25524,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5821 0 27 papajohn pepsi
 5829 0 27 papajohn rockstar
 5838 0 27 papajohn sprite
+5895 0 27 papajohn defender
+5909 0 27 papajohn giardineiera
+5921 0 27 papajohn hawaiian
+5965 0 27 papajohn sauerkraut
+5996 0 27 papajohn taco
+6003 0 27 papajohn fiesta
+6036 0 27 papajohn white
 6040 0 27 mcdonald cheeseburger
 6087 0 27 popeye jambalaya
 6101 0 27 potbelly coleslaw
@@ -25534,6 +25550,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6403 0 27 sbarro pancake
 6421 0 27 jackinthebox sprite
 6587 0 27 subway browny
+6602 0 27 subway cubano
+6603 0 27 subway falafel
+6606 0 27 subway pastrami
 6617 0 27 subway bagel
 6618 0 27 subway biscuit
 6619 0 27 subway carrot
@@ -25584,6 +25603,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7366 0 27 starbuck americano
 7367 0 27 starbuck mocha
 7368 0 27 starbuck cappuccino
+7407 0 27 subway blt
 7429 0 27 subway avocado
 7432 0 27 littlecaesar vegetable
 7435 0 27 subway cheddar
@@ -25593,8 +25613,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7440 0 27 subway swiss
 7441 0 27 subway tomato
 7445 0 27 subway vinegar
+7456 0 27 papajohn cheese
+7458 0 27 papajohn pepperoni
+7468 0 27 papajohn sausage
 7484 0 27 tgifriday ranch
 7493 0 27 tgifriday sprite
+7496 0 27 papajohn meat
+7503 0 27 papajohn work
 7531 0 27 tacobell pepsi
 7553 0 27 timhorton margarine
 7555 0 27 timhorton butter
@@ -25605,10 +25630,16 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7587 0 27 wendy coffee
 7602 0 27 whitecastle coffee
 7621 0 27 whitecastle sprite
+7632 0 27 pizzahut supreme
+7638 0 27 pizzahut pepperoni
+7646 0 27 subway cheese
+7647 0 27 subway pepperoni
+7648 0 27 subway sausage
 7652 0 27 arby pepsi
 7735 0 27 dunkin espresso
 7745 0 27 papajohn pepperoncini
 7756 0 27 tacobell meximelt
+7758 0 27 tacobell mexican
 7762 0 27 subway mayonnaise
 7767 0 27 burgerking mayonnaise
 7769 0 27 qdoba guacamole
@@ -25661,6 +25692,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9268 0 27 pizzahut pepsi
 9299 0 27 subway guacamole
 9411 0 27 noodlesandcompany spaghetti
+9438 0 27 subway tuna
 9440 0 27 burgerking hamburger
 9445 0 27 auntieanne coffee
 9450 0 27 auntieanne sprite
@@ -25864,6 +25896,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1480 0 62 barbecue sauce
 1482 0 62 mint sauce
 1484 0 62 tomato ketchup
+1490 0 62 thousandisland dressing
 1491 0 62 sweet pickle
 1492 0 62 chili sauce
 1494 0 62 tartare sauce
@@ -26026,7 +26059,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 256 1 62 cheese , stilton , blue
 274 1 62 cheese , double gloucester
 287 0 62 ghee + vegetable oil
-326 1 62 coffeemate , whitener powder
 385 1 62 quich , vegetable , retail
 571 0 62 eggplant , fried + butter
 572 0 62 zucchini , fried + butter
@@ -26055,7 +26087,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1465 1 62 oil , vegetable , average
 1467 1 62 jam , stone fruit
 1488 1 62 dressing , blue cheese
-1490 1 62 dressing , thousand island
 1520 1 62 lager , low alcohol
 1523 1 62 wine , rose , medium
 1589 1 62 coffee , infusion , average
@@ -26106,7 +26137,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1358 1 62 beer , bitter , best , premium
 1414 1 62 sauce , pasta , carbonara type
 1461 1 62 stock , chicken , ready , retail
+3198 0 27 yard red wine fish
 4630 0 27 seveneleven wild cherry slurpee
+6934 0 27 yard red wine bull
 9935 1 62 gravy , campbell , beef , microwavable
 9936 1 62 gravy , campbell , chicken , microwavable
 9943 1 62 gravy , campbell , turkey , microwavable
@@ -26156,7 +26189,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3154 0 27 chilis classic ribeye
 3166 0 27 chilis fresh pineapple
 3167 0 27 yardhouse classic slider
-3198 0 27 yardhouse red fish
 3206 0 27 chilis steamed broccoli
 3209 0 27 chilis mashed potato
 3213 0 27 chilis black bean
@@ -26205,6 +26237,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4081 0 27 dunkin vanilla chai
 4130 0 27 ihop green tea
 4188 0 27 mcdonald hot chocolate
+4290 0 27 papajohn thin crust
 4376 0 27 einsteinbro iced latte
 4408 0 27 polloloco black bean
 4427 0 27 starbuck vanilla creme
@@ -26213,6 +26246,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4511 0 27 tgifriday red bull
 4705 0 27 ihop smoked sausage
 4740 0 27 ihop smokehouse combo
+4784 0 27 cpk thai chicken
+4785 0 27 cpk wild mushroom
 4815 0 27 ihop classic skillet
 4975 0 27 denny egg , boiled
 4976 0 27 denny egg , scrambled
@@ -26238,7 +26273,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5563 0 27 jackinthebox regular taco
 5579 0 27 noodlesandcompany thai chicken
 5847 0 27 papajohn vanilla pepsi
+5947 0 27 papajohn italian sausage
 6036 0 27 papajohn white pizza
+6041 0 27 papajohn white vegetable
 6058 0 27 papajohn italian sandwich
 6116 0 27 potbelly whole pickle
 6118 0 27 potbelly bagel , plain
@@ -26268,7 +26305,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6701 0 27 tgifriday latte , vanilla
 6789 0 27 tgifriday green goddess
 6794 0 27 tacobell seasoned rice
-6934 0 27 yardhouse red bull
 6936 0 27 yardhouse hot chocolate
 6940 0 27 yardhouse traditional mojito
 6961 0 27 yardhouse chopped salad
@@ -26280,6 +26316,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7204 0 27 pfchang white rice
 7240 0 27 panera frozen caramel
 7241 0 27 panera frozen mocha
+7259 0 27 papajohn spicy italian
 7303 0 27 popeye cajun fry
 7363 0 27 starbuck iced coffee
 7365 0 27 starbuck hot chocolate
@@ -26339,6 +26376,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8228 0 27 dunkin english muffin
 8253 0 27 auntieanne original pretzel
 8368 0 27 timhorton plain bagel
+8372 0 27 timhorton multigrain bagel
 8373 0 27 timhorton plain croissant
 8865 0 27 krispykreme iced latte
 8867 0 27 krispykreme hot mocha
@@ -26364,6 +26402,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8953 0 27 noodlesandcompany sauteed shrimp
 8967 0 27 domino italian sandwich
 8989 0 27 yardhouse vanilla icecream
+8993 0 27 subway spicy italian
+9011 0 27 subway italian bmt
 9055 0 27 arby vanilla shake
 9060 0 27 burgerking iced coffee
 9082 0 27 chilis classic nacho
@@ -26377,6 +26417,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9295 0 27 subway golden italian
 9296 0 27 subway savory caesar
 9298 0 27 subway creamy sriracha
+9406 0 27 subway roasted beef
 9408 0 27 mo chopped romaine
 9455 0 27 auntieanne hot tea
 9467 0 27 yardhouse classic cheeseburger
@@ -26395,6 +26436,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1400 1 62 cola , diet
 1459 0 62 reducedfat mayonnaise
 1459 1 62 mayonnaise , reducedfat
+1501 1 62 horlick , powder
+1503 1 62 milkshake , powder
+1504 1 62 ovaltine , powder
+328 0 62 cheese , cheddar type , 30% -fat
 920 0 62 melon , canteloupe type , flesh only
 1451 0 62 topic , snicker & own brand equivalent
 2356 0 27 arby vanilla shake , snack
@@ -26451,6 +26496,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 946 1 62 prune , ready to eat , semi dried
 947 1 62 apricot , ready to eat , semi dried
 950 1 62 fig , ready to eat , semi dried
+1384 1 62 mustard , powder , up
 10543 1 62 beverage , energy drink , vault , citrus flavor
 10810 1 62 candy , nestle , crunch bar & dessert topping
 2 0 62 boiled pearl barley
@@ -26773,7 +26819,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 195 0 62 white bread , farmhouse & split tin
 195 1 62 bread , white , farmhouse & split tin
 242 0 62 cream , fresh , double + jersey cream
-352 1 62 milkshake , powder , up + whole milk
 398 1 62 egg , chicken , whole , fried , -fat
 630 1 62 potato , old , roasted + rapeseed oil
 682 1 62 potato , old , roasted + corn oil
@@ -26824,6 +26869,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2344 0 27 yardhouse hot & spicy edamame
 2668 0 27 einsteinbro frozen vanilla latte
 2692 0 27 einsteinbro hot vanilla latte
+2728 0 27 cpk crispy thin crust
 2835 0 27 jackinthebox classic buttery jack
 2931 0 27 tacobell iced regular coffee
 2988 0 27 wendy vanilla iced coffee
@@ -26890,6 +26936,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 106 0 62 plain biscuit , reducedfat
 106 1 62 biscuit , plain , reducedfat
 261 1 62 yogurt , lowfat , plain
+1341 1 62 coffee , powder , instant
 614 1 62 tomato , standard , grilled , flesh & seed only
 915 1 62 apple , cooking , stewed + sugar , flesh only
 924 1 62 apple , cooking , baked + sugar , flesh only
@@ -27017,6 +27064,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1951 1 62 pork , loin chop , roasted , lean
 2010 1 62 burger , beef + bun , grilled , homemade
 2014 0 62 chicken + white sauce + whole milk
+10751 1 62 kashi , tlc , original multigrain cracker
 11318 1 62 schar , glutenfree , classic white roll
 1225 0 62 brown meat crab , purchased cooked
 1226 0 62 white meat crab , purchased cooked
@@ -27129,10 +27177,12 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2905 0 27 carlsjr biscuit & gravy
 2914 0 27 carlsjr chip , side
 3073 0 27 chickfila chick & mini
+3155 0 27 chilis pizza , cheese
 3207 0 27 chilis corn + cob
 3215 0 27 chilis cheese , american
 3216 0 27 chilis cheese , cheddar
 3217 0 27 chilis cheese , provolone
+3239 0 27 papajohn chicken & vegetable
 3266 0 27 chilis lemonade , strawberry
 3367 0 27 timhorton sausage & biscuit
 3408 0 27 tacobell quesarito + steak
@@ -27151,6 +27201,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3915 0 27 carlsjr quesadilla , steak
 3930 0 27 carlsjr crema , side
 3938 0 27 chickfila chick & strip
+4050 0 27 domino spinach & feta
+4287 0 27 papajohn pepperoni & sausage
 4403 0 27 polloloco macaroni & cheese
 4528 0 27 tacobell chip & salsa
 4797 0 27 ihop chorizo & egg
@@ -27159,8 +27211,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5289 0 27 jamba apple & charge
 5506 0 27 mcdonald americano + espresso
 5559 0 27 mo fish , double
-5693 0 27 papajohn breadstick , 12
-5694 0 27 papajohn breadstick , 14
+5693 0 27 papajohn breadstick , footlong
+5901 0 27 papajohn egg & cheese
 6082 0 27 popeye jalapeno , glutenfree
 6083 0 27 popeye jalapeno , glutenfree
 6086 0 27 popeye coleslaw , glutenfree
@@ -27191,6 +27243,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6480 0 27 jackinthebox shake , strawberry
 6583 0 27 subway biscuit & gravy
 6588 0 27 subway browny , glutenfree
+6610 0 27 subway turkey & bacon
 6645 0 27 tgifriday chip & salsa
 6665 0 27 tgifriday meatball + crostini
 6686 0 27 tgifriday frappe , chocolate
@@ -27205,6 +27258,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7302 0 27 popeye macaroni & cheese
 7306 0 27 popeye corn + cob
 7370 0 27 starbuck espresso , solo
+7409 0 27 subway egg & cheese
+7416 0 27 subway steak & cheese
 7550 0 27 timhorton mac & cheese
 7551 0 27 timhorton oatmeal , maple
 7714 0 27 dunkin espresso + sugar
@@ -27223,6 +27278,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8971 0 27 yardhouse guacamole & chip
 9002 0 27 yardhouse penne + chicken
 9005 0 27 yardhouse fish & chip
+9015 0 27 yardhouse ham & pineapple
+9016 0 27 yardhouse pepperoni & mushroom
 9149 0 27 fiveguy fry , little
 9164 0 27 ihop biscuit + butter
 9602 0 27 dunkin cappuccino + sugar
@@ -27379,6 +27436,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5491 0 27 littlecaesar pepperoni , deep deep dish
 5496 0 27 littlecaesar onion , deep deep dish
 5502 0 27 littlecaesar pineapple , deep deep dish
+5503 0 27 littlecaesar beef , deep deep dish
 5 0 62 millet flour , foxtail
 14 1 62 currant bun , retail
 59 0 62 malt bread , fruited
@@ -27416,7 +27474,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1376 0 62 mango chutney , sweet
 1388 1 62 stuffing mix , dried
 1391 0 62 baker yeast , compressed
-1398 1 62 drinking chocolate , powder
 1453 1 62 energy drink , carbonated
 1513 1 62 barley water , undiluted
 1523 0 62 rose wine , medium
@@ -27534,7 +27591,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10747 0 62 snack cracker , goya cracker
 10936 0 62 spaghettio original , easy open
 248 1 62 cheese , bry + outer rind removed
-350 1 62 milkshake , powder , up + semiskimmed milk
 436 1 62 bean , pinto , re fried bean
 685 1 62 tomato , standard , fried + rapeseed oil
 686 1 62 tomato , standard , fried + corn oil
@@ -27603,6 +27659,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4208 0 27 olivegarden iced coffee , caramel
 4305 0 27 pizzahut breadstick + extra cheese
 4541 0 27 timhorton iced coffee + cream
+4800 0 27 cpk roasted artichoke & spinach
 4848 0 27 chilis lemonade , black cherry
 5208 0 27 polloloco classic burrito + shrimp
 5220 0 27 ihop iced coffee , mocha
@@ -27611,11 +27668,14 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5443 0 27 krispykreme hot chocolate + water
 5446 0 27 krispykreme iced tea , sweet
 5456 0 27 krispykreme espresso , extra shot
+5467 0 27 littlecaesar thin crust , pepperoni
+5468 0 27 littlecaesar thin crust , cheese
 5558 0 27 mo organic tofu , double
 5560 0 27 mo grilled steak , double
 5561 0 27 mo ground beef , double
 5635 0 27 pfchang korean bibimbap + steak
 5636 0 27 pfchang korean bibimbap + chicken
+5974 0 27 papajohn smokehouse bacon & ham
 6085 0 27 popeye cajun rice , glutenfree
 6211 0 27 potbelly grilled cheese , big
 6213 0 27 potbelly grilled chicken & cheddar
@@ -27679,6 +27739,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 235 1 62 milk , evaporated , light
 262 0 62 lowfat yogurt , fruit
 262 1 62 yogurt , lowfat , fruit
+326 1 62 coffeemate , whitener powder
 332 0 62 nonfat milk , uht
 332 1 62 milk , nonfat , uht
 367 0 62 raw quail egg , whole
@@ -27717,7 +27778,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1965 1 62 pate , meat , reducedfat
 5060 0 27 dunkin frozen dunkin coffee + milk
 5079 0 27 dunkin frozen dunkin coffee + cream
-328 0 62 cheese , cheddar type , 30% less fat
 1487 1 62 soup , chicken noodle , dried , as served
 4108 0 27 polloloco chunky guacamole & chip , individual
 4597 0 27 kfc mashed potato + gravy , individual
@@ -27921,15 +27981,17 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1974 0 62 burger , quarter pounder + cheese , restaurant
 2013 0 62 chicken + white sauce + semiskimmed milk
 2025 0 62 pasta + ham & mushroom sauce , homemade
+7421 0 27 littlecaesar pepperoni , hot & ready deep deep dish
+7422 0 27 littlecaesar cheese , hot & ready deep deep dish
 10037 0 62 pace , lime & garlic chunky salsa
 10043 1 62 soup , swanson , beef broth , lowsalt
 10480 1 62 beverage , powerade , zero , mixed berry
-10503 1 62 beverage , ovaltine , classic malt powder
 10506 1 62 beverage , water , bottled , poland spring
 10512 0 62 bottled water , non carbonated , naya
 10512 1 62 water , bottled , non carbonated , naya
 10557 0 62 pace , spicy jalapeno refried bean
 10753 1 62 kashi , tlc , toasted asiago cracker
+10768 1 62 kellogg , beanatural , original threebean chip
 10788 0 62 candy , hershey golden almond solitaire
 10824 0 62 candy , special dark chocolate bar
 10942 1 62 kashi , chicken florentine , frozen entree
@@ -28096,6 +28158,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 135 1 62 rice , white , italian arborio risotto , raw
 1605 1 62 beef , lean , average , raw , extra trimmed
 1651 1 62 beef , silverside , salted , raw , lean & fat
+352 1 62 milkshake , powder , up + whole milk
 1785 1 62 chicken , portion , -coated , fried , meat & skin
 10058 1 62 soup , progresso , beef barley , traditional , ready to serve
 10251 0 62 dry quaker cereal , wholemeal natural cereal
@@ -28161,7 +28224,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10614 1 62 worthington diced chik , canned , unprepared
 10618 0 62 canned worthington multigrain cutlet , unprepared
 10618 1 62 worthington multigrain cutlet , canned , unprepared
+10751 0 62 tlc kashi , original multigrain cracker
 11318 0 62 glutenfree schar , classic white roll
+9890 0 62 campbell , 25% -sodium -chicken -noodle -soup , condensed
+9892 0 62 campbell , 25% -sodium -cream -mushroom -soup , condensed
 9830 1 62 yogurt , greek , nonfat , vanilla , dannon oiko
 10443 1 87 urmi 2145
 10444 1 87 urmi 1330
@@ -28472,6 +28538,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3080 0 27 chickfila fruit cup
 3100 0 27 cpk mediterranean salad
 3106 0 27 chickfila chocolate milkshake
+3107 0 27 chickfila oreo milkshake
 3108 0 27 chickfila strawberry milkshake
 3111 0 27 fiveguy whipped cream
 3118 0 27 chickfila coca cola
@@ -28490,6 +28557,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3227 0 27 chilis sour cream
 3233 0 27 chilis dr pepper
 3241 0 27 papajohn chicken popper
+3247 0 27 papajohn hawaiian chicken
+3250 0 27 papajohn mediterranean vegetable
+3255 0 27 papajohn big bonanza
+3258 0 27 papajohn tropical luau
 3261 0 27 papajohn garlic knot
 3263 0 27 chilis coca cola
 3264 0 27 burgerking double hamburger
@@ -28503,7 +28574,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3384 0 27 chilis fresco salad
 3386 0 27 chilis honey lime
 3389 0 27 chilis santa fe
-3390 0 27 chilis thousand island
 3393 0 27 chilis burger bun
 3413 0 27 sbarro meat lasagna
 3417 0 27 whitecastle mello yello
@@ -28511,6 +28581,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3428 0 27 noodlesandcompany rice crispy
 3434 0 27 ihop peach topping
 3435 0 27 ihop fried egg
+3449 0 27 ihop thousandisland dressing
 3452 0 27 ihop mott applesauce
 3453 0 27 ihop buttermilk pancake
 3456 0 27 ihop silver 5
@@ -28522,6 +28593,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3479 0 27 denny caesar dressing
 3480 0 27 denny country gravy
 3483 0 27 denny ranch dressing
+3485 0 27 denny thousandisland dressing
 3486 0 27 denny tomato sauce
 3488 0 27 denny apple juice
 3504 0 27 dunkin cinnamon stick
@@ -28607,9 +28679,14 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3974 0 27 chilis fried egg
 3979 0 27 dairyqueen potato skin
 4018 0 27 denny supreme skillet
+4041 0 27 domino buffalo chicken
 4043 0 27 domino deluxe pizza
 4044 0 27 domino extravaganzza pizza
+4045 0 27 domino honolulu hawaiian
 4046 0 27 domino meatzza pizza
+4048 0 27 domino pacific vegetable
+4049 0 27 domino philly cheesesteak
+4051 0 27 domino ultimate pepperoni
 4070 0 27 domino barbecue tub
 4104 0 27 einsteinbro chorizo sunrise
 4145 0 27 ihop slice ham
@@ -28626,13 +28703,19 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4237 0 27 panera hoagy roll
 4243 0 27 panera coconut macaroon
 4256 0 27 panera turkey sandwich
+4292 0 27 papajohn pan crust
 4306 0 27 pizzahut garlic bread
 4323 0 27 einsteinbro cinnamon twist
+4324 0 27 pizzahut buffalo chicken
 4325 0 27 pizzahut cheese pizza
 4341 0 27 einsteinbro garlic bagel
+4343 0 27 pizzahut hawaiian chicken
+4348 0 27 pizzahut primo meat
 4357 0 27 carlsjr crisscut fry
 4360 0 27 einsteinbro cheddar cheese
 4367 0 27 sbarro garlic breadstick
+4370 0 27 sbarro ny pepperoni
+4371 0 27 sbarro ny supremo
 4372 0 27 sbarro garden salad
 4373 0 27 einsteinbro coffee decaf
 4379 0 27 dairyqueen french fry
@@ -28649,8 +28732,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4461 0 27 starbuck chai latte
 4469 0 27 mcdonald french fry
 4471 0 27 starbuck butterfly cooky
+4486 0 27 subway chicken parmesan
+4487 0 27 subway chicken salad
+4488 0 27 subway egg salad
 4491 0 27 subway pizza sub
-4508 0 27 subway thousand island
 4509 0 27 subway tzatziki sauce
 4512 0 27 tgifriday dasani water
 4520 0 27 tgifriday tickled pink
@@ -28717,9 +28802,14 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4775 0 27 cpk haagen daz
 4783 0 27 cpk work pizza
 4786 0 27 cpk hawaiian pizza
+4789 0 27 cpk carne asada
+4790 0 27 cpk california club
+4791 0 27 cpk california vegetable
 4792 0 27 cpk pepperoni pizza
 4795 0 27 cpk sicilian pizza
 4798 0 27 cpk margherita pizza
+4802 0 27 cpk glutenfree pepperoni
+4804 0 27 cpk glutenfree margherita
 4807 0 27 cpk house salad
 4812 0 27 ihop egg benedict
 4813 0 27 ihop huevo ranchero
@@ -28804,6 +28894,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5554 0 27 mcdonald tartar sauce
 5555 0 27 mo cinnamon chip
 5562 0 27 mo lime wedge
+5565 0 27 mo corn tortilla
+5568 0 27 mo corn tortilla
 5576 0 27 noodlesandcompany truffle mac
 5581 0 27 olivegarden chicken finger
 5587 0 27 olivegarden blueberry limonata
@@ -28859,13 +28951,25 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5853 0 27 papajohn hawaiian calzone
 5854 0 27 papajohn meat calzone
 5857 0 27 papajohn vegetable calzone
+5858 0 27 papajohn bacon cheddarburger
+5873 0 27 papajohn chicken barbecue
+5878 0 27 papajohn chicken club
 5895 0 27 papajohn defender pizza
 5909 0 27 papajohn giardineiera pizza
 5921 0 27 papajohn hawaiian pizza
+5926 0 27 papajohn hawaiian volcano
+5939 0 27 papajohn island fresh
 5958 0 27 papajohn pepperoni pizzazz
+5962 0 27 papajohn pepperoni specialty
 5965 0 27 papajohn sauerkraut pizza
+5969 0 27 papajohn sicilian classic
 5996 0 27 papajohn taco pizza
 6003 0 27 papajohn fiesta pizza
+6008 0 27 papajohn workin fire
+6024 0 27 papajohn ultimate meat
+6029 0 27 papajohn ultimate pepperoni
+6033 0 27 papajohn western omelette
+6045 0 27 papajohn who dey
 6056 0 27 papajohn chourice sandwich
 6059 0 27 papajohn meatball sandwich
 6060 0 27 papajohn mushroom hoagy
@@ -28933,6 +29037,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6402 0 27 sbarro french toast
 6406 0 27 sbarro breakfast platter
 6430 0 27 sbarro supremo stromboli
+6447 0 27 sbarro ny vegetable
+6471 0 27 sbarro roman supremo
+6473 0 27 sbarro roman vegetable
 6478 0 27 sbarro greek salad
 6498 0 27 starbuck blueberry scone
 6502 0 27 starbuck blonde latte
@@ -28943,8 +29050,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6571 0 27 starbuck chicken caprese
 6572 0 27 starbuck cubano sandwich
 6589 0 27 subway cinnamon roll
+6593 0 27 subway big cheesy
+6597 0 27 subway breakfast bmt
+6599 0 27 subway chicken finger
 6602 0 27 subway cubano sub
 6603 0 27 subway falafel sub
+6604 0 27 subway mediterranean chicken
+6605 0 27 subway mediterranean steak
 6606 0 27 subway pastrami sub
 6615 0 27 subway chicken tortilla
 6626 0 27 subway parmesan cheese
@@ -29032,12 +29144,14 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7234 0 27 panera candy cooky
 7245 0 27 panera mountain dew
 7247 0 27 panera mist twist
+7255 0 27 papajohn john favorite
 7268 0 27 papajohn ranch sauce
 7269 0 27 papajohn special seasoning
 7271 0 27 popeye popcorn shrimp
 7272 0 27 popeye butterfly shrimp
 7274 0 27 whitecastle fish nibbler
 7276 0 27 carlsjr fried zucchini
+7277 0 27 pizzahut pepperoni lover
 7283 0 27 jackinthebox stuffed jalapeno
 7284 0 27 whitecastle onion chip
 7291 0 27 burgerking onion ring
@@ -29063,6 +29177,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7332 0 27 jackinthebox egg roll
 7334 0 27 wendy jr cheeseburger
 7335 0 27 sbarro pepperoni stromboli
+7336 0 27 sbarro ny cheese
+7337 0 27 sbarro ny mushroom
+7338 0 27 sbarro ny sausage
 7341 0 27 wendy double stack
 7344 0 27 starbuck chocolate croissant
 7345 0 27 starbuck chonga bagel
@@ -29073,11 +29190,14 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7389 0 27 starbuck mocha frappuccino
 7397 0 27 starbuck chocolate smoothy
 7398 0 27 starbuck strawberry smoothy
+7406 0 27 subway barbecue rib
 7407 0 27 subway blt sub
+7424 0 27 littlecaesar ultimate supreme
 7428 0 27 subway american cheese
 7442 0 27 subway tuna salad
 7443 0 27 subway turkey breast
 7444 0 27 subway vegetable patty
+7446 0 27 papajohn spinach alfredo
 7447 0 27 subway raspberry cheesecake
 7456 0 27 papajohn cheese pizza
 7457 0 27 tgifriday turkey burger
@@ -29093,6 +29213,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7496 0 27 papajohn meat pizza
 7503 0 27 papajohn work pizza
 7506 0 27 tacobell combo burrito
+7507 0 27 tacobell layer burrito
+7509 0 27 papajohn garden fresh
 7529 0 27 tacobell mountain dew
 7532 0 27 tacobell mist twst
 7534 0 27 tacobell dr pepper
@@ -29110,8 +29232,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7611 0 27 whitecastle big red
 7614 0 27 whitecastle coke zero
 7620 0 27 whitecastle pibb xtra
+7628 0 27 pizzahut vegetable lover
 7632 0 27 pizzahut supreme pizza
 7638 0 27 pizzahut pepperoni pizza
+7642 0 27 pizzahut meat lover
 7646 0 27 subway cheese pizza
 7647 0 27 subway pepperoni pizza
 7648 0 27 subway sausage pizza
@@ -29129,6 +29253,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7747 0 27 papajohn banana pepper
 7749 0 27 deltaco cheddar quesadilla
 7754 0 27 tacobell chicken quesadilla
+7757 0 27 subway vegetable patty
 7759 0 27 tacobell crunchwrap supreme
 7760 0 27 subway buffalo sauce
 7771 0 27 jackinthebox hash brown
@@ -29142,6 +29267,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7811 0 27 burgerking mello yello
 7813 0 27 burgerking coke icee
 7831 0 27 chilis guacamole burger
+7836 0 27 chilis thousandisland dressing
 7851 0 27 dairyqueen chicken strip
 7855 0 27 dairyqueen strawberry smoothy
 7856 0 27 dairyqueen tripleberry smoothy
@@ -29186,6 +29312,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8033 0 27 pandaexpress potsticker sauce
 8035 0 27 pandaexpress plum sauce
 8041 0 27 panera dr pepper
+8048 0 27 papajohn buffalo chicken
 8050 0 27 pfchang wonton soup
 8071 0 27 qdoba tortilla soup
 8079 0 27 qdoba pinto bean
@@ -29218,6 +29345,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8163 0 27 panera french croissant
 8164 0 27 starbuck butter croissant
 8165 0 27 polloloco corn tortilla
+8168 0 27 subway buffalo chicken
 8176 0 27 subway hash brown
 8187 0 27 tacobell rainforest coffee
 8190 0 27 tacobell cinnabon delight
@@ -29312,6 +29440,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8917 0 27 mo corn pico
 8926 0 27 mo pinto bean
 8928 0 27 mo salad bowl
+8929 0 27 mo flour tortilla
 8931 0 27 mo el guapo
 8933 0 27 mo southwest vinaigrette
 8939 0 27 noodlesandcompany snoodledoodle cooky
@@ -29336,6 +29465,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8991 0 27 yardhouse california roll
 8994 0 27 yardhouse ahi sashimi
 9013 0 27 yardhouse truffle fry
+9014 0 27 yardhouse four cheese
 9023 0 27 yardhouse asada taco
 9036 0 27 yardhouse clam chowder
 9048 0 27 applebee chicken griller
@@ -29347,6 +29477,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9073 0 27 cpk dr pepper
 9075 0 27 cpk coca cola
 9086 0 27 chilis margherita flatbread
+9087 0 27 chilis pepperoni pizza
 9102 0 27 dairyqueen orange julius
 9108 0 27 dairyqueen strawberry julius
 9109 0 27 dairyqueen tripleberry julius
@@ -29395,11 +29526,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9340 0 27 auntieanne mocha ice
 9346 0 27 jerseymike sub coffee
 9405 0 27 krispykreme caramel mocha
+9407 0 27 subway turkey breast
 9410 0 27 noodlesandcompany alfredo montamore
 9423 0 27 sbarro spinach stromboli
 9424 0 27 sbarro caesar salad
 9428 0 27 yardhouse caramel icecream
 9429 0 27 yardhouse smore browny
+9431 0 27 subway meatball marinara
 9434 0 27 jimmyjohn totally tuna
 9435 0 27 jimmyjohn jjblt sandwich
 9438 0 27 subway tuna sub
@@ -29410,12 +29543,14 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9451 0 27 auntieanne orange fanta
 9459 0 27 dairyqueen misty slush
 9461 0 27 einsteinbro pretzel bagel
+9465 0 27 subway vegetable delite
 9470 0 27 burgerking sausage biscuit
 9476 0 27 chickfila chicken biscuit
 9479 0 27 applebee fruit punch
 9516 0 27 baskinrobbin coke float
 9523 0 27 burgerking carnival cooky
 9529 0 27 cpk bianco flatbread
+9531 0 27 cpk glutenfree crust
 9543 0 27 chilis skillet queso
 9544 0 27 chilis southwestern eggroll
 9546 0 27 chilis fried pickle
@@ -29449,6 +29584,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9793 0 27 pfchang sesame chicken
 9796 0 27 panera pecan roll
 1714 0 62 lamb leg , whole , roasted well done , lean & fat
+2220 0 27 subway steak , egg & cheese
 2502 0 27 baskinrobbin freeze + orange sherbet
 2872 0 27 olivegarden rotini + meat sauce
 3155 0 27 chilis pizza , cheese sub
@@ -29467,6 +29603,11 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5160 0 27 einsteinbro farmhouse + 2 egg
 5174 0 27 einsteinbro spinach , mushroom swiss
 5610 0 27 olivegarden spaghetti + meat sauce
+5694 0 27 papajohn breadstick , 14 inch
+5860 0 27 papajohn bacon , egg & cheese
+5917 0 27 papajohn ham , egg , cheese
+5931 0 27 papajohn hawaiian + cream cheese
+5967 0 27 papajohn sausage , egg & cheese
 6117 0 27 potbelly bagel , cinnamon raisin
 6166 0 27 potbelly mac & cheese , side
 6229 0 27 potbelly mediterranean + chicken , big
@@ -29481,7 +29622,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7123 0 27 olivegarden sundae + chocolate sauce
 7169 0 27 pfchang shrimp + lobster sauce
 7205 0 27 pfchang edamame + kosher salt
+7404 0 27 subway bacon , egg & cheese
 7430 0 27 subway bacon , 2 strip
+7679 0 27 subway sausage , egg & cheese
 7692 0 27 dunkin egg & cheese + croissant
 7960 0 27 einsteinbro turkey , bacon & avocado
 8267 0 27 auntieanne icee , blue raspberry
@@ -29533,6 +29676,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8400 0 27 arby curly fry , snack
 9026 0 27 yardhouse carnita taco , each
 9061 0 27 burgerking burgerking joe coffee
+9518 0 27 baskinrobbin oreo oreo milkshake
 652 1 62 potato , old , potato wedge , skinon , cooked + sunflower oil , homemade
 375 0 62 raw chicken egg , yolk
 1140 0 62 raw rock salmon , dogfish
@@ -29571,7 +29715,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 274 0 62 double gloucester cheese
 301 0 62 chocolate nut sundae
 324 0 62 single cream substitute
-326 0 62 whitener powder coffeemate
 386 0 62 egg fu yung
 407 0 62 raw balor bean , end trimmed
 548 0 62 raw spring onion , bulb only
@@ -29617,7 +29760,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1466 0 62 chocolate nut spread
 1467 0 62 stone fruit jam
 1488 0 62 blue cheese dressing
-1490 0 62 thousand island dressing
 1513 0 62 undiluted barley water
 1520 0 62 low alcohol lager
 1596 0 62 diluted barley water
@@ -29794,7 +29936,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10491 1 62 beverage , ocean spray , cran lemonade
 10494 1 62 beverage , ocean spray , cran pomegranate
 10495 1 62 beverage , ocean spray , cran cherry
-10504 1 62 beverage , ovaltine , chocolate malt powder
 10750 1 62 kashi , tlc , honey sesame cracker
 10752 1 62 kashi , tlc , country cheddar cracker
 10790 0 62 candy , twizzler nib cherry bit
@@ -29834,6 +29975,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1759 1 62 chicken , light meat , raw
 1801 1 62 turkey , light meat , raw
 2043 1 62 sausage , pork , reducedfat , raw
+4576 0 27 yard red wine quinoa salad
 99 0 62 breakfast cereal , fruit & fibre type
 248 0 62 bry cheese + outer rind removed
 337 0 62 cocoa powder , up + semiskimmed milk
@@ -29856,6 +29998,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1772 0 62 drumstick chicken , casseroled , meat only
 1773 0 62 drumstick chicken , casseroled , meat & skin
 1777 0 62 thigh chicken , casseroled , meat & skin
+2174 0 27 sbarro ny classic hawaiian
 2206 0 27 applebee chicken tender platter
 2209 0 27 applebee chicken tender basket
 2222 0 27 subway black bean soup
@@ -30020,7 +30163,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4547 0 27 wendy all natural lemonade
 4549 0 27 wendy caramel iced coffee
 4560 0 27 whitecastle turkey slider , plain
-4576 0 27 yardhouse red quinoa salad
 4589 0 27 jackinthebox seasoned curly fry
 4634 0 27 applebee grilled shrimp skewer
 4637 0 27 applebee crunchy onion ring
@@ -30029,8 +30171,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4756 0 27 burgerking grilled chicken sandwich
 4758 0 27 cpk charred shishito pepper
 4776 0 27 cpk crispy fish taco
+4782 0 27 cpk original barbecue chicken
 4784 0 27 cpk thai chicken pizza
 4785 0 27 cpk wild mushroom pizza
+4794 0 27 cpk roasted garlic chicken
 4825 0 27 chickfila sunflower multigrain bagel
 4866 0 27 chilis chicken fajita , grilled
 4867 0 27 chilis steak fajita , grilled
@@ -30078,7 +30222,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5728 0 27 papajohn cherry vanilla pepsi
 5796 0 27 papajohn montellier sparkling water
 5850 0 27 papajohn wild cherry pepsi
+5863 0 27 papajohn benny italian beef
 5885 0 27 jackinthebox gourmet seasoned crouton
+5935 0 27 papajohn hearty italian meat
 5939 0 27 papajohn island fresh pizza
 5947 0 27 papajohn italian sausage pizza
 5969 0 27 papajohn sicilian classic pizza
@@ -30110,6 +30256,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6400 0 27 sbarro tropicana pink lemonade
 6410 0 27 sbarro classic hawaiian stromboli
 6423 0 27 sbarro roasted vegetable stromboli
+6441 0 27 sbarro ny hot & spicy
+6456 0 27 sbarro roman classic hawaiian
+6461 0 27 sbarro roman hot & spicy
 6505 0 27 starbuck blonde vanilla latte
 6511 0 27 starbuck dark mocha frappuccino
 6515 0 27 starbuck iced blonde americano
@@ -30118,6 +30267,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6526 0 27 starbuck ombre pink drink
 6539 0 27 starbuck organic chai tea
 6552 0 27 starbuck youthberry white tea
+6601 0 27 subway crunchy chicken enchilada
 6622 0 27 subway hot pepper relish
 6629 0 27 subway smoky hickory sauce
 6636 0 27 tgifriday choice egg , scrambled
@@ -30216,6 +30366,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8356 0 27 dunkin vanilla creme doughnut
 8362 0 27 timhorton italian wedding soup
 8377 0 27 timhorton wild blueberry muffin
+8419 0 27 subway oven roasted chicken
 8433 0 27 wendy grilled chicken wrap
 8434 0 27 wendy spicy chicken wrap
 8441 0 27 wendy crispy chicken sandwich
@@ -30265,6 +30416,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9403 0 27 krispykreme iced caramel mocha
 9406 0 27 subway roasted beef sub
 9412 0 27 noodlesandcompany grilled chicken caesar
+9417 0 27 subway black forest ham
+9420 0 27 subway cold cut combo
 9426 0 27 yardhouse black truffle cheeseburger
 9441 0 27 auntieanne nestle hot cocoa
 9457 0 27 jackinthebox grilled cheese sandwich
@@ -30365,11 +30518,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 243 0 62 reducedfat creme fraich
 243 1 62 creme fraich , reducedfat
 304 0 62 dried nonfat milk
+326 0 62 whitener powder coffeemate
 806 0 62 custard apple , bullock heart , flesh only
 891 0 62 unsweetened grapefruit juice
 891 1 62 grapefruit juice , unsweetened
 895 0 62 unsweetened pineapple juice
 895 1 62 pineapple juice , unsweetened
+1398 1 62 drinking chocolate , powder
 1468 1 62 icecream sauce , topping , strawberry & chocolate flavour
 1472 0 62 lowfat potato crisp
 1472 1 62 potato crisp , lowfat
@@ -30485,7 +30640,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 23 0 62 multigrain hoop breakfast cereal
 56 0 62 egg fried rice , restaurant
 100 0 62 muesli , swiss style , unsweetened & salt
-351 1 62 milkshake , powder , up + nonfat milk
+350 1 62 milkshake , powder , up + semiskimmed milk
 397 0 62 dried chicken egg , whole
 646 0 62 cooked microwave potato chip
 739 0 62 dried lentil , green & brown , whole , boiled + unsalted water
@@ -30611,7 +30766,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10439 1 62 usda commodity , potato wedge , frozen
 10447 1 62 alcoholic beverage , beer , regular , budweiser
 10480 0 62 powerade beverage , zero , mixed berry
-10503 0 62 ovaltine beverage , classic malt powder
 10506 0 62 water beverage , bottled , poland spring
 10549 1 62 mori nu , tofu , silken , soft
 10550 1 62 mori nu , tofu , silken , firm
@@ -30620,6 +30774,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10743 0 62 bakery usda commodity , flour mix
 10743 1 62 usda commodity , bakery , flour mix ?code
 10753 0 62 tlc kashi , toasted asiago cracker
+10768 0 62 beanatural kellogg , original threebean chip
 10796 0 62 nestle candy , baby ruth bar
 10947 0 62 pilaf kashi , 7 wholemeal , unprepared
 11019 0 62 barbecue sauce , bull eye , original
@@ -30684,9 +30839,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10510 1 62 beverage , water , bottled , non carbonated , calistoga
 10519 1 62 beverage , water , bottled , non carbonated , evian
 10732 1 62 pillsbury , crusty french loaf , refrigerated dough
-10751 1 62 kashi , tlc , original 7 grain cracker
 10757 1 62 kashi , tlc , fire roasted vegetable cracker
-10768 1 62 kellogg , beanatural , original 3 bean chip
 10774 1 62 kellogg , eggo , french toaster stick , original
 10943 1 62 kashi , chicken pasta pomodoro , frozen entree
 10944 1 62 kashi , lemongrass coconut chicken , frozen entree
@@ -30712,7 +30865,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 915 0 62 cooking apple , stewed + sugar , flesh only
 924 0 62 cooking apple , baked + sugar , flesh only
 1057 0 62 curry sauce , sweet , uk type , homemade
-1582 1 62 build up , powder , shake , assorted flavour
 1690 0 62 raw lamb , best end neck cutlet , lean & fat
 1690 1 62 lamb , best end neck cutlet , raw , lean & fat
 1778 0 62 thigh chicken , casseroled , meat only , diced
@@ -30865,6 +31017,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2015 1 62 curry , chicken vindaloo , reducedfat , homemade
 2021 1 62 curry , lamb biryani , reducedfat , homemade
 9828 1 62 yogurt , greek , nonfat , vanilla , chobani
+10503 1 62 beverage , ovaltine , classic malt powder
 10868 0 62 frozen novelty , unsweetened , fudgsicle pop
 10873 1 62 icecream , breyer , 98% nonfat vanilla
 10877 1 62 icecream , breyer , unsweetened , french vanilla
@@ -31093,7 +31246,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2903 0 27 sbarro chicken parmigiana + ziti
 2942 0 27 tgifriday house salad + breadstick
 2944 0 27 tgifriday sizzling chicken & cheese
-3096 0 27 cpk pepperoni pizza , 7
 3152 0 27 chilis kraft macaroni & cheese
 3165 0 27 yardhouse cobb salad + chicken
 3171 0 27 yardhouse lobster mac & cheese
@@ -31123,7 +31275,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3906 0 27 carlsjr super nacho , steak
 3920 0 27 carlsjr taco salad , chicken
 3921 0 27 carlsjr taco salad , steak
-4110 0 27 polloloco flour tortilla , 6
+4110 0 27 polloloco flour tortilla , sixinch
 4112 0 27 polloloco double bowl + shrimp
 4119 0 27 polloloco fajita burrito + chicken
 4220 0 27 olivegarden stellini soup , regional
@@ -31156,15 +31308,12 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5569 0 27 mo southwest vinaigrette , side
 5607 0 27 olivegarden salmon piccata , regional
 5629 0 27 pfchang tempura calamari & vegetable
-5686 0 27 papajohn bacon cheddarstick , 10
-5687 0 27 papajohn bacon cheddarstick , 12
-5688 0 27 papajohn bacon cheesestick , 12
-5695 0 27 papajohn bruschetta cheesestick , 10
-5696 0 27 papajohn bruschetta cheesestick , 12
-5697 0 27 papajohn 1 cheesestick , 10
-5698 0 27 papajohn 1 cheesestick , 12
-5704 0 27 papajohn jalapeno cheesestick , 10
-5705 0 27 papajohn jalapeno cheesestick , 12
+5687 0 27 papajohn bacon cheddarstick , footlong
+5688 0 27 papajohn bacon cheesestick , footlong
+5696 0 27 papajohn bruschetta cheesestick , footlong
+5698 0 27 papajohn 1 cheesestick , footlong
+5705 0 27 papajohn jalapeno cheesestick , footlong
+5943 0 27 papajohn island fresh + chicken
 6109 0 27 potbelly macaroni salad , ron
 6112 0 27 potbelly potato salad , gfs
 6113 0 27 potbelly potato salad , reser
@@ -31190,6 +31339,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6361 0 27 sbarro izze twizt , clementine
 6362 0 27 sbarro izze twizt , grapefruit
 6420 0 27 sbarro pancake platter , min
+6467 0 27 sbarro roman pepperoni & bacon
+6469 0 27 sbarro roman sausage & pepperoni
 6590 0 27 subway bacon pizza , 8 +
 6591 0 27 subway meatball pizza , 8 +
 6647 0 27 tgifriday choice meat , bacon
@@ -31217,6 +31368,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7289 0 27 burgerking onion ring , value
 7330 0 27 whitecastle onion ring , sack
 7372 0 27 starbuck espresso macchiato , solo
+7410 0 27 subway egg white & cheese
 7427 0 27 littlecaesar hula hawaiian + ham
 7467 0 27 tgifriday sizzling chicken & shrimp
 7511 0 27 tacobell breakfast quesadilla + bacon
@@ -31266,7 +31418,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9047 0 27 applebee chicken mac & cheese
 9115 0 27 deltaco flatbread taco + chicken
 9117 0 27 deltaco epic scrambler + bacon
-9263 0 27 papajohn bacon cheesestick , 10
 9307 0 27 tacobell smothered burrito + steak
 9308 0 27 tacobell smothered burrito + beef
 9425 0 27 einsteinbro pizza bagel , pepperoni
@@ -31420,6 +31571,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3333 0 27 starbuck bacon , gouda & egg breakfast sandwich
 5902 0 27 papajohn egg & cheese , pizza for one
 6343 0 27 sbarro brisk unsweetened -lemon -iced -tea
+6475 0 27 sbarro sausage , ham & bacon breakfast stuffed
 6801 0 27 tacobell brisk unsweetened -lemon -iced -tea
 9807 0 27 starbuck sausage , cheddar & egg breakfast sandwich
 432 1 62 bean , pigeon pea , dal , dried , raw
@@ -31506,7 +31658,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10068 1 62 healthy request , vegetable soup , condensed
 10083 0 62 oscar mayer , wiener , beef frank
 10083 1 62 oscar mayer , wiener , beef frank ?hotdog ?frankfurter
-10504 0 62 ovaltine beverage , chocolate malt powder
 10750 0 62 tlc kashi , honey sesame cracker
 10752 0 62 tlc kashi , country cheddar cracker
 10767 0 62 barbara dee , winter mint cooky
@@ -31550,8 +31701,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9947 0 62 campbell , cream chicken + herb soup , condensed
 9962 0 62 campbell , homestyle chicken noodle soup , condensed
 9998 0 62 campbell chunky soup , savory chicken + white & wild rice soup
-10452 1 62 beverage , abbott , eas whey protein powder
-10453 1 62 beverage , abbott , eas soy protein powder
 10471 0 62 beverage , v8 splash smoothy , peach mango
 10472 0 62 beverage , v8 splash smoothy , strawberry banana
 10473 0 62 beverage , v8 splash smoothy , tropical colada
@@ -31644,8 +31793,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5634 0 27 pfchang thai harvest curry + shrimp
 5673 0 27 panera greek yogurt + mixed berry
 5677 0 27 panera asian sesame salad + chicken
-5702 0 27 papajohn green chili cheesestick , 10
-5703 0 27 papajohn green chili cheesestick , 12
+5703 0 27 papajohn green chili cheesestick , footlong
 5898 0 27 papajohn defender pizza + thin crust
 5912 0 27 papajohn giardineiera pizza + thin crust
 5924 0 27 papajohn hawaiian pizza + thin crust
@@ -31661,6 +31809,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6874 0 27 whitecastle black bean slider + ranch
 6949 0 27 yardhouse gs burger , classic cheese
 7201 0 27 pfchang wok seared spinach + garlic
+7412 0 27 subway mega melt + regular egg
+7414 0 27 subway pastrami melt , big hot
 7461 0 27 papajohn pepperoni pizza + thin crust
 7477 0 27 papajohn cheese pizza + thin crust
 7489 0 27 papajohn sausage pizza , thin crust
@@ -31760,7 +31910,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9865 1 62 chicken , broiler , rotissery , barbecue , wing meat & skin
 9867 1 62 chicken , broiler , rotissery , barbecue , back meat only
 9888 1 62 campbell , healthy request , cream chicken soup , condensed
-10465 0 62 beverage , kellogg special k 20 protein powder
 10481 1 62 beverage , coca cola company , minute maid , lemonade
 10490 1 62 beverage , ocean spray , cran raspberry juice drink
 10525 0 62 beverage , v8 splash juice drink , berry blend
@@ -31808,7 +31957,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 423 0 62 dried haricot bean , whole , raw
 426 0 62 dried moong bean , whole , raw
 437 0 62 dried red kidney bean , raw
-1399 1 62 drinking chocolate , powder , reducedfat
 1609 0 62 raw braising steak beef , lean
 1619 0 62 raw fillet steak beef , lean
 1656 0 62 raw sirloin steak beef , lean
@@ -31864,6 +32012,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10186 0 62 dry quaker cereal , oat bran , quaker , mother oat bran
 10214 0 62 dry quaker cereal , hominy grit , white
 10496 1 62 beverage , ocean spray , light cranberry
+10504 1 62 beverage , ovaltine , chocolate malt powder
 10698 1 62 kellogg , eggo , waffle , homestyle , lowfat
 10876 1 62 icecream , breyer , unsweetened , butter pecan
 10887 1 62 icecream , breyer , 98% nonfat chocolate
@@ -31928,7 +32077,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10420 0 62 lemon juice concentrate , bottled , concord
 10455 1 62 beverage , ocean spray , cran energy , cranberry energy juice drink
 10478 0 62 energy drink beverage , red bull
-10514 1 62 beverage , drink mix , quaker oat , gatorade , orange flavor , powder
 10549 0 62 tofu mori nu , silken , soft
 10550 0 62 tofu mori nu , silken , firm
 10600 0 62 vitasoy usa azumaya , firm tofu
@@ -32032,9 +32180,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10510 0 62 water beverage , bottled , non carbonated , calistoga
 10519 0 62 water beverage , bottled , non carbonated , evian
 10562 0 62 vitasoy usa , organic nasoya silken tofu
-10751 0 62 tlc kashi , original 7 grain cracker
 10757 0 62 tlc kashi , fire roasted vegetable cracker
-10768 0 62 beanatural kellogg , original 3 bean chip
 10774 0 62 eggo kellogg , french toaster stick , original
 11013 0 62 campbell red & white , lentil soup , condensed
 11042 0 62 tlc kashi , pita crisp , sea salt
@@ -32112,8 +32258,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5950 0 27 papajohn italian sausage pizza + thin crust
 5972 0 27 papajohn sicilian classic pizza + thin crust
 6044 0 27 papajohn white vegetable pizza + thin crust
-6442 0 27 sbarro ny hot & spicy pizza , 17
-6462 0 27 sbarro roman hot & spicy pizza , 16
 7517 0 27 tacobell fresco soft taco + shredded chicken
 7524 0 27 papajohn garden fresh pizza + thin crust
 7637 0 27 pizzahut supreme pizza + thin & crispy crust
@@ -32143,11 +32287,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 11311 1 62 pepperidge farm , goldfish , baked snack cracker , cheddar
 11314 1 62 pepperidge farm , goldfish , baked snack cracker , parmesan
 11315 1 62 pepperidge farm , goldfish , baked snack cracker , pizza
+351 1 62 milkshake , powder , up + nonfat milk
 1475 0 62 canned cream chicken soup , condensed , as served
 1871 1 62 beef , rump steak , fried + corn oil , lean only
 3015 0 27 wingstop boneless wing , ken hickory smoked barbecue
 3342 0 27 pizzahut traditional bone + wing , buffalo burnin hot
 9172 0 27 ihop spinach , roasted red pepper & cheese melt
+9891 0 62 campbell red & white , 25% -sodium -tomato -soup , condensed
 10056 1 62 sauce , hot chili , sriracha , cha by texa pete
 10166 1 62 cereal , cream wheat , regular , 10 minute + water + salt
 10379 1 62 cereal , quaker , instant oatmeal , cinnamon swirl , high fiber
@@ -32182,6 +32328,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10295 0 62 dry cereal , kashi heart to heart , instant oatmeal , apple cinnamon
 10295 1 62 cereal , kashi heart to heart , instant oatmeal , apple cinnamon , dry
 10477 0 62 carbonated beverage , sprite , lemon lime , -caffeine
+10503 0 62 ovaltine beverage , classic malt powder
 10547 1 62 usda commodity , salmon nugget , cooked as purchased , unheated
 10873 0 62 breyer icecream , 98% nonfat vanilla
 10877 0 62 breyer icecream , unsweetened , french vanilla
@@ -32205,6 +32352,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 698 1 62 potato powder , instant , up + nonfat milk
 10565 0 62 vitasoy usa , vitasoy light vanilla soymilk
 694 0 62 potato chip , fried + palm oil , restaurant fish & chip shop
+1582 1 62 build up , powder , shake , assorted flavour
 2054 1 62 potato chip , fine cut , frozen , fried + blended vegetable oil
 9913 0 62 prego pasta , zesty mushroom italian sauce , ready to serve
 10513 0 62 water beverage , bottled , non carbonated , dannon fluoride to go
@@ -32369,6 +32517,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2166 0 27 applebee tomato basil soup
 2168 0 27 applebee chicken tortilla soup
 2172 0 27 applebee oriental chicken salad
+2175 0 27 sbarro ny meat primo
 2186 0 27 applebee chicken fajita rollup
 2190 0 27 applebee 4 oz sirloin
 2194 0 27 applebee spinach & artichoke dip
@@ -32474,6 +32623,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2762 0 27 applebee strawberry quencher lemonade
 2782 0 27 applebee ibc root beer
 2783 0 27 applebee sun orchard lemonade
+2791 0 27 auntieanne personal cheese pretzel
+2792 0 27 auntieanne personal pepperoni pretzel
 2802 0 27 carlsjr steak & egg burrito
 2815 0 27 dairyqueen triple chocolate browny
 2816 0 27 dairyqueen turkey blt sandwich
@@ -32501,7 +32652,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3070 0 27 chickfila chicken tortilla soup
 3097 0 27 cpk quinoa & arugula salad
 3104 0 27 domino marbled cooky browny
-3107 0 27 chickfila cooky & cream milkshake
 3120 0 27 chickfila simply orange juice
 3121 0 27 chilis chicken enchilada soup
 3129 0 27 chilis quesadilla explosion salad
@@ -32516,6 +32666,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3174 0 27 yardhouse mini creme brulee
 3183 0 27 yardhouse spinach cheese dip
 3199 0 27 yardhouse garlic bok choy
+3204 0 27 yardhouse oreo crunch pop
 3218 0 27 chilis ancho chili ranch
 3219 0 27 chilis avocado ranch dressing
 3221 0 27 chilis honey lime dressing
@@ -32535,17 +32686,18 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3387 0 27 chilis honey lime vinaigrette
 3392 0 27 chilis ranchero chicken taco
 3394 0 27 chilis garlic dill pickle
+3395 0 27 subway carved turkey sandwich
+3398 0 27 subway turkey & bacon avocado
+3418 0 27 subway big philly cheesesteak
 3422 0 27 qdoba tequila lime chicken
 3425 0 27 kfc dole strawberry lemonade
 3447 0 27 ihop french & catalina dressing
 3448 0 27 ihop raspberry vinaigrette dressing
-3449 0 27 ihop thousand island dressing
 3459 0 27 ihop turkey sausage link
 3460 0 27 ihop turkey sausage patty
 3474 0 27 denny chocolate lava cake
 3477 0 27 denny blue cheese dressing
 3484 0 27 denny honey mustard dressing
-3485 0 27 denny thousand island dressing
 3490 0 27 denny cherry flavor shot
 3492 0 27 einsteinbro hummus vegetable out
 3493 0 27 einsteinbro thintastic buffalo chicken
@@ -32634,10 +32786,12 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4036 0 27 domino parmesan bread bite
 4041 0 27 domino buffalo chicken pizza
 4045 0 27 domino honolulu hawaiian pizza
+4047 0 27 domino memphi barbecue chicken
 4048 0 27 domino pacific vegetable pizza
 4049 0 27 domino philly cheesesteak pizza
 4050 0 27 domino spinach & feta pizza
 4051 0 27 domino ultimate pepperoni pizza
+4052 0 27 domino wisconsin 6 cheese
 4053 0 27 domino chicken habanero sandwich
 4054 0 27 domino ken caesar dressing
 4057 0 27 domino ken ranch dressing
@@ -32654,6 +32808,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4161 0 27 jamba cucumber orange cooler
 4162 0 27 dunkin apple cheese danish
 4166 0 27 jamba chocolate protein smoothy
+4170 0 27 jerseymike sub thousandisland dressing
 4172 0 27 krispykreme new york cheesecake
 4199 0 27 noodlesandcompany buffalo chicken mac
 4200 0 27 noodlesandcompany barbecue pork mac
@@ -32670,11 +32825,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4251 0 27 panera barbecue chicken flatbread
 4257 0 27 panera ham & swiss sandwich
 4258 0 27 panera tuna salad sandwich
+4283 0 27 papajohn zesty jalapeno meat
 4287 0 27 papajohn pepperoni & sausage pizza
 4292 0 27 papajohn pan crust pizza
 4297 0 27 pizzahut stuffed garlic knot
 4313 0 27 einsteinbro cinnamon sugar popper
 4324 0 27 pizzahut buffalo chicken pizza
+4326 0 27 pizzahut four pepper pepperoni
 4343 0 27 pizzahut hawaiian chicken pizza
 4348 0 27 pizzahut primo meat pizza
 4354 0 27 pizzahut breadstick dipping sauce
@@ -32706,6 +32863,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4486 0 27 subway chicken parmesan sub
 4487 0 27 subway chicken salad sub
 4488 0 27 subway egg salad sub
+4490 0 27 subway orchard chicken salad
+4492 0 27 subway barbecue pulled pork
 4498 0 27 subway egg & cheese flatbread
 4506 0 27 subway signature horseradish sauce
 4507 0 27 subway sweet potato curry
@@ -32725,6 +32884,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4571 0 27 yardhouse kurobuta pork burger
 4572 0 27 yardhouse gardein vegan burger
 4575 0 27 yardhouse blueberry banana crumble
+4580 0 27 yardhouse gardein barbecue chicken
 4583 0 27 yardhouse fried chicken sandwich
 4587 0 27 yardhouse macadamia nut crusted
 4593 0 27 jackinthebox bacon ultimate cheeseburger
@@ -32766,6 +32926,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4789 0 27 cpk carne asada pizza
 4790 0 27 cpk california club pizza
 4791 0 27 cpk california vegetable pizza
+4793 0 27 cpk mushroom pepperoni sausage
+4799 0 27 cpk jamaican jerk chicken
+4801 0 27 cpk glutenfree barbecue chicken
 4802 0 27 cpk glutenfree pepperoni pizza
 4804 0 27 cpk glutenfree margherita pizza
 4811 0 27 cpk tomato basil bisque
@@ -32931,16 +33094,26 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5852 0 27 papajohn chicken parmesan calzone
 5855 0 27 papajohn seven cheese calzone
 5858 0 27 papajohn bacon cheddarburger pizza
+5869 0 27 papajohn chicken bacon ranch
 5873 0 27 papajohn chicken barbecue pizza
 5878 0 27 papajohn chicken club pizza
+5890 0 27 papajohn dawg lb deluxe
 5901 0 27 papajohn egg & cheese pizza
+5905 0 27 papajohn garden special white
 5926 0 27 papajohn hawaiian volcano pizza
+5951 0 27 papajohn jack o lantern
+5952 0 27 papajohn papa st loui
 5962 0 27 papajohn pepperoni specialty pizza
+5981 0 27 papajohn spinach alfredo delight
+5986 0 27 papajohn spinach alfredo deluxe
 6008 0 27 papajohn workin fire pizza
+6014 0 27 papajohn tuscan garden special
+6019 0 27 papajohn tuscan garlic chicken
 6024 0 27 papajohn ultimate meat pizza
 6029 0 27 papajohn ultimate pepperoni pizza
 6033 0 27 papajohn western omelette pizza
 6045 0 27 papajohn who dey pizza
+6049 0 27 papajohn jumbo double topping
 6052 0 27 papajohn papa garden salad
 6053 0 27 papajohn barbecue bacon sandwich
 6054 0 27 papajohn buffalo chicken hoagy
@@ -32993,9 +33166,18 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6417 0 27 sbarro meat primo stromboli
 6422 0 27 sbarro pasta primavera salad
 6431 0 27 sbarro vegetable breakfast stromboli
+6434 0 27 sbarro ny barbecue chicken
+6436 0 27 sbarro ny buffalo chicken
+6443 0 27 sbarro ny mama meatball
 6447 0 27 sbarro ny vegetable pizza
+6451 0 27 sbarro roman barbecue chicken
+6453 0 27 sbarro roman buffalo chicken
+6458 0 27 sbarro roman double duo
+6463 0 27 sbarro roman mama meatball
+6465 0 27 sbarro roman meat primo
 6471 0 27 sbarro roman supremo pizza
 6473 0 27 sbarro roman vegetable pizza
+6476 0 27 sbarro vegetable breakfast stuffed
 6494 0 27 jamba sweet belgian waffle
 6495 0 27 jamba four cheese flatbread
 6504 0 27 starbuck blonde flat white
@@ -33013,10 +33195,14 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6586 0 27 subway triple berry muffin
 6593 0 27 subway big cheesy sub
 6597 0 27 subway breakfast bmt sub
+6598 0 27 subway caesar chicken melt
 6599 0 27 subway chicken finger sub
+6600 0 27 subway corned beef reuben
 6604 0 27 subway mediterranean chicken sub
 6605 0 27 subway mediterranean steak sub
+6609 0 27 subway turkey & bacon guacamole
 6610 0 27 subway turkey & bacon sub
+6611 0 27 subway turkey italiano melt
 6616 0 27 subway french onion soup
 6623 0 27 subway housemade dill pickle
 6627 0 27 subway pico de gallo
@@ -33119,9 +33305,11 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7235 0 27 panera double fudge browny
 7237 0 27 panera chai tea latte
 7248 0 27 panera tropical fruit punch
+7253 0 27 papajohn chicken cordon bleu
 7255 0 27 papajohn john favorite pizza
 7270 0 27 whitecastle mozzarella cheese stick
 7277 0 27 pizzahut pepperoni lover pizza
+7278 0 27 pizzahut ultimate cheese lover
 7295 0 27 popeye egg & sausage biscuit
 7297 0 27 popeye sausage & gravy biscuit
 7304 0 27 jackinthebox panko onion ring
@@ -33142,13 +33330,16 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7401 0 27 subway meatball marinara salad
 7403 0 27 subway steak & cheese salad
 7406 0 27 subway barbecue rib sub
+7408 0 27 subway chicken pizziola melt
 7409 0 27 subway egg & cheese sub
 7416 0 27 subway steak & cheese sub
 7424 0 27 littlecaesar ultimate supreme pizza
+7425 0 27 littlecaesar 3 meat treat
 7446 0 27 papajohn spinach alfredo pizza
 7449 0 27 tgifriday french onion soup
 7451 0 27 tgifriday tomato basil soup
 7455 0 27 tgifriday jack daniel burger
+7465 0 27 papajohn tuscan six cheese
 7466 0 27 tgifriday jack daniel sampler
 7469 0 27 tgifriday bruschetta chicken pasta
 7471 0 27 tgifriday parmesan crusted chicken
@@ -33158,10 +33349,11 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7480 0 27 tgifriday loaded potato skin
 7495 0 27 tgifriday blue raspberry slush
 7499 0 27 tgifriday strawberry lemonade slush
+7501 0 27 papajohn barbecue chicken bacon
 7505 0 27 tacobell cheesy potato burrito
-7507 0 27 tacobell 7 layer burrito
 7513 0 27 tacobell cheesy gordita crunch
 7515 0 27 tacobell chili cheese burrito
+7516 0 27 papajohn hawaiian barbecue chicken
 7528 0 27 tacobell mug root beer
 7535 0 27 timhorton canadian maple doughnut
 7536 0 27 timhorton double chocolate doughnut
@@ -33210,7 +33402,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7827 0 27 chilis mango chili chicken
 7833 0 27 chilis bleu cheese dressing
 7835 0 27 chilis santa fe dressing
-7836 0 27 chilis thousand island dressing
 7840 0 27 papajohn barbecue dipping sauce
 7848 0 27 burgerking buffalo dipping sauce
 7849 0 27 papajohn buffalo dipping sauce
@@ -33342,7 +33533,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8359 0 27 timhorton chicken noodle soup
 8360 0 27 timhorton hearty vegetable soup
 8371 0 27 timhorton cinnamon raisin bagel
-8372 0 27 timhorton 12 grain bagel
 8375 0 27 timhorton chocolate chunk cooky
 8378 0 27 timhorton chocolate chip muffin
 8379 0 27 timhorton fruit explosion muffin
@@ -33549,6 +33739,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9785 0 27 pfchang kung pao shrimp
 9786 0 27 pfchang kung pao chicken
 9792 0 27 pfchang salt & pepper shrimp
+9813 0 27 pizzahut chicken bacon parmesan
+9814 0 27 pizzahut backyard barbecue chicken
 10958 1 62 usda commodity , beef , ground bulk , coarse ground , frozen , cooked ?hamburger
 411 1 62 black g , chilki urad dal , dried , split , boiled + unsalted water
 413 1 62 black g , duhli urad dal , split , dried , boiled + unsalted water
@@ -33561,6 +33753,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2804 0 27 carlsjr lowcarb thickburger , gluten sensitive
 2996 0 27 wingstop jumbo wing , atomic sauce
 3007 0 27 wingstop jumbo wing , louisiana rub
+3096 0 27 cpk pepperoni pizza , 7 inch
 3181 0 27 yardhouse cobb salad + skirt steak
 3311 0 27 panera turkey chili , bread bowl
 3363 0 27 starbuck blueberry muffin + yogurt & honey
@@ -33590,6 +33783,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5582 0 27 olivegarden lasagna fritta , sampler portion
 5605 0 27 olivegarden lobster ravioli + shrimp & scallop
 5672 0 27 jackinthebox apple bite + caramel dip
+5686 0 27 papajohn bacon cheddarstick , 10 inch
+5695 0 27 papajohn bruschetta cheesestick , 10 inch
+5697 0 27 papajohn 1 cheesestick , 10 inch
+5704 0 27 papajohn jalapeno cheesestick , 10 inch
 5867 0 27 papajohn cheese pizza + glutenfree crust
 5894 0 27 papajohn defender pizza + glutenfree crust
 5920 0 27 papajohn hawaiian pizza + glutenfree crust
@@ -33619,6 +33816,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7179 0 27 pfchang glutenfree shrimp + lobster sauce
 7267 0 27 papajohn parmesan cheese , 1 packet
 7333 0 27 burgerking whopper sandwich + cheese & mayonnaise
+7411 0 27 subway egg white & cheese + ham
 7426 0 27 subway apple slice , 1 package
 7431 0 27 littlecaesar hula hawaiian + canadian bacon
 7460 0 27 tgifriday barbecue rib , 1/2 rack
@@ -33638,6 +33836,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8834 0 27 krispykreme chocolate iced + kreme filling
 9067 0 27 einsteinbro tasty turkey + asiago bagel
 9140 0 27 dunkin hash brown , 6 piece
+9263 0 27 papajohn bacon cheesestick , 10 inch
 9272 0 27 pizzahut pepperoni pizza + rectangular crust
 9469 0 27 burgerking croissanwich bacon , egg & cheese
 9471 0 27 burgerking croissanwich ham , egg & cheese
@@ -33653,6 +33852,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10502 1 62 beverage , snapple , tea , black & green , ready to drink , lemon , diet
 2170 0 27 applebee oriental chicken salad , lunch
 2178 0 27 applebee chicken fajita rollup , lunch
+2436 0 27 baskinrobbin oreo oreo icecream quart
 2589 0 27 burgerking burgerking ultimate breakfast platter
 2947 0 27 timhorton bacon , egg & cheese + maple flatbread
 2949 0 27 timhorton steak , egg & cheese + maple flatbread
@@ -33844,6 +34044,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 11278 0 62 eggo mini kellogg , pancake , buttermilk
 11295 0 62 southern kitchen murray , oatmeal cooky
 11309 0 62 glutenfree wafer glutino , milk chocolate
+7405 0 27 subway bacon , egg white & cheese
+7415 0 27 subway sausage , egg white & cheese
+7417 0 27 subway steak , egg white & cheese
 991 0 62 cauliflower bhaji , potato & pea + vegetable oil
 1000 1 62 nut cutlet , retail , fried + sunflower oil
 1001 1 62 nut cutlet , retail , fried + vegetable oil
@@ -33863,8 +34066,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10384 1 62 cereal , quaker , oatmeal , real medley , cherry pistachio , dry
 10393 0 62 dry cereal , kellogg special k nourish , cranberry almond
 10393 1 62 cereal , kellogg special k nourish , cranberry almond , dry
-10452 0 62 abbott beverage , eas whey protein powder
-10453 0 62 abbott beverage , eas soy protein powder
 10462 0 62 kellogg beverage , special k protein shake
 10734 1 62 pillsbury grand , buttermilk biscuit , refrigerated dough
 10772 0 62 eggo kellogg , biscuit scrambler , egg & cheese
@@ -33921,6 +34122,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2647 0 27 dunkin frosted vanilla creme doughnut
 2663 0 27 einsteinbro ebb original kettle chip
 2696 0 27 burgerking cheeseburger king jr meal
+2726 0 27 cpk hand tossed original crust
 2774 0 27 applebee brisk raspberry iced tea
 2778 0 27 applebee lipton peach iced tea
 2836 0 27 jackinthebox bacon & swiss buttery jack
@@ -33942,6 +34144,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3134 0 27 chilis 10 oz classic sirloin
 3160 0 27 yardhouse gardein blackened chicken torta
 3210 0 27 yardhouse gardein firecracker wing , boneless
+3244 0 27 papajohn grilled chicken & canadian bacon
 3278 0 27 chipotle tomatillo green chili salsa
 3281 0 27 chipotle tomatillo red chili salsa
 3282 0 27 chipotle roasted chili corn salsa
@@ -34017,6 +34220,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4770 0 27 cpk passionfruit mango iced tea
 4780 0 27 cpk crispy ahi tuna roll
 4782 0 27 cpk original barbecue chicken pizza
+4787 0 27 cpk five cheese & fresh tomato
+4788 0 27 cpk spicy chipotle chicken
 4794 0 27 cpk roasted garlic chicken pizza
 4800 0 27 cpk roasted artichoke & spinach pizza
 4809 0 27 cpk smashed chicken meatball piadina
@@ -34245,6 +34450,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5378 0 27 jerseymike sub omelette + ham + plain bagel
 5385 0 27 jerseymike sub omelette + bacon + plain bagel
 5543 0 27 mcdonald pico guacamole + buttermilk crispy chicken
+5702 0 27 papajohn green chili cheesestick , 10 inch
 5903 0 27 papajohn garden fresh pizza + glutenfree crust
 6039 0 27 papajohn white vegetable pizza + glutenfree crust
 6393 0 27 sbarro stubborn soda , agave vanilla cream
@@ -34313,8 +34519,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9178 0 27 jackinthebox southwest chicken salad + grilled chicken
 9179 0 27 jackinthebox southwest chicken salad + crispy chicken
 9679 0 27 ihop chicken & spinach salad + crispy chicken
-9890 0 62 campbell , 25% less sodium chicken noodle soup , condensed
-9892 0 62 campbell , 25% less sodium cream mushroom soup , condensed
 10414 0 62 fruit juice smoothy , naked juice , blue machine
 10569 0 62 soymilk silk light plain
 10570 0 62 soymilk silk light vanilla
@@ -34364,6 +34568,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7636 0 27 pizzahut pepperoni pizza + original pan crust , personal
 9819 1 62 usda commodity , cheese , cheddar , reducedfat
 9832 0 62 greek yogurt , nonfat , strawberry , chobani
+10504 0 62 ovaltine beverage , chocolate malt powder
 10684 1 62 toaster pastry , kellogg , kellogg pop tart , frosted blueberry
 10687 1 62 toaster pastry , kellogg , kellogg pop tart , frosted cherry
 10689 1 62 toaster pastry , kellogg , kellogg pop tart , frosted raspberry
@@ -34385,6 +34590,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10242 0 62 dry quaker cereal , instant oatmeal , cinnamon spice
 10244 0 62 dry quaker cereal , instant oatmeal , banana bread
 10246 0 62 dry quaker cereal , instant oatmeal , raisin & spice
+10452 1 62 beverage , abbott , eas whey protein powder
+10453 1 62 beverage , abbott , eas soy protein powder
 10486 1 62 beverage , ocean spray , diet cranberry juice
 10492 1 62 beverage , ocean spray , diet cran cherry
 10699 1 62 kellogg , eggo , nutri grain , waffle , lowfat
@@ -34434,7 +34641,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10554 0 62 peanut butter usda commodity , smooth
 10602 0 62 house food premium soft tofu
 10603 0 62 house food premium firm tofu
-10825 1 62 cocoa , dry powder , unsweetened , hershey european style cocoa
 10974 0 62 formulated bar , mar snackfood us , snicker marathon energy bar
 11007 0 62 campbell soup + go , healthy request chicken + mini noodle soup
 11340 0 62 pepperidge farm , light style wheat bread
@@ -34455,6 +34661,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10249 0 62 dry quaker cereal , instant grit , ham & cheese flavor
 10415 1 62 fruit juice smoothy , odwalla , original superfood
 10423 0 62 canned jellied cranberry sauce , ocean spray
+10465 0 62 beverage , kellogg special k 20 protein powder
 10497 0 62 ocean spray beverage , white cranberry peach
 10499 0 62 ocean spray beverage , ruby red cranberry
 10545 1 62 beverage , pepsico quaker , gatorade g 2 , light
@@ -34486,6 +34693,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1078 0 62 potato pakora , bhajia , fried + vegetable oil , homemade
 1079 0 62 spinach pakora , bhajia , fried + vegetable oil , homemade
 1370 0 62 sour cream based dip , assorted flavour
+1399 1 62 drinking chocolate , powder , reducedfat
 1498 0 62 soup build up powder , assorted flavour
 2008 0 62 beef burger + bun , fried + rapeseed oil , homemade
 9868 0 62 campbell red & white , beefy mushroom soup , condensed
@@ -34526,7 +34734,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10763 0 62 austin , cheddar cheese + cheese cracker , sandwich type , reducedfat
 11108 1 62 keebler , fudge shoppe , fudge graham , 1/2 dipped , reducedfat
 11270 1 62 sunshine , cheez it , 100 kcal right bite , reducedfat
-11285 1 62 keebler , ready crust , graham pie crust , 10 , reducedfat
 1076 0 62 pakora , bhajia , potato & cauliflower , fried + vegetable oil , homemade
 1512 0 62 fruit juice drink , unsweetened , ready to drink
 1622 1 62 beef , fillet steak , fried + corn oil , lean & fat
@@ -34601,6 +34808,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1447 1 62 cheese sauce , packet mix , up + semiskimmed milk , homemade
 2508 0 27 krispykreme white iced glazed doughnut + chocolate drizzle
 4096 0 27 dunkin multigrain brown sugar oatmeal + dried fruit
+6442 0 27 sbarro ny hot & spicy pizza , 17 inch
+6462 0 27 sbarro roman hot & spicy pizza , 16 inch
 6875 0 27 whitecastle black bean slider + sweet thai sauce
 8511 0 27 jerseymike sub roasted beef & provolone + wheat regular
 8513 0 27 jerseymike sub roasted beef & provolone + white mini
@@ -34631,6 +34840,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8590 0 27 jerseymike sub jerseymike famous philly + white regular
 8986 0 27 yardhouse fresh baked browny + mint chocolate chip icecream
 9681 0 27 ihop crispy chicken cobb salad + grilled chicken
+10514 1 62 beverage , drink mix , quaker oat , gatorade , orange flavor , powder
 10758 0 62 kashi , h 2 h woven wheat cracker , roasted garlic
 10864 1 62 snack , m & m mar , kudo wholemeal bar , chocolate chip
 10903 1 62 pasta , glutenfree , corn flour & quinoa flour , cooked , ancient harvest
@@ -34785,11 +34995,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2888 0 27 pfchang handmade pork dumpling , fried
 2890 0 27 pfchang handmade shrimp dumpling , fried
 2893 0 27 pfchang long life noodle & shrimp
-2907 0 27 sbarro ny sausage pizza , 17
-2909 0 27 sbarro ny supremo pizza , 17
 3083 0 27 cpk california club sandwich + chicken
 3084 0 27 cpk california club sandwich + turkey
-3087 0 27 cpk california vegetable pizza , 7
 3169 0 27 yardhouse kale caesar salad + chicken
 3178 0 27 yardhouse kale caesar salad + salmon
 3180 0 27 yardhouse kale caesar salad + shrimp
@@ -34798,7 +35005,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3565 0 27 dairyqueen ultimate hashbrown platter + bacon
 3566 0 27 dairyqueen ultimate hashbrown platter + ham
 3567 0 27 dairyqueen ultimate hashbrown platter + sausage
-3654 0 27 sbarro ny cheese pizza , 17
 3679 0 27 dairyqueen oreo blizzard cake , 10 +
 3680 0 27 dairyqueen oreo blizzard cake , 8 +
 3704 0 27 innout protein style hamburger + onion
@@ -34821,7 +35027,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4232 0 27 pfchang glutenfree pad thai + chicken
 4233 0 27 pfchang glutenfree pad thai + shrimp
 4247 0 27 panera modern greek salad + quinoa
-4261 0 27 papajohn six cheese cheesestick , 10
 4402 0 27 deltaco crinkle cut fry , macho
 4562 0 27 whitecastle sweet potato fry , sack
 4814 0 27 tacobell fiesta taco salad + chicken
@@ -34841,12 +35046,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5613 0 27 jackinthebox jumbo breakfast platter + bacon
 5614 0 27 jackinthebox jumbo breakfast platter + sausage
 5644 0 27 pfchang house egg roll , chicken
-5691 0 27 papajohn bacon jalapeno cheesestick , 10
-5692 0 27 papajohn bacon jalapeno cheesestick , 12
-5699 0 27 papajohn garlic parmesan breadstick , 14
-5700 0 27 papajohn garlic parmesan cheesestick , 10
-5701 0 27 papajohn garlic parmesan cheesestick , 12
-5706 0 27 papajohn six cheese cheesestick , 12
+5692 0 27 papajohn bacon jalapeno cheesestick , footlong
+5701 0 27 papajohn garlic parmesan cheesestick , footlong
+5706 0 27 papajohn six cheese cheesestick , footlong
 6185 0 27 potbelly breaded chicken sandwich , big
 6253 0 27 potbelly toasty turkey blt , big
 6257 0 27 potbelly turkey bacon cheddar , big
@@ -34857,11 +35059,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6289 0 27 jackinthebox barq root beer , value
 6353 0 27 sbarro dole orange juice + pulp
 6401 0 27 sbarro tropicana twist soda , orange
-6446 0 27 sbarro ny pepperoni pizza , 17
-6448 0 27 sbarro ny vegetable pizza , 17
-6455 0 27 sbarro roman cheese pizza , 16
-6472 0 27 sbarro roman supremo pizza , 16
-6474 0 27 sbarro roman vegetable pizza , 16
 6482 0 27 sbarro flavor work shot , cherry
 6483 0 27 sbarro flavor work shot , grape
 6484 0 27 sbarro flavor work shot , lemon
@@ -35038,6 +35235,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5713 0 27 papajohn bacon cheddarburger pizza + pan crust
 5875 0 27 papajohn chicken barbecue pizza + pan crust
 5880 0 27 papajohn chicken club pizza + pan crust
+5886 0 27 papajohn chicken vegetable light , chicken delight
+5913 0 27 papajohn ham vegetable light , ham delight
 5928 0 27 papajohn hawaiian volcano pizza + pan crust
 5930 0 27 papajohn hawaiian + cream cheese pizza + glutenfree crust
 5963 0 27 papajohn pepperoni specialty pizza + pan crust
@@ -35055,6 +35254,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9063 0 27 burgerking chocolate chip cooky + some area
 9715 0 27 jerseymike sub jerseymike famous philly + tub
 2032 0 62 raw bacon rasher back , fat trimmed
+2435 0 27 baskinrobbin oreo oreo icecream , 4 oz scoop
+2438 0 27 baskinrobbin oreo oreo icecream , 2.5 oz scoop
 2925 0 27 starbuck peanut butter & jelly + wheat bistro box
 5381 0 27 jerseymike sub omelette + ham + wheat sub roll
 5388 0 27 jerseymike sub omelette + bacon + wheat sub roll
@@ -35088,6 +35289,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4141 0 27 ihop tuscan omelette + egg white
 4175 0 27 krispykreme caramel latte + nonfat milk
 5159 0 27 einsteinbro chorizo sunrise + egg white
+6595 0 27 subway breakfast bmt + egg white
+7413 0 27 subway mega melt + egg white
 7983 0 27 jackinthebox diet dr pepper , value
 8874 0 27 krispykreme hazelnut latte + nonfat milk
 9404 0 27 krispykreme caramel mocha + nonfat milk
@@ -35158,8 +35361,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2799 0 27 carlsjr grilled cheese breakfast sandwich , sausage
 2800 0 27 carlsjr grilled cheese breakfast sandwich , bacon
 2801 0 27 carlsjr grilled cheese breakfast sandwich , ham
-3098 0 27 cpk shaved mushroom & spinach pizza , 7
-3103 0 27 cpk original barbecue chicken pizza , 7
 3164 0 27 yardhouse kale caesar salad , seared ahi
 3240 0 27 papajohn chicken & vegetable pizza + thin crust
 3248 0 27 papajohn hawaiian chicken pizza + thin crust
@@ -35192,8 +35393,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5572 0 27 noodlesandcompany spicy chipotle adobo + chicken
 5573 0 27 noodlesandcompany spicy chipotle adobo + pork
 5599 0 27 olivegarden cheese stuffed gnocchi + grilled chicken
-5689 0 27 papajohn bacon green chili cheesestick , 10
-5690 0 27 papajohn bacon green chili cheesestick , 12
+5690 0 27 papajohn bacon green chili cheesestick , footlong
 5859 0 27 papajohn bacon cheddarburger pizza + thin crust
 5876 0 27 papajohn chicken barbecue pizza + thin crust
 5881 0 27 papajohn chicken club pizza + thin crust
@@ -35205,7 +35405,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6048 0 27 papajohn who dey pizza + thin crust
 6278 0 27 potbelly loaded baked potato soup , side
 6377 0 27 sbarro mountain dew kickstart , black cherry
-6457 0 27 sbarro roman classic hawaiian pizza , 16
 6711 0 27 tgifriday red bull passion slush , tropical
 6784 0 27 tgifriday turkey & avocado blt + seasoned fry
 6967 0 27 yardhouse gs street taco , blackened whitefish
@@ -35397,6 +35596,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5397 0 27 jerseymike sub omelette + ham & bacon + white sub roll
 10310 1 62 cereal ready to eat , kellogg , kellogg cinnabon cereal
 10448 1 62 alcoholic beverage , beer , light , budweiser select
+10452 0 62 abbott beverage , eas whey protein powder
+10453 0 62 abbott beverage , eas soy protein powder
 10688 1 62 toaster pastry , kellogg , kellogg pop tart , frosted chocolate fudge
 10699 0 62 eggo kellogg , nutri grain , waffle , lowfat
 10961 0 62 frozen beef usda commodity , patty , 100% , raw
@@ -35411,7 +35612,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10185 0 62 dry quaker cereal , instant oatmeal , raisin , date & walnut
 10498 1 62 beverage , ocean spray , light cranberry , concord grape
 10781 0 62 m & m mar snack , combo snack cheddar cheese pretzel
-10825 0 62 dry powder cocoa , unsweetened , hershey european style cocoa
 11015 0 62 campbell , 98% nonfat cream mushroom soup , condensed
 9849 0 62 margarine like spread , benecol light spread
 10449 0 62 beer alcoholic beverage , light , bud light
@@ -35536,6 +35736,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10520 1 62 beverage , wendy , tea , ready to drink , unsweetened
 10737 0 62 dry kraft food , shake & bake original recipe , coating for pork
 10737 1 62 kraft food , shake & bake original recipe , coating for pork , dry
+11285 1 62 keebler , ready crust , graham pie crust , 10 inch , reducedfat
 726 0 62 wedge sweet potato , flesh & skin , baked + rapeseed oil
 1077 1 62 pakora , bhajia , potato , carrot & pea , fried + vegetable oil , homemade
 1454 1 62 fruit juice drink , carbonated , unsweetened , ready to drink
@@ -35572,11 +35773,12 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 11100 0 62 fudge shoppe keebler , cheesecake middle , original graham cooky
 11195 1 62 kellogg , pop tart , frosted wild fruit fusion toaster pastry
 11312 0 62 goldfish pepperidge farm , baked snack cracker , explosive pizza
+10825 0 62 dry powder cocoa , unsweetened , hershey european style cocoa
+10825 1 62 cocoa , dry powder , unsweetened , hershey european style cocoa
 87 1 62 breakfast cereal , honey loop & hoop + honey & nut cheerio , fortified
 137 0 62 dried savoury rice + chicken , beef , mushroom & vegetable variety , uncooked
 2260 0 27 timhorton vanilla greek yogurt + mixed berry & almond granola
 2954 0 27 timhorton turkey sausage , white egg & cheese + english muffin
-9891 0 62 campbell red & white , 25% less sodium tomato soup , condensed
 9956 0 62 campbell red & white , old fashioned tomato rice soup , condensed
 9960 0 62 campbell red & white , goldfish pasta + chicken + chicken broth , condensed
 9972 0 62 campbell red & white , split pea + ham & bacon soup , condensed
@@ -35729,10 +35931,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3113 0 27 kfc sobe lifewater yumberry pomegranate
 3189 0 27 yardhouse turkey & bacon melt 2.0
 3191 0 27 yardhouse wisconsin fried cheese curd
-3204 0 27 yardhouse cooky & cream crunch pop
 3220 0 27 chilis citrus balsamic vinaigrette dressing
 3226 0 27 chilis honey chipotle sauce
 3242 0 27 papajohn double chocolate chip browny
+3253 0 27 papajohn spinach alfredo chicken tomato
 3288 0 27 einsteinbro turkey club mex wrap
 3328 0 27 timhorton potato bacon cheddar soup
 3336 0 27 starbuck very berry hibiscus refresher
@@ -35740,6 +35942,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3382 0 27 chilis bacon ranch chicken quesadilla
 3383 0 27 chilis bacon ranch beef quesadilla
 3395 0 27 subway carved turkey sandwich sub
+3396 0 27 subway rotissery style chicken sandwich
 3397 0 27 subway rotissery style chicken salad
 3398 0 27 subway turkey & bacon avocado sub
 3418 0 27 subway big philly cheesesteak sub
@@ -35799,6 +36002,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4015 0 27 denny 8 french toast slugger
 4017 0 27 denny honey jalapeno bacon slam
 4024 0 27 denny 6 loaded breakfast sandwich
+4042 0 27 domino california chicken bacon ranch
 4047 0 27 domino memphi barbecue chicken pizza
 4052 0 27 domino wisconsin 6 cheese pizza
 4058 0 27 domino marzetti garden ranch dressing
@@ -35814,7 +36018,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4164 0 27 jamba cooky & creme protein smoothy
 4167 0 27 jamba protein berry workout smoothy
 4168 0 27 jerseymike sub honey mustard dressing
-4170 0 27 jerseymike sub thousand island dressing
 4179 0 27 littlecaesar cinnamon loaded crazy bite
 4225 0 27 pfchang house chicken egg roll
 4235 0 27 pfchang wok fired fillet mignon
@@ -35839,6 +36042,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4474 0 27 starbuck icecream cone sugar cooky
 4478 0 27 starbuck barbecue chicken protein box
 4480 0 27 starbuck chicken wrap protein box
+4489 0 27 subway malibu garden vegetable patty
 4490 0 27 subway orchard chicken salad sub
 4492 0 27 subway barbecue pulled pork sub
 4527 0 27 tacobell chip & pico de gallo
@@ -35865,6 +36069,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4793 0 27 cpk mushroom pepperoni sausage pizza
 4799 0 27 cpk jamaican jerk chicken pizza
 4801 0 27 cpk glutenfree barbecue chicken pizza
+4803 0 27 cpk glutenfree mushroom pepperoni sausage
 4817 0 27 carlsjr 1/2 lb jalapeno thickburger
 4818 0 27 carlsjr 1/3 lb jalapeno thickburger
 4826 0 27 chickfila peppermint chocolate chip milkshake
@@ -35937,6 +36142,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5952 0 27 papajohn papa st loui pizza
 5981 0 27 papajohn spinach alfredo delight pizza
 5986 0 27 papajohn spinach alfredo deluxe pizza
+5991 0 27 papajohn spinach alfredo six cheese
 6014 0 27 papajohn tuscan garden special pizza
 6019 0 27 papajohn tuscan garlic chicken pizza
 6049 0 27 papajohn jumbo double topping pizza
@@ -35956,9 +36162,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6414 0 27 sbarro ham & cheese breakfast stromboli
 6416 0 27 sbarro meat delight breakfast stromboli
 6424 0 27 sbarro sausage & bacon breakfast stromboli
+6432 0 27 sbarro ham & cheese breakfast stuffed
+6433 0 27 sbarro meat delight breakfast stuffed
 6434 0 27 sbarro ny barbecue chicken pizza
 6436 0 27 sbarro ny buffalo chicken pizza
+6438 0 27 sbarro ny double duo pepperoni
 6443 0 27 sbarro ny mama meatball pizza
+6449 0 27 sbarro roman 4 cheese white
 6451 0 27 sbarro roman barbecue chicken pizza
 6453 0 27 sbarro roman buffalo chicken pizza
 6458 0 27 sbarro roman double duo pizza
@@ -36022,6 +36232,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7244 0 27 panera lipton brisk raspberry tea
 7253 0 27 papajohn chicken cordon bleu pizza
 7278 0 27 pizzahut ultimate cheese lover pizza
+7339 0 27 sbarro ny 4 cheese white
 7352 0 27 starbuck cheese & fruit protein box
 7353 0 27 starbuck egg & cheese protein box
 7355 0 27 starbuck double chocolate chunk browny
@@ -36074,6 +36285,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8011 0 27 domino chicken bacon ranch sandwich
 8027 0 27 pandaexpress chocolate chip chunk cooky
 8044 0 27 panera bistro french onion soup
+8046 0 27 papajohn double bacon six cheese
 8065 0 27 popeye mardi gra mustard sauce
 8076 0 27 qdoba ancho chili barbecue sauce
 8157 0 27 jackinthebox homestyle ranch chicken club
@@ -36091,6 +36303,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 8376 0 27 timhorton oatmeal raisin spice cooky
 8388 0 27 timhorton old fashion glazed doughnut
 8392 0 27 timhorton sour cream glazed timbit
+8403 0 27 subway sweet onion chicken teriyaki
+8409 0 27 subway chicken & bacon ranch melt
 8418 0 27 panera tomato basil jumbo loaf
 8432 0 27 tacobell double decker taco supreme
 8447 0 27 pandaexpress sweet & sour chicken breast
@@ -36149,7 +36363,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9400 0 27 jerseymike sub beef barley soup
 9453 0 27 auntieanne hi c fruit punch
 9462 0 27 jerseymike sub flour tortilla wrap
-9518 0 27 baskinrobbin oreo cooky & cream milkshake
 9538 0 27 carlsjr big chicken fillet sandwich
 9573 0 27 dairyqueen 1/4 lb cheese grillburger
 9581 0 27 dairyqueen chili cheese dog combo
@@ -36172,7 +36385,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10277 0 62 plain malt o meal cereal , original + water , -salt
 2627 0 27 cpk california cobb salad + ranch dressing
 2866 0 27 olivegarden famous house salad , gluten sensitive
+2907 0 27 sbarro ny sausage pizza , 17 inch
+2909 0 27 sbarro ny supremo pizza , 17 inch
 3086 0 27 cpk california club sandwich + turkey , 1/2
+3087 0 27 cpk california vegetable pizza , 7 inch
 3182 0 27 yardhouse kale caesar salad + skirt steak
 3236 0 27 papajohn wing + honey chipotle sauce
 3314 0 27 panera broccoli cheddar soup , bread bowl
@@ -36183,9 +36399,11 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 3350 0 27 pizzahut bone out wing , honey barbecue
 3374 0 27 chilis bone + wing , honey chipotle
 3381 0 27 chilis top shelf taco + ranchero chicken
+3654 0 27 sbarro ny cheese pizza , 17 inch
 3718 0 27 deltaco caramel cheesecake bite , 2 piece
 3967 0 27 chilis house barbecue rib , half rack
 4001 0 27 deltaco street taco plato + carne asada
+4261 0 27 papajohn six cheese cheesestick , 10 inch
 4263 0 27 papajohn cinnamon pull apart , 1 tray
 4299 0 27 pizzahut bone out wing , hawaiian teriyaki
 4302 0 27 pizzahut bone out wing , ranch rub
@@ -36206,6 +36424,9 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5597 0 27 olivegarden 6 oz sirloin + fettucine alfredo
 5653 0 27 pandaexpress shanghai angus steak + string bean
 5665 0 27 panera peach & blueberry smoothy + almond milk
+5691 0 27 papajohn bacon jalapeno cheesestick , 10 inch
+5699 0 27 papajohn garlic parmesan breadstick , 14 inch
+5700 0 27 papajohn garlic parmesan cheesestick , 10 inch
 5877 0 27 papajohn chicken club pizza + glutenfree crust
 5925 0 27 papajohn hawaiian volcano pizza + glutenfree crust
 5956 0 27 papajohn pepperoni & sausage pizza + glutenfree crust
@@ -36214,6 +36435,11 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6028 0 27 papajohn ultimate pepperoni pizza + glutenfree crust
 6378 0 27 sbarro mountain dew kickstart , orange citrus
 6382 0 27 sbarro mug root beer + real sugar
+6446 0 27 sbarro ny pepperoni pizza , 17 inch
+6448 0 27 sbarro ny vegetable pizza , 17 inch
+6455 0 27 sbarro roman cheese pizza , 16 inch
+6472 0 27 sbarro roman supremo pizza , 16 inch
+6474 0 27 sbarro roman vegetable pizza , 16 inch
 6725 0 27 tgifriday buffalo wingman burger + glutenfree bun
 6727 0 27 tgifriday jack daniel burger + glutenfree bun
 6733 0 27 tgifriday really good cheeseburger + glutenfree bun
@@ -36449,6 +36675,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2600 0 27 burgerking white chocolate macadamia nut cooky
 2618 0 27 cpk dakota smashed pea & barley soup
 2726 0 27 cpk hand tossed original crust pizza
+2727 0 27 cpk hand tossed wheat wholemeal crust
 2814 0 27 dairyqueen salted caramel truffle blizzard treat
 2961 0 27 timhorton steak & cheddar grilled breakfast wrap
 3090 0 27 cpk 12 oz fire grilled ribeye
@@ -36480,7 +36707,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4428 0 27 polloloco fuze sweetened raspberry iced tea
 4460 0 27 starbuck emperor cloud & mist green tea
 4464 0 27 starbuck jade citrus mint green tea
-4600 0 27 wendy sour cream & chive baked potato
+4600 0 27 wendy sour cream & onion baked potato
 4673 0 27 applebee fire roasted chicken salad wrap
 4675 0 27 applebee bacon cheddar grilled chicken sandwich
 4693 0 27 ihop rooty tooty fresh & fruity pancake
@@ -36560,6 +36787,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9393 0 27 jerseymike sub fire roasted vegetable soup
 9394 0 27 jerseymike sub tomato & red pepper bisque
 9396 0 27 jerseymike sub southwest black bean soup
+9419 0 27 subway turkey breast & black forest ham
 9489 0 27 arby king hawaiian fish deluxe sandwich
 9563 0 27 chilis pepper pal grilled chicken bite
 9685 0 27 jackinthebox stacked grilled cheeseburger munchy meal
@@ -36581,6 +36809,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10798 0 62 mar snackfood us candy , mar almond bar
 6607 0 27 subway sunrise subway melt + egg white + flatbread
 2978 0 27 wendy mornin melt panini + applewood smoked bacon
+3098 0 27 cpk shaved mushroom & spinach pizza , 7 inch
+3103 0 27 cpk original barbecue chicken pizza , 7 inch
 3320 0 27 panera vegetarian creamy tomato soup , bread bowl
 3339 0 27 pizzahut bone out wing , buffalo burnin hot
 3361 0 27 pizzahut buffalo chicken pizza + original stuffed crust
@@ -36593,9 +36823,11 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 4855 0 27 chilis texa original barbecue rib , half rack
 5097 0 27 dunkin kosher egg white & cheese + english muffin
 5545 0 27 mcdonald sweet barbecue bacon + buttermilk crispy chicken
+5689 0 27 papajohn bacon green chili cheesestick , 10 inch
 5904 0 27 papajohn garden special white pizza + glutenfree crust
 5973 0 27 papajohn smokehouse bacon & ham pizza + glutenfree crust
 6409 0 27 mcdonald bacon ranch salad + buttermilk crispy chicken
+6457 0 27 sbarro roman classic hawaiian pizza , 16 inch
 6721 0 27 tgifriday black bean & avocado burger + glutenfree bun
 6743 0 27 tgifriday cajun shrimp & chicken pasta , half portion
 7087 0 27 olivegarden famous house salad + signature italian dressing
@@ -36676,7 +36908,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10448 0 62 beer alcoholic beverage , light , budweiser select
 10486 0 62 ocean spray beverage , diet cranberry juice
 10492 0 62 ocean spray beverage , diet cran cherry
-10514 0 62 drink mix beverage , quaker oat , gatorade , orange flavor , powder
 10595 0 62 vitasoy usa nasoya , light silken tofu
 10840 0 62 farley candy snack , farley fruit snack + vitamin , c & e
 6679 0 27 tgifriday coffee bean & tea leaf , tea , english breakfast
@@ -36688,7 +36919,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10328 1 62 cereal ready to eat , quaker , capn crunch halloween crunch
 2360 0 27 arby shamrock farm lowfat white milk
 2855 0 27 jackinthebox minute maid light pink lemonade
-3415 0 27 sbarro ny classic hawaiian pizza , 17 , jumbo ny pizza
 6710 0 27 tgifriday red bull passion slush , sugarfree
 7233 0 27 panera reducedfat wild blueberry cream cheese
 7728 0 27 dunkin reducedfat plain cream cheese spread
@@ -36838,17 +37068,13 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10998 0 62 campbell chunky soup , healthy request microwavable bowl , grilled chicken & sausage gumbo soup
 10180 0 62 quaker cereal ready to eat , toasted multigrain crisp
 10863 0 62 kellogg snack , kellogg lowfat granola bar , crunchy almond , brown sugar
-2906 0 27 sbarro ny pepperoni & sausage pizza , 17
 3056 0 27 jerseymike sub buffalo steak cheesesteak + tub
-3067 0 27 jerseymike sub udi glutenfree roll , 6
-3068 0 27 jerseymike sub udi glutenfree roll , 12
-3094 0 27 cpk mushroom pepperoni sausage pizza , 7
+3067 0 27 jerseymike sub udi glutenfree roll , sixinch
+3068 0 27 jerseymike sub udi glutenfree roll , footlong
 3664 0 27 dairyqueen chocolate xtreme blizzard cake , 10 +
 3666 0 27 dairyqueen chocolate xtreme blizzard cake , 8 +
 4120 0 27 polloloco chipotle avocado burrito + chicken
 4122 0 27 polloloco chipotle avocado burrito + shrimp
-4260 0 27 papajohn bacon cheddar stuffed cheesestick , 10
-4262 0 27 papajohn wisconsin cheese stuffed cheesestick , 10
 4312 0 27 pizzahut wingstreet straight cut fry + ketchup
 4623 0 27 ihop 4 oz pork chop & egg
 4837 0 27 chilis honey chipotle crisper & waffle
@@ -36865,19 +37091,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5641 0 27 pfchang tokyo udon noodle bowl + steak
 5642 0 27 pfchang tokyo udon noodle bowl + chicken
 5675 0 27 panera ancient grain & arugula salad + chicken
-5685 0 27 papajohn bacon cheddar stuffed cheesestick , 8
-5707 0 27 papajohn wisconsin cheese stuffed cheesestick , 8
-6435 0 27 sbarro ny barbecue chicken pizza , 17
-6437 0 27 sbarro ny buffalo chicken pizza , 17
-6444 0 27 sbarro ny mama meatball pizza , 17
-6445 0 27 sbarro ny meat primo pizza , 17
-6452 0 27 sbarro roman barbecue chicken pizza , 16
-6454 0 27 sbarro roman buffalo chicken pizza , 16
-6460 0 27 sbarro roman double duo pizza , 16
-6464 0 27 sbarro roman mama meatball pizza , 16
-6466 0 27 sbarro roman meat primo pizza , 16
-6468 0 27 sbarro roman pepperoni & bacon pizza , 16
-6470 0 27 sbarro roman sausage & pepperoni pizza , 16
 8264 0 27 auntieanne sour cream & onion pretzel + salt
 8266 0 27 auntieanne sour cream & onion pretzel + butter
 8282 0 27 auntieanne jalapeno & cheese pretzel dog + butter
@@ -37085,7 +37298,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 11194 0 62 pop tart kellogg , frosted waffle cone toaster pastry
 11208 0 62 special k kellogg , cracker chip , sour cream & onion
 5173 0 27 einsteinbro spinach , mushroom & swiss + ancient grain + egg white
-2911 0 27 sbarro ny 4 cheese white pizza , 17
 2945 0 27 tgifriday million dollar cobb salad + grilled salmon
 3057 0 27 jerseymike sub buffalo steak cheesesteak + wheat regular
 3059 0 27 jerseymike sub buffalo steak cheesesteak + white giant
@@ -37106,7 +37318,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5989 0 27 papajohn spinach alfredo deluxe pizza + thin crust
 6017 0 27 papajohn tuscan garden special pizza + thin crust
 6022 0 27 papajohn tuscan garlic chicken pizza + thin crust
-6450 0 27 sbarro roman 4 cheese white pizza , 16
 6559 0 27 starbuck lentil & vegetable protein bowl + brown rice
 7263 0 27 papajohn chicken cordon bleu pizza + thin crust
 7483 0 27 papajohn tuscan six cheese pizza + thin crust
@@ -37145,7 +37356,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10372 1 62 cereal ready to eat , cascadian farm , cinnamon crunch
 10890 0 62 mar snackfood us candy , cocoavia chocolate covered almond
 10310 0 62 kellogg cereal ready to eat , kellogg cinnabon cereal
-10459 1 62 beverage , unilever , slimfast shake mix , powder , 3 2 1 plan
 10688 0 62 kellogg toaster pastry , kellogg pop tart , frosted chocolate fudge
 11101 0 62 fudge shoppe keebler , mint creme middle , chocolate graham cooky
 11200 1 62 kellogg , pop tart , icecream shoppe frosted rainbow chip toaster pastry
@@ -37190,6 +37400,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7390 0 27 starbuck mocha light frappuccino + nonfat milk
 7392 0 27 starbuck caramel light frappuccino + nonfat milk
 11143 0 62 lowfat right bite keebler , sandy shortbread cooky
+3415 0 27 sbarro ny classic hawaiian pizza , 17 inch , jumbo ny
 5889 0 27 papajohn chicken vegetable light , chicken delight pizza + thin crust
 5916 0 27 papajohn ham vegetable light , ham delight pizza + thin crust
 8729 0 27 jerseymike sub barbecue beef + flour tortilla wrap , hot sub
@@ -37224,6 +37435,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10679 0 62 frozen morningstar farm garden vegetable nugget , unprepared
 10905 0 62 frozen morningstar farm garden vegetable patty , unprepared
 10909 0 62 frozen morningstar farm breakfast sausage patty , unprepared
+3415 0 27 sbarro ny classic hawaiian pizza , 17 inch , jumbo ny pizza
 3522 0 27 dunkin french vanilla swirl macchiato + nonfat milk
 3528 0 27 dunkin mocha swirl hot macchiato + nonfat milk
 3530 0 27 dunkin caramel swirl iced macchiato + nonfat milk
@@ -37285,6 +37497,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 1645 0 62 rump steak beef , strip , stirfry + corn oil , lean & fat
 1729 0 62 neck fillet lamb , strip , stirfry + corn oil , lean & fat
 10435 0 62 hormel alway tender , pork loin fillet , lemon garlic flavored
+10514 0 62 drink mix beverage , quaker oat , gatorade , orange flavor , powder
 10939 0 62 kashi , chicken & chipotle barbecue sauce + mango , frozen entree
 11195 0 62 pop tart kellogg , frosted wild fruit fusion toaster pastry
 11259 0 62 cheez it sunshine , duoz smoked cheddar monterey jack cracker
@@ -37375,7 +37588,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2398 0 27 baskinrobbin gold medal ribbon icecream quart
 2401 0 27 baskinrobbin jamoca almond fudge icecream quart
 2425 0 27 baskinrobbin mint chocolate chip icecream quart
-2436 0 27 baskinrobbin oreo cooky & cream icecream quart
 2441 0 27 baskinrobbin peanut butter & chocolate icecream quart
 2458 0 27 baskinrobbin reese peanut butter cup sundae
 2480 0 27 baskinrobbin very berry strawberry icecream quart
@@ -37451,6 +37663,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5839 0 27 papajohn starbuck doubleshot energy vanilla
 5840 0 27 papajohn starbuck refresher strawberry lemonade
 5991 0 27 papajohn spinach alfredo six cheese pizza
+6071 0 27 pizzahut create your own 3 topping
 6098 0 27 popeye popcorn shrimp po boy sandwich
 6432 0 27 sbarro ham & cheese breakfast stuffed pizza
 6433 0 27 sbarro meat delight breakfast stuffed pizza
@@ -37511,11 +37724,15 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2284 0 27 timhorton strawberry banana fruit smoothy + greek yogurt
 2403 0 27 baskinrobbin jamoca almond fudge icecream , 4 scoop
 2805 0 27 carlsjr 1/2 lb guacamole thickburger , gluten sensitive
+2906 0 27 sbarro ny pepperoni & sausage pizza , 17 inch
 3061 0 27 jerseymike sub buffalo steak cheesesteak + spinach wrap
 3062 0 27 jerseymike sub buffalo steak cheesesteak + tomato wrap
 3063 0 27 jerseymike sub buffalo steak cheesesteak + wheat wrap
+3094 0 27 cpk mushroom pepperoni sausage pizza , 7 inch
 3313 0 27 panera bistro french onion soup , bread bowl
 3319 0 27 panera new england clam chowder , bread bowl
+4260 0 27 papajohn bacon cheddar stuffed cheesestick , 10 inch
+4262 0 27 papajohn wisconsin cheese stuffed cheesestick , 10 inch
 4336 0 27 pizzahut chicken bacon parmesan pizza + rectangular crust
 4337 0 27 pizzahut four pepper pepperoni pizza + rectangular crust
 4476 0 27 starbuck sous vide egg bite + bacon & gruyere
@@ -37528,6 +37745,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5339 0 27 jerseymike sub breaded chicken parmesan + wheat wrap
 5400 0 27 jerseymike sub egg & cheese sandwich + kaiser roll
 5681 0 27 panera vegetarian autumn squash soup , bread bowl
+5685 0 27 papajohn bacon cheddar stuffed cheesestick , 8 inch
+5707 0 27 papajohn wisconsin cheese stuffed cheesestick , 8 inch
 5862 0 27 papajohn barbecue chicken bacon pizza + glutenfree crust
 5868 0 27 papajohn chicken bacon ranch pizza + glutenfree crust
 5882 0 27 papajohn chicken cordon bleu pizza + glutenfree crust
@@ -37537,6 +37756,17 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 6013 0 27 papajohn tuscan garden special pizza + glutenfree crust
 6018 0 27 papajohn tuscan garlic chicken pizza + glutenfree crust
 6023 0 27 papajohn tuscan six cheese pizza + glutenfree crust
+6435 0 27 sbarro ny barbecue chicken pizza , 17 inch
+6437 0 27 sbarro ny buffalo chicken pizza , 17 inch
+6444 0 27 sbarro ny mama meatball pizza , 17 inch
+6445 0 27 sbarro ny meat primo pizza , 17 inch
+6452 0 27 sbarro roman barbecue chicken pizza , 16 inch
+6454 0 27 sbarro roman buffalo chicken pizza , 16 inch
+6460 0 27 sbarro roman double duo pizza , 16 inch
+6464 0 27 sbarro roman mama meatball pizza , 16 inch
+6466 0 27 sbarro roman meat primo pizza , 16 inch
+6468 0 27 sbarro roman pepperoni & bacon pizza , 16 inch
+6470 0 27 sbarro roman sausage & pepperoni pizza , 16 inch
 6479 0 27 sbarro mushroom & three pepper salad , 10 oz
 6481 0 27 sbarro mushroom & three pepper salad , 14 oz
 6673 0 27 tgifriday abso bloody lutely skewer + 1 wing
@@ -37611,6 +37841,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 9347 0 27 jerseymike sub chocolate chip cooky + m & m , david
 9369 0 27 jerseymike sub egg & cheese sandwich + wheat sub roll
 4182 0 27 littlecaesar deep deep dish specialty pizza , ultimate supreme
+4183 0 27 littlecaesar deep deep dish specialty pizza , hula hawaiian
 5342 0 27 jerseymike sub pork roll , egg & cheese sandwich + kaiser roll
 10407 0 62 canned usda commodity , mixed fruit , peach , pear , grape , light syrup , drained
 10407 1 62 usda commodity , mixed fruit , peach , pear , grape , canned , light syrup , drained ?code
@@ -37718,10 +37949,12 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 11186 0 62 pop tart kellogg , chocolate chip cooky dough toaster pastry
 2711 0 27 cpk thai chicken tortilla spring roll + peanut sauce
 2753 0 27 applebee double glazed baby back rib , half rack
+2911 0 27 sbarro ny 4 cheese white pizza , 17 inch
 3315 0 27 panera cream chicken & wild rice soup , bread bowl
 4033 0 27 domino crispy bacon & tomato specialty chicken , 4 piece
 4320 0 27 pizzahut four pepper pepperoni pizza + original stuffed crust
 5104 0 27 dunkin kosher vegetable bacon egg & cheese + plain bagel
+6450 0 27 sbarro roman 4 cheese white pizza , 16 inch
 7287 0 27 pizzahut ultimate cheese lover pizza + original stuffed crust
 8855 0 27 krispykreme mini chocolate iced glazed doughnut + rainbow sprinkle
 9805 0 27 panera turkey sausage , egg white & spinach breakfast power sandwich
@@ -37750,7 +37983,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10353 0 62 cereal ready to eat , kellogg frosted flake , chocolate zucarita
 10375 1 62 cereal ready to eat , cascadian farm , honey nut os
 10397 0 62 cereal ready to eat , kellogg special k chocolate almond
-10459 0 62 unilever beverage , slimfast shake mix , powder , 3 2 1 plan
 10464 0 62 coca cola company beverage , hi c flashin fruit punch
 11377 1 62 cereal ready to eat , post , honey bunch oat + almond
 10328 0 62 quaker cereal ready to eat , capn crunch halloween crunch
@@ -37797,13 +38029,10 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7010 0 27 kfc hidden valley original ranch nonfat dressing
 7232 0 27 panera reducedfat roasted vegetable medley cream cheese
 7934 0 27 einsteinbro plain reducedfat whipped cream cheese shmear
-10443 2 62 beef , short loin , porterhouse steak , separable lean & fat , trimmed to 0 fat , usda choice , cooked , grilled ?urmi
-10444 2 62 beef , short loin , porterhouse steak , separable lean & fat , trimmed to 0 fat , usda select , cooked , grilled ?urmi
-10963 2 62 beef , chuck , mock tender steak , separable lean & fat , trimmed to 0 fat , usda choice , cooked , grilled ?urmi
-10964 2 62 beef , chuck , mock tender steak , separable lean & fat , trimmed to 0 fat , usda select , cooked , grilled ?urmi
 11134 0 62 lowfat right bite keebler , chip deluxe , chocolate chip cooky
 11142 0 62 lowfat right bite keebler , sandy shortbread cooky , fudge dipped
 9850 0 62 mayonnaise salad dressing , light , smart balance , omega plus light
+10459 1 62 beverage , unilever , slimfast shake mix , powder , 3 2 1 plan
 10695 0 62 kellogg toaster pastry , kellogg lowfat pop tart , frosted strawberry
 11006 0 62 campbell homestyle healthy request chicken + wholemeal pasta soup
 10275 1 62 cereal ready to eat , usda commodity corn & rice , include all commodity brand
@@ -37824,8 +38053,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10509 0 62 coca cola company beverage , dasani , water , bottled , non carbonated
 10973 0 62 formulated bar , mar snackfood us , snicker marathon protein performance bar , caramel nut rush
 11366 0 62 kashi three cheese ravioli + mediterranean tomato sauce , frozen , unprepared
-10445 2 62 beef , short loin , t bone steak , separable lean & fat , trimmed to 0 fat , usda choice , cooked , grilled ?urmi
-10446 2 62 beef , short loin , t bone steak , separable lean & fat , trimmed to 0 fat , usda select , cooked , grilled ?urmi
 3042 0 27 jerseymike sub steak bacon ranch cheesesteak + white regular
 4690 0 27 arby king hawaiian nashville hot fish deluxe sandwich
 6560 0 27 starbuck cage free egg & seasoned grain side salad
@@ -37866,7 +38093,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5401 0 27 jerseymike sub pork roll & cheese sandwich + bagel
 5676 0 27 panera southwest chili lime ranch salad + chicken
 5979 0 27 papajohn spinach alfredo chicken tomato pizza + glutenfree
-6440 0 27 sbarro ny double duo pepperoni pizza , 17
 9511 0 27 auntieanne jumbo jalapeno cheese pretzel dog + butter
 9720 0 27 jerseymike sub chipotle chicken cheesesteak + tub
 9723 0 27 jerseymike sub big kahuna chicken cheesesteak + tub
@@ -37879,8 +38105,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 2410 0 27 baskinrobbin love potion 31 icecream , 4 oz scoop
 2423 0 27 baskinrobbin mint chocolate chip icecream , 2.5 oz scoop
 2424 0 27 baskinrobbin mint chocolate chip icecream , 4 oz scoop
-2435 0 27 baskinrobbin oreo cooky & cream icecream , 4 oz scoop
-2438 0 27 baskinrobbin oreo cooky & cream icecream , 2.5 oz scoop
 2439 0 27 baskinrobbin peanut butter & chocolate icecream , 2.5 oz scoop
 2440 0 27 baskinrobbin peanut butter & chocolate icecream , 4 oz scoop
 2478 0 27 baskinrobbin very berry strawberry icecream , 2.5 oz scoop
@@ -37973,6 +38197,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10231 0 62 kellogg cereal ready to eat , kellogg , raisin bran crunch
 10322 0 62 kellogg cereal ready to eat , kellogg special k blueberry
 10402 0 62 kellogg cereal ready to eat , kellogg raisin bran + cranberry
+10086 1 62 luncheon meat , pork , ham & chicken , mince , canned , lowsalt , added ascorbic acid , include spam , 25% -sodium
 11200 0 62 pop tart kellogg , icecream shoppe frosted rainbow chip toaster pastry
 11201 0 62 pop tart kellogg , icecream shoppe frosted strawberry milkshake toaster pastry
 4715 0 27 baskinrobbin maui browny madness frozen yogurt , 2.5 oz scoop
@@ -37998,7 +38223,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10221 0 62 quaker cereal ready to eat , mother peanut butter bumper cereal
 10233 0 62 kellogg cereal ready to eat , kellogg mini wheat , unfrosted mini
 10287 0 62 quaker cereal ready to eat , quaker honey graham life cereal
-10461 1 62 beverage , unilever , slimfast shake mix , protein , whey powder , 3 2 1 plan ,
 7383 0 27 starbuck cinnamon dolce light frappuccino + nonfat milk
 7388 0 27 starbuck java chip light frappuccino + nonfat milk
 10284 1 62 cereal ready to eat , kellogg , frosted mini wheat mini strawberry delight
@@ -38035,6 +38259,11 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 7733 0 27 dunkin caramel mocha swirl hot latte + nonfat milk
 9257 0 27 panera reducedfat roasted vegetable medley cream cheese , tub
 10282 1 62 cereal ready to eat , kashi , heart to heart , oat flake & blueberry cluster
+10443 2 62 beef , short loin , porterhouse steak , separable lean & fat , trimmed to 0 inch fat , usda choice , cooked , grilled ?urmi
+10444 2 62 beef , short loin , porterhouse steak , separable lean & fat , trimmed to 0 inch fat , usda select , cooked , grilled ?urmi
+10459 0 62 unilever beverage , slimfast shake mix , powder , 3 2 1 plan
+10963 2 62 beef , chuck , mock tender steak , separable lean & fat , trimmed to 0 inch fat , usda choice , cooked , grilled ?urmi
+10964 2 62 beef , chuck , mock tender steak , separable lean & fat , trimmed to 0 inch fat , usda select , cooked , grilled ?urmi
 10669 0 62 frozen morningstar farm breakfast biscuit sausage , egg & cheese , unprepared
 11139 0 62 lowfat right bite keebler , fudge shoppe , mini fudge graham cooky
 11140 0 62 lowfat right bite keebler , fudge shoppe , mini fudge stripe cooky
@@ -38052,6 +38281,8 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10309 1 62 cereal ready to eat , kellogg , kellogg special k lowfat granola
 10350 1 62 cereal ready to eat , nature path , organic flaxseed plus flake
 10373 1 62 cereal ready to eat , general mill , multigrain cheerio , peanut butter
+10445 2 62 beef , short loin , t bone steak , separable lean & fat , trimmed to 0 inch fat , usda choice , cooked , grilled ?urmi
+10446 2 62 beef , short loin , t bone steak , separable lean & fat , trimmed to 0 inch fat , usda select , cooked , grilled ?urmi
 10232 0 62 kellogg cereal ready to eat , kellogg special k red berry
 10330 0 62 quaker cereal ready to eat , maple brown sugar life cereal
 10334 0 62 post cereal ready to eat , honey bunch oat + vanilla bunch
@@ -38087,7 +38318,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10408 0 62 canned usda commodity , mixed fruit , peach , pear , grape , light syrup , solid & liquid
 10408 1 62 usda commodity , mixed fruit , peach , pear , grape , canned , light syrup , solid & liquid ?code
 10479 1 62 beverage , energy drink , red bull , sugarfree + added caffeine , niacin , pantothenic acid , vitamin b 6 & b 12
-10086 1 62 luncheon meat , pork , ham & chicken , mince , canned , lowsalt , added ascorbic acid , include spam , 25% less sodium
 2248 0 27 tacobell nacho cheese dorito cheesy gordita crunch
 2258 0 27 tacobell cool ranch dorito cheesy gordita crunch
 2297 0 27 timhorton right start turkey sausage breakfast sandwich
@@ -38122,6 +38352,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5516 0 27 mcdonald 1/4 lb sweet barbecue bacon burger
 5799 0 27 papajohn mountain dew game fuel citrus cherry
 5812 0 27 papajohn mountain dew kickstart pineapple orange mango
+6070 0 27 pizzahut create your own 1 & 2 topping
 6071 0 27 pizzahut create your own 3 topping pizza
 6573 0 27 starbuck herbed chicken & fig spread small sandwich
 6978 0 27 yardhouse gs blood orange olive oil vinaigrette
@@ -38150,6 +38381,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 5202 0 27 polloloco piece breast & wing chicken platter + flour tortilla
 5203 0 27 polloloco piece leg & thigh chicken platter + corn tortilla
 5204 0 27 polloloco piece leg & thigh chicken platter + flour tortilla
+6440 0 27 sbarro ny double duo pepperoni pizza , 17 inch
 6814 0 27 tacobell mountain dew baja blast freeze , las vega
 8597 0 27 jerseymike sub chipotle chicken cheesesteak + wheat giant
 8621 0 27 jerseymike sub big kahuna chicken cheesesteak + wheat giant
@@ -38192,6 +38424,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10193 0 62 general mill cereal ready to eat , total raisin bran
 4101 0 27 dunkin sweet black pepper bacon wake up wrap
 6544 0 27 starbuck shaken peach citrus white tea infusion lemonade
+10086 0 62 canned pork luncheon meat , ham & chicken , mince , lowsalt , added ascorbic acid , include spam , 25% -sodium
 10289 1 62 cereal ready to eat , general mill , cheerio , yogurt burst , strawberry
 10318 1 62 cereal ready to eat , general mill , fiber one , caramel delight
 10319 1 62 cereal ready to eat , general mill , fiber one , honey cluster
@@ -38213,7 +38446,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10742 0 62 nabisco snackwell nonfat devil food cooky cake
 10332 0 62 cereal ready to eat , kellogg frosted mini wheat little bite , chocolate
 10367 1 62 cereal ready to eat , malt o meal , oat blender + honey & almond
-10461 0 62 unilever beverage , slimfast shake mix , protein , whey powder , 3 2 1 plan
 9845 0 62 margarine like spread , smart balance omega plus spread + plant sterol & fish oil
 10308 1 62 cereal ready to eat , general mill , 25% lowsugar trix
 10369 0 62 cereal ready to eat , kellogg frosted mini wheat touch fruit + middle , raspberry
@@ -38225,6 +38457,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 11141 0 62 lowfat right bite keebler , fudge shoppe , mini mint grasshopper cooky
 3318 0 27 panera lowfat all natural chicken noodle soup , bread bowl
 10329 0 62 quaker cereal ready to eat , natural granola apple cranberry almond
+10461 1 62 beverage , unilever , slimfast shake mix , protein , whey powder , 3 2 1 plan ,
 10192 0 62 general mill cereal ready to eat , oatmeal crisp , hearty raisin
 10297 1 62 cereal ready to eat , nature path , organic flaxseed plus , pumpkin granola
 10839 0 62 general mill snack , betty crocker fruit roll ups , berry flavored + vitamin c
@@ -38236,7 +38469,6 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10424 0 62 ruby red grapefruit juice blend , grapefruit , grape , apple , ocean spray , bottled + added vitamin c
 10451 1 62 beverage , coca cola company , nos zero , energy drink , sugarfree + guarana , fortified + vitamin b 6 & b 12
 10891 0 62 chocolate candy , dark , nfs , 45 59% cacao solid 90% , 60 69% cacao solid 5% , 70 85% cacao solid 5%
-10086 0 62 canned pork luncheon meat , ham & chicken , mince , lowsalt , added ascorbic acid , include spam , 25% less sodium
 3684 0 27 dairyqueen reese peanut butter cup blizzard cake , 10 +
 3686 0 27 dairyqueen reese peanut butter cup blizzard cake , 8 +
 2377 0 27 baskinrobbin chocolate chip cooky dough icecream , 2.5 oz scoop
@@ -38290,6 +38522,7 @@ export const NAMES = `4004 0 27 deltaco deltaco , crunchy
 10373 0 62 general mill cereal ready to eat , multigrain cheerio , peanut butter
 4721 0 27 baskinrobbin unsweetened peanut buttery bar blast icecream , 2.5 oz scoop
 4722 0 27 baskinrobbin unsweetened peanut buttery bar blast icecream , 4 oz scoop
+10461 0 62 unilever beverage , slimfast shake mix , protein , whey powder , 3 2 1 plan
 10121 0 62 quaker cereal ready to eat , 100% natural granola , oat , wheat & honey
 10400 0 62 kellogg cereal ready to eat , special k glutenfree , touch brown sugar
 6075 0 27 pizzahut create your own 3 topping pizza + thin & crispy crust
@@ -38389,7 +38622,9 @@ export const TERMS = `-32
 -butter
 -c
 -caffeine
+-chicken
 -coated
+-cream
 -egg
 -fat
 -fruit
@@ -38401,6 +38636,8 @@ export const TERMS = `-32
 -light
 -milk
 -mineral
+-mushroom
+-noodle
 -nut
 -orange
 -peach
@@ -38412,9 +38649,12 @@ export const TERMS = `-32
 -salt
 -sandwich
 -saturated
+-sodium
+-soup
 -sparkling
 -sugar
 -tea
+-tomato
 -water
 -yolk
 0
@@ -40106,6 +40346,7 @@ folded
 fondant
 fonduta
 food
+footlong
 for
 fore
 forest
@@ -41373,7 +41614,6 @@ lengjiaocai
 lengjiaosigua
 lengshuixia
 lentil
-less
 letianguo
 lettuce
 liangen
@@ -43137,7 +43377,6 @@ snowpea
 soaked
 sobe
 soda
-sodium
 sofrita
 soft
 sol
@@ -43461,9 +43700,10 @@ thinmint
 thinny
 thintastic
 thoma
-thousand
+thousandisland
 threat
 three
+threebean
 throttle
 throwback
 thrower
@@ -44204,6 +44444,7 @@ yaozai
 yaozaiyu
 yaozhu
 yapidan
+yard
 yardbird
 yardhouse
 yashang
@@ -47937,282 +48178,289 @@ zuppa
 龟柄
 龟滨
 龟苓茶`;
-export const POSTINGS = `13591,4157
-11792,4263
-11792,4263
-11792,4263
-11110,7645
-14504,1
-11403
-14919
-13591,4157
-14908,1303
-12126,2791
+export const POSTINGS = `13735,4213
+11852,4351
+11852,4351
+11852,4351
+11158,7807
+14659,1
+11460
+15072
+13735,4213
+15061,1296
+12256
+12189,2881
+12257
 4
-8462,2342,3864,6192
-12298,2753
-12310,1,4058,3192
-12310,1,3138,1,919,2722
-21052,311,1,1,16,497,8
-11403,907,1,4058,3192
-15449,1,3641
-8610,648
-9707,1439
+8462,2007,380,3974,6267
+12364,2840
+12376,1,4140,3244
+12376,1,3223,2,915,2775
+21265,311,1,1,16,511,8
+11460,916,1,4140,3244
+15600,2,3690
+8610,644
+9739,1455
 7
-10912,1394,2760
+12257
+12256
+10958,1414,2847
 2
-11403,907,1,4058,3192
+11460,916,1,4140,3244
 2,3,2
 8668,1
-12085,2742,3892,1,959,1172,1
-21388,724
-15091,1283
-9368,1771,976,190,7,1,1277,1361,116,3,248,843,193,1,12,3,1308,1097,318,80,188,163,675,136,265,48,170,218
+12147,2832,3950,1,951,1200,1
+21601,742
+15244,1278
+9364,1823,990,194,7,1,1355,1370,116,3,246,836,197,1,12,3,1359,1108,309,82,184,164,688,149,267,52,168,201
 4
-20860
+21090
+12256,1,4066,5904,227
+12256,1,4066
 5,2
-8663,1,1,1,1,3,1,1,1,1,1,684,1,1,1,1,6,1,1,1,31,1,304,1379,1,1,1,13,5,39,1160,1
-12310,1,3138,1,919,2722,470
+8663,1,1,1,1,3,1,1,1,1,1,680,1,1,1,1,6,1,1,1,31,1,340,1395,1,1,1,13,5,39,1178,1
+12376,1,3223,2,915,2775,469
+16323
 5,2
 4
-21827,1,1,1,24,1,182,1,1,1,31,1
-12196
-13416,996,446,333,1,126,128,924,435,842,2,378,280,463,403,188,60,202,53,540,119,282,31,148,11,166,202,165,229,211,147,101,66,149,88,56,2,6,2,2,7
-11483,1652,261,2096,1708,36,261,313,2570,21,1
-12079,1466,1808,66,8,202,2,1,8,233,260,1518,27,876,221,34,122,131,305,205,323,307,45,1,65,287,157,198,50,30,1,83,63,349,2,7,74,1,110,222,226
-19052,844,1636,2,192
-18801,909,471,1229,3,51,685,13,1,1
-21003,1274
-21918
-14816,254,116,3,2,2,69,24,10,121,257,505,749,957,84,587,273,22,20,3,171,48,129,450,1201,4,1,7,401,250,31,251,73,376
-10436,3880,1913,2129,135,62,162,692,1,37,1,1284,1,110,384
-13860,963,1250,4,237,2106,294,715,744,1356,561,17,154,59,4,48
-12203
-11189,494,3504,1,2,2,2,91,390,1697,261,1239,3,1,347,1258,390,580,441,224,17,131,128,1
-15103,605
-12194
-11190,7683,2695
-16074
-14577,1566,2061,685,1,1,344,1666,1,1,1,1,1,1,229
-16142,2673,1,12,59,1,1830,150,29,1,1,1,215,781
-20680,1053
-12202
-13417,69,8,17,852,1403,107,312,1071,352,1,22,47,61,748,122,52,114,230,1,1,85,275,309,274,1,64,170,28,13,1,1,1,118,170,83,196,11,204,1,1,23,139,51,14,100,126,1,23,290,248,66,45,7,90,7,88,56,2,6,1,1,2,7
-11172,1445,181,231
-19757
-12204,3540,3237,2,2,2,11,48,288,2,4,3,2,2,3,307,1272,2,2,2,2,2,2,2,2,2,2,2,6,4,8,2,209,3,717,2,2,1,2,3,1,2,2,4,2,2,82,264,2,2,45,37
-15790,6029
-12193
-12195
-12210,2747
-18343,1,1262,2511,128,21,40,58,2,22,13
-19414,265,1172
-13420,1296,1091,257,123,1100,1204,279,591,262,53,381,132,459,148,11,264,17,87,165,312,59,69,10,230,3,5,124,91,62,17,11,1,25,14
-11747
-9274,1704,1,5451,1,1,3354,1,2118,1,215,1,203
-19414,265,1172
-12205,1213,2327,655,1206,491,144,25,716,2,2,2,11,48,288,2,4,3,2,2,3,307,117,49,88,274,39,263,53,17,322,50,2,2,2,2,2,2,2,2,2,2,2,6,4,8,2,66,77,21,45,3,355,145,65,71,81,2,3,2,1,3,2,2,4,2,2,82,169,26,69,2,2,6,39,37,30
-13800,1717
-21821
-10076
-18719,696,1437
-22113,152
-12543,876,913,5733
-11940,2675,7498,152
-15144,119
-10741
-22113,152
-13421,1732,153,2301,60,487,1179,443,52,2,259,144,281,294,62,47,424,481,294,19,1,128,128,1
-22113,152
-14889,1,4653
-12038,1705,1006,730,3241,696
-18719,696,1437
-22113,152
-11963,2163,525,63,409,86,853,1127,1630,369,1,1683,425,2,1,540,130,318
-18026,4087,152
-11938,6687
-18720,696
-9589
-15220,1,68,129,1745,1667,784,211,1,249,799,12,9,1,609,629,23,111
-22360,1
-11938,2390,5347
-11507
-12038,1705,1006,77,653,648,5986,152
-14911
-18625,3488,152
-12037,1705,1006,730,2837,1016
-14896,1000,317,2187,1034,1,1,1,5,1948,495
-12037,1705,1006,730,2837,95,921
-18785
-16157
-12313,2335,1407,2625,28,977,1,1957,472
-19359,3,1075,3,243,57,3,341,210,551
-20743
-12184
-15535
-11402
-17579,1136
-15535
-10762,753
-8965,2544,4862,5998
-19136,1
-13591,8522
-18785
-12182
-18609
-14908
-11560
-16275,2334
-20743
-14908
-14908
-21084
-21827,1,1,1,24,1
-19359,3,1075,3,243,57,3,341,210,551
-14908
-11560
-11804,2706,44,1026,1,354,1958,1
-21569,358,309
+22261,1,1,1,25,1,2,1,7,1,10,1
+12262
+13547,1020,443,331,128,128,921,450,847,29,3,383,283,467,396,184,60,205,53,556,127,286,33,146,11,149,367,246,263,89,140,34,57,105,65,12,56,2,6,2,2,7
+11540,1717,270,2117,1748,36,259,323,2596,21,1
+12141,1547,1816,66,8,200,2,1,8,232,258,1570,28,885,223,34,109,131,307,207,327,317,56,1,65,289,159,181,50,30,1,82,61,352,2,7,91,1,111,215,233
+19249,852,1644,2,210
+19011,901,482,1228,3,51,703,14,1,1
+21216,1293
+22142
+14968,255,191,24,130,757,766,722,1,1,1,50,222,83,309,555,207,52,472,108,559,21,2,397,248,10,387,251,12,1,35,253,68,381
+10481,3988,1907,2186,138,63,164,681,1,38,1,1314,1,110,365
+14001,974,1244,4,239,2165,297,706,757,1355,579,17,156,59,4,48
+12269
+11743,3694,2393,2878,955,456,228,16,134,128,1
+15256,602
+12260
+13633,6822,1343
+16220
+14732,3677,430,1628,1,1,388,933,1,1,1,1,1,1,188
+18838,1577,1,13,36,1,964,35,289,32,1,1,1,190,432
+20912,1052
+12268
+13548,74,8,23,863,1400,105,310,1116,354,1,26,49,62,755,122,55,114,217,1,1,89,273,312,277,1,69,173,32,14,1,1,1,126,171,84,198,11,187,1,1,23,188,14,102,125,1,24,359,229,34,44,7,6,87,18,65,12,56,2,6,1,1,2,7
+11222,1467,199,253
+19959
+12270,3624,3284,2,2,2,11,48,42,248,2,4,3,2,2,3,310,1283,2,2,2,2,2,2,2,2,2,2,2,6,4,8,2,206,3,733,2,2,1,2,2,2,2,4,2,2,83,271,2,2,45,38
+18691,3360
+12259
+12261
+12276,2834
+12256,1,4066,5904,227,23,61,59,2,22,13
+19613,268,1200
+13551,2405,377,1031,114,1220,282,580,265,53,390,134,478,146,11,247,17,252,140,190,59,80,40,183,3,43,92,104,50,15,3,11,1,25,14
+10469
+9270,1755,1,5553,1,1,3408,1,2141,1,219,1,206
+19613,268,1200
+12271,1278,2346,654,1250,503,144,25,708,2,2,2,11,48,40,250,2,4,3,2,2,3,310,118,49,90,81,64,137,44,272,53,17,321,37,2,2,2,2,2,2,2,2,2,2,2,6,4,8,2,66,140,3,358,163,64,2,3,68,75,2,3,2,2,2,2,4,2,2,83,175,27,69,2,2,6,39,38,30
+13942,1727
+22053
+10108
+18929,685,1468
+22344,154
+12614,936,935,5791
+12000,2770,7574,154
+15296,119
+10787
+22344,154
+13552,1905,1364,979,65,494,1173,447,52,3,266,151,290,297,92,424,500,293,18,1,131,128,1
+22344,154
+15041,1,4701
+12100,1785,1016,730,3299,685
+18929,685,1468
+22344,154
+12025,2247,534,552,2425,2635,421,1,669,2,1,246,311,125,326
+18229,4115,154
+11998,6834
+18930,685
+9608
+15371,1,69,128,1782,1685,780,212,1,257,816,10,606,57,1,588,24,112
+22593,1
+11998,2483,5396
+11564
+12100,1785,1016,77,653,642,6071,154
+15064
+18832,3512,154
+12099,1785,1016,730,2891,1009
+15049,996,315,2245,1030,1,1,1,4,1961,509
+12099,1785,1016,730,2891,94,915
+18995
+16301
+12379,2423,1401,2687,28,969,1,1986,472
+19558,3,1102,3,249,55,3,324,209,568
+20973
+12247
+15687
+11459
+17771,1154
+15687
+10808,764
+8962,2604,4953,6083
+19339,1
+13735,8609
+18995
+12245
+18816
+15061
+11617
+16423,2393
+20973
+15061
+15061
+21297
+22289,1,2,1,18,1
+19558,3,1102,3,249,55,3,324,209,568
+15061
+11617
+11864,2801,44,1375,2536,1,1005,1
+21799,352,318
 5856
 5854
-11940,1860,815,902
-16730,840,654,1704,232
-22116,1,149,126
+12000,1942,828,899
+16887,873,669,1704,241
+22227,120,107,171
 8637,1
-9063,676,801,773
-20582
-15225,4558
-9155,1,184,1,1582,1113,2287,582,1256,148,42,2382,29,762,2592,1,146,3,126
-16679
-13334,1847,106,2779,1153,1
-11762,583,2327,1161,192,352
-10437,3880
-8864,424,519,1147
-12844,5433
+9060,711,815,784
+20809
+15376,4610
+9151,1,184,1,1633,1128,2378,582,1247,152,42,2444,29,752,2503,120,107,42,129
+16833
+13462,1871,106,2832,1149,1
+11822,589,2416,1155,191,352
+10482,3988
+8864,420,555,1162
+12936,5547
 6745
 6744
-13364,801,103,2640,1137,143,386,329,287
+13493,822,104,2652,1177,145,388,319,291
 7059
-17099
-19872
+17285
+20076
 1278
-18844,1233,1382,6,29,491
-18011
-10818,1,616,564,1,1628,6152
-18203
-9103,971,12,514,3037,12
-14639,845,2976,966,18,1259
-12379,1,74,4057,439,63,77,376,2494,426
-11273,1
-12838,199,167,221,106,20,1335,2238,51,327,95,1460,53,131,724,1,267,6,117,1,670,1,104,1,286,61,82,1,49,23,260,45,6,4,34,2
-10840,962,243,269,1733,294,543,181,7,919,295,86,11,231,1438,592,48,20,64,378,477,19,81,767,240,556,7,41,37,405,32,20,199,1,217
-9908
-8527,1,117,440,1495,1003,6,371,569,1305,530,22,1,2,1,80,387,168,517,49,1,219,100,209,195,554,466,554,2,1,13,323,209,106,244,51,102,77,162,227,106,92,246,385,188,51,134,259,64,1,9,1,60,48,41,82,12,97,1,55,65,46,78,12,223,17,3,13,4,72,11,22,45,28,93,21,127,15,9,12,8,39,35,48,14
-21050,899
-12404,5086
-19136,1291
-20594,1075
-18522
-14434,469,1,926,2,485,2191
-18749,778,1,66,1720
-11275,1,866
-13043
-13901
-10759,1093
-13733,869,869,472
-11160,1410,534,77,100,1424,1,1,518,939,450,922,940,1,1,108,98,1,262,302,1,4,272,730,16,1,1,551,1,159,643,743
-7226,2302,83,620,82,874,2955,638
-13543
+19050,1238,1383,6,30,502
+18214
+10863,1,629,568,1,1709,6212
+18408
+9099,1007,11,529,3134,11
+14794,842,3031,958,19,1291
+12445,1,74,4142,451,73,90,380,2509,447
+11330,1
+12930,219,78,103,227,117,20,1344,2096,1,175,55,327,98,1464,57,129,524,206,1,1,279,9,122,1,657,1,103,1,286,61,89,1,60,23,257,42,6,4,34,2
+10885,977,245,273,1810,304,542,182,7,914,295,86,11,235,1491,596,49,20,64,371,476,19,81,792,243,538,7,42,37,424,32,17,194,1,225
+9941
+8527,1,117,437,1544,1013,6,377,578,1375,542,22,1,2,1,82,384,169,515,47,1,219,100,206,197,569,494,566,2,1,11,327,211,107,246,47,93,77,168,223,107,95,246,400,196,51,136,261,47,1,9,1,60,48,41,80,11,99,1,56,65,45,79,12,243,17,2,13,4,67,11,21,43,28,98,23,128,16,9,11,9,38,36,48,14
+21263,910
+12470,5210
+19339,1314
+20822,1078
+18730
+14589,467,1,922,2,484,2250
+18959,768,1,67,1731
+11332,1,872
+13155
+14044
+10805,1107
+13875,882,866,469
+11209,1433,581,84,102,1451,1,1,514,932,458,960,956,1,1,109,101,1,249,304,1,4,273,756,16,1,1,555,1,142,660,746
+7226,2311,93,633,87,889,3052,641
+13686
 16
-15550,521,1831,6
-8963,573,2350,3599,3917
+15701,516,1886,6
+8960,585,2401,3691,3964
 5645
-13453,2659,434,3559,416,922
-9315,372
+13588,2670,439,3620,431,907
+9311,407
 6886
 6902
 6894
 6890
 6906
 6898
-16839,1,858,965,341,611,732,547,220
+17002,1,895,975,328,616,756,547,207
 5442
-20968
-10843
-12650
-17280,1743,681,530,253
-10102,1,664,704,1,53,4,2,60,1,285,1893,4072,2,397
+21181
+10888
+12727
+17471,1749,686,546,262
+10133,1,679,715,1,53,4,2,59,1,289,1975,4130,2,402
 5240
 6432
 1258,8,8,14,8,8,14,8,8,8,8,8
 3414
 5138
 537
-15827,1446,2887,693,1027
-12819
+15976,1488,2910,709,1024
+12909
 1952
 2220
 1817
-20216
-12718,807,61,5462
-1648,7281,184,249,41,1,196,514,499,22,1,86,70,129,1,264,355,3,763,1,123,14,108,115,107,16,111,146,80,6,68,23,50,2,6,46,284,3,413,41,103,60,162,126,81,31,106,1,59,493,375,1,95,180,239,27,1,63,246,161,2,325,133,205,1,8,1,3,18,6,80,16,141,30,238,187,337,488,419,55,1,221,38,9,96,17,48,45,62,26,1,71,5,10,107,11,32,199,49,112,143,156,131,72,68,68,229,129,187,13,43,99,97,6,280,9,23,7,52
-9416,1,58,1,30,648,2,1,11,1,54,1,186,440,8,308,1,520,678,1,1,1,1,1,1,1,1,1,1,1,14,1,1,55,1,1,1,1,1,1,1,1,1,112,1,1,49,1,1,95,1,2,1,1,1,1,1,1,1,1,1,436,204,1,73,47,1,35,12,20,97,2,7,223,1,2,1,4,27,1,1,1,1,1,1,1,73,1,1,49,1,220,1,144,9,34,114,200,110,62,157,43,145,1,326,1,14,214,547,1,1,1,1,1,1,1,1,1,7,1,2,4,1,2,75,1,1,1,1,1,1,1,53,34,37,1,1,1,1,1,133,1,2,1,1,1,1,1,450,239,1,73,1,1,1,142,1,9,1,57,1,9,164,2,26,1,47,1,1,37,152,15,1,110,6,17,112,122,81,141,1,1,13,1,189,699,2,2,27,1,75,1,1,73,1,1,419,10,3,69,88,22,1,1,15,1,146,533,32,40,484,386,1,1,21
-9368,91,16,167,2150,521,228,273,90,583,430,1737,401,578,977,2620,1488
-14015,4991,1424,180,831
-8663,209,201,286,461,138,1,520,240,368,736,1797,7412
-9686,3164,3260,2003,426
-12122,1,1652,1
-9507,128,8,751,33,1966,1,6,5,217,1,75,1,30,1,1,1,413,1,1,5,1,37,85,1,79,15,190,124,211,109,1,49,221,528,57,462,1,1,1,1,1,1,1,1,1,1,1,14,1,1,394,679,1,33,1,1,175,1,1,1,1,1,136,1,1,1,447,44,196,231,236,14,1,1,55,37,1,1,1,144,3,1516,179,1,588,106,2,9,126,252,683,206,281
-19134,1,41,1,323,1,941,1,1,1,1,160,1,88,516,486,103
-19082
-11800,2707
-13450,1853,1
-8692,1,596
+20434
+12803,865,62,5515
+1648,7279,182,249,41,1,219,526,514,22,1,86,70,130,1,269,360,3,772,1,123,14,114,126,114,16,125,154,90,6,72,24,51,2,6,46,299,3,413,42,109,60,166,127,81,31,104,1,58,493,372,1,96,179,236,27,1,65,249,164,2,344,146,210,1,8,1,3,17,6,80,16,144,35,243,189,337,480,421,55,1,223,39,9,96,17,49,45,64,26,1,76,5,10,111,11,32,211,49,113,148,154,114,72,68,66,231,129,205,13,45,93,94,6,288,10,22,7,53
+9412,1,59,1,37,677,2,1,11,1,53,1,195,444,9,312,1,530,684,1,1,1,1,1,1,1,1,1,1,1,14,1,1,55,1,1,1,1,1,1,1,1,1,118,1,1,49,1,1,108,1,2,1,1,1,1,1,1,1,1,1,476,209,1,77,49,1,42,12,20,96,2,7,224,1,2,1,4,27,1,1,1,1,1,1,1,73,1,1,48,1,229,1,148,9,34,114,197,110,63,157,42,145,1,323,1,14,213,547,1,1,1,2,1,1,1,1,1,7,1,2,4,1,2,75,1,1,1,1,1,1,1,55,35,37,1,1,1,1,1,141,1,2,1,1,1,1,1,482,237,1,73,1,1,1,151,1,10,1,57,1,9,165,2,27,1,48,1,1,37,154,15,1,111,6,17,113,122,83,142,1,1,13,1,176,704,2,2,27,1,76,1,1,74,1,1,441,10,3,69,88,23,1,1,15,1,151,511,33,41,503,385,1,1,22
+9364,92,16,201,2179,527,233,292,104,615,437,1743,400,582,1018,2645,1501
+14158,5045,1453,182,815
+8663,209,198,285,497,139,1,532,241,370,748,1880,7482
+9717,3225,3314,2062,429
+12184,1,1732,1
+9511,154,9,760,38,1987,1,6,5,223,1,88,1,30,1,1,1,452,1,1,5,1,39,87,1,80,16,203,123,212,109,1,48,230,529,57,461,1,1,1,1,1,1,1,1,1,1,1,14,1,1,393,678,1,33,1,1,178,1,1,1,1,1,144,1,1,1,479,43,195,241,237,14,1,1,57,37,1,1,1,146,3,1513,181,1,610,107,2,10,129,234,701,202,284
+19337,1,41,1,320,1,967,1,1,1,1,162,1,92,494,507,104
+19281
+11860,2802
+13585,1869,1
+8692,1,592
 8
-22369,35
-12511
-9726,1551,996,2754,15,334,966,59,87,409,464,687,956,474,31,374,457
-15802,3507,2022
-21282,1
-14758,879,500,3441,1813
-8740,1,7730,58,28,2374,1963
-8962,297,1,1158,495,1,834,3118,1307,39,2035,1366
-13366,3081,346,801,1313,2,125,1,6,676,187,1,310,745,471
-17585
-22117,149
-9729,1561
-11594,365,2690,2641,10,7,83,167,109,80,121,251,1990,444,946,1
-10402,507,3192,1572,3974,9
-8502,1,1,1,189,1,2023,3444,2309,665,844,549,951,36,990
-13835,1708
-12026,62,2654,93,1259,2,2419,1,254,591,262,1025
-12048,1
-21069,588
-14352,3,3234
-10140,3612
-9692,1,532,142,41,3,1206,59,1,1,1,1584,1,1,1,1,1,154,11,1,1,1,1,77,1,2,1,1,717,1,1,58,2,81,1,3,424,112,31,322,1,1,1,1,1,220,214,1,1,1,17,1,416,1187,1,1,1,1,1,1,1,1,177,11,9,1,112,1,18,1,1,498,27,5,3,1,82,15,150,1,484,1,1,1,1,1,14,8,310,8,172,275,1,378,2,64,233,235,263,1,1,87,1,530,44,325
-14468,371,964,1,1,19,1,1,2727,981,1
-11910,1,1869,1719,4448,1610,284,228
-21069,588
-14332
-8875,148,6,4,9,10,311,382,1,336,6,42,344,2,212,22,13,11,12,1,1,1,1,82,169,107,287,1,1,1,1,29,27,26,92,213,148,1,87,102,47,1627,1,1,629,52,5,1031
-650,8905,59,512,5,214,1194,8,536,431,266,31,702,709,889,1,152,1,81,8,1095,65,33,305,216,183,334,520,7,52,23,96,373,146,1,1,1,1,34,1,2,2,392,479,2,10,43,152,165,60,3,1,219,104,151,21,228,1,11,1,552,19,681
+22602,35
+12578
+9758,1576,355,650,2841,15,332,963,60,87,423,492,701,948,477,31,378,479
+15951,3557,2036
+21494,1
+14910,876,497,3496,1825
+8740,1,7879,60,28,2420,1992
+8959,296,1,1203,500,1,848,3210,1300,41,2093,1363
+12832,664,3100,357,834,1317,2,125,1,6,681,190,1,322,741,470
+17777
+22227,227
+9761,1586
+11650,370,2783,2678,10,7,82,167,117,82,121,256,1997,459,932,1
+10442,513,3290,1577,4027,9
+8502,1,1,1,189,1,2069,3548,2308,702,861,554,943,36,1017
+13976,1718
+12088,62,2837,1253,2,140,2340,2,256,580,265,1055
+12110,1
+21282,606
+14505,3,3273
+10173,3721
+9724,1,532,147,45,3,1221,63,1,1,1,1652,1,1,1,1,1,157,13,1,1,1,1,87,1,2,1,1,724,1,1,61,2,81,1,3,423,113,31,321,1,1,1,1,1,220,212,1,1,1,17,1,410,361,1,872,1,1,1,1,1,1,1,1,176,11,9,1,120,1,19,1,1,504,27,5,3,1,83,15,151,1,474,1,1,1,1,1,14,8,312,8,173,277,1,388,2,66,245,241,244,1,1,87,1,530,61,321
+14623,368,961,1,1,19,1,1,2786,973,1
+11970,1,1951,1729,4501,1622,296,228
+21282,606
+14485
+8875,145,6,4,9,10,310,418,1,336,5,42,358,2,213,22,13,11,12,1,1,1,1,81,171,108,296,1,1,1,1,30,26,26,91,217,148,1,89,102,48,1706,1,1,642,52,5,1028
+650,8921,63,523,5,220,1214,8,541,436,289,31,755,716,892,1,151,1,80,8,1093,67,33,19,298,239,188,335,533,7,52,23,97,376,147,1,1,1,1,30,1,2,2,385,482,2,10,44,154,171,63,3,1,231,104,157,21,224,1,9,1,538,19,699
 8769,1
-18665,2148
-22369,35
-15961,317,1584
-20808,533,775,148,128,1
-8930
-8989,1,403,1,7,1,1432,1086,1,132,201,2396,141,191,3516,2693,556
+18875,2168
+22602,35
+16109,317,1636
+21038,516,793,150,128,1
+8928
+8986,1,402,1,7,1,1481,1101,1,134,205,2485,138,192,3570,2696,577
 8799,1
-11843,334,1,3,1387,965,92,1,315,1,4,463,36,338,5,101,60,1,83,1683,19,647,93,609,211,5,1891,556
-20198,1000,132,281,21,124
-8178,1065,225,25,30,33,474,169,596,37,379,193,51,387,1,334,1,3,364,62,124,43,14,33,6,162,29,53,267,173,2,54,1,1,437,9,13,182,141,69,110,3,1,91,1,39,150,126,1,2,1,1,193,2,45,1,1,32,2,1,26,19,2,11,14,1,26,1,1,1,9,7,1,4,1,4,3,5,4,3,2,2,4,5,1,1,3,3,2,1,17,2,1,35,2,11,35,125,4,15,73,33,28,1,5,112,18,1,25,16,1,60,23,401,26,127,34,34,17,36,49,12,7,29,9,1,10,135,12,74,115,38,48,4,80,31,111,8,56,5,6,1,4,2,56,3,1,19,16,19,15,32,4,15,4,1,5,1,70,65,72,48,29,5,8,40,3,141,22,20,4,109,4,43,46,4,47,232,41,26,21,22,3,1,7,91,9,27,5,1,1,8,44,19,3,20,38,1,16,3,3,10,8,31,5,1,1,51,63,15,37,34,122,32,4,27,107,10,11,16,4,7,3,1,3,43,8,1,4,13,36,13,72,24,9,17,53,37,14,2,22,13,22,17,6,26,9,86,1,1,1,3,3,1,21,22,2,3,54,36,18,5,23,3,1,24,13,28,5,24,12,2,1,39,1,3,34,10,165,18,11,74,16,1,10,16,18,4,9,5,70,11,52,1,36,13,30,47,10,81,4,10,10,1,2,4,15,2,43,5,3,22,1,14,2,10,1,59,1,5,3,4,96,22,2,4,49,52,12,8,13,1,55,7,28,1,1,1,4,34,1,12,111,4,13,3,1,1,1,1,1,1,1,3,18,27,16,39,1,54,75
-9630,3060,562
-14833,1
-9564,707,84,1,1,1,1,1,1,7,507,1,322,1461,114,9,313,54,44,37,1,1,1,1,2,1,1,1,1,1,1,1,46,3,1,119,27,58,79,460,25,26,16,126,1,72,72,756,154,15,2,49,16,294,113,4,1,151,484,72,189,44,121,4,70,384,1,1,1,1,1,1,1,1,1,1,1,1,1,61,1,106,79,109,80,218,53,255,1,935,7,138,503,1,142,49,31,29,88,126,18,328,1,1,1,220,606,1,253,36,106
-20817,1046
-9603,3626,2011
+11903,337,1,3,1468,976,92,1,313,1,4,461,36,337,5,99,61,1,82,1735,19,651,95,602,211,5,1902,577
+17770,2641,997,135,298,21,127
+8178,1061,226,29,38,40,491,168,610,36,386,10,188,51,193,197,1,337,1,3,372,63,137,48,14,33,6,64,120,29,55,281,168,18,1,3,55,1,1,436,9,13,189,144,71,110,3,1,91,1,39,147,127,1,2,1,1,192,2,45,1,30,2,2,1,27,19,2,11,14,26,1,1,1,9,7,1,4,1,4,3,5,4,3,2,2,4,5,1,1,3,3,2,1,17,2,1,35,2,3,9,35,122,4,15,74,33,28,1,5,110,19,1,25,16,1,59,23,402,26,108,22,34,34,19,39,52,12,7,32,9,1,10,135,1,21,85,1,118,30,12,47,4,80,31,110,8,56,5,6,1,4,2,24,35,3,1,5,18,17,18,2,16,32,4,15,4,1,5,1,70,58,10,71,19,30,29,5,8,42,3,141,22,20,4,108,4,46,45,4,49,234,41,23,20,21,3,5,86,9,27,5,1,1,8,44,21,5,20,40,1,16,3,3,10,8,29,5,1,50,63,15,37,34,123,33,4,28,107,10,11,16,4,7,3,1,4,43,8,1,4,2,12,36,13,73,25,13,17,54,37,3,12,2,5,19,13,22,16,6,31,9,4,90,1,1,1,3,3,1,21,22,2,3,54,36,19,5,23,3,1,24,13,28,5,25,14,1,2,1,40,1,3,34,9,250,16,1,10,16,18,4,9,5,69,10,51,1,37,13,31,48,10,80,4,10,10,1,2,4,15,2,44,5,3,22,1,16,2,2,10,2,1,17,53,1,5,3,4,97,23,2,5,48,47,12,8,13,1,52,7,28,1,1,1,4,35,1,11,117,4,14,3,1,1,1,1,1,1,1,3,19,27,17,38,1,55,75
+9655,3120,605
+14985,1
+9583,725,84,1,1,1,1,1,1,7,1,515,1,328,1488,125,9,340,61,46,38,1,1,1,1,2,1,1,1,1,1,1,1,47,3,1,122,29,66,82,459,26,26,16,132,1,75,72,755,154,14,2,49,16,292,114,4,1,150,484,72,194,47,127,4,70,412,1,1,1,1,1,1,1,1,1,1,1,1,1,61,106,79,117,82,220,54,257,1,931,7,136,507,1,149,49,32,30,89,139,18,334,1,1,1,214,593,1,272,36,101
+21047,1043
+9622,3734,2035
 6237
 4156
 4433
@@ -48285,40 +48533,40 @@ export const POSTINGS = `13591,4157
 7465
 7653
 7121
-17434,25,2498,20,91,946,1,1,505,1,4,362,292
-14721,4755,31,4,53,1,768,719,253,58,1,1,16,497,8
-8488,1,3,1,3,1,3,1,116,30,416,1,2,22,1,1,1,1,1,97,1,10,1,1,1,4,1,2,1,30,12,2,79,69,753,15,76,292,1,7,4,1,31,1,146,1,64,19,1,1,1,104,49,24,4,111,720,116,36,4,8,3,1,1,61,9,6,12,65,67,72,17,1581,57,3,31,14,166,197,1,64,100,100,1,117,13,46,124,41,34,41,367,304,238,222,1,1,168,5,26,1596,68,1,51,29,40,95,317,53,1,1,4,18,14,38,56,1,1,3,16,16,255,188,100,117,116,35,909,872,1,15
-10079,1366,4669,1,3423,1
-12255,2392,1,335,1388,2118,190,1,94,2892,1
-9867,8758,2677,1,498
+17624,25,2513,21,96,948,1,1,505,1,4,376,297
+14874,4802,31,4,53,1,794,706,252,59,1,1,16,511,8
+8488,1,3,1,3,1,3,1,116,30,413,1,2,22,1,1,1,1,1,96,1,10,1,1,1,4,1,2,1,30,12,2,79,69,790,15,78,303,1,7,4,1,31,1,146,1,64,18,1,1,1,106,49,24,4,112,732,116,38,4,8,3,1,1,61,9,6,12,66,70,72,17,1658,57,3,31,14,173,200,1,66,100,100,1,115,12,46,125,41,34,41,365,303,237,217,1,1,172,5,26,1650,69,1,53,29,40,95,319,53,1,1,4,20,14,39,56,1,1,3,16,16,242,191,99,118,117,35,935,858,1,15
+10111,1392,4757,1,3477,1
+12321,2480,1,334,1383,2177,193,1,94,2913,1
+9899,8933,2682,1,518
 5504
 6151
-10765,1110,2027,6940,14,436,541,411
+10811,1124,2110,7027,14,418,557,415
 7699
 7199
-14124,4,1079,8
+14270,4,1082,8
 5585,71,17
 5416
-11423,2180
-12937,178,3982,366,20,270,25,349,1147,486,73,572,1,669,586,287,213
-606,10,12,8,8309,590,143,842,1,1383,1,504,172,7,28,27,264,1,248,425,512,543,271,202,474,216,131,494,2,19,153,73,17,66,73,75,15,67,1,4,1,47,79,109,1,2,18,19,79,81,46,21,704,27,190,230,216,1,288,155,1,488,7,6,75,31,504,11,15,29,713,1,254,79,21,166,99,169,157,162
+11481,2265
+13041,194,4048,370,20,280,25,354,1141,488,76,594,1,656,604,280,220
+606,10,12,8,8307,601,165,857,1,1397,1,510,178,7,28,32,291,1,268,445,512,554,269,202,470,216,131,494,2,19,156,75,18,70,77,75,15,77,1,4,1,56,83,115,1,2,17,19,79,80,46,21,719,27,190,234,212,1,286,151,1,492,7,6,76,32,525,11,15,29,697,1,256,80,21,184,100,161,163,164
 6392
 5404
 5982
 5425
 8088
 4934
-11933,2743,1,1350,1
+11993,2838,1,1343,1
 1929
-16791
+16951
 5178
 6496
-9020,1679
+9017,1728
 5674
 5264
-14912,1
+15065,1
 6133
-14036,5820,1
+14179,5880,1
 2291
 4375
 5270
@@ -48343,77 +48591,77 @@ export const POSTINGS = `13591,4157
 6336
 4318
 2822
-9248,896,1,1,2,287,1,46,283,69,1,269,1,2,403,3,1,69,2,217,69,4,86,84,74,11,179,180,91,343,834,1,70,1,1,1,44,203,237,1,2,14,1,80,1,56,180,72,129,60,135,1,16,1,4,13,64,446,3,1,212,1,2,1,1,1,70,29,274,683,889,67,4,22,392,66,40,116,145,9,5,20,18,2,49,3,34,1,14,1,21,393,224,2,7,99,1,1,43,60,20,7,7,14,263,73,54,323,1,70,159,46,147,1,9,23,33,221,2,1,1,142,1,69,41,15,30,308,46,57,51,13,20,91,1,1,109,171,60,1
-9446
-15539,5205,1071
-9244,647,719,1,186,202,504,76,363,22,1,1,144,144,386,355,188,228,71,481,188,1,60,146,64,78,1,151,1,1,37,215,76,457,38,99,185,1,17,1,1,1,1,1,1,1,1,1,61,96,230,309,72,103,27,10,1,76,184,4,11,45,85,69,63,7,74,35,108,193,70,277,48,204,12,4,118,88,94,27,3,54,1,1,321,48,30,15,11,112,16,20,45,1,20,1,1,1,1,1,1,1,1,1,42,38,90,27,75,6,145,59,36,11,38,3,5,14,5,80,12,3,54,21,3,15,23,34,8,51,12,4,56,20,1,1,53,170,105,2,40,1,234,4,103,3,1,2,43,1,16,70,1,57,24,93,15,84,3,71,14,18,30,8,3,50,21,124,182,1,210,24,1,1,106,47,1,3
-11549
-9019,697,767,778,187,2,677,1521,2,1230,1328,2750,590,10,618,301
-16468,276,22,96,58,83,90,111,263,681,736,1501
-9438
-16518,4287,983
-11262,1,2264,1515,1300
-9364,714,667,76,1205,1613,162,521,1,205,990,1,98,269,1,2476,77,75,2144,410,588
-21684,517
-8506,561,1487,1830,2166,1384,18,444,402,379,263,1019,147,162,197,585,80,491,180,151,371,664,558,1,2,1
-13537,350,1419,1184,94,5744
-8655,619,100,789,699,116,1,137,1088,1,201,1,1,1,1,1,1,1,158,872,36,419,1,854,980,11,1,107,574,1,1,1,1,1,1,3,1,2,2,1,1,1,1,1,146,1,1,1,45,586,1,1,707,1,1,1,66,1,249,70,515,1,142,1,1,1,1,1,1,1,10,1,47,1,152,1,134,1,1,1,3,1,2,1,1,1,1,1,2,1,26,280,1,49,1,1,2,1,1,1,20,1,50,1,1,22,1,1,272,96,295,23,117,315,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,1,1,31,177,1,2,1,217,1,1,1,1,1,1,1,1,3,37,90,361,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,81,1,115,1,1,5,1,1,139,1,1,1,1,1,44,1,6,30,1,30
-10444,1,3,1,339,1,329,1,1,1,137,1
-9935,881,620,561,1634,6398,16
-13492,1
-16219,3399
-14726,1344
-9088,1,1641,1,1,763,75,2,260,100,155,1707,2,1,888,886,1,1252,1053,368,927,278,1143
-14621,1326,2849,1282,1355
-17347
+9244,933,1,1,2,299,1,47,283,68,1,272,1,2,412,3,1,68,2,221,69,4,88,84,74,12,182,180,97,375,872,1,69,1,1,1,45,205,246,1,2,14,1,82,1,56,180,70,128,61,135,1,16,1,4,13,63,443,3,1,212,1,2,1,1,1,69,30,271,700,926,67,4,22,397,67,38,118,146,9,5,22,19,2,49,3,34,1,14,1,21,386,220,2,7,100,1,1,43,62,20,7,7,14,266,78,55,338,1,70,161,50,145,1,9,23,33,204,2,1,1,140,1,70,42,15,30,326,46,58,48,11,20,88,1,1,116,173,59,1
+9442
+15690,5284,1073
+9240,683,733,1,186,203,514,75,367,24,1,1,144,148,397,265,125,113,89,233,76,488,95,100,1,60,149,66,78,1,151,1,1,37,213,76,455,39,98,184,1,17,1,1,1,1,1,1,1,1,1,59,97,226,313,74,104,5,25,10,1,42,20,19,25,162,5,20,45,6,4,88,71,20,4,43,6,74,35,107,122,79,72,280,48,206,12,4,117,90,95,27,3,56,1,1,309,48,30,15,13,130,19,44,1,20,1,1,1,1,1,1,1,1,1,42,38,91,27,76,6,146,60,36,12,37,4,5,14,5,82,14,5,54,22,3,15,24,36,8,50,15,5,65,20,1,1,53,171,98,10,2,42,1,322,3,1,2,43,1,16,68,1,56,25,95,15,83,3,72,14,18,34,10,3,6,4,51,21,127,173,1,216,25,1,1,107,48,1,3
+11606
+9016,732,781,789,187,2,683,1600,2,1240,1322,2801,593,10,632,313
+16617,286,23,99,58,93,103,117,261,696,733,1525
+9434
+16669,4366,985
+11319,1,2350,1525,1295
+9360,750,681,75,1222,1694,161,532,1,207,987,1,95,268,1,2532,80,75,2169,391,606
+21915,518
+8506,558,1536,1850,2255,1378,18,443,417,406,263,1036,147,165,184,588,82,503,192,151,375,647,569,1,2,1
+13680,350,1427,1182,97,5825
+8655,615,100,826,712,117,1,138,1106,1,201,1,1,1,1,1,1,1,164,934,38,91,335,1,863,978,11,1,105,575,1,1,1,1,1,1,3,1,2,2,1,1,1,1,1,149,1,1,1,45,626,1,1,463,253,1,1,1,68,1,251,71,515,1,133,1,1,1,1,1,1,1,10,1,47,1,40,1,115,1,132,1,1,1,3,1,2,1,1,1,1,1,2,1,26,283,1,49,1,1,2,1,1,1,20,1,51,1,1,22,1,1,280,406,24,120,298,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,1,1,31,174,1,2,1,220,1,1,1,1,1,1,1,3,37,91,374,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,82,1,120,1,1,5,1,1,141,1,1,1,1,1,44,1,7,30,1,30
+10489,1,3,1,340,1,331,1,1,1,146,1
+9968,893,633,565,1715,6465,16
+13628,1
+16366,3454
+14879,1337
+9085,1,1690,1,1,774,74,2,264,100,157,1787,2,1,901,882,1,1264,1093,370,925,275,1171
+14776,1320,2910,1283,1356
+17538
 4218
-11424,2187
-17285
+11482,2272
+17476
 2735
 6739
-14414,3095
-8987,1,77,322,1,332,1,1,1,466,1,46,69,44,15,13,53,25,92,214,75,35,124,4,5,46,5,9,1,1,62,1,138,1,1,1,112,1,1,1,38,85,57,96,31,27,43,1,1,1,1,153,39,58,144,51,1,3,43,4,1,1,58,1,22,1,1,1,1,13,163,145,480,68,122,238,25,128,141,16,73,3,37,185,1,10,37,134,54,56,1,76,74,87,163,118,1,21,22,15,37,1,3,51,15,176,1,54,1,1,1,9,46,173,28,35,33,112,1,1,1,1,105,122,20,1,154,1,5,42,1,15,20,25,20,9,1,1,1,1,3,1,130,304,397,499,75,27,116,76,46,49,8,24,3,3,26,194,164,12,93,7,18,40,44,38,6,173,376,38,147,1,163,9,1,3,47,324,58,110,102,160,93,37,83,27,10,100,186,1,162,132,42,1,22,5,322,119,98,160,1
-14716,1348
-13789,883,839,514,59,1,3433,1
-9742,1258,320,835,1629,1718
-12279,1026,1538,195,502,1,627,2545,938,1739,495
-19290,1570
-22357
-8909,49,53,114,14,5,126,53,1,1,9,31,44,2,113,242,5,104,1,261,139,99,92,1,1,1,4,164,1,18,5,1,5,78,154,30,1,1,27,1,1,9,49,1,1,1,1,1,1,20,26,4,16,4,1,1,14,2,21,1,10,6,79,110,21,7,9,18,64,44,116,5,19,6,13,7,16,50,1,1,1,35,1,1,1,1,1,1,1,16,55,90,1,1,9,76,9,1,58,4,1,23,1,2,39,1,1,1,1,9,44,1,1,1,1,1,1,1,1,1,60,1,8,1,24,24,6,7,692,122,138,1,242,164,20,1,2,8,25,31,7,122,67,30,134,101,23,6,82,30,30,1,1,1,1,36,1,1,1,1,6,62,75,62,1,1,1,5,2,5,43,1,20,34,66,11,11,33,1,1,1,40,1,1,1,14,17,1,1,1,1,1,39,7,17,29,1,64,70,3,15,3,3,41,140,39,1,1,50,5,1,58,54,1,50,1,2,113,25,1,1,1,25,77,1,1,89,8,1,53,1,1,4,56,15,33,1,38,1,1,1,1,1,1,1,42,7,10,1,1,15,15,5,3,1,29,230,297,221,1,82,366,126,241,1,94,39,52,54,105,24,50,1,1,1,6,13,31,1,1,51,1,1,1,2,41,10,11,21,1,1,2,30,3,36,1,1,13,22,15,14,1,1,1,13,1,33,9,2,25,4,45,78,5,8,34,14,1,156,113,3,25,1,60,25,1,30,42,91,1,27,21,2,8,24,49,8,3,105,38,8,70,126,166,94,20,1,1,159,299,1,1,2,71,361,1,1,34,19,30,41,47,17,72,271,70,38,1,1,1,24,1,182,1,1,1,31,1
-16409,1,2108,1547,42
-8657,1476,1421,386,1496,364,815,24,845,33,904,47,34,242,22,96,1,57,26,40,17,9,45,36,18,81,12,74,189,656,156,3,178,424,542,18,634,47,118,141,1,318,730,229,494
-8698,1,360,247,1230,10417,660,1,333
+14569,3130
+8984,1,77,321,1,368,1,1,1,466,1,47,72,45,15,14,60,25,93,214,74,36,125,4,5,47,5,9,1,1,62,1,147,1,1,1,112,1,1,1,39,84,56,100,31,28,42,1,1,1,1,153,40,59,145,54,1,3,43,4,1,1,58,1,22,1,1,1,1,13,168,157,521,71,123,254,24,127,141,17,73,3,37,192,1,10,37,137,56,56,1,76,74,247,119,1,21,22,15,37,1,3,50,15,175,1,54,1,1,1,9,47,170,28,34,35,111,1,1,1,1,105,139,1,156,1,5,42,1,15,20,25,20,9,1,1,1,1,3,1,133,316,426,507,75,27,117,78,48,49,8,24,3,3,26,193,168,12,94,7,18,41,44,38,6,160,378,38,148,1,165,9,1,3,47,333,61,114,110,161,93,42,82,26,10,100,169,1,159,135,42,1,22,5,340,117,93,167,1
+12021,2783
+13931,896,836,510,57,1,3487,1
+9774,1273,330,841,1708,1728
+12345,1088,1562,196,500,1,620,2611,930,1750,509
+19489,1601
+22590
+8909,46,53,113,14,5,126,53,1,1,9,31,44,2,126,265,5,104,1,262,143,100,34,65,1,1,1,4,165,1,18,5,1,5,78,154,31,1,1,27,1,1,9,49,1,1,1,1,1,1,20,27,4,16,4,1,1,14,2,21,1,10,6,84,114,21,7,9,18,14,50,44,115,5,22,7,13,7,16,51,1,1,1,34,1,1,1,1,1,1,1,16,55,90,1,1,11,76,9,1,58,4,1,23,1,3,39,1,1,1,1,9,47,1,1,1,1,1,1,1,1,1,60,1,8,1,24,24,6,7,738,136,140,1,257,163,20,1,2,8,25,31,7,123,67,30,74,67,102,23,8,82,32,30,1,1,1,1,36,1,1,1,1,6,62,75,62,1,1,1,5,2,5,40,1,20,34,66,11,11,34,1,1,1,40,1,1,1,14,17,1,1,1,1,1,39,7,17,29,1,63,69,3,16,3,3,40,140,40,1,1,50,5,1,55,54,1,51,1,2,112,24,1,1,1,25,78,1,1,88,8,1,51,1,1,4,54,16,34,1,40,1,1,1,1,1,1,1,42,7,10,1,1,15,15,5,3,1,29,234,308,155,89,1,88,366,134,242,1,96,41,52,54,106,24,48,1,1,1,6,13,34,1,1,50,1,1,1,2,43,10,11,20,1,1,2,30,3,38,1,1,13,23,15,14,1,1,1,13,1,33,9,2,25,4,41,69,5,8,34,14,1,162,109,3,25,1,60,25,1,30,44,90,1,27,22,2,8,26,48,8,3,105,39,8,71,132,170,106,20,1,1,159,303,1,1,2,71,341,1,1,35,19,31,41,48,17,71,290,71,240,1,1,1,25,1,2,1,7,1,10,1
+16558,1,2167,1550,43
+8657,1507,1447,389,1569,373,828,24,842,33,901,47,34,252,23,99,1,57,26,50,17,9,58,36,18,87,12,73,188,671,157,3,179,419,539,19,645,50,125,146,1,324,710,248,494
+8698,1,357,246,1280,10584,677,1,327
 6455
 3285,13,13,13,11
 610
-13315
+13443
 4751
 6457
 6456
 3935
 8771,1
-12710,3905,411,2703
-13053,4024
-20555
-12250,2768,910,341,31,1740,362
-9274,1704,1,5451,1,1,3354,1,2334,1,203
-13289
-11077,1,795,1
+12795,3972,441,2723
+13165,4098
+20782
+12316,2855,906,340,31,1795,364
+9270,1755,1,5553,1,1,3408,1,2361,1,206
+13417
+11125,1,807,1
 3137
-19443
-12751
-18080,307,1000,192
+19643
+12841
+14252,4033,306,995,194
 5167
-9020
-11664,289,2163,1,161,362,130,902,121,435,178,222,86,74,16,236,51,1,176,5,212,7,108,32,256,225,111,87,299,68,624,23,204,75,74,57,30,77,183,13,1,114,269,388,45,28,1,201,25,75,116,33,14,60,14,63,152,27,24,69,91,27,8,30,1,97,24,47,123,1,32,19,101,16
-10133,965,1,455,556,193,1,2439,1,162,1563,3429,484,827,585,502,51
-9828,727
-20729,1,1145,382
-8963,1,51,246,833,340,47,278,1,340,361,119,219,1,4,48,1,33,1,66,1,1,85,1,88,1691,1,1,1,1,506,123,53,1,3,44,85,1,1,1,66,1,1,1,1,107,89,12,32,1,68,16,447,1,1,50,44,1,1,1,1,1,1,204,1,1,1,1,1,1,1,1,1,1,1,73,19,42,21,1,1,99,1,1,1,50,1,71,1,28,26,38,82,1322,1,177,1,1,1,1,32,1,1,327,1,1,1,190,1,44,25,1,1,52,1,69,78,22,82,1,341,172,95,1,1,1,23,13,5,1,84,1,1,1,28,2,1,32,1,45,1,1,33,1,928,98,1,1,1,90,11,1,19,1,4,31,312,50,1,14,30,70,1,2,18,209,210,1,70,177,88,112,15,21,128,1
-10725,768,75,260,94,1,1,1,1,1,1807,52,4,83,730,1,2,1,1,63,2,1,1,1,1,829,63,457,1,1,58,1788,635
-11430,64,4595,1,1,1,1,2417,1,1,1,1,43,1010,1222
-10728,3795
-13445
+9017
+11724,291,2247,1,166,366,127,899,121,433,180,225,91,77,19,255,55,1,181,5,211,7,111,36,262,227,111,88,300,71,613,23,205,78,73,57,30,79,189,13,1,118,281,392,45,24,1,188,25,72,118,34,14,59,14,64,169,28,24,71,87,25,8,27,1,98,23,54,124,1,33,19,101,16
+10164,982,1,464,561,197,1,2525,1,163,1559,3485,505,811,607,502,52
+9860,741
+20959,1,1142,388
+8960,1,51,245,868,354,48,278,1,342,370,118,223,1,4,48,1,33,1,68,1,86,1,89,1770,1,1,1,518,125,53,1,3,44,85,1,1,67,1,1,1,1,104,76,14,12,32,1,68,16,446,1,1,93,1,1,1,1,205,1,1,1,1,1,1,1,1,1,1,72,19,1,42,21,1,99,1,1,1,48,1,71,1,28,1,27,38,82,1373,1,178,1,1,1,1,35,331,1,1,1,168,22,1,1,1,44,24,1,1,1,53,1,68,54,27,22,82,1,334,168,95,1,1,1,23,1,1,13,4,1,84,1,1,1,28,2,1,33,1,46,1,1,33,1,954,102,1,1,89,11,1,19,1,4,31,343,1,14,31,45,26,1,2,18,226,213,49,18,211,56,114,26,10,55,73,1
+10771,779,74,264,94,1,1,1,1,1,1889,52,4,83,743,1,2,1,1,63,2,1,1,1,1,826,62,454,1,1,56,1845,639
+11488,63,4684,1,1,1,1,2478,1,1,1,1,43,1004,1251
+10774,3904
+13579
 5623
 5351
 5574
@@ -48424,16 +48672,16 @@ export const POSTINGS = `13591,4157
 5622
 6309,14
 6440
-11644,1
-9868
+11703,1
+9900
 4527,26
 4503,3642
-10330,422,448,1,1,1,1,2,1,1,1,386,52,2,1,462,369,538,118,142,35,185,573,297,163,670,1,1,1,1,1,1,1,1,1,1,1,1,1,16,452,125,746,42,215,79,151,424,39,126,97,6,3,132,417,24,568,1,1,192,36,1,86,281,29,239,29,408,60,121,36,386,140,228,1,84,115,1,34,191,14,1,1,268,38,32,60,1,18,99,73,4,1,1,91
+10367,431,454,1,1,1,1,2,1,1,1,390,56,2,1,464,373,42,491,51,128,148,35,198,576,306,165,664,1,1,1,1,1,1,1,1,1,1,1,1,1,18,449,9,117,748,13,30,226,79,170,432,39,133,100,6,3,132,423,24,564,1,1,189,38,1,86,280,29,241,30,418,68,126,36,390,123,226,1,84,117,1,34,208,14,1,1,265,37,30,60,1,19,105,74,4,1,1,91
 7946
 370
 3970
-17506
-16371,2403
+17696
+16519,2465
 6311,14
 6030
 4053
@@ -48446,195 +48694,195 @@ export const POSTINGS = `13591,4157
 2292
 305
 5186
-12600
-16415,568,183
-14893,3756
-3,9562,94,1,43,1214,1,238,8,55,26,9,806,333,1,63,27,6,56,49,56,80,1,339,2,1,208,14,144,1,20,12,806,1001,1,1,33,7,4,4,4,1,1,1,10,1,1,4,24,1,1,2,1,1,1,3,1,1,200,213,620,363,367,1,502,241,1,330,15,18,291,1,463,1,22,11,12,101,1,1,7,7,131,307,135,134,15,286,191,71,216,139,271,9,1,247,27,28,419,71,158,31,8,36
-9460
-14272,1776,750,642,686,51,788,1210,243,162,8,1134
-9272,6849,627,1858,479,465,553,1441
-13827,642,1810,1,2028,450,1836,708,1,366
-10096,1,1,1413,1218,405,19,11,287,1,256,1,1,124,142,138,1,341,1,1085,50,637,367,65,19,216,85,1,637,117,91,531,135,62,162,36,1,36,619,1,37,1,397,368,12,366,141,1,108,2,376,8,84,36,35,1,2,13,150,263,1,19,1,178,3,2,18,33,1,8,33,133,11,52,72,2
-10133,1421,386,1860,815,902
+12672
+16564,592,198
+15045,3813
+3,9581,106,1,44,1228,1,240,10,57,29,11,811,337,1,63,27,6,61,50,61,88,1,368,2,1,222,14,150,1,21,12,822,1002,1,1,32,7,4,4,4,1,1,1,10,1,1,4,24,1,1,2,1,1,1,3,1,1,198,213,620,374,395,1,512,244,1,334,15,18,294,1,452,1,22,11,12,107,1,1,7,7,127,310,135,136,16,294,204,71,222,137,254,9,1,247,27,28,438,66,155,36,8,38
+9457
+14423,1773,765,669,701,51,780,1227,255,163,8,1138
+9268,6999,640,1906,473,464,564,1445
+13968,656,1803,1,2086,454,1854,692,1,385
+10127,1,1,1439,1246,442,21,12,297,1,263,1,1,123,144,141,1,350,1,1081,48,635,372,65,21,225,95,1,657,124,91,535,138,63,164,36,1,36,608,1,38,1,400,382,13,376,143,1,108,2,356,9,85,37,35,1,2,13,154,278,1,15,1,175,3,2,17,38,1,8,35,135,10,52,73,2
+10164,1447,389,1942,828,899
 2055
-8593,1,403,1,15,1,86,218,1,1,1,868,1,46,27,56,30,15,13,2,98,257,876,23,59,51,67,319,11,1730,1,17,73,3,113,157,15,46,88,158,252,127,33,66,42,564,28,35,325,1,273,1,15,65,16,1,1195,1,98,1,375,13,44,19,2,35,32,78,3,24,143,21,1,101,60,25,31,48,54,2,1,1,1,440,100,1,20,67,35,225,9,4,284,510,7,39,12,42,37,664,1,36,42,1,22,5,312,5,5,5,114,258,1,123
-16302
-8664,101,1,308,288,1360,966,978,3834,1558,2437
-8665,86,1,323,8777,2,1267,2
-9505,4449,273,42,21,3680,1268,1,1538
-11763,583,3488,544
-15010,1288,33,2396
-12411,1488,2543,1,1,504,279,710,1262,1,500,13,1,243,20,3,45,13,1,29,30,55,430,300,1,637,1,142,516,138,1
-17911,2542
-13500,545,1526,1,221,5,3,1084,411,390,1047,29,659,108,3,863,198,169,660,841
-11570,1,1,1211,1,1085,961,1,87,1317,609,39,1,1361,2547,526
-12436,1480,8102,224,138,18
-16411,827,815,1837,160,300,604,70,114,422,53,2,332
-12760
-19805
-12582,4016,1,2,51,154,1,1249,773,1,962,1,1,26,1,77,1,580,394,1,11,1,539,1,1,1,1,1,495,206,1,135,1,58,1
-9184,1
-18625
-12377,588,1,1174,2,2886
-17223,351,482
-16916,2923,1631,684
-21569,358,309
-12341,1
-21085
-12706,397,838,838,401,483,1,492,350,562,544,1,62,410,79,49,1,87,1,1,575,161,1,2,1,1,35,158,115,436,382,164
-10052,1,31,1338,1070,223,223,178,398,83,49,508,230,2035,154,259,24,73,144,113,36,41,180,211,636,55,1450,77,77,144,3,33,120,791,16,1083
-21,1898,7592,584,1424,2,1252,4,59,15,113,268,11,15,2,32,293,122,52,2,471,13,10,76,84,892,291,136,1,2,141,230,370,1,177,1,75,22,9,234,41,392,163,187,43,63,15,236,257,912,13,87,107,585,137,185,229,41,30,367,17,103,58,201,2,3,41,190,112,163,24,31,32,130,45,12,111
-14183,83,2776,1238,2151,1
+8593,1,400,1,15,1,85,218,1,1,1,904,1,47,29,58,30,15,14,2,105,258,886,24,62,52,66,322,11,1809,1,18,73,3,114,163,16,46,2,88,160,249,128,33,66,42,560,28,34,325,1,273,1,15,65,16,1,1239,1,105,1,381,13,44,19,2,35,32,79,3,24,144,20,1,102,62,25,32,48,54,2,1,1,1,430,99,1,20,67,36,227,9,4,288,531,7,39,12,42,1,41,644,1,37,42,1,22,5,330,5,5,5,112,260,1,124
+16450
+8664,101,1,305,287,1410,980,1001,3900,1614,2459
+8665,86,1,320,8980,2,1270,2
+9509,4588,280,43,21,3731,1265,1,1569
+11823,589,3571,543
+15163,1283,33,2458
+12477,1565,2549,1,1,518,308,719,1262,1,501,13,1,246,21,3,49,13,1,30,30,58,443,299,1,624,1,160,517,138,1
+18112,2567
+13641,547,1534,1,219,5,3,1098,439,399,1057,29,648,109,3,889,200,171,642,862
+11626,1,1,1245,1,1137,971,1,88,1312,624,39,1,1403,2572,509
+12502,1557,8184,232,138,18
+16560,775,95,828,1836,166,316,591,70,112,430,64,2,326
+12850
+20008
+12654,4096,1,2,51,165,1,1291,774,1,959,1,1,26,1,79,1,602,395,1,9,1,525,1,1,1,1,1,507,212,1,137,1,59,1
+9180,1
+18832
+12443,629,1,1216,2,2919
+17415,349,497
+17079,2964,1639,703
+21799,352,318
+12407,1
+21298
+9633,3158,430,863,847,401,480,1,487,357,597,551,1,68,416,79,49,1,88,1,1,571,156,1,2,1,1,37,158,115,440,393,176
+10085,1,30,1364,1078,242,242,194,421,84,48,515,233,2031,158,269,24,73,167,118,37,40,179,219,644,53,1449,78,78,150,3,36,132,778,16,1100
+21,1898,7601,606,1450,2,1285,4,61,15,128,288,11,16,2,32,309,120,52,2,479,13,11,78,86,888,289,137,1,2,139,228,373,1,180,1,80,24,10,247,50,400,166,194,43,66,13,240,257,906,13,87,108,596,144,193,235,41,28,350,17,100,60,201,2,3,42,208,113,155,24,31,32,138,46,11,112
+10433,2648,1252,84,2807,1262,833,1338,1
 8773,1
-12685
-18323,2646,1
-12573
-14833,1
-8466,68,1,3,1,3,1,1,1,1,1,1,1,11,1,36,1,81,1,339,111,1,1,151,1,1,4,1,1,1,1,1,1,1,1,3,1,1,1,1,1,2,1,9,6,19,33,1,1,2,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,7,4,292,1,251,76,1,1,209,2,237,165,1,1,61,40,109,90,1,7,1,33,1,1,2,4,1,1,1,1,15,32,1,1,1,4,1,2,1,1,30,1,17,6,1,1,1,1,3,1,1,1,1,1,5,8,1,1,114,1,120,1,440,65,151,105,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,6,45,1,1,1,1,56,1,1,26,1,15,2,1,1,1,1,1,1,3,11,1,1,1,3,2,1,1,1,1,6,5,1415,1,95,647,13,333,94,1,37,1,30,1,2,1,10,1,19,13,1,1,1,11,1,1,3,1,2,370,773,1,1,1,1,1,1,76,1,1,19,33,2,1,1,1,1,5,1,1,1192,1,132,199,783,1,44,38,15,1,344,554,1154
-16161,3363
-9927,1,1,1,1,6614
-17283,4219
-19629,1191
+12770
+18529,2653,1
+12645
+14985,1
+8466,68,1,3,1,3,1,1,1,1,1,1,1,11,1,36,1,81,1,336,110,1,1,151,1,1,4,1,1,1,1,1,1,1,1,3,1,1,1,1,1,2,1,9,6,19,33,1,1,2,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,7,4,328,1,252,76,1,1,211,2,248,165,1,1,61,40,109,91,1,7,1,33,1,1,2,4,1,1,1,1,15,33,1,1,1,4,1,2,1,1,30,1,17,6,1,1,1,1,3,1,1,1,1,1,5,8,1,1,123,1,120,1,443,65,153,106,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,6,48,1,1,1,1,56,1,1,26,1,15,2,1,1,1,1,1,1,3,11,1,1,1,3,2,1,1,1,1,6,5,1491,1,95,660,13,330,95,1,37,1,30,1,2,1,10,1,19,13,1,1,1,11,1,1,3,1,2,369,769,1,1,1,1,1,1,76,1,1,19,33,2,1,1,1,1,5,1,1,1236,1,140,200,792,1,44,38,15,1,337,553,1182
+16305,3419
+9960,1,1,1,1,6731
+17474,4241
+19831,1219
 2472,17
 2994
-13753,5227,1349,1,648,3,640,1,3,1
-12441,1881,1295
-14825,3783,694,1,212
+13895,5282,1378,1,635,3,657,1,3,1
+12507,1968,1291
+14977,3838,686,1,213
 1893
 7576
-9840,65
-16977,1,1,1
-16554,1173,1344,123,1046
-8684,1,2930,1364,506,875,494,1,497,408,1,1,3,411,443,2191,14,11,2,359,13,1,998,1,1,1,6,1,394,352,108,379,85,318,1,36,1,179,1
-10168,60,461,1,169,835,367,1,224,1669,1,16,5,174,201,1,1,8,99,39,2,1245,1,1,1,1,1,423,175,1618,3,137,2,295,2,243,82,4,13,448,467
-21688,517
-12040,769,661,432,2155,397,422,156,1,462,1,1806,698,1637,74
-20162
-17514
-14189,1,976,1598
+9872,66
+17150,1,1,1
+12589,4116,1222,1343,125,1066
+8684,1,2986,1420,530,892,493,1,496,407,1,1,3,406,450,2249,11,10,2,354,13,1,1013,1,1,1,8,1,406,335,108,378,86,369,1,181,1,10,1
+10201,59,475,1,169,849,369,1,228,1746,1,16,5,181,204,1,1,8,101,39,2,1240,1,1,1,1,1,418,178,1672,3,140,2,295,2,247,83,4,13,439,468
+21919,518
+12102,797,706,440,2160,398,436,175,1,470,1,1815,709,1657,75
+20376
+17704
+14339,1,978,1606
 2999
 2998
-17348,32,2747
-9730,1561,3837
-8653,1508,8,29,18,39,92,50,20,343,122,971,102,1,1,84,1892,348,361,69,1,107,133,1003,104,1,49,1,1,71,55,2204,98,1,195,36,1,823,1,877,88,302,988,412
-20379
-13457,3061,111,920,3,1243,538,1472,983
+17539,31,2771
+9762,1586,3932
+8653,1541,8,28,18,42,94,53,21,348,122,985,103,1,1,85,1973,356,364,70,1,104,134,999,103,1,47,1,1,71,57,2263,99,1,197,36,1,814,1,902,89,305,987,416
+20605
+13592,3077,112,958,3,1263,527,1503,985
 6691
-10104,2685,52,500,207,166,592,848,156,48,267,1,17,10,8,1,787,3,272,18,49,1,116,1,309,174,56,122,15,7,5,1,1,451,19,98,84,1,453,75,23,1,130,1,1,176,526,23,1,1,21,35,132,90,1,33,169,61,406,210,1,2,13,25,3,27,1,244,190,32,17,168,1,12,55,96,20,20,59,70,252,1,123
-18025,4,1056,782,1,137,47,1,1644
-19970,567,1,239,704,39
-11438,2197
-17283
-13304
-9130,1518
-11071,591,561,11,7,8,2722,1,29,6,4,3,1232,50,3
-11071,702,450,1,2258,519,1,837,407,1,2118,333
-8845,941,1054,859,150,235,228,2029,247,249,1054,100,376,1420,820,547,458,17,2,479,487,84,1,56,82,10,369,7,4,84,16,32,12,46,334,32,18,9,6,45,1,27,95,12,14,7,2,5,13,16,41,8,134,14,52,13,2,15,39,29
-10426,4596,965,2452,52,279,379,212,262,755,1,269,185,379,167,411,46
-11658,1
-16053
-20174
+10135,2744,54,536,222,165,603,847,155,48,265,1,17,10,8,1,787,3,280,20,50,1,119,1,338,172,56,122,17,8,5,1,1,463,19,98,84,1,458,75,23,1,117,1,1,180,527,23,1,1,21,35,133,92,1,34,177,63,420,210,1,2,13,25,3,23,1,229,192,32,17,170,1,14,68,97,20,21,59,65,255,1,125
+18228,4,1054,784,1,144,48,1,1664
+20176,588,1,242,687,39
+11496,2282
+17474
+13432
+9126,1568
+11119,603,567,11,7,8,2809,1,29,6,4,3,1227,50,3
+11119,714,456,1,2347,517,1,832,407,1,2174,339
+8845,973,1067,874,150,237,232,2116,249,246,1050,100,376,1472,827,543,457,17,2,489,503,88,1,54,82,10,349,7,4,86,16,33,12,46,352,34,17,9,6,42,1,25,92,12,14,7,2,6,13,15,46,10,135,15,51,13,2,15,40,29
+10471,4704,960,2511,52,282,372,208,265,779,1,275,183,359,170,430,43
+11718,1
+16201
+20388
 42
-11552
-13148
-8471,3,1,3,1,134,1,1,7,1,3,1,1,218,1,176,6,1,1,1,1,122,1,2,1,181,1,446,1,1,251,3,1,1,441,1,14,1,1,197,1,99,1,135,1,3,1,2,1,1,1,35,2,1,1,97,329,69,403,14,1,1,1,120,92,21,1,1,1,27,45,1,46,15,10,61,1,11,303,48,392,498,134,43,208,1,248,344,19,1,1,1,18,24,23,2,4,1,67,89,1,1,83,76,57,43,75,200,200,1,1,450,1,63,1,1,1,122,462,225,1,150,222,85,48,200,5,1,1,189,58,64,259,82,1,161,54,176,332,791,12,427,21,1,1,242,141,824,1,108,1,12,191,505
-9090,1,1,1,3126,2467,1,277,606
-11753,807,1014,1863,425,305,826,1,1,1089,727,66,199,1,1,14,464,190,1030,114,144,91,1,426,1,1,1,371
-8700,1,589
-11429,2193
-9658,1531,1,184,257,1031,2459,11,1575,1249,917,868
-18688,948,29,2593
-11533,166,117,161,107,48,174,10,162,256,72,124,31,237,81,180,134,186,85,160,20,48,41,171,208,73,1,1,1,141,1,1,55,136,33,1,94,8,8,12,28,30,29,3,55,1,7,18,11,10,1,122,43,11,4,16,31,124,1,34,204,45,1,30,187,1,234,74,211,13,130,27,3,1,19,185,20,23,1,181,24,204,65,8,7,7,2,20,99,50,12,2,37,1,1,1,127,64,32,18,214,23,15,110,39,1,1,76,40,171,21,17,30,82,1,98,1,1,1,8,1,1,39,1,21,38,28,1,63,14,1,1,142,62,32,10,39,27,18,85,14,127,30,1,25,29,76,4,5,2,68,1,1,11,1,10,177,2,68,70,1,1,1,1,1,1,31,7,1,28,34,1,3,34,11,37,29,101,55,7,94,3,41,67,4,1,55,1,1,1,1,1,1,1,14,1,1,1,244,1,10,19,1,12,168,1,28,1,133,1,1,1,1,1,1,1,1,1,1,1,77,50,311,8,47,21,169,1,19,60,1,5,9,2,1
-20660,154
-9749,1580
-9326,1145,351,140,64,47,1,500,1,164,42,225,28,138,95,1,666,172,775,1,21,99,128,132,185,176,124,7,34,10,415,360,189,17,5,164,964,65,136,26,289,98,354,4,57,1,146,40,142,1,821,199,5,290,537,1,14,8,113,374,1,1,348,1,3,1,1,193,447,95,144,308,1
-13394,3479,1240
-10877,3142,23,33,1,701,8,23,226,618,2374,238,3,303,165,3421
-10850,8,30,196,1,1197,1,1,1,3,1750,507,117,198,87,2,3152,2,475,1,5,109,96,1756,291,1023
-12106,208,2569,13,1,168,7,823,1,1,316,1,7,1,64,86,11,2016,1,1,280,1,10,20,64,874
-20973
-9312,1,1,2,89,1,1,1,1281,1,377,1
-18016,3501
-12310,1,541,1252,849,496,1,171,64,684,552,1,1,354,649,25,112,28,1,1,1,20,1,572,404,470,371,16,23,65,13,118,362,1,24,906,1
-9323,1144,492,60,716,39,392,1869,240,167,2331,3201
-10595,1
-10455,673,254,337,603,3072
-3205,5411,25,338,1,401,1,15,1,60,13,228,488,37,232,668,106,11,136,343,217,153,126,102,998,1362,554,1,205,2,777,203,187,240,152,53,202,162,620,483,11,107,126,1,116,35,39,126,354,1,770,294,61,353,734,58
-11579,3997,203,1,1,1,1,1,1,1,1,1,3503,1,1,1,1,1,1,1,1,1
-17268
-15146
-11505,447,1796,879,1,186,1228,1,115,2252,140,85,973,1185
-8478,76,1,59,7,2,31,349,1,21,2,2,124,1,92,18,1,57,25,358,1,327,1,170,47,29,59,13,63,33,1,44,2,108,137,168,32,1,2,1,41,63,29,1,8,16,18,1,725,27,1,11,251,161,55,253,96,1,64,395,87,3,40,6,2,865,45,43,124,142,151,1,307,46,39,20,237,1,703,1,89,41,154,3,309,1047,383,1,145,123,223,88,47,9,74,1,26,3,764,1,80,5,162,566,1,170,225,2,3,1,3,1,35,6,52,270,187,1,19,5,8,30,11,483,202,9,3,5,1,2,1,6,1,148,62,2,47
-21666,1
-9466,49,48,106,10,1541,849,222,117,375,208,173,265,1079,1,1910,8,78,12,13,461,155,178,79,171,145,604,336,78,1,276,396,352,58,79,155,563,352,1,458,384,106,87,1,124
-16543
-12645,345,6741
-20827,1,35
-15189,1,1990,3067
-11278,1,877,1997,1471,62,2334
-10123,1411,29,2302,6310,315,629
-14679,1
-19345,1
-12694
-12979
-8837,939
-18460,984,1294,1046
-14177,614,443
+11609
+13272
+8471,3,1,3,1,134,1,1,7,1,3,1,1,218,1,173,6,1,1,1,1,121,1,2,1,181,1,482,1,1,252,3,1,1,454,1,14,1,1,197,1,99,1,136,1,3,1,2,1,1,1,35,2,1,1,98,339,68,406,14,1,1,1,122,92,22,1,1,1,27,48,1,46,15,10,61,1,11,315,55,424,525,132,43,209,1,255,349,19,1,1,1,18,24,23,2,4,1,65,88,1,1,84,76,57,43,74,199,200,1,1,447,1,61,1,1,1,122,468,236,1,169,231,85,47,203,5,1,1,196,58,65,263,82,1,161,55,179,320,796,13,440,23,1,1,250,145,806,1,111,1,14,206,505
+9087,1,1,1,3195,2556,1,275,604
+11813,819,1086,1870,422,301,855,1,1,1121,732,58,196,1,1,16,463,192,1058,110,131,90,1,431,1,1,1,378
+8700,1,585
+11487,2278
+9689,1552,190,256,1056,890,1641,10,1580,1294,1785,512
+18898,940,29,2624
+11590,169,117,163,107,49,177,10,162,275,77,138,31,16,243,83,187,143,184,85,161,20,49,43,178,210,73,1,1,1,139,1,1,54,137,33,1,94,8,8,12,28,29,29,3,54,1,7,19,11,10,1,121,43,11,3,2,16,31,121,1,34,203,46,1,30,184,1,236,75,214,13,138,30,3,1,19,195,12,17,27,1,186,24,203,65,8,7,7,2,22,107,50,12,2,37,1,1,1,128,66,32,18,216,23,16,108,42,1,1,76,41,173,21,17,30,77,1,90,1,1,1,8,1,1,39,1,21,40,30,1,10,55,14,1,1,138,62,32,12,38,27,18,88,13,127,31,1,25,29,78,4,5,2,69,1,1,1,1,13,1,10,180,2,81,70,1,1,1,1,1,1,31,7,1,28,34,1,3,34,12,37,29,106,55,6,93,3,41,50,4,1,55,1,1,1,1,1,1,1,14,1,1,1,242,1,10,20,1,12,168,1,29,1,150,1,1,1,1,1,1,1,1,1,1,1,78,52,307,8,48,21,171,1,20,60,1,5,9,2,1
+20892,152
+9781,1605
+9322,1194,351,142,64,48,1,508,1,169,41,227,28,139,98,1,704,187,331,467,1,22,99,131,137,189,176,121,7,34,10,412,362,188,17,5,163,978,75,149,26,293,98,367,4,55,1,150,40,142,1,817,197,5,292,550,1,14,8,125,332,48,1,1,329,1,3,1,1,190,467,96,140,312,1
+13525,3511,1282
+10923,3239,23,34,1,709,8,23,227,614,2428,240,3,305,168,3442
+10895,9,30,198,1,1215,1,1,1,3,1827,519,117,195,88,2,3204,2,477,1,5,112,96,1773,294,1020
+12168,212,2655,14,1,168,7,819,1,1,314,1,7,1,65,86,11,2073,1,1,285,1,10,20,64,866
+21186
+9308,1,1,2,89,1,1,1,1331,1,379,1
+18219,3511
+12376,1,567,1304,858,494,2,168,63,684,567,1,1,382,659,26,115,28,1,1,1,20,1,577,395,469,376,16,24,69,13,122,375,1,24,891,1
+9319,1193,494,60,730,38,395,1949,248,171,2336,3247
+10641,1
+10500,676,263,341,608,3157
+3205,5411,25,335,1,400,1,15,1,61,13,263,488,37,245,671,111,13,138,347,216,155,130,102,1060,1389,550,1,205,2,773,205,190,251,162,66,207,161,633,488,11,108,127,1,108,30,39,128,356,1,785,305,61,339,752,58
+11635,4092,202,1,1,1,1,1,1,1,1,1,3552,1,1,1,1,1,1,1,1,1
+17459
+15298
+11562,452,1876,892,1,183,1224,1,111,2313,143,86,966,1213
+8478,76,1,59,7,2,31,346,1,21,2,2,123,1,92,18,1,57,25,394,1,328,1,169,50,31,59,13,67,37,1,45,2,108,137,168,33,1,2,1,41,64,29,1,8,16,18,1,737,27,1,11,254,164,55,259,109,1,69,430,90,3,40,6,2,887,45,44,126,144,151,1,305,46,39,20,235,1,700,1,87,39,158,3,313,1093,390,1,145,124,225,87,50,9,74,1,26,3,754,1,82,5,163,589,1,171,228,2,3,1,3,1,35,6,52,251,189,1,19,5,8,30,11,497,206,9,3,5,1,2,1,6,1,150,62,2,47
+21897,1
+9463,61,55,121,10,1562,859,226,117,399,230,186,272,1102,1,1904,8,80,12,13,483,168,183,78,171,155,610,339,79,1,263,398,354,60,81,161,582,335,1,457,404,98,88,1,129
+16693
+12722,380,6831
+21057,1,35
+15340,2031,443,2659
+11335,1,883,2084,1470,61,2389
+10154,1437,29,2387,6382,328,614
+14834,1
+19544,1
+12779
+13091
+8837,971
+18667,977,1324,1048
+14327,616,442
 7709
-14639,845,3942,1277
+14794,842,3989,1310
 6995
 6980
 6977
 6989
-11694,1074,392,323,2,470,3,14,1,35,90,21,238,145,1,351,811,18,77,416,361,41,47,12,25,23,19,70,199,45,42,182,1,39,3,26,284,367,6,24,61,278,238,490,137,52,150,67,27,101,143,251,3,95,7,116,11,25,97,230,41,1,148,18,7,83,29,4,22,93,1,1,98,1,39,1,90,30,211,52,1,1,37,20,1,1,28,90,197,17
-14461,281,1352,2,2420,3620
-15952,2507
+11754,955,27,122,427,57,33,244,2,477,3,14,1,35,91,23,245,147,1,348,808,17,79,411,366,43,47,12,25,26,20,74,212,45,6,4,45,187,1,39,3,26,286,376,6,25,63,279,239,480,141,50,150,68,27,102,144,257,5,96,7,121,13,33,97,231,44,1,148,18,7,82,39,93,1,1,97,1,38,1,90,31,212,53,1,1,30,4,19,20,1,1,28,91,190,17
+14616,1624,2,140,2342,3642
+16101,2565
 2532,13,15,15,11
 3122
-13604,1,1,1
-9717,1547
-17579,1136,73,864,17,1059,120,962
-9261,979,58,1666,2580,32,76,204,1101,2190,1089,1483,1397,276
-14395
-20691,1,539,511,1,282
-8925,756,98,561,705,365,769,355,645,593,1593,196,14,498,30,458,1073,1,212,163,507,1614,113,1,1,380
-21350,5,427,15,1,218,68,2,132,14,65
-7579,1563,4,1,1,186,820,430,1,79,6,82,218,75,900,3,89,1,141,194,29,76,2,54,98,13,112,233,120,61,191,9,80,75,2,60,154,1,467,1,94,116,111,164,2,50,1,135,284,252,22,36,1,37,173,285,1,60,68,180,1,393,2,73,1,15,1,56,235,118,267,91,1,12,86,6,471,137,66,16,1,185,139,41,324,67,243,129,1,8,18,1,8,152,1,41,1,3,1,36,83,325,1,104,1,381,413,205,2,28,2,93,1,1,7,56,30,413,168,1,2,1,88,12,163,1,1
-9420,220,9,42,4,469,231,468,43,248,464,803,3,1,1,1,1,1,11,82,102,1,1,75,34,1,1,1,332,95,1,2,1,1,28,83,90,69,4,82,36,93,9,21,219,1,1,1,10,89,28,22,152,32,110,1,10,23,413,318,115,14,58,79,1,1,59,204,9,4,43,1,756,1,1,1,1,1,1,1,1,1,1,18,8,145,1,1,1,1,1,136,1,1,1,1,443,1,1,4,8,8,104,5,30,76,77,1,1,42,62,21,1,1,12,267,55,38,110,38,58,68,1,1,489,119,155,638,6,1,85,76,1,1,1,185,74,103,127,1,1,94,39,1,988,25,1,491,1
-16876
-16176,4436
-21487
-11604,16,1,1,1,1,10,1488,26,2,324,466,294,560,1,316,2,42,23,73,1,1,12,32,1,13,29,282,1,107,680,23,1,3,67,11,8,119,122,53,2,34,335,1,2,22,2,1,31,804,268,479,1,1,128,1,8,1,1,29,1,1,272,1,1,1,472,26,30,1,130,1,1,3,66,90,1,9,79,29,286,6,198,202,1,42,1,492,20,1,504,204
-16628,5135,210,249,16,54,46,10,10
+13747,1,1,1
+9749,1572
+17771,1154,73,856,17,1087,120,964
+9257,912,104,1753,2673,32,76,201,1098,2246,1083,1514,1398,278
+14549
+20923,1,518,531,1,276
+8923,789,99,566,715,376,774,362,701,609,1602,196,14,493,30,463,1119,1,215,166,512,1620,125,1,1,386
+21563,5,446,15,1,211,74,2,133,15,64
+7579,1559,4,1,1,186,857,443,1,79,6,82,219,75,913,3,91,1,142,197,29,76,2,58,100,18,125,255,128,66,195,10,85,83,2,61,152,1,475,1,97,118,111,164,2,47,1,135,284,251,22,37,1,37,169,285,1,60,66,182,1,399,2,78,1,16,1,59,258,122,267,91,1,12,93,6,479,137,67,16,1,187,140,42,311,71,241,130,1,8,18,1,8,154,1,41,1,3,1,36,84,336,1,116,1,387,394,203,2,29,2,94,1,1,7,55,30,428,165,1,2,1,94,12,165,1,1
+9416,255,9,43,4,470,238,474,43,250,472,813,3,1,1,1,1,1,11,87,103,1,1,88,34,1,1,1,361,106,1,2,1,1,29,85,92,73,4,91,36,92,9,21,220,1,1,1,10,89,28,21,160,32,113,1,10,23,412,319,113,14,58,79,1,1,59,202,9,4,44,1,755,1,1,1,1,1,1,1,1,1,1,18,8,148,1,1,1,1,1,144,1,1,1,1,475,1,1,4,7,8,104,5,29,76,77,1,1,44,67,23,1,1,13,268,57,38,112,38,58,69,1,1,493,106,157,641,6,1,86,77,1,1,1,192,77,115,127,1,1,94,40,1,974,25,1,503,1
+17039
+16321,4521
+21700
+11660,16,1,1,1,1,11,1551,1,29,2,335,474,301,562,1,317,2,41,23,73,1,1,12,31,1,13,29,280,1,108,679,23,1,3,69,11,8,120,130,56,2,34,364,2,23,2,1,30,818,269,483,1,1,115,1,8,1,1,29,1,1,274,1,1,1,475,26,31,1,132,1,1,3,67,95,1,9,82,28,299,6,204,198,1,27,1,491,20,1,516,210
+16780,5216,201,258,16,53,47,10,10
 5596
-14127,1083
-12580,4022
-15147,6986
-8574,1,3,1,333,200,50,465,218,34,58,121,1,2,6,511,1,33,113,1,271,1,57,199,129,110,124,60,13,131,7,1,60,1,32,2,1,5,8,76,40,161,43,179,7,342,460,260,228,52,46,20,45,182,300,1,200,1,22,3,4,35,28,2,1,5,1,151,1,55,1,15,94,1,116,157,1,1,120,111,100,6,72,30,61,1,28,1,18,1,1,70,3,1,54,73,1,57,34,4,123,48,1,31,2,276,3,446,12,159,107,213,87,6,17,95,483,125,43,62,31,172,24,34,2,216,1,1,1,1,1,14,8,50,19,1,48,192,40,87,45,33,36,16,1,62,39,29,69,5,12,60,80,20,25,1,67,31,129,1,210,71,15,72,112,11,75,18,49,4,107,1,1,45,38,237,175,1,31,16,76,42,144,75,10,96,14,1,13,51,33,16,56,41,1,6,1,2,93,4,29,9,1,3,1,1,1,43,8,2,24
-20368,1
-16898
-10770,1
-13296,49
-9249,895,1728,710,1175,2673,169
-12678,387
-13591
-11522,59,961,4,49,6,1154,7,79,15,199,41,1452,254,612,431,262,764,25,85,293,277,1,542,10,205,438,701,94,80,3,706,87,461,517
-9066,674,808,455,311,844,1228,3087,437,3508
+14273,1086
+12652,4102
+15299,7064
+8574,1,3,1,333,196,50,494,225,34,59,120,1,2,6,525,1,33,113,1,272,1,58,208,129,110,123,64,13,131,7,1,60,1,32,2,1,5,8,78,40,165,43,179,7,366,497,274,229,52,45,20,47,183,309,1,202,1,22,3,4,34,29,2,1,5,1,148,1,55,1,16,94,1,116,156,1,1,119,112,97,6,71,32,61,1,27,1,18,1,1,70,3,1,54,72,1,55,34,4,125,48,1,31,2,280,3,480,12,165,106,212,94,6,18,97,488,124,44,64,31,175,24,34,2,203,1,1,1,1,1,14,8,50,19,1,52,190,40,87,46,33,36,16,1,63,40,29,69,5,12,61,81,21,25,1,72,31,133,1,222,71,15,73,117,11,73,18,49,4,90,1,1,45,38,235,176,1,31,16,77,59,145,76,10,90,12,1,13,51,34,16,60,42,1,6,1,2,96,4,29,8,1,3,1,1,1,43,9,2,24
+20594,1
+17061
+10816,1
+13424,50
+9245,932,1755,722,1245,2680,172
+12761,417
+13735
+11579,58,976,4,50,6,1224,7,78,15,200,43,1459,252,612,445,285,778,26,87,295,280,1,535,10,203,441,725,95,83,4,688,86,476,523
+9063,709,822,456,321,850,1296,3105,451,3571
 8550,1
-14037,3,1,733,2129,4453
-10854,3313,73,3713,205,2369,236,2,2,1,3,4,67,14,466,1,3,734,38,1,3,4,212,1
+14180,3,1,742,2140,4503
+10900,3417,73,3765,208,2391,239,2,2,1,3,4,67,14,449,1,3,745,45,1,3,4,213,1
 5271
-21771,573
-16178,2463
-12469,5965,966,5,237,78,161,44,101,48,88,15,519,12,100,24,509,101,4,54,281,94,382,6
-15480
-2461,17,6264,231,1,1,1,7,1,1,1,314,85,1,5,1,7,1,346,1255,923,1866,881,2,1
-22113,152
-8849,941
-10405,1961,117,66,271,202,163,167,75,483,81,91,19,193,210,625,3,494,4,2,3,1,26,3,185,691,128,90,108,231,7,155,7,155,117,173,322,124,176,5,44,270,167,1,1,80,1,1,1,285,15,79,548,177,28,51,4,111,48,322,42,405,1,1,16,596
-11100,1880,147,1653,257,5062,1419,1,629
-21711,405,276
-20806,1052,547
+22004,573
+16324,2526
+12535,6106,958,5,240,78,163,45,106,49,91,15,537,11,99,24,492,100,4,55,300,89,388,6
+15632
+2461,17,6264,228,1,1,1,7,1,1,1,313,85,1,5,1,7,1,382,1270,936,1948,894,2,1
+22344,154
+8849,973
+10445,1987,117,71,290,224,177,170,78,494,81,92,19,200,214,622,3,491,4,2,3,1,26,3,184,693,132,96,111,195,59,7,160,7,154,117,183,325,126,177,5,42,275,165,1,1,70,1,1,1,289,15,77,553,183,28,52,4,116,58,323,45,388,1,1,16,613
+11148,1944,157,1683,258,5120,1421,1,646
+21942,405,278
+21036,1049,553
 2084
 5688
 4457
@@ -48656,31 +48904,31 @@ export const POSTINGS = `13591,4157
 3078
 2839
 7137
-10306,4,1336,415,2,2,1,12,2234,1326,2508,1063,1328,90
-11889,1,516,38,127,128,575,623,22,320,17,1,323,1,836,1,94,859,44,14,6,114,23,81,1,170,74,85,53,26,63,32,9,167,20,77,13,68,483,10,4,13,112,7,41,430,163,55,1,216,1,274,408,56,25,5,6,16,27,1,33,40,8,153,13,4,18,1,7,53,276,54,19,185,1,143,1,11,1,117,103,323,1,82,1,2,3,1,141,464,24,92,27,1,59
-18018,1
-9593,1138,1,2627,148,1678
-10150,3562,1141
-12952,44,4774
-9758,1595,2450,1720
-12696,667,112,645,1082,1305,29,258,1,1211,187,216,185,3,1,219,1,1,141,3,11,298,1,5,1,1,1,1,1,917,2,53,16,22,1,3,1,1,1,6,1,1,1,1,1,476,138,28,1,1,27,18,1,158,1,22,64,30,135,26,166,1,1,8,1,1,320,12
-12416,6698
-14711,1348
-12886,1,1,1970,2099,1,1
-8854,941
-8956,1,1,1,286,1,865,26,1,1,1,292,1,353,1,670,1,1,1,44,292,1,1,47,1,210,1,32,1,1,1,177,12,73,3,1364,24,1,1,5,59,1,1,1,1,1,44,453,1,15,81,1,162,1,53,184,1,1,40,25,1,1,1,1,39,99,37,42,383,95,1,1,157,53,38,1,39,1,1,1,1,61,1,109,1,1,2,1,1,1,1,1,1,14,41,52,48,99,1,38,1,1,1,1,17,1447,493,37,1,122,52,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,94,1,1,1,1,1,43,22,1,23,29,1,21,4,344,1,18,287,1,1,1,5,101,5,1,9,48,1,1,1,29,23,1,1,21,734,1,33,4,1,1,268,67,28,1,2,13,25,3,236,258,17,270,1,166,22,39,3,360,11
-12853
-12821,2637,7,149,1579,422,35,166,2668,553,36,119,37,90
+10342,5,1359,417,2,2,1,12,2325,1322,2564,1059,1354,95
+11949,1,522,38,133,141,618,638,22,327,18,1,327,1,832,1,95,855,45,14,6,116,25,80,1,181,74,95,62,30,63,34,9,170,20,76,13,68,496,10,4,13,114,7,41,432,166,51,1,207,1,276,411,57,25,5,6,17,26,1,35,40,8,159,14,4,20,1,7,52,289,55,19,188,1,141,1,9,1,104,103,322,1,83,1,2,3,1,159,463,24,95,26,1,60
+18221,1
+9612,1165,1,2710,160,1689
+10183,3671,1151
+13056,52,4862
+9790,1620,2535,1730
+12781,52,1,658,118,656,1085,1307,28,268,1,1254,189,216,187,3,1,220,1,131,3,11,300,1,5,1,1,1,1,1,550,381,4,1,63,16,22,1,3,1,1,1,6,1,1,1,1,1,480,121,28,1,1,27,18,1,156,1,21,65,31,135,26,184,1,1,8,1,1,314,12
+12482,6833
+14866,1341
+12978,1,1,2030,2110,1,1
+8854,973
+8953,1,1,1,285,1,900,28,1,1,1,304,1,354,1,681,1,1,1,44,295,1,1,47,1,212,1,32,1,1,1,102,1,78,12,73,3,1440,24,1,1,5,59,1,1,1,1,1,43,465,1,15,83,1,162,1,53,181,1,1,40,25,1,1,1,1,40,99,37,42,382,94,1,1,156,53,37,1,38,1,1,1,1,62,1,108,1,1,2,1,1,1,1,1,1,12,41,50,20,30,101,1,38,1,1,1,1,17,1499,499,160,54,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,95,1,1,1,1,1,44,22,1,23,29,1,21,4,337,1,18,285,1,1,1,4,101,5,1,9,51,1,1,29,23,1,1,21,758,1,33,4,1,1,272,67,28,1,2,13,25,3,219,258,17,288,1,167,19,37,3,366,10
+12945
+12911,2699,7,146,1622,423,40,168,158,2537,539,36,116,38,92
 7582
 3982
-18591,361,312,1,1,1000,1,20,1,1,704
-8914,974
-9248,1,847,1,1,46,1,1,1,1,287,1,1,45,352,270,1,1,1,404,1,1,1,69,1,1,171,1,1,113,1,88,1,158,11,582,347,649,1,1,47,1,69,1,1,1,1,1,1,1,481,1,1,15,1,1,79,56,1,1,179,191,1,67,113,49,296,175,49,1,146,1,67,1,1,1,1,1,1,97,1,1,76,199,1,39,1,1,57,1542,1,1,399,80,1,40,1,82,1,1,1,1,1,54,197,491,225,2,7,33,3,108,40,20,19,29,709,75,1,9,149,100,39,1,50,1,34,25,103,1,6,120,1,1,1,1,73,8,39,92,28,1,1,19,345,1,59,1,1,1,1,28,186,1,1,30,1,104,145,7,61
-8637,1,15,456,189,1,10,3,1,1,1,1,52,37,1,1,1,853,343,58,1,26,1,245,60,4,6,1,2,1,1,1,1,1,3,1,1,32,5,1,1,7,1,1,726,16,42,1,3,1,1,1,1,1,34,46,174,1,37,36,1,1,1,30,38,1,3,1,1,10,39,49,2190,1,31,30,18,194,40,95,1,1,15,1,19,31,27,41,309,556,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,68,10,1,26,45,30,1,15,43,63,1,40,17,2109,38,22,43,1,117,40,1,3,20,727,1,1,1,14,11,1,1,16,106,1,14,1,1,1,52,1,4,1,1037,1,1,20,99,1,83,423,1,290,1,471,1,2,149
-11065,1198
-19675
+18798,351,314,1,1,1027,1,20,1,1,691
+8914,1006
+9244,1,882,1,1,48,1,1,1,1,299,1,1,46,351,273,1,1,1,413,1,1,1,68,1,1,175,1,1,113,1,90,1,158,12,604,374,679,1,1,47,1,68,1,1,1,1,1,1,1,493,1,1,15,1,1,81,56,1,1,179,188,1,68,113,49,294,175,47,1,147,1,66,1,1,1,1,1,1,97,1,1,75,197,1,40,1,1,58,1594,1,1,404,81,1,38,1,85,1,1,1,1,1,54,200,484,221,2,7,34,3,108,41,21,19,29,733,75,1,9,151,103,38,1,50,1,34,25,86,1,6,120,1,1,1,1,71,8,38,94,29,1,1,19,363,1,61,1,1,1,1,27,178,1,1,31,1,110,147,7,61
+8637,1,15,452,189,1,10,3,1,1,1,1,52,37,1,1,1,892,354,58,1,26,1,246,60,4,6,1,2,1,1,1,1,1,3,1,1,33,5,1,1,7,1,1,738,16,42,1,3,1,1,1,1,1,34,46,176,1,38,36,1,1,1,33,38,1,3,1,1,10,39,49,2279,1,31,30,18,191,40,96,1,1,15,1,19,31,27,41,307,553,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,68,10,1,24,45,28,1,16,45,64,1,40,17,2168,37,23,44,1,119,40,1,3,20,717,1,1,1,14,11,1,1,16,108,1,14,1,1,1,52,1,4,1,1065,1,1,20,99,1,66,423,1,308,1,353,118,1,108
+11113,1216
+19877
 1115,6
-10425
+10470
 3195
 6519
 5145,4
@@ -48698,65 +48946,65 @@ export const POSTINGS = `13591,4157
 7777
 6594
 5144
-21510
-20595,120,451,135,369,113,8,169,75,194
-11612,53,393,2314,1324
-8911,545,73,56,14,14,16,38,30,384,111,13,44,1,618,19,368,121,253,782,413,142,701,232,195,99,1,1302,946,1,1,2755,1,513,223
-12970,1151,1,1081,1,1564,3
-12405,9124,626
-10458,3,1,663,1,1,595,2,1,44,1,549,1,1,2117,1
-10308,1212,109,1,7,18,2,412,7,213,135,12,92,56,5,3,21,34,2,175,1,1,271,1,70,98,133,2,23,4,332,22,51,42,92,1,1,2,19,23,35,27,15,1,79,11,77,18,6,10,46,466,267,430,396,306,82,76,81,139,70,2,245,228,229,264,232,137,14,10,1,1,42,78,99,91,25,52,40,675,4,62,17,3,1,144,1,33,70,2,3,91,119,17,14,106,45,10,78,1,276,12,152,102,54,30,1,1,1,109,183,203,81,1,75,20,18,3,1,46,47,345,6,148,73,136,1,161,126,37
-10145,959
-18844,1233,1382
-10134,1421,1139,838,3590,476
-11447,509,1,84,1602,1068,1,107,89,44,952,155,1,50,1,100,26,2127,175,1,1028,28,1195,1060
-19832
-12567,3074,1,1847
-12481
-3,10173,1,979,1,16,1,1,1,1,1,1,440,1,1,1,1,1,1,1,804,27,1,20,2,1,4,1,1,1,140,32,93,314,5,90,112,40,624,71,198,2,675,264,1,1,1,1,16,99,2,65,1,4,1,74,1,232,1,785,1,70,11,6,1,124,1,152,423,90,19,25,232,404,14,18,965,196,1,1,556,2,1,1,1,147,1,184,2,33,65,225,93,506,498,1,28,1,1,1,6,185,1,1
-16447,346,801,1440,1,6,676,187,1,310,745,471
-9447,3888,226,1621,106,3618,2
-13444
-12695
+21723
+20823,123,431,136,388,114,8,161,75,203
+11668,57,395,2405,1321
+8911,541,86,66,14,14,22,44,31,384,111,13,47,1,629,19,379,121,252,792,437,159,736,233,196,105,1,1304,943,1,1,2807,1,514,226
+13077,1190,1,1084,1,1575,3
+12471,9271,644
+10503,3,1,666,1,1,608,2,1,43,1,555,1,1,2206,1
+10344,1233,108,1,8,21,2,414,7,217,135,12,97,57,5,3,21,39,2,188,1,1,298,1,78,101,136,2,23,5,342,22,50,43,93,1,1,2,19,23,35,28,15,1,85,11,78,18,6,10,48,465,268,429,393,303,84,76,82,142,70,2,256,251,234,266,239,140,14,10,1,1,44,78,99,92,23,53,42,669,6,62,15,3,1,142,1,33,71,2,3,91,121,17,14,107,45,10,80,1,288,13,160,103,54,30,1,1,1,114,181,186,79,1,74,21,19,3,1,46,48,363,6,146,68,136,1,170,126,37
+10178,974
+19050,1238,1383
+10165,1447,1167,896,3633,483
+11504,513,1,85,1683,1080,1,104,90,44,948,154,1,48,1,100,28,2183,179,1,1021,28,1224,1059
+20036
+12639,3151,1,1888
+12547
+3,10206,1,994,1,18,1,1,1,1,1,1,446,1,1,1,1,1,1,1,814,27,1,20,2,1,4,1,1,1,146,41,102,337,6,101,115,40,639,71,205,2,677,264,1,1,1,1,16,99,2,64,1,4,1,74,1,230,1,785,1,72,11,6,1,125,1,163,452,89,19,25,233,415,14,18,959,202,1,1,555,2,1,1,1,150,1,190,2,34,66,238,94,492,498,1,28,1,1,1,6,203,1,1
+12832,3764,357,834,1444,1,6,681,190,1,322,741,470
+9443,4020,241,1630,106,3663,2
+13578
+9508,3272
 8801,1
-1932,14,13,14,6631,225,288,225,224,177,67,734,77,373,327,1,614,213,1,124,1195,1162,44,354,997,60,440,1041,16,926,1058,592,390,240
-13520
-10738,1,1097,1,99,1
-19769
-20795,377,606,266,170,81
-16371,2403
-426,11114,448,1,276,1583,1705,3653
-8488,1,1,1,211,1,274,1,313,750,80
-11393,1,47,1
-8955,376,1,1707,1,411,123,1,1,1,1,451,4,1848,1,1,1,1,439,1,1,1,418,1,3173,1,1,1
-16567
-8775,1,393,1,3906,6894
-18574
-3206,5531,1,559,1833,1087,435,1134,222,597,454,447,63,521,107,1677,637,46,1449
-13348,3424,3035,76,429
-9068,1489
-17232,974,794
+1932,14,13,14,6631,225,284,225,247,190,67,748,77,374,337,1,617,216,1,127,1264,1182,44,352,992,58,445,1080,18,941,1052,605,403,243
+13663
+10784,1,1111,1,99,1
+16716,3255
+21025,358,628,257,178,81
+16519,2465
+426,11171,453,1,280,1658,1715,3703
+8488,1,1,1,211,1,271,1,312,787,78
+11450,1,48,1
+8952,375,1,1758,1,421,122,1,1,1,1,457,4,1928,1,1,1,1,450,1,1,1,417,1,3222,1,1,1
+16721
+8775,1,389,1,4024,6986
+18781
+3206,5531,1,555,1885,1105,446,1199,223,609,452,446,62,516,107,1734,641,46,1452
+13477,3455,3078,77,451
+9065,1538
+17424,987,786
 4239,3796
-8704,1,596
-2748,5999,1,559,7218,1358,648,905
-18351,2302
-19594
-14688,1
-9339,76,358,320,26,679,341,231,31,105,27,27,139,92,25,32,1,128,37,1,69,31,1,1,11,4,50,1,1,1,120,1,6,4,1274,3,102,59,25,38,1,1,45,548,100,39,34,1,1,1,45,1,1,1,1,92,1,1,84,1,1,1,19,70,15,29,4,1,21,73,4,1,3,4,4,1,3,8,240,1,1,73,19,55,16,15,315,59,1,18,1,45,16,1,100,54,16,1,36,1,1,1,1,1,13,1,29,1,10,52,1,35,46,1,1,3,8,3,1308,106,1,1,1,64,34,1,1,1,1,1,1,1,22,328,65,104,1,1,1,65,1,1,1,25,40,60,3,32,1,43,32,12,9,17,4,1,9,5,10,1,307,43,1,34,2,1,1,5,149,30,1,1,1,1,1,1,1,1,58,13,79,7,1,1,26,1,1,1,4,43,10,7,4,8,1,1,1,6,30,2,527,136,35,50,1,1,1,1,3,1,7,2,1,1,1,154,1,1,1,1,1,1,1,1,1,1,44,28,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,21,23,1,1,1,1,1,1,12,38,1,21,1,1,1,11,1,4,3,15,4,9,170,41,1,1,1,1,1,1,1,1,1,1,8,1,1,1,1,67,1,1,1,1,1,1,2,25,1,1,1,1,1,1,1,1,1,1,1,20,1,1,1,6,30,24,1,1,1,1,1,1,1,1,9,25,1,1,1,1,3,6,1,1,4,1,7,5,12,1,6,2,1,259,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,14,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,21,1,2,1,1,1,1,1,1,1,1,1,1,1,12,1,1,5,1,1,1,1,7,1,1,1,1,69,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,5,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,4,1,1,2,1,5,1,1,1,20,4,1,1,7,1,1,1,1,1,1,1,1,1,4,1,1,1,2,12,2,3,84,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,3,1,1,1,1,1,2,1,1,1,1,1,4,3,1,3,1,1,2,1,1,3,1,1,3,2,1,20,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,3,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
-14814,5193
-16178,2463
-10232,634,601,1209,1025,442,3,2577,424,828,1,1,161,1864,541,414,1,75
+8704,1,592
+2748,5999,1,555,7373,1410,653,898
+18555,2330
+19795
+14843,1
+9335,76,394,319,26,694,343,240,31,105,27,27,142,92,25,32,1,130,37,1,69,31,1,1,12,4,50,1,1,1,123,1,6,4,1352,3,100,59,25,38,1,1,45,561,100,39,34,1,1,1,45,1,1,1,1,90,1,1,83,1,1,1,19,71,15,29,4,1,21,73,4,1,3,4,4,1,3,8,238,1,1,73,19,56,16,15,312,58,1,18,1,46,16,1,99,52,16,1,34,1,1,1,1,1,15,1,29,1,11,53,1,35,46,1,1,3,8,3,1359,107,1,1,1,64,37,1,1,1,1,1,1,1,20,332,66,103,1,1,1,66,1,1,1,26,41,59,3,34,1,44,32,12,9,17,4,1,9,5,10,1,298,45,1,34,2,1,1,5,145,30,1,1,1,1,1,1,1,1,58,15,78,7,1,1,26,1,1,1,4,46,9,7,4,8,1,1,1,6,30,2,538,149,35,50,1,1,1,1,3,1,7,2,1,1,1,156,1,1,1,1,1,1,1,1,1,1,48,28,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,20,22,1,1,1,1,1,1,12,38,1,21,1,1,1,11,1,4,3,15,4,9,153,41,1,1,1,1,1,1,1,1,1,1,8,1,1,1,1,65,1,1,1,1,1,1,2,24,1,1,1,1,1,1,1,1,1,1,1,21,1,1,1,6,31,24,1,1,1,1,1,1,1,1,9,26,1,1,1,1,3,6,1,1,4,1,7,5,12,1,6,2,1,277,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,16,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,18,1,2,1,1,1,1,1,1,1,1,1,1,1,10,1,1,5,1,1,1,1,7,1,1,1,1,66,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,6,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,3,1,1,2,1,5,1,1,1,20,9,1,1,7,1,1,1,1,3,1,1,1,1,4,1,1,1,2,12,2,3,85,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,4,1,1,1,1,1,2,1,1,1,1,1,4,3,1,2,1,1,2,1,1,3,2,1,3,2,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,4,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
+14966,5251
+16324,2526
+10264,648,612,1235,1084,449,3,2585,453,845,1,1,163,1869,558,400,1,75
 8198
 5624
 6202
 6442
-13765,4068
-15257,1,1
-9508
-14026
+13907,4126
+15409,1,1
+9512
+14169
 1868
 3033
-14285,140,3644,66,203,1406,197,3,99,3,268,242,883,56
+14436,144,3694,66,204,1402,200,3,104,3,284,243,868,57
 1749
 4420
 4419
@@ -48781,94 +49029,94 @@ export const POSTINGS = `13591,4157
 2654
 5306
 6289
-11901,1,1,4036,1,1
+11961,1,1,4125,1,1
 7802
 6864
 6401
 3946
 7399
 1697
-8462,386,178,1,1019,448,1
-12511
-19745,335,2,416,506,499
-9727,1266,287,863
-11186
-21680,291,226,93
-14057,3963
+8462,386,175,1,1055,461,1
+12578
+19947,344,2,432,492,499
+9759,1281,297,869
+11238
+21911,284,234,93
+14199,4024
 8163
 4200
 6836
 6838
 6840
-9041,575,892,256,397,80,345,22,40,99,46,328,327,213,278,218,22,3,629,15,18,132,23,185,160,25,99,198,244,195,54,182,22,1,22,65,87,70,155,6,34,23,160,25,151,8,19,26,76,129,65,122,48,18,52,273,1,88,130,37,38,182,458,75,10,5,64,20,80,151,55,37,1,123,67,1,45,92,5,1,115,1,126,1,13,1,86,1,20,27,3,180,53,8,41,85,239,38,20,13,24,17,8,255,66,120,3,2,31,39,30,50,32,41,7,26,116,58,69,48,18,80,2,34,306,124,175,3,1,2,2,2,49,41,5,2,298,1,193
-16960,760,1345,159
-15186,1
-19329,273,1475,219,389,7,1,260,11,4,4,1,70,38,121,7,1,12,4,1,11,44,4,5,1,10,15,31,4,1,5,27
-9537
-7045,3,1434,1,352,1,13,1,1,1,1,1,1,1,3,1,1,1,1,172,1,1,4,1,2,1,2,1,2,2,1,5,390,342,1,1,1,1,1,1,1,3,1,1,1,1,238,7,3,1,1,30,39,1,226,33,116,1,5,1,1,1,3,1,2,1,2,1,1,3,1,7,5,167,5,5,172,15,25,64,134,1,37,1,1,5,9,5,18,30,2,1,3,21,1,118,38,9,57,20,35,1,28,46,17,5,16,100,46,24,131,146,70,52,2,126,16,21,16,51,1,11,32,16,29,25,8,88,3,67,32,178,1,1,1,36,26,101,5,7,26,38,1,1,75,10,5,9,13,7,88,20,72,6,11,7,7,4,5,56,18,2,1,48,81,10,74,26,7,1,20,86,120,89,18,14,36,10,35,24,24,45,5,3,1,60,33,8,129,8,53,12,5,21,114,21,13,9,1,1,227,6,8,1,10,7,2,2,4,28,9,58,1,41,2,21,1,2,8,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,2,1,1,2,4,1,7,1,1,1,1,1,1,2,2,1,1,1,2,1,3,1,1,2,1,1,1,1,2,1,1,1,1,31,22,4,13,7,25,1,1,94,23,42,35,3,17,20,17,18,4,1,1,1,1,1,1,3,1,25,12,9,2,5,24,131,25,125,16,10,2,13,20,3,17,1,125,2,31,12,23,2,24,19,1,42,16,29,29,13,1,31,20,20,24,37,17,40,1,31,20,10,9,9,30,1,12,60,4,12,6,17,29,40,20,63,8,12,2,1,18,6,2,2,21,16,25,1,8,15,3,10,6,1,33,11,9,28,2,18,13,34,91,1,3,34,17,3,12,4,23,1,3,1,21,1,1,5,8,1,3,3,9,18,22,1,1,1,1,2,1,102,48,15,3,17,15,10,1,1,46,4,26,1,31,30,19,34,22,1,54,36,2,3,1,25,1,24,10,63,37,1,13,39,37,34,32,43,9,60,104,7,20,23,25,13,21,34,10,24,1,1,9,8,4,18,1,2,1,1,3,1,1,9,14,17,38,1,20,10,24,1,1,1,1,1,1,1,1,8,7,1,1,34,54,1,56,7,10,6,36,8,23,11,2,5,15,24,31,15,1,8,8,2,1,1,3,2,54,11,29,23,36,22,6,18,8,23,8,13,5,23,5,67,6,8,1,66,14,1,29,14,10,1,1,9,10,21,3,17,16,52,1,2,5,34,1,8,21,1,58,4,6,3,1,1,1,1,1,1,30,30,6,3,4,6,24,28,4,1,1,48,2,23,17,2,20,41,43,1,1,2,1,1,1,39,1,1,1,1,6,1,1,68,13,36,1,38,13,5,14,3,1,40,20,1,1,1,1,1,1,1,14,1,1,1,8,5,30,1,1,1,2,3,6,2,1,1,1,14,19,22,13,8,3,57,1,26,40,2,1,24,1,37,38,44,13,25,7,1,9,15,2,12,12,1,16,5,23,5,10,40,7,2,1,1,1,1,1,1,1,1,1,1,1,1,8,1,3,2,4,2,11,1,9,6,1,76,1,35,17,2,2,17,1,27,23,17,4,3,1,35,8,1,1,1,4,1,6,1,26,1,1,47,29,2,8,45,8,17,13,3,3,29,3,1,140,1,1,20,6,4,4,19,1,5,11,1
-8600,548,271,65,61,107,43,579,135,762,30,24,527,616,1,53,176,27,75,38,15,50,2,23,121,40,102,84,277,448,89,306,125,935,10,1095,67,100,81,23,26,5,43,59,197,100,1,89,80,194,17,92,316,56,206,37,84,503,917,362,43,72,16,346
-9443,3665,1079,661,1340,325,128,43,221,251,169,31,106,1152,985,205,8,66,95,74,166,12,726,1,475,217,279,1
-16636,29,95,488,194,1152,380,298,1,499,483,16,22,1,467,20,1,1,2,1,1,82,52,1,1,1,1,2,55,135,1,29,1,1,1,1,1,3,1,1,1,1,1,381,1,1,32,1,1,2,1,5,1,1,1,1,1,1,1,1,4,1,1,1,1,1,1,1,1,251,4,1,28,1,8,1,18,12,1,1,2,1,1,45,1,1,1,6,1,1,1,173,1,1,1,1,1,1,1,9,1,1,1,1,1,1,1,87,1,2,1
-15188,1,1,1,1,1,1,102,378,1,3176,20,1,2,1,1,346,1,1654,1,17,1
-12626,3307,825,283,30,8,109,2,69,137,963,358,258,394,650,47,124,1173,22,14,36,1,16,6,67,593,1
-15659
-10441,400,1,237,515,1,1,1,1,455,68,2198,25,1,1,1,224,281,759,384,1,193,101,1,1576,1,1,1,489,139,57,65,46,51,441,1,1,1,208,43,130,1218,69,488,30,38,806,172
-20037
-17406
+9038,598,833,85,256,400,86,346,22,44,145,330,331,228,301,238,24,3,645,14,18,134,23,192,163,25,101,198,242,195,53,181,22,1,22,66,86,68,156,6,33,23,159,25,147,8,21,27,77,130,65,125,48,20,55,289,1,101,136,36,38,181,469,77,10,5,66,20,80,152,53,40,1,124,66,1,48,92,5,1,107,1,121,1,13,1,90,1,22,27,3,176,53,8,43,84,241,39,20,14,23,18,8,265,68,130,3,2,31,39,30,51,32,41,7,26,121,56,69,129,2,34,306,123,108,14,71,3,1,2,2,2,50,41,5,2,292,1,200
+12981,4142,797,1342,162
+15338,2475
+19528,277,1485,218,408,7,1,253,11,4,4,1,70,43,124,7,1,13,4,1,11,43,4,5,1,10,15,32,4,1,5,27
+9546
+7045,3,1434,1,352,1,13,1,1,1,1,1,1,1,3,1,1,1,1,169,1,1,4,1,2,1,2,1,2,2,1,5,389,41,158,19,160,1,1,1,1,1,1,1,3,1,1,1,1,239,7,3,1,1,29,38,1,232,34,48,76,1,5,1,1,1,3,1,2,1,2,1,1,3,1,7,5,167,5,5,172,15,26,64,135,1,36,2,1,1,6,9,7,9,9,31,2,1,3,1,1,23,1,118,39,9,56,20,35,1,28,45,17,5,12,8,146,24,131,4,144,71,55,2,126,16,21,16,51,1,11,32,17,32,27,8,95,5,71,37,192,1,1,1,44,26,92,16,6,7,30,40,1,1,77,10,5,9,13,7,66,25,20,74,3,6,11,1,1,1,2,7,6,2,1,4,5,57,18,2,1,47,80,10,74,25,7,1,21,87,121,95,18,14,36,10,36,26,24,45,5,3,1,62,33,8,129,8,53,12,5,21,111,21,13,9,1,1,228,6,8,1,10,7,1,2,4,28,9,57,1,21,21,2,21,1,2,7,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,2,1,1,2,4,1,7,1,1,1,1,1,1,2,2,1,1,1,2,1,3,1,1,2,1,1,1,1,2,1,1,1,1,31,22,4,14,7,25,1,1,91,23,42,34,5,17,20,17,18,4,1,1,1,1,1,1,3,1,24,12,9,2,5,23,131,25,123,14,10,2,14,21,3,18,1,126,2,31,12,24,2,24,19,1,42,5,13,28,32,12,1,31,20,20,11,15,40,19,41,1,34,20,10,9,9,30,1,12,60,6,20,6,17,38,44,20,64,2,7,12,3,1,7,13,7,2,2,21,16,24,1,8,15,3,10,6,1,33,11,9,27,2,18,13,34,91,1,3,36,18,3,12,8,23,1,3,1,1,22,1,1,5,9,1,3,3,9,18,22,1,1,1,1,2,1,102,25,1,1,22,15,3,17,15,11,1,1,47,4,26,1,11,22,30,19,34,22,1,54,36,2,3,1,26,1,24,10,61,40,1,13,38,39,34,31,43,11,61,104,7,60,29,34,10,24,1,1,9,8,4,18,1,2,1,1,3,1,1,9,14,19,40,1,22,10,24,1,1,1,1,1,1,1,1,8,7,1,1,32,52,1,56,7,10,6,36,8,23,13,2,5,14,24,31,15,1,8,8,2,1,1,3,2,57,10,29,23,36,22,6,18,8,24,8,13,5,24,5,68,6,8,1,50,17,3,6,9,1,29,14,10,1,1,1,9,10,21,3,8,10,18,51,1,2,5,27,4,8,1,8,17,12,1,58,4,6,3,1,1,1,1,1,1,30,30,6,3,4,6,24,28,4,1,1,49,2,23,17,2,20,44,45,1,1,2,1,1,1,38,1,1,1,1,5,1,1,68,13,36,1,47,6,3,1,40,20,1,1,1,1,1,1,1,14,1,1,1,8,5,30,1,1,1,2,3,6,2,1,1,1,14,19,34,10,56,1,27,41,2,1,24,1,38,38,43,13,25,7,1,9,15,3,12,12,1,16,5,21,6,5,3,9,51,7,2,1,1,1,1,1,1,1,1,1,1,1,1,8,1,3,3,4,2,11,1,9,6,1,73,4,1,1,34,17,2,2,17,1,24,21,17,3,3,1,33,8,1,1,1,4,1,6,1,26,1,1,47,29,7,8,46,8,17,14,3,3,30,3,1,141,1,1,20,6,4,4,19,1,5,11,1
+8600,544,271,69,77,122,44,584,139,771,32,25,534,622,1,53,182,27,88,38,20,50,2,23,135,48,104,96,286,456,89,316,127,931,10,1093,69,101,86,23,29,5,46,59,220,102,1,92,80,193,17,99,320,58,208,37,85,503,913,372,45,76,24,348
+9439,3789,1109,663,1334,330,129,46,229,276,172,31,105,1169,979,207,8,67,97,78,173,13,721,1,474,236,272,1
+12715,4003,70,30,102,519,193,1169,370,300,1,503,506,16,22,1,471,20,1,1,2,1,1,81,36,1,1,1,1,2,55,134,1,28,1,1,1,1,1,3,1,1,1,1,1,384,1,1,48,1,1,2,1,5,1,1,1,1,1,1,1,1,4,1,1,1,1,1,1,1,1,248,4,1,28,1,7,1,16,12,1,1,2,1,1,45,1,1,1,6,1,1,1,180,1,1,1,1,1,1,1,10,1,1,1,1,1,1,1,87,1,2,1
+15339,1,1,1,481,1991,1,1,50,614,596,1,1,345,1010,21,2,397,908,1,13,1
+12698,382,3002,836,305,34,8,115,1,69,136,977,364,245,396,661,48,126,1173,22,14,35,1,16,6,68,610,1
+15808
+10486,400,1,240,523,1,1,1,1,461,68,2289,25,1,1,1,226,278,756,383,1,191,103,1,1628,1,1,1,493,142,58,64,49,51,434,1,1,1,204,43,131,1248,69,471,30,38,825,173
+20247
+17596
 3770
 6636
 5180
 5179
-1676,6990,208,202,668,81,107,51,1,152,671,517,187,122,46,308,442,290,77,58,1,142,12,187,80,26,70,15,46,390,4,67,190,2,17,2,2,28,1,21,1,10,1243,302,435,428,28,136,129,55,1,8,19,253,183,439,34,29,172,11,80,125,3,114,21,26,6,283,161,342,715,475,111,1,26,12,76,55,144,79,1,1,779,429,12
-8867,946
-9045,1467
-8878,951,160,1,1328,1
-10742,1
-10742,1
-8953,929,4587,1757,2082,42,85,1,2896,367,61,1
-10742,1
-13974,104,833,135,2,15,3653,21,1,12,2,13,2046,23,1031
-14840,3772,3067,2,1,12,1,270,9,222,2,1,12,1,71,10
-17496
-19942
+1676,6990,208,199,703,81,108,51,1,151,684,529,187,122,49,310,446,309,82,60,1,162,12,201,82,26,72,16,48,399,3,69,191,2,17,2,2,30,1,25,1,10,1244,301,429,436,28,143,133,55,1,8,19,282,181,449,34,32,174,11,80,126,3,113,23,26,6,286,148,345,720,496,112,1,26,12,81,55,142,62,1,1,797,428,12
+8867,978
+9042,1516
+8878,983,161,1,1352,1
+10788,1
+10788,1
+8950,964,4710,1749,2141,40,88,1,2902,385,63,1
+10788,1
+14117,105,842,135,2,15,3710,21,1,12,2,13,2066,23,1028
+14992,3827,3091,2,1,12,1,263,9,230,2,1,12,1,71,10
+17686
+20147
 5737,4,6,11
-15978,1
-14373,3279
+16126,1
+14526,3324
 5881
 5880
-11158,22,7075,2,3280
-20788,138,235,1,419,27,1,1,327
-8833,122,4,172,11,100,29,2,11,1,1,43,24,1,1,94,258,44,8,158,25,158,17,3,15,3,90,38,136,51,1,18,172,1,4,15,23,24,2,1,34,15,33,8,18,1,1,71,14,42,1,13,15,66,27,1,72,22,7,2,28,21,13,12,92,3,8,10,17,17,53,9,42,57,15,1,1,1,1,1,25,1,15,2,23,3,15,12,18,2,23,22,8,49,23,20,44,13,15,27,6,1,3,13,44,1,1,21,1,1,1,12,21,12,5,9,6,1,15,1,12,50,77,14,1,7,1,1,53,44,19,30,7,10,2,1,16,14,1,8,27,10,109,23,184,2,94,39,6,41,23,35,83,7,7,15,12,2,34,47,29,1,1,7,14,23,11,36,37,13,6,16,23,17,9,5,1,1,2,1,9,7,2,11,10,12,6,146,1,1,6,27,1,30,8,1,48,20,1,1,1,1,1,1,16,1,1,6,2,5,16,6,1,1,8,2,1,1,3,45,7,5,2,1,1,13,23,2,3,3,3,1,2,20,9,22,4,8,41,3,10,14,2,6,1,9,8,6,15,1,1,1,2,11,17,6,1,8,16,14,1,1,1,2,20,20,16,25,6,7,2,40,1,50,13,62,6,17,4,1,1,1,1,1,4,40,1,28,10,12,1,1,25,6,3,1,1,1,1,6,11,13,1,1,4,1,2,1,7,1,6,32,1,19,2,1,4,1,1,1,7,4,1,6,25,102,1,15,1,48,1,1,1,30,3,2,3,4,2,2,2,14,2,4,9,17,24,1,26,6,10,4,3,3,3,3,1,3,19,6,1,16,1,1,4,34,90,15,66,3,38,1,10,1,2,1,1,1,46,1,2,7,6,2,3,12,8,3,4,10,19,1,6,21,32,17,1,1,1,1,1,1,1,1,1,1,73,6,2,77,1,40,24,28,1,1,7,1,1,27,1,1,32,21,4,7,10,3,1,15,90,26,14,16,1,13,4,9,1,5,6,35,4,1,1,4,53,16,12,5,1,18,10,2,8,5,7,2,9,1,11,2,13,11,36,5,7,22,1,2,6,4,13,2,9,1,7,1,15,13,1,15,6,16,3,6,1,2,1,2,14,20,2,1,25,6,13,45,45,1,3,1,11,1,3,1,1,1,13,1,1,5,1,3,13,1,25,1,9,17,12,1,13,22,4,1,6,5,5,5,36,1,15,21,1,19,15,3,11,1,12,3,29,4,3,47,4,29,6,7,1,1,1,1,12,1,11,8,1,10,2,22,20,50,1,5,3,16,10,8,2,1,12,13,58,1,10,14,1,1,13,1,16,59,4,1,1,77,4,35,1,1,1,1,2,2,11,1,1,1,1,1,1,14,5,5,2,11,20,17,1,11,2,1,1,12,1,2,12,7,1,15,4,1,11,7,17,4,1,6,11,5,8,11,1,5,11,4,1,1,2,7,4,7,1,1,5,27,7,2,18,9,21,2,6,5,1,3,6,1,9,1,1,1,1,1,1,30,10,26,1,40,16,11,43,1,1,1,1,1,3,21,1,16,3,4,9,10,7,5,1,30,2,1,9,1,6,6,25,21,23,17,11,6,1,31,7,1,2,2,2,8,3,12,8,8,6,16,7,4,1,17,5,9,2,3,10,2,4,5,14,2,6,1,2,2,31,7,46,5,3,1,7,1,10,3,9,1,2,4,1,8,6,33,3,42,2,1,9,5,12,1,2,4,1,17,4,1,19,1,1,19,3,1,1,1,1,1,1,1,1,1,42,12,24,19,1,39,25,27,16,1,30,1,21,14,2,4,9,1,5,10,5,30,1,22,1,22,15,6,1,10,2,9,9,1,1,3,4,1,5,1,3,12,3,37,18,4,11,6,5,16,1,1,6,2,6,7,3,1,6,6,1,2,1,11,1,1,1,17,20,7,18,1,2,1,19,5,32,4,6,3,1,1,3,3,10,3,2,2,1,3,13,5,17,1,14,6,1,1,1,1,4,16,2,10,8,1,8,1,14,7,1,16,11,21,1,34,1,1,7,3,25,1,2,2,1,2,1,1,1,8,12,1,1,16,67,1,18,9,9,5,1,12,1,3,1,3,1,18,2,2,10,1,3,17,13,5,22,5,4,3,2,9,2,1,1,18,3,62,1,52,1,4,4,1,1,6,31,2,18,1,5,12,3,10,7,5,3,3,1,3,1,3,1,19,3,1,2,72,5,1,2,1,6,1,1,1,1,1,1,1,1,1,1,6,4,1,17,1,1,11,1,3,1,31,24,1,3,6,3,2,1,6,1,7,1,1,1,1,1,22,7,3,1,5,22,3,1,5,34,52,4,8,2,1,33,1,1,16,10,23,1,4,1,4,8,5,2,1,3,9,34,2,1,3,7,2,2,2,3,1,11,5,1,1,8,11,6,1,1,1,3,1,1,1,4,10,4,1,5,1,1,10,1,1,1,1,1,1,1,1,6,19,1,1,2,67,26,1,18,2,1,6,1,51,6,3,19,25,1,7,10,1,9,2,4,1,3,1,27,3,4,1,1,5,8,2,32,1,1,1,4,1,1,1,29,1,67,28,19,4,13,16,1,1,1,3,1,1,1,1,2,1,1,1,1,1,1,1,60,5,7,6,10,2,1,49,66
-9477,702,1,46,112,526,294,22,1108,126,80,2,1,2,2,1,2,1,124,1,1,71,53,432,109,145,504,65,1,50,156,591,226,303,13,1,33,57,208,1,1,202,3,278,1,67,326,3,1,57,6,640,1,521,50,243,1,108,33,63,1,1,1092,464,84,254,808
-11066,1198,1467,20,40,1,686,203,318,42,53,419,1,573,206,31,1,1,670,794,572,359,1,1,17,38,693,27
-9944,1114,4342,72,771
+11206,24,7230,2,3288
+21018,121,233,1,438,27,1,1,321
+8833,119,4,171,11,100,29,2,11,1,1,43,24,1,1,94,294,44,8,159,25,156,17,3,15,5,89,16,25,141,56,1,18,173,1,4,15,23,24,2,1,34,15,33,7,18,1,1,72,14,43,1,13,15,66,28,1,72,18,6,7,2,30,22,15,12,94,3,8,10,17,17,53,9,42,57,14,1,1,1,1,1,25,1,15,2,26,4,15,12,18,2,24,22,7,49,23,20,44,13,15,27,6,1,3,15,44,1,1,21,1,1,1,12,21,12,5,9,6,1,15,1,13,50,80,14,1,7,1,1,53,44,19,30,7,10,2,1,16,14,1,8,28,10,1,113,9,19,8,3,23,1,164,2,53,1,52,42,5,3,3,41,23,37,93,8,8,15,12,2,15,20,13,35,29,1,1,7,14,24,12,37,40,14,6,16,29,19,9,5,1,1,2,1,9,7,2,12,10,12,6,144,1,1,6,27,1,30,8,1,47,21,1,1,1,1,2,1,16,1,1,6,2,5,16,6,1,1,8,2,1,1,3,45,7,5,2,1,1,13,22,2,3,1,2,2,3,1,2,20,9,24,4,8,20,25,3,10,14,2,6,1,9,8,6,15,1,1,1,1,2,11,17,6,1,8,18,14,1,1,1,2,20,20,16,27,6,7,2,40,1,50,13,62,6,17,4,1,1,1,1,1,4,40,1,28,10,10,1,1,24,6,3,1,1,1,1,6,11,13,1,1,4,1,2,1,7,1,6,32,1,19,2,1,4,1,1,1,7,4,1,6,26,102,1,15,1,48,1,1,1,30,3,2,2,4,2,2,2,14,2,4,9,17,10,11,1,28,6,11,4,3,3,3,3,1,3,19,6,1,15,1,1,4,34,90,16,66,3,37,1,10,1,2,1,1,1,44,1,2,7,6,2,3,12,8,3,4,9,21,1,6,21,32,17,1,1,1,1,1,1,1,1,1,1,71,6,2,78,1,39,24,28,1,1,7,1,1,25,1,1,32,21,4,5,10,3,1,16,93,26,14,16,1,13,4,9,1,5,6,35,4,1,2,4,53,16,12,5,1,20,10,2,8,4,7,2,10,1,11,5,11,11,36,5,7,22,1,2,2,6,4,14,2,9,1,8,2,15,13,1,2,15,6,1,16,3,6,1,2,1,2,11,1,5,20,2,1,25,6,13,45,45,1,3,1,1,12,8,1,3,1,1,1,13,1,1,5,1,3,13,1,5,1,3,1,24,1,2,11,17,12,1,13,22,4,1,6,5,5,5,5,25,11,1,7,4,5,21,1,19,14,3,11,1,12,3,29,4,3,47,4,28,6,7,1,1,1,1,12,1,11,8,1,10,2,22,20,50,1,5,3,16,2,1,9,9,2,1,12,17,60,1,11,14,1,1,13,1,16,59,4,1,1,80,4,33,1,1,1,1,2,2,11,1,1,1,1,1,1,15,5,5,2,2,10,20,17,1,11,2,1,1,12,2,1,2,12,7,1,15,4,1,11,7,17,4,1,6,11,5,8,11,1,5,11,4,1,1,2,7,4,7,1,1,5,27,7,2,18,10,21,2,6,5,1,3,6,1,9,1,1,1,1,1,29,10,27,1,42,15,11,45,1,1,1,1,1,3,21,1,15,3,4,9,10,7,5,1,32,2,1,9,1,6,6,26,21,23,17,11,6,1,31,7,1,2,2,2,6,2,11,8,8,5,16,4,4,1,12,5,9,2,3,10,2,4,5,14,2,6,1,2,2,31,7,46,5,3,1,7,1,1,11,3,11,1,2,4,1,8,6,35,3,42,1,9,5,12,1,2,3,1,16,4,1,19,1,1,19,3,1,1,1,1,1,1,1,1,1,42,12,24,19,1,41,24,27,16,1,30,1,21,15,2,4,9,1,5,12,4,30,1,22,1,22,15,6,1,10,2,9,9,1,1,3,4,1,5,1,3,7,5,3,1,37,18,4,1,11,5,5,16,1,2,6,2,6,7,3,1,7,6,1,2,1,11,1,1,1,17,20,8,20,1,4,1,19,5,32,4,7,3,1,1,3,3,10,3,2,2,1,3,13,6,15,1,3,1,14,6,1,1,1,1,4,16,2,9,8,1,8,1,17,9,1,19,16,21,1,34,1,1,7,3,25,1,2,2,1,2,1,1,1,8,12,1,1,16,67,1,18,10,9,5,1,12,1,3,1,3,1,18,2,2,10,1,3,17,13,6,21,3,5,4,4,3,9,2,1,1,18,3,60,1,52,1,4,4,1,1,6,31,2,18,1,5,12,3,8,5,5,3,3,1,14,3,1,2,72,5,1,2,1,6,1,1,1,1,1,1,1,1,1,1,6,4,1,17,1,1,11,1,3,1,31,23,1,3,6,2,2,1,6,1,7,1,1,1,1,1,21,7,3,1,5,23,3,1,5,35,53,4,8,2,1,33,1,1,16,10,22,1,4,1,4,8,5,2,1,3,9,35,2,1,3,7,2,2,2,3,1,11,5,1,1,8,15,6,1,1,1,5,1,1,1,4,2,1,3,1,14,4,1,5,1,1,10,1,1,1,1,1,1,1,1,6,19,1,1,2,68,26,1,18,3,1,7,1,50,6,3,16,23,1,7,10,1,9,2,4,1,2,1,25,3,4,1,1,5,8,2,32,1,1,1,4,1,1,1,11,19,1,73,46,4,14,16,1,1,1,3,1,1,1,1,3,1,1,1,1,1,1,1,34,26,5,8,15,2,1,50,66
+9474,738,1,45,117,535,296,24,1124,126,80,2,1,2,2,1,1,2,1,129,1,1,84,58,468,111,151,513,65,1,51,162,593,227,301,13,1,33,57,206,1,1,201,3,276,1,67,331,3,59,6,680,1,529,50,248,1,108,33,63,1,1,1086,468,86,263,807
+11114,1216,1543,20,40,1,699,203,316,42,53,418,1,567,208,31,1,1,695,821,576,365,1,1,17,38,683,27
+9977,1129,4445,73,767
 8121
-16715
+16872
 2995
 5732,14
 5731
-12187,1,7279,27,131,1,1622,1,29,1
-19466,27,1754,30,91,9,673,1,1,1
-14596,874
-20045
-9416,66,72,26,85,230,1272,43,559,1,84,1,651,705,194,100,725,208,1,397,327,511,1,46,208,231,18,170,105,43,50,40,62,77,83,41,201,17,124,46,310,45,380,1,1,31,111,20,29,373,103,143,173,265,1,558,78,173,73,77,42,297,47,1,1,1152,172
-9443,1,1,12,21,32,671,1,1,1,3,1,1,9,29,169,16,747,1,1,1,1,242,205,1,4,18,55,6,1,59,51,260,1,17,423,1,1,2,3,1,1,1,1,1,3,9,1,1,1,1,33,65,1,1,122,1,1,413,205,70,1,1,1,1,1,1,1,1,1,1,25,4,6,88,1,7,1,69,292,1,1,1,1,8,1,1,1,12,1,1,34,1,1,1,47,1,1,146,1,88,60,3,19,1,3,80,659,4,41,1,133,1,1,47,104,1,184,1,120,87,684,1,1,1,10,1,1,1,1,12,1,1,32,52,154,1,434,1,1,1,228,78,140,50,231,1,1,11,27,45,1,1,1,99,39,18,39,159,373,1,268,50,1,95,16,167,380,1,6,1,46,1,1,1,1,266,1,1,1,65,59,1,2,157,2,110,39,69,29,261,1,128,442,98,157,1,20,79,132,235,107,51
-16013,1567,889,324
-9333,1236,1,168,1,230,587,280,1,99,1,1941,724,95,1166,80,91,1764,1327
-12415,402,4066,1,3136,1
-9338,1635
-17462
-12945
-18163
-8684,1,288,1,133,259,1,1090,145,133,1,84,147,1,753,7485
-9450,218,1122,320,47,9,16,2,1,36,6,11,5,7,2,240,36,221,223,114,1,745,237,209,213,64,283,8,11,309,176,1,174,82,1,116,10,121,29,1,41,130,121,74,96,206,5,7,30,10,4,4,3,25,183,1,1,1,83,1,112,1,1,1,1,1,44,6,44,2,79,1,38,1,106,100,23,144,43,158,4,257,32,1,1,64,52,55,26,8,3,9,1,6,4,2,40,129,9,44,47,94,40,104,9,6,8,36,2,2,24,21,34,8,164,75,1,7,1,1,70,41,1,5,66,1,189,13,33,3,6,1,1,42,40,3,41,1,14,271,12,10,47,4,2,26,127,1,1,16,40,40,39,3,31,57,2,110,9,44,4,5,11,1,26,12,20,3,86,26,4,17,1,53,61,8,46,15,7,3,31,180,124,13,1,3,1,103,1,1,2,81,2,2,40,37,1,57,9,114,18,1,29,150,65,109,1,1,29,83,3,5,14,2,32,39,22,120,59,48,86,76,1,80,15,27,91,3,4,3,17,121,1,7
-9446,1,1,1,1,1,1,1,58,1,165,513,1,148,845,54,1260,25,1,1,1,1440,247,1,1737,1484,80,182,275,1,1,92,89,303,409,330,22,1,486,55,55,91,190,95,12,7,272,36,49,1,1,212,2,91,1,5,39,2,227,1,3,1,9,1,151,54,1,45,25,3,68,65,2,10,1,1,4,1,1,11,100,1,20,79,53,38,32,2,7,50,1,106,1,43,34,7,2,1,1,93,3,51
-17394,1
+12250,1,7416,27,133,1,1631,1,30,1
+19666,27,1765,31,92,9,684,1,1,1
+14751,871
+20255
+9412,70,88,29,97,232,1289,45,567,1,84,1,658,764,199,110,734,213,1,394,327,508,48,207,226,20,172,106,43,52,41,62,82,89,41,224,17,129,47,308,48,390,1,1,31,113,20,29,110,266,104,144,160,269,561,78,180,75,78,47,306,47,1,1,56,1100,168
+9439,1,1,12,1,21,44,695,1,1,1,2,1,1,9,29,177,17,754,1,1,1,1,2,249,204,1,4,19,58,6,1,59,51,262,1,17,428,1,1,2,3,1,1,1,1,1,7,9,1,1,1,35,65,1,1,140,1,1,448,1,209,1,74,1,1,1,1,1,1,1,1,1,1,26,4,6,96,1,7,1,67,293,1,1,1,1,8,1,1,1,12,1,1,34,1,1,1,48,1,1,152,1,91,60,3,19,1,3,82,656,4,41,1,132,1,1,47,105,1,181,1,121,85,686,1,1,1,11,1,1,1,1,12,1,1,33,52,165,1,463,1,1,227,78,150,50,233,1,1,12,27,47,1,1,1,99,39,18,39,159,378,1,255,54,1,95,16,165,382,1,7,1,47,1,1,1,1,274,1,1,1,68,61,1,3,166,2,111,39,70,31,257,1,115,441,103,171,1,20,80,124,242,108,52
+16161,1611,903,328
+9329,1286,1,168,1,231,597,283,1,99,1,2023,737,95,1159,81,90,1816,1330
+12481,426,4139,1,3183,1
+9334,1686
+17652
+13049
+18368
+8684,1,285,1,132,259,1,1139,146,133,1,83,149,1,767,7625
+9446,253,1137,322,47,11,18,2,1,37,6,13,5,7,2,242,36,224,212,13,114,1,773,261,223,221,71,281,8,11,318,179,1,176,82,1,49,75,120,29,1,42,130,120,73,96,206,5,7,28,10,4,4,3,25,183,1,1,1,83,1,111,1,1,1,1,1,48,44,2,79,1,39,2,106,101,23,147,43,169,4,280,32,1,1,66,56,54,26,8,3,9,1,6,4,2,39,129,9,44,50,101,40,104,9,6,8,37,2,2,24,21,36,8,166,75,1,7,1,1,71,39,1,5,69,1,189,13,35,4,6,1,1,42,40,3,41,1,14,260,14,10,49,4,2,26,123,1,1,16,40,40,40,3,31,57,2,112,9,44,4,5,11,1,26,11,22,3,87,27,4,17,1,54,65,8,47,15,8,3,33,192,124,13,1,3,1,104,1,1,2,86,2,2,40,35,1,57,9,97,18,1,29,150,62,111,1,1,30,83,3,4,14,2,32,40,22,137,60,48,83,74,1,78,16,26,97,3,4,3,17,123,1,7
+9442,1,1,1,1,1,1,1,71,1,187,514,1,153,860,57,1271,30,1,1,1,1512,254,1,1736,1525,80,192,278,1,1,74,20,89,305,407,326,22,1,487,54,57,93,196,97,15,7,283,36,49,1,1,215,2,89,1,3,26,2,225,1,3,1,9,1,153,54,1,44,25,3,69,82,2,10,1,1,4,1,1,11,101,1,20,80,48,37,30,2,7,50,1,113,1,42,35,8,2,1,1,93,3,52
+17584,1
 5729
-16680
+16834
 8777,1
 4944
-8514,9046,2357,593,1148,300
+8514,9236,2372,1767,293
 5658
 2978
 8120
@@ -48876,257 +49124,257 @@ export const POSTINGS = `13591,4157
 5855
 6704
 6705
-6,8460,240,7423
-14894,996,316,2187
-8465,93,1,7,1,35,311,47,923,2,336,13,19,4,42,13,8,7,8,79,291,1,143,16,7,345,6,1,222,18,6,22,21,15,54,56,18,4,96,1,1,1,130,72,81,25,119,103,20,86,31,20,16,23,2,14,46,21,15,2,5,188,21,1,12,97,1,134,13,37,7,173,29,95,110,83,8,43,2,54,56,28,42,4,3,2,5,19,1,1,16,21,78,14,191,3,21,81,5,19,10,24,1,5,16,8,28,71,106,3,108,1,36,1,2,37,3,3,1,4,16,12,37,2,4,1,1,8,94,4,1,65,27,23,7,3,64,356,35,4,5,5,7,30,5,5,4,4,92,41,1,67,3,3,4,1,1,1,19,39,6,13,1,5,1,8,26,132,1,25,19,2,4,48,18,12,6,18,3,2,58,1,52,24,21,35,10,1,12,23,1,8,1,1,1,1,3,1,1,23,12,32,23,25,3,8,2,24,6,43,28,5,1,93,3,33,58,80,1,6,40,8,42,56,57,6,35,1,39,26,8,3,5,4,1,4,1,1,4,2,15,4,20,1,3,6,1,10,1,8,29,6,26,30,3,6,8,1,91,62,30,24,18,11,8,68,5,12,10,5,17,27,2,2,4,9,1,65,10,9,1,12,6,4,109,9,38,1,46,2,6,2,5,67,4,34,4,5,43,1,22,1,3,1,4,1,4,53,9,44,32,1,37,1,1,9,5,17,13,3,20,6,4,17,3,22,8,1,1,1,7,1,23,47,109,49,1,32,68,12,10,47,6,22,4,127,1,1,56,38,1,1,5,14,5,14,1,2,63,1,1,24,2,36,1,20,39,8,6,15,8,15,15,4,4,1,9,8,5,5,23,23,8,16,2,4,22,27,1,32,1,16,4,1,53,50,32,33,15,7,3,20,2,8,1,22,7,151,47,4,3,3,22,6,39,12,1,11,5,99,1,1,1,39,27,11,2,36,4,50,25,26,3,17,16,9,15,6,9,1,15,26,16,1,1,1,1,1,20,3,9,35,86,3,81,3,1,3,1,27,26,68,1,1,29,20,7,13,9,11,1,1,6,3,2,3,16,3,2,27,56,5,120,13,42,1,3,48,8,5,1,3,15,2,22,30,76,1,3,1,3,1,2,1,1,51,6,1,30,1,8,88,3,5,8,3,4,3,17,62,1,30,17,7,4,1,7,13,36,35,18,24
-11972,3832,5972,16,438
-21496
-21686,517
-10545,1
-10935,1178,1,2036,269,803,213,1,2298,179,2810,1,1,1102,2,25,183,2,32,63,1
-13095
-11029,1,1,11,2,900,289,4,1,6,4,1,2,113,2123,5,5,197,236,1,1,6,2,74,88,820,1,331,3,1,6,4,2,1426,673,6,5,69,330,283,421,111,102,79,1,712,26,366,37,969
-11856,1
-10220,81,86,20,489,1183,2678,219,3590,1006
-45,9611,1527,1458,377,2118,1,1680,1,791,822,686
-16309,42
+6,8460,240,7569
+15046,992,314,2245
+8465,93,1,7,1,35,311,44,958,2,336,13,22,4,43,14,8,7,8,83,296,1,142,17,7,351,7,1,244,6,22,21,15,53,57,21,4,96,1,1,1,130,74,81,25,120,106,20,86,31,20,16,23,2,14,51,22,15,2,5,206,21,1,12,111,1,142,13,42,7,184,29,98,120,86,8,42,2,53,56,28,45,3,2,5,19,1,1,17,22,78,14,198,3,21,82,5,21,10,24,1,5,16,8,29,1,71,106,3,108,1,34,1,2,36,3,3,1,4,16,12,37,2,4,1,1,8,95,4,1,65,27,23,7,3,63,356,38,5,5,7,28,5,5,4,4,93,41,1,66,3,3,4,1,1,1,57,6,11,3,1,5,1,8,26,129,1,25,19,2,4,46,20,12,6,19,3,2,59,1,52,24,21,36,10,1,12,23,1,8,1,1,1,1,3,1,1,25,12,32,25,24,3,8,2,24,6,45,31,5,1,99,3,33,58,90,1,6,49,8,46,56,63,6,35,1,38,26,8,3,5,4,1,4,1,1,4,2,15,4,19,1,3,6,1,10,1,8,29,6,26,30,3,6,8,1,94,67,32,24,18,11,8,68,5,12,10,5,17,28,2,2,4,9,1,67,10,9,1,12,6,4,111,9,38,1,46,2,6,2,5,68,4,32,4,5,37,7,1,24,1,3,1,4,1,4,53,9,17,28,31,1,37,1,1,9,5,19,13,4,20,6,4,17,3,22,8,1,1,1,7,1,23,44,99,49,1,32,70,14,10,49,6,22,4,123,1,1,56,38,1,1,5,16,5,13,1,2,63,1,1,24,2,37,1,20,40,8,6,15,8,15,15,4,4,1,9,8,5,5,22,25,8,16,2,4,23,26,1,34,1,16,4,1,54,54,33,33,15,8,3,22,2,8,1,22,7,163,47,4,3,3,22,6,39,12,1,11,5,100,1,1,1,42,29,11,2,36,4,48,25,26,3,17,16,9,15,6,7,1,13,13,16,1,1,1,1,1,20,3,9,35,86,3,79,2,1,3,1,27,27,69,1,1,30,20,7,13,9,11,1,1,6,3,1,3,16,3,2,27,57,5,137,14,42,1,3,48,10,5,1,3,15,2,21,26,74,1,1,1,3,1,2,1,1,51,6,1,31,1,8,94,3,5,7,3,4,3,17,64,1,31,17,7,3,1,7,13,37,35,18,24
+12034,3919,6056,15,439
+21709
+21917,518
+10591,1
+10982,1193,1,2124,274,799,213,1,2347,180,2839,1,1,1306,2,26,3,8,11,53,1
+13212
+11076,1,1,11,2,913,295,4,1,6,4,1,2,113,2212,5,5,197,234,1,1,6,2,74,88,816,1,330,3,1,6,4,2,1478,677,6,5,72,333,270,424,112,103,80,1,736,26,365,24,983
+11916,1
+10252,85,88,23,494,1199,2768,220,3644,1000
+45,9642,1548,1483,412,2158,1,1691,1,821,836,680
+16457,42
 4027
 6115
-12896
+13000
 8433
 8428
 4026
 5183
 3579,12,12,17,15,11,11,12,12,12,12,16,15,12,12,12
-9277,1417,244,876
+9273,1467,245,889
 4025
 5961
 2893
 5153
-12477,831
-12633,553,104,77,2369,135,179,2,580,46,847,357,654,100,3,44,1117,8,250,69,710,673,35,101,591
-9927,1,1,1,1,6614
-17029,2337,1733
+12543,893
+12705,607,106,79,2389,133,179,2,584,48,883,370,659,101,3,45,1110,8,258,72,726,656,37,117,593
+9960,1,1,1,1,6731
+17211,2354,1747
 3954
 8087
 7604
-21829,1,209,1
+22263,1,28,1
 6818
-11944,2543,1,206,1,3674,1,79,1034,1
+12004,2638,1,206,1,3723,1,82,1027,1
 2809,261,57,15
 2876
 2927,12
 7879
 7790
-16116,481,114,5,323,42,154,82,10,46,59,6,565,227,1310,374,108,32,48,358,37
-9248,89,1091,327,994,122,80,318,88,1949,240,265,67,1,1,1,1,217,480,157,215,98,1,1,1,107,48,138,1,1,1,1,17,7,1933,152,80,99,1,1,1,43,75,1,18,7,329,525,46,9,1131,13,25,3,494,17,501
+16262,487,119,5,348,46,160,81,10,45,59,6,578,229,1305,379,113,33,48,373,38
+9244,89,1140,328,1008,122,82,322,88,2036,242,262,67,1,1,1,1,218,478,156,214,97,1,1,1,103,50,140,1,1,1,1,17,7,1991,153,81,100,1,1,1,44,75,1,18,7,320,526,46,9,1159,13,25,3,477,17,515
 2875
 6425
 5948,23
-22355,1,30
-12594,677
-8904,209,1,752,211,536,1,829
-8846,941,3513,221,1869,1,3531
+22588,1,30
+12666,733
+8904,205,1,788,211,550,1,841
+8846,973,3609,236,1877,1,3577
 6277
-8591,1,231,1,78,961,211,685,1093,923,353,509,433
+8591,1,231,1,78,993,211,699,1107,953,385,530,434
 4063
-10387,176,192,670,511,1676,469,465,2740,3,1155,3342
-16866
-16865
-10766,754,356,1374,510,5665,1749
-10782,744,354,237,315,1,121,40,63,129,46,69,71,281,20,33,191,343,7,786,2,419,1,223,1,268,5,6,30,2,523,53,14,29,1,62,1,173,115,142,15,11,112,189,165,98,6,3,1,7,26,1,1,14,6,13,58,2,47,23,55,30,86,166,60,12,84,147,270,1,130,135,113,151,1,1,231,1,145,233,79,1,2,210,43,120,40,82,1,38,26,21,10,107,224,46,161,2,3,1,3,1,35,6,16,274,64,3,29,3,105,15,1,19,13,30,11,55,44,163,35,78,23,2,1,47,1,116,5,1,4,1,21,3,31,71,1,2,1,6,1,101,2,17,2,26,27,1,5,1,53,20,4,31
+10425,184,192,682,513,1759,470,476,2776,3,1171,3367
+17029
+17028
+10812,765,359,1442,524,5722,1761
+10828,755,357,239,319,1,127,40,69,141,46,83,74,302,20,33,204,343,7,800,2,417,1,222,1,267,5,6,28,2,520,51,16,29,1,64,1,174,117,147,16,11,118,208,175,97,6,3,1,7,26,1,1,14,6,13,57,2,47,23,55,32,93,167,61,12,86,149,270,1,133,137,113,138,1,1,237,1,141,234,81,1,2,211,44,126,40,86,1,38,25,26,10,115,225,47,163,2,3,1,3,1,35,6,16,257,62,3,28,3,107,16,1,19,13,30,11,54,45,181,35,80,22,2,1,44,1,111,5,1,4,1,21,3,31,78,1,2,1,6,1,102,2,18,2,26,26,1,5,1,54,20,4,31
 4283
-11529,62,1,6250,399
-10481,2486,500,993,202,203,769,549,717,51,64,764,296,150,981,508,46,100,382,267,761,146,59,238,425,12,71
-22329
+11586,61,1,6394,404
+10527,2547,528,1013,202,200,766,546,734,51,74,791,301,150,977,509,45,102,400,273,746,146,59,257,424,12,73
+22562
 4395,3665
 4003
-12633,553,69,35,77,1874,495,135,181,580,46,1858,100,47,1117,8,250,69,710,673,35,101,591
-19711,2204,1
-9271,883,2,19,8,2,38,20,153,13,445,9,4,30,1,1,25,1,122,557,1,1,28,320,100,1,28,6,102,162,6,1537,14,65,6,55,61,14,27,72,29,28,32,5,77,4,256,123,30,9,18,30,70,147,15,547,2,57,8,162,7,185,71,11,7,327,739,347,173,198,45,37,92,56,8,24,93,3,287,16,1,33,328,288,14,1,4,319,111,572,16,1,1,305,139,44,223,142,1,500
-13038,512,1000,1384
-13305
-14602,1341
-14156,1061
-10835,3887
-20508
-14038
-9252,1,461,1124,1,87,548,112,1,216,75,1,328,127,1,1,263,336,614,722,201,183,1,332,1,4,1,1,219,337,333,45,188,218,151,21,29,248,10,168,262,282,1,1,1,5,2,14,3,189,396,41,12,27,129,1,260,10,219,1,131,11,107,159,29,1,1,24,1,1,30,415,17,18,317,26,11,85,34,24,1,17,1,1,19,1,6,1,1,244,33,405,10,182,42,275
-10275,927
-12367,1190,6320
-9720,1547,1039,2760,4792,1568,424,116,98,160,2,25,33,16,1,49,2,31,1
-20827,1,35
-15100,1174,118,1187,1112,24,73,864
-10731,1,1039,1,68,105,1,273,2310,93,1,73,134,1,133,606,378,2295,264,211,799,918
-18624,940,1,1089,1090
-8927,1,2231,74,140,840,2746
-12631,1391,1103,2,173,141,186,1,16,5,1,1941,604,465,587,150,759,44,753,1,1,161,419,78,1,1,332,142,171,20
-20141
-9666
-15200
-12504,17,151,14,27,7,77,114,121,86,257,59,81,1941,335,484,192,83,311,344,1,325,228,1342,299,196,47,962,738,438,70,377,36,129
-11530,6313
+12705,607,71,35,79,1895,494,133,181,584,48,1912,101,48,1110,8,258,72,726,656,37,117,593
+19913,2226,1
+9267,920,2,19,8,2,37,23,158,14,450,9,4,30,1,1,26,1,123,565,1,1,29,425,1,28,6,104,164,6,567,1036,11,14,65,6,55,62,16,27,3,73,29,29,34,5,77,4,378,30,9,18,30,44,27,147,15,543,2,56,10,160,7,185,69,11,7,72,258,782,345,183,199,46,38,94,56,8,24,94,3,288,16,1,33,318,304,1,4,321,112,596,16,1,1,306,51,135,206,141,1,90,35,393
+13150,543,1012,1378
+13433
+14757,1335
+14306,1060
+10880,3995
+20735
+14181
+9248,1,497,1137,1,89,558,111,1,220,75,1,334,127,1,1,269,162,150,56,653,730,205,183,1,330,1,4,1,1,215,339,330,46,185,220,152,23,28,258,10,172,290,280,1,1,1,5,2,14,3,199,401,41,12,27,130,1,261,10,220,1,120,11,107,162,28,1,1,24,1,1,30,418,17,18,326,27,11,88,40,29,1,17,1,1,19,1,6,1,1,245,33,391,10,179,43,277
+10312,942
+12433,1267,6381
+9752,1572,1048,2847,4842,1577,441,111,98,169,2,24,33,16,1,50,2,31,1
+21057,1,35
+15253,1169,118,1231,1130,24,73,856
+10777,1,1053,1,68,105,1,279,2399,93,1,73,131,1,134,604,376,2351,266,214,789,944
+18831,933,1,1121,1089
+8925,1,2282,78,144,849,2833
+12703,1462,1112,2,172,141,184,1,16,5,1,1985,616,469,577,150,774,43,753,1,1,160,420,95,1,1,326,149,173,19
+20355
+9697
+15349
+12571,21,163,16,27,7,82,128,129,94,267,62,91,1950,332,483,193,85,323,373,1,323,238,1343,297,198,48,988,723,457,67,381,36,129
+11587,6456
 8538,1
-13080,1881,2
-16029,5736,575
-9805,40,349,60,1382,342,208,1680,430,725,893,311,2239,245,732,417,585,153,81,15,979,16,43,13,270,191,102,70,12
-15812,99,275,3220,106,1,1579,81,131,673
-8879,7,281,663,7,9,769,1,153,761,63,841,220,704,488,45,1,93,576,69,89,66,66,751,1200,257,73,711,21,2,753,533,354,432,504,29,468,1,1415,1
-9088,1,1,1,99,1,1,25,1,1,1,97,688,1,74,385,265,228,16,1,756,101,100,1709,155,889,220,2973,1,1263,1,637,1730
-18130,1828,20,38,1447
-7234,1676,187,1,1,125,1,202,36,10,12,22,12,14,5,21,22,28,23,1,20,39,186,33,170,7,138,32,53,8,4,6,2,3,61,21,181,1,1,256,1,2,11,1,4,4,1,1,3,21,2,1,162,1,30,369,84,20,30,15,12,2,3,2,30,1,2,1,2,16,2,5,1,48,1,87,101,90,1,34,468,103,34,248,1,69,117,55,95,35,139,139,98,2,20,21,22,10,42,21,95,50,76,19,7,3,28,14,126,23,21,48,40,29,1,8,2,1,149,7,263,139,1,86,3,435,180,349,1,3,99,365,362,54,173,275,353,296,31,44,159,2,49,57,1,1,174,1,1,2,42,29,1,24,2,53,87,456,4,1,43,40,1,89,5,1,1,38,30,125,1,14,1,29,25,27,1,438,83,187,13,105,3,30,30,1,103,5,1,1,35,54,1,1,1,9,29,11,217,1,87,1,21,1,52,18,2,1,90,1,1,14,1,1,1,1,31,1,15,11,276,43,101,1,1,32,38,158,40,2,30,5
-10056,3545
-9430,104,5,43,25,77,1471,1274,37,222,31,2,75,58,127,27,1,129,32,25,1,176,1,30,30,10,214,1,1,2,2,2,8,2,1,4,3,2,2,3,1,2042,913,564,1110,2,14,2900,1,154,426,1,1,1,1,1,1,56
-31,10063,327,1,1039,1043,17,151,14,27,7,77,114,121,86,257,59,81,938,1003,335,83,401,192,83,311,344,1,325,228,1342,299,196,47,962,738,438,70,377,36,129
-12714,271,2599,1491,394,1,71,240,1082,1,1386,1462
-11596,6273,1480
-8661,2216,3142,23,33,1,701,8,23,226,618,2374,118,57,63,3,303,165
-12669,365,1924,1284
-8610,648,160,17,112,1646,1,1,1,1,533,2710
-9203,1,1,1,1,14,1,791,1
-12809
-12249,2765,1,1,1,905,1,1,1,1,1,405
-14167
-12764
-18289
-21767,244,330,33
-10047,1369
-15885,3485
-11660
+13194,1920,2
+16177,5821,575
+9837,40,349,63,1404,347,209,1759,441,725,889,309,2547,884,1,257,608,155,85,15,978,16,43,13,264,198,102,71,12
+15961,99,272,3273,107,1,1592,79,132,685
+8879,7,277,699,7,9,783,1,153,772,62,851,231,756,500,47,1,93,588,69,87,65,66,748,1214,280,73,725,21,2,760,529,351,437,525,29,455,1,1435,1
+9085,1,1,1,98,1,1,25,1,1,1,97,725,1,73,398,266,229,16,1,770,100,100,1792,154,902,218,3023,1,1263,1,637,1740
+18335,1828,21,42,1449
+7234,1676,184,1,125,1,202,37,10,16,25,17,14,5,28,25,28,29,1,26,40,186,34,169,6,139,35,55,8,4,6,2,3,64,22,186,1,1,256,1,2,11,1,4,4,1,1,3,21,2,1,13,151,1,30,378,84,19,30,15,12,2,4,2,33,1,2,1,2,16,2,5,1,49,1,86,101,92,1,34,477,104,45,269,1,77,122,62,99,35,142,151,97,2,20,21,22,10,42,21,96,50,76,19,7,3,29,14,132,23,22,50,40,29,1,8,2,1,151,7,260,140,1,86,3,434,177,348,1,3,97,368,376,54,196,280,362,299,31,46,159,2,49,58,1,1,175,1,1,2,43,28,1,24,2,55,88,447,4,1,41,40,1,89,5,1,1,38,31,126,1,14,1,30,25,27,1,448,84,200,13,106,3,30,30,1,108,5,1,1,34,53,1,1,1,9,29,11,200,1,86,1,20,1,51,18,2,1,92,1,1,15,1,1,1,1,31,1,15,11,294,43,102,1,1,29,36,155,45,2,32,5
+11769,2779
+9426,117,5,53,25,89,1488,1292,37,241,31,2,80,60,147,27,1,139,35,26,1,180,1,31,32,11,222,1,1,2,2,2,8,2,1,4,3,2,2,3,1,2050,915,604,1124,2,14,2905,1,156,445,1,1,1,1,1,1,51
+31,10094,337,1,1055,1053,21,163,16,27,7,82,128,129,94,267,62,91,950,1000,332,82,401,193,85,323,373,1,323,238,1343,297,198,48,988,723,457,67,381,36,129
+12799,298,2636,1528,398,1,71,250,1087,1,1407,1467
+11652,6417,1479
+8661,2262,3239,23,34,1,227,482,8,23,227,614,2428,120,57,63,3,305,168
+12752,394,1965,1279
+8610,644,160,17,132,1682,1,1,1,1,542,2804
+9199,1,1,1,1,14,1,828,1
+12899
+12315,2852,1,1,1,901,1,1,1,1,1,404
+14317
+12854
+18495
+22000,236,338,33
+10080,1394
+16033,3536
+11720
 8899
-16373
-10223,19,1563,1317,432,25,1,7,1,401,299,212,1,1,1,1483,1229,479,9,33,70,338,57,11,3,190,1,1,1,1,499,1,140,12,178,6,195,348,139,255,1,188,2,1051,71,312,355,1,1,165
-18101
-18668
-19373,1
-11456,394,1,462,1379,52,808,1,79,6,7,2,1,408,44,940,1,4,10,102,1,9,45,62,30,1,7,1,1,6,17,13,41,1,1187,233,580,26,1,1,26,1,14,88,1,129,1,11,16,1,6,1,17,4,52,611,30,29,98,57,39,12,5,11,1,4,1,3,766,273,120,80,148,24,198,81,263,1,35,12,120,26,278,1
-15791,3609,196,1009,738,438,70,377,36,129
-10606,1,1231,141,1,1887,868,833,48,467,1833,522,993
-21294,742
-12777,808
-12085,2742
-10079,1366
-15596,2303,1024,1415,1,2030,35
-15955,154,3264,1
-15955,3484,1786
-10704,800,315,120,1872,1,1,1,1,1,513,285,252,154,37,425,49,1,1,44,1,211,253,1,1,2,1,1,18,41,66,133,1,1576,460,1,174,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,94,1,93,399,1,1,1,1,15,287,1,1,1,5,106,1,9,48,1,1,1,847,1,1,335,308
-10105,4,105,89,405,1698,1,176,172,960,4,187,167,680,90,1325,432,1189,1049,1,488,482,57,1246
-19321,1785
-10811,620,559,1633
+16521
+10255,20,1590,1377,455,26,1,7,1,400,307,8,208,1,1,1,1476,1273,487,9,33,70,343,57,11,3,190,1,1,1,1,491,1,140,12,180,6,197,350,141,263,1,201,2,1037,72,331,354,1,1,167
+18306
+18878
+19572,1
+11513,397,1,468,1455,52,821,1,79,6,6,2,1,407,44,935,1,4,10,98,1,9,48,63,30,1,7,1,1,6,17,13,41,1,1231,241,584,29,1,1,26,1,14,89,1,131,1,11,16,1,6,1,17,4,52,600,32,28,98,59,39,12,5,11,1,4,1,3,790,277,120,63,148,24,197,82,281,1,35,12,121,23,280,1
+15940,3659,198,1036,723,457,67,381,36,129
+10652,1,1245,143,1,1967,879,831,46,464,1888,528,987
+21506,754
+12867,862
+12147,2832
+10111,1392
+15745,2355,1020,1444,1,2037,35
+16104,151,3317,1
+16104,3536,1796
+10750,811,318,120,257,1,1696,1,1,1,1,1,524,287,249,155,37,424,49,1,1,43,1,210,251,1,1,2,1,1,16,41,65,5,131,1,1631,640,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,95,1,94,392,1,1,1,1,15,285,1,1,1,4,106,1,9,51,1,1,871,1,1,339,291
+10136,4,106,93,415,1718,1,182,190,1012,4,188,168,688,90,1317,440,1237,1055,1,481,486,57,1256
+19520,1799
+10856,633,563,1714
 7411
 2366,18,18
 6545,10
 2328,12,10
-16044
-22369,35
-9298,1,1706,1,2,1,1,1,1,1,1207,2741,1,1
-21282,1
-12117,2790,155,1104,2477,118
-8607,5,541,1,210,341,1,1082,1,31,1,89,5,343,1,120,1,647,2385,906,555,497,1308,629,468,398,194,968,265,436
-8605,1,5,13,1,34,1,16,1,1,3,380,67,115,34,1,28,41,1,10,1131,1,48,52,1,47,3,2,16,37,1,1,48,1,3,12,28,4,38,106,1,43,33,20,13,1,28,1,770,326,50,6,13,13,105,1202,954,41,76,98,101,1,139,29,3,18,68,9,1026,86,35,5,52,1,6,1,1,1,36,2,2,20,16,2,2,1185,335,14,69,483,183,35,3,13,18,4,21,29,2,305,80,440,2,14,35,5,3,663,33,1,231,48,172,28,188,791,1,1,1,24,1,182,1,1,1,31,1
-8675,156,333,239,1,1388,41,88,1,167,238,498,260,222,1,2020,193,218,1,76,11,3058,572
-10102,5,1,44,1,614,1,1,9,1,4,688,54,2,1,1,1,1,1,57,1,1,1,1,6,1,1,1,275,90,1,3,1,1,1,76,1,1,2,64,560,169,77,82,53,135,60,79,11,100,40,20,213,1,47,1,1,1,1,1,76,2,1,3,1,1,4,116,346,15,1,1,1,4,1,41,70,1,3,1,5,9,87,1,1,1,7,87,1,67,1,2,119,4,103,94,491,1,1,9,3,1,33,13,1,1,1,4,3,130,1,76,1,1,1,1,31,46,1,1,1,1,1,90,1,3,72,1,1,1,42,1,1,2,2,2,66,35,1,86,125,29,2,55,1,8,1,59,7,11,15,11,5,2,9,44,17,102,33,72,73,1,42,47,154,77,5,2,1,1,1,1,4,1,1,1,43,21,38,1,5,65,9,31,1,56,29,204,1,1,1,1,2,1,1,1,1,1,1,19,2,6,30,1,2,1,1,1,28,47,1,18,1,20,36,167,4,1,1,1,5,3,12,58,38,3,1,4,1,63,2,1,1,1,1,1,64,5,2,44,68,2,6,70,63,71,123,68,68,52,1,16,1,1,4,19,1,5,1,127,1,1,2,1,7,4,6,36,9,27,3,1,1,4,17,17,1,52,1,37,1,1,59,104,10,46,25,10,17,30,9,16,16,32,4,1,15,38,32,18,12,53,15,7,9,61,27,117,119,1,1,1,1,1,13,1,15,21,75,34,1,7,41,2,38,2,34,1,1,16,94,42,1,3,22,4,1,40,3,135,13,4,66,34,8,8,66,108,4,4,3,13,4,28,181,12,47,1,47,55,11,20,1,77,1,66,2,10,53,25,1,41,13,3,4,3,109,12,17,1,7,92,35
-16929,365,898,3332,595,6,33
-14197,2633,1,1,382
-13920,2599,162,529,999,1003,627,174,549
-15473,1,2317,1
-19890,160,300,674,114,422
-8840,25,22,40,1,167,306,1,296,50,32,31,36,34,712,213,254,99,74,93,47,111,1,1,5,9,1,58,8,348,1,4,1,111,119,31,31,62,1,1,95,189,215,471,12,80,401,62,1,1,1,1,1,1,204,201,28,360,17,1,1,339,1,184,360,17,1,1,1,1,1,1,1,45,45,15,384,1,12,20,30,17,2,62,1,12,21,1,24,43,56,22,552,1,326,33,449,101,77,1,1,92,78,100,13,1,2,102,103,77,109,1,1,1,1,63,37,476,6,1,322,27,25,1,3,1,44,1,1,44,24,20,891,20,91,25,64,1,1,1,1,329,1,161,30,12,1,1,23,1,366,11,32,16,25,73,340,2,18,142
-13559
-10662,1,8309,1038,1231,30,177
-17789
-10106,1710,1777,123,869,882,3251,641,158,922,1,655,108,794
-8838,939
-9247,2623
-14873,1
-19149
-9439
-12537
-9050,1467,1577,1295,1474
-12712,8249,1
-8888,960
-10432,1,2117,212,464,600,487,1,23,478,323,1,1,398,621,174,176,26,315,514,144,971,163,192,215,15,41,637,1,488,115,2,284,124,253,350,190,328,200,1,79,132,10,16,67
-16926
-8624,1,346,1
-11757,1,2117,1196,667,1,172,374,1041,525,642,1884,481,315,138,42,448
-7,9419,1,81,1,167,1220,187,526,470,203,1,1,1,156,1,1,1,1,1,54,127,112,1,1,1,1,1,1,1,1,1,1,1,622,1,1,1,70,93,1,1,1,149,218,1,1,9,1,9,17,1,1,59,1,49,1,1,1,216,485,1,1,1,353,1,5,506,1,1,1,1,7,493,337,1,1,16,1,2,1,1,1,35,257,2,1,1,1,1,1,1,1,1,1,1,433,1,1,233,1,78,42,109,348,1,1,1,1,1,160,1,44,312,8,235,8,1,1,112,131,126,1,23,360,156,1,25,138,1,1,306,2,275,1,3,9,28,1,1,1,61,290,81,1,1,164,63,268,163,1,1,85,46,141,1,59
-8606,710,31,1,1243,457,1,4327,2067,2685,65
-8965,287,1,10,9,831,38,1,298,44,1,285,1,1,1,1,1,1,1,61,1,1,1,1,84,1,1,151,1,1,391,37,52,25,1,7,1,1,1,1,205,75,1,9,71,11,78,1,4,67,1585,1,50,69,1,18,1,6,4,464,22,3,1,1,1,120,1,4,4,1,94,78,6,1,58,1,12,112,13,173,1,13,498,1,13,4,1,50,2,4,1,190,1,1,19,1,1,55,3,29,76,2,1,3,1,66,1,18,36,4,49,1,1,13,4,101,1,24,1,23,1,1525,2,1,1,1,39,330,1,119,135,1,1,2,55,68,1,1,22,16,5,24,355,109,1,3,1,1,1,152,15,41,42,1,122,1,6,1,59,861,1,1,1,295,69,273,11,115,89,549
-21199,794
-9128,1515
-13820,1,1,1,1969,164,1902,1,1,1,555,889,140,1260,695
-17,13032,184,687,789,1,268,1,914,63,100,126,175,557,94,133,23,631,96,1,179,1,24,319,69,1,1,915,38,6,150,46,36,61,100,75,115,503,173,506,15,136,434,76,131,252
-17210,3352
+16192
+22602,35
+9294,1,1757,1,2,1,1,1,1,1,1226,2828,1,1
+21494,1
+12179,2881,155,1095,2542,119
+8607,5,537,1,210,377,1,1096,1,30,1,90,5,354,1,120,1,652,2478,902,552,497,1359,636,472,391,190,995,267,421
+8605,1,5,13,1,34,1,16,1,1,3,377,66,115,34,1,28,41,1,10,1181,1,48,52,1,47,3,2,16,37,1,1,48,1,3,12,28,4,37,108,1,43,33,20,14,1,28,1,782,329,53,6,13,13,105,1280,965,41,76,96,100,1,140,29,3,18,68,9,1019,87,36,5,52,1,6,1,1,1,36,2,2,20,16,2,2,1229,344,14,71,486,187,35,3,13,18,4,21,29,2,296,82,439,2,14,35,5,3,687,33,1,233,52,170,28,171,1012,1,1,1,25,1,2,1,7,1,10,1
+8675,156,329,239,1,1438,40,90,1,168,247,501,262,226,1,2107,195,216,1,75,11,3109,576
+10133,5,1,46,1,627,1,1,9,1,4,699,54,2,1,1,1,1,1,56,1,1,1,1,6,1,1,1,279,92,1,3,1,1,1,76,1,1,2,64,581,178,89,90,53,149,62,79,12,105,42,25,214,1,47,1,1,1,1,1,75,2,1,3,1,1,4,118,356,15,1,1,1,4,1,41,72,1,3,1,5,9,87,1,1,1,7,87,1,65,1,2,118,4,104,94,489,1,1,9,3,1,31,13,1,1,1,4,3,131,1,75,1,1,1,1,30,47,1,1,1,1,1,89,1,3,70,1,1,1,42,1,1,2,2,2,66,36,1,87,126,29,2,57,1,8,61,7,11,15,11,5,2,9,47,19,108,33,72,83,1,51,51,160,76,5,2,1,1,1,1,4,1,1,1,42,21,38,1,5,65,9,31,1,59,33,207,1,1,1,1,2,1,1,1,1,1,1,19,2,6,31,1,2,1,1,1,28,49,1,18,1,20,38,167,4,1,1,1,5,3,12,59,36,3,1,4,1,66,2,1,1,1,1,1,64,5,2,45,67,2,6,73,63,68,113,68,70,56,1,16,1,1,4,19,1,5,1,123,1,1,2,1,7,4,6,36,9,27,3,1,1,4,19,16,1,52,1,37,1,1,60,105,10,72,10,17,31,8,16,17,33,4,1,15,39,36,18,12,54,15,8,9,92,127,119,1,1,1,1,1,13,1,15,22,75,35,1,9,43,2,38,2,32,1,1,16,94,38,1,3,9,4,1,40,3,135,13,4,63,34,8,9,67,109,7,3,13,4,28,199,13,47,1,47,56,11,16,1,140,2,10,53,30,1,43,12,3,4,3,112,11,17,1,7,93,35
+17092,393,912,3340,612,6,34
+14347,2646,1,1,411
+14063,2607,165,567,1012,999,630,180,566
+15625,1,2365,1
+17335,2759,166,316,661,112,430
+8840,25,22,38,1,166,305,1,332,50,32,31,36,34,726,212,257,100,78,97,47,111,1,1,5,9,1,58,7,352,1,4,1,113,120,31,34,62,1,1,95,195,233,58,1,449,13,80,415,62,1,1,1,1,1,1,205,208,28,365,17,1,1,337,1,183,360,17,1,1,1,1,1,1,1,44,43,15,383,1,12,20,28,17,2,60,1,13,22,1,25,44,56,22,567,1,355,32,458,101,80,1,1,92,80,100,13,1,2,102,102,80,109,1,1,1,1,63,40,469,6,1,319,27,25,1,3,1,45,1,1,45,24,20,916,20,96,25,62,1,1,1,1,312,1,159,31,12,1,1,23,1,385,11,32,16,27,69,342,2,19,143
+13702
+10708,1,6518,1942,1051,1232,31,177
+17989
+10137,1739,1861,121,882,879,3309,630,159,948,1,642,105,808
+8838,971
+9243,2687
+15025,1
+19352
+9435
+12607
+9047,1516,1593,1364,1495
+12797,8377,1
+8888,992
+10477,1,2143,231,501,614,499,1,23,477,323,1,1,397,614,178,179,25,328,542,143,987,166,189,206,15,45,638,1,504,123,2,290,122,236,350,194,338,202,1,81,133,10,16,68
+17089
+8624,1,343,1
+11817,1,2199,1207,664,1,171,373,1084,534,649,1903,485,296,139,43,467
+7,9415,1,89,1,1,1,1,1,1,189,569,1,622,43,189,534,24,452,207,1,1,1,156,1,1,1,1,1,54,133,125,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,662,1,1,1,74,1,101,1,1,1,148,219,1,1,9,1,9,17,1,1,59,1,48,1,1,1,1,1,223,486,1,1,1,354,1,507,1,1,1,1,7,490,340,1,1,16,1,2,1,1,1,37,266,2,1,1,1,1,1,1,1,1,1,1,1,1,1,462,1,1,231,1,78,44,4,113,256,95,1,1,1,1,1,1,1,160,1,44,314,8,238,6,1,102,131,154,360,157,1,25,140,1,1,1,314,4,1,285,1,1,3,9,28,1,1,1,61,30,1,326,1,1,163,61,270,96,85,1,1,86,46,137,1,56
+8606,706,31,1,1293,459,1,4430,2106,2709,64
+8962,286,1,10,9,866,40,1,310,45,1,285,1,1,1,1,1,1,1,60,1,1,1,1,86,1,1,119,33,1,1,400,37,52,24,1,7,1,1,1,1,209,75,1,9,72,12,78,1,4,67,72,1593,1,50,68,1,18,1,6,4,476,22,3,1,1,1,122,1,4,4,1,94,77,7,1,58,11,111,13,174,1,13,496,1,13,4,1,48,2,4,1,190,1,1,19,1,1,54,3,30,75,2,1,3,1,66,17,36,4,47,1,1,15,4,103,1,24,1,23,1,1577,2,1,1,1,40,334,1,118,138,1,1,2,56,67,1,1,24,17,5,24,342,115,1,3,1,1,1,148,15,41,42,1,123,1,6,1,60,886,1,1,1,299,69,256,11,113,91,563
+21409,808
+9124,1565
+13962,1,1,1,1976,164,1953,1,1,1,562,881,141,1292,676
+17,13144,199,703,801,1,266,1,909,64,99,124,177,572,104,146,25,643,99,1,181,1,24,321,68,2,1,907,40,5,151,47,36,61,102,76,120,520,178,484,16,138,453,71,128,260
+17402,3387
 8811,1
-13930,4227,12,1676
-8603,53,266,112,6,829,21,17,205,320,72,128,1,169,574,25,20,88,44,20,39,1,1,18,35,6,73,45,148,87,32,1,56,95,95,198,14,9,85,329,263,133,49,211,4,156,57,1,1,2,361,135,65,10,15,1,8,55,147,199,3,1,9,40,91,113,248,43,51,165,75,44,33,60,83,1,8,6,114,106,20,46,6,37,138,1,1,14,85,36,2,38,127,63,117,89,18,180,255,28,8,1,137,11,113,64,1,12,128,2,44,205,14,25,91,3,10,30,22,15,99,37,1,34,14,1,1,1,1,37,15,82,103,5,294,24,80,25,4,1,43,40,1,36,5,4,29,6,14,1,1,38,13,2,1,5,9,4,121,1,14,1,29,2,23,24,2,1,35,51,30,127,1,21,60,20,53,1,7,32,9,59,156,3,1,71,46,2,35,17,90,48,11,1,15,45,1,1,92,94,1,34,1,92,14,58,5,7,1,21,1,70,52,57,1,1,1,1,31,48,49,53,8,56,1,72,14,1,45,44,77,1,74,1,8,1,11,1,27,9,1,104,131,1,140,1,1
-10673,699,255,2077,853,3989,3157
-14898,1,1
-10403,3,455,814,415,1,1,266,1460,1,192,70,1,124,12,533,135,206,957,340,1607,181,157,110,285,51,1752,35,4,40,694,481
-16801,2914,171,2137,71,58,153,17,9,2,1,25,14,14,2,6,2,2,7
-11179
-9904,333,1290,446,1,1876,3,1,4,182,203,149,1,295,1,39,882,210,177,74,152,1,250,69,17,163,3,3,106,196,446,363,68,40,31,6,117,40,280,3,1,1,1,7,64,815,8,85,2,432,160,33,510,563,70,319,264,25,26,138,286
-21900,1
-12711,48,1545,805,1,1690,765,2224
-11589,6316
-9738
-21447
-16722,1904,226,2435
-9249,689,844,298,1,791,8,166,270,2085,1,321,97,102,103,1,494,547,120,128,1,2252,122,40,23,1,31,5,1013,936,1,98,28,427,5,81,3,1,15,449,19,3,13,1,158,214,7
-10181,1,7871,1,1762,667,398,1,825
-19362,1735
-9366,1,791,13,11,120,555,14,221,517,73,11,60,310,1,114,109,251,1357,10,13,16,7,11,24,3,79,7,31,57,22,1,9,23,5,35,107,1,67,3,328,1,1,5,3,11,13,1,1,7,8,80,57,90,3,1,14,574,34,28,17,50,1,1,1,1,1,1,103,271,3,10,1,39,41,132,1586,36,64,8,1,98,14,25,23,1,59,43,11,13,1,231,78,1,2,6,385,352,177,1,8,1,1,8,4,886,32,1,26,11,69,3,117,1,55,506,16,1,7,1,1,3,3,371,20,22,130,142,73,213,15,67
-12660
-20729,1,1145,382
-11,7529,2031,792,6,2160,565,151,1,48,168,1,49,1665,146,4,4,39,1,14,1332,2,56,1,1,1986,1,101,65,2621
-14350,1,10,941,1341,1026,1,1
-13869,2152,1
-14173
-11222
-9472,4636,132,3123,3861
-16519,3494
-13295
-13285,3131,3305,414,441
-10106,1390,75,200,1,346,1598,79,1035,1,2207,307,881,471,1498
-11014,117,1031,162,4430,4205,888,36,164,49,1,217
-10482,3426,505,655,561,775,417,58,32,229,50,120,191,1309,556,188,1,82,122,78,51,55,76,213,363,120,230,1,136,17,67,2,4,31,1,2,95,98,54,217,97,8,8,8,4,8,157,2,7,6,22,1,2,11,24,56,27,1,22,1,72,11,1,3,30,28,7,5,3,39,10,1,14,4,4,8,3,16
-21166,794
-14334,6116
-21689,518
-11080,1
-13380
-13159,1947,164,1
-0,8682,1650,535,1251,188,1632,115,146,1,68,779,3,14,2,553,79,661,1748,60,59,492,33,15,21,730,95,1223,32,443,79,484,9,380
-12855,1,1,1,1,1,4067
-10891
-11751,8,1,279,72,179,1743,332,1,1,394,98,563,1,1,1,1,3,1,1,1,1,1,242,1,1,1,1,1,10,1,1,1,1,159,1,2,1,1,1,4,1,271,2,1,1,1,4,1,1,554,844,56,1,18,1,1,2,1,1,1,1,40,49,1,25,493,1,26,12,1,10,1,1,41,62,165,445,1,1,50,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,15,101,1,1,1,1,12,17,1,1,1,1,1,1,1,1,8,1,7,106,24,1,8,1,1,1,2,1,1,4,176,1,4,1,1,1,1,1,1,8,626,1,1,1,14,1,1,1,1,1,54,1,45,1,1,1,18,1,115,135,5,1,4,1,5,1,1,334,1,1,39,1,1,15,1,1,1,1,1,1,1,1,17,1,17,2,54,5,1,1,1,1,1,1,1,1,3,1,1,1,51,1,1,2,2,22,1,65,33,2,7,1,1,216,1,11,1,1,1,1,1,1,1,1,40,5,20,1,1,3,64,50,2,3,1,184,5,1,38,2,1,36,71,211,17,11,1,25,14,14,2,6,2,2,7
-16756,139,286,268,2,2,752,1494,175,185,79,2,1728,80
-10940,1,4,1,1395,1,2371,3775
-12861,3250,2429
-20491
-12971,2,4728
-15101
-3340,13,2552,14,2052,1984,1,429,1115,1,1238,3777,165,255,155
+14073,4289,12,1674
+8603,53,264,111,6,864,21,18,203,334,73,128,1,169,585,25,21,87,44,19,39,1,1,18,39,6,74,44,148,89,32,1,56,99,95,199,14,13,86,361,285,135,52,120,104,4,154,57,1,1,2,369,138,65,10,17,1,8,55,147,196,3,1,9,40,92,113,246,43,51,165,73,45,33,60,81,1,8,6,114,104,20,45,7,38,139,1,1,14,86,36,2,168,68,123,89,18,203,259,28,8,1,137,11,122,65,1,12,131,2,42,209,14,25,91,3,11,30,22,115,36,1,35,15,1,1,1,1,36,15,85,103,5,283,26,82,23,4,1,41,40,1,36,5,4,29,6,14,1,1,38,15,2,1,4,9,4,122,1,14,1,30,2,23,24,2,1,35,82,129,1,21,65,20,54,1,7,33,9,229,3,1,71,46,2,36,17,91,52,11,1,15,43,1,1,92,77,1,34,1,92,14,58,5,6,1,20,1,69,54,58,1,1,1,1,31,96,54,8,73,1,73,14,1,45,45,77,1,68,1,18,1,27,9,1,104,139,1,141,1,1
+10719,710,254,2163,866,4042,3180
+15051,1,1
+10443,3,461,828,417,1,1,270,1536,1,193,71,1,130,12,535,135,207,952,340,1662,183,158,111,288,51,1769,35,4,43,676,501
+16964,2953,173,1603,555,77,57,1,154,18,9,2,1,25,14,14,2,6,2,2,7
+11229
+9937,333,1314,451,1,1955,3,1,4,184,210,152,1,297,1,37,878,210,176,72,153,1,252,70,18,169,3,3,112,215,454,373,69,40,33,6,119,40,282,3,1,1,1,7,64,807,8,85,2,437,166,33,527,549,67,322,284,24,26,130,295
+22126,1
+12796,53,1608,805,1,1700,792,2237
+11645,6461
+9770
+21659
+16879,1954,224,2442
+9245,726,857,300,1,803,8,168,274,2174,1,319,96,103,103,1,493,541,120,130,1,2311,125,40,23,1,31,5,1006,963,1,98,28,409,5,82,3,1,15,465,17,3,13,1,155,223,7
+10214,1,8043,1,1760,691,397,1,830
+19561,1749
+9362,1,828,13,11,123,561,4,14,223,525,77,11,60,312,1,115,112,255,1430,10,13,16,7,11,24,3,78,9,31,63,22,1,9,23,5,36,109,1,69,3,325,1,1,5,3,11,13,1,1,7,8,80,58,90,3,1,14,570,34,27,19,50,1,1,1,1,1,1,101,269,3,8,1,41,42,133,1639,38,64,10,1,98,14,25,23,1,59,44,11,13,1,232,80,1,2,6,373,354,179,1,8,1,1,8,4,912,32,1,26,11,72,4,116,1,55,488,17,1,7,1,1,3,3,389,20,23,125,140,79,214,16,67
+12741
+20959,1,1142,388
+11,7529,2050,810,7,2193,611,161,1,49,175,1,57,1674,145,4,4,39,1,14,1338,2,59,1,1,2036,1,96,57,2641
+14503,1,10,939,1342,1073,1,1
+14011,2158,1
+14323
+11275
+9469,4784,137,3164,3881
+16670,3553
+13423
+13413,3152,3358,426,454
+10137,1416,74,204,1,348,1678,79,1045,1,2237,316,895,476,1501
+11061,118,1046,165,4523,4259,904,34,161,56,1,218
+10528,3523,517,653,557,775,143,288,58,32,252,55,120,190,1329,545,189,1,84,202,51,56,81,221,373,123,212,1,136,17,65,2,4,30,1,2,97,99,53,236,99,8,7,8,4,8,149,2,7,6,22,1,2,12,23,63,26,1,22,1,74,12,1,3,30,27,7,5,3,40,10,1,14,4,4,8,3,16
+21377,807
+14487,6189
+21920,519
+11128,1
+13511
+13284,1975,163,1
+0,8682,1687,544,1267,192,1709,114,102,52,1,69,781,3,14,2,549,80,659,1805,60,59,497,33,15,21,720,97,1251,32,425,80,498,9,386
+12947,1,1,1,1,1,4138
+10937
+10267,632,799,1,112,8,1,281,72,183,377,847,596,342,1,1,393,98,562,1,1,1,1,3,1,1,1,1,1,239,1,1,1,1,1,12,1,1,1,1,157,1,2,1,1,1,4,1,269,2,1,1,1,2,1,1,566,878,59,1,22,1,1,2,1,1,1,1,42,50,1,25,209,289,1,26,13,1,10,1,1,41,60,603,1,1,50,1,1,1,1,1,1,1,5,1,1,3,1,1,1,1,1,1,1,17,101,1,1,1,1,12,16,1,1,1,1,1,1,1,1,7,1,7,106,24,1,8,1,1,1,2,1,1,4,169,9,1,4,1,1,1,1,1,1,8,643,1,1,1,17,1,1,1,1,1,59,1,45,1,1,1,18,1,115,1,138,5,1,5,1,6,1,1,315,1,1,39,1,1,15,1,1,1,1,1,1,1,1,17,1,17,2,53,5,1,1,1,1,1,1,1,1,2,1,1,1,50,1,1,2,2,23,1,66,34,2,7,1,1,220,1,13,1,1,1,1,1,1,1,1,51,5,20,1,1,3,65,51,3,3,1,175,5,1,38,2,1,37,77,212,18,11,1,25,14,14,2,6,2,2,7
+16916,142,314,267,2,2,767,1491,177,192,82,2,1741,77
+10987,1,4,1,1414,1,2460,3827
+12953,3304,2491
+20718
+9580,3498,5,4818
+15254
+3340,13,2552,14,2052,2017,1,434,1134,1,1266,3843,168,264,178
 1483,7,7,7,5
 2651
 1645
 4300
-15465,149,5423,36
-11405,1094,405,154,774,75,567,386,172,424,1,1688,864,188,34,123,747,1,111,120,457,1,213,164,207,86,21,89,13,823,10,1,38,37,37,190,354,48,5,5,61,74,1,5,1,51,2
-12804,3922,3201,1046,1166
+15617,146,5487,36
+11462,1103,443,162,803,77,579,383,173,423,1,1722,881,190,34,122,744,1,111,118,461,1,220,168,219,86,22,89,13,808,10,1,38,38,37,208,352,49,5,5,63,74,1,5,1,52,2
+12894,3989,3249,1054,1183
 6125,7
-10627,1,1832,7282,16
-11507
-15889,461,2032,350,4,928
-11281,1,877,539,862,491,2407,5679
-18,9761,1631
-9056,1477
-9087,732,737,32,138,2,1,4,58,90,948,99,2,1,2,90,47,31,152,1847,419,4,1,85,1,1,19,51,1,2,57,87,1,40,23,1,106,1,669,1,1,361,55,1,42,1,158,4,1,30,1,1,1,1,410,394,1516,1,72,1,1,1,1,16,741,185,1070
-9781,344,1669,2601,6180,362,1
-12086,26,1934,830,1,41,769,508,1,39,106,183,198,167,680,455,120,57,425,226,254,375,113,65,46,547,287,195,1,57,87,84,324,1,1,29
-10581,517,1,727,284,79,1,113,1,2439,1,162,601,1,523,1844,1
+10673,1,1852,7418,16
+11564
+16037,461,2088,356,4,920
+11338,1,883,561,920,490,2414,5760
+18,9793,1657
+9053,1526
+9084,767,751,32,138,2,1,4,58,90,962,99,2,1,2,92,47,31,156,1925,430,4,1,85,1,1,19,51,1,2,55,86,1,40,23,1,107,1,665,1,1,360,53,1,42,1,160,4,1,30,1,1,1,1,421,421,1539,1,73,1,1,1,1,16,731,187,1098
+9813,343,1698,2695,6253,348,1
+12148,26,2015,258,581,1,42,764,506,1,41,106,186,204,173,707,468,122,57,427,224,250,374,114,66,46,571,288,198,1,57,83,71,323,1,1,30
+10627,519,1,739,286,80,1,116,1,2525,1,163,600,1,519,1899,1
 8813,1
-11799,2707
+11859,2802
 8779,1
 2627,13,23,12
 4228
@@ -49155,27 +49403,27 @@ export const POSTINGS = `13591,4157
 2186
 6640
 1992,10,12
-14825,2045,2645,485
+14977,2056,2682,495
 470
 4785
 4784
-12410,4181
-10989,1148,73,1572,1044,131,544,626,89,2451,1012
-9419,42,1,1,1,1,3,174,32,4,536,1,1,1,1028,1177,38,1,99,1,1,1,1,1,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,42,30,355,152,1,1,123,80,1,1,59,48,42,130,68,174,89,3,1,72,1,1072,1,1,1,1,1,2,26,1,1,1,106,1,1,71,64,1,3,7,1062,15,1,78,1,1,1,1,10,1,1,1,1,1,1,1,1,43,1,1,1,1,1,150,1,1,1,1,436,1,1,223,1,1,1,75,57,1,50,64,39,23,1,209,17,48,156,1,1,1,353,31,202,24,1,1,2,1,25,1,1,1,1,1,1,1,1,1,104,1,1,82,658,26,1,43,1,1,1,1,4,4,1,1,1,1,23,1,1,77,1,1,253,28,1,41,1,109,41,1,38,1,1,1,63,44,1,1,348,1,9,1,1,1,87,150,1,286,3,1,9,1,1,1,1,1,1,1,234,261,206,1,7,23,1,1,103,1,58,1,1,1
+12476,4267
+11036,1164,76,1648,1054,132,543,620,90,2514,1004
+9415,43,1,1,1,1,3,208,32,4,537,1,1,1,1051,1188,38,1,105,1,1,1,1,1,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,42,41,384,166,1,1,125,83,1,1,61,51,49,129,68,175,89,3,1,73,1,1080,1,1,1,1,1,2,26,1,1,1,106,1,1,70,64,1,3,7,1060,17,1,79,1,1,1,1,10,1,1,1,1,1,1,1,1,43,1,1,1,1,1,161,1,1,1,1,464,1,1,222,1,1,1,75,60,1,55,66,39,23,1,212,17,50,156,1,1,1,355,31,205,21,1,1,1,1,24,1,1,1,1,1,1,1,1,1,96,1,1,82,663,26,1,44,1,1,1,1,4,4,1,1,1,1,23,1,1,79,1,1,262,27,1,46,1,117,41,1,38,1,1,1,64,44,1,1,349,1,7,1,1,1,74,149,1,286,3,1,9,1,1,1,1,1,1,1,253,254,212,1,7,24,1,1,104,1,59,1,1,1
 5572
 2788
 2781
-20477
+20703
 5475
 6306
 5562
-8639,1,4938,1103,1,315,3,452,561,1,73,1,206,29,4,1,1252,1,134,754,1,226,28,1,16,52,1,688,185,669,401,109
+8639,1,5082,1114,1,313,3,451,557,1,71,1,208,29,4,1,1296,1,142,760,1,230,28,1,16,52,1,678,187,693,405,109
 2370,18,18
 4606
 3099
 2168
 4436
-8667,410,883,1
+8667,407,919,1
 5575
 6189
 6186
@@ -49187,13 +49435,13 @@ export const POSTINGS = `13591,4157
 1878
 7530
 7528
-15345,1175,543,115,1,931,1,221,75,1,610,58,5,979,185,3
-9158,1,893,100,3120,137,188,3085,669,36,1,449
+15496,1175,578,119,2,945,1,222,74,1,602,60,5,991,200,3
+9154,1,930,100,3215,140,201,3095,706,35,1,459
 649,7640
 6333
 7624
 7039
-10431,1269,341,151,2471,156,133,23,1063,199
+10476,1284,343,155,2560,153,134,23,1058,199
 7322
 6450
 5477
@@ -49204,13 +49452,13 @@ export const POSTINGS = `13591,4157
 7727
 520
 5445
-16953
-8602,493,234,1,1142,1,120,281,6,3,82,1,774,1,220,314,1764,102,477,70,1,36,116,7,1,67,155,998,47,4,199,72,1602,10,99,32,316,2,91,71,1,925,149,1058,96,15,1250,5,152
-9431,3251,180,168,903,348,3673,1642,2255
-11587,3964
+17116
+8602,490,233,1,1191,1,121,281,6,3,83,1,788,1,221,318,1841,108,483,70,1,34,115,7,1,68,155,991,47,4,201,72,1657,10,101,32,318,2,92,70,1,918,151,1086,96,15,1251,5,154
+9427,3340,187,188,934,356,3724,1641,2283
+11643,4059
 2299
 2301
-9962,1,169,1416,4506,3384,1168,1196,432
+9995,1,167,1442,4597,3437,1195,1200,433
 5787,355
 3794,18,18
 2081
@@ -49218,10 +49466,10 @@ export const POSTINGS = `13591,4157
 6542,10
 6467,76,10
 6586
-13131,1,1
-18946,1943,22,4,1,722,350
+13253,1,1
+19143,1972,9,4,1,739,344
 6679
-19962,390,673,105
+17127,3040,411,660,104
 7957
 2778
 2777,13
@@ -49230,44 +49478,44 @@ export const POSTINGS = `13591,4157
 5205
 5207
 1546
-17738,1993
+17938,1995
 6148
 2878
 6188
 2791
-12744
-15338,1242
-11516,5106,24,403,239,148,394,1352,447,242,229,720,694,627,1,85,126,16,35
-19616,1187
-21801
-12664,996,2,20,43,52,676,92,402,927,1885,557,4,2,8,5,1,2046,13,8,1435,236
-16787
-17397,2725,1299,704,1
-15539
-11406,1,1,398,1,1,1,1,1912,981,1,754,1,471,3176,1941,1,1,165,426,12,1
-12889,78,603,1859,247,1945
+12829
+15489,1243
+11573,5201,24,437,244,147,404,1355,446,244,236,739,677,644,1,88,126,16,35
+19818,1215
+22033
+12747,1055,2,20,43,52,689,92,400,922,1937,563,4,2,8,5,1,2066,13,8,1438,236
+16947
+17587,2749,1297,722,1
+15690
+11463,1,1,1,400,1,1,1,1,141,1,1852,994,1,751,1,468,3228,1953,1,1,162,446,1,12,1
+9554,3430,90,640,1866,244,1994
 8222
-13175,3352,686,2032,508,430
-11086,521,1,2303,4,338,406
-12280,2760
-10912,923,1415,3585,3130,19,367,3,2,61,610,38,1,1,1,64,88,1,262,79,214,255,192,80,46
-17112,422
-0,1,8681,1,1714,775,1422,109,58,2,388,6,18,205,615,72,1,133,1,3,552,37,1,340,1,1,157,1,1142,10,1,1,78,81,1,1,1,111,3,84,1,2,1,1,3,1,1,1,1,1,1,390,2,2,30,226,1,74,37,9,12,1,402,48,94,681,1,19,182,1,6,160,44,131,340,1,36,106,42,2,1,1,1,1,1,1,166,3,76,29,1,29,2,10,250,485,451,20,1,1,503,204
-12422,74,141,1209,99,902,201,553,2,214,1,1,297,1046,380,322,366,1,121,5,256,139,399,2,157,1,1,37,19,40,39,93,319,103,4,386,5,103,1,129,65,42,328,3,102,3,430,268,26
-8900,960
+13301,3377,727,2039,511,441
+11134,529,1,2390,4,346,410
+12346,2847
+10958,937,1483,3620,136,2131,1,904,20,3,384,3,2,61,597,38,1,1,1,63,87,1,264,85,228,246,201,79,47
+13573,3725,426
+0,1,8681,1,1754,785,1444,122,63,2,422,6,20,210,627,73,1,139,1,3,554,37,1,340,1,1,157,1,1139,10,1,1,80,82,1,1,1,116,3,90,1,2,1,1,3,1,1,1,1,1,1,419,2,2,29,225,1,74,39,10,12,1,412,50,94,682,1,18,174,1,6,164,42,131,343,1,36,107,44,2,1,1,1,1,1,1,172,3,79,28,1,33,2,11,258,472,450,20,1,1,515,210
+9476,3012,74,148,1277,101,911,202,549,2,214,1,1,294,865,8,215,382,332,371,1,120,5,259,142,392,2,153,1,1,37,19,40,40,93,322,105,4,407,5,103,1,131,69,42,309,3,101,3,437,277,25
+8900,992
 3796,18,18
-9429,40,1,1,1,1,1,170,1,1,1,523,33,1,1,13,1,1,1,1,22,1,1,1,93,1,1,1,1,1,53,974,244,11,453,1,381,1,1,82,1,1,1,1,1,1,1,42,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,18,131,1,408,1,1,1,1,1,1,1,1,1,1,195,1,1,1,1,72,35,1,37,52,348,1,1,51,1,12,1,1,1,1,215,62,86,13,161,2,259,321,27,160,113,226,121,741,1,1,63,1,1,1,1,36,1,1,1,1,1,1,1,1,1,1,1,1,31,1,1,1,166,1,423,1,2,1,1,1,1,1,1,1,217,74,1,1,1,1,42,1,12,145,1,2,241,1,12,1,145,38,1,250,389,1,2,168,337,396,1,1,38,19,1,1,2,1,1,1,1,17,1,1,1,1,1,1,82,1,1,1,175,1,66,1,29,1,313,923,12,19,1,51,30,109,60,1,431,5,1,15
-16677
-8850,941,258,3546
-8879,958
-8832,1283,367,27,1,818,929,1361,795,1817,3554,688,53
-18611,3629
-13356
-12390,327,85,69,46,40,26,44,33,25,38,22,63,198,3222,314,1,1,130,327,348,2,1,10,10,3,355,1104,466,257,1,1,18,1,1,1,36,1,51,174,169,124,881,47,7,1,1,1,1,1,1,45,1,48,139,429,12,1,29
-16970,762,1343,157
-21071
-16690,431
-12947,2219
+9425,41,1,1,1,1,1,204,1,1,1,525,32,1,1,13,1,1,1,1,25,1,1,1,95,1,1,1,1,1,56,991,243,11,459,1,385,1,1,87,1,1,1,1,1,1,1,1,42,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,18,149,1,444,1,1,1,1,1,1,1,1,1,1,200,1,1,1,1,76,36,1,44,53,347,1,1,51,1,12,1,1,1,1,222,63,88,13,163,2,256,322,26,159,113,224,122,742,1,1,65,1,1,1,36,1,1,1,1,1,1,1,1,1,1,1,1,31,1,1,1,177,1,451,1,2,1,1,1,1,1,1,1,216,74,1,1,1,1,45,1,12,152,1,2,244,1,12,1,147,38,1,252,388,1,2,159,339,399,1,1,39,19,1,1,2,1,1,1,1,17,1,1,1,1,1,1,84,1,1,1,181,1,69,1,28,1,327,908,12,19,1,52,30,127,60,1,430,5,1,16
+16831
+8850,973,259,3657
+8879,990
+8832,1314,382,27,1,829,938,1438,807,1809,3610,711,54
+18818,3655
+13485
+12456,346,90,71,58,40,34,44,33,27,46,24,65,203,3243,325,1,1,153,331,358,2,1,10,10,3,360,1099,468,260,1,1,19,1,1,1,40,1,52,184,174,125,866,47,7,1,1,1,1,1,1,46,1,65,140,428,12,1,31
+12999,4143,790,1342,158
+21284
+16845,462
+13051,2267
 5755
 5759
 7129
@@ -49275,38 +49523,38 @@ export const POSTINGS = `13591,4157
 7178
 2172
 8399
-9268,1,62,1,6,35,39,969,4,3,545,1,39,66,1,75,23,891,4,154,1,163,2394,1,333,3688
-10421,1,3232,3,1,1,2,2,2,1,2,1,2,1,1,1,1,1,1,1,2,1,2,1,1,2,1,2,1,1720,782,125,1213,148,1,69,1,1,1,5,3,1,1,1,1,1,4,1,1,1,1,1,1,1,1,34,505,4,2,8,5,1,25,54,1,26,106,243,1,326,411,1,1,1,852,1,1,6,19,1,292,1,950,1,6,1
+9264,1,62,1,6,35,39,1011,4,3,554,1,39,66,1,76,23,905,4,155,1,166,2480,1,334,3745
+10462,1,3333,3,1,1,2,2,2,1,2,1,2,1,1,1,1,1,1,1,2,1,2,1,1,2,1,2,1,1729,777,127,1255,157,1,70,1,1,1,5,3,1,1,1,1,1,4,1,1,1,1,1,1,1,1,34,511,4,2,8,5,1,23,57,1,26,107,245,1,319,408,1,1,1,878,1,1,6,19,1,298,1,949,1,6,1
 6313
-14328
+14481
 279
 2518
 3541
 2704
-15372,2965,1364
-8507,361,946,6750,484,3118,385
-15145,2613
-11450,2200,1824,2,2316,4,58,1,1268,1,1576
+15523,3020,1360
+8507,361,978,6869,519,3146,398
+15297,2661
+11507,2285,1834,2,2364,4,58,1,1271,1,1605
 2913
 4141
 7296
-17258
+17449
 5986
 5113,13
 1942,14,13,14
 5112,13
-10843,1,1173,38,1475,4,17,675,595,1159,1,797,704,2296,568,663,540
-16308,3332
-10836,1180,10,360,15,865,1,1,970,32,1106,220,219,72,514,87,56,255,10,88,157,206,82,1,34,1,1,2,238,280,259,14,117,226,386,953,47,126,10,33,22,318,81,88,80,434,1063
+10888,1,1190,38,1556,4,17,682,597,1155,1,809,734,2309,591,650,544
+16456,3386
+10881,1197,10,364,15,927,1,1,992,33,1106,218,219,71,515,87,57,268,10,88,180,211,82,1,33,1,1,2,241,288,263,14,118,227,376,959,49,131,10,34,22,333,82,88,85,415,1081
 4143
-11802,3793
-17596
-14474,91,1,1,1,1425,1,235,371,724,1,1029,200,894,273,88,105,843,84,991
-13952,62,1278,1779
-13575,3132,527,7,1,1,7,12,2,728,1735,20,1,43,299,1,2,1,1,1,386,89,208,638,1,75,9,2,623
+11862,3882
+17789
+14629,91,1,1,1,1418,1,234,376,763,1,1042,204,886,275,89,107,868,84,989
+14095,62,1287,1813
+13719,3145,562,6,1,1,7,12,2,740,1734,20,1,44,307,1,2,1,1,1,402,89,211,620,1,76,9,2,640
 4142
-11406,1,1,398,1,1,1,1,1721,1,1,189,695,286,1,754,1,471,3176,1941,167,426,12,1
-8905,966
+11463,1,1,1,400,1,1,1,1,141,1,1662,1,1,188,708,286,1,751,1,468,3228,1953,164,446,1,12,1
+8905,998
 4262,17
 6372
 6950
@@ -49315,41 +49563,41 @@ export const POSTINGS = `13591,4157
 6966
 6938
 6926
-15740,5910
-12863
-10863,1509,189,1,1,1674,65,1412,873,221,259,273,1,179,27,10,47,1,400,939,1,14,509,5,22,7,279,332,69,41,1,686,335,30,253,369
-13565,1,4311,368,927,1421
-16729,564,848,3168,720
-10124,1411
-13981,2585,441,1,86,1791,1091
-21116,609,1,363,171,20
-13057
-10228,164,2245,1,1,1,548,1,2,340,1,1,442,41,1,1,2,397,349,1,1763,95,1,33,1,1,1,1,1,1,1,1,1,1,1,158,39,392,4,6,10,163,155,1,1,653,14,303,1186,74,1,1,1,1,3,1,77,187,125,1,1,847,360,1,1,312,426
-9365,344,1382,5,1,51,112,1033,9,1176,1567,1308
+15890,5991
+12955
+10909,1529,195,1,1,1752,68,1409,875,232,282,278,1,178,27,10,50,1,410,933,1,14,512,5,22,7,282,341,70,46,1,681,333,31,254,382
+13709,1,4370,370,925,1446
+16886,598,862,3175,732
+10155,1437
+14124,2596,460,1,99,1807,1095
+21328,628,1,363,173,19
+13169
+9476,1,1,782,170,801,1478,1,1,1,1,1,1,1,1,597,1,2,357,1,1,442,41,1,1,2,409,346,1,1762,96,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,167,39,420,4,6,10,162,158,1,1,665,14,305,1181,75,1,1,1,1,1,3,1,78,193,132,1,1,842,359,1,1,332,425
+9361,380,1398,5,1,51,121,1042,9,1245,1585,1303
 7825
 8091
 6464
 3261,9,4697
 2928
 3981
-18534,2160
-21691,517
-19750,421,1228,22,2,22,78,1,594,1,6,1,32,1
-11334,1
-15740,5910
-10724,1103
+18742,2184
+21922,518
+19952,433,1227,21,2,22,79,1,611,1,6,1,33,1
+11391,1
+15890,5991
+10770,1117
 2714
 7427
-10054,748,386,233,220,1,1,745,77,57,76,108,32,15,196,144,38,457,8,2,302,296,154,804,14,13,1,128,110,120,70,794,56,1,16,40,10,112,124,25,91,267,48,7,196,596,13,24,11,171,20,21,549,5,1,2,33,23,44,17,125,36,7,16,227,415,9,23,80,19,1,30,7,2,45,13,9,31,32,55,6,7,10,40,60,21,361,179,94,1,15,53,47,36,55,97,17,26,187,63,12,10,241,70,79,49,7,35,138,1
-17701,3,1856,894,221,803
+10087,761,392,239,221,1,1,752,77,62,77,121,32,20,210,157,43,479,8,2,301,303,157,803,14,13,1,127,110,120,68,794,56,1,16,42,10,113,132,25,94,101,59,130,54,7,194,609,13,24,11,173,20,21,554,5,1,2,29,22,36,17,125,40,7,16,225,418,8,25,80,20,1,31,7,2,46,13,8,5,31,33,50,6,6,9,10,40,64,29,365,179,90,1,55,47,36,55,94,17,27,188,64,12,10,73,186,71,120,7,35,144,1,55
+17901,3,1856,920,227,783
 3915
 8079
 8076
 7705
 7707
 8067
-14713,874,1,214,2094,592,821,1138,1,209,228,1,445,70,8,16,4,316,376,3,4,3,138,1
-10209,156,2067,2,121,2,2,448,246,16,1,18,42,56,506,93,1,249,7,1,11,2,1,1081,37,1042,29,27,1,1,2,1,2,100,254,1,1,357,1,1,131,19,1,1,1,1,18,1,8,1,1,1,1,3,46,2,45,1,77,135,241,18,37,8,1,1,179,7,1,1,1,1,36,68,340,303,272,575,155,136,1,43,2,3,11,1,1,1,1,1,1,1,35,299,21,83,1,1,1,66,868,1,1,1,238
+14868,868,1,214,2146,598,813,1165,1,215,222,1,432,70,7,16,4,335,375,3,4,3,140,1
+10241,161,2096,2,127,2,2,488,262,16,1,18,42,59,518,93,1,256,7,1,12,2,1,1081,37,1040,29,27,1,1,2,1,2,103,265,1,1,386,1,1,130,19,1,1,1,1,18,1,7,1,1,1,1,3,46,2,45,1,77,145,242,18,39,8,1,1,181,7,1,1,1,1,36,69,341,293,276,577,157,142,1,44,2,3,13,1,1,1,1,1,1,1,35,311,22,83,1,1,1,71,849,1,1,1,258
 7602
 4475
 8160
@@ -49365,135 +49613,135 @@ export const POSTINGS = `13591,4157
 317
 7425
 3914
-14841,968,4938,342
-11330,1
-12392,33,80,13,153,18,121,54,1,49,34,62,18,5,13,40,33,6,22,60,8,159,21,40,1831,191,1420,47,4,832,5,4,4,3,1,296,1045,1274
-19940
+14993,965,5019,325
+11387,1
+12458,33,81,13,169,20,126,56,1,61,34,70,18,5,13,42,39,8,24,62,8,163,22,42,1850,191,1431,47,4,869,5,4,4,3,1,301,1043,1297
+20145
 600
-8637,1,421,1,2,226,21,3,1,1,1,1,89,1,1,1,1128,1,2,150,1,264,62,1,1,37,1,1,7,1,1,1,1,1083,107,1,3,1,1,10,88,2667,68,1223,17,2370,1,972,1,4,1,1956,1
-12923,2679,3550,903,108
-18597,366,315,1,1,1017,1,11,1,1,690
-9765,989,606,484
-8915,200,1,773,195,1,532,1,126,117,869,3,750,33,33,2,611,1,4,202,96,181,1,344,20,70,1,124,68,131,35,99,1,35,191,1,35,1237,84,32,256,1,2,83,50,1,19,1,1,4,1,1,70,24,1,175,11,1,241,2,7,115,16,1,1,49,133,1,1,39,20,56,44,13,91,67,580,110,9,1,274,114,610,249,59,53,18,1,1,10,1,237,5,43,22,49,145,43,17,1,126,35,61,18,307,1,1,115,154,40,28,219,102,1,1,171,38,9,114,74,1,67,72,99
-8864,1,1,1,1,1,1,1,1,1,3,1,1,6,1,21,1,1,21,21,115,2,2,1,1,1,187,1,28,23,6,42,1,365,22,60,4,1,1,1,2,1,1,2,2,4,1,2,14,1,28,1,1,69,184,5,310,15,21,1,1,67,7,4,2,1,1,2,115,34,1,5,1,1,192,1,40,3,1,34,59,36,1,14,15,27,128,53,53,4,1,1,1,2,3,1,1,32,1,4,15,58,41,5,153,20,27,13,1,1,1,1,1,29,28,1,61,6,197,5,47,1,70,1,3,56,1,25,18,22,1,5,2,1,1,1,1,6,1223,33,1,1,6,1,1,1,11,7,91,139,1,523,34,50,1,1,36,2,2,62,253,79,44,38,1,44,20,13,1,13,1,4,1,298,2,1,1,1,1,3,2,1,1,47,1,162,214,4,1,1,1,1,48,33,95,1,225,1,1,1,3,76,1,1,29,23,2,1,1,1,1,5,1,1193,1,133,1,75,7,450,65,50,107,1,160,17,48,1,44,17,21,15,1,576,1,1,231,17,72,644,1,361,148,1202,1
-8963,1,51,246,1029,144,47,966,352,1,4,82,1,153,89,840,648,26,86,416,361,1,3,17,27,63,303,33,516,6,1,9,1,100,206,1,1,1,1,1,1,1,1,1,103,1,30,21,1,1,99,125,1,15,5,1,71,82,4,1,384,933,1,24,90,1,1,56,1,1,1,370,139,76,118,51,37,41,104,1,329,1,1,1,9,172,70,27,1,42,84,1,1,1,30,1,5,27,48,23,10,1,6,14,757,245,1,6,85,5,11,433,30,70,776,148,128,1
-11446,2196,2196,257,1823,396,1118
-8909,966,1620,1,436,2667,1,276,1,865,2135,367,425,2065,1
-15107,3522
-16918,210
-10823,1,1,1,457,1,1,1,290,1,430,1,1,1,134,1,1738,1,871,34,991,5,2158,186,1163,5
-12574
-8823,1,1,1,169,1,11,1,9,256,66,434,346,358,321,572,23,1,7,40,1,118,182,1,48,58,24,1,140,1,83,30,54,1,1,669,724,12,106,59,64,1,593,96,1,42,82,2,1,1,178,1,1,1,159,77,1,264,1,92,32,1,20,18,389,1,16,2,1,61,1,100,108,2,1,44,1,10,88,1,42,452,913,169,1,1,1,1,1,1,1,415,75,29,1,1,1,50,15,2,1,69,1,90,44,47,4,1,22,2,8,12,1,391,1,192,71,3,84,1,28,1,9,1,54,4,17,177,553,50,1,1,1,1,305,1,26,281,202,43,1,383,1,214
+8637,1,418,1,2,225,21,3,1,1,1,1,89,1,1,1,1178,1,2,150,1,265,62,1,1,38,1,1,7,1,1,1,1,1098,110,1,3,1,1,10,88,2754,68,1218,17,2432,1,964,1,4,1,1985,1
+13027,2724,3604,911,111
+18804,356,317,1,1,1044,1,11,1,1,677
+9797,1003,617,487
+8915,1,195,1,809,5,190,547,1,126,117,884,3,755,34,28,9,2,1,664,1,4,5,202,101,189,345,20,71,1,130,69,135,35,99,1,35,188,1,35,1233,82,30,261,1,2,83,52,1,22,1,4,1,70,26,1,14,170,11,1,264,2,7,121,16,1,49,132,1,1,39,20,56,46,14,98,67,586,111,9,1,277,110,604,251,58,55,19,1,1,10,245,5,46,22,48,158,43,17,1,127,35,66,18,288,1,1,115,152,41,28,220,119,1,1,173,38,5,110,75,1,73,72,101
+8864,1,1,1,1,1,1,1,1,1,3,1,1,6,1,21,1,1,19,21,114,2,2,1,1,1,186,1,28,23,6,42,1,401,22,60,4,1,1,1,2,1,1,2,2,4,1,2,14,1,28,1,1,70,182,5,324,15,21,1,1,68,7,4,2,1,1,2,115,34,1,5,1,1,192,1,41,3,1,34,60,36,1,14,15,27,137,53,53,4,1,1,1,2,3,1,1,33,1,4,15,57,41,5,156,21,26,13,1,1,1,1,1,29,28,1,61,6,199,5,48,1,73,1,3,56,1,25,18,22,1,5,2,1,1,1,1,6,1301,32,1,1,6,1,1,1,11,7,90,139,1,534,36,50,1,1,36,2,2,62,250,80,44,38,1,44,20,13,1,13,1,4,1,296,2,1,1,1,1,3,2,1,1,48,1,159,214,4,1,1,1,1,47,34,94,1,225,1,1,1,3,76,1,1,29,23,2,1,1,1,1,5,1,1237,1,141,1,75,7,455,66,48,109,1,161,19,49,1,44,17,21,15,1,565,1,1,235,16,72,668,1,367,146,1196,1
+8960,1,51,245,1070,152,48,977,355,1,4,82,1,155,90,884,684,26,85,423,367,1,3,17,27,63,301,33,515,6,1,9,1,97,206,1,1,1,1,1,1,1,1,1,103,1,30,21,1,99,123,1,15,5,1,73,82,4,1,395,973,1,25,90,1,1,56,1,1,1,375,138,79,118,51,39,15,27,104,1,322,1,1,1,9,168,70,27,1,43,84,1,1,1,30,1,6,27,49,23,10,1,6,14,781,251,1,89,5,11,414,31,45,26,794,150,128,1
+13785,769,1687,1878,401,203,910
+8909,998,1645,1,439,2762,1,273,1,863,2188,369,430,2085,1
+15260,3576
+17081,233
+10868,1,1,1,469,1,1,1,289,1,436,1,1,1,135,1,1817,1,881,34,989,5,2209,190,1157,5
+12646
+8823,1,1,1,166,1,11,1,9,255,66,470,345,372,322,583,23,1,7,41,1,117,186,1,47,58,24,1,142,1,83,31,54,1,1,698,776,12,104,59,64,1,606,96,1,42,82,2,1,1,175,1,1,1,160,77,1,262,1,92,32,1,21,18,385,1,16,2,1,62,1,99,104,2,1,46,1,11,89,1,42,467,950,172,1,1,1,1,1,1,1,418,73,30,1,1,1,66,2,1,71,1,91,45,47,4,1,22,2,8,12,1,384,1,188,73,86,1,28,1,9,1,38,1,17,4,17,178,576,50,1,1,1,1,309,1,26,264,200,44,1,402,1,210
 6190
 4882
 3399
-4990,4238,1,54,83,1,473,188,1,61,362,375,1,122,142,360,1,264,1936
-16014,1567,889,324
+4990,4234,1,54,83,1,509,189,1,59,376,375,1,124,143,369,1,268,2017
+16162,1611,903,328
 4400,3665
-19182,2332,627,1,85,126,16,35
-8476,1,1623,1575,4374,737,124,1050,1,559,292,1,142,1869
-9650,580
-9460,55,121,14,14,32,1,511,1,1,1,1,17,1,1,1,98,1,2,1,1,11,9,1,1,6,3,499,1,371,18,412,1,2,1,1,1,16,7,1,1,47,1,321,222,142,1,1,1,1,119,1,1,1,1,1,92,122,2,4,370,5,39,37,1,27,1,10,1,2,11,1,1,1,1,1,98,126,30,443,1,1,1,31,51,1,1,1,124,1,5,1,12,3,23,1,121,10,1,2,1,8,1,1,1,1,378,8,28,5,1,47,320,130,1,1,29,3,29,1,14,108,1,1,157,52,1,1,1,27,1,29,8,1,1,3,1,221,1,2,1,1,1,99,369,1,1,1,1,1,1,1,1,1,1,96,1,1,1,1,88,1,1,9,148,1,1,1,1,1,1,1,1,376,83,1,1,33,1,12,1,1,1,1,2,15,1,1,108,1,55,22,113,113,168,34,1,1,1,1,1,1,1,1,22,1,1,3,41,91,1,10,56,1,1,1,48,1,1,55,1,1,174,1,1,1,1,1,62,8,1,9,15,1,1,1,27,25,87,1,1,1,120,65,2,91,40,40,95,4,1,5,6,1,1,30,29,1,10,1,94,1,1,193,1,14,1,29,52,48,1,57,55,81,1,1,162,31,6,71,1,301,11,1,1,1,1,1,21,1,36,1,1,1,55,46,54,42,1,1,1,1,1,1,1,1,1,1,1,1,40,225,16,5,1,58,1,21,1,70,41,1,1,1,1,1,1,1,1,5,1,38,1,1,14,1,1,1,1,31,15,1,1,1,9,9,1,1,60,61,35,114,86,305,1,1,1,1,1,1,14,22,1,1,1,1,1,1,1,1,5,32,1,1,45,30,110
-19982,9,912,581,412
+19385,2342,644,1,88,126,16,35
+8476,1,1654,1604,4462,749,127,1089,1,565,294,1,129,1902
+9681,581
+9457,67,142,15,14,33,1,511,1,1,1,1,17,1,1,1,103,1,2,1,1,11,9,1,1,6,3,508,1,380,20,415,1,2,1,1,1,16,7,1,1,48,1,322,226,142,1,1,1,1,125,1,1,1,1,1,97,135,2,4,404,5,41,38,1,28,1,10,1,2,11,1,1,1,1,1,101,138,30,443,1,1,1,31,52,1,1,1,130,1,5,1,12,3,23,1,124,10,1,2,1,8,1,1,1,1,377,8,28,5,1,47,320,129,1,1,29,3,29,1,14,109,1,1,154,53,1,1,1,27,1,29,8,1,1,3,1,219,1,2,1,1,1,97,372,1,1,1,1,1,1,1,1,1,1,99,1,1,1,1,90,1,1,9,157,1,1,1,1,1,1,1,1,405,82,1,1,33,1,12,1,1,1,1,2,15,1,1,107,1,55,22,121,115,169,36,1,1,1,1,1,1,1,1,22,1,1,3,43,91,1,10,56,1,1,1,48,1,1,56,1,1,175,1,1,1,1,1,62,8,1,9,15,1,1,1,27,27,88,1,1,1,115,57,2,91,40,44,95,4,1,5,6,1,1,28,29,1,10,1,94,1,1,195,1,14,1,30,52,48,1,58,56,82,1,1,168,32,6,72,1,315,11,1,1,1,1,1,21,1,36,1,1,1,58,48,52,42,1,1,1,1,1,1,1,1,1,1,1,1,40,208,16,5,1,57,1,20,1,69,43,1,1,1,1,1,1,1,1,5,1,38,1,1,15,1,1,1,1,31,15,1,1,1,9,9,1,1,59,62,39,128,87,297,1,1,1,1,1,1,19,24,1,1,1,1,1,1,1,1,5,31,1,1,47,30,111
+17202,2986,8,5,1496,95,619
 6384
 7250
 5492
 5900
 2807
-16189,2477,2094,557
-13853
-8931
+16335,2541,2114,540
+13994
+8929
 6123
 5607
-17354,3089
-13054
-22013,2,361,2
-16118,2114,202,971,635,656,12,41,59,286,247
-13561
-14480,434,539,465,3454,248,717,361
-18103
-15580,1,2312,1
-9153,1,108,443,1,445,288,349,1,121,5,343,1,120,1,182,2898,405
-10478,1,1,5628,2622,55,351,1,222,1,2,1,1,1,1,59,127,7,53,19,3,793,1,9,1,1,1,154,1,1,1,1,1,2,1,1,1,72,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,21,23,1,1,1,1,1,1,50,1,21,1,2,11,1,4,3,15,4,9,211,1,1,1,1,1,1,1,1,1,9,1,1,1,1,67,1,1,1,1,1,1,2,25,1,1,1,1,1,1,1,1,1,1,1,20,1,1,1,36,24,1,1,1,1,1,1,1,1,9,25,1,1,1,1,3,6,1,1,4,1,7,5,12,1,6,2,1,259,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,14,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,21,1,2,1,1,1,1,1,1,1,1,1,1,1,12,1,1,5,1,1,1,1,7,2,1,1,69,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,5,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,4,1,1,2,1,5,1,1,1,20,4,1,1,7,1,1,1,1,1,1,1,1,1,4,1,1,1,2,12,2,3,84,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,3,1,1,1,1,1,2,1,1,1,1,1,4,3,1,3,1,1,2,1,1,3,1,1,3,2,1,20,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,3,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
-8929,1185,3499,3
-17949,1774,1
+17545,3124
+13166
+22238,2,369,2
+16264,2173,204,963,646,678,11,40,59,269,247
+13704
+14635,432,538,462,3504,251,741,367
+18308
+18620,1,1005,1
+9149,1,108,479,1,446,300,350,1,121,5,354,1,120,1,182,2996,402
+10523,1,1,5729,2686,55,344,1,218,1,2,1,1,1,1,59,128,7,55,19,3,817,1,9,1,1,1,156,1,1,1,1,1,2,1,1,1,76,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,20,22,1,1,1,1,1,1,50,1,21,1,2,11,1,4,3,15,4,9,194,1,1,1,1,1,1,1,1,1,9,1,1,1,1,65,1,1,1,1,1,1,2,24,1,1,1,1,1,1,1,1,1,1,1,21,1,1,1,37,24,1,1,1,1,1,1,1,1,9,26,1,1,1,1,3,6,1,1,4,1,7,5,12,1,6,2,1,277,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,16,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,18,1,2,1,1,1,1,1,1,1,1,1,1,1,10,1,1,5,1,1,1,1,7,2,1,1,66,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,6,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,3,1,1,2,1,5,1,1,1,20,9,1,1,7,1,1,1,1,3,1,1,1,1,4,1,1,1,2,12,2,3,85,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,4,1,1,1,1,1,2,1,1,1,1,1,4,3,1,2,1,1,2,1,1,3,2,1,3,2,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,4,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
+8927,1218,3611,3
+18150,1775,1
 2242
 5013
-9664,2378,6448,1642,1
-8855,941
-10851,278,1194,1187,2353
-11497
-14856
-9001,1,1809,620,559,1633
-6812,2471,1,1,1,176,195,50,197,32,264,1,43,1,1,1,41,155,7,1,1,1,1,165,1,75,16,1,1,1,12,78,56,90,1,1,36,158,37,195,3,270,1,50,9,1,5,1,102,9,70,13,16,344,67,1,3,17,180,4,64,26,117,322,16,1,266,28,87,21,1,1,18,9,43,12,26,142,406,221,3,1,44,94,3,77,4,12,55,3,1,160,36,132,80,1,13,1,5,38,168,4,8,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,3,1,1,1,1,8,1,2,1,1,2,2,1,1,1,2,1,3,1,1,2,1,1,1,1,2,1,1,1,1,1,43,12,1,3,15,25,2,1,1,67,27,26,22,109,18,3,1,1,1,1,1,1,1,3,1,51,183,118,178,14,11,41,1,13,46,3,67,19,104,15,33,60,1,25,202,35,130,24,20,123,109,180,25,60,1,1,13,1,3,12,13,21,5,1,1,3,2,1,60,5,85,15,1,314,32,6,3,12,4,28,7,70,40,1,1,37,227,139,1,35,52,50,6,1,1,26,1,8,1,3,1,2,1,15,41,26,2,1,6,1,2,21,24,1,1,1,1,1,1,1,1,8,6,27,3,3,121,1,16,36,31,11,111,1,1,59,11,24,85,3,12,95,5,6,9,18,35,136,9,131,45,25,62,6,2,1,1,1,1,1,1,17,1,13,29,1,6,7,13,13,1,1,1,33,1,1,38,11,92,12,26,17,1,1,2,1,1,1,1,38,1,1,1,1,89,3,74,11,26,57,1,1,1,1,1,1,1,14,1,1,1,13,1,1,28,1,1,1,2,11,1,1,1,3,1,10,40,83,18,51,24,1,67,83,14,3,90,3,5,60,1,1,1,1,1,1,1,1,1,1,1,12,2,24,3,6,1,1,1,74,3,33,17,1,1,52,18,15,1,142,31,8,2,68,14,33,3,22,181,9,2,1
-9251,1889,379,2,1,1,1,57,748,23,1403,4,2,1,1,1,74,1,1,1,1,1,13,1,474,228,158,7,358,463,1,1,1,1,8,32,1,7,1,1,138,79,78,171,3,45,1750,8,26,1,2,1,326,2,81,88,19,125,608,28,3,247,170,80,1122,55,1384
-8696,1,1361,1004,422,4,991,557,274,2779,602,1819
-13447
-10437,3880
-4,9417,1,1,1,1,60,2,192,486,1,1,25,1,1,12,1,28,14,1,79,29,41,14,439,1,19,1,2,1,1,730,1,828,1,1,1,202,16,2,2,3,2,1,113,2,1,1,1,1,1,1,270,136,38,1,1,2,1,1,1,1,20,127,52,19,36,1,18,56,342,1,1,1,1,1,51,1,1,52,53,1,1,1,1,1,1,149,1,48,22,1,1,1,46,192,218,1,5,6,1,1,4,339,43,125,15,2,85,105,169,269,510,45,1,1,91,1,96,1,28,6,1,1,128,1,1,1,1,1,2,1,1,1,1,1,292,122,1,1,33,1,1,1,1,1,1,46,126,78,1,1,1,1,49,57,32,41,66,144,26,1,1,82,1,142,1,768,35,1,110,100,506,1,1,38,72,20,63,1,1,192,117,111,7,36,47,76,505,1,1,51,50,327,15,1,1,217,1,1,149,367,1,1,20,120,1,1
-13342,1731,742,5044,234
-9078,1487
-16789
-15465,149,5423,36
-8861,941
-17355
-20508
-22074
-10091,3363,239,1380,1039,272,1,148,467,434,13,660,774,1043,935,533,5,129
-11098,1,324,687,193,1,1299,1140,1,162
+9695,2409,6593,1649,1
+8855,973
+10896,281,1212,1262,2360
+11554
+15008
+8998,1,1857,633,563,1714
+6812,2467,1,1,1,177,229,51,198,32,263,1,46,1,1,1,43,163,7,1,1,1,1,166,1,75,16,1,1,1,12,77,57,91,1,1,36,159,41,7,46,147,3,273,1,50,10,1,5,1,101,9,70,13,16,350,67,1,3,17,184,5,65,26,58,77,346,16,1,281,30,91,8,14,1,1,4,1,2,15,2,1,9,44,12,25,141,414,224,3,1,46,94,3,77,4,12,55,3,1,157,36,133,80,1,13,1,5,37,112,55,4,8,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,3,1,1,1,1,8,1,2,1,1,2,2,1,1,1,2,1,3,1,1,2,1,1,1,1,2,1,1,1,1,1,43,12,1,4,15,25,2,1,1,66,25,26,22,53,57,18,3,1,1,1,1,1,1,1,3,1,50,182,116,180,14,11,41,1,13,47,3,69,19,105,15,35,63,3,26,207,43,143,26,21,125,108,182,26,44,22,1,1,14,1,3,12,13,21,5,1,1,3,2,1,60,5,62,1,1,22,15,1,318,32,6,3,13,4,28,7,68,43,1,1,36,231,135,1,34,44,50,6,1,1,26,1,8,1,3,1,2,1,15,43,28,2,1,6,1,2,1,1,21,24,1,1,1,1,1,1,1,1,8,6,25,3,3,119,1,16,36,31,13,110,1,1,62,10,24,85,3,12,97,5,5,9,19,36,141,10,133,50,33,62,6,2,1,1,1,1,1,1,17,1,13,29,1,6,7,13,13,1,1,1,33,1,1,39,11,93,14,28,17,1,1,2,1,1,1,1,37,1,1,1,1,88,3,70,11,13,57,1,1,1,1,1,1,1,14,1,1,1,13,1,1,28,1,1,1,2,11,1,1,1,3,1,10,40,80,18,53,24,1,68,82,14,3,95,3,5,73,1,1,1,1,1,1,1,1,1,1,1,12,3,24,3,6,1,1,1,75,4,32,17,1,1,47,18,15,1,139,36,8,2,69,15,34,3,22,182,9,2,1
+9247,1941,388,2,1,1,1,56,758,23,1479,4,2,1,1,1,73,1,1,1,1,1,13,1,486,230,156,7,358,461,1,1,1,1,8,30,1,7,1,1,139,78,78,168,3,45,1804,8,27,1,2,1,330,2,82,87,21,126,603,28,3,245,170,81,1150,55,1387
+8696,1,1393,1020,431,4,1000,603,290,2797,611,1871
+13582
+10482,3988
+4,9413,1,1,1,1,65,2,222,488,1,1,24,1,1,12,1,29,16,1,81,29,44,15,443,1,20,1,2,1,1,740,1,838,1,1,1,213,17,3,4,5,2,1,120,2,1,1,1,1,1,1,292,150,39,1,1,2,1,1,1,1,21,130,54,21,37,1,25,57,341,1,1,1,1,1,51,1,1,52,54,1,1,1,1,1,1,155,1,49,24,1,1,1,46,194,215,1,5,6,1,1,4,340,42,125,14,2,85,106,166,269,510,45,1,1,94,1,98,1,30,7,1,1,134,1,1,1,1,1,2,1,1,1,1,1,315,127,1,1,33,1,1,1,1,1,1,46,125,78,1,1,1,1,52,62,34,41,66,145,28,1,1,84,1,142,1,760,35,1,114,100,507,1,1,38,74,19,65,1,1,199,123,119,7,36,47,77,491,1,1,51,50,326,15,1,1,236,1,1,150,367,1,1,20,121,1,1
+13471,1755,738,5125,217
+9075,1536
+16949
+15617,146,5487,36
+8861,973
+17546
+20735
+22303
+10122,3467,246,462,929,1032,274,1,150,490,451,13,675,771,1046,960,516,5,129
+11146,1,334,691,197,1,1376,1149,1,163
 7618
 8707,1
-19048
-21477
-21472
-8963,1,51,246,1173,47,966,439,1,1756,1842,1,100,370,1,226,563,205,64,1210,240,179,419,40,30,269,1,42,1595,16,214,208,233,405,148,128,1
-15736,135,2765,47,114,1003,8,250,779,708,101,591
-9041,1177,73,75,142,1108,74,281,2012,41,169,182,411,859,101,18,6,1,1,2,2254,240,221,725,2,123,205,1,1,59,941,75,88,1681,1,16,1
-14328
-14853,3917,591,2483,1
-11804,2706,44,1381
-11681,1,280,82,209,2465,1,1,1,123,1,1143,124,177,69,635,2512,1,5,25,1,1313,397,30,38,77,5
-15137,158,3739,683,186,6,245,321,936,729
-13835,1708
-21069,588
-10426,8013,1939,1
+19245
+21689
+21684
+8960,1,51,245,1222,48,977,442,1,1839,1851,1,97,370,1,223,576,209,74,1242,241,182,407,44,32,265,1,43,1608,16,213,208,252,405,150,128,1
+15886,133,2826,48,114,996,8,258,798,693,117,593
+9038,1212,78,75,151,1118,78,283,2093,41,176,185,410,856,102,18,6,1,1,2,2307,242,223,719,2,121,206,1,1,62,965,78,89,1683,1,16,1
+14481
+15005,3975,580,2513,1
+11864,2801,44,1375
+11741,1,282,82,213,2552,1,1,1,122,1,1139,122,179,69,660,2539,1,5,25,1,1343,378,31,39,77,5
+15289,158,3784,688,189,6,254,333,922,747
+13976,1718
+21282,606
+10471,8175,1958,1
 4939
 2011
-9768,1595,2443,1720
-9572,29,35,1513,1,37,47,3,403,1407,82,2032,1,84,2455,3,1219,1415,1,115,221
-15472
-15827
+9800,1620,2528,1730
+9591,29,46,1531,1,41,48,5,405,1462,92,2062,1,83,2504,3,1216,1444,1,115,227
+15624
+15976
 5007
-18464,977
-9046,1467,1193,2685
-8951,4683
-19856
-19912
-13231,3,7,52,283,1554,1490
-14712,1348
-18565
+19803,1
+9043,1516,1207,2778
+8949,4828
+20059
+20117
+13358,3,7,53,299,1562,1490
+14867,1341
+18772
 5278
 5005
-21691,517
-16534,841
-18645,956
-13855,1701
-19015,1,871
-8620,30,761,872,1,601,45,2,44,137,518,9,460,24,47,39,515,1404,1,311,5,35,5,268,1,1,49,152,23,52,3,45,1123,1,72,2,83,1,1726,1,1,168,1,1,1,456,56,8,885,17,4,10,967,1,1,6,1,1,541,21,1,121,27,6,413,1,1,11,1,1,1,1,1,1,53,3,155
-9876,1,9752,1191
-19953
-12638
-17563
-11964,2688
+21922,518
+16684,881
+18854,948
+13996,1711
+19212,1,878
+8620,30,757,913,1,610,46,2,44,138,526,10,465,24,48,42,534,1465,1,320,5,35,5,265,1,1,49,153,23,52,3,45,1116,1,74,2,83,1,1783,1,1,168,1,1,1,461,56,8,877,17,4,10,997,1,1,6,1,1,519,22,1,123,27,6,432,1,1,11,1,1,1,1,1,1,48,3,152
+9908,1,9922,1219
+20158
+9477,3234
+17753
+12026,2781
 3101
-12754,4047
-20040
-11695,828,701,231,607,1,1,317,4,80,690,23,127,735,1,358,381,224,678,281,92,115,468,202,1,377,1269,400,1
-11929,1045
-19137,1291
-14838,74,1
-13548,1719,147,136,521,1049,782,6,750,331,94,312,1,805,163,1,1,1,261,423,135,1,1,76,525
-8465,10373,1
+12844,4120
+20250
+11755,839,757,239,616,1,1,326,4,82,687,23,126,732,1,359,392,237,704,284,95,115,472,199,1,372,1295,399,1
+9581,2408,1095
+19340,1314
+14990,75,1
+13691,1728,146,136,516,1089,797,6,758,319,96,312,1,819,176,1,1,1,267,404,132,1,1,78,545
+8465,10579,1
 6798
 7617
 4908
@@ -49522,37 +49770,37 @@ export const POSTINGS = `13591,4157
 7520
 277
 2519
-9432,141,2855,39,220,37,2,15,1,50,31,259,1,114,240,3770,1,1,944,2409
+9428,164,2902,39,239,37,2,15,1,55,31,283,1,126,247,3829,1,1,957,2431
 3845,9,8,9
 5806
-19801
-16358,4492
-16165,2605,591,262,1025,591
-18434,2274
-11883,1888,1,800,87,1,1,161,1,1,1,214,519,1,1,1,512,1,1,1,1,93,1,1,168,1506,1,63,557,141,13,1,1,22,657,1,160,1,1,1,1,1,2,1,1,1,1,16,1,1,1,1,1,2,1,1,3,1,12,18,68,46,9,34,1,3,1,1021,20,10,49,52,325,70,1,1,1,1,1,1,1,1,1,1,1,19,1,1,1,1,1,1,1,1,1,3,1,83,3,6,1,14,4,1,254,127,266,1,1,1,3,1,1,1,1,1,10,8,23,1,117,81,15,1,1,1,1,76,1,16,1
-10813,1,1,619,558,1,1,1631
-17978,2027
-9424,1376,1,1935,191,567,1328,669,68,1,517
+20004
+16506,4574
+16309,2671,580,265,1055,570
+18641,2298
+11943,1970,1,813,87,1,1,158,1,1,1,215,517,1,1,1,507,1,1,1,1,91,1,1,172,1558,1,64,562,142,13,1,1,24,647,1,161,1,1,1,1,1,2,1,1,1,1,16,1,1,1,1,1,2,1,1,3,1,12,18,69,47,9,34,1,3,1,1050,19,10,49,52,306,70,1,1,1,1,1,1,1,1,1,1,1,20,1,1,1,1,1,1,1,1,1,3,1,84,3,6,1,14,4,1,272,129,257,1,1,1,3,1,1,1,1,1,15,8,25,1,118,81,15,1,1,1,1,77,1,16,1
+10858,1,1,632,562,1,1,1712
+18181,2034
+9420,1426,1,1974,210,599,1344,669,67,1,512
 7453
-18174,1,1527,367,1,49
-10837,763,1,449,1,2284,7,1865,376,756,1300,968,115,254,138,2,491,88,681,747,148,1,122
+18379,1,1524,376,1,50
+10882,774,1,455,1,2375,7,1858,382,795,1318,961,115,258,144,2,507,92,662,764,150,1,123
 7472
 4698
-18688,826,122,29,2593
-12086,7395
-8848,395,787,16,429,163,3,18,87,1,3,77,1,1,3,101,1,85,6,1,7,3,3,1,57,18,7,1,11,2,1,1,122,80,2,23,30,1,3,53,1,1,1,28,264,27,2,1,3,1,2,1,1,1,152,73,74,40,41,4,2,1,2,35,13,2,1,1,1,3,2,2,1,1,1,1,3,1,1,1,1,1,1,2,1,1,26,15,8,1,1,1,22,1,1,22,1,12,1115,173,227,1,1,561,1,1,1,1,1,1,1,1,1,31,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,126,66,1,1,1,1,1,48,1,83,62,1,1,15,51,10,1,1,4,29,1,2,1,1,2,2,1,1,1,2,1,1,34,27,19,4,817,1,1,1,1,1,1,1,1,1,105,213,2,1,1,3,1,1,1,1,1,1,2,3,1,1,1,1,1,1,1,24,1,3,1,1,28,1,1,1,21,29,1353,630,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,21,1,68,1,1,1,1,84,2,2,1,61,73,1,2,1,1,1,15,1,6,1,357,41,1,1,287,1,1,1,1,1,64,1,85,1,90,15,4,17,1054,2,2,1,96,1,248,212,1,365,149,1,1,1,24,1,182,1,1,1,31,1
-17149,1904,56,131,616,924,132,232,1,1,427,1,8,1,1,344
+18898,816,124,29,2624
+12148,7533
+8848,391,824,16,441,164,3,18,87,1,3,76,1,1,3,103,1,85,6,1,7,3,3,1,58,18,7,1,11,2,1,1,131,80,2,23,30,1,3,53,1,1,1,28,294,2,1,3,1,2,1,1,1,152,75,74,40,42,4,2,1,2,38,13,2,1,1,1,3,2,2,1,1,1,1,3,1,1,1,1,1,1,2,1,1,26,15,8,1,1,1,22,1,1,22,1,12,1184,180,227,1,1,574,1,1,1,1,1,1,1,1,1,31,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,126,66,1,1,1,1,1,45,1,83,62,1,1,16,51,10,1,1,4,29,1,2,1,1,2,2,1,1,1,2,1,1,34,27,19,4,813,1,1,1,1,1,1,1,1,1,104,213,2,1,1,3,1,1,1,1,1,1,2,3,1,1,1,1,1,1,1,24,1,3,1,1,28,1,1,1,21,29,1405,634,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,22,1,69,1,1,1,1,85,2,2,1,61,76,1,2,1,1,1,15,1,6,1,346,45,1,1,283,1,1,1,1,1,65,1,86,1,91,15,4,17,1082,2,2,1,96,1,231,211,1,384,352,1,1,1,25,1,2,1,7,1,10,1
+13174,4162,1914,60,129,620,951,115,230,1,1,446,1,8,1,1,338
 4410
-12532,3907,178,175,447,320,323,2202,145,653,182,439
-14177,614,443
-14039
-11559,473,243,1,1,1463,878,1,1,901,559,183,56,1484,570,77,1189,1022
-15481
+12603,3985,181,183,479,318,336,2210,152,661,169,439
+14327,616,442
+14182
+11616,478,247,1,1,1539,891,1,1,898,553,185,56,1536,574,80,1184,1052
+15633
 1407
 6662
 6178
 2952
-8932
+8930
 4639
 2996
 4524,26
@@ -49588,166 +49836,167 @@ export const POSTINGS = `13591,4157
 4253
 2266
 6686
-9728,1268,291,866
+9760,1283,301,872
 5232
 3644
-11288,1
-18541
-13729,1740
-8863,941,3137,2965,760,858,1440,1842,630
-13037,1807,1645,4,3043,2076
-20233
-15487,341,352,1638,1735,2417,37,216,1,64,10,2,1,48,1,10,1,22,1,18,1
-13841,1707,49,2303
-9155,1,184,1,4523,867
-16205,2378,3259
-16930,1,1143,1875
-13222,1140,798,192,2610,92,2117,1228,22,24,275
-12895,678,1861,247,722,355,2096,70,1,624,338,582
-9360,1120,240,1,208,159,736,271,1526,899,7633
-14702
-8465,5790,83,135,481,866,597,949,19,1,544,255,48,120,139,197,487,1,137,816,6,1,355,83,2,29,125,783
-11020,21,734,7,5,154,93,191,9,6,7,829,1236,171,7,3,197,57,177,13,34,36,2,640,93,98,3,1,12,88,153,4,33,68,46,12,7,29,1145,12,635,156,69,53,6,4,95,88,3,140,628,190,2,48,277,333,570,3,560,1,413,96
-10724,1103,2023,1525,707,1583,24,733,84,826,874,750
-10490,208,717,63
-12086,185,1,2605,223,1096,39,39,47,1,70,2299,790,1254,554,29
-12835,1015,335,1677,722,459,835,1,543,720,1,1234,1750
-16790
-14004,120,8,583,492,856,597,306,762,210,1,1,1,90,1041,157,1252,30,39,37,71
-13959,2579,234,1199
-17999,1848
-18784
-14644,336,1,99,21,859,1,315,2,2185,212,1,34,63,8,843,63,1167
-8684,1,472,154,359,516,771,231,39,21,4,80,1,3,1,596,286,847,266,22,541,42,121,254,199,453,278,992,1207,18,6,413,1,66,94,3,626,1,1,126,1,14,331,1,935,203,1,1,254,53,401,442,390,34,387
-12219,2745
-12602,4251,21,2927,121,595
-17957,2561,947,29,491
-9492,1,1,1,1,1,1,1,1,1,179,1,557,1,1014,1250,885,139,4500
-11628
-12468
-22357
-14586,2,3197,2,2810,90,480,127,5,90,350,30,8,66,1,1,116,9,9,57,28,16,170,1,37,28,27
+11345,1
+18749
+13871,1750
+8863,973,1395,1814,3010,764,895,1447,1875,612
+13149,1847,1642,4,3094,2106
+20451
+15639,338,349,1692,1735,2441,38,224,1,63,10,2,1,49,1,10,1,22,1,18,1
+13982,1717,47,2355
+9151,1,184,1,4669,878
+16351,2439,3281
+17093,1,1185,1875
+13349,1166,797,191,2661,95,2126,1227,21,24,294
+9559,3435,723,1868,244,723,366,2141,62,1,627,342,604
+9356,1169,241,1,209,160,748,273,1607,911,7709
+14857
+8465,5941,85,137,479,862,597,991,18,1,555,259,48,119,142,200,480,1,133,831,6,1,368,83,2,30,127,766
+11067,21,747,7,5,154,95,195,9,6,7,877,1275,173,7,3,197,54,178,13,34,36,2,636,94,96,3,1,12,89,150,4,33,68,48,12,7,29,1187,12,650,156,70,51,6,4,97,89,3,143,617,191,2,49,279,343,587,3,542,1,432,97
+10770,1117,2104,1535,702,1635,26,740,84,818,891,747
+10536,208,729,62
+12148,189,1,2691,224,1089,41,39,47,1,70,2361,780,1284,536,30
+12927,155,909,344,1675,726,490,855,1,547,716,1,1257,1754
+16950
+12995,1152,123,8,591,487,854,602,324,792,211,1,1,1,92,1037,158,1279,30,39,37,76
+14102,2586,244,1241
+18202,1848
+18994
+14798,335,1,99,21,854,1,315,2,2244,215,1,34,63,8,835,63,1195
+8684,1,468,154,394,466,837,236,40,23,4,82,1,3,1,599,292,894,281,23,555,42,120,265,201,451,276,988,1250,18,6,426,1,64,96,3,633,1,1,126,1,14,324,1,943,218,1,1,255,54,386,441,410,29,392
+12285,2832
+12674,4342,21,2967,123,617
+18159,91,2495,932,30,502
+9493,1,1,1,1,1,1,1,1,1,209,1,559,1,1038,1260,949,151,4560
+11684
+12534
+22590
+14741,2,3242,2,2838,94,459,128,5,91,368,32,8,62,1,1,111,9,9,57,28,21,173,1,37,28,28
 8645
-8676,2,601,1,1417,285,495,417
-16283,1,587,5292
-18249
-19710
-15659
-10468,553,715,40,391,59,2217,524
-19400,2042,4,335
-21500
-12378,4650,608,1382,1178,842,1242
-9696,3680,69,142,585,135,987,48,1,1,1214,1,137,1,39,7,284,155,133,369,1,3,257,97,29,1,121,17,70,109,20,281,314,31,42,1,87,1,1,44,144,67,765,129,75,40,35,1,1,141,454,228,374,9,192
-10847,1534,1,1
-10481,354,1,265,655,46,212,2,29,249,1119,571,175,307,256,93,3,22,6,64,136,1,16,1,4,734,4,127,20,5,204,2,5,14,32,141,220,1523,126,254,3,130,30,2,106,1,14,1,126,1,1,1,1,1,1,411,216,1,144,480,556,50,514,61
-10322,383,1,188,189,821,1,70,83,1,12,1,1,2142,547,1,5,187,1,122,807,52,61,120,157,63,19,6,2082,179,110,5,3,1,1,1,11,614,157,1,113,2,30,1,3,11,1061,55,60,319,1,98,1,31,47,32,1,1,480,382,53,1
-10791,1230,5,62,2312,119,215,8,93,1259,2,1821,598,1
-15600,2303,2953,1164,60,11,165,60,52
-8930,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,218,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,31,1,1,1,88,1,3,1,1,1,18,1,32,1,541,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,42,1,1,1,48,1,1,11,1,1,1,1,1,1,293,34,90,17,7,13,1,2,89,2,1,1,1,1,1,1,106,15,1,2,1,1,1,1,1,1,1,1,1,92,9,1,1,52,1,77,2,5,2,1,1,4,1,25,1,14,318,1,1,3,1,2,1,1,1,99,1,1,1,1,1,1,1,1,1,1,1,1,175,44,1,214,1,3,1,3,1,1,1,1,1,1,1,1,1,1,1,1,20,87,164,26,1,7,1,1300,1,1,4,1,1,2,5,1,1,3,1,1,1,1,100,663,41,1,23,61,215,3,1,92,1,1,31,40,122,1,2,1,711,386,2116,69,314,703,236
-12120,2356,1437,168,3460,921,640,126
-12412,600,1,430,2290,1097,1,1292
-9728,1268,291,866
-11962,1429,178,2419,812,382,123,114,320,651,688,139,1123
-18954,1959
-20528
-8781,1,389,1
-8839,1,2,1,1,180,1,1,1,351,400,2,3,1,1,252,4,28,52,371,1,1,1,204,282,2,1,1,124,300,24,462,1,11,226,1,1,1,388,72,160,16,1442,375,1,57,1,375,80,50,109,1,22,1,3,419,34,569,23,1,58,1044,730,77,27,42,350,16,1,346,7,297,28,256,1,14,549,139,1,13,1,2,367,119,162,3,1,4,1,1,1,6,1,1,44,6,138,1,32,407,1,4,155,128,9,2,1,1,1,1,1,1,1,2,240,2,10,86,1,2,1,90,35
-14155
-11140,1189,23,2730
-14952,1285
-16834
-11332,1
-17390,2376
-20003
+8676,2,597,1,1467,286,505,420
+16431,1,602,5360
+18454
+19912
+15808
+10513,555,729,39,394,62,2306,522
+19599,2055,4,355
+21713
+12444,4766,623,1382,1194,842,1261
+9728,3778,73,152,591,138,986,47,1,1,1214,1,141,1,43,7,307,164,133,378,1,3,258,99,31,1,121,17,71,107,21,286,301,31,44,1,91,1,1,42,142,67,779,142,75,40,35,1,1,143,439,227,393,9,188
+10892,1555,1,1
+10527,353,1,268,667,46,214,2,29,253,1184,583,182,312,254,92,3,22,6,65,136,1,16,1,4,730,4,127,20,204,2,5,16,33,142,224,1576,126,255,3,131,32,2,17,90,1,14,1,113,1,1,1,1,1,1,413,217,1,146,492,622,496,45,17
+10359,392,1,188,191,833,1,72,83,1,12,1,1,2230,549,1,5,188,1,122,802,53,60,118,159,63,19,6,2141,179,113,5,3,1,1,1,11,603,158,1,115,2,30,1,3,11,1089,55,60,299,1,100,1,31,48,32,1,1,494,388,52,1
+10837,1246,5,62,2405,119,213,100,1253,2,140,1736,604,2
+15749,2355,2982,1159,64,13,167,59,53
+8928,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,216,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,31,1,1,1,88,1,3,1,1,1,18,1,32,1,578,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,41,1,1,1,47,1,1,11,1,1,1,1,1,1,307,34,91,17,7,13,1,2,89,2,1,1,1,1,1,1,106,14,1,2,1,1,1,1,1,1,1,1,1,93,10,1,1,52,1,78,2,5,2,1,1,4,1,25,1,14,328,1,1,3,1,2,1,1,1,98,1,1,1,1,1,1,1,1,1,1,1,1,179,43,1,216,1,3,1,3,1,1,1,1,1,1,1,1,1,1,1,1,20,87,168,26,1,7,1,1377,1,1,4,1,1,2,5,1,1,3,1,1,1,1,99,675,42,1,23,61,213,3,1,91,1,1,31,41,122,1,2,1,708,382,2175,70,315,695,238
+12182,2449,1431,165,3514,947,627,124
+12478,646,1,452,2306,1110,1,1334
+9760,1283,301,872
+12024,1498,191,2423,827,410,123,113,330,655,683,141,1148
+19151,1975
+20755
+8781,1,385,1
+8839,1,2,1,1,177,1,1,1,350,436,2,3,1,1,253,4,27,51,386,1,1,1,204,283,2,1,1,125,310,24,464,1,11,229,1,1,1,396,73,178,16,608,894,380,1,56,1,374,80,49,109,1,22,1,3,417,34,567,23,1,58,1086,745,77,27,43,354,16,1,333,7,299,28,259,1,14,561,151,1,13,1,2,373,117,145,3,1,4,1,1,1,6,1,1,44,6,135,1,33,426,1,4,157,120,9,2,1,1,1,1,1,1,1,2,247,2,11,86,1,2,1,91,35
+14305
+11188,1207,23,2817
+15105,1280
+16997
+11389,1
+17580,2388
+20213
 2833
-20193
-9119,1506,4063,1
-17957
-12197,1,1,6263,1,88,1,59,126,1,826,1,49,841,621,24,578,562
-11811,320,1439,1,1,1,749,140,1,985,12,1,1,1,1,153,291,23,1789,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,2,643,1,701,7,1,1,1,1,9,1,454,1,784,1,2,1,2,1,1,1,1,1,693,1,1,10,2,5,157,406,315,2
-11095,50,1023,124,9,55,7,2562,43,84,46,1151
-18131,69,1155,67,1868,1,433
-12309,2009,96,654,13,802,2582,179,868,1,1,123,1197,400,1,617
-21465,29,491
-11816,268,9,39,184,2269,1,1,1,8,135,172,1,51,123,315,924,1597,593,211,884,40,1166,24,509,2,921,129
-16905
+20406
+9115,1556,4172,1
+18159
+12263,1,1,6404,1,89,1,58,129,1,816,1,51,865,608,24,596,564
+11241,4097,1,1,1,1,481,3253,1,1,345,1677
+11871,323,1520,1,1,1,758,142,1,981,13,1,1,1,1,150,291,23,1840,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,2,647,1,698,7,1,1,1,1,9,1,453,1,810,1,2,1,2,1,1,1,1,1,680,1,1,10,2,5,155,425,309,2
+11143,50,1038,127,9,55,7,2649,43,84,46,1146
+14446,3890,69,1149,67,1196,685,1,452
+12375,2096,98,652,13,797,2640,182,859,1,1,125,1225,381,1,635
+21677,30,502
+11876,270,9,40,187,2358,1,1,1,8,133,172,1,51,123,313,921,1650,599,214,877,39,1194,24,492,2,941,129
+17068
 3418
 625
-21517
+21730
 723
-21570
-11499,2238,1115,1561,614,333,95,236,896,361,97,206,1,1,289,311,404,1,17,1,1,709,208,29,40,57,1,226,86,117
-10037,1372
-9016,397,2290,614
-14596,874,722,2168
-14392,1
-13012
-12482
-14705,1,1,3769,1,1,206,1,2140,1
-9151,99,6284,1,3940,29,1275,572,1
-21081,876
-43,8882,6650
-9574,719,930,432,1511,2,231,1,1,3248,1,1,624
-10362,2736,1,1,937,104,2419,163,3,1,302,1,4,134,811,123,40,1,309,1170,236,143,543,506,166,1,1,138,140,453,80,1
-9103,1497,1753,2730,3645,2078,8,1044,513,34
-12997,1,1,1,479,67,612,2433,1,342,139,1,1,562,1,1,2233,146,231,1,1271,1,49,609
-8915,200,774,51,1,676,83,1,399,633,322,331,220,59,8,4,88,75,120,32,144,93,16,40,464,93,192,60,1,99,211,152,156,4,104,25,51,140,35,103,4,61,10,299,41,65,410,104,45,72,86,23,102,70,49,19,39,105,20,248,129,132,51,59,43,353,84,88,29,1,8,13,451,47,32,33,1,1,1,52,37,651,1,247,1,29,25,28,47,4,101,31,23,223,82,347,47,433,242,118,2,1,9,113,20,27,132
-13350,6595
-12530,1050,2118,1,1,444,1072,1712,1
-8506,1,3,1,1,1,1,1,1,1,86,76,1,354,6,7,120,1017,78,25,58,37,61,61,10,41,1,3,4,4,1,234,56,6,221,568,49,107,251,9,11,1,210,48,1,1,1,18,1606,143,25,29,25,171,23,33,338,194,129,1,13,6,370,388,3,74,207,7,219,24,1235,90,11,188,243,54,66,290,94,90,340,1,48,74,142,240,919,5,318,866,6,20,79,52
-10955,1,128,1198,1,1,1,3,5721,780
-19625,1
-14871,1
-15964,1
-14500,1,1,1,3303,599,1,1,1
-8883,959,94,122,1,1,1,8,20,388,218,35,74,193,1,435,51,1,2,1,1,1,1,4,1,69,1,1,2,1,1,1,171,89,81,1,1,1,1,1,1,10,3,12,182,82,1,166,100,65,94,433,45,197,50,89,44,1,36,25,98,135,1,1,2,1,1,1,1,1,1,6,1,1,1,1,1,1,1,59,3,2,122,517,86,1,21,43,3,1,1,1,2,7,1,5,1,1,7,1,2,1,1,2,129,1,1,44,1,40,1,125,1,47,66,10,69,1,1,1,78,120,8,58,1,3,1,1,1,1,1,1,1,1,1,4,3,1,1,1,1,1,1,1,40,1,1,3,43,124,200,5,65,3,1,1,1,1,1,1,1,1,1,1,4,1,1,3,1,1,1,47,1,4,1,1,1,1,4,2,3,1,26,45,21,1,38,1,98,8,33,135,26,5,215,609,118,163,48,23,134,25,1,1,1,1,2,363,1,1,67,2,89,45,19,42,1,1,1,1,3,40,2,2,2,1,62,42,1,1,142,1,21,77,1,1,1,62,1,87,41,34,1,1,1,1,2,1,26,158,1,66,23,63,1,34,1,1,1,2,44,4,88,99,256,131,1,85,115,2,245,39,102,1,15,2,2,1,34,3,217,278,1,1,29,171,6,40,14,608
-18065,1299
-11860,1
-10836,1180,4394
-11101,1193,2552,64,1259,46
-13042,892,3683,544,1,1773
-12668,615,46,2700,1,99,1247,6
-14596,874,722,2168
-17144
-16782,3896,527,526,268
-11525,1104,1,1140,815,693,60,129,1113,226,543,18,1,389,191,446,1,1,1,220,1,60,75,1,178,386,1,1,1,1,1,1,1,1,1,100,173,35,144,120,750,1,1,1,35,71,1,38,13,2,291,1,1,1,1,1,1,1,1,1,64,2,1,21,30,86,28,2,16,20,1,4,298,54,30,8,8,49,9,24,108,19,9,1,6,4,10,7,1,1,55,5,2,15,92,33,6,5,1,3,44,9,1,19,20,34
-10325,1341,2230,1801,4747
-8536,1,105,1,334,1,13,1,51,281,12,43,1,9,1,567,78,130,28,37,19,59,1,102,98,1,338,1,3,13,1,2,19,73,12,88,12,11,46,6,422,1,55,1,15,116,1,25,1,88,1,1,1,1,1,1,1,1,1,93,80,1,1,23,85,101,26,10,34,27,14,1515,1,32,13,1,1,40,23,101,63,1,483,8,40,1,14,17,1,1,1,38,3,1,2,11,54,1,12,1,1,12,19,1,18,3,1,1,12,1,5,5,37,25,39,14,5,1,25,31,2,609,1,266,1,1,1,1,1,1,1,3,49,3,1,63,8,36,19,1,27,1,7,1,31,27,12,7,1,1,1,3,1,1,15,1,7,1,1,27,17,24,2,1,6,1,1187,220,1,175,178,137,34,1,1,92,1,1,27,43,54,1,31,50,29,36,22,1,1,48,1,15,9,338,1,213,1,40,1,1,46,33,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,9,1,1,1,1,1,1,1,1,1,1,3,1,2,1,1,1,1,1,1,5,17,3,1,19,21,21,18,5,26,1,1,2,1,1,1,2,1,1,1,7,3,9,11,1,1,3,1,1,971,61,6,1,1,10,29,17,8,3,12,24,1,7,1,1,1,5,358,28,1,1,1,1,1,1,1,1,1,1,1,1,18,1,1,1,1,1,1,1,1,1,1,3,1,2,1,1,17,1,1,7,3,8,31,11,1,1,1,2,4,1,6,6,2,4,1,413,43,32,120,1,39,1,1,1,1,1,1,1,1,1,1,10,8,3,20,1,9,5,199,1,1,1,1,76,1,16,1
-8858,80,140,630,91,22,88,174,39,341,1,100,1,6,1,36,1,94,17,209,78,140,292,43,15,43,2,4,107,54,1,20,1,89,73,130,74,66,338,111,340,108,384,203,219,299,297,60,62,14,134,1,3,83,48,39,57,2,129,18,360,71,53,200,19,19,72,1,219,57,45,130,33,321,158,53,11,8,9,60,7,60,9,24,5,1,30,3,66,13,49,20,79,256,164,58,2,82,408,5,10,1,3,70,1,1,45,2,65,10,50,22,492,2,24,32,121,1,1,1,96,5,80,45,38,30,2,70,8,36,5,1,119,42,44,4,4,82,37,125,264,255,3,1,8,83,9,55,461,16,11,99,4,21,6,4,13,10,38,104,1,56,61,1,13,7,94,239,1,31,9,62,11,18,1,10,108,35
-20020,1
-10040,1371,6647,2468
-21848
-12468
-10603,9910,85,1074,20,76,247,194,133,36
-9476,16,448,1,215,22,41,91,7,936,1187,57,13,96,54,5,8,4,13,8,65,2,75,165,131,120,1,108,195,474,12,5,135,989,75,405,1,2,29,760,11,128,136,3,22,34,296,1,105,271,84,8,478,828,1,384,490,132,1020,357,1,154,426,1,1,1,1,1,1,56,258
-13602
-8576,1,3011,459,1945,1,7,283,55,1,1,133,1,1,33,1,56,1,1,1,280,1,1,104,648,1,1,6,210,1,1,1,170,1,124,1,69,33,8,236,174,167,340,178,1,683,224,1,1,1,118,1,1,1,136,1,61,60,1,1,65,8,48,1,414,1,161,1,1,1,90,2,1,3,14,21,151,185,115,573,184,75,1,1,16,8,84,2,92,1,158,82,1,50,84,35,44,13,46,90,272,1,20,53,19,21,53,88,1,21,20,144
-14895
-22138,12
-10126,1413
-18899
-21209,1087
-9015,2739,1828,1,1856,147,263,954,2248,30,299,437,555,638,181,747,1,342
-16643,142
-12477
-16653,1,1354
-12754
+21800
+11556,1939,384,1125,1558,299,348,342,94,246,903,351,97,208,1,1,290,314,427,1,17,1,1,696,205,30,41,58,1,230,99,119
+10070,1397
+9013,396,2354,620
+14751,871,716,2226
+14545,1
+13124
+12548
+14860,1,1,3820,1,1,210,1,2160,1
+9147,99,6440,1,3988,29,1305,555,1
+21294,887
+43,8880,6803
+9593,737,946,439,1576,2,237,1,1,3269,1,1,663
+10399,2816,1,1,963,110,2421,169,3,1,327,1,4,140,826,125,40,1,311,1165,237,150,560,492,163,1,1,141,140,464,80,1
+9099,1547,1773,2817,3702,2098,8,1041,519,34
+13109,1,1,1,503,74,619,2435,1,353,162,1,1,573,1,1,2240,152,247,1,1258,1,66,611
+8915,196,810,52,1,689,83,1,401,646,323,335,226,70,8,4,95,77,132,40,154,98,16,41,478,92,194,61,1,105,216,152,156,2,103,25,52,140,35,102,4,60,11,298,39,65,407,102,48,73,86,23,103,75,47,19,41,111,23,271,133,133,51,58,43,363,85,90,29,1,8,13,455,48,31,33,1,1,1,54,38,640,1,249,1,30,25,28,47,4,102,31,24,230,84,361,47,419,241,119,2,1,9,113,20,29,148
+13479,6671
+12601,1123,2124,1,1,438,1120,1717,1
+8506,1,3,1,1,1,1,1,1,1,86,76,1,351,6,7,119,1054,80,27,58,38,68,62,10,41,1,3,4,4,1,234,56,6,223,580,49,107,253,9,11,1,214,48,1,1,1,18,562,256,865,146,25,33,25,174,23,35,335,195,129,1,13,6,94,275,384,3,75,204,5,223,24,1284,93,11,189,137,110,54,67,291,96,91,331,1,50,72,140,242,945,5,321,867,6,20,80,47
+11002,1,129,1216,1,1,1,3,5858,787
+19827,1
+15023,1
+16112,1
+14655,1,1,1,3348,604,1,1,1
+8883,991,95,121,1,1,1,8,19,402,219,35,73,195,1,446,50,1,2,1,1,1,1,4,1,68,1,1,2,1,1,1,176,88,81,1,1,1,1,1,1,10,3,12,185,85,1,166,100,69,96,474,52,205,51,95,45,1,43,25,97,135,1,1,2,1,1,1,1,1,1,6,1,1,1,1,1,1,1,59,3,2,123,529,86,1,21,43,3,1,1,1,2,7,1,5,1,1,7,1,2,1,1,2,126,1,1,44,1,41,1,125,1,47,65,10,68,1,1,1,78,120,8,59,1,3,1,1,1,1,1,1,1,1,1,4,3,1,1,1,1,1,1,1,39,1,1,3,41,125,199,5,64,3,1,1,1,1,1,1,1,1,1,1,4,1,1,3,1,1,1,45,1,4,1,1,1,1,4,2,3,1,26,44,22,1,39,2,98,8,33,138,25,5,225,640,117,170,51,23,134,28,1,1,1,1,2,365,1,1,68,2,88,47,18,43,1,1,1,1,4,39,2,2,2,1,62,45,1,1,142,1,17,68,1,1,1,62,1,87,45,36,1,1,1,1,2,1,26,154,1,66,23,64,1,34,1,1,1,2,45,4,89,99,264,135,1,89,123,2,247,43,100,1,15,2,2,1,34,3,200,277,1,1,30,171,6,40,18,622
+18270,1293
+11920,1
+10881,1197,4481
+11149,1211,2638,65,1250,49
+13154,923,3733,556,1,1773
+12751,660,46,2720,1,97,1291,6
+14751,871,716,2226
+17330
+16942,3968,505,547,261
+11582,1119,1,1210,828,690,59,130,1113,237,571,18,1,398,192,450,1,1,1,222,1,63,75,1,165,388,1,1,1,1,1,1,1,1,1,102,173,36,145,122,777,1,1,1,35,69,1,38,13,2,274,1,1,1,1,1,1,1,1,1,61,2,1,21,31,88,28,2,16,20,1,4,316,54,32,8,7,46,9,22,105,19,10,1,6,4,10,6,1,1,62,5,2,15,93,34,6,4,1,3,44,9,1,20,20,34
+10362,1364,2313,1808,4823
+8536,1,105,1,331,1,13,1,51,280,12,43,1,9,1,604,78,130,27,37,22,60,1,107,103,1,337,1,3,14,1,2,19,74,12,89,12,11,46,6,431,1,54,1,15,121,1,24,1,88,1,1,1,1,1,1,1,1,1,95,80,1,1,23,86,104,26,10,34,27,14,1591,1,33,13,1,1,40,23,102,69,1,488,7,41,1,14,15,1,1,1,37,3,1,2,11,54,1,12,1,1,12,19,1,19,3,1,1,12,1,5,5,37,25,39,14,5,1,25,31,2,606,1,264,1,1,1,1,1,1,1,3,49,3,1,61,8,34,19,1,29,1,7,1,33,27,12,7,1,1,1,3,1,1,15,1,7,1,1,27,17,24,2,1,6,1,1231,228,1,178,180,138,34,1,1,93,1,1,27,43,55,1,30,50,31,37,22,1,1,48,1,15,9,331,1,209,1,40,1,1,48,32,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,9,1,1,1,1,1,1,1,1,1,1,3,1,2,1,1,1,1,1,1,5,17,3,1,19,22,21,19,5,26,1,1,2,1,1,1,2,1,1,1,7,3,9,11,1,1,3,1,1,1001,59,6,1,1,10,29,17,8,3,12,24,1,7,1,1,1,5,338,29,1,1,1,1,1,1,1,1,1,1,1,1,19,1,1,1,1,1,1,1,1,1,1,3,1,2,1,1,17,1,1,8,3,8,31,11,1,1,1,2,4,1,6,6,2,4,1,432,40,30,118,1,38,1,1,1,1,1,1,1,1,1,1,15,8,3,22,1,9,5,200,1,1,1,1,77,1,16,1
+8858,78,139,665,91,22,89,173,38,355,1,101,1,6,1,36,1,94,17,210,78,141,302,42,15,43,2,4,110,54,1,21,1,88,73,132,74,67,341,117,372,116,406,212,218,307,302,60,62,14,132,1,3,82,48,40,57,2,129,18,359,70,51,200,19,19,72,1,216,57,46,131,33,330,164,53,11,8,9,70,7,73,9,24,5,1,30,3,72,13,48,20,78,263,167,58,2,83,411,5,10,1,3,73,1,1,44,2,67,9,50,22,488,2,24,32,117,1,1,1,96,5,81,45,39,30,2,71,8,36,5,1,121,42,45,4,4,87,38,128,276,261,3,1,7,82,9,55,444,16,11,98,4,21,6,4,14,10,38,122,1,56,63,1,13,6,89,243,1,30,10,63,12,17,1,11,108,35
+20230,1
+10073,1396,6794,2490
+22077
+12534
+10649,10091,86,1077,20,78,239,201,134,36
+9473,20,480,1,215,22,40,96,7,956,1196,57,14,101,63,7,8,4,15,8,70,2,77,185,141,126,1,109,209,474,12,4,143,991,75,402,1,2,28,761,11,131,141,3,24,35,322,1,110,270,84,8,491,830,1,378,493,133,1043,342,1,156,445,1,1,1,1,1,1,51,261
+13745
+8576,1,3067,465,2026,1,7,291,57,1,1,135,1,1,33,1,56,1,1,1,277,1,1,105,644,1,1,6,210,1,1,1,169,1,122,1,69,34,8,238,177,178,363,183,1,695,226,1,1,1,117,1,1,1,139,1,62,59,1,1,68,8,48,1,407,1,157,1,1,1,90,2,1,3,16,20,152,187,117,594,190,73,1,1,16,8,84,2,75,1,158,79,1,51,85,36,44,13,45,91,291,1,16,52,18,19,53,93,1,23,20,145
+15048
+22368,12
+10157,1439
+19096
+21419,1109
+9012,2802,1912,1,1863,145,262,969,2282,32,299,441,578,625,178,761,1,350
+16795,150
+12543
+16805,1,1405
+12844
 4064
 3098
 1670
 6084
 1496
-15088,1,1297,1
-15585,2637,1,1,1376,1716
+15241,1,1292,1
+15734,2693,1,1,1372,1728
 1442
-9575,3942,1,1,864,1114,1752,789,2469,301,533
+9594,4066,1,1,874,1113,1791,801,2493,304,516
 4408
-8842,941,2124,233,1730,1,1190,952,1,1566,1,50,838,1,17,122,184,1,1156,1,64,1211,14,226,1,23,221,435
-10128,1417
-11516,5106,427,239,148,394,2041,229
-8608,2053,11477,12
-11509,2247
-10751,2,647,3131,4,873
+8842,973,2152,236,1809,1,1201,947,1,1610,1,55,847,1,18,122,187,1,1151,1,69,1212,14,227,1,24,239,434
+10159,1443
+11573,5201,461,244,147,404,2045,236
+8608,2099,11661,12
+11566,2332
+10797,2,658,3229,4,869
 6712
 4282
 7343
@@ -49772,7 +50021,7 @@ export const POSTINGS = `13591,4157
 7695
 7892
 2517
-9121,1
+9117,1
 5621
 3618,101
 5628
@@ -49799,134 +50048,134 @@ export const POSTINGS = `13591,4157
 6930
 6914
 7064
-15291,1246,1,1,214,343,874,1,1026,878,269,1,2,1
-10935,1662,66,70,172,1070,213,1666,77,214,228,86,188,136,105,83,31,196,883,194,42,1,281,178,106,230,275,192,113,138,85,51,386,5,25,240,102,53,251,105,117,1,29,3,160,63,57
-11866,1,4416,1,3185,27,152,1,1720,1,678,1
-17519
-10041,80
-8709,1,1105,228,1331,106,471,569,136,3,3,42,445,39,702,140,210,101,4,132,378,303,462,70,58,6,159,194,251,135,52,19,84,41,13,217,180,264,83,4,89,441,67,61,1,10,17,22,41,55,151,1,255,10,2,21,73,2,104,1,1,100,16,163,5,51,67,8,345,63,85,13,22,155,126,115,18,132,70,34,152,30,178,27,11,169,72,33,115,30,34,50,7,7,187,770
-14001
-12866,1,86,1,3004,920,51,1,1,1,1,1,1,1,1,1,1,70,1,1064,413,122,1320,1,19,1,1,755,520,14,226,1,23,656
-13852
+15443,1244,1,1,223,2,368,890,1,1021,885,279,1,2,1
+10982,1687,77,72,191,235,874,220,1664,78,209,232,87,191,144,108,78,8,7,31,215,896,195,42,1,282,181,98,229,273,194,114,140,37,49,52,406,5,25,245,101,53,234,104,116,1,30,3,160,64,63
+11926,1,4504,1,3237,27,154,1,1731,1,689,1
+17709
+10074,78
+8709,1,1137,229,1355,106,476,578,143,4,5,46,484,41,719,140,31,186,104,4,134,375,303,459,69,60,6,158,191,253,136,53,20,85,44,14,224,56,147,269,82,4,89,454,69,61,1,10,17,22,41,55,151,1,260,10,2,21,73,2,98,95,16,169,5,49,65,8,348,63,86,13,22,158,131,120,20,10,1,129,70,34,156,32,176,27,11,152,72,32,114,31,34,51,7,7,193,784
+14144
+12958,1,98,1,3983,51,1,1,1,1,1,1,1,1,1,1,80,1,1096,415,122,54,1264,1,19,1,1,1281,14,76,151,1,24,673
+13993
 7944
-9886
+9918
 2831
 2840
 35
-17603
+17796
 2834
-14840,3772,2042,75,1,64,17,266,1,1,1,1,212,2,1,49,334,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,48,13,9,71,28,4,6,7,71,1,1,1,1,7,1,1,1,1,1,2,1,1,1,1,32,34,1,1,38,6,109,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,6,3,1,1,1,1,1,11,7,10,2,5,20,1,1,1,1,1,3,1,1,1,1,4,2,1,1,4,11,31,1,1,1,1,1,5,2,1,3,1,1,17,1,1,3,12,1,1,1
+14992,3827,2067,73,1,64,17,249,1,1,1,1,211,2,1,50,352,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,48,15,9,67,26,4,6,7,68,1,1,1,1,7,1,1,1,1,1,2,1,1,1,1,33,33,1,1,43,8,110,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,6,4,1,1,1,1,1,11,6,11,2,5,19,1,1,1,1,1,3,1,1,1,1,4,2,1,1,4,11,32,1,1,1,1,1,5,2,1,3,1,1,17,1,1,3,12,1,1,1
 1989
-16338,2396,954,1176
-18489,3177,1
-22078,211,10,83
-16789
-12711
-20827,1,35
+16486,2458,946,1204
+18696,3201,1
+22307,214,10,84
+16949
+12796
+21057,1,35
 4139
 4799
-16111,2429
-15196,5
-8912,967,176,12,1855,3,2678,3,67,3,1351,298,2397
-8711,1,348,1477
-15227
-12333,3,1438,1213,2,97,577,55,2,431,900,561,45,1,635,2,2,6,331,266,124,1,14,214,1,3,3,3,3,3,2,2,6,3,75,39,192,2,668,3,2,2,2,2,1,1,26,2,65,271,1,1,347,134,8,20,2,2,2,2,2,2,2,2,392,20,1,1,1,1,1,1,1,47,353,2,7,2,173,4,12,1
-12890,681,1859,247
-9567
-12837
-9131,1,619,898,1,696
-8508,1,6,2638,1226,75,1483,1295,208,1071,359,80,63,77,359,17,78,1021,350,165,880,426,99,1315
-11590,4019,2297,1250
-11601
-13765,1,1,1,1,1971,2093,1,1,1,475,871,2468
-9710
-8874,232,719,776
-21343,885
-14708,1350,875,1
-9467
-15667
-13591,1754,1997,406,1252,18
-12435,179,393,262,17,298,670,1025,96,1103,1,1,1,1,1,417,7,476,1,46,1,45,223,185,111,187,1,1,37,408,575,518,307,40,2,43,5,1,11,3,1,1,1,439,2,66,547,321,1,2,232,6,575
-9726,1551,3765,1300
-10528,1
-10054,3544
-11438,2197
-17588,1401,1212,1339
-10843,1,1,1,201,33,1,1,109,1,1,27,426,328,1,42,1,1,36,136,64,15,10,73,1506,124,384,1,360,93,38,124,40,17,43,150,132,73,207,352,1,74,239,28,457,1,333,415,75,1,1,2,1,1,1,1,6,1,11,47,1,11,168,262,140,1,62,161,164,185,1,62,1,1,1,1,61,1,24,1,1,42,24,11,535,14,265,45,68,48,181,1,1,1,1,1,3,1,1,377,1,2,194,50,1,94,1,1,203,269,11,45,63,1,1,1,1,1,1,1,1,329,197,229,52,33
-11974,1,1884,869,1269,1,1875,626
-20827,1,35
-16899,219,2103
-11405,640,44,1,1,1,1451,275,1,591,1,166,344,31,80,22,1,401,1,413,1,41,20,1,304,490,984,486,269,635,1,688,44,334,20,396,1134,2,371,101
-10051,1369,924,4032
-18262,122
-10296,3978,3831,85,1057,2842,171
-15591,140,1942,1,631,484,668,626,679,74,566,321,136,43,1
-9245,1159,1441,115,1976,60,30,740,1,35,517,1,362,473,151,2424,2108,457,36,6,2,50,653,266
-15039,1131,1,1,168,2281,1,1,22,956,7
-15046,1,3703,1,1687,644,567,198,3,33
-16339
+16257,2491
+15345,5
+8912,999,177,11,1883,3,2773,3,67,3,1344,298,2459
+8711,1,345,1526
+15378
+12399,3,1514,1224,2,97,573,56,2,425,942,568,50,1,643,2,2,6,334,254,124,1,14,216,1,3,3,3,3,3,2,2,6,3,75,39,194,2,693,3,2,2,2,2,1,1,26,2,65,277,1,1,328,133,8,19,2,2,2,2,2,2,2,2,398,33,1,1,1,1,1,1,1,47,347,2,7,2,180,4,13,1
+9555,3430,730,1866,244
+9586
+12929
+9127,1,655,912,1,707
+8508,1,6,2686,1244,75,1560,1303,208,1071,371,80,73,90,363,17,78,1038,340,167,886,447,100,1320
+11646,4112,2349,1252
+11657
+13907,1,1,1,1,1979,2143,1,1,1,481,868,2496
+9742
+8874,228,755,790
+21556,905
+14863,1343,890,1
+9464
+15816
+13735,1761,2037,415,1249,18
+12501,185,433,278,17,314,677,1026,95,1101,1,1,1,1,1,431,7,503,1,46,1,45,233,188,111,189,1,1,37,410,569,519,315,41,2,44,5,1,13,3,1,1,1,452,2,71,525,324,1,2,250,8,575
+9758,1576,3861,1295
+10574,1
+10087,3655
+11496,2282
+17780,1406,1228,1339
+10888,1,1,1,204,33,1,1,113,1,1,27,434,330,1,42,1,1,36,138,66,15,10,73,419,1,741,420,126,394,1,360,92,38,125,40,17,43,148,132,73,205,351,1,72,241,28,471,1,1,356,419,82,1,1,2,1,1,1,1,6,1,11,50,1,11,168,267,141,1,62,162,167,181,1,53,1,1,1,1,61,1,24,1,1,42,26,11,538,14,267,1,45,73,49,191,1,1,1,1,1,8,1,1,382,1,3,192,49,1,78,1,1,201,270,11,46,69,1,1,1,1,1,1,1,1,337,201,231,52,33
+12036,1,1963,881,1264,1,1927,633
+21057,1,35
+17062,242,2118
+11462,645,44,1,1,1,1532,274,1,604,1,166,342,31,80,22,1,400,1,409,1,42,20,1,303,499,1027,491,270,630,1,690,45,344,19,410,1138,2,371,102
+10084,1394,932,4114
+18467,121
+10333,4092,3885,85,1051,2874,173
+15740,141,1991,1,638,488,658,637,698,74,549,339,132,42,1
+9241,1203,1461,117,2057,60,30,749,1,35,516,1,359,469,155,2486,2128,439,37,6,2,50,664,274
+15192,1122,1,1,172,2340,1,1,24,948,8
+15199,1,3760,1,1703,631,585,196,3,31
+16487
 6708
 4169
 613,11,10,10
 505
 8228
 5768
-11757,3981
-16905,156,1272,1031,882,1881
-13831
-18608
-13897
-10829,625,557,1640
-8675,156,1,332,1925,238,1,497
-15254,1,1,1934,2829,1380,719,1
-9502,7622,398,1439,1179
-8856,941,5650,1378,2598,1076,1206
-11830,2692
+11817,4071
+17068,179,1292,1024,909,1885
+13972
+18815
+14040
+10874,637,562,1720
+8675,156,1,328,1977,247,1,500
+15406,1,1,1973,2848,1383,736,1
+9504,7806,402,1446,1196
+8856,973,5769,1390,2634,1104,1210
+11890,2787
 5238
 5237
 3540
-9729,1,1,1,1,1,1,1555,1,1,1,1,1,1
-14108,3425,3052
+9761,1,1,1,1,1,1,1580,1,1,1,1,1,1
+14253,3470,3089
 6532
-8965,2596
-17156,2948
-10110,31,641,744,56,298,1825,15,127,718,1,986,51,2,583,1636,14,66,650,2,597,254,192,1092,41,25,420,25,31,53,9,447,108,146,16,15,15,24,309
-10491,186,233,5,227,1,236,1,3334,10,870,4,215,249,6,6,765,1,323,209,326,203,328,188,193,394,176,1,247,170,80,201,120,197,151,453,35,20,39,220,681,7,1,55,15,287,74,5
-10436,2168,1712,2908,33,639,907,1,1644
-16854,1,1943,1,1,5,1,967,1145
-11802,243,2866,135,1,16,1,531,317,2804,34,1,14,1,21,811,6,74,976,146,11,44,12,318,160,43,356,95,26,6,208,8,3,17,5,137,5,2,5,48,11,4,41,3,4,28
-10605,1398
-22,853,7643,1,1,1,354,3981,26,71,867,586,1,2056,142,277,48,26,251,651,759,276,546,511,729,79,91,318,58,417,1,89,229,153,1,148
-1833,5,5,8142,1,1019,1789,1602,1,821,2878,98,577,1,1759,1186,546
-8889,960
-9540
-18117
-10227,4657
-15821,3494,1912,1025
-8956,1,1,1,286,1,24,1,377,489,1,1,1,64,228,1,172,551,63,26,212,1,1,1,150,64,76,46,1,1,47,1,157,75,472,1195,1,1,5,561,1,388,3,1,1,205,1,440,514,1,1,464,89,731,1323,1,1,66,1,97,42,1,26,338,12,3,41,780,15,286,45,115,2,284,113,11,69,1,183,540
-12420,4717,3698,960,7,1,70,361
-9160,1,961,309,1269,492,771,63,724,913,231,81,697,218,148,168,389,900,138,182,578,457,121,633,115,488,752,226,353,164,8
-8518,1,49,1,32,15,25,338,1,5,1,1,1,77,36,1,236,43,1,3,1,1,1,9,1,835,6,21,36,9,125,28,1,88,209,115,10,48,44,94,1,34,25,26,158,1,308,1,4,97,1,29,15,1,1,38,78,185,25,52,150,24,99,1046,22,413,69,31,28,3,11,143,44,44,146,1,15,1,1,80,29,115,88,28,5,26,1,15,809,33,1,6,1,56,198,252,24,97,5,1372,1,232,53,7,7,91,4,1,1,1,28,31,54,141,1,1,239,11,16,9,48,135,1,321,25,84,1,24,27,10,66,1,164,993,1,14,1,10,14,21,14,33,30,90,10,32,345,1,71,132,384,4,7,367,171
-8753,1,325,290,1734
-10062
-10812,620,559,1633,4479
-17807,890,3353,1
-18801,909,471,1229,3,749,1,1
-12367,1190
-8504,1,24,1,1,1,1,85,30,438,58,1,28,1,1,1,2,1,1,1,3,1,1,1,1,1,4,1,3,1,1,1,5,1,9,1,1,1,48,1,6,60,1,2,9,1,7,20,39,926,36,6,4,2,195,87,1,84,42,16,1,1,9,41,21,11,4,2,8,11,49,1,2,48,8,1,9,3,1,3,28,1,1,21,2,1,16,23,484,1,1,18,5,1,10,1,25,11,131,16,42,61,45,1,1,3,1,10,28,3,1,27,17,1,15,4,74,1,1,1,2,44,4,4,3,4,4,2,1,1,19,1,34,1,1,26,21,13,333,1076,1,168,5,3,1,2,44,5,12,17,21,4,6,1,3,5,17,4,27,52,1,20,9,16,8,21,16,11,21,3,72,96,65,4,1,90,1,70,40,11,1,1,9,36,1,1,2,8,33,31,54,5,1,6,1,1,3,1,2,1,1,38,19,1,5,4,3,1,1,27,4,30,5,1,1,1,15,520,1,12,1,4,1,3,2,3,1,4,29,170,3,33,60,1,83,101,1,2,65,46,3,3,2,4,4,2,1,1,15,1,16,29,17,1,1,5,13,27,1530,2,13,1,1,1,17,1,4,1,14,21,2,4,29,27,39,28,1,21,9,12,16,5,1,2,11,7,36,6,1,13,14,35,3,6,12,1,42,1,26,66,98,23,3,6,49,3,3,37,2,1,2,2,42,1,1,31,406,1,1,14,20,21,1,1,31,1,12,1,95,1,1,192,9,1,1,1,70,36,773,6,5,1,3,3,25,28,12,21,7,6,5,1,44,1,1,1,1,1,1,1,58,161,3,251,66,7,1,2,32,5,90,72,436,1,1,1,24,1,13,117,37,15,1,1,1,31,1,17,171
-13368,3711,2384,1,10,16,1,12,604,1308,637,1,259,1,1
-11597,2250,472,1233,53,2299,453,2,1009,1,39,1289
-9469,135,78,2332,1,167,2,2631,3,1074,61,1,207,1,2,56,2259,3,160,882,1,1,1230
-8837,939
-16624
-8508,1,136,422,1,1,1,1,1304,179,3,1,2,1,339,719,24,42,3415,547,1,626,118,1187,1112,24,73,864
-10072
-18351,2302
-9440
-9230,1
-8851,941,11756
-14162,1,1,623,441,1,460,174,1225,7,2,1,1,1,1,540,1,477,1,1,1,3,1,1,156,300,319,1,1,1,1,1,1,1,112,217,1,788,4,1,219,1903
-8583,1,867,190,48,739,745,65,5,4,3,499,1422,278,42,868,23,782,251,218,504,2137,627,1110,1400,53,67,1,8,348
+8962,2656
+17344,2972
+10141,33,654,755,55,302,1907,15,126,732,1,982,49,2,580,1690,14,67,657,594,250,160,34,1123,39,25,400,25,32,54,9,466,106,141,17,15,14,29,313
+10537,186,233,5,229,1,245,1,3440,866,4,215,252,6,782,1,348,547,204,332,190,193,384,182,1,245,170,81,203,126,200,164,457,35,20,35,207,700,7,1,50,15,291,76,5
+10481,2195,1793,2947,32,649,916,1,1660
+17017,1,1990,1,1,5,1,960,1155
+11862,245,2957,135,1,16,1,527,317,2865,34,1,14,1,21,802,8,73,1006,144,11,44,12,298,163,43,374,93,24,6,210,10,3,17,5,138,5,3,5,47,12,4,41,3,4,28
+10651,1414
+22,853,7643,1,1,1,354,4073,26,83,905,599,1,2050,145,288,48,26,280,659,766,266,550,515,756,77,91,299,58,437,1,89,222,160,1,150
+1833,5,5,8175,1,1033,1832,1666,1,816,2934,98,582,1,1776,1190,548
+8889,992
+9549
+18322
+10259,4777
+15970,3544,1924,1046
+8953,1,1,1,285,1,24,1,412,491,1,1,1,63,241,1,173,553,67,29,214,1,1,1,149,68,76,46,1,1,47,1,159,75,481,1266,1,1,5,572,1,390,3,1,1,203,1,438,511,1,1,464,90,770,1341,1,1,68,1,98,43,1,26,325,12,3,45,783,16,294,50,123,2,290,111,11,69,1,166,544
+12486,4837,3742,962,7,1,65,367
+9156,1,996,323,1284,498,812,68,754,926,228,82,693,217,148,166,395,938,145,185,582,459,112,639,114,502,749,223,356,182,8
+8518,1,49,1,32,15,25,335,1,5,1,1,1,77,35,1,236,43,1,3,1,1,1,9,1,871,7,23,38,8,134,28,1,89,209,115,10,49,44,95,1,34,25,26,167,1,307,1,4,102,1,28,15,1,1,38,78,187,25,53,153,24,99,1115,23,420,69,31,28,3,11,150,44,45,150,1,15,1,1,80,29,115,85,28,5,26,1,15,806,33,1,6,58,197,249,24,99,5,1423,1,234,54,8,7,93,4,1,1,1,28,31,54,85,57,1,1,240,11,16,9,50,136,1,312,27,82,23,27,10,66,1,165,1020,1,14,1,10,14,21,14,36,7,25,88,10,32,327,1,69,135,402,4,7,367,173
+8753,1,322,289,1786
+10094
+10857,633,563,1714,4541
+18007,900,3367,1
+19011,901,482,1228,3,768,1,1
+12433,1267
+8504,1,24,1,1,1,1,85,30,435,57,1,28,1,1,1,2,1,1,1,3,1,1,1,1,1,4,1,3,1,1,1,5,1,9,1,1,1,48,1,6,60,1,2,9,1,7,20,39,967,37,6,4,2,203,87,1,84,42,15,1,1,9,42,21,11,4,2,8,12,49,1,2,48,8,1,9,3,1,3,29,1,1,21,2,1,16,23,492,1,1,21,6,1,10,1,25,11,131,16,42,61,47,1,1,3,1,10,28,3,1,27,17,1,15,4,75,1,1,1,2,47,4,4,3,4,4,2,1,1,19,1,34,1,1,26,21,13,352,1133,1,169,5,3,1,2,44,5,12,17,20,4,8,1,3,5,17,4,29,56,1,20,9,16,8,22,16,11,21,5,72,98,65,4,1,90,1,70,38,10,1,1,9,36,1,1,2,8,33,31,55,5,1,6,1,1,3,1,2,1,1,38,19,1,5,4,3,1,1,27,4,30,5,1,1,1,15,516,1,12,1,4,1,3,2,3,1,4,28,170,3,33,61,1,82,99,1,2,65,48,3,3,2,4,4,2,1,1,15,1,16,29,17,1,1,5,13,27,1583,2,13,1,1,1,18,1,4,1,8,7,21,2,4,29,29,39,28,1,21,9,12,16,5,1,2,11,7,36,6,1,13,15,35,3,6,12,1,40,1,27,67,99,23,3,6,51,3,3,38,2,1,2,2,42,1,1,31,399,1,1,12,20,19,1,1,31,1,12,1,95,1,1,194,9,1,1,1,71,36,797,6,6,1,3,3,25,28,12,21,7,6,6,1,48,1,1,1,1,1,1,1,58,159,3,233,64,7,1,2,33,5,92,72,491,114,38,14,1,1,1,25,1,2,1,7,1,10,1,8,173
+13498,3767,2398,1,10,16,1,12,616,1308,649,1,267,1,1
+11653,2335,484,1231,51,2351,456,2,1004,1,39,1322
+9466,157,90,2363,1,168,2,2720,3,1070,62,1,202,1,2,59,2318,3,163,873,1,1,1260
+8837,971
+16776
+8508,1,136,419,1,1,1,1,1345,187,3,1,2,1,339,729,27,43,3508,543,1,625,118,1231,1130,24,73,856
+10104
+18555,2330
+9436
+9226,1
+8851,973,11941
+14312,1,1,625,440,1,457,174,1263,7,2,1,1,1,1,551,1,485,1,1,1,3,1,1,157,301,309,1,1,1,1,1,1,1,112,219,1,799,4,1,235,1908
+8583,1,863,225,48,753,750,70,5,4,3,504,1487,288,43,885,23,781,250,216,501,947,1249,619,1123,1402,53,68,1,8,362
 7883
 2609
 2608
@@ -49944,9 +50193,9 @@ export const POSTINGS = `13591,4157
 5671
 4434
 5457
-13342
-22264,129
-748,12,12,11,11,11,9,11,9139,1,5830
+13471
+22497,129
+748,12,12,11,11,11,9,11,9172,1,5946
 6279
 5587
 2911
@@ -49954,7 +50203,7 @@ export const POSTINGS = `13591,4157
 5566
 5567
 7219
-8921,985,7149
+8919,1020,7302
 5565
 5526
 5518
@@ -49965,11 +50214,11 @@ export const POSTINGS = `13591,4157
 2114
 7910
 2111
-16325,1,2396,1
+16473,1,2458,1
 2149
 8249
-11439
-16346,1066,1111,2339,3
+11497
+16494,1108,1129,2361,3
 1624
 1447
 5330
@@ -49979,13 +50228,13 @@ export const POSTINGS = `13591,4157
 7769
 523
 1528,11,11,11,11,20,20
-22192
+22424
 2793,26
-12623,1382,120,1083
-16185,2476
-12744
-13222,2525,6,915,830,1492,846,138
-9193,1,1,1,27,126,1,1,1,655,1,677,1,809,75,201,1,2022,1036,1,740,171,2502,69,1017
+12695,1453,123,1086
+16331,2540
+12829
+13349,2548,6,919,866,1499,853,140
+9189,1,1,1,27,126,1,1,1,692,1,690,1,820,74,205,1,2104,1046,1,739,170,2557,70,1010
 8597,1
 5679
 5137
@@ -50011,12 +50260,12 @@ export const POSTINGS = `13591,4157
 6592
 5091
 7555
-18351,2302
+18555,2330
 5790
 4149
 4077
 6794
-12650
+12727
 4078
 6811
 7357
@@ -50026,22 +50275,22 @@ export const POSTINGS = `13591,4157
 7389
 5540,14
 6809
-9173,1,817,1
-9034,1470,868,862,7,2730,1,35,1,2,1,837,448,1,1,1,31,1,1919,476,1,55,1,1431,306,100,7,923,197,427,158
-11371,2149
-9175,1,1,816,1,3954,3503
-11591,9124,1068
-9117,1,1503,1
-44,9398,596,240,473,2,11,636,75,32,100,43,248,52,271,343,78,90,1265,364,170,4,57,226,61,3,83,11,164,2,105,35,44,1,1,1,20,11,11,1,10,26,86,279,1,134,442,41,66,216,22,3,11,10,42,14,114,86,481,94,120,30,41,4,2,336,48,69,72,113,97,157,3,90,4,90,130,12,40,1,1,12,64,20,81,89,77,2,35,32,2,9,149,27,1,1,53,25,166,47,81,334,2,1,1,33,22,21,37,151,39,46,44,42,83,1,173,30,2,22,1,153,69,1,165,26,146,49,47,393,149,91
-8599,548,314,18,48,164,9,1470,1200,1,151,792,74,384,1584,205,512,1774,984,318
+9169,1,854,1
+9031,1519,879,871,7,2817,1,35,1,2,1,832,448,1,1,1,31,1,1976,481,1,55,1,1438,316,103,9,908,211,427,160
+11428,2235
+9171,1,1,853,1,4064,3550
+11647,9299,1069
+9113,1,1553,1
+44,9394,633,244,482,2,11,498,149,75,32,99,42,5,248,52,277,349,83,98,818,505,306,68,172,4,57,223,61,3,84,11,163,2,105,35,43,1,1,1,20,11,11,1,10,26,42,45,277,1,133,441,41,67,221,23,3,13,10,45,14,117,96,498,94,106,23,31,41,4,2,341,48,69,72,112,99,160,3,91,4,87,120,12,40,1,1,12,47,21,20,83,85,77,2,35,32,2,11,149,28,1,1,53,25,167,49,82,3,351,2,1,1,33,22,21,37,152,5,38,47,43,41,83,1,156,30,2,22,1,151,70,1,165,27,163,50,47,272,227,136
+8599,544,315,21,57,187,9,1488,1216,1,156,849,77,395,1593,205,507,1828,990,315
 1118,6,20,20,20,20,20,20
-13723,6075
+13865,6136
 7580
 2330,12,10
-11076,677,88,437,1296,1050,350,463,425,26,413,2102,393,15,265,1,1,668,447,285,556,666
-12903,174,1213
+11124,689,88,443,1374,1061,348,461,422,26,413,1703,456,398,15,254,1,1,671,458,298,1,542,684
+13007,184,1250
 6077
-17960,1,851,1
+18162,1,859,1
 938,8,8,8,8,7,8,8,8,7
 160
 2756
@@ -50050,32 +50299,32 @@ export const POSTINGS = `13591,4157
 6687
 4281
 7336
-16904
-14336,1405
-8483,569,1413,294,101,871,116,5,2567,3704,472,30
-9232,1
-11064,700,498,85,3488,544
-14100,810,759,1,1,544,1987,461,813,31,108,60,204,102,471,1394,314
-15682
-12605,96,1,64,312,83,87,3,40,6,2,724,186,2411,583,464,383,1,268,607,46,830,1646,420
-12703,6122,1,1
+17067
+14489,1402
+8483,566,1461,295,101,886,115,5,2662,3754,474,30
+9228,1
+11112,712,504,85,3571,543
+14244,819,755,1,1,542,2045,466,803,31,110,60,206,104,491,1397,316
+15830
+12677,109,1,69,336,94,90,3,40,6,2,739,193,2413,623,470,390,1,269,598,46,836,1655,435
+12788,6244,1,1
 6514
-10131,1416
-17513,3038
-19212
-12746,122,18,5,193,488,566,16,1093,114,70,247,71,1,5,1,9,787,111,42,235,24,651,7,28,73,19,1,181,174,231,663,1,65,10,1,28,95,35,8,143,196,493,150,3,17,106,247,28,100,290,45,88,420,92,204
-8890,58,902,1777,86,1,813,291,336,177,373,208,4,300,43,1,40,1,458,1,13,4,1805,135,409,760,103,227,1,1,1,106,794,167,1,95,72,966,642,195,10,1,39
-13939,6645
-13986,2489
-21072,898,9,309
-10935,1178,1,2215,549,43,610,1,1,256,2059,35,423,160,217,447,1,1,15,491,818,1,1,265,1,1,96,1,43,236,734,413
-9133,1,6,612,1,1,897,1,6,689,1,1,3046,647,277,1,889,1,28,104,3292,21,774,402,22,514,513,184,187
-12075,1873
-11082,1188,2552,57,1,1,173,1,1311,247,119,638,105,607,306,1001,192,321,1967,386
-17284
-9358,1697,1,1,7,1,1,1190,2,1,3,1,1,10,88,2667,62,6,1070,183,24,2362,820
-10098,3612,1718,1003,170,3185
-19919,1538
+10162,1442
+17703,3075
+19413
+9514,42,3031,125,27,92,129,18,8,1,211,438,80,312,256,3,17,1095,113,70,244,73,1,5,1,9,788,112,47,241,27,253,425,11,29,75,19,1,182,178,232,654,1,65,12,1,30,95,34,150,198,503,157,3,20,111,249,30,9,364,45,86,78,35,315,91,13,200
+8890,56,936,1801,91,1,823,310,370,181,387,209,4,307,44,1,42,1,457,1,13,4,1805,140,438,777,103,229,1,1,1,107,791,163,1,95,73,992,629,194,10,1,39
+14082,6729
+14129,2495
+21285,909,9,317
+10982,1193,1,2306,548,44,609,1,1,254,2109,38,426,160,221,440,1,1,15,490,842,1,1,269,1,1,96,1,43,219,750,416
+9129,1,6,648,1,1,911,1,6,700,1,1,3143,646,275,1,884,1,30,104,3346,21,798,406,22,497,527,181,195
+12137,1954
+11130,1206,1918,720,57,1,1,174,1,1306,251,124,672,104,622,305,996,194,325,1989,392
+17475
+9354,1749,1,1,7,1,1,1208,2,1,3,1,1,10,88,2754,62,6,1061,187,24,2424,810
+10129,3723,1727,1001,173,3236
+20124,1545
 6860
 6114
 158
@@ -50115,7 +50364,7 @@ export const POSTINGS = `13591,4157
 4311
 4154
 7781
-9270,1,2771,5065,1383,1364
+9266,1,2837,5189,1404,1360
 5696
 7651
 7562
@@ -50151,39 +50400,39 @@ export const POSTINGS = `13591,4157
 1578
 5465
 6092
-10435,3880
-9072,971,519,918,594,2097,170,136,250,850,336,1999,584,263,379,16,659,650,398,241,263,3,9,501,8,449
-10073,1367,8421,1,1,1622
-22153
+10480,3988
+9069,1007,532,929,599,2185,173,138,248,848,334,2051,590,266,372,16,659,673,402,224,263,3,9,515,8,455
+10105,1393,8566,1,1,1632
+22384
 4521,26
 4497,3642
-8882,304,1,654,160,1,464,1266
-11514,446,1798,72,4,1708,49,1,216,530,1051,634,286,155,270,707,156,91,929,181,66,1054,359
+8882,300,1,690,161,1,476,1282
+11571,451,1878,71,4,1718,47,1,216,529,1093,647,289,429,854,5,1,86,957,181,66,1048,367
 4651
 7145
-20742,1
+20972,1
 2540
 7663
 3413
-12469,6931,320,161,44,149,103,1265,4,54,281
-19765,180,540
-14028,121,2026,2475,1,1,2010,1,1573
-21824
-10075,3563,1837,1,352,352,1614,2,1579,178
+12535,7064,323,163,45,155,106,1263,4,55,300
+19967,183,562
+14171,128,2021,2539,1,1,2033,1,1574
+22056
+10107,3674,1846,1,349,349,1668,2,1578,179
 8803,1
-12653,245,1215,547,2313,3
+12730,272,1257,556,2331,3
 8530,1,252,1
-16906,3033
-18221,1450,1841,1
-10153,1436,1,2,2883,1347,2017,66,1,449,961
-10623,1
-9270,1,7100,1595,808,360,1,41,1,323,1,941,1,1,1,1,160,1,88,516,486,103,594
-8467,1,1,1,2,1,3,1,7,1,1,1,38,1,50,1,6,1,1,1,1,1,1,1,18,21,1,3,1,1,1,3,1,36,1,1,3,339,2,31,1,1,1,1,1,36,2,10,6,1,1,1,1,1,1,1,1,1,1,1,1,102,49,1,1,1,1,1,1,6,47,1,686,10,1,4,450,1,1,8,1,2,1,20,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,36,1,10,1,9,2,1,1,5,9,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,24,10,1,19,2,1,5,3,5,5,12,1,1,1,6,8,1,1,1,1,193,1,3,6,1,4,17,1,10,5,1,1,3,23,31,69,16,1,1,1,680,1,3,10,1,1,6,54,1,1,1,14,1,15,1,1,1,1,1,1,1,1,1,2,14,3,73,16,62,2,30,6,23,1,1,1,14,1,36,1,1,3,1,73,1,28,1,36,1162,1,39,965,8,44,1,1,1,12,4,1,3,1,1,1,1,1,1,1,1,1,1,3,48,7,1,1,1,1,1,1,1,1,1,1,1,1,1,14,1,1,41,87,1,40,2,1,1,1,1,12,1,4,1,50,22,1,33,1,19,40,1,955,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,3,1,48,2,1,1,1,1,1,1,1,10,26,1,1,59,1,3,3,2,1,1,16,1,75,1,9,21,1,1,1,1,15,17,8,22,4,2074,41,1,1,1,1,1,3,40,71,20,1,72,1,1,1,1,16,741,36,49,78,22,1,3,11,1055,52,1,576
-11523,961,26,115,21,1117,80,1735,316,1517,402,50,535,308,1400,312,1,33,274,95,1,279,398,147,1,166,22,39,363,11
-12015,169,3708,62
-17965
-26,7166,1707,522,230,459,2327,56,22,16,583,181,425,105,26,223,101,1,53,194,3,43,3,352,230,1,482,18,206,364,291,81,51,8,6,12,283,34,217,30,153,59,29,2,82,20,110,47,244,175,17,152,1,79,29,170,40,171,253,208,2,16,116,16,188,85,99,47,3,10,55,7,4,16,17,81,145,4,5,15,94,6,1,104,94,26,48,12,193,193,121,84,116,1,20,10,2,28,72,15,5,12,22,45,54,5,166,37,6,5,3,30,31,7,4,12,3,1,42,30,69,2,1,1,16,5,1,1,30,1,15,4,2,1,8,41,16,2,4,1,83,15,24,5,6,8,10,19,20,1,1,1,11,2,2,3,18,8,4,4,8,3,3,10,12,3,5,1,1,3,13,4
-19360,1736
+17069,3075
+18426,1447,1852,1
+10186,1459,1,2,2982,1341,2068,67,1,452,956
+10669,1
+9266,1,7252,1649,816,353,1,41,1,320,1,967,1,1,1,1,162,1,92,494,507,104,595
+8467,1,1,1,2,1,3,1,7,1,1,1,38,1,50,1,6,1,1,1,1,1,1,1,18,21,1,3,1,1,1,3,1,36,1,1,3,336,2,31,1,1,1,1,1,36,2,9,6,1,1,1,1,1,1,1,1,1,1,1,1,102,49,1,1,1,1,1,1,6,47,1,723,10,1,4,463,1,1,8,1,2,1,20,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,36,1,10,1,9,2,1,1,5,9,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,24,10,1,19,2,1,5,3,5,5,12,1,1,1,6,8,1,1,1,1,194,1,3,6,1,4,17,1,10,5,1,1,3,23,31,70,16,1,1,1,692,1,3,10,1,1,6,54,1,1,1,14,1,15,1,1,1,1,1,1,1,1,1,2,14,3,75,16,62,2,31,6,23,1,1,1,14,1,39,1,1,3,1,73,1,28,1,36,1239,1,40,976,8,44,1,1,1,12,4,1,3,1,1,1,1,1,1,1,1,1,1,3,48,7,1,1,1,1,1,1,1,1,1,1,1,1,1,14,1,1,39,86,1,40,2,1,1,1,1,12,1,4,1,51,22,1,33,1,19,40,1,950,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,3,1,46,2,1,1,1,1,1,1,1,10,26,1,1,59,1,3,3,2,1,1,17,1,76,1,9,21,1,1,1,1,15,17,8,22,4,2132,42,1,1,1,1,1,4,39,71,22,1,73,1,1,1,1,16,731,36,50,79,22,1,3,11,1083,52,1,559
+11580,970,27,120,26,1182,79,1745,314,1558,412,50,540,313,1402,326,1,33,278,95,1,262,398,165,1,167,19,37,369,10
+12077,170,3793,63
+18167
+26,7166,1707,518,265,459,2362,56,23,20,632,189,439,104,26,226,107,1,53,199,3,43,3,349,231,1,480,18,205,360,294,81,53,8,6,14,293,34,240,30,158,59,28,2,82,20,113,51,250,177,17,152,1,80,29,171,41,173,240,214,2,14,114,16,189,88,98,47,3,9,57,7,4,17,16,83,151,4,5,16,98,6,1,114,94,26,49,12,198,187,108,84,113,1,21,10,2,29,73,15,5,12,22,44,55,5,184,37,6,5,3,30,33,7,3,12,3,1,39,28,66,2,1,1,16,5,1,1,30,1,16,4,2,1,8,45,18,2,4,1,83,16,24,5,7,8,10,19,19,1,1,1,11,2,2,3,19,8,4,4,8,3,3,10,12,3,5,1,1,3,13,4
+19559,1750
 1840
 1195
 5657
@@ -50285,22 +50534,22 @@ export const POSTINGS = `13591,4157
 6544
 5708
 5217
-16663
-12132,2380,4817,273
-9490,3318,8242,899
-8917,981,2106,1872,2040
-11507,6309,933,778,1,66,16,1,1116,587
-8713,1,1151,6872
-8662,1504,8,18,2,3,9,5,10,1,4,5,3,4,15,1,3,24,18,13,8,4,3,1,3,4,11,2,23,28,9,2,4,435,2,2,12,7,52,1,154,557,2,22,7,1,2,1,1,395,119,95,5,1,2,65,1464,1,110,6,4,18,12,19,4,1,7,16,4,128,26,15,14,13,6,1,27,32,1,6,2,5,4,64,13,1,8,1,190,126,1,56,8,3,5,4,1,1,4,13,5,32,21,128,36,3,30,1,3,335,266,6,334,3,2,3,125,10,1,17,5,11,2,47,65,71,1,1570,30,15,5,5,21,4,3,17,7,3,23,52,40,3,9,3,25,7,12,1,68,215,2,1,66,6,20,5,1,40,12,56,34,17,3,1,20,414,4,3,81,290,15,92,14,775,28,1,1,23,39,2,8,10,28,3,2,146,1,3,2,2,1,1,6,60,1,280,22,80,17,16,4,3,5,55,2,22,28,19,3,324,137,24,175,1,5,26,10,2,2,1,2
-9662,1582,3987
-8220,1454,6,3314
+12712,4103
+12195,2472,4861,277
+9491,3407,8365,910
+9931,535,1600,1952,2047
+11564,6452,943,768,1,67,17,1,1144,569
+8713,1,1183,6999
+8662,1537,8,17,2,3,9,5,10,1,4,5,3,5,17,1,3,26,17,14,8,4,3,1,3,4,11,2,24,30,10,2,4,439,2,2,13,7,53,1,155,566,2,25,7,1,2,1,1,279,1,117,120,98,5,1,2,65,1540,1,111,6,4,18,12,19,4,1,7,16,4,123,2,10,26,15,14,13,6,1,28,32,1,6,2,7,4,64,13,1,8,1,192,126,1,53,8,3,5,4,1,1,4,13,5,32,21,129,36,3,30,1,3,333,264,6,26,307,3,2,3,123,26,5,12,3,48,66,71,1,1623,31,16,5,5,21,4,3,17,7,3,25,52,40,3,9,3,25,7,12,1,69,216,2,1,66,6,20,5,1,30,1,11,12,57,34,17,3,1,20,405,4,3,79,292,15,93,14,799,29,1,1,23,39,2,8,10,31,3,2,146,1,3,2,2,1,1,6,60,1,262,21,80,17,17,4,3,5,56,2,22,28,19,3,342,133,24,172,1,5,33,10,2,2,1,2
+9693,1606,4083
+8220,1485,6,3395
 6623
 5892
 5774
 6130
 5927
-9263,9,1168,487,1,960,232,245,142,243,412,417,642,255,1,28,273,343,792,76,92,40,764,221,14,745,597,1,31,1,195,180,181,360,130,133,144,28,198,157,13,181,67,1,165,176,206,92,126,36,286,316
-17048
+9259,9,1217,489,1,973,234,249,143,266,447,436,648,260,1,28,270,344,788,75,90,40,781,244,14,759,604,1,31,1,198,175,173,362,131,135,145,28,205,160,17,190,67,1,171,174,189,92,124,37,291,326
+17234
 567,18
 4393
 8058
@@ -50418,7 +50667,7 @@ export const POSTINGS = `13591,4157
 2368,18,18
 4526,26
 4502,3642
-12752,7151
+12842,7266
 5115,13
 5090
 4355
@@ -50426,15 +50675,15 @@ export const POSTINGS = `13591,4157
 2889
 2896
 2892
-15247,2368,35,4003
+15399,2409,40,4023,13
 3493,16,12
 1965
-9049,998,1,468,900,1
-14,9408,253,6902,1483
+9046,1034,1,481,912,1
+14,9404,288,7023,1536
 2877
-18544,1
+18752,1
 5165
-17507
+17697
 7920
 5293
 5334
@@ -50452,68 +50701,68 @@ export const POSTINGS = `13591,4157
 2312
 5047
 5166
-12740
-9718,1547
-15128,1374,3882
-10615,1,1794,1012,3169,941,9,702,381,1328,19,878,619,229,88,450
-8857,623,318,405,190,116,1,198,1,280,1,1116,31,1,66,1,86,23,98,1,134,1,242,638,354,116,502,34,40,409,13,1,168,7,38,391,243,1,150,1,1,316,1,7,1,64,86,11,45,430,771,160,128,326,111,45,1,1,223,35,22,1,10,20,64,205,1,1,1,30,32,1,287,1,8,1,1,1,1,1,2,1,26,273,57,1,1,101,56,277,180,291,198,117,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,208,1,1,1,2,1,162,56,1,1,1,1,2,4,37,90,246,82,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,79,1,84,35,5,107,34,1,1,1,1,1,44,1,36,1,30
-10195,1,9,2,5,23,15,8,6,30,10,7,2,1,1,6,8,4,1,36,2,23,6,15,351,1,10,1,71,5,1,13,1,3,5,1,7,2,4,2,9,1,2,1,177,1,518,8,1,6,12,2,3,2,2,17,9,8,15,1,2,5,1,1,179,90,1,82,1,1,6,1,12,1,1,3,206,1,1,1,3,1605,28,1,1,1,7,12,25,3,54,23,22,20,28,24,1,1,17,9,11,14,3,6,15,39,1,1,17,15,9,7,40,22,2,16,1,1,109,38,6,17,2,1,15,1,78,1,4,88,22,1,1,6,3,1,8,1,14,1,1,1,50,88,1,1,84,61,526,64,11,8,1,1,1,27,1,113,3,149,1,2,2,1,2,97,187,44,25,1,1303,261,25,1,24,12,1,1,5,5,13,1,24,6,13,1,5,28,1,1,1,1,19,1,23,2,1,8,14,18,1,1,24,1,10,1,232,4,1,41,4,3,1,62,4,1,5,1,1,1,4,18,1,26,64,49,2,1,44,414,1,42,41,89,75,2,1,2,44,1,46,13,32,54,27,10,14,788,10,8,1,1,2,19,1,6,10,11,1,4,4,2,10,1,1,1,66,118,3,1,2,2,4,347,22,113,1,1,2,1,7,41,14,2,47,3,19,1,311,6,41,305,1,1,1,38,2,3
-12755
-11679,1491,344,1,4638
-14708,1350
-8901,205,6,7,1,741,740,11,13,1,1263,1,1701,989,1,1007,1070,611,479,1298,1,1510
-9480,33,1,2,1,1,134,30,18,1,1,72,1,425,1,1,31,8,1,1,5,4,1,2,605,1,17,1,205,99,56,15,374,7,55,726,1,122,1,1,1,1,1,1,97,1,1,60,1,1,1,1,1,1,1,7,15,1,17,1,2,5,1,2,2,1,1,3,1,1,1,2,2,1,1,3,9,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,579,1,1,73,23,94,3,1,80,1,316,41,1,1,1,1,1,27,14,13,1,1,1,1,218,195,41,37,201,331,1,24,41,1,3,133,34,8,300,4,117,1,75,326,156,234,1,1,1,1,106,1,1,80,1,1,1,1,1,3,11,1,1,7,13,1,10,4,1,10,1,2,16,11,1,1,1,1,1,1,1,1,1,1,2,7,604,1,1,1,1,82,45,1,126,46,73,159,1,17,1,3,24,2,133,24,101,21,318,312,64,1,12,12,3,30,10,1,9,1,282,277,41,60,1,1,12,88,1,1,1,6,16,23,1,1,230,32,1,40,1,115,2,40,2,98,25,1,3,11,276,76,37,77,15,439,3,66,19,13,319,23,1,182,322
-19614
-12313,2743,999,3555,1,757,1,475,1,83,451,457,281,149
-8607,5,2195,1180,40,2602,5061,4
-20601
-9242,1186,1,1,366,577,2,374,1,1786,886,280,3000
-12021,2713
-9097,1,2,1,1,216,1,1,1,590,162,15,509,1,136,1,1,704,113,20,260,1,100,1,1800,1,62,1,6748,1,1164,1,1,1,506
-21069,588
-13489
-9519,1,734,2,914,1,465,1037,139,1,2542,1,64,3411,5,252,1951
-9099,125,1,34,1,155,1184,6,308,1,155,1,30,626,1,64,193,1,18,11,10,1,92,65,3,72,3,1,44,2222,90,16,2,1,1,100,1,77,2,1,89,70,60,21,4,257,1,73,479,81,101,107,1,2,2,14,18,11,1,10,10,1,1,40,1,35,47,1,1558,497,1,1,1,65,2,1,160,1,3,40,53,17,5,25,652,86,1,1,27,79,1,7,30,1086
-12708,6966,1130
-19149
-8910,968,1511,4013,1656
-11560,3923,2153,1382,2020,1242
-10085,1816,1,1,630,147,17,950,462,1748,82,1,1,197,314,117,6,284,381,383,101,1365,1,264,490,1536
-10441,400,1,237,515,1,1,1,1,455,68,2198,25,1,1,1,224,281,562,1,196,384,1,193,101,1,585,991,1,1,1,489,139,57,65,46,51,441,1,1,1,208,43,130,241,977,69,175,313,30,38
-9483,67,709,10,13,110,11,1,443,14,21,8,3,3,9,298,603,273,32,11,1,8,159,332,1153,1,137,197,3,1,69,45,16,22,83,68,45,77,1,35,191,1,35,50,6,1,174,20,4,658,143,281,10,1,1,4,81,127,1,1,8,1583,1,110,13,2,96,20,54,40,1,5,1,1,87,1,65,1,217,1,1,1,20,73,1,1,8,336,245,29,2,63,90,31,6,2,49,23,1,1,38,736,199,98,95,2,38,353,50,104,9,497
-14123,1082,2759,2048
-13039
-14156,1061,1
-10780,74,1611,183,26,785,746,26,113,2,218,781,311,53,790,21,211,332,115,1,91,175,110,398,157,1,40,181,75,1,23,235,352,58,5,77,2,189,614,97,1,97,87,3,355,73,358,137,146,412,198
-21936
+12825
+9750,1572
+15280,1371,3959
+10661,1,1814,1077,3190,979,9,717,383,1326,20,902,601,248,89,451
+8857,623,350,405,196,124,1,198,1,281,1,1131,32,1,69,1,86,23,98,1,139,1,261,680,364,117,514,34,40,406,14,1,168,7,38,390,241,1,149,1,1,314,1,7,1,65,86,11,46,444,805,56,107,129,330,110,46,1,1,225,37,23,1,10,20,64,192,1,1,1,30,32,1,40,1,248,1,8,1,1,1,1,1,2,1,26,276,57,1,1,102,56,288,192,295,198,100,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,205,1,1,1,2,1,165,56,1,1,1,2,4,37,91,265,77,32,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,80,1,90,34,5,110,33,1,1,1,1,1,44,1,37,1,30
+10227,1,9,2,5,24,17,8,6,32,9,8,2,1,1,6,8,4,1,37,2,25,6,16,356,1,10,1,70,6,1,13,1,3,5,1,7,2,4,2,9,1,2,1,179,1,526,8,1,6,12,2,4,2,2,20,9,8,15,1,2,5,1,1,179,92,1,82,1,1,6,1,12,1,1,3,210,1,1,1,3,1682,28,1,1,1,7,12,25,3,54,23,23,20,30,27,1,1,18,9,11,14,3,6,15,40,1,1,17,15,11,7,40,22,2,16,1,1,111,38,6,17,2,1,15,1,78,1,4,85,22,1,1,6,3,1,8,1,14,1,1,1,50,89,1,1,84,61,522,63,13,8,1,1,1,27,1,111,3,149,1,2,2,1,2,95,189,44,25,1,1353,264,26,1,25,12,1,1,5,5,13,1,24,6,15,1,5,28,1,1,1,1,19,1,23,2,1,8,14,18,1,1,24,1,10,1,234,4,1,41,4,3,1,62,4,1,5,1,1,1,4,18,1,26,67,49,2,1,44,405,1,40,41,89,76,2,1,2,44,1,46,13,33,55,27,10,14,813,10,8,1,1,2,19,1,6,10,11,1,4,4,2,10,1,1,1,71,116,3,1,2,2,4,329,21,114,1,1,2,1,7,41,15,2,47,3,19,1,329,6,43,296,1,1,1,45,2,3
+12845
+11739,1556,362,1,4700
+14863,1343
+8901,201,6,7,1,777,754,11,13,1,1277,1,1785,1000,1,1001,1073,650,488,1295,1,1540
+9480,42,1,2,1,1,156,30,19,1,1,72,1,425,1,1,31,9,1,3,5,4,1,2,616,1,17,1,207,103,59,17,373,8,58,732,1,126,1,1,1,1,1,1,1,103,1,1,68,1,1,1,1,1,1,1,7,15,1,22,1,2,5,1,2,2,1,1,3,1,1,1,2,2,1,1,3,9,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,620,1,1,77,24,102,3,1,78,1,317,41,1,1,1,1,1,26,16,13,1,1,1,1,227,197,41,37,198,332,1,23,41,1,3,132,34,8,298,4,118,1,73,323,159,240,1,1,1,107,1,1,86,1,1,1,1,1,3,11,1,1,7,16,1,10,4,1,10,1,2,16,11,1,1,1,1,1,1,1,1,1,1,2,7,631,1,1,1,1,82,48,1,133,46,73,162,1,17,1,3,26,2,133,24,102,21,321,300,64,1,12,12,3,34,10,1,9,1,280,280,41,61,1,1,12,89,1,1,1,6,17,23,1,1,239,31,1,45,1,123,2,40,2,99,25,1,3,11,279,72,24,77,15,438,3,67,19,17,329,23,1,184,326
+13633,4150,30,1,1,1,50,614,358,1,927,50,599,1,2,11,4,21,1,1,9,1,1,1,1,370,1,13,4,573,35,289,4,3,1,13,1,10,1,1,1,1,1,1,1,1,1,1,183,5,305,1,2,1,18,1,99
+12379,2830,994,3609,1,781,1,479,1,66,451,473,162,227
+8607,5,2240,1197,40,2695,5108,4
+20829
+9238,1235,1,1,367,588,2,377,1,1869,898,280,3045
+12083,2804
+9094,1,1,1,1,216,1,1,1,627,161,14,524,1,136,1,1,716,112,19,264,1,100,1,1882,1,62,1,6833,1,1168,1,1,1,507
+21282,606
+13625
+9528,1,760,2,929,1,472,1063,146,1,2603,1,64,3466,5,247,1963
+9220,1,34,1,155,1234,6,308,1,6,151,1,30,639,1,63,195,1,18,11,10,1,92,66,3,75,3,1,44,2311,90,16,2,1,1,98,1,76,2,1,90,70,60,21,4,255,1,73,476,82,100,103,1,2,2,16,18,11,1,11,10,1,1,41,1,35,47,1,1611,501,1,1,1,66,2,1,163,1,3,41,53,17,5,25,643,85,1,1,27,81,1,7,30,1114
+12793,7083,1158
+19352
+8910,1000,1536,4107,1691
+11617,4018,2198,1382,2036,1261
+11961,1,1,819,206,1267,1088,662,83,1,1,194,317,421,798,104,1366,1,262,2040
+10486,400,1,240,523,1,1,1,1,461,68,2289,25,1,1,1,226,278,561,1,194,383,1,191,103,1,600,1028,1,1,1,493,142,58,64,49,51,434,1,1,1,204,43,131,244,1004,69,158,313,30,38
+9483,83,728,9,3,13,27,84,2,1,10,1,448,15,21,8,3,3,9,304,611,275,32,11,1,9,162,338,1223,1,138,196,2,2,3,1,73,45,16,23,85,70,45,77,1,35,188,1,35,50,6,1,175,20,4,655,141,279,8,1,1,4,85,127,1,1,8,1637,1,113,13,2,96,20,54,41,1,5,1,1,85,1,68,1,220,1,1,1,20,73,1,1,8,327,243,29,2,64,90,32,6,2,50,23,1,1,38,760,205,96,95,2,38,333,52,105,9,511
+14269,1085,1878,934,2056
+13151
+14306,1060,1
+10826,74,1631,194,32,837,761,26,116,2,220,777,309,54,789,23,217,243,118,119,2,91,174,110,410,160,1,40,182,74,1,25,238,339,60,5,81,2,185,620,103,1,100,99,3,357,77,339,135,148,430,191
+22160
 8805,1
 8715,1
-9430,1,1,1,1,45,5,75,3,141,1,561,24,565,53,248,62,1,22,131,266,54,380,1,1,392,1,1,1,1,1,1,1,173,1,2,26,26,139,1,108,73,47,21,1,71,38,36,36,61,60,67,2,1,1,2,39,16,167,38,193,15,118,37,4,16,98,25,10,38,18,8,961,2,119,1,104,217,801,1,169,28,23,26,246,3,148,64,52,1,82,202,7,1,1,2,53,150,184,1,1,215,1,149,7,1,12,1,505,1,21,1,15,49,185,100,555,1,64,1,1,36,97,117,1,15,52,33,194,1,1,19,186,125,45,17,139,1,305,313,164,436
-10837,3498
-20509
-9605,737,40,809,1,766,18,482,364,246,85,2,108,74,883,3,970,1,78,1,186,309,717,296,290,32,94,229,227,293,61,864,1,147,705,99,4,25,43,1,141,71,5,213,1,2,31,256,294,64,2,55,91,312,1,93,89,1,3,2,2,2,270,440
-10083,336,1,1077,2148,2130,1,687,417,2137,19,1,1957
-13501
-19893
-11153,33,1232,1,1,388,1,391,193,1,72,1,1,1,1,73,358,1,127,251,26,1,1065,534,1,545,1,1,227,2,186,1,1,1,1,1,2,150,1,5,1,239,1,1,18,65,1,126,1,1,1,1,1,1,1,1,1,1,1,1,71,1,1,1,141,626,1086,296,122,1,86,69,3,98,61,1,1,1,1,1,1,418,855,199,74
-9546,4719,2525
-11542
-18983,1,2419,136,365
-13370
-19891
-14261
-12054,2797,1271,2497
-15372
-13361,3727,96,1473,3131
-17168,889,1319,2654
-16056,2428
-11439,265,1566,17,734,1095,568,91,1,29,678,399,484,264,1406,1,48,806,1103
-13956,4,2579,3354
-10802,9598,380,132,232,1,1,427,1,8,1,1,344
-11473,1,410,322,1,123,1,1,1,1,1,1,475,506,1,1,2,1,1,1,1,1,1,1,95,350,1,313,165,1,38,488,21,1,1,184,1,1,1,1,1,1,1,1,1,38,51,1,1,1,93,103,30,350,1,51,1,1,1,1,1,1,1,1,1,1,1,1,1,421,1,1,1,1,1,1,1,178,1,9,49,484,1,521,1,1,1,1,2,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,1,95,1,1,1,1,46,1,1,1,38,1,1,42,1,1,1,1,1,1,1,1,11,1,1,134,251,2,113,1,1,1,92,1,18,1,1,1,1,1,1,1,1,1,1,1,1,1,81,1,68,132,1,1,1,1,1,1,1,1,3,1,34,1,1,24,88,1,199,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,9,1,34,1,1,1,1,1,11,1,1,1,1,1,1,1,1,1,6,1,2,1,1,39,3,1,162,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,5,1,63,1,3,1,1,26,1,1,9,1,28,28,109,25,1,1,1,1,253,1,85,1,1,1,1,192,1,1,1,1,46,1,2,14,63,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,3,1,1,1,1,1,1,1,1,6,1,1,1,1,1,9,1,2,30,1,1,1,9,16,1,1,17,1,22,95,1,1,42,1,13,1,1,44,1,1,1,1,1,1,1,1,1,1,25,1,1,1,30,9,1,1,1,1,47,15,4,1,1,1,1,1,1,1,1,81,1,1,18,1,1,20,1,1,2,1,4,1,1,1,1,1,1,1,55,1,1,1,1,1,1,1,1,1,1,1,6,1,1,13,1,1,1,1,1,1,1,1,19,1,1,1,1,1,5,6,1,1,1,57,1,7,1,18,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,22,1,1,1,1,7,25,44,194,1,1,1,47,1,14,1,15,1,1,9,1,1,1,1,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,18,1,1,4,4,1,2,13,8,1,5,41,1,9,2,1,1,64,2,19,48,4,1,28,1,3,5,1,18,9,2,1,1,1,1,1,1,1,2,4,1,1,1,7,29,1,1,1,5,1,1,1,1,154,1,13,1,4,1,1,1,1,1,1,1,9,1,1,1,1,1,1,1,1,86,1,2,1,115
-12273,2754
-14480,434,539,465,3454,248,717,361
-16075,1
+9426,1,1,1,1,49,5,91,3,157,1,564,26,574,53,250,66,1,25,133,266,57,382,1,1,396,1,1,1,1,1,1,1,184,1,2,32,28,146,1,120,81,49,21,1,82,39,37,37,61,63,71,2,1,1,2,45,18,166,38,194,15,117,39,4,17,103,25,10,39,20,8,960,2,118,1,105,215,802,1,172,31,23,29,259,3,163,68,51,1,82,201,7,1,1,2,56,157,186,1,1,218,1,150,7,1,12,1,505,1,20,1,12,44,191,98,557,1,65,1,1,36,99,122,1,16,54,32,207,1,1,19,188,128,44,17,122,1,303,315,182,435
+10882,3606
+20736
+9624,755,41,823,1,775,19,486,388,270,95,2,112,74,905,3,969,82,1,186,307,716,221,86,316,32,100,227,200,35,296,63,866,140,710,100,4,25,45,1,146,73,5,129,98,1,2,31,260,277,64,2,55,90,312,1,94,106,1,3,2,2,2,266,447
+10115,345,1,1093,2234,2137,1,686,431,2171,19,1,1973
+13642
+16957,3140
+11201,37,1246,1,1,412,1,427,198,1,76,1,1,1,1,81,358,1,127,259,28,1,1063,532,1,545,1,1,232,2,195,1,1,1,1,1,2,169,1,5,1,248,1,1,18,65,1,125,1,1,1,1,1,1,1,1,1,1,1,1,71,1,1,1,151,632,1079,299,124,1,87,74,3,99,64,1,1,1,1,1,1,431,840,217,75
+9562,4854,2534
+11599
+19180,1,2435,136,378
+13500
+20095
+14412
+12116,2887,1265,2558
+15523
+13490,3784,101,1491,3154
+17356,906,1313,2679
+16204,2486
+11497,267,1634,17,749,1105,563,93,1,28,678,413,512,270,1406,1,52,809,1112
+14099,4,2586,268,3140
+10848,9778,384,115,230,1,1,446,1,8,1,1,338
+11530,1,413,328,1,123,1,1,1,1,1,1,499,544,1,1,2,1,1,1,1,1,1,1,98,361,1,315,172,1,38,489,21,1,1,185,1,1,1,1,1,1,1,1,1,38,51,1,1,1,92,103,29,348,1,52,1,1,1,1,1,1,1,1,1,1,1,1,1,415,1,1,1,1,1,1,1,182,1,9,49,297,202,1,548,1,1,1,1,2,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,1,95,1,1,1,1,46,1,1,1,41,1,1,47,1,1,1,1,1,1,1,1,12,1,1,135,256,2,113,1,1,1,92,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,79,1,71,132,1,1,1,1,1,1,1,1,3,1,36,1,1,24,89,1,186,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,9,1,34,1,1,1,1,1,11,1,1,1,1,1,1,1,1,1,6,1,2,1,1,41,5,1,160,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,5,1,63,1,3,1,1,26,1,1,9,1,28,29,109,26,1,1,1,1,256,87,1,1,1,1,201,1,1,1,1,46,1,2,13,76,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,3,1,1,1,1,1,1,1,1,6,1,1,1,1,1,9,1,2,30,1,1,1,9,16,1,1,17,1,22,96,1,1,42,1,13,1,1,49,1,1,1,1,1,1,1,1,1,1,25,1,1,1,30,8,1,1,1,1,46,15,4,1,1,1,1,1,1,1,1,80,1,1,15,1,1,7,1,1,2,1,4,1,1,1,1,1,1,1,55,1,1,1,1,1,1,1,1,1,1,1,6,1,1,13,1,1,1,1,1,1,1,1,19,1,1,1,1,1,5,6,1,1,1,56,1,7,1,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,21,1,1,1,1,7,26,45,194,1,1,1,48,1,14,1,16,1,1,12,1,1,1,1,30,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,18,1,1,4,4,1,3,13,8,1,5,41,1,9,2,1,1,65,2,19,43,4,1,28,1,3,4,1,16,9,2,1,1,1,1,1,1,1,2,4,1,1,1,7,29,1,1,1,5,1,1,1,1,160,1,14,1,4,1,1,1,1,1,1,1,10,1,1,1,1,1,1,1,1,86,1,2,1,116
+12339,2841
+14635,432,538,462,3504,251,741,367
+16221,1
 2148
 1006
 1917
@@ -50622,8 +50871,8 @@ export const POSTINGS = `13591,4157
 6846
 6849
 6853
-14166,2936,1,1,2512,417,770
-9683,1,10,3701,12,1,8,1,1,1,1,1,9,1,260,475,115,2821,1,1,213,2,185,1,1,1,1,1,5,2,2,1,11,3,665,1835,133,419
+14316,2972,1,1,2528,425,790
+9714,1,11,3800,12,1,8,1,1,1,1,1,11,1,269,483,116,2856,1,1,218,2,184,1,1,1,1,1,5,2,2,1,11,3,680,1840,137,432
 2770
 5598
 50
@@ -50631,7 +50880,7 @@ export const POSTINGS = `13591,4157
 4297
 5984
 2086
-10153,7686
+10186,7853
 6607
 1681,6
 3282,13,13,13,12
@@ -50714,153 +50963,153 @@ export const POSTINGS = `13591,4157
 4956
 4972
 4957
-17519
-13431
-13562
-11334,1,2652,2489,103,570,355,1549,56,131
-10751,272,4,5,2,3,39,324,388,53,387,7,4,3,3,5,28,2211,5,37,93,302,2,5,1,1,39,38,3,3,390,437,43,31,5,1,3,322,5,4,2,4,4,31,1,31,2039,6,25,1,300,714
-11583,2251,530,493,685
-11666,1425,1117,139,450,322,193,375,10,798,213,150,303,1,108,680,93,1118,554,212,231,72,1223
+17709
+13564
+13705
+11391,1,1782,956,2495,106,605,358,1556,60,129
+10797,273,4,5,2,3,40,333,391,53,393,7,4,3,3,5,28,2300,5,37,93,300,2,5,1,1,39,38,3,3,388,434,43,32,5,1,3,321,5,4,2,4,4,31,1,31,2095,6,26,1,305,703
+11639,2336,542,492,684
+11726,1479,1153,142,449,323,191,372,12,797,221,156,328,1,111,690,95,1118,553,215,240,76,1217
 4004
 2630,13,22,13
 2473,17
 2799
 7622
 3156
-20929,1
+21142,1
 3987
 857
-20401,7
+20627,7
 2931
 2932
 3320
 4805
-9808,2,13,1,287,456,1,1,1,38,1,177,1,168,1,49,3,2,1,2,469,561,13,1,224,73,46,45,46,62,12,102,124,3,1,216,37,1,1,1,36,295,235,104,12,127,373,163,1,1,1,7,1,166,1,28,223,28,109,1,13,495,2,1,1,1,109,207,1,1,1,1,1,1,1,1,1,26,1,76,1,38,12,1,153,72,1,175,175,349,126,1,86,187,33,477,1,2,1,1,52,4,1,1,1,56,283,28,1,1,121,19,51,68,75,50,99,1,63,1,113,236,1,1,1,24,153,1,1,1,1,68,1,1,70,40,30,14,1,1,1,11,25,27,46,1,35,346,5,45,3,79,2,16,268,12,33,42,171,1,4,87,41,529,168,188,546
-8933
-16889,2217
-12566,811,1,1,3425,665,2,1,132,1,2618,1
+9840,2,13,1,286,471,1,1,1,38,1,177,1,169,1,49,3,2,1,2,479,566,13,1,228,73,46,45,46,68,12,113,131,3,1,238,37,1,1,1,38,312,247,103,12,126,382,167,1,1,1,8,1,166,1,28,220,28,110,1,13,494,2,1,1,1,106,207,1,1,1,1,1,1,1,1,1,26,1,76,1,38,12,1,150,72,1,177,177,362,136,1,99,192,33,486,1,2,1,1,52,4,1,1,1,57,287,28,1,1,120,19,54,67,76,50,102,1,63,1,105,237,1,1,1,24,149,1,1,1,1,68,1,1,71,40,30,14,1,1,1,11,26,27,47,1,35,354,5,46,3,82,2,16,280,12,34,42,176,1,4,85,41,512,168,206,548
+8931
+17052,2255
+12638,870,1,1,3457,692,2,1,135,1,2643,1
 7522
-18241
+18446
 2170
-14335
-12648,346,950,906,788,1,493,599,539,71,52,196,1,696,70,260,252,1,76,45,1,1,1,1,1,1,973,152,37,8,490,6,1,55,810,369
+14488
+12725,381,981,915,785,1,490,610,255,318,71,51,198,1,710,68,263,250,1,68,45,1,1,1,1,1,1,982,160,37,8,508,6,1,535,35,276,382
 5537,14
 3007,9
-11531,6313
+11588,6456
 6290
 406
 8213
-10140,3612
+10173,3721
 6139
 2771
-11970,2360,397,881,182,202,1899,1,3,344,1,256,659,19,1,153,226,1,843,66,1,220,134,294,94,131,10,389,33,4,2,3,13,4,68,6,131,69,9,3,10,124,1,13,1,28,50,12,49
-13731,747,563,53,2696,572,378,38
+12032,2451,397,877,383,1954,1,1,348,1,246,12,655,19,1,149,227,1,869,66,1,226,132,277,91,134,10,407,35,4,2,3,12,4,63,6,128,74,9,5,10,125,1,14,1,28,49,13,49
+13873,760,561,53,2743,576,384,38
 7588
 7233,3
-20783,140,228,1,425,14,1,1,268,38,32,60,1,190,4,1,1,91
+21013,123,226,1,444,14,1,1,265,37,30,60,1,198,4,1,1,91
 7449
 3113
-9673,8391,2977,1,1,1,2,510,85,303
+9704,8565,2985,1,1,1,2,514,99,296
 1271
 425
 6609
 8785,1
-11281,1,877,1311,1946,1125,1027,343,909,1,1,80,1,1,1,285,1013,48,202,96
-13394
+11338,1,883,1383,1962,1124,1067,354,915,1,1,70,1,1,1,289,1028,58,202,97
+13525
 7276
 7278
-10762,753,3043,931
+10808,764,3141,928
 6232
 6228
-22329
-9731,1561
+22562
+9763,1586
 7596
 8411
 7391
 7175
-9732,1561,629,1,2680,1
-20159
-9150,945,580,1284,3,1,81,2,207,1454,111,1,6,1,510,313,2,63,1,3,1,1,1,2,2,95,24,1,201,1,7,1,8,1,255,1,217,1,62,141,247,74,1,4,2,43,73,24,1,77,1,1,69,26,1,1518,758,89,1,14,1,598,112,1,1,1,1,25,1,1,1,1,1,1,5,20,1,116,1,784,163,1,229,19,232,3,1,211,2,1,15,52,13,269,191,1,1,4,1,1,1,1,3,30,181,5,22,160
-13829,1979,2501
+9764,1586,632,1,2775,1
+20373
+9146,980,595,373,926,4,1,81,2,146,65,1530,111,1,5,1,522,314,3,63,2,1,1,1,2,2,94,24,1,202,1,7,1,8,1,253,1,217,1,60,142,245,74,3,2,43,73,24,1,79,1,1,69,26,1,1571,767,89,1,14,1,587,113,1,1,1,1,25,1,1,1,1,1,1,5,20,1,118,1,808,165,1,231,19,215,3,1,210,2,1,16,52,13,287,189,1,1,4,1,1,1,1,3,28,178,10,24,161
+13970,1987,2558
 8807,1
-11965,2688
-14911,1318,2129,135,62,162,692,1,37,1,1284,1,110,384,1133,1
-9373,39,1703,23,1213,2728
-9149,103,1,10,9,830,1,1,1,3,1,43,1,287,234,93,1,1,1,1,1,1,1,1,1,1,5,2,1,53,1,87,1,1,543,1,53,1,1,55,4,1,1,1,1,9,160,1,43,74,1,1,1,1,1,6,79,1,1,78,1,1,71,1594,1,3,1,51,74,1,1,1,1,1,1,1,4,465,17,1,1,1,132,1,1,1,1,1,83,1,94,1,1,1,68,121,1,1,1,104,71,1,22,503,1,1,1,1,1,45,1,1,1,1,1,1,5,205,1,1,1,1,1,1,61,29,76,1,80,11,33,1,1,1,1,1,1,1,67,41,86,1,1508,13,1,1,1,24,1,39,1,1,1,323,1,1,1,1,1,1,1,1,114,1,1,1,1,1,1,63,1,70,1,1,1,48,11,2,57,1,1,1,73,1,62,399,1,1,30,127,1,1,1,1,1,1,1,51,39,1,1,1,1,19,17,1,90,1,1,1,58,861,1,1,1,192,1,41,34,1,1,16,8,84,2,251,8,75,42,8,1,58,25,500,1,19,1,34,200,1,41,144
-12104,1,2346,1
+12027,2781
+15064,1312,2186,138,63,164,681,1,38,1,1314,1,110,365,1155,1
+9369,39,1755,23,1231,2815
+9145,103,1,10,9,865,1,1,1,3,1,45,1,299,235,93,1,1,1,1,1,1,1,1,1,1,5,2,1,52,1,89,1,1,553,1,53,1,1,54,4,1,1,1,1,9,164,1,43,74,1,1,1,1,1,6,81,1,1,78,1,1,71,1674,1,3,1,51,73,1,1,1,1,1,1,1,4,477,17,1,1,1,134,1,1,1,1,1,83,1,94,1,1,1,66,120,1,1,1,105,71,1,22,501,1,1,1,1,1,43,1,1,1,1,1,1,5,205,1,1,1,1,1,1,60,30,75,1,78,11,33,1,1,1,1,1,1,1,67,42,87,1,1560,13,1,1,1,24,1,40,1,1,1,327,1,1,1,1,1,1,1,1,113,1,1,1,1,1,1,66,1,70,1,1,1,49,11,58,1,1,1,76,1,62,392,1,1,30,123,1,1,1,1,1,1,1,51,39,1,1,1,1,21,16,1,90,1,1,1,25,34,886,1,1,1,198,1,41,32,1,1,16,8,84,2,234,8,72,42,9,1,59,25,520,1,15,1,33,202,1,43,145
+12166,1,2439,1
 8277
 1873
 7888
-18610
-9251,855,660,74,300,379,1,1,1,1,1,9,48,220,75,94,359,23,1364,39,4,1,1,1,1,1,15,59,1,1,1,1,1,13,1,473,1,10,218,157,1,7,3,355,463,1,1,1,1,8,32,1,7,1,1,9,1,128,53,23,3,62,1,1,2,12,97,1,72,1,3,45,1750,8,20,1,3,2,1,2,1,326,2,10,1,70,84,1,1,1,1,19,79,46,68,7,1,47,12,1,75,1,33,3,360,4,1,1,18,1,3,2,1,125,1,1,10,1,1,1,1,1,1,1,1,1,1,31,3,1,62,2,1,126,1,43,2,31,4,43,786,1,138,1,45,1,1,1,5,19,1,1,2,1,2,2,1,1,1,5,1,44,3,17,1,38,3,9,1,2,1,6,34,2,12,228,2,1,5,1,1,1,1,1,1,1,1,1,1,57,1,3,2,2,1,20,1,3,2,1,1,1,2,20,2,62,22,22,4,2,2,2,34,1,4,1,1,9,331,1,1,2,1,1,2,1,1,1,5,25,4,2,1,2,5,1,7,4,3,10,25,5,4,21,3,3,10,113,1,3,2,1,1,1,1,1,6,10,4,2,5,1,1,3,34,9,3,6,4,3,15,2,104,1,13,1,2,2,4,2,5,1,2,1,9,44,1,5,12,2,47
-14766,983,2,4,3,417,470,24,1,1981,341,3,1667,413
+18817
+9247,890,675,73,303,388,1,1,1,1,1,9,47,224,75,85,11,363,23,1440,39,4,1,1,1,1,1,15,58,1,1,1,1,1,13,1,485,1,10,220,90,66,7,3,355,461,1,1,1,1,8,30,1,7,1,1,9,1,129,75,3,61,1,1,2,13,96,1,71,3,45,1804,8,23,1,1,2,1,2,1,330,2,10,1,71,83,1,1,1,1,21,67,12,47,67,7,1,50,12,1,75,1,33,3,353,4,1,1,18,1,3,2,1,121,1,1,10,1,1,1,1,1,1,1,1,1,1,31,3,1,62,4,1,125,1,44,2,32,4,43,810,1,140,1,49,1,1,1,5,19,1,1,2,1,2,2,1,1,1,5,1,42,3,17,1,38,3,9,1,2,1,6,34,2,12,211,2,1,5,1,1,1,1,1,1,1,1,1,1,55,1,3,1,2,1,20,1,3,2,1,1,1,2,21,2,63,23,22,4,2,2,2,34,1,4,1,1,9,349,1,1,2,1,1,2,1,1,1,5,27,4,2,1,2,4,1,7,4,3,10,22,5,4,19,3,3,10,110,1,3,2,1,1,1,2,1,6,10,4,2,4,1,1,3,39,9,5,6,4,3,15,2,105,1,14,1,2,2,4,2,4,1,2,1,10,43,1,5,13,2,47
+14918,981,2,4,3,412,477,26,1,2036,329,3,1702,394
 1255
-18128,1,476
-12982
+18333,1,478
+13094
 2894
-8948,1,136,258,1,404,241,1,590,746,223,1,1,1,436,1,162,62,52,1,2693,2743,1973
+8946,1,135,257,1,440,242,1,603,757,223,1,1,1,441,1,163,65,52,1,2780,2790,1975
 6348
 7541
-9498,23,47,75,6,244,2936,2526,1,219,3513,766,1025
-15978,1
-13555,4373,21,1774,1
-16494,3931
+9499,31,57,87,6,245,2994,2587,1,219,3563,768,1048
+16126,1
+13698,4431,21,1775,1
+16643,4008
 2527
 7881
-9521,67,1,70,51,1,463,128,127,1,943,2,375,745,14,305,1,1,207,1,1,2,1,1,172,76,119,140,12,11,115,265,42,108,78,1,254,280,52,1,1,32,1,1,15,227,3,1,375,958,197,313,1,1,1,223,1,1,1,1,1,1,209,1,29,13,1,133,205,72,1,1,33,133,1,1,18,166,1,1,67,137,119,151,1,486,665,34,244,1,1,63,68,1,64,250,72,17,13,48,785,1,75,25,1,201,104,303,21,7
-20827,1,35
-12103,2772
-10067,1
-10762,753,3043,931
-12200,1
-13467,3807
-14020
-19234,725,283,293,881,54,1,1,1,1,1,1,233,442
-9715
-9135,1,619,1,1,332,564,1,696,1,1,414,273,309,14,1290,155,729,561,430,310,248,295,3139
-8659,1,345,1,260,1,1496,1973,1,1269,344,1,10,3589,93,1509,1038,679,588
-9199,1,5633,1
-13829,1979,2501,2743,253,58,1,1,16,497,8
-11593,9,450,2291,2351,1172,6,625,660
-573,9404,1,1424,1048,1471,1492,387,712,442,2577,265,1678
-21078,618,61,197,252,7
-12279,2564,195,1130,2545,938,1739,495
-10528,1
-12520,4182
-12241,2731,36,3,1286,2,31,2396
-11297,1,856
-12952,44,4774
-10208
-11390,4013
+9530,77,1,82,52,1,464,131,136,1,955,2,378,751,15,328,1,1,229,1,1,2,1,1,186,78,122,152,12,11,114,266,42,109,84,1,259,280,49,1,1,32,1,1,15,228,3,1,373,955,203,322,1,1,1,246,1,1,1,1,1,1,214,1,29,13,1,132,215,72,1,1,33,134,1,1,19,169,1,1,67,138,120,151,1,480,666,35,251,1,1,64,71,1,68,259,72,17,13,53,765,1,76,25,1,219,105,301,21,8
+21057,1,35
+12165,2862
+10099,1
+10808,764,3141,928
+12266,1
+13602,3863
+14163
+19434,730,299,299,866,54,1,1,1,1,1,1,252,441
+9747
+9131,1,655,1,1,331,579,1,707,1,1,417,275,313,14,1366,155,742,559,429,307,245,297,3191
+8659,1,342,1,259,1,1546,2012,1,1327,354,1,10,3637,95,1506,1066,663,603
+9195,1,5789,1
+13970,1987,2558,2750,252,59,1,1,16,511,8
+11649,9,456,2382,2353,1217,6,632,656
+573,9437,1,1448,1057,1548,1500,385,714,454,2614,268,1687
+21291,636,63,188,260,7
+12345,2650,196,1121,2611,930,1750,509
+10574,1
+12591,4267
+12307,2818,36,3,1281,2,31,2458
+11354,1,862
+13056,52,4862
+10240
+11447,4107
 6660
 3192
-11644,1,2665,106,353,3493,122,198,14,152
-12027
-13510,561,1,4196,1,596,350,951,455,930,200,392,1,1,185
-11513,6316
-9244,3,1550,303,770,2596,571,67,20,915,84,2605,836,1,1095,154,831,546,172,4,4
-20604,89,515
-15375,1972,1,317,24,2245,558
-22077,1,211,10,16,67
-11801,3812,269,2027,2768,6,58,429,30,530,5,74,185
-9481,186,590,1,112,1,1,1,507,23,1,734,1,1,775,232,170,1,511,1,1,93,243,323,100,1,163,1,1,1,1,1,1,32,16,234,36,202,595,121,71,439,1,1,1,97,97,1,88,44,25,1,84,238,199,1,1,544,1,1,234,24,304,1,1,186,1,1,1,1,36,408,487,3,1,84,249,1,2,91,119,17,14,237,196,1,1,1,1,1,1,1,258,97,83,1,1,1,66,594,274,1,1,1,238
-21282,1
+11703,1,2759,108,350,3546,121,201,14,155
+12089
+13651,564,1,4257,1,596,346,964,471,917,215,390,1,1,188
+11570,6459
+9240,3,1600,305,782,2691,569,67,19,911,82,2669,826,1,1127,152,832,547,173,4,4
+20832,93,493
+15526,2012,1,324,26,2250,580
+22306,1,214,10,16,68
+11861,3901,268,2080,2799,6,56,410,29,551,5,75,177
+9481,217,594,1,115,1,1,1,515,23,1,745,1,1,784,243,183,1,549,1,1,96,254,324,101,1,170,1,1,1,1,1,1,32,18,236,36,199,594,122,70,436,1,1,1,95,97,1,90,44,25,1,85,244,207,1,1,571,1,1,242,26,307,1,1,188,1,1,1,1,36,410,481,5,1,82,248,1,2,91,121,17,14,240,205,1,1,1,1,1,1,1,270,98,83,1,1,1,71,573,276,1,1,1,258
+21494,1
 1527,11,11,11,11,10,10,10,10
 2430
 333,14,14
 7677
-18662,2,980,1157,1,558
+18872,2,972,1185,1,541
 3908
 7167
 2555
 8484,1
 5789
-10463,1265
+10508,1281
 4095
 4115
 4103
 4123
-16492,906,178,1,129,3,2231
+16641,947,178,1,139,3,2236
 1696
 3557
 3570
@@ -50868,11 +51117,11 @@ export const POSTINGS = `13591,4157
 6218
 6253,14
 5367
-16752,889
-16118,2114,2517,345
-10763,2757,947,1414,546,445,259,5238,35
+16911,927
+16264,2173,2542,328
+10809,2854,959,1407,547,459,282,5285,35
 7429
-8464,156,30,270,183,799,1,183,514,141,2908
+8464,156,30,268,181,836,1,181,529,141,3004
 4430
 3375,11
 1856
@@ -50880,15 +51129,15 @@ export const POSTINGS = `13591,4157
 6765
 3843,9,8,9
 7409
-9018,109,3,10,186,1,1,7,75,4,295,43,3,5,3,1,3,704,4,166,1,6,10,30,59,215,1,1,7,5,50,1,1,1,1,1,1,1,1,1,1,36,26,1,13,24,1,4,7,112,82,5,3,5,3,1,3,34,160,1,1,181,42,1,1,1,1,1,158,159,7,61,1,1,1,1,58,1,1,1,1,1,1,1,1,1,1,1,59,1,23,1,23,13,38,1076,327,2,1,70,1,1,566,1,1,1,1,36,1,1,1,1,2,202,1,4,44,1,131,18,13,22,1,1,1,1,1,1,37,1,1,34,1,1,1,1,68,23,423,2,1,315,193,218,1,1,1,1,1,1,1,1,2,32,1,1,1,31,1,1467,1,1,569,1,1,1,3,74,113,87,53,24,1,52,346,1,1,356,1,86,126,1057,560
+9015,108,3,10,186,1,1,7,75,4,331,43,3,5,3,1,3,717,4,167,1,6,10,30,59,216,1,1,7,5,50,1,1,1,1,1,1,1,1,1,1,37,26,1,13,24,1,4,7,121,82,5,3,5,3,1,3,34,160,1,1,185,41,1,1,1,1,1,158,161,7,62,1,1,1,1,61,1,1,1,1,1,1,1,1,1,1,1,59,1,23,1,23,13,38,1145,334,2,1,70,1,1,579,1,1,1,1,36,1,1,1,1,2,202,1,4,41,1,131,18,14,22,1,1,1,1,1,1,37,1,1,34,1,1,1,1,68,23,422,2,1,311,193,218,1,1,1,1,1,1,1,1,2,32,1,1,1,31,1,1519,1,1,573,1,1,1,3,77,113,89,54,24,1,52,339,1,1,353,1,87,127,1085,542
 1235
-8859,941
+8859,973
 6098
 6522
 8548,1
 8017
 1920
-19963
+17131,3037
 6523
 5669
 6073
@@ -50896,44 +51145,43 @@ export const POSTINGS = `13591,4157
 2280
 5454
 3180
-25,9138,897,1762
-12341,1,2040,1231,2084,212,1992,1904,229
-17637,1,1,2610,1,1321,609
-12535,503,4,508,3351,716,1916
+25,9134,933,1790
+12407,1,2127,1227,2135,213,1996,1931,221
+17834,1,1,2639,1,1325,611
+12605,545,4,539,3371,746,1923
 7407
-12197,1,1,4111
-8911,543,27,8,87,10,6,5,31,453,74,11,27,2,40,29,30,1,19,7,1,11,13,24,3,479,1,20,13,6,2,9,321,432,1,15,26,378,452,119,28,1,149,140,165,201,640,19,51,2,52,45,3,1,51,63,1,128,3,369,1,13,1,9,312,472,436,1,2,3,97,186,44,579,232,146,682,1,1,35,2,124,3,8,11,57,2,284,2,96,2,142,371,3,334,1,93,390,65,1,499,2,39,3,19,1,205,1,1,1,464,21,1,1,1,5,1,41,65,1,20,662,1,3,1,40,1,1,1
-14155,2417,274,1158,17,1816,688
-20074
-13047
-17991,577,1214
-17189,346,2530,10,1256
-16436
-16371,1769,634,27,251,658,185,1,66,219,171,673,105,280,3,51,67,1,1,1,6,185,1,423,13,1,1,148,1
-21462,192
-10542,1,12,1,3,4,172,1,539,1,7,1,4,1,14,1,1,1,1,1,1,1,6,1,107,1,643,74,2,2,1465,1,1346,84,1200,100,3971,396,323,1,162,643
-9011,1,6,250,1,54,2,1,1,1,3,1,33,8,36,1,1,1,2,295,758,1,1,1,1,3,1,1,212,76,166,1,1,1,1,25,2,1,1,1,12,43,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,27,4,1,15,4,1,1,1,1,12,1,1,2,19,1,1,1,1,3,4,3,112,296,1,1,177,1,1,1,1,34,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,51,100,1,1,1,84,68,4,10,14,1,41,1,1,1,1,1,1,1,1,1,48,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,26,14,1,8,1,1,1,22,1,1,22,1,5,7,1,842,272,340,1,59,1,1,22,540,1,1,1,2,1,1,1,32,1,1,1,2,1,1,1,1,1,1,1,1,1,1,1,126,66,1,1,1,1,1,48,1,147,15,18,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,1,22,1,1,1,1,1,1,1,10,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,27,7,2,1,14,10,19,4,737,1,1,1,1,1,1,1,1,41,31,1,1,1,1,1,1,1,1,1,16,1,1,151,1,1,2,1,72,72,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,24,1,1,1,1,1,1,28,1,1,1,21,29,1416,1,1,296,269,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,21,1,46,22,1,1,1,85,1,1,1,1,1,134,1,1,1,1,1,1,22,1,52,346,1,1,290,1,1,64,1,36,1,1,1,46,1,1,89,36,835,219,1,1,1,1,1,557,1,514,1,1,1,24,1,182,1,1,1,31,1,19
-11868,1
-19182,2332,627,1,85,126
-8743,1,559,1412,1503,2465,1535
-9414,295,1318,1,9,100,4,7,112,296,1,231,242,203,1,1,1,9,83,1132,18,260,140,1,445,1,169,434,1,6,36,36,1,4,833,74,159,176,1,1,9,31,1,33,648,820,1,2,118,1,18,439,326,23,399,1,291,2761,1
-9044,1467
+12263,1,1,4193
+8911,539,31,9,105,10,6,5,37,460,75,11,26,2,41,31,32,1,19,7,1,11,13,25,3,486,1,21,13,6,2,9,328,439,1,15,26,380,461,125,34,1,156,157,180,207,655,19,51,2,53,50,3,1,52,64,1,130,3,368,1,13,1,9,313,470,433,1,2,3,95,188,44,594,255,151,694,1,1,35,2,126,3,8,11,57,2,286,2,96,2,145,362,5,331,1,93,395,70,1,516,2,39,3,19,1,208,1,1,1,445,22,1,1,1,5,1,41,66,1,20,673,1,3,1,47,1,1,1
+14305,2420,284,1198,17,1817,711
+20285
+13159
+18194,581,1210
+13243,4482,2551,10,1258
+16585
+16519,608,1218,639,27,238,663,188,1,66,227,184,660,104,280,3,51,68,1,1,1,6,203,1,422,14,1,1,149,1
+21674,211
+10588,1,12,1,3,4,172,1,550,1,7,1,4,1,14,1,1,1,1,1,1,1,6,1,108,1,647,75,2,2,1545,1,1356,84,1195,100,4049,401,305,1,159,662
+9008,1,6,249,1,54,2,1,1,1,3,1,33,8,36,1,1,1,2,331,771,1,1,1,1,3,1,1,213,76,167,1,1,1,1,25,2,1,1,1,12,43,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,28,4,1,15,4,1,1,1,1,12,1,1,2,19,1,1,1,1,3,4,3,121,296,1,1,181,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,51,100,1,1,1,86,68,4,10,14,1,42,1,1,1,1,1,1,1,1,1,51,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,26,14,1,8,1,1,1,22,1,1,22,1,5,7,1,902,281,347,1,59,1,1,23,552,1,1,1,2,1,1,1,32,1,1,1,2,1,1,1,1,1,1,1,1,1,1,1,126,66,1,1,1,1,1,45,1,147,16,18,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,1,22,1,1,1,1,1,1,1,10,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,27,7,2,1,14,10,19,4,732,1,1,1,1,1,1,1,1,41,32,1,1,1,1,1,1,1,1,1,16,1,1,148,1,1,2,1,71,75,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,24,1,1,1,1,1,1,28,1,1,1,21,29,1468,1,1,301,268,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,22,1,48,21,1,1,1,86,1,1,1,1,1,137,1,1,1,1,1,1,22,1,52,339,1,1,286,1,1,65,1,36,1,1,1,47,1,1,90,36,860,222,1,1,1,1,1,539,1,736,1,1,1,25,1,2,1,7,1,10,1,10
+11928,1
+19385,2342,644,1,88,126
+8743,1,555,1462,1523,2554,1527
+9410,331,1333,1,9,101,4,7,121,296,1,234,244,207,1,1,1,9,83,1201,18,267,140,1,456,1,171,432,1,6,36,36,1,4,828,75,156,178,1,1,9,31,1,33,673,847,1,2,119,1,18,442,332,23,392,1,287,2793,1
+9041,1516
 6497
 4765
 4764
 4607
-1847,6821,1,496,1,1401,60,1,116,1056,30,145,20,1,5,1,127,251,175,1,1073,1,224,481,18,30,124,15,386,12,33,804,198,43,111,102,64,418,22,127,39,37,17,6,69,42,17,56,260,132,115,48,411,26,23,66,219,1,261,105,102,100,4,1,644,87,89,111,18,4,49,98,37,31,39,238,48,445,1,26,350,146,26,33,136,223
-11580,6277
-32,8553,1,859,29,13,97,71,632,124,367,70,16,219,80,470,334,448,35,1,1,1,3,162,11,37,178,8,25,45,37,9,30,4,203,176,33,44,80,1,1,1,115,165,104,1,1,1,53,44,22,36,6,15,30,3,54,33,53,285,95,105,1,513,1,344,64,26,1,1,78,57,300,352,1,2,63,43,119,11,6,99,16,23,33,10,62,18,78,103,43,109,298,17,103,9,42,1,50,96,335,281,1,8,353,169,111,763,41,7,39,318,6,7,5,130,1,75,112,762,91,136,8,1,506
-14631,88,4787
+1847,6821,1,492,1,1451,60,1,116,1070,30,147,20,1,5,1,128,254,181,1,1144,1,222,493,18,30,126,15,384,12,33,801,197,42,109,102,66,425,24,133,39,37,17,6,79,55,17,56,264,132,122,50,417,26,23,66,221,1,264,105,89,100,4,1,649,87,90,113,18,4,54,99,40,31,41,248,49,431,1,26,349,146,27,33,154,219
+11636,6421
+32,8553,1,855,30,17,115,83,638,128,372,69,17,221,82,477,339,452,35,1,1,1,3,168,11,48,187,8,25,57,37,12,35,4,217,181,33,48,88,1,1,1,114,165,105,1,1,1,53,44,22,37,6,15,32,3,58,33,54,289,95,102,1,513,1,341,63,28,1,1,77,56,296,357,1,2,68,41,124,13,6,103,16,23,33,10,72,18,91,108,44,108,304,18,105,9,42,1,50,98,339,282,1,8,343,173,111,768,45,7,40,333,6,7,5,131,1,76,115,743,109,137,8,1,507
+14786,86,4834
 3956
 7945
 3447
 6458
-10679,423,42,651,90,412,58,1394,38,1,730,482,509,1,521,35,228,33,1,1486,910,1,16,926,1470
-11747,6596,1,1262,2511,149
+10725,425,42,663,90,418,58,1470,38,1,743,480,508,1,517,33,230,33,1,1538,920,1,16,918,1479
 655
-3062,57,15,16,5589,757,148,101,540,66,27,2944,1343,452,1,604,288,739,1,837,995,1362,102,268,1125,8,86,1
+3062,57,15,16,5589,758,178,102,545,66,28,3034,1370,450,1,601,286,750,1,870,1010,1360,107,284,1111,8,87,1
 377,7,7
 3374,11
 318
@@ -50949,48 +51197,48 @@ export const POSTINGS = `13591,4157
 3961
 5102
 6254,14
-22127
-9908
+22357
+9941
 6653
-18814,107,1381,171,88,255,385,32,116,142,371,133,32,56,64
-17011,2745,21,149
-12104,1,2346,1
-9541
-11706,24,367,2,215,1372,40,135,1,529,49,98,329,1,21,1,26,149,7,99,2,390,1,311,1,1,16,108,38,159,21,14,30,23,52,34,11,1372,26,1,26,1,537,1,1,25,71,8,1,7,7,20,159,29,1,16,20,22,39,3,79,2,2,2,2,538,25,13,4,1,7,1,91,75,4,2,15,2,1,4,4,30,1,4,1,1,1,336,327,3,27,6,7,5,11,3,1,1,1,38,69,138,42,4,10,5,110,10,2,1,15,4,19,182,1,1,1,7,48,93,1,1,2,1,4,1,66,64,5,281,1,21,169,41,155,1,84,1,122,126,4
-20002,541,819,731
+19024,94,1410,171,89,258,365,33,118,142,385,130,33,62,63
+17184,2774,22,151
+12166,1,2439,1
+9550
+11766,25,368,2,219,1448,40,134,1,541,51,98,326,1,21,1,27,149,7,98,2,389,1,308,1,1,16,108,38,157,22,14,31,23,52,34,11,1424,26,1,26,1,541,1,1,25,74,8,1,7,6,21,161,30,1,16,20,22,39,3,74,2,2,2,2,197,1,334,25,15,3,1,7,1,91,77,4,2,15,2,1,4,4,30,1,4,1,1,1,344,343,3,27,6,7,5,11,3,1,1,1,38,70,143,42,3,10,4,110,10,2,1,15,4,15,169,1,1,1,7,47,91,1,1,3,1,4,1,67,65,5,299,1,21,166,40,152,1,91,1,124,126,4
+20212,558,805,749
 4752,171
 4763
-19290,153,1399,14,4,1384,125,35
+19489,154,1429,14,4,1386,126,35
 621
-8934,1634,949,434,580,302,2075,565,1,737,64,128,91,2,52,14,3,370,1,74,276,3,5,497,1,39,1064,748,176,30,81,29,127,65,274,1469
-11580,5160,760,357,708
-12836,3676,987
-13045
-15962,1,316,1,2431,748,1,1,14,11,1,1,16,1241,606,1
+8932,1682,960,439,589,321,2138,564,1,731,66,129,91,2,54,14,6,379,1,84,294,3,5,506,1,39,1061,753,177,30,83,29,133,68,286,1470
+11636,5263,791,367,715
+12928,3735,1026
+13157
+16110,1,316,1,2493,738,1,1,14,11,1,1,16,1271,589,1
 8787,1
 399
 227
 404
 2450
 7636
-16690
-16790
+16845
+16950
 507
 4381
-12609,1460,1899,1,7,1,5,1,587,259,651,1979,27,141,1,41,699,1,359,120,395,30,537
-15962,1
+12681,1532,1903,1,7,1,5,1,592,269,678,1989,27,143,1,41,723,1,363,120,376,31,557
+16110,1
 5290
 5970
 1640,6,5,4,4,4,4,4,4
 6166
 6157
-11403,2142,1117,291,681,735,572,336,675,123,1,1,1,17,356,126,1,1,5,103,6,398,470,371,20,1,1,1,1,80,13,118,146,83,133,1,4,20,906,1,1,6,1,185,1,1
-8922,985,168,1423,1245,895,4155
-11438,2197,5096,2197,1186,1
+11460,2228,1129,289,677,734,587,364,686,126,1,1,1,17,358,126,1,1,5,106,6,389,469,376,20,1,1,1,1,85,13,122,158,83,134,1,4,20,891,1,1,6,1,204,1,1
+8920,1020,167,1448,1273,953,4212
+11496,2282,5163,2200,1204,1
 2468
 1608
-11253,1948,6258,27,65,617,1633,232,208,63
-9522,1,1,1,1,89,644,1,1,1,1,661,1,481,1,1,398,1,1,1,1,1009,1,1,1,900,371,135,137,1,337,1,543,211,1,206,265,956,1,1,1,285,86,355,35,507,1,11,484,453,99,368,272,192,20,35,523,432,1,1,78,1,86,426,12,1
+11310,2017,6332,27,65,631,1651,224,217,62
+9531,1,1,1,1,100,659,1,1,1,1,673,1,491,1,1,1,232,1,167,1,1,1,1,141,1,897,1,1,1,310,642,373,141,140,1,339,1,540,211,1,203,265,970,1,1,1,311,1,87,357,40,514,1,11,488,445,99,368,274,199,21,35,542,415,1,1,77,1,84,446,1,12,1
 7948
 1796,12,11,9
 7201
@@ -51002,27 +51250,27 @@ export const POSTINGS = `13591,4157
 4199
 5190
 3624,101
-8924,213,1,573,47,1,1,1,1,151,1,166,575,1,697,1,1,1,1,1718,566,162,1,4,1715,1,4,525
-16942
+8922,211,1,609,47,1,1,1,1,152,1,165,589,1,708,1,1,1,1,1775,595,161,1,4,1725,1,4,521
+17105
 6688
 4769
 1022,16,16,14,15,14,14,29,20,20,20,20,20
 4357
 3307
 423
-17703,1213,1,1,1,1
-12622,634,633,60,13,15,1643,90,723,25,185,142,197,71,132,86,94,186,60,356,120,69,676,1,215,185,589,6,17,262,853,455,90
-10354,543,2329,1,1,72,1413,2577,1,102,1095,1376,1,256,48
-8546,1,4962,1617,250,1138,936,168,28,2098
-21069,588
-12709,3967,2166,1329,1274,78,1,262,372,1
-8670,85,1,324
-11029,1,1,1,6,4,1,1,745,1,447,1,1,5,2,2,3,1,112,2125,3,3,1,1,433,1,1,1,3,2,1,1,4,1,68,89,744,1,73,1,181,155,1,1,5,2,2,2,1,2100,4,3,1,1,184,140,45,30,639,1,104,173,178,881,559,513,1,26,1,182,1,33,1
-8857,941,1684
-15962,1,316,1,2431,748,1,1,14,11,1,1,16,1241,606,1
-20003
-10491,186,233,5,227,1,236,1,2607,2489,103,2235,107
-9309,818,879,537
+17903,1210,1,1,1,1
+12694,690,648,60,13,15,1649,91,722,25,188,150,210,84,137,86,94,185,63,365,123,69,677,1,206,188,592,6,17,271,854,454,91
+10391,552,2410,1,1,73,1440,2613,1,101,1112,1372,1,267,48
+8546,1,5103,1628,249,1138,975,171,32,2103
+21282,606
+12794,4036,2218,1337,1272,79,1,281,371,1
+8670,85,1,321
+11076,1,1,1,6,4,1,1,758,1,453,1,1,5,2,2,3,1,112,2214,3,3,1,1,431,1,1,1,3,2,1,1,4,1,68,89,739,1,74,1,178,157,1,1,5,2,2,2,1,2156,4,3,1,1,187,143,45,30,628,1,105,175,180,907,541,735,1,27,1,10,1,10,1
+8857,973,1709
+16110,1,316,1,2493,738,1,1,14,11,1,1,16,1271,589,1
+20213
+10537,186,233,5,229,1,245,1,2693,2495,106,2293,94
+9305,853,895,547
 3496,16,14
 5443
 3998
@@ -51042,26 +51290,26 @@ export const POSTINGS = `13591,4157
 4041
 1390
 5839
-16782,2547,273,1076,527,526,268
-9966,1
-10090,3563
-9054,1477,460,1148,1591,53
-12808
-11299,1
-19964,391,671,105,807,235
-14354,2,3234,2341,462
+16942,2586,277,1105,505,547,261
+9999,1
+10121,3674
+9051,1526,461,1164,1670,53
+12898
+11356,1
+17132,3037,412,658,104,819,242
+14507,2,3273,2354,483
 2113
-20165,1740,1
-15601,1550,60,1,1939,241,1,1,189,1,1,189,277,170,74,1,46,20,1,266,1,1,288,46,1,1,229,48,30,54,278,30,116
-10074,12,1412,2139,12,4144,3307,578
-10434,7154,1545,612
-10916,3,337,1,450,1,5,1,1,1,388,1,2296,1,49,1,1028,1,11,402,1859,25,1,4,27,588,19,262,1,36,71,627,14,197,1,1,1,51,701,9,12,1,3,1,310,81,44,10,16,352,45,47,36,4,1,33,2,1,263,10,150,1,4,15,1,2,5,227,1,12,28,1,2,2,80,47,10,3,1,56,15,41,35,2,1
-9322,1418,46,1166,105,120,177,2219,54,1,184,1,128,465,6711,149
-10419,1,4986,866,1,83,3276,1,37,2173,402,5,56,58,2,22,13
-15284,376,4260
-16555,2501,43,96
+20379,1752,1
+13181,81,3,2485,1588,1,64,1,1950,237,1,1,191,1,1,191,284,178,82,1,46,20,1,272,1,1,269,46,1,1,226,49,31,55,295,30,119
+10106,11,1438,2225,11,4202,3320,596
+10479,7301,1556,611
+10962,3,348,1,453,1,6,1,1,1,389,1,2389,1,49,1,1025,1,11,399,1910,25,1,4,27,593,21,265,1,36,71,616,16,198,1,1,1,51,725,9,12,1,3,1,315,80,44,10,16,332,47,47,37,4,1,33,2,1,281,10,151,1,4,11,1,3,5,227,1,12,30,1,2,2,81,48,9,3,1,56,16,41,35,2,1
+9318,1468,46,1182,105,121,180,2308,54,1,181,1,129,463,6670,227
+10460,1,5096,863,1,83,3330,1,37,2200,405,5,56,59,2,22,13
+15436,373,4316
+12590,4116,2547,47,96
 2024
-14126,1083,6471,291,226,93
+14272,1086,6553,284,234,93
 40
 6851
 6855
@@ -51073,13 +51321,13 @@ export const POSTINGS = `13591,4157
 3667
 7922
 6659
-17516
+17706
 2023
 2230
-12603,5576
-15081,802
-11377,428,1724,6,9,6,2,1,4,1,21,1,7,1,828,7,2,1,1,458,531,22,2,3,407,16,339,1476,1,8,2,1,6,6,1,1,1,1,1,26,602,1,44,26,245,398,28,32,1200,2,1,56,2,285,412,193,349,195,141,312
-10967,1,3664,3814,1164,1,1233,1,1272,149
+12675,5709
+15234,797
+11434,431,1807,6,9,6,2,1,4,1,22,1,7,1,839,7,2,1,1,455,530,22,2,3,404,16,337,1529,1,9,2,1,6,6,1,1,1,1,1,26,608,1,42,27,249,386,30,34,1225,2,1,56,2,291,393,192,367,197,133,321
+11014,1,3772,3866,1159,1,1261,1,1152,227
 8185
 2030
 7534
@@ -51101,74 +51349,74 @@ export const POSTINGS = `13591,4157
 881
 7918
 2236
-21569,358,309
+21799,352,318
 8186
 2984
-13782,1719,2742
+13924,1729,2795
 2832
 2180,9
 3530
 8188
 2177,13
-1373,8595,1
-10978,1,137,2426,929,896,542,77,201,40,2205,1,4,225,2,776,6,3,195,730,85,342,1,500,1,30,27,278,120,1,3,246,1,317
-17133
+1373,8628,1
+11025,1,138,2521,941,892,540,76,199,41,2265,1,4,228,2,767,5,3,197,754,85,346,1,482,1,31,27,295,123,1,3,238,1,325
+17319
 5291
 4047
-10752,447,26,6,4,374,143,1082,185,479,18,1016,573,21,41,123,1,2,65,7,294,1026,1,204,726,75,1306,2226,13,27
-10576,1,6179,3720,21,75,1349,1,66
-10499,1,681,51,143,1550,562,1617,20,71,5,1,481
-8486,1,1620,2547,1063,6725
-10211,1,2463,151,271,870,1,1,175,37,980,1,84,753,1,581,1,544,860,1,1,1,1,451,126,176,1,1757,4,262,1,1,1,291,1,192,1,1,1,1,114,21,1,662,3,39,1,1,1
-9701
-16181,2164,1818
+10798,453,27,6,6,375,147,1114,205,508,20,1028,571,20,41,123,1,2,64,7,292,1032,1,212,756,82,1303,2240,13,28
+10622,1,6293,3786,22,75,1346,1,66
+10545,1,687,52,147,1597,594,1634,19,68,5,1,480
+8486,1,1651,2593,1128,6809
+10243,1,2514,158,298,896,1,1,181,38,982,1,83,750,1,585,1,578,877,1,1,1,1,455,126,179,1,1774,4,265,1,1,1,274,1,191,1,1,1,1,115,21,1,673,3,46,1,1,1
+9733
+16327,2222,1828
 2907
-17215,1637
-6241,2956,1,817,1
-12575
+17407,1650
+6241,2952,1,854,1
+12647
 3055
-13117,8888,1
-10729,3795
-10143,4811,2872,666,197,2042
+13237,8993,1
+10775,3904
+10176,4931,2919,673,200,2062
 8658
-19942
-11580,4211,937,11,121,146,78,146,270,357,98,978,169,111,810,1,49,3,79,226,6,12,206,112,705
+20147
+11636,4304,945,13,125,156,91,152,268,367,100,973,173,111,819,1,50,3,82,238,6,12,208,115,686
 2720
 5216
 5218
-20602
-19861
+20830
+20064
 7360
 6229
-19783
-21412
+19986
+21624
 5745
 7547
 6020
-21444
+20072,1584
 341
 364
 7895
-10040,137,1234,543,229,304,1,1102,164,70,817,310,585,572,57,357,1708,530,859,164,416,171,90,358,269,152,97,1,426,1,1,2,1,1,2,1,1,20,21,67,130,1,1,1,1,2,1,1,223,65,1,30,1,1,1,1,1,1,1,1,8,8,12,1,1,1,1,1,1,1,17
-10044,3550,134,799,59,1,30,3168,1,2
-17019,2969,4,907,5
-11544
-18544,1
+10073,137,1259,777,307,1,1180,162,1151,57,938,212,55,49,315,1762,163,372,851,165,426,184,90,362,252,150,99,1,446,1,1,2,1,1,2,1,1,19,21,62,128,1,1,1,1,2,1,1,231,64,1,31,1,1,1,1,1,1,1,1,8,8,12,1,1,1,1,1,1,1,17
+10077,3661,132,812,59,1,30,3213,1,2
+17192,6,5,2994,5,1586,5
+11601
+18752,1
 3050
 6411
-1689,50,10759,15,2449,1949,3032
+1689,50,10825,16,2535,1959,3074
 5350
 1293
 1360
 7697
 522
-1289,8788,496,108,762,168,156,304,214,166,334,61,168,209,158,158,7,376,3,511,840,27,279,129,36,6,43,491,1,165,171,127,82,104,2,153,25,10,98,4,8,7,228,16,5,218,215,11,107,48,117,13,633,1,134,222,89,535,184,43,353,110,8,274,507,26,518,292
-8935
-16052,2484
+1289,8820,510,108,774,166,160,306,218,166,358,63,188,224,162,170,7,376,3,523,837,26,277,130,36,6,42,490,1,166,174,134,86,104,2,176,25,10,104,4,8,6,227,16,5,228,216,11,109,50,117,13,633,1,126,226,87,540,190,44,368,111,8,277,490,26,532,295
+8933
+16200,2544
 5185
 4338
 7211
-12387,482,86,70,365,111,1,1
+12453,508,98,78,384,121,1,1
 4334,3713
 4471
 4464
@@ -51183,75 +51431,75 @@ export const POSTINGS = `13591,4157
 5057,7
 3424,6
 2099
-11236,2979,762,85,257,1,1677,117,79,174,11,9,90,207,1,3,117,180,198,262,241,74,1,239,554,1,194,401,166,150,1,1,26,845,10,148,177,101,106,202,12,215,1,12
+11291,3074,765,85,255,1,1699,130,85,173,10,9,90,217,1,3,117,183,200,264,244,74,1,226,557,1,196,413,178,150,1,1,27,831,10,148,195,103,100,206,12,216,1,13
 7437
-12119,11,2203,1,136,1,370,1,67,113,49,736,2,1,1,1,98,1,75,1,199,1,39,1,1,57,2064,1,82,1,2,1,1,28,26,153,18,2,740,2,7,27,6,3,63,1,44,60,20,7,734,71,1,9,149,139,1,51,2,1,31,1,24,230,1,1,1,1,73,8,39,22,1,67,1,1,28,1,1,19,7,338,1,59,1,1,1,1,28,62,124,1,1,30,1
-18465,179,993,1197,400,1,617
-19864,1130
-16530
-17156,2948
-16690
-9626,1990,996,3033,121,2859,380,285,153,232,1167,14,4,1384
-12999,954,3685
-12749,627,158,1,52,3210
-13190,1,77,254,895,7,2265,480,360,53,61,163,446,723,2912
-10390,505,6
-8869,947
-15853,3,2399,1,1749
-11194
+12181,12,2293,1,138,1,367,1,68,113,49,732,2,1,1,1,98,1,74,1,197,1,40,1,1,58,2120,1,85,1,2,1,1,27,27,155,19,2,729,2,7,29,5,3,63,1,44,62,20,7,758,71,1,9,151,141,1,51,2,1,31,1,24,213,1,1,1,1,71,8,38,23,1,68,1,1,29,1,1,19,7,356,1,61,1,1,1,1,27,59,119,1,1,31,1
+18671,182,986,1225,381,1,635
+20067,1140
+16681
+17344,2972
+16845
+9651,2021,1012,3110,122,2916,370,287,154,234,1195,14,4,1386
+13111,985,3739
+9518,3319,2,667,171,1,53,3229
+13316,1,79,166,103,907,7,2265,513,362,55,66,166,451,715,2942
+10428,513,6
+8869,979
+16001,3,2456,1,1754
+11246
 28
-8717,1,574,444,1565
-11056,1203
-17123
-29,11607,2442,943,3688,1346,1116,34,559,235,18,322,40
-18551,1,185,1
-16339
-20128
-14767,3686,1378,1,1
-8525,1,120,664
-12027,2602
-9162,1026,14,116,19,7,85,548,697,76,71,257,1812,72,37,31,672,213,134,571,2499,1,1,1,2372,311
+8717,1,570,480,1590
+11104,1221
+17309
+29,11664,2529,952,3745,1347,1116,33,582,226,19,330,40
+18759,1,187,1
+16487
+20342
+14919,3741,1375,1,1
+8525,1,120,660
+12089,2695
+9158,1062,14,121,19,7,93,550,710,76,71,259,1893,72,37,31,684,211,134,567,2555,1,1,1,2394,314
 5135
-15000,1294,33,1,2396,1,16,926
-11965,2688,4302,1958
-14465
-12968,7615
-18546,3157
-21764,253,322,40
+15153,1289,33,1,2458,1,16,918
+12027,2781,4344,1974
+14620
+13075,7735
+18754,3180
+21997,245,330,40
 371
 7551
-8719,1,582
-8993,1,55,346,1,1120
-16542,5463,1
+8719,1,578
+8990,1,55,345,1,1170
+16692,5538,1
 5659
-11213,1659,4891
-19476,31
-11847,1906,1223,558,1,518,1831,1667
-8587,1,366,543,33,27,82,1,7,237,539,1,1475,1,1425,361,907,1,636,212,204,56,1,22,314,84,33,1492,27,626,1,1,624,112,1,2,1,1,308,840,61,81,830,128,219,322
+11265,1699,4999
+19676,31
+11907,1988,1234,557,1,514,1886,1664
+8587,1,363,547,41,34,97,1,7,238,548,1,1494,1,1493,375,920,1,632,212,202,57,1,22,312,82,31,1545,29,633,1,1,615,112,1,2,1,1,310,854,74,81,815,129,220,337
 8099
 2166
 2912
-9663
-9527,1,1,1,1,14,45,1,1,59,2,9,1,22,549,30,39,1,96,1,786,57,1215,190,28,146,1,1,1,1,1,1,1,1,118,70,11,1,1,1,169,77,1,18,1,98,1,1,1,1,1,69,1,1,1,10,191,419,1,1,1,1,72,42,6,64,1,181,294,41,427,5,83,1,51,1,6,1,3,12,520,92,136,318,435,1,223,1,1,1,144,14,47,1,118,57,279,204,119,158,1,1,1,13,636,541,127,68,392,1,42,320,7,9,115,8,2,25,55,3,39,1,1,6,1,1,541,21,1,121,33,73,197,143,1,1,11,1,1,1,1,1,1,53,3,155,115,43
-9590,3237
-13484,980,903,542
-13280,2093,1,2887,2404,1,8,1130,2
-21801
-13471,1,1842,2944,1,2158,255,543
-12459
-11371,812,1407,164,948,142,1,106,1157,57,193,1592,308,1,1,1,9,1,489,754,22,1,82,57,523,171,222,72,1,1,6,1,1,122,11,11,32,202,35,128,21,1,2,66,31,1,3,18,5,1,1,16,10,146,164,62,1,1,2,1,1,2,1,1,20,11,1,1,8,3,1,1,1,1,1,1,53,2,1,2,5,125,1,1,1,1,2,1,1,15,20,1,82,105,65,1,30,1,1,1,1,1,1,1,1,8,8,12,1,1,1,1,1,1,1,17
-9228,1,1,1,1,1,1,1,1,1,1,1,1,1,88,1,17,1,6,1,1,1,9,1,548,107,1,1,1,1,1,1,1,70,50,323,1,171,1,2,19,1,20,61,1,50,23,1,1,1,1,1,1,1,1,1,92,42,1,1,1,80,1,24,1,270,20,33,1,54,1,1,120,1,1,1,1,73,89,1,3,203,59,1,1,1,1,1,1,1,16,1,1,1,1,1,1,62,2,27,141,1,7,1,1,63,195,352,233,360,16,155,87,1,1,1,120,1,19,1,1,1,1,439,1,1,1,82,209,1,1,12,113,1,1,120,1,49,160,70,75,204,10,127,1,29,101,85,1,1,1,1,1,1,1,1,1,26,122,142,1,1,2,18,57,1,61,44,41,1,14,1,17,26,5,23,315,261,53,192,415,17,85,72,1,1,1,115,1,1,1,145,15,291,15,58,4,56,43,1,465,58,39,118,61,1,1,1,1,1,1,1,1,1,79,10,5,181,6,4,25,1,7,21,43,7,9,76,78,132,9,64,165,74,48,16,3,88,168,12,30,183,1,55,5,14,46,66,91,361,169,465,149
-8926,35,590,164,436,132,155,1,765,12,6,27,1648,1366,437,285,39,122,75,269,662,867,150,360,147,280,93,213,32,1,89,288,352,3,1,1,906,53,4,339,189,379,5,1150,1
-14424
-12639
-20083,1319,500,1
-11041,746,2,458,2246,2,442,907,2,74,347,2109,2,1040
-12930,2931,1872
-9552,1653,1,1294,193,235,571,225,2829,73,115,303,1,50,1827,132,44,95,278,27,254,549,704,848,34
-8903,207,1,753,223,1035,1,326,49,734,1121,1617,26,8,2,310,119,161,164,55,480,34,1464,106,796,5,960,548,438,26,2,419,122,21,1,121,33,413,2,11,1,1,1,1,1,1,53,3
-8936
-15794,2092,1,1,1,1,1579,27,34,123,1,765,1,1,1,1,1,1401,238,239,83
-16762,731,791,351,576,570,652,630
+9694
+9536,1,1,1,1,21,48,1,1,71,2,9,1,22,550,33,40,1,100,1,798,60,1226,201,34,153,1,1,1,1,1,1,1,1,132,78,11,1,1,1,183,79,1,18,1,101,1,1,1,1,1,73,1,1,1,11,197,421,1,1,1,1,78,42,6,65,1,185,291,41,426,5,83,1,51,1,6,1,3,12,518,91,134,321,449,1,246,1,1,1,149,14,47,1,117,57,289,207,121,158,1,1,1,13,628,544,128,69,400,1,43,335,7,9,116,8,2,25,58,4,40,1,1,6,1,1,519,22,1,123,33,72,216,144,1,1,11,1,1,1,1,1,1,48,3,152,121,45
+9609,3308
+13620,999,899,540
+13408,2116,1,2941,2431,1,8,1130,2
+22033
+13606,1,1858,2998,1,2179,261,521
+12525
+11428,818,1488,162,961,139,1,107,1150,55,197,1645,312,1,1,1,9,1,494,744,22,1,84,57,534,184,224,76,1,1,6,1,1,120,11,11,32,185,35,125,22,1,2,67,32,1,3,18,5,1,1,16,10,146,182,64,1,1,2,1,1,2,1,1,19,11,1,1,8,3,1,1,1,1,1,1,48,2,1,2,5,123,1,1,1,1,2,1,1,14,20,1,88,108,64,1,31,1,1,1,1,1,1,1,1,8,8,12,1,1,1,1,1,1,1,17
+9224,1,1,1,1,1,1,1,1,1,1,1,1,1,88,1,17,1,6,1,1,1,9,1,285,300,107,1,1,1,1,1,1,1,68,52,335,1,172,1,2,19,1,20,61,1,50,22,1,1,1,1,1,1,1,1,1,94,42,1,1,1,81,1,24,1,279,20,33,1,54,1,1,119,1,1,1,1,77,90,1,3,202,61,1,1,1,1,1,1,1,16,1,1,1,1,1,1,62,2,28,144,1,7,1,1,63,199,135,239,17,244,25,351,16,161,87,1,1,1,119,1,20,1,1,1,1,227,223,1,1,1,84,209,1,1,12,110,1,1,120,1,50,160,69,74,204,10,127,1,27,102,85,1,1,1,1,1,1,1,1,1,25,122,139,1,1,2,18,55,1,64,45,41,1,14,1,17,26,5,23,8,308,8,276,54,11,160,40,420,17,88,72,1,1,1,116,1,1,1,149,15,290,15,61,4,56,44,1,454,60,41,117,60,1,1,1,1,1,1,1,1,1,79,10,5,183,6,4,26,1,7,21,43,7,9,77,78,135,3,10,65,172,82,48,16,3,88,172,14,30,181,1,57,46,66,90,362,93,5,89,344,227
+8924,34,609,180,437,136,163,1,772,12,7,29,1697,561,852,441,283,39,121,74,270,654,896,6,5,154,362,156,283,96,213,33,1,87,294,339,3,1,1,914,57,5,355,190,1041,5,485,1
+14579
+9478,3235
+20294,1321,513,1
+11088,759,2,464,2335,2,440,902,2,75,346,2165,2,1035
+13034,2975,1924
+9568,1689,1,1308,22,190,254,53,1,554,226,2838,74,122,328,1,52,1838,132,48,95,277,27,256,573,691,864,32
+8903,203,1,789,222,1052,1,335,49,743,1184,1641,26,8,2,308,119,159,165,54,479,34,1516,107,805,5,952,562,454,26,2,400,119,22,1,123,33,432,2,11,1,1,1,1,1,1,48,3
+8934
+15943,2146,1,1,1,1,1576,27,34,125,1,789,1,1,1,1,1,1407,230,247,84
+15839,1083,761,807,354,476,92,572,675,617
 4192
 4249
 1489
@@ -51266,7 +51514,7 @@ export const POSTINGS = `13591,4157
 4722
 554
 6369
-13308,4395,1213,1,1,1,1
+13436,4467,1210,1,1,1,1
 7765
 1078
 2171
@@ -51277,28 +51525,28 @@ export const POSTINGS = `13591,4157
 2244
 6507
 7282
-10524,1
-12470,66,633,3341
-12722
-8947,310,574,297,1,1,295,486,634,1195,2495,208,1069,410,9
-9712,2995,840,385,1245,1000,331,253,1006,517,1,104,476,319,27,525,21,40,212,3,44,377,176,1,453,351,26,61,8,28
-16418
-14238
-19829
-11590,6316
+10570,1
+12536,70,688,3367
+12807
+8945,308,610,296,1,1,309,487,645,1223,2561,208,1069,422,9
+9744,3048,898,385,1254,510,1,482,337,262,304,7,128,607,523,1,102,477,250,67,25,526,21,41,219,3,45,67,325,178,1,438,350,26,62,8,28
+16567
+14388
+16816,3217
+11646,6461
 1249,7,8,8,7,7,8,8,7,7,8,8,8,8,8
 5736
 2098
-18934,1,1,1,1,1
-15822,3494
-19763,1945,20,79
-16412
-10336,76,3579,31,735,869,1,1,34,5160,991,435
-12873,3773
-9638
-18606,944
-16791
-20971,1
+19131,1,1,1,1,1
+15971,3544
+19965,1974,20,80
+16561
+9669,704,80,3681,31,744,866,1,1,34,5241,993,435
+12965,3833
+9668
+18813,937
+16951
+21184,1
 7494
 4045
 7788
@@ -51309,155 +51557,155 @@ export const POSTINGS = `13591,4157
 5966
 7761
 7764
-10898,6016,477
-10137,1,1,3606,1,1,5891,46,1140,13,25,3,494,17,501
-10790,3727
-18705,75,881,1,1,1158,1
-8604,38,1,482,67,63,70,1219,95,322,64,5,115,698,140,187,67,119,7,2170,398,167,220,843,96,1421,1495,351,1076
-10795,609,3130,314,106,456,208,570,2304,122,75,457,261,192,1132,446,1069,1
+10944,6133,504
+10170,1,1,3715,1,1,5951,46,1168,13,25,3,477,17,515
+10836,3836
+18915,75,873,1,1,1186,1
+8604,38,1,478,67,63,70,1269,95,323,64,5,116,710,142,188,70,119,7,2259,396,167,218,836,100,1472,1499,348,1104
+10841,620,3228,311,107,454,206,567,2365,122,78,450,257,194,1161,426,1091,1
 5821
-12130,4519,2968
+12193,4608,3018
 7421
-9702
-19301
-19847
+9734
+19500
+20050
 3436,26
 566,18
 7771
 7115
-17523,657,782
-12442
-12062,2,1953,76,97,31,633,219,566,291,3266,1663
-6913,4,4,4,4,4,4,4,4,4,4,4,4,4,4,1944,108,17,1,7,3,2,231,144,38,56,199,111,53,50,1,5,82,10,1,4,3,8,1,2,1,74,35,326,1,26,3,187,1,1,1,4,44,49,86,58,39,1,59,23,1,44,16,2,1,39,94,150,1,1,1,1,61,2,27,54,39,62,39,1,1,3,1,35,49,5,16,3,1,14,1,10,48,9,1,1,1,1,1,2,1,1,1,1,22,1,14,29,3,23,1,16,3,1,68,70,1,1,51,1,1,4,35,3,1,34,1,2,27,19,51,51,171,181,1,230,106,261,127,1,131,74,6,1,44,1,17,1,29,5,26,7,2,8,1,302,169,24,4,1,9,1,2,1,1,3,35,1,1,1,1,73,9,68,12,2,8,7,1,3,62,5,49,2,1,2,1,149,1,15,2,61,85,8,1,32,354,23,11,1,11,4,3,1,66,1,25,24,193,21,84,1,1,1,22,1,1,58,1,2,1,1,1,1,1,1,1,74,12,9,1,1,20,64,1,3,3,2,1,1,16,1,12,1,1,53,7,25,19,7,17,16,13,811,36,261,259,54,15,48,41,2,2,107,203,205,5,62,1,1,1,1,1,3,120,60,51,17,30,330,3,1,59,252,1,14,7,1,2,58,33,13,37,25,14,8,1,20,3,3,564,145,21,1,6,308,74,8,252,11,1,27,127,1,1,20,16,1,1,1,1,1,1,1,1,5,1,35,3,1,1,1,44,3,4,6,6,1,1,1,9,9,1,1,256,108,190,59,21,1,26,1,1,1,1,1,1,14,22,1,1,1,1,1,1,1,1,5,147,68
-8631,1,286,981,264,1,6,10,72,551,761,417,445,1,35,1,1,37,1,298,1,1067,647,604,796,526,90,293,1841,1046,1,22,1,4,158,14,172,96,633,1,366,230,458,137
-12119,11,2892,49,1214,2154,1118,60,1216,25,495
-14840,3772,2042,75,1,64,17,266,1,1,1,1,201,1,10,2,1,49,334,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,48,13,9,71,28,4,6,7,71,1,1,1,1,7,1,1,1,1,1,2,1,1,1,1,32,34,1,1,38,6,109,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,6,3,1,1,1,1,1,11,7,10,2,5,20,1,1,1,1,1,3,1,1,1,1,4,2,1,1,4,11,31,1,1,1,1,1,5,2,1,3,1,1,17,1,1,3,12,1,1,1
-10037,1372
-21116,973,171,20
-11658
-11214,4005
-9125,1,1,2,10,2,183,87,339,16,1,2,870,1,2,4,11,3,272,28,112,41,228,20,1,4,137,597,478,2899,785,3348,1,1233,1,1272,149
-41,9083,1513
-16802
+17713,672,774
+12508
+12124,2,2034,77,103,31,635,220,562,291,3318,1692
+6913,4,4,4,4,4,4,4,4,4,4,4,4,4,4,1944,105,17,1,7,3,2,230,144,39,68,222,111,53,51,1,5,82,10,1,4,3,8,1,2,1,72,37,339,1,26,3,187,1,1,1,4,44,135,59,39,1,59,24,1,44,16,2,1,41,101,151,1,1,1,1,60,2,27,92,66,39,1,1,4,1,35,48,5,16,3,1,14,1,10,48,9,1,1,1,1,1,2,1,1,1,1,22,1,14,31,3,23,1,16,3,1,68,33,38,1,1,54,1,1,4,35,3,1,34,1,2,27,19,51,51,177,199,1,252,116,270,139,1,130,74,6,1,44,1,17,1,28,5,26,8,2,8,1,310,172,24,4,1,9,1,2,1,1,3,37,1,1,1,1,73,9,68,12,2,8,7,1,3,62,5,47,2,1,2,1,148,1,16,2,61,85,8,1,32,352,24,11,1,11,4,3,1,65,1,23,24,193,21,84,1,1,1,22,1,1,57,1,2,1,1,1,1,1,1,1,72,12,9,1,1,20,45,19,1,3,3,2,1,1,17,1,12,1,1,54,7,25,19,7,17,16,13,855,36,259,269,54,15,48,42,2,2,109,205,207,5,62,1,1,1,1,1,3,120,63,51,17,30,321,5,1,59,250,1,13,7,1,2,58,33,13,38,26,14,8,1,20,3,3,580,153,21,1,6,313,73,8,235,11,1,27,124,1,1,21,17,1,1,1,1,1,1,1,1,5,1,35,3,1,1,1,45,3,4,6,6,1,1,1,9,9,1,1,274,110,181,60,20,1,26,1,1,1,1,1,1,19,24,1,1,1,1,1,1,1,1,5,149,68
+8631,1,1300,264,1,6,10,74,180,1576,145,304,1,35,1,1,37,1,1,321,1,815,304,660,602,792,253,273,397,1888,1038,1,22,1,4,161,14,178,748,1,346,232,473,135
+12181,12,2982,49,1209,2213,1111,62,1244,25,478
+14992,3827,2067,73,1,64,17,249,1,1,1,1,200,1,10,2,1,50,352,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,48,15,9,67,26,4,6,7,68,1,1,1,1,7,1,1,1,1,1,2,1,1,1,1,33,33,1,1,43,8,110,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,6,4,1,1,1,1,1,11,6,11,2,5,19,1,1,1,1,1,3,1,1,1,1,4,2,1,1,4,11,32,1,1,1,1,1,5,2,1,3,1,1,17,1,1,3,12,1,1,1
+10070,1397
+21328,992,173,19
+11718
+11266,4102
+9121,1,1,2,10,2,183,87,375,16,1,2,884,1,2,4,11,3,273,28,113,41,237,20,1,4,137,602,488,2979,781,3402,1,1261,1,1152,227
+41,9079,1563
+16965
 4450
-20582,245,1,35
-9109,1495,2101,330,286,429,1781,515,1767,2,1315
+20809,248,1,35
+9105,1545,2140,357,302,443,1791,511,1819,2,1318
 2256,14,14
 1703
 2733
 2731
 6498
 6588
-10838,1,319,811,363,3,33,1,1,1,468,432,576,9,211,264,8,316,1,253,77,2,34,530,41,12,2,57,53,20,79,1,53,40,22,55,3,118,42,78,181,134,181,18,68,2,260,70,257,74,1,46,8,85,43,215,33,3,20,210,47,50,58,10,8,42,5,109,25,142,39,81,1,36,169,81,72,138,2,4,3,3,3,3,12,3,27,46,12,40,2,36,369,6,17,108,195,1,52,62,1,3,2,2,2,2,30,2,278,56,21,42,35,1,66,34,150,104,58,18,2,47,15,3,2,13,30,27,1,31,48,1,15,31,1,27,62,54,34,5,141,37,22,196,2,4,10,2,5,1,1,33,1,28,53,93,5,1,5,51,1,19,4,50
+10883,1,322,825,367,3,33,1,1,1,494,468,589,9,214,273,8,318,1,251,77,2,34,528,39,12,2,57,54,20,78,1,52,41,22,54,3,116,40,81,183,135,188,20,72,2,283,70,261,74,1,46,8,88,48,217,34,3,20,214,47,50,59,10,8,40,5,111,26,144,40,81,1,36,156,81,76,136,2,4,3,3,3,3,12,3,27,46,12,40,2,37,372,6,18,109,204,1,51,75,1,3,2,2,2,2,30,2,279,61,21,42,33,1,66,34,133,104,56,18,2,46,16,3,2,13,31,27,1,32,48,1,15,30,1,27,63,71,34,5,144,36,22,189,2,4,10,2,4,1,1,38,1,30,52,96,4,1,5,51,1,20,4,50
 1705
 2639
-8510,360,947,75,545,192,1,1437,1921,329,371,1,850,282,1,171,1,435,1266,964,53,603,1,91,243,62,148,1,282,366,459,209,18,32,177,503,1,344
+8510,360,979,75,558,193,1,1453,2002,339,373,1,846,280,1,170,1,436,1317,973,54,592,1,91,246,62,149,1,293,379,445,206,18,33,179,516,1,350
 6465
-11580,2832,404,254,248,473,82,306,191,358,11,121,146,78,146,270,178,179,28,70,352,463,5,158,160,9,71,40,148,6,256,49,351,1,49,3,79,180,46,6,12,201,5,43,69,319,386
-18728
-11212,1812
+11636,2931,401,255,246,471,81,304,193,367,13,125,156,91,152,268,187,180,31,69,356,467,5,145,164,9,73,38,146,6,259,49,359,1,50,3,82,192,46,6,12,203,5,47,68,301,385
+18938
+11264,1872
 731
 1049
-16903,4,792,2330
-19614
-17157
-12391,332,84,63,30,56,30,37,38,63,22,63,4193,348,11,10,3,389,2249,96
-9610
-13438,3166,1,3190,1,23
+17066,4,829,2340
+19816
+17345
+12457,351,89,65,42,56,38,37,38,73,24,65,4257,358,11,10,3,394,2270,97
+9629
+13571,3185,1,3241,1,23
 7767
 7572
 1719,12
-9836,69,536,952,1,47,1,2,644,33,65,593,763,35,12,51,104,592,129,1,42,1,138,1,187,5,181,423,167,130,217,267,118,545,826,98,739,1,60,8,8,51,1,29,8,20,1,401,1,1,504,23,313,725,23,1,60,21,364,107,1,83,19,281,1,113,85,163,215
-24,8498,1,1,48,1,66,1,432,885,78,251,276,2,44,1,182,44,829,16,1,272,2163,1,161,241,121,82,48,8,9,256,1,2,1,16,1,4,604,533,104,42,1828,261,143,27,123,17,1,11,3,1,838,74,1177,330,457,1,471,1
-15276,1,434,1,1,435,1506,636
-18089,1
+9868,70,548,964,1,48,1,2,648,33,66,620,816,36,12,50,103,603,131,1,42,1,137,1,185,5,182,421,165,131,481,119,560,863,98,747,1,59,8,8,35,19,1,29,8,20,1,394,1,1,503,23,317,772,1,60,21,453,1,32,52,19,299,1,164,30,199,196,65
+24,8498,1,1,48,1,66,1,429,921,78,255,285,2,44,1,182,43,844,16,1,274,2247,1,166,245,121,80,47,8,9,257,1,2,1,16,1,4,600,530,106,42,1885,263,143,27,126,17,1,11,3,1,831,73,1205,310,478,1,471,1
+15428,1,432,1,1,429,1560,644
+18294,1
 7737,4
-18359,1010
+18563,1005
 1426
 8340
 8350
-20973,1166
-9668,1,1,1,1,1,701,1,1,1,1,1,1,1,1,1,1,1,1,1,1,19,781,58,1,1,393,1,1,40,1,1,1,1146,1,500,1,1,1,1,1,1,1,1,1,1,1838,1,1,102,1,1,1,1,1603,1,1,538,1,1,1,1,1,628,530,272
-9096,359,132,11,14,73,480,31,10,1,102,6,56,1,29,193,874,150,17,56,902,56,266,1,184,27,3,36,234,22,2,265,13,191,19,31,148,50,29,12,13,97,8,1,464,6,1,20,774,130,311,1,97,338,206,223,1110,5,3,112,41,6,11,166,126,668,78,2,46,137,73,227,817,1,1,1,1,1,58,1,1,1,101,137,316,1,21,1,70,4,38,3,3,1,46,748,1,1,1,2,1,14
-21829,1,209,1
-12709
-16427
-18850
-14467,1414
+21186,1183
+9699,1,1,1,1,1,708,1,1,1,1,1,1,1,1,1,1,1,1,1,1,22,792,61,1,1,397,1,1,41,1,1,1,1176,1,1,1,536,1,1,1,1,1,1,1,1,1,1,1,1861,1,1,102,1,1,1,1,1614,1,1,565,1,1,1,1,1,643,532,270
+9093,358,155,11,14,85,482,30,10,1,106,7,57,1,31,199,885,149,18,59,914,61,293,1,197,32,3,39,240,22,2,276,13,192,19,31,149,55,30,12,13,98,10,1,463,6,1,20,773,129,309,1,95,341,209,234,1150,5,3,114,41,6,11,167,127,664,76,2,44,137,74,229,842,1,1,1,1,1,58,1,1,1,106,135,298,1,20,1,69,4,40,3,3,1,46,760,1,1,1,2,1,19
+22263,1,28,1
+12794
+16576
+19056
+14622,1407
 6728
 7419
-9227,126,2486,337
-10300,2714,1,1
-27,19107,366,1107
-14013,2536,3266,710
-21209,203,382,502,51
-13055,503,3351,221,575
-14127,1083
-9178,1,816,1
-10434,2023,935,3354,16,5,799,1537,30,1058,865
-13425
-14106
-14184,2315,1932,235,2651
-19873
-17494,2670
-10217,2375,1
-10460,36,1,891
-19798
-9742,1258,320,445,390,194,1229,206,1213,505,334,545,1334,981
-14643,1,336,979,1,316,2399,98,851,63
-20610
-16561,4040,89
-19463,1,1,1,1,1,2,1,1,1,1,16,1,1,1,1,1,2,1,1,3,1,30,114,9,34,1,3,1,1041,10,101,395,1,1,1,1,1,1,1,1,1,1,1,19,1,1,1,1,1,1,1,1,1,3,1,83,3,6,1,14,4,1,648,1,1,3,1,1,1,1,1,10,8,23,1,213,1,1,1,1,76,1,16,1
-13751
+9223,126,2550,340
+10336,2790,1,1
+27,19310,363,1135
+14156,2544,3318,734
+21419,205,402,502,52
+13167,534,3371,244,589
+14273,1086
+9174,1,853,1
+10479,2044,1000,3382,17,5,829,1548,32,1068,865
+13557
+14250
+14334,2314,1990,238,2654
+20077
+17684,2694
+10249,2415,1
+10505,37,1,902
+20001
+9774,1273,330,448,393,197,1307,204,1224,504,331,544,1386,991
+14797,1,335,974,1,316,2461,98,843,63
+20838
+16712,4117,93
+19663,1,1,1,1,1,2,1,1,1,1,16,1,1,1,1,1,2,1,1,3,1,30,116,9,34,1,3,1,1069,10,101,376,1,1,1,1,1,1,1,1,1,1,1,20,1,1,1,1,1,1,1,1,1,3,1,84,3,6,1,14,4,1,659,1,1,3,1,1,1,1,1,15,8,25,1,214,1,1,1,1,77,1,16,1
+13893
 6039
-15667,1
+15816,1
 4177
-11389,4013
-10107,671,1,4,745,1,1,1,1,59,1,8,249,122,79,262,1405,135,490,220,1,7,267,773,281,476,1474,1,1,1,1,396,366,2084,1,138,374,27,511,1,129,126,27
-12541,1376,3693,2032,531,57,602,886
-10146,959
-12390,412,69,46,40,26,44,33,25,38,22,63,198,3536,1,1,4,126,327,348,2,1,10,10,3,355,1104,466,257,1,1,18,1,1,1,36,1,8,13,1,29,174,169,124,881,47,7,1,1,1,1,1,1,45,1,48,139,429,12,1,29
-13044,1,5088,3786,1
-16596,1140
+11446,4107
+10138,686,1,4,756,1,1,1,1,58,1,8,253,124,79,266,1481,134,502,222,1,7,264,770,280,476,1526,1,1,1,1,401,368,2109,1,136,354,28,531,1,125,123,28
+12612,1448,3743,2041,543,61,614,887
+10179,974
+12456,436,71,58,40,34,44,33,27,46,24,65,203,3568,1,1,4,149,331,358,2,1,10,10,3,360,1099,468,260,1,1,19,1,1,1,40,1,8,13,1,30,184,174,125,866,47,7,1,1,1,1,1,1,46,1,65,140,428,12,1,31
+13156,1,5181,3805,1
+16748,1188
 5094
-16767
-10316,1282,778,99,373,304,1833,39,1534,1,59,150,3,379,15,151,266,63,161,64,711,1527
-13831,3225
-10978,1,137,4251,542,318,2205,1,4,1009,3,195,730,928,1,30,27,398,1,3,246,1,317
+16927
+10353,1301,788,99,399,336,1862,39,1532,1,60,158,3,406,16,154,267,68,164,64,718,1532
+13972,3270
+11025,1,138,4354,540,316,2265,1,4,1002,3,197,754,914,1,31,27,418,1,3,238,1,325
 4065
 4061
 4062
-17157
-9577,3407,4
-14514,536,888,421
-19363,1735
-10218,73,75,1250,74,1568,1,1,2,297,424,262,86,44,40,936,294,92,9,18,6,1,1,2,42,900,321,1,1,1,100,1,191,1,41,1,142,39,37,187,488,42,179,725,2,103,20,205,1,1,59,144,89,160,10,102,360,151,483,178,1,117,414,218,330,28,1,16,1
-13261,4073
-16421,442,82,1,40,26,45,54,81,86,2847,118,1419
+17345
+9596,3500,4
+14669,534,884,420
+19562,1749
+10250,78,75,1269,78,1636,1,1,2,312,424,269,89,44,42,932,292,93,9,18,6,1,1,2,41,908,346,1,1,1,104,1,196,1,40,1,142,39,40,194,493,43,180,719,2,101,20,206,1,1,62,143,91,166,10,104,374,155,466,177,1,118,433,210,339,28,1,16,1
+13389,4136
+16570,456,82,1,50,26,58,54,87,85,2870,125,1429
 7061
-9708,756,543,140,582,432
-9226,1405
-9345,1,1240,96,130,620,559,1633
-8474,1,777,20,895,190,441,41,1,87,153,1,20,38,515,224,92,142,4,16,57,1,104,1767,19,432,39,105,190,64,46,111,11,913,1,84,45,42,6,46,1845,142,1,187,104,136,155,852,1065,93,24,47,430,568,6,173,1,37,236
-15810,2501,2779
-10229,2204,853,3193,2,102,783,2356
-11371,9221,945,164,436
-9152,958,566,104,1,812,8,1,370,1,78,1,2,53,1,1612,133,1,4,485,111,1,1,1,1,1,105,1,1,1,1,1,282,50,1,996,1,1,1,1,1,90,1,128,101,1,1642,6,551,1,1,1,1,1,69,122,538
-11799,2707
-4206,4701,49,25,1,73,6,226,96,1,110,75,168,136,388,1,81,41,73,75,6,189,6,5,215,44,1,304,85,70,264,87,1,27,77,1,1,1,34,271,118,221,338,143,270,40,144,319,193,53,420,333,101,51,111,325,52,465,189,129,70,43,3,12,1,451,343,298,241,2,67,443,134,174,122,7,26,1,83,20,336,75,184,61,9,38,36,42,45,17,272,139,144,162,10,50,61,48,192,174,242,130,30,139,34,3,117,1,592,4
+9740,769,545,141,595,434
+9222,1455
+9341,1,1290,96,129,633,563,1714
+8474,1,773,20,932,194,12,438,40,1,89,120,34,1,20,38,527,224,94,142,4,17,57,1,1,106,1845,19,443,39,105,187,65,46,111,11,908,1,82,45,40,6,49,1903,142,1,186,107,136,158,844,1095,91,24,47,412,583,6,170,1,42,239
+15959,2558,2786
+10261,2238,915,3214,2,105,822,2367
+11428,9392,930,182,435
+9148,993,581,104,1,822,8,1,376,1,78,1,2,53,1,1692,132,1,4,497,113,1,1,1,1,1,105,1,1,1,1,1,279,51,1,992,1,1,1,1,1,89,1,126,102,1,1695,6,558,1,1,1,1,1,69,122,534
+11859,2802
+4206,4701,46,25,1,73,6,225,96,1,115,93,181,136,372,19,1,83,42,80,76,6,189,6,5,216,44,1,264,50,85,70,268,86,1,27,77,1,1,1,34,277,118,227,370,151,55,231,41,151,325,194,53,432,330,102,51,111,323,53,462,186,131,70,43,3,12,1,443,23,368,300,251,2,67,448,311,123,7,27,1,83,20,327,257,63,8,38,36,42,48,16,274,3,142,148,174,10,50,61,49,106,91,397,128,31,139,34,3,96,39,1,593,4
 208
-15807,380,2304,2597,702
-8605,216,1,1768,425,5674
-12814
-8562,1,1,1,387,547,32,207,132,246,164,68,738,217,1,842,347,22,599,1138,1103,1,219,999,283,34,452,297,1360,88,613,47,95,247,5,9,305,1084,448,1,1,246
+15956,377,2365,2603,721
+8605,216,1,1814,426,5782
+12904
+8562,1,1,1,935,40,230,132,245,170,68,141,608,226,1,848,350,23,652,1169,1103,1,219,1001,293,34,480,303,1360,92,614,47,97,254,5,10,319,1071,459,1,1,254
 3897
 3898
-19798
+20001
 2867
-9788,257,1975,2713,2008
+9820,258,2004,2804,2014
 756,13,11,11,11,11,9,11
-10141,1,1976,1587,1,4520,385,3629
-10396,1580,715,314,47,1,304,148,77,549,250,4,764,1,269,228,1181,176,49,19,5,1,457,31,1266,1,716,201,56,168,67,66,853,463,100,178,417,8,33
+10174,1,2005,1667,1,4583,387,3655
+10436,1602,738,341,47,1,321,160,80,551,257,4,763,1,268,226,1195,186,62,19,5,1,461,31,1282,1,710,203,57,171,71,68,854,462,101,196,416,8,34
 5233
 7244
 7478,5
@@ -51466,7 +51714,7 @@ export const POSTINGS = `13591,4157
 7568
 7090
 3065
-14360,1180,1,640,889,841,434,479,477,3,1149
+14513,1178,1,635,929,856,437,482,469,3,1176
 4014
 3284,13,13,13,9
 7139
@@ -51483,41 +51731,41 @@ export const POSTINGS = `13591,4157
 5791
 2131
 2103
-2521,15,11,19,13,42,12,24,12,12,140,15785,944,1977
-13801,1717
-18026
-11426,2188
-13957,4075,7,3,3815
-14981,99,21,960,216,2399,34,71,1926,147
+2521,15,11,19,13,42,12,24,12,12,140,15992,937,1990
+13943,1727
+18229
+11484,2273
+14100,4135,7,3,3839
+15134,99,21,955,216,2461,34,71,1947,146
 7232
-9339,2789,186,1603,104,25,1,32,629,176,92,89,7,615,371,134,94,86,11,1641,28,640,20,64,874,848,30,54,1136,98,55,219,17,146,1,7,59,4,48
-17527,3300,1,35
-20654,157,534,399,121,215,7,169,60,49,3,32
-11956,1
-11098,1,683,328,130,63,1,2186,253,1,162,103,834,417,2112,190,140,868,1183,560
-9981,1
+9335,2856,189,1680,104,25,1,33,640,173,93,89,7,610,371,132,96,86,11,1696,30,645,20,64,866,873,30,54,1140,99,50,223,17,147,1,8,59,4,48
+17717,3340,1,35
+20886,155,517,417,117,217,9,171,59,50,3,32
+12017,1
+11146,1,695,330,134,63,1,2275,250,1,163,103,829,417,2168,193,143,859,1212,542
+10014,1
 8095
 2252
 2241
-12129,2791
-8960,288,1,895,291,1,1,45,352,636,287,1,113,1,168,146,1571,539,19,1,1,96,56,181,371,717,1,318,68,100,2083,238,1,162,1764,88,1142
-22074
-11060,12,464,1,19,1,1,741,1,64,1514,1,1,1080,142,634,135,391,422,152,962,1,1,836,47,96,18,328,1,1,569,104,4,4,4,66,95,57,17,11,91,251,437,590,118,99,2,277,1,313
-20081,451,35,1094,500
-12874
-22265
-17748
-22116,276
+12192,2881
+8957,287,1,932,303,1,1,46,351,648,290,1,113,1,170,147,1650,550,19,1,1,98,56,181,369,714,1,316,66,101,2142,240,1,164,1780,89,1146
+22303
+11108,12,473,1,19,1,1,750,1,64,1590,1,1,1091,142,631,133,391,429,160,999,1,1,845,48,96,18,321,1,1,568,105,4,4,4,67,97,61,17,12,94,263,441,572,121,115,2,270,1,322
+20292,467,35,1098,500
+12966
+22498
+17948
+22347,278
 1716,12
 930
 5194
 3944
 6887,4,4,4,4,4,3
-13827
-13066,2176,1961,1723
-18198
-10070,1,3555,1
-20957,1
+13968
+13179,2214,2002,1728
+18403
+10102,1,3666,1
+21170,1
 2533
 6010
 6012
@@ -51527,7 +51775,7 @@ export const POSTINGS = `13591,4157
 7703
 1853
 5408
-14042,2989,1233
+14185,3028,1256
 4676,7
 1927
 1928
@@ -51576,176 +51824,176 @@ export const POSTINGS = `13591,4157
 4584,10
 6768
 6767
-10619,1,846,2234
-11956,1,84,2670,1,107,133,1107,1,50,1,126,2302,1,1056,2255
-10708,1,281,1148,2765,1,926,2,485,2191,116
-11704,1,4,1,23,61,2,1,1,295,99,103,1,1227,1,131,12,3,19,34,1,54,616,11,24,1,1,1,1,1,81,24,36,88,224,1,6,2,52,27,84,1,436,70,1,300,1,1,21,6,18,1,1,1,82,1,2,1,1,1,1,1,1,1,29,66,1,1,17,67,1,1,1,1,3,2,1,1,5,7,4,1,12,1,1,60,26,18,24,1394,13,1,592,1,32,7,10,28,3,13,46,1,1,1,1,1,43,63,73,1,43,388,3,1,311,1,2,1,1,1,5,11,1,2,91,13,62,23,12,1,13,717,10,9,1,1,405,11,1,235,1,154,1,1,20,16,1,1,1,1,1,1,1,1,5,1,38,1,1,1,47,10,6,1,1,1,9,6,3,1,1,429,61,144,1,26,1,1,1,1,1,1,14,22,1,1,1,1,1,1,1,1,5,129,131
-11378,124,246,365,158,1,71,1002,757,159,403,105,43,184,24,372,186,292,62,119,270,1,53,214,259,58,95,254,114,44,26,7,4,288,59,236,214,59,37,123,2,59,108,60,34,85,68,39,45,672,23,23,255,3,447,68,99,167,70,99,1,208,715,437,141
-18524
-9458,1,73,158,576,123,1,1,490,368,821,468,296,510,1,1,1,1,1,1,1,1,1,72,150,686,1,1,31,475,521,26,350,1019,1,1,751,1,1,87,89,96,354,196,122,581,1,9,244,1,54,10,854,478,30
-11391,4013
-16642
-20042
-19063,1977,1224,129
-8589,1,9638,460,491,457,29,2593
-17891,1,1282,1,379,1
-15284,376,4260
-12043,236,2564,52,3,1,1,138,1130,2545,938,1198,541,495
-21469
-14643,1,336,979,1,316,2399,98,851,63
-9428,49,465,396,2157,582,88,34,1010,27,683,522,209,1,202,282,32,45,1106,19,273,646,686,524,27,63,57,177,1461,30,19,518,1,1,1,1
-18587,361,303,1,1,1004,1,17,1,1,709
+10665,1,857,2319
+12017,1,85,2763,1,104,134,1102,1,48,1,128,2362,1,1049,2283
+10754,1,282,1164,2855,1,922,2,484,2250,116
+11764,1,5,1,23,60,2,1,1,297,103,103,1,1304,1,130,12,3,19,34,1,54,627,13,24,1,1,1,1,1,105,36,88,221,1,6,3,52,27,84,1,435,69,1,297,1,1,21,7,18,1,1,1,81,1,2,1,1,1,1,1,1,1,29,64,1,1,17,48,19,1,1,1,1,3,2,1,1,5,8,4,1,12,1,1,61,26,18,24,1446,13,1,596,1,32,8,10,30,3,13,46,1,1,1,1,1,44,62,76,1,43,379,5,1,309,1,2,1,1,1,4,11,1,2,91,13,64,23,12,1,13,741,10,9,1,1,409,11,1,218,1,151,1,1,21,17,1,1,1,1,1,1,1,1,5,1,38,1,1,1,48,10,6,1,1,1,9,6,3,1,1,448,56,141,1,26,1,1,1,1,1,1,19,24,1,1,1,1,1,1,1,1,5,131,131
+11435,124,249,367,162,1,71,1065,772,166,407,102,43,185,24,370,186,289,63,118,270,1,53,218,270,58,105,272,114,43,26,7,4,298,59,239,216,60,160,2,61,109,61,34,85,60,34,45,677,23,23,258,3,468,68,100,170,70,95,1,195,734,437,142
+18732
+9455,1,85,180,580,126,1,1,498,377,828,476,318,547,1,1,1,1,1,1,1,1,1,75,162,693,1,1,31,476,521,25,348,1025,1,1,786,1,1,87,92,103,359,196,121,574,1,9,248,1,52,10,869,494,32
+11448,4107
+16794
+20252
+19260,1993,1244,129
+8589,1,9843,465,484,456,29,2624
+18094,1,1282,1,376,1
+15436,373,4316
+12105,240,2650,53,3,1,1,138,1121,2611,930,1226,524,509
+21681
+14797,1,335,974,1,316,2461,98,843,63
+9424,50,501,400,2186,630,99,35,1034,27,686,520,207,1,201,280,30,48,1150,19,275,658,678,527,27,63,59,178,1469,31,19,538,1,1,1,1
+18794,351,305,1,1,1031,1,17,1,1,696
 7310
 7723
 7779
 3859
 166
-8524,1304,392,356,1,4,968,1,1,1,274,9,153,1,276,1,1333,45,1381,1,24,457,1,33,53,427,1,103,184,6,1,35,8,397,588,531,1,671,171,15,29,567,188,85,277,597,21,30,45,107,84,2,2,1,3,4,392,67,1,87,1,3,9,10,44,343,46,16,9,49,69,1,39,3,1,1,1,5,16,31,41,8,19,11,1,3,4,176,1,1,1,6,4,7,45,34,4
-9423,5686,70
-11585
-14724,870,4,215,255,1833,328,188,193,570,1,247,170,80,1122,55,1384
-12040,2514,1381,122
-17058,3881,1,861,500,83
-15081,802
-14781,1361,345,225,1,310,135,1,1,764,891,1,12,59,1,810,288,1,1,570,160,150,29,1,1,1,215,369,412
-12183,1407,164,715,482,1157,57,1276,867,301,151,859,344,236,171,448,269,152,1,96,1,426,1,1,2,1,1,2,1,1,20,21,9,58,130,1,1,1,1,2,1,1,223,65,1,30,1,1,1,1,1,1,1,1,8,8,12,1,1,1,1,1,1,1,17
-9782,157,180,1293,148,289,463,1383,1037,105,221,335,90,408,67,168,241,1547,315,378,132,17,30,395,453,294,778,110,14,172,197,2,3,31,115,5,12,415,15,1,64,8,2,107,14,2,3,18,2,46,20,2,4,128,8,6,10,9,10,36,23,32,20,8,18
-8841,180,394,164,203,257,69,67,593,11,19,341,97,176,188,2,62,304,77,5,1,1,64,1,68,304,1229,619,3,36,82,1,92,9,3,70,2,1,1,21,3,64,7,85,90,70,85,5,252,1,239,41,218,94,142,15,46,11,37,3,14,29,1,62,1,35,48,110,58,208,382,205,1,3,6,104,136,31,272,14,1,1,1,1,13,81,212,39,176,1,1,1,67,16,133,13,43,75,374,176,127,63,38,14,79,1,7,30,302,146,32,102,71,97,1,1,1,1,21,94,60,7,310,47,39,167,42,128,334,196,13,81,292,7
-12991
-13820,1,1,1,886,1,268,1,813,101,63,100,126,175,1501,1,1,1,554,1,68,1,1,285,1,533,96,38,6,150,46,36,351,676,1,520,136,356,546
+8524,1336,392,370,1,4,979,1,1,1,277,9,155,1,280,1,1411,44,1391,1,24,456,1,32,51,426,1,101,186,6,1,35,8,409,619,543,1,676,173,15,29,556,189,88,278,619,22,30,45,112,82,2,2,1,3,4,373,67,1,89,1,3,9,10,44,361,48,15,9,46,64,1,39,3,1,1,1,5,16,32,40,13,21,11,1,3,4,177,1,1,1,6,4,7,46,34,4
+9419,5843,69
+11641
+14877,866,4,215,252,1888,332,190,193,566,1,245,170,81,1150,55,1387
+12102,2607,1375,121
+17244,3908,1,880,500,84
+15234,797
+12744,1,322,140,1,1,819,258,647,1614,89,233,1,326,1,1,1,147,1,1,777,713,1062,294,1,1,1,65,153,1,13,36,1,319,645,35,232,57,32,1,1,1,190,432
+12246,1488,162,728,480,1150,55,822,500,883,302,154,851,347,244,184,452,252,150,1,98,1,446,1,1,2,1,1,2,1,1,19,21,9,53,128,1,1,1,1,2,1,1,231,64,1,31,1,1,1,1,1,1,1,1,8,8,12,1,1,1,1,1,1,1,17
+9814,158,178,1320,147,292,469,1459,1048,104,222,333,91,404,233,243,1600,319,380,56,79,17,30,388,452,297,913,14,155,194,2,3,32,81,36,5,12,434,15,1,59,8,2,104,14,2,3,19,2,45,27,2,4,129,9,6,10,8,11,35,24,32,20,8,18
+8841,177,393,187,216,258,67,69,606,11,19,343,104,179,186,2,66,306,77,5,1,1,64,1,69,307,1305,630,3,36,84,1,92,9,3,70,2,1,1,21,3,62,7,84,91,70,85,5,250,1,239,39,218,94,141,13,46,11,35,3,16,29,1,64,1,35,48,111,60,214,411,210,1,3,6,103,136,34,279,17,1,1,1,1,11,83,214,39,176,1,1,1,68,17,133,15,44,75,367,172,129,62,38,14,81,1,7,30,306,152,34,114,71,97,1,1,1,1,21,95,61,7,295,47,39,165,41,131,352,192,13,78,301,7
+13103
+13962,1,1,1,899,1,266,1,809,100,64,99,124,177,1553,1,1,1,561,1,67,2,1,288,1,522,96,40,5,151,47,36,359,698,1,499,138,374,548
 8815,1
-9478
-18483,665,337,956
-20098
-10435,3880,6887,794
-10431,1269,492,2471,312,1063
-8463,423,1,1,1,1,1,1,1,1,1,1,1,1,53,364,302,229,1,1,1,1,1,1,1,1,1,1,1,1,1,28,168,13,4,8,2,633,1,1,1,26,61,1,27,183,1,1,42,182,242,1,1,1,1,1,1,1,75,1,1,1,1,1,1,341,1,1,1,1,1,2,1,2,3,1,1,1,180,99,1,152,966,173,63,71,7,143,1,2,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,59,4,1,454,270,3,3,3,1,1,58,2,1,1,1,2,3,2,1,4,1,1,1,10,1,1,2,129,1,1,86,42,83,1,185,273,1,1,1,2,1,1,1,1,1,1,1,1,1,4,2,1,1,1,1,1,1,1,1,39,1,1,1,1,45,109,285,3,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,2,1,1,1,47,1,1,1,1,1,1,1,1,1,4,2,2,1,1,25,1,45,21,1,38,1,89,2,2,13,49,4,1456,24,1,1,2,1,1,1,364,1,67,2,89,53,52,1,1,1,1,1,3,40,2,1,1,1,1,1,62,1,41,2,20,31,2,2,16,398,1,1,1,1,2,1,26,158,1,89,98,1,1,1,1,1,43,1,2,1,1,88,8,8,55,725,138,144,13,1,1,1,1,1,34,3,59,1,4,219,1,24,187,1,1,23,1,5,360,188,288,90
-8721,1,586,2178,3190,1,1350,1
-8604,225,333,1,91,1,1,86,771,431,261,1,31,140,116,1,228,278,1,220,1,160,1,3,64,1,58,41,211,1202,47,725,7,256,3,314,113,2,43,742,313,79,183,4,189,756,835,1,464,968,95,20,254,93,1,44,2,3,488,88,164,234,283,747,148,1,122
-12757
-8891,960,412,116,639,49,1,742,6880,1040,1121,1,223,791,288
-9533,1,59,1,1,1,1,1,1,116,699,454,1,1,12,5,198,289,2,253,1,32,811,1,1,1,174,185,1,1,1,197,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,153,199,77,16,11,1,14,12,1,9,6,1,125,258,96,1,68,72,1,1,111,486,386,28,173,310,1,844,1,175,1,1,1,204,1,1,1,1,1,1,217,1,1,1,1,1,1,1,1,1,372,1,117,1,25,1,1,165,146,1,1,1,59,1,48,65,1,1,27,1,930,20,109,520,194,1,1,103,161,32,169,131,22,73,636,201,29,118,373
-14145
-21071,221,541,187,224
-8633,1,419,3,1,1473,3,1,679,1,1202,1,291,25,29,2,41,371,909,1261,1331,103,31,4,1,153,279,302,1,180,319,1,221,1,112,1,4,618,1,1,1,1,1,73,1,27,1,238,71,462,16,415,1,1,1,1,55,14,312,343,403,942,1,5
-11811,320,1439,1,1,1,889,1,985,12,1,1,1,1,444,23,662,1127,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,2,643,1,701,7,1,1,1,1,9,1,1239,1,2,1,2,1,1,1,1,1,693,1,1,10,2,162,406,315,2,55,216,1,74,2,1,48,1,10,1,22,1,18,1
-8500,1,234,1,326,184,50,199,30,222,313,1,280,45,2,151,152,81,1,397,1,154,82,80,3,1,9,1,345,84,1,234,296,117,189,3,299,1,2,7,9,142,6,87,281,1,1,1,446,557,1,5,48,20,162,330,67,1,1,60,50,1,64,48,107,44,104,309,59,78,32,194,28,624,4,103,22,137,105,26,17,99,289,362,257,44,20,3,105,127,64,5,64,188,240,365,224,162,24,8,296,115,386,1,130,74,379,12,4,36,28,86,8,1,291
-8930,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,69,147,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,2,13,1,86,1,1,1,3,1,1,1,20,31,1,10,531,1,1,1,1,1,1,1,1,1,10,1,1,1,1,1,1,1,5,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,1,1,1,1,1,1,83,10,3,1,1,1,1,1,294,148,13,1,2,92,1,1,1,1,1,2,104,15,2,2,1,1,1,1,1,1,1,1,4,2,5,1,1,79,9,1,1,1,51,1,1,76,1,1,5,2,2,8,2,1,1,17,1,1,47,287,3,1,2,1,1,1,18,79,2,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,7,15,2,410,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,2,3,1,15,1,3,1,1,1,74,62,94,1,1,1,5,2,32,1,52,1244,1,3,1,1,13,1,1,3,1,1,1,1,108,1,140,2,441,2,69,65,61,97,118,3,1,5,1,1,85,1,1,31,40,79,17,26,1,2,1,65,425,221,37,1,1,1,6,292,18,2,28,29,1,16,89,56,1,17,31,1435,1,115,2,323,69,60,77,99,1,741,1,1,1,6,30,241,68,43,979
-20045
-21301,734
-9441
-9262,889,288,1123,404,2688
-19514
-1792,11,11,10,7122,1623,1,385,1,382,1,1061,18,10,27,36,7,15,52,102,20,37,18,19,31,31,34,9,17,71,57,6,33,33,4,110,47,68,65,60,31,11,254,1229,509,326,161,574,149,40,154,3,38,39,141,14,19,6,6,1,22,44,37,28,8,33,253,1,36,1,103,2,1151,1,23,1,99,1,337,515,1,74,38,67,55,1,2,50,29,2,2,3,1,60,1,18,172,114,178,102,41,259,233,75,54,5,1,95,92,488,3
-12566,4022,2269,1,1555
-15798,705,3366
-11754,1735,1,1863
-12118,345,161,105,50,139,1,198,367,20,960,304,8,1656,3,1,85,1,68,33,17,1,9,2,1282,292,603,1,883,74,7,16,11,61,52,100,145,824,402,504,1
-9415,961,381,30,102,752,45,370,129,173,1,1787,33,93,276,26,240,167,99,21,960,216,62,26,1660,101,439,145,58,13,1705,361,7,526,461,1,4,2,1,220,11,176,60,52
-13369,3029,1283,242
-8609,541,94,7,2,9,1,656,262,27,17,49,1,2,2,47,41,306,2,90,1,18,13,36,3,2,4,3,1,2,30,6,23,19,2,155,18,39,422,55,59,1,1,160,28,1,8,1,3,2,83,1,1,50,2,1,28,73,63,71,1,31,1,7,35,29,1,1231,309,1,4,59,26,56,10,13,52,1,1,1,1,1,1,1,1,68,40,1,17,44,4,69,8,1,179,93,1,1,1,59,2,1,7,83,35,5,62,10,31,4,28,1,50,6,604,18,23,18,12,1,53,1,80,6,6,3,1,99,1,24,7,66,2,1,3,49,2,13,17,1,1,34,3,38,113,1,1602,1,1,5,42,36,10,9,38,1,1,94,4,28,9,29,13,23,1,1,4,1,5,1,1,91,38,1,27,26,12,51,20,2,36,9,76,500,169,20,1,1,11,1,1,1,4,23,12,30,22,5,51,23,1,7,27,20,12,568,279,135,5,1,1,9,1,1,113,4,51,58,336,1,2,2,51,30,53,10,44,317,22,1,24,2,3,1,59,9,60,139,86,196,54,28,12
-8937
-21778,16,501,52
-11847,1906,1223,558,1,518,1831,1667
-14836,1324
+9475
+18689,662,334,982
+20309
+10480,3988,6944,808
+10476,1284,498,2560,310,1058
+8463,423,1,1,1,1,1,1,1,1,1,1,1,1,51,362,326,241,1,1,1,1,1,1,1,1,1,1,1,1,1,28,169,12,4,8,2,647,1,1,1,26,60,1,27,185,1,1,43,189,244,1,1,1,1,1,1,1,74,1,1,1,1,1,1,345,1,1,1,1,1,2,1,2,3,1,1,1,182,103,1,152,1028,186,66,70,7,142,1,2,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,59,4,1,465,272,3,3,3,1,1,58,2,1,1,1,2,3,2,1,4,1,1,1,10,1,1,2,126,1,1,87,42,83,1,183,274,1,1,1,2,1,1,1,1,1,1,1,1,1,4,2,1,1,1,1,1,1,1,1,38,1,1,1,1,43,110,283,3,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,2,1,1,1,45,1,1,1,1,1,1,1,1,1,4,2,2,1,1,25,1,44,22,1,39,2,89,2,2,13,49,4,1508,27,1,1,2,1,1,1,366,1,68,2,88,55,52,1,1,1,1,1,4,39,2,1,1,1,1,1,62,1,44,2,20,31,2,2,16,391,1,1,1,1,2,1,26,154,1,89,99,1,1,1,1,1,44,1,2,1,1,89,8,8,55,749,140,146,13,1,1,1,1,1,34,3,59,1,4,202,1,24,186,1,1,23,1,6,378,184,292,91
+8721,1,582,2239,3288,1,1343,1
+8604,225,329,1,91,1,1,86,806,446,260,1,31,142,117,1,237,277,1,224,1,162,1,3,64,1,58,42,214,1280,46,735,7,258,3,312,113,2,43,738,310,79,185,4,193,795,849,1,468,961,95,20,258,98,1,45,2,3,504,92,162,217,283,764,150,1,123
+12847
+8891,992,415,119,648,50,1,754,7030,1032,1149,1,206,805,292
+9542,1,69,1,1,1,1,1,1,129,708,459,1,1,12,5,200,298,2,252,1,36,817,1,1,1,185,200,1,1,1,217,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,167,204,82,16,16,1,16,12,1,9,6,1,124,259,96,1,69,78,1,1,112,487,386,28,172,308,1,846,1,179,1,1,1,212,1,1,1,1,1,1,240,1,1,1,1,1,1,1,1,1,376,1,120,1,29,1,1,168,148,1,1,1,60,1,50,65,1,1,27,1,926,20,109,521,197,1,1,108,164,37,177,132,22,78,616,201,30,135,367
+14294
+21284,220,557,184,231
+8633,1,416,3,1,1522,3,1,685,1,1216,1,310,25,34,2,41,103,304,927,1268,1334,109,34,4,1,162,298,301,1,190,324,1,221,1,111,1,4,611,1,1,1,1,1,77,1,27,1,236,71,467,17,436,1,1,1,1,55,14,318,324,402,963,1,5
+11871,323,1520,1,1,1,900,1,981,13,1,1,1,1,441,23,665,1175,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,2,647,1,698,7,1,1,1,1,9,1,1264,1,2,1,2,1,1,1,1,1,680,1,1,10,2,160,425,309,2,56,224,1,73,2,1,49,1,10,1,22,1,18,1
+8500,1,234,1,323,183,50,204,38,245,313,1,285,46,2,159,152,81,1,401,1,161,82,80,3,1,9,1,348,84,1,237,299,123,207,3,323,1,2,7,9,155,6,88,296,1,1,1,445,570,1,5,48,20,159,330,66,1,1,60,50,1,64,49,106,42,105,307,57,76,34,196,29,661,4,105,24,138,104,26,17,99,299,367,258,45,21,3,106,128,60,5,55,192,238,368,227,168,24,9,10,300,104,12,372,1,130,74,379,12,4,38,43,87,8,1,284
+8928,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,68,146,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,2,13,1,86,1,1,1,3,1,1,1,20,31,1,10,568,1,1,1,1,1,1,1,1,1,10,1,1,1,1,1,1,1,5,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,1,1,1,1,1,1,81,10,3,1,1,1,1,1,308,149,13,1,2,92,1,1,1,1,1,2,104,14,2,2,1,1,1,1,1,1,1,1,4,2,5,1,1,80,10,1,1,1,51,1,1,77,1,1,5,2,2,8,2,1,1,17,1,1,47,297,3,1,2,1,1,1,17,79,2,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,7,14,2,416,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,2,3,1,15,1,3,1,1,1,74,63,97,1,1,1,5,2,32,1,52,1321,1,3,1,1,13,1,1,3,1,1,1,1,107,1,140,2,452,2,70,66,61,97,116,3,1,4,1,1,85,1,1,31,41,79,17,26,1,2,1,65,424,219,37,1,1,1,6,288,18,2,28,27,1,17,92,56,1,17,31,1487,1,116,2,327,70,58,80,100,1,732,1,1,1,6,30,243,69,43,1009
+20255
+21513,746
+9437
+9258,926,300,1135,409,2781
+19714
+1792,11,11,10,7120,1671,1,386,1,392,1,1070,18,10,27,36,7,16,57,113,22,37,18,24,31,31,36,9,17,83,65,6,33,35,4,122,48,69,68,62,33,12,260,1240,508,323,736,153,43,160,3,38,39,164,14,19,6,6,1,24,48,36,28,8,33,252,1,39,1,110,2,960,196,1,20,1,94,1,339,520,1,75,38,72,56,1,2,53,29,2,2,3,1,64,1,21,177,115,283,41,242,206,27,74,54,5,1,113,93,487,4
+12638,4102,2322,1,1576
+15947,705,241,3180
+11814,1811,1,1878
+12180,349,39,128,118,55,153,1,214,383,25,61,913,301,8,1653,3,1,87,1,23,46,33,17,1,9,2,1078,253,296,604,1,248,1,630,75,7,16,11,62,53,105,972
+9411,1003,389,30,102,765,46,372,130,176,1,1870,34,94,280,26,237,168,99,21,955,216,62,26,1715,103,441,148,58,13,1722,364,7,509,477,1,4,2,1,220,11,180,59,53
+13499,3047,1334,244
+8609,537,94,7,2,9,1,693,262,26,17,54,1,2,2,47,41,315,2,90,1,18,13,35,3,2,4,3,1,2,31,6,23,20,2,119,37,18,39,431,54,63,1,1,160,28,1,8,1,3,2,80,5,1,1,50,2,1,28,73,64,8,66,1,31,1,7,35,29,1,1309,308,1,4,59,26,56,9,4,11,54,1,1,1,1,1,1,1,1,72,40,1,18,46,4,69,8,1,181,90,3,1,1,1,60,7,82,35,5,63,10,31,4,28,1,50,6,600,18,22,20,12,1,53,1,78,6,6,3,1,99,1,24,7,67,3,49,2,13,15,1,1,36,3,39,114,1,1655,1,1,5,2,42,36,10,9,40,1,1,94,4,28,9,29,13,24,1,1,4,1,5,1,1,89,41,1,27,25,13,52,19,2,36,9,79,658,20,1,1,11,1,1,1,4,23,14,29,22,5,51,23,1,8,27,21,12,579,292,136,3,5,1,1,11,1,1,111,4,51,58,316,1,2,2,52,31,54,10,44,335,22,1,25,3,3,1,58,9,55,137,92,197,55,28,12
+8935
+22011,15,501,53
+11907,1988,1234,557,1,514,1886,1664
+14988,1316
 8612
-17586
-18037,4357
-16577,1483,764,372,13,1,998,1,1,7,1,394,352
-11563,2302
-12086,7395
-8919,981,2054,51,1819,53,764,895,381
-11110,977,2176,3861,52,477,102,695,1040,629
-14419,662,354,448,3915
-17353
-10426,8013,1447,195,297,1,153,35,1094,362,71,42,16,9,144,17,9,2,1,25,14,14,2,6,2,2,7
-9133,2,2,616,3,5,890,2,2,175,518,3,5,656,23,1706,2359,1704
-8827,1,2095
-8817,1,919,1565,4311,2296
-12204,1,2372,1167,1,655,1233,336,185,50,777,1,1,1,1,1,1,1,10,1,47,1,286,1,1,1,1,3,1,2,1,1,1,1,1,2,1,306,1,117,1,457,248,7,26,366,37,12,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,1,1,66,142,1,2,1,267,85,31,1,323,1,8,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,81,1,127,1,1,134,1,1,1,1,1,6,38,1,36,1,30
-20861
-9337,1,753,1,9,654,1,1,1,3,212,535,8,1,1,433,7,18,1613,104,1,19,833,1,1,1,6,1396,1866,13,1,1,626
-16664,3116
-12048,1,6658,1,23,1463,734
-17649
-12829,748,258,1,1608,99,1,611,188,537,1,1,226,539,981,824,193,23,1122,576
-13346,940,1,1,3406,1154,1
+17778
+18240,4387
+16729,1536,766,366,13,1,1013,1,1,9,1,406,335
+11620,2387
+12148,7533
+9933,535,1599,1952,1028,995,24,292,2240
+11158,991,2247,18,3915,52,481,103,685,1067,614
+14574,660,352,445,3970
+17544
+10471,8175,1444,202,312,1,154,35,899,199,356,77,41,16,1,9,145,18,9,2,1,25,14,14,2,6,2,2,7
+9129,2,2,652,3,5,904,2,2,174,530,3,5,661,23,1786,2363,1758
+8827,1,2142
+8817,1,951,1590,4403,2348
+12270,1,2461,1162,1,654,1281,341,188,50,769,1,1,1,1,1,1,1,10,1,47,1,40,1,247,1,1,1,1,3,1,2,1,1,1,1,1,2,1,309,1,118,1,472,257,7,26,365,24,12,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,1,1,66,139,1,2,1,269,86,48,1,320,1,7,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,82,1,132,1,1,136,1,1,1,1,1,6,38,1,37,1,30
+21091
+9333,1,788,1,9,669,1,1,1,3,213,545,8,1,1,438,6,19,1695,102,1,19,846,1,1,1,6,1390,1917,13,1,1,633
+12714,4103,3166
+12110,1,6806,1,23,1466,734
+17847
+12919,802,255,1,1618,99,1,604,192,552,1,1,249,550,991,817,195,23,1150,559
+13475,962,1,1,3455,1160,1
 2564
 7393
-10545,1,7109,3072
-8467,1,700,1625,637,64,4595,1,1,1,1,2417,1,1,1,1,43,1010,1222
-20591,861
-9944,1114,4342,843
-8463,1389,6382,3441
-13450,1853,1
-10833,7624
-11751,360,2054,96,163,462,536,1,1,1,1,3,1,1,1,1,1,420,1,2,1,1,1,4,1,836,1016,1,25,402,246,662,1,1,1,1,1,1,1,5,1,1,1,2,1,1,1,1,1,15,288,1,8,1,1,1,2,1,1,4,943,1,1,1,18,1,643,1,1,15,1,1,1,1,1,1,1,1,35,2,124,1,1,2,2,433,1,1,3,304,5,1,77,282,29,35,18,10,7
-9465,96,470,1,734,79,141,1,105,427,1,61,295,16,126,277,1,246,59,203,35,916,4,1,78,18,126,73,528,304,254,1,1,76,326,646,271,151,43,1,106,38,26,38,1,390,481,119,15,139,1084,10,695,79,1,34,14,586,940,1,250,437,1,254
-9654,517,177,54,500,6,1,494,277,1,1,795,728,1,1,1,1,1,1,1,1,1,94,1,1,1,1,1,2,1,4,84,284,247,1,1,287,1,24,1,2662,226,1,137,1,1,2,118,6,4,1,1,753,1579,360,21,1,110
-8862,941
-2,3,9449,1,1,27,52,65,1,1,64,529,1,1,111,1,45,5,1,56,1,466,5,1,8,1,1,332,846,450,1,125,1,1,188,1,1,1,1,175,4,33,1,1,154,11,1,1,1,12,1,1,1,1,16,1,38,1,1,1,1,1,1,1,98,72,44,34,21,101,12,88,193,1,23,38,71,75,1,47,6,57,22,104,123,591,111,118,32,1,281,1,56,34,794,1,1,48,86,1,1,1,1,1,1,214,1,1,1,1,1,222,1,1,2,1,1,1,1,73,60,9,1,16,1,1,1,24,26,1,1,28,1,1,1,1,1,106,1,90,8,146,1,4,245,26,48,1,1,65,1,26,87,84,108,380,27,49,23,284,41,208,311,34,48,1,1,1,94,1,1,101,1,54,18,48,5,20,1,1,9,2,28,17,49,88,96,1,7,118,36,73,174,69,39,263,175,87,17,1,12,101,1,89,6,62,9,69,64,1,104,190
-9208,1,1,801,1
-14192,2213,739,21,31,826,1682,906,833
-17154,1057,2311
-18923,1415,1,243
-16371,2403
+10591,1,7261,3104
+8467,1,696,1675,649,63,4684,1,1,1,1,2478,1,1,1,1,43,1004,1251
+20819,845
+9977,1129,4445,840
+8463,1421,6497,3496
+13585,1869,1
+10878,7786
+11811,362,560,1582,97,167,459,535,1,1,1,1,3,1,1,1,1,1,417,1,2,1,1,1,4,1,844,1060,1,25,407,245,655,1,1,1,1,1,1,1,5,1,1,3,2,1,1,1,1,1,17,286,1,8,1,1,1,2,1,1,4,970,1,1,1,18,1,630,1,1,15,1,1,1,1,1,1,1,1,35,2,121,1,1,2,2,453,1,1,3,298,5,1,78,289,30,35,18,10,7
+9462,115,487,1,747,78,143,1,106,436,1,60,299,16,128,281,1,251,60,221,37,966,4,1,77,18,128,72,541,301,254,1,1,73,328,641,274,154,43,1,114,41,26,38,1,418,490,119,15,142,1082,10,697,80,1,35,14,608,925,1,269,436,1,257
+9685,519,181,57,506,6,1,505,280,1,1,801,788,1,1,1,1,1,1,1,1,1,96,1,1,1,1,1,2,1,4,87,295,248,1,1,294,1,25,1,2674,249,1,142,1,1,2,117,6,4,1,1,768,1576,369,24,1,114
+8862,973
+2,3,9445,1,1,31,61,75,1,1,76,530,1,1,115,1,46,5,1,60,1,471,5,1,8,1,1,339,855,459,1,131,1,1,203,1,1,1,1,195,4,33,1,1,168,12,1,1,1,12,1,1,1,1,17,1,38,1,1,1,1,1,1,1,101,76,52,34,22,99,12,88,194,1,23,38,72,81,1,47,6,58,24,106,123,588,110,118,32,1,279,1,57,34,795,1,1,49,89,1,1,1,1,1,1,222,1,1,1,1,1,245,1,1,2,1,1,1,1,79,59,9,1,16,1,1,1,24,26,1,1,27,1,1,1,1,1,106,1,93,8,153,1,4,248,26,50,1,1,65,1,26,87,85,109,380,26,40,23,288,39,209,313,35,48,1,1,1,96,1,1,106,1,55,21,48,5,19,1,1,12,2,30,25,49,88,97,1,7,121,38,71,170,56,39,262,175,88,19,1,14,115,1,90,7,61,9,64,61,1,104,198
+9204,1,1,838,1
+14342,2212,776,23,35,837,1681,932,817
+17342,1074,2333
+19120,1444,1,244
+16519,2465
 1513
-22116,276
-16492,906,178,1,129,3,2231
+22347,278
+16641,947,178,1,139,3,2236
 5686
 3508,15
 7049
 6747
-16971,2993,391,671,105
+17132,12,3025,412,658,104
 8480,1
-8656,1,879,1,1,1,1,1,1,1,1,93,49,1,580,1,1,621,1,298,1,561,60,300,20,159,229,1,328,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,163,1,46,2,2,7,1,5,29,1,36,290,1,62,25,1,1,1,95,297,68,71,1,1,1,2,1,1,1,1,75,179,95,1,395,1,327,1,1,1,1,1,1,1,1,102,63,1,1,1,60,1,1,1,1,3,1,1,1,1,1,14,12,1,1,1,1,210,1,1,1,1,1,1,1,10,1,1,1,1,159,3,1,1,1,48,23,207,1,1,1,4,406,1,1,1,1,145,1,218,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,173,26,66,2,21,18,221,117,1,1,1,1,1,1,1,1,19,73,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,1,1,16,1,1,1,1,309,1,1,1,1,1,1,1,1,1,1,192,1,10,43,58,1,54,135,274,20,1,1,1,1,1,177,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,14,1,6,1,1,1,1,9,1,81,1,1,1,1,12,15,1,1,1,1,1,1,1,1,1,1,8,1,7,106,33,1,1,1,189,1,1,1,180,90,96,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,81,12,2,3,26,1,1,109,12,20,1,1,1,1,1,72,36,1,1,1,1,1,1,1,1,1,1,1,36,88,50,1,1,87,1,253,1,17,1,110,1,1,15,1,1,1,1,1,1,1,1,22,1,1,10,1,1,1,54,7,1,1,1,1,1,1,3,1,1,1,51,28,1,8,90,100,47,1,1,1,1,1,1,1,1,1,1,1,1,1,1,26,52,1,1,1,1,1,1,1,1,69,20,1,239,45,5,1,4,2,32,2,1,163,1
-524,9463,1,1780,2669,2314,1319
+8656,1,888,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,83,1,1,3,1,18,50,1,549,35,1,1,1,1,40,590,1,275,20,9,1,463,106,60,302,21,162,230,1,1,1,1,1,142,207,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,171,1,1,51,2,2,2,7,1,3,4,31,1,38,24,276,1,14,1,1,1,1,51,26,1,1,1,93,298,68,72,1,1,1,1,2,1,1,1,1,1,79,182,97,1,392,1,327,1,1,1,1,1,167,1,1,1,60,1,1,1,1,3,1,1,1,1,1,14,13,1,1,1,1,207,1,1,1,1,1,1,12,1,1,1,1,157,3,1,1,1,49,23,204,1,1,1,2,413,1,1,1,1,149,1,1,225,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,186,1,29,4,10,4,49,2,21,18,220,120,1,1,1,1,1,1,1,1,1,1,1,1,19,22,54,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,1,1,16,1,1,1,1,210,104,1,1,1,1,1,1,1,1,1,1,192,1,1,10,43,56,1,57,135,292,1,1,172,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,16,1,6,1,1,1,1,9,1,81,1,1,1,1,12,15,1,1,1,1,1,1,1,1,1,7,1,7,106,33,1,1,1,191,1,1,1,180,1,91,98,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,85,13,2,3,26,1,1,9,105,13,1,20,1,1,1,1,1,1,1,1,77,36,1,1,1,1,1,1,1,1,1,1,1,36,89,50,1,1,90,1,1,364,1,1,15,1,1,1,1,1,1,1,1,22,1,1,10,1,1,1,53,7,1,1,1,1,1,1,2,1,1,1,50,29,1,8,92,99,47,1,1,1,1,1,1,1,1,1,1,1,1,1,1,27,42,1,13,1,1,1,1,1,1,1,1,1,1,80,21,1,235,42,5,1,4,2,32,2,1,169,1
+524,9496,1,1807,2764,2318,1365
 1434
-9721,1547
-12684,4800,3002
-8469,1,2026,1
-14080,2771
-11077,1,795,1
-9374,1742,5479,7,108,405,819,1,1036,1503,485,743,8
-9047,1467,2463,529,839,1012,391,6,417,18,213,259,72,162,1,23,39,16,90,117,98,78,6,158,115,11,461,1,11,79,135,71,1,216,52,72,23,104,1,1,116,168,118,8,3,299,1,67,219,264,59,12,19,387,21,2,1,1,5,115,16,2,112,235,1,63,4,57,30,49,169,48,6,1,1,1,76,124,171
-12473,563,995,1089,11,1560,2401,649
-11336,1
-8511,360,947
-8723,1,581,1412
-20333
-9234,1
-12048,1,6668,2668
-9736,1565
-15073,742,5044,234
-13488,482,3519,581,77,1089,626,159,538,160,987
-539,9284,240,2722,3010,612,1092,545,2490,1325
-8679,1,1454,308,1,674,382,56,146,1,59,132,54,3,115,1,155,94,22,1,1,1,20,990,183,204,64,298,166,57,1,105,156,134,247,58,30,21,1,1,1,11,1,1,6,370,52,1,96,2,212,56,1,196,154,2,73,36,16,1,1,8,13,1,1,633,159,272,147,114,1,198,234,217,143,157,8,1,1,1,20,73,1,1,8,335,1,25,232,107,1,27,3,1,99,7,14,1,23,1,1,38,347,207,182,198,193,3,38,444,58,1,88,160,223
-9835
-9051,1000,654,1,4,708,2,61,2,222,196,3,1,3,1,1,1,1869,1,648,1,1,1,1,1066,1,439
-21645,546,172,4,4
-9909
-9553,731,923,1768,3178,1524,608,11,1,450,278,5,1,1,257,300,1,742,305,4,1,1,547
-8676,1,1,3,594,1,1,1,1,1,1209,1,203,1,2,1,1,4,236,1,43,9,423,1,61,1,1,335,1,3,77,245,41,1121,1,1,4,80,343,53,1160,525,106,35,269,1,1,1969,545,1,1,1,220,1,47,12,1,466,12,150,1,1,10,1,1,1,1,1,1,1,1,1,100,173,35,1014,1,1,1,5,101,1,38,12,1,2,1,290,1,1,1,1,1,1,1,1,1,64,2,1,137,28,2,41,358,40,49,33,136,1,84,22,125
-15574,3570
-8924,990,1830,2665
-22080,176,60,52
-14135,2878,1
-11305,1
-10227,1276,9,1195,400,70,1,210,68,508,335,1178,345,490,1,1,257,108,147,393,260,349,590,1,1,294,602,113,38,5,22,5,148,9,13,1059,119,1,400,1,3,1,25,1,5,1,83,9,19,48,366,240,1,1,1,257,1
-14321,3594
-12743
-11514,2244
-8642,1,90,1,257,1,303,94,1,334,1,218,1049,10,49,5,1,214,1,114,755,16,57,45,1526,1,693,194,1,1,7,200,211,305,1,53,53,1,63,457,60,2,153,3,63,16,1551,635,447,415,111,85,42,83,644,141,260,52,57
-1472,7,7,7,7,7,8267,198,1,551,1,483,1,1063,211,113,143,319,26,634,20,1171,54,545,274,122,1,91,1331,359,2,3,182,6,143,67,63,48,95,112,15,233,30,92,214,105,784,5,178,91,66,43,78,94,188,132,914,173,1,13,57,401,1,106
-15731,1942,1,631,484,668,1305,74,1023
-460,8184,236,115,1,347,1,593,135,506,1,16,1,896,265,800,1275,20,227,566,471,490,6,72,54,66,1,15,3,1,1,73,1,410,42,251,1,3,724,300,429,172,125,76,29,31,172,24,45,29,323,229,3,87,45,65,20,1,62,39,29,69,5,72,80,20,93,31,129,1,210,71,15,195,75,67,4,32,77,45,275,114,61,1,31,16,76,216,12,33,10,110,1,13,51,33,16,56,6,35,7,1,2,93,4,29,9,1,5,1,43,1,1,6,2,24
-1519,11,11,11,11,11,9,11,9,7071,199,211,279,459,152,1,1,747,287,416,2,2186,118,4975,1,973,5,259,1697,1,471,1
-9019,697,767,778
-20596,2,1073,1
-11550,1064,690,106,67,372,331,846,528,53,288,5,1,415,907,164,515,5,331,161,22,2,1,750,1,8,247,269,56,44,209,51,193,120,98,24,341,128,72,391,349,21,1,5,71,75,175,108,1,2,37,1
-8522,1,8606,6,573,2
-9165,1,1626,3729
-14460,405
+9753,1572
+12769,4905,3039
+8469,1,2072,1
+14224,2790
+11125,1,807,1
+9370,1794,5583,7,113,434,834,1,1032,1532,472,761,8
+9044,1516,2202,327,558,851,1010,390,6,411,20,216,262,77,168,1,23,39,26,103,122,98,78,6,157,58,64,11,469,1,11,79,136,70,1,218,55,72,23,98,111,174,114,8,3,301,1,68,221,274,58,15,21,9,1,389,23,2,1,1,5,113,16,2,108,221,1,61,4,58,31,50,169,52,6,1,1,1,89,127,162
+12539,609,1026,1099,10,1563,2447,650
+11393,1
+8511,360,979
+8723,1,577,1462
+20559
+9230,1
+12110,1,6816,2671
+9768,1590
+15226,738,5125,217
+13624,489,3566,596,77,1083,630,166,555,163,988
+539,9316,240,2780,3069,612,1133,558,2514,1325
+8679,1,1485,322,1,677,391,56,149,1,59,132,54,3,117,1,159,94,22,1,1,1,20,1053,197,203,64,300,173,59,1,107,156,132,247,58,30,21,1,1,1,11,1,1,6,369,52,1,93,2,212,55,1,194,156,2,73,36,16,1,1,8,13,1,1,658,177,271,150,121,1,199,238,216,146,160,8,1,1,1,20,73,1,1,8,326,1,27,228,108,1,27,3,1,101,7,14,1,23,1,1,38,355,223,182,204,191,3,38,426,59,1,87,178,222
+9867
+9048,1036,667,1,4,720,2,60,2,225,196,3,1,3,1,1,1,1951,1,661,1,1,1,1,1063,1,436
+21876,547,173,4,4
+9942
+9569,13,739,938,1828,2753,457,1579,615,11,1,454,265,5,1,1,259,302,1,767,311,4,1,1,525
+8676,1,1,3,590,1,1,1,1,1,1259,1,203,1,2,1,1,4,237,1,43,9,434,1,60,1,1,338,1,3,77,248,41,1186,1,1,4,83,354,53,1171,524,105,33,268,1,1,2021,550,1,1,1,222,1,50,12,1,459,12,146,1,1,10,1,1,1,1,1,1,1,1,1,102,173,36,1044,1,1,1,5,99,1,38,12,1,2,1,273,1,1,1,1,1,1,1,1,1,61,2,1,140,28,2,41,376,41,46,31,134,1,90,22,127
+15725,3622
+8922,1025,1858,2759
+22309,180,59,53
+14281,2905,1
+11362,1
+10259,1301,9,1223,434,57,20,1,215,72,516,345,1177,342,489,1,1,262,109,156,422,258,359,597,1,1,297,591,115,37,5,22,5,150,9,13,201,886,119,1,381,1,3,1,26,1,5,1,84,9,19,47,386,232,1,1,1,265,1
+14474,3642
+12828
+11571,2329
+8642,1,90,1,254,1,302,94,1,370,1,219,1063,10,50,5,1,223,1,114,761,16,60,45,1602,1,706,194,1,1,7,197,212,303,1,54,53,1,62,454,58,2,155,3,63,16,1606,639,437,417,112,86,43,83,668,141,264,52,57
+1472,7,7,7,7,7,8299,199,1,564,1,484,1,1078,215,113,147,341,26,685,20,1183,51,544,272,123,1,90,1368,363,2,3,191,6,144,70,62,49,97,112,15,235,30,92,217,92,789,5,179,93,71,44,81,98,196,133,899,192,1,13,57,401,1,107
+15881,1991,1,638,488,658,1335,74,1020
+460,8184,236,112,1,346,1,630,134,520,1,16,1,907,268,812,1344,20,230,576,470,486,6,71,56,65,1,15,3,1,1,73,1,409,42,255,1,3,763,306,437,172,124,79,29,31,175,24,45,29,314,227,3,87,46,65,20,1,63,40,29,69,5,73,81,21,98,31,133,1,222,71,15,201,73,67,4,32,60,45,273,116,60,1,31,16,77,234,14,32,10,102,1,13,51,34,16,60,8,34,7,1,2,96,4,29,8,1,5,1,43,1,1,7,2,24
+1519,11,11,11,11,11,9,11,9,7071,199,208,278,495,153,1,1,760,288,427,2,2271,117,5043,1,965,5,262,1723,1,471,1
+9016,732,781,789
+20824,2,1076,1
+11607,1079,746,109,71,378,340,849,526,51,288,5,1,414,951,162,526,5,335,161,24,2,1,746,1,8,245,270,56,45,216,52,208,120,98,25,344,111,72,390,370,20,1,5,66,72,181,111,1,2,36,1
+8522,1,8792,6,587,2
+9161,1,1676,3838
+14615,402
 8180
 7117
 1695
@@ -51753,59 +52001,59 @@ export const POSTINGS = `13591,4157
 1023,16,16,14,15,14,14,29,20,20,20,20,20
 3448
 4571
-11251,2096,3144,2988,31
-19982
-13407
-8601,467,1171,21,21,99,78,3,1,95,334,234,1,1,88,303,92,112,2,1,30,14,1,37,169,343,1,1,71,33,80,13,153,18,121,12,42,50,34,30,32,18,5,13,10,30,33,6,22,8,1,51,8,159,21,40,117,505,36,55,72,29,97,7,9,76,1,580,247,39,47,105,2,298,173,247,125,1,547,27,15,32,4,497,1,19,8,125,182,5,4,4,3,1,55,222,14,5,132,376,413,119,5,42,263,430,287,175,77,37,7,53,85,14,3,373,230,29,40,57,1,131,95,20,1,65,117,325,145,110
-19528
-20632
-11883,1888,1,800,87,1,1,161,1,1,215,519,1,1,1,512,1,1,1,1,93,1,1,168,1506,1,63,557,154,1,1,22,956
-9618,3110
-30,10602,1,879,5475,841,2069,603,1,1,1,1,1,162,453,1,92,843,1,1,1,17
-9637
-9522,1363,40,481,976,365,102,43,200,19,15,15,2,121,1101,338,420,151,25,81,43,9,30,217,12,174,282,520,33,12,84,90,79,3,183,306,11,156,44,57,5,558,103,496,115,58,10,4,26,107,21,3,161,191,150,120,39,102,1,243,3,54,47,287,98,141,4,34,1,60,81,79,67,126,1,129,34,63,86,117,146
-9417,101,24,6,12,18,10,14,23,10,19,34,579,2548,46,11,1,1,1,83,42,1,318,335,12,2,1,2,1,2,3,1,3,3,4,206,190,2,19,2,29,21,11,1243,699,837,692,124,48,251,17,237,14,5,107,97,1997
-18487,122,2617,14
-22074
-15068,3977
-17486
-18609,2631,612
-9503,1257,1093
+11306,2170,3164,3039,31
+20188
+13538
+8601,464,1207,23,23,100,85,3,1,96,334,236,1,1,92,308,91,117,2,1,29,14,1,37,171,347,1,1,71,33,81,13,169,20,126,12,44,62,34,38,32,18,5,13,10,32,39,8,24,8,1,53,8,163,22,42,127,504,38,61,72,30,99,7,9,78,1,578,246,38,47,106,2,296,172,243,128,1,410,152,27,15,32,4,524,1,19,8,125,192,5,4,4,3,1,55,227,14,5,132,378,403,123,7,42,259,434,298,187,77,37,7,54,85,14,4,358,227,30,41,58,1,130,100,33,1,65,119,322,148,111
+19728
+20864
+11943,1970,1,813,87,1,1,158,1,1,216,517,1,1,1,507,1,1,1,1,91,1,1,172,1558,1,64,562,155,1,1,24,948
+9638,3175
+30,10648,1,890,5591,868,2074,625,1,1,1,1,1,167,433,1,90,857,1,1,1,22
+9667
+9515,16,113,17,2,1268,41,260,77,154,235,313,437,268,28,91,3,103,48,1,7,184,25,25,17,16,3,125,115,1011,340,511,1,56,24,81,43,9,31,213,14,172,278,363,166,36,5,8,87,3,90,84,7,198,309,11,125,38,46,58,5,564,101,604,58,12,4,28,107,20,3,160,193,151,121,40,3,97,8,1,254,3,3,56,47,293,96,223,81,78,65,129,1,128,35,57,4,6,31,1,67,119,429
+9413,114,24,13,12,21,10,14,29,15,20,34,583,2603,48,11,1,1,1,95,50,1,334,349,12,2,1,2,1,2,3,1,3,3,4,207,191,2,19,2,31,25,11,1244,694,854,726,127,48,256,17,238,14,5,108,98,2016
+18694,122,2621,14
+22303
+15221,4021
+17676
+18816,2635,630
+9506,1300,1107
 1436,4,5,5,5,7
-17717,1,673,1341,1,608,1,1,1,18,1,1268,1,1,3,698,63
-12020,2713
-8568,1,1,1,2011,1,2765,1202,807,577,18,453,86,1067,901,147,871,31,42,1937
-16178,2463
-17233,20,142,744
-10307,108,456,298,61,147,267,1,834,173,189,1,212,1,1,1,159,259,1,33,1,19,23,1,1,4,542,1,1,72,1,1,1,108,1,1,1,21,1,106,7,2,1,365,366,28,47,1,1,1,1,1,1,1,78,121,2,3,226,1,1,19,824,178,210,1,1,1,1,1,1,1,1,1,217,1,1,1,1,1,1,1,1,1,438,1,1,1,68,44,3,1,5,4,2,1,1,1,1,1,250,1,59,1,47,1,66,1,202,474,1,1,34,1,21,41,1,1,1,1,1,1,1,1,1,1,55,1,103,664,102,1,91,1,1,1,1,1,1,98,1,1,1,1,1,146,121,242,336,1,546,56
-9236,1
-20788,138,235,1,419,27,1,1,327
-14004,2504,157,95,488,194,1216,425,312,1,376,25,567,1,1,1,414,140,130,96,1,427,10,1,1,342
-18541
-11659
-8938
-17958,1,90,18,2453,1
+16653,1,1263,1,677,1339,1,632,1,1,1,18,1,1272,1,1,3,701,63
+12082,2804
+8568,1,1,1,2057,1,2848,1228,803,575,18,453,86,1108,918,147,864,31,42,1950
+16324,2526
+17425,19,141,759
+10343,113,461,302,64,151,269,1,841,184,204,1,232,1,1,1,174,267,1,39,1,21,23,1,1,4,543,1,1,78,1,1,1,109,1,1,1,23,1,108,7,2,1,362,366,28,46,1,1,1,1,1,1,1,78,121,2,3,224,1,1,18,827,182,218,1,1,1,1,1,1,1,1,1,240,1,1,1,1,1,1,1,1,1,442,1,1,1,75,47,3,1,5,4,2,1,1,1,1,1,252,1,60,1,49,1,66,1,203,478,1,1,30,1,20,33,1,1,1,1,1,1,1,1,1,1,55,1,105,667,103,1,93,1,1,1,1,1,1,103,1,1,1,1,1,149,134,243,335,1,532,57
+9232,1
+21018,121,233,1,438,27,1,1,321
+12715,1432,2512,59,100,102,519,193,1235,415,312,1,380,25,590,1,1,1,418,123,130,94,1,446,10,1,1,336
+18749
+11719
+8936
+18160,1,93,18,2475,1
 8201
 3494,16,14
-12725,68,83,263,3917
-10092,665,1822,1115,854
+12810,73,85,293,3981
+10123,680,1848,1185,867
 38
-12443,31,1070,1640
-8916,585,145,248,376,2517,56,99,506,805,413,1345,553,484,3118
-8882,177,1,2,779,695,1,2,1496,1302,404,2359,1704
-11516,289,1141,393,2798,485,427,239,148,394,444,1597,229,1364
-8608,634,1419,46,89,358,605,1,279,2141,619,1656,39,313,106,79,43,120,199,35,715,132,1,319,768,462,1,16,231,1,1074,177,244,795
-8962,1185,271,688,734,106,625,767,148,1043,93,236,1765,459,1,235,288,1,60,599,1655,292,12,1,1,1,740,718,63,69,1,1,1,1,353,1,1,1,1,24,125
-9134,2,2,616,3,5,327,563,2,2,693,3,5,2295
-9238,1,5240,203,411,359,636,235,3048,111,210,644,401,109
-17167,3236
-11963,2688,2533,1473,3131
-9094,187,1311,350
-20727
-14508,1,204,874,1,214,2094,592,821,1138,1,883
-12714,271,4090,394,72,2709,1462
-11551
-705,8172,649,6,295,152,1,58,146,827,1,396,67,1111,273,87,105,1347,1,1398,745,552,23,127,212,16,18,1365,1,1560,110,21,929,238,437,204,1
+12509,31,1147,1649
+8917,585,175,250,380,2570,58,111,537,821,417,1338,556,519,3146
+8882,174,1,2,814,709,1,2,1512,1368,418,2363,1758
+11573,292,1185,417,2816,491,461,244,147,404,449,1596,236,1365
+8608,630,1469,46,89,360,617,1,281,2229,621,1653,39,327,106,89,52,126,202,34,730,132,1,1081,243,223,1,16,238,1,1077,176,245,815
+8959,1221,279,695,746,106,637,823,156,1062,93,233,1765,493,1,240,290,1,65,606,1655,304,13,1,1,1,735,736,64,69,1,1,1,1,352,1,1,1,1,25,126
+9130,2,2,652,3,5,326,578,2,2,704,3,5,2380
+9234,1,5399,203,409,358,630,237,3099,112,212,668,405,109
+17355,3274
+12025,2781,2569,1491,3154
+9091,186,1361,351
+20957
+14663,1,204,868,1,214,2146,598,813,1165,1,870
+12799,298,4164,398,72,2745,1467
+11608
+705,8172,658,6,318,153,1,58,146,841,1,249,157,67,1126,293,99,113,1389,1,1393,746,588,23,132,211,16,18,1380,1,1581,111,21,914,257,436,207,1
 6063
 5848
 4237,71,3725
@@ -51814,133 +52062,133 @@ export const POSTINGS = `13591,4157
 646
 3460
 7213
-9407,1,882,2393,1245,161,15,33,8,46,33,3731,1390,1,1183,188
-11229,155,181,646,314,145,548,122,532,1276,248,843,1694
-10063,1
+9403,1,923,2441,1303,162,15,35,11,47,33,3783,1387,1,1211,192
+11282,159,180,656,319,157,592,123,546,1286,247,840,1747
+10095,1
 7675
-12266,5624,843,29,1662,517,1,507
-11966,2688
-9030,1471,1545,1933,1,743,97,1247,2103,1048
-16452
-19979
-15668
+12332,5761,850,29,1678,504,1,506
+12028,2781
+9027,1520,1561,2014,1,753,96,1241,2162,1044
+16601
+20185
+15817
 5687
-7861,1296,881,4,78,148,68,356,107,91,372,1,212,4,272,60,1,299,20,159,347,1,1,19,21,16,35,15,1,1,1,1,140,1,1,2,1,1,37,177,2,2,7,1,5,14,1,1,1,1,48,289,89,1,1,1,19,130,311,26,1,49,1,1,1,76,177,1,1,95,1,48,192,1,57,20,1,77,264,88,9,1,78,2,58,1,1,1,60,1,1,1,1,2,1,1,1,2,1,14,12,1,1,1,1,212,1,1,2,1,10,1,1,1,1,159,1,2,1,1,1,4,1,43,23,5,200,2,1,1,1,1,1,2,1,1,25,379,1,1,1,1,107,1,1,1,1,1,33,1,3,1,1,6,1,80,1,1,1,1,163,1,1,1,1,1,1,1,1,1,1,6,47,1,1,124,2,7,1,1,14,1,36,1,70,173,1,1,11,77,56,1,18,1,1,1,1,1,1,1,1,40,49,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,1,1,1,179,122,1,1,32,1,1,1,15,165,12,1,10,1,1,41,30,28,1,3,232,22,170,1,3,9,59,1,1,1,1,110,1,1,50,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,14,1,6,1,1,1,1,9,1,78,1,2,1,1,1,1,12,17,1,1,1,1,1,1,1,1,3,5,1,7,106,15,9,1,8,1,1,1,2,1,1,4,175,1,1,4,1,1,1,1,1,1,8,5,3,77,20,34,1,96,1,22,1,22,17,1,1,41,26,1,1,1,1,1,1,1,1,17,1,1,1,1,1,1,1,1,1,1,54,1,6,5,2,3,130,1,21,1,1,1,14,1,1,1,1,1,54,1,45,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,2,1,11,1,103,6,34,1,22,17,55,5,1,4,1,5,1,1,87,82,55,13,4,25,1,1,1,1,1,1,1,1,1,1,58,1,1,39,1,1,15,1,1,1,1,1,1,1,1,16,1,1,4,1,1,10,1,1,1,47,7,5,1,1,1,1,1,1,1,1,1,2,1,1,1,51,1,1,2,2,16,6,1,8,90,1,1,7,1,1,89,18,13,30,2,1,1,22,40,1,11,1,1,1,1,1,1,1,1,40,5,20,1,1,2,1,4,12,1,47,50,2,3,1,139,1,44,5,1,4,2,32,2,1,36,22,1,48,58,153,17,9,2,1,25,14,14,2,6,2,2,7
-9658,30,1943,1025,2,242,1,239,1,265,951,1,2,64,430,1,31,272,602,1,4,90,9,1,271,10,1,29,526,2,1,1,1,444,60,1,50,339,1,66,49,1,305,240,24,1,103,433,177,1,1,193,13,1,168,1,13,1,1,4,176,1,8,1,1,8,198,62,1,197,45,101,1,10,1,1,7,1,1,1,1,1,73,1,45,1,1,1,18,1,194,55,1,4,1,1,10,1,1,248,85,1,1,1,226,1,2,2,122,1,7,1,1,216,1,59,5,20,1,1,3,114,2,3,1,162,105,71,58,125,28,17,9,2,1,25,14,14,2,6,2,2,7
-12892,2540,247,2046
-20056
-17167,3236
-9092,1,118,1,1,1,795,1,1562,2225,1775
-8566,1,57,1,4,1,3,1,1,1,43,1,291,1,76,2,110,1,86,34,1,61,1,14,20,893,84,3,1,2,2,2,3,1,44,102,2,1,1,338,2,16,41,1,1,1,23,5,162,353,408,118,1,105,10,1,77,1,73,1334,106,248,74,31,38,28,63,64,132,182,305,1,1,195,335,267,69,44,4,1,97,286,32,27,98,1596,15,87,157,1,1,97,1,73,97,142,201,422,7,138,102,69,95,580,469,1,1,1,50,1,94,935,36,39,36
-19676,1120,11,368,165,440,248,215
-17232
-22244
-10459,593,671,194,1
-18733,29
-16852,1994,1,1075
-19201,1014,1216,1,1
-12727,234,925,1252,1,1,1,1,1,76,120,8,1,1,1113,25,1196,1142,1,1,41,1,146,1,905,2,1,400,1135,717,1,1,1
-17491
-9361,10,744,451,114,130,280,18,319,595,1192,401,3,6867
-10150,942,712,236,1672,798,977,570,1761,892,71,2073,217,1,220,478,63,247,136,28,12,60,52
-17133,2837,567,1,239,704,39
-9177,30,3,13,63,63,1,850,752,3953
-14085,7636
-10764,4221,39,3739,1,2075,1
-11285,1,859
-12691,669,3548,788,1366
-16727
-11955,2687
-9718,1547
-15643,18,1063,129,732
-10818,1,616,564,1,1628
-9488,2,1,157,50,1,537,15,86,10,81,439,314,4,419,1,1,28,40,75,920,1,1,1,117,359,15,32,1,1,6,44,31,182,199,244,119,59,118,21,1,1,1,888,1,1,1,39,1,1,5,18,83,3,1,45,1,143,1,170,1,1,1,15,10,8,1,788,1,225,44,4,4,124,1,1,1,706,218,159,1,1,1,329,1,173,358,1,1,1,1,1,33,1,1,1,1,1,21,184,45,16,607,203,1,1,1,153,23,407,329,39,1,11,1,554,17,327,73,317,1,1,1
-19414,1,1
-10064,2388,264,135,165,601,205,101,2881,148,59,473,376,1896,21,149,227,149,581,1,582,2,3,20,173,483
-8939
-8997,1,1,1
-14718,4787
-16874
-14895,3,1,1,709,269,1,1,1156,130,345,883,1,1,1,220,1,47,12,1,75,1,36,366,150,1,1,10,1,1,1,1,1,1,1,1,1,100,173,35,124,259,631,1,1,1,5,29,72,1,38,12,1,2,1,36,254,1,1,1,1,1,1,1,1,1,64,2,1,137,28,2,36,1,4,11,173,167,7,40,49,33,136,1,84,22,14,111
-15022,965,2504,2342,379,578
-8580,334,194,780,2607,569,6726,1691
-9428,118,57,1,1,1,1,1,1,46,5,645,1,4,881,1,1,39,1,413,15,417,824,1,131,30,1,6,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,195,396,1,501,47,63,22,56,2609,1,1,1,172,1,2,1,1,126,1,1,80,2605,134,433,1,239,704,39
-12458,61,4184,138,765,1,2311
-12685
-13237,3605,456
-17517,3765,1
-12043,8806
-17451,2580
-9012,116,13,104,23,1,62,1,1,3,37,39,357,1,92,614,167,16,1,90,183,1,35,3,65,1,1,1,1,1,1,1,32,39,23,227,1,1,32,388,1,1,1,51,4,5,186,66,143,1,1,1,1,1,1,1,26,941,116,528,630,1,1,1,1,1,54,72,73,3,1,169,65,1,1,1,1,1,34,24,14,1,1,1,1,1,1,82,82,55,51,277,105,174,1,1,1,41,31,1,1,1,1,1,1,1,1,1,106,3,64,1,163,1,1,1,1,1,1,3,26,1,31,18,18,24,193,101,66,74,3,698,114,319,80,92,244,1,1,1,1,1,21,1,1,160,127,12,1,28,4,13,63,100,5,303,197,1,1,1,102,1,4,1,23,13,1,29,16,1,53,5,13,93,1,94,4,170,444,3,23,214,27,89,1,3,32,37,349,48,327,27,119,21,2,76,7,51,7,166,149,63
-17518
-33,14288,3594
-19648,1
-21827,1,209,1
-12126,1381,1114,296,1030,1670,28,738,1864,380,443,878,312
-17121,5039
-16632
-18730,630,1234,2,1,1,81,3,8,145,3,19,239,71,168,15,4,1,7,24,283,2,1,60,43,7,13,2,1,4,1,70,11,77,55,52,16,1,1,7,16,109,14,2,63
-9912,206,903,1,1145,2,57,1,71,59,1107,468,1035,2,39,2,5,36,41,499,706,1,32,1,1,57,1608,148,581,1,3347
-334,119,8,6,7,7,7875,7,7,7,7,7,771,1,91,1,1,624,40,1,1,1,1,1,1,12,175,44,31,14,46,70,19,7,9,76,121,1,1,1,154,83,15,1,171,83,33,1,16,426,1,137,52,1,23,71,1,102,1,1,56,1,1,1,1,92,8,1,22,43,108,1,38,1,61,37,40,197,11,53,207,332,75,223,27,45,1,1,176,4,25,54,20,1,56,3,13,32,4,1,24,7,103,27,189,52,1,115,81,1,1,1,5,1,31,33,4,27,35,1,14,59,65,1,38,3,5,37,68,2,1,18,98,49,1,1,1,187,120,6,8,49,51,4,86,223,82,1,1,1,1,1,6,60,6,36,67,1,35,1,2,1,106,4,45,4,344,9,11,93,214,1,13,64,12,28,2,3,229,37,84,68,1,4,3,260,54,38,1,24,44,1,51,29,3,1,1,1,34,90,5,139,57,62,4,44,11,58,1,10,2,29,1,1,85,3,1,94,195,31,154,217,31,85,1,92,105,18,94,278,170,145,25,16,192,32,1,54,3,13,482,1,1,29,187,142,76,145
-9547,1,1,1,1,1,1,1,1,1,1,1,155,557,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,599,1,95,214,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,437,1,1,1,462,792,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,554,1,1,1,169,1,53,1,54,336,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,239,174,652,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,147,1,318,1,1,177,1120,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,627,1,70,33,32,1,1,1,316,1,1,1,1,1,1,339,1,447,1,1,1,1,1,1,131,93,1,125,158,42,538,1,351,38,36,1,141
-21905,1
-12509,427,2280,2198
-13213,107,255
-21718
-11948,3278,3684,2327,580
-10022,1
-8917,1,1,33,147,682,24,10,4,48,3,28,1,1,156,60,483,7,1,184,12,643,118,162,1,111,116,24,1,1,1,3,1,19,1,252,3,1,1340,41,182,42,1,1,8,1,638,4,8,90,24,94,2,1,4,794,32,12,1,35,174,48,76,1,1,1,41,125,11,1,1,102,32,1,1,1661,1,22,2,396,124,26,52,130,785,1,9,1265,469,605,248,215
-10209,1,19,4006,20,1,1476,1957,305,191,2307
-12309,480,1529,2986,264,179,1187,1,1,1,1,1,813,274,181,440,358,472,277
-9433,2520,518,2169,1635,673,137,2558,382,13,1
-12943
-19708,1235,1
-18440
-15053,1183,2,125,1,1,8,2298,1,1,1,20,73,1,1,8,336,517,25,38,736,394
-8920,111,1,113,627,131,230,536,700,185,2256,185,1535,1080,1,670,405,776,1,1447,247,371,894,933,1,30
-13591,2570,1587,1776
-12781
-11035,1139,56,13,2730,32,1247,2449
-10213,154,1309,1,398,45,1143,1,1,147,27,675,1,121,1,61,81,92,5,443,353,1,1,1,146,293,18,181,73,95,148,752,1,353,1,4,1,16,1,162,133,19,527,294,447,1,3,1,14,318,8,155,101,191,1,378,2,346,3,183,196,67,1,1,87,1,104,126,83,217,44,325,259
-13732,6213
-18057,1319
-13533,3488,578,1878,31
-15966,1,3497,27,214,92,359,1549
-16706,314,550,1809,196,123,295,229,122,275,281,5
-8951,4683
-18246
-13729,1740
-21645,546,172,4,4
-9035,13,1457,10,3920,1396
-12152,2771,1241,3362,1154,1053,630,4,4
-9043
-12127,4081
-21380,461,1,4,2,1,220
-15982,1,1,1
-13843,487,84,1166,1,209,893,349,1,271,559,30,1,1,134,802,5,1005,1,25,1,137,47,1,754,232,98,190,13,98,199,133,82,176,188,27,16,111
-9619,1543,5182,1947,341,1,1,722,1,229,673,374,1,1,348,1,3,1,1,197,1,1,440,1,160
-8940,430,454,654,330,205,2606
-22156
-9013,1,1432,1,30,45,1,1220,72,76,15,2370,260,46,13,293,1302,4,709
-10697,285,495,417,3680,3570,2153,40,346,4,153,360,4,102,2,80
-15498,2286,723,1928,249,5,1047,5
-20744,1071
-20216,117
-13219,6651,2459
-11538,7347
-13239,532,4075
-3277,13,13,13,10,6506,113,1,1108,1793,249,165,1,1833,504,855,353,106,2,77,2158,174,674,1111,1147,112
-12684,57,127,216,358,3426,53,11,8,9,60,7,60,9,24,39,128,355,1432,40,297,320,161,44,4,4,82,162,863,16,287,99,4,21,6,4,13,10,281,365,82
-11493,75,2166,139,1126,1294,31,2397
-16656
-8605,1,5,48,1,302,297,88,1,1070,172,1,203,119,135,1,5163,3401
-20313,160,88
-9809
-16941,1136,1876,1,1,1,440,1073,186,1
-13468,1
+7861,1292,350,568,4,76,153,69,365,107,91,271,112,1,212,4,275,60,1,301,21,162,354,1,2,24,28,15,35,15,1,4,1,1,147,1,1,5,2,1,42,193,2,2,7,1,7,15,1,2,1,1,50,189,110,97,1,1,1,19,128,312,26,1,52,1,1,1,80,180,1,1,97,1,48,192,1,54,20,1,77,349,11,1,78,2,58,1,1,1,60,1,1,1,1,2,1,1,1,2,1,14,13,1,1,1,1,208,1,1,2,1,12,1,1,1,1,157,1,2,1,1,1,4,1,44,23,5,197,2,1,1,1,2,1,1,25,386,1,1,1,1,108,1,2,1,1,1,36,1,3,2,1,6,1,83,1,1,4,1,163,2,1,2,2,3,3,3,1,1,1,7,50,6,1,130,2,8,1,1,15,2,38,1,69,172,1,1,11,77,48,11,1,22,1,1,1,1,1,1,1,1,42,50,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,8,1,1,1,1,1,180,124,3,1,32,1,1,1,15,165,13,1,10,1,1,41,28,28,1,3,235,8,1,15,344,1,1,50,1,1,1,1,1,1,1,5,1,1,3,1,1,1,1,1,1,1,16,1,6,1,1,1,1,9,1,81,1,1,1,1,12,16,1,1,1,1,1,1,1,1,7,1,7,106,15,9,1,8,1,1,1,2,1,1,4,177,1,1,4,1,1,1,1,1,1,8,5,3,78,20,34,1,98,1,21,1,23,17,1,1,42,26,1,1,1,1,1,2,1,1,19,1,2,2,1,1,1,1,1,1,1,54,1,7,5,2,3,132,1,4,1,2,11,8,1,1,1,17,1,1,1,1,1,3,1,1,1,1,52,1,45,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,2,1,11,1,103,7,34,1,22,17,54,1,3,5,1,5,1,2,4,1,1,167,55,93,1,1,39,1,1,15,1,1,1,1,1,1,1,1,16,1,1,4,1,1,10,1,1,1,53,5,1,1,1,1,1,1,1,1,2,1,1,1,50,1,1,2,2,16,6,1,1,8,25,67,1,1,7,1,1,88,18,13,30,3,1,1,22,35,4,5,1,13,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,40,5,20,1,1,2,1,4,1,12,1,47,48,3,2,1,3,1,133,42,5,1,4,2,32,2,1,37,21,1,55,58,28,126,18,9,2,1,25,14,14,2,6,2,2,7
+9485,175,1,28,30,1968,1047,2,1,2,1,264,1,176,81,1,1,1,272,973,1,2,66,427,1,31,272,600,1,4,88,9,1,269,8,1,30,537,2,1,1,1,1,474,1,64,1,49,316,1,24,1,72,50,1,308,242,25,1,101,436,167,1,1,197,13,1,166,1,13,1,1,4,178,1,8,1,1,8,200,62,1,204,46,103,1,13,1,1,9,1,1,1,1,1,81,1,45,1,1,1,18,1,195,58,1,4,1,1,12,1,1,242,72,1,1,1,223,1,2,2,125,1,7,1,1,150,70,1,72,5,20,1,1,3,116,3,3,1,153,106,77,57,1,126,28,18,9,2,1,25,14,14,2,6,2,2,7
+12989,2594,244,2098
+17360,2907
+17355,3274
+9089,1,117,1,1,1,832,1,1585,2311,1784
+8566,1,57,1,4,1,3,1,1,1,43,1,288,1,76,2,109,1,86,34,1,61,1,14,20,934,84,3,1,2,2,2,3,2,47,107,2,1,1,338,2,16,41,1,1,1,24,5,163,362,411,120,1,105,10,1,78,1,76,1412,104,249,74,31,39,30,67,64,135,184,302,1,1,196,333,265,70,44,4,1,95,282,34,28,99,1649,15,89,159,1,1,97,1,72,100,142,204,413,7,136,103,69,97,591,488,1,1,1,48,1,94,937,36,39,31
+19878,1148,11,516,509,229,196,65
+17424
+22476
+10504,596,684,193,1
+18943,29
+17015,2037,1,1074
+19402,1030,1211,1,1
+12812,253,964,1261,1,1,1,1,1,73,122,8,1,1,1111,25,1247,1149,1,1,39,1,138,1,913,2,1,421,1121,736,1,1,1
+17681
+9357,10,779,466,114,129,283,18,329,599,1256,418,3,6951
+10183,957,724,238,1752,811,974,566,1813,902,71,2093,200,1,219,499,58,248,139,28,13,59,53
+17319,2857,588,1,242,687,39
+9173,30,3,13,63,63,1,886,767,4059
+14229,7723
+10810,4328,39,3796,1,2095,1
+11342,1,865
+12776,713,3582,825,1363
+16884
+12016,2780
+9750,1572
+15792,18,1071,135,761
+10863,1,629,568,1,1709
+9489,2,1,187,51,1,538,17,88,10,89,440,320,4,423,1,1,29,43,75,943,1,1,1,124,393,16,33,1,1,6,45,32,189,206,245,119,60,124,21,1,1,1,891,1,1,1,38,1,1,5,18,83,3,1,44,1,144,1,167,1,1,1,15,10,8,1,788,1,230,47,4,4,130,1,1,1,733,228,160,1,1,1,333,1,175,361,1,1,1,1,1,29,1,1,1,1,1,20,176,49,16,608,206,1,1,1,159,23,423,332,37,1,9,1,540,17,347,68,321,1,1,1
+19613,1,1
+10096,2422,283,142,185,632,204,102,2901,148,69,490,386,1898,22,151,236,161,581,1,568,2,3,21,191,482
+8937
+8994,1,1,1
+14871,4834
+17037
+15048,3,1,1,705,268,1,1,668,522,136,347,898,1,1,1,222,1,50,12,1,75,1,36,359,146,1,1,10,1,1,1,1,1,1,1,1,1,102,173,36,391,653,1,1,1,5,29,70,1,38,12,1,2,1,36,237,1,1,1,1,1,1,1,1,1,61,2,1,140,28,2,36,1,4,11,190,168,7,41,46,31,134,1,90,22,13,114
+15175,960,2563,2365,359,600
+8580,334,190,816,2641,616,6816,1701
+9424,138,60,1,1,1,1,1,1,58,5,650,1,5,896,1,1,40,1,420,15,419,866,1,139,31,1,7,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,209,410,1,509,47,64,24,56,2629,1,1,1,187,1,2,1,1,129,1,1,80,2620,140,448,1,242,687,39
+12524,62,4273,145,795,1,2323
+12770
+13364,3641,484
+17707,3787,1
+12105,8974
+17641,2600
+9009,115,13,104,23,1,62,1,1,3,37,39,393,1,92,627,168,16,1,90,184,1,35,3,65,1,1,1,1,1,1,1,33,39,23,236,1,1,32,391,1,1,1,51,4,5,188,66,147,1,1,1,1,1,1,1,26,1002,117,541,644,1,1,1,1,1,54,72,73,3,1,166,66,1,1,1,1,1,34,24,14,1,1,1,1,1,1,82,81,54,52,276,103,173,1,1,1,41,32,1,1,1,1,1,1,1,1,1,105,3,62,1,165,1,1,1,1,1,1,3,26,1,31,18,18,24,197,104,53,17,78,3,725,121,324,81,94,243,1,1,1,1,1,22,1,1,162,130,12,1,28,4,13,63,87,5,307,195,1,1,1,103,1,4,1,23,13,1,30,17,1,53,5,13,94,1,95,4,176,461,3,23,217,27,89,1,3,28,24,348,48,346,27,120,21,2,71,7,48,7,52,227,108
+17708
+33,14441,3642
+19850,1
+22261,1,27,1
+12189,1459,1128,294,1026,1714,32,745,1886,386,424,889,321
+17307,5084
+16784
+18940,619,1263,2,1,1,85,3,8,143,3,19,222,69,170,15,4,1,7,24,301,2,1,60,45,6,13,2,1,4,1,65,11,74,56,56,18,1,1,7,16,110,15,2,62
+9945,204,919,1,1161,2,60,1,71,59,1176,476,1045,2,39,2,5,36,41,495,705,1,32,1,1,57,1663,150,586,1,3366
+334,119,8,6,7,7,7875,7,7,7,7,7,767,1,91,1,1,660,41,1,1,1,1,1,1,12,173,46,30,14,49,72,19,7,9,84,122,1,1,1,154,83,14,1,173,84,33,1,16,435,1,140,53,1,22,71,1,102,1,1,58,1,1,1,1,92,8,1,22,44,111,1,38,1,61,37,40,203,16,61,226,355,76,238,28,44,1,1,175,4,25,54,21,1,56,3,13,32,4,1,24,7,106,31,192,54,1,115,81,1,1,1,5,1,31,33,4,27,33,1,13,59,65,1,39,3,5,37,68,2,1,18,97,46,1,1,1,189,121,6,8,48,49,4,87,222,81,1,1,1,1,1,6,58,6,36,67,1,36,1,2,2,106,4,45,4,355,9,12,96,237,1,13,64,14,31,2,4,227,37,84,71,1,4,3,270,52,39,1,25,44,1,53,29,3,1,1,1,34,90,5,138,60,62,4,44,11,58,1,12,2,30,1,1,85,3,1,89,187,33,155,217,31,86,1,93,105,19,95,288,182,145,26,16,197,30,1,54,3,13,464,1,1,30,187,160,76,141
+9563,1,1,1,1,1,1,1,1,1,1,1,171,562,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,608,1,96,219,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,445,1,1,1,464,834,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,591,1,1,1,170,1,53,1,54,340,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,246,176,646,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,149,1,315,1,1,177,1145,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,651,1,73,33,32,1,1,1,321,1,1,1,1,1,1,341,1,442,1,1,1,1,1,1,126,97,1,124,157,44,543,1,371,38,36,1,142
+22131,1
+12576,464,2325,2239
+13339,109,271
+21949
+12008,3369,3730,2341,601
+10055,1
+9813,24,10,4,48,3,29,1,1,214,319,1,1,58,119,7,1,184,129,803,18,1,110,142,1,1,1,3,1,19,1,121,135,3,1,1458,223,1,1,8,1,529,6,116,4,8,90,116,2,1,156,672,46,277,21,1,1,1,163,11,1,1,75,27,14,19,1,1,3,1735,2,401,78,22,1,24,46,32,1,131,15,756,1,5,1,170,1,1723,535,229,196,65
+10241,1,19,4124,21,1,1475,2007,308,193,2329
+12375,504,1592,3024,263,189,1184,1,1,1,1,1,818,282,187,456,339,471,298
+9429,2586,522,2258,1628,688,160,2574,390,13,1
+13047
+19910,1246,1
+18647
+15206,1178,2,125,1,1,8,2360,1,1,1,20,73,1,1,8,327,518,25,38,760,398
+8918,110,1,112,663,132,228,551,711,185,2341,186,1544,1080,1,709,414,783,1,1445,256,384,879,954,1,30
+13735,2570,1643,1776
+12871
+11082,1155,59,13,2817,32,1242,2511
+10245,159,1332,1,400,45,1209,1,1,150,29,688,1,125,1,64,81,94,5,441,352,1,1,1,145,292,18,180,72,93,149,277,1,500,1,371,1,4,1,16,1,161,141,20,533,296,437,1,3,1,14,320,8,157,100,193,1,388,2,360,3,189,194,50,1,1,87,1,104,124,84,218,61,321,264
+13874,6276
+18262,1313
+13676,3518,598,1885,31
+16114,1,3549,27,216,93,370,1566
+12740,3807,316,330,11,556,1818,198,124,303,237,130,279,940,5
+8949,4828
+18451
+13871,1750
+21876,547,173,4,4
+9032,13,1506,10,4029,1390
+12215,2861,1232,3418,1186,1052,632,4,4
+9040
+12190,4164
+21593,477,1,4,2,1,220
+16130,1,1,1
+13984,499,86,2268,377,1,280,568,33,136,388,1,70,346,5,584,1,418,1,24,1,144,48,1,773,215,96,192,13,97,217,136,78,367,39,5,60,51
+9639,1572,5281,2005,344,1,1,712,1,231,698,380,1,1,329,1,3,1,1,194,1,1,460,1,162
+8938,428,490,667,330,207,2702
+22387
+9010,1,1480,1,30,46,1,1235,71,76,15,2461,264,46,13,290,1296,4,726
+10743,286,505,420,3771,3622,2162,41,364,4,151,363,4,102,2,81
+15650,2334,730,1947,255,5,1046,5
+20974,1073
+20434,125
+13346,3548,3180,2488
+11595,7492
+13366,547,4133
+3277,13,13,13,10,6538,114,1,1123,1837,274,176,1,1858,500,855,367,106,2,87,2188,170,685,1114,1167,112
+12769,57,134,238,378,3455,53,11,8,9,70,7,73,9,24,39,133,361,1432,44,295,323,163,45,4,4,87,166,862,16,287,98,4,21,6,4,14,10,300,363,85
+11550,74,2252,139,1137,1289,31,2459
+16808
+8605,1,5,48,1,299,296,88,1,1115,177,1,203,119,137,1,5262,3456
+20539,160,89
+9841
+17104,1178,1876,1,1,1,461,1059,205,1
+13603,1
 8472,1
-20486
-10456,668,596,598
+20713
+10501,671,609,603
 7459
 1704
 924
@@ -51949,7 +52197,7 @@ export const POSTINGS = `13591,4157
 7171
 6680,9
 4333,3713
-9466,1,174,15,1,542,150,1,1,1,1,542,5,1,1636,36,1,1,1,1,1,1,365,1,1,1,270,1,1,1,1,1,1,1,1,766,44,96,1,971,41,118,1,445,857,32,407,1,215,66,1,1,1,466,397,13,1,1,1,1806,1,130
+9463,1,208,15,1,543,155,1,1,1,1,551,5,1,1660,38,1,1,1,1,1,1,397,1,1,1,293,1,1,1,1,1,1,1,1,782,44,99,1,978,40,118,1,443,861,30,428,1,234,65,1,1,1,475,402,13,1,1,1,1807,1,136
 2577
 2448
 7445
@@ -52071,9 +52319,9 @@ export const POSTINGS = `13591,4157
 6250
 8322
 8259
-11150,4012,5177
-10450,1261
-9339,76,704,679,341,421,242,47,165,1,30,71,1,11,54,2,1,127,1383,856,82,2,1,1,178,2,1,19,70,4,66,85,5,416,112,296,1,20,41,1,4,96,107,1,1,1,2,14,40,52,1,35,48,11,1519,1,1,1,1,521,1,1,1,65,2,1,5,120,2,33,1,43,30,45,24,581,72,86,1,1,26,1,59,20,1,1,6,30,480,270,1,1,1,1,171,4,85,5,2,1,14,9,41,60,1,13,36,233,67,2,1,32,1,2,22,5,2,7,29,32,9,29,10,321,3,63,5,1,1,40,8,71,1,8,1,88,2,1,32,1,2,27,2,8,48,7,17,122,25,7,59,4,48
+11198,4116,5251
+10495,1277
+9335,76,739,694,343,430,245,47,167,1,30,71,1,12,54,2,1,130,1459,869,82,2,1,1,175,2,1,19,71,4,66,85,5,415,109,295,1,21,41,1,99,103,1,1,1,2,16,41,53,1,35,48,11,1574,1,1,1,1,523,1,1,1,66,2,1,6,120,2,35,1,18,26,30,45,24,570,74,85,1,1,26,1,61,20,1,1,6,30,492,282,1,1,1,1,173,4,89,5,2,1,22,40,60,1,13,36,216,65,2,1,31,1,2,23,5,2,7,30,32,9,5,25,10,339,3,63,5,1,1,41,8,66,1,8,1,85,2,1,32,1,2,28,2,7,55,7,17,124,24,8,59,4,48
 4480
 3416
 4644
@@ -52085,14 +52333,14 @@ export const POSTINGS = `13591,4157
 6986
 6918
 7080
-13898,2530,10,3269,1,1,101,1592,1,1,1,1,2,4,37,674,5
-11948,82,1,1707,1,585,1,1,1,899,852,1,1722,1,117,1,1,1,988,2327,580,495,1
-20945,1
+14041,2536,10,1295,2027,1,1,102,1602,1,1,1,2,4,37,692,5
+12008,84,1,1787,1,596,1,1,1,897,847,1,1776,1,118,1,1,1,984,2341,601,495,1
+21158,1
 4569
-16500,1,1499,2495
-11176,1,1,1195,135,113,382,1,153,1,367,61,619,907,52,1,84,11,4,1145,125,209,329,145,35,221,1,453,224,689,1,926,1,421,184
-11151,14,3
-9512,159,1513,1,61,559,596,362,184,499,532,1443,175,1213,10,1,1,233,233,410,202,933,1,68,1000,8,1051
+16649,1,1553,2519
+11226,1,1,1211,136,118,422,1,165,1,386,62,625,910,51,1,84,11,4,1142,126,218,356,151,34,220,1,464,228,690,1,922,1,432,197
+11199,16,3
+9521,181,1534,1,64,564,602,386,198,530,540,1451,173,1227,10,1,1,256,238,419,203,938,1,59,1008,8,1059
 4702
 4578
 4628
@@ -52100,101 +52348,101 @@ export const POSTINGS = `13591,4157
 4631
 4706
 4997
-9054,1,232,519,251,474,1,180,241,35,3,1148,1591,53
-10119,1441,455,1680,1788,471,2816,591,262,1025
-20973
-8941
-17014
-8767,1,5282,2479,2134,187,81,684,139,1248,325,44,7
-21168,794
+9051,1,231,555,251,488,1,180,242,35,3,1164,1670,53
+10150,1467,460,1760,1798,468,2877,580,265,1055
+21186
+8939
+17187
+8767,1,5237,2675,2193,183,72,689,139,1259,325,44,7
+21379,807
 477
 6177
-8962,1456
+8959,1500
 4929
 4937
 4779
 4778
 4643
-9240,1,783,1
-11297,1,856
-9327,1636,70,750,390,2275,991,410,954,848,599,532,1,268,30,299,437,397,34,372,390,181,359,197,191,1,234,1,107,51
+9236,1,820,1
+11354,1,862
+9323,1687,70,763,393,2367,987,407,969,883,606,537,1,255,32,299,441,411,43,376,373,178,366,211,184,1,241,1,108,52
 8725,1
-10460,89,129,629,1,80
-10817,620,532,29,1634,2187,171,448,154,1011,749,635,1,324,96,1236,11,42,481,575,250
-13249,5297
-17527
-8876,4,946,1666,266,1507,232,840,300,638,325,139,315,61,351,252,581,3,17,1,3,6,42,62,167,303,7,74,430,760,1,263,101,509,62,8,51,276,236,1,234,33,1,256,4,524,32,27,6,3,37,10,20,98,33,2,18,87,112,14,1,13,2,6,6,24,15,24,30,18,11
-11758,3981
-11895,1,2693,1
-11907
-20437,2,1,299,1,2,1,340,1,564,196,1
-8942
-9436,21,101,48,17,2889,4,35,28,416,67,101,4,22,276,753,9,40,841,62,518,55,123,546,2,132,1,98,25,152,23,255,150,10,2,161,12,63,85,13,158,364,102,20,627,870,10,20,1,45,18,130,120,4,7,9,5,45,40,9,18,127,4,24,92,75,12,29,35,9,328,2,68,47,59,95,194,6,13,62,2,8,15,35,55,210,32,33,1,4,86,1,1,1,38,1,97,6,33,7,1,1,1,1,1,1,1,103,1
-12575
-12752,432,1929,198,1252,3340,309
+10505,90,129,640,1,80
+10862,633,536,29,1715,2193,170,449,157,1052,760,628,1,326,96,1269,11,42,459,598,242
+13377,5377
+17717
+8876,4,978,1691,269,1575,245,852,302,635,322,140,313,59,354,260,615,3,17,1,3,6,42,61,170,311,7,76,432,758,1,261,100,519,64,8,53,288,242,1,215,33,1,253,4,545,34,26,6,3,34,10,18,95,33,2,19,93,113,15,1,12,2,7,6,23,15,25,30,18,11
+11818,4071
+11955,1,2788,1
+11967
+20663,2,1,303,1,2,1,323,1,582,194,1
+8940
+9432,21,121,51,21,2933,4,39,29,456,68,113,4,23,285,768,9,41,843,61,514,57,121,547,2,134,1,99,27,161,23,116,162,155,10,2,160,12,63,87,14,165,369,102,20,627,867,10,20,1,46,16,3,131,126,4,7,9,6,16,31,39,9,23,135,4,24,92,76,12,29,38,10,310,2,68,47,58,94,195,6,13,63,2,8,15,41,66,212,27,33,1,4,83,1,1,1,39,1,102,6,34,7,1,1,1,1,1,1,1,104,1
+12647
+12842,468,1956,196,1252,3394,320
 2255,14,14
-17408
-11309,1
-8892,961,862,1,1,1,87,683,1,1,76,347,1,3,1,2,1,6,1,1,279,1,152,1423,1,4,7,802,10,1,62,1,2,6,6,1,11,1,344,1,458,1,2,6,1,503,1,9,4,1,5,1,48,1,16,1,1,26,261,1488,639,47,63,43,471,1,376,1,3,1,43,1189
-12229,3,2738,33,1,2,1245,44,34,2370,1,960
-10526,1,421,1
-10753,42,609,438,1,334,1,3,1386,1,962,3,1,1,90,1,315,1,4,461,2,1,35,173,271,60,1,83,1683,19,146,501,93,609,61,1
-8671,92,1,317,694,2298,211,169,119,72,71,135,17,241,406,5,22,383,1385,397,1,85,616,9,151,264,91,65,47,38,113,63,28,377,20,147,130,87,25,15,15,21,94,82,106,60,441,279,129,336,154,54,1,22,56,4,23,5,11,65,13,88,69,43,139,119,48,22,74,389,16,305,885
-15593,221,268,1039,497,25,1,488,374,1945,1402
-15814,4637
-6,8680,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,133,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,2,2,135,1,110,1,1,1,1,1,447,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,171,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,83,1,1,327,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,15,58,17,7,13,1,2,55,33,1,1,1,1,1,1,1,1,1,1,1,100,1,3,118,5,14,1,1,1,1,1,40,1,1,126,159,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,9,3,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,2,2,19,3,1,1,3,1,2,1,1,1,15,1,1,1,81,1,22,142,1,1,8,1,5,1,1,1,1,1,1,1,1,1,1,1,1,2,1,3,1,1,1,1,1,1,20,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,46,254,1,4,22,1,1,1,15,28,3,126,1267,1,1,1,1,10,25,1,1,1,1,1,1,1,4,1,1,2,5,1,1,3,1,1,1,1,19,80,7,1,1,1,1,1,118,1,1,7,558,8,1,1,1,2,1,1,1,1,1,1,1,1,1,28,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,23,97,1,1,4,119,1,147,23,11,43,90,334,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,3,39,1,25,1,42,41,1,1,1,50,214,4,1,1,1,1,2,1,1,1,1,1,1,1,1,38,3,30,1,1,1,1,1,1,1,1,1,1,85,1,235,25,1440,1,20,55,11,1,1,1,558,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,21,1,15,1,1,30,19,1,221,24,369,286,1,1,45,1,1,10,191,32,684,1,324,37,30,1082
-12254,2728
-13393
-9358,1697,1,1,7,1,1,499,691,2,1,3,1,1,10,88,1510,1157,62,6,1277
-9358,759,18,343,1,1,444,1,185,645,4,1,39,1,4,236,47,40,2,127,2250,1,3,40,4,149,1,216,33,100,20,18,813,1,29,1,17,105,51,100,28,2,37,88,1,1,8,1,1305,1,477,12,67,1,127,95,97,2,48,3,44,18,1,1,1,13,7,36,25,12,1,1,8,8,6,1,321,23,1,68,154,1,2,1,1,1,1,59,25,100,2,7,3,1,5,44,18,1,3,9,12,21,8,9,734,1,1,7,1,1,1,1,154,1,1,1,1,1,2,1,1,1,11,61,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,21,23,1,1,1,1,1,1,47,3,1,1,11,9,1,2,4,1,6,1,4,2,1,15,4,2,2,1,4,211,1,1,1,1,1,1,1,1,1,9,1,1,1,1,67,1,1,1,1,1,1,2,25,1,1,1,1,1,1,1,1,1,1,1,20,1,1,1,7,29,17,7,1,1,1,1,1,1,1,1,9,25,1,1,1,1,1,2,6,1,1,4,1,4,3,5,9,3,1,6,2,1,259,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,14,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,21,1,2,1,1,1,1,1,1,1,1,1,1,1,12,1,1,5,1,1,1,1,4,3,2,1,1,69,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,5,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,4,1,1,2,1,5,1,1,1,20,4,1,1,7,1,1,1,1,1,1,1,1,1,4,1,1,1,2,12,2,3,84,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,3,1,1,1,1,1,2,1,1,1,1,1,4,3,1,3,1,1,2,1,1,3,1,1,3,2,1,20,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,3,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
-11482,4627,500,338,939,1,1,1,1,189,2164,177,1,1,1,1,112,1480,281
-17061,1272,1913
-13591,4157,194,1,1,660,960,1,2482,267
-19336,1
-12878
-17601,1,66,2551,1,1,1,73,1,1250,1,59,5,722,62
-8520,1,49,1,10,1,387,1,5,1,60,8,217,84,1,31,14,1,13,1,780,54,58,43,120,45,5,38,37,1,91,1,3,1,6,1,68,133,234,19,517,63,42,4,25,458,66,29,7,7,775,782,63,16,25,27,85,23,210,16,55,105,5,27,134,122,24,144,20,37,16,24,740,120,85,1,1,2,1,1,18,19,92,112,5,12,1,20,1,52,1593,157,17,1,46,72,220,32,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,94,1,69,19,1,4,2,10,39,456,96,187,29,1,9,48,1,1,1,52,1,1,4,291,20,38,413,115,24,20,131,60,14,66,69,420,115,254,151,207,7,34,147,129
-8672,85,1,324
-18642,2114
+17598
+11366,1
+8892,993,876,1,1,1,86,695,1,1,75,351,1,3,1,2,1,6,1,1,285,1,152,1499,1,4,7,815,10,1,62,1,2,6,6,1,11,1,342,1,457,1,2,6,1,499,1,9,4,1,5,1,46,1,16,1,1,26,263,1543,644,46,63,46,464,1,373,1,3,1,44,1218
+12295,3,2825,33,1,2,1240,44,34,2432,1,952
+10572,1,422,1
+10799,42,620,441,1,337,1,3,1467,1,973,3,1,1,90,1,313,1,4,459,2,1,35,171,270,61,1,82,1735,19,149,502,95,602,65,1
+8671,92,1,314,729,2328,215,169,125,77,79,142,17,269,429,5,22,383,1393,396,1,84,616,9,156,273,91,75,56,42,118,63,28,384,21,148,132,88,27,15,15,21,94,83,105,62,431,285,125,339,155,54,1,23,57,4,23,5,12,69,13,92,71,53,139,120,48,22,79,370,16,305,904
+15742,221,265,1079,504,29,1,496,376,1964,1405
+15963,4714
+6,8680,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,1,1,130,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,2,2,134,1,110,1,1,1,1,1,483,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,172,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,1,81,1,1,341,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,16,58,17,7,13,1,2,55,33,1,1,1,1,1,1,1,1,1,1,1,100,1,3,118,5,15,1,1,1,1,1,40,1,1,127,168,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,9,3,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,2,2,20,3,1,1,3,1,2,1,1,1,14,1,1,1,81,1,22,145,1,1,9,1,5,1,1,1,1,1,1,1,1,1,1,1,1,2,1,3,1,1,1,1,1,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,46,256,1,4,22,1,1,1,16,28,3,129,1345,1,1,1,1,10,24,1,1,1,1,1,1,1,4,1,1,2,5,1,1,3,1,1,1,1,18,80,7,1,1,1,1,1,117,1,1,8,571,8,1,1,1,2,1,1,1,1,1,1,1,1,1,28,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,23,97,1,1,4,116,1,147,24,11,43,90,332,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,3,40,1,25,1,42,40,1,1,1,48,214,4,1,1,1,1,1,1,1,1,1,1,1,1,1,38,3,31,1,1,1,1,1,1,1,1,1,1,84,1,235,25,1492,1,20,55,11,1,1,1,562,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,22,1,17,1,1,30,18,1,225,24,358,286,1,1,45,1,1,12,192,32,708,1,330,37,28,1084
+12320,2815
+13524
+9354,1749,1,1,7,1,1,507,701,2,1,3,1,1,10,88,1586,1168,62,6,1272
+9354,794,18,357,1,1,446,1,186,657,4,1,39,1,4,147,1,90,47,41,2,130,2339,1,3,40,4,149,1,214,33,100,20,18,809,1,29,1,17,104,49,100,30,2,37,88,1,1,8,1,1356,1,483,12,67,1,126,98,99,48,3,46,19,1,1,1,13,7,36,25,12,1,1,8,8,6,1,312,25,1,66,152,1,2,1,1,1,1,59,26,100,2,7,3,1,3,3,45,18,1,3,9,12,21,8,9,758,1,1,7,1,1,1,1,156,1,1,1,1,1,2,1,1,1,13,63,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,20,22,1,1,1,1,1,1,47,3,1,1,11,9,1,2,4,1,6,1,4,2,1,15,4,2,2,1,4,194,1,1,1,1,1,1,1,1,1,9,1,1,1,1,65,1,1,1,1,1,1,2,24,1,1,1,1,1,1,1,1,1,1,1,21,1,1,1,7,30,17,7,1,1,1,1,1,1,1,1,9,26,1,1,1,1,1,2,6,1,1,4,1,4,3,5,9,3,1,6,2,1,277,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,16,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,18,1,2,1,1,1,1,1,1,1,1,1,1,1,10,1,1,5,1,1,1,1,4,3,2,1,1,66,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,6,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,3,1,1,2,1,5,1,1,1,20,9,1,1,7,1,1,1,1,3,1,1,1,1,4,1,1,1,2,12,2,3,85,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,4,1,1,1,1,1,2,1,1,1,1,1,4,3,1,2,1,1,2,1,1,3,2,1,3,2,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,4,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
+11539,4716,506,349,979,1,1,1,1,191,2180,182,1,1,1,1,113,1478,288
+17247,1292,1933
+13735,4213,195,1,1,666,953,1,2506,275
+19535,1
+12970
+17794,1,72,2570,1,1,1,81,1,1241,1,72,5,725,62
+8520,1,49,1,10,1,384,1,5,1,60,8,216,84,1,31,14,1,13,1,765,2,104,105,128,46,5,38,37,1,91,1,3,1,6,1,68,133,236,19,529,64,41,4,25,464,66,29,7,7,831,746,57,63,16,25,115,27,213,16,57,105,5,27,134,119,24,145,20,37,16,24,736,120,84,1,1,2,1,1,16,19,91,1,114,5,12,1,20,1,52,1648,159,17,1,46,72,222,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,95,1,70,19,1,4,2,10,39,445,96,188,29,1,9,51,1,1,52,1,1,4,294,21,42,429,116,24,20,134,60,14,66,52,420,114,273,147,209,9,34,149,129
+8672,85,1,321
+18851,2135
 8789,1
-19461,27
-17143
-10423,1,493,1,59,757,10,49,10,85,206,7,1,1,1760,529,1,10,1,4,1,26,105,31,290,1,1,6,1,1,1,1,1,1,17,1,22,650,266,7,46,2,1,194,135,75,1465,24,25,509,49,29,12,17,1,21,110,1,1,1,92,1,18,52,1,679,12,1,3,1,4,10,25,79,1,136,697,1,14,276,1,60,1,36,72,23,376,37,21,61,311,1,1,140,25,1,132,1,104,131,1,140,1,1,18,1,11,19,19
-10097,50,959,479,2124,123,4103,753,948,29,155,215,340,1032,123,153,439,10,68,58,9,1,5,1,51,2
-19597,1201
-13490
-20455,621
-16730,564,2471,1714
-10761,289,458,450,2597,501,2761
-14713,874,1,214,150,1944,563,29,821,1138,1,883
-14373,3279
-15156,28
-20861
+19661,27
+17329
+10464,1,498,1,60,771,10,48,10,85,208,7,1,1,1839,541,1,12,1,4,1,26,105,31,287,1,1,6,1,1,1,1,1,1,17,1,23,648,264,52,2,1,192,136,76,1517,24,25,515,47,29,13,19,1,21,73,38,1,1,94,1,19,52,1,668,12,1,3,1,4,12,24,79,1,31,107,721,1,14,282,1,58,1,36,72,23,357,38,21,62,329,1,1,141,25,1,124,1,104,139,1,141,1,1,18,1,11,19,19
+10128,52,974,487,2210,122,4163,762,940,29,156,222,356,1018,124,171,438,10,70,59,8,1,5,1,52,2
+19798,1230
+13626
+20681,608
+16887,598,2482,1724
+10807,291,467,454,2691,499,2808
+14868,868,1,214,150,1996,569,29,813,1165,1,870
+14526,3324
+15308,28
+21091
 7492
-9415,850,58,532,618,1,410,300,147,3,1439,393,298,175,140,21,1,15,217,37,646,3,3,1,1,1,1,1,1,181,240,3,1,3,23,165,1056,880,4,10,2,5,88,197,1,1,1,1,1,1,1,1,3,1,34,26,88,1,346,118,2,36,2,4,3,3,3,3,3,2,6,3,71,43,191,1,2,83,4,957,128,15,4,1,1,1,1,1,1,1,1,68,261,8,19,3,2,2,2,2,2,2,2,3,194,498,4,1,15,104,2,7,2,83,4
-15614,5459
-9500,578,1422,1,1062,1076,509,3457,2969
-8684,1,684,755,979,432,28,2302
+9411,889,60,541,629,1,413,303,150,3,1515,401,303,175,137,21,1,15,218,37,616,27,3,3,1,1,1,1,1,1,180,235,3,1,3,25,167,1098,896,4,10,2,5,86,200,1,1,1,1,1,1,1,1,3,1,36,26,89,1,337,118,2,34,2,4,3,3,3,3,3,2,6,3,71,43,193,1,2,84,4,987,126,15,4,1,1,1,1,1,1,1,1,68,243,8,18,3,2,2,2,2,2,2,2,3,196,512,4,1,15,101,2,7,2,88,4
+15763,5523
+9501,609,1447,1,1077,1147,516,3500,3003
+8684,1,680,790,996,441,28,2387
 1943,14,13,14
 4012
-15750,2,4,3,2891,2,341,3,1667
+15900,2,4,3,2950,2,329,3,1702
 1869
 1865
 7093
-19676,1120,11,533
-14329,549,43,610,1,1,256,2059,35,423,160,217,447,1,1,15,491,818,1,1,363,1,43,236,734,413
-11195,4002
-22133
-8480,1,118,1,31,1,455,55,1,3,1,1,9,11,1316,1,103,76,1,1,1,3,22,3,33,1,1,7,15,41,6,293,720,19,1,8,92,16,72,2491,2,10,1,1,1,3,3,89,64,48,1203,11,287,68,2366,1,1
-8954,132,22,150,52,735,1,11,9,54,15,557,4,2,101,183,428,65,1,2,1,1,14,318,14,68,126,1707,56,657,256,37,358,480,1,364,1913,26,1,2717
-12696,659,5392,542,300,1,420,627,4,1,1,547
-20545
-13200
-21343,885
-12739
-9372,598,1,838,9137
-11095,50,1023,124,9,55,7,2135,427,43,84,46,341,410,400,119,435,368,480,599,131,367,11,24,268,30,299,302,115,20,225,1,113,58,34,273,99,390,181,359,155,42,191,1,234,1,107,51
-16419,3664,1319,500,1
+19878,1148,11,516
+14482,548,44,609,1,1,254,2109,38,426,160,221,440,1,1,15,490,842,1,1,367,1,43,219,750,416
+11247,4099
+22363
+8480,1,118,1,31,1,452,54,1,3,1,1,9,11,1366,1,103,76,1,1,1,3,22,3,33,1,1,7,15,41,6,295,732,19,1,8,92,16,74,2584,2,10,1,1,1,3,3,89,64,46,1199,11,285,69,2428,1,1
+8951,132,21,150,52,772,1,10,9,53,15,572,4,2,101,184,439,64,1,2,1,1,14,321,14,68,128,1787,56,670,256,35,358,478,1,362,1964,29,1,2742
+12781,703,3743,1730,531,302,1,429,649,4,1,1,525
+20772
+13326
+21556,905
+12824
+9368,635,1,850,9297
+11143,50,1038,127,9,55,7,791,1433,425,43,84,46,339,407,400,119,450,393,490,606,130,373,11,24,255,32,299,305,116,20,232,1,117,61,43,274,102,373,178,366,169,42,184,1,241,1,108,52
+16568,3726,1321,513,1
 6473
 2369,18,18
 6495
@@ -52214,121 +52462,121 @@ export const POSTINGS = `13591,4157
 2613
 5584
 5260
-9437,746,969,4076,1835,1,578,2839
-12727,762,1,47,5933,27
-177,8662,128,1,1,1,46,137,1,110,1,16,77,17,1,1,36,75,217,1,72,255,1,139,18,60,46,9,1,32,13,46,14,3,29,1,1,1,1,1,42,186,18,93,1,113,6,2,5,27,135,1,40,1,1,1,21,1,115,1,120,1,21,245,15,31,11,98,72,1,32,208,1,7,1,133,15,45,1,221,413,358,52,168,25,221,1,36,5,144,203,165,39,145,82,74,1,81,137,34,33,68,68,8,58,79,1,1,1,78,22,1,72,167,303,55,86,1,130,40,116,1,10,31,2,20,714,96,102,162,245,240,371,176,158,9,10,49,51,154,1,1,1,62,1,170,456,4,22,33,82,322,78,349,190,1,40,15,1,1,79,317,33,30,98,38,29,14,2,114,186,8,1,45,1,12,40,21,27,42,58,58,204,9,100,62,35
-12186,2835,1204,2484
-11533,2246
-8852,941,9862
-22369,35
-20161
-9733,1561
-16229,2129,135,62,162,692,1,37,1,1284,1,108,2,376,8,84,36,38,426,1,19,1,234,1,41,12,132
-14467,1414
-10123,1,1410,1,28,781,1521,2511
-9880,2543,38,306,3,300,2,7,9,219,746,1123,68,1,374,804,628,103,273,17,767,689,1622,982
-10573,108,1236,1
-16938
+9433,783,984,4179,1870,1,589,2869
+12812,813,1,54,5990,27
+177,8662,125,1,1,1,46,136,1,110,1,16,77,17,1,1,36,80,248,1,72,256,1,139,17,63,48,8,1,33,13,49,15,3,33,1,1,1,1,1,43,186,18,93,1,113,6,2,5,28,136,1,40,1,1,1,21,1,124,1,120,1,21,248,15,31,11,98,72,1,32,210,1,7,1,137,15,45,1,225,447,382,53,182,25,220,1,36,5,145,210,168,39,147,82,74,1,78,137,35,33,68,68,8,57,78,1,1,1,78,22,1,72,167,300,56,85,1,126,42,118,1,10,31,2,20,752,101,102,161,255,241,376,176,161,9,10,50,51,141,1,1,1,62,1,176,456,3,22,33,82,331,81,362,195,1,38,15,1,1,79,298,33,29,100,39,29,14,2,114,204,8,1,45,1,13,40,21,24,40,55,58,212,9,100,63,35
+12249,2925,1198,2547
+11590,2331
+8852,973,10032
+22602,35
+20375
+9765,1586
+16376,2186,138,63,164,681,1,38,1,1314,1,108,2,356,9,85,37,38,445,1,15,1,235,1,43,11,134
+14622,1407
+10154,1,1436,1,28,790,1597,2517
+9912,2577,38,330,3,324,2,7,9,233,760,1133,67,1,372,804,665,105,275,17,782,681,1652,968
+10619,108,1250,1
+17101
 7403
-8629,1,3492,1,1652,1,5704,36
-11569,2218,1,3,1,1,81,795,1,839,1,3,1,1,508,1
-10142,3564
-19709,1238,1
-18538
-22155
-8595,1,48,351,1,21,123,23,64,1,1,1,1,3,1,1,1,1,1,34,53,1,2,1,23,1,1,1,1,8,45,4,295,567,369,2,11,57,1,1,1,30,1,56,1,17,1,1,1,1,1,1,45,6,3,79,1,2,1,55,1,1,3,1,4,1,1,1,3,7,16,16,15,4,2,15,24,1,4,4,3,112,296,1,1,70,21,93,80,17,168,1,1,1,1,19,1,1,42,23,1,1,10,58,1,1,3,1,3,50,1,1,4,3,3,1,3,3,5,1,14,1,9,1,1,1,14,1,8,26,1,28,1,6,14,1087,14,400,1,1,29,5,18,16,17,39,1,7,15,12,93,1,6,30,94,7,1,22,245,60,3,104,1,1,8,88,64,1,57,1,2,4,1,1,1,5,20,7,1,1,1,4,32,2,2,2,3,10,27,46,533,112,20,143,1,73,1,82,15,1,1,27,21,49,42,30,1,5,3,1,2,2,2,4,1,25,2,1,3,8,6,4,11,1,1,12,5,2,7,809,91,540,1,1,131,15,1,27,6,17,34,2,8,6,1,11,12,1,52,40,1,11,13,10,55,37,46,139,1,1,103,51,1,1,19,8,23,1,18,23,1,6,26,3,7,356,1,1,150,8,71,1,66,195,21,35,729,26,61,1,20,38,1,1,19,11,6,58,13,146,21,1,24,11,191,67,67,1,1,167,16,7,345,66,36,238,23,271
-16309,42
-13565,1,4311,368,350,577,1421
-8964,579,2344,990,1,1,1,2606,1463,2454
-19709,1238,1
-12737,634,4820
-10465,1,1265,1
+8629,1,3554,1,1732,1,5762,36
+11625,2304,1,3,1,1,81,808,1,836,1,3,1,1,504,1
+10175,3673
+19911,1249,1
+18746
+22386
+8595,1,48,348,1,21,122,23,64,1,1,1,1,3,1,1,1,1,1,34,53,1,2,1,23,1,1,1,1,8,45,4,331,572,134,244,2,11,57,1,1,1,30,1,55,1,17,1,1,1,1,1,1,46,6,3,80,1,2,1,55,1,1,3,1,4,1,1,1,3,7,17,16,15,4,2,15,24,1,4,4,3,121,296,1,1,69,5,20,94,79,17,170,1,1,1,1,19,1,1,42,23,1,1,10,59,1,1,3,1,3,53,1,1,4,3,3,1,3,3,5,1,14,1,9,1,1,1,14,1,8,26,1,28,1,6,14,1156,14,407,1,1,30,5,18,16,17,39,1,7,15,12,22,74,1,6,34,77,18,7,1,22,249,60,3,104,1,1,7,86,64,1,58,1,2,4,1,1,1,5,20,7,1,1,1,4,32,2,2,2,3,10,27,46,529,113,20,142,1,72,1,81,14,1,1,27,21,48,44,31,1,5,3,1,2,2,2,4,1,25,2,1,3,8,6,4,11,1,1,12,5,2,7,849,94,549,1,1,132,15,1,29,6,17,34,2,8,8,1,11,12,1,52,40,1,11,13,10,55,38,46,139,1,1,104,53,1,1,19,9,23,1,18,23,1,6,26,3,7,349,1,1,146,8,71,1,66,198,21,35,753,26,62,1,20,38,1,1,19,11,6,63,13,144,21,1,24,11,174,66,65,1,1,170,16,7,363,67,36,230,30,273
+16457,42
+13709,1,4370,370,352,573,1446
+8961,591,2395,1022,1,1,1,2666,1474,2490
+19911,1249,1
+12822,679,4895
+10510,1,1281,1
 8791,1
-13221,1939
-10167,335,1,340,1,92,1,3,1,2,1,1,1,101,709,261,38,125,11,208,39,215,196,123,117,1,194,22,57,112,2,251,352,146,38,45,2,38,297,14,161,122,335,1,107,82,120,218,178,1,128,168,1,232,113,65,159,51,128,133,233,8,5,152,14,11,104,98,61,196,19,61,260,1,156,53,275,216,1,62,171,85,19,38,27,239,118,27,67,104,332,58,262,14,1,1,1,1,156,1,170,1,1,1,2,11,1,1,1,45,92,44,25,5,285,83,2,27,78,41,21,67,12,1,5,51,7,306
-14068,2746,4,2,2,3085,1
-16399,1283
-13833
-10407
-14782,1361,881,1,1073,791,1,1,344,754,1,1,1,1,1,1,546,360,1,1,1,1,1,1,229
-11196,3999,3
+13348,1964
+10200,348,1,339,1,94,1,3,1,2,1,1,1,102,721,263,38,126,12,210,39,226,211,138,124,1,208,22,58,118,2,258,354,152,39,47,2,38,298,15,158,123,334,1,106,83,117,218,177,1,126,170,1,235,114,68,167,51,147,139,235,8,5,152,14,13,112,98,61,199,21,61,259,1,160,52,273,212,1,64,167,85,19,39,27,241,119,28,68,109,348,58,268,13,1,1,1,1,154,1,154,1,1,1,2,11,1,1,1,45,89,45,26,5,290,96,3,27,78,42,21,62,12,1,5,48,7,315
+14212,2765,4,2,2,3127,1
+16548,1333
+13974
+10448
+13068,1,1218,1,646,435,1,1830,1,1,1,1,1,1,1097,536,1359,1,1,1,1,1,1,1,262,1,1,299,89,933,1,1,1,1,1,1,188
+11248,4096,3
 8447
 4530,27
-20788,138,235,1,419,27,1,1,327
-21765,575
-8657,4779,2985,47,34,242,22,96,1,57,26,40,17,9,45,36,18,81,12,74,189,656,156,3,602,1241,118,141,1,1277
-15128
-19715,798
-8853,941
-13347
-10087,1362
-8516,9005
-13480,42,1835
-11579,2550,1447,203,1,1,1,1,1,1,1,1,1,3503,1,1,1,1,1,1,1,1,1,470,1650
+21018,121,233,1,438,27,1,1,321
+21998,575
+8657,4912,3001,47,34,252,23,99,1,57,26,50,17,9,58,36,18,87,12,73,188,671,157,3,598,1253,125,146,1,1282
+15280
+19917,823
+8853,973
+13476
+10118,1388
+8516,9195
+13616,49,1843
+11635,2640,1452,202,1,1,1,1,1,1,1,1,1,3552,1,1,1,1,1,1,1,1,1,473,1,1659
 8247
-11338,1
+11395,1
 6278
-13078,2339,1,514,1271,1508,215,647,1554,1
+13192,2376,1,512,1314,1526,202,651,1565,1
 4792
 7570
 7745,4
 7744
 7347
 7729
-9120,1506,6026,1376,1792,726,881,1
-16426,5493,1
+9116,1556,6132,1427,1792,750,866,1
+16575,5568,1
 6766
 6764
 2058
-14354,2,2447,787,1192,1,426,608,401,746
+14507,2,2457,816,1210,1,417,610,416,741
 2865
-14710,3484,292,3231,546
-12255,2728
+14865,3534,294,3255,548
+12321,2815
 7553
-9123,1511,10315,1
-11075,867,86,2463,200,1,292,961,153,76,2200,98,1,87,3,1006,2,1180,3,558
-9722,1282,265,891
-16938,4914
+9119,1561,10482,1
+11123,879,88,2556,200,1,290,957,150,75,2259,100,1,88,3,1000,2,1209,3,540
+9754,1297,275,897
+17101,4980
 10
-17424
-20190
+17614
+20403
 7685
 7031,221
-9949,1,1111
-10834,3816
-8843,941,3443,2848,1,4918
-21202,794
-11509,2247
-15241,1,1,2,5,3603,73
-8893,961
+9982,1,1126
+10879,3926
+8843,973,3538,2867,1,4985
+21412,808
+11566,2332
+15392,1,1,2,6,3656,65
+8893,993
 15
-8512,557,980,509,133,2904,2477,5594,1
+8512,554,1016,522,133,3002,2479,5679,1
 8686,1
 2453
-9890,411,270,1,321,3,84,556,1,68,1,291,1,179,2,220,1,65,1,19,13,96,6,7,5,18,37,30,34,32,87,69,1,85,1,19,1,1,1,1,2,2,10,1,6,13,57,1,1,4,79,80,113,43,11,1,74,122,30,1,3,325,1,1,1,4,35,25,28,7,12,10,18,38,13,1,67,14,84,1,60,75,1,14,9,77,1,86,1,165,18,3,107,229,7,4,2,2,3,19,1,18,25,1,1,1,1,1,1,5,6,49,39,16,100,11,14,13,1,172,1,1,1,1,1,3,1,5,1,2,4,1,1,1,22,9,168,3,3,10,173,84,11,1,67,3,193,27,23,11,12,1,44,13,5,7,89,1,16,29,11,12,35,1,24,24,1,83,21,23,60,24,1,25,84,1,6,1,7,23,26,1,28,35,33,1,28,21,89,1,1,51,64,1,1,67,42,48,6,5,4,16,211,45,66,27,28,1,10,5,19,7,13,46,5,7,1,10,1,41,1,1,60,1,3,6,1,11,1,1,1,41,183,7,10,6,3,7,55,6,68,74,5,2,11,1,1,20,1,7,4,12,33,25,1,5,1,19,3,8,1,2,98,33,16,79,16,2,7,32,11,1,1,7,1,1,5,10,113,175,127,17,22,14,2,1,15,99,18,34,22,63,53,25,4,59,9,14,30,1,2,59,1,5,1,34,1,1,40,27,126,13,29,2,7,1,23,43,9,3,18,12,120,104,5,1,6,59,1,1,44,6,30,3,32,46,108,40,28,194,6,9,26,8,32,1,45,1,1,171,47,25,36,53,1,73,1,67,171,20
-46,9870,1931
-14912,1,3631,1,95
-8617,1,1,28,1,1,12,1,743,1,1,1,662,519,95,5,1,123,1,1,619,558,1,1,699,760,112,1,59,1,545,132,746,78,57,452,531,45,688,7,188,137,217,250,178,134,234,412,164,84,95,172,384,57,980,212,311,672
-22369,35
-9337,173,591,654,411,16,39,235,52,9,1,433,95,1174,1,2,268,201,21,253,45,210,1,324,274,340,9,427,219,136,800,72,69,925,14,1,67,73,1,1,91,90,10,3,4,286,760,588,294,468,1,1,348,1,174,1244
-9947,1,1111
-36,10887,583,81,89,2,358,80,1077,317,307,562,1,134,120,89,114,68,367,279,387,129,96,16,130,42,1227,75,586,241,127,83,43,29,523,387,94,267,431,181,263,664,294
-8578,1,1,64,40,1,423,175,28,6,80,1,11,1167,1,354,19,7,1,16,1,22,1,96,17,23,521,2,419,20,29,140,1,23,11,26,1687,21,242,528,87,139,59,566,732,1615,54,2423,196,1029
-10784,1,1096,1
-19347,1,1997,742
-14321,3594
-19365
-13766,4068
-9335,503,228,600,1,304,3728,1337
-12718,16,773,954,2718,349,89,28,1431
+9922,415,280,1,321,3,85,566,1,67,1,295,1,181,2,224,1,65,1,19,13,96,6,8,5,22,38,30,34,43,17,1,76,69,1,99,1,19,1,1,1,1,2,2,10,1,6,16,62,1,1,4,86,87,115,43,12,1,77,133,31,1,3,278,46,1,1,1,4,35,25,28,7,12,10,57,13,1,73,14,85,1,62,77,1,14,9,77,1,86,1,162,18,3,107,230,7,3,2,2,3,19,1,18,22,1,1,1,1,1,1,5,6,52,38,16,100,11,14,14,1,169,1,1,1,1,1,3,1,5,1,2,4,1,1,1,22,8,168,3,3,10,173,82,11,1,67,3,195,28,23,11,12,1,46,13,4,7,91,1,16,31,12,12,37,1,1,26,24,1,86,21,23,70,24,1,25,97,1,6,1,7,23,28,1,32,35,32,1,28,21,88,1,1,51,64,1,1,70,46,50,7,5,4,16,212,46,67,29,28,1,10,5,19,7,13,46,5,7,1,10,1,41,1,1,61,1,3,6,1,11,1,1,1,39,186,7,10,6,3,7,57,6,69,74,5,2,8,1,1,19,1,7,3,12,25,25,1,5,1,19,3,8,1,2,98,37,16,79,16,2,7,30,11,1,1,7,1,1,5,10,113,177,128,17,22,14,2,1,16,100,18,35,22,68,54,25,4,62,9,14,29,1,5,69,1,5,1,34,1,1,40,27,127,13,29,2,7,1,23,46,10,4,18,12,118,100,5,1,6,46,1,1,44,6,30,3,32,45,107,41,28,195,6,9,26,8,49,1,45,1,1,173,43,24,36,50,1,74,1,73,173,19
+46,9903,1958
+15065,1,3686,1,96
+8617,1,1,28,1,1,12,1,739,1,1,1,698,533,95,5,1,122,1,1,632,562,1,1,722,810,121,1,58,1,552,135,746,77,57,449,526,48,704,7,211,143,215,260,181,134,236,416,162,74,95,178,381,59,1006,214,293,692
+22602,35
+9333,186,613,669,415,18,40,239,52,9,1,438,95,1239,1,2,277,207,21,254,45,217,1,329,271,340,9,424,219,136,810,76,69,962,14,1,68,75,1,1,93,90,10,3,4,288,754,590,302,484,1,1,334,1,174,1264
+9980,1,1126
+36,10934,593,80,93,2,360,80,1141,332,308,573,1,136,120,87,113,69,366,278,385,126,94,18,132,42,1269,83,593,242,128,86,43,29,512,390,94,275,447,187,244,681,291
+8578,1,1,64,40,1,419,175,28,6,80,1,11,1217,1,355,19,7,1,16,1,22,1,97,17,23,533,2,421,20,29,144,1,23,11,26,1764,21,250,529,87,140,59,562,731,1670,56,2445,201,1028
+10830,1,1110,1
+19546,1,2011,760
+14474,3642
+19564
+13908,4126
+9331,539,228,614,1,305,3836,1330
+12803,16,829,968,2754,348,92,32,1433
 1737
 8181
-11197,4002
-4155,6024,90,123,391,749,54,311,1,1,1,71,2,282,24,1,141,75,103,56,151,10,80,1,2,33,39,216,48,97,23,52,1,23,413,1,8,1,4,37,9,1,37,3,2,4,55,21,27,2,9,1,26,5,28,82,10,31,3,22,2,22,171,102,21,1,1,1,71,1,92,6,39,36,144,2,39,14,2,75,93,3,19,38,12,1,1,59,31,75,4,155,4,2,25,3,6,8,48,1,60,40,1,1,19,1,1,35,45,1,103,1,60,1,61,90,1,237,34,11,1,50,28,40,1,10,8,24,4,1,18,7,1,10,46,82,42,93,2,1,296,1,7,16,55,61,31,23,39,1,1,1,1,1,4,1,2,2,1,11,29,3,1,1,65,19,85,14,98,63,28,9,11,8,17,38,13,7,1,1,2,41,22,53,27,1,1,1,2,7,17,5,63,54,88,1,1,1,1,1,1,122,28,182,1,44,9,1,59,50,3,84,3,6,56,28,1,77,1,1,21,8,122,11,28,14,32,10,101,1,190,1,11,4,28,11,8,40,7,5,15,29,5,1,10,15,5,50,37,7,46,20,2,3,4,12,16,31,1,3,18,4,6,7,15,27,3,21,1,47,21,1,38,10,26,37,55,1,1,15,6,3,1,21,1,13,28,1,1,4,5,24,33,21,1,1,1,39,1,1,1,1,63,62,1,51,83,1,4,1,1,14,2,1,6,7,1,1,28,1,1,1,2,11,1,1,1,4,55,63,15,69,125,29,4,17,17,23,6,1,1,14,17,7,29,60,1,1,1,2,1,17,2,24,3,7,1,1,24,26,27,31,2,21,49,22,14,51,7,169,33,62,20,94,1,27,33,1,14,2,1
-11599,2249,1,471,1233,1,53,513,1787,331,120,63,122,640,247,18,1771,613
+11249,4099
+4155,6057,94,124,399,760,53,315,1,1,1,73,2,286,24,1,141,75,109,61,164,10,94,1,2,33,42,235,49,98,24,54,1,25,421,1,8,1,4,39,9,1,37,3,2,4,55,21,26,2,11,1,26,5,30,86,10,32,3,22,2,24,173,102,21,1,1,1,71,1,89,6,39,36,145,2,39,14,2,75,89,3,21,39,12,1,1,58,31,75,5,152,4,2,25,3,6,8,49,1,60,39,1,1,19,1,1,34,46,1,102,1,58,1,61,91,1,239,34,13,1,50,8,21,40,1,10,8,26,4,1,19,7,1,12,49,85,42,103,2,1,314,1,7,16,55,60,31,23,39,1,1,1,1,1,4,1,2,2,1,11,29,3,1,1,72,19,88,14,98,64,28,9,12,8,18,38,13,7,1,1,2,43,22,53,27,1,1,1,2,7,17,5,64,54,89,1,1,1,1,1,1,123,27,185,1,44,7,1,53,45,3,84,3,6,58,30,1,79,1,1,19,8,120,11,28,14,32,12,100,1,192,1,11,4,28,1,11,8,40,8,5,14,30,5,1,11,15,5,51,41,7,47,20,2,3,4,12,17,33,1,3,18,4,5,7,17,30,3,29,1,47,21,1,38,10,26,37,56,1,1,15,6,3,1,21,1,13,28,1,1,4,6,26,35,21,1,1,1,38,1,1,1,1,62,62,1,47,70,1,4,1,1,14,2,1,6,7,1,1,28,1,1,1,2,11,1,1,1,4,54,61,15,71,126,28,4,17,17,24,6,1,1,14,17,7,33,73,1,1,1,2,1,17,3,24,3,7,1,1,24,26,29,30,2,21,44,22,14,48,7,175,34,63,21,94,1,27,33,1,14,2,1
+11655,2334,1,483,1231,1,51,510,1842,335,119,66,123,635,245,17,1781,631
 736,6
-19700,1785
-19980
+19902,1796
+20186
 735
 737,6
 7463
@@ -52339,7 +52587,7 @@ export const POSTINGS = `13591,4157
 4941
 6004
 8168
-12532,3907,178,175,447,320,323,2202,145,653,182,439
+12603,3985,181,183,479,318,336,2210,152,661,169,439
 5802
 5803
 2530,13,15,15
@@ -52347,92 +52595,92 @@ export const POSTINGS = `13591,4157
 2747
 5809,187
 6339
-8943
-9215,1,98,705,1,997,1,1202
-13364
-21100,578
-8607,5,431,64,137,78,42,501,26,1,3,1,1,124,15,54,1,1,7,35,15,89,344,1,19,1,7,1,12,1,5,1,5,1,35,1,55,10,3,5,11,1,1,39,23,1,174,4,15,1,31,68,16,1,1,1,260,1,47,1,57,56,70,130,138,37,1,16,2,1,14,1,1,57,4,34,1,1,1,98,1,1,1,51,1,1,2,1,1,32,32,1,37,1,79,148,129,77,10,10,52,1,11,60,43,117,18,1,79,23,7,2,18,1,1,1,1,11,186,46,23,2,1,13,12,1,13,1,1,51,2,76,40,1,43,64,36,126,135,51,40,1,22,6,5,4,95,1,29,3,45,128,19,1,1,1,34,26,1,1,1,3,36,1,1,24,5,1,16,41,87,1,7,80,49,1,12,1,3,16,21,34,6,1,13,93,191,49,38,74,1,74,24,21,1,108,1,1,1,1,1,1,1,1,1,1,1,1,55,72,48,18,80,13,11,26,30,18,1,1,28,18,21,1,1,2,1,13,1,18,2,64,1,40,17,1,1,1,1,1,3,5,183,151,30,153,1,85,74,51,7,126,7,1,1,7,11,1,2,4,15,1,1,28,97,88,84,7,6,48,1,2,68,92,111,15,60,6,29,4,126,91,14,101,21,75,25,22,89,11,22,3,10,9,1,1,19,1,1,1,20,73,1,1,8,213,1,1,1,1,1,1,116,1,229,116,92,80,15,10,11,2,14,1,10,4,30,20,1,13,30,27,213,1,9,49,1,2,1,1,1,1,7,1,99,203,2,20,7,15,31,89,91,1,116,11,33,36,2,444,10,51,51,1,75,9,2,242,107,274,64
-11858,1
-14357,1
-9570,3323
-8210,934,1,188,3,434,1,1,141,328,18,174,235,1,300,3,192,51,29,123,1,1,437,254,42,78,214,96,119,465,39,31,136,160,21,2,9,1,1,12,323,1,53,206,41,204,36,1,10,56,45,235,4,100,69,73,55,140,5,16,6,59,47,9,33,1,1,15,1,1,1,2,2,6,5,14,2,5,4,5,2,3,2,3,3,33,12,15,12,32,34,1,35,58,34,36,26,1,44,6,8,80,176,3,16,86,207,76,40,61,47,1,129,43,34,49,3,323,1,7,92,223,4,1,60,23,62,30,3,4,1,1,7,17,56,1,262,245,6,2,1,25,33,85,26,264,106,15,12,20,22,98,2,9,29,26,5,22,1,39,8,55,3,3,16,22,9,123,81,3,110,12,6,22,32,11,53,2,102,112,7,18,5,70,10,192,44,7,78,9,1,22,20,1,99,198,3,4,1,37,17,75,45,14,3,3,4,35,11,61,16,3,44,16,16,140,1,28,10,20,12,73,38,54,66,33,2,65,1,3,3,51,80,51,1,4,237,18,8,47,24,71,95,1,96,1
-16901
-10343,48,1690,2081
-9143,1522
-9270,1135,1677,187,88,2370,79,773,2917,1152,1,839,26,1372
-9912,109,10,1,4,82,488,1,379,1,127,18,847,1,315,1,1227,1,2828,2295,110,846
-9486,74,1,611,1,113,1,1,923,1,1,1,1,1,435,1,658,172,53,127,1,287,1,1,1,1,1,1,1,1,1,1,1,1,1,129,334,1,74,1,1,43,125,462,1,1,1,1,1,1,523,119,1,338,11,2,84,1,1,161,69,236,457,1,373,196,1,294,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,133,1,1,471,1,1,112,25,1,1,36,116,167,1,1,1,1,1,1,1,1,178,1,1,51,248,1,236,1,12,57,1,1,1,1,1,1,1,1,1,1,1,1,1,117,1,218,1,463,278,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,246,1,81,217,17,160,150,29,1,1,1,1,1,1,1,1,1,1,208,21,346,1,1,83,1,328
-8540,1,9077
-12476,564,1646,1,883,1661,930,1
-11047,1144,162,2730
-11510,6315
-16950,3010
-12964,280,988,2910,22,337,636,2,1709,346
-18534,2160
-10989,1,1147,1,66,1,3539,1,107,588,153,1,1659,728,1,1,1,1,1,1,1,10,1,47,1,287,1,1,1,3,1,2,1,1,1,1,1,2,1,26,280,1,956,315,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,1,1,208,1,2,1,355,361,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,81,1,263,1,1,1,1,1,44,1,36,1,30
-22019,362
-16892
-13765,1,1,1,1,1971,2093,1,1,1,475,871,2468
-14347,4814
-9707,494,44,2,41,858,505,1,260,2238,447
-15137,158,294,2308,330,571,1,1,46,1,187,144,725
-9514
+8941
+9211,1,98,742,1,1011,1,1221
+13493
+21313,596
+8607,5,428,63,137,78,42,537,26,1,4,1,1,124,15,52,1,1,7,35,17,89,357,1,19,1,7,1,12,1,5,1,5,1,35,1,55,10,3,5,11,1,1,39,22,1,176,4,15,1,31,69,16,1,1,1,269,1,48,1,56,56,69,134,138,37,1,16,2,1,16,1,1,57,4,34,1,1,1,99,1,1,1,54,1,1,2,1,1,32,32,1,37,1,79,154,142,82,10,10,52,1,13,72,43,126,19,1,90,24,7,2,18,1,1,1,1,12,190,50,24,2,1,13,17,1,15,1,1,52,2,74,40,1,43,64,35,128,136,57,40,1,22,6,5,4,98,1,29,3,47,128,19,1,1,1,34,26,1,1,1,3,36,1,1,24,5,1,16,39,86,1,7,81,49,1,12,1,3,16,21,34,6,1,13,92,190,49,38,75,1,71,24,21,1,109,1,1,1,1,1,1,1,1,1,1,1,1,54,71,49,18,79,13,11,24,30,18,1,1,26,20,21,1,1,2,1,14,1,19,2,64,1,40,17,1,1,1,1,1,3,5,186,157,32,157,1,95,87,51,7,132,6,1,1,7,11,1,2,4,15,1,1,28,96,88,86,7,7,52,1,2,71,92,112,15,62,6,29,4,128,91,14,100,21,78,24,23,89,11,22,5,10,9,1,1,20,1,1,1,20,73,1,1,8,200,1,1,1,1,1,1,120,1,227,117,92,82,15,10,11,2,14,1,10,4,30,20,1,12,32,27,220,1,9,50,1,2,1,1,1,1,8,1,103,213,2,20,7,15,32,89,96,1,114,11,33,36,2,426,11,51,50,1,76,9,2,260,105,275,66
+11918,1
+14510,1
+9557,32,3402
+8210,930,1,188,3,313,19,138,1,1,142,328,20,9,175,236,1,301,3,195,18,35,32,125,1,1,440,256,42,79,217,96,125,507,21,24,35,140,166,22,2,9,1,1,13,15,17,297,1,52,209,43,211,36,1,10,58,45,235,4,97,69,74,55,139,5,16,6,53,5,48,9,32,1,1,15,1,1,1,2,2,6,5,14,2,5,4,5,2,3,2,3,3,33,12,14,2,12,32,34,1,34,56,34,37,26,1,44,6,8,78,176,3,16,84,209,77,40,63,49,1,132,46,35,19,33,3,348,1,7,95,222,4,1,60,23,69,31,3,4,1,1,8,18,56,1,130,135,247,6,2,1,26,33,84,28,267,106,24,19,21,90,2,9,29,26,5,22,1,43,8,57,3,3,16,20,9,121,81,3,111,12,6,23,34,10,53,2,103,113,7,3,16,5,71,14,195,15,34,10,83,9,1,22,20,1,99,204,3,4,1,36,16,75,45,14,3,36,61,16,3,44,16,16,137,1,29,10,21,12,74,38,53,67,25,4,8,2,28,50,1,3,3,52,82,50,1,4,229,23,8,48,24,73,95,1,97,1
+17064
+10380,49,1714,2169
+9139,1572
+9266,1179,1699,191,88,2457,78,772,2973,1147,1,864,26,1372
+9945,109,10,1,4,80,503,1,380,1,128,18,861,1,319,1,1304,1,2833,2356,111,839
+9487,89,1,628,1,117,1,1,938,1,1,1,1,1,443,1,664,172,57,138,1,1,1,308,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,136,1,1,1,349,1,83,1,1,45,124,215,251,1,1,1,1,1,1,1,1,1,529,116,1,339,10,2,81,1,1,1,1,161,69,1,232,714,120,202,1,310,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,139,1,1,480,1,1,115,25,1,1,36,117,171,1,1,1,1,1,1,1,1,179,1,1,51,249,1,52,1,248,1,1,1,1,1,1,1,1,117,1,221,466,282,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,56,153,1,13,34,1,1,1,1,1,1,81,218,17,72,573,35,230,1,1,57,32,1,1,1,1,1,1,1,1,1,1,1,1,181,5,427
+8540,1,9270
+12542,610,1689,1,879,1702,943,1
+11095,1160,164,2817
+11567,6458
+17113,3052
+13071,300,1011,2946,24,339,651,2,1707,356
+18742,2184
+11036,1,1163,1,69,1,3623,1,105,589,156,1,1712,720,1,1,1,1,1,1,1,10,1,47,1,40,1,248,1,1,1,3,1,2,1,1,1,1,1,2,1,26,283,1,984,298,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,3,1,7,1,1,1,205,1,2,1,358,374,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,82,1,270,1,1,1,1,1,44,1,37,1,30
+22244,370
+17055
+13907,1,1,1,1,1979,2143,1,1,1,481,868,2496
+14500,4864
+9739,494,47,2,43,869,517,1,260,2328,452
+15289,158,291,2360,334,576,1,1,42,1,178,150,727
+9523
 3
-9862
-12043
-9749,186,881,513,107,561,1634,1092,1344,2172,451,1076,263,16,419,1402
-12838,718,3345
-16511,579,376,2920
-11053
-11754,312,1998,101,1477,48,77,2339,39,43,386,616
-15599,3551,831
-12610,1422,2481,632,151,958
-10178,41,78,20,36,36,511,3151,57,690,858,2310,1271,8,2613
-10282,2781,526
-16469,3913
-11389,1,1,1,4010,1,1,1,60,149,5423,36
-16470
-9831,1,1,1,228,3,509,1,345,509,68,2125,110,1004,1718,388,1,454,1,198,1549
-16075
-11582,6242,1602,1264,13,366,588,118,53,2,25,183,2,32
-15416,434,16,339
-11895,1,2693,1,1629,3399
-16693,1261,1895
-10478,1,1,3139,1,1
-10050,75,861,1,127,18,286,1,62,83,328,14,6,37,75,1,192,5,1513,1,44,1,17,1,67,2,8,1,706,12,2,8,7,1,3,62,5,49,5,1,228,533,1,116,510,1788,2,2,710,111,17,30,2004
-21302
-8690,1,427,1504,6769
+9894
+12105
+9781,187,893,525,108,565,1715,1102,1337,2231,456,1068,271,16,435,1403
+12930,769,3365
+16662,614,380,2956
+11101
+11814,314,2080,107,1476,47,79,2394,39,43,388,610
+15748,3605,834
+12682,1493,2489,667,156,972
+10211,40,83,20,36,37,519,3247,60,697,855,2363,1268,8,2641
+10319,2857,557
+16618,3990
+11446,1,1,1,4104,1,1,1,61,146,5487,36
+16619
+9863,1,1,1,228,3,523,1,346,520,67,2211,109,1015,1714,402,1,482,1,197,1556
+16221
+11638,6386,1601,1297,13,347,606,120,254,2,26,3,8,11
+15567,431,16,337
+11955,1,2788,1,1621,3454
+16848,1308,1896
+10523,1,1,3237,1,1
+10083,73,877,1,128,18,296,1,61,414,14,6,37,77,1,196,5,1589,1,44,1,17,1,67,2,8,1,651,68,12,2,8,7,1,3,62,5,47,5,1,228,532,1,113,507,1843,2,2,716,114,17,30,2024
+21514
+8690,1,423,1554,6913
 4768
-13556
-17588,1401,1212,1339
-21827,1,1,1,24,1,182,1,1,1,31,1
-9374,1488,254,639,372,1779,1,166,477,503,20,660,201,18,256,28,2,125,1,1,8,1561,1,1,523,147,65,1,1,1,20,73,1,1,8,336,86,1,350,80,25,29,9,675,1,60,7,38,349,1,13,22,2,1,497,17,501
-9260,1654,834,3118,1307,2074
-16184
-8894,939,22,919,1,2465,2,234,77,272,700,1,319,692,24,112,1170,454,94,1183,963,524,973,213,30
-9121,1
-12881,4044,34,805
-10136,2576,1,1,1
+13699
+17780,1406,1228,1339
+22261,1,1,1,25,1,2,1,7,1,10,1
+9370,1538,256,651,375,1859,1,167,488,501,20,657,200,18,253,30,2,125,1,1,8,1614,1,1,529,147,68,1,1,1,20,73,1,1,8,327,86,1,349,82,25,29,9,699,1,60,7,38,353,1,13,22,2,1,480,17,515
+9256,1704,848,3210,1300,2134
+16330
+8894,971,22,933,1,2546,2,242,85,270,714,1,316,691,24,110,1184,482,93,1200,956,535,975,211,31
+9117,1
+12973,4115,34,842
+10168,2629,1,1,1
 7273
 7377
 5493
 6795
-10176,39,41,16,17,105,6,27,790,1,1267,1,82,1,19,1,1,1,33,188,1,94,2,3,3,3,2,450,27,1,106,23,466,2,72,49,214,43,181,188,1193,161,425,69,16,4,1,29,142,28,2,171,1,3,2,66,409,188,43,200,1669,1,323,919,161,207,165,440,248,215
-14750,34,9,2717,1061,1,8,1967,1,11,926,221,6,1,1,1,506
+10209,38,44,18,17,108,6,32,797,1,1281,1,88,1,19,1,1,1,33,206,1,108,2,3,3,3,2,476,28,1,116,25,466,2,73,51,221,43,183,1375,158,140,290,70,16,4,1,29,150,31,2,181,1,3,2,79,413,196,45,201,1668,1,327,945,144,372,509,229,196,65
+14902,34,9,2755,1078,1,8,1987,1,11,912,239,6,1,1,1,507
 7441
 4605
 2193
 7104
 8727,1
 1867
-20716,935
+20947,935
 6652
 7151,8
 3945
 2631,13,22,13
 2325
-8653,2088
-17280,2954
+8653,2134
+17471,2981
 5224
 4295
 3395
@@ -52460,25 +52708,25 @@ export const POSTINGS = `13591,4157
 5824
 7871
 596
-15885,3485
-12152,2771
+16033,3536
+12215,2861
 7640
-19824,189
+20027,196
 8793,1
-11546
-16189,4571
+11603
+16335,4655
 7225
 1744
-18210,978,1590
+18415,2424,169
 5273
 6404
 6414
 5069
 8418
-9719,1112,435,747
+9751,1125,447,752
 4984
-20212
-10143,5311,1,2371,326,943,16
+20428
+10176,5430,1,2419,331,939,16
 3069,57,15,16
 3797,18,18
 3348,133,4520
@@ -52496,10 +52744,10 @@ export const POSTINGS = `13591,4157
 5032
 2953
 3990
-8923,987
-13479,2959,154,2393,1,1,1,348,1
+8921,1022
+13615,2972,157,2438,1,1,1,350,1
 5052
-8903,961
+8903,993
 3423,6
 1250,7,8,8,7,7,8,8,7,7,8,8,8,8,8
 5368,11,14,12,22,40
@@ -52509,7 +52757,7 @@ export const POSTINGS = `13591,4157
 2213,10,10
 5331
 5311
-9061,1477,849,4014,2045,4001
+9058,1526,860,4108,2084,4023
 720
 722,3324
 3691
@@ -52527,7 +52775,7 @@ export const POSTINGS = `13591,4157
 8255
 3450
 5705
-14057
+14199
 5312,23
 3884
 2132
@@ -52537,24 +52785,24 @@ export const POSTINGS = `13591,4157
 2112
 3798,18,18
 5328
-10413,3890,2547,710,245,2578,1443,368,1,140,1,1
-16770,3112,590
-16234,2434,1,1
-11588,459,2291,1,1,133,1,1,373,1,1,104,648,1,1,216,1,1,1,296,69,2045,1,1,118,1,1,1,136,1,61,60,1,1,73,463,1,161,1,1,1,90,2,1,189,1057,75,1,1,24,55,31,334,1,1,48,84,35,439,26,1,55,136,1,62,1,21,20,127,17
-20780,132,232,1,1,427,1,8,1,1,344
-12180,2763,3805,1773,1306,1,26,1,182,1,33,1
-11599,161,2088,1,471,134,1,1,1,1096,1,53,293,1,219,1787,330,1,120,63,122,640,247,18,758,1013,613
-12692,295,7146
-9278,1211,204,3,6,237,475,62,337,4,1913,53
-11640,1489,284,571,175,2044,1,157,1,214,1523,793,1,1,1,1,1,1,768,17,14
+10454,4002,2557,737,255,2604,1449,368,1,141,1,1
+16930,3156,612
+16381,2497,1,1
+11644,465,2382,1,1,135,1,1,370,1,1,105,644,1,1,216,1,1,1,293,69,2104,1,1,117,1,1,1,139,1,62,59,1,1,76,456,1,157,1,1,1,90,2,1,191,1088,73,1,1,24,55,31,314,1,1,49,85,36,458,26,1,50,134,1,66,1,23,20,129,16
+21010,115,230,1,1,446,1,8,1,1,338
+12243,2853,3862,1790,1513,1,27,1,10,1,10,1
+11655,165,2169,1,483,136,1,1,1,1092,1,51,293,1,216,1842,334,1,119,66,123,635,245,17,774,1007,631
+12777,322,7248
+9274,1261,204,3,6,238,486,61,340,4,1995,53
+11697,1554,293,583,182,2040,1,159,1,218,1576,785,1,1,1,1,1,1,773,17,14
 8409
 3412
-9410,1624,42,36,24,422,226,57,400,1,7,29,49,24,1529,569,175,310,38,2,36,1,3,1,1,1,62,809,34,1,1,1,1,1,334,37,1,2,30,1,1468,603,324,400
+9406,1675,43,36,24,431,229,57,406,1,7,29,49,24,1605,582,175,308,38,2,36,1,3,1,1,1,62,804,35,1,1,1,1,1,333,37,1,2,30,1,1520,608,329,393
 7726
 4028
-8552,1,1732,31,34,1,27,5,1243,351,1963,244,545,1,1000,394,1,19,1783,620,2270,40,478,19,8,24,477,21,184,17,8,16
-8534,1,1,1,74,48,1,224,66,55,1,81,7,172,1,45,531,315,13,220,93,1,103,4,136,1,4,61,358,454,28,48,71,1,77,235,4,305,72,29,468,110,10,1,47,92,154,151,124,303,60,7,49,12,68,44,111,131,8,1,96,1,1,1,585,1,1,1,4,36,24,57,4,9,189,6,11,173,15,2,9,8,1,9,731,2,94,194,49,9,22,80,3,150,117,13,3,93,221,124,2,9,31,24,4,63,1,251,185,15,1,371,262,9,2,7,1,8,15,4,2,1,1,4,17,36,12,5,176,649,883,249,12,593,227
-19873
+8552,1,1769,31,34,1,28,5,1261,357,2044,251,548,1,997,390,1,17,1840,627,2292,40,461,19,8,24,491,21,186,19,8,16
+8534,1,1,1,74,48,1,224,64,54,1,81,7,171,1,45,567,316,13,225,101,1,103,4,136,1,4,61,360,462,29,51,71,1,77,237,4,309,72,29,506,118,11,1,54,98,157,163,126,303,60,7,48,14,70,48,112,135,8,1,96,1,1,1,583,1,1,1,4,35,24,56,4,10,188,6,12,170,15,2,9,8,1,9,731,2,94,200,53,9,23,83,3,160,130,13,3,99,219,124,2,11,32,28,4,66,1,253,188,15,1,374,264,9,2,7,1,5,14,4,2,1,1,4,16,28,12,5,180,650,913,245,10,580,245
+20077
 7584
 5678
 5058,8
@@ -52609,102 +52857,101 @@ export const POSTINGS = `13591,4157
 6118
 7158
 4831
-15740,5910
+15890,5991
 6075
-17131,5
+17317,5
 7943
-10277,931,1540,1363,1748,281,373,1213
-11157,16,1,1,4,31,1,35,1,372,6,1,27,1,26,705,29,80,526,1,277,200,861,23,766,9,13,5,1,7,33,24,379,11,36,20,177,596,188,29,83,307,39,1,92,418,96,22,1108,25,13,1,1,1,17,21,44,1,10,257,41,10,534,125,63,543,67,30,132,1008,72
-12391,416,179,37,186,4193,348,24,2638
-8838,939
-12830,1459,2159,289,521,445,1213,1,1,1,1,1708
+9516,798,946,1576,156,1265,1750,279,378,1262
+11205,18,1,1,4,33,1,38,1,373,6,1,31,1,26,711,29,80,572,1,293,213,873,23,765,9,13,5,1,7,30,26,377,11,36,19,177,597,191,31,89,333,39,1,98,419,103,22,1114,24,10,1,1,1,12,21,44,1,10,260,40,10,538,127,68,560,70,32,130,1010,67
+12457,440,201,37,200,4257,358,24,2664
+8838,971
+12920,1520,2157,299,553,454,1210,1,1,1,1,1743
 3251
 2420
 4444,8,6
 1308
 2130
 4912
-10673,789,1,1,1,1,1,1,1,2227,1,1,1,1,1,1,1,1,852,1,281,649,1,387,1,1,307,1634,1,1,1,1,1,523,1,1,100,1977,1,645,1
-14643,1,336,979,1,101,215,1586,813,98,851,63,1020
-12543
-9409,1060,462,91,89,23,603,40,319,29,44,58,99,2118,447,78
-20517
-9251,2348,1162,1559,239,1973,4070
-18068
-8603,1509,1441,20,466,1093,468,1284,968,332,3193,2994
-16694
-11023,73,682,165,140,145,1,73,318,149,614,123,978,209,233,77,1,41,89,211,496,105,153,151,1,78,24,13,34,2,363,13,1191,185,51,162,107,87,138,1,821,139,573,519,1125,256,1,1
+10719,800,1,1,1,1,1,1,1,2312,1,1,1,1,1,1,1,1,865,1,278,649,1,383,1,1,305,1688,1,1,1,1,1,527,1,1,103,1996,1,632,1
+14797,1,335,974,1,101,215,1638,823,98,843,63,1049
+12614
+9405,1109,464,91,90,23,616,39,321,29,45,61,99,2207,444,79
+20744
+9247,2408,1196,1622,241,1968,4148
+18273
+8603,1540,1467,19,472,1153,490,1292,964,330,3246,3028
+16849
+11070,74,694,165,142,149,1,73,324,167,655,133,992,209,231,77,1,41,88,210,493,106,150,153,1,78,24,13,35,2,374,13,1233,188,51,161,109,88,141,1,811,141,589,531,1122,259,1,1
 5693
 5901
-17306,1545,25,169,1017,944,49,84,341,26,60,69,90,1,219,1,6,34,1
-21290
+17369,128,1581,164,930,101,42,118,786,49,82,342,27,66,80,91,1,212,1,6,34,1
+15305,5794,403
 4920
-13582,1,881,374,74,1,506,8,482,275,3192,996,485,148,30,319,8,522,201,8
+13726,1,892,371,75,1,504,8,480,272,3245,1023,489,131,30,319,8,536,205,8
 5902
 1463
-15122,126
-15970,1
+15275,125
+16118,1
 8532,1,262,1
-14052,5688,1829,358,309
-10243,2393,810,484,2687,125,810,459,1729,61,286,412,1006,200,452
-8833,1,106,15,62,210,27,1,18,80,1,1,1,1,9,1,3,1,584,1,2,1,1,1,1,1,9,1,1,1,6,1,1,1,38,1,91,1,17,417,17,78,34,2,7,121,2,12,2,2,1,1,1,233,5,1,40,235,2,81,1,24,1,1,1,94,11,16,2,1,1,163,97,143,1,23,2,2,1,11,8,1,67,28,50,100,1,22,1,335,979,1,1,2,33,87,1,143,2,1,440,2,292,1,297,604,55,207,1,1,1,1,291,1,986,120,616,1,118,2,705,421,247,1,1,1,1,267
-10689,1,383,1194,1636,4367,1
-13998
-11074,1194,93,1202,2827,4
-16425,1166,2612,48
-14842,67,1001,318,4520,51,366,169
-13830
-12602,1,4011,1,1,641,2570,85
-9429
-12604
-12669,365
-9917,1,2322,274,50,78,1,128,171,260,379,416,366,72,574,9,556,192,65,97,332,40,1308,41,753,300,303,139,1041,1135,957
-8626,1,524,99,1092,543,1091,232,1,1971,40,1833,4674
-10185,141,2071,333,73,551,695,147,175,435,302,548,32,80,1,687,1,180,1,110,116,223,110,2,2,1,225,1,156,56,306,1,301,383,347,1,1,39,1,1210,95,1,1,1,1,1,70,153,33,328,62,1,1,18,624,3,1,1,1,1,89,211
-12279,1137,1,1,1,1,1,1422,195,1130,2545,801,137,1739,495
-19676,1120,11,368,165,440,248,215
-12224,2481,1,1,295,1245,102,1648,479,1,1,206,1,13,2127,1,1531
-17257,2568,1
-10136,2576,1,1,1
-13438,3166,1,135,446,1,960,1089,559,1,23,244,656
-20688,1052
-14359,501,4137,1676,814,318,229,119,204
-13749,1,1,878,1,1,1607,1576,1,67,1408,365,774,413,11,3,4,432,541,47,364
-13636
-18049,2428,43
-8661,1,373,314,1,1,1,847,42,37,227,180,1,288,1,640,35,531,1834,13,7,2,3,1,28,234,471,172,816,413,106,1,109,1616,22,1,551,69,1,1,14,672,351,896,25,52,1,654,39,360,520
-10242,3812,157,64,1633,2132,43,1307,192,1042
-14149,5402,948,1206
-8562,1,2015,1,4066,3816
-39,10234,2123,449,1,62,2,3,3,3,2,180,1,71,1,219,95,413,69,59,88,161,2,892,2,408,1,1,597,225,18,21,8,135,36,47,12,5,57,88,40,1,43,68,3,2,126,1,10,98,1,2,1,15,1,1,19,205,14,1,1,1,1,1,1,1,1,1,1,217,71,129,434,138,125,248,2,2,2,2,284,153,1,1,1,181,320,36,1,311,6,1,1,1,1,1,43,28,178,1,1,1,25,12,71,59,301,240,314,100,99,27
-13429,2450,2144,1284,1297
-15297,1,432
-10143,7683
-8965,282,634,35,511,14,324,70,91,154,1,20,460,240,1,68,5,170,76,173,1266,26,886,250,118,6,64,1,128,7,1,16,1,530,1,16,202,69,30,74,131,52,1,1,1,43,125,654,701,551,105,83,178,8,1,1,1,22,17,2,52,34,1,14,1,21,393,133,92,35,72,1,88,43,92,98,354,465,1,42,12,93,1,9,56,478,15,54,304,26,121,10,212,170
-12119,11,2203,1,136,371,1,67,113,49,736,2,1,1,1,98,1,76,199,40,1,1,57,2064,1,82,1,2,1,1,28,26,153,760,2,7,33,3,63,1,44,60,20,812,1,158,139,1,51,34,1,24,230,1,1,1,1,73,8,39,22,1,67,1,1,28,1,1,19,345,1,59,1,1,1,1,28,62,124,1,1,30,1
-18611,3629
-9734,1561
-11386,828,3185,845,5556
-10587,96,4149
-17679,1,1111,1
-8655,619,100,1052,728,1050,1,2128,1,1476,1,176,2478,179,993,812,1,384,256,1,121,22,1,617
-12784,410,139
-13344
-16834
-9724,1278,269,886,1628,1720
-9288,1666,3960,1004,3702,1078
-13206,3745,1,1,1,61,1081,1660,21,149,376,229,946,14,656
-8656,1212,1113,1152,280,1442,1701,1165,206,18,11,135,1,115,1,1,423,516,129,1,1,2,1,604
-18343,1,1262,2511,149
-9677
-1,8682,152,1,192,346,4,1088,32,345,19,74,1,6,1,45,1,92,27,7,6,1,133,1,406,6,63,405,1,132,10,64,1562,1,102,35,29,129,12,12,234,183,83,26,44,69,175,8,609,42,1,1,32,226,111,44,1,29,133,99,1558,1,1,329,197,226,64,447,1,338,1,75,22,29,10,799,1784
-12387,482,86,70,365,111,1,1
-11330,1,499,165,1,5,1,1627,1,892
-18731,2197,1185,1,1,150
-11960
-11234,4012,3677
-19082
-13252
+14194,5748,1857,352,318
+10278,2430,873,492,2696,132,841,472,1728,62,294,428,992,218,452
+8833,1,104,14,62,209,27,1,18,80,1,1,1,1,9,1,3,1,621,1,2,1,1,1,1,1,9,1,1,1,6,1,1,1,38,1,89,1,17,432,17,78,34,2,7,120,2,12,2,2,1,1,1,236,5,1,40,244,2,82,1,23,1,1,1,94,11,15,2,1,1,168,96,145,1,23,2,2,1,11,8,1,67,29,50,103,1,22,1,341,1050,1,1,2,32,87,1,143,2,1,451,2,294,1,295,603,54,206,1,1,1,1,287,1,1026,125,625,1,119,2,711,411,249,1,1,1,1,269
+10735,1,385,1212,1713,4429,1
+14141
+11122,1212,93,1280,2831,4
+16574,1210,2635,58
+14994,68,997,316,4603,51,347,171
+13971
+12674,1,4091,1,1,680,2582,87
+9425
+12676
+12752,394
+9950,1,2355,275,55,83,1,141,185,282,397,415,376,74,572,9,554,191,64,97,331,40,1353,46,760,305,290,145,1051,1135,976
+8626,1,520,99,1133,552,1107,236,1,2055,40,1831,4756
+10218,145,2100,352,78,590,709,154,178,434,303,544,31,82,1,686,1,183,1,117,120,246,116,2,2,1,223,1,158,61,310,1,305,387,335,1,1,39,1,1231,103,1,1,1,1,1,70,154,33,314,62,1,1,18,641,3,1,1,1,1,90,204
+12345,1202,1,1,1,1,1,1443,196,1121,2611,791,139,1750,509
+19878,1148,11,516,509,229,196,65
+12290,2570,1,1,293,1240,102,1703,482,1,1,210,1,13,2147,1,1534
+17448,2580,1
+10168,2629,1,1,1
+13571,3185,1,142,478,1,974,1083,563,1,23,252,675
+20920,1051
+14512,500,4182,1711,795,337,221,126,206
+13891,1,1,891,1,1,1600,1628,1,70,1404,368,798,417,11,3,4,414,557,46,369
+13779
+18254,2449,44
+8661,1,370,313,1,1,1,883,43,41,236,180,1,289,1,649,39,534,1914,13,7,2,3,1,29,243,470,173,813,408,109,1,109,1671,22,1,555,71,1,1,15,661,354,921,26,56,1,635,39,378,522
+10275,1430,2491,165,65,1631,2186,45,1301,194,1072
+14299,5452,975,1210
+8562,1,2061,1,4174,3869
+39,10271,2152,475,1,74,2,3,3,3,2,193,1,80,1,224,100,420,69,59,91,166,2,893,2,405,1,1,594,228,18,21,8,138,36,49,12,6,61,92,40,1,43,78,3,2,139,1,10,104,1,2,1,14,1,1,19,204,14,1,1,1,1,1,1,1,1,1,1,227,71,130,437,140,126,246,2,2,2,2,282,149,1,1,1,182,323,37,1,321,6,1,1,1,1,1,45,30,186,1,1,1,25,12,72,59,300,226,314,101,116,28
+13561,2466,2199,1280,1326
+15448,1,431
+10176,7850
+8962,281,670,36,523,14,325,69,93,155,1,20,469,243,1,68,5,172,76,177,1343,27,897,248,117,6,65,1,128,7,1,16,1,526,1,16,202,68,31,73,129,50,1,1,1,46,126,679,728,556,104,86,178,8,1,1,1,24,18,2,52,34,1,14,1,21,386,129,92,37,71,1,89,44,92,100,363,484,1,42,11,92,1,9,56,461,15,53,323,26,117,10,216,172
+12181,12,2293,1,138,368,1,68,113,49,732,2,1,1,1,98,1,75,197,41,1,1,58,2120,1,85,1,2,1,1,27,27,155,750,2,7,34,3,63,1,44,62,20,836,1,160,141,1,51,34,1,24,213,1,1,1,1,71,8,38,23,1,68,1,1,29,1,1,19,363,1,61,1,1,1,1,27,59,119,1,1,31,1
+18818,3655
+9766,1586
+11443,837,3270,842,5640
+10633,96,4255
+17878,1,1122,1
+8655,615,100,1101,731,1068,1,2215,1,1472,1,175,2536,182,986,836,1,388,239,1,118,23,1,635
+12874,446,141
+13473
+16997
+9756,1293,279,892,1707,1730
+9284,1717,4066,1000,3755,1108
+13332,3782,1,1,1,71,1113,1657,22,151,397,230,931,15,673
+8656,1244,1128,1168,283,1517,1711,1171,212,18,11,158,1,121,1,1,428,524,130,1,1,2,1,600
+9708
+1,8682,152,1,189,345,4,1137,33,344,20,75,1,6,1,45,1,93,27,7,6,1,142,1,409,6,64,407,1,135,10,64,1639,1,102,35,30,135,12,12,239,182,82,25,44,69,176,8,605,43,1,1,32,224,109,44,1,27,137,99,1611,1,1,333,199,229,64,438,1,337,1,77,22,29,10,823,1791
+12453,508,98,78,384,121,1,1
+11387,1,502,167,1,5,1,1708,1,904
+18941,2200,1203,1,1,152
+12022
+11287,4110,3723
+19281
+13380
 4809
 7545
 5786
@@ -52717,123 +52964,123 @@ export const POSTINGS = `13591,4157
 4187
 2212,10,10
 412
-8858,941,9199,1,1972,1
-8635,1,422,1477,6160,665,1,1,2367,413
-9109,150,1,1344,134,1,174,1,21,567,2,1,243,88,1,99,1,2,13,137,1,1,1,21,1,13,142,88,348,231,99,181,1,531,1,1,1,60,1,1,1,1,1,72,58,48,180,70,6,160,1,203,13,1,1,1,1,180,1,1,53,12,1,1,1,1,39,99,37,42,57,60,266,49,1,1,44,1,1,34,53,123,81,1,61,1,113,1,2,1,1,1,14,28,13,52,14,34,1,98,1,38,1,1,1,1,17,29,1,1,23,50,58,5,56,18,5,66,42,127,1,1,150,1,1,1,45,71,1,9,48,1,77,1,114,1,64,5,21,1,150,3,124,59,16,1,1,67,1,26,58,29,37,54,69,91,4,53,2,37,1,66,56,50,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,3,96,1,1,1,43,22,1,23,29,1,21,4,96,1,1,1,83,84,78,1,1,1,1,101,201,1,1,1,5,106,1,9,48,1,2,29,23,1,1,101,183,93,63,73,14,15,184,30,33,4,1,1,19,16,3,60,4,27,2,22,112,1,1,1,67,28,3,41,236,258,17,149,1,18,13,90,72,2,27,65,3,19,39,3,283,93
-10737,83,1206,491,9,85,592,133,838,76,470,122,1045,1247,127,149,144,153,48,174,421,165,216,597,653,90,8,12,20,9,3,387,149,1,88,66,94,1,19,185,402,57,127
-12674,108,446,2096,4,4,228,1797,35,1,169,609,866
-21548,527
-14414,2350
-11593,9,450,2159,132,27,3496,6,625,660,668,189,132,1343
-12044,395,904,667,196,977,468,483,1,67,473,840,585,140,17,83,1,505,1,1004,238,8,368,31,46,25,22,1132,173
-13447,3183,1,1061,3689
-8844,51,890,71,77,1,1451,534,293,1000,363,214,767,282,65,1,12,481,114,70,249,2,110,242,56,77,715,37,751,1,1,1,71,554,60,1917,1,421,790
-13500,6955,621
-11462,1,1,1,1,1,1,1,889,1,1337,1,1,1,1,1,1,1,1784,1,387,1,1,356,1585,1,527,1,1,2723,1
-9064,422,204,51,800,675,33,66,446,132,444,1,103,1055,341,591,156,490,1,56,2,13,899,447,2620,346
-8609,317,35,5,185,99,12,657,180,50,1,1,287,1,1123,2149,1,125,1653,103,221,4637
-12771,4066,2773,1,1233,1,1272,149
-9057,1477
-14498,1870,2013,1301,360,1
-12619,97,4072
-8651,1,5268,186,50,614,3184,124,35,464,2250,1,35
-12787,56
-11961,9,1093,1267,397,881,182,202,1899,1,3,186,158,1,256,94,1,360,1,203,19,1,86,1,1,1,1,1,62,60,166,1,25,387,127,170,1,1,1,17,1,1,1,1,1,64,5,106,1,158,62,134,173,1,36,84,21,73,131,10,216,173,33,4,2,3,13,4,68,6,131,69,9,3,10,124,1,13,1,28,50,12,49,26
-12389,4576,1604,501,158,345,1474,167,426,12,1,96,426
-14635,2,458,504,673,643,431,198,868,2,736,482,486
-18127,84,2311
-10159,20,668,4,39,3,12,174,879,119,34,20,150,9,64,1576,15,63,2,75,13,33,74,2,24,10,6,4,13,1,14,6,20,2,2,116,327,17,12,1,6,1,1,5,2,58,3,1,177,615,58,12,413,1,7,1,59,88,94,1,1548,59,26,1,47,3,49,7,10,16,10,59,37,81,93,151,202,426,9,1,129,341,1,3,1,824,37,836,4,1,304
-14475,3880
-20017,1553
-2986,5922,81,1,3,1,385,1,13,1,1,1,265,213,418,3134,69,74,409,703,309,3,56,35,606,216,1,180,6,84,224,87,56,122,150,81,157,121,7,123,56,1,209,88,3,36,41,309,74,88,88,23,21,172,143,244,107,3,16,3,12,15,21,32,78,29,24,143,94,31,245,129,82,1,31,30,212,16,17,3,3,4,2,3,3,13,3,3,10,21,7,9,1,8,273,3,6,158,1,181,27,3,3,7,1,86,18,1,53,233,17,44,61,11,10,1,19,3,3,3,3,3,3,3,5,27,119,34,107,45,1,5,4,34,2,180,4,13,3
-16693,3156
-14099
-10076,8364
-15582,1,1,209,1,1,1,1,1,1,1,1,3728,1,1,1
-9516
-11668,21,2147,1708,2956,1
-9943,577,1,158,121,1,250,93,651,560,54,172,35,1115,1151,159,357,615,1,227,357,189,793,1,209,679,1,270,53,1,162,653,183
-11890,1,2690,1
-20857,497,8,522,201,8
-16108,4979,927,363
-8809,1,73,959
-10833,2987,1,1,1,886,1,116,152,1,813,101,63,100,71,55,34,141,1501,1,1,1,554,1,41,27,1,1,181,104,1,533,96,38,6,150,46,36,351,676,1,520,136,356,546
-9885,30,603,1,458,2667,523,694,1,53,3258,412,134,1,570,124,1,1,27,232,4,393,649,1,120,9,1,4,4,647,138,508,91
-8835,1,2286,1,133,1,681,2951,1
-11311,1,596,1,46,192,1457,1,1,1,174,861,22,44,792,558,844,507,166,115,778,857,1785,636,141,1
-15338,2951,550,93,272,575,865,1109
-13328,2400
-9420,24,47,15,11,27,18,21,8,5,12,16,7,3,42,7,10,1547,165,1067,2436,1303
-11273,1,4,1,877,1997,1471,62,2334
-14311,5688,197,658
-10456,668,596,598
-17586
-11801,4081,1115,3602,18,178,374,170,334,245,45,49,32,316,1,14,27,1
-9063,1,2,673,1,1,799,1,7,455,310,1,1,765,1,77,3747,1005,942,1,1,1,1266,1,1,1,823,471,281,1,857
-14679,1
-17221
-19290,564
-10864,91,1
-6720,2099,1,65,959
-10406,2041,1858,531,1324,18,2463,2793,54,649
-14321,2468,1126,2049,391,671,105,807,235
-13093,267,3505,1,390,191,4695
-20592
-16760,3117
-15966,1,4778
-11862,1
-8464,147,219,120,4,930,18,892,126,403,243,1,2066,1103,767,1,2032
-9821,2609,1980,857,2,145,3107,468
-9489,121,1,1,1,542,20,62,53,21,1,1,1,1,46,1,530,257,1,84,1143,1,1,1,149,139,7,1,2,286,1,1,1,1,1,1,1,123,1,1,1,1,1,1,1,1,144,163,1,564,62,1,1,1,1,1,1,1,97,1,1,1,1,1,1,1,34,1,51,6,511,24,9,1,1,7,1,302,35,31,1,84,201,4,115,201,338,300,112,43,1,153,1,1,1,1,1,2,2,3,1,2,1,2,296,1,1,1,3,1,1,127,1,1,1,1,1,125,1,1,1,48,166,1,1,1,80,108,3,275,46,1,2,1,1,71,1,1,1,1,1,33,1,1,1,1,121,167,10,11,113,5,1,1,8,1,154,188,81,13,68,253,222,62,127,16,91,1,1,2,1,1,1,1,1,1,1,1,130,1,2,1,1,1,1,1,1,45,1,1,1,59,56,168,1,64,51,54,1,34,1,1,1,1,1,1,1,1,8,116,103,28,244,87,79,1,1,91,18,29,87,35,1,6,1,1,1,8,52,112,42,4,6,1,1,1,143,91,80,1,45,49,29,68,136,48
-16226,2124,85,1,2896,367,61,1
-17274,3579,1027,240
-22054,1
-16802
-9452,922,16,511,119,4,4,10,5,28,4,21,39,30,9,4,443,2,19,2,40,89,2,3,1,11,151,1,1,85,11,184,1,1,4,1,1,5,10,6,50,48,271,148,235,52,293,34,169,24,487,419,1,1,1,3,3,5,40,87,67,1,1,1,2,101,15,101,1,11,3,2,7,3,5,1,39,17,1,1,1,1,8,3,1,28,24,37,28,16,2,76,25,3,3,1,37,24,15,8,33,323,46,21,72,1,1,1,5,74,5,1,17,1,1,2,24,1,124,1,1,3,72,72,1,1,3,1,1,3,10,5,58,16,3,5,13,16,43,79,5,26,22,27,35,10,2,147,33,234,79,46,3,107,84,227,51,43,337,5,79,82,177,1,1,1,2,4,5,92,1,1,1,70,1,14,1,1,2,1,76,58,1,1,1,3,94,36,1,2,88,4,6,2,86,11,1,6,23,41,59,3,3,74,175,65,36,1,2,21,25,2,89,44,36,94,196,119,5,49,28,3,17,97,119,13,7,9,136,39,42,37,1,1,2,1,6,108,23,68,49,35,16,57,1,194,99,40,85,5,1,1,6,170,108,1,1,1,24,1,1,33,2,1,25,63,1,56,1,1,1,31,1,85,8,1,1,1,107,5
-11941,2,85,2662,2,1,1251,2,152,325,2048,2,1
-14844,1,1513,3178,1,1313
-8490,1,3,1,3,1,3,1,37,1,75,3,2,20,8,5,30,1,484,1,1,1,10,1,12,1,17,1,5,1,1,1,129,1,810,25,37,68,250,1,2,1,4,1,263,5,83,6,59,1,951,74,7,1,1,78,1857,240,56,554,4,258,893,2018,1,696,2148,983
-16524,1045,2683,287,424,39
-12068
-15156
-9372,598,1,838,244
-22244
-8663,1,1,1,1,3,1,1,1,1,1,398,1,1,1,1,2,1,1,1,1,1,42,1,2,4,1,1,1,1,1,1,2,23,68,1,7,1,83,4,31,1,1,1,1,6,1,1,1,11,1,19,8,297,932,2,4,5,1,1,1,1,1,1,3,59,2,1,1,31,54,1,1,20,1,90,2,37,4,43,17,12,7,29,15,1,1,1,13,5,5,22,12,676,1,1,19,168,1,9,13,126,14,56,21,55,43,2389,188,12,130,1031,153,9,9,111
-9328,1636,60,11,1,99,644,6,389,1,55,1,12,107,2100,35,442,46,32,64,773,410,1,129,1986,333
-10210,490,1,225,662,788,55,4,119,2,2,145,145,53,251,135,954,1,230,245,133,571,169,14,219,242,52,365,1,42,1,92,17,132,383,209,223,1,223,92,458,260,697,4,1240,99
-18590,361,310,1,1,1001,1,19,1,1,706
-18145
-18713,938
-18010
-9037,1016,454,915,515
-9107,1495,884,434,1,558,141,1164,1,17,508,106,603,24,1,190,268,3,17,51,528,201,1,195,1382,680,2,577,1,1,381,47,1,1181,2,559,1
-10225,1392,61,2702,2958,202,1403,24
-9886,231,18
-9369,714,1020,2542
-8921,985,3107,4042
-14466,1904,2405,1560,701
-14876,42,1277,4539,58,87,409
-11413,2314,3307
-744,8017,1,260,1409,57,675,49,6,306,60,29,74,13,204,1,377,145,37,22,2,14,46,21,18,4,24,3,1,73,34,55,20,12,4,28,15,25,35,1,66,6,22,9,58,20,71,205,19,5,12,1,43,82,44,142,38,75,87,95,113,146,4,22,94,51,1,211,99,357,52,1,105,27,242,37,129,87,1,80,10,148,184,135,26,24,17,21,10,8,38,59,6,13,30,2,43,17,17,42,15,25,42,15,3,8,6,36,4,33,5,4,27,1,35,1,46,44,36,71,22,5,7,7,18,19,1,85,5,12,18,85,5,11,12,66,87,37,94,37,97,13,65,190,24,14,170,4,221,64,72,22,83,1,38,119,46,40,45,29,27,8,91,1,4,32,1,64,126,67,79,37,21,44,17,9,75,58,8,75,51,26,35,28,11,80,163,11,15,33,12,62,104,44,63,38,3,151,1,227,4,1,1,198,25,66,5,59,106,13,58,77,42,8,71,1,90,12,15,161,3,27,8,67,6,45
-21038
-11842,1725,963,877,2474,1264
-14012,1123,1494,277,688,1201,111,1,294,37,701,276
-10075,1423,2140,4155
-20124,110
-11180,1427,167,398,83,256,19,272,116,1323,281,51,85,382,1,60,389,50,81,860,114,285,286,89,2,303,2,488,292,180,47,1,253,207,31,84,606,2,281,208,30,40,1,222,251,450,92
-12047,2292,1,135,374,1270,2115,1,120,260,2118,110,1224,41
-22139
-11864,1
-13349,2,7954
-12962,130,334,712,1,1241,1637,1,1,1,2,1075,1885,1,1,1
-8591,1,28,30,447,223,1,1276,386,1,1,955,194,1,1,2479,6238,1027
-14007
-13839,1707,1806,1966,1785
-17632,645,1,1,2,1
-13041,27,1917,39,1678,77,120,224,136,486,487,31,24,1,475,1,457,563,151,61,617,5,1,10,1,1,208,1,37,1,17,1,152,1,45,33,1,307,1,46,1,267,2,3,1,603,40
-10691,753,644,1552,826,369,6217,614,1,219
-19242,1,1
-9158,1,1,1,109,1,95,1,755,310,1,617,702,292,2269,1,23,83,1,93,542,1,881,433,765,680,150,212,153,1,1,131,3,189,118,57,5,298,1,41,1,264,59,1,241,28,34,8,161,69,5,81,314,1,1,1,1,160,1,88,31,96,217,172,170,39,224,53,103,13,61,64,109,126,75,66,80
+8858,973,9364,1,1988,1
+8635,1,419,1526,6269,701,1,1,2378,425
+9105,150,1,1394,134,1,174,1,22,577,2,1,246,88,1,99,1,2,15,137,1,1,1,21,1,14,145,88,367,250,107,196,1,546,1,1,1,60,1,1,1,1,1,73,58,48,187,70,7,164,1,203,13,1,1,1,1,177,1,1,53,12,1,1,1,1,40,99,37,42,56,57,269,49,1,1,43,1,1,32,53,124,79,1,62,1,112,1,2,1,1,1,12,28,13,50,15,35,1,100,1,38,1,1,1,1,17,29,1,1,24,50,60,4,58,18,5,68,45,133,1,1,160,1,1,1,58,71,1,9,52,1,78,1,114,1,63,5,21,1,153,3,131,59,16,1,1,70,1,24,59,30,37,56,69,91,4,54,2,103,57,52,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,3,97,1,1,1,44,22,1,23,29,1,21,4,88,1,1,1,78,84,84,1,1,1,1,98,202,1,1,1,4,106,1,9,51,2,29,23,1,1,101,186,98,64,76,13,18,194,30,33,4,1,1,19,17,3,60,4,27,2,25,112,1,1,1,67,28,3,41,219,258,17,149,1,20,15,104,72,2,28,65,3,16,37,3,287,94
+10783,82,1223,496,13,86,646,135,860,77,472,121,1041,1285,132,148,144,163,48,175,424,168,219,586,660,95,8,12,21,9,5,400,154,1,86,66,77,1,19,185,402,74,128
+12757,115,483,2120,4,4,228,1837,34,1,169,624,858
+21765,539
+14569,2355
+11649,9,456,2247,135,27,3543,6,632,656,668,196,136,1342
+12106,399,967,681,203,979,465,480,1,67,481,876,600,140,17,84,1,505,1,1001,246,8,383,32,46,25,22,1136,169
+13582,3200,1,1109,3702
+8844,51,922,71,78,1,1475,537,299,1060,381,212,780,279,66,1,12,479,115,316,2,110,239,58,77,749,41,765,1,1,1,598,34,60,912,1024,1,425,790
+13641,7040,608
+11519,1,1,1,1,1,1,1,898,1,1413,1,1,1,1,1,1,1,1794,1,383,1,1,355,1638,1,531,1,1,2732,1
+9061,426,234,52,814,681,36,68,449,132,450,1,103,1125,346,605,156,488,1,55,2,13,895,448,2672,345
+8609,315,34,5,184,99,12,694,178,52,1,1,299,1,1135,2234,1,124,1664,100,221,4714
+12861,4139,2812,1,1261,1,1152,227
+9054,1526
+14653,1863,2069,1299,368,1
+12691,110,4147
+8651,1,5411,187,56,616,3234,127,35,466,2273,1,35
+12877,58
+12023,9,1144,1307,397,877,383,989,8,957,1,1,190,158,1,246,12,94,1,350,1,209,19,1,82,1,1,1,1,1,62,60,167,1,26,392,132,185,1,1,1,17,1,1,1,1,1,64,5,106,1,163,63,132,156,1,36,84,20,71,134,10,222,185,35,4,2,3,12,4,63,6,128,74,9,5,10,125,1,14,1,28,49,13,49,26
+12455,535,4143,1643,493,159,346,1486,164,446,1,12,1,97,425
+14790,2,456,500,672,658,459,197,883,2,734,481,496
+18332,84,2333
+10192,20,134,86,460,4,40,3,12,176,892,120,34,21,153,9,64,1653,15,63,2,76,13,35,9,2,67,2,24,10,7,4,13,1,14,6,22,2,2,118,324,17,12,1,6,1,1,5,2,58,3,1,178,611,59,12,409,1,67,90,94,1,1601,61,26,1,29,20,3,49,7,10,16,10,59,37,82,94,151,49,1,155,417,9,1,127,344,1,3,1,849,37,822,4,1,322
+14630,3929
+20227,1573
+2986,5922,78,1,3,1,384,1,13,1,1,1,300,214,423,902,458,1538,331,73,82,408,715,307,3,56,35,601,217,1,177,6,83,228,87,57,125,160,81,74,1,105,125,8,123,56,1,208,96,3,38,41,314,74,88,89,23,21,173,145,232,107,3,16,3,12,15,23,34,107,22,143,95,31,247,8,123,83,1,1,35,30,223,21,17,3,3,4,2,3,3,13,3,3,10,21,7,9,1,8,248,31,3,6,156,1,164,27,3,3,7,1,86,17,1,51,235,17,44,63,14,12,1,30,3,3,3,3,3,3,3,5,27,122,33,102,42,1,5,4,34,2,187,4,14,3
+16848,3204
+14243
+10108,8539
+15731,1,1,209,1,1,1,1,1,1,1,1,3779,1,1,1
+9525
+11728,21,2228,1718,3012,1
+9976,590,1,158,121,1,252,93,663,566,54,178,35,1185,1161,160,355,612,1,227,361,197,825,1,217,685,1,274,53,1,149,658,184
+11950,1,2785,1
+21087,480,8,536,205,8
+16254,5046,939,371
+8809,1,73,991
+10878,3084,1,1,1,899,1,113,153,1,809,100,64,99,69,55,35,142,1553,1,1,1,561,1,41,26,2,1,184,104,1,522,96,40,5,151,47,36,359,698,1,499,138,374,548
+9917,31,616,1,459,2763,530,696,1,54,3310,414,137,1,559,124,1,1,28,234,4,402,668,1,120,9,1,4,4,630,156,508,92
+8835,1,2334,1,142,1,684,3043,1
+11368,1,599,1,47,194,1537,1,1,1,173,873,23,44,789,554,859,534,166,125,784,850,1799,654,137,1
+15489,3006,550,84,276,577,894,1110
+13456,2422
+9416,24,52,18,16,27,25,24,8,5,12,20,9,3,48,7,11,1570,167,1076,2523,1296
+11330,1,4,1,883,2084,1470,61,2389
+14464,5745,200,675
+10501,671,609,603
+17778
+11861,4169,1140,3657,20,178,355,172,352,238,45,50,31,325,1,14,27,1
+9060,1,2,708,1,1,813,1,7,456,320,1,1,770,1,78,3833,1019,979,1,1,1,1269,1,1,1,825,492,287,1,842
+14834,1
+17413
+19489,568
+10910,92,1
+6720,2099,1,65,991
+10446,2067,1945,530,1316,20,2526,2796,55,666
+14474,2475,183,984,2053,412,658,104,819,242
+13210,279,3539,1,418,190,4735
+20820
+16920,3161
+16114,1,4860
+11922,1
+8464,147,219,118,3,965,19,905,127,413,242,1,2153,1113,766,1,2070
+9853,2643,2069,854,2,144,3164,457
+9490,139,1,1,1,556,20,62,57,21,1,1,1,1,46,1,539,259,1,89,1156,1,1,1,154,151,7,1,2,310,1,1,1,1,1,1,1,133,1,1,1,1,1,1,1,1,154,167,1,576,62,1,1,1,1,1,1,1,103,1,1,1,1,1,1,1,35,1,51,6,513,24,9,1,1,7,1,303,34,31,1,83,201,5,114,200,334,303,114,43,1,159,1,1,1,1,1,2,2,3,1,2,1,2,321,1,1,1,3,1,1,133,1,1,1,1,1,128,1,1,1,48,165,1,1,1,83,115,3,278,46,1,2,1,1,73,1,1,1,1,1,33,1,1,1,1,121,169,10,11,113,5,1,1,8,1,157,175,81,13,72,251,223,64,127,16,92,1,1,2,1,1,1,1,1,1,1,1,137,1,2,1,1,1,1,1,1,46,1,1,1,60,58,180,1,64,51,55,1,34,1,1,1,1,1,1,1,1,8,121,101,28,227,85,78,1,1,93,19,29,86,35,1,7,1,1,1,8,56,126,42,4,6,1,1,1,139,88,80,1,50,50,30,69,137,48
+16373,2181,88,1,2902,385,63,1
+17465,3618,1024,243
+22278,1
+16965
+9448,964,16,519,120,4,4,10,5,29,4,21,39,32,9,4,61,388,2,22,2,41,89,2,3,1,11,151,1,1,87,11,188,1,1,4,1,1,5,10,6,50,48,277,166,227,30,52,310,36,100,81,25,487,430,1,1,1,3,3,5,40,87,67,1,1,1,2,98,15,102,1,11,3,2,7,3,5,1,39,17,1,1,1,1,8,3,1,28,24,37,27,16,2,75,26,3,3,1,36,24,15,8,33,322,46,21,70,1,1,1,5,75,5,1,17,1,1,2,23,1,122,1,1,3,71,75,1,1,3,1,1,3,10,5,58,16,3,5,13,16,44,81,5,25,23,28,35,10,2,155,36,255,81,48,4,109,84,229,55,46,191,149,5,81,82,176,1,1,1,2,4,5,94,1,1,1,72,1,13,1,1,2,1,78,59,1,1,1,3,94,32,1,2,79,4,6,2,86,11,1,6,23,45,61,3,3,70,175,66,36,1,2,21,26,2,90,44,36,96,202,123,5,51,30,3,25,97,119,14,7,9,141,39,41,36,1,1,2,1,6,107,20,55,49,35,16,56,1,194,99,40,86,6,1,1,9,184,133,33,2,1,22,63,1,56,1,1,1,25,1,2,1,7,1,10,1,76,8,1,1,1,108,5
+12001,2,87,2755,2,1,1245,2,149,328,2105,2,1
+14996,1,1509,3230,1,1343
+8490,1,3,1,3,1,3,1,37,1,75,3,2,20,8,5,30,1,480,1,1,1,10,1,12,1,17,1,5,1,1,1,129,1,847,24,37,73,259,1,2,1,4,1,262,5,84,6,60,1,964,76,7,1,1,78,1938,247,56,556,4,259,889,2071,1,703,2169,985
+16675,1084,2719,288,410,39
+12130
+15308
+9368,635,1,850,247
+22476
+8663,1,1,1,1,3,1,1,1,1,1,395,1,1,1,1,2,1,1,1,1,1,41,1,2,4,1,1,1,1,1,1,2,23,68,1,7,1,83,4,31,1,1,1,1,6,1,1,1,11,1,19,8,333,946,2,4,5,1,1,1,1,1,1,3,59,2,1,1,31,53,1,1,20,1,92,2,37,4,43,17,12,7,30,15,1,1,1,13,5,5,22,12,688,1,1,19,170,1,9,13,127,14,59,21,55,43,2476,188,12,130,1024,155,9,9,111
+9324,1687,60,11,1,100,656,6,392,1,58,1,12,107,2189,35,440,46,32,64,768,410,1,129,2042,339
+10242,504,1,226,671,798,55,4,125,2,2,158,152,65,271,139,976,1,235,243,132,570,167,14,219,239,52,368,1,44,1,93,17,140,410,213,224,1,231,93,461,263,689,4,1268,104
+18797,351,312,1,1,1028,1,19,1,1,693
+18350
+18923,930
+18213
+9034,1052,467,927,517
+9103,1545,895,437,1,564,147,1234,1,17,519,108,601,24,1,188,269,3,17,50,523,203,1,196,1436,684,2,573,1,1,378,48,1,1210,2,541,1
+10257,1416,65,2795,2996,201,1410,24
+9918,230,18
+9365,750,1036,2637
+8919,1020,3186,4116
+14621,1897,2467,1576,688
+15028,43,1270,4623,58,83,395
+11471,2398,3347
+744,8017,1,257,1457,58,679,51,6,311,59,29,78,13,204,1,383,145,37,22,2,15,50,22,18,4,24,3,1,86,34,60,20,12,4,30,15,25,47,1,74,6,22,9,60,23,80,210,19,5,12,1,47,90,45,140,38,74,89,95,116,151,4,24,96,51,1,211,96,358,51,1,105,26,242,35,130,86,1,79,10,148,183,136,26,25,17,21,10,8,38,61,9,11,30,2,43,19,18,44,17,26,45,15,3,8,6,36,4,33,5,4,27,1,45,1,55,48,36,76,23,5,7,7,17,19,1,85,5,12,17,85,5,11,12,66,95,39,94,37,98,13,67,192,24,14,169,5,223,67,72,22,78,1,30,119,46,44,47,29,25,8,89,1,4,32,1,64,127,68,80,37,21,45,17,9,76,59,8,80,52,26,38,28,11,92,163,11,15,33,13,62,109,44,61,38,3,134,1,224,4,1,1,201,24,66,5,60,124,13,58,78,39,8,66,1,91,12,14,169,3,28,8,66,6,46
+21251
+11902,1809,974,873,2526,1264
+14155,1132,1494,288,718,1218,98,1,298,35,707,288
+10107,1448,2226,4212
+20338,114
+11230,1449,185,434,85,270,20,271,117,1331,282,50,83,381,1,58,392,51,83,898,117,295,288,89,2,305,2,478,294,181,48,1,255,214,32,87,622,2,264,206,31,40,1,223,270,451,92
+12109,2383,1,137,371,1264,2174,1,119,263,2141,110,1223,43
+22369
+11924,1
+13478,2,8037
+13066,140,352,726,1,1246,1659,1,1,1,2,1107,1886,1,1,1
+8591,1,28,30,444,222,1,1326,387,1,1,968,197,1,1,2571,6313,1024
+14150
+13980,1717,1846,1974,1799
+17829,654,1,1,2,1
+13153,29,1956,39,424,1257,81,123,145,102,141,495,492,31,25,1,479,1,448,565,153,52,1,13,637,5,1,12,1,1,206,1,191,1,45,32,1,307,1,47,1,65,1,13,1,206,3,3,1,603,40
+10737,765,648,1633,838,366,6278,632,1,215
+19441,1,1
+9154,1,1,1,109,1,95,1,790,324,1,620,714,294,2360,1,23,85,1,93,540,1,877,432,803,694,152,215,154,1,1,134,192,119,53,5,295,1,41,1,320,1,102,1,140,28,1,34,8,164,73,5,85,326,1,1,1,1,162,1,92,29,96,200,169,173,38,243,53,104,13,56,61,109,133,76,66,81
 2303
 7954
 7267
@@ -52851,86 +53098,86 @@ export const POSTINGS = `13591,4157
 8332
 2311
 2304
-10905,568,1,410,322,1,123,1,1,1,1,1,1,343,132,162,1,1,128,214,1,1,2,1,1,1,1,1,1,1,95,9,49,292,1,313,165,1,13,25,2,486,21,1,1,184,1,1,1,1,1,1,1,1,1,38,51,1,1,1,93,103,30,8,47,1,294,1,51,1,1,1,1,1,1,1,1,1,1,1,1,1,421,1,1,1,1,1,1,1,178,1,9,49,340,1,1,142,1,15,1,147,1,1,1,1,1,125,1,1,46,92,88,1,1,1,1,2,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,1,11,31,53,1,1,1,1,1,3,5,37,1,1,1,38,1,1,42,1,1,1,1,1,1,1,1,11,1,1,134,251,2,43,69,1,1,1,1,20,1,71,1,11,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,81,1,68,132,1,1,1,1,1,1,1,1,3,1,34,1,1,24,88,1,199,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,9,1,34,1,1,1,1,1,9,2,1,1,1,1,1,1,1,1,1,6,1,2,1,1,39,3,1,81,1,1,79,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,5,1,63,1,3,1,1,26,1,1,9,1,28,28,109,25,1,1,1,1,179,2,1,71,1,25,1,59,1,1,1,1,76,1,1,1,44,69,1,1,1,1,46,1,2,14,63,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,3,1,1,1,1,1,1,1,1,6,1,1,1,1,1,9,1,2,30,1,1,1,9,16,1,1,10,7,1,20,1,1,95,1,1,42,1,13,1,1,44,1,1,1,1,1,1,1,1,1,1,25,1,1,1,30,9,1,1,1,1,47,15,4,1,1,1,1,1,1,1,1,81,1,1,18,1,1,20,1,1,2,1,4,1,1,1,1,1,1,1,55,1,1,1,1,1,1,1,1,1,1,1,6,1,1,13,1,1,1,1,1,1,1,1,19,1,1,1,1,1,5,6,1,1,1,57,1,7,1,18,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,22,1,1,1,1,7,25,44,154,24,16,1,1,1,45,1,1,1,14,1,15,1,1,9,1,1,1,1,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,18,1,1,4,4,1,2,13,8,1,5,41,1,9,2,1,1,1,63,2,19,48,4,1,28,1,3,5,1,18,9,2,1,1,1,1,1,1,1,2,4,1,1,1,7,29,1,1,1,5,1,1,1,1,154,1,13,1,4,1,1,1,1,1,1,1,9,1,1,1,1,1,1,1,1,86,1,2,1,115
-10112,1309,2175,4
-9502,61,1,1,1,1,1,1,1,1,43,2,1,1,1,1,1,1,17,22,28,23,2,577,25,87,1,1,1,441,46,12,181,133,1,21,1,433,706,1,1,1,295,1,1,291,1,1,1,1,1,1,125,1,1,1,1,1,34,1,1,16,7,81,6,157,21,79,36,2,7,130,202,260,1,20,14,1,82,27,458,412,57,1,100,21,1,1,24,1,341,1023,1,1,1,1,1,299,1,1,1,1,1,1,1,1,1,1,1,1,1,62,1,56,1,1,1,1,46,92,2,14,1,1,1,185,11,3,5,69,46,38,344,76,17,7,13,32,24,1,79,4,1,104,633,143,1,1,1,1,1,14,27,144,67,347,1,1,1,97,1,138,1,1,1,1,44,41,12,282,13,3,2,22,1,1,139,37,454,227,1,129,24,48,9,7,1,215
+10951,579,1,413,328,1,123,1,1,1,1,1,1,363,136,182,1,3,134,224,1,1,2,1,1,1,1,1,1,1,98,11,52,298,1,315,172,1,13,25,2,487,21,1,1,185,1,1,1,1,1,1,1,1,1,38,51,1,1,1,92,103,29,8,47,1,292,1,52,1,1,1,1,1,1,1,1,1,1,1,1,1,415,1,1,1,1,1,1,1,182,1,9,49,297,52,1,1,148,1,15,1,166,1,2,2,1,2,128,2,1,49,91,87,1,1,1,1,2,1,1,5,1,1,1,1,1,1,1,1,1,1,1,1,1,1,11,31,53,1,1,1,1,1,3,5,37,1,1,1,41,1,1,47,1,1,1,1,1,1,1,1,12,1,1,135,256,2,43,69,1,1,1,1,20,1,71,1,12,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,79,1,71,132,1,1,1,1,1,1,1,1,3,1,36,1,1,24,89,1,186,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,9,1,34,1,1,1,1,1,9,2,1,1,1,1,1,1,1,1,1,6,1,2,1,1,41,5,1,83,1,1,75,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,5,1,1,1,1,1,5,1,63,1,3,1,1,26,1,1,9,1,28,29,109,26,1,1,1,1,180,3,1,72,26,1,60,1,1,1,1,81,1,1,1,45,72,1,1,1,1,46,1,2,13,76,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,3,1,1,1,1,1,1,1,1,6,1,1,1,1,1,9,1,2,30,1,1,1,9,16,1,1,10,7,1,20,1,1,96,1,1,42,1,13,1,1,49,1,1,1,1,1,1,1,1,1,1,25,1,1,1,30,8,1,1,1,1,46,15,4,1,1,1,1,1,1,1,1,80,1,1,15,1,1,7,1,1,2,1,4,1,1,1,1,1,1,1,55,1,1,1,1,1,1,1,1,1,1,1,6,1,1,13,1,1,1,1,1,1,1,1,19,1,1,1,1,1,5,6,1,1,1,56,1,7,1,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,21,1,1,1,1,7,26,45,154,24,16,1,1,1,46,1,1,1,14,1,16,1,1,12,1,1,1,1,30,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,18,1,1,4,4,1,3,13,8,1,5,41,1,9,2,1,1,1,64,2,19,43,4,1,28,1,3,4,1,16,9,2,1,1,1,1,1,1,1,2,4,1,1,1,7,29,1,1,1,5,1,1,1,1,160,1,14,1,4,1,1,1,1,1,1,1,10,1,1,1,1,1,1,1,1,86,1,2,1,116
+10143,1336,2261,4
+9503,1,1,74,1,1,1,1,1,1,1,1,1,1,1,43,1,2,1,1,1,1,1,1,20,1,1,6,22,28,2,22,2,582,25,79,1,10,1,1,1,1,445,47,12,183,137,1,1,15,1,7,1,438,712,1,1,1,312,1,1,1,1,313,1,1,1,1,1,1,1,1,1,1,1,130,1,2,1,1,1,2,38,1,1,15,2,7,83,1,6,160,14,6,3,8,41,38,1,1,36,2,7,129,203,266,1,1,20,14,1,62,21,27,2,1,456,412,56,1,26,74,21,1,1,24,1,319,1,20,856,1,1,172,1,1,1,1,1,1,1,322,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,62,1,58,1,1,1,1,1,49,91,2,14,1,1,1,184,11,3,5,72,50,1,40,187,1,1,158,78,17,7,13,32,24,1,80,4,1,102,626,100,1,48,1,1,1,1,1,14,25,142,67,350,1,1,1,1,97,1,1,144,1,1,1,1,45,41,13,12,1,283,13,3,2,22,1,1,140,18,20,439,226,1,129,24,49,9,7,1,233
 7850
-13836,1708
+13977,1718
 7630
-8552,1,3181,2674
-8554,1,1,1,343,1,172,1,1,1,1,2,1,1,1,1,1,80,158,538,1,248,610,2,1,1,17,41,27,1,1,111,1,85,230,18,131,155,129,1,1,24,1,1,125,1,1,197,139,53,138,55,517,82,248,76,389,516,141,1,1,10,181,170,1,161,1,75,85,20,317,47,286,381,131,64,138,257,244,248,108,33,1,1,205,86,43,407,117,71,235,1,1,1,37,88,47,9,74,1,26,3,151,1,1,3,380,95,133,1,80,5,62,164,377,293,3,225,2,3,1,3,1,35,6,52,244,213,1,19,5,8,30,11,483,202,9,3,5,1,2,1,6,1,148,62,2,47
-12558,730
-11886,1,220,1,707,60,4,79,43,655,798,1,1,1,1,1,83,2,21,1,1,1,8,323,1,1,1,996,1,1,1,1,1,90,1,189,40,1,1542,657,1,1,1,1,1,17,957,1,263,22,9,1022,130,15,347,27,32,846,148,128,1
+8552,1,3242,2768
+8554,1,1,1,343,1,169,1,1,1,1,2,1,1,1,1,1,79,158,574,1,247,625,2,1,1,17,41,26,1,1,113,1,85,238,20,131,155,132,1,1,24,1,1,125,1,1,199,140,56,138,55,555,90,264,76,403,524,144,1,1,10,183,168,1,161,1,75,85,20,315,47,285,377,133,64,139,264,251,277,107,33,1,1,204,93,45,413,117,71,237,1,1,1,38,87,50,9,74,1,26,3,138,1,1,3,382,95,134,1,82,5,62,165,395,299,3,228,2,3,1,3,1,35,6,52,227,213,1,19,5,8,30,11,497,206,9,3,5,1,2,1,6,1,150,62,2,47
+12630,786
+11946,1,222,1,735,62,4,91,51,685,811,1,1,1,1,1,83,2,21,1,1,1,8,321,1,1,1,992,1,1,1,1,1,89,1,187,41,1,1595,664,1,1,1,1,1,17,949,1,266,22,9,1050,130,15,327,28,33,865,150,128,1
 8102
 19
 7109
-11902,8,1,1869,650,1,1068,441,1948,2534
-21417
-12405,4098,5026,519,1,28,1,77,134,10,16,67
-11101,1193,2552,64,1259,46
-8655,3753,16,160,1,1,1,203,612,106,91,393,290,1,944,625,574,10,4,25,128,1,9,167,88,531,615,249,70,1380,121,58,590,874,55,6,681,41,1
+11962,8,1,1951,663,1,1065,438,2002,2557
+21629
+12471,4181,5090,530,1,33,1,79,135,10,16,68
+11149,1211,2638,65,1250,49
+8655,3819,16,166,1,1,1,221,653,116,94,392,298,1,944,622,575,10,4,25,131,1,9,175,91,558,628,251,71,1376,122,59,612,861,55,5,700,40,1
 4528,27
 4504,3643
-21498
-8896,938,23,717,1,441,1,470,622,1454,224,4,2,1,1,2,264,606,2,10,6,147,675,2,4,2,5,50,442,7,1,1,2,105,266,1456,25,4,434,827,3,29,158
-11402,4011
+21711
+8896,970,23,731,1,442,1,480,627,1536,222,4,2,1,1,2,266,617,2,10,6,144,675,2,4,2,5,49,439,7,1,1,2,103,268,1508,28,4,437,824,3,29,154
+11459,4105
 3286,13,13,13,11
 6395
-12882,1,1,1,6520,1291
-17734
+12974,1,1,1,6627,1324
+17934
 3411
 2956
 2957
-12632,9,906,4062,780,728,67,1425
-10441,400,1,237,515,1,1,1,1,455,68,2198,25,1,1,1,224,281,759,2,382,1,193,101,1,954,622,1,1,1,39,450,139,57,65,46,51,144,1,296,1,1,1,208,43,130,872,346,69,257,231,30,38
+12704,14,972,4112,791,725,69,1450
+10486,400,1,240,523,1,1,1,1,461,68,2289,25,1,1,1,226,278,756,2,381,1,191,103,1,997,631,1,1,1,40,453,142,58,64,49,51,139,1,294,1,1,1,204,43,131,898,350,69,240,231,30,38
 6230
 6751
 3089
-11473,733,125,1,1,267,2386,1,3,1,1,109,48,1,119,378,321,1,365,3420,123,43,240,694,6
-12414,6069,1002
-20207
-20729,1
-21052,253,58,1,1,16,497,8
-12418,218,416,88,19,303,738,1051,1,1,1,1,1,1,1,1,442,163,282,498,434,96,428,115,51,519,301,83,106,151,1,20,54,252,1,1,762,103,138,1,17,1,1,710,455,195,518,1
-12962,3751,311,1792,74
-11169,6033,2773,186
+11530,742,125,1,1,273,2467,1,3,1,1,109,47,1,119,375,320,1,365,3474,125,44,249,710,6
+12480,6209,996
+20423
+20959,1
+21265,252,59,1,1,16,511,8
+9660,2824,224,456,58,41,21,313,753,1053,1,1,1,1,1,1,1,1,440,161,278,506,468,99,432,122,51,525,302,86,106,138,1,20,54,254,1,1,773,107,150,1,17,1,1,697,454,213,519,1
+12745,321,2,3802,335,3211,52
+11219,6175,2787,194
 7349
 7379
-7724,1157,958,231,1,3555,1
+7724,1157,990,231,1,3666,1
 7308
 7363
 7816
 7822
 7355
-10100,663,742,447,1796,880,186,3596
-12759
-8560,1,341,14,7,30,151,1,758,19,12,16,10,1,1,1,1,1,1,151,473,1,1,1,184,83,313,310,84,112,199,54,131,199,32,71,410,243,53,486,91,1,27,231,8,56,146,142,88,63,129,84,137,15,6,66,21,1,58,79,16,49,29,247,1,1,259,48,235,232,47,1,60,169,378,9,279,24,30,54,21,28,70,8,8,15,29,22,7,1,67,44,56,28,164,5,133,76,82,96,21,92,1,40,16,174,132,26,31,4,222,87,402,89,135,12,211,47,95,17,8,46,30,59,32,284,75,7,5,49,11,68,546,177,115,1,31,10,6,454,125,62,26,45,110
-9763,1595,2447,1720
-14625,1324
-9368,1336,1115,469,25,1805,43,43,605,94,802,1,28,96,1702,773,241,32,6,1923,702,253,241,593
-13835,1,1707,1
-15851
-17139
-14659,899,622,401,1,774,554,72,4,1,1,1,1,22,1,1,135,11,56,1,1,1,105,1,1,241,33,1,1,1,52,543,4,1,43,40,1,94,1,1,170,38,1,29,427,121,331,1,1,1,1,1,22,36,1,1,1,101,96,1,1,1,1,1,1,1,1,1,1,1,1,40,158,88,1,58,1,21,1,70,41,1,1,1,1,1,1,1,1,5,1,38,1,1,14,1,1,1,1,31,15,2,1,9,276,396,1,1,1,1,1,1,14,22,1,1,1,1,1,1,1,1,5,28
-9620,107,1266,287,327,446,90,306,731,315,1019,1424,215,542,3,11,66,902,21,2,231,22,236,107,1,201,527,5,1,1,401,422,477,15,50,182,166,59,209,101,299,264,50,437
-9723,1547
-9188,1,814,1
-13828
-8960,135,214,1284,413,3,3,216,242,1348,380,1017,327,419,1377,2107,289,946,1,4,1,2,1176,778,1,471,1
-11831,2104
-16786
-16619,2216,2,1561,1053,85,318,1,36,1,179,1
-11755,8681
-20006
-13449
-13835,1,1707,1
-9704,561,67,424,2,109,381,415,6,15,1,1,717,491,257,215,26,169,22,6,349,71,35,14,141,1,1,1,67,278,2,203,44,339,1,15,1,71,1,63,1,6,133,6,27,188,9,23,18,1,1,1,443,160,1,143,115,202,8,48,2,31,1,150,392,62,89,18,28,32,299,227,113,483,57,1,38,10,52,1,1,1,15,1,110,6,160,37,1,375,92,181,36,154,1,44,49,13,7,21,3,1206,12,12,14,64,1,601,1,32,1
-9625,13,521,138,35,4,28,491,296,14,3,14,47,14,420,6,23,619,76,1,608,1,1,1,1,1,1,1,1,1,47,1,69,1,1,1,25,8,1,90,1,1,22,408,259,104,112,1,1,1,30,1,1,9,34,518,44,310,59,1,83,2,1,1,1,1,1,1,1,1,1,10,1,26,1,152,30,1,140,1,1,34,41,1,1,1,29,414,265,1,332,1,15,312,1,1,1,1,1,1,1,1,1,109,1,1,1,1,24,98,41,41,1,138,102,1,1,113,21,153,1,186,1,1,150,16,1,264,38,109,105,1,1,54,70,1,3,1,5,1,1,1,1,1,303,1,1,456,50,121,1,15,128,1,1,1,1,22,24,1,2,39,15,49,78,1,219,930,16,1,5,24,45,1,30,1,1,1,46,1,132,415,1,6,1,32,1,21
-11532,6313
-13767,4068
-15466,2247
+10131,678,753,452,1876,893,183,3649
+12849
+8560,1,341,15,4,29,150,1,794,19,13,16,10,1,1,1,1,1,1,150,487,1,1,1,184,82,316,320,83,112,202,54,133,203,32,71,429,270,53,517,91,1,27,230,8,57,147,148,91,63,131,84,135,15,6,65,21,1,58,80,16,49,29,245,1,1,259,46,234,230,47,1,60,171,389,9,302,28,30,54,23,31,70,8,8,15,29,22,7,1,66,44,56,28,174,5,133,77,84,98,21,92,1,40,16,176,132,26,31,6,218,79,404,91,135,12,213,48,96,17,8,51,30,60,31,4,296,76,7,5,49,11,71,527,179,114,1,32,10,6,465,132,61,27,46,111
+9795,1620,2532,1730
+14780,1318
+9364,1386,1129,475,25,1885,47,43,607,95,799,1,28,95,1743,789,243,31,6,1943,685,255,260,594
+13976,1,1717,1
+15999
+17325
+14814,895,617,407,1,813,564,74,4,1,1,1,1,22,1,1,137,11,56,1,1,1,106,1,1,242,33,1,1,1,54,535,4,1,41,40,1,94,1,1,171,39,1,30,435,125,344,1,1,1,1,1,22,36,1,1,1,106,94,1,1,1,1,1,1,1,1,1,1,1,1,40,141,88,1,57,1,20,1,69,43,1,1,1,1,1,1,1,1,5,1,38,1,1,15,1,1,1,1,31,15,2,1,9,294,389,1,1,1,1,1,1,19,24,1,1,1,1,1,1,1,1,5,27
+9640,119,1281,297,326,452,91,309,791,325,1038,1418,210,553,3,13,69,941,22,2,232,23,239,108,1,202,517,5,1,1,405,424,500,15,50,183,169,59,192,101,298,283,50,437
+9755,1572
+9184,1,851,1
+13969
+8957,135,213,1334,414,3,3,222,246,1381,416,1041,332,417,1372,2166,292,938,1,4,1,2,1204,779,1,471,1
+11891,2187
+16946
+16771,2270,2,1581,1039,86,369,1,181,1,10,1
+11815,8847
+20216
+13584
+13976,1,1717,1
+9558,178,564,69,433,2,109,390,420,6,15,1,1,723,524,282,221,27,181,23,6,348,71,35,13,149,1,1,1,68,282,2,200,44,339,1,15,1,70,1,64,1,6,132,6,28,185,9,22,20,1,1,1,437,164,1,144,117,211,8,51,2,31,1,160,409,62,89,18,31,36,303,231,113,488,57,1,34,9,44,1,1,1,15,1,110,6,164,35,1,378,92,183,37,160,1,47,49,12,7,24,4,1201,12,12,14,65,1,618,1,33,1
+9650,18,1,523,142,35,4,28,500,298,16,3,16,48,16,425,6,23,625,76,1,654,1,1,1,1,1,1,1,1,1,47,1,77,1,2,1,1,27,8,2,93,1,1,22,422,260,104,119,1,1,1,30,1,1,9,34,520,44,311,58,1,83,2,1,1,1,1,1,1,1,1,1,10,1,25,1,153,30,1,137,1,1,34,42,1,1,1,29,408,270,1,342,1,16,338,1,1,1,1,1,1,1,1,1,115,1,1,2,24,97,41,40,1,138,109,1,1,116,21,154,1,190,1,1,150,17,1,266,37,112,105,1,1,49,62,1,3,1,5,1,1,1,1,1,305,1,1,459,50,123,1,15,134,1,1,1,1,22,25,1,2,40,17,49,90,1,219,917,15,1,5,24,46,1,30,1,1,1,63,1,133,414,1,6,1,33,1,22
+11589,6456
+13909,4126
+15618,2295
 2605
-9835,11651
+9867,11832
 365
 5631
 7671
@@ -52938,8 +53185,8 @@ export const POSTINGS = `13591,4157
 6449
 6448
 4980
-12036
-12559
+12098
+12631
 7898
 6032
 6034
@@ -52955,19 +53202,19 @@ export const POSTINGS = `13591,4157
 7524
 1017
 2951
-10065
-20,10539,979
-13502
-16871
+10097
+20,10585,990
+13643
+17034
 8348
 7413
 7288
 2760
 6560
 7574
-19862,697,1147
+20065,721,1151
 5168
-14212,3786,1344,1140
+14362,3839,1340,1168
 7648
 8373
 8406
@@ -52976,57 +53223,58 @@ export const POSTINGS = `13591,4157
 1423
 3601
 8688,1
-12628
-8492,1,1,1,236,1,561,1249,1,773,1
-8513,557,1490,7718,3
-13410,2199,269,1,1,2514,1,1,1,220,1,47,12,1,75,1,36,366,150,1,1,10,1,1,1,1,1,1,1,1,1,100,173,35,1014,1,1,1,5,101,1,38,12,1,2,1,115,175,1,1,1,1,1,1,1,1,1,64,2,1,137,28,2,36,1,4,11,347,40,49,33,136,1,84,22,125
-9869,2962,250,4020
-9896
-9022,1466
-20437,1211
-17666
-21537
-13929
-20522
-9100,1,1,216,1,1,1,752,124,25,11,71,20,4,71,9,2,324,1,1,114,38,196,1,355,171,28,49,112,34,101,36,97,3,1,1,56,153,1,1,1,3,101,346,296,384,102,1,1,145,15,57,63,122,1,1,1,5,2,93,1,1,17,34,41,28,1,14,37,6,15,58,14,79,13,116,8,30,4,2,35,1,83,88,33,1,2,7,14,2,1,50,60,29,1,3,354,1,1,137,51,124,13,51,19,1,1,1,24,3,1,113,3,556,1,515,157,67,102,261,22,141,1,5,1,246,25,1,13,10,1,1,2,21,28,10,6,14,5,7,5,1,1,1,13,1,1,1,1,6,2,11,1,2,21,25,41,3,1,97,146,4,1,115,1,5,1,1,1,4,103,6,96,2,1,558,1,106,105,1,297,1,1,1,68,17,4,1,1,1,1,15,32,33,13,118,226,3,89,10,12,1,1,14,1,2,8,11,1,1,1,6,1,4,24,126,53,74,196,1,90,1,71,266,1,6,1,16,169,1,1,50,6,1,1,1,123,21,362
-13,15503
-16815
-12652,189,2344,1507
-10857,1206,1,223,87,529,983,1,209,194,65,1,124,295,30,80,29,118,721,1,1,1,1,1,1,520,1,494,308,1,935,555,78,1,2,57,38,623,155,1,66,26,85,41,569,223,239,446,40,51,515,1,209,1
-16585,2942,1
-14626,1324
+12700
+8492,1,1,1,236,1,557,1299,1,784,1
+8513,554,1539,7878,3
+13541,2217,268,1,1,2571,1,1,1,222,1,50,12,1,75,1,36,359,146,1,1,10,1,1,1,1,1,1,1,1,1,102,173,36,1044,1,1,1,5,99,1,38,12,1,2,1,98,175,1,1,1,1,1,1,1,1,1,61,2,1,140,28,2,36,1,4,11,365,41,46,31,134,1,90,22,127
+9901,3020,274,4092
+9929
+9019,1515
+20663,1216
+17864
+21750
+14072
+20749
+9096,1,1,216,1,1,1,788,124,25,11,75,21,4,74,10,2,329,1,1,113,39,198,1,365,169,29,52,112,34,101,38,97,3,1,1,57,156,1,1,1,3,101,365,323,403,114,1,1,144,15,57,63,123,1,1,1,5,2,93,1,1,17,35,43,31,1,15,37,6,15,59,14,81,13,118,8,30,4,2,35,1,83,85,33,1,2,7,14,2,1,50,61,29,1,3,352,1,1,137,52,121,13,50,21,1,1,1,24,3,1,111,3,557,1,529,180,67,107,260,22,150,1,5,1,248,26,1,13,11,1,1,2,21,28,10,6,16,5,7,5,1,1,1,13,1,1,1,1,6,2,11,1,2,21,25,41,3,1,98,147,4,1,115,1,5,1,1,1,4,106,6,96,2,1,547,1,107,105,1,300,1,1,1,70,17,4,1,1,1,1,16,36,33,13,122,238,3,90,10,12,1,1,14,1,2,8,11,1,1,1,6,1,4,24,130,52,74,179,1,89,1,69,268,1,6,1,17,187,1,1,50,6,1,1,1,121,19,367
+13,15655
+16978
+12729,204,2404,1510
+10903,1222,1,227,87,567,1022,1,210,201,67,1,126,292,30,80,30,118,718,1,1,1,1,1,1,518,1,506,334,1,952,559,80,1,2,58,38,612,156,1,67,27,85,41,593,224,242,427,41,51,737,1,28,1
+16737,2990,1
+14781,1318
 3036
 3035
 568,18
 3048
 3197
 3052
-17062
-11517,4972,76,1266
-12480,730,194,821,1526,1,6,1,6,1453,1777,1,531,690,568,142,228,1,336,16,71,18,1,1,334
-12506
-18351,2302
-16178,1368,604,491,141,493,1,104,437,803,390,540,731,51
-9435,68,1,68,1,1,1,1,1,1,1,1,43,1,534,55,27,52,1,1,1,1,21,1,1,567,335,1,1,1,1,1,1,426,1,1,1,1,1,1,93,1,321,1,1,309,1,97,199,1,1,1,294,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,115,2,2,1,1,1,1,1,369,17,1,68,12,86,8,292,1,177,1,1,1,1,1,30,1,1,232,1,1,79,1,1,1,1,1,71,280,193,56,16,1,10,32,58,1,1,1,23,97,20,70,1,1,2,196,1,20,30,176,544,1,1,110,1,1,219,1,1,310,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,107,1,1,1,1,1,1,1,1,1,1,1,128,1,266,52,1,1,15,83,4,40,28,107,195,1,1,1,1,33,1,1,184,1,1,50,7,15,1,1,1,174,74,1,132,111,1,117,30,28,1,1,1,2,155,1,776,1,44,1,1,1,2,181,1,1,1,1,97,215,66,1,75,7,10,86,227,1,1,4,31,1,46,79,294,80,88,131,50,89,21,141,147,24,20
-14332,3909,3677,359
-9016,397,853,615,822,367,7,240,1029,562,95,56,41,186,1,1,130,9,203,999,37,3,1,1,2023,554,383,217,1,2897
-18311
-8631,1,705,1803,1070,119,14,9,2605,125,10,1249,34,14,3270
-15415,2173,2307,1,1635,1,1,1,6,185,1
-11578,451,4,1852,860,1,10,34,991,5,1193,960,5,1349,5,2880,1
-10875,1,1096,140,178,149,1594,41,291,1,395,915,1,1,1,1,1,10,1,1,1,1,441,2,1,1,1,4,1,1,693,1489,862,1,1,1,1,12,17,1,1,1,1,1,1,1,1,8,1,7,106,220,1,4,1,1,1,1,1,1,8,913,616,7,1,1,1,1,1,1,3,1,1,1,79,1,98,1,1,7,1,1,654,2,1,107,228,67
-13768
-17104
-16578,980
-18489
-10085,2448,147,967,2922,6,665,2604
-12576
-16594,42,636,2207,31,297,505,1255,1,285
-9015,6571
-16944
-22163
-19848,2
-8517,554,1490
+17248
+11574,5064,81,1312
+12546,790,199,840,1526,1,6,1,6,1495,1782,1,534,606,102,580,125,226,1,338,16,88,18,1,1,328
+12573
+18555,2330
+16324,1412,619,495,142,482,1,104,441,830,373,544,746,52
+9431,75,1,84,1,1,1,1,1,1,1,1,47,1,544,54,28,56,1,1,1,1,21,1,1,576,342,1,1,1,1,1,1,433,1,1,1,1,1,1,93,1,323,1,1,313,1,97,218,1,1,1,321,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,123,2,2,1,1,1,1,1,385,22,1,71,12,84,8,293,1,184,1,1,1,1,1,30,1,1,237,1,1,79,1,1,1,1,1,71,277,194,56,16,1,9,32,57,1,1,1,24,96,20,70,1,1,2,194,1,20,29,176,545,1,1,112,1,1,227,1,1,337,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,111,1,1,2,1,1,1,1,1,1,1,1,128,1,267,57,1,1,16,85,4,40,28,108,199,1,1,1,1,33,1,1,185,1,1,48,7,16,1,1,1,176,76,1,133,98,1,117,30,30,1,1,1,2,155,1,787,1,45,1,1,1,2,196,1,1,1,1,97,216,71,1,75,6,9,86,210,1,1,4,31,1,45,77,297,97,89,132,47,84,21,148,149,24,19
+14485,3961,3696,367
+9013,396,867,25,626,836,369,7,244,1092,576,95,56,42,193,1,1,134,9,203,993,37,3,1,1,2074,559,387,214,1,2922
+18517
+8631,1,701,1855,1088,119,14,9,2692,125,10,1244,34,14,3324
+15566,2214,2320,1,1643,1,1,1,6,203,1
+11634,457,4,1932,870,1,10,34,989,5,1216,988,5,1347,5,2912,1
+10267,632,22,1,776,1,335,140,182,149,1671,42,300,1,394,911,1,1,1,1,1,12,1,1,1,1,437,2,1,1,1,2,1,1,712,1532,857,1,1,1,1,12,16,1,1,1,1,1,1,1,1,7,1,7,106,222,1,4,1,1,1,1,1,1,8,939,601,7,1,1,1,1,1,1,2,1,1,1,79,1,100,1,1,7,1,1,665,2,1,114,230,67
+13910
+17290
+16730,1018
+18696
+8916,538,51,421,2685,12,674,3541
+12648
+16746,42,675,2216,31,300,528,1259,1,284
+12021,2783
+9012,6723
+17107
+22394
+20051,2
+8517,551,1539
 4574
 1894
 8308
@@ -53076,118 +53324,118 @@ export const POSTINGS = `13591,4157
 8171
 8205
 4896
-12683
-18133
+12768
+18338
 5573
 6466,19
-11510,6315
+11567,6458
 23
-12027
+12089
 7557
-8797,1,4386,207
-18957
-12572,1319,2524,1,965,1,2,1,1,543,246,1527,367,51
-14412,906,555,497,1308,629,468,398,194,968,265,436
-12577
-9626,1,1,1,36,655,1,1,46,1,479,1,25,20,270,71,1,367,9,1,1,18,32,1,393,1,9,321,95,88,555,1,1,1,159,1,1,1,1,1,1,117,1,247,231,1,1,152,147,1,1,1,49,1,103,24,735,171,1,57,42,1,67,250,50,24,1,642,2,1,1,3,773,1,1,1,173,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,129,167,1,3,240,1,1,33,1,14,195,1,1,114,749,124,1,1,168,7,82,123,1,1,58,1,97,2,60,305,1,1,1,36,9,1,1,1,52,34,110,150,1,1,2,1,9,7,235,234,118,111,215,97,1,9,31,136,446
-10800,1
-9735,1561
-15023,1288
-7556,2038,3449
-17768
-11959,87,1779,1,510,313,65,1,8,2,95,243,1,473,1,62,141,321,1,4,2,1834,862,1
-8966,1472,40,1,1,925,350,44,1,4,236,5,82,2,1582,795,1,3,40,4,23,326,1,16,32,1,100,20,246,1,136,1,33,340,2,72,1,7,22,1,17,105,51,100,1,1,26,1,1,37,42,46,1,1,8,1306,1,684,95,49,50,48,3,62,1,1,1,13,7,36,37,1,1,8,8,6,1,309,1,11,23,1,222,1,2,1,1,1,1,59,125,2,7,3,1,5,44,18,1,3,9,12,21,8,9,734,1,1,7,1,1,1,1,154,1,1,1,1,1,2,1,1,1,72,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,21,23,1,1,1,1,1,1,47,3,1,1,11,9,1,2,4,1,6,1,4,2,1,15,4,2,2,1,4,211,1,1,1,1,1,1,1,1,1,9,1,1,1,1,67,1,1,1,1,1,1,2,25,1,1,1,1,1,1,1,1,1,1,1,20,1,1,1,7,29,24,1,1,1,1,1,1,1,1,9,25,1,1,1,1,1,2,6,1,1,4,1,4,3,5,9,3,1,6,2,1,259,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,14,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,12,1,1,1,6,1,2,1,1,1,1,1,1,1,1,1,1,1,4,1,7,1,1,5,1,1,1,1,4,3,2,1,1,69,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,5,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,4,1,1,2,1,1,1,1,1,1,1,1,1,20,4,1,1,1,1,5,1,1,1,1,1,1,1,1,1,4,1,1,1,2,12,2,3,84,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,3,1,1,1,1,1,2,1,1,1,1,1,4,3,1,3,1,1,2,1,1,3,1,1,3,2,1,20,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,3,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
-19671
-7564,3962,128,1126,180,32,848,2,521,162,1,653,368,2,57,160,9,1,840,19,13,26,105,20,509,51,249,230,177,1,21,113,240,615,31,1,238,1,449,53,48,31,23,8,297,69,448,272,1,4,1,1,13,18,485,20,99,1,1,1,2,1,54,293,6,250,62,7,57,15,35
-8527,1,85,1,1,7,1,5,712,1,989,244,1,194,1,1,1,1,1,1,1,1,1182,89,1,267,1575,1,93,87,489,88,136,137,104,1290,1707,109,653,1686,359,36,501,505,11,194,238
-14717,873,19,269,1,1,185,1833,496,1,1,1,220,1,47,12,1,478,150,1,1,10,1,1,1,1,1,1,1,1,1,100,173,35,1014,1,1,1,5,101,1,38,12,1,2,1,290,1,1,1,1,1,1,1,1,1,64,2,1,137,28,2,41,358,28,12,49,33,136,1,84,22,125,111
-15825,2260,793,657,2259,553
-18228,951
-8572,1,3142,1,2114,363,6334,236,2,2,1,3,4,547,1,3,734,38,1,3,4
-8089,2287,13,195,1,1056,45,233,1391,625,708,1,336,1,99,21,841,17,1,1,100,215,1,1,855,729,600,1,212,1,34,63,8,843,63,1020,147
-20892,1
-12980
-17505
-9672,6095,2205,1,92,2503,1
-3611,101,5118,74,210,184,1,322,24,99,64,1,57,27,39,110,36,33,270,233,57,1,55,12,6,41,1,34,99,75,328,1,155,25,62,1,270,56,38,16,142,3,128,164,168,243,529,58,257,82,80,36,129,306,50,1,205,45,1,10,27,54,35,36,185,70,3,4,1,86,5,316,76,21,1,14,1,13,85,107,162,20,1,103,38,34,211,31,1,1,1,61,8,120,42,1,239,367,12,115,24,103,21,132,88,3,185,132,16,35,95,29,22,122,64,143,199,16,1,1,1,17,27,12,185,44,3,16,3,12,88,254,221,1,23,37,26,428,69,83,3,3,4,2,3,3,2,8,3,3,3,10,46,86,66,62,8,23,28,3,181,165,27,3,3,166,232,79,44,11,30,3,3,3,3,3,3,3,5,140,104,42,45,2,8,34,61,1,2,1,118,4,13,3
+8797,1,4512,212
+19154
+12644,1390,2530,1,1006,1,2,1,1,554,250,1524,376,52
+14567,902,552,497,1359,636,472,391,190,995,267,421
+12649
+9651,1,1,1,42,661,1,1,46,1,1,486,1,26,20,274,76,1,368,9,1,1,18,36,1,395,1,9,325,95,94,605,1,1,1,165,1,1,1,1,1,1,120,1,258,232,1,1,152,154,1,1,1,49,1,106,24,735,170,1,56,42,1,67,249,50,24,1,641,2,1,1,3,816,1,1,1,172,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,129,177,1,3,241,1,1,34,1,15,197,1,1,115,740,130,1,1,164,7,82,124,1,1,61,1,96,2,60,314,1,1,1,37,9,1,1,1,54,36,120,150,1,1,2,1,10,7,238,217,118,108,218,97,1,9,31,154,445
+10846,1
+9767,1586
+15176,1283
+7556,2057,3542
+17968
+11094,926,88,146,1712,1,522,314,66,7,2,94,244,1,471,1,60,142,319,3,2,1889,871,1
+8963,1520,40,1,1,937,353,44,1,4,238,5,83,2,1661,808,1,3,40,4,23,324,1,16,32,1,100,20,244,1,137,1,33,337,2,72,1,7,22,1,17,104,49,100,1,1,28,1,1,37,42,46,1,1,8,1357,1,689,98,49,50,48,3,65,1,1,1,13,7,36,37,1,1,8,8,6,1,300,1,11,25,1,218,1,2,1,1,1,1,59,126,2,7,3,1,6,45,18,1,3,9,12,21,8,9,758,1,1,7,1,1,1,1,156,1,1,1,1,1,2,1,1,1,76,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,20,22,1,1,1,1,1,1,47,3,1,1,11,9,1,2,4,1,6,1,4,2,1,15,4,2,2,1,4,194,1,1,1,1,1,1,1,1,1,9,1,1,1,1,65,1,1,1,1,1,1,2,24,1,1,1,1,1,1,1,1,1,1,1,21,1,1,1,7,30,24,1,1,1,1,1,1,1,1,9,26,1,1,1,1,1,2,6,1,1,4,1,4,3,5,9,3,1,6,2,1,277,1,20,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,16,6,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,7,1,1,1,1,1,1,1,1,3,1,6,5,1,18,1,2,1,1,1,1,1,1,1,1,1,1,1,10,1,1,5,1,1,1,1,4,3,2,1,1,66,1,1,1,1,3,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,14,1,1,1,1,1,1,1,1,1,6,3,1,1,1,1,1,1,1,1,1,1,4,1,1,1,3,1,1,2,1,1,1,1,1,1,1,1,1,20,1,1,2,1,4,1,1,1,1,5,1,1,1,1,1,1,1,1,1,1,1,4,1,1,1,2,12,2,3,85,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,4,1,1,1,1,1,2,1,1,1,1,1,4,3,1,2,1,1,2,1,1,3,2,1,3,2,1,19,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,2,1,1,1,6,1,1,4,1,2,1,14,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,2,1,1,2,1,1,2,2,2,2,1,1,1,1,1,1,1,1,1,1,1,3,10,2,1,1,1
+19873
+7564,4019,131,1156,194,40,877,2,533,164,1,650,367,2,55,161,9,1,842,19,13,28,111,23,537,51,251,237,180,1,21,115,239,608,31,1,240,1,452,54,48,31,24,8,306,82,454,253,1,4,1,1,13,18,485,20,116,1,1,1,2,1,55,286,6,259,61,7,58,15,35
+8527,1,85,1,1,7,1,5,708,1,1030,253,1,194,1,1,1,1,1,1,1,1,1197,90,1,271,1652,1,93,88,500,87,134,138,104,1285,1762,111,658,1702,363,36,484,519,11,196,241
+14870,869,19,268,1,1,183,1888,500,1,1,1,222,1,50,12,1,471,146,1,1,10,1,1,1,1,1,1,1,1,1,102,173,36,1044,1,1,1,5,99,1,38,12,1,2,1,273,1,1,1,1,1,1,1,1,1,61,2,1,140,28,2,41,376,30,11,46,31,134,1,90,22,127,111
+15974,2316,790,655,2291,554
+18433,949
+8572,1,3203,1,2194,372,6411,239,2,2,1,3,4,530,1,3,745,45,1,3,4
+8089,2325,13,203,1,1069,46,233,1459,640,719,1,335,1,99,21,837,16,1,1,100,215,1,1,893,743,607,1,215,1,34,63,8,835,63,1049,146
+21118,1
+13092
+17695
+9703,6214,2258,1,94,2525,1
+3611,101,5118,74,206,184,1,346,35,100,64,1,57,27,40,110,35,32,277,241,57,1,55,12,6,41,1,33,101,75,338,1,155,25,61,1,274,56,38,16,144,3,132,164,174,261,567,61,269,81,80,35,131,314,52,1,207,45,1,10,27,54,35,34,185,70,3,4,1,86,5,314,77,21,1,14,1,13,82,108,160,21,1,102,38,32,213,31,1,1,1,61,8,123,42,1,251,392,14,116,24,102,21,132,96,3,187,135,16,35,16,81,29,22,123,62,146,202,16,1,1,1,17,27,12,172,44,3,16,3,12,94,250,225,23,37,26,69,371,68,96,3,3,4,2,3,3,2,8,3,3,3,10,46,86,67,62,8,26,30,3,179,148,27,3,3,163,234,80,45,14,43,3,3,3,3,3,3,3,5,142,101,40,42,2,8,34,61,1,2,1,125,4,14,3
 8122
 2925
 2926
 7549
 5983
 5870
-9764,1066,1,528,653,1,22,1706,2359,1704
+9796,1079,1,540,658,1,22,1786,2363,1758
 7733
-9901,7113
-11756,4050
-20513,1255,574
-12148,1458,1,724,135,1271,79,554,263,1677,465,1437,123,701,778,319,1,1,227
-10426
-9157,963,679,2793,919,1425
-10927,1,3549,4017,1,1968
-9774,1,368,339,892,744,421,74,2,29,811,126,3,1,415,400,13,694,2719,91,309,1743,1675,450,58,153,17,9,2,1,25,14,14,2,6,2,2,7
-9325,40,1105,491,64,66,6,641,42,390,62,61,2152,525,36,1289
-13503
-13954,4016
-17502
-11662,9803,520
-9028,397,1073,1185,841,72,160,16,4,200,241,30,31,935,1,889,41,9,109,1,22,1,3,419,626,1,58,4,73,58,192,173,1,326,195,22,23,101,289,202,114,1,103,1,574,181,7,17,308,256,104,133,327,139,1,13,1,2,367,121,160,3,1,4,1,1,1,6,1,1,44,6,138,1,32,201,102,104,1,4,112,40,3,24,74,1,29,9,2,1,1,1,1,1,1,1,2,239,1,1,1,10,59,27,1,2,1
-17119
-17405,1869,10,1194,138,30,1054
-9509,650,2229,992,1734,55,92,193,1,3352,59,229,16
-13913,1,2570,2
-15596,2303
-12626,4029,3167
-20794,972,71,382
-10845,1,1172,1,1411
-22092,154,1,74
+9934,7253
+11816,4139
+20740,1261,574
+12211,1538,1,734,137,1266,78,553,267,1731,469,1443,133,688,797,317,1,1,230
+10471
+9153,998,694,2891,930,1419
+10974,1,3657,4069,1,1987
+9806,1,369,352,903,749,429,76,2,34,869,135,3,1,414,412,13,692,1883,883,92,313,1744,1518,182,450,57,1,154,18,9,2,1,25,14,14,2,6,2,2,7
+9321,40,1154,493,64,67,6,654,41,393,65,61,2241,523,36,1284
+13644
+14097,4075
+17692
+11722,9955,532
+9025,396,1123,1199,852,73,178,16,4,58,1,163,256,30,32,64,893,1,892,40,9,109,1,22,1,3,417,624,1,58,4,74,60,198,179,1,355,193,22,23,101,299,207,114,1,103,1,575,172,7,17,310,259,104,134,338,151,1,13,1,2,373,119,143,3,1,4,1,1,1,6,1,1,44,6,135,1,33,202,103,121,1,4,113,41,3,24,69,1,26,9,2,1,1,1,1,1,1,1,2,246,1,1,1,11,59,27,1,2,1
+17305
+17595,557,1321,10,1221,1,141,32,1053
+9517,675,2262,1057,1756,54,92,193,1,3410,54,225,16
+14056,1,2576,2
+15745,2355
+12698,4109,3218
+21024,975,67,385
+10890,1,1189,1,1482
+22323,155,1,75
 4069
-15453,465,4419,361
-13039
+15605,462,4496,367
+13151
 6231
-17444
-9263,9,1168,487,1,960,232,2356,1,1436,76,92,40,1744,629,1,195,721,130,921,1,639,126,638
-11967,1,2689,1
-9364,936,461,60,48,18,163,1024,53,1831,1,1,13,179,105,103,141,2,5,1,46,285,14,1,198,3,704,1,4,85,326,32,30,1871,2,295,2,204,2440
-9836,4500,1405,5070,1054
-19863
-10048,1369
-20216
+17634
+9259,9,1217,489,1,973,234,2449,1,1430,75,90,40,1798,636,1,198,710,131,947,1,626,124,654
+12029,1,2782,1
+9360,976,471,59,49,18,165,1038,54,1911,1,1,13,186,106,105,143,2,5,1,46,282,14,1,199,3,701,1,4,83,323,33,32,1928,2,295,2,206,2446
+9868,4621,1402,5150,1051
+20066
+10081,1394
+20434
 8593,1
-13936,2178,1,797,2626,1
-11801,4081,717,2,3191,1,1,263,422,262,685,226,157,322,1,194
-15428,2291,2655,1
-16633,396
-13769,4067
-15414,5590
-10930,46,447,701,47,1432,838,5,35,5,526,1,906,1,1,112,1702,740,228,1,380,333,1,1,2408,1,1,1,24,1,182,1,1,1,31,1
-12842,3872,150,664
-9765,989,606,484
-11149,369,1058,252,305,67,1273,688,1245,12,87,129,270,136,495,2,295,521,470,1515,551,1029,7,313,120
-13174,205,1794,1,2608
-21079,876,290,119
-17470,311,1082,1
-13466,1390,728,1,216,109,498,147,278,26,80,66,143,78,1,2,45,691,471,620,43,96,41,296,991,1,599,1,41,596,394
-12456,466,37,43,203,723,155,6,48,54,33,2644,7,80,61,60,33,1,166,38,452,42,1,1077,1047,193,31,237,1269
-12036
-8621,33,349,1,1813,620,561,1634
-9096,27,1471,40,2200,531,930,1892,4292,1446,461
-13818,1
-15465,149,5423,36
-12206,1,123,310,548,1,2,829,1160,103,30,402,7,1,1,1,1,1,1,1,1099,435,6,406,1,1,614,656,1,1,1,1,1,1,7,3,10,1,109,205,1,166,220,161,423,298,312,21,22,8,1,1,1,1,1,1,1,237,101,624,1,8,1,59,1,104
+14079,2181,1,814,2663,1
+11861,4169,721,2,611,2631,1,1,271,438,265,667,245,158,320,1,197
+15579,2340,2681,1
+16785,426
+13911,4125
+15565,5652
+10977,46,458,705,48,1512,850,5,35,5,524,1,902,1,1,111,1754,746,232,1,369,333,1,1,2643,1,1,1,25,1,2,1,7,1,10,1
+12934,3937,156,691
+9797,1003,617,487
+11197,378,1073,270,337,71,1302,685,1242,12,89,130,281,155,503,2,305,525,473,1534,551,1027,7,322,120
+13300,210,1815,1,2656
+21292,887,298,120
+17660,321,1087,1
+12590,1011,1407,725,1,216,109,498,149,290,26,80,76,156,84,1,2,44,702,476,610,47,96,39,297,1018,1,584,1,40,618,392
+12522,504,37,51,217,740,156,6,50,58,33,2657,7,80,71,73,33,1,171,38,461,42,1,1079,1050,202,31,249,1274
+12098
+8621,33,346,1,1861,633,565,1715
+9093,26,1521,40,2246,568,954,1885,4373,1443,470
+13960,1
+15617,146,5487,36
+12272,1,123,321,597,1,2,846,1169,103,29,401,7,1,1,1,1,1,1,1,1112,463,6,414,1,1,621,647,1,1,1,1,1,1,7,3,10,1,111,205,1,167,222,163,445,299,314,18,9,8,1,1,1,1,1,1,1,235,102,639,1,7,1,57,1,104
 2583
 754
-11299,1
+11356,1
 4987
 3980
 6814
 6844
 1248
-9201,1,111,704,1,53,945,884,1033,172,325,2,195,288,349,45,285,583,35,1487,708,123,515,45,35,78,386,276,85,258,7,43,1,1,1002,1,18,1,1,708
+9197,1,111,413,328,1,52,960,897,1077,187,339,2,205,288,357,47,287,580,32,1493,743,123,528,47,35,78,388,274,77,262,7,41,1,1,1029,1,18,1,1,695
 5453
 5031
 5034
-14836,1324
+14988,1316
 5024
 5023
 5025
@@ -53201,121 +53449,121 @@ export const POSTINGS = `13591,4157
 6992
 6942
 6998
-14203
-9180,1,816,1
+14353
+9176,1,853,1
 3979
-11169,6033,2773
-8682,1,151,123,52,1,7,112,3,95,103,26,1,561,221,312,22,173,1,3,99,76,1,140,378,1,52,61,150,20,84,29,1,56,41,106,1,63,1,23,1,65,446,78,32,133,146,1,171,4,252,43,51,57,234,55,60,165,22,71,1,8,1,141,150,201,74,11,39,1,121,291,43,1,10,1,86,41,13,32,136,42,10,169,20,106,350,62,1,22,1,86,14,81,20,30,34,1,50,17,110,298,22,45,111,255,1,1,24,8,13,66,43,31,265,98,42,1,13,1,78,25,289,340,60,1,128,31,106,72,21,102,84,128,35,19,13,71,68,6,6,2,17,223,1,77,28,57,9,4,15,57,57,6,46,1,121,60,1,30,52,1,1,75,17,57,136,63,1,3,1,1,57,11,17,45,34,1,9,353,62,16,1,1,11,22,45,42,8,30,178,9,1,1,177,69,4,22,190
-10912,923
-21246,30
-16871
-9294,657,1,2196
-13275,1,1
-16444,3380,1602,960
-12417,2304,2475,1919,396,456,1,94,296,1,377,10,260,23,1,25,79,1,4,425,1,1
+11219,6175,2787
+8682,1,151,120,52,1,7,111,3,95,103,26,1,598,221,324,22,174,1,3,99,75,1,142,260,128,1,52,61,149,20,89,29,1,55,41,106,1,65,1,23,1,65,455,79,37,146,160,1,186,5,261,45,20,35,65,233,55,59,167,22,74,1,8,1,146,154,201,74,11,36,1,121,291,40,1,10,1,88,41,13,32,137,41,10,168,20,104,349,63,1,22,1,86,15,81,22,29,30,1,6,1,49,17,117,323,1,1,22,45,117,253,1,1,24,8,13,69,47,32,268,100,44,1,13,1,78,25,290,342,54,1,123,31,112,70,19,102,84,129,36,21,12,71,68,6,6,3,17,230,1,78,29,59,8,4,17,68,57,6,46,1,122,60,1,30,9,48,1,1,74,16,57,119,63,1,3,1,1,57,11,17,44,33,1,9,355,79,16,1,1,11,22,46,42,8,32,169,9,1,1,183,71,4,22,191
+10958,937
+21457,31
+17034
+9290,694,1,2226
+13403,1,1
+16593,3434,1611,981
+12483,2391,2263,1,231,19,1928,395,462,1,99,311,1,381,10,243,23,1,25,78,1,3,433,1,1
 5019
 6426
 37
-12298,2753,41,1297,1266
-16221,2460
-11413,171,1073,66,177,161,212,454,1361,1,1297,1,454,18,128,305,137,138,450,869,1340,1,1
-10302,2153,4420,235,3016,1537
-18349,1055,9,2285,278,2
-15217,1
-11511,73,2243,4000
-12577,3863
-12870,86,168,22,3809,806,10
-10134,291,1130,144,48,46,184,46,20,41,222,1330,228,457,147,261,1,1,10,87,1,10,204,1,6,16,737,1,1,19,1,1,298,6,1,228,1430,126,327,4,307,618,363,1,144,1170
-12,12669
-18311
-10844,238,935,38,215,10,2541,219,3961,1,1,1867,1,94,1,1,1406,33
-7795,13097,1
-9038,1,1011,1369,290,1,2023,1093,645,656,89,2451
-12023,2718,87,1,1301,1
-12700,284,4,188,352,2959,180,90,210,1,206,290,54,46,119,46,1,1095,1,1,141,1,1,103,1,156,1,583,237,190,955,132,100,178,30,4,112,525
-9143,1522
-11077,1,795,1,7491
-9275,1,3,1,1413,1,720,1,61,1,1,37,298,1,80,3595,3158,956
-11448,2200,1825,2,2316,3,58,1,1268,1,253,1324
-11412,3205,112,337,432,440,186,2,233,1883,514
-21232,794
-16212,2520,881,51
-19676,1120,379,605,248,215
-11854,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,94,224,1,1,1,2456,5,261,1,1049,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,294,1,1,1,1,1,3,1,96,1,2159,1,166,748,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,3,1,1,1,6,17,83,9,1,1,1,19,1,1,4,1,2,34,1,3,1,1041,9,1,57,44,394,1,1,1,1,1,1,1,1,1,1,1,1,18,1,1,1,1,1,1,1,1,1,1,3,1,66,1,16,1,1,1,6,1,14,4,1,456,192,1,1,1,1,1,1,1,1,1,1,10,8,23,1,213,1,1,1,1,76,1,16,1
-11767,1,2668,1
-8466,84,1,23,1,714,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,34,1,1,31,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,11,292,1,251,76,1,1,957,1,1,2,4,1,1,1,1,47,1,1,1,4,1,2,1,1,30,24,1,1,1,1,3,1,1,1,1,1,13,1,1,114,1,120,1,505,256,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,51,1,1,1,1,56,1,1,26,16,2,1,1,1,1,1,1,14,1,1,1,3,2,1,1,1,1,6,5,1415,1,95,647,440,1,37,1,30,1,3,10,1,19,13,1,1,1,11,2,3,1,2,370,773,1,1,1,1,1,1,76,1,1,19,33,2,1,1,1,1,5,2,1192,1,132,199,783,1,44,38,15,1,344,554,1154
-13965
-12341,1
-11465,327,314,1558,15,20,499,198,1,1,1,7,1,107,23,4,2,35,1,231,73,12,2,1,51,1,499,1,47,207,3,28,160,2,41,117,159,7,1,95,1441,641,2,50,4,1,8,44,50,21,102,1,11,20,22,36,1,319,282,1,1,66,16,105,1,5,83,742,3,303,1,91,45,554,264,231,433,1,36,1,30
-8952,272,1,891,2,7,678,266,1,371,1,122,230,184,1,1,1,3,1,18,1,1,19,1,63,169,3,1,620,985,1,1,8,1,638,187,30,3,2,1,4,93,658,1,1,73,48,298,1,1,1,166,11,1,1,30,104,1,1,111,582,471,338,30,150,2,2,520,78,112,111,17,30,645,1,213,23,877,245,576,89,61,420,207,1,1,45,30
-17485
-21875,382
-12929
-12140,1730,1,1190,952,1,1566,1,888,1,323,1
-12193,1,1,1,6,1
-12119,11,2203,1,136,371,1,67,113,49,736,2,1,1,1,98,1,76,199,40,1,1,57,2064,1,82,1,2,1,1,28,26,153,760,2,7,33,3,63,1,44,60,20,812,1,158,139,1,51,34,1,24,230,1,1,1,1,73,8,39,22,1,67,1,1,28,1,1,19,345,1,59,1,1,1,1,28,62,124,1,1,30,1
-12358,1,2622,99,21,860,100,172,44,1,93,1491,814,34,64,7,1926,147
-11456,394,1,462,1379,52,808,1,79,6,7,2,1,408,44,940,1,4,10,102,1,9,45,62,30,1,7,1,1,6,17,13,41,1,1187,233,580,26,1,1,26,1,14,88,1,129,1,11,16,1,6,1,17,4,52,611,30,29,98,57,39,12,5,11,1,4,1,3,766,273,120,80,148,24,198,81,263,1,35,12,120,17,1,1,1,6,18,1,182,1,1,1,31,1,42,1,19,1
-15585,2637,1,1,1319
-12056,1,224,73,1506,993,729,1,1,1,208,1,1,1,1,1,1,1,1,26,1,2394,1,1,1305,1,1,1,11
-16072,2534,944,549,555,157,534,173,1,225,80,41,105,9,108,61,140,77,35
-11155,85,1911,1051,1042,22,389,2603,1,1,1,623,49,185,258,536,752,1,1,6,1,1,541,21,1,121,33,413,1,1,11,1,1,1,1,1,1,53,3,57,98
-12403
-10845,1,1172,1,7026
-9149,3,1003,8,1,6,6,1,3,23,11,1,2,15,5,15,4,11,5,1,16,4,2,8,22,37,11,20,1,6,27,247,2,32,1,71,1,2,54,15,1,3,6,4,2,2,3,4,2,7,6,11,1,2,83,1,110,363,151,13,39,21,282,4,1,132,1,1,29,1,54,87,12,23,1383,121,1,79,18,68,2,1,8,72,27,1,8,2,35,19,28,7,3,46,130,169,15,7,5,1,158,31,1,13,4,61,12,33,11,2,1,4,1,46,27,59,3,1,27,7,416,256,1,131,114,7,12,62,1,34,78,22,7,1,7,1,1,1,9,59,44,36,11,1436,111,18,37,1,87,6,20,5,35,3,135,12,58,152,68,3,30,1,1,1,13,39,10,16,1,94,567,1,247,1,12,17,1,24,11,1,16,1138,1,441,84,12,22,2,1,5,4,94,232,140,17,203,14
-9944,1114,3759,99,484,843,109,4,2125,166,110,846,67,524
-10481,5702,2042,3045
-9126,624,18,872,701,22,2443,1720
-17637,1,1,2610,1,1321,609
-16753,2721,29,496
-8529,557
-8881,287,447,191,32,1,48,70,78,20,2,9,2,14,80,124,438,1,68,142,79,117,299,63,1,11,63,1,83,28,1,53,93,1,3,92,3,1,6,123,1,105,107,12,43,30,29,36,104,50,315,11,52,156,71,46,302,208,14,40,2,2,1,16,1,6,44,13,1,35,5,33,152,13,10,17,184,85,3,52,141,3,1,62,7,7,13,4,14,6,66,13,14,11,4,24,25,3,162,1,64,77,19,79,34,98,27,66,2,4,1,1,3,10,1,3,36,62,9,76,1,1,109,1,32,72,38,1,1,1,49,2,4,3,1,2,3,10,16,23,1,1,1,1,1,1,1,38,10,18,48,28,89,2,2,19,5,14,83,76,1,25,2,24,35,14,38,131,201,6,20,1,2,87,20,79,8,151,39,11,113,1,17,24,21,44,16,1,2,1,1,29,184,2,35,1,47,40,56,5,1,118,67,2,6,15,7,39,36,53,105,1,1,1,1,1,11,12,20,90,50,24,2,2,16,16,62,64,5,3,29,16,2,20,19,39,10,28,1,41,2,31,3,6,1,1,1,50,2,21,117,53,1,1,7,27,40,9,4,14,9,6,9,4,18,10,5,19,17,19,44,1,1,4,1,2,7,4,23,4,107,115,80,79,146,80,23,27,3,8,21,7,29,34,2,132,43,23,48,24,12,52,177,81,18,1,1,1,8,24,37,83,1,30,1,29,3,34,41,17,20,48,63,44,114,13,73,74,52,10,163,1,1,1,1,1,8,81,1,45,122,1,17,60,1,16,1
-9124,570,585,358,55,517,603,4162,1,70,804,571,576,541,921,4,27,455,3,367,297,630,30,286,165
-15976,1,3650,1
-21645,722
-13919,63,5350,1212
-8595,1,1430,1
-16687
-10101,3119,493,6093,100,1526
-19749
+12364,2840,41,1292,1316
+16368,2523
+11471,169,1095,73,196,169,228,468,1372,1,1292,1,469,18,138,323,136,138,463,868,1356,1,1
+10338,2183,4517,258,3044,1554
+18553,1050,9,2317,271,2
+15366,1
+11568,72,2328,4059
+12649,3940
+12962,98,186,24,3848,843,10
+10165,304,1,1142,147,94,186,46,20,41,226,1407,227,468,149,259,1,1,10,86,1,10,205,1,6,16,733,1,1,19,1,1,295,6,1,230,1482,127,331,4,310,613,360,1,146,1198
+12,12754
+18517
+10889,241,949,38,219,10,2627,220,4005,1,1,1899,1,78,1,1,1426,33
+7795,13323,1
+9035,1,1047,1394,293,1,2104,1103,645,650,90,2514
+12085,2809,86,1,1295,1
+12716,69,211,1,99,4,122,80,369,2965,184,97,222,1,199,24,291,54,46,129,46,1,1102,1,1,131,1,1,105,1,157,1,586,244,201,944,135,99,196,30,4,115,524
+9139,1572
+11125,1,807,1,7630
+9271,1,3,1,1463,1,732,1,60,1,1,37,301,1,80,3687,3215,950
+11505,2285,1835,2,2364,3,58,1,1271,1,249,1357
+11470,3302,110,337,431,437,183,2,235,1940,519
+21443,808
+16359,2583,873,51
+19878,1148,1036,229,196,65
+11914,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,96,225,1,1,1,2547,6,259,1,1044,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,294,1,1,1,1,1,3,1,96,1,2219,1,168,738,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,6,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,3,1,1,1,6,17,85,9,1,1,1,19,1,1,4,1,2,34,1,3,1,1069,9,1,57,44,375,1,1,1,1,1,1,1,1,1,1,1,1,19,1,1,1,1,1,1,1,1,1,1,3,1,67,1,16,1,1,1,6,1,14,4,1,472,187,1,1,1,1,1,1,1,1,1,1,15,8,25,1,214,1,1,1,1,77,1,16,1
+11827,1,2763,1
+8466,84,1,23,1,710,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,34,1,1,31,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,1,11,328,1,252,76,1,1,971,1,1,2,4,1,1,1,1,48,1,1,1,4,1,2,1,1,30,24,1,1,1,1,3,1,1,1,1,1,13,1,1,123,1,120,1,508,259,1,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,54,1,1,1,1,56,1,1,26,16,2,1,1,1,1,1,1,14,1,1,1,3,2,1,1,1,1,6,5,1491,1,95,660,438,1,37,1,30,1,3,10,1,19,13,1,1,1,11,2,3,1,2,369,769,1,1,1,1,1,1,76,1,1,19,33,2,1,1,1,1,5,2,1236,1,140,200,792,1,44,38,15,1,337,553,1182
+14108
+12407,1
+11522,330,316,1638,15,20,507,202,1,1,1,8,1,107,23,4,2,35,1,228,73,13,2,1,51,1,497,2,47,205,3,28,159,2,41,116,158,7,1,96,1493,646,2,52,4,1,52,50,21,105,1,11,20,22,36,1,310,280,1,1,83,105,1,6,34,1,49,766,3,309,1,89,45,537,282,227,438,1,37,1,30
+9220,1,926,2,7,370,591,1,381,1,354,186,1,1,1,3,1,18,1,1,19,1,63,38,135,3,1,646,1035,1,1,8,1,651,187,28,3,2,1,96,658,1,1,72,46,298,1,1,1,163,11,1,1,30,45,60,1,1,3,109,597,498,348,30,151,2,2,526,79,111,114,17,30,636,1,214,23,902,248,559,88,62,431,213,1,1,47,30
+17675
+22102,388
+13033
+12203,1809,1,1201,947,1,1610,1,902,1,327,1
+12259,1,1,1,6,1
+12181,12,2293,1,138,368,1,68,113,49,732,2,1,1,1,98,1,75,197,41,1,1,58,2120,1,85,1,2,1,1,27,27,155,750,2,7,34,3,63,1,44,62,20,836,1,160,141,1,51,34,1,24,213,1,1,1,1,71,8,38,23,1,68,1,1,29,1,1,19,363,1,61,1,1,1,1,27,59,119,1,1,31,1
+12424,1,2709,99,21,855,100,171,45,1,93,1543,824,34,64,7,1947,146
+11513,397,1,468,1455,52,821,1,79,6,6,2,1,407,44,935,1,4,10,98,1,9,48,63,30,1,7,1,1,6,17,13,41,1,1231,241,584,29,1,1,26,1,14,89,1,131,1,11,16,1,6,1,17,4,52,600,32,28,98,59,39,12,5,11,1,4,1,3,790,277,120,63,148,24,197,82,281,1,35,12,121,23,196,1,1,1,25,1,2,1,7,1,10,1,33,1,18,1
+15734,2693,1,1,1314
+12118,1,228,73,1581,1004,726,1,1,1,208,1,1,1,1,1,1,1,1,26,1,2450,1,1,1300,1,1,1,11
+16218,2595,937,560,576,155,517,173,1,243,81,36,102,9,115,60,142,78,35
+11203,92,1980,1077,1043,23,386,2659,1,1,1,620,44,191,254,542,779,1,1,6,1,1,519,22,1,123,33,432,1,1,11,1,1,1,1,1,1,48,3,54,98
+12469
+10890,1,1189,1,7161
+9145,3,1040,8,1,6,6,1,3,22,11,1,2,15,6,17,4,11,7,1,16,4,2,7,23,37,12,20,3,6,32,248,2,32,1,71,1,2,53,15,1,4,6,4,2,2,3,4,2,7,6,11,1,2,84,1,111,372,150,13,43,21,284,4,1,132,1,1,30,1,57,87,12,23,1459,121,1,80,18,68,2,1,8,73,27,1,8,2,40,20,28,7,3,46,133,171,15,7,5,1,156,30,1,13,4,61,12,33,11,3,1,4,1,46,27,59,3,1,27,7,415,254,1,129,114,7,12,60,1,34,78,22,8,1,7,1,1,1,9,60,44,36,11,1488,112,18,39,1,89,6,20,5,35,3,136,12,56,155,68,3,30,1,1,1,13,41,11,16,1,94,556,1,249,1,14,16,1,24,11,1,16,1166,1,423,85,12,22,2,1,5,4,93,251,138,15,205,16
+9977,1129,3863,100,482,840,109,4,2183,169,111,839,66,535
+10527,5802,2101,3052
+9122,660,18,886,712,22,2528,1730
+17834,1,1,2639,1,1325,611
+16912,2762,29,506
+8529,554
+8881,283,471,203,32,1,48,71,78,20,1,9,2,14,81,110,18,447,1,68,143,79,118,33,276,62,1,11,62,1,87,28,1,54,92,1,3,92,3,1,6,125,1,106,110,12,43,30,29,36,103,6,51,69,120,146,23,52,12,2,157,36,21,21,47,222,96,207,14,40,2,2,1,16,1,6,43,14,1,36,5,33,153,15,10,17,191,87,3,52,141,3,1,62,7,7,13,4,13,5,65,13,14,11,4,24,25,3,163,1,64,76,16,82,33,98,27,67,2,4,1,1,3,10,1,3,35,60,9,77,1,1,108,1,31,73,37,1,1,1,49,2,4,3,1,2,3,10,15,22,1,1,1,1,1,1,1,38,10,16,50,30,89,2,2,19,5,14,84,78,1,25,2,25,35,14,39,138,214,6,20,4,7,1,91,20,85,8,150,38,11,113,1,17,24,24,48,17,1,2,1,1,31,187,2,33,1,48,41,58,5,1,118,67,2,6,15,8,39,34,54,107,1,1,1,1,1,12,12,19,92,51,24,2,2,16,16,118,32,16,2,20,19,39,10,28,1,13,1,31,2,33,3,6,1,1,1,48,2,21,115,53,1,1,7,27,41,9,4,14,9,6,9,4,18,10,5,20,17,21,43,1,1,4,1,2,7,4,23,4,108,68,49,85,80,132,21,27,3,58,23,27,3,8,21,7,29,34,2,133,48,23,48,22,12,52,160,81,18,1,1,1,8,24,35,83,1,30,1,30,3,35,41,17,20,47,64,48,128,13,74,74,47,10,160,1,1,1,1,1,8,87,1,47,122,1,18,60,1,16,1
+9120,606,590,367,55,523,611,4250,1,70,819,598,589,546,913,4,27,460,3,388,301,611,31,291,179
+16124,1,3704,1
+21876,724
+14062,63,5406,1240
+8595,1,1463,1
+16842
+10132,3215,508,6154,102,1533
+19951
 8825,1
-14499,1352,1886,119,1238,10
-15488,2331,1916,30,1643,505,1
-15133
-20971,1
-9361,1729,337,2188
-16872
-21548,527
-13850,4572
-14102,529,3390
-9453,260,3224,178,228,327,1513,1313,66,6,501,28,590,66,25,1,348,1603,30,73,253,302,17,1,669,586,287,206,7
-14892,3756
-34,9588,1620,2084,1903,497,4307
-21849
-12969
-14434,1758,1,125,2042,1,187
-12419
-19552,1717
-16450,1,635,3,1345,971,237,358,26,670,12,100,24,509,2,532,241,112,29,6,1,128,1
-9434,70,3123
-12358,1,2622,99,21,860,100,172,44,1,1584,814,34,71,1926,147
-13408
-17452
-16964,759,1345,159,1010
-16943
-10076
-16312,1,2105,1
-9149,3,1522,2,33,71,1,56,1132,6,132,1,1721,30,705,3,1,1,270,62,1,924,164,8,1875,1724,1201,1003
-7544,1606,945,9,1,570,171,294,86,2,11,282,1,1,1,169,326,63,247,23,145,213,283,581,133,7,1,46,1,1,1,76,1,1,1,14,441,426,29,329,145,85,235,1,1,8,40,1,1,133,162,174,547,411,646,191,37,1,328,169,19,421,1,311,31,146,101,381,1072,33,62,1,1,17,1,73,43,508,3,1,1,1,1,30,50,422,1,109
-13839,1707,567,2429
+14654,1345,1938,119,1239,10
+15640,2379,1918,30,1653,517,1
+15285
+21184,1
+9357,1781,347,2273
+17035
+21765,539
+13991,4638
+14246,540,3438
+9449,296,3296,194,237,340,1523,1310,68,9,533,28,604,66,25,1,353,1600,29,76,260,317,17,1,656,604,280,213,7
+15044,3813
+34,9608,1655,2157,1926,496,4367
+22078
+13076
+14589,1749,1,127,2098,1,191
+12485
+19752,1729
+16599,1,672,3,1366,963,240,366,26,692,11,99,24,492,2,546,245,114,29,6,1,128,1
+9430,77,3192
+12424,1,2709,99,21,855,100,171,45,1,1636,824,34,71,1947,146
+13539
+17642
+12987,4143,793,1344,160,1031
+17106
+10108
+16460,1,2164,1
+9145,3,1572,2,33,71,1,55,1149,6,132,1,1800,30,719,3,1,1,267,63,1,920,163,8,1927,1725,1230,1005
+7544,1602,980,9,1,585,170,297,91,2,13,284,1,1,1,172,328,63,251,23,145,232,310,613,131,7,1,46,1,1,1,75,1,1,1,14,453,426,28,330,143,85,235,1,1,8,38,1,1,134,161,171,553,441,663,192,38,1,332,169,21,420,1,308,31,142,103,383,1095,20,62,1,1,17,1,73,43,525,3,1,1,1,1,31,50,421,1,112
+13980,1717,562,2491
 4742
 4629
-11392,4013
-15493,1,1,5960,1,60,627,1,1,45,3,27
-21458
-16472,2337
-17137
-8897,52,909,5377,208,611,860,224,214,535,936,511,1,103,311,672,979,259,300
+11449,4107
+15645,1,1,6020,1,61,644,1,1,47,3,27
+21670
+16621,2398
+17323
+8897,50,943,5496,208,608,875,247,219,547,940,503,1,105,312,696,966,277,293
 4519,35
 3164
 4495,3651
@@ -53332,22 +53580,22 @@ export const POSTINGS = `13591,4157
 2169
 6006
 5520,8
-10213,1862,2098,1679,2131,1,20,249,70,1054,1237,217
-18121
-12042,6448
-8466,375,64,319,1,64,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,34,33,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,11,292,1,165,30,56,76,1,1,4,54,68,8,29,18,39,92,50,20,343,122,110,1,1,2,4,1,1,1,1,47,1,1,1,3,1,1,2,1,1,6,1,23,1,23,1,1,1,1,3,1,1,1,1,1,10,3,1,1,114,1,59,1,60,1,68,2,56,132,210,5,32,70,1,1,22,1,4,1,18,21,1,16,74,1,25,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,51,1,1,1,1,56,1,1,1,25,1,5,7,3,2,1,1,1,1,1,1,14,1,1,1,3,2,1,1,1,1,6,5,2,320,180,168,560,58,2,125,1,41,50,4,62,173,175,237,116,8,66,3,1,58,49,18,114,1,6,1,37,1,30,1,1,1,1,10,1,19,6,3,4,1,1,1,11,1,1,3,1,2,1,221,148,6,96,490,1,1,50,1,46,4,2,16,58,2,1,1,1,1,1,1,76,1,1,19,12,1,12,3,5,2,1,1,1,1,5,1,1,62,1,608,27,3,491,1,97,35,199,42,526,59,1,9,58,88,1,35,9,35,3,15,1,299,45,35,188,163,72,76,20,334,173,103,33,138,88,21,18,48,170,9,1,18,17,65,108,307,148,360,296,8,73
+10245,1892,2186,1677,2186,1,20,251,71,1047,1268,217
+18326
+12104,6593
+8466,375,64,315,1,64,1,1,1,1,1,1,1,1,3,1,1,1,1,1,1,1,1,34,33,1,1,2,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,11,328,1,165,31,56,76,1,1,4,52,70,8,28,18,42,94,53,21,348,122,111,1,1,2,4,1,1,1,1,48,1,1,1,3,1,1,2,1,1,6,1,23,1,23,1,1,1,1,3,1,1,1,1,1,10,3,1,1,123,1,59,1,60,1,68,2,56,132,213,5,32,71,1,1,23,1,4,1,18,21,1,16,74,1,26,1,1,1,1,1,1,1,1,1,1,2,1,1,1,1,1,1,1,54,1,1,1,1,56,1,1,1,25,1,5,7,3,2,1,1,1,1,1,1,14,1,1,1,3,2,1,1,1,1,6,5,2,339,187,188,592,56,2,125,1,41,50,4,63,174,182,241,116,7,67,3,1,55,49,18,115,1,6,1,37,1,30,1,1,1,1,10,1,19,6,3,4,1,1,1,11,1,1,3,1,2,1,219,149,6,95,487,1,1,48,1,44,4,2,18,60,2,1,1,1,1,1,1,76,1,1,19,12,1,12,3,5,2,1,1,1,1,5,1,1,63,1,645,27,3,497,1,104,36,200,43,530,61,1,9,57,91,1,35,9,35,3,15,1,290,47,35,184,164,73,77,20,342,176,116,33,138,89,21,19,52,168,9,1,18,17,48,108,307,148,376,297,9,75
 8749,1
-972,7972,1185,6744,4599
+972,7970,1218,6876,4648
 2683,140
 6621
-12119,11,2892,49,1214,1895,259,1118,60,1216,25,495
-9098,220,1,1279
-10152,4092,813,2780,341,2548,95,1053
-12361,472,703,27,1075,1752,4,839,957,257,180,939,310
-22396
-18242,929,388
+12181,12,2982,49,1209,1952,261,1111,62,1244,25,478
+9095,219,1,1329
+10185,4209,816,2827,346,2573,95,1050
+12427,496,756,28,1086,1745,4,883,970,259,180,933,313
+22629
+18447,927,385
 7451
-12042,75,2790,155,1104,2324,153,118
+12104,75,2881,155,1095,2387,155,119
 4396,3665
 7332
 8267
@@ -53356,84 +53604,84 @@ export const POSTINGS = `13591,4157
 6240
 7818
 2717
-16956
-9365,344,1382,5,1,51,112,1033,9,1176,1567,1308
-18101,2444
-10526,1,421,1
+17119
+9361,380,1398,5,1,51,121,1042,9,1245,1585,1303
+18306,2466
+10572,1,422,1
 1768
-9482,148,1,1,691,1,1,531,810,394,429,1,1,195,1,1,1,1,316,85,2,38,1,1,1,1,117,162,1,168,78,1,234,45,1,1,103,1,1,112,1,85,1,1,3,294,241,162,1,478,210,50,10,826,1,220,336,1,1,1,78,1,36,2,118,93,554,1,69,1,80,1,1,1444,1,188,1,268,1,1,350,27,111,42,9,49,395,30,411,53
+9482,173,1,1,703,1,1,540,824,396,433,1,1,214,1,1,1,1,343,87,5,43,1,1,1,1,123,165,1,181,76,1,235,45,1,1,103,1,1,119,1,86,1,1,3,298,238,163,1,476,208,49,12,827,1,228,363,1,1,1,80,1,40,2,117,92,566,1,70,1,82,1,1,1439,1,190,1,276,1,1,366,27,112,42,9,50,380,30,410,54
 3191
 8257
 6828
-8860,941
+8860,973
 8429
 8431
 7837
-10807,1180
-16969,362,400,2384
-18489,3177,1
-19905,1,1525,1
-12865,1781
-10148,959
-8845,179,1,3,350,339,69,258,396,52,1,5,201,63,14,1,206,1,1,124,89,66,251,276,104,1,81,157,1,1,64,1,104,26,3,19,964,277,134,45,72,6,561,60,86,29,2,1,139,1,86,140,30,1,1,1,3,3,75,8,5,3,1,231,171,9,57,161,3,84,69,1,251,1,24,16,14,6,170,15,243,678,108,1,173,35,4,1,43,1,1,3,3,14,106,2,2,77,20,357,50,1,1,2,4,1,6,160,40,40,85,29,99,10,5,230,5,3,11,1,4,3,7,1,4,41,1,1,6,78,2,76,2,4,3,3,3,3,3,2,6,3,32,39,4,1,4,6,19,9,192,2,34,49,584,1,1,2,1,1,1,1,1,1,1,1,1,1,1,3,3,3,1,5,3,3,2,3,1,1,1,5,3,3,10,14,29,3,9,58,1,165,33,3,1,3,3,5,41,128,40,126,1,5,27,3,3,14,21,1,1,1,57,8,19,3,2,2,2,2,2,2,2,27,21,21,2,7,55,41,19,8,24,157,11,1,18,1,1,1,1,1,1,1,1,3,3,3,3,3,3,3,3,2,3,18,11,29,14,18,41,100,3,1,18,18,3,59,8,29,2,7,2,19,14,2,5,1,1,3,32,1,8,1,7,5,3,2,14,56,3,1,3,9,1,3,3,11,42,5,1,14,28,7,3,4,1,11,5,3,46,3,10,22
-13851,1174,1,529,760,1
-19036
-9773,320,1277,136,342,2786
-9,8838,51,891,70
-13543
-21080,876
+10852,1197
+12998,4143,381,409,2396
+18696,3201,1
+20110,1,1532,1
+12957,1843
+10181,974
+8845,176,1,3,349,375,69,259,408,53,1,5,201,63,14,1,207,1,1,125,93,71,251,279,104,1,83,158,1,1,67,1,104,26,3,19,1026,293,132,45,71,6,575,60,86,29,2,1,137,1,85,141,30,1,1,1,3,3,75,8,5,3,1,229,172,9,56,160,3,83,68,1,249,1,22,16,16,6,172,15,247,717,107,1,173,38,4,1,48,1,1,3,3,15,107,2,2,77,23,359,51,1,1,2,4,1,6,160,41,41,86,30,99,10,5,217,5,3,11,1,4,3,7,1,4,45,1,1,6,80,2,72,2,4,3,3,3,3,3,2,6,3,32,39,4,1,4,6,19,9,194,2,35,49,608,1,1,2,1,1,1,1,1,1,1,1,1,1,1,3,3,3,1,5,3,3,2,3,1,1,1,5,3,3,10,14,29,3,9,58,1,44,123,37,3,1,3,3,5,41,126,40,109,1,5,27,3,3,14,21,1,1,1,56,8,18,3,2,2,2,2,2,2,2,26,21,22,2,7,56,42,19,8,24,158,14,1,31,1,1,1,1,1,1,1,1,3,3,3,3,3,3,3,3,2,3,18,11,30,14,18,41,98,3,1,16,18,3,56,8,29,2,7,2,20,14,2,4,1,1,3,37,1,8,1,9,5,3,2,14,56,3,1,3,10,1,3,3,11,43,4,1,15,27,7,3,4,1,11,6,3,46,3,10,22
+13992,1186,1,527,757,1
+19233
+9805,319,1303,136,345,2881
+9,8838,51,923,70
+13686
+21293,887
 8542,1
-15580,1453,860,4135,215
-18728
-9774,1,1601,1127,109,773,196,3,1,1522,5231,1,711,594,182,123,245,1,140,1,1
-9040
-17487
-16769,293
-8471,11,74,1,1,1,54,9,4,1,19,5,1,183,1,145,1,1,1,15,1,7,1,15,3,4,1,1,5,5,3,59,1,5,1,44,1,2,1,126,25,1,29,1,7,16,14,5,1,15,1,621,15,124,31,77,39,135,2,1,1,1,7,6,31,3,7,6,5,165,23,1,12,75,1,11,1,71,17,8,1,4,8,5,21,1,8,1,11,24,2,14,1,16,1,31,1,2,60,5,3,1,1,3,1,7,1,1,1,9,1,113,1,1,1,120,1,8,85,1,227,50,54,6,72,1,11,2,1,1,1,13,1,1,1,33,66,106,1,1,10,1,28,22,7,17,1,8,2,2,1,58,35,9,1,7,1,2,1,1,4,1,2,9,25,166,64,710,66,139,1,250,1,1,202,134,35,35,102,79,4,17,79,109,17,2,1,1,1,66,5,1,43,56,6,1,7,5,8,8,1,21,42,100,1,1,54,13,7,17,2,1,14,9,5,1,10,367,25,71,17,36,18,30,1,53,1,2,46,10,53,31,32,62,56,1,31,1,1,2,1,1,18,75,9,1,1,1,3,73,62,15,1,37,13,3,16,10,1,288,353,685,94,106,104,5,42,17,16,46,133,19,2,5,1,9,73,1,99,33,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,10,1,23,1,4,6,1,1,1,1,1,1,1,1,3,1,22,9,4,1,1,1,22,47,1,23,8,1,4,1,1,1,1,1,24,1,8,142,100,92,1,2,45,1,1,1,1,1,1,1,1,14,30,3,33,2,1,1,2,1,2,1,2,1,2,1,2,1,2,2,6,1,2,1,105,8,28,120,1,1,2,1,9,18,1,3,6,2,2,15,1,1,1,1,52,1,1,10,4,676,37,1,13,13,13,1,1,1,33,1,1,8,21,44,16,1,2,12,37,12,2,9,2,1,12,63,1,1,1,1,2,45,11,4,4,1,1,1,1,1,1,1,1,5,13,23,12,222,1,10,40,1,3,8,10,9,1,2,2,2,2,2,2,2,2,1,17,1,16,69,24,1,82,20,1,1,270,9,1,1,1,36,8,33,54,48,4,1,120,2,5,2,2,83,30,85,3,22,6,184
-10069,1364
-9633,1,526,1,165,1,1,37,863,432,33,389,313,1,1,26,113,471,59,3,19,48,1,1,1,114,2,1,1,97,328,1,214,152,147,39,135,1,2,206,227,302,119,14,1,1,2,5,438,80,1,655,321,1,1,1,336,1,1,1,63,47,2,2,1,1,1,1,1,1,1,1,1,114,1,1,101,1,156,56,12,496,100,88,295,222,73,52,1,1,39,1,1003,1,1,1,47,1,99,81,71,1,1,1,1,1,70,153,9,24,328,60,1,1,1,1,1,1,1,14,1,504,116,1,1,1,1,1,1,1,1,1,1,1,89,2
-8673,86,1,323
-14269,4969,1
-10056,3545
-9182,1,816,1,1496,75,2224
-22191,172
-16970,762,1343,157
-8668,1,166,1,173,1,11,17,1,7,5,27,7,197,2,2,12,1,55,1,1,1,53,4,293,1,1,312,10,1,4,234,180,1,1,1,2,8,1,49,52,15,64,43,16,1,6,4,6,83,1,125,18,4,1,53,1,1,1,1,1,1,1,1,33,23,1,32,10,16,2,3,3,1,4,5,1,1,112,296,1,1,153,1,5,1,1,9,1,33,1,1,1,50,3,1,14,1,51,16,1,1,5,1,1,1,23,1,43,3,23,1,16,47,27,45,21,2,1,1,51,2,2,37,3,1,15,1,20,1,24,3,2,1,16,1,1,1,2,1129,392,1,7,1,1,544,54,1,37,2,2,99,1,47,1,66,1,151,75,1,1,15,1,20,36,1,15,10,31,1,1,739,1,1,1,103,1,1,71,71,12,198,31,1,1,17,33,1,1,1,2,8,1409,1,1,562,242,1,116,1,1,55,347,1,1,244,263,34,24
-8479,85,1,50,13,49,4,343,9,231,1,10,1,11,52,692,1,1,1,306,14,2,4,38,94,10,1,282,56,3,32,72,1,4,31,4,3,91,49,552,78,121,14,67,54,111,7,4,131,54,14,1736,155,82,117,162,61,10,162,1,251,633,67,220,78,1,3,2093,35,457,2,381,173,341,85,826,324,7,1,495,2,1,60,340,135,2,3
-17035,1069
-9146,1524,1751,2694,115,1231,34,1153,1160,119,799,163,364
-15534,1
-8617,1,1,28,1,1,318,1,407,1,760,453,95,995,2215,113,53,24,2,21,29,21,11,64,13,35,471,348,312,168,134,435,6,74,1709,74,51,75,167,138,132,43,1,60,28,630,1,263,893,43,26,158,38,1,51,455,51,18,414
-13927
-20695
-9036,1470
-8581,1,69,1,355,1,96,1,5,1,115,861,544,384,434
-9513,655,6,685,756,79,337,30,1,12,212,472,724,1,2,254,200,5,11,1,2,1,1,5,7,1,4,39,1,1,133,1,174,1,25,1,1,3,1,2,2,99,39,1,1,1,351,1,180,1,316,286,1,26,82,1,1,1,1,1,8,1,4,17,5,292,53,43,1,361,1,1,120,1,259,61,609,1,212,119,1,18,22,9,137,1,1,1,86,69,139,1,1,1,196,1,45,3,157,14,166,1,1,1,1,1,1,200,1,8,4,1,84,5,166,27,712,4,1,1,1,6,1,366,28,3,47,1,301,286,30,289,151,456,1
-17060,1271,1913
-9418,18,742,679,2,1202,1,1,1,222,1,111,1,93,1,1451,408,1,1,1,1,1282,1,108,1,1,1,1,1,1,1,1,1,1,1,1,373,43,350,1,1063,1,342,718,1,1,338,1,1,1,1,1,1,337,1329,1
-20879
+17215,1405,1006,2861,65
+18938
+9806,1,1626,1137,114,832,209,3,1,1531,5304,1,698,612,183,115,253,1,141,1,1
+9037
+17677
+16929,319
+8471,11,74,1,1,1,54,9,4,1,19,5,1,183,1,142,1,1,1,15,1,7,1,15,3,4,1,1,5,5,3,58,1,5,1,44,1,2,1,126,25,1,29,1,7,16,14,5,1,15,1,164,494,15,124,30,81,1,38,144,2,1,1,1,7,6,32,3,7,6,5,165,23,1,12,75,1,11,1,71,17,8,1,4,8,5,22,1,8,1,11,24,2,14,1,16,1,31,2,2,60,5,3,1,1,3,1,7,1,1,1,9,1,122,1,1,1,120,1,8,85,1,230,50,54,6,72,1,11,2,1,1,1,13,1,1,1,33,68,106,1,1,11,1,28,22,8,19,1,8,2,2,1,58,35,9,1,7,1,2,1,1,4,1,2,9,25,171,65,766,69,151,1,249,1,1,203,137,38,36,103,81,4,17,81,109,17,2,1,1,1,66,5,1,43,53,6,1,7,5,8,8,1,21,42,101,1,1,54,13,7,17,2,1,14,9,5,1,10,146,220,25,70,17,34,18,30,1,54,1,2,46,10,52,30,32,63,55,1,31,1,1,2,1,1,16,75,7,1,1,1,3,23,53,63,15,1,37,13,3,16,10,1,294,300,81,636,67,94,67,1,1,38,106,5,44,17,16,46,134,19,2,5,1,9,71,1,102,34,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,4,10,1,22,1,4,6,1,1,1,1,1,1,1,1,3,1,22,9,6,1,1,1,22,48,1,23,8,1,4,1,1,1,1,1,24,1,8,129,100,96,1,2,1,1,45,1,1,1,1,1,1,1,1,14,28,3,31,2,1,1,2,1,2,1,2,1,2,1,2,1,2,2,6,1,2,1,105,8,28,121,1,1,2,1,9,19,1,3,6,2,2,17,1,1,1,52,1,1,10,4,319,64,317,37,1,13,13,13,1,1,1,33,1,1,8,22,44,16,1,2,12,38,14,3,10,2,1,12,62,1,1,1,1,2,44,11,4,4,1,1,1,1,1,1,1,1,5,13,23,12,205,1,10,40,3,8,18,1,2,2,2,2,2,2,2,2,1,16,1,16,71,24,1,83,20,1,1,288,9,1,1,1,36,8,27,5,3,53,43,4,1,117,2,5,2,2,88,32,86,3,22,6,185
+10101,1390
+9658,1,534,1,169,1,1,37,879,439,33,391,317,1,1,26,117,513,60,4,19,56,1,1,1,120,2,1,1,98,341,1,215,152,154,39,138,1,2,208,224,303,117,14,1,1,2,6,434,82,1,654,331,1,1,1,363,1,1,1,64,52,2,2,1,1,1,1,1,1,1,1,1,113,1,1,100,1,158,61,13,503,100,89,298,218,65,52,1,1,39,1,1016,1,1,1,48,1,102,93,71,1,1,1,1,1,70,154,9,24,314,60,1,1,1,1,1,1,1,14,1,504,133,1,1,1,1,1,1,1,1,1,1,1,90,2
+8673,86,1,320
+14420,5017,1
+11769,2779
+9178,1,853,1,1520,74,2310
+22423,173
+12999,4143,790,1342,158
+8668,1,166,1,170,1,11,17,1,7,5,27,7,196,2,2,12,1,55,1,1,1,53,4,329,1,1,313,10,1,4,238,188,1,1,1,2,8,1,50,52,15,64,43,16,1,6,4,6,83,127,18,4,1,53,1,1,1,1,1,1,1,1,33,24,1,32,10,16,2,3,3,1,4,5,1,1,121,296,1,1,157,1,5,1,1,9,1,32,1,1,1,50,3,1,14,1,51,16,1,1,5,1,1,1,23,1,45,3,23,1,16,47,27,31,15,21,2,1,1,54,2,2,37,3,1,15,1,20,1,24,3,2,1,16,1,1,1,2,1198,399,1,7,1,1,557,54,1,37,2,2,99,1,47,1,64,1,150,76,1,1,15,1,20,36,1,15,10,31,1,1,735,1,1,1,103,1,1,70,69,12,200,31,1,1,17,33,1,1,1,2,8,1461,1,1,566,245,1,119,1,1,55,340,1,1,240,266,34,24
+8479,85,1,50,13,49,4,340,9,230,1,10,1,11,52,729,1,1,1,310,14,2,4,41,100,10,1,282,55,3,33,73,1,4,31,4,3,92,49,564,78,121,14,69,54,112,7,4,134,54,14,1814,161,85,119,162,61,10,159,1,252,630,67,218,76,1,3,2152,35,462,2,368,177,340,87,850,9,319,7,1,477,2,1,61,358,133,2,3
+17217,1092
+9142,1574,1771,2781,113,1229,34,1201,1173,106,804,165,386
+15686,1
+8617,1,1,28,1,1,315,1,406,1,796,109,358,95,1009,2298,113,53,25,2,21,31,25,11,64,13,36,472,349,310,168,133,429,6,77,1763,76,53,75,168,139,132,43,1,63,28,619,1,265,919,43,26,161,38,1,51,437,52,18,433
+14070
+20927
+9033,1519
+8581,1,69,1,352,1,95,1,5,1,115,896,49,2,508,385,444,2499
+9522,679,6,698,766,83,339,30,1,12,216,496,770,1,2,260,201,5,11,1,2,1,1,5,7,1,4,39,1,1,140,1,177,1,25,1,1,3,1,2,2,101,39,1,1,1,348,1,181,1,314,284,1,26,83,1,1,1,1,1,8,1,4,17,5,288,53,42,1,366,1,1,122,1,270,71,628,1,220,120,1,18,23,9,140,1,1,1,86,69,139,1,1,1,198,1,47,3,158,11,156,1,1,1,1,1,1,204,1,8,4,1,82,5,167,27,728,4,1,1,1,8,1,375,31,3,49,1,282,284,31,307,152,456,1
+17246,1291,1933
+9414,18,779,692,2,1218,1,1,1,226,1,111,1,93,1,1528,418,1,1,1,1,1278,1,109,1,1,1,1,1,1,1,1,1,1,1,1,369,42,356,1,1104,1,351,726,1,1,326,1,1,1,1,1,1,339,1362,1
+21105
 8544,1
-11903,5,1,808,1064,651,1,1067,39,402,2634,1,166,1,1,1,831,1,96,1099,408,1,192,20,1,1,710
-15290,2131,195,2142,72,1048,18
-20914
+11963,5,1,833,1121,664,1,1064,38,400,2692,1,169,1,1,1,822,1,97,1127,388,1,195,20,1,1,728
+15442,1379,790,198,2151,74,1728,14
+21127
+19551
+15838,2385,1827
 19352
-15690,2330,1827
-19149
 6785
-13216,3282,267,1160,603,1665
-17999
-9897
-12745,376,2304,39,231,1933,471,793,1,1,1,1,1,1
-16966,762,1344,157
-19842,1795
-19711,2204,1
-11854,1,1,1,1,1,1,1,1,1,1,1,3,1,318,1,1,1,2456,1318,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,296,1,3180,27,136,1,1,1,1613,30
-16185,2476
+13343,3304,278,1201,610,1670
+18202
+9930
+9513,136,3181,411,2335,40,229,1980,479,785,1,1,1,1,1,1
+12995,4141,792,1343,158
+20046,1821
+19913,2226,1
+11914,1,1,1,1,1,1,1,1,1,1,1,3,1,321,1,1,1,2547,1312,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,296,1,3232,27,138,1,1,1,1622,31
+16331,2540
 3067,57,15
-14246,1,743,1,1,1,1,1,89,1,2,30,1,207,4,4,21,139,1,1,248,24,567,1,58,46,310,1,615,206,1,1,14,72,1,1,1,1,1,267,32,15,23,191,106,1,1,282,263,163,1,1,1,1,1,13,1,1,1,1,1,1,1,9,1,1,314,26,1,1,332,45,71,34,76,53,49,132,10,67,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,9,1,1,1,1,1,1,1,1,3,3,1,1,1,1,10,1,2,31,1,1,113,7,24,127,1,1,1,1,1,15,43,105,176,3,1,1,1,1,1,1,1,1,6,1,1,13,1,1,1,1,1,1,1,1,23,6,135,1,1,1,1,32,217,8,8,61,25,1,1,9,1,2,27,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,19,1,4,155,128,9,2,1,1,1,1,1,1,1,2,4,1,1,193,7,1,1,21,1,1,2,1,1,11,1,1,1,1,1,1,1,30,55,1,2,1
-21533,1
-9549,1651,1726
-14128,1087
+14397,1,745,1,1,1,1,1,89,1,2,30,1,205,4,4,21,140,1,1,246,24,565,1,58,47,320,1,647,205,1,1,16,78,1,1,1,1,1,270,33,16,23,193,107,1,1,283,262,154,1,1,1,1,1,13,1,1,1,1,1,1,1,9,1,1,316,26,1,1,335,45,73,33,78,58,49,136,9,80,17,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,9,1,1,1,1,1,1,1,1,3,3,1,1,1,1,10,1,2,31,1,1,114,7,24,132,1,1,1,1,1,15,43,103,159,3,1,1,1,1,1,1,1,1,6,1,1,13,1,1,1,1,1,1,1,1,23,6,132,1,1,1,1,33,218,8,8,62,26,1,1,12,1,2,40,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,3,1,1,19,1,4,157,120,9,2,1,1,1,1,1,1,1,2,4,1,1,199,7,1,1,22,1,1,2,1,1,12,1,1,1,1,1,1,1,30,55,1,2,1
+21746,1
+9565,1687,1778
+14274,1090
 5654
 5641
 7443
@@ -53482,7 +53730,7 @@ export const POSTINGS = `13591,4157
 1851,6
 3177
 983
-12863
+12955
 8269
 939,8,8,8,8,7,8,8,8
 6622
@@ -53649,9 +53897,9 @@ export const POSTINGS = `13591,4157
 4287
 1524
 2767
-15171,1,1,1,3681,1,1,1,1,1,1,1,1,1,2019,1,239,1
-12793,83,4,259,3917
-16588,349,1920,1,935,620,110,1,349,1,249,1,306
+15323,1,1,1,3734,1,1,1,1,1,1,1,1,1,2040,1,225,1
+12883,85,4,289,3981
+16740,360,1962,1,933,643,111,1,350,1,233,1,306
 3235,10
 2060
 3238,10
@@ -53674,15 +53922,15 @@ export const POSTINGS = `13591,4157
 3031
 2451
 5071
-19242,1,1
-12627,3823,636,3
-20398
+19441,1,1
+12699,3900,673,3
+20624
 4999
 6871
 6873
 2745
 506
-8496,1,1,1,1454,1,1109
+8496,1,1,1,1487,1,1124
 7119
 433
 435
@@ -53762,8 +54010,9 @@ export const POSTINGS = `13591,4157
 5099
 6714
 6875
-12574
-8658,779,1,1,1,1,1,63,76,1,1,1,1,1,1,88,487,23,1,112,1,1,1,92,16,442,301,98,1,1,817,222,110,1,1,1,107,1,179,1,1,1,1,1,1,311,1,1,1,1,1,1,1,1,1,1,338,1,1,1,1,1,1,1,1,1,1,1,61,1,87,45,112,281,1,1,1,1,1,1,19,1,70,112,1,1,1,99,1,2,1,1,1,1,1,23,249,243,338,1,1,40,61,1,62,9,76,40,208,20,45,161,13,3,339,220,112,1,1,1,1,1,1,1,1,204,1,1,1,1,1,1,1,332,1,1,1,1,1,1,1,1,1,1,1,1,1,342,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,67,55,8,50,1,291,37,1,61,87,1,1,1,1,2,1,1,60,1,95,300,13,63,89,72,1,1,80,1,1,1,1,1,1,1,88,24,169,48,1,467,51,1,1,114,1,1,152,1,1,1,1,1,107,1,1,1,1,1,1,1,1,1,1,54,48,240,89,867,270,221,216,19
+10167,2,3836
+12646
+8658,775,1,1,1,1,1,70,1,91,1,1,1,1,1,1,100,489,23,117,1,1,94,19,446,304,105,1,1,1,1,822,226,110,1,1,1,108,1,197,1,1,1,1,1,1,338,1,1,1,1,1,1,1,1,1,1,355,1,1,1,1,1,1,1,1,1,1,1,1,63,1,98,45,111,282,1,1,1,1,1,1,19,1,189,1,1,1,100,1,2,1,1,1,1,1,25,251,240,338,1,1,40,60,1,63,8,76,40,206,20,44,161,13,3,337,223,113,1,1,1,1,1,1,1,1,1,212,1,1,1,1,1,1,1,1,358,1,1,1,1,1,1,1,1,1,1,1,1,1,346,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,1,67,57,9,54,1,295,38,1,62,89,1,1,1,1,2,1,1,60,1,96,301,13,65,90,69,1,1,70,1,1,1,1,1,1,1,88,24,173,46,1,470,51,1,117,1,1,158,1,1,1,1,1,111,1,1,1,1,1,1,1,1,1,1,56,58,241,89,852,289,214,223,19
 8413
 6877
 6879
@@ -53772,7 +54021,7 @@ export const POSTINGS = `13591,4157
 7740
 4994
 4995
-8906,966,5,202,1366,954
+8906,998,5,202,1392,962
 4016
 5773
 2327,12,10
@@ -53782,8 +54031,8 @@ export const POSTINGS = `13591,4157
 3394
 3400
 4000
-12470,66,633,3341
-8646,355,1,255,53,863,289,104,114,231,175,40,599,595,402,1361,773,5674,199,1
+12536,70,688,3367
+8646,352,1,254,53,900,301,105,114,231,177,40,612,600,421,1420,781,5749,202,1
 3204
 3398
 4229
@@ -53833,13 +54082,13 @@ export const POSTINGS = `13591,4157
 1799,11,11,9
 7351
 3068,57,15
-7017,3,3,3,2090,44,1,121,188,652,309,187,85,213,3,28,740,13,7,1,5,1,1,1,102,89,114,171,106,2258,107,71,104,56,10,71,76,41,200,380,160,58,148,146,9,13,112,71,206,115,4,1,400,106,274,98,190,37,1,1,1,538,32,55,100,423,369,1,263,53,1,61,488,218,1,228,305,226,353,164,8,34,30,231,1,186,25,5,126
-10711,670,439,1744
+7017,3,3,3,2086,44,1,121,189,686,323,188,85,213,3,29,753,13,7,1,6,1,1,1,101,89,116,175,106,2347,107,69,103,56,11,71,76,41,199,377,160,57,148,144,9,13,114,71,210,120,4,1,429,112,272,101,197,37,1,1,1,542,32,58,101,412,371,1,267,52,1,61,502,228,1,234,286,223,356,182,8,34,32,223,1,193,25,6,126
+10757,681,442,1828
 3194
-22192
-10096,1416,2196,2976,1144,1976,8,66,95,57,17,102,251,1027,217,279,1
-16836
-11815,4375
+22424
+10127,1442,2281,2989,1189,1979,8,67,97,61,17,106,263,1013,236,272,1
+16999
+11875,4461
 2596
 2593
 7131
@@ -53852,9 +54101,9 @@ export const POSTINGS = `13591,4157
 5428
 7003,4,4,4
 3103
-9743,1251,327,828,125,2755
-14461,5254,171,2137,71,42,16,153,17,9,2,1,25,14,14,2,6,2,2,7
-14147
+9775,1266,337,834,128,2842
+14616,5301,173,1603,555,77,41,16,1,154,18,9,2,1,25,14,14,2,6,2,2,7
+14296
 7877
 6541
 8436
@@ -53897,11 +54146,11 @@ export const POSTINGS = `13591,4157
 8293
 2043
 8279
-21723
+21954
 4140
 8303
-18665,2148
-17011,2745,21,149,376,1189,656
+18875,2168
+17184,2774,22,151,397,1176,673
 7632
 7786
 176
@@ -53910,7 +54159,7 @@ export const POSTINGS = `13591,4157
 2153
 7108
 6396
-13602
+13745
 3053
 4445,8,6
 2597
@@ -53935,14 +54184,14 @@ export const POSTINGS = `13591,4157
 6042
 5396
 1616,5,9,5
-21486
-11072,484,1,1,806,1514,1,1,1222,1160,1536,1,1,979,346,1,1,569
-9595
-11953,513,1,4,1,216,33,260,27,130,57,178,30,1237,1543,268,59,40,311,2240,2169,994,129
-11402,4011
-10784,1,1096,1,1973,1701
-12046,1536,531,707,599,2,815,651,2965,508,671,91,382
-10094,1367,2992,1421
+21699
+11120,493,1,1,815,1590,1,1,1233,1155,1588,1,1,989,339,1,1,568
+9614
+12015,517,1,4,1,235,33,287,27,140,61,182,31,1261,1534,271,61,40,323,2278,2180,1015,129
+11459,4105
+10830,1,1110,1,2054,1711
+12108,1618,533,713,598,2,812,471,195,3005,531,658,90,383
+10125,1393,3090,1414
 7941
 7942
 7353
@@ -54101,35 +54350,35 @@ export const POSTINGS = `13591,4157
 7539
 4834
 2701
-17059
+17245
 2501
 3900
 6672
 2258,14,14
 7753
-20000
-16870,4902,573
-12816
+20210
+17033,4972,573
+12906
 5255
 2500
 2502
 3216
 202
-10172,4948,6374
+10205,5068,6434
 243
 2382
 6430
 6421
-15068
+15221
 5434
 4909
-8966,1472,3273,1779
-21777
-8745,1,120,438,508,247,657,769,4,591,1,986,3828,1,335
+8963,1520,3370,1789
+22010
+8745,1,120,434,544,247,671,780,4,596,1,1037,3878,1,364
 1771,10,10
 6308
 6740
-17119
+17305
 75
 92
 51

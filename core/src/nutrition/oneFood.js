@@ -1,8 +1,8 @@
 // Reads a name that should be a single food, for recipes and the fridge.
-import { cataloguesWith, titleOf } from '../catalogue.js';
-import { normalised, termSet } from '../words.js';
-import { foodMatches } from './matches.js';
-import { mealTokens } from './tokens.js';
+import { cataloguesWith, titleOf } from './catalogue.js';
+import { normalised, termSet } from './words.js';
+import { foodMatches } from './mealText/matches.js';
+import { mealTokens } from './mealText/tokens.js';
 
 const MAX_COST = 0.6;
 const DRAINED_SHARE = 0.6;
