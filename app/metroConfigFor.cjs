@@ -6,5 +6,7 @@ module.exports = function metroConfigFor(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // The barcode reader for browsers is a WebAssembly file, which the app serves itself.
+  config.resolver.assetExts.push('wasm');
   return config;
 };

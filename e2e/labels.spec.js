@@ -147,7 +147,7 @@ test('History finds an old scan, and names, compares, deletes and restores it', 
   await app.button('Compare').click();
   await row(page, 'Müsli 0', 'checkbox').click();
   await expect(app.text('“Müsli 0” has less to watch for.')).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Almond granola' }).first()).toContainText(
+  await expect(page.getByRole('group', { name: /^Almond granola/ }).first()).toContainText(
     'Maltodextrin',
   );
   await app.button('Back').click();

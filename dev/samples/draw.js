@@ -2,6 +2,7 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { labelArt } from './labelArt.js';
+import { panelArt } from './panelArt.js';
 import { emptyDesk, salmonPlate } from './tableArt.js';
 
 const HAM = {
@@ -22,6 +23,21 @@ const HAM = {
     Protein: '19.5 g',
     Salt: '1.9 g',
   },
+};
+
+const GRANOLA_PANEL = {
+  colour: '#A9622B',
+  rows: [
+    ['Typical values', 'Per 100 g', '45 g serving'],
+    ['Energy', '1896 kJ', '853 kJ'],
+    ['', '452 kcal', '203 kcal'],
+    ['Fat', '17 g', '7.7 g'],
+    ['of which saturates', '2.1 g', '0.9 g'],
+    ['Carbohydrate', '63 g', '28 g'],
+    ['of which sugars', '18 g', '8.1 g'],
+    ['Protein', '9.1 g', '4.1 g'],
+    ['Salt', '0.40 g', '0.18 g'],
+  ],
 };
 
 const SAMPLES = {
@@ -106,6 +122,9 @@ const SAMPLES = {
   }),
   'label-ham-blurred': labelArt({ ...HAM, blurred: [2] }),
   'label-ham-rest': labelArt({ ...HAM, blurred: [-1, 0] }),
+  // GS1 keeps barcodes that start with 952 for examples.
+  'panel-granola': panelArt({ ...GRANOLA_PANEL, barcode: '9520123456788' }),
+  'panel-smudged': panelArt({ ...GRANOLA_PANEL, smudged: 'Fat' }),
   'meal-salmon': salmonPlate,
   'no-food': emptyDesk,
 };

@@ -6,6 +6,7 @@ import { labelRoutes } from '@/features/labels';
 import { mealRoutes } from '@/features/meals';
 import { membershipRoutes } from '@/features/membership';
 import { onboardingRoutes } from '@/features/onboarding';
+import { packagedRoutes } from '@/features/packaged';
 import { progressRoutes } from '@/features/progress';
 import { recipeRoutes } from '@/features/recipes';
 import { legalRoutes, settingsRoutes } from '@/features/settings';
@@ -31,6 +32,7 @@ export const ROUTES_BY_STAGE = {
     ...legalRoutes,
     ...mealRoutes,
     ...membershipRoutes,
+    ...packagedRoutes,
     ...progressRoutes,
     ...recipeRoutes,
     ...settingsRoutes,

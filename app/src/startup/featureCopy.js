@@ -9,6 +9,7 @@ import { labelCopy } from '@/features/labels';
 import { mealCopy } from '@/features/meals';
 import { membershipCopy } from '@/features/membership';
 import { onboardingCopy } from '@/features/onboarding';
+import { packagedCopy } from '@/features/packaged';
 import { progressCopy } from '@/features/progress';
 import { recipeCopy } from '@/features/recipes';
 import { reminderCopy } from '@/features/reminders';
@@ -30,6 +31,7 @@ export const featureCopy = {
   meals: mealCopy,
   membership: membershipCopy,
   onboarding: onboardingCopy,
+  packaged: packagedCopy,
   progress: progressCopy,
   recipes: recipeCopy,
   reminders: reminderCopy,

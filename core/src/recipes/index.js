@@ -2,4 +2,10 @@ export { dietOf, isHighProtein } from './diet.js';
 export { filterRecipes, ownRecipe, RECIPES } from './library.js';
 export { rankByChips } from './matching.js';
 export { leavesFoodOut } from './search.js';
-export { kitchenMeasure, likelyMealType, mealItemOf, scaleRecipe, servingsOf } from './servings.js';
+export {
+  ingredientsFor,
+  kitchenMeasure,
+  likelyMealType,
+  mealItemOf,
+  servingsOf,
+} from './servings.js';

@@ -10,10 +10,10 @@ export const RECIPES = COOKBOOK.map((recipe) => ({
   origin: 'library',
 }));
 
-/** A fridge recipe, drafted or saved, with the fields that the library's have. */
+/** A recipe that she wrote or saved, or a fridge draft, with the fields that the library's have. */
 export const ownRecipe = (recipe) => ({
-  ...recipe,
   origin: 'ai',
+  ...recipe,
   contains: foodKindsIn(recipe.ingredients.map(({ name }) => name).join('; ')),
 });
 
@@ -28,7 +28,7 @@ export function filterRecipes(
       (!mealType || recipe.mealType === mealType) &&
       (!highProtein || isHighProtein(recipe)) &&
       recipe.kcal <= maxKcal &&
-      suitsDiet(recipe, exclusions) &&
+      (recipe.origin === 'own' || suitsDiet(recipe, exclusions)) &&
       matchesQuery(recipe),
   );
 }

@@ -14,7 +14,6 @@ import {
   ownRecipe,
   rankByChips,
   RECIPES,
-  scaleRecipe,
   servingsOf,
 } from './index.js';
 import { isChipFor } from './matching.js';
@@ -76,7 +75,7 @@ test('every method would pass as a model’s', () => {
 test('any serving of any recipe is a valid meal item', () => {
   for (const recipe of RECIPES) {
     for (const servings of servingsOf(recipe)) {
-      const item = mealItemSchema.parse(mealItemOf(scaleRecipe(recipe, servings)));
+      const item = mealItemSchema.parse(mealItemOf(recipe, servings));
       assert.equal(item.kcal, Math.round(recipe.kcal * servings));
     }
   }
@@ -138,7 +137,7 @@ test('her own recipe says what it contains', () => {
 test('a logged item is known for its recipe at any serving, and not for a namesake', () => {
   for (const recipe of RECIPES)
     for (const servings of servingsOf(recipe))
-      assert.ok(isServingOf(mealItemOf(scaleRecipe(recipe, servings)), recipe), recipe.id);
+      assert.ok(isServingOf(mealItemOf(recipe, servings), recipe), recipe.id);
   const curry = dishById('chickpea-curry');
   const item = { ...curry, name: curry.title };
   assert.ok(!isServingOf({ ...item, proteinG: 45 }, curry));

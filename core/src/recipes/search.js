@@ -95,7 +95,7 @@ export function matcherFor(query, library) {
   const isUnderstood = lackTests.every((lacks) => !library.every(lacks));
   return (recipe) =>
     isUnderstood &&
-    recipe.minutes <= maxMinutes &&
+    (recipe.minutes ?? Infinity) <= maxMinutes &&
     lackTests.every((lacks) => lacks(recipe)) &&
     wanted.every((start) => termsOf(recipe).some((term) => term.startsWith(start)));
 }

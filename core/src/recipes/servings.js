@@ -1,29 +1,32 @@
 import { RANGES } from '../input/index.js';
-import { mealTypeAt } from '../meals/index.js';
-import { totalsOf, weightOf } from './totals.js';
+import {
+  foodOfRecipe,
+  itemOfOwnFood,
+  loggableGrams,
+  mealTypeAt,
+  servingCountOf,
+} from '../meals/index.js';
 
 const SERVINGS = [0.5, 1, 1.5, 2];
 const TEASPOONS_IN_TABLESPOON = 3;
 
 /** The servings that she can log: those whose weight a meal can hold. */
-export const servingsOf = ({ ingredients }) =>
-  SERVINGS.filter((servings) => weightOf(ingredients) * servings <= RANGES.grams.max);
+export const servingsOf = (recipe) =>
+  SERVINGS.filter((servings) => foodOfRecipe(recipe).grams * servings <= RANGES.grams.max);
 
-export const scaleRecipe = (recipe, servings) => ({
-  ...recipe,
-  ...totalsOf([recipe], servings),
-  ingredients: recipe.ingredients.map((ingredient) => ({
+/** The ingredients for that many servings. */
+export const ingredientsFor = (recipe, servings) =>
+  recipe.ingredients.map((ingredient) => ({
     ...ingredient,
-    grams: ingredient.grams * servings,
-  })),
-});
+    grams: (ingredient.grams * servings) / servingCountOf(recipe),
+  }));
 
-/** The recipe as one MealItem. */
-export const mealItemOf = (recipe) => ({
-  name: recipe.title,
-  grams: Math.max(RANGES.grams.min, Math.round(weightOf(recipe.ingredients))),
-  ...totalsOf([recipe]),
-});
+/** Some servings as one MealItem. Only her own recipe is a food that the item can point to. */
+export function mealItemOf(recipe, servings = 1) {
+  const food = foodOfRecipe(recipe);
+  const { foodId, ...item } = itemOfOwnFood(food, loggableGrams(servings * food.grams));
+  return recipe.origin === 'own' ? { ...item, foodId } : item;
+}
 
 /** The meal that a recipe is likeliest to be at `clock`. A main dish is no snack between mealtimes. */
 export function likelyMealType({ mealType }, clock) {

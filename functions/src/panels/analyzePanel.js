@@ -25,7 +25,7 @@ async function findPanel(reader, photo, call) {
   // A reader that ran out of time has not shown that there is no panel.
   if (!found) throw new Problem(Date.now() < call.deadline ? 'noPanel' : 'tooSlow');
   const { source: _, ...panel } = found;
-  return { marks: [], ...panel };
+  return panel;
 }
 
 export const handle = (request, ports) =>

@@ -40,8 +40,10 @@ async function aMemberWith(model, jpeg) {
 const read = async (model, jpeg) => (await aMemberWith(model, jpeg))(analyzePanel);
 
 test('the model transcribes, and core picks the column, for one use', async () => {
-  const { per100g, servingGrams, marks, allowance } = await read(scriptedModel(transcript('17 g')));
-  assert.deepEqual([per100g, servingGrams, marks, allowance.used], [GRANOLA, 45, [], 1]);
+  const { per100g, servingGrams, outlines, allowance } = await read(
+    scriptedModel(transcript('17 g')),
+  );
+  assert.deepEqual([per100g, servingGrams, outlines, allowance.used], [GRANOLA, 45, undefined, 1]);
 });
 
 test('figures from the model that do not add up are left for her to confirm', async () => {
@@ -52,12 +54,12 @@ test('figures from the model that do not add up are left for her to confirm', as
 });
 
 test('when the model fails, the embedded reader answers and marks the column', async () => {
-  const { per100g, marks, allowance } = await read(
+  const { per100g, outlines, allowance } = await read(
     scriptedModel(modelFailure('noVision')),
     granolaPhoto,
   );
-  assert.deepEqual([per100g, marks.length, allowance.used], [GRANOLA, 1, 1]);
-  assert.ok(marks[0].every(({ x, y }) => x > 0.7 && x < 0.9 && y > 0.5 && y < 0.8));
+  assert.deepEqual([per100g, outlines.length, allowance.used], [GRANOLA, 1, 1]);
+  assert.ok(outlines[0].points.every(({ x, y }) => x > 0.7 && x < 0.9 && y > 0.5 && y < 0.8));
 });
 
 test('the panel on a scan’s photo is read within that scan’s use', async () => {

@@ -1,3 +1,4 @@
+export { BarcodeSheet } from './components/BarcodeSheet';
 export { MarkedPhoto } from './components/MarkedPhoto';
 export { Photo } from './components/Photo';
 export { PhotoCapture } from './components/PhotoCapture';

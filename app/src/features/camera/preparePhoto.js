@@ -3,7 +3,7 @@ import { Problem } from '@demilune/core/problems';
 import { keepPhoto } from '@/storage';
 import { dropTemporary, openImage, writeJpeg } from './images';
 
-const LONG_SIDE = { label: 2000, meal: 1280 };
+const LONG_SIDE = { label: 2000, panel: 2000, meal: 1280 };
 const QUALITY = 0.8;
 
 const scaled = ({ width, height }, scale) => ({

@@ -4,11 +4,12 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Leaf from 'lucide-react-native/icons/leaf';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { VERDICT_COLORS } from '@/shared/theme';
 
 export const VERDICT_LOOKS = {
-  friendly: { icon: Leaf, color: 'friendly' },
-  caution: { icon: ScanSearch, color: 'caution' },
-  avoid: { icon: Hourglass, color: 'calories' },
+  friendly: { icon: Leaf, color: VERDICT_COLORS.friendly },
+  caution: { icon: ScanSearch, color: VERDICT_COLORS.caution },
+  avoid: { icon: Hourglass, color: VERDICT_COLORS.avoid },
   none: { icon: CircleQuestionMark, color: 'accent' },
 };
 

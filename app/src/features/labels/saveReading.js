@@ -2,6 +2,7 @@ import { stampOf } from '@demilune/core/dates';
 import { combineReadings } from '@demilune/core/labels';
 import { MAX_OUTLINES, MAX_PHOTOS, photoName, photosOf } from '@demilune/core/records';
 import { t } from 'i18next';
+import { updateFoodVerdict } from '@/features/packaged';
 import { saveEdit, showToast, showUndo } from '@/shared/overlays';
 import { log } from '@/storage';
 import { judgedFields } from './scans';
@@ -25,11 +26,18 @@ export const saveNewScan = (id, read, photo) =>
     ...fieldsOf(read, outlinesOn(photo, read), [photo]),
   });
 
+/** Stores a new reading of a scan. A food that was logged from it takes the new verdict. */
+export async function updateReading(scan, fields) {
+  const saved = await saveEdit('scans', scan, fields);
+  await updateFoodVerdict(saved);
+  return saved;
+}
+
 /** Changes a scan's reading, and says so with an Undo. */
 export async function changeReading(scan, fields, message) {
-  const saved = await saveEdit('scans', scan, fields);
+  const saved = await updateReading(scan, fields);
   const before = fieldsOf(scan, scan.outlines ?? [], photosOf(scan));
-  showUndo(message, () => log.update('scans', saved, before));
+  showUndo(message, () => updateReading(saved, before));
   return saved;
 }
 

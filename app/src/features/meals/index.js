@@ -1,5 +1,18 @@
+export { BarcodeControl } from './components/BarcodeControl';
 export { CalorieCard } from './components/CalorieCard';
+export { DraftItems } from './components/DraftItems';
+export { FoodFields } from './components/FoodFields';
+export { MealEditor } from './components/MealEditor';
 export { MealShortcuts } from './components/MealShortcuts';
+export { MealTotal } from './components/MealTotal';
+export { Nutrients } from './components/Nutrients';
+export { ServingsOrGramsSheet } from './components/ServingsOrGramsSheet';
+export { useVerdicts, Verdicts } from './components/Verdicts';
 export { mealCopy } from './copy';
+export { useDraft } from './hooks/useDraft';
+export { useHabits } from './hooks/useHabits';
+export { useOwnFoods } from './hooks/useOwnFoods';
+export { useShowsKcal } from './hooks/useShowsKcal';
 export { mealRoutes } from './routes';
 export { saveMeal } from './saveMeal';
+export { saveOwnFood } from './saveOwnFood';

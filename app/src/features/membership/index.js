@@ -2,7 +2,7 @@ export { checkAllowance } from './checkAllowance';
 export { AllowanceLine } from './components/AllowanceLine';
 export { InsteadButton } from './components/InsteadButton';
 export { membershipCopy } from './copy';
-export { useAllowance } from './hooks/useAllowance';
+export { useAllowance, useIsScanCovered } from './hooks/useAllowance';
 export { membershipRoutes } from './routes';
 export { callWithAllowance, membershipStatus, refreshMembership } from './status';
 export { startMembershipSync } from './syncMembership';

@@ -1,6 +1,6 @@
 import { PLATES } from '@assets/plates/index.generated';
 import { stampOf } from '@demilune/core/dates';
-import { mealItemOf, RECIPES, scaleRecipe } from '@demilune/core/recipes';
+import { mealItemOf, RECIPES } from '@demilune/core/recipes';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Use } from 'react-native-svg';
@@ -37,7 +37,7 @@ it('shows each logged meal its own plate, or no food at all', async () => {
   await renderApp();
   await act(async () => {
     await log.add('recipes', { ...HER_CURRY, createdAt: stampOf(Date.now()) });
-    const half = mealItemOf(scaleRecipe(CURRY, 0.5));
+    const half = mealItemOf(CURRY, 0.5);
     await saveMeal({ type: 'lunch', source: 'recipe', items: [half] });
     await saveMeal({ type: 'dinner', source: 'recipe', items: [mealItemOf(HER_CURRY)] });
     await saveMeal({ type: 'snack', source: 'text', items: [{ ...half, name: 'Chips' }] });

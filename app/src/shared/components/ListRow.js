@@ -10,9 +10,20 @@ import { Touchable } from './Touchable';
 
 /**
  * A title and its `detail`, after an `icon` or any `leading` view and before a `value`.
- * With `onPress` it ends in a chevron, unless `trailing` takes that place.
+ * With `onPress` it ends in a chevron, unless `trailing` takes that place. Children go under the detail.
  */
-export function ListRow({ icon, color, leading, title, detail, value, trailing, style, ...props }) {
+export function ListRow({
+  icon,
+  color,
+  leading,
+  title,
+  detail,
+  value,
+  trailing,
+  style,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   const Surface = props.onPress ? Touchable : View;
   return (
@@ -25,6 +36,7 @@ export function ListRow({ icon, color, leading, title, detail, value, trailing, 
             {detail}
           </Text>
         ) : null}
+        {children}
       </Stack>
       {value ? (
         <Text color="secondary" align="right" style={styles.value}>

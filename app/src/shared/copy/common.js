@@ -82,6 +82,7 @@ export const commonCopy = {
   },
   incomplete: 'Your history is still coming back to this phone, so some of it may be missing here.',
   unread: 'This didn’t load',
+  checkFields: 'Something above needs a look first.',
   issues: {
     required: 'Fill this in to go on.',
     notANumber: 'Enter a plain number, such as 60 or 60.5.',

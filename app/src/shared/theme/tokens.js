@@ -54,4 +54,5 @@ export const withAlpha = (color, strength = 0.13) =>
     .toString(16)
     .padStart(2, '0');
 
+export const VERDICT_COLORS = { friendly: 'friendly', caution: 'caution', avoid: 'calories' };
 export const MACRO_COLORS = { proteinG: 'friendly', carbsG: 'caution', fatG: 'accent' };

@@ -16,6 +16,9 @@ const shareOf = (food, macro) => food[macro] / MACROS.reduce((sum, name) => sum 
 
 /** Whether a logged item is some amount of a recipe. Two recipes can share a title, but not a balance too. */
 export const isServingOf = (item, recipe) =>
-  item.name === recipe.title &&
-  !item.foodId &&
-  MACROS.every((macro) => Math.abs(shareOf(item, macro) - shareOf(recipe, macro)) <= MAX_SHARE_GAP);
+  item.foodId
+    ? item.foodId === recipe.id
+    : item.name === recipe.title &&
+      MACROS.every(
+        (macro) => Math.abs(shareOf(item, macro) - shareOf(recipe, macro)) <= MAX_SHARE_GAP,
+      );

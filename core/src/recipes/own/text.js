@@ -63,7 +63,7 @@ export function readRecipeText(text, { ownFoods } = {}) {
   const bare = top.map((line) => line.replace(YIELD, '').replace(INGREDIENTS_HEADING, '').trim());
   const isTitled =
     headingAt > 0 ||
-    (top.length > 2 && YIELD.test(top.slice(0, 2).join('\n')) && !/\d/.test(bare[0]));
+    (top.length > 2 && YIELD.test(top.slice(0, 2).join('\n')) && /^\D+$/.test(bare[0]));
 
   const read = bare
     .slice(Math.max(headingAt, Number(isTitled)))

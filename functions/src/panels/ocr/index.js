@@ -11,9 +11,9 @@ const MAX_LINES = 250;
 const namesRows = (lines) => lines.flatMap((line) => withTerms(line).labels).length > 1;
 
 /**
- * Reads the nutrition panel on a photo, with no hosted model. Gives core's `readPanel` with `marks`,
- * the outlines of the column that was read (0 to 1 across and down the photo), or null if there is
- * no panel. At `deadline` (epoch ms) it answers with its best so far.
+ * Reads the nutrition panel on a photo, with no hosted model. Gives core's `readPanel`, with the
+ * `outlines` of the column that was read and the panel's `corners`, from 0 to 1 across and down the
+ * photo. At `deadline` (epoch ms) it answers with its best so far.
  */
 export async function readPanelPhoto(jpeg, { deadline = Date.now() + USUAL_TIME_MS } = {}) {
   const opened = await openPage(jpeg, { deadline, mostLines: MAX_LINES, spell, withChinese: true });
@@ -33,9 +33,11 @@ export async function readPanelPhoto(jpeg, { deadline = Date.now() + USUAL_TIME_
   if (!panel) return null;
 
   const { source, ...read } = panel;
-  const outlines = transcripts[source.transcript].outlines[source.column];
+  const { outlines, corners } = transcripts[source.transcript];
+  const onPhoto = (points) => points.map((point) => inPhoto(page.picture, point));
   return {
     ...read,
-    marks: outlines.map((outline) => outline.map((point) => inPhoto(page.picture, point))),
+    outlines: outlines[source.column].map((points) => ({ points: onPhoto(points) })),
+    corners: onPhoto(corners),
   };
 }

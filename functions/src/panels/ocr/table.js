@@ -107,7 +107,7 @@ function outlinesOf(cells, height) {
 
 /**
  * The transcript that core reads, from lines `withTerms`, or null if they hold no panel. Its
- * `outlines` say where each column is in the picture.
+ * `outlines` say where each column is in the picture, and its `corners` where the whole is.
  */
 export function transcriptOf(read) {
   const legible = read.filter(({ text }) => text.trim());
@@ -138,6 +138,12 @@ export function transcriptOf(read) {
       name,
       cells: cells.map((amounts) => amounts.map(({ text }) => text).join(' / ')),
     })),
+    corners: toPicture(
+      boxAround(
+        main.flatMap((row) => [row, ...row.cells.flat()]),
+        0,
+      ),
+    ),
     outlines: guides.map((_, column) =>
       outlinesOf(
         main.map(({ cells }) => cells[column]).filter((cell) => cell.length > 0),

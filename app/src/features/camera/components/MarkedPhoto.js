@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Polygon, Svg } from 'react-native-svg';
-import { radius, themedStyles, useTheme } from '@/shared/theme';
+import { palettes, radius, themedStyles } from '@/shared/theme';
 import { frameAround } from '../frameAround';
 import { Photo } from './Photo';
 
 /**
  * One of her photos, closed in on the parts that were read, which are tinted. Each of `outlines` is
- * `{ points }`, from 0 to 1 across and down the photo. It is sized by `style`.
+ * `{ points }`, from 0 to 1 across and down the photo. It is sized by `style`, and closes in on
+ * the points of `focus` instead if those are given.
  */
-export function MarkedPhoto({ photo, outlines, label, style }) {
+export function MarkedPhoto({ photo, outlines, focus, label, style }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [stage, setStage] = useState();
   const [pixels, setPixels] = useState();
-  const points = outlines.flatMap((outline) => outline.points);
+  const points = focus ?? outlines.flatMap((outline) => outline.points);
   const frame = stage && pixels && frameAround(points, pixels, stage);
   return (
     <View
@@ -37,8 +37,9 @@ export function MarkedPhoto({ photo, outlines, label, style }) {
                 points={outline.points
                   .map(({ x, y }) => `${x * frame.width},${y * frame.height}`)
                   .join(' ')}
-                fill={colors.accent}
-                fillOpacity={0.32}
+                // The dark theme's pale accent would wash the print out.
+                fill={palettes.light.accent}
+                fillOpacity={0.26}
               />
             ))}
           </Svg>

@@ -14,6 +14,7 @@ import { Screen } from '@/shared/components/Screen';
 import { reportUnexpected } from '@/shared/overlays';
 import { space } from '@/shared/theme';
 import { discardPhoto } from '@/storage';
+import { barcodeOn } from '../barcodes';
 import { useAiGate } from '../hooks/useAiGate';
 import { useCamera } from '../hooks/useCamera';
 import { preparePhoto } from '../preparePhoto';
@@ -30,9 +31,11 @@ async function chooseLibraryPhoto() {
 }
 
 /**
- * The camera screen, for a `purpose` of meal or label. `onPhoto({ photoId })` is given a kept photo
- * that is ready to upload. `scanId` names the scan that it belongs to, whose use may cover it, and
- * `attachOnly` says that the AI will not be asked. Children go under the viewfinder.
+ * The camera screen, for a `purpose` of meal, label or panel. `onPhoto({ photoId })` is given a kept
+ * photo that is ready to upload. `scanId` names the scan that it belongs to, whose use may cover it,
+ * and `attachOnly` says that the AI will not be asked. With `onBarcode` it reads barcodes too, gives
+ * `onPhoto` any that is on the photo, and leaves consent and the Paywall to `askAi`, since barcodes
+ * are free. Children go under the viewfinder.
  */
 export function PhotoCapture({
   purpose,
@@ -42,15 +45,17 @@ export function PhotoCapture({
   hint,
   headerAction,
   manualLabel,
+  onBack,
   onManual,
+  onBarcode,
   onPhoto,
   children,
 }) {
   const { t } = useTranslation('camera');
   const navigation = useNavigation();
   const online = useOnline();
-  const gate = useAiGate({ purpose, scanId, attachOnly, onManual });
-  const camera = useCamera(gate.passed);
+  const gate = useAiGate({ purpose, scanId, skipped: attachOnly || Boolean(onBarcode), onManual });
+  const camera = useCamera(gate.passed, onBarcode);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState(null);
   const noCamera = camera.denied || camera.broken;
@@ -63,9 +68,10 @@ export function PhotoCapture({
       const uri = (await gate.pass()) && (await source());
       if (!uri) return;
       setBusy(true);
+      const barcode = onBarcode && (await barcodeOn(uri));
       const photo = { photoId: await preparePhoto(uri, purpose) };
       // She may have gone back while a large photo was being resized.
-      await (navigation.isFocused() ? onPhoto(photo) : discardPhoto(photo));
+      await (navigation.isFocused() ? onPhoto(photo, barcode) : discardPhoto(photo));
     } catch (error) {
       reportUnexpected(error);
       setProblem(error);
@@ -91,7 +97,13 @@ export function PhotoCapture({
   );
 
   return (
-    <Screen title={title} action={headerAction} footer={footer} contentStyle={styles.content}>
+    <Screen
+      title={title}
+      action={headerAction}
+      onBack={onBack}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       {!online && !attachOnly && <Notice icon={WifiOff} text={t(`offline.${purpose}`)} />}
       <ProblemNotice problem={problem} />
       {noCamera ? (

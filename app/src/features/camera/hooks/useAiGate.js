@@ -12,14 +12,14 @@ function letThrough(problem) {
 /**
  * Settles consent and her allowance as the camera opens, so that she never frames a photo that
  * cannot be read. `passed` is null until then. `pass()` checks again, and resolves with whether she
- * may go on. A photo that is only to be attached needs neither.
+ * may go on. It is `skipped` where the camera has a free use too.
  */
-export function useAiGate({ purpose, scanId, attachOnly, onManual }) {
+export function useAiGate({ purpose, scanId, skipped, onManual }) {
   const navigation = useNavigation();
   const [passed, setPassed] = useState(null);
 
   async function pass() {
-    const answer = attachOnly ? 'granted' : await askToUseAi({ purpose, scanId }).catch(letThrough);
+    const answer = skipped ? 'granted' : await askToUseAi({ purpose, scanId }).catch(letThrough);
     if (answer === 'manual') onManual();
     if (answer === 'declined' && navigation.canGoBack()) navigation.goBack();
     return answer === 'granted';

@@ -4,6 +4,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { onForeground } from '@/services/appState';
+import { useBarcodeScanner } from '../barcodes';
 import { onFirstFrame } from '../firstFrame';
 
 // About twice as close. Zoom is a share of the camera's range: a power on iOS, a fraction elsewhere.
@@ -11,15 +12,17 @@ const CLOSE_UP = Platform.select({ ios: 0.14, default: 0.22 });
 
 /**
  * The camera's permission, torch, zoom and shutter. It asks only once it is `wanted`, and is `running`
- * only while its screen is in front. `view` holds the props for a CameraView.
+ * only while its screen is in front. `view` holds the props for a CameraView, which looks for
+ * barcodes if given `onBarcode`.
  */
-export function useCamera(wanted) {
+export function useCamera(wanted, onBarcode) {
   const focused = useIsFocused();
   const [permission, request, recheck] = useCameraPermissions({ get: false });
   const [phase, setPhase] = useState('starting');
   const [torch, setTorch] = useState(false);
   const [zoomed, setZoomed] = useState(false);
   const view = useRef(null);
+  const scanner = useBarcodeScanner(onBarcode);
 
   const ask = useCallback(() => request().catch(() => setPhase('broken')), [request]);
 
@@ -69,6 +72,7 @@ export function useCamera(wanted) {
     toggleTorch: () => setTorch(!torch),
     toggleZoom: () => setZoomed(!zoomed),
     view: {
+      ...scanner,
       ref: attach,
       enableTorch: torch,
       zoom: zoomed ? CLOSE_UP : 0,

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useScanFood } from '@/features/packaged';
 import { Button } from '@/shared/components/Button';
 import { Row } from '@/shared/components/Stack';
 import { useRecords } from '@/storage';
@@ -19,22 +21,30 @@ export function ScanActions({ scan, judged }) {
   const { t } = useTranslation('labels');
   const navigation = useNavigation();
   const hasAnother = useRecords('scans', { latest: 2 }).records.length === 2;
+  const { logScan } = useScanFood();
   return (
-    <Row wrap>
-      {hasAnother && (
-        <Action
-          icon={Scale}
-          label={t('compare.title')}
-          onPress={() => navigation.push('ScanHistory', { compareWith: scan })}
-        />
-      )}
+    <>
       <Action
         leads={isWhole(judged)}
-        icon={ScanText}
-        label={t('result.again')}
-        onPress={() => navigation.popTo('LabelCamera', {})}
+        icon={Plus}
+        label={t('packaged:logThis')}
+        onPress={() => logScan({ ...scan, verdict: judged.verdict })}
       />
-    </Row>
+      <Row wrap>
+        {hasAnother && (
+          <Action
+            icon={Scale}
+            label={t('compare.title')}
+            onPress={() => navigation.push('ScanHistory', { compareWith: scan })}
+          />
+        )}
+        <Action
+          icon={ScanText}
+          label={t('result.again')}
+          onPress={() => navigation.popTo('LabelCamera', {})}
+        />
+      </Row>
+    </>
   );
 }
 

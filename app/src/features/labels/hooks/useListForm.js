@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { useUnsavedPhoto } from '@/features/camera';
 import { newId } from '@/services/ids';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
-import { saveEdit } from '@/shared/overlays';
 import { log } from '@/storage';
+import { updateReading } from '../saveReading';
 import { judgedFields, judgeScan } from '../scans';
 
 const fittingText = z.string().trim().max(TEXT_LIMITS.labelText, { error: 'tooLong', abort: true });
@@ -34,7 +34,7 @@ function judgeDraft({ text: typed, complete }) {
 
 const saveList = (list, { id, scan, photo }) =>
   scan
-    ? saveEdit('scans', scan, judgedFields(list))
+    ? updateReading(scan, judgedFields(list))
     : log.add('scans', { id, createdAt: stampOf(Date.now()), ...photo, ...judgedFields(list) });
 
 /** The form for a new list or the text of a `scan`, `judged` as she types. `saved` is its record. */

@@ -1,6 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScanFigures } from '@/features/packaged';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
@@ -28,6 +29,7 @@ export function CompareScansScreen({ route }) {
         ))}
       </Row>
       <Notice icon={Scale} text={t(`compare.${outcome}`, { name: lighter && titleOf(lighter) })} />
+      <ScanFigures scans={scans} titleOf={titleOf} />
       {Object.entries(SECTIONS).map(([category, title]) => (
         <Fragment key={category}>
           <SectionTitle title={t(title)} />

@@ -29,6 +29,7 @@ import { AskAiButton } from './AskAiButton';
 import { FoodRow } from './FoodRow';
 import { KcalSheet } from './KcalSheet';
 import { OwnFoodSheet } from './OwnFoodSheet';
+import { ScanPackChip } from './ScanPackChip';
 import { TextAnswers } from './TextAnswers';
 import { TypedMeal } from './TypedMeal';
 
@@ -137,7 +138,9 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
       <FlashList
         ref={list}
         data={rows}
-        renderItem={({ item: row }) => <FoodRow {...row} onPress={() => onPick(row)} />}
+        renderItem={({ item: row }) => (
+          <FoodRow {...row} ownFoods={choices.ownFoods} onPress={() => onPick(row)} />
+        )}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -161,10 +164,12 @@ function OtherWays({ name, centred, onPick }) {
 
   return (
     <Row wrap justify={centred && 'center'}>
+      <ScanPackChip onItem={pickOne} />
       {showsKcal && (
         <Chip
           icon={Zap}
-          label={t('quick.title')}
+          label={t('quick.chip')}
+          aria-label={t('quick.title')}
           onPress={() => openSheet(KcalSheet, { onSave: pickOne })}
         />
       )}

@@ -8,9 +8,10 @@ import { themedStyles } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { portionAndWeightOf, dotted, kcalOf, namesOf, sourceOf } from '../wording';
 import { spokenDoubts } from './Doubts';
+import { Verdicts, verdictsOf } from './Verdicts';
 
 /** A food or a whole meal to add, with an optional `aside` button. */
-export function FoodRow({ items, aside, onPress }) {
+export function FoodRow({ items, ownFoods, aside, onPress }) {
   const { t } = useTranslation('meals');
   const styles = useStyles();
   const showsKcal = useShowsKcal();
@@ -21,17 +22,23 @@ export function FoodRow({ items, aside, onPress }) {
     ...items.flatMap(spokenDoubts),
     sourceOf(items),
   );
+  const verdicts = verdictsOf(items, ownFoods);
   return (
     <Row gap="none" style={styles.line}>
       <ListRow
-        label={t('picker.add', { name, detail })}
+        label={t('picker.add', {
+          name,
+          detail: dotted(detail, ...verdicts.map(({ text }) => text)),
+        })}
         leading={<IconTile icon={Plus} size={34} />}
         title={name}
         detail={detail}
         trailing={false}
         onPress={onPress}
         style={styles.food}
-      />
+      >
+        <Verdicts verdicts={verdicts} />
+      </ListRow>
       {aside && <IconButton plain {...aside} />}
     </Row>
   );

@@ -1,6 +1,8 @@
 import { clockOfStamp, dateOfStamp } from '@demilune/core/dates';
 import { shareOf, typeOf, withShare, withSpoonful } from '@demilune/core/meals';
 import { MEAL_TYPES } from '@demilune/core/records';
+import { useNavigation } from '@react-navigation/native';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,6 +28,15 @@ export function MealReview({ draft, change, extraChip, onFind }) {
   const today = useToday((day) => day.date);
   const { eatenAt } = draft;
   const set = (fields) => change((latest) => ({ ...latest, ...fields }));
+  const navigation = useNavigation();
+
+  // If she had a fifth, the whole is a recipe for five.
+  const saveAsRecipe = () =>
+    navigation.navigate('RecipeEditor', {
+      items: draft.whole ?? draft.items,
+      mealType: typeOf(draft),
+      servings: draft.whole && Number((1 / shareOf(draft)).toFixed(2)),
+    });
 
   return (
     <>
@@ -36,6 +47,9 @@ export function MealReview({ draft, change, extraChip, onFind }) {
         <Chip icon={Plus} label={t('review.addFood')} onPress={() => onFind()} />
         <FavouriteChip draft={draft} />
         {extraChip && <Chip {...extraChip} />}
+        {draft.items.length > 1 && (
+          <Chip icon={CookingPot} label={t('review.recipe')} onPress={saveAsRecipe} />
+        )}
       </Row>
 
       <SectionTitle title={t('share.title')} style={styles.section} />

@@ -12,6 +12,7 @@ import { Text } from '@/shared/components/Text';
 import { space } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { dotted, kcalOf, namesOf, weightOf } from '../wording';
+import { useVerdicts, Verdicts } from './Verdicts';
 
 /** The `meals` of one `type` on a `date`, and the way to add another. */
 export function MealSection({ date, type, meals }) {
@@ -36,21 +37,29 @@ export function MealSection({ date, type, meals }) {
         </Row>
       </SectionTitle>
       {meals.map((meal) => (
-        <ListRow
-          key={meal.id}
-          leading={<FoodPicture meal={meal} size={52} />}
-          title={meal.items[0].name}
-          detail={dotted(
-            clockOfStamp(meal.eatenAt),
-            showsKcal && meals.length > 1 && kcalOf(meal.items),
-            meal.items.length > 1
-              ? t('log.with', { names: namesOf(meal.items.slice(1)) })
-              : weightOf(meal.items),
-          )}
-          onPress={() => navigation.navigate('EditMeal', { meal })}
-        />
+        <MealRow key={meal.id} meal={meal} showsKcal={showsKcal && meals.length > 1} />
       ))}
     </ListCard>
+  );
+}
+
+function MealRow({ meal, showsKcal }) {
+  const { t } = useTranslation('meals');
+  const navigation = useNavigation();
+  const [first, ...others] = meal.items;
+  return (
+    <ListRow
+      leading={<FoodPicture meal={meal} size={52} />}
+      title={first.name}
+      detail={dotted(
+        clockOfStamp(meal.eatenAt),
+        showsKcal && kcalOf(meal.items),
+        others.length > 0 ? t('log.with', { names: namesOf(others) }) : weightOf(meal.items),
+      )}
+      onPress={() => navigation.navigate('EditMeal', { meal })}
+    >
+      <Verdicts verdicts={useVerdicts(meal.items)} />
+    </ListRow>
   );
 }
 

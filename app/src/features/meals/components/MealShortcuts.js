@@ -1,6 +1,7 @@
 import { mealKey, mealsToRepeat } from '@demilune/core/meals';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
@@ -10,10 +11,11 @@ import { newId } from '@/services/ids';
 import { Chip } from '@/shared/components/Chip';
 import { ChipStrip } from '@/shared/components/ChipStrip';
 import { useFieldStyles } from '@/shared/components/Field';
-import { Stack } from '@/shared/components/Stack';
+import { IconButton } from '@/shared/components/IconButton';
+import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { useTheme } from '@/shared/theme';
+import { space, useTheme } from '@/shared/theme';
 import { useHabits } from '../hooks/useHabits';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
@@ -46,12 +48,21 @@ export function MealShortcuts({ close }) {
 
   return (
     <Stack gap="gap">
-      <Touchable onPress={thenOpen(() => navigation.navigate('NewMeal'))} style={frame.box}>
-        <Search size={19} color={colors.secondary} />
-        <Text color="secondary" maxFontSizeMultiplier={1.5}>
-          {t('shortcuts.search')}
-        </Text>
-      </Touchable>
+      <Row style={[frame.box, styles.field]}>
+        <Touchable onPress={thenOpen(() => navigation.navigate('NewMeal'))} style={styles.search}>
+          <Search size={19} color={colors.secondary} />
+          <Text color="secondary" maxFontSizeMultiplier={1.5} style={styles.prompt}>
+            {t('shortcuts.search')}
+          </Text>
+        </Touchable>
+        <IconButton
+          plain
+          icon={ScanBarcode}
+          color="accent"
+          label={t('shortcuts.scan')}
+          onPress={thenOpen(() => navigation.navigate('Pack'))}
+        />
+      </Row>
       <ChipStrip>
         {showsKcal && <Chip icon={Zap} label={t('quick.chip')} onPress={thenOpen(logQuickKcal)} />}
         {meals.slice(0, MAX_CHIPS).map((items) => (
@@ -69,4 +80,15 @@ export function MealShortcuts({ close }) {
   );
 }
 
-const styles = StyleSheet.create({ meal: { maxWidth: 300 } });
+const styles = StyleSheet.create({
+  field: { paddingRight: space.xs, gap: 0 },
+  search: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: space.sm,
+  },
+  prompt: { flex: 1 },
+  meal: { maxWidth: 300 },
+});

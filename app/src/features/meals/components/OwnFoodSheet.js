@@ -9,9 +9,10 @@ import { Sheet } from '@/shared/components/Sheet';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
-import { removeWithUndo, saveEdit } from '@/shared/overlays';
-import { log } from '@/storage';
+import { removeWithUndo } from '@/shared/overlays';
 import { useShowsKcal } from '../hooks/useShowsKcal';
+import { saveOwnFood } from '../saveOwnFood';
+import { BarcodeControl } from './BarcodeControl';
 import { FoodFields } from './FoodFields';
 
 /** Edits her `food`, or makes a new one called `name`. It closes with the stored record. */
@@ -23,10 +24,7 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
   const { form, save, problem, edited } = useSchemaForm({
     schema: ownFoodForm({ hidesKcal, opened }),
     values: opened,
-    onSave: async (fields) =>
-      close(
-        await (food ? saveEdit('ownFoods', food, fields) : log.add('ownFoods', { id, ...fields })),
-      ),
+    onSave: async (fields) => close(await saveOwnFood(fields, { id, opened: food })),
   });
 
   async function remove() {
@@ -44,6 +42,7 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
     <Sheet title={t(food ? 'ownFood.editTitle' : 'ownFood.new')} caption={caption} edited={edited}>
       <FormField form={form} name="name" label={t('ownFood.name')} />
       <FoodFields form={form} />
+      <FormField form={form} name="barcode" as={BarcodeControl} />
       <ProblemNotice problem={problem} />
       <Stack gap="sm">
         <Button label={t('actions.save')} onPress={save} />

@@ -58,5 +58,5 @@ export function useFoodChoices({ text, tab, mealType }) {
   const rows = found
     ? found.matches.map((item) => rowOf([item]))
     : ROWS_BY_TAB[tab]({ ...habits, ownFoods });
-  return { ...combineReads(habits, own), ...found, rows, isSearch: Boolean(found) };
+  return { ...combineReads(habits, own), ...found, rows, ownFoods, isSearch: Boolean(found) };
 }

@@ -1,8 +1,6 @@
-import { MINUTE } from '@demilune/core/dates';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/shared/components/Text';
-import { useNow } from '@/shared/hooks/useNow';
-import { useAllowance } from '../hooks/useAllowance';
+import { useAllowance, useIsScanCovered } from '../hooks/useAllowance';
 
 /**
  * "2 of 3 free AI uses left today", or that the next photo of the scan `scanId` costs none.
@@ -10,9 +8,8 @@ import { useAllowance } from '../hooks/useAllowance';
  */
 export function AllowanceLine({ scanId, ...props }) {
   const { t } = useTranslation('membership');
-  const { subscriber, left, limit, coveredScans } = useAllowance();
-  const now = useNow(MINUTE);
-  const isCovered = coveredScans.some(({ id, until }) => id === scanId && now + MINUTE < until);
+  const { subscriber, left, limit } = useAllowance();
+  const isCovered = useIsScanCovered(scanId);
   return (
     <Text variant="small" color="secondary" align="center" {...props}>
       {isCovered

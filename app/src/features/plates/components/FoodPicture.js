@@ -1,3 +1,4 @@
+import { isOwnItem } from '@demilune/core/meals';
 import { isServingOf, MENU } from '@demilune/core/recipes/menu';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/features/camera';
@@ -20,7 +21,8 @@ function MealPicture({ meal }) {
     return <Photo photo={{ photoId, photoKey }} style={StyleSheet.absoluteFill} />;
   const dish = MENU.find((recipe) => isServingOf(items[0], recipe));
   if (dish) return <Plate recipe={dish} />;
-  return source === 'recipe' ? <OwnRecipePlate meal={meal} /> : <MealTypeArt type={type} />;
+  const mayBeHers = source === 'recipe' || isOwnItem(items[0]);
+  return mayBeHers ? <OwnRecipePlate meal={meal} /> : <MealTypeArt type={type} />;
 }
 
 /**

@@ -1,4 +1,5 @@
-import { kitchenMeasure, scaleRecipe } from '@demilune/core/recipes';
+import { servingCountOf } from '@demilune/core/meals';
+import { ingredientsFor, kitchenMeasure } from '@demilune/core/recipes';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -10,9 +11,9 @@ import { ListCard } from '@/shared/components/ListRow';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { formatHalves } from '../format';
+import { formatHalves, servingGramsIn } from '../format';
 
-const MOST_SERVINGS = 6;
+const MAX_BATCHES = 6;
 
 function Ingredient({ ingredient }) {
   const { t } = useTranslation('recipes');
@@ -28,45 +29,54 @@ function Ingredient({ ingredient }) {
         )}
         {ingredient.pantry && <Badge color="secondary" label={t('recipe.pantry')} />}
       </Row>
-      <Text variant="strong">{t('grams', { grams: ingredient.grams })}</Text>
+      <Text variant="strong">
+        {t('grams', { grams: Math.max(1, Math.round(ingredient.grams)) })}
+      </Text>
     </Row>
   );
 }
 
 export function Ingredients({ recipe }) {
   const { t } = useTranslation('recipes');
-  const [servings, setServings] = useState(1);
+  const asWritten = servingCountOf(recipe);
+  const [servings, setServings] = useState(asWritten);
   return (
     <Stack gap="sm">
       <SectionTitle title={t('recipe.ingredients')} style={styles.title}>
-        <Row>
-          <IconButton
-            repeatable
-            icon={Minus}
-            label={t('recipe.fewer')}
-            disabled={servings === 1}
-            onPress={() => setServings(servings - 1)}
-          />
-          <Text variant="strong" aria-live="polite">
-            {t('recipe.serves', { count: servings })}
-          </Text>
-          <IconButton
-            repeatable
-            icon={Plus}
-            label={t('recipe.more')}
-            disabled={servings === MOST_SERVINGS}
-            onPress={() => setServings(servings + 1)}
-          />
-        </Row>
+        {servingGramsIn(recipe) ? (
+          <Row>
+            <IconButton
+              repeatable
+              icon={Minus}
+              label={t('recipe.fewer')}
+              disabled={servings < 2}
+              onPress={() => setServings(servings - 1)}
+            />
+            <Text variant="strong" aria-live="polite">
+              {t('recipe.serves', { count: servings })}
+            </Text>
+            <IconButton
+              repeatable
+              icon={Plus}
+              label={t('recipe.more')}
+              disabled={servings >= MAX_BATCHES * asWritten}
+              onPress={() => setServings(servings + 1)}
+            />
+          </Row>
+        ) : (
+          <Text variant="strong">{t('recipe.makes', { grams: recipe.cookedGrams })}</Text>
+        )}
       </SectionTitle>
       <ListCard>
-        {scaleRecipe(recipe, servings).ingredients.map((ingredient, place) => (
+        {ingredientsFor(recipe, servings).map((ingredient, place) => (
           <Ingredient key={place} ingredient={ingredient} />
         ))}
       </ListCard>
-      <Text variant="small" color="secondary">
-        {t('recipe.seasoning')}
-      </Text>
+      {recipe.origin !== 'own' && (
+        <Text variant="small" color="secondary">
+          {t('recipe.seasoning')}
+        </Text>
+      )}
     </Stack>
   );
 }

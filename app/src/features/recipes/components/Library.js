@@ -1,7 +1,8 @@
 import { leavesFoodOut } from '@demilune/core/recipes';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Heart from 'lucide-react-native/icons/heart';
-import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Search from 'lucide-react-native/icons/search';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useEffect, useRef } from 'react';
@@ -17,7 +18,7 @@ import { useLibrary } from '../hooks/useLibrary';
 import { FilterBar } from './FilterBar';
 import { RecipeCard } from './RecipeCard';
 
-const EMPTY_ICONS = { any: Search, fits: Utensils, favourites: Heart, own: Refrigerator };
+const EMPTY_ICONS = { any: Search, fits: Utensils, favourites: Heart, own: CookingPot };
 
 const Note = (props) => (
   <Text variant="small" color="secondary" align="center" style={styles.note} {...props} />
@@ -25,6 +26,7 @@ const Note = (props) => (
 
 export function Library({ query, onClearQuery }) {
   const { t } = useTranslation('recipes');
+  const navigation = useNavigation();
   const list = useRef(null);
   const { filters, setFilters, countsKcal } = useFilters();
   const { recipes, favouriteIds, hiddenCount, empty, read } = useLibrary(query, filters);
@@ -60,6 +62,12 @@ export function Library({ query, onClearQuery }) {
               title={t(`empty.${empty}.title`)}
               body={t(`empty.${empty}.body`)}
             >
+              {empty === 'own' && (
+                <Button
+                  label={t('empty.write')}
+                  onPress={() => navigation.navigate('RecipeEditor')}
+                />
+              )}
               <Button kind="secondary" label={t('empty.reset')} onPress={showAll} />
             </EmptyState>
           }

@@ -1,14 +1,18 @@
 import { clockOf } from '@demilune/core/dates';
-import { likelyMealType, mealItemOf, scaleRecipe, servingsOf } from '@demilune/core/recipes';
+import { likelyMealType, mealItemOf, servingsOf } from '@demilune/core/recipes';
 import { MEAL_TYPES } from '@demilune/core/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ServingsOrGramsSheet } from '@/features/meals';
 import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
 import { Sheet } from '@/shared/components/Sheet';
+import { openSheet } from '@/shared/overlays';
 import { useToday } from '@/storage';
-import { formatHalves } from '../format';
+import { formatHalves, servingGramsIn } from '../format';
+
+const HUNDREDS = [1, 2, 3];
 
 /** Asks how much she had and as which meal, and closes with `{ type, items }`. */
 export function LogRecipeSheet({ recipe, close }) {
@@ -16,16 +20,33 @@ export function LogRecipeSheet({ recipe, close }) {
   const hideNumbers = useToday((today) => today.profile.hideNumbers);
   const [servings, setServings] = useState(1);
   const [type, setType] = useState(() => likelyMealType(recipe, clockOf(Date.now())));
-  const item = mealItemOf(scaleRecipe(recipe, servings));
+  const item = mealItemOf(recipe, servings);
+  const servingGrams = servingGramsIn(recipe);
+  const offered = servingGrams
+    ? servingsOf(recipe).map((value) => ({ value, label: formatHalves(value) }))
+    : HUNDREDS.map((value) => ({ value, label: t('grams', { grams: 100 * value }) }));
+  const isOther = offered.every(({ value }) => value !== servings);
+  const label = t(servingGrams ? 'log.servings' : 'meals:howMuch.title');
+
+  async function askForOther() {
+    const grams = await openSheet(ServingsOrGramsSheet, { servingGrams });
+    if (grams) setServings(grams / (servingGrams ?? 100));
+  }
 
   return (
     <Sheet title={recipe.title}>
-      <Field label={t('log.servings')}>
+      <Field label={label}>
         <ChipChoice
-          label={t('log.servings')}
-          options={servingsOf(recipe).map((value) => ({ value, label: formatHalves(value) }))}
-          value={servings}
-          onChange={setServings}
+          label={label}
+          options={[
+            ...offered,
+            {
+              value: 'other',
+              label: isOther ? t('grams', { grams: item.grams }) : t('meals:howMuch.other'),
+            },
+          ]}
+          value={isOther ? 'other' : servings}
+          onChange={(value) => (value === 'other' ? askForOther() : setServings(value))}
         />
       </Field>
       <Field label={t('log.type')}>

@@ -31,9 +31,9 @@ export const RecipeCard = memo(function RecipeCard({ recipe, favourite }) {
         <Text variant="small" color="secondary" maxFontSizeMultiplier={1.5}>
           {formatFacts(recipe, hideNumbers)}
         </Text>
-        {recipe.origin === 'ai' && (
+        {recipe.origin !== 'library' && (
           <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.5}>
-            {t('own')}
+            {t(`origins.${recipe.origin}`)}
           </Text>
         )}
       </Stack>

@@ -1,3 +1,4 @@
+import { servingCountOf } from '@demilune/core/meals';
 import { dietOf, isHighProtein } from '@demilune/core/recipes';
 import { suitsDiet } from '@demilune/core/recipes/menu';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -9,33 +10,11 @@ import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
-import { Stat } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
-import { formatNumber } from '@/shared/copy';
-import { MACRO_COLORS, radius, space, themedStyles, withAlpha } from '@/shared/theme';
+import { radius, space, themedStyles, withAlpha } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { Ingredients } from './Ingredients';
-
-function NutritionFacts({ recipe, hideNumbers }) {
-  const { t } = useTranslation('recipes');
-  return (
-    <Card gap="sm">
-      <SectionTitle title={t('recipe.perServing')} />
-      <Row gap="xs" align="flex-start">
-        {!hideNumbers && <Stat value={formatNumber(recipe.kcal)} label={t('recipe.energy')} />}
-        {Object.entries(MACRO_COLORS).map(([macro, color]) => (
-          <Stat
-            key={macro}
-            value={formatNumber(recipe[macro])}
-            unit="g"
-            color={color}
-            label={t(`macros.${macro}`)}
-          />
-        ))}
-      </Row>
-    </Card>
-  );
-}
+import { NutritionFacts } from './NutritionFacts';
 
 function Method({ steps }) {
   const { t } = useTranslation('recipes');
@@ -61,9 +40,9 @@ function Method({ steps }) {
 export function RecipeDetails({ recipe, children }) {
   const { t } = useTranslation('recipes');
   const styles = useStyles();
-  const hideNumbers = useToday((today) => today.profile.hideNumbers);
   const suitsHer = useToday((today) => suitsDiet(recipe, today.profile.exclusions));
   const diet = dietOf(recipe);
+  const isHers = recipe.origin !== 'library';
   const byAi = recipe.origin === 'ai';
   // She reads it with her hands in the cooking.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -79,18 +58,20 @@ export function RecipeDetails({ recipe, children }) {
         {recipe.blurb ? <Text color="secondary">{recipe.blurb}</Text> : null}
         <Row wrap style={styles.badges}>
           <Badge color="calories" label={t(`mealTypes.${recipe.mealType}`)} />
-          <Badge color="water" label={t('duration.minutes', { minutes: recipe.minutes })} />
-          {byAi && <Badge label={t('own')} />}
-          {!byAi && diet && <Badge color="friendly" label={t(`recipe.${diet}`)} />}
+          {recipe.minutes && (
+            <Badge color="water" label={t('duration.minutes', { minutes: recipe.minutes })} />
+          )}
+          {isHers && <Badge label={t(`origins.${recipe.origin}`)} />}
+          {!isHers && diet && <Badge color="friendly" label={t(`recipe.${diet}`)} />}
           {isHighProtein(recipe) && <Badge color="friendly" label={t('highProtein')} />}
           {recipe.overnight && <Badge label={t('recipe.overnight')} />}
         </Row>
       </Stack>
       {!suitsHer && <Notice color="caution" text={t('recipe.notHerDiet')} />}
       {children}
-      <NutritionFacts recipe={recipe} hideNumbers={hideNumbers} />
-      <Ingredients recipe={recipe} />
-      <Method steps={recipe.steps} />
+      <NutritionFacts recipe={recipe} />
+      <Ingredients key={servingCountOf(recipe)} recipe={recipe} />
+      {recipe.steps.length > 0 && <Method steps={recipe.steps} />}
       {byAi && <Notice icon={Sparkles} text={`${t('recipe.byAi')} ${t('notMedicalAdvice')}`} />}
     </>
   );

@@ -2,13 +2,9 @@ import { filterRecipes, ownRecipe, RECIPES } from '@demilune/core/recipes';
 import { useMemo } from 'react';
 import { useRecords, useToday } from '@/storage';
 
-// The unfiltered list leads with her newest few, so that it opens as fast with hundreds saved.
-const NEWEST_OWN = { latest: 4 };
-
 /** Her own recipes and the library's, for a search and the filters that FilterBar sets. */
 export function useLibrary(query, filters) {
-  const isFiltered = query.trim() !== '' || Object.values(filters).some(Boolean);
-  const saved = useRecords('recipes', isFiltered ? undefined : NEWEST_OWN);
+  const saved = useRecords('recipes');
   const hearts = useRecords('favouriteRecipes');
   const exclusions = useToday((today) => today.profile.exclusions);
   const kcalLeft = useToday((today) => (filters.fits ? today.remaining : Infinity));

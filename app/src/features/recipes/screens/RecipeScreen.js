@@ -1,10 +1,12 @@
 import { ownRecipe, RECIPES } from '@demilune/core/recipes';
 import { useNavigation } from '@react-navigation/native';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { saveMeal } from '@/features/meals';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { IconButton } from '@/shared/components/IconButton';
 import { Loaded } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
 import { openSheet, removeWithUndo, showProblem } from '@/shared/overlays';
@@ -18,11 +20,22 @@ async function logAsMeal(recipe) {
   if (meal) await saveMeal({ ...meal, source: 'recipe' });
 }
 
-function RecipePage({ recipe, children }) {
+/** `stored` is her record of the recipe, if it isn't the library's. */
+function RecipePage({ recipe, stored = recipe, children }) {
   const { t } = useTranslation('recipes');
+  const navigation = useNavigation();
   return (
     <Screen
-      action={<FavouriteButton recipeId={recipe.id} />}
+      action={
+        <>
+          <IconButton
+            icon={Pencil}
+            label={t(recipe.origin === 'own' ? 'editor.editTitle' : 'editor.copy')}
+            onPress={() => navigation.navigate('RecipeEditor', { recipe: stored })}
+          />
+          <FavouriteButton recipeId={recipe.id} />
+        </>
+      }
       footer={
         <Button label={t('log.open')} onPress={() => void logAsMeal(recipe).catch(showProblem)} />
       }
@@ -45,7 +58,7 @@ function OwnRecipePage({ recipeId, date }) {
   }
 
   return record ? (
-    <RecipePage recipe={ownRecipe(record)}>
+    <RecipePage recipe={ownRecipe(record)} stored={record}>
       <Button kind="quiet" label={t('recipe.delete')} onPress={remove} />
     </RecipePage>
   ) : (

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -16,7 +17,7 @@ import { Library } from '../components/Library';
 const VIEWS = ['library', 'fridge'];
 const MAX_QUERY_LENGTH = 60;
 
-export function RecipesScreen() {
+export function RecipesScreen({ navigation }) {
   const { t } = useTranslation('recipes');
   const [view, setView] = useState('library');
   const [query, setQuery] = useState(null);
@@ -34,11 +35,18 @@ export function RecipesScreen() {
       eyebrow={kcal > 0 ? t('eyebrow.left', { kcal }) : t('eyebrow.plain')}
       action={
         inLibrary && (
-          <IconButton
-            icon={searching ? X : Search}
-            label={t(searching ? 'search.close' : 'search.open')}
-            onPress={() => setQuery(searching ? null : '')}
-          />
+          <>
+            <IconButton
+              icon={searching ? X : Search}
+              label={t(searching ? 'search.close' : 'search.open')}
+              onPress={() => setQuery(searching ? null : '')}
+            />
+            <IconButton
+              icon={Plus}
+              label={t('editor.new')}
+              onPress={() => navigation.navigate('RecipeEditor')}
+            />
+          </>
         )
       }
     >

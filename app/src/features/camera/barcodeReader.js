@@ -1,0 +1,2 @@
+/** A phone has its barcode reader built in. */
+export function prepareBarcodeReader() {}

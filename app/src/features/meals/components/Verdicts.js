@@ -1,0 +1,23 @@
+import { isOwnItem } from '@demilune/core/meals';
+import { t } from 'i18next';
+import { Text } from '@/shared/components/Text';
+import { VERDICT_COLORS } from '@/shared/theme';
+import { useOwnFoods } from '../hooks/useOwnFoods';
+
+/** The `{ text, color }` of the verdict on each of these items that came from an ingredient scan. */
+export const verdictsOf = (items, ownFoods) =>
+  ownFoods
+    .filter(({ id, verdict }) => verdict && items.some(({ foodId }) => foodId === id))
+    .map(({ name, verdict }) => ({
+      text: (items.length > 1 ? `${name}: ` : '') + t(`labels:verdicts.${verdict}`),
+      color: VERDICT_COLORS[verdict],
+    }));
+
+export const useVerdicts = (items) => verdictsOf(items, useOwnFoods(items.some(isOwnItem)).records);
+
+export const Verdicts = ({ verdicts }) =>
+  verdicts.map(({ text, color }, at) => (
+    <Text key={at} variant="smallStrong" color={color}>
+      {text}
+    </Text>
+  ));

@@ -1,0 +1,3 @@
+import { PackScreen } from './screens/PackScreen';
+
+export const packagedRoutes = { Pack: () => PackScreen };

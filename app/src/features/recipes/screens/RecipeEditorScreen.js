@@ -1,0 +1,109 @@
+import { stampOf } from '@demilune/core/dates';
+import { draftOf, withPicked } from '@demilune/core/meals';
+import { Problem } from '@demilune/core/problems';
+import {
+  ingredientItemsOf,
+  readRecipeText,
+  recipeForm,
+  recipeValues,
+} from '@demilune/core/recipes/own';
+import { MAX_MEAL_ITEMS } from '@demilune/core/records';
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MealEditor, useDraft, useOwnFoods } from '@/features/meals';
+import { newId } from '@/services/ids';
+import { Button } from '@/shared/components/Button';
+import { FormRefusal } from '@/shared/components/FormRefusal';
+import { ProblemNotice } from '@/shared/components/Notice';
+import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { confirm, confirmDiscard, saveEdit, showToast } from '@/shared/overlays';
+import { log } from '@/storage';
+import { RecipeFields } from '../components/RecipeFields';
+
+const addRecipe = (fields) =>
+  log.add('recipes', { ...fields, origin: 'own', createdAt: stampOf(Date.now()) });
+
+/**
+ * Edits her own `recipe`, or makes her own version of any other. With none it starts a new one, from
+ * the `items`, `mealType` and `servings` of a meal if those are given.
+ */
+export function RecipeEditorScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation('recipes');
+  const { recipe } = params;
+  const opened = recipe?.origin === 'own' ? recipe : undefined;
+  const [id] = useState(() => opened?.id ?? newId());
+  const [firstItems] = useState(() => (recipe ? ingredientItemsOf(recipe) : (params.items ?? [])));
+  const values = recipeValues(recipe ? { servings: opened ? undefined : 1, ...recipe } : params);
+  const [draft, change] = useDraft(() => draftOf({ id, items: firstItems, type: values.mealType }));
+  const [typed, setTyped] = useState('');
+  const ownFoods = useOwnFoods().records;
+  const isDone = useRef(false);
+
+  const { form, save, problem, edited } = useSchemaForm({
+    schema: recipeForm(draft.items),
+    values,
+    async onSave(fields) {
+      if (draft.unread.length > 0 && !(await confirmWithoutUnread())) return;
+      const saved = await (opened
+        ? saveEdit('recipes', opened, fields)
+        : addRecipe({ id, minutes: recipe?.minutes, ...fields }));
+      isDone.current = true;
+      const show = opened ? navigation.popTo : navigation.replace;
+      if (navigation.isFocused()) show('Recipe', { recipeId: saved.id, date: saved.date });
+      showToast(t(opened ? 'editor.updated' : 'draft.saved'));
+    },
+  });
+
+  usePreventRemove(edited || typed !== '' || draft.items !== firstItems, async ({ data }) => {
+    if (isDone.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  function confirmWithoutUnread() {
+    return confirm({
+      title: t('editor.unread.title'),
+      body: t('editor.unread.body', { phrases: draft.unread.join(', ') }),
+      confirmLabel: t('editor.unread.save'),
+      cancelLabel: t('discard.cancel'),
+    });
+  }
+
+  function addTyped() {
+    const read = readRecipeText(typed, { ownFoods });
+    if (draft.items.length + read.items.length > MAX_MEAL_ITEMS)
+      throw new Problem('tooManyIngredients', { max: MAX_MEAL_ITEMS });
+    change((latest) => withPicked(latest, read, {}));
+    const { title, servings, method } = recipeValues(read);
+    for (const [name, value] of Object.entries({ title, servings, method }))
+      if (value && !form.getFieldValue(name)) form.setFieldValue(name, value);
+    setTyped('');
+  }
+
+  const footer = typed.trim() ? (
+    <Button label={t('editor.add')} onPress={addTyped} />
+  ) : (
+    <>
+      <ProblemNotice problem={problem} />
+      <FormRefusal form={form} />
+      <Button label={t('draft.save')} disabled={draft.items.length === 0} onPress={save} />
+    </>
+  );
+  return (
+    <MealEditor
+      draft={draft}
+      change={change}
+      title={t(opened ? 'editor.editTitle' : 'editor.new')}
+      footer={footer}
+      renderReview={(onFind) => (
+        <RecipeFields
+          form={form}
+          draft={draft}
+          change={change}
+          typed={typed}
+          onType={setTyped}
+          onFind={onFind}
+        />
+      )}
+    />
+  );
+}

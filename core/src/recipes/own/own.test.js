@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { foodOfRecipe, totalsOf } from '../../meals/index.js';
+import { anItem, issuesOf } from '../../meals/testing/items.js';
+import { readMealText } from '../../nutrition/index.js';
+import { mealItemSchema, recipeFields } from '../../records/index.js';
+import { ingredientsFor, mealItemOf, RECIPES } from '../index.js';
+import { ingredientItemsOf, readRecipeText, recipeForm, recipeValues } from './index.js';
+
+const POT = [
+  anItem('Beef', 1000, { kcal: 2500 }),
+  anItem('Beans', 1500, { kcal: 830, carbsG: 150 }),
+];
+const form = recipeForm(POT);
+const typed = (fields) => recipeValues({ title: 'Sunday chilli', ...fields });
+const saved = (fields) => ({ id: 'chilli', origin: 'own', ...form.parse(typed(fields)) });
+
+test('a pasted page gives its title, servings, ingredients and method', () => {
+  const { title, servings, items, unread, steps } = readRecipeText(
+    `Sunday chilli
+    Prep time: 10 minutes
+    Serves 4-6
+
+    Ingredients
+    ▢ 1 tbsp olive oil
+    ▢ 2 onions, finely chopped
+    For the sauce:
+    • 500g beef mince
+    - 2 x 400g tins chopped tomatoes
+    - 300g rice
+    Salt and pepper, to taste
+
+    Method
+    1. Soften the onions with 2 tbsp butter.
+    2) Add the rest.`.replaceAll('\n', '\r\n'),
+  );
+  assert.deepEqual([title, servings, unread], ['Sunday chilli', 4, []]);
+  assert.deepEqual(
+    items.slice(2).map(({ grams }) => grams),
+    [500, 800, 300],
+  );
+  assert.ok(items.at(-1).kcal > 1000, 'rice is weighed dry');
+  assert.deepEqual(steps, ['Soften the onions with 2 tbsp butter.', 'Add the rest.']);
+});
+
+test('the servings are found in a plain list, whose first line is no title', () => {
+  for (const text of [
+    '300 g lentils, 2 carrots, serves five',
+    'Makes 5 portions\n300 g lentils\ncarrots',
+    'carrots\n300 g lentils\n(5 servings)',
+  ]) {
+    const { title, servings, items, unread } = readRecipeText(text);
+    assert.deepEqual([title, servings, items.length, unread], [undefined, 5, 2, []], text);
+  }
+});
+
+test('a line that cannot be counted is shown, and costs none of the others', () => {
+  const { items, unread } = readRecipeText('9000 g potatoes\n2 eggs\n50 g zorblax');
+  assert.deepEqual([items.length, unread.length, unread[0]], [1, 2, '9000 g potatoes']);
+  assert.throws(() => readRecipeText('egg\n'.repeat(3000)), { kind: 'textTooLong' });
+});
+
+test('a pot that serves five is logged a fifth at a time, from Recipes or inside a sentence', () => {
+  const recipe = saved({ servings: 5 });
+  const { kcal, grams, foodId } = mealItemSchema.parse(mealItemOf(recipe));
+  assert.deepEqual([kcal, grams, foodId], [666, 500, 'chilli']);
+  assert.equal(ingredientsFor(recipe, 2)[0].grams, 400);
+  const { items } = readMealText('I had sunday chilli and an apple', {
+    ownFoods: [foodOfRecipe(recipe)],
+  });
+  assert.deepEqual([items.length, items[0].kcal], [2, 666]);
+});
+
+test('a cooked weight sets what a gram is worth', () => {
+  assert.equal(mealItemOf(saved({ cookedGrams: 2000 }), 3).kcal, 500);
+  assert.equal(mealItemOf(saved({ cookedGrams: 2000, servings: 5 })).grams, 400);
+});
+
+test('however it is divided, its servings add up to the pot', () => {
+  const cooked = fc.option(fc.integer({ min: 1000, max: 3000 }), { nil: undefined });
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 100 }), cooked, (servings, cookedGrams) => {
+      const { kcal } = mealItemSchema.parse(mealItemOf(saved({ servings, cookedGrams })));
+      assert.ok(Math.abs(kcal - 3330 / servings) <= 0.51);
+    }),
+    { seed: 18 },
+  );
+});
+
+test('a yield that cannot be is refused by name', () => {
+  assert.deepEqual(issuesOf(form, typed({})), ['servings: yieldNeeded']);
+  assert.deepEqual(issuesOf(form, typed({ servings: 0 })), ['servings: outOfRange']);
+  assert.deepEqual(issuesOf(form, typed({ cookedGrams: 150 })), ['cookedGrams: cookedTooLight']);
+  assert.deepEqual(issuesOf(form, typed({ servings: 1, cookedGrams: 4000 })), [
+    'servings: tooFewServings',
+  ]);
+});
+
+test('her unchanged version of any library recipe has its figures, and can be stored', () => {
+  for (const recipe of RECIPES) {
+    const items = ingredientItemsOf(recipe);
+    assert.ok(Math.abs(totalsOf(items).kcal - recipe.kcal) <= 1, recipe.id);
+    const copy = recipeForm(items).parse(recipeValues({ ...recipe, servings: 1 }));
+    for (const [field, value] of Object.entries(copy)) recipeFields[field].parse(value);
+  }
+});
