@@ -123,7 +123,7 @@ test('the fridge goes on after she buys, and its recipe outlasts the tab and a r
   expect((await app.switches()).modelCalls).toBe(1);
 });
 
-test('a scan on her last use arrives after a restart, and its retake needs no other', async ({
+test('a scan on her last use arrives after a restart, and its second photo needs no other', async ({
   app,
   page,
 }) => {
@@ -134,10 +134,14 @@ test('a scan on her last use arrives after a restart, and its retake needs no ot
   await app.restart();
   await app.button(/^Your label photo.*ready/).click();
 
-  await app.button('Retake photo').click();
+  await app.button('There’s more: add a photo').click();
   await expect(app.text('it costs no AI use')).toBeVisible();
   await app.choosePhoto('label-sweets.jpg');
-  await app.button('Scan another').click();
+  await expect
+    .poll(() => app.serverRecords('scans'), { timeout: 30_000 })
+    .toMatchObject([{ verdict: 'avoid' }]);
+
+  await app.restart();
+  await app.quickAdd('Ingredient scan');
   await expect(app.button(/^Restore/)).toBeVisible();
-  await expect.poll(() => app.serverRecords('scans')).toMatchObject([{ verdict: 'avoid' }]);
 });
