@@ -122,7 +122,7 @@ function is_changes_plan_eatWindowStart(v) {
 }
 
 function is_changes_plan(v) {
-  return v.keys().hasOnly("type eatWindowStart weekendWindowStart lowDays lowDayKcal cycleAdjust remindWindowOpens remindClosingSoon remindWindowCloses remindTargetReached".split(" "))
+  return v.keys().hasOnly("type eatWindowStart weekendWindowStart lowDays lowDayKcal cycleAdjust remindWindowOpens remindClosingSoon remindWindowCloses remindTargetReached remindWeighIn weighInClock weighInDays remindWater remindLogMeal".split(" "))
     && (!("type" in v) || v.type in ["14:10","16:8","5:2"])
     && (!("eatWindowStart" in v) || is_changes_plan_eatWindowStart(v.eatWindowStart))
     && (!("weekendWindowStart" in v) || (v.weekendWindowStart == null || is_changes_plan_eatWindowStart(v.weekendWindowStart)))
@@ -132,7 +132,12 @@ function is_changes_plan(v) {
     && (!("remindWindowOpens" in v) || v.remindWindowOpens is bool)
     && (!("remindClosingSoon" in v) || v.remindClosingSoon is bool)
     && (!("remindWindowCloses" in v) || v.remindWindowCloses is bool)
-    && (!("remindTargetReached" in v) || v.remindTargetReached is bool);
+    && (!("remindTargetReached" in v) || v.remindTargetReached is bool)
+    && (!("remindWeighIn" in v) || v.remindWeighIn is bool)
+    && (!("weighInClock" in v) || is_changes_plan_eatWindowStart(v.weighInClock))
+    && (!("weighInDays" in v) || v.weighInDays.size() <= 7 && v.weighInDays.join("").size() <= 448)
+    && (!("remindWater" in v) || v.remindWater is bool)
+    && (!("remindLogMeal" in v) || v.remindLogMeal is bool);
 }
 
 function is_changes_exception(v) {

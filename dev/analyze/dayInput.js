@@ -52,6 +52,7 @@ const fast = z
   .refine(({ start, end }) => !end || instantOf(end) >= instantOf(start), ENDS_BEFORE_START);
 
 const mealItem = z.object({
+  name: z.string().default(''),
   kcal: nutrientFields.kcal,
   proteinG: nutrientFields.proteinG.default(0),
   carbsG: nutrientFields.carbsG.default(0),
@@ -65,7 +66,12 @@ const meal = z
     type: given.type ?? mealTypeAt(clockOfStamp(given.eatenAt)),
   }));
 
-const workoutLog = z.object({ completedAt: stampField, estKcal: z.number().min(0) });
+const workoutLog = z.object({
+  workoutId: z.string().optional(),
+  completedAt: stampField,
+  minutes: z.number().min(0).optional(),
+  estKcal: z.number().min(0),
+});
 
 const listOf = (collection, schema, datedBy) =>
   z

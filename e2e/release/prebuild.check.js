@@ -122,6 +122,7 @@ describe('the Android project', () => {
     assert.deepEqual(found(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"\/>/g), [
       'CAMERA',
       'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
     assert.deepEqual(found(manifest, /permission\.(\w+)"[^>]*tools:node="remove"/g), [

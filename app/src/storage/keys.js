@@ -17,6 +17,7 @@ export const ACCOUNT_VALUES = {
   aiRequests: [],
   aiReceived: [],
   suggestion: null,
+  mealModes: {},
   mealDraft: null,
   workoutSession: null,
   fridgeChips: [],

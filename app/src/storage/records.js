@@ -20,6 +20,9 @@ export const log = {
   collections: onOpenLog('collections'),
 };
 
+/** Calls `listener({ collection })` after each change to the open log. Gives an unsubscribe. */
+export const onLogChange = (listener) => currentAccount().log.subscribe(listener);
+
 /**
  * Adds one change of `{ profile, plan, exception }`. A form passes the `{ profile, plan }` that it
  * opened with as well, and then only what she changed is stored.

@@ -31,6 +31,11 @@ export const DEFAULT_PLAN = {
   remindClosingSoon: true,
   remindWindowCloses: true,
   remindTargetReached: true,
+  remindWeighIn: false,
+  weighInClock: '07:30',
+  weighInDays: [0, 1, 2, 3, 4, 5, 6],
+  remindWater: false,
+  remindLogMeal: false,
 };
 
 const inOrder = (changes) =>

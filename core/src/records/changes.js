@@ -62,6 +62,11 @@ const plan = z.strictObject({
   remindClosingSoon: z.boolean(),
   remindWindowCloses: z.boolean(),
   remindTargetReached: z.boolean(),
+  remindWeighIn: z.boolean(),
+  weighInClock: clockField,
+  weighInDays: z.array(z.int().min(0).max(6)).min(1).max(7),
+  remindWater: z.boolean(),
+  remindLogMeal: z.boolean(),
 });
 
 /** How one date, past or to come, departs from her plan. False or null takes a departure back. */

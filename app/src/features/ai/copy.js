@@ -10,7 +10,8 @@ export const aiCopy = {
     fridge: { title: 'Fridge recipes', detail: 'Your ingredients, and what you don’t eat.' },
     suggestion: {
       title: 'Today’s suggestion',
-      detail: 'A few ideas for your day, and your last week’s foods and workouts.',
+      detail:
+        'A few ideas for your day, your usuals among them, and your last week’s foods and workouts.',
     },
     never: 'We never send it your name, contact details, weight or cycle.',
     withdraw: 'You can turn this off in Settings at any time.',

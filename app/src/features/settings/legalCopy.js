@@ -24,7 +24,7 @@ export const legalCopy = {
       ],
       [
         'What goes to the AI',
-        'Nothing, until you agree. Then a model, which another company may run, receives the meal or label photo you choose and any note with it; for a fridge recipe, your ingredients and what you don’t eat; and for a suggestion, the dish and kind of movement picked for you and why, which can tell it your calories left, when you next eat, or that you are fasting, on a low day or have worked out. We never send it your name, contact details, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
+        'Nothing, until you agree. Then a model, which another company may run, receives the meal or label photo you choose and any note with it; for a fridge recipe, your ingredients and what you don’t eat; and for a suggestion, the names of your last week’s foods, the kind and length of its workouts, and a few meals and kinds of movement to choose from, which may be your usual ones. Each comes with its reason, which can tell it your calories left, when you next eat, whether you are cooking or buying, or that you are fasting, on a low day or have worked out. We never send it your name, contact details, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
       ],
       [
         'Your cycle',
