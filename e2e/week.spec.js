@@ -1,23 +1,15 @@
 import { atClock } from '@demilune/core/dates';
 import { useUpAllowance } from './support/allowance.js';
 import { expect, test } from './support/app.js';
+import { comeBackAt, logCalories } from './support/days.js';
 
 // With no zone fixed by Playwright, the test can change it. She also prefers reduced motion.
 test.use({ timezoneId: '', contextOptions: { reducedMotion: 'reduce' } });
-
-async function logCalories(app, kcal) {
-  await app.button('Quick calories').click();
-  await app.field('Calories').fill(kcal);
-  await app.button('Save').click();
-}
 
 test('a week with the free limit, a purchase, a period, a day offline and a flight', async ({
   app,
   page,
 }) => {
-  const comeBackAt = async (instant) =>
-    page.clock.fastForward(instant - (await page.evaluate(() => Date.now())));
-
   await test.step('Monday: she reaches the free limit, joins, and starts a fast', async () => {
     await app.signIn({
       at: atClock('2026-03-09', '20:00'),
@@ -35,7 +27,7 @@ test('a week with the free limit, a purchase, a period, a day offline and a flig
   });
 
   await test.step('Tuesday: her period lowers the running fast to 14 hours', async () => {
-    await comeBackAt(atClock('2026-03-10', '10:30'));
+    await comeBackAt(page, atClock('2026-03-10', '10:30'));
     await expect(app.text('Eaten 0')).toBeVisible();
     await app.quickAdd('Period');
     await app.button('Start period').click();
@@ -48,7 +40,7 @@ test('a week with the free limit, a purchase, a period, a day offline and a flig
 
   await test.step('Thursday: she is offline all day', async () => {
     await app.goOffline();
-    await comeBackAt(atClock('2026-03-12', '21:00'));
+    await comeBackAt(page, atClock('2026-03-12', '21:00'));
     await logCalories(app, '620');
     await expect(app.text('1 record to sync')).toBeVisible();
   });
@@ -56,7 +48,7 @@ test('a week with the free limit, a purchase, a period, a day offline and a flig
   await test.step('Sunday: she lands in Auckland, and each meal keeps its own date', async () => {
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Auckland' });
-    await comeBackAt(Date.parse('2026-03-15T08:00:00+13:00'));
+    await comeBackAt(page, Date.parse('2026-03-15T08:00:00+13:00'));
     await app.goOnline();
     await expect(app.text('Sunday 15 March')).toBeVisible();
     await logCalories(app, '300');

@@ -53,8 +53,12 @@ test('A first day around the eating window', async ({ app, page }) => {
   await page.clock.fastForward(3 * HOUR);
   await onBothScreens(app, 'closed');
   await app.button('Start earlier').click();
+  await app.field('Start time').fill('12:00');
   await app.shot('fasting-start-earlier');
+  await app.button('Start from that meal').click();
+  await expect(app.field('Start time')).toHaveValue('13:10');
   await app.button('Close').click();
+  await app.button('Discard').click();
   await page.getByRole('switch', { name: /Adjust to my cycle/ }).click();
   await scrollTo(app.text('No fasts yet'));
   await app.shot('fasting-empty');
@@ -64,13 +68,46 @@ test('A first day around the eating window', async ({ app, page }) => {
   await app.shot('fasting-list-empty');
 });
 
-test('A forgotten fast', async ({ app }) => {
+test('A late dinner and days of her own', async ({ app, page }) => {
+  await app.signIn({
+    at: january(21, '10:30'),
+    plan: { eatWindowStart: '10:00' },
+    records: { fasts: [aFast(stamp(20, '02:00'), stamp(20, '09:00')), aFast(stamp(20, '22:40'))] },
+  });
+  await onBothScreens(app, 'late');
+  for (const [day, choice] of [
+    ['Friday 22', /^Eating late/],
+    ['Sunday 24', /^Day off/],
+    ['Tuesday 26', /^Go easier/],
+  ]) {
+    await page.getByRole('radio', { name: day }).click();
+    await page.getByRole('switch', { name: choice }).click();
+  }
+  await scrollTo(app.text('Tue 26 Jan'));
+  await app.shot('fasting-days-ahead');
+  await app.button(/^Tue 26 Jan/).click();
+  await app.shot('fasting-move-window');
+  await app.button('Close').click();
+
+  await app.openTab('Home');
+  await app.button(/change today$/).click();
+  await app.shot('fasting-today');
+  await page.getByRole('switch', { name: /^Day off/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'End fast' }).click();
+  await onBothScreens(app, 'day-off');
+  await app.button('See all').click();
+  await app.button(/^Wednesday 20 January/).click();
+  await app.shot('fasting-two-in-a-day');
+});
+
+test('A forgotten fast', async ({ app, page }) => {
   await app.signIn({ at: january(21, '13:00'), records: { fasts: [aFast(stamp(19, '20:00'))] } });
   await onBothScreens(app, 'forgotten');
   await app.button('Set the time I ate').click();
   await app.shot('fasting-when-she-ate');
   await app.button('Close').click();
   await app.button('Change plan').click();
+  await page.getByRole('switch', { name: /^Different at weekends/ }).click();
   await app.shot('fasting-plan');
 });
 

@@ -22,6 +22,9 @@ function factsOf(schedule, { window: _, ...day }, input) {
 const offersMaintenance = (profile, { kg, gentle }) =>
   !gentle && aimOf(profile) !== 'maintain' && kg <= profile.targetWeightKg;
 
+const exceptionsFrom = ({ exceptions }, today) =>
+  Object.fromEntries(Object.entries(exceptions).filter(([date]) => date >= today));
+
 /**
  * The one answer to "what is today?", for a member who has finished onboarding.
  *
@@ -35,6 +38,7 @@ const offersMaintenance = (profile, { kg, gentle }) =>
  * - `eased`: today's plan is a gentler one; then `easedBy` is 'period', 'beforePeriod' or 'choice'.
  * - `dayOff` and `windowMoved`: what she did to this one day of a timed plan.
  * - `lowDay`, and `madeNormal` on a low day that she made a normal one.
+ * - `exceptions`: what she has changed of today and the days to come, by date.
  * - `cycle`: see `cycleOn`.
  * - `fasting.state`: 'fasting', 'goal_reached', 'eating', 'closing_soon', 'window_closed',
  *   'low_day', 'normal_day' or 'off'.
@@ -59,6 +63,7 @@ export function describeDay(input) {
   return {
     ...factsOf(schedule, day, input),
     offerMaintenance: offersMaintenance(schedule.profile, day),
+    exceptions: exceptionsFrom(schedule, day.date),
     cycle: cycleOn(schedule, day.date),
     fasting: { ...fasting, ...eatingOf(schedule, { day, fasting }, input.fasts) },
     unendedFast: unendedFastsOf(input.fasts).at(-1) ?? null,
@@ -69,7 +74,7 @@ export function describeDay(input) {
 /**
  * Any date under the settings it had, from `{ date, changes, weights, periods, meals, workoutLogs }`;
  * `weights` must hold her last weigh-in up to that date. It gives the fields of `describeDay` except
- * `offerMaintenance`, `cycle`, `fasting`, `unendedFast` and `changesAt`.
+ * `offerMaintenance`, `exceptions`, `cycle`, `fasting`, `unendedFast` and `changesAt`.
  */
 export function describePastDay(input) {
   const schedule = scheduleAsOf(input, input.date);

@@ -18,7 +18,7 @@ function lateOpening({ date, window }, now) {
  * What one tap can do to a day of `comingDays`, each as `{ name, isOn, fields }`, where `fields`
  * switch it over. The names are 'eatingLate', 'goEasier', 'dayOff' and, on 5:2, 'normalDay'.
  */
-export function dayChoices(day, now) {
+export function dayChoices(day, now = atClock(day.date)) {
   const { plan, easedBy, lowDay, madeNormal, dayOff, windowMoved, window } = day;
   const isEasedByChoice = easedBy === 'choice';
   if (plan === '5:2') {

@@ -83,7 +83,10 @@ function plannedFastOn({ date, plan, window }) {
 export function freeTimesForFast(input, date) {
   const fasts = countedFastsOf(input.fasts);
   const dates = datesBetween(addDays(date, -FREE_TIMES_DAYS), date);
-  const gaps = gapsBetween(fasts, { start: atClock(dates[0]), end: input.now });
+  const gaps = gapsBetween(fasts, {
+    start: atClock(dates[0]),
+    end: Math.min(input.now, atClock(addDays(date, 2))),
+  });
   const schedule = livedSchedule(input);
   for (const day of dates.reverse()) {
     if (fasts.some((fast) => fast.date === day)) continue;

@@ -54,10 +54,10 @@ function planInForce(settings, date) {
 
 /**
  * Her settings, weights and periods read once, for the rest of core to ask about any date:
- * `{ profile, plan, spans, on(date) }`, where `on` gives a day as `comingDays` does.
+ * `{ profile, plan, exceptions, spans, on(date) }`, where `on` gives a day as `comingDays` does.
  */
 export function scheduleOf({ changes, weights, periods }, settings = currentSettings(changes)) {
-  const { profile, plan } = settings;
+  const { profile } = settings;
   const spans = periodSpans(periods);
   const weighIns = weighInsOf({ changes, weights });
   const days = new Map();
@@ -78,7 +78,7 @@ export function scheduleOf({ changes, weights, periods }, settings = currentSett
     return days.get(date);
   }
 
-  return { profile, plan, spans, on };
+  return { ...settings, spans, on };
 }
 
 export const isBeforeJoining = (changes, date) => changes.every((change) => date < change.date);

@@ -1,8 +1,10 @@
-export { offerToEndFast } from './actions';
+export { EasedNotice } from './components/EasedNotice';
 export { FastingCard } from './components/FastingCard';
-export { FastingNotices } from './components/FastingNotices';
+export { FastingPrompts } from './components/FastingPrompts';
 export { PlanPicker } from './components/PlanPicker';
 export { fastingCopy } from './copy';
+export { useEasierTodayActions } from './hooks/useEasierTodayActions';
+export { offerToEndFast } from './offerToEndFast';
 export { fastingRoutes } from './routes';
 export { FastingScreen } from './screens/FastingScreen';
 export { planName } from './wording';

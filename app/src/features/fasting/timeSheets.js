@@ -1,23 +1,32 @@
 import { addDays, atClock, clockOf, clockOfStamp, HOUR, instantOf } from '@demilune/core/dates';
-import { closingClock, FAST_HOURS, likelyEndOf } from '@demilune/core/fasting';
-import { DEFAULT_PLAN } from '@demilune/core/profile';
+import { FREE_TIMES_DAYS, freeTimesForFast, likelyEndOf } from '@demilune/core/fasting';
 import { t } from 'i18next';
 import { openSheet } from '@/shared/overlays';
 import { log, todayInput, useToday } from '@/storage';
-import { beginFast, deleteFast, finishFast, moveFast, recordPastFast } from './actions';
+import {
+  beginFast,
+  deleteFast,
+  fastsAround,
+  finishFast,
+  moveFast,
+  recordPastFast,
+} from './actions';
 import { TimesSheet } from './components/TimesSheet';
 
 function askForTimes(props) {
   openSheet(TimesSheet, props);
 }
 
-export const openEarlierStart = () =>
+export function openEarlierStart() {
+  const { now, fasts } = todayInput();
+  const ends = fasts.filter(({ end }) => end !== null).map(({ end }) => instantOf(end));
   askForTimes({
     title: t('fasting:times.earlier'),
-    held: { start: Date.now() - HOUR },
+    held: { start: Math.max(now - HOUR, ...ends) },
     saveLabel: t('fasting:start'),
     onSave: ({ start }) => beginFast(start),
   });
+}
 
 export function openFastEditor(fast) {
   const start = instantOf(fast.start);
@@ -30,36 +39,37 @@ export function openFastEditor(fast) {
   });
 }
 
-/** Offers the fast that her plan would have begun on `date`, by default yesterday. */
-export function openPastFast(date = addDays(useToday.getState().date, -1)) {
-  const { settingsPlan } = useToday.getState();
-  const plan = settingsPlan.type in FAST_HOURS ? settingsPlan : DEFAULT_PLAN;
-  const planned = atClock(date, closingClock(plan));
-  const start = planned < Date.now() ? planned : atClock(date);
+/** Offers the fast that her plan would have begun on `date`, or the latest before it that is free. */
+export async function openPastFast(date = useToday.getState().date) {
+  const [start, end] = [-FREE_TIMES_DAYS, 2].map((days) => atClock(addDays(date, days)));
+  const fasts = await fastsAround({ start, end });
   askForTimes({
     title: t('fasting:times.add'),
-    held: { start, end: Math.min(start + FAST_HOURS[plan.type] * HOUR, Date.now()) },
+    held: freeTimesForFast({ ...todayInput(), fasts }, date),
     onSave: recordPastFast,
   });
 }
 
-async function askWhenSheAte({ openFast, targetHours }, onEnd) {
-  const start = instantOf(openFast.start);
-  const meals = await log.read('meals', { from: openFast.date, to: addDays(openFast.date, 1) });
+async function askForEnd(fast, targetHours, onSave) {
+  const dates = { from: fast.date, to: addDays(fast.date, 2) };
+  const [meals, fasts] = await Promise.all([log.read('meals', dates), log.read('fasts', dates)]);
+  const end = likelyEndOf({ ...fast, targetHours }, { now: Date.now(), meals, fasts });
   askForTimes({
     title: t('fasting:times.forgotten'),
-    held: { start, end: likelyEndOf({ ...openFast, targetHours }, { ...todayInput(), meals }) },
+    held: { start: instantOf(fast.start), end },
     asked: ['end'],
     saveLabel: t('fasting:end'),
-    onSave: ({ end }) => onEnd(end),
-    onDelete: () => deleteFast(openFast),
+    onSave,
+    onDelete: () => deleteFast(fast),
   });
 }
 
-export const openWhenSheAte = () => askWhenSheAte(useToday.getState().fasting, finishFast);
+/** Asks when she ate, and ends the open fast then. */
+export function openForgottenFast() {
+  const { openFast, targetHours } = useToday.getState().fasting;
+  return askForEnd(openFast, targetHours, ({ end }) => finishFast(end));
+}
 
 /** The same question about a fast that was never ended and is no longer the running one. */
 export const openUnendedFast = (fast) =>
-  askWhenSheAte({ openFast: fast, targetHours: fast.targetHours }, (end) =>
-    moveFast(fast, { end }),
-  );
+  askForEnd(fast, fast.targetHours, (times) => moveFast(fast, times));

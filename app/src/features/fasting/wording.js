@@ -1,4 +1,5 @@
 import { clockOf, clockOfStamp, dateOf, instantOf } from '@demilune/core/dates';
+import { lengthBetween } from '@demilune/core/fasting';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { formatDay, formatDuration } from '@/shared/copy';
@@ -10,19 +11,33 @@ export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export const planName = (type) => t(`fasting:plans.${PLAN_KEYS[type]}.label`);
 
+/** What today is called if it is not on her usual plan, and otherwise null. */
+export function changedPlanName({ plan, settingsPlan, dayOff }) {
+  if (dayOff) return t('fasting:day.dayOff.label');
+  return plan === settingsPlan.type ? null : t('fasting:plan.eased', { plan });
+}
+
 export const weekdayName = (weekday) => dayjs().day(weekday).format('ddd');
 
 export const formatWindow = ({ opensAt, closesAt }) =>
   t('fasting:range', { from: clockOf(opensAt), to: clockOf(closesAt) });
 
+/** One of core's `comingDays` in a line. */
+export function describePlannedDay({ plan, window, dayOff, lowDay }) {
+  if (window) return t('fasting:day.timed', { plan, window: formatWindow(window) });
+  if (dayOff) return t('fasting:day.noWindow');
+  return t(lowDay ? 'fasting:states.low_day' : 'fasting:states.normal_day');
+}
+
 export const formatMoment = (instant, today) =>
   t('fasting:moment', { day: formatDay(dateOf(instant), today), clock: clockOf(instant) });
 
-export const formatLength = ({ start, end }) => formatDuration(instantOf(end) - instantOf(start));
+export const formatLength = ({ start, end }) =>
+  formatDuration(lengthBetween(instantOf(start), instantOf(end)));
 
 /** 20:00 – 12:00, by the clock where she was at the time. */
 export const formatClocks = ({ start, end }) =>
-  t('fasting:range', { from: clockOfStamp(start), to: clockOfStamp(end) });
+  t('fasting:range', { from: clockOfStamp(start), to: end ? clockOfStamp(end) : t('fasting:now') });
 
 /** What a screen reader says of one day's fasts. */
 export const spokenFasts = (fasts) =>

@@ -3,6 +3,10 @@ export const homeCopy = {
   greeting: 'Hi, {{name}}',
   settings: 'Settings',
   scanHistory: 'Your scans',
+  welcomeBack: {
+    text: 'Welcome back. There’s nothing to catch up on, so start with whatever you eat next.',
+    thanks: 'Thanks',
+  },
   quickAdd: {
     open: 'Quick add',
     title: 'Add',

@@ -1,4 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { addDays, dateOf, HOUR, stampOf } from '@demilune/core/dates';
+import { aFast, aMeal, aPeriod, aWeight } from '@demilune/core/testing';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { log } from '@/storage';
 import { renderApp } from '@/testing/renderApp';
 
 it('opens on Home with no network, and offers both cameras under +', async () => {
@@ -9,4 +12,35 @@ it('opens on Home with no network, and offers both cameras under +', async () =>
   expect(screen.getByRole('button', { name: 'Meal camera' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ingredient scan' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
+});
+
+it('asks one thing at a time, the most pressing first', async () => {
+  const daysAgo = (days) => addDays(dateOf(Date.now()), -days);
+  const ANSWERS = ['Set the time I ate', 'Go easier today', 'Not now'];
+  const answersShown = () => ANSWERS.filter((name) => screen.queryByRole('button', { name }));
+  const press = (name) => userEvent.press(screen.getByRole('button', { name }));
+  const forgotten = aFast(stampOf(Date.now() - 30 * HOUR));
+  await renderApp({ profile: { cycleTracking: true } });
+  await act(async () => {
+    await log.add('weights', aWeight(daysAgo(0), 55));
+    await log.add('periods', aPeriod(daysAgo(28), daysAgo(24)));
+    await log.add('fasts', forgotten);
+  });
+  expect(answersShown()).toEqual(['Set the time I ate']);
+
+  await act(() => log.remove('fasts', forgotten));
+  expect(answersShown()).toEqual(['Go easier today']);
+  await press('Go easier today');
+  expect(await screen.findByText('14:10 today')).toBeOnTheScreen();
+
+  await press('Not yet');
+  expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+});
+
+it.each([false, true])('lists today’s meals, and protein unless hidden: %s', async (hideNumbers) => {
+  await renderApp({ profile: { hideNumbers, proteinGoalG: 90 } });
+  await act(() => log.add('meals', aMeal(stampOf(Date.now()), 460)));
+  expect(await screen.findByRole('button', { name: /^Open Rice bowl/ })).toBeOnTheScreen();
+  const figures = ['Protein 23 of 90 g', /460 kcal/].filter((text) => screen.queryByText(text));
+  expect(figures).toHaveLength(hideNumbers ? 0 : 2);
 });

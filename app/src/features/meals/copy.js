@@ -31,6 +31,8 @@ export const mealCopy = {
     beforeJoining: 'This was before you joined Demilune, so it has no budget.',
     moved: 'Moved',
     budget: 'Budget',
+    meals: 'Today’s meals',
+    openMeal: 'Open {{names}}, {{detail}}',
     share: 'Share of the day’s food so far',
     inWords: {
       none: 'Nothing logged yet',

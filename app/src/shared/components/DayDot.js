@@ -12,9 +12,9 @@ const LOOKS = {
 
 /**
  * One date of a calendar or strip. `mark` is `{ look: filled | washed | dashed, color, spoken }`,
- * and with `hasNote` gets a small dot at its corner.
+ * and with `hasNote` gets a small dot at its corner. Given `selected`, it is one choice of several.
  */
-export function DayDot({ date, mark, isToday, muted, onPress }) {
+export function DayDot({ date, mark, isToday, muted, selected, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const Cell = onPress ? Touchable : View;
@@ -25,7 +25,9 @@ export function DayDot({ date, mark, isToday, muted, onPress }) {
       aria-label={[formatLongDate(date), mark?.spoken].filter(Boolean).join(', ')}
       style={styles.cell}
       {...behaviour}
+      {...(selected !== undefined && { role: 'radio', 'aria-checked': selected })}
     >
+      {selected && <View style={styles.selection} />}
       <View style={[styles.dot, mark?.look && LOOKS[mark.look](colors[mark.color])]}>
         <Text
           variant={muted ? 'small' : 'smallStrong'}
@@ -44,6 +46,14 @@ export function DayDot({ date, mark, isToday, muted, onPress }) {
 const useStyles = themedStyles((colors) => ({
   cell: { flex: 1, height: size.touch + 2, alignItems: 'center', justifyContent: 'center' },
   dot: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 17 },
+  selection: {
+    position: 'absolute',
+    width: 42,
+    height: 42,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.text,
+  },
   note: {
     position: 'absolute',
     top: 1,

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
+import { QueuedPrompt } from '@/shared/components/PromptQueue';
 import { signInAgain, useSession } from '../session';
 
 export function SessionNotice() {
@@ -9,8 +10,10 @@ export function SessionNotice() {
   const expired = useSession((session) => session.expired);
   if (!expired) return null;
   return (
-    <Notice icon={CloudOff} text={t('expired.text')}>
-      <Button small kind="quiet" label={t('expired.action')} onPress={signInAgain} />
-    </Notice>
+    <QueuedPrompt name="sessionExpired">
+      <Notice icon={CloudOff} text={t('expired.text')}>
+        <Button small kind="quiet" label={t('expired.action')} onPress={signInAgain} />
+      </Notice>
+    </QueuedPrompt>
   );
 }

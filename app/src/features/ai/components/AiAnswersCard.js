@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
+import { QueuedPrompt } from '@/shared/components/PromptQueue';
 import { confirm } from '@/shared/overlays';
 import { space } from '@/shared/theme';
 import { discardAiRequest } from '../requestPhotos';
@@ -21,7 +22,14 @@ const isOffered = ({ opens, status, ownsPhoto }) =>
 /** Offers each answer that she has not used yet, and each photo whose reading was cut short. */
 export function AiAnswersCard() {
   const offered = useAiRequests().filter(isOffered);
-  return offered.map((request) => <Offer key={request.id} request={request} />);
+  if (offered.length === 0) return null;
+  return (
+    <QueuedPrompt name="aiAnswers">
+      {offered.map((request) => (
+        <Offer key={request.id} request={request} />
+      ))}
+    </QueuedPrompt>
+  );
 }
 
 function Offer({ request }) {

@@ -4,11 +4,9 @@ import { openPeriodSheet } from '@/features/body';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
-import { SectionTitle } from '@/shared/components/SectionTitle';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { saveSettings, useToday } from '@/storage';
 import { PLAN_KEYS } from '../wording';
-import { DaysAhead } from './DaysAhead';
 
 // A plan can only follow a cycle that is tracked.
 const setCycleAdjust = (cycleAdjust) =>
@@ -31,12 +29,6 @@ export function CycleCard() {
         <>
           <Notice icon={MoonStar} color="cycle" text={t('cycle.needsPeriod')} />
           <Button small kind="secondary" label={t('cycle.logPeriod')} onPress={openPeriodSheet} />
-        </>
-      )}
-      {((cycleAdjust && hasPeriod) || type === '5:2') && (
-        <>
-          <SectionTitle title={t('ahead.title')} />
-          <DaysAhead />
         </>
       )}
     </Card>

@@ -9,6 +9,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { formatDay } from '@/shared/copy';
 import { space, themedStyles, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
+import { useCountsHours } from '../hooks/useCountsHours';
 import { useNextLowDay } from '../hooks/useNextLowDay';
 import { openFastEditor } from '../timeSheets';
 import { formatMoment, WEEK_FROM_MONDAY, weekdayName } from '../wording';
@@ -18,6 +19,7 @@ export function FactsCard() {
   const { t } = useTranslation('fasting');
   const today = useToday(({ date }) => date);
   const { state, openFast, targetHours, window } = useToday(({ fasting }) => fasting);
+  const countsHours = useCountsHours();
   const at = (instant) => ({ value: clockOf(instant), detail: formatDay(dateOf(instant), today) });
 
   if (openFast) {
@@ -34,7 +36,7 @@ export function FactsCard() {
       </Pair>
     );
   }
-  if (!window) return <LowDayFacts />;
+  if (!window) return countsHours ? null : <LowDayFacts />;
   return (
     <Pair>
       <Fact

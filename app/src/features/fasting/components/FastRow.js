@@ -7,14 +7,16 @@ import { useToday } from '@/storage';
 import { openFastEditor } from '../timeSheets';
 import { formatClocks, formatLength } from '../wording';
 
-export function FastRow({ fast }) {
+export function FastRow({ fast, onPress = openFastEditor }) {
   const { t } = useTranslation('fasting');
   const today = useToday(({ date }) => date);
   const outcome = (
     <Stack align="flex-end">
-      <Text variant="strong" maxFontSizeMultiplier={1.5}>
-        {formatLength(fast)}
-      </Text>
+      {fast.end && (
+        <Text variant="strong" maxFontSizeMultiplier={1.5}>
+          {formatLength(fast)}
+        </Text>
+      )}
       <Text
         variant="small"
         color={fast.state === 'completed' ? 'accent' : 'secondary'}
@@ -29,7 +31,7 @@ export function FastRow({ fast }) {
       title={formatDay(fast.date, today)}
       detail={formatClocks(fast)}
       trailing={outcome}
-      onPress={() => openFastEditor(fast)}
+      onPress={() => onPress(fast)}
     />
   );
 }

@@ -1,27 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
+import { openSheet } from '@/shared/overlays';
+import { size, space, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
-import { useNextLowDay } from '../hooks/useNextLowDay';
-import { formatWindow } from '../wording';
+import { changedPlanName } from '../wording';
 import { FastButton } from './FastButton';
 import { FastingRing, glowOf } from './FastingRing';
 import { GentleCard } from './GentleCard';
-
-const WAITING = ['fasting', 'window_closed'];
+import { LowDayButton } from './LowDayButton';
+import { NextEating } from './NextEating';
+import { LateWindowPrompt, MissedStartPrompt } from './RingPrompts';
+import { TodaySheet } from './TodaySheet';
 
 export function FastingCard() {
   const { t } = useTranslation('fasting');
   const navigation = useNavigation();
   const narrow = useIsNarrow();
-  const { state, window } = useToday((today) => today.fasting);
-  const plan = useToday((today) => today.plan);
-  const changed = useToday((today) => today.plan !== today.settingsPlan.type);
+  const { state, eatsAt } = useToday((today) => today.fasting);
 
   if (state === 'off') return <GentleCard />;
   return (
@@ -31,36 +34,51 @@ export function FastingCard() {
           <FastingRing size={narrow ? 128 : 148} />
         </Touchable>
         <Stack fill gap="sm">
-          <Row>
-            <Badge label={t(changed ? 'plan.eased' : 'plan.usual', { plan })} />
-          </Row>
-          {window ? (
-            <Coming
-              label={t(WAITING.includes(state) ? 'facts.nextWindow' : 'facts.window')}
-              value={formatWindow(window)}
-            />
-          ) : (
-            <NextLowDay />
-          )}
+          <PlanBadge />
+          <NextEating />
           <FastButton small />
         </Stack>
       </Row>
+      {state === 'window_closed' && eatsAt === null && (
+        <Text variant="small" color="secondary">
+          {t('notices.fastDone')}
+        </Text>
+      )}
+      <LowDayButton />
+      <LateWindowPrompt />
+      <MissedStartPrompt />
     </Card>
   );
 }
 
-function NextLowDay() {
+/** Today's plan. On a timed one it opens the ways to change the day. */
+function PlanBadge() {
   const { t } = useTranslation('fasting');
-  return <Coming label={t('facts.nextLowDay')} value={useNextLowDay()} />;
+  const { colors } = useTheme();
+  const plan = useToday((today) => today.plan);
+  const label = useToday(changedPlanName) ?? t('plan.usual', { plan });
+  if (plan === '5:2') return <Badge label={label} style={styles.alone} />;
+  return (
+    <Touchable
+      label={t('day.open', { plan: label })}
+      onPress={() => openSheet(TodaySheet)}
+      style={styles.opener}
+    >
+      <Badge label={label} style={styles.beside} />
+      <Pencil size={14} color={colors.accent} />
+    </Touchable>
+  );
 }
 
-const Coming = ({ label, value }) => (
-  <Stack accessible>
-    <Text variant="small" color="secondary" maxFontSizeMultiplier={1.5}>
-      {label}
-    </Text>
-    <Text variant="heading" maxFontSizeMultiplier={1.3}>
-      {value}
-    </Text>
-  </Stack>
-);
+const styles = StyleSheet.create({
+  alone: { alignSelf: 'flex-start' },
+  beside: { flexShrink: 1 },
+  // A full-size target that does not make the line taller.
+  opener: {
+    minHeight: size.touch,
+    marginVertical: -space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+});

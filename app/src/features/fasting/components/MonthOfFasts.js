@@ -6,10 +6,12 @@ import { Card } from '@/shared/components/Card';
 import { ListCard } from '@/shared/components/ListRow';
 import { Loaded } from '@/shared/components/Loaded';
 import { MonthCalendar } from '@/shared/components/MonthCalendar';
+import { Sheet } from '@/shared/components/Sheet';
 import { Row } from '@/shared/components/Stack';
 import { Stat } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
-import { formatNumber } from '@/shared/copy';
+import { formatLongDate, formatNumber } from '@/shared/copy';
+import { openSheet } from '@/shared/overlays';
 import { space } from '@/shared/theme';
 import { useRecords, useToday } from '@/storage';
 import { useCountsHours } from '../hooks/useCountsHours';
@@ -37,9 +39,11 @@ export function MonthOfFasts() {
     return { ...(completed ? COMPLETED : ENDED_EARLY), spoken: spokenFasts(fasts) };
   }
 
-  function openDay(date) {
-    const fast = read.records.findLast((record) => record.date === date);
-    return fast ? openFastEditor(fast) : openPastFast(date);
+  async function openDay(date) {
+    const fasts = read.records.filter((record) => record.date === date);
+    if (fasts.length === 0) return openPastFast(date);
+    const fast = fasts.length === 1 ? fasts[0] : await openSheet(WhichFastSheet, { fasts });
+    return fast && openFastEditor(fast);
   }
 
   return (
@@ -72,6 +76,16 @@ export function MonthOfFasts() {
   );
 }
 
+const WhichFastSheet = ({ fasts, close }) => (
+  <Sheet title={formatLongDate(fasts[0].date)}>
+    <ListCard>
+      {fasts.map((fast) => (
+        <FastRow key={fast.id} fast={fast} onPress={close} />
+      ))}
+    </ListCard>
+  </Sheet>
+);
+
 function MonthDetails({ days, count, completedCount, averageHours }) {
   const { t } = useTranslation('fasting');
   const newestFirst = days.flatMap(({ fasts }) => fasts).reverse();
@@ -83,8 +97,8 @@ function MonthDetails({ days, count, completedCount, averageHours }) {
           <Stat label={t('history.completed')} value={completedCount} />
           <Stat
             label={t('history.average')}
-            value={formatNumber(averageHours, 1)}
-            unit={t('history.hours')}
+            value={averageHours ? formatNumber(averageHours, 1) : '–'}
+            unit={averageHours && t('history.hours')}
           />
         </Row>
       </Card>

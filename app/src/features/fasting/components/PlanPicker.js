@@ -1,13 +1,13 @@
-import { closingClock, FAST_HOURS } from '@demilune/core/fasting';
+import { FAST_HOURS } from '@demilune/core/fasting';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipChoice } from '@/shared/components/Chip';
-import { TimeField } from '@/shared/components/DateField';
 import { Field } from '@/shared/components/Field';
 import { OptionCards } from '@/shared/components/OptionCards';
 import { Row, Stack } from '@/shared/components/Stack';
 import { space } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { PLAN_KEYS, planName, WEEK_FROM_MONDAY, weekdayName } from '../wording';
+import { OpeningField } from './OpeningField';
 
 const LOW_DAY_KCAL = [500, 600, 700, 800];
 
@@ -33,18 +33,13 @@ export function PlanPicker({ value, onChange }) {
   );
 }
 
-function EatingWindow({ plan, onChange }) {
-  const { t } = useTranslation('fasting');
-  const [opens, closes] = [plan.eatWindowStart, closingClock(plan)];
-  return (
-    <TimeField
-      label={t('plan.opensAt')}
-      hint={t(closes < opens ? 'plan.windowOvernight' : 'plan.window', { opens, closes })}
-      value={opens}
-      onChange={(eatWindowStart) => onChange({ eatWindowStart })}
-    />
-  );
-}
+const EatingWindow = ({ plan, onChange }) => (
+  <OpeningField
+    type={plan.type}
+    value={plan.eatWindowStart}
+    onChange={(eatWindowStart) => onChange({ eatWindowStart })}
+  />
+);
 
 function LowDays({ plan: { lowDays, lowDayKcal }, onChange }) {
   const { t } = useTranslation('fasting');

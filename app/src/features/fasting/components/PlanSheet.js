@@ -1,11 +1,14 @@
+import { FAST_HOURS } from '@demilune/core/fasting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
+import { SwitchRow } from '@/shared/components/SwitchRow';
 import { showToast } from '@/shared/overlays';
 import { saveSettings, useToday } from '@/storage';
+import { OpeningField } from './OpeningField';
 import { PlanPicker } from './PlanPicker';
 
 export function PlanSheet({ close }) {
@@ -28,10 +31,39 @@ export function PlanSheet({ close }) {
   return (
     <Sheet title={t('plan.title')} edited={changed.length > 0}>
       <PlanPicker value={plan} onChange={setPlan} />
+      {plan.type in FAST_HOURS && (
+        <WeekendWindow
+          plan={plan}
+          onChange={(weekendWindowStart) => setPlan({ ...plan, weekendWindowStart })}
+        />
+      )}
       {fasting.openFast && plan.type !== settingsPlan.type && (
         <Notice text={t('plan.keepsTarget', { hours: fasting.targetHours })} />
       )}
       <Button label={t('plan.save')} onPress={save} />
     </Sheet>
+  );
+}
+
+function WeekendWindow({ plan: { type, eatWindowStart, weekendWindowStart }, onChange }) {
+  const { t } = useTranslation('fasting');
+  return (
+    <>
+      <SwitchRow
+        title={t('plan.weekend')}
+        detail={t('plan.weekendDetail')}
+        value={weekendWindowStart !== null}
+        onChange={(isOn) => onChange(isOn ? eatWindowStart : null)}
+        style={{ paddingVertical: 0 }}
+      />
+      {weekendWindowStart !== null && (
+        <OpeningField
+          label={t('plan.weekendOpensAt')}
+          type={type}
+          value={weekendWindowStart}
+          onChange={onChange}
+        />
+      )}
+    </>
   );
 }

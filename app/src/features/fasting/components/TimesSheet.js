@@ -1,4 +1,4 @@
-import { pickedTimes, timesToPick } from '@demilune/core/fasting';
+import { lengthBetween, pickedTimes, timesToPick } from '@demilune/core/fasting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -12,6 +12,7 @@ import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { formatDuration } from '@/shared/copy';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { MealDuringFast } from './MealDuringFast';
 
 const moment = z.object({ date: z.iso.date(), clock: z.iso.time() });
 const schema = z.object({ start: moment, end: moment.optional() });
@@ -37,6 +38,8 @@ export function TimesSheet({
       close();
     },
   });
+
+  const startFrom = (start) => form.setFieldValue('start', timesToPick({ start }).start);
 
   async function remove() {
     await onDelete();
@@ -65,7 +68,7 @@ export function TimesSheet({
         </Row>
       ))}
       <form.Subscribe selector={({ values }) => values}>
-        {(picked) => <Length {...pickedTimes(held, picked)} />}
+        {(picked) => <Preview {...pickedTimes(held, picked)} onStartFrom={startFrom} />}
       </form.Subscribe>
       <ProblemNotice problem={problem} />
       <Stack gap="sm">
@@ -76,14 +79,17 @@ export function TimesSheet({
   );
 }
 
-function Length({ start, end }) {
+function Preview({ start, end, onStartFrom }) {
   const { t } = useTranslation('fasting');
   const [openedAt] = useState(Date.now);
-  const length = (end ?? openedAt) - start;
+  const length = lengthBetween(start, end ?? openedAt);
   return (
-    <Row spread accessible aria-live="polite">
-      <Text color="secondary">{t(end ? 'times.length' : 'times.soFar')}</Text>
-      <Text variant="title">{length < 0 ? '–' : formatDuration(length)}</Text>
-    </Row>
+    <>
+      <Row spread accessible aria-live="polite">
+        <Text color="secondary">{t(end ? 'times.length' : 'times.soFar')}</Text>
+        <Text variant="title">{length < 0 ? '–' : formatDuration(length)}</Text>
+      </Row>
+      <MealDuringFast start={start} end={end ?? openedAt} onStartFrom={!end && onStartFrom} />
+    </>
   );
 }

@@ -2,18 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useToday } from '@/storage';
-import { formatWindow } from '../wording';
 import { EarlierStarts } from './EarlierStarts';
 import { FactsCard } from './FactsCard';
 import { FastButton } from './FastButton';
 import { FastingRing, glowOf } from './FastingRing';
 import { Halo } from './Halo';
+import { LowDayButton } from './LowDayButton';
+import { eatingTimes } from './NextEating';
+import { LateWindowPrompt } from './RingPrompts';
 
 const RING_SIZE = 248;
 
 export function Tracker() {
   const { t } = useTranslation('fasting');
-  const { state, openFast, canStart, window } = useToday((today) => today.fasting);
+  const fasting = useToday((today) => today.fasting);
+  const { state, openFast, canStart } = fasting;
+  const times = openFast && eatingTimes(fasting, t);
   return (
     <>
       <Stack align="center">
@@ -23,11 +27,13 @@ export function Tracker() {
       <FactsCard />
       <FastButton />
       {canStart && <EarlierStarts />}
-      {openFast && window && (
+      {times && (
         <Text variant="small" color="secondary" align="center">
-          {t('facts.thenEat', { window: formatWindow(window) })}
+          {times.label} {times.value}
         </Text>
       )}
+      <LowDayButton />
+      <LateWindowPrompt />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { addDays, HOUR, instantOf } from '@demilune/core/dates';
-import { openFastOf, weekSummary } from '@demilune/core/fasting';
+import { livedSchedule, openFastOf, weekSummary } from '@demilune/core/fasting';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/shared/components/BarChart';
 import { Card } from '@/shared/components/Card';
@@ -8,7 +8,7 @@ import { Text } from '@/shared/components/Text';
 import { formatDuration, formatLongDate, weekdayInitial } from '@/shared/copy';
 import { useNow } from '@/shared/hooks/useNow';
 import { useRecords, useToday } from '@/storage';
-import { usePlannedDays } from '../hooks/usePlannedDays';
+import { useScheduleInput } from '../hooks/useComingDays';
 import { spokenFasts } from '../wording';
 
 /** Her last week of fasts. A week without any draws nothing, rather than a row of gaps. */
@@ -19,15 +19,12 @@ export function WeekCard() {
   const read = useRecords('fasts', { from: addDays(today, -7), to: today });
   // A fast counts on the day it began, so today's bar would nearly always stand empty.
   const endsToday = read.records.some(({ date, end }) => date === today && end !== null);
-  const { days, count, averageHours } = weekSummary(
-    read.records,
-    addDays(today, endsToday ? 0 : -1),
-  );
-  const planned = usePlannedDays(days[0].date, days.length);
+  const { days, averageHours } = weekSummary(read.records, addDays(today, endsToday ? 0 : -1));
+  const schedule = livedSchedule(useScheduleInput());
 
-  if (count === 0) return null;
+  if (averageHours === null) return null;
   const running = openFastOf(read.records);
-  const bars = days.map(({ date, fasts, hours, completed }, place) => {
+  const bars = days.map(({ date, fasts, hours, completed }) => {
     const underWay = fasts.length === 0 && running?.date === date;
     const outcome = underWay ? t('week.underWay') : spokenFasts(fasts);
     return {
@@ -36,7 +33,7 @@ export function WeekCard() {
       value: underWay
         ? Math.min(running.targetHours, (now - instantOf(running.start)) / HOUR)
         : hours,
-      color: planned[place].eased ? 'cycle' : 'accent',
+      color: schedule.on(date).eased ? 'cycle' : 'accent',
       dimmed: !completed,
       spoken: t('week.day', { day: formatLongDate(date), outcome }),
     };

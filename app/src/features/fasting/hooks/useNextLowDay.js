@@ -1,8 +1,6 @@
-import { addDays } from '@demilune/core/dates';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '@/shared/copy';
-import { useToday } from '@/storage';
-import { usePlannedDays } from './usePlannedDays';
+import { useComingDays } from './useComingDays';
 
 // Far enough to see past the longest run of eased days.
 const DAYS_AHEAD = 21;
@@ -10,7 +8,7 @@ const DAYS_AHEAD = 21;
 /** Her next low day after today, in words. */
 export function useNextLowDay() {
   const { t } = useTranslation('fasting');
-  const today = useToday(({ date }) => date);
-  const next = usePlannedDays(addDays(today, 1), DAYS_AHEAD).find(({ lowDay }) => lowDay);
-  return next ? formatDay(next.date, today) : t('facts.noLowDay');
+  const [today, ...later] = useComingDays(DAYS_AHEAD);
+  const next = later.find(({ lowDay }) => lowDay);
+  return next ? formatDay(next.date, today.date) : t('facts.noLowDay');
 }

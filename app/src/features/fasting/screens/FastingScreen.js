@@ -7,31 +7,34 @@ import { IconButton } from '@/shared/components/IconButton';
 import { ListCard, ListRow } from '@/shared/components/ListRow';
 import { Screen } from '@/shared/components/Screen';
 import { SectionTitle } from '@/shared/components/SectionTitle';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { openSheet } from '@/shared/overlays';
 import { space } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { CycleCard } from '../components/CycleCard';
-import { FastingNotices } from '../components/FastingNotices';
+import { DaysAheadCard } from '../components/DaysAheadCard';
+import { EasedNotice } from '../components/EasedNotice';
+import { FastingPrompts } from '../components/FastingPrompts';
 import { GentleCard } from '../components/GentleCard';
 import { PlanSheet } from '../components/PlanSheet';
 import { RecentFasts } from '../components/RecentFasts';
 import { Tracker } from '../components/Tracker';
 import { WeekCard } from '../components/WeekCard';
-import { planName } from '../wording';
+import { changedPlanName, planName } from '../wording';
 
 const openPlan = () => openSheet(PlanSheet);
 
 export function FastingScreen({ navigation }) {
   const { t } = useTranslation('fasting');
   const gentle = useToday((today) => today.gentle);
-  const plan = useToday((today) => today.plan);
+  const changedName = useToday(changedPlanName);
   const chosen = useToday((today) => today.settingsPlan.type);
 
   if (gentle)
     return (
       <Screen tab title={t('title')} eyebrow={t('gentle.eyebrow')}>
         <GentleCard />
-        <FastingNotices />
+        <FastingPrompts />
         <ListCard>
           <ListRow
             icon={Settings}
@@ -41,18 +44,21 @@ export function FastingScreen({ navigation }) {
           />
         </ListCard>
         <RecentFasts />
+        <SourcesLink topic="fasting" />
       </Screen>
     );
   return (
     <Screen
       tab
       title={t('title')}
-      eyebrow={plan === chosen ? planName(plan) : t('plan.eased', { plan })}
+      eyebrow={changedName ?? planName(chosen)}
       action={<IconButton icon={SlidersHorizontal} label={t('plan.change')} onPress={openPlan} />}
     >
       <Tracker />
-      <FastingNotices />
+      <EasedNotice />
+      <FastingPrompts />
       <WeekCard />
+      <DaysAheadCard />
       <CycleCard />
       <RecentFasts />
       <SectionTitle title={t('links.title')} style={{ marginTop: space.sm }} />
@@ -78,6 +84,7 @@ export function FastingScreen({ navigation }) {
           onPress={() => navigation.navigate('WidgetGuide')}
         />
       </ListCard>
+      <SourcesLink topic="fasting" />
     </Screen>
   );
 }

@@ -1,17 +1,11 @@
-import { isProblem } from '@demilune/core/problems';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/services/network';
-import { ProblemNotice } from '@/shared/components/Notice';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { accountValue, useSyncStatus } from '@/storage';
-import { LossNotice, OrphanedEditNotice } from './SyncNotices';
+import { useSyncStatus } from '@/storage';
 
-// Sync retries these by itself, and an expired session has a notice of its own.
-const RETRIED = ['offline', 'tooSlow', 'serverTrouble', 'tooManyRequests', 'signedOut'];
-
-/** The one thing that she most needs to know about her records' way to and from the server. */
+/** Says quietly where her records are on their way to and from the server. */
 export function SyncLine() {
   const { t } = useTranslation('home');
   const online = useOnline();
@@ -19,12 +13,7 @@ export function SyncLine() {
   const restoring = useSyncStatus((status) => status.restoring);
   // A record that is about to be sent needs no mention.
   const waiting = useSyncStatus(({ unsent }) => (problem || !online ? unsent : 0));
-  const loss = useSyncStatus(({ losses }) => losses[0]);
-  const [orphaned] = accountValue('orphanedEdits').use();
 
-  if (loss) return <LossNotice loss={loss} />;
-  if (orphaned) return <OrphanedEditNotice orphaned={orphaned} />;
-  if (problem && !isProblem(problem, ...RETRIED)) return <ProblemNotice problem={problem} />;
   if (restoring !== null)
     return (
       <Stack gap="xs">

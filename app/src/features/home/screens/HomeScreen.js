@@ -1,18 +1,17 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { SessionNotice } from '@/features/account';
-import { AiAnswersCard } from '@/features/ai';
-import { MaintenancePrompt, PeriodPrompt, WaterCard } from '@/features/body';
-import { FastingCard, FastingNotices } from '@/features/fasting';
-import { ImportOffer } from '@/features/importExport';
+import { WaterCard } from '@/features/body';
+import { EasedNotice, FastingCard } from '@/features/fasting';
 import { CalorieCard } from '@/features/meals';
-import { BigDayPrompt, ProgressLink, WeekReviewPrompt } from '@/features/progress';
+import { ProgressLink } from '@/features/progress';
 import { SuggestionCard } from '@/features/suggestion';
 import { IconButton } from '@/shared/components/IconButton';
+import { PromptQueue } from '@/shared/components/PromptQueue';
 import { Screen } from '@/shared/components/Screen';
 import { formatLongDate } from '@/shared/copy';
 import { useToday } from '@/storage';
+import { HomePrompts, PROMPT_ORDER } from '../components/HomePrompts';
 import { QuickAddButton } from '../components/QuickAddButton';
 import { SyncLine } from '../components/SyncLine';
 
@@ -41,17 +40,13 @@ export function HomeScreen({ navigation }) {
       }
       floatingButton={<QuickAddButton />}
     >
-      <SessionNotice />
       <SyncLine />
-      <AiAnswersCard />
-      <ImportOffer />
-      <FastingCard />
-      <FastingNotices />
+      <PromptQueue order={PROMPT_ORDER}>
+        <FastingCard />
+        <EasedNotice />
+        <HomePrompts />
+      </PromptQueue>
       <CalorieCard />
-      <PeriodPrompt />
-      <MaintenancePrompt />
-      <BigDayPrompt />
-      <WeekReviewPrompt />
       <SuggestionCard />
       <WaterCard />
       <ProgressLink />

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { Notice, NoticeButton } from '@/shared/components/Notice';
-import { Row } from '@/shared/components/Stack';
+import { dismissPrompt, Prompt } from '@/shared/components/Prompt';
 import { accountValue, useToday } from '@/storage';
 
 const offeredOn = accountValue('importOfferDate');
@@ -14,17 +13,17 @@ export function ImportOffer() {
   const date = useToday((today) => today.date);
   if (offeredOn.use() !== date) return null;
 
-  const dismiss = () => offeredOn.set(null);
   function accept() {
     navigate('Import');
-    return dismiss();
+    return dismissPrompt('importOffer', date);
   }
   return (
-    <Notice icon={Download} text={t('offer.text')}>
-      <Row wrap>
-        <NoticeButton label={t('offer.accept')} onPress={accept} />
-        <NoticeButton label={t('actions.notNow')} onPress={dismiss} />
-      </Row>
-    </Notice>
+    <Prompt
+      name="importOffer"
+      occasion={date}
+      icon={Download}
+      text={t('offer.text')}
+      actions={[{ label: t('offer.accept'), onPress: accept }]}
+    />
   );
 }

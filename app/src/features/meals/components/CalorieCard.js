@@ -17,12 +17,15 @@ import { accountValue, useToday } from '@/storage';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
 import { DayBudget } from './DayBudget';
+import { TodaysMeals } from './TodaysMeals';
 
-const figuresOf = ({ budget, eaten, burnedKcal, remaining }) => ({
+const figuresOf = ({ budget, eaten, burnedKcal, remaining, proteinGoalG }) => ({
   budget,
   eatenKcal: eaten.kcal,
   burnedKcal,
   remaining,
+  proteinG: Math.round(eaten.proteinG),
+  proteinGoalG,
 });
 
 // Apart from the card, so that a save redraws the figures and none of the buttons.
@@ -70,6 +73,7 @@ export function CalorieCard() {
           </Touchable>
         </Row>
       </TodaysBudget>
+      <TodaysMeals />
       <FinishMealButton />
     </Card>
   );

@@ -1,20 +1,36 @@
+import { isProblem } from '@demilune/core/problems';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/components/Chip';
-import { Notice, NoticeButton } from '@/shared/components/Notice';
+import { Notice, NoticeButton, ProblemNotice } from '@/shared/components/Notice';
+import { QueuedPrompt } from '@/shared/components/PromptQueue';
 import { Row } from '@/shared/components/Stack';
 import { formatMonth, formatShortDate } from '@/shared/copy';
 import { showToast } from '@/shared/overlays';
-import { answerOrphanedEdit, dismissLosses } from '@/storage';
+import { accountValue, answerOrphanedEdit, dismissLosses, useSyncStatus } from '@/storage';
 
+// Sync retries these by itself, and an expired session has a notice of its own.
+const RETRIED = ['offline', 'tooSlow', 'serverTrouble', 'tooManyRequests', 'signedOut'];
 const MAX_DATES_NAMED = 5;
+
+/** The one thing that has gone wrong with her records which she most needs to know. */
+export function SyncPrompt() {
+  const problem = useSyncStatus((status) => status.problem);
+  const loss = useSyncStatus(({ losses }) => losses[0]);
+  const [orphaned] = accountValue('orphanedEdits').use();
+  const notice =
+    (loss && <LossNotice loss={loss} />) ||
+    (orphaned && <OrphanedEditNotice orphaned={orphaned} />) ||
+    (problem && !isProblem(problem, ...RETRIED) && <ProblemNotice problem={problem} />);
+  return notice ? <QueuedPrompt name="sync">{notice}</QueuedPrompt> : null;
+}
 
 const formatSlot = (slot) =>
   (slot.length === 'YYYY-MM'.length ? formatMonth : formatShortDate)(slot);
 
 /** Offers her an edit whose record another phone has deleted. */
-export function OrphanedEditNotice({ orphaned }) {
+function OrphanedEditNotice({ orphaned }) {
   const { t } = useTranslation('home');
   const what = t([`sync.one.${orphaned.collection}`, 'sync.one.other']);
 
@@ -40,7 +56,7 @@ export function OrphanedEditNotice({ orphaned }) {
 }
 
 /** Says which records were damaged before they had been sent. */
-export function LossNotice({ loss: { collection, slots } }) {
+function LossNotice({ loss: { collection, slots } }) {
   const { t } = useTranslation('home');
   const what = t([`sync.some.${collection}`, 'sync.some.other']);
   const named = slots.map(formatSlot);
