@@ -8,8 +8,14 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+const digits = (number, count = 2) => String(number).padStart(count, '0');
+
 /** The date of an instant in the zone the program runs in. */
-export const dateOf = (instant) => dayjs(instant).format('YYYY-MM-DD');
+export function dateOf(instant) {
+  // Without a JIT, dayjs's `format` takes a fifth of the time that working out a week does.
+  const local = new Date(instant);
+  return `${digits(local.getFullYear(), 4)}-${digits(local.getMonth() + 1)}-${digits(local.getDate())}`;
+}
 export const clockOf = (instant) => dayjs(instant).format('HH:mm');
 export const stampOf = (instant) => dayjs(instant).format();
 
