@@ -13,16 +13,16 @@ import { openSheet } from '@/shared/overlays';
  * `grams` it is one serving, whatever that turns out to weigh.
  */
 export function HowMuch({ food, servingGrams, unit = 'g', grams, onChange }) {
-  const { t } = useTranslation('meals');
+  const { t } = useTranslation();
   const [eatenAt] = useState(() => stampOf(Date.now()));
   const chosen = grams ?? servingGrams ?? 100;
   const offered = [
     ...(servingGrams
-      ? [{ value: servingGrams, label: t('howMuch.serving', { grams: servingGrams, unit }) }]
+      ? [{ value: servingGrams, label: t('meals:howMuch.serving', { grams: servingGrams, unit }) }]
       : []),
     ...(servingGrams === 100
       ? []
-      : [{ value: 100, label: t('howMuch.weight', { grams: 100, unit }) }]),
+      : [{ value: 100, label: t('meals:howMuch.weight', { grams: 100, unit }) }]),
   ];
   const isOther = offered.every(({ value }) => value !== chosen);
 
@@ -34,14 +34,16 @@ export function HowMuch({ food, servingGrams, unit = 'g', grams, onChange }) {
 
   return (
     <Stack gap="gap">
-      <SectionTitle title={t('howMuch.title')} />
+      <SectionTitle title={t('meals:howMuch.title')} />
       <ChipChoice
-        label={t('howMuch.title')}
+        label={t('meals:howMuch.title')}
         options={[
           ...offered,
           {
             value: 'other',
-            label: isOther ? t('howMuch.weight', { grams: chosen, unit }) : t('howMuch.other'),
+            label: isOther
+              ? t('meals:howMuch.weight', { grams: chosen, unit })
+              : t('meals:howMuch.other'),
           },
         ]}
         value={isOther ? 'other' : chosen}

@@ -59,18 +59,18 @@ export function ScanFigures({ scans, titleOf }) {
 }
 
 function Figures({ figures }) {
-  const { t } = useTranslation('meals');
+  const { t } = useTranslation();
   const showsKcal = useShowsKcal();
   return (
     <>
-      {showsKcal && <Figure value={formatNumber(figures.kcal)} unit={t('kcal')} />}
+      {showsKcal && <Figure value={formatNumber(figures.kcal)} unit={t('meals:kcal')} />}
       {MACROS.map((macro) => (
         <Row key={macro} spread wrap accessible>
           <Text variant="small" color="secondary" maxFontSizeMultiplier={1.5}>
             {t(`macros.${macro}`)}
           </Text>
           <Text variant="smallStrong" color={MACRO_COLORS[macro]} maxFontSizeMultiplier={1.5}>
-            {t('gramsFigure', { grams: figures[macro] })}
+            {t('meals:gramsFigure', { grams: figures[macro] })}
           </Text>
         </Row>
       ))}
