@@ -80,7 +80,7 @@ test('asks only about the end when the last line is blurred, and outlines what i
   assert.ok(outlines.every(({ points }) => points.every(({ x }) => x > 0.6 && x < 0.75)));
 });
 
-test('no blur, thumb, glare or crop turns a warning into an all-clear', async () => {
+test('no blur, thumb, glare, crop or curve turns a warning into an all-clear', async () => {
   await fc.assert(
     fc.asyncProperty(spoiledLabels, async (label) => {
       assert.notEqual((await judgePhoto(await photoOf(label))).verdict, 'friendly');

@@ -1,4 +1,4 @@
-// Drawn labels whose one worrying ingredient is blurred, covered or cropped away, for property tests.
+// Drawn labels whose one worrying ingredient is blurred, covered or out of sight, for property tests.
 import fc from 'fast-check';
 import sharp from 'sharp';
 
@@ -40,8 +40,8 @@ export const spoiledLabels = fc.record({
   font: fc.constantFrom('Liberation Sans', 'Liberation Serif'),
   scheme: fc.constantFrom(...SCHEMES),
   section: fc.constantFrom(...SECTIONS),
-  reach: fc.constantFrom('name', 'rest of line', 'line'),
-  spoil: fc.constantFrom('blur', 'thumb', 'glare', 'crop'),
+  reach: fc.constantFrom('name', 'rest of line', 'line', 'side'),
+  spoil: fc.constantFrom('blur', 'thumb', 'glare', 'crop', 'can'),
   strength: fc.integer({ min: 4, max: 12 }),
 });
 
@@ -67,12 +67,27 @@ async function areaToSpoil(label) {
   const { info } = await sharp(onlyTheWorry).trim().toBuffer({ resolveWithObject: true });
   const left = label.reach === 'line' ? 40 : -info.trimOffsetLeft - 6;
   const right = label.reach === 'name' ? left + info.width + 24 : SIZE.width - 40;
+  if (label.reach === 'side')
+    return { left, top: 0, width: SIZE.width - left, height: SIZE.height };
   return { left, top: -info.trimOffsetTop - 8, width: right - left, height: info.height + 18 };
 }
 
 const patch = ({ width, height }, fill) =>
   Buffer.from(`<svg width="${width}" height="${height}">
     <rect width="100%" height="100%" rx="12" fill="${fill}"/></svg>`);
+
+/** The label round a can that is turned so that all from `left` on is out of sight. */
+async function roundACan(label, { left }) {
+  const pixels = await sharp(label).removeAlpha().raw().toBuffer();
+  const radius = Math.max(160, left / 2.6);
+  const wrapped = pixels.map((_, at) => {
+    const x = Math.floor(at / 3) % SIZE.width;
+    const angle = Math.asin((x - SIZE.width / 2) / radius);
+    const flatX = Math.max(0, Math.round(left + radius * (angle - Math.PI / 2)));
+    return Number.isNaN(angle) ? 90 : pixels[at + 3 * (flatX - x)] * (0.7 + 0.3 * Math.cos(angle));
+  });
+  return sharp(wrapped, { raw: { ...SIZE, channels: 3 } });
+}
 
 /** The photo of one of `spoiledLabels`, as a sharp image. */
 export async function photoOf(label) {
@@ -83,6 +98,7 @@ export async function photoOf(label) {
     blur: () => under(sharp(whole).extract(area).blur(label.strength).toBuffer()),
     thumb: () => under(patch(area, '#D9A384')),
     glare: () => under(patch(area, 'white')),
+    can: () => roundACan(whole, area),
     crop: () => keeping(label.reach === 'line' ? { height: area.top } : { width: area.left }),
   }[label.spoil];
   return spoil();

@@ -1,6 +1,6 @@
 // What a photo reader needs to know about raw print, from the same lexicon that judges it.
 import { TEXT_LIMITS } from '../input/index.js';
-import { isStrange, itemsOf, runsOn } from './items.js';
+import { depthChange, isJoiner, isStrange, itemsOf, runsOn } from './items.js';
 import { parseLabel } from './parse.js';
 import { namesSetAside } from './setAside.js';
 import { GAP, tokenise, UNSURE } from './tokens.js';
@@ -127,25 +127,33 @@ const isALeadIn = ({ from, words }, list) =>
 const opensAList = (tokens) => commasIn(tokens) > 0 && readsLikeFood(tokens);
 
 /** Whether these tokens open another part of the pack: advice, a claim, a panel or an address. */
-const opensASection = (tokens) =>
-  tokens
-    .filter(({ kind }) => kind)
-    .slice(0, WORDS_TO_TELL_A_SECTION)
-    .some(({ opensNote, heading }) => opensNote || heading);
+function opensASection(tokens) {
+  const words = tokens.filter(({ kind }) => kind).slice(0, WORDS_TO_TELL_A_SECTION);
+  const cue = words.findIndex(({ opensNote, heading }) => opensNote || heading);
+  return cue >= 0 && !words.slice(0, cue).some((word) => word.kind === 'food' || isJoiner(word));
+}
+
+/** Whether the tokens after a list close a bracket of its own, as the "102)" of "colours (171. 102)". */
+const closesABracket = (tokens) =>
+  tokens.slice(0, WORDS_TO_TELL_A_SECTION).find(depthChange)?.mark === 'close';
 
 /**
  * Where the ingredient list lies in a pack's print, as `{ start, end }`, or null if there is none.
  * It may also have `hasHeading`, `hasStop` at its end and `hasSection` straight after it. It
  * `breaksOff` if it stops where no list would, and `mayGoOn` if later print names a finding.
+ * A few foods with no heading are a list only if the print `mayBePart` of one.
  */
-export function locateList(text) {
+export function locateList(text, { mayBePart = false } = {}) {
   const { tokens, mentions, placed } = parseLabel(text);
   const heading = listed(tokens).find((token) => token.heading)?.heading;
   const printed = tokens.filter(({ start, isLineEnd }) => !isLineEnd && !(start < heading?.start));
   const list = withoutTail(printed, placed);
   const isList = heading
     ? list.some(({ kind }) => kind === 'food') || commasIn(list) > 1
-    : readsLikeFood(list) && (commasIn(list) > 2 || lettersOf(list, 'food') > LONGER_THAN_A_TITLE);
+    : readsLikeFood(list) &&
+      (commasIn(list) > 2 ||
+        (mayBePart && commasIn(list) + placed.length > 0) ||
+        lettersOf(list, 'food') > LONGER_THAN_A_TITLE);
   if (!isList) return null;
 
   const { end, mark, kind } = list.at(-1);
@@ -153,13 +161,16 @@ export function locateList(text) {
   const items = itemsOf(list);
   const lead = items.find((item) => isALeadIn(item, list) && !opensAList(list.slice(0, item.from)));
   const opening = lead ?? items.find(({ words }) => readsLikeFood(words)) ?? items[0];
+  const after = tokens.filter(({ start }) => start >= end);
   return {
     start: (heading ?? opening.words[0]).start,
     end,
     hasHeading: Boolean(heading ?? lead),
     hasStop: mark === 'stop',
-    hasSection: opensASection(tokens.filter(({ start }) => start >= end)),
+    hasSection: opensASection(after),
     breaksOff: mark ? !['stop', 'close', 'percent'].includes(mark) : kind === 'plain',
-    mayGoOn: namesSetAside(tokens, mentions).some(({ from }) => tokens[from].start >= end),
+    mayGoOn:
+      closesABracket(after) ||
+      namesSetAside(tokens, mentions).some(({ from }) => tokens[from].start >= end),
   };
 }

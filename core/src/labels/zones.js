@@ -1,10 +1,11 @@
-import { isPlainIngredient, isStrange, itemsOf, partLines } from './items.js';
+import { depthChange, isPlainIngredient, isStrange, itemsOf, partLines } from './items.js';
 import { ADDRESS_WORDS } from './lexicon/cues.js';
 import { markNotes } from './notes.js';
 import { stemsOf } from './vocabulary.js';
 import { commasIn, isForeign, readsLikeFood } from './wording.js';
 
 const ADDRESS_STEMS = stemsOf(ADDRESS_WORDS);
+const MAX_TOKENS_TO_A_BRACKET = 8;
 const BEFORE_A_MENTION = new Set([
   'see',
   'milk',
@@ -41,6 +42,9 @@ function isHeading(tokens, at) {
   return tokens[at].startsLine || !BEFORE_A_MENTION.has(before.stem);
 }
 
+const isInsideBrackets = (tokens, at) =>
+  tokens.slice(at, at + MAX_TOKENS_TO_A_BRACKET).find(depthChange)?.mark === 'close';
+
 function sentencesOf(tokens) {
   const sentences = [{ tokens: [] }];
   tokens.forEach((token, at) => {
@@ -50,7 +54,7 @@ function sentencesOf(tokens) {
     const sentence = sentences.at(-1);
     if (sentence.tokens.length === 0 && token.mark && token.mark !== 'open') return;
     sentence.tokens.push(token);
-    if (token.mark === 'stop' && next !== 'comma' && next !== 'close')
+    if (token.mark === 'stop' && next !== 'comma' && !isInsideBrackets(tokens, at))
       sentences.push({ tokens: [] });
   });
   return sentences

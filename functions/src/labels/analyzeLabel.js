@@ -1,12 +1,18 @@
 import { judgeLabel } from '@demilune/core/labels';
 import { Problem } from '@demilune/core/problems';
 import { idField } from '@demilune/core/records';
+import { z } from 'zod';
 import { spendUse } from '../ai/pipeline.js';
 import { AI_RATE, aiInput } from '../ai/request.js';
 import { readPhoto } from '../media/readPhoto.js';
 import { transcribeLabel } from './transcribeLabel.js';
 
-export const input = aiInput({ photoKey: idField, scanId: idField.optional() });
+export const input = aiInput({
+  photoKey: idField,
+  scanId: idField.optional(),
+  // A photo that she adds to a scan may show only the last few words of its list.
+  mayBePart: z.boolean().optional(),
+});
 export const rate = AI_RATE;
 
 const judge = (read) => ({ ...read, ...judgeLabel(read.text, read) });
@@ -14,13 +20,13 @@ const judge = (read) => ({ ...read, ...judgeLabel(read.text, read) });
 const isOfNoUse = ({ reading, findings }) =>
   reading === 'none' || (reading === 'foreign' && findings.length === 0);
 
-async function readLabel(reader, photo, call) {
+async function readLabel(reader, { photo, mayBePart }, call) {
   const label = await reader.read(
     {
       withModel: async (model, modelCall) => judge(await transcribeLabel(model, photo, modelCall)),
       async withOcr({ deadline }) {
         const { readLabelPhoto } = await import('./ocr/index.js');
-        return judge(await readLabelPhoto(photo, { deadline }));
+        return judge(await readLabelPhoto(photo, { deadline, mayBePart }));
       },
       isUsable: (read) => !isOfNoUse(read),
     },
@@ -35,6 +41,6 @@ export const handle = (request, ports) =>
   spendUse(request, ports, {
     name: 'label',
     prepare: () => readPhoto(ports.media, request.uid, request.input.photoKey),
-    work: (call, photo) => readLabel(ports.labelReader, photo, call),
+    work: (call, photo) => readLabel(ports.labelReader, { ...request.input, photo }, call),
     isOfNoUse,
   });

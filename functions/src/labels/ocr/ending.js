@@ -28,8 +28,10 @@ function isStopPlain({ rows, end }) {
  * Whether a measured list was seen to end: at its closing stop or where another section begins,
  * with nothing unread straight after it. That no more print was found is no evidence.
  */
-export function isEndSeen(list) {
-  const { rows, nextRow, hasStop, hasSection, breaksOff, mayGoOn, end } = list;
+export function isEndSeen(measuredList) {
+  const { rows, nextRow, hasStop, hasSection, breaksOff, mayGoOn, end } = measuredList;
+  // With no stop, only bare paper shows that no blurred name follows.
+  const list = { ...measuredList, isStrict: !hasStop };
   if (breaksOff || mayGoOn || !(hasStop || hasSection)) return false;
   const row = rows.at(-1);
   const isPlain = hasStop && isStopPlain(list);

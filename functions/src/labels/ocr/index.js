@@ -59,20 +59,24 @@ const SECOND_LOOKS = [
  * in doubt and empty if there is no list, and the `outlines` of the rows that were read. At
  * `deadline` (epoch ms) it answers with its best so far, which is not `complete`.
  */
-export async function readLabelPhoto(jpeg, { deadline = Date.now() + USUAL_TIME_MS } = {}) {
+export async function readLabelPhoto(
+  jpeg,
+  { deadline = Date.now() + USUAL_TIME_MS, mayBePart } = {},
+) {
+  const listAmong = (lines) => listIn(lines, { mayBePart });
   const opened = await openPage(jpeg, { deadline, mostLines: MAX_LINES, spell });
   const { page, lines: glimpsed } = await overview(
     { ...opened, picture: brighten(opened.picture) },
-    { isFound: listIn, scoreOf: legibilityOfLines },
+    { isFound: listAmong, scoreOf: legibilityOfLines },
   );
   const complete = Date.now() < deadline;
 
   let lines = glimpsed;
-  let list = listIn(lines);
+  let list = listAmong(lines);
   for (const look of SECOND_LOOKS) {
     if (isPlainlyRead(list, page.picture)) break;
     lines = mergeLines(lines, await look(page, list, lines));
-    list = listIn(lines) ?? list;
+    list = listAmong(lines) ?? list;
   }
   if (!list) return { text: '', outlines: [], complete };
   return {

@@ -16,10 +16,10 @@ function looksLeftOut({ text }) {
  * `rows`, their `lines` and their `angle`, and the `nextRow`. `start` indexes the text of its first
  * row, and `end` that of its last.
  */
-export function listIn(allLines) {
+export function listIn(allLines, options) {
   const { rows, angle } = listColumn(allLines);
   const print = rows.map(({ text }) => text).join('\n');
-  const located = locateList(print.slice(0, TEXT_LIMITS.labelText));
+  const located = locateList(print.slice(0, TEXT_LIMITS.labelText), options);
   if (!located) return null;
 
   const [toStart, toEnd] = [located.start, located.end].map((at) => print.slice(0, at).split('\n'));

@@ -6,6 +6,10 @@ import { isInPhoto, surfaceAlong } from './paper.js';
 export const [START, END] = [-1, 1];
 export const SHORTEST_NAME = 4;
 export const CLEAR_OF_THE_INK = 1.2;
+const NEXT_NAME = { from: CLEAR_OF_THE_INK, to: SHORTEST_NAME + 2 };
+const LETTERS_TO_SHOW_A_CURVE = 6;
+const MAX_SQUEEZE = 0.6;
+const MIN_SHARE_OF_SIGNS = 0.24;
 const ROWS_TO_SHOW_A_MARGIN = 3;
 // In distances from one row to the next.
 const SKIPPED_ROW = 1.7;
@@ -14,6 +18,11 @@ const NEAR_SIDE_OF_A_ROW = 0.88;
 const xAt = ({ glyphs }, side) => glyphs.at(side === END ? -1 : 0).x;
 const lineAt = ({ lines }, side) => lines.at(side === END ? -1 : 0);
 const beyond = ({ letter }, row, side, letters) => xAt(row, side) + side * letters * letter;
+
+function endsInAStump({ text }, side) {
+  const word = wordsIn(text).at(side === END ? -1 : 0);
+  return Boolean(word?.mayBeCut) && (side === END ? word.end === text.length : word.start === 0);
+}
 
 function surfaceBeyond(list, row, side, { from, to, drop }) {
   const [left, right] = [from, to].map((at) => beyond(list, row, side, at)).sort((a, b) => a - b);
@@ -32,11 +41,46 @@ function croppedRows(list, side) {
     !isInPhoto(list, lineAt(row, side), beyond(list, row, side, letters));
   // Past the edge, the photo's last pixels are repeated.
   const isBroken = (row) =>
-    wordsIn(row.text).at(side === END ? -1 : 0)?.mayBeCut ||
-    surfaceBeyond(list, row, side, { from: 3, to: 4 }) === 'marks';
-  const near = list.rows.filter(isWithin(2 * CLEAR_OF_THE_INK));
+    endsInAStump(row, side) || surfaceBeyond(list, row, side, { from: 3, to: 4 }) === 'marks';
+  const [first] = list.rows;
+  const startsUnderTheHeading = (row) =>
+    side === START &&
+    list.hasHeading &&
+    list.start === 0 &&
+    Math.abs(xAt(row, side) - xAt(first, side)) < list.letter;
+  const near = list.rows.filter(
+    (row) => isWithin(2 * CLEAR_OF_THE_INK)(row) && !startsUnderTheHeading(row),
+  );
   if (near.some(isBroken)) return near;
   return near.length < ROWS_TO_SHOW_A_MARGIN ? near.filter(isWithin(CLEAR_OF_THE_INK)) : [];
+}
+
+/** Whether a row's last letters at that side are squeezed, as they are where a can turns away. */
+function isSqueezed({ letter }, { text, glyphs }, side) {
+  const letters = glyphs.filter((_, at) => /\w/.test(text[at]));
+  const last =
+    side === END
+      ? letters.slice(-LETTERS_TO_SHOW_A_CURVE)
+      : letters.slice(0, LETTERS_TO_SHOW_A_CURVE);
+  return (
+    last.length === LETTERS_TO_SHOW_A_CURVE &&
+    last.at(-1).x - last[0].x < MAX_SQUEEZE * letter * (last.length - 1)
+  );
+}
+
+/**
+ * The rows that run round a can or under a thumb. All are cut alike, so they keep a false margin,
+ * and only their broken words and squeezed letters tell.
+ */
+function hiddenRows(list, side) {
+  const { rows } = list;
+  const full = rows.filter((row) => roomAt(list, row, side) <= SHORTEST_NAME);
+  const isHyphenated = (row) => /-$/.test(rows[rows.indexOf(row) - Number(side === START)]?.text);
+  const signs = full.filter(
+    (row) => isSqueezed(list, row, side) || (endsInAStump(row, side) && !isHyphenated(row)),
+  );
+  const isCovered = (row) => surfaceBeyond(list, row, side, NEXT_NAME) !== 'paper';
+  return signs.length > MIN_SHARE_OF_SIGNS * full.length && full.some(isCovered) ? full : [];
 }
 
 /** The list on its `picture`, with the width of a `letter` and the `pitch` of its rows. */
@@ -47,7 +91,9 @@ export function measured(list, picture) {
   const widest = 1.5 * median(rows.map(({ height }) => height));
   const pitch = steps.length > 0 ? Math.min(median([0, ...steps]), widest) : widest;
   const sized = { ...list, picture, letter, pitch };
-  const cropped = new Map([START, END].map((side) => [side, croppedRows(sized, side)]));
+  const cropped = new Map(
+    [START, END].map((side) => [side, [...croppedRows(sized, side), ...hiddenRows(sized, side)]]),
+  );
   return { ...sized, cropped };
 }
 
@@ -58,17 +104,19 @@ export function roomAt({ rows, letter }, row, side) {
   return Math.max(...near.map((other) => side * (xAt(other, side) - xAt(row, side)))) / letter;
 }
 
-/** What lies where one more name could stand in a row: a surface, or the photo's 'edge'. */
+/** What lies where one more name could stand in a row: a surface, or the 'edge' of what can be seen. */
 export function surfaceBeside(list, row, side) {
   if (list.cropped.get(side).includes(row)) return 'edge';
-  return surfaceBeyond(list, row, side, { from: CLEAR_OF_THE_INK, to: SHORTEST_NAME + 2 });
+  return surfaceBeyond(list, row, side, NEXT_NAME);
 }
 
 /** Past the margin anything may lie, but a list of a row or two shows no margin. */
 export function isCutOff(list, row, side) {
   const surface = surfaceBeside(list, row, side);
   if (surface === 'edge' || roomAt(list, row, side) > SHORTEST_NAME) return surface !== 'paper';
-  return surface === 'cover' && side === END && list.rows.length < ROWS_TO_SHOW_A_MARGIN;
+  if (surface !== 'cover' || side === START || list.rows.length >= ROWS_TO_SHOW_A_MARGIN)
+    return false;
+  return !list.nextRow || Math.abs(xAt(list.nextRow, END) - xAt(row, END)) > list.letter;
 }
 
 /**

@@ -9,7 +9,8 @@ const MIDDLE_BAND = 0.5;
 const SAMPLE_LENGTH = 5;
 // As shares of the contrast between ink and paper.
 const MAX_TEXTURE = 0.4;
-const MAX_TINT = 0.14;
+const MAX_TINT = 0.24;
+const MAX_TINT_WHEN_STRICT = 0.12;
 const MAX_SHINE = 0.05;
 const BURNT_OUT = 248;
 
@@ -45,14 +46,14 @@ function printNear(view, line, x) {
   return { paper: isPaperLight ? between(0.7, 0.95) : between(0.05, 0.3), contrast: light - dark };
 }
 
-function surfaceOf(pixels, prints) {
+function surfaceOf(pixels, prints, maxTint) {
   const levels = pixels.map(brightnessOf);
   const colour = averageOf(pixels);
   const texture = Math.max(...levels) - Math.min(...levels);
   const smooth = prints.filter(({ contrast }) => texture < MAX_TEXTURE * contrast);
   function isPaper({ paper, contrast }) {
     const tint = Math.max(...colour.map((level, at) => Math.abs(level - paper[at])));
-    return tint < (Math.min(...colour) > BURNT_OUT ? MAX_SHINE : MAX_TINT) * contrast;
+    return tint < (Math.min(...colour) > BURNT_OUT ? MAX_SHINE : maxTint) * contrast;
   }
   if (smooth.length === 0) return 'marks';
   return smooth.some(isPaper) ? 'paper' : 'cover';
@@ -61,7 +62,7 @@ function surfaceOf(pixels, prints) {
 /**
  * What mostly lies on a stretch beside or below a line: bare 'paper', sharp 'marks' (print that was
  * missed, a rule or a picture), or a smooth 'cover' (blur, glare, a thumb or a band of colour).
- * `view` is `{ picture, angle }`.
+ * `view` is `{ picture, angle }`. If it `isStrict`, even a faint shadow counts as a cover.
  */
 export function surfaceAlong(view, line, stretch) {
   // Shade and shine run across rows, so the paper may match that of the row above instead.
@@ -70,7 +71,11 @@ export function surfaceAlong(view, line, stretch) {
     .map((one) => printNear(view, one, (stretch.left + stretch.right) / 2));
   const columns = columnsAlong(view, line, { ...stretch, band: MIDDLE_BAND });
   const cells = Array.from({ length: Math.ceil(columns.length / CELL_WIDTH) }, (_, at) =>
-    surfaceOf(columns.slice(at * CELL_WIDTH, (at + 1) * CELL_WIDTH).flat(), prints),
+    surfaceOf(
+      columns.slice(at * CELL_WIDTH, (at + 1) * CELL_WIDTH).flat(),
+      prints,
+      view.isStrict ? MAX_TINT_WHEN_STRICT : MAX_TINT,
+    ),
   );
   const count = (surface) => cells.filter((cell) => cell === surface).length;
   if (2 * count('paper') >= cells.length) return 'paper';

@@ -51,7 +51,7 @@ function advance(drafts, guesses, step) {
       const cost = draft.cost - Math.log(peak);
       // One character can span several steps, so a double letter has a blank step inside it.
       if (last === '' || last === draft.last)
-        offer({ ...draft, cost, last, peak: Math.max(draft.peak, peak) });
+        offer({ ...draft, cost, last, peak: last ? Math.max(draft.peak, peak) : draft.peak });
       else {
         const text = draft.text + character;
         for (const [node, extra] of movesFrom(draft, last))

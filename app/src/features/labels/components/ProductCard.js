@@ -10,7 +10,7 @@ import { Row } from '@/shared/components/Stack';
 import { Touchable } from '@/shared/components/Touchable';
 import { formatDay } from '@/shared/copy';
 import { openSheet } from '@/shared/overlays';
-import { size, useTheme } from '@/shared/theme';
+import { size, space, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { hasPhoto } from '../scans';
 import { NameSheet } from './NameSheet';
@@ -26,7 +26,7 @@ export function ProductCard({ scan }) {
   return (
     <Card style={styles.card}>
       {hasPhoto(scan) && (
-        <Row gap="xs">
+        <Row wrap gap="xs" style={styles.photos}>
           {photosOf(scan).map((photo, at) => (
             <Touchable
               key={photoName(photo)}
@@ -52,5 +52,7 @@ export function ProductCard({ scan }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 2, paddingHorizontal: 14 },
+  // Two abreast, which leaves a narrow phone room for the name.
+  photos: { maxWidth: 2 * size.touch + space.xs, paddingVertical: space.sm },
   name: { flex: 1 },
 });

@@ -8,7 +8,7 @@ export function QuestionCard({ question: { kind, read, next, guess }, lead, chil
   const { t } = useTranslation('labels');
   const say = (part) => t(`questions.${kind}.${part}`, { read, next, guess });
   return (
-    <Card glow="accent">
+    <Card glow={lead && 'accent'}>
       <Stack gap="xs">
         <Text variant={lead ? 'title' : 'heading'} role="heading" aria-level={2}>
           {say('title')}

@@ -68,7 +68,7 @@ export function useLabelReading({ addTo, fromResult, requestId }) {
       functionName: 'analyzeLabel',
       purpose: 'label',
       subject: 'label',
-      input: { scanId },
+      input: { scanId, mayBePart: Boolean(addTo) },
       photo,
       ownsPhoto: true,
       opens: { screen: 'LabelCamera', params: { addTo } },

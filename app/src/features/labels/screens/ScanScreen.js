@@ -77,8 +77,13 @@ export function ScanScreen({ navigation, route }) {
         </VerdictCard>
       )}
       <ProductCard scan={scan} />
-      {question && !questionLeads && <QuestionCard question={question}>{answers}</QuestionCard>}
       <Findings findings={judged.findings} />
+      {question && !questionLeads && (
+        <QuestionCard question={question}>
+          <ReadPhotos scan={scan} kind={question.kind} />
+          {answers}
+        </QuestionCard>
+      )}
       <Unrecognised judged={judged} />
       {!questionLeads && readText}
       <AllergenNote />
