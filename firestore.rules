@@ -436,28 +436,9 @@ function is_recipes(v) {
     && (!("seq" in v) || v.seq is int);
 }
 
-function is_scans_outlines_entry_points_entry(v) {
-  return v.keys().hasOnly("x y".split(" "))
-    && v.values().join("").size() <= 128;
-}
-
-function is_scans_outlines_entry_points(v) {
-  return v is list
-    && (v.size() == 0 || is_scans_outlines_entry_points_entry(v[0])
-    && (v.size() == 1 || is_scans_outlines_entry_points_entry(v[1])
-    && (v.size() == 2 || is_scans_outlines_entry_points_entry(v[2])
-    && (v.size() == 3 || is_scans_outlines_entry_points_entry(v[3])
-    && (v.size() == 4 || is_scans_outlines_entry_points_entry(v[4])
-    && (v.size() == 5 || is_scans_outlines_entry_points_entry(v[5])
-    && (v.size() == 6 || is_scans_outlines_entry_points_entry(v[6])
-    && (v.size() == 7 || is_scans_outlines_entry_points_entry(v[7])
-    && v.size() == 8))))))));
-}
-
 function is_scans_outlines_entry(v) {
-  return v.keys().hasOnly("photoId points".split(" "))
-    && is_scans_outlines_entry_points(v.points)
-    && v.values().removeAll([v.get("points", 0)]).join("").size() <= 128;
+  return v.keys().hasOnly("photoId rows".split(" "))
+    && v.values().join("").size() <= 3264;
 }
 
 function is_scans_outlines(v) {
@@ -466,18 +447,7 @@ function is_scans_outlines(v) {
     && (v.size() == 1 || is_scans_outlines_entry(v[1])
     && (v.size() == 2 || is_scans_outlines_entry(v[2])
     && (v.size() == 3 || is_scans_outlines_entry(v[3])
-    && (v.size() == 4 || is_scans_outlines_entry(v[4])
-    && (v.size() == 5 || is_scans_outlines_entry(v[5])
-    && (v.size() == 6 || is_scans_outlines_entry(v[6])
-    && (v.size() == 7 || is_scans_outlines_entry(v[7])
-    && (v.size() == 8 || is_scans_outlines_entry(v[8])
-    && (v.size() == 9 || is_scans_outlines_entry(v[9])
-    && (v.size() == 10 || is_scans_outlines_entry(v[10])
-    && (v.size() == 11 || is_scans_outlines_entry(v[11])
-    && (v.size() == 12 || is_scans_outlines_entry(v[12])
-    && (v.size() == 13 || is_scans_outlines_entry(v[13])
-    && (v.size() == 14 || is_scans_outlines_entry(v[14])
-    && v.size() == 15)))))))))))))));
+    && v.size() == 4))));
 }
 
 function is_scans_findings_entry(v) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../input/index.js';
 import { idField, nameField, stampField } from './fields.js';
-import { photoFields } from './photos.js';
+import { MAX_PHOTOS, photoFields } from './photos.js';
 
 export const findingSchema = z.strictObject({
   ingredient: nameField,
@@ -11,12 +11,11 @@ export const findingSchema = z.strictObject({
   code: z.string().max(12).optional(),
 });
 
-export const MAX_OUTLINES = 90;
+export const MAX_OUTLINED_ROWS = 40;
 
-const share = z.number().min(0).max(1);
-const outlineSchema = z.strictObject({
+const outlinesSchema = z.strictObject({
   photoId: idField,
-  points: z.array(z.strictObject({ x: share, y: share })).max(8),
+  rows: z.string().max(80 * MAX_OUTLINED_ROWS),
 });
 
 /** A list and what was made of it. One phone's verdict must never end up beside another's text. */
@@ -25,7 +24,7 @@ export const scanReadingFields = {
   // False when some of the list went unread and the text does not mark where.
   complete: z.boolean(),
   // The rows that were read on each photo, kept while she may be asked about them.
-  outlines: z.array(outlineSchema).max(MAX_OUTLINES).optional(),
+  outlines: z.array(outlinesSchema).max(MAX_PHOTOS).optional(),
   judgeVersion: z.int().optional(),
   reading: z.enum(['complete', 'unsure', 'partial', 'foreign', 'none']).optional(),
   verdict: z.enum(['friendly', 'caution', 'avoid']).nullable(),

@@ -1,18 +1,16 @@
 import { stampOf } from '@demilune/core/dates';
 import { combineReadings } from '@demilune/core/labels';
-import { MAX_OUTLINES, MAX_PHOTOS, photoName, photosOf } from '@demilune/core/records';
+import { MAX_PHOTOS, photosOf } from '@demilune/core/records';
 import { t } from 'i18next';
 import { updateFoodVerdict } from '@/features/packaged';
 import { saveEdit, showToast, showUndo } from '@/shared/overlays';
 import { log } from '@/storage';
+import { packOutlines } from './outlines';
 import { judgedFields } from './scans';
-
-const outlinesOn = (photo, { outlines = [] }) =>
-  photo ? outlines.map(({ points }) => ({ photoId: photoName(photo), points })) : [];
 
 function fieldsOf(list, outlines, [first, ...more]) {
   return {
-    ...judgedFields({ ...list, outlines: outlines.slice(-MAX_OUTLINES) }),
+    ...judgedFields({ ...list, outlines: outlines.slice(-MAX_PHOTOS) }),
     photoId: first?.photoId,
     photoKey: first?.photoKey,
     morePhotos: more.length > 0 ? more.slice(1 - MAX_PHOTOS) : undefined,
@@ -23,7 +21,7 @@ export const saveNewScan = (id, read, photo) =>
   log.add('scans', {
     id,
     createdAt: stampOf(Date.now()),
-    ...fieldsOf(read, outlinesOn(photo, read), [photo]),
+    ...fieldsOf(read, packOutlines(photo, read), [photo]),
   });
 
 /** Stores a new reading of a scan. A food that was logged from it takes the new verdict. */
@@ -55,6 +53,6 @@ export async function addReading(opened, read, photo) {
 
   const [first, ...more] = photosOf(scan);
   const photos = from === 'both' ? [first, ...more, photo] : [photo ?? first, ...more];
-  const outlines = [...((from === 'both' && scan.outlines) || []), ...outlinesOn(photo, read)];
+  const outlines = [...((from === 'both' && scan.outlines) || []), ...packOutlines(photo, read)];
   return changeReading(scan, fieldsOf(list, outlines, photos.filter(Boolean)), message);
 }

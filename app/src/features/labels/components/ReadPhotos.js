@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MarkedPhoto, Photo } from '@/features/camera';
 import { Touchable } from '@/shared/components/Touchable';
 import { radius } from '@/shared/theme';
+import { outlinesOn } from '../outlines';
 
 const RANGE_TO_SHOW = { start: [0, 1], end: [-1] };
 
@@ -15,7 +16,7 @@ export function ReadPhotos({ scan, kind }) {
   return photosOf(scan)
     .slice(...(RANGE_TO_SHOW[kind] ?? []))
     .map((photo) => {
-      const outlines = scan.outlines?.filter(({ photoId }) => photoId === photoName(photo)) ?? [];
+      const outlines = outlinesOn(photo, scan);
       return (
         <Touchable
           key={photoName(photo)}
