@@ -74,7 +74,7 @@ function namesOf(food, row, everyday) {
   const spelt = food.names
     .map(inPinyin)
     .filter((word) => word.length >= MIN_PINYIN_LENGTH && !isEnglishWord(word))
-    .filter((word) => !written.some(({ phrase }) => phrase?.join('') === word))
+    .filter((word) => !everyday.has(word))
     .map((word) => ({ ...indexedName(word), written: unwritten }));
 
   // The survey's "NS as to fat" says nothing of the food, so its words are only keywords.
@@ -95,7 +95,7 @@ function namesOf(food, row, everyday) {
     const isNote = name.written >= food.notesFrom && name.written < unwritten;
     const isTaken =
       food.takenNames?.includes(food.names[name.written]) ||
-      (name === described && (everyday.get(String(terms)) ?? food.id) !== food.id);
+      (name === described && (everyday.get(terms.join('')) ?? food.id) !== food.id);
     if (!isTaken && name.terms.length > 0 && !distinct.has(String(name.terms)))
       distinct.set(String(name.terms), {
         ...name,
@@ -166,7 +166,7 @@ export function tableModule(unsorted) {
       .flatMap(({ id, names, takenNames = [] }) =>
         names
           .filter((name) => !takenNames.includes(name))
-          .map((name) => [String(indexedName(name).terms), id]),
+          .map((name) => [indexedName(name).terms.join(''), id]),
       ),
   );
   const implied = impliedWords(foods);

@@ -1,6 +1,7 @@
 // Reads the files in this folder that name foods: everydayFoods.csv, and the dishes of each region.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { CHAINS } from '../../src/nutrition/lexicon/chatter.js';
 import { termsOf } from '../../src/nutrition/words.js';
 import { readCsv } from './csv.js';
 
@@ -102,7 +103,11 @@ export function readDishes(sources, everyday) {
           ...(food.parts ?? []),
           ...(food.group === 'cheese' ? ['cheese'] : []),
         ]),
-      keywords: '',
+      // A chain's dish is much the same whichever of these it is ordered with.
+      keywords:
+        CHAINS.has(termsOf(names[0])[0]) && row.group !== 'sweet'
+          ? 'chicken beef pork steak tofu vegetable'
+          : '',
       isEveryday: true,
     };
     for (const name of names) known.set(keyOf(name), dish);

@@ -12,6 +12,23 @@ const FEEDS_SEVERAL =
   /pizza|loaf|baguette|\bpie\b|\bcake$|whole fish|melon|head|pot$|lasagna|quiche|moussaka|cornbread|roast/;
 const WHOLE_ONE = /^1 (?:medium|regular|fruit|whole|egg|sandwich|drink|glass)\b/;
 
+// The sources weigh servings. These are the packs that shops sell, for "half a pack of digestives".
+const PACKS = [
+  [/^sweet .*(?:biscuit|cookie|oreo|shortbread|custard cream|jaffa)/i, 'large pack', 250],
+  [/^sweet .*(?:gummy|sweets|skittles|m&m|maltesers|licorice)/i, 'large bag', 150],
+  [/^sweet (?:milk|dark|white) chocolate$/i, 'large bar', 110],
+  [/^sweet (?:\w+ )?(?:cheese)?cake$/i, 'whole', 900],
+  [/^snack .*cracker/i, 'large pack', 200],
+  [/^sauce (?:pesto|salsa|guacamole)/i, 'jar', 190],
+  [/^(?:sauce .*sauce|nut .*butter|sugar (?:nutella|jam|honey))$/i, 'jar', 350],
+  [/^vegetable (?:spinach|kale|arugula|salad leaves|watercress)$/i, 'bag', 120],
+  [/^vegetable (?:broccoli|cauliflower)$/i, 'head', 350],
+  [/^grain (?:\w+ )?(?:rice|quinoa)$/i, 'pouch', 250],
+  [/^fish smoked salmon$/i, 'pack', 100],
+  [/^cheese (?:camembert|brie)$/i, 'whole', 250],
+  [/^fruit watermelon$/i, 'whole', 2500],
+];
+
 const LABEL_REWORDINGS = [
   [/\((?:\.?\d[\d.]* fl oz)[^)]*\)|\([^)]*\)?/g, ''],
   [/,? (?:NFS|NS as to \w+|any (?:size|cut)|yields)/g, ''],
@@ -84,10 +101,14 @@ function withCountedFirst({ names: [name], group, portions, servingGrams }) {
 /** Portions given in everydayFoods.csv come before the source's, and replace their namesakes. */
 export function orderedPortions({ ownPortions = [], ...food }) {
   const [counted, ...rest] = withCountedFirst(food);
+  const packs = PACKS.filter(
+    ([name]) => food.isEveryday && name.test(`${food.group} ${food.names[0]}`),
+  ).map(([, label, grams]) => ({ label: `1 ${label}`, grams }));
   if (ownPortions.length === 0 || MEASURE.test(ownPortions[0].label))
-    return withoutRepeats([counted, ...ownPortions, ...rest]);
+    return withoutRepeats([counted, ...ownPortions, ...rest, ...packs]);
   return withoutRepeats([
     ...ownPortions,
     ...[counted, ...rest].filter(({ label }) => label !== '1 serving'),
+    ...packs,
   ]);
 }

@@ -2,12 +2,12 @@
 // "cheese sandwich , cheddar + white bread , -butter". The links are a comma, "+" (with) and "&".
 // "-" marks what the food lacks, "~" a word that goes without saying ("cheddar ~cheese"), and "?" a
 // keyword, which finds the food without being part of its name.
-import { CHAINS, NEGATIONS } from './lexicon/chatter.js';
+import { NEGATIONS } from './lexicon/chatter.js';
 import { JOINERS, PARTICLES } from './lexicon/foodWords.js';
 import { isWord, tokensOf } from './words.js';
 
 // Longer names are not typed without their spaces, and hold no words that could pass for amounts.
-const LONGEST_PHRASE = 6;
+const LONGEST_PHRASE = 7;
 
 export const isLink = (term) => term === ',' || term === '+' || term === '&';
 
@@ -33,11 +33,7 @@ export function indexedName(written) {
   const tokens = tokensOf(written);
   const phrase = tokens.map(({ term }) => term);
   const isPhrase = phrase.length <= LONGEST_PHRASE && phrase.every(isWord);
-  // A chain's name may stand anywhere in her text, so it is not looked for as part of a phrase.
-  return {
-    terms: nameTerms(tokens),
-    phrase: isPhrase && !CHAINS.has(phrase[0]) ? phrase : undefined,
-  };
+  return { terms: nameTerms(tokens), phrase: isPhrase ? phrase : undefined };
 }
 
 /**

@@ -1,11 +1,13 @@
-// Reads a name that should be a single food, for recipes and the fridge.
-import { cataloguesWith, titleOf } from './catalogue.js';
+// Reads a name that should be a single food, and finds the form of a food that she means.
+import { cataloguesWith, foodCalled, titleOf } from './catalogue.js';
+import { DRY_FORMS, LIGHTENED } from './lexicon/foodWords.js';
 import { normalised, termSet } from './words.js';
 import { foodMatches } from './mealText/matches.js';
 import { mealTokens } from './mealText/tokens.js';
 
 const MAX_COST = 0.6;
 const DRAINED_SHARE = 0.6;
+const FORMS = new Set([...LIGHTENED, ...termSet('zero dry uncooked raw wholemeal glutenfree')]);
 const SOLD_UNCOOKED = /^(?:grain|bean|meat|fish|egg|vegetable|potato)$/;
 const COOKED = termSet('cooked boiled steamed roasted baked grilled fried smoked canned leftover');
 
@@ -20,6 +22,32 @@ export function soleName(text) {
   return match?.cost <= MAX_COST && others.length === 0 && tokens.every(isExplained)
     ? match.name
     : undefined;
+}
+
+/**
+ * The form of a food that her other words point to. Only a food's first name has its variants in the
+ * table, so "Fage 0%" is looked up as fat-free Greek yogurt. And 50 g of porridge is the dry oats.
+ */
+export function inHerForm(part) {
+  const { food, amount, lead, after } = part;
+  if (!food || food.own) return part;
+  const dry =
+    amount?.unit === 'g' &&
+    DRY_FORMS.find(({ made, grams }) => made.test(food.name) && amount.count <= grams);
+  if (dry)
+    return { ...part, food: foodCalled(dry.name), title: foodCalled(dry.name).name, isGuess: true };
+  const words = [...lead, ...after.slice(0, 1)].filter((term) => FORMS.has(term));
+  if (food.group === 'bean' && food.name !== 'Baked beans' && /^(?:can|tin)$/.test(amount?.unit))
+    words.push('canned');
+  const name =
+    words.length > 0 && food.group !== 'cafe' && soleName(`${words.join(' ')} ${food.name}`);
+  if (!name || name.food() === food) return part;
+  return {
+    ...part,
+    food: name.food(),
+    title: titleOf(name),
+    lead: lead.filter((term) => !FORMS.has(term)),
+  };
 }
 
 /** A recipe's rice is dry, its chicken raw and a tin of beans tinned, unless she says otherwise. */

@@ -29,7 +29,7 @@ function unsaidCost(terms, at, head) {
     return UNSAID.lightened;
   // What is on a plate has been cooked, and dry rice has three times its energy.
   if (term === 'raw' || term === 'dry') return UNSAID.uncooked;
-  if (DESCRIPTORS.has(term)) return UNSAID.descriptor;
+  if (DESCRIPTORS.has(term) || term.endsWith('%')) return UNSAID.descriptor;
   if (at < head) return UNSAID.headWord;
   return CHATTER.has(term) ? UNSAID.nothing : UNSAID.detail;
 }
@@ -92,7 +92,7 @@ function joinCost(match, word, to) {
   const isAsNamed =
     to > from && (link === inName || (isJoined && (link === 'and' || link === 'with')));
   // "A crisp apple" is no apple crisp.
-  if (from === head && !match.hasFood && !link && word.isFood) return JOINED.wrongly;
+  if (from === head && !match.hasFood && !link && word.isFood && !isAsNamed) return JOINED.wrongly;
   if (!isBetweenFoods) return isAsNamed ? 0 : link ? JOINED.loosely : JOINED.alike;
   if (isAsNamed) return 0;
 

@@ -41,9 +41,9 @@ function unlikeliness(typed, word, isExpected) {
   const isLongEnough = (length) => typed.length >= length || isExpected();
   if (undoubled(typed) === undoubled(word) && typed.length > SHORTEST.doubled) return 0.4;
   const isSlip = isSwapOrDrop(typed, word) || isSwapOrDrop(undoubled(typed), undoubled(word));
-  // Four letters are enough if one was dropped from the middle: "bagl".
-  const isShortened = typed.length === 4 && word.length === 5 && typed[3] === word[4];
-  if (isSlip && (isShortened || isLongEnough(SHORTEST.slip)))
+  // Four letters are enough if the slip is in the middle: "bagl", "rcie".
+  const isInTheMiddle = typed.length === 4 && word.length >= 4 && word.endsWith(typed[3]);
+  if (isSlip && (isInTheMiddle || isLongEnough(SHORTEST.slip)))
     return word.startsWith(typed) ? 0.8 : 0.5 + edits / 10;
   if (edits <= 2 && byEar(typed) === byEar(word) && isLongEnough(SHORTEST.slip)) return 0.8;
   if (edits === 1 && typed.length >= SHORTEST.slip && isLongEnough(SHORTEST.anyLetter)) return 1;

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { mealItemSchema } from '../records/index.js';
 import { cataloguesWith, foodCalled } from './catalogue.js';
-import { foodById, itemOf } from './index.js';
+import { foodById, itemOf, readMealText } from './index.js';
 import { BASES, MILKS } from './lexicon/dishes.js';
-import { SENSES } from './lexicon/foodWords.js';
+import { DRY_FORMS, SENSES } from './lexicon/foodWords.js';
 import { indexedName, isLink } from './names.js';
 import { phoneTable } from './table.js';
 
@@ -49,9 +50,25 @@ test('the index was built with the synonyms as they are now', () => {
   assert.deepEqual(namesOf(unindexed), []);
 });
 
+test('an everyday name, typed alone, is read as its own food', () => {
+  const names = foods.flatMap((food) => food.names.filter((name) => foodCalled(name) === food));
+  const misread = fc
+    .sample(fc.noBias(fc.constantFrom(...names)), { seed: 1, numRuns: 2000 })
+    .filter(
+      (name) =>
+        String(readMealText(name).items.map(({ foodId }) => foodId)) !== foodCalled(name).id,
+    );
+  assert.ok(misread.length <= 10, String(misread));
+});
+
 test('every food that the word lists name is in the table', () => {
   const bases = [...BASES.values()].flatMap(({ base, bare = base }) => [base, bare]);
-  const names = [...SENSES.map(({ meant }) => meant), ...MILKS.values(), ...bases];
+  const names = [
+    ...SENSES.map(({ meant }) => meant),
+    ...DRY_FORMS.map(({ name }) => name),
+    ...MILKS.values(),
+    ...bases,
+  ];
   assert.deepEqual(
     names.filter((name) => !foodCalled(name)),
     [],

@@ -60,13 +60,13 @@ export const CHATTER = termSet(`
   delightful delectable tasty hearty refreshing satisfying comforting nutritious nourishing
   flavorful gorgeous glorious beautiful wonderful perfect perfectly rich fragrant aromatic velvety
   succulent luscious decadent zesty piping humble modest entirely heart soul bear moms wash round
-  rounded complete finishing bf bfs roomie bestie hubby bday sis bro hawker izakaya kopitiam konbini dhaba
+  rounded complete finishing bf bfs roomie bestie hubby bday sis bro hawker izakaya kopitiam shiok lah leh sia dabao tapao yaar oishii daebak fairlife masti servo convenience gao picky bottomless konbini dhaba
   tiffin swiggy zomato deliveroo doordash seamless bondi soho ns nfs type style percent source
   ready heat method purchased ki ka ke wala thoda tbh idk prob probs def bc cuz rn btw etc
   approximate estimated yummiest halloween christmas xmas easter diwali thanksgiving innocent erewhon traderjoe wholefood marksandspencer seveneleven
   familymart lawson ocado coop boots tesco sainsburys aldi lidl waitrose coles woolies woolworths
   costco heinz kelloggs quaker alpro campbells progresso kraft hellmanns jif skippy barilla tyson
-  kirkland dannon danone siggis oikos silk sabra pepperidge farm nabisco pillsbury mcvities arnotts
+  kirkland dannon danone oikos silk sabra pepperidge farm nabisco pillsbury mcvities arnotts
   warburtons hovis lurpak asda morrisons walmart target graze amul haldirams britannia nestle meiji
   binggrae bibigo nongshim nissin lotte fairprice
 `);
@@ -79,7 +79,7 @@ export const BEFORE_A_FOOD = termSet(`
 
 /** Words that take the next food off the plate. */
 export const NEGATIONS = termSet(
-  'no not less without skipped skipping hold minus sans except excluding didnt instead',
+  'no not less without skipped skipping hold minus except excluding didnt instead',
 );
 
 /** Restaurants, whose portions are larger than those at home and whose own dishes come first. */
@@ -93,7 +93,7 @@ export const CHAINS = termSet(`
   costa gails greggs itsu joeandthejuice leon nandos nero pizzaexpress pret wagamama wetherspoons
   yosushi boostjuice grilld gyg oporto zambrero cafedecoral chagee chatime cocoichi dintaifung
   gongcha haidilao heytea ichiran jollibee koi liho lotteria luckin matsuya mixue mosburger
-  oldchangkee parisbaguette sukiya toastbox yakun yoshinoya
+  oldchangkee stuffd mrbean breadtalk parisbaguette sukiya toastbox yakun yoshinoya
 `);
 
 export const MEAL_TYPE_BY_TERM = new Map(
@@ -126,6 +126,6 @@ export const NOT_FOOD = new RegExp(
   'gim',
 );
 
-/** What somebody else ate, up to where she speaks of herself again. */
-export const SOMEONE_ELSES =
-  /\b(?:he|she|they|(?<!(?:and|with) )my (?:friend|boyfriend|bf|husband|partner|sister|brother|mum|mom|dad)) (?:had|ate) [^.]{1,80}?(?=\bI (?:had|ate|got|just)\b)/gi;
+/** What somebody else ate, or what she only thought of eating, up to where she says what she had. */
+export const NOT_EATEN =
+  /\b(?:wanted|craved|fancied|(?:going|planned|meant) to (?:have|get|eat)|(?:nearly|almost) (?:had|got)) [^.,]{1,40}?(?=,? but (?:I )?(?:had|got|ate|went|chose))|\b(?:he|she|they|(?<!(?:and|with) )my (?:friend|boyfriend|bf|husband|partner|sister|brother|mum|mom|dad)) (?:had|ate) [^.]{1,80}?(?=\bI (?:had|ate|got|just)\b)/gi;

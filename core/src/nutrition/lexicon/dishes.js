@@ -26,7 +26,7 @@ export const FILLED_DISHES = termSet(`
 /** Whole meals, which are whatever she lists after them: "nasi padang, rendang and sayur". */
 export const SETS = termSet(`
   meal deal set thali bento teishoku platter padang fan png tapas sum cha mezze omakase pot hotpot
-  steamboat 火锅 便当 烧烤
+  steamboat 火锅 便当 烧烤 盖饭 盖浇饭
 `);
 
 /** Flavours, which belong to the food after them: "mango protein shake". */
@@ -71,7 +71,7 @@ export const MILKY_DRINKS = termSet(`
 export const MILKS = new Map([
   ['oat', 'oat milk'],
   ['soy', 'soy milk'],
-  ['almond', 'almond milk'],
+  ['almond', 'sweetened almond milk'],
   ['coconut', 'coconut milk drink'],
   ['nonfat', 'skimmed milk'],
   ['whole', 'whole milk'],
@@ -94,6 +94,7 @@ export const STAPLES_OF_DISHES = termSet('rice noodles bun');
 /** Dishes, and the words or groups of what their figures include though their names do not say so. */
 export const COMES_WITH = [
   ['cake cupcake doughnut brownie', 'icing buttercream sprinkles'],
+  ['gyro souvlaki kebab', 'meat'],
   ['sandwich wrap taco burrito fajita quesadilla', 'bread'],
   ['burger hamburger cheeseburger', 'patty beef'],
   ['latte cappuccino mocha cortado chai milkshake frappuccino', 'milk espresso coffee'],
@@ -106,6 +107,7 @@ export const COMES_WITH = [
   ['ramen pho laksa pad mein', 'noodles broth meat tofu shrimp vegetable'],
   ['cai economy thali bento', 'meat vegetable'],
   ['fried', 'egg peas'],
+  ['deal meal', 'snack drink shake fruit potato'],
   ['parfait', 'granola fruit yogurt'],
   ['oatmeal overnight', 'oats water'],
   ['overnight', 'milk'],

@@ -22,14 +22,14 @@ export const DESCRIPTORS = termSet(`
   scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
   lowsalt smokehouse blackened cajun heirloom grassfed artisan chunky chewy spreadable jarred powdered
   caramelized caramelised blistered spiralized shelled unpeeled deseeded quartered flaky storebought
-  creamy buttery crisp wholemeal multigrain granules prepackaged reconstituted enriched fortified milky frothy silky gooey sticky jammy smoky
+  fivespice decaf creamy buttery crisp wholemeal multigrain granules prepackaged reconstituted enriched fortified milky frothy silky gooey sticky jammy smoky
 `);
 
 /** Words that change a food's figures, so a match that ignores one is a guess. */
 export const VARIANTS = termSet(`
   fried battered breaded crumbed coated cheesy buttered glazed candied stuffed loaded dried
   sweetened sweet diet zero light lowfat nonfat reducedfat sugarfree lowsugar halfsugar quartersugar
-  lowcarb lactosefree glutenfree nondairy vegan vegetarian keto protein decaf double triple uncooked
+  lowcarb lactosefree glutenfree nondairy vegan vegetarian keto protein double triple uncooked
   pickled frosted dressed fat
 `);
 
@@ -70,11 +70,23 @@ export const ALIKE = new Map(
   }).map(([term, others]) => [term, others.split(' ')]),
 );
 
+/** Foods that are weighed before they are `made` up, if the weight is no more than so many `grams`. */
+export const DRY_FORMS = [
+  { made: /^(?:Porridge|Overnight oats)/, grams: 90, name: 'oats' },
+  {
+    made: /^(?:Instant noodles|Maggi|Ramyeon|Buldak|Mi goreng)/,
+    grams: 140,
+    name: 'dry instant noodles',
+  },
+  { made: /^(?:Hot chocolate|Milo)$/, grams: 50, name: 'hot chocolate powder' },
+  { made: /^Protein shake/, grams: 70, name: 'protein powder' },
+];
+
 /** A word that means another food when one of its cues is beside it: [word, cues, food]. */
 export const SENSES = [
   ['chips', 'salsa guacamole queso chipotle', 'tortilla chips'],
   ['chips', 'bag packet pack handful dip oz sandwich sub', 'potato crisps'],
-  ['beans', 'toast jacket heinz', 'baked beans'],
+  ['beans', 'tin can toast jacket heinz nuggets fingers sausages waffles', 'baked beans'],
   ['biscuit', 'gravy chicken egg sausage bacon honey mcdonalds popeyes kfc', 'buttermilk biscuit'],
   ['cod', 'chips', 'battered cod'],
   ['pie', 'chips mash sauce', 'meat pie'],
@@ -84,7 +96,7 @@ export const SENSES = [
   ['greek salad', 'dressing undressed vinaigrette oil', 'undressed greek salad'],
   ['cobb salad', 'dressing undressed vinaigrette ranch', 'undressed cobb salad'],
   ['turkey', 'slice sandwich wrap bagel baguette', 'deli turkey'],
-  ['salmon', 'bagel', 'smoked salmon'],
+  ['salmon', 'bagel benedict benny scrambled', 'smoked salmon'],
   ['ramen', 'pack packet package block', 'instant noodles'],
   ['tomato sauce', 'pie chips sausage', 'ketchup'],
   ['hot chocolate', 'teaspoon tablespoon', 'hot chocolate powder'],
@@ -99,7 +111,11 @@ export const SENSES = [
   ['pepperoni', 'pizzahut papajohn littlecaesar', 'pepperoni pizza'],
   ['soy', 'latte cappuccino coffee flat chai mocha', 'soy milk'],
   ['syrup', 'latte coffee pump americano matcha', 'coffee syrup'],
+  ['bubble tea', '-pearls -boba -toppings', 'milk tea'],
+  ['bolognese', 'zucchini noodles potato rice', 'bolognese sauce'],
+  ['matcha', 'milk oat soy almond', 'matcha latte'],
   ['jelly', 'tea boba', 'grass jelly'],
+  ['boba', '-pearls', 'milk tea'],
   ['boba', 'tea latte matcha', 'tapioca pearls'],
 ].map(([said, cues, meant]) => ({
   said: [...termSet(said)].join(' '),

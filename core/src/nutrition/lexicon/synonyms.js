@@ -1,7 +1,7 @@
 // Each group is a term or terms, then the words and phrases that mean the same. Table and typed text
 // both pass through it, so a change here needs the table to be rebuilt.
 export const SYNONYMS = `
-  and: n, &, and / or, aur | with: w, w/, including, featuring, containing, cooked with, mixed with, shaken with, filled with, stuffed with | without: wo, w/o
+  and: n, &, and / or, aur | with: w, w/, including, featuring, containing, mixed with, shaken with, filled with, stuffed with | without: wo, w/o
   madewith: made with, made from, made of, made using, prepared with, consisting of
   plus: served with, along with, together with, paired with, accompanied by, accompanied with, followed by, as well as, alongside, complemented by, washed down with
   zucchini: courgette | eggplant: aubergine, brinjal, baingan | arugula: rocket | beet: beetroot
@@ -37,7 +37,9 @@ export const SYNONYMS = `
   bacon and egg: b & e | bacon egg and cheese: bec | peanut butter: pb
   peanut butter and jelly: pbj, pb & j, pb and j, pb n j | gin and tonic: g & t, gnt | salt and vinegar: s & v
   glass of red wine: glass of red, glass of red wine | glass of white wine: glass of white, glass of white wine
-  decaf: decaffeinated, decaff, caffeine free | canned: tinned | roasted: roast | flavored: flavoured
+  decaf: decaffeinated, decaff, caffeine free | canned: tinned | roasted: roast | flavored: flavoured, flavour, flavor
+  cooked in: cooked with | baked in: baked with | fried in: fried with | oat in: oat cooked in, oat cooked with
+  mocktail: virgin mojito, virgin cocktail, virgin margarita
   stirfry: stir fry, stir fried, stirfried | fried: pan fried, deep fried, panfried, fryed
   boiled: hard boiled, soft boiled, hardboiled, hb, half boiled | grilled: chargrilled, broiled, griddled, char grilled
   baked: air fried, oven baked | homemade: home made, home cooked, home recipe, ghar ka, ghar ki
@@ -52,6 +54,7 @@ export const SYNONYMS = `
   oreo: cookie and cream, cookie n cream, cookie & cream | cream and onion: cream and chive, cream & chive
   700 g of: loaf of | sharebag: share bag, sharing bag, family bag, family size bag, party bag
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
+  toast: bread toast | bagel: beigel | pint of lager: pint of larger | 200 g of pringle: tube of pringle
   half rice: less rice | half noodle: less noodle
   diet: slimline | lowcarb: low carb | kj: kilojoule | kcal: cal, cals, calorie, kilocalorie
   semiskimmed: semi skimmed, semi skim, semi - skimmed | whole: entire, full fat, full cream
@@ -81,7 +84,7 @@ export const SYNONYMS = `
   olivegarden: olive garden | chickfila: chick fil a, chick fila, cfa | fiveguy: five guy, 5 guy | dunkin: dunkin donut
   panera: panera bread | shakeshack: shake shack | pandaexpress: panda express | dairyqueen: dairy queen, dq
   wholefood: whole food | seveneleven: 7 - 11, 7 eleven, seven eleven, 7/11 | jamba: jamba juice
-  boostjuice: boost juice | innout: in n out, in and out | timhorton: tim horton, timmie | starbuck: sbux, sbuck
+  boostjuice: boost juice | meat pie: 4 n 20 pie, four n twenty pie | innout: in n out, in and out | timhorton: tim horton, timmie | starbuck: sbux, sbuck
   mcdonald: macca, mcd, mcds, maccie, mickey d, mc donald | pret: pret a manger | traderjoe: trader joe, trader joes, tjs
   marksandspencer: m & s, mark and spencer, mark & spencer | papajohn: papa john | littlecaesar: little caesar
   jerseymike: jersey mike | jimmyjohn: jimmy john | auntieanne: auntie anne | baskinrobbin: baskin robbin
@@ -92,6 +95,6 @@ export const SYNONYMS = `
   cheesecakefactory: cheesecake factory | redlobster: red lobster | wafflehouse: waffle house
   smoothieking: smoothie king | bww: buffalo wild wing | nero: caffe nero, cafe nero | gongcha: gong cha
   dintaifung: din tai fung, dtf | cafedecoral: cafe de coral | oldchangkee: old chang kee | yakun: ya kun
-  toastbox: toast box | familymart: family mart, famima | mosburger: mos burger | cocoichi: coco ichibanya, coco curry
-  joeandthejuice: joe and the juice, joe & the juice | parisbaguette: paris baguette | yosushi: yo sushi
+  toastbox: toast box | familymart: family mart, famima | mosburger: mos burger | cocoichi: coco ichibanya, coco ichi, coco curry
+  joeandthejuice: joe and the juice, joe & the juice | parisbaguette: paris baguette | wagamama: waga | mrbean: mr bean | yosushi: yo sushi
 `;

@@ -9,7 +9,7 @@ export const TRANSLATIONS = `
   bowl: 碗, 그릇, 공기 | serving: 杯, 份, 客, 人前, 잔, 인분 | plate: 盘, 碟, 皿, 접시 | skewer: 串 | basket: 笼, 屉
   bottle: 瓶, 병 | can: 罐, 听, 缶, 캔 | spoon: 勺, 匙 | pack: 包, 袋, 봉지 | carton: 盒 | handful: 把 | bite: 口
   g: 克, 公克, グラム, 그램 | kg: 公斤, 千克 | jin: 斤 | 50 g: 一两 | 100 g: 二两 | 150 g: 三两 | ml: 毫升 | l: 升, 公升
-  kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | a little: 一点, 一点点, 少许, 少量, 少し, 조금
+  kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | heytea: 一点点, 古茗, 茶百道, 五十岚 | a little: 一点, 少许, 少量, 少し, 조금
   small: 小, 小杯, 小份 | medium: 中, 中杯, 中份, 并盛 | large: 大, 大杯, 大份, 大盛, 大盛り | jumbo: 超大杯, 特大
   and: 和, 跟, 与, 及, 还有, 以及, と, 랑, 이랑, 하고, 와, 과, 그리고 | with: 加, 加了, 配, 夹, 蘸, 带
   no: 不要, 不加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | half rice: 少饭, 饭少, 半饭 | less: 少 | then: 然后
@@ -17,14 +17,14 @@ export const TRANSLATIONS = `
   i: 我 | today: 今天, 今日, 오늘 | yesterday: 昨天 | about: 大概, 大约, 左右, 约 | also: 还, 又, 就, 是, 也
   breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
   dinner: 晚餐, 晚饭, 晚上, 夕食, 저녁 | snack: 宵夜, 夜宵, 下午茶, 加餐, 零食, おやつ, 간식
-  restaurant: 外卖 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 便利店, 超商, コンビニ, 편의점
+  restaurant: 外卖, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 便利店, 超商, コンビニ, 편의점
   sugarfree: 无糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
   lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
   sauteed: 炒, 清炒, 蒜蓉 | braised: 卤, 红烧, 炖 | cold: 凉拌 | spicy: 辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜
   wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
   egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀 | fried egg: 荷包蛋, 目玉焼き, 계란후라이 | egg white: 蛋白
-  chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살 | chicken leg: 鸡腿 | chicken wing: 鸡翅 | chicken nugget: 鸡块
+  chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살 | chicken leg: 鸡腿 | chicken wing: 鸡翅, 辣翅, 烤翅 | chicken nugget: 鸡块
   beef: 牛肉, 肥牛, 소고기 | steak: 牛排, ステーキ | pork: 猪肉, 瘦肉, 肉丝, 肉片, 豚肉, 돼지고기 | pork belly: 五花肉 | pork chop: 猪排, 大排 | rib: 排骨
   lamb: 羊肉 | duck: 鸭肉, 鸭, 鸭腿 | bacon: 培根, ベーコン | ham: 火腿, ハム | sausage: 香肠, ソーセージ
   fish: 鱼, 鱼肉, 鱼片, 생선 | salmon: 三文鱼, 鲑鱼, 鲑, サーモン, 연어 | tuna: 金枪鱼, 鲔鱼, 吞拿鱼, ツナ, 참치 | cod: 鳕鱼 | mackerel: 鲭鱼, 鲭, 고등어
@@ -51,7 +51,7 @@ export const TRANSLATIONS = `
   nut: 坚果, 견과류 | peanut: 花生 | walnut: 核桃 | almond: 杏仁, 巴旦木 | cashew: 腰果 | sesame: 芝麻 | peanut butter: 花生酱
   coffee: 咖啡, 黑咖啡, コーヒー, 커피 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼
   cappuccino: 卡布奇诺 | mocha: 摩卡 | flat white: 澳白, 馥芮白 | matcha: 抹茶, 말차 | vanilla: 香草, 바닐라 | caramel: 焦糖
-  tea: 茶, 红茶, お茶 | green tea: 绿茶, 无糖绿, 緑茶, 녹차 | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
+  tea: 茶, 红茶, お茶 | oolong: 乌龙 | green tea: 绿茶, 无糖绿, 緑茶, 녹차 | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
   cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐 | sprite: 雪碧 | beer: 啤酒, ビール, 生ビール, 맥주 | red wine: 红酒, 葡萄酒, ワイン, 와인
   cake: 蛋糕, ケーキ, 케이크 | biscuit: 饼干 | cookie: 曲奇, クッキー | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
   icecream: 冰淇淋, 冰激凌, 雪糕, アイスクリーム, 아이스크림 | doughnut: 甜甜圈 | tiramisu: 提拉米苏 | waffle: 松饼 | protein powder: 蛋白粉, プロテイン

@@ -48,7 +48,7 @@ export const ENERGY_UNITS = byTerm({ kcal: 1, kj: 1 / 4.184 });
 
 export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 };
 
-const PACKET = { labels: ['packet', 'package', 'bag', 'pouch', 'container'], servings: 1 };
+const PACKET = { labels: ['packet', 'pack', 'package', 'bag', 'pouch', 'container'], servings: 1 };
 const POT = { labels: ['container', 'tub'], servings: 1 };
 const CAN = { labels: ['can'], ml: 330 };
 const SPOON = { labels: ['spoon', 'tablespoon'], ml: ML.tablespoon, loose: true };
@@ -85,6 +85,11 @@ export const UNITS = byTerm({
   tall: { ml: 355 },
   grande: { ml: 473 },
   venti: { ml: 591 },
+  carafe: { ml: 500 },
+  jug: { ml: 1000 },
+  pitcher: { ml: 1500 },
+  bucket: { servings: 3, loose: true },
+  head: {},
   trenta: { ml: 887 },
   middy: { ml: 285 },
   stubby: { ml: 375 },

@@ -1,5 +1,5 @@
 // Stage 5: joins foods that are one name. "Strawberry jam" is jam, and "Doritos chips" are Doritos.
-import { AISLES, BASES, MODIFIERS } from '../lexicon/dishes.js';
+import { AISLES, BASES, FLAVOURS, MODIFIERS, SETS } from '../lexicon/dishes.js';
 import { termsOf } from '../words.js';
 import { isExact } from './amounts.js';
 import { includes, isDish, isFood, leadsWithAmount } from './contents.js';
@@ -13,7 +13,15 @@ function modifies(part, dish) {
   // A wrap or a salad is built from its fillings later, unless her weight is that of the whole.
   if (BASES.has(dish.terms.join(' '))) return isExact(part.amount ?? dish.amount) && !isDish(part);
   // A word that names no food of its own, or that is this one's portion: "1 roll kimbap".
-  if (part.isFarFetched || dish.food.portions[0].label === `1 ${part.terms}`) return true;
+  // So is the main dish of a set: "chicken wrap meal deal".
+  if (
+    part.isFarFetched ||
+    dish.lead.includes('flavored') ||
+    (dish.head === 'bar' && /nut|sweet/.test(part.food.group) && part.head !== 'bar') ||
+    (isDish(part) && isDish(dish) && SETS.has(dish.head) && dish.terms.length <= 2) ||
+    dish.food.portions[0].label === `1 ${part.terms}`
+  )
+    return true;
   const isFilled = isDish(dish) && !isDish(part);
   const kinds = MODIFIERS.get(
     isFilled && !/soup|sandwich/.test(dish.food.group) ? 'dish' : dish.food.group,
@@ -40,8 +48,16 @@ export function withCompounds(parts) {
     if (isFood(part) && isFood(last) && !part.food.own) {
       const isBeside = !part.link && !leadsWithAmount(part) && !(last.amount && part.amount);
       const isItsAisle = AISLES.has(String(part.terms)) && isBeside && isAKindOf(last, part);
+      // "Protein shake chocolate".
+      const isItsFlavour =
+        isBeside &&
+        !part.isPlural &&
+        FLAVOURS.has(String(part.terms)) &&
+        part.food.group !== 'sugar' &&
+        (/shake|powder/.test(last.food.group) || /^(?:bar|icecream)$/.test(last.terms.at(-1)));
       if (
         isItsAisle ||
+        isItsFlavour ||
         (part.food === last.food &&
           (isBeside ? part.head !== last.head : !last.amount && part.amount?.count < 1))
       ) {

@@ -123,7 +123,7 @@ export function withDishes(parts) {
     const [base, { group }] = [BASES.get(dish.terms.join(' ')), dish.food];
     const next = parts[at + 1];
     if (!base && !isDish(dish) && !GROUPS.mixed.has(group) && next?.joiner !== 'madewith') return;
-    if (isFood(next) && /^(?:with|)$/.test(next.link) && SETS.has(dish.head) && isDish(next))
+    if (isFood(next) && /^(?:with|)$/.test(next.link) && SETS.has(dish.head) && !isIngredient(next))
       next.link = 'colon';
     const after = fillingsAfter(parts, at);
     const fillings = [...fillingsBefore(parts, at), ...after];

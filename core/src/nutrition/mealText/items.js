@@ -30,7 +30,7 @@ function guessedWeight({ food, isPlural, role, joiner }) {
   const isBread = role === 'bread' || (joiner === 'on' && /\bbread$/i.test(food.name));
   const isTwo = isBread
     ? /slice/.test(label)
-    : isPlural && food.group !== 'vegetable' && !FEEDS_ONE.test(label);
+    : isPlural && food.group !== 'vegetable' && !food.id.startsWith('r_') && !FEEDS_ONE.test(label);
   const serving = Math.max(food.servingGrams, isTwo && 2 * grams <= MAX_PAIR_GRAMS ? 2 * grams : 0);
   const most = role === 'filling' ? (FILLING_GRAMS[food.group] ?? FILLING_GRAMS.other) : Infinity;
   return {

@@ -36,7 +36,8 @@ function orderDrink(drink, next) {
       (next.food.group === 'milk' ? next.food : !next.isPlural && milkCalled(String(next.terms)));
     if (asked) notes.push(...Object.assign(next, { isCounted: true }).after);
     const milk = asked || notes.map(milkCalled).find(Boolean);
-    if (milk) mix(drink, milk, milkGrams, milk.name.toLowerCase());
+    if (milk)
+      mix(drink, milk, milkGrams, milk.name.toLowerCase().replace(/^sweetened | drink$/, ''));
     if (milk) mix(drink, usualMilk, -milkGrams);
   }
   const milkSugar = /soy/i.test(name) ? 0 : (milkGrams * usualMilk.per100g.carbsG) / 100;

@@ -33,7 +33,11 @@ function trails(parts, at) {
     return !amount.size && !before.amount?.unit && suits(amount, before);
   if (isExact(amount) ? isStated(before.amount) : before.amount) return false;
 
-  let lean = amount.unit ? (isExact(amount) ? 1 : -1) * TRAILING_BIAS : -Infinity;
+  // A bare number trails only what comes in pieces: "idli 3 sambar".
+  const mayTrail =
+    amount.unit ||
+    (!parts[at + 1].isPlural && before.food?.portions[0].grams < before.food?.servingGrams);
+  let lean = mayTrail ? (isExact(amount) ? 1 : -1) * TRAILING_BIAS : -Infinity;
   for (let next = at; parts[next]?.type === 'amount' && !parts[next].link; next += 2) {
     const after = parts[next + 1];
     if (!canOwn(after) || after.link) return true;
@@ -46,13 +50,13 @@ function trails(parts, at) {
 function combined({ amount: first, after }, { amount: later, lead, link, isEach }) {
   const isShare = !later.unit && later.count < 1;
   // "A banana and a half".
-  if (link === 'and')
+  const isWhatSheHad = lead.some((term) => OF_WHAT_SHE_HAD.has(term));
+  if (link === 'and' && !isWhatSheHad)
     return isShare && first?.count ? { ...first, count: first.count + later.count } : undefined;
   if (!first) return later;
   if ([...after, ...lead].some((term) => CORRECTIONS.has(term)))
     return { ...first, isArticle: false, ...later };
-  if (isShare && (lead.some((term) => OF_WHAT_SHE_HAD.has(term)) || !isStated(first)))
-    return { ...first, share: later.count };
+  if (isShare && (isWhatSheHad || !isStated(first))) return { ...first, share: later.count };
   if (isExact(first))
     return isNumbered(later) && isExact(later) ? undefined : { container: later.unit, ...first };
   if (isExact(later)) return isEach ? { ...later, count: later.count * (first.count ?? 1) } : later;
@@ -110,6 +114,9 @@ export function withAmounts(parts) {
       const amount =
         after.type === 'amount' ? (combined(part, after) ?? after.amount) : part.amount;
       after.amount = { ...amount, start };
+      // "2 oz each of brie and baguette".
+      if (part.isEach && parts[at + 2]?.link === 'and' && canOwn(parts[at + 2]))
+        parts[at + 2].amount = amount;
       Object.assign(parts[at + 1], { start, link, joiner, lead: [...lead, ...parts[at + 1].lead] });
       return false;
     }

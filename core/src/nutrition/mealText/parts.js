@@ -19,10 +19,10 @@ const LINK_ORDER = ['', 'and', 'comma', 'line', 'with', 'colon', 'stop'];
 function isLikely({ cost, tokens: own }, tokens) {
   const beside = [tokens[tokens.indexOf(own[0]) - 1], tokens[tokens.indexOf(own.at(-1)) + 1]];
   const isLoose = cost > MAX_SURE_COST || own.some(({ isMended }) => isMended);
-  return (
-    !(cost > MAX_LIKELY_COST && own.length === 1) &&
-    !(isLoose && beside.some((token) => token?.role === 'unknown'))
-  );
+  const [{ term, phrase }] = own;
+  const isAFragment =
+    own.length === 1 && !phrase && cost > (term.length > 4 ? MAX_LIKELY_COST : MAX_SURE_COST);
+  return !isAFragment && !(isLoose && beside.some((token) => token?.role === 'unknown'));
 }
 
 function foodPart({ name, cost, tokens: own }, tokens) {

@@ -5,7 +5,7 @@ import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { cataloguesWith } from '../catalogue.js';
 import { MEAL_TYPE_BY_TERM } from '../lexicon/chatter.js';
-import { asBought } from '../oneFood.js';
+import { asBought, inHerForm } from '../oneFood.js';
 import { normalised, termSet } from '../words.js';
 import { withCompounds } from './compounds.js';
 import { withDishes } from './dishes.js';
@@ -36,7 +36,7 @@ function mealTypeOf(tokens, matches, text) {
 export function mealParts(text, catalogues) {
   const tokens = mealTokens(text, catalogues);
   const matches = foodMatches(tokens, catalogues);
-  const owned = withAmounts(partsOf(tokens, matches));
+  const owned = withAmounts(partsOf(tokens, matches)).map(inHerForm);
   return {
     parts: withEnergies(withDishes(withOrders(withCompounds(owned))), text),
     mealType: mealTypeOf(tokens, matches, text),

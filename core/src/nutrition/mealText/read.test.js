@@ -40,7 +40,7 @@ const MEALS = {
     '2 eggs toast w butter': '100 Egg; 33 Toast; 10 Butter',
     'chicken rice broccoli': '120 Chicken; 170 Rice; 80 Broccoli',
     'chicken rice': '381 Hainanese chicken rice',
-    'bread, cheese, apple': '28 Bread; 21 Cheese; 200 Apple',
+    'bread, cheese, apple': '36 Bread; 21 Cheese; 200 Apple',
     'coffee w half n half': '360 Coffee; 20 Half and half',
     '300g carrot and parsnip soup': '300 Carrot and parsnip soup',
     '2 Big Macs, 30 g Doritos chips': '410 Big Mac; 30 Doritos',
@@ -60,7 +60,14 @@ const MEALS = {
     'smoothie with banana, spinach and almond milk': '126 Banana; 13 Spinach; 244 Almond milk',
     'tofu bowl': '140 Tofu; 245 Rice and greens',
   },
+  'the form and the pack that she means': {
+    'fage 0% 170g, 50g oatmeal, 200g oatmeal': '170 Fat-free Greek yogurt; 50 Oats; 200 Porridge',
+    "half a tub of Ben & Jerry's, a whole roast chicken": "215 Ben and Jerry's; 600 Roast chicken",
+    'five spice chicken 100g, 1 tbsp thousand island dressing with 2 friends':
+      '100 Chicken; 16 Thousand Island dressing',
+  },
   'what was not eaten': {
+    'chicken rice, less rice': '381 Hainanese chicken rice, less rice',
     '1½ cups mac and cheese, no ketchup': '345 Mac and cheese',
     'coffee without milk or sugar, skipped the toast': '360 Coffee',
     'two boiled eggs, no wait, three': '150 Boiled egg',

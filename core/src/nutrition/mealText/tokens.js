@@ -5,7 +5,7 @@ import {
   CHATTER,
   NEGATIONS,
   NOT_FOOD,
-  SOMEONE_ELSES,
+  NOT_EATEN,
 } from '../lexicon/chatter.js';
 import { FLAVOURS, MILKS, MILKY_DRINKS } from '../lexicon/dishes.js';
 import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from '../lexicon/foodWords.js';
@@ -26,10 +26,10 @@ const LINKS = new Map(
   }).flatMap(([link, terms]) => terms.split(' ').map((term) => [term, link])),
 );
 // "No added sugar" lacks sugar, where "no time for lunch, just crisps" does not lack crisps.
-const WITHIN_A_NEGATION = termSet('a an of the any added have eat get want my');
+const WITHIN_A_NEGATION = termSet('a an of the any added have eat drink touch get want my');
 const NO_FOOD = /(?:ly|ed|ful|ous|able|less|ness|tion)$/;
 const MAYBE_AN_ADJECTIVE = /(?:ing|ive|est|[ae]nt|ic|al|ish|some|y)$/;
-const STANDS_ALONE = termSet('decaf wholemeal multigrain');
+const STANDS_ALONE = termSet('decaf crunchie wholemeal multigrain');
 const FOOD_EMOJI = /^[\u{1f32d}-\u{1f37f}\u{1f950}-\u{1f96f}\u{1f9c0}-\u{1f9cb}]/u;
 
 const blanked = (match) => ' '.repeat(match.length);
@@ -82,7 +82,8 @@ function standsForAFood({ term, phrase, isPlural }, before, next) {
 /** The comma of "two cups of sweet, juicy melon" divides nothing. */
 function isBetweenAdjectives({ term }, earlier, next) {
   const from = earlier.findLastIndex(({ role }) => !/detail|chatter|particle/.test(role));
-  const followsAnAmount = earlier[from]?.role === 'amount' && earlier[from - 1]?.role !== 'food';
+  const followsAnAmount =
+    /amount|measure/.test(earlier[from]?.role) && earlier[from - 1]?.role !== 'food';
   const isAfterAnAdjective = followsAnAmount && /detail|chatter/.test(earlier.at(-1).role);
   return (
     /^(?:,|and)$/.test(term) &&
@@ -100,7 +101,7 @@ function roleOf(token, earlier, next, catalogues) {
   if (PARTICLES.has(term) || !isWord(term)) return 'particle';
   if (token.isMilkOfADrink && !VARIANTS.has(term)) return 'particle';
   if (token.isInAName && next?.phrase !== phrase) return 'food';
-  if (CHAINS.has(term) && !token.isInAName) return 'chain';
+  if (CHAINS.has(term)) return 'chain';
   if (standsForAFood(token, earlier.at(-1), next)) return 'food';
   if (UNITS.has(term) || SIZES.has(term)) return 'measure';
   if (DESCRIPTORS.has(term) || VARIANTS.has(term) || term.endsWith('%')) return 'detail';
@@ -125,7 +126,7 @@ function quantityAt(terms, at) {
  * eat is a detail such as "-cheese".
  */
 export function mealTokens(text, catalogues) {
-  const spoken = text.replace(NOT_FOOD, blanked).replace(SOMEONE_ELSES, blanked);
+  const spoken = text.replace(NOT_FOOD, blanked).replace(NOT_EATEN, blanked);
   const tokens = knownTokens(spoken, catalogues);
   tokens.forEach((token, at) => {
     token.isInAName = isInAName(tokens, at);

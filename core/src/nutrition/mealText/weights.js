@@ -66,7 +66,11 @@ function countedPortion({ count = 1, size }, { food, terms, isPlural, countsEggs
     (WHOLES.has(noun) || (noun === 'chicken' && (count < 1 || size === 'whole'))) &&
     count <= (isPlural ? 2 : 1);
   // "A three egg omelette" counts eggs.
-  const words = [count > 1 && countsEggs && 'egg', isWhole && noun, count < 1 && 'whole'];
+  const words = [
+    count > 1 && countsEggs && 'egg',
+    isWhole && noun,
+    (count < 1 || size === 'whole') && 'whole',
+  ];
   const uncut = food.portions.filter(
     (each) => !['piece', 'fish', 'mini'].some((word) => says(each, word)),
   );
@@ -109,16 +113,25 @@ function gramsOfUnit(unit, food) {
   return Math.max(servingGrams, Math.min(byVolume, MAX_SERVINGS_IN_A_BOWL * servingGrams));
 }
 
-function unitPortion({ unit, size }, food) {
-  const own = portionsIn(food, unit);
-  // Snacks come in bags of three sizes, and the one without a word for it is the small one.
-  const isBag = !size && own.length > 1 && says(own[0], 'bag');
+function unitPortion({ count, unit, size }, food) {
+  const isPack = Boolean(UNITS.get(unit).servings);
+  // Half a pack is of a large one. With no word for its size, a bag of snacks is the small one.
+  const isShared = isPack && (count < 1 || size === 'whole');
+  const own = portionsIn(food, unit).filter(
+    (each) => !isPack || isShared || size || !says(each, 'large'),
+  );
+  const [implied] = labelled(own, [
+    isShared && 'large',
+    !size && own.some((each) => says(each, 'bag')) && 'small',
+  ]);
   // "A fun size pack" of something whose portions go only by their sizes.
-  const goesBySize =
-    /mini|funsize|jumbo/.test(size) && (unit === 'bar' || UNITS.get(unit).servings);
+  const goesBySize = /mini|funsize|jumbo/.test(size) && (unit === 'bar' || isPack);
   const [ofThatSize] = goesBySize ? labelled(food.portions, SIZES.get(size).labels) : [];
-  if (ofThatSize || own.length > 0) return ofThatSize ?? sized(own, isBag ? 'small' : size);
-  return sized([{ label: `1 ${unit}`, grams: gramsOfUnit(unit, food) }], size);
+  return (
+    implied ??
+    ofThatSize ??
+    sized(own.length > 0 ? own : [{ label: `1 ${unit}`, grams: gramsOfUnit(unit, food) }], size)
+  );
 }
 
 function exactWeight({ count, orCount, unit, isGuess }, { food, isPlural }) {
