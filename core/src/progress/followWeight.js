@@ -1,12 +1,12 @@
 import { cycleOn, periodSpans } from '../cycle/index.js';
 import { addDays, datesBetween } from '../dates/index.js';
 import { currentSettings, formulaKcal, weighInsOf } from '../profile/index.js';
+import { bestFit } from './bestFit.js';
 import { dailyEnergy } from './dailyEnergy.js';
 import { loggedDays } from './intake.js';
 import { plansOf } from './lowDays.js';
 import { stagesAround } from './periodWater.js';
 import { dailyWeighIns } from './weighIns.js';
-import { fitWeight } from './weightModel.js';
 import { within } from './within.js';
 
 /** How many days back Progress reads. Older ones say little about her now, so its cost stays flat. */
@@ -45,7 +45,7 @@ export function followWeight(input, from) {
   const workoutLogs = recent(input.workoutLogs);
   const energy = dailyEnergy(dates.slice(0, -1), { days, workoutLogs, planOn });
   const byFormula = formulaKcal(profile, { kg: sound[0].kg, date });
-  const fit = fitWeight({
+  const fit = bestFit({
     dates,
     weighIns: sound,
     energy,

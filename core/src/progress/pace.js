@@ -1,12 +1,15 @@
-import { mean, sum } from 'd3-array';
+import { mean, median, sum } from 'd3-array';
 import { addDays, monthOf } from '../dates/index.js';
 
 const WEEK = 7;
 const PACE_DAYS = 28;
+// A slow change takes longer than that to show on the scales.
+const LONGER_DAYS = 42;
 const ENOUGH = { days: 14, weighIns: 3 };
 // Water moves a weigh-in by about this much, and those within a few days share the same water.
 const WATER_DOUBT_KG = 0.45;
 const WATER_LASTS_DAYS = 3;
+const LEEWAY_KG_A_WEEK = 0.1;
 const SURE_BY = 1.7;
 const MAX_DOUBT_FOR_LEVEL = 0.14;
 // Slower than this cannot be told from standing still.
@@ -36,7 +39,7 @@ function slopeOver(weighIns, days) {
 /** Her trend and weigh-ins with period water taken off, and as if she had always had today's scales. */
 function evened({ trendKgs, used }) {
   const recentSteps = used.filter(
-    ({ day, isStep }) => isStep && day > used.at(-1).day - 2 * PACE_DAYS,
+    ({ day, isStep }) => isStep && day > used.at(-1).day - LONGER_DAYS,
   );
   // One step is new scales. Several are a change too quick for the model, and must count.
   const steps = recentSteps.length === 1 ? recentSteps : [];
@@ -58,9 +61,14 @@ export function paceOf(fit) {
 
   const { kgs, weighIns } = evened(fit);
   const days = Math.min(last, PACE_DAYS);
-  const [recent, longer] = [PACE_DAYS, 2 * PACE_DAYS].map((span) => slopeOver(weighIns, span));
-  // The trend leans on her meals too. She is told of a change only if the scales alone bear it out.
-  const kgAWeek = mean([(WEEK * (kgs[last] - kgs[last - days])) / days, recent.kgAWeek]);
+  const [recent, longer] = [PACE_DAYS, LONGER_DAYS].map((span) => slopeOver(weighIns, span));
+  // The trend leans on her meals too, so its pace is held to what the scales alone bear out.
+  const ofTrend = (WEEK * (kgs[last] - kgs[last - days])) / days;
+  const kgAWeek = median([
+    recent.kgAWeek - LEEWAY_KG_A_WEEK,
+    ofTrend,
+    recent.kgAWeek + LEEWAY_KG_A_WEEK,
+  ]);
   const bearsOut = (slope) => Math.sign(kgAWeek) * slope.kgAWeek > SURE_BY * slope.doubt;
   const isLevel = Math.abs(kgAWeek) < LEVEL_KG_A_WEEK || ![recent, longer].some(bearsOut);
   if (isLevel && longer.doubt > MAX_DOUBT_FOR_LEVEL) return null;

@@ -21,7 +21,7 @@ const WANDER = {
   driftInGap: { keeps: 0.99, sd: 450 },
   drift: { keeps: 0.7, sd: 450 },
 };
-const NEED_DOUBT_KCAL = { atFirst: 300, eachDay: 7 };
+const FORMULA_DOUBT_KCAL = 300;
 const SCALES_VARIANCE = 0.12 ** 2;
 const STAGE_CORRELATION = 0.7;
 // A weigh-in this many standard deviations from what was expected is set aside, unless the next
@@ -32,7 +32,7 @@ const STEP_VARIANCE = 10 ** 2;
 function startFilter({ kg, needKcal }) {
   const doubts = [
     10,
-    NEED_DOUBT_KCAL.atFirst,
+    FORMULA_DOUBT_KCAL,
     WANDER.drift.sd,
     WANDER.passing.sd,
     WANDER.settlingInGap.sd,
@@ -49,7 +49,7 @@ function startFilter({ kg, needKcal }) {
 const wander = (filter, state, { keeps, sd }) =>
   filter.advance(state, [[state, keeps]], { variance: sd ** 2 * (1 - keeps ** 2) });
 
-function passDay(filter, energy) {
+function passDay(filter, energy, needDoubtKcal) {
   const surplus = energy ? [NEED, -1 / KCAL_PER_KG] : [DRIFT, 1 / KCAL_PER_KG];
   const eatenKg = (energy?.kcal ?? 0) / KCAL_PER_KG;
   filter.advance(WEIGHT, [[WEIGHT, 1], surplus], {
@@ -60,7 +60,7 @@ function passDay(filter, energy) {
   const needOfSurplus = [surplus[0], surplus[1] * NEED_KCAL_PER_KG];
   filter.advance(NEED, [[NEED, 1], needOfSurplus], {
     add: eatenKg * NEED_KCAL_PER_KG,
-    variance: NEED_DOUBT_KCAL.eachDay ** 2,
+    variance: needDoubtKcal ** 2,
   });
   wander(filter, DRIFT, energy ? WANDER.drift : WANDER.driftInGap);
   wander(filter, PASSING, WANDER.passing);
@@ -77,6 +77,13 @@ function surpriseAt(filter, { kg, terms }) {
   return (kg - mean) / Math.sqrt(variance + SCALES_VARIANCE);
 }
 
+/** Capped, so that a wild weigh-in counts against every fit alike. */
+function logLikelihoodOf(filter, weighIn) {
+  const variance = filter.expect(weighIn.terms).variance + SCALES_VARIANCE;
+  const surprise = Math.min(Math.abs(surpriseAt(filter, weighIn)), SURPRISE + 1);
+  return -(surprise ** 2 + Math.log(variance)) / 2;
+}
+
 /** 'usual', 'step' or 'stray'. The first two weigh-ins have too little before them to be strays. */
 function judgeWeighIn(filter, { weighIn, next, usedCount }) {
   const surprise = surpriseAt(filter, weighIn);
@@ -89,23 +96,25 @@ function judgeWeighIn(filter, { weighIn, next, usedCount }) {
 
 /**
  * Follows her through `dates`, the first of which has a weigh-in. `energy` is `dailyEnergy`'s for
- * all but the last date, `stageOn` is from `stagesAround`, and `needKcal` is a first guess. Gives:
+ * all but the last date, `stageOn` is from `stagesAround`, `needKcal` is a first guess, and
+ * `needDoubtOn(day)` how far her need may move that day. Gives:
  * - `trendKgs`: her weight without water, on each date.
  * - `used`: the weigh-ins that counted, as `{ date, kg, day, isStep }` with their period `waterKg`.
  * - `need`: `{ kcal, doubtKcal }`, the logged kcal that would hold her weight with no workouts.
  * - `water`: what `waterPattern` takes.
+ * - `logLikelihood`: how well it foresaw each weigh-in.
  */
-export function fitWeight({ dates, weighIns, energy, stageOn, needKcal }) {
+export function fitWeight({ dates, weighIns, energy, stageOn, needKcal, needDoubtOn }) {
   const filter = startFilter({ kg: weighIns[0].kg, needKcal });
   const queue = weighIns.map(({ date, kg }) => {
     const day = daysBetween(dates[0], date);
     return { date, kg, day, terms: onTheScales(stageOn(day)) };
   });
   const used = [];
-  let position = 0;
+  let [position, logLikelihood] = [0, 0];
 
   dates.forEach((_, day) => {
-    if (day > 0) passDay(filter, energy[day - 1]);
+    if (day > 0) passDay(filter, energy[day - 1], needDoubtOn(day));
     if (queue[position]?.day === day) {
       const { terms, ...weighIn } = queue[position];
       const kind = judgeWeighIn(filter, {
@@ -113,6 +122,7 @@ export function fitWeight({ dates, weighIns, energy, stageOn, needKcal }) {
         next: queue[position + 1],
         usedCount: used.length,
       });
+      logLikelihood += logLikelihoodOf(filter, queue[position]);
       position += 1;
       if (kind === 'step') filter.advance(WEIGHT, [[WEIGHT, 1]], { variance: STEP_VARIANCE });
       if (kind !== 'stray') {
@@ -128,6 +138,7 @@ export function fitWeight({ dates, weighIns, energy, stageOn, needKcal }) {
   );
   return {
     trendKgs: filter.smooth(),
+    logLikelihood,
     used: used.map((each) => ({ ...each, waterKg: stages[stageOn(each.day)?.stage]?.mean ?? 0 })),
     need: { kcal: need.mean, doubtKcal: Math.sqrt(need.variance) },
     water: {

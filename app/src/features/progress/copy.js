@@ -43,7 +43,7 @@ export const progressCopy = {
     oneMonth: 'At this pace you would arrive in {{to}}.',
     twoMonths: 'At this pace you would arrive in {{from}} or {{to}}.',
     months: 'At this pace you would arrive between {{from}} and {{to}}.',
-    unsure: 'It’s too soon to say when you would arrive.',
+    unsure: 'At this gentle pace, it’s too early to name a month.',
   },
   chart: {
     spoken: 'Weight without water swings, from {{first}} kg on {{from}} to {{last}} kg on {{to}}',

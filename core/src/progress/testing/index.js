@@ -1,2 +1,2 @@
 export { scoreMembers } from './score.js';
-export { LIFESTYLES, simulateMembers } from './simulation.js';
+export { LIFESTYLES, LOOSER_LOGGING, simulateMembers } from './simulation.js';

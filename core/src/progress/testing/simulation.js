@@ -30,6 +30,9 @@ export const LIFESTYLES = {
   exercise: { exercises: 0.5 },
 };
 
+/** The hard case: two months ago she began leaving a sixth more of her food out of the log. */
+export const LOOSER_LOGGING = { days: 130, loosensAfter: 70 };
+
 function randomSource(seed) {
   let state = seed;
   const random = () => (state = (state * 16_807) % 2_147_483_647) / 2_147_483_647;
@@ -71,7 +74,8 @@ function simulateMember(source, habits, today) {
   const heightCm = Math.round(between(150, 180));
   const startKg = Math.round(between(23.5, 33) * (heightCm / 100) ** 2);
   const formulaKcal = 1.375 * (10 * startKg + 6.25 * heightCm - 306);
-  const [kcalPerKg, accuracy] = [between(7000, 8200), between(0.82, 1.02)];
+  const kcalPerKg = between(7000, 8200);
+  let accuracy = between(0.82, 1.02);
   const [deficit, weekendKcal] = [between(-100, 450), between(0, 350)];
   const leaves = Math.floor(between(15, days - awayDays - 5));
   const newScales = { from: between(10, days - 10), kg: chance(0.5) ? 2.5 : -2.5 };
@@ -82,6 +86,7 @@ function simulateMember(source, habits, today) {
   let [kg, needKcal, saltKg, glycogenKg] = [startKg, formulaKcal * (1 + normal(0.11)), 0, 0];
   for (let day = 0; day < days; day += 1) {
     const date = dateOf(day);
+    if (day === habits.loosensAfter) accuracy *= 0.82;
     const isAway = day >= leaves && day < leaves + awayDays;
     const isLowDay = !isAway && habits.lowDays?.includes(weekdayOf(date));
     const usualKcal = needKcal + meanWorkoutKcal - (habits.lowDays ? 0 : deficit);
