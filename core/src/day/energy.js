@@ -4,10 +4,15 @@ import { normalBudget } from '../profile/index.js';
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 const toTenth = (grams) => Math.round(grams * 10) / 10;
 
+// From the end, so that today costs the same however long her log is.
+const recordsOn = (records, day) =>
+  records
+    .slice(records.findLastIndex(({ date }) => date < day) + 1)
+    .filter(({ date }) => date === day);
+
 /** The budget of one of a schedule's days, and what she has eaten and burned of it. */
 export function energyOf({ profile, plan }, day, { meals, workoutLogs }) {
-  const isOfDay = ({ date }) => date === day.date;
-  const items = meals.filter(isOfDay).flatMap((meal) => meal.items);
+  const items = recordsOn(meals, day.date).flatMap((meal) => meal.items);
   const budget = day.lowDay ? plan.lowDayKcal : normalBudget(profile, day);
   const eaten = {
     kcal: Math.round(total(items, 'kcal')),
@@ -15,7 +20,7 @@ export function energyOf({ profile, plan }, day, { meals, workoutLogs }) {
     carbsG: toTenth(total(items, 'carbsG')),
     fatG: toTenth(total(items, 'fatG')),
   };
-  const burnedKcal = total(workoutLogs.filter(isOfDay), 'estKcal');
+  const burnedKcal = total(recordsOn(workoutLogs, day.date), 'estKcal');
   // Her own goal would not fit into a low day.
   const proteinGoalG = (!day.lowDay && profile.proteinGoalG) || macroGuide('proteinG', budget);
   return { budget, proteinGoalG, eaten, burnedKcal, remaining: budget - eaten.kcal + burnedKcal };

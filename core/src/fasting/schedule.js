@@ -1,7 +1,7 @@
 import { cycleOn, periodSpans, phaseOn } from '../cycle/index.js';
 import { addDays, dateOf, datesBetween, weekdayOf } from '../dates/index.js';
 import { currentSettings, isGentle, settingsOn, weighInsOf, weightOn } from '../profile/index.js';
-import { FAST_HOURS, windowOn } from './windows.js';
+import { FAST_HOURS, windowOn, windowsBetween } from './windows.js';
 
 const WEEKEND = [6, 0];
 
@@ -52,15 +52,20 @@ function planInForce(settings, date) {
   return { ...NO_PLAN, ...day, eased: Boolean(day.easedBy) };
 }
 
+function memoizeByDate(compute) {
+  const known = new Map();
+  return (date) => known.get(date) ?? known.set(date, compute(date)).get(date);
+}
+
 /**
  * Her settings, weights and periods read once, for the rest of core to ask about any date:
- * `{ profile, plan, exceptions, spans, on(date) }`, where `on` gives a day as `comingDays` does.
+ * `{ profile, plan, exceptions, spans }`, with `on(date)`, which gives a day as `comingDays` does,
+ * and `windowsNear(date)`, the windows from the day before it to the day after.
  */
 export function scheduleOf({ changes, weights, periods }, settings = currentSettings(changes)) {
   const { profile } = settings;
   const spans = periodSpans(periods);
   const weighIns = weighInsOf({ changes, weights });
-  const days = new Map();
 
   function describe(date) {
     const kg = weightOn({ weighIns, profile }, date);
@@ -73,12 +78,11 @@ export function scheduleOf({ changes, weights, periods }, settings = currentSett
     };
   }
 
-  function on(date) {
-    if (!days.has(date)) days.set(date, describe(date));
-    return days.get(date);
-  }
-
-  return { ...settings, spans, on };
+  const on = memoizeByDate(describe);
+  const windowsNear = memoizeByDate((date) =>
+    windowsBetween({ on }, addDays(date, -1), addDays(date, 1)),
+  );
+  return { ...settings, spans, on, windowsNear };
 }
 
 export const isBeforeJoining = (changes, date) => changes.every((change) => date < change.date);

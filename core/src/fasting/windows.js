@@ -32,8 +32,7 @@ export function windowsBetween(schedule, from, to) {
 
 /** The window that last `closed` before an instant, and the one open or `ahead`. Each may be null. */
 export function windowsAround(schedule, instant) {
-  const date = dateOf(instant);
-  const windows = windowsBetween(schedule, addDays(date, -1), addDays(date, 1));
+  const windows = schedule.windowsNear(dateOf(instant));
   return {
     closed: windows.findLast(({ closesAt }) => closesAt <= instant) ?? null,
     ahead: windows.find(({ closesAt }) => closesAt > instant) ?? null,
