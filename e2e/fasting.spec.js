@@ -56,7 +56,7 @@ test('check 4: a fast ended after 10 hours is broken_early, and the history show
   await app.openTab('Fasting');
   await app.button('Start fast').click();
   await app.button('Undo').click();
-  await app.button('Since your last meal, 20:00').click();
+  await app.button('Since last meal, 20:00').click();
   await expect(app.button('Change start, Today, 20:00')).toBeVisible();
 
   await page.clock.setSystemTime(january(8, '06:00'));
@@ -213,7 +213,7 @@ test('a real week: a late dinner, a forgotten Start, a fast that her meals show,
     await logCalories(app, '600');
     await comeBackAt(page, january(6, '08:10'));
     await expect(app.button('Since 22:40')).toBeVisible();
-    await app.button('Since your last meal, 19:10').click();
+    await app.button('Since last meal, 19:10').click();
     await expect(app.text('11:10 – 18:00')).toBeVisible();
     await app.button('Undo').click();
   });

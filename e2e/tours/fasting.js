@@ -88,6 +88,7 @@ test('A late dinner and days of her own', async ({ app, page }) => {
   await app.button(/^Tue 26 Jan/).click();
   await app.shot('fasting-move-window');
   await app.button('Close').click();
+  await scrollTo(app.text('so far'));
 
   await app.openTab('Home');
   await app.button(/change today$/).click();

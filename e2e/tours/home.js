@@ -26,26 +26,26 @@ test('Home with two months behind her', async ({ app }) => {
 
 test('Home after a forgotten Start, and after days away', async ({ app, page }) => {
   const served = (clock, dish) =>
-    aMeal(stamp(21, clock), 0, { source: 'recipe', items: [mealItemOf(dish)] });
+    aMeal(stamp(22, clock), 0, { source: 'recipe', items: [mealItemOf(dish)] });
   await app.signIn({
     at: january(20, '08:10'),
     records: {
       meals: [
         aMeal(stamp(19, '16:00'), 600),
-        aMeal(stamp(20, '19:10'), 600),
+        aMeal(stamp(21, '19:10'), 600),
         served('12:10', RECIPES[0]),
-        aMeal(stamp(21, '15:00'), 180, { type: 'snack' }),
+        aMeal(stamp(22, '15:00'), 180, { type: 'snack' }),
         served('18:20', RECIPES.at(-20)),
       ],
-      workoutLogs: [aWorkoutLog(stamp(21, '08:00'), 120)],
+      workoutLogs: [aWorkoutLog(stamp(22, '08:00'), 120)],
     },
   });
   await expect(app.button('Since 20:00')).toBeVisible();
   await app.shot('home-missed-start');
-  await app.button(/^Since your last meal/).click();
+  await app.button(/^Since last meal/).click();
   await app.button('End fast').click();
   await app.shot('home-fast-done');
-  await comeBackAt(page, january(21, '18:40'));
+  await comeBackAt(page, january(22, '18:40'));
   await expect(app.button('Count it')).toBeVisible();
   await app.shot('home-meals');
   await comeBackAt(page, january(28, '13:00'));

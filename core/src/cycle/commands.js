@@ -15,7 +15,7 @@ function refuseFuture(now, dates) {
 
 const overlap = (a, b) => a.startDate <= lastCountedDate(b) && b.startDate <= lastCountedDate(a);
 
-function placedAmong(others, { startDate, endDate }) {
+function checkedFields(others, { startDate, endDate }) {
   if (endDate !== null && endDate < startDate) throw new Problem('endsBeforeStart');
   const clash = others.find((other) => overlap(other, { startDate, endDate }));
   if (clash)
@@ -26,7 +26,7 @@ function placedAmong(others, { startDate, endDate }) {
 /** A new period, whole or still running. */
 export function addPeriod({ now, periods }, { startDate, endDate = null }) {
   refuseFuture(now, { startDate, endDate });
-  return placedAmong(periods, { startDate, endDate });
+  return checkedFields(periods, { startDate, endDate });
 }
 
 /** A new period that started today, or on an earlier date. */
@@ -43,7 +43,7 @@ export function editPeriod({ now, periods }, period, edits) {
     endDate: endDate !== period.endDate && endDate,
   });
   const others = periods.filter((other) => other.id !== period.id && !overlap(other, period));
-  return placedAmong(others, { startDate, endDate });
+  return checkedFields(others, { startDate, endDate });
 }
 
 /** The last start that she gives at onboarding, as a period of her usual length. */
@@ -52,5 +52,5 @@ export function onboardingPeriod(
   { startDate, avgPeriodDays = PROFILE_DEFAULTS.avgPeriodDays },
 ) {
   refuseFuture(now, { startDate });
-  return placedAmong(periods, { startDate, endDate: usualEndDate(startDate, { avgPeriodDays }) });
+  return checkedFields(periods, { startDate, endDate: usualEndDate(startDate, { avgPeriodDays }) });
 }

@@ -1,3 +1,2 @@
-export { isBeforeJoining } from '../fasting/index.js';
 export * from './describeDay.js';
 export * from './keepNormalDays.js';

@@ -1,6 +1,6 @@
 export * from './commands.js';
 export * from './dayChanges.js';
-export { forgottenAt, hoursOf, isFalseStart, lengthBetween, stateOf } from './fasts.js';
+export * from './fasts.js';
 export * from './goal.js';
 export * from './mergeFasts.js';
 export * from './missedTaps.js';

@@ -6,6 +6,7 @@ import { lengthBetween, timesOf, timesOverlap } from './fasts.js';
 import { goalOf } from './goal.js';
 import { countedFastsOf } from './mergeFasts.js';
 import { livedSchedule, scheduleOf } from './schedule.js';
+import { statusAt } from './status.js';
 import { FAST_HOURS, windowOn, windowsAround } from './windows.js';
 
 const SHORTEST_PLANNED_FAST = FAST_HOURS['14:10'] * HOUR;
@@ -24,21 +25,31 @@ const couldBeFast = (times, fasts) =>
   !countedFastsOf(fasts).some((fast) => timesOverlap(timesOf(fast), times));
 
 /**
- * When a fast that she starts now may really have begun: `{ lastMealAt, closedAt }`, each an
- * instant or null. The window's close counts from an hour after it, unless she has eaten since.
- * The input is that of `describeDay`, with yesterday's meals too.
+ * When a fast that she starts now may really have begun, from the input of `describeDay` with
+ * yesterday's meals too.
+ * - `lastMealAt` and `closedAt`: each an instant or null. The window's close counts from an hour
+ *   after it, unless she has eaten since.
+ * - `isStartMissed`: it is worth asking her. It is not once she has eaten nearer to the next window
+ *   than to the last, since that was an early breakfast and not a late dinner.
  */
 export function earlierStarts(input) {
   const { now, meals, fasts } = input;
+  const schedule = scheduleOf(input);
+  const { state, startedAt, window } = statusAt(schedule, null, now).fasting;
+  const isLongClosed = state === 'window_closed' && window !== null && now - startedAt >= HOUR;
+  const ateAt = mealTimes(meals).findLast((at) => at <= now);
+  const hasEatenSince = (instant) => lengthBetween(instant, ateAt) >= 0;
   const ifFree = (start) => (start && couldBeFast({ start, end: now }, fasts) ? start : null);
-  const lastMealAt = mealTimes(meals).findLast((at) => at <= now);
-  const { closed, ahead } = windowsAround(scheduleOf(input), now);
-  const isLongClosed = now - closed?.closesAt >= HOUR && now < ahead?.opensAt;
-  const hasEatenSince = lengthBetween(closed?.closesAt, lastMealAt) >= 0;
-  return {
-    lastMealAt: ifFree(lastMealAt),
-    closedAt: ifFree(isLongClosed && !hasEatenSince && closed.closesAt),
-  };
+
+  const lastMealAt = ifFree(ateAt);
+  const closedAt = ifFree(
+    isLongClosed && !hasEatenSince(startedAt) && windowsAround(schedule, now).closed?.closesAt,
+  );
+  const isStartMissed =
+    isLongClosed &&
+    (lastMealAt ?? closedAt) !== null &&
+    !hasEatenSince((startedAt + window.opensAt) / 2);
+  return { lastMealAt, closedAt, isStartMissed };
 }
 
 /** The latest `{ start, end }` between two meals that is as long as a fast, and not yet one. Or null. */

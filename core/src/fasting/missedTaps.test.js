@@ -41,12 +41,20 @@ for (const [what, now, given, lastMeal, close] of [
     null,
   ],
 ]) {
-  it(`an earlier start offers ${what}`, () =>
-    assert.deepEqual(earlierStarts(inputAt(now, given)), {
-      lastMealAt: lastMeal && at(lastMeal),
-      closedAt: close && at(close),
-    }));
+  it(`an earlier start offers ${what}`, () => {
+    const { lastMealAt, closedAt } = earlierStarts(inputAt(now, given));
+    assert.deepEqual([lastMealAt, closedAt], [lastMeal && at(lastMeal), close && at(close)]);
+  });
 }
+
+it('Start was missed once the window has been closed for an hour, until she has breakfast', () => {
+  const isMissed = (now, ...meals) =>
+    earlierStarts(inputAt(now, { meals: mealsAt(...meals) })).isStartMissed;
+  assert.equal(isMissed('11 20:30', '11 19:00'), false);
+  assert.equal(isMissed('12 08:10'), true);
+  assert.equal(isMissed('12 08:10', '11 23:30'), true);
+  assert.equal(isMissed('12 08:10', '11 19:00', '12 08:00'), false);
+});
 
 it('meals show a fast from 14 hours apart to under 24, unless she timed it', () => {
   const shown = (meals, fasts = []) => fastBetweenMeals({ now: at('12 21:00'), meals, fasts });

@@ -39,6 +39,15 @@ export async function beginFast(start = Date.now()) {
   askForReminders();
 }
 
+/** `{ label, onPress }` for each of core's `earlierStarts`. */
+export const earlierStartActions = ({ lastMealAt, closedAt }) =>
+  Object.entries({ sinceMeal: lastMealAt, sinceClose: closedAt })
+    .filter(([, start]) => start !== null)
+    .map(([name, start]) => ({
+      label: t(`fasting:earlier.${name}`, { clock: clockOf(start) }),
+      onPress: () => beginFast(start),
+    }));
+
 /** Ends the open fast, now or at `end`, and gives it with a function to `undo` that. */
 export async function storeEndOfFast(end) {
   const { openFast } = useToday.getState().fasting;

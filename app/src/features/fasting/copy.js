@@ -76,13 +76,13 @@ export const fastingCopy = {
   },
   earlier: {
     pick: 'Start earlier',
-    sinceMeal: 'Since your last meal, {{clock}}',
+    sinceMeal: 'Since last meal, {{clock}}',
     sinceClose: 'Since {{clock}}',
   },
   day: {
     title: 'Just for today',
     open: '{{plan}}, change today',
-    timed: '{{plan}} · eating {{window}}',
+    timed: 'Eat {{window}} · {{plan}} plan',
     noWindow: 'Eat when you like',
     moveWindow: 'Move this day’s window',
     eatingLate: {
@@ -130,7 +130,8 @@ export const fastingCopy = {
   prompts: {
     late: 'Dinner ran late. Move today’s window?',
     missed: 'Already fasting? Count those hours too.',
-    betweenMeals: 'Your meals show a fast of {{duration}}, from {{from}} to {{to}}.',
+    betweenMeals:
+      'Your meals show a fast of {{duration}}, from {{from}} to {{to}}. Add it to your history?',
     countIt: 'Count it',
     noThanks: 'No thanks',
     dayOff: 'Today is your day off, and last night’s fast is still running.',

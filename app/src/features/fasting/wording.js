@@ -22,6 +22,20 @@ export const weekdayName = (weekday) => dayjs().day(weekday).format('ddd');
 export const formatWindow = ({ opensAt, closesAt }) =>
   t('fasting:range', { from: clockOf(opensAt), to: clockOf(closesAt) });
 
+/** When she can eat, as a `label` and its `value`, or null with neither a fast nor a window. */
+export function eatingTimes({ state, window, eatsAt, runsLate }) {
+  if (runsLate && window?.opensAt < eatsAt)
+    return {
+      label: t('fasting:facts.canEat'),
+      value: formatWindow({ ...window, opensAt: eatsAt }),
+    };
+  if (state === 'fasting' && (runsLate || !window))
+    return { label: t('fasting:facts.canEatFrom'), value: clockOf(eatsAt) };
+  const isAhead = ['fasting', 'window_closed'].includes(state);
+  const label = t(isAhead ? 'fasting:facts.nextWindow' : 'fasting:facts.window');
+  return window && { label, value: formatWindow(window) };
+}
+
 /** One of core's `comingDays` in a line. */
 export function describePlannedDay({ plan, window, dayOff, lowDay }) {
   if (window) return t('fasting:day.timed', { plan, window: formatWindow(window) });

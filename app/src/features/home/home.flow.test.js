@@ -37,10 +37,13 @@ it('asks one thing at a time, the most pressing first', async () => {
   expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
 });
 
-it.each([false, true])('lists today’s meals, and protein unless hidden: %s', async (hideNumbers) => {
-  await renderApp({ profile: { hideNumbers, proteinGoalG: 90 } });
-  await act(() => log.add('meals', aMeal(stampOf(Date.now()), 460)));
-  expect(await screen.findByRole('button', { name: /^Open Rice bowl/ })).toBeOnTheScreen();
-  const figures = ['Protein 23 of 90 g', /460 kcal/].filter((text) => screen.queryByText(text));
-  expect(figures).toHaveLength(hideNumbers ? 0 : 2);
-});
+it.each([false, true])(
+  'lists today’s meals, and protein unless hidden: %s',
+  async (hideNumbers) => {
+    await renderApp({ profile: { hideNumbers, proteinGoalG: 90 } });
+    await act(() => log.add('meals', aMeal(stampOf(Date.now()), 460)));
+    expect(await screen.findByRole('button', { name: /^Open Rice bowl/ })).toBeOnTheScreen();
+    const figures = ['Protein 23 of 90 g', /460 kcal/].filter((text) => screen.queryByText(text));
+    expect(figures).toHaveLength(hideNumbers ? 0 : 2);
+  },
+);

@@ -1,5 +1,5 @@
-import { addDays, DAY, HOUR, instantOf, MINUTE } from '../../dates/index.js';
-import { hoursOf, stateOf } from '../../fasting/index.js';
+import { addDays, DAY, HOUR, instantOf } from '../../dates/index.js';
+import { hoursOf, stateOf, timesOf, timesOverlap } from '../../fasting/index.js';
 import { fastFields } from '../../records/index.js';
 import { isBlank } from '../cells/text.js';
 import { Skip } from '../Skip.js';
@@ -38,9 +38,7 @@ function read(row, cells) {
   return { row: row.row, day: from.date, key: from.clock.slice(0, 5), fields };
 }
 
-const minuteOf = (stamp) => Math.floor(instantOf(stamp) / MINUTE);
-const startsBeforeEndOf = (a, b) => b.end === null || minuteOf(a.start) < minuteOf(b.end);
-const overlap = (a, b) => startsBeforeEndOf(a, b) && startsBeforeEndOf(b, a);
+const overlap = (a, b) => timesOverlap(timesOf(a), timesOf(b));
 const distanceFromGoal = ({ fields }) => Math.abs(Math.log(hoursOf(fields) / fields.targetHours));
 
 /** Of two that overlap, one is a false start or was forgotten, so the one nearer its goal stays. */

@@ -6,7 +6,7 @@ import { useToday } from '@/storage';
 /** Says so when her cycle has changed today's plan. */
 export function EasedNotice() {
   const { t } = useTranslation('fasting');
-  const easedBy = useToday((today) => today.easedBy);
+  const easedBy = useToday((today) => !today.dayOff && today.easedBy);
   const easing = useToday(({ plan }) => (plan === '5:2' ? 'easedLowDay' : 'eased'));
   if (!easedBy || easedBy === 'choice') return null;
   return <Notice icon={MoonStar} color="cycle" text={t(`notices.${easing}.${easedBy}`)} />;

@@ -1,4 +1,3 @@
-import { clockOf } from '@demilune/core/dates';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
@@ -7,28 +6,17 @@ import { useToday } from '@/storage';
 import { useComingDays } from '../hooks/useComingDays';
 import { useCountsHours } from '../hooks/useCountsHours';
 import { useNextLowDay } from '../hooks/useNextLowDay';
-import { formatWindow } from '../wording';
+import { eatingTimes } from '../wording';
 
 // One more than the days that she can take off.
 const DAYS_AHEAD = 15;
-
-/** When she can eat, as a `label` and its `value`, or null with neither a fast nor a window. */
-export function eatingTimes({ state, window, eatsAt, runsLate }, t) {
-  if (runsLate && window?.opensAt < eatsAt)
-    return { label: t('facts.canEat'), value: formatWindow({ ...window, opensAt: eatsAt }) };
-  if (state === 'fasting' && (runsLate || !window))
-    return { label: t('facts.canEatFrom'), value: clockOf(eatsAt) };
-  const isAhead = ['fasting', 'window_closed'].includes(state);
-  const label = t(isAhead ? 'facts.nextWindow' : 'facts.window');
-  return window && { label, value: formatWindow(window) };
-}
 
 /** What comes next, beside Home's ring. */
 export function NextEating() {
   const { t } = useTranslation('fasting');
   const fasting = useToday((today) => today.fasting);
   const countsHours = useCountsHours();
-  const times = eatingTimes(fasting, t);
+  const times = eatingTimes(fasting);
   if (times) return <Labelled {...times} />;
   if (!countsHours) return <NextLowDay />;
   if (fasting.state !== 'window_closed') return <NextWindowDay />;

@@ -1,5 +1,6 @@
 // The two offers that belong right under the ring and its button.
-import { clockOf, HOUR, MINUTE } from '@demilune/core/dates';
+import { clockOf } from '@demilune/core/dates';
+import Sunset from 'lucide-react-native/icons/sunset';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/components/Chip';
@@ -8,11 +9,11 @@ import { useDismissal } from '@/shared/components/Prompt';
 import { QueuedPrompt } from '@/shared/components/PromptQueue';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { useNow } from '@/shared/hooks/useNow';
 import { space, themedStyles } from '@/shared/theme';
 import { useToday } from '@/storage';
+import { earlierStartActions } from '../actions';
 import { moveWindow, takeDayOff } from '../dayActions';
-import { useEarlierStartActions } from '../hooks/useEarlierStartActions';
+import { useMissedTaps } from '../hooks/useMissedTaps';
 import { formatWindow } from '../wording';
 
 /** A `Prompt` with no tint of its own. */
@@ -48,7 +49,7 @@ function PlainPrompt({ name, occasion, text, actions }) {
   );
 }
 
-export function LateWindowPrompt() {
+export function LateWindowPrompt({ as: Frame = PlainPrompt }) {
   const { t } = useTranslation('fasting');
   const date = useToday((today) => today.date);
   const window = useToday(({ fasting }) => fasting.lateWindow);
@@ -58,23 +59,27 @@ export function LateWindowPrompt() {
     { label: t('day.dayOff.today'), onPress: () => takeDayOff(date) },
   ];
   return (
-    <PlainPrompt name="lateWindow" occasion={date} text={t('prompts.late')} actions={actions} />
+    <Frame
+      icon={Sunset}
+      name="lateWindow"
+      occasion={date}
+      text={t('prompts.late')}
+      actions={actions}
+    />
   );
 }
 
-const isWaitingForWindow = ({ state, eatsAt, window }) =>
-  state === 'window_closed' && eatsAt !== null && window !== null;
-
+// In two parts, so that yesterday's meals are read only while the window is closed.
 export function MissedStartPrompt() {
-  const since = useToday(({ fasting }) => (isWaitingForWindow(fasting) ? fasting.startedAt : null));
-  return since && <EarlierStartOffer since={since} />;
+  const { state, startedAt } = useToday(({ fasting }) => fasting);
+  return state === 'window_closed' && <EarlierStartOffer since={startedAt} />;
 }
 
 function EarlierStartOffer({ since }) {
   const { t } = useTranslation('fasting');
-  const now = useNow(MINUTE);
-  const actions = useEarlierStartActions();
-  if (now - since < HOUR || actions.length === 0) return null;
+  const missed = useMissedTaps();
+  if (!missed.isStartMissed) return null;
+  const actions = earlierStartActions(missed);
   return (
     <PlainPrompt name="missedStart" occasion={since} text={t('prompts.missed')} actions={actions} />
   );

@@ -1,23 +1,22 @@
-import { useTranslation } from 'react-i18next';
+import { Prompt } from '@/shared/components/Prompt';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useToday } from '@/storage';
+import { eatingTimes } from '../wording';
 import { EarlierStarts } from './EarlierStarts';
 import { FactsCard } from './FactsCard';
 import { FastButton } from './FastButton';
 import { FastingRing, glowOf } from './FastingRing';
 import { Halo } from './Halo';
 import { LowDayButton } from './LowDayButton';
-import { eatingTimes } from './NextEating';
 import { LateWindowPrompt } from './RingPrompts';
 
 const RING_SIZE = 248;
 
 export function Tracker() {
-  const { t } = useTranslation('fasting');
   const fasting = useToday((today) => today.fasting);
   const { state, openFast, canStart } = fasting;
-  const times = openFast && eatingTimes(fasting, t);
+  const times = openFast && eatingTimes(fasting);
   return (
     <>
       <Stack align="center">
@@ -33,7 +32,7 @@ export function Tracker() {
         </Text>
       )}
       <LowDayButton />
-      <LateWindowPrompt />
+      <LateWindowPrompt as={Prompt} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useNow } from '@/shared/hooks/useNow';
 import { useRecords, useToday } from '@/storage';
 import { useScheduleInput } from './useComingDays';
 
-const NOTHING = { lastMealAt: null, closedAt: null, betweenMeals: null };
+const NOTHING = { lastMealAt: null, closedAt: null, isStartMissed: false, betweenMeals: null };
 
 /** Core's `earlierStarts`, and the fast that lies `betweenMeals` of yesterday and today. */
 export function useMissedTaps() {

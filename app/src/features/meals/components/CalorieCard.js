@@ -9,28 +9,44 @@ import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Chevron } from '@/shared/components/Chevron';
 import { IconButton } from '@/shared/components/IconButton';
-import { Row } from '@/shared/components/Stack';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { size, space } from '@/shared/theme';
+import { formatNumber } from '@/shared/copy';
+import { MACRO_COLORS, size, space } from '@/shared/theme';
 import { accountValue, useToday } from '@/storage';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
+import { Captioned } from './Captioned';
 import { DayBudget } from './DayBudget';
 import { TodaysMeals } from './TodaysMeals';
 
-const figuresOf = ({ budget, eaten, burnedKcal, remaining, proteinGoalG }) => ({
+const figuresOf = ({ budget, eaten, burnedKcal, remaining }) => ({
   budget,
   eatenKcal: eaten.kcal,
   burnedKcal,
   remaining,
-  proteinG: Math.round(eaten.proteinG),
-  proteinGoalG,
 });
 
 // Apart from the card, so that a save redraws the figures and none of the buttons.
 function TodaysBudget({ children }) {
   return <DayBudget {...useToday(useShallow(figuresOf))}>{children}</DayBudget>;
+}
+
+function TodaysProtein() {
+  const { t } = useTranslation('meals');
+  const grams = useToday(({ eaten }) => Math.round(eaten.proteinG));
+  const guide = useToday(({ proteinGoalG }) => proteinGoalG);
+  const macro = t('macros.proteinG');
+  return (
+    <Row gap="gap">
+      <Captioned caption={macro} value={formatNumber(grams)} after={t('log.guide', { guide })} />
+      <Stack fill aria-hidden>
+        <ProgressBar progress={grams / guide} color={MACRO_COLORS.proteinG} label={macro} />
+      </Stack>
+    </Row>
+  );
 }
 
 function FinishMealButton() {
@@ -73,6 +89,7 @@ export function CalorieCard() {
           </Touchable>
         </Row>
       </TodaysBudget>
+      {showsKcal && <TodaysProtein />}
       <TodaysMeals />
       <FinishMealButton />
     </Card>

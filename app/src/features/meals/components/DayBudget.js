@@ -14,16 +14,8 @@ function fullnessOf(share) {
   return share < PLENTY ? 'some' : 'plenty';
 }
 
-/** What is left of a day's budget, over its bar, with `proteinG` if given. Children go beside the figure. */
-export function DayBudget({
-  budget,
-  eatenKcal,
-  burnedKcal,
-  remaining,
-  proteinG,
-  proteinGoalG,
-  children,
-}) {
+/** What is left of a day's budget, over its bar. Children go beside the figure. */
+export function DayBudget({ budget, eatenKcal, burnedKcal, remaining, children }) {
   const { t } = useTranslation('meals');
   const showsKcal = useShowsKcal();
   const share = eatenKcal / (budget + burnedKcal);
@@ -41,13 +33,6 @@ export function DayBudget({
       {showsKcal && (
         <Row spread wrap>
           <Captioned caption={t('day.eaten')} value={formatNumber(eatenKcal)} />
-          {proteinG !== undefined && (
-            <Captioned
-              caption={t('macros.proteinG')}
-              value={formatNumber(proteinG)}
-              after={t('log.guide', { guide: proteinGoalG })}
-            />
-          )}
           {burnedKcal > 0 && (
             <Captioned caption={t('day.moved')} value={`+${formatNumber(burnedKcal)}`} />
           )}

@@ -1,4 +1,5 @@
-import { describePastDay, isBeforeJoining } from '@demilune/core/day';
+import { describePastDay } from '@demilune/core/day';
+import { isBeforeJoining } from '@demilune/core/fasting';
 import { combineReads } from '@/shared/combineReads';
 import { useRecords } from '@/storage';
 
