@@ -19,7 +19,7 @@ test('Progress on her first day', async ({ app }) => {
 
 test('Progress after four months', async ({ app, page }) => {
   const lifestyle = { days: 120, exercises: 0.4 };
-  const [{ input }] = simulateMembers(lifestyle, { count: 1, seed: 40028, today: TODAY });
+  const [{ input }] = simulateMembers(lifestyle, { count: 1, seed: 40036, today: TODAY });
   const { date: _, ...records } = input;
   await app.signIn({ at, onboarded: false, records });
   await app.openTab('Body');
