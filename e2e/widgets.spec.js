@@ -28,13 +28,13 @@ test('the widget and the reminders follow her evening, and clear when she signs 
   await page.clock.setFixedTime(atClock('2027-01-07', '20:00'));
   await app.button('Start fast').click();
   const widget = 'Fasting until 12:00';
-  await expectOutsideApp(app, { widget, reminder: 'You’ve reached your 16-hour goal' });
+  await expectOutsideApp(app, { widget, reminder: 'You reached your 16-hour goal' });
 
   await app.button('Settings').click();
   await app.button('Reminders').click();
   await goalSwitch.click();
   await expect(goalSwitch).not.toBeChecked();
-  await expectOutsideApp(app, { widget, reminder: 'Your eating window is open' });
+  await expectOutsideApp(app, { widget, reminder: 'Your window opened at 12:00' });
 
   await app.button('Back').click();
   await app.button('Sign out').click();

@@ -3,7 +3,8 @@ import { defineTask } from 'expo-task-manager';
 import { ports } from './ports';
 
 const TASK = 'refresh-fasting';
-const EVERY_MINUTES = 60;
+// On Android each run is another chance to redraw the widget in a window's last hour.
+const EVERY_MINUTES = 30;
 
 /** Has the system run `work` now and then with the app closed. Call it as the bundle loads. */
 export function repeatInBackground(work) {

@@ -1,6 +1,10 @@
+import { applicationId } from 'expo-application';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-const CHANNEL = 'fasting';
+const ANDROID_12 = 31;
+const SILENT_CHANNEL = 'silent';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -11,6 +15,10 @@ Notifications.setNotificationHandler({
   }),
 });
 
+// Android drops an app's alarms when it is force-stopped or loses exact alarms, and an alarm keeps
+// the precision that it was set with. The library lists them regardless, so each start sets all again.
+let mustResetAlarms = Platform.OS === 'android';
+
 const accessOf = ({ granted, canAskAgain }) => {
   if (granted) return 'granted';
   return canAskAgain ? 'askable' : 'blocked';
@@ -19,46 +27,67 @@ const accessOf = ({ granted, canAskAgain }) => {
 const isSame = (wanted, { identifier, content }) =>
   wanted.id === identifier &&
   wanted.at === content.data?.at &&
+  wanted.silent === content.data.silent &&
   wanted.title === content.title &&
   wanted.body === content.body;
 
-const schedule = ({ id, at, title, body }) =>
+const schedule = ({ id, at, kind, channel, silent, title, body }) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { at } },
+    content: {
+      title,
+      body,
+      sound: !silent,
+      interruptionLevel: silent ? 'passive' : 'active',
+      data: { at, kind, silent },
+    },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: at,
-      channelId: CHANNEL,
+      channelId: silent ? SILENT_CHANNEL : channel,
     },
   });
+
+function createChannel([id, name]) {
+  const { LOW, DEFAULT } = Notifications.AndroidImportance;
+  const importance = id === SILENT_CHANNEL ? LOW : DEFAULT;
+  return Notifications.setNotificationChannelAsync(id, { name, importance, showBadge: false });
+}
 
 export const notifications = {
   /** 'granted', 'askable' or 'blocked', which only the phone's settings can change. */
   access: async () => accessOf(await Notifications.getPermissionsAsync()),
 
-  /** Android lists notifications under this name, and asks for no permission until it has one. */
-  nameChannel: (name) =>
-    Notifications.setNotificationChannelAsync(CHANNEL, {
-      name,
-      importance: Notifications.AndroidImportance.DEFAULT,
-      showBadge: false,
-    }),
+  /** Takes names by channel id, 'silent' included. Android asks for no permission until it has one. */
+  createChannels: (names) => Promise.all(Object.entries(names).map(createChannel)),
 
   askForAccess: () =>
     Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
 
-  /** Leaves exactly these `{ id, at, title, body }` to come, touching only those that differ. */
+  /** Whether this phone may deliver up to an hour late unless she allows exact alarms. */
+  needsExactAlarms: () => Platform.OS === 'android' && Platform.Version >= ANDROID_12,
+
+  /** Resolves when she is back from the phone's switch. No library of ours can read her answer. */
+  async askForExactAlarms() {
+    await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+      data: `package:${applicationId}`,
+    });
+    mustResetAlarms = true;
+  },
+
+  /**
+   * Leaves exactly these `{ id, at, kind, channel, silent, title, body }` to come, touching only
+   * those that differ. One whose time has passed is kept if the phone is late with it, and never added.
+   */
   async replaceAll(wanted) {
     const held = await Notifications.getAllScheduledNotificationsAsync();
-    // One that is already due is only late, as Android allows, and is left to arrive.
-    const isDue = ({ content }) => content.data?.at <= Date.now();
-    const stale = held.filter((old) => !isDue(old) && !wanted.some((one) => isSame(one, old)));
-    const missing = wanted.filter((one) => !held.some((old) => isSame(one, old)));
+    const isSet = (one) => !mustResetAlarms && held.some((old) => isSame(one, old));
+    const stale = held.filter((old) => !wanted.some((one) => isSame(one, old)));
     await Promise.all(
       stale.map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
     );
-    await Promise.all(missing.map(schedule));
+    await Promise.all(wanted.filter((one) => one.at > Date.now() && !isSet(one)).map(schedule));
+    mustResetAlarms = false;
   },
 
   /** Removes those to come and those on show. */
@@ -68,13 +97,14 @@ export const notifications = {
       Notifications.dismissAllNotificationsAsync(),
     ]),
 
-  /** Reports each tap once, the one that opened the app included. Gives an unsubscribe. */
+  /** Reports the `kind` of each tap once, the one that opened the app included. Gives an unsubscribe. */
   onTap(listener) {
-    const report = () => {
+    const report = ({ notification }) => {
       Notifications.clearLastNotificationResponse();
-      listener();
+      listener(notification.request.content.data?.kind);
     };
-    if (Notifications.getLastNotificationResponse()) report();
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) report(launchedBy);
     const taps = Notifications.addNotificationResponseReceivedListener(report);
     return () => taps.remove();
   },

@@ -3,8 +3,9 @@ const doNothing = async () => {};
 // A closed page cannot schedule a notification, so a browser has none.
 export const notifications = {
   access: async () => 'unavailable',
-  nameChannel: doNothing,
+  createChannels: doNothing,
   askForAccess: doNothing,
+  needsExactAlarms: () => false,
   replaceAll: doNothing,
   clear: doNothing,
   onTap: () => () => {},

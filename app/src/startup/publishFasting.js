@@ -1,4 +1,5 @@
 // Keeps what shows her fast outside the app, the widgets and the reminders, up to date.
+import { LOGGING_REMINDERS } from '@demilune/core/reminders';
 import pLimit from 'p-limit';
 import { useSession } from '@/features/account';
 import { updateReminders } from '@/features/reminders';
@@ -6,11 +7,19 @@ import { updateWidgets } from '@/features/widgets';
 import { onAppStateChange } from '@/services/appState';
 import { ports } from '@/services/ports';
 import { rereadTimeZone } from '@/services/timeZone';
-import { todayInput, useToday } from '@/storage';
+import { onLogChange, todayInput, useToday } from '@/storage';
 
 // Long enough for the screen to answer a tap first, and for a burst of changes to count as one.
 const DEBOUNCE_MS = 250;
-const WATCHED_FIELDS = ['date', 'fasting', 'plan', 'settingsPlan', 'cycle', 'profile'];
+const WATCHED_FIELDS = [
+  'date',
+  'fasting',
+  'plan',
+  'settingsPlan',
+  'exceptions',
+  'cycle',
+  'profile',
+];
 
 const queue = pLimit(1);
 let timer;
@@ -57,3 +66,10 @@ export function publishFastingOnChange() {
   // On her return the zone or a permission may have changed. As she leaves, timers stop.
   onAppStateChange((state) => (state === 'active' ? publishSoon() : publishFasting()));
 }
+
+/** Takes back a reminder to weigh in, drink or log a meal once she has. Gives an unsubscribe. */
+export const publishOnLogging = () =>
+  onLogChange(({ collection }) => {
+    const reminder = LOGGING_REMINDERS.find((each) => each.collection === collection);
+    if (reminder && useToday.getState()?.settingsPlan[reminder.setting]) publishSoon();
+  });

@@ -6,7 +6,7 @@ import { updateReminders } from '@/features/reminders';
 import { january } from '@/features/widgets/testing/examples';
 import { widgetKit } from '@/features/widgets/testing/widgetKit';
 import { cacheOffsetsLikeHermes, offsetAt, OFFSETS } from '@/services/testing/hermesOffsets';
-import { closeLog, deviceValue, log, openLog, todayInput } from '@/storage';
+import { closeLog, deviceValue, log, openLog, saveSettings, todayInput } from '@/storage';
 import { openMembersLog } from '@/testing/renderApp';
 import { publishFasting, publishFastingOnChange } from './publishFasting';
 
@@ -132,7 +132,25 @@ it('works in the new zone when the background task is the first to run after a f
   expect(offsets).toEqual([OFFSETS.berlin, OFFSETS.tokyo]);
 });
 
-it('starts a new Live Activity after iOS ends one, but only in front', async () => {
+it('dismisses a Live Activity that iOS has ended but still shows', async () => {
+  await start();
+  widgetKit.activities[0].endedBySystem = true;
+  await publishFasting();
+  expect(widgetKit.activities.map(({ endedBySystem }) => endedBySystem)).toEqual([undefined]);
+
+  widgetKit.activities[0].endedBySystem = true;
+  await leave({ status: 'signedOut' });
+  expect(widgetKit.activities).toEqual([]);
+});
+
+it('counts the Live Activity down to the goal that an eased tomorrow will give', async () => {
+  await start();
+  await saveSettings({ exception: { date: '2027-01-08', eased: true } });
+  await settle();
+  expect(widgetKit.activities).toMatchObject([{ staleDate: new Date(january(8, '10:00')) }]);
+});
+
+it('starts a new Live Activity once the last is gone, but only in front', async () => {
   await start();
   widgetKit.activities.pop();
   AppState.currentState = 'background';

@@ -17,7 +17,7 @@ import { pollTimeZone } from '@/services/timeZone';
 import { setUpCopy } from '@/shared/copy';
 import { startSync } from '@/storage';
 import { featureCopy } from './featureCopy';
-import { publishFasting, publishFastingOnChange } from './publishFasting';
+import { publishFasting, publishFastingOnChange, publishOnLogging } from './publishFasting';
 
 /** Starts the app on the given ports. `Overlay`, if any, is drawn over every screen. */
 export function startApp(ports, { Overlay } = {}) {
@@ -43,6 +43,7 @@ const startAccountWork = (uid) => [
   startMembershipSync(),
   undoInterruptedImport(),
   startFetchingAiAnswers(),
+  publishOnLogging(),
 ];
 
 function whileSignedIn(start) {

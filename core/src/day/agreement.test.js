@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { atClock, clockOf, DAY, HOUR, MINUTE, weekdayOf } from '../dates/index.js';
-import { comingDays, fastingSnapshot, plannedReminders, stateAt } from '../fasting/index.js';
+import { comingDays, fastingSnapshot, stateAt, widgetStateOf } from '../fasting/index.js';
 import { currentSettings } from '../profile/index.js';
+import { plannedReminders } from '../reminders/index.js';
 import { aChange } from '../testing/index.js';
 import { forManyLives } from '../testing/lives.js';
 import { describeDay, describePastDay } from './index.js';
@@ -17,12 +18,6 @@ const STATE_ANNOUNCED = {
 };
 
 const dayAt = (input, now) => describeDay({ ...input, now });
-const faceOf = ({ plan, fasting: { state, startedAt, endsAt } }) => ({
-  state,
-  startedAt,
-  endsAt,
-  plan,
-});
 
 function stretchesOfWeek(input) {
   const stretches = [];
@@ -42,7 +37,7 @@ it('the day holds until changesAt, and the widgets show the same all week', () =
         const last = day.changesAt - 1;
         for (const instant of [from, Math.round(from + (last - from) * share), last]) {
           assert.deepEqual(dayAt(input, instant), day);
-          assert.deepEqual(stateAt(snapshot, instant), faceOf(day));
+          assert.deepEqual(stateAt(snapshot, instant), widgetStateOf(day));
         }
         assert.ok((day.fasting.startedAt ?? from) <= from);
         assert.ok((day.fasting.endsAt ?? Infinity) > last);

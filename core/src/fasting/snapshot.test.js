@@ -13,12 +13,18 @@ const snapshotWith = (given) => fastingSnapshot(aDayInput(EVENING, given));
 
 it('shows a fast begun at 20:00 until noon, and never ends it by itself', () => {
   const noon = instantOf('2027-01-13T12:00:00+01:00');
+  const reached = { state: 'goal_reached', startedAt: noon, endsAt: null, window: null };
   assert.deepEqual(snapshotWith({ fasts: [aFast(EVENING)] }), {
     state: 'fasting',
     startedAt: now,
     endsAt: noon,
     plan: '16:8',
-    upcoming: [{ at: noon, state: 'goal_reached', startedAt: noon, endsAt: null, plan: '16:8' }],
+    window: { opensAt: noon, closesAt: now + DAY },
+    isForgotten: false,
+    upcoming: [
+      { ...reached, at: noon, plan: '16:8', isForgotten: false },
+      { ...reached, at: now + DAY, plan: null, isForgotten: true },
+    ],
   });
 });
 

@@ -1,29 +1,51 @@
 export const reminderCopy = {
-  channel: 'Fasting reminders',
+  channels: {
+    fasting: 'Fasting reminders',
+    logging: 'Logging reminders',
+    silent: 'Silent reminders at night',
+  },
+  // One may arrive an hour late and be read later still, so none says what is so "now".
   messages: {
     windowOpens: {
-      title: 'Your eating window is open',
-      body: 'It’s open until {{closes}}. Enjoy.',
+      title: 'Your window opened at {{opens}}',
+      body: 'It closes at {{closes}}. Enjoy your food.',
     },
     closingSoon: {
       title: 'Your window closes at {{closes}}',
-      body: 'If you’re hungry, there’s still time for something.',
+      body: 'If you’re hungry, do eat, even if it runs a little late.',
     },
     windowCloses: {
       title: 'Your window closed at {{closes}}',
       body: 'Start your fast whenever you’re ready.',
     },
     targetReached: {
-      title: 'You’ve reached your {{hours}}-hour goal',
-      body: 'Time to eat. End your fast when you do.',
+      title: 'You reached your {{hours}}-hour goal at {{clock}}',
+      body: 'Eat when you’re ready, and end your fast when you do.',
     },
+    weighIn: { title: 'A weigh-in, if you like', body: 'Any day is fine to skip.' },
+    drink: { title: 'Fancy a glass of water?', body: 'Tap to add what you’ve had.' },
+    logMeal: { title: 'Anything to log?', body: 'A photo or a few words will do.' },
   },
-  eatUntil: 'Time to eat. Your window is open until {{closes}}.',
+  bodies: {
+    eatUntil: 'Eat when you’re ready. Your window closes at {{closes}}.',
+    fastIsOpen: 'Your fast is past its goal and still open. Do eat, and tap to end it.',
+    noFastFollows: 'There’s no fast to start this time.',
+  },
+  sections: { fasting: 'Fasting', logging: 'Logging' },
   switches: {
     remindWindowOpens: { title: 'Window opens', detail: 'When it’s time to eat' },
     remindClosingSoon: { title: 'Closing soon', detail: '30 minutes before it closes' },
     remindWindowCloses: { title: 'Window closes', detail: 'When you can start a fast' },
     remindTargetReached: { title: 'Goal reached', detail: 'When your fast is complete' },
+    remindLogMeal: { title: 'Log a meal', detail: 'Twice a day, unless you have' },
+    remindWater: { title: 'Drink water', detail: 'Three times a day, unless you have' },
+    remindWeighIn: { title: 'Weigh in', detail: 'On your days, unless you have' },
+  },
+  weighIn: {
+    clock: 'Remind me at',
+    silent: 'At this hour it arrives without a sound, unless your window is open.',
+    days: 'On these days',
+    lastDay: 'Keep at least one day, or switch this reminder off.',
   },
   access: {
     askable: 'To send these, Demilune needs your permission.',
@@ -32,9 +54,16 @@ export const reminderCopy = {
     allow: 'Allow notifications',
     openSettings: 'Open phone settings',
   },
-  resting: {
-    gentle: 'Fasting is off in gentle mode, so these are resting.',
-    weekly: '5:2 has no eating window, so these rest until you choose a daily plan.',
+  exact: {
+    title: 'Get reminders on time',
+    detail: 'Android may deliver them up to an hour late unless “Alarms & reminders” is allowed.',
+    open: 'Open the setting',
+    later: 'Not now',
   },
-  discreet: 'A reminder gives only times. It never mentions your cycle or your weight.',
+  paused: {
+    gentle: 'Fasting is off in gentle mode, so these are paused.',
+    weekly: '5:2 has no eating window, so these are paused until you choose a daily plan.',
+  },
+  quiet: 'None makes a sound between {{from}} and {{to}}, unless your window is open then.',
+  discreet: 'A reminder never gives your weight or mentions your cycle.',
 };

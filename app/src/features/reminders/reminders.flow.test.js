@@ -1,10 +1,19 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { Linking } from 'react-native';
 import { App } from '@/App';
+import { notifications } from '@/services/notifications';
 import { navigationRef } from '@/shared/navigationRef';
 import { publishFasting, publishFastingOnChange } from '@/startup/publishFasting';
+import { deviceValue } from '@/storage';
 import { openMembersLog, renderApp } from '@/testing/renderApp';
 import { centre, resetCentre, tapNotification } from './testing/notificationCentre';
+
+jest.mock('expo-application', () => ({ applicationId: 'app.demilune' }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact alarms' },
+  startActivityAsync: jest.fn(),
+}));
 
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const open = (route) => act(async () => navigationRef.navigate(route));
@@ -60,4 +69,27 @@ it('points to the phone’s settings once only they can allow reminders', async 
   await open('Reminders');
   await press('button', 'Open phone settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('opens the screen that a logging reminder is about', async () => {
+  await renderApp();
+  for (const [kind, route] of Object.entries({ drink: 'Water', weighIn: 'Body' })) {
+    await act(async () => tapNotification(kind));
+    await expectRoute(route);
+  }
+});
+
+it('offers exact alarms after the permission, and sets every alarm again on her return', async () => {
+  const needsExactAlarms = jest.spyOn(notifications, 'needsExactAlarms').mockReturnValue(true);
+  await deviceValue('askedForNotifications').set(false);
+  await renderApp();
+  await open('Reminders');
+  await press('switch', /^Drink water/);
+  await press('button', 'Open the setting');
+  await waitFor(() => expect(centre.timesScheduled).toBeGreaterThanOrEqual(120));
+  expect(startActivityAsync).toHaveBeenCalledWith('exact alarms', {
+    data: 'package:app.demilune',
+  });
+  expect(await screen.findByRole('button', { name: /^Get reminders on time/ })).toBeOnTheScreen();
+  needsExactAlarms.mockRestore();
 });

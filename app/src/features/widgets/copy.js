@@ -13,6 +13,19 @@ export const widgetCopy = {
       caption: 'Tap to end your fast',
       summary: 'Fasting goal reached',
     },
+    left_open: {
+      name: 'Last fast',
+      headline: 'Still open',
+      caption: 'Tap to end it',
+      note: 'Tap to say when you ate',
+      summary: 'Your last fast is still open',
+    },
+    fast_ended: {
+      name: 'Fast ended',
+      headline: 'Free to eat',
+      caption: 'window at {{clock}}',
+      summary: 'Fast ended, free to eat',
+    },
     eating: {
       name: 'Eating',
       headline: 'until {{clock}}',
@@ -33,6 +46,18 @@ export const widgetCopy = {
       caption: 'opens at {{clock}}',
       note: 'Water and tea are fine',
       summary: 'Window opens at {{clock}}',
+    },
+    before_day_off: {
+      name: 'Window closed',
+      headline: 'Day off next',
+      caption: 'No fast to start',
+      summary: 'Day off tomorrow',
+    },
+    day_off: {
+      name: 'Day off',
+      headline: 'Eat as usual',
+      caption: 'No clock to watch',
+      summary: 'Day off',
     },
     low_day: {
       name: 'Low day',
@@ -64,27 +89,64 @@ export const widgetCopy = {
       caption: 'Sign in to begin',
       summary: 'Sign in to Demilune',
     },
+    blank: {
+      name: 'Demilune',
+      headline: 'Hello',
+      caption: 'Tap to open',
+      summary: 'Open Demilune',
+    },
   },
-  // Android's widget may be read after its state is over, so these replace what speaks of "now".
-  stillFaces: {
-    eating: { note: 'Window {{from}} – {{to}}' },
+  // Android's widget may be read after its state is over, so each of these names its day.
+  staticFaces: {
+    fasting: { name: 'Fasting · {{day}}', summary: 'Fasting until {{to}} on {{weekday}}' },
+    fast_ended: {
+      name: '{{weekday}}',
+      eyebrow: 'Fast ended · {{day}}',
+      summary: 'Fast ended on {{weekday}}',
+    },
+    eating: {
+      name: 'Eating · {{day}}',
+      caption: 'Closing from {{warning}}',
+      note: 'Closing from {{warning}}',
+      summary: 'Eating until {{to}} on {{weekday}}',
+    },
     closing_soon: {
-      name: 'Window closes',
-      eyebrow: 'Window closes',
+      name: 'Closes · {{day}}',
+      eyebrow: 'Window closes · {{day}}',
       headline: 'at {{to}}',
       note: 'Window {{from}} – {{to}}',
+      summary: 'Window closes at {{to}} on {{weekday}}',
     },
+    window_closed: {
+      name: 'Opens · {{day}}',
+      eyebrow: 'Window opens · {{day}}',
+      headline: 'at {{to}}',
+      summary: 'Window opens at {{to}} on {{weekday}}',
+    },
+    before_day_off: {
+      name: 'Day off · {{day}}',
+      headline: 'Eat as usual',
+      summary: 'Day off on {{weekday}}',
+    },
+    day_off: { name: 'Day off · {{day}}', summary: 'Day off on {{weekday}}' },
     low_day: {
+      name: 'Low day',
       caption: 'on {{weekday}}',
       note: 'on {{weekday}}',
       summary: 'Low day on {{weekday}}',
     },
     normal_day: {
+      name: 'Normal day',
       caption: 'on {{weekday}}',
       note: 'on {{weekday}}',
       summary: 'Normal day on {{weekday}}',
     },
   },
+  activity: {
+    fasting: { name: 'Demilune', caption: 'until {{clock}}' },
+    reached: { name: 'Demilune', headline: 'Time to eat', caption: 'from {{clock}}' },
+  },
+  window: 'Window {{from}} – {{to}}',
   withPlan: '{{name}} · {{plan}}',
   thenEat: 'Then eat {{from}} – {{to}}',
   guide: {

@@ -12,6 +12,8 @@ export const formatLongDate = (date) => dayjs(date).format('dddd D MMMM');
 export const formatShortDate = (date) => dayjs(date).format('D MMM');
 /** January 2027 */
 export const formatMonth = (month) => dayjs(`${month}-01`).format('MMMM YYYY');
+/** Thu, for 4 */
+export const weekdayName = (weekday) => dayjs().day(weekday).format('ddd');
 /** T */
 export const weekdayInitial = (date) => dayjs(date).format('dd')[0];
 

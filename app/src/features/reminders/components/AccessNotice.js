@@ -1,16 +1,35 @@
 import { openSettings } from 'expo-linking';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
+import { notifications } from '@/services/notifications';
 import { Button } from '@/shared/components/Button';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { useAccess } from '../hooks/useAccess';
+import { askForExactAlarms } from '../scheduling';
 
-/** Says why no reminder would arrive, with the way to change that. */
+function ExactAlarmsRow() {
+  const { t } = useTranslation('reminders');
+  return (
+    <ListCard>
+      <ListRow
+        icon={AlarmClock}
+        title={t('exact.title')}
+        detail={t('exact.detail')}
+        onPress={askForExactAlarms}
+      />
+    </ListCard>
+  );
+}
+
+/** Says why reminders would arrive late or not at all, with the way to change that. */
 export function AccessNotice() {
   const { t } = useTranslation('reminders');
   const [access, ask] = useAccess();
-  if (!access || access === 'granted') return null;
+  if (!access) return null;
+  if (access === 'granted') return notifications.needsExactAlarms() && <ExactAlarmsRow />;
   if (access === 'unavailable') return <Notice icon={Smartphone} text={t('access.unavailable')} />;
   return (
     <Notice icon={BellOff} color="caution" text={t(`access.${access}`)}>

@@ -1,48 +1,67 @@
+import { QUIET_HOURS } from '@demilune/core/reminders';
 import Check from 'lucide-react-native/icons/check';
+import GlassWater from 'lucide-react-native/icons/glass-water';
 import Moon from 'lucide-react-native/icons/moon';
+import Scale from 'lucide-react-native/icons/scale';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
+import { SectionTitle } from '@/shared/components/SectionTitle';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { Text } from '@/shared/components/Text';
 import { saveSettings, useToday } from '@/storage';
+import { askForReminders } from '../scheduling';
 import { AccessNotice } from './AccessNotice';
+import { WeighInTimes } from './WeighInTimes';
 
-const SWITCHES = {
-  remindWindowOpens: { icon: Sun, color: 'friendly' },
-  remindClosingSoon: { icon: Sunset, color: 'caution' },
-  remindWindowCloses: { icon: Moon, color: 'accent' },
-  remindTargetReached: { icon: Check, color: 'water' },
-};
+function ReminderSwitch({ name, ...look }) {
+  const { t } = useTranslation('reminders');
+  const isOn = useToday((today) => today.settingsPlan[name]);
+
+  async function change(value) {
+    await saveSettings({ plan: { [name]: value } });
+    if (value) askForReminders();
+  }
+
+  return (
+    <SwitchRow
+      {...look}
+      title={t(`switches.${name}.title`)}
+      detail={t(`switches.${name}.detail`)}
+      value={isOn}
+      onChange={change}
+    />
+  );
+}
 
 export function ReminderSwitches() {
   const { t } = useTranslation('reminders');
-  const plan = useToday((today) => today.settingsPlan);
   const gentle = useToday((today) => today.gentle);
   const weekly = useToday((today) => today.plan === '5:2');
+  const weighsIn = useToday((today) => today.settingsPlan.remindWeighIn);
   return (
     <>
-      {gentle || weekly ? (
-        <Notice text={t(gentle ? 'resting.gentle' : 'resting.weekly')} />
-      ) : (
-        <AccessNotice />
-      )}
+      <AccessNotice />
+      <SectionTitle title={t('sections.fasting')} />
+      {(gentle || weekly) && <Notice text={t(gentle ? 'paused.gentle' : 'paused.weekly')} />}
       <ListCard>
-        {Object.entries(SWITCHES).map(([name, look]) => (
-          <SwitchRow
-            key={name}
-            {...look}
-            title={t(`switches.${name}.title`)}
-            detail={t(`switches.${name}.detail`)}
-            value={plan[name]}
-            onChange={(isOn) => saveSettings({ plan: { [name]: isOn } })}
-          />
-        ))}
+        <ReminderSwitch name="remindWindowOpens" icon={Sun} color="friendly" />
+        <ReminderSwitch name="remindClosingSoon" icon={Sunset} color="caution" />
+        <ReminderSwitch name="remindWindowCloses" icon={Moon} color="accent" />
+        <ReminderSwitch name="remindTargetReached" icon={Check} color="water" />
+      </ListCard>
+      <SectionTitle title={t('sections.logging')} />
+      <ListCard>
+        <ReminderSwitch name="remindLogMeal" icon={Utensils} color="calories" />
+        <ReminderSwitch name="remindWater" icon={GlassWater} color="water" />
+        {!gentle && <ReminderSwitch name="remindWeighIn" icon={Scale} color="accent" />}
+        {!gentle && weighsIn && <WeighInTimes />}
       </ListCard>
       <Text variant="small" color="secondary">
-        {t('discreet')}
+        {`${t('quiet', QUIET_HOURS)} ${t('discreet')}`}
       </Text>
     </>
   );

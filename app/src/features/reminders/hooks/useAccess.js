@@ -1,15 +1,17 @@
 import { useCallback, useEffect, useState } from 'react';
 import { onForeground } from '@/services/appState';
 import { notifications } from '@/services/notifications';
+import { deviceValue } from '@/storage';
 import { askForAccess } from '../scheduling';
 
-/** `[access, ask]`, read again when she comes back from the phone's settings. */
+/** `[access, ask]`, read again once she has been asked or comes back from the phone's settings. */
 export function useAccess() {
   const [access, setAccess] = useState(null);
+  const wasAsked = deviceValue('askedForNotifications').use();
   const read = useCallback(() => notifications.access().then(setAccess), []);
   useEffect(() => {
     read();
     return onForeground(read);
-  }, [read]);
+  }, [read, wasAsked]);
   return [access, () => askForAccess().then(read)];
 }

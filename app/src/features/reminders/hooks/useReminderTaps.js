@@ -2,12 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { notifications } from '@/services/notifications';
 
-/** Opens Fasting when she taps a reminder. */
+const toTab = (screen) => ['Tabs', { screen }, { pop: true }];
+
+const DESTINATIONS = { weighIn: toTab('Body'), drink: ['Water'], logMeal: ['NewMeal'] };
+
+/** Opens the screen that a reminder is about when she taps it. */
 export function useReminderTaps() {
   const navigation = useNavigation();
   useEffect(
     () =>
-      notifications.onTap(() => navigation.navigate('Tabs', { screen: 'Fasting' }, { pop: true })),
+      notifications.onTap((kind) =>
+        navigation.navigate(...(DESTINATIONS[kind] ?? toTab('Fasting'))),
+      ),
     [navigation],
   );
 }

@@ -14,8 +14,8 @@ export const resetCentre = (state) =>
     ...state,
   });
 
-export function tapNotification() {
-  centre.lastTap = { actionIdentifier: 'expo.modules.notifications.actions.DEFAULT' };
+export function tapNotification(kind) {
+  centre.lastTap = { notification: { request: { content: { data: { kind } } } } };
   for (const listener of centre.tapListeners) listener(centre.lastTap);
 }
 

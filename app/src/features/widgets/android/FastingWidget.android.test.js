@@ -13,12 +13,30 @@ const SIZES = {
   longStrip: { width: 330, height: 70 },
 };
 
+const BLANK = { headline: 'Hello', summary: 'Open Demilune' };
 const REWORDED = {
-  closing_soon: { name: 'WINDOW CLOSES', headline: 'at 20:00' },
+  fasting: { summary: 'Fasting until 12:00 on Thursday' },
+  fast_ended: { name: 'THU', summary: 'Fast ended on Thursday' },
+  eating: { summary: 'Eating until 20:00 on Thursday' },
+  closing_soon: {
+    name: 'CLOSES · THU',
+    headline: 'at 20:00',
+    summary: 'Window closes at 20:00 on Thursday',
+  },
+  window_closed: {
+    name: 'OPENS · FRI',
+    headline: 'at 12:00',
+    summary: 'Window opens at 12:00 on Friday',
+  },
+  before_day_off: { name: 'DAY OFF · FRI', headline: 'Eat as usual', summary: 'Day off on Friday' },
+  day_off: { summary: 'Day off on Friday' },
   low_day: { summary: 'Low day on Thursday' },
   normal_day: { summary: 'Normal day on Friday' },
+  off: BLANK,
+  unknown: BLANK,
+  signed_out: BLANK,
 };
-const STILL_EXAMPLES = EXAMPLES.map((example) => ({ ...example, ...REWORDED[example.state] }));
+const STATIC_EXAMPLES = EXAMPLES.map((example) => ({ ...example, ...REWORDED[example.state] }));
 
 const [, { widgets }] = app.expo.plugins.find(([name]) => name === 'react-native-android-widget');
 const placed = { widgetName: widgets[0].name, widgetId: 7 };
@@ -44,7 +62,7 @@ async function wakeToDraw({ snapshot, now }, size) {
 
 beforeAll(() => setUpCopy({ widgets: widgetCopy }));
 
-describe.each(STILL_EXAMPLES)('$state', (example) => {
+describe.each(STATIC_EXAMPLES)('$state', (example) => {
   it.each(Object.keys(SIZES))('fills a %s in light and dark, and opens Fasting', async (size) => {
     const drawn = await wakeToDraw(example, SIZES[size]);
     for (const [scheme, { card }] of Object.entries(palettes)) {
@@ -64,7 +82,7 @@ describe.each(STILL_EXAMPLES)('$state', (example) => {
 it('works out its state as it draws, from a snapshot days old', async () => {
   const { snapshot } = exampleOf('eating');
   const { dark } = await wakeToDraw({ snapshot, now: january(9, '19:45') }, SIZES.square);
-  expect(wordsOf(dark)).toBe('WINDOW CLOSES | at 20:00');
+  expect(wordsOf(dark)).toBe('CLOSES · SAT | at 20:00');
   expect(JSON.stringify(dark)).toContain(palettes.dark.caution);
 });
 
@@ -73,18 +91,20 @@ it('warns from the last draw before the final half hour, and no sooner', async (
   const wordsAt = async (now) => wordsOf((await wakeToDraw({ snapshot, now }, SIZES.square)).dark);
   const oneDrawBefore = january(7, '19:30') - widgets[0].updatePeriodMillis;
 
-  expect(await wordsAt(oneDrawBefore - MINUTE)).toBe('EATING | until 20:00');
-  expect(await wordsAt(oneDrawBefore)).toBe('WINDOW CLOSES | at 20:00');
-  expect(await wordsAt(january(7, '19:59'))).toBe('WINDOW CLOSES | at 20:00');
-  expect(await wordsAt(january(7, '20:00'))).toBe('WINDOW CLOSED | until 12:00');
+  expect(await wordsAt(oneDrawBefore - MINUTE)).toBe(
+    'EATING · THU | until 20:00 | Closing from 19:30',
+  );
+  expect(await wordsAt(oneDrawBefore)).toBe('CLOSES · THU | at 20:00');
+  expect(await wordsAt(january(7, '19:59'))).toBe('CLOSES · THU | at 20:00');
+  expect(await wordsAt(january(7, '20:00'))).toBe('OPENS · FRI | at 12:00');
 });
 
 it.each([
-  ['fasting', january(7, '11:59'), 'FASTING · 16:8 | until 12:00 | Then eat 12:00 – 20:00'],
-  ['eating', january(7, '18:59'), 'EATING · 16:8 | until 20:00 | Window 12:00 – 20:00'],
-  ['closing_soon', january(7, '19:59'), 'WINDOW CLOSES | at 20:00 | Window 12:00 – 20:00'],
-  ['low_day', january(7, '23:59'), 'LOW DAY · 5:2 | Eat lightly | on Thursday'],
-  ['normal_day', january(8, '23:59'), 'NORMAL DAY · 5:2 | Eat as usual | on Friday'],
+  ['fasting', january(7, '11:59'), 'FASTING · THU | until 12:00 | Then eat 12:00 – 20:00'],
+  ['eating', january(7, '18:59'), 'EATING · THU | until 20:00 | Closing from 19:30'],
+  ['closing_soon', january(7, '19:59'), 'WINDOW CLOSES · THU | at 20:00 | Window 12:00 – 20:00'],
+  ['low_day', january(7, '23:59'), 'LOW DAY | Eat lightly | on Thursday'],
+  ['normal_day', january(8, '23:59'), 'NORMAL DAY | Eat as usual | on Friday'],
 ])('names the time or day of %s, since its last picture outlives it', async (state, now, words) => {
   const { light } = await wakeToDraw({ ...exampleOf(state), now }, SIZES.wide);
   expect(wordsOf(light)).toBe(words);
@@ -95,9 +115,14 @@ it('redraws a placed widget on a change, with its ring as far round as her fast'
   jest.spyOn(Date, 'now').mockReturnValue(now);
   await homeScreen.show(snapshot);
   const { light } = lastDrawn();
-  expect(wordsOf(light)).toBe('FASTING · 16:8 | until 12:00 | Then eat 12:00 – 20:00');
+  expect(wordsOf(light)).toBe('FASTING · THU | until 12:00 | Then eat 12:00 – 20:00');
 
   const { svgString } = nodesOf(light).find(({ type }) => type === 'SvgWidget').props;
   const [, filled, whole] = svgString.match(/dasharray="(\S+) (\S+)"/);
   expect(filled / whole).toBeCloseTo(12 / 16);
+});
+
+it('draws one picture for gentle mode and for nobody, since other apps can read it', async () => {
+  const gentle = await wakeToDraw(exampleOf('off'), SIZES.wide);
+  expect(await wakeToDraw(exampleOf('signed_out'), SIZES.wide)).toEqual(gentle);
 });

@@ -2,12 +2,12 @@ import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 import { fonts, palettes, radius, space, withAlpha } from '@/shared/theme';
 import { FASTING_URL, progressOf } from '../faces';
 import { ringArt, symbolArt } from './art';
-import { stillFaceAt } from './stillFace';
+import { staticFaceAt } from './staticFace';
 
 const WIDE_FROM = 260;
 const TALL_FROM = 130;
-const LARGEST_RING = 112;
-const LONGEST_LINE = 152;
+const MAX_RING_SIZE = 112;
+const MAX_LINE_WIDTH = 152;
 const FILL = { width: 'match_parent', height: 'match_parent' };
 const ROW = { flexDirection: 'row', alignItems: 'center' };
 
@@ -16,45 +16,45 @@ const Line = ({ text, ...style }) => (
   <TextWidget text={text} maxLines={1} truncate="END" allowFontScaling={false} style={style} />
 );
 
-// Type shrinks to its room. Headlines run to 6 times their height, names and captions to 10.
-const Eyebrow = ({ text, color, room = LONGEST_LINE }) => (
+// Text shrinks to fit. Headlines run to 6 times their height, names and captions to 10.
+const Eyebrow = ({ text, color, textWidth = MAX_LINE_WIDTH }) => (
   <Line
     text={text.toUpperCase()}
     color={color}
     fontFamily={fonts.bold}
-    fontSize={Math.min(11, Math.floor(room / 10))}
+    fontSize={Math.min(11, Math.floor(textWidth / 10))}
     letterSpacing={0.6}
   />
 );
 
-const Headline = ({ text, colors, room, largest = 30 }) => (
+const Headline = ({ text, colors, textWidth, maxSize = 30 }) => (
   <Line
     text={text}
     color={colors.text}
     fontFamily={fonts.heavy}
-    fontSize={Math.min(largest, Math.floor(room / 6))}
+    fontSize={Math.min(maxSize, Math.floor(textWidth / 6))}
   />
 );
 
-const Aside = ({ text, colors, room = LONGEST_LINE }) => (
+const Caption = ({ text, warns, colors, textWidth = MAX_LINE_WIDTH }) => (
   <Line
     text={text}
-    color={colors.secondary}
+    color={warns ? colors.caution : colors.secondary}
     fontFamily={fonts.medium}
-    fontSize={Math.min(13, Math.floor(room / 10))}
+    fontSize={Math.min(13, Math.floor(textWidth / 10))}
   />
 );
 
 const Art = ({ svg, side }) => <SvgWidget svg={svg} style={{ width: side, height: side }} />;
 
-function Bar({ progress, color, colors, room }) {
+function Bar({ progress, color, colors, textWidth }) {
   const shape = { height: 6, borderRadius: 3 };
-  const done = Math.max(shape.height, Math.round(room * progress));
+  const done = Math.max(shape.height, Math.round(textWidth * progress));
   return (
     <FlexWidget
       style={{
         ...shape,
-        width: room,
+        width: textWidth,
         marginTop: space.sm,
         backgroundColor: withAlpha(colors.text, 0.1),
       }}
@@ -65,32 +65,37 @@ function Bar({ progress, color, colors, room }) {
 }
 
 function Square({ face, colors, progress, width }) {
-  const room = width - 2 * space.md;
+  const textWidth = width - 2 * space.md;
   const color = colors[face.color];
   return (
     <FlexWidget style={{ ...FILL, padding: space.md }}>
       <Art svg={symbolArt(face, colors)} side={24} />
       <FlexWidget style={{ flex: 1 }} />
-      <Eyebrow text={face.name} color={color} room={room} />
-      <Headline text={face.headline} colors={colors} room={room} />
-      {face.countdown ? (
-        <Bar progress={progress} color={color} colors={colors} room={room} />
-      ) : (
-        <Aside text={face.caption} colors={colors} room={room} />
+      <Eyebrow text={face.name} color={color} textWidth={textWidth} />
+      <Headline text={face.headline} colors={colors} textWidth={textWidth} />
+      {(face.warns || !face.countdown) && (
+        <Caption text={face.caption} warns={face.warns} colors={colors} textWidth={textWidth} />
+      )}
+      {face.countdown && (
+        <Bar progress={progress} color={color} colors={colors} textWidth={textWidth} />
       )}
     </FlexWidget>
   );
 }
 
 function Wide({ face, colors, progress, width, height }) {
-  const side = Math.min(LARGEST_RING, height - 2 * space.md, width - LONGEST_LINE - 3 * space.md);
+  const side = Math.min(
+    MAX_RING_SIZE,
+    height - 2 * space.md,
+    width - MAX_LINE_WIDTH - 3 * space.md,
+  );
   return (
     <FlexWidget style={{ ...FILL, ...ROW, padding: space.md }}>
       <Art svg={ringArt(face, colors, progress)} side={side} />
       <FlexWidget style={{ flex: 1, marginLeft: space.md }}>
         <Eyebrow text={face.eyebrow} color={colors[face.color]} />
-        <Headline text={face.headline} colors={colors} room={width - side - 3 * space.md} />
-        <Aside text={face.note} colors={colors} />
+        <Headline text={face.headline} colors={colors} textWidth={width - side - 3 * space.md} />
+        <Caption text={face.note} warns={face.warns} colors={colors} />
       </FlexWidget>
     </FlexWidget>
   );
@@ -98,12 +103,16 @@ function Wide({ face, colors, progress, width, height }) {
 
 function Strip({ face, colors, progress, width }) {
   const isWide = width >= WIDE_FROM;
-  const room = width - 2 * space.md;
+  const textWidth = width - 2 * space.md;
   return (
     <FlexWidget style={{ ...FILL, ...ROW, paddingHorizontal: space.md }}>
       <FlexWidget style={{ flex: 1 }}>
-        <Eyebrow text={isWide ? face.eyebrow : face.name} color={colors[face.color]} room={room} />
-        <Headline text={face.headline} colors={colors} room={room} largest={22} />
+        <Eyebrow
+          text={isWide ? face.eyebrow : face.name}
+          color={colors[face.color]}
+          textWidth={textWidth}
+        />
+        <Headline text={face.headline} colors={colors} textWidth={textWidth} maxSize={22} />
       </FlexWidget>
       {isWide && <Art svg={ringArt(face, colors, progress)} side={44} />}
     </FlexWidget>
@@ -137,7 +146,7 @@ function FastingWidget({ Layout, ...props }) {
 /** The widget as it is now, in light and dark, for a size in dp. It cannot tick, so it names times. */
 export function drawWidget(snapshot, { width, height }) {
   const now = Date.now();
-  const face = stillFaceAt(snapshot, now);
+  const face = staticFaceAt(snapshot, now);
   const props = { face, width, height, progress: progressOf(face, now) };
   const Layout = layoutFor(props);
   return {

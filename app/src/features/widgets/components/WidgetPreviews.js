@@ -14,13 +14,13 @@ import { formatCountdown } from '@/shared/copy';
 import { useNow } from '@/shared/hooks/useNow';
 import { useTheme } from '@/shared/theme';
 import { deviceValue } from '@/storage';
-import { stillFaceAt } from '../android/stillFace';
+import { staticFaceAt } from '../android/staticFace';
 import { faceAt, progressOf } from '../faces';
 
 const ICONS = { moon: Moon, check: Check, sun: Sun, sunset: Sunset, leaf: Leaf };
-const IS_STILL = Platform.OS === 'android';
+const IS_STATIC = Platform.OS === 'android';
 
-const shownFaceAt = IS_STILL ? stillFaceAt : faceAt;
+const shownFaceAt = IS_STATIC ? staticFaceAt : faceAt;
 
 const Line = (props) => <Text maxFontSizeMultiplier={1} {...props} />;
 
@@ -32,7 +32,7 @@ function FaceIcon({ face, size }) {
 
 function SmallWidget({ face, now }) {
   const { t } = useTranslation('widgets');
-  const ticks = face.countdown && !IS_STILL;
+  const ticks = face.countdown && !IS_STATIC;
   return (
     <Card glow={face.color} gap="xs" style={styles.small}>
       <Row spread align="flex-start" gap="xs" style={styles.name}>
@@ -45,7 +45,7 @@ function SmallWidget({ face, now }) {
         {ticks ? formatCountdown(face.countdown.to - now) : face.headline}
       </Line>
       {(ticks || !face.countdown) && (
-        <Line variant="small" color="secondary">
+        <Line variant="small" color={face.warns ? 'caution' : 'secondary'}>
           {face.caption}
         </Line>
       )}
@@ -79,7 +79,7 @@ function WideWidget({ face, now }) {
             {face.eyebrow}
           </Line>
           <Line variant="title">{face.headline}</Line>
-          <Line variant="small" color="secondary">
+          <Line variant="small" color={face.warns ? 'caution' : 'secondary'}>
             {face.note}
           </Line>
         </Stack>
@@ -88,7 +88,7 @@ function WideWidget({ face, now }) {
   );
 }
 
-function laterTurn(snapshot, face, now) {
+function nextChange(snapshot, face, now) {
   const turns = (snapshot?.upcoming ?? []).filter(
     ({ at, state }) => at > now && state !== face.state,
   );
@@ -100,7 +100,7 @@ export function WidgetPreviews() {
   const now = useNow();
   const snapshot = deviceValue('widgetSnapshot').use();
   const face = shownFaceAt(snapshot, now);
-  const later = laterTurn(snapshot, face, now);
+  const later = nextChange(snapshot, face, now);
   return (
     <>
       <Row gap="gap" align="stretch">

@@ -28,7 +28,7 @@ function FastingActivity(props, environment) {
     upper: new Date(face.countdown.to),
   };
 
-  const type = (size, weight, color) => [
+  const textStyle = (size, weight, color) => [
     font({ size, weight }),
     monospacedDigit(),
     foregroundStyle(color),
@@ -45,16 +45,16 @@ function FastingActivity(props, environment) {
   const card = (modifiers) => (
     <VStack alignment="leading" spacing={6} modifiers={modifiers}>
       <HStack>
-        <Text modifiers={type(11, 'bold', ink.tint).concat(kerning(1))}>
+        <Text modifiers={textStyle(11, 'bold', ink.tint).concat(kerning(1))}>
           {face.name.toUpperCase()}
         </Text>
         <Spacer />
         {symbol}
       </HStack>
       <HStack alignment="firstTextBaseline">
-        {figure(type(32, 'bold', ink.text))}
+        {figure(textStyle(32, 'bold', ink.text))}
         <Spacer />
-        <Text modifiers={type(14, 'medium', ink.secondary)}>{face.caption}</Text>
+        <Text modifiers={textStyle(14, 'medium', ink.secondary)}>{face.caption}</Text>
       </HStack>
       {timer && (
         <ProgressView
@@ -72,7 +72,7 @@ function FastingActivity(props, environment) {
     compactLeading: symbol,
     // A running timer takes all the width that it is offered.
     compactTrailing: figure(
-      type(14, 'semibold', ink.tint).concat(
+      textStyle(14, 'semibold', ink.tint).concat(
         multilineTextAlignment('trailing'),
         frame({ width: 64, alignment: 'trailing' }),
       ),

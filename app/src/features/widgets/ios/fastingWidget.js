@@ -47,7 +47,7 @@ function FastingWidget(props, environment) {
     upper: new Date(face.countdown.to),
   };
 
-  const type = (size, weight, color) => [
+  const textStyle = (size, weight, color) => [
     font({ size, weight }),
     monospacedDigit(),
     foregroundStyle(color),
@@ -56,13 +56,15 @@ function FastingWidget(props, environment) {
   ];
   const symbol = (size) => <Image systemName={props.symbol} size={size} color={ink.tint} />;
   const eyebrow = (text) => (
-    <Text modifiers={type(11, 'bold', ink.tint).concat(kerning(1))}>{text.toUpperCase()}</Text>
+    <Text modifiers={textStyle(11, 'bold', ink.tint).concat(kerning(1))}>{text.toUpperCase()}</Text>
   );
-  const headline = (size) => <Text modifiers={type(size, 'bold', ink.text)}>{face.headline}</Text>;
-  const aside = (text) => <Text modifiers={type(13, 'medium', ink.secondary)}>{text}</Text>;
+  const headline = (size) => (
+    <Text modifiers={textStyle(size, 'bold', ink.text)}>{face.headline}</Text>
+  );
+  const caption = (text) => <Text modifiers={textStyle(13, 'medium', ink.secondary)}>{text}</Text>;
   const figure = (size) =>
     timer ? (
-      <Text timerInterval={timer} countsDown modifiers={type(size, 'bold', ink.text)} />
+      <Text timerInterval={timer} countsDown modifiers={textStyle(size, 'bold', ink.text)} />
     ) : (
       headline(size)
     );
@@ -85,7 +87,7 @@ function FastingWidget(props, environment) {
         </HStack>
         <Spacer />
         {figure(30)}
-        {aside(face.caption)}
+        {caption(face.caption)}
         {timer && progress('linear')}
       </VStack>
     ),
@@ -99,7 +101,7 @@ function FastingWidget(props, environment) {
           {eyebrow(face.eyebrow)}
           {figure(32)}
           {timer && headline(16)}
-          {aside(face.note)}
+          {caption(face.note)}
         </VStack>
         <Spacer minLength={0} />
       </HStack>
@@ -109,7 +111,7 @@ function FastingWidget(props, environment) {
         <VStack alignment="leading" spacing={0}>
           {eyebrow(face.name)}
           {figure(22)}
-          {aside(face.caption)}
+          {caption(face.caption)}
         </VStack>
         <Spacer minLength={0} />
       </HStack>

@@ -1,5 +1,5 @@
 import { atClock, DAY, stampOf } from '@demilune/core/dates';
-import { aDayInput, aFast, aWeight } from '@demilune/core/testing';
+import { aChange, aDayInput, aFast, aWeight } from '@demilune/core/testing';
 import { snapshotOf } from '../faces';
 
 /** The 7th is a Thursday, which is a low day on 5:2. */
@@ -7,6 +7,10 @@ export const january = (day, clock) => atClock(`2027-01-0${day}`, clock);
 
 const at = (now, facts) => ({ now, snapshot: snapshotOf(aDayInput(stampOf(now), facts)) });
 const fasts = [aFast(stampOf(january(6, '20:00')))];
+const ended = [aFast(stampOf(january(6, '18:00')), stampOf(january(7, '10:05')))];
+const fridayOff = {
+  changes: [aChange('2027-01-07', { exception: { date: '2027-01-08', dayOff: true } })],
+};
 const weekly = { plan: { type: '5:2' } };
 
 /** A snapshot and an instant for every face, with the words that it must show. */
@@ -25,6 +29,21 @@ export const EXAMPLES = [
     name: 'GOAL REACHED',
     headline: 'Time to eat',
     summary: 'Fasting goal reached',
+  },
+  {
+    state: 'left_open',
+    ...at(january(7, '08:00'), { fasts }),
+    now: january(7, '08:00') + 30 * DAY,
+    name: 'LAST FAST',
+    headline: 'Still open',
+    summary: 'Your last fast is still open',
+  },
+  {
+    state: 'fast_ended',
+    ...at(january(7, '10:06'), { fasts: ended }),
+    name: 'FAST ENDED',
+    headline: 'Free to eat',
+    summary: 'Fast ended, free to eat',
   },
   {
     state: 'eating',
@@ -49,6 +68,20 @@ export const EXAMPLES = [
     headline: 'until 12:00',
     summary: 'Window opens at 12:00',
     endsAt: january(8, '12:00'),
+  },
+  {
+    state: 'before_day_off',
+    ...at(january(7, '21:00'), fridayOff),
+    name: 'WINDOW CLOSED',
+    headline: 'Day off next',
+    summary: 'Day off tomorrow',
+  },
+  {
+    state: 'day_off',
+    ...at(january(8, '09:00'), fridayOff),
+    name: 'DAY OFF',
+    headline: 'Eat as usual',
+    summary: 'Day off',
   },
   {
     state: 'low_day',

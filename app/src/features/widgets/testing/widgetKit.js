@@ -14,7 +14,7 @@ export function createWidget(name, layout) {
 export function createLiveActivity(name, layout) {
   widgetKit.layouts[name] = layout;
   return {
-    getInstances: () => [...widgetKit.activities],
+    getInstances: () => widgetKit.activities.filter(({ endedBySystem }) => !endedBySystem),
     start(props, url, staleDate) {
       if (widgetKit.refusal) throw widgetKit.refusal;
       const activity = {
@@ -22,9 +22,14 @@ export function createLiveActivity(name, layout) {
         url,
         staleDate,
         update: async (next, date) => Object.assign(activity, { props: next, staleDate: date }),
-        end: async () => widgetKit.activities.splice(widgetKit.activities.indexOf(activity), 1),
+        async end() {
+          if (!widgetKit.activities.includes(activity))
+            throw Object.assign(new Error('Gone'), { code: 'ERR_LIVE_ACTIVITY_NOT_FOUND' });
+          widgetKit.activities = widgetKit.activities.filter((other) => other !== activity);
+        },
       };
       widgetKit.activities.push(activity);
+      return activity;
     },
   };
 }

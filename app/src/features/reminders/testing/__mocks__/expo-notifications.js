@@ -1,7 +1,7 @@
 // Jest takes this for expo-notifications in every test, since that library ships no mock.
 import { centre } from '../notificationCentre';
 
-export const AndroidImportance = { DEFAULT: 5 };
+export const AndroidImportance = { LOW: 4, DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const setNotificationHandler = () => {};

@@ -44,7 +44,7 @@ const aside = { weight: 500, style: 'Medium', size: 13, color: colors.secondary 
 await sharp(Buffer.from(card), { density: 72 * SCALE })
   .composite([
     place(ring, 18, 20),
-    place(line('FASTING · 16:8', eyebrow), 140, 40),
+    place(line('FASTING · THU', eyebrow), 140, 40),
     place(line('until 12:00', headline), 140, 60),
     place(line('Then eat 12:00 – 20:00', aside), 140, 95),
   ])
