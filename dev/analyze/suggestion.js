@@ -1,17 +1,33 @@
-import { dishById } from '@demilune/core/recipes/menu';
-import { planSuggestion, wordPicks } from '@demilune/core/suggestion';
-import { routineById } from '@demilune/core/workouts';
+import { addDays, dateOf } from '@demilune/core/dates';
+import { HABIT_MEALS } from '@demilune/core/meals';
+import {
+  MEAL_MODES,
+  MOVEMENT_HISTORY_DAYS,
+  moveTitle,
+  planSuggestion,
+  usualMeals,
+  wordPicks,
+} from '@demilune/core/suggestion';
+import { z } from 'zod';
 import { readDayInput } from './dayInput.js';
 
+const options = z.object({ mode: z.enum(MEAL_MODES).default('cooking') });
+
 /** What Home's card shows before any model is asked: each pick's name, then its line. */
-export function analyze(input) {
-  const picks = planSuggestion(readDayInput(input));
+export function analyze(given) {
+  const input = readDayInput(given);
+  const today = dateOf(input.now);
+  const from = addDays(today, -MOVEMENT_HISTORY_DAYS);
+  const habits = {
+    modes: { [planSuggestion(input).slot.key]: options.parse(given).mode },
+    usuals: usualMeals(input.meals.slice(-HABIT_MEALS)),
+    workoutLogs: input.workoutLogs.filter(({ date }) => from <= date && date <= today),
+  };
+  const picks = planSuggestion(input, { habits });
   const { mealTip, exerciseTip } = wordPicks(picks);
-  const dish = dishById(picks.meal.dishId);
-  const routine = routineById(picks.move.routineId);
   return {
-    mealTip: `${dish.title}. ${mealTip}`,
-    exerciseTip: `${routine.title}, ${routine.minutes} min. ${exerciseTip}`,
-    mealKcal: dish.kcal,
+    mealTip: `${picks.meal.dish.title}. ${mealTip}`,
+    exerciseTip: `${moveTitle(picks.move)}, ${picks.move.minutes} min. ${exerciseTip}`,
+    mealKcal: picks.meal.dish.kcal,
   };
 }

@@ -17,6 +17,10 @@ for (const [name, member] of Object.entries(MEMBERS))
     await app.signIn(member);
     await app.button('Settings').click();
     await app.button('Reminders').click();
+    if (name === 'closed') {
+      await page.getByRole('switch', { name: /^Weigh in/ }).click();
+      await page.getByRole('checkbox', { name: 'Sun' }).click();
+    }
     await app.shot(`reminders-${name}`);
     await app.button('Back').click();
     await app.button(/widget/i).click();

@@ -1,3 +1,6 @@
-export { planSuggestion, shortlistFor, withoutPicks } from './plan.js';
+export { MEAL_MODES } from './dishes.js';
+export { MOVEMENT_HISTORY_DAYS } from './movement.js';
+export { planSuggestion, shortlistFor, shortlistToSend } from './plan.js';
 export { RECENT_DAYS, recentHistory } from './recent.js';
-export { wordPicks } from './wording.js';
+export { usualMeals } from './usuals.js';
+export { moveTitle, wordPicks } from './wording.js';

@@ -1,44 +1,53 @@
 import { addDays, atClock, clockOf, dateOf, HOUR, instantOf, MINUTE } from '../dates/index.js';
 import { describeDay } from '../day/index.js';
-import { totalsOf } from '../meals/index.js';
+import { totalsOf, usualClockOf } from '../meals/index.js';
 
-const NIGHT = { from: '22:00', to: '05:00' };
-const USUAL_BREAKFAST = '08:00';
+const NIGHT = { from: '22:00', to: '06:00' };
 const MAIN_MEALS = [
-  { type: 'breakfast', from: NIGHT.to, to: '11:00' },
+  { type: 'breakfast', from: '04:00', to: '11:00' },
   { type: 'lunch', from: '11:00', to: '15:00' },
   { type: 'dinner', from: '17:00', to: NIGHT.from },
 ];
-// A fast that ends longer than this before her window is not stretched to meet it.
-const LONGEST_WAIT_FOR_WINDOW = 2 * HOUR;
 const FULL_FOR = 2 * HOUR;
-const SMALLEST_MAIN_KCAL = 200;
+const MIN_MAIN_MEAL_KCAL = 200;
 // Between mealtimes the clock calls everything a snack, a late lunch too.
-const LARGEST_SNACK_KCAL = 350;
+const MAX_SNACK_KCAL = 350;
+// Black coffee or tea with a dash of milk is not eating.
+const MIN_EATING_KCAL = 30;
 
 export const isNight = (clock) => clock >= NIGHT.from || clock < NIGHT.to;
 
-function endOfFast({ endsAt, window }) {
-  const wait = window ? window.opensAt - endsAt : -1;
-  return wait >= 0 && wait <= LONGEST_WAIT_FOR_WINDOW
-    ? { waitsFor: 'window', at: window.opensAt }
-    : { waitsFor: 'fastEnd', at: endsAt };
-}
+export const isMainMeal = ({ type, items }) =>
+  totalsOf(items).kcal >= (type === 'snack' ? MAX_SNACK_KCAL : MIN_MAIN_MEAL_KCAL);
 
-function nextChanceToEat({ fasting, date }, now) {
-  if (fasting.state === 'fasting') return endOfFast(fasting);
-  if (fasting.state === 'window_closed') return { waitsFor: 'window', at: fasting.endsAt };
-  const clock = clockOf(now);
-  const isHerMealtime = ['eating', 'closing_soon', 'goal_reached'].includes(fasting.state);
-  if (isHerMealtime || !isNight(clock)) return { waitsFor: null, at: now };
-  const morning = clock < NIGHT.to ? date : addDays(date, 1);
-  return { waitsFor: 'morning', at: atClock(morning, USUAL_BREAKFAST) };
+const lastEatenAt = (meals) =>
+  meals.length > 0 ? Math.max(...meals.map(({ eatenAt }) => instantOf(eatenAt))) : null;
+
+/** Whether she has eaten anything, as far as `meals` show, since an instant. */
+export const hasEatenSince = (meals, instant) =>
+  meals.some(
+    ({ eatenAt, items }) => instantOf(eatenAt) > instant && totalsOf(items).kcal >= MIN_EATING_KCAL,
+  );
+
+/** When the ring says that she can eat, or the morning if that is in the night and outside her window. */
+function nextChanceToEat({ fasting: { state, eatsAt, window } }, { now, breaksFast }) {
+  const at = eatsAt ?? now;
+  const clock = clockOf(at);
+  const isFasting = state === 'fasting';
+  // She is never asked to go to bed on a finished fast.
+  const isBedtime = isFasting || breaksFast ? clock < NIGHT.to : isNight(clock);
+  if (!isBedtime || window?.opensAt <= at) {
+    if (eatsAt === null) return { waitsFor: null, at };
+    return { waitsFor: isFasting ? 'fastEnd' : 'window', at };
+  }
+  const morning = addDays(dateOf(at), clock < NIGHT.to ? 0 : 1);
+  return {
+    waitsFor: isFasting ? 'fastEndsOvernight' : 'morning',
+    at: atClock(morning, usualClockOf('breakfast')),
+  };
 }
 
 const mainMealAt = (clock) => MAIN_MEALS.find(({ from, to }) => clock >= from && clock < to)?.type;
-
-const isMainMeal = ({ type, items }) =>
-  totalsOf(items).kcal >= (type === 'snack' ? LARGEST_SNACK_KCAL : SMALLEST_MAIN_KCAL);
 
 /** The main meals that she still has time for, the one that is due first. */
 function mealsAhead(at, { closesAt, lastMealAt, typesHad }) {
@@ -50,27 +59,32 @@ function mealsAhead(at, { closesAt, lastMealAt, typesHad }) {
   if (lastMealAt === null) {
     return { due: mainMealAt(clock) ?? (later.length > 0 ? 'lunch' : 'dinner'), later };
   }
-  const due = mainMealAt(clock);
-  const hasHadIt =
-    at - lastMealAt < FULL_FOR || [...typesHad, mainMealAt(clockOf(lastMealAt))].includes(due);
-  return { due: hasHadIt ? undefined : due, later };
+  const current = mainMealAt(clock);
+  if (!current || [...typesHad, mainMealAt(clockOf(lastMealAt))].includes(current))
+    return { later };
+  // A late breakfast puts lunch off, and does not replace it.
+  return at - lastMealAt < FULL_FOR ? { later: [current, ...later] } : { due: current, later };
 }
 
 /**
  * When she will next eat and what sort of meal that is: `{ at, waitsFor, day, mealType, mealsLeft,
- * minutesLeft, lastMealAt, kcalLeftBehind }`. `day` is the day on which it falls, so tomorrow's meal
- * has tomorrow's budget; `kcalLeftBehind` is what today's closed window left uneaten.
+ * minutesLeft, lastMealAt, breaksFast, uneatenKcal }`. `day` is the day on which it falls, so
+ * tomorrow's meal has tomorrow's budget; `uneatenKcal` is what today's closed window left.
  */
 export function nextOccasion(input, today) {
-  const { at, waitsFor } = nextChanceToEat(today, input.now);
+  const { state, endedFast } = today.fasting;
+  const breaksFast =
+    (state === 'goal_reached' || endedFast !== null) &&
+    !hasEatenSince(input.meals, atClock(today.date));
+  const { at, waitsFor } = nextChanceToEat(today, { now: input.now, breaksFast });
   const day = dateOf(at) === today.date ? today : describeDay({ ...input, now: at });
-  const { window } = day.fasting;
-  const closesAt = window && window.opensAt <= at ? window.closesAt : Infinity;
+  const closesAt = day.fasting.window?.closesAt ?? Infinity;
 
-  const had = input.meals.filter((meal) => meal.date === day.date && isMainMeal(meal));
+  const mainMealsOn = (date) =>
+    input.meals.filter((meal) => meal.date === date && isMainMeal(meal));
+  const had = mainMealsOn(day.date);
+  const lastMealAt = lastEatenAt(had);
   const typesHad = had.map(({ type }) => type);
-  const eatenAt = had.map((meal) => instantOf(meal.eatenAt));
-  const lastMealAt = eatenAt.length > 0 ? Math.max(...eatenAt) : null;
   const { due, later } = mealsAhead(at, { closesAt, lastMealAt, typesHad });
   const isFull = lastMealAt !== null && at - lastMealAt < FULL_FOR;
   const upcoming = !due && isFull && !waitsFor ? later[0] : undefined;
@@ -82,7 +96,8 @@ export function nextOccasion(input, today) {
     mealType: due ?? upcoming ?? 'snack',
     mealsLeft: later.length + (due ? 1 : 0),
     minutesLeft: (closesAt - at) / MINUTE,
-    lastMealAt,
-    kcalLeftBehind: day !== today && today.fasting.state === 'window_closed' ? today.remaining : 0,
+    lastMealAt: lastEatenAt(mainMealsOn(today.date)),
+    breaksFast,
+    uneatenKcal: day !== today && state === 'window_closed' ? today.remaining : 0,
   };
 }

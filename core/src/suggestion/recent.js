@@ -1,7 +1,7 @@
 import { daysBetween } from '../dates/index.js';
 
 export const RECENT_DAYS = 7;
-export const MOST_RECENT = { foods: 40, workouts: 14 };
+export const MAX_RECENT = { foods: 40, workouts: 14 };
 
 /** What she has lately eaten and done, from her records up to `today`, oldest first. */
 export function recentHistory(today, { meals, workoutLogs }) {
@@ -9,9 +9,9 @@ export function recentHistory(today, { meals, workoutLogs }) {
   return {
     foods: meals
       .flatMap((meal) => meal.items.map(({ name }) => ({ name, daysAgo: daysAgo(meal) })))
-      .slice(-MOST_RECENT.foods),
+      .slice(-MAX_RECENT.foods),
     workouts: workoutLogs
       .map((log) => ({ workoutId: log.workoutId, minutes: log.minutes, daysAgo: daysAgo(log) }))
-      .slice(-MOST_RECENT.workouts),
+      .slice(-MAX_RECENT.workouts),
   };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { atClock, stampOf } from '@demilune/core/dates';
-import { shortlistFor, wordPicks } from '@demilune/core/suggestion';
+import { shortlistFor, shortlistToSend, wordPicks } from '@demilune/core/suggestion';
 import { aDayInput, aPeriod } from '@demilune/core/testing';
 import { perform } from '../platform/callable.js';
 import {
@@ -17,8 +17,8 @@ import {
 import * as suggestion from './suggestion.js';
 
 const DATE = '2027-01-12';
-const shortlist = shortlistFor(
-  aDayInput(stampOf(atClock(DATE, '13:00')), { periods: [aPeriod(DATE)] }),
+const shortlist = shortlistToSend(
+  shortlistFor(aDayInput(stampOf(atClock(DATE, '13:00')), { periods: [aPeriod(DATE)] })),
 );
 const recent = { foods: [], workouts: [{ workoutId: 'period-ease', minutes: 9, daysAgo: 1 }] };
 const CHOICE = { meal: '2b', move: '1a' };

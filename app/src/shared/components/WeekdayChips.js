@@ -3,7 +3,7 @@ import { space } from '../theme';
 import { Chip } from './Chip';
 import { Row } from './Stack';
 
-const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** A chip for each day of the week. `selected` and `onPress` speak weekdays, with 0 for Sunday. */
 export function WeekdayChips({ label, selected, onPress }) {

@@ -1,42 +1,53 @@
 // What the model is told of the planner's shortlist. All that it can say back is two ids.
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../../input/index.js';
-import { dishById, MENU } from '../../recipes/menu/index.js';
-import { dateField, idField, MEAL_TYPES } from '../../records/index.js';
+import { dateField, EFFORTS, idField, MEAL_TYPES } from '../../records/index.js';
 import { toneFaults } from '../../tone/index.js';
-import { routineById, ROUTINES } from '../../workouts/index.js';
-import { MOST_RECENT, RECENT_DAYS } from '../recent.js';
+import { ACTIVITIES, activityById, routineById, ROUTINES } from '../../workouts/index.js';
+import { shippedDishes } from '../dishes.js';
+import { MAX_OPTIONS_SENT } from '../plan.js';
+import { MAX_RECENT, RECENT_DAYS } from '../recent.js';
 import { MEAL_LINES, MOVE_LINES } from '../wording.js';
 
 const KINDS_OF_MOVEMENT = ['stretch', 'cardio', 'strength', 'core'];
 
 const idIn = (list) => z.enum(list.map(({ id }) => id));
 
-const meal = z.strictObject({
-  dishId: idIn(MENU),
+const mealFacts = z.strictObject({
   reason: z.enum(Object.keys(MEAL_LINES)),
   mealType: z.enum(MEAL_TYPES),
   clock: z.iso.time({ precision: -1 }).nullable(),
   tomorrow: z.boolean(),
   kcalLeft: z.int().min(0).max(20_000).nullable(),
 });
-const move = z.strictObject({ routineId: idIn(ROUTINES), reason: z.enum(Object.keys(MOVE_LINES)) });
+const foodName = z.string().max(TEXT_LIMITS.name);
+const meal = z.discriminatedUnion('mode', [
+  ...['cooking', 'buying'].map((mode) =>
+    mealFacts.extend({ mode: z.literal(mode), dishId: idIn(shippedDishes(mode)) }),
+  ),
+  mealFacts.extend({ mode: z.literal('usuals'), dishId: idField, title: foodName }),
+]);
+const move = z.strictObject({
+  workoutId: idIn([...ROUTINES, ...ACTIVITIES]),
+  effort: z.enum(EFFORTS),
+  minutes: z.int().min(0),
+  isHers: z.boolean(),
+  reason: z.enum(Object.keys(MOVE_LINES)),
+});
 
 export const shortlistSchema = z.strictObject({
   date: dateField.refine((date) => date >= '1970-01-01'),
-  meals: z.array(meal).min(1).max(MENU.length),
-  moves: z.array(move).min(1).max(ROUTINES.length),
+  meals: z.array(meal).min(1).max(MAX_OPTIONS_SENT),
+  moves: z.array(move).min(1).max(MAX_OPTIONS_SENT),
 });
 
 const daysAgo = z.int().min(0).max(RECENT_DAYS);
 
 export const recentSchema = z.strictObject({
-  foods: z
-    .array(z.strictObject({ name: z.string().max(TEXT_LIMITS.name), daysAgo }))
-    .max(MOST_RECENT.foods),
+  foods: z.array(z.strictObject({ name: foodName, daysAgo })).max(MAX_RECENT.foods),
   workouts: z
     .array(z.strictObject({ workoutId: idField, minutes: z.int().min(0), daysAgo }))
-    .max(MOST_RECENT.workouts),
+    .max(MAX_RECENT.workouts),
 });
 
 /** Each option with each of its lines, under an id such as "2b". */
@@ -49,17 +60,23 @@ const variantsOf = (options, linesByReason) =>
     })),
   );
 
-function describeDish({ dishId }) {
-  const { title, minutes, proteinG } = dishById(dishId);
+// She may have named a food "period chocolate".
+const tellsOfCycle = (name) => toneFaults(name).includes('cycle');
+
+function describeDish({ mode, dishId, title: ownTitle }) {
+  if (mode === 'usuals')
+    return { dish: tellsOfCycle(ownTitle) ? 'One of her usual meals' : ownTitle };
+  const { title, minutes, proteinG } = shippedDishes(mode).find(({ id }) => id === dishId);
   return { dish: title, minutesToMake: minutes, proteinG: Math.round(proteinG) };
 }
 
 // A routine goes by its kind and effort, since its title may tell of her cycle.
-function describeRoutine({ routineId }) {
-  const routine = routineById(routineId);
-  if (!routine) return { kinds: ['her own activity'] };
+function describeWorkout({ workoutId, effort, minutes }) {
+  const routine = routineById(workoutId);
+  if (!routine)
+    return { kinds: [activityById(workoutId)?.title ?? 'Other exercise'], effort, minutes };
   const kinds = routine.tags.filter((tag) => KINDS_OF_MOVEMENT.includes(tag));
-  return { kinds, effort: routine.effort, minutes: routine.minutes };
+  return { kinds, effort: routine.effort, minutes };
 }
 
 /**
@@ -78,12 +95,11 @@ export function questionAbout({ date, meals, moves }, recent) {
   return {
     data: {
       meals: listed(variants.meal, describeDish),
-      moves: listed(variants.move, describeRoutine),
-      // She may have named a food "period chocolate".
-      eatenLately: recent.foods.filter(({ name }) => !toneFaults(name).includes('cycle')),
-      doneLately: recent.workouts.map(({ workoutId, ...done }) => ({
-        ...describeRoutine({ routineId: workoutId }),
-        ...done,
+      moves: listed(variants.move, describeWorkout),
+      eatenLately: recent.foods.filter(({ name }) => !tellsOfCycle(name)),
+      doneLately: recent.workouts.map((done) => ({
+        ...describeWorkout(done),
+        daysAgo: done.daysAgo,
       })),
     },
     schema: z.object({ meal: idIn(variants.meal.flat()), move: idIn(variants.move.flat()) }),

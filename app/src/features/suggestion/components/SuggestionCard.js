@@ -1,130 +1,70 @@
-import { dishById } from '@demilune/core/recipes/menu';
-import { routineById } from '@demilune/core/workouts';
-import { useNavigation } from '@react-navigation/native';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { MINUTE } from '@demilune/core/dates';
+import { wordPicks } from '@demilune/core/suggestion';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { FoodPicture } from '@/features/plates';
 import { Card } from '@/shared/components/Card';
-import { Chevron } from '@/shared/components/Chevron';
-import { IconButton } from '@/shared/components/IconButton';
-import { IconTile } from '@/shared/components/IconTile';
 import { SectionTitle } from '@/shared/components/SectionTitle';
-import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { Touchable } from '@/shared/components/Touchable';
-import { size, space, useTheme } from '@/shared/theme';
+import { useNow } from '@/shared/hooks/useNow';
 import { useToday } from '@/storage';
-import { useRefresh } from '../hooks/useRefresh';
-import { useSuggestion } from '../hooks/useSuggestion';
+import { useSuggestionHabits } from '../hooks/useSuggestionHabits';
+import { picksOn, storedSuggestion } from '../storedSuggestion';
+import { slotName } from '../wording';
+import { ExerciseTip } from './ExerciseTip';
+import { MealTip } from './MealTip';
+import { ModeChoice } from './ModeChoice';
+import { RefreshButton } from './RefreshButton';
+import { TipPlaceholder } from './Tip';
 
-function Tip({ tile, title, facts, color, tip, ...props }) {
-  return (
-    <Touchable style={styles.tip} {...props}>
-      {tile}
-      <Stack fill>
-        <Text variant="strong">{title}</Text>
-        <Text variant="small" color="secondary">
-          <Text variant="smallStrong" color={color}>
-            {facts}
-          </Text>
-          {` · ${tip}`}
-        </Text>
-      </Stack>
-      <Chevron />
-    </Touchable>
-  );
+function whyNoUsual({ usuals, usualsStatus }) {
+  if (usualsStatus === 'failed') return 'unread';
+  return usuals.length === 0 ? 'none' : 'noneFits';
 }
 
-const MealTip = memo(function MealTip({ dishId, tip }) {
+const Suggestion = memo(function Suggestion({ today, habits }) {
   const { t } = useTranslation('suggestion');
-  const navigation = useNavigation();
-  const hideNumbers = useToday((today) => today.profile.hideNumbers);
-  const onPeriod = useToday((today) => today.cycle.phase === 'period');
-  const dish = dishById(dishId);
-  const dishSize = hideNumbers
-    ? t('duration.minutes', { minutes: dish.minutes })
-    : t('kcal', { kcal: dish.kcal });
-  return (
-    <Tip
-      testID="meal-tip"
-      tile={<FoodPicture recipe={dish} size={44} />}
-      title={dish.title}
-      facts={onPeriod && dish.hasIron ? t('withIron', { dishSize }) : dishSize}
-      color="calories"
-      tip={tip}
-      onPress={() => navigation.navigate('Recipe', { recipeId: dishId })}
-    />
-  );
-});
+  useNow(MINUTE);
+  const picks = picksOn(today.date, habits, storedSuggestion.use());
+  const { slot, meal, move } = picks;
+  const { mealTip, exerciseTip } = wordPicks(picks);
+  const awaitsUsuals = slot.mode === 'usuals' && habits.usualsStatus === 'loading';
+  const notes = [
+    slot.key in habits.modes && t('remembered', { slot: slotName(slot) }),
+    ('line' in meal || 'line' in move) && t('byAi'),
+    t('notMedicalAdvice'),
+  ];
 
-const ExerciseTip = memo(function ExerciseTip({ routineId, tip }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const routine = routineById(routineId);
-  return (
-    <Tip
-      testID="exercise-tip"
-      tile={<IconTile icon={PersonStanding} />}
-      title={routine.title}
-      facts={t('duration.minutes', { minutes: routine.minutes })}
-      color="accent"
-      tip={tip}
-      onPress={() => navigation.navigate('Routine', { routineId })}
-    />
-  );
-});
-
-// Apart from the card, so that a change to her day redraws only the tip that it changes.
-const Tips = memo(function Tips({ today }) {
-  const { t } = useTranslation('suggestion');
-  const { picks, tips, byAi } = useSuggestion(today);
-  return (
-    <>
-      <MealTip dishId={picks.meal.dishId} tip={tips.mealTip} />
-      <ExerciseTip routineId={picks.move.routineId} tip={tips.exerciseTip} />
-      <Text variant="small" color="secondary">
-        {byAi ? `${t('byAi')} ${t('notMedicalAdvice')}` : t('notMedicalAdvice')}
-      </Text>
-    </>
-  );
-});
-
-// Deferred, so that her new total or her fast is drawn before any advice on it.
-const DeferredTips = () => <Tips today={useDeferredValue(useToday())} />;
-
-export function SuggestionCard() {
-  const { t } = useTranslation('suggestion');
-  const { colors } = useTheme();
-  const { refresh, refreshing } = useRefresh();
   return (
     <Card>
       <SectionTitle title={t('title')}>
-        {refreshing ? (
-          <ActivityIndicator
-            aria-label={t('refreshing')}
-            color={colors.accent}
-            style={styles.refresh}
-          />
-        ) : (
-          <IconButton
-            plain
-            icon={RefreshCw}
-            label={t('refresh')}
-            onPress={refresh}
-            style={styles.refresh}
-          />
-        )}
+        <RefreshButton habits={habits} />
       </SectionTitle>
-      <DeferredTips />
+      <ModeChoice slotKey={slot.key} label={slotName(slot)} mode={slot.mode} />
+      {meal.mode !== slot.mode && !awaitsUsuals && (
+        <Text variant="small" color="secondary">
+          {t(`usuals.${whyNoUsual(habits)}`)}
+        </Text>
+      )}
+      {awaitsUsuals ? (
+        <TipPlaceholder />
+      ) : (
+        <MealTip mode={meal.mode} dish={meal.dish} tip={mealTip} isForTomorrow={meal.tomorrow} />
+      )}
+      {habits.workoutsStatus === 'loading' ? (
+        <TipPlaceholder />
+      ) : (
+        <ExerciseTip {...move} tip={exerciseTip} />
+      )}
+      <Text variant="small" color="secondary">
+        {notes.filter(Boolean).join(' ')}
+      </Text>
     </Card>
   );
-}
-
-const styles = StyleSheet.create({
-  // A full-size target that does not make the title's line taller.
-  refresh: { width: size.touch, height: size.touch, marginVertical: -14, marginRight: -13 },
-  tip: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
 });
+
+export function SuggestionCard() {
+  // Both are deferred, so that her new total or her fast is drawn before any advice on it.
+  const today = useDeferredValue(useToday());
+  const habits = useSuggestionHabits(today.date);
+  return <Suggestion today={today} habits={habits} />;
+}
