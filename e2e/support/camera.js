@@ -15,6 +15,8 @@ export async function pointCameraAt(page, sample) {
           height: image.height,
         });
         const stream = canvas.captureStream();
+        // The app mirrors any camera that does not say it faces away.
+        stream.getTracks()[0].getSettings = () => ({ facingMode: 'environment' });
         // A canvas sends a frame only when it is drawn on.
         const timer = setInterval(() => {
           if (stream.active) canvas.getContext('2d').drawImage(image, 0, 0);

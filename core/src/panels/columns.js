@@ -30,16 +30,20 @@ function cellsOf(rows, at, fromOcr) {
   };
 }
 
-/** How many times `other`'s figures are `column`'s, if enough rows agree on that. */
-function ratioBetween(column, other) {
+const ratioIn = (nutrient, column, other) =>
+  likeliest(other.cells[nutrient])?.value / likeliest(column.cells[nutrient])?.value;
+
+/** How many times `other`'s figures are `column`'s, if enough rows agree, or the energy and the serving do. */
+function ratioBetween(column, other, serving) {
   const ratios = Object.keys(column.cells)
-    .map(
-      (nutrient) =>
-        likeliest(other.cells[nutrient])?.value / likeliest(column.cells[nutrient])?.value,
-    )
+    .map((nutrient) => ratioIn(nutrient, column, other))
     .filter((ratio) => ratio > 0 && ratio < Infinity);
   const needed = Math.max(2, Math.min(MIN_ROWS_IN_RATIO, ratios.length - 1));
-  return ratios.find((ratio) => ratios.filter((each) => isNear(each, ratio)).length >= needed);
+  const ofEnergy = ratioIn('energy', column, other);
+  return (
+    ratios.find((ratio) => ratios.filter((each) => isNear(each, ratio)).length >= needed) ??
+    (isNear(ofEnergy, serving?.value / 100) ? ofEnergy : undefined)
+  );
 }
 
 /** A column is for 100 g, whatever was read above it, if another holds one serving's share of it. */
@@ -118,7 +122,7 @@ export function pickColumn(transcript, fromOcr) {
     serving: basis === 'serving' && !(isAlone && isFirst) ? ownWeight : serving,
     echoes: proven
       .filter((other) => other !== column && other.prepared === column.prepared)
-      .map((other) => ({ cells: other.cells, ratio: ratioBetween(column, other) }))
+      .map((other) => ({ cells: other.cells, ratio: ratioBetween(column, other, serving) }))
       .filter(({ ratio }) => ratio),
   };
 }

@@ -43,17 +43,19 @@ function candidatesFor(row, columns, most) {
   const offered = own.length > 0 ? own.flat() : standIns;
   return offered
     .filter(({ value }, at) => offered.findIndex((other) => other.value === value) === at)
-    .map(({ value, slack }) => ({
-      value,
-      slack,
-      cost:
+    .map(({ value, slack }) => {
+      const repeats = (other) =>
+        Math.abs(other.value - value) <= other.slack + slack + 0.02 * value;
+      const cost =
         costAcross(own, (other) => other.value === value, COST.misread) +
-        costAcross(
-          echoed,
-          (other) => Math.abs(other.value - value) <= other.slack + slack + 0.02 * value,
-          COST.againstEcho,
-        ),
-    }))
+        costAcross(echoed, repeats, COST.againstEcho);
+      return {
+        value,
+        slack,
+        cost,
+        isAgainstEchoes: echoed.length > 0 && !echoed.flat().some(repeats),
+      };
+    })
     .sort(byCost)
     .slice(0, MAX_CANDIDATES);
 }
@@ -85,6 +87,30 @@ function judged(picks, minor, grams) {
 }
 
 /**
+ * Figures pieced together from looks that disagree can add up by chance. Unless one look saw nothing
+ * against them, this gives the rows on which most looks did not agree.
+ */
+function patchedRows(values, columns) {
+  const rows = Object.keys(values);
+  const saw =
+    (row) =>
+    ({ cells }) =>
+      cells[row].some(({ value }) => value === values[row]);
+  const contradicts = (row) => (column) => column.cells[row].length > 0 && !saw(row)(column);
+  if (columns.some((column) => !rows.some((row) => contradicts(row)(column)))) return [];
+  return rows.filter((row) => {
+    const against = columns.filter(contradicts(row)).length;
+    return against > 0 && against >= columns.filter(saw(row)).length;
+  });
+}
+
+/** One row at odds with the next column may be a slip there. More mean that the rows were mixed up. */
+function rowsAgainstEchoes(picks) {
+  const rows = Object.keys(picks).filter((row) => picks[row].isAgainstEchoes);
+  return rows.length > 1 ? rows : [];
+}
+
+/**
  * The likeliest `values` of energy, protein, carbs and fat in `grams` of food, from the same column
  * in one or more transcripts. A row that was not read has none. `unsure` lists the rows that could
  * as well say something else.
@@ -111,6 +137,10 @@ export function settleFigures(columns, grams = Infinity) {
   return {
     values,
     addsUp: best.addsUp,
-    unsure: Object.keys(values).filter((row) => rivals.some(differs(row))),
+    unsure: [
+      ...Object.keys(values).filter((row) => rivals.some(differs(row))),
+      ...patchedRows(values, columns),
+      ...rowsAgainstEchoes(best.picks),
+    ],
   };
 }

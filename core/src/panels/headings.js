@@ -1,5 +1,5 @@
 import { weightIn } from './readings.js';
-import { folded, withDigitsMended } from './terms.js';
+import { folded, nutrientNamed, withDigitsMended } from './terms.js';
 
 // These match print with its spaces taken out, since OCR keeps few of them.
 const PER_100 =
@@ -12,11 +12,14 @@ const REFERENCE = /%|reference|referenz|adult|gda|rda|nrv/;
 const AS_SOLD =
   /(?:un|non|on|sin|nicht)-?(?:prepar|cooked|cuit|bereid|zubereitet|diluted)|without|assold|telquevendu/;
 const PREPARED =
-  /prepar|cooked|cuit|cott[oa]|cocid|gekocht|gekookt|bereid|zubereit|dilu|madeup|冲调|(?:with|avec|mit|con|met|\+).*(?:milk|lait|milch|leche|latte|melk|water)/;
+  /prepar|cooked|(?<!bis)cuit|(?<!bis|ri)cott[oa]|cocid|gekocht|gekookt|bereid|zubereit|dilu|madeup|冲调|(?:with|avec|mit|con|met|\+).*(?:milk|lait|milch|leche|latte|melk|water)/;
 const SERVING_SIZE =
   /se[rn][a-z.]{0,5}s[il1]?[zs2]e|serves\d+g|portionsize|portionsgr|tamano|^(?:per|pour|par)(?!100)\d.*\(\d+(?:g|9|ml)\)|份量|食用量|^por[cz]i[oó]ne?:/;
 const MENTIONS_SERVING =
   /(?:porti[oe]n?s?|serving|porzion[ei]|(?:ra|por)cion(?:es)?)(?:de|of|van|a|da|[=:(])\(?(?:\d|$)|\d(?:g|ml)\)?(?:serving|portion)|\dportions$/;
+const TITLE = /nutri|nahrwert|voedingsw|typical|[营營][养養]/;
+const NEGLIGIBLE =
+  /negligible|negligeable|geringfugig|verwaarloosba|insignifica|trascurabil|significant ?source/;
 const PACK_WEIGHT = /net(?:t?o|w|q|\d|:)|净含量/;
 
 const squeezed = (text) =>
@@ -29,6 +32,18 @@ export const statesServing = (line) => SERVING_SIZE.test(squeezed(line));
 
 /** Whether a line gives the serving in passing: "This pack has 4 portions of 100 g". */
 export const mentionsServing = (line) => MENTIONS_SERVING.test(squeezed(line));
+
+export const isPanelTitle = (line) => TITLE.test(squeezed(line));
+
+/** The nutrients that a pack leaves out of its table with "Contains negligible amounts of fat and salt". */
+export function negligibleIn(text) {
+  const [, list = ''] = folded(text).split(NEGLIGIBLE);
+  return list
+    .split(/(?<!sat)\./)[0]
+    .split(/,|and|\b(?:et|und|en|y|e|or)\b/)
+    .map(nutrientNamed)
+    .filter(Boolean);
+}
 
 export const statesPackWeight = (line) => PACK_WEIGHT.test(squeezed(line));
 

@@ -1,4 +1,10 @@
-export { mentionsServing, statesPackWeight, statesServing } from './headings.js';
+export {
+  isPanelTitle,
+  mentionsServing,
+  negligibleIn,
+  statesPackWeight,
+  statesServing,
+} from './headings.js';
 export { weightIn } from './readings.js';
 export { readPanel } from './readPanel.js';
 export { doubtsOf, panelForm, valuesOfPanel } from './review.js';

@@ -128,3 +128,21 @@ test('no transcript gives figures that no food could have', () => {
     { seed: 18, numRuns: 500 },
   );
 });
+
+test('does not piece a sum together from two looks that each saw something else', () => {
+  const looks = [oats({ Fat: '1.5 g' }), oats({ Carbohydrate: '21 g' })];
+  assert.deepEqual(readPanel(looks, OCR).doubts, ['carbsG', 'fatG']);
+});
+
+test('doubts rows that add up but are not those of the serving beside them', () => {
+  const swapped = {
+    Energy: '375 kcal|150 kcal',
+    Fat: '8 g|3.2 g',
+    Carbs: '11 g|24 g',
+    Protein: '60 g|4.4 g',
+  };
+  assert.deepEqual(readPanel([panel('Per 100 g|Per 40 g', swapped)]).doubts, [
+    'proteinG',
+    'carbsG',
+  ]);
+});

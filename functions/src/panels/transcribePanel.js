@@ -11,7 +11,8 @@ words that say what amount it is for. Leave out columns of percentages.
 "rows" has only energy, fat, saturates, carbohydrate, sugars, polyols, fibre, protein and alcohol, \
 where printed. "name" is the row's name in English, with any unit printed beside it. "cells" has \
 one entry for each heading, exactly as printed, such as "1604 kJ / 378 kcal", "<0.5 g" or "Trace". \
-A cell that is blank, hidden or unclear is an empty string. Never calculate, convert or guess.
+A cell that is blank, hidden or unclear is an empty string. A nutrient that a note calls negligible \
+is a row of "Trace". Never calculate, convert or guess.
 "serving" is the serving size as printed, with its weight, or empty.
 If the photo has no nutrition panel, "headings" and "rows" are empty.`;
 

@@ -1,6 +1,6 @@
 import { readBarcode } from '@demilune/core/meals';
 import { scanFromURLAsync } from 'expo-camera';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { prepareBarcodeReader } from './barcodeReader';
 
 const BARCODE_TYPES = ['ean13', 'ean8', 'upc_a', 'upc_e'];
@@ -14,7 +14,7 @@ export async function barcodeOn(uri) {
 
 /**
  * The props that make a CameraView call `onBarcode`, if given, for each new code that comes into
- * view. It is given undefined for one that is misread.
+ * view. It is given undefined for one that is misread, and returns false to be given a code again.
  */
 export function useBarcodeScanner(onBarcode) {
   // In a browser the camera goes on calling the first handler that it was given.
@@ -23,12 +23,11 @@ export function useBarcodeScanner(onBarcode) {
   useEffect(() => {
     handler.current = onBarcode;
   });
-  useState(() => onBarcode && prepareBarcodeReader());
+  useEffect(() => void prepareBarcodeReader(), []);
 
   function onBarcodeScanned({ data }) {
-    if (data === lastSeen.current) return;
-    lastSeen.current = data;
-    handler.current(readBarcode(data));
+    if (data !== lastSeen.current && handler.current(readBarcode(data)) !== false)
+      lastSeen.current = data;
   }
   return onBarcode && { barcodeScannerSettings: { barcodeTypes: BARCODE_TYPES }, onBarcodeScanned };
 }

@@ -29,7 +29,9 @@ export const packagedCopy = {
     check: 'Check this',
     notRead: 'Not read',
     confirm: 'They match the pack',
-    answered: 'The panel has been read.',
+    unread: 'This photo hasn’t been read. You can type its figures below.',
+    read: 'Read the photo',
+    answered: 'Your latest photo has been read, and nothing below has changed.',
     useAnswer: 'Use its figures',
   },
   doubts: {

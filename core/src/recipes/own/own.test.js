@@ -55,10 +55,21 @@ test('the servings are found in a plain list, whose first line is no title', () 
   }
 });
 
+test('a second measure, a substitute and the way to cut it are not counted', () => {
+  const { servings, items, unread } = readRecipeText(`Yield: 1 loaf (10 slices)
+    200g/7oz plain flour
+    50 g sugar (or 2 tbsp honey)
+    300 g carrots, peeled and cut into 2cm chunks`);
+  assert.deepEqual([servings, items.map(({ grams }) => grams), unread], [10, [200, 50, 300], []]);
+});
+
 test('a line that cannot be counted is shown, and costs none of the others', () => {
   const { items, unread } = readRecipeText('9000 g potatoes\n2 eggs\n50 g zorblax');
   assert.deepEqual([items.length, unread.length, unread[0]], [1, 2, '9000 g potatoes']);
   assert.throws(() => readRecipeText('egg\n'.repeat(3000)), { kind: 'textTooLong' });
+  assert.throws(() => readRecipeText('egg\nmilk', { itemsSoFar: 39 }), {
+    kind: 'tooManyIngredients',
+  });
 });
 
 test('a pot that serves five is logged a fifth at a time, from Recipes or inside a sentence', () => {

@@ -1,10 +1,18 @@
 // Finds the words around a panel's rows. A `page` has its located `lines`, `locate`, and the
 // `height` of its print, in which distances are given.
-import { mentionsServing, statesPackWeight, statesServing, weightIn } from '@demilune/core/panels';
+import {
+  isPanelTitle,
+  mentionsServing,
+  negligibleIn,
+  statesPackWeight,
+  statesServing,
+  weightIn,
+} from '@demilune/core/panels';
 import { overlap, spanOf } from '../../ocr/lines.js';
 import { minBy } from '../../ocr/statistics.js';
 
 const HEADING_DEPTH = 7;
+const MAX_HEADING_LENGTH = 26;
 const SAME_ROW = 0.7;
 const NEXT_LINE = 1.8;
 // A word, with the unit that follows a number. "Per" starts a new one even if its space was lost.
@@ -37,12 +45,17 @@ export function headingsOf({ lines, locate, height }, rows, guides, serving) {
   const spansColumns = (heading) =>
     guides.filter((guide) => overlap(guide, heading) > 0).length > 1;
 
+  // Above the panel's title, only a few words can belong to a column. The rest is other print.
+  const above = lines.filter(isAHeading);
+  const titleAt = above.findIndex(({ text }) => isPanelTitle(text));
+  const headings = above.filter(
+    ({ text }, at) => at >= titleAt || text.length <= MAX_HEADING_LENGTH,
+  );
+
   const pieces = [
-    ...lines
-      .filter(isAHeading)
-      .flatMap((heading) =>
-        guides.length === 1 || spansColumns(heading) ? wordsOf(heading.line) : heading,
-      ),
+    ...headings.flatMap((heading) =>
+      guides.length === 1 || spansColumns(heading) ? wordsOf(heading.line) : heading,
+    ),
     ...wordsOf(top.line, top.start),
   ].filter((piece) => overlap(piece, span) > -2 * height);
   const guideUnder = (piece) => minBy(guides, (guide) => -overlap(guide, piece));
@@ -81,3 +94,11 @@ export function servingOf({ lines, height }) {
     wordings.find(({ text }) => weightIn(text) && !statesPackWeight(text)) ?? wordings[0];
   return { text, line: statesServing(stated.text) ? line : undefined };
 }
+
+/** The nutrients that a note, on one line or running on to the next, calls negligible. */
+export const negligibleOn = ({ lines }) =>
+  lines.flatMap((line, at) =>
+    negligibleIn(
+      `${line.text} ${lines.slice(at + 1).find((next) => overlap(line, next) > 0)?.text ?? ''}`,
+    ),
+  );

@@ -8,6 +8,7 @@ const NEAR_ROW = 0.95;
 const NEAR_ENERGY_ROW = 2.4;
 const NEXT_LINE = 1.7;
 const MAX_LETTERS_BEFORE_AMOUNT = 45;
+const MIN_STACK = 4;
 const SHIFTS = [0, -0.2, 0.2, -0.4, 0.4, -0.6, 0.6, -0.8, 0.8, -1, 1];
 // A day's reference intake, which footnotes quote.
 const DAILY_ENERGY = /^(?:2\.?[05]00|8\.?[47]00)$/;
@@ -84,6 +85,17 @@ function facingTheirLabels(amounts, labels, height) {
   return shifted(minBy(options, ({ misfit }) => misfit).shifts);
 }
 
+/** Amounts that stand under each other. On a bent pack, each such stack needs a shift of its own. */
+function stacksOf(amounts) {
+  const stacks = [];
+  for (const amount of [...amounts].sort((a, b) => a.level - b.level)) {
+    const stack = minBy(stacks, (begun) => -overlap(begun.at(-1), amount));
+    if (stack && overlap(stack.at(-1), amount) > 0) stack.push(amount);
+    else stacks.push([amount]);
+  }
+  return stacks;
+}
+
 /** The label to the left of an amount that stands alone. */
 function labelBeside(amount, labels, height) {
   const apart = (label) =>
@@ -101,19 +113,19 @@ function labelBeside(amount, labels, height) {
   return minBy(closest ? near.filter((label) => label.right > closest.left) : near, apart);
 }
 
-/** In running text, the name that ends one line has the amount that starts the next. */
-const labelAbove = (amount, labels, height) =>
-  amount.start <= 1
-    ? labels.find(
-        (label) =>
-          label.nutrient &&
-          suits(label, amount) &&
-          label.right > amount.left &&
-          !label.line.amounts.some(({ start }) => start >= label.end) &&
-          amount.level - label.level > SAME_ROW * height &&
-          amount.level - label.level < NEXT_LINE * Math.max(height, amount.height),
-      )
-    : undefined;
+/** The name over an amount: "Calories" over its figure, or a name that ends a line of running text. */
+function labelAbove(amount, labels, height) {
+  const isAbove = ({ level }) =>
+    amount.level - level > SAME_ROW * height &&
+    amount.level - level < NEXT_LINE * Math.max(height, amount.height);
+  const endsItsLine = (label) => !label.line.amounts.some(({ start }) => start >= label.end);
+  const mayHaveIt = (label) =>
+    amount.start <= 1 && label.nutrient && suits(label, amount) && label.right > amount.left;
+  return minBy(
+    labels.filter(isAbove).filter(endsItsLine).filter(mayHaveIt),
+    (label) => -overlap(label, amount),
+  );
+}
 
 const inReadingOrder = (a, b) =>
   a.line === b.line ? a.start - b.start : a.lineLevel - b.lineLevel;
@@ -183,11 +195,16 @@ export function rowsOf(lines, locate) {
   const amounts = all.filter((amount) => amount.unit !== 'percent' && !lostItsPercentSign(amount));
   const owned = [
     ...amounts.filter((amount) => amount.owner && suits(amount.owner, amount)),
-    ...facingTheirLabels(
-      amounts.filter(({ owner }) => !owner),
-      labels,
-      height,
+    ...stacksOf(
+      facingTheirLabels(
+        amounts.filter(({ owner }) => !owner),
+        labels,
+        height,
+      ),
     )
+      .flatMap((stack) =>
+        stack.length < MIN_STACK ? stack : facingTheirLabels(stack, labels, height),
+      )
       .map((amount) => ({
         ...amount,
         isLoose: true,

@@ -3,7 +3,7 @@ import { termsIn } from '@demilune/core/panels';
 import { overlap, spanOf } from '../../ocr/lines.js';
 import { minBy } from '../../ocr/statistics.js';
 import { flatten } from './flatten.js';
-import { headingsOf, servingOf } from './headings.js';
+import { headingsOf, negligibleOn, servingOf } from './headings.js';
 import { rowsOf } from './rows.js';
 
 export const MAIN_ROWS = ['carbs', 'protein', 'fat', 'energy'];
@@ -84,6 +84,8 @@ function cellsOf(row, full) {
   });
 }
 
+const textOf = (amounts) => amounts.map(({ text }) => text).join(' / ');
+
 const boxAround = (amounts, pad) => {
   const { left, right } = spanOf(amounts);
   const top = Math.min(...amounts.map(({ y, height }) => y - height / 2));
@@ -133,11 +135,14 @@ export function transcriptOf(read) {
   return {
     serving: serving.text,
     headings: headingsOf(page, main, guides, serving),
-    rows: rows.map(({ nutrient, name, cells }) => ({
-      nutrient,
-      name,
-      cells: cells.map((amounts) => amounts.map(({ text }) => text).join(' / ')),
-    })),
+    rows: [
+      ...rows.map(({ nutrient, name, cells }) => ({ nutrient, name, cells: cells.map(textOf) })),
+      ...negligibleOn(page).map((nutrient) => ({
+        nutrient,
+        name: '',
+        cells: guides.map(() => 'Trace'),
+      })),
+    ],
     corners: toPicture(
       boxAround(
         main.flatMap((row) => [row, ...row.cells.flat()]),

@@ -118,6 +118,17 @@ export const LAYOUTS = {
       42kcal, Fat Trace (of which saturates 0g), Carbohydrate
       10.6g (of which sugars 10.6g), Protein <0.5g, Salt 0g.`,
   },
+  'French, with a note in place of two rows': {
+    per100g: [240, 0, 59, 0],
+    print: `
+      Préparée avec 50 g de fruits pour 100 g de produit fini.
+      Valeurs nutritionnelles     pour 100 g
+      Énergie              1020 kJ / 240 kcal
+      Glucides                           59 g
+      dont sucres                        59 g
+      Contient des quantités négligeables de matières
+      grasses, acides gras saturés, protéines et sel.`,
+  },
   'French, in running text': {
     per100g: [286, 20, 0, 23],
     print: `

@@ -36,6 +36,14 @@ export function FoodFields({ form, hints = {} }) {
       {...props}
     />
   );
+  const serving = field('grams', t('ownFood.grams'), {
+    unit,
+    placeholder: per === '100g' ? t('ownFood.optional') : undefined,
+  });
+  const firstRow = [
+    per === 'serving' && serving,
+    showsKcal && field('kcal', t('quick.kcal'), { unit: t('kcal') }),
+  ].filter(Boolean);
   return (
     <>
       <FormField
@@ -45,14 +53,10 @@ export function FoodFields({ form, hints = {} }) {
         label={t('ownFood.basis')}
         options={BASES.map((value) => ({ value, label: t(`ownFood.per.${value}`, { unit }) }))}
       />
-      <Row align="flex-start">
-        {field('grams', t('ownFood.grams'), {
-          unit,
-          placeholder: per === '100g' ? t('ownFood.optional') : undefined,
-        })}
-        {showsKcal && field('kcal', t('quick.kcal'), { unit: t('kcal') })}
-      </Row>
+      {firstRow.length > 0 && <Row align="flex-start">{firstRow}</Row>}
       <Row align="flex-start">{MACROS.map((macro) => field(macro, t(`macros.${macro}`)))}</Row>
+      {/* Beside figures per 100 g, a serving's weight would read as what they are for. */}
+      {per === '100g' && <Row>{serving}</Row>}
     </>
   );
 }

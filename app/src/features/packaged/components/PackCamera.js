@@ -58,9 +58,10 @@ export function PackCamera({
   }
 
   function scanned(code) {
-    if (hasSheet.current) return;
+    if (hasSheet.current) return false;
     if (code) take(code).catch(setProblem);
     else setProblem(new Problem('unreadableBarcode'));
+    return true;
   }
 
   async function typeBarcode() {

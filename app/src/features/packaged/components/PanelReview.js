@@ -3,7 +3,6 @@ import { panelForm } from '@demilune/core/panels';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import Camera from 'lucide-react-native/icons/camera';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,12 +11,13 @@ import { useShowsKcal } from '@/features/meals';
 import { Button } from '@/shared/components/Button';
 import { FormRefusal } from '@/shared/components/FormRefusal';
 import { IconButton } from '@/shared/components/IconButton';
-import { Notice, NoticeButton, ProblemNotice } from '@/shared/components/Notice';
+import { ProblemNotice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { Touchable } from '@/shared/components/Touchable';
 import { radius } from '@/shared/theme';
 import { FoodCard } from './FoodCard';
 import { HowMuch } from './HowMuch';
+import { ReadingNotice } from './ReadingNotice';
 
 /** Her photo, the figures from it or for her to type, and how much she had. */
 export function PanelReview({
@@ -63,19 +63,13 @@ export function PanelReview({
       }
     >
       {photo && <PanelPhoto photo={photo} panel={panel} />}
-      {request?.problem && (
-        <ProblemNotice problem={request.problem}>
-          {request.problem.kind === 'noPanel' ? (
-            <NoticeButton label={t('review.again')} onPress={onRetake} />
-          ) : (
-            <NoticeButton label={t('actions.retry')} onPress={onRetry} />
-          )}
-        </ProblemNotice>
-      )}
-      {request?.answer && request.id !== accepted?.id && (
-        <Notice icon={Sparkles} text={t('review.answered')}>
-          <NoticeButton label={t('review.useAnswer')} onPress={() => onAccept(request)} />
-        </Notice>
+      {request && request.id !== accepted?.id && (
+        <ReadingNotice
+          request={request}
+          onAccept={onAccept}
+          onRetry={onRetry}
+          onRetake={onRetake}
+        />
       )}
       <FoodCard key={accepted?.id} form={form} panel={panel} food={food} />
       <HowMuch
@@ -111,4 +105,4 @@ function PanelPhoto({ photo, panel }) {
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 1.9, borderRadius: radius.lg } });
+const styles = StyleSheet.create({ photo: { aspectRatio: 1.7, borderRadius: radius.lg } });

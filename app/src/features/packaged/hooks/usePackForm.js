@@ -37,8 +37,11 @@ export function usePackForm({ panel, scan, barcode }) {
   }
 
   function fill(read) {
-    for (const [name, value] of Object.entries(valuesOfPanel(read, options)))
-      form.setFieldValue(name, value, { dontUpdateMeta: true });
+    const isSameBasis = form.getFieldValue('per') === read.basis;
+    for (const [name, value] of Object.entries(valuesOfPanel(read, options))) {
+      const keepsHerTyping = value === '' && isSameBasis && form.getFieldMeta(name)?.isDirty;
+      if (!keepsHerTyping) form.setFieldValue(name, value, { dontUpdateMeta: true });
+    }
   }
   return { form, problem, fill, saveFood };
 }

@@ -9,7 +9,7 @@ import { doneFeedback } from '@/services/haptics';
  * `requestId` that she left. `accepted` is the request whose answer is in her form, and `request`
  * the latest one, which may be a retake that failed or is late.
  */
-export function usePanelReading({ scanId, requestId, opens }) {
+export function usePanelReading({ scanId, requestId, routeForAnswer }) {
   const subject = `panel/${scanId}`;
   const requests = useAiRequests(subject);
   const [accepted, setAccepted] = useState(() => requests.findLast(({ answer }) => answer));
@@ -33,7 +33,7 @@ export function usePanelReading({ scanId, requestId, opens }) {
       input: { scanId },
       photo: asked,
       ownsPhoto,
-      opens,
+      opens: routeForAnswer(),
     });
   }
 

@@ -22,8 +22,14 @@ export function PackScreen({ navigation, route: { params = {} } }) {
   const { scan, addsTo, requestId } = params;
   const [scanId] = useState(() => params.scanId ?? scan?.id ?? newId());
   const [barcode, setBarcode] = useState(params.barcode);
-  const opens = { screen: 'Pack', params: { scan, scanId, barcode } };
-  const reading = usePanelReading({ scanId, requestId, opens });
+  const reading = usePanelReading({
+    scanId,
+    requestId,
+    routeForAnswer: () => ({
+      screen: 'Pack',
+      params: { scan, scanId, barcode: form.getFieldValue('barcode') },
+    }),
+  });
   const { form, problem, fill, saveFood } = usePackForm({
     panel: reading.accepted?.answer,
     scan,
@@ -51,7 +57,9 @@ export function PackScreen({ navigation, route: { params = {} } }) {
   }
 
   function show(result) {
-    if (result.outcome === 'answered') accept(result);
+    // A retake that read less is only offered.
+    const isWorse = result.answer?.doubts.length > reading.accepted?.answer.doubts.length;
+    if (result.outcome === 'answered' && !isWorse) accept(result);
     if (result.outcome === 'notFound') setNotOnScan(true);
     setStep(['cancelled', 'notFound'].includes(result.outcome) ? 'camera' : 'review');
   }

@@ -14,6 +14,9 @@ import { TextField } from '@/shared/components/TextField';
 import { space } from '@/shared/theme';
 import { NutritionFacts } from './NutritionFacts';
 
+// Return starts a new line, also in a field that grows.
+const LINES = { multiline: true, submitBehavior: 'newline', blurOnSubmit: false };
+
 /** A recipe being written. Its ingredients are the items of `draft`, and `typed` is yet to be added to them. */
 export function RecipeFields({ form, draft, change, typed, onType, onFind }) {
   const { t } = useTranslation('recipes');
@@ -36,7 +39,8 @@ export function RecipeFields({ form, draft, change, typed, onType, onFind }) {
       <SectionTitle title={t('editor.ingredients')} style={styles.section} />
       <DraftItems draft={draft} change={change} onFind={onFind} />
       <TextField
-        multiline
+        {...LINES}
+        grows={hasItems}
         labelHidden
         label={t('editor.typeLabel')}
         placeholder={t(hasItems ? 'editor.typeMore' : 'editor.typeExample')}

@@ -1,13 +1,11 @@
 import { stampOf } from '@demilune/core/dates';
 import { draftOf, withPicked } from '@demilune/core/meals';
-import { Problem } from '@demilune/core/problems';
 import {
   ingredientItemsOf,
   readRecipeText,
   recipeForm,
   recipeValues,
 } from '@demilune/core/recipes/own';
-import { MAX_MEAL_ITEMS } from '@demilune/core/records';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,9 +67,7 @@ export function RecipeEditorScreen({ navigation, route: { params = {} } }) {
   }
 
   function addTyped() {
-    const read = readRecipeText(typed, { ownFoods });
-    if (draft.items.length + read.items.length > MAX_MEAL_ITEMS)
-      throw new Problem('tooManyIngredients', { max: MAX_MEAL_ITEMS });
+    const read = readRecipeText(typed, { ownFoods, itemsSoFar: draft.items.length });
     change((latest) => withPicked(latest, read, {}));
     const { title, servings, method } = recipeValues(read);
     for (const [name, value] of Object.entries({ title, servings, method }))
