@@ -28,10 +28,11 @@ export function FastButton({ small }) {
   }
 
   if (!openFast && !canStart) return null;
+  const isMainAction = small ? isDue(fasting, now) : fasting.state !== 'normal_day';
   return (
     <Button
       small={small}
-      kind={small && !isDue(fasting, now) ? 'secondary' : 'primary'}
+      kind={isMainAction ? 'primary' : 'secondary'}
       label={t(openFast ? 'end' : 'start')}
       onPress={press}
     />
