@@ -1,6 +1,6 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
-import { Linking } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 import { App } from '@/App';
 import { notifications } from '@/services/notifications';
 import { navigationRef } from '@/shared/navigationRef';
@@ -14,6 +14,7 @@ jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact alarms' },
   startActivityAsync: jest.fn(),
 }));
+NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
 
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const open = (route) => act(async () => navigationRef.navigate(route));
