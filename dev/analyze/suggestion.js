@@ -20,7 +20,9 @@ export function analyze(given) {
   const from = addDays(today, -MOVEMENT_HISTORY_DAYS);
   const habits = {
     modes: { [planSuggestion(input).slot.key]: options.parse(given).mode },
-    usuals: usualMeals(input.meals.slice(-HABIT_MEALS)),
+    usuals: usualMeals(
+      input.meals.filter(({ items }) => items.every(({ name }) => name)).slice(-HABIT_MEALS),
+    ),
     workoutLogs: input.workoutLogs.filter(({ date }) => from <= date && date <= today),
   };
   const picks = planSuggestion(input, { habits });

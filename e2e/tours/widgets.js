@@ -1,6 +1,6 @@
 import { atClock, stampOf } from '@demilune/core/dates';
 import { aFast } from '@demilune/core/testing';
-import { test } from '../support/app.js';
+import { expect, test } from '../support/app.js';
 
 const thursday = (clock) => atClock('2027-01-07', clock);
 const MEMBERS = {
@@ -19,7 +19,12 @@ for (const [name, member] of Object.entries(MEMBERS))
     await app.button('Reminders').click();
     if (name === 'closed') {
       await page.getByRole('switch', { name: /^Weigh in/ }).click();
+      await app.button(/^Weigh-in time/).click();
+      await page.getByLabel('Remind me at').fill('05:45');
       await page.getByRole('checkbox', { name: 'Sun' }).click();
+      await app.shot('reminders-weigh-in');
+      await app.button('Save').click();
+      await expect(app.button(/^Weigh-in time/)).toContainText('05:45');
     }
     await app.shot(`reminders-${name}`);
     await app.button('Back').click();

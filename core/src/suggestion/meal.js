@@ -45,7 +45,7 @@ function reasonFor(dish, occasion) {
   // A snack where a meal is due must not read as advice to go without the meal.
   if (dish.mealType === 'snack' && (mealType !== 'snack' || day.remaining < SMALL_MEAL_KCAL))
     return 'littleLeft';
-  if (occasion.breaksFast) return 'fastDone';
+  if (occasion.breaksFast && !waitsFor && mealType !== 'snack') return 'fastDone';
   if (waitsFor === 'appetite') return 'later';
   if (minutesLeft <= CLOSING_MINUTES) return 'closing';
   if (isShortOfProtein(day.eaten) && dish.proteinG >= HIGH_PROTEIN_G) return 'protein';

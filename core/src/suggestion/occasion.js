@@ -9,6 +9,7 @@ const MAIN_MEALS = [
   { type: 'dinner', from: '17:00', to: NIGHT.from },
 ];
 const FULL_FOR = 2 * HOUR;
+const JUST_ENDED_FOR = 2 * HOUR;
 const MIN_MAIN_MEAL_KCAL = 200;
 // Between mealtimes the clock calls everything a snack, a late lunch too.
 const MAX_SNACK_KCAL = 350;
@@ -28,6 +29,13 @@ export const hasEatenSince = (meals, instant) =>
   meals.some(
     ({ eatenAt, items }) => instantOf(eatenAt) > instant && totalsOf(items).kcal >= MIN_EATING_KCAL,
   );
+
+/** Whether a fast has reached its goal or has just ended, and she has yet to eat. */
+function isBreakingFast({ state, openFast, endedFast, isForgotten }, { now, meals }) {
+  const hasJustEnded = endedFast !== null && now - instantOf(endedFast.end) < JUST_ENDED_FOR;
+  const isOver = hasJustEnded || (state === 'goal_reached' && !isForgotten);
+  return isOver && !hasEatenSince(meals, instantOf((openFast ?? endedFast).start));
+}
 
 /** When the ring says that she can eat, or the morning if that is in the night and outside her window. */
 function nextChanceToEat({ fasting: { state, eatsAt, window } }, { now, breaksFast }) {
@@ -72,10 +80,7 @@ function mealsAhead(at, { closesAt, lastMealAt, typesHad }) {
  * tomorrow's meal has tomorrow's budget; `uneatenKcal` is what today's closed window left.
  */
 export function nextOccasion(input, today) {
-  const { state, endedFast } = today.fasting;
-  const breaksFast =
-    (state === 'goal_reached' || endedFast !== null) &&
-    !hasEatenSince(input.meals, atClock(today.date));
+  const breaksFast = isBreakingFast(today.fasting, input);
   const { at, waitsFor } = nextChanceToEat(today, { now: input.now, breaksFast });
   const day = dateOf(at) === today.date ? today : describeDay({ ...input, now: at });
   const closesAt = day.fasting.window?.closesAt ?? Infinity;
@@ -98,6 +103,6 @@ export function nextOccasion(input, today) {
     minutesLeft: (closesAt - at) / MINUTE,
     lastMealAt: lastEatenAt(mainMealsOn(today.date)),
     breaksFast,
-    uneatenKcal: day !== today && state === 'window_closed' ? today.remaining : 0,
+    uneatenKcal: day !== today && today.fasting.state === 'window_closed' ? today.remaining : 0,
   };
 }

@@ -27,6 +27,7 @@ test('once she ends a fast ahead of her window, food is on offer now', () => {
   const fed = suggestedAt('11:30', { fasts, meals });
   assert.deepEqual([fed.picks.meal.reason, fed.picks.meal.mealType], ['later', 'lunch']);
   assert.doesNotMatch(fed.exerciseTip, /fast/);
+  assert.doesNotMatch(suggestedAt('18:30', { fasts }).mealTip, /fast/i, 'old news by dinner');
 });
 
 test('a fast that ends at 04:15 is followed by breakfast, and one that ends at 22:30 by a meal', () => {

@@ -107,7 +107,7 @@ export const MOVE_LINES = {
   morning: () => ['A good way to wake up.', 'A bright start to the day.'],
   daytime: () => ['A break to clear your head.', 'A lift for the middle of the day.'],
   afterWork: () => ['To shake out the day.', 'A nice way to switch off.'],
-  usualDay: () => ['It’s your usual day for it.', 'You often do this on this day of the week.'],
+  usualDay: () => ['It’s your usual day for it.', 'A regular part of your week.'],
 };
 
 /** The `{ mealTip, exerciseTip }` for some picks: each one's chosen `line`, or else the date's. */

@@ -1,13 +1,10 @@
 import { clockOf, clockOfStamp, dateOf, instantOf } from '@demilune/core/dates';
 import { lengthBetween } from '@demilune/core/fasting';
-import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { formatDay, formatDuration } from '@/shared/copy';
 
 /** Each plan's key in the copy, where a colon would be read as a namespace. */
 export const PLAN_KEYS = { '14:10': 'beginner', '16:8': 'classic', '5:2': 'weekly' };
-
-export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export const planName = (type) => t(`fasting:plans.${PLAN_KEYS[type]}.label`);
 
@@ -16,8 +13,6 @@ export function changedPlanName({ plan, settingsPlan, dayOff }) {
   if (dayOff) return t('fasting:day.dayOff.label');
   return plan === settingsPlan.type ? null : t('fasting:plan.eased', { plan });
 }
-
-export const weekdayName = (weekday) => dayjs().day(weekday).format('ddd');
 
 export const formatWindow = ({ opensAt, closesAt }) =>
   t('fasting:range', { from: clockOf(opensAt), to: clockOf(closesAt) });

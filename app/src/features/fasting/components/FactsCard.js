@@ -6,13 +6,14 @@ import { Card } from '@/shared/components/Card';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { formatDay } from '@/shared/copy';
+import { WEEK_FROM_MONDAY } from '@/shared/components/WeekdayChips';
+import { formatDay, weekdayName } from '@/shared/copy';
 import { space, themedStyles, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { useCountsHours } from '../hooks/useCountsHours';
 import { useNextLowDay } from '../hooks/useNextLowDay';
 import { openFastEditor } from '../timeSheets';
-import { formatMoment, WEEK_FROM_MONDAY, weekdayName } from '../wording';
+import { formatMoment } from '../wording';
 
 /** The two facts under the ring: the ends of her fast or of her window, or else her low days. */
 export function FactsCard() {

@@ -1,12 +1,12 @@
 import { FAST_HOURS } from '@demilune/core/fasting';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipChoice } from '@/shared/components/Chip';
+import { ChipChoice } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
 import { OptionCards } from '@/shared/components/OptionCards';
-import { Row, Stack } from '@/shared/components/Stack';
-import { space } from '@/shared/theme';
+import { Stack } from '@/shared/components/Stack';
+import { WeekdayChips } from '@/shared/components/WeekdayChips';
 import { useToday } from '@/storage';
-import { PLAN_KEYS, planName, WEEK_FROM_MONDAY, weekdayName } from '../wording';
+import { PLAN_KEYS, planName } from '../wording';
 import { OpeningField } from './OpeningField';
 
 const LOW_DAY_KCAL = [500, 600, 700, 800];
@@ -51,24 +51,10 @@ function LowDays({ plan: { lowDays, lowDayKcal }, onChange }) {
     onChange({ lowDays: [kept, weekday] });
   }
 
-  const days = WEEK_FROM_MONDAY.map((weekday) => (
-    <Chip
-      key={weekday}
-      label={weekdayName(weekday)}
-      selected={lowDays.includes(weekday)}
-      onPress={() => swapIn(weekday)}
-      style={{ paddingHorizontal: space.sm }}
-    />
-  ));
-
   return (
     <>
       <Field label={t('plan.lowDays')} hint={t('plan.lowDaysHint')}>
-        <Row wrap gap="xs" role="group" aria-label={t('plan.lowDays')}>
-          {days.slice(0, -2)}
-          {/* The weekend wraps as one, so that Sunday is never alone on a line. */}
-          <Row gap="xs">{days.slice(-2)}</Row>
-        </Row>
+        <WeekdayChips label={t('plan.lowDays')} selected={lowDays} onPress={swapIn} />
       </Field>
       <Field label={t('plan.lowDayKcal')}>
         <ChipChoice

@@ -1,5 +1,6 @@
 import { QUIET_HOURS } from '@demilune/core/reminders';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Moon from 'lucide-react-native/icons/moon';
 import Scale from 'lucide-react-native/icons/scale';
@@ -7,15 +8,18 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunset from 'lucide-react-native/icons/sunset';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '@/shared/components/ListRow';
+import { ListCard, ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { Text } from '@/shared/components/Text';
+import { WEEK_FROM_MONDAY } from '@/shared/components/WeekdayChips';
+import { weekdayName } from '@/shared/copy';
+import { openSheet } from '@/shared/overlays';
 import { saveSettings, useToday } from '@/storage';
 import { askForReminders } from '../scheduling';
 import { AccessNotice } from './AccessNotice';
-import { WeighInTimes } from './WeighInTimes';
+import { WeighInTimeSheet } from './WeighInTimeSheet';
 
 function ReminderSwitch({ name, ...look }) {
   const { t } = useTranslation('reminders');
@@ -33,6 +37,22 @@ function ReminderSwitch({ name, ...look }) {
       detail={t(`switches.${name}.detail`)}
       value={isOn}
       onChange={change}
+    />
+  );
+}
+
+function WeighInTimeRow() {
+  const { t } = useTranslation('reminders');
+  const plan = useToday((today) => today.settingsPlan);
+  const days = WEEK_FROM_MONDAY.filter((day) => plan.weighInDays.includes(day));
+  const isDaily = days.length === WEEK_FROM_MONDAY.length;
+  return (
+    <ListRow
+      icon={Clock}
+      title={t('weighIn.title')}
+      detail={isDaily ? t('weighIn.daily') : days.map(weekdayName).join(', ')}
+      value={plan.weighInClock}
+      onPress={() => void openSheet(WeighInTimeSheet, { plan })}
     />
   );
 }
@@ -58,7 +78,7 @@ export function ReminderSwitches() {
         <ReminderSwitch name="remindLogMeal" icon={Utensils} color="calories" />
         <ReminderSwitch name="remindWater" icon={GlassWater} color="water" />
         {!gentle && <ReminderSwitch name="remindWeighIn" icon={Scale} color="accent" />}
-        {!gentle && weighsIn && <WeighInTimes />}
+        {!gentle && weighsIn && <WeighInTimeRow />}
       </ListCard>
       <Text variant="small" color="secondary">
         {`${t('quiet', QUIET_HOURS)} ${t('discreet')}`}
