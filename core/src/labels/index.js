@@ -1,11 +1,11 @@
 export { combineReadings } from './combine.js';
 export { storedFinding } from './findings.js';
 export { JUDGE_VERSION, judgeLabel } from './judge.js';
+export { locateList } from './locate.js';
 export {
   fitted,
   legibilityOf,
   listLikenessOf,
-  locateList,
   restoreSpaces,
   withoutDoubts,
   wordsIn,

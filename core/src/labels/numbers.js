@@ -33,7 +33,8 @@ const AROUND_A_SHADE = new Set([
 const LONGEST_SHADE_RUN = 8;
 
 const DIGIT_FOR = { o: '0', l: '1', i: '1', s: '5', b: '8' };
-const CODE = /^(e|ins|sin)?(\d{4}|[\dolisb]{3})([a-hj])?(?:i{1,3}|iv|vi{0,3})?$/;
+// A subtype such as "(ii)" may follow, often misread as other thin letters.
+const CODE = /^(e|ins|sin)?(\d{4}|[\dolisb]{3})([a-hj])?[ivlnr]{0,4}$/;
 const UNITS = new Set([
   'g',
   'gm',
@@ -107,7 +108,9 @@ export function numberedAt(tokens, at, { isExpected, job }) {
     BY_CODE.get(`${code}b`);
   if (substance) {
     const hasSpareLetter = !substance.code.endsWith(letter);
-    const isGuess = isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter });
+    const isGuess =
+      /[lisb].*[lisb]/.test(figures) ||
+      isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter });
     return { substance, from, isGuess };
   }
   const isPlausible = isPrefixed && !isRepaired && !number.startsWith('0') && number < 1600;

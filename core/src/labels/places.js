@@ -1,7 +1,6 @@
+import { loneBrackets, pairedBrackets } from './brackets.js';
 import { isStaple, isStrange, opensALine } from './items.js';
 
-// Real labels stop at four or five. Deeper brackets are read as plain text.
-const DEEPEST_NESTING = 12;
 const SEPARATORS = new Set(['comma', 'semicolon', 'stop', 'gap']);
 const BEFORE_A_PART = new Set(['with', 'in']);
 const AFTER_A_PART = new Set([
@@ -13,19 +12,6 @@ const AFTER_A_PART = new Set([
   'toasted',
   'smoked',
 ]);
-
-/** The brackets that have a partner. One left open must not swallow the rest of the list. */
-function pairedBrackets(tokens) {
-  const paired = new Set();
-  const open = [];
-  tokens.forEach(({ mark }, at) => {
-    if (mark === 'open') open.push(at);
-    if (mark !== 'close' || open.length === 0) return;
-    const partner = open.pop();
-    if (open.length < DEEPEST_NESTING) paired.add(partner).add(at);
-  });
-  return paired;
-}
 
 /** Tokens that start an ingredient with no comma before them: "oats and honey", "water sugar". */
 function unmarkedStarts(tokens, mentions) {
@@ -75,16 +61,6 @@ export const positionsOf = (tokens) =>
     restartsAt: () => false,
   });
 
-/** The indexes of the brackets on the list that have no partner. */
-export function loneBrackets(tokens) {
-  const paired = pairedBrackets(tokens);
-  const lone = (side) =>
-    tokens.flatMap(({ mark, zone }, at) =>
-      mark === side && zone === 'list' && !paired.has(at) ? [at] : [],
-    );
-  return { unclosed: lone('open'), unopened: lone('close') };
-}
-
 /**
  * Gives each mention its `place` on the list. One that is part of another ingredient `isNested`
  * in its parent's place: "jam (sugar)", "cranberries with sugar", "honey roasted nuts". It would
@@ -100,9 +76,9 @@ export function placeMentions(tokens, mentions) {
   const inSentence = countPlaces(tokens, { ...layout, restartsAt: opensSentence });
 
   // A lost bracket may have made one ingredient of many, and what follows them an earlier one.
-  const { unclosed, unopened } = loneBrackets(tokens);
+  const { unclosed, unopened, lost } = loneBrackets(tokens);
   function placeIfBracketed(at) {
-    const { place } = positions[Math.min(at, unclosed[0] ?? at)];
+    const { place } = positions[Math.min(at, unclosed[0] ?? at, lost[0] ?? at)];
     return Math.max(1, place - (positions[unopened.at(-1)]?.place ?? 1) + 1);
   }
 

@@ -1,9 +1,9 @@
 // A doubt about a reading is a question that she can settle with one tap. Each of its `answers` is
 // a list of edits to the text, as `[start, end, replacement]`, so an answered list is only text.
 import { groups } from 'd3-array';
+import { loneBrackets } from './brackets.js';
 import { findingsFrom, isSugar, LEADING_PLACES, warningFrom } from './findings.js';
 import { itemsOf } from './items.js';
-import { loneBrackets } from './places.js';
 import { namesSetAside } from './setAside.js';
 import { endOf, GAP, quote } from './tokens.js';
 import { wordQuestions } from './wordQuestions.js';
@@ -54,14 +54,20 @@ const warnsAt = (placed, otherPlace) =>
 function bracketQuestions({ text, tokens, placed }) {
   const sugar = warnsAt(placed, 'placeIfBracketed');
   if (!sugar) return [];
-  const { unclosed, unopened } = loneBrackets(tokens);
+  const { unclosed, unopened, lost } = loneBrackets(tokens);
   const list = listed(tokens).filter(({ mark }) => mark !== 'stop');
   const [afterFirst, afterLast] = [endOf(list[0]), endOf(list.at(-1))];
+  const putBefore = (mark) => (at) => [endOf(tokens[at - 1]), tokens[at].start, mark];
+  const unmatched = unopened.length - lost.length;
   const yes = [
-    [afterFirst, afterFirst, ' ('.repeat(unopened.length)],
-    [afterLast, afterLast, ')'.repeat(unclosed.length)],
+    ...lost.map(putBefore(' (')),
+    [afterFirst, afterFirst, ' ('.repeat(Math.max(0, unmatched))],
+    [afterLast, afterLast, ')'.repeat(unclosed.length + Math.max(0, -unmatched))],
   ];
-  const no = [...unclosed, ...unopened].map((at) => [tokens[at].start, tokens[at].end, ' ']);
+  const no = [
+    ...lost.map(putBefore(', ')),
+    ...[...unclosed, ...unopened].map((at) => [tokens[at].start, tokens[at].end, ' ']),
+  ];
   return {
     kind: 'bracket',
     span: sugar.span,

@@ -5,6 +5,7 @@ import { applyEdits, judgeLabel } from './index.js';
 
 // A text, the kind of its one question, what that quotes, and the verdicts after yes and no.
 const DOUBTS = [
+  ['Potato, oil, seasoning sea salt, onion, sugar', 'bracket', 'sugar', 'caution', 'friendly'],
   ['Ingredients: Pork, onion powder, garlic (2%), …', 'end', 'garlic', 'friendly'],
   ['Oats, almonds, fruit (raisins', 'end', 'raisins', 'friendly'],
   ['… rolled oats, almonds.', 'start', 'rolled oats', 'friendly'],

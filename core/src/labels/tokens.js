@@ -12,7 +12,7 @@ const MARKS = [
   ['gap', /…|\.\./],
   ['open', /[([{]/],
   ['close', /[)\]}]/],
-  ['comma', /[,·•●|、]|^[-–—]/],
+  ['comma', /[,·•●|、+]|^[-–—]/],
   ['semicolon', /;/],
   ['colon', /:/],
   ['stop', /[.!?。]/],
@@ -26,7 +26,7 @@ const SHAPES = Object.entries({
   decimal: /(?!\d{3}\.\d{3})\d+\.\d+|\d{1,2},\d{1,2}(?=\s?(?:%|m?g\b))/,
   initials: /(?:(?:[a-z]\. ){2,}|(?:[a-z]\.)+)[a-z](?![a-z])\.?/,
   run: /[a-z0-9]+|\p{L}+/u,
-  mark: /\.{3,}|[-–—](?=\s)|[()[\]{},·•●|、;:.…!?。%&]/,
+  mark: /\.{3,}|[-–—+](?=\s)|[()[\]{},·•●|、;:.…!?。%&]/,
 });
 const PIECE = new RegExp(SHAPES.map(([, { source }]) => `(${source})`).join('|'), 'gu');
 const NUMBER =

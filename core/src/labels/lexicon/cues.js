@@ -69,3 +69,9 @@ export const ALLERGENS = `milk | dairy | egg | fish | shellfish | crustacean | m
   | almond | hazelnut | walnut | cashew | pecan | pistachio | macadamia | coconut | wheat | barley | rye | oat
   | spelt | gluten | cereal | soy | soya | soybean | sesame | celery | mustard | lupin | sulphite | sulphur
   | anchovy | anchovies | shrimp | prawn | crab | tuna | salmon | phenylalanine`;
+
+/** Ingredients whose parts nearly always follow in brackets, and the parts that tend to come first. */
+export const COMPOUNDS =
+  'seasoning | sauce | batter | marinade | dressing | filling | topping | coating | bread | pastry | dough | wafer';
+export const FIRST_PARTS =
+  'water | salt | flour | oil | starch | milk | vinegar | tomatoes | spice';

@@ -45,35 +45,35 @@ export const FOODS = words(`
   licorice lingonberry lingzhi linseed liquor liquorice litchi litopenaeus liver lobster loin
   longan longum lotus lovage lucuma lupin lysine maca macadamia macaroni mace mackerel maida
   manchego manganese margarine marinade marinara marjoram marshmallow marzipan masa masala
-  mascarpone masoor matcha mayo mayonnaise meal meat menaquinone menthol methi milkfat millet mint
-  mirin miso mizuna mollusc molybdate molybdenum moong morhua moringa mousse mozzarella muesli
-  mugwort mulberries mulberry mung muskmelon mussel mustard mutton mycoprotein naan nata nectarine
-  nettle neufchatel niacin niacinamide nicotinamide nicotinic nigella nonpareil noodle nori nougat
-  nucleotide nut nutmeg nutrient oatmeal octopus officinale officinalis okra olein oligosaccharide
-  olive omega omelette oncorhynchus onion oolong oregano oryzae oyster padano palmitate palmolein
-  panax pancake pancetta pandalus pandan paneer pangasius panko pantothenate pantothenic papaya
-  pappardelle paracasei parmesan parmigiano parsley parsnip passata pasta pastry pecan pecorino
-  pelamis penaeus penicillium penne pepita pepper peppercorn peppermint pepperoni peptide perilla
-  persimmon pesto phylloquinone phytonadione pickle pie pilchard pilchardus pimento pine pinto
-  pistachio pita pizza plaice plantain plantarum poblano polenta pollock pomace pomelo popcorn
-  poppy porcini pork portobello potatoes prawn pretzel probiotic prosciutto protein provolone
-  psyllium pudding pudina pulp pulse pyridoxine quark quince quinine quinoa radicchio radish ragi
-  rajma ramen raspberries rava rebaudiana reggiano reishi relish rennet retinyl reuteri rhamnosus
-  rhubarb ricotta risotto rocket roe romaine romano rooibos roquefort rose rosehip rum rusk
-  rutabaga rye safflower sage sago sake sal salad salami salar salmo salmon salsa salvia sambal
-  samphire sardina sardine satay sauce sauerkraut sausage scallion scallop scampi scomber scombrus
-  seasoning seitan selenite selenium semolina sencha serrano sesame shallot shea shellfish sherry
-  shiitake shiso shortening shrimp sinensis sirloin skipjack skyr sloe soba sole sorrel soup
-  sourdough spaghetti spearmint spelt spice spinach spirulina sponge sprat sprout squash squid
-  sriracha stanol steak sterol stilton stock strawberries streptococcus suet suji sultana sumac
-  surimi sushi swede sweetcorn tabasco tahini tallow tamari tamarillo tamarind tannin taro
-  tarragon taurine tea teff tempeh teriyaki theanine theragra thermophilus thiamin thiamine
-  threonine thunnus thyme tikka tilapia toffee tofu tomatillo tomato tortilla torula triglyceride
-  triticale trout truffle tryptophan tulsi tuna turkey turnip tyrosine udon urad urd valerian
-  valine vanaspati vanilla vanillin vannamei veal veggie venison vermicelli vodka wafer wakame
-  walnut wasabi watercress wheatflour wheatgrass whey whisky whitener whiting wholegrain wholemeal
-  wholewheat wine wintergreen wombok worcestershire xylanase xylose yam yerba yoghurt yogurt yolk
-  yuzu zest zinc zucchini
+  mascarpone masoor matcha mayo mayonnaise meal meat menaquinone menthol methi micronutrient
+  milkfat millet mint mirin miso mizuna mollusc molybdate molybdenum moong morhua moringa mousse
+  mozzarella muesli mugwort mulberries mulberry mung muskmelon mussel mustard mutton mycoprotein
+  naan nata nectarine nettle neufchatel niacin niacinamide nicotinamide nicotinic nigella
+  nonpareil noodle nori nougat nucleotide nut nutmeg nutrient oatmeal octopus officinale
+  officinalis okra olein oligosaccharide olive omega omelette oncorhynchus onion oolong oregano
+  oryzae oyster padano palmitate palmolein panax pancake pancetta pandalus pandan paneer pangasius
+  panko pantothenate pantothenic papaya pappardelle paracasei parmesan parmigiano parsley parsnip
+  passata pasta pastry pecan pecorino pelamis penaeus penicillium penne pepita pepper peppercorn
+  peppermint pepperoni peptide perilla persimmon pesto phylloquinone phytonadione pickle pie
+  pilchard pilchardus pimento pine pinto pistachio pita pizza plaice plantain plantarum poblano
+  polenta pollock pomace pomelo popcorn poppy porcini pork portobello potatoes prawn pretzel
+  probiotic prosciutto protein provolone psyllium pudding pudina pulp pulse pyridoxine quark
+  quince quinine quinoa radicchio radish ragi rajma ramen raspberries rava rebaudiana reggiano
+  reishi relish rennet retinyl reuteri rhamnosus rhubarb ricotta risotto rocket roe romaine romano
+  rooibos roquefort rose rosehip rum rusk rutabaga rye safflower sage sago sake sal salad salami
+  salar salmo salmon salsa salvia sambal samphire sardina sardine satay sauce sauerkraut sausage
+  scallion scallop scampi scomber scombrus seasoning seitan selenite selenium semolina sencha
+  serrano sesame shallot shea shellfish sherry shiitake shiso shortening shrimp sinensis sirloin
+  skipjack skyr sloe soba sole sorrel soup sourdough spaghetti spearmint spelt spice spinach
+  spirulina sponge sprat sprout squash squid sriracha stanol steak sterol stilton stock
+  strawberries streptococcus suet suji sultana sumac surimi sushi swede sweetcorn tabasco tahini
+  tallow tamari tamarillo tamarind tannin taro tarragon tastemaker taurine tea teff tempeh
+  teriyaki theanine theragra thermophilus thiamin thiamine threonine thunnus thyme tikka tilapia
+  toffee tofu tomatillo tomato tortilla torula triglyceride triticale trout truffle tryptophan
+  tulsi tuna turkey turnip tyrosine udon urad urd valerian valine vanaspati vanilla vanillin
+  vannamei veal veggie venison vermicelli vodka wafer wakame walnut wasabi watercress wheatflour
+  wheatgrass whey whisky whitener whiting wholegrain wholemeal wholewheat wine wintergreen wombok
+  worcestershire xylanase xylose yam yerba yoghurt yogurt yolk yuzu zest zinc zucchini
 `);
 
 /** Words that describe an ingredient: how it was grown, cut, cooked or measured. */
@@ -81,49 +81,50 @@ export const DESCRIPTIONS = words(`
   active added african aged agent aid alaskan albacore alkali alkalised american amidated amino
   ancient anhydrous animal anti arabica arborio argentina aril aromatic artificial asian assorted
   atlantic australia australian autolysed baby baked baker bar barbecue base battered bbq
-  beechwood belgian belgium bell bengal binding bio bite bits bitter bittersweet blanched blend
-  blended boiled boneless bonnet botanical bramley brazilian breaded breast brew brewed britain
-  british broad browned brussels cage cajun california californian canada canadian candied canned
-  capsule carbonated caribbean caught certified ceylon chain chargrilled china chinese chopped
-  chunk clarified classic clotted cluster coarse coated coating cocktail cold colombia colombian
-  common component compound condensed converted cooked cooking cornish cos cottage country
-  couverture covering cow cracked creamed crisp crisped crispy crunchy crushed cube cultured cured
-  curing curly cut danish dark deactivated decaffeinated decolourised decoration defatted degermed
-  dehulled deionised denmark derivative deseeded desiccated dessert dibasic diced dietary
-  digestive dip distilled double drink drinking drizzle drops dry dusting dutch dutched ecuador
-  edible egypt emulsion encapsulated england english enriched ethoxylated europe european ewe
-  expeller extra extracted extruded fair fairtrade fancy farm farmed fcf fed fermented fillet
-  filling filtered fine finely firm flake flaked flat flavoured floret florida fortified
-  fractionated fragrant frais france freeze french fresh freshly fried frozen full fully garden
-  garnish germany ghana glazed glutinous grade grana granular granulated granule grass grated
-  greece greek grey grilled grit ground halal half halves hand hard hardened heart heavy hen
-  herbal hickory himalayan hog holland homestyle homogenised hot hulled husk hydrochloride ice
-  iceberg identical imitation india indian indonesia infused infusion instant interesterified
-  iodised ireland irish isolate isolated italian italy jack jamaican japan japanese jumbo kaffir
-  kalamata kashmiri kasoori kasuri kenya kernel kibbled king korea korean korma kosher lake lanka
-  large layer leafy lean leg light lightly lite live local long low lowfat madagascan madras
-  malaysia manuka marinated mash mashed mature mct mechanically mediterranean medium medjool
-  mesquite mexican mexico micellar microbial microgram mild milled mince minced mini minimum mix
-  mixed mixture modena moisture mononitrate monterey morello moroccan morocco moth mountain multi
-  native natural nature navy netherlands new nib nibbed nonfat norway norwegian nugget nutritional
-  nutritive oak oaten oleic organic origin original pacific pak parboiled pasteurised pearl
-  pearled peel peeled pentasodium permeate permitted peru peruvian petal philippines pickled
-  pickling piece pink pitted pod poland polished popped portion portugal potable precooked premium
-  premix preparation prepared pressed pretoasted processing proportion proprietary puff puffed
-  pure purified purple purpose quick raised range ready real recombined reconstituted reduced
-  reformed regular rehydrated rendered replacer retention rib rich rind ring ripe ripened ripple
-  roast roasted rolled royal rub rubbed runner sachet salted sanding sauteed savoury scotch
-  scotland scottish sea seasoned seeded seedless selected self semi semisweet separated shaving
-  sheep shell shelled shoulder shredded sichuan sicilian singapore single skim skimmed skin
-  skinless slice sliced small smoke smoked smooth snack sockeye soft softgel soluble solution sour
-  soured southern spain spanish sparkling spirit split spp spray spread spring sprouted squeezed
-  sri stalk standardised star steamed steel stem sticky stone strained streaky strip stuffed
-  stuffing style substance sun sundried sustainable sweden sweet sweetened swirl swiss switzerland
-  synthetic szechuan taiwan tandoori tart tender tepary tertiary textured texturised thai thailand
-  thigh toasted toned topping traditional tree tribasic tropical turkish turtle type uht ultra
-  unbleached unenriched unflavoured unhomogenised unmodified unpasteurised unpeeled unrefined
-  unsalted unsweetened variable variety varying vegan vegetarian vietnam vine vintage virgin vital
-  wales wax waxy wedge welsh whipped whipping whole wild wing wood yellowfin young zealand
+  beechwood belgian belgium bell bengal binding bio biodynamic bite bits bitter bittersweet
+  blanched blend blended boiled boneless bonnet botanical bramley brazilian breaded breast brew
+  brewed britain british broad browned brussels caffeinated cage cajun california californian
+  canada canadian candied canned capsule carbonated caribbean caught certified ceylon chain
+  chargrilled china chinese chopped chunk clarified classic clotted cluster coarse coated coating
+  cocktail cold colombia colombian common component compound compounded condensed converted cooked
+  cooking cornish cos cottage country couverture covering cow cracked creamed crisp crisped crispy
+  crunchy crushed cube cultured cured curing curly cut danish dark deactivated decaffeinated
+  decolourised decoration defatted degermed dehulled deionised denmark derivative deseeded
+  desiccated dessert dibasic diced dietary digestive dip distilled double drink drinking drizzle
+  drops dry dusting dutch dutched ecuador edible egypt emulsion encapsulated england english
+  enriched erucic ethoxylated europe european ewe expeller extra extracted extruded fair fairtrade
+  fancy farm farmed fcf fed fermented fillet filling filtered fine finely firm flake flaked flat
+  flavoured floret florida formulated fortified fractionated fragrant frais france freeze french
+  fresh freshly fried frozen full fully garden garnish germany ghana glazed glutinous grade grana
+  granular granulated granule grass grated greece greek grey grilled grit ground halal half halves
+  hand hard hardened heart heavy hen herbal hickory himalayan hog holland homestyle homogenised
+  hot hulled husk hydrochloride ice iceberg identical imitation india indian indonesia infused
+  infusion instant interesterified iodised ireland irish isolate isolated italian italy jack
+  jamaican japan japanese jumbo kaffir kalamata kashmiri kasoori kasuri kenya kernel kibbled king
+  korea korean korma kosher lake lanka large layer leafy lean leg light lightly lite live local
+  long low lowfat madagascan madras malaysia manuka marinated mash mashed mature mct mechanically
+  mediterranean medium medjool mesquite mexican mexico micellar microbial microgram mild milled
+  mince minced mini minimum mix mixed mixture modena moisture mononitrate monterey morello
+  moroccan morocco moth mountain multi native natural nature navy netherlands new nib nibbed
+  nonfat norway norwegian nugget nutritional nutritive oak oaten oleic organic origin original
+  pacific pak parboiled pasteurised pearl pearled peel peeled pentasodium permeate permitted peru
+  peruvian petal philippines pickled pickling piece pink pitted pod poland polished popped portion
+  portugal potable precooked premium premix preparation prepared pressed pretoasted processing
+  proportion proprietary puff puffed pure purified purple purpose quick raised range ready real
+  recombined reconstituted reduced reformed regular rehydrated rendered replacer retention rib
+  rich rind ring ripe ripened ripple roast roasted rolled royal rub rubbed runner sachet salted
+  sanding sauteed savoury scotch scotland scottish sea seasoned seeded seedless selected self semi
+  semisweet separated shaving sheep shell shelled shoulder shredded sichuan sicilian singapore
+  single skim skimmed skin skinless slice sliced small smoke smoked smooth snack sockeye soft
+  softgel soluble solution sour soured southern spain spanish sparkling spirit split spp spray
+  spread spring sprouted squeezed sri stalk standardised star steamed steel stem sticky stone
+  strained streaky strip stuffed stuffing style substance sun sundried sustainable sweden sweet
+  sweetened swirl swiss switzerland synthetic szechuan taiwan tandoori tart tender tepary tertiary
+  textured texturised thai thailand thigh toasted toned topping traditional tree tribasic tropical
+  turkish turtle type uht ultra unbleached unenriched unflavoured unhomogenised unmodified
+  unpasteurised unpeeled unrefined unsalted unsweetened variable variety varying vegan vegetarian
+  vietnam vine vintage virgin vital wales wax waxy wedge welsh whipped whipping whole wild wing
+  wood yellowfin young zealand
 `);
 
 /** The small words between names, and the rest of a pack's everyday wording. They prove nothing. */

@@ -1,7 +1,7 @@
 // A list is whole only on evidence. Wherever that is lacking, its text is marked for the judge.
 import { applyEdits, fitted, GAP, restoreSpaces, UNSURE, wordsIn } from '@demilune/core/labels';
 import { mean } from '../../ocr/statistics.js';
-import { isEndSeen } from './ending.js';
+import { endsAParagraph, isEndSeen } from './ending.js';
 import {
   CLEAR_OF_THE_INK,
   END,
@@ -16,7 +16,8 @@ import {
 } from './margins.js';
 import { surfaceAlong } from './paper.js';
 
-const MIN_CONFIDENCE = { row: 0.75, word: 0.5, strangeWord: 0.8, figure: 0.6 };
+const MIN_CONFIDENCE = { row: 0.75, word: 0.45, strangeWord: 0.8 };
+const MAX_RIVAL_SHARE = 0.4;
 
 const endsASentence = ({ text }) => /[.:]\W?$/.test(text);
 
@@ -38,10 +39,11 @@ function fallsShort(list, row, next, side) {
 
 /** Whether print may be missing between two rows. */
 function skipsPrint(list, above, row) {
-  if (!isLoneHeading(list, above))
-    return (
-      isSetApart(list, row) && (!endsASentence(above) || surfaceUnder(list, above) !== 'paper')
-    );
+  if (!isLoneHeading(list, above)) {
+    const hasEnded = () => endsASentence(above) || endsAParagraph(list, above);
+    const isClear = () => ['paper', 'marks'].includes(surfaceUnder(list, above));
+    return isSetApart(list, row) && !(hasEnded() && isClear());
+  }
   if (!isSetApart(list, row)) return surfaceBeside(list, above, END) === 'cover';
   return !/^\W*[A-Z\d]/.test(row.text) || surfaceUnder(list, row, -1) === 'cover';
 }
@@ -74,7 +76,9 @@ const smudgesIn = ({ text, glyphs }) =>
     const word = text.slice(start, end);
     const peaks = glyphs.slice(start, end).map(({ peak }) => peak);
     if (isNumber) {
-      const isFaint = peaks.some((peak, at) => /\d/.test(word[at]) && peak < MIN_CONFIDENCE.figure);
+      const isFaint = glyphs
+        .slice(start, end)
+        .some(({ peak, rival }, at) => /\d/.test(word[at]) && rival > MAX_RIVAL_SHARE * peak);
       return isFaint && /\d\w\w/.test(word) && text[end] !== '%' ? [[end, end, UNSURE]] : [];
     }
     if (word.length < 3) return [];

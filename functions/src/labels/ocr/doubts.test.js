@@ -16,6 +16,7 @@ const column = (texts, left = 50) =>
       .map((letter, at) => ({
         letter,
         peak: at >= faint?.index && at < faint.index + faint[0].length - 1 ? 0.3 : 0.99,
+        rival: 0.2,
         along: (at + 1.5) / (letters.length + 2),
       }))
       .filter(({ letter }) => letter !== '~');
@@ -63,6 +64,11 @@ test('starts a list at its lead-in, and not at the address before it', () => {
 
 test('takes a following section for the end of a list with no stop', () => {
   assert.equal(read(column([OATS[0], 'salt', 'Keep in a cool place'])), `${OATS[0]} salt`);
+});
+
+test('reads on past a claim inside the list', () => {
+  const rows = [OATS[0], 'non-GMO corn, dates (may contain pits),', 'salt.'];
+  assert.equal(read(column(rows)), rows.join(' '));
 });
 
 test('takes no stop on a full row at the foot of the photo for the end', () => {

@@ -11,7 +11,7 @@ import {
 
 const MIN_STOP_CONFIDENCE = 0.4;
 const MAX_SHARE_OF_STOPS = 0.2;
-const LEGIBLE = 0.75;
+const [LEGIBLE, PLAINLY_LEGIBLE] = [0.75, 0.9];
 // In letters. A row that leaves room for so long a word has ended its paragraph.
 const [USUAL_WORD, LONG_WORD] = [8, 12];
 
@@ -24,23 +24,38 @@ function isStopPlain({ rows, end }) {
   return isAmongCommas && last.glyphs[end - 1].peak > MIN_STOP_CONFIDENCE;
 }
 
+/** A row that stops on bare paper, with room for a long word and no comma, has ended its paragraph. */
+export const endsAParagraph = (list, row) =>
+  !/[,;&-]$/.test(row.text) &&
+  roomAt(list, row, END) > LONG_WORD &&
+  surfaceBeside({ ...list, isStrict: true }, row, END) === 'paper';
+
+function isClearBeside(list, row, isPlain) {
+  if (!isCutOff(list, row, END)) return true;
+  const isAtTheMargin = roomAt(list, row, END) <= SHORTEST_NAME;
+  return (
+    isPlain && (surfaceBeside(list, row, END) === 'marks' || (list.hasSection && isAtTheMargin))
+  );
+}
+
 /**
  * Whether a measured list was seen to end: at its closing stop or where another section begins,
  * with nothing unread straight after it. That no more print was found is no evidence.
  */
 export function isEndSeen(measuredList) {
-  const { rows, nextRow, hasStop, hasSection, breaksOff, mayGoOn, end } = measuredList;
+  const { rows, nextRow, hasStop, breaksOff, mayGoOn, end } = measuredList;
   // With no stop, only bare paper shows that no blurred name follows.
   const list = { ...measuredList, isStrict: !hasStop };
-  if (breaksOff || mayGoOn || !(hasStop || hasSection)) return false;
   const row = rows.at(-1);
+  const isProseNext = nextRow?.confidence > PLAINLY_LEGIBLE && /[a-z]{4}/i.test(nextRow.text);
+  const hasSection = list.hasSection || (isProseNext && endsAParagraph(list, row));
+  if (breaksOff || mayGoOn || !(hasStop || hasSection)) return false;
   const isPlain = hasStop && isStopPlain(list);
 
   const rest = row.glyphs.slice(end);
   if (rest.length > SHORTEST_NAME)
-    return hasSection || (isPlain && mean(rest, ({ peak }) => peak) > LEGIBLE);
-  const isOnlyArtwork = isPlain && surfaceBeside(list, row, END) === 'marks';
-  if (isCutOff(list, row, END) && !isOnlyArtwork) return false;
+    return list.hasSection || (isPlain && mean(rest, ({ peak }) => peak) > LEGIBLE);
+  if (!isClearBeside(list, row, isPlain)) return false;
 
   const room = roomAt(list, row, END);
   const isClosed = isPlain || (hasStop && room > LONG_WORD);
@@ -48,6 +63,6 @@ export function isEndSeen(measuredList) {
     return hasSection || (isClosed && nextRow.confidence > LEGIBLE);
 
   const below = surfaceUnder(list, row);
-  if (below === 'paper') return isClosed || room > USUAL_WORD;
+  if (below === 'paper' || (below === 'marks' && hasSection)) return isClosed || room > USUAL_WORD;
   return below !== 'cover' && isClosed && (hasSection || room > USUAL_WORD);
 }

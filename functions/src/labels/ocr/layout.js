@@ -38,9 +38,9 @@ function printOf(row) {
   const glyphs = row.flatMap((line, at) => {
     const [before, after] = [row[at - 1], row[at + 1]];
     const placed = line.glyphs
-      .map(({ peak, along }, index) => ({
+      .map(({ along, ...seen }, index) => ({
         character: line.text[index],
-        peak,
+        ...seen,
         x: line.left + along * widthOf(line),
       }))
       .filter(

@@ -21,6 +21,7 @@ const beyond = ({ letter }, row, side, letters) => xAt(row, side) + side * lette
 
 function endsInAStump({ text }, side) {
   const word = wordsIn(text).at(side === END ? -1 : 0);
+  if (side === END && /\(\d\d?$/.test(text)) return true;
   return Boolean(word?.mayBeCut) && (side === END ? word.end === text.length : word.start === 0);
 }
 
@@ -80,7 +81,8 @@ function hiddenRows(list, side) {
     (row) => isSqueezed(list, row, side) || (endsInAStump(row, side) && !isHyphenated(row)),
   );
   const isCovered = (row) => surfaceBeyond(list, row, side, NEXT_NAME) !== 'paper';
-  return signs.length > MIN_SHARE_OF_SIGNS * full.length && full.some(isCovered) ? full : [];
+  if (signs.length <= MIN_SHARE_OF_SIGNS * full.length) return [];
+  return rows.length < ROWS_TO_SHOW_A_MARGIN || full.some(isCovered) ? full : [];
 }
 
 /** The list on its `picture`, with the width of a `letter` and the `pitch` of its rows. */

@@ -10,6 +10,8 @@ const COST = {
   strangeLetter: 1,
   digit: 0,
   mark: -0.7,
+  // Thin brackets are easily missed, and a sugar that loses both of them seems to come later.
+  bracket: -2.3,
   doubledMark: 1.5,
 };
 const MAX_BEHIND = 14;
@@ -22,7 +24,8 @@ function movesFrom({ node, text }, character) {
   const root = letterTree();
   const mayEnd = node === root || node.word;
   if (!/[a-z]/.test(character)) {
-    const asAMark = text.endsWith(character) ? COST.doubledMark : COST.mark;
+    const alone = /[()[\]]/.test(character) && !/[()[\],.]$/.test(text) ? COST.bracket : COST.mark;
+    const asAMark = text.endsWith(character) && character !== ')' ? COST.doubledMark : alone;
     return mayEnd ? [[root, /\d/.test(character) ? COST.digit : asAMark]] : [];
   }
 
@@ -68,6 +71,11 @@ function advance(drafts, guesses, step) {
   );
 }
 
+function rivalOf({ text, step }, steps) {
+  const isAnotherFigure = ({ character }) => /\d/.test(character) && !text.endsWith(character);
+  return Math.max(0, ...steps[step].filter(isAnotherFigure).map(({ likelihood }) => likelihood));
+}
+
 /** How plainly the letters and figures of a reading were seen. */
 export const confidenceOf = ({ text, glyphs }) =>
   mean(
@@ -78,7 +86,8 @@ export const confidenceOf = ({ text, glyphs }) =>
 /**
  * The likeliest text, given the `{ character, likelihood }` guesses at each step along a line and
  * the words that labels use. Its `confidence` comes from the print alone. For each of its
- * characters, `glyphs` has how plainly it was seen (`peak`) and how far `along` the line, from 0 to 1.
+ * characters, `glyphs` has how plainly it was seen (`peak`), how plainly another figure was
+ * (`rival`), and how far `along` the line, from 0 to 1.
  */
 export function spell(steps) {
   const root = letterTree();
@@ -86,7 +95,11 @@ export function spell(steps) {
   const best = drafts.find(({ node }) => node === root || node.word) ?? drafts[0];
   const all = [];
   for (let draft = best; draft.before; draft = draft.before) {
-    const glyph = { peak: draft.peak, along: (draft.step + 0.5) / steps.length };
+    const glyph = {
+      peak: draft.peak,
+      along: (draft.step + 0.5) / steps.length,
+      rival: rivalOf(draft, steps),
+    };
     all.unshift(...Array(draft.text.length - draft.before.text.length).fill(glyph));
   }
   const text = best.text.trim();

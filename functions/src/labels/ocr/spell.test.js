@@ -28,5 +28,5 @@ test('lets the print decide between near twins', () => {
 test('keeps a word that it does not know', () => {
   const { text, confidence, glyphs } = spell(plainly(' Fizzwick E102'));
   assert.deepEqual([text, confidence, glyphs.length], ['Fizzwick E102', 1, 13]);
-  assert.deepEqual(glyphs[0], { peak: 1, along: 2.5 / 28 });
+  assert.deepEqual(glyphs[0], { peak: 1, along: 2.5 / 28, rival: 0 });
 });
