@@ -1,9 +1,26 @@
-import { addDays, dateOf } from '@demilune/core/dates';
+import { addDays, dateOf, DAY, stampOf } from '@demilune/core/dates';
+import { aRecord } from '@demilune/core/testing';
 import { expect, test } from './support/app.js';
 
 const SEARCH = 'Search or describe a meal';
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const kcalOf = ({ items }) => items.reduce((sum, { kcal }) => sum + kcal, 0);
+
+const anOmelette = (title, at) =>
+  aRecord({
+    title,
+    date: dateOf(at),
+    createdAt: stampOf(at),
+    origin: 'ai',
+    mealType: 'lunch',
+    minutes: 5,
+    kcal: 143,
+    proteinG: 13,
+    carbsG: 1,
+    fatG: 10,
+    ingredients: [{ name: 'Eggs', grams: 100 }],
+    steps: ['Whisk and fry.'],
+  });
 
 async function typeMeal(app, text) {
   await app.field(SEARCH).fill(text);
@@ -134,4 +151,37 @@ test('an unsaved meal is offered and kept, a share is hers, and Log again asks a
       `${today} lunch Apple 150`,
       `${today} lunch Rice 80`,
     ]);
+});
+
+test('her version of a library recipe is weighed out, and All shows every one she saved', async ({
+  app,
+  page,
+}) => {
+  const recipes = [1, 2, 3, 4, 5].map((age) =>
+    anOmelette(`Omelette ${age}`, Date.now() - age * DAY),
+  );
+  const card = (hasText) => page.getByTestId('recipe-card').filter({ hasText });
+  await app.signIn({ records: { recipes } });
+  await app.openTab('Recipes');
+  await expect(card('Omelette 5')).toBeVisible();
+  await card('Lentil and spinach bowl').click();
+  await app.button('Make your own version').click();
+  await app.button(/^Avocado/).click();
+  await app.button('Remove').click();
+  await app.field('Servings').fill('');
+  await app.field('Cooked weight').fill('400');
+  await app.button('Save recipe').click();
+  await app.button('Log as meal').click();
+  await radio(page, 'Other').click();
+  await app.field('Amount').fill('250');
+  await app.button('Done').click();
+  await app.button(/^Log \d+ kcal/).click();
+
+  await expect.poll(() => app.serverRecords('meals')).toMatchObject([{ items: [{ grams: 250 }] }]);
+  const [meal] = await app.serverRecords('meals');
+  const { ingredients } = (await app.serverRecords('recipes')).find(
+    ({ origin }) => origin === 'own',
+  );
+  expect(ingredients.map(({ name }) => name)).not.toContain('Avocado');
+  expect(Math.abs(kcalOf(meal) - (kcalOf({ items: ingredients }) * 250) / 400)).toBeLessThan(1);
 });

@@ -57,3 +57,34 @@ test('Her own food and her own recipe', async ({ app, page }) => {
   await app.button('New recipe').click();
   await app.shot('own-recipe-new');
 });
+
+test('A scan that is logged, and a meal that was left', async ({ app, page }) => {
+  await app.signIn({ profile: { aiConsent: true } });
+  await app.quickAdd('Ingredient scan');
+  await app.choosePhoto('label-plain-yoghurt.jpg');
+  await app.button('Scan another').click(READ);
+  await app.choosePhoto('label-granola.jpg');
+  await app.button('Log this').click(READ);
+  await app.field('Name').fill('Almond granola', READ);
+  await app.button('Log it').click();
+  await app.button('Compare').waitFor();
+  await app.shot('pack-scan');
+  await app.button('Compare').click();
+  await page.getByRole('checkbox', { name: /^Pasteurised/ }).click();
+  await app.shot('pack-compare');
+
+  await app.restart();
+  await app.quickAdd(SEARCH);
+  await app.button(/^Add Almond granola/).click();
+  await app.button('Back').click();
+  await app.button('Food log').click();
+  await app.shot('pack-log');
+  await app.button('Add dinner').click();
+  await app.shot('own-draft-offer');
+  await app.goOffline();
+  await app.button('Scan a pack').click();
+  await app.shot('pack-offline');
+  await app.button('Type the figures').click();
+  await app.button('Add it').click();
+  await app.shot('pack-typed');
+});

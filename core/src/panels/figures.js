@@ -1,11 +1,12 @@
 // Weighs all that a column's cells could say against each other, and says which figures are sure.
+import { failedCrossChecks } from './crossChecks.js';
 import { checkEnergy } from './energyCheck.js';
 
 const MAIN_ROWS = ['energy', 'protein', 'carbs', 'fat'];
 const MINOR_ROWS = ['saturates', 'sugars', 'polyols', 'fibre', 'alcohol'];
 const PART_OF = { fat: 'saturates', carbs: 'sugars' };
 
-const COST = { misread: 6, againstEcho: 2, fromEcho: 1, lessThanItsPart: 2.5, tooHeavy: 8 };
+const COST = { misread: 6, againstEcho: 2, lessThanItsPart: 2.5, tooHeavy: 8 };
 // A figure is in doubt while a different one is nearly as likely.
 const CLEAR_LEAD = 1.5;
 const MAX_CANDIDATES = 6;
@@ -53,6 +54,7 @@ function candidatesFor(row, columns, most) {
         value,
         slack,
         cost,
+        isRepair: offered.every((other) => other.value !== value || other.isRepair),
         isAgainstEchoes: echoed.length > 0 && !echoed.flat().some(repeats),
       };
     })
@@ -83,31 +85,12 @@ function judged(picks, minor, grams) {
     Object.values(picks).reduce((sum, pick) => sum + pick.cost, energy.cost) +
     outweighed.length * COST.lessThanItsPart +
     (isTooHeavy ? COST.tooHeavy : 0);
-  return { picks, cost, addsUp: energy.addsUp && !isTooHeavy };
-}
-
-/**
- * Figures pieced together from looks that disagree can add up by chance. Unless one look saw nothing
- * against them, this gives the rows on which most looks did not agree.
- */
-function patchedRows(values, columns) {
-  const rows = Object.keys(values);
-  const saw =
-    (row) =>
-    ({ cells }) =>
-      cells[row].some(({ value }) => value === values[row]);
-  const contradicts = (row) => (column) => column.cells[row].length > 0 && !saw(row)(column);
-  if (columns.some((column) => !rows.some((row) => contradicts(row)(column)))) return [];
-  return rows.filter((row) => {
-    const against = columns.filter(contradicts(row)).length;
-    return against > 0 && against >= columns.filter(saw(row)).length;
-  });
-}
-
-/** One row at odds with the next column may be a slip there. More mean that the rows were mixed up. */
-function rowsAgainstEchoes(picks) {
-  const rows = Object.keys(picks).filter((row) => picks[row].isAgainstEchoes);
-  return rows.length > 1 ? rows : [];
+  return {
+    picks,
+    cost,
+    outweighed: outweighed.map(([row]) => row),
+    addsUp: energy.addsUp && !isTooHeavy,
+  };
 }
 
 /**
@@ -139,8 +122,7 @@ export function settleFigures(columns, grams = Infinity) {
     addsUp: best.addsUp,
     unsure: [
       ...Object.keys(values).filter((row) => rivals.some(differs(row))),
-      ...patchedRows(values, columns),
-      ...rowsAgainstEchoes(best.picks),
+      ...failedCrossChecks(best, values, columns),
     ],
   };
 }

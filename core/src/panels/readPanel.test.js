@@ -146,3 +146,10 @@ test('doubts rows that add up but are not those of the serving beside them', () 
     'carbsG',
   ]);
 });
+
+test('does not move a point to suit an energy that lost a digit', () => {
+  const syrup = { Energy: '28 kcal', Fat: '0 g', Carbs: '73 g', Protein: '0.1 g' };
+  const look = (changes) => panel('Per 100 g', { ...syrup, ...changes });
+  assert.deepEqual(per100g([look({ Sugars: '72 g' })], OCR), []);
+  assert.deepEqual(per100g([look(), look({ Energy: '67 kcal' })], OCR), []);
+});

@@ -17,12 +17,14 @@ const reading = (digits, cost = 0) => ({ value: Number(digits), cost, slack: sla
 function withLostPoint(digits, cost) {
   if (/^0\d+$/.test(digits)) return [reading(`0.${digits.slice(1)}`, cost)];
   if (!/^\d{2,4}$/.test(digits)) return [reading(digits, cost)];
-  const pointed = (places) => `${digits.slice(0, -places)}.${digits.slice(-places)}`;
-  return [
-    reading(digits, cost),
-    reading(pointed(1), cost + COST.lostPoint),
-    ...(digits.length > 2 ? [reading(pointed(2), cost + 1.5 * COST.lostPoint)] : []),
-  ];
+  const pointed = (places, times) => ({
+    ...reading(
+      `${digits.slice(0, -places)}.${digits.slice(-places)}`,
+      cost + times * COST.lostPoint,
+    ),
+    isRepair: true,
+  });
+  return [reading(digits, cost), pointed(1, 1), ...(digits.length > 2 ? [pointed(2, 1.5)] : [])];
 }
 
 /**

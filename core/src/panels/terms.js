@@ -19,7 +19,7 @@ const SHORT_NAME = new RegExp(
 );
 
 const UNITS = {
-  kcal: 'k ?c[a-z]?[a-z1]?|cal(?![a-z])|千卡|大卡',
+  kcal: 'k[ /.]?c[a-z]?[a-z1]?|cal(?![a-z])|千卡|大卡',
   kJ: 'k[jil]?(?![a-z])|千焦',
   mg: '(?:m|mc|u|µ|μ)[g9q]|毫克|微克',
   ml: 'm[l1i]?(?![a-z])|毫升',

@@ -5,7 +5,7 @@ import { ribbonThrough } from './ribbons.js';
 // The detector takes only multiples of this.
 const TILE = 32;
 const LIKELY_PRINT = 0.3;
-const FEWEST_POINTS = 20;
+const MIN_POINTS = 20;
 
 const tiled = (length) => Math.max(1, Math.round(length / TILE)) * TILE;
 
@@ -42,6 +42,6 @@ export async function detect(picture, area, megapixels) {
     y: area.top + (Math.floor(at / width) + 0.5) * cellHeight,
   });
   return patchesIn(data, width)
-    .filter((patch) => patch.length >= FEWEST_POINTS)
+    .filter((patch) => patch.length >= MIN_POINTS)
     .map((patch) => ribbonThrough(patch.map(inPicture), cellWidth * cellHeight));
 }

@@ -6,7 +6,7 @@ import { recognise } from './recognise.js';
 import { angleOf, lengthOf } from './ribbons.js';
 import { sum } from './statistics.js';
 
-export const MOST_MEGAPIXELS = 1.8;
+export const MAX_MEGAPIXELS = 1.8;
 const OVERVIEW_MEGAPIXELS = 0.8;
 const LINES_TO_TELL_WAY_UP = 3;
 const SURE = 0.95;
@@ -45,7 +45,7 @@ export const find = (
   { picture, deadline },
   area = wholeOf(picture),
   megapixels = OVERVIEW_MEGAPIXELS,
-) => (Date.now() < deadline ? detect(picture, area, Math.min(megapixels, MOST_MEGAPIXELS)) : []);
+) => (Date.now() < deadline ? detect(picture, area, Math.min(megapixels, MAX_MEGAPIXELS)) : []);
 
 export async function read({ picture, deadline, spelling }, ribbons, view = FIRST_VIEW) {
   const lines = [];

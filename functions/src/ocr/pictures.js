@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { median } from './statistics.js';
 
 const LONGEST_SIDE = 2000;
-const MOST_PIXELS = 25e6;
+const MAX_PIXELS = 25e6;
 const MARGIN_IN_LINES = 4;
 
 const open = ({ data, info }) => sharp(data, { raw: info });
@@ -12,7 +12,7 @@ const pixelsOf = (image) => image.raw().toBuffer({ resolveWithObject: true });
 export async function decode(jpeg) {
   try {
     return await pixelsOf(
-      sharp(jpeg, { limitInputPixels: MOST_PIXELS })
+      sharp(jpeg, { limitInputPixels: MAX_PIXELS })
         .autoOrient()
         .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
         .toColourspace('srgb')

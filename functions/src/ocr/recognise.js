@@ -3,16 +3,16 @@ import { lengthOf, straighten } from './ribbons.js';
 
 const STRIP_HEIGHT = 48;
 const WIDEST_STRIP = 3200;
-const LEAST_LIKELIHOOD = 0.001;
+const MIN_LIKELIHOOD = 0.001;
 
 /** The likely characters at one step, with a letter's cases and look-alike forms taken as one. */
 function guessesFrom(likelihoods, alphabet) {
   const likely = [];
   for (let at = 0; at < likelihoods.length; at++)
-    if (likelihoods[at] > LEAST_LIKELIHOOD) likely.push(at);
+    if (likelihoods[at] > MIN_LIKELIHOOD) likely.push(at);
   likely.sort((a, b) => likelihoods[b] - likelihoods[a]);
 
-  const guesses = new Map([['', { character: '', likelihood: LEAST_LIKELIHOOD ** 2 }]]);
+  const guesses = new Map([['', { character: '', likelihood: MIN_LIKELIHOOD ** 2 }]]);
   for (const at of likely) {
     const key = alphabet[at].toLowerCase();
     if (!guesses.has(key)) guesses.set(key, { character: alphabet[at], likelihood: 0 });

@@ -3,7 +3,7 @@ import { covers } from '../../ocr/lines.js';
 import {
   find,
   isSure,
-  MOST_MEGAPIXELS,
+  MAX_MEGAPIXELS,
   openPage,
   OTHER_VIEWS,
   overview,
@@ -29,7 +29,7 @@ async function lookCloser(page, list, lines) {
   if (!list)
     return read(
       page,
-      worthReading(page, await find(page, undefined, MOST_MEGAPIXELS)).filter(isInDoubt),
+      worthReading(page, await find(page, undefined, MAX_MEGAPIXELS)).filter(isInDoubt),
     );
   const area = areaAround(page.picture, list.lines);
   const scale = CLOSE_LINE_HEIGHT / median(list.rows.map(({ height }) => height));

@@ -1,6 +1,6 @@
 // Each look at a panel loses different points and digits, so core weighs several together.
 import { covers } from '../../ocr/lines.js';
-import { find, isSure, MOST_MEGAPIXELS, read, worthReading } from '../../ocr/page.js';
+import { find, isSure, MAX_MEGAPIXELS, read, worthReading } from '../../ocr/page.js';
 import { areaAround, wholeOf } from '../../ocr/pictures.js';
 import { lengthOf } from '../../ocr/ribbons.js';
 import { median } from '../../ocr/statistics.js';
@@ -34,7 +34,7 @@ const findAgain = (lineHeight, view) => async (page, lines) => {
   const area = names.length > 1 ? areaOfPanel(page.picture, names) : wholeOf(page.picture);
   const scale = lineHeight / median(names.map(({ height }) => height));
   const megapixels =
-    names.length > 1 ? (area.width * area.height * scale ** 2) / 1e6 : MOST_MEGAPIXELS;
+    names.length > 1 ? (area.width * area.height * scale ** 2) / 1e6 : MAX_MEGAPIXELS;
   const ribbons = worthReading(page, alignedWithRows(await find(page, area, megapixels)));
   const settled = lines
     .filter(isSettled)

@@ -2,9 +2,11 @@ import { mean, median } from '../../ocr/statistics.js';
 
 // The recogniser is slow to see a decimal point, so between two digits a faint one counts.
 const FAINT_POINT = 0.1;
-// Digits this many times further apart than usual belong to two numbers.
+// No figure has this many digits, so such a run is parted where its gaps are wider than usual.
+const JOINED_NUMBERS = /\d{5,}/g;
 const GAP_BETWEEN_NUMBERS = 1.9;
 
+const textOf = (characters) => characters.map(({ character }) => character).join('');
 const isDigit = (seen) => /\d/.test(seen?.character ?? '');
 const likeliest = (guesses) => guesses.reduce((a, b) => (b.likelihood > a.likelihood ? b : a));
 
@@ -21,14 +23,14 @@ function plainlySeen(steps) {
 }
 
 /** The point or space that was lost between two digits, if any. */
-function lostBetween(before, after, steps, usualGap) {
+function lostBetween(before, after, steps, maxGap) {
   const point = steps
     .slice(before.step, after.step + 1)
     .flat()
     .filter(({ character }) => character === '.' || character === ',')
     .reduce((total, { likelihood }) => total + likelihood, 0);
   if (point >= FAINT_POINT) return '.';
-  return after.step - before.step >= GAP_BETWEEN_NUMBERS * usualGap ? ' ' : '';
+  return after.step - before.step >= maxGap ? ' ' : '';
 }
 
 /**
@@ -38,13 +40,18 @@ function lostBetween(before, after, steps, usualGap) {
 export function spell(steps) {
   const seen = plainlySeen(steps);
   const usualGap = median(seen.slice(1).map(({ step }, at) => step - seen[at].step));
+  const runs = [...textOf(seen).matchAll(JOINED_NUMBERS)];
+  const maxGapAt = (at) =>
+    runs.some(({ 0: digits, index }) => at > index && at < index + digits.length)
+      ? GAP_BETWEEN_NUMBERS * usualGap
+      : Infinity;
   const characters = seen.flatMap((each, at) => {
     const before = seen[at - 1];
-    const lost = isDigit(before) && isDigit(each) && lostBetween(before, each, steps, usualGap);
+    const lost = isDigit(before) && isDigit(each) && lostBetween(before, each, steps, maxGapAt(at));
     return lost ? [{ character: lost, step: (before.step + each.step) / 2 }, each] : [each];
   });
   return {
-    text: characters.map(({ character }) => character).join(''),
+    text: textOf(characters),
     places: characters.map(({ step }) => (step + 0.5) / steps.length),
     confidence: mean(
       seen.filter(({ character }) => character !== ' '),

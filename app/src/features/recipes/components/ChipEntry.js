@@ -9,7 +9,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { TextField } from '@/shared/components/TextField';
 import { problemMessage } from '@/shared/copy';
 
-const MOST_SUGGESTIONS = 6;
+const MAX_SUGGESTIONS = 6;
 const LAST_NAME = /[^,;]{0,60}$/;
 
 /** The field for ingredients, over completions of the last one or, while it is empty, some staples. */
@@ -20,7 +20,7 @@ export function ChipEntry({ entry: { text, problem }, chips, onType, onAdd }) {
     () => (typing ? suggestChips(typing) : t('fridge.staples', { returnObjects: true })),
     [typing, t],
   );
-  const suggestions = offered.filter((chip) => !chips.includes(chip)).slice(0, MOST_SUGGESTIONS);
+  const suggestions = offered.filter((chip) => !chips.includes(chip)).slice(0, MAX_SUGGESTIONS);
 
   return (
     <>

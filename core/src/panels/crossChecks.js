@@ -1,0 +1,42 @@
+// Ways in which wrong figures can still add up. `columns` is the same column in each look.
+
+const saw =
+  (row, wanted) =>
+  ({ cells }) =>
+    cells[row].some(({ value }) => Math.abs(value - wanted) <= 0.01 * wanted);
+
+/**
+ * Figures pieced together from looks that disagree can add up by chance. Unless one look saw nothing
+ * against them, this gives the rows on which most looks did not agree.
+ */
+function patchedRows(values, columns) {
+  const rows = Object.keys(values);
+  const contradicts = (row) => (column) =>
+    column.cells[row].length > 0 && !saw(row, values[row])(column);
+  if (columns.some((column) => !rows.some((row) => contradicts(row)(column)))) return [];
+  return rows.filter((row) => {
+    const against = columns.filter(contradicts(row)).length;
+    return against > 0 && against >= columns.filter(saw(row, values[row])).length;
+  });
+}
+
+/** A point that no look saw is put back only if the energy is undisputed, and no part outweighs its row. */
+function unprovenRepairs({ picks, outweighed }, columns) {
+  const votes = columns.filter(({ cells }) => cells.energy.length > 0);
+  const agreeing = votes.filter(saw('energy', picks.energy?.value));
+  const isProven = (row) => agreeing.length > votes.length / 2 && !outweighed.includes(row);
+  return Object.keys(picks).filter((row) => picks[row].isRepair && !isProven(row));
+}
+
+/** One row at odds with the next column may be a slip there. More mean that the rows were mixed up. */
+function rowsAgainstEchoes(picks) {
+  const rows = Object.keys(picks).filter((row) => picks[row].isAgainstEchoes);
+  return rows.length > 1 ? rows : [];
+}
+
+/** The rows of the `best` choice, whose figures are `values`, that one of these checks doubts. */
+export const failedCrossChecks = (best, values, columns) => [
+  ...patchedRows(values, columns),
+  ...unprovenRepairs(best, columns),
+  ...rowsAgainstEchoes(best.picks),
+];
