@@ -1,26 +1,10 @@
 import { addDays, dateOf, DAY, stampOf } from '@demilune/core/dates';
-import { aRecord } from '@demilune/core/testing';
+import { aFridgeRecipe } from '@demilune/core/testing';
 import { expect, test } from './support/app.js';
 
 const SEARCH = 'Search or describe a meal';
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const kcalOf = ({ items }) => items.reduce((sum, { kcal }) => sum + kcal, 0);
-
-const anOmelette = (title, at) =>
-  aRecord({
-    title,
-    date: dateOf(at),
-    createdAt: stampOf(at),
-    origin: 'ai',
-    mealType: 'lunch',
-    minutes: 5,
-    kcal: 143,
-    proteinG: 13,
-    carbsG: 1,
-    fatG: 10,
-    ingredients: [{ name: 'Eggs', grams: 100 }],
-    steps: ['Whisk and fry.'],
-  });
 
 async function typeMeal(app, text) {
   await app.field(SEARCH).fill(text);
@@ -158,7 +142,7 @@ test('her version of a library recipe is weighed out, and All shows every one sh
   page,
 }) => {
   const recipes = [1, 2, 3, 4, 5].map((age) =>
-    anOmelette(`Omelette ${age}`, Date.now() - age * DAY),
+    aFridgeRecipe(stampOf(Date.now() - age * DAY), { title: `Omelette ${age}` }),
   );
   const card = (hasText) => page.getByTestId('recipe-card').filter({ hasText });
   await app.signIn({ records: { recipes } });

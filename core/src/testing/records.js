@@ -74,3 +74,19 @@ export const aDayInput = (stamp, { profile, plan, changes = [], ...lists } = {})
   workoutLogs: [],
   ...lists,
 });
+
+export const aFridgeRecipe = (createdAt, fields) =>
+  record(createdAt, {
+    createdAt,
+    origin: 'ai',
+    title: 'Omelette',
+    mealType: 'lunch',
+    minutes: 5,
+    kcal: 143,
+    proteinG: 13,
+    carbsG: 1,
+    fatG: 10,
+    ingredients: [{ name: 'Eggs', grams: 100 }],
+    steps: ['Whisk and fry.'],
+    ...fields,
+  });
