@@ -22,7 +22,10 @@ describe('how it is going', () => {
     ['stale', { days: 60, kgOn: (day) => day < 30 && 70 }],
     ['onTheWay', { days: 42, kgOn: losing(0.4) }],
     ['onTheWay', { days: 42, kgOn: losing(0.4), profile: { targetWeightKg: null } }],
-    ['onTheWay', { days: 42, kgOn: losing(-0.3), profile: { targetWeightKg: 75 } }],
+    [
+      'onTheWay',
+      { days: 42, kgOn: losing(-0.3), profile: { targetWeightKg: 75, targetSetAtKg: 70 } },
+    ],
     ['tooFast', { days: 28, kgOn: losing(1) }],
     [
       'tooFast',
@@ -56,6 +59,13 @@ describe('how it is going', () => {
     assert.deepEqual([arrival.fromMonth, arrival.toMonth], ['2027-08', '2027-10']);
   });
 
+  it('does not take a start weight from memory for a loss', () => {
+    const weekly = { kgOn: (day) => day > 0 && day % 7 === 0 && 70 };
+    const statusAfter = (days) =>
+      progressOf({ days, ...weekly, profile: { startWeightKg: 72 } }).status;
+    assert.deepEqual([22, 50].map(statusAfter), ['early', 'plateau']);
+  });
+
   it('does not take new scales for a change of pace', () => {
     const { status, trendKg } = progressOf({
       days: 70,
@@ -78,6 +88,16 @@ describe('her steady intake', () => {
       progressOf({ days: 90, eatenOn: () => ({ lunch: 600 }) }).steady.needs,
       'fullerDays',
     );
+  });
+
+  it('gives no figure where every other day may be a fast that she did not record', () => {
+    const eatenOn = (day) => (day % 7 < 3 ? { dinner: 500 } : threeMeals(2300));
+    assert.equal(progressOf({ days: 90, eatenOn }).steady.needs, 'fullerDays');
+  });
+
+  it('is hardly moved by one mistyped meal', () => {
+    const eatenOn = (day) => ({ ...threeMeals(1800), ...(day === 50 && { lunch: 6300 }) });
+    assertNear(progressOf({ days: 60, eatenOn }).steady.kcal, 1800, 40);
   });
 
   it('takes in her usual workouts', () => {

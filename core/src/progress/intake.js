@@ -4,22 +4,29 @@ import { clockOfStamp, dateOfStamp } from '../dates/index.js';
 import { lowDaysAmong } from './lowDays.js';
 
 // The share of her days that must have a meal before its absence looks like a slip.
-// Breakfast is the one that people really do go without.
-const REGULAR_FROM = { breakfast: 0.8, lunch: 0.5, dinner: 0.5 };
+// People really do go without breakfast, and dinner is the meal that they most often forget.
+const REGULAR_FROM = { breakfast: 0.8, lunch: 0.5, dinner: 0.25 };
+// A fast over all of these hours shows that she went without the meal.
+const MEAL_HOURS = Object.entries({
+  breakfast: ['04:00', '11:00'],
+  lunch: ['11:00', '15:00'],
+  dinner: ['17:00', '23:59'],
+});
 // Habits change, so each block of logged days is judged with the block on either side of it.
 const BLOCK_DAYS = 14;
 const MIN_ALIKE_DAYS = 3;
 
 /** `'date type'` for each meal that a recorded fast shows she went without. */
-const fastedMeals = (fasts) =>
-  new Set(
-    fasts
-      .filter(({ start, end }) => end && dateOfStamp(end) > dateOfStamp(start))
-      .flatMap(({ start, end }) => [
-        clockOfStamp(start) <= '17:00' && `${dateOfStamp(start)} dinner`,
-        clockOfStamp(end) >= '11:00' && `${dateOfStamp(end)} breakfast`,
-      ]),
-  );
+function fastedMeals(fasts) {
+  const meals = new Set();
+  for (const { start, end } of fasts.filter((fast) => fast.end)) {
+    const [from, to] = [start, end].map((stamp) => `${dateOfStamp(stamp)} ${clockOfStamp(stamp)}`);
+    for (const date of [start, end].map(dateOfStamp))
+      for (const [type, [first, last]] of MEAL_HOURS)
+        if (from <= `${date} ${first}` && to >= `${date} ${last}`) meals.add(`${date} ${type}`);
+  }
+  return meals;
+}
 
 function totalsOfDay([date, meals]) {
   const day = { date, kcal: 0, proteinG: 0, mealCount: meals.length, kcalByType: {} };
@@ -47,11 +54,14 @@ function habitsOf(days, fasted) {
       ? median(byLack.get(kcal), (day) => day.kcal)
       : undefined;
   const usualKcal = usualWhenLacking(0) ?? median(days, (day) => day.kcal);
-  return { usualKcal, kcalLacking, usualWhenLacking };
+  const isAccountedFor = ({ date, kcalByType }) =>
+    MEAL_HOURS.every(([type]) => type in kcalByType || fasted.has(`${date} ${type}`));
+  return { usualKcal, kcalLacking, usualWhenLacking, isAccountedFor };
 }
 
 /** The kcal that she most likely ate on `day` and did not log. */
-function missingKcalOf(day, { usualKcal, kcalLacking, usualWhenLacking }) {
+function missingKcalOf(day, { usualKcal, kcalLacking, usualWhenLacking, isAccountedFor }) {
+  if (isAccountedFor(day)) return 0;
   const [lacking, shortfall] = [kcalLacking(day), usualKcal - day.kcal];
   if (day.mealCount === 1 && day.kcal < usualKcal / 3) return shortfall;
 
@@ -65,7 +75,7 @@ function missingKcalOf(day, { usualKcal, kcalLacking, usualWhenLacking }) {
 }
 
 /**
- * Each day with a meal, oldest first, as `{ date, kcal, proteinG, lowDay, missingKcal }`.
+ * Each day with a meal, oldest first, as `{ date, kcal, proteinG, lowDay, dinnerOnly, missingKcal }`.
  * `missingKcal` is 0 on a full day, however light, and above 0 on one that is plainly half logged.
  */
 export function loggedDays({ meals, fasts }, planOn) {
@@ -87,6 +97,7 @@ export function loggedDays({ meals, fasts }, planOn) {
     kcal: day.kcal,
     proteinG: day.proteinG,
     lowDay: lowDays.has(day),
+    dinnerOnly: day.mealCount === 1 && 'dinner' in day.kcalByType,
     missingKcal: missing.get(day) ?? 0,
   }));
 }

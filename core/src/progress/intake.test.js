@@ -43,6 +43,17 @@ it('believes a missing breakfast that a recorded fast covers', () => {
   assert.deepEqual(halfLogged({ ...given, fasts }), []);
 });
 
+it('believes one small dinner at the end of a recorded fast', () => {
+  const given = butOn({ 40: { dinner: 450 } });
+  const fasts = [aFast(`${ago(3)}T20:00:00Z`, `${ago(2)}T19:00:00Z`)];
+  assert.deepEqual([halfLogged(given), halfLogged({ ...given, fasts })], [[40], []]);
+});
+
+it('still misses her dinner when she forgets it more often than not', () => {
+  const eatenOn = (day) => (day % 3 === 0 ? threeMeals(1800) : { breakfast: 450, lunch: 630 });
+  assert.equal(halfLogged({ eatenOn }).length, 28);
+});
+
 it('counts the low days of 5:2, planned or moved, but no more than two a week', () => {
   const onWeekdays = (weekdays) =>
     halfLogged({

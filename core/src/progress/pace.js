@@ -56,11 +56,13 @@ function evened({ trendKgs, used }) {
  * `{ kgAWeek, doubt, days, isLevel, isTooFast, levelWeeks }`. A loss is below zero.
  */
 export function paceOf(fit) {
-  const last = fit.used.at(-1).day;
-  if (last < ENOUGH.days || fit.used.length < ENOUGH.weighIns) return null;
+  // Her start weight may be from memory.
+  const used = fit.used.filter(({ isStart }) => !isStart);
+  const [first, last] = [used[0]?.day, used.at(-1)?.day];
+  if (used.length < ENOUGH.weighIns || last - first < ENOUGH.days) return null;
 
-  const { kgs, weighIns } = evened(fit);
-  const days = Math.min(last, PACE_DAYS);
+  const { kgs, weighIns } = evened({ ...fit, used });
+  const days = Math.min(last - first, PACE_DAYS);
   const [recent, longer] = [PACE_DAYS, LONGER_DAYS].map((span) => slopeOver(weighIns, span));
   // The trend leans on her meals too, so its pace is held to what the scales alone bear out.
   const ofTrend = (WEEK * (kgs[last] - kgs[last - days])) / days;

@@ -9,8 +9,6 @@ const WIDEST_DOUBT_KCAL = 190;
 const LOWEST_BELIEVABLE = 0.55;
 // The range reaches this many standard deviations each way, to be right about nine times in ten.
 const RANGE_REACH = 1.6;
-// What she ate and did not log may lean one way by about this share, and that never averages out.
-const GUESS_LEAN = 0.08;
 const WORKOUT_DAYS = 28;
 
 const toTens = (kcal) => Math.round(kcal / 10) * 10;
@@ -35,8 +33,9 @@ export function steadyIntake({ date, days, fit, energy, workoutLogs, formulaKcal
   const { have, isEnough } = whatIsLacking(days, fit?.used ?? []);
   if (!isEnough) return { needs: 'moreLog', has: have, takes: ENOUGH };
 
-  const guessedKcal = mean(energy, (day) => day?.guessedKcal) ?? 0;
-  const doubtKcal = Math.hypot(fit.need.doubtKcal, GUESS_LEAN * guessedKcal);
+  const leanKcal = mean(energy, (day) => day?.leanKcal) ?? 0;
+  const doubtKcal = Math.hypot(fit.need.doubtKcal, leanKcal);
+  if (leanKcal > WIDEST_DOUBT_KCAL) return { needs: 'fullerDays' };
   if (doubtKcal > WIDEST_DOUBT_KCAL) return { needs: 'moreTime' };
   if (fit.need.kcal < LOWEST_BELIEVABLE * formulaKcal) return { needs: 'fullerDays' };
 

@@ -19,12 +19,13 @@ function isWild(weighIn, index, all) {
 }
 
 /**
- * One `{ date, kg, wild }` a day from her weigh-ins, oldest first. The later of a day stands for
+ * One `{ date, kg, isStart, wild }` a day from her weigh-ins, oldest first. The later of a day stands for
  * it. A `wild` one is far from those around it, as a slip of the finger would be.
  */
 export function dailyWeighIns(weights) {
-  const kgByDate = new Map(weights.map(({ date, kg }) => [date, kg]));
-  return [...kgByDate]
-    .map(([date, kg]) => ({ date, kg }))
-    .map((weighIn, index, all) => ({ ...weighIn, wild: isWild(weighIn, index, all) }));
+  const byDate = new Map(weights.map(({ date, kg, isStart }) => [date, { date, kg, isStart }]));
+  return [...byDate.values()].map((weighIn, index, all) => ({
+    ...weighIn,
+    wild: isWild(weighIn, index, all),
+  }));
 }

@@ -23,6 +23,8 @@ const WANDER = {
 };
 const FORMULA_DOUBT_KCAL = 300;
 const SCALES_VARIANCE = 0.12 ** 2;
+// Onboarding tells her that a rough figure is fine.
+const START_VARIANCE = 1.5 ** 2;
 const STAGE_CORRELATION = 0.7;
 // A weigh-in this many standard deviations from what was expected is set aside, unless the next
 // one agrees with it. Then her weight has stepped, as with new scales, and food is not the cause.
@@ -72,14 +74,16 @@ const onTheScales = (nearPeriod) =>
     (state) => [state, 1],
   );
 
-function surpriseAt(filter, { kg, terms }) {
-  const { mean, variance } = filter.expect(terms);
-  return (kg - mean) / Math.sqrt(variance + SCALES_VARIANCE);
+const varianceOf = ({ isStart }) => (isStart ? START_VARIANCE : SCALES_VARIANCE);
+
+function surpriseAt(filter, weighIn) {
+  const { mean, variance } = filter.expect(weighIn.terms);
+  return (weighIn.kg - mean) / Math.sqrt(variance + varianceOf(weighIn));
 }
 
 /** Capped, so that a wild weigh-in counts against every fit alike. */
 function logLikelihoodOf(filter, weighIn) {
-  const variance = filter.expect(weighIn.terms).variance + SCALES_VARIANCE;
+  const variance = filter.expect(weighIn.terms).variance + varianceOf(weighIn);
   const surprise = Math.min(Math.abs(surpriseAt(filter, weighIn)), SURPRISE + 1);
   return -(surprise ** 2 + Math.log(variance)) / 2;
 }
@@ -99,16 +103,16 @@ function judgeWeighIn(filter, { weighIn, next, usedCount }) {
  * all but the last date, `stageOn` is from `stagesAround`, `needKcal` is a first guess, and
  * `needDoubtOn(day)` how far her need may move that day. Gives:
  * - `trendKgs`: her weight without water, on each date.
- * - `used`: the weigh-ins that counted, as `{ date, kg, day, isStep }` with their period `waterKg`.
+ * - `used`: the weigh-ins that counted, as `{ date, kg, day, isStart, isStep }` with their period `waterKg`.
  * - `need`: `{ kcal, doubtKcal }`, the logged kcal that would hold her weight with no workouts.
  * - `water`: what `waterPattern` takes.
  * - `logLikelihood`: how well it foresaw each weigh-in.
  */
 export function fitWeight({ dates, weighIns, energy, stageOn, needKcal, needDoubtOn }) {
   const filter = startFilter({ kg: weighIns[0].kg, needKcal });
-  const queue = weighIns.map(({ date, kg }) => {
+  const queue = weighIns.map(({ date, kg, isStart }) => {
     const day = daysBetween(dates[0], date);
-    return { date, kg, day, terms: onTheScales(stageOn(day)) };
+    return { date, kg, isStart, day, terms: onTheScales(stageOn(day)) };
   });
   const used = [];
   let [position, logLikelihood] = [0, 0];
@@ -126,7 +130,7 @@ export function fitWeight({ dates, weighIns, energy, stageOn, needKcal, needDoub
       position += 1;
       if (kind === 'step') filter.advance(WEIGHT, [[WEIGHT, 1]], { variance: STEP_VARIANCE });
       if (kind !== 'stray') {
-        filter.observe(terms, { value: weighIn.kg, variance: SCALES_VARIANCE });
+        filter.observe(terms, { value: weighIn.kg, variance: varianceOf(weighIn) });
         used.push({ ...weighIn, isStep: kind === 'step' });
       }
     }
