@@ -63,3 +63,17 @@ it('lets her correct a weigh-in that a flight west has left dated tomorrow', asy
   await press('Save');
   expect(await log.read('weights')).toMatchObject([{ kg: 59, date }]);
 });
+
+it('asks before a weigh-in turns gentle mode on, and then says why it is on', async () => {
+  await renderApp();
+  await act(async () => openWeightSheet());
+  fireEvent.changeText(screen.getByDisplayValue('60'), '46');
+  await press('Save');
+  await press('Change it');
+  expect(await log.read('weights')).toEqual([]);
+
+  await press('Save');
+  await press('Yes, that’s right');
+  await press('Body', 'tab');
+  expect(await screen.findByText(/^Gentle mode is on, because your weight/)).toBeOnTheScreen();
+});

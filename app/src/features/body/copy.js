@@ -27,6 +27,14 @@ export const bodyCopy = {
     start: 'Start weight',
     startHint: 'The weight you gave when you joined. The gauge starts from it too.',
   },
+  lowWeight: {
+    title: '{{kg}} kg at {{heightCm}} cm: is that right?',
+    body: 'That is under the healthy range for this height, which turns on gentle mode: no deficit, no fasting and no weight target. Logging works as usual.',
+    yes: 'Yes, that’s right',
+    no: 'Change it',
+    reason:
+      'Gentle mode is on, because your weight is under the healthy range for your height. A doctor or dietitian can tell you what is right for you.',
+  },
   measurement: {
     title: 'Measurements',
     list: 'Measurements',

@@ -2,6 +2,7 @@ export { BodyShortcuts } from './components/BodyShortcuts';
 export { MaintenancePrompt } from './components/MaintenanceOffer';
 export { PeriodPrompt } from './components/PeriodPrompt';
 export { WaterCard } from './components/WaterCard';
+export { confirmLowWeight } from './confirmLowWeight';
 export { bodyCopy } from './copy';
 export { bodyRoutes } from './routes';
 export { BodyScreen } from './screens/BodyScreen';

@@ -29,12 +29,6 @@ export const onboardingCopy = {
     weight: 'Current weight',
     roughly: 'A rough figure is fine. There is no need to weigh yourself now.',
   },
-  lowWeight: {
-    title: '{{kg}} kg at {{cm}} cm: is that right?',
-    body: 'That is under the healthy range for this height, so you would start in gentle mode: no deficit, no fasting and no weight target. Logging works as usual.',
-    yes: 'Yes, that’s right',
-    no: 'Change it',
-  },
   care: {
     title: 'Do any of these apply?',
     body: 'Pregnant or breastfeeding, a history of disordered eating, or medication for diabetes.',
@@ -81,8 +75,6 @@ export const onboardingCopy = {
     under: 'A little under what your body uses, and never below 1,200. It is a guide, not a test.',
     level: 'Enough to meet your needs, with no deficit.',
     over: 'A budget never goes below 1,200, so yours is a little over what your body is likely to use.',
-    gentleByWeight:
-      'Gentle mode is on, because your weight is under the healthy range for your height. A doctor or dietitian can tell you what is right for you.',
     lowDays: 'Two low days a week, of {{kcal, number}} kcal each.',
     target: 'Target {{kg}} kg',
     targetDetail: 'No deadline. Change it whenever you like.',

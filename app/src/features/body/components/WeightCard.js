@@ -18,13 +18,13 @@ export function WeightCard() {
   const { t } = useTranslation('body');
   const { kg, profile, gentle } = useToday();
   const width = Math.min(WIDEST_GAUGE, useWindowDimensions().width - 4 * space.md);
-  if (gentle || profile.targetWeightKg === null) return <LatestWeight kg={kg} gentle={gentle} />;
+  if (gentle || profile.targetWeightKg === null) return <LatestWeight />;
 
   const fraction = gaugeFraction(profile, kg);
   const [start, target] = [gaugeStartKg(profile), profile.targetWeightKg].map((each) =>
     formatNumber(each, 1),
   );
-  const standing = (fraction === 1 && 'reached') || (fraction > 0 ? 'along' : 'steady');
+  const caption = (fraction === 1 && 'reached') || (fraction > 0 ? 'along' : 'steady');
   const end = (label, value) => (
     <Text variant="small" color="secondary">
       {label} <Text variant="smallStrong">{value}</Text>
@@ -39,7 +39,7 @@ export function WeightCard() {
       >
         <Figure variant="hero" maxFontSizeMultiplier={1} value={kg.toFixed(1)} unit="kg" />
         <Text variant="small" color="secondary" maxFontSizeMultiplier={1.3}>
-          {t(`gauge.${standing}`, { kg: formatNumber(Math.abs(gaugeStartKg(profile) - kg), 1) })}
+          {t(`gauge.${caption}`, { kg: formatNumber(Math.abs(gaugeStartKg(profile) - kg), 1) })}
         </Text>
       </Gauge>
       <Row spread>
@@ -50,8 +50,9 @@ export function WeightCard() {
   );
 }
 
-function LatestWeight({ kg, gentle }) {
+function LatestWeight() {
   const { t } = useTranslation('body');
+  const { kg, profile, gentle } = useToday();
   const navigation = useNavigation();
   return (
     <Card glow="friendly">
@@ -60,7 +61,7 @@ function LatestWeight({ kg, gentle }) {
         <Figure variant="hero" value={kg.toFixed(1)} unit="kg" />
       </Stack>
       {gentle ? (
-        <Text color="secondary">{t('gauge.gentle')}</Text>
+        <Text color="secondary">{t(profile.gentleMode ? 'gauge.gentle' : 'lowWeight.reason')}</Text>
       ) : (
         <Button
           small

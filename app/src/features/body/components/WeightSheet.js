@@ -6,6 +6,7 @@ import { DateField } from '@/shared/components/DateField';
 import { entryDate, EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
 import { useToday } from '@/storage';
+import { confirmWeighIn } from '../confirmLowWeight';
 import { WeighInField } from './WeighInField';
 
 const schemaFor = (record) =>
@@ -14,6 +15,12 @@ const schemaFor = (record) =>
 export function WeightSheet({ record, close }) {
   const { t } = useTranslation('body');
   const { kg, date } = record ?? useToday.getState();
+
+  async function fieldsOf(parsed) {
+    if (!(await confirmWeighIn(parsed.kg))) return null;
+    return { ...parsed, createdAt: record?.createdAt ?? stampOf(Date.now()) };
+  }
+
   return (
     <EntrySheet
       copy="body:weight"
@@ -21,7 +28,7 @@ export function WeightSheet({ record, close }) {
       record={record}
       schema={schemaFor(record)}
       values={{ kg: String(kg), date }}
-      fieldsOf={(parsed) => ({ ...parsed, createdAt: record?.createdAt ?? stampOf(Date.now()) })}
+      fieldsOf={fieldsOf}
       close={close}
     >
       {(form, save) => (

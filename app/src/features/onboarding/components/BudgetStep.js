@@ -48,7 +48,7 @@ export function BudgetStep({
         <Notice
           icon={HeartHandshake}
           color="friendly"
-          text={t(profile.gentleMode ? 'clinician' : 'budget.gentleByWeight')}
+          text={t(profile.gentleMode ? 'clinician' : 'body:lowWeight.reason')}
         />
       ) : (
         <PlanSummary profile={profile} plan={plan} />

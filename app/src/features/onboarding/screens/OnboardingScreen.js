@@ -1,9 +1,10 @@
 import { dateOf } from '@demilune/core/dates';
 import { blankAnswers, outcomeOf, schemaOfStep, stepsFor } from '@demilune/core/onboarding';
-import { adulthoodOn, isBelowHealthyWeight } from '@demilune/core/profile';
+import { adulthoodOn } from '@demilune/core/profile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, openSheet } from '@/shared/overlays';
+import { confirmLowWeight } from '@/features/body';
+import { openSheet } from '@/shared/overlays';
 import { AgeSheet } from '../components/AgeSheet';
 import { BudgetStep } from '../components/BudgetStep';
 import { ForAdults } from '../components/ForAdults';
@@ -31,15 +32,7 @@ export function OnboardingScreen() {
     return isAdult;
   }
 
-  // A slip of the finger would otherwise turn gentle mode on, and she would never learn why.
-  const checkWeight = ({ startWeightKg: kg, heightCm: cm }) =>
-    !isBelowHealthyWeight(kg, cm) ||
-    confirm({
-      title: t('lowWeight.title', { kg, cm }),
-      body: t('lowWeight.body'),
-      confirmLabel: t('lowWeight.yes'),
-      cancelLabel: t('lowWeight.no'),
-    });
+  const checkWeight = ({ startWeightKg, heightCm }) => confirmLowWeight(startWeightKg, heightCm);
 
   async function goOn(answered, nowTyped) {
     const check = { about: checkAge, body: checkWeight }[name];
