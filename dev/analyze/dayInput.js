@@ -97,6 +97,7 @@ const dayInput = z.object({
 /** Checks one line of input, whose lists may be in any order, and makes it fit for `describeDay`. */
 export function readDayInput(input) {
   const { profile, plan, ...records } = dayInput.parse(input);
+  profile.targetSetAtKg ??= profile.startWeightKg;
   const onboarding = { id: 'onboarding', date: LONG_AGO, order: 0, profile, plan };
   return { ...records, changes: [onboarding] };
 }

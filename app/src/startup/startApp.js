@@ -10,6 +10,7 @@ import {
 import { startFetchingAiAnswers } from '@/features/ai';
 import { undoInterruptedImport } from '@/features/importExport';
 import { startMembershipSync } from '@/features/membership';
+import { upgradeTarget } from '@/features/settings';
 import { handleWidgetRequests } from '@/features/widgets';
 import { repeatInBackground } from '@/services/backgroundTask';
 import { installPorts } from '@/services/ports';
@@ -42,6 +43,7 @@ const startAccountWork = (uid) => [
   startSync({ onAccountDeleted: () => wipeDeletedAccount(uid) }),
   startMembershipSync(),
   undoInterruptedImport(),
+  upgradeTarget(),
   startFetchingAiAnswers(),
   publishOnLogging(),
 ];

@@ -22,6 +22,7 @@ export function outcomeOf(answers, now) {
     ...(cycleTracking && { avgCycleDays }),
     gentleMode: answers.needsCare === 'yes',
     targetWeightKg: gentle ? null : answers.targetWeightKg,
+    targetSetAtKg: startWeightKg,
     // With no target there is no deficit, even once gentle mode is over.
     maintaining: gentle || answers.targetWeightKg === startWeightKg,
   };

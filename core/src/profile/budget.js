@@ -12,10 +12,12 @@ export const AIMS = Object.keys(DEFICIT_KCAL);
 export const weightWhenTargetSet = ({ targetSetAtKg, startWeightKg }) =>
   targetSetAtKg ?? startWeightKg;
 
-/** One of `AIMS`. A target at or above her weight on the day she set it has no deficit. */
+/**
+ * One of `AIMS`. A target at or above her weight on the day she set it has no deficit. Days before
+ * that weight was first stored did have one, and keep it: see `targetUpgrade`.
+ */
 export function aimOf(profile) {
-  if (profile.maintaining || profile.targetWeightKg >= weightWhenTargetSet(profile))
-    return 'maintain';
+  if (profile.maintaining || profile.targetWeightKg >= profile.targetSetAtKg) return 'maintain';
   return profile.halfDeficit ? 'gentler' : 'lose';
 }
 

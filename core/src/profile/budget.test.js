@@ -25,9 +25,9 @@ it('has no deficit when maintaining, in gentle mode, or below a healthy weight',
 });
 
 it('has no deficit for a target at or above her weight when she set it, whatever she weighs later', () => {
-  const toGain = { startWeightKg: 51, targetWeightKg: 56 };
+  const toGain = { startWeightKg: 51, targetWeightKg: 56, targetSetAtKg: 51 };
   assert.deepEqual([budgetOf(toGain, 51), budgetOf(toGain, 60)], [1698, 1822]);
-  assert.equal(budgetOf({ targetWeightKg: 60 }), 1822);
+  assert.equal(budgetOf({ targetWeightKg: 60, targetSetAtKg: 60 }), 1822);
   assert.equal(budgetOf({ ...toGain, targetSetAtKg: 60 }), 1422);
 });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { yearOf } from '../dates/index.js';
 import { RANGES, typedNumber } from '../input/index.js';
-import { aimOf } from './budget.js';
+import { aimOf, weightWhenTargetSet } from './budget.js';
 import { isBelowHealthyWeight, lowestHealthyKg } from './safety.js';
 
 const OLDEST_AGE = 110;
@@ -37,6 +37,14 @@ export function profileChange(profile, edited) {
   );
 }
 
+/** The profile fields that correct her start weight. A target set at that weight is judged anew. */
+export function startWeightFields(profile, startWeightKg) {
+  const isJudgedAnew =
+    startWeightKg !== profile.startWeightKg &&
+    weightWhenTargetSet(profile) === profile.startWeightKg;
+  return { startWeightKg, ...(isJudgedAnew && { targetSetAtKg: startWeightKg }) };
+}
+
 /**
  * The profile fields for what she chose in Goals, when she weighs `kg`. A new target counts as set
  * today, and so does an old one that she starts heading for again.
@@ -47,6 +55,7 @@ export function goalFields(profile, { aim, usesLog, ...fields }, kg) {
     (aimOf(profile) === 'maintain' && aim !== 'maintain');
   return {
     ...fields,
+    ...startWeightFields(profile, fields.startWeightKg),
     maintaining: aim === 'maintain',
     halfDeficit: aim === 'gentler',
     ...(isSetToday && { targetSetAtKg: kg }),

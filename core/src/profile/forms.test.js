@@ -35,10 +35,12 @@ it('keeps only what changed, and lifts a target that a new height makes too low'
 it('judges a target by her weight on the day she sets it', () => {
   const profile = { startWeightKg: 62, targetWeightKg: 55 };
   const aimAfter = (before, goals, kg) =>
-    aimOf({ ...before, ...goalFields(before, { aim: 'lose', ...goals }, kg) });
+    aimOf({ ...before, ...goalFields(before, { ...before, aim: 'lose', ...goals }, kg) });
   assert.equal(aimAfter(profile, { targetWeightKg: 58 }, 57), 'maintain');
   assert.equal(aimAfter(profile, { targetWeightKg: 63 }, 66), 'lose');
   assert.equal(aimAfter(profile, { targetWeightKg: 55 }, 54), 'lose');
-  const stayed = { startWeightKg: 60, targetWeightKg: 60 };
+  assert.equal(aimAfter(profile, { startWeightKg: 52 }, 52), 'maintain');
+  const stayed = { startWeightKg: 60, targetWeightKg: 60, targetSetAtKg: 60 };
+  assert.equal(aimAfter(stayed, { startWeightKg: 66 }, 66), 'lose');
   assert.equal(aimAfter(stayed, { targetWeightKg: 60, aim: 'gentler' }, 63), 'gentler');
 });

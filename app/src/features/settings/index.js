@@ -1,2 +1,3 @@
 export { settingsCopy } from './copy';
 export { legalRoutes, settingsRoutes } from './routes';
+export { upgradeTarget } from './upgradeTarget';

@@ -1,4 +1,5 @@
 import { RANGES, typedNumber } from '@demilune/core/input';
+import { startWeightFields } from '@demilune/core/profile';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
@@ -7,7 +8,8 @@ import { ProblemNotice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { showToast } from '@/shared/overlays';
-import { saveSettings } from '@/storage';
+import { saveSettings, useToday } from '@/storage';
+import { confirmWeighIn } from '../confirmLowWeight';
 import { WeighInField } from './WeighInField';
 
 const schema = z.object({ kg: typedNumber(RANGES.weightKg) });
@@ -17,7 +19,9 @@ export function StartWeightSheet({ record, close }) {
   const { t } = useTranslation('body');
 
   async function onSave({ kg }) {
-    if (kg !== record.kg) await saveSettings({ profile: { startWeightKg: kg } });
+    if (!(await confirmWeighIn(kg))) return;
+    const profile = startWeightFields(useToday.getState().profile, kg);
+    if (kg !== record.kg) await saveSettings({ profile });
     close();
     showToast(t('weight.saved'));
   }
