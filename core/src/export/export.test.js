@@ -109,6 +109,16 @@ it('comes back whole in a new account, unknown collections too, and leaves her s
   assert.equal(settingsOn(all, '2026-06-07').profile.startWeightKg, 60);
 });
 
+it('leaves the days that she has spent in the new account as they were', async () => {
+  const former = [anOnboarding({ profile: { halfDeficit: true } })];
+  const changes = [{ ...anOnboarding({ date: '2026-12-20' }), order: 1e12 }];
+  const zip = await exportOf({ changes: former });
+  const { records } = await planFor({ zip }, { held: { changes } });
+  const wasHalved = (date) =>
+    settingsOn([...changes, ...records.changes], date).profile.halfDeficit;
+  assert.deepEqual(['2026-12-19', '2026-12-20'].map(wasHalved), [true, false]);
+});
+
 it('adds nothing to the account that made it', async () => {
   assert.deepEqual(
     (await planFor({ zip: await exportOf(RECORDS) }, { held: RECORDS })).records,

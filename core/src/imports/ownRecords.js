@@ -1,4 +1,5 @@
 /** What only the records of our own export have: links to each other, photos and settings. */
+import { min } from 'd3-array';
 import { dateOf } from '../dates/index.js';
 import { MAX_PHOTO_BYTES } from '../input/index.js';
 import { changeOf, currentSettings, nextChangeOrder } from '../profile/index.js';
@@ -50,12 +51,13 @@ export function withPhotos(found, files, skipped) {
 
 /**
  * Imported changes give her past days the budgets that they had. This is the change, if one is
- * needed, that keeps them from reaching today through a setting that she has not touched here.
+ * needed, that keeps them from reaching her days here through a setting that she has not touched.
  */
 export function settingsKeeper(changes, imported, { id, now }) {
   const all = [...changes, ...imported];
   const { profile, plan } = currentSettings(changes);
   const fields = changeOf({ profile, plan }, currentSettings(all));
   if (Object.keys(fields).length === 0) return [];
-  return [{ id, date: dateOf(now), order: nextChangeOrder(all, now), ...fields }];
+  const joinedOn = min(changes, ({ importId, date }) => (importId ? undefined : date));
+  return [{ id, date: joinedOn ?? dateOf(now), order: nextChangeOrder(all, now), ...fields }];
 }
