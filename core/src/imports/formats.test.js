@@ -172,3 +172,43 @@ it('asks what the file does not say, with an example, and imports nothing on a g
     ],
   );
 });
+
+it('finds her weight and its date among the columns of a home-made table', async () => {
+  for (const text of [
+    'Date,Weight (st),Weight (lb)\n2024-03-14,10,4',
+    'Date,Stone,Lbs\n14/03/2024,10,4',
+    'Date,Weight (st),Weight (lb)\n2024-03-14,10.2857,144',
+    'Date of birth,Weigh date,kg\n1998-02-03,2024-03-14,65.32',
+    'updated_at,day,weight_kg\n2025-01-01,2024-03-14,65.32',
+    '2024-03-14,am,144,pounds,22.8',
+  ]) {
+    const { records } = await planFor({ text });
+    assert.deepEqual(pluck(records.weights, 'date', 'kg'), [['2024-03-14', 65.32]], text);
+  }
+});
+
+it('takes neither a day’s total for a meal, nor a forgotten end for a long period', async () => {
+  const cycles = [
+    { period_start_date: '2024-03-04', period_end_date: '2024-06-08' },
+    { period_start_date: '2024-04-02', period_end_date: '2024-04-06' },
+  ];
+  const { records, reasons } = await planFor({
+    meals: 'Date,Meal,Calories\n2024-03-14,Lunch,500\n2024-03-14,Total,500',
+    flo: JSON.stringify({ operationalData: { cycles } }),
+  });
+  assert.deepEqual(pluck(records.meals, 'type'), [['lunch']]);
+  assert.deepEqual(pluck(records.periods, 'startDate'), [['2024-04-02']]);
+  assert.deepEqual(reasons, ['periodTooLong']);
+});
+
+it('keeps the zone that a file states, and gives one instant one id', async () => {
+  async function fastFrom(StartDTM, EndDTM) {
+    const { records } = await planFor({
+      zero: JSON.stringify({ fast_data: [{ StartDTM, EndDTM }] }),
+    });
+    return records.fasts[0];
+  }
+  const inUtc = await fastFrom('2024-05-01T20:00:00Z', '2024-05-02T12:00:00Z');
+  const inDelhi = await fastFrom('2024-05-02T01:30:00+05:30', '2024-05-02T17:30:00+05:30');
+  assert.deepEqual([inDelhi.id, inDelhi.start], [inUtc.id, '2024-05-02T01:30:00+05:30']);
+});

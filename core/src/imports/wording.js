@@ -47,6 +47,7 @@ export const SKIP_REASONS = {
   fastTooLong: 'The timer ran for over a week, so it was probably left on.',
   overlappingFast: 'The fast overlaps another in the file.',
   predictedPeriod: 'The period is in the future, so it is only a prediction.',
+  periodTooLong: 'The period runs for over three weeks, so its end was probably logged late.',
   spotting: 'Spotting does not count as a period.',
   notAPeriod: 'It is marked as not being a period.',
   notAWorkout: 'This is a tracker’s figure for the whole day, not a workout.',

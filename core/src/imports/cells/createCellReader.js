@@ -13,7 +13,7 @@ function cached(read) {
 
 /**
  * Reads the cells of one table by its own conventions and by what was `chosen` for it.
- * A cell that cannot be read is a Problem.
+ * A cell that cannot be read throws a Skip.
  */
 export function createCellReader({ rows, units }, { chosen, now }) {
   const today = dateOf(now);
@@ -52,6 +52,12 @@ export function createCellReader({ rows, units }, { chosen, now }) {
       if (offset === 'Z') return stampOf(instantOf(written));
       return offset ? written : localStamp(written);
     },
+
+    /** A moment as an id takes it: in UTC if it has a zone, so that one instant has one spelling. */
+    idMoment: (moment) =>
+      moment.offset && moment.offset !== 'Z'
+        ? momentIn(new Date(instantAt(moment)).toISOString())
+        : moment,
 
     /** The `{ value, unit }` of a cell, with the unit of its `column` if it names none. */
     quantity: (cell, column, likely) =>

@@ -35,5 +35,4 @@ export const CRONOMETER_SUMMARY = {
   columns: { date, energy: 'Energy', ...MACROS },
   optional: { meal: 'Group' },
   unless: 'Weight',
-  keep: ({ meal }) => squash(meal) !== 'total',
 };

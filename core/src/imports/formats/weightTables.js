@@ -1,45 +1,36 @@
 import { looksLikeDate } from '../cells/dates.js';
 import { isBlank } from '../cells/text.js';
+import { unitNamed } from '../cells/units.js';
+
+const listOf = (words) => words.split(/,\s+/);
 
 // Scales head their columns in the phone's language. The likeliest heading comes first.
-const DATE = [
-  ...['Date', 'Date time', 'Date and time', 'Time of measurement', 'Measurement date'],
-  ...['Measurement time', 'Measured at', 'Recorded at', 'Weigh-in date', 'Timestamp'],
-  ...['Datum', 'Fecha', 'Data', 'Dato', 'Дата', '日付', '日期', '날짜'],
-];
-const TIME = ['Time', 'Zeit', 'Uhrzeit', 'Heure', 'Hora', 'Ora', 'Tijd', '時刻', '时间'];
-const WEIGHT = [
-  ...['Weight', 'Body weight', 'Body mass', 'Scale weight', 'Morning weight', 'Actual weight'],
-  ...['Current weight', 'My weight', 'Weigh-in', 'Gewicht', 'Poids', 'Peso', 'Vikt', 'Vekt'],
-  ...[
-    'Vægt',
-    'Waga',
-    'Вес',
-    '体重',
-    '體重',
-    '체중',
-    'Mass',
-    'kg',
-    'Kilograms',
-    'lb',
-    'lbs',
-    'Pounds',
-  ],
-];
+const DATE = listOf(`Date, Date time, Date and time, Time of measurement, Measurement date,
+  Measurement time, Measured at, Recorded at, Weigh-in date, Timestamp,
+  Datum, Fecha, Data, Dato, Дата, 日付, 日期, 날짜`);
+const TIME = listOf('Time, Zeit, Uhrzeit, Heure, Hora, Ora, Tijd, 時刻, 时间');
+const POUNDS = listOf('lb, lbs, Pounds');
+const WEIGHT = listOf(`Weight, Body weight, Body mass, Scale weight, Morning weight, Actual weight,
+  Current weight, My weight, Weigh-in, Gewicht, Poids, Peso, Vikt, Vekt, Vægt, Waga, Вес, 体重, 體重,
+  체중, Mass, kg, Kilograms, st, Stone, Stones`);
+const PERSON = listOf('Family members, Member, Person, User, User name, User ID, Name');
 
-// Failing those, any heading with the word in it, unless it is some other weight than hers.
-const ANY_DATE = /date/;
+// Failing those, any heading with the word in it, unless it is some other date or weight.
+const ANY_DATE = /^(?!.*(birth|update|goal|target)).*date/;
 const ANY_WEIGHT =
   /^(?!.*(goal|target|ideal|optimal|start|trend|average|avg|los[st]|gain|change|diff|fat|lean|muscle|bone|water|unit)).*weight/;
 
 const looksLikeWeight = (cell) => /^\s*([3-9]\d|[1-4]\d\d)([.,]\d+)?\s*[a-z]*\s*$/i.test(cell);
 
-/** A table with no headings is taken for weights if every row starts with a date and one. */
+/** A table with no headings is read if its rows start with a date and a column looks like weights. */
 function columnsWithoutHeader(sample) {
-  const rows = sample.filter(([, weight]) => !isBlank(weight));
-  const fits = rows.every(([date, weight]) => looksLikeDate(date) && looksLikeWeight(weight));
-  if (rows.length === 0 || !fits) return undefined;
-  return { places: { date: 0, weight: 1 }, units: {}, width: rows[0].length };
+  const rows = sample.filter(([, second]) => !isBlank(second));
+  if (rows.length === 0 || !rows.every(([date]) => looksLikeDate(date))) return undefined;
+  const isAll = (fits) => (place) => rows.every((cells) => fits(cells[place]));
+  const weight = [1, 2].find(isAll(looksLikeWeight));
+  if (!weight) return undefined;
+  const unit = isAll(unitNamed)(weight + 1) && { unit: weight + 1 };
+  return { places: { date: 0, weight, ...unit }, units: {}, width: rows[0].length };
 }
 
 export const WEIGHT_TABLES = [
@@ -51,11 +42,15 @@ export const WEIGHT_TABLES = [
   },
   {
     collection: 'weights',
-    columns: { date: [...DATE, ANY_DATE, 'Day', 'When', 'Time'], weight: [...WEIGHT, ANY_WEIGHT] },
+    columns: {
+      date: [...DATE, ANY_DATE, 'Day', 'When', 'Time'],
+      weight: [...WEIGHT, ...POUNDS, ANY_WEIGHT],
+    },
     optional: {
       time: TIME,
       unit: ['Unit', 'Units', 'Weight unit'],
-      person: ['Family members', 'Member', 'Person', 'User', 'User name'],
+      pounds: [...POUNDS, /^weight(lbs?|pounds)$/],
+      person: PERSON,
     },
     // A gym log's weights are those that she lifted.
     unless: ['Reps', 'Repetitions', 'Sets'],

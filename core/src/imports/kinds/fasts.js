@@ -35,7 +35,8 @@ function read(row, cells) {
   const { minValue, maxValue } = fastFields.targetHours;
   const fast = { ...times, targetHours: Math.min(maxValue, Math.max(minValue, goal)) };
   const fields = { ...fast, state: stateOf(fast) };
-  return { row: row.row, day: from.date, key: from.clock.slice(0, 5), fields };
+  const { date, clock } = cells.idMoment(from);
+  return { row: row.row, day: date, key: clock.slice(0, 5), fields };
 }
 
 const overlap = (a, b) => timesOverlap(timesOf(a), timesOf(b));

@@ -12,6 +12,7 @@ const MEAL_NAMES = Object.entries({
   lunch: /lunch|brunch|mittag|d[eé]jeuner|almuerzo|pranzo/,
   dinner: /dinner|supper|abendessen|d[iî]ner|cena/,
 });
+const SUM_OF_MEALS = /^(daily)?totals?$/;
 const PLAIN_GRAMS = /^\d[\d.,]*\s*g$/i;
 const MAXIMUM = Object.fromEntries(
   Object.entries(nutrientFields).map(([name, field]) => [name, field.maxValue]),
@@ -40,8 +41,9 @@ function itemOf(row, cells, app) {
 }
 
 function read(row, cells, { format }) {
-  const moment = cells.moment(row.date, row.time);
   const meal = squash(row.meal);
+  if (SUM_OF_MEALS.test(meal)) return undefined;
+  const moment = cells.moment(row.date, row.time);
   const named = MEAL_NAMES.find(([, name]) => name.test(meal))?.[0];
   const type = named ?? (moment.clock && mealTypeAt(moment.clock));
   // The foods of a named meal belong together, and snacks by the hour. A row with no food is a meal.

@@ -4,6 +4,8 @@ import { isBlank } from '../cells/text.js';
 import { Skip } from '../Skip.js';
 
 const MAX_UNLOGGED_DAYS = 2;
+// A longer one has a forgotten or mistyped end, and would swallow the periods after it.
+const MAX_DAYS = 21;
 
 /** A row is a whole period, or one day of bleeding. */
 function read(row, cells) {
@@ -11,6 +13,7 @@ function read(row, cells) {
   if (startDate > cells.today) throw new Skip('predictedPeriod', startDate);
   const endDate = isBlank(row.end) ? startDate : cells.date(row.end);
   if (endDate < startDate) throw new Skip('endsBeforeStart');
+  if (daysBetween(startDate, endDate) >= MAX_DAYS) throw new Skip('periodTooLong', startDate);
   return { row: row.row, startDate, endDate };
 }
 

@@ -7,15 +7,24 @@ import { Skip } from '../Skip.js';
 const USUAL_CLOCK = '07:00';
 const IN_ANY_UNIT = { min: 4, max: 560 };
 const STONES_AND_POUNDS = /^(\d+)\s*(?:st(?:ones?)?|:)\s*(\d.*)$/i;
+const POUNDS_A_STONE = 14;
 // Apps that pass one weigh-in to each other round it differently.
 const SAME_WITHIN_KG = 0.06;
 const OUTLIER = { ratio: 1.4, neighbours: 3, withinMs: 30 * DAY };
 
-function kgOf({ weight, unit }, cells) {
-  const [, stones, pounds] = STONES_AND_POUNDS.exec(weight) ?? [];
+/** The pounds in a column beside her stones, unless that holds her whole weight again. */
+function sparePounds(cell, cells) {
+  const pounds = cells.quantity(cell)?.value;
+  return pounds < POUNDS_A_STONE ? pounds : 0;
+}
+
+function kgOf(row, cells) {
+  const [, stones, pounds] = STONES_AND_POUNDS.exec(row.weight) ?? [];
   if (stones) return stones * KG_PER.st + cells.quantity(pounds).value * KG_PER.lb;
-  const read = cells.quantity(weight, undefined, IN_ANY_UNIT);
-  return read.value * KG_PER[read.unit ?? unitNamed(unit) ?? cells.chosen.weightUnit];
+  const read = cells.quantity(row.weight, undefined, IN_ANY_UNIT);
+  const unit = read.unit ?? unitNamed(row.unit) ?? cells.chosen.weightUnit;
+  const spareKg = unit === 'st' ? sparePounds(row.pounds, cells) * KG_PER.lb : 0;
+  return read.value * KG_PER[unit] + spareKg;
 }
 
 function read(row, cells) {
@@ -31,7 +40,7 @@ function read(row, cells) {
   return {
     row: row.row,
     cell: row.weight,
-    day: moment.date,
+    day: cells.idMoment(moment).date,
     at: instantOf(createdAt),
     createdAt,
     kg,

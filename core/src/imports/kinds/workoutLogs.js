@@ -8,7 +8,7 @@ const USUAL_CLOCK = '12:00';
 // What a watch adds for her whole day, which her budget already allows for.
 const DAILY_ALLOWANCE = /adjustment|daily activity|active energy|^(fitbit|garmin|oura) activity/i;
 const ACTIVITY_NAMES = Object.entries({
-  other: /elliptical|stair|rowing/i,
+  other: /elliptical|stair|rowing|crunch|lunge/i,
   hike: /\bhik/i,
   walk: /walk/i,
   run: /\b(run|jog)/i,

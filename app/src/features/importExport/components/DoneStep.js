@@ -41,7 +41,9 @@ export function DoneStep({ flow: { step, problem, undo }, ...screen }) {
         <Notice icon={Droplet} color="cycle" text={t('done.cycleOff')}>
           <NoticeButton
             label={t('done.trackCycle')}
-            onPress={() => saveSettings({ profile: { cycleTracking: true } })}
+            onPress={() =>
+              saveSettings({ profile: { cycleTracking: true }, plan: { cycleAdjust: true } })
+            }
           />
         </Notice>
       )}
