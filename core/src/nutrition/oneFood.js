@@ -11,6 +11,8 @@ const FORMS = new Set([...LIGHTENED, ...termSet('zero dry uncooked raw wholemeal
 const SOLD_UNCOOKED = /^(?:grain|bean|meat|fish|egg|vegetable|potato)$/;
 const COOKED = termSet('cooked boiled steamed roasted baked grilled fried smoked canned leftover');
 
+const isTinned = (amount) => /^(?:can|tin)$/.test(amount?.container ?? amount?.unit);
+
 /** The table's name that all these words are, or undefined. Unlike search, it does not guess. */
 export function soleName(text) {
   const catalogues = cataloguesWith();
@@ -37,7 +39,7 @@ export function inHerForm(part) {
   if (dry)
     return { ...part, food: foodCalled(dry.name), title: foodCalled(dry.name).name, isGuess: true };
   const words = [...lead, ...after.slice(0, 1)].filter((term) => FORMS.has(term));
-  if (food.group === 'bean' && food.name !== 'Baked beans' && /^(?:can|tin)$/.test(amount?.unit))
+  if (food.group === 'bean' && food.name !== 'Baked beans' && isTinned(amount))
     words.push('canned');
   const name =
     words.length > 0 && food.group !== 'cafe' && soleName(`${words.join(' ')} ${food.name}`);
@@ -55,9 +57,8 @@ export function asBought(part) {
   const { food, terms, lead, amount } = part;
   if (!SOLD_UNCOOKED.test(food?.group) || [...terms, ...lead].some((term) => COOKED.has(term)))
     return part;
-  const isTinned = /^(?:can|tin)$/.test(amount?.container ?? amount?.unit);
-  const name = soleName(`${isTinned ? 'canned' : 'uncooked'} ${terms.join(' ')}`);
-  if (!name) return part;
+  const name = soleName(`${isTinned(amount) ? 'canned' : 'uncooked'} ${terms.join(' ')}`);
+  if (name?.food().group !== food.group) return part;
   // The weight on a tin includes its liquid.
   const share = amount?.container && /drained/.test(name.food().name) ? DRAINED_SHARE : undefined;
   return {

@@ -17,6 +17,8 @@ const SOUNDS = [
   [/e$/, ''],
 ];
 
+const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
+
 const listOf = remembered((words) => words.split(' '));
 
 /** Whether a stem is among the few thousand commonest English words. */
@@ -34,6 +36,17 @@ function isSwapOrDrop(typed, word) {
   return rest === meant.slice(1) || rest === meant[1] + meant[0] + meant.slice(2);
 }
 
+/** Whether one consonant stands for another whose key is nowhere near: "shaoxing" is no shaobing. */
+function isFarKey(typed, word) {
+  const at = [...typed].findIndex((letter, place) => letter !== word[place]);
+  if (typed.length !== word.length || /[aeiouy]/.test(typed[at] + word[at])) return false;
+  const [one, other] = [typed[at], word[at]].map((letter) => {
+    const row = KEYBOARD.findIndex((keys) => keys.includes(letter));
+    return { row, column: KEYBOARD[row]?.indexOf(letter) };
+  });
+  return Math.abs(one.row - other.row) > 1 || Math.abs(one.column - other.column) > 1;
+}
+
 /** How unlikely it is that `typed` is a misspelling of `word`, or Infinity. */
 function unlikeliness(typed, word, isExpected) {
   const edits = distance(typed, word);
@@ -46,7 +59,8 @@ function unlikeliness(typed, word, isExpected) {
   if (isSlip && (isInTheMiddle || isLongEnough(SHORTEST.slip)))
     return word.startsWith(typed) ? 0.8 : 0.5 + edits / 10;
   if (edits <= 2 && byEar(typed) === byEar(word) && isLongEnough(SHORTEST.slip)) return 0.8;
-  if (edits === 1 && typed.length >= SHORTEST.slip && isLongEnough(SHORTEST.anyLetter)) return 1;
+  if (edits === 1 && typed.length >= SHORTEST.slip && isLongEnough(SHORTEST.anyLetter))
+    return isFarKey(typed, word) ? Infinity : 1;
   return edits === 2 && typed.length >= SHORTEST.twoLetters ? 2 : Infinity;
 }
 

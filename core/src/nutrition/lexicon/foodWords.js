@@ -11,6 +11,7 @@ export const DESCRIPTORS = termSet(`
   raw cooked fresh freshly plain natural organic homemade regular classic original simple whole
   boiled steamed poached grilled baked roasted toasted sauteed seared stewed braised microwaved
   smoked charred wilted blanched reheated leftover frozen canned bottled boxed packaged instant
+  minced overripe softened beaten rinsed trimmed
   chopped sliced diced grated shredded crumbled crushed mashed smashed melted shaved cubed peeled
   pitted drained squeezed rolled flaked ground mixed assorted ripe baby hot cold warm chilled iced
   crispy crunchy smooth soft hard firm thin thick lean boneless skinless skinon seedless spicy mild
@@ -61,6 +62,8 @@ export const ALIKE = new Map(
     poached: 'steamed boiled stewed',
     braised: 'stewed cooked',
     sauteed: 'cooked',
+    minced: 'mince ground',
+    mince: 'minced',
     breaded: 'coated battered',
     crumbed: 'breaded coated',
     dry: 'uncooked dried raw',

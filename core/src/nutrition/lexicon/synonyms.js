@@ -12,7 +12,7 @@ export const SYNONYMS = `
   cucumber: cuke | cauliflower: cauli | mushroom: shroom | beansprout: bean sprout
   passionfruit: passion fruit | dragonfruit: dragon fruit | watermelon: water melon | lychee: litchi
   flaxseed: linseed, flax seed, flax | chili: chilli, chile, chilly | leaf: leave | half: halve | loaf: loave
-  shrimp: prawn | mince: minced | chicken: chook, chx, chkn, murgh | sausage: snag, banger
+  shrimp: prawn | chicken: chook, chx, chkn, murgh | sausage: snag, banger
   meatloaf: meat loaf | meatball: meat ball | hotdog: hot dog | fillet: filet | ribeye: rib eye
   fishball: fish ball | kebab: kabob, shishkabob, kabab | gyro: yiro
   omelette: omelet, scramble, scramble egg | barbecue: bbq, barbeque, barbecued

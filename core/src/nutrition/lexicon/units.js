@@ -136,6 +136,7 @@ export const UNITS = byTerm({
   square: { labels: ['piece'] },
   cube: { grams: 8 },
   clove: { grams: 3 },
+  thumb: { grams: 20, loose: true },
   sprig: { grams: 1 },
   leaf: { grams: 5 },
   floret: { grams: 12 },
