@@ -12,7 +12,7 @@ test('a typed meal shows its portions and guesses, and her words outrank her his
   const oneLine = await heightOfField();
   await app
     .field(SEARCH)
-    .fill('2 eggs for breakfast, then 300g parsnip and fennel soup, a twix and 一碗米饭');
+    .fill('2 eggs for breakfast, then 300g parsnip and fennel soup, a twix and 两碗米饭');
   expect(await heightOfField()).toBeGreaterThan(oneLine);
   await expect(app.text(/^2 eggs, 100.g/)).toBeVisible();
   await expect(app.text(/Counted as Kit Kat/)).toBeVisible();
@@ -34,7 +34,7 @@ test('a typed meal shows its portions and guesses, and her words outrank her his
   await app.quickAdd(SEARCH);
   await app.field(SEARCH).fill('an egg and rice');
   await expect(app.text(/^1 egg, 50.g/)).toBeVisible();
-  await expect(app.text(/^1 bowl, 170.g/)).toBeVisible();
+  await expect(app.text(/^2 servings, 340.g/)).toBeVisible();
   await expect(app.text('Your usual amount')).toBeVisible();
 });
 

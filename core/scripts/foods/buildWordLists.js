@@ -41,7 +41,7 @@ const common = stemsOf([10]);
 const others = new Set([...stemsOf([20, 35]), ...stemsOf([40, 50], /(?:ly|ing|ed|ful|ous)$/)]);
 writeFileSync(
   new URL('english.generated.js', DATA),
-  `${HEADER} From SCOWL, copyright 2000-2016 Kevin Atkinson; its notice is in docs/credits.md.
+  `${HEADER} From SCOWL, copyright 2000-2016 Kevin Atkinson; the app’s credits carry its notice.
 export const COMMON_WORDS = '${[...common].join(' ')}';
 export const OTHER_WORDS = '${[...others]
     .filter((stem) => !common.has(stem))

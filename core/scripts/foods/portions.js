@@ -1,7 +1,7 @@
 // Picks a food's household portions. The first is always what a bare number counts: "2 eggs".
 
 const SURVEY_ONLY =
-  /guideline|(?:cubic|surface|linear) inch|not specified|(?<!slice, crust )not eaten|school|child|100 calorie|with ice|^skin|^topping|(?:dry|raw|shell|unpopped).*yield|^1 (?:oz|lb)\b|NLEA|RACC|microwav|Keurig|Spaghettio/i;
+  /guideline|(?:cubic|surface|linear) inch|not specified|(?<!slice, crust )not eaten|school|child|100 calorie|with ice|^skin|^topping|(?:dry|raw|shell|unpopped).*yield|^1 (?:oz|lb)\b|^1 serving \d|NLEA|RACC|microwav|Keurig|Spaghettio/i;
 const BRANDED = /[A-Z]/;
 const MEASURE = /\b(?:cup|tablespoon|teaspoon|fl oz|quart|dash)\b/;
 const ODD_SIZE =

@@ -4,7 +4,11 @@ export const credits = {
   sections: [
     [
       'Food figures',
-      'From the US Department of Agriculture’s Food and Nutrient Database for Dietary Studies 2021–2023 and Standard Reference 28, which are in the public domain, and from McCance and Widdowson’s Composition of Foods Integrated Dataset 2021. Contains public sector information licensed under the Open Government Licence v3.0.',
+      'From the US Department of Agriculture’s Food and Nutrient Database for Dietary Studies 2021–2023 and Standard Reference 28, which are in the public domain, and from McCance and Widdowson’s Composition of Foods Integrated Dataset 2021. Contains public sector information licensed under the Open Government Licence v3.0.\n\nChain menus are from MenuStat 2018, by New York City’s health department. Hawker dishes are adapted from Yeo and others, Foods 2021, 10(7):1659, under CC BY 4.0. Other figures are adapted from the Taiwan Food and Drug Administration’s food composition database (2025), under the Open Government Data License, version 1.0, and from the Standard Tables of Food Composition in Japan, 8th edition, 2023 supplement, by Japan’s Ministry of Education, Culture, Sports, Science and Technology.\n\nA dish marked as an estimate is worked out from these figures and a recipe that an AI model wrote.',
+    ],
+    [
+      'Word lists',
+      'Chinese characters are matched with tables from OpenCC, under the Apache License 2.0 (apache.org/licenses/LICENSE-2.0).\n\nEnglish words are a shortened and modified form of SCOWL, copyright 2000-2016 by Kevin Atkinson, which draws on WordNet 1.6, copyright 1997 by Princeton University, on Ispell, copyright 1993 by Geoff Kuenning, and on work copyright 2016 by Benjamin Titze. Permission to use, copy, modify, distribute and sell these word lists, the associated scripts, the output created from the scripts, and its documentation for any purpose is hereby granted without fee, provided that the above copyright notice appears in all copies and that both that copyright notice and this permission notice appear in supporting documentation. Kevin Atkinson makes no representations about the suitability of this array for any purpose. It is provided "as is" without express or implied warranty.',
     ],
     [
       'Energy',

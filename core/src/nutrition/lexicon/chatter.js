@@ -113,6 +113,8 @@ export const NOT_FOOD = new RegExp(
     // Dates, sizes in inches and shorthand for macros.
     /\b(?:day|week|table|floor) \d+(?= ?[:,.-](?!\d)|$)|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b(?:[5-9]|[12]\d|3[01])\/[1-4]\b/,
     /\b(?:[7-9]|1[013-8])[ -]?inch\b|\b\d+p \d+c \d+f\b/,
+    // "Not specified", in a name pasted from a table or another app.
+    /,? \bNS as to (?:[a-z]+ ?){1,4}(?=[,.]|$)/,
     // A list's numbers and bullets.
     /^ ?(?:\d{1,2}[.)](?!\d)|[-*•](?= ))|(?<= )\d{1,2}\)(?<!\([^)]{0,60}\))/,
     /\b\d{1,2}(?::\d\d|(?:[.:]\d\d)? ?(?:[ap]m|o'?clock))\b|\bat \d{1,2}(?:\.\d\d)?(?= ?(?:$|[,.;:](?!\d)|i\b|and\b))/,

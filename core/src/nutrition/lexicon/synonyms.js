@@ -55,7 +55,7 @@ export const SYNONYMS = `
   700 g of: loaf of | sharebag: share bag, sharing bag, family bag, family size bag, party bag
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
   toast: bread toast | bagel: beigel | pint of lager: pint of larger | 200 g of pringle: tube of pringle
-  half rice: less rice | half noodle: less noodle
+  iced lemon: ice lemon | iced milo: ice milo | half rice: less rice | half noodle: less noodle
   diet: slimline | lowcarb: low carb | kj: kilojoule | kcal: cal, cals, calorie, kilocalorie
   semiskimmed: semi skimmed, semi skim, semi - skimmed | whole: entire, full fat, full cream
   sugarfree: sugar free, sf, zero sugar, 0% sugar, 0% sweet, 0% sweetness
@@ -65,7 +65,8 @@ export const SYNONYMS = `
   regular: full sugar, 100% sugar, 100% sweet, 100% sweetness, normal sugar | cold: ice cold | iced: less ice, no ice, light ice, peng, on ice, over ice
   unsweetened: unsweet, kosong, no added sugar, no sugar added
   nondairy: non dairy, dairy free, plant based | vegetarian: meatless, meat free
-  skinless: no skin, without skin, without the skin, skin off, skin removed, skin not eaten | skinon: skin on, with skin, with the skin, skin eaten, with skin on, with the skin on, skin and all
+  skinless: no skin, without skin, without the skin, skin off, skin removed, skin not eaten, peel not eaten
+  skinon: skin on, with skin, with the skin, skin eaten, with skin on, with the skin on, skin and all
   tablespoon: tbsp, tbs, tbl, tblsp, table spoon | teaspoon: tsp, tspn, tea spoon
   g: gram, gramme, gr, gm, grm, gms | kg: kilo, kilogram, kgs | oz: ounce | lb: pound, lbs
   ml: milliliter, millilitre, mls, mil, cc | l: liter, litre, ltr | floz: fl oz, fl . oz, fluid ounce, fluid oz

@@ -8,17 +8,21 @@ export const TRANSLATIONS = `
   item: 个, 颗, 只, 根, 条, 粒, 枚, 张, 支, 本, つ, 개, 마리, 줄 | piece: 块, 贯, 切れ, 조각 | slice: 片, 장
   bowl: 碗, 그릇, 공기 | serving: 杯, 份, 客, 人前, 잔, 인분 | plate: 盘, 碟, 皿, 접시 | skewer: 串 | basket: 笼, 屉
   bottle: 瓶, 병 | can: 罐, 听, 缶, 캔 | spoon: 勺, 匙 | pack: 包, 袋, 봉지 | carton: 盒 | handful: 把 | bite: 口
+  one bowl: yi wan | two bowl: liang wan | half bowl: ban wan | one plate: yi pan | one basket: yi long
+  one serving: yi bei, yi fen | two serving: liang bei | one piece: yi kuai | two piece: liang kuai
+  one item: yi ge | two item: liang ge | three item: san ge | four item: si ge | five item: wu ge
+  six item: liu ge | eight item: ba ge | ten item: shi ge | half item: ban ge
   g: 克, 公克, グラム, 그램 | kg: 公斤, 千克 | jin: 斤 | 50 g: 一两 | 100 g: 二两 | 150 g: 三两 | ml: 毫升 | l: 升, 公升
   kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | heytea: 一点点, 古茗, 茶百道, 五十岚 | a little: 一点, 少许, 少量, 少し, 조금
   small: 小, 小杯, 小份 | medium: 中, 中杯, 中份, 并盛 | large: 大, 大杯, 大份, 大盛, 大盛り | jumbo: 超大杯, 特大
   and: 和, 跟, 与, 及, 还有, 以及, と, 랑, 이랑, 하고, 와, 과, 그리고 | with: 加, 加了, 配, 夹, 蘸, 带
-  no: 不要, 不加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | half rice: 少饭, 饭少, 半饭 | less: 少 | then: 然后
+  no: 不要, 不加, 不另外加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | half rice: 少饭, 饭少, 半饭, ご饭少なめ, ごはん少なめ, ライス少なめ | less: 少 | then: 然后
   had: 吃, 吃了, 喝, 喝了, 点了, 买了, 食べた, 饮んだ, 먹었어, 먹음 | some: 一些, 些 | the: 的, 了, の, を, は
   i: 我 | today: 今天, 今日, 오늘 | yesterday: 昨天 | about: 大概, 大约, 左右, 约 | also: 还, 又, 就, 是, 也
   breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
   dinner: 晚餐, 晚饭, 晚上, 夕食, 저녁 | snack: 宵夜, 夜宵, 下午茶, 加餐, 零食, おやつ, 간식
   restaurant: 外卖, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 便利店, 超商, コンビニ, 편의점
-  sugarfree: 无糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
+  sugarfree: 无糖, 不另外加糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
   lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
   sauteed: 炒, 清炒, 蒜蓉 | braised: 卤, 红烧, 炖 | cold: 凉拌 | spicy: 辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜

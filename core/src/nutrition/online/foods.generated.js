@@ -109,31 +109,19 @@ export const LABELS = `1 serving
 1 wing
 1 strip
 1 back
-1 serving 1/2 cup
 1 cup condensed
-1 serving 1 cup
-1 serving 1/ 2 cup
-1 serving 1 container
 1 container
 1 can 14.5 oz
 1 carton 32 oz
-1 serving 1 cup 8 oz
-1 serving 1/4 cup 2 oz
 1 can 10.5 oz
-1 serving 3 slices
 1 link
 1 packet
 1 fl oz
 1 fruit
 1 scoop
 1 bottle
-1 serving 8 oz
-1 serving 12 fl oz
-1 serving 16 fl oz
 1 cup 12 fl oz 12 fl oz
 1 can 8.4 fl oz
-1 serving 8.3 fl oz can
-1 serving 1 envelope
 1 individual serving
 1 bottle 6.5 fl oz
 1 bottle 11 fl oz
@@ -150,7 +138,6 @@ export const LABELS = `1 serving
 1 bottle 8.5 fl oz
 1 scoop powder
 1 cup powder
-1 serving 8 fluid oz
 1 package
 1 links
 1 pieces
@@ -175,8 +162,6 @@ export const LABELS = `1 serving
 1 waffle, round
 1 cookies
 1 cracker
-1 serving 2 cookies
-1 serving 1 roll with icing
 1 eclair, frozen
 1 loaf
 1 crackers
@@ -185,12 +170,8 @@ export const LABELS = `1 serving
 1 bscuit
 1 set
 1 bar
-1 serving 6 pieces
 1 package 1.76 oz
 1 bar snack size
-1 serving 2.1 oz bar
-1 serving 1 fun size bar 0.65 oz
-1 serving 0.75 oz bar
 1 bar bite size
 1 bar king size
 1 bar 1.25 oz
@@ -201,80 +182,38 @@ export const LABELS = `1 serving
 1 bar 2.4 oz
 1 bar 2 oz
 1 package 1.375 oz
-1 serving 0.25 cup
 1 serving fun size
 1 bar, mini
 1 bar 1.45 oz
 1 serving fun size bar 0.65 oz
 1 pieces 1.6oz
 1 serving fun size bar
-1 serving 1.4 oz bar
 1 bar 2.8 oz
-1 serving 2.05 oz bar
 1 bar fun size
 1 piece mini 5 pieces = serving
 1 bar 1.4 oz
-1 serving 0.5 oz, about 1 tablespoon
-1 serving 1 singles bag
 1 package fun size
 1 box
 1 package 1.9 oz
-1 serving 1.5 oz bar
 1 bar 1.55 oz
 1 bar 0.5 oz
-1 serving 4 fun size bars
-1 serving 1.58 oz bag
 1 package 0.6 oz 1 cup
 1 package 1.6 oz 2 cups
 1 package 1.63 oz
 1 package 1 package
-1 serving 5 mints
 1 bar, fun size
 1 bar, king size
-1 serving 2.07 oz pack
-1 serving 1.0 oz tube
-1 serving 0.50 oz box
-1 serving 1 1.94 oz tube
-1 serving 2.13 oz bar
-1 serving 2 fun size bars
 1 package, king size
 1 bar 1.7 oz
 1 bar 2.6 oz
 1 bar 1.92 oz
 1 bars
-1 serving 1.5 oz
 1 bar 1.94 oz
 1 bar king size 2.8 oz
-1 serving 1.30 oz bar
-1 serving 5 pieces
-1 serving 1.3 oz bar
-1 serving 7 pieces
 1 rolls
 1 pouch
 1 roll
-1 serving 1.6 oz bag
-1 serving 1.42 oz bar
-1 serving 1.76 oz bar
-1 serving 13 pieces
-1 serving 15 pieces
-1 serving 0.78 oz bar
-1 serving 0.7 oz bar
-1 serving 1 packet
-1 serving 1.66 oz bar
-1 serving 1.56 oz bar
-1 serving 2.1 oz bag
 1 serving fun size bag
-1 serving 1.80 oz bag
-1 serving 2.17 oz pack
-1 serving 1.2 fl oz pop
-1 serving 1.75 fl oz pop
-1 serving 3.5 fl oz bar
-1 serving 1 cone
-1 serving 1 sandwich
-1 serving 1 bar
-1 serving 1 pop
-1 serving 2 pops
-1 serving 1oz pack
 1 cup spaghetti not packed
 1 cup penne not packed
 1 cup fettucini not packed
@@ -285,7 +224,6 @@ export const LABELS = `1 serving
 1 cup not packed
 1 cup elbows not packed not packed
 1 cup spaghetti
-1 serving 1/6 box
 1 each
 1 cup serving
 1 jar 12 oz
@@ -308,10 +246,7 @@ export const LABELS = `1 serving
 1 crust
 1 goldfish
 1 pancake
-1 serving 1.63 oz singles bag
 1 cookie 2011 label
-1 serving 5 minis
-1 serving 1.31 oz bag
 1 serving about 1/4 cup`;
 export const PORTION_SETS = `0=100
 0=65
@@ -2508,59 +2443,55 @@ export const PORTION_SETS = `0=100
 0=85;29=183
 0=85
 81=182
-0=126;82=126
-0=124;82=124
+0=126
+0=124
 0=126;29=252
-0=124;83=248
+0=124;82=248
 0=123;29=246
-0=128;82=128
+0=128
 0=4.7;73=4.7
-0=126;83=252
-0=130;82=130
-0=125;82=125
-0=245;84=245
+0=126;82=252
+0=125
+0=245
 0=16;72=16;29=292
-0=243;84=243
-0=240;84=240
-0=246;84=246
+0=243
+0=240
+0=246
 0=59;29=236
 0=60;29=240
-0=129;83=258
-0=124;85=124
-0=126;85=126
+0=129;82=258
 0=245;29=245
 0=243;29=243;77=526
 0=206;29=206;77=527
-0=245
 0=251;29=251;77=519
 0=247;29=247;77=529
-86=298
-86=305
+0=298
+0=305
 0=256;29=256;77=519
-87=305
+83=305
 0=16;72=8
 0=235;29=235
-0=213;29=213;88=413;89=925
-0=220;29=220;89=928
+0=213;29=213;84=413;85=925
+0=220;29=220;85=928
 0=283
 0=63;29=252
 0=62;29=248
 0=6.9;73=6.9
 0=6.2;73=6.2
 0=210;29=210;77=526
-0=227;90=227
-0=57;91=57
-0=120;82=120
-0=56;29=224;92=273
+0=227
+0=57
+0=120
+0=56;29=224;86=273
 0=45;77=830
 0=128;29=128
 0=52
-93=27;2=9
-94=9;0=57
+2=9
+87=9;0=57
 0=45
-94=48
+87=48
 0=56
-94=28
+87=28
 0=31
 0=27
 0=26
@@ -2575,7 +2506,7 @@ export const PORTION_SETS = `0=100
 0=33;29=29
 0=30;29=42
 0=47
-95=29;72=7
+88=29;72=7
 0=219;29=219
 0=244;29=244;72=15
 0=10.6;72=10.6;29=173
@@ -2586,7 +2517,7 @@ export const PORTION_SETS = `0=100
 0=241;29=241;72=15
 0=35
 0=43
-95=43
+88=43
 0=30;29=30
 0=40;29=141
 0=243;29=243
@@ -2594,10 +2525,9 @@ export const PORTION_SETS = `0=100
 0=251;29=251
 0=55
 0=40
-0=57
 0=51
-95=35
-95=37
+88=35
+88=37
 0=62
 0=53
 0=33
@@ -2622,24 +2552,24 @@ export const PORTION_SETS = `0=100
 0=237;29=237
 0=28;29=28
 0=34
-95=41
-95=33
+88=41
+88=33
 0=70
 0=75
 0=73
 0=246;29=246
 0=247;29=247
-0=240;96=30
+0=240;89=30
 0=275;29=275
 0=227;29=227
 0=252;29=252
 0=230;29=230
 0=233;29=233
-97=81
+90=81
 0=15;72=15;73=5.2
 0=15;72=15;73=5
 0=70;29=280
-0=248;96=31
+0=248;89=31
 0=228;29=228
 0=85;77=815
 0=28.4
@@ -2649,292 +2579,263 @@ export const PORTION_SETS = `0=100
 0=147;29=147
 0=132;29=132
 0=45;77=801
-0=29.8;96=29.8
-0=29.5;96=29.5
-0=480;96=30
-0=39;98=19.5
-98=44
-0=414;96=29.6
+0=29.8;89=29.8
+0=29.5;89=29.5
+0=480;89=30
+0=39;91=19.5
+91=44
+0=414;89=29.6
 77=250
-99=237
-99=295
-98=26
-99=500
+92=237
+92=295
+91=26
+92=500
 0=296
-0=254;96=31.8
-0=200;96=29.6
-95=14.5
+0=254;89=31.8
+0=200;89=29.6
+88=14.5
 77=355
-100=245
-100=246
-0=591;96=29.6
-0=30.6;96=30.6
-0=30.8;96=30.8;101=369;102=492;103=258
-0=258;104=258;101=369;102=492
-0=250;105=250
-0=360;96=30
-106=20
-0=249;96=31.1
-0=237;96=29.6
-0=242;96=30.3
-0=247;96=30.9
-0=355;96=29.6
-0=227;96=28.4
-0=21;107=21
+0=591;89=29.6
+0=30.6;89=30.6
+0=30.8;89=30.8;93=258
+0=258;94=258
+0=250
+0=360;89=30
+0=20
+0=249;89=31.1
+0=237;89=29.6
+0=242;89=30.3
+0=247;89=30.9
+0=355;89=29.6
+0=227;89=28.4
+0=21;95=21
 0=78;29=78
-0=29.6;96=29.6;108=192;109=325;110=237
-0=29.6;96=29.6;111=500;112=710;113=237
-0=29.6;96=29.6;114=331;115=500;116=739
-0=29.6;96=29.6;117=500;112=710
-0=29.6;96=29.6;111=500;118=355;119=591
-0=29.6;96=29.6;111=500;112=710
-0=29.6;96=29.6;113=237;115=500
-0=29.6;96=29.6
-0=29.6;96=29.6;120=251
-121=23;122=207
-0=30.5;96=30.5;99=609
-0=30.5;96=30.5
-0=30.6;96=30.6;113=28.4;118=368;119=613
-0=30.6;96=30.6;113=245;118=367
-0=29.6;96=29.6;114=331;111=500
-0=243;96=30.4
-100=238
+0=29.6;89=29.6;96=192;97=325;98=237
+0=29.6;89=29.6;99=500;100=710;101=237
+0=29.6;89=29.6;102=331;103=500;104=739
+0=29.6;89=29.6;105=500;100=710
+0=29.6;89=29.6;99=500;106=355;107=591
+0=29.6;89=29.6;99=500;100=710
+0=29.6;89=29.6;101=237;103=500
+0=29.6;89=29.6
+0=29.6;89=29.6;108=251
+109=23;110=207
+0=30.5;89=30.5;92=609
+0=30.5;89=30.5
+0=30.6;89=30.6;101=28.4;106=368;107=613
+0=30.6;89=30.6;101=245;106=367
+0=29.6;89=29.6;102=331;99=500
+0=243;89=30.4
 0=238
-100=243
-0=240
-123=240;77=480
-0=31;96=31;77=480
-0=31;96=30.8
-0=246;96=30
+0=240;77=480
+0=31;89=31;77=480
+0=31;89=30.8
+0=246;89=30
 77=442;29=238
 2=84
 0=32;72=16;29=258
 0=120;29=240
-0=79;124=395
-0=91;124=455
+0=79;111=395
+0=91;111=455
 0=122;29=244
-87=227
-87=170
-125=23
-94=51
-126=13.3
+83=227
+83=170
+112=23
+87=51
+113=13.3
 0=55;29=220
-127=85
-126=14.2
-94=35
-128=46
-126=45
-126=42.5
-94=31
-94=38
+114=85
+113=14.2
+87=35
+115=46
+113=45
+113=42.5
+87=31
+87=38
 0=85;29=170
-128=36
-128=27.5
-129=55
-129=27.5
-130=85
-131=64
-125=22.5
-127=55
-132=55
+115=36
+115=27.5
+116=55
+116=27.5
+117=85
+118=64
+112=22.5
+114=55
+119=55
 80=8
 0=38
-133=8
-134=64
-134=71
-134=67
-135=21.5
-131=71
-136=71
-126=19
+120=8
+121=64
+121=71
+121=67
+122=21.5
+118=71
+123=71
+113=19
 0=55;29=82.5
-131=96
-131=67
-137=142
-94=40
-131=38
-138=284
-134=114
-124=269
-139=16
-140=105
+118=96
+118=67
+124=142
+87=40
+118=38
+125=284
+121=114
+111=269
+126=16
+127=105
 0=67
-141=38
+128=38
 0=56;29=112
-135=16
-138=255
-138=241
-142=52
-142=50
+122=16
+125=255
+125=241
+129=52
+129=50
 0=116
-143=35;144=35
-144=35;145=35
-145=35;0=70
+130=35;131=35
+131=35;132=35
+132=35;0=70
 0=24
 0=22
 0=25
-0=20
-146=3.8
+133=3.8
 0=11
-147=3.3
-140=64;0=64
-148=38
-140=34
-149=44
-150=59
-2=39;151=311
+134=3.3
+127=64;0=64
+127=34
+0=44
+135=59
+2=39;136=311
 3=42
-147=12.7
-147=3.1
-147=2
-152=2
-147=1.7
-152=2.1
-126=36
-147=4.3
-124=39
-124=36
-146=7.8
-153=2.3
-154=30
-155=105
-156=46
-157=35
+134=12.7
+134=3.1
+134=2
+137=2
+134=1.7
+137=2.1
+113=36
+134=4.3
+111=39
+111=36
+133=7.8
+138=2.3
+139=30
+140=105
+141=46
+142=35
 0=28.4;29=85
-0=28.4;29=47;124=49
-126=3
-158=40;3=6.6
-159=49;160=19
-126=2.2
-158=40
-161=60;162=18;163=21;164=7;165=108;72=12.5
-166=35;167=45;168=7.2
-126=3.2
-169=43
-126=1.5
-170=42;171=68
-172=56;160=16
-173=39;174=41;175=48
-157=42;176=10
-177=41;172=56;168=12.3
-161=60;178=18
-179=11.3
-157=50
-172=57;180=26
-181=40
-182=78
-183=58;184=17;185=8.2;165=103
-186=39
-0=14;187=14;124=340
-126=2;188=54;189=18;29=170
-0=21;124=48;190=42;29=208;126=0.7
-0=19;160=19;191=53
-157=49
-157=43;176=21;192=43
-193=44;194=14.2;195=41;72=12
-0=14;187=14
-196=45;175=48;174=45
-0=17;197=17;198=45;19=7
-126=0.8;29=188;199=46;124=46
-126=6;200=48
-201=42;3=8.4
-157=57;202=15;203=113
-3=5;175=40;204=59
-205=30;206=15;207=55
-208=60;209=28
-124=57;210=95
-124=54
-211=48
-157=17;177=41;212=73;168=14
+0=28.4;29=47;111=49
+113=3
+3=6.6
+143=49;144=19
+113=2.2
+0=60;145=7;146=108;72=12.5
+147=35;148=45;149=7.2
+113=3.2
+150=43
+113=1.5
+151=42;152=68
+153=56;144=16
+154=39;155=48
+142=42;156=10
+157=41;153=56;149=12.3
+0=60;158=18
+159=11.3
+142=50
+153=57;160=26
+161=78
+0=58;162=17;163=8.2;146=103
+164=39
+0=14;111=340
+113=2;165=18;29=170
+0=21;111=48;166=42;29=208;113=0.7
+0=19;144=19;167=53
+142=49
+142=43;156=21
+168=44;169=14.2;72=12
+0=45;155=48
+0=17;170=17;171=45;19=7
+113=0.8;29=188;172=46;111=46
+113=6;173=48
+3=8.4
+142=57;174=15;175=113
+3=5;155=40
+111=57;176=95
+111=54
+177=48
+142=17;157=41;178=73;149=14
 0=5;72=5
-126=2.6
-126=2.3
-126=2.4
-213=54;214=17
-215=42
-216=55;217=79
-218=37;219=40
-220=37;221=42
-219=44
-222=14
-223=26
-224=21
-225=47
-226=40
-227=50
-228=39
-229=41
-0=40;175=40
-204=59
-230=22
-231=20
-0=3.5;73=3.5;232=1
-233=47;184=15;234=44
-235=62;236=20
-237=51
-238=62;29=205;126=1.1;189=20
-157=37
-157=28
-0=33;239=33
-232=1
-0=55;240=55
-0=74;241=74
-0=68;82=68
-0=69;82=69
-0=72;82=72
-242=79
-243=64
-244=78
-245=44
-246=80
-0=71;82=71
-244=56
-247=28
-157=127
+113=2.6
+113=2.3
+113=2.4
+179=54;180=17
+0=42
+181=55;182=79
+0=37
+183=14
+184=26
+185=21
+0=39
+0=40;155=40
+0=3.5;73=3.5
+0=47;162=15
+0=62;186=20
+113=1.1;29=205;165=20
+142=37
+142=28
+0=1
+0=74
+0=68
+0=69
+0=72
+0=79
+0=64
+0=78
+0=80
+0=71
+142=127
 0=40;29=160
 0=20;72=20
 0=48;29=192
 0=186;29=186
 0=172;29=172
 0=155;29=155
-0=169;248=169;249=131;250=153;251=136;252=131;253=156
-0=166;254=166;255=132;256=111
-0=121;257=121
+0=169;187=169;188=131;189=153;190=136;191=131;192=156
+0=166;193=166;194=132;195=111
+0=121;196=121
 0=50;29=100
-0=71
 0=127
-0=127;124=256
+0=127;111=256
 0=259;29=259
-0=125
 0=103
 0=94
-0=85;190=509
+0=85;166=509
 0=81
-258=84;190=505
+0=84;166=505
 77=298
-259=129
+197=129
 77=213
 77=206
-138=283
-124=255
-124=283
+125=283
+111=255
+111=283
 0=140;29=280
-138=269
+125=269
 0=269
-131=68
-157=55
-157=24
-157=22
-157=80
-157=68
-157=48
-157=78
-157=47
-157=60
-157=20
-157=32
-157=31
-0=126;260=252
+118=68
+142=55
+142=24
+142=22
+142=80
+142=68
+142=48
+142=78
+142=47
+142=60
+142=20
+142=32
+142=31
+0=126;198=252
 0=246;29=246;77=499
 0=130;29=260
 0=32;72=16;29=248
@@ -2943,136 +2844,134 @@ export const PORTION_SETS = `0=100
 0=16;72=16;29=296
 0=18;72=18;29=276
 0=17;72=17;29=274
-0=58;29=232;261=324
+0=58;29=232;199=324
 0=58;29=232
-0=36;72=18;87=259
-0=150;262=150
-263=35
-264=38
-264=35
-265=30.7
-266=45
-264=35;267=31
-268=2.8
-266=55
-146=7.3
-146=7.5
-146=12
-146=14.5
-146=12.5
-146=8
-146=6.6
-146=10.7
-269=40
-270=3.9;124=40
-270=5;124=40
-271=3.6
-146=16
-146=15.5
-146=15
-223=34
-270=5.6;124=40
-152=3.5
-152=0.9
-152=3.2
-152=2.4
-146=14
-146=6.5
-146=18
-146=17.5
-146=8.7
-126=9
+0=36;72=18;83=259
+0=150;200=150
+201=35
+202=38
+202=35
+203=30.7
+204=45
+202=35;205=31
+206=2.8
+204=55
+133=7.3
+133=7.5
+133=12
+133=14.5
+133=12.5
+133=8
+133=6.6
+133=10.7
+207=40
+208=3.9;111=40
+208=5;111=40
+209=3.6
+133=16
+133=15.5
+133=15
+184=34
+208=5.6;111=40
+137=3.5
+137=0.9
+137=3.2
+137=2.4
+133=14
+133=6.5
+133=18
+133=17.5
+133=8.7
+113=9
 0=8;29=8
-146=6.8
-146=9.7
-146=10.3
-154=2.1;124=40
-154=31
-146=13
-124=37
-223=25
-146=7
-146=4.8
-272=23;273=168
-274=168
-223=21
-124=21
-223=20
-124=34;275=5.6
-146=19
-152=8
-152=3
-152=2.5
-152=2.8
-152=4.7
-152=1.9
-146=1.7
-266=12
-276=12
-152=1.8
-152=1.7
+133=6.8
+133=9.7
+133=10.3
+139=2.1;111=40
+139=31
+133=13
+111=37
+184=25
+133=7
+133=4.8
+210=23;211=168
+212=168
+184=21
+111=21
+184=20
+111=34;213=5.6
+133=19
+137=8
+137=3
+137=2.5
+137=2.8
+137=4.7
+137=1.9
+133=1.7
+204=12
+214=12
+137=1.8
+137=1.7
 0=33;72=5.5
-142=50;124=100
-142=48
-223=23
-223=10
-153=1.1
-153=1
-152=1.3
-146=6.4
-146=5.3
-146=3.6
-146=9.3
-146=5.6
-152=1.2
-152=1.2;223=21
-152=2.3
-124=25
-152=1.1
+129=50;111=100
+129=48
+184=23
+184=10
+138=1.1
+138=1
+137=1.3
+133=6.4
+133=5.3
+133=3.6
+133=9.3
+133=5.6
+137=1.2
+137=1.2;184=21
+137=2.3
+111=25
+137=1.1
 0=30;29=60
-0=30;277=60
-263=10
-146=11.3
-152=3.8
-278=168
-276=13
-146=13.5
-152=3.9
-146=6
-152=1.1;124=35
-152=1;124=35
-224=69
-146=14.7
-146=10
-146=7.7
-279=0.5
+0=30;215=60
+201=10
+133=11.3
+137=3.8
+216=168
+214=13
+133=13.5
+137=3.9
+133=6
+137=1.1;111=35
+137=1;111=35
+185=69
+133=14.7
+133=10
+133=7.7
+217=0.5
 2=34
-224=78
-224=36
+185=78
+185=36
 2=28
 2=25
-224=44
-280=48;190=352
-266=47;190=255
-0=69
-0=243
+185=44
+218=48;166=352
+204=47;166=255
 0=30;72=15
 0=5;29=20
 0=25;29=100
 0=268;29=268
 0=269;29=269
-0=241;124=482
-0=284;124=568
-0=298;124=596
-131=72
-140=128;190=595
-3=2.2;281=46;29=203
-282=25.5
-227=50;184=19;283=41
-3=3.4;284=37;285=42;29=195
+0=241;111=482
+0=284;111=568
+0=298;111=596
+118=72
+127=128;166=595
+3=2.2;29=203
+219=25.5
+0=50;162=19
+3=3.4;220=42;29=195
 0=35;29=57
 0=122;29=122
-0=252;29=252;96=31.5
+0=252;29=252;89=31.5
 0=350`;
 export const ROWS = `c11-001|Arrowroot|355 0.4 94 0.1|100|0|0|62|
 c11-002|Raw pearl barley|360 7.9 83.6 1.7|100|0|0|62|
@@ -12970,66 +12869,66 @@ s06214|Campbell's, 25% Less Sodium Cream of Mushroom Soup, condensed|89 1.6 6.5 
 s06215|Campbell's, 98% Fat Free Broccoli Cheese Soup, condensed|56 1.6 9.7 1.2|124|2198|4|62|
 s06218|Campbell's, 98% Fat Free Cream of Celery Soup, condensed|56 0.8 7.3 2.4|124|2198|4|62|
 s06219|Campbell's, 98% Fat Free Cream of Chicken Soup, condensed|55 1.8 7.5 2|124|2198|4|62|
-s06220|Prego Pasta, Chunky Garden Mushroom and Green Pepper Italian Sauce, ready-to-serve|69 1.5 10 2.3|130|2203|4|62|
-s06221|Prego Pasta, Chunky Garden Mushroom Supreme Italian Sauce, ready-to-serve|69 1.5 10 2.3|130|2203|4|62|
-s06222|Prego Pasta, Diced Onion and Garlic Italian Sauce, ready-to-serve|92 1.5 13.9 3.5|130|2203|4|62|
-s06223|Prego Pasta, Flavored with Meat Italian Sauce, ready-to-serve|62 1.5 10 1.9|130|2203|4|62|
-s06224|Prego Pasta, Fresh Mushroom Italian Sauce, ready-to-serve|54 1.5 10 1.2|130|2203|4|62|
-s06225|Prego Pasta, Garlic Supreme Italian Sauce, ready-to-serve|85 1.5 13.1 3.1|130|2203|4|62|
-s06226|Prego Pasta, Italian Sausage and Garlic Italian Sauce, ready-to-serve|72 2.4 10.4 2.4|125|2204|4|62|
-s06228|Prego Pasta, Mini Meatball Italian Sauce, ready-to-serve|77 3.1 10 2.3|130|2203|4|62|
-s06229|Prego Pasta, Mushroom and Garlic Italian Sauce, ready-to-serve|62 1.5 10 1.9|130|2203|4|62|
-s06231|Prego Pasta, Mushroom and Parmesan Italian Sauce, ready-to-serve|104 2.4 17.6 2.8|125|2204|4|62|
-s06232|Prego Pasta, Organic Mushroom Italian Sauce, ready-to-serve|72 1.6 10.4 2.4|125|2204|4|62|
-s06233|Prego Pasta, Organic Tomato and Basil Italian Sauce, ready-to-serve|72 1.6 10.4 2.4|125|2204|4|62|
-s06234|Prego Pasta, Heart Smart- Ricotta Parmesan Italian Sauce, ready-to-serve|72 2.4 10.4 2|125|2204|4|62|
-s06235|P Rego Pasta, Roasted Garlic and Herb Italian Sauce, ready-to-serve|69 1.5 10 2.3|130|2203|4|62|
-s06236|Prego Pasta, Roasted Garlic Parmesan Italian Sauce, ready-to-serve|77 2.3 10 0.8|130|2203|4|62|
-s06237|Prego Pasta, Heart Smart- Roasted Red Pepper and Garlic Italian Sauce, ready-to-serve|56 1.6 10.4 1.2|125|2204|4|62|
-s06239|Tomato prego Pasta, Basil and Garlic Italian Sauce, ready-to-serve|64 1.6 9.6 2|125|2204|4|62|
-s06240|Prego Pasta, Zesty Mushroom Italian Sauce, ready-to-serve|85 1.5 13.9 2.7|130|2203|4|62|
-s06241|Campbell's Chunky Microwavable Bowls, Beef with Country Vegetables Soup, ready-to-serve|61 4.1 8.6 1.2|245|2205|4|62|
-s06242|Campbell's Chunky Microwavable Bowls, Chicken and Dumplings Soup, ready-to-serve|78 3.3 7.4 3.7|245|2205|4|62|
-s06244|Campbell's Chunky Microwavable Bowls, Classic Chicken Noodle, ready-to-serve|45 2.5 5.7 1.2|245|2205|4|62|
-s06245|Campbell's Chunky Microwavable Bowls, Grilled Chicken and Sausage Gumbo, ready-to-serve|57 2.9 7.4 1.6|245|2205|4|62|
-s06250|Campbell's Chunky Microwavable Bowls, New England Clam Chowder, ready-to-serve|82 2.5 6.9 4.9|245|2205|4|62|
-s06251|Campbell's Chunky Microwavable Bowls, Old Fashioned Vegetable Beef Soup, ready-to-serve|41 2.9 5.7 0.6|245|2205|4|62|
-s06252|Campbell's Chunky Microwavable Bowls, Sirloin Burger with Country Vegetables Soup, ready-to-serve|57 3.3 7.4 1.4|245|2205|4|62|
-s06307|Barbecue sauce, Kraft, original|172 0.7 40.8 0.6|16|2206|4|62|
+s06220|Prego Pasta, Chunky Garden Mushroom and Green Pepper Italian Sauce, ready-to-serve|69 1.5 10 2.3|130|2|4|62|
+s06221|Prego Pasta, Chunky Garden Mushroom Supreme Italian Sauce, ready-to-serve|69 1.5 10 2.3|130|2|4|62|
+s06222|Prego Pasta, Diced Onion and Garlic Italian Sauce, ready-to-serve|92 1.5 13.9 3.5|130|2|4|62|
+s06223|Prego Pasta, Flavored with Meat Italian Sauce, ready-to-serve|62 1.5 10 1.9|130|2|4|62|
+s06224|Prego Pasta, Fresh Mushroom Italian Sauce, ready-to-serve|54 1.5 10 1.2|130|2|4|62|
+s06225|Prego Pasta, Garlic Supreme Italian Sauce, ready-to-serve|85 1.5 13.1 3.1|130|2|4|62|
+s06226|Prego Pasta, Italian Sausage and Garlic Italian Sauce, ready-to-serve|72 2.4 10.4 2.4|125|2203|4|62|
+s06228|Prego Pasta, Mini Meatball Italian Sauce, ready-to-serve|77 3.1 10 2.3|130|2|4|62|
+s06229|Prego Pasta, Mushroom and Garlic Italian Sauce, ready-to-serve|62 1.5 10 1.9|130|2|4|62|
+s06231|Prego Pasta, Mushroom and Parmesan Italian Sauce, ready-to-serve|104 2.4 17.6 2.8|125|2203|4|62|
+s06232|Prego Pasta, Organic Mushroom Italian Sauce, ready-to-serve|72 1.6 10.4 2.4|125|2203|4|62|
+s06233|Prego Pasta, Organic Tomato and Basil Italian Sauce, ready-to-serve|72 1.6 10.4 2.4|125|2203|4|62|
+s06234|Prego Pasta, Heart Smart- Ricotta Parmesan Italian Sauce, ready-to-serve|72 2.4 10.4 2|125|2203|4|62|
+s06235|P Rego Pasta, Roasted Garlic and Herb Italian Sauce, ready-to-serve|69 1.5 10 2.3|130|2|4|62|
+s06236|Prego Pasta, Roasted Garlic Parmesan Italian Sauce, ready-to-serve|77 2.3 10 0.8|130|2|4|62|
+s06237|Prego Pasta, Heart Smart- Roasted Red Pepper and Garlic Italian Sauce, ready-to-serve|56 1.6 10.4 1.2|125|2203|4|62|
+s06239|Tomato prego Pasta, Basil and Garlic Italian Sauce, ready-to-serve|64 1.6 9.6 2|125|2203|4|62|
+s06240|Prego Pasta, Zesty Mushroom Italian Sauce, ready-to-serve|85 1.5 13.9 2.7|130|2|4|62|
+s06241|Campbell's Chunky Microwavable Bowls, Beef with Country Vegetables Soup, ready-to-serve|61 4.1 8.6 1.2|245|2204|4|62|
+s06242|Campbell's Chunky Microwavable Bowls, Chicken and Dumplings Soup, ready-to-serve|78 3.3 7.4 3.7|245|2204|4|62|
+s06244|Campbell's Chunky Microwavable Bowls, Classic Chicken Noodle, ready-to-serve|45 2.5 5.7 1.2|245|2204|4|62|
+s06245|Campbell's Chunky Microwavable Bowls, Grilled Chicken and Sausage Gumbo, ready-to-serve|57 2.9 7.4 1.6|245|2204|4|62|
+s06250|Campbell's Chunky Microwavable Bowls, New England Clam Chowder, ready-to-serve|82 2.5 6.9 4.9|245|2204|4|62|
+s06251|Campbell's Chunky Microwavable Bowls, Old Fashioned Vegetable Beef Soup, ready-to-serve|41 2.9 5.7 0.6|245|2204|4|62|
+s06252|Campbell's Chunky Microwavable Bowls, Sirloin Burger with Country Vegetables Soup, ready-to-serve|57 3.3 7.4 1.4|245|2204|4|62|
+s06307|Barbecue sauce, Kraft, original|172 0.7 40.8 0.6|16|2205|4|62|
 s06309|Campbell's, Chicken with Rice Soup, condensed|68 1.8 11.3 1.6|126|2202|4|62|
 s06311|Campbell's Red and White, Chicken Won Ton Soup, condensed|40 2.4 6.4 0.8|126|2195|4|62|
 s06312|Campbell's Red and White, Cream of Asparagus Soup, condensed|89 1.6 7.3 5.7|124|2196|4|62|
-s06314|Canned healthy Choice Chicken Noodle Soup|41 3.7 5.2 0.6|243|2207|4|62|
-s06315|Canned healthy Choice Chicken and Rice Soup|37 2.5 5.7 0.6|240|2208|4|62|
-s06316|Canned healthy Choice Garden Vegetable Soup|51 2.1 10 0.2|246|2209|4|62|
-s06317|Campbell's gravy, beef, fat free|25 1.7 5.1 0|59|2210|4|62|
-s06318|Campbell's gravy, country style cream|76 1.7 5.1 5.1|59|2210|4|62|
-s06319|Campbell's gravy, country style sausage|119 3.4 5.1 10.2|59|2210|4|62|
-s06320|Campbell's gravy, chicken, fat free|25 1.7 5.1 0|59|2210|4|62|
-s06321|Campbell's gravy, golden pork|76 1.7 5.1 5.1|59|2210|4|62|
-s06322|Campbell's gravy, mushroom|34 0 5.1 1.7|59|2210|4|62|
-s06323|Campbell's gravy, turkey, fat free|33 1.7 6.7 0|60|2211|4|62|
-s06324|Campbell's gravy, beef, microwavable|42 1.7 5.1 1.7|59|2210|4|62|
-s06325|Campbell's gravy, chicken, microwavable|67 0 5 5|60|2211|4|62|
-s06326|Campbell's gravy, turkey|42 1.7 5.1 1.7|59|2210|4|62|
-s06327|Franco-American gravy, beef, slow roast, fat free|34 1.7 5.1 0|59|2210|4|62|
-s06328|Franco-American gravy, chicken, slow roast, fat free|34 1.7 6.8 0|59|2210|4|62|
-s06329|Franco-American gravy, beef, slow roast|42 1.7 5.1 0.9|59|2210|4|62|
-s06330|Franco-American gravy, chicken, slow roast|34 1.7 5.1 0.9|59|2210|4|62|
-s06331|Franco-American gravy, turkey, slow roast|42 1.7 6.8 0.9|59|2210|4|62|
-s06332|Campbell's gravy, turkey, microwavable|42 1.7 5 1.7|60|2211|4|62|
+s06314|Canned healthy Choice Chicken Noodle Soup|41 3.7 5.2 0.6|243|2206|4|62|
+s06315|Canned healthy Choice Chicken and Rice Soup|37 2.5 5.7 0.6|240|2207|4|62|
+s06316|Canned healthy Choice Garden Vegetable Soup|51 2.1 10 0.2|246|2208|4|62|
+s06317|Campbell's gravy, beef, fat free|25 1.7 5.1 0|59|2209|4|62|
+s06318|Campbell's gravy, country style cream|76 1.7 5.1 5.1|59|2209|4|62|
+s06319|Campbell's gravy, country style sausage|119 3.4 5.1 10.2|59|2209|4|62|
+s06320|Campbell's gravy, chicken, fat free|25 1.7 5.1 0|59|2209|4|62|
+s06321|Campbell's gravy, golden pork|76 1.7 5.1 5.1|59|2209|4|62|
+s06322|Campbell's gravy, mushroom|34 0 5.1 1.7|59|2209|4|62|
+s06323|Campbell's gravy, turkey, fat free|33 1.7 6.7 0|60|2210|4|62|
+s06324|Campbell's gravy, beef, microwavable|42 1.7 5.1 1.7|59|2209|4|62|
+s06325|Campbell's gravy, chicken, microwavable|67 0 5 5|60|2210|4|62|
+s06326|Campbell's gravy, turkey|42 1.7 5.1 1.7|59|2209|4|62|
+s06327|Franco-American gravy, beef, slow roast, fat free|34 1.7 5.1 0|59|2209|4|62|
+s06328|Franco-American gravy, chicken, slow roast, fat free|34 1.7 6.8 0|59|2209|4|62|
+s06329|Franco-American gravy, beef, slow roast|42 1.7 5.1 0.9|59|2209|4|62|
+s06330|Franco-American gravy, chicken, slow roast|34 1.7 5.1 0.9|59|2209|4|62|
+s06331|Franco-American gravy, turkey, slow roast|42 1.7 6.8 0.9|59|2209|4|62|
+s06332|Campbell's gravy, turkey, microwavable|42 1.7 5 1.7|60|2210|4|62|
 s06333|Campbell's Red and White, Cream of Broccoli Soup, condensed|73 1.6 9.7 4|124|2196|4|62|
 s06334|Campbell's Red and White, Cream of Celery Soup, condensed|73 0.8 7.3 4.8|124|2196|4|62|
 s06336|Campbell's, Cream of Chicken Soup, condensed|103 1.8 6 8|124|2198|4|62|
 s06337|Campbell's, Cream of Chicken with Herbs Soup, condensed|65 1.6 7.3 3.2|124|2198|4|62|
-s06338|Campbell's, Cream of Mushroom Soup, condensed|81 1.3 6.6 5.5|129|2212|4|62|
+s06338|Campbell's, Cream of Mushroom Soup, condensed|81 1.3 6.6 5.5|129|2211|4|62|
 s06339|Campbell's, Cream of Mushroom with Roasted Garlic Soup, condensed|56 1.6 8.1 2|124|2198|4|62|
 s06340|Campbell's Red and White, Cream of Onion Soup, condensed|81 0.8 8.1 4.8|124|2196|4|62|
 s06341|Campbell's, Cream of Potato Soup, condensed|71 1.5 13.3 1.4|124|2198|4|62|
-s06342|Campbell's Red and White, Cream of Shrimp Soup, condensed|81 2.4 6.5 4.8|124|2213|4|62|
+s06342|Campbell's Red and White, Cream of Shrimp Soup, condensed|81 2.4 6.5 4.8|124|2196|4|62|
 s06343|Campbell's Red and White, Creamy Chicken Noodle Soup, condensed|97 3.2 8.9 5.7|124|2196|4|62|
 s06349|Campbell's Red and White, Scooby-Doo Soup, condensed|56 2.4 8.7 1.6|126|2195|4|62|
-s06350|Campbell's Red and White, Double Noodle in Chicken Broth Soup, condensed|87 2.4 15.9 1.6|126|2214|4|62|
+s06350|Campbell's Red and White, Double Noodle in Chicken Broth Soup, condensed|87 2.4 15.9 1.6|126|2195|4|62|
 s06351|Campbell's Red and White, Old Fashioned Tomato Rice Soup, condensed|87 0.8 18.3 1.6|126|2195|4|62|
 s06353|Campbell's Red and White, Fiesta Nacho Cheese Soup, condensed|97 2.4 8.1 6.5|124|2196|4|62|
 s06354|Campbell's Red and White, French Onion Soup, condensed|36 1.6 4.8 1.2|126|2195|4|62|
@@ -13047,1419 +12946,1419 @@ s06375|Vegetable Beef Soup campbell's, condensed|65 3.8 11.8 0.3|126|2202|4|62|
 s06377|Tomato Soup campbell's, condensed|71 1.5 15.2 0.4|124|2198|4|62|
 s06379|Campbell's Red and White, Tomato Bisque, condensed|103 1.6 18.3 2.8|126|2195|4|62|
 s06380|Campbell's Red and White, Split Pea with Ham and Bacon Soup, condensed|141 7.8 23.4 1.6|128|2200|4|62|
-s06383|Campbell's Chunky Soups, Baked Potato with Cheddar & Bacon Bits Soup|78 2 9.4 3.7|245|2215|4|62|
-s06384|Campbell's Chunky Soups, Baked Potato with Steak & Cheese Soup|82 3.3 8.6 4.1|245|2215|4|62|
-s06387|Campbell's Chunky Soups, Beef Rib Roast with Potatoes & Herbs Soup|44 2.9 6.9 0.4|245|2215|4|62|
-s06388|Campbell's Chunky Soups, Beef with Country Vegetables Soup|53 3.3 7.4 1.2|245|2215|4|62|
-s06389|Campbell's Chunky Soups, Beef with White and Wild Rice Soup|57 3.3 9.8 0.6|245|2215|4|62|
-s06391|Campbell's Chunky, Creamy Chicken and Dumplings Soup|66 2.3 7.1 3.2|245|2215|4|62|
-s06392|Campbell's Chunky Soups, Chicken Broccoli Cheese & Potato Soup|86 2.9 8.2 4.5|245|2215|4|62|
-s06393|Campbell's Chunky Soups, Chicken Corn Chowder|82 2.9 8.2 4.1|245|2215|4|62|
-s06395|Campbell's Chunky, Classic Chicken Noodle Soup|47 3.4 5.4 1.3|243|2216|4|62|
-s06396|Campbell's Chunky Soups, Fajita Chicken with Rice & Beans Soup|53 2.9 9.4 0.6|245|2215|4|62|
-s06398|Campbell's Chunky Soups, Firehouse - Hot & Spicy Beef & Bean Chili|95 6.1 10.2 3.3|245|2215|4|62|
-s06399|Campbell's Chunky Soups, Grilled Chicken & Sausage Gumbo Soup|57 2.9 8.6 1.2|245|2215|4|62|
-s06400|Campbell's Chunky Soups, Grilled Chicken with Vegetables & Pasta Soup|41 2.5 5.7 1|245|2215|4|62|
-s06403|Campbell's Chunky Soups, Grilled Sirloin Steak with Hearty Vegetables Soup|51 3.3 7.8 0.8|245|2215|4|62|
-s06405|Campbell's Chunky, Healthy Request Chicken Noodle Soup|41 3 5.9 1|245|2215|4|62|
-s06408|Campbell's Chunky Soups, Healthy Request Vegetable Soup|49 1.6 9.8 0.4|245|2215|4|62|
-s06414|Campbell's Chunky Soups, Hearty Bean 'N' Ham Soup|74 4.5 12.2 0.8|245|2215|4|62|
-s06415|Campbell's Chunky Soups, Hearty Beef Barley Soup|56 2.9 9 0.9|206|2217|4|62|
-s06418|Campbell's Chunky Soups, Hearty Chicken with Vegetables Soup|45 2.5 6.9 0.8|245|2218|4|62|
-s06429|Campbell's Chunky Soups, Manhattan Clam Chowder|52 2 7.8 1.4|245|2215|4|62|
-s06431|Campbell's Chunky, New England Clam Chowder|81 2.5 9 3.9|251|2219|4|62|
-s06433|Campbell's Chunky Soups, Old Fashioned Potato Ham Chowder|78 2.5 6.9 4.5|245|2215|4|62|
-s06434|Campbell's Chunky Soups, Old Fashioned Vegetable Beef Soup|49 3.2 6.2 1.2|247|2220|4|62|
-s06437|Campbell's Chunky Soups, Roadhouse - Beef & Bean Chili|95 6.1 10.2 3.3|245|2215|4|62|
-s06438|Campbell's Chunky Soups, Salisbury Steak with Mushrooms & Onions Soup|57 2.9 7.8 1.8|245|2218|4|62|
-s06439|Campbell's Chunky Soups, Savory Chicken with White & Wild Rice Soup|45 2.9 7.4 0.8|245|2215|4|62|
-s06441|Campbell's Chunky Soups, Savory Pot Roast Soup|49 2.9 8.2 0.4|245|2215|4|62|
-s06447|Campbell's Chunky Soups, Savory Vegetable Soup|44 1.2 9 0.4|245|2215|4|62|
-s06454|Campbell's Chunky Soups, Grilled Steak- Steak Chili with Beans|81 6.5 11 1.2|245|2215|4|62|
-s06457|Campbell's Chunky Soups, Slow Roasted Beef with Mushrooms Soup|48 3.3 7.4 0.6|245|2215|4|62|
-s06459|Campbell's Chunky Soups, Split Pea 'N' Ham Soup|78 4.9 12.2 1|245|2215|4|62|
-s06462|Campbell's Chunky Soups, Steak 'N' Potato Soup|49 3.3 7.4 0.8|245|2215|4|62|
-s06470|Campbell's Low Sodium Soups, Chicken Broth|10 1 0.3 0.3|298|2221|4|62|
-s06482|Campbell's Low Sodium Soups, Chicken with Noodles Soup|52 3.9 5.6 1.5|305|2222|4|62|
-s06487|Campbell's Low Sodium Soups, Cream of Mushroom Soup|54 1 6.4 2.7|298|2221|4|62|
-s06497|Campbell's Red and White - Microwaveable Bowls, Chicken Noodle Soup|30 1.6 4.1 0.8|245|2215|4|62|
-s06502|Campbell's Red and White - Microwaveable Bowls, Chicken Rice Soup|30 0.8 5.7 0.4|245|2215|4|62|
-s06503|Campbell's Red and White - Microwaveable Bowls, Creamy Tomato Soup|64 1.2 10.2 2|245|2215|4|62|
-s06504|Campbell's Red and White - Microwaveable Bowls, Tomato Soup|44 1.2 9.8 0|245|2215|4|62|
-s06505|Campbell's Red and White - Microwaveable Bowls, Vegetable Beef Soup|34 2 6.1 0.2|245|2215|4|62|
-s06509|Campbell's Homestyle Butternut Squash Bisque|45 0.4 7.8 1.2|245|2218|4|62|
-s06529|Campbell's Homestyle Light New England Clam Chowder|49 2.5 6.1 1.6|245|2215|4|62|
-s06537|Campbell's Homestyle Healthy Request Mexican Style Chicken Tortilla|53 2.9 7.8 1|245|2215|4|62|
-s06541|Campbell's Homestyle Italian-Style Wedding Soup|49 2.9 6.1 1.4|245|2215|4|62|
-s06543|Campbell's Homestyle Mexican Style Chicken Tortilla Soup|53 2.9 8.2 0.8|245|2215|4|62|
-s06544|Campbell's Homestyle Minestrone Soup|41 1.6 7.4 0.4|245|2215|4|62|
-s06545|Campbell's Homestyle New England Clam Chowder|70 2.3 5.7 4.2|256|2223|4|62|
-s06546|Campbell's Homestyle Potato Broccoli Cheese Soup|65 1.2 6.9 3.7|245|2215|4|62|
-s06548|Campbell's Homestyle Chicken with White & Wild Rice Soup|41 2.5 6.9 0.4|245|2215|4|62|
-s06580|Campbell's Homestyle Vegetable Medley Soup|37 1.2 7.4 0.2|245|2215|4|62|
-s06585|Campbell's Soup on the Go, Vegetable with Mini Round Noodles Soup|33 0.7 6.9 0.2|305|2224|4|62|
-s06586|Campbell's Soup on the Go, Chicken & Stars Soup|23 1 3.3 0.5|305|2224|4|62|
-s06587|Campbell's Soup on the Go, Chicken with Mini Noodles Soup|26 1.3 3.6 0.7|305|2224|4|62|
-s06588|Campbell's Soup on the Go, Classic Tomato Soup|46 1 10.2 0.2|305|2224|4|62|
-s06589|Campbell's Soup on the Go, Creamy Broccoli Soup|52 0.7 4.3 3.6|305|2224|4|62|
-s06590|Campbell's Soup on the Go, Creamy Chicken Soup|43 1 3.3 3|305|2224|4|62|
-s06592|Campbell's Soup on the Go, Creamy Tomato Soup|59 1 9.8 1.6|305|2224|4|62|
-s06594|Campbell's Soup on the Go, New England Clam Chowder|52 0.7 4.3 3.6|305|2224|4|62|
-s06595|Campbell's Soup on the Go, Vegetable Beef Soup|20 1 3.3 0.3|305|2224|4|62|
-s06596|Campbell's Soup on the Go, Cheesy Potato with Bacon Flavor Soup|43 0.7 5.3 2|305|2224|4|62|
+s06383|Campbell's Chunky Soups, Baked Potato with Cheddar & Bacon Bits Soup|78 2 9.4 3.7|245|2212|4|62|
+s06384|Campbell's Chunky Soups, Baked Potato with Steak & Cheese Soup|82 3.3 8.6 4.1|245|2212|4|62|
+s06387|Campbell's Chunky Soups, Beef Rib Roast with Potatoes & Herbs Soup|44 2.9 6.9 0.4|245|2212|4|62|
+s06388|Campbell's Chunky Soups, Beef with Country Vegetables Soup|53 3.3 7.4 1.2|245|2212|4|62|
+s06389|Campbell's Chunky Soups, Beef with White and Wild Rice Soup|57 3.3 9.8 0.6|245|2212|4|62|
+s06391|Campbell's Chunky, Creamy Chicken and Dumplings Soup|66 2.3 7.1 3.2|245|2212|4|62|
+s06392|Campbell's Chunky Soups, Chicken Broccoli Cheese & Potato Soup|86 2.9 8.2 4.5|245|2212|4|62|
+s06393|Campbell's Chunky Soups, Chicken Corn Chowder|82 2.9 8.2 4.1|245|2212|4|62|
+s06395|Campbell's Chunky, Classic Chicken Noodle Soup|47 3.4 5.4 1.3|243|2213|4|62|
+s06396|Campbell's Chunky Soups, Fajita Chicken with Rice & Beans Soup|53 2.9 9.4 0.6|245|2212|4|62|
+s06398|Campbell's Chunky Soups, Firehouse - Hot & Spicy Beef & Bean Chili|95 6.1 10.2 3.3|245|2212|4|62|
+s06399|Campbell's Chunky Soups, Grilled Chicken & Sausage Gumbo Soup|57 2.9 8.6 1.2|245|2212|4|62|
+s06400|Campbell's Chunky Soups, Grilled Chicken with Vegetables & Pasta Soup|41 2.5 5.7 1|245|2212|4|62|
+s06403|Campbell's Chunky Soups, Grilled Sirloin Steak with Hearty Vegetables Soup|51 3.3 7.8 0.8|245|2212|4|62|
+s06405|Campbell's Chunky, Healthy Request Chicken Noodle Soup|41 3 5.9 1|245|2212|4|62|
+s06408|Campbell's Chunky Soups, Healthy Request Vegetable Soup|49 1.6 9.8 0.4|245|2212|4|62|
+s06414|Campbell's Chunky Soups, Hearty Bean 'N' Ham Soup|74 4.5 12.2 0.8|245|2212|4|62|
+s06415|Campbell's Chunky Soups, Hearty Beef Barley Soup|56 2.9 9 0.9|206|2214|4|62|
+s06418|Campbell's Chunky Soups, Hearty Chicken with Vegetables Soup|45 2.5 6.9 0.8|245|2204|4|62|
+s06429|Campbell's Chunky Soups, Manhattan Clam Chowder|52 2 7.8 1.4|245|2212|4|62|
+s06431|Campbell's Chunky, New England Clam Chowder|81 2.5 9 3.9|251|2215|4|62|
+s06433|Campbell's Chunky Soups, Old Fashioned Potato Ham Chowder|78 2.5 6.9 4.5|245|2212|4|62|
+s06434|Campbell's Chunky Soups, Old Fashioned Vegetable Beef Soup|49 3.2 6.2 1.2|247|2216|4|62|
+s06437|Campbell's Chunky Soups, Roadhouse - Beef & Bean Chili|95 6.1 10.2 3.3|245|2212|4|62|
+s06438|Campbell's Chunky Soups, Salisbury Steak with Mushrooms & Onions Soup|57 2.9 7.8 1.8|245|2204|4|62|
+s06439|Campbell's Chunky Soups, Savory Chicken with White & Wild Rice Soup|45 2.9 7.4 0.8|245|2212|4|62|
+s06441|Campbell's Chunky Soups, Savory Pot Roast Soup|49 2.9 8.2 0.4|245|2212|4|62|
+s06447|Campbell's Chunky Soups, Savory Vegetable Soup|44 1.2 9 0.4|245|2212|4|62|
+s06454|Campbell's Chunky Soups, Grilled Steak- Steak Chili with Beans|81 6.5 11 1.2|245|2212|4|62|
+s06457|Campbell's Chunky Soups, Slow Roasted Beef with Mushrooms Soup|48 3.3 7.4 0.6|245|2212|4|62|
+s06459|Campbell's Chunky Soups, Split Pea 'N' Ham Soup|78 4.9 12.2 1|245|2212|4|62|
+s06462|Campbell's Chunky Soups, Steak 'N' Potato Soup|49 3.3 7.4 0.8|245|2212|4|62|
+s06470|Campbell's Low Sodium Soups, Chicken Broth|10 1 0.3 0.3|298|2217|4|62|
+s06482|Campbell's Low Sodium Soups, Chicken with Noodles Soup|52 3.9 5.6 1.5|305|2218|4|62|
+s06487|Campbell's Low Sodium Soups, Cream of Mushroom Soup|54 1 6.4 2.7|298|2217|4|62|
+s06497|Campbell's Red and White - Microwaveable Bowls, Chicken Noodle Soup|30 1.6 4.1 0.8|245|2212|4|62|
+s06502|Campbell's Red and White - Microwaveable Bowls, Chicken Rice Soup|30 0.8 5.7 0.4|245|2212|4|62|
+s06503|Campbell's Red and White - Microwaveable Bowls, Creamy Tomato Soup|64 1.2 10.2 2|245|2212|4|62|
+s06504|Campbell's Red and White - Microwaveable Bowls, Tomato Soup|44 1.2 9.8 0|245|2212|4|62|
+s06505|Campbell's Red and White - Microwaveable Bowls, Vegetable Beef Soup|34 2 6.1 0.2|245|2212|4|62|
+s06509|Campbell's Homestyle Butternut Squash Bisque|45 0.4 7.8 1.2|245|2204|4|62|
+s06529|Campbell's Homestyle Light New England Clam Chowder|49 2.5 6.1 1.6|245|2212|4|62|
+s06537|Campbell's Homestyle Healthy Request Mexican Style Chicken Tortilla|53 2.9 7.8 1|245|2212|4|62|
+s06541|Campbell's Homestyle Italian-Style Wedding Soup|49 2.9 6.1 1.4|245|2212|4|62|
+s06543|Campbell's Homestyle Mexican Style Chicken Tortilla Soup|53 2.9 8.2 0.8|245|2212|4|62|
+s06544|Campbell's Homestyle Minestrone Soup|41 1.6 7.4 0.4|245|2212|4|62|
+s06545|Campbell's Homestyle New England Clam Chowder|70 2.3 5.7 4.2|256|2219|4|62|
+s06546|Campbell's Homestyle Potato Broccoli Cheese Soup|65 1.2 6.9 3.7|245|2212|4|62|
+s06548|Campbell's Homestyle Chicken with White & Wild Rice Soup|41 2.5 6.9 0.4|245|2212|4|62|
+s06580|Campbell's Homestyle Vegetable Medley Soup|37 1.2 7.4 0.2|245|2212|4|62|
+s06585|Campbell's Soup on the Go, Vegetable with Mini Round Noodles Soup|33 0.7 6.9 0.2|305|2220|4|62|
+s06586|Campbell's Soup on the Go, Chicken & Stars Soup|23 1 3.3 0.5|305|2220|4|62|
+s06587|Campbell's Soup on the Go, Chicken with Mini Noodles Soup|26 1.3 3.6 0.7|305|2220|4|62|
+s06588|Campbell's Soup on the Go, Classic Tomato Soup|46 1 10.2 0.2|305|2220|4|62|
+s06589|Campbell's Soup on the Go, Creamy Broccoli Soup|52 0.7 4.3 3.6|305|2220|4|62|
+s06590|Campbell's Soup on the Go, Creamy Chicken Soup|43 1 3.3 3|305|2220|4|62|
+s06592|Campbell's Soup on the Go, Creamy Tomato Soup|59 1 9.8 1.6|305|2220|4|62|
+s06594|Campbell's Soup on the Go, New England Clam Chowder|52 0.7 4.3 3.6|305|2220|4|62|
+s06595|Campbell's Soup on the Go, Vegetable Beef Soup|20 1 3.3 0.3|305|2220|4|62|
+s06596|Campbell's Soup on the Go, Cheesy Potato with Bacon Flavor Soup|43 0.7 5.3 2|305|2220|4|62|
 s06597|Chipotle Chunky Salsa pace|25 0 6.3 0|32|2175|4|62|
 s06598|Cilantro Chunky Salsa pace|25 0 6.3 0|32|2175|4|62|
-s06599|Enchilada Sauce pace|40 1.7 8.3 0|60|2211|4|62|
-s06600|Green Taco Sauce pace|25 0 6.3 0|16|2225|4|62|
+s06599|Enchilada Sauce pace|40 1.7 8.3 0|60|2210|4|62|
+s06600|Green Taco Sauce pace|25 0 6.3 0|16|2221|4|62|
 s06601|Pace, Lime & Garlic Chunky Salsa|38 0 9.4 0|32|2175|4|62|
 s06602|Organic Picante Sauce pace|25 0 6.3 0|32|2175|4|62|
 s06603|Picante Sauce pace|25 0 6.3 0|32|2175|4|62|
 s06604|Red Taco Sauce pace|50 0 12.5 0|16|2180|4|62|
 s06605|Pace, Thick & Chunky Salsa|25 0 6.3 0|32|2175|4|62|
-s06609|Swanson Broth, Certified Organic Vegetable Broth|5 0 1.3 0|235|2226|4|62|
-s06611|Swanson soup, beef broth, lower sodium|6 1.2 0.2 0.1|213|2227|4|62|
-s06615|Swanson soup, vegetable broth|6 0.2 1 0.1|220|2228|4|62|
-s06617|Campbell's Homestyle Light Italian-Style Wedding Soup|33 2.5 4.5 0.6|245|2215|4|62|
-s06619|Smart Soup, Santa Fe Corn Chowder|55 2 11.2 0.7|283|2229|4|62|
-s06620|French Lentil smart Soup|53 2.9 9.5 1.1|283|2229|4|62|
-s06621|Greek Minestrone smart Soup|40 1.7 8.4 0.5|283|2229|4|62|
-s06622|Smart Soup, Indian Bean Masala|57 3.3 10.5 0.9|283|2229|4|62|
-s06623|Smart Soup, Moroccan Chick Pea|51 2 9.7 1.1|283|2229|4|62|
-s06624|Smart Soup, Thai Coconut Curry|36 0.8 6.5 1.1|283|2229|4|62|
-s06625|Smart Soup, Vietnamese Carrot Lemongrass|44 1.3 8.2 1.1|283|2229|4|62|
-s06628|Pesto sauce, Buitoni, pesto with basil, ready-to-serve, refrigerated|418 9.8 10.1 37.6|63|2230|4|62|
-s06629|Pesto sauce, Classico, basil pesto, ready-to-serve|372 4.2 6.9 36.4|62|2231|4|62|
-s06630|Pesto sauce, Mezzetta, Napa Valley Bistro, basil pesto, ready-to-serve|496 6.7 5.1 49.9|60|2211|4|62|
-s06632|Hot chile sauce, sriracha, Cha! BY Texas Pete|108 2 22.7 1|7|2232|4|62|
-s06633|Hot chile sauce, sriracha, Tuong OT Sriracha|79 1.9 15.9 0.9|6|2233|4|62|
-s06748|Progresso soup, beef barley, traditional, ready to serve|47 2.7 6.7 1|210|2234|4|62|
-s06932|Prego Pasta, Traditional Italian Sauce, ready-to-serve|54 1.5 10 1.2|130|2203|4|62|
-s06984|Soup, Swanson Chicken Broth 99% Fat Free|4 0.5 0.1 0.2|227|2235|4|62|
-s06985|Gravy, Heinz Home Style, savory beef|39 1.1 6.2 1.1|57|2236|4|62|
+s06609|Swanson Broth, Certified Organic Vegetable Broth|5 0 1.3 0|235|2222|4|62|
+s06611|Swanson soup, beef broth, lower sodium|6 1.2 0.2 0.1|213|2223|4|62|
+s06615|Swanson soup, vegetable broth|6 0.2 1 0.1|220|2224|4|62|
+s06617|Campbell's Homestyle Light Italian-Style Wedding Soup|33 2.5 4.5 0.6|245|2212|4|62|
+s06619|Smart Soup, Santa Fe Corn Chowder|55 2 11.2 0.7|283|2225|4|62|
+s06620|French Lentil smart Soup|53 2.9 9.5 1.1|283|2225|4|62|
+s06621|Greek Minestrone smart Soup|40 1.7 8.4 0.5|283|2225|4|62|
+s06622|Smart Soup, Indian Bean Masala|57 3.3 10.5 0.9|283|2225|4|62|
+s06623|Smart Soup, Moroccan Chick Pea|51 2 9.7 1.1|283|2225|4|62|
+s06624|Smart Soup, Thai Coconut Curry|36 0.8 6.5 1.1|283|2225|4|62|
+s06625|Smart Soup, Vietnamese Carrot Lemongrass|44 1.3 8.2 1.1|283|2225|4|62|
+s06628|Pesto sauce, Buitoni, pesto with basil, ready-to-serve, refrigerated|418 9.8 10.1 37.6|63|2226|4|62|
+s06629|Pesto sauce, Classico, basil pesto, ready-to-serve|372 4.2 6.9 36.4|62|2227|4|62|
+s06630|Pesto sauce, Mezzetta, Napa Valley Bistro, basil pesto, ready-to-serve|496 6.7 5.1 49.9|60|2210|4|62|
+s06632|Hot chile sauce, sriracha, Cha! BY Texas Pete|108 2 22.7 1|7|2228|4|62|
+s06633|Hot chile sauce, sriracha, Tuong OT Sriracha|79 1.9 15.9 0.9|6|2229|4|62|
+s06748|Progresso soup, beef barley, traditional, ready to serve|47 2.7 6.7 1|210|2230|4|62|
+s06932|Prego Pasta, Traditional Italian Sauce, ready-to-serve|54 1.5 10 1.2|130|2|4|62|
+s06984|Soup, Swanson Chicken Broth 99% Fat Free|4 0.5 0.1 0.2|227|2231|4|62|
+s06985|Gravy, Heinz Home Style, savory beef|39 1.1 6.2 1.1|57|2232|4|62|
 s06986|Campbell's Healthy Request, Chicken Noodle Soup, condensed|47 2.4 6.5 1.3|126|2202|4|62|
 s06987|Healthy Request, Cream of Celery Soup, condensed|56 0.8 9.7 1.6|124|2196|4|62|
 s06988|Campbell's Healthy Request, Cream of Mushroom Soup, condensed|55 1.3 8.6 1.7|124|2198|4|62|
 s06989|Campbell's Healthy Request, Homestyle Chicken Noodle Soup, condensed|51 2.7 7.8 1|126|2202|4|62|
-s06990|Minestrone Soup healthy Request, condensed|63 2.4 11.9 0.4|120|2237|4|62|
+s06990|Minestrone Soup healthy Request, condensed|63 2.4 11.9 0.4|120|2233|4|62|
 s06991|Tomato Soup healthy Request, condensed|73 1.6 13.7 1.2|124|2196|4|62|
 s06992|Vegetable Soup healthy Request, condensed|79 3.2 15.9 0.8|126|2195|4|62|
-s06994|Prego Pasta, Chunky Garden Combination Italian Sauce, ready-to-serve|54 1.5 10 1.2|130|2203|4|62|
-s06995|Prego Pasta, Chunky Garden Tomato, Onion and Garlic Italian Sauce, ready-to-serve|72 1.6 10.4 2.4|130|2203|4|62|
-s06996|Campbell's gravy, au jus|8 1.7 0 0|59|2210|4|62|
-s06997|Campbell's gravy, beef|42 1.7 5.1 1.7|59|2210|4|62|
-s06998|Campbell's gravy, brown with onions|42 0 6.8 1.7|59|2210|4|62|
-s06999|Campbell's gravy, chicken|51 0.8 5.9 2.7|56|2238|4|62|
-s07044|Canned luncheon meat usda Commodity|189 17.5 1 12.8|45|2239|25|62|
-s07066|Reduced fat turkey sausage, brown and serve, cooked (include Butterball breakfast links turkey sausage)|204 17 10.9 10.3|128|2240|25|62|
+s06994|Prego Pasta, Chunky Garden Combination Italian Sauce, ready-to-serve|54 1.5 10 1.2|130|2|4|62|
+s06995|Prego Pasta, Chunky Garden Tomato, Onion and Garlic Italian Sauce, ready-to-serve|72 1.6 10.4 2.4|130|2|4|62|
+s06996|Campbell's gravy, au jus|8 1.7 0 0|59|2209|4|62|
+s06997|Campbell's gravy, beef|42 1.7 5.1 1.7|59|2209|4|62|
+s06998|Campbell's gravy, brown with onions|42 0 6.8 1.7|59|2209|4|62|
+s06999|Campbell's gravy, chicken|51 0.8 5.9 2.7|56|2234|4|62|
+s07044|Canned luncheon meat usda Commodity|189 17.5 1 12.8|45|2235|25|62|
+s07066|Reduced fat turkey sausage, brown and serve, cooked (include Butterball breakfast links turkey sausage)|204 17 10.9 10.3|128|2236|25|62|
 s07201|Oscar Mayer, Bologna (beef)|316 11.1 2.5 29.1|28|2173|25|62|
 s07207|Oscar Mayer, Braunschweiger Liver Sausage (sliced)|331 14.3 2.6 29.4|85|2173|25|62|
-s07209|Oscar Mayer, Chicken Breast (honey glazed)|109 19.9 4.3 1.5|52|2241|25|62|
+s07209|Oscar Mayer, Chicken Breast (honey glazed)|109 19.9 4.3 1.5|52|2237|25|62|
 s07212|Oscar Mayer, Ham (chopped with natural juice)|180 16.3 3.7 11.2|28|2173|25|62|
-s07230|Oscar Mayer, Salami (hard)|368 25.9 1.6 28.7|27|2242|25|62|
-s07236|Oscar Mayer, Smokies Sausage Little Cheese (pork, turkey)|315 13.5 1.7 28.2|9|2243|25|62|
-s07241|Oscar Mayer, Wieners (beef franks)|329 11.4 2.8 30.3|45|2244|25|62|
+s07230|Oscar Mayer, Salami (hard)|368 25.9 1.6 28.7|27|2238|25|62|
+s07236|Oscar Mayer, Smokies Sausage Little Cheese (pork, turkey)|315 13.5 1.7 28.2|9|2239|25|62|
+s07241|Oscar Mayer, Wieners (beef franks)|329 11.4 2.8 30.3|45|2240|25|62|
 s07278|Hormel Pillow Pak Sliced Turkey Pepperoni|243 31 3.8 11.5|30|6|25|62|
-s07901|Frozen pork usda Commodity, sausage, bulk/links/patties, cooked|267 19.8 0 20.3|28|2245|25|62|
-s07906|Canned pork luncheon meat, ham, and chicken, minced, reduced sodium, added ascorbic acid, includes Spam, 25% less sodium|293 12.5 3.4 25.1|56|2246|25|62|
-s07907|Frozen pork sausage usda Commodity, bulk/links/patties, raw|231 15 0 18.6|28|2247|25|62|
-s07908|Canned luncheon meat, pork with ham, minced, includes Spam (Hormel)|315 13.4 4.6 26.6|56|2246|25|62|
-s07909|Canned luncheon meat, pork and chicken, minced, includes Spam Lite|196 15.2 1.4 13.9|56|2246|25|62|
-s08001|Kellogg cereals ready-to-eat, Kellogg's All-Bran Original|259 13.1 74.2 4.9|31|2248|5|62|
+s07901|Frozen pork usda Commodity, sausage, bulk/links/patties, cooked|267 19.8 0 20.3|28|2241|25|62|
+s07906|Canned pork luncheon meat, ham, and chicken, minced, reduced sodium, added ascorbic acid, includes Spam, 25% less sodium|293 12.5 3.4 25.1|56|2242|25|62|
+s07907|Frozen pork sausage usda Commodity, bulk/links/patties, raw|231 15 0 18.6|28|2243|25|62|
+s07908|Canned luncheon meat, pork with ham, minced, includes Spam (Hormel)|315 13.4 4.6 26.6|56|2242|25|62|
+s07909|Canned luncheon meat, pork and chicken, minced, includes Spam Lite|196 15.2 1.4 13.9|56|2242|25|62|
+s08001|Kellogg cereals ready-to-eat, Kellogg's All-Bran Original|259 13.1 74.2 4.9|31|2244|5|62|
 s08002|Post cereals ready-to-eat, Alpha-Bits|389 10 80.3 4.6|30|6|5|62|
 s08003|Kellogg cereals ready-to-eat, Kellogg's Apple Jacks|375 5.1 88.2 3.4|28|2173|5|62|
 s08005|Kellogg cereals ready-to-eat, Kellogg's All-Bran Buds|257 8.9 81 2.5|30|6|5|62|
-s08010|Quaker cereals ready-to-eat, Cap'n Crunch|398 4.4 85.5 5.1|27|2249|5|62|
-s08011|Quaker cereals ready-to-eat, Cap'n Crunch with Crunchberries|397 4.5 85.9 4.8|26|2250|5|62|
-s08012|Quaker cereals ready-to-eat, Cap'n Crunch's Peanut Butter Crunch|417 7.1 78.7 9.2|27|2249|5|62|
+s08010|Quaker cereals ready-to-eat, Cap'n Crunch|398 4.4 85.5 5.1|27|2245|5|62|
+s08011|Quaker cereals ready-to-eat, Cap'n Crunch with Crunchberries|397 4.5 85.9 4.8|26|2246|5|62|
+s08012|Quaker cereals ready-to-eat, Cap'n Crunch's Peanut Butter Crunch|417 7.1 78.7 9.2|27|2245|5|62|
 s08013|General Mills cereals ready-to-eat, Cheerios|376 12.1 73.2 6.7|28|2173|5|62|
-s08014|Kellogg cereals ready-to-eat, Kellogg's Cocoa Krispies|389 4.6 87.9 2.7|31|2248|5|62|
-s08015|Post cereals ready-to-eat, Cocoa Pebbles|397 4.8 85.7 4.1|29|2251|5|62|
-s08017|General Mills cereals ready-to-eat, Cookie Crisp|380 5.2 84.5 4.4|26|2250|5|62|
-s08018|Quaker cereals ready-to-eat, Quaker Crunchy Bran|331 6.4 83.7 4.1|27|2249|5|62|
-s08019|General Mills cereals ready-to-eat, Corn Chex|370 6.4 85 2.4|31|2248|5|62|
+s08014|Kellogg cereals ready-to-eat, Kellogg's Cocoa Krispies|389 4.6 87.9 2.7|31|2244|5|62|
+s08015|Post cereals ready-to-eat, Cocoa Pebbles|397 4.8 85.7 4.1|29|2247|5|62|
+s08017|General Mills cereals ready-to-eat, Cookie Crisp|380 5.2 84.5 4.4|26|2246|5|62|
+s08018|Quaker cereals ready-to-eat, Quaker Crunchy Bran|331 6.4 83.7 4.1|27|2245|5|62|
+s08019|General Mills cereals ready-to-eat, Corn Chex|370 6.4 85 2.4|31|2244|5|62|
 s08020|Kellogg cereals ready-to-eat, Kellogg's Corn Flakes|357 7.5 84.1 0.4|28|2173|5|62|
-s08023|Kellogg cereals ready-to-eat, Kellogg's Cracklin' Oat Bran|395 9.2 70.3 14.1|49|2252|5|62|
-s08025|Cereals ready-to-eat, Ralston Crisp Rice|394 6.7 86.2 1.3|33|2253|5|62|
-s08028|Kellogg cereals ready-to-eat, Kellogg's All-Bran Complete Wheat Flakes|327 10.2 81.6 2.5|29|2251|5|62|
+s08023|Kellogg cereals ready-to-eat, Kellogg's Cracklin' Oat Bran|395 9.2 70.3 14.1|49|2248|5|62|
+s08025|Cereals ready-to-eat, Ralston Crisp Rice|394 6.7 86.2 1.3|33|2249|5|62|
+s08028|Kellogg cereals ready-to-eat, Kellogg's All-Bran Complete Wheat Flakes|327 10.2 81.6 2.5|29|2247|5|62|
 s08029|Cereals ready-to-eat, Post Bran Flakes|328 9.9 80.5 2.1|30|6|5|62|
-s08030|Kellogg cereals ready-to-eat, Kellogg's Froot Loops|375 5.3 88 3.4|29|2251|5|62|
-s08031|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats, Big Bite|350 9.2 83.4 1.6|58|2254|5|62|
+s08030|Kellogg cereals ready-to-eat, Kellogg's Froot Loops|375 5.3 88 3.4|29|2247|5|62|
+s08031|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats, Big Bite|350 9.2 83.4 1.6|58|2250|5|62|
 s08032|Kellogg cereals ready-to-eat, Kellogg's Frosted Rice Krispies|384 4.3 91.3 0.4|30|6|5|62|
-s08034|Post cereals ready-to-eat, Fruity Pebbles|402 4.6 86.1 4|27|2249|5|62|
-s08035|General Mills cereals ready-to-eat, Golden Grahams|374 5.3 85.1 3.2|31|2248|5|62|
-s08038|Post cereals ready-to-eat, Grape-Nuts Cereal|361 11.2 80.5 1.8|58|2254|5|62|
-s08039|Post cereals ready-to-eat, Grape-Nuts Flakes|376 9.4 82 3.7|29|2251|5|62|
+s08034|Post cereals ready-to-eat, Fruity Pebbles|402 4.6 86.1 4|27|2245|5|62|
+s08035|General Mills cereals ready-to-eat, Golden Grahams|374 5.3 85.1 3.2|31|2244|5|62|
+s08038|Post cereals ready-to-eat, Grape-Nuts Cereal|361 11.2 80.5 1.8|58|2250|5|62|
+s08039|Post cereals ready-to-eat, Grape-Nuts Flakes|376 9.4 82 3.7|29|2247|5|62|
 s08045|General Mills cereals ready-to-eat, Honey Nut Cheerios|376 8.9 79.7 5|28|2173|5|62|
-s08046|Post cereals ready-to-eat, Honeycomb Cereal|394 6 86.6 2.9|32|2255|5|62|
-s08047|Quaker cereals ready-to-eat, King Vitaman|381 6.4 83.9 3.4|31|2248|5|62|
+s08046|Post cereals ready-to-eat, Honeycomb Cereal|394 6 86.6 2.9|32|2251|5|62|
+s08047|Quaker cereals ready-to-eat, King Vitaman|381 6.4 83.9 3.4|31|2244|5|62|
 s08048|General Mills cereals ready-to-eat, Kix|357 7.7 82.8 3.5|30|6|5|62|
-s08049|Plain quaker cereals ready-to-eat, Quaker Oat Life|374 10 77.7 4.4|32|2256|5|62|
-s08050|General Mills cereals ready-to-eat, Lucky Charms|380 7.7 80.9 5|27|2249|5|62|
-s08054|Quaker cereals ready-to-eat, 100% Natural Granola, Oats, Wheat and Honey|421 10.6 73.7 11.6|48|2257|5|62|
-s08057|General Mills cereals ready-to-eat, Honey Nut Chex|375 6.3 86.7 2|32|2255|5|62|
+s08049|Plain quaker cereals ready-to-eat, Quaker Oat Life|374 10 77.7 4.4|32|2252|5|62|
+s08050|General Mills cereals ready-to-eat, Lucky Charms|380 7.7 80.9 5|27|2245|5|62|
+s08054|Quaker cereals ready-to-eat, 100% Natural Granola, Oats, Wheat and Honey|421 10.6 73.7 11.6|48|2253|5|62|
+s08057|General Mills cereals ready-to-eat, Honey Nut Chex|375 6.3 86.7 2|32|2251|5|62|
 s08058|Kellogg cereals ready-to-eat, Kellogg's Product 19|374 8.5 84.3 1.3|30|6|5|62|
-s08059|Quaker cereals ready-to-eat, Sweet Crunch/Quisp|406 4.5 85 6.1|27|2249|5|62|
-s08060|Kellogg cereals ready-to-eat, Kellogg's Raisin Bran|318 7.7 77.3 2.7|59|2258|5|62|
-s08061|Cereals ready-to-eat, Post Raisin Bran Cereal|324 7.6 78.9 1.6|59|2258|5|62|
-s08064|General Mills cereals ready-to-eat, Rice Chex|375 6.4 85.1 1.9|27|2249|5|62|
-s08065|Kellogg cereals ready-to-eat, Kellogg's Rice Krispies|381 6.8 85.1 2.1|33|2259|5|62|
+s08059|Quaker cereals ready-to-eat, Sweet Crunch/Quisp|406 4.5 85 6.1|27|2245|5|62|
+s08060|Kellogg cereals ready-to-eat, Kellogg's Raisin Bran|318 7.7 77.3 2.7|59|2254|5|62|
+s08061|Cereals ready-to-eat, Post Raisin Bran Cereal|324 7.6 78.9 1.6|59|2254|5|62|
+s08064|General Mills cereals ready-to-eat, Rice Chex|375 6.4 85.1 1.9|27|2245|5|62|
+s08065|Kellogg cereals ready-to-eat, Kellogg's Rice Krispies|381 6.8 85.1 2.1|33|2255|5|62|
 s08066|Quaker cereals ready-to-eat, Quaker Puffed Rice|383 7 87.8 0.9|14|2184|5|62|
-s08067|Kellogg cereals ready-to-eat, Kellogg's Special K|377 17.8 73.4 1.8|31|2248|5|62|
+s08067|Kellogg cereals ready-to-eat, Kellogg's Special K|377 17.8 73.4 1.8|31|2244|5|62|
 s08068|Kellogg cereals ready-to-eat, Kellogg's Corn Pops|387 4.8 89.7 1.3|30|6|5|62|
-s08069|Kellogg cereals ready-to-eat, Kellogg's Frosted Flakes|369 4 89.2 1.7|30|2260|5|62|
-s08071|Kellogg cereals ready-to-eat, Kellogg's Honey Smacks|380 5.7 88.5 2.2|27|2249|5|62|
-s08073|Post cereals ready-to-eat, Golden Crisp|380 5.5 90.1 1.7|27|2249|5|62|
+s08069|Kellogg cereals ready-to-eat, Kellogg's Frosted Flakes|369 4 89.2 1.7|30|2256|5|62|
+s08071|Kellogg cereals ready-to-eat, Kellogg's Honey Smacks|380 5.7 88.5 2.2|27|2245|5|62|
+s08073|Post cereals ready-to-eat, Golden Crisp|380 5.5 90.1 1.7|27|2245|5|62|
 s08074|Ralston Tasteeos cereals ready-to-eat|357 10.7 75.5 5.4|28|2173|5|62|
 s08077|General Mills cereals ready-to-eat, Whole Grain Total|320 8.4 74.7 2.1|30|6|5|62|
-s08078|General Mills cereals ready-to-eat, Trix|384 4.9 86.2 3.8|32|2255|5|62|
-s08081|Post cereals ready-to-eat, Honey Nut Shredded Wheat|373 8.5 83.6 2.9|59|2258|5|62|
-s08082|General Mills cereals ready-to-eat, Wheat Chex|345 9.8 82.2 1.8|47|2261|5|62|
-s08083|Malt-O-Meal cereals ready-to-eat, Corn Bursts|385 3.3 90.6 0.4|31|2248|5|62|
+s08078|General Mills cereals ready-to-eat, Trix|384 4.9 86.2 3.8|32|2251|5|62|
+s08081|Post cereals ready-to-eat, Honey Nut Shredded Wheat|373 8.5 83.6 2.9|59|2254|5|62|
+s08082|General Mills cereals ready-to-eat, Wheat Chex|345 9.8 82.2 1.8|47|2257|5|62|
+s08083|Malt-O-Meal cereals ready-to-eat, Corn Bursts|385 3.3 90.6 0.4|31|2244|5|62|
 s08085|Sun Country cereals ready-to-eat, Kretschmer Honey Crunch Wheat Germ|372 26.6 58.1 7.8|14|2184|5|62|
-s08087|General Mills cereals ready-to-eat, Multi-Grain Cheerios|370 8.3 81.4 4.1|29|2251|5|62|
-s08089|General Mills cereals ready-to-eat, Wheaties|353 8.3 83.3 2.3|27|2249|5|62|
-s08092|Plain quaker cereals, corn grits, instant, dry|343 7.3 78.4 2.1|29|2262|5|62|
-s08093|Plain quaker cereals, corn grits, instant, prepared (microwaved or boiling water added), without salt|74 1.6 16 0.5|219|2263|5|62|
+s08087|General Mills cereals ready-to-eat, Multi-Grain Cheerios|370 8.3 81.4 4.1|29|2247|5|62|
+s08089|General Mills cereals ready-to-eat, Wheaties|353 8.3 83.3 2.3|27|2245|5|62|
+s08092|Plain quaker cereals, corn grits, instant, dry|343 7.3 78.4 2.1|29|2258|5|62|
+s08093|Plain quaker cereals, corn grits, instant, prepared (microwaved or boiling water added), without salt|74 1.6 16 0.5|219|2259|5|62|
 s08094|Dry quaker cereals, corn grits, instant, cheddar cheese flavor|363 9 73 5.5|28|2173|5|62|
 s08096|Dry quaker cereals, Instant Grits, Country Bacon flavor|340 9.9 75.4 1.7|28|2173|5|62|
-s08100|Dry cream OF Rice cereals|370 6.3 82.4 0.5|45|2244|5|62|
-s08101|Cooked cream OF Rice cereals, with water, without salt|52 0.9 11.4 0.1|244|2264|5|62|
-s08102|Dry cream OF Wheat cereals, 10 minute cooking|370 10.5 76.5 1.5|11|2265|5|62|
-s08103|Cooked cream OF Wheat cereals, regular (10 minute), with water, without salt|50 1.4 10.5 0.2|251|2266|5|62|
-s08104|Dry farina cereals, assorted brands including Cream OF Wheat, quick (1-3 minutes)|360 11.6 73.2 1.4|11|2267|5|62|
-s08105|Cooked farina cereals, assorted brands including Cream OF Wheat, quick (1-3 minutes), with water, without salt|55 1.8 10.9 0.3|240|2268|5|62|
-s08106|Dry cream OF Wheat cereals, instant|366 10.6 75.5 1.4|12|2269|5|62|
-s08107|Cream OF Wheat cereals, instant, prepared with water, without salt|62 1.8 13.1 0.2|241|2270|5|62|
-s08116|Plain malt-O-Meal cereals, original, dry|365 11.8 77.3 0.7|35|2271|5|62|
-s08124|Dry quaker cereals, Instant Oatmeal, apples and cinnamon|366 8.6 76.7 4.6|43|2272|5|62|
-s08130|Dry quaker cereals, Instant Oatmeal, maple and brown sugar|368 9.2 76.9 4.6|43|2273|5|62|
-s08138|Malt-O-Meal cereals ready-to-eat, Marshmallow Mateys|387 6.9 82.8 3.5|30|2274|5|62|
-s08142|Dry wheatena cereals|357 13.1 75.6 2.9|40|2275|5|62|
-s08143|Cooked wheatena cereals, with water|56 2 11.8 0.5|243|2276|5|62|
+s08100|Dry cream OF Rice cereals|370 6.3 82.4 0.5|45|2240|5|62|
+s08101|Cooked cream OF Rice cereals, with water, without salt|52 0.9 11.4 0.1|244|2260|5|62|
+s08102|Dry cream OF Wheat cereals, 10 minute cooking|370 10.5 76.5 1.5|11|2261|5|62|
+s08103|Cooked cream OF Wheat cereals, regular (10 minute), with water, without salt|50 1.4 10.5 0.2|251|2262|5|62|
+s08104|Dry farina cereals, assorted brands including Cream OF Wheat, quick (1-3 minutes)|360 11.6 73.2 1.4|11|2263|5|62|
+s08105|Cooked farina cereals, assorted brands including Cream OF Wheat, quick (1-3 minutes), with water, without salt|55 1.8 10.9 0.3|240|2264|5|62|
+s08106|Dry cream OF Wheat cereals, instant|366 10.6 75.5 1.4|12|2265|5|62|
+s08107|Cream OF Wheat cereals, instant, prepared with water, without salt|62 1.8 13.1 0.2|241|2266|5|62|
+s08116|Plain malt-O-Meal cereals, original, dry|365 11.8 77.3 0.7|35|2267|5|62|
+s08124|Dry quaker cereals, Instant Oatmeal, apples and cinnamon|366 8.6 76.7 4.6|43|2268|5|62|
+s08130|Dry quaker cereals, Instant Oatmeal, maple and brown sugar|368 9.2 76.9 4.6|43|2269|5|62|
+s08138|Malt-O-Meal cereals ready-to-eat, Marshmallow Mateys|387 6.9 82.8 3.5|30|2270|5|62|
+s08142|Dry wheatena cereals|357 13.1 75.6 2.9|40|2271|5|62|
+s08143|Cooked wheatena cereals, with water|56 2 11.8 0.5|243|2272|5|62|
 s08146|Quaker cereals ready-to-eat, Quaker Puffed Wheat|366 16.3 76.4 2.2|15|3|5|62|
-s08147|Post cereals ready-to-eat, Shredded Wheat, original big biscuit|337 11.4 79 2|47|2261|5|62|
-s08148|Post cereals ready-to-eat, Shredded Wheat, original spoon-size|351 11.8 81.4 2.1|49|2252|5|62|
-s08168|Cooked cream OF Rice cereals, with water, with salt|52 0.9 11.5 0.1|244|2277|5|62|
-s08169|Cooked cream OF Wheat cereals, regular (10 minute), with water, with salt|50 1.5 10.7 0.2|251|2278|5|62|
-s08177|Dry malt-O-Meal cereals, chocolate|363 10.6 79.6 0.8|35|2271|5|62|
-s08182|Cooked wheatena cereals, with water, with salt|59 2 11.7 0.5|243|2276|5|62|
-s08189|Kellogg cereals ready-to-eat, Kellogg's Low Fat Granola without Raisins|389 8.7 80.9 5.7|49|2252|5|62|
-s08191|Post cereals ready-to-eat, Shredded Wheat, lightly frosted, spoon-size|352 7.8 83.8 1.9|52|2241|5|62|
-s08192|Cereals ready-to-eat, Post Selects Blueberry Morning|395 6.5 81.6 5.3|55|2279|5|62|
-s08194|General Mills cereals ready-to-eat, Reese's Puffs|413 6.8 75.6 11.1|29|2251|5|62|
-s08200|Dry quaker cereals, Quaker MultiGrain Oatmeal|334 12.6 72.6 2.7|40|2280|5|62|
+s08147|Post cereals ready-to-eat, Shredded Wheat, original big biscuit|337 11.4 79 2|47|2257|5|62|
+s08148|Post cereals ready-to-eat, Shredded Wheat, original spoon-size|351 11.8 81.4 2.1|49|2248|5|62|
+s08168|Cooked cream OF Rice cereals, with water, with salt|52 0.9 11.5 0.1|244|2273|5|62|
+s08169|Cooked cream OF Wheat cereals, regular (10 minute), with water, with salt|50 1.5 10.7 0.2|251|2274|5|62|
+s08177|Dry malt-O-Meal cereals, chocolate|363 10.6 79.6 0.8|35|2267|5|62|
+s08182|Cooked wheatena cereals, with water, with salt|59 2 11.7 0.5|243|2272|5|62|
+s08189|Kellogg cereals ready-to-eat, Kellogg's Low Fat Granola without Raisins|389 8.7 80.9 5.7|49|2248|5|62|
+s08191|Post cereals ready-to-eat, Shredded Wheat, lightly frosted, spoon-size|352 7.8 83.8 1.9|52|2237|5|62|
+s08192|Cereals ready-to-eat, Post Selects Blueberry Morning|395 6.5 81.6 5.3|55|2275|5|62|
+s08194|General Mills cereals ready-to-eat, Reese's Puffs|413 6.8 75.6 11.1|29|2247|5|62|
+s08200|Dry quaker cereals, Quaker MultiGrain Oatmeal|334 12.6 72.6 2.7|40|2276|5|62|
 s08202|General Mills cereals ready-to-eat, Oatmeal Crisp, Crunchy Almond|390 9.9 78.1 6.7|60|5|5|62|
 s08206|Malt-O-Meal cereals ready-to-eat, Coco-Roos|389 3.4 86.8 4.6|30|6|5|62|
-s08210|Quaker cereals ready-to-eat, Quaker Oat Cinnamon Life|374 9.1 79 4.1|32|2255|5|62|
-s08211|Quaker cereals ready-to-eat, Honey Graham OH!S|412 3.9 83.7 7.6|27|2249|5|62|
-s08214|Quaker cereals ready-to-eat, Oatmeal Squares|379 11.4 77.8 4.8|56|2246|5|62|
-s08215|Quaker cereals ready-to-eat, Oatmeal Squares, cinnamon|379 11.2 78.1 4.9|56|2246|5|62|
-s08216|Quaker cereals ready-to-eat, Toasted Multigrain Crisps|372 12.4 74.9 5.1|57|2281|5|62|
-s08218|Quaker cereals ready-to-eat, Quaker 100% Natural Granola with Oats, Wheat, Honey, and Raisins|412 9.7 74.7 10.4|51|2282|5|62|
-s08220|Quaker cereals ready-to-eat, Low Fat 100% Natural Granola with Raisins|388 8.4 80.6 5.5|55|2279|5|62|
+s08210|Quaker cereals ready-to-eat, Quaker Oat Cinnamon Life|374 9.1 79 4.1|32|2251|5|62|
+s08211|Quaker cereals ready-to-eat, Honey Graham OH!S|412 3.9 83.7 7.6|27|2245|5|62|
+s08214|Quaker cereals ready-to-eat, Oatmeal Squares|379 11.4 77.8 4.8|56|2242|5|62|
+s08215|Quaker cereals ready-to-eat, Oatmeal Squares, cinnamon|379 11.2 78.1 4.9|56|2242|5|62|
+s08216|Quaker cereals ready-to-eat, Toasted Multigrain Crisps|372 12.4 74.9 5.1|57|2232|5|62|
+s08218|Quaker cereals ready-to-eat, Quaker 100% Natural Granola with Oats, Wheat, Honey, and Raisins|412 9.7 74.7 10.4|51|2277|5|62|
+s08220|Quaker cereals ready-to-eat, Low Fat 100% Natural Granola with Raisins|388 8.4 80.6 5.5|55|2275|5|62|
 s08221|Dry quaker cereals, Instant Grits, Butter flavor|369 8.1 74.8 5.6|28|2173|5|62|
-s08225|Dry quaker cereals, Instant Oatmeal, fruit and cream variety|379 8.3 75.4 6.4|35|2283|5|62|
-s08228|Dry quaker cereals, Instant Oatmeal, raisins, dates and walnuts|371 8.8 72.4 7|37|2284|5|62|
-s08231|Dry quaker cereals, Oat Bran, Quaker/Mother's Oat Bran|364 17 62.9 8|40|2280|5|62|
+s08225|Dry quaker cereals, Instant Oatmeal, fruit and cream variety|379 8.3 75.4 6.4|35|2278|5|62|
+s08228|Dry quaker cereals, Instant Oatmeal, raisins, dates and walnuts|371 8.8 72.4 7|37|2279|5|62|
+s08231|Dry quaker cereals, Oat Bran, Quaker/Mother's Oat Bran|364 17 62.9 8|40|2276|5|62|
 s08236|Quaker cereals, Oat Bran, Quaker/Mother's Oat Bran, prepared with water, no salt|43 2 7.5 1|100|0|5|62|
-s08239|General Mills cereals ready-to-eat, Berry Burst Cheerios, Triple Berry|378 8.8 80.5 4.5|27|2249|5|62|
+s08239|General Mills cereals ready-to-eat, Berry Burst Cheerios, Triple Berry|378 8.8 80.5 4.5|27|2245|5|62|
 s08240|Oat Bran cereals, Quaker, Quaker/Mother's Oat Bran, prepared with water, salt|43 2 7.5 1|100|0|5|62|
-s08243|General Mills cereals ready-to-eat, Honey Nut Clusters|374 7.7 85.2 2|57|2281|5|62|
+s08243|General Mills cereals ready-to-eat, Honey Nut Clusters|374 7.7 85.2 2|57|2232|5|62|
 s08244|General Mills cereals ready-to-eat, Fiber One Bran Cereal|207 6.6 84.3 2.3|30|6|5|62|
-s08245|General Mills cereals ready-to-eat, Oatmeal Crisp, Hearty Raisin|372 8.5 80.8 3.8|62|2285|5|62|
-s08247|General Mills cereals ready-to-eat, Total Raisin Bran|312 5.6 76.8 1.6|53|2286|5|62|
+s08245|General Mills cereals ready-to-eat, Oatmeal Crisp, Hearty Raisin|372 8.5 80.8 3.8|62|2280|5|62|
+s08247|General Mills cereals ready-to-eat, Total Raisin Bran|312 5.6 76.8 1.6|53|2281|5|62|
 s08249|Quaker cereals, Quaker MultiGrain Oatmeal, prepared with water, no salt|61 2.1 13.5 0.5|100|0|5|62|
 s08252|Quaker cereals, Quaker MultiGrain Oatmeal, prepared with water, salt|61 2.1 13.5 0.5|100|0|5|62|
-s08259|Kellogg cereals ready-to-eat, Kellogg's Crispix|378 6.6 87.2 0.8|29|2251|5|62|
-s08261|General Mills cereals ready-to-eat, Raisin Nut Bran|368 8.2 80 5.3|49|2252|5|62|
-s08262|General Mills cereals ready-to-eat, Basic 4|358 6.7 79.1 4|55|2279|5|62|
+s08259|Kellogg cereals ready-to-eat, Kellogg's Crispix|378 6.6 87.2 0.8|29|2247|5|62|
+s08261|General Mills cereals ready-to-eat, Raisin Nut Bran|368 8.2 80 5.3|49|2248|5|62|
+s08262|General Mills cereals ready-to-eat, Basic 4|358 6.7 79.1 4|55|2275|5|62|
 s08263|General Mills cereals ready-to-eat, Apple Cinnamon Cheerios|386 8.3 79.9 6.1|30|6|5|62|
-s08267|General Mills cereals ready-to-eat, Frosted Cheerios|376 9 79.8 4.7|27|2249|5|62|
-s08268|General Mills cereals ready-to-eat, Frankenberry|386 5.5 85.4 4.3|33|2287|5|62|
-s08270|General Mills cereals ready-to-eat, Count Chocula|383 5.4 84.5 4.7|27|2249|5|62|
-s08271|General Mills cereals ready-to-eat, Cocoa Puffs|383 5.6 83.7 5.2|27|2249|5|62|
-s08272|General Mills cereals ready-to-eat, Cinnamon Toast Crunch|410 5.5 78 10.3|31|2248|5|62|
-s08273|General Mills cereals ready-to-eat, Boo Berry|386 5.5 85.4 4.3|33|2287|5|62|
-s08274|General Mills cereals ready-to-eat, Berry Kix|376 6.2 83.9 4.2|33|2287|5|62|
-s08277|General Mills cereals ready-to-eat, Nature Valley Low Fat Fruit Granola|381 7.9 79.4 4.7|55|2279|5|62|
+s08267|General Mills cereals ready-to-eat, Frosted Cheerios|376 9 79.8 4.7|27|2245|5|62|
+s08268|General Mills cereals ready-to-eat, Frankenberry|386 5.5 85.4 4.3|33|2282|5|62|
+s08270|General Mills cereals ready-to-eat, Count Chocula|383 5.4 84.5 4.7|27|2245|5|62|
+s08271|General Mills cereals ready-to-eat, Cocoa Puffs|383 5.6 83.7 5.2|27|2245|5|62|
+s08272|General Mills cereals ready-to-eat, Cinnamon Toast Crunch|410 5.5 78 10.3|31|2244|5|62|
+s08273|General Mills cereals ready-to-eat, Boo Berry|386 5.5 85.4 4.3|33|2282|5|62|
+s08274|General Mills cereals ready-to-eat, Berry Kix|376 6.2 83.9 4.2|33|2282|5|62|
+s08277|General Mills cereals ready-to-eat, Nature Valley Low Fat Fruit Granola|381 7.9 79.4 4.7|55|2275|5|62|
 s08284|Kellogg cereals ready-to-eat, Kellogg's Low Fat Granola with Raisins|381 9 80.1 5.2|60|5|5|62|
-s08286|Kellogg cereals ready-to-eat, Kellogg's Mueslix|355 8.6 74.9 5.4|55|2279|5|62|
+s08286|Kellogg cereals ready-to-eat, Kellogg's Mueslix|355 8.6 74.9 5.4|55|2275|5|62|
 s08288|Kellogg cereals ready-to-eat, Kellogg's Rice Krispies Treats Cereal|395 4.3 85.6 4.2|30|6|5|62|
-s08290|Health Valley cereals ready-to-eat, Fiber 7 Flakes|353 14.4 78.2 1.4|31|2248|5|62|
+s08290|Health Valley cereals ready-to-eat, Fiber 7 Flakes|353 14.4 78.2 1.4|31|2244|5|62|
 s08309|Kellogg cereals ready-to-eat, Kellogg's Honey Crunch Corn Flakes|385 6.8 87 1.9|30|6|5|62|
-s08314|Dry quaker cereals, hominy grits, white, quick|348 8.8 79.6 1.2|37|2288|5|62|
-s08316|Dry quaker cereals, hominy grits, white|361 8.8 79.2 1.6|41|2289|5|62|
-s08318|Kellogg cereals ready-to-eat, Kellogg's Smart Start Strong Heart Antioxidants Cereal|371 7.5 86.8 1.5|50|2290|5|62|
-s08319|Kellogg cereals ready-to-eat, Kellogg's Frosted Mini-Wheats, bite size|350 9.2 83.4 1.6|54|2291|5|62|
+s08314|Dry quaker cereals, hominy grits, white, quick|348 8.8 79.6 1.2|37|2283|5|62|
+s08316|Dry quaker cereals, hominy grits, white|361 8.8 79.2 1.6|41|2284|5|62|
+s08318|Kellogg cereals ready-to-eat, Kellogg's Smart Start Strong Heart Antioxidants Cereal|371 7.5 86.8 1.5|50|2285|5|62|
+s08319|Kellogg cereals ready-to-eat, Kellogg's Frosted Mini-Wheats, bite size|350 9.2 83.4 1.6|54|2286|5|62|
 s08346|Malt-O-Meal cereals ready-to-eat, Colossal Crunch|401 3.6 81.6 5.3|30|6|5|62|
 s08347|Malt-O-Meal cereals ready-to-eat, Berry Colossal Crunch|396 4.2 86.6 4.2|30|6|5|62|
-s08348|Malt-O-Meal cereals ready-to-eat, Crispy Rice|346 6.1 86.4 1.1|33|2287|5|62|
-s08349|Malt-O-Meal cereals ready-to-eat, Tootie Fruities|391 4.7 85.9 3.2|32|2255|5|62|
-s08351|Quaker cereals ready-to-eat, Mother's Peanut Butter Bumpers Cereal|407 7.6 79.7 7.3|33|2287|5|62|
-s08352|Quaker cereals ready-to-eat, Mother's Toasted Oat Bran cereal|372 11.5 75.4 5|32|2255|5|62|
+s08348|Malt-O-Meal cereals ready-to-eat, Crispy Rice|346 6.1 86.4 1.1|33|2282|5|62|
+s08349|Malt-O-Meal cereals ready-to-eat, Tootie Fruities|391 4.7 85.9 3.2|32|2251|5|62|
+s08351|Quaker cereals ready-to-eat, Mother's Peanut Butter Bumpers Cereal|407 7.6 79.7 7.3|33|2282|5|62|
+s08352|Quaker cereals ready-to-eat, Mother's Toasted Oat Bran cereal|372 11.5 75.4 5|32|2251|5|62|
 s08353|Quaker cereals ready-to-eat, Mother's Cinnamon Oat Crunch|382 10.6 79.8 4.6|60|5|5|62|
 s08354|Quaker cereals ready-to-eat, Mother's Graham Bumpers|379 4.6 88.9 1.5|28|2173|5|62|
-s08355|Quaker cereals ready-to-eat, Mother's Cocoa Bumpers|382 4.2 89.9 1.6|33|2287|5|62|
-s08363|Sun Country cereals ready-to-eat, Kretschmer Toasted Wheat Bran|200 17.6 59.5 5.2|16|2292|5|62|
-s08365|Quaker cereals ready-to-eat, Shredded Wheat, bagged cereal|348 11.2 81 2|63|2293|5|62|
+s08355|Quaker cereals ready-to-eat, Mother's Cocoa Bumpers|382 4.2 89.9 1.6|33|2282|5|62|
+s08363|Sun Country cereals ready-to-eat, Kretschmer Toasted Wheat Bran|200 17.6 59.5 5.2|16|2287|5|62|
+s08365|Quaker cereals ready-to-eat, Shredded Wheat, bagged cereal|348 11.2 81 2|63|2288|5|62|
 s08366|Sun Country cereals ready-to-eat, Kretschmer Wheat Germ|366 31.4 49.4 9.6|14|2184|5|62|
-s08370|General Mills cereals ready-to-eat, Rice Crunchins|381 4.8 81 2.4|21|2294|5|62|
-s08376|Kellogg cereals ready-to-eat, Kellogg's Marshmallow Froot Loops|376 4.6 89.3 2.8|29|2251|5|62|
-s08380|Kellogg cereals ready-to-eat, Kellogg's, Raisin Bran Crunch|354 6.6 84.9 1.8|53|2286|5|62|
-s08383|Kellogg cereals ready-to-eat, Kellogg's Special K Red Berries|358 6.3 87.1 1.3|31|2248|5|62|
-s08384|Kellogg cereals ready-to-eat, Kellogg's Mini-Wheats, unfrosted bite size|342 11.6 81 2|55|2279|5|62|
-s08386|Cereals ready-to-eat, Kashi Golean Crunch!|367 16.7 71.4 5.9|53|2286|5|62|
-s08387|Cereals ready-to-eat, Kashi Heart TO Heart, Honey Toasted Oat|364 11.4 78.7 5|33|2287|5|62|
-s08388|Cereals ready-to-eat, Kashi 7 Whole Grain Puffs|336 13 78.6 2.3|19|2295|5|62|
+s08370|General Mills cereals ready-to-eat, Rice Crunchins|381 4.8 81 2.4|21|2289|5|62|
+s08376|Kellogg cereals ready-to-eat, Kellogg's Marshmallow Froot Loops|376 4.6 89.3 2.8|29|2247|5|62|
+s08380|Kellogg cereals ready-to-eat, Kellogg's, Raisin Bran Crunch|354 6.6 84.9 1.8|53|2281|5|62|
+s08383|Kellogg cereals ready-to-eat, Kellogg's Special K Red Berries|358 6.3 87.1 1.3|31|2244|5|62|
+s08384|Kellogg cereals ready-to-eat, Kellogg's Mini-Wheats, unfrosted bite size|342 11.6 81 2|55|2275|5|62|
+s08386|Cereals ready-to-eat, Kashi Golean Crunch!|367 16.7 71.4 5.9|53|2281|5|62|
+s08387|Cereals ready-to-eat, Kashi Heart TO Heart, Honey Toasted Oat|364 11.4 78.7 5|33|2282|5|62|
+s08388|Cereals ready-to-eat, Kashi 7 Whole Grain Puffs|336 13 78.6 2.3|19|2290|5|62|
 s08389|Cereals ready-to-eat, Kashi 7 Whole Grain Honey Puffs|349 10 79 1.8|30|6|5|62|
-s08390|Cereals ready-to-eat, Kashi Good Friends|299 9.4 79.3 3.2|53|2286|5|62|
-s08393|Kashi Golean cereals ready-to-eat|311 24.9 67.2 2.2|52|2241|5|62|
-s08402|Dry quaker cereals, Quick Oats|371 13.7 68.2 6.9|40|2296|5|62|
-s08409|Malt-O-Meal cereals ready-to-eat, Frosted Flakes|389 4.3 90.2 0.9|31|2248|5|62|
-s08410|Dry quaker cereals, Instant Oatmeal, Cinnamon-Spice|369 10.4 74.5 5.1|43|2272|5|62|
-s08411|Dry quaker cereals, Instant Oatmeal, Dinosaur Eggs, Brown Sugar|384 8.7 73.7 7.6|50|2290|5|62|
-s08417|Dry quaker cereals, Instant Oatmeal, Banana Bread|368 9 75.7 4.9|41|2289|5|62|
-s08435|Cereals ready-to-eat, Uncle Sam Cereal|346 16 65.8 11.6|55|2279|5|62|
-s08436|Dry quaker cereals, Instant Oatmeal, Raisin and Spice|360 9.1 75.7 4|43|2272|5|62|
+s08390|Cereals ready-to-eat, Kashi Good Friends|299 9.4 79.3 3.2|53|2281|5|62|
+s08393|Kashi Golean cereals ready-to-eat|311 24.9 67.2 2.2|52|2237|5|62|
+s08402|Dry quaker cereals, Quick Oats|371 13.7 68.2 6.9|40|2291|5|62|
+s08409|Malt-O-Meal cereals ready-to-eat, Frosted Flakes|389 4.3 90.2 0.9|31|2244|5|62|
+s08410|Dry quaker cereals, Instant Oatmeal, Cinnamon-Spice|369 10.4 74.5 5.1|43|2268|5|62|
+s08411|Dry quaker cereals, Instant Oatmeal, Dinosaur Eggs, Brown Sugar|384 8.7 73.7 7.6|50|2285|5|62|
+s08417|Dry quaker cereals, Instant Oatmeal, Banana Bread|368 9 75.7 4.9|41|2284|5|62|
+s08435|Cereals ready-to-eat, Uncle Sam Cereal|346 16 65.8 11.6|55|2275|5|62|
+s08436|Dry quaker cereals, Instant Oatmeal, Raisin and Spice|360 9.1 75.7 4|43|2268|5|62|
 s08444|Dry quaker cereals, Instant Grits, Redeye Gravy & Country Ham flavor|342 9.8 75.9 1.6|28|2173|5|62|
 s08449|Dry quaker cereals, Instant Grits Product with American Cheese Flavor|360 8.8 74.2 4.7|28|2173|5|62|
 s08450|Dry quaker cereals, Instant Grits, Ham 'n' Cheese flavor|355 10.7 71.1 4.7|28|2173|5|62|
-s08451|Dry quaker cereals, Quick Oats with Iron|371 13.7 68.2 6.9|40|2296|5|62|
-s08452|Dry quaker cereals, Whole Wheat Natural Cereal|333 11.8 74.8 2|40|2296|5|62|
-s08453|Kellogg cereals ready-to-eat, Kellogg's Special K Chocolatey Strawberry|368 6.9 83.3 3.9|29|2251|5|62|
-s08459|Kellogg's cereals ready-to-eat, Frosted Mini-Wheats, Maple & Brown Sugar, Bite Size|351 8.7 84.7 1.5|55|2279|5|62|
-s08462|Kashi cereals ready-to-eat, Organic Promise Autumn Wheat|338 12 79 1.4|54|2291|5|62|
-s08463|Cereals ready-to-eat, Kashi Organic Promise, Strawberry Fields|358 9.4 83.5 0.7|55|2279|5|62|
+s08451|Dry quaker cereals, Quick Oats with Iron|371 13.7 68.2 6.9|40|2291|5|62|
+s08452|Dry quaker cereals, Whole Wheat Natural Cereal|333 11.8 74.8 2|40|2291|5|62|
+s08453|Kellogg cereals ready-to-eat, Kellogg's Special K Chocolatey Strawberry|368 6.9 83.3 3.9|29|2247|5|62|
+s08459|Kellogg's cereals ready-to-eat, Frosted Mini-Wheats, Maple & Brown Sugar, Bite Size|351 8.7 84.7 1.5|55|2275|5|62|
+s08462|Kashi cereals ready-to-eat, Organic Promise Autumn Wheat|338 12 79 1.4|54|2286|5|62|
+s08463|Cereals ready-to-eat, Kashi Organic Promise, Strawberry Fields|358 9.4 83.5 0.7|55|2275|5|62|
 s08469|Kellogg's cereals ready-to-eat, Reduced Sugar Frosted Flakes Cereal|357 5.6 87.3 0.4|30|6|5|62|
-s08471|Kellogg's cereals ready-to-eat, Special K Protein Plus|359 31.2 60.6 2.6|32|2255|5|62|
-s08476|Malt-O-Meal cereals ready-to-eat, Honey Buzzers|379 3.5 89.7 1.7|29|2297|5|62|
-s08478|Malt-O-Meal cereals ready-to-eat, Golden Puffs|370 5.8 89.7 0.9|27|2298|5|62|
+s08471|Kellogg's cereals ready-to-eat, Special K Protein Plus|359 31.2 60.6 2.6|32|2251|5|62|
+s08476|Malt-O-Meal cereals ready-to-eat, Honey Buzzers|379 3.5 89.7 1.7|29|2292|5|62|
+s08478|Malt-O-Meal cereals ready-to-eat, Golden Puffs|370 5.8 89.7 0.9|27|2293|5|62|
 s08481|Malt-O-Meal cereals ready-to-eat, Honey Graham Squares|398 4.5 74.7 10|30|6|5|62|
-s08484|Malt-O-Meal cereals ready-to-eat, Raisin Bran Cereal|342 7.6 80.4 1.9|59|2258|5|62|
+s08484|Malt-O-Meal cereals ready-to-eat, Raisin Bran Cereal|342 7.6 80.4 1.9|59|2254|5|62|
 s08487|Malt-O-Meal cereals ready-to-eat, Blueberry Muffin Tops Cereal|443 4.9 79.9 11.5|30|6|5|62|
-s08488|Dry malt-O-Meal cereals, Farina Hot Wheat Cereal|365 10.5 77.2 0.5|35|2271|5|62|
-s08489|Dry malt-O-Meal cereals, Maple & Brown Sugar Hot Wheat Cereal|368 8.8 80.5 0.5|45|2244|5|62|
+s08488|Dry malt-O-Meal cereals, Farina Hot Wheat Cereal|365 10.5 77.2 0.5|35|2267|5|62|
+s08489|Dry malt-O-Meal cereals, Maple & Brown Sugar Hot Wheat Cereal|368 8.8 80.5 0.5|45|2240|5|62|
 s08491|Mom's Best cereals ready-to-eat, Honey Nut Toasty O's|388 8.6 79.8 4.5|30|6|5|62|
-s08493|Malt-O-Meal cereals ready-to-eat, Apple Zings|390 4.5 87.3 2.7|33|2287|5|62|
+s08493|Malt-O-Meal cereals ready-to-eat, Apple Zings|390 4.5 87.3 2.7|33|2282|5|62|
 s08494|Malt-O-Meal cereals ready-to-eat, Cinnamon Toasters|425 3.3 78.3 12.1|30|6|5|62|
-s08495|Malt-O-Meal cereals ready-to-eat, Cocoa Dyno-Bites|397 4.2 87.9 3.4|29|2251|5|62|
-s08500|Malt-O-Meal cereals ready-to-eat, Frosted Mini Spooners|354 9.1 81.8 1.9|55|2279|5|62|
-s08501|Malt-O-Meal cereals ready-to-eat, Fruity Dyno-Bites|404 3.9 90.1 3.2|27|2299|5|62|
-s08504|Cereals ready-to-eat, Ralston Enriched Wheat Bran flakes|310 10.2 79.8 3.4|29|2300|5|62|
+s08495|Malt-O-Meal cereals ready-to-eat, Cocoa Dyno-Bites|397 4.2 87.9 3.4|29|2247|5|62|
+s08500|Malt-O-Meal cereals ready-to-eat, Frosted Mini Spooners|354 9.1 81.8 1.9|55|2275|5|62|
+s08501|Malt-O-Meal cereals ready-to-eat, Fruity Dyno-Bites|404 3.9 90.1 3.2|27|2294|5|62|
+s08504|Cereals ready-to-eat, Ralston Enriched Wheat Bran flakes|310 10.2 79.8 3.4|29|2295|5|62|
 s08505|Cereals ready-to-eat, Ralston Corn Biscuits|367 5.8 85.8 1.1|30|6|5|62|
 s08506|Cereals ready-to-eat, Ralston Corn Flakes|357 5.9 88 0.9|28|2173|5|62|
-s08507|Cereals ready-to-eat, Ralston Crispy Hexagons|379 5.9 86.8 1|29|2251|5|62|
-s08508|Cereals ready-to-eat, Usda Commodity Corn and Rice|378 6.1 86.9 1.1|29|2301|5|62|
+s08507|Cereals ready-to-eat, Ralston Crispy Hexagons|379 5.9 86.8 1|29|2247|5|62|
+s08508|Cereals ready-to-eat, Usda Commodity Corn and Rice|378 6.1 86.9 1.1|29|2296|5|62|
 s08509|Cereals ready-to-eat, Usda Commodity Rice Crisps|381 6.5 86 1.3|28|2173|5|62|
-s08511|Plain malt-O-Meal cereals, original, prepared with water, without salt|48 1.7 10.1 0.1|268|2302|5|62|
-s08512|Malt-O-Meal cereals, chocolate, prepared with water, without salt|47 1.4 9.2 0.1|268|2302|5|62|
+s08511|Plain malt-O-Meal cereals, original, prepared with water, without salt|48 1.7 10.1 0.1|268|2297|5|62|
+s08512|Malt-O-Meal cereals, chocolate, prepared with water, without salt|47 1.4 9.2 0.1|268|2297|5|62|
 s08513|General Mills cereals ready-to-eat, Chocolate Lucky Charms|381 5.6 84.4 4.4|28|2173|5|62|
-s08531|Kellogg cereals ready-to-eat, Special K, Fruit & Yogurt|367 7.1 85.3 2.9|32|2255|5|62|
-s08537|Cereals ready-to-eat, Kashi 7 Whole Grain Flakes|337 11 81.4 1.5|50|2290|5|62|
-s08538|Kashi cereals ready-to-eat, Heart TO Heart, Oat Flakes & Blueberry Clusters|376 10.4 80.3 3.8|55|2279|5|62|
-s08539|Cereals ready-to-eat, Kashi Organic Promise, Cinnamon Harvest|336 11 79 1.4|55|2279|5|62|
-s08542|Kellogg's cereals ready-to-eat, Frosted Mini-Wheats Bite Size Strawberry Delight|352 8.7 84.6 1.6|55|2279|5|62|
+s08531|Kellogg cereals ready-to-eat, Special K, Fruit & Yogurt|367 7.1 85.3 2.9|32|2251|5|62|
+s08537|Cereals ready-to-eat, Kashi 7 Whole Grain Flakes|337 11 81.4 1.5|50|2285|5|62|
+s08538|Kashi cereals ready-to-eat, Heart TO Heart, Oat Flakes & Blueberry Clusters|376 10.4 80.3 3.8|55|2275|5|62|
+s08539|Cereals ready-to-eat, Kashi Organic Promise, Cinnamon Harvest|336 11 79 1.4|55|2275|5|62|
+s08542|Kellogg's cereals ready-to-eat, Frosted Mini-Wheats Bite Size Strawberry Delight|352 8.7 84.6 1.6|55|2275|5|62|
 s08543|Kellogg's cereals ready-to-eat, Special K Vanilla Almond|366 7.8 83 4|30|6|5|62|
-s08544|Cereals ready-to-eat, Post Great Grains Cranberry Almond Crunch|384 8.9 76.6 5.9|48|2257|5|62|
-s08549|Quaker cereals ready-to-eat, Quaker Honey Graham Life Cereal|373 9.3 78.6 4.1|32|2255|5|62|
-s08550|Quaker cereals ready-to-eat, Christmas Crunch|397 4.4 85.9 4.8|26|2250|5|62|
+s08544|Cereals ready-to-eat, Post Great Grains Cranberry Almond Crunch|384 8.9 76.6 5.9|48|2253|5|62|
+s08549|Quaker cereals ready-to-eat, Quaker Honey Graham Life Cereal|373 9.3 78.6 4.1|32|2251|5|62|
+s08550|Quaker cereals ready-to-eat, Christmas Crunch|397 4.4 85.9 4.8|26|2246|5|62|
 s08553|General Mills cereals ready-to-eat, Cheerios, Yogurt Burst, strawberry|400 6.7 81.8 5.2|30|6|5|62|
-s08554|Cereals ready-to-eat, Post Selects Maple Pecan Crunch|413 8.5 77.4 8.7|52|2241|5|62|
-s08560|Cereals ready-to-eat, Kashi GO Lean Crunch!, Honey Almond Flax|379 16.8 66.9 9.9|53|2286|5|62|
-s08561|Dry cereals, Kashi GO Lean Hot Cereal, Hearty Honey & Cinnamon|367 18.4 68 5.3|40|2280|5|62|
-s08562|Dry cereals, Kashi GO Lean Hot Cereal, Creamy Truly Vanilla|360 22.3 61.1 5.3|40|2280|5|62|
-s08567|Cereals ready-to-eat, Kashi 7 Whole Grain Nuggets|356 11.8 81 2.8|58|2254|5|62|
-s08568|Dry cereals, Kashi Heart TO Heart, Instant Oatmeal, Apple Cinnamon|353 11.1 73.8 5|43|2272|5|62|
-s08569|Dry cereals, Kashi Heart TO Heart, Instant Oatmeal, golden brown maple|356 11.4 73.6 5.1|43|2272|5|62|
-s08571|Nature's Path cereals ready-to-eat, Organic Flax Plus, Pumpkin Granola|467 11.2 66.1 18.3|55|2279|5|62|
-s08573|Dry cream OF Wheat cereals, 2 1/2 minute cook time|355 11.6 71.8 1.4|33|2303|5|62|
-s08574|Cooked cream OF Wheat cereals, 2 1/2 minute cook time, with water, stove-top, without salt|56 1.4 11.7 0.2|244|2277|5|62|
-s08575|Cooked cream OF Wheat cereals, 2 1/2 minute cook time, with water, microwaved, without salt|52 1.9 10.1 0.4|231|2304|5|62|
-s08576|Dry cream OF Wheat cereals, 1 minute cook time|359 11.8 72.6 1.5|33|2305|5|62|
-s08577|Cooked cream OF Wheat cereals, 1 minute cook time, with water, stove-top, without salt|56 1.7 11.2 0.4|245|2215|5|62|
-s08578|Cooked cream OF Wheat cereals, 1 minute cook time, with water, microwaved, without salt|55 2 10.7 0.4|237|2306|5|62|
+s08554|Cereals ready-to-eat, Post Selects Maple Pecan Crunch|413 8.5 77.4 8.7|52|2237|5|62|
+s08560|Cereals ready-to-eat, Kashi GO Lean Crunch!, Honey Almond Flax|379 16.8 66.9 9.9|53|2281|5|62|
+s08561|Dry cereals, Kashi GO Lean Hot Cereal, Hearty Honey & Cinnamon|367 18.4 68 5.3|40|2276|5|62|
+s08562|Dry cereals, Kashi GO Lean Hot Cereal, Creamy Truly Vanilla|360 22.3 61.1 5.3|40|2276|5|62|
+s08567|Cereals ready-to-eat, Kashi 7 Whole Grain Nuggets|356 11.8 81 2.8|58|2250|5|62|
+s08568|Dry cereals, Kashi Heart TO Heart, Instant Oatmeal, Apple Cinnamon|353 11.1 73.8 5|43|2268|5|62|
+s08569|Dry cereals, Kashi Heart TO Heart, Instant Oatmeal, golden brown maple|356 11.4 73.6 5.1|43|2268|5|62|
+s08571|Nature's Path cereals ready-to-eat, Organic Flax Plus, Pumpkin Granola|467 11.2 66.1 18.3|55|2275|5|62|
+s08573|Dry cream OF Wheat cereals, 2 1/2 minute cook time|355 11.6 71.8 1.4|33|2298|5|62|
+s08574|Cooked cream OF Wheat cereals, 2 1/2 minute cook time, with water, stove-top, without salt|56 1.4 11.7 0.2|244|2273|5|62|
+s08575|Cooked cream OF Wheat cereals, 2 1/2 minute cook time, with water, microwaved, without salt|52 1.9 10.1 0.4|231|2299|5|62|
+s08576|Dry cream OF Wheat cereals, 1 minute cook time|359 11.8 72.6 1.5|33|2300|5|62|
+s08577|Cooked cream OF Wheat cereals, 1 minute cook time, with water, stove-top, without salt|56 1.7 11.2 0.4|245|2212|5|62|
+s08578|Cooked cream OF Wheat cereals, 1 minute cook time, with water, microwaved, without salt|55 2 10.7 0.4|237|2301|5|62|
 s08579|General Mills cereals ready-to-eat, 25% Less Sugar Cinnamon Toast Crunch|386 5.1 78.2 9.9|28|2173|5|62|
-s08582|General Mills cereals ready-to-eat, Dora The Explorer|366 5.6 82.8 5.7|27|2249|5|62|
-s08583|General Mills cereals ready-to-eat, Fruity Cheerios|381 5.8 84.2 4.6|27|2249|5|62|
-s08584|Cereals ready-to-eat, Kellogg's Special K Chocolatey Delight|381 6.5 81.2 7.3|31|2248|5|62|
-s08586|General Mills cereals ready-to-eat, 25% Less Sugar Trix|383 5.4 85.5 4|28|2307|5|62|
-s08587|Kellogg cereals ready-to-eat, Kellogg's Special K Low Fat Granola|375 13.1 74.8 5.4|52|2241|5|62|
+s08582|General Mills cereals ready-to-eat, Dora The Explorer|366 5.6 82.8 5.7|27|2245|5|62|
+s08583|General Mills cereals ready-to-eat, Fruity Cheerios|381 5.8 84.2 4.6|27|2245|5|62|
+s08584|Cereals ready-to-eat, Kellogg's Special K Chocolatey Delight|381 6.5 81.2 7.3|31|2244|5|62|
+s08586|General Mills cereals ready-to-eat, 25% Less Sugar Trix|383 5.4 85.5 4|28|2302|5|62|
+s08587|Kellogg cereals ready-to-eat, Kellogg's Special K Low Fat Granola|375 13.1 74.8 5.4|52|2237|5|62|
 s08588|Kellogg cereals ready-to-eat, Kellogg's Cinnabon cereal|410 5.7 83.3 7.3|30|6|5|62|
-s08589|Cereals ready-to-eat, Kashi Golean Crisp Toasted Berry Crumble|368 18 66.7 8.2|51|2282|5|62|
-s08590|Cereals ready-to-eat, Kashi Heart TO Heart, Warm Cinnamon|365 11.6 78.5 4.9|33|2287|5|62|
-s08591|Cereals ready-to-eat, Kashi Organic Promise, Island Vanilla|350 10.7 80.8 1.9|55|2279|5|62|
+s08589|Cereals ready-to-eat, Kashi Golean Crisp Toasted Berry Crumble|368 18 66.7 8.2|51|2277|5|62|
+s08590|Cereals ready-to-eat, Kashi Heart TO Heart, Warm Cinnamon|365 11.6 78.5 4.9|33|2282|5|62|
+s08591|Cereals ready-to-eat, Kashi Organic Promise, Island Vanilla|350 10.7 80.8 1.9|55|2275|5|62|
 s08592|General Mills cereals ready-to-eat, Cheerios, Banana Nut|375 5.5 84.7 4|28|2173|5|62|
-s08593|General Mills cereals ready-to-eat, Cheerios, Chocolate|380 5.8 83.5 5.1|27|2249|5|62|
-s08594|General Mills cereals ready-to-eat, Chocolate Chex|412 4.8 81.1 8.4|32|2255|5|62|
+s08593|General Mills cereals ready-to-eat, Cheerios, Chocolate|380 5.8 83.5 5.1|27|2245|5|62|
+s08594|General Mills cereals ready-to-eat, Chocolate Chex|412 4.8 81.1 8.4|32|2251|5|62|
 s08595|General Mills cereals ready-to-eat, Cinnamon Chex|403 5 82.4 6.6|30|6|5|62|
-s08596|General Mills cereals ready-to-eat, Fiber One, Caramel Delight|344 5.8 82.7 5.8|50|2290|5|62|
-s08598|General Mills cereals ready-to-eat, Fiber One, Honey Clusters|323 7.7 83.9 2.6|52|2241|5|62|
-s08599|General Mills cereals ready-to-eat, Fiber One, Raisin Bran Clusters|317 6.3 83.4 2.3|55|2279|5|62|
+s08596|General Mills cereals ready-to-eat, Fiber One, Caramel Delight|344 5.8 82.7 5.8|50|2285|5|62|
+s08598|General Mills cereals ready-to-eat, Fiber One, Honey Clusters|323 7.7 83.9 2.6|52|2237|5|62|
+s08599|General Mills cereals ready-to-eat, Fiber One, Raisin Bran Clusters|317 6.3 83.4 2.3|55|2275|5|62|
 s08602|Kellogg cereals ready-to-eat, Kellogg's Special K, Cinnamon Pecan|375 7.5 81.2 6|30|6|5|62|
 s08603|Kellogg cereals ready-to-eat, Kellogg's Special K Blueberry|363 6.9 86.3 1.5|30|6|5|62|
 s08608|Cereals ready-to-eat, Kashi Berry Blossom|322 7.5 83.1 3|30|6|5|62|
 s08610|Cereals ready-to-eat, Kashi Honey Sunshine|332 7.8 82 4.1|30|6|5|62|
-s08613|Cereals ready-to-eat, Kellogg's Special K Multigrain Oats and Honey|362 7.8 85 1.8|29|2251|5|62|
-s08615|Cereals ready-to-eat, Kellogg's Crunchy Nut Golden Honey Nut flakes|385 6.7 83.3 3.9|31|2248|5|62|
-s08617|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Bite Size Blueberry Muffin|352 8.6 84.8 1.6|55|2279|5|62|
-s08625|Quaker cereals ready-to-eat, Cap'n Crunch's Halloween Crunch|402 4.4 85.1 5.7|26|2250|5|62|
-s08627|Quaker cereals ready-to-eat, Natural Granola Apple Cranberry Almond|418 9.2 74.7 11.1|49|2252|5|62|
-s08628|Quaker cereals ready-to-eat, Maple Brown Sugar Life Cereal|373 9.2 78.9 4.1|32|2255|5|62|
-s08629|Quaker cereals ready-to-eat, Cap'n Crunch's Oops! All Berries Cereal|395 4.6 87.1 4|32|2255|5|62|
-s08631|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Little Bites, chocolate|354 8.5 81.4 3.4|56|2246|5|62|
-s08632|Cereals ready-to-eat, Quaker Oatmeal Squares, Golden Maple|380 11.3 78 4.8|56|2246|5|62|
-s08633|Post cereals ready-to-eat, Honey Bunches OF Oats with vanilla bunches|394 7.9 81.8 5.1|56|2246|5|62|
-s08634|General Mills cereals ready-to-eat, Peanut Butter Toast Crunch|410 8.2 76.2 9.8|31|2248|5|62|
+s08613|Cereals ready-to-eat, Kellogg's Special K Multigrain Oats and Honey|362 7.8 85 1.8|29|2247|5|62|
+s08615|Cereals ready-to-eat, Kellogg's Crunchy Nut Golden Honey Nut flakes|385 6.7 83.3 3.9|31|2244|5|62|
+s08617|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Bite Size Blueberry Muffin|352 8.6 84.8 1.6|55|2275|5|62|
+s08625|Quaker cereals ready-to-eat, Cap'n Crunch's Halloween Crunch|402 4.4 85.1 5.7|26|2246|5|62|
+s08627|Quaker cereals ready-to-eat, Natural Granola Apple Cranberry Almond|418 9.2 74.7 11.1|49|2248|5|62|
+s08628|Quaker cereals ready-to-eat, Maple Brown Sugar Life Cereal|373 9.2 78.9 4.1|32|2251|5|62|
+s08629|Quaker cereals ready-to-eat, Cap'n Crunch's Oops! All Berries Cereal|395 4.6 87.1 4|32|2251|5|62|
+s08631|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Little Bites, chocolate|354 8.5 81.4 3.4|56|2242|5|62|
+s08632|Cereals ready-to-eat, Quaker Oatmeal Squares, Golden Maple|380 11.3 78 4.8|56|2242|5|62|
+s08633|Post cereals ready-to-eat, Honey Bunches OF Oats with vanilla bunches|394 7.9 81.8 5.1|56|2242|5|62|
+s08634|General Mills cereals ready-to-eat, Peanut Butter Toast Crunch|410 8.2 76.2 9.8|31|2244|5|62|
 s08635|General Mills cereals ready-to-eat, Cocoa Puffs, 25% Reduced Sugar|380 6.5 82.7 5.2|30|6|5|62|
-s08637|General Mills cereals ready-to-eat, Oat Cluster Cheerios Crunch|378 8.5 80.7 4.6|27|2249|5|62|
-s08639|Quaker cereals, Instant Oatmeal, Cinnamon Spice, reduced sugar|358 11.3 69.5 6.1|34|2308|5|62|
-s08640|Quaker cereals, Instant Oatmeal Organic|367 16 67 6.3|41|2309|5|62|
-s08641|Quaker cereals, Instant Oatmeal, fruit and cream, variety of flavors, reduced sugar|376 10.2 71.6 7.5|33|2310|5|62|
-s08642|Quaker cereals, Instant Oatmeal, Apple and Cinnamon, reduced sugar|358 10.3 72.2 5.6|31|2248|5|62|
-s08643|General Mills cereals ready-to-eat, Honey Kix|364 6.4 83 3.9|33|2287|5|62|
-s08647|Cereals ready-to-eat, Kashi Indigo Morning|364 7.7 82.8 3.4|27|2249|5|62|
-s08648|Cereals ready-to-eat, Kashi Simply Maize|371 7.8 83.3 3.4|27|2249|5|62|
-s08649|Cereals ready-to-eat, Kashi Golean Crisp Cinnamon Crumble|362 22.1 62.6 8.2|51|2282|5|62|
+s08637|General Mills cereals ready-to-eat, Oat Cluster Cheerios Crunch|378 8.5 80.7 4.6|27|2245|5|62|
+s08639|Quaker cereals, Instant Oatmeal, Cinnamon Spice, reduced sugar|358 11.3 69.5 6.1|34|2303|5|62|
+s08640|Quaker cereals, Instant Oatmeal Organic|367 16 67 6.3|41|2304|5|62|
+s08641|Quaker cereals, Instant Oatmeal, fruit and cream, variety of flavors, reduced sugar|376 10.2 71.6 7.5|33|2305|5|62|
+s08642|Quaker cereals, Instant Oatmeal, Apple and Cinnamon, reduced sugar|358 10.3 72.2 5.6|31|2244|5|62|
+s08643|General Mills cereals ready-to-eat, Honey Kix|364 6.4 83 3.9|33|2282|5|62|
+s08647|Cereals ready-to-eat, Kashi Indigo Morning|364 7.7 82.8 3.4|27|2245|5|62|
+s08648|Cereals ready-to-eat, Kashi Simply Maize|371 7.8 83.3 3.4|27|2245|5|62|
+s08649|Cereals ready-to-eat, Kashi Golean Crisp Cinnamon Crumble|362 22.1 62.6 8.2|51|2277|5|62|
 s08651|General Mills cereals ready-to-eat, Fiber One Lowfats, Honey Squares|248 4.8 85.2 2.6|30|6|5|62|
-s08652|Cereals ready-to-eat, Kellogg's Krave chocolate cereal|397 7 76.1 11.1|31|2248|5|62|
+s08652|Cereals ready-to-eat, Kellogg's Krave chocolate cereal|397 7 76.1 11.1|31|2244|5|62|
 s08653|Cereals ready-to-eat, Kellogg's Rice Krispies, Gluten Free|371 7.8 82.4 2.3|30|6|5|62|
-s08655|Post cereals ready-to-eat, Honey Bunches OF Oats, pecan bunches|399 7 82 5.4|29|2251|5|62|
+s08655|Post cereals ready-to-eat, Honey Bunches OF Oats, pecan bunches|399 7 82 5.4|29|2247|5|62|
 s08656|Nature's Path cereals ready-to-eat, Organic Flax Plus flakes|350 11.9 75.3 5.5|30|6|5|62|
-s08657|Barbara's Puffins cereals ready-to-eat, original|333 7.4 84 3.7|27|2249|5|62|
+s08657|Barbara's Puffins cereals ready-to-eat, original|333 7.4 84 3.7|27|2245|5|62|
 s08658|Cereals ready-to-eat, Kellogg's Krave double chocolate cereal|397 7.1 75.9 11.2|30|6|5|62|
 s08659|Cereals ready-to-eat, Kellogg's Frosted Flakes, Choco Zucaritas|387 5.1 85.1 3.5|30|6|5|62|
 s08660|Cereals ready-to-eat, Kellogg's Apple Jacks with marshmallows|378 4.3 89.6 2.8|28|2173|5|62|
 s08661|Cereals ready-to-eat, Kellogg's Cinnamon Jacks|397 5.9 83 7.8|28|2173|5|62|
-s08662|Post cereals ready-to-eat, Honey Bunches OF Oats, with real strawberries|399 6.7 83.3 4.9|31|2248|5|62|
-s08663|Cereals ready-to-eat, Kashi Organic Promise, Berry Fruitful|318 10.7 76.2 1.3|55|2279|5|62|
+s08662|Post cereals ready-to-eat, Honey Bunches OF Oats, with real strawberries|399 6.7 83.3 4.9|31|2244|5|62|
+s08663|Cereals ready-to-eat, Kashi Organic Promise, Berry Fruitful|318 10.7 76.2 1.3|55|2275|5|62|
 s08665|Cereals ready-to-eat, Post Honey Bunches OF Oats with cinnamon bunches|400 7.1 82.8 5|30|6|5|62|
-s08666|General Mills cereals ready-to-eat, Cinnamon Burst Cheerios|375 6.3 83.2 6.1|32|2255|5|62|
-s08668|General Mills cereals ready-to-eat, Fiber One, Nutty Clusters & Almonds|348 7.9 79.5 6.8|55|2279|5|62|
+s08666|General Mills cereals ready-to-eat, Cinnamon Burst Cheerios|375 6.3 83.2 6.1|32|2251|5|62|
+s08668|General Mills cereals ready-to-eat, Fiber One, Nutty Clusters & Almonds|348 7.9 79.5 6.8|55|2275|5|62|
 s08669|General Mills cereals ready-to-eat, Fiber One Lowfats, Chocolate Squares|253 3.3 84 2.9|30|6|5|62|
 s08670|General Mills cereals ready-to-eat, Honey Nut Cheerios, Medley Crunch|387 9.1 79.5 5.4|30|6|5|62|
-s08671|General Mills cereals ready-to-eat, Dulce De Leche Cheerios|378 6.5 82 5.7|27|2249|5|62|
+s08671|General Mills cereals ready-to-eat, Dulce De Leche Cheerios|378 6.5 82 5.7|27|2245|5|62|
 s08672|Malt-O-Meal cereals ready-to-eat, Chocolate Marshmallow Mateys|392 3.5 88.2 3.7|30|6|5|62|
-s08673|Malt-O-Meal cereals, Blueberry Mini Spooners|350 8.8 79.4 1.9|55|2279|5|62|
+s08673|Malt-O-Meal cereals, Blueberry Mini Spooners|350 8.8 79.4 1.9|55|2275|5|62|
 s08674|Malt-O-Meal cereals ready-to-eat, Oat Blenders with honey|396 6.8 84.9 4.2|30|6|5|62|
 s08675|Malt-O-Meal cereals ready-to-eat, Oat Blenders with honey & almonds|379 7.8 77.3 4.9|30|6|5|62|
 s08676|Malt-O-Meal cereals ready-to-eat, Honey Nut Scooters|387 8.6 79.6 4.5|30|6|5|62|
-s08677|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Touch of Fruit in the Middle, Raspberry|342 8.8 82.1 1.8|55|2279|5|62|
-s08678|General Mills cereals ready-to-eat, Apple Cinnamon Chex|408 4.7 82.8 6.5|31|2248|5|62|
+s08677|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Touch of Fruit in the Middle, Raspberry|342 8.8 82.1 1.8|55|2275|5|62|
+s08678|General Mills cereals ready-to-eat, Apple Cinnamon Chex|408 4.7 82.8 6.5|31|2244|5|62|
 s08679|General Mills cereals ready-to-eat, Frosted Toast Crunch|410 5.2 78.6 10.1|30|6|5|62|
-s08681|Cascadian Farm cereals ready-to-eat, Cinnamon Crunch|407 5.7 81.6 8.5|27|2249|5|62|
+s08681|Cascadian Farm cereals ready-to-eat, Cinnamon Crunch|407 5.7 81.6 8.5|27|2245|5|62|
 s08682|General Mills cereals ready-to-eat, Multi Grain Cheerios, Peanut Butter|390 6.8 82 6.2|28|2173|5|62|
-s08683|Cascadian Farm cereals ready-to-eat, Multi-Grain Squares|387 9.4 83 1.9|53|2286|5|62|
+s08683|Cascadian Farm cereals ready-to-eat, Multi-Grain Squares|387 9.4 83 1.9|53|2281|5|62|
 s08684|Cascadian Farm cereals ready-to-eat, Honey Nut O's|371 8.3 83.1 3.3|30|6|5|62|
 s08685|Cereals ready-to-eat, Quaker Whole Hearts oat cereal|376 7.6 80.1 5.6|28|2173|5|62|
-s08686|Quaker cereals, Weight Control Instant Oatmeal, maple and brown sugar|361 16.4 64.3 6.2|45|2244|5|62|
-s08687|Quaker cereals, Weight Control Instant Oatmeal, banana bread|361 16.5 64.4 6.2|45|2244|5|62|
-s08688|Quaker cereals, Instant Oatmeal, Cinnamon Swirl, high fiber|366 8.8 75.7 4.8|45|2244|5|62|
-s08689|Dry quaker cereals, oatmeal, Real Medleys, blueberry hazelnut|386 9.8 69.5 9.8|70|2311|5|62|
-s08690|Dry quaker cereals, oatmeal, Real Medleys, apple walnut|390 8.2 70.5 10.4|75|2312|5|62|
-s08691|Dry quaker cereals, oatmeal, Real Medleys, summer berry|353 11.3 72.6 4.4|70|2311|5|62|
-s08692|Dry quaker cereals, oatmeal, Real Medleys, peach almond|387 10.1 68.6 9.8|75|2312|5|62|
-s08693|Dry quaker cereals, oatmeal, Real Medleys, cherry pistachio|394 12 66.7 11|73|2313|5|62|
-s08694|Quaker cereals, Instant Oatmeal, weight control, cinnamon|361 16.5 64.2 6.3|45|2244|5|62|
-s08695|Kellogg cereals ready-to-eat, Kellogg's Frosted Mini-Wheats, little bites|351 9.2 83.4 1.7|56|2246|5|62|
-s08696|Kellogg cereals ready-to-eat, Kellogg's Raisin Bran, Cinnamon Almond|347 7.4 81.2 2.9|58|2254|5|62|
-s08697|Cereals ready-to-eat, Kashi Organic Promise, Raisin Vineyard|342 8.7 79.9 0.8|50|2290|5|62|
-s08699|Cereals ready-to-eat, Kellogg's Krave Smores|401 7.3 76.4 10.9|31|2248|5|62|
-s08700|Cereals ready-to-eat, Kellogg Raisin Bran with Omega-3 from flaxseed|349 7.3 82.7 2.5|53|2286|5|62|
-s08701|Kellogg cereals ready-to-eat, Kellogg's Special K Multi-grain|364 7.6 86.6 1.3|31|2248|5|62|
-s08702|Dry cereals, Kellogg's Special K Nourish, Cinnamon Raisin Pecan|370 14.1 61.9 10.4|52|2241|5|62|
-s08703|Dry cereals, Kellogg's Special K Nourish, Cranberry Almond|361 15 63.3 8.4|52|2241|5|62|
-s08704|Dry cereals, Kellogg's Special K Nourish, Maple Brown Sugar Crunch|371 15.4 62.1 9.9|52|2241|5|62|
-s08705|Cereals ready-to-eat, Kashi Golean Vanilla Graham Clusters|330 21.5 70.1 2.6|51|2282|5|62|
-s08706|Cereals ready-to-eat, Kellogg Scooby-Doo! cereal|376 8.6 84 4.1|32|2255|5|62|
+s08686|Quaker cereals, Weight Control Instant Oatmeal, maple and brown sugar|361 16.4 64.3 6.2|45|2240|5|62|
+s08687|Quaker cereals, Weight Control Instant Oatmeal, banana bread|361 16.5 64.4 6.2|45|2240|5|62|
+s08688|Quaker cereals, Instant Oatmeal, Cinnamon Swirl, high fiber|366 8.8 75.7 4.8|45|2240|5|62|
+s08689|Dry quaker cereals, oatmeal, Real Medleys, blueberry hazelnut|386 9.8 69.5 9.8|70|2306|5|62|
+s08690|Dry quaker cereals, oatmeal, Real Medleys, apple walnut|390 8.2 70.5 10.4|75|2307|5|62|
+s08691|Dry quaker cereals, oatmeal, Real Medleys, summer berry|353 11.3 72.6 4.4|70|2306|5|62|
+s08692|Dry quaker cereals, oatmeal, Real Medleys, peach almond|387 10.1 68.6 9.8|75|2307|5|62|
+s08693|Dry quaker cereals, oatmeal, Real Medleys, cherry pistachio|394 12 66.7 11|73|2308|5|62|
+s08694|Quaker cereals, Instant Oatmeal, weight control, cinnamon|361 16.5 64.2 6.3|45|2240|5|62|
+s08695|Kellogg cereals ready-to-eat, Kellogg's Frosted Mini-Wheats, little bites|351 9.2 83.4 1.7|56|2242|5|62|
+s08696|Kellogg cereals ready-to-eat, Kellogg's Raisin Bran, Cinnamon Almond|347 7.4 81.2 2.9|58|2250|5|62|
+s08697|Cereals ready-to-eat, Kashi Organic Promise, Raisin Vineyard|342 8.7 79.9 0.8|50|2285|5|62|
+s08699|Cereals ready-to-eat, Kellogg's Krave Smores|401 7.3 76.4 10.9|31|2244|5|62|
+s08700|Cereals ready-to-eat, Kellogg Raisin Bran with Omega-3 from flaxseed|349 7.3 82.7 2.5|53|2281|5|62|
+s08701|Kellogg cereals ready-to-eat, Kellogg's Special K Multi-grain|364 7.6 86.6 1.3|31|2244|5|62|
+s08702|Dry cereals, Kellogg's Special K Nourish, Cinnamon Raisin Pecan|370 14.1 61.9 10.4|52|2237|5|62|
+s08703|Dry cereals, Kellogg's Special K Nourish, Cranberry Almond|361 15 63.3 8.4|52|2237|5|62|
+s08704|Dry cereals, Kellogg's Special K Nourish, Maple Brown Sugar Crunch|371 15.4 62.1 9.9|52|2237|5|62|
+s08705|Cereals ready-to-eat, Kashi Golean Vanilla Graham Clusters|330 21.5 70.1 2.6|51|2277|5|62|
+s08706|Cereals ready-to-eat, Kellogg Scooby-Doo! cereal|376 8.6 84 4.1|32|2251|5|62|
 s08707|Cereals ready-to-eat, Kellogg's Special K Chocolate Almond|375 7.6 81.5 5.1|28|2173|5|62|
-s08708|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Touch of Fruit in the Middle, raisin|343 9.1 82.1 1.6|55|2279|5|62|
-s08709|Mom's Best cereals ready-to-eat, Sweetened Wheat-Fuls|373 8.2 80.9 1.8|55|2279|5|62|
-s08710|Kellogg's cereals ready-to-eat, Special K gluten free, touch of brown sugar|369 6.1 86.5 2.5|49|2252|5|62|
-s08711|Kellogg's cereals ready-to-eat, Special K protein, cinnamon brown sugar crunch|356 22.3 69.8 2.6|31|2248|5|62|
-s08712|Kellogg cereals ready-to-eat, Kellogg's Raisin Bran with cranberries|344 6.9 84.2 1.5|59|2258|5|62|
-s09019|Canned applesauce, unsweetened, without added ascorbic acid|42 0.2 11.3 0.1|244|2277|17|62|
-s09020|Canned applesauce, sweetened, without salt|68 0.2 17.5 0.2|246|2314|17|62|
-s09064|Canned sour cherries, red, water pack, solids and liquids|36 0.8 8.9 0.1|244|2277|17|62|
-s09416|White grapefruit juice, bottled, unsweetened, Ocean Spray|34 0.6 7.9 0.1|247|2315|17|62|
+s08708|Cereals ready-to-eat, Kellogg's Frosted Mini-Wheats Touch of Fruit in the Middle, raisin|343 9.1 82.1 1.6|55|2275|5|62|
+s08709|Mom's Best cereals ready-to-eat, Sweetened Wheat-Fuls|373 8.2 80.9 1.8|55|2275|5|62|
+s08710|Kellogg's cereals ready-to-eat, Special K gluten free, touch of brown sugar|369 6.1 86.5 2.5|49|2248|5|62|
+s08711|Kellogg's cereals ready-to-eat, Special K protein, cinnamon brown sugar crunch|356 22.3 69.8 2.6|31|2244|5|62|
+s08712|Kellogg cereals ready-to-eat, Kellogg's Raisin Bran with cranberries|344 6.9 84.2 1.5|59|2254|5|62|
+s09019|Canned applesauce, unsweetened, without added ascorbic acid|42 0.2 11.3 0.1|244|2273|17|62|
+s09020|Canned applesauce, sweetened, without salt|68 0.2 17.5 0.2|246|2309|17|62|
+s09064|Canned sour cherries, red, water pack, solids and liquids|36 0.8 8.9 0.1|244|2273|17|62|
+s09416|White grapefruit juice, bottled, unsweetened, Ocean Spray|34 0.6 7.9 0.1|247|2310|17|62|
 s09431|Canned usda Commodity, mixed fruit (peaches, pears, grapes), light syrup, drained|57 0.5 14.7 0.1|100|0|17|62|
 s09432|Canned usda Commodity, mixed fruit (peaches, pears, grapes), light syrup, solids and liquids|55 0.4 14.3 0.1|100|0|17|62|
 s09438|Canned usda Commodity peaches, light syrup, drained|61 0.6 15.7 0.2|100|0|17|62|
 s09439|Canned usda Commodity pears, juice pack, drained|51 0.3 12.9 0.2|100|0|17|62|
 s09440|Canned usda Commodity pears, light syrup, drained|62 0.3 16.2 0.2|100|0|17|62|
-s09507|Fruit juice smoothie, Naked Juice, Mighty Mango|63 0.4 15 0|240|2316|17|62|
-s09508|Fruit juice smoothie, Naked Juice, Green Machine|53 0.6 12.5 0.3|275|2317|17|62|
-s09511|Fruit juice smoothie, Naked Juice, Blue Machine|71 0.4 16.7 0|240|2316|17|62|
-s09513|Odwalla fruit juice smoothie, Original Superfood|50 0.6 11.5 0.4|227|2318|17|62|
-s09514|Fruit juice smoothie, Bolthouse Farms, Berry Boost|46 0.6 10.9 0|252|2319|17|62|
-s09515|Fruit juice smoothie, Bolthouse Farms, Green Goodness|56 0.6 13 0.3|230|2320|17|62|
-s09516|Fruit juice smoothie, Bolthouse Farms, strawberry banana|52 0.4 12.4 0.3|233|2321|17|62|
-s09520|Raw zespri SunGold kiwifruit|63 1 15.8 0.3|81|2322|17|62|
-s09523|Lemon juice from concentrate, bottled, Concord|24 0.4 5.4 0.1|15|2323|17|62|
-s09524|Lemon juice from concentrate, bottled, Real Lemon|17 0.5 5.7 0.1|15|2324|17|62|
-s09525|Canned whole cranberry sauce, Ocean Spray|158 0.8 40.4 0.1|70|2325|17|62|
-s09526|Canned jellied cranberry sauce, Ocean Spray|160 1.1 40.6 0|70|2325|17|62|
-s09528|Ruby Red grapefruit juice blend (grapefruit, grape, apple), Ocean Spray, bottled, with added vitamin C|44 0.5 10.5 0.1|248|2326|17|62|
-s09530|Odwalla fruit juice smoothie, strawberry banana|48 0.5 11.1 0.3|233|2321|17|62|
-s09531|Fruit juice smoothie, Naked Juice, strawberry banana|50 0.5 11.7 0.3|228|2327|17|62|
-s10158|Canned pork usda Commodity|196 19.4 0.6 13|85|2328|24|62|
-s10802|Cooked pork usda Commodity, cured, ham, boneless, heated|149 18.8 0 7.6|28|2329|24|62|
-s10803|Ground pork usda Commodity, fine/coarse, frozen, cooked|265 23.6 0 18.2|28|2329|24|62|
-s10804|Cooked pork usda Commodity, cured, ham, boneless, unheated|133 17.4 0.7 6.2|28|2329|24|62|
-s10805|Ground pork usda Commodity, fine/coarse, frozen, raw|221 15.4 0 17.2|113|2330|24|62|
-s10851|Hormel, Cure 81 Ham|106 18.4 0.2 3.6|84|2331|24|62|
-s10852|Hormel Always Tender, Pork Tenderloin, Teriyaki-Flavored|119 18.2 4.6 3.1|112|2332|24|62|
-s10853|Hormel Always Tender, Pork Tenderloin, Peppercorn-Flavored|110 17.2 1.8 3.8|112|2332|24|62|
-s10854|Hormel Always Tender, Pork Loin Filets, Lemon Garlic-Flavored|118 17.8 1.8 4.2|28|2332|24|62|
-s10855|Hormel Always Tender, Center Cut Chops, Fresh Pork|167 18.7 0.8 9.6|28|2332|24|62|
-s10856|Hormel Always Tender, Boneless Pork Loin, Fresh Pork|145 19 0.8 7.2|28|2332|24|62|
-s10857|Hormel Canadian Style Bacon|122 16.9 1.9 4.9|56|2246|24|62|
+s09507|Fruit juice smoothie, Naked Juice, Mighty Mango|63 0.4 15 0|240|2311|17|62|
+s09508|Fruit juice smoothie, Naked Juice, Green Machine|53 0.6 12.5 0.3|275|2312|17|62|
+s09511|Fruit juice smoothie, Naked Juice, Blue Machine|71 0.4 16.7 0|240|2311|17|62|
+s09513|Odwalla fruit juice smoothie, Original Superfood|50 0.6 11.5 0.4|227|2313|17|62|
+s09514|Fruit juice smoothie, Bolthouse Farms, Berry Boost|46 0.6 10.9 0|252|2314|17|62|
+s09515|Fruit juice smoothie, Bolthouse Farms, Green Goodness|56 0.6 13 0.3|230|2315|17|62|
+s09516|Fruit juice smoothie, Bolthouse Farms, strawberry banana|52 0.4 12.4 0.3|233|2316|17|62|
+s09520|Raw zespri SunGold kiwifruit|63 1 15.8 0.3|81|2317|17|62|
+s09523|Lemon juice from concentrate, bottled, Concord|24 0.4 5.4 0.1|15|2318|17|62|
+s09524|Lemon juice from concentrate, bottled, Real Lemon|17 0.5 5.7 0.1|15|2319|17|62|
+s09525|Canned whole cranberry sauce, Ocean Spray|158 0.8 40.4 0.1|70|2320|17|62|
+s09526|Canned jellied cranberry sauce, Ocean Spray|160 1.1 40.6 0|70|2320|17|62|
+s09528|Ruby Red grapefruit juice blend (grapefruit, grape, apple), Ocean Spray, bottled, with added vitamin C|44 0.5 10.5 0.1|248|2321|17|62|
+s09530|Odwalla fruit juice smoothie, strawberry banana|48 0.5 11.1 0.3|233|2316|17|62|
+s09531|Fruit juice smoothie, Naked Juice, strawberry banana|50 0.5 11.7 0.3|228|2322|17|62|
+s10158|Canned pork usda Commodity|196 19.4 0.6 13|85|2323|24|62|
+s10802|Cooked pork usda Commodity, cured, ham, boneless, heated|149 18.8 0 7.6|28|2324|24|62|
+s10803|Ground pork usda Commodity, fine/coarse, frozen, cooked|265 23.6 0 18.2|28|2324|24|62|
+s10804|Cooked pork usda Commodity, cured, ham, boneless, unheated|133 17.4 0.7 6.2|28|2324|24|62|
+s10805|Ground pork usda Commodity, fine/coarse, frozen, raw|221 15.4 0 17.2|113|2325|24|62|
+s10851|Hormel, Cure 81 Ham|106 18.4 0.2 3.6|84|2326|24|62|
+s10852|Hormel Always Tender, Pork Tenderloin, Teriyaki-Flavored|119 18.2 4.6 3.1|112|2327|24|62|
+s10853|Hormel Always Tender, Pork Tenderloin, Peppercorn-Flavored|110 17.2 1.8 3.8|112|2327|24|62|
+s10854|Hormel Always Tender, Pork Loin Filets, Lemon Garlic-Flavored|118 17.8 1.8 4.2|28|2327|24|62|
+s10855|Hormel Always Tender, Center Cut Chops, Fresh Pork|167 18.7 0.8 9.6|28|2327|24|62|
+s10856|Hormel Always Tender, Boneless Pork Loin, Fresh Pork|145 19 0.8 7.2|28|2327|24|62|
+s10857|Hormel Canadian Style Bacon|122 16.9 1.9 4.9|56|2242|24|62|
 s11410|Frozen potato wedges usda Commodity|123 2.7 25.5 2.2|100|0|14|62|
-s12136|Mixed nuts, dry roasted, with peanuts, salt added, Planters pistachio blend|580 22 22.5 49.3|147|2333|18|62|
-s12141|Mixed nuts, dry roasted, with peanuts, salt added, Chosen Roaster|632 18 19 58.8|132|2334|18|62|
-s13166|Canned beef usda Commodity|246 20.5 0 17.6|45|2335|24|62|
+s12136|Mixed nuts, dry roasted, with peanuts, salt added, Planters pistachio blend|580 22 22.5 49.3|147|2328|18|62|
+s12141|Mixed nuts, dry roasted, with peanuts, salt added, Chosen Roaster|632 18 19 58.8|132|2329|18|62|
+s13166|Canned beef usda Commodity|246 20.5 0 17.6|45|2330|24|62|
 s13460|Cooked short loin beef, porterhouse steak, separable lean and fat, trimmed to 0 fat, Usda choice, broiled;URMIS # 2145|283 23.6 0 20.2|85|2193|24|62|
 s13463|Cooked short loin beef, porterhouse steak, separable lean and fat, trimmed to 0 fat, Usda select, broiled;URMIS # 1330|267 24.5 0 18|85|2193|24|62|
 s13474|Cooked short loin beef, t-bone steak, separable lean and fat, trimmed to 0 fat, Usda choice, broiled;URMIS # 2184|258 24.1 0 17.3|85|2193|24|62|
 s13477|Cooked short loin beef, t-bone steak, separable lean and fat, trimmed to 0 fat, Usda select, broiled;URMIS # 01369|230 24.4 0 14|85|2193|24|62|
-s14004|Beer alcoholic beverage, Budweiser|41 0.4 3 0|30|2336|15|62|
-s14005|Beer alcoholic beverage, light, Budweiser Select|28 0.2 0.9 0|30|2337|15|62|
-s14007|Beer alcoholic beverage, light, Bud Light|29 0.3 1.3 0|30|2337|15|62|
-s14022|Monster energy drink beverages, low carb|5 0 1.4 0|240|2316|15|62|
-s14026|The Coca-Cola Company beverages, Nos Zero, energy drink, sugar-free with guarana, fortified with vitamins B6 and B12|4 0 1 0|480|2338|15|62|
-s14033|Abbott beverages, Eas whey protein powder|385 66.7 18 5.1|39|2339|15|62|
-s14035|Abbott beverages, Eas soy protein powder|405 47.6 43.9 3.6|44|2340|15|62|
-s14036|Cytosport beverages, Muscle Milk, ready-to-drink|49 5.9 2.1 2|414|2341|15|62|
-s14038|Ocean Spray beverages, Cran-Energy, Cranberry Energy Juice Drink|15 0 3.8 0|250|2342|15|62|
-s14041|Nestle beverages, Boost plus, nutritional drink, ready-to-drink|138 5.4 17.3 5.4|237|2343|15|62|
-s14044|Slimfast beverages, Meal replacement, High Protein Shake, Ready-To-Drink, 3-2-1 plan|58 6.6 0.9 2.9|295|2344|15|62|
-s14045|Unilever beverages, Slimfast, meal replacement, ready-to-drink, 3-2-1 Plan|57 3.3 7.7 1.9|295|2344|15|62|
-s14047|Unilever beverages, Slimfast Shake Mix, powder, 3-2-1 Plan|448 8.1 73.9 13.3|26|2345|15|62|
-s14048|Fuze beverages, orange mango, fortified with vitamins A, C, E, B6|38 0.7 9.2 0.1|500|2346|15|62|
-s14055|Unilever beverages, Slimfast Shake Mix, high protein, whey powder, 3-2-1 Plan|368 27.9 50 11.6|26|2345|15|62|
-s14059|Kellogg's beverages, Special K Protein Shake|64 3.2 9.2 1.6|296|2347|15|62|
-s14062|Abbott beverages, Ensure, Nutritional Shake, Ready-to-Drink|105 3.8 16.9 2.5|254|2348|15|62|
-s14065|The Coca-Cola company beverages, Hi-C Flashin' Fruit Punch|45 0 12.5 0|200|2349|15|62|
-s14068|Beverages, Kellogg's Special K20 protein powder|380 35.2 58.4 0.6|15|2350|15|62|
-s14073|Zevia beverages, cola|0 0 1.1 0|355|2351|15|62|
-s14074|Zevia beverages, cola, caffeine free|0 0 1.1 0|355|2351|15|62|
-s14075|Beverages, Gerolsteiner Brunnen GmbH & Co. KG, Gerolsteiner naturally sparkling mineral water|0 0 0 0|240|2316|15|62|
+s14004|Beer alcoholic beverage, Budweiser|41 0.4 3 0|30|2331|15|62|
+s14005|Beer alcoholic beverage, light, Budweiser Select|28 0.2 0.9 0|30|2332|15|62|
+s14007|Beer alcoholic beverage, light, Bud Light|29 0.3 1.3 0|30|2332|15|62|
+s14022|Monster energy drink beverages, low carb|5 0 1.4 0|240|2311|15|62|
+s14026|The Coca-Cola Company beverages, Nos Zero, energy drink, sugar-free with guarana, fortified with vitamins B6 and B12|4 0 1 0|480|2333|15|62|
+s14033|Abbott beverages, Eas whey protein powder|385 66.7 18 5.1|39|2334|15|62|
+s14035|Abbott beverages, Eas soy protein powder|405 47.6 43.9 3.6|44|2335|15|62|
+s14036|Cytosport beverages, Muscle Milk, ready-to-drink|49 5.9 2.1 2|414|2336|15|62|
+s14038|Ocean Spray beverages, Cran-Energy, Cranberry Energy Juice Drink|15 0 3.8 0|250|2337|15|62|
+s14041|Nestle beverages, Boost plus, nutritional drink, ready-to-drink|138 5.4 17.3 5.4|237|2338|15|62|
+s14044|Slimfast beverages, Meal replacement, High Protein Shake, Ready-To-Drink, 3-2-1 plan|58 6.6 0.9 2.9|295|2339|15|62|
+s14045|Unilever beverages, Slimfast, meal replacement, ready-to-drink, 3-2-1 Plan|57 3.3 7.7 1.9|295|2339|15|62|
+s14047|Unilever beverages, Slimfast Shake Mix, powder, 3-2-1 Plan|448 8.1 73.9 13.3|26|2340|15|62|
+s14048|Fuze beverages, orange mango, fortified with vitamins A, C, E, B6|38 0.7 9.2 0.1|500|2341|15|62|
+s14055|Unilever beverages, Slimfast Shake Mix, high protein, whey powder, 3-2-1 Plan|368 27.9 50 11.6|26|2340|15|62|
+s14059|Kellogg's beverages, Special K Protein Shake|64 3.2 9.2 1.6|296|2342|15|62|
+s14062|Abbott beverages, Ensure, Nutritional Shake, Ready-to-Drink|105 3.8 16.9 2.5|254|2343|15|62|
+s14065|The Coca-Cola company beverages, Hi-C Flashin' Fruit Punch|45 0 12.5 0|200|2344|15|62|
+s14068|Beverages, Kellogg's Special K20 protein powder|380 35.2 58.4 0.6|15|2345|15|62|
+s14073|Zevia beverages, cola|0 0 1.1 0|355|2346|15|62|
+s14074|Zevia beverages, cola, caffeine free|0 0 1.1 0|355|2346|15|62|
+s14075|Beverages, Gerolsteiner Brunnen GmbH & Co. KG, Gerolsteiner naturally sparkling mineral water|0 0 0 0|240|2311|15|62|
 s14076|Icelandic beverages, Glacial Natural spring water|0 0 0 0|100|0|15|62|
 s14082|Beverages, Gerolsteiner Brunnen GmbH & Co. KG (Gerolsteiner), naturally sparkling, mineral bottled water|0 0 0 0|100|0|15|62|
-s14086|Beverages, V8 Splash Smoothies, Peach Mango|37 1.2 7.8 0|245|2352|15|62|
-s14087|Beverages, V8 Splash Smoothies, Strawberry Banana|37 1.2 8.2 0|245|2352|15|62|
-s14088|Beverages, V8 Splash Smoothies, Tropical Colada|41 1.2 8.5 0|246|2353|15|62|
-s14093|The Coca-Cola company beverages, Glaceau Vitamin Water, Revive Fruit Punch|0 0 0 0|591|2354|15|62|
-s14095|Minute Maid beverages, Lemonada, Limeade|50 0 13.8 0|240|2316|15|62|
-s14137|Nestea beverages, tea, black, ready-to-drink, lemon|36 0 9.1 0|31|2355|15|62|
-s14145|Carbonated beverages, Sprite, lemon-lime, without caffeine|40 0.1 10.1 0|31|2356|15|62|
-s14154|Energy drink beverages, Red Bull|43 0.5 10.2 0|258|2357|15|62|
-s14156|Energy drink beverages, Red Bull, sugar free, with added caffeine, niacin, pantothenic acid, vitamins B6 and B12|5 0.3 0.7 0.1|250|2358|15|62|
-s14167|Powerade beverages, Zero, Mixed Berry|0 0 0.1 0|360|2359|15|62|
-s14189|The Coca-Cola company beverages, Minute Maid, Lemonade|46 0 12.1 0|240|2316|15|62|
-s14195|Cocoa mix beverages, Nestle, Hot Cocoa Mix Rich Chocolate With Marshmallows|400 2.8 75 15|20|2360|15|62|
-s14197|Nestle cocoa mix, Rich Chocolate Hot Cocoa Mix|400 3 75 15|20|2360|15|62|
-s14217|Ocean Spray beverages, Cran Grape|54 0.2 13.2 0|240|2316|15|62|
-s14220|Ocean Spray beverages, Cranberry-Apple Juice Drink, bottled|56 0.3 13.7 0|249|2361|15|62|
-s14221|Ocean Spray beverages, Diet Cranberry Juice|4 0.1 0.8 0|237|2362|15|62|
-s14226|Ocean Spray beverages, Light Cranberry and Raspberry Flavored Juice|26 0.7 5.8 0|242|2363|15|62|
-s14227|Ocean Spray beverages, White Cranberry Strawberry Flavored Juice Drink|49 0.2 12 0|247|2364|15|62|
+s14086|Beverages, V8 Splash Smoothies, Peach Mango|37 1.2 7.8 0|245|2204|15|62|
+s14087|Beverages, V8 Splash Smoothies, Strawberry Banana|37 1.2 8.2 0|245|2204|15|62|
+s14088|Beverages, V8 Splash Smoothies, Tropical Colada|41 1.2 8.5 0|246|2208|15|62|
+s14093|The Coca-Cola company beverages, Glaceau Vitamin Water, Revive Fruit Punch|0 0 0 0|591|2347|15|62|
+s14095|Minute Maid beverages, Lemonada, Limeade|50 0 13.8 0|240|2311|15|62|
+s14137|Nestea beverages, tea, black, ready-to-drink, lemon|36 0 9.1 0|31|2348|15|62|
+s14145|Carbonated beverages, Sprite, lemon-lime, without caffeine|40 0.1 10.1 0|31|2349|15|62|
+s14154|Energy drink beverages, Red Bull|43 0.5 10.2 0|258|2350|15|62|
+s14156|Energy drink beverages, Red Bull, sugar free, with added caffeine, niacin, pantothenic acid, vitamins B6 and B12|5 0.3 0.7 0.1|250|2351|15|62|
+s14167|Powerade beverages, Zero, Mixed Berry|0 0 0.1 0|360|2352|15|62|
+s14189|The Coca-Cola company beverages, Minute Maid, Lemonade|46 0 12.1 0|240|2311|15|62|
+s14195|Cocoa mix beverages, Nestle, Hot Cocoa Mix Rich Chocolate With Marshmallows|400 2.8 75 15|20|2353|15|62|
+s14197|Nestle cocoa mix, Rich Chocolate Hot Cocoa Mix|400 3 75 15|20|2353|15|62|
+s14217|Ocean Spray beverages, Cran Grape|54 0.2 13.2 0|240|2311|15|62|
+s14220|Ocean Spray beverages, Cranberry-Apple Juice Drink, bottled|56 0.3 13.7 0|249|2354|15|62|
+s14221|Ocean Spray beverages, Diet Cranberry Juice|4 0.1 0.8 0|237|2355|15|62|
+s14226|Ocean Spray beverages, Light Cranberry and Raspberry Flavored Juice|26 0.7 5.8 0|242|2356|15|62|
+s14227|Ocean Spray beverages, White Cranberry Strawberry Flavored Juice Drink|49 0.2 12 0|247|2357|15|62|
 s14231|Kraft beverages, coffee, instant, French Vanilla Cafe|481 2.5 74.6 19.2|14|2184|15|62|
-s14233|Ocean Spray beverages, Cran Raspberry Juice Drink|49 0.3 12 0|248|2326|15|62|
-s14234|Ocean Spray beverages, Cran Lemonade|45 0.1 11.1 0|247|2364|15|62|
-s14235|Ocean Spray beverages, Diet Cran Cherry|4 0.2 0.7 0|237|2362|15|62|
-s14250|Amber beverages, hard cider|56 0 5.9 0|355|2365|15|62|
-s14255|Ocean Spray beverages, Cran Pomegranate|47 0.1 12.6 0|248|2326|15|62|
-s14256|Ocean Spray beverages, Cran Cherry|46 0.2 12.8 0|248|2326|15|62|
-s14257|Ocean Spray beverages, Light Cranberry|19 0.2 4.7 0|248|2326|15|62|
-s14258|Ocean Spray beverages, White Cranberry Peach|45 0.1 11.9 0|247|2364|15|62|
-s14259|Ocean Spray beverages, Light Cranberry, Concord Grape|23 0.4 5.8 0|248|2326|15|62|
-s14285|Ocean Spray beverages, Ruby Red cranberry|45 0.1 11.6 0|227|2366|15|62|
+s14233|Ocean Spray beverages, Cran Raspberry Juice Drink|49 0.3 12 0|248|2321|15|62|
+s14234|Ocean Spray beverages, Cran Lemonade|45 0.1 11.1 0|247|2357|15|62|
+s14235|Ocean Spray beverages, Diet Cran Cherry|4 0.2 0.7 0|237|2355|15|62|
+s14250|Amber beverages, hard cider|56 0 5.9 0|355|2358|15|62|
+s14255|Ocean Spray beverages, Cran Pomegranate|47 0.1 12.6 0|248|2321|15|62|
+s14256|Ocean Spray beverages, Cran Cherry|46 0.2 12.8 0|248|2321|15|62|
+s14257|Ocean Spray beverages, Light Cranberry|19 0.2 4.7 0|248|2321|15|62|
+s14258|Ocean Spray beverages, White Cranberry Peach|45 0.1 11.9 0|247|2357|15|62|
+s14259|Ocean Spray beverages, Light Cranberry, Concord Grape|23 0.4 5.8 0|248|2321|15|62|
+s14285|Ocean Spray beverages, Ruby Red cranberry|45 0.1 11.6 0|227|2359|15|62|
 s14286|Motts beverages, Apple juice light, fortified with vitamin C|22 0 5.1 0.1|100|0|15|62|
 s14291|Snapple beverages, tea, black and green, ready to drink, peach, diet|2 0.1 0.1 0|100|0|15|62|
 s14294|Snapple beverages, tea, black and green, ready to drink, lemon, diet|2 0.1 0.1 0|100|0|15|62|
-s14309|Ovaltine beverages, Classic Malt powder|372 0 93.3 0|21|2367|15|62|
-s14315|Ovaltine beverages, chocolate malt powder|372 0 93 0|78|2368|15|62|
-s14384|Water beverages, bottled, Perrier|0 0 0 0|30|2369|15|62|
-s14385|Water beverages, bottled, Poland Spring|0 0 0 0|30|2370|15|62|
-s14432|Water beverages, bottled, non-carbonated, Dannon|0 0 0 0|30|2371|15|62|
-s14433|Water beverages, bottled, non-carbonated, Pepsi, Aquafina|0 0 0 0|30|2372|15|62|
-s14434|The Coca-Cola company beverages, Dasani, water, bottled, non-carbonated|0 0 0 0|30|2373|15|62|
-s14437|Water beverages, bottled, non-carbonated, Calistoga|0 0 0 0|30|2374|15|62|
-s14438|Water beverages, bottled, non-carbonated, Crystal Geyser|0 0 0 0|30|2375|15|62|
-s14439|Bottled water, non-carbonated, Naya|0 0 0 0|30|2376|15|62|
-s14440|Water beverages, bottled, non-carbonated, Dannon Fluoride To Go|0 0 0 0|30|2377|15|62|
-s14450|Drink mix beverages, Quaker Oats, Gatorade, orange flavor, powder|388 0 94.1 1.2|23|2378|15|62|
-s14460|Pepsico Quaker beverages, Gatorade, G performance O 2, ready-to-drink.|26 0 6.4 0|31|2379|15|62|
-s14461|Coca-Cola beverages, Powerade, lemon-lime flavored, ready-to-drink|32 0 7.8 0.1|31|2380|15|62|
-s14475|Arizona beverages, tea, ready-to-drink, lemon|39 0 9.8 0|31|2381|15|62|
-s14476|Lipton Brisk beverages, tea, black, ready-to-drink, lemon|35 0 8.8 0|31|2382|15|62|
-s14559|Water beverages, bottled, non-carbonated, Evian|0 0 0 0|30|2383|15|62|
-s14601|Wendy's beverages, tea, ready-to-drink, unsweetened|1 0.2 0 0|30|2376|15|62|
-s14607|Beverages, V8 Splash Juice Drinks, Diet Berry Blend|4 0 1.2 0|243|2384|15|62|
-s14608|Beverages, V8 Splash Juice Drinks, Diet Fruit Medley|4 0 1.3 0|238|2385|15|62|
-s14609|Beverages, V8 Splash Juice Drinks, Diet Strawberry Kiwi|4 0 1.3 0|238|2386|15|62|
-s14610|Beverages, V8 Splash Juice Drinks, Diet Tropical Blend|4 0 1.3 0|238|2385|15|62|
-s14611|Beverages, V8 Splash Juice Drinks, Berry Blend|29 0 7.4 0|243|2387|15|62|
-s14612|Beverages, V8 Splash Juice Drinks, Fruit Medley|33 0 7.8 0|243|2387|15|62|
-s14613|Beverages, V8 Splash Juice Drinks, Guava Passion Fruit|33 0 7.8 0|243|2387|15|62|
-s14614|Beverages, V8 Splash Juice Drinks, Mango Peach|33 0 8.2 0|243|2387|15|62|
-s14615|Beverages, V8 Splash Juice Drinks, Orange Pineapple|29 0 7.4 0|243|2387|15|62|
-s14616|Beverages, V8 Splash Juice Drinks, Orchard Blend|33 0 7.8 0|243|2387|15|62|
-s14617|Beverages, V8 Splash Juice Drinks, Strawberry Banana|29 0 7.4 0|243|2387|15|62|
-s14618|Beverages, V8 Splash Juice Drinks, Strawberry Kiwi|29 0 7.4 0|243|2387|15|62|
-s14619|Beverages, V8 Splash Juice Drinks, Tropical Blend|29 0 7.4 0|243|2387|15|62|
-s14620|Beverages, V8 V-Fusion Juices, Peach Mango|49 0.4 11.4 0|246|2353|15|62|
-s14621|Beverages, V8 V-Fusion Juices, Strawberry Banana|49 0.4 11.8 0|246|2353|15|62|
-s14622|Beverages, V8 V-Fusion Juices, Tropical|49 0.4 11.4 0|246|2353|15|62|
-s14623|Beverages, V8 V- Fusion Juices, Acai Berry|45 0 11 0|246|2353|15|62|
-s14625|Energy drink beverages, Amp|46 0.3 12.1 0.1|240|2388|15|62|
-s14626|Energy drink beverages, Full Throttle|46 0.3 12.1 0.1|240|2389|15|62|
-s14628|Energy drink beverages, Amp, sugar free|2 0 1 0|240|2316|15|62|
-s14629|Energy drink beverages, Rockstar|58 0.3 12.7 0.2|31|2390|15|62|
-s14630|Energy drink beverages, Rockstar, sugar free|4 0.3 0.7 0.1|240|2316|15|62|
-s14640|Energy drink beverages, Vault, citrus flavor|49 0 13 0|31|2391|15|62|
-s14641|Energy drink beverages, Vault Zero, sugar-free, citrus flavor|1 0.3 0.7 0.1|246|2392|15|62|
-s14644|Pepsico Quaker beverages, Gatorade G2, low calorie|8 0.1 1.9 0|237|2362|15|62|
-s15251|Frozen salmon nuggets usda Commodity, breaded, heated|212 12.7 14 11.7|28|2329|19|62|
-s15252|Salmon nuggets usda Commodity, cooked as purchased, unheated|189 12 11.9 10.4|28|2329|19|62|
-s16103|Canned refried beans, traditional style|90 5 13.6 2|238|2393|13|62|
-s16161|Tofu mori-NU, silken, soft|55 4.8 2.9 2.7|84|2394|13|62|
-s16162|Tofu mori-NU, silken, firm|62 6.9 2.4 2.7|84|2394|13|62|
-s16163|Tofu mori-NU, silken, extra firm|55 7.4 2 1.9|84|2394|13|62|
-s16164|Tofu mori-NU, silken, lite firm|37 6.3 1.1 0.8|84|2394|13|62|
-s16165|Tofu mori-NU, silken, lite extra firm|38 7 1 0.7|84|2394|13|62|
-s16167|Peanut Butter usda Commodity, smooth|588 21.9 24 49.5|32|2395|13|62|
-s16202|Traditional Refried Beans pace|67 4.2 10.8 0|120|2396|13|62|
-s16203|Salsa Refried Beans pace|60 3.3 11.7 0|120|2396|13|62|
-s16204|Pace, Spicy Jalapeno Refried Beans|63 4.2 11.7 0|120|2396|13|62|
-s16210|Vitasoy Usa, Nasoya Lite Firm Tofu|54 8.3 1.3 1.7|79|2397|13|62|
-s16211|Vitasoy Usa, Organic Nasoya Super Firm Cubed Tofu|118 12.4 2.8 6.3|79|2397|13|62|
-s16212|Vitasoy Usa, Organic Nasoya Extra Firm Tofu|98 10.1 2.6 5.2|79|2397|13|62|
-s16213|Vitasoy Usa, Organic Nasoya Firm Tofu|84 8.9 2.3 4.4|79|2397|13|62|
-s16214|Vitasoy Usa, Organic Nasoya Silken Tofu|47 4.8 1.4 2.5|91|2398|13|62|
-s16215|Vitasoy Usa, Vitasoy Organic Creamy Original Soymilk|44 2.9 4.5 1.6|243|2276|13|62|
-s16216|Vitasoy Usa, Vitasoy Organic Classic Original Soymilk|47 3.2 4.5 1.8|243|2276|13|62|
-s16219|Vitasoy Usa, Vitasoy Light Vanilla Soymilk|30 1.6 4.1 0.8|243|2276|13|62|
-s16235|Soymilk silk Plain|41 2.9 3.3 1.7|243|2276|13|62|
-s16236|Soymilk silk Vanilla|41 2.5 4.1 1.4|243|2276|13|62|
-s16237|Soymilk silk Chocolate|58 2.1 9.5 1.4|243|2276|13|62|
-s16238|Soymilk silk Light Plain|29 2.5 3.3 0.8|243|2276|13|62|
-s16239|Soymilk silk Light Vanilla|33 2.5 4.1 0.8|243|2276|13|62|
-s16240|Soymilk silk Light Chocolate|49 2.1 9.1 0.6|243|2276|13|62|
-s16241|Silk Plus Omega-3 Dha, soymilk|45 2.9 3.3 2.1|243|2276|13|62|
-s16242|Silk Plus for Bone Health, soymilk|41 2.5 4.5 1.4|243|2276|13|62|
-s16243|Soymilk silk Plus Fiber|41 2.5 5.8 1.4|243|2276|13|62|
-s16244|Soymilk silk Unsweetened|33 2.9 1.7 1.7|243|2276|13|62|
-s16245|Soymilk silk Very Vanilla|53 2.5 7.8 1.7|243|2276|13|62|
-s16246|Soymilk silk Nog|74 2.5 12.3 1.6|122|2399|13|62|
-s16247|Soymilk silk Chai|53 2.5 7.8 1.4|243|2276|13|62|
-s16248|Soymilk silk Mocha|58 2.1 9.1 1.4|243|2276|13|62|
-s16249|Soymilk silk Coffee|62 2.1 10.3 1.4|243|2276|13|62|
-s16250|Silk Vanilla soy yogurt (family size)|79 2.6 13.7 1.8|227|2400|13|62|
-s16251|Silk Vanilla soy yogurt (single serving size)|88 2.9 14.7 1.8|170|2401|13|62|
-s16252|Silk Plain soy yogurt|66 2.6 9.7 1.8|227|2400|13|62|
-s16253|Silk Strawberry soy yogurt|94 2.4 18.2 1.2|170|2401|13|62|
-s16254|Silk Raspberry soy yogurt|88 2.4 17.7 1.2|170|2401|13|62|
-s16255|Silk Peach soy yogurt|94 2.4 18.8 1.2|170|2401|13|62|
-s16256|Silk Black Cherry soy yogurt|88 2.4 17.1 1.2|170|2401|13|62|
-s16257|Silk Blueberry soy yogurt|88 2.4 17.1 1.2|170|2401|13|62|
-s16258|Silk Key Lime soy yogurt|88 2.4 17.7 1.2|170|2401|13|62|
-s16259|Silk Banana-Strawberry soy yogurt|88 2.4 17.1 1.2|170|2401|13|62|
+s14309|Ovaltine beverages, Classic Malt powder|372 0 93.3 0|21|2360|15|62|
+s14315|Ovaltine beverages, chocolate malt powder|372 0 93 0|78|2361|15|62|
+s14384|Water beverages, bottled, Perrier|0 0 0 0|30|2362|15|62|
+s14385|Water beverages, bottled, Poland Spring|0 0 0 0|30|2363|15|62|
+s14432|Water beverages, bottled, non-carbonated, Dannon|0 0 0 0|30|2364|15|62|
+s14433|Water beverages, bottled, non-carbonated, Pepsi, Aquafina|0 0 0 0|30|2365|15|62|
+s14434|The Coca-Cola company beverages, Dasani, water, bottled, non-carbonated|0 0 0 0|30|2366|15|62|
+s14437|Water beverages, bottled, non-carbonated, Calistoga|0 0 0 0|30|2367|15|62|
+s14438|Water beverages, bottled, non-carbonated, Crystal Geyser|0 0 0 0|30|2368|15|62|
+s14439|Bottled water, non-carbonated, Naya|0 0 0 0|30|2369|15|62|
+s14440|Water beverages, bottled, non-carbonated, Dannon Fluoride To Go|0 0 0 0|30|2370|15|62|
+s14450|Drink mix beverages, Quaker Oats, Gatorade, orange flavor, powder|388 0 94.1 1.2|23|2371|15|62|
+s14460|Pepsico Quaker beverages, Gatorade, G performance O 2, ready-to-drink.|26 0 6.4 0|31|2372|15|62|
+s14461|Coca-Cola beverages, Powerade, lemon-lime flavored, ready-to-drink|32 0 7.8 0.1|31|2373|15|62|
+s14475|Arizona beverages, tea, ready-to-drink, lemon|39 0 9.8 0|31|2374|15|62|
+s14476|Lipton Brisk beverages, tea, black, ready-to-drink, lemon|35 0 8.8 0|31|2375|15|62|
+s14559|Water beverages, bottled, non-carbonated, Evian|0 0 0 0|30|2376|15|62|
+s14601|Wendy's beverages, tea, ready-to-drink, unsweetened|1 0.2 0 0|30|2369|15|62|
+s14607|Beverages, V8 Splash Juice Drinks, Diet Berry Blend|4 0 1.2 0|243|2377|15|62|
+s14608|Beverages, V8 Splash Juice Drinks, Diet Fruit Medley|4 0 1.3 0|238|2378|15|62|
+s14609|Beverages, V8 Splash Juice Drinks, Diet Strawberry Kiwi|4 0 1.3 0|238|2378|15|62|
+s14610|Beverages, V8 Splash Juice Drinks, Diet Tropical Blend|4 0 1.3 0|238|2378|15|62|
+s14611|Beverages, V8 Splash Juice Drinks, Berry Blend|29 0 7.4 0|243|2206|15|62|
+s14612|Beverages, V8 Splash Juice Drinks, Fruit Medley|33 0 7.8 0|243|2206|15|62|
+s14613|Beverages, V8 Splash Juice Drinks, Guava Passion Fruit|33 0 7.8 0|243|2206|15|62|
+s14614|Beverages, V8 Splash Juice Drinks, Mango Peach|33 0 8.2 0|243|2206|15|62|
+s14615|Beverages, V8 Splash Juice Drinks, Orange Pineapple|29 0 7.4 0|243|2206|15|62|
+s14616|Beverages, V8 Splash Juice Drinks, Orchard Blend|33 0 7.8 0|243|2206|15|62|
+s14617|Beverages, V8 Splash Juice Drinks, Strawberry Banana|29 0 7.4 0|243|2206|15|62|
+s14618|Beverages, V8 Splash Juice Drinks, Strawberry Kiwi|29 0 7.4 0|243|2206|15|62|
+s14619|Beverages, V8 Splash Juice Drinks, Tropical Blend|29 0 7.4 0|243|2206|15|62|
+s14620|Beverages, V8 V-Fusion Juices, Peach Mango|49 0.4 11.4 0|246|2208|15|62|
+s14621|Beverages, V8 V-Fusion Juices, Strawberry Banana|49 0.4 11.8 0|246|2208|15|62|
+s14622|Beverages, V8 V-Fusion Juices, Tropical|49 0.4 11.4 0|246|2208|15|62|
+s14623|Beverages, V8 V- Fusion Juices, Acai Berry|45 0 11 0|246|2208|15|62|
+s14625|Energy drink beverages, Amp|46 0.3 12.1 0.1|240|2207|15|62|
+s14626|Energy drink beverages, Full Throttle|46 0.3 12.1 0.1|240|2379|15|62|
+s14628|Energy drink beverages, Amp, sugar free|2 0 1 0|240|2311|15|62|
+s14629|Energy drink beverages, Rockstar|58 0.3 12.7 0.2|31|2380|15|62|
+s14630|Energy drink beverages, Rockstar, sugar free|4 0.3 0.7 0.1|240|2311|15|62|
+s14640|Energy drink beverages, Vault, citrus flavor|49 0 13 0|31|2381|15|62|
+s14641|Energy drink beverages, Vault Zero, sugar-free, citrus flavor|1 0.3 0.7 0.1|246|2382|15|62|
+s14644|Pepsico Quaker beverages, Gatorade G2, low calorie|8 0.1 1.9 0|237|2355|15|62|
+s15251|Frozen salmon nuggets usda Commodity, breaded, heated|212 12.7 14 11.7|28|2324|19|62|
+s15252|Salmon nuggets usda Commodity, cooked as purchased, unheated|189 12 11.9 10.4|28|2324|19|62|
+s16103|Canned refried beans, traditional style|90 5 13.6 2|238|2383|13|62|
+s16161|Tofu mori-NU, silken, soft|55 4.8 2.9 2.7|84|2384|13|62|
+s16162|Tofu mori-NU, silken, firm|62 6.9 2.4 2.7|84|2384|13|62|
+s16163|Tofu mori-NU, silken, extra firm|55 7.4 2 1.9|84|2384|13|62|
+s16164|Tofu mori-NU, silken, lite firm|37 6.3 1.1 0.8|84|2384|13|62|
+s16165|Tofu mori-NU, silken, lite extra firm|38 7 1 0.7|84|2384|13|62|
+s16167|Peanut Butter usda Commodity, smooth|588 21.9 24 49.5|32|2385|13|62|
+s16202|Traditional Refried Beans pace|67 4.2 10.8 0|120|2386|13|62|
+s16203|Salsa Refried Beans pace|60 3.3 11.7 0|120|2386|13|62|
+s16204|Pace, Spicy Jalapeno Refried Beans|63 4.2 11.7 0|120|2386|13|62|
+s16210|Vitasoy Usa, Nasoya Lite Firm Tofu|54 8.3 1.3 1.7|79|2387|13|62|
+s16211|Vitasoy Usa, Organic Nasoya Super Firm Cubed Tofu|118 12.4 2.8 6.3|79|2387|13|62|
+s16212|Vitasoy Usa, Organic Nasoya Extra Firm Tofu|98 10.1 2.6 5.2|79|2387|13|62|
+s16213|Vitasoy Usa, Organic Nasoya Firm Tofu|84 8.9 2.3 4.4|79|2387|13|62|
+s16214|Vitasoy Usa, Organic Nasoya Silken Tofu|47 4.8 1.4 2.5|91|2388|13|62|
+s16215|Vitasoy Usa, Vitasoy Organic Creamy Original Soymilk|44 2.9 4.5 1.6|243|2272|13|62|
+s16216|Vitasoy Usa, Vitasoy Organic Classic Original Soymilk|47 3.2 4.5 1.8|243|2272|13|62|
+s16219|Vitasoy Usa, Vitasoy Light Vanilla Soymilk|30 1.6 4.1 0.8|243|2272|13|62|
+s16235|Soymilk silk Plain|41 2.9 3.3 1.7|243|2272|13|62|
+s16236|Soymilk silk Vanilla|41 2.5 4.1 1.4|243|2272|13|62|
+s16237|Soymilk silk Chocolate|58 2.1 9.5 1.4|243|2272|13|62|
+s16238|Soymilk silk Light Plain|29 2.5 3.3 0.8|243|2272|13|62|
+s16239|Soymilk silk Light Vanilla|33 2.5 4.1 0.8|243|2272|13|62|
+s16240|Soymilk silk Light Chocolate|49 2.1 9.1 0.6|243|2272|13|62|
+s16241|Silk Plus Omega-3 Dha, soymilk|45 2.9 3.3 2.1|243|2272|13|62|
+s16242|Silk Plus for Bone Health, soymilk|41 2.5 4.5 1.4|243|2272|13|62|
+s16243|Soymilk silk Plus Fiber|41 2.5 5.8 1.4|243|2272|13|62|
+s16244|Soymilk silk Unsweetened|33 2.9 1.7 1.7|243|2272|13|62|
+s16245|Soymilk silk Very Vanilla|53 2.5 7.8 1.7|243|2272|13|62|
+s16246|Soymilk silk Nog|74 2.5 12.3 1.6|122|2389|13|62|
+s16247|Soymilk silk Chai|53 2.5 7.8 1.4|243|2272|13|62|
+s16248|Soymilk silk Mocha|58 2.1 9.1 1.4|243|2272|13|62|
+s16249|Soymilk silk Coffee|62 2.1 10.3 1.4|243|2272|13|62|
+s16250|Silk Vanilla soy yogurt (family size)|79 2.6 13.7 1.8|227|2390|13|62|
+s16251|Silk Vanilla soy yogurt (single serving size)|88 2.9 14.7 1.8|170|2391|13|62|
+s16252|Silk Plain soy yogurt|66 2.6 9.7 1.8|227|2390|13|62|
+s16253|Silk Strawberry soy yogurt|94 2.4 18.2 1.2|170|2391|13|62|
+s16254|Silk Raspberry soy yogurt|88 2.4 17.7 1.2|170|2391|13|62|
+s16255|Silk Peach soy yogurt|94 2.4 18.8 1.2|170|2391|13|62|
+s16256|Silk Black Cherry soy yogurt|88 2.4 17.1 1.2|170|2391|13|62|
+s16257|Silk Blueberry soy yogurt|88 2.4 17.1 1.2|170|2391|13|62|
+s16258|Silk Key Lime soy yogurt|88 2.4 17.7 1.2|170|2391|13|62|
+s16259|Silk Banana-Strawberry soy yogurt|88 2.4 17.1 1.2|170|2391|13|62|
 s16260|Silk Original Creamer|100 0 6.7 6.7|15|2179|13|62|
 s16261|Silk French Vanilla Creamer|133 0 20 6.7|15|2179|13|62|
 s16262|Silk Hazelnut Creamer|133 0 20 6.7|15|2179|13|62|
-s16271|Vitasoy Usa Organic Nasoya, Soft Tofu|70 8.8 0.7 3.5|79|2397|13|62|
-s16272|Vitasoy Usa Nasoya, Lite Silken Tofu|43 8.2 0 1.1|91|2398|13|62|
+s16271|Vitasoy Usa Organic Nasoya, Soft Tofu|70 8.8 0.7 3.5|79|2387|13|62|
+s16272|Vitasoy Usa Nasoya, Lite Silken Tofu|43 8.2 0 1.1|91|2388|13|62|
 s16273|Vitasoy Usa Organic Nasoya, Tofu Plus Extra Firm|92 10.2 1.8 4.9|85|2193|13|62|
 s16274|Vitasoy Usa Organic Nasoya, Tofu Plus Firm|74 9.2 1.7 3.4|85|2193|13|62|
 s16275|Vitasoy Usa Organic Nasoya Sprouted, Tofu Plus Super Firm|115 13.2 2.2 5.9|85|2193|13|62|
-s16276|Vitasoy Usa Azumaya, Extra Firm Tofu|88 10.1 1.5 4.6|79|2397|13|62|
-s16277|Vitasoy Usa Azumaya, Firm Tofu|80 9.1 1.5 4.2|79|2397|13|62|
-s16278|Vitasoy Usa Azumaya, Silken Tofu|43 4.8 0.6 2.4|91|2398|13|62|
-s16279|House Foods Premium Soft Tofu|59 6.4 2.2 2.7|56|2246|13|62|
-s16281|House Foods Premium Firm Tofu|85 10.9 1 4.2|56|2246|13|62|
-s16500|Canned loma Linda Little Links, unprepared|221 19.4 5.5 13.5|46|2402|13|62|
-s16502|Canned loma Linda Low Fat Big Franks, unprepared|154 23.1 4.9 4.7|51|2403|13|62|
-s16504|Loma Linda Tender Rounds with Gravy, canned, unprepared|145 16.3 7.4 5.6|80|2404|13|62|
+s16276|Vitasoy Usa Azumaya, Extra Firm Tofu|88 10.1 1.5 4.6|79|2387|13|62|
+s16277|Vitasoy Usa Azumaya, Firm Tofu|80 9.1 1.5 4.2|79|2387|13|62|
+s16278|Vitasoy Usa Azumaya, Silken Tofu|43 4.8 0.6 2.4|91|2388|13|62|
+s16279|House Foods Premium Soft Tofu|59 6.4 2.2 2.7|56|2242|13|62|
+s16281|House Foods Premium Firm Tofu|85 10.9 1 4.2|56|2242|13|62|
+s16500|Canned loma Linda Little Links, unprepared|221 19.4 5.5 13.5|46|2392|13|62|
+s16502|Canned loma Linda Low Fat Big Franks, unprepared|154 23.1 4.9 4.7|51|2393|13|62|
+s16504|Loma Linda Tender Rounds with Gravy, canned, unprepared|145 16.3 7.4 5.6|80|2394|13|62|
 s16505|Loma Linda Swiss Stake with Gravy, canned, unprepared|138 10.2 10.4 6.2|92|1160|13|62|
-s16506|Canned loma Linda Vege-Burger, unprepared|114 22.2 3.7 1.2|55|2405|13|62|
-s16507|Canned loma Linda Redi-Burger, unprepared|146 21.9 8.2 2.8|85|2406|13|62|
-s16508|Canned loma Linda Tender Bits, unprepared|135 15.1 8.3 4.6|85|2407|13|62|
-s16509|Canned loma Linda Linketts, unprepared|209 21.3 4.4 11.8|35|2408|13|62|
-s16510|Canned worthington Chili, unprepared|126 10.4 10.9 4.5|230|2320|13|62|
-s16511|Canned worthington Choplets, unprepared|103 19.4 4.1 1|92|2409|13|62|
-s16512|Canned worthington Diced Chik, unprepared|80 14.7 3.7 0.7|55|2405|13|62|
-s16513|Canned worthington FriChik Original, unprepared|160 13.4 3.4 10.3|90|2410|13|62|
-s16514|Canned worthington Low Fat Fri Chik, unprepared|102 14.3 4.9 2.7|85|2411|13|62|
-s16515|Canned worthington Low Fat Veja-Links, unprepared|123 15.8 4.3 4.8|31|2412|13|62|
-s16516|Canned worthington Multigrain Cutlets, unprepared|117 23.3 7.3 1.5|92|2409|13|62|
+s16506|Canned loma Linda Vege-Burger, unprepared|114 22.2 3.7 1.2|55|2395|13|62|
+s16507|Canned loma Linda Redi-Burger, unprepared|146 21.9 8.2 2.8|85|2396|13|62|
+s16508|Canned loma Linda Tender Bits, unprepared|135 15.1 8.3 4.6|85|2397|13|62|
+s16509|Canned loma Linda Linketts, unprepared|209 21.3 4.4 11.8|35|2398|13|62|
+s16510|Canned worthington Chili, unprepared|126 10.4 10.9 4.5|230|2315|13|62|
+s16511|Canned worthington Choplets, unprepared|103 19.4 4.1 1|92|2399|13|62|
+s16512|Canned worthington Diced Chik, unprepared|80 14.7 3.7 0.7|55|2395|13|62|
+s16513|Canned worthington FriChik Original, unprepared|160 13.4 3.4 10.3|90|2400|13|62|
+s16514|Canned worthington Low Fat Fri Chik, unprepared|102 14.3 4.9 2.7|85|2401|13|62|
+s16515|Canned worthington Low Fat Veja-Links, unprepared|123 15.8 4.3 4.8|31|2402|13|62|
+s16516|Canned worthington Multigrain Cutlets, unprepared|117 23.3 7.3 1.5|92|2399|13|62|
 s16517|Canned worthington Prime Stakes, unprepared|135 10.2 7.5 7.2|92|1160|13|62|
-s16518|Canned worthington Saucettes, unprepared|219 15 5.6 15.2|38|2413|13|62|
-s16519|Canned worthington Super Links, unprepared|219 14.5 5.5 15.5|48|2245|13|62|
-s16521|Canned worthington Vegetable Skallops, unprepared|109 19.9 4.6 1.2|85|2414|13|62|
-s16522|Canned worthington Vegetable Steaks, unprepared|113 20.7 5.1 1.2|72|2415|13|62|
-s16523|Canned worthington Vegetarian Burger, unprepared|124 18.6 6.2 2.9|55|2405|13|62|
-s16524|Canned worthington Veja-Links, unprepared|155 14.6 4.1 8.9|31|2412|13|62|
-s16525|Frozen worthington Chic-Ketts, unprepared|200 23.6 5.1 9.7|55|2416|13|62|
-s16526|Frozen worthington Meatless Chicken Roll, unprepared|154 16.1 4.3 8|55|2417|13|62|
-s16527|Frozen worthington Meatless Corned Beef Roll, unprepared|245 18.6 9.9 14.5|55|2418|13|62|
-s16528|Frozen worthington Dinner Roast, unprepared|213 16 6.9 13.5|85|2419|13|62|
-s16529|Frozen worthington FriPats, unprepared|209 23.7 8 9.1|64|2420|13|62|
-s16531|Frozen worthington Prosage Links, unprepared|143 20.2 5 4.7|45|2421|13|62|
-s16532|Frozen worthington Prosage Roll, unprepared|261 19.6 6 17.6|55|2422|13|62|
-s16533|Frozen worthington Smoked Turkey Roll, unprepared|251 18.5 7.9 16.1|55|2423|13|62|
+s16518|Canned worthington Saucettes, unprepared|219 15 5.6 15.2|38|2403|13|62|
+s16519|Canned worthington Super Links, unprepared|219 14.5 5.5 15.5|48|2241|13|62|
+s16521|Canned worthington Vegetable Skallops, unprepared|109 19.9 4.6 1.2|85|2404|13|62|
+s16522|Canned worthington Vegetable Steaks, unprepared|113 20.7 5.1 1.2|72|2405|13|62|
+s16523|Canned worthington Vegetarian Burger, unprepared|124 18.6 6.2 2.9|55|2395|13|62|
+s16524|Canned worthington Veja-Links, unprepared|155 14.6 4.1 8.9|31|2402|13|62|
+s16525|Frozen worthington Chic-Ketts, unprepared|200 23.6 5.1 9.7|55|2406|13|62|
+s16526|Frozen worthington Meatless Chicken Roll, unprepared|154 16.1 4.3 8|55|2407|13|62|
+s16527|Frozen worthington Meatless Corned Beef Roll, unprepared|245 18.6 9.9 14.5|55|2408|13|62|
+s16528|Frozen worthington Dinner Roast, unprepared|213 16 6.9 13.5|85|2409|13|62|
+s16529|Frozen worthington FriPats, unprepared|209 23.7 8 9.1|64|2410|13|62|
+s16531|Frozen worthington Prosage Links, unprepared|143 20.2 5 4.7|45|2411|13|62|
+s16532|Frozen worthington Prosage Roll, unprepared|261 19.6 6 17.6|55|2412|13|62|
+s16533|Frozen worthington Smoked Turkey Roll, unprepared|251 18.5 7.9 16.1|55|2413|13|62|
 s16534|Frozen worthington Stakelets, unprepared|211 19.7 9.6 10.4|71|1334|13|62|
-s16535|Frozen worthington Stripples, unprepared|346 12.4 14.3 26.6|16|2424|13|62|
-s16536|Worthington Wham (roll), frozen, unprepared|196 17.8 5.7 11.3|55|2423|13|62|
-s16538|Morningstar Farms Breakfast Pattie with Organic Soy, frozen, unprepared|220 23.7 12.6 8.3|38|2425|13|62|
-s16542|Frozen morningstar Farms Breakfast Bacon Strips, unprepared|346 12.4 14.3 26.6|16|2426|13|62|
-s16546|Frozen morningstar Farms Breakfast Sausage Links, unprepared|159 19.2 6.8 6.1|45|2421|13|62|
-s16548|Frozen morningstar Farms Grillers Original, unprepared|213 23.9 8.5 9.3|64|2427|13|62|
-s16549|Frozen morningstar Farms Grillers Prime, unprepared|238 24 5.9 13.2|71|2428|13|62|
-s16551|Frozen morningstar Farms Asian Veggie Patties, unprepared|158 11.4 18.2 6.2|67|2429|13|62|
-s16552|Frozen morningstar Farms Mushroom Lover's Burger, unprepared|168 14.3 9.2 8.2|64|2427|13|62|
-s16554|Frozen morningstar Farms Tomato & Basil Pizza Burger, unprepared|161 15.5 14 8.6|67|2429|13|62|
+s16535|Frozen worthington Stripples, unprepared|346 12.4 14.3 26.6|16|2414|13|62|
+s16536|Worthington Wham (roll), frozen, unprepared|196 17.8 5.7 11.3|55|2413|13|62|
+s16538|Morningstar Farms Breakfast Pattie with Organic Soy, frozen, unprepared|220 23.7 12.6 8.3|38|2415|13|62|
+s16542|Frozen morningstar Farms Breakfast Bacon Strips, unprepared|346 12.4 14.3 26.6|16|2416|13|62|
+s16546|Frozen morningstar Farms Breakfast Sausage Links, unprepared|159 19.2 6.8 6.1|45|2411|13|62|
+s16548|Frozen morningstar Farms Grillers Original, unprepared|213 23.9 8.5 9.3|64|2417|13|62|
+s16549|Frozen morningstar Farms Grillers Prime, unprepared|238 24 5.9 13.2|71|2418|13|62|
+s16551|Frozen morningstar Farms Asian Veggie Patties, unprepared|158 11.4 18.2 6.2|67|2419|13|62|
+s16552|Frozen morningstar Farms Mushroom Lover's Burger, unprepared|168 14.3 9.2 8.2|64|2417|13|62|
+s16554|Frozen morningstar Farms Tomato & Basil Pizza Burger, unprepared|161 15.5 14 8.6|67|2419|13|62|
 s16555|Frozen morningstar Farms Buffalo Wings, unprepared|232 14.1 22.6 11|85|2193|13|62|
-s16556|Frozen morningstar Farms Chik'n Nuggets, unprepared|221 14.4 21.8 10|86|2430|13|62|
-s16557|Frozen morningstar Farms Chik Patties, unprepared|197 11.8 22.9 7|71|2431|13|62|
+s16556|Frozen morningstar Farms Chik'n Nuggets, unprepared|221 14.4 21.8 10|86|2420|13|62|
+s16557|Frozen morningstar Farms Chik Patties, unprepared|197 11.8 22.9 7|71|2421|13|62|
 s16558|Frozen morningstar Farms Italian Herb Chik'n Pattie, unprepared|236 13.6 31.1 7|100|0|13|62|
-s16560|Frozen morningstar Farms Corn Dog, unprepared|208 11.2 36 3.5|71|2432|13|62|
-s16561|Frozen morningstar Farms Corn Dog Mini, unprepared|219 13.2 32.6 4.7|76|2433|13|62|
-s16565|Morningstar Farms Sausage Style Recipe Crumbles, frozen, unprepared|159 20.2 9.9 4.6|55|2434|13|62|
-s16570|Frozen gardenburger Black Bean Chipotle Burger, unprepared|133 6.5 22 3.9|71|2431|13|62|
-s16579|Frozen gardenburger Original, unprepared|155 7.2 22.1 4.6|71|2431|13|62|
-s16581|Frozen gardenburger Flame Grilled Burger, unprepared|122 15.2 6.8 4.4|96|2435|13|62|
-s16584|Frozen gardenburger Savory Portabella Veggie Burger, unprepared|138 5.9 22.1 3.3|71|2431|13|62|
-s16585|Frozen gardenburger Sun-Dried Tomato Basil Burger, unprepared|137 5.5 23.7 3.6|71|2431|13|62|
-s16586|Frozen gardenburger Veggie Medley Burger, unprepared|121 4.1 24 3.6|71|2431|13|62|
+s16560|Frozen morningstar Farms Corn Dog, unprepared|208 11.2 36 3.5|71|2422|13|62|
+s16561|Frozen morningstar Farms Corn Dog Mini, unprepared|219 13.2 32.6 4.7|76|2423|13|62|
+s16565|Morningstar Farms Sausage Style Recipe Crumbles, frozen, unprepared|159 20.2 9.9 4.6|55|2424|13|62|
+s16570|Frozen gardenburger Black Bean Chipotle Burger, unprepared|133 6.5 22 3.9|71|2421|13|62|
+s16579|Frozen gardenburger Original, unprepared|155 7.2 22.1 4.6|71|2421|13|62|
+s16581|Frozen gardenburger Flame Grilled Burger, unprepared|122 15.2 6.8 4.4|96|2425|13|62|
+s16584|Frozen gardenburger Savory Portabella Veggie Burger, unprepared|138 5.9 22.1 3.3|71|2421|13|62|
+s16585|Frozen gardenburger Sun-Dried Tomato Basil Burger, unprepared|137 5.5 23.7 3.6|71|2421|13|62|
+s16586|Frozen gardenburger Veggie Medley Burger, unprepared|121 4.1 24 3.6|71|2421|13|62|
 s16587|Frozen morningstar Farms Breakfast Sausage Patties Maple Flavored, unprepared|222 26.3 13.6 7.2|100|0|13|62|
-s16588|Frozen morningstar Farms Chik'n Grill Veggie Patties, unprepared|118 12.8 10.2 4.8|67|2436|13|62|
-s16590|Frozen morningstar Farms Bbq Riblets, unprepared|150 11.4 24.6 2.3|142|2437|13|62|
-s16591|Frozen worthington Leanies, unprepared|251 19.5 6.1 16.5|40|2438|13|62|
-s16592|Frozen morningstar Farms California Turk'y Burger, unprepared|155 14.9 12.6 7.7|64|2427|13|62|
-s16593|Morningstar Farms Hot and Spicy Veggie Sausage Patties, frozen, unprepared|185 21.8 8.5 7.4|38|2439|13|62|
-s16594|Morningstar Farms Lasagna with Veggie Sausage, frozen, unprepared|96 7.1 14.4 2.3|284|2440|13|62|
-s16596|Frozen morningstar Farms Grillers Quarter Pound Veggie Burger, unprepared|219 22.8 8.9 10.5|114|2441|13|62|
-s16600|Frozen morningstar Farms Sesame Chik'n Entree, unprepared|116 5.3 17.3 3.5|269|2442|13|62|
-s16601|Frozen morningstar Farms Grillers Chik'n Veggie Patties, unprepared|118 12.8 10.2 4.8|67|2436|13|62|
-s16602|Frozen morningstar Farms Meal Starters Veggie Meatballs, unprepared|158 17.7 9.9 5.8|80|2443|13|62|
-s16603|Frozen morningstar Farms Breakfast Biscuit Sausage, Egg & Cheese, unprepared|257 9.3 37.5 8.1|105|2444|13|62|
-s16606|Frozen morningstar Farms Mediterranean Chickpea, unprepared|200 15.5 19.8 6.5|67|2445|13|62|
-s16607|Frozen morningstar Farms Buffalo Chik Patties, unprepared|255 12.1 25.2 12.8|71|2431|13|62|
-s16608|Frozen morningstar Farms Chik Patties Original, unprepared|197 11.2 20.5 9.1|71|2431|13|62|
-s16609|Frozen morningstar Farms Breakfast Pattie, unprepared|195 23.7 12.6 8.3|38|2446|13|62|
-s16610|Frozen morningstar Farms Roasted Garlic & Quinoa Burger, unprepared|192 10.7 17.8 12.1|67|2429|13|62|
+s16588|Frozen morningstar Farms Chik'n Grill Veggie Patties, unprepared|118 12.8 10.2 4.8|67|2426|13|62|
+s16590|Frozen morningstar Farms Bbq Riblets, unprepared|150 11.4 24.6 2.3|142|2427|13|62|
+s16591|Frozen worthington Leanies, unprepared|251 19.5 6.1 16.5|40|2428|13|62|
+s16592|Frozen morningstar Farms California Turk'y Burger, unprepared|155 14.9 12.6 7.7|64|2417|13|62|
+s16593|Morningstar Farms Hot and Spicy Veggie Sausage Patties, frozen, unprepared|185 21.8 8.5 7.4|38|2429|13|62|
+s16594|Morningstar Farms Lasagna with Veggie Sausage, frozen, unprepared|96 7.1 14.4 2.3|284|2430|13|62|
+s16596|Frozen morningstar Farms Grillers Quarter Pound Veggie Burger, unprepared|219 22.8 8.9 10.5|114|2431|13|62|
+s16600|Frozen morningstar Farms Sesame Chik'n Entree, unprepared|116 5.3 17.3 3.5|269|2432|13|62|
+s16601|Frozen morningstar Farms Grillers Chik'n Veggie Patties, unprepared|118 12.8 10.2 4.8|67|2426|13|62|
+s16602|Frozen morningstar Farms Meal Starters Veggie Meatballs, unprepared|158 17.7 9.9 5.8|80|2433|13|62|
+s16603|Frozen morningstar Farms Breakfast Biscuit Sausage, Egg & Cheese, unprepared|257 9.3 37.5 8.1|105|2434|13|62|
+s16606|Frozen morningstar Farms Mediterranean Chickpea, unprepared|200 15.5 19.8 6.5|67|2435|13|62|
+s16607|Frozen morningstar Farms Buffalo Chik Patties, unprepared|255 12.1 25.2 12.8|71|2421|13|62|
+s16608|Frozen morningstar Farms Chik Patties Original, unprepared|197 11.2 20.5 9.1|71|2421|13|62|
+s16609|Frozen morningstar Farms Breakfast Pattie, unprepared|195 23.7 12.6 8.3|38|2436|13|62|
+s16610|Frozen morningstar Farms Roasted Garlic & Quinoa Burger, unprepared|192 10.7 17.8 12.1|67|2419|13|62|
 s16611|Frozen morningstar Farms Parmesan Garlic Wings, unprepared|227 14.2 24.1 8.6|85|2193|13|62|
 s16613|Frozen morningstar Farms Breakfast Sandwich Veggie Sausage Egg & Cheese English Muffin, unprepared|205 14.3 18.7 9.4|100|0|13|62|
 s16614|Frozen morningstar Farms Breakfast Sandwich Veggie Scramble & Cheese English Muffin, unprepared|149 10.4 18.9 4.8|100|0|13|62|
-s16615|Frozen morningstar Farms Chipotle Black Bean Crumbles, unprepared|122 14.4 10.2 4.1|56|2447|13|62|
-s16616|Frozen morningstar Farms Garden Veggie Nuggets, unprepared|197 9.6 16.9 12.2|80|2448|13|62|
-s16617|Frozen morningstar Farms Spicy Black Bean Enchilada Entree, unprepared|123 5.8 15.9 5.2|255|2449|13|62|
-s16618|Frozen morningstar Farms Spicy Indian Veggie Burger, unprepared|189 9.2 17 11.6|67|2429|13|62|
-s16619|Frozen morningstar Farms Tuscan Greens & Beans, unprepared|112 5.9 11.7 6.3|241|2450|13|62|
-s18476|Kellogg toaster Pastries, Kellogg's Pop Tarts, Blueberry|412 4.6 68.4 13.3|52|2451|3|62|
-s18477|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted blueberry|391 4.6 71.8 10|52|2451|3|62|
-s18478|Kellogg toaster Pastries, Kellogg's Pop Tarts, Brown sugar cinnamon|438 5.4 64.4 18.4|50|2452|3|62|
-s18479|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted brown sugar cinnamon|417 4.6 69 13.8|50|2452|3|62|
-s18481|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted cherry|397 4.2 72 10.2|52|2451|3|62|
-s18482|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted chocolate fudge|384 4.9 70.4 9.3|52|2451|3|62|
-s18486|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted raspberry|399 4.2 71.6 10.6|52|2451|3|62|
-s18487|Kellogg toaster Pastries, Kellogg's Pop Tarts, S'mores|392 6.2 69.6 10.5|52|2451|3|62|
-s18488|Kellogg toaster Pastries, Kellogg's Pop Tarts, Strawberry|398 4.7 71.1 10.5|52|2451|3|62|
-s18489|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted strawberry|390 4.1 71.7 9.8|52|2451|3|62|
-s18490|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted wild berry|390 4 72.4 9.5|52|2451|3|62|
-s18494|Kellogg toaster Pastries, Kellogg's Low Fat Pop Tarts, Frosted brown sugar cinnamon|366 4.7 73.7 5.9|50|2452|3|62|
-s18497|Kellogg toaster Pastries, Kellogg's Low Fat Pop Tarts, Frosted strawberry|363 4.2 74.4 5.4|50|2452|3|62|
-s18499|Kellogg's Eggo, Buttermilk Pancake|245 5.3 38.6 8|116|2453|3|62|
-s18501|Kellogg, Kellog's Nutri-Grain Cereal Bars, Mixed Berry|370 4.3 72.8 7.6|116|2453|3|62|
-s18505|Eggo kellogg's, Waffles, Homestyle, Low Fat|229 6.3 44.9 3.5|70|2454|3|62|
-s18506|Eggo kellogg's, Nutri-Grain, Waffles, Low Fat|201 6.5 39 3.5|70|2455|3|62|
-s18507|Kellogg's Eggo Lowfat Blueberry Nutri-Grain Waffles|208 6 42.7 2.8|35|2456|3|62|
-s18513|Archway Home Style Cookies, Sugar Free Oatmeal|442 5.5 67.2 20.9|24|2457|3|62|
-s18522|Archway Home Style Cookies, Chocolate Chip Ice Box|497 4.3 65 24.4|24|2457|3|62|
-s18524|Archway Home Style Cookies, Coconut Macaroon|460 3 61.2 22.6|22|2458|3|62|
-s18527|Archway Home Style Cookies, Date Filled Oatmeal|400 4.7 68.2 12.1|25|2459|3|62|
-s18528|Archway Home Style Cookies, Dutch Cocoa|431 4.5 69.4 15|24|2457|3|62|
-s18529|Archway Home Style Cookies, Frosty Lemon|430 4.4 64.8 17.1|26|2250|3|62|
+s16615|Frozen morningstar Farms Chipotle Black Bean Crumbles, unprepared|122 14.4 10.2 4.1|56|2437|13|62|
+s16616|Frozen morningstar Farms Garden Veggie Nuggets, unprepared|197 9.6 16.9 12.2|80|2438|13|62|
+s16617|Frozen morningstar Farms Spicy Black Bean Enchilada Entree, unprepared|123 5.8 15.9 5.2|255|2439|13|62|
+s16618|Frozen morningstar Farms Spicy Indian Veggie Burger, unprepared|189 9.2 17 11.6|67|2419|13|62|
+s16619|Frozen morningstar Farms Tuscan Greens & Beans, unprepared|112 5.9 11.7 6.3|241|2440|13|62|
+s18476|Kellogg toaster Pastries, Kellogg's Pop Tarts, Blueberry|412 4.6 68.4 13.3|52|2441|3|62|
+s18477|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted blueberry|391 4.6 71.8 10|52|2441|3|62|
+s18478|Kellogg toaster Pastries, Kellogg's Pop Tarts, Brown sugar cinnamon|438 5.4 64.4 18.4|50|2442|3|62|
+s18479|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted brown sugar cinnamon|417 4.6 69 13.8|50|2442|3|62|
+s18481|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted cherry|397 4.2 72 10.2|52|2441|3|62|
+s18482|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted chocolate fudge|384 4.9 70.4 9.3|52|2441|3|62|
+s18486|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted raspberry|399 4.2 71.6 10.6|52|2441|3|62|
+s18487|Kellogg toaster Pastries, Kellogg's Pop Tarts, S'mores|392 6.2 69.6 10.5|52|2441|3|62|
+s18488|Kellogg toaster Pastries, Kellogg's Pop Tarts, Strawberry|398 4.7 71.1 10.5|52|2441|3|62|
+s18489|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted strawberry|390 4.1 71.7 9.8|52|2441|3|62|
+s18490|Kellogg toaster Pastries, Kellogg's Pop Tarts, Frosted wild berry|390 4 72.4 9.5|52|2441|3|62|
+s18494|Kellogg toaster Pastries, Kellogg's Low Fat Pop Tarts, Frosted brown sugar cinnamon|366 4.7 73.7 5.9|50|2442|3|62|
+s18497|Kellogg toaster Pastries, Kellogg's Low Fat Pop Tarts, Frosted strawberry|363 4.2 74.4 5.4|50|2442|3|62|
+s18499|Kellogg's Eggo, Buttermilk Pancake|245 5.3 38.6 8|116|2443|3|62|
+s18501|Kellogg, Kellog's Nutri-Grain Cereal Bars, Mixed Berry|370 4.3 72.8 7.6|116|2443|3|62|
+s18505|Eggo kellogg's, Waffles, Homestyle, Low Fat|229 6.3 44.9 3.5|70|2444|3|62|
+s18506|Eggo kellogg's, Nutri-Grain, Waffles, Low Fat|201 6.5 39 3.5|70|2445|3|62|
+s18507|Kellogg's Eggo Lowfat Blueberry Nutri-Grain Waffles|208 6 42.7 2.8|35|2446|3|62|
+s18513|Archway Home Style Cookies, Sugar Free Oatmeal|442 5.5 67.2 20.9|24|2447|3|62|
+s18522|Archway Home Style Cookies, Chocolate Chip Ice Box|497 4.3 65 24.4|24|2447|3|62|
+s18524|Archway Home Style Cookies, Coconut Macaroon|460 3 61.2 22.6|22|2448|3|62|
+s18527|Archway Home Style Cookies, Date Filled Oatmeal|400 4.7 68.2 12.1|25|2449|3|62|
+s18528|Archway Home Style Cookies, Dutch Cocoa|431 4.5 69.4 15|24|2447|3|62|
+s18529|Archway Home Style Cookies, Frosty Lemon|430 4.4 64.8 17.1|26|2246|3|62|
 s18532|Archway Home Style Cookies, Iced Molasses|420 3.5 69.1 14.4|28|2173|3|62|
 s18533|Archway Home Style Cookies, Iced Oatmeal|435 4.9 66.8 16.5|28|2173|3|62|
-s18535|Archway Home Style Cookies, Molasses|403 4.3 69.4 12.1|26|2250|3|62|
-s18537|Archway Home Style Cookies, Oatmeal|421 5.5 68.2 14.1|25|2459|3|62|
-s18538|Archway Home Style Cookies, Oatmeal Raisin|406 5.2 69.3 12.1|26|2250|3|62|
-s18539|Archway Home Style Cookies, Old Fashioned Molasses|406 4.3 70.6 11.8|26|2250|3|62|
-s18540|Archway Home Style Cookies, Old Fashioned Windmill Cookies|468 5.2 72.2 17.6|20|2460|3|62|
-s18541|Archway Home Style Cookies, Peanut Butter|480 9 58.5 24.3|21|2294|3|62|
-s18544|Archway Home Style Cookies, Raspberry Filled|400 4.4 65.9 13.3|25|2459|3|62|
-s18547|Archway Home Style Cookies, Strawberry Filled|400 4.4 65.9 13.3|25|2459|3|62|
-s18562|Archway Home Style Cookies, Reduced Fat Ginger Snaps|424 4.7 76.2 11.1|32|2255|3|62|
+s18535|Archway Home Style Cookies, Molasses|403 4.3 69.4 12.1|26|2246|3|62|
+s18537|Archway Home Style Cookies, Oatmeal|421 5.5 68.2 14.1|25|2449|3|62|
+s18538|Archway Home Style Cookies, Oatmeal Raisin|406 5.2 69.3 12.1|26|2246|3|62|
+s18539|Archway Home Style Cookies, Old Fashioned Molasses|406 4.3 70.6 11.8|26|2246|3|62|
+s18540|Archway Home Style Cookies, Old Fashioned Windmill Cookies|468 5.2 72.2 17.6|20|2353|3|62|
+s18541|Archway Home Style Cookies, Peanut Butter|480 9 58.5 24.3|21|2289|3|62|
+s18544|Archway Home Style Cookies, Raspberry Filled|400 4.4 65.9 13.3|25|2449|3|62|
+s18547|Archway Home Style Cookies, Strawberry Filled|400 4.4 65.9 13.3|25|2449|3|62|
+s18562|Archway Home Style Cookies, Reduced Fat Ginger Snaps|424 4.7 76.2 11.1|32|2251|3|62|
 s18567|Kraft, Stove Top Stuffing Mix Chicken Flavor|381 12.6 73.1 4.1|28|2173|3|62|
-s18603|Dry george Weston Bakeries, Brownberry Sage and Onion Stuffing Mix|390 13.3 72.7 5.1|67|2445|3|62|
-s18608|Keebler Chocolate Graham Selects|465 7.1 71.8 16.6|31|2248|3|62|
-s18609|Vanilla Wafers keebler|462 4 73.1 17.4|30|2461|3|62|
-s18610|Dry continental Mills, Krusteaz Almond Poppyseed Muffin Mix, Artificially Flavored|418 5.6 75.6 10.3|40|2280|3|62|
-s18612|Mckee Baking, Little Debbie Nutty Bars, Wafers with Peanut Butter, Chocolate Covered|548 8 55.2 32.8|57|2281|3|62|
+s18603|Dry george Weston Bakeries, Brownberry Sage and Onion Stuffing Mix|390 13.3 72.7 5.1|67|2435|3|62|
+s18608|Keebler Chocolate Graham Selects|465 7.1 71.8 16.6|31|2244|3|62|
+s18609|Vanilla Wafers keebler|462 4 73.1 17.4|30|2450|3|62|
+s18610|Dry continental Mills, Krusteaz Almond Poppyseed Muffin Mix, Artificially Flavored|418 5.6 75.6 10.3|40|2276|3|62|
+s18612|Mckee Baking, Little Debbie Nutty Bars, Wafers with Peanut Butter, Chocolate Covered|548 8 55.2 32.8|57|2232|3|62|
 s18614|Dry martha White Foods, Martha White's Chewy Fudge Brownie Mix|407 4.4 83.6 6.2|28|2173|3|62|
-s18615|Dry martha White Foods, Martha White's Buttermilk Biscuit Mix|388 7.8 59.4 13.2|41|2289|3|62|
-s18616|Mission Foods, Mission Flour Tortillas, Soft Taco, 8 inch|287 8.7 49.6 6|51|2282|3|62|
+s18615|Dry martha White Foods, Martha White's Buttermilk Biscuit Mix|388 7.8 59.4 13.2|41|2284|3|62|
+s18616|Mission Foods, Mission Flour Tortillas, Soft Taco, 8 inch|287 8.7 49.6 6|51|2277|3|62|
 s18617|Nabisco Grahams Crackers|424 7 76.2 10|28|2173|3|62|
-s18619|Nabisco Oreo Crunchies, Cookie Crumb Topping|476 4.8 70.2 21.5|11|2462|3|62|
-s18621|Nabisco Ritz Crackers|492 7.2 63.5 23.2|3|2463|3|62|
-s18629|Buttermilk Biscuits pillsbury, Artificial Flavor, refrigerated dough|236 6.4 47.1 2.8|64|2464|3|62|
-s18630|Chocolate Chip Cookies pillsbury, refrigerated dough|450 3.8 60.8 21.3|38|2465|3|62|
-s18631|Crusty French Loaf pillsbury, refrigerated dough|243 8.6 46.4 2.9|52|2241|3|62|
+s18619|Nabisco Oreo Crunchies, Cookie Crumb Topping|476 4.8 70.2 21.5|11|2451|3|62|
+s18621|Nabisco Ritz Crackers|492 7.2 63.5 23.2|3|2452|3|62|
+s18629|Buttermilk Biscuits pillsbury, Artificial Flavor, refrigerated dough|236 6.4 47.1 2.8|64|2453|3|62|
+s18630|Chocolate Chip Cookies pillsbury, refrigerated dough|450 3.8 60.8 21.3|38|2415|3|62|
+s18631|Crusty French Loaf pillsbury, refrigerated dough|243 8.6 46.4 2.9|52|2237|3|62|
 s18632|Dry pillsbury, Traditional Fudge Brownie Mix|441 4.8 78.3 12.1|30|6|3|62|
-s18633|Buttermilk Biscuits pillsbury Grands, refrigerated dough|293 6.2 42.4 11.3|34|2466|3|62|
-s18634|Pillsbury Golden Layer Buttermilk Biscuits, Artificial Flavor, refrigerated dough|307 5.9 41.2 13.2|34|2308|3|62|
-s18635|Pillsbury, Cinnamon Rolls with Icing, refrigerated dough|330 4.3 53.4 11.3|44|2467|3|62|
+s18633|Buttermilk Biscuits pillsbury Grands, refrigerated dough|293 6.2 42.4 11.3|34|2454|3|62|
+s18634|Pillsbury Golden Layer Buttermilk Biscuits, Artificial Flavor, refrigerated dough|307 5.9 41.2 13.2|34|2303|3|62|
+s18635|Pillsbury, Cinnamon Rolls with Icing, refrigerated dough|330 4.3 53.4 11.3|44|2455|3|62|
 s18637|Dry kraft Foods, Shake 'N' Bake Original Recipe, Coating for Pork|377 6.1 79.8 3.7|28|2173|3|62|
-s18639|George Weston Bakeries, Thomas English Muffins|232 8 46 1.8|57|2281|3|62|
-s18640|Frozen weight Watcher heinz, Chocolate Eclair|241 4.4 40.3 6.9|59|2468|3|62|
-s18641|Interstate Brands Corp, Wonder Hamburger Rolls|273 8.1 50.8 4.2|43|2272|3|62|
-s18642|Dry general Mills, Betty Crocker Supermoist Yellow Cake Mix|413 3.8 81.3 8.1|43|2272|3|62|
-s18651|Nabisco Snackwell's Fat Free Devil's Food Cookie Cakes|305 5 74.3 1.1|16|2292|3|62|
-s18930|Bakery usda Commodity, Flour Mix|400 8.5 62.5 12.9|40|2280|3|62|
-s18931|Bakery usda Commodity, Flour Mix Low-fat|361 9.1 70.6 4.7|40|2280|3|62|
-s18957|Pound cake, Bimbo Bakeries Usa, Panque Casero, home baked style;Latino food|418 6.6 48.9 21.7|39|2469|3|62|
-s18958|LA Ricura pan Dulce, Salpora de Arroz con Azucar, cookie-like, contains wheat flour and rice flour;Latino rice cookies|445 8.8 66.3 16.1|42|2470|3|62|
-s18960|Snack crackers, Goya Crackers;Latino food|433 14.3 64.4 13.4|30|2471|3|62|
-s18961|Cream crackers, Gamesa Sabrosas;Latino food|484 7 64.6 20.4|31|2472|3|62|
-s18962|Cream crackers, LA Moderna Rikis Cream Crackers|464 7.2 64.9 19.5|32|2472|3|62|
-s18974|Tlc kashi, Honey Sesame Crackers|398 8.7 72.2 10.4|30|2473|3|62|
-s18975|Tlc kashi, Original 7-Grain Crackers|385 13.9 63.2 11.9|30|2474|3|62|
-s18976|Tlc kashi, Country Cheddar Crackers|445 9.8 68 15.5|30|2475|3|62|
-s18977|Tlc kashi, Toasted Asiago Crackers|420 12.7 66.4 13.8|31|2476|3|62|
-s18978|Blueberry Waffle kashi|192 5.7 34.6 7.1|72|2477|3|62|
-s18979|Kashi, H2H Woven Wheat Cracker, Original|396 10.6 73.4 11.6|30|2478|3|62|
-s18980|Original Waffle kashi|197 6 35.4 7.4|72|2477|3|62|
-s18981|Tlc kashi, Fire Roasted Vegetable Crackers|389 12 64.6 12.2|30|2474|3|62|
-s18982|Kashi, H2H Woven Wheat Cracker, Roasted Garlic|440 10.5 73.2 11.7|30|2478|3|62|
-s18983|Austin, Cheddar Cheese on Wheat Crackers, sandwich-type|495 7.9 61.4 24.5|39|2479|3|62|
-s18984|Austin, Cheddar Cheese on Cheese Crackers, sandwich-type|494 7.5 60 24.9|39|2479|3|62|
-s18985|Austin, Chocolatey Peanut Butter Crackers, sandwich-type|479 7.7 66.2 20.8|39|2479|3|62|
-s18986|Austin, Grilled Cheese on Wafer Crackers, sandwich-type|493 7.9 62 23.8|39|2479|3|62|
-s18987|Austin, Cheddar Cheese on Cheese Crackers, sandwich-type, reduced fat|461 7.8 68 17.5|36|2480|3|62|
-s18988|Austin, Peanut Butter on Cheese Crackers, sandwich-type, reduced fat|461 9.7 66.3 17.9|36|2480|3|62|
-s18989|Austin, Peanut Butter on Toasty Crackers, sandwich-type, reduced fat|463 9.5 67.2 18|36|2480|3|62|
-s18990|Austin, PB & J Crackers, sandwich-type|484 7.6 65.7 21.7|39|2479|3|62|
-s18991|Barbara Dee, Winter Mints Cookies|515 3.9 67.1 26|31|2481|3|62|
-s18992|Beanatural kellogg's, Original 3-Bean Chips|487 22.9 46.5 25.3|28|2482|3|62|
-s18993|Bear Naked, Double Chocolate Cookies|423 6.6 66.9 16.9|30|2483|3|62|
-s18994|Bear Naked, Fruit & Nut Cookies|443 7.5 61.6 21.4|30|2483|3|62|
-s18995|Eggo kellogg's, Biscuit Scramblers, Bacon, Egg & Cheese|258 8.8 38.3 7.9|105|2484|3|62|
-s18996|Eggo kellogg's, Biscuit Scramblers, Egg & Cheese|254 8.8 38.3 7.6|105|2484|3|62|
-s18997|Eggo kellogg's, French Toaster Sticks, Cinnamon|250 4.8 42.6 6.9|90|2410|3|62|
-s18998|Eggo kellogg's, French Toaster Sticks, Original|239 5.3 39.4 7|90|2410|3|62|
-s18999|Eggo kellogg's, Mini Muffin Tops, Blueberry|293 5 45.8 10.2|46|2485|3|62|
-s19000|Tiger's Milk Bar schiff|422 16.8 56.5 14.3|40|2280|3|62|
-s19001|Toblerone candies, milk chocolate with honey and almond nougat|525 5.7 61.2 28.6|35|2486|3|62|
-s19009|Plain kraft snacks, Cornnuts|446 8.5 71.9 15.6|28|2487|21|62|
-s19029|Smucker's Magic Shell topping|609 2.9 50.1 44.1|40|2280|3|62|
-s19033|General Mills snacks, Chex Mix, traditional flavor|428 8.8 75.7 10|28|2488|21|62|
-s19049|M&M Mars snacks, Combos Snacks Cheddar Cheese Pretzel|463 9.9 66.5 16.9|28|2489|21|62|
-s19064|Tootsie Roll candies, chocolate-flavor roll|387 1.6 87.7 3.3|40|2490|3|62|
-s19065|Candies, Almond Joy Candy Bar|479 4.1 59.5 26.9|49|2491|3|62|
-s19067|Twizzlers Cherry Bites candies|338 3 79.4 1.7|40|2492|3|62|
-s19068|Nestle candies, Bit-O'-Honey Candy Chews|375 2 80.9 7.5|40|2493|3|62|
-s19069|Nestle candies, Butterfinger Bar|459 5.4 72.9 18.9|60|2494|3|62|
-s19075|Caramello Candy Bar candies|462 6.2 63.8 21.2|35|2495|3|62|
-s19084|Candies, Hershey's Golden Almond Solitaires|569 12 46.9 37.1|41|2496|3|62|
-s19091|York Peppermint Pattie candies|384 2.2 81 7.2|43|2497|3|62|
-s19092|Candies, Twizzlers Nibs Cherry Bits|347 2.3 79.4 2.6|40|2498|3|62|
-s19093|Candies, Symphony Milk Chocolate Bar|531 8.5 58 30.6|42|2499|3|62|
-s19098|Candies, 5TH Avenue Candy Bar|482 8.8 62.7 24|56|2500|3|62|
-s19105|Nestle candies, Goobers Chocolate Covered Peanuts|512 9.7 53 34|39|2501|3|62|
-s19109|Candies, Kit Kat Wafer Bar|518 6.5 64.6 26|42|2502|3|62|
-s19110|Krackel Chocolate Bar candies|512 6.6 64 26.6|41|2503|3|62|
-s19111|Nestle candies, Baby Ruth Bar|459 5.4 64.8 21.6|60|2504|3|62|
-s19112|Candies, Twizzlers Strawberry Twists Candy|348 2.6 79.2 2.3|45|2505|3|62|
-s19115|Mars Snackfood US candies, Mars Almond Bar|467 8.1 62.7 23|50|2506|3|62|
-s19118|Nestle candies, OH Henry! Bar|462 7.7 65.5 23|57|2507|3|62|
-s19119|Nestle candies, Chunky Bar|475 7.5 60 27.5|40|2508|3|62|
-s19130|Candies, Hershey's Pot OF Gold Almond Bar|577 12.8 44.9 38.5|78|2509|3|62|
-s19135|Mars Snackfood US candies, Milky Way Bar|456 4 71.2 17.2|58|2510|3|62|
-s19136|Candies, Hershey's Skor Toffee Bar|541 3.1 63.7 30.4|39|2511|3|62|
-s19139|Baking chocolate, Mars Snackfood US, M&M's Semisweet Chocolate Mini Baking Bits|517 4.4 66 26.2|14|2512|3|62|
-s19140|Mars Snackfood US candies, M&M's Peanut Chocolate Candies|515 9.6 60.5 26.1|54|2513|3|62|
-s19141|Mars Snackfood US candies, M&M's Milk Chocolate Candies|492 4.3 71.2 21.1|48|2514|3|62|
-s19142|Mounds Candy Bar candies|486 4.6 58.6 26.6|19|2515|3|62|
-s19143|Candies, MR. Goodbar Chocolate Bar|538 10.2 54.3 33.2|49|2516|3|62|
-s19144|Nestle candies, 100 Grand Bar|468 2.5 71 19.3|43|2517|3|62|
-s19145|Nestle candies, Crunch Bar and Dessert Topping|500 5 67 26|44|2518|3|62|
-s19146|Baking chocolate, Mars Snackfood US, M&M's Milk Chocolate Mini Baking Bits|502 4.8 68.4 23.4|14|2519|3|62|
-s19149|Nestle candies, Raisinets Chocolate Covered Raisins|422 4.4 71 17|45|2520|3|62|
-s19150|Candies, Reese's Peanut Butter Cups|515 10.2 55.4 30.5|17|2521|3|62|
-s19151|Reese's Pieces Candy candies|497 12.5 59.9 24.8|47|2522|3|62|
-s19152|Candies, Rolo Caramels in Milk Chocolate|474 5.1 68 20.9|48|2523|3|62|
-s19153|Nestle candies, After Eight Mints|432 1.7 79.5 11.9|42|2524|3|62|
-s19155|Mars Snackfood US candies, Snickers Bar|491 7.5 61.5 23.9|57|2525|3|62|
-s19156|Mars Snackfood US candies, Starburst Fruit Chews, Original fruits|408 0.4 82.6 8.2|40|2526|3|62|
-s19157|Mars Snackfood US candies, M&M's Minis Milk Chocolate Candies|502 4.8 68.4 23.4|30|2527|3|62|
-s19159|Mars Snackfood US candies, 3 Musketeers Bar|436 2.6 77.8 12.8|60|2528|3|62|
-s19160|Mars Snackfood US candies, Twix Caramel Cookie Bars|502 4.9 64.8 24.9|57|2529|3|62|
-s19161|Mars Snackfood US candies, Twix Peanut Butter Cookie Bars|536 9.2 54.2 32.7|54|2530|3|62|
-s19162|Whatchamacallit Candy Bar candies|494 8 63.2 23.7|48|2531|3|62|
-s19164|Candies, Special Dark Chocolate Bar|556 5.5 60.5 32.4|41|2532|3|62|
-s19171|Dry powder cocoa, unsweetened, Hershey's European Style Cocoa|410 20 60 10|5|2533|3|62|
-s19181|York Bites candies|394 1.8 81.6 7.3|39|2534|3|62|
-s19236|Candies, Hershey's Milk Chocolate With Almond Bites|568 9.8 51.7 35.7|39|2535|3|62|
-s19238|Reese's Bites candies|521 11.3 55.2 29.9|39|2536|3|62|
-s19239|Candies, Reese's Nutrageous Candy Bar|517 11.3 52.8 32.1|54|2537|3|62|
-s19243|Heath Bites candies|530 3.9 63.4 30.4|39|2534|3|62|
-s19248|Hershey's candies, Almond Joy Bites|563 5.6 57.5 34.5|40|2492|3|62|
-s19249|Hershey candies, Reesesticks crispy wafers, peanut butter, milk chocolate|521 9.5 55.4 31.3|42|2538|3|62|
-s19250|Hershey candies, Kit Kat Big Kat Bar|520 6.2 63.6 27.8|55|2539|3|62|
-s19252|Reese's candies, Fast Break, milk chocolate peanut butter and soft nougats|474 8.7 61.6 23.4|56|2246|3|62|
-s19254|Mars Snackfood US candies, Dove Milk Chocolate|546 5.9 59.8 31.7|37|2540|3|62|
-s19255|Mars Snackfood US candies, Dove Dark Chocolate|520 5.2 59.4 32.5|37|2541|3|62|
-s19256|Mars Snackfood US candies, Milky Way Caramels, milk chocolate covered|463 4.3 68.5 19.2|44|2542|3|62|
-s19258|Mars Snackfood US candies, Milky Way Caramels. dark chocolate covered|458 3.8 67.6 20.4|44|2542|3|62|
-s19269|General Mills snacks, Betty Crocker Fruit Roll Ups, berry flavored, with vitamin C|373 0.1 85.2 3.5|28|2543|21|62|
-s19272|Farley Candy snacks, Farley Fruit Snacks, with vitamins A, C, and E|341 4.4 80.9 0|26|2544|21|62|
-s19273|Sunkist snacks, Sunkist Fruit Roll, strawberry, with vitamins A, C, and E|342 0.6 82.7 1|21|2545|21|62|
-s19292|Mars Snackfood US candies, M&M's Crispy Chocolate Candies|475 4.3 72.4 19.3|47|2546|3|62|
-s19295|Mars Snackfood US candies, Snickers Munch bar|536 15.3 43.6 36.2|40|2547|3|62|
-s19302|Mars Snackfood US candies, Snickers Almond bar|472 5.4 64.7 22.4|50|2548|3|62|
-s19306|Mars Snackfood US candies, Pop'ables Snickers Brand Bite Size Candies|480 7.2 61.1 24.3|39|2549|3|62|
-s19307|Mars Snackfood US candies, Pop'ables Milky Way Brand Bite Size Candies|463 3.3 71.9 18|39|2549|3|62|
-s19308|Mars Snackfood US candies, Pop'ables 3 Musketeers Brand Bite Size Candies|443 2.6 75.9 15.2|41|2550|3|62|
-s19309|Mars Snackfood US candies, Starburst Fruit Chews, Fruit and Creme|408 0.4 82.4 8.4|40|2551|3|62|
-s19313|Mars Snackfood US candies, Starburst Fruit Chews, Tropical fruits|409 0.4 82.8 8.3|40|2526|3|62|
-s19315|Mars Snackfood US candies, Starburst Sour Fruit Chews|400 0.4 79.7 7.8|59|2552|3|62|
-s19326|Mars Snackfood US candies, Cocoavia Chocolate Bar|539 5.8 63 29.3|22|2553|3|62|
-s19327|Mars Snackfood US candies, Cocoavia Blueberry and Almond Chocolate Bar|525 6.4 60.4 28.7|22|2553|3|62|
-s19328|Mars Snackfood US candies, Cocoavia Crispy Chocolate Bar|517 8.2 62.1 26.2|20|2554|3|62|
-s19337|Tabletop sweeteners, aspartame, Equal, packets|365 2.2 89.1 0|4|2555|3|62|
+s18639|George Weston Bakeries, Thomas English Muffins|232 8 46 1.8|57|2232|3|62|
+s18640|Frozen weight Watcher heinz, Chocolate Eclair|241 4.4 40.3 6.9|59|2456|3|62|
+s18641|Interstate Brands Corp, Wonder Hamburger Rolls|273 8.1 50.8 4.2|43|2268|3|62|
+s18642|Dry general Mills, Betty Crocker Supermoist Yellow Cake Mix|413 3.8 81.3 8.1|43|2268|3|62|
+s18651|Nabisco Snackwell's Fat Free Devil's Food Cookie Cakes|305 5 74.3 1.1|16|2287|3|62|
+s18930|Bakery usda Commodity, Flour Mix|400 8.5 62.5 12.9|40|2276|3|62|
+s18931|Bakery usda Commodity, Flour Mix Low-fat|361 9.1 70.6 4.7|40|2276|3|62|
+s18957|Pound cake, Bimbo Bakeries Usa, Panque Casero, home baked style;Latino food|418 6.6 48.9 21.7|39|2457|3|62|
+s18958|LA Ricura pan Dulce, Salpora de Arroz con Azucar, cookie-like, contains wheat flour and rice flour;Latino rice cookies|445 8.8 66.3 16.1|42|2458|3|62|
+s18960|Snack crackers, Goya Crackers;Latino food|433 14.3 64.4 13.4|30|2459|3|62|
+s18961|Cream crackers, Gamesa Sabrosas;Latino food|484 7 64.6 20.4|31|2460|3|62|
+s18962|Cream crackers, LA Moderna Rikis Cream Crackers|464 7.2 64.9 19.5|32|2460|3|62|
+s18974|Tlc kashi, Honey Sesame Crackers|398 8.7 72.2 10.4|30|2461|3|62|
+s18975|Tlc kashi, Original 7-Grain Crackers|385 13.9 63.2 11.9|30|2462|3|62|
+s18976|Tlc kashi, Country Cheddar Crackers|445 9.8 68 15.5|30|2463|3|62|
+s18977|Tlc kashi, Toasted Asiago Crackers|420 12.7 66.4 13.8|31|2464|3|62|
+s18978|Blueberry Waffle kashi|192 5.7 34.6 7.1|72|2465|3|62|
+s18979|Kashi, H2H Woven Wheat Cracker, Original|396 10.6 73.4 11.6|30|2466|3|62|
+s18980|Original Waffle kashi|197 6 35.4 7.4|72|2465|3|62|
+s18981|Tlc kashi, Fire Roasted Vegetable Crackers|389 12 64.6 12.2|30|2462|3|62|
+s18982|Kashi, H2H Woven Wheat Cracker, Roasted Garlic|440 10.5 73.2 11.7|30|2466|3|62|
+s18983|Austin, Cheddar Cheese on Wheat Crackers, sandwich-type|495 7.9 61.4 24.5|39|2467|3|62|
+s18984|Austin, Cheddar Cheese on Cheese Crackers, sandwich-type|494 7.5 60 24.9|39|2467|3|62|
+s18985|Austin, Chocolatey Peanut Butter Crackers, sandwich-type|479 7.7 66.2 20.8|39|2467|3|62|
+s18986|Austin, Grilled Cheese on Wafer Crackers, sandwich-type|493 7.9 62 23.8|39|2467|3|62|
+s18987|Austin, Cheddar Cheese on Cheese Crackers, sandwich-type, reduced fat|461 7.8 68 17.5|36|2468|3|62|
+s18988|Austin, Peanut Butter on Cheese Crackers, sandwich-type, reduced fat|461 9.7 66.3 17.9|36|2468|3|62|
+s18989|Austin, Peanut Butter on Toasty Crackers, sandwich-type, reduced fat|463 9.5 67.2 18|36|2468|3|62|
+s18990|Austin, PB & J Crackers, sandwich-type|484 7.6 65.7 21.7|39|2467|3|62|
+s18991|Barbara Dee, Winter Mints Cookies|515 3.9 67.1 26|31|2469|3|62|
+s18992|Beanatural kellogg's, Original 3-Bean Chips|487 22.9 46.5 25.3|28|2470|3|62|
+s18993|Bear Naked, Double Chocolate Cookies|423 6.6 66.9 16.9|30|2471|3|62|
+s18994|Bear Naked, Fruit & Nut Cookies|443 7.5 61.6 21.4|30|2471|3|62|
+s18995|Eggo kellogg's, Biscuit Scramblers, Bacon, Egg & Cheese|258 8.8 38.3 7.9|105|2472|3|62|
+s18996|Eggo kellogg's, Biscuit Scramblers, Egg & Cheese|254 8.8 38.3 7.6|105|2472|3|62|
+s18997|Eggo kellogg's, French Toaster Sticks, Cinnamon|250 4.8 42.6 6.9|90|2400|3|62|
+s18998|Eggo kellogg's, French Toaster Sticks, Original|239 5.3 39.4 7|90|2400|3|62|
+s18999|Eggo kellogg's, Mini Muffin Tops, Blueberry|293 5 45.8 10.2|46|2473|3|62|
+s19000|Tiger's Milk Bar schiff|422 16.8 56.5 14.3|40|2276|3|62|
+s19001|Toblerone candies, milk chocolate with honey and almond nougat|525 5.7 61.2 28.6|35|2474|3|62|
+s19009|Plain kraft snacks, Cornnuts|446 8.5 71.9 15.6|28|2475|21|62|
+s19029|Smucker's Magic Shell topping|609 2.9 50.1 44.1|40|2276|3|62|
+s19033|General Mills snacks, Chex Mix, traditional flavor|428 8.8 75.7 10|28|2476|21|62|
+s19049|M&M Mars snacks, Combos Snacks Cheddar Cheese Pretzel|463 9.9 66.5 16.9|28|2477|21|62|
+s19064|Tootsie Roll candies, chocolate-flavor roll|387 1.6 87.7 3.3|40|2478|3|62|
+s19065|Candies, Almond Joy Candy Bar|479 4.1 59.5 26.9|49|2479|3|62|
+s19067|Twizzlers Cherry Bites candies|338 3 79.4 1.7|40|2480|3|62|
+s19068|Nestle candies, Bit-O'-Honey Candy Chews|375 2 80.9 7.5|40|2276|3|62|
+s19069|Nestle candies, Butterfinger Bar|459 5.4 72.9 18.9|60|2481|3|62|
+s19075|Caramello Candy Bar candies|462 6.2 63.8 21.2|35|2482|3|62|
+s19084|Candies, Hershey's Golden Almond Solitaires|569 12 46.9 37.1|41|2483|3|62|
+s19091|York Peppermint Pattie candies|384 2.2 81 7.2|43|2484|3|62|
+s19092|Candies, Twizzlers Nibs Cherry Bits|347 2.3 79.4 2.6|40|2485|3|62|
+s19093|Candies, Symphony Milk Chocolate Bar|531 8.5 58 30.6|42|2486|3|62|
+s19098|Candies, 5TH Avenue Candy Bar|482 8.8 62.7 24|56|2487|3|62|
+s19105|Nestle candies, Goobers Chocolate Covered Peanuts|512 9.7 53 34|39|2488|3|62|
+s19109|Candies, Kit Kat Wafer Bar|518 6.5 64.6 26|42|2489|3|62|
+s19110|Krackel Chocolate Bar candies|512 6.6 64 26.6|41|2490|3|62|
+s19111|Nestle candies, Baby Ruth Bar|459 5.4 64.8 21.6|60|2491|3|62|
+s19112|Candies, Twizzlers Strawberry Twists Candy|348 2.6 79.2 2.3|45|2492|3|62|
+s19115|Mars Snackfood US candies, Mars Almond Bar|467 8.1 62.7 23|50|2493|3|62|
+s19118|Nestle candies, OH Henry! Bar|462 7.7 65.5 23|57|2494|3|62|
+s19119|Nestle candies, Chunky Bar|475 7.5 60 27.5|40|2276|3|62|
+s19130|Candies, Hershey's Pot OF Gold Almond Bar|577 12.8 44.9 38.5|78|2495|3|62|
+s19135|Mars Snackfood US candies, Milky Way Bar|456 4 71.2 17.2|58|2496|3|62|
+s19136|Candies, Hershey's Skor Toffee Bar|541 3.1 63.7 30.4|39|2497|3|62|
+s19139|Baking chocolate, Mars Snackfood US, M&M's Semisweet Chocolate Mini Baking Bits|517 4.4 66 26.2|14|2498|3|62|
+s19140|Mars Snackfood US candies, M&M's Peanut Chocolate Candies|515 9.6 60.5 26.1|54|2499|3|62|
+s19141|Mars Snackfood US candies, M&M's Milk Chocolate Candies|492 4.3 71.2 21.1|48|2500|3|62|
+s19142|Mounds Candy Bar candies|486 4.6 58.6 26.6|19|2501|3|62|
+s19143|Candies, MR. Goodbar Chocolate Bar|538 10.2 54.3 33.2|49|2502|3|62|
+s19144|Nestle candies, 100 Grand Bar|468 2.5 71 19.3|43|2503|3|62|
+s19145|Nestle candies, Crunch Bar and Dessert Topping|500 5 67 26|44|2504|3|62|
+s19146|Baking chocolate, Mars Snackfood US, M&M's Milk Chocolate Mini Baking Bits|502 4.8 68.4 23.4|14|2184|3|62|
+s19149|Nestle candies, Raisinets Chocolate Covered Raisins|422 4.4 71 17|45|2505|3|62|
+s19150|Candies, Reese's Peanut Butter Cups|515 10.2 55.4 30.5|17|2506|3|62|
+s19151|Reese's Pieces Candy candies|497 12.5 59.9 24.8|47|2507|3|62|
+s19152|Candies, Rolo Caramels in Milk Chocolate|474 5.1 68 20.9|48|2508|3|62|
+s19153|Nestle candies, After Eight Mints|432 1.7 79.5 11.9|42|2509|3|62|
+s19155|Mars Snackfood US candies, Snickers Bar|491 7.5 61.5 23.9|57|2510|3|62|
+s19156|Mars Snackfood US candies, Starburst Fruit Chews, Original fruits|408 0.4 82.6 8.2|40|2511|3|62|
+s19157|Mars Snackfood US candies, M&M's Minis Milk Chocolate Candies|502 4.8 68.4 23.4|30|6|3|62|
+s19159|Mars Snackfood US candies, 3 Musketeers Bar|436 2.6 77.8 12.8|60|5|3|62|
+s19160|Mars Snackfood US candies, Twix Caramel Cookie Bars|502 4.9 64.8 24.9|57|2512|3|62|
+s19161|Mars Snackfood US candies, Twix Peanut Butter Cookie Bars|536 9.2 54.2 32.7|54|2513|3|62|
+s19162|Whatchamacallit Candy Bar candies|494 8 63.2 23.7|48|2514|3|62|
+s19164|Candies, Special Dark Chocolate Bar|556 5.5 60.5 32.4|41|2515|3|62|
+s19171|Dry powder cocoa, unsweetened, Hershey's European Style Cocoa|410 20 60 10|5|2516|3|62|
+s19181|York Bites candies|394 1.8 81.6 7.3|39|2517|3|62|
+s19236|Candies, Hershey's Milk Chocolate With Almond Bites|568 9.8 51.7 35.7|39|2518|3|62|
+s19238|Reese's Bites candies|521 11.3 55.2 29.9|39|2519|3|62|
+s19239|Candies, Reese's Nutrageous Candy Bar|517 11.3 52.8 32.1|54|2520|3|62|
+s19243|Heath Bites candies|530 3.9 63.4 30.4|39|2517|3|62|
+s19248|Hershey's candies, Almond Joy Bites|563 5.6 57.5 34.5|40|2480|3|62|
+s19249|Hershey candies, Reesesticks crispy wafers, peanut butter, milk chocolate|521 9.5 55.4 31.3|42|2521|3|62|
+s19250|Hershey candies, Kit Kat Big Kat Bar|520 6.2 63.6 27.8|55|2522|3|62|
+s19252|Reese's candies, Fast Break, milk chocolate peanut butter and soft nougats|474 8.7 61.6 23.4|56|2242|3|62|
+s19254|Mars Snackfood US candies, Dove Milk Chocolate|546 5.9 59.8 31.7|37|2523|3|62|
+s19255|Mars Snackfood US candies, Dove Dark Chocolate|520 5.2 59.4 32.5|37|2523|3|62|
+s19256|Mars Snackfood US candies, Milky Way Caramels, milk chocolate covered|463 4.3 68.5 19.2|44|2455|3|62|
+s19258|Mars Snackfood US candies, Milky Way Caramels. dark chocolate covered|458 3.8 67.6 20.4|44|2455|3|62|
+s19269|General Mills snacks, Betty Crocker Fruit Roll Ups, berry flavored, with vitamin C|373 0.1 85.2 3.5|28|2524|21|62|
+s19272|Farley Candy snacks, Farley Fruit Snacks, with vitamins A, C, and E|341 4.4 80.9 0|26|2525|21|62|
+s19273|Sunkist snacks, Sunkist Fruit Roll, strawberry, with vitamins A, C, and E|342 0.6 82.7 1|21|2526|21|62|
+s19292|Mars Snackfood US candies, M&M's Crispy Chocolate Candies|475 4.3 72.4 19.3|47|2257|3|62|
+s19295|Mars Snackfood US candies, Snickers Munch bar|536 15.3 43.6 36.2|40|2276|3|62|
+s19302|Mars Snackfood US candies, Snickers Almond bar|472 5.4 64.7 22.4|50|2285|3|62|
+s19306|Mars Snackfood US candies, Pop'ables Snickers Brand Bite Size Candies|480 7.2 61.1 24.3|39|2527|3|62|
+s19307|Mars Snackfood US candies, Pop'ables Milky Way Brand Bite Size Candies|463 3.3 71.9 18|39|2527|3|62|
+s19308|Mars Snackfood US candies, Pop'ables 3 Musketeers Brand Bite Size Candies|443 2.6 75.9 15.2|41|2284|3|62|
+s19309|Mars Snackfood US candies, Starburst Fruit Chews, Fruit and Creme|408 0.4 82.4 8.4|40|2528|3|62|
+s19313|Mars Snackfood US candies, Starburst Fruit Chews, Tropical fruits|409 0.4 82.8 8.3|40|2511|3|62|
+s19315|Mars Snackfood US candies, Starburst Sour Fruit Chews|400 0.4 79.7 7.8|59|2254|3|62|
+s19326|Mars Snackfood US candies, Cocoavia Chocolate Bar|539 5.8 63 29.3|22|2448|3|62|
+s19327|Mars Snackfood US candies, Cocoavia Blueberry and Almond Chocolate Bar|525 6.4 60.4 28.7|22|2448|3|62|
+s19328|Mars Snackfood US candies, Cocoavia Crispy Chocolate Bar|517 8.2 62.1 26.2|20|2353|3|62|
+s19337|Tabletop sweeteners, aspartame, Equal, packets|365 2.2 89.1 0|4|2529|3|62|
 s19345|Chocolate syrups, Hershey's Genuine Chocolate Flavored Lite Syrup|153 1.4 34.6 1|35|2171|3|62|
-s19359|Mars Snackfood US candies, Snickers Cruncher|488 6.9 62.9 24.4|47|2556|3|62|
-s19363|Mars Snackfood US candies, Skittles Wild Berry Bite Size Candies|402 0.2 90.8 4.3|62|2557|3|62|
-s19368|Mars Snackfood US candies, Skittles Tropical Bite Size Candies|405 0.2 90.8 4.3|62|2557|3|62|
-s19369|Mars Snackfood US candies, Skittles Sours Original|401 0.2 91 4|51|2558|3|62|
-s19370|Mars Snackfood US candies, Skittles Original Bite Size Candies|405 0.2 90.8 4.4|62|2559|3|62|
+s19359|Mars Snackfood US candies, Snickers Cruncher|488 6.9 62.9 24.4|47|2530|3|62|
+s19363|Mars Snackfood US candies, Skittles Wild Berry Bite Size Candies|402 0.2 90.8 4.3|62|2531|3|62|
+s19368|Mars Snackfood US candies, Skittles Tropical Bite Size Candies|405 0.2 90.8 4.3|62|2531|3|62|
+s19369|Mars Snackfood US candies, Skittles Sours Original|401 0.2 91 4|51|2277|3|62|
+s19370|Mars Snackfood US candies, Skittles Original Bite Size Candies|405 0.2 90.8 4.4|62|2532|3|62|
 s19409|Glaze frostings, chocolate, prepared-from-recipe, with butter, Nfsmi Recipe No. C-32|359 1.4 72.2 7.2|33|2170|3|62|
-s19438|Kellogg snacks, Kellogg's Rice Krispies Treats Squares|414 3.4 80.5 9|22|2458|21|62|
-s19439|Kellogg snacks, Kellogg's Low Fat Granola Bar, Crunchy Almond/Brown Sugar|390 8 78 7.4|37|2560|21|62|
-s19440|M&M Mars snacks, Kudos Whole Grain Bar, chocolate chip|420 4.5 72.3 13|28|2561|21|62|
-s19441|Kellogg's snacks, Nutri-Grain Cereal Bars, fruit|365 4.2 67.6 8.7|40|2280|21|62|
-s19856|Frozen novelties, juice type, Popsicle Scribblers|81 0 19.7 0.2|33|2562|3|62|
-s19868|Tabletop sweeteners, sucralose, Splenda packets|336 0 91.2 0|1|2563|3|62|
-s19871|Frozen novelties, No Sugar Added, Fudgsicle pops|124 3.7 23.1 1.9|84|2331|3|62|
-s19873|Frozen novelties, ice type, sugar free, orange, cherry, and grape Popsicle pops|21 0 5.1 0|55|2564|3|62|
-s19874|Klondike frozen novelties, Slim-A-Bear Fudge Bar, 98% fat free, no sugar added|124 4.3 30.1 1.9|74|2565|3|62|
-s19875|Breyers ice creams, All Natural Light Vanilla|162 4.8 25.3 4.6|68|2566|3|62|
-s19876|Breyers ice creams, All Natural Light French Vanilla|173 4.8 26 5.6|68|2566|3|62|
-s19877|Breyers ice creams, 98% Fat Free Vanilla|137 3.3 30.5 2.2|68|2566|3|62|
-s19878|Breyers ice creams, All Natural Light Vanilla Chocolate Strawberry|161 4.7 26.1 4.4|68|2566|3|62|
-s19879|Breyers ice creams, All Natural Light Mint Chocolate Chip|196 4.7 28.4 7.1|68|2566|3|62|
-s19880|Breyers ice creams, No Sugar Added, Butter Pecan|180 4 21.3 10.3|68|2566|3|62|
-s19881|Breyers ice creams, No Sugar Added, French Vanilla|154 4.5 20.8 7.1|68|2566|3|62|
-s19882|Breyers ice creams, No Sugar Added, Vanilla|143 3.7 21.9 6.2|69|2567|3|62|
-s19883|Breyers ice creams, No Sugar Added, Vanilla Fudge Twirl|153 3.5 25.6 5.7|72|2568|3|62|
-s19884|Breyers ice creams, No Sugar Added, Vanilla Chocolate Strawberry|143 3.7 21.7 6.3|68|2566|3|62|
-s19886|Klondike frozen novelties, Slim-A-Bear Chocolate Cone|224 4.1 45.3 4.1|79|2569|3|62|
-s19887|Klondike frozen novelties, Slim-A-Bear Vanilla Sandwich|239 3.9 42.8 5.9|64|2570|3|62|
-s19890|Klondike frozen novelties, Slim-A-Bear, No Sugar Added, Stickless Bar|242 5.2 26 13|78|2571|3|62|
-s19891|Frozen novelties, No Sugar Added Creamsicle Pops|72 3.7 12.9 0.6|44|2572|3|62|
-s19892|Sugar Free frozen novelties, Creamsicle Pops|49 1.4 12 2.3|80|2573|3|62|
-s19893|Breyers ice creams, All Natural Light French Chocolate|201 5.3 29.7 7.3|68|2566|3|62|
-s19894|Breyers ice creams, 98% Fat Free Chocolate|136 3.9 30.2 2.2|68|2566|3|62|
-s19895|Breyers ice creams, No Sugar Added, Chocolate Caramel|151 3.5 25.2 5.8|71|2574|3|62|
-s19896|Reese's Fast Break candies, milk chocolate, peanut butter, soft nougats, candy bar|495 8.9 63.9 23.2|56|2575|3|62|
-s19897|Mars Snackfood US candies, Cocoavia Chocolate Covered Almonds|573 9.5 50.2 37.1|28|2576|3|62|
-s19905|Chocolate candies, dark, Nfs (45-59% cacao solids 90%, 60-69% cacao solids 5%, 70-85% cacao solids 5%)|550 5.1 60 32.2|28|2577|3|62|
+s19438|Kellogg snacks, Kellogg's Rice Krispies Treats Squares|414 3.4 80.5 9|22|2448|21|62|
+s19439|Kellogg snacks, Kellogg's Low Fat Granola Bar, Crunchy Almond/Brown Sugar|390 8 78 7.4|37|2533|21|62|
+s19440|M&M Mars snacks, Kudos Whole Grain Bar, chocolate chip|420 4.5 72.3 13|28|2534|21|62|
+s19441|Kellogg's snacks, Nutri-Grain Cereal Bars, fruit|365 4.2 67.6 8.7|40|2276|21|62|
+s19856|Frozen novelties, juice type, Popsicle Scribblers|81 0 19.7 0.2|33|2282|3|62|
+s19868|Tabletop sweeteners, sucralose, Splenda packets|336 0 91.2 0|1|2535|3|62|
+s19871|Frozen novelties, No Sugar Added, Fudgsicle pops|124 3.7 23.1 1.9|84|2326|3|62|
+s19873|Frozen novelties, ice type, sugar free, orange, cherry, and grape Popsicle pops|21 0 5.1 0|55|2275|3|62|
+s19874|Klondike frozen novelties, Slim-A-Bear Fudge Bar, 98% fat free, no sugar added|124 4.3 30.1 1.9|74|2536|3|62|
+s19875|Breyers ice creams, All Natural Light Vanilla|162 4.8 25.3 4.6|68|2537|3|62|
+s19876|Breyers ice creams, All Natural Light French Vanilla|173 4.8 26 5.6|68|2537|3|62|
+s19877|Breyers ice creams, 98% Fat Free Vanilla|137 3.3 30.5 2.2|68|2537|3|62|
+s19878|Breyers ice creams, All Natural Light Vanilla Chocolate Strawberry|161 4.7 26.1 4.4|68|2537|3|62|
+s19879|Breyers ice creams, All Natural Light Mint Chocolate Chip|196 4.7 28.4 7.1|68|2537|3|62|
+s19880|Breyers ice creams, No Sugar Added, Butter Pecan|180 4 21.3 10.3|68|2537|3|62|
+s19881|Breyers ice creams, No Sugar Added, French Vanilla|154 4.5 20.8 7.1|68|2537|3|62|
+s19882|Breyers ice creams, No Sugar Added, Vanilla|143 3.7 21.9 6.2|69|2538|3|62|
+s19883|Breyers ice creams, No Sugar Added, Vanilla Fudge Twirl|153 3.5 25.6 5.7|72|2539|3|62|
+s19884|Breyers ice creams, No Sugar Added, Vanilla Chocolate Strawberry|143 3.7 21.7 6.3|68|2537|3|62|
+s19886|Klondike frozen novelties, Slim-A-Bear Chocolate Cone|224 4.1 45.3 4.1|79|2540|3|62|
+s19887|Klondike frozen novelties, Slim-A-Bear Vanilla Sandwich|239 3.9 42.8 5.9|64|2541|3|62|
+s19890|Klondike frozen novelties, Slim-A-Bear, No Sugar Added, Stickless Bar|242 5.2 26 13|78|2542|3|62|
+s19891|Frozen novelties, No Sugar Added Creamsicle Pops|72 3.7 12.9 0.6|44|2455|3|62|
+s19892|Sugar Free frozen novelties, Creamsicle Pops|49 1.4 12 2.3|80|2543|3|62|
+s19893|Breyers ice creams, All Natural Light French Chocolate|201 5.3 29.7 7.3|68|2537|3|62|
+s19894|Breyers ice creams, 98% Fat Free Chocolate|136 3.9 30.2 2.2|68|2537|3|62|
+s19895|Breyers ice creams, No Sugar Added, Chocolate Caramel|151 3.5 25.2 5.8|71|2544|3|62|
+s19896|Reese's Fast Break candies, milk chocolate, peanut butter, soft nougats, candy bar|495 8.9 63.9 23.2|56|2242|3|62|
+s19897|Mars Snackfood US candies, Cocoavia Chocolate Covered Almonds|573 9.5 50.2 37.1|28|2173|3|62|
+s19905|Chocolate candies, dark, Nfs (45-59% cacao solids 90%, 60-69% cacao solids 5%, 70-85% cacao solids 5%)|550 5.1 60 32.2|28|2545|3|62|
 s19913|Nestle candies, Butterfinger Crisp|465 6.7 68.5 18.3|60|1333|3|62|
-s19914|Candies, M&M Mars 3 Musketeers Truffle Crisp|538 6.4 63.2 28.9|31|2248|3|62|
+s19914|Candies, M&M Mars 3 Musketeers Truffle Crisp|538 6.4 63.2 28.9|31|2244|3|62|
 s19916|Chocolate syrups, Hershey's Sugar free, Genuine Chocolate Flavored, Lite Syrup|43 2.9 14.2 2|35|2171|3|62|
-s19917|M&M Mars Pretzel Chocolate Candies|447 5 72.9 15|40|2578|3|62|
-s19923|Hersheys candies, Payday Bar|490 13.4 52.9 25|40|2280|3|62|
-s19924|Nestle syrup, chocolate|269 0 67.2 0|20|2579|3|62|
-s20042|Dry brown rice, parboiled, Uncle Ben's|370 7.6 78.7 2.8|48|2580|0|62|
-s20138|Kamut khorasan wheat, uncooked;khorassan wheat|337 14.5 70.6 2.1|186|2581|0|62|
-s20139|Cooked kamut khorasan wheat;khorassan wheat|132 5.7 27.6 0.8|172|2582|0|62|
-s20651|Cooked brown rice, parboiled, Uncle Bens|147 3.1 31.3 0.9|155|2583|0|62|
-s20654|Cooked gluten-free pasta, brown rice flour, Tinkyada|138 3.5 32.2 1.7|169|2584|0|62|
-s20655|Cooked gluten-free pasta, corn flour and quinoa flour, Ancient Harvest|152 3.2 31.1 2.1|166|2585|0|62|
-s20656|Cooked gluten-free pasta, rice flour and rice bran extract, DE Boles|200 4.2 40.8 1.7|121|2586|0|62|
-s22118|Frozen morningstar Farms Garden Veggie Patties, unprepared|176 17.8 13.7 5.5|67|2429|13|62|
-s22119|Frozen morningstar Farms Veggie Dog, unprepared|126 17.4 11.2 1.3|40|2438|13|62|
-s22120|Morningstar Farms Grillers Burger Style Recipe Crumbles, frozen, unprepared|135 18.5 8.3 4.3|50|2587|13|62|
-s22121|Frozen morningstar Farms Grillers Vegan, unprepared|132 16.3 9.1 3.4|71|2588|13|62|
-s22122|Frozen morningstar Farms Breakfast Sausage Patties, unprepared|210 25.8 8.8 7.9|38|2439|13|62|
-s22123|Frozen morningstar Farms Spicy Black Bean Burger, unprepared|168 14.6 19.1 6.1|67|2429|13|62|
-s22126|Canned loma Linda Big Franks, unprepared|218 21.5 5.8 12.1|51|2403|13|62|
-s22535|Frozen hot Pockets, Croissant Pockets Chicken, Broccoli, and Cheddar Stuffed Sandwich|235 8.9 30.4 8.6|127|2589|1|62|
-s22537|Frozen hot Pockets Ham 'N Cheese Stuffed Sandwich|241 9.2 30.6 9.1|127|2590|1|62|
-s22929|Spaghettios, Mini Beef Ravioli in Meat Sauce|99 4.3 16.6 1.7|259|2591|1|62|
-s22930|Spaghettios, Spaghetti in Tomato & Cheese Sauce|80 2.8 15.9 0.6|252|2319|1|62|
-s22931|SpaghettiOs Original|67 2.4 13.9 0.4|252|2319|1|62|
-s22932|SpaghettiOs A to Z's|67 2.4 13.9 0.4|252|2319|1|62|
-s22937|SpaghettiOs in Meat Sauce|69 3.2 12.3 0.8|252|2319|1|62|
-s22938|SpaghettiOs plus Calcium|67 2.4 13.9 0.4|252|2319|1|62|
-s22939|SpaghettiOs RavioliOs Beef Ravioli in Meat Sauce|106 4.4 15.1 3.2|252|2319|1|62|
-s22940|SpaghettiOs with Meatballs|95 4.4 12.7 2.8|252|2319|1|62|
-s22941|SpaghettiOs with Sliced Franks|87 3.6 12.7 2.4|252|2319|1|62|
-s22942|SpaghettiOs A to Z's with Meatballs|95 4.4 12.7 2.8|252|2319|1|62|
+s19917|M&M Mars Pretzel Chocolate Candies|447 5 72.9 15|40|2546|3|62|
+s19923|Hersheys candies, Payday Bar|490 13.4 52.9 25|40|2276|3|62|
+s19924|Nestle syrup, chocolate|269 0 67.2 0|20|2547|3|62|
+s20042|Dry brown rice, parboiled, Uncle Ben's|370 7.6 78.7 2.8|48|2548|0|62|
+s20138|Kamut khorasan wheat, uncooked;khorassan wheat|337 14.5 70.6 2.1|186|2549|0|62|
+s20139|Cooked kamut khorasan wheat;khorassan wheat|132 5.7 27.6 0.8|172|2550|0|62|
+s20651|Cooked brown rice, parboiled, Uncle Bens|147 3.1 31.3 0.9|155|2551|0|62|
+s20654|Cooked gluten-free pasta, brown rice flour, Tinkyada|138 3.5 32.2 1.7|169|2552|0|62|
+s20655|Cooked gluten-free pasta, corn flour and quinoa flour, Ancient Harvest|152 3.2 31.1 2.1|166|2553|0|62|
+s20656|Cooked gluten-free pasta, rice flour and rice bran extract, DE Boles|200 4.2 40.8 1.7|121|2554|0|62|
+s22118|Frozen morningstar Farms Garden Veggie Patties, unprepared|176 17.8 13.7 5.5|67|2419|13|62|
+s22119|Frozen morningstar Farms Veggie Dog, unprepared|126 17.4 11.2 1.3|40|2428|13|62|
+s22120|Morningstar Farms Grillers Burger Style Recipe Crumbles, frozen, unprepared|135 18.5 8.3 4.3|50|2555|13|62|
+s22121|Frozen morningstar Farms Grillers Vegan, unprepared|132 16.3 9.1 3.4|71|2544|13|62|
+s22122|Frozen morningstar Farms Breakfast Sausage Patties, unprepared|210 25.8 8.8 7.9|38|2429|13|62|
+s22123|Frozen morningstar Farms Spicy Black Bean Burger, unprepared|168 14.6 19.1 6.1|67|2419|13|62|
+s22126|Canned loma Linda Big Franks, unprepared|218 21.5 5.8 12.1|51|2393|13|62|
+s22535|Frozen hot Pockets, Croissant Pockets Chicken, Broccoli, and Cheddar Stuffed Sandwich|235 8.9 30.4 8.6|127|2556|1|62|
+s22537|Frozen hot Pockets Ham 'N Cheese Stuffed Sandwich|241 9.2 30.6 9.1|127|2557|1|62|
+s22929|Spaghettios, Mini Beef Ravioli in Meat Sauce|99 4.3 16.6 1.7|259|2558|1|62|
+s22930|Spaghettios, Spaghetti in Tomato & Cheese Sauce|80 2.8 15.9 0.6|252|2314|1|62|
+s22931|SpaghettiOs Original|67 2.4 13.9 0.4|252|2314|1|62|
+s22932|SpaghettiOs A to Z's|67 2.4 13.9 0.4|252|2314|1|62|
+s22937|SpaghettiOs in Meat Sauce|69 3.2 12.3 0.8|252|2314|1|62|
+s22938|SpaghettiOs plus Calcium|67 2.4 13.9 0.4|252|2314|1|62|
+s22939|SpaghettiOs RavioliOs Beef Ravioli in Meat Sauce|106 4.4 15.1 3.2|252|2314|1|62|
+s22940|SpaghettiOs with Meatballs|95 4.4 12.7 2.8|252|2314|1|62|
+s22941|SpaghettiOs with Sliced Franks|87 3.6 12.7 2.4|252|2314|1|62|
+s22942|SpaghettiOs A to Z's with Meatballs|95 4.4 12.7 2.8|252|2314|1|62|
 s22943|Supper Bakes Meal Kits, Cheesy Chicken with pasta (chicken not included)|198 7.1 31.8 4.7|85|2193|1|62|
-s22944|Supper Bakes Meal Kits, Creamy Stroganoff Sauce with pasta|147 4.8 24.8 3.2|125|2592|1|62|
-s22945|Supper Bakes Meal Kits, Garlic Chicken with pasta (chicken not included)|220 9.8 42.9 1|103|2593|1|62|
-s22946|Supper Bakes Meal Kits, Herb Chicken with rice (chicken not included)|197 4.3 42.6 1.1|94|2594|1|62|
-s22947|Supper Bakes Meal Kits, Lemon Chicken with herb rice (chicken not included)|210 4.3 45.7 1.1|94|2594|1|62|
-s22948|Supper Bakes Meal Kits, Savory Pork Chops with herb stuffing (pork chop not included)|181 5.9 36.6 1.2|85|2595|1|62|
-s22949|Supper Bakes Meal Kits, Southwestern-Style Chicken w/rice (chicken not included)|189 4.9 39.5 1.2|81|2596|1|62|
-s22950|Supper Bakes Meal Kits, Traditional Roast Chicken with stuffing (chicken not included)|190 5.9 34.4 3.6|84|2597|1|62|
-s22951|Swanson, Chicken A La King|71 4.7 4 4|298|2598|1|62|
-s22952|Swanson, Chicken and Dumplings|93 4.5 9.7 4.1|247|2315|1|62|
-s22961|Frozen hot Pockets, meatballs & mozzarella stuffed sandwich|253 9.3 30.5 10.5|127|2589|1|62|
-s22962|Lean Pockets, Ham N Cheddar|230 10.3 32.5 6.5|127|2599|1|62|
-s22965|SpaghettiOs Original, easy open|70 2.4 14.6 0.5|213|2600|1|62|
-s22966|SpaghettiOs with Meatballs - Easy Open|87 4.4 11.7 2.4|206|2601|1|62|
-s22979|Frozen kashi Black Bean Mango, unprepared|115 3 18 3|283|2602|1|62|
-s22980|Kashi, Chicken and Chipotle Bbq Sauce with Mango, Frozen Entree|108 5.3 17.6 2.1|269|2442|1|62|
-s22981|Kashi, Chicken Enchilada with Ancho Sauce, Frozen Entree|111 4.9 14.9 3.7|255|2603|1|62|
-s22982|Steam Meal kashi, Chicken Fettuccine, Frozen Entree|99 6.2 14 2.7|269|2442|1|62|
-s22983|Chicken Florentine kashi, Frozen Entree|106 7.9 11 3.4|283|2604|1|62|
-s22984|Chicken Pasta Pomodoro kashi, Frozen Entree|100 7 13 2.3|283|2604|1|62|
-s22985|Lemongrass Coconut Chicken kashi, Frozen Entree|104 6.3 13.4 2.8|283|2604|1|62|
-s22986|Frozen kashi Mayan Harvest Bake, unprepared|121 3 21 3.2|283|2602|1|62|
-s22987|Frozen kashi Pesto Pasta Primavera, unprepared|101 3.8 13 3.8|283|2602|1|62|
-s22988|Pilaf kashi, 7 Whole Grain, unprepared|375 13.8 71 5.4|140|2605|1|62|
-s22989|Red Curry Chicken kashi, Frozen Entree|110 5.9 15.6 3|269|2442|1|62|
-s22990|Steam Meal kashi, Roasted Garlic Chicken Farfalle, Frozen Entree|103 5.5 14.6 3.2|269|2442|1|62|
-s22991|Steam Meal kashi, Sesame Chicken, Frozen Entree|110 6.1 15.7 3.5|269|2442|1|62|
-s22992|Kashi, Southwest Style Chicken, Frozen Entree|109 5.7 17.4 1.8|283|2604|1|62|
-s22993|Frozen kashi Spicy Black Bean Enchilada, unprepared|103 3 17.7 2.8|255|2449|1|62|
-s22994|Frozen kashi Spinach Artichoke Pasta, unprepared|103 5 15.1 3.4|269|2606|1|62|
-s22995|Kashi, Sweet and Sour Chicken, Frozen Entree|113 6 19 1.1|283|2604|1|62|
-s22996|Frozen kashi Three Cheese Penne, unprepared|126 5.7 16.8 4|269|2607|1|62|
-s22997|Tuscan Veggie Bake kashi, Frozen Entree|90 2 15 3.2|283|2604|1|62|
-s23501|Frozen usda Commodity, beef patties with Vpp, cooked|247 15.6 7.9 16.9|68|2608|24|62|
-s23502|Frozen beef usda Commodity, ground bulk/coarse ground, cooked|259 26.1 0 16.3|28|2329|24|62|
-s23503|Frozen beef usda Commodity, patties (100%), cooked|249 23 0.9 16.4|64|2420|24|62|
+s22944|Supper Bakes Meal Kits, Creamy Stroganoff Sauce with pasta|147 4.8 24.8 3.2|125|2203|1|62|
+s22945|Supper Bakes Meal Kits, Garlic Chicken with pasta (chicken not included)|220 9.8 42.9 1|103|2559|1|62|
+s22946|Supper Bakes Meal Kits, Herb Chicken with rice (chicken not included)|197 4.3 42.6 1.1|94|2560|1|62|
+s22947|Supper Bakes Meal Kits, Lemon Chicken with herb rice (chicken not included)|210 4.3 45.7 1.1|94|2560|1|62|
+s22948|Supper Bakes Meal Kits, Savory Pork Chops with herb stuffing (pork chop not included)|181 5.9 36.6 1.2|85|2561|1|62|
+s22949|Supper Bakes Meal Kits, Southwestern-Style Chicken w/rice (chicken not included)|189 4.9 39.5 1.2|81|2562|1|62|
+s22950|Supper Bakes Meal Kits, Traditional Roast Chicken with stuffing (chicken not included)|190 5.9 34.4 3.6|84|2563|1|62|
+s22951|Swanson, Chicken A La King|71 4.7 4 4|298|2564|1|62|
+s22952|Swanson, Chicken and Dumplings|93 4.5 9.7 4.1|247|2310|1|62|
+s22961|Frozen hot Pockets, meatballs & mozzarella stuffed sandwich|253 9.3 30.5 10.5|127|2556|1|62|
+s22962|Lean Pockets, Ham N Cheddar|230 10.3 32.5 6.5|127|2565|1|62|
+s22965|SpaghettiOs Original, easy open|70 2.4 14.6 0.5|213|2566|1|62|
+s22966|SpaghettiOs with Meatballs - Easy Open|87 4.4 11.7 2.4|206|2567|1|62|
+s22979|Frozen kashi Black Bean Mango, unprepared|115 3 18 3|283|2568|1|62|
+s22980|Kashi, Chicken and Chipotle Bbq Sauce with Mango, Frozen Entree|108 5.3 17.6 2.1|269|2432|1|62|
+s22981|Kashi, Chicken Enchilada with Ancho Sauce, Frozen Entree|111 4.9 14.9 3.7|255|2569|1|62|
+s22982|Steam Meal kashi, Chicken Fettuccine, Frozen Entree|99 6.2 14 2.7|269|2432|1|62|
+s22983|Chicken Florentine kashi, Frozen Entree|106 7.9 11 3.4|283|2570|1|62|
+s22984|Chicken Pasta Pomodoro kashi, Frozen Entree|100 7 13 2.3|283|2570|1|62|
+s22985|Lemongrass Coconut Chicken kashi, Frozen Entree|104 6.3 13.4 2.8|283|2570|1|62|
+s22986|Frozen kashi Mayan Harvest Bake, unprepared|121 3 21 3.2|283|2568|1|62|
+s22987|Frozen kashi Pesto Pasta Primavera, unprepared|101 3.8 13 3.8|283|2568|1|62|
+s22988|Pilaf kashi, 7 Whole Grain, unprepared|375 13.8 71 5.4|140|2571|1|62|
+s22989|Red Curry Chicken kashi, Frozen Entree|110 5.9 15.6 3|269|2432|1|62|
+s22990|Steam Meal kashi, Roasted Garlic Chicken Farfalle, Frozen Entree|103 5.5 14.6 3.2|269|2432|1|62|
+s22991|Steam Meal kashi, Sesame Chicken, Frozen Entree|110 6.1 15.7 3.5|269|2432|1|62|
+s22992|Kashi, Southwest Style Chicken, Frozen Entree|109 5.7 17.4 1.8|283|2570|1|62|
+s22993|Frozen kashi Spicy Black Bean Enchilada, unprepared|103 3 17.7 2.8|255|2439|1|62|
+s22994|Frozen kashi Spinach Artichoke Pasta, unprepared|103 5 15.1 3.4|269|2572|1|62|
+s22995|Kashi, Sweet and Sour Chicken, Frozen Entree|113 6 19 1.1|283|2570|1|62|
+s22996|Frozen kashi Three Cheese Penne, unprepared|126 5.7 16.8 4|269|2573|1|62|
+s22997|Tuscan Veggie Bake kashi, Frozen Entree|90 2 15 3.2|283|2570|1|62|
+s23501|Frozen usda Commodity, beef patties with Vpp, cooked|247 15.6 7.9 16.9|68|2574|24|62|
+s23502|Frozen beef usda Commodity, ground bulk/coarse ground, cooked|259 26.1 0 16.3|28|2324|24|62|
+s23503|Frozen beef usda Commodity, patties (100%), cooked|249 23 0.9 16.4|64|2410|24|62|
 s23506|Frozen usda Commodity, beef patties with Vpp, raw|225 15.2 3.8 16.5|85|2193|24|62|
 s23507|Frozen beef usda Commodity, patties (100%), raw|204 14.6 0 15.7|85|2193|24|62|
 s23508|Ground beef usda Commodity, bulk/coarse ground, frozen, raw|228 17.4 0 17.1|85|2193|24|62|
 s23519|Cooked chuck beef, mock tender steak, separable lean and fat, trimmed to 0 fat, Usda choice, broiled;URMIS #1931|161 25.7 0 5.7|85|2193|24|62|
 s23521|Cooked chuck beef, mock tender steak, separable lean and fat, trimmed to 0 fat, Usda select, broiled;URMIS #1116|159 26.1 0 5.2|85|2193|24|62|
-s25004|Formulated bar, Mars Snackfood US, Snickers Marathon Chewy Chocolate Peanut Bar|396 24.3 47.2 13.1|55|2609|21|62|
-s25005|Formulated bar, Mars Snackfood US, Snickers Marathon Multigrain Crunch Bar|422 18.5 57.3 13.2|55|2609|21|62|
-s25006|Formulated bar, Mars Snackfood US, Snickers Marathon Double Chocolate Nut Bar|343 22.4 52.5 9|55|2609|21|62|
-s25007|M&M Mars snacks, Kudos Whole Grain Bars, peanut butter|463 5.9 64.7 20.8|28|2561|21|62|
-s25008|Formulated bar, Mars Snackfood US, Snickers Marathon Honey Nut Oat Bar|378 22.5 54.3 7.9|55|2609|21|62|
-s25009|M&M Mars snacks, Kudos Whole Grain Bar, M&M's milk chocolate|415 3.8 73 12|24|2610|21|62|
-s25010|Formulated bar, Mars Snackfood US, Cocoavia, Chocolate Almond Snack Bar|347 7.7 51.7 14.2|22|2611|21|62|
-s25013|Fritolay snacks, Sunchips, Multigrain Snack, original flavor|491 8 67.3 21.1|28|2329|21|62|
-s25015|Formulated bar, Mars Snackfood US, Snickers Marathon Protein Performance Bar, Caramel Nut Rush|415 25 50.5 12.5|80|2612|21|62|
-s25016|Formulated bar, Mars Snackfood US, Snickers Marathon Energy Bar|386 21.9 50.3 10.8|55|2609|21|62|
-s25017|Power Bar formulated bar, chocolate|363 14.2 69.6 3.1|68|2613|21|62|
-s25018|Formulated bar, Mars Snackfood US, Cocoavia, Chocolate Blueberry Snack Bar|325 6.2 57.9 9.3|22|2611|21|62|
-s25020|Formulated bar, Slim-Fast Optima meal bar, milk chocolate peanut|386 16.2 60.2 8.9|55|2609|21|62|
-s25021|Luna Bar formulated bar, Nutz Over Chocolate|403 20.8 52.5 12.2|48|2614|21|62|
-s25022|Fritolay snacks, Sunchips, multigrain, French onion flavor|496 8.7 65.5 22.2|28|2329|21|62|
-s25023|Fritolay snacks, Sunchips, Multigrain Snack, Harvest Cheddar flavor|491 8.1 64.7 22.2|28|2329|21|62|
-s25030|Vegetable chips snacks, Hain Celestial Group, Terra Chips|517 4.1 58 29.8|28|2329|21|62|
-s25031|Formulated bar, Zone Perfect Classic Crunch Bar, mixed flavors|422 30 45 14|50|2506|21|62|
-s25032|Granola bar snacks, Kashi Golean, chewy, mixed flavors|390 16.7 63.4 7.7|78|2615|21|62|
-s25033|Granola bar snacks, Kashi Tlc Bar, chewy, mixed flavors|429 18.6 53.3 15.7|35|2486|21|62|
-s25034|Granola bar snacks, Kashi Golean, crunchy, mixed flavors|393 17.9 59.6 9.2|47|2616|21|62|
-s25039|Granola bars snacks, Quaker Oatmeal TO GO|389 6.7 75.5 6.7|60|2617|21|62|
-s25041|Granola bar snacks, Kashi Tlc Bar, crunchy, mixed flavors|446 15 62.8 15|40|2618|21|62|
-s25048|Snacks, Nutri-Grain Fruit And Nut Bar|403 9.4 66.7 10.9|32|2619|21|62|
-s25051|Clif Bar snacks, mixed flavors|346 14.7 65.4 5.9|68|2613|21|62|
-s25052|Granola bar snacks, Quaker, chewy, Lowfat Bar|408 4.2 79.2 8.3|24|2610|21|62|
-s25053|Granola bar snacks, General Mills Nature Valley, Sweet&Salty Nut, peanut|487 9.1 61.1 22.9|35|2486|21|62|
-s25054|Granola bar snacks, General Mills, Nature Valley, with yogurt coating|423 5.7 74.3 11.4|35|2486|21|62|
-s25055|Granola bar snacks, General Mills, Nature Valley, Chewy Trail Mix|415 5.7 72.3 11.4|35|2486|21|62|
-s25056|Granola bar snacks, Quaker, Dipps|480 7.5 65 20.4|31|2620|21|62|
-s25067|Formulated Bar, South Beach protein bar|412 30.3 38.4 15.2|40|2280|21|62|
-s25068|Balance snack, original bar|415 28 48.7 12|40|2280|21|62|
-s27007|Campbell's Chunky Soups, Healthy Request Microwavable Bowls, Chicken Noodle Soup|49 2.9 6.9 1|245|2218|4|62|
-s27008|Campbell's Chunky Soups, Healthy Request Microwavable Bowls, Grilled Chicken & Sausage Gumbo Soup|53 2.9 7.4 1.2|245|2215|4|62|
-s27009|Campbell's Chunky Soups, Healthy Request New England Clam Chowder|53 2 8.2 1.2|245|2215|4|62|
+s25004|Formulated bar, Mars Snackfood US, Snickers Marathon Chewy Chocolate Peanut Bar|396 24.3 47.2 13.1|55|2575|21|62|
+s25005|Formulated bar, Mars Snackfood US, Snickers Marathon Multigrain Crunch Bar|422 18.5 57.3 13.2|55|2575|21|62|
+s25006|Formulated bar, Mars Snackfood US, Snickers Marathon Double Chocolate Nut Bar|343 22.4 52.5 9|55|2575|21|62|
+s25007|M&M Mars snacks, Kudos Whole Grain Bars, peanut butter|463 5.9 64.7 20.8|28|2534|21|62|
+s25008|Formulated bar, Mars Snackfood US, Snickers Marathon Honey Nut Oat Bar|378 22.5 54.3 7.9|55|2575|21|62|
+s25009|M&M Mars snacks, Kudos Whole Grain Bar, M&M's milk chocolate|415 3.8 73 12|24|2576|21|62|
+s25010|Formulated bar, Mars Snackfood US, Cocoavia, Chocolate Almond Snack Bar|347 7.7 51.7 14.2|22|2577|21|62|
+s25013|Fritolay snacks, Sunchips, Multigrain Snack, original flavor|491 8 67.3 21.1|28|2324|21|62|
+s25015|Formulated bar, Mars Snackfood US, Snickers Marathon Protein Performance Bar, Caramel Nut Rush|415 25 50.5 12.5|80|2578|21|62|
+s25016|Formulated bar, Mars Snackfood US, Snickers Marathon Energy Bar|386 21.9 50.3 10.8|55|2575|21|62|
+s25017|Power Bar formulated bar, chocolate|363 14.2 69.6 3.1|68|2579|21|62|
+s25018|Formulated bar, Mars Snackfood US, Cocoavia, Chocolate Blueberry Snack Bar|325 6.2 57.9 9.3|22|2577|21|62|
+s25020|Formulated bar, Slim-Fast Optima meal bar, milk chocolate peanut|386 16.2 60.2 8.9|55|2575|21|62|
+s25021|Luna Bar formulated bar, Nutz Over Chocolate|403 20.8 52.5 12.2|48|2580|21|62|
+s25022|Fritolay snacks, Sunchips, multigrain, French onion flavor|496 8.7 65.5 22.2|28|2324|21|62|
+s25023|Fritolay snacks, Sunchips, Multigrain Snack, Harvest Cheddar flavor|491 8.1 64.7 22.2|28|2324|21|62|
+s25030|Vegetable chips snacks, Hain Celestial Group, Terra Chips|517 4.1 58 29.8|28|2324|21|62|
+s25031|Formulated bar, Zone Perfect Classic Crunch Bar, mixed flavors|422 30 45 14|50|2493|21|62|
+s25032|Granola bar snacks, Kashi Golean, chewy, mixed flavors|390 16.7 63.4 7.7|78|2581|21|62|
+s25033|Granola bar snacks, Kashi Tlc Bar, chewy, mixed flavors|429 18.6 53.3 15.7|35|2474|21|62|
+s25034|Granola bar snacks, Kashi Golean, crunchy, mixed flavors|393 17.9 59.6 9.2|47|2582|21|62|
+s25039|Granola bars snacks, Quaker Oatmeal TO GO|389 6.7 75.5 6.7|60|2583|21|62|
+s25041|Granola bar snacks, Kashi Tlc Bar, crunchy, mixed flavors|446 15 62.8 15|40|2584|21|62|
+s25048|Snacks, Nutri-Grain Fruit And Nut Bar|403 9.4 66.7 10.9|32|2585|21|62|
+s25051|Clif Bar snacks, mixed flavors|346 14.7 65.4 5.9|68|2579|21|62|
+s25052|Granola bar snacks, Quaker, chewy, Lowfat Bar|408 4.2 79.2 8.3|24|2576|21|62|
+s25053|Granola bar snacks, General Mills Nature Valley, Sweet&Salty Nut, peanut|487 9.1 61.1 22.9|35|2474|21|62|
+s25054|Granola bar snacks, General Mills, Nature Valley, with yogurt coating|423 5.7 74.3 11.4|35|2474|21|62|
+s25055|Granola bar snacks, General Mills, Nature Valley, Chewy Trail Mix|415 5.7 72.3 11.4|35|2474|21|62|
+s25056|Granola bar snacks, Quaker, Dipps|480 7.5 65 20.4|31|2586|21|62|
+s25067|Formulated Bar, South Beach protein bar|412 30.3 38.4 15.2|40|2276|21|62|
+s25068|Balance snack, original bar|415 28 48.7 12|40|2276|21|62|
+s27007|Campbell's Chunky Soups, Healthy Request Microwavable Bowls, Chicken Noodle Soup|49 2.9 6.9 1|245|2204|4|62|
+s27008|Campbell's Chunky Soups, Healthy Request Microwavable Bowls, Grilled Chicken & Sausage Gumbo Soup|53 2.9 7.4 1.2|245|2212|4|62|
+s27009|Campbell's Chunky Soups, Healthy Request New England Clam Chowder|53 2 8.2 1.2|245|2212|4|62|
 s27013|Campbell's Red and White, Chicken Barley with Mushrooms Soup, condensed|71 3.2 12.7 1.2|126|2197|4|62|
 s27014|Campbell's Red and White, Italian Style Wedding Soup, condensed|71 3.2 9.5 2|126|2197|4|62|
-s27015|Campbell's Red and White, Phineas and Ferb Soup, condensed|56 2.4 8.7 1.6|126|2621|4|62|
-s27017|Campbell's Homestyle Microwaveable Bowls, Healthy Request Italian Wedding Soup|41 2.5 5.3 1|245|2215|4|62|
-s27018|Campbell's Homestyle Microwaveable Bowls, Healthy Request Mexican Style Tortilla|53 2.9 7.8 1|245|2215|4|62|
-s27019|Campbell's Homestyle Harvest Tomato with Basil Soup|45 0.8 9.4 0.4|245|2215|4|62|
-s27021|Campbell's Homestyle Healthy Request Chicken with Whole Grain Pasta Soup|40 3.8 4.3 0.8|246|2622|4|62|
-s27022|Campbell's Soup on the GO, Healthy Request Chicken with Mini Noodles Soup|20 1 2.6 0.7|305|2224|4|62|
-s27023|Campbell's Soup on the Go, Healthy Request Classic Tomato Soup|39 1 9.2 0|305|2224|4|62|
+s27015|Campbell's Red and White, Phineas and Ferb Soup, condensed|56 2.4 8.7 1.6|126|2587|4|62|
+s27017|Campbell's Homestyle Microwaveable Bowls, Healthy Request Italian Wedding Soup|41 2.5 5.3 1|245|2212|4|62|
+s27018|Campbell's Homestyle Microwaveable Bowls, Healthy Request Mexican Style Tortilla|53 2.9 7.8 1|245|2212|4|62|
+s27019|Campbell's Homestyle Harvest Tomato with Basil Soup|45 0.8 9.4 0.4|245|2212|4|62|
+s27021|Campbell's Homestyle Healthy Request Chicken with Whole Grain Pasta Soup|40 3.8 4.3 0.8|246|2588|4|62|
+s27022|Campbell's Soup on the GO, Healthy Request Chicken with Mini Noodles Soup|20 1 2.6 0.7|305|2220|4|62|
+s27023|Campbell's Soup on the Go, Healthy Request Classic Tomato Soup|39 1 9.2 0|305|2220|4|62|
 s27027|Pico De Gallo pace|31 0 9.4 0|32|2175|4|62|
 s27028|Salsa Verde pace|47 0 6.3 1.6|32|2175|4|62|
 s27029|Tequila Lime Salsa pace|47 0 9.4 0|32|2175|4|62|
 s27030|Triple Pepper Salsa pace|47 3.1 9.4 0|32|2175|4|62|
 s27032|Campbell's Red and White, Lentil Soup, condensed|111 6.4 19.1 0.8|126|2197|4|62|
-s27033|Prego Pasta, Heart Smart- Traditional Sauce, ready-to-serve|54 1.5 10 1.2|130|2623|4|62|
+s27033|Prego Pasta, Heart Smart- Traditional Sauce, ready-to-serve|54 1.5 10 1.2|130|2589|4|62|
 s27034|Campbell's, 98% Fat Free Cream of Mushroom Soup, condensed|53 1.1 7.6 2|124|2198|4|62|
-s27053|Old EL Paso dip, Cheese 'n Salsa, medium|129 2.7 10.7 8.4|32|2624|4|62|
-s27054|Tostitos dip, salsa con queso, medium|133 2.9 11.7 8.3|30|2625|4|62|
-s27055|Barbecue sauce, Sweet Baby Ray's, original|192 1 46.1 0.4|18|2626|4|62|
-s27056|Barbecue sauce, Bull's-Eye, original|170 0.9 40 0.7|16|2627|4|62|
-s27057|Barbecue sauce, KC Masterpiece, original|160 1 37.9 0.5|18|2628|4|62|
-s27058|Barbecue sauce, Open Pit, original|132 0.4 29.5 1.4|17|2629|4|62|
-s27061|Gravy, Heinz Home Style, classic chicken|46 0.7 5 2.6|58|2630|4|62|
-s27067|Old EL Paso sauce, enchilada, red, mild, ready to serve|29 0.6 5 0.7|58|2631|4|62|
-s27068|Frito's dip, bean, original flavor|119 5.4 15.9 3.7|36|2632|4|62|
-s28000|Eggo kellogg's, Mini Muffin Tops, Chocolate Chip|300 5.2 45 11.2|46|2485|3|62|
-s28001|Eggo kellogg's, Nutri-Grain Frozen Fruit Pizza, Mixed Berry Granola|259 6.4 41.4 8.4|150|2633|3|62|
-s28002|Eggo kellogg's, Nutri-Grain Frozen Fruit Pizza, Strawberry Granola|266 6.5 43.7 8.1|150|2633|3|62|
-s28003|Eggo kellogg's, Pancakes, Blueberry|245 5.3 39.9 7.4|105|2634|3|62|
-s28004|Eggo kellogg's, Pancakes, Chocolate Chip|253 5.5 39.9 8.2|105|2634|3|62|
-s28005|Cinnabon kellogg's, Pancakes, Caramel|255 5 43.4 7.1|105|2634|3|62|
-s28006|Cinnabon kellogg's, Pancakes, Original|258 5 43.1 7.7|105|2634|3|62|
-s28007|Eggo kellogg's, Wafflers, Brown Sugar Cinnamon Roll|331 4.8 52.2 11.6|76|2635|3|62|
-s28008|Eggo kellogg's, Wafflers, Strawberry Strudel|318 5 50 11|76|2635|3|62|
-s28009|Eggo kellogg's, Waffles, Blueberry|265 5.5 41.7 8.7|70|2636|3|62|
-s28010|Eggo kellogg's, Waffles, Buttermilk|278 6.6 39 10.9|70|2636|3|62|
-s28011|Eggo kellogg's, Waffles, Cinnamon Toast|325 5.5 49.5 11.9|92|2637|3|62|
-s28012|Eggo kellogg's, Fiberplus Waffles, Buttermilk|227 4.7 41.8 7.9|70|2636|3|62|
-s28013|Eggo kellogg's, Fiberplus Waffles, Chocolate Chip|259 4.3 44.4 10.5|70|2636|3|62|
-s28014|Eggo kellogg's, Waffles, French Toast|305 5.8 43.4 12.2|45|2638|3|62|
-s28015|Eggo kellogg's, Waffles, Homestyle|278 6.6 39.8 10.6|70|2639|3|62|
-s28016|Eggo Protein kellogg's, Waffles, Homestyle|281 10.8 37 10.2|70|2636|3|62|
-s28017|Tlc kashi, Pita Crisps, Sea Salt|381 10.5 72.4 9.2|31|2640|3|62|
-s28018|Eggo kellogg's, Nutri-Grain, Waffles, Blueberry|257 6.2 43.6 7.8|70|2636|3|62|
-s28019|Eggo kellogg's, Nutri-Grain, Waffles, Honey Oat|268 6.6 44.1 8.6|70|2636|3|62|
-s28020|Tlc kashi, Pita Crisps, Zesty Salsa|381 11 71.6 9.3|31|2640|3|62|
-s28021|Eggo kellogg's, Nutri-Grain, Waffles, Original|239 6.6 37.6 8.3|70|2636|3|62|
-s28022|Eggo Seasons kellogg's, Waffles, Pumpkin Spice|296 5.5 41.4 12.2|70|2636|3|62|
-s28023|Simply Eggo kellogg's, Original|294 6.2 43.3 10.9|70|2636|3|62|
-s28024|Eggo kellogg's, Waffles, Strawberry|265 5.5 41.6 8.7|70|2636|3|62|
-s28025|Eggo kellogg's, Thick & Fluffy, Waffles, Brown Sugar|307 5.8 44.5 11.9|55|2641|3|62|
-s28026|Eggo kellogg's, Thick & Fluffy, Waffles, Original|295 6.5 37.4 13.6|55|2641|3|62|
-s28027|Famous Amos, Chocolate Chip Cookies|503 4.5 67.7 24.1|29|2642|3|62|
-s28028|Famous Amos, Chocolate Chip Pecan Cookies|519 5.8 63.8 27|29|2642|3|62|
-s28029|Girl Scouts, Caramel Dulce De Leche Cookies|520 5.1 64.8 27.1|30|2643|3|62|
-s28030|Chalet Cookies girl Scouts|478 4.2 72.3 19.1|36|2644|3|62|
-s28031|Do-si-dos Cookies girl Scouts|478 8.1 66 21.4|24|2644|3|62|
-s28032|Samoas Cookies girl Scouts|489 3.5 64.1 25.8|29|2645|3|62|
-s28033|Tagalongs Cookies girl Scouts|558 8.1 52.2 35.3|25|2646|3|62|
-s28034|Girl Scouts, Thank U Berry Munch Cookies|491 4.6 70 21.6|25|2646|3|62|
-s28035|Girl Scouts, Thin Mints Cookies|502 4.5 67.3 24.2|32|2647|3|62|
-s28036|Trefoils Cookies girl Scouts|498 5.7 68 22.9|33|2648|3|62|
-s28037|Jackson's, Old Fashioned Lemon Jumble Cookies|469 5.7 71.7 18.1|32|2649|3|62|
-s28038|Jackson's, Old Fashioned Vanilla Wafers|453 5 74 15.4|30|2461|3|62|
-s28039|Tlc kashi, Happy Trail Mix Cookies|451 8.1 63.9 18.1|30|2483|3|62|
-s28040|Tlc kashi, Oatmeal Dark Chocolate Cookies|426 7.2 67 16.3|30|2483|3|62|
-s28041|Tlc kashi, Oatmeal Raisin Flax Cookies|414 7.7 67 15.2|30|2483|3|62|
-s28043|Animals keebler, Cookies|450 5.6 75.3 14.2|40|2650|3|62|
-s28044|Animals keebler, Frosted Cookies|506 3 70 24.1|31|2651|3|62|
-s28045|Animals keebler, Iced Cookies|459 5.6 74.2 15.6|30|2652|3|62|
-s28046|Animals keebler, Crackers|450 5.6 75.3 14.2|29|2653|3|62|
-s28047|Baker's Treasures keebler, Chocolate Chip Cookie, soft|437 5.3 69.9 16|32|2654|3|62|
-s28048|Baker's Treasures keebler, Oatmeal Raisin Cookie, soft|420 6.1 69.1 14.4|32|2654|3|62|
-s28049|Keebler, Cheese & Cheddar Sandwich Crackers|502 8.1 59.5 25.9|39|2479|3|62|
-s28050|Keebler, Club & Cheddar Sandwich Crackers|494 8.4 61.3 24|39|2479|3|62|
-s28051|Keebler, Cheese on Wheat Sandwich Crackers|499 8.4 59.8 25.4|39|2479|3|62|
-s28052|Chips Deluxe keebler, Chocolate Lovers Cookies|508 5.5 63 27.2|32|2654|3|62|
-s28053|Chips Deluxe keebler, Chocolate Malt Chunk Cookies|537 4.7 61.8 30.4|31|2655|3|62|
-s28054|Chips Deluxe keebler, Coconut Cookies|530 5.7 61.5 29.3|30|2656|3|62|
-s28055|Chips Deluxe keebler, Dark Chocolate Chunk Cookies|518 4.3 64 27.5|32|2654|3|62|
-s28056|Chips Deluxe keebler, Mini Chocolate Chip Cookies|498 5.2 68 23.1|34|2657|3|62|
-s28057|Chips Deluxe keebler, Oatmeal Chocolate Chip Cookies|500 6.4 65.3 24.1|31|2655|3|62|
-s28058|Chips Deluxe keebler, Original Chocolate Chip Cookies|517 5.5 62.7 28.3|30|2656|3|62|
-s28059|Chips Deluxe keebler, Peanut Butter Cups Cookies|519 6 60.8 28.9|32|2654|3|62|
-s28060|Chips Deluxe keebler, Rainbow Chocolate Chip Cookies|502 5.1 65 25.5|31|2655|3|62|
-s28061|Chips Deluxe keebler, Rainbow Chocolate Chip Cookies, bite size|505 4.8 68.6 23.9|28|2658|3|62|
-s28062|Chips Deluxe keebler, Soft 'n Chewy Chocolate Chip Cookies|464 4.2 67.4 20.7|31|2655|3|62|
-s28064|Club keebler, Dash of Salt Crackers|490 6.8 66.3 22.4|14|2659|3|62|
-s28065|Club keebler, Minis Original Crackers|479 6 66.4 21.2|15|2660|3|62|
-s28066|Club keebler, Minis Multigrain Crackers|470 7.3 67.4 19.8|15|2660|3|62|
-s28067|Club keebler, Multigrain Crackers|466 7.1 65.9 20.4|14|2659|3|62|
-s28068|Club keebler, Original Crackers|486 5.5 66.2 22.1|14|2659|3|62|
-s28069|Club keebler, Reduced Fat Crackers|441 6.1 73.1 13.9|16|2661|3|62|
-s28070|Club Crackers keebler, Snack Sticks, Honey Wheat|471 6.5 66 21.3|29|2662|3|62|
-s28071|Club Crackers keebler, Snack Sticks, Original|475 6 65 22.2|29|2662|3|62|
-s28072|Keebler, Country Style Oatmeal Cookies with Raisins|482 6.5 67 21.3|28|2663|3|62|
-s28073|Danish Wedding Cookies keebler|504 3.9 68.3 24.1|26|2664|3|62|
-s28074|E.L. Fudge keebler, Butter Flavored Cookies|482 5.5 70 20.5|36|2665|3|62|
-s28075|E.L. Fudge keebler, Double Stuffed Cookies|512 4.6 67.6 24.8|35|2666|3|62|
-s28076|Fudge Shoppe keebler, Cheesecake Middles, Dark Chocolate|506 4.4 64.7 26.5|26|2667|3|62|
-s28077|Fudge Shoppe keebler, Cheesecake Middles, Original Graham Cookies|507 4.2 65.5 26.2|26|2667|3|62|
-s28078|Fudge Shoppe keebler, Mint Creme Middles, Chocolate Graham Cookies|516 4.3 65.4 27.2|26|2667|3|62|
-s28079|Fudge Shoppe keebler, Coconut Dreams Cookies|499 3.5 61.4 28|28|2663|3|62|
-s28080|Fudge Shoppe keebler, Deluxe Grahams Cookies|511 4 66.6 25.8|27|2668|3|62|
-s28081|Fudge Shoppe keebler, Caramel Filled Cookies|506 2.9 66.7 25.4|30|2656|3|62|
-s28082|Fudge Shoppe keebler, Peanut Creme Filled Cookies|537 7.2 57.6 31.1|30|2656|3|62|
-s28083|Fudge Shoppe keebler, Triple Fudge Filled Cookies|533 3.6 64.2 29.4|31|2655|3|62|
-s28084|Fudge Shoppe keebler, Fudge-Dipped Ice Cream Cups|485 6 73.1 18.8|8|2669|3|62|
-s28085|Fudge Shoppe keebler, Fudge Grahams, 1/2 Dipped, Reduced Fat|470 5.6 73.7 17|27|2670|3|62|
-s28086|Fudge Shoppe keebler, Fudge Sticks|529 2.6 68.8 27.1|29|2671|3|62|
-s28087|Fudge Shoppe keebler, Fudge Stripes, Dark Chocolate|487 4.3 70.1 21.5|31|2672|3|62|
-s28088|Fudge Shoppe keebler, Fudge Stripes, Holiday/Spiderman|498 4.1 68.8 23.6|31|2672|3|62|
-s28089|Fudge Shoppe keebler, Fudge Stripes, Mini|497 4.2 68.7 23.1|40|2673|3|62|
-s28091|Fudge Shoppe keebler, Fudge Stripes, Oatmeal|478 5.5 66.4 23.8|31|2672|3|62|
-s28092|Fudge Shoppe keebler, Fudge Stripes, Original|500 4.1 68.6 23.5|31|2672|3|62|
-s28093|Fudge Shoppe keebler, Grasshopper Cookies, Fudge Mint|499 4 68.3 23.7|29|2642|3|62|
-s28094|Fudge Shoppe keebler, Jumbo Fudge Sticks, Vanilla|530 2.4 68.6 27.3|31|2674|3|62|
-s28095|Fudge Shoppe keebler, Jumbo Fudge Sticks, Peanut Butter|537 7.1 60.6 30.2|31|2674|3|62|
-s28096|Fudge Shoppe keebler, Magic Middles Fudge Filled Cookies, Original|521 5 62.5 28.2|30|2656|3|62|
-s28097|Fudge Shoppe keebler, Merry Mint Patties, Holiday|528 2.9 66.7 27.7|26|2675|3|62|
-s28098|Fudge Shoppe keebler, Magic Middles Fudge Filled Cookies, Peanut Butter|514 6.9 59.2 28.4|30|2656|3|62|
-s28100|Fudge Shoppe keebler, Fudge Sticks, Peanut Butter|544 6.8 60 31.4|29|2671|3|62|
-s28101|Cinnamon Toast Grahams keebler|429 7.3 73.9 13.2|37|2676|3|62|
-s28102|Gripz keebler, Chips Deluxe, Chocolate Chip Cookies, bite-size|473 5.3 71.3 19.3|25|2677|3|62|
-s28103|Gripz keebler, Chips Deluxe, Rainbow Chocolate Chip Cookies, bite-size|470 4.7 74.3 17.7|25|2677|3|62|
-s28104|Gripz keebler, Chocolate Chip Grahams, bite-size|433 7.4 75.6 12.9|25|2677|3|62|
-s28105|Gripz keebler, Cinnamon Grahams, bite-size|415 7.4 75.6 12.9|25|2677|3|62|
-s28106|Almond Crescents Cookies keebler, Holiday|482 5.1 70.1 20.5|28|2678|3|62|
-s28107|Gingerbread Men Cookies keebler, Holiday|444 4.9 77.9 12.8|33|2648|3|62|
-s28108|Holiday Jingles Cookies keebler|470 5 73.9 17.4|29|2679|3|62|
-s28109|Iced Oatmeal Cookies keebler|467 6.5 69.5 18.3|29|2645|3|62|
-s28110|Keebler, Toast & Peanut Butter Sandwich Crackers|489 10.6 60.2 23.8|39|2479|3|62|
-s28111|Ready Crust keebler, Chocolate Pie Crust|490 5.1 67.7 22.1|21|2680|3|62|
-s28112|Ready Crust keebler, Shortbread Pie Crust|502 4.4 69.1 23.1|21|2681|3|62|
-s28113|Lowfat Right Bites keebler, Chips Deluxe, Chocolate Chip Cookies|452 4.7 77.7 13.3|21|2682|3|62|
-s28114|Lowfat Right Bites keebler, Fudge Shoppe, Dark Chocolate Fudge Stripes Cookies|479 4.5 71.2 20.1|21|2682|3|62|
-s28115|Lowfat Right Bites keebler, Fudge Shoppe, Fudge Covered Pretzels|455 7.5 71.3 17|21|2683|3|62|
-s28116|Lowfat Right Bites keebler, Fudge Shoppe, Cookies 'N Creme|471 4 72.2 19.1|20|2684|3|62|
-s28117|Lowfat Right Bites keebler, Fudge Shoppe, Mini Brownies|455 4.5 65.1 20.1|21|2683|3|62|
-s28118|Lowfat Right Bites keebler, Fudge Shoppe, Mini Fudge Grahams Cookies|467 4.5 73.2 17.9|20|2684|3|62|
-s28119|Lowfat Right Bites keebler, Fudge Shoppe, Mini Fudge Stripes Cookies|470 4 74.3 17.8|21|2682|3|62|
-s28120|Lowfat Right Bites keebler, Fudge Shoppe, Mini Mints Grasshopper Cookies|456 5.2 75 15.4|21|2682|3|62|
-s28121|Lowfat Right Bites keebler, Sandies Shortbread Cookies, Fudge Dipped|462 4.1 72.4 20.1|21|2683|3|62|
-s28122|Lowfat Right Bites keebler, Sandies Shortbread Cookies|468 5.2 73.9 17.2|21|2682|3|62|
-s28123|Lowfat Right Bites keebler, White Fudge Dipped Pretzels|483 7 68.8 20|21|2682|3|62|
-s28124|Sandies keebler, Cashew Shortbread Cookies|535 6.3 59.3 30.6|30|2656|3|62|
-s28125|Sandies keebler, Chocolate Chip & Pecan Shortbread Cookies|546 5.6 59.2 32.1|31|2655|3|62|
-s28126|Sandies keebler, Dark Chocolate Almond Shortbread Cookies|540 6.1 59.9 31|30|2656|3|62|
-s28127|Sandies keebler, Pecan Shortbread Cookies|541 5 59 31.7|31|2655|3|62|
-s28128|Sandies keebler, Pecan Shortbread Cookies, bite size|547 5 58.7 32.6|28|2685|3|62|
-s28129|Sandies keebler, Pecan Shortbread Cookies, Reduced Fat|488 6.7 67.1 21.8|31|2655|3|62|
-s28130|Soft Batch keebler, Chocolate Chip Cookies|477 3.6 66.2 22.1|32|2654|3|62|
-s28131|Sweet Cremes Cookies keebler|469 4.5 71 19.3|38|2686|3|62|
-s28132|Toasted Coconut Cookies keebler|475 3.8 69.9 20.2|38|2686|3|62|
-s28133|Toasteds keebler, Buttercrisps Crackers|495 5.5 65 23.7|16|2661|3|62|
-s28134|Toasteds keebler, Party Pack Cracker Assortment|483 6.5 64.4 23|16|2661|3|62|
-s28135|Toasteds keebler, Onion Crackers|479 5.7 67.7 20.6|16|2661|3|62|
-s28136|Toasteds keebler, Sesame Crackers|496 6.6 62.6 24.3|16|2661|3|62|
-s28137|Toasteds keebler, Wheat Crackers|466 8.3 66.1 20|16|2661|3|62|
-s28138|Town House keebler, Bistro Multigrain Crackers|460 7.3 67 19.5|16|2687|3|62|
-s28139|Town House keebler, Flipsides, Pretzel Crackers, Cheese|476 8 61.3 22.5|15|2688|3|62|
-s28140|Town House keebler, Flipsides, Pretzel Crackers, Garlic Herb|486 6.5 63 23.6|15|2688|3|62|
-s28141|Town House keebler, Flipsides, Pretzel Crackers, Original|487 6.6 64.3 23.1|15|2688|3|62|
-s28142|Town House keebler, Original Crackers|526 5.1 59.8 29.6|16|2661|3|62|
-s28143|Town House keebler, Reduced Fat Crackers|431 6.6 77.1 11.3|15|2689|3|62|
-s28144|Town House keebler, Flipsides, Pretzel Crackers, Reduced Fat|450 7.2 70.4 16|14|2690|3|62|
-s28145|Town House keebler, Toppers, Garlic Herb Crackers|483 6.4 71.6 19|14|2691|3|62|
-s28146|Town House keebler, Toppers, Multigrain Crackers|462 7.6 68.4 18.5|14|2691|3|62|
-s28147|Town House keebler, Toppers, Original Crackers|483 7.6 66.8 20.5|14|2691|3|62|
-s28148|Town House keebler, Wheat Crackers|489 6.3 63.2 24.4|16|2661|3|62|
-s28149|Town House keebler, Flatbread Crisps, Sea Salt and Olive Oil Crackers|443 8 72.8 14|15|2692|3|62|
-s28150|Traditions keebler, Iced Lemonade Cookies|502 4.5 66.3 24.4|29|2642|3|62|
-s28151|Traditions keebler, Iced Oatmeal Cookies|463 5.4 71 18|32|2647|3|62|
-s28152|Vanilla Wafers Minis keebler, Rainbow|466 4 72.3 18.3|30|2693|3|62|
-s28153|Keebler, Vienna Fingers with Creme Filling|492 4.5 73.2 20.1|31|2655|3|62|
-s28154|Keebler, Vienna Fingers with Creme Filling, Reduced Fat|465 4.5 78.1 15|31|2655|3|62|
-s28155|Waffle Bowls keebler|424 6.5 87.7 5.3|12|2694|3|62|
-s28156|Waffle Cones keebler|424 6.5 87.7 5.3|12|2695|3|62|
-s28157|Wheatables keebler, Honey Wheat Crackers|482 7.6 67 20.4|30|2696|3|62|
-s28158|Wheatables keebler, Nut Crisp Crackers, Roasted Almond|472 8.4 66.5 20.4|30|2692|3|62|
-s28159|Wheatables keebler, Nut Crisp Crackers, Toasted Pecan|483 7.6 65.7 22|30|2692|3|62|
-s28160|All-Bran kellogg's, Garlic and Herb Crackers|467 8.6 63.5 19.9|30|2697|3|62|
-s28161|All-Bran kellogg's, Multigrain Crackers|415 8.6 65.7 20|30|2697|3|62|
-s28162|Corn Flakes Crumbs kellogg's|367 7.5 84.4 0.4|33|2698|3|62|
-s28163|Pop-Tarts kellogg's, Frosted Apple Strudel Toaster Pastries|395 4.4 70.5 10.8|50|2452|3|62|
-s28164|Pop-Tarts kellogg's, Frosted Blueberry Muffin Toaster Pastries|397 4 70.9 10.9|50|2452|3|62|
-s28165|Pop-Tarts kellogg's, Chocolate Chip Cookie Dough Toaster Pastries|387 4.5 69.4 10.5|50|2452|3|62|
-s28167|Pop-Tarts kellogg's, Frosted Cinnamon Roll Toaster Pastries|416 4.7 67.8 14.1|50|2452|3|62|
-s28168|Pop-Tarts kellogg's, Frosted Confetti Cake Toaster Pastries|375 4.4 73 7.4|50|2452|3|62|
-s28169|Pop-Tarts kellogg's, Frosted Cookies & Creme Toaster Pastries|379 4.9 69.3 9.8|50|2452|3|62|
-s28170|Pop-Tarts kellogg's, Frosted Orange Cream Toaster Pastries|401 3.9 70.6 11.5|50|2452|3|62|
-s28171|Pop-Tarts kellogg's, Frosted Pumpkin Pie Toaster Pastries|394 4.7 70.6 10.5|50|2452|3|62|
-s28172|Pop-Tarts kellogg's, Frosted Spring Berry Toaster Pastries|390 4 72.3 9.6|52|2451|3|62|
-s28173|Pop-Tarts kellogg's, Frosted Sugar Cookie Toaster Pastries|393 4.5 70.2 10.6|50|2699|3|62|
-s28174|Pop-Tarts kellogg's, Frosted Waffle Cone Toaster Pastries|373 3.9 74.3 6.8|50|2452|3|62|
-s28175|Pop-Tarts kellogg's, Frosted Wild Fruit Fusion Toaster Pastries|391 3.9 72.3 9.7|50|2452|3|62|
-s28176|Pop-Tarts kellogg's, Frosted Wild Grape Toaster Pastries|390 4.1 71.8 9.8|50|2452|3|62|
-s28177|Pop-Tarts kellogg's, Frosted Wild Strawberry Toaster Pastries|391 3.9 72.1 9.7|50|2452|3|62|
-s28178|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Hot Fudge Sundae Toaster Pastries|391 4.4 69.8 10.8|48|2700|3|62|
-s28179|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Ice Creme Sandwich Toaster Pastries|390 4.6 69.4 10.9|48|2700|3|62|
-s28180|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Rainbow Chip Toaster Pastries|400 4 70.8 11.2|50|2452|3|62|
-s28181|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Strawberry Milkshake Toaster Pastries|397 4 70 11.3|48|2700|3|62|
-s28182|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Vanilla Milkshake Toaster Pastries|398 4 70.1 11.3|48|2700|3|62|
-s28183|Pop-Tarts Mini Crisps kellogg's, Cinnamon Brown Sugar Baked Bites|433 4.8 79 11|23|2701|3|62|
-s28184|Pop-Tarts Mini Crisps kellogg's, Frosted Chocolate Baked Bites|438 5 78.9 11.6|23|2701|3|62|
-s28185|Pop-Tarts Mini Crisps kellogg's, Frosted Strawberry Baked Bites|440 4.7 79.1 11.8|10|2702|3|62|
-s28186|Special K kellogg's, Cracker Chips, Cheddar|382 6.4 73.7 9.4|30|2703|3|62|
-s28187|Special K kellogg's, Cracker Chips, Sea Salt|361 6.8 75.4 7.6|30|2704|3|62|
-s28188|Special K kellogg's, Cracker Chips, Sour Cream & Onion|365 7.1 74.3 8|30|2703|3|62|
-s28189|Special K kellogg's, Cracker Chips, Southwest Ranch|380 6.2 74.8 8.7|30|2703|3|62|
-s28190|Special K kellogg's, Multigrain Crackers|401 9 75.4 9.4|30|2705|3|62|
-s28191|Special K kellogg's, Savory Herb Crackers|406 10.9 73.8 10|30|2705|3|62|
-s28192|Pop-Tarts kellogg's, Gingerbread Toaster Pastries|393 4.1 70.8 10.5|50|2699|3|62|
-s28193|Pop-Tarts kellogg's, Yum-azing Vanilla Milkshake Toaster Pastries|398 4.1 70.2 11.3|50|2452|3|62|
-s28194|Mother's, 4th of July Circus Animal Cookies|487 3.8 68.3 25.4|29|2679|3|62|
-s28195|Chocolate Chip Cookies mother's|490 5.7 67.6 22|30|2643|3|62|
-s28196|Circus Animal Cookies mother's|515 3.8 68.3 25.3|29|2679|3|62|
-s28197|Coconut Cocadas Cookies mother's|500 5.7 65.1 25.1|32|2706|3|62|
-s28198|Mother's, Double Fudge Creme Sandwich Cookies|457 5.3 70 20.4|38|2686|3|62|
-s28199|Mother's, English Tea Sandwich Cookies|469 4.5 71 19.3|38|2686|3|62|
-s28200|Mother's, Halloween Circus Animals Cookies|514 3.8 68.1 25.3|29|2679|3|62|
-s28201|Mother's, Holiday Circus Animal Cookies|515 3.8 68.3 25.3|29|2679|3|62|
-s28202|Iced Lemonade Cookies mother's|502 4.5 66.3 24.4|29|2642|3|62|
-s28203|Iced Oatmeal Cookies mother's|463 5.4 71 18|32|2647|3|62|
-s28204|Jungle Animal Cookies mother's|514 3.8 68.3 25.3|29|2679|3|62|
-s28205|Macaroon Cookies mother's|552 6.1 55.7 34.1|31|2655|3|62|
-s28206|Mother's, Old Fashioned Chocolate Chip Cookies|500 5.4 66 24.1|32|2654|3|62|
-s28207|Mother's, Old Fashioned Iced Oatmeal Cookies|461 6 72.8 16.9|31|2655|3|62|
-s28208|Mother's, Peanut Butter Gauchos Cookies|482 7.4 65.7 22|38|2686|3|62|
-s28209|Taffy Sandwich Cookies mother's|475 3.8 69.9 20.2|38|2686|3|62|
-s28210|Sugar Free murray, Vanilla Sugar Wafer|458 3.2 68.5 27.6|28|2678|3|62|
-s28211|Murray, Chocolatey Chip Thins Cookies|466 7.1 73.6 16.4|30|2461|3|62|
-s28212|Cookie Jar Classics murray, Coconut Bars Cookies|461 7.1 73.9 15.7|32|2707|3|62|
-s28213|Murray, Duplex Creme Sandwich Cookies|475 4.9 72.6 18.8|29|2671|3|62|
-s28214|Murray, Lemon Creme Sandwich Cookies|479 4.7 73.7 18.8|29|2671|3|62|
-s28215|Jacks Vanilla Wafers murray|438 4.8 78.1 11.9|32|2708|3|62|
-s28216|Murray, Old Fashioned Iced Oatmeal Cookies|459 5 71 17.5|33|2648|3|62|
-s28217|Southern Kitchen murray, Chocolate Chip Cookies|493 5.5 66.5 23.7|28|2663|3|62|
-s28218|Southern Kitchen murray, Coconut Cookies|511 5.7 65.5 25.5|29|2645|3|62|
-s28219|Southern Kitchen murray, Iced Oatmeal Cookies|467 6.5 69.5 18.3|29|2645|3|62|
-s28221|Sugar Free murray, Chocolate Chip & Pecan Cookies|497 6 58.6 31.4|32|2649|3|62|
-s28222|Sugar Free murray, Fudge Dipped Grahams|483 5.7 63.3 27.5|30|2643|3|62|
-s28223|Sugar Free murray, Fudge Dipped Mint Cookies|481 6 63.5 27|26|2664|3|62|
-s28224|Sugar Free murray, Fudge Dipped Wafers|486 3.4 61.2 33.5|31|2481|3|62|
-s28225|Sugar Free murray, Peanut Butter Cookies|505 9.5 55.8 30.8|29|2671|3|62|
-s28226|Sugar Free murray, Pecan Shortbread Cookies|514 5.9 57.3 33.5|32|2649|3|62|
-s28227|Sugar Free murray, Lemon Creme Sandwich Cookies|469 4.9 68.3 23.9|28|2709|3|62|
-s28228|Sugar Free murray, Vanilla Creme Sandwich Cookies|467 4.9 70 23.1|28|2709|3|62|
-s28229|Sugar Free murray, Shortbread Cookies|431 7 71.6 17.8|30|2461|3|62|
-s28230|Sugar Free murray, Shortbread Bites|371 6.5 75.3 15.5|21|2682|3|62|
-s28231|Sugar Free murray, Vanilla Wafer|412 5.9 74 16.8|32|2708|3|62|
-s28232|Vanilla Sugar Wafer murray|527 3.9 70 25.7|28|2710|3|62|
-s28233|Vanilla Wafer murray|461 4 72.9 17.4|30|2461|3|62|
-s28234|Cheez-IT sunshine, Asiago Crackers|502 8.7 62.6 24.7|30|2711|3|62|
-s28235|Cheez-IT sunshine, Baby Swiss Crackers|503 8.6 63.1 24.7|30|2712|3|62|
-s28236|Cheez-IT sunshine, Big Crackers|507 11.4 57.4 26.3|30|2713|3|62|
-s28237|Cheez-IT sunshine, Cheddar Jack Crackers|460 9.5 57.6 22|30|2712|3|62|
-s28238|Cheez-IT sunshine, Colby Crackers|512 9.6 59.3 26.9|30|2712|3|62|
-s28239|Cheez-IT sunshine, Duoz Sharp Cheddar Parmesan Crackers|500 9.7 60.5 25|30|2711|3|62|
-s28240|Cheez-IT sunshine, Duoz Smoked Cheddar Monterey Jack Crackers|507 9 60.8 25.9|30|2711|3|62|
-s28241|Gripz sunshine, Cheez-It Crackers|491 11 61 23.2|25|2714|3|62|
-s28242|Gripz sunshine, Cheez-It Mixx and Cheesy Pizza Crackers|484 10.8 63.7 21.3|25|2677|3|62|
-s28243|Cheez-IT sunshine, Hot & Spicy Crackers|513 8.3 61.2 26.1|30|2711|3|62|
-s28244|Cheez-IT sunshine, Italian Four Cheese Crackers|500 8.4 62.4 24.6|30|2711|3|62|
-s28245|Cheez-IT sunshine, Crackers (made with Whole Grain)|511 10.7 58.2 26.5|30|2715|3|62|
-s28246|Cheez-IT sunshine, Mozzarella Crackers|500 8.6 64.1 23.8|30|2711|3|62|
-s28247|Cheez-IT sunshine, Parmesan Garlic Crackers|503 8.5 62 25.1|30|2711|3|62|
-s28248|Cheez-IT sunshine, Pepper Jack Crackers|503 8.8 61.9 25|30|2711|3|62|
-s28249|Cheez-IT sunshine, White Cheddar, Reduced Fat Crackers|443 9.7 72 13.6|30|2711|3|62|
-s28250|Cheez-IT sunshine, Lowfat Right Bites, Extra Cheesy Party Mix|473 8.5 65.3 17.4|21|2682|3|62|
-s28251|Cheez-IT sunshine, Lowfat Right Bites, Reduced Fat|452 13.3 67 14.6|21|2683|3|62|
-s28252|Cheez-IT sunshine, Scrabble Jr. Crackers|466 10.9 67.9 17.3|30|2711|3|62|
-s28253|Cheez-IT sunshine, Snack Mix|438 9 66.7 15.2|30|2716|3|62|
-s28254|Cheez-IT sunshine, Snack Mix, White Cheddar|473 8.6 65.7 20.6|30|2717|3|62|
-s28255|Zesta keebler, Export Sodas Crackers|414 5.6 74 11.5|14|2691|3|62|
-s28256|Austin, Peanut Butter on Cheese Crackers, sandwich-type|492 10.8 59 24.5|39|2479|3|62|
-s28257|Austin, Peanut Butter on Toasty Crackers, sandwich-type|489 10.6 60.2 23.8|39|2479|3|62|
-s28258|Austin, Cheddar Cheese on Wafer Crackers, sandwich-type|489 7.8 62.6 23|39|2479|3|62|
-s28259|Eggo Minis kellogg's, Pancakes, Buttermilk|251 5.5 39.6 8.2|110|2718|3|62|
-s28260|Eggo kellogg's, Waffles, Chocolate Chip|291 5.8 44.8 10.1|70|2636|3|62|
-s28261|Famous Amos, Chocolate Sandwich Creme Cookies|474 4.3 72.3 19.1|34|2719|3|62|
-s28262|Famous Amos, Vanilla Sandwich Creme Cookies|485 4.9 73.8 19.3|34|2719|3|62|
-s28263|Grahams keebler, Cinnamon Crisp|430 5.9 76.3 12.2|30|2720|3|62|
-s28264|Oatmeal Cookies keebler|478 7.1 67.7 20.1|29|2645|3|62|
-s28265|Keebler, Cheese & Peanut Butter Sandwich Crackers|492 10.8 59 24.5|39|2479|3|62|
-s28266|Ready Crust keebler, Graham Pie Crust (10), Reduced Fat|472 4.9 73.5 17.5|21|2721|3|62|
-s28267|Sandies keebler, Simply Shortbread Cookies|528 6 62.2 28.8|31|2655|3|62|
-s28268|Sugar Cones keebler|375 7.3 78 3.7|13|2722|3|62|
-s28269|Mother's, Old Fashioned Oatmeal Cookies|470 6.5 71.2 18.4|27|2723|3|62|
-s28270|Vanilla Sandwich Cookies mother's|469 4.8 68.9 20.1|38|2686|3|62|
-s28271|Cookie Jar Classics murray, Butter Cookies|463 7.2 74.3 15.7|30|2461|3|62|
-s28272|Murray, Chocolate Creme Sandwich Cookies|473 4.9 71.3 19.4|29|2671|3|62|
-s28273|Murray, Vanilla Creme Sandwich Cookies|477 4.9 73.9 18.3|29|2671|3|62|
-s28274|Honey Graham murray|445 5.9 75.7 13.2|31|2724|3|62|
-s28275|Murray, Old Fashioned Gingersnaps Cookies|463 5.1 73.9 16.4|30|2725|3|62|
-s28276|Southern Kitchen murray, Oatmeal Cookies|478 7.1 67.7 20.1|29|2645|3|62|
-s28277|Sugar Free murray, Chocolate Chip Cookies|469 5.6 63.6 27|32|2649|3|62|
-s28278|Sugar Free murray, Oatmeal Cookies|451 6.7 66.6 22.7|32|2649|3|62|
-s28279|Sugar Free murray, Chocolate Creme Sandwich Cookies|465 5.3 65.9 24.8|28|2709|3|62|
-s28280|Cheez-IT sunshine, Original Crackers|507 11.4 57.4 26.3|30|2726|3|62|
-s28281|Cheez-IT sunshine, Reduced Fat Crackers|449 13.3 67 14.5|30|2727|3|62|
-s28282|Krispy sunshine, Soup & Oyster Crackers (large)|416 8.6 76.1 9.3|15|2660|3|62|
-s28283|Zesta keebler, Saltines, Original|418 8.2 76.1 9|15|2688|3|62|
-s28284|Zesta keebler, Saltines with Whole Wheat|416 8.4 75.1 9.6|15|2688|3|62|
-s28354|Andrea's, Gluten Free Soft Dinner Roll|257 5.7 40.2 8.2|69|2728|3|62|
-s28355|Multi-Grain Crisps crunchmaster, Snack Crackers, Gluten-Free|456 10.9 67.2 15.9|4|2705|3|62|
-s28356|Gluten Free Cookies glutino, Chocolate Vanilla Creme|474 2.2 76 17.9|44|2729|3|62|
-s28357|Gluten Free Cookies glutino, Vanilla Creme|487 2.2 77.3 18.8|45|2656|3|62|
-s28358|Gluten Free Wafers glutino, Lemon Flavored|515 0 74.4 24.2|30|2730|3|62|
-s28359|Gluten Free Wafers glutino, Milk Chocolate|541 4.1 62.8 30.4|23|2731|3|62|
-s28360|Mary's Gone Crackers, Original Crackers, Organic Gluten Free|446 12.1 64.3 15.6|7|2689|3|62|
-s28361|Goldfish pepperidge Farm, Baked Snack Crackers, Cheddar|457 11.7 66.2 16.1|5|2732|3|62|
-s28362|Goldfish pepperidge Farm, Baked Snack Crackers, Explosive Pizza|458 9.6 67.2 16.8|5|2732|3|62|
-s28363|Goldfish pepperidge Farm, Baked Snack Crackers, Original|467 9.4 65.8 18.4|5|2732|3|62|
-s28364|Goldfish pepperidge Farm, Baked Snack Crackers, Parmesan|459 11.2 64.7 17.3|5|2732|3|62|
-s28365|Goldfish pepperidge Farm, Baked Snack Crackers, Pizza|469 9.7 65.1 18.9|5|2732|3|62|
-s28366|Gluten-Free Bakery rudi's, Original Sandwich Bread|320 3.1 52.8 10.7|34|2733|3|62|
-s28367|Sage Valley, Gluten Free Vanilla Sandwich Cookies|499 3.1 71.9 22.2|44|2729|3|62|
-s28368|Gluten-Free schar, Classic White Rolls|239 3.3 50.5 2.7|78|2734|3|62|
+s27053|Old EL Paso dip, Cheese 'n Salsa, medium|129 2.7 10.7 8.4|32|2590|4|62|
+s27054|Tostitos dip, salsa con queso, medium|133 2.9 11.7 8.3|30|2591|4|62|
+s27055|Barbecue sauce, Sweet Baby Ray's, original|192 1 46.1 0.4|18|2592|4|62|
+s27056|Barbecue sauce, Bull's-Eye, original|170 0.9 40 0.7|16|2593|4|62|
+s27057|Barbecue sauce, KC Masterpiece, original|160 1 37.9 0.5|18|2594|4|62|
+s27058|Barbecue sauce, Open Pit, original|132 0.4 29.5 1.4|17|2595|4|62|
+s27061|Gravy, Heinz Home Style, classic chicken|46 0.7 5 2.6|58|2596|4|62|
+s27067|Old EL Paso sauce, enchilada, red, mild, ready to serve|29 0.6 5 0.7|58|2597|4|62|
+s27068|Frito's dip, bean, original flavor|119 5.4 15.9 3.7|36|2598|4|62|
+s28000|Eggo kellogg's, Mini Muffin Tops, Chocolate Chip|300 5.2 45 11.2|46|2473|3|62|
+s28001|Eggo kellogg's, Nutri-Grain Frozen Fruit Pizza, Mixed Berry Granola|259 6.4 41.4 8.4|150|2599|3|62|
+s28002|Eggo kellogg's, Nutri-Grain Frozen Fruit Pizza, Strawberry Granola|266 6.5 43.7 8.1|150|2599|3|62|
+s28003|Eggo kellogg's, Pancakes, Blueberry|245 5.3 39.9 7.4|105|2600|3|62|
+s28004|Eggo kellogg's, Pancakes, Chocolate Chip|253 5.5 39.9 8.2|105|2600|3|62|
+s28005|Cinnabon kellogg's, Pancakes, Caramel|255 5 43.4 7.1|105|2600|3|62|
+s28006|Cinnabon kellogg's, Pancakes, Original|258 5 43.1 7.7|105|2600|3|62|
+s28007|Eggo kellogg's, Wafflers, Brown Sugar Cinnamon Roll|331 4.8 52.2 11.6|76|2601|3|62|
+s28008|Eggo kellogg's, Wafflers, Strawberry Strudel|318 5 50 11|76|2601|3|62|
+s28009|Eggo kellogg's, Waffles, Blueberry|265 5.5 41.7 8.7|70|2602|3|62|
+s28010|Eggo kellogg's, Waffles, Buttermilk|278 6.6 39 10.9|70|2602|3|62|
+s28011|Eggo kellogg's, Waffles, Cinnamon Toast|325 5.5 49.5 11.9|92|2603|3|62|
+s28012|Eggo kellogg's, Fiberplus Waffles, Buttermilk|227 4.7 41.8 7.9|70|2602|3|62|
+s28013|Eggo kellogg's, Fiberplus Waffles, Chocolate Chip|259 4.3 44.4 10.5|70|2602|3|62|
+s28014|Eggo kellogg's, Waffles, French Toast|305 5.8 43.4 12.2|45|2604|3|62|
+s28015|Eggo kellogg's, Waffles, Homestyle|278 6.6 39.8 10.6|70|2605|3|62|
+s28016|Eggo Protein kellogg's, Waffles, Homestyle|281 10.8 37 10.2|70|2602|3|62|
+s28017|Tlc kashi, Pita Crisps, Sea Salt|381 10.5 72.4 9.2|31|2606|3|62|
+s28018|Eggo kellogg's, Nutri-Grain, Waffles, Blueberry|257 6.2 43.6 7.8|70|2602|3|62|
+s28019|Eggo kellogg's, Nutri-Grain, Waffles, Honey Oat|268 6.6 44.1 8.6|70|2602|3|62|
+s28020|Tlc kashi, Pita Crisps, Zesty Salsa|381 11 71.6 9.3|31|2606|3|62|
+s28021|Eggo kellogg's, Nutri-Grain, Waffles, Original|239 6.6 37.6 8.3|70|2602|3|62|
+s28022|Eggo Seasons kellogg's, Waffles, Pumpkin Spice|296 5.5 41.4 12.2|70|2602|3|62|
+s28023|Simply Eggo kellogg's, Original|294 6.2 43.3 10.9|70|2602|3|62|
+s28024|Eggo kellogg's, Waffles, Strawberry|265 5.5 41.6 8.7|70|2602|3|62|
+s28025|Eggo kellogg's, Thick & Fluffy, Waffles, Brown Sugar|307 5.8 44.5 11.9|55|2607|3|62|
+s28026|Eggo kellogg's, Thick & Fluffy, Waffles, Original|295 6.5 37.4 13.6|55|2607|3|62|
+s28027|Famous Amos, Chocolate Chip Cookies|503 4.5 67.7 24.1|29|2608|3|62|
+s28028|Famous Amos, Chocolate Chip Pecan Cookies|519 5.8 63.8 27|29|2608|3|62|
+s28029|Girl Scouts, Caramel Dulce De Leche Cookies|520 5.1 64.8 27.1|30|2609|3|62|
+s28030|Chalet Cookies girl Scouts|478 4.2 72.3 19.1|36|2610|3|62|
+s28031|Do-si-dos Cookies girl Scouts|478 8.1 66 21.4|24|2610|3|62|
+s28032|Samoas Cookies girl Scouts|489 3.5 64.1 25.8|29|2611|3|62|
+s28033|Tagalongs Cookies girl Scouts|558 8.1 52.2 35.3|25|2612|3|62|
+s28034|Girl Scouts, Thank U Berry Munch Cookies|491 4.6 70 21.6|25|2612|3|62|
+s28035|Girl Scouts, Thin Mints Cookies|502 4.5 67.3 24.2|32|2613|3|62|
+s28036|Trefoils Cookies girl Scouts|498 5.7 68 22.9|33|2614|3|62|
+s28037|Jackson's, Old Fashioned Lemon Jumble Cookies|469 5.7 71.7 18.1|32|2615|3|62|
+s28038|Jackson's, Old Fashioned Vanilla Wafers|453 5 74 15.4|30|2450|3|62|
+s28039|Tlc kashi, Happy Trail Mix Cookies|451 8.1 63.9 18.1|30|2471|3|62|
+s28040|Tlc kashi, Oatmeal Dark Chocolate Cookies|426 7.2 67 16.3|30|2471|3|62|
+s28041|Tlc kashi, Oatmeal Raisin Flax Cookies|414 7.7 67 15.2|30|2471|3|62|
+s28043|Animals keebler, Cookies|450 5.6 75.3 14.2|40|2616|3|62|
+s28044|Animals keebler, Frosted Cookies|506 3 70 24.1|31|2617|3|62|
+s28045|Animals keebler, Iced Cookies|459 5.6 74.2 15.6|30|2618|3|62|
+s28046|Animals keebler, Crackers|450 5.6 75.3 14.2|29|2619|3|62|
+s28047|Baker's Treasures keebler, Chocolate Chip Cookie, soft|437 5.3 69.9 16|32|2620|3|62|
+s28048|Baker's Treasures keebler, Oatmeal Raisin Cookie, soft|420 6.1 69.1 14.4|32|2620|3|62|
+s28049|Keebler, Cheese & Cheddar Sandwich Crackers|502 8.1 59.5 25.9|39|2467|3|62|
+s28050|Keebler, Club & Cheddar Sandwich Crackers|494 8.4 61.3 24|39|2467|3|62|
+s28051|Keebler, Cheese on Wheat Sandwich Crackers|499 8.4 59.8 25.4|39|2467|3|62|
+s28052|Chips Deluxe keebler, Chocolate Lovers Cookies|508 5.5 63 27.2|32|2620|3|62|
+s28053|Chips Deluxe keebler, Chocolate Malt Chunk Cookies|537 4.7 61.8 30.4|31|2621|3|62|
+s28054|Chips Deluxe keebler, Coconut Cookies|530 5.7 61.5 29.3|30|2622|3|62|
+s28055|Chips Deluxe keebler, Dark Chocolate Chunk Cookies|518 4.3 64 27.5|32|2620|3|62|
+s28056|Chips Deluxe keebler, Mini Chocolate Chip Cookies|498 5.2 68 23.1|34|2623|3|62|
+s28057|Chips Deluxe keebler, Oatmeal Chocolate Chip Cookies|500 6.4 65.3 24.1|31|2621|3|62|
+s28058|Chips Deluxe keebler, Original Chocolate Chip Cookies|517 5.5 62.7 28.3|30|2622|3|62|
+s28059|Chips Deluxe keebler, Peanut Butter Cups Cookies|519 6 60.8 28.9|32|2620|3|62|
+s28060|Chips Deluxe keebler, Rainbow Chocolate Chip Cookies|502 5.1 65 25.5|31|2621|3|62|
+s28061|Chips Deluxe keebler, Rainbow Chocolate Chip Cookies, bite size|505 4.8 68.6 23.9|28|2624|3|62|
+s28062|Chips Deluxe keebler, Soft 'n Chewy Chocolate Chip Cookies|464 4.2 67.4 20.7|31|2621|3|62|
+s28064|Club keebler, Dash of Salt Crackers|490 6.8 66.3 22.4|14|2625|3|62|
+s28065|Club keebler, Minis Original Crackers|479 6 66.4 21.2|15|2626|3|62|
+s28066|Club keebler, Minis Multigrain Crackers|470 7.3 67.4 19.8|15|2626|3|62|
+s28067|Club keebler, Multigrain Crackers|466 7.1 65.9 20.4|14|2625|3|62|
+s28068|Club keebler, Original Crackers|486 5.5 66.2 22.1|14|2625|3|62|
+s28069|Club keebler, Reduced Fat Crackers|441 6.1 73.1 13.9|16|2627|3|62|
+s28070|Club Crackers keebler, Snack Sticks, Honey Wheat|471 6.5 66 21.3|29|2628|3|62|
+s28071|Club Crackers keebler, Snack Sticks, Original|475 6 65 22.2|29|2628|3|62|
+s28072|Keebler, Country Style Oatmeal Cookies with Raisins|482 6.5 67 21.3|28|2629|3|62|
+s28073|Danish Wedding Cookies keebler|504 3.9 68.3 24.1|26|2630|3|62|
+s28074|E.L. Fudge keebler, Butter Flavored Cookies|482 5.5 70 20.5|36|2631|3|62|
+s28075|E.L. Fudge keebler, Double Stuffed Cookies|512 4.6 67.6 24.8|35|2632|3|62|
+s28076|Fudge Shoppe keebler, Cheesecake Middles, Dark Chocolate|506 4.4 64.7 26.5|26|2633|3|62|
+s28077|Fudge Shoppe keebler, Cheesecake Middles, Original Graham Cookies|507 4.2 65.5 26.2|26|2633|3|62|
+s28078|Fudge Shoppe keebler, Mint Creme Middles, Chocolate Graham Cookies|516 4.3 65.4 27.2|26|2633|3|62|
+s28079|Fudge Shoppe keebler, Coconut Dreams Cookies|499 3.5 61.4 28|28|2629|3|62|
+s28080|Fudge Shoppe keebler, Deluxe Grahams Cookies|511 4 66.6 25.8|27|2634|3|62|
+s28081|Fudge Shoppe keebler, Caramel Filled Cookies|506 2.9 66.7 25.4|30|2622|3|62|
+s28082|Fudge Shoppe keebler, Peanut Creme Filled Cookies|537 7.2 57.6 31.1|30|2622|3|62|
+s28083|Fudge Shoppe keebler, Triple Fudge Filled Cookies|533 3.6 64.2 29.4|31|2621|3|62|
+s28084|Fudge Shoppe keebler, Fudge-Dipped Ice Cream Cups|485 6 73.1 18.8|8|2635|3|62|
+s28085|Fudge Shoppe keebler, Fudge Grahams, 1/2 Dipped, Reduced Fat|470 5.6 73.7 17|27|2636|3|62|
+s28086|Fudge Shoppe keebler, Fudge Sticks|529 2.6 68.8 27.1|29|2637|3|62|
+s28087|Fudge Shoppe keebler, Fudge Stripes, Dark Chocolate|487 4.3 70.1 21.5|31|2638|3|62|
+s28088|Fudge Shoppe keebler, Fudge Stripes, Holiday/Spiderman|498 4.1 68.8 23.6|31|2638|3|62|
+s28089|Fudge Shoppe keebler, Fudge Stripes, Mini|497 4.2 68.7 23.1|40|2639|3|62|
+s28091|Fudge Shoppe keebler, Fudge Stripes, Oatmeal|478 5.5 66.4 23.8|31|2638|3|62|
+s28092|Fudge Shoppe keebler, Fudge Stripes, Original|500 4.1 68.6 23.5|31|2638|3|62|
+s28093|Fudge Shoppe keebler, Grasshopper Cookies, Fudge Mint|499 4 68.3 23.7|29|2608|3|62|
+s28094|Fudge Shoppe keebler, Jumbo Fudge Sticks, Vanilla|530 2.4 68.6 27.3|31|2640|3|62|
+s28095|Fudge Shoppe keebler, Jumbo Fudge Sticks, Peanut Butter|537 7.1 60.6 30.2|31|2640|3|62|
+s28096|Fudge Shoppe keebler, Magic Middles Fudge Filled Cookies, Original|521 5 62.5 28.2|30|2622|3|62|
+s28097|Fudge Shoppe keebler, Merry Mint Patties, Holiday|528 2.9 66.7 27.7|26|2641|3|62|
+s28098|Fudge Shoppe keebler, Magic Middles Fudge Filled Cookies, Peanut Butter|514 6.9 59.2 28.4|30|2622|3|62|
+s28100|Fudge Shoppe keebler, Fudge Sticks, Peanut Butter|544 6.8 60 31.4|29|2637|3|62|
+s28101|Cinnamon Toast Grahams keebler|429 7.3 73.9 13.2|37|2642|3|62|
+s28102|Gripz keebler, Chips Deluxe, Chocolate Chip Cookies, bite-size|473 5.3 71.3 19.3|25|2643|3|62|
+s28103|Gripz keebler, Chips Deluxe, Rainbow Chocolate Chip Cookies, bite-size|470 4.7 74.3 17.7|25|2643|3|62|
+s28104|Gripz keebler, Chocolate Chip Grahams, bite-size|433 7.4 75.6 12.9|25|2643|3|62|
+s28105|Gripz keebler, Cinnamon Grahams, bite-size|415 7.4 75.6 12.9|25|2643|3|62|
+s28106|Almond Crescents Cookies keebler, Holiday|482 5.1 70.1 20.5|28|2644|3|62|
+s28107|Gingerbread Men Cookies keebler, Holiday|444 4.9 77.9 12.8|33|2614|3|62|
+s28108|Holiday Jingles Cookies keebler|470 5 73.9 17.4|29|2645|3|62|
+s28109|Iced Oatmeal Cookies keebler|467 6.5 69.5 18.3|29|2611|3|62|
+s28110|Keebler, Toast & Peanut Butter Sandwich Crackers|489 10.6 60.2 23.8|39|2467|3|62|
+s28111|Ready Crust keebler, Chocolate Pie Crust|490 5.1 67.7 22.1|21|2646|3|62|
+s28112|Ready Crust keebler, Shortbread Pie Crust|502 4.4 69.1 23.1|21|2647|3|62|
+s28113|Lowfat Right Bites keebler, Chips Deluxe, Chocolate Chip Cookies|452 4.7 77.7 13.3|21|2648|3|62|
+s28114|Lowfat Right Bites keebler, Fudge Shoppe, Dark Chocolate Fudge Stripes Cookies|479 4.5 71.2 20.1|21|2648|3|62|
+s28115|Lowfat Right Bites keebler, Fudge Shoppe, Fudge Covered Pretzels|455 7.5 71.3 17|21|2649|3|62|
+s28116|Lowfat Right Bites keebler, Fudge Shoppe, Cookies 'N Creme|471 4 72.2 19.1|20|2650|3|62|
+s28117|Lowfat Right Bites keebler, Fudge Shoppe, Mini Brownies|455 4.5 65.1 20.1|21|2649|3|62|
+s28118|Lowfat Right Bites keebler, Fudge Shoppe, Mini Fudge Grahams Cookies|467 4.5 73.2 17.9|20|2650|3|62|
+s28119|Lowfat Right Bites keebler, Fudge Shoppe, Mini Fudge Stripes Cookies|470 4 74.3 17.8|21|2648|3|62|
+s28120|Lowfat Right Bites keebler, Fudge Shoppe, Mini Mints Grasshopper Cookies|456 5.2 75 15.4|21|2648|3|62|
+s28121|Lowfat Right Bites keebler, Sandies Shortbread Cookies, Fudge Dipped|462 4.1 72.4 20.1|21|2649|3|62|
+s28122|Lowfat Right Bites keebler, Sandies Shortbread Cookies|468 5.2 73.9 17.2|21|2648|3|62|
+s28123|Lowfat Right Bites keebler, White Fudge Dipped Pretzels|483 7 68.8 20|21|2648|3|62|
+s28124|Sandies keebler, Cashew Shortbread Cookies|535 6.3 59.3 30.6|30|2622|3|62|
+s28125|Sandies keebler, Chocolate Chip & Pecan Shortbread Cookies|546 5.6 59.2 32.1|31|2621|3|62|
+s28126|Sandies keebler, Dark Chocolate Almond Shortbread Cookies|540 6.1 59.9 31|30|2622|3|62|
+s28127|Sandies keebler, Pecan Shortbread Cookies|541 5 59 31.7|31|2621|3|62|
+s28128|Sandies keebler, Pecan Shortbread Cookies, bite size|547 5 58.7 32.6|28|2651|3|62|
+s28129|Sandies keebler, Pecan Shortbread Cookies, Reduced Fat|488 6.7 67.1 21.8|31|2621|3|62|
+s28130|Soft Batch keebler, Chocolate Chip Cookies|477 3.6 66.2 22.1|32|2620|3|62|
+s28131|Sweet Cremes Cookies keebler|469 4.5 71 19.3|38|2652|3|62|
+s28132|Toasted Coconut Cookies keebler|475 3.8 69.9 20.2|38|2652|3|62|
+s28133|Toasteds keebler, Buttercrisps Crackers|495 5.5 65 23.7|16|2627|3|62|
+s28134|Toasteds keebler, Party Pack Cracker Assortment|483 6.5 64.4 23|16|2627|3|62|
+s28135|Toasteds keebler, Onion Crackers|479 5.7 67.7 20.6|16|2627|3|62|
+s28136|Toasteds keebler, Sesame Crackers|496 6.6 62.6 24.3|16|2627|3|62|
+s28137|Toasteds keebler, Wheat Crackers|466 8.3 66.1 20|16|2627|3|62|
+s28138|Town House keebler, Bistro Multigrain Crackers|460 7.3 67 19.5|16|2653|3|62|
+s28139|Town House keebler, Flipsides, Pretzel Crackers, Cheese|476 8 61.3 22.5|15|2654|3|62|
+s28140|Town House keebler, Flipsides, Pretzel Crackers, Garlic Herb|486 6.5 63 23.6|15|2654|3|62|
+s28141|Town House keebler, Flipsides, Pretzel Crackers, Original|487 6.6 64.3 23.1|15|2654|3|62|
+s28142|Town House keebler, Original Crackers|526 5.1 59.8 29.6|16|2627|3|62|
+s28143|Town House keebler, Reduced Fat Crackers|431 6.6 77.1 11.3|15|2655|3|62|
+s28144|Town House keebler, Flipsides, Pretzel Crackers, Reduced Fat|450 7.2 70.4 16|14|2656|3|62|
+s28145|Town House keebler, Toppers, Garlic Herb Crackers|483 6.4 71.6 19|14|2657|3|62|
+s28146|Town House keebler, Toppers, Multigrain Crackers|462 7.6 68.4 18.5|14|2657|3|62|
+s28147|Town House keebler, Toppers, Original Crackers|483 7.6 66.8 20.5|14|2657|3|62|
+s28148|Town House keebler, Wheat Crackers|489 6.3 63.2 24.4|16|2627|3|62|
+s28149|Town House keebler, Flatbread Crisps, Sea Salt and Olive Oil Crackers|443 8 72.8 14|15|2658|3|62|
+s28150|Traditions keebler, Iced Lemonade Cookies|502 4.5 66.3 24.4|29|2608|3|62|
+s28151|Traditions keebler, Iced Oatmeal Cookies|463 5.4 71 18|32|2613|3|62|
+s28152|Vanilla Wafers Minis keebler, Rainbow|466 4 72.3 18.3|30|2659|3|62|
+s28153|Keebler, Vienna Fingers with Creme Filling|492 4.5 73.2 20.1|31|2621|3|62|
+s28154|Keebler, Vienna Fingers with Creme Filling, Reduced Fat|465 4.5 78.1 15|31|2621|3|62|
+s28155|Waffle Bowls keebler|424 6.5 87.7 5.3|12|2660|3|62|
+s28156|Waffle Cones keebler|424 6.5 87.7 5.3|12|2661|3|62|
+s28157|Wheatables keebler, Honey Wheat Crackers|482 7.6 67 20.4|30|2662|3|62|
+s28158|Wheatables keebler, Nut Crisp Crackers, Roasted Almond|472 8.4 66.5 20.4|30|2658|3|62|
+s28159|Wheatables keebler, Nut Crisp Crackers, Toasted Pecan|483 7.6 65.7 22|30|2658|3|62|
+s28160|All-Bran kellogg's, Garlic and Herb Crackers|467 8.6 63.5 19.9|30|2663|3|62|
+s28161|All-Bran kellogg's, Multigrain Crackers|415 8.6 65.7 20|30|2663|3|62|
+s28162|Corn Flakes Crumbs kellogg's|367 7.5 84.4 0.4|33|2664|3|62|
+s28163|Pop-Tarts kellogg's, Frosted Apple Strudel Toaster Pastries|395 4.4 70.5 10.8|50|2442|3|62|
+s28164|Pop-Tarts kellogg's, Frosted Blueberry Muffin Toaster Pastries|397 4 70.9 10.9|50|2442|3|62|
+s28165|Pop-Tarts kellogg's, Chocolate Chip Cookie Dough Toaster Pastries|387 4.5 69.4 10.5|50|2442|3|62|
+s28167|Pop-Tarts kellogg's, Frosted Cinnamon Roll Toaster Pastries|416 4.7 67.8 14.1|50|2442|3|62|
+s28168|Pop-Tarts kellogg's, Frosted Confetti Cake Toaster Pastries|375 4.4 73 7.4|50|2442|3|62|
+s28169|Pop-Tarts kellogg's, Frosted Cookies & Creme Toaster Pastries|379 4.9 69.3 9.8|50|2442|3|62|
+s28170|Pop-Tarts kellogg's, Frosted Orange Cream Toaster Pastries|401 3.9 70.6 11.5|50|2442|3|62|
+s28171|Pop-Tarts kellogg's, Frosted Pumpkin Pie Toaster Pastries|394 4.7 70.6 10.5|50|2442|3|62|
+s28172|Pop-Tarts kellogg's, Frosted Spring Berry Toaster Pastries|390 4 72.3 9.6|52|2441|3|62|
+s28173|Pop-Tarts kellogg's, Frosted Sugar Cookie Toaster Pastries|393 4.5 70.2 10.6|50|2665|3|62|
+s28174|Pop-Tarts kellogg's, Frosted Waffle Cone Toaster Pastries|373 3.9 74.3 6.8|50|2442|3|62|
+s28175|Pop-Tarts kellogg's, Frosted Wild Fruit Fusion Toaster Pastries|391 3.9 72.3 9.7|50|2442|3|62|
+s28176|Pop-Tarts kellogg's, Frosted Wild Grape Toaster Pastries|390 4.1 71.8 9.8|50|2442|3|62|
+s28177|Pop-Tarts kellogg's, Frosted Wild Strawberry Toaster Pastries|391 3.9 72.1 9.7|50|2442|3|62|
+s28178|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Hot Fudge Sundae Toaster Pastries|391 4.4 69.8 10.8|48|2666|3|62|
+s28179|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Ice Creme Sandwich Toaster Pastries|390 4.6 69.4 10.9|48|2666|3|62|
+s28180|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Rainbow Chip Toaster Pastries|400 4 70.8 11.2|50|2442|3|62|
+s28181|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Strawberry Milkshake Toaster Pastries|397 4 70 11.3|48|2666|3|62|
+s28182|Pop-Tarts kellogg's, Ice Cream Shoppe Frosted Vanilla Milkshake Toaster Pastries|398 4 70.1 11.3|48|2666|3|62|
+s28183|Pop-Tarts Mini Crisps kellogg's, Cinnamon Brown Sugar Baked Bites|433 4.8 79 11|23|2667|3|62|
+s28184|Pop-Tarts Mini Crisps kellogg's, Frosted Chocolate Baked Bites|438 5 78.9 11.6|23|2667|3|62|
+s28185|Pop-Tarts Mini Crisps kellogg's, Frosted Strawberry Baked Bites|440 4.7 79.1 11.8|10|2668|3|62|
+s28186|Special K kellogg's, Cracker Chips, Cheddar|382 6.4 73.7 9.4|30|2669|3|62|
+s28187|Special K kellogg's, Cracker Chips, Sea Salt|361 6.8 75.4 7.6|30|2670|3|62|
+s28188|Special K kellogg's, Cracker Chips, Sour Cream & Onion|365 7.1 74.3 8|30|2669|3|62|
+s28189|Special K kellogg's, Cracker Chips, Southwest Ranch|380 6.2 74.8 8.7|30|2669|3|62|
+s28190|Special K kellogg's, Multigrain Crackers|401 9 75.4 9.4|30|2671|3|62|
+s28191|Special K kellogg's, Savory Herb Crackers|406 10.9 73.8 10|30|2671|3|62|
+s28192|Pop-Tarts kellogg's, Gingerbread Toaster Pastries|393 4.1 70.8 10.5|50|2665|3|62|
+s28193|Pop-Tarts kellogg's, Yum-azing Vanilla Milkshake Toaster Pastries|398 4.1 70.2 11.3|50|2442|3|62|
+s28194|Mother's, 4th of July Circus Animal Cookies|487 3.8 68.3 25.4|29|2645|3|62|
+s28195|Chocolate Chip Cookies mother's|490 5.7 67.6 22|30|2609|3|62|
+s28196|Circus Animal Cookies mother's|515 3.8 68.3 25.3|29|2645|3|62|
+s28197|Coconut Cocadas Cookies mother's|500 5.7 65.1 25.1|32|2672|3|62|
+s28198|Mother's, Double Fudge Creme Sandwich Cookies|457 5.3 70 20.4|38|2652|3|62|
+s28199|Mother's, English Tea Sandwich Cookies|469 4.5 71 19.3|38|2652|3|62|
+s28200|Mother's, Halloween Circus Animals Cookies|514 3.8 68.1 25.3|29|2645|3|62|
+s28201|Mother's, Holiday Circus Animal Cookies|515 3.8 68.3 25.3|29|2645|3|62|
+s28202|Iced Lemonade Cookies mother's|502 4.5 66.3 24.4|29|2608|3|62|
+s28203|Iced Oatmeal Cookies mother's|463 5.4 71 18|32|2613|3|62|
+s28204|Jungle Animal Cookies mother's|514 3.8 68.3 25.3|29|2645|3|62|
+s28205|Macaroon Cookies mother's|552 6.1 55.7 34.1|31|2621|3|62|
+s28206|Mother's, Old Fashioned Chocolate Chip Cookies|500 5.4 66 24.1|32|2620|3|62|
+s28207|Mother's, Old Fashioned Iced Oatmeal Cookies|461 6 72.8 16.9|31|2621|3|62|
+s28208|Mother's, Peanut Butter Gauchos Cookies|482 7.4 65.7 22|38|2652|3|62|
+s28209|Taffy Sandwich Cookies mother's|475 3.8 69.9 20.2|38|2652|3|62|
+s28210|Sugar Free murray, Vanilla Sugar Wafer|458 3.2 68.5 27.6|28|2644|3|62|
+s28211|Murray, Chocolatey Chip Thins Cookies|466 7.1 73.6 16.4|30|2450|3|62|
+s28212|Cookie Jar Classics murray, Coconut Bars Cookies|461 7.1 73.9 15.7|32|2673|3|62|
+s28213|Murray, Duplex Creme Sandwich Cookies|475 4.9 72.6 18.8|29|2637|3|62|
+s28214|Murray, Lemon Creme Sandwich Cookies|479 4.7 73.7 18.8|29|2637|3|62|
+s28215|Jacks Vanilla Wafers murray|438 4.8 78.1 11.9|32|2674|3|62|
+s28216|Murray, Old Fashioned Iced Oatmeal Cookies|459 5 71 17.5|33|2614|3|62|
+s28217|Southern Kitchen murray, Chocolate Chip Cookies|493 5.5 66.5 23.7|28|2629|3|62|
+s28218|Southern Kitchen murray, Coconut Cookies|511 5.7 65.5 25.5|29|2611|3|62|
+s28219|Southern Kitchen murray, Iced Oatmeal Cookies|467 6.5 69.5 18.3|29|2611|3|62|
+s28221|Sugar Free murray, Chocolate Chip & Pecan Cookies|497 6 58.6 31.4|32|2615|3|62|
+s28222|Sugar Free murray, Fudge Dipped Grahams|483 5.7 63.3 27.5|30|2609|3|62|
+s28223|Sugar Free murray, Fudge Dipped Mint Cookies|481 6 63.5 27|26|2630|3|62|
+s28224|Sugar Free murray, Fudge Dipped Wafers|486 3.4 61.2 33.5|31|2469|3|62|
+s28225|Sugar Free murray, Peanut Butter Cookies|505 9.5 55.8 30.8|29|2637|3|62|
+s28226|Sugar Free murray, Pecan Shortbread Cookies|514 5.9 57.3 33.5|32|2615|3|62|
+s28227|Sugar Free murray, Lemon Creme Sandwich Cookies|469 4.9 68.3 23.9|28|2675|3|62|
+s28228|Sugar Free murray, Vanilla Creme Sandwich Cookies|467 4.9 70 23.1|28|2675|3|62|
+s28229|Sugar Free murray, Shortbread Cookies|431 7 71.6 17.8|30|2450|3|62|
+s28230|Sugar Free murray, Shortbread Bites|371 6.5 75.3 15.5|21|2648|3|62|
+s28231|Sugar Free murray, Vanilla Wafer|412 5.9 74 16.8|32|2674|3|62|
+s28232|Vanilla Sugar Wafer murray|527 3.9 70 25.7|28|2676|3|62|
+s28233|Vanilla Wafer murray|461 4 72.9 17.4|30|2450|3|62|
+s28234|Cheez-IT sunshine, Asiago Crackers|502 8.7 62.6 24.7|30|2677|3|62|
+s28235|Cheez-IT sunshine, Baby Swiss Crackers|503 8.6 63.1 24.7|30|2678|3|62|
+s28236|Cheez-IT sunshine, Big Crackers|507 11.4 57.4 26.3|30|2679|3|62|
+s28237|Cheez-IT sunshine, Cheddar Jack Crackers|460 9.5 57.6 22|30|2678|3|62|
+s28238|Cheez-IT sunshine, Colby Crackers|512 9.6 59.3 26.9|30|2678|3|62|
+s28239|Cheez-IT sunshine, Duoz Sharp Cheddar Parmesan Crackers|500 9.7 60.5 25|30|2677|3|62|
+s28240|Cheez-IT sunshine, Duoz Smoked Cheddar Monterey Jack Crackers|507 9 60.8 25.9|30|2677|3|62|
+s28241|Gripz sunshine, Cheez-It Crackers|491 11 61 23.2|25|2680|3|62|
+s28242|Gripz sunshine, Cheez-It Mixx and Cheesy Pizza Crackers|484 10.8 63.7 21.3|25|2643|3|62|
+s28243|Cheez-IT sunshine, Hot & Spicy Crackers|513 8.3 61.2 26.1|30|2677|3|62|
+s28244|Cheez-IT sunshine, Italian Four Cheese Crackers|500 8.4 62.4 24.6|30|2677|3|62|
+s28245|Cheez-IT sunshine, Crackers (made with Whole Grain)|511 10.7 58.2 26.5|30|2681|3|62|
+s28246|Cheez-IT sunshine, Mozzarella Crackers|500 8.6 64.1 23.8|30|2677|3|62|
+s28247|Cheez-IT sunshine, Parmesan Garlic Crackers|503 8.5 62 25.1|30|2677|3|62|
+s28248|Cheez-IT sunshine, Pepper Jack Crackers|503 8.8 61.9 25|30|2677|3|62|
+s28249|Cheez-IT sunshine, White Cheddar, Reduced Fat Crackers|443 9.7 72 13.6|30|2677|3|62|
+s28250|Cheez-IT sunshine, Lowfat Right Bites, Extra Cheesy Party Mix|473 8.5 65.3 17.4|21|2648|3|62|
+s28251|Cheez-IT sunshine, Lowfat Right Bites, Reduced Fat|452 13.3 67 14.6|21|2649|3|62|
+s28252|Cheez-IT sunshine, Scrabble Jr. Crackers|466 10.9 67.9 17.3|30|2677|3|62|
+s28253|Cheez-IT sunshine, Snack Mix|438 9 66.7 15.2|30|2682|3|62|
+s28254|Cheez-IT sunshine, Snack Mix, White Cheddar|473 8.6 65.7 20.6|30|2683|3|62|
+s28255|Zesta keebler, Export Sodas Crackers|414 5.6 74 11.5|14|2657|3|62|
+s28256|Austin, Peanut Butter on Cheese Crackers, sandwich-type|492 10.8 59 24.5|39|2467|3|62|
+s28257|Austin, Peanut Butter on Toasty Crackers, sandwich-type|489 10.6 60.2 23.8|39|2467|3|62|
+s28258|Austin, Cheddar Cheese on Wafer Crackers, sandwich-type|489 7.8 62.6 23|39|2467|3|62|
+s28259|Eggo Minis kellogg's, Pancakes, Buttermilk|251 5.5 39.6 8.2|110|2684|3|62|
+s28260|Eggo kellogg's, Waffles, Chocolate Chip|291 5.8 44.8 10.1|70|2602|3|62|
+s28261|Famous Amos, Chocolate Sandwich Creme Cookies|474 4.3 72.3 19.1|34|2685|3|62|
+s28262|Famous Amos, Vanilla Sandwich Creme Cookies|485 4.9 73.8 19.3|34|2685|3|62|
+s28263|Grahams keebler, Cinnamon Crisp|430 5.9 76.3 12.2|30|2686|3|62|
+s28264|Oatmeal Cookies keebler|478 7.1 67.7 20.1|29|2611|3|62|
+s28265|Keebler, Cheese & Peanut Butter Sandwich Crackers|492 10.8 59 24.5|39|2467|3|62|
+s28266|Ready Crust keebler, Graham Pie Crust (10), Reduced Fat|472 4.9 73.5 17.5|21|2687|3|62|
+s28267|Sandies keebler, Simply Shortbread Cookies|528 6 62.2 28.8|31|2621|3|62|
+s28268|Sugar Cones keebler|375 7.3 78 3.7|13|2688|3|62|
+s28269|Mother's, Old Fashioned Oatmeal Cookies|470 6.5 71.2 18.4|27|2689|3|62|
+s28270|Vanilla Sandwich Cookies mother's|469 4.8 68.9 20.1|38|2652|3|62|
+s28271|Cookie Jar Classics murray, Butter Cookies|463 7.2 74.3 15.7|30|2450|3|62|
+s28272|Murray, Chocolate Creme Sandwich Cookies|473 4.9 71.3 19.4|29|2637|3|62|
+s28273|Murray, Vanilla Creme Sandwich Cookies|477 4.9 73.9 18.3|29|2637|3|62|
+s28274|Honey Graham murray|445 5.9 75.7 13.2|31|2690|3|62|
+s28275|Murray, Old Fashioned Gingersnaps Cookies|463 5.1 73.9 16.4|30|2691|3|62|
+s28276|Southern Kitchen murray, Oatmeal Cookies|478 7.1 67.7 20.1|29|2611|3|62|
+s28277|Sugar Free murray, Chocolate Chip Cookies|469 5.6 63.6 27|32|2615|3|62|
+s28278|Sugar Free murray, Oatmeal Cookies|451 6.7 66.6 22.7|32|2615|3|62|
+s28279|Sugar Free murray, Chocolate Creme Sandwich Cookies|465 5.3 65.9 24.8|28|2675|3|62|
+s28280|Cheez-IT sunshine, Original Crackers|507 11.4 57.4 26.3|30|2692|3|62|
+s28281|Cheez-IT sunshine, Reduced Fat Crackers|449 13.3 67 14.5|30|2693|3|62|
+s28282|Krispy sunshine, Soup & Oyster Crackers (large)|416 8.6 76.1 9.3|15|2626|3|62|
+s28283|Zesta keebler, Saltines, Original|418 8.2 76.1 9|15|2654|3|62|
+s28284|Zesta keebler, Saltines with Whole Wheat|416 8.4 75.1 9.6|15|2654|3|62|
+s28354|Andrea's, Gluten Free Soft Dinner Roll|257 5.7 40.2 8.2|69|2694|3|62|
+s28355|Multi-Grain Crisps crunchmaster, Snack Crackers, Gluten-Free|456 10.9 67.2 15.9|4|2671|3|62|
+s28356|Gluten Free Cookies glutino, Chocolate Vanilla Creme|474 2.2 76 17.9|44|2695|3|62|
+s28357|Gluten Free Cookies glutino, Vanilla Creme|487 2.2 77.3 18.8|45|2622|3|62|
+s28358|Gluten Free Wafers glutino, Lemon Flavored|515 0 74.4 24.2|30|2696|3|62|
+s28359|Gluten Free Wafers glutino, Milk Chocolate|541 4.1 62.8 30.4|23|2697|3|62|
+s28360|Mary's Gone Crackers, Original Crackers, Organic Gluten Free|446 12.1 64.3 15.6|7|2655|3|62|
+s28361|Goldfish pepperidge Farm, Baked Snack Crackers, Cheddar|457 11.7 66.2 16.1|5|2698|3|62|
+s28362|Goldfish pepperidge Farm, Baked Snack Crackers, Explosive Pizza|458 9.6 67.2 16.8|5|2698|3|62|
+s28363|Goldfish pepperidge Farm, Baked Snack Crackers, Original|467 9.4 65.8 18.4|5|2698|3|62|
+s28364|Goldfish pepperidge Farm, Baked Snack Crackers, Parmesan|459 11.2 64.7 17.3|5|2698|3|62|
+s28365|Goldfish pepperidge Farm, Baked Snack Crackers, Pizza|469 9.7 65.1 18.9|5|2698|3|62|
+s28366|Gluten-Free Bakery rudi's, Original Sandwich Bread|320 3.1 52.8 10.7|34|2699|3|62|
+s28367|Sage Valley, Gluten Free Vanilla Sandwich Cookies|499 3.1 71.9 22.2|44|2695|3|62|
+s28368|Gluten-Free schar, Classic White Rolls|239 3.3 50.5 2.7|78|2700|3|62|
 s28369|Gluten-Free schar, Wheat-Free, Classic White Bread|240 3.8 46.1 4.5|100|0|3|62|
-s28370|Gluten Free udi's, Classic French Dinner Rolls|310 8 55.1 6.4|36|2735|3|62|
-s28371|Gluten Free udi's, Soft & Delicious White Sandwich Bread|298 5.4 51.2 8|28|2736|3|62|
-s28372|Gluten Free udi's, Soft & Hearty Whole Grain Bread|309 7.3 49.1 9.3|25|2737|3|62|
-s28373|Gluten Free udi's, Whole Grain Dinner Rolls|329 11.8 44.3 11.6|44|2738|3|62|
-s28374|Gluten Free van's, Totally Original Pancakes|215 3.3 40.3 4.6|48|2739|3|62|
-s28375|Gluten Free van's, Totally Original Waffles|248 3 40.5 8.2|47|2740|3|62|
-s28376|Van's, The Perfect 10, Crispy Six Whole Grain + Four Seed Baked Crackers, Gluten Free|471 7.6 67.6 18.9|8|2690|3|62|
-s28377|Pepperidge Farm, 100% Whole Wheat Hamburger Buns|257 0 43.2 3.1|51|2282|3|62|
+s28370|Gluten Free udi's, Classic French Dinner Rolls|310 8 55.1 6.4|36|2701|3|62|
+s28371|Gluten Free udi's, Soft & Delicious White Sandwich Bread|298 5.4 51.2 8|28|2702|3|62|
+s28372|Gluten Free udi's, Soft & Hearty Whole Grain Bread|309 7.3 49.1 9.3|25|2703|3|62|
+s28373|Gluten Free udi's, Whole Grain Dinner Rolls|329 11.8 44.3 11.6|44|2704|3|62|
+s28374|Gluten Free van's, Totally Original Pancakes|215 3.3 40.3 4.6|48|2705|3|62|
+s28375|Gluten Free van's, Totally Original Waffles|248 3 40.5 8.2|47|2706|3|62|
+s28376|Van's, The Perfect 10, Crispy Six Whole Grain + Four Seed Baked Crackers, Gluten Free|471 7.6 67.6 18.9|8|2656|3|62|
+s28377|Pepperidge Farm, 100% Whole Wheat Hamburger Buns|257 0 43.2 3.1|51|2277|3|62|
 s28378|Pepperidge Farm, Cinnamon Swirl Bread|300 0 52.9 5|28|2173|3|62|
 s28379|Pepperidge Farm, Raisin Cinnamon Swirl Bread|286 0 52.1 5|28|2173|3|62|
-s28380|Pepperidge Farm, Whole Grain 15 Grain Bread|270 0 45.8 4.9|43|2272|3|62|
-s28381|Pepperidge Farm, Farmhouse Hearty White Bread|267 0 60.2 3|43|2272|3|62|
-s28382|Pepperidge Farm, Farmhouse Oatmeal Bread|275 0 50.7 4.1|43|2272|3|62|
+s28380|Pepperidge Farm, Whole Grain 15 Grain Bread|270 0 45.8 4.9|43|2268|3|62|
+s28381|Pepperidge Farm, Farmhouse Hearty White Bread|267 0 60.2 3|43|2268|3|62|
+s28382|Pepperidge Farm, Farmhouse Oatmeal Bread|275 0 50.7 4.1|43|2268|3|62|
 s28383|Pepperidge Farm, Whole Grain 100% Whole Wheat Bread|263 0 47.2 3.5|100|0|3|62|
-s28384|Pepperidge Farm, Farmhouse Sourdough Bread|269 0 50.3 3.5|43|2272|3|62|
-s28385|Pepperidge Farm, Jewish Rye Bread (Seedless)|253 0 45 3.4|32|2255|3|62|
-s28386|Pumpernickel Bread pepperidge Farm|259 0 46.9 3.4|32|2255|3|62|
-s28387|Pepperidge Farm, Hamburger Buns w/Sesame|280 0 49.9 4.1|53|2286|3|62|
-s28388|Pepperidge Farm, Deli Swirl Bread|247 0 44.7 3.1|32|2255|3|62|
-s28389|White Bread pepperidge Farm|280 0 50.2 5.1|45|2244|3|62|
-s28390|Pepperidge Farm, Light Style Wheat Bread|256 0 45.6 1.9|57|2281|3|62|
-s28391|Pepperidge Farm, Seeded Jewish Rye Bread|256 0 48.4 2.8|32|2255|3|62|
-s28392|Pepperidge Farm, Farmhouse 100% Whole Wheat Bread|269 0 46.1 4.8|43|2272|3|62|
-s28393|Pepperidge Farm, White Hoagie Roll|296 0 50.7 8.7|69|2741|3|62|
-s28394|Hamburger Bun pepperidge Farm|278 0 50 3.7|51|2282|3|62|
-s28395|Pepperidge Farm, Whole Grain Honey Whole Wheat Bread|263 0 47.7 3.5|43|2272|3|62|
-s28396|Pepperidge Farm, Whole Grain Oatmeal Bread|258 0 46.5 3.7|43|2272|3|62|
-s31001|Tomato juice campbell's|21 0.8 4.1 0|243|2384|14|62|
-s31002|Tomato juice campbell's, low sodium|21 0.8 4.1 0|243|2384|14|62|
-s31005|Campbell's, V8 Vegetable Juice, Organic V8|20 0.4 4.5 0|243|2384|14|62|
-s31006|Organic Tomato juice campbell's|21 0.8 4.1 0|243|2384|14|62|
-s31007|Healthy Request Tomato juice|21 0.8 4.5 0|243|2384|14|62|
-s31008|Campbell's, V8 100% Vegetable Juice|21 0.8 4.1 0|243|2384|14|62|
-s31010|Campbell's, V8 Vegetable Juice, Essential Antioxidants V8|21 0.8 4.5 0|243|2742|14|62|
-s31011|Campbell's, V8 Vegetable Juice, Calcium Enriched V8|21 0.8 4.5 0|243|2384|14|62|
-s31012|Campbell's, V8 Vegetable Juice, Low Sodium V8|21 0.8 4.1 0|243|2384|14|62|
-s31013|Campbell's, V8 Vegetable Juice, Spicy Hot V8|21 0.8 4.1 0|243|2384|14|62|
+s28384|Pepperidge Farm, Farmhouse Sourdough Bread|269 0 50.3 3.5|43|2268|3|62|
+s28385|Pepperidge Farm, Jewish Rye Bread (Seedless)|253 0 45 3.4|32|2251|3|62|
+s28386|Pumpernickel Bread pepperidge Farm|259 0 46.9 3.4|32|2251|3|62|
+s28387|Pepperidge Farm, Hamburger Buns w/Sesame|280 0 49.9 4.1|53|2281|3|62|
+s28388|Pepperidge Farm, Deli Swirl Bread|247 0 44.7 3.1|32|2251|3|62|
+s28389|White Bread pepperidge Farm|280 0 50.2 5.1|45|2240|3|62|
+s28390|Pepperidge Farm, Light Style Wheat Bread|256 0 45.6 1.9|57|2232|3|62|
+s28391|Pepperidge Farm, Seeded Jewish Rye Bread|256 0 48.4 2.8|32|2251|3|62|
+s28392|Pepperidge Farm, Farmhouse 100% Whole Wheat Bread|269 0 46.1 4.8|43|2268|3|62|
+s28393|Pepperidge Farm, White Hoagie Roll|296 0 50.7 8.7|69|2538|3|62|
+s28394|Hamburger Bun pepperidge Farm|278 0 50 3.7|51|2277|3|62|
+s28395|Pepperidge Farm, Whole Grain Honey Whole Wheat Bread|263 0 47.7 3.5|43|2268|3|62|
+s28396|Pepperidge Farm, Whole Grain Oatmeal Bread|258 0 46.5 3.7|43|2268|3|62|
+s31001|Tomato juice campbell's|21 0.8 4.1 0|243|2377|14|62|
+s31002|Tomato juice campbell's, low sodium|21 0.8 4.1 0|243|2377|14|62|
+s31005|Campbell's, V8 Vegetable Juice, Organic V8|20 0.4 4.5 0|243|2377|14|62|
+s31006|Organic Tomato juice campbell's|21 0.8 4.1 0|243|2377|14|62|
+s31007|Healthy Request Tomato juice|21 0.8 4.5 0|243|2377|14|62|
+s31008|Campbell's, V8 100% Vegetable Juice|21 0.8 4.1 0|243|2377|14|62|
+s31010|Campbell's, V8 Vegetable Juice, Essential Antioxidants V8|21 0.8 4.5 0|243|2206|14|62|
+s31011|Campbell's, V8 Vegetable Juice, Calcium Enriched V8|21 0.8 4.5 0|243|2377|14|62|
+s31012|Campbell's, V8 Vegetable Juice, Low Sodium V8|21 0.8 4.1 0|243|2377|14|62|
+s31013|Campbell's, V8 Vegetable Juice, Spicy Hot V8|21 0.8 4.1 0|243|2377|14|62|
 s31014|Pace, Jalapenos Nacho Sliced Peppers|13 0 3.3 0|30|6|14|62|
-s31015|Diced Green Chilies pace|27 0 6.7 0|30|2743|14|62|
-s31016|Campbell's, V8 60% Vegetable Juice, V8 V-Lite|14 0.4 2.9 0|243|2384|14|62|
-s31017|Campbell's, V8 Vegetable Juice, Low Sodium Spicy Hot|21 0.8 4.5 0|243|2384|14|62|
-s31018|Campbell's, V8 Vegetable Juice, High Fiber V8|25 0.8 5.4 0|243|2384|14|62|
-s31019|Dry Canadian Cultivated Emi-Tsunomata seaweed|259 15.3 46.2 1.4|5|2744|14|62|
-s31020|Canadian Cultivated Emi-Tsunomata seaweed, rehydrated|31 1.9 5.6 0.2|25|2745|14|62|
-s31032|Naked Juice vegetable smoothie, Kale Blazer|28 0.8 7 0.1|268|2746|14|62|
-s31035|Bolthouse Farms vegetable juice, Daily Greens|31 0.5 8.1 0|269|2747|14|62|
-s32022|Kashi Three Cheese Ravioli with Mediterranean Tomato Sauce, frozen, unprepared|131 5.5 19.7 4.2|241|2748|1|62|
-s32023|Frozen kashi Mushroom & Asparagus Risotto, unprepared|116 4.3 17 3.7|284|2749|1|62|
-s32030|Frozen kashi Italian Vegetable Medley Pasta, unprepared|106 4.7 16.3 2.6|298|2750|1|62|
-s32034|Frozen hungry Man, Salisbury Steak With Gravy, unprepared|136 8 7 8.5|64|2420|1|62|
-s32035|Frozen banquet, Salisbury Steak With Gravy, family size, unprepared|155 6.9 7 11.1|72|2751|1|62|
-s32036|Frozen sausage jimmy Dean, Egg, and Cheese Breakfast Biscuit, unprepared|328 9.3 21.1 22.9|128|2752|1|62|
-s42148|Mars Snackfood US candies, M&M's Peanut Butter Chocolate Candies|529 10.2 56.9 29.3|46|2753|3|62|
-s42183|Mars Snackfood US candies, Twix chocolate fudge cookie bars|550 7.3 56 33.3|51|2754|3|62|
-s42196|Mars Snackfood US candies, Milky Way Midnight Bar|443 3.2 71.2 17.5|50|2755|3|62|
-s42227|Mars Snackfood US candies, M&M's Almond Chocolate Candies|522 7.5 60.5 27.8|37|2756|3|62|
-s42237|Cereals ready-to-eat, Weetabix whole grain cereal|371 11.4 81.5 2.9|35|2757|5|62|
-s42240|Post cereals ready-to-eat, Honey Bunches OF Oats, with almonds|409 7.7 79.6 7.3|32|2255|5|62|
-s42261|Post cereals ready-to-eat, Great Grains Crunchy Pecan Cereal|403 9 73 10.5|52|2241|5|62|
-s42265|Post cereals ready-to-eat, Great Grains, Raisin, Date & Pecan|378 7.9 74.3 7.1|55|2279|5|62|
-s42297|Cereals ready-to-eat, Post Great Grains Banana Nut Crunch|390 9.8 70.9 8.8|59|2258|5|62|
-s43218|Alpen cereals ready-to-eat|352 11.2 75.7 3.3|55|2279|5|62|
-s43241|Familia cereals ready-to-eat|388 9.5 73.8 6.3|122|2758|5|62|
-s43393|Post cereals ready-to-eat, Shredded Wheat n' Bran, spoon-size|339 10.9 80.7 2.1|59|2258|5|62|
-s43495|Cereals ready-to-eat, Oat Bran Flakes, Health Valley|380 10 78 3|50|2290|5|62|
-s43528|Abbott beverages, Ensure Plus, ready-to-drink|141 5.2 19.9 4.5|252|2759|15|62|
+s31015|Diced Green Chilies pace|27 0 6.7 0|30|2707|14|62|
+s31016|Campbell's, V8 60% Vegetable Juice, V8 V-Lite|14 0.4 2.9 0|243|2377|14|62|
+s31017|Campbell's, V8 Vegetable Juice, Low Sodium Spicy Hot|21 0.8 4.5 0|243|2377|14|62|
+s31018|Campbell's, V8 Vegetable Juice, High Fiber V8|25 0.8 5.4 0|243|2377|14|62|
+s31019|Dry Canadian Cultivated Emi-Tsunomata seaweed|259 15.3 46.2 1.4|5|2708|14|62|
+s31020|Canadian Cultivated Emi-Tsunomata seaweed, rehydrated|31 1.9 5.6 0.2|25|2709|14|62|
+s31032|Naked Juice vegetable smoothie, Kale Blazer|28 0.8 7 0.1|268|2710|14|62|
+s31035|Bolthouse Farms vegetable juice, Daily Greens|31 0.5 8.1 0|269|2711|14|62|
+s32022|Kashi Three Cheese Ravioli with Mediterranean Tomato Sauce, frozen, unprepared|131 5.5 19.7 4.2|241|2712|1|62|
+s32023|Frozen kashi Mushroom & Asparagus Risotto, unprepared|116 4.3 17 3.7|284|2713|1|62|
+s32030|Frozen kashi Italian Vegetable Medley Pasta, unprepared|106 4.7 16.3 2.6|298|2714|1|62|
+s32034|Frozen hungry Man, Salisbury Steak With Gravy, unprepared|136 8 7 8.5|64|2410|1|62|
+s32035|Frozen banquet, Salisbury Steak With Gravy, family size, unprepared|155 6.9 7 11.1|72|2715|1|62|
+s32036|Frozen sausage jimmy Dean, Egg, and Cheese Breakfast Biscuit, unprepared|328 9.3 21.1 22.9|128|2716|1|62|
+s42148|Mars Snackfood US candies, M&M's Peanut Butter Chocolate Candies|529 10.2 56.9 29.3|46|2717|3|62|
+s42183|Mars Snackfood US candies, Twix chocolate fudge cookie bars|550 7.3 56 33.3|51|2718|3|62|
+s42196|Mars Snackfood US candies, Milky Way Midnight Bar|443 3.2 71.2 17.5|50|2719|3|62|
+s42227|Mars Snackfood US candies, M&M's Almond Chocolate Candies|522 7.5 60.5 27.8|37|2720|3|62|
+s42237|Cereals ready-to-eat, Weetabix whole grain cereal|371 11.4 81.5 2.9|35|2721|5|62|
+s42240|Post cereals ready-to-eat, Honey Bunches OF Oats, with almonds|409 7.7 79.6 7.3|32|2251|5|62|
+s42261|Post cereals ready-to-eat, Great Grains Crunchy Pecan Cereal|403 9 73 10.5|52|2237|5|62|
+s42265|Post cereals ready-to-eat, Great Grains, Raisin, Date & Pecan|378 7.9 74.3 7.1|55|2275|5|62|
+s42297|Cereals ready-to-eat, Post Great Grains Banana Nut Crunch|390 9.8 70.9 8.8|59|2254|5|62|
+s43218|Alpen cereals ready-to-eat|352 11.2 75.7 3.3|55|2275|5|62|
+s43241|Familia cereals ready-to-eat|388 9.5 73.8 6.3|122|2722|5|62|
+s43393|Post cereals ready-to-eat, Shredded Wheat n' Bran, spoon-size|339 10.9 80.7 2.1|59|2254|5|62|
+s43495|Cereals ready-to-eat, Oat Bran Flakes, Health Valley|380 10 78 3|50|2285|5|62|
+s43528|Abbott beverages, Ensure Plus, ready-to-drink|141 5.2 19.9 4.5|252|2723|15|62|
 s43570|Post cereals ready-to-eat, Honey Bunches OF Oats, honey roasted|401 7.1 81.2 5.5|30|6|5|62|
 tA0400101|白玉米|58 3.4 11.4 0.6|100|0|4|62|
 tA0400201|糯玉米|157 4.5 34.4 1|100|0|4|62|
@@ -15495,33 +15394,33 @@ tN0100401|黑砂糖;黑糖|369 0.5 95.3 0.7|30|6|4|62|
 tN0600101|楓糖|258 0.1 66.6 0.1|60|5|4|62|
 tN0700101|蜂蜜|315 0.1 81.5 0.1|60|5|4|62|
 tN0800101|黑糖蜜|280 0.2 72.4 0|60|5|4|62|
-tO0100101|西瓜汁|30 1.1 6.1 0.1|350|2760|15|62|
-tO0100201|芭樂汁|45 0.1 11 0.1|350|2760|15|62|
-tO0100301|柳橙汁|50 0.1 12.3 0.1|350|2760|15|62|
-tO0100501|烏梅汁|57 0.3 13.8 0.2|350|2760|15|62|
-tO0100701|楊桃汁|48 0 12 0.1|350|2760|15|62|
-tO0100801|葡萄柚汁|40 0.2 9.7 0.2|350|2760|15|62|
-tO0100901|鳳梨汁|47 0.3 11.3 0.2|350|2760|15|62|
-tO0101001|蔓越莓汁|45 0.9 10 0.1|350|2760|15|62|
-tO0101201|蘋果汁|47 0.1 10.9 0.4|350|2760|15|62|
-tO0200101|蕃茄汁|22 0.7 4.4 0.2|350|2760|15|62|
-tO0200201|仙草蜜|35 0 8.8 0|350|2760|15|62|
-tO0200601|龜苓茶|33 0 8.3 0|350|2760|15|62|
-tO0200801|黑麥汁|52 0.3 12.6 0|350|2760|15|62|
-tO0600401|加鹽沙士|41 0.8 9.4 0|350|2760|15|62|
-tO0600501|沙士|43 0 10.9 0|350|2760|15|62|
-tO0700101|美式咖啡|2 0.2 0.3 0.1|350|2760|15|62|
-tO0700201|無糖咖啡飲料|4 0.2 0.5 0.1|350|2760|15|62|
-tO0700301|拿鐵咖啡;咖啡牛奶|43 3 3.4 2|350|2760|15|62|
-tO0700401|咖啡;咖啡牛奶|39 0.9 8.2 0.3|350|2760|15|62|
-tO0701001|烏龍茶|16 0.1 3.8 0|350|2760|15|62|
-tO0701501|鮮奶茶;紅茶拿鐵|27 2 1.4 1.4|350|2760|15|62|
-tO0701601|奶茶|42 0.5 9.5 0.2|350|2760|15|62|
-tO0701701|烏龍奶茶|59 0.2 8.1 2.9|350|2760|15|62|
-tO0702001|珍珠奶茶|75 0.2 13.5 2.3|350|2760|15|62|
-tO0702701|多多綠茶|49 1.1 11 0.1|350|2760|15|62|
-tO0702901|乳酸飲料|45 0.2 10.9 0|350|2760|15|62|
-tO9900301|椰奶|49 0.2 7.4 2.1|350|2760|15|62|
+tO0100101|西瓜汁|30 1.1 6.1 0.1|350|2724|15|62|
+tO0100201|芭樂汁|45 0.1 11 0.1|350|2724|15|62|
+tO0100301|柳橙汁|50 0.1 12.3 0.1|350|2724|15|62|
+tO0100501|烏梅汁|57 0.3 13.8 0.2|350|2724|15|62|
+tO0100701|楊桃汁|48 0 12 0.1|350|2724|15|62|
+tO0100801|葡萄柚汁|40 0.2 9.7 0.2|350|2724|15|62|
+tO0100901|鳳梨汁|47 0.3 11.3 0.2|350|2724|15|62|
+tO0101001|蔓越莓汁|45 0.9 10 0.1|350|2724|15|62|
+tO0101201|蘋果汁|47 0.1 10.9 0.4|350|2724|15|62|
+tO0200101|蕃茄汁|22 0.7 4.4 0.2|350|2724|15|62|
+tO0200201|仙草蜜|35 0 8.8 0|350|2724|15|62|
+tO0200601|龜苓茶|33 0 8.3 0|350|2724|15|62|
+tO0200801|黑麥汁|52 0.3 12.6 0|350|2724|15|62|
+tO0600401|加鹽沙士|41 0.8 9.4 0|350|2724|15|62|
+tO0600501|沙士|43 0 10.9 0|350|2724|15|62|
+tO0700101|美式咖啡|2 0.2 0.3 0.1|350|2724|15|62|
+tO0700201|無糖咖啡飲料|4 0.2 0.5 0.1|350|2724|15|62|
+tO0700301|拿鐵咖啡;咖啡牛奶|43 3 3.4 2|350|2724|15|62|
+tO0700401|咖啡;咖啡牛奶|39 0.9 8.2 0.3|350|2724|15|62|
+tO0701001|烏龍茶|16 0.1 3.8 0|350|2724|15|62|
+tO0701501|鮮奶茶;紅茶拿鐵|27 2 1.4 1.4|350|2724|15|62|
+tO0701601|奶茶|42 0.5 9.5 0.2|350|2724|15|62|
+tO0701701|烏龍奶茶|59 0.2 8.1 2.9|350|2724|15|62|
+tO0702001|珍珠奶茶|75 0.2 13.5 2.3|350|2724|15|62|
+tO0702701|多多綠茶|49 1.1 11 0.1|350|2724|15|62|
+tO0702901|乳酸飲料|45 0.2 10.9 0|350|2724|15|62|
+tO9900301|椰奶|49 0.2 7.4 2.1|350|2724|15|62|
 tP0100301|山葵粉|360 10.1 72.9 6.1|15|3|7|62|
 tP0101001|洋蔥粉|355 8.1 82.1 1.8|15|3|7|62|
 tP0101101|白胡椒粉|288 3.7 78.8 1.1|15|3|7|62|

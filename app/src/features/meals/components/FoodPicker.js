@@ -34,6 +34,8 @@ import { TextAnswers } from './TextAnswers';
 import { TypedMeal } from './TypedMeal';
 
 const EMPTY_ICONS = { recent: Utensils, favourites: Heart, own: CookingPot, search: Search };
+// Each keystroke draws the rows afresh, so few are kept ready below the screen.
+const DRAW_DISTANCE = 80;
 
 /** One field for a food or a whole meal, over what she has had before. Children go under the field. */
 export function FoodPicker({ text, onType, mealType, onPick, children }) {
@@ -138,6 +140,7 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
       <FlashList
         ref={list}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         renderItem={({ item: row }) => (
           <FoodRow {...row} ownFoods={choices.ownFoods} onPress={() => onPick(row)} />
         )}
