@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { SessionNotice } from '@/features/account';
 import { AiAnswersCard } from '@/features/ai';
 import { MaintenancePrompt, PeriodPrompt } from '@/features/body';
@@ -38,9 +37,6 @@ const PeriodPromptWithEasing = () => <PeriodPrompt dueActions={useEasierTodayAct
 
 /** Every prompt but the two that the fasting card holds. */
 export function HomePrompts() {
-  // Some read earlier days, which Home's first drawing should not wait for.
-  const isHomeDrawn = useDeferredValue(true, false);
-  if (!isHomeDrawn) return null;
   return (
     <>
       <SessionNotice />

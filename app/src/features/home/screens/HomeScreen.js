@@ -6,6 +6,7 @@ import { EasedNotice, FastingCard } from '@/features/fasting';
 import { CalorieCard } from '@/features/meals';
 import { ProgressLink } from '@/features/progress';
 import { SuggestionCard } from '@/features/suggestion';
+import { Deferred } from '@/shared/components/Deferred';
 import { IconButton } from '@/shared/components/IconButton';
 import { PromptQueue } from '@/shared/components/PromptQueue';
 import { Screen } from '@/shared/components/Screen';
@@ -44,12 +45,16 @@ export function HomeScreen({ navigation }) {
       <PromptQueue order={PROMPT_ORDER}>
         <FastingCard />
         <EasedNotice />
-        <HomePrompts />
+        <Deferred>
+          <HomePrompts />
+        </Deferred>
       </PromptQueue>
       <CalorieCard />
-      <SuggestionCard />
-      <WaterCard />
-      <ProgressLink />
+      <Deferred>
+        <SuggestionCard />
+        <WaterCard />
+        <ProgressLink />
+      </Deferred>
     </Screen>
   );
 }

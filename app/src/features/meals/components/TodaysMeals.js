@@ -1,5 +1,6 @@
 import { clockOfStamp } from '@demilune/core/dates';
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FoodPicture } from '@/features/plates';
@@ -16,7 +17,8 @@ import { dotted, kcalOf, namesOf } from '../wording';
 export function TodaysMeals() {
   const { t } = useTranslation('meals');
   const date = useToday((today) => today.date);
-  const { records } = useRecords('meals', { from: date, to: date });
+  // Her new total is drawn first.
+  const records = useDeferredValue(useRecords('meals', { from: date, to: date }).records);
   if (records.length === 0) return null;
   return (
     <ChipStrip role="group" aria-label={t('day.meals')} style={styles.strip}>
@@ -25,7 +27,7 @@ export function TodaysMeals() {
   );
 }
 
-function Meal({ meal }) {
+const Meal = memo(function Meal({ meal }) {
   const { t } = useTranslation('meals');
   const navigation = useNavigation();
   const showsKcal = useShowsKcal();
@@ -47,7 +49,7 @@ function Meal({ meal }) {
       </Stack>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { marginTop: space.xs },
