@@ -1,6 +1,6 @@
 // Checks the figures that a model gave for a photo. The model saw the plate and the table did not,
 // so the table only settles figures that contradict each other or the laws of food.
-import { RANGES, TEXT_LIMITS } from '../input/index.js';
+import { RANGES } from '../input/index.js';
 import { energyOf } from '../meals/index.js';
 import { GUESS, isLoggable, rounded, scaled, tenths } from './items.js';
 import { isOddlyLight, weightOfCount } from './replyCounts.js';
@@ -8,7 +8,7 @@ import {
   agrees,
   FIGURES,
   figuresOf,
-  isFigure,
+  gap,
   isNear,
   kcalFit,
   KJ_PER_KCAL,
@@ -16,27 +16,19 @@ import {
   MOST_KCAL_PER_GRAM,
 } from './replyFigures.js';
 import { lookUpName } from './replyLookUp.js';
+import { tidyName } from './replyNames.js';
+import { arePer100g, seemPer100g } from './replyPer100g.js';
 
 const MIXED_DISH_PER_100G = { kcal: 150, proteinG: 7.5, carbsG: 16.5, fatG: 6 };
-// How many `times` off for the weight, and `within` what share of the table's 100 g. A small helping
-// needs more proof, since a little oil is enough to double its energy.
-const PER_100G_EVIDENCE = {
-  small: [{ times: 1.6, within: 0.07 }],
-  large: [
-    { times: 1.45, within: 0.07 },
-    { times: 1.6, within: 0.25 },
-    { times: 2.3, within: 0.33 },
-  ],
-};
 const UNNAMED = 'Food';
 const MAY_HAVE_NO_ENERGY = /sweetener|stevia|itol\b|allulose|monk fruit|\b(?:tea|soda)\b/i;
 const RICH_IN_FIBRE = /bran\b|fib(?:re|er)|sugar.free|low.carb|keto|konjac|psyllium/i;
 // Drying makes a tomato 13 times as rich, and cooking makes oats 6 times as light.
 const WIDEST_RANGE = { above: 15, below: 8 };
+// Recipes differ, but seldom by more than this.
+const USUAL_RANGE = 2;
 // More than one person is usually served of one thing.
 const HUGE = { grams: 1500, kcal: 2500 };
-
-const gap = (value, target) => Math.abs(Math.log((value + 5) / (target + 5)));
 
 function lookUp(name) {
   const known = lookUpName(name);
@@ -49,17 +41,6 @@ function lookUp(name) {
   };
 }
 
-/** Like the table's figures for 100 g, and too far from those for this weight to be chance. */
-function arePer100g(figures, grams, per100g) {
-  if (!(per100g?.kcal > 10)) return false;
-  const offBy = gap(figures.kcal, (per100g.kcal * grams) / 100);
-  const isAlike = (share) =>
-    FIGURES.every((key) => isNear(figures[key], per100g[key], share, 10 * share));
-  return PER_100G_EVIDENCE[grams < 100 ? 'small' : 'large'].some(
-    ({ times, within }) => offBy > Math.log(times) && isAlike(within),
-  );
-}
-
 /** No energy in a banana, or a cake's worth in a cucumber. */
 function cannotBeThatFood({ kcal }, expected, { isBasic, mayHaveNoEnergy }) {
   if (mayHaveNoEnergy) return false;
@@ -69,15 +50,17 @@ function cannotBeThatFood({ kcal }, expected, { isBasic, mayHaveNoEnergy }) {
 }
 
 /** Figures that agree with each other may still not be those of this weight. */
-function forTheWeight(figures, grams, known) {
+function forTheWeight(figures, grams, known, replyHasPer100g) {
   const { per100g, roughly } = known;
-  if (arePer100g(figures, grams, per100g)) return scaled(figures, grams / 100);
+  const couldBePer100g = macrosFit(figures, 100) && kcalFit(figures.kcal, 100);
+  const isPer100g =
+    arePer100g(figures, grams, per100g) ||
+    (replyHasPer100g && couldBePer100g && seemPer100g(figures, grams, per100g));
+  if (isPer100g) return scaled(figures, grams / 100);
 
   const fromTable = per100g && scaled(per100g, grams / 100);
   if (macrosFit(figures, grams) && kcalFit(figures.kcal, grams))
     return fromTable && cannotBeThatFood(figures, fromTable, known) ? fromTable : figures;
-
-  const couldBePer100g = macrosFit(figures, 100) && kcalFit(figures.kcal, 100);
   return fromTable ?? scaled(couldBePer100g ? figures : roughly, grams / 100);
 }
 
@@ -92,9 +75,14 @@ function isExplained(figures, grams, { per100g, hasAlcohol, isRichInFibre, mayHa
     if (!expected || isRichInFibre) return kcal > 0 && kcal >= withoutCarbs + carbsG;
     return gap(kcal, expected.kcal) < 0.3 && gap(energy, energyOf(expected)) < 0.4;
   }
+  const fromKj = kcal / KJ_PER_KCAL;
   const couldBeADrink =
-    hasAlcohol || (!per100g && proteinG + fatG < 1 && !isNear(kcal / KJ_PER_KCAL, energy, 0.12, 1));
-  const isInKj = expected && gap(kcal / KJ_PER_KCAL, expected.kcal) < 0.3;
+    hasAlcohol || (!per100g && proteinG + fatG < 1 && !isNear(fromKj, energy, 0.12, 1));
+  // A strong cocktail can be four times the table's. Read as kJ, it would have no alcohol left.
+  const isInKj =
+    expected &&
+    gap(fromKj, expected.kcal) < 0.3 &&
+    fromKj - energy > (expected.kcal - energyOf(expected)) / 2;
   return couldBeADrink && !isInKj && kcal - energy <= MOST_KCAL_PER_GRAM.spirit * grams;
 }
 
@@ -146,27 +134,56 @@ function weighed(item, given, known) {
   return [isLoggable(item.grams) && !isACount ? item.grams : fromEnergy, given];
 }
 
-function checked(item) {
-  const name = item.name.trim().slice(0, TEXT_LIMITS.name).trim() || UNNAMED;
+/** Possible as it stands, but worth her look. */
+function isOdd(figures, grams, { per100g, nearest }) {
+  const isUnlikeTable =
+    per100g && gap(figures.kcal, (per100g.kcal * grams) / 100) > Math.log(USUAL_RANGE);
+  return (
+    isUnlikeTable ||
+    seemPer100g(figures, grams, nearest?.per100g) ||
+    isOddlyLight(grams, nearest) ||
+    grams > HUGE.grams ||
+    figures.kcal > HUGE.kcal
+  );
+}
+
+/** An item with a weight that can be logged, and `coherent` figures that agree with each other. */
+function madeCoherent(item) {
+  const name = tidyName(item.name) || UNNAMED;
   const known = lookUp(name);
   const [grams, given] = weighed(item, figuresOf(item), known);
-
   const isCoherent = agrees(given.kcal, given) || isExplained(given, grams, known);
-  const figures = forTheWeight(isCoherent ? given : reconciled(given, grams, known), grams, known);
+  return {
+    item,
+    name,
+    known,
+    grams,
+    coherent: isCoherent ? given : reconciled(given, grams, known),
+  };
+}
 
-  const isSound =
-    figures === given && grams === item.grams && FIGURES.every((key) => isFigure(item[key]));
-  const isOdd =
-    isOddlyLight(grams, known.nearest) || grams > HUGE.grams || figures.kcal > HUGE.kcal;
+function checked({ item, name, known, grams, coherent }, replyHasPer100g) {
+  const figures = forTheWeight(coherent, grams, known, replyHasPer100g);
+  const isSound = grams === item.grams && FIGURES.every((key) => figures[key] === item[key]);
+  const isSure = isSound && known.nearest && !replyHasPer100g && !isOdd(figures, grams, known);
   const said = item.confidence >= 0 && item.confidence <= 1 ? item.confidence : undefined;
-  const confidence = isSound && !isOdd ? said : Math.min(said ?? GUESS, GUESS);
+  const confidence = isSure ? said : Math.min(said ?? GUESS, GUESS);
   return {
     name,
     grams,
-    ...(isSound ? given : rounded(figures)),
+    ...(isSound ? figures : rounded(figures)),
     ...(Number.isFinite(confidence) && { confidence }),
+    // Nothing here can tell a rare dish from a made-up word, but she can.
+    ...(!known.nearest && { doubts: ['food'] }),
   };
 }
 
 /** A model's items with sound figures kept and impossible ones repaired, and marked as guesses. */
-export const checkMealReply = (items) => items.map(checked);
+export function checkMealReply(items) {
+  const all = items.map(madeCoherent);
+  // A model that gave one item's figures for 100 g has probably done so for the others.
+  const replyHasPer100g = all.some(({ coherent, grams, known }) =>
+    arePer100g(coherent, grams, known.per100g),
+  );
+  return all.map((one) => checked(one, replyHasPer100g));
+}

@@ -15,6 +15,9 @@ export const figuresOf = (item) =>
 export const isNear = (value, target, share, slack) =>
   Math.abs(value - target) <= share * target + slack;
 
+/** How far apart two energies are, as the logarithm of their ratio. A few kcal count for little. */
+export const gap = (value, target) => Math.abs(Math.log((value + 5) / (target + 5)));
+
 export const macrosFit = ({ proteinG, carbsG, fatG }, grams) =>
   proteinG + carbsG + fatG <= Math.min(1.05 * grams + 1, RANGES.grams.max);
 

@@ -1,22 +1,38 @@
-const NAME_CHARACTERS = /^[\p{L}\p{N}"“'‘][\p{L}\p{M}\p{N}\p{Pd} ,.:;'‘’"“”&%+/()~×®™·、，（）]*$/u;
+import { TEXT_LIMITS } from '../input/index.js';
+import { isCommonWord } from './spelling.js';
+
+// Scraps of JSON or markup, and bytes that are no text.
+const STRAY_CHARACTER = /^[^\p{L}\p{N}"'\P{ASCII}]|[{}[\]<>|\\=^`$@#*\p{Cc}\ufffd]/u;
 const SYLLABLE = /[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}]/u;
-// Three letters or more, with no capital after a small letter and, if Latin, a vowel.
-const WORD = /^(?![b-df-hj-np-tv-xzB-DF-HJ-NP-TV-XZ]{4,}$)(?=.{3})\p{Lu}*[\p{Ll}\p{Lo}\p{M}]*$/u;
+const CASED_AS_A_WORD = /^\p{Lu}*[\p{Ll}\p{Lo}\p{M}]*$/u;
+// One letter, however often; two plain letters; or four with no vowel.
+const NO_WORD = /^(?:(.)\1*|[a-z]{2}|[b-df-hj-np-tv-xz]{4,})$/iu;
 const INITIALS = /^\P{L}*(?:\p{Lu}{1,4}(?:\P{L}+|$))+$/u;
 const PLACEHOLDERS = new Set(
   `a an the of and with for no not none nothing null undefined n food foods item items meal dish drink snack
   name string text value object example sample test placeholder lorem ipsum unknown unidentified
-  unclear visible detected found empty plate bowl photo image picture total grams kcal calories
-  confidence`.split(/\s+/),
+  unclear visible detected found empty photo image picture total grams kcal calories confidence
+  plate bowl cup glass fork knife spoon chopsticks napkin tray
+  essen comida nourriture cibo makanan yemek еда طعام 食物 食品 食べ物 料理 음식`.split(/\s+/),
 );
 
+const wordsOf = (name) => name.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
+
+export const tidyName = (name) =>
+  name
+    .replace(/[\s_]+/g, ' ')
+    .trim()
+    .slice(0, TEXT_LIMITS.name)
+    .trim();
+
 /** Whether this could name a food: it has a real word, which is no placeholder such as "Food". */
-export function isAName(name) {
-  const words = name.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
-  const telling = words.filter((word) => !PLACEHOLDERS.has(word.toLowerCase()));
-  return (
-    NAME_CHARACTERS.test(name) && telling.some((word) => WORD.test(word) || SYLLABLE.test(word))
-  );
-}
+export const isAName = (name) =>
+  !STRAY_CHARACTER.test(name) &&
+  wordsOf(name)
+    .filter((word) => !PLACEHOLDERS.has(word.toLowerCase()))
+    .some((word) => SYLLABLE.test(word) || (CASED_AS_A_WORD.test(word) && !NO_WORD.test(word)));
 
 export const isOnlyInitials = (name) => INITIALS.test(name);
+
+export const isEverydayEnglish = (name) =>
+  wordsOf(name.toLowerCase()).every((word) => word.length === 1 || isCommonWord(word));

@@ -1,6 +1,6 @@
 // Whether a model's reply is a meal at all. Repairs would make any gibberish look like one, so each
 // item needs evidence first: the table knows its name, or its own figures make sense.
-import { RANGES, TEXT_LIMITS } from '../input/index.js';
+import { RANGES } from '../input/index.js';
 import { energyOf } from '../meals/index.js';
 import { isLoggable } from './items.js';
 import {
@@ -15,7 +15,7 @@ import {
   MOST_KCAL_PER_GRAM,
 } from './replyFigures.js';
 import { lookUpName } from './replyLookUp.js';
-import { isAName, isOnlyInitials } from './replyNames.js';
+import { isAName, isEverydayEnglish, isOnlyInitials, tidyName } from './replyNames.js';
 
 const SMALLEST_DISH = { grams: 10, kcal: 20, unweighedKcal: 100 };
 // Well past any slip of unit or decimal point.
@@ -30,7 +30,8 @@ const mayBeADrink = (figures, grams) =>
 const mayBeFibre = (figures) => agrees(figures.kcal, { ...figures, carbsG: figures.carbsG / 2 });
 
 /** The figures as they would be but for each slip that models make. */
-const withoutOneSlip = (figures) => [
+const withoutOneSlip = (figures, grams) => [
+  { ...figures, kcal: (figures.kcal * grams) / 100 },
   { ...figures, kcal: figures.kcal / KJ_PER_KCAL },
   { ...figures, kcal: figures.kcal || energyOf(figures) },
   ...FIGURES.flatMap((key) => [0.1, 10].map((by) => ({ ...figures, [key]: figures[key] * by }))),
@@ -40,8 +41,10 @@ const withoutOneSlip = (figures) => [
 function sensibleFigures(given, grams, maySlip) {
   const most = grams >= SMALLEST_DISH.grams ? Math.max(grams, 100) : RANGES.grams.max;
   const addsUp = agrees(given.kcal, given) || mayBeADrink(given, grams) || mayBeFibre(given);
-  // Ten slips are tried, so one has to fit closely to be more than chance.
-  const mended = withoutOneSlip(given).filter((each) => isNear(each.kcal, energyOf(each), 0.1, 1));
+  // So many slips are tried that one has to fit closely to be more than chance.
+  const mended = withoutOneSlip(given, grams).filter((each) =>
+    isNear(each.kcal, energyOf(each), 0.1, 1),
+  );
   return [...(addsUp ? [given] : []), ...(maySlip ? mended : [])].find(
     (figures) => macrosFit(figures, most) && kcalFit(figures.kcal, most),
   );
@@ -52,10 +55,10 @@ function isAbout(kcal, { per100g }, grams) {
   return Math.max(times, 1 / times) <= 2;
 }
 
-/** 'food', 'trace' for an unknown thing with next to no energy, such as a herb, or 'nonsense'. */
+/** 'food', 'nonsense', or 'extra' for what makes no meal alone: an unknown herb, or "side". */
 function kindOf(item) {
   const { grams } = item;
-  const name = item.name.replace(/\s+/g, ' ').trim().slice(0, TEXT_LIMITS.name);
+  const name = tidyName(item.name);
   const wild = FIGURES.filter((key) => !isFigure(item[key]) || item[key] > LARGEST_FIGURE);
   if (!isAName(name) || !(grams >= 0 && grams <= LARGEST_FIGURE)) return 'nonsense';
   if (wild.length > 1 || item.confidence < 0 || item.confidence > 100) return 'nonsense';
@@ -81,7 +84,8 @@ function kindOf(item) {
   const isADish = isWeighed
     ? sensible.kcal >= SMALLEST_DISH.kcal
     : given.kcal >= SMALLEST_DISH.unweighedKcal && agrees(given.kcal, given);
-  return isADish ? 'food' : 'trace';
+  // The table knows the everyday English words for food, so the others name none.
+  return isADish && (nearest || !isEverydayEnglish(name)) ? 'food' : 'extra';
 }
 
 /** One item of nonsense spoils the reply, since dropping it might drop something that she ate. */
