@@ -118,6 +118,23 @@ describe('the Android project', () => {
     ]);
   });
 
+  it('serves the widget’s picture only to the launcher, at the library’s address', () => {
+    const library =
+      '../node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml';
+    const authority = /authorities="([^"]+imageprovider)"/g;
+    assert.deepEqual(found(manifest, authority), found(library, authority));
+    assertHolds(
+      manifest,
+      'RNWidgetImageProvider" tools:node="remove"',
+      'app.demilune.widget.LauncherImageProvider',
+      'android.intent.category.HOME',
+    );
+    assertHolds(
+      `${ANDROID}/java/app/demilune/widget/LauncherImageProvider.java`,
+      'getCallingPackage',
+    );
+  });
+
   it('asks only for what it uses, and removes what its libraries would add', () => {
     assert.deepEqual(found(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"\/>/g), [
       'CAMERA',
