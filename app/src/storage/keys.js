@@ -12,7 +12,7 @@ export const DEVICE_VALUES = {
 export const ACCOUNT_VALUES = {
   membership: null,
   pendingReceipts: [],
-  lastReceipt: null,
+  receiptSent: false,
   purchasePendingSince: null,
   aiRequests: [],
   aiReceived: [],

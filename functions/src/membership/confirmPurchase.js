@@ -1,9 +1,10 @@
 import { Problem } from '@demilune/core/problems';
 import { z } from 'zod';
+import { zoneField } from '../ai/request.js';
 import * as membership from './membership.js';
 import { recordSubscription } from './subscriptions.js';
 
-export const input = membership.input.extend({ receipt: z.string().min(1) });
+export const input = z.object({ zone: zoneField, receipt: z.string().min(1) });
 
 // Each call is a request to the store, which has quotas of its own.
 export const rate = { calls: 20, seconds: 60 };
@@ -12,15 +13,16 @@ export const maxBytes = 64 * 1024;
 
 /** Grants what the store says that a receipt is worth, and answers as `membership` does. */
 export async function handle(request, ports) {
-  const subscription = await ports.receipts.verify(request.input.receipt);
+  const { receipt } = request.input;
+  const subscription = await ports.receipts.verify(receipt);
   const { owner, running } = await recordSubscription(
     subscription,
-    { claimant: request.uid },
+    { claimant: request.uid, receipt },
     ports,
   );
   if (!running) throw new Problem('receiptExpired');
   if (owner !== request.uid) throw new Problem('receiptTaken');
   // Only now: a store refunds a purchase that is never acknowledged, as it should if she got nothing.
-  await ports.receipts.acknowledge(request.input.receipt);
+  await ports.receipts.acknowledge(receipt);
   return membership.handle(request, ports);
 }

@@ -4,7 +4,7 @@ import { callable } from '../platform/callable.js';
 export function membershipFunctions(ports) {
   const { secrets } = ports.receipts;
   return {
-    membership: callable(ports, {}, () => import('./membership.js')),
+    membership: callable(ports, { secrets }, () => import('./membership.js')),
     confirmPurchase: callable(ports, { secrets }, () => import('./confirmPurchase.js')),
     storeEvents: onRequest({ secrets }, async (request, response) => {
       const { answerStore } = await import('./storeEvents.js');

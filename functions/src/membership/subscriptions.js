@@ -31,6 +31,9 @@ export const subscriptionSchema = z
 const receiptRef = (db, id) =>
   db.collection('receipts').doc(createHash('sha256').update(id).digest('hex'));
 
+const latestReceiptRef = (db, uid) =>
+  accountRef(db, uid).collection('billing').doc('latestReceipt');
+
 // Hers are also kept together, since a query for them would lock other accounts' receipts too.
 async function rewriteEntitlement(transaction, db, uid, changed) {
   const hers = await transaction.get(
@@ -43,9 +46,10 @@ async function rewriteEntitlement(transaction, db, uid, changed) {
 
 /**
  * Keeps the store's latest word on a subscription, and rewrites its owner's entitlement from it.
- * One that is running and has no owner goes to `claimant`. Gives `{ owner, running }`.
+ * One that is running and has no owner goes to the `claimant` who showed its `receipt`.
+ * Gives `{ owner, running }`.
  */
-export function recordSubscription(heard, { claimant = null }, { db, now }) {
+export function recordSubscription(heard, { claimant = null, receipt }, { db, now }) {
   const parsed = subscriptionSchema.parse(heard);
   const ref = receiptRef(db, parsed.id);
   return db.runTransaction(async (transaction) => {
@@ -60,7 +64,15 @@ export function recordSubscription(heard, { claimant = null }, { db, now }) {
     const owner = isHeld ? holder.id : running ? claimant : null;
 
     if (owner) await rewriteEntitlement(transaction, db, owner, { [ref.id]: subscription });
+    if (receipt && running && owner === claimant)
+      transaction.set(latestReceiptRef(db, owner), { receipt });
     transaction.set(ref, { uid: owner, subscription });
     return { owner, running };
   });
+}
+
+/** Asks the store how her latest subscription stands, in case an event about it was lost. */
+export async function recheckSubscription(uid, ports) {
+  const receipt = (await latestReceiptRef(ports.db, uid).get()).get('receipt');
+  if (receipt) await recordSubscription(await ports.receipts.verify(receipt), {}, ports);
 }

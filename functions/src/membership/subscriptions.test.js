@@ -24,7 +24,10 @@ const later = (subscription, fields) => ({ ...subscription, asOf: NOW + 1, ...fi
 /** Her receipts are subscriptions written as JSON, which this port believes. */
 function aMember() {
   const her = { uid: newUid(), now: NOW + 1, acknowledged: 0 };
-  const receipts = { verify: JSON.parse, acknowledge: () => (her.acknowledged += 1) };
+  const receipts = {
+    verify: (receipt) => ({ ...JSON.parse(receipt), ...her.sinceBought }),
+    acknowledge: () => (her.acknowledged += 1),
+  };
   const call = (operation, data) =>
     perform(
       operation,
@@ -32,7 +35,7 @@ function aMember() {
       testPorts({ receipts, now: () => her.now }),
     );
   her.confirm = (subscription) => call(confirmPurchase, { receipt: JSON.stringify(subscription) });
-  her.entitlement = async () => (await call(membership)).entitlement;
+  her.entitlement = async (data) => (await call(membership, data)).entitlement;
   return her;
 }
 
@@ -45,6 +48,15 @@ describe('a subscription', { concurrency: true }, () => {
     assert.deepEqual([entitlement.active, allowance.limit, her.acknowledged], [true, 50, 1]);
     her.now = bought.paidUntil;
     assert.equal((await her.entitlement()).active, false);
+  });
+
+  test('whose refund was never announced ends when any of her phones has the store asked', async () => {
+    const her = aMember();
+    assert.equal((await her.entitlement({ askStore: true })).active, false);
+    await her.confirm(aSubscription());
+    her.sinceBought = later({}, { state: 'refunded', refundedAt: NOW });
+    assert.equal((await her.entitlement()).state, 'renewing');
+    assert.equal((await her.entitlement({ askStore: true })).state, 'refunded');
   });
 
   test('claimed by two accounts at once goes to one, and only that is acknowledged', async () => {

@@ -10,8 +10,8 @@ export const unconfirmed = accountValue('pendingReceipts');
 /** When the store left a purchase waiting for approval, until she is a subscriber. */
 export const pendingSince = accountValue('purchasePendingSince');
 
-// After a refund the store gives no receipt, and the server needs one to ask it what happened.
-const lastReceipt = accountValue('lastReceipt');
+// After a refund the store gives no receipt, so the server must hold one by then to ask about it.
+const receiptSent = accountValue('receiptSent');
 
 /** Whether the server has said no to a receipt, as against not having answered. */
 export const isRefusal = (error) =>
@@ -23,8 +23,6 @@ const unconfirmedBut = (receipt) => unconfirmed.get().filter((kept) => kept !== 
 const remember = (receipt) =>
   unconfirmed.set([...unconfirmedBut(receipt), receipt]).catch(reportUnexpected);
 const forget = (receipt) => unconfirmed.set(unconfirmedBut(receipt)).catch(reportUnexpected);
-const noteGranted = (receipt) =>
-  Promise.all([lastReceipt.set(receipt), pendingSince.set(null)]).catch(reportUnexpected);
 
 async function claim(receipt) {
   try {
@@ -36,7 +34,7 @@ async function claim(receipt) {
     throw error;
   }
   await forget(receipt);
-  await noteGranted(receipt);
+  await Promise.all([receiptSent.set(true), pendingSince.set(null)]).catch(reportUnexpected);
 }
 
 export async function finishUnconfirmed() {
@@ -66,18 +64,8 @@ export async function restore() {
 /** Whether the store, which says that she subscribes, knows something that the server does not. */
 function isNewsToServer({ expiresAt = Date.now(), willRenew }) {
   const known = membershipStatus.get()?.entitlement;
-  if (!(known?.expiresAt >= expiresAt)) return true;
+  if (!receiptSent.get() || pendingSince.get() || !(known?.expiresAt >= expiresAt)) return true;
   return willRenew !== undefined && willRenew === (known.state === 'cancelled');
-}
-
-async function recheckLastReceipt() {
-  try {
-    await fetchMembership('confirmPurchase', { receipt: lastReceipt.get() });
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    await lastReceipt.set(null);
-    await refreshMembership();
-  }
 }
 
 /**
@@ -91,10 +79,8 @@ export async function catchUpWithStore() {
   const wasSubscriber = currentAllowance().subscriber;
   if (owned.active) {
     if (isNewsToServer(owned)) await claim(owned.receipt);
-    else if (lastReceipt.get() !== owned.receipt || pendingSince.get())
-      await noteGranted(owned.receipt);
-  } else if (wasSubscriber && lastReceipt.get()) {
-    await recheckLastReceipt();
+  } else if (wasSubscriber) {
+    await fetchMembership('membership', { askStore: true });
   }
   return !wasSubscriber && currentAllowance().subscriber;
 }
