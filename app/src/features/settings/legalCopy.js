@@ -16,15 +16,15 @@ export const legalCopy = {
       ],
       [
         'What we keep for a short while',
-        'An AI answer is kept for about two days, so that a dropped connection doesn’t cost you another use. A photo that no meal or scan shows is removed after about 30 days. To stop abuse, sign-in attempts are counted against a scrambled form of your network address.',
+        'An AI answer is kept until your phone has it, so that a dropped connection doesn’t cost you another use. A photo that no meal or scan shows is removed after about 30 days. To stop abuse, sign-in attempts are counted against a scrambled form of your network address.',
       ],
       [
         'Where it lives',
-        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. On an iPhone, your photos can also be part of your own iCloud backup. A sign-in code reaches you through an email or text message service. Your app store takes any payment, so we never see your card.',
+        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. A sign-in code reaches you through an email or text message service. Your app store takes any payment, so we never see your card.',
       ],
       [
         'What goes to the AI',
-        'Nothing, until you agree. Then a model, which another company may run, receives the meal or label photo you choose and any note with it; for a fridge recipe, your ingredients and what you don’t eat; and for a suggestion, the names of your last week’s foods, the kind and length of its workouts, and a few meals and kinds of movement to choose from, which may be your usual ones. Each comes with its reason, which can tell it your calories left, when you next eat, whether you are cooking or buying, or that you are fasting, on a low day or have worked out. We never send it your name, contact details, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
+        'Nothing, until you agree. Then a model, run by the provider that we name when we ask, receives the meal or label photo you choose and any note with it; a typed meal that you ask it about; for a fridge recipe, your ingredients and what you don’t eat; and for a suggestion, the names of your last week’s foods, the kind and length of its workouts, and a few meals and kinds of movement to choose from, which may be your usual ones. Each comes with its reason, which can tell it your calories left, when you next eat, whether you are cooking or buying, or that you are fasting, on a low day or have worked out. We never send it your name, contact details, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
       ],
       [
         'Your cycle',

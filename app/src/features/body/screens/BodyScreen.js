@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TrendCard } from '@/features/progress';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { openSheet } from '@/shared/overlays';
 import { useToday } from '@/storage';
 import { AddEntrySheet } from '../components/AddEntrySheet';
@@ -30,6 +31,7 @@ export function BodyScreen() {
       <MeasurementsCard />
       <PeriodCard />
       <WaterCard />
+      {Boolean(day) && <SourcesLink topic="cycle" />}
     </Screen>
   );
 }

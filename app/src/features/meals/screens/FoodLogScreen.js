@@ -7,6 +7,7 @@ import { combineReads } from '@/shared/combineReads';
 import { IconButton } from '@/shared/components/IconButton';
 import { Loaded } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
+import { SourcesLink } from '@/shared/components/SourcesLink';
 import { openSheet } from '@/shared/overlays';
 import { useRecords, useToday } from '@/storage';
 import { CalendarSheet } from '../components/CalendarSheet';
@@ -58,6 +59,7 @@ export function FoodLogScreen() {
           budget={day?.beforeJoining ? 0 : day?.budget}
           today={today}
         />
+        <SourcesLink topic="budget" />
       </Loaded>
     </Screen>
   );
