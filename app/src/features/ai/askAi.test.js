@@ -2,7 +2,7 @@ import { Problem } from '@demilune/core/problems';
 import { callFunction } from '@/services/functions';
 import { discardPhoto, uploadPhoto } from '@/storage';
 import { openMembersLog } from '@/testing/renderApp';
-import { askAi, releasePhoto, startFetchingAiAnswers, stopWaiting } from '.';
+import { askAi, discardAiRequest, releasePhoto, startFetchingAiAnswers, stopWaiting } from '.';
 import { receivedIds, requests } from './requests';
 
 jest.mock('@/services/functions');
@@ -87,4 +87,17 @@ it('spends no use on a photo that she cancels during its upload', async () => {
   await wait(10);
   expect([server.analyzeMeal.mock.calls, requests.get()]).toEqual([[], []]);
   expect(discardPhoto).toHaveBeenCalledWith({ photoId: 'photo' });
+});
+
+it('has the server drop an answer that she discarded before it was written', async () => {
+  server.analyzeMeal.mockRejectedValue(new Problem('serverTrouble'));
+  const request = await askAi(QUESTION);
+  server.aiAnswers.mockResolvedValue({ answers: {}, pending: [request.id] });
+  discardAiRequest(request);
+  await wait(10);
+  expect(receivedIds.get()).toEqual([request.id]);
+
+  server.aiAnswers.mockClear().mockResolvedValue({ answers: {}, pending: [] });
+  await wait(10);
+  expect(server.aiAnswers.mock.calls).toMatchObject([[{ received: [request.id] }]]);
 });

@@ -18,6 +18,7 @@ export const aiCopy = {
     agree: 'Agree and continue',
   },
   late: 'A late answer will appear here, for no extra use.',
+  discarded: 'Answer discarded',
   offer: {
     titles: {
       meal: 'Your meal photo',

@@ -28,7 +28,9 @@ const lateIds = () =>
 export async function fetchAnswers(ids) {
   const [waiting, received] = [ids, receivedIds.get()].map((list) => list.slice(0, MOST_IDS));
   const { answers, pending } = await callWithAllowance('aiAnswers', { waiting, received });
-  await receivedIds.set(receivedIds.get().filter((id) => !received.includes(id)));
+  // An unwanted answer that is still being written has to be dropped again.
+  const dropped = received.filter((id) => !pending.includes(id));
+  await receivedIds.set(receivedIds.get().filter((id) => !dropped.includes(id)));
   for (const id of waiting) {
     const isLost = Math.abs(Date.now() - requestById(id)?.sentAt) > IN_TRANSIT_MS;
     if (answers[id]) await keepAnswer(id, answers[id]);

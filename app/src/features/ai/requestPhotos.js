@@ -1,7 +1,14 @@
 // A photo has one owner at a time: a screen, a draft, a record, or the request that it was sent in.
 import { reportUnexpected } from '@/shared/overlays';
 import { discardPhoto } from '@/storage';
-import { closeAiRequest, mayHaveCostAUse, requests, updateRequest } from './requests';
+import {
+  addRequest,
+  closeAiRequest,
+  mayHaveCostAUse,
+  requestById,
+  requests,
+  updateRequest,
+} from './requests';
 
 const requestsWith = (photoId) => requests.get().filter(({ photo }) => photo?.photoId === photoId);
 
@@ -24,8 +31,13 @@ export function releasePhoto({ photoId, photoKey }) {
   discardPhoto({ photoId, photoKey: photoKey ?? asked[0]?.photo.photoKey }).catch(reportUnexpected);
 }
 
-/** Turns a request down, with its photo if nothing else holds that. */
+/**
+ * Turns a request down, with its photo if nothing else holds that. The result brings its answer
+ * back, so that an Undo costs no second use.
+ */
 export function discardAiRequest(request) {
+  const stored = requestById(request.id);
   closeAiRequest(request);
   if (request.ownsPhoto) releasePhoto(request.photo);
+  return () => addRequest({ ...stored, ownsPhoto: false });
 }

@@ -10,7 +10,7 @@ import { reportUnexpected } from '@/shared/overlays';
 import { accountValue } from '@/storage';
 
 export const requests = accountValue('aiRequests');
-/** The ids of answers that are safe on this phone, until the server has been told so. */
+/** The ids of answers that are safe on this phone or unwanted, until the server has dropped them. */
 export const receivedIds = accountValue('aiReceived');
 
 /** `{ status, stop }` by id, for each request that `askAi` is busy with. */
@@ -36,15 +36,20 @@ export async function updateRequest(id, fields) {
   await requests.set(requests.get().map((one) => (one.id === id ? { ...one, ...fields } : one)));
 }
 
+const dropFromServer = (id) => receivedIds.set([...receivedIds.get(), id]);
+
 export async function keepAnswer(id, { allowance: _, ...answer }) {
   if (!requestById(id)) return;
   await updateRequest(id, { answer, sentAt: undefined, failure: undefined });
-  await receivedIds.set([...receivedIds.get(), id]);
+  await dropFromServer(id);
 }
 
 /** Forgets a request, once its answer has been used or turned down. Its photo is left alone. */
 export const closeAiRequest = ({ id }) =>
-  requests.set(requests.get().filter((request) => request.id !== id)).catch(reportUnexpected);
+  Promise.all([
+    requestById(id)?.sentAt && dropFromServer(id),
+    requests.set(requests.get().filter((request) => request.id !== id)),
+  ]).catch(reportUnexpected);
 
 function statusOf({ id, answer, sentAt }, active) {
   if (answer) return 'answered';

@@ -94,6 +94,7 @@ export const recipeCopy = {
     unused: 'Left for another day: {{chips}}.',
     save: 'Save recipe',
     discard: 'Discard',
+    discarded: 'Recipe discarded',
     saved: 'Saved to your recipes',
     unsaved: 'Ready, and not saved yet',
   },

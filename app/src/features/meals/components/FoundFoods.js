@@ -22,17 +22,22 @@ export function FoundFoods({ request, draft, change }) {
   const { items } = request.answer;
   useAnnouncement(t('found.title'));
 
-  function take(options) {
-    change((latest) => withPhotoItems(latest, items, options));
+  function add() {
+    change((latest) => withPhotoItems(latest, items));
     discardAiRequest(request);
   }
 
   function replace() {
-    take({ replace: true });
-    showUndo(t('found.replaced'), () =>
-      change((latest) => ({ ...latest, items: draft.items, source: draft.source })),
-    );
+    change((latest) => withPhotoItems(latest, items, { replace: true }));
+    const offerAgain = discardAiRequest(request);
+    showUndo(t('found.replaced'), () => {
+      const { source, unread, photoUnread } = draft;
+      change((latest) => ({ ...latest, items: draft.items, source, unread, photoUnread }));
+      return offerAgain();
+    });
   }
+
+  const decline = () => showUndo(t('ai:discarded'), discardAiRequest(request));
 
   return (
     <Card glow="accent" style={styles.card}>
@@ -53,12 +58,12 @@ export function FoundFoods({ request, draft, change }) {
           plain
           icon={X}
           label={t('found.decline')}
-          onPress={() => discardAiRequest(request)}
+          onPress={decline}
           style={styles.decline}
         />
       </Row>
       {draft.items.length === 0 ? (
-        <Button small label={t('found.use')} onPress={take} />
+        <Button small label={t('found.use')} onPress={add} />
       ) : (
         <Row wrap>
           <Button small label={t('found.replace')} onPress={replace} style={styles.choice} />
@@ -66,7 +71,7 @@ export function FoundFoods({ request, draft, change }) {
             small
             kind="secondary"
             label={t('found.add')}
-            onPress={take}
+            onPress={add}
             style={styles.choice}
           />
         </Row>

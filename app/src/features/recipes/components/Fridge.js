@@ -5,6 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAiProvider } from '@/features/ai';
 import { AllowanceLine } from '@/features/membership';
 import { useOnline } from '@/services/network';
 import { Button } from '@/shared/components/Button';
@@ -64,6 +65,7 @@ function HerChips({ chips, exclusions, onChange }) {
 export function Fridge() {
   const { t } = useTranslation('recipes');
   const online = useOnline();
+  const hasModel = useAiProvider() !== null;
   const exclusions = useToday((today) => today.profile.exclusions);
   const { chips, setChips, entry, type, add, create, requests, chipProblem } = useFridge();
   const creating = requests.some(({ status }) => status === 'waiting');
@@ -93,7 +95,7 @@ export function Fridge() {
       </Card>
       {chips.length > 0 && <HerChips chips={chips} exclusions={exclusions} onChange={setChips} />}
       <FridgeRequests requests={requests} />
-      {online ? (
+      {hasModel && online && (
         <>
           <ProblemNotice problem={chipProblem} />
           <Button
@@ -104,9 +106,8 @@ export function Fridge() {
           />
           <AllowanceLine />
         </>
-      ) : (
-        <Notice icon={WifiOff} text={t('fridge.offline')} />
       )}
+      {hasModel && !online && <Notice icon={WifiOff} text={t('fridge.offline')} />}
       {chips.length > 0 && <LibraryMatches chips={chips} exclusions={exclusions} />}
     </ScrollViewWithFooter>
   );

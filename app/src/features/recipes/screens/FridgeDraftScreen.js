@@ -4,12 +4,12 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { aiRequestById, closeAiRequest } from '@/features/ai';
+import { aiRequestById, closeAiRequest, discardAiRequest } from '@/features/ai';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { Row } from '@/shared/components/Stack';
-import { showToast } from '@/shared/overlays';
+import { showToast, showUndo } from '@/shared/overlays';
 import { log } from '@/storage';
 import { RecipeDetails } from '../components/RecipeDetails';
 
@@ -27,7 +27,7 @@ export function FridgeDraftScreen({ navigation, route }) {
   const unused = chips.filter((chip) => !match?.used.includes(chip));
 
   function discard() {
-    closeAiRequest(request);
+    showUndo(t('draft.discarded'), discardAiRequest(request));
     navigation.goBack();
   }
 
