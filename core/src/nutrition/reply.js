@@ -8,6 +8,7 @@ import {
   agrees,
   FIGURES,
   figuresOf,
+  fitIn,
   gap,
   isNear,
   kcalFit,
@@ -50,18 +51,12 @@ function cannotBeThatFood({ kcal }, expected, { isBasic, mayHaveNoEnergy }) {
 }
 
 /** Figures that agree with each other may still not be those of this weight. */
-function forTheWeight(figures, grams, known, replyHasPer100g) {
+function forTheWeight(figures, grams, known) {
   const { per100g, roughly } = known;
-  const couldBePer100g = macrosFit(figures, 100) && kcalFit(figures.kcal, 100);
-  const isPer100g =
-    arePer100g(figures, grams, per100g) ||
-    (replyHasPer100g && couldBePer100g && seemPer100g(figures, grams, per100g));
-  if (isPer100g) return scaled(figures, grams / 100);
-
   const fromTable = per100g && scaled(per100g, grams / 100);
-  if (macrosFit(figures, grams) && kcalFit(figures.kcal, grams))
+  if (fitIn(figures, grams))
     return fromTable && cannotBeThatFood(figures, fromTable, known) ? fromTable : figures;
-  return fromTable ?? scaled(couldBePer100g ? figures : roughly, grams / 100);
+  return fromTable ?? scaled(fitIn(figures, 100) ? figures : roughly, grams / 100);
 }
 
 /** Alcohol has energy that no macro shows; fibre and polyols have less than other carbohydrate. */
@@ -153,17 +148,17 @@ function madeCoherent(item) {
   const known = lookUp(name);
   const [grams, given] = weighed(item, figuresOf(item), known);
   const isCoherent = agrees(given.kcal, given) || isExplained(given, grams, known);
-  return {
-    item,
-    name,
-    known,
-    grams,
-    coherent: isCoherent ? given : reconciled(given, grams, known),
-  };
+  const coherent = isCoherent ? given : reconciled(given, grams, known);
+  // By the model's own macros: any that were taken from the table would be sure to match it.
+  const isPer100g = arePer100g({ ...given, kcal: coherent.kcal }, grams, known.per100g);
+  return { item, name, known, grams, coherent, isPer100g };
 }
 
-function checked({ item, name, known, grams, coherent }, replyHasPer100g) {
-  const figures = forTheWeight(coherent, grams, known, replyHasPer100g);
+function checked({ item, name, known, grams, coherent, isPer100g }, replyHasPer100g) {
+  const figures =
+    isPer100g || (replyHasPer100g && seemPer100g(coherent, grams, known.per100g))
+      ? scaled(coherent, grams / 100)
+      : forTheWeight(coherent, grams, known);
   const isSound = grams === item.grams && FIGURES.every((key) => figures[key] === item[key]);
   const isSure = isSound && known.nearest && !replyHasPer100g && !isOdd(figures, grams, known);
   const said = item.confidence >= 0 && item.confidence <= 1 ? item.confidence : undefined;
@@ -182,8 +177,6 @@ function checked({ item, name, known, grams, coherent }, replyHasPer100g) {
 export function checkMealReply(items) {
   const all = items.map(madeCoherent);
   // A model that gave one item's figures for 100 g has probably done so for the others.
-  const replyHasPer100g = all.some(({ coherent, grams, known }) =>
-    arePer100g(coherent, grams, known.per100g),
-  );
+  const replyHasPer100g = all.some(({ isPer100g }) => isPer100g);
   return all.map((one) => checked(one, replyHasPer100g));
 }

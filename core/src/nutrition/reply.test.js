@@ -43,7 +43,15 @@ const IMPOSSIBLE = {
   'a slipped decimal point in a macro': [item('white rice', 150, 195, 4, 42, 45), 195],
   'figures for 100 g of a large helping': [item('cooked pasta', 260, 158, 5.8, 31, 0.9), 411],
   'figures for 100 g of a small one': [item('butter', 10, 717, 0.9, 0, 81), 72],
-  'figures for 100 g of a pinch': [item('walnuts', 2, 654, 15, 14, 65), 15],
+  'figures for 100 g that a small helping could just hold': [
+    item('feta', 40, 265, 14.3, 4, 21.3),
+    106,
+  ],
+  'macros left out, beside an energy like that of 100 g': [
+    item('white rice', 200, 130, 0, 0, 0),
+    130,
+  ],
+  'figures for 100 g of a pinch': [item('walnuts', 2, 654, 15, 14, 65), 13],
   'a count in place of the weight': [item('pear', 1, 101, 0.6, 27, 0.2), 101],
   'a count, with figures for that many grams': [item('boiled eggs', 2, 3, 0.3, 0, 0.2), 143],
   'a count of a dish that the table lacks': [item('khinkali', 5, 480, 24, 55, 18), 480],

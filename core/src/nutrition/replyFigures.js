@@ -23,4 +23,6 @@ export const macrosFit = ({ proteinG, carbsG, fatG }, grams) =>
 
 export const kcalFit = (kcal, grams) => kcal <= MOST_KCAL_PER_GRAM.food * grams + 5;
 
+export const fitIn = (figures, grams) => macrosFit(figures, grams) && kcalFit(figures.kcal, grams);
+
 export const agrees = (kcal, figures) => isNear(kcal, energyOf(figures), 0.25, 9);

@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '../input/index.js';
 import { isCommonWord } from './spelling.js';
 
-// Scraps of JSON or markup, and bytes that are no text.
-const STRAY_CHARACTER = /^[^\p{L}\p{N}"'\P{ASCII}]|[{}[\]<>|\\=^`$@#*\p{Cc}\ufffd]/u;
+const NAME_CHARACTERS = /^[\p{L}\p{M}\p{N}\p{P}\p{Cf} +~×°®™\u{1f300}-\u{1faff}]+$/u;
+const SCRAP_OF_CODE = /^[,.:;)/]|[{}[\]\\@#*]/;
 const SYLLABLE = /[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const CASED_AS_A_WORD = /^\p{Lu}*[\p{Ll}\p{Lo}\p{M}]*$/u;
 // One letter, however often; two plain letters; or four with no vowel.
@@ -27,7 +27,8 @@ export const tidyName = (name) =>
 
 /** Whether this could name a food: it has a real word, which is no placeholder such as "Food". */
 export const isAName = (name) =>
-  !STRAY_CHARACTER.test(name) &&
+  NAME_CHARACTERS.test(name) &&
+  !SCRAP_OF_CODE.test(name) &&
   wordsOf(name)
     .filter((word) => !PLACEHOLDERS.has(word.toLowerCase()))
     .some((word) => SYLLABLE.test(word) || (CASED_AS_A_WORD.test(word) && !NO_WORD.test(word)));

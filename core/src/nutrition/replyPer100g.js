@@ -1,10 +1,13 @@
 // A model may give the figures for 100 g beside another weight.
-import { FIGURES, gap, isNear } from './replyFigures.js';
+import { FIGURES, fitIn, gap, isNear } from './replyFigures.js';
 
 // How many `times` off for the weight, and `within` what share of the table's 100 g. A small helping
 // needs more proof, since a little oil is enough to double its energy.
 const PROOF = {
-  small: [{ times: 1.6, within: 0.07 }],
+  small: [
+    { times: 1.6, within: 0.07 },
+    { times: 2.3, within: 0.2 },
+  ],
   large: [
     { times: 1.45, within: 0.07 },
     { times: 1.6, within: 0.25 },
@@ -27,7 +30,8 @@ export function arePer100g(figures, grams, per100g) {
 }
 
 /** Short of proof: a large helping's energy is clearly nearer to the table's 100 g than to its own. */
-export const seemPer100g = ({ kcal }, grams, per100g) =>
+export const seemPer100g = (figures, grams, per100g) =>
   grams > 100 &&
+  fitIn(figures, 100) &&
   per100g?.kcal > 10 &&
-  gapForWeight(kcal, grams, per100g) - gap(kcal, per100g.kcal) > CLEARLY_NEARER;
+  gapForWeight(figures.kcal, grams, per100g) - gap(figures.kcal, per100g.kcal) > CLEARLY_NEARER;

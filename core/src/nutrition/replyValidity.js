@@ -7,11 +7,10 @@ import {
   agrees,
   FIGURES,
   figuresOf,
+  fitIn,
   isFigure,
   isNear,
-  kcalFit,
   KJ_PER_KCAL,
-  macrosFit,
   MOST_KCAL_PER_GRAM,
 } from './replyFigures.js';
 import { lookUpName } from './replyLookUp.js';
@@ -45,8 +44,8 @@ function sensibleFigures(given, grams, maySlip) {
   const mended = withoutOneSlip(given, grams).filter((each) =>
     isNear(each.kcal, energyOf(each), 0.1, 1),
   );
-  return [...(addsUp ? [given] : []), ...(maySlip ? mended : [])].find(
-    (figures) => macrosFit(figures, most) && kcalFit(figures.kcal, most),
+  return [...(addsUp ? [given] : []), ...(maySlip ? mended : [])].find((figures) =>
+    fitIn(figures, most),
   );
 }
 
