@@ -7,7 +7,8 @@ import globals from 'globals';
 const TESTS = ['**/*.test.js', '**/testing/**', 'e2e/**', 'bench/**'];
 
 const keepOut = (target, ...from) => ({ target, from, message: 'Imports point down.' });
-const ABOVE_FEATURES = ['app/src/startup', 'app/src/navigation'];
+const ABOVE_FEATURES = ['app/index.js', 'app/src/App.js', 'app/src/startup', 'app/src/navigation'];
+const ABOVE_STORAGE = [...ABOVE_FEATURES, 'app/src/features', 'app/src/shared'];
 const LAYERS = [
   keepOut('core', 'app', 'functions', 'dev'),
   keepOut('functions', 'app', 'dev'),
@@ -15,8 +16,8 @@ const LAYERS = [
   keepOut('app/src/navigation', 'app/src/startup'),
   keepOut('app/src/features', ...ABOVE_FEATURES),
   keepOut('app/src/shared', ...ABOVE_FEATURES, 'app/src/features'),
-  keepOut('app/src/storage', ...ABOVE_FEATURES, 'app/src/features', 'app/src/shared'),
-  keepOut('app/src/services', ...ABOVE_FEATURES, 'app/src/features', 'app/src/shared'),
+  keepOut('app/src/storage', ...ABOVE_STORAGE),
+  keepOut('app/src/services', ...ABOVE_STORAGE, 'app/src/storage'),
 ];
 
 const FEATURES = readdirSync(`${import.meta.dirname}/app/src/features`).map(
@@ -25,7 +26,7 @@ const FEATURES = readdirSync(`${import.meta.dirname}/app/src/features`).map(
 const FEATURE_INDEXES = FEATURES.map((from) => ({
   from,
   except: ['./index.js'],
-  target: ['app/src/App.js', ...ABOVE_FEATURES, ...FEATURES.filter((other) => other !== from)],
+  target: ['dev', ...ABOVE_FEATURES, ...FEATURES.filter((other) => other !== from)],
   message: 'Import a feature through its index.',
 }));
 
@@ -67,15 +68,22 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    // This resolver is the one that understands aliases and the "exports" of a package.json.
     settings: {
-      'import/resolver': { typescript: { project: `${import.meta.dirname}/app/jsconfig.json` } },
+      'import/resolver': {
+        // Expo's own list would check an import against a module's browser twin, not the phone's.
+        node: { extensions: ['.js'] },
+        // This one understands aliases and the "exports" of a package.json.
+        typescript: { project: `${import.meta.dirname}/app/jsconfig.json` },
+      },
       'import/ignore': ['node_modules'],
     },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      // Metro bundles an import of a missing name as undefined, and Expo leaves this to TypeScript.
+      'import/named': 'error',
+      'import/default': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
