@@ -142,14 +142,14 @@ describe('an open fast', () => {
     assert.equal(dayAt('2027-01-12T22:00:00+01:00', { fasts }).fasting.isForgotten, true);
   });
 
-  it('aims at 14 hours from the first eased day that it meets', () => {
+  it('aims at 14 hours from its start if it meets an eased day', () => {
     const targetWith = (period, { stamp = TUESDAY, cycleAdjust = true } = {}) =>
       dayAt(stamp, { fasts, periods: [period], plan: { cycleAdjust } }).fasting.targetHours;
     const dueOnFriday = aPeriod('2026-12-18', '2026-12-22');
     assert.equal(targetWith(aPeriod('2027-01-12')), 14);
     assert.equal(targetWith(aPeriod('2027-01-07', '2027-01-11')), 14);
     assert.equal(targetWith(aPeriod('2027-01-12'), { cycleAdjust: false }), 16);
-    assert.equal(targetWith(dueOnFriday, { stamp: '2027-01-11T23:59:00+01:00' }), 16);
+    assert.equal(targetWith(dueOnFriday, { stamp: '2027-01-11T23:59:00+01:00' }), 14);
     assert.equal(targetWith(dueOnFriday), 14);
   });
 });

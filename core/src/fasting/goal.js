@@ -1,4 +1,4 @@
-import { atClock, dateOf, datesBetween, HOUR, instantOf } from '../dates/index.js';
+import { dateOf, datesBetween, HOUR, instantOf } from '../dates/index.js';
 import { openFastOf } from './mergeFasts.js';
 import { FAST_HOURS } from './windows.js';
 
@@ -11,26 +11,18 @@ export const goalOf = (fast, targetHours = fast.targetHours) => ({
 });
 
 /**
- * A fast with the goal that it will come to have, `{ fast, targetHours, targetAt }`. An eased day
- * lowers that to 14 hours from `easedFrom`, the midnight at which the day begins, so the goal is
- * `reachedAt` that midnight if 14 hours have already passed. A change of plan leaves it alone.
+ * The same, but 14 hours for a fast that starts on an eased day or would run into one. That holds
+ * from its start, so the end that she sees at bedtime is still the end in the morning.
  */
-export function withGoal(schedule, fast) {
+export function easedGoalOf(schedule, fast) {
   const stored = goalOf(fast);
-  const dates = datesBetween(dateOf(instantOf(fast.start)), dateOf(stored.targetAt));
-  const easedDate = dates.find((date) => schedule.on(date).eased);
-  if (!easedDate) return { fast, ...stored, easedFrom: Infinity, reachedAt: stored.targetAt };
-  const eased = goalOf(fast, Math.min(fast.targetHours, EASED_HOURS));
-  const easedFrom = atClock(easedDate);
-  return { fast, ...eased, easedFrom, reachedAt: Math.max(eased.targetAt, easedFrom) };
+  const dates = datesBetween(dateOf(instantOf(fast.start)), dateOf(stored.targetAt - 1));
+  const isEased = dates.some((date) => schedule.on(date).eased);
+  return isEased ? goalOf(fast, Math.min(fast.targetHours, EASED_HOURS)) : stored;
 }
 
-/** The open fast `withGoal`, or null. */
+/** The open `fast` with its `easedGoalOf`, or null. */
 export function runningFast(schedule, fasts) {
   const fast = openFastOf(fasts);
-  return fast && withGoal(schedule, fast);
+  return fast && { fast, ...easedGoalOf(schedule, fast) };
 }
-
-/** The `{ targetHours, targetAt }` that a fast `withGoal` has at an instant. */
-export const goalAt = ({ fast, targetHours, easedFrom }, instant) =>
-  goalOf(fast, instant < easedFrom ? fast.targetHours : targetHours);

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/shared/components/Notice';
 import { useToday } from '@/storage';
 
-/** Says so when her cycle has changed today's plan. */
+function noticeKeyOf({ plan, dayOff, easedBy, fasting: { openFast, targetHours } }) {
+  if (dayOff || easedBy === 'choice') return null;
+  if (easedBy) return `${plan === '5:2' ? 'easedLowDay' : 'eased'}.${easedBy}`;
+  return targetHours < openFast?.targetHours ? 'easedFast' : null;
+}
+
+/** Says so when her cycle has changed today's plan, or another day has shortened her fast. */
 export function EasedNotice() {
   const { t } = useTranslation('fasting');
-  const easedBy = useToday((today) => !today.dayOff && today.easedBy);
-  const easing = useToday(({ plan }) => (plan === '5:2' ? 'easedLowDay' : 'eased'));
-  if (!easedBy || easedBy === 'choice') return null;
-  return <Notice icon={MoonStar} color="cycle" text={t(`notices.${easing}.${easedBy}`)} />;
+  const key = useToday(noticeKeyOf);
+  return key && <Notice icon={MoonStar} color="cycle" text={t(`notices.${key}`)} />;
 }

@@ -23,9 +23,9 @@ async function dismissKnown() {
   known = [];
 }
 
-function start(props, goalAt) {
+function start(props, staleAt) {
   try {
-    known = [fastingActivity.start(props, FASTING_URL, goalAt)];
+    known = [fastingActivity.start(props, FASTING_URL, staleAt)];
   } catch (error) {
     const sheTurnedThemOff = error.code === 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
     if (!sheTurnedThemOff) throw error;
@@ -33,35 +33,28 @@ function start(props, goalAt) {
 }
 
 /** One that iOS ended may outlast her fast or her session, so it shows only a time of day. */
-function activityProps({ color, symbol, countdown }, goalAt) {
-  const words = t('widgets:activity', { clock: clockOf(goalAt), returnObjects: true });
+function activityProps({ color, symbol, countdown }) {
+  const words = t('widgets:activity', { clock: clockOf(countdown.to), returnObjects: true });
   return {
-    fasting: layoutProps({
-      color,
-      symbol,
-      ...words.fasting,
-      countdown: { ...countdown, to: goalAt },
-    }),
+    fasting: layoutProps({ color, symbol, ...words.fasting, countdown }),
     reached: layoutProps({ color, symbol: 'check', ...words.reached }),
   };
 }
 
-/** Keeps one Live Activity up while `timeline` begins with a fast, and none otherwise. */
-export async function showLiveActivity(timeline) {
+/** Keeps one Live Activity up while the widget's `face` is that of a fast, and none otherwise. */
+export async function showLiveActivity(face) {
   const running = fastingActivity.getInstances();
   if (running.length > 0) known = running;
-  const [{ face }] = timeline;
   if (face.state !== 'fasting') return dismissKnown();
 
-  // Going stale is the one change that an activity makes by itself, so it counts to the goal that
-  // the fast will end with, which an eased day may bring forward at midnight.
-  const goalAt = timeline.find((entry) => entry.face.state !== 'fasting').at;
-  const props = activityProps(face, goalAt);
+  // Going stale is the one change that an activity makes by itself, so that marks the goal.
+  const staleAt = new Date(face.countdown.to);
+  const props = activityProps(face);
   if (running.length > 0) {
-    await Promise.all(running.map((activity) => activity.update(props, new Date(goalAt))));
+    await Promise.all(running.map((activity) => activity.update(props, staleAt)));
   } else if (AppState.currentState === 'active') {
     // Only an app in front may start one.
     await dismissKnown();
-    start(props, new Date(goalAt));
+    start(props, staleAt);
   }
 }
