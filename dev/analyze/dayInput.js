@@ -73,13 +73,16 @@ const workoutLog = z.object({
   estKcal: z.number().min(0),
 });
 
+// Records of the same moment sort by id, which keeps them in the order given.
+const idAt = (place) => String(place).padStart(9, '0');
+
 const listOf = (collection, schema, datedBy) =>
   z
     .array(schema)
     .default([])
     .transform((rows) =>
       rows
-        .map((row, place) => ({ ...row, id: String(place), date: dateOfStamp(row[datedBy]) }))
+        .map((row, place) => ({ ...row, id: idAt(place), date: dateOfStamp(row[datedBy]) }))
         .sort(oldestFirst(collection)),
     );
 

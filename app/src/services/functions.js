@@ -3,7 +3,7 @@ import { httpsCallable } from 'firebase/functions';
 import { loadFirebase } from './firebase';
 import { isOnline } from './network';
 
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 const KIND_BY_CODE = {
   'functions/deadline-exceeded': 'tooSlow',
@@ -36,7 +36,7 @@ export async function callFunction(name, data) {
   // The SDK's own timeout starts once it has a token, for which it waits up to a minute on a phone.
   let timer;
   const tooSlow = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new Problem('tooSlow')), PATIENCE_MS);
+    timer = setTimeout(() => reject(new Problem('tooSlow')), TIMEOUT_MS);
   });
   try {
     const call = await Promise.race([prepareCall(name), tooSlow]);
