@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
@@ -14,6 +14,7 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { selectionFeedback } from '@/services/haptics';
 import { fonts, radius, themedStyles, useTheme, withAlpha } from '../theme';
+import { DOUBLE_TAP_MS } from './doubleTap';
 
 const TICK_GAP = 10;
 const TICKS_A_LABEL = 10;
@@ -68,6 +69,13 @@ export function Ruler({ label, range, step, value, restingAt, onChange }) {
     if (!isDragged.get()) position.set(withTiming(shown / step, SETTLE));
   }, [shown, step, position, isDragged]);
 
+  // The second half of a double tap can land on a ruler that the first half opened.
+  const [takesTaps, setTakesTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   function choose(tick) {
     selectionFeedback();
     onChange(clamp(Math.round(tick), first, last) * step);
@@ -96,9 +104,9 @@ export function Ruler({ label, range, step, value, restingAt, onChange }) {
       position.set(withTiming(tick, SETTLE));
       scheduleOnRN(choose, tick);
     });
-  const tap = Gesture.Tap().onEnd(({ x }) =>
-    scheduleOnRN(choose, position.get() + (x - width.get() / 2) / TICK_GAP),
-  );
+  const tap = Gesture.Tap()
+    .enabled(takesTaps)
+    .onEnd(({ x }) => scheduleOnRN(choose, position.get() + (x - width.get() / 2) / TICK_GAP));
   const sliding = useAnimatedStyle(() => ({
     transform: [{ translateX: (first - position.get()) * TICK_GAP - LABEL_X }],
   }));

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 const SAME_SPOT_POINTS = 24;
 
 let lastTap = {};
