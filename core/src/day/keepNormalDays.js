@@ -2,11 +2,14 @@ import { min } from 'd3-array';
 import { periodSpans } from '../cycle/index.js';
 import { dateOf, datesBetween } from '../dates/index.js';
 import { scheduleAsOf } from '../fasting/index.js';
+import { currentSettings } from '../profile/index.js';
 import { describePastDay } from './describeDay.js';
 
 /** The date on which she first chose 5:2, if she ever has. */
 export const firstDateWithLowDays = (changes) =>
   min(changes, ({ date, plan }) => (plan?.type === '5:2' ? date : undefined));
+
+const asNormalDay = (date) => ({ date, normalDay: true });
 
 /** The first day of the earliest period that is not the same in both lists. */
 function firstDifference(periods, editedPeriods) {
@@ -44,5 +47,19 @@ export function keepNormalDays(input, editedPeriods) {
   return lowDaysAmong(edited, dates)
     .filter((date) => !wereLow.has(date))
     .filter((date) => date < today || describePastDay({ ...edited, date }).remaining < 0)
-    .map((date) => ({ date, normalDay: true }));
+    .map(asNormalDay);
+}
+
+/**
+ * The exceptions to store once she has eaten more than a low day allows on a day that her
+ * cycle made a normal one. Another phone, offline, may already have ended that period, and could
+ * not know to keep the day. The input is that of `describePastDay`.
+ */
+export function keepDayEatenAsNormal(input) {
+  const { date, plan, easedBy, eaten, settingsPlan } = describePastDay(input);
+  const isEasedLowDay = plan === '5:2' && easedBy !== null && easedBy !== 'choice';
+  const isKept = currentSettings(input.changes).exceptions[date]?.normalDay;
+  return isEasedLowDay && !isKept && eaten.kcal > settingsPlan.lowDayKcal
+    ? [asNormalDay(date)]
+    : [];
 }

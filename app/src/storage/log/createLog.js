@@ -29,8 +29,7 @@ export function createLog({ store, disk, keys, values, now, newId }) {
   }
 
   async function save(collection, records) {
-    if (collection === 'periods')
-      await keepPastBudgets({ store, saveSettings: commands.saveSettings, now }, records);
+    await keepPastBudgets({ store, saveSettings: commands.saveSettings, now }, collection, records);
     await write(collection, records, { fromServer: false });
   }
 

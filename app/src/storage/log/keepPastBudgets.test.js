@@ -1,9 +1,13 @@
+import { atClock, stampOf } from '@demilune/core/dates';
 import { describePastDay } from '@demilune/core/day';
-import { anOnboarding } from '@demilune/core/testing';
-import { aPhone } from '../testing/phones';
+import { aMeal, anOnboarding } from '@demilune/core/testing';
+import { aPhone, TODAY } from '../testing/phones';
 
 // Today is the Wednesday after.
 const [SUNDAY, MONDAY] = ['2027-03-21', '2027-03-22'];
+
+const budgetOf = (input) =>
+  describePastDay({ ...input, weights: [], meals: [], workoutLogs: [] }).budget;
 
 const EDITS = {
   'ending it as of Sunday': (log, period) => log.update('periods', period, { endDate: SUNDAY }),
@@ -18,7 +22,22 @@ test.each(Object.entries(EDITS))('a Monday eased by a period outlasts %s', async
   await edit(log, await log.add('periods', { startDate: '2027-03-19', endDate: null }));
 
   const [changes, periods] = await log.readAll([['changes'], ['periods']]);
-  const budgetOn = (date) =>
-    describePastDay({ date, changes, periods, weights: [], meals: [], workoutLogs: [] }).budget;
-  expect(['2027-03-18', MONDAY].map(budgetOn)).toEqual([500, 1422]);
+  expect(budgetOf({ date: '2027-03-18', changes, periods })).toBe(500);
+  expect(budgetOf({ date: MONDAY, changes, periods })).toBe(1422);
+});
+
+test('a day eaten as eased outlasts an earlier end that another phone sends late', async () => {
+  const { log } = await aPhone();
+  const plan = { type: '5:2', lowDays: [1, 3], cycleAdjust: true };
+  await log.add('changes', anOnboarding({ plan }));
+  const period = await log.add('periods', { startDate: '2027-03-19', endDate: null });
+  const periods = [{ ...period, endDate: '2027-03-23' }];
+
+  const budgets = [];
+  for (const clock of ['08:00', '10:00', '11:00']) {
+    await log.add('meals', aMeal(stampOf(atClock(TODAY, clock)), 450));
+    budgets.push(budgetOf({ date: TODAY, changes: await log.read('changes'), periods }));
+  }
+  expect(budgets).toEqual([500, 1422, 1422]);
+  expect(await log.read('changes')).toHaveLength(2);
 });
