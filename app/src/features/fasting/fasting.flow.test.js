@@ -1,9 +1,9 @@
 import { HOUR, stampOf } from '@demilune/core/dates';
-import { aFast } from '@demilune/core/testing';
+import { aFast, aMeal } from '@demilune/core/testing';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { saveMeal } from '@/features/meals';
 import { log, useToday } from '@/storage';
 import { renderApp } from '@/testing/renderApp';
-import { offerToEndFast } from '.';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -32,7 +32,7 @@ it('starts earlier, ends, and finds the fast in her history', async () => {
 
 it('lets a meal end a fast only if it was eaten during it, and only if she agrees', async () => {
   const [before, start, during] = [12, 10, 1].map((ago) => stampOf(Date.now() - ago * HOUR));
-  const logMeal = (eatenAt) => act(async () => void offerToEndFast(eatenAt));
+  const logMeal = (eatenAt) => act(() => saveMeal({ eatenAt, items: aMeal(eatenAt, 300).items }));
   await renderApp();
   await act(() => log.add('fasts', aFast(start)));
 
@@ -41,6 +41,8 @@ it('lets a meal end a fast only if it was eaten during it, and only if she agree
 
   await logMeal(during);
   await press('Keep fasting');
+  await press('Undo');
+  expect(await log.read('meals')).toMatchObject([{ eatenAt: before }]);
   expect(await log.read('fasts')).toMatchObject([{ end: null }]);
 
   await logMeal(during);

@@ -7,7 +7,7 @@ import { useToday } from '@/storage';
 import { finishFast } from './actions';
 import { openForgottenFast } from './timeSheets';
 
-async function ask(fast, eatenAt) {
+async function ask(fast, eatenAt, onKeepFasting) {
   const end = Math.min(instantOf(eatenAt), Date.now());
   const length = lengthBetween(instantOf(fast.start), end);
   if (length <= 0) return;
@@ -22,11 +22,12 @@ async function ask(fast, eatenAt) {
     cancelLabel: t('fasting:offer.keep'),
   });
   if (agreed) await finishFast(end);
+  else onKeepFasting?.();
 }
 
 /** Asks whether a meal eaten during the open fast ends it. An earlier meal asks nothing. */
-export async function offerToEndFast(eatenAt) {
+export async function offerToEndFast(eatenAt, { onKeepFasting } = {}) {
   const fast = useToday.getState()?.fasting.openFast;
   // The meal is already saved, so a failure here must not look like the meal's.
-  if (fast) await ask(fast, eatenAt).catch(showProblem);
+  if (fast) await ask(fast, eatenAt, onKeepFasting).catch(showProblem);
 }

@@ -16,9 +16,9 @@ export async function saveMeal(fields, { namesFoods } = {}) {
   const meal = await log.add('meals', { ...dated, type: typeOf(dated) });
   doneFeedback();
   const words = { type: t(`mealTypes.${meal.type}`), foods: amountsOf(meal.items) };
-  showUndo(t(namesFoods ? 'meals:loggedFoods' : 'meals:logged', words), () =>
-    log.remove('meals', meal),
-  );
-  // The meal is safe by now, so the screen that saved it need not wait for her answer.
-  offerToEndFast(meal.eatenAt);
+  const message = t(namesFoods ? 'meals:loggedFoods' : 'meals:logged', words);
+  const offerUndo = () => showUndo(message, () => log.remove('meals', meal));
+  offerUndo();
+  // Not awaited, since the meal is safe by now. The question hides the toast, which then comes back.
+  offerToEndFast(meal.eatenAt, { onKeepFasting: offerUndo });
 }
