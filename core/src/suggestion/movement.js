@@ -35,7 +35,7 @@ function isFasting({ state, eatsAt, startedAt, window }, { meals, justAte }) {
 
 function reasonFor(day, { now, meals, history, lastMealAt }) {
   const clock = clockOf(now);
-  const { state, window } = day.fasting;
+  const { state, window, openFast, endedFast } = day.fasting;
   const justAte = lastMealAt !== null && now - lastMealAt < HOUR;
   if (isNight(clock)) return 'rest';
   if (history.some(({ date }) => date === day.date)) return 'done';
@@ -45,7 +45,7 @@ function reasonFor(day, { now, meals, history, lastMealAt }) {
   if (day.lowDay) return 'lowDay';
   if (clock >= WIND_DOWN_FROM) return 'windDown';
   if (state === 'fasting') return 'pleasure';
-  if ((window || state === 'goal_reached') && lastMealAt === null) return 'eatFirst';
+  if ((window || openFast || endedFast) && lastMealAt === null) return 'eatFirst';
   if (day.remaining < LIGHT_BITE_KCAL) return 'pleasure';
   if (justAte) return 'justAte';
   return partOfDay(clock);

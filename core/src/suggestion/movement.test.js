@@ -60,3 +60,8 @@ test('while she fasts her own activities are only the easy ones, and none is out
   ]);
   assert.deepEqual(hersAt('21:00'), []);
 });
+
+test('food comes first after a fast, on a day with no window too', () => {
+  const fasts = [aFast(stamp('20:00', MONDAY), stamp('10:00', TUESDAY))];
+  assert.equal(suggestedAt('10:30', { fasts, plan: { type: '5:2' } }).move.reason, 'eatFirst');
+});
