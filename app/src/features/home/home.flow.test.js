@@ -47,3 +47,12 @@ it.each([false, true])(
     expect(figures).toHaveLength(hideNumbers ? 0 : 2);
   },
 );
+
+it('welcomes her back until she logs anything at all', async () => {
+  await renderApp();
+  const [onboarding] = await log.read('changes');
+  await act(() => log.update('changes', onboarding, { date: addDays(onboarding.date, -4) }));
+  expect(await screen.findByText(/^Welcome back/)).toBeOnTheScreen();
+  await act(() => log.add('measurements', { createdAt: stampOf(Date.now()), waistCm: 70 }));
+  expect(screen.queryByText(/^Welcome back/)).toBeNull();
+});

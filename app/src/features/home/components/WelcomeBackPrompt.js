@@ -6,31 +6,41 @@ import { useRecords, useToday } from '@/storage';
 
 const MIN_DAYS_AWAY = 3;
 const LATEST = { latest: 1 };
+const NO_RECORDS = { latest: 0 };
 
-/** The last date on which she logged or changed anything, or null while that is not known. */
-function useLastActiveDate() {
-  const reads = [
+/** The last date in any of `reads` if that was some days ago, and null if not or not yet known. */
+function awaySince(reads, today) {
+  if (reads.some(({ status, isIncomplete }) => status !== 'ready' || isIncomplete)) return null;
+  const dates = reads.flatMap(({ records }) => records.at(-1)?.date ?? []);
+  const last = dates.sort().at(-1);
+  return last && daysBetween(last, today) > MIN_DAYS_AWAY ? last : null;
+}
+
+function useAwaySince() {
+  const today = useToday(({ date }) => date);
+  const inMemory = [
     useRecords('changes'),
     useRecords('periods'),
     useRecords('fasts', LATEST),
     useRecords('weights', LATEST),
-    useRecords('meals', LATEST),
-    useRecords('water', LATEST),
-    useRecords('workoutLogs', LATEST),
   ];
-  if (reads.some(({ status, isIncomplete }) => status !== 'ready' || isIncomplete)) return null;
-  return reads
-    .flatMap(({ records }) => records.at(-1)?.date ?? [])
-    .sort()
-    .at(-1);
+  // These cost a read from storage, which most days is not needed.
+  const range = awaySince(inMemory, today) ? LATEST : NO_RECORDS;
+  const stored = [
+    useRecords('meals', range),
+    useRecords('water', range),
+    useRecords('workoutLogs', range),
+    useRecords('scans', range),
+    useRecords('measurements', range),
+  ];
+  return awaySince([...inMemory, ...stored], today);
 }
 
 /** Greets her after some days away, until she logs something. It never says how many. */
 export function WelcomeBackPrompt() {
   const { t } = useTranslation('home');
-  const today = useToday(({ date }) => date);
-  const lastActive = useLastActiveDate();
-  if (!lastActive || daysBetween(lastActive, today) <= MIN_DAYS_AWAY) return null;
+  const lastActive = useAwaySince();
+  if (!lastActive) return null;
   return (
     <Prompt
       name="welcomeBack"
