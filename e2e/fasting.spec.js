@@ -66,6 +66,7 @@ test('check 4: a fast ended after 10 hours is broken_early, and the history show
   await expect(app.text('No fasts yet')).toBeVisible();
 
   await app.button('End fast').click();
+  await expect(ring(page, 'Fast ended, Free to eat')).toBeVisible();
   await expect(app.button('Yesterday 20:00 – 06:00 10 h Ended early')).toBeVisible();
   await expect
     .poll(() => app.serverRecords('fasts'))
@@ -197,7 +198,7 @@ test('a real week: a late dinner, a forgotten Start, a fast that her meals show,
 
     await app.button('Take today off').click();
     await dialog.getByRole('button', { name: 'End fast' }).click();
-    await expect(ring(page, /^Normal day/)).toBeVisible();
+    await expect(ring(page, /^Day off/)).toBeVisible();
     await app.button('Undo').click();
     await expect(ring(page, /^Fasting, 4 h/)).toBeVisible();
 
@@ -243,7 +244,7 @@ test('a real week: a late dinner, a forgotten Start, a fast that her meals show,
     await expect(app.button('End fast')).toBeEnabled();
     await comeBackAt(page, january(8, '08:00'));
     await app.button('End it now').click();
-    await expect(ring(page, /^Normal day/)).toBeVisible();
+    await expect(ring(page, /^Day off/)).toBeVisible();
     await comeBackAt(page, january(9, '13:05'));
     await expect(app.text('13:00 – 21:00')).toBeVisible();
   });

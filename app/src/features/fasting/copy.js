@@ -48,6 +48,8 @@ export const fastingCopy = {
     window_closed: 'Window closed',
     low_day: 'Low day',
     normal_day: 'Normal day',
+    day_off: 'Day off',
+    fast_ended: 'Fast ended',
   },
   ring: {
     left: 'left',
@@ -57,6 +59,8 @@ export const fastingCopy = {
     goal_reached: 'Time to eat',
     low_day: 'Eat lightly',
     normal_day: 'Eat as usual',
+    day_off: 'Eat as usual',
+    fast_ended: 'Free to eat',
   },
   facts: {
     window: 'Eating window',
@@ -126,7 +130,6 @@ export const fastingCopy = {
     makeNormal: 'Make today a normal day',
     madeNormal: 'You made today a normal day.',
     backToLow: 'Go back to a low day',
-    fastDone: 'Your fast is over, so eat whenever you’re ready.',
   },
   prompts: {
     late: 'Dinner ran late. Move today’s window?',
@@ -180,7 +183,7 @@ export const fastingCopy = {
     title: 'Last 7 days',
     average: 'avg',
     day: '{{day}}, {{outcome}}',
-    underWay: 'still running',
+    running: 'still running',
     noFast: 'no fast',
   },
   cycle: {

@@ -5,15 +5,15 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Row, Stack } from '@/shared/components/Stack';
-import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { openSheet } from '@/shared/overlays';
 import { size, space, useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
+import { glowOf, ringStateOf } from '../ringState';
 import { changedPlanName } from '../wording';
 import { FastButton } from './FastButton';
-import { FastingRing, glowOf } from './FastingRing';
+import { FastingRing } from './FastingRing';
 import { GentleCard } from './GentleCard';
 import { LowDayButton } from './LowDayButton';
 import { NextEating } from './NextEating';
@@ -21,10 +21,9 @@ import { LateWindowPrompt, MissedStartPrompt } from './RingPrompts';
 import { TodaySheet } from './TodaySheet';
 
 export function FastingCard() {
-  const { t } = useTranslation('fasting');
   const navigation = useNavigation();
   const narrow = useIsNarrow();
-  const { state, eatsAt } = useToday((today) => today.fasting);
+  const state = useToday(ringStateOf);
 
   if (state === 'off') return <GentleCard />;
   return (
@@ -39,11 +38,6 @@ export function FastingCard() {
           <FastButton small />
         </Stack>
       </Row>
-      {state === 'window_closed' && eatsAt === null && (
-        <Text variant="small" color="secondary">
-          {t('notices.fastDone')}
-        </Text>
-      )}
       <LowDayButton />
       <LateWindowPrompt />
       <MissedStartPrompt />

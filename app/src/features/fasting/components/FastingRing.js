@@ -9,33 +9,23 @@ import { formatCountdown, formatDuration } from '@/shared/copy';
 import { useNow } from '@/shared/hooks/useNow';
 import { useTheme } from '@/shared/theme';
 import { useToday } from '@/storage';
+import { RING_COLORS, ringStateOf } from '../ringState';
 
-const STATE_COLORS = {
-  fasting: 'accent',
-  goal_reached: 'accent',
-  eating: 'friendly',
-  closing_soon: 'caution',
-  window_closed: 'secondary',
-  low_day: 'water',
-  normal_day: 'friendly',
-};
+const ICONS = { low_day: Leaf, normal_day: Sun, day_off: Sun, fast_ended: Sun };
 
-/** The colour of the light around a state's ring. A grey one would only look dull. */
-export const glowOf = (state) => (state === 'window_closed' ? 'accent' : STATE_COLORS[state]);
-
-const DAY_ICONS = { low_day: Leaf, normal_day: Sun };
-
-function faceOf({ state, startedAt, endsAt, targetHours }, { now, large, t }) {
+function faceOf(state, { startedAt, endsAt, targetHours }, { now, large, t }) {
   if (state === 'goal_reached') {
     const figure = formatDuration(targetHours * HOUR);
     return { progress: 1, figure, caption: t('ring.goal_reached'), spoken: figure };
   }
+  if (state === 'fast_ended')
+    return { progress: 1, caption: t('ring.fast_ended'), spoken: t('ring.fast_ended') };
   const timed = {
     progress: (now - startedAt) / (endsAt - startedAt),
     spoken: t('ring.timeLeft', { duration: formatDuration(Math.max(0, endsAt - now)) }),
   };
   if (state === 'low_day' && large) return { ...timed, caption: timed.spoken };
-  if (state in DAY_ICONS) return { ...timed, caption: t(`ring.${state}`) };
+  if (state in ICONS) return { ...timed, caption: t(`ring.${state}`) };
 
   const figure = formatCountdown(endsAt - now);
   if (state !== 'fasting')
@@ -49,12 +39,13 @@ export function FastingRing({ size, large }) {
   const { t } = useTranslation('fasting');
   const { colors } = useTheme();
   const fasting = useToday((today) => today.fasting);
-  const Icon = DAY_ICONS[fasting.state];
+  const state = useToday(ringStateOf);
+  const Icon = ICONS[state];
   // A state can begin between two ticks.
   const now = Math.max(useNow(Icon || !fasting.endsAt ? MINUTE : 1000), fasting.startedAt);
-  const { progress, figure, caption, spoken } = faceOf(fasting, { now, large, t });
-  const color = STATE_COLORS[fasting.state];
-  const name = t(`states.${fasting.state}`);
+  const { progress, figure, caption, spoken } = faceOf(state, fasting, { now, large, t });
+  const color = RING_COLORS[state];
+  const name = t(`states.${state}`);
   const fitted = {
     align: 'center',
     maxFontSizeMultiplier: large ? 1.3 : 1,

@@ -2,11 +2,12 @@ import { Prompt } from '@/shared/components/Prompt';
 import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useToday } from '@/storage';
+import { glowOf, ringStateOf } from '../ringState';
 import { eatingTimes } from '../wording';
 import { EarlierStarts } from './EarlierStarts';
 import { FactsCard } from './FactsCard';
 import { FastButton } from './FastButton';
-import { FastingRing, glowOf } from './FastingRing';
+import { FastingRing } from './FastingRing';
 import { Halo } from './Halo';
 import { LowDayButton } from './LowDayButton';
 import { LateWindowPrompt } from './RingPrompts';
@@ -15,7 +16,8 @@ const RING_SIZE = 248;
 
 export function Tracker() {
   const fasting = useToday((today) => today.fasting);
-  const { state, openFast, canStart } = fasting;
+  const state = useToday(ringStateOf);
+  const { openFast, canStart } = fasting;
   const times = openFast && eatingTimes(fasting);
   return (
     <>

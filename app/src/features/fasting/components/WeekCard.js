@@ -25,12 +25,12 @@ export function WeekCard() {
   if (averageHours === null) return null;
   const running = openFastOf(read.records);
   const bars = days.map(({ date, fasts, hours, completed }) => {
-    const underWay = fasts.length === 0 && running?.date === date;
-    const outcome = underWay ? t('week.underWay') : spokenFasts(fasts);
+    const isRunning = fasts.length === 0 && running?.date === date;
+    const outcome = isRunning ? t('week.running') : spokenFasts(fasts);
     return {
       key: date,
       label: weekdayInitial(date),
-      value: underWay
+      value: isRunning
         ? Math.min(running.targetHours, (now - instantOf(running.start)) / HOUR)
         : hours,
       color: schedule.on(date).eased ? 'cycle' : 'accent',
