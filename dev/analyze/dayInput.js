@@ -74,7 +74,7 @@ const workoutLog = z.object({
 });
 
 // Records of the same moment sort by id, which keeps them in the order given.
-const idAt = (place) => String(place).padStart(9, '0');
+const idAt = (index) => String(index).padStart(9, '0');
 
 const listOf = (collection, schema, datedBy) =>
   z
@@ -82,7 +82,7 @@ const listOf = (collection, schema, datedBy) =>
     .default([])
     .transform((rows) =>
       rows
-        .map((row, place) => ({ ...row, id: idAt(place), date: dateOfStamp(row[datedBy]) }))
+        .map((row, index) => ({ ...row, id: idAt(index), date: dateOfStamp(row[datedBy]) }))
         .sort(oldestFirst(collection)),
     );
 

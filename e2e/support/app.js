@@ -107,17 +107,17 @@ export function driveApp(page) {
 /** Playwright's `test` with an `app`. Any error or warning in the console fails the test. */
 export const test = base.extend({
   async app({ page }, run) {
-    const complaints = [];
-    page.on('pageerror', (error) => complaints.push(error.stack));
+    const consoleErrors = [];
+    page.on('pageerror', (error) => consoleErrors.push(error.stack));
     page.on('console', (message) => {
-      const isComplaint = ['error', 'warning'].includes(message.type());
-      if (isComplaint && !isRefusedRequest(message.text())) complaints.push(message.text());
+      const isError = ['error', 'warning'].includes(message.type());
+      if (isError && !isRefusedRequest(message.text())) consoleErrors.push(message.text());
     });
     // Against `npm run dev`, saving a file must not reload the page under a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     await run(driveApp(page));
     await page.context().unrouteAll({ behavior: 'ignoreErrors' });
-    expect(complaints).toEqual([]);
+    expect(consoleErrors).toEqual([]);
   },
 });
 

@@ -28,11 +28,11 @@ function growText() {
     return 2;
   }
   const texts = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')];
-  const rules = texts.map((text, place) => {
+  const rules = texts.map((text, index) => {
     const { fontSize, lineHeight } = getComputedStyle(text);
     const growth = limitOf(text);
-    text.dataset.grown = place;
-    return `[data-grown="${place}"] { font-size: calc(${fontSize} * ${growth}) !important; line-height: calc(${lineHeight} * ${growth}) !important }`;
+    text.dataset.grown = index;
+    return `[data-grown="${index}"] { font-size: calc(${fontSize} * ${growth}) !important; line-height: calc(${lineHeight} * ${growth}) !important }`;
   });
   return rules.join('\n');
 }

@@ -36,8 +36,8 @@ export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ name }, place) => (
-        <Tab key={name} name={name} selected={place === state.index} onOpen={navigation.navigate} />
+      {state.routes.map(({ name }, index) => (
+        <Tab key={name} name={name} selected={index === state.index} onOpen={navigation.navigate} />
       ))}
     </View>
   );

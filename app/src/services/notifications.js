@@ -80,9 +80,9 @@ export const notifications = {
    * those that differ. One whose time has passed is kept if the phone is late with it, and never added.
    */
   async replaceAll(wanted) {
-    const held = await Notifications.getAllScheduledNotificationsAsync();
-    const isSet = (one) => !mustResetAlarms && held.some((old) => isSame(one, old));
-    const stale = held.filter((old) => !wanted.some((one) => isSame(one, old)));
+    const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+    const isSet = (one) => !mustResetAlarms && scheduled.some((old) => isSame(one, old));
+    const stale = scheduled.filter((old) => !wanted.some((one) => isSame(one, old)));
     await Promise.all(
       stale.map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
     );

@@ -61,8 +61,8 @@ it('every reminder announces what begins in its minute, and none interrupts a fa
     const reminders = plannedReminders(input);
     assert.ok(reminders.length <= 60);
     assert.equal(new Set(reminders.map(({ id }) => id)).size, reminders.length);
-    reminders.forEach(({ at, kinds }, place) => {
-      assert.ok(at > (reminders[place - 1]?.at ?? input.now));
+    reminders.forEach(({ at, kinds }, index) => {
+      assert.ok(at > (reminders[index - 1]?.at ?? input.now));
       assert.notEqual(dayAt(input, at).fasting.state, 'fasting');
       for (const kind of kinds) {
         const subject = kind === 'targetReached' ? input : { ...input, fasts: [] };
@@ -77,8 +77,8 @@ it('every turn of the ring has its reminder', () => {
   forManyLives((input) => {
     const reminded = new Set(plannedReminders(input).map(({ at }) => at));
     const stretches = stretchesOfWeek(input);
-    stretches.slice(1).forEach(({ from, day: { fasting } }, place) => {
-      const before = stretches[place].day.fasting.state;
+    stretches.slice(1).forEach(({ from, day: { fasting } }, index) => {
+      const before = stretches[index].day.fasting.state;
       // A day off ends at midnight without a word.
       const turned = fasting.state !== before && before !== 'normal_day';
       if (turned && Object.values(STATE_ANNOUNCED).includes(fasting.state))

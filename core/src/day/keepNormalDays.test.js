@@ -30,8 +30,8 @@ const someOf = (fields) => fc.record(fields, { requiredKeys: [] });
 
 const steps = fc.record({
   daysLater: between(0, 6),
-  // The period at `place` is replaced, deleted, or with none there added.
-  place: between(0, 3),
+  // The period at `index` is replaced, deleted, or with none there added.
+  index: between(0, 3),
   period: fc.option(fc.record({ daysAgo: between(0, 35), days: fc.option(between(1, 8)) })),
   settings: fc.record({
     plan: someOf({
@@ -51,10 +51,10 @@ const steps = fc.record({
   }),
 });
 
-function periodsAfter({ periods }, today, { place, period }) {
+function periodsAfter({ periods }, today, { index, period }) {
   const start = period && addDays(today, -period.daysAgo);
   const added = period ? [aPeriod(start, period.days && addDays(start, period.days - 1))] : [];
-  return periods.toSpliced(place, 1, ...added);
+  return periods.toSpliced(index, 1, ...added);
 }
 
 it('no edit of a period, plan or setting lowers the budget of a past day', () => {
@@ -76,7 +76,7 @@ it('no edit of a period, plan or setting lowers the budget of a past day', () =>
         input.periods = periods;
         daysKept += kept.length;
 
-        budgets().forEach((budget, place) => assert.ok(budget >= before[place]));
+        budgets().forEach((budget, index) => assert.ok(budget >= before[index]));
       }
     },
     fc.array(steps, { minLength: 3, maxLength: 3 }),

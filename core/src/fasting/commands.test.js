@@ -232,8 +232,8 @@ it('any run of commands leaves valid fasts that do not overlap, with one open at
         }
         input.fasts.sort((a, b) => instantOf(a.start) - instantOf(b.start));
         assert.ok(input.fasts.filter(({ end }) => end === null).length <= 1);
-        input.fasts.slice(1).forEach(({ start }, place) => {
-          assert.ok(minuteOfStamp(input.fasts[place].end) <= minuteOfStamp(start));
+        input.fasts.slice(1).forEach(({ start }, index) => {
+          assert.ok(minuteOfStamp(input.fasts[index].end) <= minuteOfStamp(start));
         });
       }
     },

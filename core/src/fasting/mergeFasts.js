@@ -76,7 +76,7 @@ export function mergeFasts(fasts) {
 
 /** The merged fasts that a new one must keep clear of: the ended ones, and the one that is running. */
 export const countedFastsOf = (fasts) =>
-  mergeFasts(fasts).filter(({ end }, place, { length }) => end !== null || place === length - 1);
+  mergeFasts(fasts).filter(({ end }, index, { length }) => end !== null || index === length - 1);
 
 /** Merges from her first open fast on, which spares the work of the years before it. */
 function mergeSinceFirstOpen(fasts) {

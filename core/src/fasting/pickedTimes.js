@@ -8,14 +8,14 @@ export const timesToPick = (times) =>
   mapTimes(times, (instant) => ({ date: dateOf(instant), clock: clockOf(instant) }));
 
 /**
- * The instants `held`, with what she `picked` laid over them. A time that she left alone keeps its
+ * The `initial` instants, with what she `picked` laid over them. A time that she left alone keeps its
  * seconds, and its side of a clock change.
  */
-export const pickedTimes = (held, picked) => ({
-  ...held,
+export const pickedTimes = (initial, picked) => ({
+  ...initial,
   ...mapTimes(picked, ({ date, clock }, name) =>
-    date === dateOf(held[name]) && clock === clockOf(held[name])
-      ? held[name]
+    date === dateOf(initial[name]) && clock === clockOf(initial[name])
+      ? initial[name]
       : atClock(date, clock),
   ),
 });

@@ -11,9 +11,12 @@ it('moving one end leaves the other to the second, in the hour that the clocks r
   inZone('Europe/London', () =>
     fc.assert(
       fc.property(starts, (start) => {
-        const held = { start, end: start + 5 * HOUR };
-        const picked = { ...timesToPick(held), end: { date: '2026-10-25', clock: '17:30' } };
-        assert.deepEqual(pickedTimes(held, picked), { start, end: atClock('2026-10-25', '17:30') });
+        const initial = { start, end: start + 5 * HOUR };
+        const picked = { ...timesToPick(initial), end: { date: '2026-10-25', clock: '17:30' } };
+        assert.deepEqual(pickedTimes(initial, picked), {
+          start,
+          end: atClock('2026-10-25', '17:30'),
+        });
       }),
       { seed: 5 },
     ),

@@ -22,7 +22,7 @@ export function openEarlierStart() {
   const ends = fasts.filter(({ end }) => end !== null).map(({ end }) => instantOf(end));
   askForTimes({
     title: t('fasting:times.earlier'),
-    held: { start: Math.max(now - HOUR, ...ends) },
+    initial: { start: Math.max(now - HOUR, ...ends) },
     saveLabel: t('fasting:start'),
     onSave: ({ start }) => beginFast(start),
   });
@@ -33,7 +33,7 @@ export function openFastEditor(fast) {
   askForTimes({
     title: t(fast.end ? 'fasting:times.edit' : 'fasting:times.running'),
     note: clockOf(start) === clockOfStamp(fast.start) ? null : t('fasting:times.otherZone'),
-    held: fast.end ? { start, end: instantOf(fast.end) } : { start },
+    initial: fast.end ? { start, end: instantOf(fast.end) } : { start },
     onSave: (times) => moveFast(fast, times),
     onDelete: () => deleteFast(fast),
   });
@@ -45,7 +45,7 @@ export async function openPastFast(date = useToday.getState().date) {
   const fasts = await fastsAround({ start, end });
   askForTimes({
     title: t('fasting:times.add'),
-    held: freeTimesForFast({ ...todayInput(), fasts }, date),
+    initial: freeTimesForFast({ ...todayInput(), fasts }, date),
     onSave: recordPastFast,
   });
 }
@@ -56,8 +56,8 @@ async function askForEnd(fast, targetHours, onSave) {
   const end = likelyEndOf({ ...fast, targetHours }, { now: Date.now(), meals, fasts });
   askForTimes({
     title: t('fasting:times.forgotten'),
-    held: { start: instantOf(fast.start), end },
-    asked: ['end'],
+    initial: { start: instantOf(fast.start), end },
+    editable: ['end'],
     saveLabel: t('fasting:end'),
     onSave,
     onDelete: () => deleteFast(fast),

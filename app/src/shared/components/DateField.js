@@ -9,8 +9,8 @@ function MomentField({ label, hint, error, style, ...input }) {
   );
 }
 
-/** The platform's own date picker. `value` and `onChange` speak 'YYYY-MM-DD'. */
+/** The platform's own date picker. `value` and `onChange` use 'YYYY-MM-DD'. */
 export const DateField = (props) => <MomentField mode="date" {...props} />;
 
-/** The platform's own time picker. `value` and `onChange` speak 'HH:mm'. */
+/** The platform's own time picker. `value` and `onChange` use 'HH:mm'. */
 export const TimeField = (props) => <MomentField mode="time" {...props} />;

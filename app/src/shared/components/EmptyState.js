@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** Fills a place that has nothing to show. Its children are the buttons for what to do next. */
 export function EmptyState({ icon, color, title, body, children }) {
   return (
-    <Stack gap="md" align="center" justify="center" style={styles.place}>
+    <Stack gap="md" align="center" justify="center" style={styles.container}>
       <IconTile icon={icon} color={color} size={64} />
       <Stack gap="xs">
         <Text variant="title" align="center" role="heading" aria-level={2}>
@@ -27,6 +27,6 @@ export function EmptyState({ icon, color, title, body, children }) {
 }
 
 const styles = StyleSheet.create({
-  place: { flexGrow: 1, paddingVertical: space.xl, paddingHorizontal: space.md },
+  container: { flexGrow: 1, paddingVertical: space.xl, paddingHorizontal: space.md },
   actions: { alignSelf: 'stretch', marginTop: space.sm },
 });

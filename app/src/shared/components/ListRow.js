@@ -53,8 +53,8 @@ export function ListCard({ children }) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {Children.toArray(children).map((row, place) => (
-        <View key={row.key} style={place > 0 && styles.divided}>
+      {Children.toArray(children).map((row, index) => (
+        <View key={row.key} style={index > 0 && styles.divided}>
           {row}
         </View>
       ))}

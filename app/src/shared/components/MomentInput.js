@@ -8,11 +8,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // A day on which no zone changed its clocks, so that every time of day exists on it.
-const STEADY_DAY = '2024-01-10';
+const DATE_WITHOUT_DST = '2024-01-10';
 
 const MODES = {
   date: { instantOf: (date) => atClock(date, '12:00'), read: dateOf, shown: 'D MMM YYYY' },
-  time: { instantOf: (clock) => atClock(STEADY_DAY, clock), read: clockOf, shown: 'HH:mm' },
+  time: { instantOf: (clock) => atClock(DATE_WITHOUT_DST, clock), read: clockOf, shown: 'HH:mm' },
 };
 
 export function MomentInput({ mode, label, value, onChange }) {

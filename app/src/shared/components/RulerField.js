@@ -9,7 +9,7 @@ import { Ruler } from './Ruler';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-/** A number that she can type or set on a ruler. `value` and `onChange` speak typed text. */
+/** A number that she can type or set on a ruler. `value` and `onChange` use the typed text. */
 export function RulerField({ label, hint, error, value, onChange, onSubmitEditing, ...ruler }) {
   const { t } = useTranslation();
   const frame = useFieldStyles();

@@ -9,5 +9,5 @@ export function Sheet({ edited, ...props }) {
   async function dismiss() {
     if (!edited || (await confirmDiscard())) close();
   }
-  return <SheetFrame pinned={edited} onDismiss={dismiss} {...props} />;
+  return <SheetFrame blocksSwipe={edited} onDismiss={dismiss} {...props} />;
 }

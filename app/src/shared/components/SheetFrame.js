@@ -32,8 +32,8 @@ function refit(panel) {
   return new Promise((resolve) => setTimeout(resolve, SETTLED_MS));
 }
 
-/** The sliding panel, its backdrop and its title. A `pinned` one cannot be swiped away. */
-export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
+/** The sliding panel, its backdrop and its title. */
+export function SheetFrame({ title, caption, blocksSwipe, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -55,7 +55,7 @@ export function SheetFrame({ title, caption, pinned, onDismiss, children }) {
                 accessibilityRole={null}
                 accessibilityLabel={null}
                 animationConfigs={SLIDE}
-                enablePanDownToClose={!pinned}
+                enablePanDownToClose={!blocksSwipe}
                 topInset={insets.top + space.lg}
                 detached={IN_BROWSER}
                 enableOverDrag={false}

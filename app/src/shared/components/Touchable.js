@@ -20,7 +20,7 @@ export function Touchable({
   ...props
 }) {
   const id = useId();
-  const [held, setHeld] = useState(false);
+  const [pressed, setPressed] = useState(false);
   const pending = useRef(false);
 
   async function press(event) {
@@ -44,12 +44,12 @@ export function Touchable({
       // No style here follows gluestack's states, and keeping them draws each control twice.
       states={null}
       onPress={press}
-      onPressIn={() => setHeld(true)}
-      onPressOut={() => setHeld(false)}
-      style={[style, held && styles.held, disabled && styles.disabled]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ held: { opacity: 0.7 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.45 } });

@@ -5,7 +5,7 @@ import { Row } from './Stack';
 
 export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
-/** A chip for each day of the week. `selected` and `onPress` speak weekdays, with 0 for Sunday. */
+/** A chip for each day of the week. `selected` and `onPress` use weekday numbers, with 0 for Sunday. */
 export function WeekdayChips({ label, selected, onPress }) {
   const days = WEEK_FROM_MONDAY.map((weekday) => (
     <Chip

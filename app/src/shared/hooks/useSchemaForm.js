@@ -9,7 +9,7 @@ import { reportUnexpected } from '../overlays';
 export function useSchemaForm({ schema, values, onSave }) {
   const [defaultValues] = useState(values);
   const [problem, setProblem] = useState(null);
-  const underWay = useRef(null);
+  const pendingSave = useRef(null);
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
@@ -26,10 +26,10 @@ export function useSchemaForm({ schema, values, onSave }) {
       reportUnexpected(error);
       setProblem(error);
     }
-    underWay.current = null;
+    pendingSave.current = null;
   }
 
   // The keyboard's Done key and the button may both ask, and only one save may follow.
-  const save = () => (underWay.current ??= submit());
+  const save = () => (pendingSave.current ??= submit());
   return { form, save, problem, edited };
 }

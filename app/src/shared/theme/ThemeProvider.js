@@ -17,12 +17,12 @@ const ThemeContext = createContext(THEMES.dark);
 
 export function ThemeProvider({ children }) {
   const chosen = deviceValue('appearance').use();
-  const phones = useColorScheme();
+  const systemScheme = useColorScheme();
   useEffect(() => {
     setSystemColorScheme(THEMES[chosen]?.scheme);
   }, [chosen]);
   return (
-    <ThemeContext value={THEMES[chosen] ?? THEMES[phones] ?? THEMES.light}>
+    <ThemeContext value={THEMES[chosen] ?? THEMES[systemScheme] ?? THEMES.light}>
       <StyledProvider config={GLUESTACK_CONFIG}>{children}</StyledProvider>
     </ThemeContext>
   );

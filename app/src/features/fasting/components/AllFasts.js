@@ -18,10 +18,10 @@ import { FastRow } from './FastRow';
 const PAGE_SIZE = 60;
 
 const underMonths = (fasts) =>
-  fasts.flatMap((fast, place) => {
+  fasts.flatMap((fast, index) => {
     const month = monthOf(fast.date);
     const row = { key: fast.id, fast };
-    return place > 0 && monthOf(fasts[place - 1].date) === month
+    return index > 0 && monthOf(fasts[index - 1].date) === month
       ? row
       : [{ key: month, month }, row];
   });

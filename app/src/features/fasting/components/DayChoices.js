@@ -25,10 +25,10 @@ export function DayChoices({ day, onChoose }) {
   const { t } = useTranslation('fasting');
   const today = useToday(({ date }) => date);
 
-  function switchOver(place) {
+  function switchOver(index) {
     onChoose?.();
     // How late "late" is depends on the time of her tap.
-    return switchDayChoice(day.date, dayChoices(day, todayInput().now)[place]);
+    return switchDayChoice(day.date, dayChoices(day, todayInput().now)[index]);
   }
 
   function pickOpening() {
@@ -43,13 +43,13 @@ export function DayChoices({ day, onChoose }) {
         detail={describePlannedDay(day)}
         onPress={day.window ? pickOpening : undefined}
       />
-      {dayChoices(day).map(({ name, isOn }, place) => (
+      {dayChoices(day).map(({ name, isOn }, index) => (
         <SwitchRow
           key={name}
           title={t(`day.${name}.label`)}
           detail={t(`day.${name}.detail`)}
           value={isOn}
-          onChange={() => switchOver(place)}
+          onChange={() => switchOver(index)}
           {...LOOKS[name]}
         />
       ))}

@@ -17,12 +17,12 @@ import { MealDuringFast } from './MealDuringFast';
 const moment = z.object({ date: z.iso.date(), clock: z.iso.time() });
 const schema = z.object({ start: moment, end: moment.optional() });
 
-/** Lets her move the `asked` ones of the instants `held`, `{ start, end? }`, and saves them all. */
+/** Lets her move the `editable` ones of the `initial` instants, `{ start, end? }`, and saves them all. */
 export function TimesSheet({
   title,
   note,
-  held,
-  asked = Object.keys(held),
+  initial,
+  editable = Object.keys(initial),
   saveLabel,
   onSave,
   onDelete,
@@ -32,9 +32,9 @@ export function TimesSheet({
   const { fontScale } = useWindowDimensions();
   const { form, save, problem, edited } = useSchemaForm({
     schema,
-    values: timesToPick(held),
+    values: timesToPick(initial),
     async onSave(picked) {
-      await onSave(pickedTimes(held, picked));
+      await onSave(pickedTimes(initial, picked));
       close();
     },
   });
@@ -49,7 +49,7 @@ export function TimesSheet({
   return (
     <Sheet title={title} edited={edited}>
       {note ? <Notice text={note} /> : null}
-      {asked.map((name) => (
+      {editable.map((name) => (
         <Row key={name} wrap gap="gap" align="flex-end">
           <FormField
             form={form}
@@ -68,7 +68,7 @@ export function TimesSheet({
         </Row>
       ))}
       <form.Subscribe selector={({ values }) => values}>
-        {(picked) => <Preview {...pickedTimes(held, picked)} onStartFrom={startFrom} />}
+        {(picked) => <Preview {...pickedTimes(initial, picked)} onStartFrom={startFrom} />}
       </form.Subscribe>
       <ProblemNotice problem={problem} />
       <Stack gap="sm">
