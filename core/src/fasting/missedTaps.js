@@ -1,6 +1,7 @@
 /** Times to offer her when she did not tap Start or End. Nothing here is stored until she agrees. */
 import { greatest, pairs } from 'd3-array';
 import { addDays, atClock, datesBetween, DAY, HOUR, instantOf } from '../dates/index.js';
+import { totalsOf } from '../meals/index.js';
 import { DEFAULT_PLAN } from '../profile/index.js';
 import { lengthBetween, timesOf, timesOverlap } from './fasts.js';
 import { goalOf } from './goal.js';
@@ -13,7 +14,15 @@ const SHORTEST_PLANNED_FAST = FAST_HOURS['14:10'] * HOUR;
 /** How many days before the one asked for `freeTimesForFast` looks at. */
 export const FREE_TIMES_DAYS = 14;
 
-const mealTimes = (meals) => meals.map(({ eatenAt }) => instantOf(eatenAt)).sort((a, b) => a - b);
+// Black coffee, or tea with a dash of milk, is under this and breaks no fast.
+const MIN_EATING_KCAL = 30;
+
+/** The instants at which she ate, in order. */
+export const mealTimes = (meals) =>
+  meals
+    .filter(({ items }) => totalsOf(items).kcal >= MIN_EATING_KCAL)
+    .map(({ eatenAt }) => instantOf(eatenAt))
+    .sort((a, b) => a - b);
 
 /** The instants of the meals that she logged between the minutes of `start` and `end`, in order. */
 export const mealsDuring = (meals, { start, end }) =>

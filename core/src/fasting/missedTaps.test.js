@@ -105,3 +105,14 @@ it('the times that a past fast opens on are always accepted', () => {
     fc.array(fc.tuple(hours(1, 14), hours(1, 20)), { maxLength: 25, size: 'max' }),
   );
 });
+
+it('a black coffee is neither her last meal nor the end of a fast', () => {
+  const meals = [...mealsAt('11 19:10', '12 12:20'), aMeal(stampOf(at('12 08:00')), 2)];
+  assert.deepEqual(earlierStarts(inputAt('12 08:10', { meals })), {
+    lastMealAt: at('11 19:10'),
+    closedAt: at('11 20:00'),
+    isStartMissed: true,
+  });
+  const whole = { start: at('11 19:10'), end: at('12 12:20') };
+  assert.deepEqual(fastBetweenMeals(inputAt('12 13:00', { meals })), whole);
+});

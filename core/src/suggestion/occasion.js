@@ -1,5 +1,6 @@
 import { addDays, atClock, clockOf, dateOf, HOUR, instantOf, MINUTE } from '../dates/index.js';
 import { describeDay } from '../day/index.js';
+import { mealTimes } from '../fasting/index.js';
 import { totalsOf, usualClockOf } from '../meals/index.js';
 
 const NIGHT = { from: '22:00', to: '06:00' };
@@ -13,8 +14,6 @@ const JUST_ENDED_FOR = 2 * HOUR;
 const MIN_MAIN_MEAL_KCAL = 200;
 // Between mealtimes the clock calls everything a snack, a late lunch too.
 const MAX_SNACK_KCAL = 350;
-// Black coffee or tea with a dash of milk is not eating.
-const MIN_EATING_KCAL = 30;
 
 export const isNight = (clock) => clock >= NIGHT.from || clock < NIGHT.to;
 
@@ -25,10 +24,7 @@ const lastEatenAt = (meals) =>
   meals.length > 0 ? Math.max(...meals.map(({ eatenAt }) => instantOf(eatenAt))) : null;
 
 /** Whether she has eaten anything, as far as `meals` show, since an instant. */
-export const hasEatenSince = (meals, instant) =>
-  meals.some(
-    ({ eatenAt, items }) => instantOf(eatenAt) > instant && totalsOf(items).kcal >= MIN_EATING_KCAL,
-  );
+export const hasEatenSince = (meals, instant) => mealTimes(meals).some((at) => at > instant);
 
 /** Whether a fast has reached its goal or has just ended, and she has yet to eat. */
 function isBreakingFast({ state, openFast, endedFast, isForgotten }, { now, meals }) {
