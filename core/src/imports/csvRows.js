@@ -24,7 +24,8 @@ function parseSlice(slice, delimiter, isLast) {
       parser.abort();
     },
   });
-  return { rows, length: length || slice.length };
+  // Emptied, since the parser's callbacks outlive this call and would keep every cell in memory.
+  return { rows: rows.splice(0), length: length || slice.length };
 }
 
 /**

@@ -1,3 +1,4 @@
+import { cached } from './cells/cached.js';
 import { isBlank, squash } from './cells/text.js';
 import { createCsvParser } from './csvRows.js';
 import { FORMATS } from './formats/index.js';
@@ -43,11 +44,11 @@ function isMisaligned({ cells, hasStrayQuote }, { places, width }) {
   return hasStrayQuote || (cells.length > width && Object.values(places).some(isSplit));
 }
 
-function pickCells(cells, places, row) {
+function pickCells(cells, row, { places, trimmed }) {
   const picked = { row };
   let isEmpty = true;
   for (const name in places) {
-    picked[name] = cells[places[name]]?.trim() ?? '';
+    picked[name] = trimmed(cells[places[name]]);
     isEmpty &&= isBlank(picked[name]);
   }
   return isEmpty ? undefined : picked;
@@ -60,6 +61,8 @@ function pickCells(cells, places, row) {
 export function createRowReader({ format, delimiter, columns, header, firstRow }) {
   const parse = createCsvParser(delimiter);
   const dateHeading = header[columns.places.date];
+  // Dates, meals and foods repeat all the way down, so rows share one copy of each.
+  const wanted = { places: columns.places, trimmed: cached((cell = '') => cell.trim()) };
   let isInTable = true;
   let number = 0;
 
@@ -71,7 +74,7 @@ export function createRowReader({ format, delimiter, columns, header, firstRow }
       isInTable = squash(line.cells.join()) === squash(header.join());
       return !isInTable && { row: number, refusal: 'anotherTable' };
     }
-    const row = isInTable && pickCells(line.cells, columns.places, number);
+    const row = isInTable && pickCells(line.cells, number, wanted);
     if (row && isMisaligned(line, columns)) return { row: number, refusal: 'misalignedRow' };
     return row && (format.keep?.(row) ?? true) && row;
   }

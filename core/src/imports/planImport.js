@@ -47,8 +47,9 @@ async function newRecordsOf(table, { indexOf, skip, now, onProgress }) {
     function judge(record) {
       const { reason, attempt } = index.judge(record);
       if (reason) return skip(record.row, reason);
-      const { id: firstId } = record.fields;
-      const fields = { ...record.fields, id: idOfAttempt(firstId, attempt), importId: THIS_IMPORT };
+      const { fields } = record;
+      const firstId = fields.id;
+      Object.assign(fields, { id: idOfAttempt(firstId, attempt), importId: THIS_IMPORT });
       return fresh.push({ collection, fields, firstId, attempt });
     }
     await forEachInSteps(records, judge, partOf(onPart, 0.5, 1));

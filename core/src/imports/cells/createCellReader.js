@@ -1,15 +1,11 @@
 import { atClock, dateOf, instantOf, stampOf, yearOf } from '../../dates/index.js';
 import { Skip } from '../Skip.js';
+import { cached } from './cached.js';
 import { readMoment, readTime } from './dates.js';
 import { decimalMarkOf, readQuantity } from './numbers.js';
 import { isBlank } from './text.js';
 
 const NUMBER_COLUMNS = ['weight', 'energy', 'proteinG', 'carbsG', 'fatG', 'minutes'];
-
-function cached(read) {
-  const results = new Map();
-  return (cell) => results.get(cell) ?? results.set(cell, read(cell)).get(cell);
-}
 
 /**
  * Reads the cells of one table by its own conventions and by what was `chosen` for it.

@@ -37,7 +37,7 @@ function itemOf(row, cells, app) {
   const item = { name: lineOf(named, TEXT_LIMITS.name), ...nutrientsOf(row, cells) };
   const grams = PLAIN_GRAMS.test(row.amount) && cells.quantity(row.amount, 'amount').value;
   const isWeighed = grams >= RANGES.grams.min && grams <= RANGES.grams.max;
-  return isWeighed ? { ...item, grams } : { ...quickItem(item), ...item };
+  return Object.assign(isWeighed ? { grams } : quickItem(item), item);
 }
 
 function read(row, cells, { format }) {
@@ -48,7 +48,7 @@ function read(row, cells, { format }) {
   const type = named ?? (moment.clock && mealTypeAt(moment.clock));
   // The foods of a named meal belong together, and snacks by the hour. A row with no food is a meal.
   const sitting = named && named !== 'snack' ? '' : moment.clock?.slice(0, 2);
-  const group = row.name === undefined ? row.row : `${moment.date}/${meal}/${type}/${sitting}`;
+  const group = row.name === undefined ? row.row : [moment.date, meal, type, sitting].join();
   const eatenAt = cells.stamp(moment, usualClockOf(type));
   const item = itemOf(row, cells, format.app);
   return { row: row.row, day: moment.date, eatenAt, type, group, note: row.note, item };
