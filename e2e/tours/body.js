@@ -1,4 +1,4 @@
-import { atClock, DAY } from '@demilune/core/dates';
+import { atClock } from '@demilune/core/dates';
 import { aPeriod } from '@demilune/core/testing';
 import { expect, test } from '../support/app.js';
 
@@ -36,16 +36,29 @@ test('Body with two months logged', async ({ app }) => {
   await app.shot('body-end');
 });
 
-test('A late, a missed and an absent period', async ({ app, page }) => {
-  const at = atClock('2027-01-05', '13:00');
-  const periods = [aPeriod('2026-12-01', '2026-12-05')];
-  await app.signIn({ at, profile: { cycleTracking: true }, records: { periods } });
-  for (const [name, days] of Object.entries({ late: 0, missed: 20, absent: 60 })) {
-    await page.clock.setSystemTime(at + days * DAY);
-    await app.restart();
+for (const [name, date] of Object.entries({
+  late: '2027-01-05',
+  missed: '2027-01-25',
+  absent: '2027-03-06',
+})) {
+  test(`A period that is ${name}`, async ({ app }) => {
+    const periods = [aPeriod('2026-12-01', '2026-12-05')];
+    const at = atClock(date, '13:00');
+    await app.signIn({ at, profile: { cycleTracking: true }, records: { periods } });
     await app.button('Period started').scrollIntoViewIfNeeded();
     await app.shot(`body-period-${name}`);
-  }
+  });
+}
+
+test('A weigh-in under the healthy range', async ({ app }) => {
+  await app.signIn();
+  await app.quickAdd('Weight');
+  await app.field('Weight').fill('46');
+  await app.button('Save').click();
+  await app.shot('body-low-weight');
+  await app.button('Yes, that’s right').click();
+  await app.openTab('Body');
+  await app.shot('body-gentle');
 });
 
 test('A day of the cycle, and a drink', async ({ app, page }) => {

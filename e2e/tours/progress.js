@@ -68,6 +68,27 @@ test('Progress in gentle mode, with numbers hidden', async ({ app }) => {
   await app.shot('progress-gentle');
 });
 
+test('Progress when her records cannot be read', async ({ app, page }) => {
+  await app.signIn({ at, historyDays: 100 });
+  await app.button(/^Progress/).click();
+  await expect(app.text('What your log suggests')).toBeVisible();
+  await app.restart();
+  await app.button(/^Progress/).waitFor();
+  const mendStorage = await page.evaluateHandle(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = () => {
+      throw new Error('The disk is busy');
+    };
+    return () => Object.assign(Storage.prototype, { getItem });
+  });
+  await app.button(/^Progress/).click();
+  await app.button('Try again').waitFor();
+  await app.shot('progress-failed');
+  await mendStorage.evaluate((mend) => void mend());
+  await app.button('Try again').click();
+  await expect(app.text('on average')).toBeVisible();
+});
+
 test('Her own exercise', async ({ app }) => {
   await app.signIn({ at, historyDays: 14 });
   await app.button('Quick add').click();

@@ -3,15 +3,10 @@ export const onboardingCopy = {
   signOut: 'Sign out',
   about: {
     title: 'Welcome. Let’s start with you.',
-    body: 'A few short questions, and you’ll have a plan that fits. You can change any answer later.',
+    body: 'A few short questions. You can change any answer later.',
     why: 'Your age goes into your daily budget.',
   },
-  highlights: {
-    meals: { title: 'Photograph a meal', detail: 'See its calories and nutrients' },
-    labels: { title: 'Scan a label', detail: 'Find hidden sugars and additives' },
-    fasting: { title: 'Fast at your own pace', detail: 'On a plan that can follow your cycle' },
-    privacy: { title: 'Your records stay yours', detail: 'Read what we keep, and why' },
-  },
+  privacy: { title: 'Your records stay yours', detail: 'Read what we keep, and why' },
   eighteen: {
     title: 'Have you turned 18?',
     body: 'Demilune is made for adults.',
@@ -25,9 +20,9 @@ export const onboardingCopy = {
   },
   body: {
     title: 'Your height and weight',
-    body: 'They tell us how much energy you need. They are only numbers, and they stay private.',
+    body: 'They set your energy needs, and stay private.',
     weight: 'Current weight',
-    roughly: 'A rough figure is fine. There is no need to weigh yourself now.',
+    roughly: 'A rough figure is fine.',
   },
   care: {
     title: 'Do any of these apply?',
@@ -49,10 +44,10 @@ export const onboardingCopy = {
   },
   food: {
     title: 'How do you eat?',
-    body: 'So that what we suggest fits your table and your evenings.',
+    body: 'So that our suggestions fit your table.',
     exclusions: 'Is there anything you don’t eat?',
     dinner: 'When do you usually finish dinner?',
-    dinnerHint: 'Your eating window will close then. You can move it in the next step.',
+    dinnerHint: 'Your eating window will close then.',
   },
   plan: {
     title: 'Pick a fasting rhythm',

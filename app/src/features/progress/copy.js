@@ -48,6 +48,7 @@ export const progressCopy = {
   chart: {
     spoken: 'Weight without water swings, from {{first}} kg on {{from}} to {{last}} kg on {{to}}',
     withoutWater: 'without water swings',
+    period: 'Period',
     setAside: '{{day}} · unusual, so not counted',
     empty: 'No weigh-ins in this stretch.',
   },

@@ -15,8 +15,8 @@ import {
 } from '@/shared/components/profileFields';
 import { SwitchRow } from '@/shared/components/SwitchRow';
 import { TargetField } from '@/shared/components/TargetField';
-import { Highlights } from './Highlights';
 import { LastPeriodField } from './LastPeriodField';
+import { PrivacyLink } from './PrivacyLink';
 
 function About({ form, next }) {
   const { t } = useTranslation('onboarding');
@@ -31,7 +31,7 @@ function About({ form, next }) {
         inputMode="numeric"
         onSubmitEditing={next}
       />
-      <Highlights />
+      <PrivacyLink />
     </>
   );
 }

@@ -1,8 +1,11 @@
 import { addDays, daysBetween } from '@demilune/core/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '@/shared/components/Stack';
+import { View } from 'react-native';
+import { Row, Stack } from '@/shared/components/Stack';
+import { Text } from '@/shared/components/Text';
 import { formatDay, formatNumber } from '@/shared/copy';
+import { useTheme, withAlpha } from '@/shared/theme';
 import { axisDate } from '../wording';
 import { ChartFrame } from './ChartFrame';
 import { Readout } from './Readout';
@@ -10,6 +13,7 @@ import { WeightMarks } from './WeightMarks';
 
 const HEIGHT = 140;
 const MIN_DAYS = 7;
+const SWATCH = { width: 8, height: 14, borderRadius: 3 };
 
 /** Draws core's `weightChart`. A touch reads out the nearest weigh-in. */
 export function WeightChart({ chart, today }) {
@@ -32,12 +36,15 @@ export function WeightChart({ chart, today }) {
   const day = touched && formatDay(touched.date, today);
   return (
     <Stack gap="xs">
-      <Readout
-        value={`${(touched ?? last).kg.toFixed(1)} kg`}
-        caption={
-          (touched?.setAside && t('chart.setAside', { day })) || day || t('chart.withoutWater')
-        }
-      />
+      <Row spread wrap>
+        <Readout
+          value={`${(touched ?? last).kg.toFixed(1)} kg`}
+          caption={
+            (touched?.setAside && t('chart.setAside', { day })) || day || t('chart.withoutWater')
+          }
+        />
+        {chart.periods.length > 0 && !touched && <PeriodKey />}
+      </Row>
       <ChartFrame
         height={HEIGHT}
         scale={scale}
@@ -60,5 +67,18 @@ export function WeightChart({ chart, today }) {
         )}
       </ChartFrame>
     </Stack>
+  );
+}
+
+function PeriodKey() {
+  const { t } = useTranslation('progress');
+  const { colors } = useTheme();
+  return (
+    <Row gap="xs" aria-hidden>
+      <View style={[SWATCH, { backgroundColor: withAlpha(colors.cycle, 0.35) }]} />
+      <Text variant="small" color="secondary">
+        {t('chart.period')}
+      </Text>
+    </Row>
   );
 }
