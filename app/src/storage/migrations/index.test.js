@@ -11,6 +11,8 @@ const storageOf = (texts) => memoryStorage(new Map(Object.entries(texts)));
 const DRAFT = { id: 'draft', source: 'photo', items: [], note: 'Noodles', photoId: 'shot' };
 const RELEASED = { ...formatOne, [KEYS.value('mealDraft')]: JSON.stringify(DRAFT) };
 
+const NOTHING_AMISS = { firstPageLoaded: true, problem: null, restoring: null, losses: [] };
+
 const rowsOf = (collection) =>
   Object.keys(formatOne)
     .filter((key) => key.startsWith(KEYS.partition(collection, '')))
@@ -31,12 +33,7 @@ async function expectWhole(storage) {
   expect(await log.read('fasts', { mark: 'unfinished' })).toHaveLength(1);
   expect([values.get('fridgeChips'), values.get('mealDraft')]).toEqual([['豆腐'], DRAFT]);
   expect(await photos.listUnuploaded()).toMatchObject([{ photoId }]);
-  expect(sync.status.getState()).toMatchObject({
-    firstPageLoaded: true,
-    problem: null,
-    restoring: null,
-    losses: [],
-  });
+  expect(sync.status.getState()).toMatchObject(NOTHING_AMISS);
   expect([...storage.texts.values()].filter(({ length }) => length < OWN_FILE_LENGTH)).toEqual([]);
 
   await sync.run();
@@ -69,6 +66,20 @@ test('a restore that was cut short in format 1 is known to be incomplete', async
     [key]: RELEASED[key].replace('"cursor":1', '"cursor":0'),
   });
   expect((await aPhone({ storage })).sync.status.getState().incomplete).toEqual(['meals']);
+});
+
+test('a save that was cut short in format 1 raises no alarm, and its collection is fetched again', async () => {
+  const key = KEYS.catalogue('water');
+  const catalogue = JSON.parse(RELEASED[key]);
+  for (const set of ['filed', 'unsent']) catalogue[set]['2020-01'] = 2;
+  const send = jest.fn(aServer());
+  const storage = storageOf({ ...RELEASED, [key]: JSON.stringify(catalogue) });
+  const { log, sync } = await aPhone({ storage, send });
+
+  expect(await log.read('water', { raw: true })).toHaveLength(rowsOf('water').length);
+  expect(sync.status.getState()).toMatchObject(NOTHING_AMISS);
+  await sync.run();
+  expect(send.mock.calls[0][0].cursor).toMatchObject({ water: 0, meals: 1 });
 });
 
 test('storage from a newer version is neither opened nor touched', async () => {
