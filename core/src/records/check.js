@@ -2,9 +2,12 @@ import { z } from 'zod';
 import { dateOfStamp } from '../dates/index.js';
 import { definitionOf } from './collections.js';
 import { dateField, idField } from './fields.js';
+import { itemEditsField, itemEditsFit } from './itemEdits.js';
 import { MAX_FORMER_DATES } from './merge.js';
 import { MAX_PHOTOS } from './photos.js';
 import { revisionField } from './revisions.js';
+
+const MAX_FIELDS = 64;
 
 const envelopeFields = {
   id: idField,
@@ -17,6 +20,11 @@ const envelopeFields = {
 export const deletionMarker = z.strictObject({
   ...envelopeFields,
   deleted: z.literal(true),
+  edits: z
+    .record(idField, revisionField)
+    .refine((edits) => Object.keys(edits).length <= MAX_FIELDS)
+    .meta({ maxProperties: MAX_FIELDS })
+    .optional(),
   photoIds: z.array(idField).max(MAX_PHOTOS).optional(),
 });
 
@@ -26,19 +34,22 @@ export function recordSchema(collection) {
   if (!schemas.has(collection)) {
     const fields = { importId: idField.optional(), ...definitionOf(collection).fields };
     const edits = z.partialRecord(z.enum(['date', ...Object.keys(fields)]), revisionField);
+    const itemEdits = fields.items && { itemEdits: itemEditsField.optional() };
     schemas.set(
       collection,
-      z.strictObject({ ...envelopeFields, edits: edits.optional(), ...fields }),
+      z.strictObject({ ...envelopeFields, edits: edits.optional(), ...itemEdits, ...fields }),
     );
   }
   return schemas.get(collection);
 }
 
 function issuesAcrossFields(collection, record) {
-  const { datedBy, holds } = definitionOf(collection);
+  const { fields, datedBy, holds } = definitionOf(collection);
   if (record.deleted) return [];
   if (datedBy && record.date !== dateOfStamp(record[datedBy]))
     return [{ code: 'custom', path: ['date'], message: 'filed under another date' }];
+  if (fields.items && record.itemEdits && !itemEditsFit(record))
+    return [{ code: 'custom', path: ['itemEdits'], message: 'does not match the items' }];
   // Sound edits from two phones can add up to a record that breaks this, and both must be kept.
   if (holds && !record.edits && !holds(record))
     return [{ code: 'custom', path: [], message: 'ends before it starts' }];

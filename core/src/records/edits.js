@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { dateOfStamp } from '../dates/index.js';
 import { definitionOf } from './collections.js';
+import { editedItems } from './itemEdits.js';
 import { contentOf } from './merge.js';
 import { photoName, photosOf } from './photos.js';
-import { latestRevision, nextRevision } from './revisions.js';
+import { latestRevision, nextRevision, revisionOf, timeOfRevision } from './revisions.js';
 
 /** A value as storage will hold it, which is without whatever is undefined. */
 export const asStored = (value) => JSON.parse(JSON.stringify(value));
@@ -37,22 +38,27 @@ export function editOf(collection, opened, fields) {
   };
 }
 
-/** `held` with `edit` in it, each of those fields at a new revision. Undefined removes a field. */
-export function withEdit(collection, held, edit, { now, nonce }) {
+/**
+ * `held` with `edit` in it, each of those fields at a new revision. Undefined removes a field.
+ * Of a meal's items, only those change that differ from the copy that she `opened`.
+ */
+export function withEdit(collection, held, edit, { now, nonce, opened = held }) {
   const fields = withDate(collection, edit);
   const names = Object.keys(fields);
   const revision = nextRevision({ previous: latestRevision(held, names), now, nonce });
   const edits = { ...held.edits, ...Object.fromEntries(names.map((name) => [name, revision])) };
-  return { ...held, ...fields, edits };
+  const items = edit.items && editedItems(held, opened, asStored(edit.items), revision);
+  return { ...held, ...fields, ...items, edits };
 }
 
-/** The marker that deletes `record`. Its `rev` is the last edit that she had seen by then. */
+/** The marker that deletes `record`. It keeps the revisions, to tell which edits she had seen. */
 export function deletionOf(record) {
   const photoIds = photosOf(record).map(photoName);
   return {
     id: record.id,
     date: record.date,
-    rev: latestRevision(record),
+    rev: record.rev,
+    ...(record.edits && { edits: record.edits }),
     deleted: true,
     // The server may have these photos without ever having had the record.
     ...(photoIds.length > 0 && { photoIds }),
@@ -60,5 +66,9 @@ export function deletionOf(record) {
 }
 
 /** Whether `record` has an edit that had not reached the phone on which `marker` deleted it. */
-export const hasEditAfter = (record, marker) =>
-  Boolean(record.edits) && latestRevision(record) > marker.rev;
+export function hasEditAfter(record, marker) {
+  const isUnseen = ([field, revision]) => revision > revisionOf(marker, field);
+  // An edit made in format 1 raised `rev` itself.
+  const hasLaterRev = timeOfRevision(record.rev) > timeOfRevision(marker.rev);
+  return !record.deleted && (hasLaterRev || Object.entries(record.edits ?? {}).some(isUnseen));
+}

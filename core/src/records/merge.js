@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
-import { laterOf, revisionOf } from './revisions.js';
+import { mergedItems } from './itemEdits.js';
+import { laterOf, latestRevision } from './revisions.js';
 
 export const MAX_FORMER_DATES = 100;
 
@@ -7,11 +8,11 @@ export const isSameCopy = isEqual;
 
 export const datesFiledUnder = (record) => [record.date, ...(record.formerDates ?? [])];
 
+const SYNC_FIELDS = ['rev', 'edits', 'itemEdits', 'formerDates', 'parts'];
+
 /** What she logged: a record less all that only sync needs. */
-export function contentOf(record) {
-  const { rev: _rev, edits: _edits, formerDates: _dates, parts: _parts, ...content } = record;
-  return content;
-}
+export const contentOf = (record) =>
+  Object.fromEntries(Object.entries(record).filter(([name]) => !SYNC_FIELDS.includes(name)));
 
 // Values of one revision differ only by a photo's key, which an upload adds without making an edit.
 function fullerOf(a, b) {
@@ -22,18 +23,26 @@ function fullerOf(a, b) {
 function mergeFields(a, b) {
   const merged = { rev: laterOf(a.rev, b.rev) };
   for (const field of Object.keys(contentOf({ ...a, ...b, ...a.edits, ...b.edits }))) {
-    const [revA, revB] = [revisionOf(a, field), revisionOf(b, field)];
+    const edits = [a, b].map((copy) => copy.edits?.[field] ?? '');
+    const lastEdit = laterOf(...edits);
+    // An edit outranks any `rev`, which format 1 raised for a change to any field of the record.
+    const [revA, revB] = lastEdit ? edits : [a.rev, b.rev];
     const value = revA === revB ? fullerOf(a[field], b[field]) : (revA > revB ? a : b)[field];
     if (value !== undefined) merged[field] = value;
-    if (laterOf(revA, revB) > merged.rev) (merged.edits ??= {})[field] = laterOf(revA, revB);
+    if (lastEdit) (merged.edits ??= {})[field] = lastEdit;
   }
-  return merged;
+  return { ...merged, ...mergedItems(a, b) };
+}
+
+/** Puts the marker that had seen more first, and settles a tie the same way on every phone. */
+function rankOf(marker) {
+  const { rev, date, edits = {}, photoIds } = marker;
+  return [latestRevision(marker), rev, date, Object.entries(edits).sort(), photoIds].join();
 }
 
 function winningMarker(a, b) {
   if (!a.deleted || !b.deleted) return a.deleted ? a : b;
-  if (a.rev !== b.rev) return a.rev > b.rev ? a : b;
-  return { ...fullerOf(contentOf(a), contentOf(b)), rev: a.rev };
+  return rankOf(a) > rankOf(b) ? a : b;
 }
 
 /**

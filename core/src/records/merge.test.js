@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
-import { aMeal, aSampleOf } from '../testing/index.js';
+import { aMeal, aMealItem, aSampleOf } from '../testing/index.js';
 import {
   asStored,
   checkRecord,
@@ -9,6 +9,7 @@ import {
   deletionOf,
   editOf,
   hasEditAfter,
+  MAX_MEAL_ITEMS,
   mergeCopies,
   nextRevision,
   revisionField,
@@ -59,12 +60,31 @@ it('holds a deletion as final, and tells whether it had seen an edit', () => {
   assert.equal(hasEditAfter(noted, deletionOf(noted)), false);
 });
 
+it('tells an unseen edit from a later one of another field that was seen', () => {
+  const seen = edited(meal, { type: 'snack' }, Date.UTC(2099));
+  assert.equal(hasEditAfter(edited(seen, { note: 'Half' }, 1000), deletionOf(seen)), true);
+  assert.equal(hasEditAfter(meal, deletionOf(seen)), false);
+});
+
+it('keeps an edit beside a later one that was made in format 1', () => {
+  const items = [{ ...meal.items[0], grams: 90 }];
+  const noted = { ...meal, note: 'Half', rev: nextRevision({ now: 3e12, nonce: 'released' }) };
+  const merged = mergeCopies(noted, edited(meal, { type: 'snack', items }, 2e12));
+  assert.deepEqual([merged.type, merged.items, merged.note], ['snack', items, 'Half']);
+  assert.equal(hasEditAfter(noted, deletionOf(meal)), true);
+});
+
 it('ends at the same sound copy in any order, with any repeats', () => {
+  const item = fc
+    .tuple(fc.constantFrom('Rice', 'Tofu', 'Tea'), fc.constantFrom(50, 100))
+    .map(([name, grams]) => aMealItem(name, grams, 100, 1, 1, 1));
+  const itemsUpTo = (maxLength) => fc.array(item, { minLength: 1, maxLength, size: 'max' });
   const fields = fc.record(
     {
       eatenAt: fc.constantFrom('2027-01-01T09:00:00Z', '2027-02-01T09:00:00+08:00'),
       note: fc.constantFrom('One', 'Two', undefined),
       photoId: fc.constantFrom('second', undefined),
+      items: fc.oneof(itemsUpTo(3), itemsUpTo(MAX_MEAL_ITEMS)),
     },
     { requiredKeys: [] },
   );

@@ -92,7 +92,7 @@ export function createCommands({ store, save, now, newId }) {
       const edited = held.map((copy) => {
         const part = parts.find(({ id }) => id === copy.id);
         const changed = { ...catchingUp(collection, part, opened), ...edit };
-        const draft = withEdit(collection, copy, changed, { now: now(), nonce: newId() });
+        const draft = withEdit(collection, copy, changed, { now: now(), nonce: newId(), opened });
         return validated(collection, draft);
       });
       await save(collection, edited);

@@ -1,7 +1,7 @@
 import { currentSettings } from '@demilune/core/profile';
 import { changedFields, COLLECTIONS, contentOf, partsOf } from '@demilune/core/records';
 import { asShown } from '../../log/selectMerged.js';
-import { RECORDS } from './records.js';
+import { byItem, RECORDS } from './records.js';
 
 const FOODS = ['nuts', 'pork', 'soy'];
 
@@ -23,7 +23,7 @@ export function memberActions({ ledger, begin, newId, tally }) {
   const takePhoto = async ({ app }) => ({ photoId: await app.photos.keep('photo.jpg') });
 
   function addNew(id, fields, adding) {
-    const edit = ledger.editing(id, fields);
+    const edit = ledger.editing(id, byItem(fields));
     begin(
       adding,
       () => ledger.confirm(edit),
@@ -49,18 +49,15 @@ export function memberActions({ ledger, begin, newId, tally }) {
       const choices = RECORDS[collection].edits(date, amount, record);
       const isRetake = collection === 'meals' && amount % 7 === 0;
       const changed = isRetake ? await takePhoto(phone) : choices[amount % choices.length];
-      if (Object.keys(changedFields(record, changed)).length === 0) return;
+      if (Object.keys(changedFields(byItem(record), byItem(changed))).length === 0) return;
 
       tally(partsOf(record).length > 1 ? 'edits of a merged fast or period' : 'other edits');
       // As a form does, it saves every field. Each part of a merged record is to end up like that.
       const shown = Object.keys(COLLECTIONS[collection].fields).map((name) => [name, record[name]]);
       const form = { ...Object.fromEntries(shown), ...changed };
+      const changedIn = (copy) => changedFields(byItem(copy), byItem(form));
       const edits = partsOf(record).map((part) =>
-        ledger.editing(
-          part.id,
-          { ...changedFields(part, form), ...changedFields(record, form) },
-          part,
-        ),
+        ledger.editing(part.id, { ...changedIn(part), ...changedIn(record) }, byItem(part)),
       );
       begin(phone.app.log.update(collection, record, form), (saved) => {
         const ids = partsOf(saved).map(({ id }) => id);

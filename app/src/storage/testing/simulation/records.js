@@ -2,7 +2,22 @@ import { addDays } from '@demilune/core/dates';
 import { aMealItem } from '@demilune/core/testing';
 import { aDrink, anOpenFast } from '../phones.js';
 
-const itemsOf = (amount) => [aMealItem('Rice', 100 + amount, 130, 3, 28, 0)];
+const FOODS = ['Rice', 'Tofu', 'Greens'];
+
+const anItem = (name, amount) => aMealItem(name, 100 + amount, 130, 3, 28, 0);
+
+/** `items` with one food corrected, or else added. */
+function withOneFood(items, amount) {
+  const name = FOODS[amount % FOODS.length];
+  return [...items.filter((item) => item.name !== name), anItem(name, 100 + amount)];
+}
+
+/** A record with a field for each of its items, since she edits those one by one. */
+export const byItem = ({ items = [], ...fields }) => ({
+  ...fields,
+  ...Object.fromEntries(items.map((item) => [item.name, item])),
+});
+
 const minuteOf = (amount) => String(amount % 60).padStart(2, '0');
 
 /**
@@ -23,10 +38,10 @@ export const RECORDS = {
       eatenAt: `${date}T12:00:00Z`,
       type: 'lunch',
       source: 'text',
-      items: itemsOf(amount),
+      items: FOODS.slice(0, 2).map((name) => anItem(name, amount)),
     }),
-    edits: (date, amount) => [
-      { items: itemsOf(100 + amount) },
+    edits: (date, amount, { items }) => [
+      { items: withOneFood(items, amount) },
       { note: `Note ${amount}` },
       { note: undefined },
       { eatenAt: `${date}T13:${minuteOf(amount)}:00Z` },

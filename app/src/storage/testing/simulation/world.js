@@ -9,7 +9,7 @@ import { aPhone, aServer, KEYS, memoryMedia, NOON, syncInTurn } from '../phones.
 import { createLedger } from './ledger.js';
 import { memberActions, settingsAsRecord } from './member.js';
 import { createNetwork } from './network.js';
-import { IN_PLAY } from './records.js';
+import { byItem, IN_PLAY } from './records.js';
 
 const EXPECTED_FAILURES = ['offline', 'serverTrouble', 'storageFull', 'recordDeleted'];
 
@@ -157,7 +157,10 @@ export async function play({ pageSize, areClocksRight, steps }, tally) {
       .filter(({ deleted }) => !deleted);
     const offered = apps.flatMap(({ values }) => values.get('orphanedEdits'));
     const offeredIds = offered.map(({ record }) => record.id);
-    ledger.check([...records, settingsAsRecord(changes)], { offeredIds, uploaded: media.uploaded });
+    ledger.check([...records.map(byItem), settingsAsRecord(changes)], {
+      offeredIds,
+      uploaded: media.uploaded,
+    });
     media.uploaded.forEach(() => tally('photos uploaded'));
     new Set(offeredIds).forEach(() => tally('edits of a deleted record offered back'));
   }
