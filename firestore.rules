@@ -50,21 +50,21 @@ function isCollection(name) {
 }
 
 function isRecord(collection, v) {
-  return collection == "changes" ? is_changes(v)
-    : collection == "periods" ? is_periods(v)
-    : collection == "fasts" ? is_fasts(v)
-    : collection == "weights" ? is_weights(v)
-    : collection == "measurements" ? is_measurements(v)
-    : collection == "cycleNotes" ? is_cycleNotes(v)
-    : collection == "imports" ? is_imports(v)
-    : collection == "ownFoods" ? is_ownFoods(v)
-    : collection == "favouriteMeals" ? is_favouriteMeals(v)
-    : collection == "favouriteRecipes" ? is_favouriteRecipes(v)
-    : collection == "workoutLogs" ? is_workoutLogs(v)
-    : collection == "recipes" ? is_recipes(v)
-    : collection == "scans" ? is_scans(v)
+  return collection == "water" ? is_water(v)
     : collection == "meals" ? is_meals(v)
-    : collection == "water" ? is_water(v)
+    : collection == "scans" ? is_scans(v)
+    : collection == "recipes" ? is_recipes(v)
+    : collection == "workoutLogs" ? is_workoutLogs(v)
+    : collection == "favouriteRecipes" ? is_favouriteRecipes(v)
+    : collection == "favouriteMeals" ? is_favouriteMeals(v)
+    : collection == "ownFoods" ? is_ownFoods(v)
+    : collection == "imports" ? is_imports(v)
+    : collection == "cycleNotes" ? is_cycleNotes(v)
+    : collection == "measurements" ? is_measurements(v)
+    : collection == "weights" ? is_weights(v)
+    : collection == "fasts" ? is_fasts(v)
+    : collection == "periods" ? is_periods(v)
+    : collection == "changes" ? is_changes(v)
     : false;
 }
 
@@ -81,13 +81,376 @@ function is_marker_rev(v) {
 }
 
 function is_marker(v) {
-  return v.keys().hasOnly("id date rev formerDates deleted photoIds seq".split(" "))
+  return v.keys().hasOnly("id date rev formerDates deleted edits photoIds seq".split(" "))
     && is_marker_id(v.id)
     && is_marker_date(v.date)
     && is_marker_rev(v.rev)
     && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
     && v.deleted in [true]
+    && (!("edits" in v) || v.edits.keys().join("").size() <= 4096 && v.edits.values().join("").size() <= 4096)
     && (!("photoIds" in v) || v.photoIds.size() <= 4 && v.photoIds.join("").size() <= 256)
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_water_at(v) {
+  return v.matches("^(?:(?:\\d\\d[2468][048]|\\d\\d[13579][26]|\\d\\d0[48]|[02468][048]00|[13579][26]00)-02-29|\\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\\d|30)|(?:02)-(?:0[1-9]|1\\d|2[0-8])))T(?:(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d(?:\\.\\d+)?(?:Z|([+-](?:[01]\\d|2[0-3]):[0-5]\\d)))$")
+    && v.size() <= 40;
+}
+
+function is_water(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId at ml seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId at ml".split(" ")) && v.edits.values().join("").size() <= 256)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.at)
+    && v.ml is int
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_meals_itemEdits_entries_entry_item_basis(v) {
+  return v.keys().hasOnly("grams kcal proteinG carbsG fatG".split(" "))
+    && v.values().join("").size() <= 320;
+}
+
+function is_meals_itemEdits_entries_entry_item_portion(v) {
+  return v.keys().hasOnly("label grams".split(" "))
+    && v.values().join("").size() <= 124;
+}
+
+function is_meals_itemEdits_entries_entry_item(v) {
+  return v.keys().hasOnly("name grams kcal proteinG carbsG fatG confidence foodId basis unweighed portion doubts".split(" "))
+    && (!("basis" in v) || is_meals_itemEdits_entries_entry_item_basis(v.basis))
+    && (!("portion" in v) || is_meals_itemEdits_entries_entry_item_portion(v.portion))
+    && (!("doubts" in v) || v.doubts.size() <= 4 && v.doubts.join("").size() <= 256)
+    && v.values().removeAll([v.get("basis", 0), v.get("portion", 0), v.get("doubts", 0)]).join("").size() <= 824;
+}
+
+function is_meals_itemEdits_entries_entry(v) {
+  return v.keys().hasOnly("key rev removed item".split(" "))
+    && (!("item" in v) || is_meals_itemEdits_entries_entry_item(v.item))
+    && v.values().removeAll([v.get("item", 0)]).join("").size() <= 256;
+}
+
+function is_meals_itemEdits_entries(v) {
+  return v is list
+    && v.size() <= 999
+    && (v.size() == 0 || is_meals_itemEdits_entries_entry(v[v.size() - 1]));
+}
+
+function is_meals_itemEdits(v) {
+  return v.keys().hasOnly("base entries".split(" "))
+    && is_marker_rev(v.base)
+    && is_meals_itemEdits_entries(v.entries);
+}
+
+function is_meals_items(v) {
+  return v is list
+    && v.size() <= 40
+    && (v.size() == 0 || is_meals_itemEdits_entries_entry_item(v[0])
+    && (v.size() == 1 || is_meals_itemEdits_entries_entry_item(v[1])
+    && (v.size() == 2 || is_meals_itemEdits_entries_entry_item(v[v.size() - 1]))));
+}
+
+function is_meals_morePhotos_entry(v) {
+  return v.keys().hasOnly("photoId photoKey".split(" "))
+    && v.values().join("").size() <= 128;
+}
+
+function is_meals_morePhotos(v) {
+  return v is list
+    && v.size() <= 3
+    && (v.size() == 0 || is_meals_morePhotos_entry(v[0])
+    && (v.size() == 1 || is_meals_morePhotos_entry(v[1])
+    && (v.size() == 2 || is_meals_morePhotos_entry(v[v.size() - 1]))));
+}
+
+function is_meals(v) {
+  return v.keys().hasOnly("id date rev formerDates edits itemEdits importId eatenAt type source items note photoId photoKey morePhotos seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId eatenAt type source items note photoId photoKey morePhotos".split(" ")) && v.edits.values().join("").size() <= 640)
+    && (!("itemEdits" in v) || is_meals_itemEdits(v.itemEdits))
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.eatenAt)
+    && v.type in ["breakfast","lunch","dinner","snack"]
+    && v.source in ["photo","text","recipe"]
+    && is_meals_items(v.items)
+    && (!("note" in v) || v.note is string && v.note.size() <= 500)
+    && (!("photoId" in v) || is_marker_id(v.photoId))
+    && (!("photoKey" in v) || is_marker_id(v.photoKey))
+    && (!("morePhotos" in v) || is_meals_morePhotos(v.morePhotos))
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_scans_outlines_entry(v) {
+  return v.keys().hasOnly("photoId rows".split(" "))
+    && v.values().join("").size() <= 3264;
+}
+
+function is_scans_outlines(v) {
+  return v is list
+    && v.size() <= 4
+    && (v.size() == 0 || is_scans_outlines_entry(v[v.size() - 1]));
+}
+
+function is_scans_findings_entry(v) {
+  return v.keys().hasOnly("ingredient category risk reason code".split(" "))
+    && v.values().join("").size() <= 660;
+}
+
+function is_scans_findings(v) {
+  return v is list
+    && v.size() <= 500
+    && (v.size() == 0 || is_scans_findings_entry(v[0])
+    && (v.size() == 1 || is_scans_findings_entry(v[1])
+    && (v.size() == 2 || is_scans_findings_entry(v[2])
+    && (v.size() == 3 || is_scans_findings_entry(v[3])
+    && (v.size() == 4 || is_scans_findings_entry(v[4])
+    && (v.size() == 5 || is_scans_findings_entry(v[5])
+    && (v.size() == 6 || is_scans_findings_entry(v[6])
+    && (v.size() == 7 || is_scans_findings_entry(v[v.size() - 1])))))))));
+}
+
+function is_scans(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt name text complete outlines judgeVersion reading verdict findings summary photoId photoKey morePhotos seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt name text complete outlines judgeVersion reading verdict findings summary photoId photoKey morePhotos".split(" ")) && v.edits.values().join("").size() <= 960)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.createdAt)
+    && (!("name" in v) || v.name is string && v.name.size() <= 120)
+    && v.text is string && v.text.size() <= 6000
+    && v.complete is bool
+    && (!("outlines" in v) || is_scans_outlines(v.outlines))
+    && (!("judgeVersion" in v) || v.judgeVersion is int)
+    && (!("reading" in v) || v.reading in ["complete","unsure","partial","foreign","none"])
+    && (v.verdict == null || v.verdict in ["friendly","caution","avoid"])
+    && is_scans_findings(v.findings)
+    && v.summary is string && v.summary.size() <= 600
+    && (!("photoId" in v) || is_marker_id(v.photoId))
+    && (!("photoKey" in v) || is_marker_id(v.photoKey))
+    && (!("morePhotos" in v) || is_meals_morePhotos(v.morePhotos))
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_recipes_ingredients_entry(v) {
+  return v.keys().hasOnly("name grams pantry kcal proteinG carbsG fatG foodId".split(" "))
+    && v.values().join("").size() <= 568;
+}
+
+function is_recipes_ingredients(v) {
+  return v is list
+    && v.size() <= 40
+    && (v.size() == 0 || is_recipes_ingredients_entry(v[0])
+    && (v.size() == 1 || is_recipes_ingredients_entry(v[1])
+    && (v.size() == 2 || is_recipes_ingredients_entry(v[2])
+    && (v.size() == 3 || is_recipes_ingredients_entry(v[3])
+    && (v.size() == 4 || is_recipes_ingredients_entry(v[4])
+    && (v.size() == 5 || is_recipes_ingredients_entry(v[5])
+    && (v.size() == 6 || is_recipes_ingredients_entry(v[6])
+    && (v.size() == 7 || is_recipes_ingredients_entry(v[v.size() - 1])))))))));
+}
+
+function is_recipes(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients servings cookedGrams steps seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients servings cookedGrams steps".split(" ")) && v.edits.values().join("").size() <= 960)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.createdAt)
+    && v.origin in ["ai","own"]
+    && v.title is string && v.title.size() <= 120
+    && v.mealType in ["breakfast","lunch","dinner","snack"]
+    && (!("minutes" in v) || v.minutes is int)
+    && v.kcal is number
+    && v.proteinG is number
+    && v.carbsG is number
+    && v.fatG is number
+    && is_recipes_ingredients(v.ingredients)
+    && (!("servings" in v) || v.servings is number)
+    && (!("cookedGrams" in v) || v.cookedGrams is number)
+    && v.steps.size() <= 30 && v.steps.join("").size() <= 30000
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_workoutLogs(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId workoutId effort name completedAt minutes estKcal seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId workoutId effort name completedAt minutes estKcal".split(" ")) && v.edits.values().join("").size() <= 512)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_marker_id(v.workoutId)
+    && (!("effort" in v) || v.effort in ["gentle","moderate","brisk"])
+    && (!("name" in v) || v.name is string && v.name.size() <= 120)
+    && is_water_at(v.completedAt)
+    && v.minutes is int
+    && v.estKcal is int
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_favouriteRecipes(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId recipeId seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId recipeId".split(" ")) && v.edits.values().join("").size() <= 192)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_marker_id(v.recipeId)
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_favouriteMeals(v) {
+  return v.keys().hasOnly("id date rev formerDates edits itemEdits importId items seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId items".split(" ")) && v.edits.values().join("").size() <= 192)
+    && (!("itemEdits" in v) || is_meals_itemEdits(v.itemEdits))
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_meals_items(v.items)
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_ownFoods_barcode(v) {
+  return v.matches("^\\d{13}$")
+    && v.size() <= 13;
+}
+
+function is_ownFoods(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict".split(" ")) && v.edits.values().join("").size() <= 832)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && v.name is string && v.name.size() <= 120
+    && v.grams is number
+    && v.kcal is number
+    && v.proteinG is number
+    && v.carbsG is number
+    && v.fatG is number
+    && (!("per" in v) || v.per in ["100g","serving"])
+    && (!("unit" in v) || v.unit in ["g","ml"])
+    && (!("barcode" in v) || is_ownFoods_barcode(v.barcode))
+    && (!("scanId" in v) || is_marker_id(v.scanId))
+    && (!("verdict" in v) || v.verdict in ["friendly","caution","avoid"])
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_imports_added_entry(v) {
+  return v.keys().hasOnly("collection count from to".split(" "))
+    && v.values().join("").size() <= 256;
+}
+
+function is_imports_added(v) {
+  return v is list
+    && v.size() <= 60
+    && (v.size() == 0 || is_imports_added_entry(v[0])
+    && (v.size() == 1 || is_imports_added_entry(v[1])
+    && (v.size() == 2 || is_imports_added_entry(v[2])
+    && (v.size() == 3 || is_imports_added_entry(v[3])
+    && (v.size() == 4 || is_imports_added_entry(v[4])
+    && (v.size() == 5 || is_imports_added_entry(v[5])
+    && (v.size() == 6 || is_imports_added_entry(v[6])
+    && (v.size() == 7 || is_imports_added_entry(v[v.size() - 1])))))))));
+}
+
+function is_imports(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt sources added undone seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt sources added undone".split(" ")) && v.edits.values().join("").size() <= 384)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.createdAt)
+    && v.sources.size() <= 10 && v.sources.join("").size() <= 1200
+    && is_imports_added(v.added)
+    && (!("undone" in v) || v.undone is bool)
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_cycleNotes(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId flow symptoms seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId flow symptoms".split(" ")) && v.edits.values().join("").size() <= 256)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && (v.flow == null || v.flow in ["spotting","light","medium","heavy"])
+    && v.symptoms.size() <= 8 && v.symptoms.join("").size() <= 512
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_measurements(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt waistCm hipCm thighCm armCm seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt waistCm hipCm thighCm armCm".split(" ")) && v.edits.values().join("").size() <= 448)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.createdAt)
+    && (!("waistCm" in v) || v.waistCm is number)
+    && (!("hipCm" in v) || v.hipCm is number)
+    && (!("thighCm" in v) || v.thighCm is number)
+    && (!("armCm" in v) || v.armCm is number)
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_weights(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId createdAt kg seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt kg".split(" ")) && v.edits.values().join("").size() <= 256)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.createdAt)
+    && v.kg is number
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_fasts(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId start end targetHours state seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId start end targetHours state".split(" ")) && v.edits.values().join("").size() <= 384)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_water_at(v.start)
+    && (v.end == null || is_water_at(v.end))
+    && v.targetHours is number
+    && v.state in ["fasting","completed","broken_early"]
+    && (!("seq" in v) || v.seq is int);
+}
+
+function is_periods(v) {
+  return v.keys().hasOnly("id date rev formerDates edits importId startDate endDate seq".split(" "))
+    && is_marker_id(v.id)
+    && is_marker_date(v.date)
+    && is_marker_rev(v.rev)
+    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId startDate endDate".split(" ")) && v.edits.values().join("").size() <= 256)
+    && (!("importId" in v) || is_marker_id(v.importId))
+    && is_marker_date(v.startDate)
+    && (v.endDate == null || is_marker_date(v.endDate))
     && (!("seq" in v) || v.seq is int);
 }
 
@@ -163,383 +526,5 @@ function is_changes(v) {
     && (!("exclusions" in v) || v.exclusions.keys().hasOnly("meat pork beef fish shellfish eggs dairy gluten nuts soy sesame honey".split(" ")) && v.exclusions.values().join("").size() <= 768)
     && (!("exception" in v) || is_changes_exception(v.exception))
     && (!("normalDay" in v) || v.normalDay is bool)
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_periods(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId startDate endDate seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId startDate endDate".split(" ")) && v.edits.values().join("").size() <= 256)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_marker_date(v.startDate)
-    && (v.endDate == null || is_marker_date(v.endDate))
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_fasts_start(v) {
-  return v.matches("^(?:(?:\\d\\d[2468][048]|\\d\\d[13579][26]|\\d\\d0[48]|[02468][048]00|[13579][26]00)-02-29|\\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\\d|30)|(?:02)-(?:0[1-9]|1\\d|2[0-8])))T(?:(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d(?:\\.\\d+)?(?:Z|([+-](?:[01]\\d|2[0-3]):[0-5]\\d)))$")
-    && v.size() <= 40;
-}
-
-function is_fasts(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId start end targetHours state seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId start end targetHours state".split(" ")) && v.edits.values().join("").size() <= 384)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.start)
-    && (v.end == null || is_fasts_start(v.end))
-    && v.targetHours is number
-    && v.state in ["fasting","completed","broken_early"]
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_weights(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId createdAt kg seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt kg".split(" ")) && v.edits.values().join("").size() <= 256)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.createdAt)
-    && v.kg is number
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_measurements(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId createdAt waistCm hipCm thighCm armCm seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt waistCm hipCm thighCm armCm".split(" ")) && v.edits.values().join("").size() <= 448)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.createdAt)
-    && (!("waistCm" in v) || v.waistCm is number)
-    && (!("hipCm" in v) || v.hipCm is number)
-    && (!("thighCm" in v) || v.thighCm is number)
-    && (!("armCm" in v) || v.armCm is number)
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_cycleNotes(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId flow symptoms seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId flow symptoms".split(" ")) && v.edits.values().join("").size() <= 256)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && (v.flow == null || v.flow in ["spotting","light","medium","heavy"])
-    && v.symptoms.size() <= 8 && v.symptoms.join("").size() <= 512
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_imports_added_entry(v) {
-  return v.keys().hasOnly("collection count from to".split(" "))
-    && v.values().join("").size() <= 256;
-}
-
-function is_imports_added(v) {
-  return v is list
-    && (v.size() == 0 || is_imports_added_entry(v[0])
-    && (v.size() == 1 || is_imports_added_entry(v[1])
-    && (v.size() == 2 || is_imports_added_entry(v[2])
-    && (v.size() == 3 || is_imports_added_entry(v[3])
-    && (v.size() == 4 || is_imports_added_entry(v[4])
-    && (v.size() == 5 || is_imports_added_entry(v[5])
-    && (v.size() == 6 || is_imports_added_entry(v[6])
-    && (v.size() == 7 || is_imports_added_entry(v[7])
-    && (v.size() == 8 || is_imports_added_entry(v[8])
-    && (v.size() == 9 || is_imports_added_entry(v[9])
-    && (v.size() == 10 || is_imports_added_entry(v[10])
-    && (v.size() == 11 || is_imports_added_entry(v[11])
-    && (v.size() == 12 || is_imports_added_entry(v[12])
-    && (v.size() == 13 || is_imports_added_entry(v[13])
-    && (v.size() == 14 || is_imports_added_entry(v[14])
-    && v.size() == 15)))))))))))))));
-}
-
-function is_imports(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId createdAt sources added undone seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt sources added undone".split(" ")) && v.edits.values().join("").size() <= 384)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.createdAt)
-    && v.sources.size() <= 10 && v.sources.join("").size() <= 1200
-    && is_imports_added(v.added)
-    && (!("undone" in v) || v.undone is bool)
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_ownFoods_barcode(v) {
-  return v.matches("^\\d{13}$")
-    && v.size() <= 13;
-}
-
-function is_ownFoods(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict".split(" ")) && v.edits.values().join("").size() <= 832)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && v.name is string && v.name.size() <= 120
-    && v.grams is number
-    && v.kcal is number
-    && v.proteinG is number
-    && v.carbsG is number
-    && v.fatG is number
-    && (!("per" in v) || v.per in ["100g","serving"])
-    && (!("unit" in v) || v.unit in ["g","ml"])
-    && (!("barcode" in v) || is_ownFoods_barcode(v.barcode))
-    && (!("scanId" in v) || is_marker_id(v.scanId))
-    && (!("verdict" in v) || v.verdict in ["friendly","caution","avoid"])
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_favouriteMeals_items_entry_basis(v) {
-  return v.keys().hasOnly("grams kcal proteinG carbsG fatG".split(" "))
-    && v.values().join("").size() <= 320;
-}
-
-function is_favouriteMeals_items_entry_portion(v) {
-  return v.keys().hasOnly("label grams".split(" "))
-    && v.values().join("").size() <= 124;
-}
-
-function is_favouriteMeals_items_entry(v) {
-  return v.keys().hasOnly("name grams kcal proteinG carbsG fatG confidence foodId basis unweighed portion doubts".split(" "))
-    && (!("basis" in v) || is_favouriteMeals_items_entry_basis(v.basis))
-    && (!("portion" in v) || is_favouriteMeals_items_entry_portion(v.portion))
-    && (!("doubts" in v) || v.doubts.size() <= 4 && v.doubts.join("").size() <= 256)
-    && v.values().removeAll([v.get("basis", 0), v.get("portion", 0), v.get("doubts", 0)]).join("").size() <= 824;
-}
-
-function is_favouriteMeals_items(v) {
-  return v is list
-    && (v.size() == 0 || is_favouriteMeals_items_entry(v[0])
-    && (v.size() == 1 || is_favouriteMeals_items_entry(v[1])
-    && (v.size() == 2 || is_favouriteMeals_items_entry(v[2])
-    && (v.size() == 3 || is_favouriteMeals_items_entry(v[3])
-    && (v.size() == 4 || is_favouriteMeals_items_entry(v[4])
-    && (v.size() == 5 || is_favouriteMeals_items_entry(v[5])
-    && (v.size() == 6 || is_favouriteMeals_items_entry(v[6])
-    && (v.size() == 7 || is_favouriteMeals_items_entry(v[7])
-    && (v.size() == 8 || is_favouriteMeals_items_entry(v[8])
-    && (v.size() == 9 || is_favouriteMeals_items_entry(v[9])
-    && (v.size() == 10 || is_favouriteMeals_items_entry(v[10])
-    && (v.size() == 11 || is_favouriteMeals_items_entry(v[11])
-    && (v.size() == 12 || is_favouriteMeals_items_entry(v[12])
-    && (v.size() == 13 || is_favouriteMeals_items_entry(v[13])
-    && (v.size() == 14 || is_favouriteMeals_items_entry(v[14])
-    && v.size() == 15)))))))))))))));
-}
-
-function is_favouriteMeals(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId items seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId items".split(" ")) && v.edits.values().join("").size() <= 192)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_favouriteMeals_items(v.items)
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_favouriteRecipes(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId recipeId seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId recipeId".split(" ")) && v.edits.values().join("").size() <= 192)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_marker_id(v.recipeId)
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_workoutLogs(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId workoutId effort name completedAt minutes estKcal seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId workoutId effort name completedAt minutes estKcal".split(" ")) && v.edits.values().join("").size() <= 512)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_marker_id(v.workoutId)
-    && (!("effort" in v) || v.effort in ["gentle","moderate","brisk"])
-    && (!("name" in v) || v.name is string && v.name.size() <= 120)
-    && is_fasts_start(v.completedAt)
-    && v.minutes is int
-    && v.estKcal is int
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_recipes_ingredients_entry(v) {
-  return v.keys().hasOnly("name grams pantry kcal proteinG carbsG fatG foodId".split(" "))
-    && v.values().join("").size() <= 568;
-}
-
-function is_recipes_ingredients(v) {
-  return v is list
-    && (v.size() == 0 || is_recipes_ingredients_entry(v[0])
-    && (v.size() == 1 || is_recipes_ingredients_entry(v[1])
-    && (v.size() == 2 || is_recipes_ingredients_entry(v[2])
-    && (v.size() == 3 || is_recipes_ingredients_entry(v[3])
-    && (v.size() == 4 || is_recipes_ingredients_entry(v[4])
-    && (v.size() == 5 || is_recipes_ingredients_entry(v[5])
-    && (v.size() == 6 || is_recipes_ingredients_entry(v[6])
-    && (v.size() == 7 || is_recipes_ingredients_entry(v[7])
-    && (v.size() == 8 || is_recipes_ingredients_entry(v[8])
-    && (v.size() == 9 || is_recipes_ingredients_entry(v[9])
-    && (v.size() == 10 || is_recipes_ingredients_entry(v[10])
-    && (v.size() == 11 || is_recipes_ingredients_entry(v[11])
-    && (v.size() == 12 || is_recipes_ingredients_entry(v[12])
-    && (v.size() == 13 || is_recipes_ingredients_entry(v[13])
-    && (v.size() == 14 || is_recipes_ingredients_entry(v[14])
-    && v.size() == 15)))))))))))))));
-}
-
-function is_recipes(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients servings cookedGrams steps seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt origin title mealType minutes kcal proteinG carbsG fatG ingredients servings cookedGrams steps".split(" ")) && v.edits.values().join("").size() <= 960)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.createdAt)
-    && v.origin in ["ai","own"]
-    && v.title is string && v.title.size() <= 120
-    && v.mealType in ["breakfast","lunch","dinner","snack"]
-    && (!("minutes" in v) || v.minutes is int)
-    && v.kcal is number
-    && v.proteinG is number
-    && v.carbsG is number
-    && v.fatG is number
-    && is_recipes_ingredients(v.ingredients)
-    && (!("servings" in v) || v.servings is number)
-    && (!("cookedGrams" in v) || v.cookedGrams is number)
-    && v.steps.size() <= 30 && v.steps.join("").size() <= 30000
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_scans_outlines_entry(v) {
-  return v.keys().hasOnly("photoId rows".split(" "))
-    && v.values().join("").size() <= 3264;
-}
-
-function is_scans_outlines(v) {
-  return v is list
-    && (v.size() == 0 || is_scans_outlines_entry(v[0])
-    && (v.size() == 1 || is_scans_outlines_entry(v[1])
-    && (v.size() == 2 || is_scans_outlines_entry(v[2])
-    && (v.size() == 3 || is_scans_outlines_entry(v[3])
-    && v.size() == 4))));
-}
-
-function is_scans_findings_entry(v) {
-  return v.keys().hasOnly("ingredient category risk reason code".split(" "))
-    && v.values().join("").size() <= 660;
-}
-
-function is_scans_findings(v) {
-  return v is list
-    && (v.size() == 0 || is_scans_findings_entry(v[0])
-    && (v.size() == 1 || is_scans_findings_entry(v[1])
-    && (v.size() == 2 || is_scans_findings_entry(v[2])
-    && (v.size() == 3 || is_scans_findings_entry(v[3])
-    && (v.size() == 4 || is_scans_findings_entry(v[4])
-    && (v.size() == 5 || is_scans_findings_entry(v[5])
-    && (v.size() == 6 || is_scans_findings_entry(v[6])
-    && (v.size() == 7 || is_scans_findings_entry(v[7])
-    && (v.size() == 8 || is_scans_findings_entry(v[8])
-    && (v.size() == 9 || is_scans_findings_entry(v[9])
-    && (v.size() == 10 || is_scans_findings_entry(v[10])
-    && (v.size() == 11 || is_scans_findings_entry(v[11])
-    && (v.size() == 12 || is_scans_findings_entry(v[12])
-    && (v.size() == 13 || is_scans_findings_entry(v[13])
-    && (v.size() == 14 || is_scans_findings_entry(v[14])
-    && v.size() == 15)))))))))))))));
-}
-
-function is_scans_morePhotos_entry(v) {
-  return v.keys().hasOnly("photoId photoKey".split(" "))
-    && v.values().join("").size() <= 128;
-}
-
-function is_scans_morePhotos(v) {
-  return v is list
-    && (v.size() == 0 || is_scans_morePhotos_entry(v[0])
-    && (v.size() == 1 || is_scans_morePhotos_entry(v[1])
-    && (v.size() == 2 || is_scans_morePhotos_entry(v[2])
-    && v.size() == 3)));
-}
-
-function is_scans(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId createdAt name text complete outlines judgeVersion reading verdict findings summary photoId photoKey morePhotos seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId createdAt name text complete outlines judgeVersion reading verdict findings summary photoId photoKey morePhotos".split(" ")) && v.edits.values().join("").size() <= 960)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.createdAt)
-    && (!("name" in v) || v.name is string && v.name.size() <= 120)
-    && v.text is string && v.text.size() <= 6000
-    && v.complete is bool
-    && (!("outlines" in v) || is_scans_outlines(v.outlines))
-    && (!("judgeVersion" in v) || v.judgeVersion is int)
-    && (!("reading" in v) || v.reading in ["complete","unsure","partial","foreign","none"])
-    && (v.verdict == null || v.verdict in ["friendly","caution","avoid"])
-    && is_scans_findings(v.findings)
-    && v.summary is string && v.summary.size() <= 600
-    && (!("photoId" in v) || is_marker_id(v.photoId))
-    && (!("photoKey" in v) || is_marker_id(v.photoKey))
-    && (!("morePhotos" in v) || is_scans_morePhotos(v.morePhotos))
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_meals(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId eatenAt type source items note photoId photoKey morePhotos seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId eatenAt type source items note photoId photoKey morePhotos".split(" ")) && v.edits.values().join("").size() <= 640)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.eatenAt)
-    && v.type in ["breakfast","lunch","dinner","snack"]
-    && v.source in ["photo","text","recipe"]
-    && is_favouriteMeals_items(v.items)
-    && (!("note" in v) || v.note is string && v.note.size() <= 500)
-    && (!("photoId" in v) || is_marker_id(v.photoId))
-    && (!("photoKey" in v) || is_marker_id(v.photoKey))
-    && (!("morePhotos" in v) || is_scans_morePhotos(v.morePhotos))
-    && (!("seq" in v) || v.seq is int);
-}
-
-function is_water(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId at ml seq".split(" "))
-    && is_marker_id(v.id)
-    && is_marker_date(v.date)
-    && is_marker_rev(v.rev)
-    && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId at ml".split(" ")) && v.edits.values().join("").size() <= 256)
-    && (!("importId" in v) || is_marker_id(v.importId))
-    && is_fasts_start(v.at)
-    && v.ml is int
     && (!("seq" in v) || v.seq is int);
 }

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { after, describe, test } from 'node:test';
-import { checkRecord, COLLECTION_NAMES, COLLECTIONS, withEdit } from '@demilune/core/records';
+import {
+  checkRecord,
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  contentOf,
+  deletionOf,
+  withEdit,
+} from '@demilune/core/records';
 import { aSampleOf } from '@demilune/core/testing';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import fc from 'fast-check';
@@ -28,7 +35,6 @@ const seed = (path, data) =>
 
 const aRecord = (fields, collection) =>
   aSampleOf(collection in COLLECTIONS ? collection : 'water', { id: randomUUID(), ...fields });
-const markerOf = ({ id, date, rev }) => ({ id, date, rev, deleted: true });
 
 const isAllowed = (attempt) =>
   attempt.then(
@@ -124,7 +130,7 @@ test('no role or paid flag fits in a record, a profile, a plan or a deletion mar
   ]) {
     for (const fields of [claim, { profile: claim }, { plan: claim }, { edits: claim }])
       assert.equal(await mayCreate(owner, 'changes', aRecord(fields, 'changes')), false);
-    assert.equal(await mayCreate(owner, 'changes', { ...markerOf(aRecord()), ...claim }), false);
+    assert.equal(await mayCreate(owner, 'changes', { ...deletionOf(aRecord()), ...claim }), false);
   }
 });
 
@@ -141,23 +147,37 @@ test('the server’s sync field cannot be set, changed or removed', async () => 
 test('a record keeps its id, and its deletion is final', async () => {
   const record = aRecord();
   assert.equal(await isAllowed(owner.doc(`users/${uid}/water/another`).set(record)), false);
-  assert.equal(await mayCreate(owner, 'water', markerOf(record)), true);
+  assert.equal(await mayCreate(owner, 'water', deletionOf(record)), true);
   assert.equal(await mayCreate(owner, 'water', record), false);
 });
 
-test('she can write a sound record of every kind, with all its fields, edited or not', async () => {
+/** A record with every field, every list at its longest, and all of it edited. */
+function theLargestRecord(collection) {
+  const record = aSampleOf(collection, { id: randomUUID(), importId: 'import' }, 1000);
+  const { id: _, ...edit } = contentOf(record);
+  edit.items &&= record.items.map((item) => ({ ...item, name: 'Another' }));
+  const edited = withEdit(collection, record, edit, { now: 0, nonce: 'testtest' });
+  return { ...edited, formerDates: ['2027-01-01'] };
+}
+
+test('she can write and delete the largest sound record of every kind', async () => {
   for (const name of COLLECTION_NAMES) {
-    const record = aRecord({}, name);
-    const edited = withEdit(name, record, { date: record.date }, { now: 0, nonce: 'testtest' });
+    const record = theLargestRecord(name);
     assert.ifError(checkRecord(name, record).error);
-    for (const copy of [record, edited]) assert(await mayCreate(owner, name, copy), name);
+    for (const copy of [record, deletionOf(record)])
+      assert(await mayCreate(owner, name, copy), name);
   }
 });
 
-test('a long list is refused, since the rules could not check all of it', async () => {
-  const meal = aSampleOf('meals', {}, 40);
-  meal.items[39] = { ...meal.items[39], name: 'x'.repeat(500_000) };
-  assert.equal(await mayCreate(owner, 'meals', meal), false);
+test('a long list is checked for its length and at both ends', async () => {
+  const meal = theLargestRecord('meals');
+  const junk = { ...meal.items[0], name: 'x'.repeat(500_000) };
+  for (const items of [
+    [...meal.items, meal.items[0]],
+    meal.items.with(0, junk),
+    meal.items.with(-1, junk),
+  ])
+    assert.equal(await mayCreate(owner, 'meals', { ...meal, items }), false);
 });
 
 /** A copy of `value` for each place in it, with `junk` in that place. */
@@ -172,7 +192,10 @@ test('no field at any depth takes a long text, bare or wrapped', async () => {
   const text = 'x'.repeat(100_000);
   const writes = COLLECTION_NAMES.flatMap((name) =>
     [text, { text }, { [text.slice(0, 1000)]: 1 }].flatMap((junk) =>
-      spoiltCopies(aRecord({}, name), junk).map((record) => ({ name, record })),
+      spoiltCopies(aSampleOf(name, { id: randomUUID() }, 1), junk).map((record) => ({
+        name,
+        record,
+      })),
     ),
   ).filter(({ record }) => record.id.length === 36);
   await fc.assert(
