@@ -9,5 +9,5 @@ export {
   useRecords,
 } from './records';
 export { createRetrier } from './sync/createRetrier';
-export { sendSettings, startSync, syncNow } from './sync/startSync';
+export { sendSettings, startSync, syncNow, withSyncPaused } from './sync/startSync';
 export { accountValue, deviceValue, loadDeviceValues } from './values';

@@ -15,6 +15,7 @@ export const log = {
   update: onOpenLog('update'),
   remove: onOpenLog('remove'),
   removeAll: onOpenLog('removeAll'),
+  discardImport: onOpenLog('discardImport'),
   restore: onOpenLog('restore'),
   read: onOpenLog('read'),
   collections: onOpenLog('collections'),

@@ -9,14 +9,13 @@ const unwatched = () => {};
 /**
  * Stores and undoes imports, each as a whole. The value `unfinished` names the import for as long as
  * only part of it may be in the log, so that the next start can take out what a kill left.
+ * An import is sent only once it is whole, so one that fails takes nothing from her other phones.
  */
-export function createImporter({ log, unfinished, keepPhoto }) {
+export function createImporter({ log, unfinished, keepPhoto, withSyncPaused }) {
   const queue = pLimit(1);
 
-  async function removeUnfinished(onProgress = unwatched) {
-    const interrupted = unfinished.get();
-    if (!interrupted) return null;
-    const summary = (await log.read('imports')).find(({ id }) => id === interrupted.id);
+  async function removeEverywhere(id, onProgress) {
+    const summary = (await log.read('imports')).find((each) => each.id === id);
     for (const [{ collection }, onPart] of withParts(
       summary?.added ?? [],
       ({ count }) => count,
@@ -27,6 +26,13 @@ export function createImporter({ log, unfinished, keepPhoto }) {
       await log.removeAll(collection, imported, asCounts(partOf(onPart, 0.4, 1)));
     }
     if (summary) await log.update('imports', summary, { undone: true });
+  }
+
+  async function removeUnfinished(onProgress = unwatched) {
+    const interrupted = unfinished.get();
+    if (!interrupted) return null;
+    if (interrupted.isUndo) await removeEverywhere(interrupted.id, onProgress);
+    else await log.discardImport(interrupted.id);
     await unfinished.set(null);
     return interrupted;
   }
@@ -56,21 +62,23 @@ export function createImporter({ log, unfinished, keepPhoto }) {
     return { damagedPhotos };
   }
 
+  async function addWhole(plan, onProgress) {
+    await unfinished.set({ id: plan.summary.id, isUndo: false });
+    try {
+      const outcome = await add(plan, onProgress);
+      await unfinished.set(null);
+      return outcome;
+    } catch (error) {
+      // If this fails too, as on a full phone, the next start or import tries again.
+      await removeUnfinished().catch(() => {});
+      throw error;
+    }
+  }
+
   return {
     /** Stores a plan of `planImport`. If that fails, or `onProgress` throws, none of it stays. */
     store: (plan, onProgress = unwatched) =>
-      queue(async () => {
-        await unfinished.set({ id: plan.summary.id, isUndo: false });
-        try {
-          const outcome = await add(plan, onProgress);
-          await unfinished.set(null);
-          return outcome;
-        } catch (error) {
-          // If this fails too, as on a full phone, the next start or import tries again.
-          await removeUnfinished().catch(() => {});
-          throw error;
-        }
-      }),
+      queue(() => withSyncPaused(() => addWhole(plan, onProgress))),
 
     undo: ({ id }, onProgress) =>
       queue(async () => {

@@ -69,6 +69,43 @@ it('leaves all or nothing after a kill at any write, and can then import in full
   expect(writes).toBeGreaterThan(10);
 });
 
+it.each(['stopped', 'killed'])(
+  'spares the same import on another phone when it is %s, whenever it syncs',
+  async (how) => {
+    const send = aServer();
+    const a = await aPhone({ send });
+    let b = await aPhone({ send });
+    await importerOn(a).run(FILES);
+    await a.sync.run();
+
+    if (how === 'killed') {
+      b.storage.writesLeft = 12;
+      await new Promise((resolve) => {
+        b.storage.onWrite = () => b.storage.writesLeft === 0 && resolve();
+        importerOn(b).run(FILES);
+      });
+      b = await b.restart();
+      expect(await b.log.countUnsent()).toBeGreaterThan(1);
+    } else {
+      const stopped = importerOn(b).run(FILES, async () => {
+        if ((await b.log.countUnsent()) < 2) return;
+        b.sync.run();
+        await new Promise(setImmediate);
+        throw new Error('stopped');
+      });
+      await expect(stopped).rejects.toThrow('stopped');
+    }
+    await b.sync.run();
+    await importerOn(b).recover();
+    await syncInTurn(b, a);
+
+    for (const phone of [a, b]) {
+      expect(await countsOn(phone)).toEqual(WHOLE);
+      expect((await phone.log.read('imports')).map(({ undone }) => undone)).toEqual([undefined]);
+    }
+  },
+);
+
 it('finishes an undo that was killed', async () => {
   const phone = await aPhone();
   const summary = await importerOn(phone).run(FILES);
@@ -89,7 +126,7 @@ it('takes an import out again when storage has reached a size that it cannot pas
   };
   const files = asPicked(keenYears(0.05, '2026-12-31'));
   await expect(importerOn(phone).run(files)).rejects.toMatchObject({ kind: 'storageFull' });
-  expect(await phone.log.read('imports')).toMatchObject([{ undone: true }]);
+  expect(await phone.log.read('imports')).toEqual([]);
   expect(await countsOn(await phone.restart())).toEqual(NOTHING);
 });
 

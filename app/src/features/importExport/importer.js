@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 import { reportUnexpected, showToast } from '@/shared/overlays';
-import { accountValue, keepPhoto, log } from '@/storage';
+import { accountValue, keepPhoto, log, withSyncPaused } from '@/storage';
 import { createImporter } from './createImporter';
 
 export const importer = createImporter({
   log,
   keepPhoto,
+  withSyncPaused,
   unfinished: accountValue('unfinishedImport'),
 });
 

@@ -1,4 +1,4 @@
-import { datesFiledUnder } from '@demilune/core/records';
+import { datesFiledUnder, deletionOf } from '@demilune/core/records';
 import { afterWriting, beforeWriting } from './catalogue.js';
 import { EMPTY_PARTITION, parsePartition, partitionText } from './partition.js';
 import { planWrites } from './planWrites.js';
@@ -85,6 +85,22 @@ export function createCollectionStore({ collection, catalogue: opened, disk, key
         partitionWrites(pruned),
         changeCatalogue(afterWriting(catalogue, final)),
       );
+      return changes;
+    },
+
+    /** Takes the entries that `isUnwanted` out of loaded `slots`, with no marker, and gives the changes. */
+    async discard(slots, isUnwanted) {
+      const [rest, changes] = [new Map(), []];
+      for (const [slot, entries] of asLoaded(slots)) {
+        const unwanted = [...entries.values()].filter(isUnwanted);
+        if (unwanted.length === 0) continue;
+        rest.set(slot, new Map([...entries].filter(([, entry]) => !isUnwanted(entry))));
+        for (const { record } of unwanted)
+          changes.push({ before: record, after: deletionOf(record) });
+      }
+      await disk.write(partitionWrites(rest));
+      for (const [slot, entries] of rest) partitions.set(slot, entries);
+      await this.reindex(rest.keys());
       return changes;
     },
 

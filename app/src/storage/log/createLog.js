@@ -20,12 +20,15 @@ export function createLog({ store, disk, keys, values, now, newId }) {
     (...given) =>
       queue(() => work(...given));
 
-  async function write(collection, records, { fromServer }) {
-    if (records.length === 0) return;
-    const changes = await store.write(collection, records, { fromServer });
+  function announce(collection, changes, { fromServer }) {
     if (changes.length === 0) return;
     // Each in a promise of its own, so that a listener's fault cannot make a save look failed.
     [...listeners].forEach(async (listener) => listener({ collection, changes, fromServer }));
+  }
+
+  async function write(collection, records, origin) {
+    if (records.length > 0)
+      announce(collection, await store.write(collection, records, origin), origin);
   }
 
   async function save(collection, records) {
@@ -64,6 +67,18 @@ export function createLog({ store, disk, keys, values, now, newId }) {
       const [unfinished] = await store.read([[collection, { mark: 'unfinished' }]]);
       const waiting = unfinished.filter((record) => photosOf(record).some(isIt));
       await save(collection, asStored(waiting.map((record) => withPhotoKeys(record, keyOf))));
+    }),
+
+    /**
+     * Takes out an import that was never sent. Another phone may have imported the same records,
+     * so this leaves no deletion markers, and spares whatever has come from the server.
+     */
+    discardImport: queued(async (id) => {
+      const isOfImport = (record) => [record.importId, record.id].includes(id);
+      for (const collection of store.names())
+        announce(collection, await store.discardUnsent(collection, isOfImport), {
+          fromServer: false,
+        });
     }),
 
     /** Takes in copies that the server holds, then moves the cursor on `from` the one sent. */

@@ -52,6 +52,12 @@ export async function openRecordStore({ disk, keys, texts, now, newId }) {
     return records.map(({ id }) => store.entryOf(id)?.record);
   }
 
+  async function discardUnsent(collection, isUnwanted) {
+    const store = await storeHolding(collection, []);
+    const slots = slotsIn(store.catalogue().unsent);
+    return store.discard(slots, ({ record, pending }) => pending && isUnwanted(record));
+  }
+
   async function countUnsent() {
     const wanted = [...stores.values()].map((store) => [
       store,
@@ -102,6 +108,7 @@ export async function openRecordStore({ disk, keys, texts, now, newId }) {
     read,
     write,
     find,
+    discardUnsent,
     countUnsent,
     damage,
   };

@@ -38,6 +38,7 @@ const inWritingOrder = (names) =>
  */
 export function createSync({ account: { uid, log, values }, photos, send, now }) {
   const oneAtATime = pLimit(1);
+  const betweenExchanges = pLimit(1);
   const outbox = createOutbox(log);
   const pacer = createPacer();
   const status = createStore(() => ({
@@ -121,14 +122,19 @@ export function createSync({ account: { uid, log, values }, photos, send, now })
     return outbox.next(pacer.bytes());
   }
 
+  const nextExchange = () =>
+    betweenExchanges(async () => {
+      // An import is stored between two exchanges, so this one was cut short and must not be sent.
+      const unfinished = values.get('unfinishedImport');
+      if (unfinished && !unfinished.isUndo) await log.discardImport(unfinished.id);
+      return exchange(await nextPush());
+    });
+
   async function catchUp() {
     outbox.retryOverQuota();
-    let push = await nextPush();
     let page;
-    do {
-      page = await exchange(push);
-      push = await nextPush();
-    } while (page.more || push.length > 0);
+    do page = await nextExchange();
+    while (page.more || (await nextPush()).length > 0);
     // The server uses this to tell a wrong clock from a long time offline, so roughly will do.
     if (Math.abs(page.serverTime - values.get('syncedAt')) > HOUR)
       await values.set('syncedAt', page.serverTime);
@@ -152,5 +158,5 @@ export function createSync({ account: { uid, log, values }, photos, send, now })
     status.setState(historyStatus(log));
   }
 
-  return { status, run, countUnsent, dismissLosses };
+  return { status, run, betweenExchanges, countUnsent, dismissLosses };
 }

@@ -71,4 +71,7 @@ export async function sendSettings() {
   await Promise.race([sent, syncNow()]).finally(unsubscribe);
 }
 
+/** Does `work` while no record is sent or fetched. */
+export const withSyncPaused = async (work) => currentAccount().sync.betweenExchanges(work);
+
 export const syncPhotosNow = () => retriers?.forPhotos.runNow();

@@ -48,7 +48,7 @@ export function useImport() {
 
   const store = () =>
     run('storing', async (onProgress) => {
-      // A plan serves once: after a stop or a failure, its ids are deleted ones.
+      // A plan serves once: after a stop or a failure, her log may no longer be as it was.
       setSteps([]);
       const outcome = await importer.store(step.plan, onProgress);
       setSteps([{ name: 'done', summary: step.plan.summary, ...outcome }]);

@@ -4,12 +4,17 @@ import { createImporter } from '../createImporter.js';
 import { readCollection } from '../readCollection.js';
 
 /** The importer of one of storage's test phones, with `run(pickedFiles)` for a whole import. */
-export function importerOn({ log, values, photos }) {
+export function importerOn({ log, values, photos, sync }) {
   const unfinished = {
     get: () => values.get('unfinishedImport'),
     set: (value) => values.set('unfinishedImport', value),
   };
-  const importer = createImporter({ log, unfinished, keepPhoto: photos.keep });
+  const importer = createImporter({
+    log,
+    unfinished,
+    keepPhoto: photos.keep,
+    withSyncPaused: sync.betweenExchanges,
+  });
   const readHeld = (collection, onProgress) => readCollection(log, collection, onProgress);
   return {
     ...importer,
