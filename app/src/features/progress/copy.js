@@ -2,6 +2,7 @@ export const progressCopy = {
   title: 'Progress',
   link: 'How it’s going, week by week',
   open: 'See your progress',
+  openGentle: 'See your meals and movement',
   trend: 'Trend',
   weighIns: 'Weigh-ins',
   restoring: 'Your history is still coming back to this phone, so these figures may change.',

@@ -31,7 +31,12 @@ export function TrendCard() {
           </Text>
         )}
       </Loaded>
-      <Button small kind="secondary" label={t('open')} onPress={() => navigate('Progress')} />
+      <Button
+        small
+        kind="secondary"
+        label={t(gentle ? 'openGentle' : 'open')}
+        onPress={() => navigate('Progress')}
+      />
     </Card>
   );
 }
