@@ -41,7 +41,7 @@ for (const platform of ['ios', 'android']) {
     );
     assert.ok(ours.some((path) => path.endsWith('app/src/App.js')));
     assert.deepEqual(
-      ours.filter((path) => /\/(dev|functions|testing)\/|\.web\.js$/.test(path)),
+      ours.filter((path) => /\/(dev|functions|testing|nutrition\/online)\/|\.web\.js$/.test(path)),
       [],
     );
 
