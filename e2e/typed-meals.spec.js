@@ -63,6 +63,9 @@ test('Ask AI reads what the table cannot, even late, and she keeps it as her own
   await withholdAnswer(page, 'analyzeMealText', () => app.button('Ask AI').click());
   await app.restart();
   await app.button(/^Your typed meal.*ready/).click();
+  await app.button('Don’t use these foods').click();
+  await expect(app.button('Add to my meal')).toBeHidden();
+  await app.button('Undo').click();
   await app.button('Add and keep in My foods').click();
   await app.button('Add food').click();
   await app.field(SEARCH).fill('half a chakapuli');

@@ -1,12 +1,10 @@
 import { withPhotoItems } from '@demilune/core/meals';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { discardAiRequest } from '@/features/ai';
 import { Photo } from '@/features/camera';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { IconButton } from '@/shared/components/IconButton';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
@@ -14,6 +12,7 @@ import { showUndo } from '@/shared/overlays';
 import { radius, space } from '@/shared/theme';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { kcalOf, namesOf } from '../wording';
+import { DeclineButton } from './DeclineButton';
 
 /** Offers the foods that the AI saw in a photo. The draft changes only by her choice. */
 export function FoundFoods({ request, draft, change }) {
@@ -37,8 +36,6 @@ export function FoundFoods({ request, draft, change }) {
     });
   }
 
-  const decline = () => showUndo(t('ai:discarded'), discardAiRequest(request));
-
   return (
     <Card glow="accent" style={styles.card}>
       <Row gap="gap" align="flex-start">
@@ -54,13 +51,7 @@ export function FoundFoods({ request, draft, change }) {
             </Text>
           )}
         </Stack>
-        <IconButton
-          plain
-          icon={X}
-          label={t('found.decline')}
-          onPress={decline}
-          style={styles.decline}
-        />
+        <DeclineButton request={request} />
       </Row>
       {draft.items.length === 0 ? (
         <Button small label={t('found.use')} onPress={add} />
@@ -83,6 +74,5 @@ export function FoundFoods({ request, draft, change }) {
 const styles = StyleSheet.create({
   card: { padding: space.gap },
   photo: { width: 56, height: 56, borderRadius: radius.sm },
-  decline: { margin: -space.sm },
   choice: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,20 +1,17 @@
 import { itemOfOwnFood } from '@demilune/core/meals';
 import { foodsToKeep } from '@demilune/core/meals/entry';
 import { mealTypeIn } from '@demilune/core/nutrition';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { closeAiRequest } from '@/features/ai';
 import { newId } from '@/services/ids';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { IconButton } from '@/shared/components/IconButton';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import { space } from '@/shared/theme';
 import { log } from '@/storage';
 import { useTextAnswers } from '../askAboutText';
+import { DeclineButton } from './DeclineButton';
 import { ItemLines } from './ItemLines';
 
 export const TextAnswers = ({ text, onPick }) =>
@@ -52,13 +49,7 @@ function TextAnswer({ request, onPick }) {
             {`“${input.text}”`}
           </Text>
         </Stack>
-        <IconButton
-          plain
-          icon={X}
-          label={t('found.decline')}
-          onPress={() => closeAiRequest(request)}
-          style={styles.decline}
-        />
+        <DeclineButton request={request} />
       </Row>
       <ItemLines items={answer.items} />
       <Stack gap="sm">
@@ -70,5 +61,3 @@ function TextAnswer({ request, onPick }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ decline: { margin: -space.sm } });
