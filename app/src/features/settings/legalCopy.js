@@ -20,7 +20,7 @@ export const legalCopy = {
       ],
       [
         'Where it lives',
-        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. A sign-in code reaches you through an email or text message service. Your app store takes any payment, so we never see your card.',
+        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. When your phone doesn’t know a food that you type, our server looks the words up, and keeps none of them. A sign-in code reaches you through an email or text message service. Your app store takes any payment, so we never see your card.',
       ],
       [
         'What goes to the AI',
