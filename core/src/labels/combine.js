@@ -1,11 +1,13 @@
 import { greatest } from 'd3-array';
 import { BREAK_KEY, GAP_KEY, sharedUnits, unitsOf } from './align.js';
+import { isSugar } from './findings.js';
 import { judgeLabel } from './judge.js';
 import { fitted, legibilityOf } from './print.js';
 import { GAP, UNSURE } from './tokens.js';
 
 // A list can name salt twice, so a word or two in common do not show that two photos meet.
 const MIN_SHARED_WORDS = 3;
+const STUMP_LENGTH = 7;
 const LETTERS_A_DOUBT_COSTS = 8;
 
 const textOf = (units) => units.map(({ text }) => text).join('');
@@ -27,8 +29,21 @@ const tidied = (text) =>
     .replace(new RegExp(`([^${GAP}])\\n(?!${GAP})`, 'g'), '$1 ')
     .trim();
 
+/** Where every row lacks only its start, a last gap stands for later rows that are out of sight. */
+const withLastRowEnded = (text) =>
+  text.includes(`\n${GAP}`) && !text.includes(`${GAP}\n`) && text.endsWith(` ${GAP}`)
+    ? `${text.slice(0, -2)}\n${GAP}`
+    : text;
+
+/** A sugar beside a gap may be the stump of another name: "fructose …" of "fructose syrup". */
+const mayBeAStump = (finding, text) =>
+  isSugar(finding) &&
+  finding.spans.every(([start, end]) =>
+    text.slice(Math.max(0, start - STUMP_LENGTH), end + STUMP_LENGTH).includes(GAP),
+  );
+
 function joinTexts(...texts) {
-  const [ours, theirs] = texts.map(unitsOf);
+  const [ours, theirs] = texts.map(withLastRowEnded).map(unitsOf);
   const shared = sharedUnits(ours, theirs);
   const words = shared.filter(([at]) => ours[at].key !== BREAK_KEY);
   const doMeet = words.length >= MIN_SHARED_WORDS;
@@ -56,12 +71,17 @@ export function combineReadings(first, second) {
     { text: fitted(tidied(`${first.text} ${GAP} ${second.text}`)), complete, from: 'both' },
   ].map((reading) => ({ reading, judged: judgeLabel(reading.text, reading) }));
 
-  const warnings = [ours, theirs]
-    .flatMap(({ judged }) => judged.findings)
-    .filter(({ risk }) => risk !== 'low');
-  const keepsWarnings = ({ judged }) =>
-    warnings.every(({ ingredient }) =>
-      judged.findings.some((one) => one.ingredient === ingredient),
+  const warnings = [ours, theirs].flatMap(({ reading, judged }) =>
+    judged.findings
+      .filter(({ risk }) => risk !== 'low')
+      .map((finding) => ({
+        name: finding.ingredient,
+        isFirm: !mayBeAStump(finding, reading.text),
+      })),
+  );
+  const keepsWarnings = (candidate) =>
+    warnings.every(({ name, isFirm }) =>
+      candidate.judged.findings.some((one) => one.ingredient === name || (!isFirm && isSugar(one))),
     );
   const safe = [ours, theirs, joined].filter(keepsWarnings);
   const whole = safe.find(({ judged }) => judged.reading === 'complete');

@@ -56,3 +56,8 @@ export const storedFinding = ({ ingredient, category, risk, reason, code }) => (
   reason,
   ...(code && { code }),
 });
+
+/** The sugar that would end an all-clear if each mention stood at its `otherPlace`, if any. */
+export const sugarThatWarnsAt = (placed, otherPlace) =>
+  !warningFrom(findingsFrom(placed)) &&
+  placed.find((mention) => isSugar(mention.substance) && mention[otherPlace] <= LEADING_PLACES);

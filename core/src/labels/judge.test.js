@@ -58,6 +58,10 @@ const TRAPS = [
   ['Whey, carbohydrate mix (dextrose, starch)', 'caution', ['Dextrose']],
   ['Olives, may contain stones, water, salt, sodium nitrite', 'caution', ['e250']],
   ['Tuna, product of Thailand, sugar', 'caution', ['Sugar']],
+  ['Peaches packed in heavy syrup', 'caution', ['Syrup']],
+  ['No sugar added ice cream (milk, cream, sucralose)', 'caution', ['e955']],
+  ['Cherries. May contain pits, sugar, water, salt', 'caution', ['Sugar']],
+  ['Oats. Nutrition: protein (g) 9, fat (g) 6, sugars (as sucrose) (g) 1', 'friendly', []],
   ['Cherries without stones in light syrup', 'caution', ['Syrup']],
   ['Oats, hazelnuts, may contain milk, soya lecithin', 'friendly', []],
   ['Pork, preservative (I.N.S. 250), colour E. 124', 'caution', ['e250', 'e124']],
@@ -253,8 +257,14 @@ test('no print around a list turns a warning into an all-clear', () => {
 test('no note inside a list hides what follows it', () => {
   const cues = [ASIDES, CLAIMS, MAKERS, NEGATIONS, TRACES].flatMap(readPhrases);
   for (const { words } of cues) {
-    for (const rest of ['sugar', 'no colours, honey', 'red 3', 'water, salt, E250']) {
-      const text = `Cherries, ${words.join(' ')} pits, ${rest}`;
+    for (const rest of [
+      ', sugar',
+      ' in syrup',
+      ', no colours, honey',
+      ', red 3',
+      ', water, salt, E250',
+    ]) {
+      const text = `Cherries, ${words.join(' ')} pits${rest}`;
       assert.notEqual(judgeLabel(text).verdict, 'friendly', text);
     }
   }

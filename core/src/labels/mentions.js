@@ -119,7 +119,10 @@ export function findMentions(tokens) {
     mentions.push(
       ...found.map((one) => ({ ...one, to, isGuess: isGuess || Boolean(one.isGuess) })),
     );
-    justNamed = isNamed || (justNamed && isSubtype(token));
+    justNamed =
+      isNamed ||
+      (justNamed && isSubtype(token)) ||
+      (Boolean(stated) && /^\D?\d\d/.test(token.stem));
     at = to;
   }
   return withoutEchoes(mentions);

@@ -3,6 +3,7 @@ import {
   depthChange,
   isAllergen,
   isPlainIngredient,
+  isStaple,
   isWeight,
   itemsOf,
   opensALine,
@@ -27,8 +28,8 @@ const NUTRIENTS = new Set(
 );
 const IN_AN_ALLERGEN = new Set(['seed', 'bean', 'dioxide', 'brazil', 'pine', 'solid']);
 const ENDS_A_NAME = new Set(['and', 'in', 'with']);
-const FEWEST_ROWS_IN_A_PANEL = 3;
-const FEWEST_TO_BE_A_LIST = 3;
+const MIN_ROWS_IN_A_PANEL = 3;
+const MIN_ITEMS_IN_A_LIST = 3;
 
 /** Whether token `at` is a nutrient with its amount, as in "Sugars 12 g". */
 export function isPanelRow(tokens, at) {
@@ -51,7 +52,7 @@ function isAllergenLine(tokens, at) {
 
 function cuesIn(tokens) {
   const rows = tokens.map((_, at) => isPanelRow(tokens, at));
-  const isPanel = rows.filter(Boolean).length >= FEWEST_ROWS_IN_A_PANEL;
+  const isPanel = rows.filter(Boolean).length >= MIN_ROWS_IN_A_PANEL;
   return tokens.map(({ stem, spelling }, at) => {
     if (rows[at] && (isPanel || spelling === 'sugars')) return { zone: 'aside' };
     const isNumbering = stem === 'no' && tokens[at + 1]?.kind === 'number';
@@ -74,27 +75,40 @@ function briefLength(tokens) {
   return end < 0 ? tokens.length : end;
 }
 
+/** No claim goes on like "No added hormone beef, water" or "No sugar added ice cream (milk, …". */
+const goesOnAsAList = (tokens) =>
+  tokens.some(({ stem }) => stem === 'water') ||
+  (tokens.some(({ mark }) => mark === 'open') && tokens.some(({ stem }) => isStaple(stem)));
+
 /**
  * How far a note reaches, as indexes of `tokens`: the list goes on at `end`, and from `doubtFrom`
- * the words could as well be ingredients, so they are set aside and no longer denied. So are those of a new line.
+ * the words could as well be ingredients, so they are unclear and no longer denied. So are
+ * those of a new line.
  */
 function reachOf(tokens, cue, isInList) {
   const nextLine = tokens.findIndex((_, at) => opensALine(tokens, at));
-  // "No added hormone beef (70%), water" opens a list, as no claim goes on so.
-  const opensAList =
-    tokens[0].stem === 'non' || (nextLine < 0 && tokens.some(({ stem }) => stem === 'water'));
+  const opensAList = tokens[0].stem === 'non' || (nextLine < 0 && goesOnAsAList(tokens));
   if (cue.isBrief && (isInList || opensAList)) return { end: briefLength(tokens) };
   if (!isInList && cue.zone === 'denied' && tokens[nextLine - 1]?.isLineEnd)
     return { end: nextLine - 1 };
 
   const later = itemsOf(tokens).filter(({ from }) => from > (cue.words?.length ?? 0) + 1);
   const isNoAllergen = ({ words }) => !words.some(isAllergen);
-  const ingredients = (cue.zone === 'denied' ? later : itemsOf(tokens)).filter(isPlainIngredient);
-  const enough = isInList && cue.zone !== 'denied' ? 1 : FEWEST_TO_BE_A_LIST;
+  const mayBeAPanelRow = ({ words }) =>
+    !isInList && cue.zone === 'aside' && words.some(({ stem }) => NUTRIENTS.has(stem));
+  const ingredients = (cue.zone === 'denied' ? later : itemsOf(tokens)).filter(
+    (item) => isPlainIngredient(item) && !mayBeAPanelRow(item),
+  );
+  const enough = isInList && cue.zone !== 'denied' ? 1 : MIN_ITEMS_IN_A_LIST;
   if (!cue.isClaim && ingredients.filter(isNoAllergen).length >= enough)
     return { end: Math.max(1, ingredients[0].from) };
 
-  return { end: tokens.length, doubtFrom: isInList ? later.find(isNoAllergen)?.from : undefined };
+  // "May contain pits in syrup" warns only of the pits.
+  const packedIn = tokens.findIndex(
+    ({ stem }, at) => at > cue.words?.length && ['in', 'with'].includes(stem),
+  );
+  const doubts = [later.find(isNoAllergen)?.from, packedIn].filter((at) => at > 0);
+  return { end: tokens.length, doubtFrom: isInList ? Math.min(...doubts) : Infinity };
 }
 
 /** Gives each token of a sentence its `zone`, taking all that is not in a note to be list. */
@@ -111,10 +125,12 @@ export function markNotes(tokens, isHeaded) {
     const note = untilBracketCloses(tokens.slice(start));
     const { end, doubtFrom } = reachOf(note, found[start], isInList);
     for (let at = 0, zone; at < end; at++) {
-      const isInDoubt = opensALine(note, at) || (at >= doubtFrom && note[at - 1].mark);
-      if (isInDoubt && zone === 'denied') zone = 'aside';
+      const isInDoubt =
+        opensALine(note, at) || at === doubtFrom || (at > doubtFrom && note[at - 1].mark);
+      if (isInDoubt && zone === 'denied') zone = 'unclear';
       if (zone !== 'denied') zone = found[start + at]?.zone ?? zone;
-      zones.push(zone);
+      // Inside a list, "made by" is no proof that an address follows.
+      zones.push(zone === 'address' && isInList ? 'aside' : zone);
     }
   }
   return tokens.map((token, at) => ({ ...token, zone: zones[at], opensNote: Boolean(found[at]) }));

@@ -32,6 +32,8 @@ const AROUND_A_SHADE = new Set([
 ]);
 const LONGEST_SHADE_RUN = 8;
 
+// Two letters for figures, or a last one that could as well be the 6 of the next additive.
+const HARD_TO_REPAIR = /[lisb].*[lisb]|[sb]$/;
 const DIGIT_FOR = { o: '0', l: '1', i: '1', s: '5', b: '8' };
 // A subtype such as "(ii)" may follow, often misread as other thin letters.
 const CODE = /^(e|ins|sin)?(\d{4}|[\dolisb]{3})([a-hj])?[ivlnr]{0,4}$/;
@@ -68,7 +70,9 @@ const unlisted = (code) => ({
   reason: 'An uncommon additive that we have no notes on. It is not among those we flag.',
 });
 
-const KINDRED_JOBS = { antioxidant: 'preservative' };
+// Numbered as a colour, but it has many jobs.
+const CHALK = 'e170';
+const KINDRED_JOBS = { antioxidant: 'preservative', 'flavour enhancer': 'sweetener' };
 const isSameJob = (a, b) => (KINDRED_JOBS[a] ?? a) === (KINDRED_JOBS[b] ?? b);
 
 /**
@@ -80,7 +84,7 @@ function isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter }) {
   if (hasSpareLetter && (isRepaired || substance.job === 'colour')) return true;
   if (isPrefixed || isSameJob(substance.job, job)) return false;
   if (!job) return isRepaired;
-  return isFlagged || [job, substance.job].includes('colour');
+  return isFlagged || (substance.code !== CHALK && [job, substance.job].includes('colour'));
 }
 
 /**
@@ -109,7 +113,7 @@ export function numberedAt(tokens, at, { isExpected, job }) {
   if (substance) {
     const hasSpareLetter = !substance.code.endsWith(letter);
     const isGuess =
-      /[lisb].*[lisb]/.test(figures) ||
+      HARD_TO_REPAIR.test(figures) ||
       isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter });
     return { substance, from, isGuess };
   }

@@ -1,3 +1,4 @@
+import { isSugar } from './findings.js';
 import { findMentions } from './mentions.js';
 import { nameAt } from './names.js';
 import { placeMentions } from './places.js';
@@ -14,15 +15,24 @@ function isGapInAName(tokens, at) {
   return before.length > 0 && nameAt([...before, ...words(at, at + 6)], 0)?.words.length > 1;
 }
 
+/** Other print may speak of sugar, but one that spells out an additive after the list means it. */
+function isInTheFood({ substance, from, to, isGuess }, tokens, listStart) {
+  if (isGuess || listStart < 0 || from < listStart) return false;
+  const isSpeltOut = !tokens.slice(from, to + 1).some(({ misspelt }) => misspelt);
+  const { zone } = tokens[from];
+  return zone === 'list' || (zone === 'aside' && isSpeltOut && !isSugar(substance));
+}
+
 /**
  * A pack's print as its `tokens`, the list's `heading`, the `gaps` that a reader marked, and all
- * `mentions` of a sugar or an additive. Those that are surely on the list are also `placed` on it.
+ * `mentions` of a sugar or an additive. Those that are surely in the food are also `placed`.
  */
 export function parseLabel(text) {
   const read = chooseReadings(tokenise(text));
   const { heading, tokens } = markZones(read.filter((_, at) => !isGapInAName(read, at)));
   const mentions = findMentions(tokens);
-  const certain = mentions.filter(({ from, isGuess }) => tokens[from].zone === 'list' && !isGuess);
+  const listStart = tokens.findIndex(({ zone }) => zone === 'list');
+  const certain = mentions.filter((mention) => isInTheFood(mention, tokens, listStart));
   const gaps = read.filter(({ mark }) => mark === 'gap');
   return { text, heading, tokens, gaps, mentions, placed: placeMentions(tokens, certain) };
 }

@@ -9,6 +9,12 @@ import { stemOf, stemsOf } from './vocabulary.js';
 const ABOUT_SUGAR_STEMS = stemsOf(ABOUT_SUGAR);
 const FOREIGN_SUGAR_STEMS = new Set(FOREIGN_SUGARS.map(stemOf));
 
+// As in "of which sugars (sucrose)".
+const glossesSugar = (tokens, at) =>
+  tokens
+    .slice(Math.max(0, at - 3), at)
+    .some(({ stem }, step, near) => stem === 'sugar' && near[step + 1]?.mark === 'open');
+
 const isPanelOrClaim = (tokens, at, { words }) =>
   tokens[at].stem === 'sugar' &&
   (tokens[at].spelling === 'sugars' ||
@@ -27,7 +33,11 @@ export function namesSetAside(tokens, mentions) {
     const { zone } = tokens[from];
     if (zone === 'list') return false;
     const item = items.findLast((one) => one.from <= from);
-    if (isPanelOrClaim(tokens, from, item)) return false;
+    if (
+      isPanelOrClaim(tokens, from, item) ||
+      (substance.name === 'Sucrose' && glossesSugar(tokens, from))
+    )
+      return false;
     if (!isPlainIngredient(item)) return zone !== 'address' && !isOnList(substance);
     // A sugar that stands alone may belong nearer the start than it does on the list.
     return !isOnList(substance) || (isSugar(substance) && zone !== 'foreign');

@@ -106,8 +106,8 @@ function goesOn(own, hasEnded) {
 /**
  * Finds the ingredient list among a pack's print. Gives its `heading`, if it has one, and the
  * tokens, each with a `zone`: 'list'; 'denied' for claims and traces, which are not in the food;
- * 'address'; 'foreign' for the list in another language; or 'aside' for all other print. The first
- * token under any heading has it as its `heading`.
+ * 'unclear' where those may have ended; 'address'; 'foreign' for the list in another language; or
+ * 'aside' for all other print. The first token under any heading has it as its `heading`.
  */
 export function markZones(allTokens) {
   const sentences = sentencesOf(allTokens);

@@ -47,7 +47,7 @@ export const NOT_DENIALS = `no/not more/less than | not from/exceeding | no salt
 
 /** Words that open the name and address of a maker. */
 export const MAKERS = `manufactured/distributed/packed/packaged/produced/marketed/imported/made/bottled/mfd/mfg/mktd/dist by/for
-  | made/packed/produced/manufactured in | product/produce of | www | tel | customer | consumer`;
+  | product/produce of | www | tel | customer | consumer`;
 
 /** Words that show a name or an address, wherever they stand in it. */
 export const ADDRESS_WORDS =
@@ -58,7 +58,8 @@ export const ASIDES = `allergy | allergen | for allergen | nutrition | nutrition
   | supplement fact | typical value | per serving/serve | serving size/per/suggestion | daily value/intake
   | total fat/sugar/carbohydrate | of which | saturated/trans fat | saturates | calories | kcal | kj
   | naturally occurring | store | storage | keep | once opened | refrigerate | best before/by | use by
-  | net wt/weight | suitable for | warning | caution | direction | instruction | shake well | question or comment`;
+  | net wt/weight | suitable for | warning | caution | direction | instruction | shake well
+  | made/produced/manufactured in | question or comment`;
 
 /** Beside "sugar", these make it a claim or a row of a nutrition panel. */
 export const ABOUT_SUGAR = `low | lower | less | reduced | total | added | amount | source | content | gram
