@@ -143,14 +143,16 @@ describe('an open fast', () => {
   });
 
   it('aims at 14 hours from its start if it meets an eased day', () => {
-    const targetWith = (period, { stamp = TUESDAY, cycleAdjust = true } = {}) =>
-      dayAt(stamp, { fasts, periods: [period], plan: { cycleAdjust } }).fasting.targetHours;
+    const targetWith = (period, { stamp = TUESDAY, ...plan } = {}) =>
+      dayAt(stamp, { fasts, periods: [period], plan: { cycleAdjust: true, ...plan } }).fasting
+        .targetHours;
     const dueOnFriday = aPeriod('2026-12-18', '2026-12-22');
     assert.equal(targetWith(aPeriod('2027-01-12')), 14);
     assert.equal(targetWith(aPeriod('2027-01-07', '2027-01-11')), 14);
     assert.equal(targetWith(aPeriod('2027-01-12'), { cycleAdjust: false }), 16);
     assert.equal(targetWith(dueOnFriday, { stamp: '2027-01-11T23:59:00+01:00' }), 14);
-    assert.equal(targetWith(dueOnFriday), 14);
+    for (const type of ['16:8', '14:10', '5:2'])
+      assert.equal(targetWith(dueOnFriday, { type }), 14);
   });
 });
 

@@ -12,12 +12,12 @@ export const goalOf = (fast, targetHours = fast.targetHours) => ({
 
 /**
  * The same, but 14 hours for a fast that starts on an eased day or would run into one. That holds
- * from its start, so the end that she sees at bedtime is still the end in the morning.
+ * from its start and through a change of plan, so the end that she has seen stays the end.
  */
 export function easedGoalOf(schedule, fast) {
   const stored = goalOf(fast);
   const dates = datesBetween(dateOf(instantOf(fast.start)), dateOf(stored.targetAt - 1));
-  const isEased = dates.some((date) => schedule.on(date).eased);
+  const isEased = dates.some(schedule.easingOn);
   return isEased ? goalOf(fast, Math.min(fast.targetHours, EASED_HOURS)) : stored;
 }
 

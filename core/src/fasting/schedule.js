@@ -60,7 +60,8 @@ function memoizeByDate(compute) {
 /**
  * Her settings, weights and periods read once, for the rest of core to ask about any date:
  * `{ profile, plan, exceptions, spans }`, with `on(date)`, which gives a day as `comingDays` does,
- * and `windowsNear(date)`, the windows from the day before it to the day after.
+ * `windowsNear(date)`, the windows from the day before it to the day after, and `easingOn(date)`,
+ * the day's `easedBy` even on a plan that has nothing to ease.
  */
 export function scheduleOf({ changes, weights, periods }, settings = currentSettings(changes)) {
   const { profile } = settings;
@@ -82,7 +83,9 @@ export function scheduleOf({ changes, weights, periods }, settings = currentSett
   const windowsNear = memoizeByDate((date) =>
     windowsBetween({ on }, addDays(date, -1), addDays(date, 1)),
   );
-  return { ...settings, spans, on, windowsNear };
+  const easingOn = (date) =>
+    easingOf({ ...settings, spans }, settings.exceptions[date] ?? {}, date);
+  return { ...settings, spans, on, windowsNear, easingOn };
 }
 
 export const isBeforeJoining = (changes, date) => changes.every((change) => date < change.date);
@@ -97,10 +100,11 @@ export function scheduleAsOf(input, date) {
   return scheduleOf(input, { ...settings, exceptions });
 }
 
-/** A schedule's `{ on }` in which each day before today has the settings that it had. */
+/** A schedule's `{ on, easingOn }` in which each day before today has the settings that it had. */
 export function livedSchedule(input) {
   const today = dateOf(input.now);
-  return { on: (date) => (date < today ? scheduleAsOf(input, date) : scheduleOf(input)).on(date) };
+  const asOf = (date) => (date < today ? scheduleAsOf(input, date) : scheduleOf(input));
+  return { on: (date) => asOf(date).on(date), easingOn: (date) => asOf(date).easingOn(date) };
 }
 
 /** Her periods with the running one ended after her usual length, or today if that has passed. */
