@@ -1,3 +1,4 @@
+import { DAY, instantOf } from '@demilune/core/dates';
 import { isBegun, isDraftFor, newDraft } from '@demilune/core/meals';
 import { newId } from '@/services/ids';
 import { reportUnexpected } from '@/shared/overlays';
@@ -6,9 +7,15 @@ import { accountValue } from '@/storage';
 // Her latest unfinished meal, with any that she left before it as its `earlier`.
 const kept = accountValue('mealDraft');
 
+// The server drops an upload that no record shows after 30 days, so an old draft's is sent again.
+const withoutStaleKey = (draft) =>
+  instantOf(draft.eatenAt) < Date.now() - 7 * DAY ? { ...draft, photoKey: undefined } : draft;
+
 function draftsOtherThan({ id }) {
   const { earlier = [], ...latest } = kept.get() ?? { items: [] };
-  return [latest, ...earlier].filter((draft) => draft.id !== id && isBegun(draft));
+  return [latest, ...earlier]
+    .filter((draft) => draft.id !== id && isBegun(draft))
+    .map(withoutStaleKey);
 }
 
 // The screen has its own copy, so a failure here loses nothing yet, and saving the meal will tell.

@@ -1,0 +1,16 @@
+import { DAY, stampOf } from '@demilune/core/dates';
+import { closeLog, openLog } from '@/storage';
+import { draftToWorkOn, freshDraft, keepDraft } from './keptDraft';
+
+afterEach(closeLog);
+
+test.each([
+  [1, 'lunch'],
+  [40, undefined],
+])('a draft from %i days ago keeps its photo, with the key %s', async (days, photoKey) => {
+  await openLog(`member-${days}`);
+  const eatenAt = stampOf(Date.now() - days * DAY);
+  const draft = { ...freshDraft(), eatenAt, photoId: 'lunch', photoKey: 'lunch' };
+  await keepDraft(draft);
+  expect(draftToWorkOn()).toEqual({ ...draft, photoKey });
+});
