@@ -17,10 +17,6 @@ jest.mock('@/services/functions', () => ({ callFunction: jest.fn() }));
 jest.mock('@/services/timeZone');
 jest.mock('@/services/auth/credentials', () => ({ forgetCredentials: jest.fn() }));
 jest.mock('react-native-passkeys', () => ({ isSupported: () => false }));
-jest.mock('react-native-android-widget', () => ({
-  registerWidgetTaskHandler: jest.fn(),
-  requestWidgetUpdate: jest.fn(),
-}));
 
 const ACCOUNT_CALLS = ['membership', 'syncLogs'];
 

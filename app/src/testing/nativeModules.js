@@ -1,4 +1,5 @@
 // No phone runs under Jest, so each native module is replaced, by its own mock where it has one.
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -21,6 +22,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-widgets', () => require('@/features/widgets/testing/widgetKit'));
+NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1 },

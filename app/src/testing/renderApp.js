@@ -43,9 +43,9 @@ export async function openMembersLog(member) {
   useSession.setState({ status: 'open', uid: 'member' });
 }
 
-/** Draws the whole app for that member, as a phone would, and waits for Home. */
+/** Draws the whole app for that member, as a phone would, and waits for Home's last row. */
 export async function renderApp(member) {
   await openMembersLog(member);
   render(<App />);
-  await screen.findByRole('button', { name: 'Quick add' });
+  await screen.findByRole('button', { name: /^Progress/ });
 }
