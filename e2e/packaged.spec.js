@@ -111,11 +111,11 @@ test('a scan is logged within its use, and its verdict follows the food', async 
   await expect(app.text('2 of 3 free AI uses')).toBeVisible();
   await app.choosePhoto('label-plain-yoghurt.jpg');
   await app.button('Compare').click(READ);
-  await page.getByRole('checkbox', { name: /^Rolled oats/ }).click();
+  await page.getByRole('checkbox', { name: /^Almond granola/ }).click();
   await app.button(/^Add figures for Pasteurised/).click();
   await app.field('Name').fill('Plain yoghurt', READ);
   await app.button('Only save to My foods').click();
-  await expect(page.getByRole('group', { name: /^Figures for Rolled/ })).toContainText('452 kcal');
+  await expect(page.getByRole('group', { name: /^Figures for Almond/ })).toContainText('452 kcal');
   await expect(page.getByRole('group', { name: /^Figures for Past/ })).toContainText('96 kcal');
 
   await app.restart();

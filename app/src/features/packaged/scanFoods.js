@@ -14,8 +14,8 @@ export function useScanFood() {
   const navigation = useNavigation();
 
   function addFigures(scan) {
-    const { id, name, verdict } = scan;
-    navigation.push('Pack', { scan: { id, name, verdict, photos: photosOf(scan) } });
+    const { id, date, name, verdict } = scan;
+    navigation.push('Pack', { scan: { id, date, name, verdict, photos: photosOf(scan) } });
   }
 
   async function logScan(scan) {
@@ -31,4 +31,10 @@ export function useScanFood() {
 export async function updateFoodVerdict(scan) {
   const food = foodOfScan(await log.read('ownFoods'), scan);
   if (food) await log.update('ownFoods', food, { verdict: scan.verdict ?? undefined });
+}
+
+/** Gives a scan that she has not named the name of its food. */
+export async function nameScanAfter(food, { id, date }) {
+  const scan = (await log.read('scans', { from: date, to: date })).find((each) => each.id === id);
+  if (scan && !scan.name) await log.update('scans', scan, { name: food.name });
 }

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { saveOwnFood, useShowsKcal } from '@/features/meals';
 import { newId } from '@/services/ids';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
+import { nameScanAfter } from '../scanFoods';
 
 /**
  * The form for a pack's food, checked against its `panel` if one was read. `fill(panel)` puts a new
@@ -27,6 +28,7 @@ export function usePackForm({ panel, scan, barcode }) {
         { id, opened: saved.current.food },
       );
       saved.current = { food, isCurrent: true };
+      if (scan) await nameScanAfter(food, scan);
     },
   });
 
