@@ -11,6 +11,10 @@ import { storeMembersLog } from '@/testing/renderApp';
 import { deleteAccount, restoreSession, useSession } from './session';
 
 jest.mock('react-native-passkeys', () => ({ isSupported: () => true, get: jest.fn() }));
+jest.mock('react-native-android-widget', () => ({
+  ...jest.requireActual('react-native-android-widget'),
+  requestWidgetUpdate: async () => {},
+}));
 jest.mock('@/services/functions', () => ({ callFunction: jest.fn() }));
 // Its timer never ends, and would keep Jest running.
 jest.mock('@/services/timeZone');
