@@ -82,7 +82,8 @@ function hiddenRows(list, side) {
   );
   const isCovered = (row) => surfaceBeyond(list, row, side, NEXT_NAME) !== 'paper';
   if (signs.length <= MIN_SHARE_OF_SIGNS * full.length) return [];
-  return rows.length < ROWS_TO_SHOW_A_MARGIN || full.some(isCovered) ? full : [];
+  const showsNoMargin = side === END && rows.length < ROWS_TO_SHOW_A_MARGIN;
+  return showsNoMargin || full.some(isCovered) ? full : [];
 }
 
 /** The list on its `picture`, with the width of a `letter` and the `pitch` of its rows. */
