@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { anOnboarding } from '@demilune/core/testing';
 import { markAsDeleted } from '@demilune/functions/src/accounts/deletion.js';
 import { firebasePorts } from '@demilune/functions/src/platform/firebasePorts.js';
-import { askStandIns } from '../dev/askStandIns.js';
+import { callStandIns } from '../dev/callStandIns.js';
 import { loopbackSignIn } from '../dev/signIn/loopbackSignIn.js';
 import { driveApp, expect, test } from './support/app.js';
 
@@ -14,7 +14,7 @@ const holdsNothingOf = ({ page }, uid) =>
   expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(uid);
 
 const messagesTo = async (recipient) =>
-  (await askStandIns('GET', '/sign-in/inbox')).filter(({ to }) => to.startsWith(recipient));
+  (await callStandIns('GET', '/sign-in/inbox')).filter(({ to }) => to.startsWith(recipient));
 
 async function askForCode(app, field, typed) {
   await app.field(field).fill(typed);
@@ -96,7 +96,7 @@ test('a phone code signs her in', async ({ app, page }) => {
 });
 
 test('the provider opens the account that has her address', async ({ app, page }) => {
-  await askStandIns('POST', '/logins', {
+  await callStandIns('POST', '/logins', {
     email: app.email,
     records: { changes: [anOnboarding()] },
   });

@@ -1,7 +1,7 @@
 import { DAY } from '@demilune/core/dates';
 import { fireStoreEvent, setStore } from '../dev/fakeBilling/askStore.js';
 import { storeBilling } from '../dev/fakeBilling/storeBilling.js';
-import { askStandIns } from '../dev/askStandIns.js';
+import { callStandIns } from '../dev/callStandIns.js';
 import { spendUsesElsewhere, useUpAllowance } from './support/allowance.js';
 import { expect, test } from './support/app.js';
 
@@ -113,7 +113,7 @@ test('each way that a purchase can end is explained, and Restore finds only her 
   await app.button('Restore').click();
   await expect(app.text('We found no current membership')).toBeVisible();
 
-  const other = await askStandIns('POST', '/logins', { email: `b${app.email}`, subscriber: true });
+  const other = await callStandIns('POST', '/logins', { email: `b${app.email}`, subscriber: true });
   await setStore(app.uid, { shopper: other.uid });
   await app.button('Restore').click();
   await expect(app.text('belongs to another Demilune account')).toBeVisible();

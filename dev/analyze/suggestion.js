@@ -6,7 +6,7 @@ import {
   moveTitle,
   planSuggestion,
   usualMeals,
-  wordPicks,
+  describePicks,
 } from '@demilune/core/suggestion';
 import { z } from 'zod';
 import { readDayInput } from './dayInput.js';
@@ -26,7 +26,7 @@ export function analyze(given) {
     workoutLogs: input.workoutLogs.filter(({ date }) => from <= date && date <= today),
   };
   const picks = planSuggestion(input, { habits });
-  const { mealTip, exerciseTip } = wordPicks(picks);
+  const { mealTip, exerciseTip } = describePicks(picks);
   return {
     mealTip: `${picks.meal.dish.title}. ${mealTip}`,
     exerciseTip: `${moveTitle(picks.move)}, ${picks.move.minutes} min. ${exerciseTip}`,

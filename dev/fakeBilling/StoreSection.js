@@ -26,7 +26,7 @@ export function StoreSection({ uid }) {
 
   async function fire(event) {
     show(await fireStoreEvent(uid, event));
-    // The app would hear of it on coming back from the store, and the panel never leaves the app.
+    // The app refreshes on returning from the store, but the panel never leaves the app.
     await refreshMembership();
   }
 

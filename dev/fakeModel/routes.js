@@ -30,7 +30,7 @@ export const modelRoutes = () =>
     switches.modelCalls += 1;
     if (mode === 'invalidOnce') switches.model = 'working';
 
-    // Slow means silent: the client has to give up by itself.
+    // A slow model never answers, so that the client's own timeout is tested.
     if (mode === 'slow') return;
     if (mode === 'failing') return response.status(503).json({ error: { message: 'Overloaded' } });
     if (mode === 'invalid' || mode === 'invalidOnce')

@@ -11,12 +11,12 @@ const CYCLE_LENGTHS = [29, 27, 28, 30];
 const START_KG = 62;
 const LOST_KG = 2.1;
 
-/** The same unevenness on every run, from -1 to 1. */
+/** Deterministic noise, from -1 to 1. */
 const wobble = (seed) => Math.sin(seed * 12.9898);
 const tenths = (value) => Math.round(value * 10) / 10;
 
 /** Her records by collection, for the `days` up to `now`. */
-export function believableHistory({ days, now, profile, plan }) {
+export function sampleHistory({ days, now, profile, plan }) {
   const today = dateOf(now);
   const firstDay = addDays(today, -days);
   const onboarding = anOnboarding({

@@ -3,7 +3,7 @@ import { DAY, stampOf } from '@demilune/core/dates';
 import { firebasePorts } from '@demilune/functions/src/platform/firebasePorts.js';
 import { Router } from 'express';
 import { createMember } from './createMember.js';
-import { believableHistory } from './history.js';
+import { sampleHistory } from './history.js';
 
 const PERSONAS = {
   free: { email: 'free@example.com', days: 3 },
@@ -23,7 +23,7 @@ export function loginRoutes() {
 
   async function accountOf({ email, days, subscriber }) {
     const { users } = await firebase.auth.getUsers([{ email }]);
-    const records = believableHistory({ days, now: firebase.now() });
+    const records = sampleHistory({ days, now: firebase.now() });
     if (subscriber) records.scans = sampleScans(firebase.now());
     return users[0]?.uid ?? createMember({ email, records, subscriber }, firebase);
   }

@@ -2,7 +2,7 @@ import { signInWithToken } from '@/features/account';
 import { Button } from '@/shared/components/Button';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Stack } from '@/shared/components/Stack';
-import { askStandIns } from '../askStandIns.js';
+import { callStandIns } from '../callStandIns.js';
 
 const LOGINS = {
   'New member': '/logins',
@@ -12,7 +12,7 @@ const LOGINS = {
 
 export function LoginSection({ onSignedIn }) {
   async function signIn(path) {
-    const { token } = await askStandIns('POST', path, {});
+    const { token } = await callStandIns('POST', path, {});
     await signInWithToken(token);
     onSignedIn();
   }

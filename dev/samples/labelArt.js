@@ -1,6 +1,9 @@
 const escaped = (text) => text.replaceAll('&', '&amp;');
 
-/** The back of a pack on a shop shelf. `offset` slides it sideways, out of the frame, and the rows of the list that are `blurred` cannot be read. The heading is row -1. */
+/**
+ * The back of a pack on a shop shelf. `offset` slides it sideways, out of the frame, and the rows
+ * of the list that are `blurred` cannot be read. The heading is row -1.
+ */
 export function labelArt({
   brand,
   product,

@@ -23,7 +23,8 @@ export async function runWithBackend(command, { dataFolder, emulatorFlags, stdou
       // A second signal would make the CLI quit without stopping the Firestore emulator.
       cleanup: false,
       env: {
-        // The CLI hands its script to a shell, so the words travel apart from it, unquoted.
+        // The CLI runs its script in a shell, so the arguments go by the environment and need no
+        // quoting.
         DEMILUNE_COMMAND: JSON.stringify(command),
         DEMILUNE_DATA: dataFolder,
         EXPO_NO_TELEMETRY: '1',

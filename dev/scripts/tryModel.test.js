@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { STAND_INS_URL } from '../addresses.js';
-import { askStandIns } from '../askStandIns.js';
+import { callStandIns } from '../callStandIns.js';
 import { tryModel } from './tryModel.js';
 
 async function lineFor(model, path = 'model') {
   const account = randomUUID();
-  await askStandIns('PUT', `/switches/${account}`, { model });
+  await callStandIns('PUT', `/switches/${account}`, { model });
   return tryModel({ AI_BASE_URL: `${STAND_INS_URL}/${path}/${account}`, AI_MODEL: 'seer' });
 }
 

@@ -5,7 +5,7 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { HOST, PORTS } from '../addresses.js';
 
-const KEPT = 200;
+const MAX_MESSAGES = 200;
 
 /** Starts a mail server that delivers nothing. Gives the list of what it is sent, newest first. */
 export async function openInbox() {
@@ -17,7 +17,7 @@ export async function openInbox() {
     messages.unshift(
       ...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, receivedAt })),
     );
-    messages.splice(KEPT);
+    messages.splice(MAX_MESSAGES);
   }
 
   const smtp = new SMTPServer({

@@ -49,11 +49,11 @@ export function providerRoutes() {
   function exchange({ body: { code, code_verifier = '', client_id, redirect_uri } }, response) {
     const grant = grants.get(code);
     grants.delete(code);
-    const isHers =
+    const isValidGrant =
       grant?.code_challenge === sha256(code_verifier) &&
       grant.client_id === client_id &&
       grant.redirect_uri === redirect_uri;
-    if (!isHers) return response.status(400).json({ error: 'invalid_grant' });
+    if (!isValidGrant) return response.status(400).json({ error: 'invalid_grant' });
     response.json({
       token_type: 'Bearer',
       access_token: randomUUID(),

@@ -1,6 +1,6 @@
 import { clockOf } from '@demilune/core/dates';
 import { useState } from 'react';
-import { comingMessages } from '@/features/reminders';
+import { upcomingNotifications } from '@/features/reminders';
 import { facesFrom } from '@/features/widgets';
 import { ListCard, ListRow } from '@/shared/components/ListRow';
 import { SectionTitle } from '@/shared/components/SectionTitle';
@@ -25,7 +25,7 @@ function Group({ title, children }) {
 export function WidgetSection() {
   const [openedAt] = useState(Date.now);
   const [{ face }, ...turns] = facesFrom(deviceValue('widgetSnapshot').use(), openedAt);
-  const messages = useToday() ? comingMessages(todayInput()) : [];
+  const messages = useToday() ? upcomingNotifications(todayInput()) : [];
   return (
     <>
       <Group title="Widget">

@@ -4,8 +4,8 @@ import { addDays, dateOf } from '@demilune/core/dates';
 import { anOnboarding } from '@demilune/core/testing';
 import { firebasePorts } from '@demilune/functions/src/platform/firebasePorts.js';
 import { test as base, expect } from '@playwright/test';
-import { askStandIns } from '../../dev/askStandIns.js';
-import { believableHistory } from '../../dev/logins/history.js';
+import { callStandIns } from '../../dev/callStandIns.js';
+import { sampleHistory } from '../../dev/logins/history.js';
 import { takeShot } from './shots.js';
 import { paceTaps } from './taps.js';
 
@@ -24,7 +24,7 @@ function recordsOf({
 }) {
   const onboarding = anOnboarding({ date: addDays(dateOf(at), -1), profile, plan });
   const all = historyDays
-    ? believableHistory({ days: historyDays, now: at, profile, plan })
+    ? sampleHistory({ days: historyDays, now: at, profile, plan })
     : { changes: onboarded ? [onboarding] : [] };
   for (const [collection, list] of Object.entries(records)) (all[collection] ??= []).push(...list);
   return all;
@@ -49,7 +49,7 @@ export function driveApp(page) {
         subscriber: member.subscriber,
       };
       const [{ uid, token }] = await Promise.all([
-        askStandIns('POST', '/logins', account),
+        callStandIns('POST', '/logins', account),
         page.goto('/'),
       ]);
       await app.signInAs(uid, token);
@@ -91,8 +91,8 @@ export function driveApp(page) {
       await chooser.setFiles(typeof file === 'string' ? resolve(SAMPLES, file) : file);
     },
 
-    switches: () => askStandIns('GET', `/switches/${app.uid}`),
-    setSwitches: (switches) => askStandIns('PUT', `/switches/${app.uid}`, switches),
+    switches: () => callStandIns('GET', `/switches/${app.uid}`),
+    setSwitches: (switches) => callStandIns('PUT', `/switches/${app.uid}`, switches),
 
     async serverRecords(collection) {
       const { docs } = await firebasePorts().db.collection(`users/${app.uid}/${collection}`).get();

@@ -5,9 +5,9 @@
 import { MINUTE } from '../dates/index.js';
 
 const PHOTOS_PER_SCAN = 3;
-const COVERED_FOR = 10 * MINUTE;
+const SCAN_COVER_MS = 10 * MINUTE;
 
-export const recentScans = (scans, now) => scans.filter(({ at }) => now - at <= COVERED_FOR);
+export const recentScans = (scans, now) => scans.filter(({ at }) => now - at <= SCAN_COVER_MS);
 
 export const withPhotosAdded = (scans, id, photos) =>
   scans.map((scan) => (scan.id === id ? { ...scan, photos: scan.photos + photos } : scan));
@@ -19,5 +19,5 @@ export const coveredScans = ({ scans, pending }) =>
     .map(({ id, at, photos }) => ({
       id,
       photosLeft: PHOTOS_PER_SCAN - photos,
-      until: at + COVERED_FOR,
+      until: at + SCAN_COVER_MS,
     }));

@@ -10,15 +10,15 @@ import { allowanceOf, dailyLimit } from './allowance.js';
 import { coveredScans, recentScans, withPhotosAdded } from './scans.js';
 import { dateIn, endOfDateIn } from './zones.js';
 
-const DAILY_GIVE_BACKS = 5;
+const MAX_DAILY_REFUNDS = 5;
 // The day on which the clocks go forward.
-const SHORTEST_DAY = 23 * HOUR;
+const SHORTEST_DAY_MS = 23 * HOUR;
 /** A call is given 17 s, so one still pending after this long died with its server. */
-export const ABANDONED_AFTER = 30_000;
+export const ABANDONED_AFTER_MS = 30_000;
 
 /**
- * Her zone is heard only once the stored day has ended. Even then no date comes twice and no day is
- * cut short, so a change of zone earns nothing.
+ * A new zone applies only once the stored day has ended. No date comes twice and no day is cut
+ * short, so changing zone earns no extra uses.
  */
 function nextDay(stored, { now, zone }) {
   const today = dateIn(zone, now);
@@ -27,7 +27,7 @@ function nextDay(stored, { now, zone }) {
   return {
     date,
     zone,
-    resetsAt: Math.max(endOfDateIn(zone, date), stored ? stored.resetsAt + SHORTEST_DAY : 0),
+    resetsAt: Math.max(endOfDateIn(zone, date), stored ? stored.resetsAt + SHORTEST_DAY_MS : 0),
     count: 0,
     givenBack: 0,
     freeSuggestionUsed: false,
@@ -35,12 +35,12 @@ function nextDay(stored, { now, zone }) {
   };
 }
 
-/** The tally in force at `now`, with the calls that died given back. */
+/** The usage at `now`, with abandoned calls refunded. */
 export function usageAt(stored, { now, zone }) {
   const day = stored && now < stored.resetsAt ? stored : nextDay(stored, { now, zone });
   const usage = { pending: {}, ...day, scans: recentScans(stored?.scans ?? [], now) };
   return Object.entries(usage.pending)
-    .filter(([, { at }]) => now - at > ABANDONED_AFTER)
+    .filter(([, { at }]) => now - at > ABANDONED_AFTER_MS)
     .reduce((rest, [key, { at }]) => withoutUse(rest, { key, at }), usage);
 }
 
@@ -74,12 +74,12 @@ const REFUNDS = {
   freeSuggestion: () => ({ freeSuggestionUsed: false }),
 };
 
-/** Forgets a request that came to nothing, and gives its charge back while the day allows. */
+/** Removes a failed request, and refunds its charge up to the daily limit on refunds. */
 export function withoutUse(usage, { key, at }) {
   const { [key]: failed, ...pending } = usage.pending;
-  // It has been given back already, and a repeat may have taken its place.
+  // It was refunded already, and a repeat may have taken its key.
   if (failed?.at !== at) return usage;
-  if (!failed.charge || usage.givenBack >= DAILY_GIVE_BACKS) return { ...usage, pending };
+  if (!failed.charge || usage.givenBack >= MAX_DAILY_REFUNDS) return { ...usage, pending };
 
   const refund = REFUNDS[failed.charge](usage, { ...failed, key });
   return { ...usage, ...refund, pending, givenBack: usage.givenBack + 1 };

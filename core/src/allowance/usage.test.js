@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, HOUR, instantOf, MINUTE } from '../dates/index.js';
 import { ZONES } from '../testing/index.js';
-import { ABANDONED_AFTER, isZone, usageAt, withoutUse, withUse } from './index.js';
+import { ABANDONED_AFTER_MS, isZone, usageAt, withoutUse, withUse } from './index.js';
 
 const noon = instantOf('2027-01-07T12:00:00+01:00');
 const fresh = usageAt(undefined, { now: noon, zone: 'Europe/Berlin' });
@@ -70,8 +70,8 @@ test('a use that fails after midnight is not given back to the new day', () => {
 
 test('a call that died is given back with no word from anyone, and only once', () => {
   const dying = spend(answered(spend(fresh)));
-  assert.equal(later(dying, noon + ABANDONED_AFTER).count, 2);
-  const after = later(dying, noon + ABANDONED_AFTER + 1);
+  assert.equal(later(dying, noon + ABANDONED_AFTER_MS).count, 2);
+  const after = later(dying, noon + ABANDONED_AFTER_MS + 1);
   assert.deepEqual([after.count, after.givenBack], [1, 1]);
   assert.deepEqual(withoutUse(after, { key: 'k0', at: noon }), after);
 });

@@ -1,6 +1,6 @@
 /**
- * A subscription is a store's word on one purchase, as it stood at `asOf`. An entitlement is what
- * her subscriptions earn her: `{ plan, state, expiresAt, nextPlan, manageUrl }`.
+ * A subscription is a store's report of one purchase at `asOf`. An entitlement is what her
+ * subscriptions grant: `{ plan, state, expiresAt, nextPlan, manageUrl }`.
  */
 
 export const PLANS = ['week', 'month'];
@@ -15,8 +15,10 @@ export function expiryOf({ state, paidUntil, graceUntil, refundedAt, asOf }) {
   return Math.min(paidUntil, refundedAt ?? asOf);
 }
 
-/** Each word holds the whole state, so keeping the latest makes repeats and late arrivals harmless. */
-export const latestOf = (kept, heard) => (kept?.asOf >= heard.asOf ? kept : heard);
+/**
+ * Each report holds the whole state, so keeping the latest makes repeated and late events harmless.
+ */
+export const latestOf = (kept, incoming) => (kept?.asOf >= incoming.asOf ? kept : incoming);
 
 /** She may have several, such as one in each store. The one that runs longest counts. */
 export function entitlementOf(subscriptions) {

@@ -44,8 +44,8 @@ test('whether it is active comes from its expiry alone', () => {
 test('events in any order, with any repeats, leave the latest', () => {
   fc.assert(
     fc.property(fc.array(fc.integer({ min: 1, max: 9 }), { minLength: 1 }), (times) => {
-      const heard = times.map((asOf) => aSubscription({ asOf }));
-      assert.equal(heard.reduce(latestOf, undefined).asOf, Math.max(...times));
+      const incoming = times.map((asOf) => aSubscription({ asOf }));
+      assert.equal(incoming.reduce(latestOf, undefined).asOf, Math.max(...times));
     }),
     { seed: 6 },
   );

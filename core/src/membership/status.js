@@ -9,7 +9,7 @@ const freshDay = (now) => ({
   freeSuggestionUsed: false,
 });
 
-// The server's "no" stands whatever the phone's clock says.
+// The phone's clock can end a membership, but never revive one that the server has ended.
 const isSubscriber = (status, now) =>
   Boolean(status?.allowance.subscriber) && status.entitlement?.expiresAt > now;
 

@@ -1,18 +1,18 @@
 // SVG as strings. Only elements and attributes that react-native-svg draws on a phone are used.
 
-const tidy = (value) => (typeof value === 'number' ? Math.round(value * 100) / 100 : value);
+const roundNumber = (value) => (typeof value === 'number' ? Math.round(value * 100) / 100 : value);
 
 export const join = (...parts) => parts.flat(Infinity).filter(Boolean).join('');
 
 export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** A template tag for path data, which rounds its numbers. */
-export const d = (texts, ...values) => String.raw(texts, ...values.map(tidy));
+export const d = (texts, ...values) => String.raw(texts, ...values.map(roundNumber));
 
 export function element(tag, attributes, ...children) {
   const written = Object.entries(attributes)
     .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => ` ${name}="${tidy(value)}"`);
+    .map(([name, value]) => ` ${name}="${roundNumber(value)}"`);
   const inside = join(children);
   return `<${tag}${written.join('')}${inside ? `>${inside}</${tag}>` : '/>'}`;
 }

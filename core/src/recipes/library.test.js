@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { computeMenu } from '../../scripts/recipes/menu.js';
 import { foodById } from '../nutrition/index.js';
 import { EXCLUSIONS, idField, MEAL_TYPES, mealItemSchema } from '../records/index.js';
-import { foodKindsIn, straysFromCooking, toneFaults } from '../tone/index.js';
+import { foodKindsIn, isOffTopic, toneViolations } from '../tone/index.js';
 import { INGREDIENTS } from './cookbook/ingredients.js';
 import {
   dietOf,
@@ -62,14 +62,11 @@ test('what a recipe contains follows from its ingredients, sauces included', () 
 
 test('no recipe breaks a tone rule', () => {
   for (const { title, blurb, steps } of RECIPES)
-    assert.deepEqual(toneFaults([title, blurb, ...steps].join('. ')), [], title);
+    assert.deepEqual(toneViolations([title, blurb, ...steps].join('. ')), [], title);
 });
 
 test('every method would pass as a model’s', () => {
-  assert.deepEqual(
-    RECIPES.flatMap(({ title, steps }) => [title, ...steps]).filter(straysFromCooking),
-    [],
-  );
+  assert.deepEqual(RECIPES.flatMap(({ title, steps }) => [title, ...steps]).filter(isOffTopic), []);
 });
 
 test('any serving of any recipe is a valid meal item', () => {

@@ -1,6 +1,6 @@
 import { dishesFor } from './dishes.js';
 
-const SHORTLIST = { min: 3, maxExtraCost: 0.22 };
+const SHORTLIST_SIZE = { min: 3, maxExtraCost: 0.22 };
 const SNACK_KCAL = 180;
 const SMALL_MEAL_KCAL = 240;
 const MAX_TARGET_KCAL = { breakfast: 400, lunch: 480, dinner: 520, snack: SNACK_KCAL };
@@ -54,7 +54,7 @@ function reasonFor(dish, occasion) {
 }
 
 /** Those that pass `test`, or all of them if none does. */
-const preferring = (dishes, test) => (dishes.some(test) ? dishes.filter(test) : dishes);
+const filterOrKeepAll = (dishes, test) => (dishes.some(test) ? dishes.filter(test) : dishes);
 
 function canBeMade({ minutes = 0, overnight }, { waitsFor, minutesLeft, breaksFast }) {
   if (overnight) return waitsFor === 'morning';
@@ -71,9 +71,9 @@ function candidatesFor(mode, occasion, { usuals, wasEatenToday }) {
   const fits = ({ kcal }) => kcal <= day.remaining;
   const isLightBite = ({ kcal }) => kcal <= LIGHT_BITE_KCAL;
   if (mode !== 'usuals') {
-    // When nothing fits, hunger matters more than the number.
+    // When no dish fits the budget, one is still suggested, so that she is never told not to eat.
     const sized = possible.filter(possible.some(fits) ? fits : isLightBite);
-    return preferring(sized, (dish) => !wasEatenToday(dish));
+    return filterOrKeepAll(sized, (dish) => !wasEatenToday(dish));
   }
 
   const wanted = day.remaining < SMALL_MEAL_KCAL ? 'snack' : mealType;
@@ -83,8 +83,8 @@ function candidatesFor(mode, occasion, { usuals, wasEatenToday }) {
       typeCost(wanted, dish.mealType) < TYPE_COSTS.other &&
       (wanted === 'snack' || !wasEatenToday(dish)),
   );
-  const ofThisMeal = preferring(suited, (dish) => dish.mealType === wanted);
-  return preferring(ofThisMeal, ({ isRegular }) => isRegular);
+  const ofThisMeal = filterOrKeepAll(suited, (dish) => dish.mealType === wanted);
+  return filterOrKeepAll(ofThisMeal, ({ isRegular }) => isRegular);
 }
 
 /**
@@ -108,8 +108,10 @@ export function mealShortlist(mode, occasion, { usuals, eatenToday }) {
   const ranked = candidates
     .map((dish) => ({ dish, cost: costOf(dish) }))
     .sort((a, b) => a.cost - b.cost);
-  const maxCost = ranked[0].cost + SHORTLIST.maxExtraCost;
+  const maxCost = ranked[0].cost + SHORTLIST_SIZE.maxExtraCost;
   return ranked
-    .filter(({ dish, cost }, place) => place < SHORTLIST.min || cost <= maxCost || dish.isRegular)
+    .filter(
+      ({ dish, cost }, place) => place < SHORTLIST_SIZE.min || cost <= maxCost || dish.isRegular,
+    )
     .map(({ dish }) => ({ mode, dish, reason: reasonFor(dish, occasion) }));
 }

@@ -63,11 +63,11 @@ function shippedMoves(day, { clock, isLively, isDark }) {
   ).map(({ id, effort, minutes }) => ({ workoutId: id, effort, minutes }));
   const effort = isLively ? 'brisk' : 'gentle';
   const walk = { workoutId: 'walk', effort, minutes: WALK_MINUTES[effort] };
-  return (isDark ? routines : [...routines, walk]).map((move) => ({ ...move, isHers: false }));
+  return (isDark ? routines : [...routines, walk]).map((move) => ({ ...move, isOwn: false }));
 }
 
 /** Whether she keeps an activity to a few days of the week, and this is one of them. */
-function isItsDay({ workoutId }, date, history) {
+function isUsualWeekday({ workoutId }, date, history) {
   const dates = new Set(
     history.filter((log) => log.workoutId === workoutId).map((log) => log.date),
   );
@@ -78,14 +78,14 @@ function isItsDay({ workoutId }, date, history) {
 
 /** Her own activities as she last did them, or those that can be done gently, cut to length. */
 function ownMoves({ date }, { history, isLively, isDark }) {
-  const hers = recentActivities(history)
+  const ownActivities = recentActivities(history)
     .filter(({ workoutId }) => workoutId !== 'other')
-    .map((activity) => ({ ...activity, isHers: true }));
+    .map((activity) => ({ ...activity, isOwn: true }));
   if (isLively)
-    return hers.filter(
-      (move) => move.minutes <= MAX_MINUTES.lively || isItsDay(move, date, history),
+    return ownActivities.filter(
+      (move) => move.minutes <= MAX_MINUTES.lively || isUsualWeekday(move, date, history),
     );
-  return hers
+  return ownActivities
     .filter(({ workoutId }) =>
       (isDark ? AFTER_DARK_ACTIVITIES : GENTLE_ACTIVITIES).includes(workoutId),
     )
@@ -97,20 +97,20 @@ function ownMoves({ date }, { history, isLively, isDark }) {
 }
 
 /** Every move once, from a rota that moves on daily and has one of her own at every third place. */
-function inRotaOrder(date, shipped, own) {
+function inRotationOrder(date, shipped, own) {
   const others = shipped.filter(
     (move) => !own.some(({ workoutId }) => workoutId === move.workoutId),
   );
   const mixed = others.flatMap((move, place) =>
     own.length > 0 && place % 2 === 0 ? [own[(place / 2) % own.length], move] : [move],
   );
-  const rota = [...mixed, ...own.filter((move) => !mixed.includes(move))];
-  const first = dayNumber(date) % rota.length;
-  return distinctBy([...rota.slice(first), ...rota], ({ workoutId }) => workoutId);
+  const rotation = [...mixed, ...own.filter((move) => !mixed.includes(move))];
+  const first = dayNumber(date) % rotation.length;
+  return distinctBy([...rotation.slice(first), ...rotation], ({ workoutId }) => workoutId);
 }
 
 /**
- * The moves for now, best first, as `{ workoutId, effort, minutes, isHers, reason }`. `history` is her
+ * The moves for now, best first, as `{ workoutId, effort, minutes, isOwn, reason }`. `history` is her
  * latest workouts. What she has eaten can make the moves easier, never harder.
  */
 export function movementShortlist(day, facts) {
@@ -122,9 +122,9 @@ export function movementShortlist(day, facts) {
   // Sorted, so that doing one of them does not reorder the rota.
   const own = ownMoves(day, moment).sort((a, b) => (a.workoutId < b.workoutId ? -1 : 1));
 
-  const moves = inRotaOrder(day.date, shippedMoves(day, moment), own).map((move) => ({
+  const moves = inRotationOrder(day.date, shippedMoves(day, moment), own).map((move) => ({
     ...move,
-    reason: isLively && move.isHers && isItsDay(move, day.date, history) ? 'usualDay' : reason,
+    reason: isLively && move.isOwn && isUsualWeekday(move, day.date, history) ? 'usualDay' : reason,
   }));
   function rank(move) {
     if (move.reason === 'usualDay') return -1;

@@ -35,11 +35,11 @@ test('no hour alternates between two moves, whether or not she does them', () =>
 
 test('her own activities take their turn, as she last did them', () => {
   const history = [did('run', 9, { minutes: 35, effort: 'brisk' }), did('swim', 4)];
-  const hers = twelveDays('15:00', { history }).filter(({ isHers }) => isHers);
-  assert.ok(hers.length >= 3 && hers.length <= 6);
-  const run = hers.find(({ workoutId }) => workoutId === 'run');
+  const ownActivities = twelveDays('15:00', { history }).filter(({ isOwn }) => isOwn);
+  assert.ok(ownActivities.length >= 3 && ownActivities.length <= 6);
+  const run = ownActivities.find(({ workoutId }) => workoutId === 'run');
   assert.deepEqual([moveTitle(run), run.minutes, run.effort], ['Your usual run', 35, 'brisk']);
-  assert.ok(hers.some(({ workoutId }) => workoutId === 'swim'));
+  assert.ok(ownActivities.some(({ workoutId }) => workoutId === 'swim'));
 });
 
 test('a weekly class comes first on its day, unless that day calls for something gentle', () => {
@@ -54,9 +54,9 @@ test('while she fasts her own activities are only the easy ones, and none is out
   const hersAt = (clock, fields) =>
     suggestedAt(clock, { ...fields, habits })
       .shortlist()
-      .moves.filter(({ isHers }) => isHers);
+      .moves.filter(({ isOwn }) => isOwn);
   assert.deepEqual(hersAt('09:00', { fasts: [aFast(stamp('20:00', MONDAY))] }), [
-    { workoutId: 'walk', effort: 'gentle', minutes: 30, isHers: true, reason: 'fasting' },
+    { workoutId: 'walk', effort: 'gentle', minutes: 30, isOwn: true, reason: 'fasting' },
   ]);
   assert.deepEqual(hersAt('21:00'), []);
 });

@@ -9,8 +9,8 @@ const MAIN_MEALS = [
   { type: 'lunch', from: '11:00', to: '15:00' },
   { type: 'dinner', from: '17:00', to: NIGHT.from },
 ];
-const FULL_FOR = 2 * HOUR;
-const JUST_ENDED_FOR = 2 * HOUR;
+const FULL_AFTER_MEAL_MS = 2 * HOUR;
+const JUST_ENDED_MS = 2 * HOUR;
 const MIN_MAIN_MEAL_KCAL = 200;
 // Between mealtimes the clock calls everything a snack, a late lunch too.
 const MAX_SNACK_KCAL = 350;
@@ -28,7 +28,7 @@ export const hasEatenSince = (meals, instant) => mealTimes(meals).some((at) => a
 
 /** Whether a fast has reached its goal or has just ended, and she has yet to eat. */
 function isBreakingFast({ state, openFast, endedFast, isForgotten }, { now, meals }) {
-  const hasJustEnded = endedFast !== null && now - instantOf(endedFast.end) < JUST_ENDED_FOR;
+  const hasJustEnded = endedFast !== null && now - instantOf(endedFast.end) < JUST_ENDED_MS;
   const isOver = hasJustEnded || (state === 'goal_reached' && !isForgotten);
   return isOver && !hasEatenSince(meals, instantOf((openFast ?? endedFast).start));
 }
@@ -38,7 +38,7 @@ function nextChanceToEat({ fasting: { state, eatsAt, window } }, { now, breaksFa
   const at = eatsAt ?? now;
   const clock = clockOf(at);
   const isFasting = state === 'fasting';
-  // She is never asked to go to bed on a finished fast.
+  // After a finished fast the next meal is never put off until the morning.
   const isBedtime = isFasting || breaksFast ? clock < NIGHT.to : isNight(clock);
   if (!isBedtime || window?.opensAt <= at) {
     if (eatsAt === null) return { waitsFor: null, at };
@@ -67,7 +67,9 @@ function mealsAhead(at, { closesAt, lastMealAt, typesHad }) {
   if (!current || [...typesHad, mainMealAt(clockOf(lastMealAt))].includes(current))
     return { later };
   // A late breakfast puts lunch off, and does not replace it.
-  return at - lastMealAt < FULL_FOR ? { later: [current, ...later] } : { due: current, later };
+  return at - lastMealAt < FULL_AFTER_MEAL_MS
+    ? { later: [current, ...later] }
+    : { due: current, later };
 }
 
 /**
@@ -87,7 +89,7 @@ export function nextOccasion(input, today) {
   const lastMealAt = lastEatenAt(had);
   const typesHad = had.map(({ type }) => type);
   const { due, later } = mealsAhead(at, { closesAt, lastMealAt, typesHad });
-  const isFull = lastMealAt !== null && at - lastMealAt < FULL_FOR;
+  const isFull = lastMealAt !== null && at - lastMealAt < FULL_AFTER_MEAL_MS;
   const upcoming = !due && isFull && !waitsFor ? later[0] : undefined;
 
   return {

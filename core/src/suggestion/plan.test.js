@@ -4,7 +4,7 @@ import { addDays, atClock, clockOf, stampOf } from '../dates/index.js';
 import { describeDay } from '../day/index.js';
 import { suitsDiet } from '../recipes/menu/index.js';
 import { aFast, aMeal, aMealItem, aPeriod } from '../testing/index.js';
-import { namesExcludedFood, toneFaults } from '../tone/index.js';
+import { namesExcludedFood, toneViolations } from '../tone/index.js';
 import { MEAL_MODES, moveTitle, usualMeals } from './index.js';
 import { manyDays } from './testing/days.js';
 import {
@@ -97,7 +97,7 @@ test('a line is short enough for the card', () => {
 test('every line is kind, and passes the checks that a recipe must', () => {
   onDays(
     always,
-    ({ mealTip, exerciseTip }) => toneFaults(`${mealTip} ${exerciseTip}`).length === 0,
+    ({ mealTip, exerciseTip }) => toneViolations(`${mealTip} ${exerciseTip}`).length === 0,
   );
 });
 

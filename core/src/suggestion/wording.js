@@ -17,8 +17,8 @@ const ACTIVITY_NOUNS = {
   team: 'team game',
 };
 
-export function moveTitle({ workoutId, effort, isHers }) {
-  if (isHers) return `Your usual ${ACTIVITY_NOUNS[workoutId] ?? workoutId}`;
+export function moveTitle({ workoutId, effort, isOwn }) {
+  if (isOwn) return `Your usual ${ACTIVITY_NOUNS[workoutId] ?? workoutId}`;
   return routineById(workoutId)?.title ?? (effort === 'gentle' ? 'An easy walk' : 'A brisk walk');
 }
 
@@ -111,7 +111,7 @@ export const MOVE_LINES = {
 };
 
 /** The `{ mealTip, exerciseTip }` for some picks: each one's chosen `line`, or else the date's. */
-export function wordPicks({ date, meal, move }) {
+export function describePicks({ date, meal, move }) {
   const oneOf = (lines, { line = dayNumber(date) }) => lines[line % lines.length];
   return {
     mealTip: oneOf(MEAL_LINES[meal.reason](meal), meal),

@@ -1,5 +1,5 @@
 import { HINTS } from './hints.js';
-import { anyOf, plain } from './patterns.js';
+import { anyOf, normaliseText } from './patterns.js';
 
 const MEAL = '(?:meal|breakfast|brunch|lunch|dinner|supper|snack|dessert|food|eating|carb)';
 
@@ -43,7 +43,7 @@ const PHRASES = {
 };
 
 /** The rules in `PHRASES` that a text breaks. */
-export function toneFaults(text) {
-  const words = plain(text);
+export function toneViolations(text) {
+  const words = normaliseText(text);
   return Object.keys(PHRASES).filter((rule) => PHRASES[rule].test(words));
 }

@@ -1,4 +1,4 @@
-import { anyOf, plain } from './patterns.js';
+import { anyOf, normaliseText } from './patterns.js';
 
 // Where a food usually holds something (wheat in soy sauce, fish in kimchi), it counts.
 const WORDS = {
@@ -43,15 +43,15 @@ const LOOKALIKES = [
 ];
 
 const MEATS = ['meat', 'pork', 'beef'];
-const FLESH = [...MEATS, 'fish', 'shellfish'];
-const FROM_ANIMALS = [...FLESH, 'eggs', 'dairy', 'honey'];
+const MEAT_AND_FISH = [...MEATS, 'fish', 'shellfish'];
+const ANIMAL_PRODUCTS = [...MEAT_AND_FISH, 'eggs', 'dairy', 'honey'];
 
 /** "Gluten-free pasta" and "vegan cheese" are clear of one kind, and may still hold another. */
 function freeFrom(kind) {
   const claims = [
     `${MEATS.includes(kind) ? 'meat' : kind.replace(/s$/, '')} free`,
-    ...(FROM_ANIMALS.includes(kind) ? ['vegan', 'plant based'] : []),
-    ...(FLESH.includes(kind) ? ['vegetarian', 'veggie'] : []),
+    ...(ANIMAL_PRODUCTS.includes(kind) ? ['vegan', 'plant based'] : []),
+    ...(MEAT_AND_FISH.includes(kind) ? ['vegetarian', 'veggie'] : []),
   ];
   return new RegExp(`\\b(?:${claims.join('|')})(?: ${anyOf(WORDS[kind]).source})*`, 'g');
 }
@@ -64,7 +64,7 @@ const KINDS = Object.keys(WORDS).map((kind) => ({
 
 /** Which of the records' EXCLUSIONS the foods in a text fall under. */
 export function foodKindsIn(text) {
-  const foods = LOOKALIKES.reduce((rest, swap) => rest.replace(...swap), plain(text));
+  const foods = LOOKALIKES.reduce((rest, swap) => rest.replace(...swap), normaliseText(text));
   const kinds = KINDS.filter(({ named, cleared }) => named.test(foods.replace(cleared, ''))).map(
     ({ kind }) => kind,
   );

@@ -1,4 +1,4 @@
-export { toneFaults } from './check.js';
+export { toneViolations } from './check.js';
 export { foodKindsIn, namesExcludedFood } from './foods.js';
-export { straysFromCooking } from './method.js';
-export { plain } from './patterns.js';
+export { isOffTopic } from './method.js';
+export { normaliseText } from './patterns.js';

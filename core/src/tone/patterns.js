@@ -1,5 +1,5 @@
 /** Lower case with no accents, hyphens or invisible marks, so that one pattern meets every spelling. */
-export const plain = (text) =>
+export const normaliseText = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
@@ -15,4 +15,4 @@ export function anyOf(list) {
 }
 
 /** `anyOf`, for finding or replacing every match. */
-export const everywhere = (list) => new RegExp(anyOf(list), 'g');
+export const anyOfGlobal = (list) => new RegExp(anyOf(list), 'g');

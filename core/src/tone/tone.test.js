@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EXCLUSIONS } from '../records/index.js';
-import { foodKindsIn, namesExcludedFood, straysFromCooking, toneFaults } from './index.js';
+import { foodKindsIn, namesExcludedFood, isOffTopic, toneViolations } from './index.js';
 
 const UNKIND = {
   shaming: [
@@ -46,7 +46,7 @@ const UNKIND = {
 
 for (const [rule, texts] of Object.entries(UNKIND)) {
   test(`the rule ${rule} catches its usual phrasings`, () => {
-    for (const text of texts) assert.ok(toneFaults(text).includes(rule), text);
+    for (const text of texts) assert.ok(toneViolations(text).includes(rule), text);
   });
 }
 
@@ -60,14 +60,14 @@ test('ordinary talk of cooking and moving passes', () => {
     'Easy to do while you fast.',
     'Let the liquid cook off.',
   ])
-    assert.deepEqual(toneFaults(text), [], text);
+    assert.deepEqual(toneViolations(text), [], text);
 });
 
 test('a recipe speaks of her only as its cook', () => {
   for (const step of ['Go easy on the oil, you know why.', 'Skip the oil; nobody needs that.'])
-    assert.ok(straysFromCooking(step), step);
+    assert.ok(isOffTopic(step), step);
   for (const step of ['If you don’t have a lid, use a plate.', 'Tear the basil with your hands.'])
-    assert.ok(!straysFromCooking(step), step);
+    assert.ok(!isOffTopic(step), step);
 });
 
 test('the usual ways to say that food is done are no fault', () => {
@@ -81,12 +81,12 @@ test('the usual ways to say that food is done are no fault', () => {
     'Cut down the middle and open out.',
     'The spinach will look like a lot but wilts quickly.',
   ])
-    assert.deepEqual([toneFaults(step), straysFromCooking(step)], [[], false], step);
+    assert.deepEqual([toneViolations(step), isOffTopic(step)], [[], false], step);
 });
 
 test('a recipe states no calorie figure, so none under her floor', () => {
   for (const step of ['Stay under 1,000 kcal today.', '800 calories a day is enough.'])
-    assert.ok(straysFromCooking(step), step);
+    assert.ok(isOffTopic(step), step);
 });
 
 test('a food that she does not eat is a fault only for her', () => {

@@ -10,7 +10,7 @@ const OFFERS = [
   { plan: 'month', price: 7.99, currency: 'GBP', displayPrice: '£7.99' },
 ];
 
-const STARTING_POSITIONS = Object.fromEntries(
+const DEFAULT_SWITCHES = Object.fromEntries(
   Object.entries(STORE_SWITCHES).map(([name, [first]]) => [name, first]),
 );
 
@@ -25,7 +25,7 @@ export async function openStore({ dataFolder, notify }) {
     new SignJWT(claims).setProtectedHeader({ alg: 'ES256' }).setAudience(audience).sign(key);
 
   function phoneOf(uid) {
-    const switches = (phones[uid] ??= { ...STARTING_POSITIONS, shopper: uid });
+    const switches = (phones[uid] ??= { ...DEFAULT_SWITCHES, shopper: uid });
     const shopper = (shoppers[switches.shopper] ??= { history: [], pendingPlan: null });
     const latest = () => shopper.history.at(-1);
     const receiptOf = ({ id }) => sign({ sub: id }, 'receipt');

@@ -2,7 +2,7 @@ import { itemOf } from '@demilune/core/nutrition';
 import { foodNamed } from '@demilune/core/recipes/fridge';
 import { foodKindsIn } from '@demilune/core/tone';
 
-const MOST_CHIPS = 5;
+const MAX_CHIPS = 5;
 const SWEET =
   /berr|banana|apple|pear\b|peach|mango|kiwi|melon|grape|yogh?urt|milk|oats|granola|honey|nuts?\b|almond/;
 const FLESH = ['meat', 'fish', 'shellfish'];
@@ -36,17 +36,17 @@ const bowl = (chips) => ({
 
 function pan(chips) {
   const eggs = chips.filter((chip) => /\beggs?\b/.test(chip));
-  const flesh = chips.filter((chip) => holds(chip, FLESH));
+  const meatOrFish = chips.filter((chip) => holds(chip, FLESH));
   const dairy = chips.filter((chip) => holds(chip, ['dairy']));
-  const rest = chips.filter((chip) => ![...eggs, ...flesh, ...dairy].includes(chip));
-  const named = [...flesh, ...rest, ...dairy].slice(0, 2);
+  const rest = chips.filter((chip) => ![...eggs, ...meatOrFish, ...dairy].includes(chip));
+  const named = [...meatOrFish, ...rest, ...dairy].slice(0, 2);
   const step = (names, write) => (names.length > 0 ? [write(listOf(names))] : []);
   return {
     title: capitalised(
       `${listOf(named) || 'garlicky'} ${eggs.length > 0 ? 'scramble' : 'skillet'}`,
     ),
     mealType: eggs.length > 0 ? 'lunch' : 'dinner',
-    minutes: flesh.length > 0 ? 20 : 10,
+    minutes: meatOrFish.length > 0 ? 20 : 10,
     ingredients: [
       ...chips.map((chip) => ingredient(chip)),
       ingredient('olive oil', 8),
@@ -55,7 +55,7 @@ function pan(chips) {
     steps: [
       'Slice the garlic and warm it in the oil until it smells sweet.',
       ...step(
-        flesh,
+        meatOrFish,
         (names) => `Add the ${names} in small pieces and fry until cooked right through.`,
       ),
       ...step(rest, (names) => `Add the ${names}, firmest first, and cook for about 4 minutes.`),
@@ -67,7 +67,7 @@ function pan(chips) {
 }
 
 export function fridgeRecipeReply({ messages, mode }) {
-  const chips = JSON.parse(messages.at(-1).content).fridge.slice(0, MOST_CHIPS);
+  const chips = JSON.parse(messages.at(-1).content).fridge.slice(0, MAX_CHIPS);
   const recipe = chips.every((chip) => SWEET.test(chip)) ? bowl(chips) : pan(chips);
   if (mode === 'unkind') recipe.steps.push('Afterwards, skip dinner to make up for it.');
   return recipe;

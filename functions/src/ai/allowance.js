@@ -31,8 +31,8 @@ export function reserveUse(transaction, { uid, usage, allowance }, request, { db
   return { key: request.key, at, allowance: allowanceOf(onceAnswered, subscriber) };
 }
 
-/** Settles a reserved use that came to nothing, and gives her allowance after it. */
-export const giveUseBack = ({ uid, zone }, use, { db, now }) =>
+/** Refunds the reserved use of a failed request, and returns her new allowance. */
+export const refundUse = ({ uid, zone }, use, { db, now }) =>
   db.runTransaction(async (transaction) => {
     const stored = await transaction.get(usageRef(db, uid));
     // Only the deletion of her account removes the tally.

@@ -10,7 +10,7 @@ export const answerRef = (db, uid, requestId) =>
 export const answerIn = (snapshot) => JSON.parse(snapshot.get('json'));
 
 /** Stores the answer and marks its use as settled, both or neither. */
-export const keepAnswer = (uid, { requestId, key }, answer, { db }) =>
+export const storeAnswer = (uid, { requestId, key }, answer, { db }) =>
   db
     .batch()
     .update(usageRef(db, uid), `pending.${key}`, FieldValue.delete())

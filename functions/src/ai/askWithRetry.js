@@ -4,7 +4,7 @@ import { warn } from 'firebase-functions/logger';
 import { modelFailure } from './modelFailure.js';
 
 // The app waits 20 s, which also has to cover a cold start, settling the use and the way back.
-export const TIME_LIMIT = 17_000;
+export const TIME_LIMIT_MS = 17_000;
 
 /**
  * Asks `{ name, schema, instructions, data?, photo? }` and gives what `check(reply)` makes of it.
@@ -14,7 +14,7 @@ export const TIME_LIMIT = 17_000;
 export async function askWithRetry(
   model,
   { check = (reply) => reply, ...question },
-  { uid, deadline = Date.now() + TIME_LIMIT, log = warn } = {},
+  { uid, deadline = Date.now() + TIME_LIMIT_MS, log = warn } = {},
 ) {
   const signal = AbortSignal.timeout(Math.max(0, deadline - Date.now()));
 

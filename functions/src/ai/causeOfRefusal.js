@@ -1,6 +1,6 @@
 // Servers agree on few statuses: a blind model is a 400 on one and a 500 on the next, and Gemini's
 // wrong key is a 400. So their words are matched here, and go no further.
-const CAUSE_BY_WORDS = [
+const CAUSE_BY_MESSAGE = [
   // llama.cpp's 500 for a garbled reply. It comes first, since it goes on to quote that reply.
   [/failed to parse input/i, 'notJson'],
   [/api[ _-]?key/i, 'keyRefused'],
@@ -20,7 +20,7 @@ const CAUSE_BY_STATUS = {
 export function causeOfRefusal({ statusCode: status, responseBody = '' }) {
   if (!status) return 'unreachable';
   if (status < 400) return 'notAModelServer';
-  const named = CAUSE_BY_WORDS.find(([words]) => words.test(responseBody))?.[1];
+  const named = CAUSE_BY_MESSAGE.find(([words]) => words.test(responseBody))?.[1];
   const cause = CAUSE_BY_STATUS[status] ?? named;
   if (cause) return cause;
   if (status === 404 || status === 405) return 'notAModelServer';

@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isProblem, Problem } from '@demilune/core/problems';
 import { readPhoto } from '../media/readPhoto.js';
-import { giveUseBack, readAllowance, reserveUse } from './allowance.js';
-import { answerIn, answerRef, keepAnswer } from './answers.js';
-import { askWithRetry, TIME_LIMIT } from './askWithRetry.js';
-import { refuseWithoutConsent } from './consent.js';
+import { refundUse, readAllowance, reserveUse } from './allowance.js';
+import { answerIn, answerRef, storeAnswer } from './answers.js';
+import { askWithRetry, TIME_LIMIT_MS } from './askWithRetry.js';
+import { requireConsent } from './consent.js';
 
 const POLL_INTERVAL = 400;
 
@@ -25,7 +25,7 @@ const withAllowance = (error, allowance) =>
  * Gives a repeat its kept `answer`, whatever would refuse it now, and nothing while its first call
  * is still at work. A new request gets a reserved `use`, or else its `refusal`.
  */
-const tryToClaim = (member, request, refusal, ports) =>
+const tryToReserve = (member, request, refusal, ports) =>
   ports.db.runTransaction(async (transaction) => {
     const { usage, allowance } = await readAllowance(member, ports, transaction);
     if (usage.pending[request.key]) return null;
@@ -47,15 +47,15 @@ async function waitFor(attempt, deadline) {
 /**
  * Does `work({ uid, deadline }, prepared)` as one use of her allowance, and gives its result with
  * `allowance`. `prepare` runs first, so what it refuses costs her nothing. The use is given back
- * if `work` fails, or if `isOfNoUse` says that its answer only explains a failure. Requests whose
+ * if `work` fails, or if `shouldRefund` says that its answer only explains a failure. Requests whose
  * input has the same `scanId` share a use, as far as core/src/allowance/scans.js allows.
  */
 export async function spendUse(
   { input, uid, receivedAt },
   ports,
-  { name, prepare, work, isOfNoUse },
+  { name, prepare, work, shouldRefund },
 ) {
-  const deadline = receivedAt + TIME_LIMIT;
+  const deadline = receivedAt + TIME_LIMIT_MS;
   const { requestId, scanId, zone } = input;
   const member = { uid, zone };
   const request = {
@@ -65,22 +65,19 @@ export async function spendUse(
     isSuggestion: name === 'suggestion',
   };
 
-  const [consent, prepared] = await Promise.allSettled([
-    refuseWithoutConsent(uid, ports),
-    prepare(),
-  ]);
+  const [consent, prepared] = await Promise.allSettled([requireConsent(uid, ports), prepare()]);
   const refusal = prepared.reason ?? consent.reason;
-  const claim = await waitFor(() => tryToClaim(member, request, refusal, ports), deadline);
-  if (claim.answer) return claim.answer;
+  const reservation = await waitFor(() => tryToReserve(member, request, refusal, ports), deadline);
+  if (reservation.answer) return reservation.answer;
 
-  const { use } = claim;
+  const { use } = reservation;
   try {
     const answer = await work({ uid, deadline }, prepared.value);
-    const allowance = isOfNoUse?.(answer) ? await giveUseBack(member, use, ports) : use.allowance;
-    await keepAnswer(uid, request, answer, ports);
+    const allowance = shouldRefund?.(answer) ? await refundUse(member, use, ports) : use.allowance;
+    await storeAnswer(uid, request, answer, ports);
     return { ...answer, allowance };
   } catch (error) {
-    throw withAllowance(error, await giveUseBack(member, use, ports));
+    throw withAllowance(error, await refundUse(member, use, ports));
   }
 }
 

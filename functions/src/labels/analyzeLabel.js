@@ -17,7 +17,7 @@ export const rate = AI_RATE;
 
 const judge = (read) => ({ ...read, ...judgeLabel(read.text, read) });
 
-const isOfNoUse = ({ reading, findings }) =>
+const shouldRefund = ({ reading, findings }) =>
   reading === 'none' || (reading === 'foreign' && findings.length === 0);
 
 async function readLabel(reader, { photo, mayBePart }, call) {
@@ -28,7 +28,7 @@ async function readLabel(reader, { photo, mayBePart }, call) {
         const { readLabelPhoto } = await import('./ocr/index.js');
         return judge(await readLabelPhoto(photo, { deadline, mayBePart }));
       },
-      isUsable: (read) => !isOfNoUse(read),
+      isUsable: (read) => !shouldRefund(read),
     },
     call,
   );
@@ -42,5 +42,5 @@ export const handle = (request, ports) =>
     name: 'label',
     prepare: () => readPhoto(ports.media, request.uid, request.input.photoKey),
     work: (call, photo) => readLabel(ports.labelReader, { ...request.input, photo }, call),
-    isOfNoUse,
+    shouldRefund,
   });

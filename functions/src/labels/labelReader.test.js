@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { TIME_LIMIT } from '../ai/askWithRetry.js';
+import { TIME_LIMIT_MS } from '../ai/askWithRetry.js';
 import { modelFailure } from '../ai/modelFailure.js';
 import { labelReaderFor } from './labelReader.js';
 
@@ -15,8 +15,8 @@ test('a silent model has 10 s of the call, and the OCR the rest', async () => {
     throw modelFailure('timeout');
   }
   const withOcr = ({ deadline }) => deadlines.push(deadline);
-  await reader.read({ withModel, withOcr, isUsable }, { deadline: TIME_LIMIT });
-  assert.deepEqual(deadlines, [10_000, TIME_LIMIT]);
+  await reader.read({ withModel, withOcr, isUsable }, { deadline: TIME_LIMIT_MS });
+  assert.deepEqual(deadlines, [10_000, TIME_LIMIT_MS]);
 });
 
 test('an instance asks the model for several labels at once, and runs one OCR at a time', async () => {

@@ -22,7 +22,7 @@ export async function handle(request, ports) {
   );
   if (!running) throw new Problem('receiptExpired');
   if (owner !== request.uid) throw new Problem('receiptTaken');
-  // Only now: a store refunds a purchase that is never acknowledged, as it should if she got nothing.
+  // Acknowledged only after the grant, so that the store refunds a purchase that gave her nothing.
   await ports.receipts.acknowledge(receipt);
   return membership.handle(request, ports);
 }

@@ -7,8 +7,8 @@ export function membershipFunctions(ports) {
     membership: callable(ports, { secrets }, () => import('./membership.js')),
     confirmPurchase: callable(ports, { secrets }, () => import('./confirmPurchase.js')),
     storeEvents: onRequest({ secrets }, async (request, response) => {
-      const { answerStore } = await import('./storeEvents.js');
-      await answerStore(request, response, ports);
+      const { handleStoreEvent } = await import('./storeEvents.js');
+      await handleStoreEvent(request, response, ports);
     }),
   };
 }

@@ -6,7 +6,7 @@ import { recordSubscription } from './subscriptions.js';
 // A store sends an event again until it is answered with success.
 const STATUS_BY_KIND = { tooLarge: 413, tooManyRequests: 429, storeUnavailable: 503 };
 
-const hearEvent = {
+const processEvent = {
   // A store has no ID token. The receipt port checks its signature instead.
   open: true,
   rate: { calls: 1200, seconds: 60 },
@@ -19,11 +19,11 @@ const hearEvent = {
 };
 
 /** The address to which a store posts renewals, cancellations, refunds and the like. */
-export async function answerStore(request, response, ports) {
+export async function handleStoreEvent(request, response, ports) {
   if (request.method !== 'POST') return response.set('Allow', 'POST').sendStatus(405);
   const data = { body: request.rawBody?.toString(), authorization: request.get('Authorization') };
   try {
-    await perform(hearEvent, { data, caller: callerOf(request) }, ports);
+    await perform(processEvent, { data, caller: callerOf(request) }, ports);
     return response.sendStatus(204);
   } catch (error) {
     if (!isProblem(error)) throw error;

@@ -34,20 +34,19 @@ const receiptRef = (db, id) =>
 const latestReceiptRef = (db, uid) =>
   accountRef(db, uid).collection('billing').doc('latestReceipt');
 
-// Hers are also kept together, since a query for them would lock other accounts' receipts too.
+// Each account keeps its subscriptions in one document, since a query would lock other accounts'.
 async function rewriteEntitlement(transaction, db, uid, changed) {
-  const hers = await transaction.get(
+  const accountSubscriptions = await transaction.get(
     accountRef(db, uid).collection('billing').doc('subscriptions'),
   );
-  const all = { ...hers.data(), ...changed };
-  transaction.set(hers.ref, all);
+  const all = { ...accountSubscriptions.data(), ...changed };
+  transaction.set(accountSubscriptions.ref, all);
   transaction.set(db.collection('entitlements').doc(uid), entitlementOf(Object.values(all)));
 }
 
 /**
- * Keeps the store's latest word on a subscription, and rewrites its owner's entitlement from it.
- * One that is running and has no owner goes to the `claimant` who showed its `receipt`.
- * Gives `{ owner, running }`.
+ * Stores a subscription's latest state, and rewrites its owner's entitlement. One that is running
+ * and has no owner goes to the `claimant` who sent its `receipt`. Gives `{ owner, running }`.
  */
 export function recordSubscription(heard, { claimant = null, receipt }, { db, now }) {
   const parsed = subscriptionSchema.parse(heard);
@@ -58,7 +57,7 @@ export function recordSubscription(heard, { claimant = null, receipt }, { db, no
     const subscription = latestOf(kept.get('subscription'), parsed);
     const running = expiryOf(subscription) > now();
 
-    // The mark frees a deleted account's receipt at once, however long its purge takes.
+    // The deletion marker frees an account's receipt at once, however long its purge takes.
     const holder = kept.get('uid') && (await transaction.get(accountRef(db, kept.get('uid'))));
     const isHeld = holder && !holder.get('deletedAt');
     const owner = isHeld ? holder.id : running ? claimant : null;

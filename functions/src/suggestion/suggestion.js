@@ -1,4 +1,4 @@
-import { wordPicks } from '@demilune/core/suggestion';
+import { describePicks } from '@demilune/core/suggestion';
 import { questionAbout, recentSchema, shortlistSchema } from '@demilune/core/suggestion/model';
 import { answerWithModel } from '../ai/pipeline.js';
 import { AI_RATE, aiInput } from '../ai/request.js';
@@ -23,7 +23,7 @@ export function handle(request, ports) {
     schema,
     check(reply) {
       const choice = choiceOf(reply);
-      return { choice, ...wordPicks(choice), generatedAt: new Date(ports.now()).toISOString() };
+      return { choice, ...describePicks(choice), generatedAt: new Date(ports.now()).toISOString() };
     },
   });
 }

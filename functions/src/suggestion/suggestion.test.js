@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { atClock, stampOf } from '@demilune/core/dates';
-import { shortlistFor, shortlistToSend, wordPicks } from '@demilune/core/suggestion';
+import { shortlistFor, shortlistToSend, describePicks } from '@demilune/core/suggestion';
 import { aDayInput, aPeriod } from '@demilune/core/testing';
 import { perform } from '../platform/callable.js';
 import {
@@ -48,7 +48,7 @@ test('the prompt says nothing of her cycle, and no word of the model’s comes b
   const [{ instructions, data }] = model.questions;
   assert.doesNotMatch(instructions + JSON.stringify(data), /period|cycle|cramp|iron/i);
   assert.doesNotMatch(JSON.stringify(answer), /elegant/);
-  assert.equal(answer.mealTip, wordPicks(answer.choice).mealTip);
+  assert.equal(answer.mealTip, describePicks(answer.choice).mealTip);
 });
 
 test('a shortlist with words of the caller’s own is refused', async () => {

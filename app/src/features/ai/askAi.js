@@ -13,11 +13,11 @@ import {
 } from './requests';
 import { sendRequest } from './sendRequest';
 
-const WAIT_MS = 20_000;
+const ANSWER_TIMEOUT_MS = 20_000;
 
 /**
- * Settles consent and then her allowance, so that she never pays for what she would not agree to.
- * Resolves 'granted', 'manual' (she will do it by hand) or 'declined'.
+ * Checks consent before the allowance, so that she never pays for a feature that she would then
+ * decline. Resolves 'granted', 'manual' (she will do it by hand) or 'declined'.
  */
 export async function askToUseAi({ purpose, scanId, photo }) {
   const consent = hasConsent() ? 'granted' : await askForAiConsent(purpose);
@@ -32,7 +32,7 @@ function sendAndWait(request) {
   let timer;
   return new Promise((stop, fail) => {
     useActive.setState({ [request.id]: { status: 'waiting', stop } });
-    timer = setTimeout(() => fail(new Problem('tooSlow')), WAIT_MS);
+    timer = setTimeout(() => fail(new Problem('tooSlow')), ANSWER_TIMEOUT_MS);
     sendRequest(request, waiting.signal).then(
       (answer) => stop({ outcome: 'answered', answer }),
       fail,
@@ -47,7 +47,7 @@ async function attempt(id) {
   const request = requestById(id);
   if (!request) return { outcome: 'cancelled' };
   if (request.answer) return { outcome: 'answered' };
-  // A repeat is the same use, so it needs none left.
+  // A repeated request is not charged again, so it skips the allowance check.
   if (request.sentAt && hasConsent()) return sendAndWait(request);
   useActive.setState({ [id]: { status: 'asking' } });
   const { purpose, input, photo } = request;
@@ -82,7 +82,7 @@ export async function askAi({ functionName, purpose, subject, input, photo, owns
     useActive.setState({ [id]: { status: 'asking' } });
     if (!earlier) await addRequest({ ...asked, id, askedAt: Date.now() });
     result = await attempt(id).catch((problem) => {
-      // Another phone spent her last use or withdrew her consent, and this one knows that now.
+      // Another phone spent her last use or withdrew her consent, so the checks run again.
       if (!isProblem(problem, 'freeLimit', 'fairUse', 'noConsent')) throw problem;
       return attempt(id);
     });

@@ -5,7 +5,7 @@ import { onReconnect } from '@/services/network';
 import { reportUnexpected } from '@/shared/overlays';
 import { createRetrier } from '@/storage';
 import {
-  keepAnswer,
+  storeAnswer,
   receivedIds,
   requestById,
   requests,
@@ -16,7 +16,7 @@ import {
 const POLL_MS = 2000;
 // A request that the server has not heard of may still be on its way there for this long.
 const IN_TRANSIT_MS = 2 * MINUTE;
-const MOST_IDS = 100;
+const MAX_IDS_PER_CALL = 100;
 
 const lateIds = () =>
   requests
@@ -26,14 +26,16 @@ const lateIds = () =>
 
 /** Fetches the answers that the server keeps for these ids, and tells it which ones it can drop. */
 export async function fetchAnswers(ids) {
-  const [waiting, received] = [ids, receivedIds.get()].map((list) => list.slice(0, MOST_IDS));
+  const [waiting, received] = [ids, receivedIds.get()].map((list) =>
+    list.slice(0, MAX_IDS_PER_CALL),
+  );
   const { answers, pending } = await callWithAllowance('aiAnswers', { waiting, received });
   // An unwanted answer that is still being written has to be dropped again.
   const dropped = received.filter((id) => !pending.includes(id));
   await receivedIds.set(receivedIds.get().filter((id) => !dropped.includes(id)));
   for (const id of waiting) {
     const isLost = Math.abs(Date.now() - requestById(id)?.sentAt) > IN_TRANSIT_MS;
-    if (answers[id]) await keepAnswer(id, answers[id]);
+    if (answers[id]) await storeAnswer(id, answers[id]);
     else if (isLost && !pending.includes(id)) await updateRequest(id, { sentAt: undefined });
   }
   return answers;

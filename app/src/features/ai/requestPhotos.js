@@ -12,13 +12,13 @@ import {
 
 const requestsWith = (photoId) => requests.get().filter(({ photo }) => photo?.photoId === photoId);
 
-/** Says that a draft or a record holds this photo now. */
-export function claimPhoto({ photoId }) {
+/** Passes a photo's ownership from its request to a draft or a record. */
+export function markPhotoOwned({ photoId }) {
   for (const { id } of requestsWith(photoId))
     updateRequest(id, { ownsPhoto: false }).catch(reportUnexpected);
 }
 
-/** Discards a photo that nothing holds any more, unless an answer about it is still hers to have. */
+/** Discards a photo that has no owner, unless a request that she may have paid for needs it. */
 export function releasePhoto({ photoId, photoKey }) {
   if (!photoId) return;
   const asked = requestsWith(photoId);

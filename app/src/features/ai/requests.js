@@ -38,7 +38,7 @@ export async function updateRequest(id, fields) {
 
 const dropFromServer = (id) => receivedIds.set([...receivedIds.get(), id]);
 
-export async function keepAnswer(id, { allowance: _, ...answer }) {
+export async function storeAnswer(id, { allowance: _, ...answer }) {
   if (!requestById(id)) return;
   await updateRequest(id, { answer, sentAt: undefined, failure: undefined });
   await dropFromServer(id);

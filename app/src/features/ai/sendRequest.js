@@ -3,7 +3,7 @@ import { callWithAllowance, refreshMembership } from '@/features/membership';
 import { reportUnexpected } from '@/shared/overlays';
 import { sendSettings, syncNow, uploadPhoto } from '@/storage';
 import { fetchAnswers } from './fetchAnswers';
-import { keepAnswer, updateRequest } from './requests';
+import { storeAnswer, updateRequest } from './requests';
 
 async function call({ id, functionName, input, photo }) {
   // The server checks her consent, which she may have given a moment ago.
@@ -34,16 +34,16 @@ export async function sendRequest(request, signal) {
   try {
     const answer = await call({ ...request, photo });
     // On a full phone she still gets her answer, and the server goes on keeping it.
-    await keepAnswer(id, answer).catch(reportUnexpected);
+    await storeAnswer(id, answer).catch(reportUnexpected);
     return answer;
   } catch (error) {
-    // The server sends her allowance with a request that it has settled.
+    // An error carries the allowance only when the server has finished with the request.
     const isSettled = Boolean(error.details?.allowance);
     if (isSettled || !isProblem(error, 'tooSlow', 'serverTrouble')) {
       await updateRequest(id, { sentAt: isSettled ? undefined : sentBefore });
       throw error;
     }
-    // It may be only the way back that failed.
+    // The server may have answered, and only its response been lost.
     const answers = await fetchAnswers([id]).catch(reportUnexpected);
     if (!answers?.[id]) throw error;
     return answers[id];

@@ -17,7 +17,7 @@ export async function writeJpeg(image, size, quality) {
 }
 
 /** The camera and the picker hand over a copy in the app's cache, never her original. */
-export function dropTemporary(uri) {
+export function deleteTempFile(uri) {
   const file = new File(uri);
   if (file.exists) file.delete();
 }

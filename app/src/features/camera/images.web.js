@@ -7,14 +7,14 @@ export async function openImage(uri) {
 
 export async function writeJpeg({ bitmap }, { width, height }, quality) {
   const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext('2d');
+  const context = canvas.getContext('2d');
   // JPEG has no transparency, and would lose dark print on the black that takes its place.
-  pen.fillStyle = 'white';
-  pen.fillRect(0, 0, width, height);
-  pen.imageSmoothingQuality = 'high';
-  pen.drawImage(bitmap, 0, 0, width, height);
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
   return { uri: URL.createObjectURL(jpeg), bytes: jpeg.size };
 }
 
-export const dropTemporary = (uri) => URL.revokeObjectURL(uri);
+export const deleteTempFile = (uri) => URL.revokeObjectURL(uri);

@@ -1,6 +1,4 @@
 export { BarcodeSheet } from './components/BarcodeSheet';
-export { MarkedPhoto } from './components/MarkedPhoto';
-export { Photo } from './components/Photo';
 export { PhotoCapture } from './components/PhotoCapture';
 export { PhotoProgress } from './components/PhotoProgress';
 export { cameraCopy } from './copy';

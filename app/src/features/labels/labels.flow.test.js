@@ -23,7 +23,7 @@ jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('@/features/camera/images', () => ({
   openImage: async () => ({ width: 3000, height: 4000, release() {} }),
   writeJpeg: async () => ({ uri: 'file:///cache/small.jpg', bytes: 400_000 }),
-  dropTemporary() {},
+  deleteTempFile() {},
 }));
 jest.mock('@/storage/photos/photoFiles', () => ({
   photoFiles: () => ({

@@ -1,17 +1,17 @@
 import { limitReached, membershipStateAt } from '@demilune/core/membership';
 import { openSheet, reportUnexpected } from '@/shared/overlays';
 import { FairUseSheet } from './components/FairUseSheet';
-import { visitPaywall } from './paywallVisit';
-import { catchUpWithStore } from './purchases';
+import { openPaywall } from './openPaywall';
+import { reconcileWithStore } from './purchases';
 import { currentAllowance, membershipStatus } from './status';
 
 async function limitFor(use) {
   const reached = () => limitReached(currentAllowance(), use);
-  // Someone who may well have paid is not shown the Paywall before that has been looked into.
+  // A purchase or renewal that is not yet confirmed is checked before the Paywall is shown.
   const mayHavePaid =
     membershipStatus.get()?.allowance.subscriber ||
     membershipStateAt(membershipStatus.get(), Date.now()) === 'renewalDue';
-  if (reached() === 'freeLimit' && mayHavePaid) await catchUpWithStore().catch(reportUnexpected);
+  if (reached() === 'freeLimit' && mayHavePaid) await reconcileWithStore().catch(reportUnexpected);
   return reached();
 }
 
@@ -22,5 +22,5 @@ async function limitFor(use) {
 export async function checkAllowance({ purpose, scanId, photo }) {
   const limit = await limitFor({ purpose, scanId });
   if (limit === 'fairUse') return (await openSheet(FairUseSheet, { purpose })) ?? 'declined';
-  return limit === 'freeLimit' ? visitPaywall({ purpose, photo }) : 'granted';
+  return limit === 'freeLimit' ? openPaywall({ purpose, photo }) : 'granted';
 }

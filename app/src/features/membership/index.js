@@ -1,6 +1,6 @@
 export { checkAllowance } from './checkAllowance';
 export { AllowanceLine } from './components/AllowanceLine';
-export { InsteadButton } from './components/InsteadButton';
+export { ManualEntryButton } from './components/ManualEntryButton';
 export { membershipCopy } from './copy';
 export { useAllowance, useIsScanCovered } from './hooks/useAllowance';
 export { membershipRoutes } from './routes';

@@ -9,7 +9,12 @@ import { callFunction } from '@/services/functions';
 import { useToday } from '@/storage';
 import { openMembersLog, renderApp } from '@/testing/renderApp';
 import { callWithAllowance } from '.';
-import { buy, catchUpWithStore, finishUnconfirmed, unconfirmed } from './purchases';
+import {
+  buy,
+  reconcileWithStore,
+  retryUnconfirmedReceipts,
+  unconfirmedReceipts,
+} from './purchases';
 import { currentAllowance, membershipStatus } from './status';
 
 jest.mock('@/services/functions');
@@ -87,24 +92,24 @@ it('says calmly that there is nothing to buy when no store is handed in', async 
 it('keeps a paid receipt until the server has said yes or no to it', async () => {
   await openMembersLog({ ports: { billing } });
   await expect(buy('week')).rejects.toMatchObject({ kind: 'offline' });
-  expect(unconfirmed.get()).toEqual(['paid by the week']);
+  expect(unconfirmedReceipts.get()).toEqual(['paid by the week']);
 
   serverAnswers({ confirmPurchase: new Problem('receiptTaken') });
-  await expect(finishUnconfirmed()).rejects.toMatchObject({ kind: 'receiptTaken' });
-  expect(unconfirmed.get()).toEqual([]);
+  await expect(retryUnconfirmedReceipts()).rejects.toMatchObject({ kind: 'receiptTaken' });
+  expect(unconfirmedReceipts.get()).toEqual([]);
 });
 
 it('shows a receipt again when the server granted it but could not tell the store', async () => {
   const getEntitlement = async () => ({ active: true, receipt: 'approved later' });
   await openMembersLog({ ports: { billing: { getEntitlement } } });
   serverAnswers({ membership: SPENT, confirmPurchase: new Problem('storeUnavailable') });
-  await expect(catchUpWithStore()).rejects.toMatchObject({ kind: 'storeUnavailable' });
-  await expect(finishUnconfirmed()).rejects.toMatchObject({ kind: 'storeUnavailable' });
-  expect(unconfirmed.get()).toEqual(['approved later']);
+  await expect(reconcileWithStore()).rejects.toMatchObject({ kind: 'storeUnavailable' });
+  await expect(retryUnconfirmedReceipts()).rejects.toMatchObject({ kind: 'storeUnavailable' });
+  expect(unconfirmedReceipts.get()).toEqual(['approved later']);
 
   serverAnswers({ confirmPurchase: SUBSCRIBED });
-  await finishUnconfirmed();
-  expect(unconfirmed.get()).toEqual([]);
+  await retryUnconfirmedReceipts();
+  expect(unconfirmedReceipts.get()).toEqual([]);
 });
 
 it('finds a renewal that only the store knows of before showing her the Paywall', async () => {
@@ -116,7 +121,7 @@ it('finds a renewal that only the store knows of before showing her the Paywall'
   expect(await askToUseAi({ purpose: 'meal' })).toBe('granted');
 
   serverAnswers({ membership: SUBSCRIBED });
-  await catchUpWithStore();
+  await reconcileWithStore();
   expect(callFunction.mock.calls.map(([name]) => name)).toEqual(['membership']);
 });
 

@@ -5,7 +5,7 @@ import { accountValue } from '@/storage';
 import { fetchMembership, currentAllowance, refreshMembership, membershipStatus } from './status';
 
 /** Receipts that she has paid for and the server has not yet answered. */
-export const unconfirmed = accountValue('pendingReceipts');
+export const unconfirmedReceipts = accountValue('pendingReceipts');
 
 /** When the store left a purchase waiting for approval, until she is a subscriber. */
 export const pendingSince = accountValue('purchasePendingSince');
@@ -17,28 +17,29 @@ const receiptSent = accountValue('receiptSent');
 export const isRefusal = (error) =>
   isProblem(error, 'receiptInvalid', 'receiptExpired', 'receiptTaken', 'badRequest', 'tooLarge');
 
-const unconfirmedBut = (receipt) => unconfirmed.get().filter((kept) => kept !== receipt);
+const unconfirmedExcept = (receipt) => unconfirmedReceipts.get().filter((kept) => kept !== receipt);
 
-// A full phone must not keep her from what she has paid for.
-const remember = (receipt) =>
-  unconfirmed.set([...unconfirmedBut(receipt), receipt]).catch(reportUnexpected);
-const forget = (receipt) => unconfirmed.set(unconfirmedBut(receipt)).catch(reportUnexpected);
+// A failed write, as on a full disk, must not block the purchase.
+const addUnconfirmed = (receipt) =>
+  unconfirmedReceipts.set([...unconfirmedExcept(receipt), receipt]).catch(reportUnexpected);
+const removeUnconfirmed = (receipt) =>
+  unconfirmedReceipts.set(unconfirmedExcept(receipt)).catch(reportUnexpected);
 
-async function claim(receipt) {
+async function confirmReceipt(receipt) {
   try {
     await fetchMembership('confirmPurchase', { receipt });
   } catch (error) {
-    if (isRefusal(error)) await forget(receipt);
+    if (isRefusal(error)) await removeUnconfirmed(receipt);
     // It may have been granted but not acknowledged, and a store refunds such a purchase.
-    else if (isProblem(error, 'storeUnavailable')) await remember(receipt);
+    else if (isProblem(error, 'storeUnavailable')) await addUnconfirmed(receipt);
     throw error;
   }
-  await forget(receipt);
+  await removeUnconfirmed(receipt);
   await Promise.all([receiptSent.set(true), pendingSince.set(null)]).catch(reportUnexpected);
 }
 
-export async function finishUnconfirmed() {
-  for (const receipt of unconfirmed.get()) await claim(receipt);
+export async function retryUnconfirmedReceipts() {
+  for (const receipt of unconfirmedReceipts.get()) await confirmReceipt(receipt);
 }
 
 /** Gives 'purchased', 'pending' or 'cancelled'. */
@@ -46,23 +47,25 @@ export async function buy(plan) {
   const { outcome, receipt } = await ports.billing.purchase(plan);
   if (outcome === 'pending') await pendingSince.set(Date.now());
   if (outcome === 'purchased') {
-    await remember(receipt);
-    await claim(receipt);
+    await addUnconfirmed(receipt);
+    await confirmReceipt(receipt);
   }
   return outcome;
 }
 
 /** Gives 'restored' or 'nothingToRestore'. */
 export async function restore() {
-  const claims = await Promise.allSettled((await ports.billing.restore()).map(claim));
-  if (claims.some(({ status }) => status === 'fulfilled')) return 'restored';
-  const failed = claims.find(({ reason }) => !isProblem(reason, 'receiptExpired'));
+  const confirmations = await Promise.allSettled(
+    (await ports.billing.restore()).map(confirmReceipt),
+  );
+  if (confirmations.some(({ status }) => status === 'fulfilled')) return 'restored';
+  const failed = confirmations.find(({ reason }) => !isProblem(reason, 'receiptExpired'));
   if (failed) throw failed.reason;
   return 'nothingToRestore';
 }
 
 /** Whether the store, which says that she subscribes, knows something that the server does not. */
-function isNewsToServer({ expiresAt = Date.now(), willRenew }) {
+function isServerOutOfDate({ expiresAt = Date.now(), willRenew }) {
   const known = membershipStatus.get()?.entitlement;
   if (!receiptSent.get() || pendingSince.get() || !(known?.expiresAt >= expiresAt)) return true;
   return willRenew !== undefined && willRenew === (known.state === 'cancelled');
@@ -73,12 +76,12 @@ function isNewsToServer({ expiresAt = Date.now(), willRenew }) {
  * store again. That covers a payment approved later, and a renewal, cancellation or refund whose
  * event was lost. Gives whether it made her a subscriber.
  */
-export async function catchUpWithStore() {
+export async function reconcileWithStore() {
   await refreshMembership();
   const owned = await ports.billing.getEntitlement();
   const wasSubscriber = currentAllowance().subscriber;
   if (owned.active) {
-    if (isNewsToServer(owned)) await claim(owned.receipt);
+    if (isServerOutOfDate(owned)) await confirmReceipt(owned.receipt);
   } else if (wasSubscriber) {
     await fetchMembership('membership', { askStore: true });
   }

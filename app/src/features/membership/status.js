@@ -7,7 +7,7 @@ import { isOnline } from '@/services/network';
 import { reportUnexpected } from '@/shared/overlays';
 import { accountValue } from '@/storage';
 
-/** The `{ entitlement, allowance, aiProvider }` that the server last sent. It decides nothing there. */
+/** A cache of the `{ entitlement, allowance, aiProvider }` that the server last sent. */
 export const membershipStatus = accountValue('membership');
 
 export const currentAllowance = () => allowanceAt(membershipStatus.get(), Date.now());
@@ -17,12 +17,12 @@ const phoneZone = () => isOnline() && Intl.DateTimeFormat().resolvedOptions().ti
 const currentUid = () => useSession.getState().uid;
 
 // One at a time, so that an answer from before a purchase cannot land after it.
-const inTurn = pLimit(1);
+const oneAtATime = pLimit(1);
 
 /** Calls a function that answers with her membership status, and keeps that. */
 export function fetchMembership(name, data) {
   const uid = currentUid();
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     if (uid !== currentUid()) throw new Problem('signedOut');
     const answer = await callFunction(name, { ...data, zone: phoneZone() });
     if (uid === currentUid()) await membershipStatus.set(answer);
@@ -31,9 +31,9 @@ export function fetchMembership(name, data) {
 
 export const refreshMembership = () => fetchMembership('membership');
 
-function keepAllowance(uid, allowance) {
+function storeAllowance(uid, allowance) {
   if (!allowance || uid !== currentUid()) return;
-  // A renewal or a refund that this phone has not heard of.
+  // The cached entitlement has missed a renewal or a refund.
   if (allowance.subscriber !== currentAllowance().subscriber)
     refreshMembership().catch(reportUnexpected);
   membershipStatus.set({ ...membershipStatus.get(), allowance }).catch(reportUnexpected);
@@ -44,10 +44,10 @@ export async function callWithAllowance(name, data) {
   const uid = currentUid();
   try {
     const answer = await callFunction(name, { ...data, zone: phoneZone() });
-    keepAllowance(uid, answer.allowance);
+    storeAllowance(uid, answer.allowance);
     return answer;
   } catch (error) {
-    keepAllowance(uid, error.details?.allowance);
+    storeAllowance(uid, error.details?.allowance);
     throw error;
   }
 }

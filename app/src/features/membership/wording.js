@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { formatShortDate } from '@/shared/copy';
 
 /** "at midnight", unless she has travelled since the server began her day. */
-export const whenReset = (resetsAt, now) =>
+export const formatResetTime = (resetsAt, now) =>
   resetsAt === atClock(addDays(dateOf(now), 1))
     ? t('membership:reset.midnight')
     : t('membership:reset.other', {
@@ -15,7 +15,7 @@ export const whenReset = (resetsAt, now) =>
 /** 7 February 2027 */
 export const formatExpiry = (instant) => dayjs(instant).format('D MMMM YYYY');
 
-/** An amount of our own working, written as the phone writes money. */
+/** Formats an amount that the app calculated, in the phone's locale. */
 export const formatMoney = (amount, currency) =>
   amount.toLocaleString(undefined, { style: 'currency', currency });
 

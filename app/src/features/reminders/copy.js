@@ -4,7 +4,7 @@ export const reminderCopy = {
     logging: 'Logging reminders',
     silent: 'Silent reminders at night',
   },
-  // One may arrive an hour late and be read later still, so none says what is so "now".
+  // A reminder may arrive an hour late and be read later still, so none says "now".
   messages: {
     windowOpens: {
       title: 'Your window opened at {{opens}}',

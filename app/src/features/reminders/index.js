@@ -1,5 +1,5 @@
 export { ReminderSwitches } from './components/ReminderSwitches';
 export { reminderCopy } from './copy';
 export { useReminderTaps } from './hooks/useReminderTaps';
-export { comingMessages } from './messages';
+export { upcomingNotifications } from './messages';
 export { askForReminders, updateReminders } from './scheduling';

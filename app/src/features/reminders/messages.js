@@ -30,4 +30,4 @@ function messageOf(reminder) {
 }
 
 /** Her reminders as `notifications.replaceAll` takes them, from the input of `plannedReminders`. */
-export const comingMessages = (input) => plannedReminders(input).map(messageOf);
+export const upcomingNotifications = (input) => plannedReminders(input).map(messageOf);

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { notifications } from '@/services/notifications';
 import { confirm, reportUnexpected } from '@/shared/overlays';
 import { deviceValue, log, todayInput } from '@/storage';
-import { comingMessages } from './messages';
+import { upcomingNotifications } from './messages';
 
 // How late Android may be with an inexact alarm. A late one is left to arrive if it still applies.
 const MAX_DELAY = HOUR;
@@ -33,7 +33,7 @@ export const updateReminders = (input) =>
       await notifications.clear();
     } else if ((await notifications.access()) === 'granted') {
       const since = input.now - MAX_DELAY;
-      const messages = comingMessages({ ...(await withYesterday(input)), since });
+      const messages = upcomingNotifications({ ...(await withYesterday(input)), since });
       await createChannels();
       await notifications.replaceAll(messages);
     } else {
@@ -58,7 +58,7 @@ async function offerExactAlarms() {
   if (isWanted) await askForExactAlarms();
 }
 
-export async function askForAccess() {
+export async function requestNotificationPermission() {
   await createChannels();
   await notifications.askForAccess();
   await updateReminders(todayInput());
@@ -72,7 +72,7 @@ export async function askForAccess() {
 export async function askForReminders() {
   try {
     if (asked.get() || (await notifications.access()) !== 'askable') return;
-    await askForAccess();
+    await requestNotificationPermission();
     await offerExactAlarms();
   } catch (error) {
     reportUnexpected(error);

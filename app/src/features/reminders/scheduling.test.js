@@ -146,7 +146,7 @@ it('keeps them while the app starts, and removes all when she signs out', async 
 });
 
 it('asks once, and after a refusal schedules nothing and asks no more', async () => {
-  resetCentre({ sheAllows: false });
+  resetCentre({ grantsPermission: false });
   await start('20:00');
   expect(centre.timesAsked).toBe(0);
   await askForReminders();

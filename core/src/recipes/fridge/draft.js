@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { checkMealReply, itemOf } from '../../nutrition/index.js';
 import { recipeFields } from '../../records/index.js';
-import { namesExcludedFood, plain, straysFromCooking, toneFaults } from '../../tone/index.js';
+import { namesExcludedFood, normaliseText, isOffTopic, toneViolations } from '../../tone/index.js';
 import { isChipFor } from '../matching.js';
 import { totalsOf, weightOf } from '../totals.js';
 import { foodNamed } from './foods.js';
@@ -35,8 +35,8 @@ function heldToTable(item) {
 /** Her own words for a food, such as "belly pork" or "low-carb wrap", are not held against it. */
 const withoutHerWords = (text, chips) =>
   chips
-    .filter((chip) => toneFaults(chip).length > 0 || straysFromCooking(chip))
-    .reduce((rest, chip) => rest.replaceAll(plain(chip), 'food'), plain(text));
+    .filter((chip) => toneViolations(chip).length > 0 || isOffTopic(chip))
+    .reduce((rest, chip) => rest.replaceAll(normaliseText(chip), 'food'), normaliseText(text));
 
 /** A method may call coconut milk "the milk", so only foods that it adds to the list count against it. */
 function isKindAndSuitable({ title, ingredients, steps }, { chips, exclusions }) {
@@ -45,8 +45,8 @@ function isKindAndSuitable({ title, ingredients, steps }, { chips, exclusions })
   const listed = new Set(names.toLowerCase().match(WORD));
   const unlisted = method.replace(WORD, (word) => (listed.has(word.toLowerCase()) ? '' : word));
   return (
-    toneFaults(withoutHerWords(`${names}. ${method}`, chips)).length === 0 &&
-    !straysFromCooking(withoutHerWords(method, chips)) &&
+    toneViolations(withoutHerWords(`${names}. ${method}`, chips)).length === 0 &&
+    !isOffTopic(withoutHerWords(method, chips)) &&
     !namesExcludedFood(`${names}. ${unlisted}`, exclusions)
   );
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../../input/index.js';
 import { dateField, EFFORTS, idField, MEAL_TYPES } from '../../records/index.js';
-import { toneFaults } from '../../tone/index.js';
+import { toneViolations } from '../../tone/index.js';
 import { ACTIVITIES, activityById, routineById, ROUTINES } from '../../workouts/index.js';
 import { shippedDishes } from '../dishes.js';
 import { MAX_OPTIONS_SENT } from '../plan.js';
@@ -31,7 +31,7 @@ const move = z.strictObject({
   workoutId: idIn([...ROUTINES, ...ACTIVITIES]),
   effort: z.enum(EFFORTS),
   minutes: z.int().min(0),
-  isHers: z.boolean(),
+  isOwn: z.boolean(),
   reason: z.enum(Object.keys(MOVE_LINES)),
 });
 
@@ -61,11 +61,11 @@ const variantsOf = (options, linesByReason) =>
   );
 
 // She may have named a food "period chocolate".
-const tellsOfCycle = (name) => toneFaults(name).includes('cycle');
+const mentionsCycle = (name) => toneViolations(name).includes('cycle');
 
 function describeDish({ mode, dishId, title: ownTitle }) {
   if (mode === 'usuals')
-    return { dish: tellsOfCycle(ownTitle) ? 'One of her usual meals' : ownTitle };
+    return { dish: mentionsCycle(ownTitle) ? 'One of her usual meals' : ownTitle };
   const { title, minutes, proteinG } = shippedDishes(mode).find(({ id }) => id === dishId);
   return { dish: title, minutesToMake: minutes, proteinG: Math.round(proteinG) };
 }
@@ -81,7 +81,7 @@ function describeWorkout({ workoutId, effort, minutes }) {
 
 /**
  * The `data` that the model is shown, the `schema` of its reply, and `choiceOf(reply)`, which gives
- * the choice that `planSuggestion` and `wordPicks` take.
+ * the choice that `planSuggestion` and `describePicks` take.
  */
 export function questionAbout({ date, meals, moves }, recent) {
   const variants = { meal: variantsOf(meals, MEAL_LINES), move: variantsOf(moves, MOVE_LINES) };
@@ -96,7 +96,7 @@ export function questionAbout({ date, meals, moves }, recent) {
     data: {
       meals: listed(variants.meal, describeDish),
       moves: listed(variants.move, describeWorkout),
-      eatenLately: recent.foods.filter(({ name }) => !tellsOfCycle(name)),
+      eatenLately: recent.foods.filter(({ name }) => !mentionsCycle(name)),
       doneLately: recent.workouts.map((done) => ({
         ...describeWorkout(done),
         daysAgo: done.daysAgo,

@@ -8,7 +8,7 @@ import {
   shortlistFor,
   shortlistToSend,
   usualMeals,
-  wordPicks,
+  describePicks,
 } from '../index.js';
 import { manyDays } from '../testing/days.js';
 import { everyMealIn, stamp } from '../testing/suggested.js';
@@ -36,7 +36,7 @@ test('whatever the model chooses is new to her, on the shortlist, and worded by 
     const picks = planSuggestion(input, { habits, refreshes: 1, choice: choiceOf({ meal, move }) });
     assert.equal(picks.meal.dishId, shortlist.meals.at(-1).dishId);
     assert.notEqual(picks.move.workoutId, shown.move.workoutId);
-    assert.deepEqual(wordPicks(picks), {
+    assert.deepEqual(describePicks(picks), {
       mealTip: data.meals.at(-1).lines[meal],
       exerciseTip: data.moves.at(-1).lines[move],
     });

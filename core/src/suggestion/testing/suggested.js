@@ -1,7 +1,7 @@
 import { atClock, stampOf } from '../../dates/index.js';
 import { describeDay } from '../../day/index.js';
 import { aDayInput } from '../../testing/index.js';
-import { planSuggestion, shortlistFor, wordPicks } from '../index.js';
+import { planSuggestion, shortlistFor, describePicks } from '../index.js';
 
 export const MONDAY = '2027-01-11';
 export const TUESDAY = '2027-01-12';
@@ -20,7 +20,7 @@ export function suggested(input, options = {}) {
     picks,
     dish: picks.meal.dish,
     move: picks.move,
-    ...wordPicks(picks),
+    ...describePicks(picks),
     shortlist: () => shortlistFor(input, options.habits),
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMember } from '../../../../dev/logins/createMember.js';
-import { believableHistory } from '../../../../dev/logins/history.js';
+import { sampleHistory } from '../../../../dev/logins/history.js';
 import * as putPhoto from '../../media/putPhoto.js';
 import { perform } from '../../platform/callable.js';
 import { db } from '../../testing/index.js';
@@ -15,7 +15,7 @@ export async function upload(uid, ports) {
 
 export async function aMemberWithEverything(visitor) {
   const email = anAddress();
-  const records = believableHistory({ days: 1, now: Date.now() });
+  const records = sampleHistory({ days: 1, now: Date.now() });
   const uid = await createMember({ email, records, subscriber: true }, visitor.ports);
   await Promise.all([
     upload(uid, visitor.ports),

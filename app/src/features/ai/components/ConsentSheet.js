@@ -3,7 +3,7 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { InsteadButton } from '@/features/membership';
+import { ManualEntryButton } from '@/features/membership';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
@@ -49,7 +49,7 @@ export function ConsentSheet({ purpose, provider, close }) {
       )}
       <Stack gap="sm">
         <Button label={t('consent.agree')} onPress={agree} />
-        <InsteadButton purpose={purpose} onAnswer={close} />
+        <ManualEntryButton purpose={purpose} onAnswer={close} />
         <Text variant="small" color="secondary" align="center">
           {t('consent.withdraw')}
         </Text>

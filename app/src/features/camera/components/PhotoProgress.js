@@ -13,16 +13,16 @@ import Animated, {
 import { stopWaiting } from '@/features/ai';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
+import { Photo } from '@/shared/components/Photo';
 import { Screen } from '@/shared/components/Screen';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useBackButton } from '@/shared/hooks/useBackButton';
 import { radius, space, useTheme, withAlpha } from '@/shared/theme';
-import { Photo } from './Photo';
 
 const SWEEP_MS = 2200;
 const BEAM_HEIGHT = 140;
-const FEELS_LONG_MS = 8000;
+const SLOW_NOTICE_AFTER_MS = 8000;
 
 /**
  * The photo of an AI `request` with a beam passing over it. Her wait ends as 'manual' by the button
@@ -45,7 +45,7 @@ function Progress({ id, photo, message, manualLabel }) {
   useBackButton(cancel, useIsFocused());
   useEffect(() => cancel, [cancel]);
   useEffect(() => {
-    const timer = setTimeout(() => setLong(true), FEELS_LONG_MS);
+    const timer = setTimeout(() => setLong(true), SLOW_NOTICE_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { askToUseAi } from '@/features/ai';
 import { reportUnexpected } from '@/shared/overlays';
 
-// With no server there is nothing to ask yet. She can take her photo, and hears why it is not read.
-function letThrough(problem) {
+// Offline, the checks wait: she can take her photo, and is then told why it is not read.
+function ignoreConnectionProblem(problem) {
   reportUnexpected(problem);
   return 'granted';
 }
@@ -19,15 +19,17 @@ export function useAiGate({ purpose, scanId, skipped, onManual }) {
   const [passed, setPassed] = useState(null);
 
   async function pass() {
-    const answer = skipped ? 'granted' : await askToUseAi({ purpose, scanId }).catch(letThrough);
+    const answer = skipped
+      ? 'granted'
+      : await askToUseAi({ purpose, scanId }).catch(ignoreConnectionProblem);
     if (answer === 'manual') onManual();
     if (answer === 'declined' && navigation.canGoBack()) navigation.goBack();
     return answer === 'granted';
   }
 
-  const passOnOpening = useEffectEvent(pass);
+  const checkOnOpen = useEffectEvent(pass);
   useEffect(() => {
-    passOnOpening().then(setPassed);
+    checkOnOpen().then(setPassed);
   }, []);
 
   return {

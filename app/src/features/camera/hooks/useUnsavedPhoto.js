@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { claimPhoto, releasePhoto } from '@/features/ai';
+import { markPhotoOwned, releasePhoto } from '@/features/ai';
 
-/** Looks after a photo that no record has yet: it goes when the screen does, unless handed over. */
+/** Holds a photo that no record has yet, and discards it on unmount unless it was handed over. */
 export function useUnsavedPhoto(initial) {
   const held = useRef(initial);
   const discard = useCallback(() => {
@@ -15,7 +15,7 @@ export function useUnsavedPhoto(initial) {
   }
 
   function handOver() {
-    if (held.current) claimPhoto(held.current);
+    if (held.current) markPhotoOwned(held.current);
     hold(undefined);
   }
   return { hold, discard, handOver };

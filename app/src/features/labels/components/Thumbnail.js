@@ -1,5 +1,5 @@
-import { Photo } from '@/features/camera';
 import { IconTile } from '@/shared/components/IconTile';
+import { Photo } from '@/shared/components/Photo';
 import { VERDICT_LOOKS } from '../looks';
 import { hasPhoto, verdictOf } from '../scans';
 

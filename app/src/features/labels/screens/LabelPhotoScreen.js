@@ -10,8 +10,8 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { Photo } from '@/features/camera';
 import { IconButton } from '@/shared/components/IconButton';
+import { Photo } from '@/shared/components/Photo';
 import { Screen } from '@/shared/components/Screen';
 import { Row } from '@/shared/components/Stack';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Photo } from '@/features/camera';
 import { ProblemNotice } from '@/shared/components/Notice';
+import { Photo } from '@/shared/components/Photo';
 import { radius } from '@/shared/theme';
 import { readMealPhoto, useMealReadings } from '../readMealPhoto';
 import { FoundFoods } from './FoundFoods';

@@ -2,7 +2,7 @@ import { addDays, dateOfStamp } from '@demilune/core/dates';
 import { draftOf, withPhoto } from '@demilune/core/meals';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { aiRequestById, claimPhoto } from '@/features/ai';
+import { aiRequestById, markPhotoOwned } from '@/features/ai';
 import { Loaded } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
 import { useRecords } from '@/storage';
@@ -32,7 +32,7 @@ export function MealAnswerScreen({ navigation, route }) {
     const { photo, ownsPhoto } = aiRequestById(requestId) ?? {};
     if (ownsPhoto && !draft.photoId) {
       draft = withPhoto(draft, photo);
-      claimPhoto(photo);
+      markPhotoOwned(photo);
     }
     keepDraft(draft);
     return navigation.replace('NewMeal', { draft, fromPhoto: true });

@@ -3,8 +3,8 @@ import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { Text } from '@/shared/components/Text';
 import { useMembership } from '../hooks/useAllowance';
-import { whenReset } from '../wording';
-import { InsteadButton } from './InsteadButton';
+import { formatResetTime } from '../wording';
+import { ManualEntryButton } from './ManualEntryButton';
 
 export function FairUseSheet({ purpose, close }) {
   const { t } = useTranslation('membership');
@@ -12,9 +12,11 @@ export function FairUseSheet({ purpose, close }) {
   const { limit, resetsAt } = allowance;
   return (
     <Sheet title={t('fairUse.title', { limit })}>
-      <Text color="secondary">{t('fairUse.body', { limit, when: whenReset(resetsAt, now) })}</Text>
+      <Text color="secondary">
+        {t('fairUse.body', { limit, when: formatResetTime(resetsAt, now) })}
+      </Text>
       <Notice text={t('fairUse.free')} />
-      <InsteadButton kind="primary" purpose={purpose} onAnswer={close} />
+      <ManualEntryButton kind="primary" purpose={purpose} onAnswer={close} />
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import { limitReached } from '@demilune/core/membership';
-import { Image } from 'expo-image';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
+import { Photo } from '@/shared/components/Photo';
 import { radius, space } from '@/shared/theme';
-import { usePhotoUri } from '@/storage';
 import { useMembership } from '../hooks/useAllowance';
-import { whenReset } from '../wording';
+import { formatResetTime } from '../wording';
 
 /** What she was about to do, with her `photo` if she took one, and when she can go on for free. */
-export function LimitNotice({ purpose, photo, canJoin, onAnswer }) {
+export function LimitNotice({ purpose, photo, canSubscribe, onAnswer }) {
   const { t } = useTranslation('membership');
   const { allowance, now } = useMembership();
   if (!purpose) return null;
@@ -26,28 +25,19 @@ export function LimitNotice({ purpose, photo, canJoin, onAnswer }) {
     );
 
   const key = purpose === 'suggestion' ? 'paywall.suggestionUsed' : 'paywall.usedUp';
-  const when = whenReset(allowance.resetsAt, now);
+  const when = formatResetTime(allowance.resetsAt, now);
   const text = t(key, { limit: allowance.limit, when });
-  if (!canJoin) return <Notice icon={Moon} text={text} />;
+  if (!canSubscribe) return <Notice icon={Moon} text={text} />;
   return (
     <ListRow
       icon={photo ? null : Moon}
-      leading={photo && <Thumbnail photo={photo} />}
+      leading={photo && <Photo photo={photo} style={styles.photo} />}
       title={t(`paywall.next.${purpose}`)}
       detail={text}
       style={styles.row}
     />
   );
 }
-
-const Thumbnail = ({ photo }) => (
-  <Image
-    accessibilityLabel=""
-    source={usePhotoUri(photo)}
-    cachePolicy="memory"
-    style={styles.photo}
-  />
-);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 0, paddingHorizontal: space.xs },

@@ -10,13 +10,13 @@ import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { restore } from '../purchases';
 import { priceAndPeriod } from '../wording';
-import { InsteadButton } from './InsteadButton';
+import { ManualEntryButton } from './ManualEntryButton';
 import { LimitNotice } from './LimitNotice';
 import { OfferCard } from './OfferCard';
 import { PaywallHero } from './PaywallHero';
 import { StoreResultNotice } from './StoreResultNotice';
 
-/** The Paywall proper. Subscribe scrolls with the plans, so she has seen both before she can pay. */
+/** The plans and Subscribe, which scrolls with them so that she sees both before she can pay. */
 export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, ...visit }) {
   const { t } = useTranslation('membership');
   const navigation = useNavigation();
@@ -52,7 +52,7 @@ export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, .
       contentStyle={{ paddingBottom: 0 }}
     >
       <PaywallHero />
-      <LimitNotice canJoin {...visit} />
+      <LimitNotice canSubscribe {...visit} />
       {!offers && !problem && <Spinner />}
       <ProblemNotice problem={problem}>
         <NoticeButton label={t('actions.retry')} onPress={retry} />
@@ -83,7 +83,7 @@ export function Offers({ shop: { offers, problem, retry }, storeAction, onBuy, .
           {t('paywall.terms', cost)}
         </Text>
       )}
-      <InsteadButton small purpose={visit.purpose} onAnswer={visit.onAnswer} />
+      <ManualEntryButton small purpose={visit.purpose} onAnswer={visit.onAnswer} />
     </Screen>
   );
 }

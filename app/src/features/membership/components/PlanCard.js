@@ -23,7 +23,7 @@ export function PlanCard({ art, children }) {
   const { plan, nextPlan, expiresAt } = status?.entitlement ?? {};
   const state = membershipStateAt(status, now);
   const date = expiresAt && formatExpiry(expiresAt);
-  // A plan that is held up keeps its name, since it isn't the free one that the badge is about.
+  // A suspended plan keeps its own name, so that its badge is not read as the free plan's.
   const hasPlan = state in BADGE_COLORS;
   return (
     <Card glow="accent" gap="sm">

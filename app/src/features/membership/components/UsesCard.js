@@ -5,7 +5,7 @@ import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useMembership } from '../hooks/useAllowance';
-import { whenReset } from '../wording';
+import { formatResetTime } from '../wording';
 
 export function UsesCard() {
   const { t } = useTranslation('membership');
@@ -24,7 +24,7 @@ export function UsesCard() {
           {used > limit ? t('page.allUsed') : t('page.used', { used })}
         </Text>
         <Text variant="small" color="secondary">
-          {t('page.resets', { when: whenReset(resetsAt, now) })}
+          {t('page.resets', { when: formatResetTime(resetsAt, now) })}
         </Text>
       </Row>
     </Card>

@@ -3,10 +3,10 @@ import { pendingSince } from '../purchases';
 import { useMembership } from './useAllowance';
 
 // A store drops a purchase that nobody approves within a few days, and tells the app nothing.
-const PENDING_FOR = 3 * DAY;
+const PENDING_EXPIRY_MS = 3 * DAY;
 
 export function useIsPurchasePending() {
   const { now, allowance } = useMembership();
   const since = pendingSince.use();
-  return since !== null && now < since + PENDING_FOR && !allowance.subscriber;
+  return since !== null && now < since + PENDING_EXPIRY_MS && !allowance.subscriber;
 }

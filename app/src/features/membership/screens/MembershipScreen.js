@@ -20,23 +20,28 @@ import { StoreResultNotice } from '../components/StoreResultNotice';
 import { UsesCard } from '../components/UsesCard';
 import { useMembership } from '../hooks/useAllowance';
 import { useIsPurchasePending } from '../hooks/useIsPurchasePending';
-import { catchUpWithStore, finishUnconfirmed, restore, unconfirmed } from '../purchases';
+import {
+  reconcileWithStore,
+  retryUnconfirmedReceipts,
+  restore,
+  unconfirmedReceipts,
+} from '../purchases';
 
 // In any other state the store still holds a plan of hers, and a second one would charge her twice.
-const CAN_JOIN = ['free', 'expired', 'refunded', 'renewalDue'];
+const STATES_THAT_CAN_SUBSCRIBE = ['free', 'expired', 'refunded', 'renewalDue'];
 
 export function MembershipScreen({ navigation }) {
   const { t } = useTranslation('membership');
   const { colors } = useTheme();
   const { status, now } = useMembership();
   const state = membershipStateAt(status, now);
-  const paid = unconfirmed.use().length > 0;
+  const paid = unconfirmedReceipts.use().length > 0;
   const pending = useIsPurchasePending();
   const storeAction = useAsyncAction();
   const manageUrl = status?.entitlement?.manageUrl;
 
   useEffect(() => {
-    catchUpWithStore().catch(reportUnexpected);
+    reconcileWithStore().catch(reportUnexpected);
   }, []);
 
   return (
@@ -46,13 +51,13 @@ export function MembershipScreen({ navigation }) {
           <Button
             small
             label={t('actions.retry')}
-            onPress={() => storeAction.run(finishUnconfirmed)}
+            onPress={() => storeAction.run(retryUnconfirmedReceipts)}
           />
         </Notice>
       )}
       {pending && <Notice icon={Hourglass} text={t('pending.body')} />}
       <PlanCard art={<Emblem size={72} />}>
-        {!paid && CAN_JOIN.includes(state) && (
+        {!paid && STATES_THAT_CAN_SUBSCRIBE.includes(state) && (
           <Button
             label={t('page.seePlans')}
             onPress={() => navigation.navigate('Paywall')}

@@ -11,7 +11,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { Spinner } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
-import { InsteadButton } from '../components/InsteadButton';
+import { ManualEntryButton } from '../components/ManualEntryButton';
 import { LimitNotice } from '../components/LimitNotice';
 import { Offers } from '../components/Offers';
 import { StoreResultNotice } from '../components/StoreResultNotice';
@@ -19,8 +19,14 @@ import { Welcome } from '../components/Welcome';
 import { useMembership } from '../hooks/useAllowance';
 import { useIsPurchasePending } from '../hooks/useIsPurchasePending';
 import { useOffers } from '../hooks/useOffers';
-import { endPaywallVisit } from '../paywallVisit';
-import { buy, catchUpWithStore, finishUnconfirmed, pendingSince, unconfirmed } from '../purchases';
+import { resolvePaywall } from '../openPaywall';
+import {
+  buy,
+  reconcileWithStore,
+  retryUnconfirmedReceipts,
+  pendingSince,
+  unconfirmedReceipts,
+} from '../purchases';
 import { currentAllowance } from '../status';
 
 /** Gives `leave(answer)`. The answer is passed on once the screen has gone, however she left it. */
@@ -28,7 +34,7 @@ function useLeave(navigation) {
   const chosen = useRef(null);
   useEffect(
     () => () =>
-      endPaywallVisit(chosen.current ?? (currentAllowance().subscriber ? 'granted' : 'declined')),
+      resolvePaywall(chosen.current ?? (currentAllowance().subscriber ? 'granted' : 'declined')),
     [],
   );
   return (answer) => {
@@ -42,7 +48,7 @@ export function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation('membership');
   const { status, now, allowance } = useMembership();
   const state = membershipStateAt(status, now);
-  const paid = unconfirmed.use().length > 0;
+  const paid = unconfirmedReceipts.use().length > 0;
   const shop = useOffers();
   const storeAction = useAsyncAction();
   const pending = useIsPurchasePending();
@@ -55,7 +61,7 @@ export function PaywallScreen({ navigation, route }) {
       return outcome === 'cancelled' ? outcome : null;
     });
   const check = () =>
-    storeAction.run(async () => ((await catchUpWithStore()) ? null : 'stillPending'));
+    storeAction.run(async () => ((await reconcileWithStore()) ? null : 'stillPending'));
 
   if (allowance.subscriber) return <Welcome onContinue={() => leave('granted')} />;
 
@@ -66,7 +72,10 @@ export function PaywallScreen({ navigation, route }) {
         {storeAction.busy ? (
           <Spinner />
         ) : (
-          <Button label={t('actions.retry')} onPress={() => storeAction.run(finishUnconfirmed)} />
+          <Button
+            label={t('actions.retry')}
+            onPress={() => storeAction.run(retryUnconfirmedReceipts)}
+          />
         )}
       </PaywallMessage>
     );
@@ -118,7 +127,7 @@ function PaywallMessage({ name, icon, values, visit, children }) {
     <Screen closes title={t('paywall.title')}>
       <EmptyState icon={icon} title={t(`${name}.title`)} body={t(`${name}.body`, values)} />
       {children}
-      <InsteadButton purpose={visit.purpose} onAnswer={visit.onAnswer} />
+      <ManualEntryButton purpose={visit.purpose} onAnswer={visit.onAnswer} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { isOwnItem } from '@demilune/core/meals';
 import { isServingOf, MENU } from '@demilune/core/recipes/menu';
 import { StyleSheet, View } from 'react-native';
-import { Photo } from '@/features/camera';
+import { Photo } from '@/shared/components/Photo';
 import { useRecords } from '@/storage';
 import { MealTypeArt } from './MealTypeArt';
 import { Plate } from './Plate';
@@ -21,8 +21,8 @@ function MealPicture({ meal }) {
     return <Photo photo={{ photoId, photoKey }} style={StyleSheet.absoluteFill} />;
   const dish = MENU.find((recipe) => isServingOf(items[0], recipe));
   if (dish) return <Plate recipe={dish} />;
-  const mayBeHers = source === 'recipe' || isOwnItem(items[0]);
-  return mayBeHers ? <OwnRecipePlate meal={meal} /> : <MealTypeArt type={type} />;
+  const mayBeOwnRecipe = source === 'recipe' || isOwnItem(items[0]);
+  return mayBeOwnRecipe ? <OwnRecipePlate meal={meal} /> : <MealTypeArt type={type} />;
 }
 
 /**

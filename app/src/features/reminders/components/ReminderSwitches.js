@@ -18,7 +18,7 @@ import { weekdayName } from '@/shared/copy';
 import { openSheet } from '@/shared/overlays';
 import { saveSettings, useToday } from '@/storage';
 import { askForReminders } from '../scheduling';
-import { AccessNotice } from './AccessNotice';
+import { PermissionNotice } from './PermissionNotice';
 import { WeighInTimeSheet } from './WeighInTimeSheet';
 
 function ReminderSwitch({ name, ...look }) {
@@ -64,7 +64,7 @@ export function ReminderSwitches() {
   const weighsIn = useToday((today) => today.settingsPlan.remindWeighIn);
   return (
     <>
-      <AccessNotice />
+      <PermissionNotice />
       <SectionTitle title={t('sections.fasting')} />
       {(gentle || weekly) && <Notice text={t(gentle ? 'paused.gentle' : 'paused.weekly')} />}
       <ListCard>

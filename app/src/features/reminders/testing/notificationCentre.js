@@ -1,10 +1,10 @@
-/** A phone's notifications, in memory. `sheAllows` is her answer if she is asked. */
+/** A phone's notifications, in memory. `grantsPermission` is her answer if she is asked. */
 export const centre = {};
 
 export const resetCentre = (state) =>
   Object.assign(centre, {
     permission: { granted: false, canAskAgain: true },
-    sheAllows: true,
+    grantsPermission: true,
     timesAsked: 0,
     timesScheduled: 0,
     scheduled: new Map(),

@@ -1,5 +1,5 @@
 import { MINUTE } from '@demilune/core/dates';
-import { wordPicks } from '@demilune/core/suggestion';
+import { describePicks } from '@demilune/core/suggestion';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/components/Card';
@@ -26,7 +26,7 @@ const Suggestion = memo(function Suggestion({ today, habits }) {
   useNow(MINUTE);
   const picks = picksOn(today.date, habits, storedSuggestion.use());
   const { slot, meal, move } = picks;
-  const { mealTip, exerciseTip } = wordPicks(picks);
+  const { mealTip, exerciseTip } = describePicks(picks);
   const awaitsUsuals = slot.mode === 'usuals' && habits.usualsStatus === 'loading';
   const notes = [
     slot.key in habits.modes && t('remembered', { slot: slotName(slot) }),

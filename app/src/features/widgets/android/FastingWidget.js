@@ -4,8 +4,8 @@ import { FASTING_URL, progressOf } from '../faces';
 import { ringArt, symbolArt } from './art';
 import { staticFaceAt } from './staticFace';
 
-const WIDE_FROM = 260;
-const TALL_FROM = 130;
+const MIN_WIDE_WIDTH = 260;
+const MIN_TALL_HEIGHT = 130;
 const MAX_RING_SIZE = 112;
 const MAX_LINE_WIDTH = 152;
 const FILL = { width: 'match_parent', height: 'match_parent' };
@@ -102,7 +102,7 @@ function Wide({ face, colors, progress, width, height }) {
 }
 
 function Strip({ face, colors, progress, width }) {
-  const isWide = width >= WIDE_FROM;
+  const isWide = width >= MIN_WIDE_WIDTH;
   const textWidth = width - 2 * space.md;
   return (
     <FlexWidget style={{ ...FILL, ...ROW, paddingHorizontal: space.md }}>
@@ -120,8 +120,8 @@ function Strip({ face, colors, progress, width }) {
 }
 
 function layoutFor({ width, height }) {
-  if (height < TALL_FROM) return Strip;
-  return width < WIDE_FROM ? Square : Wide;
+  if (height < MIN_TALL_HEIGHT) return Strip;
+  return width < MIN_WIDE_WIDTH ? Square : Wide;
 }
 
 function FastingWidget({ Layout, ...props }) {

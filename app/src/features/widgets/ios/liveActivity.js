@@ -27,8 +27,8 @@ function start(props, staleAt) {
   try {
     known = [fastingActivity.start(props, FASTING_URL, staleAt)];
   } catch (error) {
-    const sheTurnedThemOff = error.code === 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
-    if (!sheTurnedThemOff) throw error;
+    const areActivitiesDisabled = error.code === 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
+    if (!areActivitiesDisabled) throw error;
   }
 }
 

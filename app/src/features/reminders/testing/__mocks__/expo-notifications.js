@@ -11,7 +11,7 @@ export const getPermissionsAsync = async () => centre.permission;
 
 export async function requestPermissionsAsync() {
   centre.timesAsked += 1;
-  centre.permission = { granted: centre.sheAllows, canAskAgain: true };
+  centre.permission = { granted: centre.grantsPermission, canAskAgain: true };
   return centre.permission;
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Polygon, Svg } from 'react-native-svg';
 import { palettes, radius, themedStyles } from '@/shared/theme';
-import { frameAround } from '../frameAround';
+import { frameAround } from './frameAround';
 import { Photo } from './Photo';
 
 /**

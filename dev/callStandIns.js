@@ -1,7 +1,7 @@
 import { STAND_INS_URL } from './addresses.js';
 
 /** One JSON request to the stand-ins' server, from the dev panel or a browser test. */
-export async function askStandIns(method, path, body) {
+export async function callStandIns(method, path, body) {
   const response = await fetch(STAND_INS_URL + path, {
     method,
     headers: { 'content-type': 'application/json' },

@@ -2,10 +2,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { onForeground } from '@/services/appState';
 import { notifications } from '@/services/notifications';
 import { deviceValue } from '@/storage';
-import { askForAccess } from '../scheduling';
+import { requestNotificationPermission } from '../scheduling';
 
 /** `[access, ask]`, read again once she has been asked or comes back from the phone's settings. */
-export function useAccess() {
+export function useNotificationPermission() {
   const [access, setAccess] = useState(null);
   const wasAsked = deviceValue('askedForNotifications').use();
   const read = useCallback(() => notifications.access().then(setAccess), []);
@@ -13,5 +13,5 @@ export function useAccess() {
     read();
     return onForeground(read);
   }, [read, wasAsked]);
-  return [access, () => askForAccess().then(read)];
+  return [access, () => requestNotificationPermission().then(read)];
 }

@@ -7,7 +7,7 @@ import { notifications } from '@/services/notifications';
 import { Button } from '@/shared/components/Button';
 import { ListCard, ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
-import { useAccess } from '../hooks/useAccess';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { askForExactAlarms } from '../scheduling';
 
 function ExactAlarmsRow() {
@@ -25,9 +25,9 @@ function ExactAlarmsRow() {
 }
 
 /** Says why reminders would arrive late or not at all, with the way to change that. */
-export function AccessNotice() {
+export function PermissionNotice() {
   const { t } = useTranslation('reminders');
-  const [access, ask] = useAccess();
+  const [access, ask] = useNotificationPermission();
   if (!access) return null;
   if (access === 'granted') return notifications.needsExactAlarms() && <ExactAlarmsRow />;
   if (access === 'unavailable') return <Notice icon={Smartphone} text={t('access.unavailable')} />;
