@@ -54,7 +54,7 @@ export function describeProgress(input) {
   const trendKg = (trend.at(-1) ?? input.weights.at(-1))?.kg ?? profile.startWeightKg;
 
   const isStale = !fit || fit.used.at(-1).date < addDays(date, -STALE_AFTER_DAYS);
-  const pace = isStale ? null : paceOf(fit);
+  const pace = isStale ? null : paceOf(followed);
   const kgToGo = kgToTarget(profile, trendKg);
   const heading = headingOf(profile, kgToGo);
   const status = isStale ? 'stale' : statusOf({ pace, kgToGo, heading });

@@ -31,6 +31,7 @@ describe('how it is going', () => {
       'tooFast',
       { days: 29, kgOn: (day) => day % 7 === 0 && losing(2.5)(day), eatenOn: () => null },
     ],
+    ['tooFast', { days: 43, kgOn: (day) => day % 7 === 0 && 70 - day / 10, eatenOn: () => null }],
     ['tooFast', { days: 100, kgOn: (day) => 70 - Math.max(0, day - 70) / 7 + wobble(day) }],
     ['plateau', { days: 105, kgOn: (day) => 70 - (0.4 * Math.min(day, 63)) / 7 + wobble(day) }],
     ['atTarget', { days: 150, kgOn: losing(0.4) }],

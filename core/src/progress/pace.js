@@ -55,7 +55,7 @@ function evened({ trendKgs, used }) {
  * Her pace over the four weeks up to her last weigh-in, or null while it cannot be told:
  * `{ kgAWeek, doubt, days, isLevel, isTooFast, levelWeeks }`. A loss is below zero.
  */
-export function paceOf(fit) {
+export function paceOf({ fit, energy }) {
   // Her start weight may be from memory.
   const used = fit.used.filter(({ isStart }) => !isStart);
   const [first, last] = [used[0]?.day, used.at(-1)?.day];
@@ -65,12 +65,10 @@ export function paceOf(fit) {
   const days = Math.min(last - first, PACE_DAYS);
   const [recent, longer] = [PACE_DAYS, LONGER_DAYS].map((span) => slopeOver(weighIns, span));
   // The trend leans on her meals too, so its pace is held to what the scales alone bear out.
+  // With no meals it only lags behind them.
+  const leeway = energy.slice(last - days, last).some(Boolean) ? LEEWAY_KG_A_WEEK : 0;
   const ofTrend = (WEEK * (kgs[last] - kgs[last - days])) / days;
-  const kgAWeek = median([
-    recent.kgAWeek - LEEWAY_KG_A_WEEK,
-    ofTrend,
-    recent.kgAWeek + LEEWAY_KG_A_WEEK,
-  ]);
+  const kgAWeek = median([recent.kgAWeek - leeway, ofTrend, recent.kgAWeek + leeway]);
   const bearsOut = (slope) => Math.sign(kgAWeek) * slope.kgAWeek > SURE_BY * slope.doubt;
   const isLevel = Math.abs(kgAWeek) < LEVEL_KG_A_WEEK || ![recent, longer].some(bearsOut);
   if (isLevel && longer.doubt > MAX_DOUBT_FOR_LEVEL) return null;
