@@ -330,12 +330,12 @@ function is_ownFoods_barcode(v) {
 }
 
 function is_ownFoods(v) {
-  return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict seq".split(" "))
+  return v.keys().hasOnly("id date rev formerDates edits importId name grams kcal proteinG carbsG fatG per unit alcoholPercent barcode scanId verdict seq".split(" "))
     && is_marker_id(v.id)
     && is_marker_date(v.date)
     && is_marker_rev(v.rev)
     && (!("formerDates" in v) || v.formerDates.size() <= 100 && v.formerDates.join("").size() <= 6400)
-    && (!("edits" in v) || v.edits.keys().hasOnly("date importId name grams kcal proteinG carbsG fatG per unit barcode scanId verdict".split(" ")) && v.edits.values().join("").size() <= 832)
+    && (!("edits" in v) || v.edits.keys().hasOnly("date importId name grams kcal proteinG carbsG fatG per unit alcoholPercent barcode scanId verdict".split(" ")) && v.edits.values().join("").size() <= 896)
     && (!("importId" in v) || is_marker_id(v.importId))
     && v.name is string && v.name.size() <= 120
     && v.grams is number
@@ -345,6 +345,7 @@ function is_ownFoods(v) {
     && v.fatG is number
     && (!("per" in v) || v.per in ["100g","serving"])
     && (!("unit" in v) || v.unit in ["g","ml"])
+    && (!("alcoholPercent" in v) || v.alcoholPercent is number)
     && (!("barcode" in v) || is_ownFoods_barcode(v.barcode))
     && (!("scanId" in v) || is_marker_id(v.scanId))
     && (!("verdict" in v) || v.verdict in ["friendly","caution","avoid"])

@@ -3,6 +3,7 @@ export const RANGES = {
   weightKg: { min: 30, max: 250, unit: 'kg' },
   heightCm: { min: 120, max: 220, unit: 'cm' },
   grams: { min: 1, max: 3000, unit: 'g' },
+  alcoholPercent: { min: 0, max: 80, unit: '% vol' },
   waterMl: { min: 50, max: 2000, unit: 'ml', whole: true },
   waterGoalMl: { min: 1000, max: 4000, unit: 'ml', whole: true },
   measurementCm: { min: 20, max: 200, unit: 'cm' },

@@ -7,6 +7,9 @@ import { FIGURES, per100gOf, scaledFigures, servingGramsOf } from './ownFoods.js
 // A pack rounds its figures: a 14 g spoon of oil may say 130 kcal, and a 4 g sweet 4.4 g in all.
 const ROUNDING = { kcal: 5, grams: 0.5 };
 
+// A millilitre of alcohol weighs 0.789 g, at 7 kcal a gram.
+const ALCOHOL_KCAL_PER_ML = 0.789 * 7;
+
 const macro = optionalTypedNumber({ ...RANGES.grams, min: 0 });
 
 const fields = z.object({
@@ -19,6 +22,7 @@ const fields = z.object({
   proteinG: macro,
   carbsG: macro,
   fatG: macro,
+  alcoholPercent: optionalTypedNumber(RANGES.alcoholPercent),
 });
 
 /** The form's values, from whichever of them are known. */
@@ -29,7 +33,10 @@ export function foodValues({
   barcode = '',
   ...numbers
 } = {}) {
-  const typed = ['grams', ...FIGURES].map((field) => [field, String(numbers[field] ?? '')]);
+  const typed = ['grams', ...FIGURES, 'alcoholPercent'].map((field) => [
+    field,
+    String(numbers[field] ?? ''),
+  ]);
   return { name, per, unit, barcode, ...Object.fromEntries(typed) };
 }
 
@@ -54,24 +61,28 @@ function impossibilities({ kcal, proteinG, carbsG, fatG }, weight, { per, hidesK
 
 /**
  * Gives the fields of an `ownFoods` record. A blank macro is 0, unless the form `needsMacros`.
- * For someone who `hidesKcal`, they stay as the form `opened` with them while the macros do, and
- * otherwise come from the macros, so that none of those may be blank.
+ * For someone who `hidesKcal`, they stay as the form `opened` with them while the macros and alcohol
+ * do, and otherwise come from those, so that no macro may be blank.
  */
 export const ownFoodForm = ({ hidesKcal, needsMacros, opened } = {}) =>
   fields.transform((typed, context) => {
-    const { name, per, unit, barcode, grams = 100 } = typed;
+    const { name, per, unit, barcode, alcoholPercent, grams = 100 } = typed;
     const keepsKcal =
       !hidesKcal ||
       (typed.kcal !== undefined &&
-        MACROS.every((each) => (typed[each] ?? 0) === Number(opened?.[each])));
+        [...MACROS, 'alcoholPercent'].every(
+          (each) => (typed[each] ?? 0) === Number(opened?.[each]),
+        ));
     const needed = [
       ...(per === 'serving' ? [['grams', 'servingNeeded']] : []),
       ...(hidesKcal ? [] : [['kcal', 'required']]),
       ...(needsMacros || !keepsKcal ? MACROS.map((each) => [each, 'macroNeeded']) : []),
     ];
     const macros = Object.fromEntries(MACROS.map((each) => [each, typed[each] ?? 0]));
-    const figures = { ...macros, kcal: keepsKcal ? typed.kcal : Math.round(energyOf(macros)) };
     const weight = per === 'serving' ? grams : 100;
+    const alcoholKcal = ((alcoholPercent ?? 0) / 100) * weight * ALCOHOL_KCAL_PER_ML;
+    const kcal = keepsKcal ? typed.kcal : Math.round(energyOf(macros) + alcoholKcal);
+    const figures = { ...macros, kcal };
 
     const blanks = needed.filter(([field]) => typed[field] === undefined);
     const issues =
@@ -85,6 +96,7 @@ export const ownFoodForm = ({ hidesKcal, needsMacros, opened } = {}) =>
       // Defaults are left out, so that renaming an older food is no edit of its figures.
       per: per === '100g' ? per : undefined,
       unit: unit === 'ml' ? unit : undefined,
+      alcoholPercent,
       barcode: barcode || undefined,
     };
   });

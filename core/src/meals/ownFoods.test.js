@@ -70,6 +70,16 @@ test('with numbers hidden, a stored food keeps its kcal until its macros change'
   assert.equal(hidden.parse({ ...opened, proteinG: '4' }).kcal, 200);
 });
 
+test('with numbers hidden, a drink’s alcohol counts, also after a macro is corrected', () => {
+  const macros = { proteinG: 0, carbsG: 4, fatG: 0 };
+  const typed = foodValues({ name: 'Rosé', grams: 175, ...macros, alcoholPercent: 12.5 });
+  const stored = ownFoodForm({ hidesKcal: true }).parse(typed);
+  assert.equal(stored.kcal, 137);
+  const opened = valuesOfFood(stored, { hidesKcal: true });
+  const corrected = { ...opened, proteinG: '0', carbsG: '5', fatG: '0' };
+  assert.equal(ownFoodForm({ hidesKcal: true, opened }).parse(corrected).kcal, 141);
+});
+
 test('what she logs again follows a correction, a deletion and its Undo', () => {
   const apple = anItem('Apple', 150, { foodId: 'apple' });
   const again = (...foods) =>

@@ -53,6 +53,7 @@ export const ownFoodFields = {
   name: nameField,
   ...ownFoodFigureFields,
   unit: z.enum(['g', 'ml']).optional(),
+  alcoholPercent: numberIn(RANGES.alcoholPercent).optional(),
   barcode: z
     .string()
     .max(13)

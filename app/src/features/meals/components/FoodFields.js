@@ -44,6 +44,15 @@ export function FoodFields({ form, hints = {} }) {
     per === 'serving' && serving,
     showsKcal && field('kcal', t('quick.kcal'), { unit: t('kcal') }),
   ].filter(Boolean);
+  const lastRow = [
+    // Beside figures per 100 g, a serving's weight would read as what they are for.
+    per === '100g' && serving,
+    !showsKcal &&
+      field('alcoholPercent', t('ownFood.alcohol'), {
+        unit: t('ownFood.byVolume'),
+        placeholder: '0',
+      }),
+  ].filter(Boolean);
   return (
     <>
       <FormField
@@ -55,8 +64,7 @@ export function FoodFields({ form, hints = {} }) {
       />
       {firstRow.length > 0 && <Row align="flex-start">{firstRow}</Row>}
       <Row align="flex-start">{MACROS.map((macro) => field(macro, t(`macros.${macro}`)))}</Row>
-      {/* Beside figures per 100 g, a serving's weight would read as what they are for. */}
-      {per === '100g' && <Row>{serving}</Row>}
+      {lastRow.length > 0 && <Row align="flex-start">{lastRow}</Row>}
     </>
   );
 }

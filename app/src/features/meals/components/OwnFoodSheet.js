@@ -34,7 +34,7 @@ export function OwnFoodSheet({ food, name = food.name, close }) {
 
   const caption = (
     <Text variant="small" color="secondary">
-      {t(hidesKcal ? 'ownFood.captionWithoutKcal' : 'ownFood.caption')}
+      {t('ownFood.caption')}
     </Text>
   );
 
