@@ -8,11 +8,11 @@ export const legalCopy = {
     sections: [
       [
         'In short',
-        'Your records are yours. Demilune shows no adverts, has no analytics or trackers, and never sells your data.',
+        'Your records are yours. Demilune shows no adverts, doesn’t track you, and never sells your data.',
       ],
       [
         'What we keep',
-        'The address, number or passkey you sign in with; your profile and plan; what you log, which may include meals, photos, scans, fasts, weight, measurements, water, periods, workouts and recipes; your membership and its store receipts; and your time zone with the day’s count of AI uses. If gentle mode is on we keep that it is on, never why.',
+        'The address, number or passkey you sign in with; your profile and plan; what you log, which may include meals, photos, scans, your own foods and recipes, fasts, weight, measurements, water, workouts, periods, flow and symptoms; your membership and its store receipts; and your time zone with the day’s count of AI uses. If gentle mode is on we keep that it is on, never why.',
       ],
       [
         'What we keep for a short while',
@@ -20,11 +20,11 @@ export const legalCopy = {
       ],
       [
         'Where it lives',
-        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. When your phone doesn’t know a food that you type, our server looks the words up, and keeps none of them. A sign-in code reaches you through an email or text message service. Your app store takes any payment, so we never see your card.',
+        'On your phone first, and in your account on Google Firebase so that it reaches your other phones. No other member can read it. When your phone isn’t sure of a food that you type, or you name a chain, our server looks the words up, and keeps none of them. A sign-in code reaches you through an email or text message service. Your app store takes any payment, so we never see your card.',
       ],
       [
         'What goes to the AI',
-        'Nothing, until you agree. Then a model, run by the provider that we name when we ask, receives the meal or label photo you choose and any note with it; a typed meal that you ask it about; for a fridge recipe, your ingredients and what you don’t eat; and for a suggestion, the names of your last week’s foods, the kind and length of its workouts, and a few meals and kinds of movement to choose from, which may be your usual ones. Each comes with its reason, which can tell it your calories left, when you next eat, whether you are cooking or buying, or that you are fasting, on a low day or have worked out. We never send it your name, contact details, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
+        'Nothing, until you agree. Then a model, run by the provider that we name when we ask, receives the photo you choose of a meal, label or nutrition panel, and any note with it; a typed meal that you ask it about; for a fridge recipe, your ingredients and what you don’t eat; and for a suggestion, the names of your last week’s foods, the kind and length of its workouts, and a few meals and kinds of movement to choose from, which may be your usual ones. Each comes with its reason, which can tell it your calories left, when you next eat, whether you are cooking or buying, or that you are fasting, on a low day or have worked out. We never send it your name, contact details, weight or cycle. Photos lose their location and camera details before they leave your phone. You can withdraw in Settings at any time.',
       ],
       [
         'Your cycle',
@@ -32,7 +32,11 @@ export const legalCopy = {
       ],
       [
         'Crash reports',
-        'If the app fails, Bugsnag receives the kind of error, its place in our code, and facts about the app and phone such as their versions. Reports hold nothing that you logged or typed.',
+        'If the app fails, Bugsnag receives the kind of error, its place in our code, a random installation number, and facts about the app and phone such as their versions. Reports hold nothing that you logged or typed.',
+      ],
+      [
+        'Barcodes',
+        'They are read on your phone. On Android that is done by Google’s ML Kit, which tells Google how it ran and on what kind of phone, with a random installation number. It sends no picture.',
       ],
       [
         'Taking it with you',

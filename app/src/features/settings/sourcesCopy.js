@@ -65,7 +65,7 @@ export const sourcesCopy = {
     },
     additives: {
       title: 'Additives',
-      text: 'We rate an additive high if the EU or the US has withdrawn it. Medium means a required warning, a listing as a possible or probable cancer hazard, or an intense artificial sweetener. A rating says nothing about the amount in one serving.',
+      text: 'We rate an additive high if the EU or the US has withdrawn or barred it. Medium means a required warning, a dye that the EU doesn’t list, a listing as a possible or probable cancer hazard, or an intense artificial sweetener. A rating says nothing about the amount in one serving.',
       links: [
         [
           'Regulation 1333/2008 on food additives',
