@@ -12,7 +12,7 @@ service cloud.firestore {
     }
 
     match /users/{uid}/{collection}/{id} {
-      function isOwner() {
+      function ownsRecord() {
         return isCollection(collection) && isOwner(uid);
       }
 
@@ -27,8 +27,8 @@ service cloud.firestore {
         return data.id == id && ('deleted' in data ? is_marker(data) : isRecord(collection, data));
       }
 
-      allow read: if isOwner();
-      allow create, update: if isOwner()
+      allow read: if ownsRecord();
+      allow create, update: if ownsRecord()
         && mayReplace(resource == null ? {} : resource.data, request.resource.data)
         && isWellFormed(request.resource.data);
     }
