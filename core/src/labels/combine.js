@@ -19,6 +19,8 @@ const clarityOf = (text) => legibilityOf(text) - LETTERS_A_DOUBT_COSTS * doubtsI
 function stretchFrom(ours, theirs) {
   const whole = [ours, theirs].filter((units) => !hasAGap(units)).map(textOf);
   if (whole.length > 0) return greatest(whole, clarityOf);
+  const partly = [ours, theirs].filter((units) => units.some(({ key }) => key !== GAP_KEY));
+  if (partly.length === 1) return textOf(partly[0]);
   return textOf(ours[0].key === GAP_KEY ? [...theirs, ...ours] : [...ours, ...theirs]);
 }
 

@@ -31,6 +31,11 @@ test('joins the two sides of a can row by row, and drops the cut words', () => {
   assert.equal(combine(left, right).text, WHOLE);
 });
 
+test('takes the end from a photo that has a gap of its own', () => {
+  const { text } = combine('Ingredients: Pork, sea salt, garlic …', '… sea salt, garlic … sage.');
+  assert.equal(text, 'Ingredients: Pork, sea salt, garlic … sage.');
+});
+
 test('asks about the seam between photos that may not meet', () => {
   for (const rest of ['… thyme, sage.', '… salt, thyme, sage.']) {
     const { text } = combine('Ingredients: Pork, water, salt, …', rest);

@@ -69,6 +69,12 @@ const isALeadIn = ({ from, words }, list) =>
 
 const opensAList = (tokens) => commasIn(tokens) > 0 && readsLikeFood(tokens);
 
+/** The first word of a list's opening item, less the lines above it that only name the product. */
+function pastAnyTitle({ words }, placed) {
+  const first = words.findLast(({ startsLine }) => startsLine) ?? words[0];
+  return placed.some(({ span }) => span[0] < first.start) ? words[0] : first;
+}
+
 /** Whether these tokens open another part of the pack: advice, a claim, a panel or an address. */
 function opensASection(tokens) {
   const words = tokens.filter(({ kind }) => kind).slice(0, WORDS_TO_TELL_A_SECTION);
@@ -103,10 +109,10 @@ export function locateList(text, { mayBePart = false } = {}) {
   // With no heading to go by, what comes before the first food is a name or an address.
   const items = itemsOf(list);
   const lead = items.find((item) => isALeadIn(item, list) && !opensAList(list.slice(0, item.from)));
-  const opening = lead ?? items.find(({ words }) => readsLikeFood(words)) ?? items[0];
+  const opening = items.find(({ words }) => readsLikeFood(words)) ?? items[0];
   const after = tokens.filter(({ start }) => start >= end);
   return {
-    start: (heading ?? opening.words[0]).start,
+    start: (heading ?? lead?.words[0] ?? pastAnyTitle(opening, placed)).start,
     end,
     hasHeading: Boolean(heading ?? lead),
     hasStop: mark === 'stop',

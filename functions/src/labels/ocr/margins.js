@@ -15,6 +15,7 @@ const ROWS_TO_SHOW_A_MARGIN = 3;
 const SKIPPED_ROW = 1.7;
 const NEAR_SIDE_OF_A_ROW = 0.88;
 
+const letterWidthOf = ({ width, text }) => width / (text.length + 2);
 const xAt = ({ glyphs }, side) => glyphs.at(side === END ? -1 : 0).x;
 const lineAt = ({ lines }, side) => lines.at(side === END ? -1 : 0);
 const beyond = ({ letter }, row, side, letters) => xAt(row, side) + side * letters * letter;
@@ -57,7 +58,8 @@ function croppedRows(list, side) {
 }
 
 /** Whether a row's last letters at that side are squeezed, as they are where a can turns away. */
-function isSqueezed({ letter }, { text, glyphs }, side) {
+function isSqueezed(row, side) {
+  const [{ text, glyphs }, letter] = [row, letterWidthOf(row)];
   const letters = glyphs.filter((_, at) => /\w/.test(text[at]));
   const last =
     side === END
@@ -78,7 +80,7 @@ function hiddenRows(list, side) {
   const full = rows.filter((row) => roomAt(list, row, side) <= SHORTEST_NAME);
   const isHyphenated = (row) => /-$/.test(rows[rows.indexOf(row) - Number(side === START)]?.text);
   const signs = full.filter(
-    (row) => isSqueezed(list, row, side) || (endsInAStump(row, side) && !isHyphenated(row)),
+    (row) => isSqueezed(row, side) || (endsInAStump(row, side) && !isHyphenated(row)),
   );
   const isCovered = (row) => surfaceBeyond(list, row, side, NEXT_NAME) !== 'paper';
   if (signs.length <= MIN_SHARE_OF_SIGNS * full.length) return [];
@@ -89,7 +91,7 @@ function hiddenRows(list, side) {
 /** The list on its `picture`, with the width of a `letter` and the `pitch` of its rows. */
 export function measured(list, picture) {
   const { rows } = list;
-  const letter = median(rows.map((row) => row.width / (row.text.length + 2)));
+  const letter = median(rows.map(letterWidthOf));
   const steps = rows.slice(1).map(({ step }) => step);
   const widest = 1.5 * median(rows.map(({ height }) => height));
   const pitch = steps.length > 0 ? Math.min(median([0, ...steps]), widest) : widest;
