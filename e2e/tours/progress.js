@@ -74,7 +74,7 @@ test('Progress when her records cannot be read', async ({ app, page }) => {
   await expect(app.text('What your log suggests')).toBeVisible();
   await app.restart();
   await app.button(/^Progress/).waitFor();
-  const mendStorage = await page.evaluateHandle(() => {
+  const restoreStorage = await page.evaluateHandle(() => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = () => {
       throw new Error('The disk is busy');
@@ -84,7 +84,7 @@ test('Progress when her records cannot be read', async ({ app, page }) => {
   await app.button(/^Progress/).click();
   await app.button('Try again').waitFor();
   await app.shot('progress-failed');
-  await mendStorage.evaluate((mend) => void mend());
+  await restoreStorage.evaluate((mend) => void mend());
   await app.button('Try again').click();
   await expect(app.text('on average')).toBeVisible();
 });

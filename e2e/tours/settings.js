@@ -14,10 +14,10 @@ test('Settings', async ({ app }) => {
     Terms: 'Back',
     Credits: 'Back',
   };
-  for (const [name, wayOut] of Object.entries(pages)) {
+  for (const [name, dismissLabel] of Object.entries(pages)) {
     await app.button(new RegExp(`^${name}`)).click();
     await app.shot(`settings-${name.toLowerCase()}`);
-    await app.button(wayOut).click();
+    await app.button(dismissLabel).click();
   }
   await app.shot('settings-end');
 });

@@ -19,7 +19,7 @@ Notifications.setNotificationHandler({
 // the precision that it was set with. The library lists them regardless, so each start sets all again.
 let mustResetAlarms = Platform.OS === 'android';
 
-const accessOf = ({ granted, canAskAgain }) => {
+const permissionOf = ({ granted, canAskAgain }) => {
   if (granted) return 'granted';
   return canAskAgain ? 'askable' : 'blocked';
 };
@@ -56,12 +56,12 @@ function createChannel([id, name]) {
 
 export const notifications = {
   /** 'granted', 'askable' or 'blocked', which only the phone's settings can change. */
-  access: async () => accessOf(await Notifications.getPermissionsAsync()),
+  access: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
   /** Takes names by channel id, 'silent' included. Android asks for no permission until it has one. */
   createChannels: (names) => Promise.all(Object.entries(names).map(createChannel)),
 
-  askForAccess: () =>
+  requestPermission: () =>
     Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
 
   /** Whether this phone may deliver up to an hour late unless she allows exact alarms. */

@@ -4,7 +4,7 @@ const doNothing = async () => {};
 export const notifications = {
   access: async () => 'unavailable',
   createChannels: doNothing,
-  askForAccess: doNothing,
+  requestPermission: doNothing,
   needsExactAlarms: () => false,
   replaceAll: doNothing,
   clear: doNothing,

@@ -36,7 +36,7 @@ export async function openAccount({ storage, uid, now, newId }) {
 export async function eraseAccount({ storage, uid }) {
   const disk = createDisk(storage);
   const keys = accountKeys(uid);
-  // What says "this phone is up to date" goes first, so that a half-erased account is refilled.
+  // The sync cursors go first, so that a half-erased account is refilled.
   await disk.remove([keys.value('firstPageLoaded'), ...COLLECTION_NAMES.map(keys.catalogue)]);
   await disk.remove(await disk.keysUnder(keys.prefix));
 }

@@ -18,7 +18,7 @@ async function reading(read) {
 }
 
 /** Runs a write, and names its failure. */
-export async function writing(write) {
+export async function runWrite(write) {
   try {
     return await write();
   } catch (cause) {
@@ -35,7 +35,7 @@ export function createDisk(storage) {
 
   async function store(entries) {
     const padded = entries.map(([key, text]) => [key, text.padEnd(OWN_FILE_LENGTH)]);
-    if (padded.length > 0) await writing(() => storage.multiSet(padded));
+    if (padded.length > 0) await runWrite(() => storage.multiSet(padded));
   }
 
   async function flushDeferred() {
@@ -64,7 +64,7 @@ export function createDisk(storage) {
     },
 
     async remove(keys) {
-      if (keys.length > 0) await writing(() => storage.multiRemove(keys));
+      if (keys.length > 0) await runWrite(() => storage.multiRemove(keys));
     },
   };
 }

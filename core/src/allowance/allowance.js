@@ -1,6 +1,6 @@
 import { coveredScans } from './scans.js';
 
-export const FREE_DAILY_USES = 3;
+const FREE_DAILY_USES = 3;
 export const SUBSCRIBER_DAILY_USES = 50;
 
 export const dailyLimit = (subscriber) => (subscriber ? SUBSCRIBER_DAILY_USES : FREE_DAILY_USES);

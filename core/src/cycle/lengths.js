@@ -6,9 +6,9 @@ const CYCLES_FOR_VARIATION = 8;
 // Until she has cycles of her own, a typical woman's variation stands in, weighted as two of hers.
 const TYPICAL = { deviationDays: 2, cycles: 2 };
 // Four cycles in five fall within 1.28 deviations, and a mean of three adds a third to the variance.
-const LIKELY_REACH = 1.28 * Math.sqrt(1 + 1 / CYCLES_AVERAGED);
+const RANGE_DEVIATIONS = 1.28 * Math.sqrt(1 + 1 / CYCLES_AVERAGED);
 const MAX_DAYS_EITHER_WAY = 14;
-const NEAR_TWICE = { from: 1.75, to: 2.25 };
+const SKIPPED_CYCLE_RATIO = { from: 1.75, to: 2.25 };
 
 const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
@@ -38,7 +38,7 @@ export function likelyStartRange(spans, profile) {
   const variance =
     (TYPICAL.cycles * TYPICAL.deviationDays ** 2 + squares) /
     (TYPICAL.cycles + Math.max(0, lengths.length - 1));
-  const reach = Math.min(MAX_DAYS_EITHER_WAY, Math.round(LIKELY_REACH * Math.sqrt(variance)));
+  const reach = Math.min(MAX_DAYS_EITHER_WAY, Math.round(RANGE_DEVIATIONS * Math.sqrt(variance)));
   const predicted = predictedStart(spans, profile);
   return { from: addDays(predicted, -reach), to: addDays(predicted, reach) };
 }
@@ -46,7 +46,9 @@ export function likelyStartRange(spans, profile) {
 function skippedBefore(date, spans, profile) {
   if (spans.length === 0) return null;
   const gap = daysBetween(spans.at(-1).startDate, date) / expectedCycleDays(spans, profile);
-  return gap >= NEAR_TWICE.from && gap <= NEAR_TWICE.to ? predictedStart(spans, profile) : null;
+  return gap >= SKIPPED_CYCLE_RATIO.from && gap <= SKIPPED_CYCLE_RATIO.to
+    ? predictedStart(spans, profile)
+    : null;
 }
 
 /** When a period may have gone unlogged: the gap up to `date`, or her last, is near twice her usual. */

@@ -1,12 +1,12 @@
 import { cached } from './cells/cached.js';
-import { isBlank, squash } from './cells/text.js';
+import { isBlank, normaliseHeading } from './cells/text.js';
 import { createCsvParser } from './csvRows.js';
 import { FORMATS } from './formats/index.js';
 import { findColumns } from './headings.js';
 
 // Titles above the header mislead the parser's own guess, so each is tried against the formats.
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
-const HEADER_WITHIN = 30;
+const MAX_HEADER_ROW = 30;
 
 function layoutOf(sample) {
   for (const [at, cells] of sample.entries()) {
@@ -27,7 +27,7 @@ function layoutOf(sample) {
 export function recogniseCsv(start) {
   const layouts = DELIMITERS.flatMap((delimiter) => {
     const rows = createCsvParser(delimiter)(start, { isLast: true });
-    const sample = rows.slice(0, HEADER_WITHIN).map(({ cells }) => cells);
+    const sample = rows.slice(0, MAX_HEADER_ROW).map(({ cells }) => cells);
     const layout = layoutOf(sample);
     const fullRows = sample.filter((cells) => cells.length === layout?.columns.width).length;
     return layout ? [{ ...layout, delimiter, fullRows }] : [];
@@ -71,7 +71,7 @@ export function createRowReader({ format, delimiter, columns, header, firstRow }
     if (number < firstRow) return undefined;
     // Exports pasted together repeat their header, and some files go on with other tables.
     if (dateHeading && line.cells[columns.places.date] === dateHeading) {
-      isInTable = squash(line.cells.join()) === squash(header.join());
+      isInTable = normaliseHeading(line.cells.join()) === normaliseHeading(header.join());
       return !isInTable && { row: number, refusal: 'anotherTable' };
     }
     const row = isInTable && pickCells(line.cells, number, wanted);

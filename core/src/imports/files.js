@@ -4,7 +4,7 @@ import { IMPORT_LIMITS } from './limits.js';
 import { Skip } from './Skip.js';
 
 const CHUNK_BYTES = 128 * 1024;
-const ADDED_BY_THE_SYSTEM = /(^|\/)(__MACOSX\/|\.[^/]+$)/;
+const OS_METADATA_FILE = /(^|\/)(__MACOSX\/|\.[^/]+$)/;
 // Excel, OpenDocument and Numbers files are zips too.
 const INSIDE_A_WORKBOOK = /^(xl\/workbook\.xml|content\.xml|Index\/Document\.iwa)$/;
 const PHOTO = /\.jpe?g$/i;
@@ -14,8 +14,8 @@ export const isPhoto = ({ name }) => PHOTO.test(name);
 export const photoIdOf = ({ name }) => name.replace(PHOTO, '');
 
 function refuseAsDamaged(cause) {
-  const isOurs = cause instanceof Skip || isProblem(cause);
-  throw isOurs ? cause : new Skip('damagedFile', undefined, { cause });
+  const isExpected = cause instanceof Skip || isProblem(cause);
+  throw isExpected ? cause : new Skip('damagedFile', undefined, { cause });
 }
 
 async function unzip(zip) {
@@ -25,7 +25,7 @@ async function unzip(zip) {
   if (entries.some(({ path }) => INSIDE_A_WORKBOOK.test(path))) throw new Skip('workbook');
 
   const files = entries
-    .filter(({ path }) => !ADDED_BY_THE_SYSTEM.test(path))
+    .filter(({ path }) => !OS_METADATA_FILE.test(path))
     .map(({ path, size, stream }) => ({
       name: path.split('/').at(-1),
       size,

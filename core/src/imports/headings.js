@@ -1,4 +1,4 @@
-import { squash } from './cells/text.js';
+import { normaliseHeading } from './cells/text.js';
 import { UNIT_WORDS, unitNamed } from './cells/units.js';
 
 const ONLY_A_UNIT = new RegExp(`^(?:(?:in)?(?:${UNIT_WORDS}))?$`);
@@ -9,7 +9,7 @@ const isNamed = (heading, name) =>
 
 function placesNamed(headings, name) {
   if (name instanceof RegExp) return headings.findIndex((heading) => name.test(heading));
-  const wanted = squash(name);
+  const wanted = normaliseHeading(name);
   return [headings.indexOf(wanted), headings.findIndex((heading) => isNamed(heading, wanted))];
 }
 
@@ -24,14 +24,14 @@ const unitIn = (heading) =>
   heading
     .split(/[^\p{L}]+/u)
     .map(unitNamed)
-    .findLast(Boolean) ?? unitNamed(JOINED_UNIT.exec(squash(heading))?.[0]);
+    .findLast(Boolean) ?? unitNamed(JOINED_UNIT.exec(normaliseHeading(heading))?.[0]);
 
 /**
  * Where a format's columns are, if `cells` is its header, as `{ places, units, width }` by the
  * format's names for them. A unit is in the heading, or in the row `below` it.
  */
 export function findColumns({ columns, optional, unless = [] }, cells, below = []) {
-  const headings = cells.map(squash);
+  const headings = cells.map(normaliseHeading);
   const has = (names) => placeOf(headings, names) !== undefined;
   if (!Object.values(columns).every(has) || has(unless)) return undefined;
 

@@ -75,19 +75,19 @@ function usable(tables, rowsLeft) {
 }
 
 /** Our export repeats its records as a CSV for each collection, and only it has a use for photos. */
-function withoutSpares({ tables, photos, skipped }) {
+function withoutRedundantFiles({ tables, photos, skipped }) {
   const ownRows = tables.filter(({ format }) => format === OWN_EXPORT).flatMap(({ rows }) => rows);
   const copies = new Set(ownRows.map(({ collection }) => `${collection}.csv`));
   // Format 1 also wrote a CSV, with no rows, for a collection with no records.
-  const isSpare = ({ file, reason }) =>
+  const isRedundant = ({ file, reason }) =>
     copies.has(file) ||
     (copies.size > 0 && reason === 'unknownFile' && /^[a-z]+\.csv$/i.test(file));
   const strayPhotos = copies.size > 0 ? [] : photos;
   return {
-    tables: tables.filter((table) => !isSpare(table)),
+    tables: tables.filter((table) => !isRedundant(table)),
     photos: new Map(photos.map((photo) => [photoIdOf(photo), photo])),
     skipped: [
-      ...skipped.filter((skip) => !isSpare(skip)),
+      ...skipped.filter((skip) => !isRedundant(skip)),
       ...strayPhotos.map(({ name }) => ({ file: name, reason: 'unknownFile' })),
     ],
   };
@@ -116,7 +116,7 @@ export async function readFiles(pickedFiles, { now, onProgress = () => {} }) {
     await onPart(1);
   }
   tables.sort((a, b) => FORMATS.indexOf(a.format) - FORMATS.indexOf(b.format));
-  const reading = withoutSpares({ tables, photos: files.flat().filter(isPhoto), skipped });
+  const reading = withoutRedundantFiles({ tables, photos: files.flat().filter(isPhoto), skipped });
   const withChoices = (table) => ({ ...table, choices: choicesFor(table, { ...reading, now }) });
   return { ...reading, tables: reading.tables.map(withChoices) };
 }

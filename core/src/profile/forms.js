@@ -4,7 +4,7 @@ import { RANGES, typedNumber } from '../input/index.js';
 import { aimOf, weightWhenTargetSet } from './budget.js';
 import { isBelowHealthyWeight, lowestHealthyKg } from './safety.js';
 
-const OLDEST_AGE = 110;
+const MAX_AGE = 110;
 
 export const typedName = z.string().trim().max(40, 'tooLong');
 
@@ -13,7 +13,7 @@ export const typedBirthYear = (today) =>
     .string()
     .transform((typed) => typed.normalize('NFKC').trim())
     .refine(
-      (year) => /^\d{4}$/.test(year) && year <= yearOf(today) && year >= yearOf(today) - OLDEST_AGE,
+      (year) => /^\d{4}$/.test(year) && year <= yearOf(today) && year >= yearOf(today) - MAX_AGE,
       'notAYear',
     )
     .transform(Number);
@@ -39,10 +39,10 @@ export function profileChange(profile, edited) {
 
 /** The profile fields that correct her start weight. A target set at that weight is judged anew. */
 export function startWeightFields(profile, startWeightKg) {
-  const isJudgedAnew =
+  const isReassessed =
     startWeightKg !== profile.startWeightKg &&
     weightWhenTargetSet(profile) === profile.startWeightKg;
-  return { startWeightKg, ...(isJudgedAnew && { targetSetAtKg: startWeightKg }) };
+  return { startWeightKg, ...(isReassessed && { targetSetAtKg: startWeightKg }) };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { yearOf } from '../dates/index.js';
 
-const LOWEST_HEALTHY_BMI = 18.5;
+const MIN_HEALTHY_BMI = 18.5;
 const ADULT_AGE = 18;
 
 export const ageOn = (date, birthYear) => yearOf(date) - birthYear;
@@ -12,7 +12,7 @@ export function adulthoodOn(date, birthYear) {
   return age > ADULT_AGE ? 'adult' : 'minor';
 }
 
-const weightAtLowestBmi = (heightCm) => (LOWEST_HEALTHY_BMI * heightCm ** 2) / 10_000;
+const weightAtLowestBmi = (heightCm) => (MIN_HEALTHY_BMI * heightCm ** 2) / 10_000;
 
 export const isBelowHealthyWeight = (kg, heightCm) => kg < weightAtLowestBmi(heightCm);
 

@@ -1,7 +1,7 @@
 import { isAroundPeriod } from '../cycle/index.js';
 import { addDays } from '../dates/index.js';
 import { aimOf, weightWhenTargetSet } from '../profile/index.js';
-import { DAYS_READ, followWeight } from './followWeight.js';
+import { DAYS_READ, estimateTrend } from './estimateTrend.js';
 import { arrivalAt, paceOf } from './pace.js';
 import { waterPattern } from './periodWater.js';
 import { steadyIntake } from './steadyIntake.js';
@@ -49,7 +49,7 @@ function statusOf({ pace, kgToGo, heading }) {
  */
 export function describeProgress(input) {
   const { date } = input;
-  const followed = followWeight(input, addDays(date, -DAYS_READ.weights));
+  const followed = estimateTrend(input, addDays(date, -DAYS_READ.weights));
   const { profile, spans, fit, trend, weighIns } = followed;
   const trendKg = (trend.at(-1) ?? input.weights.at(-1))?.kg ?? profile.startWeightKg;
 

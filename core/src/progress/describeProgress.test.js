@@ -123,9 +123,9 @@ describe('her steady intake', () => {
               days: 64,
               kgOn: (day) => (day === week * 7 ? shown : day % every === 0 && losing(0.3)(day)),
             });
-          const [wild, without] = [withDay(losing(0.3)(week * 7) + kg * sign), withDay(null)];
-          assertNear(wild.steady.kcal, without.steady.kcal, 15);
-          assertNear(wild.trendKg, without.trendKg, 0.1);
+          const [outlier, without] = [withDay(losing(0.3)(week * 7) + kg * sign), withDay(null)];
+          assertNear(outlier.steady.kcal, without.steady.kcal, 15);
+          assertNear(outlier.trendKg, without.trendKg, 0.1);
         },
       ),
       { seed: 20, numRuns: 80 },

@@ -1,6 +1,6 @@
 export { budgetOffer } from './budgetOffer.js';
 export { describeProgress } from './describeProgress.js';
-export { DAYS_READ } from './followWeight.js';
+export { DAYS_READ } from './estimateTrend.js';
 export { firstDateOfRange, habitHistory } from './habitHistory.js';
 export {
   bigDayInWeek,

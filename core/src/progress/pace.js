@@ -7,20 +7,20 @@ const PACE_DAYS = 28;
 const LONGER_DAYS = 42;
 const ENOUGH = { days: 14, weighIns: 3 };
 // Water moves a weigh-in by about this much, and those within a few days share the same water.
-const WATER_DOUBT_KG = 0.45;
+const WATER_SD_KG = 0.45;
 const WATER_LASTS_DAYS = 3;
 const LEEWAY_KG_A_WEEK = 0.1;
-const SURE_BY = 1.7;
-const MAX_DOUBT_FOR_LEVEL = 0.14;
+const MIN_Z_SCORE = 1.7;
+const MAX_SD_FOR_LEVEL = 0.14;
 // Slower than this cannot be told from standing still.
 const LEVEL_KG_A_WEEK = 0.08;
 const LEVEL_WITHIN_KG = 0.4;
 const FASTEST_SAFE_SHARE = 0.01;
 // Loss slows as she gets lighter, so the range of paces reaches further below hers than above.
 const PACE_SPREAD = { slower: 0.3, faster: 0.15 };
-const FURTHEST_ARRIVAL_DAYS = 730;
+const MAX_ARRIVAL_DAYS = 730;
 
-/** The slope of the weigh-ins of her last `days`, by least squares, as `{ kgAWeek, doubt }`. */
+/** The slope of the weigh-ins of her last `days`, by least squares, as `{ kgAWeek, sd }`. */
 function slopeOver(weighIns, days) {
   const since = weighIns.findLastIndex(({ day }) => day <= weighIns.at(-1).day - days);
   const points = weighIns.slice(Math.max(0, since));
@@ -32,7 +32,7 @@ function slopeOver(weighIns, days) {
   );
   return {
     kgAWeek: (WEEK * mean(points, ({ day, kg }) => (day - middle) * kg)) / spread,
-    doubt: (WEEK * WATER_DOUBT_KG) / Math.sqrt(spread * independent),
+    sd: (WEEK * WATER_SD_KG) / Math.sqrt(spread * independent),
   };
 }
 
@@ -53,7 +53,7 @@ function evened({ trendKgs, used }) {
 
 /**
  * Her pace over the four weeks up to her last weigh-in, or null while it cannot be told:
- * `{ kgAWeek, doubt, days, isLevel, isTooFast, levelWeeks }`. A loss is below zero.
+ * `{ kgAWeek, sd, days, isLevel, isTooFast, levelWeeks }`. A loss is below zero.
  */
 export function paceOf({ fit, energy }) {
   // Her start weight may be from memory.
@@ -69,16 +69,16 @@ export function paceOf({ fit, energy }) {
   const leeway = energy.slice(last - days, last).some(Boolean) ? LEEWAY_KG_A_WEEK : 0;
   const ofTrend = (WEEK * (kgs[last] - kgs[last - days])) / days;
   const kgAWeek = median([recent.kgAWeek - leeway, ofTrend, recent.kgAWeek + leeway]);
-  const bearsOut = (slope) => Math.sign(kgAWeek) * slope.kgAWeek > SURE_BY * slope.doubt;
-  const isLevel = Math.abs(kgAWeek) < LEVEL_KG_A_WEEK || ![recent, longer].some(bearsOut);
-  if (isLevel && longer.doubt > MAX_DOUBT_FOR_LEVEL) return null;
+  const scalesAgree = (slope) => Math.sign(kgAWeek) * slope.kgAWeek > MIN_Z_SCORE * slope.sd;
+  const isLevel = Math.abs(kgAWeek) < LEVEL_KG_A_WEEK || ![recent, longer].some(scalesAgree);
+  if (isLevel && longer.sd > MAX_SD_FOR_LEVEL) return null;
 
   const lastMoved = kgs.findLastIndex(
     (kg, day) => day < last && Math.abs(kg - kgs[last]) > LEVEL_WITHIN_KG,
   );
   return {
     kgAWeek,
-    doubt: longer.doubt,
+    sd: longer.sd,
     days,
     isLevel,
     isTooFast: -kgAWeek > FASTEST_SAFE_SHARE * kgs[last],
@@ -92,10 +92,10 @@ export function paceOf({ fit, energy }) {
  */
 export function arrivalAt({ date, kgToGo, pace }) {
   const speed = Math.abs(pace.kgAWeek);
-  const slowest = speed - Math.max(pace.doubt, PACE_SPREAD.slower * speed);
-  const fastest = speed + Math.max(pace.doubt, PACE_SPREAD.faster * speed);
+  const slowest = speed - Math.max(pace.sd, PACE_SPREAD.slower * speed);
+  const fastest = speed + Math.max(pace.sd, PACE_SPREAD.faster * speed);
   const daysAt = (kgAWeek) => Math.round((WEEK * Math.abs(kgToGo)) / kgAWeek);
-  if (slowest <= 0 || daysAt(slowest) > FURTHEST_ARRIVAL_DAYS) return null;
+  if (slowest <= 0 || daysAt(slowest) > MAX_ARRIVAL_DAYS) return null;
   return {
     fromMonth: monthOf(addDays(date, daysAt(fastest))),
     toMonth: monthOf(addDays(date, daysAt(slowest))),

@@ -4,16 +4,16 @@ import { isFullDay } from './intake.js';
 
 /** The least that her log must hold before it gives a figure. */
 const ENOUGH = { fullDays: 14, weighIns: 4, days: 21 };
-const WIDEST_DOUBT_KCAL = 190;
+const MAX_SD_KCAL = 190;
 // Under this share of the formula's figure, food missing from the log is far likelier than a low need.
-const LOWEST_BELIEVABLE = 0.55;
+const MIN_SHARE_OF_FORMULA = 0.55;
 // The range reaches this many standard deviations each way, to be right about nine times in ten.
-const RANGE_REACH = 1.6;
+const RANGE_DEVIATIONS = 1.6;
 const WORKOUT_DAYS = 28;
 
 const toTens = (kcal) => Math.round(kcal / 10) * 10;
 
-function whatIsLacking(days, used) {
+function missingData(days, used) {
   const alongside = used.filter(({ date }) => date >= days[0]?.date);
   const have = {
     fullDays: days.filter(isFullDay).length,
@@ -30,14 +30,14 @@ function whatIsLacking(days, used) {
  * `{ needs }`: 'moreLog' (with what she `has` and what it `takes`), 'moreTime' or 'fullerDays'.
  */
 export function steadyIntake({ date, days, fit, energy, workoutLogs, formulaKcal }) {
-  const { have, isEnough } = whatIsLacking(days, fit?.used ?? []);
+  const { have, isEnough } = missingData(days, fit?.used ?? []);
   if (!isEnough) return { needs: 'moreLog', has: have, takes: ENOUGH };
 
-  const leanKcal = mean(energy, (day) => day?.leanKcal) ?? 0;
-  const doubtKcal = Math.hypot(fit.need.doubtKcal, leanKcal);
-  if (leanKcal > WIDEST_DOUBT_KCAL) return { needs: 'fullerDays' };
-  if (doubtKcal > WIDEST_DOUBT_KCAL) return { needs: 'moreTime' };
-  if (fit.need.kcal < LOWEST_BELIEVABLE * formulaKcal) return { needs: 'fullerDays' };
+  const biasKcal = mean(energy, (day) => day?.biasKcal) ?? 0;
+  const sdKcal = Math.hypot(fit.need.sdKcal, biasKcal);
+  if (biasKcal > MAX_SD_KCAL) return { needs: 'fullerDays' };
+  if (sdKcal > MAX_SD_KCAL) return { needs: 'moreTime' };
+  if (fit.need.kcal < MIN_SHARE_OF_FORMULA * formulaKcal) return { needs: 'fullerDays' };
 
   const workoutDays = Math.min(WORKOUT_DAYS, energy.length);
   const since = addDays(date, -workoutDays);
@@ -46,8 +46,8 @@ export function steadyIntake({ date, days, fit, energy, workoutLogs, formulaKcal
   const kcal = fit.need.kcal + workoutKcal;
   return {
     kcal: Math.round(kcal),
-    low: toTens(kcal - RANGE_REACH * doubtKcal),
-    high: toTens(kcal + RANGE_REACH * doubtKcal),
+    low: toTens(kcal - RANGE_DEVIATIONS * sdKcal),
+    high: toTens(kcal + RANGE_DEVIATIONS * sdKcal),
     workoutKcal: Math.round(workoutKcal),
     fullDays: have.fullDays,
   };

@@ -6,7 +6,7 @@ const NEIGHBOURS = 4;
 const WATER_SHARE = 0.03;
 const MAX_KG_A_DAY = 0.1;
 
-function isWild(weighIn, index, all) {
+function isOutlier(weighIn, index, all) {
   const daysTo = (other) => Math.abs(daysBetween(weighIn.date, other.date));
   const around = all.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
   const isClose = (other) => Math.abs(other.kg - weighIn.kg) <= WATER_SHARE * other.kg;
@@ -19,13 +19,13 @@ function isWild(weighIn, index, all) {
 }
 
 /**
- * One `{ date, kg, isStart, wild }` a day from her weigh-ins, oldest first. The later of a day stands for
- * it. A `wild` one is far from those around it, as a slip of the finger would be.
+ * One `{ date, kg, isStart, outlier }` a day from her weigh-ins, oldest first. The later of a day stands for
+ * it. An `outlier` is far from those around it, as a slip of the finger would be.
  */
 export function dailyWeighIns(weights) {
   const byDate = new Map(weights.map(({ date, kg, isStart }) => [date, { date, kg, isStart }]));
   return [...byDate.values()].map((weighIn, index, all) => ({
     ...weighIn,
-    wild: isWild(weighIn, index, all),
+    outlier: isOutlier(weighIn, index, all),
   }));
 }

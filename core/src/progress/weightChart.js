@@ -1,7 +1,7 @@
 import { extent, max, min, range as integers, tickStep } from 'd3-array';
 import { periodSpans } from '../cycle/index.js';
 import { addDays } from '../dates/index.js';
-import { DAYS_READ, followWeight } from './followWeight.js';
+import { DAYS_READ, estimateTrend } from './estimateTrend.js';
 import { within } from './within.js';
 
 /** The days that each range of a chart looks back. 'all' stops short of a mistyped year. */
@@ -15,7 +15,7 @@ const TICK_COUNT = 2.5;
 // Over years, periods would turn the whole chart pink.
 const MAX_PERIODS = 16;
 // A weigh-in that was set aside is drawn only if it is this near the rest.
-const STRAY_SHOWN_KG = 1.5;
+const MAX_OUTLIER_SHOWN_KG = 1.5;
 
 function evenlyPicked(list) {
   if (list.length <= MAX_POINTS) return list;
@@ -67,13 +67,15 @@ function outlookOf(line, { slowest, fastest, kgToGo }) {
 export function weightChart(input, progress, { range, arrival }) {
   const from = addDays(input.date, -RANGE_DAYS[range]);
   const { trend, weighIns } =
-    RANGE_DAYS[range] > DAYS_READ.weights ? followWeight(input, from) : progress;
+    RANGE_DAYS[range] > DAYS_READ.weights ? estimateTrend(input, from) : progress;
   const [line, inRange] = [trend, weighIns].map((points) => within(points, from, input.date));
   const counted = inRange.filter(({ setAside }) => !setAside);
   if (counted.length === 0) return null;
 
   const [low, high] = extent([...line, ...counted], ({ kg }) => kg);
-  const dots = inRange.filter(({ kg }) => kg > low - STRAY_SHOWN_KG && kg < high + STRAY_SHOWN_KG);
+  const dots = inRange.filter(
+    ({ kg }) => kg > low - MAX_OUTLIER_SHOWN_KG && kg < high + MAX_OUTLIER_SHOWN_KG,
+  );
   const outlook = arrival ? outlookOf(line, arrival) : null;
   return {
     dots: evenlyPicked(dots),

@@ -3,7 +3,7 @@ import { CODE_RULES, recipientField } from '@demilune/core/accounts';
 import { DAY, HOUR, MINUTE } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { z } from 'zod';
-import { secondsUntil, tooManyUntil } from './gates.js';
+import { secondsUntil, tooManyUntil } from './guards.js';
 
 const { digits, minutes, tries, resendSeconds } = CODE_RULES;
 

@@ -15,7 +15,7 @@ function checkSmtpUrl(url) {
     throw new Error('The secret SMTP_URL must look like smtps://user:password@mail.example.com.');
 }
 
-/** The sign-in port, from its settings. A way in whose settings are absent is switched off. */
+/** The sign-in port, from its settings. A method whose settings are absent is switched off. */
 export function configuredSignIn(settings = process.env) {
   const { MAIL_FROM, SMS_ADDRESS, PASSKEY_DOMAIN, PASSKEY_ORIGINS = '' } = settings;
   const { SMTP_URL, SIGN_IN_KEY = '' } = settings;

@@ -7,7 +7,7 @@ export const input = z.object({});
 
 export async function handle({ uid }, ports) {
   await markAsDeleted(uid, ports);
-  // From here on the deletion stands, so her phone is told so even if the purge stumbles.
+  // The account now counts as deleted, so the call succeeds even if the purge fails.
   await purge(uid, ports).catch((error) => logError('Housekeeping will finish a purge.', error));
   return { deleted: true };
 }

@@ -16,7 +16,7 @@ async function discardOld(name, { db, now }) {
   while ((await discardPage()) === PAGE_SIZE);
 }
 
-export const keepHouse = (ports) =>
+export const runHousekeeping = (ports) =>
   finishAll([
     sweepDeletedAccounts(ports),
     removeUnusedPhotos(ports),

@@ -8,7 +8,7 @@ import { accountRef } from '../platform/account.js';
 import { perform } from '../platform/callable.js';
 import * as syncLogs from '../sync/syncLogs.js';
 import { db, newUid, testPorts } from '../testing/index.js';
-import { keepHouse } from './housekeeping.js';
+import { runHousekeeping } from './housekeeping.js';
 import { anAddress, aVisitor } from './testing/index.js';
 import { aMemberWithEverything, upload } from './testing/members.js';
 import { placesHolding } from './testing/search.js';
@@ -25,7 +25,7 @@ const uploadDaysAgo = (uid, days) => upload(uid, aVisitorAgo(days * DAY).ports);
 
 async function keptAfterHousekeeping(uid, photoKeys) {
   const ports = testPorts();
-  await keepHouse(ports);
+  await runHousekeeping(ports);
   return (await Promise.all(photoKeys.map((key) => ports.media.read(uid, key)))).map(Boolean);
 }
 
@@ -34,10 +34,10 @@ it('finishes an interrupted deletion in housekeeping, trying again until it can'
   const visitor = aVisitorAgo(2 * HOUR, { media });
   const { uid, email } = await aMemberWithEverything(aVisitor());
   assert.deepEqual(await visitor.call('deleteAccount', {}, uid), { deleted: true });
-  await assert.rejects(keepHouse(testPorts({ media })), /unavailable/);
+  await assert.rejects(runHousekeeping(testPorts({ media })), /unavailable/);
   await db.doc(`users/${uid}/water/late`).set({ ml: 250 });
 
-  await keepHouse(testPorts());
+  await runHousekeeping(testPorts());
 
   assert.deepEqual(await placesHolding(uid, email), [`accounts/${uid}`]);
   assert.deepEqual((await accountRef(db, uid).get()).data(), { deletedAt: visitor.ports.now() });
@@ -60,7 +60,7 @@ it('throws out old codes, challenges and tallies, and keeps those in use', async
   const remaining = async (refs) =>
     (await db.getAll(...refs)).filter(({ exists }) => exists).length;
 
-  await keepHouse(testPorts());
+  await runHousekeeping(testPorts());
 
   assert.deepEqual([await remaining(old), await remaining(fresh)], [0, 3]);
 });

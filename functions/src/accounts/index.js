@@ -12,8 +12,8 @@ export function accountFunctions(ports) {
     accountStatus: callable(ports, {}, () => import('./accountStatus.js')),
     deleteAccount: callable(ports, { timeoutSeconds: 540 }, () => import('./deleteAccount.js')),
     housekeeping: onSchedule({ schedule: 'every 60 minutes', timeoutSeconds: 1800 }, async () => {
-      const { keepHouse } = await import('./housekeeping.js');
-      await keepHouse(ports);
+      const { runHousekeeping } = await import('./housekeeping.js');
+      await runHousekeeping(ports);
     }),
   };
 }

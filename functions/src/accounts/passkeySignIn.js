@@ -4,11 +4,11 @@ import {
   verifyAuthenticationResponse,
 } from '@simplewebauthn/server';
 import { z } from 'zod';
-import { refuseIfOff, withCallerLimit } from './gates.js';
+import { refuseIfOff, withCallerLimit } from './guards.js';
 import { allowMissingUser, isDeleted } from './users.js';
 import { ceremony, CEREMONY_MS, credentialField, passkeyRef } from './webauthn.js';
 
-export { SIGNED_OUT_RATE as rate } from './gates.js';
+export { SIGNED_OUT_RATE as rate } from './guards.js';
 export const open = true;
 export const maxBytes = 16 * 1024;
 export const input = z.discriminatedUnion('action', [
@@ -26,14 +26,14 @@ async function begin(ports) {
   return ceremony('signIn', ports).begin(options);
 }
 
-// A custom token would bring a removed user back into being.
-const stillExists = async (uid, ports) =>
+// Signing in with a custom token would recreate a deleted user.
+const userExists = async (uid, ports) =>
   !(await isDeleted(uid, ports)) && Boolean(await ports.auth.getUser(uid).catch(allowMissingUser));
 
 async function finish(credential, ports) {
   const ref = passkeyRef(ports.db, credential.id);
   const passkey = (await ref.get()).data();
-  if (!passkey || !(await stillExists(passkey.uid, ports))) throw new Problem('passkeyUnknown');
+  if (!passkey || !(await userExists(passkey.uid, ports))) throw new Problem('passkeyUnknown');
 
   const { authenticationInfo } = await ceremony('signIn', ports).finish(
     verifyAuthenticationResponse,

@@ -3,7 +3,7 @@ import { Problem } from '@demilune/core/problems';
 import { generateRegistrationOptions, verifyRegistrationResponse } from '@simplewebauthn/server';
 import { z } from 'zod';
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
-import { refuseIfOff } from './gates.js';
+import { refuseIfOff } from './guards.js';
 import { ceremony, CEREMONY_MS, credentialField, passkeyRef } from './webauthn.js';
 
 const MAX_PASSKEYS = 10;

@@ -2,9 +2,9 @@ import { Problem } from '@demilune/core/problems';
 import { error as logError } from 'firebase-functions/logger';
 import { codeMessage } from './codeMessage.js';
 import { addressedInput, issueCode } from './codes.js';
-import { refuseIfOff, withCallerLimit } from './gates.js';
+import { refuseIfOff, withCallerLimit } from './guards.js';
 
-export { SIGNED_OUT_RATE as rate } from './gates.js';
+export { SIGNED_OUT_RATE as rate } from './guards.js';
 export const open = true;
 export const maxBytes = 1024;
 export const input = addressedInput();

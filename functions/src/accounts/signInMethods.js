@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export { SIGNED_OUT_RATE as rate } from './gates.js';
+export { SIGNED_OUT_RATE as rate } from './guards.js';
 export const open = true;
 export const input = z.object({});
 

@@ -1,10 +1,10 @@
 import { codeField } from '@demilune/core/accounts';
 import { z } from 'zod';
 import { addressedInput, redeemCode } from './codes.js';
-import { refuseIfOff, withCallerLimit } from './gates.js';
+import { refuseIfOff, withCallerLimit } from './guards.js';
 import { accountOfRecipient } from './users.js';
 
-export { SIGNED_OUT_RATE as rate } from './gates.js';
+export { SIGNED_OUT_RATE as rate } from './guards.js';
 export const open = true;
 export const maxBytes = 1024;
 export const input = addressedInput({ code: codeField, attemptId: z.uuid().optional() });

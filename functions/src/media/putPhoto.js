@@ -4,7 +4,7 @@ import { idField } from '@demilune/core/records';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { accountRef, refuseIfDeleted } from '../platform/account.js';
-import { recordsShowing } from './recordsShowing.js';
+import { recordsWithPhoto } from './recordsWithPhoto.js';
 import { countUpload } from './uploads.js';
 
 // A small file can still unpack to more pixels than a function has memory for.
@@ -44,7 +44,7 @@ export async function handle({ input: upload, uid }, { db, media, now }) {
   refuseIfDeleted(await accountRef(db, uid).get());
   // An import brings years of photos at once, so only her total limits those of its records.
   const isImported =
-    imported && (await recordsShowing(db, uid, photoKey)).some((doc) => doc.get('importId'));
+    imported && (await recordsWithPhoto(db, uid, photoKey)).some((doc) => doc.get('importId'));
   await countUpload(accountRef(db, uid), photoKey, { at: now(), bytes: photo.length, isImported });
   if (!(await media.read(uid, photoKey))) await media.write(uid, photoKey, photo);
 

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@demilune/core/dates';
 import { accountRef } from '../platform/account.js';
-import { recordsShowing } from './recordsShowing.js';
+import { recordsWithPhoto } from './recordsWithPhoto.js';
 import { countRemoval } from './uploads.js';
 
 /** How long a photo that no record shows is kept, by the kind of its note. */
@@ -14,7 +14,7 @@ const PAGE_SIZE = 200;
 
 /** Removes a photo unless one of her records shows it, and says whether it did. */
 export async function removeIfUnused({ db, media }, uid, photoKey) {
-  if ((await recordsShowing(db, uid, photoKey)).length > 0) return false;
+  if ((await recordsWithPhoto(db, uid, photoKey)).length > 0) return false;
   await media.remove(uid, photoKey);
   await countRemoval(accountRef(db, uid), photoKey);
   return true;

@@ -1,6 +1,6 @@
 import { isProblem, Problem } from '@demilune/core/problems';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
-import { refuseIfTooLarge, refuseIfTooOften } from './limits.js';
+import { enforceSizeLimit, enforceRateLimit } from './limits.js';
 
 /**
  * Runs one operation: `{ input, handle, open?, rate?, maxBytes? }`. `input` is the zod schema of
@@ -9,8 +9,8 @@ import { refuseIfTooLarge, refuseIfTooOften } from './limits.js';
  */
 export async function perform(operation, { data, uid, caller, receivedAt = Date.now() }, ports) {
   if (!uid && !operation.open) throw new Problem('signedOut');
-  await refuseIfTooOften(operation, uid ?? caller);
-  refuseIfTooLarge(operation, data);
+  await enforceRateLimit(operation, uid ?? caller);
+  enforceSizeLimit(operation, data);
   const input = operation.input.safeParse(data);
   if (!input.success)
     throw new Problem('badRequest', { field: input.error.issues[0].path.join('.') });

@@ -6,8 +6,8 @@ import { recordIn, recordsRef } from './stored.js';
 const DAYS_BEFORE_HOME = 2;
 const MAX_OF_RECENT_DAYS = 100;
 // For guessing how many will fit, since what is read but left off a page is paid for twice.
-const USUAL_BYTES = { scans: 3000, recipes: 1500, favouriteMeals: 800, meals: 800 };
-const USUAL_BYTES_OF_OTHERS = 200;
+const TYPICAL_RECORD_BYTES = { scans: 3000, recipes: 1500, favouriteMeals: 800, meals: 800 };
+const DEFAULT_RECORD_BYTES = 200;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -48,7 +48,9 @@ export async function pullPage({ db, uid, counters, cursor: given, homeDate, lim
   const behind = COLLECTION_NAMES.filter(isBehind);
   for (const name of behind) {
     const changed = recordsOf(name).where('seq', '>', cursor[name]).orderBy('seq');
-    const likelyToFit = Math.ceil(room.bytes / (USUAL_BYTES[name] ?? USUAL_BYTES_OF_OTHERS));
+    const likelyToFit = Math.ceil(
+      room.bytes / (TYPICAL_RECORD_BYTES[name] ?? DEFAULT_RECORD_BYTES),
+    );
     const limit = Math.min(room.records, likelyToFit);
     if (limit <= 0) break;
     const found = await itemsOf(name, changed.limit(limit));

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { applyCorrections, correctionsOf } from './clockErrors.js';
 import { pullPage } from './pull.js';
 import { nothingPushed, storePush } from './push.js';
-import { sortPush } from './sortPush.js';
+import { validatePush } from './validatePush.js';
 
 const name = z.string().max(64);
 
@@ -57,7 +57,7 @@ export async function handle({ input: request, uid }, ports, pageLimits = PAGE_L
   if (takeWithin(push, PUSH_LIMITS).length < push.length)
     throw new Problem('tooLarge', PUSH_LIMITS);
 
-  const { accepted, refused } = sortPush(push);
+  const { accepted, refused } = validatePush(push);
   const { account, written, overQuota } = await storeNotingClockErrors(ports, uid, accepted, clock);
   for (const { collection, indexes } of overQuota)
     refused.push(...indexes.map((index) => ({ index, reason: 'accountFull', name: collection })));

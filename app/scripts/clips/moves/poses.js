@@ -46,7 +46,7 @@ export const STANDING = {
   ...legs(flatFoot(-3), flatFoot(4)),
 };
 
-export const otherSide = (pose) => ({
+const otherSide = (pose) => ({
   ...pose,
   ...arms(pose.farArm, pose.nearArm),
   ...legs(pose.farLeg, pose.nearLeg),

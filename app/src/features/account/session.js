@@ -32,7 +32,7 @@ const stored = deviceValue('session');
 const oneAtATime = pLimit(1);
 
 /** Whether the server says that the account is deleted; undefined when it does not answer. */
-const askIfDeleted = (uid) =>
+const fetchIsDeleted = (uid) =>
   callFunction('accountStatus', { uid }).then(
     ({ deleted }) => deleted,
     () => undefined,
@@ -40,7 +40,7 @@ const askIfDeleted = (uid) =>
 
 /** A refused token means an expired session or a deleted account; only the server can say which. */
 async function handleRefusedToken(uid) {
-  const deleted = await askIfDeleted(uid);
+  const deleted = await fetchIsDeleted(uid);
   // With no answer nothing changes, and the next refused sync asks again.
   if (deleted === undefined || useSession.getState().uid !== uid) return;
   if (deleted) await wipeDeletedAccount(uid);
@@ -76,7 +76,7 @@ async function resume(session = stored.get()) {
     const { step, ...account } = session ?? {};
     if (step === 'leaving') await wipe(account.uid);
     if (step === 'signingIn') {
-      // The token may by now be another account's, which must never carry her queue.
+      // The token may now be another account's, and her unsent records must never be sent with it.
       await forgetCredentials();
       await stored.set(account);
     }
@@ -97,7 +97,7 @@ const leave = (uid, state) =>
     // A late answer about one account must not wipe the next.
     if (stored.get()?.uid !== uid) return;
     const leaving = { uid, step: 'leaving' };
-    // A phone that is too full to take the note is wiped all the same.
+    // The wipe goes ahead even if a full disk refuses to store the step.
     await stored.set(leaving).catch(() => {});
     await showSignInAndCloseLog(state);
     await resume(leaving);
@@ -137,8 +137,8 @@ export async function deleteAccount() {
   try {
     await callFunction('deleteAccount');
   } catch (problem) {
-    // The reply may have been lost, or a long history may still be on its way out.
-    if (!(await askIfDeleted(uid))) throw problem;
+    // The reply may have been lost, or the server may still be deleting a long history.
+    if (!(await fetchIsDeleted(uid))) throw problem;
   }
   await wipeDeletedAccount(uid);
 }

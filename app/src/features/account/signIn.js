@@ -8,7 +8,7 @@ import { reportUnexpected } from '@/shared/overlays';
 import { signInWithIdToken, signInWithToken } from './session';
 
 // The limits on codes can last for hours, so "wait a little" would mislead.
-function nameTheWait(error) {
+function withRetryTime(error) {
   if (!isProblem(error, 'tooManyRequests')) throw error;
   const minutes = Math.ceil(error.details.retryAfterSeconds / 60);
   throw new Problem('tooManyTries', { wait: formatDuration(minutes * MINUTE) });
@@ -16,14 +16,14 @@ function nameTheWait(error) {
 
 /** Sends a code to `{ channel, to }`, and gives the instant from which another can be sent. */
 export async function sendCode(recipient) {
-  const { resendInSeconds } = await callFunction('requestCode', recipient).catch(nameTheWait);
+  const { resendInSeconds } = await callFunction('requestCode', recipient).catch(withRetryTime);
   return Date.now() + resendInSeconds * 1000;
 }
 
 /** With the same `attemptId`, a right code can be sent again when its answer was lost. */
 export async function signInWithCode(recipient, { code, attemptId }) {
   const { token } = await callFunction('verifyCode', { ...recipient, code, attemptId }).catch(
-    nameTheWait,
+    withRetryTime,
   );
   await signInWithToken(token);
 }

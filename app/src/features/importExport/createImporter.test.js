@@ -1,5 +1,5 @@
 import { asPicked, CLUE, CRONOMETER, keenYears, ZERO } from '@demilune/core/imports/testing';
-import { aPhone, aServer, syncInTurn } from '@/storage/testing/phones';
+import { aPhone, aServer, syncOneByOne } from '@/storage/testing/phones';
 import { importerOn } from './testing/importerOn';
 
 const FILES = asPicked({ ...CRONOMETER, ...ZERO, ...CLUE });
@@ -31,7 +31,7 @@ it('doubles nothing on two phones, and keeps an edit made before the second impo
   await importerOn(a).run(FILES);
   await a.log.update('meals', (await a.log.read('meals'))[0], { type: 'lunch' });
   await importerOn(b).run(FILES);
-  await syncInTurn(a, b, a);
+  await syncOneByOne(a, b, a);
 
   for (const phone of [a, b]) {
     expect(await countsOn(phone)).toEqual(WHOLE);
@@ -46,10 +46,10 @@ it('undoes an import from any phone, spares her own records, and takes it again'
   await a.log.add('weights', { date: '2024-04-05', createdAt: '2024-04-05T07:00:00Z', kg: 63 });
   for (let round = 0; round < 2; round += 1) {
     const summary = await importerOn(a).run(FILES);
-    await syncInTurn(a, b);
+    await syncOneByOne(a, b);
     expect(await countsOn(b)).toEqual({ ...WHOLE, weights: 5 });
     await importerOn(b).undo(summary);
-    await syncInTurn(b, a);
+    await syncOneByOne(b, a);
     expect(await countsOn(a)).toEqual({ ...NOTHING, weights: 1 });
   }
 });
@@ -97,7 +97,7 @@ it.each(['stopped', 'killed'])(
     }
     await b.sync.run();
     await importerOn(b).recover();
-    await syncInTurn(b, a);
+    await syncOneByOne(b, a);
 
     for (const phone of [a, b]) {
       expect(await countsOn(phone)).toEqual(WHOLE);

@@ -60,7 +60,7 @@ async function offerExactAlarms() {
 
 export async function requestNotificationPermission() {
   await createChannels();
-  await notifications.askForAccess();
+  await notifications.requestPermission();
   await updateReminders(todayInput());
   await asked.set(true);
 }

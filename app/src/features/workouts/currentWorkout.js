@@ -33,7 +33,7 @@ export const markWorkoutSeen = () => updateIfPlaying((session) => session);
 export const pauseWhereLastSeen = () =>
   updateIfPlaying((session) => pausePlayback(session, currentWorkout.get().seenAt));
 
-export const dropWorkout = () => currentWorkout.set(null);
+export const discardWorkout = () => currentWorkout.set(null);
 
 export const doneSoFar = ({ session }) =>
   playbackSummary(session, Date.now(), useToday.getState().kg);

@@ -19,16 +19,16 @@ const KINDS = {
 };
 
 /** Gives null when she closed the prompt. */
-function readRefusal(cause) {
-  const said = `${cause.name} ${cause.code} ${cause.message}`;
-  if (CANCELLED.test(said)) return null;
-  const kind = Object.keys(KINDS).find((each) => KINDS[each].test(said)) ?? 'passkeyFailed';
+function classifyError(cause) {
+  const errorText = `${cause.name} ${cause.code} ${cause.message}`;
+  if (CANCELLED.test(errorText)) return null;
+  const kind = Object.keys(KINDS).find((each) => KINDS[each].test(errorText)) ?? 'passkeyFailed';
   throw new Problem(kind, {}, { cause });
 }
 
 async function runCeremony(functionName, prompt, fields) {
   const { options } = await callFunction(functionName, { action: 'begin' });
-  const credential = await prompt(options).catch(readRefusal);
+  const credential = await prompt(options).catch(classifyError);
   return credential && callFunction(functionName, { action: 'finish', credential, ...fields });
 }
 

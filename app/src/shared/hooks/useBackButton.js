@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Takes over Android's back button while `active`. The latest taker is the one that hears it. */
+/** Handles Android's back button while `active`. Only the latest handler is called. */
 export function useBackButton(onBack, active = true) {
   const handle = useEffectEvent(onBack);
   useEffect(() => {

@@ -1,17 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 
-const takers = [];
+const handlers = [];
 
 /** In a browser, Escape plays the part of the back button. */
 export function useBackButton(onBack, active = true) {
   const handle = useEffectEvent(onBack);
   useEffect(() => {
     if (!active) return undefined;
-    const listen = ({ key }) => key === 'Escape' && takers.at(-1) === listen && handle();
-    takers.push(listen);
+    const listen = ({ key }) => key === 'Escape' && handlers.at(-1) === listen && handle();
+    handlers.push(listen);
     document.addEventListener('keyup', listen);
     return () => {
-      takers.splice(takers.indexOf(listen), 1);
+      handlers.splice(handlers.indexOf(listen), 1);
       document.removeEventListener('keyup', listen);
     };
   }, [active]);

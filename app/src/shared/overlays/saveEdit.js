@@ -12,13 +12,13 @@ export async function saveEdit(collection, opened, fields) {
     return await log.update(collection, opened, fields);
   } catch (error) {
     if (!isProblem(error, 'recordDeleted')) throw error;
-    const keepsIt = await confirm({
+    const shouldKeep = await confirm({
       title: t('deletedElsewhere.title'),
       body: t('deletedElsewhere.body'),
       confirmLabel: t('deletedElsewhere.keep'),
       cancelLabel: t('deletedElsewhere.drop'),
     });
-    if (!keepsIt) throw error;
+    if (!shouldKeep) throw error;
     return log.restore(collection, { ...opened, ...fields });
   }
 }

@@ -40,7 +40,7 @@ export function catalogueOf(slots, serverCursor) {
   return { cursor: 0, serverCursor, ...sets };
 }
 
-const deserves = (mark, partitions) => (slot) =>
+const needsMark = (mark, partitions) => (slot) =>
   [...partitions.get(slot).values()].some(MARKS[mark]);
 
 /** What must be stored before `partitions` (slot to entries) are. */
@@ -48,8 +48,8 @@ export function beforeWriting(catalogue, partitions, { hasMoves }) {
   const adding = (set, isOfKind) => withSlots(set, [...partitions.keys()].filter(isOfKind));
   return {
     ...catalogue,
-    unsent: adding(catalogue.unsent, deserves('unsent', partitions)),
-    unfinished: adding(catalogue.unfinished, deserves('unfinished', partitions)),
+    unsent: adding(catalogue.unsent, needsMark('unsent', partitions)),
+    unfinished: adding(catalogue.unfinished, needsMark('unfinished', partitions)),
     writing: adding(catalogue.writing, (slot) => hasMoves || !hasSlot(catalogue.filed, slot)),
   };
 }
@@ -58,7 +58,7 @@ export function beforeWriting(catalogue, partitions, { hasMoves }) {
 export function afterWriting(catalogue, partitions) {
   const sets = Object.keys(MARKS).map((mark) => [
     mark,
-    withSlots(catalogue[mark], partitions.keys(), deserves(mark, partitions)),
+    withSlots(catalogue[mark], partitions.keys(), needsMark(mark, partitions)),
   ]);
   const writing = withSlots(catalogue.writing, partitions.keys(), () => false);
   return { ...catalogue, ...Object.fromEntries(sets), writing };

@@ -75,7 +75,7 @@ export function createCollectionStore({ collection, catalogue: opened, disk, key
       try {
         await disk.write(partitionWrites(grown));
       } catch (error) {
-        // Part of it may have been written, and she is told that none was.
+        // Part of it may have been written, so it is rolled back before the failure is reported.
         await rollBack(grown.keys());
         throw error;
       }

@@ -36,8 +36,8 @@ function refuseUnknown(collection, fields) {
   if (field) throw new Problem('invalidRecord', { field });
 }
 
-/** What it takes to make one stored `part` of a merged record the same as the whole. */
-function catchingUp(collection, part, whole) {
+/** The fields that make one stored `part` of a merged record the same as the whole. */
+function fieldsToMatch(collection, part, whole) {
   const names = Object.keys(definitionOf(collection).fields);
   return changedFields(part, Object.fromEntries(names.map((name) => [name, whole[name]])));
 }
@@ -91,7 +91,7 @@ export function createCommands({ store, save, now, newId }) {
 
       const edited = held.map((copy) => {
         const part = parts.find(({ id }) => id === copy.id);
-        const changed = { ...catchingUp(collection, part, opened), ...edit };
+        const changed = { ...fieldsToMatch(collection, part, opened), ...edit };
         const draft = withEdit(collection, copy, changed, { now: now(), nonce: newId(), opened });
         return validated(collection, draft);
       });

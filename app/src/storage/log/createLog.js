@@ -8,7 +8,7 @@ import { keepPastBudgets } from './keepPastBudgets.js';
 import { keepOrphanedEdits } from './orphanedEdits.js';
 import { reserveKeys } from './reserveKeys.js';
 
-/** Her log on this phone. Its reads and writes take turns, so each sees the whole of the last. */
+/** Her log on this phone. Reads and writes are queued, so each sees all of the one before. */
 export function createLog({ store, disk, keys, values, now, newId }) {
   const oneAtATime = pLimit(1);
   const listeners = new Set();
@@ -20,7 +20,7 @@ export function createLog({ store, disk, keys, values, now, newId }) {
     (...given) =>
       queue(() => work(...given));
 
-  function announce(collection, changes, { fromServer }) {
+  function notifyListeners(collection, changes, { fromServer }) {
     if (changes.length === 0) return;
     // Each in a promise of its own, so that a listener's fault cannot make a save look failed.
     [...listeners].forEach(async (listener) => listener({ collection, changes, fromServer }));
@@ -28,7 +28,7 @@ export function createLog({ store, disk, keys, values, now, newId }) {
 
   async function write(collection, records, origin) {
     if (records.length > 0)
-      announce(collection, await store.write(collection, records, origin), origin);
+      notifyListeners(collection, await store.write(collection, records, origin), origin);
   }
 
   async function save(collection, records) {
@@ -62,10 +62,10 @@ export function createLog({ store, disk, keys, values, now, newId }) {
 
     /** Gives an uploaded photo its key in the records that wait for it. This is not an edit. */
     noteUpload: queued(async (collection, uploaded) => {
-      const isIt = ({ photoId }) => photoId === uploaded.photoId;
-      const keyOf = (photo) => (isIt(photo) ? uploaded : photo).photoKey;
+      const isThisPhoto = ({ photoId }) => photoId === uploaded.photoId;
+      const keyOf = (photo) => (isThisPhoto(photo) ? uploaded : photo).photoKey;
       const [unfinished] = await store.read([[collection, { mark: 'unfinished' }]]);
-      const waiting = unfinished.filter((record) => photosOf(record).some(isIt));
+      const waiting = unfinished.filter((record) => photosOf(record).some(isThisPhoto));
       await save(collection, asStored(waiting.map((record) => withPhotoKeys(record, keyOf))));
     }),
 
@@ -76,7 +76,7 @@ export function createLog({ store, disk, keys, values, now, newId }) {
     discardImport: queued(async (id) => {
       const isOfImport = (record) => [record.importId, record.id].includes(id);
       for (const collection of store.names())
-        announce(collection, await store.discardUnsent(collection, isOfImport), {
+        notifyListeners(collection, await store.discardUnsent(collection, isOfImport), {
           fromServer: false,
         });
     }),
@@ -86,7 +86,7 @@ export function createLog({ store, disk, keys, values, now, newId }) {
       await store.open([collection]);
       await keepOrphanedEdits({ store, values }, collection, records);
       await write(collection, records, { fromServer: true });
-      // Damage found in the meantime has wound the cursor back, and there it must stay.
+      // Damage found in the meantime has reset the cursor, which must not be moved on.
       const { cursor } = store.of(collection).catalogue();
       await store
         .of(collection)

@@ -4,7 +4,7 @@ import { HOME_NEEDS } from '@demilune/core/sync';
 
 const { whole, latest, latestCount, daily } = HOME_NEEDS;
 
-export const concernsHome = (collection) => [...whole, ...latest, ...daily].includes(collection);
+export const affectsHome = (collection) => [...whole, ...latest, ...daily].includes(collection);
 
 const queriesOn = (date) => [
   ...whole.map((name) => [name]),

@@ -84,12 +84,12 @@ export async function openRecordStore({ disk, keys, texts, now, newId }) {
   }
 
   /** Opens collections by name. Those of a newer version are kept like any other. */
-  async function open(names, textsAtHand) {
+  async function open(names, cachedTexts) {
     if (names.every((name) => stores.has(name))) return;
     const catalogues = await readCatalogues([...stores.keys(), ...names], {
       disk,
       keys,
-      texts: textsAtHand,
+      texts: cachedTexts,
     });
     for (const [collection, catalogue] of catalogues) {
       if (stores.has(collection)) continue;

@@ -5,8 +5,8 @@ export const LOADING = { records: [], status: 'loading' };
 /** A live query. Its snapshot, `{ records, status }`, keeps its identity until the answer changes. */
 export function watchRecords(log, collection, range) {
   const listeners = new Set();
-  const atHand = log.peek(collection, range);
-  let snapshot = atHand ? { records: atHand, status: 'ready' } : LOADING;
+  const cached = log.peek(collection, range);
+  let snapshot = cached ? { records: cached, status: 'ready' } : LOADING;
 
   function show(status, records = snapshot.records) {
     const isSame = shallow(records, snapshot.records);

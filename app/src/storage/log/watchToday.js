@@ -2,10 +2,10 @@ import { dateOf, MINUTE } from '@demilune/core/dates';
 import { describeDay } from '@demilune/core/day';
 import { isOnboarded } from '@demilune/core/profile';
 import { shallow } from 'zustand/vanilla/shallow';
-import { concernsHome, peekHome, readHome } from './homeRecords.js';
+import { affectsHome, peekHome, readHome } from './homeRecords.js';
 
 // The parts that have not changed keep their identity, so that their selectors redraw nothing.
-function sharingWith(last, next) {
+function withStructuralSharing(last, next) {
   if (!last) return next;
   const parts = Object.entries(next).map(([name, part]) => [
     name,
@@ -34,19 +34,19 @@ export async function watchToday({ log, now, show }) {
 
   function refresh() {
     if (isStopped) return;
-    const atHand = peekHome(log, dateOf(now()));
-    if (!atHand) {
+    const cached = peekHome(log, dateOf(now()));
+    if (!cached) {
       readHome(log, dateOf(now())).then(refresh, () => refreshAt(now() + MINUTE));
       return;
     }
-    lists = atHand;
-    today = sharingWith(today, describeDay(input()));
+    lists = cached;
+    today = withStructuralSharing(today, describeDay(input()));
     // A timer counts elapsed time, so it is kept short enough to notice a change of clock or zone.
     refreshAt(Math.min(today.changesAt, now() + MINUTE));
     show(isOnboarded(today.profile) ? today : null);
   }
 
-  const unsubscribe = log.subscribe(({ collection }) => concernsHome(collection) && refresh());
+  const unsubscribe = log.subscribe(({ collection }) => affectsHome(collection) && refresh());
   return {
     input,
     refresh,

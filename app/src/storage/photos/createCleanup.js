@@ -33,7 +33,7 @@ export function createCleanup({ account: { log, values }, files, media, now, lis
     update({ add: released, drop: [...shown, ...released] }).catch(() => {});
   });
 
-  async function carryOut(discard) {
+  async function runDiscard(discard) {
     if (!(await listNeeded()).includes(photoName(discard))) {
       await files.remove(photoName(discard));
       if (discard.photoKey) await media.remove(discard.photoKey);
@@ -53,7 +53,7 @@ export function createCleanup({ account: { log, values }, files, media, now, lis
       return values
         .get('photoDiscards')
         .filter((discard) => discard.dueAt <= now() && !offered.includes(photoName(discard)))
-        .map((discard) => () => carryOut(discard));
+        .map((discard) => () => runDiscard(discard));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { isProblem, Problem } from '@demilune/core/problems';
 import { COLLECTIONS_WITH_PHOTOS, photoName, photosOf } from '@demilune/core/records';
-import { writing } from '../disk.js';
+import { runWrite } from '../disk.js';
 import { createCleanup } from './createCleanup.js';
 
 // After one of these, every other photo would meet the same.
@@ -87,16 +87,16 @@ export function createPhotos({ account, files, media, now, newId }) {
     problem: () => overQuota,
 
     async keep(uri, photoId = newId()) {
-      await writing(() => files.keep(photoId, uri));
+      await runWrite(() => files.keep(photoId, uri));
       return photoId;
     },
 
     async discard({ photoId, photoKey }) {
       if ((await listNeeded()).includes(photoId)) return;
-      const leaveServer = (key) => cleanup.removeSoon({ photoId, photoKey: key });
-      if (photoKey) await leaveServer(photoKey);
+      const removeFromServer = (key) => cleanup.removeSoon({ photoId, photoKey: key });
+      if (photoKey) await removeFromServer(photoKey);
       // An upload that she gave up on may land all the same.
-      else Promise.allSettled([uploads.get(photoId)?.then(leaveServer)]);
+      else Promise.allSettled([uploads.get(photoId)?.then(removeFromServer)]);
       uploads.delete(photoId);
       if (photoId) await files.remove(photoId);
     },

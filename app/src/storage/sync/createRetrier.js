@@ -1,5 +1,5 @@
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 5 * 60_000;
+const INITIAL_BACKOFF_MS = 2000;
+const MAX_BACKOFF_MS = 5 * 60_000;
 
 /**
  * Runs `work` on request, one run at a time, and again after a failure with a growing wait.
@@ -27,7 +27,7 @@ export function createRetrier({ work, onFailure, random }) {
     } catch (error) {
       if (isStopped || !onFailure(error)) return;
       // The jitter keeps every phone from coming back at once after an outage.
-      runIn(Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS) * (0.5 + random() / 2));
+      runIn(Math.min(INITIAL_BACKOFF_MS * 2 ** failures, MAX_BACKOFF_MS) * (0.5 + random() / 2));
       failures += 1;
     }
   }

@@ -109,12 +109,12 @@ export function createSync({ account: { uid, log, values }, photos, send, now })
     }
     status.setState(historyStatus(log));
 
-    const isWoundBack = names.some((name) => cursorOf(name) !== page.cursor[name]);
-    if (isNewPhone && page.hasHome && !isWoundBack) {
+    const isCursorReset = names.some((name) => cursorOf(name) !== page.cursor[name]);
+    if (isNewPhone && page.hasHome && !isCursorReset) {
       await values.set('firstPageLoaded', true);
       status.setState({ firstPageLoaded: true });
     }
-    return { ...page, more: page.more || isWoundBack };
+    return { ...page, more: page.more || isCursorReset };
   }
 
   async function nextPush() {

@@ -6,7 +6,7 @@ import { memoryFirestore } from '../../../../functions/src/sync/testing/memoryFi
 import { readHome } from '../log/homeRecords';
 import { historyOf, mealOfThree } from '../testing/history';
 import { memoryStorage } from '../testing/memoryStorage';
-import { aDrink, aPhone, aServer, NOON, slowLink, syncInTurn, TODAY } from '../testing/phones';
+import { aDrink, aPhone, aServer, NOON, slowLink, syncOneByOne, TODAY } from '../testing/phones';
 
 const twoPhones = (send = aServer()) => Promise.all([aPhone({ send }), aPhone({ send })]);
 
@@ -17,7 +17,7 @@ describe('two phones that were offline', () => {
     await one.log.saveSettings({ profile: { waterGoalMl: 2500 } });
     await other.log.add('water', aDrink(TODAY, 250));
     await other.log.saveSettings({ profile: { heightCm: 170 } });
-    await syncInTurn(one, other, one);
+    await syncOneByOne(one, other, one);
 
     for (const { log } of [one, other]) {
       expect((await log.read('water')).map(({ ml }) => ml)).toEqual([250, 250]);
@@ -36,9 +36,9 @@ test('a clock a year fast cannot freeze a record', async () => {
     await aPhone({ send }),
   ];
   const drink = await fast.log.add('water', aDrink());
-  await syncInTurn(fast, right);
+  await syncOneByOne(fast, right);
   await right.log.update('water', drink, { ml: 500 });
-  await syncInTurn(right, fast);
+  await syncOneByOne(right, fast);
   expect(await fast.log.read('water')).toMatchObject([{ ml: 500 }]);
 });
 
@@ -51,7 +51,7 @@ test('an edit made while its record is in flight is sent too', async () => {
     await one.log.update('water', drink, { ml: 500 });
     return server(request);
   });
-  await syncInTurn(one, other);
+  await syncOneByOne(one, other);
   expect(await other.log.read('water')).toMatchObject([{ ml: 500 }]);
 });
 
@@ -63,7 +63,7 @@ test('a refused record stays on her phone, blocks nothing, and goes once it is e
   );
   const refused = await one.log.add('water', aDrink(TODAY, 666));
   const sound = await one.log.add('water', aDrink());
-  await syncInTurn(one, other);
+  await syncOneByOne(one, other);
 
   expect(await one.log.read('water')).toEqual([refused, sound]);
   expect(await other.log.read('water')).toEqual([sound]);
@@ -111,7 +111,7 @@ test('a record too large for any request blocks nothing', async () => {
   };
   await one.log.add('scans', { ...scan, findings: Array(500).fill(finding) });
   const drink = await one.log.add('water', aDrink());
-  await syncInTurn(one, other);
+  await syncOneByOne(one, other);
   expect(await other.log.read('water')).toEqual([drink]);
   expect(one.sync.status.getState().unsent).toBe(1);
 });
@@ -133,7 +133,7 @@ test('an expired session keeps the queue, and another account never sees it', as
 
   tokenUid = ana.uid;
   const elsewhere = await aPhone({ send });
-  await syncInTurn(await ana.restart(), elsewhere);
+  await syncOneByOne(await ana.restart(), elsewhere);
   expect(await elsewhere.log.read('water')).toEqual([drink]);
 });
 

@@ -6,15 +6,15 @@ import { currentAccount } from '../openLog';
 import { createRetrier } from './createRetrier';
 
 // Long enough for a few taps on the water cups to travel together.
-const AFTER_SAVE_MS = 800;
+const SAVE_DEBOUNCE_MS = 800;
 // The first call loads Firebase, which must not compete with the drawing of Home.
-const AFTER_HOME_MS = 1500;
+const STARTUP_DELAY_MS = 1500;
 
 let retriers = null;
 
 /** Keeps the open account in step with the server, until it is closed or the result is called. */
 export function startSync({ onAccountDeleted }) {
-  const { log, sync, photos, stops: stopsOfAccount } = currentAccount();
+  const { log, sync, photos, stops: stopFunctions } = currentAccount();
 
   function onFailure(error) {
     if (!isProblem(error)) ports.crashReports.report(error);
@@ -42,16 +42,16 @@ export function startSync({ onAccountDeleted }) {
   const stops = [
     forRecords.stop,
     forPhotos.stop,
-    log.subscribe(({ fromServer }) => fromServer || syncIn(AFTER_SAVE_MS)),
-    log.damage.subscribe(() => syncIn(AFTER_SAVE_MS)),
+    log.subscribe(({ fromServer }) => fromServer || syncIn(SAVE_DEBOUNCE_MS)),
+    log.damage.subscribe(() => syncIn(SAVE_DEBOUNCE_MS)),
     onReconnect(forRecords.runNow),
     onForeground(forRecords.runNow),
   ];
   const stop = () => stops.splice(0).forEach((stopOne) => stopOne());
-  stopsOfAccount.push(stop);
+  stopFunctions.push(stop);
   retriers = { forRecords, forPhotos };
 
-  if (sync.status.getState().firstPageLoaded) syncIn(AFTER_HOME_MS);
+  if (sync.status.getState().firstPageLoaded) syncIn(STARTUP_DELAY_MS);
   else forRecords.runNow();
   return stop;
 }

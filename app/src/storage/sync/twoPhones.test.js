@@ -13,7 +13,7 @@ import {
   aServer,
   memoryMedia,
   NOON,
-  syncInTurn,
+  syncOneByOne,
   TODAY,
 } from '../testing/phones';
 
@@ -36,13 +36,13 @@ beforeEach(async () => {
 
 async function addedOnBoth(collection, fields) {
   const record = await a.log.add(collection, fields);
-  await syncInTurn(a, b);
+  await syncOneByOne(a, b);
   return record;
 }
 
 /** What both phones show once they have synced. */
 async function settled(collection, range) {
-  await syncInTurn(a, b, a);
+  await syncOneByOne(a, b, a);
   const records = await a.log.read(collection, range);
   expect(await b.log.read(collection, range)).toEqual(records);
   return records;
@@ -79,7 +79,7 @@ describe('edits to different fields', () => {
   test('keep a name that arrived while the scan was open', async () => {
     const scan = await addedOnBoth('scans', aSampleOf('scans', { name: undefined }));
     await a.log.update('scans', scan, { name: 'Granola' });
-    await syncInTurn(a, b);
+    await syncOneByOne(a, b);
     await b.log.update('scans', scan, { ...scan, name: undefined, text: 'Oats' });
     expect(await settled('scans')).toMatchObject([{ name: 'Granola', text: 'Oats' }]);
   });
@@ -169,12 +169,12 @@ describe('a deletion', () => {
       photoId: await a.photos.keep('lunch.jpg'),
     });
     await b.log.remove('meals', meal);
-    await syncInTurn(b, a);
+    await syncOneByOne(b, a);
     const undone = await b.log.restore('meals', meal);
     await b.log.update('meals', undone, { eatenAt: `${daysAgo(1)}T12:00:00Z` });
     time += 3 * DAY;
     await a.photos.catchUp();
-    await syncInTurn(b, a);
+    await syncOneByOne(b, a);
 
     time += 60 * DAY;
     await expect(a.photos.catchUp()).rejects.toMatchObject({ kind: 'serverTrouble' });
@@ -192,7 +192,7 @@ describe.each([365, 30, -30, -365])('a change of settings with the clock %i days
     async (when) => {
       time = NOON - 10 * DAY;
       await setActivity(a, 'light');
-      await syncInTurn(a, b);
+      await syncOneByOne(a, b);
 
       [time, clockErrorOfA] = [NOON, days * DAY];
       await setActivity(a, 'active');

@@ -14,13 +14,15 @@ export const KEYS = accountKeys(UID);
 export const TODAY = '2027-03-24';
 export const NOON = new Date(`${TODAY}T12:00:00`).getTime();
 
-const overTheWire = (value) => JSON.parse(JSON.stringify(value));
+const jsonRoundTrip = (value) => JSON.parse(JSON.stringify(value));
 
 /** The real syncLogs over a Firestore in memory, as `send(request, uid of the token)`. */
 export function aServer({ pageLimits, now = () => NOON, db = memoryFirestore(now) } = {}) {
   const ports = { db, now };
   return async (request, uid = request.account) =>
-    overTheWire(await handle({ input: input.parse(overTheWire(request)), uid }, ports, pageLimits));
+    jsonRoundTrip(
+      await handle({ input: input.parse(jsonRoundTrip(request)), uid }, ports, pageLimits),
+    );
 }
 
 /** A phone's `send` and `now` on a line of so many kbit/s, with the app's 20 s limit on a call. */
@@ -81,7 +83,7 @@ export async function aPhone(given = {}) {
   };
 }
 
-export async function syncInTurn(...phones) {
+export async function syncOneByOne(...phones) {
   for (const { sync } of phones) await sync.run();
 }
 

@@ -4,14 +4,15 @@ const NO_VALUE = /^[\s\-–—]*$/;
 export const isBlank = (cell) => cell === undefined || cell === null || NO_VALUE.test(cell);
 
 /** A heading or keyword without its case, spaces and punctuation: "Weight (kg)" is "weightkg". */
-export const squash = (cell) =>
+export const normaliseHeading = (cell) =>
   String(cell ?? '')
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}%]/gu, '');
 
 /** A spreadsheet saves "true" again in its own language. */
-export const isTrue = (cell) => /^(true|1|yes|wahr|vrai|vero|waar|verdadero)$/.test(squash(cell));
+export const isTrue = (cell) =>
+  /^(true|1|yes|wahr|vrai|vero|waar|verdadero)$/.test(normaliseHeading(cell));
 
 /** A cell as one line of at most `limit` characters. */
 export const lineOf = (cell, limit) =>

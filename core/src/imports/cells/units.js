@@ -1,4 +1,4 @@
-import { squash } from './text.js';
+import { normaliseHeading } from './text.js';
 
 const SPELLINGS = {
   kg: ['kg', 'kgs', 'kilo', 'kilos', 'kilogram', 'kilograms', '公斤', 'кг'],
@@ -17,7 +17,7 @@ const UNITS = new Map(
 /** Every spelling of a unit, as the alternatives of a pattern. */
 export const UNIT_WORDS = [...UNITS.keys()].join('|');
 
-export const unitNamed = (word) => UNITS.get(squash(word));
+export const unitNamed = (word) => UNITS.get(normaliseHeading(word));
 
 export const KG_PER = { kg: 1, g: 0.001, lb: 0.45359237, st: 6.35029318 };
 

@@ -1,4 +1,4 @@
-import { squash } from '../cells/text.js';
+import { normaliseHeading } from '../cells/text.js';
 
 const app = 'Clue';
 
@@ -14,8 +14,8 @@ const BLEEDING = {
 };
 
 function flowOf({ type, value }) {
-  if (squash(type) === 'spotting') return 'spotting';
-  return squash(type) === 'period' ? squash(value?.option ?? 'medium') : '';
+  if (normaliseHeading(type) === 'spotting') return 'spotting';
+  return normaliseHeading(type) === 'period' ? normaliseHeading(value?.option ?? 'medium') : '';
 }
 
 export const CLUE = [
@@ -29,12 +29,12 @@ export const CLUE = [
     collection: 'weights',
     listIn: measurementsIn,
     rowOf: ({ type, date, value }) => ({ type, date, weight: value?.kilograms, unit: 'kg' }),
-    keep: ({ type }) => squash(type) === 'weight',
+    keep: ({ type }) => normaliseHeading(type) === 'weight',
   },
   // The older backup, a .cluedata file.
   {
     ...BLEEDING,
     listIn: (json) => listWith(json.data, 'day'),
-    rowOf: ({ day, period }) => ({ date: day, flow: squash(period) }),
+    rowOf: ({ day, period }) => ({ date: day, flow: normaliseHeading(period) }),
   },
 ];

@@ -1,4 +1,4 @@
-import { squash } from '../cells/text.js';
+import { normaliseHeading } from '../cells/text.js';
 
 const app = 'Cronometer';
 const date = ['Day', 'Date'];
@@ -17,7 +17,7 @@ export const CRONOMETER = [
     collection: 'weights',
     columns: { date, metric: 'Metric', weight: 'Amount' },
     optional: { time: 'Time', unit: 'Unit' },
-    keep: ({ metric }) => squash(metric.split('(')[0]) === 'weight',
+    keep: ({ metric }) => normaliseHeading(metric.split('(')[0]) === 'weight',
   },
   {
     app,

@@ -1,7 +1,7 @@
 import { RANGES, TEXT_LIMITS } from '../../input/index.js';
 import { MACROS, mealTypeAt, quickItem, totalsOf, usualClockOf } from '../../meals/index.js';
 import { MAX_MEAL_ITEMS, nutrientFields } from '../../records/index.js';
-import { isBlank, lineOf, squash } from '../cells/text.js';
+import { isBlank, lineOf, normaliseHeading } from '../cells/text.js';
 import { kcalOf } from '../cells/units.js';
 import { contentId } from '../ids.js';
 import { Skip } from '../Skip.js';
@@ -41,7 +41,7 @@ function itemOf(row, cells, app) {
 }
 
 function read(row, cells, { format }) {
-  const meal = squash(row.meal);
+  const meal = normaliseHeading(row.meal);
   if (SUM_OF_MEALS.test(meal)) return undefined;
   const moment = cells.moment(row.date, row.time);
   const named = MEAL_NAMES.find(([, name]) => name.test(meal))?.[0];

@@ -5,7 +5,7 @@ import { TODAY } from './simulation.js';
 export const ago = (days) => addDays(TODAY, -days);
 
 /** A day's meals, from their kcal by type. */
-export const mealsOn = (date, kcals) =>
+const mealsOn = (date, kcals) =>
   Object.entries(kcals).map(([type, kcal]) => aMeal(`${date}T12:00:00Z`, kcal, { type }));
 
 export const threeMeals = (kcal) => ({

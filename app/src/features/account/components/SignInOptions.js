@@ -38,7 +38,7 @@ function Buttons({ email, phone, passkey, providers }) {
   const { run, busy, problem } = useAsyncAction();
   const askFor = (channel) => navigation.navigate('SignInRecipient', { channel });
   const hasMainButton = email || providers.length > 0;
-  const lesser = {
+  const secondary = {
     small: true,
     kind: hasMainButton ? 'quiet' : 'primary',
     style: styles.lesser,
@@ -60,7 +60,7 @@ function Buttons({ email, phone, passkey, providers }) {
       <Row wrap>
         {phone && (
           <Button
-            {...lesser}
+            {...secondary}
             icon={Smartphone}
             label={t('signIn.phone')}
             onPress={() => askFor('phone')}
@@ -68,7 +68,7 @@ function Buttons({ email, phone, passkey, providers }) {
         )}
         {passkey && (
           <Button
-            {...lesser}
+            {...secondary}
             icon={KeyRound}
             label={t('signIn.passkey')}
             onPress={() => run(signInWithPasskey)}

@@ -6,7 +6,7 @@ import { useFetch } from './useFetch';
 const lastKnown = deviceValue('signInMethods');
 const refresh = async () => lastKnown.set(await callFunction('signInMethods'));
 
-/** The ways in that both the server and this phone offer: null until the server has once said. */
+/** The sign-in methods that both the server and this phone offer, or null until first fetched. */
 export function useSignInMethods() {
   const offered = lastKnown.use();
   const methods = offered && { ...offered, passkey: offered.passkey && canUsePasskeys() };

@@ -12,13 +12,13 @@ import { useRecords } from '@/storage';
 import { openMeasurementSheet } from '../sheets';
 
 // Enough entries to find each site twice, although she may not measure all four every time.
-const LOOKED_AT = 24;
+const ENTRIES_READ = 24;
 
 export function MeasurementsCard() {
   const { t } = useTranslation('body');
   const navigation = useNavigation();
   const narrow = useIsNarrow();
-  const entries = useRecords('measurements', { latest: LOOKED_AT });
+  const entries = useRecords('measurements', { latest: ENTRIES_READ });
   const action =
     entries.records.length > 0
       ? { label: t('history'), onPress: () => navigation.navigate('Measurements') }

@@ -52,13 +52,13 @@ export function PeriodSheet({ record: given, startDate, step: asked, close }) {
       : addPeriod(todayInput(), dates);
     const days = unlikelyLength(dates, today.date);
     if (!days) return fields;
-    const isMeant = await confirm({
+    const isConfirmed = await confirm({
       title: t(dates.endDate ? 'period.long.ended' : 'period.long.running', { days }),
       body: t('period.long.body'),
       confirmLabel: t('period.long.keep'),
       cancelLabel: t('period.long.change'),
     });
-    return isMeant ? fields : null;
+    return isConfirmed ? fields : null;
   }
 
   function closeAndTrack(saved) {

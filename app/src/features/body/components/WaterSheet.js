@@ -13,7 +13,7 @@ import { showUndo } from '@/shared/overlays';
 import { log } from '@/storage';
 import { addWater, CUP_ML } from '../entries';
 
-const USUAL_ML = [CUP_ML, 330, 500, 750];
+const PRESET_ML = [CUP_ML, 330, 500, 750];
 const schema = z.object({ ml: typedNumber(RANGES.waterMl) });
 
 /** Adds a drink today, or on a past `date`. */
@@ -37,7 +37,7 @@ export function WaterSheet({ date, close }) {
       edited={edited}
     >
       <Row wrap>
-        {USUAL_ML.map((ml) => (
+        {PRESET_ML.map((ml) => (
           <Chip
             key={ml}
             label={t('water.amount', { ml })}

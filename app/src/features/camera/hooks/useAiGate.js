@@ -4,7 +4,7 @@ import { askToUseAi } from '@/features/ai';
 import { reportUnexpected } from '@/shared/overlays';
 
 // Offline, the checks wait: she can take her photo, and is then told why it is not read.
-function ignoreConnectionProblem(problem) {
+function grantOnFailure(problem) {
   reportUnexpected(problem);
   return 'granted';
 }
@@ -21,7 +21,7 @@ export function useAiGate({ purpose, scanId, skipped, onManual }) {
   async function pass() {
     const answer = skipped
       ? 'granted'
-      : await askToUseAi({ purpose, scanId }).catch(ignoreConnectionProblem);
+      : await askToUseAi({ purpose, scanId }).catch(grantOnFailure);
     if (answer === 'manual') onManual();
     if (answer === 'declined' && navigation.canGoBack()) navigation.goBack();
     return answer === 'granted';

@@ -5,7 +5,7 @@ import { Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useSyncStatus } from '@/storage';
 
-/** Says quietly where her records are on their way to and from the server. */
+/** One line of sync status. */
 export function SyncLine() {
   const { t } = useTranslation('home');
   const online = useOnline();

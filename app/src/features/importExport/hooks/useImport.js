@@ -15,7 +15,7 @@ import { useLongTask } from './useLongTask';
 async function stepAfter(reading, onProgress) {
   const [question] = questionsOf(reading);
   if (question) return { name: 'question', reading, question };
-  // What a failed import left must not pass for history that is already here.
+  // Records left by a failed import must not count as duplicates of this one's.
   await importer.recover();
   const plan = await planImport(reading, { readHeld, now: Date.now(), onProgress });
   return { name: 'preview', plan };

@@ -5,7 +5,7 @@ import { QUESTIONS } from './questions';
 import { StepFrame } from './StepFrame';
 import { StepHeading } from './StepHeading';
 
-/** Whichever way she leaves, what she typed goes with her, so that coming back finds it there. */
+/** What she typed is passed on by Back as well as Next, so that it is there when she returns. */
 export function QuestionStep({
   name,
   body,

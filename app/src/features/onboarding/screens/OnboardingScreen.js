@@ -34,11 +34,11 @@ export function OnboardingScreen() {
 
   const checkWeight = ({ startWeightKg, heightCm }) => confirmLowWeight(startWeightKg, heightCm);
 
-  async function goOn(answered, nowTyped) {
+  async function goNext(answered, nowTyped) {
     const check = { about: checkAge, body: checkWeight }[name];
-    const mayGoOn = !check || (await check(answered));
+    const canContinue = !check || (await check(answered));
     setProgress({
-      place: mayGoOn ? place + 1 : place,
+      place: canContinue ? place + 1 : place,
       typed: nowTyped,
       answers: { ...answers, ...answered },
     });
@@ -58,7 +58,7 @@ export function OnboardingScreen() {
       typed={typed}
       answers={answers}
       today={today}
-      onNext={goOn}
+      onNext={goNext}
       {...frame}
     />
   );

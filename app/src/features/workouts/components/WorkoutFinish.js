@@ -11,18 +11,18 @@ import { useToday } from '@/storage';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { MoveClip } from './MoveClip';
 
-/** The figure she has been following takes a last stretch, over what she has done. */
+/** The end of a workout: a closing clip over her totals. */
 export function WorkoutFinish({ minutes, estKcal }) {
   const { t } = useTranslation('workouts');
   const showsKcal = useToday((today) => !today.profile.hideNumbers && !today.gentle);
-  const keepsStill = useReducedMotion();
+  const reduceMotion = useReducedMotion();
   const isShort = useIsShortScreen();
   const ending = minutes > 0 ? 'done' : 'skipped';
   return (
     <>
       <MoveClip
         moveId="sunReach"
-        paused={keepsStill}
+        paused={reduceMotion}
         style={[styles.clip, isShort && styles.smallClip]}
       />
       <Card glow="accent" style={styles.summary}>

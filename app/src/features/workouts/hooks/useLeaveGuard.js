@@ -6,7 +6,7 @@ import { LeaveSheet } from '../components/LeaveSheet';
 import {
   currentWorkout,
   doneSoFar,
-  dropWorkout,
+  discardWorkout,
   logWorkout,
   pauseWorkout,
   updateWorkout,
@@ -22,7 +22,7 @@ export function useLeaveGuard() {
       await logWorkout(currentWorkout.get());
       showToast(t('finish.saved'));
     }
-    await dropWorkout();
+    await discardWorkout();
   }
 
   async function settle() {

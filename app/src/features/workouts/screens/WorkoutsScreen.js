@@ -17,7 +17,7 @@ export function WorkoutsScreen({ navigation }) {
   const unfinished = routineById(currentWorkout.use()?.routineId);
   const minutes = logs.records.reduce((sum, each) => sum + each.minutes, 0);
 
-  async function pickUp() {
+  async function resume() {
     await pauseWhereLastSeen();
     navigation.navigate('Player');
   }
@@ -30,7 +30,7 @@ export function WorkoutsScreen({ navigation }) {
             icon={Play}
             title={t('unfinished.title')}
             detail={unfinished.title}
-            onPress={pickUp}
+            onPress={resume}
           />
         </ListCard>
       )}

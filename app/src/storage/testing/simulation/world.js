@@ -5,7 +5,7 @@ import { isSameCopy, mergeCopies } from '@demilune/core/records';
 import { PAGE_LIMITS } from '@demilune/core/sync';
 import { openAccount } from '../../account.js';
 import { memoryStorage } from '../memoryStorage.js';
-import { aPhone, aServer, KEYS, memoryMedia, NOON, syncInTurn } from '../phones.js';
+import { aPhone, aServer, KEYS, memoryMedia, NOON, syncOneByOne } from '../phones.js';
 import { createLedger } from './ledger.js';
 import { memberActions, settingsAsRecord } from './member.js';
 import { createNetwork } from './network.js';
@@ -21,7 +21,7 @@ async function storedOn({ log }) {
 }
 
 /** Holds at every moment: whatever a phone has told its screens of, it holds once, and no older. */
-function checkHolds(phone, stored) {
+function checkInvariants(phone, stored) {
   const records = Object.values(stored).flat();
   const byId = new Map(records.map((record) => [record.id, record]));
   assert.equal(byId.size, records.length, 'a record is doubled');
@@ -42,7 +42,7 @@ const aNewPhone = () => ({
   clockError: 0,
 });
 
-/** Plays a script on three phones and one server, and throws if a promise is broken. */
+/** Plays a script on three phones and one server, and throws if an invariant is broken. */
 export async function play({ pageSize, areClocksRight, steps }, tally) {
   let time = NOON;
   let idsMade = 0;
@@ -84,7 +84,7 @@ export async function play({ pageSize, areClocksRight, steps }, tally) {
     const storage = memoryStorage(new Map(phone.texts));
     const copy = await openAccount({ storage, uid: phone.app.uid, now: () => time, newId });
     phone.stored = await storedOn(copy);
-    checkHolds(phone, phone.stored);
+    checkInvariants(phone, phone.stored);
     assert.equal(copy.log.damage.getState().foundAt, -Infinity, 'a kill is taken for damage');
   }
 
@@ -115,7 +115,7 @@ export async function play({ pageSize, areClocksRight, steps }, tally) {
     },
     async look(phone) {
       await quiet();
-      if (phone.app.storage.writesLeft > 0) checkHolds(phone, await storedOn(phone.app));
+      if (phone.app.storage.writesLeft > 0) checkInvariants(phone, await storedOn(phone.app));
     },
   };
 
@@ -141,14 +141,14 @@ export async function play({ pageSize, areClocksRight, steps }, tally) {
     while (!network.isQuiet()) network.carry({ pick: 0 });
     await quiet();
     const apps = everyPhone.map(({ app }) => app);
-    await syncInTurn(...apps, ...apps);
+    await syncOneByOne(...apps, ...apps);
     for (const { photos } of apps) await photos.catchUp();
-    await syncInTurn(...apps, ...apps);
+    await syncOneByOne(...apps, ...apps);
 
     const { changes, ...logs } = await storedOn(apps[0]);
     for (const phone of everyPhone) {
       const stored = await storedOn(phone.app);
-      checkHolds(phone, stored);
+      checkInvariants(phone, stored);
       assert(isSameCopy(stored, { changes, ...logs }), 'the phones differ');
       assert.equal(phone.app.sync.status.getState().unsent, 0);
     }

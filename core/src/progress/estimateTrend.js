@@ -27,7 +27,7 @@ function periodStarts({ spans, profile }, date) {
 }
 
 /** Fits the model to her weigh-ins since `from` and her recent meals. `fit` is null with no weigh-in. */
-export function followWeight(input, from) {
+export function estimateTrend(input, from) {
   const { date, changes } = input;
   const { profile } = currentSettings(changes);
   const spans = periodSpans(input.periods);
@@ -38,7 +38,7 @@ export function followWeight(input, from) {
 
   const weights = weighInsOf({ changes, weights: within(input.weights, from, date) });
   const weighIns = dailyWeighIns(within(weights, from, date));
-  const sound = weighIns.filter(({ wild }) => !wild);
+  const sound = weighIns.filter(({ outlier }) => !outlier);
   if (sound.length === 0) return { profile, spans, days, fit: null, trend: [], weighIns: [] };
 
   const dates = datesBetween(sound[0].date, date);

@@ -20,7 +20,7 @@ function check({ collection, record }) {
 }
 
 /** Splits a push into the `accepted` items, one for each record, and the `refused`, by name. */
-export function sortPush(push) {
+export function validatePush(push) {
   const accepted = new Map();
   const refused = [];
   push.map(check).forEach(({ collection, record, refusal }, index) => {
