@@ -1,17 +1,14 @@
-import { atClock, stampOf } from '@demilune/core/dates';
+import { HOUR, stampOf } from '@demilune/core/dates';
 import { aWorkoutLog } from '@demilune/core/testing';
 import { aScan, LISTS } from '../app/src/features/labels/testing/scans.js';
 import { expect, test } from './support/app.js';
 import { answer } from './support/onboarding.js';
 import { doubleTap } from './support/taps.js';
 
-const today = (clock) => atClock('2027-01-07', clock);
-
 test('a double tap acts once, but twice on a cup or a stepper', async ({ app, page }) => {
   test.slow();
-  const stamps = ['09:00', '10:00', '11:00'].map(today).map((instant) => stampOf(instant));
+  const stamps = [1, 2, 3].map((hours) => stampOf(Date.now() - hours * HOUR));
   await app.signIn({
-    at: today('13:00'),
     records: {
       scans: stamps.map((stamp) => aScan(stamp, LISTS.muesli)),
       workoutLogs: stamps.map((stamp) => aWorkoutLog(stamp, 10)),

@@ -13,7 +13,10 @@ export function paceTaps() {
   addEventListener('click', cover, { capture: true });
 }
 
-/** Two taps on the spot where `locator` is, stamped 200 ms apart however busy the machine is. */
+/**
+ * Two taps on the spot where `locator` is, stamped 200 ms apart however busy the machine is.
+ * Sign in without `at` for this, since Playwright's fake clock stamps each event as it is read.
+ */
 export async function doubleTap(locator) {
   const page = locator.page();
   await locator.click({ trial: true });
