@@ -11,7 +11,8 @@ import {
   weightOf,
 } from '../../meals/index.js';
 import { RECIPE_LIMITS } from '../../records/index.js';
-import { readIngredient, stepsIn } from './text.js';
+import { linesOf } from './sections.js';
+import { readIngredient } from './text.js';
 
 const fields = z.object({
   title: z.string().trim().min(1, 'required').max(TEXT_LIMITS.name, 'tooLong'),
@@ -20,7 +21,7 @@ const fields = z.object({
   cookedGrams: optionalTypedNumber(RECIPE_LIMITS.cookedGrams),
   method: z
     .string()
-    .transform(stepsIn)
+    .transform(linesOf)
     .refine((steps) => steps.length <= RECIPE_LIMITS.steps, {
       message: 'tooManySteps',
       params: { max: RECIPE_LIMITS.steps },

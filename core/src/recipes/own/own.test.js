@@ -55,6 +55,40 @@ test('the servings are found in a plain list, whose first line is no title', () 
   }
 });
 
+test('the name of the dish is not counted as a serving of it', () => {
+  const list = '600g chicken thighs\n400g coconut milk';
+  for (const name of ['Chicken curry', 'chicken curry', 'Dal', '15-minute noodles', 'Nan’s best']) {
+    const { title, items, unread } = readRecipeText(`🍛 ${name}\n${list}`);
+    assert.deepEqual([title, items.map(({ grams }) => grams), unread], [name, [600, 400], []]);
+  }
+  for (const first of ['Olive oil', 'rice', 'Half an onion', 'Ingredients\nPesto'])
+    assert.equal(readRecipeText(`${first}\n${list}`).items.length, 3, first);
+  assert.deepEqual(readRecipeText(`Pesto\n${list}`, { isNamed: true }).unread, ['Pesto']);
+});
+
+test('the method, notes and nutrition add no ingredients, with or without headings', () => {
+  const method = ['Mash the bananas with the butter.', 'Into a tin, and bake.'];
+  for (const rest of [
+    method,
+    ['How to make it', ...method],
+    method.map((step, at) => `${at + 1}. ${step}`),
+    [...method, 'Notes', 'Swap the butter for 80 g oil.'],
+    ['Nutrition per serving: 420 kcal, 9g sugar', 'Method', ...method],
+  ]) {
+    const text = ['300g bananas', 'Tip: use ripe bananas', '100g butter', ...rest, 'Serves 4'];
+    const { servings, items, unread, steps } = readRecipeText(text.join('\n'));
+    assert.deepEqual(
+      [servings, items.map(({ grams }) => grams), unread, steps],
+      [4, [300, 100], [], method],
+    );
+  }
+});
+
+test('a second list after some steps is still counted', () => {
+  const { items, steps } = readRecipeText('200g oats\nBake for 20 minutes.\nTopping:\n50g honey');
+  assert.deepEqual([items.map(({ grams }) => grams), steps.length], [[200, 50], 1]);
+});
+
 test('a second measure, a substitute and the way to cut it are not counted', () => {
   const { servings, items, unread } = readRecipeText(`Yield: 1 loaf (10 slices)
     200g/7oz plain flour

@@ -67,7 +67,8 @@ export function RecipeEditorScreen({ navigation, route: { params = {} } }) {
   }
 
   function addTyped() {
-    const read = readRecipeText(typed, { ownFoods, itemsSoFar: draft.items.length });
+    const isNamed = form.getFieldValue('title') !== '';
+    const read = readRecipeText(typed, { ownFoods, itemsSoFar: draft.items.length, isNamed });
     change((latest) => withPicked(latest, read, {}));
     const { title, servings, method } = recipeValues(read);
     for (const [name, value] of Object.entries({ title, servings, method }))
