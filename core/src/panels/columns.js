@@ -77,11 +77,13 @@ function mayBeMadeUp(column, columns) {
   return column.basis === '100g' && !column.asSold && columns.some(isRicher);
 }
 
+const isAmerican = (rows) => rows.some(({ name }) => /calor/i.test(name));
+
 /** What a lone column is for when its heading was not read, going by the law behind its layout. */
 function basisByLayout(rows, serving) {
   const isEuropean = rows.some(({ nutrient }) => nutrient === 'salt');
   if (isEuropean) return serving ? undefined : '100g';
-  return serving && rows.some(({ name }) => /calor/i.test(name)) ? 'serving' : undefined;
+  return serving && isAmerican(rows) ? 'serving' : undefined;
 }
 
 /**
@@ -118,7 +120,7 @@ export function pickColumn(transcript, fromOcr) {
     ...column,
     basis: (!mayBeMadeUp(column, proven) && basis) || undefined,
     // An American panel's second column holds only percentages, so its heading is not about these.
-    prepared: column.prepared && !(isAlone && basis === 'serving'),
+    prepared: column.prepared && !(isAlone && basis === 'serving' && isAmerican(rows)),
     serving: basis === 'serving' && !(isAlone && isFirst) ? ownWeight : serving,
     echoes: proven
       .filter((other) => other !== column && other.prepared === column.prepared)

@@ -38,6 +38,18 @@ test('works out 100 g from a serving in grams or in ounces', () => {
     assert.deepEqual(per100g([panel('Amount per serving', BAR, serving)]), [500, 20, 40, 30]);
 });
 
+test('reads a serving in fractions of an ounce or in centilitres, and does not guess at a multipack', () => {
+  const servings = {
+    '1 1/2 oz': 43,
+    '1½ oz': 43,
+    '1/2 oz': 14,
+    '33 cl': 330,
+    '2 x 40 g': undefined,
+  };
+  for (const [serving, grams] of Object.entries(servings))
+    assert.equal(readPanel([panel('Per serving', BAR, serving)]).servingGrams, grams, serving);
+});
+
 test('asks for the weight of a serving that has none, and keeps its figures', () => {
   const { figures, basis, doubts, per100g } = readPanel([panel('Per serving', BAR, '1 bar')]);
   assert.deepEqual(
@@ -63,6 +75,7 @@ test('tells the column for 100 g by its ratio to the serving, whatever the headi
 
 test('says when the only figures are for the food once prepared', () => {
   assert.equal(readPanel([panel('Per 100 g, cooked', OATS)]).prepared, true);
+  assert.equal(readPanel([panel('Per 250 g with milk', OATS)]).prepared, true);
   assert.equal(readPanel([panel('Per 100 g, uncooked', OATS)]).prepared, false);
 });
 

@@ -105,10 +105,21 @@ export function energyReadings(cell, name) {
   ].filter(Boolean);
 }
 
+const FRACTION_OF_OUNCE = /(?:(\d+)[ -]*)?(\d)[/⁄](\d)(?= ?(?:fl|oz))/i;
+
+/** "1½ oz" as "1.5 oz", and "33 cl" as "330 ml". */
+const inPlainMeasures = (text) =>
+  text
+    .replace(/[¼½¾⅓⅔]/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
+    .replace(FRACTION_OF_OUNCE, (_, whole = 0, over, under) => Number(whole) + over / under)
+    .replace(/(\d+(?:[.,]\d)?) ?cl\b/i, (_, count) => `${10 * count.replace(',', '.')} ml`);
+
 /** The weight in a serving's description, as `{ value, unit }`: grams, else millilitres, else ounces. */
 export function weightIn(text) {
-  // "(289)" is 28 g, and "(A2g)" has lost its first digit.
-  const mended = text.replace(/(\([\d.]+) ?9\)/, '$1g)').replace(/\([a-z]\d+ ?g/i, '');
+  // "(289)" is 28 g, "(A2g)" has lost its first digit, and "2 x 25 g" may be one serving or two.
+  const mended = inPlainMeasures(text)
+    .replace(/(\([\d.]+) ?9\)/, '$1g)')
+    .replace(/\([a-z]\d+ ?g|\d ?[x×] ?[\d.,]+ ?(?:g|ml)/i, '');
   const amounts = amountsIn(mended).filter(({ digits }) => digits > 0);
   const [metric] = ['g', 'ml'].flatMap((unit) => amounts.filter((amount) => amount.unit === unit));
   if (metric) return { value: Number(ungrouped(metric.digits)), unit: metric.unit };
