@@ -29,12 +29,17 @@ it('drops a kcal filter when she hides her numbers, and keeps the others', async
   await waitFor(() => expect(listed()).toEqual(filterRecipes(RECIPES, { highProtein: true })));
 });
 
-it('keeps the screen awake on the recipe that Home suggests, and logs it', async () => {
+it('keeps the screen awake on the recipe that Home suggests, and logs it by servings', async () => {
   await renderApp();
   expect(useKeepAwake).not.toHaveBeenCalled();
   await userEvent.press(screen.getByTestId('meal-tip'));
   expect(useKeepAwake).toHaveBeenCalled();
   await press('Log as meal');
+  await press('Other', 'radio');
+  await userEvent.paste(await screen.findByLabelText('Servings'), '0.75');
+  expect(screen.queryByText('Grams')).toBeNull();
+  await press('Done');
+  expect(await screen.findByRole('radio', { name: '0.75' })).toBeChecked();
   await press(/^Log \d+ kcal$/);
   await waitFor(() => expect(useToday.getState().eaten.kcal).toBeGreaterThan(0));
 });

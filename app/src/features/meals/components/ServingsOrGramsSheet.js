@@ -7,22 +7,26 @@ import { Segmented } from '@/shared/components/Segmented';
 import { Sheet } from '@/shared/components/Sheet';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 
-/** Asks how much she had, in servings too if one weighs `servingGrams`, and closes with the grams. */
-export function ServingsOrGramsSheet({ servingGrams, unit = 'g', close }) {
+/**
+ * Asks how much she had, and closes with the grams. It offers servings if one weighs `servingGrams`,
+ * and `servingsOnly` for a dish whose weight on the plate is unknown.
+ */
+export function ServingsOrGramsSheet({ servingGrams, servingsOnly, unit = 'g', close }) {
   const { t } = useTranslation('meals');
   const { form, save } = useSchemaForm({
     schema: servingsOrGramsForm(servingGrams),
-    values: { unit: 'grams', amount: '' },
+    values: { unit: servingsOnly ? 'servings' : 'grams', amount: '' },
     onSave: (grams) => close(grams),
   });
   const typed = useStore(form.store, ({ values }) => values);
+  const offersBoth = Boolean(servingGrams) && !servingsOnly;
   const options = [
     { value: 'grams', label: t(`howMuch.units.${unit}`) },
     { value: 'servings', label: t('howMuch.units.servings') },
   ];
   return (
     <Sheet title={t('howMuch.title')} edited={typed.amount !== ''}>
-      {servingGrams && (
+      {offersBoth && (
         <FormField
           form={form}
           name="unit"
@@ -34,9 +38,9 @@ export function ServingsOrGramsSheet({ servingGrams, unit = 'g', close }) {
       <FormField
         form={form}
         name="amount"
-        label={t('howMuch.amount')}
+        label={t(servingsOnly ? 'howMuch.units.servings' : 'howMuch.amount')}
         unit={typed.unit === 'grams' ? unit : undefined}
-        hint={servingGrams && t('howMuch.oneServing', { grams: servingGrams, unit })}
+        hint={offersBoth && t('howMuch.oneServing', { grams: servingGrams, unit })}
         numeric
         autoFocus
         onSubmitEditing={save}

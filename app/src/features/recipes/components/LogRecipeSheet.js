@@ -27,9 +27,14 @@ export function LogRecipeSheet({ recipe, close }) {
     : HUNDREDS.map((value) => ({ value, label: t('grams', { grams: 100 * value }) }));
   const isOther = offered.every(({ value }) => value !== servings);
   const label = t(servingGrams ? 'log.servings' : 'meals:howMuch.title');
+  // Cooking changes a dish's weight, so grams of it cannot be counted from the raw ingredients.
+  const servingsOnly = !recipe.cookedGrams;
+  const otherAmount = servingsOnly
+    ? String(Number(servings.toFixed(2)))
+    : t('grams', { grams: item.grams });
 
   async function askForOther() {
-    const grams = await openSheet(ServingsOrGramsSheet, { servingGrams });
+    const grams = await openSheet(ServingsOrGramsSheet, { servingGrams, servingsOnly });
     if (grams) setServings(grams / (servingGrams ?? 100));
   }
 
@@ -42,7 +47,7 @@ export function LogRecipeSheet({ recipe, close }) {
             ...offered,
             {
               value: 'other',
-              label: isOther ? t('grams', { grams: item.grams }) : t('meals:howMuch.other'),
+              label: isOther ? otherAmount : t('meals:howMuch.other'),
             },
           ]}
           value={isOther ? 'other' : servings}
