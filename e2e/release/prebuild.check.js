@@ -150,6 +150,10 @@ describe('the Android project', () => {
     ]);
   });
 
+  it('does not ask Google Play to download a barcode scanner', () => {
+    assertHolds(manifest, 'com.google.mlkit.vision.DEPENDENCIES" tools:node="remove"');
+  });
+
   it('has room for years of logs, keeps them out of backups, and opens its links', () => {
     assertHolds('android/gradle.properties', 'AsyncStorage_db_size_in_MB=200');
     assertHolds(manifest, 'allowBackup="false"', 'scheme="demilune"', 'scheme="app.demilune"');
