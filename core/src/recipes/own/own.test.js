@@ -61,6 +61,8 @@ test('the name of the dish is not counted as a serving of it', () => {
     const { title, items, unread } = readRecipeText(`🍛 ${name}\n${list}`);
     assert.deepEqual([title, items.map(({ grams }) => grams), unread], [name, [600, 400], []]);
   }
+  for (const text of [`guacamole:\n${list}`, `Smoothie\nBanana\n200g milk`])
+    assert.equal(readRecipeText(text).items.length, 2, text);
   for (const first of ['Olive oil', 'rice', 'Half an onion', 'Ingredients\nPesto'])
     assert.equal(readRecipeText(`${first}\n${list}`).items.length, 3, first);
   assert.deepEqual(readRecipeText(`Pesto\n${list}`, { isNamed: true }).unread, ['Pesto']);
@@ -82,6 +84,11 @@ test('the method, notes and nutrition add no ingredients, with or without headin
       [4, [300, 100], [], method],
     );
   }
+});
+
+test('a sentence is a step beside a measured list, and otherwise the list itself', () => {
+  assert.equal(readRecipeText('3 leeks\nSweat leeks in butter with potatoes.').items.length, 1);
+  assert.equal(readRecipeText('Leeks, potatoes, butter and some milk.').items.length, 4);
 });
 
 test('a second list after some steps is still counted', () => {

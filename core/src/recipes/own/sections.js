@@ -21,6 +21,8 @@ const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF]\uFE0F?\u200D?/gu;
 const STEP_NUMBER = /^(?:step \d+[.):]?|\d+[.)](?= ))\s*/i;
 const PAGE_TEXT =
   /:$|^for the \D+$|^(?:prep|cook|total)\w* ?(?:time\b|:)|^(?:calories|kcal)\b|^(?:[\d.]+x ?){2,}$/i;
+// It ends in a colon, or a blank line parts it from a close-set list.
+const FIRST_LINE_APART = /^(?!for ).*(?::\s*\n|\r?\n[ \t\r]*\n.+\r?\n.)/i;
 
 const STARTS_WITH_AMOUNT = /^[\d¼½¾⅓⅔]/;
 const AMOUNT = new RegExp(
@@ -29,7 +31,8 @@ const AMOUNT = new RegExp(
 );
 // Verbs that also name a food ("roast", "mash", "cream") are known only by the "the" after them.
 const INSTRUCTION =
-  /^(?:(?:then|first|next|now|finally|meanwhile|(?:pre)?heat|add|whisk|stir(?![ -]fry)|mix(?! of)|combine|blend|blitz|fry(?! light)|saut[eé]|simmer|boil(?![ -]in)|bake|cook|chop|pour|serve|melt|beat|fold|rinse|drain|put|place|bring|knead|chill|leave|let|soak|marinate|toss|cover|in an?|\w+ (?:with salt|everything)|top with)(?![a-z])|(?!half|for|all)[a-z]+ the )|\buntil\b|\bfor (?:about )?[\d-]+ ?(?:min|hour)/i;
+  /^(?:(?:then|first|next|now|finally|meanwhile|(?:pre)?heat|add|whisk|stir(?![ -]fry)|mix(?! of)|combine|blend|blitz|fry(?! light)|saut[eé]|simmer|boil(?![ -]in)|bake|cook|chop|pour|serve|melt|beat|fold|rinse|drain|put|place|bring|knead|chill|leave|let|soak|marinate|toss|cover|in an?|\w+ (?:with salt|everything|it|them)|top with)(?![a-z])|(?!half|for|all)[a-z]+ the )|\buntil\b|\bfor (?:about )?[\d-]+ ?(?:min|hour)/i;
+const SENTENCE = /^(?:[^\d ]+ ){4,}[^\d ]*[.!]$/;
 
 /** A text's lines, without their bullets and numbers. */
 export const linesOf = (text) =>
@@ -64,9 +67,11 @@ function byHeading(lines, opening) {
 /** A method with no heading starts at an instruction, and runs until a line starts with an amount. */
 function splitOffSteps(lines) {
   const parts = { listed: [], steps: [] };
+  const isMeasured = lines.some((line) => STARTS_WITH_AMOUNT.test(line));
+  const startsSteps = (line) => INSTRUCTION.test(line) || (isMeasured && SENTENCE.test(line));
   let isStep = false;
   for (const line of lines) {
-    isStep = !STARTS_WITH_AMOUNT.test(line) && (isStep || INSTRUCTION.test(line));
+    isStep = !STARTS_WITH_AMOUNT.test(line) && (isStep || startsSteps(line));
     parts[isStep ? 'steps' : 'listed'].push(line);
   }
   return parts;
@@ -83,8 +88,7 @@ export function sectionsOf(text) {
   const isHeaded = lines.some((line) => HEADINGS.ingredients.test(line));
   const { intro, ingredients, steps } = byHeading(lines, isHeaded ? 'intro' : 'ingredients');
 
-  const isSetApart =
-    /^.*\r?\n\s*\n.+\r?\n./.test(plain) || YIELD.test(lines.slice(0, 2).join('\n'));
+  const isSetApart = FIRST_LINE_APART.test(plain) || YIELD.test(lines.slice(0, 2).join('\n'));
   const [first] = withoutYield(lines.slice(0, 1));
   const startsWithTitle = first && !isHeaded && lines.length > 2 && isSetApart && !hasAmount(first);
   const parts = splitOffSteps(

@@ -36,11 +36,11 @@ export function readIngredient(line, ownFoods) {
 
 /** Whether a list's first line is the name of the dish, which would otherwise count as a serving of it. */
 function startsWithName([first, ...others]) {
-  if (others.length < 2 || hasAmount(first) || !hasAmount(others[0])) return false;
+  if (others.length < 2 || hasAmount(first) || !others.some(hasAmount)) return false;
   const groups = readIngredient(first).items.map(({ foodId }) => foodById(foodId)?.group);
   if (groups.some((group) => DISH_GROUPS.includes(group))) return true;
   const isIngredient = groups.length === 1 && OFTEN_UNMEASURED_GROUPS.includes(groups[0]);
-  return /^[\p{Lu}\d]/u.test(first) && !isIngredient;
+  return /^[\p{Lu}\d]/u.test(first) && hasAmount(others[0]) && !isIngredient;
 }
 
 /**

@@ -8,6 +8,7 @@ import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
 import { Sheet } from '@/shared/components/Sheet';
+import { formatNumber } from '@/shared/copy';
 import { openSheet } from '@/shared/overlays';
 import { useToday } from '@/storage';
 import { formatHalves, servingGramsIn } from '../format';
@@ -29,9 +30,7 @@ export function LogRecipeSheet({ recipe, close }) {
   const label = t(servingGrams ? 'log.servings' : 'meals:howMuch.title');
   // Cooking changes a dish's weight, so grams of it cannot be counted from the raw ingredients.
   const servingsOnly = !recipe.cookedGrams;
-  const otherAmount = servingsOnly
-    ? String(Number(servings.toFixed(2)))
-    : t('grams', { grams: item.grams });
+  const otherAmount = servingsOnly ? formatNumber(servings, 2) : t('grams', { grams: item.grams });
 
   async function askForOther() {
     const grams = await openSheet(ServingsOrGramsSheet, { servingGrams, servingsOnly });
