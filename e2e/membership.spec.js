@@ -43,7 +43,7 @@ test('check 5: with 3 uses spent, a label scan opens the Paywall and sends no re
   await app.button('Back').click();
   await app.button('Close').click();
   await app.quickAdd('Ingredient scan');
-  await app.button('Enter manually').click();
+  await app.button('Type it instead').click();
   await expect(page.getByRole('textbox').first()).toBeVisible();
 
   expect(sent).toEqual([]);

@@ -65,7 +65,7 @@ it('asks for consent, sells her a plan at the store’s price, and lets her go o
   await act(() => membershipStatus.set(SPENT));
 
   const first = await ask('meal');
-  await press('Enter manually');
+  await press('Type it instead');
   expect(first).toHaveBeenCalledWith('manual');
   expect(useToday.getState().profile.aiConsent).toBe(false);
 
