@@ -1,12 +1,12 @@
 import { addDays, dateOf } from '@demilune/core/dates';
 import { HABIT_MEALS } from '@demilune/core/meals';
 import {
+  describePicks,
   MEAL_MODES,
   MOVEMENT_HISTORY_DAYS,
   moveTitle,
   planSuggestion,
   usualMeals,
-  describePicks,
 } from '@demilune/core/suggestion';
 import { z } from 'zod';
 import { readDayInput } from './dayInput.js';

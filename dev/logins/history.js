@@ -2,6 +2,7 @@
 import { addDays, atClock, dateOf, HOUR, instantOf, MINUTE, stampOf } from '@demilune/core/dates';
 import { nextRevision } from '@demilune/core/records';
 import { aFast, anOnboarding, aPeriod, aWeight, aWorkoutLog } from '@demilune/core/testing';
+import { roundToTenth } from '@demilune/core/units';
 import { estimateKcal, ROUTINES } from '@demilune/core/workouts';
 import { MENU } from './menu.js';
 
@@ -13,7 +14,6 @@ const LOST_KG = 2.1;
 
 /** Deterministic noise, from -1 to 1. */
 const wobble = (seed) => Math.sin(seed * 12.9898);
-const tenths = (value) => Math.round(value * 10) / 10;
 
 /** Her records by collection, for the `days` up to `now`. */
 export function sampleHistory({ days, now, profile, plan }) {
@@ -57,14 +57,14 @@ function* eventsOf(date, day, progress) {
   });
 
   const morning = at('07:00');
-  const kg = tenths(START_KG - LOST_KG * progress + 0.3 * wobble(day * 3));
+  const kg = roundToTenth(START_KG - LOST_KG * progress + 0.3 * wobble(day * 3));
   yield ['weights', morning, aWeight(date, kg, { createdAt: morning })];
 
   if (day % 14 === 0) {
     const sizes = {
-      waistCm: tenths(73 - 3 * progress),
-      hipCm: tenths(97 - 2 * progress),
-      thighCm: tenths(55 - progress),
+      waistCm: roundToTenth(73 - 3 * progress),
+      hipCm: roundToTenth(97 - 2 * progress),
+      thighCm: roundToTenth(55 - progress),
       armCm: 27,
     };
     yield ['measurements', morning, { ...envelope('sizes'), createdAt: morning, ...sizes }];

@@ -1,12 +1,11 @@
 import { daysBetween } from '../dates/index.js';
 import { weightWhenTargetSet } from '../profile/index.js';
 import { MEASUREMENT_SITES } from '../records/index.js';
+import { roundToTenth } from '../units/index.js';
 
 // A tape is rarely read the same way twice.
 const SAME_WITHIN_CM = 1;
 const MIN_DAYS_TO_COMPARE = 14;
-
-const toTenth = (value) => Math.round(value * 10) / 10;
 
 /** Her start weight, unless she has since set a target from its other side. */
 export function gaugeStartKg(profile) {
@@ -28,7 +27,7 @@ export function gaugeFraction(profile, kg) {
 export const latestMeasurements = (measurements) =>
   MEASUREMENT_SITES.map((site) => {
     const [cm, before] = measurements.flatMap((entry) => entry[site] ?? []).reverse();
-    return { site, cm, change: before === undefined ? undefined : toTenth(cm - before) };
+    return { site, cm, change: before === undefined ? undefined : roundToTenth(cm - before) };
   });
 
 /**
@@ -44,7 +43,7 @@ export function waistSince(measurements, date) {
     .sort((a, b) => distanceOf(a) - distanceOf(b));
   if (!before || latest.date <= date) return null;
 
-  const change = toTenth(Math.abs(latest.waistCm - before.waistCm));
+  const change = roundToTenth(Math.abs(latest.waistCm - before.waistCm));
   const way = latest.waistCm < before.waistCm ? 'smaller' : 'larger';
   return {
     cm: latest.waistCm,

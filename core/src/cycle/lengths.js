@@ -1,3 +1,4 @@
+import { mean } from 'd3-array';
 import { addDays, daysBetween } from '../dates/index.js';
 import { RANGES } from '../input/index.js';
 
@@ -9,8 +10,6 @@ const TYPICAL = { deviationDays: 2, cycles: 2 };
 const RANGE_DEVIATIONS = 1.28 * Math.sqrt(1 + 1 / CYCLES_AVERAGED);
 const MAX_DAYS_EITHER_WAY = 14;
 const SKIPPED_CYCLE_RATIO = { from: 1.75, to: 2.25 };
-
-const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** The lengths of her last `count` cycles, oldest first. */
 export function latestCycleLengths(spans, count) {
@@ -25,7 +24,7 @@ export function latestCycleLengths(spans, count) {
 
 function expectedCycleDays(spans, profile) {
   const lengths = latestCycleLengths(spans, CYCLES_AVERAGED);
-  return lengths.length < CYCLES_AVERAGED ? profile.avgCycleDays : Math.round(meanOf(lengths));
+  return lengths.length < CYCLES_AVERAGED ? profile.avgCycleDays : Math.round(mean(lengths));
 }
 
 export const predictedStart = (spans, profile) =>
@@ -34,7 +33,7 @@ export const predictedStart = (spans, profile) =>
 /** The `{ from, to }` around the predicted start that holds about four periods in five. */
 export function likelyStartRange(spans, profile) {
   const lengths = latestCycleLengths(spans, CYCLES_FOR_VARIATION);
-  const squares = lengths.reduce((sum, days) => sum + (days - meanOf(lengths)) ** 2, 0);
+  const squares = lengths.reduce((sum, days) => sum + (days - mean(lengths)) ** 2, 0);
   const variance =
     (TYPICAL.cycles * TYPICAL.deviationDays ** 2 + squares) /
     (TYPICAL.cycles + Math.max(0, lengths.length - 1));

@@ -1,4 +1,4 @@
-/** Where a real fast and the planned window part ways. `describeDay` explains the fields. */
+/** How a real fast differs from the planned window. `describeDay` explains the fields. */
 import { clockOf, dateOf, HOUR, instantOf } from '../dates/index.js';
 import { fastEndedOn, goalOf, isFalseStart, lengthBetween, windowOn } from '../fasting/index.js';
 
@@ -20,9 +20,9 @@ const delayOf = (window, { start, end }) =>
   window && start < window.opensAt ? lengthBetween(window.opensAt, end) : 0;
 
 function lateWindowOf(day, fasting, wait) {
-  const isStillOfUse = fasting.openFast ? !fasting.isForgotten : fasting.state !== 'window_closed';
+  const isStillUseful = fasting.openFast ? !fasting.isForgotten : fasting.state !== 'window_closed';
   const isLate = delayOf(day.window, wait) >= MIN_DELAY_TO_OFFER && dateOf(wait.end) === day.date;
-  return isLate && isStillOfUse
+  return isLate && isStillUseful
     ? windowOn(day.date, { type: day.plan, eatWindowStart: clockOf(wait.end) })
     : null;
 }

@@ -1,8 +1,8 @@
 import { macroGuide } from '../meals/index.js';
 import { normalBudget } from '../profile/index.js';
+import { roundToTenth } from '../units/index.js';
 
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
-const toTenth = (grams) => Math.round(grams * 10) / 10;
 
 // From the end, so that today costs the same however long her log is.
 const recordsOn = (records, day) =>
@@ -16,9 +16,9 @@ export function energyOf({ profile, plan }, day, { meals, workoutLogs }) {
   const budget = day.lowDay ? plan.lowDayKcal : normalBudget(profile, day);
   const eaten = {
     kcal: Math.round(total(items, 'kcal')),
-    proteinG: toTenth(total(items, 'proteinG')),
-    carbsG: toTenth(total(items, 'carbsG')),
-    fatG: toTenth(total(items, 'fatG')),
+    proteinG: roundToTenth(total(items, 'proteinG')),
+    carbsG: roundToTenth(total(items, 'carbsG')),
+    fatG: roundToTenth(total(items, 'fatG')),
   };
   const burnedKcal = total(recordsOn(workoutLogs, day.date), 'estKcal');
   // Her own goal would not fit into a low day.

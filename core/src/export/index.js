@@ -1,2 +1,2 @@
 export { exportedRecord } from './records.js';
-export { RECORDS_A_PHOTO, writeExport } from './writeExport.js';
+export { RECORDS_PER_PHOTO, writeExport } from './writeExport.js';

@@ -6,7 +6,7 @@ import { csvHeader, csvLines, rowsOf } from './csv.js';
 import { exportedRecord } from './records.js';
 
 /** For sharing out a progress bar: a photo takes about as long as this many records. */
-export const RECORDS_A_PHOTO = 40;
+export const RECORDS_PER_PHOTO = 40;
 
 /** A collection as its member of the JSON file and as its CSV, each in pieces of text. */
 async function textsOf([collection, stored], onProgress) {
@@ -63,7 +63,7 @@ export async function writeExport({ records: stored, ...about }, { write, readPh
   const all = Object.values(records).flat();
   const named = readPhoto ? all.flatMap(photosOf).map((photo) => [photoName(photo), photo]) : [];
   const photos = [...new Map(named)];
-  const textShare = all.length / (all.length + photos.length * RECORDS_A_PHOTO);
+  const textShare = all.length / (all.length + photos.length * RECORDS_PER_PHOTO);
 
   const zip = createZip(write);
   let missingPhotos = 0;

@@ -1,5 +1,6 @@
 import { cycleOn, periodSpans, phaseOn } from '../cycle/index.js';
 import { addDays, dateOf, datesBetween, weekdayOf } from '../dates/index.js';
+import { memoize } from '../memoize/index.js';
 import { currentSettings, isGentle, settingsOn, weighInsOf, weightOn } from '../profile/index.js';
 import { FAST_HOURS, windowOn, windowsBetween } from './windows.js';
 
@@ -52,11 +53,6 @@ function planInForce(settings, date) {
   return { ...NO_PLAN, ...day, eased: Boolean(day.easedBy) };
 }
 
-function memoizeByDate(compute) {
-  const known = new Map();
-  return (date) => known.get(date) ?? known.set(date, compute(date)).get(date);
-}
-
 /**
  * Her settings, weights and periods read once, for the rest of core to ask about any date:
  * `{ profile, plan, exceptions, spans }`, with `on(date)`, which gives a day as `comingDays` does,
@@ -79,8 +75,8 @@ export function scheduleOf({ changes, weights, periods }, settings = currentSett
     };
   }
 
-  const on = memoizeByDate(describe);
-  const windowsNear = memoizeByDate((date) =>
+  const on = memoize(describe);
+  const windowsNear = memoize((date) =>
     windowsBetween({ on }, addDays(date, -1), addDays(date, 1)),
   );
   const easingOn = (date) =>

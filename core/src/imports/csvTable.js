@@ -1,4 +1,4 @@
-import { cached } from './cells/cached.js';
+import { memoize } from '../memoize/index.js';
 import { isBlank, normaliseHeading } from './cells/text.js';
 import { createCsvParser } from './csvRows.js';
 import { FORMATS } from './formats/index.js';
@@ -62,7 +62,7 @@ export function createRowReader({ format, delimiter, columns, header, firstRow }
   const parse = createCsvParser(delimiter);
   const dateHeading = header[columns.places.date];
   // Dates, meals and foods repeat all the way down, so rows share one copy of each.
-  const wanted = { places: columns.places, trimmed: cached((cell = '') => cell.trim()) };
+  const wanted = { places: columns.places, trimmed: memoize((cell = '') => cell.trim()) };
   let isInTable = true;
   let number = 0;
 

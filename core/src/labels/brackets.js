@@ -3,7 +3,7 @@ import { COMPOUNDS, FIRST_PARTS } from './lexicon/cues.js';
 import { stemsOf } from './vocabulary.js';
 
 // Real labels stop at four or five. Deeper brackets are read as plain text.
-const DEEPEST_NESTING = 12;
+const MAX_NESTING = 12;
 const [COMPOUND_STEMS, FIRST_PART_STEMS] = [COMPOUNDS, FIRST_PARTS].map(stemsOf);
 
 /** The brackets that have a partner. One left open must not swallow the rest of the list. */
@@ -14,7 +14,7 @@ export function pairedBrackets(tokens) {
     if (mark === 'open') open.push(at);
     if (mark !== 'close' || open.length === 0) return;
     const partner = open.pop();
-    if (open.length < DEEPEST_NESTING) paired.add(partner).add(at);
+    if (open.length < MAX_NESTING) paired.add(partner).add(at);
   });
   return paired;
 }

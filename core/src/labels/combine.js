@@ -8,12 +8,12 @@ import { GAP, UNSURE } from './tokens.js';
 // A list can name salt twice, so a word or two in common do not show that two photos meet.
 const MIN_SHARED_WORDS = 3;
 const STUMP_LENGTH = 7;
-const LETTERS_A_DOUBT_COSTS = 8;
+const DOUBT_PENALTY = 8;
 
 const textOf = (units) => units.map(({ text }) => text).join('');
 const hasAGap = (units) => units.some(({ key }) => key === GAP_KEY);
 const doubtsIn = (text) => text.split(GAP).length + text.split(UNSURE).length - 2;
-const clarityOf = (text) => legibilityOf(text) - LETTERS_A_DOUBT_COSTS * doubtsIn(text);
+const clarityOf = (text) => legibilityOf(text) - DOUBT_PENALTY * doubtsIn(text);
 
 /** What lies between two shared words, from whichever reading saw all of it. */
 function stretchFrom(ours, theirs) {

@@ -18,7 +18,7 @@ export const isWeight = (token) => WEIGHT.test(token?.stem);
 export const depthChange = ({ mark }) => Number(mark === 'open') - Number(mark === 'close');
 
 /** A word that we do not know. One or two letters are no word, unless they are of another script. */
-export const isStrange = ({ kind, stem }) =>
+export const isUnknownWord = ({ kind, stem }) =>
   kind === 'foreign' || (kind === 'unknown' && !/^(?:[a-z0-9]{1,2}|iii)$/.test(stem));
 
 /** The items among `tokens`, as `{ from, words }`, where `from` is the index of the first word. */
@@ -40,7 +40,7 @@ export const isPlainIngredient = ({ words }) =>
   words.some(namesAFood) &&
   !words.some(isWeight) &&
   words.every(
-    (word) => namesAFood(word) || isJoiner(word) || (word.kind !== 'plain' && !isStrange(word)),
+    (word) => namesAFood(word) || isJoiner(word) || (word.kind !== 'plain' && !isUnknownWord(word)),
   );
 
 export const isAllergen = ({ stem }) => ALLERGEN_STEMS.has(stem);

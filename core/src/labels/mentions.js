@@ -78,7 +78,7 @@ function readAt(tokens, at, { groups, stated, justNamed }) {
 }
 
 /** "Milk chocolate chip cookie" is one sweetened ingredient, and "honey sweetened" only honey. */
-function withoutEchoes(mentions) {
+function withoutRepeats(mentions) {
   const sweetens = ({ substance }) =>
     (substance.category === 'hidden_sugar' && !substance.countsAlone) ||
     substance.job === 'sweetener';
@@ -125,5 +125,5 @@ export function findMentions(tokens) {
       (Boolean(stated) && /^\D?\d\d/.test(token.stem));
     at = to;
   }
-  return withoutEchoes(mentions);
+  return withoutRepeats(mentions);
 }

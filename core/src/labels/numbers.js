@@ -30,7 +30,7 @@ const AROUND_A_SHADE = new Set([
   'color',
   ',',
 ]);
-const LONGEST_SHADE_RUN = 8;
+const MAX_SHADE_RUN = 8;
 
 // Two letters for figures, or a last one that could as well be the 6 of the next additive.
 const HARD_TO_REPAIR = /[lisb].*[lisb]|[sb]$/;
@@ -72,8 +72,8 @@ const unlisted = (code) => ({
 
 // Numbered as a colour, but it has many jobs.
 const CHALK = 'e170';
-const KINDRED_JOBS = { antioxidant: 'preservative', 'flavour enhancer': 'sweetener' };
-const isSameJob = (a, b) => (KINDRED_JOBS[a] ?? a) === (KINDRED_JOBS[b] ?? b);
+const RELATED_JOBS = { antioxidant: 'preservative', 'flavour enhancer': 'sweetener' };
+const isSameJob = (a, b) => (RELATED_JOBS[a] ?? a) === (RELATED_JOBS[b] ?? b);
 
 /**
  * Whether a number has another plausible reading. One misread figure turns a plain additive into a
@@ -129,7 +129,7 @@ export function usColourAt(tokens, at) {
   if (!shade || isAmount(tokens, at)) return undefined;
 
   let inherits = false;
-  for (let back = at - 1; back >= Math.max(0, at - LONGEST_SHADE_RUN); back--) {
+  for (let back = at - 1; back >= Math.max(0, at - MAX_SHADE_RUN); back--) {
     const { stem, kind } = tokens[back];
     if (HUES.has(stem)) {
       const code = US_COLOURS.get(`${stem} ${shade}`);

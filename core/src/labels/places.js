@@ -1,5 +1,5 @@
 import { loneBrackets, pairedBrackets } from './brackets.js';
-import { isStaple, isStrange, opensALine } from './items.js';
+import { isStaple, isUnknownWord, opensALine } from './items.js';
 
 const SEPARATORS = new Set(['comma', 'semicolon', 'stop', 'gap']);
 const BEFORE_A_PART = new Set(['with', 'in']);
@@ -43,7 +43,7 @@ function countPlaces(tokens, { paired, starts, restartsAt }) {
       isPart ||= !isBetweenItems && BEFORE_A_PART.has(stem);
     }
     const isName =
-      kind === 'number' ? /^\D*\d{3}/.test(stem) : kind === 'food' || isStrange({ kind, stem });
+      kind === 'number' ? /^\D*\d{3}/.test(stem) : kind === 'food' || isUnknownWord({ kind, stem });
     if (isBetweenItems && isName && zone === 'list') [place, isBetweenItems] = [place + 1, false];
     return {
       place: Math.max(1, place + Number(isBetweenItems)),

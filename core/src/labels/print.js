@@ -1,6 +1,6 @@
 // What a photo reader needs to know about raw print, from the same lexicon that judges it.
 import { TEXT_LIMITS } from '../input/index.js';
-import { isStrange } from './items.js';
+import { isUnknownWord } from './items.js';
 import { GAP, tokenise, UNSURE } from './tokens.js';
 import { commasIn, readsLikeFood } from './wording.js';
 import { listed, markZones } from './zones.js';
@@ -67,7 +67,7 @@ export const wordsIn = (text) =>
       start: token.start,
       end: token.end,
       isNumber: token.kind === 'number',
-      isKnown: !isStrange(token),
+      isKnown: !isUnknownWord(token),
       isExact: token.kind !== 'unknown' && !token.misspelt,
       mayBeCut:
         token.kind === 'unknown' ||

@@ -1,6 +1,6 @@
 // Every ingredient is either known or listed to her as not recognised.
 import { LEADING_PLACES } from './findings.js';
-import { isJoiner, isStaple, isStrange, isWeight, itemsOf } from './items.js';
+import { isJoiner, isStaple, isUnknownWord, isWeight, itemsOf } from './items.js';
 import { FOODS, PROSE_WORDS, STAPLES } from './lexicon/foodWords.js';
 import { SWEET_FRUITS } from './lexicon/sugars.js';
 import { jobAt } from './names.js';
@@ -49,7 +49,7 @@ function isBrokenNumber(tokens, at) {
 }
 
 /** A few letters between two commas are what is left of a name: the "AT" of "SALT". */
-const isAScrap = (tokens, at) =>
+const isFragment = (tokens, at) =>
   ['plain', 'unknown'].includes(tokens[at].kind) &&
   tokens[at].stem.length > 1 &&
   !isJoiner(tokens[at]) &&
@@ -66,19 +66,19 @@ export function unrecognisedIn(tokens, mentions) {
     const hasFood = words.some((word) => word.kind === 'food' || named.has(word));
     const isAnAdditive =
       words.some((word, step) => !named.has(word) && isBrokenNumber(tokens, from + step)) ||
-      (!hasFood && words.some(isStrange) && isUnderAFlaggedJob(tokens, from));
-    if (!isAnAdditive && !words.some(isStrange) && !isAScrap(tokens, from)) return [];
-    const last = words.findLast((word) => word.kind === 'food' || isStrange(word));
+      (!hasFood && words.some(isUnknownWord) && isUnderAFlaggedJob(tokens, from));
+    if (!isAnAdditive && !words.some(isUnknownWord) && !isFragment(tokens, from)) return [];
+    const last = words.findLast((word) => word.kind === 'food' || isUnknownWord(word));
     const weight =
       last?.kind === 'food' || AN_ADJECTIVE.test(last?.stem)
-        ? Math.min(1, WEIGHT_OF_A_VARIETY * words.filter(isStrange).length)
+        ? Math.min(1, WEIGHT_OF_A_VARIETY * words.filter(isUnknownWord).length)
         : 1;
     return { from, to: from + words.length - 1, weight, hasFood, isAnAdditive };
   });
 }
 
 /** Foods with nothing between them: "egg salt milk tomato", but not "durum wheat semolina flour". */
-function isAHeap({ words }) {
+function isUnseparatedRun({ words }) {
   const names = [[]];
   for (const word of words) {
     if (isJoiner(word)) names.push([]);
@@ -95,7 +95,10 @@ const isASentence = ({ words }) =>
 /** Whether food words with no heading are no list after all. */
 export function isProse(list) {
   const items = itemsOf(list);
-  return items.every(isAHeap) || items.filter(isASentence).length >= MAX_PROSE_SHARE * items.length;
+  return (
+    items.every(isUnseparatedRun) ||
+    items.filter(isASentence).length >= MAX_PROSE_SHARE * items.length
+  );
 }
 
 /** A main ingredient that we cannot name could be a sugar. */

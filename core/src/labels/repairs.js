@@ -10,7 +10,7 @@ import { UNSURE } from './tokens.js';
 
 const MAX_CHANGED_SHARE = 0.3;
 const MAX_WORDS_AROUND = 2;
-const MIN_LETTERS_IN_A_STUMP = 3;
+const MIN_FRAGMENT_LETTERS = 3;
 const MIN_LETTERS_TO_FIND_INSIDE = 5;
 
 export const isFlagged = (substance) =>
@@ -74,7 +74,7 @@ const runsAround = (tokens, at) =>
     .map(({ from, to, words }) => ({ from, to, letters: words.map(lettersOf).join('') }));
 
 const isPartOf = (letters, name) =>
-  (letters.length >= MIN_LETTERS_IN_A_STUMP &&
+  (letters.length >= MIN_FRAGMENT_LETTERS &&
     (name.startsWith(letters) || name.endsWith(letters))) ||
   (name.length >= MIN_LETTERS_TO_FIND_INSIDE && letters.includes(name));
 
@@ -95,7 +95,7 @@ export function likelyNameAt(tokens, at) {
   const fits = runsAround(tokens, at).flatMap(({ from, to, letters }) =>
     flaggedNames()
       .filter(({ name: spaced, letters: name }) => {
-        if (name.length <= MIN_LETTERS_IN_A_STUMP && !standsAlone) return false;
+        if (name.length <= MIN_FRAGMENT_LETTERS && !standsAlone) return false;
         if (from === to && mayBeCut && spaced === name && isPartOf(letters, name)) return true;
         return (
           Math.abs(name.length - letters.length) <= allowed && distance(name, letters) <= allowed

@@ -10,16 +10,16 @@ const COST = {
   strangeLetter: 0.55,
 };
 const SHORT_WORDS = new Set(['of', 'or', 'in', 'to', 'as', 'no', 'by', 'e']);
-const SHORTEST_TO_EDIT = 5;
-const SHORTEST_TO_EDIT_TWICE = 10;
-const LONGEST_WORD = 24;
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 10;
+const MAX_WORD_LENGTH = 24;
 
 function costOf({ spelling, stem, kind }, { slips, edits }) {
   const { length } = spelling;
   if (length < 3)
     return SHORT_WORDS.has(spelling) && slips + edits === 0 ? COST.shortWord : Infinity;
   if (kind === 'foreign' || kind === 'unknown') return Infinity;
-  if (edits > 0 && stem.length < (edits > 1 ? SHORTEST_TO_EDIT_TWICE : SHORTEST_TO_EDIT))
+  if (edits > 0 && stem.length < (edits > 1 ? MIN_LENGTH_FOR_TWO_EDITS : MIN_LENGTH_FOR_ONE_EDIT))
     return Infinity;
   return COST.word + slips * COST.slip + edits * COST.edit;
 }
@@ -39,11 +39,13 @@ function cheapestReading(letters) {
 
   for (let start = 0; start < letters.length; start++) {
     const mayBeOneLongWord =
-      start === 0 && letters.length >= SHORTEST_TO_EDIT_TWICE - 1 && letters.length <= LONGEST_WORD;
+      start === 0 &&
+      letters.length >= MIN_LENGTH_FOR_TWO_EDITS - 1 &&
+      letters.length <= MAX_WORD_LENGTH;
     eachWordAt(letters, start, mayBeOneLongWord ? 2 : 1, (word, end, faults) =>
       offer(start, end, costOf(word, faults), word),
     );
-    const digits = /^\d+(?:[a-g]$)?/.exec(letters.slice(start, start + LONGEST_WORD))?.[0];
+    const digits = /^\d+(?:[a-g]$)?/.exec(letters.slice(start, start + MAX_WORD_LENGTH))?.[0];
     if (digits) offer(start, start + digits.length, COST.word, { kind: 'number', stem: digits });
 
     const afresh = best[start].cost + COST.strangeStart;
@@ -66,9 +68,9 @@ export function respell(letters) {
   const pieces = cheapestReading(letters);
   // "Sugarloaf" is a word of its own, not a known word with some noise.
   const strange = pieces.reduce((sum, { kind, start, end }) => sum + (kind ? 0 : end - start), 0);
-  const isOneStrangeWord =
+  const isOneUnknownWord =
     !/\d/.test(letters) && strange > (letters.length < 12 ? 0 : letters.length / 2);
-  return (isOneStrangeWord ? [{ start: 0, end: letters.length }] : pieces).map(
+  return (isOneUnknownWord ? [{ start: 0, end: letters.length }] : pieces).map(
     ({ start, end, stem = letters.slice(start, end), kind = 'unknown', spelling, rivals }) => ({
       start,
       end,

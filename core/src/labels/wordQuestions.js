@@ -2,7 +2,7 @@ import { isFlagged, likelyNameAt } from './repairs.js';
 import { AS_PRINTED, endOf, quote, UNSURE } from './tokens.js';
 
 // A list with more than this is not understood, whatever they are.
-const MAX_STRANGE_WORDS = 40;
+const MAX_UNKNOWN_WORDS = 40;
 
 const takesIn = (at) => (mention) => mention.from <= at && at <= mention.to;
 
@@ -29,7 +29,7 @@ function nearNames({ tokens, mentions }) {
   const isOdd = ({ kind, misspelt, zone }) => zone === 'list' && (kind === 'unknown' || misspelt);
   return tokens
     .flatMap((token, at) => (isOdd(token) && isFree(at) ? at : []))
-    .slice(0, MAX_STRANGE_WORDS)
+    .slice(0, MAX_UNKNOWN_WORDS)
     .flatMap((at) => likelyNameAt(tokens, at) ?? [])
     .filter(({ from, to }) => isFree(from) && isFree(to));
 }

@@ -1,4 +1,4 @@
-import { depthChange, isPlainIngredient, isStrange, itemsOf, partLines } from './items.js';
+import { depthChange, isPlainIngredient, isUnknownWord, itemsOf, partLines } from './items.js';
 import { ADDRESS_WORDS } from './lexicon/cues.js';
 import { markNotes } from './notes.js';
 import { stemsOf } from './vocabulary.js';
@@ -97,9 +97,9 @@ function goesOn(own, hasEnded) {
     return (
       isPlainlyAList(own) ||
       (readsLikeFood(own) &&
-        (commasIn(own) > 0 ? !own.some(isStrange) : itemsOf(own).every(isPlainIngredient)))
+        (commasIn(own) > 0 ? !own.some(isUnknownWord) : itemsOf(own).every(isPlainIngredient)))
     );
-  const isOnlyNames = own.some(isStrange) && !own.some(({ kind }) => /plain|number/.test(kind));
+  const isOnlyNames = own.some(isUnknownWord) && !own.some(({ kind }) => /plain|number/.test(kind));
   return readsLikeFood(own) || commasIn(own) > 2 || isOnlyNames;
 }
 

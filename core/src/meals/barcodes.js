@@ -3,7 +3,7 @@ import { z } from 'zod';
 const LENGTHS = [8, 12, 13];
 
 /** GS1's check: from the right, digits count once and three times in turn. */
-const checksOut = (digits) =>
+const hasValidCheckDigit = (digits) =>
   [...digits].reverse().reduce((sum, digit, at) => sum + digit * (at % 2 ? 3 : 1), 0) % 10 === 0;
 
 /** UPC-E, on small packs, is a UPC-A code with a run of zeros left out. Its seventh digit says where. */
@@ -23,7 +23,7 @@ export function readBarcode(text) {
   const digits = text.normalize('NFKC').replace(/[\s-]/g, '');
   if (!/^\d+$/.test(digits) || !LENGTHS.includes(digits.length)) return undefined;
   const forms = /^0\d{7}$/.test(digits) ? [expanded(digits), digits] : [digits];
-  return forms.find(checksOut)?.padStart(13, '0');
+  return forms.find(hasValidCheckDigit)?.padStart(13, '0');
 }
 
 export const barcodeForm = z.object({

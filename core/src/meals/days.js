@@ -1,14 +1,14 @@
 import { addDays, daysBetween, datesBetween } from '../dates/index.js';
+import { KCAL_PER_GRAM } from '../units/index.js';
 import { totalsOf } from './items.js';
 
 const WEEK = 7;
-const KCAL_A_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 };
 // Inside the US National Academies' ranges for adults: 10–35%, 45–65% and 20–35%.
 const SHARE_OF_ENERGY = { proteinG: 0.25, carbsG: 0.45, fatG: 0.3 };
 
 /** The grams of a macro in a balanced day of `budget` kcal. */
 export const macroGuide = (macro, budget) =>
-  Math.round((budget * SHARE_OF_ENERGY[macro]) / KCAL_A_GRAM[macro]);
+  Math.round((budget * SHARE_OF_ENERGY[macro]) / KCAL_PER_GRAM[macro]);
 
 /** The `{ from, to }` of the seven days that hold `date`, counting weeks back from today. */
 export function weekAround(date, today) {

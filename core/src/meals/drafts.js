@@ -21,7 +21,7 @@ export const newDraft = ({ id, now, date, type }) => ({
 export const draftOf = (meal) => ({ ...BLANK, ...meal });
 
 /** Whether there is a meal in it yet, rather than only some typing. */
-export const isBegun = (draft) => Boolean(draft?.items.length || draft?.photoId);
+export const hasContent = (draft) => Boolean(draft?.items.length || draft?.photoId);
 
 export const typeOf = (draft) => draft.type ?? mealTypeAt(clockOfStamp(draft.eatenAt));
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { checkRecord, MAX_MEAL_ITEMS } from '../records/index.js';
 import { aMeal } from '../testing/index.js';
 import {
-  isBegun,
+  hasContent,
   mealOf,
   newDraft,
   shareOf,
@@ -82,5 +82,5 @@ test('a photo that was not read is kept, and her note starts the typing', () => 
     [draft.photoId, draft.note, draft.text, draft.source],
     ['a', 'pho', 'pho', 'text'],
   );
-  assert.deepEqual([null, noted, draft].map(isBegun), [false, false, true]);
+  assert.deepEqual([null, noted, draft].map(hasContent), [false, false, true]);
 });

@@ -1,4 +1,5 @@
-import { scaleItem, vouchedFor } from './items.js';
+import { group } from 'd3-array';
+import { asConfirmed, scaleItem } from './items.js';
 
 /** How many of her latest meals her habits are read from, so that the cost stays flat. */
 export const HABIT_MEALS = 60;
@@ -18,11 +19,7 @@ export const mealKey = (items) => keyOf(items, ({ grams }) => grams);
 /** The same, whatever the amounts. */
 export const foodsKey = (items) => keyOf(items, () => null);
 
-function groupsOf(list, keyFor) {
-  const groups = new Map();
-  for (const each of list) groups.set(keyFor(each), [...(groups.get(keyFor(each)) ?? []), each]);
-  return [...groups.values()];
-}
+const groupsOf = (list, keyFor) => [...group(list, (each) => keyFor(each)).values()];
 
 /** The first of each kind. */
 export const distinctBy = (list, keyFor) => groupsOf(list, keyFor).map(([first]) => first);
@@ -32,7 +29,7 @@ export function recentMeals(meals, type) {
   const latestFirst = meals.filter(({ items }) => items.some((item) => !item.unweighed)).reverse();
   const ranked = [...latestFirst.filter((meal) => meal.type === type), ...latestFirst];
   return distinctBy(ranked, ({ items }) => foodsKey(items)).map(({ items }) =>
-    items.map(vouchedFor),
+    items.map(asConfirmed),
   );
 }
 
@@ -43,12 +40,12 @@ export function usualFoods(meals) {
     const [{ grams }] = groupsOf(times, (item) => item.grams).reduce((most, group) =>
       group.length > most.length ? group : most,
     );
-    return vouchedFor(scaleItem(times[0], grams));
+    return asConfirmed(scaleItem(times[0], grams));
   });
 }
 
 /** What to offer for a single tap: the likeliest recent meal, her favourites, then other recents. */
 export function mealsToRepeat(recents, favourites) {
-  const loved = favourites.map(({ items }) => items).reverse();
-  return distinctBy([...recents.slice(0, 1), ...loved, ...recents], mealKey);
+  const favouriteItems = favourites.map(({ items }) => items).reverse();
+  return distinctBy([...recents.slice(0, 1), ...favouriteItems, ...recents], mealKey);
 }

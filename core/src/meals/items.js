@@ -1,20 +1,19 @@
 import { RANGES } from '../input/index.js';
+import { KCAL_PER_GRAM, roundToTenth } from '../units/index.js';
 
 export const MACROS = ['proteinG', 'carbsG', 'fatG'];
 
 export const MAX_TYPED_KCAL = 5000;
 // Lard has 902 kcal in 100 g, and nothing has more.
-export const MAX_KCAL_A_GRAM = 9.02;
+export const MAX_KCAL_PER_GRAM = 9.02;
 
-const SURE_ENOUGH = 0.6;
+const MIN_CONFIDENCE = 0.6;
 // Calories alone have no weight, but need one to be scaled by.
 const NOMINAL_GRAMS = 100;
 
-const toTenth = (value) => Math.round(value * 10) / 10;
-
 const nutrientsFrom = (valueOf) => ({
   kcal: Math.round(valueOf('kcal')),
-  ...Object.fromEntries(MACROS.map((macro) => [macro, toTenth(valueOf(macro))])),
+  ...Object.fromEntries(MACROS.map((macro) => [macro, roundToTenth(valueOf(macro))])),
 });
 
 /** The `{ kcal, proteinG, carbsG, fatG }` of some items together, `times` over. */
@@ -24,11 +23,12 @@ export const totalsOf = (items, times = 1) =>
 export const weightOf = (items) => items.reduce((sum, { grams }) => sum + grams, 0);
 
 /** The kcal that some macros hold, by Atwater's general factors. */
-export const energyOf = ({ proteinG, carbsG, fatG }) => 4 * proteinG + 4 * carbsG + 9 * fatG;
+export const energyOf = ({ proteinG, carbsG, fatG }) =>
+  KCAL_PER_GRAM.proteinG * proteinG + KCAL_PER_GRAM.carbsG * carbsG + KCAL_PER_GRAM.fatG * fatG;
 
 /** The nearest weight that can be logged. */
 export const loggableGrams = (grams) =>
-  Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, toTenth(grams)));
+  Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, roundToTenth(grams)));
 
 /** The item at another weight. It is worked out from the first figures, so it never drifts. */
 export function scaleItem({ basis: given, ...item }, grams) {
@@ -39,10 +39,10 @@ export function scaleItem({ basis: given, ...item }, grams) {
   return { ...item, grams, ...nutrients, basis };
 }
 
-export const isDoubtful = ({ confidence = 1 }) => confidence < SURE_ENOUGH;
+export const isDoubtful = ({ confidence = 1 }) => confidence < MIN_CONFIDENCE;
 
 /** An item that she has looked over is no longer a guess. */
-export const vouchedFor = ({ confidence: _, doubts: __, ...item }) => item;
+export const asConfirmed = ({ confidence: _, doubts: __, ...item }) => item;
 
 /** False for calories alone. */
 export const hasMacros = (item) => !item.unweighed || MACROS.some((macro) => item[macro] > 0);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { mealItemSchema } from '../records/index.js';
-import { isDoubtful, quickItem, scaleItem, totalsOf, vouchedFor } from './index.js';
+import { asConfirmed, isDoubtful, quickItem, scaleItem, totalsOf } from './index.js';
 import { anItem } from './testing/items.js';
 
 const rice = anItem('Rice', 150);
@@ -30,6 +30,6 @@ test('totals count scaled and quick items', () => {
 
 test('a guess is doubtful until she vouches for it', () => {
   const guess = { ...rice, confidence: 0.59 };
-  const items = [guess, vouchedFor(guess), { ...rice, confidence: 0.6 }];
+  const items = [guess, asConfirmed(guess), { ...rice, confidence: 0.6 }];
   assert.deepEqual(items.map(isDoubtful), [true, false, false]);
 });

@@ -1,7 +1,7 @@
 // The form for a food of her own. Its figures are `per` '100g' or 'serving', and `grams` is the serving.
 import { z } from 'zod';
 import { optionalTypedNumber, RANGES, TEXT_LIMITS } from '../input/index.js';
-import { energyOf, MACROS, MAX_KCAL_A_GRAM, MAX_TYPED_KCAL } from './items.js';
+import { energyOf, MACROS, MAX_KCAL_PER_GRAM, MAX_TYPED_KCAL } from './items.js';
 import { FIGURES, per100gOf, scaledFigures, servingGramsOf } from './ownFoods.js';
 
 // A pack rounds its figures: a 14 g spoon of oil may say 130 kcal, and a 4 g sweet 4.4 g in all.
@@ -49,12 +49,12 @@ export function valuesOfFood(food, { hidesKcal } = {}) {
 }
 
 /** Each `[field, message]` for figures that no food of this `weight` could have. */
-function impossibilities({ kcal, proteinG, carbsG, fatG }, weight, { per, hidesKcal }) {
+function figureIssues({ kcal, proteinG, carbsG, fatG }, weight, { per, hidesKcal }) {
   const isPerServing = per === 'serving';
   if (proteinG + carbsG + fatG > weight + ROUNDING.grams)
     return [isPerServing ? ['grams', 'outweighed'] : ['per', 'over100g']];
   // Hidden kcal follow the macros, so there the weight is what she can mend.
-  if (kcal > weight * MAX_KCAL_A_GRAM + ROUNDING.kcal)
+  if (kcal > weight * MAX_KCAL_PER_GRAM + ROUNDING.kcal)
     return [[hidesKcal ? 'grams' : 'kcal', 'tooRich']];
   return kcal > MAX_TYPED_KCAL ? [['grams', 'servingTooLarge']] : [];
 }
@@ -85,8 +85,7 @@ export const ownFoodForm = ({ hidesKcal, needsMacros, opened } = {}) =>
     const figures = { ...macros, kcal };
 
     const blanks = needed.filter(([field]) => typed[field] === undefined);
-    const issues =
-      blanks.length > 0 ? blanks : impossibilities(figures, weight, { per, hidesKcal });
+    const issues = blanks.length > 0 ? blanks : figureIssues(figures, weight, { per, hidesKcal });
     for (const [field, message] of issues)
       context.addIssue({ code: 'custom', path: [field], message });
     return {

@@ -10,7 +10,7 @@ const COST = { misread: 6, againstEcho: 2, lessThanItsPart: 2.5, tooHeavy: 8 };
 // A figure is in doubt while a different one is nearly as likely.
 const CLEAR_LEAD = 1.5;
 const MAX_CANDIDATES = 6;
-const MAX_KCAL_A_GRAM = 9.3;
+const MAX_KCAL_PER_GRAM = 9.3;
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
 const byCost = (a, b) => a.cost - b.cost;
@@ -36,12 +36,12 @@ function candidatesFor(row, columns, most) {
     )
     .filter(isRead);
   // A cell lost to glare can be worked out from the next column, if that is printed finely enough.
-  const standIns = echoed
+  const fallbacks = echoed
     .flat()
     .filter(({ value, slack }) => value <= most && slack <= Math.max(0.4, 0.02 * value))
     .map((reading) => ({ ...reading, value: Number(reading.value.toFixed(1)) }));
 
-  const offered = own.length > 0 ? own.flat() : standIns;
+  const offered = own.length > 0 ? own.flat() : fallbacks;
   return offered
     .filter(({ value }, at) => offered.findIndex((other) => other.value === value) === at)
     .map(({ value, slack }) => {
@@ -100,7 +100,7 @@ function judged(picks, minor, grams) {
  */
 export function settleFigures(columns, grams = Infinity) {
   const candidates = (row) =>
-    candidatesFor(row, columns, row === 'energy' ? MAX_KCAL_A_GRAM * grams : grams);
+    candidatesFor(row, columns, row === 'energy' ? MAX_KCAL_PER_GRAM * grams : grams);
   const minor = Object.fromEntries(MINOR_ROWS.map((row) => [row, candidates(row)[0]?.value]));
   const [best, ...others] = combinationsOf(
     Object.fromEntries(MAIN_ROWS.map((row) => [row, candidates(row)])),

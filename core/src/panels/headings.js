@@ -1,5 +1,5 @@
 import { weightIn } from './readings.js';
-import { folded, nutrientNamed, withDigitsMended } from './terms.js';
+import { folded, nutrientNamed, withDigitsCorrected } from './terms.js';
 
 // These match print with its spaces taken out, since OCR keeps few of them.
 const PER_100 =
@@ -23,7 +23,7 @@ const NEGLIGIBLE =
 const PACK_WEIGHT = /net(?:t?o|w|q|\d|:)|净含量/;
 
 const squeezed = (text) =>
-  withDigitsMended(folded(text))
+  withDigitsCorrected(folded(text))
     .replace(/(?<=\d) +(?=\d\d)/g, '|')
     .replace(/\s/g, '');
 

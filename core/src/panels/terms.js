@@ -44,7 +44,7 @@ export const folded = (text) =>
 const asDigits = (letters) => letters.replace(/o/g, '0').replace(/[ilt]/g, '1');
 
 /** Puts back the digits that were read as letters: "Og", "1o0", "l.5g", "7ig". */
-export const withDigitsMended = (text) =>
+export const withDigitsCorrected = (text) =>
   text
     .replace(/\d[.,]?o[\do]*(?![a-fh-jn-z])/g, asDigits)
     .replace(/(?<![a-z\d])(?:o|[il]{1,2})(?=[.,]\d)/g, asDigits)
@@ -92,7 +92,7 @@ const rangeOf = ({ 0: found, index }) => ({ start: index, end: index + found.len
 
 /** Each amount in a text, as `{ digits, unit, isLimit, start, end }`. "Trace" is 0 g. */
 export const amountsIn = (text) =>
-  [...withDigitsMended(folded(text)).matchAll(AMOUNT)].map((match) => {
+  [...withDigitsCorrected(folded(text)).matchAll(AMOUNT)].map((match) => {
     const [, lessThan, digits, ...units] = match;
     return {
       digits: digits?.replace(/[.,·']+/, '.').replace(' ', '') ?? '0',

@@ -4,7 +4,7 @@ import { daysBetween } from '../dates/index.js';
 const NEIGHBOURS = 4;
 // Water moves the scales by up to about 3% of her weight, and real change adds to that with time.
 const WATER_SHARE = 0.03;
-const MAX_KG_A_DAY = 0.1;
+const MAX_KG_PER_DAY = 0.1;
 
 function isOutlier(weighIn, index, all) {
   const daysTo = (other) => Math.abs(daysBetween(weighIn.date, other.date));
@@ -15,7 +15,7 @@ function isOutlier(weighIn, index, all) {
   const nearest = sort(around, daysTo).slice(1, NEIGHBOURS + 1);
   const [low, high] = extent(nearest, ({ kg }) => kg);
   const beyond = Math.max(low - weighIn.kg, weighIn.kg - high);
-  return beyond > Math.max(high - low, WATER_SHARE * low + MAX_KG_A_DAY * daysTo(nearest[0]));
+  return beyond > Math.max(high - low, WATER_SHARE * low + MAX_KG_PER_DAY * daysTo(nearest[0]));
 }
 
 /**

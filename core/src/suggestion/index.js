@@ -3,4 +3,4 @@ export { MOVEMENT_HISTORY_DAYS } from './movement.js';
 export { planSuggestion, shortlistFor, shortlistToSend } from './plan.js';
 export { RECENT_DAYS, recentHistory } from './recent.js';
 export { usualMeals } from './usuals.js';
-export { moveTitle, describePicks } from './wording.js';
+export { describePicks, moveTitle } from './wording.js';

@@ -1,3 +1,4 @@
+import { KCAL_PER_GRAM } from '../units/index.js';
 import { dishesFor } from './dishes.js';
 
 const SHORTLIST_SIZE = { min: 3, maxExtraCost: 0.22 };
@@ -13,11 +14,10 @@ const MINUTES_TO_EAT = 10;
 const CLOSING_MINUTES = 45;
 const HIGH_PROTEIN_G = 25;
 const LOW_PROTEIN_SHARE = 0.15;
-const KCAL_PER_G_PROTEIN = 4;
 const TYPE_COSTS = { same: 0, similar: 0.3, other: 0.8 };
 
 const isShortOfProtein = ({ kcal, proteinG }) =>
-  kcal >= SMALL_MEAL_KCAL && proteinG * KCAL_PER_G_PROTEIN < kcal * LOW_PROTEIN_SHARE;
+  kcal >= SMALL_MEAL_KCAL && proteinG * KCAL_PER_GRAM.proteinG < kcal * LOW_PROTEIN_SHARE;
 
 function targetKcal({ day, mealType, mealsLeft }) {
   if (day.remaining < LIGHT_BITE_KCAL) return LIGHT_BITE_KCAL;

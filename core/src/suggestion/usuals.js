@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from '../input/index.js';
-import { foodsKey, totalsOf, vouchedFor } from '../meals/index.js';
+import { asConfirmed, foodsKey, totalsOf } from '../meals/index.js';
 import { isMainMeal } from './occasion.js';
 
 const MAX_FOODS_NAMED = 3;
@@ -31,7 +31,7 @@ function dishOf(records) {
     title: titleOf(typical.items),
     mealType: mealTypeOf(commonest(eaten, mealTypeOf) ?? typical),
     ...totalsOf(typical.items),
-    items: typical.items.map(vouchedFor),
+    items: typical.items.map(asConfirmed),
     isRegular: records.length > 1 || eaten.length === 0,
     lastMeal: eaten.at(-1),
   };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EXCLUSIONS } from '../records/index.js';
-import { foodKindsIn, namesExcludedFood, isOffTopic, toneViolations } from './index.js';
+import { foodKindsIn, isOffTopic, namesExcludedFood, toneViolations } from './index.js';
 
 const UNKIND = {
   shaming: [

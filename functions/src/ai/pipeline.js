@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isProblem, Problem } from '@demilune/core/problems';
 import { readPhoto } from '../media/readPhoto.js';
-import { refundUse, readAllowance, reserveUse } from './allowance.js';
+import { readAllowance, refundUse, reserveUse } from './allowance.js';
 import { answerIn, answerRef, storeAnswer } from './answers.js';
 import { askWithRetry, TIME_LIMIT_MS } from './askWithRetry.js';
 import { requireConsent } from './consent.js';

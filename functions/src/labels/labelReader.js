@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { isModelFailure } from '../ai/modelFailure.js';
 
 // Of a call's 17 s, this leaves the model about 10.
-const TIME_FOR_OCR = 7000;
+const OCR_RESERVE_MS = 7000;
 // If the model goes silent they all turn to the OCR, and it can finish about this many in time.
 const CALLS_PER_INSTANCE = 5;
 const READ_NOTHING = 'The model read nothing on a label. If that is usual, it may not see images.';
@@ -28,7 +28,10 @@ export const labelReaderFor = (model) => ({
   async read({ withModel, withOcr, isUsable }, call) {
     if (model.isSet) {
       try {
-        const reading = await withModel(model, { ...call, deadline: call.deadline - TIME_FOR_OCR });
+        const reading = await withModel(model, {
+          ...call,
+          deadline: call.deadline - OCR_RESERVE_MS,
+        });
         if (isUsable(reading)) return reading;
         warn(READ_NOTHING, { cause: 'readNothing' });
       } catch (error) {

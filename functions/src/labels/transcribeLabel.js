@@ -17,7 +17,7 @@ word. If the photo has no ingredient list, "text" is empty.`;
 // There is no field for a verdict, so no words on a label can talk the model into one.
 const schema = z.object({ text: z.string().trim(), complete: z.boolean() });
 
-/** A model's word that it saw everything is no evidence, so its text must show the end too. */
+/** A model's claim to have seen everything is no evidence, so its text must show the end too. */
 function withDoubtsMarked({ text, complete }) {
   const list = locateList(fitted(text));
   const hasSection = list?.hasSection && !list.mayGoOn;

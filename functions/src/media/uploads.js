@@ -7,7 +7,7 @@ import { DAY } from '@demilune/core/dates';
 import { Problem } from '@demilune/core/problems';
 import { QUOTA } from '@demilune/core/sync';
 
-export const MAX_UPLOADS_A_DAY = 200;
+export const MAX_UPLOADS_PER_DAY = 200;
 
 function withUsage(account, photoKey, work) {
   const usageRef = account.collection('usage').doc('photos');
@@ -25,8 +25,8 @@ function withUsage(account, photoKey, work) {
 export const countUpload = (account, photoKey, { at, bytes, isImported }) =>
   withUsage(account, photoKey, (usage, bytesCounted) => {
     const times = usage.times.filter((time) => time > at - DAY);
-    if (!bytesCounted && !isImported && times.push(at) > MAX_UPLOADS_A_DAY)
-      throw new Problem('tooManyPhotos', { max: MAX_UPLOADS_A_DAY });
+    if (!bytesCounted && !isImported && times.push(at) > MAX_UPLOADS_PER_DAY)
+      throw new Problem('tooManyPhotos', { max: MAX_UPLOADS_PER_DAY });
     const growth = Math.max(bytes - bytesCounted, 0);
     if (usage.bytes + growth > QUOTA.photoBytes) throw new Problem('photosFull');
     return {

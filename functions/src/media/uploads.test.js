@@ -7,7 +7,7 @@ import { db, markDeleted, newUid, testPorts } from '../testing/index.js';
 import { aJpeg } from '../testing/photos.js';
 import * as putPhoto from './putPhoto.js';
 import * as removePhoto from './removePhoto.js';
-import { MAX_UPLOADS_A_DAY } from './uploads.js';
+import { MAX_UPLOADS_PER_DAY } from './uploads.js';
 
 const { media } = testPorts();
 const jpeg = (await aJpeg()).toString('base64');
@@ -15,9 +15,9 @@ const inDays = (days) => ({ now: () => Date.now() + days * DAY });
 const upload = (uid, photoId, ports) =>
   perform(putPhoto, { uid, data: { photoId, jpeg } }, testPorts(ports));
 
-async function anAccountWith({ uploadsLeft = MAX_UPLOADS_A_DAY, bytes = 0 }) {
+async function anAccountWith({ uploadsLeft = MAX_UPLOADS_PER_DAY, bytes = 0 }) {
   const uid = newUid();
-  const times = Array(MAX_UPLOADS_A_DAY - uploadsLeft).fill(Date.now());
+  const times = Array(MAX_UPLOADS_PER_DAY - uploadsLeft).fill(Date.now());
   await db.doc(`accounts/${uid}/usage/photos`).set({ times, bytes });
   return uid;
 }

@@ -8,7 +8,7 @@ import { sum } from './statistics.js';
 
 export const MAX_MEGAPIXELS = 1.8;
 const OVERVIEW_MEGAPIXELS = 0.8;
-const LINES_TO_TELL_WAY_UP = 3;
+const ORIENTATION_SAMPLE_LINES = 3;
 const SURE = 0.95;
 
 const FIRST_VIEW = { room: 1.3, stretch: 1.5 };
@@ -18,28 +18,28 @@ export const OTHER_VIEWS = [
   { room: 1.15, stretch: 1.1 },
 ];
 
-const slendernessOf = (ribbon) => lengthOf(ribbon) / ribbon.height;
+const aspectRatioOf = (ribbon) => lengthOf(ribbon) / ribbon.height;
 const runsAcross = (ribbon) => Math.abs(angleOf(ribbon)) < Math.PI / 4;
 const reversed = (ribbon) => ({ ...ribbon, path: [...ribbon.path].reverse() });
 export const isSure = ({ confidence }) => confidence >= SURE;
 
 /**
- * Nothing more is read after `deadline` (epoch ms), nor more than `mostLines` at one look.
+ * Nothing more is read after `deadline` (epoch ms), nor more than `maxLines` at one look.
  * `spell` and `withChinese` are passed to `recognise`.
  */
-export const openPage = async (jpeg, { deadline, mostLines, spell, withChinese = false }) => ({
+export const openPage = async (jpeg, { deadline, maxLines, spell, withChinese = false }) => ({
   picture: await decode(jpeg),
   deadline,
-  mostLines,
+  maxLines,
   spelling: { spell, withChinese },
 });
 
 /** The ribbons that run across the page. The longest come first, in case time runs out. */
-export const worthReading = ({ mostLines }, ribbons) =>
+export const worthReading = ({ maxLines }, ribbons) =>
   ribbons
     .filter(runsAcross)
-    .sort((a, b) => slendernessOf(b) - slendernessOf(a))
-    .slice(0, mostLines);
+    .sort((a, b) => aspectRatioOf(b) - aspectRatioOf(a))
+    .slice(0, maxLines);
 
 export const find = (
   { picture, deadline },
@@ -61,7 +61,7 @@ const turned = async (page, degrees) => ({ ...page, picture: await turn(page.pic
 /** Reads the print that runs across a page, turning the page over if that is upside down. */
 async function readRightWayUp(page, found) {
   const ribbons = worthReading(page, found);
-  const trial = await read(page, ribbons.slice(0, LINES_TO_TELL_WAY_UP));
+  const trial = await read(page, ribbons.slice(0, ORIENTATION_SAMPLE_LINES));
   if (trial.every(isSure) || evidenceIn(trial) >= evidenceIn(await read(page, trial.map(reversed))))
     return { page, lines: [...trial, ...(await read(page, ribbons.slice(trial.length)))] };
 
@@ -81,7 +81,7 @@ export async function overview(page, { isFound, scoreOf = evidenceIn }) {
     return readRightWayUp(onItsSide, await find(onItsSide));
   }
 
-  const share = sum(ribbons.filter(runsAcross), slendernessOf) / sum(ribbons, slendernessOf);
+  const share = sum(ribbons.filter(runsAcross), aspectRatioOf) / sum(ribbons, aspectRatioOf);
   const [likelier, other] = share > 0.5 ? [across, sideways] : [sideways, across];
   const first = await likelier();
   if (isFound(first.lines)) return first;

@@ -2,7 +2,7 @@ import { Problem } from '@demilune/core/problems';
 import sharp from 'sharp';
 import { median } from './statistics.js';
 
-const LONGEST_SIDE = 2000;
+const MAX_SIDE = 2000;
 const MAX_PIXELS = 25e6;
 const MARGIN_IN_LINES = 4;
 
@@ -14,7 +14,7 @@ export async function decode(jpeg) {
     return await pixelsOf(
       sharp(jpeg, { limitInputPixels: MAX_PIXELS })
         .autoOrient()
-        .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+        .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
         .toColourspace('srgb')
         .removeAlpha(),
     );

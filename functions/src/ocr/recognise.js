@@ -2,7 +2,7 @@ import { models, run } from './models.js';
 import { lengthOf, straighten } from './ribbons.js';
 
 const STRIP_HEIGHT = 48;
-const WIDEST_STRIP = 3200;
+const MAX_STRIP_WIDTH = 3200;
 const MIN_LIKELIHOOD = 0.001;
 
 /** The likely characters at one step, with a letter's cases and look-alike forms taken as one. */
@@ -31,7 +31,7 @@ export async function recognise(picture, ribbon, { room, stretch }, { spell, wit
   const height = room * ribbon.height;
   const shape = Math.max(1, (stretch * lengthOf(ribbon)) / height);
   const size = {
-    width: Math.min(Math.round(shape * STRIP_HEIGHT), WIDEST_STRIP),
+    width: Math.min(Math.round(shape * STRIP_HEIGHT), MAX_STRIP_WIDTH),
     height: STRIP_HEIGHT,
   };
   const strip = straighten(picture, { ...ribbon, height }, size);

@@ -1,6 +1,6 @@
 import { isProblem, Problem } from '@demilune/core/problems';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
-import { enforceSizeLimit, enforceRateLimit } from './limits.js';
+import { enforceRateLimit, enforceSizeLimit } from './limits.js';
 
 /**
  * Runs one operation: `{ input, handle, open?, rate?, maxBytes? }`. `input` is the zod schema of

@@ -3,7 +3,7 @@ import {
   checkDraft,
   CHIP_LIMITS,
   chipsRequired,
-  MOST_PANTRY_EXTRAS,
+  MAX_PANTRY_EXTRAS,
   usableChips,
 } from '@demilune/core/recipes/fridge';
 import { EXCLUSIONS, MEAL_TYPES } from '@demilune/core/records';
@@ -19,7 +19,7 @@ export const rate = AI_RATE;
 
 const instructions = `You are a good home cook, writing one simple recipe for one person.
 "fridge" lists the foods she has. Use at least "useAtLeast" of them, and more where they go together, \
-calling each by the name she gave. Add at most ${MOST_PANTRY_EXTRAS} cupboard staples, such as oil, \
+calling each by the name she gave. Add at most ${MAX_PANTRY_EXTRAS} cupboard staples, such as oil, \
 spices or rice. Use and mention nothing of the kinds in "doesNotEat", in sauces either.
 Give each ingredient's weight in grams as it is before cooking, with "dry" or "cooked" in the name of \
 a grain or pulse, and its kcal, protein, carbohydrate and fat for that weight.
@@ -42,7 +42,7 @@ const schema = z.object({
         fatG: z.number(),
       }),
     )
-    .max(CHIP_LIMITS.count + MOST_PANTRY_EXTRAS),
+    .max(CHIP_LIMITS.count + MAX_PANTRY_EXTRAS),
   steps: z.array(z.string()),
 });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { atClock, stampOf } from '@demilune/core/dates';
-import { shortlistFor, shortlistToSend, describePicks } from '@demilune/core/suggestion';
+import { describePicks, shortlistFor, shortlistToSend } from '@demilune/core/suggestion';
 import { aDayInput, aPeriod } from '@demilune/core/testing';
 import { perform } from '../platform/callable.js';
 import {

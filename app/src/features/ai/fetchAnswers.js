@@ -5,10 +5,10 @@ import { onReconnect } from '@/services/network';
 import { reportUnexpected } from '@/shared/overlays';
 import { createRetrier } from '@/storage';
 import {
-  storeAnswer,
   receivedIds,
   requestById,
   requests,
+  storeAnswer,
   updateRequest,
   useActive,
 } from './requests';

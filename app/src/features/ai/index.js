@@ -3,5 +3,5 @@ export { AiAnswersCard } from './components/AiAnswersCard';
 export { askForAiConsent, useAiProvider, useHasAiConsent } from './consent';
 export { aiCopy } from './copy';
 export { startFetchingAiAnswers } from './fetchAnswers';
-export { markPhotoOwned, discardAiRequest, releasePhoto } from './requestPhotos';
+export { discardAiRequest, markPhotoOwned, releasePhoto } from './requestPhotos';
 export { closeAiRequest, requestById as aiRequestById, useAiRequests } from './requests';

@@ -1,4 +1,4 @@
-import { RECORDS_A_PHOTO } from '@demilune/core/export';
+import { RECORDS_PER_PHOTO } from '@demilune/core/export';
 import { partOf, withParts } from '@demilune/core/steps';
 import pLimit from 'p-limit';
 import { readCollection } from './readCollection.js';
@@ -52,7 +52,7 @@ export function createImporter({ log, unfinished, keepPhoto, withSyncPaused }) {
         run: (onPart) => log.addAll(collection, list, asCounts(onPart)),
       })),
       ...photos.map((photo) => ({
-        size: RECORDS_A_PHOTO,
+        size: RECORDS_PER_PHOTO,
         run: (onPart) => addPhoto(photo, onPart),
       })),
     ];

@@ -1,5 +1,6 @@
 import { clockOfStamp, daysBetween, instantOf } from '@demilune/core/dates';
 import { totalsOf } from '@demilune/core/meals';
+import { roundToTenth } from '@demilune/core/units';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { formatDuration } from '@/shared/copy';
@@ -23,7 +24,7 @@ export const SAMPLE_OF = {
     at: t(`mealTypes.${type}`),
     kcal: totalsOf(items).kcal,
   }),
-  weights: ({ kg }) => ({ title: say('sample.kg', { kg: Math.round(kg * 10) / 10 }) }),
+  weights: ({ kg }) => ({ title: say('sample.kg', { kg: roundToTenth(kg) }) }),
   fasts: ({ start, end }) => ({
     title: end ? formatDuration(instantOf(end) - instantOf(start)) : say('sample.running'),
     at: clockOfStamp(start),

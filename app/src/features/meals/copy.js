@@ -194,7 +194,6 @@ export const mealCopy = {
     addBarcode: 'Add its barcode',
     barcode: 'Barcode {{barcode}}',
     removeBarcode: 'Remove the barcode',
-    recipe: 'Your recipe',
     delete: 'Delete food',
     deleted: '{{name}} deleted',
   },

@@ -4,9 +4,9 @@ import { onReconnect } from '@/services/network';
 import { reportUnexpected, showProblem, showToast } from '@/shared/overlays';
 import { isPaywallOpen } from './openPaywall';
 import {
+  isRefusal,
   reconcileWithStore,
   retryUnconfirmedReceipts,
-  isRefusal,
   unconfirmedReceipts,
 } from './purchases';
 import { membershipStatus } from './status';

@@ -13,7 +13,6 @@ export const packagedCopy = {
   reading: 'Reading the panel',
   review: {
     title: 'Nutrition panel',
-    photo: 'Your photo of the panel',
     enlarge: 'Enlarge the photo',
     retake: 'Retake photo',
     again: 'Take it again',

@@ -17,8 +17,8 @@ import { fonts, radius, themedStyles, useTheme, withAlpha } from '../theme';
 import { DOUBLE_TAP_MS } from './doubleTap';
 
 const TICK_GAP = 10;
-const TICKS_A_LABEL = 10;
-const SECTION_WIDTH = TICK_GAP * TICKS_A_LABEL;
+const TICKS_PER_LABEL = 10;
+const SECTION_WIDTH = TICK_GAP * TICKS_PER_LABEL;
 const HEIGHT = 60;
 const SETTLE = { duration: 300, easing: Easing.out(Easing.cubic) };
 const FLICK = { minVelocity: 300, seconds: 0.12 };
@@ -34,7 +34,7 @@ const TICKS_PATH = [22, 14, 14, 14, 14, 30, 14, 14, 14, 14]
 
 const Scale = memo(function Scale({ first, last, step }) {
   const { colors } = useTheme();
-  const sections = Math.ceil((last - first) / TICKS_A_LABEL) + 1;
+  const sections = Math.ceil((last - first) / TICKS_PER_LABEL) + 1;
   return Array.from({ length: sections }, (_, at) => (
     <Svg key={at} width={SECTION_WIDTH} height={HEIGHT} style={{ flexShrink: 0 }}>
       <Path d={TICKS_PATH} stroke={colors.faint} strokeWidth={1.5} strokeLinecap="round" />
@@ -46,7 +46,7 @@ const Scale = memo(function Scale({ first, last, step }) {
         fontSize={12}
         fill={colors.secondary}
       >
-        {(first + at * TICKS_A_LABEL) * step}
+        {(first + at * TICKS_PER_LABEL) * step}
       </SvgText>
     </Svg>
   ));

@@ -3,7 +3,7 @@ import { MARKS } from './catalogue.js';
 import { isDaily, slotsIn } from './slots.js';
 
 // A low guess, so that one read nearly always finds the latest few.
-const RECORDS_A_MONTH = 6;
+const RECORDS_PER_MONTH = 6;
 
 /**
  * Answers `{ from, to, latest, mark, raw }` from a collection's loaded partitions with `{ records }`,
@@ -17,7 +17,7 @@ export function select(
     const { date, deleted } = entry.record;
     return from <= date && date <= to && MARKS[mark](entry) && (raw || !deleted);
   };
-  const expectedInSlot = isDaily(store.collection) ? 1 : RECORDS_A_MONTH;
+  const expectedInSlot = isDaily(store.collection) ? 1 : RECORDS_PER_MONTH;
   const found = [];
   const missing = [];
   for (const slot of slotsIn(store.catalogue()[mark], { from, to })) {

@@ -1,6 +1,6 @@
 import { atClock, dateOf, instantOf, stampOf, yearOf } from '../../dates/index.js';
+import { memoize } from '../../memoize/index.js';
 import { Skip } from '../Skip.js';
-import { cached } from './cached.js';
 import { readMoment, readTime } from './dates.js';
 import { decimalMarkOf, readQuantity } from './numbers.js';
 import { isBlank } from './text.js';
@@ -14,8 +14,8 @@ const NUMBER_COLUMNS = ['weight', 'energy', 'proteinG', 'carbsG', 'fatG', 'minut
 export function createCellReader({ rows, units }, { chosen, now }) {
   const today = dateOf(now);
   const decimalMark = decimalMarkOf(rows, NUMBER_COLUMNS);
-  const momentIn = cached((cell) => readMoment(cell, { ...chosen, thisYear: yearOf(today) }));
-  const time = cached(readTime);
+  const momentIn = memoize((cell) => readMoment(cell, { ...chosen, thisYear: yearOf(today) }));
+  const time = memoize(readTime);
 
   function date(cell) {
     const read = momentIn(cell).date;
@@ -25,7 +25,7 @@ export function createCellReader({ rows, units }, { chosen, now }) {
 
   const instantAt = ({ date, clock, offset }) =>
     offset ? instantOf(`${date}T${clock}${offset}`) : atClock(date, clock);
-  const localStamp = cached((written) => stampOf(Math.min(now, atClock(...written.split('T')))));
+  const localStamp = memoize((written) => stampOf(Math.min(now, atClock(...written.split('T')))));
 
   return {
     chosen,

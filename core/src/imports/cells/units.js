@@ -1,3 +1,4 @@
+import { KJ_PER_KCAL } from '../../units/index.js';
 import { normaliseHeading } from './text.js';
 
 const SPELLINGS = {
@@ -21,4 +22,4 @@ export const unitNamed = (word) => UNITS.get(normaliseHeading(word));
 
 export const KG_PER = { kg: 1, g: 0.001, lb: 0.45359237, st: 6.35029318 };
 
-export const kcalOf = ({ value, unit }) => (unit === 'kJ' ? value / 4.184 : value);
+export const kcalOf = ({ value, unit }) => (unit === 'kJ' ? value / KJ_PER_KCAL : value);

@@ -7,7 +7,7 @@ import { Skip } from '../Skip.js';
 const USUAL_CLOCK = '07:00';
 const IN_ANY_UNIT = { min: 4, max: 560 };
 const STONES_AND_POUNDS = /^(\d+)\s*(?:st(?:ones?)?|:)\s*(\d.*)$/i;
-const POUNDS_A_STONE = 14;
+const POUNDS_PER_STONE = 14;
 // Apps that pass one weigh-in to each other round it differently.
 const SAME_WITHIN_KG = 0.06;
 const OUTLIER = { ratio: 1.4, neighbours: 3, withinMs: 30 * DAY };
@@ -15,7 +15,7 @@ const OUTLIER = { ratio: 1.4, neighbours: 3, withinMs: 30 * DAY };
 /** The pounds in a column beside her stones, unless that holds her whole weight again. */
 function sparePounds(cell, cells) {
   const pounds = cells.quantity(cell)?.value;
-  return pounds < POUNDS_A_STONE ? pounds : 0;
+  return pounds < POUNDS_PER_STONE ? pounds : 0;
 }
 
 function kgOf(row, cells) {

@@ -4,7 +4,7 @@ import { distinctBy } from '../habits.js';
 import { scaleItem } from '../items.js';
 
 // No name that she would type is longer, so a longer text is only read as a meal.
-const LONGEST_SEARCH = 60;
+const MAX_SEARCH_LENGTH = 60;
 
 const PLENTY_OF_MATCHES = 2;
 
@@ -90,7 +90,7 @@ export function lookUp(text, { usuals, ...foods }) {
     usuals.filter(({ foodId }) => foodId).map(({ foodId, grams }) => [foodId, grams]),
   );
   const known = { ...foods, usuals, usualGrams };
-  const found = text.length <= LONGEST_SEARCH ? matchesFor(text, known) : [];
+  const found = text.length <= MAX_SEARCH_LENGTH ? matchesFor(text, known) : [];
   const matches = found.map(({ item }) => item);
   const [typed, isStarted] = [plainName(text), startsOf(text)];
   const wholeDishes = found.filter(({ name }) => isStarted(name)).map(({ item }) => item);

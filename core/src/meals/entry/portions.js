@@ -1,9 +1,9 @@
 import { foodById, portionOf, readMealText } from '../../nutrition/index.js';
 import { distinctBy } from '../habits.js';
-import { loggableGrams, scaleItem, vouchedFor } from '../items.js';
+import { asConfirmed, loggableGrams, scaleItem } from '../items.js';
 
 const MAX_PORTIONS = 6;
-const GRAMS_A_STEP = 10;
+const GRAMS_PER_STEP = 10;
 
 const FRACTIONS = [
   [1 / 4, '¼'],
@@ -20,7 +20,7 @@ const SPOONFULS =
 
 /** A spoonful of each of the things that a photo most often hides. */
 export const oilsAndSauces = () =>
-  readMealText(SPOONFULS).items.map((item) => vouchedFor(scaleItem(item, Math.round(item.grams))));
+  readMealText(SPOONFULS).items.map((item) => asConfirmed(scaleItem(item, Math.round(item.grams))));
 
 /** An item's household measures, each `{ label, grams }`: its own, then the table's. */
 export function portionsOf({ foodId, portion }) {
@@ -33,7 +33,7 @@ export function portionsOf({ foodId, portion }) {
 
 /** The next weight up (`direction` 1) or down (−1): by half a `portion`, or else by 10 g. */
 export function steppedGrams(grams, direction, portion) {
-  const step = portion ? portion.grams / 2 : GRAMS_A_STEP;
+  const step = portion ? portion.grams / 2 : GRAMS_PER_STEP;
   const steps = Number((grams / step).toFixed(1));
   return loggableGrams(((direction > 0 ? Math.floor(steps) : Math.ceil(steps)) + direction) * step);
 }

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aDayInput, aFast, aMeal, aMealItem, aWorkoutLog } from '../../testing/index.js';
 import {
+  describePicks,
   MEAL_MODES,
   planSuggestion,
   recentHistory,
   shortlistFor,
   shortlistToSend,
   usualMeals,
-  describePicks,
 } from '../index.js';
 import { manyDays } from '../testing/days.js';
 import { everyMealIn, stamp } from '../testing/suggested.js';

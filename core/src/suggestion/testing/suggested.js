@@ -1,7 +1,7 @@
 import { atClock, stampOf } from '../../dates/index.js';
 import { describeDay } from '../../day/index.js';
 import { aDayInput } from '../../testing/index.js';
-import { planSuggestion, shortlistFor, describePicks } from '../index.js';
+import { describePicks, planSuggestion, shortlistFor } from '../index.js';
 
 export const MONDAY = '2027-01-11';
 export const TUESDAY = '2027-01-12';

@@ -8,8 +8,8 @@ import {
   isCutOff,
   isSetApart,
   measured,
+  MIN_NAME_LENGTH,
   roomAt,
-  SHORTEST_NAME,
   START,
   surfaceBeside,
   surfaceUnder,
@@ -31,10 +31,11 @@ const isLoneHeading = ({ rows, hasHeading, start }, row) =>
  */
 function fallsShort(list, row, next, side) {
   const [room, opposite] = [side, -side].map((one) => roomAt(list, row, one));
-  if (side === START) return room > SHORTEST_NAME && Math.abs(room - opposite) > SHORTEST_NAME / 2;
+  if (side === START)
+    return room > MIN_NAME_LENGTH && Math.abs(room - opposite) > MIN_NAME_LENGTH / 2;
   if (!next || endsASentence(row)) return false;
   const [nextName] = restoreSpaces(next.text).split(/[,.;]/);
-  return room > opposite && room + opposite > nextName.length + SHORTEST_NAME;
+  return room > opposite && room + opposite > nextName.length + MIN_NAME_LENGTH;
 }
 
 /** Whether print may be missing between two rows. */
@@ -65,7 +66,7 @@ function holesIn(list, { text, glyphs, lines }) {
       lines.findLast(({ left }) => left < space.left),
       space,
     ) === 'paper';
-  return widerThan(SHORTEST_NAME - 1.5)
+  return widerThan(MIN_NAME_LENGTH - 1.5)
     .filter((space) => !isSpread || !isBare(space))
     .map(({ at }) => [at, at, ` ${GAP} `]);
 }

@@ -3,8 +3,8 @@ import {
   END,
   isCutOff,
   isSetApart,
+  MIN_NAME_LENGTH,
   roomAt,
-  SHORTEST_NAME,
   surfaceBeside,
   surfaceUnder,
 } from './margins.js';
@@ -32,7 +32,7 @@ export const endsAParagraph = (list, row) =>
 
 function isClearBeside(list, row, isPlain) {
   if (!isCutOff(list, row, END)) return true;
-  const isAtTheMargin = roomAt(list, row, END) <= SHORTEST_NAME;
+  const isAtTheMargin = roomAt(list, row, END) <= MIN_NAME_LENGTH;
   return (
     isPlain && (surfaceBeside(list, row, END) === 'marks' || (list.hasSection && isAtTheMargin))
   );
@@ -53,7 +53,7 @@ export function isEndSeen(measuredList) {
   const isPlain = hasStop && isStopPlain(list);
 
   const rest = row.glyphs.slice(end);
-  if (rest.length > SHORTEST_NAME)
+  if (rest.length > MIN_NAME_LENGTH)
     return list.hasSection || (isPlain && mean(rest, ({ peak }) => peak) > LEGIBLE);
   if (!isClearBeside(list, row, isPlain)) return false;
 

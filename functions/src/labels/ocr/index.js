@@ -19,12 +19,12 @@ import { listIn } from './list.js';
 import { outlinesOf } from './outlines.js';
 import { spell } from './spell.js';
 
-const USUAL_TIME_MS = 16_000;
+const DEFAULT_TIME_LIMIT_MS = 16_000;
 const CLOSE_LINE_HEIGHT = 28;
 const MAX_LINES = 90;
 
 /** Finds the list's lines afresh at the size that suits the detector; with no list, small print. */
-async function lookCloser(page, list, lines) {
+async function rereadZoomedIn(page, list, lines) {
   const isInDoubt = (ribbon) => !lines.some((line) => isSure(line) && covers(line, ribbon));
   if (!list)
     return read(
@@ -47,8 +47,8 @@ function isPlainlyRead(list, picture) {
   return reading === 'complete' && unrecognised.length === 0;
 }
 
-const SECOND_LOOKS = [
-  lookCloser,
+const EXTRA_PASSES = [
+  rereadZoomedIn,
   ...OTHER_VIEWS.map(
     (view) => (page, list) => read(page, list?.lines.filter(mayReadBetter) ?? [], view),
   ),
@@ -61,10 +61,10 @@ const SECOND_LOOKS = [
  */
 export async function readLabelPhoto(
   jpeg,
-  { deadline = Date.now() + USUAL_TIME_MS, mayBePart } = {},
+  { deadline = Date.now() + DEFAULT_TIME_LIMIT_MS, mayBePart } = {},
 ) {
   const listAmong = (lines) => listIn(lines, { mayBePart });
-  const opened = await openPage(jpeg, { deadline, mostLines: MAX_LINES, spell });
+  const opened = await openPage(jpeg, { deadline, maxLines: MAX_LINES, spell });
   const { page, lines: glimpsed } = await overview(
     { ...opened, picture: brighten(opened.picture) },
     { isFound: listAmong, scoreOf: legibilityOfLines },
@@ -73,7 +73,7 @@ export async function readLabelPhoto(
 
   let lines = glimpsed;
   let list = listAmong(lines);
-  for (const look of SECOND_LOOKS) {
+  for (const look of EXTRA_PASSES) {
     if (isPlainlyRead(list, page.picture)) break;
     lines = mergeLines(lines, await look(page, list, lines));
     list = listAmong(lines) ?? list;

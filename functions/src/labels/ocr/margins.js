@@ -4,9 +4,9 @@ import { median } from '../../ocr/statistics.js';
 import { isInPhoto, surfaceAlong } from './paper.js';
 
 export const [START, END] = [-1, 1];
-export const SHORTEST_NAME = 4;
+export const MIN_NAME_LENGTH = 4;
 export const CLEAR_OF_THE_INK = 1.2;
-const NEXT_NAME = { from: CLEAR_OF_THE_INK, to: SHORTEST_NAME + 2 };
+const NEXT_NAME = { from: CLEAR_OF_THE_INK, to: MIN_NAME_LENGTH + 2 };
 const LETTERS_TO_SHOW_A_CURVE = 6;
 const MAX_SQUEEZE = 0.6;
 const MIN_SHARE_OF_SIGNS = 0.24;
@@ -20,7 +20,7 @@ const xAt = ({ glyphs }, side) => glyphs.at(side === END ? -1 : 0).x;
 const lineAt = ({ lines }, side) => lines.at(side === END ? -1 : 0);
 const beyond = ({ letter }, row, side, letters) => xAt(row, side) + side * letters * letter;
 
-function endsInAStump({ text }, side) {
+function endsInFragment({ text }, side) {
   const word = wordsIn(text).at(side === END ? -1 : 0);
   if (side === END && /\(\d\d?$/.test(text)) return true;
   return Boolean(word?.mayBeCut) && (side === END ? word.end === text.length : word.start === 0);
@@ -43,7 +43,7 @@ function croppedRows(list, side) {
     !isInPhoto(list, lineAt(row, side), beyond(list, row, side, letters));
   // Past the edge, the photo's last pixels are repeated.
   const isBroken = (row) =>
-    endsInAStump(row, side) || surfaceBeyond(list, row, side, { from: 3, to: 4 }) === 'marks';
+    endsInFragment(row, side) || surfaceBeyond(list, row, side, { from: 3, to: 4 }) === 'marks';
   const [first] = list.rows;
   const startsUnderTheHeading = (row) =>
     side === START &&
@@ -77,10 +77,10 @@ function isSqueezed(row, side) {
  */
 function hiddenRows(list, side) {
   const { rows } = list;
-  const full = rows.filter((row) => roomAt(list, row, side) <= SHORTEST_NAME);
+  const full = rows.filter((row) => roomAt(list, row, side) <= MIN_NAME_LENGTH);
   const isHyphenated = (row) => /-$/.test(rows[rows.indexOf(row) - Number(side === START)]?.text);
   const signs = full.filter(
-    (row) => isSqueezed(row, side) || (endsInAStump(row, side) && !isHyphenated(row)),
+    (row) => isSqueezed(row, side) || (endsInFragment(row, side) && !isHyphenated(row)),
   );
   const isCovered = (row) => surfaceBeyond(list, row, side, NEXT_NAME) !== 'paper';
   if (signs.length <= MIN_SHARE_OF_SIGNS * full.length) return [];
@@ -118,7 +118,7 @@ export function surfaceBeside(list, row, side) {
 /** Past the margin anything may lie, but a list of a row or two shows no margin. */
 export function isCutOff(list, row, side) {
   const surface = surfaceBeside(list, row, side);
-  if (surface === 'edge' || roomAt(list, row, side) > SHORTEST_NAME) return surface !== 'paper';
+  if (surface === 'edge' || roomAt(list, row, side) > MIN_NAME_LENGTH) return surface !== 'paper';
   if (surface !== 'cover' || side === START || list.rows.length >= ROWS_TO_SHOW_A_MARGIN)
     return false;
   return !list.nextRow || Math.abs(xAt(list.nextRow, END) - xAt(row, END)) > list.letter;
@@ -131,7 +131,7 @@ export function isCutOff(list, row, side) {
 export function surfaceUnder(list, row, down = 1) {
   const drop = down * NEAR_SIDE_OF_A_ROW * list.pitch;
   if (!isInPhoto(list, lineAt(row, START), xAt(row, START), drop)) return 'edge';
-  const surface = surfaceBeyond(list, row, START, { from: 0, to: -2 * SHORTEST_NAME, drop });
+  const surface = surfaceBeyond(list, row, START, { from: 0, to: -2 * MIN_NAME_LENGTH, drop });
   const runsPast = () => surfaceBeyond(list, row, START, { from: 1.5, to: 2.5, drop }) !== 'paper';
   return surface === 'cover' && runsPast() ? 'artwork' : surface;
 }

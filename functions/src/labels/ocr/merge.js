@@ -5,7 +5,7 @@ import { confidenceOf } from './spell.js';
 
 export const legibilityOfLines = (lines) => sum(lines, ({ text }) => legibilityOf(text));
 
-const meritOf = (lines) => legibilityOfLines(lines) + evidenceIn(lines) / 3;
+const scoreOf = (lines) => legibilityOfLines(lines) + evidenceIn(lines) / 3;
 
 function sliceOf(line, from, to) {
   const [text, glyphs] = [line.text, line.glyphs].map((part) => part.slice(from, to));
@@ -36,7 +36,7 @@ function splice(ours, theirs) {
     const [a, b] = [ours, theirs].map((line, which) =>
       sliceOf(line, cut[which], cuts[at + 1]?.[which]),
     );
-    return meritOf([a]) >= meritOf([b]) ? a : b;
+    return scoreOf([a]) >= scoreOf([b]) ? a : b;
   });
   const reading = {
     text: slices.map(({ text }) => text).join(''),
@@ -60,6 +60,6 @@ export function mergeLines(lines, others) {
   }
   return places.flatMap(({ ours, theirs }) => {
     if (ours.length === 1 && ours[0].path === theirs[0]?.path) return splice(ours[0], theirs[0]);
-    return ours.length > 0 && meritOf(ours) >= meritOf(theirs) ? ours : theirs;
+    return ours.length > 0 && scoreOf(ours) >= scoreOf(theirs) ? ours : theirs;
   });
 }

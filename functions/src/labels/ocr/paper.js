@@ -12,7 +12,7 @@ const MAX_TEXTURE = 0.4;
 const MAX_TINT = 0.24;
 const MAX_TINT_WHEN_STRICT = 0.12;
 const MAX_SHINE = 0.05;
-const BURNT_OUT = 248;
+const OVEREXPOSED = 248;
 
 const brightnessOf = ([red, green, blue]) => 0.3 * red + 0.6 * green + 0.1 * blue;
 const averageOf = (pixels) => [0, 1, 2].map((colour) => mean(pixels, (pixel) => pixel[colour]));
@@ -53,7 +53,7 @@ function surfaceOf(pixels, prints, maxTint) {
   const smooth = prints.filter(({ contrast }) => texture < MAX_TEXTURE * contrast);
   function isPaper({ paper, contrast }) {
     const tint = Math.max(...colour.map((level, at) => Math.abs(level - paper[at])));
-    return tint < (Math.min(...colour) > BURNT_OUT ? MAX_SHINE : maxTint) * contrast;
+    return tint < (Math.min(...colour) > OVEREXPOSED ? MAX_SHINE : maxTint) * contrast;
   }
   if (smooth.length === 0) return 'marks';
   return smooth.some(isPaper) ? 'paper' : 'cover';

@@ -17,7 +17,7 @@ const COST = {
 const MAX_BEHIND = 14;
 const MAX_DRAFTS = 60;
 
-const STRANGE_WORD = { next: new Map(), word: true };
+const UNKNOWN_WORD = { next: new Map(), word: true };
 
 /** Where in the vocabulary a character leads a draft, as pairs of a node and its cost. */
 function movesFrom({ node, text }, character) {
@@ -31,11 +31,11 @@ function movesFrom({ node, text }, character) {
 
   const opening = node === root ? COST.word : COST.word + COST.lostSpace;
   return [
-    node === STRANGE_WORD
+    node === UNKNOWN_WORD
       ? [node, COST.strangeLetter]
       : [node !== root && node.next.get(character), COST.knownLetter],
     [mayEnd && root.next.get(character), opening + COST.knownLetter],
-    [mayEnd && STRANGE_WORD, opening + COST.strangeLetter],
+    [mayEnd && UNKNOWN_WORD, opening + COST.strangeLetter],
   ].filter(([next]) => next);
 }
 
@@ -67,7 +67,7 @@ function advance(drafts, guesses, step) {
     .sort((a, b) => a.cost - b.cost);
   return next.filter(
     ({ cost, node }, rank) =>
-      node === STRANGE_WORD || (rank < MAX_DRAFTS && cost < next[0].cost + MAX_BEHIND),
+      node === UNKNOWN_WORD || (rank < MAX_DRAFTS && cost < next[0].cost + MAX_BEHIND),
   );
 }
 

@@ -3,14 +3,14 @@ import { angleOf, lengthOf, rotated } from '../../ocr/ribbons.js';
 import { mean, median, sum } from '../../ocr/statistics.js';
 
 // A shorter line's angle says more about the shape of its letters than about its row.
-const MIN_SLENDERNESS = 3.5;
+const MIN_ASPECT_RATIO = 3.5;
 // How far a line's slope tells of its neighbours', in heights of the print.
 const REACH = { across: 3, down: 6 };
 
-const isLong = (ribbon) => lengthOf(ribbon) >= MIN_SLENDERNESS * ribbon.height;
+const isLong = (ribbon) => lengthOf(ribbon) >= MIN_ASPECT_RATIO * ribbon.height;
 
 /** The print's usual `angle` and `height`, and `slopeAt` a point once that angle is undone. */
-function lieOf(ribbons) {
+function orientationOf(ribbons) {
   const long = ribbons.filter(isLong);
   const angle = median(long.map(angleOf)) ?? 0;
   const height = median(ribbons.map((ribbon) => ribbon.height));
@@ -43,7 +43,7 @@ function lieOf(ribbons) {
 
 /** The ribbons, with each short one turned to run the way that the print around it does. */
 export function alignedWithRows(ribbons) {
-  const { angle, slopeAt } = lieOf(ribbons);
+  const { angle, slopeAt } = orientationOf(ribbons);
   return ribbons.map((ribbon) => {
     if (isLong(ribbon)) return ribbon;
     const level = rotated(ribbon.path, -angle);
@@ -72,7 +72,7 @@ function pointAlong(path, share) {
  * that bends. Rows are followed to the start of the line `anchor`. `toPicture` undoes the levelling.
  */
 export function flatten(lines, anchor) {
-  const { angle, height, slopeAt } = lieOf(lines);
+  const { angle, height, slopeAt } = orientationOf(lines);
   const [{ x: margin }] = rotated(anchor.path, -angle);
 
   function levelOf({ x, y }) {

@@ -1,11 +1,11 @@
 import { readPanel, weightIn } from '@demilune/core/panels';
 import { openPage, overview } from '../../ocr/page.js';
 import { inPhoto } from '../../ocr/pictures.js';
-import { FURTHER_LOOKS } from './looks.js';
+import { EXTRA_PASSES } from './passes.js';
 import { spell } from './spell.js';
 import { transcriptOf, withTerms } from './table.js';
 
-const USUAL_TIME_MS = 16_000;
+const DEFAULT_TIME_LIMIT_MS = 16_000;
 const MAX_LINES = 250;
 
 const namesRows = (lines) => lines.flatMap((line) => withTerms(line).labels).length > 1;
@@ -15,14 +15,14 @@ const namesRows = (lines) => lines.flatMap((line) => withTerms(line).labels).len
  * `outlines` of the column that was read and the panel's `corners`, from 0 to 1 across and down the
  * photo. At `deadline` (epoch ms) it answers with its best so far.
  */
-export async function readPanelPhoto(jpeg, { deadline = Date.now() + USUAL_TIME_MS } = {}) {
-  const opened = await openPage(jpeg, { deadline, mostLines: MAX_LINES, spell, withChinese: true });
+export async function readPanelPhoto(jpeg, { deadline = Date.now() + DEFAULT_TIME_LIMIT_MS } = {}) {
+  const opened = await openPage(jpeg, { deadline, maxLines: MAX_LINES, spell, withChinese: true });
   const { page, lines: glimpsed } = await overview(opened, { isFound: namesRows });
 
   let lines = glimpsed.map(withTerms);
   let transcripts = [transcriptOf(lines)].filter(Boolean);
   let panel;
-  for (const look of FURTHER_LOOKS) {
+  for (const look of EXTRA_PASSES) {
     lines = await look(page, lines);
     transcripts = [...transcripts, transcriptOf(lines)].filter(Boolean);
     panel = readPanel(transcripts, { fromOcr: true });

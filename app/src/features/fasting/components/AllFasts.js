@@ -17,7 +17,7 @@ import { FastRow } from './FastRow';
 
 const PAGE_SIZE = 60;
 
-const underMonths = (fasts) =>
+const withMonthHeadings = (fasts) =>
   fasts.flatMap((fast, index) => {
     const month = monthOf(fast.date);
     const row = { key: fast.id, fast };
@@ -31,7 +31,7 @@ export function AllFasts() {
   const styles = useStyles();
   const countsHours = useCountsHours();
   const { fasts, read, showMore } = usePastFasts(PAGE_SIZE);
-  const rows = useMemo(() => underMonths(fasts), [fasts]);
+  const rows = useMemo(() => withMonthHeadings(fasts), [fasts]);
   return (
     <FlashList
       data={rows}

@@ -25,7 +25,7 @@ export function DayChoices({ day, onChoose }) {
   const { t } = useTranslation('fasting');
   const today = useToday(({ date }) => date);
 
-  function switchOver(index) {
+  function toggle(index) {
     onChoose?.();
     // How late "late" is depends on the time of her tap.
     return switchDayChoice(day.date, dayChoices(day, todayInput().now)[index]);
@@ -49,7 +49,7 @@ export function DayChoices({ day, onChoose }) {
           title={t(`day.${name}.label`)}
           detail={t(`day.${name}.detail`)}
           value={isOn}
-          onChange={() => switchOver(index)}
+          onChange={() => toggle(index)}
           {...LOOKS[name]}
         />
       ))}

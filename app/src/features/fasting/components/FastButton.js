@@ -7,11 +7,11 @@ import { beginFast, finishFast } from '../actions';
 import { openForgottenFast } from '../timeSheets';
 
 // Later in the night than this, a fresh fast would run far into her next window.
-const START_IS_DUE_FOR = 6 * HOUR;
+const START_DUE_MS = 6 * HOUR;
 
 function isDue({ state, startedAt, eatsAt, window }, now) {
   if (state !== 'window_closed') return ['goal_reached', 'closing_soon'].includes(state);
-  return Boolean(eatsAt && window) && now - startedAt < START_IS_DUE_FOR;
+  return Boolean(eatsAt && window) && now - startedAt < START_DUE_MS;
 }
 
 /** Start or End, whichever applies. On a plan with no hours to count it draws nothing. */

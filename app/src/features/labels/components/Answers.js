@@ -21,15 +21,15 @@ export function Answers({ question, text, small, onAnswer, onAddPhoto, onEdit })
   );
   const edit = onEdit && { label: t('result.correct'), onPress: onEdit };
   const addPhoto = onAddPhoto && { label: t('questions.addPhoto'), onPress: onAddPhoto };
-  const ways = ABOUT_MISSING_PRINT.includes(kind) ? [addPhoto ?? edit, yes] : [yes, no ?? edit];
+  const actions = ABOUT_MISSING_PRINT.includes(kind) ? [addPhoto ?? edit, yes] : [yes, no ?? edit];
   return (
     <Stack gap="sm">
-      {ways.filter(Boolean).map((way, rank) => (
+      {actions.filter(Boolean).map((action, rank) => (
         <Button
-          key={way.label}
+          key={action.label}
           small={small}
           kind={rank === 0 && !small ? 'primary' : 'secondary'}
-          {...way}
+          {...action}
         />
       ))}
     </Stack>

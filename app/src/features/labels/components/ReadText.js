@@ -4,7 +4,7 @@ import { useTheme, withAlpha } from '@/shared/theme';
 import { RISK_COLORS } from '../looks';
 import { highlight } from '../scans';
 
-const AIRY = { lineHeight: 26 };
+const LOOSE_LINES = { lineHeight: 26 };
 const UNKNOWN = { textDecorationLine: 'underline', textDecorationStyle: 'dotted' };
 
 /** The list as it was read, with each finding marked in the colour of its risk. */
@@ -14,11 +14,11 @@ export function ReadText({ text, judged }) {
   const flowing = /[,…]\s*\n|\n…/.test(text) ? text.replaceAll('\n', ' ') : text;
   return (
     <Card>
-      <Text selectable color="secondary" style={AIRY}>
+      <Text selectable color="secondary" style={LOOSE_LINES}>
         {highlight(flowing, judged).map((run, place) => {
           if (run.risk === 'unknown')
             return (
-              <Text key={place} color="secondary" style={[AIRY, UNKNOWN]}>
+              <Text key={place} color="secondary" style={[LOOSE_LINES, UNKNOWN]}>
                 {run.text}
               </Text>
             );
@@ -26,7 +26,7 @@ export function ReadText({ text, judged }) {
           if (!color) return run.text;
           const mark = { backgroundColor: withAlpha(colors[color]), borderRadius: 6 };
           return (
-            <Text key={place} variant="strong" color={color} style={[AIRY, mark]}>
+            <Text key={place} variant="strong" color={color} style={[LOOSE_LINES, mark]}>
               {`\u202F${run.text}\u202F`}
             </Text>
           );

@@ -16,8 +16,8 @@ import { radius, space } from '@/shared/theme';
 const KINDS = ['primary', 'secondary', 'quiet'];
 
 /**
- * Says why a photo gave no verdict, and offers the ways on, the likeliest to work first.
- * An answer that comes while she looks at this is offered in their place.
+ * Says why a photo gave no verdict, and offers what to do next, the likeliest to work first. An
+ * answer that comes while she looks at this is offered instead.
  */
 export function ReadingFailed({ request, onRetry, onShowResult, onRetake, onType }) {
   const { photo, problem, status } = request;
@@ -27,7 +27,7 @@ export function ReadingFailed({ request, onRetry, onShowResult, onRetake, onType
   const retake = { icon: Camera, label: t('retake'), onPress: onRetake };
   const type = { icon: Keyboard, label: t('type'), onPress: onType };
 
-  function waysOn() {
+  function nextActions() {
     if (status === 'answered') return [{ label: t('failed.showResult'), onPress: onShowResult }];
     if (isProblem(problem, 'noList', 'unreadable', 'notAnImage', 'tooLarge', 'photoMissing'))
       return [retake, type];
@@ -38,8 +38,8 @@ export function ReadingFailed({ request, onRetry, onShowResult, onRetake, onType
     <Screen
       title={t('title')}
       contentStyle={styles.content}
-      footer={waysOn().map((way, rank) => (
-        <Button key={way.label} kind={KINDS[rank]} small={KINDS[rank] === 'quiet'} {...way} />
+      footer={nextActions().map((action, rank) => (
+        <Button key={action.label} kind={KINDS[rank]} small={KINDS[rank] === 'quiet'} {...action} />
       ))}
     >
       <Photo whole photo={photo} label={t('labelPhoto')} style={styles.photo} />

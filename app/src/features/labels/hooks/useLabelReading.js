@@ -36,7 +36,7 @@ export function useLabelReading({ addTo, fromResult, requestId }) {
 
   async function save(answered) {
     const photo = answered.ownsPhoto ? photoOf(answered.photo) : undefined;
-    // Let go of first, so that leaving during the save cannot take the scan's photo away.
+    // Cleared first, so that unmounting during the save cannot discard the scan's photo.
     unsaved.hold(undefined);
     const stored = addTo
       ? addReading(addTo, answered.answer, photo)

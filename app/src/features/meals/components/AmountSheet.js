@@ -1,5 +1,5 @@
 import { RANGES, readNumber } from '@demilune/core/input';
-import { amountForm, loggableGrams, scaleItem, vouchedFor } from '@demilune/core/meals';
+import { amountForm, asConfirmed, loggableGrams, scaleItem } from '@demilune/core/meals';
 import { isEstimate, portionInWords, portionsOf, steppedGrams } from '@demilune/core/meals/entry';
 import { useStore } from '@tanstack/react-form';
 import Minus from 'lucide-react-native/icons/minus';
@@ -33,7 +33,10 @@ export function AmountSheet({ item, onSave, close }) {
     schema: amountForm,
     values: { grams: String(item.grams) },
     onSave({ grams }) {
-      onSave({ ...vouchedFor(scaleItem(item, loggableGrams(grams))), ...(portion && { portion }) });
+      onSave({
+        ...asConfirmed(scaleItem(item, loggableGrams(grams))),
+        ...(portion && { portion }),
+      });
       close();
     },
   });

@@ -1,4 +1,4 @@
-import { isBegun } from '@demilune/core/meals';
+import { hasContent } from '@demilune/core/meals';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Zap from 'lucide-react-native/icons/zap';
@@ -52,7 +52,7 @@ function TodaysProtein() {
 function FinishMealButton() {
   const { t } = useTranslation('meals');
   const navigation = useNavigation();
-  if (!isBegun(accountValue('mealDraft').use())) return null;
+  if (!hasContent(accountValue('mealDraft').use())) return null;
   return (
     <Button
       small

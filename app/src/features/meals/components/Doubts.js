@@ -11,6 +11,6 @@ const labelOf = (doubt) => t(`meals:doubts.${doubt}`);
 
 export const spokenDoubts = (item) => doubtsOf(item).map(labelOf);
 
-/** A badge for each thing about an item that was not hers to say. */
+/** A badge for each thing about an item that was guessed. */
 export const Doubts = ({ item }) =>
   doubtsOf(item).map((doubt) => <Badge key={doubt} label={labelOf(doubt)} color={COLORS[doubt]} />);

@@ -6,7 +6,7 @@ import { Notice, NoticeButton } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Stack';
 import { formatDay } from '@/shared/copy';
 import { useToday } from '@/storage';
-import { unfinishedBesides } from '../keptDraft';
+import { unfinishedBesides } from '../storedDraft';
 import { namesOf } from '../wording';
 
 /** Offers a meal that she left unfinished, to go on with as it was or in place of the new `draft`. */

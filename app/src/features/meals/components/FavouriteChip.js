@@ -1,4 +1,4 @@
-import { editedFields, mealKey, vouchedFor } from '@demilune/core/meals';
+import { asConfirmed, editedFields, mealKey } from '@demilune/core/meals';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/components/Chip';
@@ -14,7 +14,7 @@ export function FavouriteChip({ draft }) {
   const toggle = () =>
     favourite
       ? log.remove('favouriteMeals', favourite)
-      : log.add('favouriteMeals', { items: items.map(vouchedFor) });
+      : log.add('favouriteMeals', { items: items.map(asConfirmed) });
   return (
     <Chip
       icon={Heart}

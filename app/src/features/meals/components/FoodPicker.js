@@ -44,7 +44,7 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
   const [tab, setTab] = useState(TABS[0]);
   const [hasTyped, setHasTyped] = useState(false);
   const choices = useFoodChoices({ text, tab, mealType });
-  const { rows, meal, problem, isSearch, isLooking } = choices;
+  const { rows, meal, problem, isSearch, isSearching } = choices;
   const isUnknown = isSearch && rows.length === 0 && !meal && !problem;
   const hasAnswer = useTextAnswers(text.trim()).length > 0;
   const isInDoubt = meal && (meal.unread.length > 0 || meal.items.some(isDoubtful));
@@ -99,7 +99,7 @@ export function FoodPicker({ text, onType, mealType, onPick, children }) {
         <Stack gap="md" style={styles.afterResults}>
           {(isUnknown || (!meal && choices.wantsLookUp)) && <AskAiButton text={text.trim()} />}
           {otherWays}
-          {isLooking && (
+          {isSearching && (
             <Text variant="small" color="secondary" align="center">
               {t('picker.looking')}
             </Text>

@@ -36,7 +36,7 @@ export function MealShortcuts({ close }) {
   const [id] = useState(newId);
   const meals = status === 'ready' ? mealsToRepeat(recents, favourites) : [];
 
-  const thenOpen = (open) => () => {
+  const closeAndNavigate = (open) => () => {
     close();
     open();
   };
@@ -49,7 +49,10 @@ export function MealShortcuts({ close }) {
   return (
     <Stack gap="gap">
       <Row style={[frame.box, styles.field]}>
-        <Touchable onPress={thenOpen(() => navigation.navigate('NewMeal'))} style={styles.search}>
+        <Touchable
+          onPress={closeAndNavigate(() => navigation.navigate('NewMeal'))}
+          style={styles.search}
+        >
           <Search size={19} color={colors.secondary} />
           <Text color="secondary" maxFontSizeMultiplier={1.5} style={styles.prompt}>
             {t('shortcuts.search')}
@@ -60,11 +63,13 @@ export function MealShortcuts({ close }) {
           icon={ScanBarcode}
           color="accent"
           label={t('shortcuts.scan')}
-          onPress={thenOpen(() => navigation.navigate('Pack'))}
+          onPress={closeAndNavigate(() => navigation.navigate('Pack'))}
         />
       </Row>
       <ChipStrip>
-        {showsKcal && <Chip icon={Zap} label={t('quick.chip')} onPress={thenOpen(logQuickKcal)} />}
+        {showsKcal && (
+          <Chip icon={Zap} label={t('quick.chip')} onPress={closeAndNavigate(logQuickKcal)} />
+        )}
         {meals.slice(0, MAX_CHIPS).map((items) => (
           <Chip
             key={mealKey(items)}

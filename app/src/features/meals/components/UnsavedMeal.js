@@ -5,16 +5,16 @@ import { releasePhoto } from '@/features/ai';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Screen } from '@/shared/components/Screen';
-import { forgetDraft } from '../keptDraft';
+import { removeDraft } from '../storedDraft';
 import { namesOf } from '../wording';
 
-/** Stands in the way of a new meal until she has finished or discarded the `draft` that she left. */
+/** Blocks a new meal until she has finished or discarded the `draft` that she left. */
 export function UnsavedMeal({ draft, onDiscarded }) {
   const { t } = useTranslation('meals');
   const navigation = useNavigation();
 
   function discard() {
-    forgetDraft(draft);
+    removeDraft(draft);
     releasePhoto(draft);
     onDiscarded();
   }

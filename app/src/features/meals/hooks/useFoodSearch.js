@@ -6,13 +6,13 @@ import { useOnlineFoods } from './useOnlineFoods';
 
 /** `lookUp` of her text, at once from the phone and then with the server's foods; null with no text. */
 export function useFoodSearch(text, { ownFoods, usuals }) {
-  const { foods: onlineFoods, isLooking, lookFor } = useOnlineFoods();
+  const { foods: onlineFoods, isSearching, searchOnline } = useOnlineFoods();
   const found = useMemo(
     () => (text.trim() ? lookUp(text, { ownFoods, onlineFoods, usuals }) : null),
     [text, ownFoods, onlineFoods, usuals],
   );
   const wanted = found?.wantsLookUp ? text.trim() : '';
-  useEffect(() => lookFor(wanted), [lookFor, wanted]);
+  useEffect(() => searchOnline(wanted), [searchOnline, wanted]);
 
   // The table loads while the keyboard rises, so that her first letter does not wait for it.
   useEffect(() => {
@@ -20,5 +20,5 @@ export function useFoodSearch(text, { ownFoods, usuals }) {
     return () => cancel();
   }, [ownFoods]);
 
-  return found && { ...found, isLooking };
+  return found && { ...found, isSearching };
 }

@@ -6,7 +6,7 @@ import { closeAiRequest, releasePhoto } from '@/features/ai';
 import { newId } from '@/services/ids';
 import { showToast } from '@/shared/overlays';
 import { log } from '@/storage';
-import { keepDraft } from '../keptDraft';
+import { storeDraft } from '../storedDraft';
 import { readMealPhoto, useMealReadings } from '../readMealPhoto';
 
 /** The ways from the camera to the review of `draft`, which is of the saved `meal` if one is given. */
@@ -21,7 +21,7 @@ export function useMealCamera(draft, meal) {
   }
 
   function reviewWithPhoto(next) {
-    keepDraft(withNoteAsText(next));
+    storeDraft(withNoteAsText(next));
     releasePhoto(draft);
     review(next, { fromPhoto: true });
   }
@@ -40,11 +40,11 @@ export function useMealCamera(draft, meal) {
   async function read(photo) {
     setTaken(photo);
     // Kept already, in case the phone closes the app while she waits.
-    keepDraft(withNoteAsText(withPhoto(draft, photo)));
+    storeDraft(withNoteAsText(withPhoto(draft, photo)));
     const result = await readMealPhoto(withPhoto(draft, photo));
     const pictured = withPhoto(draft, result.photo);
     if (result.outcome === 'cancelled') {
-      keepDraft(draft);
+      storeDraft(draft);
       releasePhoto(result.photo);
       setTaken(null);
     } else if (result.outcome === 'answered') {

@@ -11,17 +11,17 @@ const MAX_FOODS_KEPT = 60;
 
 /**
  * Foods from the server's larger table, and a function that asks about a text once she pauses.
- * `isLooking` is true until the answer comes. A failure leaves the phone's own answer standing.
+ * `isSearching` is true until the answer comes. A failure leaves the phone's own answer standing.
  */
 export function useOnlineFoods() {
   const isOnline = useOnline();
   const [foods, setFoods] = useState([]);
   const [text, setText] = useState('');
   const [answered, setAnswered] = useState('');
-  const isLooking = isOnline && text.length >= MIN_TEXT_LENGTH && text !== answered;
+  const isSearching = isOnline && text.length >= MIN_TEXT_LENGTH && text !== answered;
 
   useEffect(() => {
-    if (!isLooking) return undefined;
+    if (!isSearching) return undefined;
     let isWanted = true;
     async function ask() {
       try {
@@ -43,7 +43,7 @@ export function useOnlineFoods() {
       isWanted = false;
       clearTimeout(timer);
     };
-  }, [isLooking, text]);
+  }, [isSearching, text]);
 
-  return { foods, isLooking, lookFor: setText };
+  return { foods, isSearching, searchOnline: setText };
 }

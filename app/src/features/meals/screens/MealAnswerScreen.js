@@ -6,7 +6,7 @@ import { aiRequestById, markPhotoOwned } from '@/features/ai';
 import { Loaded } from '@/shared/components/Loaded';
 import { Screen } from '@/shared/components/Screen';
 import { useRecords } from '@/storage';
-import { keepDraft, unfinishedWithId } from '../keptDraft';
+import { storeDraft, unfinishedWithId } from '../storedDraft';
 
 // She may have moved the meal to another day since she asked.
 const DAYS_AROUND = 7;
@@ -34,7 +34,7 @@ export function MealAnswerScreen({ navigation, route }) {
       draft = withPhoto(draft, photo);
       markPhotoOwned(photo);
     }
-    keepDraft(draft);
+    storeDraft(draft);
     return navigation.replace('NewMeal', { draft, fromPhoto: true });
   });
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { isBegun } from '@demilune/core/meals';
+import { hasContent } from '@demilune/core/meals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAiProvider } from '@/features/ai';
@@ -7,7 +7,7 @@ import { useAllowance } from '@/features/membership';
 import { NoteField } from '../components/NoteField';
 import { UnsavedMeal } from '../components/UnsavedMeal';
 import { useMealCamera } from '../hooks/useMealCamera';
-import { draftToWorkOn, freshDraft } from '../keptDraft';
+import { draftToWorkOn, freshDraft } from '../storedDraft';
 
 /**
  * Photographs a new meal, or the `draft` that a review sent here, with its `meal` if that is saved.
@@ -22,7 +22,7 @@ export function MealCameraScreen({ route: { params = {} } }) {
   const hasFoods = Boolean(params.meal) || draft.items.length > 0;
   const attachOnly = hasFoods || hasNoModel || (Boolean(params.draft) && left === 0);
 
-  if (!params.draft && isBegun(draft))
+  if (!params.draft && hasContent(draft))
     return <UnsavedMeal draft={draft} onDiscarded={() => setDraft(freshDraft())} />;
   if (isReading)
     return (

@@ -1,4 +1,4 @@
-import { isBegun, mealOf } from '@demilune/core/meals';
+import { hasContent, mealOf } from '@demilune/core/meals';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { DraftOffer } from '../components/DraftOffer';
 import { MealEditor } from '../components/MealEditor';
 import { UnreadPhoto } from '../components/UnreadPhoto';
 import { useDraft } from '../hooks/useDraft';
-import { draftToWorkOn, forgetDraft, freshDraft, keepDraft } from '../keptDraft';
+import { draftToWorkOn, freshDraft, removeDraft, storeDraft } from '../storedDraft';
 import { useMealReadings } from '../readMealPhoto';
 import { saveMeal } from '../saveMeal';
 
@@ -22,21 +22,21 @@ export function NewMealScreen({ navigation, route: { params = {} } }) {
 
 function NewMeal({ navigation, params }) {
   const { t } = useTranslation('meals');
-  const [draft, change] = useDraft(() => params.draft ?? draftToWorkOn(params), keepDraft);
-  const [resumedId] = useState(!params.fromPhoto && isBegun(draft) && draft.id);
+  const [draft, change] = useDraft(() => params.draft ?? draftToWorkOn(params), storeDraft);
+  const [resumedId] = useState(!params.fromPhoto && hasContent(draft) && draft.id);
   const { declineAnswers } = useMealReadings(draft);
   const isUnread = draft.items.length === 0 && draft.source !== 'photo';
 
   async function save() {
     await saveMeal(mealOf(draft));
-    forgetDraft(draft);
+    removeDraft(draft);
     declineAnswers();
     if (navigation.isFocused()) navigation.goBack();
   }
 
   async function startAgain() {
     if (!(await confirmDiscard())) return;
-    forgetDraft(draft);
+    removeDraft(draft);
     change(() => freshDraft(params));
     declineAnswers();
     releasePhoto(draft);
@@ -60,7 +60,7 @@ function NewMeal({ navigation, params }) {
           />
         </Notice>
       )}
-      {!isBegun(draft) && <DraftOffer draft={draft} change={change} />}
+      {!hasContent(draft) && <DraftOffer draft={draft} change={change} />}
       {isUnread && <UnreadPhoto draft={draft} change={change} />}
     </MealEditor>
   );

@@ -22,8 +22,8 @@ import { useMembership } from '../hooks/useAllowance';
 import { useIsPurchasePending } from '../hooks/useIsPurchasePending';
 import {
   reconcileWithStore,
-  retryUnconfirmedReceipts,
   restore,
+  retryUnconfirmedReceipts,
   unconfirmedReceipts,
 } from '../purchases';
 

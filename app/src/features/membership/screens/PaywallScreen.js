@@ -22,9 +22,9 @@ import { useOffers } from '../hooks/useOffers';
 import { resolvePaywall } from '../openPaywall';
 import {
   buy,
+  pendingSince,
   reconcileWithStore,
   retryUnconfirmedReceipts,
-  pendingSince,
   unconfirmedReceipts,
 } from '../purchases';
 import { currentAllowance } from '../status';

@@ -41,8 +41,8 @@ export function usePackForm({ panel, scan, barcode }) {
   function fill(read) {
     const isSameBasis = form.getFieldValue('per') === read.basis;
     for (const [name, value] of Object.entries(valuesOfPanel(read, options))) {
-      const keepsHerTyping = value === '' && isSameBasis && form.getFieldMeta(name)?.isDirty;
-      if (!keepsHerTyping) form.setFieldValue(name, value, { dontUpdateMeta: true });
+      const keepsTypedValues = value === '' && isSameBasis && form.getFieldMeta(name)?.isDirty;
+      if (!keepsTypedValues) form.setFieldValue(name, value, { dontUpdateMeta: true });
     }
   }
   return { form, problem, fill, saveFood };

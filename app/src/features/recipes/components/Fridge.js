@@ -25,7 +25,7 @@ import { ChipEntry } from './ChipEntry';
 import { FridgeRequests } from './FridgeRequests';
 import { LibraryMatches } from './LibraryMatches';
 
-function HerChips({ chips, exclusions, onChange }) {
+function ChosenChips({ chips, exclusions, onChange }) {
   const { t } = useTranslation('recipes');
   const { friendly } = useTheme().colors;
   const leftOut = chips.filter((chip) => namesExcludedFood(chip, exclusions));
@@ -93,7 +93,9 @@ export function Fridge() {
           onAdd={(text) => add(text).catch(showProblem)}
         />
       </Card>
-      {chips.length > 0 && <HerChips chips={chips} exclusions={exclusions} onChange={setChips} />}
+      {chips.length > 0 && (
+        <ChosenChips chips={chips} exclusions={exclusions} onChange={setChips} />
+      )}
       <FridgeRequests requests={requests} />
       {hasModel && online && (
         <>

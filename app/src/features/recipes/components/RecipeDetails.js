@@ -40,9 +40,9 @@ function Method({ steps }) {
 export function RecipeDetails({ recipe, children }) {
   const { t } = useTranslation('recipes');
   const styles = useStyles();
-  const suitsHer = useToday((today) => suitsDiet(recipe, today.profile.exclusions));
+  const fitsDiet = useToday((today) => suitsDiet(recipe, today.profile.exclusions));
   const diet = dietOf(recipe);
-  const isHers = recipe.origin !== 'library';
+  const isOwn = recipe.origin !== 'library';
   const byAi = recipe.origin === 'ai';
   // She reads it with her hands in the cooking.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -61,13 +61,13 @@ export function RecipeDetails({ recipe, children }) {
           {recipe.minutes && (
             <Badge color="water" label={t('duration.minutes', { minutes: recipe.minutes })} />
           )}
-          {isHers && <Badge label={t(`origins.${recipe.origin}`)} />}
-          {!isHers && diet && <Badge color="friendly" label={t(`recipe.${diet}`)} />}
+          {isOwn && <Badge label={t(`origins.${recipe.origin}`)} />}
+          {!isOwn && diet && <Badge color="friendly" label={t(`recipe.${diet}`)} />}
           {isHighProtein(recipe) && <Badge color="friendly" label={t('highProtein')} />}
           {recipe.overnight && <Badge label={t('recipe.overnight')} />}
         </Row>
       </Stack>
-      {!suitsHer && <Notice color="caution" text={t('recipe.notHerDiet')} />}
+      {!fitsDiet && <Notice color="caution" text={t('recipe.notHerDiet')} />}
       {children}
       <NutritionFacts recipe={recipe} />
       <Ingredients key={servingCountOf(recipe)} recipe={recipe} />

@@ -5,8 +5,8 @@ import { openSheet, showProblem, showToast } from '@/shared/overlays';
 import { LeaveSheet } from '../components/LeaveSheet';
 import {
   currentWorkout,
-  doneSoFar,
   discardWorkout,
+  doneSoFar,
   logWorkout,
   pauseWorkout,
   updateWorkout,

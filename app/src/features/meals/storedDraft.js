@@ -1,5 +1,5 @@
 import { DAY, instantOf } from '@demilune/core/dates';
-import { isBegun, isDraftFor, newDraft } from '@demilune/core/meals';
+import { hasContent, isDraftFor, newDraft } from '@demilune/core/meals';
 import { newId } from '@/services/ids';
 import { reportUnexpected } from '@/shared/overlays';
 import { accountValue } from '@/storage';
@@ -14,7 +14,7 @@ const withoutStaleKey = (draft) =>
 function draftsOtherThan({ id }) {
   const { earlier = [], ...latest } = kept.get() ?? { items: [] };
   return [latest, ...earlier]
-    .filter((draft) => draft.id !== id && isBegun(draft))
+    .filter((draft) => draft.id !== id && hasContent(draft))
     .map(withoutStaleKey);
 }
 
@@ -22,12 +22,12 @@ function draftsOtherThan({ id }) {
 const store = ([latest, ...earlier]) =>
   kept.set(latest ? { ...latest, earlier } : null).catch(reportUnexpected);
 
-export function keepDraft(draft) {
+export function storeDraft(draft) {
   const others = draftsOtherThan(draft);
-  return store(isBegun(draft) || others.length === 0 ? [draft, ...others] : others);
+  return store(hasContent(draft) || others.length === 0 ? [draft, ...others] : others);
 }
 
-export const forgetDraft = (draft) => store(draftsOtherThan(draft));
+export const removeDraft = (draft) => store(draftsOtherThan(draft));
 
 /** The latest meal, other than this draft, that she left unfinished. */
 export const unfinishedBesides = (draft) => draftsOtherThan(draft)[0];
@@ -42,7 +42,7 @@ export const freshDraft = ({ date, type } = {}) =>
 export const draftToWorkOn = (occasion = {}) =>
   draftsOtherThan({}).find((draft) => isDraftFor(draft, occasion)) ?? {
     ...freshDraft(occasion),
-    text: isBegun(kept.get()) ? '' : (kept.get()?.text ?? ''),
+    text: hasContent(kept.get()) ? '' : (kept.get()?.text ?? ''),
   };
 
 export const unfinishedWithId = (id) => draftsOtherThan({}).find((draft) => draft.id === id);

@@ -1,4 +1,4 @@
-// Each look at a panel loses different points and digits, so core weighs several together.
+// Each OCR pass over a panel loses different points and digits, so core weighs several together.
 import { covers } from '../../ocr/lines.js';
 import { find, isSure, MAX_MEGAPIXELS, read, worthReading } from '../../ocr/page.js';
 import { areaAround, wholeOf } from '../../ocr/pictures.js';
@@ -8,8 +8,8 @@ import { alignedWithRows } from './flatten.js';
 import { MAIN_ROWS, withTerms } from './table.js';
 
 const HEADING_LINES = 5;
-const LONGEST_CELL = 6;
-const LONGEST_NAME = 28;
+const MAX_CELL_LENGTH = 6;
+const MAX_NAME_LENGTH = 28;
 
 const namesAMainRow = ({ labels }) => labels.some(({ nutrient }) => MAIN_ROWS.includes(nutrient));
 
@@ -19,7 +19,7 @@ const isSettled = (line) =>
     ? isSure(line) &&
       line.amounts.length === 0 &&
       line.labels.at(-1).end >= line.text.trimEnd().length - 1
-    : line.amounts.length === 0 && line.text.length > LONGEST_NAME;
+    : line.amounts.length === 0 && line.text.length > MAX_NAME_LENGTH;
 
 /** The names of the rows, all that is to their right, and the headings above. */
 function areaOfPanel(picture, names) {
@@ -46,13 +46,13 @@ const findAgain = (lineHeight, view) => async (page, lines) => {
 /** Reads the lines that may hold a figure again, in another view. */
 const readAgain = (view) => async (page, lines) => {
   const mayHoldAFigure = (line) =>
-    line.amounts.length > 0 || (!isSure(line) && lengthOf(line) < LONGEST_CELL * line.height);
+    line.amounts.length > 0 || (!isSure(line) && lengthOf(line) < MAX_CELL_LENGTH * line.height);
   const again = await read(page, lines.filter(mayHoldAFigure), view);
   return [...lines.filter((line) => !mayHoldAFigure(line)), ...again.map(withTerms)];
 };
 
-/** Each takes the page and the lines of the look before, and gives lines of its own. */
-export const FURTHER_LOOKS = [
+/** Each takes the page and the lines of the pass before, and gives lines of its own. */
+export const EXTRA_PASSES = [
   findAgain(36, { room: 1.1, stretch: 1.5 }),
   readAgain({ room: 0.9, stretch: 1.1 }),
   findAgain(54, { room: 1.15, stretch: 2 }),

@@ -1,6 +1,6 @@
 import { DAY, stampOf } from '@demilune/core/dates';
 import { closeLog, openLog } from '@/storage';
-import { draftToWorkOn, freshDraft, keepDraft } from './keptDraft';
+import { draftToWorkOn, freshDraft, storeDraft } from './storedDraft';
 
 afterEach(closeLog);
 
@@ -11,6 +11,6 @@ test.each([
   await openLog(`member-${days}`);
   const eatenAt = stampOf(Date.now() - days * DAY);
   const draft = { ...freshDraft(), eatenAt, photoId: 'lunch', photoKey: 'lunch' };
-  await keepDraft(draft);
+  await storeDraft(draft);
   expect(draftToWorkOn()).toEqual({ ...draft, photoKey });
 });
