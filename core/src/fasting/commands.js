@@ -9,7 +9,7 @@ import { addDays, dateOf, dateOfStamp, DAY, instantOf, stampOf } from '../dates/
 import { Problem } from '../problems/index.js';
 import { partsOf } from '../records/index.js';
 import { lengthBetween, stateOf, timesOf, timesOverlap } from './fasts.js';
-import { easedGoalOf } from './goal.js';
+import { goalAt, withGoal } from './goal.js';
 import { countedFastsOf, openFastOf } from './mergeFasts.js';
 import { livedSchedule, scheduleOf } from './schedule.js';
 import { FAST_HOURS } from './windows.js';
@@ -45,9 +45,9 @@ const fieldsOf = ({ start, end, targetHours }) => ({
   state: stateOf({ start, end, targetHours }),
 });
 
-/** The same for an ended fast, which stores the goal that an eased day gave it. */
+/** The same for an ended fast, with the goal that it had by its end. */
 function endedFieldsOf(schedule, fast) {
-  const { targetHours } = easedGoalOf(schedule, fast);
+  const { targetHours } = goalAt(withGoal(schedule, fast), instantOf(fast.end));
   return fieldsOf({ ...fast, targetHours });
 }
 

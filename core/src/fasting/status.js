@@ -1,12 +1,14 @@
 import { addDays, atClock, dateOf, instantOf } from '../dates/index.js';
 import { forgottenAt } from './fasts.js';
+import { goalAt } from './goal.js';
 import { closingSoonAt, FAST_HOURS, windowsAround } from './windows.js';
 
-function statusOfFast(schedule, { fast, targetAt }, instant) {
+function statusOfFast(schedule, running, instant) {
+  const { targetAt } = goalAt(running, instant);
   const eatsFrom = Math.max(instant, targetAt);
   const window = schedule.on(dateOf(eatsFrom)).window && windowsAround(schedule, eatsFrom).ahead;
   return instant < targetAt
-    ? { state: 'fasting', startedAt: instantOf(fast.start), endsAt: targetAt, window }
+    ? { state: 'fasting', startedAt: instantOf(running.fast.start), endsAt: targetAt, window }
     : { state: 'goal_reached', startedAt: targetAt, endsAt: null, window };
 }
 
@@ -50,7 +52,7 @@ export function statusAt(schedule, running, instant) {
     fasting: {
       ...status,
       openFast: running?.fast ?? null,
-      targetHours: running?.targetHours ?? null,
+      targetHours: running && goalAt(running, instant).targetHours,
       canStart: !running && day.plan in FAST_HOURS,
       isForgotten: running !== null && instant >= forgottenAt(running.fast),
     },

@@ -23,11 +23,11 @@ function windowEvents(schedule, windows) {
 }
 
 /** An open fast silences the window's events until its goal, and marks those after it. */
-function withOpenFast({ targetAt, targetHours }, events) {
+function withOpenFast({ reachedAt, targetHours }, events) {
   const fromGoal = events
-    .filter(({ at }) => minuteOf(at) >= minuteOf(targetAt))
-    .map((event) => ({ ...event, at: Math.max(event.at, targetAt), fastIsOpen: true }));
-  return [{ kind: 'targetReached', at: targetAt, targetHours }, ...fromGoal];
+    .filter(({ at }) => minuteOf(at) >= minuteOf(reachedAt))
+    .map((event) => ({ ...event, at: Math.max(event.at, reachedAt), fastIsOpen: true }));
+  return [{ kind: 'targetReached', at: reachedAt, targetHours }, ...fromGoal];
 }
 
 function onePerMinute(events) {

@@ -36,7 +36,7 @@ function mealTimes({ date, window }, { input: { meals }, running }) {
     ? [window.opensAt + 2 * HOUR, window.closesAt + HOUR / 2]
     : MEAL_CLOCKS.map((clock) => atClock(date, clock));
   const isFastingAt = (at) =>
-    running && instantOf(running.fast.start) <= at && at < running.targetAt;
+    running && instantOf(running.fast.start) <= at && at < running.reachedAt;
   const stamps = meals.map(({ eatenAt }) => eatenAt);
   // A fast begun within the hour may follow a dinner that she has yet to log.
   return times.filter((at) => !isCovered(at, stamps) && !isFastingAt(at - HOUR));

@@ -125,7 +125,6 @@ export const fastingCopy = {
       period: 'Today is a normal day while you’re on your period.',
       beforePeriod: 'Today is a normal day, as your period is near.',
     },
-    easedFast: 'This fast meets an eased day, so it’s 14 hours.',
     lowDay: 'Today is a low day. If you need more, that’s fine.',
     makeNormal: 'Make today a normal day',
     madeNormal: 'You made today a normal day.',

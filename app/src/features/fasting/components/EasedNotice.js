@@ -3,15 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/shared/components/Notice';
 import { useToday } from '@/storage';
 
-function noticeKeyOf({ plan, dayOff, easedBy, fasting: { openFast, targetHours } }) {
-  if (dayOff || easedBy === 'choice') return null;
-  if (easedBy) return `${plan === '5:2' ? 'easedLowDay' : 'eased'}.${easedBy}`;
-  return targetHours < openFast?.targetHours ? 'easedFast' : null;
-}
-
-/** Says so when her cycle has changed today's plan, or another day has shortened her fast. */
+/** Says so when her cycle has changed today's plan. */
 export function EasedNotice() {
   const { t } = useTranslation('fasting');
-  const key = useToday(noticeKeyOf);
-  return key && <Notice icon={MoonStar} color="cycle" text={t(`notices.${key}`)} />;
+  const easedBy = useToday((today) => !today.dayOff && today.easedBy);
+  const easing = useToday(({ plan }) => (plan === '5:2' ? 'easedLowDay' : 'eased'));
+  if (!easedBy || easedBy === 'choice') return null;
+  return <Notice icon={MoonStar} color="cycle" text={t(`notices.${easing}.${easedBy}`)} />;
 }

@@ -23,9 +23,9 @@ async function dismissKnown() {
   known = [];
 }
 
-function start(props, staleAt) {
+function start(props, goalAt) {
   try {
-    known = [fastingActivity.start(props, FASTING_URL, staleAt)];
+    known = [fastingActivity.start(props, FASTING_URL, goalAt)];
   } catch (error) {
     const areActivitiesDisabled = error.code === 'ERR_LIVE_ACTIVITIES_NOT_SUPPORTED';
     if (!areActivitiesDisabled) throw error;
@@ -33,28 +33,35 @@ function start(props, staleAt) {
 }
 
 /** One that iOS ended may outlast her fast or her session, so it shows only a time of day. */
-function activityProps({ color, symbol, countdown }) {
-  const words = t('widgets:activity', { clock: clockOf(countdown.to), returnObjects: true });
+function activityProps({ color, symbol, countdown }, goalAt) {
+  const words = t('widgets:activity', { clock: clockOf(goalAt), returnObjects: true });
   return {
-    fasting: layoutProps({ color, symbol, ...words.fasting, countdown }),
+    fasting: layoutProps({
+      color,
+      symbol,
+      ...words.fasting,
+      countdown: { ...countdown, to: goalAt },
+    }),
     reached: layoutProps({ color, symbol: 'check', ...words.reached }),
   };
 }
 
-/** Keeps one Live Activity up while the widget's `face` is that of a fast, and none otherwise. */
-export async function showLiveActivity(face) {
+/** Keeps one Live Activity up while `timeline` begins with a fast, and none otherwise. */
+export async function showLiveActivity(timeline) {
   const running = fastingActivity.getInstances();
   if (running.length > 0) known = running;
+  const [{ face }] = timeline;
   if (face.state !== 'fasting') return dismissKnown();
 
-  // Going stale is the one change that an activity makes by itself, so that marks the goal.
-  const staleAt = new Date(face.countdown.to);
-  const props = activityProps(face);
+  // Going stale is the one change that an activity makes by itself, so it counts to the goal that
+  // the fast will end with, which an eased day may bring forward at midnight.
+  const goalAt = timeline.find((entry) => entry.face.state !== 'fasting').at;
+  const props = activityProps(face, goalAt);
   if (running.length > 0) {
-    await Promise.all(running.map((activity) => activity.update(props, staleAt)));
+    await Promise.all(running.map((activity) => activity.update(props, new Date(goalAt))));
   } else if (AppState.currentState === 'active') {
     // Only an app in front may start one.
     await dismissKnown();
-    start(props, staleAt);
+    start(props, new Date(goalAt));
   }
 }

@@ -18,5 +18,5 @@ function showTimeline(timeline) {
 export async function showSnapshot(snapshot) {
   const timeline = facesFrom(snapshot, Date.now());
   showTimeline(timeline);
-  await showLiveActivity(timeline[0].face);
+  await showLiveActivity(timeline);
 }
