@@ -1,7 +1,8 @@
 // The text of a generated table, which src/nutrition/table.js reads back.
 import { pinyin } from 'pinyin-pro';
 import { tenths } from '../../src/nutrition/items.js';
-import { CHAINS, CHATTER } from '../../src/nutrition/lexicon/chatter.js';
+import { CHAINS } from '../../src/nutrition/lexicon/chains.js';
+import { CHATTER } from '../../src/nutrition/lexicon/chatter.js';
 import { AISLES } from '../../src/nutrition/lexicon/dishes.js';
 import { DESCRIPTORS } from '../../src/nutrition/lexicon/foodWords.js';
 import { indexedName, indexOf } from '../../src/nutrition/names.js';

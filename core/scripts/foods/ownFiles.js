@@ -1,7 +1,7 @@
 // Reads the files in this folder that name foods: everydayFoods.csv, and the dishes of each region.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { CHAINS } from '../../src/nutrition/lexicon/chatter.js';
+import { CHAINS } from '../../src/nutrition/lexicon/chains.js';
 import { termsOf } from '../../src/nutrition/words.js';
 import { readCsv } from './csv.js';
 

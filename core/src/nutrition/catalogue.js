@@ -104,8 +104,10 @@ export const cataloguesWith = ({ ownFoods = [], onlineFoods = [] } = {}) => [
   ...(onlineFoods.length > 0 ? [onlineCatalogue(onlineFoods)] : []),
 ];
 
+export const nameCalled = (name) => table.phrase(termsOf(name).join('')).whole?.name();
+
 /** The table's everyday food that goes by exactly this name. */
-export const foodCalled = (name) => table.phrase(termsOf(name).join('')).whole?.name().food();
+export const foodCalled = (name) => nameCalled(name)?.food();
 
 /** What to call a food that was found by this name: Twix, not Kit Kat, but not slang or pinyin. */
 export function titleOf(name) {

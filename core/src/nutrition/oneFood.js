@@ -34,7 +34,7 @@ export function inHerForm(part) {
   const { food, amount, lead, after } = part;
   if (!food || food.own) return part;
   const dry =
-    amount?.unit === 'g' &&
+    /^(?:g|scoop)$/.test(amount?.unit) &&
     DRY_FORMS.find(({ made, grams }) => made.test(food.name) && amount.count <= grams);
   if (dry)
     return { ...part, food: foodCalled(dry.name), title: foodCalled(dry.name).name, isGuess: true };

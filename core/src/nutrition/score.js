@@ -1,7 +1,8 @@
 // How far a typed phrase is from a whole name of the table: 0 is exact, and 1 or more is a stretch.
 // Three things add to it: words of the name that she left unsaid, words of hers that the name
 // lacks, and words joined in another way than the name joins them.
-import { CHAINS, CHATTER } from './lexicon/chatter.js';
+import { CHAINS } from './lexicon/chains.js';
+import { CHATTER } from './lexicon/chatter.js';
 import { FILLED_DISHES } from './lexicon/dishes.js';
 import { DESCRIPTORS, LIGHTENED } from './lexicon/foodWords.js';
 import { isLink } from './names.js';

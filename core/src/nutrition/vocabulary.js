@@ -1,5 +1,6 @@
 // Brings her words to those of the catalogues: splits Chinese, settles spacing and mends spelling.
-import { CHAINS, CHATTER, NEGATIONS } from './lexicon/chatter.js';
+import { CHAINS } from './lexicon/chains.js';
+import { CHATTER, NEGATIONS } from './lexicon/chatter.js';
 import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from './lexicon/foodWords.js';
 import { AMOUNT_TERMS } from './lexicon/units.js';
 import { remembered } from './remembered.js';

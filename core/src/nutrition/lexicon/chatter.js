@@ -60,7 +60,7 @@ export const CHATTER = termSet(`
   delightful delectable tasty hearty refreshing satisfying comforting nutritious nourishing
   flavorful gorgeous glorious beautiful wonderful perfect perfectly rich fragrant aromatic velvety
   succulent luscious decadent zesty piping humble modest entirely heart soul bear moms wash round
-  rounded complete finishing bf bfs roomie bestie hubby bday sis bro hawker izakaya kopitiam shiok lah leh sia dabao tapao yaar oishii daebak fairlife masti servo convenience gao picky bottomless konbini dhaba
+  rounded complete finishing bf bfs roomie bestie hubby bday sis bro bhai didi papa mummy amma maa oppa unni auntie ahma hawker izakaya kopitiam shiok lah leh sia dabao tapao yaar oishii daebak fairlife masti servo convenience gao picky bottomless konbini dhaba
   tiffin swiggy zomato deliveroo doordash seamless bondi soho ns nfs type style percent source
   ready heat method purchased ki ka ke wala thoda tbh idk prob probs def bc cuz rn btw etc
   approximate estimated yummiest halloween christmas xmas easter diwali thanksgiving innocent erewhon traderjoe wholefood marksandspencer seveneleven
@@ -68,7 +68,12 @@ export const CHATTER = termSet(`
   costco heinz kelloggs quaker alpro campbells progresso kraft hellmanns jif skippy barilla tyson
   kirkland dannon danone oikos silk sabra pepperidge farm nabisco pillsbury mcvities arnotts
   warburtons hovis lurpak asda morrisons walmart target graze amul haldirams britannia nestle meiji
-  binggrae bibigo nongshim nissin lotte fairprice
+  binggrae bibigo nongshim nissin lotte fairprice richmond tilda katzs bakers schnitz
+  sulbing doutor komeda ccd mtr ctr faasos theobroma chaayos zus tealive saizeriya astons salady bhc
+  wagas manner louisa bakehouse morleys gindaco polar wawa wegmans zabars iceland
+  ginsters cathedral yeo rachels bonne maman sharwoods pataks dolmio napolina kallo nairns dorset
+  sanitarium bega sunrice helgas praise bulla gardenia marigold yeos pokka glico morinaga
+  ottogi pulmuone paldo orion aashirvaad saffola
 `);
 
 /** Chatter that leads up to a food, so that the word after it may be one. */
@@ -82,20 +87,6 @@ export const NEGATIONS = termSet(
   'no not less without skipped skipping hold minus except excluding didnt instead',
 );
 
-/** Restaurants, whose portions are larger than those at home and whose own dishes come first. */
-export const CHAINS = termSet(`
-  applebees arbys auntieanne baskinrobbin burgerking bww cpk carlsjr cheesecakefactory chickfila
-  chilis chipotle dairyqueen deltaco dennys dominos dunkin einsteinbro fiveguy ihop innout
-  jackinthebox jamba jerseymike jimmyjohn kfc krispykreme littlecaesar mcdonalds moes
-  noodlesandcompany olivegarden pandaexpress panera papajohn pfchang pizzahut polloloco popeyes
-  potbelly qdoba redlobster sbarro shakeshack smoothieking starbucks subway sweetgreen tacobell
-  tgifriday timhorton wafflehouse wendys whitecastle wingstop yardhouse chopt crumbl
-  costa gails greggs itsu joeandthejuice leon nandos nero pizzaexpress pret wagamama wetherspoons
-  yosushi boostjuice grilld gyg oporto zambrero cafedecoral chagee chatime cocoichi dintaifung
-  gongcha haidilao heytea ichiran jollibee koi liho lotteria luckin matsuya mixue mosburger
-  oldchangkee stuffd mrbean breadtalk parisbaguette sukiya toastbox yakun yoshinoya
-`);
-
 export const MEAL_TYPE_BY_TERM = new Map(
   Object.entries({
     breakfast: 'breakfast brekkie brekky',
@@ -105,21 +96,39 @@ export const MEAL_TYPE_BY_TERM = new Map(
   }).flatMap(([type, words]) => [...termSet(words)].map((term) => [term, type])),
 );
 
+const IDIOMS = `
+  (?:cheap|easy|cool|keen|sweet|flat|nice|nutty|red) as (?:an? )?[a-z]+, in a (?:pickle|jam|nutshell),
+  (?:going|feeling|went|me) (?:nuts|bananas|cold turkey), to toast, to (?:beef|butter|spice|pepper) up,
+  the (?:cherry|icing) on (?:top|the cake), (?:is|are|not) my (?:bread and butter|jam), not my cup of tea,
+  traffic jam, apple watch, couch potato, pear.shaped, full of beans, since sliced bread, crunch time,
+  (?:bigger|other) fish to fry, (?:that|it)'?s a wrap, (?:i'?m|am|was|been) on a roll, tough (?:nut|cookie),
+  spil[a-z]+ the (?:beans|tea), mint condition, a (?:real|hidden) gem, apple of my eye, egg(?:ed|ing) me on,
+  bring(?:ing)? home the bacon, cream of the crop
+`;
+
 /** Phrases that look like a food or an amount and are neither. */
 export const NOT_FOOD = new RegExp(
   [
     // Prices, and the numbers on a menu.
     /[$£€₹¥] ?\d[\d.,]*|\b\d[\d.]* ?(?:quid|bucks|dollars|rs|rupees|yen|yuan)\b|(?:\bno\.? ?|\bnumber |#)\d+\b(?! ?%)/,
+    // Figures of speech, and energy that she spent.
+    new RegExp(`\\b(?:${IDIOMS.trim().split(/,\s+/).join('|')})\\b`),
+    /\bburn(?:ed|t|ing)? (?:about |around |off )?\d+ ?k?cal[a-z]*/,
     // Dates, sizes in inches and shorthand for macros.
+    /\b\d+(?:st|nd|rd|th)\b(?<!\/\d+[a-z]+)/,
     /\b(?:day|week|table|floor) \d+(?= ?[:,.-](?!\d)|$)|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b(?:[5-9]|[12]\d|3[01])\/[1-4]\b/,
+    /\b(?:6|9|10|20) (?:pc |piece )?(?=(?:chicken )?(?:mc)?nuggets? meal)/,
     /\b(?:[7-9]|1[013-8])[ -]?inch\b|\b\d+p \d+c \d+f\b/,
     // "Not specified", in a name pasted from a table or another app.
     /,? \bNS as to (?:[a-z]+ ?){1,4}(?=[,.]|$)/,
+    // How many shared it.
+    /(?<=\b(?:between|among) )(?:[2-9]|two|three|four|five|six)(?= ?(?:$|[,.+])| and [a-z])/,
     // A list's numbers and bullets.
     /^ ?(?:\d{1,2}[.)](?!\d)|[-*•](?= ))|(?<= )\d{1,2}\)(?<!\([^)]{0,60}\))/,
+    /\b[a-z]{3,6} o'?clock\b/,
     /\b\d{1,2}(?::\d\d|(?:[.:]\d\d)? ?(?:[ap]m|o'?clock))\b|\bat \d{1,2}(?:\.\d\d)?(?= ?(?:$|[,.;:](?!\d)|i\b|and\b))/,
     /\b(?:\d+|an?|one|two|three|four|five|few|couple of|half an) ?(?:hours?|hrs?|min(?:ute)?s?|days?|weeks?|km?|miles?|steps|times|people|ppl|pax|friends|mates|others|colleagues|coworkers|kids|girls|of us|ways|meetings|episodes)\b(?! noodle)/,
-    /\b(?:(?:(?<=(?:salad|caesar|chicken),? )dressing )?on the side|on top|(?:the )?juice of(?= [\w/ ]{0,9}(?:lemon|lime))|for (?:tea|pudding|two)|(?:morning|afternoon|chippy) tea(?=:| ?-| i\b| was))\b/,
+    /\b(?:(?:(?<=(?:salad|caesar|chicken|no [a-z]{3,9}),? )dressing )?on the side|on top|(?:the )?juice of(?= [\w/ ]{0,9}(?:lemon|lime))|for (?:tea|pudding|two)|(?:morning|afternoon|chippy) tea(?=:| ?-| i\b| was))\b/,
     /\b(?:(?:on a|my|our|first|dinner|lunch) date(?! [a-z]{3})|date night|sweet tooth|(?:coffee|tea) break|to wrap (?:it |things )?up|a (?:little )?bit (?=hungry|later|peckish|tired)|a little later)/,
     /\b(?:at|from|in|to|tried) (?:the|a|an|my|our|that) (?:[a-z]+ ){1,3}(?:place|shop|restaurant|truck|stall|stand|joint|house)\b|\bat (?:the|a) (?:[a-z]+ )?bar\b/,
   ]
@@ -130,4 +139,4 @@ export const NOT_FOOD = new RegExp(
 
 /** What somebody else ate, or what she only thought of eating, up to where she says what she had. */
 export const NOT_EATEN =
-  /\b(?:wanted|craved|fancied|(?:going|planned|meant) to (?:have|get|eat)|(?:nearly|almost) (?:had|got)) [^.,]{1,40}?(?=,? but (?:I )?(?:had|got|ate|went|chose))|\b(?:he|she|they|(?<!(?:and|with) )my (?:friend|boyfriend|bf|husband|partner|sister|brother|mum|mom|dad)) (?:had|ate) [^.]{1,80}?(?=\bI (?:had|ate|got|just)\b)/gi;
+  /\b(?:wanted|craved|fancied|thought about|considered|was tempted by|(?:going|planned|meant) to (?:have|get|eat)|(?:nearly|almost) (?:had|got)) [^.,]{1,40}?(?=,? but (?:I )?(?:had|got|ate|went|chose|ended up|settled|opted|stuck))|\b(?:he|she|they|(?<!(?:and|with) )my (?:friend|boyfriend|bf|husband|partner|sister|brother|mum|mom|dad)) (?:had|ate) [^.]{1,80}?(?=\bI (?:had|ate|got|just)\b)/gi;

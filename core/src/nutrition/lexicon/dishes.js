@@ -14,6 +14,10 @@ export const GROUPS = {
   staple: groups(STAPLES),
   ingredient: groups(`${MAINS} ${STAPLES} vegetable nut sauce sugar fat spice`),
   mixed: groups('cafe shake alcohol cereal egg yogurt sweet potato'),
+  filling: groups('meat cured fish bean cheese vegetable sauce spice'),
+  topping: groups('cereal nut sugar sauce'),
+  flavoured: groups('sweet snack yogurt shake powder drink'),
+  hadOneAtATime: groups('bread sweet snack shake cafe alcohol soup'),
 };
 
 /** Dishes named after what is in them, so that "soup with leek" is leek soup. */
@@ -21,11 +25,12 @@ export const FILLED_DISHES = termSet(`
   sandwich toastie panini wrap sub burger burrito taco quesadilla enchilada fajita pizza pie pasty
   quiche omelette frittata soup stew casserole curry risotto stirfry dumpling gyoza ravioli
   tortellini lasagna ramen pho biryani sausage meatball patty nugget fritter skewer kebab schnitzel
+  onigiri empanada momo bao kimbap samosa calzone
 `);
 
 /** Whole meals, which are whatever she lists after them: "nasi padang, rendang and sayur". */
 export const SETS = termSet(`
-  meal deal set thali bento teishoku platter padang fan png tapas sum cha mezze omakase pot hotpot
+  meal deal set thali bento teishoku platter padang kandar campur fan png tapas sum cha mezze omakase pot hotpot
   steamboat 火锅 便当 烧烤 盖饭 盖浇饭
 `);
 
@@ -33,7 +38,7 @@ export const SETS = termSet(`
 export const FLAVOURS = termSet(`
   chocolate strawberry raspberry blueberry blackberry berry cherry cranberry mango peach lemon lime
   coconut passionfruit lychee caramel toffee mint hazelnut pistachio almond cinnamon maple honey
-  matcha ginger garlic sesame pumpkin taro oreo biscoff
+  matcha ginger garlic sesame pumpkin taro oreo biscoff cocoa grapefruit
 `);
 
 /** Too slight to log apart from the food that they season: "lemon pepper chicken". */
@@ -45,7 +50,7 @@ const SEASONINGS = termSet(`
 /** For each group, the groups and words that only say what kind it is when they stand before it. */
 export const MODIFIERS = new Map(
   [
-    ['dish', groups(`${MAINS} vegetable nut sauce spice`), SEASONINGS],
+    ['dish', groups(`${MAINS} vegetable nut sauce spice alcohol`), SEASONINGS],
     ['soup', groups(`${MAINS} vegetable grain potato spice`), SEASONINGS],
     ['sweet yogurt shake sugar', groups('fruit nut spice'), FLAVOURS],
     ['cereal snack sauce cafe drink alcohol bread powder', groups('spice'), FLAVOURS],
@@ -91,8 +96,41 @@ export const SWEETNESS = new Map([
 /** What she may leave out of a dish, or have less of. */
 export const STAPLES_OF_DISHES = termSet('rice noodles bun');
 
+/** Words after a meat or a fish that leave it the same food. */
+export const CUTS = termSet('breast thigh fillet mince patty belly steak loin shoulder meat yolk');
+
 /** Dishes, and the words or groups of what their figures include though their names do not say so. */
-export const COMES_WITH = [
+export const COMES_WITH = new Map();
+for (const [dishes, parts] of [
+  ['caesar', 'romaine lettuce croutons parmesan dressing anchovies'],
+  ['cobb', 'chicken bacon egg avocado cheese tomato lettuce'],
+  ['nicoise', 'tuna egg potato beans olives anchovies'],
+  ['caprese margherita', 'mozzarella tomato basil'],
+  ['carbonara', 'bacon pancetta guanciale egg cheese cream'],
+  ['carbonara bolognese alfredo lasagna mac macaroni', 'pasta spaghetti penne fettuccine macaroni'],
+  ['bolognese lasagna moussaka', 'beef mince tomato onion ragu bechamel'],
+  ['alfredo risotto mac', 'cheese cream butter milk'],
+  ['risotto paella biryani', 'rice stock onion peas'],
+  ['paella', 'chicken shrimp mussels squid chorizo'],
+  ['shepherd', 'lamb beef mince mash potato peas carrot'],
+  ['carne', 'beef mince beans tomato onion'],
+  ['quiche frittata', 'egg cheese cured vegetable cream'],
+  ['benedict benny florentine royale', 'egg muffin hollandaise ham'],
+  ['banh', 'pork pate carrot cucumber cilantro'],
+  ['french', 'egg bread'],
+  ['shakshuka', 'egg tomato pepper onion'],
+  ['pad', 'egg peanuts beansprout lime'],
+  ['california', 'crab avocado cucumber rice'],
+  ['club blt', 'bacon lettuce tomato mayonnaise turkey chicken'],
+  ['reuben', 'beef sauerkraut cheese dressing'],
+  ['hotdog', 'bun sausage frankfurter'],
+  ['fajita', 'pepper onion'],
+  ['guacamole', 'avocado lime onion tomato'],
+  ['coleslaw', 'cabbage carrot mayonnaise'],
+  ['milkshake sundae float affogato', 'icecream'],
+  ['tiramisu', 'mascarpone cocoa'],
+  ['mojito margarita martini negroni cosmopolitan', 'rum tequila gin vodka lime mint sugar syrup'],
+  ['spritz mimosa bellini', 'prosecco champagne soda juice'],
   ['cake cupcake doughnut brownie', 'icing buttercream sprinkles'],
   ['gyro souvlaki kebab', 'meat'],
   ['sandwich wrap taco burrito fajita quesadilla', 'bread'],
@@ -105,16 +143,19 @@ export const COMES_WITH = [
   ['pizza', 'cheese cured vegetable pineapple olives sauce'],
   ['quesadilla cheeseburger lasagna nachos taco enchilada', 'cheese meat'],
   ['ramen pho laksa pad mein', 'noodles broth meat tofu shrimp vegetable'],
-  ['cai economy thali bento', 'meat vegetable'],
+  ['thali bento', 'meat vegetable'],
   ['fried', 'egg peas'],
   ['deal meal', 'snack drink shake fruit potato'],
   ['parfait', 'granola fruit yogurt'],
   ['oatmeal overnight', 'oats water'],
   ['overnight', 'milk'],
   ['omelette', 'egg'],
-].map(([dishes, parts]) => ({ dishes: termSet(dishes), parts: [...termSet(parts)] }));
+])
+  for (const dish of termSet(dishes))
+    COMES_WITH.set(dish, [...(COMES_WITH.get(dish) ?? []), ...termSet(parts)]);
 
 const bread = (base) => ({ base, unless: groups('bread'), isFilled: true });
+const ricePlate = { base: 'rice and greens', unless: groups('grain'), isFilled: true };
 
 /**
  * Dishes that are only what is put in them. Each is its `base` plus its fillings, `unless` a
@@ -133,14 +174,21 @@ export const BASES = new Map(
     sub: bread('sub roll and spread'),
     baguette: bread('baguette and spread'),
     roll: bread('roll and spread'),
+    bun: bread('roll and spread'),
+    bloomer: bread('sandwich bread and spread'),
+    cob: bread('roll and spread'),
     wrap: bread('wrap and sauce'),
     bowl: { base: 'rice and greens', unless: groups('grain cereal yogurt potato') },
-    poke: { base: 'rice and greens', unless: groups('grain'), isFilled: true },
-    'poke bowl': { base: 'rice and greens', unless: groups('grain'), isFilled: true },
+    poke: ricePlate,
+    'poke bowl': ricePlate,
+    'sushi bowl': ricePlate,
+    'Economy rice': ricePlate,
+    'Nasi padang': { base: 'rice', unless: groups('grain') },
     salad: { base: 'dressed salad leaves', unless: groups('sauce fat'), bare: 'salad leaves' },
     oatmeal: { base: 'porridge', unless: groups('cereal') },
     stirfry: { base: 'stir-fry oil and sauce', unless: groups('sauce fat') },
     smoothy: { base: 'milk', unless: groups('milk yogurt drink') },
+    shake: { base: 'protein powder', unless: groups('powder sweet') },
     'protein shake': { base: 'protein powder', unless: groups('powder') },
     'protein smoothy': { base: 'protein powder', unless: groups('powder') },
   }),
@@ -153,5 +201,47 @@ export const FILLING_GRAMS = {
   sauce: 20,
   fruit: 40,
   egg: 60,
-  other: 80,
+  meat: 80,
+  cured: 80,
+  fish: 80,
+  bean: 80,
+  nut: 25,
+  sugar: 20,
+  dish: 100,
+};
+
+/** How densely each group fills a cup, where the table does not say. Any other is as water. */
+export const GRAMS_PER_ML = {
+  snack: 0.15,
+  bread: 0.25,
+  powder: 0.45,
+  cheese: 0.5,
+  nut: 0.55,
+  vegetable: 0.55,
+  meat: 0.6,
+  cured: 0.6,
+  fish: 0.6,
+  fruit: 0.65,
+  sweet: 0.7,
+  grain: 0.7,
+  potato: 0.7,
+  bean: 0.75,
+  dish: 0.85,
+};
+
+/** What a piece of something in each group weighs, where the table does not say. */
+export const PIECE_GRAMS = {
+  dish: 35,
+  soup: 35,
+  meat: 35,
+  fish: 30,
+  bean: 25,
+  potato: 30,
+  sweet: 25,
+  cheese: 15,
+  cured: 12,
+  fruit: 20,
+  vegetable: 15,
+  snack: 3,
+  nut: 1.5,
 };

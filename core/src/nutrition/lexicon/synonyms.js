@@ -1,7 +1,8 @@
 // Each group is a term or terms, then the words and phrases that mean the same. Table and typed text
 // both pass through it, so a change here needs the table to be rebuilt.
 export const SYNONYMS = `
-  and: n, &, and / or, aur | with: w, w/, including, featuring, containing, mixed with, shaken with, filled with, stuffed with | without: wo, w/o
+  and: n, &, and / or, aur | with: w, w/, including, featuring, containing, mixed with, shaken with, topped up with
+  filled with: stuffed with | without: wo, w/o
   madewith: made with, made from, made of, made using, prepared with, consisting of
   plus: served with, along with, together with, paired with, accompanied by, accompanied with, followed by, as well as, alongside, complemented by, washed down with
   zucchini: courgette | eggplant: aubergine, brinjal, baingan | arugula: rocket | beet: beetroot
@@ -54,6 +55,21 @@ export const SYNONYMS = `
   oreo: cookie and cream, cookie n cream, cookie & cream | cream and onion: cream and chive, cream & chive
   700 g of: loaf of | sharebag: share bag, sharing bag, family bag, family size bag, party bag
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
+  roll: bap, barm, barm cake, stottie | sub: hero, hoagie | cobb salad: cob salad | protein shake: whey shake, whey protein shake
+  no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the | half: aadha, adha
+  ate half: left half, saved half, gave half, threw half | ate a quarter: left most | salad: salad bowl
+  dry: before cooking, before boiling, precooked weight | dry with: made up with | coated in batter: fried in batter
+  ninety nine cone: 99 flake, 99 cone | century egg: 1000 year egg, thousand year egg | lager: 1664 | steak sauce: a 1 sauce
+  extra a: another | one: ek | two roti: do roti | two chapati: do chapati | two aloo: do aloo | two paratha: do paratha | three roti: teen roti
+  bottle of red wine: bottle of red, bottle of red wine | bottle of white wine: bottle of white, bottle of white wine
+  gin and tonic: g & ts | martini: tini | cosmopolitan: cosmo | threeinone: 3 in 1, three in one, 2 in 1 | iced: ais
+  piece nugget: pack of nugget, pack nugget, pack of mcnugget, pack mcnugget | durian: seed durian, seed of durian
+  honestburger: honest burger | eljannah: el jannah | redrooster: red rooster | farmerj: farmer j | tartar sauce: tartare sauce
+  store: juice press, playa bowl, soup stock tokyo, soup spoon, sushi hub, four leave, bengawan solo, john west
+  store: baker delight, good culture, vital protein, bird eye, hi life, blue tokai, blue bottle, blank street
+  store: ole and steen, ole & steen, black star, soul origin, tim ho wan, mega coffee, third wave
+  store: coffee bean and tea leaf, borough market, old el paso, cathedral city, yeo valley, uncle ben, uncle toby
+  store: bubble tea shop, coffee shop, kebab shop, food court, hawker centre
   toast: bread toast | bagel: beigel | pint of lager: pint of larger | 200 g of pringle: tube of pringle
   iced lemon: ice lemon | iced milo: ice milo | half rice: less rice | half noodle: less noodle
   diet: slimline | lowcarb: low carb | kj: kilojoule | kcal: cal, cals, calorie, kilocalorie

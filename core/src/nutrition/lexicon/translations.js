@@ -13,15 +13,15 @@ export const TRANSLATIONS = `
   one item: yi ge | two item: liang ge | three item: san ge | four item: si ge | five item: wu ge
   six item: liu ge | eight item: ba ge | ten item: shi ge | half item: ban ge
   g: 克, 公克, グラム, 그램 | kg: 公斤, 千克 | jin: 斤 | 50 g: 一两 | 100 g: 二两 | 150 g: 三两 | ml: 毫升 | l: 升, 公升
-  kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | heytea: 一点点, 古茗, 茶百道, 五十岚 | a little: 一点, 少许, 少量, 少し, 조금
+  kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | heytea: 一点点, 古茗, 茶百道, 五十岚, 50 岚, 可不可, 迷客夏, 清心, 麻古, 沪上阿姨, 乐乐茶 | a little: 一点, 少许, 少量, 少し, 조금
   small: 小, 小杯, 小份 | medium: 中, 中杯, 中份, 并盛 | large: 大, 大杯, 大份, 大盛, 大盛り | jumbo: 超大杯, 特大
   and: 和, 跟, 与, 及, 还有, 以及, と, 랑, 이랑, 하고, 와, 과, 그리고 | with: 加, 加了, 配, 夹, 蘸, 带
   no: 不要, 不加, 不另外加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | half rice: 少饭, 饭少, 半饭, ご饭少なめ, ごはん少なめ, ライス少なめ | less: 少 | then: 然后
-  had: 吃, 吃了, 喝, 喝了, 点了, 买了, 食べた, 饮んだ, 먹었어, 먹음 | some: 一些, 些 | the: 的, 了, の, を, は
+  had: 吃, 吃了, 喝, 喝了, 点了, 买了, 食べた, 饮んだ, 먹었어, 먹음 | some: 很多, 有, 一些, 些 | the: 的, 了, の, を, は
   i: 我 | today: 今天, 今日, 오늘 | yesterday: 昨天 | about: 大概, 大约, 左右, 约 | also: 还, 又, 就, 是, 也
   breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
   dinner: 晚餐, 晚饭, 晚上, 夕食, 저녁 | snack: 宵夜, 夜宵, 下午茶, 加餐, 零食, おやつ, 간식
-  restaurant: 外卖, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 便利店, 超商, コンビニ, 편의점
+  restaurant: 外卖, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市, 老乡鸡, 萨莉亚, 八方云集, 小杨, 三妈, 大家乐, 大快活, 路易莎, 美而美 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 山姆, 盒马, セブン, 便利店, 超商, コンビニ, 편의점
   sugarfree: 无糖, 不另外加糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
   lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
@@ -32,14 +32,14 @@ export const TRANSLATIONS = `
   beef: 牛肉, 肥牛, 소고기 | steak: 牛排, ステーキ | pork: 猪肉, 瘦肉, 肉丝, 肉片, 豚肉, 돼지고기 | pork belly: 五花肉 | pork chop: 猪排, 大排 | rib: 排骨
   lamb: 羊肉 | duck: 鸭肉, 鸭, 鸭腿 | bacon: 培根, ベーコン | ham: 火腿, ハム | sausage: 香肠, ソーセージ
   fish: 鱼, 鱼肉, 鱼片, 생선 | salmon: 三文鱼, 鲑鱼, 鲑, サーモン, 연어 | tuna: 金枪鱼, 鲔鱼, 吞拿鱼, ツナ, 참치 | cod: 鳕鱼 | mackerel: 鲭鱼, 鲭, 고등어
-  sea bass: 鲈鱼 | shrimp: 虾, 虾仁, 大虾, えび, エビ, 새우 | crab: 螃蟹, 蟹, 大闸蟹 | squid: 鱿鱼, 花枝 | clam: 蛤蜊, 花甲 | oyster: 生蚝 | seafood: 海鲜
+  sea bass: 鲈鱼 | shrimp: 虾, 虾仁, 大虾, えび, エビ, 새우 | crab: 螃蟹, 蟹 | squid: 鱿鱼, 花枝 | clam: 蛤蜊, 花甲 | oyster: 生蚝 | seafood: 海鲜
   tofu: 豆腐, 두부 | edamame: 毛豆, 枝豆 | cheese: 芝士, 起司, 奶酪, チーズ, 치즈 | butter: 黄油, バター
   milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유 | yogurt: 酸奶, 优格, ヨーグルト, 요거트 | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
   rice: 米饭, 白饭, 白米饭, 饭, ご饭, ごはん, 白米, ライス, 밥, 공기밥, 쌀밥 | brown rice: 糙米, 糙米饭, 玄米, 현미밥 | sticky rice: 糯米饭
   noodle: 面条, 面 | rice noodle: 米粉, 河粉 | glass noodle: 粉丝, 冬粉 | pasta: 意面, 意大利面, 义大利面, パスタ, 파스타
   udon: 乌冬面, 乌龙面, うどん, 우동 | soba: 荞麦面, そば | ramen: 拉面, ラーメン | instant noodle: 泡面, 方便面, カップ麺, 컵라면
   fried rice: 炒饭, チャーハン, 볶음밥 | chow mein: 炒面 | congee: 粥, 白粥, 稀饭, おかゆ, 죽 | soup: 汤, スープ, 국 | curry: 咖喱, 咖哩, 카레
-  bread: 面包, パン, 食パン, 빵 | toast: 吐司, 土司, トースト, 토스트 | sandwich: 三明治, サンド, サンドイッチ, 샌드위치
+  bread: 面包, パン, 食パン, 빵 | macaroni soup: 通粉 | scrambled egg: 炒蛋, 滑蛋 | wrap: 卷饼 | toast: 多士, 吐司, 土司, トースト, 토스트 | sandwich: 三明治, サンド, サンドイッチ, 샌드위치
   bagel: 贝果, 베이글 | croissant: 可颂, 牛角包, クロワッサン | burger: 汉堡, 汉堡包, ハンバーガー, 햄버거 | pizza: 披萨, 比萨, ピザ, 피자
   oat: 燕麦, 燕麦片, 麦片 | oatmeal: 燕麦粥, オートミール | quinoa: 藜麦 | sushi: 寿司, すし, 초밥 | salad: 沙拉, 色拉, サラダ, 샐러드
   french fry: 薯条, ポテト, 감자튀김 | small fry: 小薯 | medium fry: 中薯 | large fry: 大薯 | potato crisp: 薯片, 洋芋片 | hash brown: 薯饼 | hotdog: 热狗 | popcorn: 爆米花

@@ -38,7 +38,8 @@ function spacedThousands(terms, at) {
 }
 
 function withUnit(number, terms) {
-  const amount = { count: number.value, isGuess: number.isGuess, next: number.next };
+  const { isGuess, isAFew } = number;
+  const amount = { count: number.value, isGuess, isAFew, next: number.next };
   // "Half of a large bowl".
   let at = number.next;
   if (terms[at] === 'of') at += 1;
@@ -53,7 +54,7 @@ function withUnit(number, terms) {
   const { value, next } = addedFraction(terms, at + 1);
   Object.assign(amount, { unit, count: amount.count + value, next });
   // "1 lb 4 oz", but not "rice 1 cup 2 tbsp soy sauce".
-  const rest = readNumber(terms, terms[next] === 'and' && UNITS.get(unit).exact ? next + 1 : next);
+  const rest = readNumber(terms, /^(?:and|plus)$/.test(terms[next]) ? next + 1 : next);
   const ratio = UNIT_PAIRS[`${unit} ${terms[rest?.next]}`];
   const isPair =
     rest?.value < ratio && (UNITS.get(unit).exact || !isWord(terms[number.start - 1] ?? ''));
@@ -67,7 +68,7 @@ function plainAmount(terms, at) {
   const number = readNumber(terms, hasArticle ? at + 1 : at);
   if (number?.value === 0.5 && terms.slice(number.next, number.next + 2).includes('dozen'))
     return { count: 6, next: terms.indexOf('dozen', at) + 1 };
-  if (number) return withUnit({ ...number, start: at }, terms);
+  if (number) return { ...withUnit({ ...number, start: at }, terms), isOfOne: hasArticle };
   const one = hasArticle && withUnit({ value: 1, next: at + 1 }, terms);
   return one && { ...one, isArticle: one.count === 1 };
 }
@@ -79,7 +80,11 @@ export function readAmount(terms, at) {
     return amount && { ...amount, trails: true };
   }
   const amount = plainAmount(terms, at);
-  if (!amount || isExact(amount)) return amount;
+  if (!amount) return amount;
+  // "A cup (240 g) of rice".
+  const aside = terms[amount.next] === '(' && plainAmount(terms, amount.next + 1);
+  if (isExact(aside) && terms[aside.next] === ')') return { ...aside, next: aside.next + 1 };
+  if (isExact(amount)) return amount;
 
   const hasTimes = terms[amount.next] === 'x';
   const weight = plainAmount(terms, hasTimes ? amount.next + 1 : amount.next);
@@ -91,10 +96,7 @@ export function readAmount(terms, at) {
     if (weight.count < 100) return { ...weight, count: thousands.value };
     return { ...product, isGuess: true, orCount: amount.count === 1 ? thousands.value : undefined };
   }
-  if (hasTimes) return withUnit({ value: amount.count, next: amount.next + 1 }, terms);
-  // "A cup (240 g) of rice".
-  const aside = terms[amount.next] === '(' && plainAmount(terms, amount.next + 1);
-  return isExact(aside) && terms[aside.next] === ')' ? { ...aside, next: aside.next + 1 } : amount;
+  return hasTimes ? withUnit({ value: amount.count, next: amount.next + 1 }, terms) : amount;
 }
 
 /** "32 g protein" as `{ proteinG: 32, next }`, or undefined. */
@@ -108,6 +110,10 @@ export function readMacro(terms, at) {
 
 /** The energy that starts here as `{ kcal, per, macros, next }`, or undefined. */
 export function readEnergy(terms, at) {
+  // "Calories: 450".
+  const later =
+    ENERGY_UNITS.has(terms[at]) && readNumber(terms, terms[at + 1] === ':' ? at + 2 : at + 1);
+  if (later) return { kcal: later.value * ENERGY_UNITS.get(terms[at]), next: later.next };
   const number =
     ((terms[at] === '1' || terms[at + 2] === 'kj' || !isWord(terms[at + 3] ?? '')) &&
       spacedThousands(terms, at)) ||

@@ -1,34 +1,57 @@
 // Stage 5: joins foods that are one name. "Strawberry jam" is jam, and "Doritos chips" are Doritos.
-import { AISLES, BASES, FLAVOURS, MODIFIERS, SETS } from '../lexicon/dishes.js';
-import { termsOf } from '../words.js';
+import { AISLES, BASES, FLAVOURS, GROUPS, MODIFIERS, SETS } from '../lexicon/dishes.js';
+import { isCjk, termSet, termsOf } from '../words.js';
 import { isExact } from './amounts.js';
-import { includes, isDish, isFood, leadsWithAmount } from './contents.js';
+import { includes, isDish, isFood, leadsWithAmount, totalOf } from './contents.js';
+
+const MIN_MAIN_DISH_KCAL = 300;
+const CAFE_WORDS = termSet('iced tall grande venti trenta');
+
+const kcalOf = ({ food }) => totalOf([{ food }], 'kcal');
+
+const isAMainDish = (part) =>
+  GROUPS.composite.has(part.food.group) && kcalOf(part) >= MIN_MAIN_DISH_KCAL;
+
+/** Nobody lists two cakes or two main dishes with nothing between them: "brownie cheesecake". */
+const areTwoOfAKind = (one, other) =>
+  !isCjk(other.terms[0]) &&
+  ((one.food.group === other.food.group && GROUPS.hadOneAtATime.has(one.food.group)) ||
+    ([one, other].every(isAMainDish) &&
+      (/.[A-Z]|'s/.test(one.title) || one.terms.length + other.terms.length <= 3)));
+
+/** All from "iced" or "grande" up to a drink is that drink: "iced caramel cream cold brew". */
+function isInAnOrder(parts) {
+  const first = parts.findLast((part, at) => at === 0 || part.link || part.amount);
+  const words = [first.amount?.unit, ...first.lead, ...(first.terms ?? [])];
+  return words.some(CAFE_WORDS.has, CAFE_WORDS);
+}
 
 /** Whether the food before another only says what kind that one is. */
-function modifies(part, dish) {
+function modifies(part, dish, earlier) {
   // "Leek and potato soup".
-  const isLinked = !dish.link || (dish.link === 'and' && dish.keepsHerWords);
+  const isLinked = !dish.link || (dish.link === 'and' && dish.isCompound && !isDish(part));
   const hasOwnAmount = part.amount && (dish.amount || !leadsWithAmount(part));
   if (!isLinked || part.isPlural || hasOwnAmount || leadsWithAmount(dish)) return false;
   // A wrap or a salad is built from its fillings later, unless her weight is that of the whole.
-  if (BASES.has(dish.terms.join(' '))) return isExact(part.amount ?? dish.amount) && !isDish(part);
-  // A word that names no food of its own, or that is this one's portion: "1 roll kimbap".
-  // So is the main dish of a set: "chicken wrap meal deal".
-  if (
-    part.isFarFetched ||
-    dish.lead.includes('flavored') ||
-    (dish.head === 'bar' && /nut|sweet/.test(part.food.group) && part.head !== 'bar') ||
-    (isDish(part) && isDish(dish) && SETS.has(dish.head) && dish.terms.length <= 2) ||
-    dish.food.portions[0].label === `1 ${part.terms}`
-  )
-    return true;
+  if (BASES.has(dish.terms.join(' ')) && part.food.group !== 'sweet')
+    return isExact(part.amount ?? dish.amount) && !isDish(part);
   const isFilled = isDish(dish) && !isDish(part);
   const kinds = MODIFIERS.get(
     isFilled && !/soup|sandwich/.test(dish.food.group) ? 'dish' : dish.food.group,
   );
   return (
+    part.isFarFetched ||
+    dish.lead.includes('flavored') ||
+    /^(?:sweet|candy|gummy|lolly)$/.test(dish.terms) ||
+    (/cafe|drink/.test(dish.food.group) && dish.head !== 'water' && isInAnOrder(earlier)) ||
+    (!dish.link && areTwoOfAKind(part, dish)) ||
+    // "Chicken wrap meal deal", "1 roll kimbap".
+    (isDish(part) && isDish(dish) && SETS.has(dish.head) && dish.terms.length <= 2) ||
+    dish.food.portions[0].label === `1 ${part.terms}` ||
+    // "Barbecue chicken" and "wings" are chicken wings.
+    (!dish.terms.includes(part.head) && termsOf(dish.food.name).includes(part.head)) ||
     (isFilled && includes(dish, part)) ||
-    ((isFilled || part.terms.length === 1) &&
+    ((isFilled || part.terms.length === 1 || dish.head === 'bar') &&
       [part.food.group, part.head].some((kind) => kinds?.has(kind)))
   );
 }
@@ -41,54 +64,72 @@ function isAKindOf({ food }, general) {
   return [general.terms, ...names].some((terms) => terms.every((term) => words.includes(term)));
 }
 
+/** A packet's flavour follows its name: "protein shake chocolate", "Belvita honey and nut". */
+function isFlavourOf(packet, { link, food, terms, isPlural, amount }) {
+  const isLinked = !link || (link === 'and' && packet.hasFlavour && !amount);
+  if (!isLinked || !GROUPS.flavoured.has(packet.food.group)) return false;
+  return packet.isBrand
+    ? !(isPlural && /fruit|nut/.test(food.group)) &&
+        (!GROUPS.drink.has(food.group) || FLAVOURS.has(String(terms)))
+    : !isPlural &&
+        FLAVOURS.has(String(terms)) &&
+        food.group !== 'sugar' &&
+        /shake|powder|\bbar$|icecream$/.test(`${packet.food.group} ${packet.terms.at(-1)}`);
+}
+
+/** Folds a food into the one before it if it only says more about that one. */
+function foldedInto(last, part) {
+  // "Cheung fun 2 rolls".
+  if (!part.link && !last.amount && last.food.portions[0].label === `1 ${part.terms}`)
+    return (last.amount = part.amount);
+  if (leadsWithAmount(part) || (last.amount && part.amount)) return false;
+  const isSaidAgain =
+    !part.link &&
+    (part.food === last.food
+      ? part.head !== last.head
+      : AISLES.has(String(part.terms)) && isAKindOf(last, part));
+  if (!isSaidAgain && !isFlavourOf(last, part)) return false;
+  last.amount ??= part.amount;
+  if (isSaidAgain) return true;
+  last.isGuess ||= !FLAVOURS.has(part.head);
+  return Object.assign(last, { hasFlavour: true, keepsHerWords: true, nameEnd: part.nameEnd });
+}
+
 export function withCompounds(parts) {
   const joined = [];
   for (const part of parts) {
-    let last = joined.at(-1);
-    if (isFood(part) && isFood(last) && !part.food.own) {
-      const isBeside = !part.link && !leadsWithAmount(part) && !(last.amount && part.amount);
-      const isItsAisle = AISLES.has(String(part.terms)) && isBeside && isAKindOf(last, part);
-      // "Protein shake chocolate".
-      const isItsFlavour =
-        isBeside &&
-        !part.isPlural &&
-        FLAVOURS.has(String(part.terms)) &&
-        part.food.group !== 'sugar' &&
-        (/shake|powder/.test(last.food.group) || /^(?:bar|icecream)$/.test(last.terms.at(-1)));
-      if (
-        isItsAisle ||
-        isItsFlavour ||
-        (part.food === last.food &&
-          (isBeside ? part.head !== last.head : !last.amount && part.amount?.count < 1))
-      ) {
-        last.amount ??= part.amount;
-        continue;
-      }
-      // "We went for sushi and I had a California roll", "I had fish, two tilapia fillets".
-      const isSpoken =
-        [...last.lead, ...part.lead].includes('i') && /stop|comma|colon/.test(part.link);
-      if (isSpoken && !last.amount && isAKindOf(part, last)) joined.pop();
+    if (!isFood(part) || part.food.own) {
+      joined.push(part);
+      continue;
     }
-    while (
-      isFood(part) &&
-      !part.food.own &&
-      isFood((last = joined.at(-1))) &&
-      modifies(last, part)
-    ) {
-      const {
-        amount = part.amount,
-        start,
-        nameStart,
-        link,
-        joiner,
-        lead,
-        terms,
-        head,
-      } = joined.pop();
-      part.isGuess ||= ![...part.nameTerms, ...part.food.parts].includes(head);
-      part.nameTerms.push(...terms);
-      Object.assign(part, { amount, start, nameStart, link, joiner, keepsHerWords: true });
-      Object.assign(part, { lead: [...lead, ...part.lead], countsEggs: head === 'egg' });
+    const last = joined.at(-1);
+    // "Salmon with rice, only ate half the rice".
+    const earlier = part.amount?.count < 1 && joined.find(({ food }) => food === part.food);
+    if (earlier && !earlier.amount && part.link !== 'with') {
+      earlier.amount = part.amount;
+      continue;
+    }
+    if (isFood(last) && foldedInto(last, part)) continue;
+    // "We went for sushi and I had a California roll", "I had fish, two tilapia fillets".
+    const isSpoken =
+      isFood(last) &&
+      [...last.lead, ...part.lead].includes('i') &&
+      /stop|comma|colon/.test(part.link);
+    if (isSpoken && !last.amount && isAKindOf(part, last)) joined.pop();
+
+    while (isFood(joined.at(-1)) && modifies(joined.at(-1), part, joined)) {
+      const kind = joined.pop();
+      const { amount = part.amount, start, nameStart, link, joiner } = kind;
+      part.isGuess ||= ![...part.nameTerms, ...part.food.parts].includes(kind.head);
+      if (areTwoOfAKind(kind, part) && kcalOf(kind) > 2 * kcalOf(part)) part.food = kind.food;
+      part.nameTerms.push(...kind.terms);
+      part.lead.unshift(...kind.lead);
+      Object.assign(part, { amount, start, nameStart, link, joiner });
+      Object.assign(part, {
+        isCompound: true,
+        keepsHerWords: true,
+        countsEggs: kind.head === 'egg',
+      });
     }
     joined.push(part);
   }

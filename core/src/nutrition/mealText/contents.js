@@ -1,29 +1,46 @@
-// What a dish is made of, for the three stages that need to know.
-import { COMES_WITH, FILLED_DISHES, GROUPS } from '../lexicon/dishes.js';
+// What a dish is made of, for the stages that need to know.
+import { scaled } from '../items.js';
+import { COMES_WITH, CUTS, FILLED_DISHES, GROUPS } from '../lexicon/dishes.js';
+import { weigh } from './weights.js';
+
+// A serving with more grams of carbohydrate than this has come with its rice.
+const PLATE_CARBS = 65;
 
 export const isFood = (part) => part?.type === 'food' && !part.isCounted;
 
-export const isDish = ({ food, head }) =>
-  GROUPS.composite.has(food.group) || FILLED_DISHES.has(head);
+export const isDish = ({ food, head, nouns }) =>
+  GROUPS.composite.has(food.group) ||
+  FILLED_DISHES.has(head) ||
+  (head === 'salad' && nouns.length > 1);
 
 export const leadsWithAmount = ({ amount, start }) => amount?.start <= start;
 
+/** How much of a figure, such as `kcal`, these foods have between them. */
+export const totalOf = (parts, figure) =>
+  parts.reduce((sum, part) => {
+    const grams = part.amount ? weigh(part.amount, part).grams : part.food.servingGrams;
+    return sum + scaled(part.food.per100g, grams / 100)[figure];
+  }, 0);
+
 /** Whether a dish's figures already include this part. */
 export function includes(dish, { food, nouns, head }) {
-  const named = [...dish.nameTerms, dish.food.group];
+  const hasItsRice =
+    dish.food.group === 'dish' && totalOf([{ food: dish.food }], 'carbsG') > PLATE_CARBS;
+  if (food === dish.food || (hasItsRice && String(nouns) === 'rice')) return true;
   const words = [
-    ...COMES_WITH.flatMap(({ dishes, parts }) => (named.some(dishes.has, dishes) ? parts : [])),
+    ...[...dish.nameTerms, dish.food.group].flatMap((term) => COMES_WITH.get(term) ?? []),
     // Strawberry yogurt with strawberries has more on top, where a recipe lists all that it has.
     ...(isDish(dish) || dish.food.id.startsWith('r_')
       ? [...dish.nameTerms, ...dish.food.parts]
       : []),
   ];
-  // A chicken breast is chicken, but peanut butter is no peanut. Cheddar is cheese, but a curry's
-  // sauce is not ketchup, nor are its vegetables a salad.
-  const kinds = GROUPS.main.has(food.group) ? nouns : [head];
+  // Cheddar is cheese, but a curry's sauce is not ketchup, nor are its vegetables a salad.
   const isOfItsGroup =
     food.group !== 'sauce' &&
     head !== 'salad' &&
     (nouns.length === 1 || /bread|milk|cheese/.test(food.group));
-  return [...kinds, isOfItsGroup && food.group].some((word) => words.includes(word));
+  // A chicken breast is chicken, but chicken wings are a thing of their own.
+  return [head, CUTS.has(head) && nouns[0], isOfItsGroup && food.group].some((word) =>
+    words.includes(word),
+  );
 }

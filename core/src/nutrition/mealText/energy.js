@@ -3,15 +3,29 @@ import { isLoggable, rounded, scaled, tenths } from '../items.js';
 import { GROUPS } from '../lexicon/dishes.js';
 import { UNITS } from '../lexicon/units.js';
 import { isExact, isStated } from './amounts.js';
+import { totalOf } from './contents.js';
 
 const MAX_KCAL_PER_GRAM = 9;
 const MAX_TIMES_OUR_WEIGHT = 2;
 
 const canOwn = (part) => /food|unread/.test(part?.type) && !part.energy;
 
+/** Where the foods that an energy speaks of begin: "toast with butter 200 kcal" is both of them. */
+function firstCovered(parts, { kcal, per }) {
+  let first = parts.length - 1;
+  for (; parts[first].food && parts[first - 1]?.food && canOwn(parts[first - 1]); first -= 1) {
+    const { whole, link, amount } = parts[first];
+    const isAPart = whole ? parts[first - 1].whole === whole : link === 'with' && !isStated(amount);
+    const isTooLittle =
+      !per && link !== 'line' && MAX_TIMES_OUR_WEIGHT * totalOf(parts.slice(first), 'kcal') < kcal;
+    if (!isAPart && !isTooLittle) break;
+  }
+  return first;
+}
+
 /**
  * Moves each energy onto the food or strange name before it, else the one after it ("a 90 calorie
- * bar"). One with neither stays, as a quick-add. "Toast with butter 200 kcal" is the whole of it.
+ * bar"). One with neither stays, as a quick-add.
  */
 export function withEnergies(parts, text) {
   const result = [];
@@ -22,11 +36,14 @@ export function withEnergies(parts, text) {
       return Object.assign(after, { energy: part, link: part.link });
     if (!canOwn(before) || /^(?:and|line)$/.test(part.link)) return result.push(part);
 
-    const first = before.whole ? result.findIndex(({ whole }) => whole === before.whole) : -1;
-    const isAdded = before.link === 'with' && !isStated(before.amount) && canOwn(result.at(-2));
-    const [dish, ...others] = result.splice(first < 0 && isAdded ? -2 : first);
+    const [dish, ...others] = result.splice(firstCovered(result, part.energy));
     const title = others.length > 0 ? text.slice(dish.start, before.end) : dish.title;
-    return result.push({ ...(dish.whole ?? dish), title, energy: part });
+    return result.push({
+      ...(dish.whole ?? dish),
+      title,
+      keepsHerWords: dish.keepsHerWords && others.length === 0,
+      energy: part,
+    });
   });
   return result;
 }

@@ -2,12 +2,14 @@
 import { RANGES, TEXT_LIMITS } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
 import { amountOutOfRange, GUESS, isLoggable, isPureFat, itemOf, portionOf } from '../items.js';
-import { CHAINS } from '../lexicon/chatter.js';
 import { FILLING_GRAMS, GROUPS } from '../lexicon/dishes.js';
 import { VARIANTS } from '../lexicon/foodWords.js';
 import { capitalised, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
+import { restaurantPortion } from './chains.js';
+import { leadsWithAmount } from './contents.js';
 import { portionAtEnergy } from './energy.js';
+import { readNumber } from './numbers.js';
 import { servingOf, weigh } from './weights.js';
 
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
@@ -15,46 +17,61 @@ const SPLASH = { label: '1 splash', grams: 30 };
 const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIR_GRAMS = 260;
 const FEEDS_ONE = /serving|portion|order|pack|bag|box|pouch|bowl|plate|pot|\bbar\b/;
-// A chain's main dish is taken to be this much larger than one at home, up to a full meal.
-const RESTAURANT = { factor: 1.25, kcal: 650 };
+// What comes with another food is less than a serving: granola on yogurt, or a curry beside a dosa.
+const TOPPING = { richAboveKcal: 300, kcal: 130 };
+const SIDE_DISH_KCAL = 280;
 const PLAUSIBLE = { kcal: 1500, grams: 1000, drinkGrams: 2000, spiceGrams: 40, leastOfADish: 0.06 };
-const SHARING = termSet('shared split sharing');
+const SHARING = termSet('shared split sharing between');
+const EATERS =
+  /^[^.\n]{0,30}?(?:(?:between |among |\b(?=\w+ ways))(\w+)|with (\w+) (?:friend|other|mate|colleague))/;
+const SHARED_UNITS = termSet(
+  'bottle jug pitcher carafe bag box tub bucket plate bowl basket order',
+);
 
 export const itemName = (words) => capitalised(words).slice(0, TEXT_LIMITS.name).trim();
 
 const some = (portion, count = 1) => ({ grams: count * portion.grams, portion, isGuess: true });
 
+/** The most of a food that she is likely to have had as a filling, a topping or a side. */
+function mostGrams({ food: { group, per100g }, role, link }, earlier) {
+  if (role === 'filling') return FILLING_GRAMS[group] ?? Infinity;
+  const isAdded = link === 'with' || (link !== 'line' && earlier.at(-1)?.link === 'with');
+  if (isAdded && GROUPS.topping.has(group) && per100g.kcal > TOPPING.richAboveKcal)
+    return Math.round((100 * TOPPING.kcal) / per100g.kcal);
+  const isASide =
+    link === 'with' && group === 'dish' && /dish|sandwich|bread/.test(earlier.at(-1)?.food.group);
+  return isASide ? Math.round((100 * SIDE_DISH_KCAL) / per100g.kcal) : Infinity;
+}
+
 /** With no amount said: a serving, or two of something small and plural, or of a sandwich's bread. */
-function guessedWeight({ food, isPlural, role, joiner }) {
+function guessedWeight(part, earlier) {
+  const { food, isPlural, role, joiner } = part;
   const [{ label, grams }] = food.portions;
   const isBread = role === 'bread' || (joiner === 'on' && /\bbread$/i.test(food.name));
   const isTwo = isBread
     ? /slice/.test(label)
     : isPlural && food.group !== 'vegetable' && !food.id.startsWith('r_') && !FEEDS_ONE.test(label);
   const serving = Math.max(food.servingGrams, isTwo && 2 * grams <= MAX_PAIR_GRAMS ? 2 * grams : 0);
-  const most = role === 'filling' ? (FILLING_GRAMS[food.group] ?? FILLING_GRAMS.other) : Infinity;
-  return {
-    grams: most < Infinity && food.group === 'cheese' ? most : Math.min(serving, most),
-    isGuess: true,
-  };
+  const most = mostGrams(part, earlier);
+  const isSliced = role === 'filling' && food.group === 'cheese';
+  return { grams: isSliced ? most : Math.min(serving, most), isGuess: true };
 }
 
-/** One of a survey's main dishes, whose servings are those of home, as a chain would serve it. */
-function restaurantPortion({ food, amount }) {
-  const { id, name, group, parts, portions, servingGrams, per100g } = food;
-  const grams = Math.min(servingGrams * RESTAURANT.factor, (100 * RESTAURANT.kcal) / per100g.kcal);
-  const isAChainsOwn = /.[A-Z]/.test(name) || parts.some((term) => CHAINS.has(term));
-  const isMain =
-    /^[fc]\d/.test(id) && /dish|sandwich/.test(group) && portions[0].grams > servingGrams / 3;
-  const isOne = !amount?.unit && !amount?.size && !(amount?.count > 1);
-  return (
-    isMain &&
-    isOne &&
-    !isAChainsOwn && { label: '1 restaurant portion', grams: Math.max(grams, servingGrams) }
-  );
+/** "We split a pizza" is half of one, but "shared dumplings, had 4" is four. */
+function sharedPart(part, text) {
+  const { amount, lead, after, end } = part;
+  const isOfTheWhole =
+    !isStated(amount) ||
+    (leadsWithAmount(part) &&
+      !(amount.count < 1) &&
+      (!amount.unit || SHARED_UNITS.has(amount.unit)));
+  if (!isOfTheWhole || ![...lead, ...after].some(SHARING.has, SHARING)) return undefined;
+  const [, ways, others] = EATERS.exec(text.slice(end).toLowerCase()) ?? [];
+  const number = readNumber([ways ?? others ?? ''], 0)?.value + (others ? 1 : 0);
+  return 1 / (number > 2 ? number : 2);
 }
 
-function weightOf(part, earlier, { usualGrams, isAtAChain }) {
+function weightOf(part, earlier, { text, usualGrams, isAtAChain }) {
   const { amount, food, joiner, times } = part;
   const drink = food.group === 'milk' && earlier.findLast((other) => other.food.group !== 'sugar');
   if (drink?.food?.group === 'cafe' && !isStated(amount)) return some(SPLASH);
@@ -67,11 +84,10 @@ function weightOf(part, earlier, { usualGrams, isAtAChain }) {
     ? some(served, amount?.count)
     : amount
       ? weigh(amount, part)
-      : guessedWeight(part);
-  const isShared =
-    !isStated(amount) && [...part.lead, ...part.after].some((term) => SHARING.has(term));
-  const share = amount?.share ?? ((isShared && 1 / 2) || (!amount && times) || 1);
-  return { ...weight, grams: weight.grams * share, isGuess: weight.isGuess || isShared };
+      : guessedWeight(part, earlier);
+  const shared = sharedPart(part, text);
+  const share = part.share ?? amount?.share ?? shared ?? ((!amount && times) || 1);
+  return { ...weight, grams: weight.grams * share, isGuess: weight.isGuess || share === shared };
 }
 
 function loggable({ grams }, { amount, food }, text) {

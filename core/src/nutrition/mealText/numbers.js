@@ -43,7 +43,7 @@ function inWords(terms, from) {
     return { value: (value || 1) * FRACTIONS.get(terms[at]), next: at + 1 };
   if (value > 0) return { value, next: at };
   const count = LOOSE_COUNTS.get(terms[at]);
-  return count && { value: count, next: at + 1, isGuess: count > 2 };
+  return count && { value: count, next: at + 1, isGuess: count > 2, isAFew: count > 2 };
 }
 
 /** "And a half" after a number or its unit, as `{ value, next }`. */

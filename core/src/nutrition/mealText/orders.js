@@ -1,8 +1,10 @@
 // Stage 6: makes a food as she ordered it: a drink's milk and sweetness, a dish's rice or bun.
 import { foodCalled } from '../catalogue.js';
 import { GROUPS, MILKS, STAPLES_OF_DISHES, SWEETNESS } from '../lexicon/dishes.js';
+import { termSet } from '../words.js';
 import { isExact } from './amounts.js';
 import { includes, isFood } from './contents.js';
+import { weigh } from './weights.js';
 
 // Per 100 g. A drink's protein tells how much of it is milk, and its other carbohydrate is sugar, up
 // to the most that a full-sugar tea has: any more is pearls, fruit or chocolate.
@@ -10,6 +12,10 @@ const MIN_MILK_PROTEIN = 0.6;
 const SUGAR_GRAMS = { min: 1, max: 7 };
 // The share of a dish's carbohydrate that is its rice, noodles or bun.
 const STAPLE_SHARE = 0.85;
+const SPIRIT = { leastKcal: 200, mostGrams: 120 };
+const SHARES = { spirit: 0.22, mixed: 0.55, coated: 0.75 };
+const COATED = termSet('coated covered filled studded wrapped');
+const TOPPED = termSet('topped dipped drizzled');
 
 /** Adds to a part's 100 g so many `grams` of another food, or takes them out. */
 function mix(part, { per100g }, grams, words) {
@@ -49,10 +55,11 @@ function orderDrink(drink, next) {
 }
 
 /** "Burrito bowl, no rice", "bento, only ate half the rice". */
-function orderDish(dish, next) {
+function orderDish(dish, later) {
   for (const head of STAPLES_OF_DISHES) {
+    const next = later.find((part) => part.head === head && !/and|line/.test(part.link));
     const left =
-      next?.head === head && !isExact(next.amount) && (next.amount?.share ?? next.amount?.count);
+      next && !isExact(next.amount) && (next.share ?? next.amount?.share ?? next.amount?.count);
     const food =
       (left < 1 && left) || dish.after.includes(`-${head}`) ? foodCalled(head) : undefined;
     if (!food || dish.terms.includes(`-${head}`) || !includes(dish, { food, head, nouns: [head] }))
@@ -68,12 +75,33 @@ function orderDish(dish, next) {
   }
 }
 
+/** The first food's share of a weight that is for two: "a 300 g glass of rum with cola". */
+function shareOfWeight({ food, amount, after }, next) {
+  if (GROUPS.drink.has(food.group)) {
+    if (next.food.group !== 'drink') return undefined;
+    if (food.per100g.kcal < SPIRIT.leastKcal) return next.link === 'with' && SHARES.mixed;
+    return weigh(amount, { food }).grams > SPIRIT.mostGrams && SHARES.spirit;
+  }
+  const isOneSweet = amount.isOfOne && /sweet|snack/.test(food.group);
+  return (
+    after.some((term) => COATED.has(term) || (isOneSweet && TOPPED.has(term))) && SHARES.coated
+  );
+}
+
+function splitWeight(part, next) {
+  const share = isExact(part.amount) && isFood(next) && !next.amount && shareOfWeight(part, next);
+  if (!share) return;
+  part.amount = next.amount = { ...part.amount, isGuess: true };
+  [part.share, next.share] = [share, 1 - share];
+}
+
 export function withOrders(parts) {
   parts.forEach((part, at) => {
     const next =
       isFood(parts[at + 1]) && !/and|line/.test(parts[at + 1].link) ? parts[at + 1] : undefined;
+    if (isFood(part)) splitWeight(part, parts[at + 1]);
     if (part.food?.group === 'cafe') orderDrink(part, next);
-    else if (GROUPS.composite.has(part.food?.group)) orderDish(part, next);
+    else if (GROUPS.composite.has(part.food?.group)) orderDish(part, parts.slice(at + 1));
   });
   return parts.filter(({ isCounted }) => !isCounted);
 }

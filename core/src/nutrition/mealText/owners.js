@@ -8,6 +8,9 @@ const OF_WHAT_SHE_HAD = termSet('ate had finished managed only drank');
 // A weight more often follows its food ("steak 6oz mash"), and a cup or a slice leads up to it.
 const TRAILING_BIAS = 0.4;
 
+// A larger number before a strange word is part of a name.
+const MAX_COUNT = 12;
+
 const canOwn = (part) => part?.type === 'food' || part?.type === 'unread';
 const isNumbered = ({ count, isArticle }) => count !== undefined && !isArticle;
 const suits = ({ unit }, part) => Boolean(unit && part?.food) && hasPortion(part.food, unit);
@@ -26,12 +29,25 @@ function trails(parts, at) {
   const { amount, lead, link } = parts[at];
   const before = parts[at - 1];
   if (link || !canOwn(before)) return false;
-  if (amount.trails) return true;
+  // In Chinese the spaces divide the foods: 红烧肉三块 米饭.
+  if (
+    amount.trails ||
+    (amount.start === before.end && amount.end < parts[at + 1].start && !before.amount)
+  )
+    return true;
   if (amount.isArticle || amount.isBeforeOf || lead.includes('had')) return false;
   // "4 celery sticks hummus".
   if (amount.count === undefined)
     return !amount.size && !before.amount?.unit && suits(amount, before);
   if (isExact(amount) ? isStated(before.amount) : before.amount) return false;
+
+  // "Biryani half plate raita".
+  if (
+    suits(amount, before) &&
+    !suits(amount, parts[at + 1]) &&
+    before.food.portions[0].label.includes(amount.unit)
+  )
+    return true;
 
   // A bare number trails only what comes in pieces: "idli 3 sambar".
   const mayTrail =
@@ -50,13 +66,12 @@ function trails(parts, at) {
 function combined({ amount: first, after }, { amount: later, lead, link, isEach }) {
   const isShare = !later.unit && later.count < 1;
   // "A banana and a half".
-  const isWhatSheHad = lead.some((term) => OF_WHAT_SHE_HAD.has(term));
-  if (link === 'and' && !isWhatSheHad)
+  if (link === 'and' && !lead.some((term) => OF_WHAT_SHE_HAD.has(term)))
     return isShare && first?.count ? { ...first, count: first.count + later.count } : undefined;
   if (!first) return later;
   if ([...after, ...lead].some((term) => CORRECTIONS.has(term)))
     return { ...first, isArticle: false, ...later };
-  if (isShare && (isWhatSheHad || !isStated(first))) return { ...first, share: later.count };
+  if (isShare && !isStated(first)) return { ...first, share: later.count };
   if (isExact(first))
     return isNumbered(later) && isExact(later) ? undefined : { container: later.unit, ...first };
   if (isExact(later)) return isEach ? { ...later, count: later.count * (first.count ?? 1) } : later;
@@ -80,7 +95,14 @@ function ownerAfter(parts, at) {
   // "2 slices peanut butter toast".
   const isForNext =
     amount.unit === 'slice' && !suits(amount, after) && !next?.link && suits(amount, next);
-  return isForNext ? next : after;
+  // "Half a Meghana biryani", whose maker is unknown.
+  const isAMaker =
+    after.type === 'unread' &&
+    next?.type === 'food' &&
+    !next.link &&
+    (amount.unit || amount.count <= MAX_COUNT);
+  if (isAMaker) amount.isGuess ||= !isExact(amount);
+  return isForNext || isAMaker ? next : after;
 }
 
 /** The food that an amount with no food after it speaks of: "pasta with pesto, 300 g" is the pasta. */
@@ -99,9 +121,30 @@ function ownerBefore(parts, at) {
   const owners = parts.slice(0, at).filter(canOwn);
   let place = owners.length - 1;
   while (place > 0 && !owners[place].amount && /^(?:and)?$/.test(owners[place].link)) place -= 1;
+  // "Bread butter 2 slices".
+  const [first, last] = owners.slice(-2);
+  if (
+    last &&
+    !last.link &&
+    !first.amount &&
+    /slice|piece/.test(amount.unit) &&
+    oddness(amount, first) + TRAILING_BIAS < oddness(amount, last)
+  )
+    return first;
   const dish = owners[place]?.link === 'with' && !owners[place].amount && owners[place - 1];
   const isForDish = dish && !isExact(dish.amount) && isNumbered(amount);
   return isForDish && oddness(amount, dish) < oddness(amount, owners.at(-1)) ? dish : owners.at(-1);
+}
+
+/** The dish, and what came with it, if this amount is how much of them she ate: "…, had half". */
+function partlyEaten(parts, at) {
+  const { amount, lead } = parts[at];
+  const isWhatSheHad = amount.isBeforeOf || lead.some((term) => OF_WHAT_SHE_HAD.has(term));
+  if (amount.unit || !(amount.count < 1) || !isWhatSheHad) return [];
+  const foods = parts.slice(0, at).filter(({ food }) => food);
+  const added = foods.findLastIndex(({ link }) => !/^(?:and)?$/.test(link));
+  const isOneDish = foods[added]?.link === 'with' && !foods.at(-1).amount?.isArticle;
+  return foods.slice(isOneDish ? added - 1 : -1);
 }
 
 /** The parts with each amount moved onto its food. A number that no food can take is unread. */
@@ -109,6 +152,8 @@ export function withAmounts(parts) {
   return parts.filter((part, at) => {
     if (part.type !== 'amount') return true;
     const { start, link, joiner, lead } = part;
+    // The slices of "a jam sandwich with 2 slices of white" are not of the sandwich.
+    if (start < parts[at - 1]?.nameEnd && parts[at - 1].innerLink === 'with') return false;
     const after = ownerAfter(parts, at);
     if (after) {
       const amount =
@@ -117,9 +162,20 @@ export function withAmounts(parts) {
       // "2 oz each of brie and baguette".
       if (part.isEach && parts[at + 2]?.link === 'and' && canOwn(parts[at + 2]))
         parts[at + 2].amount = amount;
-      Object.assign(parts[at + 1], { start, link, joiner, lead: [...lead, ...parts[at + 1].lead] });
+      const isApart =
+        parts[at + 1].type === 'unread' && (after !== parts[at + 1] || after.lead.length > 1);
+      Object.assign(parts[at + 1], {
+        start: isApart ? parts[at + 1].start : start,
+        link,
+        joiner,
+        lead: [...lead, ...parts[at + 1].lead],
+      });
       return false;
     }
+
+    const eaten = partlyEaten(parts, at);
+    for (const food of eaten) food.share = part.amount.count;
+    if (eaten.length > 0) return false;
 
     const before = ownerBefore(parts, at);
     const amount = before && combined(before, part);

@@ -1,8 +1,9 @@
 // Stage 3: lines the foods up with the amounts, energies and unread words between them.
 import { foodCalled, titleOf } from '../catalogue.js';
-import { CHAINS } from '../lexicon/chatter.js';
+import { CHAINS } from '../lexicon/chains.js';
 import { SENSES } from '../lexicon/foodWords.js';
 import { UNITS } from '../lexicon/units.js';
+import { isEnglishWord } from '../spelling.js';
 import { isCjk } from '../words.js';
 
 // Past the first a match is a guess, and past the second she has not said what the food is.
@@ -21,26 +22,33 @@ function isLikely({ cost, tokens: own }, tokens) {
   const isLoose = cost > MAX_SURE_COST || own.some(({ isMended }) => isMended);
   const [{ term, phrase }] = own;
   const isAFragment =
-    own.length === 1 && !phrase && cost > (term.length > 4 ? MAX_LIKELY_COST : MAX_SURE_COST);
+    own.length === 1 &&
+    !phrase &&
+    cost > (term.length > 4 && !isEnglishWord(term) ? MAX_LIKELY_COST : MAX_SURE_COST);
   return !isAFragment && !(isLoose && beside.some((token) => token?.role === 'unknown'));
 }
 
-function foodPart({ name, cost, tokens: own }, tokens) {
+function foodPart({ name, cost, tokens: own, isSignature }, tokens) {
   const terms = own.map(({ term }) => term);
   const nouns = own.filter(({ role }) => role === 'food').map(({ term }) => term);
   const at = tokens.indexOf(own[0]);
   const near = tokens.slice(Math.max(0, at - CUE_DISTANCE), at + own.length + CUE_DISTANCE);
+  const beside = [tokens[at - (tokens[at - 1]?.term === 'of' ? 2 : 1)], tokens[at + own.length]];
+  const cues = [...near.map(({ term }) => term), ...beside.map((token) => token?.amount?.unit)];
   const said = terms.join(' ');
   const sense =
     !name.food().own &&
     !CHAINS.has(name.terms[0]) &&
-    SENSES.find((each) => each.said === said && near.some(({ term }) => each.cues.has(term)));
+    SENSES.find((each) => each.said === said && cues.some(each.cues.has, each.cues));
   const food = sense ? foodCalled(sense.meant) : name.food();
   return {
     type: 'food',
     food,
     title: sense ? food.name : titleOf(name),
-    keepsHerWords: isCjk(said) && own.length === 1,
+    keepsHerWords: isSignature || (isCjk(said) && own.length === 1),
+    isBrand:
+      (name.written > 0 && /^[A-Z]/.test(food.names[name.written])) ||
+      nouns.some((noun) => /^[a-z]/.test(noun) && !isEnglishWord(noun)),
     terms,
     nouns,
     head: nouns.at(-1),
@@ -49,7 +57,7 @@ function foodPart({ name, cost, tokens: own }, tokens) {
     nameTerms: name.terms.filter((_, place) => name.costs[place] > 0),
     nameEnd: own.at(-1).end,
     end: own.at(-1).end,
-    isPlural: own.some(({ isPlural }) => isPlural),
+    isPlural: own.findLast(({ role }) => role === 'food')?.isPlural,
     isGuess: !sense && cost > MAX_SURE_COST,
     isFarFetched: !sense && cost > MAX_LIKELY_COST,
     isMended: own.some(({ isMended }) => isMended),
@@ -59,7 +67,8 @@ function foodPart({ name, cost, tokens: own }, tokens) {
 function otherPart(token) {
   const { role, term, amount, energy, isPlural, isBeforeOf } = token;
   if (role === 'energy') return { type: 'energy', energy };
-  if (role === 'unknown' || (role === 'food' && !token.isTalk)) return { type: 'unread' };
+  if (role === 'unknown' || token.mayBeAName || (role === 'food' && !token.isTalk))
+    return { type: 'unread' };
   if (role !== 'amount' && role !== 'measure') return undefined;
   const said = amount ?? (UNITS.has(term) ? { unit: term } : { size: term });
   const typed = { start: token.start, end: token.end };
@@ -73,6 +82,7 @@ function otherPart(token) {
 /** "A lovely big bowl" is one amount, and two strange words are one phrase. */
 function merged(last, part) {
   if (!last || part.link || part.type !== last.type) return false;
+  if (part.type === 'unread' && part.lead.length > 1) return false;
   const addsToAmount =
     part.type === 'amount' && part.amount.count === undefined && !last.amount.unit;
   if (addsToAmount) last.amount = { ...last.amount, ...part.amount, start: last.start };
@@ -86,7 +96,7 @@ function merged(last, part) {
  * and the `joiner` before it, the unmatched terms that `lead` up to it, and those `after` it.
  */
 export function partsOf(tokens, matches) {
-  const likely = matches.filter((match) => isLikely(match, tokens));
+  const likely = matches.filter((match) => match.isSignature || isLikely(match, tokens));
   const matchOf = new Map(likely.flatMap((match) => match.tokens.map((token) => [token, match])));
   const parts = [];
   let [link, joiner, loose] = ['', '', []];
@@ -103,7 +113,7 @@ export function partsOf(tokens, matches) {
     } else if (token.link) {
       const isWeaker = LINK_ORDER.indexOf(token.link) < LINK_ORDER.indexOf(link);
       if (!isWeaker || (link !== 'stop' && !tokens[at - 1].link))
-        [link, joiner] = [token.link, token.term];
+        [link, joiner] = [token.term === ')' ? 'stop' : token.link, token.term];
       leaveLoose();
       loose = [];
     } else {
@@ -117,6 +127,10 @@ export function partsOf(tokens, matches) {
             ({ link, joiner } = parts.pop());
           loose = [];
         }
+        // "A salad of melon and feta".
+        const isAfterAFood = matchOf.has(tokens[at - 1]) && tokens[at - 1].term !== 'roll';
+        if (/^(?:of|using)$/.test(token.term) && isAfterAFood && !UNITS.has(tokens[at - 1].term))
+          [link, joiner] = ['with', 'madewith'];
         // "And I had" starts afresh.
         if (token.term === 'i') link = 'stop';
         return;

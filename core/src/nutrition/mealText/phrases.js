@@ -80,6 +80,8 @@ export function* spansFrom(words, from) {
     // Only a describing word reaches across an amount: "pasta 80 g dry".
     isPastAnAmount ||= link === 'amount';
     if (isPastAnAmount && !(hasFood && token.role === 'detail')) return;
+    // "Chicken and small chips" is not a small chicken and chips.
+    if (link === 'and' && token.role === 'measure' && !token.isInAName) return;
     // In "eggs scrambled, toast" and "rice, fried halloumi", a describing word keeps to its side.
     if (link && !hasFood && (isBesideAFood(words, from, -1) || (link === ',' && !isOneFood)))
       return;

@@ -7,6 +7,7 @@ import { cataloguesWith } from '../catalogue.js';
 import { MEAL_TYPE_BY_TERM } from '../lexicon/chatter.js';
 import { asBought, inHerForm } from '../oneFood.js';
 import { normalised, termSet } from '../words.js';
+import { withMealSides, withSignatureDish } from './chains.js';
 import { withCompounds } from './compounds.js';
 import { withDishes } from './dishes.js';
 import { withEnergies } from './energy.js';
@@ -35,10 +36,10 @@ function mealTypeOf(tokens, matches, text) {
 /** A normalised text as `{ parts, mealType, isAtAChain }`, before any food is weighed. */
 export function mealParts(text, catalogues) {
   const tokens = mealTokens(text, catalogues);
-  const matches = foodMatches(tokens, catalogues);
+  const matches = withSignatureDish(foodMatches(tokens, catalogues), tokens);
   const owned = withAmounts(partsOf(tokens, matches)).map(inHerForm);
   return {
-    parts: withEnergies(withDishes(withOrders(withCompounds(owned))), text),
+    parts: withMealSides(withEnergies(withDishes(withOrders(withCompounds(owned))), text)),
     mealType: mealTypeOf(tokens, matches, text),
     isAtAChain: tokens.some(({ role }) => role === 'chain'),
   };

@@ -1,12 +1,6 @@
 // Stage 1: gives each word, number and mark its role.
-import {
-  BEFORE_A_FOOD,
-  CHAINS,
-  CHATTER,
-  NEGATIONS,
-  NOT_FOOD,
-  NOT_EATEN,
-} from '../lexicon/chatter.js';
+import { CHAINS } from '../lexicon/chains.js';
+import { BEFORE_A_FOOD, CHATTER, NEGATIONS, NOT_FOOD, NOT_EATEN } from '../lexicon/chatter.js';
 import { FLAVOURS, MILKS, MILKY_DRINKS } from '../lexicon/dishes.js';
 import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from '../lexicon/foodWords.js';
 import { ML, SIZES, UNITS } from '../lexicon/units.js';
@@ -26,11 +20,15 @@ const LINKS = new Map(
   }).flatMap(([link, terms]) => terms.split(' ').map((term) => [term, link])),
 );
 // "No added sugar" lacks sugar, where "no time for lunch, just crisps" does not lack crisps.
-const WITHIN_A_NEGATION = termSet('a an of the any added have eat drink touch get want my');
+const WITHIN_A_NEGATION = termSet('a an of the any added have eat drink touch get want my finish');
 const NO_FOOD = /(?:ly|ed|ful|ous|able|less|ness|tion)$/;
 const MAYBE_AN_ADJECTIVE = /(?:ing|ive|est|[ae]nt|ic|al|ish|some|y)$/;
+const COUNTED_KINDS = termSet('cheese bean grain seed meat berry treasure');
 const STANDS_ALONE = termSet('decaf crunchie wholemeal multigrain');
 const FOOD_EMOJI = /^[\u{1f32d}-\u{1f37f}\u{1f950}-\u{1f96f}\u{1f9c0}-\u{1f9cb}]/u;
+
+// A text with this many words of talk is a sentence, and one with fewer is a list of foods.
+const MIN_CHATTER_IN_A_SENTENCE = 2;
 
 const blanked = (match) => ' '.repeat(match.length);
 
@@ -38,12 +36,25 @@ const blanked = (match) => ' '.repeat(match.length);
 function isInAName(tokens, at) {
   const { phrase, term } = tokens[at];
   if (term === 'bowl' && /^(?:with|:)$/.test(tokens[at + 1]?.term))
-    return tokens[at - 2]?.term !== 'in';
+    return (
+      tokens[at - 2]?.term !== 'in' &&
+      !/^(?:[\d/]+|one|half|small|big|large)$/.test(tokens[at - 1]?.term)
+    );
   if (!(phrase?.words.length > 1)) return false;
   const [before, after] = [tokens[at - 1], tokens[at + 1]];
   if (term in ML && before?.phrase !== phrase && /\d/.test(before?.term)) return false;
   return !(UNITS.has(term) && after?.term === 'of' && after.phrase !== phrase);
 }
+
+/** The number of "a 4 cheese pizza" counts nothing, where that of "4 cheese sticks" does. */
+const countsKinds = ([number, kind, dish]) =>
+  /^(?:[3-9]|three|four|five|seven)$/.test(number.term) &&
+  COUNTED_KINDS.has(kind?.term) &&
+  !number.isInAName &&
+  !kind.isPlural &&
+  dish?.phrase &&
+  !dish.isPlural &&
+  !UNITS.has(dish.term);
 
 function isMilkOfADrink(tokens, at) {
   const { term, isPlural } = tokens[at];
@@ -55,7 +66,7 @@ function isMilkOfADrink(tokens, at) {
 }
 
 /** Whether an ordinary word is part of the talk, and so cannot be the name of something she ate. */
-function isTalk({ term, role, phrase }, earlier, next) {
+function isTalk({ term, role, phrase }, earlier, next, isAList) {
   if (!isEnglishWord(term)) return false;
   if (NO_FOOD.test(term) && !phrase) return true;
   // Of the words in the table's names, only the commonest have other uses.
@@ -63,12 +74,13 @@ function isTalk({ term, role, phrase }, earlier, next) {
   const before = earlier.findLast(
     (each) => !/detail|particle/.test(each.role) && !each.amount?.isArticle,
   );
-  if (before?.role === 'chatter' && !BEFORE_A_FOOD.has(before.term)) return true;
+  const isAfterTalk = before?.role === 'chatter' && !(isAList && before.isTalk);
+  if (isAfterTalk && !BEFORE_A_FOOD.has(before.term)) return true;
   const goesOn =
     isWord(next?.term ?? '') ||
     term.endsWith('ing') ||
     (next?.term === ',' && earlier.at(-1)?.amount);
-  return goesOn && (isCommonWord(term) || MAYBE_AN_ADJECTIVE.test(term));
+  return goesOn && ((!isAList && !phrase) || isCommonWord(term) || MAYBE_AN_ADJECTIVE.test(term));
 }
 
 /** "Greens" and "a decaf" are foods, though "green" and "decaf" describe one. So is "a tofu bowl". */
@@ -136,6 +148,7 @@ export function mealTokens(text, catalogues) {
   // A word of a name stands here as a plain word, which no amount takes.
   const terms = tokens.map(({ term, isInAName: isNamed }) => (isNamed ? 'name' : term));
 
+  const isAList = terms.filter(CHATTER.has, CHATTER).length < MIN_CHATTER_IN_A_SENTENCE;
   const result = [];
   let isLacking = false;
   for (let at = 0; at < tokens.length; at += 1) {
@@ -144,6 +157,7 @@ export function mealTokens(text, catalogues) {
       isLacking = true;
       continue;
     }
+    if (countsKinds(tokens.slice(at, at + 3))) continue;
     const staysLacking = isLacking && WITHIN_A_NEGATION.has(token.term);
     const quantity = !staysLacking && quantityAt(terms, at);
     if (quantity) {
@@ -157,11 +171,18 @@ export function mealTokens(text, catalogues) {
 
     if (token.role === 'link') token.link = LINKS.get(token.term);
     if (/food|unknown/.test(token.role) && !token.isInAName) {
-      token.isTalk = isTalk(token, result, next);
+      token.isTalk = isTalk(token, result, next, isAList);
+      // In a list, a noun before a food is likelier a name that the table lacks: "Neck Oil".
+      token.mayBeAName =
+        isAList &&
+        !isLacking &&
+        next?.phrase &&
+        !NO_FOOD.test(token.term) &&
+        !MAYBE_AN_ADJECTIVE.test(token.term);
       if (token.isTalk && token.role === 'unknown') token.role = 'chatter';
     }
     if (isLacking) {
-      const isThing = /food|unknown|detail/.test(token.role);
+      const isThing = /food|unknown|detail|measure/.test(token.role);
       const goesOn = token.role === 'detail' || (token.phrase && token.phrase === next?.phrase);
       isLacking = staysLacking || goesOn || token.term === 'or' || next?.term === 'or';
       if (isThing || (staysLacking && token.role === 'chatter'))

@@ -1,5 +1,5 @@
 // Turns "2 large slices" of a food into grams, and says which portion it counted.
-import { GROUPS } from '../lexicon/dishes.js';
+import { GRAMS_PER_ML, GROUPS, PIECE_GRAMS } from '../lexicon/dishes.js';
 import { ML, SIZES, UNITS } from '../lexicon/units.js';
 import { remembered } from '../remembered.js';
 import { termSet, termsOf } from '../words.js';
@@ -11,7 +11,13 @@ const MIN_BARE_WEIGHT = 25;
 const TIN_GRAMS = { whole: 400, drained: 240 };
 const HANDFUL = { richAboveKcal: 250, rich: 28, least: 20 };
 const MAX_SERVINGS_IN_A_BOWL = 2;
-const MAX_PACKS = 2;
+const HEAPED_SPOON_GRAMS = 18;
+const MAX_HELPINGS = 2;
+const MIN_PIECES = 4;
+const MAX_PIECE_KCAL = 380;
+// The least share of a serving that "a few" can be.
+const A_FEW = 0.4;
+const A_HELPING = /serving|pack|plate|bowl|portion|basket|meal|order|\bbag|katori/;
 
 const termsOfLabel = remembered(termsOf);
 
@@ -28,19 +34,19 @@ const labelled = (portions, words) =>
     .find((found) => found.length > 0) ?? [];
 
 const portionsIn = (food, unit) =>
-  labelled(food.portions, [unit, ...(UNITS.get(unit).labels ?? [])]);
+  labelled(food.portions, [unit, ...(UNITS.get(unit)?.labels ?? [])]);
 
 export const hasPortion = (food, unit) => portionsIn(food, unit).length > 0;
 
 export const servingOf = (food) => ({ label: '1 serving', grams: food.servingGrams });
 
-function gramsPerMl({ portions }, ml) {
+function gramsPerMl({ portions, group }, ml) {
   const nearestFirst = ml < 60 ? ['tablespoon', 'teaspoon', 'floz', 'cup'] : Object.keys(ML);
   for (const unit of nearestFirst) {
     const portion = portions.find(({ label }) => termsOfLabel(label)[1] === unit);
     if (portion) return portion.grams / ML[unit];
   }
-  return 1;
+  return GRAMS_PER_ML[group] ?? 1;
 }
 
 const isOddSize = ({ label }) =>
@@ -56,6 +62,21 @@ function sized(portions, size, usual = portions.find((each) => !isOddSize(each))
     factor < 1 ? '1 small ' : '1 large ',
   );
   return { label, grams: usual.grams * factor };
+}
+
+/** One piece of a food that is served by the plate or the pack. Nobody has five plates of it. */
+function pieceOf({ portions, group, own, per100g }, unit) {
+  const isCutUp =
+    unit &&
+    group === 'dish' &&
+    !says(portions[0], 'slice') &&
+    portions[0].grams * per100g.kcal > 100 * MAX_PIECE_KCAL;
+  if (!(isCutUp || A_HELPING.test(portions[0].label)) || !(group in PIECE_GRAMS) || own)
+    return undefined;
+  const grams = Math.min(PIECE_GRAMS[group], portions[0].grams / MIN_PIECES);
+  return (
+    labelled(portions, ['piece', 'mini', 'slice'])[0] ?? { label: '1 piece', grams, isGuess: true }
+  );
 }
 
 /** What a bare number counts: "2 eggs", "half a pizza". */
@@ -79,20 +100,17 @@ function countedPortion({ count = 1, size }, { food, terms, isPlural, countsEggs
 
   // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
   const isMorsel =
-    count <= 1 &&
-    counted.grams <
-      food.servingGrams / (isPlural || (count < 1 && food.group !== 'sweet') ? 3 : 100);
-  // "5 Starburst" are not five packs, nor "3 pani puri" three plates.
-  const [sweet] =
-    count > MAX_PACKS && /pack|plate|bowl|portion|basket|meal/.test(counted.label)
-      ? labelled(food.portions, ['piece', 'mini'])
-      : [];
+    (count < 1 && isPlural && counted.grams < food.servingGrams) ||
+    (count <= 1 &&
+      counted.grams <
+        food.servingGrams / (isPlural || (count < 1 && food.group !== 'sweet') ? 3 : 100));
+  const piece = count > MAX_HELPINGS ? pieceOf(food) : undefined;
   const namesake = food.portions.find(
     ({ label, grams }) =>
       termsOfLabel(label).join(' ') === `1 ${noun}` && grams <= 2 * counted.grams,
   );
   const sameCut = food.portions.filter((each) => says(each, 'slice') === says(counted, 'slice'));
-  return sized(sameCut, size, isMorsel ? servingOf(food) : (sweet ?? namesake ?? counted));
+  return sized(sameCut, size, isMorsel ? servingOf(food) : (piece ?? namesake ?? counted));
 }
 
 /** The weight of a unit that is not among the food's own portions. */
@@ -103,17 +121,20 @@ function gramsOfUnit(unit, food) {
   if (unit === 'slice' && (isDish || group === 'sweet')) return portions[0].grams;
   if (!ml) return grams ?? (servings ? servings * servingGrams : portions[0].grams);
 
+  if (/^spoon/.test(unit) && (isDish || group === 'sweet')) return HEAPED_SPOON_GRAMS;
   const byVolume = ml * gramsPerMl(food, ml);
   if (/^(?:can|tin)$/.test(unit) && !GROUPS.drink.has(group))
     return isDish ? TIN_GRAMS.whole : TIN_GRAMS.drained;
   if (unit === 'handful')
     return per100g.kcal > HANDFUL.richAboveKcal ? HANDFUL.rich : Math.max(HANDFUL.least, byVolume);
   if (unit !== 'bowl' && unit !== 'plate') return byVolume;
-  if (isDish && !hasPortion(food, 'cup')) return servingGrams;
+  if (group === 'cereal' || (isDish && !hasPortion(food, 'cup'))) return servingGrams;
   return Math.max(servingGrams, Math.min(byVolume, MAX_SERVINGS_IN_A_BOWL * servingGrams));
 }
 
 function unitPortion({ count, unit, size }, food) {
+  const piece = unit === 'piece' && count > 1 && pieceOf(food, unit);
+  if (piece) return sized([piece], size);
   const isPack = Boolean(UNITS.get(unit).servings);
   // Half a pack is of a large one. With no word for its size, a bag of snacks is the small one.
   const isShared = isPack && (count < 1 || size === 'whole');
@@ -167,7 +188,7 @@ export function weigh(amount, part) {
     return {
       grams: count * portion.grams,
       portion,
-      isGuess: amount.isGuess || isLoose || hasNoWeight,
+      isGuess: amount.isGuess || portion.isGuess || isLoose || hasNoWeight,
     };
   }
 
@@ -176,6 +197,9 @@ export function weigh(amount, part) {
   // "Rice 150" leaves out the grams, where "150 almonds" counts.
   if (count >= MIN_BARE_WEIGHT && !amount.trails && !unit && (isByTheServing || !part.isPlural))
     return { grams: count, isGuess: true };
-  const isGuess = amount.isGuess || (isByTheServing && !amount.size);
+  // "A few chips" are more than three.
+  if (amount.isAFew && count * portion.grams < A_FEW * food.servingGrams)
+    return { grams: A_FEW * food.servingGrams, isGuess: true };
+  const isGuess = amount.isGuess || portion.isGuess || (isByTheServing && !amount.size);
   return { grams: count * portion.grams, portion, isGuess };
 }

@@ -1,0 +1,44 @@
+import { termSet } from '../words.js';
+
+/** For each chain, the food that its name alone most likely means. */
+export const SIGNATURE_DISHES = new Map(
+  Object.entries({
+    cheeseburger: 'burgerking carlsjr innout jackinthebox lotteria mosburger wendys whitecastle',
+    'pub burger': 'fiveguy grilld honestburger',
+    'smash burger': 'shakeshack',
+    'chicken burger': 'chickfila oporto',
+    'fried chicken': 'kfc popeyes jollibee kyochon bonchon',
+    'chicken wings': 'wingstop bww',
+    'charcoal chicken': 'polloloco eljannah redrooster',
+    "Nando's meal": 'nandos',
+    "Domino's pizza": 'dominos littlecaesar papajohn pizzahut sbarro',
+    'Pizza Express pizza': 'pizzaexpress cpk',
+    sub: 'subway jerseymike jimmyjohn potbelly',
+    burrito: 'chipotle deltaco gyg moes qdoba stuffd tacobell zambrero',
+    'Sweetgreen salad': 'sweetgreen chopt',
+    'Leon rice box': 'leon farmerj',
+    'Itsu rice bowl': 'itsu',
+    'Wagamama yaki soba': 'wagamama',
+    'conveyor belt sushi': 'yosushi',
+    Tunacado: 'joeandthejuice',
+    gyudon: 'matsuya sukiya yoshinoya',
+    'tonkotsu ramen': 'ichiran ippudo',
+    'Japanese curry': 'cocoichi',
+    'hot pot': 'haidilao',
+    'kaya toast set': 'toastbox yakun',
+    'curry puff': 'oldchangkee',
+    'bubble tea': 'chagee chatime gongcha heytea koi liho mixue',
+    'Boost smoothie': 'boostjuice jamba smoothieking',
+  }).flatMap(([dish, chains]) => [...termSet(chains)].map((chain) => [chain, dish])),
+);
+
+/** Restaurants, whose portions are larger than those at home and whose own dishes come first. */
+export const CHAINS = new Set([
+  ...SIGNATURE_DISHES.keys(),
+  ...termSet(`
+    applebees arbys auntieanne baskinrobbin breadtalk cafedecoral cheesecakefactory chilis costa
+    crumbl dairyqueen dennys dintaifung dunkin einsteinbro gails greggs ihop krispykreme luckin
+    mcdonalds mrbean nero noodlesandcompany olivegarden pandaexpress panera parisbaguette pfchang
+    pret redlobster starbucks tgifriday timhorton wafflehouse wetherspoons yardhouse
+  `),
+]);
