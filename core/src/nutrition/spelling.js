@@ -55,7 +55,7 @@ function unlikeliness(typed, word, isExpected) {
   if (undoubled(typed) === undoubled(word) && typed.length > SHORTEST.doubled) return 0.4;
   const isSlip = isSwapOrDrop(typed, word) || isSwapOrDrop(undoubled(typed), undoubled(word));
   // Four letters are enough if the slip is in the middle: "bagl", "rcie".
-  const isInTheMiddle = typed.length === 4 && word.length >= 4 && word.endsWith(typed[3]);
+  const isInTheMiddle = typed.length === 4 && word.endsWith(typed[3]) && isSwapOrDrop(typed, word);
   if (isSlip && (isInTheMiddle || isLongEnough(SHORTEST.slip)))
     return word.startsWith(typed) ? 0.8 : 0.5 + edits / 10;
   if (edits <= 2 && byEar(typed) === byEar(word) && isLongEnough(SHORTEST.slip)) return 0.8;

@@ -134,6 +134,8 @@ export const termsOf = (text) =>
     .map(({ term }) => term)
     .filter(isWord);
 
+export const hasAny = (set, terms) => terms.some((term) => set.has(term));
+
 /** The terms of a list of single words. */
 export const termSet = (list) =>
   new Set(

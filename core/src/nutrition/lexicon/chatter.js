@@ -68,7 +68,8 @@ export const CHATTER = termSet(`
   costco heinz kelloggs quaker alpro campbells progresso kraft hellmanns jif skippy barilla tyson
   kirkland dannon danone oikos silk sabra pepperidge farm nabisco pillsbury mcvities arnotts
   warburtons hovis lurpak asda morrisons walmart target graze amul haldirams britannia nestle meiji
-  binggrae bibigo nongshim nissin lotte fairprice richmond tilda katzs bakers schnitz
+  binggrae bibigo nongshim hong kong kerala tokyo seoul london nyc harajuku philz zizzi prezzo remedy
+  nissin lotte fairprice richmond tilda katzs bakers schnitz
   sulbing doutor komeda ccd mtr ctr faasos theobroma chaayos zus tealive saizeriya astons salady bhc
   wagas manner louisa bakehouse morleys gindaco polar wawa wegmans zabars iceland
   ginsters cathedral yeo rachels bonne maman sharwoods pataks dolmio napolina kallo nairns dorset

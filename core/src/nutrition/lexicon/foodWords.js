@@ -129,7 +129,7 @@ export const SENSES = [
   ['soy', 'latte cappuccino coffee flat chai mocha', 'soy milk'],
   ['syrup', 'latte coffee pump americano matcha', 'coffee syrup'],
   ['bubble tea', '-pearls -boba -toppings', 'milk tea'],
-  ['bolognese', 'zucchini noodles potato rice', 'bolognese sauce'],
+  ['bolognese', 'zucchini courgetti zoodles noodles potato rice', 'bolognese sauce'],
   ['matcha', 'milk oat soy almond', 'matcha latte'],
   ['jelly', 'tea boba', 'grass jelly'],
   ['boba', '-pearls', 'milk tea'],

@@ -57,7 +57,7 @@ export const SYNONYMS = `
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
   roll: bap, barm, barm cake, stottie | sub: hero, hoagie | cobb salad: cob salad | protein shake: whey shake, whey protein shake
   no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the | half: aadha, adha
-  ate half: left half, saved half, gave half, threw half | ate a quarter: left most | salad: salad bowl
+  left three quarter: left most | pandaexpress bowl: panda bowl | pandaexpress plate: panda plate | salad: salad bowl
   dry: before cooking, before boiling, precooked weight | dry with: made up with | coated in batter: fried in batter
   ninety nine cone: 99 flake, 99 cone | century egg: 1000 year egg, thousand year egg | lager: 1664 | steak sauce: a 1 sauce
   extra a: another | one: ek | two roti: do roti | two chapati: do chapati | two aloo: do aloo | two paratha: do paratha | three roti: teen roti

@@ -46,6 +46,13 @@ export const SIZES = byTerm({
 
 export const ENERGY_UNITS = byTerm({ kcal: 1, kj: 1 / 4.184 });
 
+export const MACROS = byTerm({
+  protein: 'proteinG',
+  carb: 'carbsG',
+  carbohydrate: 'carbsG',
+  fat: 'fatG',
+});
+
 export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 };
 
 const PACKET = { labels: ['packet', 'pack', 'package', 'bag', 'pouch', 'container'], servings: 1 };
@@ -143,6 +150,10 @@ export const UNITS = byTerm({
   leaf: { grams: 5 },
   floret: { grams: 12 },
   slice: { labels: ['piece', 'wedge'], grams: 30 },
+  corner: { servings: 0.25, loose: true },
+  nibble: { grams: 10, loose: true },
+  morsel: { grams: 10, loose: true },
+  lick: { grams: 5, loose: true },
   sliver: { servings: 0.4, loose: true },
   hunk: { grams: 60, loose: true },
   slab: { servings: 1.4, loose: true },
@@ -151,7 +162,7 @@ export const UNITS = byTerm({
   triangle: { labels: ['triangular', 'slice', 'wedge'] },
   chunk: { labels: ['piece'], grams: 20 },
   segment: { labels: ['section'], grams: 15 },
-  stick: { labels: ['stalk'] },
+  stick: { labels: ['stalk', 'skewer'] },
   link: {},
   ring: { labels: ['slice', 'piece'], grams: 10 },
   sleeve: { servings: 5, loose: true },

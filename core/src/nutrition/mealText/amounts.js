@@ -1,28 +1,16 @@
 // An amount is `{ count, unit, size }`, each of them optional: "2 large slices", "150 g", "a".
-import { ENERGY_UNITS, SIZES, UNITS } from '../lexicon/units.js';
+import { ENERGY_UNITS, MACROS, SIZES, UNITS } from '../lexicon/units.js';
 import { isWord } from '../words.js';
 import { addedFraction, isArticle, readNumber } from './numbers.js';
 
-const MACROS = new Map([
-  ['protein', 'proteinG'],
-  ['carb', 'carbsG'],
-  ['carbohydrate', 'carbsG'],
-  ['fat', 'fatG'],
-]);
-// Units that are added together, and how many of the second make one of the first.
-const UNIT_PAIRS = {
-  'kg g': 1000,
-  'lb oz': 16,
-  'l ml': 1000,
-  'pint oz': 20,
-  'pint floz': 20,
-  'cup tablespoon': 16,
-  'tablespoon teaspoon': 3,
-};
+// Units that are added together: "1 lb 4 oz".
+const UNIT_PAIRS = /^(?:kg g|lb oz|l ml|pint (?:ml|oz|floz)|cup tablespoon|tablespoon teaspoon)$/;
 const ENERGY_BASES = [
   ['100g', /^(?:per|\/) 100 (?:g|ml)\b/],
   ['each', /^(?:each|apiece|per (?:piece|slice|bar|serving|pot|can|scoop))\b/],
 ];
+
+const sizeOf = (unit) => UNITS.get(unit).grams ?? UNITS.get(unit).ml;
 
 /** A weight or a volume. */
 export const isExact = (amount) => Boolean(UNITS.get(amount?.unit)?.exact);
@@ -55,7 +43,8 @@ function withUnit(number, terms) {
   Object.assign(amount, { unit, count: amount.count + value, next });
   // "1 lb 4 oz", but not "rice 1 cup 2 tbsp soy sauce".
   const rest = readNumber(terms, /^(?:and|plus)$/.test(terms[next]) ? next + 1 : next);
-  const ratio = UNIT_PAIRS[`${unit} ${terms[rest?.next]}`];
+  const lesser = terms[rest?.next];
+  const ratio = UNIT_PAIRS.test(`${unit} ${lesser}`) && sizeOf(unit) / sizeOf(lesser);
   const isPair =
     rest?.value < ratio && (UNITS.get(unit).exact || !isWord(terms[number.start - 1] ?? ''));
   return isPair

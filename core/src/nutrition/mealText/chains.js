@@ -6,8 +6,8 @@ import { GROUPS } from '../lexicon/dishes.js';
 // A chain's main dish is taken to be this much larger than one at home, up to a full meal.
 const RESTAURANT = { factor: 1.25, kcal: { dish: 650, sandwich: 480 } };
 
-const isAFilling = ({ name, tokens }) =>
-  GROUPS.filling.has(name.food().group) && !tokens.some(({ isPlural }) => isPlural);
+const groupOf = ({ name }) => name.food().group;
+const isAFilling = (match) => GROUPS.filling.has(groupOf(match)) && !match.tokens.at(-1).isPlural;
 
 /** With no dish named, the chain stands for what it sells: "Nando's and a Coke", "Subway tuna". */
 export function withSignatureDish(matches, tokens) {
@@ -27,13 +27,11 @@ export function withSignatureDish(matches, tokens) {
     tokens.some((token) => token.amount?.unit === 'slice' && isBeside(token)) &&
     !beside.some((match) => /pizza|bread/i.test(match.name.food().name));
   if (!isASlice && matches.some((match) => match.name.terms.includes(chain.term))) return matches;
-  const isMeat = name.food().group === 'meat';
+  const fillings = name.food().group === 'meat' ? /vegetable|spice/ : /meat|cured|fish|bean|cheese/;
   const isFilled =
-    !matches.some((match) => /sandwich|dish|bread/.test(match.name.food().group)) &&
+    !matches.some((match) => /sandwich|dish|bread/.test(groupOf(match))) &&
     beside.every((match) => isAFilling(match) && match.tokens[0].start > chain.start) &&
-    beside.some((match) =>
-      (isMeat ? /vegetable|spice/ : /meat|cured|fish|bean|cheese/).test(match.name.food().group),
-    );
+    beside.some((match) => fillings.test(groupOf(match)));
   const isAPlace = before?.role === 'chatter' || before?.term === 'from' || from?.link === 'colon';
   const isAlone =
     !tokens.some((token) => token.role === 'energy') &&
@@ -42,13 +40,9 @@ export function withSignatureDish(matches, tokens) {
 
   if (isAlone && !SIGNATURE_DISHES.has(chain.term)) chain.role = 'unknown';
   if (!(isASlice || isFilled || isAlone) || chain.role === 'unknown') return matches;
-  const own = tokens.filter(
-    (token) => token === chain || beside.some((match) => match.tokens.includes(token)),
-  );
-  return [
-    { name, cost: 1, tokens: own, isSignature: true },
-    ...matches.filter((match) => !beside.includes(match)),
-  ];
+  const own = [chain, ...beside.flatMap((match) => match.tokens)].sort((a, b) => a.start - b.start);
+  const others = matches.filter((match) => !beside.includes(match));
+  return [{ name, cost: 1, tokens: own, isSignature: true }, ...others];
 }
 
 /** A burger "meal" comes with fries and a drink, unless she goes on to list them. */

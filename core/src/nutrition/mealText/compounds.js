@@ -1,6 +1,6 @@
 // Stage 5: joins foods that are one name. "Strawberry jam" is jam, and "Doritos chips" are Doritos.
 import { AISLES, BASES, FLAVOURS, GROUPS, MODIFIERS, SETS } from '../lexicon/dishes.js';
-import { isCjk, termSet, termsOf } from '../words.js';
+import { hasAny, isCjk, termSet, termsOf } from '../words.js';
 import { isExact } from './amounts.js';
 import { includes, isDish, isFood, leadsWithAmount, totalOf } from './contents.js';
 
@@ -13,17 +13,20 @@ const isAMainDish = (part) =>
   GROUPS.composite.has(part.food.group) && kcalOf(part) >= MIN_MAIN_DISH_KCAL;
 
 /** Nobody lists two cakes or two main dishes with nothing between them: "brownie cheesecake". */
-const areTwoOfAKind = (one, other) =>
-  !isCjk(other.terms[0]) &&
-  ((one.food.group === other.food.group && GROUPS.hadOneAtATime.has(one.food.group)) ||
-    ([one, other].every(isAMainDish) &&
-      (/.[A-Z]|'s/.test(one.title) || one.terms.length + other.terms.length <= 3)));
+function areTwoOfAKind(one, other) {
+  // Chinese is listed without spaces too, so there only rice or noodles make one dish of two.
+  if (isCjk(other.terms[0]))
+    return one.end === other.start && isDish(one) && /[饭面线粉丼]$/.test(other.head);
+  if (one.food.group === other.food.group && GROUPS.hadOneAtATime.has(one.food.group)) return true;
+  const isOneName =
+    one.isGuess || /.[A-Z]|'s/.test(one.title) || one.terms.length + other.terms.length <= 3;
+  return isOneName && [one, other].every(isAMainDish);
+}
 
 /** All from "iced" or "grande" up to a drink is that drink: "iced caramel cream cold brew". */
 function isInAnOrder(parts) {
   const first = parts.findLast((part, at) => at === 0 || part.link || part.amount);
-  const words = [first.amount?.unit, ...first.lead, ...(first.terms ?? [])];
-  return words.some(CAFE_WORDS.has, CAFE_WORDS);
+  return hasAny(CAFE_WORDS, [first.amount?.unit, ...first.lead, ...(first.terms ?? [])]);
 }
 
 /** Whether the food before another only says what kind that one is. */
@@ -50,7 +53,8 @@ function modifies(part, dish, earlier) {
     dish.food.portions[0].label === `1 ${part.terms}` ||
     // "Barbecue chicken" and "wings" are chicken wings.
     (!dish.terms.includes(part.head) && termsOf(dish.food.name).includes(part.head)) ||
-    (isFilled && includes(dish, part)) ||
+    ((isFilled || (part.food.group === dish.food.group && !isDish(part))) &&
+      includes(dish, part)) ||
     ((isFilled || part.terms.length === 1 || dish.head === 'bar') &&
       [part.food.group, part.head].some((kind) => kinds?.has(kind)))
   );
@@ -125,11 +129,8 @@ export function withCompounds(parts) {
       part.nameTerms.push(...kind.terms);
       part.lead.unshift(...kind.lead);
       Object.assign(part, { amount, start, nameStart, link, joiner });
-      Object.assign(part, {
-        isCompound: true,
-        keepsHerWords: true,
-        countsEggs: kind.head === 'egg',
-      });
+      part.isCompound = part.keepsHerWords = true;
+      part.countsEggs = kind.head === 'egg';
     }
     joined.push(part);
   }

@@ -1,7 +1,7 @@
 // Stage 7: counts a dish and its parts once, and builds a dish that the table lacks from its parts.
 import { foodCalled } from '../catalogue.js';
 import { BASES, CUTS, FILLED_DISHES, GROUPS, SETS } from '../lexicon/dishes.js';
-import { termSet } from '../words.js';
+import { hasAny, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { includes, isDish, isFood, leadsWithAmount, totalOf } from './contents.js';
 import { hasPortion } from './weights.js';
@@ -15,6 +15,8 @@ const MIN_SHARE_OF_ENERGY = 0.15;
 const isIngredient = (part) =>
   isFood(part) && (GROUPS.ingredient.has(part.food.group) || part.food.own);
 
+const isSubstantial = (part) => GROUPS.main.has(part.food.group) || isDish(part);
+
 const baseOf = ({ terms, food }) => BASES.get(terms.join(' ')) ?? BASES.get(food.name);
 
 const isSameKind = (part, { food, nouns }, link) =>
@@ -22,7 +24,7 @@ const isSameKind = (part, { food, nouns }, link) =>
 
 /** "2 tacos chicken and steak" says which tacos they were. */
 const namesItsFilling = (dish, { food, nouns, head, amount }) =>
-  dish.terms.some(FILLED_DISHES.has, FILLED_DISHES) &&
+  hasAny(FILLED_DISHES, dish.terms) &&
   /meat|fish/.test(food.group) &&
   (nouns.length === 1 || CUTS.has(head)) &&
   food.portions[0].grams > food.servingGrams / 2 &&
@@ -106,21 +108,15 @@ function buildFromBase(dish, fillings, { base, unless, bare, isFilled }) {
     Object.assign(part, { whole: dish, times: unit ? 1 : count * share, role });
   }
   const food = foodCalled(ownBase ? (bare ?? '') : base);
-  Object.assign(
-    dish,
-    food
-      ? { food, title: food.name, terms: [], isPlural: false, isGuess: false, whole: dish }
-      : { isCounted: true },
-  );
+  Object.assign(dish, { terms: [], isPlural: false, isGuess: false, whole: dish });
+  Object.assign(dish, food ? { food, title: food.name } : { isCounted: true });
 }
 
 /** Leaves out the parts that a dish already includes, or the dish if its parts spell it out. */
 function countPartsOnce(dish, fillings) {
   const [{ link, joiner }] = fillings;
   // From "extra bacon" on, all is extra.
-  const extra = fillings.findIndex(({ amount, lead }) =>
-    [...lead, amount?.unit].some(ADDED.has, ADDED),
-  );
+  const extra = fillings.findIndex(({ amount, lead }) => hasAny(ADDED, [...lead, amount?.unit]));
   const isApart = ({ amount, head, food }) =>
     (isExact(dish.amount) && isExact(amount)) || (!link && isStated(amount) && head !== food.group);
   // Tea has none of its milk until she adds it, nor have dry oats or a chicken breast.
@@ -142,19 +138,16 @@ function countPartsOnce(dish, fillings) {
   // "Meal deal: a wrap, crisps and a Coke", "porridge with 50 g oats and 200 ml milk".
   const stated = fillings.filter(({ amount }) => isStated(amount));
   const isWeighed = included.some(({ amount }) => isExact(amount));
+  const isTossed = !link && fillings.length > 2 && /salad|bowl/.test(dish.head);
   const isListed =
-    (link === 'colon' ||
-      group === 'shake' ||
-      (!link && fillings.length > 2 && /salad|bowl/.test(dish.head))) &&
+    (link === 'colon' || group === 'shake' || isTossed) &&
     (fillings.length > 1 || isDish(fillings[0])) &&
     (stated.length > 0 || included.length < fillings.length || fillings.some(isDish));
-  const isSpeltOut =
-    spellOut(
-      isListed || isWeighed ? fillings : stated.filter((part) => included.includes(part)),
-      dish,
-    ) ||
-    (link === 'colon' &&
-      (stated.length > (included.length > 0 ? 1 : 2) || fillings[0].food.group === dish.head));
+  const listed =
+    isListed || isWeighed ? fillings : stated.filter((part) => included.includes(part));
+  const isAHeading =
+    stated.length > (included.length > 0 ? 1 : 2) || fillings[0].food.group === dish.head;
+  const isSpeltOut = spellOut(listed, dish) || (link === 'colon' && isAHeading);
 
   // "Cheese omelette (3 eggs)".
   const eggs =
@@ -186,21 +179,18 @@ export function withDishes(parts) {
       part.isCounted = !part.amount && after.some((other) => isSameKind(part, other, next.link));
     const fillings = [...before.filter(isFood), ...after];
     // "Baguette with butter" is bread and butter, and "2 slices of baguette with ham" is not a whole one.
-    const isPlainBread =
-      group === 'bread' &&
-      (dish.amount?.unit ||
-        (before.length < 2 &&
-          !fillings.some((part) => GROUPS.main.has(part.food.group) || isDish(part))));
-    if (
-      base &&
-      fillings.some(({ head }) => !/^(?:fry|chip)$/.test(head)) &&
-      !isPlainBread &&
-      !isExact(dish.amount)
-    )
+    const isFilled = before.length > 1 || fillings.some(isSubstantial);
+    const isPlainBread = group === 'bread' && (dish.amount?.unit || !isFilled);
+    const hasFilling = fillings.some(({ food }) => food.group !== 'potato');
+    if (base && hasFilling && !isPlainBread && !isExact(dish.amount))
       return buildFromBase(dish, fillings, base);
     if (group === 'sandwich')
-      for (const part of fillings) part.role = part.food.group !== 'potato' && 'filling';
+      for (const part of fillings)
+        part.role = !/potato/.test([part.food.group, part.head]) && 'filling';
     if (after.length > 0) countPartsOnce(dish, after);
+    // A long list mostly names what any such dish has, so the rest of it adds little.
+    for (const part of after.length > 2 && isFood(dish) && isDish(dish) ? after : [])
+      if (GROUPS.filling.has(part.food.group)) part.role = 'garnish';
   });
   return parts.filter(({ isCounted }) => !isCounted);
 }

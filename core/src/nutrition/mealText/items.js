@@ -4,7 +4,7 @@ import { Problem } from '../../problems/index.js';
 import { amountOutOfRange, GUESS, isLoggable, isPureFat, itemOf, portionOf } from '../items.js';
 import { FILLING_GRAMS, GROUPS } from '../lexicon/dishes.js';
 import { VARIANTS } from '../lexicon/foodWords.js';
-import { capitalised, termSet } from '../words.js';
+import { capitalised, hasAny, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { restaurantPortion } from './chains.js';
 import { leadsWithAmount } from './contents.js';
@@ -18,8 +18,8 @@ const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIR_GRAMS = 260;
 const FEEDS_ONE = /serving|portion|order|pack|bag|box|pouch|bowl|plate|pot|\bbar\b/;
 // What comes with another food is less than a serving: granola on yogurt, or a curry beside a dosa.
-const TOPPING = { richAboveKcal: 300, kcal: 130 };
-const SIDE_DISH_KCAL = 280;
+const MOST_KCAL = { garnish: 70, topping: 130, side: 280 };
+const RICH_KCAL_PER_100G = 300;
 const PLAUSIBLE = { kcal: 1500, grams: 1000, drinkGrams: 2000, spiceGrams: 40, leastOfADish: 0.06 };
 const SHARING = termSet('shared split sharing between');
 const EATERS =
@@ -35,12 +35,13 @@ const some = (portion, count = 1) => ({ grams: count * portion.grams, portion, i
 /** The most of a food that she is likely to have had as a filling, a topping or a side. */
 function mostGrams({ food: { group, per100g }, role, link }, earlier) {
   if (role === 'filling') return FILLING_GRAMS[group] ?? Infinity;
-  const isAdded = link === 'with' || (link !== 'line' && earlier.at(-1)?.link === 'with');
-  if (isAdded && GROUPS.topping.has(group) && per100g.kcal > TOPPING.richAboveKcal)
-    return Math.round((100 * TOPPING.kcal) / per100g.kcal);
-  const isASide =
-    link === 'with' && group === 'dish' && /dish|sandwich|bread/.test(earlier.at(-1)?.food.group);
-  return isASide ? Math.round((100 * SIDE_DISH_KCAL) / per100g.kcal) : Infinity;
+  const isSecond = link !== 'line' && earlier.at(-1)?.link === 'with';
+  const host = (link === 'with' ? earlier.at(-1) : isSecond && earlier.at(-2))?.food?.group;
+  const kind =
+    ((role === 'garnish' || (host === 'snack' && GROUPS.filling.has(group))) && 'garnish') ||
+    (host && GROUPS.topping.has(group) && per100g.kcal > RICH_KCAL_PER_100G && 'topping') ||
+    (link === 'with' && group === 'dish' && /dish|sandwich|bread/.test(host) && 'side');
+  return kind ? Math.round((100 * MOST_KCAL[kind]) / per100g.kcal) : Infinity;
 }
 
 /** With no amount said: a serving, or two of something small and plural, or of a sandwich's bread. */
@@ -60,12 +61,10 @@ function guessedWeight(part, earlier) {
 /** "We split a pizza" is half of one, but "shared dumplings, had 4" is four. */
 function sharedPart(part, text) {
   const { amount, lead, after, end } = part;
-  const isOfTheWhole =
-    !isStated(amount) ||
-    (leadsWithAmount(part) &&
-      !(amount.count < 1) &&
-      (!amount.unit || SHARED_UNITS.has(amount.unit)));
-  if (!isOfTheWhole || ![...lead, ...after].some(SHARING.has, SHARING)) return undefined;
+  const isOneToShare = !amount?.unit || SHARED_UNITS.has(amount.unit);
+  const isWhole =
+    !isStated(amount) || (leadsWithAmount(part) && !(amount.count < 1) && isOneToShare);
+  if (!isWhole || !hasAny(SHARING, [...lead, ...after])) return undefined;
   const [, ways, others] = EATERS.exec(text.slice(end).toLowerCase()) ?? [];
   const number = readNumber([ways ?? others ?? ''], 0)?.value + (others ? 1 : 0);
   return 1 / (number > 2 ? number : 2);
@@ -80,11 +79,9 @@ function weightOf(part, earlier, { text, usualGrams, isAtAChain }) {
     return { grams: usualGrams[food.id], isUsual: true };
 
   const served = isAtAChain && restaurantPortion(part);
-  const weight = served
-    ? some(served, amount?.count)
-    : amount
-      ? weigh(amount, part)
-      : guessedWeight(part, earlier);
+  const weight =
+    (served && some(served, amount?.count)) ||
+    (amount ? weigh(amount, part) : guessedWeight(part, earlier));
   const shared = sharedPart(part, text);
   const share = part.share ?? amount?.share ?? shared ?? ((!amount && times) || 1);
   return { ...weight, grams: weight.grams * share, isGuess: weight.isGuess || share === shared };
@@ -108,17 +105,15 @@ function isPlausible({ grams, kcal }, { group, servingGrams }) {
 }
 
 /** Her own words stand where they say more than the table's name: "Carrot and parsnip soup". */
-function nameOf(
-  { title, order = [], keepsHerWords, isGuess, isMended, energy, nameStart, nameEnd },
-  text,
-) {
+function nameOf(part, text) {
+  const { title, order = [], keepsHerWords, isGuess, isMended, energy, nameStart, nameEnd } = part;
   const isHers = (keepsHerWords || (energy && isGuess)) && !isMended;
   return itemName([isHers ? text.slice(nameStart, nameEnd) : title, ...order].join(', '));
 }
 
 /** A loose match, a mended word, or a word such as "fried" that the match does not have. */
 export const isFoodInDoubt = ({ isGuess, isMended, lead }) =>
-  isGuess || isMended || lead.some((term) => VARIANTS.has(term));
+  isGuess || isMended || hasAny(VARIANTS, lead);
 
 /** The meal item for a food part. `earlier` are the food parts before it. */
 export function itemFor(part, earlier, context) {

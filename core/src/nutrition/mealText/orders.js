@@ -1,7 +1,7 @@
 // Stage 6: makes a food as she ordered it: a drink's milk and sweetness, a dish's rice or bun.
 import { foodCalled } from '../catalogue.js';
 import { GROUPS, MILKS, STAPLES_OF_DISHES, SWEETNESS } from '../lexicon/dishes.js';
-import { termSet } from '../words.js';
+import { hasAny, termSet } from '../words.js';
 import { isExact } from './amounts.js';
 import { includes, isFood } from './contents.js';
 import { weigh } from './weights.js';
@@ -58,34 +58,28 @@ function orderDrink(drink, next) {
 function orderDish(dish, later) {
   for (const head of STAPLES_OF_DISHES) {
     const next = later.find((part) => part.head === head && !/and|line/.test(part.link));
-    const left =
-      next && !isExact(next.amount) && (next.share ?? next.amount?.share ?? next.amount?.count);
-    const food =
-      (left < 1 && left) || dish.after.includes(`-${head}`) ? foodCalled(head) : undefined;
-    if (!food || dish.terms.includes(`-${head}`) || !includes(dish, { food, head, nouns: [head] }))
-      continue;
+    const { amount, share = amount?.share ?? amount?.count } = next ?? {};
+    const left = isExact(amount) ? undefined : share;
+    if (!(left < 1 || dish.after.includes(`-${head}`)) || dish.terms.includes(`-${head}`)) continue;
+    const food = foodCalled(head);
+    if (!includes(dish, { food, head, nouns: [head] })) continue;
     const grams = (100 * STAPLE_SHARE * dish.food.per100g.carbsG) / food.per100g.carbsG;
-    mix(
-      dish,
-      food,
-      ((left || 0) - 1) * grams,
-      `${left ? 'less' : 'no'} ${food.name.toLowerCase()}`,
-    );
-    if (left) next.isCounted = true;
+    const [kept, words] = left < 1 ? [left, 'less'] : [0, 'no'];
+    mix(dish, food, (kept - 1) * grams, `${words} ${food.name.toLowerCase()}`);
+    if (left < 1) next.isCounted = true;
   }
 }
 
 /** The first food's share of a weight that is for two: "a 300 g glass of rum with cola". */
-function shareOfWeight({ food, amount, after }, next) {
+function shareOfWeight({ food, amount, terms, after }, next) {
   if (GROUPS.drink.has(food.group)) {
     if (next.food.group !== 'drink') return undefined;
     if (food.per100g.kcal < SPIRIT.leastKcal) return next.link === 'with' && SHARES.mixed;
     return weigh(amount, { food }).grams > SPIRIT.mostGrams && SHARES.spirit;
   }
   const isOneSweet = amount.isOfOne && /sweet|snack/.test(food.group);
-  return (
-    after.some((term) => COATED.has(term) || (isOneSweet && TOPPED.has(term))) && SHARES.coated
-  );
+  const isCoated = hasAny(COATED, [terms.at(-1), ...after]);
+  return (isCoated || (isOneSweet && hasAny(TOPPED, after))) && SHARES.coated;
 }
 
 function splitWeight(part, next) {

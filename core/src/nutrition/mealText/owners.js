@@ -1,10 +1,12 @@
 // Stage 4: gives each amount to its food.
-import { termSet } from '../words.js';
+import { hasAny, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
+import { isFood } from './contents.js';
 import { hasPortion, weigh } from './weights.js';
 
 const CORRECTIONS = termSet('wait actually sorry mean make');
-const OF_WHAT_SHE_HAD = termSet('ate had finished managed only drank');
+const OF_WHAT_SHE_HAD = termSet('ate had finished managed only drank left saved gave');
+const OF_WHAT_SHE_LEFT = termSet('left saved gave');
 // A weight more often follows its food ("steak 6oz mash"), and a cup or a slice leads up to it.
 const TRAILING_BIAS = 0.4;
 
@@ -12,6 +14,7 @@ const TRAILING_BIAS = 0.4;
 const MAX_COUNT = 12;
 
 const canOwn = (part) => part?.type === 'food' || part?.type === 'unread';
+const comesInPieces = ({ food }) => food?.portions[0].grams < food?.servingGrams;
 const isNumbered = ({ count, isArticle }) => count !== undefined && !isArticle;
 const suits = ({ unit }, part) => Boolean(unit && part?.food) && hasPortion(part.food, unit);
 
@@ -42,17 +45,11 @@ function trails(parts, at) {
   if (isExact(amount) ? isStated(before.amount) : before.amount) return false;
 
   // "Biryani half plate raita".
-  if (
-    suits(amount, before) &&
-    !suits(amount, parts[at + 1]) &&
-    before.food.portions[0].label.includes(amount.unit)
-  )
+  if (before.food?.portions[0].label === `1 ${amount.unit}` && !suits(amount, parts[at + 1]))
     return true;
 
   // A bare number trails only what comes in pieces: "idli 3 sambar".
-  const mayTrail =
-    amount.unit ||
-    (!parts[at + 1].isPlural && before.food?.portions[0].grams < before.food?.servingGrams);
+  const mayTrail = amount.unit || (!parts[at + 1].isPlural && comesInPieces(before));
   let lean = mayTrail ? (isExact(amount) ? 1 : -1) * TRAILING_BIAS : -Infinity;
   for (let next = at; parts[next]?.type === 'amount' && !parts[next].link; next += 2) {
     const after = parts[next + 1];
@@ -66,11 +63,10 @@ function trails(parts, at) {
 function combined({ amount: first, after }, { amount: later, lead, link, isEach }) {
   const isShare = !later.unit && later.count < 1;
   // "A banana and a half".
-  if (link === 'and' && !lead.some((term) => OF_WHAT_SHE_HAD.has(term)))
+  if (link === 'and' && !hasAny(OF_WHAT_SHE_HAD, lead))
     return isShare && first?.count ? { ...first, count: first.count + later.count } : undefined;
   if (!first) return later;
-  if ([...after, ...lead].some((term) => CORRECTIONS.has(term)))
-    return { ...first, isArticle: false, ...later };
+  if (hasAny(CORRECTIONS, [...after, ...lead])) return { ...first, isArticle: false, ...later };
   if (isShare && !isStated(first)) return { ...first, share: later.count };
   if (isExact(first))
     return isNumbered(later) && isExact(later) ? undefined : { container: later.unit, ...first };
@@ -87,9 +83,11 @@ function ownerAfter(parts, at) {
   if (after.type === 'amount') {
     const followsAFood =
       !link && canOwn(parts[at - 1]) && !amount.isArticle && !after.amount.isBeforeOf;
-    return (amount.isArticle || after.amount.count === undefined) && !followsAFood
-      ? after
-      : undefined;
+    const isOne =
+      amount.isArticle ||
+      after.amount.count === undefined ||
+      (amount.isBeforeOf && after.amount.isArticle);
+    return isOne && !followsAFood ? after : undefined;
   }
   if (!canOwn(after) || trails(parts, at)) return undefined;
   // "2 slices peanut butter toast".
@@ -97,12 +95,15 @@ function ownerAfter(parts, at) {
     amount.unit === 'slice' && !suits(amount, after) && !next?.link && suits(amount, next);
   // "Half a Meghana biryani", whose maker is unknown.
   const isAMaker =
-    after.type === 'unread' &&
-    next?.type === 'food' &&
-    !next.link &&
-    (amount.unit || amount.count <= MAX_COUNT);
+    !after.food && isFood(next) && !next.link && !(amount.count > MAX_COUNT && !amount.unit);
   if (isAMaker) amount.isGuess ||= !isExact(amount);
   return isForNext || isAMaker ? next : after;
+}
+
+/** The last of these foods, with the dish that it came "with" and all between them. */
+function lastDish(foods) {
+  const added = foods.findLastIndex(({ link, amount }) => amount || !/^(?:and)?$/.test(link));
+  return foods.slice(foods[added]?.link === 'with' ? added - 1 : -1);
 }
 
 /** The food that an amount with no food after it speaks of: "pasta with pesto, 300 g" is the pasta. */
@@ -119,39 +120,25 @@ function ownerBefore(parts, at) {
     return undefined;
 
   const owners = parts.slice(0, at).filter(canOwn);
-  let place = owners.length - 1;
-  while (place > 0 && !owners[place].amount && /^(?:and)?$/.test(owners[place].link)) place -= 1;
-  // "Bread butter 2 slices".
-  const [first, last] = owners.slice(-2);
-  if (
-    last &&
-    !last.link &&
-    !first.amount &&
-    /slice|piece/.test(amount.unit) &&
-    oddness(amount, first) + TRAILING_BIAS < oddness(amount, last)
-  )
-    return first;
-  const dish = owners[place]?.link === 'with' && !owners[place].amount && owners[place - 1];
-  const isForDish = dish && !isExact(dish.amount) && isNumbered(amount);
-  return isForDish && oddness(amount, dish) < oddness(amount, owners.at(-1)) ? dish : owners.at(-1);
+  const last = owners.at(-1);
+  const [dish] =
+    /slice|piece/.test(amount.unit) && !last?.link ? owners.slice(-2) : lastDish(owners);
+  if (last && comesInPieces(last) && /item|piece/.test(amount.unit ?? 'item') && amount.count > 1)
+    return last;
+  const isForDish = dish && !last.amount && !isExact(dish.amount) && isNumbered(amount);
+  return isForDish && oddness(amount, dish) < oddness(amount, last) ? dish : last;
 }
 
-/** The dish, and what came with it, if this amount is how much of them she ate: "…, had half". */
-function partlyEaten(parts, at) {
-  const { amount, lead } = parts[at];
-  const isWhatSheHad = amount.isBeforeOf || lead.some((term) => OF_WHAT_SHE_HAD.has(term));
-  if (amount.unit || !(amount.count < 1) || !isWhatSheHad) return [];
-  const foods = parts.slice(0, at).filter(({ food }) => food);
-  const added = foods.findLastIndex(({ link }) => !/^(?:and)?$/.test(link));
-  const isOneDish = foods[added]?.link === 'with' && !foods.at(-1).amount?.isArticle;
-  return foods.slice(isOneDish ? added - 1 : -1);
-}
+const isHowMuchSheAte = ({ amount: { count, unit, isBeforeOf }, lead }) =>
+  count < 1 && !unit && (isBeforeOf || hasAny(OF_WHAT_SHE_HAD, lead));
 
 /** The parts with each amount moved onto its food. A number that no food can take is unread. */
 export function withAmounts(parts) {
   return parts.filter((part, at) => {
     if (part.type !== 'amount') return true;
     const { start, link, joiner, lead } = part;
+    if (part.amount.count < 1 && hasAny(OF_WHAT_SHE_LEFT, lead.slice(-1)))
+      part.amount.count = 1 - part.amount.count;
     // The slices of "a jam sandwich with 2 slices of white" are not of the sandwich.
     if (start < parts[at - 1]?.nameEnd && parts[at - 1].innerLink === 'with') return false;
     const after = ownerAfter(parts, at);
@@ -162,18 +149,13 @@ export function withAmounts(parts) {
       // "2 oz each of brie and baguette".
       if (part.isEach && parts[at + 2]?.link === 'and' && canOwn(parts[at + 2]))
         parts[at + 2].amount = amount;
-      const isApart =
-        parts[at + 1].type === 'unread' && (after !== parts[at + 1] || after.lead.length > 1);
-      Object.assign(parts[at + 1], {
-        start: isApart ? parts[at + 1].start : start,
-        link,
-        joiner,
-        lead: [...lead, ...parts[at + 1].lead],
-      });
+      const next = Object.assign(parts[at + 1], { link, joiner });
+      if (next.type !== 'unread' || (next === after && next.lead.length < 2)) next.start = start;
+      next.lead.unshift(...lead);
       return false;
     }
 
-    const eaten = partlyEaten(parts, at);
+    const eaten = isHowMuchSheAte(part) ? lastDish(parts.slice(0, at).filter(isFood)) : [];
     for (const food of eaten) food.share = part.amount.count;
     if (eaten.length > 0) return false;
 

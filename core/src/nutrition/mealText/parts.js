@@ -47,7 +47,7 @@ function foodPart({ name, cost, tokens: own, isSignature }, tokens) {
     title: sense ? food.name : titleOf(name),
     keepsHerWords: isSignature || (isCjk(said) && own.length === 1),
     isBrand:
-      (name.written > 0 && /^[A-Z]/.test(food.names[name.written])) ||
+      (name.written > 0 ? /^[A-Z]/ : / [A-Z]\w+$/).test(food.names[name.written]) ||
       nouns.some((noun) => /^[a-z]/.test(noun) && !isEnglishWord(noun)),
     terms,
     nouns,
@@ -135,15 +135,8 @@ export function partsOf(tokens, matches) {
         if (token.term === 'i') link = 'stop';
         return;
       }
-      const part = {
-        start: token.start,
-        end: token.end,
-        link,
-        joiner,
-        lead: loose,
-        after: [],
-        ...found,
-      };
+      const { start, end } = token;
+      const part = { start, end, link, joiner, lead: loose, after: [], ...found };
       if (!merged(last, part)) parts.push(part);
       [link, joiner, loose] = ['', '', []];
     }

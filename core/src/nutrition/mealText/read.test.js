@@ -75,6 +75,29 @@ const MEALS = {
     'no time for lunch just crisps': '28 Potato crisps',
     'my friend had fries and I had a burger': '145 Burger',
   },
+  'pieces, morsels and shares at their own scale': {
+    '4 pieces sweet and sour pork': '140 Sweet and sour pork',
+    'a few chips, a corner of a brownie, 250g flour': '56 French fries; 18 Brownie; 250 Flour',
+    'pad thai, left a third': '300 Pad Thai',
+    'nachos shared between 4': '60 Nachos',
+    'yogurt with granola': '170 Yogurt; 31 Granola',
+  },
+  'one weight for two foods': {
+    'a 300g glass of whisky mixed with ginger ale': '66 Whiskey; 234 Gingerale',
+    '100g sausage wrapped in bacon': '75 Sausage; 25 Bacon',
+  },
+  'a name of several foods as one': {
+    'larabar apple pie': '40 Larabar apple pie',
+    'brownie cheesecake': '110 Brownie cheesecake',
+    '3 cheese toastie': '116 Cheese toastie',
+    'fruit salad (100g melon, 50g grapes)': '100 Cantaloupe; 50 Grapes',
+    'burrito (chicken), crisps, cola': '350 Burrito; 28 Potato crisps; 372 Cola',
+  },
+  'a chain as what it sells': {
+    'nandos and a coke': '400 Nandos; 372 Coke',
+    'a coke at nandos': '372 Coke',
+    'filet o fish meal': '151 Filet-O-Fish; 140 French fries; 372 Soft drink',
+  },
   'describing words, typos and slang': {
     '75g pasta (dry weight), bread, wholemeal, 2 slices': '75 Dry pasta; 72 Wholemeal bread',
     'rice 60 g dry, pasta, 80 g dry lentils': '60 Dry white rice; 210 Pasta; 80 Dry green lentils',

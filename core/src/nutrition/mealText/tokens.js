@@ -23,7 +23,7 @@ const LINKS = new Map(
 const WITHIN_A_NEGATION = termSet('a an of the any added have eat drink touch get want my finish');
 const NO_FOOD = /(?:ly|ed|ful|ous|able|less|ness|tion)$/;
 const MAYBE_AN_ADJECTIVE = /(?:ing|ive|est|[ae]nt|ic|al|ish|some|y)$/;
-const COUNTED_KINDS = termSet('cheese bean grain seed meat berry treasure');
+const COUNTED_KINDS = /^(?:[3-9]|three|four|five) (?:cheese|bean|grain|seed|meat|berry|treasure)$/;
 const STANDS_ALONE = termSet('decaf crunchie wholemeal multigrain');
 const FOOD_EMOJI = /^[\u{1f32d}-\u{1f37f}\u{1f950}-\u{1f96f}\u{1f9c0}-\u{1f9cb}]/u;
 
@@ -42,19 +42,16 @@ function isInAName(tokens, at) {
     );
   if (!(phrase?.words.length > 1)) return false;
   const [before, after] = [tokens[at - 1], tokens[at + 1]];
-  if (term in ML && before?.phrase !== phrase && /\d/.test(before?.term)) return false;
+  if ((term in ML || term === 'g') && before?.phrase !== phrase && /\d/.test(before?.term))
+    return false;
   return !(UNITS.has(term) && after?.term === 'of' && after.phrase !== phrase);
 }
 
 /** The number of "a 4 cheese pizza" counts nothing, where that of "4 cheese sticks" does. */
 const countsKinds = ([number, kind, dish]) =>
-  /^(?:[3-9]|three|four|five|seven)$/.test(number.term) &&
-  COUNTED_KINDS.has(kind?.term) &&
-  !number.isInAName &&
-  !kind.isPlural &&
+  COUNTED_KINDS.test(`${number.term} ${kind?.term}`) &&
   dish?.phrase &&
-  !dish.isPlural &&
-  !UNITS.has(dish.term);
+  !(number.isInAName || kind.isPlural || dish.isPlural || UNITS.has(dish.term));
 
 function isMilkOfADrink(tokens, at) {
   const { term, isPlural } = tokens[at];
@@ -173,12 +170,8 @@ export function mealTokens(text, catalogues) {
     if (/food|unknown/.test(token.role) && !token.isInAName) {
       token.isTalk = isTalk(token, result, next, isAList);
       // In a list, a noun before a food is likelier a name that the table lacks: "Neck Oil".
-      token.mayBeAName =
-        isAList &&
-        !isLacking &&
-        next?.phrase &&
-        !NO_FOOD.test(token.term) &&
-        !MAYBE_AN_ADJECTIVE.test(token.term);
+      const isANoun = !NO_FOOD.test(token.term) && !MAYBE_AN_ADJECTIVE.test(token.term);
+      token.mayBeAName = isAList && !isLacking && next?.phrase && isANoun;
       if (token.isTalk && token.role === 'unknown') token.role = 'chatter';
     }
     if (isLacking) {

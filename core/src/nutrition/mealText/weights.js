@@ -66,21 +66,18 @@ function sized(portions, size, usual = portions.find((each) => !isOddSize(each))
 
 /** One piece of a food that is served by the plate or the pack. Nobody has five plates of it. */
 function pieceOf({ portions, group, own, per100g }, unit) {
-  const isCutUp =
-    unit &&
-    group === 'dish' &&
-    !says(portions[0], 'slice') &&
-    portions[0].grams * per100g.kcal > 100 * MAX_PIECE_KCAL;
-  if (!(isCutUp || A_HELPING.test(portions[0].label)) || !(group in PIECE_GRAMS) || own)
-    return undefined;
-  const grams = Math.min(PIECE_GRAMS[group], portions[0].grams / MIN_PIECES);
+  const [{ label, grams: whole }] = portions;
+  const isCutUp = unit && group === 'dish' && whole * per100g.kcal > 100 * MAX_PIECE_KCAL;
+  if (!(isCutUp || A_HELPING.test(label)) || !(group in PIECE_GRAMS) || own) return undefined;
+  const grams = Math.min(PIECE_GRAMS[group], whole / MIN_PIECES);
   return (
     labelled(portions, ['piece', 'mini', 'slice'])[0] ?? { label: '1 piece', grams, isGuess: true }
   );
 }
 
 /** What a bare number counts: "2 eggs", "half a pizza". */
-function countedPortion({ count = 1, size }, { food, terms, isPlural, countsEggs }) {
+function countedPortion({ count = 1, size, start }, part) {
+  const { food, terms, isPlural, countsEggs } = part;
   const [counted] = food.portions;
   const noun = terms[0] === 'pizza' ? 'pizza' : terms.at(-1);
   const isWhole =
@@ -99,11 +96,11 @@ function countedPortion({ count = 1, size }, { food, terms, isPlural, countsEggs
   if (named.length > 0) return sized(named, size);
 
   // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
+  const pieces = food.servingGrams / counted.grams;
   const isMorsel =
-    (count < 1 && isPlural && counted.grams < food.servingGrams) ||
-    (count <= 1 &&
-      counted.grams <
-        food.servingGrams / (isPlural || (count < 1 && food.group !== 'sweet') ? 3 : 100));
+    count < 1
+      ? pieces > (isPlural || start > part.start ? 1 : 2) && (isPlural || food.group !== 'sweet')
+      : count === 1 && pieces > (isPlural ? 3 : 100);
   const piece = count > MAX_HELPINGS ? pieceOf(food) : undefined;
   const namesake = food.portions.find(
     ({ label, grams }) =>
@@ -127,13 +124,14 @@ function gramsOfUnit(unit, food) {
     return isDish ? TIN_GRAMS.whole : TIN_GRAMS.drained;
   if (unit === 'handful')
     return per100g.kcal > HANDFUL.richAboveKcal ? HANDFUL.rich : Math.max(HANDFUL.least, byVolume);
+  if (unit === 'carton' && group === 'dish') return servingGrams;
   if (unit !== 'bowl' && unit !== 'plate') return byVolume;
   if (group === 'cereal' || (isDish && !hasPortion(food, 'cup'))) return servingGrams;
   return Math.max(servingGrams, Math.min(byVolume, MAX_SERVINGS_IN_A_BOWL * servingGrams));
 }
 
 function unitPortion({ count, unit, size }, food) {
-  const piece = unit === 'piece' && count > 1 && pieceOf(food, unit);
+  const piece = /^(?:piece|ball)$/.test(unit) && count > 1 && pieceOf(food, unit);
   if (piece) return sized([piece], size);
   const isPack = Boolean(UNITS.get(unit).servings);
   // Half a pack is of a large one. With no word for its size, a bag of snacks is the small one.
@@ -158,13 +156,9 @@ function unitPortion({ count, unit, size }, food) {
 function exactWeight({ count, orCount, unit, isGuess }, { food, isPlural }) {
   const one = gramsOfUnit(unit === 'oz' && GROUPS.drink.has(food.group) ? 'floz' : unit, food);
   // "1 200 g steak" is one steak, and "1 200 g potatoes" are 1,200 g.
-  const isOneThing =
-    !isPlural &&
-    food.portions.some(
-      (each) =>
-        !/cup|serving|glass/.test(each.label) &&
-        Math.abs(Math.log((count * one) / each.grams)) < 0.3,
-    );
+  const isOfThatWeight = ({ label, grams }) =>
+    !/cup|serving|glass/.test(label) && Math.abs(Math.log((count * one) / grams)) < 0.3;
+  const isOneThing = !isPlural && food.portions.some(isOfThatWeight);
   return { grams: one * (orCount && !isOneThing ? orCount : count), isGuess };
 }
 
@@ -185,11 +179,8 @@ export function weigh(amount, part) {
     const portion = unitPortion(amount, food);
     const hasNoWeight = unit !== 'piece' && !grams && !ml && !hasPortion(food, unit);
     const isLoose = loose && !says(food.portions[0], unit);
-    return {
-      grams: count * portion.grams,
-      portion,
-      isGuess: amount.isGuess || portion.isGuess || isLoose || hasNoWeight,
-    };
+    const isGuess = amount.isGuess || portion.isGuess || isLoose || hasNoWeight;
+    return { grams: count * portion.grams, portion, isGuess };
   }
 
   const portion = countedPortion(amount, part);
