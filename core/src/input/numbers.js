@@ -18,11 +18,11 @@ function readings(text) {
 
 /** Reads a number as people type it. Gives `{ value }`, or `{ issue }` naming what is wrong. */
 export function readNumber(typed, { min, max, unit = '', whole = false }) {
-  const tidy = typed.normalize('NFKC').trim().toLowerCase();
-  if (tidy === '') return { issue: 'required' };
+  const normalised = typed.normalize('NFKC').trim().toLowerCase();
+  if (normalised === '') return { issue: 'required' };
 
   const candidates = readings(
-    unit && tidy.endsWith(unit) ? tidy.slice(0, -unit.length).trim() : tidy,
+    unit && normalised.endsWith(unit) ? normalised.slice(0, -unit.length).trim() : normalised,
   );
   if (candidates.length === 0) return { issue: 'notANumber' };
 

@@ -7,7 +7,7 @@ import { JOINERS, PARTICLES } from './lexicon/foodWords.js';
 import { isWord, tokensOf } from './words.js';
 
 // Longer names are not typed without their spaces, and hold no words that could pass for amounts.
-const LONGEST_PHRASE = 7;
+const MAX_PHRASE_LENGTH = 7;
 
 export const isLink = (term) => term === ',' || term === '+' || term === '&';
 
@@ -32,7 +32,7 @@ function nameTerms(tokens) {
 export function indexedName(written) {
   const tokens = tokensOf(written);
   const phrase = tokens.map(({ term }) => term);
-  const isPhrase = phrase.length <= LONGEST_PHRASE && phrase.every(isWord);
+  const isPhrase = phrase.length <= MAX_PHRASE_LENGTH && phrase.every(isWord);
   return { terms: nameTerms(tokens), phrase: isPhrase ? phrase : undefined };
 }
 

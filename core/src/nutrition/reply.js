@@ -14,10 +14,10 @@ import {
   kcalFit,
   KJ_PER_KCAL,
   macrosFit,
-  MOST_KCAL_PER_GRAM,
+  MAX_KCAL_PER_GRAM,
 } from './replyFigures.js';
 import { lookUpName } from './replyLookUp.js';
-import { tidyName } from './replyNames.js';
+import { cleanName } from './replyNames.js';
 import { arePer100g, seemPer100g } from './replyPer100g.js';
 
 const MIXED_DISH_PER_100G = { kcal: 150, proteinG: 7.5, carbsG: 16.5, fatG: 6 };
@@ -78,7 +78,7 @@ function isExplained(figures, grams, { per100g, hasAlcohol, isRichInFibre, mayHa
     expected &&
     gap(fromKj, expected.kcal) < 0.3 &&
     fromKj - energy > (expected.kcal - energyOf(expected)) / 2;
-  return couldBeADrink && !isInKj && kcal - energy <= MOST_KCAL_PER_GRAM.spirit * grams;
+  return couldBeADrink && !isInKj && kcal - energy <= MAX_KCAL_PER_GRAM.spirit * grams;
 }
 
 /** The energy and the macros disagree, so one of them is kept and the other made to fit it. */
@@ -144,7 +144,7 @@ function isOdd(figures, grams, { per100g, nearest }) {
 
 /** An item with a weight that can be logged, and `coherent` figures that agree with each other. */
 function madeCoherent(item) {
-  const name = tidyName(item.name) || UNNAMED;
+  const name = cleanName(item.name) || UNNAMED;
   const known = lookUp(name);
   const [grams, given] = weighed(item, figuresOf(item), known);
   const isCoherent = agrees(given.kcal, given) || isExplained(given, grams, known);

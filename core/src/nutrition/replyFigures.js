@@ -4,7 +4,7 @@ import { energyOf } from '../meals/index.js';
 
 export const FIGURES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
 export const KJ_PER_KCAL = 4.184;
-export const MOST_KCAL_PER_GRAM = { food: 9.02, spirit: 3.5 };
+export const MAX_KCAL_PER_GRAM = { food: 9.02, spirit: 3.5 };
 
 export const isFigure = (value) => Number.isFinite(value) && value >= 0;
 
@@ -21,7 +21,7 @@ export const gap = (value, target) => Math.abs(Math.log((value + 5) / (target + 
 export const macrosFit = ({ proteinG, carbsG, fatG }, grams) =>
   proteinG + carbsG + fatG <= Math.min(1.05 * grams + 1, RANGES.grams.max);
 
-export const kcalFit = (kcal, grams) => kcal <= MOST_KCAL_PER_GRAM.food * grams + 5;
+export const kcalFit = (kcal, grams) => kcal <= MAX_KCAL_PER_GRAM.food * grams + 5;
 
 export const fitIn = (figures, grams) => macrosFit(figures, grams) && kcalFit(figures.kcal, grams);
 

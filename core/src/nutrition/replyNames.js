@@ -18,7 +18,7 @@ const PLACEHOLDERS = new Set(
 
 const wordsOf = (name) => name.split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
 
-export const tidyName = (name) =>
+export const cleanName = (name) =>
   name
     .replace(/[\s_]+/g, ' ')
     .trim()

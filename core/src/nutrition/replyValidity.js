@@ -11,20 +11,20 @@ import {
   isFigure,
   isNear,
   KJ_PER_KCAL,
-  MOST_KCAL_PER_GRAM,
+  MAX_KCAL_PER_GRAM,
 } from './replyFigures.js';
 import { lookUpName } from './replyLookUp.js';
-import { isAName, isEverydayEnglish, isOnlyInitials, tidyName } from './replyNames.js';
+import { isAName, isEverydayEnglish, isOnlyInitials, cleanName } from './replyNames.js';
 
-const SMALLEST_DISH = { grams: 10, kcal: 20, unweighedKcal: 100 };
+const MIN_DISH = { grams: 10, kcal: 20, unweighedKcal: 100 };
 // Well past any slip of unit or decimal point.
-const LARGEST_FIGURE = 30_000;
+const MAX_FIGURE = 30_000;
 
 // Alcohol has energy that no macro shows, and the macros may be left out.
 const mayBeADrink = (figures, grams) =>
   figures.proteinG + figures.fatG < 1 &&
   figures.kcal >= energyOf(figures) &&
-  figures.kcal <= MOST_KCAL_PER_GRAM.spirit * grams;
+  figures.kcal <= MAX_KCAL_PER_GRAM.spirit * grams;
 
 const mayBeFibre = (figures) => agrees(figures.kcal, { ...figures, carbsG: figures.carbsG / 2 });
 
@@ -38,7 +38,7 @@ const withoutOneSlip = (figures, grams) => [
 
 /** Figures that make sense for the weight, or for 100 g: as given, or else after one slip. */
 function sensibleFigures(given, grams, maySlip) {
-  const most = grams >= SMALLEST_DISH.grams ? Math.max(grams, 100) : RANGES.grams.max;
+  const most = grams >= MIN_DISH.grams ? Math.max(grams, 100) : RANGES.grams.max;
   const addsUp = agrees(given.kcal, given) || mayBeADrink(given, grams) || mayBeFibre(given);
   // So many slips are tried that one has to fit closely to be more than chance.
   const mended = withoutOneSlip(given, grams).filter((each) =>
@@ -57,9 +57,9 @@ function isAbout(kcal, { per100g }, grams) {
 /** 'food', 'nonsense', or 'extra' for what makes no meal alone: an unknown herb, or "side". */
 function kindOf(item) {
   const { grams } = item;
-  const name = tidyName(item.name);
-  const wild = FIGURES.filter((key) => !isFigure(item[key]) || item[key] > LARGEST_FIGURE);
-  if (!isAName(name) || !(grams >= 0 && grams <= LARGEST_FIGURE)) return 'nonsense';
+  const name = cleanName(item.name);
+  const wild = FIGURES.filter((key) => !isFigure(item[key]) || item[key] > MAX_FIGURE);
+  if (!isAName(name) || !(grams >= 0 && grams <= MAX_FIGURE)) return 'nonsense';
   if (wild.length > 1 || item.confidence < 0 || item.confidence > 100) return 'nonsense';
 
   const { food, nearest } = lookUpName(name);
@@ -70,19 +70,19 @@ function kindOf(item) {
   if (food) {
     const isRepairable = isLoggable(grams)
       ? sensible || fitsTable
-      : sensible?.kcal >= SMALLEST_DISH.kcal;
+      : sensible?.kcal >= MIN_DISH.kcal;
     return isRepairable ? 'food' : 'nonsense';
   }
   if (wild.length > 0 || grams > RANGES.grams.max || isOnlyInitials(name)) return 'nonsense';
 
-  const isWeighed = grams >= SMALLEST_DISH.grams;
-  const isSound = given.kcal >= SMALLEST_DISH.kcal / 2 && sensible === given;
+  const isWeighed = grams >= MIN_DISH.grams;
+  const isSound = given.kcal >= MIN_DISH.kcal / 2 && sensible === given;
   if (isWeighed && (fitsTable || (nearest && isSound))) return 'food';
   if (!sensible) return 'nonsense';
   // With a count for its weight, or none, the rest has to be right as given.
   const isADish = isWeighed
-    ? sensible.kcal >= SMALLEST_DISH.kcal
-    : given.kcal >= SMALLEST_DISH.unweighedKcal && agrees(given.kcal, given);
+    ? sensible.kcal >= MIN_DISH.kcal
+    : given.kcal >= MIN_DISH.unweighedKcal && agrees(given.kcal, given);
   // The table knows the everyday English words for food, so the others name none.
   return isADish && (nearest || !isEverydayEnglish(name)) ? 'food' : 'extra';
 }

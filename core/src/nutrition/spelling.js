@@ -1,11 +1,11 @@
-// Mends slips of the thumb and spellings by ear. Nothing else is mended, since a word that is merely
-// near a food's ("macho" and mocha, "cai" and chai) is far likelier to be another word.
+// Corrects typos and phonetic spellings, and nothing else, since a word that is merely near a
+// food's ("macho" and mocha, "cai" and chai) is far likelier to be another word.
 import { distance } from 'fastest-levenshtein';
 import { COMMON_WORDS, OTHER_WORDS } from './data/english.generated.js';
 import { remembered } from './remembered.js';
 import { isIn } from './sorted.js';
 
-const SHORTEST = { doubled: 3, slip: 5, anyLetter: 7, twoLetters: 9 };
+const MIN_LENGTH = { doubled: 3, slip: 5, anyLetter: 7, twoLetters: 9 };
 const SOUNDS = [
   [/ph/g, 'f'],
   [/c(?=[ei])|z/g, 's'],
@@ -27,7 +27,7 @@ export const isCommonWord = (stem) => isIn(listOf(COMMON_WORDS), stem);
 export const isEnglishWord = (stem) => isCommonWord(stem) || isIn(listOf(OTHER_WORDS), stem);
 
 const undoubled = (word) => word.replace(/(.)\1+/g, '$1');
-const byEar = (word) => SOUNDS.reduce((text, [from, to]) => text.replace(from, to), word);
+const phoneticKey = (word) => SOUNDS.reduce((text, [from, to]) => text.replace(from, to), word);
 
 function isSwapOrDrop(typed, word) {
   let at = 0;
@@ -52,16 +52,17 @@ function unlikeliness(typed, word, isExpected) {
   const edits = distance(typed, word);
   if (edits > 3) return Infinity;
   const isLongEnough = (length) => typed.length >= length || isExpected();
-  if (undoubled(typed) === undoubled(word) && typed.length > SHORTEST.doubled) return 0.4;
-  const isSlip = isSwapOrDrop(typed, word) || isSwapOrDrop(undoubled(typed), undoubled(word));
+  if (undoubled(typed) === undoubled(word) && typed.length > MIN_LENGTH.doubled) return 0.4;
+  const isTypo = isSwapOrDrop(typed, word) || isSwapOrDrop(undoubled(typed), undoubled(word));
   // Four letters are enough if the slip is in the middle: "bagl", "rcie".
   const isInTheMiddle = typed.length === 4 && word.endsWith(typed[3]) && isSwapOrDrop(typed, word);
-  if (isSlip && (isInTheMiddle || isLongEnough(SHORTEST.slip)))
+  if (isTypo && (isInTheMiddle || isLongEnough(MIN_LENGTH.slip)))
     return word.startsWith(typed) ? 0.8 : 0.5 + edits / 10;
-  if (edits <= 2 && byEar(typed) === byEar(word) && isLongEnough(SHORTEST.slip)) return 0.8;
-  if (edits === 1 && typed.length >= SHORTEST.slip && isLongEnough(SHORTEST.anyLetter))
+  if (edits <= 2 && phoneticKey(typed) === phoneticKey(word) && isLongEnough(MIN_LENGTH.slip))
+    return 0.8;
+  if (edits === 1 && typed.length >= MIN_LENGTH.slip && isLongEnough(MIN_LENGTH.anyLetter))
     return isFarKey(typed, word) ? Infinity : 1;
-  return edits === 2 && typed.length >= SHORTEST.twoLetters ? 2 : Infinity;
+  return edits === 2 && typed.length >= MIN_LENGTH.twoLetters ? 2 : Infinity;
 }
 
 /**

@@ -30,7 +30,7 @@ const PLURALS = [
   [/che$/, 'ch'],
   [/s$/, ''],
 ];
-const LONGEST_SYNONYM = 4;
+const MAX_SYNONYM_LENGTH = 4;
 
 /** The text with one width, one kind of space, dash and apostrophe, and "½" as "1/2". */
 export const normalised = (text) =>
@@ -107,7 +107,7 @@ export function withoutSynonyms(tokens) {
   const result = [];
   for (let at = 0; at < tokens.length;) {
     const phrase = SYNONYM_OPENERS.has(tokens[at].term)
-      ? tokens.slice(at, at + LONGEST_SYNONYM).map(({ term }) => term)
+      ? tokens.slice(at, at + MAX_SYNONYM_LENGTH).map(({ term }) => term)
       : [];
     // "Light ice cream" is light, and not made with light ice.
     const endsInAnother = () =>

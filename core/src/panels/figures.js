@@ -16,14 +16,14 @@ const mean = (values) => values.reduce((sum, value) => sum + value, 0) / (values
 const byCost = (a, b) => a.cost - b.cost;
 
 /** What it costs, on average, to take each of some cells as saying what `agrees` accepts. */
-const costAcross = (cells, agrees, most) =>
-  mean(cells.map((readings) => Math.min(most, ...readings.filter(agrees).map(({ cost }) => cost))));
+const costAcross = (cells, agrees, max) =>
+  mean(cells.map((readings) => Math.min(max, ...readings.filter(agrees).map(({ cost }) => cost))));
 
 /** The values that a row could have, the likeliest first, from every look at it. */
-function candidatesFor(row, columns, most) {
+function candidatesFor(row, columns, max) {
   const isRead = (readings) => readings.length > 0;
   const own = columns
-    .map(({ cells }) => cells[row].filter(({ value, slack }) => value - slack <= most))
+    .map(({ cells }) => cells[row].filter(({ value, slack }) => value - slack <= max))
     .filter(isRead);
   const echoed = columns
     .flatMap(({ echoes }) => echoes)
@@ -38,7 +38,7 @@ function candidatesFor(row, columns, most) {
   // A cell lost to glare can be worked out from the next column, if that is printed finely enough.
   const fallbacks = echoed
     .flat()
-    .filter(({ value, slack }) => value <= most && slack <= Math.max(0.4, 0.02 * value))
+    .filter(({ value, slack }) => value <= max && slack <= Math.max(0.4, 0.02 * value))
     .map((reading) => ({ ...reading, value: Number(reading.value.toFixed(1)) }));
 
   const offered = own.length > 0 ? own.flat() : fallbacks;

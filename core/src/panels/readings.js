@@ -1,10 +1,10 @@
 // A reading is one thing that a cell could say: `{ value, cost, slack }`. Its `cost` is how unlikely
 // the misprint behind it is, as a negative log. Its `slack` is how far the pack may have rounded.
+import { KJ_PER_KCAL } from '../units/index.js';
 import { amountsIn, folded } from './terms.js';
 
-const KJ_A_KCAL = 4.184;
-const GRAMS_AN_OUNCE = 28.35;
-const ML_A_FLUID_OUNCE = 29.57;
+const GRAMS_PER_OUNCE = 28.35;
+const ML_PER_FLUID_OUNCE = 29.57;
 const MAX_TRACE_GRAMS = 1;
 const JOINED_ENERGY = [/^(\d{3})[17]?(\d{2})$/, /^(\d{3})[17]?(\d{3})$/, /^(\d{4})[17]?(\d{3})$/];
 
@@ -54,7 +54,7 @@ export function gramReadings(cell, { fromOcr, expectsUnit }) {
     .map(({ value }) => ({ value: 0, cost: 0, slack: value }));
 }
 
-const isSameEnergy = (kJ, kcal) => Math.abs(kJ / KJ_A_KCAL - kcal) <= 1 + 0.03 * kcal;
+const isSameEnergy = (kJ, kcal) => Math.abs(kJ / KJ_PER_KCAL - kcal) <= 1 + 0.03 * kcal;
 const ungrouped = (digits) => digits.replace(/^([1-9])\.(\d{3})$/, '$1$2');
 
 /** "669159" and "6691159" are 669 kJ and 159 kcal, whose stroke was lost or read as a digit. */
@@ -101,7 +101,11 @@ export function energyReadings(cell, name) {
   const slack = kcal?.value % 5 === 0 && /calories/i.test(name) ? (kcal.value > 50 ? 5 : 2.5) : 0.5;
   return [
     kcal && { value: kcal.value, cost, slack },
-    kJ && { value: Math.round((10 * kJ.value) / KJ_A_KCAL) / 10, cost: cost + COST.fromKj, slack },
+    kJ && {
+      value: Math.round((10 * kJ.value) / KJ_PER_KCAL) / 10,
+      cost: cost + COST.fromKj,
+      slack,
+    },
   ].filter(Boolean);
 }
 
@@ -127,6 +131,6 @@ export function weightIn(text) {
   const ounces = amounts.find(({ unit }) => unit === 'oz');
   if (!ounces) return undefined;
   const isFluid = /fl/i.test(mended.slice(ounces.start, ounces.end));
-  const value = Math.round(ounces.digits * (isFluid ? ML_A_FLUID_OUNCE : GRAMS_AN_OUNCE));
+  const value = Math.round(ounces.digits * (isFluid ? ML_PER_FLUID_OUNCE : GRAMS_PER_OUNCE));
   return { value, unit: isFluid ? 'ml' : 'g' };
 }

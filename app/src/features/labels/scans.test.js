@@ -1,5 +1,7 @@
 import { judgeLabel } from '@demilune/core/labels';
-import { compareScans, highlight, judgedFields, titleOf, upToDate } from './scans';
+import { compareScans } from './compareScans';
+import { highlight } from './highlight';
+import { judgedFields, titleOf, upToDate } from './scans';
 import { searchScans } from './searchScans';
 import { aScan, LISTS } from './testing/scans';
 

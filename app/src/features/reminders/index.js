@@ -2,4 +2,5 @@ export { ReminderSwitches } from './components/ReminderSwitches';
 export { reminderCopy } from './copy';
 export { useReminderTaps } from './hooks/useReminderTaps';
 export { upcomingNotifications } from './messages';
-export { askForReminders, updateReminders } from './scheduling';
+export { askForReminders } from './permissions';
+export { updateReminders } from './scheduling';

@@ -3,16 +3,14 @@ import { currentSettings } from '@demilune/core/profile';
 import { t } from 'i18next';
 import pLimit from 'p-limit';
 import { notifications } from '@/services/notifications';
-import { confirm, reportUnexpected } from '@/shared/overlays';
-import { deviceValue, log, todayInput } from '@/storage';
+import { log } from '@/storage';
 import { upcomingNotifications } from './messages';
 
 // How late Android may be with an inexact alarm. A late one is left to arrive if it still applies.
 const MAX_DELAY = HOUR;
 
-const asked = deviceValue('askedForNotifications');
 const queue = pLimit(1);
-const createChannels = () =>
+export const createChannels = () =>
   notifications.createChannels(t('reminders:channels', { returnObjects: true }));
 
 /** A drink or a meal before midnight can make a reminder after it needless. */
@@ -41,40 +39,3 @@ export const updateReminders = (input) =>
       await notifications.replaceAll([]);
     }
   });
-
-export async function askForExactAlarms() {
-  await notifications.askForExactAlarms();
-  await updateReminders(todayInput());
-}
-
-async function offerExactAlarms() {
-  if (!notifications.needsExactAlarms() || (await notifications.access()) !== 'granted') return;
-  const isWanted = await confirm({
-    title: t('reminders:exact.title'),
-    body: t('reminders:exact.detail'),
-    confirmLabel: t('reminders:exact.open'),
-    cancelLabel: t('reminders:exact.later'),
-  });
-  if (isWanted) await askForExactAlarms();
-}
-
-export async function requestNotificationPermission() {
-  await createChannels();
-  await notifications.requestPermission();
-  await updateReminders(todayInput());
-  await asked.set(true);
-}
-
-/**
- * Asks for permission the first time that she starts a fast or turns a reminder on, on this phone.
- * It never rejects.
- */
-export async function askForReminders() {
-  try {
-    if (asked.get() || (await notifications.access()) !== 'askable') return;
-    await requestNotificationPermission();
-    await offerExactAlarms();
-  } catch (error) {
-    reportUnexpected(error);
-  }
-}

@@ -13,7 +13,7 @@ const MAX_SCORED = 8;
 const MAX_MISMATCH = 1.9;
 
 /** Offers each name that the words from `from` up to some later one may be, unless `isHopeless` there. */
-function matchFrom(words, from, { catalogue, ofHerChains }, { isHopeless, offer }) {
+function matchFrom(words, from, { catalogue, ofHerChains: ofNamedChains }, { isHopeless, offer }) {
   const matches = remembered((number) => emptyMatch(catalogue.nameAt(number)));
   // Every food word must be in the name, and so must the first and the last word. The names that
   // have the most words as she typed them are kept apart, so that near misses cannot crowd them out.
@@ -32,7 +32,7 @@ function matchFrom(words, from, { catalogue, ofHerChains }, { isHopeless, offer 
     if (!canEnd || names.size === 0 || isHopeless(to)) continue;
 
     let mismatch = Infinity;
-    const lists = [names, exact, inBoth(names, ofHerChains)];
+    const lists = [names, exact, inBoth(names, ofNamedChains)];
     for (const number of new Set(lists.flatMap((list) => firstOf(list, MAX_SCORED)))) {
       const match = matches(number);
       while (from + match.places.length <= to && match.mismatch <= MAX_MISMATCH)
@@ -40,12 +40,12 @@ function matchFrom(words, from, { catalogue, ofHerChains }, { isHopeless, offer 
       mismatch = Math.min(mismatch, match.mismatch);
       if (match.mismatch > MAX_MISMATCH) continue;
 
-      const isHerChains = ofHerChains.has(number);
-      const distance = match.cost - (isHerChains ? UNSAID.chain : 0);
+      const isOfNamedChain = ofNamedChains.has(number);
+      const distance = match.cost - (isOfNamedChain ? UNSAID.chain : 0);
       const cost =
         distance + (distance > 0.01 ? COSTS.inexact : 0) + (acrossAList ? COSTS.acrossAList : 0);
       // Her chain's own dish wins over the table's, even with a word of its name unsaid.
-      const isFavoured = isHerChains && cost < 1 && match.places.includes(match.name.head);
+      const isFavoured = isOfNamedChain && cost < 1 && match.places.includes(match.name.head);
       const price = cost + match.name.rarity;
       offer(
         to,

@@ -1,8 +1,8 @@
 import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 import { useTheme, withAlpha } from '@/shared/theme';
+import { highlight } from '../highlight';
 import { RISK_COLORS } from '../looks';
-import { highlight } from '../scans';
 
 const LOOSE_LINES = { lineHeight: 26 };
 const UNKNOWN = { textDecorationLine: 'underline', textDecorationStyle: 'dotted' };

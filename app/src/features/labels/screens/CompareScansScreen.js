@@ -9,10 +9,11 @@ import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { space, themedStyles } from '@/shared/theme';
+import { compareScans } from '../compareScans';
 import { AllergenNote } from '../components/AllergenNote';
 import { Thumbnail } from '../components/Thumbnail';
 import { RISK_COLORS, VERDICT_LOOKS } from '../looks';
-import { compareScans, findingsIn, isWhole, titleOf, upToDate, verdictOf } from '../scans';
+import { findingsIn, isWhole, titleOf, upToDate, verdictOf } from '../scans';
 
 const SECTIONS = { hidden_sugar: 'compare.sugars', additive: 'compare.additives' };
 

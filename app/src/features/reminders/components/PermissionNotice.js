@@ -8,7 +8,7 @@ import { Button } from '@/shared/components/Button';
 import { ListCard, ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
-import { askForExactAlarms } from '../scheduling';
+import { askForExactAlarms } from '../permissions';
 
 function ExactAlarmsRow() {
   const { t } = useTranslation('reminders');

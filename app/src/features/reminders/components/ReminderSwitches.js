@@ -17,7 +17,7 @@ import { WEEK_FROM_MONDAY } from '@/shared/components/WeekdayChips';
 import { weekdayName } from '@/shared/copy';
 import { openSheet } from '@/shared/overlays';
 import { saveSettings, useToday } from '@/storage';
-import { askForReminders } from '../scheduling';
+import { askForReminders } from '../permissions';
 import { PermissionNotice } from './PermissionNotice';
 import { WeighInTimeSheet } from './WeighInTimeSheet';
 

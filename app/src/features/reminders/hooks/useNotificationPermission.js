@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { onForeground } from '@/services/appState';
 import { notifications } from '@/services/notifications';
 import { deviceValue } from '@/storage';
-import { requestNotificationPermission } from '../scheduling';
+import { requestNotificationPermission } from '../permissions';
 
 /** `[access, ask]`, read again once she has been asked or comes back from the phone's settings. */
 export function useNotificationPermission() {
