@@ -1,6 +1,5 @@
 // The text of a generated table, which src/nutrition/table.js reads back.
 import { pinyin } from 'pinyin-pro';
-import { tenths } from '../../src/nutrition/items.js';
 import { CHAINS } from '../../src/nutrition/lexicon/chains.js';
 import { CHATTER } from '../../src/nutrition/lexicon/chatter.js';
 import { AISLES } from '../../src/nutrition/lexicon/dishes.js';
@@ -9,6 +8,7 @@ import { indexedName, indexOf } from '../../src/nutrition/names.js';
 import { weighedName } from '../../src/nutrition/score.js';
 import { isEnglishWord } from '../../src/nutrition/spelling.js';
 import { termsOf } from '../../src/nutrition/words.js';
+import { roundToTenth } from '../../src/units/index.js';
 import { orderedPortions } from './portions.js';
 
 const MAX_KEYWORDS = 12;
@@ -144,14 +144,16 @@ export function tableModule(unsorted) {
     .sort((a, b) => (`${a.id}|` < `${b.id}|` ? -1 : 1));
   const labels = numbered(foods.flatMap(({ portions }) => portions.map(({ label }) => label)));
   const portionsText = ({ portions }) =>
-    portions.map(({ label, grams }) => `${labels.get(label)}=${tenths(grams) || 0.1}`).join(';');
+    portions
+      .map(({ label, grams }) => `${labels.get(label)}=${roundToTenth(grams) || 0.1}`)
+      .join(';');
   const portionSets = numbered(foods.map(portionsText));
   const groups = numbered(foods.map(({ group }) => group));
   const rows = foods.map((food) =>
     [
       food.id,
       food.names.join(';'),
-      food.figures.map(tenths).join(' '),
+      food.figures.map(roundToTenth).join(' '),
       Math.max(1, Math.round(food.servingGrams)),
       portionSets.get(portionsText(food)),
       groups.get(food.group),

@@ -1,20 +1,20 @@
 // A set of foods with its word index. The table, her own foods and foods from the server are each one.
+import { memoize } from '../memoize/index.js';
 import { foodOfOwn } from './items.js';
 import { ALIKE } from './lexicon/foodWords.js';
 import { indexedName, indexOf } from './names.js';
-import { remembered } from './remembered.js';
 import { weighedName } from './score.js';
 import { inAny } from './sets.js';
 import { isIn, placeOf } from './sorted.js';
 import { phoneTable } from './table.js';
 import { capitalised, isCjk, termsOf } from './words.js';
 
-const LONGEST_SLANG = 5;
+const MAX_SLANG_LENGTH = 5;
 const UNUSED = { first: Number.MAX_SAFE_INTEGER, size: 0 };
 const NONE = new Set();
 
 function rememberedNames(namesOfTerm) {
-  const known = remembered((term) => {
+  const known = memoize((term) => {
     const names = namesOfTerm(term);
     return names.size > 0 && names;
   });
@@ -27,18 +27,18 @@ export function catalogueOf({ terms, phrases, postingsAt, usageAt, nameAt, foodA
     const place = placeOf(terms(), term);
     return terms()[place] === term ? new Set(postingsAt(place)) : NONE;
   });
-  const usageOf = remembered((term) => {
+  const usageOf = memoize((term) => {
     const place = placeOf(terms(), term);
     return { term, ...(terms()[place] === term ? usageAt(place) : UNUSED) };
   });
-  const weighedAt = remembered((number) => {
+  const weighedAt = memoize((number) => {
     const { row, written, rarity, terms: said } = nameAt(number);
     return Object.assign(weighedName(said), { rarity, written, food: () => foodAt(row) });
   });
   return {
     terms,
     nameAt: weighedAt,
-    knows: remembered((term) => isIn(terms(), term) || isIn(terms(), `?${term}`)),
+    knows: memoize((term) => isIn(terms(), term) || isIn(terms(), `?${term}`)),
     namesWith,
 
     /** Those, and the names that have it as a keyword or have a word that will do for it. */
@@ -68,7 +68,7 @@ export function catalogueOf({ terms, phrases, postingsAt, usageAt, nameAt, foodA
   };
 }
 
-const namesOf = remembered((food) => food.names.map(indexedName), new WeakMap());
+const namesOf = memoize((food) => food.names.map(indexedName), new WeakMap());
 
 function catalogueOfFoods(foods) {
   const names = foods
@@ -89,9 +89,9 @@ function catalogueOfFoods(foods) {
   });
 }
 
-const ownFood = remembered(foodOfOwn, new WeakMap());
-const ownCatalogue = remembered((records) => catalogueOfFoods(records.map(ownFood)), new WeakMap());
-const onlineCatalogue = remembered(catalogueOfFoods, new WeakMap());
+const ownFood = memoize(foodOfOwn, new WeakMap());
+const ownCatalogue = memoize((records) => catalogueOfFoods(records.map(ownFood)), new WeakMap());
+const onlineCatalogue = memoize(catalogueOfFoods, new WeakMap());
 const table = catalogueOf(phoneTable);
 
 /** Works out the terms of some of her foods ahead of a search, which then has less to do. */
@@ -113,6 +113,6 @@ export const foodCalled = (name) => nameCalled(name)?.food();
 export function titleOf(name) {
   const food = name.food();
   const written = food.names[name.written] ?? food.name;
-  const isSlang = written.length <= LONGEST_SLANG && /^[a-z]/.test(written) && !isCjk(written);
+  const isSlang = written.length <= MAX_SLANG_LENGTH && /^[a-z]/.test(written) && !isCjk(written);
   return isSlang && !food.own ? food.name : capitalised(written);
 }

@@ -1,5 +1,6 @@
 import { RANGES } from '../input/index.js';
 import { Problem } from '../problems/index.js';
+import { roundToTenth } from '../units/index.js';
 
 const PURE_FAT_PER_100G = 78;
 const MAX_COUNT = 12;
@@ -10,8 +11,6 @@ export const GUESS = 0.5;
 /** Below zero, so that her own food wins over the table's of the same name. */
 export const OWN_RARITY = -0.25;
 
-export const tenths = (value) => Math.round(value * 10) / 10;
-
 export const scaled = ({ kcal, proteinG, carbsG, fatG }, factor) => ({
   kcal: kcal * factor,
   proteinG: proteinG * factor,
@@ -21,9 +20,9 @@ export const scaled = ({ kcal, proteinG, carbsG, fatG }, factor) => ({
 
 export const rounded = ({ kcal, proteinG, carbsG, fatG }) => ({
   kcal: Math.round(kcal),
-  proteinG: tenths(proteinG),
-  carbsG: tenths(carbsG),
-  fatG: tenths(fatG),
+  proteinG: roundToTenth(proteinG),
+  carbsG: roundToTenth(carbsG),
+  fatG: roundToTenth(fatG),
 });
 
 export const isPureFat = ({ per100g }) => per100g.fatG > PURE_FAT_PER_100G;
@@ -36,7 +35,7 @@ export const amountOutOfRange = (food, amount) =>
 /** One of a food's portions, "1 slice", as an item holds it. */
 export const portionOf = ({ label, grams }) => ({
   label: label.replace(/^1 /, ''),
-  grams: tenths(grams) || 0.1,
+  grams: roundToTenth(grams) || 0.1,
 });
 
 /** The food's portion that this weight is one of, or a whole number of its first. */
@@ -52,7 +51,7 @@ export function itemOf(food, grams) {
   const portion = portionAt(food, grams);
   return {
     name: food.name,
-    grams: tenths(grams),
+    grams: roundToTenth(grams),
     ...rounded(scaled(food.per100g, grams / 100)),
     foodId: food.id,
     ...(portion && { portion: portionOf(portion) }),

@@ -30,7 +30,7 @@ export function soleName(text) {
  * The form of a food that her other words point to. Only a food's first name has its variants in the
  * table, so "Fage 0%" is looked up as fat-free Greek yogurt. And 50 g of porridge is the dry oats.
  */
-export function inHerForm(part) {
+export function inStatedForm(part) {
   const { food, amount, lead, after } = part;
   if (!food || food.own) return part;
   const dry =

@@ -2,7 +2,8 @@
 // so the table only settles figures that contradict each other or the laws of food.
 import { RANGES } from '../input/index.js';
 import { energyOf } from '../meals/index.js';
-import { GUESS, isLoggable, rounded, scaled, tenths } from './items.js';
+import { KJ_PER_KCAL, roundToTenth } from '../units/index.js';
+import { GUESS, isLoggable, rounded, scaled } from './items.js';
 import { isOddlyLight, weightOfCount } from './replyCounts.js';
 import {
   agrees,
@@ -12,7 +13,6 @@ import {
   gap,
   isNear,
   kcalFit,
-  KJ_PER_KCAL,
   macrosFit,
   MAX_KCAL_PER_GRAM,
 } from './replyFigures.js';
@@ -109,7 +109,7 @@ function reconciled(figures, grams, { per100g, roughly, hasAlcohol }) {
 function weightFrom(figures, { per100g }) {
   const energy = figures.kcal || energyOf(figures);
   const grams = (100 * energy) / (per100g?.kcal || MIXED_DISH_PER_100G.kcal) || 100;
-  return tenths(Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, grams)));
+  return roundToTenth(Math.min(RANGES.grams.max, Math.max(RANGES.grams.min, grams)));
 }
 
 /** The weight of an item, and the figures given for that weight. */

@@ -3,7 +3,6 @@ import { RANGES } from '../input/index.js';
 import { energyOf } from '../meals/index.js';
 
 export const FIGURES = ['kcal', 'proteinG', 'carbsG', 'fatG'];
-export const KJ_PER_KCAL = 4.184;
 export const MAX_KCAL_PER_GRAM = { food: 9.02, spirit: 3.5 };
 
 export const isFigure = (value) => Number.isFinite(value) && value >= 0;

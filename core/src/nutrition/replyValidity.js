@@ -2,6 +2,7 @@
 // item needs evidence first: the table knows its name, or its own figures make sense.
 import { RANGES } from '../input/index.js';
 import { energyOf } from '../meals/index.js';
+import { KJ_PER_KCAL } from '../units/index.js';
 import { isLoggable } from './items.js';
 import {
   agrees,
@@ -10,11 +11,10 @@ import {
   fitIn,
   isFigure,
   isNear,
-  KJ_PER_KCAL,
   MAX_KCAL_PER_GRAM,
 } from './replyFigures.js';
 import { lookUpName } from './replyLookUp.js';
-import { isAName, isEverydayEnglish, isOnlyInitials, cleanName } from './replyNames.js';
+import { cleanName, isAName, isEverydayEnglish, isOnlyInitials } from './replyNames.js';
 
 const MIN_DISH = { grams: 10, kcal: 20, unweighedKcal: 100 };
 // Well past any slip of unit or decimal point.
@@ -41,10 +41,10 @@ function sensibleFigures(given, grams, maySlip) {
   const most = grams >= MIN_DISH.grams ? Math.max(grams, 100) : RANGES.grams.max;
   const addsUp = agrees(given.kcal, given) || mayBeADrink(given, grams) || mayBeFibre(given);
   // So many slips are tried that one has to fit closely to be more than chance.
-  const mended = withoutOneSlip(given, grams).filter((each) =>
+  const corrected = withoutOneSlip(given, grams).filter((each) =>
     isNear(each.kcal, energyOf(each), 0.1, 1),
   );
-  return [...(addsUp ? [given] : []), ...(maySlip ? mended : [])].find((figures) =>
+  return [...(addsUp ? [given] : []), ...(maySlip ? corrected : [])].find((figures) =>
     fitIn(figures, most),
   );
 }

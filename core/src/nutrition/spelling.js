@@ -1,8 +1,8 @@
 // Corrects typos and phonetic spellings, and nothing else, since a word that is merely near a
 // food's ("macho" and mocha, "cai" and chai) is far likelier to be another word.
 import { distance } from 'fastest-levenshtein';
+import { memoize } from '../memoize/index.js';
 import { COMMON_WORDS, OTHER_WORDS } from './data/english.generated.js';
-import { remembered } from './remembered.js';
 import { isIn } from './sorted.js';
 
 const MIN_LENGTH = { doubled: 3, slip: 5, anyLetter: 7, twoLetters: 9 };
@@ -19,7 +19,7 @@ const SOUNDS = [
 
 const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 
-const listOf = remembered((words) => words.split(' '));
+const listOf = memoize((words) => words.split(' '));
 
 /** Whether a stem is among the few thousand commonest English words. */
 export const isCommonWord = (stem) => isIn(listOf(COMMON_WORDS), stem);

@@ -1,18 +1,18 @@
 // Reads a table that core/scripts/foods wrote. A row or a name is unpacked only when it is needed.
+import { memoize } from '../memoize/index.js';
 import * as PHONE_TABLE from './data/foods.generated.js';
-import { remembered } from './remembered.js';
 import { placeOf } from './sorted.js';
 
 /** A generated module as the index and the foods that `catalogueOf` takes. */
 export function unpacked(generated) {
-  const lines = remembered((list) => generated[list].split('\n'));
+  const lines = memoize((list) => generated[list].split('\n'));
 
   const portionOf = (text) => {
     const [label, grams] = text.split('=');
     return { label: lines('LABELS')[label], grams: +grams };
   };
 
-  const foodAt = remembered((row) => {
+  const foodAt = memoize((row) => {
     const [id, names, figures, serving, portionSet, group, rarity, parts] =
       lines('ROWS')[row].split('|');
     const [kcal, proteinG, carbsG, fatG] = figures.split(' ').map(Number);

@@ -1,21 +1,21 @@
 // Brings her words to those of the catalogues: splits Chinese, settles spacing and mends spelling.
+import { memoize } from '../memoize/index.js';
 import { CHAINS } from './lexicon/chains.js';
 import { CHATTER, NEGATIONS } from './lexicon/chatter.js';
 import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from './lexicon/foodWords.js';
 import { AMOUNT_TERMS } from './lexicon/units.js';
-import { remembered } from './remembered.js';
 import { placeOf, startingWith } from './sorted.js';
 import { isCommonWord, likeliestWord } from './spelling.js';
 import { folded, inPlaceOf, isCjk, piecesOf, TERMS_BY_SYNONYM, withoutSynonyms } from './words.js';
 
-const SHORTEST_RESPACED = 6;
+const MIN_RESPACED_LENGTH = 6;
 // Mending is the slowest step, and a text with more strange words than this is no meal.
-const MAX_MENDED = 16;
+const MAX_CORRECTIONS = 16;
 const GRAMMAR = [CHATTER, JOINERS, PARTICLES, NEGATIONS];
 const LEXICON = [DESCRIPTORS, VARIANTS, AMOUNT_TERMS, CHAINS];
 
 /** The sorted words that mean something though no name need have them. */
-export const lexiconWords = remembered(() =>
+export const lexiconWords = memoize(() =>
   [...TERMS_BY_SYNONYM.keys(), ...LEXICON.flatMap((words) => [...words])].sort(),
 );
 
@@ -59,7 +59,7 @@ function phraseAt(tokens, at, catalogues) {
     const words = results.find(({ whole }) => whole)?.whole.words;
     const typed = tokens.slice(at, to + 1).map(({ term }) => term);
     // "A corn" is no acorn, and "man go" no mango.
-    const mayRespace = key.length >= SHORTEST_RESPACED && !typed.some(PARTICLES.has, PARTICLES);
+    const mayRespace = key.length >= MIN_RESPACED_LENGTH && !typed.some(PARTICLES.has, PARTICLES);
     if (words && (mayRespace || String(words) === String(typed)))
       found = { words, length: typed.length };
   }
@@ -79,7 +79,7 @@ function withPhrases(tokens, catalogues) {
   return result;
 }
 
-function mended(tokens, at, text, catalogues) {
+function corrected(tokens, at, text, catalogues) {
   const { term, start, end } = tokens[at];
   const isName = (key) => catalogues.some(({ phrase }) => phrase(key).whole);
   const words = [...catalogues.map(({ terms }) => terms()), lexiconWords()].flatMap((list) =>
@@ -110,9 +110,9 @@ export function knownTokens(text, catalogues, isLeftAlone = () => false) {
     !isCommonWord(token.term) &&
     !isLeftAlone(token);
 
-  const strange = tokens.filter(isStrange).slice(0, MAX_MENDED);
+  const strange = tokens.filter(isStrange).slice(0, MAX_CORRECTIONS);
   for (const token of strange) {
-    const term = mended(tokens, tokens.indexOf(token), text, catalogues);
+    const term = corrected(tokens, tokens.indexOf(token), text, catalogues);
     if (term) Object.assign(token, { term, isMended: true });
   }
   return strange.some(({ isMended }) => isMended)

@@ -28,8 +28,7 @@ const HER_SESSION = { uid: 'member', contact: 'ana@example.com' };
 const refuse = (kind, details) => () => Promise.reject(new Problem(kind, details));
 const button = (name) => screen.findByRole('button', { name });
 const press = async (name) => userEvent.press(await button(name));
-const hasHerLog = async () =>
-  (await AsyncStorage.getAllKeys()).some((key) => key.includes('member'));
+const hasLog = async () => (await AsyncStorage.getAllKeys()).some((key) => key.includes('member'));
 
 beforeAll(() => startApp({}));
 
@@ -104,12 +103,12 @@ it('wipes after a refused token only when the server says that the account is de
   server.accountStatus = async () => ({ deleted: false });
   await act(syncNow);
   await button('Sign in again');
-  expect(await hasHerLog()).toBe(true);
+  expect(await hasLog()).toBe(true);
 
   server.accountStatus = async () => ({ deleted: true });
   await act(syncNow);
   await screen.findByText(/has been deleted/);
-  expect(await hasHerLog()).toBe(false);
+  expect(await hasLog()).toBe(false);
 });
 
 it('keeps her log when a deletion fails, and wipes it when only the reply was lost', async () => {
@@ -119,11 +118,11 @@ it('keeps her log when a deletion fails, and wipes it when only the reply was lo
   });
   await button('Quick add');
   await expect(deleteAccount()).rejects.toMatchObject({ kind: 'tooSlow' });
-  expect(await hasHerLog()).toBe(true);
+  expect(await hasLog()).toBe(true);
 
   server.accountStatus = async () => ({ deleted: true });
   await act(deleteAccount);
-  expect(await hasHerLog()).toBe(false);
+  expect(await hasLog()).toBe(false);
 });
 
 it('wipes a phone that is too full to note that it has begun', async () => {
@@ -131,7 +130,7 @@ it('wipes a phone that is too full to note that it has begun', async () => {
   await button('Quick add');
   jest.spyOn(deviceValue('session'), 'set').mockImplementationOnce(refuse('storageFull'));
   await act(deleteAccount);
-  expect([await hasHerLog(), deviceValue('session').get()]).toEqual([false, null]);
+  expect([await hasLog(), deviceValue('session').get()]).toEqual([false, null]);
 });
 
 it('counts what is unsent before she signs out while her profile is being fetched again', async () => {
@@ -143,13 +142,13 @@ it('counts what is unsent before she signs out while her profile is being fetche
   await button('Try again');
   await press('Sign out');
   expect(await button('Sign out anyway')).toBeOnTheScreen();
-  expect(await hasHerLog()).toBe(true);
+  expect(await hasLog()).toBe(true);
 });
 
 it('finishes a wipe that a kill cut short', async () => {
   await start({ ...HER_SESSION, step: 'leaving' });
   await button('Continue with email');
-  expect([await hasHerLog(), deviceValue('session').get()]).toEqual([false, null]);
+  expect([await hasLog(), deviceValue('session').get()]).toEqual([false, null]);
 });
 
 it('reopens her log without any token after a kill while signing in again', async () => {

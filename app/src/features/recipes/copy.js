@@ -56,7 +56,7 @@ export const recipeCopy = {
     seasoning: 'Weights are before cooking unless a line says so. Salt and pepper aren’t listed.',
     method: 'Method',
     byAi: 'Drafted by AI, so the figures are estimates. Check packets if you have an allergy.',
-    notHerDiet: 'This has something that you said you don’t eat.',
+    offDiet: 'This has something that you said you don’t eat.',
     delete: 'Delete recipe',
     deleted: 'Recipe deleted',
     gone: { title: 'This recipe has gone', body: 'It may have been deleted on another phone.' },

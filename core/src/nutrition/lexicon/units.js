@@ -1,3 +1,4 @@
+import { KJ_PER_KCAL } from '../../units/index.js';
 import { stemOf } from '../words.js';
 
 const byTerm = (entries) =>
@@ -44,7 +45,7 @@ export const SIZES = byTerm({
   giant: { labels: ['jumbo', 'large'], factor: 1.6 },
 });
 
-export const ENERGY_UNITS = byTerm({ kcal: 1, kj: 1 / 4.184 });
+export const ENERGY_UNITS = byTerm({ kcal: 1, kj: 1 / KJ_PER_KCAL });
 
 export const MACROS = byTerm({
   protein: 'proteinG',

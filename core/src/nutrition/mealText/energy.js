@@ -1,5 +1,6 @@
 // Stage 8: an energy that she states, "protein bar 210 kcal", stands in place of the table's.
-import { isLoggable, rounded, scaled, tenths } from '../items.js';
+import { roundToTenth } from '../../units/index.js';
+import { isLoggable, rounded, scaled } from '../items.js';
 import { GROUPS } from '../lexicon/dishes.js';
 import { UNITS } from '../lexicon/units.js';
 import { isExact, isStated } from './amounts.js';
@@ -72,5 +73,5 @@ export function portionAtEnergy({ energy: { energy }, amount, food }, ourGrams) 
   const grams = isFixed ? ourGrams : Math.max(least, isResized ? gramsByTable : ourGrams);
   if (!isLoggable(grams) || !(kcal <= MAX_KCAL_PER_GRAM * grams)) return undefined;
   const fitted = scaled(figures, Math.min(1, grams / least));
-  return { grams: tenths(grams), ...rounded({ ...fitted, kcal }) };
+  return { grams: roundToTenth(grams), ...rounded({ ...fitted, kcal }) };
 }

@@ -18,7 +18,7 @@ const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIR_GRAMS = 260;
 const FEEDS_ONE = /serving|portion|order|pack|bag|box|pouch|bowl|plate|pot|\bbar\b/;
 // What comes with another food is less than a serving: granola on yogurt, or a curry beside a dosa.
-const MOST_KCAL = { garnish: 70, topping: 130, side: 280 };
+const MAX_KCAL_BY_KIND = { garnish: 70, topping: 130, side: 280 };
 const RICH_KCAL_PER_100G = 300;
 const PLAUSIBLE = { kcal: 1500, grams: 1000, drinkGrams: 2000, spiceGrams: 40, leastOfADish: 0.06 };
 const SHARING = termSet('shared split sharing between');
@@ -41,7 +41,7 @@ function mostGrams({ food: { group, per100g }, role, link }, earlier) {
     ((role === 'garnish' || (host === 'snack' && GROUPS.filling.has(group))) && 'garnish') ||
     (host && GROUPS.topping.has(group) && per100g.kcal > RICH_KCAL_PER_100G && 'topping') ||
     (link === 'with' && group === 'dish' && /dish|sandwich|bread/.test(host) && 'side');
-  return kind ? Math.round((100 * MOST_KCAL[kind]) / per100g.kcal) : Infinity;
+  return kind ? Math.round((100 * MAX_KCAL_BY_KIND[kind]) / per100g.kcal) : Infinity;
 }
 
 /** With no amount said: a serving, or two of something small and plural, or of a sandwich's bread. */
@@ -107,8 +107,8 @@ function isPlausible({ grams, kcal }, { group, servingGrams }) {
 /** Her own words stand where they say more than the table's name: "Carrot and parsnip soup". */
 function nameOf(part, text) {
   const { title, order = [], keepsHerWords, isGuess, isMended, energy, nameStart, nameEnd } = part;
-  const isHers = (keepsHerWords || (energy && isGuess)) && !isMended;
-  return itemName([isHers ? text.slice(nameStart, nameEnd) : title, ...order].join(', '));
+  const usesTypedName = (keepsHerWords || (energy && isGuess)) && !isMended;
+  return itemName([usesTypedName ? text.slice(nameStart, nameEnd) : title, ...order].join(', '));
 }
 
 /** A loose match, a mended word, or a word such as "fried" that the match does not have. */
@@ -119,16 +119,17 @@ export const isFoodInDoubt = ({ isGuess, isMended, lead }) =>
 export function itemFor(part, earlier, context) {
   const weight = weightOf(part, earlier, context);
   const grams = loggable(weight, part, context.text);
-  const atHerEnergy = part.energy && portionAtEnergy(part, grams);
-  const { portion: nearest, ...item } = { ...itemOf(part.food, grams), ...atHerEnergy };
+  const atStatedEnergy = part.energy && portionAtEnergy(part, grams);
+  const { portion: nearest, ...item } = { ...itemOf(part.food, grams), ...atStatedEnergy };
   const counted =
     weight.portion ?? (!nearest && grams === part.food.servingGrams && servingOf(part.food));
-  const portion = !isExact(part.amount) && !atHerEnergy && (counted ? portionOf(counted) : nearest);
+  const portion =
+    !isExact(part.amount) && !atStatedEnergy && (counted ? portionOf(counted) : nearest);
 
   const doubts = Object.entries({
-    food: isFoodInDoubt(part) && !atHerEnergy,
-    amount: weight.isGuess && !atHerEnergy,
-    usual: weight.isUsual && !atHerEnergy,
+    food: isFoodInDoubt(part) && !atStatedEnergy,
+    amount: weight.isGuess && !atStatedEnergy,
+    usual: weight.isUsual && !atStatedEnergy,
     weight: !isPlausible(item, part.food),
   }).flatMap(([doubt, holds]) => (holds ? [doubt] : []));
   const confidence = isExact(part.amount) ? CONFIDENCE.weighed : CONFIDENCE.counted;
@@ -140,6 +141,6 @@ export function itemFor(part, earlier, context) {
       ...(portion && { portion }),
       ...(doubts.length > 0 && { doubts }),
     },
-    isEnergyRefused: Boolean(part.energy) && !atHerEnergy,
+    isEnergyRefused: Boolean(part.energy) && !atStatedEnergy,
   };
 }

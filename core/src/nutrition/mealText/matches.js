@@ -1,7 +1,7 @@
 // Stage 2: finds the foods. Each phrase between two amounts is scored whole against whole names of
 // the table, and is read as several foods only where that fits better than the best single name.
+import { memoize } from '../../memoize/index.js';
 import { OWN_RARITY } from '../items.js';
-import { remembered } from '../remembered.js';
 import { emptyMatch, extend, UNSAID } from '../score.js';
 import { firstOf, inAny, inBoth } from '../sets.js';
 import { phrasesOf, spansFrom } from './phrases.js';
@@ -13,8 +13,8 @@ const MAX_SCORED = 8;
 const MAX_MISMATCH = 1.9;
 
 /** Offers each name that the words from `from` up to some later one may be, unless `isHopeless` there. */
-function matchFrom(words, from, { catalogue, ofHerChains: ofNamedChains }, { isHopeless, offer }) {
-  const matches = remembered((number) => emptyMatch(catalogue.nameAt(number)));
+function matchFrom(words, from, { catalogue, ofNamedChains }, { isHopeless, offer }) {
+  const matches = memoize((number) => emptyMatch(catalogue.nameAt(number)));
   // Every food word must be in the name, and so must the first and the last word. The names that
   // have the most words as she typed them are kept apart, so that near misses cannot crowd them out.
   let required = catalogue.namesLike(words[from].terms[0]);
@@ -88,7 +88,7 @@ export function foodMatches(tokens, catalogues) {
   const chains = tokens.filter(({ role }) => role === 'chain').map(({ term }) => term);
   const sources = catalogues.map((catalogue) => ({
     catalogue,
-    ofHerChains: inAny(chains.map(catalogue.namesWith)),
+    ofNamedChains: inAny(chains.map(catalogue.namesWith)),
   }));
   return phrasesOf(tokens)
     .filter((words) => words.some(({ isFood }) => isFood))

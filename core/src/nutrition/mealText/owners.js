@@ -5,7 +5,7 @@ import { isFood } from './contents.js';
 import { hasPortion, weigh } from './weights.js';
 
 const CORRECTIONS = termSet('wait actually sorry mean make');
-const OF_WHAT_SHE_HAD = termSet('ate had finished managed only drank left saved gave');
+const EATEN_AMOUNT_CUES = termSet('ate had finished managed only drank left saved gave');
 const OF_WHAT_SHE_LEFT = termSet('left saved gave');
 // A weight more often follows its food ("steak 6oz mash"), and a cup or a slice leads up to it.
 const TRAILING_BIAS = 0.4;
@@ -63,7 +63,7 @@ function trails(parts, at) {
 function combined({ amount: first, after }, { amount: later, lead, link, isEach }) {
   const isShare = !later.unit && later.count < 1;
   // "A banana and a half".
-  if (link === 'and' && !hasAny(OF_WHAT_SHE_HAD, lead))
+  if (link === 'and' && !hasAny(EATEN_AMOUNT_CUES, lead))
     return isShare && first?.count ? { ...first, count: first.count + later.count } : undefined;
   if (!first) return later;
   if (hasAny(CORRECTIONS, [...after, ...lead])) return { ...first, isArticle: false, ...later };
@@ -130,7 +130,7 @@ function ownerBefore(parts, at) {
 }
 
 const isHowMuchSheAte = ({ amount: { count, unit, isBeforeOf }, lead }) =>
-  count < 1 && !unit && (isBeforeOf || hasAny(OF_WHAT_SHE_HAD, lead));
+  count < 1 && !unit && (isBeforeOf || hasAny(EATEN_AMOUNT_CUES, lead));
 
 /** The parts with each amount moved onto its food. A number that no food can take is unread. */
 export function withAmounts(parts) {

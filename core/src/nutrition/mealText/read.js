@@ -5,7 +5,7 @@ import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { cataloguesWith } from '../catalogue.js';
 import { MEAL_TYPE_BY_TERM } from '../lexicon/chatter.js';
-import { asBought, inHerForm } from '../oneFood.js';
+import { asBought, inStatedForm } from '../oneFood.js';
 import { normalised, termSet } from '../words.js';
 import { withMealSides, withSignatureDish } from './chains.js';
 import { withCompounds } from './compounds.js';
@@ -37,7 +37,7 @@ function mealTypeOf(tokens, matches, text) {
 export function mealParts(text, catalogues) {
   const tokens = mealTokens(text, catalogues);
   const matches = withSignatureDish(foodMatches(tokens, catalogues), tokens);
-  const owned = withAmounts(partsOf(tokens, matches)).map(inHerForm);
+  const owned = withAmounts(partsOf(tokens, matches)).map(inStatedForm);
   return {
     parts: withMealSides(withEnergies(withDishes(withOrders(withCompounds(owned))), text)),
     mealType: mealTypeOf(tokens, matches, text),

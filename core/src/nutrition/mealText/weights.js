@@ -1,7 +1,7 @@
 // Turns "2 large slices" of a food into grams, and says which portion it counted.
+import { memoize } from '../../memoize/index.js';
 import { GRAMS_PER_ML, GROUPS, PIECE_GRAMS } from '../lexicon/dishes.js';
 import { ML, SIZES, UNITS } from '../lexicon/units.js';
-import { remembered } from '../remembered.js';
 import { termSet, termsOf } from '../words.js';
 
 // Counted by the slice or piece, yet "a pizza" and "half a baguette" speak of the whole.
@@ -19,7 +19,7 @@ const MAX_PIECE_KCAL = 380;
 const A_FEW = 0.4;
 const A_HELPING = /serving|pack|plate|bowl|portion|basket|meal|order|\bbag|katori/;
 
-const termsOfLabel = remembered(termsOf);
+const termsOfLabel = memoize(termsOf);
 
 /** "1 cup, pieces" is a cup and no piece. */
 function says({ label }, word) {

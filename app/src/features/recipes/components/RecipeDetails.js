@@ -67,7 +67,7 @@ export function RecipeDetails({ recipe, children }) {
           {recipe.overnight && <Badge label={t('recipe.overnight')} />}
         </Row>
       </Stack>
-      {!fitsDiet && <Notice color="caution" text={t('recipe.notHerDiet')} />}
+      {!fitsDiet && <Notice color="caution" text={t('recipe.offDiet')} />}
       {children}
       <NutritionFacts recipe={recipe} />
       <Ingredients key={servingCountOf(recipe)} recipe={recipe} />
