@@ -16,8 +16,9 @@ export const GROUPS = {
   mixed: groups('cafe shake alcohol cereal egg yogurt sweet potato'),
   filling: groups('meat cured fish bean cheese vegetable sauce spice'),
   topping: groups('cereal nut sugar sauce'),
+  flavour: groups('fruit nut sweet sugar spice sauce'),
   flavoured: groups('sweet snack yogurt shake powder drink'),
-  hadOneAtATime: groups('bread sweet snack shake cafe alcohol soup'),
+  hadOneAtATime: groups('bread sweet snack shake alcohol soup'),
 };
 
 /** Dishes named after what is in them, so that "soup with leek" is leek soup. */
@@ -25,7 +26,7 @@ export const FILLED_DISHES = termSet(`
   sandwich toastie panini wrap sub burger burrito taco quesadilla enchilada fajita pizza pie pasty
   quiche omelette frittata soup stew casserole curry risotto stirfry dumpling gyoza ravioli
   tortellini lasagna ramen pho biryani sausage meatball patty nugget fritter skewer kebab schnitzel
-  onigiri empanada momo bao kimbap samosa calzone
+  onigiri empanada momo bao kimbap samosa calzone paratha kulcha
 `);
 
 /** Whole meals, which are whatever she lists after them: "nasi padang, rendang and sayur". */
@@ -50,7 +51,7 @@ const SEASONINGS = termSet(`
 /** For each group, the groups and words that only say what kind it is when they stand before it. */
 export const MODIFIERS = new Map(
   [
-    ['dish', groups(`${MAINS} vegetable nut sauce spice alcohol`), SEASONINGS],
+    ['dish', groups(`${MAINS} vegetable nut sauce spice`), SEASONINGS],
     ['soup', groups(`${MAINS} vegetable grain potato spice`), SEASONINGS],
     ['sweet yogurt shake sugar', groups('fruit nut spice'), FLAVOURS],
     ['cereal snack sauce cafe drink alcohol bread powder', groups('spice'), FLAVOURS],

@@ -17,7 +17,8 @@ function areTwoOfAKind(one, other) {
   // Chinese is listed without spaces too, so there only rice or noodles make one dish of two.
   if (isCjk(other.terms[0]))
     return one.end === other.start && isDish(one) && /[饭面线粉丼]$/.test(other.head);
-  if (one.food.group === other.food.group && GROUPS.hadOneAtATime.has(one.food.group)) return true;
+  const { group } = one.food;
+  if (group === other.food.group && GROUPS.hadOneAtATime.has(group)) return !other.isBrand;
   const isOneName =
     one.isGuess || /.[A-Z]|'s/.test(one.title) || one.terms.length + other.terms.length <= 3;
   return isOneName && [one, other].every(isAMainDish);
@@ -25,7 +26,10 @@ function areTwoOfAKind(one, other) {
 
 /** All from "iced" or "grande" up to a drink is that drink: "iced caramel cream cold brew". */
 function isInAnOrder(parts) {
+  const { food, head } = parts.at(-1);
   const first = parts.findLast((part, at) => at === 0 || part.link || part.amount);
+  if (first.food?.group === 'cafe' && first.head !== 'tea') return false;
+  if (!GROUPS.flavour.has(food.group) && !/tea|cream/.test(head)) return false;
   return hasAny(CAFE_WORDS, [first.amount?.unit, ...first.lead, ...(first.terms ?? [])]);
 }
 
@@ -38,7 +42,7 @@ function modifies(part, dish, earlier) {
   // A wrap or a salad is built from its fillings later, unless her weight is that of the whole.
   if (BASES.has(dish.terms.join(' ')) && part.food.group !== 'sweet')
     return isExact(part.amount ?? dish.amount) && !isDish(part);
-  const isFilled = isDish(dish) && !isDish(part);
+  const isFilled = isDish(dish) && !isDish(part) && dish.head !== 'bean';
   const kinds = MODIFIERS.get(
     isFilled && !/soup|sandwich/.test(dish.food.group) ? 'dish' : dish.food.group,
   );
@@ -69,16 +73,14 @@ function isAKindOf({ food }, general) {
 }
 
 /** A packet's flavour follows its name: "protein shake chocolate", "Belvita honey and nut". */
-function isFlavourOf(packet, { link, food, terms, isPlural, amount }) {
+function isFlavourOf(packet, { link, food, terms, isPlural, isBrand, amount }) {
   const isLinked = !link || (link === 'and' && packet.hasFlavour && !amount);
   if (!isLinked || !GROUPS.flavoured.has(packet.food.group)) return false;
-  return packet.isBrand
-    ? !(isPlural && /fruit|nut/.test(food.group)) &&
-        (!GROUPS.drink.has(food.group) || FLAVOURS.has(String(terms)))
-    : !isPlural &&
-        FLAVOURS.has(String(terms)) &&
-        food.group !== 'sugar' &&
-        /shake|powder|\bbar$|icecream$/.test(`${packet.food.group} ${packet.terms.at(-1)}`);
+  const isAWord = FLAVOURS.has(String(terms)) && !(isPlural && /fruit|nut/.test(food.group));
+  const isOfAKind = GROUPS.flavour.has(food.group) || food.group === packet.food.group;
+  if (packet.isBrand || packet.hasFlavour) return isAWord || (isOfAKind && !isPlural && !isBrand);
+  const kind = `${packet.food.group} ${packet.terms.at(-1)}`;
+  return isAWord && food.group !== 'sugar' && /shake|powder| bar$|icecream$|gelato$/.test(kind);
 }
 
 /** Folds a food into the one before it if it only says more about that one. */
@@ -90,7 +92,7 @@ function foldedInto(last, part) {
   const isSaidAgain =
     !part.link &&
     (part.food === last.food
-      ? part.head !== last.head
+      ? part.head !== last.head && !(part.isBrand && last.isBrand)
       : AISLES.has(String(part.terms)) && isAKindOf(last, part));
   if (!isSaidAgain && !isFlavourOf(last, part)) return false;
   last.amount ??= part.amount;
@@ -125,7 +127,8 @@ export function withCompounds(parts) {
       const kind = joined.pop();
       const { amount = part.amount, start, nameStart, link, joiner } = kind;
       part.isGuess ||= ![...part.nameTerms, ...part.food.parts].includes(kind.head);
-      if (areTwoOfAKind(kind, part) && kcalOf(kind) > 2 * kcalOf(part)) part.food = kind.food;
+      if (areTwoOfAKind(kind, part) && kcalOf(kind) > kcalOf(part) && !isDish(part))
+        part.food = kind.food;
       part.nameTerms.push(...kind.terms);
       part.lead.unshift(...kind.lead);
       Object.assign(part, { amount, start, nameStart, link, joiner });

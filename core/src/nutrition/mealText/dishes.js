@@ -81,11 +81,9 @@ function fillingsAfter(parts, at) {
     if (part.link === 'line' || (isOne && (part.food.group === 'fruit' || !isIngredient(part))))
       return false;
     const isPouredIn = link && [part, dish].every(({ food }) => GROUPS.drink.has(food.group));
-    return (
-      isIngredient(part) ||
-      isPouredIn ||
-      (isDish(part) && !part.innerLink ? isNamed(part) : includes(dish, part))
-    );
+    // "Rice and beans" is a dish of its own, but here it may be two of this one's parts.
+    const isItsParts = part.nouns.every((head) => includes(dish, { ...part, head }));
+    return isIngredient(part) || isPouredIn || (part.head && isItsParts);
   };
   let to = at + 1;
   while (isIn(parts[to])) to += 1;

@@ -74,7 +74,8 @@ function orderDish(dish, later) {
 function shareOfWeight({ food, amount, terms, after }, next) {
   if (GROUPS.drink.has(food.group)) {
     if (next.food.group !== 'drink') return undefined;
-    if (food.per100g.kcal < SPIRIT.leastKcal) return next.link === 'with' && SHARES.mixed;
+    if (food.per100g.kcal < SPIRIT.leastKcal)
+      return food.group === 'alcohol' && next.link === 'with' && SHARES.mixed;
     return weigh(amount, { food }).grams > SPIRIT.mostGrams && SHARES.spirit;
   }
   const isOneSweet = amount.isOfOne && /sweet|snack/.test(food.group);

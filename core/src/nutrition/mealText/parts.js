@@ -46,9 +46,7 @@ function foodPart({ name, cost, tokens: own, isSignature }, tokens) {
     food,
     title: sense ? food.name : titleOf(name),
     keepsHerWords: isSignature || (isCjk(said) && own.length === 1),
-    isBrand:
-      (name.written > 0 ? /^[A-Z]/ : / [A-Z]\w+$/).test(food.names[name.written]) ||
-      nouns.some((noun) => /^[a-z]/.test(noun) && !isEnglishWord(noun)),
+    isBrand: (name.written > 0 ? /^[A-Z]/ : /.[A-Z]/).test(food.names[name.written] ?? ''),
     terms,
     nouns,
     head: nouns.at(-1),

@@ -21,15 +21,15 @@ function unmatchedCost({ role, term, isTalk }) {
   return VARIANTS.has(term) ? UNMATCHED.variant : UNMATCHED[role];
 }
 
-/** "Chicken rice broccoli" is a plate of three foods, though chicken rice is a dish. */
+/** "Chicken rice broccoli" is three foods though chicken rice is a dish, and "oats milk" is two. */
 function isMiddleOfAPlate(tokens, at) {
   const groupOf = (token) =>
     token?.role === 'food' && token.term !== 'salad' && foodCalled(token.term)?.group;
-  if (!/^(?:rice|noodle)$/.test(tokens[at].term)) return false;
-  return (
-    groupOf(tokens[at - 1]) === 'meat' &&
-    tokens.slice(at + 1, at + 3).some((token) => groupOf(token) === 'vegetable')
-  );
+  const [before, { term }] = [tokens[at - 1], tokens[at]];
+  if (term === 'milk') return before?.isPlural && before.term === 'oat';
+  const isASide = (token) => /vegetable|bean/.test(groupOf(token));
+  const isOnRice = /^(?:rice|noodle)$/.test(term) && groupOf(before) === 'meat';
+  return isOnRice && tokens.slice(at + 1, at + 3).some(isASide);
 }
 
 /** The phrases between strange words and full stops, as the words that score.js takes. */
@@ -37,7 +37,7 @@ export function phrasesOf(tokens) {
   const phrases = [[]];
   let [link, isOneFood] = ['', false];
   for (const [at, token] of tokens.entries()) {
-    if (isMiddleOfAPlate(tokens, at) && tokens[at + 1].link !== 'with') link = ',';
+    if (isMiddleOfAPlate(tokens, at) && tokens[at + 1]?.link !== 'with' && !link) link = ',';
     // After "150 g of", a comma is likelier part of a name than of a list.
     if (token.role === 'amount')
       [link, isOneFood] = ['amount', isExact(token.amount) && token.isBeforeOf];

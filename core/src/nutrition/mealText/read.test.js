@@ -38,6 +38,9 @@ const MEALS = {
   },
   'where one food ends': {
     '2 eggs toast w butter': '100 Egg; 33 Toast; 10 Butter',
+    'dahi roti sabzi': '140 Plain yogurt; 230 Roti sabzi',
+    'iced coffee bagel orange juice': '360 Iced coffee, black; 115 Bagel; 248 Orange juice',
+    'oats milk banana': '40 Oats; 244 Milk; 126 Banana',
     'chicken rice broccoli': '120 Chicken; 170 Rice; 80 Broccoli',
     'chicken rice': '381 Hainanese chicken rice',
     'bread, cheese, apple': '36 Bread; 30 Cheese; 200 Apple',
@@ -51,6 +54,7 @@ const MEALS = {
       '102 American cheese sandwich, on wheat bread',
     'poke bowl: 100g raw salmon, 150g rice': '100 Raw salmon; 150 Rice',
     'porridge with 50g oats and 250g milk': '50 Oats; 250 Milk',
+    'burrito bowl chicken rice beans salsa': '460 Burrito bowl',
     'cheese omelette (3 eggs)': '195 Cheese omelette',
     'katsu curry with rice and an extra egg': '558 Chicken katsu curry; 50 Egg',
   },
