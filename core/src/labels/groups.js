@@ -15,9 +15,9 @@ const MARK_LETTERS = { open: '(', close: ')', comma: ',', colon: ':', percent: '
 const WORD_LETTERS = new Map(Object.entries({ and: '&', or: '&', of: 'o' }));
 
 const CONCENTRATES = {
-  trigger: /^conc(?:entrated?)?$/,
+  trigger: /^conc(?:entrated?)?$|^(?:de)?ionized$/,
   // F is a sweet fruit or an unknown one, V another food, J juice, C concentrate, K concentrates
-  // and D concentrated.
+  // and D concentrated or deionised, which also leaves little but the sugar.
   letterOf({ stem, kind, spelling }) {
     if (spelling === 'concentrates') return 'K';
     if (stem === 'juice') return 'J';
@@ -30,6 +30,8 @@ const CONCENTRATES = {
     // "juice concentrates (apple, pear)", "concentrated juices of apple and pear"
     /(?:F?J[CK]|F[CK]|DF?J)(?:\([FVUJ&,]*F[FVUJ&,]*|[o:][FVU]+(?:[,&]+[FVU]+)*)/,
     /[CK]o[FVU]+(?:[,&]+[FVU]+)*J?/,
+    // "fruit juice (apple, pear) concentrate"
+    /F?J\([FVU&,]+\)[CK]/,
     // "concentrated apple, grape and pear juice"
     /[CD](?:[FVU]+(?:(?:,[FVU]+)*,?&+[FVU]+)?)?J/,
     // "apple, grape, pear juice concentrates"

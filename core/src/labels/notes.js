@@ -8,9 +8,18 @@ import {
   itemsOf,
   opensALine,
 } from './items.js';
-import { ASIDES, CLAIMS, MAKERS, NEGATIONS, NOT_DENIALS, TRACES } from './lexicon/cues.js';
+import {
+  ASIDES,
+  CLAIMS,
+  HARD_PARTS,
+  MAKERS,
+  NEGATIONS,
+  NOT_DENIALS,
+  TRACES,
+} from './lexicon/cues.js';
 import { once } from './once.js';
 import { indexPhrases, phraseAt, phrasesMeaning } from './phrases.js';
+import { stemsOf } from './vocabulary.js';
 
 const cues = once(() =>
   indexPhrases([
@@ -27,6 +36,7 @@ const NUTRIENTS = new Set(
   'energy fat protein sugar sodium salt fiber cholesterol carbohydrate'.split(' '),
 );
 const IN_AN_ALLERGEN = new Set(['seed', 'bean', 'dioxide', 'brazil', 'pine', 'solid']);
+const HARD_PART_STEMS = stemsOf(HARD_PARTS);
 const ENDS_A_NAME = new Set(['and', 'in', 'with']);
 const MIN_ROWS_IN_A_PANEL = 3;
 const MIN_ITEMS_IN_A_LIST = 3;
@@ -99,7 +109,10 @@ function reachOf(tokens, cue, isInList) {
   const ingredients = (cue.zone === 'denied' ? later : itemsOf(tokens)).filter(
     (item) => isPlainIngredient(item) && !mayBeAPanelRow(item),
   );
-  const enough = isInList && cue.zone !== 'denied' ? 1 : MIN_ITEMS_IN_A_LIST;
+  const isAboutHardParts = tokens
+    .slice(0, later[0]?.from)
+    .some(({ stem }) => HARD_PART_STEMS.has(stem));
+  const enough = isInList && (cue.zone !== 'denied' || isAboutHardParts) ? 1 : MIN_ITEMS_IN_A_LIST;
   if (!cue.isClaim && ingredients.filter(isNoAllergen).length >= enough)
     return { end: Math.max(1, ingredients[0].from) };
 

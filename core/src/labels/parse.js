@@ -15,6 +15,14 @@ function isGapInAName(tokens, at) {
   return before.length > 0 && nameAt([...before, ...words(at, at + 6)], 0)?.words.length > 1;
 }
 
+/** In a misread address, a harmless name can turn up inside a longer word: the mica of "MICanaan". */
+function isAccidental({ substance, from, to }, tokens) {
+  const isGlued = (left, right) => left?.kind && right?.kind && left.end === right.start;
+  const [before, word, after] = [tokens[from - 1], tokens[from], tokens[from + 1]];
+  const isInAWord = from === to && (isGlued(before, word) || isGlued(word, after));
+  return isInAWord && substance.risk === 'low' && word.zone !== 'list';
+}
+
 /** Other print may speak of sugar, but one that spells out an additive after the list means it. */
 function isInTheFood({ substance, from, to, isGuess }, tokens, listStart) {
   if (isGuess || listStart < 0 || from < listStart) return false;
@@ -30,7 +38,7 @@ function isInTheFood({ substance, from, to, isGuess }, tokens, listStart) {
 export function parseLabel(text) {
   const read = chooseReadings(tokenise(text));
   const { heading, tokens } = markZones(read.filter((_, at) => !isGapInAName(read, at)));
-  const mentions = findMentions(tokens);
+  const mentions = findMentions(tokens).filter((mention) => !isAccidental(mention, tokens));
   const listStart = tokens.findIndex(({ zone }) => zone === 'list');
   const certain = mentions.filter((mention) => isInTheFood(mention, tokens, listStart));
   const gaps = read.filter(({ mark }) => mark === 'gap');

@@ -1,7 +1,7 @@
 // Every ingredient is either known or listed to her as not recognised.
 import { LEADING_PLACES } from './findings.js';
 import { isJoiner, isStaple, isUnknownWord, isWeight, itemsOf } from './items.js';
-import { FOODS, PROSE_WORDS, STAPLES } from './lexicon/foodWords.js';
+import { ADVICE_WORDS, FOODS, LEAD_INS, PROSE_WORDS, STAPLES } from './lexicon/foodWords.js';
 import { SWEET_FRUITS } from './lexicon/sugars.js';
 import { jobAt } from './names.js';
 import { isNumberPrefix } from './numbers.js';
@@ -92,11 +92,31 @@ function isUnseparatedRun({ words }) {
 const isASentence = ({ words }) =>
   words.some(({ stem }, at) => PROSE_WORDS.includes(stem) && words[at + 1]?.stem !== 'following');
 
+function opensAsAdvice(list) {
+  if (list.some(({ mark }) => mark === 'percent')) return false;
+  const [{ words }] = itemsOf(list);
+  // "High" is a food word only for the sake of high fructose corn syrup.
+  const opening = words.find(
+    ({ kind, stem }) =>
+      ADVICE_WORDS.includes(stem) ||
+      LEAD_INS.includes(stem) ||
+      (kind === 'food' && stem !== 'high'),
+  );
+  return ADVICE_WORDS.includes(opening?.stem);
+}
+
+/** As in "Gluten free, dairy free, vegan". */
+const namesNoIngredient = ({ words }) =>
+  words.at(-1).stem === 'free' ||
+  !words.some((word) => word.kind === 'food' || isUnknownWord(word));
+
 /** Whether food words with no heading are no list after all. */
 export function isProse(list) {
   const items = itemsOf(list);
   return (
     items.every(isUnseparatedRun) ||
+    items.every(namesNoIngredient) ||
+    opensAsAdvice(list) ||
     items.filter(isASentence).length >= MAX_PROSE_SHARE * items.length
   );
 }

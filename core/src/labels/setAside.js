@@ -15,10 +15,13 @@ const glossesSugar = (tokens, at) =>
     .slice(Math.max(0, at - 3), at)
     .some(({ stem }, step, near) => stem === 'sugar' && near[step + 1]?.mark === 'open');
 
+// "Sugars" and "natural fruit sugars" are what a panel counts.
+const isTheNutrient = (first, last) =>
+  last.spelling === 'sugars' && ['sugar', 'fruit', 'milk'].includes(first.stem);
+
 const isPanelOrClaim = (tokens, at, { words }) =>
   tokens[at].stem === 'sugar' &&
-  (tokens[at].spelling === 'sugars' ||
-    isPanelRow(tokens, at) ||
+  (isPanelRow(tokens, at) ||
     words.some(
       (word) => word.kind === 'number' || isWeight(word) || ABOUT_SUGAR_STEMS.has(word.stem),
     ));
@@ -29,9 +32,9 @@ export function namesSetAside(tokens, mentions) {
   const isOnList = ({ name }) => onList.some(({ substance }) => substance.name === name);
   const items = itemsOf(tokens);
 
-  const named = mentions.filter(({ substance, from }) => {
+  const named = mentions.filter(({ substance, from, to }) => {
     const { zone } = tokens[from];
-    if (zone === 'list') return false;
+    if (zone === 'list' || isTheNutrient(tokens[from], tokens[to])) return false;
     const item = items.findLast((one) => one.from <= from);
     if (
       isPanelOrClaim(tokens, from, item) ||

@@ -38,6 +38,9 @@ export const TRACES = `may contain/include | may also contain | may be present |
   | facility/factory/equipment/premises that/which
   | made/produced/processed/packed/packaged/manufactured in/on a facility/factory/plant/line`;
 
+/** A warning of one of these is about one ingredient, and the list goes on after it. */
+export const HARD_PARTS = 'bone | pip | pit | shell | stalk | stone';
+
 /** The next name is not in the food. At the start of a sentence, nor are those listed after it. */
 export const NEGATIONS = 'no | non | not | without | zero | nothing | trace of | instead of';
 

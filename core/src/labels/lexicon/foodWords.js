@@ -99,7 +99,7 @@ export const DESCRIPTIONS = words(`
   granular granulated granule grass grated greece greek grey grilled grit ground halal half halves
   hand hard hardened heart heavy hen herbal hickory himalayan hog holland homestyle homogenised
   hot hulled husk hydrochloride ice iceberg identical imitation india indian indonesia infused
-  infusion instant interesterified iodised ireland irish isolate isolated italian italy jack
+  infusion instant interesterified iodised ionised ireland irish isolate isolated italian italy jack
   jamaican japan japanese jumbo kaffir kalamata kashmiri kasoori kasuri kenya kernel kibbled king
   korea korean korma kosher lake lanka large layer leafy lean leg light lightly lite live local
   long low lowfat madagascan madras malaysia manuka marinated mash mashed mature mct mechanically
@@ -147,6 +147,12 @@ export const PLAIN_WORDS = words(`
 export const PROSE_WORDS = words(
   'ate bought buy eat had he her his like love me my need she the they want was we were you',
 );
+
+/** Before any food is named, these open advice or a claim: "Serve with rice", "Rich in iron". */
+export const ADVICE_WORDS = words('add for in into on over source to with');
+
+/** These open a list in the same way: "Made with oats". */
+export const LEAD_INS = words('baked blended brewed contain cured made prepared produced');
 
 /** Sugar, syrup and honey in other languages. */
 export const FOREIGN_SUGARS = words(`
