@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
-import { judgeLabel } from '@demilune/core/labels';
+import { combineReadings, judgeLabel } from '@demilune/core/labels';
 import { readLabelPhoto } from '@demilune/functions/src/labels/ocr/index.js';
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -9,9 +9,11 @@ import { photoOf, spoiledLabels } from './spoiledLabels.js';
 
 const sample = (name) => sharp(path.join(import.meta.dirname, `${name}.jpg`));
 
+const readPhoto = async (photo, options) =>
+  readLabelPhoto(await photo.jpeg().toBuffer(), { deadline: Infinity, ...options });
+
 async function judgePhoto(photo) {
-  const jpeg = await photo.jpeg().toBuffer();
-  const { text, complete } = await readLabelPhoto(jpeg, { deadline: Infinity });
+  const { text, complete } = await readPhoto(photo);
   return judgeLabel(text, { complete });
 }
 
@@ -68,9 +70,9 @@ test('gives no verdict when the photo stops above the end of the list', async ()
   assert.equal((await judgePhoto(photo)).verdict, null);
 });
 
-test('asks only about the end when the last line is blurred, and outlines what it read', async () => {
-  const jpeg = await sample('label-ham-blurred').rotate(90).jpeg().toBuffer();
-  const { text, outlines } = await readLabelPhoto(jpeg, { deadline: Infinity });
+test('asks only about the end when the last line is blurred, and a photo of the rest settles it', async () => {
+  const first = await readPhoto(sample('label-ham-blurred').rotate(90));
+  const { text, outlines } = first;
   assert.deepEqual(
     judgeLabel(text).questions.map(({ kind, read }) => [kind, read]),
     [['end', 'garlic']],
@@ -78,6 +80,11 @@ test('asks only about the end when the last line is blurred, and outlines what i
   // Turned clockwise, the list stands to the right of the middle.
   assert.equal(outlines.length, 3);
   assert.ok(outlines.every(({ points }) => points.every(({ x }) => x > 0.6 && x < 0.75)));
+
+  const rest = await readPhoto(sample('label-ham-rest'), { mayBePart: true });
+  const joined = combineReadings(first, rest);
+  const { reading, findings } = judgeLabel(joined.text, joined);
+  assert.deepEqual([reading, findings.map(({ code }) => code)], ['complete', ['e250']]);
 });
 
 test('no blur, thumb, glare, crop or curve turns a warning into an all-clear', async () => {
