@@ -30,8 +30,9 @@ const CONCENTRATES = {
     // "juice concentrates (apple, pear)", "concentrated juices of apple and pear"
     /(?:F?J[CK]|F[CK]|DF?J)(?:\([FVUJ&,]*F[FVUJ&,]*|[o:][FVU]+(?:[,&]+[FVU]+)*)/,
     /[CK]o[FVU]+(?:[,&]+[FVU]+)*J?/,
-    // "fruit juice (apple, pear) concentrate"
+    // "fruit juice (apple, pear) concentrate", "concentrate (apple juice, pear juice)"
     /F?J\([FVU&,]+\)[CK]/,
+    /(?<![^,(:])[CK]\([FVU]+J[FVUJ&,]*/,
     // "concentrated apple, grape and pear juice"
     /[CD](?:[FVU]+(?:(?:,[FVU]+)*,?&+[FVU]+)?)?J/,
     // "apple, grape, pear juice concentrates"

@@ -105,9 +105,10 @@ function opensAsAdvice(list) {
   return ADVICE_WORDS.includes(opening?.stem);
 }
 
-/** As in "Gluten free, dairy free, vegan". */
+/** As in "Gluten free, low fat, vegan". */
 const namesNoIngredient = ({ words }) =>
   words.at(-1).stem === 'free' ||
+  (words.length === 2 && ['low', 'high'].includes(words[0].stem)) ||
   !words.some((word) => word.kind === 'food' || isUnknownWord(word));
 
 /** Whether food words with no heading are no list after all. */

@@ -152,7 +152,9 @@ export const PROSE_WORDS = words(
 export const ADVICE_WORDS = words('add for in into on over source to with');
 
 /** These open a list in the same way: "Made with oats". */
-export const LEAD_INS = words('baked blended brewed contain cured made prepared produced');
+export const LEAD_INS = words(
+  'baked blended brewed contain cooked cured fried made marinated prepared produced roasted smoked',
+);
 
 /** Sugar, syrup and honey in other languages. */
 export const FOREIGN_SUGARS = words(`

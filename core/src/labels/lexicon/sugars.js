@@ -12,7 +12,7 @@ const FAMILIES = [
   {
     reason: 'Plain added sugar, from cane or beet.',
     kinds: [
-      'Sugar | white/granulated/refined/table/liquid sugar',
+      'Sugar | white/granulated/refined/table/liquid sugar | gula',
       'Sucrose | saccharose',
       'Cane sugar',
       'Beet sugar',
