@@ -19,7 +19,7 @@ export function soleName(text) {
   const tokens = mealTokens(normalised(text), catalogues);
   const [match, ...others] = foodMatches(tokens, catalogues);
   const isExplained = (token) =>
-    !token.isMended &&
+    !token.isCorrected &&
     (match.tokens.includes(token) || /detail|measure|particle|link/.test(token.role));
   return match?.cost <= MAX_COST && others.length === 0 && tokens.every(isExplained)
     ? match.name

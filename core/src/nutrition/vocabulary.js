@@ -96,7 +96,7 @@ function corrected(tokens, at, text, catalogues) {
 
 /**
  * The tokens of a normalised text in the catalogues' terms. One in a whole name has its `phrase`,
- * and one whose spelling was changed `isMended`. `isLeftAlone(token)` spares a half-typed word.
+ * and one whose spelling was changed `isCorrected`. `isLeftAlone(token)` spares a half-typed word.
  */
 export function knownTokens(text, catalogues, isLeftAlone = () => false) {
   const pieces = piecesOf(text).flatMap((piece) =>
@@ -113,9 +113,9 @@ export function knownTokens(text, catalogues, isLeftAlone = () => false) {
   const strange = tokens.filter(isStrange).slice(0, MAX_CORRECTIONS);
   for (const token of strange) {
     const term = corrected(tokens, tokens.indexOf(token), text, catalogues);
-    if (term) Object.assign(token, { term, isMended: true });
+    if (term) Object.assign(token, { term, isCorrected: true });
   }
-  return strange.some(({ isMended }) => isMended)
+  return strange.some(({ isCorrected }) => isCorrected)
     ? withPhrases(withoutSynonyms(tokens), catalogues)
     : tokens;
 }

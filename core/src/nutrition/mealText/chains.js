@@ -55,7 +55,7 @@ export const withMealSides = (parts) =>
       return part;
     const hasDrink = parts.some(({ food }) => GROUPS.drink.has(food?.group));
     const sides = ['fries', ...(hasDrink ? [] : ['soft drink'])].map(foodCalled);
-    const side = { ...part, amount: undefined, keepsHerWords: false, isPlural: false };
+    const side = { ...part, amount: undefined, keepsTypedWords: false, isPlural: false };
     return [part, ...sides.map((food) => ({ ...side, food, title: food.name, isGuess: true }))];
   });
 

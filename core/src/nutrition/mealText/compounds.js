@@ -98,7 +98,7 @@ function foldedInto(last, part) {
   last.amount ??= part.amount;
   if (isSaidAgain) return true;
   last.isGuess ||= !FLAVOURS.has(part.head);
-  return Object.assign(last, { hasFlavour: true, keepsHerWords: true, nameEnd: part.nameEnd });
+  return Object.assign(last, { hasFlavour: true, keepsTypedWords: true, nameEnd: part.nameEnd });
 }
 
 export function withCompounds(parts) {
@@ -132,7 +132,7 @@ export function withCompounds(parts) {
       part.nameTerms.push(...kind.terms);
       part.lead.unshift(...kind.lead);
       Object.assign(part, { amount, start, nameStart, link, joiner });
-      part.isCompound = part.keepsHerWords = true;
+      part.isCompound = part.keepsTypedWords = true;
       part.countsEggs = kind.head === 'egg';
     }
     joined.push(part);

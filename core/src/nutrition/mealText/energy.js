@@ -42,7 +42,7 @@ export function withEnergies(parts, text) {
     return result.push({
       ...(dish.whole ?? dish),
       title,
-      keepsHerWords: dish.keepsHerWords && others.length === 0,
+      keepsTypedWords: dish.keepsTypedWords && others.length === 0,
       energy: part,
     });
   });

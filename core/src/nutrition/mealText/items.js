@@ -106,14 +106,23 @@ function isPlausible({ grams, kcal }, { group, servingGrams }) {
 
 /** Her own words stand where they say more than the table's name: "Carrot and parsnip soup". */
 function nameOf(part, text) {
-  const { title, order = [], keepsHerWords, isGuess, isMended, energy, nameStart, nameEnd } = part;
-  const usesTypedName = (keepsHerWords || (energy && isGuess)) && !isMended;
+  const {
+    title,
+    order = [],
+    keepsTypedWords,
+    isGuess,
+    isCorrected,
+    energy,
+    nameStart,
+    nameEnd,
+  } = part;
+  const usesTypedName = (keepsTypedWords || (energy && isGuess)) && !isCorrected;
   return itemName([usesTypedName ? text.slice(nameStart, nameEnd) : title, ...order].join(', '));
 }
 
 /** A loose match, a mended word, or a word such as "fried" that the match does not have. */
-export const isFoodInDoubt = ({ isGuess, isMended, lead }) =>
-  isGuess || isMended || hasAny(VARIANTS, lead);
+export const isFoodInDoubt = ({ isGuess, isCorrected, lead }) =>
+  isGuess || isCorrected || hasAny(VARIANTS, lead);
 
 /** The meal item for a food part. `earlier` are the food parts before it. */
 export function itemFor(part, earlier, context) {

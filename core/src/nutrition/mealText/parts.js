@@ -19,7 +19,7 @@ const LINK_ORDER = ['', 'and', 'comma', 'line', 'with', 'colon', 'stop'];
  */
 function isLikely({ cost, tokens: own }, tokens) {
   const beside = [tokens[tokens.indexOf(own[0]) - 1], tokens[tokens.indexOf(own.at(-1)) + 1]];
-  const isLoose = cost > MAX_SURE_COST || own.some(({ isMended }) => isMended);
+  const isLoose = cost > MAX_SURE_COST || own.some(({ isCorrected }) => isCorrected);
   const [{ term, phrase }] = own;
   const isAFragment =
     own.length === 1 &&
@@ -45,7 +45,7 @@ function foodPart({ name, cost, tokens: own, isSignature }, tokens) {
     type: 'food',
     food,
     title: sense ? food.name : titleOf(name),
-    keepsHerWords: isSignature || (isCjk(said) && own.length === 1),
+    keepsTypedWords: isSignature || (isCjk(said) && own.length === 1),
     isBrand: (name.written > 0 ? /^[A-Z]/ : /.[A-Z]/).test(food.names[name.written] ?? ''),
     terms,
     nouns,
@@ -58,7 +58,7 @@ function foodPart({ name, cost, tokens: own, isSignature }, tokens) {
     isPlural: own.findLast(({ role }) => role === 'food')?.isPlural,
     isGuess: !sense && cost > MAX_SURE_COST,
     isFarFetched: !sense && cost > MAX_LIKELY_COST,
-    isMended: own.some(({ isMended }) => isMended),
+    isCorrected: own.some(({ isCorrected }) => isCorrected),
   };
 }
 

@@ -54,7 +54,7 @@ const MEALS = {
       '102 American cheese sandwich, on wheat bread',
     'poke bowl: 100g raw salmon, 150g rice': '100 Raw salmon; 150 Rice',
     'porridge with 50g oats and 250g milk': '50 Oats; 250 Milk',
-    'burrito bowl chicken rice beans salsa': '460 Burrito bowl',
+    'burrito bowl chicken rice beans salsa': '460 Burrito bowl; 32 Salsa',
     'cheese omelette (3 eggs)': '195 Cheese omelette',
     'katsu curry with rice and an extra egg': '558 Chicken katsu curry; 50 Egg',
   },
