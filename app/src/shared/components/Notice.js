@@ -8,8 +8,15 @@ import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-/** A calm line on a tint of colour. Children, such as small buttons, go under the text. */
-export function Notice({ text, icon: Icon = Info, color = 'accent', children, ...props }) {
+/** A calm line on a tint of colour. `trailing` goes after the text, and children under it. */
+export function Notice({
+  text,
+  icon: Icon = Info,
+  color = 'accent',
+  trailing,
+  children,
+  ...props
+}) {
   const ink = useTheme().colors[color];
   return (
     <Stack gap="sm" style={[styles.notice, { backgroundColor: withAlpha(ink) }]} {...props}>
@@ -18,6 +25,7 @@ export function Notice({ text, icon: Icon = Info, color = 'accent', children, ..
         <Stack fill>
           <Text variant="small">{text}</Text>
         </Stack>
+        {trailing}
       </Row>
       {children}
     </Stack>

@@ -1,11 +1,9 @@
 // The two offers that belong right under the ring and its button.
 import { clockOf } from '@demilune/core/dates';
 import Sunset from 'lucide-react-native/icons/sunset';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/components/Chip';
-import { IconButton } from '@/shared/components/IconButton';
-import { useDismissal } from '@/shared/components/Prompt';
+import { DismissButton, useDismissal } from '@/shared/components/Prompt';
 import { QueuedPrompt } from '@/shared/components/PromptQueue';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
@@ -18,7 +16,6 @@ import { formatWindow } from '../wording';
 
 /** A `Prompt` with no tint of its own. */
 function PlainPrompt({ name, occasion, text, actions }) {
-  const { t } = useTranslation('fasting');
   const styles = useStyles();
   const { isDismissed, dismiss } = useDismissal(name, occasion);
   if (isDismissed) return null;
@@ -31,13 +28,7 @@ function PlainPrompt({ name, occasion, text, actions }) {
               {text}
             </Text>
           </Stack>
-          <IconButton
-            plain
-            icon={X}
-            label={t('prompts.noThanks')}
-            onPress={dismiss}
-            style={styles.dismiss}
-          />
+          <DismissButton onPress={dismiss} />
         </Row>
         <Row wrap>
           {actions.map((action) => (
@@ -86,7 +77,5 @@ function EarlierStartOffer({ since }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  // A full-size target that does not make the line taller.
-  dismiss: { marginVertical: -space.gap, marginRight: -space.gap },
   action: { backgroundColor: colors.track, borderColor: colors.track },
 }));
