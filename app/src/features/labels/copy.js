@@ -106,7 +106,7 @@ export const labelCopy = {
     second: 'Read again from the new photo',
     both: 'Photo added to this scan',
   },
-  naming: { title: 'Name this product', label: 'Product name', example: 'e.g. Almond granola' },
+  naming: { title: 'Name this product', label: 'Product name', example: 'Such as Almond granola' },
   editor: {
     titles: { new: 'Type the list', saved: 'Edit the list' },
     label: 'Ingredients',
@@ -118,6 +118,7 @@ export const labelCopy = {
   },
   history: {
     title: 'History',
+    screen: 'Your scans',
     search: 'Search scans',
     searchExample: 'Name or ingredient',
     filter: 'Verdict',

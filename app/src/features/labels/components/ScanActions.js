@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
-import ScanText from 'lucide-react-native/icons/scan-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useScanFood } from '@/features/packaged';
 import { Button } from '@/shared/components/Button';
+import { IconButton } from '@/shared/components/IconButton';
 import { Row } from '@/shared/components/Stack';
 import { useRecords } from '@/storage';
 import { isWhole } from '../scans';
@@ -23,28 +22,21 @@ export function ScanActions({ scan, judged }) {
   const hasAnother = useRecords('scans', { latest: 2 }).records.length === 2;
   const { logScan } = useScanFood();
   return (
-    <>
+    <Row wrap>
+      {hasAnother && (
+        <IconButton
+          icon={Scale}
+          label={t('compare.title')}
+          onPress={() => navigation.push('ScanHistory', { compareWith: scan })}
+        />
+      )}
+      <Action label={t('result.again')} onPress={() => navigation.popTo('LabelCamera', {})} />
       <Action
         leads={isWhole(judged)}
-        icon={Plus}
         label={t('packaged:logThis')}
         onPress={() => logScan({ ...scan, verdict: judged.verdict })}
       />
-      <Row wrap>
-        {hasAnother && (
-          <Action
-            icon={Scale}
-            label={t('compare.title')}
-            onPress={() => navigation.push('ScanHistory', { compareWith: scan })}
-          />
-        )}
-        <Action
-          icon={ScanText}
-          label={t('result.again')}
-          onPress={() => navigation.popTo('LabelCamera', {})}
-        />
-      </Row>
-    </>
+    </Row>
   );
 }
 

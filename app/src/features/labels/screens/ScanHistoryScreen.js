@@ -44,7 +44,7 @@ export function ScanHistoryScreen({ navigation, route }) {
   return (
     <Screen
       scrolls={false}
-      title={t(picks ? 'compare.title' : 'history.title')}
+      title={t(picks ? 'compare.title' : 'history.screen')}
       action={stored > 1 && !compareWith && compareButton}
       footer={picks && <Notice role="status" icon={Scale} text={prompt} />}
     >
