@@ -7,8 +7,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipChoice } from '@/shared/components/Chip';
+import { ChipStrip } from '@/shared/components/ChipStrip';
 import { SectionTitle } from '@/shared/components/SectionTitle';
-import { Row } from '@/shared/components/Stack';
 import { formatDay } from '@/shared/copy';
 import { openSheet } from '@/shared/overlays';
 import { space } from '@/shared/theme';
@@ -43,14 +43,14 @@ export function MealReview({ draft, change, extraChip, onFind }) {
       <MealPhoto draft={draft} change={change} />
       <MealTotal draft={draft} />
       <DraftItems draft={draft} change={change} onFind={onFind} />
-      <Row wrap>
+      <ChipStrip>
         <Chip icon={Plus} label={t('review.addFood')} onPress={() => onFind()} />
         <FavouriteChip draft={draft} />
         {extraChip && <Chip {...extraChip} />}
         {draft.items.length > 1 && (
           <Chip icon={CookingPot} label={t('review.recipe')} onPress={saveAsRecipe} />
         )}
-      </Row>
+      </ChipStrip>
 
       <SectionTitle title={t('share.title')} style={styles.section} />
       <ShareChoice
