@@ -13,15 +13,13 @@ export const kcalOf = (items) => t('meals:kcalFigure', { kcal: totalsOf(items).k
 export const weightOf = ([{ grams, unweighed }, ...others]) =>
   unweighed || others.length > 0 ? '' : t('meals:gramsFigure', { grams });
 
-const MAX_AMOUNTS_NAMED = 2;
-
 /** 80 g Oats, 300 g Milk +2 */
-export function amountsOf(items) {
+export function amountsOf(items, maxNamed = 2) {
   const name = items
-    .slice(0, MAX_AMOUNTS_NAMED)
+    .slice(0, maxNamed)
     .map((item) => `${weightOf([item])} ${item.name}`.trim())
     .join(', ');
-  const more = items.length - MAX_AMOUNTS_NAMED;
+  const more = items.length - maxNamed;
   return more > 0 ? t('meals:andMore', { name, more }) : name;
 }
 

@@ -24,6 +24,13 @@ import { amountsOf } from '../wording';
 
 const MAX_CHIPS = 8;
 
+/** A meal by its first food alone, unless another of `meals` would read the same. */
+function chipLabel(items, meals) {
+  const short = amountsOf(items, 1);
+  const isShared = meals.some((other) => other !== items && amountsOf(other, 1) === short);
+  return isShared ? amountsOf(items) : short;
+}
+
 /** The meal part of the "+" sheet: the way to search, and meals that one tap logs again. */
 export function MealShortcuts({ close }) {
   const { t } = useTranslation('meals');
@@ -74,7 +81,7 @@ export function MealShortcuts({ close }) {
           <Chip
             key={mealKey(items)}
             icon={Plus}
-            label={amountsOf(items)}
+            label={chipLabel(items, meals)}
             aria-label={t('shortcuts.repeat', { name: amountsOf(items) })}
             onPress={() => repeat(items)}
             style={styles.meal}
