@@ -6,7 +6,7 @@ import { Row } from './Stack';
 /** A `ListRow` with an icon button beside it. One inside a pressable row would be hidden from a screen reader. */
 export const RowWithAction = ({ action, ...row }) => (
   <Row gap="none">
-    <ListRow style={styles.row} {...row} />
+    <ListRow trailing={false} style={styles.row} {...row} />
     <IconButton plain {...action} />
   </Row>
 );
