@@ -1,6 +1,7 @@
 /** Tells a day on which she ate little from one on which she logged little, by her own habits. */
 import { group, median, sum } from 'd3-array';
 import { clockOfStamp, dateOfStamp } from '../dates/index.js';
+import { hasMacros } from '../meals/index.js';
 import { lowDaysAmong } from './lowDays.js';
 
 // The share of her days that must have a meal before its absence looks like a slip.
@@ -15,6 +16,8 @@ const MEAL_HOURS = Object.entries({
 // Habits change, so each block of logged days is judged with the block on either side of it.
 const BLOCK_DAYS = 14;
 const MIN_ALIKE_DAYS = 3;
+// With more of a day's energy logged as calories alone, its protein is unknown.
+const MAX_SHARE_WITHOUT_MACROS = 0.2;
 
 /** `'date type'` for each meal that a recorded fast shows she went without. */
 function fastedMeals(fasts) {
@@ -29,10 +32,19 @@ function fastedMeals(fasts) {
 }
 
 function totalsOfDay([date, meals]) {
-  const day = { date, kcal: 0, proteinG: 0, mealCount: meals.length, kcalByType: {} };
+  const day = {
+    date,
+    kcal: 0,
+    kcalWithoutMacros: 0,
+    proteinG: 0,
+    mealCount: meals.length,
+    kcalByType: {},
+  };
   for (const { type, items } of meals)
-    for (const { kcal, proteinG } of items) {
+    for (const item of items) {
+      const { kcal, proteinG } = item;
       day.kcal += kcal;
+      if (!hasMacros(item)) day.kcalWithoutMacros += kcal;
       day.proteinG += proteinG;
       day.kcalByType[type] = (day.kcalByType[type] ?? 0) + kcal;
     }
@@ -77,6 +89,7 @@ function missingKcalOf(day, { usualKcal, kcalLacking, usualWhenLacking, isAccoun
 /**
  * Each day with a meal, oldest first, as `{ date, kcal, proteinG, lowDay, dinnerOnly, missingKcal }`.
  * `missingKcal` is 0 on a full day, however light, and above 0 on one that is plainly half logged.
+ * `proteinG` is null where it is unknown.
  */
 export function loggedDays({ meals, fasts }, planOn) {
   const days = [...group(meals, ({ date }) => date)].map(totalsOfDay);
@@ -95,7 +108,7 @@ export function loggedDays({ meals, fasts }, planOn) {
   return days.map((day) => ({
     date: day.date,
     kcal: day.kcal,
-    proteinG: day.proteinG,
+    proteinG: day.kcalWithoutMacros > MAX_SHARE_WITHOUT_MACROS * day.kcal ? null : day.proteinG,
     lowDay: lowDays.has(day),
     dinnerOnly: day.mealCount === 1 && 'dinner' in day.kcalByType,
     missingKcal: missing.get(day) ?? 0,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { quickItem } from '../meals/index.js';
 import { aFast, aWorkoutLog } from '../testing/index.js';
 import { bigDayInWeek, habitHistory, lastWeeksMonday, reviewWeek, wasBigDay } from './index.js';
 import { aLog, threeMeals } from './testing/logs.js';
@@ -21,6 +22,24 @@ it('averages the full days of last week, its fasts and its movement', () => {
   assert.deepEqual([from, kcal, fullDays, fastHours, minutes], [MONDAY, 1500, 6, 15, 45]);
   assert.deepEqual([before.fullDays, before.fastHours], [7, null]);
   assert.equal(reviewWeek(input, '2027-01-04'), null);
+});
+
+it('takes no protein figure from a day logged as calories alone', () => {
+  const input = eating({}, 1600);
+  const proteinWithQuick = (isQuick) => {
+    const meals = input.meals.map((meal) =>
+      isQuick(meal) ? { ...meal, items: meal.items.map(quickItem) } : meal,
+    );
+    return reviewWeek({ ...input, meals }, MONDAY).proteinG;
+  };
+  assert.equal(
+    proteinWithQuick(({ date }) => date === FRIDAY),
+    80,
+  );
+  assert.equal(
+    proteinWithQuick(({ type }) => type === 'dinner'),
+    null,
+  );
 });
 
 it('notes a big day that the week evened out, unless she did it by eating very little', () => {
