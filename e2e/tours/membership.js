@@ -31,7 +31,7 @@ test('From consent to the welcome', async ({ app, page }) => {
     await shoot(app, text, `paywall-${purchase}`);
   }
 
-  await app.button('It wasn’t approved: see plans').click();
+  await app.button('Not approved? See plans').click();
   await setStore(app.uid, { purchase: 'succeeds' });
   await page.route('**/confirmPurchase', (route) => route.abort());
   await app.button(SUBSCRIBE).click();

@@ -73,7 +73,7 @@ export const membershipCopy = {
     title: 'Waiting for the store',
     body: 'Your payment needs approval first. Membership starts by itself once it goes through, so you needn’t wait here.',
     check: 'Check again',
-    declined: 'It wasn’t approved: see plans',
+    declined: 'Not approved? See plans',
   },
   onHold: {
     title: 'Your membership is on hold',
