@@ -77,8 +77,8 @@ const useStyles = themedStyles((colors) => ({
   },
   closeUp: {
     position: 'absolute',
+    right: space.sm,
     bottom: space.sm,
-    alignSelf: 'center',
     backgroundColor: withAlpha(colors.scrim, 0.6),
   },
   corner: {
