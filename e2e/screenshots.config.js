@@ -6,5 +6,7 @@ export default defineConfig({
   testDir: 'tours',
   testMatch: '*.js',
   timeout: 600_000,
+  expect: { timeout: 60_000 },
+  use: { ...tests.use, actionTimeout: 60_000 },
   outputDir: '../test-results',
 });
