@@ -12,7 +12,7 @@ export const recipeCopy = {
   filters: {
     label: 'Filters',
     all: 'All',
-    fits: 'Fits what I have left',
+    fits: 'Fits today',
     under: 'Under {{kcal}} kcal',
     favourites: 'Favourites',
     own: 'My recipes',

@@ -48,7 +48,7 @@ it('still welcomes her to eat when no recipe fits what is left', async () => {
   await renderApp();
   await act(() => saveMeal({ items: [quickItem({ name: 'Feast', kcal: 2000 })] }));
   await press('Recipes', 'tab');
-  await press('Fits what I have left', 'checkbox');
+  await press('Fits today', 'checkbox');
   expect(await screen.findByText('Still hungry? Do eat')).toBeOnTheScreen();
 });
 

@@ -11,12 +11,12 @@ export function FilterBar({ filters, countsKcal, onChange }) {
   const { t } = useTranslation('recipes');
   const byKcal = KCAL_STEPS.map((kcal) => ['underKcal', kcal, t('filters.under', { kcal })]);
   const choices = [
+    ['favourites', true, t('filters.favourites')],
     ['own', true, t('filters.own')],
     ...(countsKcal ? [['fits', true, t('filters.fits')]] : []),
     ['highProtein', true, t('highProtein')],
     ...MEAL_TYPES.map((type) => ['mealType', type, t(`mealTypes.${type}`)]),
     ...(countsKcal ? byKcal : []),
-    ['favourites', true, t('filters.favourites')],
   ];
 
   return (
