@@ -58,7 +58,7 @@ function MealRow({ meal, showsKcal }) {
       )}
       onPress={() => navigation.navigate('EditMeal', { meal })}
     >
-      <Verdicts verdicts={useVerdicts(meal.items)} />
+      <Verdicts muted verdicts={useVerdicts(meal.items)} />
     </ListRow>
   );
 }

@@ -15,9 +15,10 @@ export const verdictsOf = (items, ownFoods) =>
 
 export const useVerdicts = (items) => verdictsOf(items, useOwnFoods(items.some(isOwnItem)).records);
 
-export const Verdicts = ({ verdicts }) =>
+/** `muted` is for what she has already eaten, where a warning colour would only reproach her. */
+export const Verdicts = ({ verdicts, muted }) =>
   verdicts.map(({ text, color }, at) => (
-    <Text key={at} variant="smallStrong" color={color}>
+    <Text key={at} variant="smallStrong" color={muted ? 'secondary' : color}>
       {text}
     </Text>
   ));
