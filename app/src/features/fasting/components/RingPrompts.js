@@ -7,7 +7,7 @@ import { DismissButton, useDismissal } from '@/shared/components/Prompt';
 import { QueuedPrompt } from '@/shared/components/PromptQueue';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { space, themedStyles } from '@/shared/theme';
+import { themedStyles } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { earlierStartActions } from '../actions';
 import { moveWindow, takeDayOff } from '../dayActions';
