@@ -34,9 +34,23 @@ function rowsAgainstEchoes(picks) {
   return rows.length > 1 ? rows : [];
 }
 
+/** A cell that only one of several looks could read is poor print, so another column has to repeat it. */
+function rowsReadOnce(picks, columns) {
+  const isReadOnce = (row) => columns.filter(({ cells }) => cells[row].length > 0).length === 1;
+  return Object.keys(picks).filter(
+    (row) => columns.length > 1 && isReadOnce(row) && !picks[row].isEchoed,
+  );
+}
+
 /** The rows of the `best` choice, whose figures are `values`, that one of these checks doubts. */
-export const failedCrossChecks = (best, values, columns) => [
-  ...patchedRows(values, columns),
-  ...unprovenRepairs(best, columns),
-  ...rowsAgainstEchoes(best.picks),
-];
+export function failedCrossChecks(best, values, columns) {
+  const doubted = [
+    ...patchedRows(values, columns),
+    ...unprovenRepairs(best, columns),
+    ...rowsAgainstEchoes(best.picks),
+    ...rowsReadOnce(best.picks, columns),
+  ];
+  // A point was put back to suit the other rows, so it is no surer than they are.
+  const repaired = Object.keys(values).filter((row) => best.picks[row].isRepair);
+  return doubted.length > 0 ? [...doubted, ...repaired] : [];
+}

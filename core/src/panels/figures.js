@@ -50,12 +50,14 @@ function candidatesFor(row, columns, max) {
       const cost =
         costAcross(own, (other) => other.value === value, COST.misread) +
         costAcross(echoed, repeats, COST.againstEcho);
+      const isEchoed = echoed.flat().some(repeats);
       return {
         value,
         slack,
         cost,
         isRepair: offered.every((other) => other.value !== value || other.isRepair),
-        isAgainstEchoes: echoed.length > 0 && !echoed.flat().some(repeats),
+        isEchoed,
+        isAgainstEchoes: echoed.length > 0 && !isEchoed,
       };
     })
     .sort(byCost)

@@ -100,6 +100,12 @@ test('doubts a figure on which two looks differ, until a third settles it', () =
   assert.deepEqual(per100g([...looks, oats()], OCR), [375, 11, 60, 8]);
 });
 
+test('doubts a figure that only one look could read, until another reads it', () => {
+  const looks = [oats(), oats({ Fat: '' })];
+  assert.deepEqual(readPanel(looks, OCR).doubts, ['fatG']);
+  assert.deepEqual(per100g([...looks, oats()], OCR), [375, 11, 60, 8]);
+});
+
 test('finds no panel in fewer than two figures', () => {
   assert.equal(readPanel([panel('', { Protein: '20 g' })]), null);
   assert.equal(readPanel([]), null);
