@@ -105,7 +105,8 @@ export function pickColumn(transcript, fromOcr) {
   const headed = transcript.headings
     .map(readHeading)
     .find(({ basis, weight }) => basis === 'serving' && weight);
-  const serving = stated ?? headed?.weight;
+  // The heading "per 100 g" often stands beside the words about the serving.
+  const serving = (stated?.value === 100 && headed?.weight) || (stated ?? headed?.weight);
   const proven = columns.map((column) => withProvenBasis(column, columns, serving));
   const column = PREFERENCES.map((isWanted) => proven.find(isWanted)).find(Boolean);
   const isAlone = columns.length === 1;

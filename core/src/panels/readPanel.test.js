@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { readPanel } from './index.js';
+import { readPanel, termsIn } from './index.js';
 
 const OCR = { fromOcr: true };
 
@@ -71,6 +71,12 @@ test('tells the column for 100 g by its ratio to the serving, whatever the headi
   };
   for (const headings of ['|', 'Per 100 g|Per serving'])
     assert.deepEqual(per100g([panel(headings, rows, '40 g')]), [375.2, 11, 60, 8]);
+});
+
+test('does not take a heading for the serving, or a title for the energy', () => {
+  assert.equal(readPanel([panel('Per 100 g|Per roll (46 g)', OATS, '100g')]).servingGrams, 46);
+  for (const title of ['Valori nutrizionali medi', 'Valores medios'])
+    assert.deepEqual(termsIn(title).labels, []);
 });
 
 test('says when the only figures are for the food once prepared', () => {

@@ -17,6 +17,8 @@ const SHORT_NAME = new RegExp(
   `(?<![a-z])(?:${[...SHORT_NAMES.keys()].join('|')})(?=[^a-z]|$|[oil][.,\\dg]|in ?g|total)`,
   'g',
 );
+// Italian and Spanish titles say "values", which is a letter or two from "calories".
+const LOOKALIKE = /valor(?:i|es)/g;
 
 const UNITS = {
   kcal: 'k[ /.]?c[a-z]?[a-z1]?|cal(?![a-z])|千卡|大卡',
@@ -116,7 +118,7 @@ function nutrientOf(names) {
  */
 export function termsIn(line) {
   const text = folded(line);
-  const long = longNamesIn(text);
+  const long = longNamesIn(blankedOut(text, [...text.matchAll(LOOKALIKE)].map(rangeOf)));
   const short = [...blankedOut(text, long).matchAll(SHORT_NAME)].map((match) => ({
     nutrient: SHORT_NAMES.get(match[0]),
     ...rangeOf(match),

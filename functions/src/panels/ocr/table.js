@@ -30,7 +30,11 @@ export const withTerms = (line) => ({ ...line, ...termsIn(line.text) });
  */
 function panelRows(all, height) {
   const placesOf = (nutrient) => all.flatMap((row, at) => (row.nutrient === nutrient ? [at] : []));
-  const [anchor, repeat] = MAIN_ROWS.map(placesOf).find((places) => places.length > 0) ?? [];
+  const [anchor, ...repeats] = MAIN_ROWS.map(placesOf).find((places) => places.length > 0) ?? [];
+  // With no other main row between them, the second is a sub-row, such as "Other carbohydrate".
+  const repeat = repeats.find((at) =>
+    all.slice(anchor + 1, at).some(({ nutrient }) => MAIN_ROWS.includes(nutrient)),
+  );
   const start = placesOf('energy').findLast((at) => at <= anchor) ?? 0;
   const rowOf = (nutrient) =>
     all.slice(start, repeat).find((row) => row.nutrient === nutrient) ??

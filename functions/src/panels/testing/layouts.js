@@ -27,6 +27,21 @@ export const LAYOUTS = {
       Calories per gram:
       Fat 9 - Carbohydrate 4 - Protein 4`,
   },
+  'American, with other carbohydrate': {
+    per100g: [400, 8, 80, 6],
+    servingGrams: 25,
+    print: `
+      Nutrition Facts
+      Serving size 3/4 cup (25g)
+      Amount per serving
+      Calories 100
+      Total Fat 1.5g                   2%
+      Total Carbohydrate 20g           7%
+        Dietary Fiber 1g               4%
+        Sugars 9g
+        Other Carbohydrate 10g
+      Protein 2g`,
+  },
   'American, per serving and per container': {
     per100g: [86.27, 3.53, 13.73, 1.96],
     servingGrams: 255,
