@@ -76,7 +76,7 @@ function unitsNamed(name) {
   return named.length > 0 ? named : ['kJ', 'kcal'];
 }
 
-/** The first amount in each unit. Two bare numbers tell their units by their ratio. */
+/** The first amount in each unit. A pair's ratio outranks its units, which may be printed before it. */
 function energyAmounts(cell, name) {
   const amounts = amountsIn(cell)
     .filter(({ unit = 'kJ' }) => unit === 'kJ' || unit === 'kcal')
@@ -84,6 +84,8 @@ function energyAmounts(cell, name) {
     .map(({ digits, unit }) => ({ ...reading(ungrouped(digits)), unit }));
   const inUnit = (unit) => amounts.filter((amount) => amount.unit === unit);
   const mayBe = (unit) => inUnit(inUnit(unit).length > 0 ? unit : undefined);
+  const [less, more] = [...amounts].sort((a, b) => a.value - b.value);
+  if (amounts.length === 2 && isSameEnergy(more.value, less.value)) return { kcal: less };
   for (const kJ of mayBe('kJ')) {
     const kcal = mayBe('kcal').find((other) => other !== kJ && isSameEnergy(kJ.value, other.value));
     if (kcal) return { kcal };
