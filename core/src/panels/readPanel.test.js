@@ -18,7 +18,14 @@ const BAR = { Calories: '200', 'Total Fat': '12g', 'Total Carbohydrate': '16g', 
 const per100g = (...args) => Object.values(readPanel(...args).per100g ?? {});
 
 test('reads energy however it is printed', () => {
-  for (const Energy of ['375 kcal', '1,570kJ (375Cal)', '1 570 kJ 375 kcal', 'kJ 1570 kcal 375', '1570/375', '1570375'])
+  for (const Energy of [
+    '375 kcal',
+    '1,570kJ (375Cal)',
+    '1 570 kJ 375 kcal',
+    'kJ 1570 kcal 375',
+    '1570/375',
+    '1570375',
+  ])
     assert.deepEqual(per100g([oats({ Energy })]), [375, 11, 60, 8], Energy);
   assert.equal(per100g([oats({ Energy: '1.570 kJ' })])[0], 375.2);
 });
