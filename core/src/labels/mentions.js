@@ -21,7 +21,7 @@ function followJob(stated, { mark }, justNamed) {
 const isSubtype = ({ stem }) => /^(?:i{1,3}|iv|vi?|[a-f])$/.test(stem);
 
 const isAloneInBrackets = (tokens, at) =>
-  tokens[at - 1]?.mark === 'open' && ['close', 'comma'].includes(tokens[at + 1]?.mark);
+  tokens[at - 1]?.mark === 'open' && ['close', 'comma', 'stop'].includes(tokens[at + 1]?.mark);
 
 const JOINS_NUMBERS = new Set(['and', 'or', 'no', 'agent']);
 
@@ -44,10 +44,23 @@ function expectsANumber(tokens, at, stated, justNamed) {
   return isAnnounced && (tokens[at].zone === 'list' || stated?.depth > 0);
 }
 
+/** A flagged additive's number that stands alone with no job, as in "salt, 171", is asked about. */
+function loneNumberAt(tokens, at) {
+  const [before, after] = [tokens[at - 1], tokens[at + 1]];
+  const isAlone =
+    ['comma', 'stop'].includes(before?.mark) &&
+    (!after || (after.mark && after.mark !== 'percent'));
+  const found =
+    isAlone && tokens[at].zone === 'list' && numberedAt(tokens, at, { isExpected: true });
+  return found && found.substance.risk !== 'low' ? { ...found, isGuess: true } : undefined;
+}
+
 function numberAt(tokens, at, stated, justNamed) {
   const isExpected = expectsANumber(tokens, at, stated, justNamed);
   const numbered =
-    usColourAt(tokens, at) ?? numberedAt(tokens, at, { isExpected, job: stated?.job });
+    usColourAt(tokens, at) ??
+    numberedAt(tokens, at, { isExpected, job: stated?.job }) ??
+    loneNumberAt(tokens, at);
   // "Caramel 151" is a misreading, most likely of the commonest caramel.
   const isBare = /^\d/.test(tokens[at].stem) && tokens[at - 1]?.stem === 'caramel';
   const disagrees = isBare && numbered && !numbered.substance.code.startsWith('e150');
@@ -115,7 +128,11 @@ export function findMentions(tokens) {
     // One number announces the next, even where the name of their job was misread.
     else if (isNamed && isNumber) stated ??= { depth: 0 };
 
-    const isGuess = tokens.slice(at, to + 1).some(({ isUnsure }) => isUnsure);
+    // Many everyday words are one letter from a sweet, as "jolly" is from jelly.
+    const isSweetened = found.some(({ substance }) => substance.isSweetened);
+    const isGuess = tokens
+      .slice(at, to + 1)
+      .some(({ isUnsure, misspelt }) => isUnsure || (isSweetened && at === to && misspelt));
     mentions.push(
       ...found.map((one) => ({ ...one, to, isGuess: isGuess || Boolean(one.isGuess) })),
     );

@@ -1,6 +1,7 @@
 import { isSugar } from './findings.js';
 import { findMentions } from './mentions.js';
-import { nameAt } from './names.js';
+import { jobAt, nameAt } from './names.js';
+import { isNumberPrefix } from './numbers.js';
 import { placeMentions } from './places.js';
 import { chooseReadings } from './repairs.js';
 import { tokenise } from './tokens.js';
@@ -13,6 +14,14 @@ function isGapInAName(tokens, at) {
     tokens.slice(Math.max(0, from), to).filter(({ mark }) => mark !== 'gap');
   const before = words(at - 2, at).slice(-1);
   return before.length > 0 && nameAt([...before, ...words(at, at + 6)], 0)?.words.length > 1;
+}
+
+/** In "colour - 171" and "raising agent - INS 500" the dash is a colon, and parts no ingredients. */
+function withDashAsColon(token, at, tokens) {
+  if (!/^[-–—]$/.test(token.stem)) return token;
+  const followsAJob = jobAt(tokens, at - (tokens[at - 1]?.stem === 'agent' ? 2 : 1));
+  const leadsToANumber = tokens[at + 1]?.kind === 'number' || isNumberPrefix(tokens, at + 1);
+  return followsAJob && leadsToANumber ? { ...token, mark: 'colon' } : token;
 }
 
 /** In a misread address, a harmless name can turn up inside a longer word: the mica of "MICanaan". */
@@ -36,7 +45,7 @@ function isInTheFood({ substance, from, to, isGuess }, tokens, listStart) {
  * `mentions` of a sugar or an additive. Those that are surely in the food are also `placed`.
  */
 export function parseLabel(text) {
-  const read = chooseReadings(tokenise(text));
+  const read = chooseReadings(tokenise(text)).map(withDashAsColon);
   const { heading, tokens } = markZones(read.filter((_, at) => !isGapInAName(read, at)));
   const mentions = findMentions(tokens).filter((mention) => !isAccidental(mention, tokens));
   const listStart = tokens.findIndex(({ zone }) => zone === 'list');

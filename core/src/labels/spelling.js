@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { eachWordAt } from './vocabulary.js';
 
 // The cheapest reading of a run of letters wins.
@@ -43,7 +44,7 @@ function cheapestReading(letters) {
       letters.length >= MIN_LENGTH_FOR_TWO_EDITS - 1 &&
       letters.length <= MAX_WORD_LENGTH;
     eachWordAt(letters, start, mayBeOneLongWord ? 2 : 1, (word, end, faults) =>
-      offer(start, end, costOf(word, faults), word),
+      offer(start, end, costOf(word, faults), { ...word, edits: faults.edits }),
     );
     const digits = /^\d+(?:[a-g]$)?/.exec(letters.slice(start, start + MAX_WORD_LENGTH))?.[0];
     if (digits) offer(start, start + digits.length, COST.word, { kind: 'number', stem: digits });
@@ -59,6 +60,10 @@ function cheapestReading(letters) {
   return pieces.reverse();
 }
 
+/** Nearly any few letters are one edit from a word: "handling" is no "hand icing". */
+const isNoise = ({ kind, edits, start, end }, _, pieces) =>
+  !kind || (pieces.length > 1 && edits > 0 && end - start < MIN_LENGTH_FOR_ONE_EDIT);
+
 /**
  * Reads a run of letters that is no known word: a misspelling, or several words that have lost
  * their spaces. Gives its pieces as `{ start, end, stem, kind, spelling?, rivals? }`, where `rivals`
@@ -67,7 +72,7 @@ function cheapestReading(letters) {
 export function respell(letters) {
   const pieces = cheapestReading(letters);
   // "Sugarloaf" is a word of its own, not a known word with some noise.
-  const strange = pieces.reduce((sum, { kind, start, end }) => sum + (kind ? 0 : end - start), 0);
+  const strange = sum(pieces.filter(isNoise), ({ start, end }) => end - start);
   const isOneUnknownWord =
     !/\d/.test(letters) && strange > (letters.length < 12 ? 0 : letters.length / 2);
   return (isOneUnknownWord ? [{ start: 0, end: letters.length }] : pieces).map(

@@ -118,7 +118,7 @@ export const DESCRIPTIONS = words(`
   single skim skimmed skin skinless slice sliced small smoke smoked smooth snack sockeye soft
   softgel soluble solution sour soured southern spain spanish sparkling spirit split spp spray
   spread spring sprouted squeezed sri stalk standardised star steamed steel stem sticky stone
-  strained streaky strip stuffed stuffing style substance sun sundried sustainable sweden sweet
+  strained streaky strip stuffed stuffing style substance sugarless sun sundried sustainable sweden sweet
   sweetened swirl swiss switzerland synthetic szechuan taiwan tandoori tart tender tepary tertiary
   textured texturised thai thailand thigh toasted toned topping traditional tree tribasic tropical
   turkish turtle type uht ultra unbleached unenriched unflavoured unhomogenised unmodified
@@ -129,18 +129,18 @@ export const DESCRIPTIONS = words(`
 
 /** The small words between names, and the rest of a pack's everyday wording. They prove nothing. */
 export const PLAIN_WORDS = words(`
-  about addition advice after all alliance amount an answer any approved approx approximately are
-  as at atmosphere average avg away batch before below bold call can cause cholesterol company
-  composed consisting consumption containing cook cool country date day delicious derived does
-  each effect energy enjoy equivalent every excessive expiry finished following food fresh
-  friendly genetically good great has have healthy heat help if ignore inc incl including
-  ingredient ins international into is it its lane laxative least less listed lot ltd maintain
-  make maximum min minutes month more msc name number numbering one only open other our oven pack
-  packaging pdo percent pgi place please preserving prevent previous process production promote
-  protect protective qty quality quantity rainforest recipe registered responsibly retain road
-  rspca rspo safe say see serve sin some source sourced street subsp system taste than the these
-  this time to trademark two up usa used using various veg visit vit week weight when where will
-  with within year you your
+  about addition advantage advice after all alliance amount an answer any approved approx
+  approximately are as at atmosphere average avg away batch before below bold call can cause
+  cholesterol company composed consisting consumption containing cook cool country date dated day
+  delicious derived does each effect energy enjoy equivalent every excessive expiry finished
+  following food fresh friendly genetically good great handle handled handy has have healthy heat
+  help if ignore inc incl including ingredient ins international into is it its lane laxative
+  least less listed lot ltd maintain make maximum min minutes month more msc name number numbering
+  one only open other our oven pack packaging panel pdo percent pgi place please preserving
+  prevent previous process production promote protect protective qty quality quantity rainforest
+  recipe registered responsibly retain road rspca rspo safe say see serve sin some source sourced
+  street subsp system taste than the these this time to trademark two up usa used using various
+  veg visit vit week weight when where will with within year you your
 `);
 
 /** Words of a sentence, which no bare list has. */
@@ -171,9 +171,9 @@ export const FOREIGN_WORDS = words(`
 
 /** Ingredients so like a name in the lexicon that they would be "corrected" to it. */
 export const NEAR_TWINS = words(`
-  amylose arginine aspartate carbonic cellulase chlorine cystine galactosidase glucuronolactone
-  isomalto lactone maltase pectinase saccharide saccharomyces silicon tocopheryl unbromated
-  unhydrogenated glycerophosphate
+  amylose arginine aspartate belly carbonic cellulase chlorine cockle cystine galactosidase
+  glucuronolactone glycerophosphate isomalto jellyfish lactone ling maltase nigiri pectinase
+  saccharide saccharomyces seedling silicon tocopheryl unbromated unhydrogenated
 `);
 
 /** Other real words that are never corrected, though we do not know them as ingredients. */
