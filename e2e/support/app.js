@@ -63,7 +63,14 @@ export function driveApp(page) {
       await page.evaluate((given) => globalThis.signInWithToken(given), customToken);
     },
 
-    restart: () => page.reload(),
+    /** Waits out the start's deferred drawing too, in which a prompt can move Home's buttons. */
+    async restart() {
+      await page.reload();
+      await app.button('Dev panel').waitFor();
+      await page.evaluate(() =>
+        globalThis.scheduler.postTask(() => {}, { priority: 'background' }),
+      );
+    },
 
     /** Airplane mode. The app's own files still load, as they do on a phone. */
     async goOffline() {
