@@ -1,6 +1,7 @@
 import { curveMonotoneX, line as lineThrough } from 'd3-shape';
 import { Circle, Path, Polygon, Rect } from 'react-native-svg';
 import { useTheme, withAlpha } from '@/shared/theme';
+import { useToday } from '@/storage';
 
 const BAND_PADDING = 2;
 const MANY_DOTS = 45;
@@ -8,6 +9,7 @@ const MANY_DOTS = 45;
 /** What is inside the weight chart's frame. `x` places a date and `y` a weight. */
 export function WeightMarks({ chart: { dots, line, outlook, periods, scale }, touched, x, y }) {
   const { colors } = useTheme();
+  const gentle = useToday((today) => today.gentle);
   const pointOf = ({ date, kg }) => [x(date), y(kg)];
   const top = y(scale.at(-1));
   return (
@@ -44,7 +46,7 @@ export function WeightMarks({ chart: { dots, line, outlook, periods, scale }, to
         <Path
           d={lineThrough().curve(curveMonotoneX)(line.map(pointOf))}
           fill="none"
-          stroke={colors.friendly}
+          stroke={gentle ? colors.secondary : colors.friendly}
           strokeWidth={3}
           strokeLinecap="round"
         />
