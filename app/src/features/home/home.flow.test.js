@@ -1,7 +1,7 @@
 import { addDays, dateOf, HOUR, stampOf } from '@demilune/core/dates';
 import { aFast, aMeal, aPeriod, aWeight } from '@demilune/core/testing';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { log } from '@/storage';
+import { accountValue, log } from '@/storage';
 import { renderApp } from '@/testing/renderApp';
 
 it('opens on Home with no network, and offers both cameras under +', async () => {
@@ -35,6 +35,24 @@ it('asks one thing at a time, the most pressing first', async () => {
 
   await press('Not yet');
   expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+});
+
+it('lets an unread photo hold up other prompts for an hour at most', async () => {
+  const request = {
+    id: 'unread',
+    purpose: 'label',
+    ownsPhoto: true,
+    opens: { screen: 'LabelCamera' },
+  };
+  const leaveUnread = (askedAt) =>
+    act(() => accountValue('aiRequests').set([{ ...request, askedAt }]));
+  await renderApp();
+  await act(() => log.add('fasts', aFast(stampOf(Date.now() - 30 * HOUR))));
+
+  await leaveUnread(Date.now());
+  expect(await screen.findByText('Your label photo')).toBeOnTheScreen();
+  await leaveUnread(Date.now() - 2 * HOUR);
+  expect(screen.getByRole('button', { name: 'Set the time I ate' })).toBeOnTheScreen();
 });
 
 it.each([false, true])(

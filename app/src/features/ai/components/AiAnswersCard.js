@@ -1,3 +1,4 @@
+import { HOUR, MINUTE } from '@demilune/core/dates';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -9,6 +10,7 @@ import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { QueuedPrompt } from '@/shared/components/PromptQueue';
+import { useNow } from '@/shared/hooks/useNow';
 import { confirm } from '@/shared/overlays';
 import { space } from '@/shared/theme';
 import { discardAiRequest } from '../requestPhotos';
@@ -22,9 +24,11 @@ const isOffered = ({ opens, status, ownsPhoto }) =>
 /** Offers each answer that she has not used yet, and each photo whose reading was cut short. */
 export function AiAnswersCard() {
   const offered = useAiRequests().filter(isOffered);
+  const now = useNow(MINUTE);
   if (offered.length === 0) return null;
+  const isRecent = offered.some(({ askedAt }) => now - askedAt < HOUR);
   return (
-    <QueuedPrompt name="aiAnswers">
+    <QueuedPrompt name={isRecent ? 'aiAnswers' : 'olderAiAnswers'}>
       {offered.map((request) => (
         <Offer key={request.id} request={request} />
       ))}

@@ -31,6 +31,7 @@ export const PROMPT_ORDER = [
   'unendedFast',
   'bigDay',
   'weekReview',
+  'olderAiAnswers',
 ];
 
 const PeriodPromptWithEasing = () => <PeriodPrompt dueActions={useEasierTodayActions()} />;
