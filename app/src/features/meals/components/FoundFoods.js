@@ -57,7 +57,13 @@ export function FoundFoods({ request, draft, change }) {
         <Button small label={t('found.use')} onPress={add} />
       ) : (
         <Row wrap>
-          <Button small label={t('found.replace')} onPress={replace} style={styles.choice} />
+          <Button
+            small
+            kind="secondary"
+            label={t('found.replace')}
+            onPress={replace}
+            style={styles.choice}
+          />
           <Button
             small
             kind="secondary"
