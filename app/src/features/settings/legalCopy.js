@@ -15,7 +15,7 @@ export const legalCopy = {
         'The address, number or passkey you sign in with; your profile and plan; what you log, which may include meals, photos, scans, your own foods and recipes, fasts, weight, measurements, water, workouts, periods, flow and symptoms; your membership and its store receipts; and your time zone with the day’s count of AI uses. If gentle mode is on we keep that it is on, never why.',
       ],
       [
-        'What we keep for a short while',
+        'What we keep only while it is needed',
         'An AI answer is kept until your phone has it, so that a dropped connection doesn’t cost you another use. A photo that no meal or scan shows is removed after about 30 days. To stop abuse, sign-in attempts are counted against a scrambled form of your network address.',
       ],
       [

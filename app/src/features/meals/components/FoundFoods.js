@@ -54,7 +54,7 @@ export function FoundFoods({ request, draft, change }) {
         <DeclineButton request={request} />
       </Row>
       {draft.items.length === 0 ? (
-        <Button small label={t('found.use')} onPress={add} />
+        <Button small kind="secondary" label={t('found.use')} onPress={add} />
       ) : (
         <Row wrap>
           <Button
