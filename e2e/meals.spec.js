@@ -46,7 +46,7 @@ test('check 7: a typed meal and water logged offline outlast a restart, then syn
   await expect(app.text('2 records to sync')).toBeVisible();
 
   await app.restart();
-  await expect(app.text('Eaten 370')).toBeVisible();
+  await expect(app.text('Eaten 337')).toBeVisible();
   await expect(app.text(/^250 of 2,000 ml/)).toBeVisible();
   expect(await app.serverRecords('meals')).toEqual([]);
 

@@ -4,7 +4,7 @@ import { TEXT_LIMITS } from '../../src/input/index.js';
 import { grouped } from './csv.js';
 import { readMenus } from './menus.js';
 import { tableModule } from './output.js';
-import { keyOf, readDishes, readEverydayFoods } from './ownFiles.js';
+import { keyOf, readDishes, readEverydayFoods, withPlainFoods } from './ownFiles.js';
 import { readSources } from './sources.js';
 
 const PHONE_TABLE = new URL('../../src/nutrition/data/foods.generated.js', import.meta.url);
@@ -48,7 +48,12 @@ for (const food of everyday)
 
 const renamed = new Set(everyday.map(({ id }) => id));
 const others = [...sources.values()].filter((food) => !renamed.has(food.id) && isUsable(food));
-const onPhone = [...everyday, ...dishes, ...others.filter((food) => food.onPhone)];
+// The dishes are made up first, since their eggs and vegetables are cooked in fat.
+const onPhone = withPlainFoods(sources, [
+  ...everyday,
+  ...dishes,
+  ...others.filter((food) => food.onPhone),
+]);
 const longTail = [
   ...readMenus(folder).filter(isUsable),
   ...others.filter((food) => food.online && !food.onPhone),

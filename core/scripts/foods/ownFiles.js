@@ -1,4 +1,4 @@
-// Reads the files in this folder that name foods: everydayFoods.csv, and the dishes of each region.
+// Reads this folder's own tables: everydayFoods.csv, plainFoods.csv and the dishes of each region.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { CHAINS } from '../../src/nutrition/lexicon/chains.js';
@@ -116,4 +116,23 @@ export function readDishes(sources, everyday) {
   return readdirSync(DISHES)
     .sort()
     .flatMap((file) => readCsv(DISHES, file).map(readDish(file)));
+}
+
+/**
+ * The survey cooks plain beans, eggs and vegetables in fat without saying so. Each one's names go to
+ * a food with the figures of a plain row, and its id stays, under a name that tells of the fat.
+ */
+export function withPlainFoods(sources, foods) {
+  const plainIds = new Map(
+    readCsv(import.meta.dirname, 'plainFoods.csv').map(({ id, plain }) => [id, plain]),
+  );
+  return foods.flatMap((food) => {
+    if (!plainIds.has(food.id)) return food;
+    const { id, figures } = sources.get(plainIds.get(food.id));
+    const unlisted = { description: '', keywords: '', timesReported: 0, isEveryday: false };
+    return [
+      { ...food, id: `${id}_${food.id}`, figures },
+      { ...food, ...unlisted, names: [`${food.names[0]}, fat added`] },
+    ];
+  });
 }

@@ -75,6 +75,19 @@ test('every food that the word lists name is in the table', () => {
   );
 });
 
+test('plain beans, eggs and vegetables have no added fat, and a stored id says that it has', () => {
+  const read = (name) => readMealText(`400 g ${name}`).items[0];
+  const plain = ['beans', 'lentils', 'potato', 'broccoli', 'peas', 'cooked parsnips', 'leeks'];
+  assert.deepEqual(
+    plain.filter((name) => read(name).fatG > 4),
+    [],
+  );
+  assert.deepEqual([read('kidney beans').kcal, read('eggs').kcal], [508, 572]);
+  assert.ok(read('roast broccoli').fatG > 10);
+  const { name, per100g } = foodById('f41105990');
+  assert.deepEqual([name, per100g.kcal], ['Kidney beans, fat added', 177]);
+});
+
 test('an unknown id gives nothing', () => {
   assert.equal(foodById('f0'), undefined);
   assert.equal(foodById('constructor'), undefined);

@@ -70,7 +70,7 @@ export const CHATTER = termSet(`
   warburtons hovis lurpak asda morrisons walmart target graze amul haldirams britannia nestle meiji
   binggrae bibigo nongshim hong kong kerala tokyo seoul london nyc harajuku philz zizzi prezzo remedy
   nissin lotte fairprice richmond tilda katzs bakers schnitz
-  sulbing doutor komeda ccd mtr ctr faasos theobroma chaayos zus tealive saizeriya astons salady bhc
+  sulbing doutor komeda ccd mtr ctr faasos theobroma chaayos zus tealive saizeriya astons bhc
   wagas manner louisa bakehouse morleys gindaco polar wawa wegmans zabars iceland
   ginsters cathedral yeo rachels bonne maman sharwoods pataks dolmio napolina kallo nairns dorset
   sanitarium bega sunrice helgas praise bulla gardenia marigold yeos pokka glico morinaga

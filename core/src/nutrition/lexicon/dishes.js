@@ -75,7 +75,7 @@ export const MILKY_DRINKS = termSet(`
 `);
 
 export const MILKS = new Map([
-  ['oat', 'oat milk'],
+  ['oat', 'barista oat milk'],
   ['soy', 'soy milk'],
   ['almond', 'sweetened almond milk'],
   ['coconut', 'coconut milk drink'],

@@ -55,8 +55,9 @@ export const SYNONYMS = `
   oreo: cookie and cream, cookie n cream, cookie & cream | cream and onion: cream and chive, cream & chive
   700 g of: loaf of | sharebag: share bag, sharing bag, family bag, family size bag, party bag
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
+  scoop of protein powder: scoop of vanilla protein, scoop of vanilla protein powder
   roll: bap, barm, barm cake, stottie | sub: hero, hoagie | cobb salad: cob salad | protein shake: whey shake, whey protein shake
-  no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the | half: aadha, adha
+  no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the | half: aadha, adha | handful: mutthi, muthi, fistful
   left three quarter: left most | pandaexpress bowl: panda bowl | pandaexpress plate: panda plate | salad: salad bowl
   dry: before cooking, before boiling, precooked weight | dry with: made up with | coated in batter: fried in batter
   ninety nine cone: 99 flake, 99 cone | century egg: 1000 year egg, thousand year egg | lager: 1664 | steak sauce: a 1 sauce
@@ -65,9 +66,9 @@ export const SYNONYMS = `
   gin and tonic: g & ts | martini: tini | cosmopolitan: cosmo | threeinone: 3 in 1, three in one, 2 in 1 | iced: ais
   piece nugget: pack of nugget, pack nugget, pack of mcnugget, pack mcnugget | durian: seed durian, seed of durian
   honestburger: honest burger | eljannah: el jannah | redrooster: red rooster | farmerj: farmer j | tartar sauce: tartare sauce
-  store: juice press, playa bowl, soup stock tokyo, soup spoon, sushi hub, four leave, bengawan solo, john west
-  store: baker delight, good culture, vital protein, bird eye, hi life, blue tokai, blue bottle, blank street
-  store: ole and steen, ole & steen, black star, soul origin, tim ho wan, mega coffee, third wave
+  store: juice press, sushi hub, four leave, bengawan solo, john west
+  store: baker delight, vital protein, bird eye, hi life, blue tokai, blue bottle, blank street
+  store: ole and steen, ole & steen, soul origin, tim ho wan, mega coffee, third wave
   store: coffee bean and tea leaf, borough market, old el paso, cathedral city, yeo valley, uncle ben, uncle toby
   store: bubble tea shop, coffee shop, kebab shop, food court, hawker centre
   toast: bread toast | bagel: beigel | pint of lager: pint of larger | 200 g of pringle: tube of pringle

@@ -47,9 +47,7 @@ function modifies(part, dish, earlier) {
     isFilled && !/soup|sandwich/.test(dish.food.group) ? 'dish' : dish.food.group,
   );
   return (
-    part.isFarFetched ||
     dish.lead.includes('flavored') ||
-    /^(?:sweet|candy|gummy|lolly)$/.test(dish.terms) ||
     (/cafe|drink/.test(dish.food.group) && dish.head !== 'water' && isInAnOrder(earlier)) ||
     (!dish.link && areTwoOfAKind(part, dish)) ||
     // "Chicken wrap meal deal", "1 roll kimbap".
@@ -67,9 +65,7 @@ function modifies(part, dish, earlier) {
 /** Whether a food goes by a more general one's name: cheddar is cheese, and a gummy is a sweet. */
 function isAKindOf({ food }, general) {
   const words = [food.group, ...food.parts, ...termsOf(food.names.slice(0, 12).join(' '))];
-  const names =
-    general.food.group === food.group ? general.food.names.slice(0, 2).map(termsOf) : [];
-  return [general.terms, ...names].some((terms) => terms.every((term) => words.includes(term)));
+  return general.terms.every((term) => words.includes(term));
 }
 
 /** A packet's flavour follows its name: "protein shake chocolate", "Belvita honey and nut". */

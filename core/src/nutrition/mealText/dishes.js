@@ -45,19 +45,17 @@ function spellOut(parts, dish) {
 /** The foods that stand before a dish as its fillings: "ham, brie and pickle roll". */
 function fillingsBefore(parts, at) {
   const isBread = baseOf(parts[at])?.isFilled;
-  // "Falafel and salad in a wrap".
-  const isHeld = isBread && parts[at].joiner === 'in';
   let from = at;
-  for (; !leadsWithAmount(parts[from]) || (isHeld && from === at); from -= 1) {
+  for (; !leadsWithAmount(parts[from]); from -= 1) {
     const [part, { link }] = [parts[from - 1], parts[from]];
-    const isNearest = from === at && (!link || isHeld);
+    const isNearest = from === at && !link;
     const isPutIn =
       /salad/i.test(part?.food?.name) || (isBread && /dish|snack/.test(part?.food?.group));
     if (part?.type === 'unread' && isNearest) continue;
     if (!isIngredient(part) && !(isFood(part) && isPutIn)) break;
     const isListed = from < at && [link, link === 'comma' && parts[from + 1].link].includes('and');
     const isApart =
-      !isListed || part.isPlural || GROUPS.staple.has(part.food.group) || (isDish(part) && !isHeld);
+      !isListed || part.isPlural || GROUPS.staple.has(part.food.group) || isDish(part);
     if ((link && !isNearest && isApart) || (part.amount && !leadsWithAmount(part))) break;
   }
   return parts.slice(from, at).filter(isFood);
@@ -66,20 +64,13 @@ function fillingsBefore(parts, at) {
 /** The foods that follow a dish as what is in it or on it: "a wrap with tuna, corn and mayo". */
 function fillingsAfter(parts, at) {
   const [dish, link] = [parts[at], parts[at + 1]?.link];
-  const isNamed = (part) =>
-    isFood(part) && !part.amount && part.nouns.every((noun) => dish.nameTerms.includes(noun));
-  const goesOn =
-    (/and|comma/.test(link) && dish.innerLink === 'with') ||
-    (link === 'comma' && isDish(dish) && isNamed(parts[at + 1]));
+  const goesOn = /and|comma/.test(link) && dish.innerLink === 'with';
   if (!/^(?:with|colon|)$/.test(link) && !goesOn) return [];
   const isIn = (part) => {
     if (!isFood(part) || part.link === 'stop') return false;
     if (link === 'colon') return part.link !== 'colon' || part === parts[at + 1];
     if (part.food === dish.food) return part.link === 'with';
-    // "And an apple" was eaten beside it.
-    const isOne = part.link === 'and' && part.amount?.isArticle && !part.amount.unit;
-    if (part.link === 'line' || (isOne && (part.food.group === 'fruit' || !isIngredient(part))))
-      return false;
+    if (part.link === 'line') return false;
     const isPouredIn = link && [part, dish].every(({ food }) => GROUPS.drink.has(food.group));
     // "Rice and beans" is a dish of its own, but here it may be two of this one's parts.
     const isItsParts = part.nouns.every((head) => includes(dish, { ...part, head }));
@@ -136,9 +127,8 @@ function countPartsOnce(dish, fillings) {
   // "Meal deal: a wrap, crisps and a Coke", "porridge with 50 g oats and 200 ml milk".
   const stated = fillings.filter(({ amount }) => isStated(amount));
   const isWeighed = included.some(({ amount }) => isExact(amount));
-  const isTossed = !link && fillings.length > 2 && /salad|bowl/.test(dish.head);
   const isListed =
-    (link === 'colon' || group === 'shake' || isTossed) &&
+    (link === 'colon' || group === 'shake') &&
     (fillings.length > 1 || isDish(fillings[0])) &&
     (stated.length > 0 || included.length < fillings.length || fillings.some(isDish));
   const listed =
@@ -182,13 +172,7 @@ export function withDishes(parts) {
     const hasFilling = fillings.some(({ food }) => food.group !== 'potato');
     if (base && hasFilling && !isPlainBread && !isExact(dish.amount))
       return buildFromBase(dish, fillings, base);
-    if (group === 'sandwich')
-      for (const part of fillings)
-        part.role = !/potato/.test([part.food.group, part.head]) && 'filling';
     if (after.length > 0) countPartsOnce(dish, after);
-    // A long list mostly names what any such dish has, so the rest of it adds little.
-    for (const part of after.length > 2 && isFood(dish) && isDish(dish) ? after : [])
-      if (GROUPS.filling.has(part.food.group)) part.role = 'garnish';
   });
   return parts.filter(({ isCounted }) => !isCounted);
 }

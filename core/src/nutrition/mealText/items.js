@@ -17,8 +17,8 @@ const SPLASH = { label: '1 splash', grams: 30 };
 const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIR_GRAMS = 260;
 const FEEDS_ONE = /serving|portion|order|pack|bag|box|pouch|bowl|plate|pot|\bbar\b/;
-// What comes with another food is less than a serving: granola on yogurt, or a curry beside a dosa.
-const MAX_KCAL_BY_KIND = { garnish: 70, topping: 130, side: 280 };
+// What comes with another food is less than a serving: cheese on crackers, or granola on yogurt.
+const MAX_KCAL_BY_KIND = { garnish: 70, topping: 130 };
 const RICH_KCAL_PER_100G = 300;
 const PLAUSIBLE = { kcal: 1500, grams: 1000, drinkGrams: 2000, spiceGrams: 40, leastOfADish: 0.06 };
 const SHARING = termSet('shared split sharing between');
@@ -38,9 +38,8 @@ function mostGrams({ food: { group, per100g }, role, link }, earlier) {
   const isSecond = link !== 'line' && earlier.at(-1)?.link === 'with';
   const host = (link === 'with' ? earlier.at(-1) : isSecond && earlier.at(-2))?.food?.group;
   const kind =
-    ((role === 'garnish' || (host === 'snack' && GROUPS.filling.has(group))) && 'garnish') ||
-    (host && GROUPS.topping.has(group) && per100g.kcal > RICH_KCAL_PER_100G && 'topping') ||
-    (link === 'with' && group === 'dish' && /dish|sandwich|bread/.test(host) && 'side');
+    (host === 'snack' && GROUPS.filling.has(group) && 'garnish') ||
+    (host && GROUPS.topping.has(group) && per100g.kcal > RICH_KCAL_PER_100G && 'topping');
   return kind ? Math.round((100 * MAX_KCAL_BY_KIND[kind]) / per100g.kcal) : Infinity;
 }
 

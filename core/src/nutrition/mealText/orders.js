@@ -43,7 +43,12 @@ function orderDrink(drink, next) {
     if (asked) notes.push(...Object.assign(next, { isCounted: true }).after);
     const milk = asked || notes.map(milkCalled).find(Boolean);
     if (milk)
-      mix(drink, milk, milkGrams, milk.name.toLowerCase().replace(/^sweetened | drink$/, ''));
+      mix(
+        drink,
+        milk,
+        milkGrams,
+        milk.name.toLowerCase().replace(/sweetened |barista | drink/, ''),
+      );
     if (milk) mix(drink, usualMilk, -milkGrams);
   }
   const milkSugar = /soy/i.test(name) ? 0 : (milkGrams * usualMilk.per100g.carbsG) / 100;

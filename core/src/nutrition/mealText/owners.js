@@ -121,10 +121,7 @@ function ownerBefore(parts, at) {
 
   const owners = parts.slice(0, at).filter(canOwn);
   const last = owners.at(-1);
-  const [dish] =
-    /slice|piece/.test(amount.unit) && !last?.link ? owners.slice(-2) : lastDish(owners);
-  if (last && comesInPieces(last) && /item|piece/.test(amount.unit ?? 'item') && amount.count > 1)
-    return last;
+  const [dish] = lastDish(owners);
   const isForDish = dish && !last.amount && !isExact(dish.amount) && isNumbered(amount);
   return isForDish && oddness(amount, dish) < oddness(amount, last) ? dish : last;
 }
@@ -146,9 +143,6 @@ export function withAmounts(parts) {
       const amount =
         after.type === 'amount' ? (combined(part, after) ?? after.amount) : part.amount;
       after.amount = { ...amount, start };
-      // "2 oz each of brie and baguette".
-      if (part.isEach && parts[at + 2]?.link === 'and' && canOwn(parts[at + 2]))
-        parts[at + 2].amount = amount;
       const next = Object.assign(parts[at + 1], { link, joiner });
       if (next.type !== 'unread' || (next === after && next.lead.length < 2)) next.start = start;
       next.lead.unshift(...lead);

@@ -57,7 +57,6 @@ function foodPart({ name, cost, tokens: own, isSignature }, tokens) {
     end: own.at(-1).end,
     isPlural: own.findLast(({ role }) => role === 'food')?.isPlural,
     isGuess: !sense && cost > MAX_SURE_COST,
-    isFarFetched: !sense && cost > MAX_LIKELY_COST,
     isCorrected: own.some(({ isCorrected }) => isCorrected),
   };
 }
@@ -125,10 +124,6 @@ export function partsOf(tokens, matches) {
             ({ link, joiner } = parts.pop());
           loose = [];
         }
-        // "A salad of melon and feta".
-        const isAfterAFood = matchOf.has(tokens[at - 1]) && tokens[at - 1].term !== 'roll';
-        if (/^(?:of|using)$/.test(token.term) && isAfterAFood && !UNITS.has(tokens[at - 1].term))
-          [link, joiner] = ['with', 'madewith'];
         // "And I had" starts afresh.
         if (token.term === 'i') link = 'stop';
         return;

@@ -102,12 +102,8 @@ function countedPortion({ count = 1, size, start }, part) {
       ? pieces > (isPlural || start > part.start ? 1 : 2) && (isPlural || food.group !== 'sweet')
       : count === 1 && pieces > (isPlural ? 3 : 100);
   const piece = count > MAX_HELPINGS ? pieceOf(food) : undefined;
-  const namesake = food.portions.find(
-    ({ label, grams }) =>
-      termsOfLabel(label).join(' ') === `1 ${noun}` && grams <= 2 * counted.grams,
-  );
   const sameCut = food.portions.filter((each) => says(each, 'slice') === says(counted, 'slice'));
-  return sized(sameCut, size, isMorsel ? servingOf(food) : (piece ?? namesake ?? counted));
+  return sized(sameCut, size, isMorsel ? servingOf(food) : (piece ?? counted));
 }
 
 /** The weight of a unit that is not among the food's own portions. */
