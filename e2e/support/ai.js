@@ -6,7 +6,9 @@ export const loseNextAnswer = (page, name) =>
 export async function withholdAnswer(page, name, action) {
   let answered;
   const hasAnswered = new Promise((resolve) => (answered = resolve));
-  await page.route(`**/${name}`, (route) => route.fetch().then(answered), { times: 1 });
+  await page.route(`**/${name}`, (route) => route.fetch({ timeout: 0 }).then(answered), {
+    times: 1,
+  });
   await action();
   await hasAnswered;
 }
