@@ -47,6 +47,8 @@ export const foodOfRecipe = (recipe) => ({
   ...scaledFigures(recipe, 1),
   per: recipe.cookedGrams && !recipe.servings ? '100g' : 'serving',
   isRecipe: true,
+  // Cooking adds or drives off water, so then only its servings are known, and not what they weigh.
+  isWeighedRaw: !recipe.cookedGrams,
 });
 
 export const isOwnItem = ({ foodId = '' }) => RECORD_ID.test(foodId);

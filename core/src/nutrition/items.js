@@ -70,4 +70,5 @@ export const foodOfOwn = (record) => ({
   rarity: OWN_RARITY,
   parts: [],
   own: true,
+  isWeighedRaw: record.isWeighedRaw,
 });

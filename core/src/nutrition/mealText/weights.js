@@ -155,7 +155,10 @@ function exactWeight({ count, orCount, unit, isGuess }, { food, isPlural }) {
   const isOfThatWeight = ({ label, grams }) =>
     !/cup|serving|glass/.test(label) && Math.abs(Math.log((count * one) / grams)) < 0.3;
   const isOneThing = !isPlural && food.portions.some(isOfThatWeight);
-  return { grams: one * (orCount && !isOneThing ? orCount : count), isGuess };
+  return {
+    grams: one * (orCount && !isOneThing ? orCount : count),
+    isGuess: isGuess || food.isWeighedRaw,
+  };
 }
 
 /** An amount of a part's food as `{ grams, portion, isGuess }`. A weight or volume has no portion. */
@@ -173,7 +176,8 @@ export function weigh(amount, part) {
   // "Two bits of toast" are two toasts.
   if (unit && unit !== 'item' && !(unit === 'bit' && count > 1)) {
     const portion = unitPortion(amount, food);
-    const hasNoWeight = unit !== 'piece' && !grams && !ml && !hasPortion(food, unit);
+    const hasNoWeight =
+      unit !== 'piece' && (food.isWeighedRaw || !(grams || ml)) && !hasPortion(food, unit);
     const isLoose = loose && !says(food.portions[0], unit);
     const isGuess = amount.isGuess || portion.isGuess || isLoose || hasNoWeight;
     return { grams: count * portion.grams, portion, isGuess };

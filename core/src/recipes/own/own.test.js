@@ -129,6 +129,18 @@ test('a cooked weight sets what a gram is worth', () => {
   assert.equal(mealItemOf(saved({ cookedGrams: 2000, servings: 5 })).grams, 400);
 });
 
+test('a weight or a volume of a recipe is a guess until it has a cooked weight', () => {
+  const doubtsOf = (amount, made) =>
+    readMealText(`${amount} sunday chilli`, { ownFoods: [foodOfRecipe(saved(made))] }).items[0]
+      .doubts;
+  for (const amount of ['300 g of', '10 oz', 'a cup of']) {
+    assert.deepEqual(doubtsOf(amount, { servings: 5 }), ['amount'], amount);
+    assert.equal(doubtsOf(amount, { servings: 5, cookedGrams: 2000 }), undefined, amount);
+  }
+  for (const amount of ['2 servings of', 'half a serving of'])
+    assert.equal(doubtsOf(amount, { servings: 5 }), undefined, amount);
+});
+
 test('however it is divided, its servings add up to the pot', () => {
   const cooked = fc.option(fc.integer({ min: 1000, max: 3000 }), { nil: undefined });
   fc.assert(
