@@ -37,7 +37,8 @@ const phone = (platform, testMatch) => ({
     '\\.webp$': 'jest-expo/src/preset/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/nativeModules.js'],
+  fakeTimers: { now: new Date('2027-01-07T13:00').getTime() },
+  setupFilesAfterEnv: ['<rootDir>/src/testing/clock.js', '<rootDir>/src/testing/nativeModules.js'],
   moduleNameMapper: {
     '^@/(.*)': '<rootDir>/src/$1',
     '^@assets/(.*)': '<rootDir>/assets/$1',

@@ -136,8 +136,8 @@ it('wipes a phone that is too full to note that it has begun', async () => {
 it('counts what is unsent before she signs out while her profile is being fetched again', async () => {
   await start(HER_SESSION, {}, async () => {
     await log.add('water', { at: new Date().toISOString(), ml: 250 });
-    const profileKey = (await AsyncStorage.getAllKeys()).find((key) => /log\/changes/.test(key));
-    await AsyncStorage.setItem(profileKey, 'damaged');
+    for (const key of await AsyncStorage.getAllKeys())
+      if (key.includes('log/changes')) await AsyncStorage.setItem(key, 'damaged');
   });
   await button('Try again');
   await press('Sign out');

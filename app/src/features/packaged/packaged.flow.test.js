@@ -41,6 +41,7 @@ it('takes up a late answer from Home, and has her confirm it without showing hid
   const figures = { kcal: 275, proteinG: 11, carbsG: 60, fatG: 8 };
   const request = {
     id: 'late',
+    askedAt: Date.now(),
     purpose: 'panel',
     subject: 'panel/pack',
     photo: { photoId: 'photo' },
