@@ -1,19 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
 import { BodyScreen } from '@/features/body';
 import { FastingScreen } from '@/features/fasting';
 import { HomeScreen } from '@/features/home';
 import { RecipesScreen } from '@/features/recipes';
 import { useReminderTaps } from '@/features/reminders';
 import { WorkoutsScreen } from '@/features/workouts';
-import { preloadSheets } from '@/shared/overlays/preloadSheets';
 import { TabBar } from './TabBar';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
 export function Tabs() {
   useReminderTaps();
-  useEffect(() => preloadSheets(), []);
   return (
     <Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Screen name="Home" component={HomeScreen} />

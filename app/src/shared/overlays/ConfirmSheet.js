@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
-import { SheetFrame } from '../components/SheetFrame';
+import { Sheet } from '../components/Sheet';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 
@@ -8,12 +8,12 @@ export function ConfirmSheet({ title, body, confirmLabel, cancelLabel, close }) 
   const { t } = useTranslation();
   const decline = () => close(false);
   return (
-    <SheetFrame title={title} onDismiss={decline}>
+    <Sheet title={title}>
       <Text color="secondary">{body}</Text>
       <Stack gap="sm">
         <Button label={confirmLabel} onPress={() => close(true)} />
         <Button kind="secondary" label={cancelLabel ?? t('actions.cancel')} onPress={decline} />
       </Stack>
-    </SheetFrame>
+    </Sheet>
   );
 }

@@ -3,14 +3,32 @@ import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { hideToast } from './toasts';
 
-export const useSheets = create(() => ({ sheets: [] }));
+export const useSheets = create(() => ({ sheets: [], nextId: 1 }));
+
+/** What a frame gives the sheet inside it: `{ id, dismiss, refit, setEdited }`. */
 export const SheetContext = createContext(null);
 
 export const topSheetId = ({ sheets }) => sheets.findLast(({ closing }) => !closing)?.id;
 
+export const titleIdOf = (sheetId) => `sheet-title-${sheetId}`;
+
 const change = (update) => useSheets.setState(({ sheets }) => ({ sheets: update(sheets) }));
 
-let opened = 0;
+export const sheetWithId = (id, { sheets } = useSheets.getState()) =>
+  sheets.find((sheet) => sheet.id === id);
+
+export function closeSheet(id, answer) {
+  const sheet = sheetWithId(id);
+  // The end of the slide asks again, by when the keyboard may belong to the next sheet.
+  if (!sheet || sheet.closing) return;
+  Keyboard.dismiss();
+  change((sheets) => sheets.map((each) => (each.id === id ? { ...each, closing: true } : each)));
+  sheet.resolve(answer);
+}
+
+export const removeSheet = (id) => change((sheets) => sheets.filter((sheet) => sheet.id !== id));
+
+export const closeSheets = () => useSheets.getState().sheets.forEach(({ id }) => closeSheet(id));
 
 /**
  * Shows `Content`, which draws a `Sheet` and is given `close(answer)` beside `props`.
@@ -18,28 +36,9 @@ let opened = 0;
  */
 export const openSheet = (Content, props) =>
   new Promise((resolve) => {
-    const id = ++opened;
-    const remove = () => change((sheets) => sheets.filter((sheet) => sheet.id !== id));
-    let isClosed = false;
-    const close = (answer) => {
-      // The end of the slide asks again, by when the keyboard may belong to the next sheet.
-      if (isClosed) return;
-      isClosed = true;
-      Keyboard.dismiss();
-      change((sheets) =>
-        sheets.map((sheet) => (sheet.id === id ? { ...sheet, closing: true } : sheet)),
-      );
-      resolve(answer);
-    };
-    // Made once, so that closing a sheet or opening another does not redraw it.
-    const view = (
-      <SheetContext value={{ id, close, remove }}>
-        <Content {...props} close={close} />
-      </SheetContext>
-    );
     hideToast();
     Keyboard.dismiss();
-    change((sheets) => [...sheets, { id, view, close, closing: false }]);
+    const { sheets, nextId: id } = useSheets.getState();
+    const content = <Content {...props} close={(answer) => closeSheet(id, answer)} />;
+    useSheets.setState({ sheets: [...sheets, { id, content, resolve }], nextId: id + 1 });
   });
-
-export const closeSheets = () => useSheets.getState().sheets.forEach(({ close }) => close());
