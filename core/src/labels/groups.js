@@ -11,24 +11,29 @@ const METALS = setOf(
 );
 const OLD_NAMES = { soda: 'sodium', potash: 'potassium' };
 const SHADES = setOf('red white black green yellow blood passion');
+const LESS_WATER = setOf('reduced evaporated condensed boiled dehydrated dried powdered');
+const WHAT_IS_LEFT = setOf('reduction powder solid crystal');
 const MARK_LETTERS = { open: '(', close: ')', comma: ',', colon: ':', percent: '' };
 const WORD_LETTERS = new Map(Object.entries({ and: '&', or: '&', of: 'o' }));
 
 const CONCENTRATES = {
-  trigger: /^conc(?:entrated?)?$|^(?:de)?ionized$/,
-  // F is a sweet fruit or an unknown one, V another food, J juice, C concentrate, K concentrates
-  // and D concentrated or deionised, which also leaves little but the sugar.
+  trigger: /^juice$|^conc(?:entrated?)?$|^(?:de)?ionized$/,
+  // F is a sweet fruit, V another food, U an unknown one, J juice, C concentrate, K concentrates
+  // and D concentrated or deionised, which also leaves little but the sugar. So do R (reduced or
+  // dried) and P (powder), but only of a juice.
   letterOf({ stem, kind, spelling }) {
     if (spelling === 'concentrates') return 'K';
     if (stem === 'juice') return 'J';
     if (this.trigger.test(stem)) return stem === 'concentrate' ? 'C' : 'D';
+    if (LESS_WATER.has(stem)) return 'R';
+    if (WHAT_IS_LEFT.has(stem)) return 'P';
     if (kind === 'description' || kind === 'number' || SHADES.has(stem)) return '';
     if (FRUITS.has(stem)) return 'F';
     return { food: 'V', unknown: 'U' }[kind];
   },
   wordings: [
     // "juice concentrates (apple, pear)", "concentrated juices of apple and pear"
-    /(?:F?J[CK]|F[CK]|DF?J)(?:\([FVUJ&,]*F[FVUJ&,]*|[o:][FVU]+(?:[,&]+[FVU]+)*)/,
+    /(?:F?J[CK]|F[CK]|DF?J)(?:\([FVUJRP&,]*F[FVUJRP&,]*|[o:][FVU]+(?:[,&]+[FVU]+)*)/,
     /[CK]o[FVU]+(?:[,&]+[FVU]+)*J?/,
     // "fruit juice (apple, pear) concentrate", "concentrate (apple juice, pear juice)"
     /F?J\([FVU&,]+\)[CK]/,
@@ -40,12 +45,14 @@ const CONCENTRATES = {
     // "apple and pear juice concentrates", "grape juice (concentrated)"
     /(?:(?:F,)*[FV]+,?&+)?[FVU]*(?:\(?J\(?[CKD]|J,[CD](?![FVUJ]))/,
     /(?:(?:F,)*F,?&+)?F[CK]/,
+    // "reduced grape juice", "apple juice powder", "pear juice (evaporated)", "reduction of fig juice"
+    /(?:R|Po)U?F+(?:&F+)?J[CKP]?|(?:F&)?F+J(?:P|[(,]?R(?![FVUJ]))/,
   ],
-  substancesIn(parts) {
+  substancesIn(parts, before) {
     const fruits = parts.filter(({ letter }) => letter === 'F').map(({ stem }) => stem);
     const named = fruits.filter((fruit) => fruit !== 'fruit');
     const isSweet = fruits.length > 0 || !parts.some(({ letter }) => letter === 'V');
-    const isMonkFruit = parts.some(({ stem }) => stem === 'monk');
+    const isMonkFruit = [before, ...parts].some((part) => part?.stem === 'monk');
     const kinds = named.length === 0 && isSweet && !isMonkFruit ? ['fruit'] : named;
     return kinds.map((fruit) => substanceNamed([fruit, 'juice', 'concentrate']));
   },
@@ -85,7 +92,7 @@ function groupsOf(grammar, tokens) {
   const letters = parts.map(({ letter }) => letter).join('');
   return [...letters.matchAll(anyWording)].map(({ 0: { length }, index }) => {
     const own = parts.slice(index, index + length);
-    const substances = grammar.substancesIn(own).filter(Boolean);
+    const substances = grammar.substancesIn(own, parts[index - 1]).filter(Boolean);
     return { from: own[0].at, to: own.at(-1).at, substances };
   });
 }

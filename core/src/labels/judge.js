@@ -9,7 +9,7 @@ import { isListShaped, readsLikeFood } from './wording.js';
 import { listed } from './zones.js';
 
 /** Raise this when a change can give a saved list another verdict, so that History judges it again. */
-export const JUDGE_VERSION = 2;
+export const JUDGE_VERSION = 3;
 
 // Past this, another photo is quicker than answering.
 const MAX_QUESTIONS = 3;
@@ -27,7 +27,7 @@ function failureOf(parsed, unrecognised) {
   const isAList =
     heading ||
     placed.length > 0 ||
-    (unrecognised.length > 0 && isListShaped(list) && !isProse(list));
+    (unrecognised.length > 0 && isListShaped(list) && !isProse(tokens));
   return isAList ? 'foreign' : 'none';
 }
 

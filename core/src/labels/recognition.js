@@ -1,12 +1,20 @@
 // Every ingredient is either known or listed to her as not recognised.
 import { LEADING_PLACES } from './findings.js';
 import { isJoiner, isStaple, isUnknownWord, isWeight, itemsOf } from './items.js';
-import { ADVICE_WORDS, FOODS, LEAD_INS, PROSE_WORDS, STAPLES } from './lexicon/foodWords.js';
+import { COMPOUNDS } from './lexicon/cues.js';
+import {
+  ADVICE_WORDS,
+  FLAVOURS,
+  FOODS,
+  LEAD_INS,
+  PROSE_WORDS,
+  STAPLES,
+} from './lexicon/foodWords.js';
 import { SWEET_FRUITS } from './lexicon/sugars.js';
 import { jobAt } from './names.js';
 import { isNumberPrefix } from './numbers.js';
 import { positionsOf } from './places.js';
-import { stemOf } from './vocabulary.js';
+import { stemOf, stemsOf } from './vocabulary.js';
 import { readsLikeFood } from './wording.js';
 import { listed } from './zones.js';
 
@@ -20,6 +28,9 @@ const MAX_TOKENS_UNDER_A_JOB = 8;
 const FOOD_STEMS = new Set(
   [...STAPLES, ...FOODS, ...SWEET_FRUITS].map((food) => stemOf(food.toLowerCase())),
 );
+const FLAVOUR_STEMS = stemsOf([...FLAVOURS, ...SWEET_FRUITS].join('|'));
+const COMPOUND_STEMS = stemsOf(COMPOUNDS);
+const BEFORE_A_LIST = new Set(['contain', 'content', 'from', 'ingredient', ...LEAD_INS]);
 const MAX_FOODS_IN_A_NAME = 4;
 const MAX_PROSE_SHARE = 0.25;
 
@@ -111,10 +122,38 @@ const namesNoIngredient = ({ words }) =>
   (words.length === 2 && ['low', 'high'].includes(words[0].stem)) ||
   !words.some((word) => word.kind === 'food' || isUnknownWord(word));
 
+const isFlavour = ({ stem }) => /^flavor/.test(stem);
+
+/** As in "Strawberry, vanilla and mango flavours". */
+const namesOnlyFlavours = (list) =>
+  list.some(isFlavour) &&
+  list.every(
+    (word) => word.mark || isJoiner(word) || isFlavour(word) || FLAVOUR_STEMS.has(word.stem),
+  );
+
+/** "Noodles:" and "Made from:" lead to ingredients, but "Flavours:" and "Varieties:" do not. */
+function hasAnotherCaption(tokens) {
+  const items = itemsOf(tokens);
+  const first = items.findIndex(({ words }) => words[0].zone === 'list');
+  const caption = items
+    .slice(Math.max(0, first - 1), first + 1)
+    .findLast(({ from, words }) => tokens[from + words.length]?.mark === 'colon');
+  if (!caption) return false;
+  const namesAPart = (word) =>
+    (word.kind === 'food' && !isFlavour(word)) || COMPOUND_STEMS.has(word.spelling);
+  return (
+    /^flavou?rs$/.test(caption.words.at(-1).spelling) ||
+    !caption.words.some((word) => namesAPart(word) || BEFORE_A_LIST.has(word.stem))
+  );
+}
+
 /** Whether food words with no heading are no list after all. */
-export function isProse(list) {
+export function isProse(tokens) {
+  const list = listed(tokens);
   const items = itemsOf(list);
   return (
+    hasAnotherCaption(tokens) ||
+    namesOnlyFlavours(list) ||
     items.every(isUnseparatedRun) ||
     items.every(namesNoIngredient) ||
     opensAsAdvice(list) ||
@@ -137,7 +176,7 @@ export function isUnderstood({ heading, tokens }, unrecognised) {
   const unknown = unrecognised.reduce((sum, { weight }) => sum + weight, 0);
   return (
     readsLikeFood(list) &&
-    (Boolean(heading) || !isProse(list)) &&
+    (Boolean(heading) || !isProse(tokens)) &&
     !list.some(({ kind }) => kind === 'foreign') &&
     !unrecognised.some(({ isAnAdditive }) => isAnAdditive) &&
     !hasAnUnknownLead(tokens, unrecognised) &&

@@ -111,7 +111,7 @@ export const DESCRIPTIONS = words(`
   peruvian petal philippines pickled pickling piece pink pitted pod poland polished popped portion
   portugal potable precooked premium premix preparation prepared pressed pretoasted processing
   proportion proprietary puff puffed pure purified purple purpose quick raised range ready real
-  recombined reconstituted reduced reformed regular rehydrated rendered replacer retention rib
+  recombined reconstituted reduced reduction reformed regular rehydrated rendered replacer retention rib
   rich rind ring ripe ripened ripple roast roasted rolled royal rub rubbed runner sachet salted
   sanding sauteed savoury scotch scotland scottish sea seasoned seeded seedless selected self semi
   semisweet separated shaving sheep shell shelled shoulder shredded sichuan sicilian singapore
@@ -155,6 +155,9 @@ export const ADVICE_WORDS = words('add for in into on over source to with');
 export const LEAD_INS = words(
   'baked blended brewed contain cooked cured fried made marinated prepared produced roasted smoked',
 );
+
+/** With the sweet fruits, the tastes that a range of products comes in. */
+export const FLAVOURS = words('coconut coffee lemon lime matcha mint vanilla');
 
 /** Sugar, syrup and honey in other languages. */
 export const FOREIGN_SUGARS = words(`
