@@ -57,6 +57,45 @@ test('a pasted recipe is logged by the serving, and editing it leaves that meal 
   await expect(app.button('Log 60 g Sunday dal, 100 g Rice again')).toBeVisible();
 });
 
+test('a half-written recipe outlives a restart, and its grams are a guess until it is weighed', async ({
+  app,
+}) => {
+  await app.signIn();
+  await app.openTab('Recipes');
+  await app.button('New recipe').click();
+  await app.field('Ingredients').fill('Sunday dal\nServes 5\n500 g red lentils');
+  await app.button('Add these ingredients').click();
+  await app.field('Ingredients').fill('100 g butter');
+  await app.restart();
+  await app.openTab('Recipes');
+  await expect(app.text('You have an unsaved recipe: Sunday dal')).toBeVisible();
+  await app.button('Finish it').click();
+  await app.button('Add these ingredients').click();
+  await app.button('Save recipe').click();
+  await expect
+    .poll(() => app.serverRecords('recipes'))
+    .toMatchObject([
+      { title: 'Sunday dal', servings: 5, ingredients: [{ grams: 500 }, { grams: 100 }] },
+    ]);
+
+  await app.button('Edit recipe').click();
+  await app.field('Servings').fill('6');
+  await app.restart();
+  await app.openTab('Recipes');
+  await app.button('Finish it').click();
+  await expect(app.field('Servings')).toHaveValue('6');
+  await app.button('Back').click();
+  await app.button('Discard').click();
+  await expect(app.button('New recipe')).toBeVisible();
+  await expect(app.button('Finish it')).toBeHidden();
+
+  await app.openTab('Home');
+  await app.quickAdd(SEARCH);
+  await typeMeal(app, '300 g of sunday dal');
+  await app.button(/^Sunday dal.*Check amount/).click();
+  await expect(app.text(/ingredients before cooking/)).toBeVisible();
+});
+
 test('a favourite keeps its amounts, and a repeat follows her corrected food', async ({
   app,
   page,

@@ -56,6 +56,17 @@ test('Her own food and her own recipe', async ({ app, page }) => {
   await app.shot('own-recipes');
   await app.button('New recipe').click();
   await app.shot('own-recipe-new');
+  await app.field('Name').fill('Lemon orzo');
+  await app.restart();
+  await app.openTab('Recipes');
+  await app.shot('own-recipe-unfinished');
+  await app.openTab('Home');
+  await app.button('Finish logging').click();
+  await app.button('Add food').click();
+  await app.field(SEARCH).fill('300 g of sunday chilli');
+  await app.button('Add this food').click();
+  await app.button(/^Sunday chilli/).click();
+  await app.shot('own-recipe-weighed-raw');
 });
 
 test('A scan that is logged, and a meal that was left', async ({ app, page }) => {

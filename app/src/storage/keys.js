@@ -19,6 +19,7 @@ export const ACCOUNT_VALUES = {
   suggestion: null,
   mealModes: {},
   mealDraft: null,
+  recipeDrafts: [],
   workoutSession: null,
   fridgeChips: [],
   dismissedPrompts: {},

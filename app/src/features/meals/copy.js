@@ -140,6 +140,8 @@ export const mealCopy = {
     portions: 'Portions',
     portion: '{{label}} · {{grams, number}} g',
     first: 'portion',
+    weighedRaw:
+      'These grams are of the ingredients before cooking. Go by servings, or give the recipe a cooked weight to weigh your plate.',
     estimate: 'An estimate, worked out from a typical recipe.',
     swap: 'Swap food',
     remove: 'Remove',

@@ -124,6 +124,12 @@ export const recipeCopy = {
       save: 'Save without them',
     },
   },
+  unfinished: {
+    named: 'You have an unsaved recipe: {{title}}',
+    unnamed: 'You have an unsaved recipe.',
+    finish: 'Finish it',
+    discard: 'Discard it',
+  },
   issues: {
     yieldNeeded: 'Give the servings or the cooked weight.',
     tooFewServings: 'One serving would weigh over 3,000 g.',

@@ -1,5 +1,5 @@
 import { RANGES, readNumber } from '@demilune/core/input';
-import { amountForm, asConfirmed, loggableGrams, scaleItem } from '@demilune/core/meals';
+import { amountForm, asConfirmed, isOwnItem, loggableGrams, scaleItem } from '@demilune/core/meals';
 import { isEstimate, portionInWords, portionsOf, steppedGrams } from '@demilune/core/meals/entry';
 import { useStore } from '@tanstack/react-form';
 import Minus from 'lucide-react-native/icons/minus';
@@ -11,11 +11,13 @@ import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
 import { FormField } from '@/shared/components/FormField';
 import { IconButton } from '@/shared/components/IconButton';
+import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { space } from '@/shared/theme';
+import { useOwnFoods } from '../hooks/useOwnFoods';
 import { ItemActions } from './ItemActions';
 import { Nutrients } from './Nutrients';
 
@@ -40,6 +42,7 @@ export function AmountSheet({ item, onSave, close }) {
       close();
     },
   });
+  const ownFood = useOwnFoods(isOwnItem(item)).records.find(({ id }) => id === item.foodId);
   const typed = useStore(form.store, ({ values }) => values.grams);
   const grams = readNumber(typed, RANGES.grams).value ?? item.grams;
 
@@ -91,6 +94,7 @@ export function AmountSheet({ item, onSave, close }) {
           {t('amount.estimate')}
         </Text>
       )}
+      {ownFood?.isWeighedRaw && <Notice text={t('amount.weighedRaw')} />}
       <ItemActions close={close} />
       <Button label={t('actions.done')} onPress={save} />
     </Sheet>

@@ -13,6 +13,7 @@ import { space } from '@/shared/theme';
 import { useToday } from '@/storage';
 import { Fridge } from '../components/Fridge';
 import { Library } from '../components/Library';
+import { UnfinishedRecipe } from '../components/UnfinishedRecipe';
 
 const VIEWS = ['library', 'fridge'];
 const MAX_QUERY_LENGTH = 60;
@@ -72,6 +73,7 @@ export function RecipesScreen({ navigation }) {
             onChange={setView}
           />
         )}
+        {inLibrary && !searching && <UnfinishedRecipe />}
       </Stack>
       {inLibrary ? <Library query={query ?? ''} onClearQuery={() => setQuery(null)} /> : <Fridge />}
     </Screen>
