@@ -7,6 +7,8 @@ const OPTIONS = {
   enableCpuMemArena: false,
   enableMemPattern: false,
   intraOpNumThreads: 2,
+  // A waiting thread would spin, which doubles the CPU time and starves the rest of the reading.
+  extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
 const WESTERN_MARKS = { '、': ',', '。': '.', '【': '[', '】': ']', '〔': '(', '〕': ')' };
