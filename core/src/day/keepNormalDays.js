@@ -2,7 +2,6 @@ import { min } from 'd3-array';
 import { periodSpans } from '../cycle/index.js';
 import { dateOf, datesBetween } from '../dates/index.js';
 import { scheduleAsOf } from '../fasting/index.js';
-import { currentSettings } from '../profile/index.js';
 import { describePastDay } from './describeDay.js';
 
 /** The date on which she first chose 5:2, if she ever has. */
@@ -51,15 +50,13 @@ export function keepNormalDays(input, editedPeriods) {
 }
 
 /**
- * The exceptions to store once she has eaten more than a low day allows on a day that her
- * cycle made a normal one. Another phone, offline, may already have ended that period, and could
- * not know to keep the day. The input is that of `describePastDay`.
+ * The exceptions to store when she logs a meal on a day that her cycle made a normal one. Another
+ * phone, offline, may already have ended that period, and could not know to keep the day.
+ * The input is `{ date, changes, weights, periods }`.
  */
-export function keepDayEatenAsNormal(input) {
-  const { date, plan, easedBy, eaten, settingsPlan } = describePastDay(input);
+export function keepDayEatenAsNormal({ date, ...input }) {
+  const schedule = scheduleAsOf(input, date);
+  const { plan, easedBy } = schedule.on(date);
   const isEasedLowDay = plan === '5:2' && easedBy !== null && easedBy !== 'choice';
-  const isKept = currentSettings(input.changes).exceptions[date]?.normalDay;
-  return isEasedLowDay && !isKept && eaten.kcal > settingsPlan.lowDayKcal
-    ? [asNormalDay(date)]
-    : [];
+  return isEasedLowDay && !schedule.exceptions[date]?.normalDay ? [asNormalDay(date)] : [];
 }

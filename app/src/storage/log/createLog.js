@@ -66,7 +66,8 @@ export function createLog({ store, disk, keys, values, now, newId }) {
       const keyOf = (photo) => (isThisPhoto(photo) ? uploaded : photo).photoKey;
       const [unfinished] = await store.read([[collection, { mark: 'unfinished' }]]);
       const waiting = unfinished.filter((record) => photosOf(record).some(isThisPhoto));
-      await save(collection, asStored(waiting.map((record) => withPhotoKeys(record, keyOf))));
+      const keyed = asStored(waiting.map((record) => withPhotoKeys(record, keyOf)));
+      await write(collection, keyed, { fromServer: false });
     }),
 
     /**

@@ -23,13 +23,11 @@ async function exceptionsForMeal(edited, { store, changes }) {
   const meal = edited.find(({ deleted, importId }) => !deleted && !importId);
   if (!meal) return [];
   const { date } = meal;
-  const [periods, weights, stored] = await store.read([
+  const [periods, weights] = await store.read([
     ['periods'],
     ['weights', { to: date, latest: 1 }],
-    ['meals', { from: date, to: date }],
   ]);
-  const meals = withEdits(stored, [meal]);
-  return keepDayEatenAsNormal({ date, changes, periods, weights, meals, workoutLogs: [] });
+  return keepDayEatenAsNormal({ date, changes, periods, weights });
 }
 
 /** Runs before she saves or deletes the records `edited` of any collection. */

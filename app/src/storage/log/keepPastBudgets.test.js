@@ -1,7 +1,7 @@
-import { atClock, stampOf } from '@demilune/core/dates';
+import { atClock, MINUTE, stampOf } from '@demilune/core/dates';
 import { describePastDay } from '@demilune/core/day';
 import { aMeal, anOnboarding } from '@demilune/core/testing';
-import { aPhone, TODAY } from '../testing/phones';
+import { aPhone, aServer, NOON, syncOneByOne } from '../testing/phones';
 
 // Today is the Wednesday after.
 const [SUNDAY, MONDAY] = ['2027-03-21', '2027-03-22'];
@@ -26,18 +26,28 @@ test.each(Object.entries(EDITS))('a Monday eased by a period outlasts %s', async
   expect(budgetOf({ date: MONDAY, changes, periods })).toBe(1422);
 });
 
-test('a day eaten as eased outlasts an earlier end that another phone sends late', async () => {
-  const { log } = await aPhone();
-  const plan = { type: '5:2', lowDays: [1, 3], cycleAdjust: true };
-  await log.add('changes', anOnboarding({ plan }));
-  const period = await log.add('periods', { startDate: '2027-03-19', endDate: null });
-  const periods = [{ ...period, endDate: '2027-03-23' }];
+test.each([[[300]], [[450, 450, 450]]])(
+  'an eased Monday with meals of %j kcal outlasts an earlier end that another phone sends late',
+  async (kcals) => {
+    let time = atClock(SUNDAY, '21:00');
+    const now = () => time;
+    const send = aServer({ now });
+    const [a, b] = [await aPhone({ send, now }), await aPhone({ send, now })];
+    await a.log.add('changes', anOnboarding({ plan: { type: '5:2', cycleAdjust: true } }));
+    const period = await a.log.add('periods', { startDate: '2027-03-19', endDate: null });
+    await syncOneByOne(a, b);
+    await b.log.update('periods', period, { endDate: SUNDAY });
 
-  const budgets = [];
-  for (const clock of ['08:00', '10:00', '11:00']) {
-    await log.add('meals', aMeal(stampOf(atClock(TODAY, clock)), 450));
-    budgets.push(budgetOf({ date: TODAY, changes: await log.read('changes'), periods }));
-  }
-  expect(budgets).toEqual([500, 1422, 1422]);
-  expect(await log.read('changes')).toHaveLength(2);
-});
+    time = atClock(MONDAY, '20:00');
+    for (const kcal of kcals) await a.log.add('meals', aMeal(stampOf((time += MINUTE)), kcal));
+    time = NOON;
+    await syncOneByOne(b, a, b);
+
+    for (const { log } of [a, b]) {
+      const [changes, periods] = await log.readAll([['changes'], ['periods']]);
+      expect(periods).toMatchObject([{ endDate: SUNDAY }]);
+      expect(budgetOf({ date: MONDAY, changes, periods })).toBe(1422);
+      expect(changes).toHaveLength(2);
+    }
+  },
+);
