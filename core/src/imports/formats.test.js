@@ -152,6 +152,28 @@ it('does not take lifted weights, or a later table, for hers', async () => {
   assert.deepEqual(await weightsIn(sections), [['2024-03-01', 61]]);
 });
 
+it('does not take the weights in a food diary for hers', async () => {
+  const table = (header, ...rows) =>
+    [header, ...rows.map((row, day) => `2024-03-0${day + 1},${row}`)].join('\n');
+  for (const diary of [
+    table('Date,Food,Weight', 'Oats,50', 'Oats,55'),
+    table('Date,Name,Weight,Calories', 'Oats,50,190', 'Egg,60,85'),
+    table('Datum,Lebensmittel,Gewicht', 'Hafer,50', 'Reis,180', 'Ei,60', 'Lachs,120'),
+  ]) {
+    const { questions, reasons } = await planFor({ 'diary.csv': diary });
+    assert.deepEqual([questions, reasons], [[], ['notBodyWeight']], diary);
+  }
+  for (const hers of [
+    table('Date,Weight,Calories,Protein', '61.5,1500,90', '61.2,1620,85'),
+    table('Date,Weight (kg),Food', '61.5,Pizza', '61.2,Salad'),
+    table('Date,Weight,Food', '61.5 kg,Pizza', '61.2 kg,Salad'),
+    table('Date,Body weight,Food', '61.5,Pizza', '61.2,Salad'),
+  ]) {
+    const { records } = await planFor({ 'mine.csv': hers }, { weightUnit: 'kg' });
+    assert.deepEqual(pluck(records.weights, 'kg'), [[61.5], [61.2]], hers);
+  }
+});
+
 it('asks what the file does not say, with an example, and imports nothing on a guess', async () => {
   const text =
     'Date,Weight,Person\n01/01/2024,141.2,Maya\n02/04/2024,140,Maya\n03/04/2024,180,Sam\n';

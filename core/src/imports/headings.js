@@ -27,10 +27,10 @@ const unitIn = (heading) =>
     .findLast(Boolean) ?? unitNamed(JOINED_UNIT.exec(normaliseHeading(heading))?.[0]);
 
 /**
- * Where a format's columns are, if `cells` is its header, as `{ places, units, width }` by the
- * format's names for them. A unit is in the heading, or in the row `below` it.
+ * Where a format's columns are, if `cells` is its header, as `{ places, units, signs, width }` by
+ * the format's names for them. A unit is in the heading, or in the row `below` it.
  */
-export function findColumns({ columns, optional, unless = [] }, cells, below = []) {
+export function findColumns({ columns, optional, signs = {}, unless = [] }, cells, below = []) {
   const headings = cells.map(normaliseHeading);
   const has = (names) => placeOf(headings, names) !== undefined;
   if (!Object.values(columns).every(has) || has(unless)) return undefined;
@@ -42,6 +42,7 @@ export function findColumns({ columns, optional, unless = [] }, cells, below = [
   return {
     places: Object.fromEntries(places),
     units: Object.fromEntries(places.map(([name, place]) => [name, unitAt(place)])),
+    signs: Object.fromEntries(Object.entries(signs).map(([name, names]) => [name, has(names)])),
     width: cells.length,
   };
 }

@@ -61,14 +61,16 @@ async function readTables(file, rowsLeft, onProgress) {
     for (const row of rowsIn(piece, options)) rows.push(row);
     if (rows.length > rowsLeft) throw new Skip('tooManyRows');
   });
-  return [{ format: layout.format, units: layout.columns.units, rows }];
+  const { units, signs } = layout.columns;
+  return [{ format: layout.format, units, signs, rows }];
 }
 
 const countRows = (tables) => tables.reduce((sum, { rows }) => sum + rows.length, 0);
 
 function usable(tables, rowsLeft) {
   if (tables.length === 0) throw new Skip('unknownFile');
-  if (tables[0].format.refusal) throw new Skip(tables[0].format.refusal);
+  const refusal = tables[0].format.refusalOf?.(tables[0]);
+  if (refusal) throw new Skip(refusal);
   if (countRows(tables) === 0) throw new Skip('noRows');
   if (countRows(tables) > rowsLeft) throw new Skip('tooManyRows');
   return tables.filter(({ rows }) => rows.length > 0);

@@ -10,6 +10,8 @@ export const SKIP_REASONS = {
     'The zip is locked with a password. Open it in your Files app with the password that came with the export, then pick measurements.json for Clue, biodata.json for Zero, or the .json file for Flo.',
   noNutrients:
     'This food export has no calories or nutrients. In Cronometer, export Daily Nutrition instead, which gives each day’s totals.',
+  notBodyWeight:
+    'The weights here look like those of foods. If they are your own, head their column Body weight, then pick the file again.',
   workbook: 'This is a spreadsheet’s own format. Save or export it as CSV, then pick that.',
   zipInZip: 'This is a zip or a workbook inside a zip. Unpack the outer one first.',
   emptyFile: 'The file is empty. Try exporting it again.',

@@ -47,10 +47,12 @@ export const asConfirmed = ({ confidence: _, doubts: __, ...item }) => item;
 /** False for calories alone. */
 export const hasMacros = (item) => !item.unweighed || MACROS.some((macro) => item[macro] > 0);
 
-export const quickItem = ({ name, kcal }) => ({
+export const quickItem = ({ name, kcal, proteinG = 0, carbsG = 0, fatG = 0 }) => ({
   name,
   grams: NOMINAL_GRAMS,
-  ...totalsOf([]),
   kcal,
+  proteinG,
+  carbsG,
+  fatG,
   unweighed: true,
 });

@@ -20,7 +20,9 @@ export function changedFields(opened, fields) {
 /** `fields` with the date that follows from them, if they hold the one that dates a record. */
 export function withDate(collection, fields) {
   const stamp = fields[definitionOf(collection).datedBy];
-  return typeof stamp === 'string' ? { ...fields, date: dateOfStamp(stamp) } : fields;
+  if (typeof stamp !== 'string') return fields;
+  // In V8 a spread that adds a key gives each record a hidden class, which is larger than it is.
+  return Object.assign({}, fields, { date: dateOfStamp(stamp) });
 }
 
 /** The same, widened to the fields that make sense only beside those that she changed. */

@@ -1,5 +1,5 @@
 import { dateOf } from '@demilune/core/dates';
-import { contentOf, deletionOf, nextRevision, withDate } from '@demilune/core/records';
+import { contentOf, deletionOf, isSameCopy, nextRevision, withDate } from '@demilune/core/records';
 import { validated } from './commands.js';
 import { slotOf } from './slots.js';
 
@@ -18,6 +18,12 @@ function batchesOf(collection, records) {
     if (batches.at(-1)?.length < BATCH_SIZE) batches.push(batches.pop().concat(partition));
     else batches.push(partition);
   return batches;
+}
+
+/** The draft itself unless the check changed it, so that an import is not held in memory twice. */
+function checked(collection, draft) {
+  const record = validated(collection, draft);
+  return isSameCopy(record, draft) ? draft : record;
 }
 
 /**
@@ -52,7 +58,7 @@ export function createBulkCommands({ store, save, queue, now, newId }) {
         withDate(collection, { date, ...contentOf(fields), id: fields.id ?? newId(), rev }),
       );
       return inBatches(collection, drafts, onProgress, (batch, heldCopyOf) =>
-        batch.filter((draft) => !heldCopyOf(draft)).map((draft) => validated(collection, draft)),
+        batch.filter((draft) => !heldCopyOf(draft)).map((draft) => checked(collection, draft)),
       );
     },
 

@@ -1,9 +1,10 @@
 import { atClock, dateOf, instantOf, stampOf, yearOf } from '../../dates/index.js';
+import { TEXT_LIMITS } from '../../input/index.js';
 import { memoize } from '../../memoize/index.js';
 import { Skip } from '../Skip.js';
 import { readMoment, readTime } from './dates.js';
 import { decimalMarkOf, readQuantity } from './numbers.js';
-import { isBlank } from './text.js';
+import { isBlank, lineOf } from './text.js';
 
 const NUMBER_COLUMNS = ['weight', 'energy', 'proteinG', 'carbsG', 'fatG', 'minutes'];
 
@@ -33,9 +34,14 @@ export function createCellReader({ rows, units }, { chosen, now }) {
     date,
     time,
 
+    /** A cell as a food's name. Rows that repeat one share it. */
+    name: memoize((cell) => lineOf(cell, TEXT_LIMITS.name)),
+
     /** The `{ date, clock, offset }` of a date that has come, with the time cell beside it if any. */
     moment(dateCell, timeCell) {
-      const moment = { ...momentIn(dateCell), ...time(timeCell), date: date(dateCell) };
+      const moment = Object.assign({}, momentIn(dateCell), time(timeCell), {
+        date: date(dateCell),
+      });
       const isByTheClock = moment.offset || (moment.clock && moment.date === today);
       if (isByTheClock ? instantAt(moment) > now : moment.date > today)
         throw new Skip('inTheFuture', dateCell);

@@ -11,7 +11,7 @@ export const CRONOMETER = [
     columns: { date, name: 'Food Name', energy: 'Energy' },
     optional: { time: 'Time', meal: 'Group', amount: 'Amount', ...MACROS },
   },
-  { app, columns: { date, name: 'Food Name' }, unless: 'Calories', refusal: 'noNutrients' },
+  { app, columns: { date, name: 'Food Name' }, unless: 'Calories', refusalOf: () => 'noNutrients' },
   {
     app,
     collection: 'weights',

@@ -23,5 +23,5 @@ export const MY_FITNESS_PAL = [
       bodyUnit: ['Kilograms', 'Pounds'],
     },
   },
-  { app, columns: { date: 'Date', meal: 'Meal', fatG: 'Fat' }, refusal: 'noNutrients' },
+  { app, columns: { date: 'Date', meal: 'Meal', fatG: 'Fat' }, refusalOf: () => 'noNutrients' },
 ];

@@ -1,3 +1,4 @@
+import { groups, pairs } from 'd3-array';
 import { looksLikeDate } from '../cells/dates.js';
 import { isBlank } from '../cells/text.js';
 import { unitNamed } from '../cells/units.js';
@@ -30,7 +31,31 @@ function columnsWithoutHeader(sample) {
   const weight = [1, 2].find(isAll(looksLikeWeight));
   if (!weight) return undefined;
   const unit = isAll(unitNamed)(weight + 1) && { unit: weight + 1 };
-  return { places: { date: 0, weight, ...unit }, units: {}, width: rows[0].length };
+  return { places: { date: 0, weight, ...unit }, units: {}, signs: {}, width: rows[0].length };
+}
+
+const FOOD = /^(food|meal|item|ingredient|product|dish|recipe|serving|portion|brand)/;
+const BODY = /body|scale|weighin$|bmi/;
+const BODY_UNITS = ['kg', 'lb', 'st'];
+const JUMP = 1.2;
+
+/** Whether most weights are far from the same person's last, as portions are and a body is not. */
+function jumpsAbout(rows) {
+  const weighed = rows.filter(({ weight }) => parseFloat(weight) > 0);
+  const ratios = groups(weighed, ({ person }) => person).flatMap(([, hers]) =>
+    pairs(hers, (a, b) => parseFloat(a.weight) / parseFloat(b.weight)),
+  );
+  const jumps = ratios.filter((ratio) => Math.max(ratio, 1 / ratio) > JUMP).length;
+  // One slip of the finger makes two jumps.
+  return jumps > Math.max(2, ratios.length / 2);
+}
+
+/** A bare "Weight" may be that of a food in a diary. */
+function weighsFood({ units, signs, rows }) {
+  const unitIn = ({ weight = '', unit }) => unitNamed(unit ?? /\p{L}+/u.exec(weight)?.[0]);
+  const named = [units.weight, ...rows.slice(0, 10).map(unitIn)];
+  if (signs.body || named.some((unit) => BODY_UNITS.includes(unit))) return false;
+  return signs.food || (signs.name && signs.calories) || jumpsAbout(rows);
 }
 
 export const WEIGHT_TABLES = [
@@ -52,6 +77,13 @@ export const WEIGHT_TABLES = [
       pounds: [...POUNDS, /^weight(lbs?|pounds)$/],
       person: PERSON,
     },
+    signs: {
+      body: BODY,
+      food: FOOD,
+      name: ['Name', 'Description'],
+      calories: /^(calories|kcal|energy)/,
+    },
+    refusalOf: (table) => weighsFood(table) && 'notBodyWeight',
     // A gym log's weights are those that she lifted.
     unless: ['Reps', 'Repetitions', 'Sets'],
     columnsWithoutHeader,

@@ -34,10 +34,12 @@ function nutrientsOf(row, cells) {
 
 function itemOf(row, cells, app) {
   const named = isBlank(row.name) ? `${row.meal || 'Day’s total'} from ${app}` : row.name;
-  const item = { name: lineOf(named, TEXT_LIMITS.name), ...nutrientsOf(row, cells) };
+  const name = cells.name(named);
+  const { kcal, proteinG, carbsG, fatG } = nutrientsOf(row, cells);
   const grams = PLAIN_GRAMS.test(row.amount) && cells.quantity(row.amount, 'amount').value;
   const isWeighed = grams >= RANGES.grams.min && grams <= RANGES.grams.max;
-  return Object.assign(isWeighed ? { grams } : quickItem(item), item);
+  const item = { name, grams, kcal, proteinG, carbsG, fatG };
+  return isWeighed ? item : quickItem(item);
 }
 
 function read(row, cells, { format }) {
@@ -56,10 +58,12 @@ function read(row, cells, { format }) {
 
 function combine(servings) {
   const found = [];
-  const itemsByGroup = new Map();
+  const mealsByGroup = new Map();
   for (const { row, day, eatenAt, type, group, note, item } of servings) {
-    if (itemsByGroup.get(group)?.length < MAX_MEAL_ITEMS) {
-      itemsByGroup.get(group).push(item);
+    const meal = mealsByGroup.get(group);
+    if (meal?.items.length < MAX_MEAL_ITEMS) {
+      // `push` would leave every meal with room for a dozen more.
+      meal.items = meal.items.concat(item);
       continue;
     }
     const fields = {
@@ -69,7 +73,7 @@ function combine(servings) {
       items: [item],
       ...(!isBlank(note) && { note: lineOf(note, TEXT_LIMITS.note) }),
     };
-    itemsByGroup.set(group, fields.items);
+    mealsByGroup.set(group, fields);
     found.push({ row, day, key: type ?? WHOLE_DAY, fields });
   }
   return found;
