@@ -33,6 +33,7 @@ const exceptionsFrom = ({ exceptions }, today) =>
  * workouts. It gives:
  * - `date`, `profile`, `settingsPlan` (the plan settings she chose), `kg` and `gentle`.
  * - `budget`, `proteinGoalG`, `eaten: { kcal, proteinG, carbsG, fatG }`, `burnedKcal` and `remaining`.
+ * - `kcalWithoutMacros`: the part of what she ate that is calories alone, of unknown macros.
  * - `offerMaintenance`: she has reached her target and still has a deficit.
  * - `plan`: the type in force today, null in gentle mode.
  * - `eased`: today's plan is a gentler one; then `easedBy` is 'period', 'beforePeriod' or 'choice'.

@@ -1,4 +1,4 @@
-import { macroGuide } from '../meals/index.js';
+import { hasMacros, macroGuide } from '../meals/index.js';
 import { normalBudget } from '../profile/index.js';
 import { roundToTenth } from '../units/index.js';
 
@@ -20,8 +20,15 @@ export function energyOf({ profile, plan }, day, { meals, workoutLogs }) {
     carbsG: roundToTenth(total(items, 'carbsG')),
     fatG: roundToTenth(total(items, 'fatG')),
   };
+  const kcalWithoutMacros = Math.round(
+    total(
+      items.filter((item) => !hasMacros(item)),
+      'kcal',
+    ),
+  );
   const burnedKcal = total(recordsOn(workoutLogs, day.date), 'estKcal');
   // Her own goal would not fit into a low day.
   const proteinGoalG = (!day.lowDay && profile.proteinGoalG) || macroGuide('proteinG', budget);
-  return { budget, proteinGoalG, eaten, burnedKcal, remaining: budget - eaten.kcal + burnedKcal };
+  const remaining = budget - eaten.kcal + burnedKcal;
+  return { budget, proteinGoalG, eaten, kcalWithoutMacros, burnedKcal, remaining };
 }

@@ -16,8 +16,12 @@ const HIGH_PROTEIN_G = 25;
 const LOW_PROTEIN_SHARE = 0.15;
 const TYPE_COSTS = { same: 0, similar: 0.3, other: 0.8 };
 
-const isShortOfProtein = ({ kcal, proteinG }) =>
-  kcal >= SMALL_MEAL_KCAL && proteinG * KCAL_PER_GRAM.proteinG < kcal * LOW_PROTEIN_SHARE;
+function isShortOfProtein({ eaten, kcalWithoutMacros }) {
+  const kcal = eaten.kcal - kcalWithoutMacros;
+  return (
+    kcal >= SMALL_MEAL_KCAL && eaten.proteinG * KCAL_PER_GRAM.proteinG < kcal * LOW_PROTEIN_SHARE
+  );
+}
 
 function targetKcal({ day, mealType, mealsLeft }) {
   if (day.remaining < LIGHT_BITE_KCAL) return LIGHT_BITE_KCAL;
@@ -48,7 +52,7 @@ function reasonFor(dish, occasion) {
   if (occasion.breaksFast && !waitsFor && mealType !== 'snack') return 'fastDone';
   if (waitsFor === 'appetite') return 'later';
   if (minutesLeft <= CLOSING_MINUTES) return 'closing';
-  if (isShortOfProtein(day.eaten) && dish.proteinG >= HIGH_PROTEIN_G) return 'protein';
+  if (isShortOfProtein(day) && dish.proteinG >= HIGH_PROTEIN_G) return 'protein';
   if (isLast && spare >= ROOM_TO_SPARE_KCAL) return 'roomToSpare';
   return dish.mealType === 'snack' ? 'snack' : 'fits';
 }
@@ -104,7 +108,7 @@ export function mealShortlist(mode, occasion, { usuals, eatenToday }) {
     typeCost(mealType, dish.mealType) +
     Math.abs(dish.kcal - target) / target -
     (day.cycle.phase === 'period' && dish.hasIron ? 0.3 : 0) -
-    (isShortOfProtein(day.eaten) && dish.proteinG >= HIGH_PROTEIN_G ? 0.25 : 0);
+    (isShortOfProtein(day) && dish.proteinG >= HIGH_PROTEIN_G ? 0.25 : 0);
   const ranked = candidates
     .map((dish) => ({ dish, cost: costOf(dish) }))
     .sort((a, b) => a.cost - b.cost);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, atClock, clockOf, stampOf } from '../dates/index.js';
 import { describeDay } from '../day/index.js';
+import { quickItem } from '../meals/index.js';
 import { suitsDiet } from '../recipes/menu/index.js';
 import { aFast, aMeal, aMealItem, aPeriod } from '../testing/index.js';
 import { namesExcludedFood, toneViolations } from '../tone/index.js';
@@ -224,4 +225,13 @@ test('on a low day, following the tips fills her allowance', () => {
 
 test('in her period, lunch is a source of iron', () => {
   assert.ok(at('12:30', { periods: [aPeriod(TUESDAY)] }).dish.hasIron);
+});
+
+test('calories alone are not taken for a day short of protein', () => {
+  const offersProteinAfter = (item) =>
+    at('13:00', { meals: [aMeal(stamp('10:00'), 0, { type: 'breakfast', items: [item] })] })
+      .shortlist()
+      .meals.some(({ reason }) => reason === 'protein');
+  assert.equal(offersProteinAfter(aMealItem('Croissant', 100, 400, 8, 46, 21)), true);
+  assert.equal(offersProteinAfter(quickItem({ name: 'Breakfast', kcal: 400 })), false);
 });

@@ -1,4 +1,5 @@
 import { addDays, dateOf, HOUR, stampOf } from '@demilune/core/dates';
+import { quickItem } from '@demilune/core/meals';
 import { aFast, aMeal, aPeriod, aWeight } from '@demilune/core/testing';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { accountValue, log } from '@/storage';
@@ -65,6 +66,15 @@ it.each([false, true])(
     expect(figures).toHaveLength(hideNumbers ? 0 : 2);
   },
 );
+
+it('does not count calories alone as having no protein', async () => {
+  await renderApp({ profile: { proteinGoalG: 90 } });
+  const items = [quickItem({ name: 'Lunch out', kcal: 600 })];
+  await act(() => log.add('meals', aMeal(stampOf(Date.now()), 0, { id: 'quick', items })));
+  expect(screen.getByText('Protein – of 90 g')).toBeOnTheScreen();
+  await act(() => log.add('meals', aMeal(stampOf(Date.now()), 460)));
+  expect(screen.getByText('Protein 23+ of 90 g')).toBeOnTheScreen();
+});
 
 it('welcomes her back until she logs anything at all', async () => {
   await renderApp();

@@ -1,6 +1,7 @@
 import { totalsOf } from '@demilune/core/meals';
 import { countedAs, isEstimate, portionInWords } from '@demilune/core/meals/entry';
 import { t } from 'i18next';
+import { formatNumber } from '@/shared/copy';
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -8,6 +9,13 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 export const namesOf = (items) => items.map(({ name }) => name).join(', ');
 
 export const kcalOf = (items) => t('meals:kcalFigure', { kcal: totalsOf(items).kcal });
+
+/** A day's grams of a macro: "42", "42+" if some food was calories alone, and "–" if all was. */
+export function gramsEaten({ eaten, kcalWithoutMacros }, macro) {
+  const grams = formatNumber(Math.round(eaten[macro]));
+  if (kcalWithoutMacros === 0) return grams;
+  return kcalWithoutMacros < eaten.kcal ? `${grams}+` : '–';
+}
 
 /** The weight of a lone item, if it has one. */
 export const weightOf = ([{ grams, unweighed }, ...others]) =>

@@ -13,11 +13,11 @@ import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
-import { formatNumber } from '@/shared/copy';
 import { MACRO_COLORS, size, space } from '@/shared/theme';
 import { accountValue, useToday } from '@/storage';
 import { useShowsKcal } from '../hooks/useShowsKcal';
 import { logQuickKcal } from '../logQuickKcal';
+import { gramsEaten } from '../wording';
 import { Captioned } from './Captioned';
 import { DayBudget } from './DayBudget';
 import { TodaysMeals } from './TodaysMeals';
@@ -36,12 +36,13 @@ function TodaysBudget({ children }) {
 
 function TodaysProtein() {
   const { t } = useTranslation('meals');
-  const grams = useToday(({ eaten }) => Math.round(eaten.proteinG));
+  const grams = useToday(({ eaten }) => eaten.proteinG);
+  const figure = useToday((day) => gramsEaten(day, 'proteinG'));
   const guide = useToday(({ proteinGoalG }) => proteinGoalG);
   const macro = t('macros.proteinG');
   return (
     <Row gap="gap">
-      <Captioned caption={macro} value={formatNumber(grams)} after={t('log.guide', { guide })} />
+      <Captioned caption={macro} value={figure} after={t('log.guide', { guide })} />
       <Stack fill aria-hidden>
         <ProgressBar progress={grams / guide} color={MACRO_COLORS.proteinG} label={macro} />
       </Stack>

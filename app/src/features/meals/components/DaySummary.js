@@ -4,24 +4,25 @@ import { Card } from '@/shared/components/Card';
 import { Ring } from '@/shared/components/Ring';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { formatNumber } from '@/shared/copy';
 import { MACRO_COLORS, space } from '@/shared/theme';
+import { gramsEaten } from '../wording';
 import { DayBudget } from './DayBudget';
 
-function NutrientRing({ macro, grams, guide }) {
+function NutrientRing({ day, macro, guide }) {
   const { t } = useTranslation('meals');
   const name = t(`macros.${macro}`);
+  const grams = gramsEaten(day, macro);
   return (
     <Stack fill gap="xs" align="center">
       <Ring
         size={80}
         thickness={6}
-        progress={grams / guide}
+        progress={day.eaten[macro] / guide}
         color={MACRO_COLORS[macro]}
         label={t('log.macro', { macro: name, grams, guide })}
       >
         <Text variant="heading" maxFontSizeMultiplier={1.2}>
-          {formatNumber(grams)}
+          {grams}
         </Text>
         <Text variant="small" color="secondary" maxFontSizeMultiplier={1.1}>
           {t('log.guide', { guide })}
@@ -43,7 +44,7 @@ export function DaySummary({ day }) {
           <NutrientRing
             key={macro}
             macro={macro}
-            grams={Math.round(day.eaten[macro])}
+            day={day}
             guide={macro === 'proteinG' ? day.proteinGoalG : macroGuide(macro, day.budget)}
           />
         ))}

@@ -6,9 +6,11 @@ import { Figure, Stat } from '@/shared/components/Stat';
 import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/copy';
 import { useShowsKcal } from '../hooks/useShowsKcal';
+import { gramsEaten } from '../wording';
 
 /** What she ate on a day before she joined, which had no budget to set it against. */
-export function DayTotals({ day: { eaten } }) {
+export function DayTotals({ day }) {
+  const { eaten } = day;
   const { t } = useTranslation('meals');
   const showsKcal = useShowsKcal();
   return (
@@ -22,7 +24,7 @@ export function DayTotals({ day: { eaten } }) {
             <Stat
               key={macro}
               label={t(`macros.${macro}`)}
-              value={formatNumber(Math.round(eaten[macro]))}
+              value={gramsEaten(day, macro)}
               unit="g"
             />
           ))}
