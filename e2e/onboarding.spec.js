@@ -13,7 +13,7 @@ async function dragRuler({ page }, name, pixels) {
   await page.mouse.up();
 }
 
-test('check 1: onboarding ends on her budget', async ({ app }) => {
+test('check 1: onboarding outlasts a restart, and ends on her budget', async ({ app }) => {
   await app.signIn({ onboarded: false });
   await answer(app, { 'First name (optional)': ' Maya ', 'Year of birth': '1998' });
 
@@ -37,6 +37,7 @@ test('check 1: onboarding ends on her budget', async ({ app }) => {
   await answer(app, { 'Target weight': '45' });
   await app.button('Use 50.4 kg').click();
   await app.button('Back').click();
+  await app.restart();
   await answer(app);
   await expect(app.field('Target weight')).toHaveValue('50.4');
   await answer(app);
@@ -71,7 +72,13 @@ test('a minor is turned away kindly, and a yes to the health question means no d
   app,
 }) => {
   await app.signIn({ onboarded: false });
+  await answer(app, { 'Year of birth': '1998' });
+  await app.field('Current weight').fill('61.5');
+  await app.button('Back').click();
   await answer(app, { 'Year of birth': String(thisYear - 17) });
+  await expect
+    .poll(() => app.page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('61.5');
   await app.button('I mistyped my year').click();
   await answer(app, { 'Year of birth': String(thisYear - 18) });
   await app.button('Close').click();

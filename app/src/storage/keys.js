@@ -20,6 +20,7 @@ export const ACCOUNT_VALUES = {
   mealModes: {},
   mealDraft: null,
   recipeDrafts: [],
+  onboardingDraft: null,
   workoutSession: null,
   fridgeChips: [],
   dismissedPrompts: {},

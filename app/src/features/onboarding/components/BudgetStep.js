@@ -10,6 +10,7 @@ import { Text } from '@/shared/components/Text';
 import { formatNumber } from '@/shared/copy';
 import { space } from '@/shared/theme';
 import { accountValue, log, saveSettings } from '@/storage';
+import { removeDraft } from '../draft';
 import { PlanSummary } from './PlanSummary';
 import { StepFrame } from './StepFrame';
 
@@ -25,6 +26,7 @@ export function BudgetStep({
     if (period) await log.add('periods', { id: `first-${period.startDate}`, ...period });
     await accountValue('importOfferDate').set(dateOf(Date.now()));
     await saveSettings({ profile, plan });
+    removeDraft();
   }
 
   return (

@@ -1,25 +1,25 @@
-import { dateOf } from '@demilune/core/dates';
+import { dateOf, MINUTE } from '@demilune/core/dates';
 import { blankAnswers, outcomeOf, schemaOfStep, stepsFor } from '@demilune/core/onboarding';
 import { adulthoodOn } from '@demilune/core/profile';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmLowWeight } from '@/features/body';
+import { useNow } from '@/shared/hooks/useNow';
 import { openSheet } from '@/shared/overlays';
 import { AgeSheet } from '../components/AgeSheet';
 import { BudgetStep } from '../components/BudgetStep';
 import { ForAdults } from '../components/ForAdults';
 import { QuestionStep } from '../components/QuestionStep';
+import { removeDraft, storedDraft, storeDraft } from '../draft';
 
-/** Her answers stay in memory until the last step, so leaving early stores nothing. */
+/** Her log gets nothing until the last step. Until then a draft outlasts a restart, if she is an adult. */
 export function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
-  const [now] = useState(Date.now);
+  const now = useNow(MINUTE);
   const today = dateOf(now);
-  const [{ place, typed, answers }, setProgress] = useState({
-    place: 0,
-    typed: blankAnswers(),
-    answers: {},
-  });
+  const [{ place, typed, answers }, setProgress] = useState(
+    () => storedDraft() ?? { place: 0, typed: blankAnswers(), answers: {} },
+  );
   const [tooYoung, setTooYoung] = useState(false);
   const steps = stepsFor(answers);
   const name = steps[place];
@@ -29,22 +29,25 @@ export function OnboardingScreen() {
     const adulthood = adulthoodOn(today, birthYear);
     const isAdult = adulthood === 'unsure' ? await openSheet(AgeSheet) : adulthood === 'adult';
     setTooYoung(isAdult === false);
+    if (isAdult === false) removeDraft();
     return isAdult;
   }
 
   const checkWeight = ({ startWeightKg, heightCm }) => confirmLowWeight(startWeightKg, heightCm);
 
-  async function goNext(answered, nowTyped) {
-    const check = { about: checkAge, body: checkWeight }[name];
-    const canContinue = !check || (await check(answered));
-    setProgress({
-      place: canContinue ? place + 1 : place,
-      typed: nowTyped,
-      answers: { ...answers, ...answered },
-    });
+  function moveTo(progress) {
+    setProgress(progress);
+    storeDraft(progress);
   }
 
-  const goBack = (nowTyped = typed) => setProgress({ place: place - 1, typed: nowTyped, answers });
+  async function goNext(answered, nowTyped) {
+    const check = { about: checkAge, body: checkWeight }[name];
+    const answeredSoFar = { typed: nowTyped, answers: { ...answers, ...answered } };
+    if (!check || (await check(answered))) moveTo({ place: place + 1, ...answeredSoFar });
+    else setProgress({ place, ...answeredSoFar });
+  }
+
+  const goBack = (nowTyped = typed) => moveTo({ place: place - 1, typed: nowTyped, answers });
   const frame = { step: place + 1, steps: steps.length, onBack: goBack };
 
   if (tooYoung) return <ForAdults onBack={() => setTooYoung(false)} />;
