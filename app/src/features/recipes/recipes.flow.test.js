@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { saveMeal } from '@/features/meals';
+import { AboveKeyboard, ScrollViewWithFooter } from '@/shared/components/keyboard';
 import { saveSettings, useToday } from '@/storage';
 import { renderApp } from '@/testing/renderApp';
 
@@ -61,4 +62,14 @@ it('offers library recipes for her chips while offline, with no kcal if she hide
   await press(/Uses lentils, spinach, avocado/);
   expect(await screen.findByText('Cooked lentils')).toBeOnTheScreen();
   expect(screen.queryByText(/kcal/, { includeHiddenElements: true })).toBeNull();
+});
+
+it('makes room for the keyboard once around the fridge’s field', async () => {
+  await renderApp();
+  await press('Recipes', 'tab');
+  await press('Fridge', 'tab');
+  const around = [];
+  for (let view = screen.getByLabelText('Ingredients'); view; view = view.parent)
+    if ([AboveKeyboard, ScrollViewWithFooter].includes(view.type)) around.push(view.type);
+  expect(around).toEqual([AboveKeyboard]);
 });

@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAiProvider } from '@/features/ai';
 import { AllowanceLine } from '@/features/membership';
 import { useOnline } from '@/services/network';
@@ -12,7 +12,6 @@ import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Chip } from '@/shared/components/Chip';
 import { IconTile } from '@/shared/components/IconTile';
-import { ScrollViewWithFooter } from '@/shared/components/keyboard';
 import { Notice, ProblemNotice } from '@/shared/components/Notice';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Row, Stack } from '@/shared/components/Stack';
@@ -71,7 +70,7 @@ export function Fridge() {
   const creating = requests.some(({ status }) => status === 'waiting');
 
   return (
-    <ScrollViewWithFooter
+    <ScrollView
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
@@ -111,7 +110,7 @@ export function Fridge() {
       )}
       {hasModel && !online && <Notice icon={WifiOff} text={t('fridge.offline')} />}
       {chips.length > 0 && <LibraryMatches chips={chips} exclusions={exclusions} />}
-    </ScrollViewWithFooter>
+    </ScrollView>
   );
 }
 
