@@ -1,13 +1,16 @@
 /**
  * A draft is a meal on its way to the log. Beside a meal's fields it holds `text` (what is in the
  * search field), `unread` (phrases not understood), `whole` (the items before she took her `share`) and
- * `photoUnread`. Until she picks a `type`, it follows the time.
+ * `photoUnread`. Until she picks a `type`, it follows the time. `isForNow` is explained at `caughtUp`.
  */
-import { clockOfStamp, dateOfStamp } from '../dates/index.js';
+import { clockOfStamp, dateOfStamp, instantOf, MINUTE, stampOf } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../records/index.js';
 import { loggableGrams, scaleItem } from './items.js';
 import { likelyEatenAt, mealTypeAt } from './times.js';
+
+// Longer than any search takes, so that one begun before midnight stays on its day.
+const LEFT_AFTER = 15 * MINUTE;
 
 const BLANK = { source: 'text', items: [], note: '', text: '', unread: [] };
 
@@ -16,12 +19,23 @@ export const newDraft = ({ id, now, date, type }) => ({
   id,
   type,
   eatenAt: likelyEatenAt({ now, date, type }),
+  isForNow: !date && !type,
 });
 
 export const draftOf = (meal) => ({ ...BLANK, ...meal });
 
 /** Whether there is a meal in it yet, rather than only some typing. */
 export const hasContent = (draft) => Boolean(draft?.items.length || draft?.photoId);
+
+/**
+ * A meal opened for now, and then left with nothing in it, is for whenever she comes back to it.
+ * Once it has had a food or a photo, its time stays.
+ */
+export function caughtUp(draft, now) {
+  if (!draft.isForNow) return draft;
+  if (hasContent(draft)) return { ...draft, isForNow: false };
+  return now - instantOf(draft.eatenAt) > LEFT_AFTER ? { ...draft, eatenAt: stampOf(now) } : draft;
+}
 
 export const typeOf = (draft) => draft.type ?? mealTypeAt(clockOfStamp(draft.eatenAt));
 

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR, instantOf, MINUTE } from '../dates/index.js';
 import { checkRecord, MAX_MEAL_ITEMS } from '../records/index.js';
 import { aMeal } from '../testing/index.js';
 import {
+  caughtUp,
   hasContent,
   mealOf,
   newDraft,
@@ -27,6 +29,20 @@ test('the type follows the time until she picks one', () => {
   const early = { ...blank, eatenAt: '2027-01-07T08:00:00+09:00' };
   assert.equal(typeOf(early), 'breakfast');
   assert.equal(typeOf({ ...early, type: 'snack' }), 'snack');
+});
+
+test('an empty meal that was left open is for when she comes back, and any other keeps its time', () => {
+  const delayOf = (draft, wait) => {
+    const opened = instantOf(draft.eatenAt);
+    return instantOf(caughtUp(draft, opened + wait).eatenAt) - opened;
+  };
+  assert.equal(delayOf(blank, 9 * HOUR), 9 * HOUR);
+  assert.equal(delayOf(blank, 5 * MINUTE), 0);
+  const now = instantOf(blank.eatenAt);
+  const emptied = withReplaced(caughtUp(holding(rice), now), 0, []);
+  const forMonday = newDraft({ id: 'meal', now, date: '2027-01-04', type: 'lunch' });
+  for (const draft of [holding(rice), emptied, forMonday])
+    assert.equal(delayOf(draft, 9 * HOUR), 0);
 });
 
 test('a share is of the whole, never under a gram, and can be taken back until the next edit', () => {

@@ -21,6 +21,7 @@ export const mealCopy = {
     addAndKeep: 'Add and keep in My foods',
   },
   logged: '{{type}} logged',
+  loggedOn: '{{type}} logged for {{date}}',
   loggedFoods: '{{type}} logged: {{foods}}',
   updated: 'Meal updated',
   deleted: 'Meal deleted',
@@ -208,7 +209,7 @@ export const mealCopy = {
     next: 'Next day',
     shown: 'shown',
     hasMeals: 'meals logged',
-    macro: '{{macro}}: {{grams, number}} of about {{guide, number}} g',
+    macro: '{{macro}}: {{grams}} of about {{guide, number}} g',
     guide: 'of {{guide, number}} g',
     add: {
       breakfast: 'Add breakfast',

@@ -1,5 +1,5 @@
 import { DAY, instantOf } from '@demilune/core/dates';
-import { hasContent, isDraftFor, newDraft } from '@demilune/core/meals';
+import { caughtUp, hasContent, isDraftFor, newDraft } from '@demilune/core/meals';
 import { newId } from '@/services/ids';
 import { reportUnexpected } from '@/shared/overlays';
 import { accountValue } from '@/storage';
@@ -34,6 +34,8 @@ export const unfinishedBesides = (draft) => draftsOtherThan(draft)[0];
 
 export const freshDraft = ({ date, type } = {}) =>
   newDraft({ id: newId(), now: Date.now(), date, type });
+
+export const asOfNow = (draft) => caughtUp(draft, Date.now());
 
 /**
  * The meal that she left unfinished, provided that it is for any `date` and `type` given.

@@ -44,7 +44,13 @@ export function EntrySheet({
     close();
   }
 
-  const { form, save, problem, edited } = useSchemaForm({ schema, values, onSave });
+  // A new entry that is left open overnight, with nothing filled in, is for the new day.
+  const { form, save, problem, edited } = useSchemaForm({
+    schema,
+    values,
+    followsValues: !record,
+    onSave,
+  });
   return (
     <Sheet title={t(`${copy}.title`)} edited={edited}>
       {children(form, save)}

@@ -5,13 +5,14 @@ import { reportUnexpected } from '../overlays';
 /**
  * A form checked by a zod `schema`, first on saving and then as she types. `onSave` is given the
  * parsed values and the typed ones; what it throws becomes `problem`, and what she typed stays.
+ * With `followsValues`, it takes on new `values` until she changes a field.
  */
-export function useSchemaForm({ schema, values, onSave }) {
-  const [defaultValues] = useState(values);
+export function useSchemaForm({ schema, values, followsValues, onSave }) {
+  const [firstValues] = useState(values);
   const [problem, setProblem] = useState(null);
   const pendingSave = useRef(null);
   const form = useForm({
-    defaultValues,
+    defaultValues: followsValues ? values : firstValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => onSave(schema.parse(value), value),

@@ -23,7 +23,7 @@ const schemaFor = (record) =>
 
 export function MeasurementSheet({ record, close }) {
   const { t } = useTranslation('body');
-  const { date } = record ?? useToday.getState();
+  const date = useToday((today) => (record ?? today).date);
   return (
     <EntrySheet
       copy="body:measurement"

@@ -39,7 +39,9 @@ function valuesToEnd(today) {
 /** Edits `record` or adds a period from `startDate`. With neither, it takes a `step` of her cycle. */
 export function PeriodSheet({ record: given, startDate, step: asked, close }) {
   const { t } = useTranslation('body');
-  const [today] = useState(useToday.getState);
+  // Saving moves her cycle on, which must not turn the closing sheet into the next step's.
+  const [opened] = useState(useToday.getState);
+  const today = { ...opened, date: useToday(({ date }) => date) };
   const step = given || startDate ? null : (asked ?? today.cycle.nextStep);
   const record = step && step !== 'start' ? today.cycle.currentPeriod : given;
   const values =
@@ -85,18 +87,18 @@ export function PeriodSheet({ record: given, startDate, step: asked, close }) {
 
 function PeriodFields({ form, today, record }) {
   const { t } = useTranslation('body');
-  const suggested = useRef(form.state.values);
+  const lastSuggested = useRef(null);
 
   // The last day follows the first, unless she has set it here or it is stored and still plausible.
   function followFirstDay({ value: startDate }) {
     const { ended, endDate } = form.state.values;
+    const suggested = lastSuggested.current ?? form.options.defaultValues;
     const isPlausible = endDate >= startDate && !unlikelyLength({ startDate, endDate }, today.date);
-    if (endDate !== suggested.current.endDate || (endDate === record?.endDate && isPlausible))
-      return;
+    if (endDate !== suggested.endDate || (endDate === record?.endDate && isPlausible)) return;
     const likely = likelyValues(today, startDate);
     form.setFieldValue('endDate', likely.endDate);
-    if (!record && ended === suggested.current.ended) form.setFieldValue('ended', likely.ended);
-    suggested.current = likely;
+    if (!record && ended === suggested.ended) form.setFieldValue('ended', likely.ended);
+    lastSuggested.current = likely;
   }
 
   return (

@@ -14,7 +14,8 @@ const schemaFor = (record) =>
 
 export function WeightSheet({ record, close }) {
   const { t } = useTranslation('body');
-  const { kg, date } = record ?? useToday.getState();
+  const today = useToday();
+  const { kg, date } = record ?? today;
 
   async function fieldsOf(parsed) {
     if (!(await confirmWeighIn(parsed.kg))) return null;

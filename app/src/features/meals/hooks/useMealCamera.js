@@ -6,7 +6,7 @@ import { closeAiRequest, releasePhoto } from '@/features/ai';
 import { newId } from '@/services/ids';
 import { showToast } from '@/shared/overlays';
 import { log } from '@/storage';
-import { storeDraft } from '../storedDraft';
+import { asOfNow, storeDraft } from '../storedDraft';
 import { readMealPhoto, useMealReadings } from '../readMealPhoto';
 
 /** The ways from the camera to the review of `draft`, which is of the saved `meal` if one is given. */
@@ -27,7 +27,7 @@ export function useMealCamera(draft, meal) {
   }
 
   async function attach(photo) {
-    if (!meal) return reviewWithPhoto(withPhoto(draft, photo));
+    if (!meal) return reviewWithPhoto(withPhoto(asOfNow(draft), photo));
     const fields = { ...photo, photoKey: undefined };
     await log.update('meals', meal, fields).catch((error) => {
       releasePhoto(photo);
@@ -39,10 +39,11 @@ export function useMealCamera(draft, meal) {
 
   async function read(photo) {
     setTaken(photo);
+    const begun = withPhoto(asOfNow(draft), photo);
     // Kept already, in case the phone closes the app while she waits.
-    storeDraft(withNoteAsText(withPhoto(draft, photo)));
-    const result = await readMealPhoto(withPhoto(draft, photo));
-    const pictured = withPhoto(draft, result.photo);
+    storeDraft(withNoteAsText(begun));
+    const result = await readMealPhoto(begun);
+    const pictured = withPhoto(begun, result.photo);
     if (result.outcome === 'cancelled') {
       storeDraft(draft);
       releasePhoto(result.photo);

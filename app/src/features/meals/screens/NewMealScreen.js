@@ -11,7 +11,7 @@ import { DraftOffer } from '../components/DraftOffer';
 import { MealEditor } from '../components/MealEditor';
 import { UnreadPhoto } from '../components/UnreadPhoto';
 import { useDraft } from '../hooks/useDraft';
-import { draftToWorkOn, freshDraft, removeDraft, storeDraft } from '../storedDraft';
+import { asOfNow, draftToWorkOn, freshDraft, removeDraft, storeDraft } from '../storedDraft';
 import { useMealReadings } from '../readMealPhoto';
 import { saveMeal } from '../saveMeal';
 
@@ -22,7 +22,8 @@ export function NewMealScreen({ navigation, route: { params = {} } }) {
 
 function NewMeal({ navigation, params }) {
   const { t } = useTranslation('meals');
-  const [draft, change] = useDraft(() => params.draft ?? draftToWorkOn(params), storeDraft);
+  const [draft, apply] = useDraft(() => params.draft ?? draftToWorkOn(params), storeDraft);
+  const change = (edit) => apply((latest) => edit(asOfNow(latest)));
   const [resumedId] = useState(!params.fromPhoto && hasContent(draft) && draft.id);
   const { declineAnswers } = useMealReadings(draft);
   const isUnread = draft.items.length === 0 && draft.source !== 'photo';
