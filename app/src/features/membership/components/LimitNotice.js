@@ -7,6 +7,7 @@ import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Notice } from '@/shared/components/Notice';
 import { Photo } from '@/shared/components/Photo';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { radius, space } from '@/shared/theme';
 import { useMembership } from '../hooks/useAllowance';
 import { formatResetTime } from '../wording';
@@ -15,6 +16,7 @@ import { formatResetTime } from '../wording';
 export function LimitNotice({ purpose, photo, canSubscribe, onAnswer }) {
   const { t } = useTranslation('membership');
   const { allowance, now } = useMembership();
+  const isNarrow = useIsNarrow();
   if (!purpose) return null;
 
   if (!limitReached(allowance, { purpose }))
@@ -30,7 +32,7 @@ export function LimitNotice({ purpose, photo, canSubscribe, onAnswer }) {
   if (!canSubscribe) return <Notice icon={Moon} text={text} />;
   return (
     <ListRow
-      icon={photo ? null : Moon}
+      icon={photo || isNarrow ? null : Moon}
       leading={photo && <Photo photo={photo} style={styles.photo} />}
       title={t(`paywall.next.${purpose}`)}
       detail={text}

@@ -6,6 +6,7 @@ import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
+import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { space, themedStyles, useTheme, withAlpha } from '@/shared/theme';
 import { formatMoney, priceAndPeriod } from '../wording';
 
@@ -15,6 +16,7 @@ export function OfferCard({ offer, saving, selected, ...props }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const Mark = selected ? CircleCheck : Circle;
+  const isBadgeBelow = useIsNarrow() && saving > 0;
   return (
     <Card
       role="radio"
@@ -30,11 +32,11 @@ export function OfferCard({ offer, saving, selected, ...props }) {
             <Badge color="friendly" label={t('paywall.saving', { percent: saving })} />
           )}
         </Row>
-        <Text variant="small" color="secondary">
+        {!isBadgeBelow && (<Text variant="small" color="secondary">
           {offer.plan === 'week'
             ? t('paywall.shortest')
             : t('paywall.perWeek', { price: formatMoney(pricePerWeek(offer), offer.currency) })}
-        </Text>
+        </Text>)}
       </Stack>
       <Stack align="flex-end" style={styles.price}>
         <Text variant="title" align="right">

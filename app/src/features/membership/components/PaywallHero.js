@@ -1,26 +1,32 @@
 import { SUBSCRIBER_DAILY_USES } from '@demilune/core/allowance';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import plate from '@assets/plates/miso-salmon-broccoli.webp';
 import { Card } from '@/shared/components/Card';
-import { Row } from '@/shared/components/Stack';
+import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { useIsNarrow } from '@/shared/hooks/useIsNarrow';
 import { palettes, radius, space, themedStyles, withAlpha } from '@/shared/theme';
 
 // A label is print on paper in either theme.
 const paper = palettes.light;
+// With any less, the pictures would push Subscribe out of sight.
+const HEIGHT_WITH_PICTURES = 720;
+
+const GlowingCard = (props) => <Card glow="accent" {...props} />;
 
 /** What membership gives her: a plate and a label, each with what the app makes of it. */
 export function PaywallHero() {
   const { t } = useTranslation('membership');
   const styles = useStyles();
-  // On a small phone the pictures would push both plans out of sight.
-  const hasRoom = !useIsNarrow();
+  const { top, bottom } = useSafeAreaInsets();
+  const hasRoom = useWindowDimensions().height - top - bottom >= HEIGHT_WITH_PICTURES;
+  const Frame = useIsNarrow() ? Stack : GlowingCard;
   const examples = t('paywall.examples', { returnObjects: true });
   return (
-    <Card glow="accent" gap="sm">
+    <Frame gap="sm">
       {hasRoom && (
         <Row aria-hidden gap="none" justify="center" style={styles.examples}>
           <Example caption={examples.meal} color="text" tilt="-5deg">
@@ -45,7 +51,7 @@ export function PaywallHero() {
       <Text variant="small" align="center" color="secondary">
         {t('paywall.offer', { limit: SUBSCRIBER_DAILY_USES })}
       </Text>
-    </Card>
+    </Frame>
   );
 }
 
