@@ -37,7 +37,11 @@ test('check 5: with 3 uses spent, a label scan opens the Paywall and sends no re
   await expect(page.getByRole('radio', { name: /Weekly.*£2\.99/ })).toBeVisible();
   await expect(page.getByRole('radio', { name: /Monthly.*Save 38%.*£7\.99/ })).toBeChecked();
 
-  for (const [width, height] of [[320, 568], [375, 667], [360, 720]]) {
+  for (const [width, height] of [
+    [320, 568],
+    [375, 667],
+    [360, 720],
+  ]) {
     await page.setViewportSize({ width, height });
     for (const name of [SUBSCRIBE, 'Restore', 'Terms', 'Privacy'])
       await expect(app.button(name)).toBeInViewport({ ratio: 1 });

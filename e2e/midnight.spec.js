@@ -1,4 +1,4 @@
-import { atClock } from '@demilune/core/dates';
+import { atClock, MINUTE } from '@demilune/core/dates';
 import { expect, test } from './support/app.js';
 import { comeBackAt } from './support/days.js';
 
@@ -22,7 +22,7 @@ test('a meal begun before midnight stays on its day, and an empty one left overn
   await app.field(SEARCH).waitFor();
   await comeBack(app, 11, '00:02');
   await typeAndSave();
-  await expect(app.text('Snack logged for Tuesday 10 March')).toBeVisible();
+  await expect(app.text('Snack logged for 10 Mar')).toBeVisible();
   await expect(app.text('Eaten 0')).toBeVisible();
 
   await app.quickAdd(SEARCH);
@@ -55,4 +55,42 @@ test('an entry left open overnight is for the new day, unless she had begun it',
   await expect(app.field('First day')).toHaveValue('2026-03-13');
   await app.button('Start period').click();
   await expect.poll(daysSaved(app, 'periods', 'startDate')).toEqual(['13']);
+});
+
+test('calories, a drink and a run opened just before midnight are saved to that day', async ({
+  app,
+}) => {
+  await app.signIn({ at: atClock('2026-03-10', '23:00') });
+  for (const [day, collection, shortcut, field, action] of [
+    ['10', 'meals', 'Calories', 'Calories', 'Save'],
+    ['11', 'water', 'Water', 'Another amount', 'Add'],
+    ['12', 'workoutLogs', 'Run', 'How long', 'Save'],
+  ]) {
+    await comeBack(app, day, '23:57');
+    await app.quickAdd(shortcut);
+    await app.field(field).waitFor();
+    await app.page.clock.fastForward(5 * MINUTE);
+    await app.field(field).fill('60');
+    await app.button(action).click();
+    await expect.poll(daysSaved(app, collection, 'date')).toEqual([day]);
+  }
+});
+
+test('in the morning, a start at 21:30 means last night', async ({ app }) => {
+  await app.signIn({ at: atClock('2026-03-10', '08:00') });
+  await app.openTab('Fasting');
+  await app.button('Start earlier').click();
+  for (const [clock, date] of [
+    ['21:30', '2026-03-09'],
+    ['01:00', '2026-03-10'],
+    ['21:30', '2026-03-09'],
+  ]) {
+    await app.field('Start time').fill(clock);
+    await expect(app.field('Start date')).toHaveValue(date);
+  }
+  await comeBack(app, 10, '09:30');
+  await expect(app.page.getByRole('dialog')).toContainText('12 h');
+  await app.field('Start date').fill('2026-03-08');
+  await app.field('Start time').fill('22:00');
+  await expect(app.field('Start date')).toHaveValue('2026-03-08');
 });

@@ -33,6 +33,13 @@ export const atClock = (date, clock = '00:00') => dayjs(`${date}T${clock}`).valu
 /** A stamp for something logged on `date` with no time given: `now`, or midday on another day. */
 export const stampOn = (date, now) => stampOf(date === dateOf(now) ? now : atClock(date, '12:00'));
 
+// Longer than filling in any entry takes, so that one opened just before midnight keeps its day.
+const LEFT_OPEN_AFTER = 15 * MINUTE;
+
+/** The instant that a new entry is for: when she opened it, unless she left it and has come back. */
+export const entryTime = (openedAt, now) =>
+  now - openedAt > LEFT_OPEN_AFTER ? now : Math.min(openedAt, now);
+
 // A bare date parses as UTC, where every day has 24 hours, so these count calendar days.
 export const addDays = (date, days) =>
   dateOfStamp(new Date(Date.parse(date) + days * DAY).toISOString());
@@ -40,6 +47,13 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 /** 0 is Sunday. */
 export const weekdayOf = (date) => new Date(date).getUTCDay();
 export const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
+
+// A time nearer than this is likelier a slip, which is refused.
+const LAST_NIGHT_FROM = 8 * HOUR;
+
+/** The date that she means by `clock` beside `date`: in the morning, 21:30 is last night's. */
+export const likelyDateOf = ({ date, clock }, now) =>
+  date === dateOf(now) && atClock(date, clock) - now > LAST_NIGHT_FROM ? addDays(date, -1) : date;
 
 /** Every date from `from` to `to`, both included. */
 export const datesBetween = (from, to) =>

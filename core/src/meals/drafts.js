@@ -3,14 +3,11 @@
  * search field), `unread` (phrases not understood), `whole` (the items before she took her `share`) and
  * `photoUnread`. Until she picks a `type`, it follows the time. `isForNow` is explained at `caughtUp`.
  */
-import { clockOfStamp, dateOfStamp, instantOf, MINUTE, stampOf } from '../dates/index.js';
+import { clockOfStamp, dateOfStamp, entryTime, instantOf, stampOf } from '../dates/index.js';
 import { Problem } from '../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../records/index.js';
 import { loggableGrams, scaleItem } from './items.js';
 import { likelyEatenAt, mealTypeAt } from './times.js';
-
-// Longer than any search takes, so that one begun before midnight stays on its day.
-const LEFT_AFTER = 15 * MINUTE;
 
 const BLANK = { source: 'text', items: [], note: '', text: '', unread: [] };
 
@@ -34,7 +31,7 @@ export const hasContent = (draft) => Boolean(draft?.items.length || draft?.photo
 export function caughtUp(draft, now) {
   if (!draft.isForNow) return draft;
   if (hasContent(draft)) return { ...draft, isForNow: false };
-  return now - instantOf(draft.eatenAt) > LEFT_AFTER ? { ...draft, eatenAt: stampOf(now) } : draft;
+  return { ...draft, eatenAt: stampOf(entryTime(instantOf(draft.eatenAt), now)) };
 }
 
 export const typeOf = (draft) => draft.type ?? mealTypeAt(clockOfStamp(draft.eatenAt));

@@ -57,6 +57,7 @@ export const bodyCopy = {
     add: 'Add water',
     other: 'Another amount',
     added: '{{ml, number}} ml added',
+    addedOn: '{{ml, number}} ml added to {{date}}',
     remove: 'Delete {{ml, number}} ml at {{clock}}',
     on: 'Water on {{date}}',
     previous: 'Previous day',

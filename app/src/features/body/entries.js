@@ -1,5 +1,5 @@
 import { periodSpans } from '@demilune/core/cycle';
-import { dateOf, stampOn } from '@demilune/core/dates';
+import { stampOf } from '@demilune/core/dates';
 import { saveEdit } from '@/shared/overlays';
 import { log } from '@/storage';
 
@@ -7,8 +7,7 @@ export const CUP_ML = 250;
 
 export const totalMl = (drinks) => drinks.reduce((sum, { ml }) => sum + ml, 0);
 
-export const addWater = (ml, date) =>
-  log.add('water', { at: stampOn(date ?? dateOf(Date.now()), Date.now()), ml });
+export const addWater = (ml, at = stampOf(Date.now())) => log.add('water', { at, ml });
 
 export const periodOn = (periods, date) =>
   periodSpans(periods).find(({ startDate, endDate }) => startDate <= date && date <= endDate)

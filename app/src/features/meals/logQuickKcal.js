@@ -1,3 +1,4 @@
+import { entryTime, stampOf } from '@demilune/core/dates';
 import { newId } from '@/services/ids';
 import { openSheet } from '@/shared/overlays';
 import { KcalSheet } from './components/KcalSheet';
@@ -5,7 +6,9 @@ import { saveMeal } from './saveMeal';
 
 export function logQuickKcal() {
   const id = newId();
+  const openedAt = Date.now();
+  const eatenAt = () => stampOf(entryTime(openedAt, Date.now()));
   return openSheet(KcalSheet, {
-    onSave: (item) => saveMeal({ id, items: [item] }),
+    onSave: (item) => saveMeal({ id, eatenAt: eatenAt(), items: [item] }),
   });
 }

@@ -3,7 +3,7 @@ import { typeOf } from '@demilune/core/meals';
 import { t } from 'i18next';
 import { offerToEndFast } from '@/features/fasting';
 import { doneFeedback } from '@/services/haptics';
-import { formatLongDate } from '@/shared/copy';
+import { formatShortDate } from '@/shared/copy';
 import { showUndo } from '@/shared/overlays';
 import { log } from '@/storage';
 import { amountsOf } from './wording';
@@ -12,7 +12,7 @@ function loggedMessage(meal, namesFoods) {
   const type = t(`mealTypes.${meal.type}`);
   // Home's total will not have moved, so she is told where the meal went.
   if (meal.date !== dateOf(Date.now()))
-    return t('meals:loggedOn', { type, date: formatLongDate(meal.date) });
+    return t('meals:loggedOn', { type, date: formatShortDate(meal.date) });
   return t(namesFoods ? 'meals:loggedFoods' : 'meals:logged', {
     type,
     foods: amountsOf(meal.items),

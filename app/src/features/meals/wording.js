@@ -1,12 +1,17 @@
-import { totalsOf } from '@demilune/core/meals';
+import { dateOfStamp } from '@demilune/core/dates';
+import { totalsOf, typeOf } from '@demilune/core/meals';
 import { countedAs, isEstimate, portionInWords } from '@demilune/core/meals/entry';
 import { t } from 'i18next';
-import { formatNumber } from '@/shared/copy';
+import { formatDay, formatNumber } from '@/shared/copy';
 
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Egg, Toast, Butter */
 export const namesOf = (items) => items.map(({ name }) => name).join(', ');
+
+/** Yesterday · Lunch */
+export const occasionOf = (draft, today) =>
+  dotted(formatDay(dateOfStamp(draft.eatenAt), today), t(`mealTypes.${typeOf(draft)}`));
 
 export const kcalOf = (items) => t('meals:kcalFigure', { kcal: totalsOf(items).kcal });
 

@@ -8,9 +8,9 @@ const TypedControl = memo(function TypedControl({ onChange, ...props }) {
 });
 
 /** Binds the field `name` of a `useSchemaForm` to a text field, or `as` any value-and-onChange control. */
-export function FormField({ form, name, as: Control = TypedControl, ...props }) {
+export function FormField({ form, name, listeners, as: Control = TypedControl, ...props }) {
   return (
-    <form.Field name={name}>
+    <form.Field name={name} listeners={listeners}>
       {({ state: { value, meta }, handleChange }) => (
         <Control
           value={value}

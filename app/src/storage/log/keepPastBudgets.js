@@ -23,10 +23,7 @@ async function exceptionsForMeal(edited, { store, changes }) {
   const meal = edited.find(({ deleted, importId }) => !deleted && !importId);
   if (!meal) return [];
   const { date } = meal;
-  const [periods, weights] = await store.read([
-    ['periods'],
-    ['weights', { to: date, latest: 1 }],
-  ]);
+  const [periods, weights] = await store.read([['periods'], ['weights', { to: date, latest: 1 }]]);
   return keepDayEatenAsNormal({ date, changes, periods, weights });
 }
 

@@ -3,7 +3,8 @@ import { RANGES, typedNumber } from '@demilune/core/input';
 import { chosenEatenAt } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { DateField, TimeField } from '@/shared/components/DateField';
+import { ClockField } from '@/shared/components/ClockField';
+import { DateField } from '@/shared/components/DateField';
 import { EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
 
@@ -40,7 +41,7 @@ export function DrinkSheet({ record, close }) {
             onSubmitEditing={save}
           />
           <FormField form={form} name="date" as={DateField} label={t('date')} />
-          <FormField form={form} name="clock" as={TimeField} label={t('drink.time')} />
+          <ClockField form={form} name="clock" dateName="date" label={t('drink.time')} />
         </>
       )}
     </EntrySheet>

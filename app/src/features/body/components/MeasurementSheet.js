@@ -1,4 +1,4 @@
-import { stampOf } from '@demilune/core/dates';
+import { dateOf, stampOf } from '@demilune/core/dates';
 import { optionalTypedNumber, RANGES } from '@demilune/core/input';
 import { MEASUREMENT_SITES } from '@demilune/core/records';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { entryDate, EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
 import { Row } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
-import { useToday } from '@/storage';
+import { useEntryTime } from '@/shared/hooks/useEntryTime';
 
 const bySite = (valueOf) =>
   Object.fromEntries(MEASUREMENT_SITES.map((site) => [site, valueOf(site)]));
@@ -23,7 +23,8 @@ const schemaFor = (record) =>
 
 export function MeasurementSheet({ record, close }) {
   const { t } = useTranslation('body');
-  const date = useToday((today) => (record ?? today).date);
+  const likelyDate = dateOf(useEntryTime());
+  const date = record?.date ?? likelyDate;
   return (
     <EntrySheet
       copy="body:measurement"

@@ -1,4 +1,5 @@
 import { addPeriod, editPeriod, likelyEndBy, unlikelyLength } from '@demilune/core/cycle';
+import { dateOf } from '@demilune/core/dates';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -6,6 +7,7 @@ import { DateField } from '@/shared/components/DateField';
 import { EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
 import { SwitchRow } from '@/shared/components/SwitchRow';
+import { useEntryTime } from '@/shared/hooks/useEntryTime';
 import { confirm, showProblem } from '@/shared/overlays';
 import { accountValue, saveSettings, todayInput, useToday } from '@/storage';
 
@@ -41,7 +43,7 @@ export function PeriodSheet({ record: given, startDate, step: asked, close }) {
   const { t } = useTranslation('body');
   // Saving moves her cycle on, which must not turn the closing sheet into the next step's.
   const [opened] = useState(useToday.getState);
-  const today = { ...opened, date: useToday(({ date }) => date) };
+  const today = { ...opened, date: dateOf(useEntryTime()) };
   const step = given || startDate ? null : (asked ?? today.cycle.nextStep);
   const record = step && step !== 'start' ? today.cycle.currentPeriod : given;
   const values =

@@ -1,3 +1,4 @@
+import { dateOf, stampOn } from '@demilune/core/dates';
 import { RANGES, typedNumber } from '@demilune/core/input';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,22 +9,28 @@ import { ProblemNotice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { Row } from '@/shared/components/Stack';
 import { formatShortDate } from '@/shared/copy';
+import { useEntryTime } from '@/shared/hooks/useEntryTime';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { showUndo } from '@/shared/overlays';
-import { log } from '@/storage';
+import { log, useToday } from '@/storage';
 import { addWater, CUP_ML } from '../entries';
 
 const PRESET_ML = [CUP_ML, 330, 500, 750];
 const schema = z.object({ ml: typedNumber(RANGES.waterMl) });
 
 /** Adds a drink today, or on a past `date`. */
-export function WaterSheet({ date, close }) {
+export function WaterSheet({ date: given, close }) {
   const { t } = useTranslation('body');
+  const time = useEntryTime();
+  const date = given ?? dateOf(time);
+  const isToday = useToday((today) => today.date === date);
+  const day = { date: formatShortDate(date) };
 
   async function add({ ml }) {
-    const drink = await addWater(ml, date);
+    const drink = await addWater(ml, stampOn(date, time));
     close();
-    showUndo(t('water.added', { ml }), () => log.remove('water', drink));
+    const message = t(isToday ? 'water.added' : 'water.addedOn', { ml, ...day });
+    showUndo(message, () => log.remove('water', drink));
   }
 
   const { form, save, problem, edited } = useSchemaForm({
@@ -32,10 +39,7 @@ export function WaterSheet({ date, close }) {
     onSave: add,
   });
   return (
-    <Sheet
-      title={date ? t('water.on', { date: formatShortDate(date) }) : t('water.title')}
-      edited={edited}
-    >
+    <Sheet title={t(isToday ? 'water.title' : 'water.on', day)} edited={edited}>
       <Row wrap>
         {PRESET_ML.map((ml) => (
           <Chip

@@ -1,10 +1,11 @@
-import { stampOf } from '@demilune/core/dates';
+import { dateOf, stampOf } from '@demilune/core/dates';
 import { RANGES, typedNumber } from '@demilune/core/input';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateField } from '@/shared/components/DateField';
 import { entryDate, EntrySheet } from '@/shared/components/EntrySheet';
 import { FormField } from '@/shared/components/FormField';
+import { useEntryTime } from '@/shared/hooks/useEntryTime';
 import { useToday } from '@/storage';
 import { confirmWeighIn } from '../confirmLowWeight';
 import { WeighInField } from './WeighInField';
@@ -14,8 +15,8 @@ const schemaFor = (record) =>
 
 export function WeightSheet({ record, close }) {
   const { t } = useTranslation('body');
-  const today = useToday();
-  const { kg, date } = record ?? today;
+  const likely = { kg: useToday.getState().kg, date: dateOf(useEntryTime()) };
+  const { kg, date } = record ?? likely;
 
   async function fieldsOf(parsed) {
     if (!(await confirmWeighIn(parsed.kg))) return null;

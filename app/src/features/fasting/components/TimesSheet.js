@@ -1,16 +1,18 @@
+import { MINUTE } from '@demilune/core/dates';
 import { lengthBetween, pickedTimes, timesToPick } from '@demilune/core/fasting';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/shared/components/Button';
-import { DateField, TimeField } from '@/shared/components/DateField';
+import { ClockField } from '@/shared/components/ClockField';
+import { DateField } from '@/shared/components/DateField';
 import { FormField } from '@/shared/components/FormField';
 import { Notice, ProblemNotice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { formatDuration } from '@/shared/copy';
+import { useNow } from '@/shared/hooks/useNow';
 import { useSchemaForm } from '@/shared/hooks/useSchemaForm';
 import { MealDuringFast } from './MealDuringFast';
 
@@ -58,10 +60,10 @@ export function TimesSheet({
             label={t(`times.${name}.date`)}
             style={{ flex: 1, minWidth: 160 * fontScale }}
           />
-          <FormField
+          <ClockField
             form={form}
             name={`${name}.clock`}
-            as={TimeField}
+            dateName={`${name}.date`}
             label={t(`times.${name}.clock`)}
             style={{ flex: 1, minWidth: 136 * fontScale }}
           />
@@ -81,15 +83,15 @@ export function TimesSheet({
 
 function Preview({ start, end, onStartFrom }) {
   const { t } = useTranslation('fasting');
-  const [openedAt] = useState(Date.now);
-  const length = lengthBetween(start, end ?? openedAt);
+  const now = useNow(MINUTE);
+  const length = lengthBetween(start, end ?? now);
   return (
     <>
       <Row spread accessible aria-live="polite">
         <Text color="secondary">{t(end ? 'times.length' : 'times.soFar')}</Text>
         <Text variant="title">{length < 0 ? '–' : formatDuration(length)}</Text>
       </Row>
-      <MealDuringFast start={start} end={end ?? openedAt} onStartFrom={!end && onStartFrom} />
+      <MealDuringFast start={start} end={end ?? now} onStartFrom={!end && onStartFrom} />
     </>
   );
 }

@@ -1,13 +1,10 @@
-import { dateOfStamp } from '@demilune/core/dates';
-import { typeOf } from '@demilune/core/meals';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 import { Notice, NoticeButton } from '@/shared/components/Notice';
 import { Row } from '@/shared/components/Stack';
-import { formatDay } from '@/shared/copy';
 import { useToday } from '@/storage';
 import { unfinishedBesides } from '../storedDraft';
-import { namesOf } from '../wording';
+import { namesOf, occasionOf } from '../wording';
 
 /** Offers a meal that she left unfinished, to go on with as it was or in place of the new `draft`. */
 export function DraftOffer({ draft, change }) {
@@ -17,8 +14,7 @@ export function DraftOffer({ draft, change }) {
   if (!left) return null;
 
   const text = t('unfinished.offer', {
-    day: formatDay(dateOfStamp(left.eatenAt), today),
-    type: t(`mealTypes.${typeOf(left)}`),
+    occasion: occasionOf(left, today),
     foods: namesOf(left.items) || t('unfinished.photo'),
   });
   const moveHere = ({ eatenAt, type }) => ({ ...left, eatenAt, type });

@@ -2,7 +2,8 @@ import { clockOfStamp, dateOfStamp } from '@demilune/core/dates';
 import { chosenEatenAt, mealTimeForm } from '@demilune/core/meals';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/components/Button';
-import { DateField, TimeField } from '@/shared/components/DateField';
+import { ClockField } from '@/shared/components/ClockField';
+import { DateField } from '@/shared/components/DateField';
 import { FormField } from '@/shared/components/FormField';
 import { ProblemNotice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
@@ -25,7 +26,7 @@ export function TimeSheet({ eatenAt, onSave, close }) {
   return (
     <Sheet title={t('time.title')} edited={edited}>
       <FormField form={form} name="date" as={DateField} label={t('time.date')} />
-      <FormField form={form} name="clock" as={TimeField} label={t('time.clock')} />
+      <ClockField form={form} name="clock" dateName="date" label={t('time.clock')} />
       <ProblemNotice problem={problem} />
       <Button label={t('actions.done')} onPress={save} />
     </Sheet>

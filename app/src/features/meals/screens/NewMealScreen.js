@@ -6,6 +6,7 @@ import { releasePhoto } from '@/features/ai';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { confirmDiscard } from '@/shared/overlays';
+import { useToday } from '@/storage';
 import { CameraButton } from '../components/CameraButton';
 import { DraftOffer } from '../components/DraftOffer';
 import { MealEditor } from '../components/MealEditor';
@@ -14,6 +15,7 @@ import { useDraft } from '../hooks/useDraft';
 import { asOfNow, draftToWorkOn, freshDraft, removeDraft, storeDraft } from '../storedDraft';
 import { useMealReadings } from '../readMealPhoto';
 import { saveMeal } from '../saveMeal';
+import { occasionOf } from '../wording';
 
 /** A meal not yet logged: the camera's `draft`, the one she left, or one for a `date` and `type`. */
 export function NewMealScreen({ navigation, route: { params = {} } }) {
@@ -22,6 +24,7 @@ export function NewMealScreen({ navigation, route: { params = {} } }) {
 
 function NewMeal({ navigation, params }) {
   const { t } = useTranslation('meals');
+  const today = useToday(({ date }) => date);
   const [draft, apply] = useDraft(() => params.draft ?? draftToWorkOn(params), storeDraft);
   const change = (edit) => apply((latest) => edit(asOfNow(latest)));
   const [resumedId] = useState(!params.fromPhoto && hasContent(draft) && draft.id);
@@ -52,7 +55,10 @@ function NewMeal({ navigation, params }) {
       footer={<Button label={t('review.save')} onPress={save} />}
     >
       {resumedId === draft.id && (
-        <Notice icon={PencilLine} text={t('unfinished.resumed')}>
+        <Notice
+          icon={PencilLine}
+          text={t('unfinished.resumed', { occasion: occasionOf(draft, today) })}
+        >
           <Button
             small
             kind="secondary"

@@ -32,11 +32,13 @@ export function OfferCard({ offer, saving, selected, ...props }) {
             <Badge color="friendly" label={t('paywall.saving', { percent: saving })} />
           )}
         </Row>
-        {!isBadgeBelow && (<Text variant="small" color="secondary">
-          {offer.plan === 'week'
-            ? t('paywall.shortest')
-            : t('paywall.perWeek', { price: formatMoney(pricePerWeek(offer), offer.currency) })}
-        </Text>)}
+        {!isBadgeBelow && (
+          <Text variant="small" color="secondary">
+            {offer.plan === 'week'
+              ? t('paywall.shortest')
+              : t('paywall.perWeek', { price: formatMoney(pricePerWeek(offer), offer.currency) })}
+          </Text>
+        )}
       </Stack>
       <Stack align="flex-end" style={styles.price}>
         <Text variant="title" align="right">

@@ -1,4 +1,4 @@
-import { stampOn } from '@demilune/core/dates';
+import { dateOf, stampOn } from '@demilune/core/dates';
 import { RANGES, typedNumber } from '@demilune/core/input';
 import { EFFORTS } from '@demilune/core/records';
 import { ACTIVITIES, activityKcal, activityOf } from '@demilune/core/workouts';
@@ -17,6 +17,7 @@ import { Segmented } from '@/shared/components/Segmented';
 import { Row, Stack } from '@/shared/components/Stack';
 import { Text } from '@/shared/components/Text';
 import { TextField } from '@/shared/components/TextField';
+import { useEntryTime } from '@/shared/hooks/useEntryTime';
 import { showUndo } from '@/shared/overlays';
 import { log, useToday } from '@/storage';
 
@@ -43,7 +44,7 @@ const workoutLogOf = ({ date, ...activity }, record) => ({
 /** Logs an `activity` of her own, or edits the `record` of one. */
 export function ActivitySheet({ record, activity = activityOf(record), close }) {
   const { t } = useTranslation('workouts');
-  const today = useToday(({ date }) => date);
+  const today = dateOf(useEntryTime());
   // The one that it opens with goes first, so that it is in view.
   const kinds = [...ACTIVITIES]
     .sort((a, b) => (b.id === activity.workoutId) - (a.id === activity.workoutId))
