@@ -48,12 +48,11 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 export const weekdayOf = (date) => new Date(date).getUTCDay();
 export const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
-// A time nearer than this is likelier a slip, which is refused.
-const LAST_NIGHT_FROM = 8 * HOUR;
-
-/** The date that she means by `clock` beside `date`: in the morning, 21:30 is last night's. */
-export const likelyDateOf = ({ date, clock }, now) =>
-  date === dateOf(now) && atClock(date, clock) - now > LAST_NIGHT_FROM ? addDays(date, -1) : date;
+/** The date that she means: a time still to come today is yesterday's, if that is within `hours`. */
+export function likelyDateOf({ date, clock }, now, hours) {
+  const dayBefore = addDays(date, -1);
+  return date === dateOf(now) && now - atClock(dayBefore, clock) < hours * HOUR ? dayBefore : date;
+}
 
 /** Every date from `from` to `to`, both included. */
 export const datesBetween = (from, to) =>

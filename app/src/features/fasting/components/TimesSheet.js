@@ -1,5 +1,5 @@
 import { MINUTE } from '@demilune/core/dates';
-import { lengthBetween, pickedTimes, timesToPick } from '@demilune/core/fasting';
+import { FAST_HOURS, lengthBetween, pickedTimes, timesToPick } from '@demilune/core/fasting';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
@@ -64,6 +64,7 @@ export function TimesSheet({
             form={form}
             name={`${name}.clock`}
             dateName={`${name}.date`}
+            hoursBack={FAST_HOURS['16:8']}
             label={t(`times.${name}.clock`)}
             style={{ flex: 1, minWidth: 136 * fontScale }}
           />
