@@ -86,7 +86,7 @@ describe('her steady intake', () => {
     );
     assert.equal(progressOf({ days: 90, eatenOn: () => null }).steady.needs, 'moreLog');
     assert.equal(
-      progressOf({ days: 90, eatenOn: () => ({ lunch: 600 }) }).steady.needs,
+      progressOf({ days: 90, eatenOn: () => threeMeals(600) }).steady.needs,
       'fullerDays',
     );
   });

@@ -2,6 +2,7 @@
 import { group, median, sum } from 'd3-array';
 import { clockOfStamp, dateOfStamp } from '../dates/index.js';
 import { hasMacros } from '../meals/index.js';
+import { KCAL_FLOOR } from '../profile/index.js';
 import { lowDaysAmong } from './lowDays.js';
 
 // The share of her days that must have a meal before its absence looks like a slip.
@@ -71,9 +72,7 @@ function habitsOf(days, fasted) {
   return { usualKcal, kcalLacking, usualWhenLacking, isAccountedFor };
 }
 
-/** The kcal that she most likely ate on `day` and did not log. */
-function missingKcalOf(day, { usualKcal, kcalLacking, usualWhenLacking, isAccountedFor }) {
-  if (isAccountedFor(day)) return 0;
+function missingByHabit(day, { usualKcal, kcalLacking, usualWhenLacking }) {
   const [lacking, shortfall] = [kcalLacking(day), usualKcal - day.kcal];
   if (day.mealCount === 1 && day.kcal < usualKcal / 3) return shortfall;
 
@@ -84,6 +83,14 @@ function missingKcalOf(day, { usualKcal, kcalLacking, usualWhenLacking, isAccoun
   // Brunch and dinner can be a whole day. Where hers usually are, only a very short one is a slip.
   const isAHabit = usualWhenLacking(lacking) > usualKcal - lacking / 2;
   return shortfall > lacking * (isAHabit ? 1.25 : 0.25) ? (lacking + shortfall) / 2 : 0;
+}
+
+/** The kcal that she most likely ate on `day` and did not log. */
+function missingKcalOf(day, habits) {
+  if (habits.isAccountedFor(day)) return 0;
+  // A small lunch alone is no whole day, even if it is all that she ever logs.
+  const stopsEarly = day.mealCount === 1 && !('dinner' in day.kcalByType);
+  return missingByHabit(day, habits) || (stopsEarly ? Math.max(0, KCAL_FLOOR - day.kcal) : 0);
 }
 
 /**

@@ -71,3 +71,7 @@ it('counts the low days of 5:2, planned or moved, but no more than two a week', 
     [0, 0, 6],
   );
 });
+
+it('takes no lunch alone for a whole day, though it is all that she logs', () => {
+  assert.equal(halfLogged({ eatenOn: () => ({ lunch: 550 }) }).length, 42);
+});

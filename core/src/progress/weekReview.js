@@ -2,6 +2,7 @@
 import { greatest, mean } from 'd3-array';
 import { addDays, datesBetween, daysBetween, mondayOf } from '../dates/index.js';
 import { describePastDay } from '../day/index.js';
+import { isBeforeJoining } from '../fasting/index.js';
 import { budgetParts } from '../profile/index.js';
 import { averagesOver } from './averages.js';
 import { isFullDay, loggedDays } from './intake.js';
@@ -89,11 +90,13 @@ export function reviewWeek(input, monday) {
   const days = ofWeek(log.days)
     .filter(isFullDay)
     .map(({ date }) => againstBudget({ ...input, ...own }, date));
+  // Nothing is known of how she moved before she joined, so there is nothing to have beaten.
+  const minutesBefore = isBeforeJoining(input.changes, from) ? Infinity : before.minutes;
   return {
     ...week,
     before,
     days: datesBetween(monday, to).map((date) => averagesOver(log, { from: date, to: date })),
-    wentWell: wentWell({ week, minutesBefore: before.minutes, days, ...own }),
+    wentWell: wentWell({ week, minutesBefore, days, ...own }),
   };
 }
 

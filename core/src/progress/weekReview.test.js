@@ -60,6 +60,18 @@ it('finds something true to say of any week with a record in it', () => {
   assert.deepEqual(reviewWeek(ownGoal, MONDAY).wentWell, { kind: 'protein', count: 7 });
 });
 
+it('compares her movement only with a week that she was here for', () => {
+  const workoutLogs = [aWorkoutLog(`${FRIDAY}T18:00:00Z`, 100, { minutes: 45 })];
+  const kindsOf = (days) =>
+    // With protein to praise as well, the turn falls on another of them.
+    [200, 30].map(
+      (proteinGoalG) =>
+        reviewWeek(aLog({ days, workoutLogs, profile: { proteinGoalG } }), MONDAY).wentWell.kind,
+    );
+  assert.ok(kindsOf(30).includes('movedMore'));
+  assert.ok(!kindsOf(10).includes('movedMore'));
+});
+
 it('sets a big day against its week, truly', () => {
   const weekOf = (usual) => bigDayInWeek(eating({ [FRIDAY]: threeMeals(2400) }, usual), FRIDAY);
   assert.deepEqual([1500, 1800, 2100].map(weekOf), [

@@ -10,7 +10,7 @@ export const progressCopy = {
   status: {
     early: {
       title: 'Early days',
-      body: 'A few weeks of weigh-ins will show your pace. Once a week is plenty.',
+      body: 'Four to six weeks of weigh-ins will show your pace. Once a week is plenty.',
     },
     stale: {
       title: 'Whenever you’re ready',
