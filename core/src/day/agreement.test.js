@@ -110,7 +110,7 @@ it('a window opens at her time and lasts its hours, give or take a clock change'
 
 it('the window on offer after a late start opens when she can eat, and is offered once', () => {
   let offers = 0;
-  forManyLives((input) => {
+  function checkOffer(input) {
     const { date, fasting } = describeDay(input);
     if (!fasting.lateWindow) return;
     offers += 1;
@@ -119,6 +119,7 @@ it('the window on offer after a late start opens when she can eat, and is offere
     assert.deepEqual(comingDays(moved, 1)[0].window, fasting.lateWindow);
     const after = describeDay(moved).fasting;
     assert.deepEqual([after.lateWindow, after.eatsAt], [null, fasting.eatsAt]);
-  });
+  }
+  forManyLives(checkOffer, undefined, 800);
   assert.ok(offers >= 10);
 });

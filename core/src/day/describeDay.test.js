@@ -170,6 +170,7 @@ describe('when she can really eat', () => {
     ['a little late', '08:00:00', on(11, '18:20:00'), null, ['10:20', true, null]],
     ['after a late dinner', '10:30:00', on(11, '22:40:23'), null, ['14:40', true, '14:40–22:40']],
     ['past the whole window', '09:00:00', on(12, '03:00:00'), null, ['19:00', true, '19:00–03:00']],
+    ['begun in the morning', '09:00:00', on(12, '07:30:00'), null, ['23:30', true, null]],
     ['ended late', '15:00:00', on(11, '22:40:00'), '14:50:00', [null, false, '14:40–22:40']],
     ['kept on past its goal', '13:00:00', on(11, '18:00:00'), '12:30:00', [null, false, null]],
     ['ended before the window', '09:10:00', on(11, '17:00:00'), '09:05:00', [null, false, null]],

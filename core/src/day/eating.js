@@ -4,6 +4,8 @@ import { fastEndedOn, goalOf, isFalseStart, lengthBetween, windowOn } from '../f
 
 // A shorter delay leaves her most of her window, and is not worth a question.
 const MIN_DELAY_TO_OFFER = HOUR;
+// A fast begun nearer to the opening than this follows no dinner, and would put the window in the night.
+const NIGHTS_SLEEP = 6 * HOUR;
 const WAITING_STATES = ['fasting', 'window_closed'];
 
 /** From the start of her latest fast to when it lets her eat: its goal, or its end if sooner. */
@@ -22,7 +24,8 @@ const delayOf = (window, { start, end }) =>
 function lateWindowOf(day, fasting, wait) {
   const isStillUseful = fasting.openFast ? !fasting.isForgotten : fasting.state !== 'window_closed';
   const isLate = delayOf(day.window, wait) >= MIN_DELAY_TO_OFFER && dateOf(wait.end) === day.date;
-  return isLate && isStillUseful
+  const followsDinner = day.window?.opensAt - wait.start > NIGHTS_SLEEP;
+  return isLate && followsDinner && isStillUseful
     ? windowOn(day.date, { type: day.plan, eatWindowStart: clockOf(wait.end) })
     : null;
 }

@@ -85,7 +85,11 @@ export function nextOccasion(input, today) {
 
   const mainMealsOn = (date) =>
     input.meals.filter((meal) => meal.date === date && isMainMeal(meal));
-  const had = mainMealsOn(day.date);
+  // By morning, what she ate after midnight was last night's, and takes the place of no meal.
+  const morning = atClock(day.date, MAIN_MEALS[0].from);
+  const had = mainMealsOn(day.date).filter(
+    ({ eatenAt }) => at < morning || instantOf(eatenAt) >= morning,
+  );
   const lastMealAt = lastEatenAt(had);
   const typesHad = had.map(({ type }) => type);
   const { due, later } = mealsAhead(at, { closesAt, lastMealAt, typesHad });

@@ -71,3 +71,11 @@ test('only someone who has not eaten hears "while you fast", and black coffee is
   const pastGoal = suggestedAt('13:00', { fasts: [aFast(stamp('20:00', MONDAY))] });
   assert.doesNotMatch(pastGoal.exerciseTip, /fast/);
 });
+
+test('a dinner logged just after midnight does not replace that day’s own', () => {
+  const meals = [
+    aMeal(stamp('00:20'), 400, { type: 'dinner' }),
+    aMeal(stamp('13:00'), 450, { type: 'lunch' }),
+  ];
+  assert.equal(suggestedAt('18:30', { meals }).picks.meal.mealType, 'dinner');
+});

@@ -71,11 +71,11 @@ function inputOf({ now, plan, period, weight, changedDays, fastBegunAgo }) {
 }
 
 /** Calls `check(input, extra)` with seeded inputs of `describeDay`, each in its own time zone. */
-export function forManyLives(check, extra = fc.constant(null)) {
+export function forManyLives(check, extra = fc.constant(null), numRuns = 200) {
   fc.assert(
     fc.property(lives, extra, (life, value) => {
       inZone(life.zone, () => check(inputOf(life), value));
     }),
-    { seed: 1410, numRuns: 200 },
+    { seed: 1410, numRuns },
   );
 }
