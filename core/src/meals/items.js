@@ -47,12 +47,12 @@ export const asConfirmed = ({ confidence: _, doubts: __, ...item }) => item;
 /** False for calories alone. */
 export const hasMacros = (item) => !item.unweighed || MACROS.some((macro) => item[macro] > 0);
 
-export const quickItem = ({ name, kcal, proteinG = 0, carbsG = 0, fatG = 0 }) => ({
+export const quickItem = ({ name, kcal }) => ({
   name,
   grams: NOMINAL_GRAMS,
   kcal,
-  proteinG,
-  carbsG,
-  fatG,
+  proteinG: 0,
+  carbsG: 0,
+  fatG: 0,
   unweighed: true,
 });

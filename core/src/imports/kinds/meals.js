@@ -38,8 +38,8 @@ function itemOf(row, cells, app) {
   const { kcal, proteinG, carbsG, fatG } = nutrientsOf(row, cells);
   const grams = PLAIN_GRAMS.test(row.amount) && cells.quantity(row.amount, 'amount').value;
   const isWeighed = grams >= RANGES.grams.min && grams <= RANGES.grams.max;
-  const item = { name, grams, kcal, proteinG, carbsG, fatG };
-  return isWeighed ? item : quickItem(item);
+  if (isWeighed) return { name, grams, kcal, proteinG, carbsG, fatG };
+  return Object.assign(quickItem({ name, kcal }), { proteinG, carbsG, fatG });
 }
 
 function read(row, cells, { format }) {
