@@ -111,3 +111,17 @@ it('gives the system’s dialogs her chosen appearance, and hands it back', asyn
   await act(() => deviceValue('appearance').set('system'));
   expect(tint).toHaveBeenLastCalledWith('unspecified');
 });
+
+it('hides a toast on time, though she has moved to another screen', async () => {
+  draw(<Screen bare key="first" />);
+  act(() => showToast('Saved'));
+  await act(() => jest.advanceTimersByTimeAsync(4000));
+  screen.rerender(
+    <SheetHost>
+      <Screen bare key="second" />
+    </SheetHost>,
+  );
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.queryByText('Saved')).toBeNull();
+});

@@ -7,8 +7,6 @@ import { radius, size, space, themedStyles } from '../theme';
 import { topSheetId, useSheets } from './sheets';
 import { hideToast, useToast } from './toasts';
 
-const SHOWN_MS = 6000;
-
 /**
  * The toast, in the sheet `sheetId` or else on a screen, while that is on top. It takes up room in
  * the layout, so it covers nothing. gluestack's toast can only float over the window's edge, where
@@ -21,7 +19,7 @@ export function Toast({ sheetId, style }) {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    const timer = setTimeout(hideToast, toast.hidesAt - Date.now());
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -5,11 +5,13 @@ import { create } from 'zustand';
 import { ports } from '@/services/ports';
 import { problemMessage } from '../copy';
 
+const SHOWN_MS = 6000;
+
 export const useToast = create(() => ({ toast: null }));
 
 /** A short message, with an optional `{ label, onPress }`. */
 export function showToast(message, action) {
-  useToast.setState({ toast: { message, action } });
+  useToast.setState({ toast: { message, action, hidesAt: Date.now() + SHOWN_MS } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

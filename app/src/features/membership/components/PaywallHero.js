@@ -15,7 +15,7 @@ const paper = palettes.light;
 // With any less, the pictures would push Subscribe out of sight.
 const HEIGHT_WITH_PICTURES = 720;
 
-const GlowingCard = (props) => <Card glow="accent" {...props} />;
+const GlowingCard = (props) => <Card glow="accent" gap="sm" {...props} />;
 
 /** What membership gives her: a plate and a label, each with what the app makes of it. */
 export function PaywallHero() {
@@ -26,7 +26,7 @@ export function PaywallHero() {
   const Frame = useIsNarrow() ? Stack : GlowingCard;
   const examples = t('paywall.examples', { returnObjects: true });
   return (
-    <Frame gap="sm">
+    <Frame>
       {hasRoom && (
         <Row aria-hidden gap="none" justify="center" style={styles.examples}>
           <Example caption={examples.meal} color="text" tilt="-5deg">
