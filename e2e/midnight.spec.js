@@ -55,6 +55,15 @@ test('an entry left open overnight is for the new day, unless she had begun it',
   await expect(app.field('First day')).toHaveValue('2026-03-13');
   await app.button('Start period').click();
   await expect.poll(daysSaved(app, 'periods', 'startDate')).toEqual(['13']);
+
+  await comeBack(app, 13, '19:00');
+  await app.openTab('Recipes');
+  await app.button(/Lentil and spinach bowl/).click();
+  await app.button('Log as meal').click();
+  await comeBack(app, 14, '13:00');
+  await expect(app.page.getByRole('radio', { name: 'Lunch' })).toBeChecked();
+  await app.button(/^Log \d/).click();
+  await expect.poll(daysSaved(app, 'meals', 'date')).toEqual(['14']);
 });
 
 test('calories, a drink and a run opened just before midnight are saved to that day', async ({

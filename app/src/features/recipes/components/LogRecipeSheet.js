@@ -1,4 +1,4 @@
-import { clockOf } from '@demilune/core/dates';
+import { clockOf, stampOf } from '@demilune/core/dates';
 import { likelyMealType, mealItemOf, servingsOf } from '@demilune/core/recipes';
 import { MEAL_TYPES } from '@demilune/core/records';
 import { useState } from 'react';
@@ -9,18 +9,21 @@ import { ChipChoice } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
 import { Sheet } from '@/shared/components/Sheet';
 import { formatNumber } from '@/shared/copy';
+import { useEntryTime } from '@/shared/hooks/useEntryTime';
 import { openSheet } from '@/shared/overlays';
 import { useToday } from '@/storage';
 import { formatHalves, servingGramsIn } from '../format';
 
 const HUNDREDS = [1, 2, 3];
 
-/** Asks how much she had and as which meal, and closes with `{ type, items }`. */
+/** Asks how much she had and as which meal, and closes with `{ type, eatenAt, items }`. */
 export function LogRecipeSheet({ recipe, close }) {
   const { t } = useTranslation('recipes');
   const hideNumbers = useToday((today) => today.profile.hideNumbers);
   const [servings, setServings] = useState(1);
-  const [type, setType] = useState(() => likelyMealType(recipe, clockOf(Date.now())));
+  const time = useEntryTime();
+  const [pickedType, setType] = useState(null);
+  const type = pickedType ?? likelyMealType(recipe, clockOf(time));
   const item = mealItemOf(recipe, servings);
   const servingGrams = servingGramsIn(recipe);
   const offered = servingGrams
@@ -63,7 +66,7 @@ export function LogRecipeSheet({ recipe, close }) {
       </Field>
       <Button
         label={hideNumbers ? t('log.confirm') : t('log.confirmKcal', { kcal: item.kcal })}
-        onPress={() => close({ type, items: [item] })}
+        onPress={() => close({ type, eatenAt: stampOf(time), items: [item] })}
       />
     </Sheet>
   );
