@@ -39,8 +39,9 @@ if (!folder) {
 
 const sources = new Map(readSources(folder).map((food) => [food.id, food]));
 const everyday = readEverydayFoods(sources);
-const dishes = readDishes(sources, everyday);
-[everyday, dishes].forEach(refuseSharedNames);
+const recipes = readDishes(sources, everyday);
+[everyday, recipes].forEach(refuseSharedNames);
+const dishes = recipes.filter(({ isOnAMenu }) => !isOnAMenu);
 // A dish takes its names from the rough stand-in that had them, which keeps its id.
 const dishNames = new Set(dishes.flatMap(({ names }) => names.map(keyOf)));
 for (const food of everyday)
@@ -55,6 +56,7 @@ const onPhone = withPlainFoods(sources, [
   ...others.filter((food) => food.onPhone),
 ]);
 const longTail = [
+  ...recipes.filter(({ isOnAMenu }) => isOnAMenu),
   ...readMenus(folder).filter(isUsable),
   ...others.filter((food) => food.online && !food.onPhone),
 ];

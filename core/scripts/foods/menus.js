@@ -39,6 +39,9 @@ const SOLIDS = {
   other: 0.42,
 };
 const DRINK_GRAMS = 470;
+// A dish or a sweet that is listed with less than this is one wing or one doughnut hole.
+const MAX_PIECE_KCAL = 140;
+const SLICES_IN_A_PIZZA = 8;
 
 function readRow(row) {
   const [, pieces, rest] = /^(?:(\d{1,2}) (?!oz|in\b|Cheese|Meat|Layer|Grain))?(.*)/.exec(row.name);
@@ -100,13 +103,17 @@ function menuFood(sizes) {
     ownPortions: [
       row.pieces
         ? { label: '1 piece', grams: grams / row.pieces }
-        : { label: `1${noun || ' order'}`, grams },
+        : {
+            label: `1${noun || (row.kcal < MAX_PIECE_KCAL && /dish|sweet/.test(group) ? ' piece' : ' order')}`,
+            grams,
+          },
       ...sizes
         .filter(({ size }) => size)
         .map((other) => ({
           label: `1 ${other.size.replace(' iced', '')}${noun}`,
           grams: weightOf(other),
         })),
+      ...(row.isSlice ? [{ label: '1 whole pizza', grams: SLICES_IN_A_PIZZA * grams }] : []),
     ].filter((portion) => portion.grams >= 1 && portion.grams <= 3000),
     keywords: '',
     timesReported: 0,

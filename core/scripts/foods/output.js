@@ -4,7 +4,7 @@ import { CHAINS } from '../../src/nutrition/lexicon/chains.js';
 import { CHATTER } from '../../src/nutrition/lexicon/chatter.js';
 import { AISLES } from '../../src/nutrition/lexicon/dishes.js';
 import { DESCRIPTORS } from '../../src/nutrition/lexicon/foodWords.js';
-import { indexedName, indexOf } from '../../src/nutrition/names.js';
+import { indexedName, indexOf, isLink } from '../../src/nutrition/names.js';
 import { weighedName } from '../../src/nutrition/score.js';
 import { isEnglishWord } from '../../src/nutrition/spelling.js';
 import { termsOf } from '../../src/nutrition/words.js';
@@ -70,6 +70,7 @@ function namesOf(food, row, everyday) {
   // A name that is only a part of the first is shown as the first: "red lentils" as "Dry red lentils".
   const written = food.names.map(indexedName).map((name, at, [first]) => ({
     ...name,
+    isTaken: food.takenNames?.includes(food.names[at]),
     written: name.terms.every((term) => first.terms.includes(term)) ? 0 : at,
   }));
   const spelt = food.names
@@ -95,8 +96,7 @@ function namesOf(food, row, everyday) {
   for (const name of [...written, ...spelt, described]) {
     const isNote = name.written >= food.notesFrom && name.written < unwritten;
     const isTaken =
-      food.takenNames?.includes(food.names[name.written]) ||
-      (name === described && (everyday.get(terms.join('')) ?? food.id) !== food.id);
+      name.isTaken || (name === described && (everyday.get(terms.join('')) ?? food.id) !== food.id);
     if (!isTaken && name.terms.length > 0 && !distinct.has(String(name.terms)))
       distinct.set(String(name.terms), {
         ...name,
@@ -135,6 +135,9 @@ function impliedWords(foods) {
   }
   return implied;
 }
+
+// A name's numbers are in base 36, and its terms are their places in the list of terms.
+const packed = (number) => number.toString(36);
 
 const numbered = (list) => new Map([...new Set(list)].map((each, at) => [each, at]));
 
@@ -187,13 +190,19 @@ export function tableModule(unsorted) {
     }))
     .sort((a, b) => a.cost - b.cost);
   const { terms, postings, phrases } = indexOf(names);
+  const places = numbered(terms);
+  const packedTerm = (term) =>
+    isLink(term) ? term : term.replace(/[^~].*/, (word) => packed(places.get(word)));
   const lists = {
     GROUPS: [...groups.keys()],
     LABELS: [...labels.keys()],
     PORTION_SETS: [...portionSets.keys()],
     ROWS: rows,
     NAMES: names.map((name) =>
-      [name.row, name.written, Math.round(100 * name.rarity), ...name.terms].join(' '),
+      [name.row, name.written, Math.round(100 * name.rarity)]
+        .map(packed)
+        .concat(name.terms.map(packedTerm))
+        .join(' '),
     ),
     TERMS: terms,
     POSTINGS: postings.map((numbers) =>

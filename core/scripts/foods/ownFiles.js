@@ -6,6 +6,8 @@ import { termsOf } from '../../src/nutrition/words.js';
 import { readCsv } from './csv.js';
 
 const DISHES = path.join(import.meta.dirname, 'dishes');
+// Chains' dishes that only the server has.
+const MENUS = 'menus.csv';
 // An ingredient below this share of a dish's weight, such as the egg in a batter, is not one of its parts.
 const MIN_PART_SHARE = 0.03;
 
@@ -70,22 +72,30 @@ const dishPortions = (text, grams) =>
   });
 
 /**
- * A recipe is one serving, as weights of everyday foods, earlier dishes or sources' ids. One that
+ * A recipe is one serving, as weights of everyday foods, other dishes or sources' ids. One that
  * is a single source's food has that food's measured figures; any other is an estimate, "r_…".
  */
 export function readDishes(sources, everyday) {
   const known = new Map(everyday.flatMap((food) => food.names.map((name) => [keyOf(name), food])));
-  const readDish = (file) => (row) => {
+  const rows = readdirSync(DISHES)
+    .sort()
+    .flatMap((file) => readCsv(DISHES, file).map((row) => ({ ...row, file })));
+  const rowsByName = new Map(
+    rows.flatMap((row) => row.names.split(';').map((name) => [keyOf(name), row])),
+  );
+  const foodCalled = (key) =>
+    known.get(key) ?? (rowsByName.has(key) && readDish(rowsByName.get(key)));
+  function readDish({ file, ...row }) {
     const names = row.names.split(';');
     const ingredients = row.recipe.split(';').map((text) => {
       const [, grams, name] = /^([\d.]+) (.+)$/.exec(text) ?? [];
-      const food = name && (sources.get(name) ?? known.get(keyOf(name)));
+      const food = name && (sources.get(name) ?? foodCalled(keyOf(name)));
       if (!food) throw new Error(`${file}: ${names[0]} has an unknown ingredient, "${text}"`);
       return { food, name, grams: Number(grams) };
     });
     const grams = ingredients.reduce((sum, each) => sum + each.grams, 0);
     const isMeasured = ingredients.length === 1 && sources.has(ingredients[0].name);
-    const dish = {
+    return {
       id: `${isMeasured ? ingredients[0].name : 'r'}_${slugOf(names[0])}`,
       names,
       figures: [0, 1, 2, 3].map(
@@ -108,14 +118,15 @@ export function readDishes(sources, everyday) {
         CHAINS.has(termsOf(names[0])[0]) && row.group !== 'sweet'
           ? 'chicken beef pork steak tofu vegetable'
           : '',
-      isEveryday: true,
+      isEveryday: file !== MENUS,
+      isOnAMenu: file === MENUS,
     };
-    for (const name of names) known.set(keyOf(name), dish);
+  }
+  return rows.map((row) => {
+    const dish = readDish(row);
+    for (const name of dish.names) known.set(keyOf(name), dish);
     return dish;
-  };
-  return readdirSync(DISHES)
-    .sort()
-    .flatMap((file) => readCsv(DISHES, file).map(readDish(file)));
+  });
 }
 
 /**

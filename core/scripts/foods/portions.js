@@ -17,7 +17,6 @@ const PACKS = [
   [/^sweet .*(?:biscuit|cookie|oreo|shortbread|custard cream|jaffa)/i, 'large pack', 250],
   [/^sweet .*(?:gummy|sweets|skittles|m&m|maltesers|licorice)/i, 'large bag', 150],
   [/^sweet (?:milk|dark|white) chocolate$/i, 'large bar', 110],
-  [/^sweet (?:\w+ )?(?:cheese)?cake$/i, 'whole', 900],
   [/^snack .*cracker/i, 'large pack', 200],
   [/^sauce (?:pesto|salsa|guacamole)/i, 'jar', 190],
   [/^(?:sauce .*sauce|nut .*butter|sugar (?:nutella|jam|honey))$/i, 'jar', 350],
@@ -28,6 +27,8 @@ const PACKS = [
   [/^cheese (?:camembert|brie)$/i, 'whole', 250],
   [/^fruit watermelon$/i, 'whole', 2500],
 ];
+
+const WHOLE_CAKE_GRAMS = 900;
 
 const LABEL_REWORDINGS = [
   [/\((?:\.?\d[\d.]* fl oz)[^)]*\)|\([^)]*\)?/g, ''],
@@ -101,9 +102,10 @@ function withCountedFirst({ names: [name], group, portions, servingGrams }) {
 /** Portions given in everydayFoods.csv come before the source's, and replace their namesakes. */
 export function orderedPortions({ ownPortions = [], ...food }) {
   const [counted, ...rest] = withCountedFirst(food);
-  const packs = PACKS.filter(
-    ([name]) => food.isEveryday && name.test(`${food.group} ${food.names[0]}`),
-  ).map(([, label, grams]) => ({ label: `1 ${label}`, grams }));
+  const isACutCake = /cake$/i.test(food.names[0]) && /slice/.test(ownPortions[0]?.label);
+  const packs = [...PACKS, ...(isACutCake ? [[/^sweet/, 'whole', WHOLE_CAKE_GRAMS]] : [])]
+    .filter(([name]) => food.isEveryday && name.test(`${food.group} ${food.names[0]}`))
+    .map(([, label, grams]) => ({ label: `1 ${label}`, grams }));
   if (ownPortions.length === 0 || MEASURE.test(ownPortions[0].label))
     return withoutRepeats([counted, ...ownPortions, ...rest, ...packs]);
   return withoutRepeats([

@@ -62,7 +62,9 @@ export function catalogueOf({ terms, phrases, postingsAt, usageAt, nameAt, foodA
     phrase(key) {
       const line = phrases()[placeOf(phrases(), key)] ?? '';
       if (!line.startsWith(`${key} `)) return { goesOn: line.startsWith(key) };
-      const [, number, ...words] = line.split(' ');
+      const [, number, ...lengths] = line.split(' ');
+      let end = 0;
+      const words = [...lengths, key.length].map((length) => key.slice(end, (end += +length)));
       return { goesOn: true, whole: { words, name: () => weighedAt(+number) } };
     },
   };

@@ -39,7 +39,7 @@ export function indexedName(written) {
 /**
  * Indexes `names`, each `{ terms, phrase }` and likeliest first. Gives the sorted `terms` with the
  * `postings` (the numbers of the names) of each, and the sorted `phrases`, each a line of its words
- * without spaces, its name's number and its words: "kitkat 812 kit kat".
+ * without spaces, its name's number and the lengths of all but its last word: "kitkat 812 3".
  */
 export function indexOf(names) {
   const postings = new Map();
@@ -50,7 +50,8 @@ export function indexOf(names) {
       else if (!isLink(term)) postings.set(term, [number]);
     }
     const key = phrase?.join('');
-    if (key && !phrases.has(key)) phrases.set(key, `${key} ${number} ${phrase.join(' ')}`);
+    if (key && !phrases.has(key))
+      phrases.set(key, [key, number, ...phrase.slice(0, -1).map(({ length }) => length)].join(' '));
   });
   const terms = [...postings.keys()].sort();
   return {

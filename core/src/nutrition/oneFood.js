@@ -60,11 +60,7 @@ export function asBought(part) {
   const name = soleName(`${isTinned(amount) ? 'canned' : 'uncooked'} ${terms.join(' ')}`);
   if (name?.food().group !== food.group) return part;
   // The weight on a tin includes its liquid.
-  const share = amount?.container && /drained/.test(name.food().name) ? DRAINED_SHARE : undefined;
-  return {
-    ...part,
-    food: name.food(),
-    title: titleOf(name),
-    amount: amount && { share, ...amount },
-  };
+  const isDrained = amount?.container && /drained/.test(name.food().name);
+  const share = isDrained ? DRAINED_SHARE : part.share;
+  return { ...part, food: name.food(), title: titleOf(name), share };
 }

@@ -79,7 +79,15 @@ export function weighedName(termsAndLinks) {
     return terms.indexOf(term) < at ? UNSAID.nothing : unsaidCost(terms, at, head);
   });
   const unsaid = costs.reduce((sum, cost) => (cost > 0 ? sum + cost : sum), 0);
-  return { terms, links, clauses, costs, head, unsaid };
+  // Thousands of these are kept, and a copy has none of the spare room that `push` leaves.
+  return {
+    terms: terms.slice(),
+    links: links.slice(),
+    clauses: clauses.slice(),
+    costs,
+    head,
+    unsaid,
+  };
 }
 
 /** What it costs for a word to follow the last one matched, and be the name's term at `to`. */

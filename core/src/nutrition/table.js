@@ -1,6 +1,7 @@
 // Reads a table that core/scripts/foods wrote. A row or a name is unpacked only when it is needed.
 import { memoize } from '../memoize/index.js';
 import * as PHONE_TABLE from './data/foods.generated.js';
+import { isLink } from './names.js';
 import { placeOf } from './sorted.js';
 
 /** A generated module as the index and the foods that `catalogueOf` takes. */
@@ -12,6 +13,13 @@ export function unpacked(generated) {
     return { label: lines('LABELS')[label], grams: +grams };
   };
 
+  const portionsAt = memoize((set) => lines('PORTION_SETS')[set].split(';').map(portionOf));
+
+  function termOf(packed) {
+    if (packed[0] === '~') return `~${termOf(packed.slice(1))}`;
+    return isLink(packed) ? packed : lines('TERMS')[parseInt(packed, 36)];
+  }
+
   const foodAt = memoize((row) => {
     const [id, names, figures, serving, portionSet, group, rarity, parts] =
       lines('ROWS')[row].split('|');
@@ -21,7 +29,7 @@ export function unpacked(generated) {
       name: names.split(';', 1)[0],
       names: names.split(';'),
       per100g: { kcal, proteinG, carbsG, fatG },
-      portions: lines('PORTION_SETS')[portionSet].split(';').map(portionOf),
+      portions: portionsAt(portionSet),
       servingGrams: +serving,
       group: lines('GROUPS')[group],
       rarity: rarity / 100,
@@ -35,8 +43,9 @@ export function unpacked(generated) {
     terms: () => lines('TERMS'),
     phrases: () => lines('PHRASES'),
     nameAt(number) {
-      const [row, written, ...terms] = lines('NAMES')[number].split(' ');
-      return { row: +row, written: +written, rarity: terms.shift() / 100, terms };
+      const fields = lines('NAMES')[number].split(' ');
+      const [row, written, rarity] = fields.splice(0, 3).map((field) => parseInt(field, 36));
+      return { row, written, rarity: rarity / 100, terms: fields.map(termOf) };
     },
     postingsAt(place) {
       let number = 0;

@@ -13,7 +13,7 @@ export const SIGNATURE_DISHES = new Map(
     "Nando's meal": 'nandos',
     "Domino's pizza": 'dominos littlecaesar papajohn pizzahut sbarro',
     'Pizza Express pizza': 'pizzaexpress cpk',
-    sub: 'subway jerseymike jimmyjohn potbelly',
+    sub: 'subway jerseymike jimmyjohn',
     burrito: 'chipotle deltaco gyg moes qdoba stuffd tacobell zambrero',
     'Sweetgreen salad': 'sweetgreen chopt',
     'Leon rice box': 'leon farmerj',
@@ -45,6 +45,6 @@ export const CHAINS = new Set([
     applebees arbys auntieanne baskinrobbin breadtalk cafedecoral cheesecakefactory chilis costa
     crumbl dairyqueen dennys dintaifung dunkin einsteinbro gails greggs ihop krispykreme luckin
     mcdonalds mrbean nero noodlesandcompany olivegarden pandaexpress panera parisbaguette pfchang
-    pret redlobster starbucks tgifriday timhorton wafflehouse wetherspoons yardhouse
+    potbelly pret redlobster starbucks tgifriday timhorton wafflehouse wetherspoons yardhouse
   `),
 ]);

@@ -66,7 +66,7 @@ export const CHATTER = termSet(`
   approximate estimated yummiest halloween christmas xmas easter diwali thanksgiving innocent erewhon traderjoe wholefood marksandspencer seveneleven
   familymart lawson ocado coop boots tesco sainsburys aldi lidl waitrose coles woolies woolworths
   costco heinz kelloggs quaker alpro campbells progresso kraft hellmanns jif skippy barilla tyson
-  kirkland dannon danone oikos silk sabra pepperidge farm nabisco pillsbury mcvities arnotts
+  kirkland dannon danone silk sabra pepperidge farm nabisco pillsbury mcvities arnotts
   warburtons hovis lurpak asda morrisons walmart target graze amul haldirams britannia nestle meiji
   binggrae bibigo nongshim hong kong kerala tokyo seoul london nyc harajuku philz zizzi prezzo remedy
   nissin lotte fairprice richmond tilda katzs bakers schnitz
@@ -75,12 +75,43 @@ export const CHATTER = termSet(`
   ginsters cathedral yeo rachels bonne maman sharwoods pataks dolmio napolina kallo nairns dorset
   sanitarium bega sunrice helgas praise bulla gardenia marigold yeos pokka glico morinaga
   ottogi pulmuone paldo orion aashirvaad saffola
+  depachika cny raya ramadan iftar sehri navratri vrat prasad puja temple onam mamak maxwell tekka
+  warung gerai pasar malam koufu kedai darshini udupi mess pg ajji nani dadi aai ayi eomma obaachan
+  tapri thela tawa hotel veranda verandah smoko rsl bowlo maccy iga harris costcutter londis
+  emart gs cu ministop donki aeon muji ikea sams hema carrefour pxmart watsons guardian cheers
+  ediya compose paiks twosome hollys tullys veloce pronto cotti oldtown chagees gloria jeans
+  bluestone gregorys peets alfred verve watchhouse ottolenghi dishoom mamouns
+  saravana bhavan adigas vidyarthi rameshwaram brahmins empire sagar kailash parbat
+  batchelors bessies amys lolas magnolia portos marugame allens playmade desi signature premium
+  juewei daves je jer liao wahaca kreation shapers value kajang upvas laws halmeoni balcony worth animal damn whoops tmrw sedap tapau caff posh gujju nyonya borough vanessas hummingbird aldis spar mns finest essentials organics macro wholegrains oclock nonna yiayia abuela
 `);
 
 /** Chatter that leads up to a food, so that the word after it may be one. */
 export const BEFORE_A_FOOD = termSet(`
   had have having ate eat eating drank got grabbed bought ordered enjoyed made some just also
   breakfast lunch dinner snack dessert
+`);
+
+/** A food with none of these beside it, and no amount, may be one that she only speaks of. */
+export const OF_EATING = new Set([
+  ...BEFORE_A_FOOD,
+  ...termSet(`
+    brunch brekkie supper meal eaten drinking sipped sipping get getting grab picked cooking making
+    treated snacking snacked munched nibbled demolished polished devoured enjoying finished shared
+    split topped served added savoured savored indulged chose opted settled tucked scoffed wolfed
+    downed slurped feasted dined tried leftover leftovers consisted packed threw tossed whipped
+    counted managed rewarded celebrated inhaled took taken heated reheated warmed microwaved fixed
+    reached found stole nicked sneaked snuck poured accepted handed gave brought fed usual
+  `),
+]);
+
+/** These say that one food came on top of another, so both were eaten. */
+export const OF_ADDING = termSet('then also later plus too afterwards');
+
+/** Names of foods that are as often adjectives or verbs: "a frosty glass". */
+export const ALSO_TALK = termSet(`
+  frosty solo hazy bitter bubbly tinny stout sole cutting lay pop ripple cordial crackling magic
+  crumble revel preserve stock ensure porter cab
 `);
 
 /** Words that take the next food off the plate. */
@@ -104,7 +135,23 @@ const IDIOMS = `
   traffic jam, apple watch, couch potato, pear.shaped, full of beans, since sliced bread, crunch time,
   (?:bigger|other) fish to fry, (?:that|it)'?s a wrap, (?:i'?m|am|was|been) on a roll, tough (?:nut|cookie),
   spil[a-z]+ the (?:beans|tea), mint condition, a (?:real|hidden) gem, apple of my eye, egg(?:ed|ing) me on,
-  bring(?:ing)? home the bacon, cream of the crop
+  br(?:ing(?:ing)?|ought) home the bacon, cream of the crop, sav[a-z]+ my bacon, (?:pinch|grain) of salt(?<=(?:take|took|taking) [^.]{0,40}),
+  (?<!(?:breakfast|lunch|dinner|dessert|pudding|snack|treat|had|ate|tea|there) (?:today )?)(?:was|is|were|be|been)(?:n'?t| not| no)? (?:a |an )?(?:total |real |absolute )?piece of cake,
+  (?<=(?:not|n't|never|hardly) (?:really |exactly |quite |been )?)[a-z']+ cup of tea, (?:a|an absolute|a real) (?:peach|lemon|cracker|pickle) of an?,
+  in a (?:bit of a|real|right) (?:pickle|jam|stew), my bread and butter(?= [a-z]+ is), so much on my plate,
+  (?:a lot|too much|enough) on my plate, walking on eggshells, egg on my face, (?:good|bad) (?:egg|apple)(?=\\W*(?:$|so|but|and i)),
+  eggs in one basket, spil[a-z]+ milk, smart cookie, the cookie crumbles, big cheese(?= [ai][a-z] ), cheesed off,
+  (?:fish|duck) out of water, like hot ?cakes, pie in the sky, (?:ate|eat|eating) humble pie, sour grapes, gravy train,
+  (?:two )?peas in a pod, packed (?:in )?like sardines, (?:driving|drove|drives) me (?:nuts|bananas|crackers),
+  (?:was|is|been|gone) (?:totally |absolutely |completely )(?:nuts|bananas), (?:work|today|day|week) (?:was|is|has been) (?:nuts|bananas),
+  (?:paid|pays|for) peanuts, easy peasy(?: lemon squeezy)?, life gives you lemons, butter(?:ed|ing)? (?:me|him|her) up,
+  (?:legs|arms|knees) (?:were |are |felt )?(?:like |turned to |to )jelly, jelly legs, (?:looked|looking) like an? [a-z]+,
+  (?:the )?size of (?:an?|my|two) (?:[a-z]+ ball|deck of cards|[a-z]+), (?:cherry|plum|apple|peach) (?:blossoms?|trees?),
+  food for thought, blur (?:like|as) (?:a )?sotong, k[ae]bab mein haddi, dal mein kuch kala, balik kampung,
+  iron rice bowl, strawberry generation, (?:pasta|cereal|soup) (?=bowl'?s? (?:worth )?of),
+  salad days, wine tasting, red herring, chalk and cheese, apples and oranges(?= (?:really|but|so)), small potatoes(?= compared),
+  half.baked (?:idea|plan)s?, sugar.?coat(?:ing)? it, (?:blood|low blood) sugar, sugar (?:crash|rush|craving)s?, (?:in|into) hot water(?= with my| at work),
+  (?:i'?m|i am|i was|brain is|brain was) (?:toast|fried|mush), (?:have|had|got) beef with (?:my|her|him), cut the mustard, pay ?day(?! bar)
 `;
 
 /** Phrases that look like a food or an amount and are neither. */
@@ -115,29 +162,38 @@ export const NOT_FOOD = new RegExp(
     // Figures of speech, and energy that she spent.
     new RegExp(`\\b(?:${IDIOMS.trim().split(/,\s+/).join('|')})\\b`),
     /\bburn(?:ed|t|ing)? (?:about |around |off )?\d+ ?k?cal[a-z]*/,
+    // What she only thought of eating, or what somebody else ate, up to where she says what she had.
+    /\b(?:wanted|craved|craving|dying for|dreaming (?:of|about)|could have murdered|fancied|thought about|considered|was tempted by|(?:going|planned|meant) to (?:have|get|eat)|(?:nearly|almost) (?:had|got)) [^.,]{1,40}?(?=,? but (?:I )?(?:had|got|ate|went|chose|ended up|settled|opted|stuck))/,
+    /\b(?:he|she|they|(?<!(?:and|with) (?:my )?)(?:friend|boyfriend|bf|husband|partner|sister|brother|mum|mom|dad|flatmate|roommate)) (?:had|ate|got|ordered) (?![^.]*(?:\b(?:made|baked|left|cooked|brought|me|us|some|bites?|half|of (?:it|them|his|hers))\b))[^.]{1,80}?(?=\bI (?:had|ate|got|just|went|stuck|chose|ordered)\b)/,
+    /\b(?:walked (?:straight |right )?past|resisted|said no to|turned down|passed on|ignored|avoided|smell of|rather than|r[au]n out of|sold out of|gave up) [a-z' ]{1,40}?(?=[,.]|$| (?:and (?:had|got|ate|went|just|i)|but|so|i)\b)/,
+    /\b(?:everyone(?: else)?|the others|the kids) (?:had|got|ordered|was having|were having|was eating|ate) [a-z' ]{1,40}?(?=,? (?:but|while|and|so) i\b|, i\b)/,
+    // The "except" of "nothing in except rice" takes nothing away.
+    /\b(?:nothing|no food) [a-z ]{0,20}except\b|\bin it\b/,
+    // Numbers in the names of products, shops and fasting plans.
+    /\b[12]\d ?g (?=protein (?:bar|yog|pudding|pot|drink|pouch|milk))|(?<=yakult )1000\b/,
+    /\b(?:gs ?25|fuel ?10k|\d+k steps|(?:1[2-9]|2[0-3]):[1-9])\b/,
     // Dates, sizes in inches and shorthand for macros.
     /\b\d+(?:st|nd|rd|th)\b(?<!\/\d+[a-z]+)/,
     /\b(?:day|week|table|floor) \d+(?= ?[:,.-](?!\d)|$)|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b(?:[5-9]|[12]\d|3[01])\/[1-4]\b/,
     /\b(?:6|9|10|20) (?:pc |piece )?(?=(?:chicken )?(?:mc)?nuggets? meal)/,
     /\b(?:[7-9]|1[013-8])[ -]?inch\b|\b\d+p \d+c \d+f\b/,
+    // The number of "a 4 cheese pizza" counts nothing, where that of "4 cheese sticks" does.
+    /\b(?:[3-9]|three)[ -](?=(?:cheese|seed|meat|berry|colou?r|layer) (?!with|slice|stick|cube)[a-z]{3,}[^s\W]\b)/,
     // "Not specified", in a name pasted from a table or another app.
     /,? \bNS as to (?:[a-z]+ ?){1,4}(?=[,.]|$)/,
-    // How many shared it.
-    /(?<=\b(?:between|among) )(?:[2-9]|two|three|four|five|six)(?= ?(?:$|[,.+])| and [a-z])/,
     // A list's numbers and bullets.
     /^ ?(?:\d{1,2}[.)](?!\d)|[-*•](?= ))|(?<= )\d{1,2}\)(?<!\([^)]{0,60}\))/,
+    // Times, and counts of what is no food.
     /\b[a-z]{3,6} o'?clock\b/,
+    /\b(?:at|by|around(?= \w+ (?:an?|i) )|before|after(?! eight)|until|till|since|past|gone) (?:about |around |half )?(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)(?:ish| thirty)?(?=[,.](?!\d)|$| (?:i|an?|we|was|and|so|for|in|this|that|with|when|but|at|to|on)\b)/,
     /\b\d{1,2}(?::\d\d|(?:[.:]\d\d)? ?(?:[ap]m|o'?clock))\b|\bat \d{1,2}(?:\.\d\d)?(?= ?(?:$|[,.;:](?!\d)|i\b|and\b))/,
-    /\b(?:\d+|an?|one|two|three|four|five|few|couple of|half an) ?(?:hours?|hrs?|min(?:ute)?s?|days?|weeks?|km?|miles?|steps|times|people|ppl|pax|friends|mates|others|colleagues|coworkers|kids|girls|of us|ways|meetings|episodes)\b(?! noodle)/,
+    /\b(?<!(?:shared|split) (?:with|w|between) )(?:\d+|an?|one|two|three|four|five|few|couple of|half an) ?(?:hours?|hrs?|min(?:ute)?s?|days?|weeks?|km?|miles?|steps|times|people|orang|ppl|pax|friends|mates|others|colleagues|coworkers|kids|girls|of us|ways|meetings|episodes|toppings|sides|fillings|flavou?rs|layers|stars)\b(?! noodle)/,
     /\b(?:(?:(?<=(?:salad|caesar|chicken|no [a-z]{3,9}),? )dressing )?on the side|on top|(?:the )?juice of(?= [\w/ ]{0,9}(?:lemon|lime))|for (?:tea|pudding|two)|(?:morning|afternoon|chippy) tea(?=:| ?-| i\b| was))\b/,
     /\b(?:(?:on a|my|our|first|dinner|lunch) date(?! [a-z]{3})|date night|sweet tooth|(?:coffee|tea) break|to wrap (?:it |things )?up|a (?:little )?bit (?=hungry|later|peckish|tired)|a little later)/,
-    /\b(?:at|from|in|to|tried) (?:the|a|an|my|our|that) (?:[a-z]+ ){1,3}(?:place|shop|restaurant|truck|stall|stand|joint|house)\b|\bat (?:the|a) (?:[a-z]+ )?bar\b/,
+    // Places.
+    /\b(?:at|from|in|to|tried) (?:the|a|an|my|our|that) (?:[a-z]+ ){1,3}(?:place|shop|restaurant|truck|stall|stand|joint|house|cart|van|counter|aisle|festival)\b|\b(?:at|from) [a-z]+ (?:shop|stall|cart|truck|van)\b|\b(?:on|in|at|along|down|near|to|through) (?!quality|nature)[a-z]+ (?:lane|street|road|avenue|hill|county|bay|island|wharf|valley)\b|\bat (?:the|a) (?:[a-z]+ )?bar\b/,
   ]
     .map(({ source }) => source)
     .join('|'),
   'gim',
 );
-
-/** What somebody else ate, or what she only thought of eating, up to where she says what she had. */
-export const NOT_EATEN =
-  /\b(?:wanted|craved|fancied|thought about|considered|was tempted by|(?:going|planned|meant) to (?:have|get|eat)|(?:nearly|almost) (?:had|got)) [^.,]{1,40}?(?=,? but (?:I )?(?:had|got|ate|went|chose|ended up|settled|opted|stuck))|\b(?:he|she|they|(?<!(?:and|with) )my (?:friend|boyfriend|bf|husband|partner|sister|brother|mum|mom|dad)) (?:had|ate) [^.]{1,80}?(?=\bI (?:had|ate|got|just)\b)/gi;

@@ -10,14 +10,17 @@ const STAPLES = 'bread grain cereal potato fruit milk yogurt powder';
 export const GROUPS = {
   composite: groups('dish sandwich soup'),
   drink: groups('cafe drink alcohol milk shake'),
+  afters: groups('cafe drink alcohol milk shake yogurt sweet fruit snack'),
   main: groups(MAINS),
   staple: groups(STAPLES),
   ingredient: groups(`${MAINS} ${STAPLES} vegetable nut sauce sugar fat spice`),
   mixed: groups('cafe shake alcohol cereal egg yogurt sweet potato'),
   filling: groups('meat cured fish bean cheese vegetable sauce spice'),
+  host: groups('dish soup sandwich cafe sweet snack cereal'),
+  side: groups('dish soup meat cured fish bean cheese sweet snack yogurt'),
   topping: groups('cereal nut sugar sauce'),
-  flavour: groups('fruit nut sweet sugar spice sauce'),
-  flavoured: groups('sweet snack yogurt shake powder drink'),
+  condiment: groups('sauce sugar spice fat'),
+  sweetFilling: groups('fruit nut sugar spice potato vegetable'),
   hadOneAtATime: groups('bread sweet snack shake alcohol soup'),
 };
 
@@ -32,7 +35,13 @@ export const FILLED_DISHES = termSet(`
 /** Whole meals, which are whatever she lists after them: "nasi padang, rendang and sayur". */
 export const SETS = termSet(`
   meal deal set thali bento teishoku platter padang kandar campur fan png tapas sum cha mezze omakase pot hotpot
-  steamboat 火锅 便当 烧烤 盖饭 盖浇饭
+  steamboat char oden 关东煮 卤味 火锅 便当 烧烤 盖饭 盖浇饭
+`);
+
+/** After a dish, these say only how it was served: "ho fun soup", "ceviche tostada". */
+export const FORMS = termSet(`
+  soup set teishoku thali bento platter tostada taco burrito pizza pie stew casserole don donburi
+  ready deopbap dosa momos dumplings bao
 `);
 
 /** Flavours, which belong to the food after them: "mango protein shake". */
@@ -60,6 +69,22 @@ export const MODIFIERS = new Map(
     [...groups(list)].map((group) => [group, new Set([...kinds, ...words])]),
   ),
 );
+
+const SWEET = 'fruit nut sweet sugar spice sauce';
+const PLAIN_FLAVOURS = [...FLAVOURS].filter((word) => !/honey|maple/.test(word)).join(' ');
+
+/** For each group, the groups and words that are only its flavour when they follow it. */
+export const FLAVOURED_BY = new Map([
+  ...['sweet', 'snack', 'shake', 'powder'].map((group) => [group, groups(PLAIN_FLAVOURS)]),
+  ...['sweet', 'yogurt', 'shake', 'powder', 'drink', 'alcohol'].map((group) => [
+    `branded ${group}`,
+    groups(`${PLAIN_FLAVOURS} ${SWEET} ${group}`),
+  ]),
+  ['branded snack', groups(`${SWEET} ${MAINS} snack vegetable potato dish`)],
+  ['branded bread', groups(PLAIN_FLAVOURS)],
+  ['branded cafe', groups('cafe')],
+  ['branded dish', groups('dish grain')],
+]);
 
 /** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */
 export const AISLES = termSet(`
@@ -150,6 +175,20 @@ for (const [dishes, parts] of [
   ['parfait', 'granola fruit yogurt'],
   ['oatmeal overnight', 'oats water'],
   ['overnight', 'milk'],
+  ['sandwich', 'sub'],
+  ['onigiri nigiri kimbap temaki sushi maki', 'rice nori seaweed fish'],
+  [
+    'dumpling gyoza wonton mandu momo bao baozi xiaolongbao jiaozi guotie',
+    'meat shrimp vegetable wrapper',
+  ],
+  ['samosa pakora dosa pasty knish', 'potato peas onion pastry'],
+  ['pie pasty empanada', 'meat pastry gravy'],
+  ['pancake waffle crepe cake muffin brownie cookie scone', 'flour'],
+  ['falafel hummus', 'chickpeas'],
+  ['don gyudon katsudon oyakodon congee idli pulao khichdi', 'rice'],
+  ['tiramisu affogato', 'espresso'],
+  ['dal khichdi', 'lentils'],
+  ['jelly', 'jam'],
   ['omelette', 'egg'],
 ])
   for (const dish of termSet(dishes))
@@ -179,6 +218,10 @@ export const BASES = new Map(
     bloomer: bread('sandwich bread and spread'),
     cob: bread('roll and spread'),
     wrap: bread('wrap and sauce'),
+    brioche: bread('brioche bun'),
+    'brioche bun': bread('brioche bun'),
+    'tortilla wrap': bread('wrap and sauce'),
+    'wholemeal wrap': bread('wrap and sauce'),
     bowl: { base: 'rice and greens', unless: groups('grain cereal yogurt potato') },
     poke: ricePlate,
     'poke bowl': ricePlate,
@@ -197,7 +240,7 @@ export const BASES = new Map(
 
 /** The most of a group that goes into a sandwich or onto a dish, in grams, when she does not say. */
 export const FILLING_GRAMS = {
-  cheese: 38,
+  cheese: 45,
   vegetable: 40,
   sauce: 20,
   fruit: 40,

@@ -19,7 +19,7 @@ export const DESCRIPTORS = termSet(`
   white brown red green yellow black wild king free range runny restaurant fastfood bakery deli
   flavored vanilla crusty soaked overnight steeped pressed milled pureed halved julienned brewed
   fluffy tender juicy tangy savoury savory salty fizzy still sparkling short traditional spiced
-  japanese chinese korean thai indian mexican italian vietnamese asian taiwanese malaysian
+  woodfired stonebaked cantonese japanese chinese korean thai indian mexican italian vietnamese asian taiwanese malaysian
   scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
   lowsalt smokehouse blackened cajun heirloom grassfed artisan chunky chewy spreadable jarred powdered
   caramelized caramelised blistered spiralized shelled unpeeled deseeded quartered flaky storebought
@@ -36,6 +36,12 @@ export const VARIANTS = termSet(`
 
 /** Describing words that are true of a food unless its name says otherwise. */
 export const ASSUMED = termSet('plain fresh regular classic simple original hot cold ripe');
+
+/** Describing words and makers that are a food when no food is beside them: "toast with Lurpak". */
+export const STANDS_ALONE = termSet(`
+  decaf crunchie wholemeal multigrain lurpak hellmanns jif skippy sabra gardenia hovis warburtons
+  helgas tilda dolmio nairns kallo quaker fairlife pokka
+`);
 
 /** Versions of a food that nobody means without saying so. */
 export const LIGHTENED = termSet(
@@ -110,24 +116,46 @@ export const SENSES = [
   ['cocoa', 'teaspoon tablespoon', 'cocoa powder'],
   ['squash', 'glass pint ml', 'cordial'],
   ['pepper', 'pinch teaspoon salt', 'black pepper'],
-  ['chili', 'pinch teaspoon garlic ginger lime avocado', 'chili pepper'],
-  ['coconut milk', 'smoothie coffee latte matcha cereal glass', 'coconut milk drink'],
+  [
+    'chili',
+    'pinch teaspoon garlic ginger lime avocado fried extra noodles pav coriander mee',
+    'chili pepper',
+  ],
+  [
+    'coconut milk',
+    'smoothie coffee latte matcha cereal glass chia oats oatmeal',
+    'coconut milk drink',
+  ],
   ['chutney', 'idli dosa vada sambar uttapam upma', 'coconut chutney'],
   ['curry', 'prata canai murtabak', 'curry gravy'],
   ['fish curry', 'prata canai murtabak', 'curry gravy'],
-  ['pepperoni', 'beer coke soda knots', 'pepperoni pizza'],
+  ['pepperoni', 'beer coke soda knots seltzer sicilian ranch', 'pepperoni pizza'],
   ['muffin', 'poached egg bacon sausage hollandaise toasted', 'English muffin'],
   ['tartare', 'fish finger chips scampi cod with', 'tartar sauce'],
-  ['filter coffee', 'idli dosa vada chutney sambar upma pongal', 'filter kaapi'],
+  ['filter coffee', 'idli dosa vada chutney sambar upma pongal marie bath poha', 'filter kaapi'],
+  ['饭团', 'familymart lawson seveneleven store', 'tuna onigiri'],
+  ['sprouts', 'katori moong chaat', 'sprouts salad'],
+  ['pickle', 'curd paratha dal khichdi thepla roti', 'achar'],
+  ['carrot cake', 'black white hawker plate', 'fried carrot cake'],
+  ['roast chicken', 'trimmings', 'Sunday roast'],
+  ['roast beef', 'trimmings', 'roast beef dinner'],
+  ['roast lamb', 'trimmings', 'roast beef dinner'],
+  ['roast pork', 'trimmings', 'roast beef dinner'],
+  ['slider', 'daves', 'hot chicken slider'],
+  ['barley', 'lowsugar iced glass sugarfree hot', 'barley drink'],
+  ['烧卖', '虾饺 鱼蛋 肠粉 凤爪 叉烧包', 'siu mai'],
+  ['tea', 'poha upma paratha thepla samosa vada khari rusk parle dosa idli pakora', 'masala chai'],
+  ['breakfast bowl', 'egg kale quinoa halloumi bacon potato', 'halloumi stack'],
+  ['brekky bowl', 'egg kale quinoa halloumi bacon potato', 'halloumi stack'],
   ['pav', 'cream berries passionfruit slice', 'pavlova'],
-  ['sundae', 'tteokbokki gukbap', 'soondae'],
+  ['sundae', 'tteokbokki gukbap twigim eomuk kimbap liver', 'soondae'],
   ['wrap', 'fajita', 'flour tortilla'],
-  ['chai', 'oat soy almond skinny iced starbucks', 'chai latte'],
+  ['chai', 'oat soy skinny iced starbucks', 'chai latte'],
   ['soda', 'vodka gin wine tequila whiskey lime', 'soda water'],
-  ['bourbon', 'tea cuppa', 'bourbon biscuit'],
-  ['cranberry', 'brie turkey stuffing', 'cranberry sauce'],
+  ['bourbon', 'tea cuppa chai 2 3 4', 'bourbon biscuit'],
+  ['cranberry', 'brie turkey stuffing gravy', 'cranberry sauce'],
   ['cranberry', 'vodka gin', 'cranberry juice'],
-  ['soy', 'latte cappuccino coffee flat chai mocha', 'soy milk'],
+  ['soy', 'ml smoothie alpro cereal oats latte cappuccino coffee flat chai mocha', 'soy milk'],
   ['syrup', 'latte coffee pump americano matcha', 'coffee syrup'],
   ['bubble tea', '-pearls -boba -toppings', 'milk tea'],
   ['bolognese', 'zucchini courgetti zoodles noodles potato rice', 'bolognese sauce'],

@@ -5,27 +5,29 @@ export const TRANSLATIONS = `
   eight: 八 | nine: 九 | ten: 十 | eleven: 十一 | twelve: 十二 | thirteen: 十三 | fourteen: 十四 | fifteen: 十五, 十几
   sixteen: 十六 | seventeen: 十七 | eighteen: 十八 | nineteen: 十九 | twenty: 二十 | thirty: 三十 | forty: 四十
   fifty: 五十 | sixty: 六十 | seventy: 七十 | eighty: 八十 | ninety: 九十 | hundred: 百 | half: 半, 一半, 半分, 반 | few: 几
-  item: 个, 颗, 只, 根, 条, 粒, 枚, 张, 支, 本, つ, 개, 마리, 줄 | piece: 块, 贯, 切れ, 조각 | slice: 片, 장
+  item: 底, 件, 个, 颗, 只, 根, 条, 粒, 枚, 张, 支, 本, つ, 개, 마리, 줄 | piece: 块, 贯, 切れ, 조각 | slice: 片, 장
   bowl: 碗, 그릇, 공기 | serving: 杯, 份, 客, 人前, 잔, 인분 | plate: 盘, 碟, 皿, 접시 | skewer: 串 | basket: 笼, 屉
   bottle: 瓶, 병 | can: 罐, 听, 缶, 캔 | spoon: 勺, 匙 | pack: 包, 袋, 봉지 | carton: 盒 | handful: 把 | bite: 口
   one bowl: yi wan | two bowl: liang wan | half bowl: ban wan | one plate: yi pan | one basket: yi long
   one serving: yi bei, yi fen | two serving: liang bei | one piece: yi kuai | two piece: liang kuai
   one item: yi ge | two item: liang ge | three item: san ge | four item: si ge | five item: wu ge
   six item: liu ge | eight item: ba ge | ten item: shi ge | half item: ban ge
-  g: 克, 公克, グラム, 그램 | kg: 公斤, 千克 | jin: 斤 | 50 g: 一两 | 100 g: 二两 | 150 g: 三两 | ml: 毫升 | l: 升, 公升
+  g: 克, 公克, グラム, 그램 | kg: 公斤, 千克 | jin: 斤 | one liang: 一两 | two liang: 二两 | three liang: 三两 | four liang: 四两 | five liang: 五两 | ml: 毫升 | l: 升, 公升
   kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | heytea: 一点点, 古茗, 茶百道, 五十岚, 50 岚, 可不可, 迷客夏, 清心, 麻古, 沪上阿姨, 乐乐茶 | a little: 一点, 少许, 少量, 少し, 조금
   small: 小, 小杯, 小份 | medium: 中, 中杯, 中份, 并盛 | large: 大, 大杯, 大份, 大盛, 大盛り | jumbo: 超大杯, 特大
   and: 和, 跟, 与, 及, 还有, 以及, と, 랑, 이랑, 하고, 와, 과, 그리고 | with: 加, 加了, 配, 夹, 蘸, 带
   no: 不要, 不加, 不另外加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | half rice: 少饭, 饭少, 半饭, ご饭少なめ, ごはん少なめ, ライス少なめ | less: 少 | then: 然后
   had: 吃, 吃了, 喝, 喝了, 点了, 买了, 食べた, 饮んだ, 먹었어, 먹음 | some: 很多, 有, 一些, 些 | the: 的, 了, の, を, は
+  小龙虾: 小龙虾 一 斤, 一 斤 小龙虾 | and: 同, 同埋 | had: 吃了点, 喝了点
+  shared: 跟朋友分, 和朋友分, 跟同事分, 和同事分, 两个人分, 两人分, 分着吃, シェア, 나눠먹음
   i: 我 | today: 今天, 今日, 오늘 | yesterday: 昨天 | about: 大概, 大约, 左右, 约 | also: 还, 又, 就, 是, 也
   breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
   dinner: 晚餐, 晚饭, 晚上, 夕食, 저녁 | snack: 宵夜, 夜宵, 下午茶, 加餐, 零食, おやつ, 간식
-  restaurant: 外卖, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市, 老乡鸡, 萨莉亚, 八方云集, 小杨, 三妈, 大家乐, 大快活, 路易莎, 美而美 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 山姆, 盒马, セブン, 便利店, 超商, コンビニ, 편의점
+  restaurant: 外卖, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市, 老乡鸡, 萨莉亚, 八方云集, 小杨, 三妈, 大家乐, 大快活, 路易莎, 美而美 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 周黑鸭, 绝味, 卫龙, 三只松鼠, 良品铺子, 光明, 蒙牛, 伊利, 统一, 康师傅, 义美, 光泉, 巴比, 永和, 鲍师傅, 杨国福, 张亮, 全联, 丸亀, 松屋, すき家, サイゼリヤ, ドトール, コメダ, 山姆, 盒马, セブン, 便利店, 超商, コンビニ, 편의점
   sugarfree: 无糖, 不另外加糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
   lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
-  sauteed: 炒, 清炒, 蒜蓉 | braised: 卤, 红烧, 炖 | cold: 凉拌 | spicy: 辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜
+  sauteed: 炒, 清炒, 蒜蓉 | braised: 卤, 红烧, 炖 | cold: 凉拌 | meal: 套餐, セット, 세트 | spicy: 辣, 小辣, 三小辣, 大辣, 不辣, 加辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜
   wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
   egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀 | fried egg: 荷包蛋, 目玉焼き, 계란후라이 | egg white: 蛋白
   chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살 | chicken leg: 鸡腿 | chicken wing: 鸡翅, 辣翅, 烤翅 | chicken nugget: 鸡块
@@ -50,7 +52,7 @@ export const TRANSLATIONS = `
   mushroom: 蘑菇, 香菇, 菌菇 | eggplant: 茄子 | onion: 洋葱 | green pepper: 青椒 | beansprout: 豆芽 | asparagus: 芦笋 | kimchi: 泡菜, キムチ, 김치
   fruit: 水果, 과일 | apple: 苹果, りんご, 사과 | banana: 香蕉, バナナ, 바나나 | orange: 橙子, 柳橙, 柳丁, 橙 | mandarin: 橘子, 砂糖橘, みかん, 귤
   pear: 梨, 梨子 | peach: 桃子, 水蜜桃 | grape: 葡萄, 포도 | strawberry: 草莓, いちご, 딸기 | blueberry: 蓝莓 | cherry: 樱桃, 车厘子
-  watermelon: 西瓜, 수박 | cantaloupe: 哈密瓜 | mango: 芒果 | pineapple: 菠萝, 凤梨 | kiwi: 猕猴桃, 奇异果 | papaya: 木瓜 | lemon: 柠檬
+  watermelon: 西瓜, 수박 | cantaloupe: 哈密瓜 | mango: 芒果 | pineapple: 菠萝, 凤梨 | kiwi: 猕猴桃, 奇异果 | papaya: 木瓜 | lemon: 柠檬, 柠 | vinaigrette: 油醋汁 | salad dressing: 沙拉酱, ドレッシング, 드레싱
   dragonfruit: 火龙果 | passionfruit: 百香果 | lychee: 荔枝 | guava: 芭乐 | avocado: 牛油果, 酪梨, アボカド | grapefruit: 西柚, 葡萄柚 | persimmon: 柿子
   nut: 坚果, 견과류 | peanut: 花生 | walnut: 核桃 | almond: 杏仁, 巴旦木 | cashew: 腰果 | sesame: 芝麻 | peanut butter: 花生酱
   coffee: 咖啡, 黑咖啡, コーヒー, 커피 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼

@@ -58,14 +58,15 @@ export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 }
 
 const PACKET = { labels: ['packet', 'pack', 'package', 'bag', 'pouch', 'container'], servings: 1 };
 const POT = { labels: ['container', 'tub'], servings: 1 };
-const CAN = { labels: ['can'], ml: 330 };
-const SPOON = { labels: ['spoon', 'tablespoon'], ml: ML.tablespoon, loose: true };
+// A tin of beans or vegetables is drained.
+const CAN = { labels: ['can'], grams: 240, ml: 330, ofADish: 400 };
+const SPOON = { labels: ['spoon', 'tablespoon'], ml: ML.tablespoon, ofADish: 20, loose: true };
 const SERVING = { labels: [], servings: 1, loose: true };
 
 /**
  * An `exact` unit is a weight or a volume. Any other is first looked for among the food's own
  * portions, by its name and then its `labels`; failing that it is so many `grams`, `ml` or
- * `servings`, or else one piece. A `loose` unit makes the item a guess.
+ * `servings`, or else one piece, and may weigh more `ofADish`. A `loose` unit makes the item a guess.
  */
 export const UNITS = byTerm({
   g: { exact: true, grams: 1 },
@@ -74,6 +75,8 @@ export const UNITS = byTerm({
   oz: { exact: true, grams: 28.35 },
   lb: { exact: true, grams: 453.6 },
   jin: { exact: true, grams: 500 },
+  // A liang of dumplings is the weight of their flour.
+  liang: { grams: 50, ofADish: 115 },
   ml: { exact: true, ml: 1 },
   cl: { exact: true, ml: 10 },
   dl: { exact: true, ml: 100 },
@@ -85,6 +88,7 @@ export const UNITS = byTerm({
   dessertspoon: { ml: 10 },
   spoon: SPOON,
   spoonful: SPOON,
+  servingspoon: { ml: 60, loose: true },
   pint: { ml: 568 },
   schooner: { ml: 425 },
   glass: { ml: 240 },
@@ -111,7 +115,7 @@ export const UNITS = byTerm({
   carton: { labels: ['box', 'container'], ml: 250 },
   bowl: { ml: 350, loose: true },
   plate: { ml: 400, loose: true },
-  scoop: { ml: 90 },
+  scoop: { ml: 110 },
   handful: { ml: 100, loose: true },
   ladle: { ml: 120, loose: true },
   ladleful: { ml: 120, loose: true },
@@ -177,7 +181,7 @@ export const UNITS = byTerm({
   ball: {},
   piece: { labels: ['slice'] },
   item: {},
-  skewer: { labels: ['stick'] },
+  skewer: { labels: ['stick', 'bunch'] },
   basket: { servings: 1 },
   stack: { servings: 1.5, loose: true },
   block: { grams: 200, loose: true },
@@ -190,6 +194,7 @@ export const UNITS = byTerm({
   package: PACKET,
   pouch: PACKET,
   box: PACKET,
+  tray: PACKET,
   sharebag: { grams: 150, loose: true },
   punnet: { grams: 200, loose: true },
   pot: POT,

@@ -1,6 +1,7 @@
 // What a dish is made of, for the stages that need to know.
 import { scaled } from '../items.js';
 import { COMES_WITH, CUTS, FILLED_DISHES, GROUPS } from '../lexicon/dishes.js';
+import { termsOf } from '../words.js';
 import { weigh } from './weights.js';
 
 // A serving with more grams of carbohydrate than this has come with its rice.
@@ -15,8 +16,14 @@ export const isDish = ({ food, head, nouns }) =>
 
 export const leadsWithAmount = ({ amount, start }) => amount?.start <= start;
 
-/** How much of a figure, such as `kcal`, these foods have between them. */
-export const totalOf = (parts, figure) =>
+/** Whether a food goes by a more general one's name: cheddar is cheese, and a gummy is a sweet. */
+export function isAKindOf({ food }, general) {
+  const words = [food.group, ...food.parts, ...termsOf(food.names.slice(0, 12).join(' '))];
+  return general.terms.every((term) => words.includes(term));
+}
+
+/** How much energy, or how much of another figure, these foods have between them. */
+export const totalOf = (parts, figure = 'kcal') =>
   parts.reduce((sum, part) => {
     const grams = part.amount ? weigh(part.amount, part).grams : part.food.servingGrams;
     return sum + scaled(part.food.per100g, grams / 100)[figure];
@@ -30,7 +37,7 @@ export function includes(dish, { food, nouns, head }) {
   const words = [
     ...[...dish.nameTerms, dish.food.group].flatMap((term) => COMES_WITH.get(term) ?? []),
     // Strawberry yogurt with strawberries has more on top, where a recipe lists all that it has.
-    ...(isDish(dish) || dish.food.id.startsWith('r_')
+    ...(isDish(dish) || dish.food.id[0] === 'r' || dish.food.group === 'alcohol'
       ? [...dish.nameTerms, ...dish.food.parts]
       : []),
   ];

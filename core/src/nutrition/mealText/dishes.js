@@ -1,150 +1,113 @@
-// Stage 7: counts a dish and its parts once, and builds a dish that the table lacks from its parts.
+// Stage 5: counts a dish and its parts once, and builds a dish that the table lacks from its parts.
 import { foodCalled } from '../catalogue.js';
-import { BASES, CUTS, FILLED_DISHES, GROUPS, SETS } from '../lexicon/dishes.js';
+import { BASES, GROUPS, SETS } from '../lexicon/dishes.js';
 import { hasAny, termSet } from '../words.js';
-import { isExact, isStated } from './amounts.js';
+import { isExact, isNumbered } from './amounts.js';
 import { includes, isDish, isFood, leadsWithAmount, totalOf } from './contents.js';
-import { hasPortion } from './weights.js';
 
 const ADDED = termSet('extra another more side added double');
-
-// Parts that come to this share of a dish's figures are the dish, spelt out.
-const SPELT_OUT = { one: 0.9, several: 0.55, nutrient: 0.45 };
-const MIN_SHARE_OF_ENERGY = 0.15;
+// Parts that come to this share of a dish's energy and carbohydrate are the dish, spelt out.
+const SPELT_OUT = { kcal: 0.55, carbsG: 0.4 };
+// "On rye" leaves a sandwich its own bread, where a naan takes the place of it.
+const MAX_SLICE_GRAMS = 55;
+const MEAT_PROTEIN = 15;
 
 const isIngredient = (part) =>
   isFood(part) && (GROUPS.ingredient.has(part.food.group) || part.food.own);
 
-const isSubstantial = (part) => GROUPS.main.has(part.food.group) || isDish(part);
-
 const baseOf = ({ terms, food }) => BASES.get(terms.join(' ')) ?? BASES.get(food.name);
-
-const isSameKind = (part, { food, nouns }, link) =>
-  nouns.includes(part.head) || (link === 'colon' && food.group === part.food.group);
-
-/** "2 tacos chicken and steak" says which tacos they were. */
-const namesItsFilling = (dish, { food, nouns, head, amount }) =>
-  hasAny(FILLED_DISHES, dish.terms) &&
-  /meat|fish/.test(food.group) &&
-  (nouns.length === 1 || CUTS.has(head)) &&
-  food.portions[0].grams > food.servingGrams / 2 &&
-  !amount;
-
-/** Cooking fat goes unsaid, but a list that lacks a dish's bread or its meat is not all of it. */
-function spellOut(parts, dish) {
-  const [kcal, share] = [totalOf([dish], 'kcal'), parts.length > 1 ? 'several' : 'one'];
-  const isAccountedFor = (figure) =>
-    4 * totalOf([dish], figure) < MIN_SHARE_OF_ENERGY * kcal ||
-    totalOf(parts, figure) >= SPELT_OUT.nutrient * totalOf([dish], figure);
-  return (
-    totalOf(parts, 'kcal') >= SPELT_OUT[share] * kcal &&
-    ['proteinG', 'carbsG'].every(isAccountedFor)
-  );
-}
 
 /** The foods that stand before a dish as its fillings: "ham, brie and pickle roll". */
 function fillingsBefore(parts, at) {
-  const isBread = baseOf(parts[at])?.isFilled;
   let from = at;
-  for (; !leadsWithAmount(parts[from]); from -= 1) {
+  for (; from > 0 && !leadsWithAmount(parts[from]); from -= 1) {
     const [part, { link }] = [parts[from - 1], parts[from]];
-    const isNearest = from === at && !link;
-    const isPutIn =
-      /salad/i.test(part?.food?.name) || (isBread && /dish|snack/.test(part?.food?.group));
-    if (part?.type === 'unread' && isNearest) continue;
-    if (!isIngredient(part) && !(isFood(part) && isPutIn)) break;
-    const isListed = from < at && [link, link === 'comma' && parts[from + 1].link].includes('and');
-    const isApart =
-      !isListed || part.isPlural || GROUPS.staple.has(part.food.group) || isDish(part);
-    if ((link && !isNearest && isApart) || (part.amount && !leadsWithAmount(part))) break;
+    if (part.amount && !leadsWithAmount(part)) break;
+    if (from === at && !link && !GROUPS.drink.has(part.food?.group)) continue;
+    const isListed = from < at && (link === 'comma' ? parts[from + 1].link : link) === 'and';
+    if (!isIngredient(part) || (link && (!isListed || part.isPlural))) break;
   }
   return parts.slice(from, at).filter(isFood);
 }
 
-/** The foods that follow a dish as what is in it or on it: "a wrap with tuna, corn and mayo". */
-function fillingsAfter(parts, at) {
-  const [dish, link] = [parts[at], parts[at + 1]?.link];
-  const goesOn = /and|comma/.test(link) && dish.innerLink === 'with';
-  if (!/^(?:with|colon|)$/.test(link) && !goesOn) return [];
-  const isIn = (part) => {
-    if (!isFood(part) || part.link === 'stop') return false;
-    if (link === 'colon') return part.link !== 'colon' || part === parts[at + 1];
-    if (part.food === dish.food) return part.link === 'with';
-    if (part.link === 'line') return false;
+/** Those of the `later` foods that are in a dish or on it: "a wrap with tuna, corn and mayo". */
+function fillingsAfter(dish, later) {
+  const [{ link } = {}, second] = later;
+  const isItsPart = (part) => isFood(part) && includes(dish, part);
+  // "Avocado toast, half an avocado on sourdough" says the same thing twice.
+  const isRestated =
+    isItsPart(later[0]) &&
+    (second?.link === 'with' || (isItsPart(second) && second.link !== 'comma'));
+  const goesOn = dish.innerLink === 'with' || (link === 'comma' && isRestated);
+  if (/and|comma/.test(link) && !goesOn) return [];
+  const end = later.findIndex((part, at) => {
+    if (!isFood(part) || part.link === 'stop') return true;
+    if (link === 'colon') return part.link === 'colon' && at > 0;
+    if (part.link === 'line' || part.food === dish.food) return part.link !== 'with';
     const isPouredIn = link && [part, dish].every(({ food }) => GROUPS.drink.has(food.group));
-    // "Rice and beans" is a dish of its own, but here it may be two of this one's parts.
-    const isItsParts = part.nouns.every((head) => includes(dish, { ...part, head }));
-    return isIngredient(part) || isPouredIn || (part.head && isItsParts);
-  };
-  let to = at + 1;
-  while (isIn(parts[to])) to += 1;
-  // With no word to join them, one food after a dish is only the next on her list.
-  const isOneName =
-    dish.head === parts[at + 1].head || (to > at + 1 && namesItsFilling(dish, parts[at + 1]));
-  return link || to > at + 2 || isOneName ? parts.slice(at + 1, to) : [];
+    return !isIngredient(part) && !isPouredIn && !isItsPart(part);
+  });
+  return end < 0 ? later : later.slice(0, end);
 }
 
 /** A bare "wrap" or "smoothie" becomes its base, and its fillings count beside it. */
 function buildFromBase(dish, fillings, { base, unless, bare, isFilled }) {
   const [first] = fillings;
   // A leading "2" or "half a" is for the dish, though it stands before the first filling.
-  const isForDish = first.start < dish.start && !dish.link && !(first.amount?.count > 2);
-  if (isForDish && !dish.amount) [dish.amount, first.amount] = [first.amount];
-  const { count = 1, share = 1, unit } = dish.amount ?? {};
-  const ownBase = fillings.find(({ food }) => unless.has(food.group));
+  if (first.start < dish.start && !dish.amount && !(first.amount?.count > 2))
+    [dish.amount, first.amount] = [first.amount];
+  const times = (dish.share ?? 1) * ((!dish.amount?.unit && dish.amount?.count) || 1);
+  const isABase = ({ food, amount }) => amount || !isFilled || food.servingGrams > MAX_SLICE_GRAMS;
+  const ownBase = fillings.find((part) => unless.has(part.food.group) && isABase(part));
   for (const part of fillings) {
-    const role = isFilled && (part === ownBase ? 'bread' : 'filling');
-    Object.assign(part, { whole: dish, times: unit ? 1 : count * share, role });
+    const isCounted = !ownBase && unless.has(part.food.group);
+    Object.assign(
+      part,
+      { whole: dish, isFilling: isFilled, isCounted },
+      !part.amount && { share: times },
+    );
   }
   const food = foodCalled(ownBase ? (bare ?? '') : base);
   Object.assign(dish, { terms: [], isPlural: false, isGuess: false, whole: dish });
   Object.assign(dish, food ? { food, title: food.name } : { isCounted: true });
 }
 
+/** Whether a filling only describes its dish, given how the `first` of them is joined to it. */
+function describes(dish, part, first) {
+  const [{ amount, food, terms }, { group, per100g }] = [part, dish.food];
+  const isMeasuredApart = first.link
+    ? isExact(dish.amount) && isExact(amount)
+    : isNumbered(dish.amount) && amount;
+  if (isMeasuredApart || (!first.link && isExact(amount))) return false;
+  // Tea has none of its milk until she adds it, nor have dry oats.
+  const isMadeUp = per100g.kcal > 10 && !(/cereal|powder/.test(group) && per100g.kcal > 300);
+  if (first.joiner === 'madewith' && isMadeUp) return true;
+  if (first.link === 'colon' && SETS.has(dish.head) && !GROUPS.afters.has(food.group)) return true;
+  // "2 tacos chicken and steak" says which tacos they were.
+  const isAMeat = /meat|fish/.test(food.group) && terms.length === 1 && !part.isPlural && !amount;
+  const hasMeat = isDish(dish) && group !== 'egg' && totalOf([dish], 'proteinG') > MEAT_PROTEIN;
+  return includes(dish, part) || (!first.link && isAMeat && hasMeat);
+}
+
 /** Leaves out the parts that a dish already includes, or the dish if its parts spell it out. */
-function countPartsOnce(dish, fillings) {
-  const [{ link, joiner }] = fillings;
+function countOnce(dish, fillings) {
   // From "extra bacon" on, all is extra.
   const extra = fillings.findIndex(({ amount, lead }) => hasAny(ADDED, [...lead, amount?.unit]));
-  const isApart = ({ amount, head, food }) =>
-    (isExact(dish.amount) && isExact(amount)) || (!link && isStated(amount) && head !== food.group);
-  // Tea has none of its milk until she adds it, nor have dry oats or a chicken breast.
-  const { group, per100g } = dish.food;
-  const isPlain =
-    per100g.kcal < 10 ||
-    (/meat|fish|powder|fruit|vegetable/.test(group) && !isDish(dish) && dish.head !== 'salad') ||
-    (group === 'cereal' && per100g.kcal > 300);
-  const isMadeWith =
-    !isPlain && (joiner === 'madewith' || (isExact(dish.amount) && link === 'and'));
-  const included = fillings
-    .slice(0, extra < 0 ? undefined : extra)
-    .filter(
-      (part) =>
-        isMadeWith || includes(dish, part) || (link !== 'with' && namesItsFilling(dish, part)),
-    )
-    .filter((part) => !isApart(part));
-
+  const included = fillings.filter(
+    (part, at) => (extra < 0 || at < extra) && describes(dish, part, fillings[0]),
+  );
   // "Meal deal: a wrap, crisps and a Coke", "porridge with 50 g oats and 200 ml milk".
-  const stated = fillings.filter(({ amount }) => isStated(amount));
-  const isWeighed = included.some(({ amount }) => isExact(amount));
   const isListed =
-    (link === 'colon' || group === 'shake') &&
-    (fillings.length > 1 || isDish(fillings[0])) &&
-    (stated.length > 0 || included.length < fillings.length || fillings.some(isDish));
-  const listed =
-    isListed || isWeighed ? fillings : stated.filter((part) => included.includes(part));
-  const isAHeading =
-    stated.length > (included.length > 0 ? 1 : 2) || fillings[0].food.group === dish.head;
-  const isSpeltOut = spellOut(listed, dish) || (link === 'colon' && isAHeading);
-
+    fillings[0].link === 'colon' && (included.length < fillings.length || fillings.some(isDish));
+  const isMeasured = included.some(({ amount }) => amount?.unit && amount.unit !== 'slice');
+  const addsUp = ([figure, share]) => totalOf(fillings, figure) >= share * totalOf([dish], figure);
+  const isSpeltOut =
+    (isListed || isMeasured) && !isNumbered(dish.amount) && Object.entries(SPELT_OUT).every(addsUp);
   // "Cheese omelette (3 eggs)".
-  const eggs =
-    group === 'egg' &&
-    hasPortion(dish.food, 'egg') &&
-    included.find(({ nouns, amount }) => nouns[0] === 'egg' && amount?.count && !amount.unit);
-  if (eggs) Object.assign(dish, { amount: eggs.amount, countsEggs: true });
-  for (const part of isSpeltOut && !isStated(dish.amount) ? [dish] : included)
-    part.isCounted = true;
+  const eggs = included.find(({ head, amount }) => head === 'egg' && amount && !amount.unit);
+  if (eggs && dish.food.portions.some(({ label }) => label === '1 egg'))
+    Object.assign(dish, { amount: eggs.amount, nameTerms: ['egg'] });
+  for (const part of isSpeltOut ? [dish] : included) part.isCounted = true;
 }
 
 export function withDishes(parts) {
@@ -152,27 +115,23 @@ export function withDishes(parts) {
     if (!isFood(dish) || dish.food.own) return;
     const [base, { group }, next] = [baseOf(dish), dish.food, parts[at + 1]];
     if (!base && !isDish(dish) && !GROUPS.mixed.has(group) && next?.joiner !== 'madewith') return;
-    // "BLT bagel", "chopped cheese on a hero".
-    const isItsBread = isFood(next) && /^(?:on|in|)$/.test(next.joiner) && baseOf(next)?.isFilled;
-    if (group === 'sandwich' && isItsBread && !isStated(next.amount) && !base) {
-      next.isCounted = true;
-      return;
-    }
-    if (isFood(next) && /^(?:with|)$/.test(next.link) && SETS.has(dish.head) && !isIngredient(next))
-      next.link = 'colon';
-    const after = fillingsAfter(parts, at);
-    const before = fillingsBefore(parts, at);
-    // "Yogurt bowl: 150 g skyr and granola" has one yogurt.
-    for (const part of base && next?.link ? before : [])
-      part.isCounted = !part.amount && after.some((other) => isSameKind(part, other, next.link));
-    const fillings = [...before.filter(isFood), ...after];
+    // A set meal is whatever dishes she lists after it.
+    const isAList = next?.link === '' || (next?.link === 'with' && !isIngredient(next));
+    if (SETS.has(dish.head) && isAList) next.link = 'colon';
+    const after = fillingsAfter(dish, parts.slice(at + 1));
+    // With no word to join them, one food after a wrap is only the next on her list.
+    const fillings = [
+      ...fillingsBefore(parts, at),
+      ...(next?.link || after.length > 1 ? after : []),
+    ];
     // "Baguette with butter" is bread and butter, and "2 slices of baguette with ham" is not a whole one.
-    const isFilled = before.length > 1 || fillings.some(isSubstantial);
-    const isPlainBread = group === 'bread' && (dish.amount?.unit || !isFilled);
-    const hasFilling = fillings.some(({ food }) => food.group !== 'potato');
-    if (base && hasFilling && !isPlainBread && !isExact(dish.amount))
-      return buildFromBase(dish, fillings, base);
-    if (after.length > 0) countPartsOnce(dish, after);
+    const isMain = (part) =>
+      !dish.amount?.unit && (GROUPS.main.has(part.food.group) || isDish(part));
+    const isFilled = fillings.some(
+      group === 'bread' ? isMain : ({ food }) => food.group !== 'potato',
+    );
+    if (base && isFilled && !isExact(dish.amount)) buildFromBase(dish, fillings, base);
+    else if (after.length > 0) countOnce(dish, after);
   });
   return parts.filter(({ isCounted }) => !isCounted);
 }

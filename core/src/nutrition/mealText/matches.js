@@ -1,60 +1,128 @@
 // Stage 2: finds the foods. Each phrase between two amounts is scored whole against whole names of
 // the table, and is read as several foods only where that fits better than the best single name.
 import { memoize } from '../../memoize/index.js';
+import { foodCalled } from '../catalogue.js';
 import { OWN_RARITY } from '../items.js';
+import { ALIKE, ASSUMED, VARIANTS } from '../lexicon/foodWords.js';
 import { emptyMatch, extend, UNSAID } from '../score.js';
 import { firstOf, inAny, inBoth } from '../sets.js';
-import { phrasesOf, spansFrom } from './phrases.js';
+import { isExact } from './amounts.js';
 
 const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, herChain: 0.25 };
+// The rarer a kind of word is in talk, the more it costs to leave it out of every food.
+const UNMATCHED = { food: 2.1, detail: 0.42, measure: 0.35, chatter: 0.33 };
+const UNMATCHED_WORD = { talk: 1.25, variant: 0.9, assumed: 0.15 };
 // Names are indexed shortest and commonest first, so the best is among the first that have every word.
 const MAX_SCORED = 8;
 // A phrase that fits no name better than this will fit none when it is longer.
 const MAX_MISMATCH = 1.9;
+const MAX_WORDS_IN_A_NAME = 24;
+
+function unmatchedCost({ role, term, isTalk }) {
+  if (role === 'food') return isTalk ? UNMATCHED_WORD.talk : UNMATCHED.food;
+  if (ASSUMED.has(term)) return UNMATCHED_WORD.assumed;
+  return VARIANTS.has(term) ? UNMATCHED_WORD.variant : UNMATCHED[role];
+}
+
+/** "Chicken rice broccoli" is three foods though chicken rice is a dish, and "oats milk" is two. */
+function lacksAComma(before, { term }, following) {
+  if (term === 'milk') return before?.isPlural && before.term === 'oat';
+  if (!/^(?:rice|noodle)$/.test(term) || following[0]?.link === 'with') return false;
+  const groupOf = (token) => token && token.term !== 'salad' && foodCalled(token.term)?.group;
+  return groupOf(before) === 'meat' && /vegetable|bean/.test(following.map(groupOf));
+}
+
+/** The phrases between strange words and full stops, as the words that score.js takes. */
+function phrasesOf(tokens) {
+  const phrases = [[]];
+  let [link, clause, said] = ['', {}];
+  for (const [at, token] of tokens.entries()) {
+    const { role, term } = token;
+    if (lacksAComma(tokens[at - 1], token, tokens.slice(at + 1, at + 3))) link ||= ',';
+    if (role === 'amount') [link, said] = ['amount', token];
+    else if (/energy|unknown/.test(role) || (/line|stop/.test(token.link) && term !== ')')) {
+      phrases.push([]);
+      [link, clause, said] = ['', {}];
+    } else if (token.link && link !== 'amount') link = token.link.replace(/comma|colon|stop/, ',');
+    else if (role in UNMATCHED) {
+      const [terms, isFood] = [[term, ...(ALIKE.get(term) ?? [])], role === 'food'];
+      // What a dish comes with is a list too: "ramen with egg and cheese".
+      if (link) clause = { isAdded: link === 'with' };
+      clause.hasFood ||= isFood;
+      const unmatched = unmatchedCost(token);
+      phrases.at(-1).push({ token, terms, link, clause, isFood, said, unmatched });
+      link = '';
+    }
+  }
+  return phrases.filter((words) => words.some(({ isFood }) => isFood));
+}
+
+const isAPlate = (name) =>
+  name.food().portions.every(({ label }) => /plate|box|bowl|portion/.test(label));
 
 /** Offers each name that the words from `from` up to some later one may be, unless `isHopeless` there. */
-function matchFrom(words, from, { catalogue, ofNamedChains }, { isHopeless, offer }) {
+function matchFrom(words, from, { catalogue, ofHerChain }, { isHopeless, offer }) {
+  const first = words[from];
+  // After "150 g of", a comma is likelier part of a name than of a list.
+  const { amount, nextTerm } = first.said ?? {};
+  const isOneFood = isExact(amount) && nextTerm === 'of';
+  const isCounted =
+    first.link === 'amount' && amount.count > 1 && /^$|piece/.test(amount.unit ?? '');
   const matches = memoize((number) => emptyMatch(catalogue.nameAt(number)));
   // Every food word must be in the name, and so must the first and the last word. The names that
   // have the most words as she typed them are kept apart, so that near misses cannot crowd them out.
-  let required = catalogue.namesLike(words[from].terms[0]);
-  let closest = catalogue.namesWith(words[from].terms[0]);
-  let passedOver = 0;
+  let required = catalogue.namesLike(first.terms[0]);
+  let closest = catalogue.namesWith(first.terms[0]);
+  let [passedOver, lastFood, hasComma, hasAmount, acrossAList] = [0];
 
-  for (const { to, canEnd, acrossAList } of spansFrom(words, from)) {
-    const word = words[to];
-    const names = inBoth(required, catalogue.namesLike(word.terms[0]));
-    const exact = inBoth(closest, catalogue.namesWith(word.terms[0]));
-    if (word.isFood) required = names;
+  for (let to = from; to < Math.min(words.length, from + MAX_WORDS_IN_A_NAME); to += 1) {
+    const { token, terms, clause, isFood, unmatched } = words[to];
+    const link = to > from && words[to].link;
+    // Only a describing word reaches across an amount ("pasta 80 g dry"), and none leaves a food
+    // of its own clause for that of another ("eggs scrambled, toast").
+    hasAmount ||= link === 'amount';
+    if (hasAmount && !(lastFood && token.role === 'detail')) return;
+    if (link && !lastFood && first.clause.hasFood) return;
+    hasComma ||= link === ',' || (link === 'and' && first.clause.isAdded && !token.isInAName);
+    acrossAList ||= hasComma && isFood && !isOneFood;
+
+    const names = inBoth(required, catalogue.namesLike(terms[0]));
+    const exact = inBoth(closest, catalogue.namesWith(terms[0]));
+    if (isFood) [required, lastFood] = [names, words[to]];
     if (names.size > 0) closest = exact.size > 0 ? exact : names;
-    else passedOver += word.unmatched;
+    else passedOver += unmatched;
     if (required.size === 0 || passedOver > MAX_MISMATCH) return;
+    const leadsOn = !isFood && words[to + 1]?.isFood && !words[to + 1].link && !isOneFood;
+    const canEnd = lastFood && (lastFood.clause === clause || !clause.hasFood) && !leadsOn;
     if (!canEnd || names.size === 0 || isHopeless(to)) continue;
 
-    let mismatch = Infinity;
-    const lists = [names, exact, inBoth(names, ofNamedChains)];
-    for (const number of new Set(lists.flatMap((list) => firstOf(list, MAX_SCORED)))) {
-      const match = matches(number);
-      while (from + match.places.length <= to && match.mismatch <= MAX_MISMATCH)
-        extend(match, words[from + match.places.length]);
-      mismatch = Math.min(mismatch, match.mismatch);
-      if (match.mismatch > MAX_MISMATCH) continue;
-
-      const isOfNamedChain = ofNamedChains.has(number);
-      const distance = match.cost - (isOfNamedChain ? UNSAID.chain : 0);
-      const cost =
-        distance + (distance > 0.01 ? COSTS.inexact : 0) + (acrossAList ? COSTS.acrossAList : 0);
-      // Her chain's own dish wins over the table's, even with a word of its name unsaid.
-      const isFavoured = isOfNamedChain && cost < 1 && match.places.includes(match.name.head);
-      const price = cost + match.name.rarity;
-      offer(
-        to,
-        { match, cost },
-        COSTS.food + match.unmatched + (isFavoured ? price / 5 - COSTS.herChain : price),
-      );
+    const lists = [names, exact, inBoth(names, ofHerChain)];
+    const fitting = [...new Set(lists.flatMap((list) => firstOf(list, MAX_SCORED)))].filter(
+      (number) => {
+        const match = matches(number);
+        while (from + match.places.length <= to && match.mismatch <= MAX_MISMATCH)
+          extend(match, words[from + match.places.length]);
+        return match.mismatch <= MAX_MISMATCH;
+      },
+    );
+    if (fitting.length === 0) return;
+    for (const number of fitting) {
+      // The four of "4 wings and chips" are not plates.
+      const isAList = acrossAList || (isCounted && to > from && isAPlate(matches(number).name));
+      offer(to, priced(matches(number), isAList, ofHerChain.has(number)));
     }
-    if (mismatch > MAX_MISMATCH) return;
   }
+}
+
+/** A match with its `cost`, which is how ill it fits, and its `price` against other readings. */
+function priced(match, isAList, isOfHerChain) {
+  const distance = match.cost - (isOfHerChain ? UNSAID.chain : 0);
+  const cost = distance + (distance > 0.01 ? COSTS.inexact : 0) + (isAList ? COSTS.acrossAList : 0);
+  // Her chain's own dish wins over the table's, even with a word of its name unsaid.
+  const isFavoured = isOfHerChain && cost < 1 && match.places.includes(match.name.head);
+  const full = cost + match.name.rarity;
+  const price = COSTS.food + match.unmatched + (isFavoured ? full / 5 - COSTS.herChain : full);
+  return { match, cost, price };
 }
 
 /** The cheapest way to read a phrase as foods, with the other words left unmatched. */
@@ -64,11 +132,11 @@ function foodsIn(words, sources) {
   words.forEach((word, from) => {
     const { total } = best[from];
     const isHopeless = (to) => best[to + 1]?.total <= total + COSTS.food + OWN_RARITY;
-    function offer(to, step, cost) {
-      if (!(best[to + 1]?.total <= total + cost))
-        best[to + 1] = { ...step, from, total: total + cost };
+    function offer(to, step) {
+      if (!(best[to + 1]?.total <= total + step.price))
+        best[to + 1] = { ...step, from, total: total + step.price };
     }
-    offer(from, {}, word.unmatched);
+    offer(from, { price: word.unmatched });
     // No name starts in the middle of a long one that fits.
     if (!isHopeless(from + 1) || !isHopeless(from + 2))
       for (const source of sources) matchFrom(words, from, source, { isHopeless, offer });
@@ -88,9 +156,7 @@ export function foodMatches(tokens, catalogues) {
   const chains = tokens.filter(({ role }) => role === 'chain').map(({ term }) => term);
   const sources = catalogues.map((catalogue) => ({
     catalogue,
-    ofNamedChains: inAny(chains.map(catalogue.namesWith)),
+    ofHerChain: inAny(chains.map(catalogue.namesWith)),
   }));
-  return phrasesOf(tokens)
-    .filter((words) => words.some(({ isFood }) => isFood))
-    .flatMap((words) => foodsIn(words, sources));
+  return phrasesOf(tokens).flatMap((words) => foodsIn(words, sources));
 }

@@ -4,6 +4,8 @@ import { FRACTIONS, LOOSE_COUNTS, MULTIPLIERS, NUMBER_WORDS } from '../lexicon/u
 const DIGITS = /^[.,]?\d[\d.,']*$/;
 const FRACTION = /^(\d+)\/(\d+)$/;
 const GROUPED = /^[1-9]\d{0,2}([.,'])\d{3}(?:\1\d{3})*(?:[.,]\d\d?)?$/;
+// "1 200 g" and "2 000 ml" are one number, where "2 150 g" is two of something.
+const SPACED = /^(?:1 \d{3} |[2-9] 0\d\d |[2-9] \d{3} kj)/;
 // Nobody eats a thousand of these, so "1,250 kg" has a decimal comma.
 const LARGE_UNIT = /^(?:kg|l|lb|oz|cup)$/;
 
@@ -19,6 +21,8 @@ function inDigits(terms, at) {
   if (/^\d[\d.,]*e/.test(term)) return { value: NaN, next: at + 1 };
   if (FRACTION.test(term)) return { value: fractionOf(term), next: at + 1 };
   if (!DIGITS.test(term)) return undefined;
+  if (SPACED.test(terms.slice(at, at + 3).join(' ')))
+    return { value: Number(term + terms[at + 1]), next: at + 2, orEach: Number(terms[at + 1]) };
 
   const [, mark] = (!LARGE_UNIT.test(terms[at + 1]) && GROUPED.exec(term)) || [];
   const value = Number((mark ? term.split(mark).join('') : term).replace(',', '.'));
@@ -46,6 +50,15 @@ function inWords(terms, from) {
   return count && { value: count, next: at + 1, isGuess: count > 2, isAFew: count > 2 };
 }
 
+/** Her share is a guess: half of what is "shared", or less "between 4" or "with 2 friends". */
+function asAShare(terms, at) {
+  if (!/^(?:shared|split) (?!pea|lentil|moong|dal)/.test(`${terms[at]} ${terms[at + 1]}`))
+    return undefined;
+  const others = /^(?:between|with)$/.test(terms[at + 1]) && readNumber(terms, at + 2);
+  const eaters = others ? others.value + (terms[at + 1] === 'with') : 2;
+  return { value: 1 / eaters, next: others?.next ?? at + 1, isGuess: true, isAFew: eaters > 2 };
+}
+
 /** "And a half" after a number or its unit, as `{ value, next }`. */
 export function addedFraction(terms, at) {
   const next = isArticle(terms[at + 1]) ? at + 2 : at + 1;
@@ -55,7 +68,7 @@ export function addedFraction(terms, at) {
 
 /** The number that starts here as `{ value, next, isGuess }`, or undefined. A range is its middle. */
 export function readNumber(terms, at) {
-  const single = (from) => inDigits(terms, from) ?? inWords(terms, from);
+  const single = (from) => inDigits(terms, from) ?? inWords(terms, from) ?? asAShare(terms, from);
   const number = single(at);
   if (!number) return undefined;
   const upper = /^(?:-|~|to|or)$/.test(terms[number.next]) && single(number.next + 1);

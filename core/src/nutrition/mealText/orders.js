@@ -1,21 +1,20 @@
-// Stage 6: makes a food as she ordered it: a drink's milk and sweetness, a dish's rice or bun.
+// Makes a food as she ordered it: a drink's milk and sweetness, a dish's rice, a meal's fries.
 import { foodCalled } from '../catalogue.js';
 import { GROUPS, MILKS, STAPLES_OF_DISHES, SWEETNESS } from '../lexicon/dishes.js';
 import { hasAny, termSet } from '../words.js';
 import { isExact } from './amounts.js';
 import { includes, isFood } from './contents.js';
-import { weigh } from './weights.js';
 
 // Per 100 g. A drink's protein tells how much of it is milk, and its other carbohydrate is sugar, up
 // to the most that a full-sugar tea has: any more is pearls, fruit or chocolate.
 const MIN_MILK_PROTEIN = 0.6;
 const SUGAR_GRAMS = { min: 1, max: 7 };
+const BUTTER_GRAMS = 15;
 // The share of a dish's carbohydrate that is its rice, noodles or bun.
-const STAPLE_SHARE = 0.85;
+const STAPLE_SHARE = 0.8;
 const SPIRIT = { leastKcal: 200, mostGrams: 120 };
 const SHARES = { spirit: 0.22, mixed: 0.55, coated: 0.75 };
-const COATED = termSet('coated covered filled studded wrapped');
-const TOPPED = termSet('topped dipped drizzled');
+const COATED = termSet('coated covered filled studded wrapped dipped');
 
 /** Adds to a part's 100 g so many `grams` of another food, or takes them out. */
 function mix(part, { per100g }, grams, words) {
@@ -33,23 +32,18 @@ function orderDrink(drink, next) {
   const { per100g, name } = drink.food;
   const usualMilk = foodCalled('semi-skimmed milk');
   const milkGrams = Math.min(100, (100 * per100g.proteinG) / usualMilk.per100g.proteinG);
-  const notes = [...drink.lead, ...drink.after];
-  if (per100g.proteinG >= MIN_MILK_PROTEIN) {
-    // "Mocha with soy milk", "latte, oat".
-    const asked =
-      next &&
-      !next.amount &&
-      (next.food.group === 'milk' ? next.food : !next.isPlural && milkCalled(String(next.terms)));
-    if (asked) notes.push(...Object.assign(next, { isCounted: true }).after);
-    const milk = asked || notes.map(milkCalled).find(Boolean);
-    if (milk)
-      mix(
-        drink,
-        milk,
-        milkGrams,
-        milk.name.toLowerCase().replace(/sweetened |barista | drink/, ''),
-      );
-    if (milk) mix(drink, usualMilk, -milkGrams);
+  const isMilky = per100g.proteinG >= MIN_MILK_PROTEIN;
+  // "Mocha with soy milk", "latte, oat".
+  const asked =
+    isMilky &&
+    next &&
+    (next.food.group === 'milk' ? next.food : !next.isPlural && milkCalled(String(next.terms)));
+  if (asked) next.isCounted = true;
+  const notes = [...drink.lead, ...drink.after, ...(asked ? next.after : [])];
+  const milk = asked || (isMilky && notes.map(milkCalled).find(Boolean));
+  if (milk) {
+    mix(drink, milk, milkGrams, milk.name.toLowerCase().replace(/sweetened |barista | drink/, ''));
+    mix(drink, usualMilk, -milkGrams);
   }
   const milkSugar = /soy/i.test(name) ? 0 : (milkGrams * usualMilk.per100g.carbsG) / 100;
   const sugar = Math.min(SUGAR_GRAMS.max, per100g.carbsG - milkSugar);
@@ -62,46 +56,58 @@ function orderDrink(drink, next) {
 /** "Burrito bowl, no rice", "bento, only ate half the rice". */
 function orderDish(dish, later) {
   for (const head of STAPLES_OF_DISHES) {
-    const next = later.find((part) => part.head === head && !/and|line/.test(part.link));
-    const { amount, share = amount?.share ?? amount?.count } = next ?? {};
-    const left = isExact(amount) ? undefined : share;
-    if (!(left < 1 || dish.after.includes(`-${head}`)) || dish.terms.includes(`-${head}`)) continue;
-    const food = foodCalled(head);
-    if (!includes(dish, { food, head, nouns: [head] })) continue;
+    const next = later.findLast((part) => part.head === head && !/and|line/.test(part.link));
+    const share = next?.share ?? (!isExact(next?.amount) && next?.amount?.count);
+    const isLess = share > 0 && share < 1;
+    const food = (isLess || dish.after.includes(`-${head}`)) && foodCalled(head);
+    if (!food || !includes(dish, { food, head, nouns: [head] })) continue;
     const grams = (100 * STAPLE_SHARE * dish.food.per100g.carbsG) / food.per100g.carbsG;
-    const [kept, words] = left < 1 ? [left, 'less'] : [0, 'no'];
-    mix(dish, food, (kept - 1) * grams, `${words} ${food.name.toLowerCase()}`);
-    if (left < 1) next.isCounted = true;
+    mix(
+      dish,
+      food,
+      ((isLess ? share : 0) - 1) * grams,
+      `${isLess ? 'less' : 'no'} ${food.name.toLowerCase()}`,
+    );
+    if (isLess) next.isCounted = true;
   }
 }
 
-/** The first food's share of a weight that is for two: "a 300 g glass of rum with cola". */
-function shareOfWeight({ food, amount, terms, after }, next) {
-  if (GROUPS.drink.has(food.group)) {
-    if (next.food.group !== 'drink') return undefined;
-    if (food.per100g.kcal < SPIRIT.leastKcal)
-      return food.group === 'alcohol' && next.link === 'with' && SHARES.mixed;
-    return weigh(amount, { food }).grams > SPIRIT.mostGrams && SHARES.spirit;
-  }
-  const isOneSweet = amount.isOfOne && /sweet|snack/.test(food.group);
-  const isCoated = hasAny(COATED, [terms.at(-1), ...after]);
-  return (isCoated || (isOneSweet && hasAny(TOPPED, after))) && SHARES.coated;
-}
-
+/** Divides a weight that is for two foods: "a 300 g glass of rum with cola". */
 function splitWeight(part, next) {
-  const share = isExact(part.amount) && isFood(next) && !next.amount && shareOfWeight(part, next);
-  if (!share) return;
-  part.amount = next.amount = { ...part.amount, isGuess: true };
+  const { food, amount, terms, after } = part;
+  const isMixed =
+    food.group === 'alcohol' &&
+    amount.count > SPIRIT.mostGrams &&
+    /drink|fruit/.test(next.food.group);
+  const isCoated =
+    hasAny(COATED, [terms.at(-1), ...after]) || (food.group === 'sweet' && /ed$/.test(after));
+  if (!isMixed && !isCoated) return;
+  const share =
+    SHARES[isCoated ? 'coated' : food.per100g.kcal < SPIRIT.leastKcal ? 'mixed' : 'spirit'];
+  part.amount = next.amount = { ...amount, isGuess: true };
   [part.share, next.share] = [share, 1 - share];
 }
 
-export function withOrders(parts) {
-  parts.forEach((part, at) => {
-    const next =
-      isFood(parts[at + 1]) && !/and|line/.test(parts[at + 1].link) ? parts[at + 1] : undefined;
-    if (isFood(part)) splitWeight(part, parts[at + 1]);
-    if (part.food?.group === 'cafe') orderDrink(part, next);
-    else if (GROUPS.composite.has(part.food?.group)) orderDish(part, parts.slice(at + 1));
-  });
-  return parts.filter(({ isCounted }) => !isCounted);
+/** A burger "meal" comes with fries and a drink, unless she goes on to list them. */
+function sidesOf(part, later) {
+  if (later.some(({ food, energy }) => energy || food?.group === 'potato')) return [];
+  const hasDrink = later.some(({ food }) => GROUPS.drink.has(food?.group));
+  const side = { ...part, amount: undefined, link: 'line', terms: [], isGuess: true };
+  const foods = ['fries', ...(hasDrink ? [] : ['soft drink'])].map(foodCalled);
+  return foods.map((food) => ({ ...side, food, title: food.name }));
 }
+
+export const withOrders = (parts) =>
+  parts.flatMap((part, at) => {
+    if (!isFood(part)) return part.isCounted ? [] : part;
+    const [{ food, amount, lead, after }, later] = [part, parts.slice(at + 1)];
+    const next =
+      isFood(later[0]) && !later[0].amount && !/and|line/.test(later[0].link) && later[0];
+    if (isExact(amount) && /^(?:with|in)$/.test(next.joiner)) splitWeight(part, next);
+    if (food.group === 'cafe') orderDrink(part, next);
+    if (/dish|sandwich|soup|grain/.test(food.group)) orderDish(part, later);
+    if (food.group === 'bread' && [...lead, ...after].includes('buttered'))
+      mix(part, foodCalled('butter'), BUTTER_GRAMS, 'buttered');
+    const isAMeal = /sandwich|meat/.test(food.group) && /^(?:meal|combo)$/.test(after);
+    return isAMeal ? [part, ...sidesOf(part, later)] : part;
+  });

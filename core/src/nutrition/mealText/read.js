@@ -1,17 +1,18 @@
-// Reads a typed or dictated meal. Each stage is a file of this folder, in the order of `mealParts`.
+// Reads a typed or dictated meal. `mealParts` runs the first five stages, and items.js is the sixth.
 import { TEXT_LIMITS } from '../../input/index.js';
 import { quickItem } from '../../meals/index.js';
 import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { cataloguesWith } from '../catalogue.js';
 import { MEAL_TYPE_BY_TERM } from '../lexicon/chatter.js';
+import { GROUPS } from '../lexicon/dishes.js';
 import { asBought, inStatedForm } from '../oneFood.js';
 import { normalised, termSet } from '../words.js';
-import { withMealSides, withSignatureDish } from './chains.js';
 import { withCompounds } from './compounds.js';
 import { withDishes } from './dishes.js';
 import { withEnergies } from './energy.js';
 import { itemFor, itemName } from './items.js';
+import { withoutLeftovers } from './leftovers.js';
 import { foodMatches } from './matches.js';
 import { withOrders } from './orders.js';
 import { withAmounts } from './owners.js';
@@ -19,16 +20,14 @@ import { partsOf } from './parts.js';
 import { mealTokens } from './tokens.js';
 
 const MAX_QUICK_KCAL = 5000;
-const OF_ANOTHER_MEAL = termSet('after before since until till from pre post time');
+const OF_ANOTHER_MEAL = termSet('after before since until till from pre post time no skipped');
 
-/** The meal that she says this is: "for breakfast", but not "after breakfast". */
-function mealTypeOf(tokens, matches, text) {
+/** The meal that she says this is: "for breakfast", but not "after breakfast" or "breakfast burrito". */
+function mealTypeOf(tokens) {
+  const isAnother = (at) =>
+    tokens.slice(Math.max(0, at - 2), at).some(({ term }) => OF_ANOTHER_MEAL.has(term));
   const said = tokens.find(
-    (token, at) =>
-      MEAL_TYPE_BY_TERM.has(token.term) &&
-      !matches.some((match) => match.tokens.includes(token)) &&
-      !tokens.slice(Math.max(0, at - 2), at).some(({ term }) => OF_ANOTHER_MEAL.has(term)) &&
-      !/\b(?:no|skipped) $/i.test(text.slice(0, token.start)),
+    ({ term, isInAName }, at) => MEAL_TYPE_BY_TERM.has(term) && !isInAName && !isAnother(at),
   );
   return MEAL_TYPE_BY_TERM.get(said?.term);
 }
@@ -36,11 +35,12 @@ function mealTypeOf(tokens, matches, text) {
 /** A normalised text as `{ parts, mealType, isAtAChain }`, before any food is weighed. */
 export function mealParts(text, catalogues) {
   const tokens = mealTokens(text, catalogues);
-  const matches = withSignatureDish(foodMatches(tokens, catalogues), tokens);
-  const owned = withAmounts(partsOf(tokens, matches)).map(inStatedForm);
+  const parts = partsOf(tokens, foodMatches(tokens, catalogues));
+  const { eaten, leftovers } = withoutLeftovers(withAmounts(parts).map(inStatedForm));
+  const dishes = withDishes(withOrders(withCompounds(eaten)));
   return {
-    parts: withMealSides(withEnergies(withDishes(withOrders(withCompounds(owned))), text)),
-    mealType: mealTypeOf(tokens, matches, text),
+    parts: [...withEnergies(dishes, text), ...leftovers],
+    mealType: mealTypeOf(tokens),
     isAtAChain: tokens.some(({ role }) => role === 'chain'),
   };
 }
@@ -53,12 +53,8 @@ function quickAdd(part, typed, mealType) {
   const total = Math.round(kcal * (per === 'each' ? (part.amount?.count ?? 1) : 1));
   const fits = Object.values(macros ?? {}).every((grams) => 4 * grams <= total);
   if (per === '100g' || !fits || !(total > 0 && total <= MAX_QUICK_KCAL)) return undefined;
-  const name =
-    part.type === 'energy'
-      ? (part.lead.map((term) => MEAL_TYPE_BY_TERM.get(term)).find(Boolean) ??
-        mealType ??
-        'quick calories')
-      : typed;
+  const meal = part.lead.map((term) => MEAL_TYPE_BY_TERM.get(term)).find(Boolean) ?? mealType;
+  const name = part.type === 'energy' ? (meal ?? 'quick calories') : typed;
   return { ...quickItem({ name: itemName(name), kcal: total }), ...macros };
 }
 
@@ -91,7 +87,11 @@ export function readMealText(typedText, { usualGrams = {}, uncooked, ...known } 
     }
     if (items.length > MAX_MEAL_ITEMS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
   }
-  if (parts.length === 0 && text.trim()) unread.push(text.trim());
+  // A sauce is no meal, so the words before it were the dish: "the usual with gravy".
+  const isBare = parts.every(({ food, amount }) => GROUPS.condiment.has(food?.group) && !amount);
+  const missed = isBare && text.slice(0, parts[0]?.start).trim();
+  if (missed && (parts.length === 0 || parts[0].link || parts[0].lead.length > 1))
+    unread.push(missed);
   const isInDoubt = unread.length > 0 || items.some(({ doubts }) => doubts?.includes('food'));
   return { items, unread, mealType, isAtAChain, wantsLookUp: isAtAChain || isInDoubt };
 }

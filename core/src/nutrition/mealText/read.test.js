@@ -19,6 +19,7 @@ const MEALS = {
     'pasta with pesto 300g': '300 Pasta; 22 Pesto',
     'toast with butter 7g': '33 Toast; 7 Butter',
     '2 slices peanut butter toast': '32 Peanut butter; 50 Toast',
+    'a cup (240 g) of rice, a light lunch of sushi': '240 Rice; 380 Sushi',
     'a handful of almonds, maybe fifteen': '18 Almonds',
   },
   'numbers however they are written': {
@@ -43,7 +44,9 @@ const MEALS = {
     'oats milk banana': '40 Oats; 244 Milk; 126 Banana',
     'chicken rice broccoli': '120 Chicken; 170 Rice; 80 Broccoli',
     'chicken rice': '381 Hainanese chicken rice',
-    'bread, cheese, apple': '36 Bread; 30 Cheese; 200 Apple',
+    'dal chicken roti, thali lassi': '150 Dal; 120 Chicken; 40 Chapati; 630 Veg thali; 250 Lassi',
+    'soup, 100g chicken, 100g split peas': '368 Soup; 100 Chicken; 100 Split peas',
+    'bread, cheese, apple': '36 Bread; 30 Cheese; 165 Apple',
     'coffee w half n half': '360 Coffee; 20 Half and half',
     '300g carrot and parsnip soup': '300 Carrot and parsnip soup',
     '2 Big Macs, 30 g Doritos chips': '410 Big Mac; 30 Doritos',
@@ -56,11 +59,12 @@ const MEALS = {
     'porridge with 50g oats and 250g milk': '50 Oats; 250 Milk',
     'burrito bowl chicken rice beans salsa': '460 Burrito bowl; 32 Salsa',
     'cheese omelette (3 eggs)': '195 Cheese omelette',
+    'avo toast, half an avocado on one slice of sourdough': '123 Avocado toast',
     'katsu curry with rice and an extra egg': '558 Chicken katsu curry; 50 Egg',
   },
   'a dish that the table lacks as its base and its fillings': {
     'tuna and cucumber baguette': '80 Tuna, canned; 40 Cucumber; 132 Baguette and spread',
-    'half a brie and ham baguette': '19 Brie; 28 Ham; 66 Baguette and spread',
+    'half a brie and ham baguette': '18 Brie; 28 Ham; 66 Baguette and spread',
     'smoothie with banana, spinach and almond milk': '126 Banana; 13 Spinach; 244 Almond milk',
     'tofu bowl': '140 Tofu; 245 Rice and greens',
   },
@@ -77,13 +81,16 @@ const MEALS = {
     'two boiled eggs, no wait, three': '150 Boiled egg',
     'we split a pizza': '225 Cheese pizza',
     'no time for lunch just crisps': '28 Potato crisps',
+    'the exam was a piece of cake so I had a pear': '180 Pear',
+    'a box of twelve ladoos came and I ate two': '78 Ladoo',
     'my friend had fries and I had a burger': '145 Burger',
   },
   'pieces, morsels and shares at their own scale': {
     '4 pieces sweet and sour pork': '140 Sweet and sour pork',
     'a few chips, a corner of a brownie, 250g flour': '56 French fries; 18 Brownie; 250 Flour',
+    '4 wings and chips, a large biscuit': '140 Chicken wings; 140 French fries; 16 Biscuit',
     'pad thai, left a third': '300 Pad Thai',
-    'nachos shared between 4': '60 Nachos',
+    'nachos shared between 4': '96 Nachos',
     'yogurt with granola': '170 Yogurt; 31 Granola',
   },
   'one weight for two foods': {
@@ -118,7 +125,7 @@ const MEALS = {
     'We went to Burger King and I had a Whopper but only ate half of it': '135 Whopper',
     'I had fish for dinner, two tilapia fillets': '180 Tilapia',
     'I cooled down with a crisp apple and two cups of sweet, juicy watermelon':
-      '200 Apple; 310 Watermelon',
+      '165 Apple; 310 Watermelon',
   },
   'Chinese, pinyin, Japanese and Korean': {
     一碗米饭两个鸡蛋: '170 Rice; 100 Egg',
@@ -158,6 +165,15 @@ test('what was not understood is handed back as typed, with its amount', () => {
   assert.deepEqual(readMealText(text).unread, ['2 Blorps', '蚂蚁上山', '150 g xqzzy']);
   assert.deepEqual(readMealText('my usual').unread, ['my usual']);
   assert.deepEqual(readMealText(' \n').unread, []);
+});
+
+test('a food that is only spoken of, or a strange word in a name, is shown and not counted', () => {
+  for (const [text, eaten, unread] of [
+    ['Grandma cut fruit as her way of saying sorry, so I ate one pear', '180 Pear', 'cut fruit'],
+    ['2 blorp samosas', '150 Samosa', 'blorp'],
+    ['the usual with gravy', '60 Gravy', 'the usual with'],
+  ])
+    assert.deepEqual([summary(text), readMealText(text).unread], [eaten, [unread]]);
 });
 
 test('a café order follows its size, milk and sweetness', () => {

@@ -38,12 +38,12 @@ export const INGREDIENTS = {
 
   tofu: food('Firm tofu', 's16426', { ironFrom: 100 }),
   silkenTofu: food('Silken tofu', 'c13-570'),
-  edamame: food('Podded edamame', 'f41420020', { ironFrom: 100 }),
+  edamame: food('Podded edamame', 's11212_f41420020', { ironFrom: 100 }),
   chickpeas: food('Tinned chickpeas, drained', 's16358'),
   blackBeans: food('Tinned black beans, drained', 's16015', { ironFrom: 100 }),
   whiteBeans: food('Tinned white beans, drained', 's16051', { ironFrom: 80 }),
   kidneyBeans: food('Tinned kidney beans, drained', 's16145'),
-  cookedLentils: food('Cooked lentils', 'f41304970', { ironFrom: 80 }),
+  cookedLentils: food('Cooked lentils', 's16070_f41304970', { ironFrom: 80 }),
   redLentils: food('Dry red lentils', 's16144', { ironFrom: 30 }),
   hummus: food('Hummus', 'f41205070', { teaspoon: 5 }),
 
