@@ -6,8 +6,8 @@ import { termsOf } from '../../src/nutrition/words.js';
 import { readCsv } from './csv.js';
 
 const DISHES = path.join(import.meta.dirname, 'dishes');
-// Chains' dishes that only the server has.
-const MENUS = 'menus.csv';
+// The folder of chains' dishes and rarer brands, which only the server has.
+const ONLINE = 'online';
 // An ingredient below this share of a dish's weight, such as the egg in a batter, is not one of its parts.
 const MIN_PART_SHARE = 0.03;
 
@@ -77,7 +77,8 @@ const dishPortions = (text, grams) =>
  */
 export function readDishes(sources, everyday) {
   const known = new Map(everyday.flatMap((food) => food.names.map((name) => [keyOf(name), food])));
-  const rows = readdirSync(DISHES)
+  const rows = readdirSync(DISHES, { recursive: true })
+    .filter((file) => file.endsWith('.csv'))
     .sort()
     .flatMap((file) => readCsv(DISHES, file).map((row) => ({ ...row, file })));
   const rowsByName = new Map(
@@ -118,8 +119,8 @@ export function readDishes(sources, everyday) {
         CHAINS.has(termsOf(names[0])[0]) && row.group !== 'sweet'
           ? 'chicken beef pork steak tofu vegetable'
           : '',
-      isEveryday: file !== MENUS,
-      isOnAMenu: file === MENUS,
+      isEveryday: path.dirname(file) !== ONLINE,
+      isOnAMenu: path.dirname(file) === ONLINE,
     };
   }
   return rows.map((row) => {
