@@ -1,6 +1,6 @@
 // The text of a generated table, which src/nutrition/table.js reads back.
 import { pinyin } from 'pinyin-pro';
-import { CHAINS } from '../../src/nutrition/lexicon/chains.js';
+import { SELLERS } from '../../src/nutrition/lexicon/sellers.js';
 import { CHATTER } from '../../src/nutrition/lexicon/chatter.js';
 import { AISLES } from '../../src/nutrition/lexicon/dishes.js';
 import { DESCRIPTORS } from '../../src/nutrition/lexicon/foodWords.js';
@@ -53,7 +53,7 @@ function withNotedNames(foods) {
     !named.has(term) &&
     !isEnglishWord(term) &&
     !CHATTER.has(term) &&
-    !CHAINS.has(term);
+    !SELLERS.has(term);
   return foods.map((food) => {
     const notes = food.keywords
       .split(';')
@@ -85,7 +85,7 @@ function namesOf(food, row, everyday) {
     ? indexedName(food.description.replace(/,? (?:NS as to [^,]*|NFS)/g, ''))
     : written[0];
   const notes = wordsOf(food.keywords).filter(
-    (term) => !terms.includes(term) && !CHATTER.has(term) && !CHAINS.has(term),
+    (term) => !terms.includes(term) && !CHATTER.has(term) && !SELLERS.has(term),
   );
   const keywords = [...termsOf(unspecified), ...[...new Set(notes)].slice(0, MAX_KEYWORDS)];
   const described = {

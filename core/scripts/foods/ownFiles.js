@@ -1,7 +1,7 @@
 // Reads this folder's own tables: everydayFoods.csv, plainFoods.csv and the dishes of each region.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { CHAINS } from '../../src/nutrition/lexicon/chains.js';
+import { RESTAURANTS } from '../../src/nutrition/lexicon/sellers.js';
 import { termsOf } from '../../src/nutrition/words.js';
 import { readCsv } from './csv.js';
 
@@ -116,7 +116,7 @@ export function readDishes(sources, everyday) {
         ]),
       // A chain's dish is much the same whichever of these it is ordered with.
       keywords:
-        CHAINS.has(termsOf(names[0])[0]) && row.group !== 'sweet'
+        RESTAURANTS.has(termsOf(names[0])[0]) && row.group !== 'sweet'
           ? 'chicken beef pork steak tofu vegetable'
           : '',
       isEveryday: path.dirname(file) !== ONLINE,

@@ -1,14 +1,14 @@
 // How far a typed phrase is from a whole name of the table: 0 is exact, and 1 or more is a stretch.
 // Three things add to it: words of the name that she left unsaid, words of hers that the name
 // lacks, and words joined in another way than the name joins them.
-import { CHAINS } from './lexicon/chains.js';
+import { SELLERS } from './lexicon/sellers.js';
 import { CHATTER } from './lexicon/chatter.js';
 import { FILLED_DISHES } from './lexicon/dishes.js';
 import { DESCRIPTORS, LIGHTENED } from './lexicon/foodWords.js';
 import { isLink } from './names.js';
 
 export const UNSAID = {
-  chain: 1.3,
+  seller: 1.3,
   headNoun: 1.1,
   lightened: 0.7,
   headWord: 0.65,
@@ -24,7 +24,7 @@ const JOINED = { alike: 0.05, loosely: 0.15, oddly: 0.7, wrongly: 1.2 };
 function unsaidCost(terms, at, head) {
   const term = terms[at];
   if (term[0] === '-') return /^-(?:added|fat)$/.test(term) ? UNSAID.nothing : UNSAID.absence;
-  if (CHAINS.has(term)) return UNSAID.chain;
+  if (SELLERS.has(term)) return UNSAID.seller;
   if (at === head) return UNSAID.headNoun;
   if (LIGHTENED.has(term) || term === 'powder' || (term === 'white' && terms[at - 1] === 'egg'))
     return UNSAID.lightened;

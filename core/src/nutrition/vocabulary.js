@@ -1,6 +1,6 @@
 // Brings her words to those of the catalogues: splits Chinese, settles spacing and mends spelling.
 import { memoize } from '../memoize/index.js';
-import { CHAINS } from './lexicon/chains.js';
+import { SELLERS } from './lexicon/sellers.js';
 import { CHATTER, NEGATIONS } from './lexicon/chatter.js';
 import { DESCRIPTORS, JOINERS, PARTICLES, VARIANTS } from './lexicon/foodWords.js';
 import { AMOUNT_TERMS } from './lexicon/units.js';
@@ -12,7 +12,7 @@ const MIN_RESPACED_LENGTH = 6;
 // Mending is the slowest step, and a text with more strange words than this is no meal.
 const MAX_CORRECTIONS = 16;
 const GRAMMAR = [CHATTER, JOINERS, PARTICLES, NEGATIONS];
-const LEXICON = [DESCRIPTORS, VARIANTS, AMOUNT_TERMS, CHAINS];
+const LEXICON = [DESCRIPTORS, VARIANTS, AMOUNT_TERMS, SELLERS];
 
 /** The sorted words that mean something though no name need have them. */
 export const lexiconWords = memoize(() =>

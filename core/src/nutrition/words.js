@@ -1,5 +1,6 @@
 // Reduces text to terms, so that the table's names and her typing can be compared.
 import { SIMPLIFIED, TRADITIONAL } from './data/characters.generated.js';
+import { RESTAURANT_NAMES, SHOP_AND_MAKER_NAMES } from './lexicon/sellerNames.js';
 import { SYNONYMS } from './lexicon/synonyms.js';
 import { TRANSLATIONS } from './lexicon/translations.js';
 
@@ -75,13 +76,29 @@ export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 const stemsOf = (phrase) => phrase.trim().split(' ').map(singular);
 
+const entriesOf = (list) =>
+  list
+    .trim()
+    .split(/\s*[|\n]\s*/)
+    .map((entry) => entry.split(/[:,]/));
+
+const asOneTerm = (name) => singular(name.replaceAll(' ', ''));
+
+/** The terms of a list in sellerNames.js. */
+export const sellerTerms = (list) => entriesOf(list).map(([name]) => asOneTerm(name));
+
 /** Other ways to say some terms: "courgette", "whole wheat" and "鸡蛋" among them. */
 export const TERMS_BY_SYNONYM = new Map();
 const SYNONYM_OPENERS = new Set();
-for (const group of `${SYNONYMS.trim()}|${TRANSLATIONS.trim()}`.split(/[|\n]+/)) {
-  const [meant, others] = group.split(':');
+for (const [meant, ...others] of [
+  ...entriesOf(SYNONYMS + TRANSLATIONS),
+  ...entriesOf(RESTAURANT_NAMES + SHOP_AND_MAKER_NAMES).map((names) => [
+    asOneTerm(names[0]),
+    ...names,
+  ]),
+]) {
   const terms = stemsOf(meant);
-  for (const stems of others.split(',').map(stemsOf)) {
+  for (const stems of others.map(stemsOf)) {
     TERMS_BY_SYNONYM.set(stems.join(' '), terms);
     SYNONYM_OPENERS.add(stems[0]);
   }

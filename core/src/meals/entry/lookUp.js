@@ -95,14 +95,14 @@ export function lookUp(text, { usuals, ...foods }) {
   const [typed, isStarted] = [plainName(text), startsOf(text)];
   const wholeDishes = found.filter(({ name }) => isStarted(name)).map(({ item }) => item);
   try {
-    const { wantsLookUp, isAtAChain, ...meal } = readMealText(text, { ...foods, usualGrams });
+    const { wantsLookUp, namesASeller, ...meal } = readMealText(text, { ...foods, usualGrams });
     const isSearch =
       meal.items.length === 0 ||
       found.some(({ name }) => name.startsWith(typed)) ||
       isOnlyAName(meal, matches);
     // A half-typed word is unread, but the phone's table may have plenty that it leads to.
     const isHalfTyped =
-      meal.unread.length > 0 && wholeDishes.length >= PLENTY_OF_MATCHES && !isAtAChain;
+      meal.unread.length > 0 && wholeDishes.length >= PLENTY_OF_MATCHES && !namesASeller;
     if (isSearch) return { meal: null, matches, wantsLookUp: wantsLookUp && !isHalfTyped };
     return { meal, matches: otherKindsOf(meal, known) ?? wholeDishes, wantsLookUp };
   } catch (problem) {

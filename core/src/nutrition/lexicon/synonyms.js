@@ -15,8 +15,8 @@ export const SYNONYMS = `
   sabzi: shaak, tarkari | whey: wpi, wpc
   canned white bean: 4 bean mix, four bean mix | pint of beer at: pint at | sweetened: gah dai
   oatmeal packet: oat so simple, oat so simple sachet | napa: hakusai | lou shu fan: loh shu fun
-  sweet potato: sweet potato jacket, jacket sweet potato | sharebag: sharing size | daves: daves hot chicken
-  store: top juice, calbee | vodka cranberry: vodka cran
+  sweet potato: sweet potato jacket, jacket sweet potato | sharebag: sharing size
+  store: top juice | vodka cranberry: vodka cran
   servingspoon: serving spoon, serving spoonful, big spoonful, large spoonful
   half filter kaapi: by two coffee, by 2 coffee, by two filter coffee, by 2 filter coffee | half: by two, by 2
   phulka: phulke, fulke
@@ -87,7 +87,7 @@ export const SYNONYMS = `
   no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the
   half: aadha, adha, aadhi, separuh, setengah | handful: mutthi, muthi, fistful
   left three quarter: left most | pandaexpress bowl: panda bowl | pandaexpress plate: panda plate
-  pandaexpress: panda | hello panda: hello panda | salad: salad bowl
+  hello panda: hello panda | salad: salad bowl
   dry: before cooking, before boiling, precooked weight | dry with: made up with | battered: fried in batter
   ninety nine cone: 99 flake, 99 cone | century egg: 1000 year egg, thousand year egg | lager: 1664 | steak sauce: a 1 sauce
   extra a: another | one: ek | two roti: do roti | two chapati: do chapati | two aloo: do aloo
@@ -95,11 +95,11 @@ export const SYNONYMS = `
   bottle of red wine: bottle of red, bottle of red wine | bottle of white wine: bottle of white, bottle of white wine
   gin and tonic: g & ts | martini: tini | cosmopolitan: cosmo | threeinone: 3 in 1, three in one, 2 in 1 | iced: ais
   piece nugget: pack of nugget, pack nugget, pack of mcnugget, pack mcnugget | durian: seed durian, seed of durian
-  honestburger: honest burger | eljannah: el jannah | redrooster: red rooster | farmerj: farmer j | tartar sauce: tartare sauce
-  store: juice press, sushi hub, four leave, bengawan solo, john west
-  store: baker delight, vital protein, bird eye, hi life, blue tokai, blue bottle, blank street
-  store: ole and steen, ole & steen, soul origin, tim ho wan, mega coffee, third wave
-  store: coffee bean and tea leaf, borough market, old el paso, cathedral city, yeo valley, uncle ben, uncle toby
+  tartar sauce: tartare sauce
+  store: sushi hub, four leave, bengawan solo
+  store: vital protein, hi life, blue tokai, blue bottle
+  store: third wave
+  store: coffee bean and tea leaf, borough market
   store: bubble tea shop, coffee shop, kebab shop, food court, hawker centre
   toast: bread toast | bagel: beigel | pint of lager: pint of larger | 200 g of pringle: tube of pringle
   iced lemon: ice lemon | iced milo: ice milo | half rice: less rice | half noodle: less noodle
@@ -130,24 +130,8 @@ export const SYNONYMS = `
   walnut: walnut halves | pecan: pecan halves | sixinch: 6 inch, six inch, 6 in | footlong: foot long, 12 inch
   mini: miniature, bite size, bite sized | silverdollar: silver dollar
   funsize: fun size, snack size, fun sized | jumbo: extra large, xl, king size
-  burgerking: burger king, bk, hungry jack, hjs | tacobell: taco bell | pizzahut: pizza hut | pizzaexpress: pizza express
-  olivegarden: olive garden | chickfila: chick fil a, chick fila, cfa | fiveguy: five guy, 5 guy | dunkin: dunkin donut
-  panera: panera bread | shakeshack: shake shack | pandaexpress: panda express | dairyqueen: dairy queen, dq
-  wholefood: whole food | seveneleven: 7 - 11, 7 eleven, seven eleven, 7/11 | jamba: jamba juice
-  boostjuice: boost juice | meat pie: 4 n 20 pie, four n twenty pie, four n twenty, servo pie
-  innout: in n out, in and out | timhorton: tim horton, timmie | starbuck: sbux, sbuck
-  mcdonald: macca, mcd, mcds, maccie, mickey d, mc donald | pret: pret a manger | traderjoe: trader joe, trader joes, tjs
-  marksandspencer: m & s, mark and spencer, mark & spencer | papajohn: papa john | littlecaesar: little caesar
-  jerseymike: jersey mike | jimmyjohn: jimmy john | auntieanne: auntie anne | baskinrobbin: baskin robbin
-  cpk: california pizza kitchen | carlsjr: carl jr | deltaco: del taco | einsteinbro: einstein bro
-  polloloco: el pollo loco, pollo loco | jackinthebox: jack in the box | krispykreme: krispy kreme
-  noodlesandcompany: noodle & company, noodle and company | pfchang: pf chang | tgifriday: tgi friday, tgif
-  whitecastle: white castle | yardhouse: yard house | gyg: guzman y gomez, guzman
-  cheesecakefactory: cheesecake factory | redlobster: red lobster | wafflehouse: waffle house
-  smoothieking: smoothie king | bww: buffalo wild wing | nero: caffe nero, cafe nero | gongcha: gong cha
-  dintaifung: din tai fung, dtf | cafedecoral: cafe de coral | oldchangkee: old chang kee, ock | yakun: ya kun
-  toastbox: toast box | familymart: family mart, famima | mosburger: mos burger | cocoichi: coco ichibanya, coco ichi, coco curry
-  wetherspoons: wetherspoon, spoon pub | sweetgreen: sweet green | nandos: nando | ghee: tuppa, toop, desi ghee, nei
+  meat pie: 4 n 20 pie, four n twenty pie, four n twenty, servo pie
+  ghee: tuppa, toop, desi ghee, nei
   hor fun: ho fun, horfun, ho fan | sandwich: sandwhich, sammy | parmigiana: parmagiana | chutney: chatni
   omelette: omlet, omlette | pakora: pakodi, bhajia | kadhi: kadi | khichdi: khichuri, khichdee
   papad: appalam, pappadum, pappadam, poppadum
@@ -158,7 +142,4 @@ export const SYNONYMS = `
   small: kecil, chota, chhota | large: besar, bada, oomori, omori | regular: namimori, nami
   piece: keping, tukda, ketul | item: biji | skewer: cucuk | bowl: mangkuk | plate: pinggan | glass: gelas
   tteokguk: ddeokguk | two: dua | one: satu | three: tiga
-  heytea: nayuki, hey tea, tealive, chicha, each a cup, sharetea, kung fu tea, coco fresh tea
-  joeandthejuice: joe and the juice, joe & the juice | parisbaguette: paris baguette | wagamama: waga
-  mrbean: mr bean | yosushi: yo sushi
 `;

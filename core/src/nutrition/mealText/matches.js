@@ -8,7 +8,7 @@ import { emptyMatch, extend, UNSAID } from '../score.js';
 import { firstOf, inAny, inBoth } from '../sets.js';
 import { isExact } from './amounts.js';
 
-const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, herChain: 0.25 };
+const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, herSeller: 0.25 };
 // The rarer a kind of word is in talk, the more it costs to leave it out of every food.
 const UNMATCHED = { food: 2.1, detail: 0.42, measure: 0.35, chatter: 0.33 };
 const UNMATCHED_WORD = { talk: 1.25, variant: 0.9, assumed: 0.15 };
@@ -61,7 +61,7 @@ const isAPlate = (name) =>
   name.food().portions.every(({ label }) => /plate|box|bowl|portion/.test(label));
 
 /** Offers each name that the words from `from` up to some later one may be, unless `isHopeless` there. */
-function matchFrom(words, from, { catalogue, ofHerChain }, { isHopeless, offer }) {
+function matchFrom(words, from, { catalogue, ofHerSeller }, { isHopeless, offer }) {
   const first = words[from];
   // After "150 g of", a comma is likelier part of a name than of a list.
   const { amount, nextTerm } = first.said ?? {};
@@ -96,7 +96,7 @@ function matchFrom(words, from, { catalogue, ofHerChain }, { isHopeless, offer }
     const canEnd = lastFood && (lastFood.clause === clause || !clause.hasFood) && !leadsOn;
     if (!canEnd || names.size === 0 || isHopeless(to)) continue;
 
-    const lists = [names, exact, inBoth(names, ofHerChain)];
+    const lists = [names, exact, inBoth(names, ofHerSeller)];
     const fitting = [...new Set(lists.flatMap((list) => firstOf(list, MAX_SCORED)))].filter(
       (number) => {
         const match = matches(number);
@@ -109,19 +109,19 @@ function matchFrom(words, from, { catalogue, ofHerChain }, { isHopeless, offer }
     for (const number of fitting) {
       // The four of "4 wings and chips" are not plates.
       const isAList = acrossAList || (isCounted && to > from && isAPlate(matches(number).name));
-      offer(to, priced(matches(number), isAList, ofHerChain.has(number)));
+      offer(to, priced(matches(number), isAList, ofHerSeller.has(number)));
     }
   }
 }
 
 /** A match with its `cost`, which is how ill it fits, and its `price` against other readings. */
-function priced(match, isAList, isOfHerChain) {
-  const distance = match.cost - (isOfHerChain ? UNSAID.chain : 0);
+function priced(match, isAList, isOfHerSeller) {
+  const distance = match.cost - (isOfHerSeller ? UNSAID.seller : 0);
   const cost = distance + (distance > 0.01 ? COSTS.inexact : 0) + (isAList ? COSTS.acrossAList : 0);
   // Her chain's own dish wins over the table's, even with a word of its name unsaid.
-  const isFavoured = isOfHerChain && cost < 1 && match.places.includes(match.name.head);
+  const isFavoured = isOfHerSeller && cost < 1 && match.places.includes(match.name.head);
   const full = cost + match.name.rarity;
-  const price = COSTS.food + match.unmatched + (isFavoured ? full / 5 - COSTS.herChain : full);
+  const price = COSTS.food + match.unmatched + (isFavoured ? full / 5 - COSTS.herSeller : full);
   return { match, cost, price };
 }
 
@@ -153,10 +153,10 @@ function foodsIn(words, sources) {
 
 /** The foods that the tokens name, each as its `name`, the `cost` of the match and its `tokens`. */
 export function foodMatches(tokens, catalogues) {
-  const chains = tokens.filter(({ role }) => role === 'chain').map(({ term }) => term);
+  const sellers = tokens.filter(({ role }) => role === 'seller').map(({ term }) => term);
   const sources = catalogues.map((catalogue) => ({
     catalogue,
-    ofHerChain: inAny(chains.map(catalogue.namesWith)),
+    ofHerSeller: inAny(sellers.map(catalogue.namesWith)),
   }));
   return phrasesOf(tokens).flatMap((words) => foodsIn(words, sources));
 }

@@ -1,6 +1,6 @@
 // Stage 3: lines the foods up with the amounts, energies and unread words between them.
 import { foodCalled, nameCalled, titleOf } from '../catalogue.js';
-import { CHAINS, SIGNATURE_DISHES } from '../lexicon/chains.js';
+import { SELLERS, SIGNATURE_DISHES } from '../lexicon/sellers.js';
 import { GROUPS } from '../lexicon/dishes.js';
 import { SENSES } from '../lexicon/foodWords.js';
 import { UNITS } from '../lexicon/units.js';
@@ -23,13 +23,15 @@ function isAFragment({ cost, tokens: [word, ...others] }, tokens) {
   return cost > (isTelling ? MAX_LIKELY_COST : MAX_SURE_COST) || /^[a-z]$/.test(word.term);
 }
 
-/** With no more than a filling beside it, a chain stands for what it sells: "Nando's and a Coke". */
+const dishOf = (seller) => nameCalled(SIGNATURE_DISHES.get(seller) ?? seller);
+
+/** With no more than a filling beside it, a seller stands for what it sells: "Nando's and a Coke". */
 function signatureDish(tokens, matches) {
-  const at = tokens.findIndex(({ role, term }) => role === 'chain' && SIGNATURE_DISHES.has(term));
+  const at = tokens.findIndex(({ role, term }) => role === 'seller' && dishOf(term));
   if (at < 0 || (tokens[at + 1]?.link === 'colon' && matches.length > 0)) return [];
   const end = tokens.slice(at).find(({ link }) => link)?.start ?? Infinity;
   const beside = matches.flatMap((match) => match.tokens).filter(({ start }) => start < end);
-  const dish = nameCalled(SIGNATURE_DISHES.get(tokens[at].term));
+  const dish = dishOf(tokens[at].term);
   const fillings = GROUPS[/cafe|shake|sweet/.test(dish.food().group) ? 'sweetFilling' : 'filling'];
   // A slice from a pizza chain is pizza, whatever its menu calls it.
   const isASlice = tokens.some(({ amount, start }) => amount?.unit === 'slice' && start < end);
@@ -46,7 +48,7 @@ function signatureDish(tokens, matches) {
 
 /** The food that words mean beside certain others: chips with salsa are tortilla chips. */
 function senseOf({ name, tokens: own }, said, tokens) {
-  if (name.food().own || CHAINS.has(name.terms[0])) return undefined;
+  if (name.food().own || SELLERS.has(name.terms[0])) return undefined;
   const at = tokens.indexOf(own[0]);
   const near = tokens.slice(Math.max(0, at - CUE_DISTANCE), at + own.length + CUE_DISTANCE);
   const beside = [tokens[at - (tokens[at - 1]?.term === 'of' ? 2 : 1)], tokens[at + own.length]];
@@ -62,7 +64,7 @@ function foodPart(match, tokens) {
   const nouns = own.filter(({ role }) => role === 'food');
   const sense = senseOf(match, terms.join(' '), tokens);
   const food = sense ?? name.food();
-  const isAsTyped = own[0].role === 'chain' || (isCjk(terms[0]) && own.length === 1);
+  const isAsTyped = own[0].role === 'seller' || (isCjk(terms[0]) && own.length === 1);
   const isAPacket =
     food.id[0] === 'r' && /sweet|snack|cured|alcohol/.test(food.group) && !isEnglishWord(terms[0]);
   return {

@@ -6,8 +6,9 @@ import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { cataloguesWith } from '../catalogue.js';
 import { MEAL_TYPE_BY_TERM } from '../lexicon/chatter.js';
 import { GROUPS } from '../lexicon/dishes.js';
+import { RESTAURANTS, SELLERS } from '../lexicon/sellers.js';
 import { asBought, inStatedForm } from '../oneFood.js';
-import { normalised, termSet } from '../words.js';
+import { hasAny, normalised, termSet } from '../words.js';
 import { withCompounds } from './compounds.js';
 import { withDishes } from './dishes.js';
 import { withEnergies } from './energy.js';
@@ -32,7 +33,7 @@ function mealTypeOf(tokens) {
   return MEAL_TYPE_BY_TERM.get(said?.term);
 }
 
-/** A normalised text as `{ parts, mealType, isAtAChain }`, before any food is weighed. */
+/** A normalised text as `{ parts, mealType, sellers }`, before any food is weighed. */
 export function mealParts(text, catalogues) {
   const tokens = mealTokens(text, catalogues);
   const parts = partsOf(tokens, foodMatches(tokens, catalogues));
@@ -41,7 +42,7 @@ export function mealParts(text, catalogues) {
   return {
     parts: [...withEnergies(dishes, text), ...leftovers],
     mealType: mealTypeOf(tokens),
-    isAtAChain: tokens.some(({ role }) => role === 'chain'),
+    sellers: tokens.map(({ term }) => term).filter(SELLERS.has, SELLERS),
   };
 }
 
@@ -68,7 +69,8 @@ export function readMealText(typedText, { usualGrams = {}, uncooked, ...known } 
   if (typedText.length > TEXT_LIMITS.mealText)
     throw new Problem('textTooLong', { max: TEXT_LIMITS.mealText });
   const text = normalised(typedText);
-  const { parts: asEaten, mealType, isAtAChain } = mealParts(text, cataloguesWith(known));
+  const { parts: asEaten, mealType, sellers } = mealParts(text, cataloguesWith(known));
+  const [namesASeller, isAtAChain] = [sellers.length > 0, hasAny(RESTAURANTS, sellers)];
   const parts = uncooked ? asEaten.map(asBought) : asEaten;
   const foods = parts.filter(({ type }) => type === 'food');
   const typed = ({ start, end }) => text.slice(start, end);
@@ -93,5 +95,5 @@ export function readMealText(typedText, { usualGrams = {}, uncooked, ...known } 
   if (missed && (parts.length === 0 || parts[0].link || parts[0].lead.length > 1))
     unread.push(missed);
   const isInDoubt = unread.length > 0 || items.some(({ doubts }) => doubts?.includes('food'));
-  return { items, unread, mealType, isAtAChain, wantsLookUp: isAtAChain || isInDoubt };
+  return { items, unread, mealType, namesASeller, wantsLookUp: namesASeller || isInDoubt };
 }

@@ -1,5 +1,5 @@
 // Stage 1: gives each word, number and mark its role.
-import { CHAINS } from '../lexicon/chains.js';
+import { SELLERS } from '../lexicon/sellers.js';
 import { ALSO_TALK, BEFORE_A_FOOD, CHATTER, NEGATIONS, NOT_FOOD } from '../lexicon/chatter.js';
 import { MILKS, MILKY_DRINKS } from '../lexicon/dishes.js';
 import { DESCRIPTORS, PARTICLES, STANDS_ALONE, VARIANTS } from '../lexicon/foodWords.js';
@@ -46,7 +46,7 @@ function isMilkOfADrink(tokens, at) {
 /** "Greens" and "a decaf" are foods, though "green" and "decaf" describe one. So is "a tofu bowl". */
 function standsForAFood({ term, phrase, isPlural }, before, next) {
   if (!phrase || next?.term === 'of') return false;
-  if (UNITS.has(term)) return /food|chain/.test(before?.role) || isPlural;
+  if (UNITS.has(term)) return /food|seller/.test(before?.role) || isPlural;
   const isAlone =
     before?.role !== 'food' &&
     before?.link !== 'comma' &&
@@ -60,7 +60,7 @@ function roleOf(token, before, next, catalogues) {
   if (FOOD_EMOJI.test(term)) return 'unknown';
   if (PARTICLES.has(term) || !isWord(term)) return 'particle';
   if (token.isInAName && next?.phrase !== phrase) return 'food';
-  if (CHAINS.has(term)) return 'chain';
+  if (SELLERS.has(term)) return 'seller';
   if (standsForAFood(token, before, next)) return 'food';
   if (UNITS.has(term) || SIZES.has(term)) return 'measure';
   if (DESCRIPTORS.has(term) || VARIANTS.has(term) || term.endsWith('%') || token.isPrefix)

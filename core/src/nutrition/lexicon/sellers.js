@@ -1,4 +1,5 @@
-import { termSet } from '../words.js';
+import { sellerTerms, termSet } from '../words.js';
+import { RESTAURANT_NAMES, SHOP_AND_MAKER_NAMES } from './sellerNames.js';
 
 /** For each chain, the food that its name alone most likely means. */
 export const SIGNATURE_DISHES = new Map(
@@ -8,11 +9,11 @@ export const SIGNATURE_DISHES = new Map(
     'smash burger': 'shakeshack',
     'chicken burger': 'chickfila oporto',
     'fried chicken': 'kfc popeyes jollibee kyochon bonchon',
-    'chicken wings': 'wingstop bww',
-    'charcoal chicken': 'polloloco eljannah redrooster',
+    'chicken wings': 'wingstop buffalowildwings',
+    'charcoal chicken': 'elpolloloco eljannah redrooster',
     "Nando's meal": 'nandos',
     "Domino's pizza": 'dominos littlecaesar papajohn pizzahut sbarro',
-    'Pizza Express pizza': 'pizzaexpress cpk',
+    'Pizza Express pizza': 'pizzaexpress californiapizzakitchen',
     sub: 'subway jerseymike jimmyjohn',
     burrito: 'chipotle deltaco gyg moes qdoba stuffd tacobell zambrero',
     'Sweetgreen salad': 'sweetgreen chopt',
@@ -38,13 +39,8 @@ export const SIGNATURE_DISHES = new Map(
   }).flatMap(([dish, chains]) => [...termSet(chains)].map((chain) => [chain, dish])),
 );
 
-/** Restaurants, whose portions are larger than those at home and whose own dishes come first. */
-export const CHAINS = new Set([
-  ...SIGNATURE_DISHES.keys(),
-  ...termSet(`
-    applebees arbys auntieanne baskinrobbin breadtalk cafedecoral cheesecakefactory chilis costa
-    crumbl dairyqueen dennys dintaifung dunkin einsteinbro gails greggs ihop krispykreme luckin
-    mcdonalds mrbean nero noodlesandcompany olivegarden pandaexpress panera parisbaguette pfchang
-    potbelly pret redlobster starbucks tgifriday timhorton wafflehouse wetherspoons yardhouse
-  `),
-]);
+/** Their portions are larger than those at home. */
+export const RESTAURANTS = new Set(sellerTerms(RESTAURANT_NAMES));
+
+/** When she names one of these, its own foods come first, and the server is asked for more. */
+export const SELLERS = new Set([...RESTAURANTS, ...sellerTerms(SHOP_AND_MAKER_NAMES)]);
