@@ -46,7 +46,9 @@ export const normalised = (text) =>
     .replace(/。/g, '. ')
     .replace(/×/g, 'x')
     .replace(/(?<=\d)(?:["”]|′′)/g, ' inch')
-    .replace(/[^\S\n]+/g, ' ');
+    .replace(/(?<=\d)O(?=\d| ?(?:g|ml)\b)/g, '0')
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/(?<=\b[1-3]) \/ (?=[2-48] )/g, '/');
 
 export const isCjk = (word) => STARTS_CJK.test(word);
 

@@ -99,6 +99,16 @@ export const OF_EATING = new Set([
   `),
 ]);
 
+/** After one of these, a word with a capital is a person or a place. */
+export const BEFORE_A_PERSON = termSet(`
+  from at by to that while friend mate colleague coworker flatmate roommate boss neighbour neighbor
+  aunt auntie uncle cousin sister brother grandma dog cat
+`);
+
+export const FIRST_NAMES = termSet(
+  'olive sherry patty benedict candy graham clementine madeleine reuben frank charlotte stella',
+);
+
 /** These say that one food came on top of another, so both were eaten. */
 export const OF_ADDING = termSet('then also later plus too afterwards');
 
@@ -145,7 +155,7 @@ const IDIOMS = `
   iron rice bowl, strawberry generation, (?:pasta|cereal|soup) (?=bowl'?s? (?:worth )?of),
   salad days, wine tasting, red herring, chalk and cheese, apples and oranges(?= (?:really|but|so)), small potatoes(?= compared),
   half.baked (?:idea|plan)s?, sugar.?coat(?:ing)? it, (?:blood|low blood) sugar, sugar (?:crash|rush|craving)s?, (?:in|into) hot water(?= with my| at work),
-  (?:i'?m|i am|i was|brain is|brain was) (?:toast|fried|mush), (?:have|had|got) beef with (?:my|her|him), cut the mustard, pay ?day(?! bar)
+  (?:i'?m|i am|i was|brain is|brain was) (?:toast|fried|mush), (?:have|had|got) beef with (?:my|her|him), cut the mustard, the sake of, a trifle(?= [a-z]+(?:ed|y|ish)\\b), pay ?day(?! bar)
 `;
 
 /** Phrases that look like a food or an amount and are neither. */
@@ -166,9 +176,12 @@ export const NOT_FOOD = new RegExp(
     // Numbers in the names of products, shops and fasting plans.
     /\b[12]\d ?g (?=protein (?:bar|yog|pudding|pot|drink|pouch|milk))|(?<=yakult )1000\b/,
     /\b(?:gs ?25|fuel ?10k|\d+k steps|(?:1[2-9]|2[0-3]):[1-9])\b/,
+    // Figures from a pack that we do not keep, and what a food is free from.
+    /(?<=cal[a-z]*,? (?:and )?)[\d.]+ ?g (?:of )?(?:sugars?|fibre|fiber|salt)\b/,
+    /\b(?:egg|nut|peanut|soy|wheat|grain|oil|butter|sesame|cheese)[ -]free\b(?! range)/,
     // Dates, sizes in inches and shorthand for macros.
     /\b\d+(?:st|nd|rd|th)\b(?<!\/\d+[a-z]+)/,
-    /\b(?:day|week|table|floor) \d+(?= ?[:,.-](?!\d)|$)|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b(?:[5-9]|[12]\d|3[01])\/[1-4]\b/,
+    /\b(?:day|week|table|floor) \d+(?= ?[:,.-](?!\d)|$)|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b(?:[5-9]|[12]\d|3[01])\/[1-4]\b|\bon \d\d?\/\d\d?$/,
     /\b(?:6|9|10|20) (?:pc |piece )?(?=(?:chicken )?(?:mc)?nuggets? meal)/,
     /\b(?:[7-9]|1[013-8])[ -]?inch\b|\b\d+p \d+c \d+f\b/,
     // The number of "a 4 cheese pizza" counts nothing, where that of "4 cheese sticks" does.
@@ -181,7 +194,7 @@ export const NOT_FOOD = new RegExp(
     /\b[a-z]{3,6} o'?clock\b/,
     /\b(?:at|by|around(?= \w+ (?:an?|i) )|before|after(?! eight)|until|till|since|past|gone) (?:about |around |half )?(?:\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)(?:ish| thirty)?(?=[,.](?!\d)|$| (?:i|an?|we|was|and|so|for|in|this|that|with|when|but|at|to|on)\b)/,
     /\b\d{1,2}(?::\d\d|(?:[.:]\d\d)? ?(?:[ap]m|o'?clock))\b|\bat \d{1,2}(?:\.\d\d)?(?= ?(?:$|[,.;:](?!\d)|i\b|and\b))/,
-    /\b(?<!(?:shared|split) (?:with|w|between) )(?:\d+|an?|one|two|three|four|five|few|couple of|half an) ?(?:hours?|hrs?|min(?:ute)?s?|days?|weeks?|km?|miles?|steps|times|people|orang|ppl|pax|friends|mates|others|colleagues|coworkers|kids|girls|of us|ways|meetings|episodes|toppings|sides|fillings|flavou?rs|layers|stars)\b(?! noodle)/,
+    /\b(?<!(?:shared|split) (?:with|w|between) )(?:\d+|an?|one|two|three|four|five|ten|[a-z]+teen|[a-z]+ty|few|couple of|half an) ?(?:hours?|hrs?|min(?:ute)?s?|days?|weeks?|km?|miles?|steps|times|people|orang|ppl|pax|friends|mates|others|colleagues|coworkers|kids|girls|of us|ways|meetings|episodes|toppings|sides|fillings|flavou?rs|layers|stars)\b(?! noodle)/,
     /\b(?:(?:(?<=(?:salad|caesar|chicken|no [a-z]{3,9}),? )dressing )?on the side|on top|(?:the )?juice of(?= [\w/ ]{0,9}(?:lemon|lime))|for (?:tea|pudding|two)|(?:morning|afternoon|chippy) tea(?=:| ?-| i\b| was))\b/,
     /\b(?:(?:on a|my|our|first|dinner|lunch) date(?! [a-z]{3})|date night|sweet tooth|(?:coffee|tea) break|to wrap (?:it |things )?up|a (?:little )?bit (?=hungry|later|peckish|tired)|a little later)/,
     // Places.

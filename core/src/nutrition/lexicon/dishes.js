@@ -21,6 +21,7 @@ export const GROUPS = {
   topping: groups('cereal nut sugar sauce'),
   condiment: groups('sauce sugar spice fat'),
   sweetFilling: groups('fruit nut sugar spice potato vegetable'),
+  bagged: groups('snack sweet'),
   hadOneAtATime: groups('bread sweet snack shake alcohol soup'),
 };
 
@@ -211,6 +212,7 @@ export const BASES = new Map(
     pita: bread('pita'),
     flatbread: bread('flatbread'),
     bagel: bread('bagel'),
+    bocadillo: bread('baguette and spread'),
     sub: bread('sub roll and spread'),
     baguette: bread('baguette and spread'),
     roll: bread('roll and spread'),

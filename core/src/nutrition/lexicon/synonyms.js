@@ -3,7 +3,9 @@
 export const SYNONYMS = `
   and: n, &, and / or, aur | with: w, w/, including, featuring, containing, mixed with, shaken with, topped up with
   filled with: stuffed with | without: wo, w/o
-  madewith: made with, made from, made of, made using, prepared with, consisting of, using
+  madewith: made with, made from, made of, made using, prepared with, flavoured with, flavored with, consisting of, using
+  vada: vade | pani: paani | with: dengan | without: tanpa, tak nak, bina | extra: tambah | regular: biasa
+  thousand island: 1000 island
   salad madewith: salad of | soup madewith: soup of | soup of the day: soup of the day
   curry madewith: curry of | stew madewith: stew of
   smoothie madewith: smoothie of | sandwich madewith: sandwich of | omelette with: omelette of | stirfry madewith: stir fry of

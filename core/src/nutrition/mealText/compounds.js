@@ -24,8 +24,16 @@ function saysMoreOf(first, second) {
   return isOneOf(kinds, second) && !isBrand && (!isPlural || isDish(first));
 }
 
+/** Whether the amount before two foods can only be that of the second: "a bag of chicken crisps". */
+function measuresBoth({ amount: { unit } = {}, food }, second) {
+  if (/^(?:tall|grande|venti|trenta)$/.test(unit)) return second.food.group === 'cafe';
+  const groups = /^(?:bag|pack|packet)$/.test(unit) ? GROUPS.bagged : /^(?:glass|mug|bottle)$/.test(unit) && GROUPS.drink;
+  return groups && groups.has(second.food.group) && !groups.has(food.group);
+}
+
 /** Whether the first food only says what kind the second is: "lemon chicken", "leek and potato soup". */
 function saysTheKind(first, second) {
+  if (measuresBoth(first, second) || /^flavou?r/.test(second.lead[0])) return true;
   if (isDish(first) || isPieceOf(second, first)) return !isDish(first);
   // A wrap or a salad is built from its fillings later, unless her weight is that of the whole.
   if (BASES.has(second.terms.join(' ')) && first.food.group !== 'sweet')
@@ -33,6 +41,8 @@ function saysTheKind(first, second) {
   const { group } = second.food;
   const isFilled = isDish(second) && second.head !== 'bean';
   if ((isFilled || first.food.group === group) && includes(second, first)) return true;
+  if (second.isCompound && !second.link && first.food.group === 'fruit') return GROUPS.drink.has(group) || group === 'sweet';
+  if (/^(?:oil|sauce|dressing|creamer|syrup)$/.test(second.terms) && !second.link) return true;
   const kinds = MODIFIERS.get(isFilled && group !== 'soup' ? 'dish' : group);
   return isOneOf(kinds, first) && (isFilled || first.terms.length === 1);
 }

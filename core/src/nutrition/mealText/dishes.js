@@ -45,7 +45,7 @@ function fillingsAfter(dish, later) {
     if (link === 'colon') return part.link === 'colon' && at > 0;
     if (part.link === 'line' || part.food === dish.food) return part.link !== 'with';
     const isPouredIn = link && [part, dish].every(({ food }) => GROUPS.drink.has(food.group));
-    return !isIngredient(part) && !isPouredIn && !isItsPart(part);
+    return later[0].joiner !== 'madewith' && !isIngredient(part) && !isPouredIn && !isItsPart(part);
   });
   return end < 0 ? later : later.slice(0, end);
 }
@@ -100,9 +100,12 @@ function countOnce(dish, fillings) {
   const isListed =
     fillings[0].link === 'colon' && (included.length < fillings.length || fillings.some(isDish));
   const isMeasured = included.some(({ amount }) => amount?.unit && amount.unit !== 'slice');
+  const isHerRecipe =
+    fillings[0].joiner === 'madewith' && fillings.filter(({ amount }) => amount).length > 1;
   const addsUp = ([figure, share]) => totalOf(fillings, figure) >= share * totalOf([dish], figure);
   const isSpeltOut =
-    (isListed || isMeasured) && !isNumbered(dish.amount) && Object.entries(SPELT_OUT).every(addsUp);
+    !isNumbered(dish.amount) &&
+    (isHerRecipe || ((isListed || isMeasured) && Object.entries(SPELT_OUT).every(addsUp)));
   // "Cheese omelette (3 eggs)".
   const eggs = included.find(({ head, amount }) => head === 'egg' && amount && !amount.unit);
   if (eggs && dish.food.portions.some(({ label }) => label === '1 egg'))
@@ -116,7 +119,10 @@ export function withDishes(parts) {
     const [base, { group }, next] = [baseOf(dish), dish.food, parts[at + 1]];
     if (!base && !isDish(dish) && !GROUPS.mixed.has(group) && next?.joiner !== 'madewith') return;
     // A set meal is whatever dishes she lists after it.
-    const isAList = next?.link === '' || (next?.link === 'with' && !isIngredient(next));
+    const isAList =
+      next?.link === '' ||
+      (next?.link === 'with' && !isIngredient(next)) ||
+      (/comma|stop/.test(next?.link) && dish.terms.length < 3 && parts.slice(at + 1).filter(isFood).length > 2);
     if (SETS.has(dish.head) && isAList) next.link = 'colon';
     const after = fillingsAfter(dish, parts.slice(at + 1));
     // With no word to join them, one food after a wrap is only the next on her list.

@@ -4,6 +4,7 @@ import { Problem } from '../../problems/index.js';
 import { amountOutOfRange, GUESS, isLoggable, isPureFat, itemOf, portionOf } from '../items.js';
 import { FILLING_GRAMS, GROUPS } from '../lexicon/dishes.js';
 import { VARIANTS } from '../lexicon/foodWords.js';
+import { isEnglishWord } from '../spelling.js';
 import { capitalised, hasAny, stemOf } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { totalOf } from './contents.js';
@@ -12,6 +13,7 @@ import { servingOf, weigh } from './weights.js';
 
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
 const SPLASH = { label: '1 splash', grams: 30 };
+const POURED = { label: '1 small glass', grams: 170 };
 const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIRED_GRAMS = 130;
 // What comes with another food is less than a serving: cheese on crackers, or granola on yogurt.
@@ -29,8 +31,13 @@ const some = (portion) => ({ grams: portion.grams, portion, isGuess: true });
 function guessedWeight({ food, head, isPlural, isFilling, joiner }, host) {
   const { group, per100g, portions, servingGrams } = food;
   if (/^(?:in|madewith)$/.test(joiner) && isPureFat(food)) return some(COOKING_FAT);
+  // "Pastrami on rye" is a sandwich.
+  if (joiner === 'on' && /cured|meat|fish|cheese/.test(host) && /bread$/.test(food.name))
+    return { ...some(portions[0]), grams: 2 * portions[0].grams };
+  if (GROUPS.drink.has(group) && /cereal|alcohol/.test(host) && servingGrams > POURED.grams)
+    return some(POURED);
   const piece = stemOf(portions[0].label.slice(2)) === head && portions[0].grams;
-  const isOne = !isPlural && piece >= servingGrams / 5 && /sweet|meat/.test(group);
+  const isOne = !isPlural && !isFilling && piece >= servingGrams / 5 && (/sweet|meat/.test(group) || (/dish|sandwich|bread|snack/.test(group) && isEnglishWord(head)));
   const serving = isOne
     ? Math.min(piece, servingGrams)
     : Math.max(servingGrams, isPlural && piece <= MAX_PAIRED_GRAMS ? 2 * piece : 0);

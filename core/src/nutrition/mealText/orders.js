@@ -1,6 +1,7 @@
 // Makes a food as she ordered it: a drink's milk and sweetness, a dish's rice, a meal's fries.
 import { foodCalled } from '../catalogue.js';
 import { GROUPS, MILKS, STAPLES_OF_DISHES, SWEETNESS } from '../lexicon/dishes.js';
+import { asBought } from '../oneFood.js';
 import { hasAny, termSet } from '../words.js';
 import { isExact } from './amounts.js';
 import { includes, isFood } from './contents.js';
@@ -10,6 +11,7 @@ import { includes, isFood } from './contents.js';
 const MIN_MILK_PROTEIN = 0.6;
 const SUGAR_GRAMS = { min: 1, max: 7 };
 const BUTTER_GRAMS = 15;
+const MAX_DRY_GRAMS = 90;
 // The share of a dish's carbohydrate that is its rice, noodles or bun.
 const STAPLE_SHARE = 0.8;
 const SPIRIT = { leastKcal: 200, mostGrams: 120 };
@@ -104,6 +106,9 @@ export const withOrders = (parts) =>
     const next =
       isFood(later[0]) && !later[0].amount && !/and|line/.test(later[0].link) && later[0];
     if (isExact(amount) && /^(?:with|in)$/.test(next.joiner)) splitWeight(part, next);
+    // What she weighed and then made up with water was dry.
+    if (next.head === 'water' && next.link && isExact(amount) && amount.count <= MAX_DRY_GRAMS)
+      return asBought({ ...part, terms: [part.head], lead: [] });
     if (food.group === 'cafe') orderDrink(part, next);
     if (/dish|sandwich|soup|grain/.test(food.group)) orderDish(part, later);
     if (food.group === 'bread' && [...lead, ...after].includes('buttered'))

@@ -10,6 +10,7 @@ const OF_WHAT_SHE_ATE = termSet(
 const OF_WHAT_SHE_LEFT = termSet('left saved gave');
 // A weight more often follows its food ("steak 6oz mash"), and a cup or a slice leads up to it.
 const TRAILING_BIAS = 0.4;
+const FAR_FROM_A_SERVING = Math.log(4);
 
 const canOwn = (part) => part?.type === 'food' || part?.type === 'unread';
 const isMore = ({ amount, lead }) =>
@@ -93,9 +94,12 @@ function giveBack({ amount, link, lead, end }, earlier) {
 
   // "Pasta with pesto, 300 g" is the pasta.
   const isForDish = isNumbered(amount) && !last.amount && !isExact(first.amount);
-  const owner = isForDish && oddness(amount, first) < oddness(amount, last) ? first : last;
+  const rivals = oddness(amount, last) > FAR_FROM_A_SERVING ? earlier.filter((part) => part.food && !part.amount) : [first];
+  const owner = [last, ...(isForDish ? rivals : [])].sort((a, b) => oddness(amount, a) - oddness(amount, b))[0];
+  const { count: counted, isArticle, unit } = owner.amount ?? {};
   const clashes =
-    isNumbered(amount) && owner.amount?.count > 1 && isExact(owner.amount) === isExact(amount);
+    isNumbered(amount) &&
+    (isArticle ? !unit && !amount.unit && !amount.trails : counted > 1 && isExact(owner.amount) === isExact(amount));
   if (!isEaten && (clashes || link === 'and' || (link === 'with' && !amount.unit))) return false;
   owner.after.push(...lead);
   owner.amount = isEaten ? amount : combined(owner.amount, amount);

@@ -1,6 +1,6 @@
 // Stage 1: gives each word, number and mark its role.
 import { SELLERS } from '../lexicon/sellers.js';
-import { ALSO_TALK, BEFORE_A_FOOD, CHATTER, NEGATIONS, NOT_FOOD } from '../lexicon/chatter.js';
+import { ALSO_TALK, BEFORE_A_FOOD, BEFORE_A_PERSON, CHATTER, FIRST_NAMES, NEGATIONS, NOT_FOOD } from '../lexicon/chatter.js';
 import { MILKS, MILKY_DRINKS } from '../lexicon/dishes.js';
 import { DESCRIPTORS, PARTICLES, STANDS_ALONE, VARIANTS } from '../lexicon/foodWords.js';
 import { ML, SIZES, UNITS } from '../lexicon/units.js';
@@ -54,6 +54,13 @@ function standsForAFood({ term, phrase, isPlural }, before, next) {
   return isPlural || (STANDS_ALONE.has(term) && isAlone);
 }
 
+/** "With Ginger" and "from auntie Sherry" are people, though only the capital says so. */
+const isSomebody = ({ term, isCapitalised, isInAName }, before, next) =>
+  isCapitalised &&
+  !isInAName &&
+  !next?.phrase &&
+  (BEFORE_A_PERSON.has(before?.term) || (before?.term === 'with' && FIRST_NAMES.has(term)));
+
 function roleOf(token, before, next, catalogues) {
   const { term, phrase, link } = token;
   if (link) return 'link';
@@ -66,7 +73,7 @@ function roleOf(token, before, next, catalogues) {
   if (DESCRIPTORS.has(term) || VARIANTS.has(term) || term.endsWith('%') || token.isPrefix)
     return 'detail';
   if (CHATTER.has(term)) return 'chatter';
-  return isFoodTerm(catalogues, term) ? 'food' : 'unknown';
+  return isFoodTerm(catalogues, term) && !isSomebody(token, before, next) ? 'food' : 'unknown';
 }
 
 /** A word that is no food's name is talk, unless it stands where the name of a food would. */
@@ -117,6 +124,7 @@ export function mealTokens(text, catalogues) {
     word.isInAName = isInAName(word, words[at - 1], words[at + 1]);
     // "Syrup-drenched".
     word.isPrefix = /^-[a-z]+(?:ed|ing|en)\b/i.test(text.slice(word.end, word.end + 16));
+    word.isCapitalised = /^[a-z] [A-Z][a-z]/.test(text.slice(word.start - 2, word.start + 2));
     word.isPlural = /[^su']s$/i.test(text.slice(word.start, word.end));
   });
   // A word of a name stands here as a plain word, which no amount takes.

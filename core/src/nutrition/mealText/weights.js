@@ -12,6 +12,7 @@ const SPIRIT_KCAL = 100;
 const MAX_HELPINGS = 2;
 const MIN_PIECES = 4;
 const MAX_PIECES = 30;
+const PACK = { grams: 250, servings: 8 };
 const MAX_KCAL = { piece: 420, counted: 1800 };
 // The least share of a serving that "a few", or her share, can be.
 const A_FEW = 0.4;
@@ -115,7 +116,10 @@ function unitPortion({ count, unit, size }, food) {
   const { servings, grams, ml, loose } = UNITS.get(unit);
   // Half a pack is of a large one. With no word for its size, a bag of snacks is the small one.
   const isLarge = (each) => says(each, 'large');
-  if (servings && (count < 1 || size === 'whole') && own.some(isLarge)) return own.find(isLarge);
+  const isOfALargeOne = servings && (count < 1 || size === 'whole');
+  if (isOfALargeOne && own.some(isLarge)) return own.find(isLarge);
+  if (isOfALargeOne && own.length === 0 && /pack|box/.test(unit) && GROUPS.bagged.has(food.group))
+    return { label: `1 ${unit}`, grams: Math.min(PACK.grams, PACK.servings * food.servingGrams), isGuess: true };
   const likely =
     servings && !size ? own.filter((each) => !isLarge(each) && !says(each, 'medium')) : own;
   const general = { label: `1 ${unit}`, grams: gramsOfUnit(unit, food) };
