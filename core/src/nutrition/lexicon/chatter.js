@@ -173,9 +173,11 @@ export const NOT_FOOD = new RegExp(
     /\b(?:everyone(?: else)?|the others|the kids) (?:had|got|ordered|was having|were having|was eating|ate) [a-z' ]{1,40}?(?=,? (?:but|while|and|so) i\b|, i\b)/,
     // The "except" of "nothing in except rice" takes nothing away.
     /\b(?:nothing|no food) [a-z ]{0,20}except\b|\bin it\b/,
+    // The same energy again, in kJ.
+    /\b[\d,]+ ?kj\b(?= ?[/(=] ?\d+ ?k?cal)|(?<=cal[a-z]* ?[/(=] ?)[\d,]+ ?kj\b/,
     // Numbers in the names of products, shops and fasting plans.
     /\b[12]\d ?g (?=protein (?:bar|yog|pudding|pot|drink|pouch|milk))|(?<=yakult )1000\b/,
-    /\b(?:gs ?25|fuel ?10k|\d+k steps|(?:1[2-9]|2[0-3]):[1-9])\b/,
+    /\b(?:a2(?= [a-z ]{0,12}milk)|gs ?25|fuel ?10k|\d+k steps|(?:1[2-9]|2[0-3]):[1-9])\b/,
     // Figures from a pack that we do not keep, and what a food is free from.
     /(?<=cal[a-z]*,? (?:and )?)[\d.]+ ?g (?:of )?(?:sugars?|fibre|fiber|salt)\b/,
     /\b(?:egg|nut|peanut|soy|wheat|grain|oil|butter|sesame|cheese)[ -]free\b(?! range)/,

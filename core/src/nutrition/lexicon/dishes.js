@@ -21,6 +21,7 @@ export const GROUPS = {
   topping: groups('cereal nut sugar sauce'),
   condiment: groups('sauce sugar spice fat'),
   sweetFilling: groups('fruit nut sugar spice potato vegetable'),
+  cooked: groups('grain bean meat cured'),
   bagged: groups('snack sweet'),
   hadOneAtATime: groups('bread sweet snack shake alcohol soup'),
 };

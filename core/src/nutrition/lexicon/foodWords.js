@@ -76,6 +76,7 @@ export const ALIKE = new Map(
     covered: 'coated',
     crumbed: 'breaded coated',
     dry: 'uncooked dried raw',
+    dried: 'dry',
     uncooked: 'dry raw',
     vegan: 'vegetarian nondairy',
     restaurant: 'fastfood',

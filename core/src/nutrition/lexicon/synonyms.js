@@ -5,7 +5,7 @@ export const SYNONYMS = `
   filled with: stuffed with | without: wo, w/o
   madewith: made with, made from, made of, made using, prepared with, flavoured with, flavored with, consisting of, using
   vada: vade | pani: paani | with: dengan | without: tanpa, tak nak, bina | extra: tambah | regular: biasa
-  thousand island: 1000 island
+  thousand island: 1000 island | eight treasure: 8 treasure | large tomato: beef tomato
   salad madewith: salad of | soup madewith: soup of | soup of the day: soup of the day
   curry madewith: curry of | stew madewith: stew of
   smoothie madewith: smoothie of | sandwich madewith: sandwich of | omelette with: omelette of | stirfry madewith: stir fry of

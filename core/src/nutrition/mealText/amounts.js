@@ -4,7 +4,8 @@ import { isWord } from '../words.js';
 import { addedFraction, isArticle, readNumber } from './numbers.js';
 
 // Units that are added together: "1 lb 4 oz", but not "rice 1 cup 2 tbsp soy sauce".
-const UNIT_PAIRS = /^(?:kg g|lb oz|l ml|pint (?:ml|oz|floz)|quart cup|cup (?:floz|tablespoon)|tablespoon teaspoon)$/;
+const UNIT_PAIRS =
+  /^(?:kg g|lb oz|l ml|pint (?:ml|oz|floz)|quart cup|cup (?:floz|tablespoon)|tablespoon teaspoon)$/;
 const ENERGY_BASIS = /^(?:(?:per|\/) (100) (?:g|ml)|each|per (?:piece|slice|bar|serving|pot))\b/;
 
 const sizeOf = (unit) => UNITS.get(unit).grams ?? UNITS.get(unit).ml;

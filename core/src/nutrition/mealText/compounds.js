@@ -27,7 +27,9 @@ function saysMoreOf(first, second) {
 /** Whether the amount before two foods can only be that of the second: "a bag of chicken crisps". */
 function measuresBoth({ amount: { unit } = {}, food }, second) {
   if (/^(?:tall|grande|venti|trenta)$/.test(unit)) return second.food.group === 'cafe';
-  const groups = /^(?:bag|pack|packet)$/.test(unit) ? GROUPS.bagged : /^(?:glass|mug|bottle)$/.test(unit) && GROUPS.drink;
+  const groups = /^(?:bag|pack|packet)$/.test(unit)
+    ? GROUPS.bagged
+    : /^(?:glass|mug|bottle)$/.test(unit) && GROUPS.drink;
   return groups && groups.has(second.food.group) && !groups.has(food.group);
 }
 
@@ -41,7 +43,8 @@ function saysTheKind(first, second) {
   const { group } = second.food;
   const isFilled = isDish(second) && second.head !== 'bean';
   if ((isFilled || first.food.group === group) && includes(second, first)) return true;
-  if (second.isCompound && !second.link && first.food.group === 'fruit') return GROUPS.drink.has(group) || group === 'sweet';
+  if (second.isCompound && !second.link && first.food.group === 'fruit')
+    return GROUPS.drink.has(group) || group === 'sweet';
   if (/^(?:oil|sauce|dressing|creamer|syrup)$/.test(second.terms) && !second.link) return true;
   const kinds = MODIFIERS.get(isFilled && group !== 'soup' ? 'dish' : group);
   return isOneOf(kinds, first) && (isFilled || first.terms.length === 1);

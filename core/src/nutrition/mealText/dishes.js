@@ -102,7 +102,8 @@ function countOnce(dish, fillings) {
   const isMeasured = included.some(({ amount }) => amount?.unit && amount.unit !== 'slice');
   const isHerRecipe =
     fillings[0].joiner === 'madewith' && fillings.filter(({ amount }) => amount).length > 1;
-  const addsUp = ([figure, share]) => totalOf(fillings, figure) >= share * totalOf([dish], figure);
+  const addsUp = ([figure, share]) =>
+    totalOf(isListed ? fillings : included, figure) >= share * totalOf([dish], figure);
   const isSpeltOut =
     !isNumbered(dish.amount) &&
     (isHerRecipe || ((isListed || isMeasured) && Object.entries(SPELT_OUT).every(addsUp)));
@@ -122,7 +123,9 @@ export function withDishes(parts) {
     const isAList =
       next?.link === '' ||
       (next?.link === 'with' && !isIngredient(next)) ||
-      (/comma|stop/.test(next?.link) && dish.terms.length < 3 && parts.slice(at + 1).filter(isFood).length > 2);
+      (/comma|stop/.test(next?.link) &&
+        dish.terms.length < 3 &&
+        parts.slice(at + 1).filter(isFood).length > 2);
     if (SETS.has(dish.head) && isAList) next.link = 'colon';
     const after = fillingsAfter(dish, parts.slice(at + 1));
     // With no word to join them, one food after a wrap is only the next on her list.

@@ -5,13 +5,14 @@ import { amountOutOfRange, GUESS, isLoggable, isPureFat, itemOf, portionOf } fro
 import { FILLING_GRAMS, GROUPS } from '../lexicon/dishes.js';
 import { VARIANTS } from '../lexicon/foodWords.js';
 import { isEnglishWord } from '../spelling.js';
-import { capitalised, hasAny, stemOf } from '../words.js';
+import { capitalised, hasAny, stemOf, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { totalOf } from './contents.js';
 import { portionAtEnergy } from './energy.js';
 import { servingOf, weigh } from './weights.js';
 
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
+const UNCOOKED = termSet('dry raw');
 const SPLASH = { label: '1 splash', grams: 30 };
 const POURED = { label: '1 small glass', grams: 170 };
 const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
@@ -37,7 +38,11 @@ function guessedWeight({ food, head, isPlural, isFilling, joiner }, host) {
   if (GROUPS.drink.has(group) && /cereal|alcohol/.test(host) && servingGrams > POURED.grams)
     return some(POURED);
   const piece = stemOf(portions[0].label.slice(2)) === head && portions[0].grams;
-  const isOne = !isPlural && !isFilling && piece >= servingGrams / 5 && (/sweet|meat/.test(group) || (/dish|sandwich|bread|snack/.test(group) && isEnglishWord(head)));
+  const isOne =
+    !isPlural &&
+    !isFilling &&
+    piece >= servingGrams / 5 &&
+    (/sweet|meat/.test(group) || (/dish|sandwich|bread|snack/.test(group) && isEnglishWord(head)));
   const serving = isOne
     ? Math.min(piece, servingGrams)
     : Math.max(servingGrams, isPlural && piece <= MAX_PAIRED_GRAMS ? 2 * piece : 0);
@@ -84,8 +89,11 @@ function isPlausible({ grams, kcal }, { group, servingGrams }) {
 }
 
 /** A loose match, a mended word, or a word such as "fried" that the match does not have. */
-export const isFoodInDoubt = ({ isGuess, isCorrected, lead }) =>
-  isGuess || isCorrected || hasAny(VARIANTS, lead);
+export const isFoodInDoubt = ({ food, isGuess, isCorrected, lead }) =>
+  isGuess ||
+  isCorrected ||
+  hasAny(VARIANTS, lead) ||
+  (GROUPS.cooked.has(food.group) && hasAny(UNCOOKED, lead));
 
 /** The meal item for a food part. `earlier` are the food parts before it. */
 export function itemFor(part, earlier, context) {

@@ -94,12 +94,19 @@ function giveBack({ amount, link, lead, end }, earlier) {
 
   // "Pasta with pesto, 300 g" is the pasta.
   const isForDish = isNumbered(amount) && !last.amount && !isExact(first.amount);
-  const rivals = oddness(amount, last) > FAR_FROM_A_SERVING ? earlier.filter((part) => part.food && !part.amount) : [first];
-  const owner = [last, ...(isForDish ? rivals : [])].sort((a, b) => oddness(amount, a) - oddness(amount, b))[0];
+  const rivals =
+    oddness(amount, last) > FAR_FROM_A_SERVING
+      ? earlier.filter((part) => part.food && !part.amount)
+      : [first];
+  const owner = [last, ...(isForDish ? rivals : [])].sort(
+    (a, b) => oddness(amount, a) - oddness(amount, b),
+  )[0];
   const { count: counted, isArticle, unit } = owner.amount ?? {};
   const clashes =
     isNumbered(amount) &&
-    (isArticle ? !unit && !amount.unit && !amount.trails : counted > 1 && isExact(owner.amount) === isExact(amount));
+    (isArticle
+      ? !unit && !amount.unit && !amount.trails
+      : counted > 1 && isExact(owner.amount) === isExact(amount));
   if (!isEaten && (clashes || link === 'and' || (link === 'with' && !amount.unit))) return false;
   owner.after.push(...lead);
   owner.amount = isEaten ? amount : combined(owner.amount, amount);

@@ -1,6 +1,14 @@
 // Stage 1: gives each word, number and mark its role.
 import { SELLERS } from '../lexicon/sellers.js';
-import { ALSO_TALK, BEFORE_A_FOOD, BEFORE_A_PERSON, CHATTER, FIRST_NAMES, NEGATIONS, NOT_FOOD } from '../lexicon/chatter.js';
+import {
+  ALSO_TALK,
+  BEFORE_A_FOOD,
+  BEFORE_A_PERSON,
+  CHATTER,
+  FIRST_NAMES,
+  NEGATIONS,
+  NOT_FOOD,
+} from '../lexicon/chatter.js';
 import { MILKS, MILKY_DRINKS } from '../lexicon/dishes.js';
 import { DESCRIPTORS, PARTICLES, STANDS_ALONE, VARIANTS } from '../lexicon/foodWords.js';
 import { ML, SIZES, UNITS } from '../lexicon/units.js';

@@ -119,7 +119,11 @@ function unitPortion({ count, unit, size }, food) {
   const isOfALargeOne = servings && (count < 1 || size === 'whole');
   if (isOfALargeOne && own.some(isLarge)) return own.find(isLarge);
   if (isOfALargeOne && own.length === 0 && /pack|box/.test(unit) && GROUPS.bagged.has(food.group))
-    return { label: `1 ${unit}`, grams: Math.min(PACK.grams, PACK.servings * food.servingGrams), isGuess: true };
+    return {
+      label: `1 ${unit}`,
+      grams: Math.min(PACK.grams, PACK.servings * food.servingGrams),
+      isGuess: true,
+    };
   const likely =
     servings && !size ? own.filter((each) => !isLarge(each) && !says(each, 'medium')) : own;
   const general = { label: `1 ${unit}`, grams: gramsOfUnit(unit, food) };
