@@ -23,11 +23,11 @@ export const TRANSLATIONS = `
   i: 我 | today: 今天, 今日, 오늘 | yesterday: 昨天 | about: 大概, 大约, 左右, 约 | also: 还, 又, 就, 是, 也
   breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
   dinner: 晚餐, 晚饭, 晚上, 夕食, 저녁 | snack: 宵夜, 夜宵, 下午茶, 加餐, 零食, おやつ, 간식
-  restaurant: 外卖, 招牌, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市, 老乡鸡, 萨莉亚, 八方云集, 小杨, 三妈, 大家乐, 大快活, 路易莎, 美而美, 德克士, 丹丹, 东北, 老北京, サイゼ, 日高屋, 饺子の王将, 王将, リンガーハット, ガスト, 鸟贵族, 居酒屋, 丸亀制麺, なか卯, 富士そば, 설빙, 김밥천국, 투썸, 이디야, 메가커피, 컴포즈, 빽다방, tous les jours, 뚜레쥬르, ミスド, bafang, ba fang, bafang yunji, tsui wah, 翠华, 添好运, meet fresh, 鲜芋仙, sichuan restaurant, beard papa, sinjeon, 신전, torikizoku, hidakaya, ohsho, nakau | cafedecoral: fairwood | parisbaguette: 파리바게뜨, 파리바게트, 巴黎贝甜 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 周黑鸭, 绝味, 卫龙, 三只松鼠, 良品铺子, 光明, 蒙牛, 伊利, 统一, 康师傅, 义美, 光泉, 巴比, 永和, 鲍师傅, 杨国福, 张亮, 全联, 丸亀, サイゼリヤ, ドトール, コメダ, 山姆, 盒马, セブン, 便利店, 超商, コンビニ, 편의점, 旺旺, 乐事, 来伊份, 百草味, 桃李, nongfu, nongfu spring, master kong, hi life, px mart, hema, weilong, labnosh, 랩노쉬 | jajang: jjajang
+  restaurant: 外卖, 招牌, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市, 老乡鸡, 萨莉亚, 八方云集, 小杨, 三妈, 大家乐, 大快活, 路易莎, 美而美, 德克士, 丹丹, 东北, 老北京, サイゼ, 日高屋, 饺子の王将, 王将, リンガーハット, ガスト, 鸟贵族, 居酒屋, 丸亀制麺, なか卯, 富士そば, 설빙, 김밥천국, 투썸, 이디야, 메가커피, 컴포즈, 빽다방, tous les jours, 뚜레쥬르, ミスド, bafang, ba fang, bafang yunji, tsui wah, 翠华, 添好运, meet fresh, 鲜芋仙, sichuan restaurant, beard papa, sinjeon, 신전, torikizoku, hidakaya, ohsho, nakau, shaxian, sha xian, meituan, eleme, 美团, 饿了幺, wagas, 沃歌斯 | cafedecoral: fairwood | parisbaguette: 파리바게뜨, 파리바게트, 巴黎贝甜 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 周黑鸭, 绝味, 卫龙, 三只松鼠, 良品铺子, 光明, 蒙牛, 伊利, 统一, 康师傅, 义美, 光泉, 巴比, 永和, 鲍师傅, 杨国福, 张亮, 全联, 丸亀, サイゼリヤ, ドトール, コメダ, 山姆, 盒马, セブン, 便利店, 超商, コンビニ, 편의점, 旺旺, 乐事, 来伊份, 百草味, 桃李, nongfu, nongfu spring, master kong, hi life, px mart, hema, weilong, labnosh, 랩노쉬, holiland, 好利来, bao shifu, 林凤营, 瑞穗, 特仑苏, 金典 | jajang: jjajang
   sugarfree: 无糖, 不另外加糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
   lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
-  sauteed: 炒, 清炒, 蒜蓉 | braised: 卤, 红烧, 炖 | cold: 凉拌, 冷やし, hiyashi | haagen dazs: 하겐다즈 | meal: 套餐, セット, 세트 | spicy: 辣, 小辣, 三小辣, 大辣, 不辣, 加辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜
+  sauteed: 炒, 清炒, 蒜蓉, 干煸, 爆炒, 素炒 | hot chocolate: 热可可, 可可, ココア, 핫초코 | braised: 卤, 红烧, 炖 | cold: 凉拌, 冷やし, hiyashi | haagen dazs: 하겐다즈 | meal: 套餐, セット, 세트 | spicy: 辣, 小辣, 三小辣, 大辣, 不辣, 加辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜
   wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
   egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀, ji dan, jidan, エッグ, 에그, tamago | fried egg: 荷包蛋, 目玉焼き, 계란후라이 | egg white: 蛋白
   chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살, 鶏むね肉, 鶏むね, 鶏胸肉, むね肉 | chicken thigh: 鶏もも肉, 鶏もも, 鸡腿肉, 닭다리살 | chicken leg: 鸡腿 | chicken wing: 鸡翅, 辣翅, 烤翅 | chicken nugget: 鸡块, 麦乐鸡, 麦克鸡块, ナゲット, 너겟, 上校鸡块
@@ -67,4 +67,5 @@ export const TRANSLATIONS = `
   frappuccino: 星冰乐, フラペチーノ, 프라푸치노 | macchiato: 玛奇朵, マキアート, 마끼아또, 마키아토 | milkshake: 奶昔, シェイク, 쉐이크 | protein shake: 프로틴쉐이크 | mcflurry: 麦旋风, 冰炫风 | sundae: 圣代, 新地
   snickers: 士力架 | oreo: 奥利奥 | red bull: 红牛 | panini: 帕尼尼 | shawarma: 沙威玛 | whopper: 皇堡, 华堡, 와퍼 | double cheeseburger: 双层吉士堡, 双层吉士汉堡, 双吉, ダブルチーズバーガー | saltine: 苏打饼干, 苏打饼
   one whole: 한 마리
+  large iced latte: 大冰拿 | medium iced latte: 中冰拿 | large latte: 大热拿 | medium latte: 中热拿 | large iced americano: 大冰美 | medium iced americano: 中冰美 | large americano: 大热美 | medium americano: 中热美
 `;
