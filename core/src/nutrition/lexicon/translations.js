@@ -50,9 +50,9 @@ export const TRANSLATIONS = `
   tomato: 番茄, 西红柿, 蕃茄, トマト, 토마토 | cherry tomato: 小番茄, 圣女果, 방울토마토 | carrot: 胡萝卜, 红萝卜 | daikon: 萝卜, 白萝卜, 大根
   potato: 土豆, 马铃薯, 감자, gamja, じゃがいも | sweet potato: 红薯, 地瓜, 番薯, 紫薯, さつまいも, 고구마, 夯番薯 | meal replacement shake: 代餐奶昔, 代餐 | corn on the cob: 玉米, 옥수수 | pumpkin: 南瓜
   mushroom: 蘑菇, 香菇, 菌菇 | eggplant: 茄子 | onion: 洋葱 | green pepper: 青椒 | beansprout: 豆芽 | asparagus: 芦笋 | kimchi: 泡菜, キムチ, 김치
-  fruit: 水果, 과일 | apple: 苹果, りんご, 사과 | banana: 香蕉, バナナ, 바나나 | orange: 橙子, 柳橙, 柳丁, 橙 | mandarin: 橘子, 砂糖橘, みかん, 귤
+  fruit: 水果, 과일 | apple: 苹果, りんご, 사과 | banana: 香蕉, バナナ, 바나나 | orange: 橙子, 柳橙, 柳丁, 橙 | mandarin: 橘子, 砂糖橘, みかん, 귤, sugar orange
   pear: 梨, 梨子 | peach: 桃子, 水蜜桃, 桃, 복숭아 | nectarine: 油桃 | plum: 李子, 자두 | fig: 无花果 | pomegranate: 石榴 | grape: 葡萄, 포도 | strawberry: 草莓, いちご, 딸기 | blueberry: 蓝莓 | cherry: 樱桃, 车厘子
-  watermelon: 西瓜, 수박 | cantaloupe: 哈密瓜 | mango: 芒果 | pineapple: 菠萝, 凤梨 | kiwi: 猕猴桃, 奇异果 | papaya: 木瓜 | lemon: 柠檬, 柠 | vinaigrette: 油醋汁 | salad dressing: 沙拉酱, ドレッシング, 드레싱
+  watermelon: 西瓜, 수박 | cantaloupe: 哈密瓜, hami melon | mango: 芒果 | pineapple: 菠萝, 凤梨 | kiwi: 猕猴桃, 奇异果 | papaya: 木瓜 | lemon: 柠檬, 柠 | vinaigrette: 油醋汁 | salad dressing: 沙拉酱, ドレッシング, 드레싱
   dragonfruit: 火龙果 | passionfruit: 百香果 | lychee: 荔枝 | guava: 芭乐 | avocado: 牛油果, 酪梨, アボカド | grapefruit: 西柚, 葡萄柚 | persimmon: 柿子
   nut: 坚果, 견과류 | peanut: 花生 | walnut: 核桃, 호두, くるみ | almond: 杏仁, 巴旦木, 아몬드, アーモンド | cashew: 腰果 | sesame: 芝麻 | peanut butter: 花生酱
   coffee: 咖啡, 黑咖啡, コーヒー, 커피, ブラックコーヒー, ブレンドコーヒー | soy latte: ソイラテ | iced vanilla latte: 아바라 | cold brew: 콜드브루, 冷萃 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼
