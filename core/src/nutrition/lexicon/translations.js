@@ -29,14 +29,14 @@ export const TRANSLATIONS = `
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
   sauteed: 炒, 清炒, 蒜蓉, 干煸, 爆炒, 素炒 | hot chocolate: 热可可, 可可, ココア, 핫초코 | braised: 卤, 红烧, 炖 | cold: 凉拌, 冷やし, hiyashi | haagen dazs: 하겐다즈 | meal: 套餐, セット, 세트, 정식 | spicy: 辣, 小辣, 三小辣, 大辣, 不辣, 加辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜, 鲜榨
   wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
-  egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀, ji dan, jidan, エッグ, 에그 | fried egg: 荷包蛋, 目玉焼き, 계란후라이 | egg white: 蛋白
+  egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀, ji dan, jidan, エッグ, 에그 | fried egg: 荷包蛋, 目玉焼き, 계란후라이, medamayaki | boiled egg: yude tamago, yudetamago | egg white: 蛋白
   chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기, 鶏 | chicken drumstick: 닭다리 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살, 鶏むね肉, 鶏むね, 鶏胸肉, むね肉 | chicken thigh: 鶏もも肉, 鶏もも, 鸡腿肉, 닭다리살 | chicken leg: 鸡腿 | chicken wing: 鸡翅, 辣翅, 烤翅, 닭날개 | crab stick: 蟹棒, 蟹柳, 蟹肉棒, 크래미 | with 火腿肠: 加肠 | chicken nugget: 鸡块, 麦乐鸡, 麦克鸡块, ナゲット, 너겟, 上校鸡块
   beef: 牛肉, 肥牛, 소고기, ビーフ, 비프 | steak: 牛排, ステーキ | pork: 猪肉, 瘦肉, 肉丝, 肉片, 豚肉, 돼지고기, ポーク, dwaeji, 돼지 | pork belly: 五花肉 | pork chop: 猪排, 大排 | rib: 排骨
   lamb: 羊肉 | duck: 鸭肉, 鸭, 鸭腿 | bacon: 培根, ベーコン | ham: 火腿, ハム | sausage: 香肠, ソーセージ
   fish: 鱼, 鱼肉, 鱼片, 생선 | salmon: 三文鱼, 鲑鱼, 鲑, サーモン, 연어 | tuna: 金枪鱼, 鲔鱼, 吞拿鱼, ツナ, 참치 | cod: 鳕鱼 | mackerel: 鲭鱼, 鲭, 고등어
   sea bass: 鲈鱼 | shrimp: 虾, 虾仁, 大虾, えび, エビ, 새우 | crab: 螃蟹, 蟹 | squid: 鱿鱼, 花枝, 오징어, ojingeo, イカ | beef jerky: 육포 | clam: 蛤蜊, 花甲 | oyster: 生蚝 | seafood: 海鲜
   tofu: 豆腐, 두부 | edamame: 毛豆, 枝豆 | cheese: 芝士, 起司, 奶酪, チーズ, 치즈 | butter: 黄油, バター
-  milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유 | yogurt: 酸奶, 优格, ヨーグルト, 요거트 | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
+  milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유, niu nai, niunai | yogurt: 酸奶, 优格, ヨーグルト, 요거트, suan nai, suannai | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
   rice: 米饭, 白饭, 白米饭, 饭, ご饭, ごはん, 白米, ライス, mi fan, bai fan, mifan | korean rice: 밥, 공기밥, 쌀밥, 흰밥 | brown rice: 糙米, 糙米饭, 玄米, 현미밥 | sticky rice: 糯米饭
   noodle: 面条, 面, mian tiao, miantiao | rice noodle: 米粉, 河粉 | glass noodle: 粉丝, 冬粉 | pasta: 意面, 意大利面, 义大利面, パスタ, 파스타
   udon: 乌冬面, 乌龙面, うどん, 우동 | soba: 荞麦面, そば | ramen: 拉面, ラーメン | instant noodle: 泡面, 方便面, カップ麺, 컵라면
@@ -48,17 +48,17 @@ export const TRANSLATIONS = `
   vegetable: 蔬菜, 时蔬, 野菜, 야채 | bok choy: 青菜, 小白菜, 上海青 | cabbage: 高丽菜, 卷心菜, 包菜, キャベツ | napa: 白菜, 大白菜, 娃娃菜
   broccoli: 西兰花, 花椰菜, ブロッコリー | cauliflower: 花菜 | spinach: 菠菜, ほうれん草 | lettuce: 生菜 | cucumber: 黄瓜, 小黄瓜, 오이, きゅうり | celery: 芹菜
   tomato: 番茄, 西红柿, 蕃茄, トマト, 토마토 | cherry tomato: 小番茄, 圣女果, 방울토마토 | carrot: 胡萝卜, 红萝卜 | daikon: 萝卜, 白萝卜, 大根
-  potato: 土豆, 马铃薯, 감자, gamja, じゃがいも | sweet potato: 红薯, 地瓜, 番薯, 紫薯, さつまいも, 고구마, 夯番薯 | meal replacement shake: 代餐奶昔, 代餐 | corn on the cob: 玉米, 옥수수 | pumpkin: 南瓜
+  potato: 土豆, 马铃薯, 감자, gamja, じゃがいも | sweet potato: 红薯, 地瓜, 番薯, 紫薯, さつまいも, 고구마, 夯番薯 | meal replacement shake: 代餐奶昔, 代餐 | corn on the cob: 玉米, 옥수수, yu mi | pumpkin: 南瓜
   mushroom: 蘑菇, 香菇, 菌菇 | eggplant: 茄子, なす, 가지 | onion: 洋葱 | green pepper: 青椒 | beansprout: 豆芽 | asparagus: 芦笋 | kimchi: 泡菜, キムチ, 김치
-  fruit: 水果, 과일 | apple: 苹果, りんご, 사과 | banana: 香蕉, バナナ, 바나나 | orange: 橙子, 柳橙, 柳丁, 橙 | mandarin: 橘子, 砂糖橘, みかん, 귤, sugar orange
+  fruit: 水果, 과일 | apple: 苹果, りんご, 사과, ping guo, pingguo | banana: 香蕉, バナナ, 바나나 | orange: 橙子, 柳橙, 柳丁, 橙 | mandarin: 橘子, 砂糖橘, みかん, 귤, sugar orange
   pear: 梨, 梨子 | peach: 桃子, 水蜜桃, 桃, 복숭아 | nectarine: 油桃 | plum: 李子, 자두 | fig: 无花果 | pomegranate: 石榴 | grape: 葡萄, 포도, ぶどう, 提子 | strawberry: 草莓, いちご, 딸기 | blueberry: 蓝莓, 블루베리, ブルーベリー | cherry: 樱桃, 车厘子
-  watermelon: 西瓜, 수박 | cantaloupe: 哈密瓜, hami melon | mango: 芒果 | pineapple: 菠萝, 凤梨 | kiwi: 猕猴桃, 奇异果, キウイ, 키위 | papaya: 木瓜 | lemon: 柠檬, 柠 | vinaigrette: 油醋汁 | salad dressing: 沙拉酱, ドレッシング, 드레싱
+  watermelon: 西瓜, 수박, xi gua, xigua | cantaloupe: 哈密瓜, hami melon | mango: 芒果 | pineapple: 菠萝, 凤梨 | kiwi: 猕猴桃, 奇异果, キウイ, 키위 | papaya: 木瓜 | lemon: 柠檬, 柠 | vinaigrette: 油醋汁 | salad dressing: 沙拉酱, ドレッシング, 드레싱
   dragonfruit: 火龙果 | passionfruit: 百香果 | lychee: 荔枝 | guava: 芭乐 | avocado: 牛油果, 酪梨, アボカド | grapefruit: 西柚, 葡萄柚 | persimmon: 柿子
   nut: 坚果, 견과류 | peanut: 花生 | walnut: 核桃, 호두, くるみ | almond: 杏仁, 巴旦木, 아몬드, アーモンド | cashew: 腰果 | sesame: 芝麻 | peanut butter: 花生酱
-  coffee: 咖啡, 黑咖啡, コーヒー, 커피, ブラックコーヒー, ブレンドコーヒー | soy latte: ソイラテ | iced vanilla latte: 아바라 | cold brew: 콜드브루, 冷萃 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼
+  coffee: 咖啡, 黑咖啡, コーヒー, 커피, ブラックコーヒー, ブレンドコーヒー, ka fei, kafei | soy latte: ソイラテ | iced vanilla latte: 아바라 | cold brew: 콜드브루, 冷萃 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼
   cappuccino: 卡布奇诺, カプチーノ, 카푸치노 | mocha: 摩卡, モカ, カフェモカ, 모카, 카페모카 | flat white: 澳白, 馥芮白 | matcha: 抹茶, 말차 | vanilla: 香草, 바닐라 | caramel: 焦糖, 카라멜, キャラメル
-  tea: 茶, 红茶, お茶 | oolong: 乌龙, ウーロン | green tea: 绿茶, 无糖绿, 緑茶, 녹차 | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
-  cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐, 제로콜라, 콜라제로, 펩시제로, コーラゼロ, ゼロコーラ | sprite: 雪碧, 사이다, サイダー | smoothie: スムージー, 스무디, 果昔, 思慕雪 | beer: 啤酒, ビール, 生ビール, 맥주 | red wine: 红酒, 葡萄酒, ワイン, 와인
+  tea: 茶, 红茶, お茶 | oolong: 乌龙, ウーロン | green tea: 绿茶, 无糖绿, 緑茶, 녹차, lv cha, ocha, ryokucha | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
+  cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐, 제로콜라, 콜라제로, 펩시제로, コーラゼロ, ゼロコーラ | sprite: 雪碧, 사이다, サイダー | smoothie: スムージー, 스무디, 果昔, 思慕雪 | beer: 啤酒, ビール, 生ビール, 맥주, maekju, happoshu, pi jiu, pijiu, 発泡酒 | red wine: 红酒, 葡萄酒, ワイン, 와인
   cake: 蛋糕, ケーキ, 케이크 | biscuit: 饼干 | cookie: 曲奇, クッキー | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
   icecream: 冰淇淋, 冰激凌, 雪糕, アイスクリーム, 아이스크림 | doughnut: 甜甜圈, 도넛 | tiramisu: 提拉米苏, 티라미수, ティラミス | waffle: 松饼 | protein powder: 蛋白粉, プロテイン
   sugar: 糖 | oil: 油 | salt: 盐, 塩 | mixed: 盛り合わせ, 모둠 | honey: 蜂蜜 | jam: 果酱 | soy sauce: 酱油 | vinegar: 醋 | ketchup: 番茄酱 | chili oil: 辣油, 辣椒油 | sauce: 酱 | mayonnaise: マヨ
@@ -69,4 +69,5 @@ export const TRANSLATIONS = `
   one whole: 한 마리
   large iced latte: 大冰拿 | medium iced latte: 中冰拿 | large latte: 大热拿 | medium latte: 中热拿 | large iced americano: 大冰美 | medium iced americano: 中冰美 | large americano: 大热美 | medium americano: 中热美
   cereal: 시리얼, シリアル
+  chili crisp: lao gan ma, laoganma, 老干妈
 `;
