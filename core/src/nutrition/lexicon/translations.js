@@ -5,15 +5,15 @@ export const TRANSLATIONS = `
   eight: 八 | nine: 九 | ten: 十 | eleven: 十一 | twelve: 十二 | thirteen: 十三 | fourteen: 十四 | fifteen: 十五, 十几
   sixteen: 十六 | seventeen: 十七 | eighteen: 十八 | nineteen: 十九 | twenty: 二十 | thirty: 三十 | forty: 四十
   fifty: 五十 | sixty: 六十 | seventy: 七十 | eighty: 八十 | ninety: 九十 | hundred: 百 | half: 半, 一半, 半分, 반 | few: 几
-  item: 底, 件, 个, 颗, 只, 根, 条, 粒, 枚, 张, 支, 本, つ, 개, 마리, 줄 | piece: 块, 贯, 切れ, 조각, 瓣, 알, 토막 | block: 모 | quarter: 四分之一 | third: 三分之一 | slice: 片, 장, 쪽 | mini: ミニ, 미니
-  bowl: 碗, 그릇, 공기 | serving: 杯, 份, 客, 人前, 인분 | glass: 잔 | plate: 盘, 碟, 皿, 접시 | skewer: 串 | basket: 笼, 屉
+  item: 底, 件, 个, 颗, 只, 根, 条, 粒, 枚, 张, 支, 本, つ, 개, 마리, 줄, 玉 | piece: 块, 贯, 切れ, 조각, 瓣, 알, 토막, 점 | block: 모, 丁 | quarter: 四分之一 | third: 三分之一 | slice: 片, 장, 쪽 | mini: ミニ, 미니
+  bowl: 碗, 그릇, 공기 | serving: 杯, 份, 客, 人前, 인분 | glass: 잔 | plate: 盘, 碟, 皿, 접시, 판 | skewer: 串 | basket: 笼, 屉
   bottle: 瓶, 병 | can: 罐, 听, 缶, 캔 | spoon: 勺, 匙, 숟가락, 스푼 | pack: 包, 袋, 봉지, 桶, パック, 팩, 봉 | carton: 盒 | handful: 把, 줌 | bite: 口, 입
   one bowl: yi wan | two bowl: liang wan | half bowl: ban wan | one plate: yi pan | one basket: yi long
   one serving: yi bei, yi fen | two serving: liang bei | one piece: yi kuai | two piece: liang kuai
   one item: yi ge | two item: liang ge | three item: san ge | four item: si ge | five item: wu ge
   six item: liu ge | eight item: ba ge | ten item: shi ge | half item: ban ge
   g: 克, 公克, グラム, 그램 | kg: 公斤, 千克 | jin: 斤 | one liang: 一两 | two liang: 二两 | three liang: 三两 | four liang: 四两 | five liang: 五两 | ml: 毫升 | l: 升, 公升
-  kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | heytea: 一点点, 古茗, 茶百道, 五十岚, 50 岚, 可不可, 迷客夏, 清心, 麻古, 沪上阿姨, 乐乐茶, 书亦, 益禾堂, 茶汤会, 大苑子, 龟记, 得正, 天仁, 贡茶, 공차, ゴンチャ, 50 lan, wushiland, milksha, kebuke, yi dian dian, yidiandian, chabaidao, chapanda, guming, auntea jenny, ten ren, tenren, yifang, yi fang, chun shui tang | a little: 一点, 少许, 少量, 少し, 조금
+  kcal: 大卡, 千卡, 卡路里, 卡, カロリー, 칼로리 | bowl and a half: 碗半 | item and a half: 个半 | heytea: 一点点, 古茗, 茶百道, 五十岚, 50 岚, 可不可, 迷客夏, 清心, 麻古, 沪上阿姨, 乐乐茶, 书亦, 益禾堂, 茶汤会, 大苑子, 龟记, 得正, 天仁, 贡茶, 공차, ゴンチャ, 50 lan, wushiland, milksha, kebuke, yi dian dian, yidiandian, chabaidao, chapanda, guming, auntea jenny, ten ren, tenren, yifang, yi fang, chun shui tang, naixue, linlee, xing fu tang, 幸福堂 | a little: 一点, 少许, 少量, 少し, 조금
   small: 小, 小杯, 小份, 小盛, 小盛り | medium: 中, 中杯, 中份, 并盛, 并, 并盛り | large: 大, 大杯, 大份, 大盛, 大盛り, 곱빼기 | cup: 컵 | jumbo: 超大杯, 特大
   and: 和, 跟, 与, 及, 还有, 以及, と, 랑, 이랑, 하고, 와, 과, 그리고 | with: 加, 加了, 配, 夹, 蘸, 带, 에
   no: 不要, 不加, 不另外加, 没, 没有, 没加, 没吃, 没喝, 不吃, 去 | half rice: 少饭, 饭少, 半饭, ご饭少なめ, ごはん少なめ, ライス少なめ | less: 少 | then: 然后
@@ -31,21 +31,21 @@ export const TRANSLATIONS = `
   wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
   egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀, ji dan, jidan, エッグ, 에그 | fried egg: 荷包蛋, 目玉焼き, 계란후라이, medamayaki | boiled egg: yude tamago, yudetamago | egg white: 蛋白
   chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기, 鶏 | chicken drumstick: 닭다리 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살, 鶏むね肉, 鶏むね, 鶏胸肉, むね肉 | chicken thigh: 鶏もも肉, 鶏もも, 鸡腿肉, 닭다리살 | chicken leg: 鸡腿 | chicken wing: 鸡翅, 辣翅, 烤翅, 닭날개 | crab stick: 蟹棒, 蟹柳, 蟹肉棒, 크래미 | with 火腿肠: 加肠 | chicken nugget: 鸡块, 麦乐鸡, 麦克鸡块, ナゲット, 너겟, 上校鸡块
-  beef: 牛肉, 肥牛, 소고기, ビーフ, 비프 | steak: 牛排, ステーキ | pork: 猪肉, 瘦肉, 肉丝, 肉片, 豚肉, 돼지고기, ポーク, dwaeji, 돼지 | pork belly: 五花肉 | pork chop: 猪排, 大排 | rib: 排骨
-  lamb: 羊肉 | duck: 鸭肉, 鸭, 鸭腿 | bacon: 培根, ベーコン | ham: 火腿, ハム | sausage: 香肠, ソーセージ
+  beef: 牛肉, 肥牛, 소고기, ビーフ, 비프 | steak: 牛排, ステーキ, 스테이크 | meat: 고기 | pork: 猪肉, 瘦肉, 肉丝, 肉片, 豚肉, 돼지고기, ポーク, dwaeji, 돼지 | pork belly: 五花肉 | pork chop: 猪排, 大排 | rib: 排骨
+  lamb: 羊肉 | duck: 鸭肉, 鸭, 鸭腿 | bacon: 培根, ベーコン | ham: 火腿, ハム, 햄 | sausage: 香肠, ソーセージ, 소세지, 소시지
   fish: 鱼, 鱼肉, 鱼片, 생선 | salmon: 三文鱼, 鲑鱼, 鲑, サーモン, 연어 | tuna: 金枪鱼, 鲔鱼, 吞拿鱼, ツナ, 참치 | cod: 鳕鱼 | mackerel: 鲭鱼, 鲭, 고등어
   sea bass: 鲈鱼 | shrimp: 虾, 虾仁, 大虾, えび, エビ, 새우 | crab: 螃蟹, 蟹 | squid: 鱿鱼, 花枝, 오징어, ojingeo, イカ | beef jerky: 육포 | clam: 蛤蜊, 花甲 | oyster: 生蚝 | seafood: 海鲜
   tofu: 豆腐, 두부 | edamame: 毛豆, 枝豆 | cheese: 芝士, 起司, 奶酪, チーズ, 치즈 | butter: 黄油, バター
-  milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유, niu nai, niunai | yogurt: 酸奶, 优格, ヨーグルト, 요거트, suan nai, suannai | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
+  milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유, niu nai, niunai | yogurt: 酸奶, 优格, ヨーグルト, 요거트, suan nai, suannai | bottle 优酪乳: 瓶 酸奶 | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
   rice: 米饭, 白饭, 白米饭, 饭, ご饭, ごはん, 白米, ライス, mi fan, bai fan, mifan | korean rice: 밥, 공기밥, 쌀밥, 흰밥 | brown rice: 糙米, 糙米饭, 玄米, 현미밥 | sticky rice: 糯米饭
   noodle: 面条, 面, mian tiao, miantiao | rice noodle: 米粉, 河粉 | glass noodle: 粉丝, 冬粉 | pasta: 意面, 意大利面, 义大利面, パスタ, 파스타
   udon: 乌冬面, 乌龙面, うどん, 우동 | soba: 荞麦面, そば | ramen: 拉面, ラーメン | instant noodle: 泡面, 方便面, カップ麺, 컵라면
-  fried rice: 炒饭, チャーハン, 볶음밥, chao fan, chaofan | chow mein: 炒面, chao mian, chaomian | congee: 粥, 白粥, 稀饭, おかゆ, 죽, zhou, xi fan, xifan, bai zhou | soup: 汤, スープ, 국 | curry: 咖喱, 咖哩, 카레
-  bread: 面包, パン, 빵 | shokupan: 食パン, 식빵 | macaroni soup: 通粉 | scrambled egg: 炒蛋, 滑蛋, 炒鸡蛋 | baked: 焗 | wrap: 卷饼 | toast: 多士, 吐司, 土司, トースト, 토스트 | sandwich: 三明治, サンド, サンドイッチ, 샌드위치
+  fried rice: 炒饭, チャーハン, 볶음밥, chao fan, chaofan | chow mein: 炒面, chao mian, chaomian | congee: 粥, 白粥, 稀饭, おかゆ, 죽, zhou, xi fan, xifan, bai zhou | soup: 汤, スープ, 국 | curry: 咖喱, 咖哩
+  bread: 面包, パン, 빵 | item 菓子パン: 个 面包, 袋 面包 | one 菓子パン: パン 1 个, 빵 하나, 빵 한 개, 빵 1 개 | shokupan: 食パン, 식빵 | macaroni soup: 通粉 | scrambled egg: 炒蛋, 滑蛋, 炒鸡蛋 | baked: 焗 | wrap: 卷饼 | toast: 多士, 吐司, 土司, トースト, 토스트 | sandwich: 三明治, サンド, サンドイッチ, 샌드위치
   bagel: 贝果, 베이글, ベーグル | croissant: 可颂, 牛角包, クロワッサン, 크루아상, 크로와상 | scone: スコーン, 스콘, 司康 | danish pastry: デニッシュ | apple pie: アップルパイ, 애플파이 | burger: 汉堡, 汉堡包, ハンバーガー, 햄버거, バーガー, 버거 | cheeseburger: チーズバーガー, 치즈버거, 吉士汉堡 | filet o fish: フィレオフィッシュ | pizza: 披萨, 比萨, ピザ, 피자 | margherita pizza: マルゲリータ, 마르게리타 | risotto: リゾット, 리조또, 炖饭, 意式烩饭
   oat: 燕麦, 燕麦片, 麦片 | oatmeal: 燕麦粥, オートミール | quinoa: 藜麦 | sushi: 寿司, すし, 초밥 | salad: 沙拉, 色拉, サラダ, 샐러드
   french fry: 薯条, ポテト, 감자튀김, フライドポテト, 감튀 | cream cheese: クリームチーズ, 크림치즈, 奶油奶酪 | small fry: 小薯 | medium fry: 中薯 | large fry: 大薯 | potato crisp: 薯片, 洋芋片 | hash brown: 薯饼 | hotdog: 热狗 | popcorn: 爆米花
-  vegetable: 蔬菜, 时蔬, 野菜, 야채 | bok choy: 青菜, 小白菜, 上海青 | cabbage: 高丽菜, 卷心菜, 包菜, キャベツ | napa: 白菜, 大白菜, 娃娃菜
+  vegetable: 蔬菜, 时蔬, 野菜, 야채 | bok choy: 青菜, 小白菜, 上海青 | serving 炒青菜: 份 青菜, 盘 青菜 | cabbage: 高丽菜, 卷心菜, 包菜, キャベツ | napa: 白菜, 大白菜, 娃娃菜
   broccoli: 西兰花, 花椰菜, ブロッコリー | cauliflower: 花菜 | spinach: 菠菜, ほうれん草 | lettuce: 生菜 | cucumber: 黄瓜, 小黄瓜, 오이, きゅうり | celery: 芹菜
   tomato: 番茄, 西红柿, 蕃茄, トマト, 토마토 | cherry tomato: 小番茄, 圣女果, 방울토마토 | carrot: 胡萝卜, 红萝卜 | daikon: 萝卜, 白萝卜, 大根
   potato: 土豆, 马铃薯, 감자, gamja, じゃがいも | sweet potato: 红薯, 地瓜, 番薯, 紫薯, さつまいも, 고구마, 夯番薯 | meal replacement shake: 代餐奶昔, 代餐 | corn on the cob: 玉米, 옥수수, yu mi | pumpkin: 南瓜
@@ -59,7 +59,7 @@ export const TRANSLATIONS = `
   cappuccino: 卡布奇诺, カプチーノ, 카푸치노 | mocha: 摩卡, モカ, カフェモカ, 모카, 카페모카 | flat white: 澳白, 馥芮白 | matcha: 抹茶, 말차 | vanilla: 香草, 바닐라 | caramel: 焦糖, 카라멜, キャラメル
   tea: 茶, 红茶, お茶 | oolong: 乌龙, ウーロン | green tea: 绿茶, 无糖绿, 緑茶, 녹차, lv cha, ocha, ryokucha | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
   cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐, 제로콜라, 콜라제로, 펩시제로, コーラゼロ, ゼロコーラ | sprite: 雪碧, 사이다, サイダー | smoothie: スムージー, 스무디, 果昔, 思慕雪 | beer: 啤酒, ビール, 生ビール, 맥주, maekju, happoshu, pi jiu, pijiu, 発泡酒 | red wine: 红酒, 葡萄酒, ワイン, 와인
-  cake: 蛋糕, ケーキ, 케이크 | biscuit: 饼干 | cookie: 曲奇, クッキー | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
+  cake: 蛋糕, ケーキ, 케이크 | biscuit: 饼干 | cookie: 曲奇, クッキー, 쿠키 | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
   icecream: 冰淇淋, 冰激凌, 雪糕, アイスクリーム, 아이스크림 | doughnut: 甜甜圈, 도넛 | tiramisu: 提拉米苏, 티라미수, ティラミス | waffle: 松饼 | protein powder: 蛋白粉, プロテイン
   sugar: 糖 | oil: 油 | salt: 盐, 塩 | mixed: 盛り合わせ, 모둠 | honey: 蜂蜜 | jam: 果酱 | soy sauce: 酱油 | vinegar: 醋 | ketchup: 番茄酱 | chili oil: 辣油, 辣椒油 | sauce: 酱 | mayonnaise: マヨ
   starbuck: 星巴克, スタバ, 스타벅스 | mcdonald: 麦当劳, マック, 맥도날드 | kfc: 肯德基, ケンタッキー, ケンタ | subway: 赛百味, サブウェイ, 서브웨이, 써브웨이 | burgerking: 汉堡王, バーガーキング, 버거킹 | pizzahut: 必胜客 | mosburger: 摩斯, 摩斯汉堡, モス, モスバーガー | cocoichi: ココイチ | sukiya: 食其家, すき家 | matsuya: 松屋 | dominos: 达美乐, 도미노 | lotteria: 롯데리아 | luckin: 瑞幸, 库迪, cotti | heytea: 喜茶, 奈雪
