@@ -21,6 +21,7 @@ export const DESCRIPTORS = termSet(`
   fluffy tender juicy tangy savoury savory salty fizzy still sparkling short traditional spiced
   woodfired stonebaked cantonese japanese chinese korean thai indian mexican italian vietnamese asian taiwanese malaysian
   scrambled dark pink purple golden steaming wholesome unflavored vine roma button english
+  barbecue moroccan persian lebanese nigerian viral
   lowsalt smokehouse blackened cajun heirloom grassfed artisan chunky chewy spreadable jarred powdered
   caramelized caramelised blistered spiralized shelled unpeeled deseeded quartered flaky storebought
   fivespice decaf creamy buttery crisp wholemeal multigrain granules prepackaged reconstituted enriched fortified milky frothy silky gooey sticky jammy smoky
@@ -42,6 +43,11 @@ export const STANDS_ALONE = termSet(`
   decaf crunchie wholemeal multigrain lurpak hellmanns jif skippy sabra gardenia hovis warburtons
   helgas tilda dolmio nairns kallo quaker fairlife pokka
 `);
+
+/** Counted by the piece though they take no "s": "2 roti sabzi" is one plate, unlike "2 duck rice". */
+export const COUNTED = termSet(
+  'roti chapati phulka puri idli vada dosa paratha prata appam toast egg',
+);
 
 /** Versions of a food that nobody means without saying so. */
 export const LIGHTENED = termSet(
@@ -99,8 +105,12 @@ export const DRY_FORMS = [
 export const SENSES = [
   ['chips', 'salsa guacamole queso chipotle', 'tortilla chips'],
   ['chips', 'bag packet pack handful dip oz sandwich sub', 'potato crisps'],
-  ['beans', 'tin can toast jacket heinz nuggets fingers sausages waffles', 'baked beans'],
+  ['beans', 'tin can toast jacket heinz nuggets fingers sausages waffles bacon', 'baked beans'],
   ['biscuit', 'gravy chicken egg sausage bacon honey mcdonalds popeyes kfc', 'buttermilk biscuit'],
+  ['porridge', 'century bilis youtiao pork fish teochew floss', 'congee'],
+  ['yorkie', 'gravy roast roasties beef', 'Yorkshire pudding'],
+  ['fish cake', 'hoon lemak mee laksa', 'fried fish cake'],
+  ['buttermilk', 'roti dal sabzi khichdi sambar thali glass', 'chaas'],
   ['cod', 'chips', 'battered cod'],
   ['pie', 'chips mash sauce', 'meat pie'],
   ['caesar', 'tablespoon teaspoon packet', 'caesar dressing'],
@@ -119,7 +129,7 @@ export const SENSES = [
   ['pepper', 'pinch teaspoon salt', 'black pepper'],
   [
     'chili',
-    'pinch teaspoon garlic ginger lime avocado fried extra noodles pav coriander mee',
+    'pinch teaspoon garlic ginger lime avocado fried extra noodles pav coriander mee mian sambal crackers',
     'chili pepper',
   ],
   [
@@ -145,7 +155,11 @@ export const SENSES = [
   ['slider', 'daves', 'hot chicken slider'],
   ['barley', 'lowsugar iced glass sugarfree hot', 'barley drink'],
   ['烧卖', '虾饺 鱼蛋 肠粉 凤爪 叉烧包', 'siu mai'],
-  ['tea', 'poha upma paratha thepla samosa vada khari rusk parle dosa idli pakora', 'masala chai'],
+  [
+    'tea',
+    'poha upma paratha thepla samosa vada khari rusk parle dosa idli pakora marie',
+    'masala chai',
+  ],
   ['breakfast bowl', 'egg kale quinoa halloumi bacon potato', 'halloumi stack'],
   ['brekky bowl', 'egg kale quinoa halloumi bacon potato', 'halloumi stack'],
   ['pav', 'cream berries passionfruit slice', 'pavlova'],

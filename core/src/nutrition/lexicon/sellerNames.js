@@ -14,6 +14,7 @@ export const RESTAURANT_NAMES = `
   portos | potbelly | qdoba | raising canes | red lobster | sbarro | shake shack | smoothie king
   starbucks: sbux, sbucks | subway | sweetgreen: sweet green | taco bell | tender greens
   texas roadhouse | tgi fridays: tgif | tim hortons: timmies | waffle house | wendys | wetzels
+  tropical smoothie | blaze pizza | veggie grill | rubios | sonic
   white castle | wingstop | yard house
   ask italian | bella italia | black sheep | blank street | buns from home | byron | costa | dishoom
   farmer j | franco manca | gails | gbk | gdk | greggs | harvester | honest burgers | itsu
@@ -25,6 +26,7 @@ export const RESTAURANT_NAMES = `
   schnitz | soul origin | zambrero
   astons | breadtalk | jinjja | jollibee | kenny rogers | koi | liho | marrybrown | mr bean
   old chang kee: ock | saladstop | secret recipe | soup spoon | stuffd | toast box | wok hey | ya kun
+  crystal jade | killiney | papparich | pastamania | putien | swensens | behrouz | chai point
   zus | barbeque nation | ccd | chaayos | eatfit | faasos | theobroma
   cafe de coral | chagee | chatime | dicos | din tai fung: dtf | fairwood | gong cha | haidilao
   heytea: nayuki, hey tea, tealive, chicha, each a cup, sharetea, kung fu tea, coco fresh tea
@@ -45,5 +47,7 @@ export const SHOP_AND_MAKER_NAMES = `
   dannon | danone | ginsters | glico | haldirams | heinz | john west | kelloggs | kirkland | kraft
   lotte | mcvities | meiji | merchant gourmet | morinaga | nabisco | napolina | nestle | nissin
   nongshim | old el paso | orion | ottogi | paldo | pataks | pepperidge farm | pillsbury | progresso
+  aunt bessies | baxters | dr oetker | higgidy | jimmy dean | mccain | morningstar | mr kipling
+  myprotein | rowntrees | schweppes | stouffers | tasty bite | havmor | vadilal
   pulmuone | sanitarium | sharwoods | sunrice | tyson | uncle bens | uncle tobys | yeo valley
 `;

@@ -5,6 +5,8 @@ export const SYNONYMS = `
   filled with: stuffed with | without: wo, w/o
   madewith: made with, made from, made of, made using, prepared with, flavoured with, flavored with, consisting of, using
   vada: vade | pani: paani | with: dengan | without: tanpa, tak nak, bina | extra: tambah | regular: biasa
+  fried: over medium, over hard | iced: on the rocks | dozen: doz | pack of: tube of | shared with: share with
+  scoop whey: scoop of protein, scoop protein | quarter: suku | ladle: senduk | spoon: sudu | cup: cawan
   thousand island: 1000 island | eight treasure: 8 treasure | large tomato: beef tomato
   salad madewith: salad of | soup madewith: soup of | soup of the day: soup of the day
   curry madewith: curry of | stew madewith: stew of
@@ -15,7 +17,7 @@ export const SYNONYMS = `
   hsp: halal snack pack
   half: left some | ml nonfat milk: ml skim, ml skim milk, ml skimmed, ml skimmed milk | hash brown: hashie
   sabzi: shaak, tarkari | whey: wpi, wpc
-  canned white bean: 4 bean mix, four bean mix | pint of beer at: pint at | sweetened: gah dai
+  canned white bean: 4 bean mix, four bean mix | sweetened: gah dai
   oatmeal packet: oat so simple, oat so simple sachet | napa: hakusai | lou shu fan: loh shu fun
   sweet potato: sweet potato jacket, jacket sweet potato | sharebag: sharing size
   store: top juice | vodka cranberry: vodka cran

@@ -28,7 +28,8 @@ function plainAmount(terms, from) {
   if (count < 1 && /^(?:an?|the|my)$/.test(terms[at])) amount.next = at += 1;
   if (terms[at] === 'dozen') return { count: 12 * count, next: at + 1 };
   for (; SIZES.has(terms[at]); amount.next = at += 1) amount.size ??= terms[at];
-  const unit = terms[at] === 'c' ? 'cup' : terms[at];
+  // A "6 pack" is one pack.
+  const unit = terms[at]?.replace(/^c$/, 'cup').replace(/^pack$/, count < 4 ? 'pack' : 'piece');
   if (!UNITS.has(unit)) return { ...amount, count };
 
   const rest = readNumber(terms, /^(?:and|plus|\+)$/.test(terms[at + 1]) ? at + 2 : at + 1);

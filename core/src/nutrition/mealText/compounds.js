@@ -36,6 +36,7 @@ function measuresBoth({ amount: { unit } = {}, food }, second) {
 /** Whether the first food only says what kind the second is: "lemon chicken", "leek and potato soup". */
 function saysTheKind(first, second) {
   if (measuresBoth(first, second) || /^flavou?r/.test(second.lead[0])) return true;
+  if (first.head === 'rice' && second.food.group === 'soup') return false;
   if (isDish(first) || isPieceOf(second, first)) return !isDish(first);
   // A wrap or a salad is built from its fillings later, unless her weight is that of the whole.
   if (BASES.has(second.terms.join(' ')) && first.food.group !== 'sweet')

@@ -137,7 +137,7 @@ export function withDishes(parts) {
     const isMain = (part) =>
       !dish.amount?.unit && (GROUPS.main.has(part.food.group) || isDish(part));
     const isFilled = fillings.some(
-      group === 'bread' ? isMain : ({ food }) => food.group !== 'potato',
+      group === 'bread' ? isMain : ({ food }) => !/potato|grain/.test(food.group),
     );
     if (base && isFilled && !isExact(dish.amount)) buildFromBase(dish, fillings, base);
     else if (after.length > 0) countOnce(dish, after);

@@ -3,7 +3,7 @@
 import { memoize } from '../../memoize/index.js';
 import { foodCalled } from '../catalogue.js';
 import { OWN_RARITY } from '../items.js';
-import { ALIKE, ASSUMED, VARIANTS } from '../lexicon/foodWords.js';
+import { ALIKE, ASSUMED, COUNTED, VARIANTS } from '../lexicon/foodWords.js';
 import { emptyMatch, extend, UNSAID } from '../score.js';
 import { firstOf, inAny, inBoth } from '../sets.js';
 import { isExact } from './amounts.js';
@@ -67,7 +67,9 @@ function matchFrom(words, from, { catalogue, ofHerSeller }, { isHopeless, offer 
   const { amount, nextTerm } = first.said ?? {};
   const isOneFood = isExact(amount) && nextTerm === 'of';
   const isCounted =
-    first.link === 'amount' && amount.count > 1 && /^$|piece/.test(amount.unit ?? '');
+    first.link === 'amount' &&
+    /^$|piece/.test(amount.unit ?? '') &&
+    amount.count > (amount.unit || first.token.isPlural || COUNTED.has(first.terms[0]) ? 1 : 2);
   const matches = memoize((number) => emptyMatch(catalogue.nameAt(number)));
   // Every food word must be in the name, and so must the first and the last word. The names that
   // have the most words as she typed them are kept apart, so that near misses cannot crowd them out.

@@ -90,12 +90,12 @@ function splitWeight(part, next) {
   [part.share, next.share] = [share, 1 - share];
 }
 
-/** A burger "meal" comes with fries and a drink, unless she goes on to list them. */
-function sidesOf(part, later) {
-  if (later.some(({ food, energy }) => energy || food?.group === 'potato')) return [];
+/** A burger "meal" or a "meal deal" comes with a side and a drink, unless she goes on to list them. */
+function sidesOf(part, later, [sideDish, drink]) {
+  if (later.some(({ food, energy }) => energy || /potato|snack/.test(food?.group))) return [];
   const hasDrink = later.some(({ food }) => GROUPS.drink.has(food?.group));
   const side = { ...part, amount: undefined, link: 'line', terms: [], isGuess: true };
-  const foods = ['fries', ...(hasDrink ? [] : ['soft drink'])].map(foodCalled);
+  const foods = [sideDish, ...(hasDrink ? [] : [drink])].map(foodCalled);
   return foods.map((food) => ({ ...side, food, title: food.name }));
 }
 
@@ -109,10 +109,13 @@ export const withOrders = (parts) =>
     // What she weighed and then made up with water was dry.
     if (next.head === 'water' && next.link && isExact(amount) && amount.count <= MAX_DRY_GRAMS)
       return asBought({ ...part, terms: [part.head], lead: [] });
-    if (food.group === 'cafe') orderDrink(part, next);
+    if (food.group === 'cafe' || (food.group === 'drink' && food.parts.includes('sugar')))
+      orderDrink(part, next);
     if (/dish|sandwich|soup|grain/.test(food.group)) orderDish(part, later);
     if (food.group === 'bread' && [...lead, ...after].includes('buttered'))
       mix(part, foodCalled('butter'), BUTTER_GRAMS, 'buttered');
+    if (food.name === 'Meal deal' && !part.link && isFood(parts[at - 1]))
+      return sidesOf(part, later, ['crisps', 'diet cola']);
     const isAMeal = /sandwich|meat/.test(food.group) && /^(?:meal|combo)$/.test(after);
-    return isAMeal ? [part, ...sidesOf(part, later)] : part;
+    return isAMeal ? [part, ...sidesOf(part, later, ['fries', 'soft drink'])] : part;
   });

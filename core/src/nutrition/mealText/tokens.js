@@ -29,6 +29,7 @@ const LINKS = new Map(
 );
 // "No added sugar" lacks sugar, where "no time for lunch, just crisps" does not lack crisps.
 const WITHIN_A_NEGATION = termSet('a an of or the any added have eat drink touch want my finish');
+const BEER = { term: 'beer', role: 'food', amount: undefined };
 const NO_NOUN = /(?:ly|ed|ing|ful|ous|ive|est|able|less|ness|tion)$/;
 const FOOD_EMOJI = /^[\u{1f32d}-\u{1f37f}\u{1f950}-\u{1f96f}\u{1f9c0}-\u{1f9cb}]/u;
 // A text with this many words of talk is a sentence, and one with fewer is a list of foods.
@@ -99,6 +100,12 @@ function isTalk({ term, role, phrase, isInAName }, earlier, next, isAList) {
   return followsTalk || (isCommonWord(term) && (goesOn || role === 'food'));
 }
 
+/** "Two pints", of nothing that she names. */
+const isBareBeer = (tokens, next) =>
+  /^(?:pint|schooner|middy|stubby)$/.test(tokens.at(-1).amount?.unit) &&
+  (!tokens.at(-2) || /and|with|line|chatter/.test(tokens.at(-2).link ?? tokens.at(-2).role)) &&
+  (!next || next.link || CHATTER.has(next.term));
+
 /** Turns what she did not eat, after the "no" at `from`, into details such as "-cheese". */
 function negate(tokens, from) {
   tokens[from].role = 'particle';
@@ -149,6 +156,7 @@ export function mealTokens(text, catalogues) {
     token.isTalk = /food|unknown/.test(token.role) && isTalk(token, tokens, after, isAList);
     if (token.isTalk && (token.role === 'unknown' || token.phrase)) token.role = 'chatter';
     tokens.push(token);
+    if (isBareBeer(tokens, words[next])) tokens.push({ ...token, ...BEER });
     at = next;
   }
   tokens.forEach(({ term }, at) => NEGATIONS.has(term) && negate(tokens, at));

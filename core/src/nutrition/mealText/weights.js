@@ -68,7 +68,8 @@ function pieceOf({ portions, group, per100g }, mostKcal) {
 /** What a bare number counts: "2 eggs", "half a pizza", "a three egg omelette". */
 function countedPortion({ count = 1, size }, { food, terms, nameTerms, isPlural }) {
   const [counted] = food.portions;
-  const isOfAWhole = (count < 1 && food.group !== 'sweet') || size === 'whole';
+  const isOfAWhole =
+    (count < 1 && !(food.group === 'sweet' && says(counted, 'slice'))) || size === 'whole';
   const noun =
     isOfAWhole && terms.at(-1) === 'chicken' ? 'chicken' : terms.findLast(WHOLES.has, WHOLES);
   const unit = count > 1 && nameTerms[0] === 'egg' ? 'egg' : count <= (isPlural ? 2 : 1) && noun;
@@ -79,7 +80,11 @@ function countedPortion({ count = 1, size }, { food, terms, nameTerms, isPlural 
   // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
   const most = isPlural ? 1 : count < 1 || size ? MAX_HELPINGS : MAX_PIECES;
   const serving = count <= 1 && food.servingGrams > most * counted.grams && servingOf(food);
-  const areMany = count > (hasPortion(food, 'piece') ? 1 : MAX_HELPINGS);
+  // A menu's "Soft Taco" is one of her "3 soft tacos".
+  const isOneItem =
+    UNITS.has(terms.at(-1)) ||
+    (isPlural && food.id[0] === 'm' && food.name.toLowerCase().split(' ').includes(terms.at(-1)));
+  const areMany = count > (hasPortion(food, 'piece') ? 1 : MAX_HELPINGS) && !isOneItem;
   const usual = serving || (areMany && pieceOf(food, MAX_KCAL.counted / count)) || counted;
   const sameCut = food.portions.filter((each) => says(each, 'slice') === says(counted, 'slice'));
   return sized(sameCut, size, usual);
