@@ -36,7 +36,7 @@ export const TRANSLATIONS = `
   fish: 鱼, 鱼肉, 鱼片, 생선 | salmon: 三文鱼, 鲑鱼, 鲑, サーモン, 연어 | tuna: 金枪鱼, 鲔鱼, 吞拿鱼, ツナ, 참치 | cod: 鳕鱼 | mackerel: 鲭鱼, 鲭, 고등어
   sea bass: 鲈鱼 | shrimp: 虾, 虾仁, 大虾, えび, エビ, 새우 | crab: 螃蟹, 蟹 | squid: 鱿鱼, 花枝, 오징어, ojingeo, イカ | beef jerky: 육포 | clam: 蛤蜊, 花甲 | oyster: 生蚝 | seafood: 海鲜
   tofu: 豆腐, 두부 | edamame: 毛豆, 枝豆 | cheese: 芝士, 起司, 奶酪, チーズ, 치즈 | butter: 黄油, バター
-  milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유, niu nai, niunai | yogurt: 酸奶, 优格, ヨーグルト, 요거트, suan nai, suannai | bottle 优酪乳: 瓶 酸奶 | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
+  milk: 牛奶, 鲜奶, 纯牛奶, 牛乳, 우유, niu nai, niunai, uyu | yogurt: 酸奶, 优格, ヨーグルト, 요거트, suan nai, suannai | bottle 优酪乳: 瓶 酸奶 | greek: 希腊, 그릭 | oat milk: 燕麦奶 | soy milk: 豆奶, 豆乳, 두유
   rice: 米饭, 白饭, 白米饭, 饭, ご饭, ごはん, 白米, ライス, mi fan, bai fan, mifan | korean rice: 밥, 공기밥, 쌀밥, 흰밥 | brown rice: 糙米, 糙米饭, 玄米, 현미밥 | sticky rice: 糯米饭
   noodle: 面条, 面, mian tiao, miantiao | rice noodle: 米粉, 河粉 | glass noodle: 粉丝, 冬粉 | pasta: 意面, 意大利面, 义大利面, パスタ, 파스타
   udon: 乌冬面, 乌龙面, うどん, 우동 | soba: 荞麦面, そば | ramen: 拉面, ラーメン | instant noodle: 泡面, 方便面, カップ麺, 컵라면
