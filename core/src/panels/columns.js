@@ -15,7 +15,7 @@ function cellsOf(rows, at, fromOcr) {
   const rowOf = (nutrient) => rows.find((row) => row.nutrient === nutrient);
   const cellOf = (nutrient) => rowOf(nutrient)?.cells[at] ?? '';
   const amounts = GRAM_ROWS.flatMap((nutrient) => amountsIn(cellOf(nutrient)).slice(0, 1));
-  const withUnit = amounts.filter(({ unit, digits }) => unit || digits.endsWith('9'));
+  const withUnit = amounts.filter(({ unit, digits }) => unit || /[89]$/.test(digits));
   const options = { fromOcr, expectsUnit: withUnit.length > amounts.length / 2 };
 
   const energy = rows.filter(({ nutrient }) => nutrient === 'energy');
@@ -78,12 +78,22 @@ function mayBeMadeUp(column, columns) {
 }
 
 const isAmerican = (rows) => rows.some(({ name }) => /calor/i.test(name));
+const isEuropean = (rows) => rows.some(({ nutrient }) => nutrient === 'salt');
 
 /** What a lone column is for when its heading was not read, going by the law behind its layout. */
 function basisByLayout(rows, serving) {
-  const isEuropean = rows.some(({ nutrient }) => nutrient === 'salt');
-  if (isEuropean) return serving ? undefined : '100g';
+  if (isEuropean(rows)) return serving ? undefined : '100g';
   return serving && isAmerican(rows) ? 'serving' : undefined;
+}
+
+/** Whether two looks picked different columns: both read several figures, and they share none but 0. */
+export function areDifferent(column, other) {
+  const compared = Object.keys(column.cells).filter((row) =>
+    [column, other].every(({ cells }) => likeliest(cells[row])?.value > 0),
+  );
+  const isShared = (row) =>
+    column.cells[row].some(({ value }) => other.cells[row].some((each) => each.value === value));
+  return compared.length > 1 && !compared.some(isShared);
 }
 
 /**
@@ -117,12 +127,15 @@ export function pickColumn(transcript, fromOcr) {
     : isFirst && (isAlone || stated) && basisByLayout(rows, serving);
   // The stated serving is the first column's. A later one may be for the whole pack.
   const ownWeight = column.weight ?? (isFirst ? serving : undefined);
+  // One of a European panel's columns is for 100 g by law, so here a heading was misread.
+  const isMisread = fromOcr && basis === 'serving' && !isAlone && isEuropean(rows);
+  const ownServing = basis === 'serving' && !(isAlone && isFirst) ? ownWeight : serving;
   return {
     ...column,
-    basis: (!mayBeMadeUp(column, proven) && basis) || undefined,
+    basis: (!mayBeMadeUp(column, proven) && !isMisread && basis) || undefined,
     // An American panel's second column holds only percentages, so its heading is not about these.
     prepared: column.prepared && !(isAlone && basis === 'serving' && isAmerican(rows)),
-    serving: basis === 'serving' && !(isAlone && isFirst) ? ownWeight : serving,
+    serving: isMisread ? stated : ownServing,
     echoes: proven
       .filter((other) => other !== column && other.prepared === column.prepared)
       .map((other) => ({ cells: other.cells, ratio: ratioBetween(column, other, serving) }))

@@ -1,4 +1,5 @@
 // Ways in which wrong figures can still add up. `columns` is the same column in each look.
+import { MAX_TRACE_GRAMS } from './readings.js';
 
 const saw =
   (row, wanted) =>
@@ -28,27 +29,28 @@ function unprovenRepairs({ picks, outweighed }, columns) {
   return Object.keys(picks).filter((row) => picks[row].isRepair && !isProven(row));
 }
 
-/** One row at odds with the next column may be a slip there. More mean that the rows were mixed up. */
+/**
+ * One row at odds with the next column may be a slip there, or else a "<1 g" that lost its sign.
+ * More mean that the rows were mixed up.
+ */
 function rowsAgainstEchoes(picks) {
   const rows = Object.keys(picks).filter((row) => picks[row].isAgainstEchoes);
-  return rows.length > 1 ? rows : [];
+  return rows.length > 1 ? rows : rows.filter((row) => picks[row].value === MAX_TRACE_GRAMS);
 }
 
 /** A cell that only one of several looks could read is poor print, so another column has to repeat it. */
-function rowsReadOnce(picks, columns) {
+function rowsReadOnce(picks, columns, looks) {
   const isReadOnce = (row) => columns.filter(({ cells }) => cells[row].length > 0).length === 1;
-  return Object.keys(picks).filter(
-    (row) => columns.length > 1 && isReadOnce(row) && !picks[row].isEchoed,
-  );
+  return Object.keys(picks).filter((row) => looks > 1 && isReadOnce(row) && !picks[row].isEchoed);
 }
 
 /** The rows of the `best` choice, whose figures are `values`, that one of these checks doubts. */
-export function failedCrossChecks(best, values, columns) {
+export function failedCrossChecks(best, values, columns, looks) {
   const doubted = [
     ...patchedRows(values, columns),
     ...unprovenRepairs(best, columns),
     ...rowsAgainstEchoes(best.picks),
-    ...rowsReadOnce(best.picks, columns),
+    ...rowsReadOnce(best.picks, columns, looks),
   ];
   // A point was put back to suit the other rows, so it is no surer than they are.
   const repaired = Object.keys(values).filter((row) => best.picks[row].isRepair);

@@ -6,6 +6,8 @@ const USUAL_ERROR = 0.025;
 const MAX_ERROR = 0.08;
 // Europe does not require the fibre row, so up to this share of the carbohydrate may go unprinted.
 const UNPRINTED_FIBRE = 0.12;
+// The acids in a pickle or a juice have no row.
+const UNPRINTED_KCAL = 4;
 
 const total = (termOf) =>
   Object.entries(KCAL_A_GRAM).reduce((sum, [macro, kcal]) => sum + termOf(macro, kcal), 0);
@@ -15,7 +17,7 @@ function gapOf(readings, { fibre, polyols = 0, alcohol = 0 }) {
   const plain = total((macro, kcal) => kcal * readings[macro].value);
   const carbs = readings.carbs.value;
   const least = plain - 4 * Math.min(carbs, 0.6 * (fibre ?? 0) + polyols);
-  const most = plain + 2 * (fibre ?? UNPRINTED_FIBRE * carbs) + 7 * alcohol;
+  const most = plain + 2 * (fibre ?? UNPRINTED_FIBRE * carbs) + 2.4 * polyols + 7 * alcohol;
   return Math.max(0, least - readings.energy.value, readings.energy.value - most);
 }
 
@@ -31,7 +33,7 @@ export function checkEnergy(readings, minor) {
   );
   const spread = Math.hypot(rounding / 2, USUAL_ERROR * kcal, 1);
   return {
-    addsUp: gap <= 2 + Math.max(1.5 * rounding, rounding / 2 + MAX_ERROR * kcal),
+    addsUp: gap <= UNPRINTED_KCAL + Math.max(1.5 * rounding, rounding / 2 + MAX_ERROR * kcal),
     cost: Math.min(8, 2 * Math.log(1 + (gap / spread) ** 2 / 2)),
   };
 }

@@ -97,10 +97,10 @@ function judged(picks, minor, grams) {
 
 /**
  * The likeliest `values` of energy, protein, carbs and fat in `grams` of food, from the same column
- * in one or more transcripts. A row that was not read has none. `unsure` lists the rows that could
+ * in some of the `looks` taken. A row that was not read has none. `unsure` lists the rows that could
  * as well say something else.
  */
-export function settleFigures(columns, grams = Infinity) {
+export function settleFigures(columns, { grams = Infinity, looks }) {
   const candidates = (row) =>
     candidatesFor(row, columns, row === 'energy' ? MAX_KCAL_PER_GRAM * grams : grams);
   const minor = Object.fromEntries(MINOR_ROWS.map((row) => [row, candidates(row)[0]?.value]));
@@ -124,7 +124,7 @@ export function settleFigures(columns, grams = Infinity) {
     addsUp: best.addsUp,
     unsure: [
       ...Object.keys(values).filter((row) => rivals.some(differs(row))),
-      ...failedCrossChecks(best, values, columns),
+      ...failedCrossChecks(best, values, columns, looks),
     ],
   };
 }

@@ -14,7 +14,7 @@ const AS_SOLD =
 const PREPARED =
   /prepar|cooked|(?<!bis)cuit|(?<!bis|ri)cott[oa]|cocid|gekocht|gekookt|bereid|zubereit|dilu|madeup|冲调|(?:with|avec|mit|con|met|\+).*(?:milk|lait|milch|leche|latte|melk|water)/;
 const SERVING_SIZE =
-  /se[rn][a-z.]{0,5}s[il1]?[zs2]e|serves\d+g|portionsize|portionsgr|tamano|^(?:per|pour|par)(?!100)\d.*\(\d+(?:g|9|ml)\)|份量|食用量|^por[cz]i[oó]ne?:/;
+  /(?:se[rnv][a-z.]{0,5}|ng)s[il1]?[zs2]e|serves\d+g|portionsize|portionsgr|tamano|^(?:per|pour|par)(?!100)\d.*\(\d+(?:g|9|ml)\)|份量|食用量|^por[cz]i[oó]ne?:/;
 const MENTIONS_SERVING =
   /(?:porti[oe]n?s?|serving|porzion[ei]|(?:ra|por)cion(?:es)?)(?:de|of|van|a|da|[=:(])\(?(?:\d|$)|\d(?:g|ml)\)?(?:serving|portion)|\dportions$/;
 const TITLE = /nutri|nahrwert|voedingsw|typical|[营營][养養]/;

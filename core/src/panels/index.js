@@ -8,4 +8,4 @@ export {
 export { weightIn } from './readings.js';
 export { readPanel } from './readPanel.js';
 export { doubtsOf, panelForm, valuesOfPanel } from './review.js';
-export { termsIn } from './terms.js';
+export { nutrientNamed, termsIn } from './terms.js';

@@ -1,23 +1,39 @@
 import { RANGES } from '../input/index.js';
-import { pickColumn } from './columns.js';
+import { areDifferent, pickColumn } from './columns.js';
 import { settleFigures } from './figures.js';
 
 const FIELDS = { energy: 'kcal', protein: 'proteinG', carbs: 'carbsG', fat: 'fatG' };
 
-/** The commonest of some values, leaving out the undefined, and whether it `isClear` of the next. */
-function vote(values) {
+/** The commonest of some values, leaving out the undefined. It `isClear` at over `lead` times the next. */
+function vote(values, lead = 1) {
   const cast = values.filter((value) => value !== undefined);
   const countOf = (value) => cast.filter((other) => other === value).length;
   const [value, next] = [...new Set(cast)].sort((a, b) => countOf(b) - countOf(a));
-  return { value, isClear: countOf(value) > countOf(next) };
+  return { value, isClear: countOf(value) > lead * countOf(next) };
+}
+
+/**
+ * Each look's pick, unless most looks found other figures. Those of a wrong column add up too, so
+ * only a large majority `isClear`.
+ */
+function agreedAmong(picks) {
+  const read = picks.filter(Boolean);
+  const voters =
+    [({ basis }) => basis === '100g', ({ basis }) => basis]
+      .map((isBestHeaded) => read.filter(isBestHeaded))
+      .find((some) => some.length > 0) ?? read;
+  const firstLike = (column) => read.find((other) => !areDifferent(column, other));
+  const { value, isClear } = vote(voters.map(firstLike), 2);
+  const picked = picks.map((pick) => (pick && !areDifferent(pick, value) ? pick : undefined));
+  return { picked, isClear };
 }
 
 const isLoggable = (grams) => grams >= RANGES.grams.min && grams <= RANGES.grams.max;
 
 /**
  * Reads a nutrition panel from one or more transcripts of it, each
- * `{ serving, headings, rows: [{ name, cells }] }` in the pack's own words. `fromOcr` allows for the
- * slips of OCR. It gives null if they show no panel, and otherwise:
+ * `{ serving, headings, rows: [{ name, cells }] }` in the pack's own words, or null for a look that
+ * found none. `fromOcr` allows for the slips of OCR. It gives null if they show no panel, or else:
  *
  * - `figures`: kcal, proteinG, carbsG and fatG as printed, without those that could not be read
  * - `basis`: '100g' or 'serving', with `servingGrams` if printed, and the `unit`, 'g' or 'ml'
@@ -26,7 +42,9 @@ const isLoggable = (grams) => grams >= RANGES.grams.min && grams <= RANGES.grams
  * - `source`: the `transcript` and `column` that were read, by index
  */
 export function readPanel(transcripts, { fromOcr = false } = {}) {
-  const picked = transcripts.map((transcript) => pickColumn(transcript, fromOcr));
+  const { picked, isClear } = agreedAmong(
+    transcripts.map((each) => each && pickColumn(each, fromOcr)),
+  );
   const basis = vote(picked.map((column) => column?.basis));
   const alike = picked.filter((column) => column && column.basis === basis.value);
   if (alike.length === 0) return null;
@@ -44,13 +62,13 @@ export function readPanel(transcripts, { fromOcr = false } = {}) {
 
   const serving = vote(picked.map((column) => column?.serving?.value).filter(isLoggable));
   const grams = { '100g': 100, serving: serving.value }[basis.value];
-  const { values, unsure, addsUp } = settleFigures(columns, grams);
+  const { values, unsure, addsUp } = settleFigures(columns, { grams, looks: transcripts.length });
   const isWhole = Object.keys(FIELDS).every((row) => row in values);
   const doubts = [
     ...Object.keys(FIELDS)
       .filter((row) => !(row in values) || unsure.includes(row) || (isWhole && !addsUp))
       .map((row) => FIELDS[row]),
-    ...(basis.isClear ? [] : ['basis']),
+    ...(isClear && basis.isClear ? [] : ['basis']),
     ...(basis.value === 'serving' && !serving.isClear ? ['servingGrams'] : []),
   ];
   const scaledBy = (factor) =>

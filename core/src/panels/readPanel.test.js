@@ -119,6 +119,29 @@ test('doubts a figure that only one look could read, until another reads it', ()
   assert.deepEqual(per100g([...looks, oats()], OCR), [375, 11, 60, 8]);
 });
 
+test('doubts every figure when the other look found no panel', () => {
+  assert.equal(readPanel([null, oats()], OCR).doubts.length, 4);
+});
+
+test('doubts the column while looks differ on which is for 100 g', () => {
+  const rows = {
+    Energy: '375 kcal|150 kcal',
+    Fat: '8 g|3.2 g',
+    Carbs: '60 g|24 g',
+    Protein: '11 g|4.4 g',
+  };
+  const [right, wrong] = [panel('100 g|', rows), panel('|100 g', rows)];
+  assert.deepEqual(readPanel([wrong, right], OCR).doubts, ['basis']);
+  assert.deepEqual(per100g([wrong, right, right, right], OCR), [375, 11, 60, 8]);
+  const misread = panel('Per 160 g|Per portion', { ...rows, Salt: '1 g|0.4 g' });
+  assert.deepEqual(readPanel([misread], OCR).doubts, ['basis']);
+});
+
+test('reads a 0 that was seen as a letter, but not the end of a name', () => {
+  const digitsIn = (line) => termsIn(line).amounts.map(({ digits }) => digits);
+  assert.deepEqual(['Calories O', 'o', 'Total Carbo'].map(digitsIn), [['0'], ['0'], []]);
+});
+
 test('finds no panel in fewer than two figures', () => {
   assert.equal(readPanel([panel('', { Protein: '20 g' })]), null);
   assert.equal(readPanel([]), null);

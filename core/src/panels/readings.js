@@ -5,10 +5,10 @@ import { amountsIn, folded } from './terms.js';
 
 const GRAMS_PER_OUNCE = 28.35;
 const ML_PER_FLUID_OUNCE = 29.57;
-const MAX_TRACE_GRAMS = 1;
+export const MAX_TRACE_GRAMS = 1;
 const JOINED_ENERGY = [/^(\d{3})[17]?(\d{2})$/, /^(\d{3})[17]?(\d{3})$/, /^(\d{4})[17]?(\d{3})$/];
 
-const COST = { lostPoint: 2, lostUnit: 1.6, gAsOtherDigit: 1.6, fromKj: 0.2, unconfirmed: 1.6 };
+const COST = { lostPoint: 2, lostUnit: 1.6, gAsOtherDigit: 1.6, fromKj: 0.2, againstKcal: 1.6 };
 
 const slackOf = (digits) => 0.5 / 10 ** (digits.split('.')[1]?.length ?? 0);
 const reading = (digits, cost = 0) => ({ value: Number(digits), cost, slack: slackOf(digits) });
@@ -98,14 +98,14 @@ function energyAmounts(cell, name) {
 /** What a cell in the energy row called `name` could say, in kcal. */
 export function energyReadings(cell, name) {
   const { kJ, kcal } = energyAmounts(cell, name);
-  const cost = kJ && kcal && kJ !== kcal ? COST.unconfirmed : 0;
+  const isDisputed = kJ && kcal && kJ !== kcal;
   // American and Canadian packs round to the nearest 5 or 10 calories.
   const slack = kcal?.value % 5 === 0 && /calories/i.test(name) ? (kcal.value > 50 ? 5 : 2.5) : 0.5;
   return [
-    kcal && { value: kcal.value, cost, slack },
+    kcal && { value: kcal.value, cost: 0, slack },
     kJ && {
       value: Math.round((10 * kJ.value) / KJ_PER_KCAL) / 10,
-      cost: cost + COST.fromKj,
+      cost: isDisputed ? COST.againstKcal : COST.fromKj,
       slack,
     },
   ].filter(Boolean);
@@ -122,11 +122,11 @@ const inPlainMeasures = (text) =>
 
 /** The weight in a serving's description, as `{ value, unit }`: grams, else millilitres, else ounces. */
 export function weightIn(text) {
-  // "(289)" is 28 g, "(A2g)" has lost its first digit, and "2 x 25 g" may be one serving or two.
+  // "(289)" is 28 g, "(A2g)" and "06g" have lost a digit, and "2 x 25 g" may be one serving or two.
   const mended = inPlainMeasures(text)
     .replace(/(\([\d.]+) ?9\)/, '$1g)')
     .replace(/\([a-z]\d+ ?g|\d ?[x×] ?[\d.,]+ ?(?:g|ml)/i, '');
-  const amounts = amountsIn(mended).filter(({ digits }) => digits > 0);
+  const amounts = amountsIn(mended).filter(({ digits }) => digits > 0 && !/^0\d/.test(digits));
   const [metric] = ['g', 'ml'].flatMap((unit) => amounts.filter((amount) => amount.unit === unit));
   if (metric) return { value: Number(ungrouped(metric.digits)), unit: metric.unit };
 

@@ -4,13 +4,19 @@ import { ROW_NAMES } from './rowNames.js';
 
 const LONGEST_SHORT_NAME = 4;
 
+// OCR can hardly tell these letters apart.
+const blurred = (letters) => letters.replace(/[l1]/g, 'i');
+
 const NAMES = Object.entries(ROW_NAMES).flatMap(([nutrient, names]) =>
   names
     .split(/\s+/)
     .map((name) => ({ nutrient, name, slips: name.length < 6 ? 0 : Math.floor(name.length / 4) })),
 );
 const isShort = ({ name }) => name.length <= LONGEST_SHORT_NAME && /[a-z]/.test(name);
-const LONG_NAMES = NAMES.filter((name) => !isShort(name));
+const LONG_NAMES = NAMES.filter((name) => !isShort(name)).map((long) => ({
+  ...long,
+  name: blurred(long.name),
+}));
 const SHORT_NAMES = new Map(NAMES.filter(isShort).map(({ name, nutrient }) => [name, nutrient]));
 // A short name must stand alone, unless its amount has stuck to it as letters ("FatOg").
 const SHORT_NAME = new RegExp(
@@ -29,7 +35,7 @@ const UNITS = {
   g: 'g(?:rams?|ms?|r)?|q(?![a-z])|公?克',
   percent: '%',
 };
-const LESS_THAN = '[<≤]|less ?than|moins ?de|weniger ?als|menos ?de|meno ?di|minder ?dan';
+const LESS_THAN = '[<≤]|l?ess ?th?an|moins ?de|weniger ?als|menos ?de|meno ?di|minder ?dan';
 const DIGITS = "\\d \\d{3}(?= ?k)|0[.,] \\d+|\\d+(?:[.,·']{1,2}\\d+)?(?: 9(?![\\w.,%]| g))?";
 const TRACE = '(?<![a-z])(?:t[a-z]aces?|tracce|trazas|spuren|sporen|nil|negligible)(?![a-z])';
 const UNIT = Object.entries(UNITS)
@@ -45,10 +51,11 @@ export const folded = (text) =>
 
 const asDigits = (letters) => letters.replace(/o/g, '0').replace(/[ilt]/g, '1');
 
-/** Puts back the digits that were read as letters: "Og", "1o0", "l.5g", "7ig". */
+/** Puts back the digits that were read as letters: "Og", "1o0", "l.5g", "7ig", and an "O" that is all of a cell. */
 export const withDigitsCorrected = (text) =>
   text
-    .replace(/\d[.,]?o[\do]*(?![a-fh-jn-z])/g, asDigits)
+    .replace(/(?<=^|# )o(?= ?(?:$|#))/g, asDigits)
+    .replace(/(?:\d[.,]?|[il](?=oo ?[gm]))o[\do]*(?![a-fh-jn-z])/g, asDigits)
     .replace(/(?<![a-z\d])(?:o|[il]{1,2})(?=[.,]\d)/g, asDigits)
     .replace(/(?<![a-z])[oilt]{1,3}(?= ?(?:m?g|ml)(?![a-z]))/g, asDigits);
 
@@ -75,7 +82,8 @@ function longNamesIn(text) {
   const names = [];
   for (const { 0: stretch, index } of text.matchAll(/(?:\D|(?<=[a-z])[01](?=[a-fh-jn-z]))+/g)) {
     const places = [...stretch.matchAll(/[\p{L}\d]/gu)].map((letter) => index + letter.index);
-    for (const { nutrient, from, to } of nearMatches(places.map((at) => text[at]).join(''))) {
+    const letters = blurred(places.map((at) => text[at]).join(''));
+    for (const { nutrient, from, to } of nearMatches(letters)) {
       const [start, end] = [places[from], places[to - 1] + 1];
       if (names.every((name) => name.end <= start || end <= name.start))
         names.push({ nutrient, start, end });
@@ -108,13 +116,13 @@ export const amountsIn = (text) =>
 function nutrientOf(names) {
   const nutrients = names.map(({ nutrient }) => nutrient);
   if (!['fat', 'otherFat'].includes(nutrients.at(-1))) return nutrients.at(-1);
-  if (nutrients.at(-2) === 'energy') return 'other';
+  if (nutrients.at(-2) === 'energy') return 'fatEnergy';
   return ['saturates', 'otherFat', 'fat'].find((kind) => nutrients.includes(kind));
 }
 
 /**
  * A line's `amounts`, and its `labels` as `{ nutrient, start, end }`. A label is all the names
- * between two amounts.
+ * between two amounts. `otherWords` is the line with a "#" for each character of those.
  */
 export function termsIn(line) {
   const text = folded(line);
@@ -131,7 +139,7 @@ export function termsIn(line) {
     )
     .filter((run) => run.length > 0)
     .map((run) => ({ nutrient: nutrientOf(run), start: run[0].start, end: run.at(-1).end }));
-  return { labels, amounts };
+  return { labels, amounts, otherWords: blankedOut(text, [...names, ...amounts]) };
 }
 
 export const nutrientNamed = (name) => termsIn(name).labels[0]?.nutrient;

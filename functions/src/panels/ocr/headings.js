@@ -1,5 +1,4 @@
-// Finds the words around a panel's rows. A `page` has its located `lines`, `locate`, and the
-// `height` of its print, in which distances are given.
+// Finds the words around a panel's rows. Distances are in heights of the print.
 import {
   isPanelTitle,
   mentionsServing,
@@ -15,8 +14,12 @@ const HEADING_DEPTH = 7;
 const MAX_HEADING_LENGTH = 26;
 const SAME_ROW = 0.7;
 const NEXT_LINE = 1.8;
-// A word, with the unit that follows a number. "Per" starts a new one even if its space was lost.
-const WORD = /\S(?:(?![Pp]er|PER|[Pp]our|每)\S|(?<=\d) (?=[gm]))*/g;
+const HUNDRED = /(?<![\d.,])1[0oO]{2} ?(?:[gG]|[mM][lL])/;
+// A word, with the unit that follows a number. "Per" and "100 g" stand apart even with no spaces.
+const WORD = new RegExp(
+  `${HUNDRED.source}|\\S(?:(?![Pp]er|PER|[Pp]our|每|${HUNDRED.source})\\S|(?<=\\d) (?=[gm]))*`,
+  'g',
+);
 const PER_100 = /(?:per|pour|pro|por|je) ?1[0o]{2} ?(?:g|ml)/gi;
 
 /**
@@ -24,7 +27,10 @@ const PER_100 = /(?:per|pour|pro|por|je) ?1[0o]{2} ?(?:g|ml)/gi;
  * above the row names, such as "Typical values per 100 g".
  */
 export function headingsOf({ lines, locate, height }, rows, guides, serving) {
-  const top = rows.reduce((a, b) => (b.level < a.level - height / 2 ? b : a));
+  // A title can name the energy too, so the rows start at the first name that has a figure.
+  const top = rows
+    .flatMap((row) => row.amounts.map(({ owner = row }) => owner))
+    .reduce((a, b) => (b.level < a.level - height / 2 ? b : a));
   const isRunningText = rows.some((row) => row.line.labels.length > 2);
   const span = spanOf(
     isRunningText
@@ -43,7 +49,8 @@ export function headingsOf({ lines, locate, height }, rows, guides, serving) {
       locate(line, { start: index, end: index + word.length }),
     );
   const spansColumns = (heading) =>
-    guides.filter((guide) => overlap(guide, heading) > 0).length > 1;
+    guides.filter((guide) => overlap(guide, heading) > 0).length > 1 ||
+    (HUNDRED.test(heading.text) && heading.line.amounts.length > 1);
 
   // Above the panel's title, only a few words can belong to a column. The rest is other print.
   const above = lines.filter(isAHeading);

@@ -1,9 +1,10 @@
 import { readPanel, weightIn } from '@demilune/core/panels';
 import { openPage, overview } from '../../ocr/page.js';
 import { inPhoto } from '../../ocr/pictures.js';
-import { EXTRA_PASSES } from './passes.js';
+import { EXTRA_PASSES, searchAgain } from './passes.js';
 import { spell } from './spell.js';
-import { transcriptOf, withTerms } from './table.js';
+import { transcriptOf } from './table.js';
+import { withTerms } from './terms.js';
 
 const DEFAULT_TIME_LIMIT_MS = 16_000;
 const MAX_LINES = 250;
@@ -20,15 +21,18 @@ export async function readPanelPhoto(jpeg, { deadline = Date.now() + DEFAULT_TIM
   const { page, lines: glimpsed } = await overview(opened, { isFound: namesRows });
 
   let lines = glimpsed.map(withTerms);
-  let transcripts = [transcriptOf(lines)].filter(Boolean);
+  if (!namesRows(lines)) lines = await searchAgain(page, lines);
+  if (!namesRows(lines)) return null;
+
+  const transcripts = [transcriptOf(lines)];
   let panel;
   for (const look of EXTRA_PASSES) {
     lines = await look(page, lines);
-    transcripts = [...transcripts, transcriptOf(lines)].filter(Boolean);
+    transcripts.push(transcriptOf(lines));
     panel = readPanel(transcripts, { fromOcr: true });
     const lacksServing =
-      !panel?.servingGrams && transcripts.some(({ serving }) => weightIn(serving));
-    if ((panel?.per100g && !lacksServing) || !namesRows(lines)) break;
+      !panel?.servingGrams && transcripts.some((each) => each && weightIn(each.serving));
+    if ((panel?.per100g && !lacksServing) || Date.now() >= deadline) break;
   }
   if (!panel) return null;
 

@@ -2,6 +2,10 @@ import { mean, median } from '../../ocr/statistics.js';
 
 // The recogniser is slow to see a decimal point, so between two digits a faint one counts.
 const FAINT_POINT = 0.1;
+// It also leans to letters. Inside a number, or between one and its unit, a faint digit counts.
+const FAINT_DIGIT = 0.05;
+const LETTER_IN_NUMBER =
+  /(?<=\d)[a-fh-jn-z](?=\d| ?g\b)|(?<=\()[a-z](?=\d+ ?g)|(?<= )[a-ln-z](?=g\b)/gi;
 // No figure has this many digits, so such a run is parted where its gaps are wider than usual.
 const JOINED_NUMBERS = /\d{5,}/g;
 const GAP_BETWEEN_NUMBERS = 1.9;
@@ -22,6 +26,14 @@ function plainlySeen(steps) {
   return seen;
 }
 
+function withFaintDigits(seen, steps) {
+  const misplaced = [...textOf(seen).matchAll(LETTER_IN_NUMBER)].map(({ index }) => index);
+  return seen.map((each, at) => {
+    const digit = misplaced.includes(at) && steps[each.step].find(isDigit);
+    return digit?.likelihood >= FAINT_DIGIT ? { ...each, ...digit } : each;
+  });
+}
+
 /** The point or space that was lost between two digits, if any. */
 function lostBetween(before, after, steps, maxGap) {
   const point = steps
@@ -38,7 +50,7 @@ function lostBetween(before, after, steps, maxGap) {
  * `places` says how far along the line each character is, from 0 to 1.
  */
 export function spell(steps) {
-  const seen = plainlySeen(steps);
+  const seen = withFaintDigits(plainlySeen(steps), steps);
   const usualGap = median(seen.slice(1).map(({ step }, at) => step - seen[at].step));
   const runs = [...textOf(seen).matchAll(JOINED_NUMBERS)];
   const maxGapAt = (at) =>

@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readPanel } from '@demilune/core/panels';
 import fc from 'fast-check';
+import { covers } from '../../ocr/lines.js';
 import { rotated } from '../../ocr/ribbons.js';
 import { LAYOUTS, linesOf } from '../testing/layouts.js';
-import { transcriptOf, withTerms } from './table.js';
+import { gapsIn } from './gaps.js';
+import { transcriptOf } from './table.js';
+import { withTerms } from './terms.js';
 
 const panelIn = (lines) =>
   readPanel([transcriptOf(lines.map(withTerms))].filter(Boolean), { fromOcr: true });
@@ -46,6 +49,40 @@ test('gives the right figures or none, whichever two runs of print are lost', ()
     }),
     { seed: 18, numRuns: 400 },
   );
+});
+
+const reprinted = (name, ...changes) =>
+  linesOf(changes.reduce((print, [from, to]) => print.replace(from, to), LAYOUTS[name].print));
+
+test('knows a lost or smudged name by the row under it', () => {
+  const name = 'German, dry and made up';
+  const lines = reprinted(name, ['Kohlenhydrate', ' '.repeat(13)], ['Eiweiß', 'Bnvoib']);
+  assert.deepEqual(figuresIn(lines), LAYOUTS[name].per100g);
+});
+
+test('keeps "100 g" over its own column when headings run together', () => {
+  const print = `
+    Valeurs    100guneportion(40g)
+    Énergie    375kcal   150kcal
+    Lipides    8 g       3,2 g
+    Glucides   60 g      24 g
+    Protéines  11 g      4,4 g`;
+  const [first, second] = transcriptOf(linesOf(print).map(withTerms)).headings;
+  assert.deepEqual([first.includes('100g'), second.includes('100g')], [true, false]);
+});
+
+test('looks for a missed figure or name where it was printed, and nowhere in a whole table', () => {
+  const all = linesOf(LAYOUTS['Australian, in kJ alone'].print).map(withTerms);
+  assert.deepEqual(gapsIn(all), []);
+  for (const text of ['13.2g', 'Protein']) {
+    const missed = all.find((line) => line.text === text);
+    const gaps = gapsIn(all.filter((line) => line !== missed));
+    assert.deepEqual(
+      gaps.map((gap) => covers(gap, missed)),
+      [true],
+      text,
+    );
+  }
 });
 
 test('outlines the column that it read, and no other', () => {

@@ -152,6 +152,26 @@ export const LAYOUTS = {
       acides gras saturés : 16 g ; Glucides : traces dont sucres :
       traces ; Protéines : 20 g ; Sel : 1,4 g.`,
   },
+  'French, with its nutrients across the top': {
+    per100g: [224, 11, 15, 13],
+    servingGrams: 50,
+    print: `
+      Informations nutritionnelles
+                  Énergie    Matières  dont acides   Glucides  Protéines  Sel
+                             grasses   gras saturés
+      pour 50 g   112 kcal   6,5 g     1,4 g         7,5 g     5,5 g      0,6 g
+      pour 100 g  224 kcal   13 g      2,7 g         15 g      11 g       1,3 g`,
+  },
+  'French, beside its ingredients, with dots up to its figures': {
+    per100g: [111, 6.2, 14, 2.9],
+    print: `
+      Semoule, eau, sirop de glucose, stabilisants     Valeurs énergétiques
+      E450, E451, arômes naturels, huile, oignons,     moyennes pour               100 g
+      protéines de blé réhydratées 16%, carottes       Énergie                     111 kcal
+                                                       Matières grasses  000000    2,9 g
+                                                       Glucides  00000000000000    14 g
+                                                       Protéines  0000000000000    6,2 g`,
+  },
   'German, dry and made up': {
     per100g: [352, 11, 58, 7.6],
     print: `
@@ -225,6 +245,17 @@ export const LAYOUTS = {
       Saturated Fat (g)    14.9         13.5
       Trans Fat (g)        0.1          1.0
       Sodium (mg)          890          8.9`,
+  },
+  'Indian, with a column of units': {
+    per100g: [547, 6.9, 49.6, 35.7],
+    print: `
+      Nutritional information      Per 100g
+      Energy               kcal    547
+      Protein              9       6.9
+      Total Carbohydrate   9       49.6
+      of which Sugars      g       4.1
+      Total Fat            9       35.7
+      Sodium               mg      942`,
   },
   'Chinese, per serving alone': {
     per100g: [501.25, 7.5, 60, 25.5],

@@ -1,11 +1,11 @@
-import { stampOf } from '@demilune/core/dates';
+import { MINUTE, stampOf } from '@demilune/core/dates';
 import { itemOfOwnFood } from '@demilune/core/meals';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MealTotal, ServingsOrGramsSheet } from '@/features/meals';
 import { ChipChoice } from '@/shared/components/Chip';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { Stack } from '@/shared/components/Stack';
+import { useNow } from '@/shared/hooks/useNow';
 import { openSheet } from '@/shared/overlays';
 
 /**
@@ -14,7 +14,7 @@ import { openSheet } from '@/shared/overlays';
  */
 export function HowMuch({ food, servingGrams, unit = 'g', grams, onChange }) {
   const { t } = useTranslation();
-  const [eatenAt] = useState(() => stampOf(Date.now()));
+  const eatenAt = stampOf(useNow(MINUTE));
   const chosen = grams ?? servingGrams ?? 100;
   const offered = [
     ...(servingGrams

@@ -1,0 +1,104 @@
+// Reads a table that has its nutrients down the side, or running text, as rows and columns.
+import { minBy } from '../../ocr/statistics.js';
+import { closestTo } from './facing.js';
+import { headingsOf } from './headings.js';
+import { rowsOf } from './rows.js';
+import { MAIN_ROWS } from './terms.js';
+
+const GRAM_ROWS = [
+  'fat',
+  'saturates',
+  'carbs',
+  'sugars',
+  'polyols',
+  'fibre',
+  'protein',
+  'alcohol',
+  'salt',
+];
+// In heights of the print.
+const ENERGY_DEPTH = 3;
+const BLOCK_DEPTH = 8;
+
+/**
+ * One row for each nutrient, and the `energy` rows. Claims above a panel and footnotes below it name
+ * nutrients too, so it runs from the last energy row before its carbohydrate to the next carbohydrate.
+ */
+function panelRows(all, height) {
+  const placesOf = (nutrient) => all.flatMap((row, at) => (row.nutrient === nutrient ? [at] : []));
+  const [anchor, ...repeats] = MAIN_ROWS.map(placesOf).find((places) => places.length > 0) ?? [];
+  // With no other main row between them, the second is a sub-row, such as "Other carbohydrate".
+  const repeat = repeats.find((at) =>
+    all.slice(anchor + 1, at).some(({ nutrient }) => MAIN_ROWS.includes(nutrient)),
+  );
+  const start = placesOf('energy').findLast((at) => at <= anchor) ?? 0;
+  const rowOf = (nutrient) =>
+    all.slice(start, repeat).find((row) => row.nutrient === nutrient) ??
+    // A panel that is set in blocks side by side may have rows above its energy.
+    all
+      .slice(0, start)
+      .findLast(
+        (row) => row.nutrient === nutrient && all[start].level - row.level < BLOCK_DEPTH * height,
+      );
+
+  // An American panel that is set in blocks has its calories lowest of all.
+  const first =
+    rowOf('energy') ??
+    all.find(
+      (row) => row.nutrient === 'energy' && row.level - all[anchor].level < BLOCK_DEPTH * height,
+    );
+  return {
+    energy: all.filter(
+      (row) =>
+        row.nutrient === 'energy' && Math.abs(row.level - first?.level) < ENERGY_DEPTH * height,
+    ),
+    grams: GRAM_ROWS.map(rowOf).filter(Boolean),
+  };
+}
+
+/** The rows that have an amount in every column. A stray number or two makes no column. */
+function fullRows(rows) {
+  const withCount = (count) => rows.filter(({ amounts }) => amounts.length === count);
+  const counts = rows.map(({ amounts }) => amounts.length).sort((a, b) => b - a);
+  return withCount(
+    counts.find((count) => withCount(count).length >= Math.max(2, rows.length / 3)) ??
+      counts.at(-1),
+  );
+}
+
+/** A row's amounts by column: in order if it has them all, or else under those of the nearest full row. */
+function cellsOf(row, full) {
+  const guides = closestTo(row, full, 'level').amounts;
+  function columnOf(amount) {
+    const peers = row.amounts.filter(
+      (other) =>
+        row.nutrient !== 'energy' ||
+        (other.unit === amount.unit && Math.abs(other.level - amount.level) < amount.height / 2),
+    );
+    return peers.length === guides.length
+      ? peers.indexOf(amount)
+      : guides.indexOf(closestTo(amount, guides, 'x'));
+  }
+  return guides.map((guide, column) => {
+    const amounts = row.amounts.filter((amount) => columnOf(amount) === column);
+    if (row.nutrient === 'energy' || amounts.length < 2) return amounts;
+    return [guides.length === 1 ? amounts[0] : closestTo(guide, amounts, 'x')];
+  });
+}
+
+/** The `rows` on a sheet, each with its `cells`, and the `headings` of their columns, if it has any. */
+export function tableDown(sheet, serving) {
+  const filled = rowsOf(sheet).filter(({ amounts }) => amounts.length > 0);
+  // If the row under an implied name is left empty, that name has taken its figures.
+  const found = filled.filter(
+    ({ impliedBy }) => !impliedBy || filled.some(({ nutrient }) => nutrient === impliedBy),
+  );
+  const { energy, grams } = panelRows(found, sheet.height);
+  if (grams.length === 0) return undefined;
+  const full = fullRows(grams);
+  const rows = [...energy, ...grams].map((row) => ({ ...row, cells: cellsOf(row, full) }));
+  const main = rows.filter(({ nutrient }) => MAIN_ROWS.includes(nutrient));
+  if (main.length === 0) return undefined;
+  const guides = minBy(full, ({ level }) => level).amounts;
+  return { rows, headings: headingsOf(sheet, main, guides, serving) };
+}
