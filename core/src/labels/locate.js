@@ -11,6 +11,10 @@ const WORDS_TO_TELL_A_SECTION = 4;
 const lettersOfFood = (tokens) =>
   sum(tokens, ({ kind, start, end }) => (kind === 'food' ? end - start : 0));
 
+/** As in "*As flavouring agent". An ingredient that has a footnote opens with no such small word. */
+const opensAFootnote = (text, { start, kind, stem }) =>
+  /[*†‡]/.test(text[start - 1]) && (kind === 'plain' || stem === 'added');
+
 /** The list cut at each stop, each new line and each stretch of other print. */
 function piecesOf(tokens) {
   const pieces = [];
@@ -33,7 +37,7 @@ function piecesOf(tokens) {
  * The list less what only seems to belong to it, since a photo shows all manner of print around
  * it. Past other print, or two pieces that name no food, only a new finding carries it on.
  */
-function withoutTail(tokens, placed) {
+function withoutTail(text, tokens, placed) {
   const firsts = placed.filter(
     (one, at) => placed.findIndex(({ substance }) => substance === one.substance) === at,
   );
@@ -41,7 +45,7 @@ function withoutTail(tokens, placed) {
   let misses = 0;
   for (const { before, tokens: own } of piecesOf(tokens)) {
     if (own[0].heading) misses = 0;
-    else if (!before && readsLikeFood(list)) misses = Infinity;
+    else if ((!before || opensAFootnote(text, own[0])) && readsLikeFood(list)) misses = Infinity;
     const hasAFinding = firsts.some(({ span }) => own.some(({ start }) => start === span[0]));
     const isAwaited =
       before &&
@@ -75,16 +79,22 @@ function pastAnyTitle({ words }, placed) {
   return placed.some(({ span }) => span[0] < first.start) ? words[0] : first;
 }
 
-/** Whether these tokens open another part of the pack: advice, a claim, a panel or an address. */
-function opensASection(tokens) {
+/** Whether these tokens open another part of the pack: advice, a footnote, a panel or an address. */
+function opensASection(text, tokens) {
   const words = tokens.filter(({ kind }) => kind).slice(0, WORDS_TO_TELL_A_SECTION);
-  const cue = words.findIndex(({ opensNote, heading }) => opensNote || heading);
+  const cue = words.findIndex(
+    (word) => word.opensNote || word.heading || opensAFootnote(text, word),
+  );
   return cue >= 0 && !words.slice(0, cue).some((word) => word.kind === 'food' || isJoiner(word));
 }
 
 /** Whether the tokens after a list close a bracket of its own, as the "102)" of "colours (171. 102)". */
 const closesABracket = (tokens) =>
   tokens.slice(0, WORDS_TO_TELL_A_SECTION).find(depthChange)?.mark === 'close';
+
+// "Contains 2% or less of", and "contains permitted colour" with no number or stop after it.
+const ANNOUNCES_MORE =
+  /^\W*contains?\s*(?:less\s*than|\S*\s?%\s*or\s*less|(?:permitted|added)[^\d.)\]:]*$)/i;
 
 /**
  * Where the ingredient list lies in a pack's print, as `{ start, end }`, or null if there is none.
@@ -96,7 +106,7 @@ export function locateList(text, { mayBePart = false } = {}) {
   const { tokens, mentions, placed } = parseLabel(text);
   const heading = listed(tokens).find((token) => token.heading)?.heading;
   const printed = tokens.filter(({ start, isLineEnd }) => !isLineEnd && !(start < heading?.start));
-  const list = withoutTail(printed, placed);
+  const list = withoutTail(text, printed, placed);
   const isList = heading
     ? list.some(({ kind }) => kind === 'food') || commasIn(list) > 1
     : readsLikeFood(list) &&
@@ -112,14 +122,15 @@ export function locateList(text, { mayBePart = false } = {}) {
   const opening = items.find(({ words }) => readsLikeFood(words)) ?? items[0];
   const after = tokens.filter(({ start }) => start >= end);
   return {
-    start: (heading ?? lead?.words[0] ?? pastAnyTitle(opening, placed)).start,
+    start: (heading ?? pastAnyTitle(lead ?? opening, placed)).start,
     end,
     hasHeading: Boolean(heading ?? lead),
     hasStop: mark === 'stop',
-    hasSection: opensASection(after),
+    hasSection: opensASection(text, after),
     breaksOff: mark ? !['stop', 'close', 'percent'].includes(mark) : kind === 'plain',
     mayGoOn:
       closesABracket(after) ||
+      ANNOUNCES_MORE.test(text.slice(end)) ||
       namesSetAside(tokens, mentions).some(({ from }) => tokens[from].start >= end),
   };
 }

@@ -21,7 +21,8 @@ function followJob(stated, { mark }, justNamed) {
 const isSubtype = ({ stem }) => /^(?:i{1,3}|iv|vi?|[a-f])$/.test(stem);
 
 const isAloneInBrackets = (tokens, at) =>
-  tokens[at - 1]?.mark === 'open' && ['close', 'comma', 'stop'].includes(tokens[at + 1]?.mark);
+  tokens[at - 1]?.mark === 'open' &&
+  (['close', 'comma', 'stop'].includes(tokens[at + 1]?.mark) || tokens[at + 1]?.stem === 'and');
 
 const JOINS_NUMBERS = new Set(['and', 'or', 'no', 'agent']);
 
@@ -55,11 +56,19 @@ function loneNumberAt(tokens, at) {
   return found && found.substance.risk !== 'low' ? { ...found, isGuess: true } : undefined;
 }
 
-function numberAt(tokens, at, stated, justNamed) {
+/** In "paprika extract (INS 1600)" the name settles a last letter that was misread. */
+function ownNumberAt(tokens, at, named) {
+  const figures = /^(?:e|ins)?(\d{3})\w$/.exec(tokens[at].stem)?.[1];
+  const fits = figures && at - named?.to <= 3 && named.substance.code?.slice(1, -1) === figures;
+  return fits ? { substance: named.substance, from: at } : undefined;
+}
+
+function numberAt(tokens, at, { stated, justNamed, lastNamed }) {
   const isExpected = expectsANumber(tokens, at, stated, justNamed);
   const numbered =
     usColourAt(tokens, at) ??
     numberedAt(tokens, at, { isExpected, job: stated?.job }) ??
+    ownNumberAt(tokens, at, lastNamed) ??
     loneNumberAt(tokens, at);
   // "Caramel 151" is a misreading, most likely of the commonest caramel.
   const isBare = /^\d/.test(tokens[at].stem) && tokens[at - 1]?.stem === 'caramel';
@@ -70,7 +79,8 @@ function numberAt(tokens, at, stated, justNamed) {
 }
 
 /** What the words from token `at` name: `{ to, found }`, where `to` is the last of those words. */
-function readAt(tokens, at, { groups, stated, justNamed }) {
+function readAt(tokens, at, context) {
+  const { groups, stated } = context;
   const group = groups.get(at);
   if (group) {
     const words = tokens.slice(at, group.to + 1);
@@ -83,7 +93,7 @@ function readAt(tokens, at, { groups, stated, justNamed }) {
   if (!name)
     return {
       to: at,
-      found: [numberAt(tokens, at, stated, justNamed) ?? []].flat(),
+      found: [numberAt(tokens, at, context) ?? []].flat(),
       isNumber: true,
     };
   const substance = name.substance && substanceMeant(name, tokens, at, stated?.job);
@@ -121,12 +131,17 @@ export function findMentions(tokens) {
     stated = followJob(stated, token, justNamed);
     if (token.mark || token.zone === 'denied') continue;
 
-    const { to, found, isNumber } = readAt(tokens, at, { groups, stated, justNamed });
+    const { to, found, isNumber } = readAt(tokens, at, {
+      groups,
+      stated,
+      justNamed,
+      lastNamed: mentions.at(-1),
+    });
     const isNamed = found.length > 0;
     if (!isNamed && (jobAt(tokens, at) || isNumberPrefix(tokens, at)))
       stated = statedBy(tokens, at, stated);
     // One number announces the next, even where the name of their job was misread.
-    else if (isNamed && isNumber) stated ??= { depth: 0 };
+    else if (isNamed && isNumber) stated ??= { depth: Number(isAloneInBrackets(tokens, at)) };
 
     // Many everyday words are one letter from a sweet, as "jolly" is from jelly.
     const isSweetened = found.some(({ substance }) => substance.isSweetened);

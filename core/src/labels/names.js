@@ -90,6 +90,15 @@ function listsItsParts(tokens, end) {
   return false;
 }
 
+/** The ketchup of "tomatoes (148 g per 100 g of ketchup)" is the product, and no part of it. */
+const isTheProduct = (tokens, at) =>
+  /\b(?:per|make) 100 ?(?:g|ml)(?: \w+){0,2}$/.test(
+    tokens
+      .slice(Math.max(0, at - 5), at)
+      .map(({ stem }) => stem)
+      .join(' '),
+  );
+
 function meansSweetened(tokens, at, end) {
   const isOnlyATaste = tokens
     .slice(end, end + 2)
@@ -97,6 +106,7 @@ function meansSweetened(tokens, at, end) {
   return (
     tokens[at].zone === 'list' &&
     !isOnlyATaste &&
+    !isTheProduct(tokens, at) &&
     !['with', 'only'].includes(tokens[end]?.stem) &&
     !(NOT_SWEETENED.has(tokens[at - 1]?.stem) && !isAllergen(tokens[at - 2] ?? {})) &&
     !listsItsParts(tokens, end)

@@ -60,11 +60,16 @@ function isAllergenLine(tokens, at) {
   );
 }
 
+/** A sentence such as "0 g added sugar per serving". */
+const isAZeroClaim = (tokens) =>
+  /^0 ?(?:g|%) (?:added )?sugar[^,]*$/.test(tokens.map(({ stem }) => stem).join(' '));
+
 function cuesIn(tokens) {
   const rows = tokens.map((_, at) => isPanelRow(tokens, at));
   const isPanel = rows.filter(Boolean).length >= MIN_ROWS_IN_A_PANEL;
   return tokens.map(({ stem, spelling }, at) => {
     if (rows[at] && (isPanel || spelling === 'sugars')) return { zone: 'aside' };
+    if (at === 0 && isAZeroClaim(tokens)) return { zone: 'denied', isClaim: true };
     const isNumbering = stem === 'no' && tokens[at + 1]?.kind === 'number';
     const cue = isNumbering ? undefined : phraseAt(cues(), tokens, at);
     if (!cue && stem === 'contain' && isAllergenLine(tokens, at)) return { zone: 'aside' };
@@ -134,7 +139,9 @@ export function markNotes(tokens, isHeaded) {
       zones.push('list');
       continue;
     }
-    const isInList = start === 0 ? isHeaded : !opensALine(tokens, start);
+    // "This product does not contain" opens its sentence, though the cue is "not contain".
+    const opensTheSentence = tokens.slice(0, start).every(({ kind }) => kind === 'plain');
+    const isInList = opensTheSentence ? isHeaded : !opensALine(tokens, start);
     const note = untilBracketCloses(tokens.slice(start));
     const { end, doubtFrom } = reachOf(note, found[start], isInList);
     for (let at = 0, zone; at < end; at++) {

@@ -20,6 +20,7 @@ export const US_COLOUR_NAMES = [...US_COLOURS.keys()];
 const HUES = new Set(['red', 'yellow', 'blue', 'green']);
 const AROUND_A_SHADE = new Set([
   'no',
+  'nos',
   'n',
   'number',
   'lake',
@@ -32,7 +33,8 @@ const AROUND_A_SHADE = new Set([
 ]);
 const MAX_SHADE_RUN = 8;
 
-// Two letters for figures, or a last one that could as well be the 6 of the next additive.
+// Two letters for figures, or a last one that could as well be the 6 of the next additive. Only a
+// prefix and the right job settle those.
 const HARD_TO_REPAIR = /[lisb].*[lisb]|[sb]$/;
 const DIGIT_FOR = { o: '0', l: '1', i: '1', s: '5', b: '8' };
 // A subtype such as "(ii)" may follow, often misread as other thin letters.
@@ -79,11 +81,11 @@ const isSameJob = (a, b) => (RELATED_JOBS[a] ?? a) === (RELATED_JOBS[b] ?? b);
  * Whether a number has another plausible reading. One misread figure turns a plain additive into a
  * flagged one, so a number must agree with the job that the label states, or have its prefix.
  */
-function isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter }) {
+function isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter, mayBeAShare }) {
   const isFlagged = substance.risk !== 'low';
   if (hasSpareLetter && (isRepaired || substance.job === 'colour')) return true;
   if (isPrefixed || isSameJob(substance.job, job)) return false;
-  if (!job) return isRepaired;
+  if (!job) return isRepaired || (isFlagged && mayBeAShare);
   return isFlagged || (substance.code !== CHALK && [job, substance.job].includes('colour'));
 }
 
@@ -112,9 +114,13 @@ export function numberedAt(tokens, at, { isExpected, job }) {
     BY_CODE.get(`${code}b`);
   if (substance) {
     const hasSpareLetter = !substance.code.endsWith(letter);
+    // A percent sign is often read as a 9: "cream (249)".
+    const mayBeAShare =
+      number.endsWith('9') && tokens[at - 1]?.mark === 'open' && tokens[at + 1]?.mark === 'close';
     const isGuess =
-      HARD_TO_REPAIR.test(figures) ||
-      isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter });
+      (HARD_TO_REPAIR.test(figures) &&
+        !(isPrefixed && substance.job === job && substance.risk === 'low')) ||
+      isGuessed(substance, { job, isPrefixed, isRepaired, hasSpareLetter, mayBeAShare });
     return { substance, from, isGuess };
   }
   const isPlausible = isPrefixed && !isRepaired && !number.startsWith('0') && number < 1600;

@@ -33,6 +33,7 @@ const NUMBER =
   /^(?!.*and$)(?:\d+[a-z]{0,4}|\do\d|(?:e|ins|sin)(?=.*\d)[\dolisb]{3,4}[a-z]{0,4}|[bdk]\d{1,2})$/;
 const ABBREVIATIONS = new Set([
   'no',
+  'nos',
   'vit',
   'min',
   'max',

@@ -117,7 +117,9 @@ export function eachWordAt(letters, start, maxEdits, visit) {
 
     const letter = letters[at];
     walk(node.next.get(letter), at + 1, slips, edits);
-    for (const seen of slips < 2 ? [letter, letter + letters[at + 1]] : []) {
+    // The 5 of "yellow5" is no plural.
+    const maySlip = slips < 2 && !(node.word && letter === '5');
+    for (const seen of maySlip ? [letter, letter + letters[at + 1]] : []) {
       for (const [first, second] of LOOKS_LIKE[seen] ?? []) {
         const child = node.next.get(first);
         walk(second ? child?.next.get(second) : child, at + seen.length, slips + 1, edits);

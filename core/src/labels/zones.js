@@ -42,8 +42,12 @@ function isHeading(tokens, at) {
   return tokens[at].startsLine || !BEFORE_A_MENTION.has(before.stem);
 }
 
-const isInsideBrackets = (tokens, at) =>
-  tokens.slice(at, at + MAX_TOKENS_TO_A_BRACKET).find(depthChange)?.mark === 'close';
+function isInsideBrackets(tokens, at) {
+  let depth = 0;
+  return tokens
+    .slice(at, at + MAX_TOKENS_TO_A_BRACKET)
+    .some((token) => (depth += depthChange(token)) < 0);
+}
 
 function sentencesOf(tokens) {
   const sentences = [{ tokens: [] }];

@@ -49,7 +49,7 @@ export const NOT_DENIALS = `no/not more/less than | not from/exceeding | no salt
   | may contain one/2/less | may also contain one/2/less`;
 
 /** Words that open the name and address of a maker. */
-export const MAKERS = `manufactured/distributed/packed/packaged/produced/marketed/imported/made/bottled/mfd/mfg/mktd/dist by/for
+export const MAKERS = `manufactured/distributed/packed/packaged/produced/marketed/imported/made/bottled/mfd/mfg/mkt/mktd/dist by/for
   | product/produce of | www | tel | customer | consumer`;
 
 /** Words that show a name or an address, wherever they stand in it. */
