@@ -12,11 +12,6 @@ const ORIENTATION_SAMPLE_LINES = 3;
 const SURE = 0.95;
 
 const FIRST_VIEW = { room: 1.3, stretch: 1.5 };
-/** Each loses different letters, so their best lines together beat any one of them. */
-export const OTHER_VIEWS = [
-  { room: 1.6, stretch: 2.2 },
-  { room: 1.15, stretch: 1.1 },
-];
 
 const aspectRatioOf = (ribbon) => lengthOf(ribbon) / ribbon.height;
 const runsAcross = (ribbon) => Math.abs(angleOf(ribbon)) < Math.PI / 4;

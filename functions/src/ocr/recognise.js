@@ -3,6 +3,8 @@ import { lengthOf, straighten } from './ribbons.js';
 
 const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 3200;
+// In pixels of a strip: what one guess stands for, and what each part shows of its neighbours.
+const [STEP, OVERLAP] = [8, 48];
 const MIN_LIKELIHOOD = 0.001;
 
 /** The likely characters at one step, with a letter's cases and look-alike forms taken as one. */
@@ -21,29 +23,56 @@ function guessesFrom(likelihoods, alphabet) {
   return [...guesses.values()];
 }
 
+function columnsOf({ data, info }, from, to) {
+  const width = to - from;
+  const part = new Uint8ClampedArray(3 * width * info.height);
+  for (let row = 0; row < info.height; row++)
+    part.set(
+      data.subarray(3 * (row * info.width + from), 3 * (row * info.width + to)),
+      3 * row * width,
+    );
+  return { data: part, info: { ...info, width } };
+}
+
+/** The guesses at each step along a strip, which is shown in overlapping parts of `partWidth`. */
+async function stepsAlong(strip, partWidth, withChinese) {
+  const { recogniser, alphabet, westernAlphabet } = await models();
+  const characters = withChinese ? alphabet : westernAlphabet;
+  const { width } = strip.info;
+  const stride = STEP * Math.ceil(width / Math.ceil(width / partWidth) / STEP);
+  const steps = [];
+  for (let left = 0; left < width; left += stride) {
+    const from = Math.max(0, left - OVERLAP);
+    const part = columnsOf(strip, from, Math.min(width, left + stride + OVERLAP));
+    const { data, dims } = await run(recogniser, part);
+    const [, length, choices] = dims;
+    const first = (left - from) / STEP;
+    for (let step = first; step < Math.min(length, first + stride / STEP); step++)
+      steps.push(guessesFrom(data.subarray(step * choices, (step + 1) * choices), characters));
+  }
+  return steps;
+}
+
 /**
- * Reads the print under a ribbon. The view takes in `room` times the ribbon's height, and widens it
- * `stretch` times, since narrow type loses letters otherwise. `spell` turns the guesses at each step
- * along the line into `{ text, confidence }`. Specks are often seen as Chinese characters, so those
- * are dropped unless `withChinese` is set.
+ * Reads the print under a ribbon. The view takes in `room` times the ribbon's height. Narrow type
+ * loses letters, so it is widened `stretch` times, or to a `letterWidth` if it was read before. The
+ * recogniser learnt from short lines, and reads a long one better in parts of `partWidth`.
+ *
+ * `spell` turns the guesses at each step along the line into `{ text, confidence }`. Specks are
+ * often seen as Chinese characters, so those are dropped unless `withChinese` is set.
  */
-export async function recognise(picture, ribbon, { room, stretch }, { spell, withChinese }) {
+export async function recognise(picture, ribbon, view, { spell, withChinese }) {
+  const { room, stretch, letterWidth, partWidth = MAX_STRIP_WIDTH } = view;
   const height = room * ribbon.height;
-  const shape = Math.max(1, (stretch * lengthOf(ribbon)) / height);
+  const shape = letterWidth
+    ? (letterWidth * (ribbon.text.length + 2)) / STRIP_HEIGHT
+    : (stretch * lengthOf(ribbon)) / height;
   const size = {
-    width: Math.min(Math.round(shape * STRIP_HEIGHT), MAX_STRIP_WIDTH),
+    width: Math.min(Math.round(Math.max(1, shape) * STRIP_HEIGHT), MAX_STRIP_WIDTH),
     height: STRIP_HEIGHT,
   };
   const strip = straighten(picture, { ...ribbon, height }, size);
   // The recogniser loses fewer letters at half the contrast.
   const pale = { ...strip, data: strip.data.map((level) => 128 + level / 2) };
-
-  const { recogniser, alphabet, westernAlphabet } = await models();
-  const characters = withChinese ? alphabet : westernAlphabet;
-  const { data, dims } = await run(recogniser, pale);
-  const [, length, choices] = dims;
-  const steps = Array.from({ length }, (_, step) =>
-    guessesFrom(data.subarray(step * choices, (step + 1) * choices), characters),
-  );
-  return { ...ribbon, ...spell(steps) };
+  return { ...ribbon, ...spell(await stepsAlong(pale, partWidth, withChinese)) };
 }

@@ -1,42 +1,18 @@
 // A list is whole only on evidence. Wherever that is lacking, its text is marked for the judge.
 import { applyEdits, fitted, GAP, restoreSpaces, UNSURE, wordsIn } from '@demilune/core/labels';
 import { mean } from '../../ocr/statistics.js';
-import { endsAParagraph, isEndSeen } from './ending.js';
-import {
-  CLEAR_OF_THE_INK,
-  END,
-  isCutOff,
-  isSetApart,
-  measured,
-  MIN_NAME_LENGTH,
-  roomAt,
-  START,
-  surfaceBeside,
-  surfaceUnder,
-} from './margins.js';
+import { endsAParagraph, isEndSeen, withoutRemarks } from './ending.js';
+import { isCutOff, isSetApart, measured, surfaceBeside, surfaceUnder } from './margins.js';
 import { surfaceAlong } from './paper.js';
+import { CLEAR_OF_THE_INK, END, LEGIBLE, MIN_NAME_LENGTH, START } from './rows.js';
+import { endsASentence, fallsShort, hasOneNameARow } from './wrapping.js';
 
-const MIN_CONFIDENCE = { row: 0.75, word: 0.45, strangeWord: 0.8 };
+const MIN_CONFIDENCE = { word: 0.45, strangeWord: 0.8 };
 const MAX_RIVAL_SHARE = 0.4;
-
-const endsASentence = ({ text }) => /[.:]\W?$/.test(text);
 
 // On a row of its own, a heading is often centred or set in a band of another colour.
 const isLoneHeading = ({ rows, hasHeading, start }, row) =>
   hasHeading && row === rows[0] && wordsIn(row.text.slice(start)).length === 1;
-
-/**
- * Glare can look like paper, but it leaves a row that starts late, or is so short that the next
- * name would have fitted. Centred rows have as much room on one side as on the other.
- */
-function fallsShort(list, row, next, side) {
-  const [room, opposite] = [side, -side].map((one) => roomAt(list, row, one));
-  if (side === START)
-    return room > MIN_NAME_LENGTH && Math.abs(room - opposite) > MIN_NAME_LENGTH / 2;
-  if (!next || endsASentence(row)) return false;
-  const [nextName] = restoreSpaces(next.text).split(/[,.;]/);
-  return room > opposite && room + opposite > nextName.length + MIN_NAME_LENGTH;
-}
 
 /** Whether print may be missing between two rows. */
 function skipsPrint(list, above, row) {
@@ -45,8 +21,10 @@ function skipsPrint(list, above, row) {
     const isClear = () => ['paper', 'marks'].includes(surfaceUnder(list, above));
     return isSetApart(list, row) && !(hasEnded() && isClear());
   }
-  if (!isSetApart(list, row)) return surfaceBeside(list, above, END) === 'cover';
-  return !/^\W*[A-Z\d]/.test(row.text) || surfaceUnder(list, row, -1) === 'cover';
+  if (!isSetApart(list, row)) return ['cover', 'patch'].includes(surfaceBeside(list, above, END));
+  return (
+    !/^\W*[A-Z\d]/.test(row.text) || ['cover', 'artwork'].includes(surfaceUnder(list, row, -1))
+  );
 }
 
 /** Edits that mark the stretches inside a row where a word could stand and none was read. */
@@ -97,20 +75,20 @@ function markedRow(list, [above, row, next]) {
   const isOpenAt = (side) => isCutOff(list, row, side) || fallsShort(list, row, next, side);
   const lacksStart = above ? isOpenAt(START) || skipsPrint(list, above, row) : !list.hasHeading;
   const lacksEnd = next ? !isLoneHeading(list, row) && isOpenAt(END) : !isEndSeen(list);
-  const isBlurred = row.confidence < MIN_CONFIDENCE.row;
+  const isBlurred = row.confidence < LEGIBLE;
   return [lacksStart && GAP, print, (lacksEnd || isBlurred) && GAP].filter(Boolean).join(' ');
 }
 
 /**
  * The list's text, with GAP wherever print may have gone unread and UNSURE after each doubtful
- * word. Rows break only beside a gap, where joining a second photo needs to know of it.
+ * word. Rows break only between names, or beside a gap, where joining a second photo needs to know
+ * of it.
  */
 export function markedText(found, picture) {
-  const list = measured(found, picture);
+  const list = withoutRemarks(measured(found, picture));
+  const breaks = (above, row) => above.endsWith(GAP) || row.startsWith(GAP) || hasOneNameARow(list);
   const text = list.rows
     .map((row, at) => markedRow(list, [list.rows[at - 1], row, list.rows[at + 1]]))
-    .reduce(
-      (above, row) => above + (above.endsWith(GAP) || row.startsWith(GAP) ? '\n' : ' ') + row,
-    );
+    .reduce((above, row) => above + (breaks(above, row) ? '\n' : ' ') + row);
   return fitted(text.replaceAll(`${GAP} ${GAP}`, GAP));
 }

@@ -28,20 +28,22 @@ const column = (texts, left = 50) =>
     return text ? { text, glyphs, confidence: 0.99, height: 20, path } : [];
   });
 
-/** Grey paper with a stroke of ink for each letter. */
-function pictureOf(lines, height) {
+/** Grey paper with a stroke of ink for each letter, and a `patch` that runs on to the right edge. */
+function pictureOf(lines, { height = 400, stroke = 3, patch }) {
   const data = new Uint8Array(3 * WIDTH * height).fill(220);
   for (const { glyphs, path } of lines) {
     for (const { along } of glyphs) {
       const x = Math.round(path[0].x + along * (path[1].x - path[0].x));
       for (let y = path[0].y - 7; y < path[0].y + 7; y++)
-        data.fill(20, 3 * (y * WIDTH + x - 1), 3 * (y * WIDTH + x + 2));
+        data.fill(20, 3 * (y * WIDTH + x - 1), 3 * (y * WIDTH + x - 1 + stroke));
     }
   }
+  for (let y = patch?.top; y < patch?.bottom; y++)
+    data.fill(patch.level, 3 * (y * WIDTH + patch.left), 3 * (y + 1) * WIDTH);
   return { data, info: { width: WIDTH, height } };
 }
 
-const read = (lines, height = 400) => markedText(listIn(lines), pictureOf(lines, height));
+const read = (lines, look = {}) => markedText(listIn(lines), pictureOf(lines, look));
 
 const OATS = [
   'Ingredients: Oats, almonds, rye flakes,',
@@ -72,10 +74,48 @@ test('reads on past a claim inside the list', () => {
 });
 
 test('takes no stop on a full row at the foot of the photo for the end', () => {
-  assert.equal(read(column(OATS), 140), `${OATS.join(' ')} …`);
+  assert.equal(read(column(OATS), { height: 140 }), `${OATS.join(' ')} …`);
 });
 
+const RAGGED = [OATS[0], 'barley, hazelnuts, linseed, figs,', 'buckwheat, puffed rice.'];
+const patchBeside = (row, letters) => ({
+  left: 50 + LETTER * (letters + 2),
+  top: 88 + PITCH * row,
+  bottom: 112 + PITCH * row,
+  level: 175,
+});
+
+const WHOLE = {
+  'is in bold type': [RAGGED, { stroke: 9 }],
+  'stands at the edge of its label': [
+    RAGGED,
+    { patch: { ...patchBeside(0, 39), top: 0, bottom: 400 } },
+  ],
+  'hangs from its heading': [[OATS[0], `${'~'.repeat(13)}barley, linseed, salt.`]],
+  'has one name a row': [['Ingredients:', 'Water', 'Sunflower oil', 'Oats', 'Sugar', 'Keep cool']],
+  'has a footnote and no stop': [
+    [OATS[0], 'barley, hazelnuts, linseed, *spices', '*As flavouring'],
+  ],
+  'has a remark under it': [[...OATS.with(1, 'barley, salt.'), 'Gluten free']],
+  'closes its series at the foot of the photo': [
+    [OATS[0], 'barley, hazelnuts, linseed and rice.'],
+    { height: 140 },
+  ],
+};
+
+for (const [look, [rows, picture]] of Object.entries(WHOLE)) {
+  test(`clears a list that ${look}`, () => {
+    assert.equal(judgeLabel(read(column(rows), picture)).verdict, 'friendly');
+  });
+}
+
 const DOUBTFUL = {
+  'has a blur after its longest row': [column(RAGGED), 'gap', { patch: patchBeside(0, 39) }],
+  'has a blur under a full row with a stop': [column(OATS), 'end', { patch: patchBeside(2, -2) }],
+  'announces more after its stop': [
+    column([...RAGGED, 'Contains 2% or less of the following']),
+    'end',
+  ],
   'has nothing below it, but no stop': [column([OATS[0], 'barley']), 'end'],
   'breaks off before other print': [column([OATS[0], 'Keep in a cool place']), 'end'],
   'goes on in a second column': [
@@ -90,9 +130,9 @@ const DOUBTFUL = {
   'has a faint number': [column([OATS[0], 'colour (^160).']), 'word'],
 };
 
-for (const [fault, [lines, kind]] of Object.entries(DOUBTFUL)) {
+for (const [fault, [lines, kind, picture]] of Object.entries(DOUBTFUL)) {
   test(`asks about a list that ${fault}`, () => {
-    const { verdict, questions } = judgeLabel(read(lines));
+    const { verdict, questions } = judgeLabel(read(lines, picture));
     assert.deepEqual([verdict, questions.map((question) => question.kind)], [null, [kind]]);
   });
 }

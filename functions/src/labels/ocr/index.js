@@ -5,13 +5,12 @@ import {
   isSure,
   MAX_MEGAPIXELS,
   openPage,
-  OTHER_VIEWS,
   overview,
   read,
   worthReading,
 } from '../../ocr/page.js';
 import { areaAround } from '../../ocr/pictures.js';
-import { median } from '../../ocr/statistics.js';
+import { median, sum } from '../../ocr/statistics.js';
 import { brighten } from './brighten.js';
 import { markedText } from './doubts.js';
 import { legibilityOfLines, mergeLines } from './merge.js';
@@ -22,6 +21,12 @@ import { spell } from './spell.js';
 const DEFAULT_TIME_LIMIT_MS = 16_000;
 const CLOSE_LINE_HEIGHT = 28;
 const MAX_LINES = 90;
+/** Each loses different letters, so their best words together beat any one of them. */
+const CLOSER_VIEWS = [
+  { room: 1.3, letterWidth: 24, partWidth: 480 },
+  { room: 1.3, letterWidth: 20, partWidth: 160 },
+  { room: 1.5, letterWidth: 28, partWidth: 300 },
+];
 
 /** Finds the list's lines afresh at the size that suits the detector; with no list, small print. */
 async function rereadZoomedIn(page, list, lines) {
@@ -41,6 +46,14 @@ async function rereadZoomedIn(page, list, lines) {
 const mayReadBetter = (line) =>
   !isSure(line) || wordsIn(line.text).some(({ isExact, isNumber }) => isNumber || !isExact);
 
+function linesToReread(list) {
+  if (!list) return [];
+  const count = (shape) => sum(list.lines, ({ text }) => text.match(shape)?.length ?? 0);
+  const lacksABracket = count(/[([{]/g) !== count(/[)\]}]/g);
+  const lines = [...list.lines, ...(list.nextRow?.lines ?? [])];
+  return lacksABracket ? lines : lines.filter(mayReadBetter);
+}
+
 function isPlainlyRead(list, picture) {
   if (!list?.rows.every(isSure)) return false;
   const { reading, unrecognised } = judgeLabel(markedText(list, picture));
@@ -49,9 +62,7 @@ function isPlainlyRead(list, picture) {
 
 const EXTRA_PASSES = [
   rereadZoomedIn,
-  ...OTHER_VIEWS.map(
-    (view) => (page, list) => read(page, list?.lines.filter(mayReadBetter) ?? [], view),
-  ),
+  ...CLOSER_VIEWS.map((view) => (page, list) => read(page, linesToReread(list), view)),
 ];
 
 /**

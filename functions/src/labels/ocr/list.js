@@ -13,8 +13,8 @@ function looksLeftOut({ text }) {
 
 /**
  * The ingredient list among a photo's lines, or null. It has what `locateList` tells of it, its
- * `rows`, their `lines` and their `angle`, and the `nextRow`. `start` indexes the text of its first
- * row, and `end` that of its last.
+ * `rows`, their `lines` and their `angle`, the `nextRow`, and all the rows of its `column`.
+ * `start` indexes the text of its first row, and `end` that of its last.
  */
 export function listIn(allLines, options) {
   const { rows, angle } = listColumn(allLines);
@@ -35,5 +35,6 @@ export function listIn(allLines, options) {
     rows: ownRows,
     lines: ownRows.flatMap(({ lines }) => lines),
     nextRow: rows[toEnd.length],
+    column: rows,
   };
 }

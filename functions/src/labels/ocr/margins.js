@@ -1,91 +1,51 @@
-// What lies around the rows of a list. A `side` is END or START, and lengths are in letters.
+// What lies around the rows of a list.
 import { wordsIn } from '@demilune/core/labels';
 import { median } from '../../ocr/statistics.js';
-import { isInPhoto, surfaceAlong } from './paper.js';
+import { rowsOutOfSight } from './edges.js';
+import { isInPhoto, isPaleNear, isPaperLight, isPatchAlong } from './paper.js';
+import {
+  beyond,
+  CLEAR_OF_THE_INK,
+  END,
+  endsInFragment,
+  isHemmedIn,
+  lineAt,
+  MIN_NAME_LENGTH,
+  roomAt,
+  rowsAround,
+  ROWS_TO_SHOW_A_MARGIN,
+  START,
+  stretchBeyond,
+  surfaceBeyond,
+  xAt,
+} from './rows.js';
 
-export const [START, END] = [-1, 1];
-export const MIN_NAME_LENGTH = 4;
-export const CLEAR_OF_THE_INK = 1.2;
+// In letters.
+const ROOM_FOR_NO_WORD = 2.5;
 const NEXT_NAME = { from: CLEAR_OF_THE_INK, to: MIN_NAME_LENGTH + 2 };
-const LETTERS_TO_SHOW_A_CURVE = 6;
-const MAX_SQUEEZE = 0.6;
-const MIN_SHARE_OF_SIGNS = 0.24;
-const ROWS_TO_SHOW_A_MARGIN = 3;
 // In distances from one row to the next.
 const SKIPPED_ROW = 1.7;
 const NEAR_SIDE_OF_A_ROW = 0.88;
 
 const letterWidthOf = ({ width, text }) => width / (text.length + 2);
-const xAt = ({ glyphs }, side) => glyphs.at(side === END ? -1 : 0).x;
-const lineAt = ({ lines }, side) => lines.at(side === END ? -1 : 0);
-const beyond = ({ letter }, row, side, letters) => xAt(row, side) + side * letters * letter;
-
-function endsInFragment({ text }, side) {
-  const word = wordsIn(text).at(side === END ? -1 : 0);
-  if (side === END && /\(\d\d?$/.test(text)) return true;
-  return Boolean(word?.mayBeCut) && (side === END ? word.end === text.length : word.start === 0);
-}
-
-function surfaceBeyond(list, row, side, { from, to, drop }) {
-  const [left, right] = [from, to].map((at) => beyond(list, row, side, at)).sort((a, b) => a - b);
-  const above = list.rows[list.rows.indexOf(row) - 1]?.lines.find(
-    (line) => !drop && line.left < left && right < line.right,
-  );
-  return surfaceAlong(list, lineAt(row, side), { left, right, drop, above });
-}
 
 /**
- * The rows that the photo's edge cuts. A tight crop also comes close to the print, but it leaves a
- * whole word at the end of row after row, which a cut does not.
+ * Whether a row is too long to have held another word. A row that ends on bare paper wrapped
+ * because the next word did not fit, and that limits the width of every row.
  */
-function croppedRows(list, side) {
-  const isWithin = (letters) => (row) =>
-    !isInPhoto(list, lineAt(row, side), beyond(list, row, side, letters));
-  // Past the edge, the photo's last pixels are repeated.
-  const isBroken = (row) =>
-    endsInFragment(row, side) || surfaceBeyond(list, row, side, { from: 3, to: 4 }) === 'marks';
-  const [first] = list.rows;
-  const startsUnderTheHeading = (row) =>
-    side === START &&
-    list.hasHeading &&
-    list.start === 0 &&
-    Math.abs(xAt(row, side) - xAt(first, side)) < list.letter;
-  const near = list.rows.filter(
-    (row) => isWithin(2 * CLEAR_OF_THE_INK)(row) && !startsUnderTheHeading(row),
-  );
-  if (near.some(isBroken)) return near;
-  return near.length < ROWS_TO_SHOW_A_MARGIN ? near.filter(isWithin(CLEAR_OF_THE_INK)) : [];
-}
-
-/** Whether a row's last letters at that side are squeezed, as they are where a can turns away. */
-function isSqueezed(row, side) {
-  const [{ text, glyphs }, letter] = [row, letterWidthOf(row)];
-  const letters = glyphs.filter((_, at) => /\w/.test(text[at]));
-  const last =
-    side === END
-      ? letters.slice(-LETTERS_TO_SHOW_A_CURVE)
-      : letters.slice(0, LETTERS_TO_SHOW_A_CURVE);
-  return (
-    last.length === LETTERS_TO_SHOW_A_CURVE &&
-    last.at(-1).x - last[0].x < MAX_SQUEEZE * letter * (last.length - 1)
-  );
-}
-
-/**
- * The rows that run round a can or under a thumb. All are cut alike, so they keep a false margin,
- * and only their broken words and squeezed letters tell.
- */
-function hiddenRows(list, side) {
-  const { rows } = list;
-  const full = rows.filter((row) => roomAt(list, row, side) <= MIN_NAME_LENGTH);
-  const isHyphenated = (row) => /-$/.test(rows[rows.indexOf(row) - Number(side === START)]?.text);
-  const signs = full.filter(
-    (row) => isSqueezed(row, side) || (endsInFragment(row, side) && !isHyphenated(row)),
-  );
-  const isCovered = (row) => surfaceBeyond(list, row, side, NEXT_NAME) !== 'paper';
-  if (signs.length <= MIN_SHARE_OF_SIGNS * full.length) return [];
-  const showsNoMargin = side === END && rows.length < ROWS_TO_SHOW_A_MARGIN;
-  return showsNoMargin || full.some(isCovered) ? full : [];
+function isFull(list, row) {
+  const { rows, letter } = list;
+  if (endsInFragment(row, END)) return false;
+  return rows.slice(0, -1).some((other, at) => {
+    const { text, glyphs } = rows[at + 1];
+    const wordEnd = glyphs[wordsIn(text)[0]?.end - 1];
+    const limit = beyond(list, other, END, 2) + wordEnd?.x - glyphs[0].x;
+    const room = (limit - xAt(row, END)) / letter;
+    const isSeenToEnd = () =>
+      beyond(list, other, END, ROOM_FOR_NO_WORD) < xAt(row, END) &&
+      surfaceBeyond(list, other, END, NEXT_NAME) === 'paper';
+    return room > -1 && room < ROOM_FOR_NO_WORD && isSeenToEnd();
+  });
 }
 
 /** The list on its `picture`, with the width of a `letter` and the `pitch` of its rows. */
@@ -95,33 +55,45 @@ export function measured(list, picture) {
   const steps = rows.slice(1).map(({ step }) => step);
   const widest = 1.5 * median(rows.map(({ height }) => height));
   const pitch = steps.length > 0 ? Math.min(median([0, ...steps]), widest) : widest;
-  const sized = { ...list, picture, letter, pitch };
-  const cropped = new Map(
-    [START, END].map((side) => [side, [...croppedRows(sized, side), ...hiddenRows(sized, side)]]),
-  );
+  const view = { ...list, picture };
+  const sized = { ...view, letter, pitch, isPaperLight: isPaperLight(view, list.lines) };
+  const cropped = new Map([START, END].map((side) => [side, rowsOutOfSight(sized, side)]));
   return { ...sized, cropped };
 }
 
-/** The room between a row and the margin that the rows around it keep. */
-export function roomAt({ rows, letter }, row, side) {
-  const at = rows.indexOf(row);
-  const near = rows.slice(Math.max(0, at - 2), at + 3);
-  return Math.max(...near.map((other) => side * (xAt(other, side) - xAt(row, side)))) / letter;
-}
-
-/** What lies where one more name could stand in a row: a surface, or the 'edge' of what can be seen. */
+/** What lies where one more name could stand in a row: a surface, a 'patch', or the 'edge' of what can be seen. */
 export function surfaceBeside(list, row, side) {
   if (list.cropped.get(side).includes(row)) return 'edge';
+  if (isPatchAlong(list, lineAt(row, side), stretchBeyond(list, row, side, NEXT_NAME)))
+    return 'patch';
   return surfaceBeyond(list, row, side, NEXT_NAME);
 }
 
-/** Past the margin anything may lie, but a list of a row or two shows no margin. */
+/** Whether the room beside a row is paper right up to the margin, of a colour that glare is not. */
+export function isPlainlyBare(list, row, side) {
+  const to = Math.max(roomAt(list, row, side), NEXT_NAME.to);
+  return (
+    !isPaleNear(list, lineAt(row, side), xAt(row, side)) &&
+    surfaceBeyond(list, row, side, { from: MIN_NAME_LENGTH, to }) === 'paper'
+  );
+}
+
+/** A list of a row or two shows no margin, unless the print around it ends there in whole words. */
+function showsAMargin({ rows, column, letter }, row) {
+  if (rows.length >= ROWS_TO_SHOW_A_MARGIN) return true;
+  const level = rowsAround(column, row, ROWS_TO_SHOW_A_MARGIN).filter(
+    (other) => Math.abs(xAt(other, END) - xAt(row, END)) < MIN_NAME_LENGTH * letter,
+  );
+  return level.length > 1 && !level.some((other) => endsInFragment(other, END));
+}
+
+/** Whether a name may be hidden beside a row. Past the margin anything may lie, except a patch. */
 export function isCutOff(list, row, side) {
   const surface = surfaceBeside(list, row, side);
-  if (surface === 'edge' || roomAt(list, row, side) > MIN_NAME_LENGTH) return surface !== 'paper';
-  if (surface !== 'cover' || side === START || list.rows.length >= ROWS_TO_SHOW_A_MARGIN)
-    return false;
-  return !list.nextRow || Math.abs(xAt(list.nextRow, END) - xAt(row, END)) > list.letter;
+  if (roomAt(list, row, side) > MIN_NAME_LENGTH) return surface !== 'paper';
+  if (side === START) return surface === 'edge';
+  if (surface === 'cover') return !showsAMargin(list, row) && isHemmedIn(list, row, side);
+  return ['edge', 'patch'].includes(surface) && !isFull(list, row);
 }
 
 /**
