@@ -52,11 +52,9 @@ function isSqueezed({ glyphs }, side) {
     const areLetters = pair.every(({ character }) => /\w/.test(character));
     return areLetters ? (glyph.x - pair[0].x) / mean(pair, usualWidthOf) : [];
   });
-  const last =
-    side === END
-      ? scales.slice(-LETTERS_TO_SHOW_A_CURVE)
-      : scales.slice(0, LETTERS_TO_SHOW_A_CURVE);
-  return mean(last) < MAX_SQUEEZE * mean(scales);
+  const inwards = side === END ? scales.toReversed() : scales;
+  const last = inwards.slice(0, LETTERS_TO_SHOW_A_CURVE);
+  return mean(last) < MAX_SQUEEZE * mean(inwards.slice(last.length));
 }
 
 /**

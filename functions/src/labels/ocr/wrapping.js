@@ -10,9 +10,11 @@ export const endsASentence = ({ text }) => /[.:]\W?$/.test(text);
 export const hasOneNameARow = ({ rows }) =>
   rows.length > 3 && !rows.some(({ text }) => /\D[,;.]./.test(text));
 
-const isCentred = (list, row) =>
-  Math.abs(roomAt(list, row, START) - roomAt(list, row, END)) <=
-  MIN_NAME_LENGTH / 2 + roomAt(list, row, END) / 5;
+const isCentred = (list) =>
+  list.rows.every((row) => {
+    const [before, after] = [START, END].map((side) => roomAt(list, row, side));
+    return Math.abs(before - after) <= MIN_NAME_LENGTH - 1 + after / 5;
+  });
 
 /** Whether all the rows after the first start under its first name, and not under the heading. */
 function isIndented({ rows: [first, ...others], letter }, row) {
@@ -30,7 +32,7 @@ export function fallsShort(list, row, next, side) {
   const [room, opposite] = [side, -side].map((one) => roomAt(list, row, one));
   if (side === START && endsInFragment(row, START)) return room > MIN_NAME_LENGTH;
   const slack = isPlainlyBare(list, row, side) ? ROOM_FOR_A_LONG_NAME : MIN_NAME_LENGTH;
-  if (side === START) return room > slack && !isCentred(list, row) && !isIndented(list, row);
+  if (side === START) return room > slack && !isCentred(list) && !isIndented(list, row);
   if (!next || endsASentence(row) || hasOneNameARow(list)) return false;
   const [nextName] = restoreSpaces(next.text).split(/[,.;]/);
   return room > opposite && room + opposite > nextName.length + slack;
