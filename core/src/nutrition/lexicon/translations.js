@@ -27,7 +27,7 @@ export const TRANSLATIONS = `
   sugarfree: 无糖, 不另外加糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
   lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
-  sauteed: 炒, 清炒, 蒜蓉, 干煸, 爆炒, 素炒 | hot chocolate: 热可可, 可可, ココア, 핫초코 | braised: 卤, 红烧, 炖 | cold: 凉拌, 冷やし, hiyashi | haagen dazs: 하겐다즈 | meal: 套餐, セット, 세트, 정식 | spicy: 辣, 小辣, 三小辣, 大辣, 不辣, 加辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜, 鲜榨
+  sauteed: 炒, 清炒, 蒜蓉, 干煸, 爆炒, 素炒 | hot chocolate: 热可可, 可可, ココア, 핫초코 | braised: 卤, 红烧, 炖 | teriyaki: 照烧, 照り焼き | cold: 凉拌, 冷やし, hiyashi | haagen dazs: 하겐다즈 | meal: 套餐, セット, 세트, 정식 | spicy: 辣, 小辣, 三小辣, 大辣, 不辣, 加辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜, 鲜榨
   wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
   egg: 鸡蛋, 蛋, 卵, たまご, 玉子, 계란, 달걀, ji dan, jidan, エッグ, 에그 | fried egg: 荷包蛋, 目玉焼き, 계란후라이, medamayaki | boiled egg: yude tamago, yudetamago | egg white: 蛋白
   chicken: 鸡肉, 鸡, 鶏肉, チキン, 닭고기, 鶏 | chicken drumstick: 닭다리 | chicken breast: 鸡胸, 鸡胸肉, 닭가슴살, 鶏むね肉, 鶏むね, 鶏胸肉, むね肉 | chicken thigh: 鶏もも肉, 鶏もも, 鸡腿肉, 닭다리살 | chicken leg: 鸡腿 | chicken wing: 鸡翅, 辣翅, 烤翅, 닭날개 | crab stick: 蟹棒, 蟹柳, 蟹肉棒, 크래미 | with 火腿肠: 加肠 | chicken nugget: 鸡块, 麦乐鸡, 麦克鸡块, ナゲット, 너겟, 上校鸡块
@@ -40,7 +40,7 @@ export const TRANSLATIONS = `
   rice: 米饭, 白饭, 白米饭, 饭, ご饭, ごはん, 白米, ライス, mi fan, bai fan, mifan | korean rice: 밥, 공기밥, 쌀밥, 흰밥 | brown rice: 糙米, 糙米饭, 玄米, 현미밥 | sticky rice: 糯米饭
   noodle: 面条, 面, mian tiao, miantiao | rice noodle: 米粉, 河粉 | glass noodle: 粉丝, 冬粉 | pasta: 意面, 意大利面, 义大利面, パスタ, 파스타
   udon: 乌冬面, 乌龙面, うどん, 우동 | soba: 荞麦面, そば | ramen: 拉面, ラーメン | instant noodle: 泡面, 方便面, カップ麺, 컵라면
-  fried rice: 炒饭, チャーハン, 볶음밥, chao fan, chaofan | chow mein: 炒面, chao mian, chaomian | congee: 粥, 白粥, 稀饭, おかゆ, 죽, zhou, xi fan, xifan, bai zhou | soup: 汤, スープ, 국 | curry: 咖喱, 咖哩
+  fried rice: 炒饭, チャーハン, 볶음밥, chao fan, chaofan | chow mein: 炒面, chao mian, chaomian | congee: 粥, 白粥, 稀饭, おかゆ, 죽, zhou, xi fan, xifan, bai zhou | soup: 汤, スープ, 국 | tom yum: 冬阴功, 冬阴功汤 | pho: 越南粉, 越南河粉, フォー | curry: 咖喱, 咖哩
   bread: 面包, パン, 빵 | item 菓子パン: 个 面包, 袋 面包 | one 菓子パン: パン 1 个, 빵 하나, 빵 한 개, 빵 1 개 | shokupan: 食パン, 식빵 | macaroni soup: 通粉 | scrambled egg: 炒蛋, 滑蛋, 炒鸡蛋 | baked: 焗 | wrap: 卷饼 | toast: 多士, 吐司, 土司, トースト, 토스트 | sandwich: 三明治, サンド, サンドイッチ, 샌드위치
   bagel: 贝果, 베이글, ベーグル | croissant: 可颂, 牛角包, クロワッサン, 크루아상, 크로와상 | scone: スコーン, 스콘, 司康 | danish pastry: デニッシュ | apple pie: アップルパイ, 애플파이 | burger: 汉堡, 汉堡包, ハンバーガー, 햄버거, バーガー, 버거 | cheeseburger: チーズバーガー, 치즈버거, 吉士汉堡 | filet o fish: フィレオフィッシュ | pizza: 披萨, 比萨, ピザ, 피자 | margherita pizza: マルゲリータ, 마르게리타 | risotto: リゾット, 리조또, 炖饭, 意式烩饭
   oat: 燕麦, 燕麦片, 麦片 | oatmeal: 燕麦粥, オートミール | quinoa: 藜麦 | sushi: 寿司, すし, 초밥 | salad: 沙拉, 色拉, サラダ, 샐러드
@@ -58,9 +58,9 @@ export const TRANSLATIONS = `
   coffee: 咖啡, 黑咖啡, コーヒー, 커피, ブラックコーヒー, ブレンドコーヒー, ka fei, kafei | soy latte: ソイラテ | iced vanilla latte: 아바라 | cold brew: 콜드브루, 冷萃 | americano: 美式, 美式咖啡, 아메리카노 | iced americano: 아아 | latte: 拿铁, ラテ, カフェラテ, 라떼, 카페라떼
   cappuccino: 卡布奇诺, カプチーノ, 카푸치노 | mocha: 摩卡, モカ, カフェモカ, 모카, 카페모카 | flat white: 澳白, 馥芮白 | matcha: 抹茶, 말차 | vanilla: 香草, 바닐라 | caramel: 焦糖, 카라멜, キャラメル
   tea: 茶, 红茶, お茶 | oolong: 乌龙, ウーロン | green tea: 绿茶, 无糖绿, 緑茶, 녹차, lv cha, ocha, ryokucha | water: 水, 白开水, 물 | juice: 果汁, 汁, ジュース, 주스 | coconut water: 椰子水
-  cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐, 제로콜라, 콜라제로, 펩시제로, コーラゼロ, ゼロコーラ | sprite: 雪碧, 사이다, サイダー | smoothie: スムージー, 스무디, 果昔, 思慕雪 | beer: 啤酒, ビール, 生ビール, 맥주, maekju, happoshu, pi jiu, pijiu, 発泡酒 | red wine: 红酒, 葡萄酒, ワイン, 와인
-  cake: 蛋糕, ケーキ, 케이크 | biscuit: 饼干 | cookie: 曲奇, クッキー, 쿠키 | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
-  icecream: 冰淇淋, 冰激凌, 雪糕, アイスクリーム, 아이스크림 | doughnut: 甜甜圈, 도넛 | tiramisu: 提拉米苏, 티라미수, ティラミス | waffle: 松饼 | protein powder: 蛋白粉, プロテイン
+  cola: 可乐, コーラ, 콜라 | diet cola: 零度可乐, 无糖可乐, 제로콜라, 콜라제로, 펩시제로, コーラゼロ, ゼロコーラ | sprite: 雪碧, 사이다, サイダー | smoothie: スムージー, 스무디, 果昔, 思慕雪, 冰沙 | beer: 啤酒, ビール, 生ビール, 맥주, maekju, happoshu, pi jiu, pijiu, 発泡酒 | red wine: 红酒, 葡萄酒, ワイン, 와인
+  cake: 蛋糕, ケーキ, 케이크 | black forest cake: 黑森林, 黑森林蛋糕 | red velvet: 红丝绒 | brownie: 布朗尼, 브라우니, ブラウニー | biscuit: 饼干 | cookie: 曲奇, クッキー, 쿠키 | chocolate: 巧克力, チョコ, 초콜릿 | dark chocolate: 黑巧, 黑巧克力
+  icecream: 冰淇淋, 冰激凌, 雪糕, アイスクリーム, 아이스크림 | doughnut: 甜甜圈, 도넛 | tiramisu: 提拉米苏, 티라미수, ティラミス | waffle: 松饼, 华夫饼 | lollipop: 棒棒糖 | ice lolly: 冰棍, 冰棒, 棒冰 | protein powder: 蛋白粉, プロテイン
   sugar: 糖 | oil: 油 | salt: 盐, 塩 | mixed: 盛り合わせ, 모둠 | honey: 蜂蜜 | jam: 果酱 | soy sauce: 酱油 | vinegar: 醋 | ketchup: 番茄酱 | chili oil: 辣油, 辣椒油 | sauce: 酱 | mayonnaise: マヨ
   starbuck: 星巴克, スタバ, 스타벅스 | mcdonald: 麦当劳, マック, 맥도날드 | kfc: 肯德基, ケンタッキー, ケンタ | subway: 赛百味, サブウェイ, 서브웨이, 써브웨이 | burgerking: 汉堡王, バーガーキング, 버거킹 | pizzahut: 必胜客 | mosburger: 摩斯, 摩斯汉堡, モス, モスバーガー | cocoichi: ココイチ | sukiya: 食其家, すき家 | matsuya: 松屋 | dominos: 达美乐, 도미노 | lotteria: 롯데리아 | luckin: 瑞幸, 库迪, cotti | heytea: 喜茶, 奈雪
   mixue: 蜜雪冰城 | chagee: 霸王茶姬, molly tea, sexy tea | familymart: 全家, ファミマ | lawson: 罗森, ローソン | haidilao: 海底捞 | dintaifung: 鼎泰丰 | yoshinoya: 吉野家
