@@ -24,8 +24,8 @@ export const TRANSLATIONS = `
   breakfast: 早餐, 早饭, 早上, 朝ごはん, 朝食, 아침 | lunch: 午餐, 午饭, 中午, 中饭, 昼ごはん, ランチ, 점심
   dinner: 晚餐, 晚饭, 晚上, 夕食, 저녁 | snack: 宵夜, 夜宵, 下午茶, 加餐, 零食, おやつ, 간식
   restaurant: 外卖, 招牌, 茶餐厅, 餐厅, 沙县小吃, 沙县, 早餐店, 夜市, 老乡鸡, 八方云集, 小杨, 三妈, 路易莎, 美而美, 丹丹, 东北, 老北京, 日高屋, 饺子の王将, 王将, リンガーハット, ガスト, 鸟贵族, 居酒屋, なか卯, 富士そば, 김밥천국, 컴포즈, bafang, ba fang, bafang yunji, tsui wah, 翠华, meet fresh, 鲜芋仙, beard papa, sinjeon, 신전, torikizoku, hidakaya, ohsho, nakau, shaxian, sha xian, meituan, eleme, 美团, 饿了幺, wagas, 沃歌斯, 华莱士 | parisbaguette: 파리바게뜨, 파리바게트, 巴黎贝甜 | canteen: 食堂 | homemade: 自制, 自己做的, 家常 | store: 周黑鸭, 绝味, 卫龙, 三只松鼠, 良品铺子, 光明, 蒙牛, 伊利, 统一, 康师傅, 义美, 光泉, 巴比, 永和, 鲍师傅, 杨国福, 张亮, 山姆, 便利店, 超商, コンビニ, 편의점, 旺旺, 乐事, 来伊份, 百草味, 桃李, nongfu, nongfu spring, master kong, hi life, weilong, labnosh, 랩노쉬, holiland, 好利来, bao shifu, 林凤营, 瑞穗, 特仑苏, 金典, kikkoman, irohas, myungrang, 명랑 | jajang: jjajang | saizeriya: 萨莉亚, サイゼリヤ, サイゼ, saize | cafedecoral: 大家乐 | fairwood: 大快活 | dicos: 德克士 | timhowan: 添好运 | marugame: 丸亀, 丸亀制麺, 丸龟制面 | doutor: ドトール | komeda: コメダ | misterdonut: ミスド, ミスタードーナツ, misdo | sulbing: 설빙 | twosome: 투썸 | ediya: 이디야 | megacoffee: 메가커피 | paik: 빽다방 | touslesjour: 뚜레쥬르 | pxmart: 全联 | hema: 盒马 | seveneleven: セブン, セブンイレブン
-  sugarfree: 无糖, 不另外加糖, 不加糖, 零糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
-  lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스 | hot: 热, 温, 常温, ホット
+  sugarfree: 无糖, 不另外加糖, 不加糖, 零糖, 走甜, 走糖 | quartersugar: 微糖, 三分糖, 三分甜 | halfsugar: 半糖, 五分糖, 五分甜
+  lowsugar: 少糖, 七分糖, 七分甜, 低糖, 少甜 | regular: 全糖, 正常糖, 正常冰 | iced: 冰, 冻, 去冰, 少冰, 微冰, アイス, 아이스, 走冰 | hot: 热, 温, 常温, ホット
   boiled: 水煮, 白煮, 煮, 烫, 白灼, ゆで, 삶은 | steamed: 蒸, 清蒸 | fried: 煎, 炸, 香煎 | roasted: 烤, 구운 | grilled: 焼き
   sauteed: 炒, 清炒, 蒜蓉, 干煸, 爆炒, 素炒 | hot chocolate: 热可可, 可可, ココア, 핫초코 | braised: 卤, 红烧, 炖 | teriyaki: 照烧, 照り焼き | cold: 凉拌, 冷やし, hiyashi | haagen dazs: 하겐다즈 | meal: 套餐, セット, 세트, 정식 | spicy: 辣, 小辣, 三小辣, 大辣, 不辣, 加辣, 微辣, 中辣, 麻辣, 香辣 | plain: 原味 | fresh: 鲜, 鲜榨
   wholemeal: 全麦 | nonfat: 脱脂 | lowfat: 低脂 | whole: 全脂 | skinless: 去皮 | vegetarian: 素
