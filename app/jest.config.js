@@ -17,6 +17,7 @@ const SHIPPED_UNCOMPILED = [
   'internmap',
   'lucide-react-native',
   'p-limit',
+  'quick-lru',
   'yocto-queue',
 ];
 

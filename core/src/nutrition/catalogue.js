@@ -1,4 +1,5 @@
 // A set of foods with its word index. The table, her own foods and foods from the server are each one.
+import QuickLRU from 'quick-lru';
 import { memoize } from '../memoize/index.js';
 import { foodOfOwn } from './items.js';
 import { ALIKE } from './lexicon/foodWords.js';
@@ -10,6 +11,7 @@ import { phoneTable } from './table.js';
 import { capitalised, isCjk, termsOf } from './words.js';
 
 const MAX_SLANG_LENGTH = 5;
+const NAMES_CACHED = 2000;
 const UNUSED = { first: Number.MAX_SAFE_INTEGER, size: 0 };
 const NONE = new Set();
 
@@ -31,10 +33,13 @@ export function catalogueOf({ terms, phrases, postingsAt, usageAt, nameAt, foodA
     const place = placeOf(terms(), term);
     return { term, ...(terms()[place] === term ? usageAt(place) : UNUSED) };
   });
-  const weighedAt = memoize((number) => {
-    const { row, written, rarity, terms: said } = nameAt(number);
-    return Object.assign(weighedName(said), { rarity, written, food: () => foodAt(row) });
-  });
+  const weighedAt = memoize(
+    (number) => {
+      const { row, written, rarity, terms: said } = nameAt(number);
+      return Object.assign(weighedName(said), { rarity, written, food: () => foodAt(row) });
+    },
+    new QuickLRU({ maxSize: NAMES_CACHED }),
+  );
   return {
     terms,
     nameAt: weighedAt,

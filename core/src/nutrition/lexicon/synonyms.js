@@ -7,6 +7,7 @@ export const SYNONYMS = `
   vada: vade | pani: paani | with: dengan | without: tanpa, tak nak, bina | extra: tambah | regular: biasa
   fried: over medium, over hard | iced: on the rocks | dozen: doz | pack of: tube of | shared with: share with
   scoop whey: scoop of protein, scoop protein | quarter: suku | ladle: senduk | spoon: sudu | cup: cawan
+  1 pack: 1 bungkus | 2 pack: 2 bungkus | 1 slice: 1 potong | 2 slice: 2 potong
   thousand island: 1000 island | eight treasure: 8 treasure | large tomato: beef tomato
   salad madewith: salad of | soup madewith: soup of | soup of the day: soup of the day
   curry madewith: curry of | stew madewith: stew of

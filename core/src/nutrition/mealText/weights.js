@@ -82,7 +82,7 @@ function countedPortion({ count = 1, size }, { food, terms, nameTerms, isPlural 
   const serving = count <= 1 && food.servingGrams > most * counted.grams && servingOf(food);
   // A menu's "Soft Taco" is one of her "3 soft tacos".
   const isOneItem =
-    UNITS.has(terms.at(-1)) ||
+    says(counted, terms.at(-1)) ||
     (isPlural && food.id[0] === 'm' && food.name.toLowerCase().split(' ').includes(terms.at(-1)));
   const areMany = count > (hasPortion(food, 'piece') ? 1 : MAX_HELPINGS) && !isOneItem;
   const usual = serving || (areMany && pieceOf(food, MAX_KCAL.counted / count)) || counted;
