@@ -76,7 +76,7 @@ export const CHATTER = termSet(`
   parbat bessies lolas magnolia allens playmade desi signature premium juewei je jer liao kreation
   shapers value kajang upvas laws halmeoni balcony animal damn whoops tmrw sedap tapau caff posh
   gujju nyonya borough vanessas hummingbird finest essentials organics wholegrains oclock nonna
-  yiayia abuela xinjiang hunan yunnan guilin beijing tainan osaka hokkaido kyoto busan jeju jeonju
+  yiayia abuela shaxian xinjiang hunan yunnan guilin beijing tainan osaka hokkaido kyoto busan jeju jeonju
   wali reception conference
 `);
 

@@ -94,6 +94,9 @@ export function readMealText(typedText, { usualGrams = {}, uncooked, ...known } 
   const missed = isBare && text.slice(0, parts[0]?.start).trim();
   if (missed && (parts.length === 0 || parts[0].link || parts[0].lead.length > 1))
     unread.push(missed);
-  const isInDoubt = unread.length > 0 || items.some(({ doubts }) => doubts?.includes('food'));
+  // Two foods with nothing between them may be one that only the server knows.
+  const mayBeOneName = foods.slice(1).some(({ link, amount }) => !link && !amount);
+  const isInDoubt =
+    mayBeOneName || unread.length > 0 || items.some(({ doubts }) => doubts?.includes('food'));
   return { items, unread, mealType, namesASeller, wantsLookUp: namesASeller || isInDoubt };
 }
