@@ -181,6 +181,8 @@ export const NOT_FOOD = new RegExp(
     // Figures from a pack that we do not keep, and what a food is free from.
     /(?<=cal[a-z]*,? (?:and )?)[\d.]+ ?g (?:of )?(?:sugars?|fibre|fiber|salt)\b/,
     /\b(?:egg|nut|peanut|soy|wheat|grain|oil|butter|sesame|cheese)[ -]free\b(?! range)/,
+    // "900ish", the shop "711" and mince that is "93/7".
+    /(?<=\d)-?ish\b|\b711\b(?! ?(?:g|ml|k?cal|kj))|\b(?:[789]\d\/[12]\d|9\d\/[3-7])\b/,
     // Dates, sizes in inches and shorthand for macros.
     /\b\d+(?:st|nd|rd|th)\b(?<!\/\d+[a-z]+)/,
     /\b(?:day|week|table|floor) \d+(?= ?[:,.-](?!\d)|$)|\b\d{1,2}\/\d{1,2}\/\d{2,4}\b|\b(?:[5-9]|[12]\d|3[01])\/[1-4]\b|\bon \d\d?\/\d\d?$/,

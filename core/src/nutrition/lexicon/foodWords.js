@@ -124,7 +124,7 @@ export const SENSES = [
   ['tomato sauce', 'pie chips sausage', 'ketchup'],
   ['hot chocolate', 'teaspoon tablespoon', 'hot chocolate powder'],
   ['milo', 'teaspoon tablespoon', 'hot chocolate powder'],
-  ['cocoa', 'teaspoon tablespoon', 'cocoa powder'],
+  ['cocoa', 'teaspoon tablespoon smoothie oats oatmeal banana yogurt', 'cocoa powder'],
   ['squash', 'glass pint ml', 'cordial'],
   ['pepper', 'pinch teaspoon salt', 'black pepper'],
   [

@@ -12,9 +12,9 @@ export const RESTAURANT_NAMES = `
   noodles and company: noodles & company | olive garden | outback | panda express: panda
   panera: panera bread | papa johns | peets | pf changs | philz | playa bowls | pokeworks | popeyes
   portos | potbelly | qdoba | raising canes | red lobster | sbarro | shake shack | smoothie king
-  starbucks: sbux, sbucks | subway | sweetgreen: sweet green | taco bell | tender greens
+  starbucks: sbux, sbucks | subway | sweetgreen: sweet green | taco bell
   texas roadhouse | tgi fridays: tgif | tim hortons: timmies | waffle house | wendys | wetzels
-  tropical smoothie | blaze pizza | veggie grill | rubios | sonic
+  blaze pizza | rubios | sonic
   white castle | wingstop | yard house
   ask italian | bella italia | black sheep | blank street | buns from home | byron | costa | dishoom
   farmer j | franco manca | gails | gbk | gdk | greggs | harvester | honest burgers | itsu

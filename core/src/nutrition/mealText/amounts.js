@@ -32,11 +32,14 @@ function plainAmount(terms, from) {
   const unit = terms[at]?.replace(/^c$/, 'cup').replace(/^pack$/, count < 4 ? 'pack' : 'piece');
   if (!UNITS.has(unit)) return { ...amount, count };
 
-  const rest = readNumber(terms, /^(?:and|plus|\+)$/.test(terms[at + 1]) ? at + 2 : at + 1);
+  const startsAFood = !isWord(terms[from - 1] ?? '');
+  const isJoined =
+    /^(?:and|plus|\+)$/.test(terms[at + 1]) || (startsAFood && terms[at + 1] === ',');
+  const rest = readNumber(terms, isJoined ? at + 2 : at + 1);
   const lesser = terms[rest?.next];
   const ratio = UNIT_PAIRS.test(`${unit} ${lesser}`) && sizeOf(unit) / sizeOf(lesser);
   const { value, next } =
-    rest?.value < ratio && (UNITS.get(unit).exact || !isWord(terms[from - 1] ?? ''))
+    rest?.value < ratio && (UNITS.get(unit).exact || startsAFood)
       ? { value: rest.value / ratio, next: rest.next + 1 }
       : addedFraction(terms, at + 1);
   return { ...amount, unit, count: count + value, next };

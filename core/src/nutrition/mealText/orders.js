@@ -78,7 +78,7 @@ function orderDish(dish, later) {
 function splitWeight(part, next) {
   const { food, amount, terms, after } = part;
   const isMixed =
-    food.group === 'alcohol' &&
+    (food.group === 'alcohol' || (food.group === 'drink' && next.food.group === 'drink')) &&
     amount.count > SPIRIT.mostGrams &&
     /drink|fruit/.test(next.food.group);
   const isCoated =
