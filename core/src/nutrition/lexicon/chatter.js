@@ -138,7 +138,7 @@ const IDIOMS = `
   the (?:cherry|icing) on (?:top|the cake), (?:is|are|not) my (?:bread and butter|jam), not my cup of tea,
   traffic jam, apple watch, couch potato, pear.shaped, full of beans, since sliced bread, crunch time,
   (?:bigger|other) fish to fry, (?:that|it)'?s a wrap, (?:i'?m|am|was|been) on a roll, tough (?:nut|cookie),
-  spil[a-z]+ the (?:beans|tea), mint condition, a (?:real|hidden) gem, apple of my eye, egg(?:ed|ing) me on,
+  spil[a-z]+ the (?:beans|tea), mint condition, an? (?:real|hidden|absolute|total) (?:gem|lifesaver|dream|delight), apple of my eye, egg(?:ed|ing) me on,
   br(?:ing(?:ing)?|ought) home the bacon, cream of the crop, sav[a-z]+ my bacon, (?:pinch|grain) of salt(?<=(?:take|took|taking) [^.]{0,40}),
   (?<!(?:breakfast|lunch|dinner|dessert|pudding|snack|treat|had|ate|tea|there) (?:today )?)(?:was|is|were|be|been)(?:n'?t| not| no)? (?:a |an )?(?:total |real |absolute )?piece of cake,
   (?<=(?:not|n't|never|hardly) (?:really |exactly |quite |been )?)[a-z']+ cup of tea, (?:a|an absolute|a real) (?:peach|lemon|cracker|pickle) of an?,

@@ -131,6 +131,7 @@ export const CUTS = termSet('breast thigh fillet mince patty belly steak loin sh
 export const COMES_WITH = new Map();
 for (const [dishes, parts] of [
   ['caesar', 'romaine lettuce croutons parmesan dressing anchovies'],
+  ['waldorf', 'apple celery walnuts mayonnaise grapes'],
   ['cobb', 'chicken bacon egg avocado cheese tomato lettuce'],
   ['nicoise', 'tuna egg potato beans olives anchovies'],
   ['caprese margherita', 'mozzarella tomato basil'],
@@ -213,7 +214,6 @@ export const BASES = new Map(
     pita: bread('pita'),
     flatbread: bread('flatbread'),
     bagel: bread('bagel'),
-    bocadillo: bread('baguette and spread'),
     sub: bread('sub roll and spread'),
     baguette: bread('baguette and spread'),
     roll: bread('roll and spread'),

@@ -8,6 +8,7 @@ export const SYNONYMS = `
   fried: over medium, over hard | iced: on the rocks | dozen: doz | pack of: tube of | shared with: share with
   scoop whey: scoop of protein, scoop protein | quarter: suku | ladle: senduk | spoon: sudu | cup: cawan
   1 pack: 1 bungkus | 2 pack: 2 bungkus | 1 slice: 1 potong | 2 slice: 2 potong
+  baguette: bocadillo | salami: saucisson | tomato: toms | vodka: voddy
   thousand island: 1000 island | eight treasure: 8 treasure | large tomato: beef tomato
   salad madewith: salad of | soup madewith: soup of | soup of the day: soup of the day
   curry madewith: curry of | stew madewith: stew of
@@ -87,7 +88,7 @@ export const SYNONYMS = `
   oreo: cookie and cream, cookie n cream, cookie & cream | cream and onion: cream and chive, cream & chive
   700 g of: loaf of | sharebag: share bag, sharing bag, family bag, family size bag, party bag
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
-  scoop of protein powder: scoop of vanilla protein, scoop of vanilla protein powder
+  scoop of protein powder: scoop of vanilla whey, scoop of vanilla protein, scoop of vanilla protein powder
   roll: bap, barm, barm cake, stottie | sub: hero, hoagie | cobb salad: cob salad | protein shake: whey shake, whey protein shake
   no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the
   half: aadha, adha, aadhi, separuh, setengah | handful: mutthi, muthi, fistful

@@ -81,7 +81,9 @@ function describes(dish, part, first) {
   if (isMeasuredApart || (!first.link && isExact(amount))) return false;
   // Tea has none of its milk until she adds it, nor have dry oats.
   const isMadeUp = per100g.kcal > 10 && !(/cereal|powder/.test(group) && per100g.kcal > 300);
-  if (first.joiner === 'madewith' && isMadeUp) return true;
+  // In "200 g sangria made with wine and fruit", the dish's name has taken the "made with wine".
+  const joiners = [first.joiner, isExact(dish.amount) && !amount && dish.innerJoiner];
+  if (joiners.includes('madewith') && isMadeUp) return true;
   if (first.link === 'colon' && SETS.has(dish.head) && !GROUPS.afters.has(food.group)) return true;
   // "2 tacos chicken and steak" says which tacos they were.
   const isAMeat = /meat|fish/.test(food.group) && terms.length === 1 && !part.isPlural && !amount;

@@ -19,6 +19,7 @@ const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIRED_GRAMS = 130;
 // What comes with another food is less than a serving: cheese on crackers, or granola on yogurt.
 const SIDE_SHARE = 0.6;
+const LEAST_OF_A_FILLING = 0.7;
 const MAX_TOPPING_KCAL = 130;
 // A survey's main dish is this much larger at a chain, up to a full meal.
 const RESTAURANT = { factor: 1.25, mostKcal: { dish: 520, sandwich: 400 } };
@@ -33,7 +34,11 @@ function guessedWeight({ food, head, isPlural, isFilling, joiner }, host) {
   const { group, per100g, portions, servingGrams } = food;
   if (/^(?:in|madewith)$/.test(joiner) && isPureFat(food)) return some(COOKING_FAT);
   // "Pastrami on rye" is a sandwich.
-  if (joiner === 'on' && /cured|meat|fish|cheese/.test(host) && /bread$/.test(food.name))
+  if (
+    joiner === 'on' &&
+    /cured|meat|fish|cheese|vegetable|sauce/.test(host) &&
+    /bread$/.test(food.name)
+  )
     return { ...some(portions[0]), grams: 2 * portions[0].grams };
   if (GROUPS.drink.has(group) && /cereal|alcohol/.test(host) && servingGrams > POURED.grams)
     return some(POURED);
@@ -51,7 +56,8 @@ function guessedWeight({ food, head, isPlural, isFilling, joiner }, host) {
   const most = isFilling
     ? FILLING_GRAMS[group]
     : isATopping && (100 * MAX_TOPPING_KCAL) / per100g.kcal;
-  const grams = Math.min(serving * (isASide ? SIDE_SHARE : 1), most || Infinity);
+  const least = isFilling && GROUPS.main.has(group) ? LEAST_OF_A_FILLING * most : 0;
+  const grams = Math.max(least, Math.min(serving * (isASide ? SIDE_SHARE : 1), most || Infinity));
   return { grams: Math.round(grams), isGuess: true };
 }
 

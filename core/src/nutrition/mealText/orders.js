@@ -116,6 +116,7 @@ export const withOrders = (parts) =>
       mix(part, foodCalled('butter'), BUTTER_GRAMS, 'buttered');
     if (food.name === 'Meal deal' && !part.link && isFood(parts[at - 1]))
       return sidesOf(part, later, ['crisps', 'diet cola']);
-    const isAMeal = /sandwich|meat/.test(food.group) && /^(?:meal|combo)$/.test(after);
+    const isAMeal =
+      /sandwich|meat/.test(food.group) && /^(?:meal|combo)(?:$|,(?:from|at|for)\b)/.test(after);
     return isAMeal ? [part, ...sidesOf(part, later, ['fries', 'soft drink'])] : part;
   });

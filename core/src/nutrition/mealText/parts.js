@@ -127,6 +127,7 @@ export function partsOf(tokens, found) {
     if (match ? match.tokens[0] !== token : start < last?.nameEnd && !token.amount) {
       if (!match && !link) last.lead.push(term);
       last.innerLink ??= link;
+      last.innerJoiner ??= link && term;
       return;
     }
     const part = match ? foodPart(match, tokens) : otherPart(token);

@@ -18498,7 +18498,7 @@ asi 4 n 3w8 3w8
 3d 0 n 4xq
 3j 0 n ii
 3m 0 n 14l
-3y 0 n 5ri
+3y 0 n 5rh
 8g 0 n 3nf
 a0 0 n 4se
 a4 0 n gg
@@ -18508,7 +18508,7 @@ aj 0 n pk
 13p 0 n nf
 13t 0 n 1cu
 13t 1 n 6c
-15j 0 n 52k
+15j 0 n 52j
 15r 0 n 521
 16l 0 n 3rr
 17z 0 n 4hx
@@ -18517,67 +18517,67 @@ aj 0 n pk
 1j0 0 n md
 1m7 0 n 37n
 1n5 0 n 22p
-1o5 1 n 84g
+1o5 1 n 84f
 1o5 2 n fs
 1o6 0 n 7f
-1o6 1 n 5ya
+1o6 1 n 5y9
 1o7 0 n 1h7
-1o7 1 n 5zm
-1o8 1 n 8o0
-1o8 2 n 5z0
+1o7 1 n 5zl
+1o8 1 n 8nz
+1o8 2 n 5yz
 1o9 0 n 4hl
-1o9 1 n 6fk
-1o9 2 n 5m7
+1o9 1 n 6fj
+1o9 2 n 5m6
 1oa 0 n 2pm
-1oa 1 n 5yj
+1oa 1 n 5yi
 1oa 2 n 3h3
 1ob 0 n 221
-1ob 1 n 5z9
+1ob 1 n 5z8
 1oc 0 n 4t3
-1oc 1 n 7fu
+1oc 1 n 7ft
 1oc 2 n 4e4
-1po 1 n 5zd
-1ps 1 n 60v
-1px 1 n 7lg
+1po 1 n 5zc
+1ps 1 n 60u
+1px 1 n 7lf
 1px 2 n 27f
-1q6 1 n 8oa
+1q6 1 n 8o9
 1qg 0 n 2q6
-1qg 1 n 5zv
-1qg 2 n 60u
-1qg 3 n 6fd
-1qr 1 n 61h
-1ri 0 n 5n8
-1ri 1 n 66u
-1ri 2 n 66v
-1rl 3 n 8o8
+1qg 1 n 5zu
+1qg 2 n 60t
+1qg 3 n 6fc
+1qr 1 n 61g
+1ri 0 n 5n7
+1ri 1 n 66t
+1ri 2 n 66u
+1rl 3 n 8o7
 1rt 0 n 3n1
-1rt 1 n 5yg
-7om 1 n 6g5
+1rt 1 n 5yf
+7om 1 n 6g4
 7om 2 n 17i
 7p2 0 n 5b
 7p4 0 n 5f
 7p5 0 n 5h
 7p6 0 n 5i
-7p6 1 n 6s6
+7p6 1 n 6s5
 7p7 0 n 5n
 7p9 0 n 68
 7pa 0 n 6o
 7pa 1 n 6p
-7pb 0 n 53z
+7pb 0 n 53y
 7pe 0 n 74
 7pf 0 n 78
 7pf 1 n 7a
 7ph 0 n 7t
 7ph 2 n 7u
-7pj 1 n 7tk
-7pj 3 n 8lu
-7pj 4 n 6yy
+7pj 1 n 7tj
+7pj 3 n 8lt
+7pj 4 n 6yx
 7pj 5 n 3t4
 7pj 5 n 24n
 7pj 5 n 4fq
-7pk 1 n 699
-7pk 2 n 678
-7pk 3 n 6h2
+7pk 1 n 698
+7pk 2 n 677
+7pk 3 n 6h1
 7pk 4 n ft
 7pk 4 n i0
 7pq 0 n 9d
@@ -18601,15 +18601,15 @@ aj 0 n pk
 7qx 0 n j3
 7qx 2 n jp
 7r0 0 n js
-7r0 2 n 7tt
+7r0 2 n 7ts
 7r0 4 n 3e3
 7r1 0 n k6
-7r1 1 n 8o3
+7r1 1 n 8o2
 7r6 0 n kp
-7ra 0 n 5cx
-7rc 1 n 867
-7rc 2 n 861
-7rc 3 n 868
+7ra 0 n 5cw
+7rc 1 n 866
+7rc 2 n 860
+7rc 3 n 867
 7rc 4 n 2hz
 7rc 4 n 2hv
 7rc 4 n 2hy
@@ -18618,7 +18618,7 @@ aj 0 n pk
 7ri 0 n mt
 7rm 0 n na
 7rn 0 n ne
-7ro 1 n 65w
+7ro 1 n 65v
 7ro 2 n 1pl
 7rp 0 n nl
 7rp 1 n 10e
@@ -18632,24 +18632,24 @@ aj 0 n pk
 7sb 0 n t6
 7sf 0 n t9
 7sj 0 n tr
-7sk 1 n 8bt
-7sk 2 n 6k6
-7sk 3 n 61u
+7sk 1 n 8bs
+7sk 2 n 6k5
+7sk 3 n 61t
 7sk 4 n 40p
-7sk 4 n 5kb
-7sk 4 n 59w
+7sk 4 n 5ka
+7sk 4 n 59v
 7sl 0 n u3
 7sq 0 n 26i
 7ss 0 n ja
 7st 0 n 1ba
-7st 2 n 8ny
-7st 3 n 8oe
-7su 1 n 6iv
+7st 2 n 8nx
+7st 3 n 8od
+7su 1 n 6iu
 7su 2 n 3g7
-7sx 1 n 81e
+7sx 1 n 81d
 7sx 2 n 18v
 7t8 0 n gz
-7ta 1 n 61e
+7ta 1 n 61d
 7tj 0 n xt
 7to 0 n yp
 7tq 0 n ys
@@ -18657,8 +18657,8 @@ aj 0 n pk
 7ts 0 n 104
 7tt 0 n 10a
 7tz 3 n 3la
-7tz 4 n 58m
-7u2 1 n 6it
+7tz 4 n 58l
+7u2 1 n 6is
 7u2 3 n 3g4
 7u8 0 n 12g
 7u8 1 n 8a
@@ -18672,12 +18672,12 @@ aj 0 n pk
 7vd 2 n 1qo
 7vd 3 n 3ut
 7vg 0 n 1br
-7vh 2 n 7pn
+7vh 2 n 7pm
 7vh 3 n 16e
-7vj 1 n 8nx
-7w9 1 n 62e
+7vj 1 n 8nw
+7w9 1 n 62d
 7w9 2 n 1dp
-7wd 2 n 618
+7wd 2 n 617
 7wi 0 n 1ft
 7wl 0 n 13m
 7ww 0 n 1go
@@ -18686,32 +18686,32 @@ aj 0 n pk
 7x5 2 n 3q2
 7x7 0 n 1hg
 7xb 0 n 1i6
-7xe 1 n 8cv
+7xe 1 n 8cu
 7xf 0 n 1ih
 7xg 0 n 1jd
-7xj 1 n 5zy
+7xj 1 n 5zx
 7xn 0 n 4n3
-7xo 1 n 609
+7xo 1 n 608
 7xq 0 n 1l6
 7xr 0 n 1l8
 7xs 0 n 1lw
 7xt 0 n 1mj
-7xu 1 n 83m
+7xu 1 n 83l
 7xu 2 n 1ev
-7xz 1 n 7bq
+7xz 1 n 7bp
 7xz 2 n 4g6
 7y3 0 n 1oq
 7y6 0 n 1pk
 7y6 3 n 6q
-7y8 1 n 6du
+7y8 1 n 6dt
 7y8 2 n 4k4
-7ya 1 n 743
+7ya 1 n 742
 7ya 2 n 2iz
-7yb 1 n 816
+7yb 1 n 815
 7yb 2 n 2rv
-7yc 1 n 7d8
+7yc 1 n 7d7
 7yc 2 n bd
-7yd 1 n 8bl
+7yd 1 n 8bk
 7yd 2 n 40u
 7ym 0 n 1ru
 7yr 4 n 1g9
@@ -18720,69 +18720,69 @@ aj 0 n pk
 7ys 0 n 1uu
 7yv 2 n 43z
 7yz 1 n 1fb
-7zj 1 n 7po
-7zj 2 n 73t
+7zj 1 n 7pn
+7zj 2 n 73s
 7zj 3 n 3gy
 7zj 3 n 2pz
-7zk 1 n 7ta
-7zk 2 n 73u
+7zk 1 n 7t9
+7zk 2 n 73t
 7zk 3 n 50p
 7zk 3 n 2q2
 7zn 0 n 1zd
 7zo 0 n 1zg
-7zy 2 n 74l
+7zy 2 n 74k
 7zz 0 n 200
-7zz 1 n 74k
-7zz 2 n 8nv
+7zz 1 n 74j
+7zz 2 n 8nu
 800 0 n v8
 800 2 n 1l7
-802 1 n 6pq
+802 1 n 6pp
 802 2 n 2vp
 804 0 n 21i
 804 1 n 1as
-804 2 n 8og
-804 3 n 8od
-804 4 n 60k
-804 5 n 62c
-804 6 n 7og
+804 2 n 8of
+804 3 n 8oc
+804 4 n 60j
+804 5 n 62b
+804 6 n 7of
 804 7 n yz
 804 7 n 3os
-805 1 n 6pb
+805 1 n 6pa
 805 2 n 4if
 80a 0 n 22x
-80g 1 n 7v0
-80g 2 n 5mp
-80h 1 n 73z
-80h 2 n 8ma
-80h 3 n 704
+80g 1 n 7uz
+80g 2 n 5mo
+80h 1 n 73y
+80h 2 n 8m9
+80h 3 n 703
 80h 4 n 2pw
 80h 4 n 24p
 80h 4 n jy
-80j 1 n 7nz
-80j 2 n 7o0
-80j 3 n 7m2
-80j 4 n 6kw
+80j 1 n 7ny
+80j 2 n 7nz
+80j 3 n 7m1
+80j 4 n 6kv
+80j 5 n 5s2
 80j 5 n 5s3
-80j 5 n 5s4
-80j 5 n 5gm
-80j 5 n 5hf
-80l 1 n 7un
+80j 5 n 5gl
+80j 5 n 5he
+80l 1 n 7um
 80l 2 n ro
 80o 0 n 26e
-80o 1 n 56b
+80o 1 n 56a
 810 0 n 2er
-812 1 n 6sl
+812 1 n 6sk
 81a 0 n 2fj
 81l 0 n 44b
 81n 0 n 2h1
 81n 2 n 4sp
 81o 1 n 2h2
-81p 2 n 794
-81p 3 n 5tg
+81p 2 n 793
+81p 3 n 5tf
 81r 0 n 2ha
 81s 3 n 4l5
 81v 0 n 2ks
-81v 1 n 607
+81v 1 n 606
 829 0 n 2oo
 829 1 n 2op
 82a 0 n 2os
@@ -18790,31 +18790,31 @@ aj 0 n pk
 82f 0 n 2p5
 82h 0 n 2pi
 82k 0 n 2q3
-82n 1 n 7xd
-82n 2 n 5ov
+82n 1 n 7xc
+82n 2 n 5ou
 82r 0 n 2r0
 82v 0 n 2rg
 82w 0 n 2ri
 82x 0 n 2rr
-830 2 n 7rk
-830 3 n 5u2
+830 2 n 7rj
+830 3 n 5u1
 833 0 n y8
-83c 2 n 86f
+83c 2 n 86e
 83c 3 n zv
-83h 1 n 6j8
-83h 2 n 6fo
+83h 1 n 6j7
+83h 2 n 6fn
 83h 3 n 3hm
 83h 3 n 3ed
-83k 1 n 6jl
+83k 1 n 6jk
 83k 2 n 7n
 83m 0 n 2rz
 83m 1 n 3fj
 83q 0 n 2sl
 83q 1 n 3f6
 83u 0 n 2sy
-83z 2 n 5zt
+83z 2 n 5zs
 840 0 n 2t6
-842 1 n 8nz
+842 1 n 8ny
 843 0 n 2ts
 846 0 n 3r0
 847 2 n 4j
@@ -18822,76 +18822,76 @@ aj 0 n pk
 848 1 n 2pl
 84g 0 n 2uz
 84g 1 n 2uy
-84k 1 n 7nd
-84k 2 n 5ls
+84k 1 n 7nc
+84k 2 n 5lr
 84p 0 n 2wd
 84q 0 n 2wg
 84r 0 n 2wu
 850 0 n 2xn
 854 0 n 2uo
 858 0 n 4b3
-85h 1 n 79s
+85h 1 n 79r
 85h 2 n 491
 85o 0 n 344
 85p 0 n 34b
 85r 0 n 34p
 85r 2 n 3qv
 85r 3 n 22i
-85s 1 n 72n
+85s 1 n 72m
 85s 2 n 34x
 85w 0 n 36b
-861 2 n 60p
-862 1 n 8o1
-862 2 n 8nu
+861 2 n 60o
+862 1 n 8o0
+862 2 n 8nt
 866 0 n 379
-869 1 n 742
+869 1 n 741
 869 2 n 460
 86i 0 n 1tv
-86l 1 n 8ju
-86l 2 n 8js
-86l 3 n 7pl
+86l 1 n 8jt
+86l 2 n 8jr
+86l 3 n 7pk
 86l 4 n 33r
 86l 4 n 33o
 86l 4 n 16i
 86m 0 n 37m
-86n 1 n 616
-86r 1 n 603
-86v 1 n 5z5
-86w 2 n 6sm
-86w 3 n 5zn
+86n 1 n 615
+86r 1 n 602
+86v 1 n 5z4
+86w 2 n 6sl
+86w 3 n 5zm
 86z 0 n 381
-871 1 n 8of
+871 1 n 8oe
 872 2 n 64
 875 0 n 39m
-875 1 n 8o2
-875 2 n 8nw
-875 3 n 8oh
+875 1 n 8o1
+875 2 n 8nv
+875 3 n 8og
 878 0 n 3ak
-879 1 n 80h
+879 1 n 80g
 879 2 n 4hg
-87f 1 n 5zo
-87g 1 n 60h
-87h 1 n 5zp
+87f 1 n 5zn
+87g 1 n 60g
+87h 1 n 5zo
 87i 3 n xu
-87l 1 n 822
+87l 1 n 821
 87l 2 n 3ch
-87m 1 n 6vz
+87m 1 n 6vy
 87m 2 n cy
-87n 1 n 81u
+87n 1 n 81t
 87n 2 n 3c9
-87o 1 n 6pu
-87o 2 n 5mw
-87p 1 n 821
+87o 1 n 6pt
+87o 2 n 5mv
+87p 1 n 820
 87p 2 n 3ci
 87q 0 n 3d3
 87r 0 n 3d5
 87v 0 n 3dp
-87w 2 n 5kg
-87z 2 n 61b
-880 1 n 71f
-880 2 n 797
+87w 2 n 5kf
+87z 2 n 61a
+880 1 n 71e
+880 2 n 796
 880 3 n 21a
-880 3 n 5tm
+880 3 n 5tl
 885 0 n 3e6
 886 0 n 3ea
 886 1 n 3fn
@@ -18918,17 +18918,17 @@ aj 0 n pk
 89n 0 n 3l7
 89n 2 n 4o8
 89n 3 n 26u
-89z 1 n 8ob
+89z 1 n 8oa
 8a2 0 n 3mw
-8a2 1 n 5ye
+8a2 1 n 5yd
 8a3 0 n 3n0
 8a3 2 n 103
-8a3 4 n 6g4
-8a3 5 n 62m
+8a3 4 n 6g3
+8a3 5 n 62l
 8a5 0 n 3ni
 8a5 3 n 145
-8a8 1 n 8oc
-8a9 1 n 8o7
+8a8 1 n 8ob
+8a9 1 n 8o6
 8aa 0 n 3nx
 8ab 0 n 3o7
 8ab 1 n vf
@@ -18941,41 +18941,41 @@ aj 0 n pk
 8bc 0 n 3tr
 8be 0 n 3u8
 8bf 0 n 3uh
-8bh 1 n 7er
+8bh 1 n 7eq
 8bh 2 n 3qz
-8bk 1 n 7ej
-8bk 2 n 76y
+8bk 1 n 7ei
+8bk 2 n 76x
 8bk 3 n 3sn
-8bk 3 n 5w1
-8bq 1 n 83c
-8bq 2 n 82o
-8bq 3 n 86b
+8bk 3 n 5w0
+8bq 1 n 83b
+8bq 2 n 82n
+8bq 3 n 86a
 8bq 4 n 2b3
-8bq 4 n 5in
+8bq 4 n 5im
 8bq 4 n 4rx
 8d1 3 n 3vc
 8d4 0 n 3xm
 8d4 1 n 2ox
-8de 1 n 74h
+8de 1 n 74g
 8dk 0 n 43j
 8dk 3 n u5
 8du 2 n 2wv
 8dv 0 n 45f
 8dv 1 n 3s2
-8dv 2 n 54r
-8dy 1 n 5zj
-8dz 1 n 6op
-8dz 2 n 88r
-8dz 3 n 5ao
-8e9 1 n 7ol
+8dv 2 n 54q
+8dy 1 n 5zi
+8dz 1 n 6oo
+8dz 2 n 88q
+8dz 3 n 5an
+8e9 1 n 7ok
 8e9 2 n 48o
 8ea 0 n 49l
-8eh 1 n 85e
-8ek 1 n 602
+8eh 1 n 85d
+8ek 1 n 601
 8eo 0 n 4b2
-8eq 1 n 6yx
-8eq 2 n 6z3
-8eq 3 n 6z4
+8eq 1 n 6yw
+8eq 2 n 6z2
+8eq 3 n 6z3
 8eq 4 n 4e1
 8eq 4 n 4e2
 8eq 4 n 4es
@@ -18986,32 +18986,32 @@ aj 0 n pk
 8ez 1 n 443
 8ez 2 n 2qz
 8f6 0 n 4e8
-8f8 1 n 6fj
-8f8 2 n 5zf
+8f8 1 n 6fi
+8f8 2 n 5ze
 8fd 1 n 3tm
-8fh 1 n 81a
+8fh 1 n 819
 8fh 2 n 4g2
 8fm 0 n 4nq
 8fr 0 n 4nu
 8fu 0 n 4o0
 8fw 1 n 4oa
-8fx 1 n 611
-8fx 2 n 612
-8fx 3 n 8o4
-8fx 4 n 8o5
-8g0 1 n 66j
-8g0 2 n 8jz
+8fx 1 n 610
+8fx 2 n 611
+8fx 3 n 8o3
+8fx 4 n 8o4
+8g0 1 n 66i
+8g0 2 n 8jy
 8g0 3 n 346
-8gp 1 n 7rc
-8gp 2 n 7rb
-8gp 3 n 5qy
+8gp 1 n 7rb
+8gp 2 n 7ra
+8gp 3 n 5qx
 8gq 0 n 4qt
 8gs 0 n 4rg
 8gy 0 n 4sm
 8h0 0 n 4sr
 8h1 0 n 4ss
 8h1 1 n 4uf
-8h5 1 n 5z7
+8h5 1 n 5z6
 8ha 0 n 4te
 8hf 0 n 4ts
 8hg 3 n wx
@@ -19024,11 +19024,11 @@ aj 0 n pk
 8hm 2 n 2ry
 8i6 1 n 4w9
 8ia 0 n 4xa
-8ib 1 n 698
+8ib 1 n 697
 8ib 2 n fy
 8id 1 n 4xh
 8ij 0 n 4xu
-8il 1 n 6hv
+8il 1 n 6hu
 8il 0 n 4y9
 8il 4 n 50h
 8im 0 n 4yc
@@ -19037,7 +19037,7 @@ aj 0 n pk
 8ir 2 n w7
 8it 3 n 3mh
 8iu 0 n 4yu
-8iw 1 n 67f
+8iw 1 n 67e
 8iw 2 n 2x6
 8ix 0 n 50u
 8iy 0 n 516
@@ -19049,42 +19049,42 @@ aj 0 n pk
 8j5 0 n 522
 8j7 2 n 45o
 8k8 1 n 2p3
-8kc 1 n 8o9
-8kg 0 n 56n
-8kh 0 n 56o
+8kc 1 n 8o8
+8kg 0 n 56m
+8kh 0 n 56n
 8kh 1 n 3hy
-8kk 0 n 57d
-8ko 0 n 58l
-8kq 0 n 58u
-8kq 1 n 8o6
+8kk 0 n 57c
+8ko 0 n 58k
+8kq 0 n 58t
+8kq 1 n 8o5
 8l2 1 n 1dw
-8l2 2 n 534
-8l6 1 n 7mb
-8l6 2 n 5al
-8lb 0 n 5b3
-8ll 0 n 5c2
-8lm 1 n 66t
-8lm 2 n 73g
-8lm 3 n 81w
-8lm 4 n 6pa
-8lm 5 n 7pm
+8l2 2 n 533
+8l6 1 n 7ma
+8l6 2 n 5ak
+8lb 0 n 5b2
+8ll 0 n 5c1
+8lm 1 n 66s
+8lm 2 n 73f
+8lm 3 n 81v
+8lm 4 n 6p9
+8lm 5 n 7pl
 8lm 6 n 41y
-8lm 6 n 5sw
+8lm 6 n 5sv
 8lm 6 n 3cm
 8lm 6 n 4ia
 8lm 6 n 16d
-8ln 1 n 6gl
-8ln 2 n 6pk
+8ln 1 n 6gk
+8ln 2 n 6pj
 8ln 3 n 18e
 8lq 0 n 3cr
-8lr 1 n 73w
+8lr 1 n 73v
 8lr 2 n 2py
-8lt 1 n 5p8
-8lu 0 n 5p7
-8lx 0 n 5sc
-8ly 1 n 760
-8ly 2 n 5uu
-8m2 0 n 5y7
+8lt 1 n 5p7
+8lu 0 n 5p6
+8lx 0 n 5sb
+8ly 1 n 75z
+8ly 2 n 5ut
+8m2 0 n 5y6
 93e 0 n 4kt
 93e 1 n 4ks
 93f 1 n 3o4
@@ -19092,34 +19092,34 @@ aj 0 n pk
 96f 2 n 26g
 9dv 0 n 43f
 9ee 1 n 4li
-9vo 1 n 7vu
-9vo 2 n 7vp
+9vo 1 n 7vt
+9vo 2 n 7vo
 9vo 3 n 2xg
 9vo 3 n 2xj
 9yp 0 n 30t
-ab8 1 n 61q
-ab8 2 n 8ha
+ab8 1 n 61p
+ab8 2 n 8h9
 ab8 3 n 3zk
 ab8 3 n 2m7
-abp 1 n 8ik
-abp 2 n 8j8
-abp 3 n 8k3
-abp 4 n 5kh
+abp 1 n 8ij
+abp 2 n 8j7
+abp 3 n 8k2
+abp 4 n 5kg
 abp 4 n 1gr
 abp 4 n 2bh
-abs 1 n 8if
-abs 2 n 6ah
+abs 1 n 8ie
+abs 2 n 6ag
 abs 3 n 32p
-arl 1 n 6fn
+arl 1 n 6fm
 arl 2 n 3ec
-asi 3 n 60y
-ast 1 n 8mk
-ast 2 n 7rl
+asi 3 n 60x
+ast 1 n 8mj
+ast 2 n 7rk
 ast 3 n 254
-ast 3 n 5u1
-asy 1 n 89s
+ast 3 n 5u0
+asy 1 n 89r
 asy 2 n 5g
-88b 0 n 3sp + 576
+88b 0 n 3sp + 575
 1lh 2 n 10t 7b
 1o5 0 n 9l 2oq
 7p1 0 n 2ew 2rd
@@ -19155,13 +19155,13 @@ asi 0 n 9l 4py
 8ic 0 n 4xe
 8ip 3 n 367
 8j4 0 n 51z
-8lo 0 n 5cv
+8lo 0 n 5cu
 801 0 n 207 kj kj
 80s 1 n 3l3 2d 3l3
 8em 0 n 4af 101 101
 853 2 n 1fg 2ow
 8e3 0 n 48a 4yq 3np 4yq
-8jo 0 n 53j f
+8jo 0 n 53i f
 2y 0 n 1qw & 1my
 3j 1 n wy + ii
 13d 0 n 18t & of
@@ -19170,7 +19170,7 @@ asi 0 n 9l 4py
 7y4 3 n 1je & 1x4
 8bo 0 n 3vs & 118
 8fj 1 n 4u & 2ws
-8lb 0 n 5b3 + 14q
+8lb 0 n 5b2 + 14q
 371 0 r 1ay 1ay , 161
 372 0 r 1ay 1ay , 4n2
 7pd 2 n 1qv 331 & vt
@@ -19195,7 +19195,7 @@ f 0 n 1qw 2zs
 3e 0 n s7 15p
 3e 2 n 48s ih
 3g 0 n 3b6 13k
-3h 0 n 53i e2
+3h 0 n 53h e2
 3h 1 n 2nf 1r2
 3h 2 n 1r2 e2
 3i 0 n g9 e2
@@ -19206,9 +19206,9 @@ f 0 n 1qw 2zs
 3u 0 n 3v8 3pu
 3w 0 n fj 4qn
 3w 2 n 14w 36w
-5m 0 n 3c0 5dd
-5m 1 n 3c0 530
-5m 2 n 25d 5dd
+5m 0 n 3c0 5dc
+5m 1 n 3c0 52z
+5m 2 n 25d 5dc
 5r 0 n si 3er
 5r 1 n si 1x2
 5r 2 n si 117
@@ -19221,14 +19221,14 @@ f 0 n 1qw 2zs
 6q 0 n 3s0 3nu
 7d 0 n 4v 2h5
 8f 0 n 3f2 jb
-8g 1 n 3nf 5p9
+8g 1 n 3nf 5p8
 9f 0 n sq 1du
 9f 2 n 33b 2ev
 9f 3 n 2r3 2ev
 9g 0 n 4ck 2ev
 9i 0 n 33j 1h5
 a0 2 n 12b 4se
-a1 0 n 4wb 57g
+a1 0 n 4wb 57f
 a4 0 n gg 1f8
 ad 0 n 3wt vt
 cq 1 n 4p2 xp
@@ -19238,21 +19238,21 @@ hx 1 n 3p7 3vt
 hx 2 n 1p2 3vt
 ky 0 n 3bo xp
 ky 1 n 3b9 xp
-103 0 n 5pv 4by
-103 1 n 5bu 4by
+103 0 n 5pu 4by
+103 1 n 5bt 4by
 12o 1 n 1os 369
 13h 0 n 305 3wm
 13h 1 n 1dt e2
 13h 3 n 2na 4m7
 13t 2 n 3qd 4c1
 14y 0 n 31c 1xv
-15j 0 n 4xd 52k
+15j 0 n 4xd 52j
 15o 0 n 4r2 km
 15o 1 n 520 km
 15y 0 n 1f7 e2
 15z 0 n 35n 3ug
 15z 1 n 4mp 3ug
-15z 2 n 55u 3ug
+15z 2 n 55t 3ug
 16b 0 n 4mp 1fv
 16b 1 n 35n 1fv
 16e 0 n 3e4 1hx
@@ -19262,7 +19262,7 @@ ky 1 n 3b9 xp
 187 0 n 1qw 4hz
 19y 0 n 3f4 4nw
 1ad 0 n 3fh 4qh
-1ad 1 n 5ct 1nu
+1ad 1 n 5cs 1nu
 1ad 2 n 1io 1fd
 1iu 0 n wy 2sb
 1j0 0 n 1pb md
@@ -19281,7 +19281,7 @@ ky 1 n 3b9 xp
 1mx 0 n 16l 3so
 1nj 0 n 30v 4bo
 1nj 1 n 4pi 4bo
-1o3 0 n 1dc 5bp
+1o3 0 n 1dc 5bo
 1q6 0 n 4i 14k
 1qg 4 n 2qe 3vt
 7ot 0 n 39 3o6
@@ -19290,13 +19290,13 @@ ky 1 n 3b9 xp
 7ov 0 n 4a 4d3
 7ox 0 n 53 ci
 7oz 0 n 59 2qf
-7p0 0 n 59 56v
+7p0 0 n 59 56u
 7p0 1 n 59 4rp
 7p0 2 n 59 3bf
 7p0 3 n 4lj 2nx
 7p9 1 n 68 4d3
 7pa 2 n 2gp ew
-7pb 0 n 6r 53z
+7pb 0 n 6r 53y
 7pe 0 n 74 3br
 7pg 0 n 7s qh
 7ph 1 n 7t 34z
@@ -19354,10 +19354,10 @@ ky 1 n 3b9 xp
 7qy 1 n 3cv 3tn
 7qz 0 n jl 3m8
 7qz 2 n jm 3m8
-7r0 0 n js 5p9
+7r0 0 n js 5p8
 7r2 0 n k7 3vs
 7r3 0 n ke 43n
-7r3 1 n 5p9 43n
+7r3 1 n 5p8 43n
 7r4 0 n ki 21l
 7r4 1 n 2q5 21l
 7r4 2 n 33m 21l
@@ -19365,7 +19365,7 @@ ky 1 n 3b9 xp
 7r4 4 n 2te 21l
 7r5 2 n 4i8 43m
 7r7 0 n 34u 353
-7ra 0 n kr 5cx
+7ra 0 n kr 5cw
 7rd 0 n lu e6
 7rh 0 n 3x6 3w0
 7ri 0 n mt yc
@@ -19376,8 +19376,8 @@ ky 1 n 3b9 xp
 7rn 1 n ne ch
 7rr 1 n vt og
 7rs 0 n wy 48t
-7rs 2 n 57q 48t
-7ru 0 n 2fa 5c9
+7rs 2 n 57p 48t
+7ru 0 n 2fa 5c8
 7rv 0 n p9 131
 7ry 0 n pm 9j
 7ry 1 n pm 32x
@@ -19388,7 +19388,7 @@ ky 1 n 3b9 xp
 7sb 1 n t6 2y8
 7sd 0 n 14v 1ms
 7sf 0 n t9 3az
-7sf 2 n 5cn 14h
+7sf 2 n 5cm 14h
 7sg 0 n 1bb 3nc
 7sh 0 n ti 1wj
 7si 0 n tj 1wj
@@ -19405,7 +19405,7 @@ ky 1 n 3b9 xp
 7t8 0 n wy gz
 7t8 2 n 2va gz
 7t9 0 n 2oc 4al
-7tb 0 n 544 1co
+7tb 0 n 543 1co
 7th 0 n 4n1 la
 7tk 0 n yc 4v9
 7tl 0 n yc lt
@@ -19418,13 +19418,13 @@ ky 1 n 3b9 xp
 7tx 0 n 110 nv
 7ty 0 n 112 lw
 7tz 0 n 113 4p7
-7tz 1 n 579 p4
+7tz 1 n 578 p4
 7tz 2 n gt 4p7
 7u0 0 n 11e 2zs
 7u0 2 n 4os 11e
 7u6 0 n 2et j7
 7u9 1 n 12l 3wj
-7ua 0 n 12w 5dd
+7ua 0 n 12w 5dc
 7ub 0 n 132 1d8
 7uc 0 n 13e 47r
 7uc 1 n 13d 47r
@@ -19436,7 +19436,7 @@ ky 1 n 3b9 xp
 7uv 0 n 14i 3so
 7v1 0 n 15k 1ee
 7v3 0 n 16c 9s
-7v7 1 n 18d 5a4
+7v7 1 n 18d 5a3
 7v8 0 n 19j 2w9
 7v8 2 n 2xq o4
 7vb 0 n 1b7 2ux
@@ -19444,7 +19444,7 @@ ky 1 n 3b9 xp
 7vc 0 n 1bb 16v
 7vc 1 n 16v 1ai
 7ve 0 n 1bd 4al
-7vf 0 n 1bl 5q6
+7vf 0 n 1bl 5q5
 7vf 1 n 50n 230
 7vg 0 n 1br 2ev
 7vj 0 n 1bx ih
@@ -19455,7 +19455,7 @@ ky 1 n 3b9 xp
 7vw 0 n wy 48z
 7vx 0 n 1zh 3vt
 7w0 0 n vt op
-7w8 0 n 5xk 3p3
+7w8 0 n 5xj 3p3
 7wa 0 n 1ee 1zb
 7wb 0 n 1e5 4rk
 7wf 0 n 1ff 4ii
@@ -19482,8 +19482,8 @@ ky 1 n 3b9 xp
 7xp 0 n 1l5 kh
 7xq 1 n 4os 1l6
 7xs 0 n 1lw 4db
-7xw 0 n 1mv 53v
-7xy 0 n 1n3 53q
+7xw 0 n 1mv 53u
+7xy 0 n 1n3 53p
 7y0 0 n 1nq e2
 7y0 1 n 2wi 3pu
 7y2 0 n 1o8 3qd
@@ -19492,12 +19492,12 @@ ky 1 n 3b9 xp
 7y6 0 n 1pk 2ux
 7y6 2 n 4ya 2ux
 7y9 0 n 1qf 178
-7ye 0 n 1qw 5cf
+7ye 0 n 1qw 5ce
 7yn 0 n 1tk p9
 7yo 0 n 1tp 3v6
 7yo 2 n 1ip 3v6
 7yr 0 n 1um 3x6
-7yr 1 n 1um 5bo
+7yr 1 n 1um 5bn
 7yr 2 n 3mj 3l8
 7ys 1 n 1uu 3tx
 7yt 0 n 1v7 4bo
@@ -19510,7 +19510,7 @@ ky 1 n 3b9 xp
 7zd 2 n ea 3az
 7zd 3 n 14r 4e7
 7zd 4 n 3fc 4e7
-7zl 0 n 1y3 5xf
+7zl 0 n 1y3 5xe
 7zm 0 n 1yy 3xl
 7zo 0 n 1zg 43m
 7zx 0 n 1zw 2so
@@ -19525,16 +19525,16 @@ ky 1 n 3b9 xp
 80e 1 n 25o 2ew
 80f 0 n 25p 1up
 80f 1 n 25p 2s8
-80r 1 n 26x 53y
+80r 1 n 26x 53x
 80t 0 n 26z 4qo
-80u 0 n 2a4 57y
+80u 0 n 2a4 57x
 80u 2 n 1ap 37y
 80v 0 n 2ah 449
 80x 1 n 3mo 4qw
 810 0 n 2er 2ev
 811 0 n 2eu qh
 816 0 n 2f5 4al
-816 3 n 5w 58e
+816 3 n 5w 58d
 817 0 n 1ov 1g8
 81b 2 n 4xi 9c
 81c 0 n 2g5 517
@@ -19544,22 +19544,22 @@ ky 1 n 3b9 xp
 81n 1 n 2h1 1r3
 81p 0 n 2h6 13k
 81r 0 n 2ha 34p
-820 1 n 54s 2fi
+820 1 n 54r 2fi
 824 2 n 2tj 4md
 824 3 n 4tf 4md
 824 4 n 1gi 4md
 826 0 n 2ob 2nx
 827 0 n 2oi 1gz
-827 2 n 57q 1gz
+827 2 n 57p 1gz
 82a 0 n 2os 3kd
 82a 1 n 3gd 3kd
 82b 0 n 2ot 44h
 82b 1 n 2ot 2ty
-82c 0 n 2ot 54q
+82c 0 n 2ot 54p
 82c 1 n 1w1 4wi
 82d 1 n 2ov 4e7
-82e 0 n 2p4 56g
-82e 1 n 2t2 575
+82e 0 n 2p4 56f
+82e 1 n 2t2 574
 82e 2 n 2qq ch
 82f 1 n 2ou 49
 82g 0 n 2pe 2gs
@@ -19568,15 +19568,15 @@ ky 1 n 3b9 xp
 82i 1 n 2po 1vz
 82j 0 n 2q4 51x
 82k 1 n 2q3 3ya
-82l 0 n 2qc 594
-82l 1 n 14w 594
+82l 0 n 2qc 593
+82l 1 n 14w 593
 82m 0 n 2qn u7
-82m 1 n 2qn 5sq
+82m 1 n 2qn 5sp
 82m 2 n 5u 1fr
 82o 0 n 2qu 11z
 82p 0 n 2qu 3te
 82q 0 n 2qz 1wj
-82q 1 n 564 1wj
+82q 1 n 563 1wj
 82q 2 n 2qw 1wj
 82q 3 n 4sv 1wj
 82u 0 n 2r9 1wj
@@ -19584,13 +19584,13 @@ ky 1 n 3b9 xp
 82v 2 n 4d2 2dz
 82v 3 n ji 11l
 82v 4 n 2rg c1
-82w 0 n 2ri 564
+82w 0 n 2ri 563
 82w 3 n 2ri 3te
 82x 0 n 2rr 3az
 834 0 n 12c oi
-83i 1 n 5xj 53g
-83i 0 n 53g oi
-83l 0 n 5xj 4pt
+83i 1 n 5xi 53f
+83i 0 n 53f oi
+83l 0 n 5xi 4pt
 83o 0 n 2sg 2nh
 83p 0 n 14y 4n0
 83p 2 n 2sk 3pi
@@ -19615,9 +19615,9 @@ ky 1 n 3b9 xp
 84b 0 n 2un 48e
 84b 2 n 4kt 48e
 84c 1 n 1lc yb
-84e 0 n 2ut 5y5
+84e 0 n 2ut 5y4
 84f 0 n 2uw 32x
-84h 0 n 2v0 5sf
+84h 0 n 2v0 5se
 84h 1 n hy 2h3
 84i 0 n 2v9 fn
 84i 1 n 2v9 3kd
@@ -19629,10 +19629,10 @@ ky 1 n 3b9 xp
 84r 1 n 2wu 2qx
 84r 2 n 2wu 3te
 84v 0 n 1uh 3ku
-850 0 n 2xn 5p9
+850 0 n 2xn 5p8
 852 0 n 2y3 4ma
 852 1 n 2z3 4ma
-852 2 n 11m 5cb
+852 2 n 11m 5ca
 853 0 n 2y5 2ow
 853 1 n 3bn 2ow
 854 0 n 2ye 2uo
@@ -19663,7 +19663,7 @@ ky 1 n 3b9 xp
 86s 0 n 4m2 37o
 86s 2 n 34f 37o
 86v 2 n 4yg 37g
-86w 0 n 54f oi
+86w 0 n 54e oi
 86z 0 n 381 3tn
 872 0 n 39a 520
 872 1 n 2sm 520
@@ -19674,8 +19674,8 @@ ky 1 n 3b9 xp
 87a 0 n 3ay 5z
 87b 0 n 3b7 1vt
 87c 0 n 3bn 510
-87d 0 n 3by 5d9
-87d 1 n 3by 5a2
+87d 0 n 3by 5d8
+87d 1 n 3by 5a1
 87i 0 n 3c3 3vt
 87q 0 n 3d3 4i9
 87s 0 n 3da 3kd
@@ -19688,14 +19688,14 @@ ky 1 n 3b9 xp
 87z 1 n 3dx wy
 884 0 n 3dx vu
 885 0 n 3e6 35z
-88d 0 n 3en 5dh
+88d 0 n 3en 5dg
 88d 1 n 49i 11v
 88f 0 n 3f9 2x5
 88g 0 n 3fe l6
-88h 0 n 3fe 5av
-88h 1 n 57t 5av
-88h 2 n 57q 5av
-88h 3 n fp 5av
+88h 0 n 3fe 5au
+88h 1 n 57s 5au
+88h 2 n 57p 5au
+88h 3 n fp 5au
 88i 0 n 3fo ym
 88i 1 n 3fo tq
 88i 2 n kz 2qm
@@ -19704,9 +19704,9 @@ ky 1 n 3b9 xp
 88k 4 n 10k 3kd
 88k 5 n 34h w6
 88k 6 n xo 3kd
-88m 0 n 2f9 5bo
-88m 2 n o2 5bo
-88m 5 n 1ii 5bo
+88m 0 n 2f9 5bn
+88m 2 n o2 5bn
+88m 5 n 1ii 5bn
 88o 0 n 3g1 37x
 88o 2 n 3gh 37x
 88p 0 n 3gd 2nx
@@ -19725,13 +19725,13 @@ ky 1 n 3b9 xp
 89g 0 n 3k6 3m1
 89g 1 n 1wh 3m1
 89h 0 n 3k9 e2
-89l 0 n 3l2 5p9
+89l 0 n 3l2 5p8
 89o 0 n 3lf 2tq
 89q 0 n 3lq oi
 89q 1 n 1px oi
 89z 0 n 3mq 9t
 8a3 0 n 3n0 3id
-8a3 3 n 52v 3id
+8a3 3 n 52u 3id
 8a5 0 n 3ni 3x6
 8a5 2 n 145 3x6
 8aa 1 n 3oh h2
@@ -19751,7 +19751,7 @@ ky 1 n 3b9 xp
 8b5 1 n 3te 442
 8b7 1 n 1ng 3tn
 8b9 2 n 3uq 1ph
-8be 1 n 57a 3u8
+8be 1 n 579 3u8
 8bh 0 n 3v3 yh
 8bj 0 n 3va 1wj
 8bj 1 n 3v9 1wj
@@ -19787,17 +19787,17 @@ ky 1 n 3b9 xp
 8dk 2 n 344 4al
 8dl 0 n 441 3pl
 8dm 0 n 444 2qn
-8dn 0 n 445 5p9
+8dn 0 n 445 5p8
 8dp 1 n 5b 3vw
 8ds 0 n 44v 3xk
 8ds 1 n 44v 1gz
-8ds 2 n 44v 53v
+8ds 2 n 44v 53u
 8ds 3 n 44v 235
 8dt 0 n 44v 4z0
-8du 0 n 45e 565
-8du 1 n 3xi 565
-8dw 0 n 46p 5bm
-8dx 0 n 46r 57u
+8du 0 n 45e 564
+8du 1 n 3xi 564
+8dw 0 n 46p 5bl
+8dx 0 n 46r 57t
 8dy 0 n 471 6h
 8dz 0 n 472 11m
 8e0 2 n 47b 1u1
@@ -19807,7 +19807,7 @@ ky 1 n 3b9 xp
 8e5 0 n 48e 1wu
 8e5 1 n 48e 51n
 8e7 0 n 48e 3y5
-8e9 0 n 48o 5cz
+8e9 0 n 48o 5cy
 8ea 0 n 49l 4d3
 8ea 2 n ek 4d3
 8ea 3 n 2g6 4d7
@@ -19825,14 +19825,14 @@ ky 1 n 3b9 xp
 8eu 3 n 14t k2
 8eu 4 n k4 14j
 8ew 0 n yc 2fg
-8ez 3 n 564 2qz
+8ez 3 n 563 2qz
 8f2 0 n 1e5 4e0
 8f3 0 n 4dz 4pr
 8f6 0 n 4e8 3az
-8f7 0 n 4fn 57l
+8f7 0 n 4fn 57k
 8f8 0 n 4hk 2uq
-8fb 0 n 4kc 530
-8fb 2 n sx 530
+8fb 0 n 4kc 52z
+8fb 2 n sx 52z
 8fc 0 n 38f 1rd
 8fd 0 n 4la 13k
 8fe 0 n 4le 16m
@@ -19854,7 +19854,7 @@ ky 1 n 3b9 xp
 8gl 1 n 3aw 4q8
 8gq 1 n 4qt iq
 8gx 0 n 4sj 4ii
-8gx 1 n uy 527
+8gx 1 n uy 528
 8gy 2 n 1kn 3kd
 8gz 0 n 4sq 3xv
 8gz 1 n 36k 3ov
@@ -19863,7 +19863,7 @@ ky 1 n 3b9 xp
 8h8 0 n 4t0 3xa
 8h9 0 n 4t9 l3
 8hb 0 n 4tk jw
-8hc 0 n 4tn 5c7
+8hc 0 n 4tn 5c6
 8hd 0 n 4tr tj
 8he 0 n 4tr 4bu
 8he 1 n 4bu gj
@@ -19873,7 +19873,7 @@ ky 1 n 3b9 xp
 8hh 0 n 4tw la
 8hi 1 n 34d 1yy
 8hi 2 n 3al 34c
-8hj 0 n 4u0 593
+8hj 0 n 4u0 592
 8hk 0 n 4u7 tm
 8hl 0 n 4uh 4d6
 8hn 1 n e9 o7
@@ -19892,7 +19892,7 @@ ky 1 n 3b9 xp
 8ig 0 n 4xt 2s9
 8ih 0 n 4xt 36p
 8ii 0 n 4xt 44h
-8il 2 n 6hv 5yv
+8il 2 n 6hu 5yu
 8im 1 n 4yc 1hx
 8in 0 n 4yd 3qw
 8in 1 n 2u0 3qw
@@ -19901,7 +19901,7 @@ ky 1 n 3b9 xp
 8it 0 n 34j 4e7
 8it 2 n 3mh 4e7
 8ix 1 n fl 50u
-8iy 3 n 1hh 56g
+8iy 3 n 1hh 56f
 8j0 0 n 51h 4n0
 8j1 0 n 51m 36k
 8j1 3 n 36e 4su
@@ -19909,45 +19909,45 @@ ky 1 n 3b9 xp
 8j5 1 n 522 523
 8j5 2 n t4 523
 8j6 1 n qu 3l3
-8j6 0 n 52a 1ti
-8j7 0 n 52l 3hu
+8j6 0 n 529 1ti
+8j7 0 n 52k 3hu
 8j7 1 n 4c4 3hu
 8j7 4 n 13o 3o1
-8j8 0 n 52u 3yc
-8je 0 n 3bn 5cz
+8j8 0 n 52t 3yc
+8je 0 n 3bn 5cy
 8jh 2 n 1hi 1co
 8jl 0 n 1w0 cp
 8jp 0 n 2ku 2gu
 8jq 0 n 2n8 2n7
-8k5 0 n 53x 51j
+8k5 0 n 53w 51j
 8k5 1 n 4q4 51j
 8k5 2 n 305 mo
 8k5 3 n 21y 4q4
-8k7 0 n 54s jv
-8k8 0 n 55f m4
-8ka 0 n 55l 4a0
-8kb 0 n 55o 4qh
+8k7 0 n 54r jv
+8k8 0 n 55e m4
+8ka 0 n 55k 4a0
+8kb 0 n 55n 4qh
 8kb 1 n 49y 4qh
-8ke 0 n 565 1wj
-8kf 0 n 56d 4yl
-8kk 0 n 57d 5p9
-8kl 0 n 57e 1qj
-8kn 0 n 57t 1xc
-8kp 0 n 58t 4ft
-8kp 1 n 58t 2qm
-8ks 0 n 592 la
+8ke 0 n 564 1wj
+8kf 0 n 56c 4yl
+8kk 0 n 57c 5p8
+8kl 0 n 57d 1qj
+8kn 0 n 57s 1xc
+8kp 0 n 58s 4ft
+8kp 1 n 58s 2qm
+8ks 0 n 591 la
 8ky 0 n 2q7 om
-8l2 0 n 59f 4v9
+8l2 0 n 59e 4v9
 8l8 0 n ho 9u
-8lc 0 n 5bb oo
+8lc 0 n 5ba oo
 8lc 1 n 4mf oo
 8li 1 n 4p2 3tn
-8ll 0 n 5c2 4i9
-8lu 1 n 5p7 yc
-8ly 0 n 5ut qh
+8ll 0 n 5c1 4i9
+8lu 1 n 5p6 yc
+8ly 0 n 5us qh
 8m3 0 n nr 3aw
-93c 0 n 564 44h
-93c 1 n 564 2qj
+93c 0 n 563 44h
+93c 1 n 563 2qj
 93f 0 n 235 3o2
 96e 0 n 47t 25v
 96f 0 n 2si 4bh
@@ -19962,22 +19962,22 @@ asy 0 n 1h9 qh
 809 2 n 2us & 2us 3u3
 8md 0 n 3kc 14h
 3f 0 n 1pp zt 13k
-1o8 0 n 5c5 1f6 4po
+1o8 0 n 5c4 1f6 4po
 7p1 1 n 2ew 2rd 3b7
 7pl 0 n 89 2ew 4xn
 7qh 0 n gx 10t oi
 7qn 0 n ht 4ce 1gz
 7qn 1 n 1x1 4ce 1gz
-7r8 0 n kr 2sh 5ce
+7r8 0 n kr 2sh 5cd
 7rc 0 n ll 3vh kn
-7s5 0 n r9 5ns 36x
+7s5 0 n r9 5nr 36x
 7sq 0 n vg 26i pi
 7uz 1 n 1nb 15d 3o6
 7wj 0 n vc 123 ma
 7y5 2 n 1q4 4nt 3x6
 7zj 0 n 1xp 3sq lk
 809 1 n 22w e6 3u3
-80u 1 n iu 3rb 57y
+80u 1 n iu 3rb 57x
 81p 0 n 2h6 c6 13k
 81x 1 n 2n7 1xe 4gz
 81x 2 n 1xe 4gz 2nx
@@ -19994,7 +19994,7 @@ asy 0 n 1h9 qh
 8at 3 n iu fe oi
 8d0 2 n r9 wy 3kd
 8da 1 n 2ew 41u 1ij
-8de 0 n 42r k3 543
+8de 0 n 42r k3 542
 8df 1 n 42z 15d 1n8
 8dp 0 n 44m f9 3vw
 8e0 0 n 47b 2g2 2et
@@ -20002,23 +20002,23 @@ asy 0 n 1h9 qh
 8f9 2 n 306 & 4i4 4nw
 8g0 0 n 4op 435 231
 8gp 0 n 4q7 4x4 qh
-8hc 0 n 4tn 5c7 lw
+8hc 0 n 4tn 5c6 lw
 8hn 2 n 1fo c6 o7
 8i2 0 n 4op 3vt 4v9
 8ju 2 n 3bn 1qv 4v9
-8ka 1 n 150 55l 4a0
-8lk 0 n 5bv ze 4lp
-8lm 0 n 5c5 1qf wy
+8ka 1 n 150 55k 4a0
+8lk 0 n 5bu ze 4lp
+8lm 0 n 5c4 1qf wy
 9vo 0 n 1q9 30z 4d3
 abs 0 n ll 1fl 231
 asi 0 n 9l 4py 43m
 ast 0 n iu 4dr ch
 8e6 0 n 48e 2sh 48e r0
 0 0 1q 8d
-5g 0 1q 5bj
+5g 0 1q 5bi
 5u 0 1q 497
 6u 0 1q 15h
-ak 0 1q 562
+ak 0 1q 561
 du 0 1q 4xv
 jj 0 1q 2e1
 n0 0 1q 49q
@@ -20040,10 +20040,10 @@ sw 0 1q 3cc
 13c 0 1q 120
 13e 0 1q 2ws
 13o 0 1q 3vj
-141 0 1q 58g
+141 0 1q 58f
 148 0 1q 1u2
 14d 0 1q 4a4
-171 0 1q 55p
+171 0 1q 55o
 176 0 1q 3sh
 18d 0 1q 4md
 18q 0 1q 31h
@@ -20053,476 +20053,476 @@ sw 0 1q 3cc
 1lq 0 1q 21m
 1ma 0 1q yu
 1mb 0 1q 49y
-1od 0 1q 7ac
+1od 0 1q 7ab
 1od 1 1q 1sk
-1oe 0 1q 656
+1oe 0 1q 655
 1oe 1 1q 2ko
-1of 0 1q 5yb
-1og 0 1q 5yc
-1oh 0 1q 5yh
-1oi 0 1q 5zs
-1oj 0 1q 5yi
-1ok 0 1q 5yl
-1ol 0 1q 5yn
-1om 0 1q 5yr
-1on 0 1q 5yo
-1oo 0 1q 5yp
-1op 0 1q 5yq
-1oq 0 1q 7ue
-1or 0 1q 5ys
-1os 0 1q 5yu
-1ot 0 1q 6vo
-1ou 0 1q 6h1
-1ov 0 1q 60e
-1ow 0 1q 5z3
-1ox 0 1q 5z4
-1oy 0 1q 5z8
-1oz 0 1q 5zb
-1p0 0 1q 5ze
-1p1 0 1q 5zg
-1p2 0 1q 5zh
-1p3 0 1q 5y8
-1p4 0 1q 7qy
-1p5 0 1q 5yd
-1p6 0 1q 5yf
-1p7 0 1q 5yk
-1p8 0 1q 5yx
-1p9 0 1q 6le
-1pa 0 1q 5yy
-1pb 0 1q 62n
-1pc 0 1q 5za
-1pd 0 1q 7hl
-1pe 0 1q 613
-1pf 0 1q 6tu
+1of 0 1q 5ya
+1og 0 1q 5yb
+1oh 0 1q 5yg
+1oi 0 1q 5zr
+1oj 0 1q 5yh
+1ok 0 1q 5yk
+1ol 0 1q 5ym
+1om 0 1q 5yq
+1on 0 1q 5yn
+1oo 0 1q 5yo
+1op 0 1q 5yp
+1oq 0 1q 7ud
+1or 0 1q 5yr
+1os 0 1q 5yt
+1ot 0 1q 6vn
+1ou 0 1q 6h0
+1ov 0 1q 60d
+1ow 0 1q 5z2
+1ox 0 1q 5z3
+1oy 0 1q 5z7
+1oz 0 1q 5za
+1p0 0 1q 5zd
+1p1 0 1q 5zf
+1p2 0 1q 5zg
+1p3 0 1q 5y7
+1p4 0 1q 7qx
+1p5 0 1q 5yc
+1p6 0 1q 5ye
+1p7 0 1q 5yj
+1p8 0 1q 5yw
+1p9 0 1q 6ld
+1pa 0 1q 5yx
+1pb 0 1q 62m
+1pc 0 1q 5z9
+1pd 0 1q 7hk
+1pe 0 1q 612
+1pf 0 1q 6tt
 1pf 1 1q 4nf
-1pg 0 1q 5zc
-1ph 0 1q 66u
-1pi 0 1q 5zi
-1pk 0 1q 5y9
-1pl 0 1q 5zz
-1pm 0 1q 606
-1pn 0 1q 60f
-1pp 0 1q 604
-1pq 0 1q 60a
-1pr 0 1q 605
-1pu 0 1q 60n
-1pw 0 1q 60s
-1pz 0 1q 60o
-1q0 0 1q 60z
-1q1 0 1q 61g
-1q2 0 1q 5zr
-1q3 0 1q 60b
-1q4 0 1q 60r
-1q5 0 1q 5zl
-1q7 0 1q 5zx
-1q8 0 1q 601
-1q9 0 1q 61d
-1qa 0 1q 60t
-1qb 0 1q 60x
-1qc 0 1q 61f
-1qd 0 1q 6ld
-1qe 0 1q 600
-1qh 0 1q 614
+1pg 0 1q 5zb
+1ph 0 1q 66t
+1pi 0 1q 5zh
+1pk 0 1q 5y8
+1pl 0 1q 5zy
+1pm 0 1q 605
+1pn 0 1q 60e
+1pp 0 1q 603
+1pq 0 1q 609
+1pr 0 1q 604
+1pu 0 1q 60m
+1pw 0 1q 60r
+1pz 0 1q 60n
+1q0 0 1q 60y
+1q1 0 1q 61f
+1q2 0 1q 5zq
+1q3 0 1q 60a
+1q4 0 1q 60q
+1q5 0 1q 5zk
+1q7 0 1q 5zw
+1q8 0 1q 600
+1q9 0 1q 61c
+1qa 0 1q 60s
+1qb 0 1q 60w
+1qc 0 1q 61e
+1qd 0 1q 6lc
+1qe 0 1q 5zz
+1qh 0 1q 613
 1qi 0 1q s7
-1qj 0 1q 61c
-1qk 0 1q 60c
-1ql 0 1q 60d
-1qm 0 1q 5ym
-1qn 0 1q 60m
-1qo 0 1q 60q
-1qp 0 1q 60w
-1qq 0 1q 615
-1qs 0 1q 5zu
-1qt 0 1q 610
-1qv 0 1q 619
-1qw 0 1q 617
-1qx 0 1q 6tw
-1qy 0 1q 7ia
-1qz 0 1q 8cg
-1r0 0 1q 5yt
-1r1 0 1q 64t
-1r2 0 1q 7h8
-1r3 0 1q 6pg
-1r5 0 1q 5zw
-1r6 0 1q 60g
-1r7 0 1q 61a
-1r8 0 1q 60j
-1r9 0 1q 74m
+1qj 0 1q 61b
+1qk 0 1q 60b
+1ql 0 1q 60c
+1qm 0 1q 5yl
+1qn 0 1q 60l
+1qo 0 1q 60p
+1qp 0 1q 60v
+1qq 0 1q 614
+1qs 0 1q 5zt
+1qt 0 1q 60z
+1qv 0 1q 618
+1qw 0 1q 616
+1qx 0 1q 6tv
+1qy 0 1q 7i9
+1qz 0 1q 8cf
+1r0 0 1q 5ys
+1r1 0 1q 64s
+1r2 0 1q 7h7
+1r3 0 1q 6pf
+1r5 0 1q 5zv
+1r6 0 1q 60f
+1r7 0 1q 619
+1r8 0 1q 60i
+1r9 0 1q 74l
 1r9 1 1q 3js
-1rb 0 1q 5zk
-1rc 0 1q 5zq
-1rd 0 1q 5yz
-1re 0 1q 5yw
-1rf 0 1q 5z1
-1rg 0 1q 5z2
-1rh 0 1q 5z6
-1rj 0 1q 7bj
-1rm 0 1q 60i
-1ro 0 1q 7w7
-1rp 0 1q 60l
-1rq 0 1q 608
-1rr 0 1q 62p
-1rr 1 1q 5ua
-1rs 0 1q 6cy
+1rb 0 1q 5zj
+1rc 0 1q 5zp
+1rd 0 1q 5yy
+1re 0 1q 5yv
+1rf 0 1q 5z0
+1rg 0 1q 5z1
+1rh 0 1q 5z5
+1rj 0 1q 7bi
+1rm 0 1q 60h
+1ro 0 1q 7w6
+1rp 0 1q 60k
+1rq 0 1q 607
+1rr 0 1q 62o
+1rr 1 1q 5u9
+1rs 0 1q 6cx
 1rs 1 1q 23f
-1ru 0 1q 8c2
+1ru 0 1q 8c1
 1ru 1 1q 220
-1rw 0 1q 70t
-1rw 1 1q 5kz
-9tw 0 1q 7cz
+1rw 0 1q 70s
+1rw 1 1q 5ky
+9tw 0 1q 7cy
 9tw 1 1q bu
-9tx 0 1q 7ig
+9tx 0 1q 7if
 9tx 1 1q 3l0
-9ty 0 1q 7b0
-9ty 2 1q 8ke
+9ty 0 1q 7az
+9ty 2 1q 8kd
 9ty 3 1q 50j
 9ty 3 1q 2cp
-9tz 0 1q 6bm
-9tz 2 1q 8ke
+9tz 0 1q 6bl
+9tz 2 1q 8kd
 9tz 3 1q 4iq
 9tz 3 1q 2cp
-9u0 0 1q 78m
-9u0 1 1q 5rd
+9u0 0 1q 78l
+9u0 1 1q 5rc
 9u1 0 1q 46p
 9u1 1 1q ab
-9u2 0 1q 72a
-9u2 1 1q 6m3
-9u2 2 1q 6md
-9u2 3 1q 7br
-9u2 4 1q 7zw
+9u2 0 1q 729
+9u2 1 1q 6m2
+9u2 2 1q 6mc
+9u2 3 1q 7bq
+9u2 4 1q 7zv
 9u2 5 1q 2av
 9u2 5 1q 4f9
 9u2 5 1q 4f0
 9u2 5 1q 50c
-9u3 0 1q 6ma
-9u3 1 1q 6m3
-9u3 2 1q 6md
-9u3 3 1q 7br
-9u3 4 1q 7zw
+9u3 0 1q 6m9
+9u3 1 1q 6m2
+9u3 2 1q 6mc
+9u3 3 1q 7bq
+9u3 4 1q 7zv
 9u3 5 1q 4f8
 9u3 5 1q 4f9
 9u3 5 1q 4f0
 9u3 5 1q 50c
-9u4 0 1q 7iv
-9u4 1 1q 6md
-9u4 2 1q 7br
-9u4 3 1q 7zw
-9u4 4 1q 89b
-9u4 5 1q 5xp
+9u4 0 1q 7iu
+9u4 1 1q 6mc
+9u4 2 1q 7bq
+9u4 3 1q 7zv
+9u4 4 1q 89a
+9u4 5 1q 5xo
 9u4 5 1q 4f0
 9u4 5 1q 50c
 9u4 5 1q uq
-9u5 0 1q 6ss
-9u5 1 1q 6uz
+9u5 0 1q 6sr
+9u5 1 1q 6uy
 9u5 2 1q 3fg
 9u5 2 1q 4jv
-9u6 0 1q 7d5
-9u6 1 1q 7aj
-9u6 3 1q 7ba
-9u6 5 1q 7br
-9u6 6 1q 6en
-9u6 7 1q 7dt
+9u6 0 1q 7d4
+9u6 1 1q 7ai
+9u6 3 1q 7b9
+9u6 5 1q 7bq
+9u6 6 1q 6em
+9u6 7 1q 7ds
 9u6 8 1q b1
 9u6 8 1q 1sl
 9u6 8 1q 1ki
 9u6 8 1q 50c
 9u6 8 1q bc
-9u7 0 1q 7wz
-9u7 1 1q 7aj
-9u7 3 1q 7ba
-9u7 5 1q 7br
-9u7 6 1q 6en
-9u7 7 1q 7dt
+9u7 0 1q 7wy
+9u7 1 1q 7ai
+9u7 3 1q 7b9
+9u7 5 1q 7bq
+9u7 6 1q 6em
+9u7 7 1q 7ds
 9u7 8 1q 2yi
 9u7 8 1q 1sl
 9u7 8 1q 1ki
 9u7 8 1q 50c
 9u7 8 1q bc
-9u8 0 1q 7r8
-9u8 1 1q 7aj
-9u8 3 1q 7ba
-9u8 5 1q 7br
-9u8 6 1q 6en
-9u8 8 1q 7iw
-9u8 9 1q 5rz
+9u8 0 1q 7r7
+9u8 1 1q 7ai
+9u8 3 1q 7b9
+9u8 5 1q 7bq
+9u8 6 1q 6em
+9u8 8 1q 7iv
+9u8 9 1q 5ry
 9u8 9 1q 1sl
 9u8 9 1q 1ki
 9u8 9 1q 50c
 9u8 9 1q 292
-9u8 9 1q 5xr
-9u9 0 1q 7kl
-9u9 1 1q 7aj
-9u9 3 1q 7ba
-9u9 5 1q 7br
-9u9 6 1q 6en
+9u8 9 1q 5xq
+9u9 0 1q 7kk
+9u9 1 1q 7ai
+9u9 3 1q 7b9
+9u9 5 1q 7bq
+9u9 6 1q 6em
 9u9 7 1q 28r
 9u9 7 1q 1sl
 9u9 7 1q 1ki
 9u9 7 1q 50c
-9ua 0 1q 872
-9ua 1 1q 7aj
-9ua 3 1q 7ba
-9ua 5 1q 7br
-9ua 6 1q 6en
+9ua 0 1q 871
+9ua 1 1q 7ai
+9ua 3 1q 7b9
+9ua 5 1q 7bq
+9ua 6 1q 6em
 9ua 7 1q 2lj
 9ua 7 1q 1sl
 9ua 7 1q 1ki
 9ua 7 1q 50c
-9ub 0 1q 8km
-9ub 1 1q 7aj
-9ub 3 1q 7ba
-9ub 5 1q 7br
-9ub 6 1q 6en
+9ub 0 1q 8kl
+9ub 1 1q 7ai
+9ub 3 1q 7b9
+9ub 5 1q 7bq
+9ub 6 1q 6em
 9ub 7 1q 2cb
 9ub 7 1q 1sl
 9ub 7 1q 1ki
 9ub 7 1q 50c
-9uc 0 1q 7ao
-9uc 1 1q 7al
-9uc 2 1q 7zh
-9uc 3 1q 7bb
-9uc 4 1q 6f2
+9uc 0 1q 7an
+9uc 1 1q 7ak
+9uc 2 1q 7zg
+9uc 3 1q 7ba
+9uc 4 1q 6f1
 9uc 5 1q 1sm
 9uc 5 1q 1kk
 9uc 5 1q 50d
 9uc 5 1q 1c0
-9ud 0 1q 6zh
-9ud 1 1q 5q4
-9ue 0 1q 7r4
-9ue 2 1q 7rd
-9ue 3 1q 7qz
-9ue 4 1q 7r0
-9ue 5 1q 8b8
-9ue 6 1q 6el
+9ud 0 1q 6zg
+9ud 1 1q 5q3
+9ue 0 1q 7r3
+9ue 2 1q 7rc
+9ue 3 1q 7qy
+9ue 4 1q 7qz
+9ue 5 1q 8b7
+9ue 6 1q 6ek
 9ue 7 1q 413
-9uf 0 1q 6l0
-9uf 1 1q 7r4
-9uf 2 1q 7rd
-9uf 3 1q 7qz
-9uf 4 1q 7r0
-9uf 5 1q 8b8
-9uf 6 1q 6el
-9uf 7 1q 5hy
+9uf 0 1q 6kz
+9uf 1 1q 7r3
+9uf 2 1q 7rc
+9uf 3 1q 7qy
+9uf 4 1q 7qz
+9uf 5 1q 8b7
+9uf 6 1q 6ek
+9uf 7 1q 5hx
 9uf 7 1q 413
-9ug 0 1q 6wr
-9ug 1 1q 7r4
-9ug 2 1q 7rd
-9ug 3 1q 7qz
-9ug 4 1q 7r0
-9ug 5 1q 8b8
-9ug 6 1q 6el
+9ug 0 1q 6wq
+9ug 1 1q 7r3
+9ug 2 1q 7rc
+9ug 3 1q 7qy
+9ug 4 1q 7qz
+9ug 5 1q 8b7
+9ug 6 1q 6ek
 9ug 7 1q ia
 9ug 7 1q 413
-9uh 0 1q 7r5
-9uh 1 1q 5rw
-9ui 0 1q 7r6
-9ui 1 1q 5rv
-9uj 0 1q 83z
-9uj 1 1q 682
-9uj 2 1q 67i
-9uj 3 1q 7xo
-9uj 4 1q 6zb
-9uj 6 1q 628
+9uh 0 1q 7r4
+9uh 1 1q 5rv
+9ui 0 1q 7r5
+9ui 1 1q 5ru
+9uj 0 1q 83y
+9uj 1 1q 681
+9uj 2 1q 67h
+9uj 3 1q 7xn
+9uj 4 1q 6za
+9uj 6 1q 627
 9uj 7 1q 1er
 9uj 7 1q 2x9
 9uj 7 1q 4ax
-9uk 0 1q 7ls
-9uk 1 1q 70h
-9uk 2 1q 70s
-9uk 3 1q 70e
-9uk 4 1q 7v6
-9uk 5 1q 6ra
-9uk 6 1q 6fb
+9uk 0 1q 7lr
+9uk 1 1q 70g
+9uk 2 1q 70r
+9uk 3 1q 70d
+9uk 4 1q 7v5
+9uk 5 1q 6r9
+9uk 6 1q 6fa
 9uk 7 1q 28c
-9uk 7 1q 5lt
-9uk 7 1q 5lk
+9uk 7 1q 5ls
 9uk 7 1q 5lj
+9uk 7 1q 5li
 9uk 7 1q 25b
 9uk 7 1q 467
 9uk 7 1q 2tv
 9ul 0 1q 3vt
-9ul 1 1q 70h
-9ul 2 1q 70s
-9ul 3 1q 70e
-9ul 4 1q 7v6
-9ul 5 1q 6ra
-9ul 6 1q 6fb
+9ul 1 1q 70g
+9ul 2 1q 70r
+9ul 3 1q 70d
+9ul 4 1q 7v5
+9ul 5 1q 6r9
+9ul 6 1q 6fa
 9ul 7 1q 348
-9ul 7 1q 5lt
-9ul 7 1q 5lk
+9ul 7 1q 5ls
 9ul 7 1q 5lj
+9ul 7 1q 5li
 9ul 7 1q 25b
 9ul 7 1q 467
 9ul 7 1q 2tv
-9um 0 1q 6l9
-9um 1 1q 70h
-9um 2 1q 70s
-9um 3 1q 70e
-9um 4 1q 7v6
-9um 5 1q 6ra
-9um 6 1q 6fb
-9um 7 1q 5hh
-9um 7 1q 5lt
-9um 7 1q 5lk
+9um 0 1q 6l8
+9um 1 1q 70g
+9um 2 1q 70r
+9um 3 1q 70d
+9um 4 1q 7v5
+9um 5 1q 6r9
+9um 6 1q 6fa
+9um 7 1q 5hg
+9um 7 1q 5ls
 9um 7 1q 5lj
+9um 7 1q 5li
 9um 7 1q 25b
 9um 7 1q 467
 9um 7 1q 2tv
-9un 0 1q 8e5
-9un 1 1q 6id
+9un 0 1q 8e4
+9un 1 1q 6ic
 9un 2 1q 349
 9un 2 1q 4vg
-9uo 0 1q 7ve
-9uo 1 1q 8e1
-9up 0 1q 7vf
-9up 1 1q 8e3
+9uo 0 1q 7vd
+9uo 1 1q 8e0
+9up 0 1q 7ve
+9up 1 1q 8e2
 9up 2 1q hr
 9up 2 1q 36z
-9uq 0 1q 7vv
-9uq 1 1q 7vr
-9uq 2 1q 7ri
-9uq 3 1q 7vb
+9uq 0 1q 7vu
+9uq 1 1q 7vq
+9uq 2 1q 7rh
+9uq 3 1q 7va
 9uq 4 1q 2xd
 9uq 4 1q 2x7
 9uq 4 1q 23h
-9ur 0 1q 74c
-9ur 1 1q 7vr
-9ur 2 1q 7ri
-9ur 3 1q 7vb
+9ur 0 1q 74b
+9ur 1 1q 7vq
+9ur 2 1q 7rh
+9ur 3 1q 7va
 9ur 4 1q 4jr
 9ur 4 1q 2x7
 9ur 4 1q 23h
-9us 0 1q 74d
-9us 1 1q 7vr
-9us 2 1q 7ri
-9us 3 1q 7vb
+9us 0 1q 74c
+9us 1 1q 7vq
+9us 2 1q 7rh
+9us 3 1q 7va
 9us 4 1q 4js
 9us 4 1q 2x7
 9us 4 1q 23h
-9ut 0 1q 7vw
+9ut 0 1q 7vv
 9ut 1 1q 2xe
-9uu 0 1q 7wx
-9uu 1 1q 8nn
-9uu 2 1q 7n7
-9uu 3 1q 7l4
+9uu 0 1q 7ww
+9uu 1 1q 8nm
+9uu 2 1q 7n6
+9uu 3 1q 7l3
 9uu 4 1q 2yh
 9uu 4 1q 30f
-9uu 4 1q 5l4
+9uu 4 1q 5l3
 9uu 4 1q 287
-9uv 0 1q 7wy
+9uv 0 1q 7wx
 9uv 1 1q 2yj
-9uw 0 1q 7yj
+9uw 0 1q 7yi
 9uw 1 1q 2of
-9ux 0 1q 7a8
+9ux 0 1q 7a7
 9ux 1 1q 1s7
-9uy 0 1q 7a7
+9uy 0 1q 7a6
 9uy 1 1q 1s6
-9uz 0 1q 6tn
+9uz 0 1q 6tm
 9uz 1 1q 4nn
-9v0 0 1q 6ax
-9v0 1 1q 5qg
-9v1 0 1q 6aw
-9v1 1 1q 6fs
-9v1 2 1q 5qh
-9v1 2 1q 5i2
-9v2 0 1q 7bm
+9v0 0 1q 6aw
+9v0 1 1q 5qf
+9v1 0 1q 6av
+9v1 1 1q 6fr
+9v1 2 1q 5qg
+9v1 2 1q 5i1
+9v2 0 1q 7bl
 9v2 1 1q 4g9
-9v3 0 1q 6v1
-9v4 0 1q 6v2
+9v3 0 1q 6v0
+9v4 0 1q 6v1
 9v4 1 1q 2zo
-9v5 0 1q 6oh
+9v5 0 1q 6og
 9v5 1 1q 2pa
 9v6 0 1q sv
-9v6 1 1q 5mq
-9v7 0 1q 6az
-9v7 1 1q 5qi
-9v8 0 1q 6ay
-9v8 1 1q 5qj
-9v9 0 1q 64z
-9v9 1 1q 5kr
-9va 0 1q 650
-9va 1 1q 5ks
-9vb 0 1q 6il
+9v6 1 1q 5mp
+9v7 0 1q 6ay
+9v7 1 1q 5qh
+9v8 0 1q 6ax
+9v8 1 1q 5qi
+9v9 0 1q 64y
+9v9 1 1q 5kq
+9va 0 1q 64z
+9va 1 1q 5kr
+9vb 0 1q 6ik
 9vb 1 1q 41m
-9vc 0 1q 7dh
-9vc 1 1q 7pe
-9vc 2 1q 649
-9vc 3 1q 6zw
-9vc 4 1q 7pj
+9vc 0 1q 7dg
+9vc 1 1q 7pd
+9vc 2 1q 648
+9vc 3 1q 6zv
+9vc 4 1q 7pi
 9vc 5 1q bw
-9vd 0 1q 8mj
-9vd 1 1q 7pe
-9vd 2 1q 649
-9vd 3 1q 6zw
-9vd 4 1q 7pj
+9vd 0 1q 8mi
+9vd 1 1q 7pd
+9vd 2 1q 648
+9vd 3 1q 6zv
+9vd 4 1q 7pi
 9vd 5 1q 250
-9ve 0 1q 8mm
+9ve 0 1q 8ml
 9ve 1 1q 251
-9vf 0 1q 6n8
+9vf 0 1q 6n7
 9vf 1 1q 3vt
-9vf 2 1q 893
-9vf 3 1q 7xi
+9vf 2 1q 892
+9vf 3 1q 7xh
 9vf 4 1q 17u
 9vf 4 1q um
 9vf 4 1q 328
-9vg 0 1q 8mw
+9vg 0 1q 8mv
 9vg 1 1q 3qg
 9vg 2 1q 3vt
-9vg 3 1q 88y
+9vg 3 1q 88x
 9vg 4 1q 244
 9vg 4 1q 2cy
 9vg 4 1q up
-9vh 0 1q 6nc
+9vh 0 1q 6nb
 9vh 1 1q 3vt
-9vh 2 1q 893
-9vh 3 1q 7xi
+9vh 2 1q 892
+9vh 3 1q 7xh
 9vh 4 1q 180
 9vh 4 1q um
 9vh 4 1q 328
-9vi 0 1q 6b7
+9vi 0 1q 6b6
 9vi 1 1q 3vt
-9vi 2 1q 893
-9vi 3 1q 7xi
+9vi 2 1q 892
+9vi 3 1q 7xh
 9vi 4 1q 42x
 9vi 4 1q um
 9vi 4 1q 328
-9vj 0 1q 7ji
+9vj 0 1q 7jh
 9vj 1 1q 3vt
-9vj 2 1q 893
-9vj 3 1q 7xi
+9vj 2 1q 892
+9vj 3 1q 7xh
 9vj 4 1q 296
 9vj 4 1q um
 9vj 4 1q 328
-9vk 0 1q 7sm
+9vk 0 1q 7sl
 9vk 1 1q 2cz
-9vl 0 1q 7ro
-9vl 1 1q 8h7
-9vl 2 1q 8h6
+9vl 0 1q 7rn
+9vl 1 1q 8h6
+9vl 2 1q 8h5
 9vl 3 1q 3yw
 9vl 3 1q 2mk
-9vm 0 1q 6b0
-9vm 1 1q 5qf
-9vn 0 1q 88h
-9vn 1 1q 7cr
-9vn 2 1q 88i
-9vn 3 1q 66z
-9vn 4 1q 8in
-9vn 5 1q 73d
-9vn 6 1q 5ox
+9vm 0 1q 6az
+9vm 1 1q 5qe
+9vn 0 1q 88g
+9vn 1 1q 7cq
+9vn 2 1q 88h
+9vn 3 1q 66y
+9vn 4 1q 8im
+9vn 5 1q 73c
+9vn 6 1q 5ow
 9vn 6 1q ag
-9vn 6 1q 5oy
+9vn 6 1q 5ox
 9vn 6 1q 1w6
-9vn 6 1q 5kl
+9vn 6 1q 5kk
 9vn 6 1q 2yo
-9vp 0 1q 7vp
+9vp 0 1q 7vo
 9vp 1 1q 2xj
-9vq 0 1q 6ly
-9vq 1 1q 67m
-9vq 2 1q 85x
-9vq 3 1q 666
-9vq 4 1q 7n1
-9vq 5 1q 7w2
-9vq 6 1q 6u3
+9vq 0 1q 6lx
+9vq 1 1q 67l
+9vq 2 1q 85w
+9vq 3 1q 665
+9vq 4 1q 7n0
+9vq 5 1q 7w1
+9vq 6 1q 6u2
 9vq 7 1q 4fa
 9vq 7 1q 1m2
 9vq 7 1q 1ep
@@ -20531,1433 +20531,1433 @@ sw 0 1q 3cc
 9vq 7 1q 34t
 9vq 7 1q 1zq
 9vr 0 1q 3ou
-9vr 1 1q 7by
-9vr 2 1q 7c2
+9vr 1 1q 7bx
+9vr 2 1q 7c1
 9vr 3 1q 1ka
 9vr 3 1q 1jz
-9vs 0 1q 8at
-9vs 1 1q 8b2
-9vs 2 1q 8b3
+9vs 0 1q 8as
+9vs 1 1q 8b1
+9vs 2 1q 8b2
 9vs 3 1q 40j
 9vs 3 1q 3zx
 9vs 3 1q 3zw
-9vt 0 1q 6jm
+9vt 0 1q 6jl
 9vt 1 1q 3uw
 9vt 2 1q 7k
 9vt 2 1q 4hd
 9vu 0 1q 3pk
-9vu 1 1q 6rr
-9vu 2 1q 82v
+9vu 1 1q 6rq
+9vu 2 1q 82u
 9vu 3 1q bj
 9vu 3 1q 4h8
-9vu 3 1q 5ib
-9vv 0 1q 7ec
-9vv 1 1q 6rs
-9vv 2 1q 82w
-9vv 3 1q 82x
-9vv 4 1q 7nw
+9vu 3 1q 5ia
+9vv 0 1q 7eb
+9vv 1 1q 6rr
+9vv 2 1q 82v
+9vv 3 1q 82w
+9vv 4 1q 7nv
 9vv 5 1q bk
 9vv 5 1q 4h9
+9vv 5 1q 5ib
 9vv 5 1q 5ic
-9vv 5 1q 5id
 9vv 5 1q 38t
-9vw 0 1q 886
-9vw 1 1q 6ok
-9vw 2 1q 78c
-9vw 3 1q 78d
-9vw 4 1q 800
-9vw 5 1q 6xl
-9vw 6 1q 7n9
-9vw 7 1q 7l8
-9vw 8 1q 875
-9vw 9 1q 6tj
+9vw 0 1q 885
+9vw 1 1q 6oj
+9vw 2 1q 78b
+9vw 3 1q 78c
+9vw 4 1q 7zz
+9vw 5 1q 6xk
+9vw 6 1q 7n8
+9vw 7 1q 7l7
+9vw 8 1q 874
+9vw 9 1q 6ti
 9vw a 1q 2l3
 9vw a 1q 3ao
 9vw a 1q 2ac
 9vw a 1q 4y5
 9vw a 1q 35h
-9vw a 1q 5ln
+9vw a 1q 5lm
 9vw a 1q 294
 9vw a 1q 2lm
 9vx 0 1q 2sp
-9vx 1 1q 6ok
-9vx 2 1q 78c
-9vx 3 1q 78d
-9vx 4 1q 800
-9vx 5 1q 6xl
-9vx 6 1q 7n9
-9vx 7 1q 7l8
-9vx 8 1q 875
-9vx 9 1q 6tj
+9vx 1 1q 6oj
+9vx 2 1q 78b
+9vx 3 1q 78c
+9vx 4 1q 7zz
+9vx 5 1q 6xk
+9vx 6 1q 7n8
+9vx 7 1q 7l7
+9vx 8 1q 874
+9vx 9 1q 6ti
 9vx a 1q 41n
 9vx a 1q 3ao
 9vx a 1q 2ac
 9vx a 1q 4y5
 9vx a 1q 35h
-9vx a 1q 5ln
+9vx a 1q 5lm
 9vx a 1q 294
 9vx a 1q 2lm
-9vy 0 1q 7k0
-9vy 1 1q 8cb
-9vy 2 1q 6xt
-9vy 3 1q 6xp
+9vy 0 1q 7jz
+9vy 1 1q 8ca
+9vy 2 1q 6xs
+9vy 3 1q 6xo
 9vy 4 1q 28e
 9vy 4 1q 4fh
 9vy 4 1q 35f
 9vy 4 1q 35e
-9vz 0 1q 7m1
+9vz 0 1q 7m0
 9vz 1 1q 1f0
-9vz 2 1q 65d
+9vz 2 1q 65c
 9vz 3 1q 289
 9vz 3 1q 2ed
-9vz 3 1q 5ge
-9w0 0 1q 69e
+9vz 3 1q 5gd
+9w0 0 1q 69d
 9w0 1 1q cp
-9w0 2 1q 7rf
-9w0 3 1q 6oj
-9w0 4 1q 7ai
+9w0 2 1q 7re
+9w0 3 1q 6oi
+9w0 4 1q 7ah
 9w0 5 1q fw
-9w0 5 1q 5fp
-9w0 5 1q 5j7
+9w0 5 1q 5fo
+9w0 5 1q 5j6
 9w0 5 1q 1w5
 9w0 5 1q 1sb
-9w1 0 1q 6t1
+9w1 0 1q 6t0
 9w1 1 1q cp
-9w1 2 1q 7rf
-9w1 3 1q 6oj
-9w1 4 1q 65v
-9w1 5 1q 7ni
+9w1 2 1q 7re
+9w1 3 1q 6oi
+9w1 4 1q 65u
+9w1 5 1q 7nh
 9w1 6 1q 2y4
-9w1 6 1q 5fp
-9w1 6 1q 5j7
+9w1 6 1q 5fo
+9w1 6 1q 5j6
 9w1 6 1q 1w5
 9w1 6 1q 1pj
 9w1 6 1q 38z
-9w2 0 1q 69x
+9w2 0 1q 69w
 9w2 1 1q cp
-9w2 2 1q 7rf
-9w2 3 1q 6oj
+9w2 2 1q 7re
+9w2 3 1q 6oi
 9w2 4 1q 3gm
-9w2 4 1q 5fp
-9w2 4 1q 5j7
+9w2 4 1q 5fo
+9w2 4 1q 5j6
 9w2 4 1q 1w5
-9w3 0 1q 7kf
+9w3 0 1q 7ke
 9w3 1 1q cp
-9w3 2 1q 7rf
-9w3 3 1q 6oj
-9w3 4 1q 7ai
-9w3 5 1q 7tj
+9w3 2 1q 7re
+9w3 3 1q 6oi
+9w3 4 1q 7ah
+9w3 5 1q 7ti
 9w3 6 1q 28l
-9w3 6 1q 5fp
-9w3 6 1q 5j7
+9w3 6 1q 5fo
+9w3 6 1q 5j6
 9w3 6 1q 1w5
 9w3 6 1q 1sb
 9w3 6 1q 3t7
-9w4 0 1q 81f
-9w4 1 1q 6ro
+9w4 0 1q 81e
+9w4 1 1q 6rn
 9w4 2 1q 191
 9w5 0 1q 9b
-9w5 1 1q 6zg
-9w5 2 1q 6nx
-9w5 3 1q 64c
-9w5 4 1q 5iu
+9w5 1 1q 6zf
+9w5 2 1q 6nw
+9w5 3 1q 64b
+9w5 4 1q 5it
 9w5 4 1q 2x3
-9w6 0 1q 6wn
-9w6 1 1q 6wp
-9w6 2 1q 70x
-9w6 3 1q 6mf
+9w6 0 1q 6wm
+9w6 1 1q 6wo
+9w6 2 1q 70w
+9w6 3 1q 6me
 9w6 4 1q 2za
 9w6 4 1q 4ez
-9w7 0 1q 6rt
-9w7 1 1q 706
-9w7 2 1q 8ks
-9w7 3 1q 8kb
-9w7 4 1q 59q
+9w7 0 1q 6rs
+9w7 1 1q 705
+9w7 2 1q 8kr
+9w7 3 1q 8ka
+9w7 4 1q 59p
 9w7 4 1q 2bz
 9w7 4 1q 2c0
-9w8 0 1q 7ah
-9w8 1 1q 6rt
-9w8 2 1q 706
-9w8 3 1q 8ks
-9w8 4 1q 8kb
+9w8 0 1q 7ag
+9w8 1 1q 6rs
+9w8 2 1q 705
+9w8 3 1q 8kr
+9w8 4 1q 8ka
 9w8 5 1q 1su
-9w8 5 1q 59q
+9w8 5 1q 59p
 9w8 5 1q 2bz
 9w8 5 1q 2c0
-9w9 0 1q 7bd
-9w9 1 1q 6rt
-9w9 2 1q 706
-9w9 3 1q 8ks
-9w9 4 1q 8kb
+9w9 0 1q 7bc
+9w9 1 1q 6rs
+9w9 2 1q 705
+9w9 3 1q 8kr
+9w9 4 1q 8ka
 9w9 5 1q 503
-9w9 5 1q 59q
+9w9 5 1q 59p
 9w9 5 1q 2bz
 9w9 5 1q 2c0
-9wa 0 1q 87x
-9wa 1 1q 6rt
-9wa 2 1q 706
-9wa 3 1q 8ks
-9wa 4 1q 8kb
+9wa 0 1q 87w
+9wa 1 1q 6rs
+9wa 2 1q 705
+9wa 3 1q 8kr
+9wa 4 1q 8ka
 9wa 5 1q 2m5
-9wa 5 1q 59q
+9wa 5 1q 59p
 9wa 5 1q 2bz
 9wa 5 1q 2c0
-9wb 0 1q 74w
-9wb 1 1q 6rt
-9wb 2 1q 706
-9wb 3 1q 8ks
-9wb 4 1q 8kb
+9wb 0 1q 74v
+9wb 1 1q 6rs
+9wb 2 1q 705
+9wb 3 1q 8kr
+9wb 4 1q 8ka
 9wb 5 1q 3j8
-9wb 5 1q 59q
+9wb 5 1q 59p
 9wb 5 1q 2bz
 9wb 5 1q 2c0
 9wc 0 1q 3t0
-9wc 2 1q 6rt
-9wc 3 1q 706
-9wc 4 1q 8ks
-9wc 5 1q 8kb
-9wc 6 1q 78w
+9wc 2 1q 6rs
+9wc 3 1q 705
+9wc 4 1q 8kr
+9wc 5 1q 8ka
+9wc 6 1q 78v
 9wc 7 1q 1m4
-9wc 7 1q 59q
+9wc 7 1q 59p
 9wc 7 1q 2bz
 9wc 7 1q 2c0
-9wd 0 1q 86h
-9wd 1 1q 7c5
-9wd 2 1q 86i
-9wd 3 1q 65t
-9wd 4 1q 7c0
+9wd 0 1q 86g
+9wd 1 1q 7c4
+9wd 2 1q 86h
+9wd 3 1q 65s
+9wd 4 1q 7bz
 9wd 5 1q 4h3
 9wd 5 1q 1k8
 9wd 5 1q 4h4
 9wd 5 1q 1pm
-9we 0 1q 67q
-9we 1 1q 6ru
-9we 2 1q 6im
-9we 3 1q 820
+9we 0 1q 67p
+9we 1 1q 6rt
+9we 2 1q 6il
+9we 3 1q 81z
 9we 4 1q 1m6
-9we 4 1q 59r
+9we 4 1q 59q
 9we 4 1q 3zl
 9we 4 1q 3bw
-9wf 0 1q 6vj
-9wf 1 1q 6vh
-9wf 2 1q 6vk
+9wf 0 1q 6vi
+9wf 1 1q 6vg
+9wf 2 1q 6vj
 9wf 3 1q 4ar
 9wf 3 1q 4ao
 9wf 3 1q 4as
-9wg 0 1q 6vm
-9wg 1 1q 6vh
-9wg 2 1q 6vk
+9wg 0 1q 6vl
+9wg 1 1q 6vg
+9wg 2 1q 6vj
 9wg 3 1q 4au
 9wg 3 1q 4ao
 9wg 3 1q 4as
 9wh 0 1q 4r2
 9wh 1 1q rm
-9wi 0 1q 6em
-9wi 1 1q 7c3
+9wi 0 1q 6el
+9wi 1 1q 7c2
 9wi 2 1q 1yo
-9wi 3 1q 6pl
-9wi 4 1q 6pd
-9wi 5 1q 6sz
-9wi 6 1q 85s
-9wi 7 1q 7yx
-9wi 8 1q 54j
+9wi 3 1q 6pk
+9wi 4 1q 6pc
+9wi 5 1q 6sy
+9wi 6 1q 85r
+9wi 7 1q 7yw
+9wi 8 1q 54i
 9wi 8 1q 1kh
 9wi 8 1q 3fx
-9wj 0 1q 7c3
-9wj 1 1q 74n
-9wj 2 1q 74z
+9wj 0 1q 7c2
+9wj 1 1q 74m
+9wj 2 1q 74y
 9wj 3 1q 1yo
-9wj 4 1q 6pl
-9wj 5 1q 6pd
-9wj 6 1q 6sz
-9wj 7 1q 85s
-9wj 8 1q 7yx
+9wj 4 1q 6pk
+9wj 5 1q 6pc
+9wj 6 1q 6sy
+9wj 7 1q 85r
+9wj 8 1q 7yw
 9wj 9 1q 1kh
 9wj 9 1q 3jr
 9wj 9 1q 3j7
 9wj 9 1q 3fx
-9wk 0 1q 62d
-9wk 1 1q 7c3
+9wk 0 1q 62c
+9wk 1 1q 7c2
 9wk 2 1q 1yo
-9wk 3 1q 6pl
-9wk 4 1q 6pd
-9wk 5 1q 6sz
-9wk 6 1q 85s
-9wk 7 1q 7yx
+9wk 3 1q 6pk
+9wk 4 1q 6pc
+9wk 5 1q 6sy
+9wk 6 1q 85r
+9wk 7 1q 7yw
 9wk 8 1q 4h7
 9wk 8 1q 1kh
 9wk 8 1q 3fx
-9wl 0 1q 79e
-9wl 1 1q 7c3
+9wl 0 1q 79d
+9wl 1 1q 7c2
 9wl 2 1q 1yo
-9wl 3 1q 6pl
-9wl 4 1q 6pd
-9wl 5 1q 6sz
-9wl 6 1q 85s
-9wl 7 1q 7yx
-9wl 8 1q 5tl
+9wl 3 1q 6pk
+9wl 4 1q 6pc
+9wl 5 1q 6sy
+9wl 6 1q 85r
+9wl 7 1q 7yw
+9wl 8 1q 5tk
 9wl 8 1q 1kh
 9wl 8 1q 3fx
-9wm 0 1q 70b
-9wm 1 1q 7c3
+9wm 0 1q 70a
+9wm 1 1q 7c2
 9wm 2 1q 1yo
-9wm 3 1q 6pl
-9wm 4 1q 6pd
-9wm 5 1q 6sz
-9wm 6 1q 85s
-9wm 7 1q 7yx
+9wm 3 1q 6pk
+9wm 4 1q 6pc
+9wm 5 1q 6sy
+9wm 6 1q 85r
+9wm 7 1q 7yw
 9wm 8 1q 4vj
 9wm 8 1q 1kh
 9wm 8 1q 3fx
-9wn 0 1q 6qu
-9wn 1 1q 7c3
+9wn 0 1q 6qt
+9wn 1 1q 7c2
 9wn 2 1q 1yo
-9wn 3 1q 6pl
-9wn 4 1q 6pd
-9wn 5 1q 6sz
-9wn 6 1q 85s
-9wn 7 1q 7yx
-9wn 8 1q 5ep
+9wn 3 1q 6pk
+9wn 4 1q 6pc
+9wn 5 1q 6sy
+9wn 6 1q 85r
+9wn 7 1q 7yw
+9wn 8 1q 5eo
 9wn 8 1q 1kh
 9wn 8 1q 3fx
 9wo 0 1q 1yo
-9wo 1 1q 7c3
-9wo 3 1q 6pl
-9wo 4 1q 6pd
-9wo 5 1q 6sz
-9wo 6 1q 85s
-9wo 7 1q 7yx
+9wo 1 1q 7c2
+9wo 3 1q 6pk
+9wo 4 1q 6pc
+9wo 5 1q 6sy
+9wo 6 1q 85r
+9wo 7 1q 7yw
 9wo 8 1q 1kh
 9wo 8 1q 3fx
-9wp 0 1q 7jq
-9wp 1 1q 7c3
+9wp 0 1q 7jp
+9wp 1 1q 7c2
 9wp 2 1q 1yo
-9wp 3 1q 6pl
-9wp 4 1q 6pd
-9wp 5 1q 6sz
-9wp 6 1q 85s
-9wp 7 1q 7yx
+9wp 3 1q 6pk
+9wp 4 1q 6pc
+9wp 5 1q 6sy
+9wp 6 1q 85r
+9wp 7 1q 7yw
 9wp 8 1q 29h
 9wp 8 1q 1kh
 9wp 8 1q 3fx
-9wq 0 1q 6tj
-9wq 1 1q 7n9
-9wq 2 1q 70f
-9wq 3 1q 89m
-9wq 4 1q 64v
-9wq 5 1q 64u
-9wq 6 1q 5ln
+9wq 0 1q 6ti
+9wq 1 1q 7n8
+9wq 2 1q 70e
+9wq 3 1q 89l
+9wq 4 1q 64u
+9wq 5 1q 64t
+9wq 6 1q 5lm
+9wq 6 1q 5e2
 9wq 6 1q 5e3
-9wq 6 1q 5e4
-9wr 0 1q 7nm
-9wr 1 1q 7yn
-9wr 2 1q 7yp
-9wr 3 1q 7uu
-9wr 4 1q 7yq
-9wr 5 1q 7xp
+9wr 0 1q 7nl
+9wr 1 1q 7ym
+9wr 2 1q 7yo
+9wr 3 1q 7ut
+9wr 4 1q 7yp
+9wr 5 1q 7xo
 9wr 6 1q 38l
 9wr 6 1q rl
-9ws 0 1q 6mq
-9ws 1 1q 7yn
-9ws 2 1q 7yp
-9ws 3 1q 7uu
-9ws 4 1q 7yq
-9ws 5 1q 7xp
+9ws 0 1q 6mp
+9ws 1 1q 7ym
+9ws 2 1q 7yo
+9ws 3 1q 7ut
+9ws 4 1q 7yp
+9ws 5 1q 7xo
 9ws 6 1q 2nr
 9ws 6 1q rl
-9wt 0 1q 7nn
-9wt 1 1q 7yn
-9wt 2 1q 7yp
-9wt 3 1q 7uu
-9wt 4 1q 7yq
+9wt 0 1q 7nm
+9wt 1 1q 7ym
+9wt 2 1q 7yo
+9wt 3 1q 7ut
+9wt 4 1q 7yp
 9wt 5 1q 38n
 9wt 5 1q rl
-9wu 0 1q 6ov
-9wu 1 1q 7yn
-9wu 2 1q 7yp
-9wu 3 1q 7uu
-9wu 4 1q 7yq
-9wu 5 1q 7xp
-9wu 6 1q 5o7
+9wu 0 1q 6ou
+9wu 1 1q 7ym
+9wu 2 1q 7yo
+9wu 3 1q 7ut
+9wu 4 1q 7yp
+9wu 5 1q 7xo
+9wu 6 1q 5o6
 9wu 6 1q rl
-9wv 0 1q 7mo
+9wv 0 1q 7mn
 9wv 1 1q 1x4
-9wv 2 1q 7yn
-9wv 3 1q 7yp
-9wv 4 1q 7uu
-9wv 5 1q 7yq
-9wv 6 1q 7xp
+9wv 2 1q 7ym
+9wv 3 1q 7yo
+9wv 4 1q 7ut
+9wv 5 1q 7yp
+9wv 6 1q 7xo
 9wv 7 1q 32i
 9wv 7 1q rl
-9ww 0 1q 7nl
-9ww 1 1q 7yn
-9ww 2 1q 7yp
-9ww 3 1q 7uu
-9ww 4 1q 7yq
-9ww 5 1q 7xp
+9ww 0 1q 7nk
+9ww 1 1q 7ym
+9ww 2 1q 7yo
+9ww 3 1q 7ut
+9ww 4 1q 7yp
+9ww 5 1q 7xo
 9ww 6 1q 38q
 9ww 6 1q rl
-9wx 0 1q 7nq
-9wx 1 1q 7yn
-9wx 2 1q 7yp
-9wx 3 1q 7uu
-9wx 4 1q 7yq
-9wx 5 1q 7xp
+9wx 0 1q 7np
+9wx 1 1q 7ym
+9wx 2 1q 7yo
+9wx 3 1q 7ut
+9wx 4 1q 7yp
+9wx 5 1q 7xo
 9wx 6 1q 38k
 9wx 6 1q rl
-9wy 0 1q 6qt
-9wy 1 1q 7yn
-9wy 2 1q 7yp
-9wy 3 1q 7uu
-9wy 4 1q 7yq
-9wy 5 1q 7xp
-9wy 6 1q 5eq
+9wy 0 1q 6qs
+9wy 1 1q 7ym
+9wy 2 1q 7yo
+9wy 3 1q 7ut
+9wy 4 1q 7yp
+9wy 5 1q 7xo
+9wy 6 1q 5ep
 9wy 6 1q rl
-9wz 0 1q 8mf
-9wz 1 1q 7yn
-9wz 2 1q 7yp
-9wz 3 1q 7uu
-9wz 4 1q 7yq
-9wz 5 1q 7xp
+9wz 0 1q 8me
+9wz 1 1q 7ym
+9wz 2 1q 7yo
+9wz 3 1q 7ut
+9wz 4 1q 7yp
+9wz 5 1q 7xo
 9wz 6 1q 24b
 9wz 6 1q rl
-9x0 0 1q 883
-9x0 1 1q 7yn
-9x0 2 1q 7yp
-9x0 3 1q 7uu
-9x0 4 1q 7yq
-9x0 5 1q 7xp
+9x0 0 1q 882
+9x0 1 1q 7ym
+9x0 2 1q 7yo
+9x0 3 1q 7ut
+9x0 4 1q 7yp
+9x0 5 1q 7xo
 9x0 6 1q 2lo
 9x0 6 1q rl
-9x1 0 1q 7xq
+9x1 0 1q 7xp
 9x1 1 1q 3y0
-9x2 0 1q 7vy
-9x2 1 1q 79u
-9x2 2 1q 85d
-9x2 3 1q 70r
+9x2 0 1q 7vx
+9x2 1 1q 79t
+9x2 2 1q 85c
+9x2 3 1q 70q
 9x2 4 1q 2xh
 9x2 4 1q 3i4
-9x2 4 1q 5ld
-9x3 0 1q 69s
-9x3 1 1q 6y6
-9x3 2 1q 6k2
-9x3 3 1q 6fu
+9x2 4 1q 5lc
+9x3 0 1q 69r
+9x3 1 1q 6y5
+9x3 2 1q 6k1
+9x3 3 1q 6ft
 9x3 4 1q 2ai
 9x3 4 1q 4j2
 9x3 4 1q 21z
-9x3 4 1q 5ew
-9x4 0 1q 7ef
-9x4 1 1q 6y6
-9x4 2 1q 6k2
-9x4 3 1q 6fu
+9x3 4 1q 5ev
+9x4 0 1q 7ee
+9x4 1 1q 6y5
+9x4 2 1q 6k1
+9x4 3 1q 6ft
 9x4 4 1q 2bd
 9x4 4 1q 4j2
 9x4 4 1q 21z
-9x4 4 1q 5ew
-9x5 0 1q 7ln
-9x5 1 1q 6y6
-9x5 2 1q 6k2
-9x5 3 1q 6fu
+9x4 4 1q 5ev
+9x5 0 1q 7lm
+9x5 1 1q 6y5
+9x5 2 1q 6k1
+9x5 3 1q 6ft
 9x5 4 1q 288
 9x5 4 1q 4j2
 9x5 4 1q 21z
-9x5 4 1q 5ew
-9x6 0 1q 8mg
-9x6 1 1q 6y6
-9x6 2 1q 6k2
-9x6 3 1q 6fu
+9x5 4 1q 5ev
+9x6 0 1q 8mf
+9x6 1 1q 6y5
+9x6 2 1q 6k1
+9x6 3 1q 6ft
 9x6 4 1q 24c
 9x6 4 1q 4j2
 9x6 4 1q 21z
-9x6 4 1q 5ew
-9x7 0 1q 67j
-9x7 1 1q 6y6
-9x7 2 1q 6k2
-9x7 3 1q 6fu
+9x6 4 1q 5ev
+9x7 0 1q 67i
+9x7 1 1q 6y5
+9x7 2 1q 6k1
+9x7 3 1q 6ft
 9x7 4 1q 1m1
 9x7 4 1q 4j2
 9x7 4 1q 21z
-9x7 4 1q 5ew
-9x8 0 1q 5a6
-9x8 1 1q 6y6
-9x8 2 1q 6k2
-9x8 3 1q 6fu
+9x7 4 1q 5ev
+9x8 0 1q 5a5
+9x8 1 1q 6y5
+9x8 2 1q 6k1
+9x8 3 1q 6ft
 9x8 4 1q 4j2
 9x8 4 1q 21z
-9x8 4 1q 5ew
-9x9 0 1q 6qx
-9x9 1 1q 6y6
-9x9 2 1q 6k2
-9x9 3 1q 6fu
-9x9 4 1q 5et
+9x8 4 1q 5ev
+9x9 0 1q 6qw
+9x9 1 1q 6y5
+9x9 2 1q 6k1
+9x9 3 1q 6ft
+9x9 4 1q 5es
 9x9 4 1q 4j2
 9x9 4 1q 21z
-9x9 4 1q 5ew
-9xa 0 1q 6kq
-9xa 1 1q 6y6
-9xa 2 1q 6k2
-9xa 3 1q 6fu
-9xa 4 1q 5hz
+9x9 4 1q 5ev
+9xa 0 1q 6kp
+9xa 1 1q 6y5
+9xa 2 1q 6k1
+9xa 3 1q 6ft
+9xa 4 1q 5hy
 9xa 4 1q 4j2
 9xa 4 1q 21z
-9xa 4 1q 5ew
-9xb 0 1q 86x
-9xb 1 1q 6y6
-9xb 2 1q 6k2
-9xb 3 1q 6fu
+9xa 4 1q 5ev
+9xb 0 1q 86w
+9xb 1 1q 6y5
+9xb 2 1q 6k1
+9xb 3 1q 6ft
 9xb 4 1q 2l6
 9xb 4 1q 4j2
 9xb 4 1q 21z
-9xb 4 1q 5ew
-9xc 0 1q 6dl
-9xc 1 1q 6y6
-9xc 2 1q 6k2
+9xb 4 1q 5ev
+9xc 0 1q 6dk
+9xc 1 1q 6y5
+9xc 2 1q 6k1
 9xc 3 1q 2hf
 9xc 3 1q 4j2
 9xc 3 1q 21z
-9xd 0 1q 6if
-9xd 1 1q 7b1
-9xd 2 1q 7ab
-9xd 3 1q 6u5
-9xd 4 1q 8da
-9xd 5 1q 6vt
-9xd 6 1q 72u
-9xd 7 1q 70u
+9xd 0 1q 6ie
+9xd 1 1q 7b0
+9xd 2 1q 7aa
+9xd 3 1q 6u4
+9xd 4 1q 8d9
+9xd 5 1q 6vs
+9xd 6 1q 72t
+9xd 7 1q 70t
 9xd 8 1q 4w4
 9xd 8 1q 4zp
 9xd 8 1q 1s9
 9xd 8 1q 1zn
-9xd 8 1q 5fh
+9xd 8 1q 5fg
 9xd 8 1q 2zk
 9xd 8 1q 3r3
-9xd 8 1q 5lq
-9xe 0 1q 75z
-9xe 1 1q 7b1
-9xe 2 1q 7ab
-9xe 3 1q 6u5
-9xe 4 1q 8da
-9xe 5 1q 6vt
-9xe 6 1q 72u
-9xe 7 1q 70u
-9xe 8 1q 5uv
+9xd 8 1q 5lp
+9xe 0 1q 75y
+9xe 1 1q 7b0
+9xe 2 1q 7aa
+9xe 3 1q 6u4
+9xe 4 1q 8d9
+9xe 5 1q 6vs
+9xe 6 1q 72t
+9xe 7 1q 70t
+9xe 8 1q 5uu
 9xe 8 1q 4zp
 9xe 8 1q 1s9
 9xe 8 1q 1zn
-9xe 8 1q 5fh
+9xe 8 1q 5fg
 9xe 8 1q 2zk
 9xe 8 1q 3r3
-9xe 8 1q 5lq
-9xf 0 1q 81r
-9xf 1 1q 7b1
-9xf 2 1q 7ab
-9xf 3 1q 6u5
-9xf 4 1q 8da
-9xf 5 1q 6vt
-9xf 6 1q 72u
-9xf 7 1q 70u
+9xe 8 1q 5lp
+9xf 0 1q 81q
+9xf 1 1q 7b0
+9xf 2 1q 7aa
+9xf 3 1q 6u4
+9xf 4 1q 8d9
+9xf 5 1q 6vs
+9xf 6 1q 72t
+9xf 7 1q 70t
 9xf 8 1q 3bx
 9xf 8 1q 4zp
 9xf 8 1q 1s9
 9xf 8 1q 1zn
-9xf 8 1q 5fh
+9xf 8 1q 5fg
 9xf 8 1q 2zk
 9xf 8 1q 3r3
-9xf 8 1q 5lq
-9xg 0 1q 7b1
-9xg 2 1q 7ab
-9xg 3 1q 6u5
-9xg 4 1q 8da
-9xg 5 1q 6vt
-9xg 6 1q 72u
-9xg 7 1q 70u
+9xf 8 1q 5lp
+9xg 0 1q 7b0
+9xg 2 1q 7aa
+9xg 3 1q 6u4
+9xg 4 1q 8d9
+9xg 5 1q 6vs
+9xg 6 1q 72t
+9xg 7 1q 70t
 9xg 8 1q 4zp
 9xg 8 1q 1s9
 9xg 8 1q 1zn
-9xg 8 1q 5fh
+9xg 8 1q 5fg
 9xg 8 1q 2zk
 9xg 8 1q 3r3
-9xg 8 1q 5lq
-9xh 0 1q 7ns
-9xh 1 1q 7b1
-9xh 2 1q 7ab
-9xh 3 1q 6u5
-9xh 4 1q 8da
-9xh 5 1q 6vt
-9xh 6 1q 72u
+9xg 8 1q 5lp
+9xh 0 1q 7nr
+9xh 1 1q 7b0
+9xh 2 1q 7aa
+9xh 3 1q 6u4
+9xh 4 1q 8d9
+9xh 5 1q 6vs
+9xh 6 1q 72t
 9xh 7 1q 38x
 9xh 7 1q 4zp
 9xh 7 1q 1s9
 9xh 7 1q 1zn
-9xh 7 1q 5fh
+9xh 7 1q 5fg
 9xh 7 1q 2zk
 9xh 7 1q 3r3
-9xi 0 1q 8l9
-9xi 1 1q 7b1
-9xi 2 1q 7ab
-9xi 3 1q 6u5
-9xi 4 1q 8da
-9xi 5 1q 6vt
-9xi 6 1q 72u
+9xi 0 1q 8l8
+9xi 1 1q 7b0
+9xi 2 1q 7aa
+9xi 3 1q 6u4
+9xi 4 1q 8d9
+9xi 5 1q 6vs
+9xi 6 1q 72t
 9xi 7 1q 2ci
 9xi 7 1q 4zp
 9xi 7 1q 1s9
 9xi 7 1q 1zn
-9xi 7 1q 5fh
+9xi 7 1q 5fg
 9xi 7 1q 2zk
 9xi 7 1q 3r3
-9xj 0 1q 6dm
-9xj 1 1q 7b1
-9xj 2 1q 7ab
-9xj 3 1q 6u5
-9xj 4 1q 8da
-9xj 5 1q 6vt
-9xj 6 1q 72u
+9xj 0 1q 6dl
+9xj 1 1q 7b0
+9xj 2 1q 7aa
+9xj 3 1q 6u4
+9xj 4 1q 8d9
+9xj 5 1q 6vs
+9xj 6 1q 72t
 9xj 7 1q 2je
 9xj 7 1q 4zp
 9xj 7 1q 1s9
 9xj 7 1q 1zn
-9xj 7 1q 5fh
+9xj 7 1q 5fg
 9xj 7 1q 2zk
 9xj 7 1q 3r3
-9xk 0 1q 70u
-9xk 1 1q 7mw
+9xk 0 1q 70t
+9xk 1 1q 7mv
 9xk 2 1q rd
-9xk 3 1q 5lq
-9xk 3 1q 59u
+9xk 3 1q 5lp
+9xk 3 1q 59t
 9xk 3 1q 21p
-9xl 0 1q 6qj
-9xl 1 1q 7mw
+9xl 0 1q 6qi
+9xl 1 1q 7mv
 9xl 2 1q rd
-9xl 3 1q 5j4
-9xl 3 1q 59u
+9xl 3 1q 5j3
+9xl 3 1q 59t
 9xl 3 1q 21p
-9xm 0 1q 61p
-9xm 1 1q 7b1
-9xm 2 1q 7ab
-9xm 3 1q 6u5
-9xm 4 1q 8da
-9xm 5 1q 6vt
-9xm 6 1q 72u
-9xm 7 1q 70u
-9xm 8 1q 7mw
-9xm 9 1q 6dh
+9xm 0 1q 61o
+9xm 1 1q 7b0
+9xm 2 1q 7aa
+9xm 3 1q 6u4
+9xm 4 1q 8d9
+9xm 5 1q 6vs
+9xm 6 1q 72t
+9xm 7 1q 70t
+9xm 8 1q 7mv
+9xm 9 1q 6dg
 9xm a 1q 3zh
 9xm a 1q 4zp
 9xm a 1q 1s9
 9xm a 1q 1zn
-9xm a 1q 5fh
+9xm a 1q 5fg
 9xm a 1q 2zk
 9xm a 1q 3r3
-9xm a 1q 5lq
-9xm a 1q 59u
+9xm a 1q 5lp
+9xm a 1q 59t
 9xm a 1q 21p
-9xn 0 1q 6ia
-9xn 1 1q 7b1
-9xn 2 1q 7ab
-9xn 3 1q 6u5
-9xn 4 1q 8da
-9xn 5 1q 6vt
-9xn 6 1q 72u
-9xn 7 1q 70u
-9xn 8 1q 7mw
-9xn 9 1q 6dh
+9xn 0 1q 6i9
+9xn 1 1q 7b0
+9xn 2 1q 7aa
+9xn 3 1q 6u4
+9xn 4 1q 8d9
+9xn 5 1q 6vs
+9xn 6 1q 72t
+9xn 7 1q 70t
+9xn 8 1q 7mv
+9xn 9 1q 6dg
 9xn a 1q 50g
 9xn a 1q 4zp
 9xn a 1q 1s9
 9xn a 1q 1zn
-9xn a 1q 5fh
+9xn a 1q 5fg
 9xn a 1q 2zk
 9xn a 1q 3r3
-9xn a 1q 5lq
-9xn a 1q 59u
+9xn a 1q 5lp
+9xn a 1q 59t
 9xn a 1q 21p
-9xo 0 1q 7gf
-9xo 1 1q 7b1
-9xo 2 1q 7ab
-9xo 3 1q 6u5
-9xo 4 1q 8da
-9xo 5 1q 6vt
-9xo 6 1q 72u
-9xo 7 1q 70u
-9xo 8 1q 7mw
-9xo 9 1q 6dh
+9xo 0 1q 7ge
+9xo 1 1q 7b0
+9xo 2 1q 7aa
+9xo 3 1q 6u4
+9xo 4 1q 8d9
+9xo 5 1q 6vs
+9xo 6 1q 72t
+9xo 7 1q 70t
+9xo 8 1q 7mv
+9xo 9 1q 6dg
 9xo a 1q 41h
 9xo a 1q 4zp
 9xo a 1q 1s9
 9xo a 1q 1zn
-9xo a 1q 5fh
+9xo a 1q 5fg
 9xo a 1q 2zk
 9xo a 1q 3r3
-9xo a 1q 5lq
-9xo a 1q 59u
+9xo a 1q 5lp
+9xo a 1q 59t
 9xo a 1q 21p
-9xp 0 1q 7jl
-9xp 1 1q 7b1
-9xp 2 1q 7ab
-9xp 3 1q 6u5
-9xp 4 1q 8da
-9xp 5 1q 6vt
-9xp 6 1q 72u
-9xp 7 1q 70u
-9xp 8 1q 7mw
-9xp 9 1q 6dh
+9xp 0 1q 7jk
+9xp 1 1q 7b0
+9xp 2 1q 7aa
+9xp 3 1q 6u4
+9xp 4 1q 8d9
+9xp 5 1q 6vs
+9xp 6 1q 72t
+9xp 7 1q 70t
+9xp 8 1q 7mv
+9xp 9 1q 6dg
 9xp a 1q 272
 9xp a 1q 4zp
 9xp a 1q 1s9
 9xp a 1q 1zn
-9xp a 1q 5fh
+9xp a 1q 5fg
 9xp a 1q 2zk
 9xp a 1q 3r3
-9xp a 1q 5lq
-9xp a 1q 59u
+9xp a 1q 5lp
+9xp a 1q 59t
 9xp a 1q 21p
-9xq 0 1q 8cy
-9xq 1 1q 7b1
-9xq 2 1q 7ab
-9xq 3 1q 6u5
-9xq 4 1q 8da
-9xq 5 1q 6vt
-9xq 6 1q 72u
-9xq 7 1q 70u
-9xq 8 1q 7mw
-9xq 9 1q 6dh
-9xq a 1q 5fo
+9xq 0 1q 8cx
+9xq 1 1q 7b0
+9xq 2 1q 7aa
+9xq 3 1q 6u4
+9xq 4 1q 8d9
+9xq 5 1q 6vs
+9xq 6 1q 72t
+9xq 7 1q 70t
+9xq 8 1q 7mv
+9xq 9 1q 6dg
+9xq a 1q 5fn
 9xq a 1q 4zp
 9xq a 1q 1s9
 9xq a 1q 1zn
-9xq a 1q 5fh
+9xq a 1q 5fg
 9xq a 1q 2zk
 9xq a 1q 3r3
-9xq a 1q 5lq
-9xq a 1q 59u
+9xq a 1q 5lp
+9xq a 1q 59t
 9xq a 1q 21p
-9xr 0 1q 7yv
-9xr 1 1q 7b1
-9xr 2 1q 7ab
-9xr 3 1q 6u5
-9xr 4 1q 8da
-9xr 5 1q 6vt
-9xr 6 1q 72u
-9xr 7 1q 70u
-9xr 8 1q 7mw
-9xr 9 1q 6dh
+9xr 0 1q 7yu
+9xr 1 1q 7b0
+9xr 2 1q 7aa
+9xr 3 1q 6u4
+9xr 4 1q 8d9
+9xr 5 1q 6vs
+9xr 6 1q 72t
+9xr 7 1q 70t
+9xr 8 1q 7mv
+9xr 9 1q 6dg
 9xr a 1q 2vb
 9xr a 1q 4zp
 9xr a 1q 1s9
 9xr a 1q 1zn
-9xr a 1q 5fh
+9xr a 1q 5fg
 9xr a 1q 2zk
 9xr a 1q 3r3
-9xr a 1q 5lq
-9xr a 1q 59u
+9xr a 1q 5lp
+9xr a 1q 59t
 9xr a 1q 21p
-9xs 0 1q 6ek
-9xs 1 1q 6x5
-9xs 2 1q 6x4
-9xs 3 1q 54p
+9xs 0 1q 6ej
+9xs 1 1q 6x4
+9xs 2 1q 6x3
+9xs 3 1q 54o
 9xs 3 1q 39i
 9xs 3 1q 4gt
-9xt 0 1q 7p0
-9xt 1 1q 6x5
-9xt 2 1q 6x4
-9xt 3 1q 6oe
+9xt 0 1q 7oz
+9xt 1 1q 6x4
+9xt 2 1q 6x3
+9xt 3 1q 6od
 9xt 4 1q 2ra
 9xt 4 1q 39i
 9xt 4 1q 4gt
 9xt 4 1q 7g
-9xu 0 1q 71s
-9xu 1 1q 6x5
-9xu 2 1q 6x4
-9xu 3 1q 6oe
+9xu 0 1q 71r
+9xu 1 1q 6x4
+9xu 2 1q 6x3
+9xu 3 1q 6od
 9xu 4 1q 20j
 9xu 4 1q 39i
 9xu 4 1q 4gt
 9xu 4 1q 7g
-9xv 0 1q 67u
-9xv 1 1q 6x5
-9xv 2 1q 6x4
-9xv 3 1q 6oe
+9xv 0 1q 67t
+9xv 1 1q 6x4
+9xv 2 1q 6x3
+9xv 3 1q 6od
 9xv 4 1q 2p9
 9xv 4 1q 39i
 9xv 4 1q 4gt
 9xv 4 1q 7g
-9xw 0 1q 74i
-9xw 1 1q 6x5
-9xw 2 1q 6x4
+9xw 0 1q 74h
+9xw 1 1q 6x4
+9xw 2 1q 6x3
 9xw 3 1q 5d
 9xw 3 1q 39i
 9xw 3 1q 4gt
-9xx 0 1q 6ex
-9xx 1 1q 6x5
-9xx 2 1q 6x4
-9xx 3 1q 6oe
+9xx 0 1q 6ew
+9xx 1 1q 6x4
+9xx 2 1q 6x3
+9xx 3 1q 6od
 9xx 4 1q 4ge
 9xx 4 1q 39i
 9xx 4 1q 4gt
 9xx 4 1q 7g
 9xy 0 1q 34u
-9xy 1 1q 6x5
-9xy 2 1q 6x4
-9xy 3 1q 6oe
+9xy 1 1q 6x4
+9xy 2 1q 6x3
+9xy 3 1q 6od
 9xy 4 1q 34q
 9xy 4 1q 39i
 9xy 4 1q 4gt
 9xy 4 1q 7g
-9xz 0 1q 8my
-9xz 1 1q 6x5
-9xz 2 1q 6x4
-9xz 3 1q 6oe
+9xz 0 1q 8mx
+9xz 1 1q 6x4
+9xz 2 1q 6x3
+9xz 3 1q 6od
 9xz 4 1q 24v
 9xz 4 1q 39i
 9xz 4 1q 4gt
 9xz 4 1q 7g
-9y0 0 1q 6dr
-9y0 1 1q 6x5
-9y0 2 1q 6x4
+9y0 0 1q 6dq
+9y0 1 1q 6x4
+9y0 2 1q 6x3
 9y0 3 1q 4ki
 9y0 3 1q 39i
 9y0 3 1q 4gt
-9y1 0 1q 78g
-9y1 1 1q 6x5
-9y1 2 1q 6x4
-9y1 3 1q 6oe
-9y1 4 1q 5ry
+9y1 0 1q 78f
+9y1 1 1q 6x4
+9y1 2 1q 6x3
+9y1 3 1q 6od
+9y1 4 1q 5rx
 9y1 4 1q 39i
 9y1 4 1q 4gt
 9y1 4 1q 7g
-9y2 0 1q 879
-9y2 1 1q 6x5
-9y2 2 1q 6x4
-9y2 3 1q 6oe
+9y2 0 1q 878
+9y2 1 1q 6x4
+9y2 2 1q 6x3
+9y2 3 1q 6od
 9y2 4 1q 2l2
 9y2 4 1q 39i
 9y2 4 1q 4gt
 9y2 4 1q 7g
-9y3 0 1q 87j
-9y3 1 1q 6x5
-9y3 2 1q 6x4
-9y3 3 1q 6oe
+9y3 0 1q 87i
+9y3 1 1q 6x4
+9y3 2 1q 6x3
+9y3 3 1q 6od
 9y3 4 1q 2lb
 9y3 4 1q 39i
 9y3 4 1q 4gt
 9y3 4 1q 7g
-9y4 0 1q 86y
-9y4 1 1q 6x5
-9y4 2 1q 6x4
-9y4 3 1q 6oe
+9y4 0 1q 86x
+9y4 1 1q 6x4
+9y4 2 1q 6x3
+9y4 3 1q 6od
 9y4 4 1q 2ls
 9y4 4 1q 39i
 9y4 4 1q 4gt
 9y4 4 1q 7g
-9y5 0 1q 8d7
-9y5 1 1q 6x5
-9y5 2 1q 6x4
-9y5 3 1q 6oe
-9y5 4 1q 5fx
+9y5 0 1q 8d6
+9y5 1 1q 6x4
+9y5 2 1q 6x3
+9y5 3 1q 6od
+9y5 4 1q 5fw
 9y5 4 1q 39i
 9y5 4 1q 4gt
 9y5 4 1q 7g
-9y6 0 1q 7vs
-9y6 1 1q 6x5
-9y6 2 1q 6x4
-9y6 3 1q 6oe
+9y6 0 1q 7vr
+9y6 1 1q 6x4
+9y6 2 1q 6x3
+9y6 3 1q 6od
 9y6 4 1q 2xc
 9y6 4 1q 39i
 9y6 4 1q 4gt
 9y6 4 1q 7g
-9y7 0 1q 7rg
+9y7 0 1q 7rf
 9y7 1 1q 34r
-9y8 0 1q 78r
-9y8 1 1q 637
-9y8 2 1q 7uw
-9y8 3 1q 639
-9y8 4 1q 7g7
-9y8 5 1q 5qz
-9y9 0 1q 8ll
-9y9 1 1q 637
-9y9 2 1q 7uw
-9y9 3 1q 639
-9y9 4 1q 7g7
+9y8 0 1q 78q
+9y8 1 1q 636
+9y8 2 1q 7uv
+9y8 3 1q 638
+9y8 4 1q 7g6
+9y8 5 1q 5qy
+9y9 0 1q 8lk
+9y9 1 1q 636
+9y9 2 1q 7uv
+9y9 3 1q 638
+9y9 4 1q 7g6
 9y9 5 1q 24x
 9ya 0 1q 32v
-9ya 1 1q 637
-9ya 2 1q 7uw
-9ya 3 1q 639
-9ya 4 1q 7g7
-9yb 0 1q 8ne
-9yb 1 1q 6va
-9yb 2 1q 8nc
-9yb 3 1q 6e7
+9ya 1 1q 636
+9ya 2 1q 7uv
+9ya 3 1q 638
+9ya 4 1q 7g6
+9yb 0 1q 8nd
+9yb 1 1q 6v9
+9yb 2 1q 8nb
+9yb 3 1q 6e6
 9yb 4 1q 30o
 9yb 4 1q 1z2
 9yb 4 1q 30i
-9yb 4 1q 5qm
-9yc 0 1q 8nf
-9yc 1 1q 6vb
-9yc 2 1q 8nd
-9yc 3 1q 6e9
+9yb 4 1q 5ql
+9yc 0 1q 8ne
+9yc 1 1q 6va
+9yc 2 1q 8nc
+9yc 3 1q 6e8
 9yc 4 1q 30q
 9yc 4 1q 1z3
 9yc 4 1q 30j
-9yc 4 1q 5qo
-9yd 0 1q 6n9
-9yd 1 1q 6vb
-9yd 2 1q 8nd
-9yd 3 1q 6e9
+9yc 4 1q 5qn
+9yd 0 1q 6n8
+9yd 1 1q 6va
+9yd 2 1q 8nc
+9yd 3 1q 6e8
 9yd 4 1q 17v
 9yd 4 1q 1z3
 9yd 4 1q 30j
-9yd 4 1q 5qo
-9ye 0 1q 68o
+9yd 4 1q 5qn
+9ye 0 1q 68n
 9ye 1 1q 3u9
 9ye 2 1q 2jk
-9yf 0 1q 7o5
+9yf 0 1q 7o4
 9yf 1 1q 3u9
 9yf 2 1q 1lg
 9yg 0 1q 3u9
-9yh 0 1q 7kj
+9yh 0 1q 7ki
 9yh 1 1q 3u9
 9yh 2 1q 28t
-9yi 0 1q 68m
+9yi 0 1q 68l
 9yi 1 1q 3u9
 9yi 2 1q 2jh
-9yj 0 1q 68n
+9yj 0 1q 68m
 9yj 1 1q 3u9
 9yj 2 1q 2jj
-9yk 0 1q 8d6
+9yk 0 1q 8d5
 9yk 1 1q 3u9
-9yk 2 1q 5fw
-9yl 0 1q 6vf
+9yk 2 1q 5fv
+9yl 0 1q 6ve
 9yl 1 1q 3u9
 9yl 2 1q 4wz
-9ym 0 1q 81t
+9ym 0 1q 81s
 9ym 1 1q 3u9
 9ym 2 1q 3cl
-9yn 0 1q 8kl
+9yn 0 1q 8kk
 9yn 1 1q 3u9
 9yn 2 1q 2cc
-9yo 0 1q 8lt
+9yo 0 1q 8ls
 9yo 1 1q 3u9
-9yq 0 1q 6ty
-9yq 1 1q 79q
+9yq 0 1q 6tx
+9yq 1 1q 79p
 9yq 2 1q 3ow
-9yr 0 1q 7h6
+9yr 0 1q 7h5
 9yr 1 1q 3rt
-9yr 2 1q 795
-9yr 3 1q 5sy
-9ys 0 1q 6jz
+9yr 2 1q 794
+9yr 3 1q 5sx
+9ys 0 1q 6jy
 9ys 1 1q 3rt
-9ys 2 1q 8d1
+9ys 2 1q 8d0
 9ys 3 1q 1ro
-9ys 3 1q 5fv
-9yt 0 1q 6e1
+9ys 3 1q 5fu
+9yt 0 1q 6e0
 9yt 1 1q 3rt
-9yt 2 1q 8d1
+9yt 2 1q 8d0
 9yt 3 1q 1zk
-9yt 3 1q 5fv
-9yu 0 1q 7av
+9yt 3 1q 5fu
+9yu 0 1q 7au
 9yu 1 1q 3rt
-9yu 2 1q 8d1
+9yu 2 1q 8d0
 9yu 3 1q 50b
-9yu 3 1q 5fv
-9yv 0 1q 753
+9yu 3 1q 5fu
+9yv 0 1q 752
 9yv 1 1q 3rt
-9yv 2 1q 722
-9yv 3 1q 7fy
+9yv 2 1q 721
+9yv 3 1q 7fx
 9yv 4 1q 3jx
 9yv 4 1q 2li
-9yv 4 1q 5on
-9yw 0 1q 6dp
+9yv 4 1q 5om
+9yw 0 1q 6do
 9yw 1 1q 3rt
 9yw 2 1q 4l4
-9yx 0 1q 6uw
+9yx 0 1q 6uv
 9yx 1 1q 4gv
-9yy 0 1q 7bc
-9yy 1 1q 6xl
-9yy 2 1q 7ct
+9yy 0 1q 7bb
+9yy 1 1q 6xk
+9yy 2 1q 7cs
 9yy 3 1q 504
 9yy 3 1q 35h
 9yy 3 1q be
 9yz 0 1q 3qd
-9yz 1 1q 6xl
-9yz 2 1q 7ct
+9yz 1 1q 6xk
+9yz 2 1q 7cs
 9yz 3 1q 4ji
 9yz 3 1q 35h
 9yz 3 1q be
-9z0 0 1q 7cw
+9z0 0 1q 7cv
 9z0 1 1q 3qd
-9z0 2 1q 7pk
-9z0 3 1q 7ax
+9z0 2 1q 7pj
+9z0 3 1q 7aw
 9z0 4 1q bs
 9z0 4 1q 16f
 9z0 4 1q 50e
-9z1 0 1q 78x
+9z1 0 1q 78w
 9z1 1 1q 3qd
-9z1 2 1q 7pk
-9z1 3 1q 7ax
+9z1 2 1q 7pj
+9z1 3 1q 7aw
 9z1 4 1q 38i
 9z1 4 1q 16f
 9z1 4 1q 50e
-9z2 0 1q 7g4
+9z2 0 1q 7g3
 9z2 1 1q 3qd
-9z2 2 1q 7pk
-9z2 3 1q 7ax
+9z2 2 1q 7pj
+9z2 3 1q 7aw
 9z2 4 1q 1rl
 9z2 4 1q 16f
 9z2 4 1q 50e
-9z3 0 1q 7w0
+9z3 0 1q 7vz
 9z3 1 1q 3qd
-9z3 2 1q 7pk
-9z3 3 1q 7ax
-9z3 4 1q 5ok
+9z3 2 1q 7pj
+9z3 3 1q 7aw
+9z3 4 1q 5oj
 9z3 4 1q 16f
 9z3 4 1q 50e
-9z4 0 1q 7pk
+9z4 0 1q 7pj
 9z4 1 1q 3qd
-9z4 2 1q 7ax
+9z4 2 1q 7aw
 9z4 3 1q 16f
 9z4 3 1q 50e
-9z5 0 1q 826
-9z5 1 1q 8cw
+9z5 0 1q 825
+9z5 1 1q 8cv
 9z5 2 1q 3oi
 9z5 2 1q i5
-9z6 0 1q 8av
-9z6 1 1q 6vp
+9z6 0 1q 8au
+9z6 1 1q 6vo
 9z6 2 1q 40i
-9z7 0 1q 82q
+9z7 0 1q 82p
 9z7 1 1q 3qh
-9z7 2 1q 6y3
-9z7 3 1q 6me
-9z7 4 1q 6os
-9z7 5 1q 6u4
-9z7 6 1q 5jk
+9z7 2 1q 6y2
+9z7 3 1q 6md
+9z7 4 1q 6or
+9z7 5 1q 6u3
+9z7 6 1q 5jj
 9z7 6 1q 4jf
 9z7 6 1q 4ew
 9z7 6 1q 2tt
 9z7 6 1q 1zr
-9z8 0 1q 6nw
+9z8 0 1q 6nv
 9z8 1 1q 3qh
-9z8 2 1q 6y3
-9z8 3 1q 6me
-9z8 4 1q 6os
-9z8 5 1q 6u4
-9z8 6 1q 5j0
+9z8 2 1q 6y2
+9z8 3 1q 6md
+9z8 4 1q 6or
+9z8 5 1q 6u3
+9z8 6 1q 5iz
 9z8 6 1q 4jf
 9z8 6 1q 4ew
 9z8 6 1q 2tt
 9z8 6 1q 1zr
-9z9 0 1q 6ho
+9z9 0 1q 6hn
 9z9 1 1q 3qh
-9z9 2 1q 6y3
-9z9 3 1q 6me
-9z9 4 1q 6os
-9z9 5 1q 6u4
+9z9 2 1q 6y2
+9z9 3 1q 6md
+9z9 4 1q 6or
+9z9 5 1q 6u3
 9z9 6 1q 1a8
 9z9 6 1q 4jf
 9z9 6 1q 4ew
 9z9 6 1q 2tt
 9z9 6 1q 1zr
-9za 0 1q 6qg
+9za 0 1q 6qf
 9za 1 1q 3qh
-9za 2 1q 6y3
-9za 3 1q 6me
-9za 4 1q 6os
-9za 5 1q 6u4
-9za 6 1q 5j5
+9za 2 1q 6y2
+9za 3 1q 6md
+9za 4 1q 6or
+9za 5 1q 6u3
+9za 6 1q 5j4
 9za 6 1q 4jf
 9za 6 1q 4ew
 9za 6 1q 2tt
 9za 6 1q 1zr
-9zb 0 1q 6qh
+9zb 0 1q 6qg
 9zb 1 1q 3qh
-9zb 2 1q 6y3
-9zb 3 1q 6me
-9zb 4 1q 6os
-9zb 5 1q 6u4
-9zb 6 1q 5j6
+9zb 2 1q 6y2
+9zb 3 1q 6md
+9zb 4 1q 6or
+9zb 5 1q 6u3
+9zb 6 1q 5j5
 9zb 6 1q 4jf
 9zb 6 1q 4ew
 9zb 6 1q 2tt
 9zb 6 1q 1zr
-9zc 0 1q 6wt
+9zc 0 1q 6ws
 9zc 1 1q 3qh
-9zc 2 1q 6y3
-9zc 3 1q 6me
-9zc 4 1q 6os
+9zc 2 1q 6y2
+9zc 3 1q 6md
+9zc 4 1q 6or
 9zc 5 1q 25k
 9zc 5 1q 4jf
 9zc 5 1q 4ew
 9zc 5 1q 2tt
-9zd 0 1q 634
+9zd 0 1q 633
 9zd 1 1q 3qh
-9zd 2 1q 6y3
-9zd 3 1q 6me
-9zd 4 1q 6os
-9zd 5 1q 6u4
+9zd 2 1q 6y2
+9zd 3 1q 6md
+9zd 4 1q 6or
+9zd 5 1q 6u3
 9zd 6 1q 1mb
 9zd 6 1q 4jf
 9zd 6 1q 4ew
 9zd 6 1q 2tt
 9zd 6 1q 1zr
-9ze 0 1q 6k8
+9ze 0 1q 6k7
 9ze 1 1q 3qh
-9ze 2 1q 6y3
-9ze 3 1q 6me
-9ze 4 1q 6os
+9ze 2 1q 6y2
+9ze 3 1q 6md
+9ze 4 1q 6or
 9ze 5 1q 2i1
 9ze 5 1q 4jf
 9ze 5 1q 4ew
 9ze 5 1q 2tt
-9zf 0 1q 6vv
+9zf 0 1q 6vu
 9zf 1 1q 3qh
-9zf 2 1q 6y3
-9zf 3 1q 6me
-9zf 4 1q 6os
-9zf 5 1q 6u4
+9zf 2 1q 6y2
+9zf 3 1q 6md
+9zf 4 1q 6or
+9zf 5 1q 6u3
 9zf 6 1q 2z2
 9zf 6 1q 4jf
 9zf 6 1q 4ew
 9zf 6 1q 2tt
 9zf 6 1q 1zr
-9zg 0 1q 81s
-9zg 1 1q 6u7
-9zg 2 1q 6u6
-9zg 3 1q 5sb
-9zh 0 1q 79h
-9zh 1 1q 6u7
-9zh 2 1q 6u6
-9zh 3 1q 5tr
-9zh 3 1q 5sb
-9zi 0 1q 6e2
-9zi 1 1q 7jw
+9zg 0 1q 81r
+9zg 1 1q 6u6
+9zg 2 1q 6u5
+9zg 3 1q 5sa
+9zh 0 1q 79g
+9zh 1 1q 6u6
+9zh 2 1q 6u5
+9zh 3 1q 5tq
+9zh 3 1q 5sa
+9zi 0 1q 6e1
+9zi 1 1q 7jv
 9zi 2 1q 1zj
 9zi 2 1q 29r
-9zj 0 1q 7jw
-9zj 1 1q 6gq
-9zj 2 1q 6u6
+9zj 0 1q 7jv
+9zj 1 1q 6gp
+9zj 2 1q 6u5
 9zj 3 1q 29r
-9zj 3 1q 5sb
-9zk 0 1q 8lv
-9zk 1 1q 6gq
-9zk 2 1q 6u6
+9zj 3 1q 5sa
+9zk 0 1q 8lu
+9zk 1 1q 6gp
+9zk 2 1q 6u5
 9zk 3 1q 24y
-9zk 3 1q 5sb
-9zl 0 1q 8bw
-9zl 1 1q 6u2
-9zl 2 1q 8bf
+9zk 3 1q 5sa
+9zl 0 1q 8bv
+9zl 1 1q 6u1
+9zl 2 1q 8be
 9zl 3 1q 40e
 9zl 3 1q 2yu
 9zl 3 1q 40l
-9zm 0 1q 7o4
-9zm 1 1q 6u2
-9zm 2 1q 8b0
+9zm 0 1q 7o3
+9zm 1 1q 6u1
+9zm 2 1q 8az
 9zm 3 1q 16h
 9zm 3 1q 2yu
 9zm 3 1q 413
 9zn 0 1q 7w
-9zn 1 1q 6u2
+9zn 1 1q 6u1
 9zn 2 1q 3t6
 9zn 2 1q 2yu
-9zo 0 1q 7nk
-9zo 1 1q 6u2
+9zo 0 1q 7nj
+9zo 1 1q 6u1
 9zo 2 1q 38p
 9zo 2 1q 2yu
-9zp 0 1q 68r
-9zp 1 1q 6u2
+9zp 0 1q 68q
+9zp 1 1q 6u1
 9zp 2 1q 2hj
 9zp 2 1q 2yu
-9zq 0 1q 70v
-9zq 1 1q 6u2
+9zq 0 1q 70u
+9zq 1 1q 6u1
 9zq 2 1q 2lh
 9zq 2 1q 2yu
-9zr 0 1q 7gg
-9zr 1 1q 6u2
+9zr 0 1q 7gf
+9zr 1 1q 6u1
 9zr 2 1q 41g
 9zr 2 1q 2yu
-9zs 0 1q 6jy
-9zs 1 1q 6u2
+9zs 0 1q 6jx
+9zs 1 1q 6u1
 9zs 2 1q 1rj
 9zs 2 1q 2yu
-9zt 0 1q 86z
-9zt 1 1q 6u2
+9zt 0 1q 86y
+9zt 1 1q 6u1
 9zt 2 1q 2ky
 9zt 2 1q 2yu
 9zu 0 1q wd
-9zu 1 1q 62q
-9zu 2 1q 7uc
-9zu 3 1q 5oo
-9zu 3 1q 5uc
+9zu 1 1q 62p
+9zu 2 1q 7ub
+9zu 3 1q 5on
+9zu 3 1q 5ub
 9zu 3 1q 2kw
-9zv 0 1q 7cu
-9zv 1 1q 62q
-9zv 2 1q 7uc
+9zv 0 1q 7ct
+9zv 1 1q 62p
+9zv 2 1q 7ub
 9zv 3 1q bq
-9zv 3 1q 5uc
+9zv 3 1q 5ub
 9zv 3 1q 2kw
-9zw 0 1q 6w9
+9zw 0 1q 6w8
 9zw 1 1q 34n
-9zw 2 1q 7ry
-9zw 3 1q 6fr
-9zw 4 1q 67w
-9zw 5 1q 64g
-9zw 6 1q 72q
+9zw 2 1q 7rx
+9zw 3 1q 6fq
+9zw 4 1q 67v
+9zw 5 1q 64f
+9zw 6 1q 72p
 9zw 7 1q 3r1
 9zw 7 1q 2ud
 9zw 7 1q v4
-9zx 0 1q 7jx
-9zx 1 1q 6s3
-9zx 2 1q 7xv
-9zx 3 1q 85n
+9zx 0 1q 7jw
+9zx 1 1q 6s2
+9zx 2 1q 7xu
+9zx 3 1q 85m
 9zx 4 1q 27k
 9zx 4 1q 3bi
 9zx 4 1q 3xz
 9zx 4 1q 3bp
-9zy 0 1q 7tm
-9zy 1 1q 7tl
+9zy 0 1q 7tl
+9zy 1 1q 7tk
 9zy 2 1q 35b
-9zz 0 1q 71e
-9zz 1 1q 6nu
-9zz 2 1q 7uh
-9zz 3 1q 744
-9zz 4 1q 81v
-9zz 5 1q 72p
+9zz 0 1q 71d
+9zz 1 1q 6nt
+9zz 2 1q 7ug
+9zz 3 1q 743
+9zz 4 1q 81u
+9zz 5 1q 72o
 9zz 6 1q 20q
 9zz 6 1q 3i3
 9zz 6 1q rs
 9zz 6 1q 2ir
 9zz 6 1q 3ca
-9zz 6 1q 5ss
-a00 0 1q 8ef
-a00 1 1q 6nu
-a00 2 1q 7uh
-a00 3 1q 744
-a00 4 1q 81v
-a00 5 1q 72p
+9zz 6 1q 5sr
+a00 0 1q 8ee
+a00 1 1q 6nt
+a00 2 1q 7ug
+a00 3 1q 743
+a00 4 1q 81u
+a00 5 1q 72o
 a00 6 1q 1t0
 a00 6 1q 3i3
 a00 6 1q rs
 a00 6 1q 2ir
 a00 6 1q 3ca
-a00 6 1q 5ss
-a01 0 1q 6ul
-a01 1 1q 61y
-a01 2 1q 7au
+a00 6 1q 5sr
+a01 0 1q 6uk
+a01 1 1q 61x
+a01 2 1q 7at
 a01 3 1q 3io
 a01 3 1q 4ag
 a01 3 1q 506
 a02 0 1q 34n
-a02 1 1q 69g
-a02 2 1q 6z6
-a02 3 1q 6z7
-a02 4 1q 7ft
+a02 1 1q 69f
+a02 2 1q 6z5
+a02 3 1q 6z6
+a02 4 1q 7fs
 a02 5 1q 4fr
 a02 5 1q 4hs
-a03 0 1q 891
-a03 1 1q 873
-a03 2 1q 7n2
+a03 0 1q 890
+a03 1 1q 872
+a03 2 1q 7n1
 a03 3 1q u8
 a03 3 1q 2lt
 a03 3 1q 326
-a04 0 1q 6e5
-a04 1 1q 876
-a04 2 1q 878
-a04 3 1q 6vn
-a04 4 1q 5q8
-a05 0 1q 6e6
-a05 1 1q 876
-a05 2 1q 878
-a05 3 1q 6vn
-a05 4 1q 5q9
-a06 0 1q 6q1
-a06 1 1q 6ui
-a06 2 1q 672
-a06 3 1q 6sy
-a06 4 1q 8d5
-a06 5 1q 6oc
-a06 6 1q 5ay
-a06 6 1q 5vy
-a06 6 1q 5fr
-a06 6 1q 5y2
-a07 0 1q 7cs
-a07 1 1q 6ui
-a07 2 1q 672
-a07 3 1q 6sy
-a07 4 1q 8d5
-a07 5 1q 6oc
+a04 0 1q 6e4
+a04 1 1q 875
+a04 2 1q 877
+a04 3 1q 6vm
+a04 4 1q 5q7
+a05 0 1q 6e5
+a05 1 1q 875
+a05 2 1q 877
+a05 3 1q 6vm
+a05 4 1q 5q8
+a06 0 1q 6q0
+a06 1 1q 6uh
+a06 2 1q 671
+a06 3 1q 6sx
+a06 4 1q 8d4
+a06 5 1q 6ob
+a06 6 1q 5ax
+a06 6 1q 5vx
+a06 6 1q 5fq
+a06 6 1q 5y1
+a07 0 1q 7cr
+a07 1 1q 6uh
+a07 2 1q 671
+a07 3 1q 6sx
+a07 4 1q 8d4
+a07 5 1q 6ob
 a07 6 1q br
-a07 6 1q 5vy
-a07 6 1q 5fr
-a07 6 1q 5y2
-a08 0 1q 82m
-a08 1 1q 6ui
-a08 2 1q 672
-a08 3 1q 6sy
-a08 4 1q 8d5
-a08 5 1q 6oc
-a08 6 1q 5ja
-a08 6 1q 5vy
-a08 6 1q 5fr
-a08 6 1q 5y2
+a07 6 1q 5vx
+a07 6 1q 5fq
+a07 6 1q 5y1
+a08 0 1q 82l
+a08 1 1q 6uh
+a08 2 1q 671
+a08 3 1q 6sx
+a08 4 1q 8d4
+a08 5 1q 6ob
+a08 6 1q 5j9
+a08 6 1q 5vx
+a08 6 1q 5fq
+a08 6 1q 5y1
 a09 0 1q 3mk
-a09 1 1q 7az
-a09 4 1q 6aj
-a09 5 1q 6o8
+a09 1 1q 7ay
+a09 4 1q 6ai
+a09 5 1q 6o7
 a09 6 1q 2z6
 a09 6 1q 4zk
 a09 6 1q 2z8
-a09 6 1q 5p3
+a09 6 1q 5p2
 a09 6 1q 1yf
-a0a 0 1q 8cz
-a0a 1 1q 7az
+a0a 0 1q 8cy
+a0a 1 1q 7ay
 a0a 2 1q 3mk
-a0a 4 1q 6aj
-a0a 5 1q 6o8
-a0a 6 1q 5fq
+a0a 4 1q 6ai
+a0a 5 1q 6o7
+a0a 6 1q 5fp
 a0a 6 1q 4zk
 a0a 6 1q 2z6
 a0a 6 1q 2z8
-a0a 6 1q 5p3
+a0a 6 1q 5p2
 a0a 6 1q 1yf
-a0b 0 1q 72v
-a0b 1 1q 7az
+a0b 0 1q 72u
+a0b 1 1q 7ay
 a0b 2 1q 3mk
-a0b 4 1q 6aj
-a0b 5 1q 6o8
+a0b 4 1q 6ai
+a0b 5 1q 6o7
 a0b 6 1q 7q
 a0b 6 1q 4zk
 a0b 6 1q 2z6
 a0b 6 1q 2z8
-a0b 6 1q 5p3
+a0b 6 1q 5p2
 a0b 6 1q 1yf
-a0c 0 1q 7az
+a0c 0 1q 7ay
 a0c 2 1q 3mk
-a0c 4 1q 6aj
-a0c 5 1q 6o8
+a0c 4 1q 6ai
+a0c 5 1q 6o7
 a0c 6 1q 4zk
 a0c 6 1q 2z6
 a0c 6 1q 2z8
-a0c 6 1q 5p3
+a0c 6 1q 5p2
 a0c 6 1q 1yf
-a0d 0 1q 8b4
+a0d 0 1q 8b3
 a0d 1 1q 1x5
-a0d 2 1q 6sy
+a0d 2 1q 6sx
 a0d 3 1q 40m
-a0d 3 1q 5vy
-a0e 0 1q 7jm
+a0d 3 1q 5vx
+a0e 0 1q 7jl
 a0e 1 1q 1x5
-a0e 2 1q 6sy
+a0e 2 1q 6sx
 a0e 3 1q 271
-a0e 3 1q 5vy
-a0f 0 1q 8kg
+a0e 3 1q 5vx
+a0f 0 1q 8kf
 a0f 1 1q 1x5
-a0f 2 1q 6sy
+a0f 2 1q 6sx
 a0f 3 1q 2c4
-a0f 3 1q 5vy
+a0f 3 1q 5vx
 a0g 0 1q 2wq
 a0g 1 1q 3in
-a0h 0 1q 7vk
-a0h 1 1q 6qs
-a0h 2 1q 5er
-a0i 0 1q 6um
+a0h 0 1q 7vj
+a0h 1 1q 6qr
+a0h 2 1q 5eq
+a0i 0 1q 6ul
 a0i 1 1q 3iq
-a0j 0 1q 7vl
-a0j 1 1q 6qs
+a0j 0 1q 7vk
+a0j 1 1q 6qr
 a0j 2 1q 2v3
-a0j 2 1q 5er
-a0k 0 1q 7kb
+a0j 2 1q 5eq
+a0k 0 1q 7ka
 a0k 1 1q 27m
-a0l 0 1q 652
-a0l 1 1q 6cr
-a0l 2 1q 6z2
-a0l 3 1q 6un
-a0l 4 1q 653
+a0l 0 1q 651
+a0l 1 1q 6cq
+a0l 2 1q 6z1
+a0l 3 1q 6um
+a0l 4 1q 652
 a0l 5 1q 45k
-a0l 5 1q 5dl
+a0l 5 1q 5dk
 a0l 5 1q 4eh
 a0l 5 1q u2
 a0l 5 1q 45j
-a0m 0 1q 6bv
-a0m 1 1q 6wb
-a0m 2 1q 854
+a0m 0 1q 6bu
+a0m 1 1q 6wa
+a0m 2 1q 853
 a0m 3 1q 2qv
-a0m 3 1q 5o4
-a0m 3 1q 5qu
-a0n 0 1q 81j
-a0n 1 1q 65a
+a0m 3 1q 5o3
+a0m 3 1q 5qt
+a0n 0 1q 81i
+a0n 1 1q 659
 a0n 2 1q 18w
-a0n 2 1q 5gl
+a0n 2 1q 5gk
 a0o 0 1q 1n4
-a0o 1 1q 5ds
-a0p 0 1q 6r0
+a0o 1 1q 5dr
+a0p 0 1q 6qz
 a0p 1 1q 1n4
-a0p 2 1q 5dt
 a0p 2 1q 5ds
-a0q 0 1q 8l1
-a0q 1 1q 8k9
+a0p 2 1q 5dr
+a0q 0 1q 8l0
+a0q 1 1q 8k8
 a0q 2 1q 2bo
 a0q 2 1q 2bm
-a0r 0 1q 7ws
-a0r 1 1q 6hz
-a0r 2 1q 6ux
+a0r 0 1q 7wr
+a0r 1 1q 6hy
+a0r 2 1q 6uw
 a0r 3 1q kf
 a0r 3 1q 4zg
 a0r 3 1q 4it
-a0s 0 1q 6wo
-a0s 1 1q 6ln
-a0s 2 1q 6lo
-a0s 3 1q 6kn
-a0s 4 1q 6kp
+a0s 0 1q 6wn
+a0s 1 1q 6lm
+a0s 2 1q 6ln
+a0s 3 1q 6km
+a0s 4 1q 6ko
 a0s 5 1q 2zb
 a0s 5 1q 2hl
 a0s 5 1q 2ib
-a0s 5 1q 5hn
-a0s 5 1q 5gr
-a0t 0 1q 74y
-a0t 1 1q 6sa
+a0s 5 1q 5hm
+a0s 5 1q 5gq
+a0t 0 1q 74x
+a0t 1 1q 6s9
 a0t 2 1q 3j9
-a0t 2 1q 5iw
-a0u 0 1q 65r
-a0u 1 1q 6zf
-a0u 2 1q 6zj
-a0u 3 1q 5qv
-a0u 3 1q 5pr
-a0v 0 1q 6dk
-a0v 1 1q 6uy
+a0t 2 1q 5iv
+a0u 0 1q 65q
+a0u 1 1q 6ze
+a0u 2 1q 6zi
+a0u 3 1q 5qu
+a0u 3 1q 5pq
+a0v 0 1q 6dj
+a0v 1 1q 6ux
 a0v 2 1q 2hg
 a0v 2 1q 4ju
 a0w 0 1q jr
 a0w 1 1q 2vi
-a0x 0 1q 75u
-a0x 1 1q 6cs
-a0x 2 1q 6ct
-a0x 3 1q 75t
-a0x 4 1q 7yl
-a0x 5 1q 8n8
+a0x 0 1q 75t
+a0x 1 1q 6cr
+a0x 2 1q 6cs
+a0x 3 1q 75s
+a0x 4 1q 7yk
+a0x 5 1q 8n7
 a0x 6 1q 3iu
 a0x 6 1q 3iv
 a0x 6 1q d1
 a0x 6 1q 4jt
-a0y 0 1q 6cm
+a0y 0 1q 6cl
 a0y 1 1q so
-a0y 2 1q 7l3
-a0y 3 1q 8kt
-a0y 4 1q 61k
-a0y 5 1q 651
-a0y 6 1q 87d
-a0y 7 1q 5g5
+a0y 2 1q 7l2
+a0y 3 1q 8ks
+a0y 4 1q 61j
+a0y 5 1q 650
+a0y 6 1q 87c
+a0y 7 1q 5g4
 a0y 7 1q 28a
 a0y 7 1q 276
 a0y 7 1q 2c1
 a0y 7 1q 1ce
 a0y 7 1q 45g
 a0y 7 1q 2ll
-a0z 0 1q 72x
+a0z 0 1q 72w
 a0z 1 1q so
-a0z 2 1q 7l3
-a0z 3 1q 8kt
-a0z 4 1q 61k
-a0z 5 1q 651
-a0z 6 1q 87d
+a0z 2 1q 7l2
+a0z 3 1q 8ks
+a0z 4 1q 61j
+a0z 5 1q 650
+a0z 6 1q 87c
 a0z 7 1q 7o
 a0z 7 1q 28a
 a0z 7 1q 276
@@ -21966,11 +21966,11 @@ a0z 7 1q 1ce
 a0z 7 1q 45g
 a0z 7 1q 2ll
 a10 0 1q so
-a10 2 1q 7l3
-a10 3 1q 8kt
-a10 4 1q 61k
-a10 5 1q 651
-a10 6 1q 87d
+a10 2 1q 7l2
+a10 3 1q 8ks
+a10 4 1q 61j
+a10 5 1q 650
+a10 6 1q 87c
 a10 7 1q 2dy
 a10 7 1q 28a
 a10 7 1q 276
@@ -21978,13 +21978,13 @@ a10 7 1q 2c1
 a10 7 1q 1ce
 a10 7 1q 45g
 a10 7 1q 2ll
-a11 0 1q 8kn
+a11 0 1q 8km
 a11 1 1q so
-a11 2 1q 7l3
-a11 3 1q 8kt
-a11 4 1q 61k
-a11 5 1q 651
-a11 6 1q 87d
+a11 2 1q 7l2
+a11 3 1q 8ks
+a11 4 1q 61j
+a11 5 1q 650
+a11 6 1q 87c
 a11 7 1q 2bj
 a11 7 1q 28a
 a11 7 1q 276
@@ -21992,100 +21992,100 @@ a11 7 1q 2c1
 a11 7 1q 1ce
 a11 7 1q 45g
 a11 7 1q 2ll
-a12 0 1q 6v7
-a12 1 1q 7b9
-a12 2 1q 733
+a12 0 1q 6v6
+a12 1 1q 7b8
+a12 2 1q 732
 a12 3 1q 1u7
 a12 3 1q 4zj
 a12 3 1q 2ej
 a13 0 1q 17y
-a13 2 1q 7wa
-a13 3 1q 7vn
-a13 4 1q 7s0
-a13 5 1q 658
-a13 6 1q 6ha
+a13 2 1q 7w9
+a13 3 1q 7vm
+a13 4 1q 7rz
+a13 5 1q 657
+a13 6 1q 6h9
 a13 8 1q as
 a13 8 1q q8
-a13 8 1q 5gj
-a14 0 1q 6wy
+a13 8 1q 5gi
+a14 0 1q 6wx
 a14 1 1q 17y
-a14 2 1q 7wa
-a14 3 1q 7vn
-a14 4 1q 6ko
-a14 5 1q 64m
-a14 6 1q 6ku
-a14 7 1q 5op
+a14 2 1q 7w9
+a14 3 1q 7vm
+a14 4 1q 6kn
+a14 5 1q 64l
+a14 6 1q 6kt
+a14 7 1q 5oo
 a14 7 1q q8
-a14 7 1q 5gx
+a14 7 1q 5gw
 a14 7 1q 1id
-a14 7 1q 5ha
-a15 0 1q 8bh
+a14 7 1q 5h9
+a15 0 1q 8bg
 a15 1 1q 17y
-a15 2 1q 7wa
-a15 3 1q 7vn
-a15 4 1q 7mn
-a15 5 1q 7mu
-a15 6 1q 8bg
-a15 7 1q 8am
+a15 2 1q 7w9
+a15 3 1q 7vm
+a15 4 1q 7mm
+a15 5 1q 7mt
+a15 6 1q 8bf
+a15 7 1q 8al
 a15 8 1q 40g
 a15 8 1q q8
 a15 8 1q 31t
 a15 8 1q 31e
 a15 8 1q 3zq
 a15 8 1q 3zt
-a16 0 1q 7x6
-a16 1 1q 7wk
-a16 2 1q 7wj
+a16 0 1q 7x5
+a16 1 1q 7wj
+a16 2 1q 7wi
 a16 3 1q 321
 a16 3 1q q3
-a17 0 1q 7ea
-a17 1 1q 7e8
-a17 2 1q 7e9
-a17 3 1q 7ye
+a17 0 1q 7e9
+a17 1 1q 7e7
+a17 2 1q 7e8
+a17 3 1q 7yd
 a17 4 1q al
 a17 4 1q ak
 a17 4 1q 4rz
-a18 0 1q 7re
-a18 1 1q 7r9
-a18 2 1q 7ra
-a18 3 1q 7r2
-a18 4 1q 5r4
-a18 4 1q 5qw
-a18 4 1q 5r0
-a18 4 1q 5s1
-a19 0 1q 87r
-a19 1 1q 7fz
-a19 2 1q 87m
-a19 3 1q 87t
-a19 4 1q 85a
-a19 5 1q 87l
-a19 6 1q 7xh
+a18 0 1q 7rd
+a18 1 1q 7r8
+a18 2 1q 7r9
+a18 3 1q 7r1
+a18 4 1q 5r3
+a18 4 1q 5qv
+a18 4 1q 5qz
+a18 4 1q 5s0
+a19 0 1q 87q
+a19 1 1q 7fy
+a19 2 1q 87l
+a19 3 1q 87s
+a19 4 1q 859
+a19 5 1q 87k
+a19 6 1q 7xg
 a19 7 1q 2lx
 a19 7 1q is
 a19 7 1q 2m3
 a19 7 1q 2lw
 a19 7 1q 48w
 a19 7 1q 2m2
-a19 7 1q 5jq
-a1a 0 1q 7ul
-a1a 1 1q 7ap
-a1a 2 1q 7ar
-a1a 3 1q 6jr
-a1a 4 1q 6f5
-a1a 5 1q 825
+a19 7 1q 5jp
+a1a 0 1q 7uk
+a1a 1 1q 7ao
+a1a 2 1q 7aq
+a1a 3 1q 6jq
+a1a 4 1q 6f4
+a1a 5 1q 824
 a1a 6 1q ru
 a1a 6 1q 1si
 a1a 6 1q 1sh
 a1a 6 1q dr
 a1a 6 1q 32f
-a1b 0 1q 79n
-a1b 1 1q 6gf
-a1b 2 1q 7m6
-a1b 3 1q 7rr
-a1b 4 1q 7wn
-a1b 5 1q 7w9
-a1b 6 1q 7tv
-a1b 7 1q 7rj
+a1b 0 1q 79m
+a1b 1 1q 6ge
+a1b 2 1q 7m5
+a1b 3 1q 7rq
+a1b 4 1q 7wm
+a1b 5 1q 7w8
+a1b 6 1q 7tu
+a1b 7 1q 7ri
 a1b 8 1q 41d
 a1b 8 1q 19r
 a1b 8 1q 2k5
@@ -22093,62 +22093,62 @@ a1b 8 1q 2k4
 a1b 8 1q pv
 a1b 8 1q q2
 a1b 8 1q 2kt
-a1b 8 1q 5dy
-a1c 0 1q 6jf
-a1c 1 1q 6xm
-a1c 2 1q 7tr
-a1c 3 1q 7ts
-a1c 4 1q 6yo
-a1c 5 1q 788
-a1c 6 1q 787
-a1c 7 1q 6wh
-a1c 8 1q 6a3
-a1c 9 1q 7qu
+a1b 8 1q 5dx
+a1c 0 1q 6je
+a1c 1 1q 6xl
+a1c 2 1q 7tq
+a1c 3 1q 7tr
+a1c 4 1q 6yn
+a1c 5 1q 787
+a1c 6 1q 786
+a1c 7 1q 6wg
+a1c 8 1q 6a2
+a1c 9 1q 7qt
 a1c a 1q 39k
 a1c a 1q 35k
 a1c a 1q 35g
 a1c a 1q 2i3
 a1c a 1q 35a
 a1c a 1q 3gx
-a1c a 1q 5u7
-a1d 0 1q 747
-a1d 1 1q 6vc
-a1d 2 1q 7fn
-a1d 3 1q 7hd
-a1d 4 1q 7h9
+a1c a 1q 5u6
+a1d 0 1q 746
+a1d 1 1q 6vb
+a1d 2 1q 7fm
+a1d 3 1q 7hc
+a1d 4 1q 7h8
 a1d 5 1q 4iw
 a1d 5 1q 1z8
 a1d 5 1q 4hu
 a1d 5 1q 312
 a1d 5 1q 1z6
-a1e 0 1q 63k
-a1e 1 1q 63i
-a1e 2 1q 63j
-a1e 3 1q 63s
-a1e 4 1q 63u
-a1e 5 1q 63t
-a1e 6 1q 6dq
-a1e 7 1q 69z
-a1e 8 1q 8cp
-a1e 9 1q 5e0
-a1e 9 1q 5e1
+a1e 0 1q 63j
+a1e 1 1q 63h
+a1e 2 1q 63i
+a1e 3 1q 63r
+a1e 4 1q 63t
+a1e 5 1q 63s
+a1e 6 1q 6dp
+a1e 7 1q 69y
+a1e 8 1q 8co
 a1e 9 1q 5dz
-a1e 9 1q 5e9
-a1e 9 1q 5dw
+a1e 9 1q 5e0
+a1e 9 1q 5dy
+a1e 9 1q 5e8
 a1e 9 1q 5dv
+a1e 9 1q 5du
 a1e 9 1q 4kj
 a1e 9 1q 3gw
 a1e 9 1q 4hq
-a1f 0 1q 7ty
-a1f 1 1q 7tx
-a1f 2 1q 7tz
-a1f 3 1q 7u0
-a1f 4 1q 6ya
-a1f 5 1q 7pp
-a1f 6 1q 68t
-a1f 7 1q 7wv
-a1f 8 1q 7wu
-a1f 9 1q 7ww
+a1f 0 1q 7tx
+a1f 1 1q 7tw
+a1f 2 1q 7ty
+a1f 3 1q 7tz
+a1f 4 1q 6y9
+a1f 5 1q 7po
+a1f 6 1q 68s
+a1f 7 1q 7wu
+a1f 8 1q 7wt
+a1f 9 1q 7wv
 a1f a 1q 2io
 a1f a 1q 2in
 a1f a 1q 2j0
@@ -22156,495 +22156,495 @@ a1f a 1q 2iq
 a1f a 1q 4jl
 a1f a 1q 2he
 a1f a 1q 1za
-a1g 0 1q 78l
-a1g 1 1q 7c8
-a1g 2 1q 79d
-a1g 3 1q 5rg
+a1g 0 1q 78k
+a1g 1 1q 7c7
+a1g 2 1q 79c
+a1g 3 1q 5rf
 a1g 3 1q 1k9
-a1g 3 1q 5tu
-a1h 0 1q 8jx
-a1h 1 1q 7z7
-a1h 2 1q 7b3
-a1h 3 1q 6ms
-a1h 4 1q 6fe
-a1h 5 1q 6h6
-a1h 6 1q 7a1
-a1h 7 1q 6mt
-a1h 8 1q 7nu
-a1h 9 1q 6cj
+a1g 3 1q 5tt
+a1h 0 1q 8jw
+a1h 1 1q 7z6
+a1h 2 1q 7b2
+a1h 3 1q 6mr
+a1h 4 1q 6fd
+a1h 5 1q 6h5
+a1h 6 1q 7a0
+a1h 7 1q 6ms
+a1h 8 1q 7nt
+a1h 9 1q 6ci
 a1h a 1q 37e
 a1h a 1q 50k
 a1h a 1q 18i
-a1h a 1q 59v
+a1h a 1q 59u
 a1h a 1q 2o5
 a1h a 1q 38y
 a1h a 1q 1bp
-a1i 0 1q 7mk
-a1i 1 1q 7b3
-a1i 2 1q 7b4
-a1i 3 1q 7me
+a1i 0 1q 7mj
+a1i 1 1q 7b2
+a1i 2 1q 7b3
+a1i 3 1q 7md
 a1i 6 1q 32u
 a1i 6 1q 50k
 a1i 6 1q 50m
 a1i 6 1q 32r
-a1j 0 1q 6n6
-a1j 1 1q 7b3
-a1j 2 1q 7b4
-a1j 3 1q 7me
-a1j 5 1q 7mk
+a1j 0 1q 6n5
+a1j 1 1q 7b2
+a1j 2 1q 7b3
+a1j 3 1q 7md
+a1j 5 1q 7mj
 a1j 6 1q 17w
 a1j 6 1q 50k
 a1j 6 1q 50m
 a1j 6 1q 32r
 a1j 6 1q 32u
-a1k 0 1q 6z0
-a1k 1 1q 67h
+a1k 0 1q 6yz
+a1k 1 1q 67g
 a1k 2 1q 4ee
 a1k 2 1q 2xa
-a1l 0 1q 74b
-a1l 1 1q 7hc
-a1l 2 1q 6c0
-a1l 3 1q 7fc
-a1l 4 1q 78f
+a1l 0 1q 74a
+a1l 1 1q 7hb
+a1l 2 1q 6bz
+a1l 3 1q 7fb
+a1l 4 1q 78e
 a1l 5 1q 4jq
 a1l 5 1q 2ic
 a1l 5 1q 4vu
 a1l 5 1q 4ht
-a1l 5 1q 5rt
-a1m 0 1q 7dl
-a1m 1 1q 86m
-a1m 2 1q 6tm
-a1m 3 1q 7fg
-a1m 4 1q 8no
+a1l 5 1q 5rs
+a1m 0 1q 7dk
+a1m 1 1q 86l
+a1m 2 1q 6tl
+a1m 3 1q 7ff
+a1m 4 1q 8nn
 a1m 5 1q at
-a1m 5 1q 5nv
+a1m 5 1q 5nu
 a1m 5 1q 4nm
 a1m 5 1q 4gy
 a1m 5 1q 30m
-a1n 0 1q 72w
-a1n 1 1q 86m
-a1n 2 1q 6tm
-a1n 3 1q 7fg
-a1n 4 1q 8no
+a1n 0 1q 72v
+a1n 1 1q 86l
+a1n 2 1q 6tl
+a1n 3 1q 7ff
+a1n 4 1q 8nn
 a1n 5 1q 7p
-a1n 5 1q 5nv
+a1n 5 1q 5nu
 a1n 5 1q 4nm
 a1n 5 1q 4gy
 a1n 5 1q 30m
-a1o 0 1q 7ml
-a1o 1 1q 86m
-a1o 2 1q 6tm
-a1o 3 1q 7fg
-a1o 4 1q 8no
+a1o 0 1q 7mk
+a1o 1 1q 86l
+a1o 2 1q 6tl
+a1o 3 1q 7ff
+a1o 4 1q 8nn
 a1o 5 1q 31u
-a1o 5 1q 5nv
+a1o 5 1q 5nu
 a1o 5 1q 4nm
 a1o 5 1q 4gy
 a1o 5 1q 30m
-a1p 0 1q 7rz
+a1p 0 1q 7ry
 a1p 1 1q 32k
-a1q 0 1q 6j9
-a1q 1 1q 8jd
-a1q 2 1q 7tu
-a1q 3 1q 6iw
+a1q 0 1q 6j8
+a1q 1 1q 8jc
+a1q 2 1q 7tt
+a1q 3 1q 6iv
 a1q 4 1q 3hl
 a1q 4 1q 1gq
 a1q 4 1q 2l0
 a1q 4 1q 393
-a1r 0 1q 6j7
-a1r 1 1q 6ix
-a1r 2 1q 7bl
-a1r 4 1q 805
-a1r 5 1q 7tw
-a1r 6 1q 7aq
-a1r 7 1q 7iu
+a1r 0 1q 6j6
+a1r 1 1q 6iw
+a1r 2 1q 7bk
+a1r 4 1q 804
+a1r 5 1q 7tv
+a1r 6 1q 7ap
+a1r 7 1q 7it
 a1r 8 1q 3hk
 a1r 8 1q 2i7
 a1r 8 1q 4ga
 a1r 8 1q 43q
 a1r 8 1q 3bh
 a1r 8 1q 1sj
-a1r 8 1q 5xe
-a1s 0 1q 7hs
-a1s 1 1q 6ix
-a1s 2 1q 7bl
-a1s 4 1q 805
-a1s 5 1q 7tw
-a1s 6 1q 7aq
-a1s 7 1q 7iu
+a1r 8 1q 5xd
+a1s 0 1q 7hr
+a1s 1 1q 6iw
+a1s 2 1q 7bk
+a1s 4 1q 804
+a1s 5 1q 7tv
+a1s 6 1q 7ap
+a1s 7 1q 7it
 a1s 8 1q 1mk
 a1s 8 1q 2i7
 a1s 8 1q 4ga
 a1s 8 1q 43q
 a1s 8 1q 3bh
 a1s 8 1q 1sj
-a1s 8 1q 5xe
-a1t 0 1q 7oc
-a1t 1 1q 6ix
-a1t 2 1q 7bl
-a1t 4 1q 805
-a1t 5 1q 7tw
-a1t 6 1q 7aq
-a1t 7 1q 7iu
+a1s 8 1q 5xd
+a1t 0 1q 7ob
+a1t 1 1q 6iw
+a1t 2 1q 7bk
+a1t 4 1q 804
+a1t 5 1q 7tv
+a1t 6 1q 7ap
+a1t 7 1q 7it
 a1t 8 1q 2vo
 a1t 8 1q 2i7
 a1t 8 1q 4ga
 a1t 8 1q 43q
 a1t 8 1q 3bh
 a1t 8 1q 1sj
-a1t 8 1q 5xe
-a1u 0 1q 6wq
-a1u 1 1q 69q
-a1u 2 1q 6ws
+a1t 8 1q 5xd
+a1u 0 1q 6wp
+a1u 1 1q 69p
+a1u 2 1q 6wr
 a1u 3 1q i8
 a1u 3 1q dc
 a1u 3 1q i9
-a1v 0 1q 6hd
-a1v 1 1q 7y9
-a1v 2 1q 6he
-a1v 3 1q 7yb
-a1v 4 1q 7yc
-a1v 5 1q 7y5
+a1v 0 1q 6hc
+a1v 1 1q 7y8
+a1v 2 1q 6hd
+a1v 3 1q 7ya
+a1v 4 1q 7yb
+a1v 5 1q 7y4
 a1v 6 1q 19m
 a1v 6 1q 4s2
 a1v 6 1q 19n
 a1v 6 1q 4s0
 a1v 6 1q 4rr
 a1v 6 1q 4s8
-a1w 0 1q 8bk
-a1w 1 1q 7y4
-a1w 2 1q 7pa
-a1w 3 1q 70q
-a1w 4 1q 8c6
+a1w 0 1q 8bj
+a1w 1 1q 7y3
+a1w 2 1q 7p9
+a1w 3 1q 70p
+a1w 4 1q 8c5
 a1w 5 1q 40s
 a1w 5 1q 4s7
 a1w 5 1q 2el
-a1w 5 1q 5lm
+a1w 5 1q 5ll
 a1w 5 1q 2mr
-a1x 0 1q 7yf
-a1x 1 1q 7yh
+a1x 0 1q 7ye
+a1x 1 1q 7yg
 a1x 2 1q 4ry
 a1x 2 1q 4rw
-a1y 0 1q 6lt
-a1y 1 1q 6hb
-a1y 2 1q 6cg
-a1y 3 1q 7xx
-a1y 4 1q 6yg
-a1y 5 1q 6yl
+a1y 0 1q 6ls
+a1y 1 1q 6ha
+a1y 2 1q 6cf
+a1y 3 1q 7xw
+a1y 4 1q 6yf
+a1y 5 1q 6yk
 a1y 6 1q 4en
 a1y 6 1q 179
-a1y 6 1q 5nh
+a1y 6 1q 5ng
 a1y 6 1q 139
 a1y 6 1q 4iz
 a1y 6 1q 21t
-a1z 0 1q 6r9
-a1z 1 1q 6hb
-a1z 2 1q 6cg
-a1z 3 1q 7xx
-a1z 4 1q 6yg
-a1z 5 1q 6yl
+a1z 0 1q 6r8
+a1z 1 1q 6ha
+a1z 2 1q 6cf
+a1z 3 1q 7xw
+a1z 4 1q 6yf
+a1z 5 1q 6yk
 a1z 6 1q 46g
 a1z 6 1q 179
-a1z 6 1q 5nh
+a1z 6 1q 5ng
 a1z 6 1q 139
 a1z 6 1q 4iz
 a1z 6 1q 21t
-a20 0 1q 6jq
-a20 1 1q 6cg
-a20 2 1q 7xx
-a20 3 1q 6yg
-a20 4 1q 6yl
-a20 5 1q 5oa
-a20 5 1q 5nh
+a20 0 1q 6jp
+a20 1 1q 6cf
+a20 2 1q 7xw
+a20 3 1q 6yf
+a20 4 1q 6yk
+a20 5 1q 5o9
+a20 5 1q 5ng
 a20 5 1q 139
 a20 5 1q 4iz
 a20 5 1q 21t
-a21 0 1q 8bj
+a21 0 1q 8bi
 a21 1 1q 3zr
-a22 0 1q 7cx
-a22 1 1q 78t
-a22 2 1q 7xy
-a22 3 1q 79p
-a22 4 1q 7p9
-a22 5 1q 6rf
-a22 6 1q 6h4
-a22 7 1q 70n
-a22 8 1q 6hc
+a22 0 1q 7cw
+a22 1 1q 78s
+a22 2 1q 7xx
+a22 3 1q 79o
+a22 4 1q 7p8
+a22 5 1q 6re
+a22 6 1q 6h3
+a22 7 1q 70m
+a22 8 1q 6hb
 a22 9 1q bn
-a22 9 1q 5qr
+a22 9 1q 5qq
 a22 9 1q 137
 a22 9 1q 41a
 a22 9 1q 2dl
 a22 9 1q 465
 a22 9 1q 18f
-a22 9 1q 5ky
+a22 9 1q 5kx
 a22 9 1q 17a
-a23 0 1q 7iy
-a23 1 1q 78t
-a23 2 1q 7xy
-a23 3 1q 79p
-a23 4 1q 7p9
-a23 5 1q 6rf
-a23 6 1q 6h4
-a23 7 1q 70n
-a23 8 1q 6hc
-a23 9 1q 5xs
-a23 9 1q 5qr
+a23 0 1q 7ix
+a23 1 1q 78s
+a23 2 1q 7xx
+a23 3 1q 79o
+a23 4 1q 7p8
+a23 5 1q 6re
+a23 6 1q 6h3
+a23 7 1q 70m
+a23 8 1q 6hb
+a23 9 1q 5xr
+a23 9 1q 5qq
 a23 9 1q 137
 a23 9 1q 41a
 a23 9 1q 2dl
 a23 9 1q 465
 a23 9 1q 18f
-a23 9 1q 5ky
+a23 9 1q 5kx
 a23 9 1q 17a
-a24 0 1q 8kd
-a24 1 1q 78t
-a24 2 1q 7xy
-a24 3 1q 79p
-a24 4 1q 7p9
-a24 5 1q 6rf
-a24 6 1q 6h4
-a24 7 1q 70n
-a24 8 1q 6hc
+a24 0 1q 8kc
+a24 1 1q 78s
+a24 2 1q 7xx
+a24 3 1q 79o
+a24 4 1q 7p8
+a24 5 1q 6re
+a24 6 1q 6h3
+a24 7 1q 70m
+a24 8 1q 6hb
 a24 9 1q 2cl
-a24 9 1q 5qr
+a24 9 1q 5qq
 a24 9 1q 137
 a24 9 1q 41a
 a24 9 1q 2dl
 a24 9 1q 465
 a24 9 1q 18f
-a24 9 1q 5ky
+a24 9 1q 5kx
 a24 9 1q 17a
-a25 0 1q 7l6
-a25 1 1q 6zo
-a25 2 1q 79k
-a25 3 1q 67x
-a25 4 1q 6gg
-a25 5 1q 6ds
+a25 0 1q 7l5
+a25 1 1q 6zn
+a25 2 1q 79j
+a25 3 1q 67w
+a25 4 1q 6gf
+a25 5 1q 6dr
 a25 6 1q 27b
-a25 6 1q 5po
-a25 6 1q 5uz
+a25 6 1q 5pn
+a25 6 1q 5uy
 a25 6 1q 1ly
 a25 6 1q 19s
 a25 6 1q 4kg
-a26 0 1q 8c9
-a26 1 1q 7t6
-a26 2 1q 8c7
+a26 0 1q 8c8
+a26 1 1q 7t5
+a26 2 1q 8c6
 a26 3 1q 2mp
 a26 3 1q 2ax
 a26 3 1q 2ms
-a27 0 1q 8c8
-a27 1 1q 6fc
+a27 0 1q 8c7
+a27 1 1q 6fb
 a27 2 1q 2mn
 a27 2 1q 2tu
-a28 0 1q 8ca
-a28 2 1q 8l7
-a28 3 1q 7dy
+a28 0 1q 8c9
+a28 2 1q 8l6
+a28 3 1q 7dx
 a28 4 1q 2mu
 a28 4 1q 2bu
 a28 4 1q aq
-a29 0 1q 64e
-a29 1 1q 69k
-a29 2 1q 7mz
-a29 3 1q 6jv
-a29 4 1q 8ae
-a29 5 1q 7zx
-a29 6 1q 82t
-a29 7 1q 6fi
-a29 8 1q 66f
-a29 9 1q 86g
+a29 0 1q 64d
+a29 1 1q 69j
+a29 2 1q 7my
+a29 3 1q 6ju
+a29 4 1q 8ad
+a29 5 1q 7zw
+a29 6 1q 82s
+a29 7 1q 6fh
+a29 8 1q 66e
+a29 9 1q 86f
 a29 a 1q 2mq
 a29 a 1q 3yf
 a29 a 1q 2j5
 a29 a 1q 2yk
-a29 a 1q 5k9
-a29 a 1q 5jg
+a29 a 1q 5k8
+a29 a 1q 5jf
 a29 a 1q 49t
 a29 a 1q 1yg
-a29 a 1q 5j1
-a2a 0 1q 6lf
-a2a 1 1q 5hg
-a2b 0 1q 6yf
+a29 a 1q 5j0
+a2a 0 1q 6le
+a2a 1 1q 5hf
+a2b 0 1q 6ye
 a2b 1 1q 4iy
-a2c 0 1q 6vu
+a2c 0 1q 6vt
 a2c 1 1q pi
-a2c 3 1q 70g
-a2c 4 1q 792
-a2c 5 1q 78s
-a2c 7 1q 79m
-a2c 8 1q 7m8
-a2c 9 1q 7zd
+a2c 3 1q 70f
+a2c 4 1q 791
+a2c 5 1q 78r
+a2c 7 1q 79l
+a2c 8 1q 7m7
+a2c 9 1q 7zc
 a2c a 1q 2z1
 a2c a 1q 1sv
 a2c a 1q dh
-a2c a 1q 5kv
+a2c a 1q 5ku
 a2c a 1q ka
 a2c a 1q 2nl
 a2c a 1q 41i
 a2c a 1q 2k1
 a2c a 1q 1k2
-a2d 0 1q 7ae
+a2d 0 1q 7ad
 a2d 1 1q pi
-a2d 3 1q 70g
-a2d 4 1q 792
-a2d 5 1q 78s
-a2d 7 1q 79m
-a2d 8 1q 7m8
-a2d 9 1q 7zd
+a2d 3 1q 70f
+a2d 4 1q 791
+a2d 5 1q 78r
+a2d 7 1q 79l
+a2d 8 1q 7m7
+a2d 9 1q 7zc
 a2d a 1q 1sc
 a2d a 1q 1sv
 a2d a 1q dh
-a2d a 1q 5kv
+a2d a 1q 5ku
 a2d a 1q ka
 a2d a 1q 2nl
 a2d a 1q 41i
 a2d a 1q 2k1
 a2d a 1q 1k2
-a2e 0 1q 7j4
-a2e 1 1q 7j0
-a2e 2 1q 7j6
-a2e 3 1q 7kt
-a2e 4 1q 7k6
-a2e 5 1q 7k5
+a2e 0 1q 7j3
+a2e 1 1q 7iz
+a2e 2 1q 7j5
+a2e 3 1q 7ks
+a2e 4 1q 7k5
+a2e 5 1q 7k4
+a2e 6 1q 5xl
+a2e 6 1q 5xa
 a2e 6 1q 5xm
-a2e 6 1q 5xb
-a2e 6 1q 5xn
 a2e 6 1q 28v
 a2e 6 1q 274
 a2e 6 1q 29p
-a2f 0 1q 7ag
-a2f 1 1q 8ec
+a2f 0 1q 7af
+a2f 1 1q 8eb
 a2f 2 1q 1se
 a2f 2 1q 1sx
-a2g 0 1q 7ny
-a2g 1 1q 5s2
-a2h 0 1q 7pr
-a2h 1 1q 551
-a2i 0 1q 7an
-a2i 1 1q 6f1
-a2i 2 1q 7c6
+a2g 0 1q 7nx
+a2g 1 1q 5s1
+a2h 0 1q 7pq
+a2h 1 1q 550
+a2i 0 1q 7am
+a2i 1 1q 6f0
+a2i 2 1q 7c5
 a2i 3 1q 1sp
 a2i 3 1q 1c1
 a2i 3 1q 1kl
-a2j 0 1q 815
+a2j 0 1q 814
 a2j 1 1q 3gz
-a2j 3 1q 6q0
-a2j 4 1q 6qv
-a2j 5 1q 62a
-a2j 6 1q 6lr
-a2j 7 1q 7en
+a2j 3 1q 6pz
+a2j 4 1q 6qu
+a2j 5 1q 629
+a2j 6 1q 6lq
+a2j 7 1q 7em
 a2j 8 1q 2rt
 a2j 8 1q a3
 a2j 8 1q 3zp
 a2j 8 1q 4b6
-a2j 8 1q 5el
+a2j 8 1q 5ek
 a2j 8 1q ny
 a2j 8 1q 3ih
-a2j 8 1q 5us
-a2k 0 1q 7va
+a2j 8 1q 5ur
+a2k 0 1q 7v9
 a2k 1 1q 3gz
-a2k 3 1q 6q0
-a2k 4 1q 6qv
-a2k 5 1q 62a
+a2k 3 1q 6pz
+a2k 4 1q 6qu
+a2k 5 1q 629
 a2k 6 1q 260
 a2k 6 1q a3
 a2k 6 1q 3zp
 a2k 6 1q 4b6
-a2k 6 1q 5el
+a2k 6 1q 5ek
 a2k 6 1q ny
-a2l 0 1q 7y1
+a2l 0 1q 7y0
 a2l 1 1q 3gz
-a2l 3 1q 6q0
-a2l 4 1q 6qv
-a2l 5 1q 62a
-a2l 6 1q 8lm
-a2l 7 1q 6p8
-a2l 8 1q 8mp
-a2l 9 1q 6ps
+a2l 3 1q 6pz
+a2l 4 1q 6qu
+a2l 5 1q 629
+a2l 6 1q 8ll
+a2l 7 1q 6p7
+a2l 8 1q 8mo
+a2l 9 1q 6pr
 a2l a 1q 2u3
 a2l a 1q a3
 a2l a 1q 3zp
 a2l a 1q 4b6
-a2l a 1q 5el
+a2l a 1q 5ek
 a2l a 1q ny
 a2l a 1q 24w
 a2l a 1q 4fd
 a2l a 1q 243
 a2l a 1q 3nr
-a2m 0 1q 8lm
+a2m 0 1q 8ll
 a2m 1 1q 3gz
-a2m 3 1q 6q0
-a2m 4 1q 6qv
-a2m 5 1q 62a
+a2m 3 1q 6pz
+a2m 4 1q 6qu
+a2m 5 1q 629
 a2m 6 1q 24w
 a2m 6 1q a3
 a2m 6 1q 3zp
 a2m 6 1q 4b6
-a2m 6 1q 5el
+a2m 6 1q 5ek
 a2m 6 1q ny
-a2n 0 1q 69j
+a2n 0 1q 69i
 a2n 1 1q 3ye
-a2o 1 1q 6ei
+a2o 1 1q 6eh
 a2o 3 1q 3gz
-a2o 4 1q 62a
-a2o 5 1q 6y8
-a2o 6 1q 5gq
-a2o 6 1q 54i
+a2o 4 1q 629
+a2o 5 1q 6y7
+a2o 6 1q 5gp
+a2o 6 1q 54h
 a2o 6 1q 3zp
 a2o 6 1q a3
 a2o 6 1q ny
 a2o 6 1q 4ix
-a2p 0 1q 799
-a2p 1 1q 79b
-a2p 2 1q 5tw
-a2p 2 1q 5tk
-a2q 0 1q 6zm
-a2q 1 1q 5pk
-a2r 0 1q 6zl
-a2r 1 1q 7zn
-a2r 2 1q 5pj
-a2r 2 1q 5rn
-a2s 0 1q 8ax
-a2s 1 1q 6yu
-a2s 2 1q 8aw
+a2p 0 1q 798
+a2p 1 1q 79a
+a2p 2 1q 5tv
+a2p 2 1q 5tj
+a2q 0 1q 6zl
+a2q 1 1q 5pj
+a2r 0 1q 6zk
+a2r 1 1q 7zm
+a2r 2 1q 5pi
+a2r 2 1q 5rm
+a2s 0 1q 8aw
+a2s 1 1q 6yt
+a2s 2 1q 8av
 a2s 3 1q 40b
 a2s 3 1q 2i2
 a2s 3 1q 3zz
-a2t 0 1q 6ff
+a2t 0 1q 6fe
 a2t 1 1q 4ve
-a2u 0 1q 6o5
-a2u 1 1q 6o4
+a2u 0 1q 6o4
+a2u 1 1q 6o3
 a2u 2 1q 1y7
 a2u 2 1q 1y6
-a2v 0 1q 6r7
-a2v 1 1q 7w1
-a2v 2 1q 6km
+a2v 0 1q 6r6
+a2v 1 1q 7w0
+a2v 2 1q 6kl
 a2v 3 1q 46k
-a2v 3 1q 5oi
-a2v 3 1q 5ho
-a2w 0 1q 8au
+a2v 3 1q 5oh
+a2v 3 1q 5hn
+a2w 0 1q 8at
 a2w 1 1q 40r
-a2x 0 1q 8ay
+a2x 0 1q 8ax
 a2x 1 1q 412
-a2y 0 1q 73q
+a2y 0 1q 73p
 a2y 1 1q 3gz
-a2y 2 1q 8kr
-a2y 3 1q 692
-a2y 4 1q 6am
-a2y 5 1q 6lu
-a2y 6 1q 5m4
+a2y 2 1q 8kq
+a2y 3 1q 691
+a2y 4 1q 6al
+a2y 5 1q 6lt
+a2y 6 1q 5m3
 a2y 6 1q 174
 a2y 6 1q 2ck
 a2y 6 1q dt
 a2y 6 1q 2nk
 a2y 6 1q 4em
-a2z 0 1q 85m
+a2z 0 1q 85l
 a2z 1 1q 3gz
-a2z 2 1q 8kr
-a2z 3 1q 692
-a2z 4 1q 6am
-a2z 5 1q 6lu
-a2z 6 1q 7m9
+a2z 2 1q 8kq
+a2z 3 1q 691
+a2z 4 1q 6al
+a2z 5 1q 6lt
+a2z 6 1q 7m8
 a2z 7 1q 3bq
 a2z 7 1q 174
 a2z 7 1q 2ck
@@ -22652,267 +22652,267 @@ a2z 7 1q dt
 a2z 7 1q 2nk
 a2z 7 1q 4em
 a2z 7 1q 2k0
-a30 0 1q 7o3
-a30 1 1q 6i0
-a30 2 1q 7ez
-a30 3 1q 895
-a30 4 1q 7gv
+a30 0 1q 7o2
+a30 1 1q 6hz
+a30 2 1q 7ey
+a30 3 1q 894
+a30 4 1q 7gu
 a30 5 1q 16g
 a30 5 1q 4zv
-a30 5 1q 5u3
+a30 5 1q 5u2
 a30 5 1q ut
-a30 5 1q 5wt
-a31 0 1q 692
+a30 5 1q 5ws
+a31 0 1q 691
 a31 1 1q 3gz
-a31 2 1q 8kr
-a31 4 1q 6am
-a31 5 1q 6lu
-a31 6 1q 7m9
+a31 2 1q 8kq
+a31 4 1q 6al
+a31 5 1q 6lt
+a31 6 1q 7m8
 a31 7 1q dt
 a31 7 1q 174
 a31 7 1q 2ck
 a31 7 1q 2nk
 a31 7 1q 4em
 a31 7 1q 2k0
-a32 0 1q 7m9
+a32 0 1q 7m8
 a32 1 1q 3gz
-a32 2 1q 8kr
-a32 3 1q 692
-a32 4 1q 6am
-a32 5 1q 6lu
+a32 2 1q 8kq
+a32 3 1q 691
+a32 4 1q 6al
+a32 5 1q 6lt
 a32 7 1q 2k0
 a32 7 1q 174
 a32 7 1q 2ck
 a32 7 1q dt
 a32 7 1q 2nk
 a32 7 1q 4em
-a33 0 1q 7dr
+a33 0 1q 7dq
 a33 1 1q 3gz
 a33 2 1q a5
-a33 2 1q 5a8
-a34 0 1q 7cf
-a34 1 1q 7ds
+a33 2 1q 5a7
+a34 0 1q 7ce
+a34 1 1q 7dr
 a34 2 1q ac
 a34 2 1q bg
-a35 0 1q 7ja
-a35 1 1q 7l7
-a35 2 1q 7l2
-a35 3 1q 7jb
-a35 4 1q 7j3
-a35 5 1q 6bl
-a35 6 1q 6i9
-a35 7 1q 6f9
-a35 8 1q 7pq
+a35 0 1q 7j9
+a35 1 1q 7l6
+a35 2 1q 7l1
+a35 3 1q 7ja
+a35 4 1q 7j2
+a35 5 1q 6bk
+a35 6 1q 6i8
+a35 7 1q 6f8
+a35 8 1q 7pp
 a35 9 1q 27j
 a35 9 1q 298
 a35 9 1q 275
 a35 9 1q 29l
-a35 9 1q 5x9
+a35 9 1q 5x8
 a35 9 1q 4ip
 a35 9 1q 509
 a35 9 1q 1c3
 a35 9 1q 2iw
-a36 0 1q 83r
-a36 1 1q 82s
-a36 2 1q 6o0
-a36 3 1q 6oo
-a36 4 1q 8ch
-a36 5 1q 6y7
-a36 6 1q 8jt
-a36 7 1q 837
+a36 0 1q 83q
+a36 1 1q 82r
+a36 2 1q 6nz
+a36 3 1q 6on
+a36 4 1q 8cg
+a36 5 1q 6y6
+a36 6 1q 8js
+a36 7 1q 836
 a36 8 1q 1e3
-a36 8 1q 5ji
+a36 8 1q 5jh
 a36 8 1q 1y9
-a36 8 1q 5as
+a36 8 1q 5ar
 a36 8 1q 1m3
 a36 8 1q 4jk
 a36 8 1q 33q
 a36 8 1q 2ip
-a37 0 1q 6s4
-a37 1 1q 6da
-a37 2 1q 6s5
-a37 3 1q 88z
-a37 4 1q 66w
-a37 5 1q 85l
-a37 6 1q 79j
-a37 7 1q 711
-a37 8 1q 6i8
+a37 0 1q 6s3
+a37 1 1q 6d9
+a37 2 1q 6s4
+a37 3 1q 88y
+a37 4 1q 66v
+a37 5 1q 85k
+a37 6 1q 79i
+a37 7 1q 710
+a37 8 1q 6i7
 a37 9 1q 3bk
-a37 9 1q 5f6
+a37 9 1q 5f5
 a37 9 1q 3bj
 a37 9 1q uo
 a37 9 1q f5
 a37 9 1q 2ct
-a37 9 1q 5td
+a37 9 1q 5tc
 a37 9 1q 20k
 a37 9 1q 4zl
-a38 0 1q 6m4
-a38 1 1q 8ic
-a38 2 1q 61x
-a38 3 1q 61w
+a38 0 1q 6m3
+a38 1 1q 8ib
+a38 2 1q 61w
+a38 3 1q 61v
 a38 4 1q 4ey
-a38 4 1q 5kk
+a38 4 1q 5kj
 a38 4 1q 4b7
 a38 4 1q 4b8
 a39 0 1q tf
-a39 1 1q 6rq
-a39 2 1q 7v1
-a39 3 1q 70i
-a39 4 1q 7dn
-a39 5 1q 6fg
-a39 6 1q 6cw
+a39 1 1q 6rp
+a39 2 1q 7v0
+a39 3 1q 70h
+a39 4 1q 7dm
+a39 5 1q 6ff
+a39 6 1q 6cv
 a39 7 1q 3zn
 a39 7 1q 222
-a39 7 1q 5mv
-a39 7 1q 5le
+a39 7 1q 5mu
+a39 7 1q 5ld
 a39 7 1q b5
 a39 7 1q 4wm
 a39 7 1q 25c
-a3a 0 1q 82r
-a3a 1 1q 7np
-a3a 2 1q 70j
-a3a 3 1q 87b
-a3a 4 1q 6mr
-a3a 5 1q 5jl
+a3a 0 1q 82q
+a3a 1 1q 7no
+a3a 2 1q 70i
+a3a 3 1q 87a
+a3a 4 1q 6mq
+a3a 5 1q 5jk
 a3a 5 1q 38o
-a3a 5 1q 5lf
+a3a 5 1q 5le
 a3a 5 1q 2km
 a3a 5 1q 2ok
-a3b 0 1q 6gj
-a3b 1 1q 6gk
-a3b 2 1q 7we
-a3b 3 1q 6hr
-a3b 4 1q 6h9
+a3b 0 1q 6gi
+a3b 1 1q 6gj
+a3b 2 1q 7wd
+a3b 3 1q 6hq
+a3b 4 1q 6h8
 a3b 5 1q 1a3
 a3b 5 1q 1a2
 a3b 5 1q qb
 a3b 5 1q 17g
 a3b 5 1q 188
-a3c 0 1q 6h7
-a3c 1 1q 7rv
-a3c 2 1q 6gj
-a3c 3 1q 6gb
-a3c 4 1q 890
-a3c 5 1q 6jg
+a3c 0 1q 6h6
+a3c 1 1q 7ru
+a3c 2 1q 6gi
+a3c 3 1q 6ga
+a3c 4 1q 88z
+a3c 5 1q 6jf
 a3c 6 1q 187
 a3c 6 1q 2ju
 a3c 6 1q 1a3
 a3c 6 1q 1ad
 a3c 6 1q uh
 a3c 6 1q 1zu
-a3d 0 1q 693
-a3d 1 1q 690
-a3d 2 1q 6an
+a3d 0 1q 692
+a3d 1 1q 68z
+a3d 2 1q 6am
 a3d 3 1q du
 a3d 3 1q dx
 a3d 3 1q 2nm
-a3e 0 1q 8ac
-a3e 1 1q 8a8
-a3e 2 1q 6fy
-a3e 3 1q 69n
-a3e 4 1q 6sc
-a3e 5 1q 5k1
-a3e 5 1q 5jz
+a3e 0 1q 8ab
+a3e 1 1q 8a7
+a3e 2 1q 6fx
+a3e 3 1q 69m
+a3e 4 1q 6sb
+a3e 5 1q 5k0
+a3e 5 1q 5jy
 a3e 5 1q 1g0
 a3e 5 1q 3yr
 a3e 5 1q zn
-a3f 0 1q 7rv
-a3f 1 1q 681
-a3f 2 1q 6ha
-a3f 3 1q 7rq
-a3f 4 1q 8h2
-a3f 5 1q 6jg
+a3f 0 1q 7ru
+a3f 1 1q 680
+a3f 2 1q 6h9
+a3f 3 1q 7rp
+a3f 4 1q 8h1
+a3f 5 1q 6jf
 a3f 6 1q 2ju
 a3f 6 1q 2k6
 a3f 6 1q 2k9
 a3f 6 1q 1zu
-a3g 0 1q 6ph
+a3g 0 1q 6pg
 a3g 1 1q 3gz
 a3g 2 1q e1
-a3g 2 1q 5a8
-a3h 0 1q 7rx
-a3h 1 1q 7rp
-a3h 2 1q 6v8
-a3h 3 1q 7mf
-a3h 4 1q 65s
-a3h 5 1q 89x
+a3g 2 1q 5a7
+a3h 0 1q 7rw
+a3h 1 1q 7ro
+a3h 2 1q 6v7
+a3h 3 1q 7me
+a3h 4 1q 65r
+a3h 5 1q 89w
 a3h 6 1q 2jx
 a3h 6 1q 1tz
 a3h 6 1q 32q
 a3h 6 1q 1p0
 a3h 6 1q 1u4
-a3i 0 1q 7rw
-a3i 1 1q 7wd
-a3i 2 1q 6v9
+a3i 0 1q 7rv
+a3i 1 1q 7wc
+a3i 2 1q 6v8
 a3i 3 1q 2jy
 a3i 3 1q qe
 a3i 3 1q 1u0
-a3j 0 1q 7s2
-a3j 1 1q 8dn
-a3j 2 1q 8dj
-a3j 3 1q 7p8
-a3j 4 1q 7yi
-a3j 5 1q 7s3
-a3j 6 1q 6tt
-a3j 7 1q 5m1
-a3j 7 1q 5fb
-a3j 7 1q 5fz
+a3j 0 1q 7s1
+a3j 1 1q 8dm
+a3j 2 1q 8di
+a3j 3 1q 7p7
+a3j 4 1q 7yh
+a3j 5 1q 7s2
+a3j 6 1q 6ts
+a3j 7 1q 5m0
+a3j 7 1q 5fa
+a3j 7 1q 5fy
+a3j 7 1q 5qa
 a3j 7 1q 5qb
-a3j 7 1q 5qc
 a3j 7 1q 4nk
-a3k 0 1q 7jz
-a3k 1 1q 837
-a3k 2 1q 6m4
-a3k 3 1q 7b8
-a3k 4 1q 64h
-a3k 5 1q 8de
-a3k 6 1q 7m3
+a3k 0 1q 7jy
+a3k 1 1q 836
+a3k 2 1q 6m3
+a3k 3 1q 7b7
+a3k 4 1q 64g
+a3k 5 1q 8dd
+a3k 6 1q 7m2
 a3k 7 1q 27n
 a3k 7 1q 2ip
 a3k 7 1q 4ey
 a3k 7 1q 4zi
 a3k 7 1q 48y
-a3k 7 1q 5g1
+a3k 7 1q 5g0
 a3k 7 1q 3fv
-a3l 0 1q 8d2
-a3l 1 1q 6wf
-a3l 2 1q 6wg
-a3l 3 1q 809
-a3l 4 1q 6gy
-a3l 5 1q 6h5
-a3l 6 1q 5gb
+a3l 0 1q 8d1
+a3l 1 1q 6we
+a3l 2 1q 6wf
+a3l 3 1q 808
+a3l 4 1q 6gx
+a3l 5 1q 6h4
+a3l 6 1q 5ga
 a3l 6 1q zu
 a3l 6 1q zo
 a3l 6 1q 2e3
 a3l 6 1q 1ab
 a3l 6 1q 17j
-a3m 0 1q 7u1
-a3m 1 1q 806
-a3m 2 1q 6l2
-a3m 3 1q 7u3
-a3m 4 1q 7qs
-a3m 5 1q 6ju
-a3m 6 1q 8cx
-a3m 7 1q 7u2
-a3m 8 1q 7yi
+a3m 0 1q 7u0
+a3m 1 1q 805
+a3m 2 1q 6l1
+a3m 3 1q 7u2
+a3m 4 1q 7qr
+a3m 5 1q 6jt
+a3m 6 1q 8cw
+a3m 7 1q 7u1
+a3m 8 1q 7yh
 a3m 9 1q 2dt
 a3m 9 1q 2aw
-a3m 9 1q 5h4
+a3m 9 1q 5h3
 a3m 9 1q 2dv
 a3m 9 1q z9
 a3m 9 1q 2rh
-a3m 9 1q 5fy
+a3m 9 1q 5fx
 a3m 9 1q 2du
-a3m 9 1q 5qb
-a3n 0 1q 8e8
-a3n 1 1q 6js
-a3n 2 1q 88x
-a3n 3 1q 7v5
-a3n 4 1q 8dt
-a3n 5 1q 79x
-a3n 6 1q 8ds
-a3n 7 1q 6f7
-a3n 8 1q 864
+a3m 9 1q 5qa
+a3n 0 1q 8e7
+a3n 1 1q 6jr
+a3n 2 1q 88w
+a3n 3 1q 7v4
+a3n 4 1q 8ds
+a3n 5 1q 79w
+a3n 6 1q 8dr
+a3n 7 1q 6f6
+a3n 8 1q 863
 a3n 9 1q 338
 a3n 9 1q di
 a3n 9 1q ug
@@ -22921,18 +22921,18 @@ a3n 9 1q 1ys
 a3n 9 1q 37f
 a3n 9 1q 1c8
 a3n 9 1q 2hu
-a3o 0 1q 7ua
-a3o 1 1q 7ub
-a3o 2 1q 6sg
-a3o 3 1q 7tg
-a3o 4 1q 7s6
-a3o 5 1q 7qx
-a3o 6 1q 7z1
-a3o 7 1q 7w6
-a3o 8 1q 7w5
-a3o 9 1q 6jt
+a3o 0 1q 7u9
+a3o 1 1q 7ua
+a3o 2 1q 6sf
+a3o 3 1q 7tf
+a3o 4 1q 7s5
+a3o 5 1q 7qw
+a3o 6 1q 7z0
+a3o 7 1q 7w5
+a3o 8 1q 7w4
+a3o 9 1q 6js
+a3o a 1q 52b
 a3o a 1q 52c
-a3o a 1q 52d
 a3o a 1q zp
 a3o a 1q 1dn
 a3o a 1q 2at
@@ -22940,225 +22940,225 @@ a3o a 1q 3r2
 a3o a 1q 2nt
 a3o a 1q 2nu
 a3o a 1q 4ha
-a3p 0 1q 6re
-a3p 1 1q 6sg
-a3p 2 1q 6m9
-a3p 3 1q 6ke
+a3p 0 1q 6rd
+a3p 1 1q 6sf
+a3p 2 1q 6m8
+a3p 3 1q 6kd
 a3p 4 1q 46h
 a3p 4 1q zp
 a3p 4 1q 4f3
-a3p 4 1q 5hv
-a3q 0 1q 6sh
-a3q 1 1q 6m9
-a3q 2 1q 86r
-a3q 3 1q 6ic
-a3q 4 1q 8ck
-a3q 5 1q 7g3
-a3q 6 1q 5su
+a3p 4 1q 5hu
+a3q 0 1q 6sg
+a3q 1 1q 6m8
+a3q 2 1q 86q
+a3q 3 1q 6ib
+a3q 4 1q 8cj
+a3q 5 1q 7g2
+a3q 6 1q 5st
 a3q 6 1q 4f3
-a3q 6 1q 5nx
+a3q 6 1q 5nw
 a3q 6 1q 4w5
 a3q 6 1q 1lj
 a3q 6 1q 4gl
-a3r 0 1q 8a0
-a3r 1 1q 8a1
+a3r 0 1q 89z
+a3r 1 1q 8a0
 a3r 2 1q 4ti
 a3r 2 1q 4tj
-a3s 0 1q 7do
-a3s 1 1q 6t5
-a3s 2 1q 7ud
-a3s 3 1q 7vh
-a3s 4 1q 7u4
-a3s 5 1q 7cq
-a3s 6 1q 7dp
+a3s 0 1q 7dn
+a3s 1 1q 6t4
+a3s 2 1q 7uc
+a3s 3 1q 7vg
+a3s 4 1q 7u3
+a3s 5 1q 7cp
+a3s 6 1q 7do
 a3s 7 1q bi
-a3s 7 1q 5it
-a3s 7 1q 5ob
+a3s 7 1q 5is
+a3s 7 1q 5oa
 a3s 7 1q bm
-a3t 0 1q 7kx
-a3t 1 1q 7kw
-a3t 2 1q 80c
-a3t 3 1q 7la
-a3t 4 1q 84x
-a3t 5 1q 84p
+a3t 0 1q 7kw
+a3t 1 1q 7kv
+a3t 2 1q 80b
+a3t 3 1q 7l9
+a3t 4 1q 84w
+a3t 5 1q 84o
 a3t 6 1q 29d
 a3t 6 1q 29c
 a3t 6 1q 281
 a3t 6 1q y2
 a3t 6 1q y4
-a3u 0 1q 86p
-a3u 1 1q 7mm
-a3u 2 1q 77y
-a3u 3 1q 5nz
+a3u 0 1q 86o
+a3u 1 1q 7ml
+a3u 2 1q 77x
+a3u 3 1q 5ny
 a3u 3 1q 32n
-a3u 3 1q 5wx
+a3u 3 1q 5ww
 a3v 0 1q 4os
-a3v 1 1q 7wr
-a3v 2 1q 84q
-a3v 3 1q 8cl
-a3v 4 1q 837
-a3v 5 1q 702
-a3v 6 1q 703
-a3v 7 1q 707
+a3v 1 1q 7wq
+a3v 2 1q 84p
+a3v 3 1q 8ck
+a3v 4 1q 836
+a3v 5 1q 701
+a3v 6 1q 702
+a3v 7 1q 706
 a3v 8 1q kb
 a3v 8 1q x6
 a3v 8 1q 1lm
 a3v 8 1q 2ip
 a3v 8 1q kx
 a3v 8 1q kw
-a3w 0 1q 7x3
-a3w 1 1q 6cc
-a3w 2 1q 7vi
-a3w 3 1q 75c
-a3w 4 1q 76b
+a3w 0 1q 7x2
+a3w 1 1q 6cb
+a3w 2 1q 7vh
+a3w 3 1q 75b
+a3w 4 1q 76a
 a3w 5 1q 4zi
-a3w 5 1q 5o1
+a3w 5 1q 5o0
 a3w 5 1q 2oa
 a3w 5 1q 3jg
-a3w 5 1q 5vz
-a3x 0 1q 8l5
-a3x 1 1q 8l3
-a3x 2 1q 6cn
-a3x 3 1q 7b8
+a3w 5 1q 5vy
+a3x 0 1q 8l4
+a3x 1 1q 8l2
+a3x 2 1q 6cm
+a3x 3 1q 7b7
 a3x 4 1q 2bs
 a3x 4 1q 2bp
 a3x 4 1q 2oa
 a3x 4 1q 4zi
-a3y 0 1q 7xk
-a3y 1 1q 7ee
-a3y 2 1q 827
-a3y 3 1q 7l5
-a3y 4 1q 72s
-a3y 5 1q 7z5
-a3y 6 1q 802
-a3y 7 1q 801
-a3y 8 1q 6i6
-a3y 9 1q 6on
-a3y a 1q 75b
+a3y 0 1q 7xj
+a3y 1 1q 7ed
+a3y 2 1q 826
+a3y 3 1q 7l4
+a3y 4 1q 72r
+a3y 5 1q 7z4
+a3y 6 1q 801
+a3y 7 1q 800
+a3y 8 1q 6i5
+a3y 9 1q 6om
+a3y a 1q 75a
 a3y b 1q 329
 a3y b 1q 2bc
-a3y b 1q 5k8
+a3y b 1q 5k7
 a3y b 1q 28b
 a3y b 1q u6
-a3y b 1q 5u8
+a3y b 1q 5u7
 a3y b 1q 4y4
 a3y b 1q 4y3
 a3y b 1q 4zy
 a3y b 1q 3jh
-a3z 0 1q 7zy
-a3z 1 1q 70m
-a3z 2 1q 7z2
-a3z 3 1q 7xl
-a3z 4 1q 7zz
-a3z 5 1q 64o
-a3z 6 1q 6ki
-a3z 7 1q 8dv
-a3z 8 1q 87v
+a3z 0 1q 7zx
+a3z 1 1q 70l
+a3z 2 1q 7z1
+a3z 3 1q 7xk
+a3z 4 1q 7zy
+a3z 5 1q 64n
+a3z 6 1q 6kh
+a3z 7 1q 8du
+a3z 8 1q 87u
 a3z 9 1q 4y6
-a3z 9 1q 5la
+a3z 9 1q 5l9
 a3z 9 1q 34k
 a3z 9 1q 32a
 a3z 9 1q 4y8
-a3z 9 1q 5rl
-a3z 9 1q 5hi
+a3z 9 1q 5rk
+a3z 9 1q 5hh
 a3z 9 1q 33d
 a3z 9 1q 2lg
-a40 0 1q 6ip
-a40 1 1q 6ce
-a40 2 1q 6cd
-a40 3 1q 7vz
-a40 4 1q 680
+a40 0 1q 6io
+a40 1 1q 6cd
+a40 2 1q 6cc
+a40 3 1q 7vy
+a40 4 1q 67z
 a40 5 1q 2x4
-a40 6 1q 6sc
-a40 7 1q 6ak
+a40 6 1q 6sb
+a40 7 1q 6aj
 a40 8 1q 3gc
-a40 8 1q 5ny
-a40 8 1q 5dc
-a40 8 1q 5p5
+a40 8 1q 5nx
+a40 8 1q 5db
+a40 8 1q 5p4
 a40 8 1q 4g5
 a40 8 1q zn
-a40 8 1q 5og
-a41 0 1q 7jc
-a41 1 1q 6ol
-a41 2 1q 6om
-a41 3 1q 7ks
-a41 4 1q 7l1
+a40 8 1q 5of
+a41 0 1q 7jb
+a41 1 1q 6ok
+a41 2 1q 6ol
+a41 3 1q 7kr
+a41 4 1q 7l0
 a41 5 1q 29m
 a41 5 1q qd
 a41 5 1q q5
 a41 5 1q 28x
 a41 5 1q 299
-a42 0 1q 6o1
-a42 1 1q 7eo
-a42 2 1q 7mv
-a42 3 1q 7eq
-a42 4 1q 7ep
+a42 0 1q 6o0
+a42 1 1q 7en
+a42 2 1q 7mu
+a42 3 1q 7ep
+a42 4 1q 7eo
 a42 5 1q 1yb
-a42 5 1q 5ur
-a42 5 1q 4tq
 a42 5 1q 5uq
+a42 5 1q 4tq
 a42 5 1q 5up
-a43 0 1q 7g5
-a43 1 1q 6hn
-a43 2 1q 68g
-a43 3 1q 8j4
-a43 4 1q 6j6
-a43 5 1q 6zv
+a42 5 1q 5uo
+a43 0 1q 7g4
+a43 1 1q 6hm
+a43 2 1q 68f
+a43 3 1q 8j3
+a43 4 1q 6j5
+a43 5 1q 6zu
 a43 6 1q 1ri
 a43 6 1q 18h
 a43 6 1q 2hn
 a43 6 1q 1jc
 a43 6 1q 392
-a43 6 1q 5pu
-a44 0 1q 7xc
-a44 1 1q 7xb
-a44 2 1q 7xa
-a44 4 1q 7x9
-a44 5 1q 67v
+a43 6 1q 5pt
+a44 0 1q 7xb
+a44 1 1q 7xa
+a44 2 1q 7x9
+a44 4 1q 7x8
+a44 5 1q 67u
 a44 6 1q 32c
 a44 6 1q 32b
 a44 6 1q 32d
 a44 6 1q 32e
 a44 6 1q 2p7
-a45 0 1q 62b
-a45 1 1q 6ce
-a45 2 1q 6cd
-a45 3 1q 7vz
-a45 4 1q 680
+a45 0 1q 62a
+a45 1 1q 6cd
+a45 2 1q 6cc
+a45 3 1q 7vy
+a45 4 1q 67z
 a45 5 1q 2x4
-a45 6 1q 6sc
-a45 7 1q 6ak
+a45 6 1q 6sb
+a45 7 1q 6aj
 a45 8 1q nz
-a45 8 1q 5ny
-a45 8 1q 5dc
-a45 8 1q 5p5
+a45 8 1q 5nx
+a45 8 1q 5db
+a45 8 1q 5p4
 a45 8 1q 4g5
 a45 8 1q zn
-a45 8 1q 5og
-a46 0 1q 6sx
-a46 1 1q 6ce
-a46 2 1q 6cd
-a46 3 1q 7vz
-a46 4 1q 680
+a45 8 1q 5of
+a46 0 1q 6sw
+a46 1 1q 6cd
+a46 2 1q 6cc
+a46 3 1q 7vy
+a46 4 1q 67z
 a46 5 1q 2x4
-a46 6 1q 6sc
-a46 7 1q 6ak
+a46 6 1q 6sb
+a46 7 1q 6aj
 a46 8 1q gf
-a46 8 1q 5ny
-a46 8 1q 5dc
-a46 8 1q 5p5
+a46 8 1q 5nx
+a46 8 1q 5db
+a46 8 1q 5p4
 a46 8 1q 4g5
 a46 8 1q zn
-a46 8 1q 5og
-a47 0 1q 6yb
+a46 8 1q 5of
+a47 0 1q 6ya
 a47 1 1q 4j0
-a48 0 1q 7ma
-a48 1 1q 79o
-a48 2 1q 694
-a48 3 1q 6ao
+a48 0 1q 7m9
+a48 1 1q 79n
+a48 2 1q 693
+a48 3 1q 6an
 a48 4 1q 2x4
-a48 5 1q 691
-a48 6 1q 7m7
+a48 5 1q 690
+a48 6 1q 7m6
 a48 7 1q 2k3
 a48 7 1q 41f
 a48 7 1q dw
@@ -23166,166 +23166,166 @@ a48 7 1q 2no
 a48 7 1q 4g5
 a48 7 1q dv
 a48 7 1q 2k2
-a49 0 1q 84a
-a49 1 1q 83x
-a49 2 1q 844
-a49 3 1q 8co
-a49 4 1q 59j
+a49 0 1q 849
+a49 1 1q 83w
+a49 2 1q 843
+a49 3 1q 8cn
+a49 4 1q 59i
 a49 4 1q 1el
 a49 4 1q 1lo
-a4a 0 1q 8ni
-a4a 1 1q 8m5
-a4a 2 1q 63r
-a4a 3 1q 63l
-a4a 4 1q 6i5
-a4a 5 1q 6hy
-a4a 6 1q 7oe
+a4a 0 1q 8nh
+a4a 1 1q 8m4
+a4a 2 1q 63q
+a4a 3 1q 63k
+a4a 4 1q 6i4
+a4a 5 1q 6hx
+a4a 6 1q 7od
 a4a 7 1q 30h
 a4a 7 1q 24s
-a4a 7 1q 5eh
-a4a 7 1q 5es
+a4a 7 1q 5eg
+a4a 7 1q 5er
 a4a 7 1q 508
 a4a 7 1q 507
 a4a 7 1q 2vr
-a4b 0 1q 7zq
-a4b 1 1q 7gj
-a4b 2 1q 6oa
-a4b 3 1q 6fq
-a4b 4 1q 7a3
-a4b 5 1q 7uq
-a4b 6 1q 6qv
-a4b 7 1q 803
-a4b 8 1q 7gr
-a4b 9 1q 7xn
-a4b a 1q 5b0
+a4b 0 1q 7zp
+a4b 1 1q 7gi
+a4b 2 1q 6o9
+a4b 3 1q 6fp
+a4b 4 1q 7a2
+a4b 5 1q 7up
+a4b 6 1q 6qu
+a4b 7 1q 802
+a4b 8 1q 7gq
+a4b 9 1q 7xm
+a4b a 1q 5az
 a4b a 1q 2t8
-a4b a 1q 5oi
-a4b a 1q 5pb
+a4b a 1q 5oh
+a4b a 1q 5pa
 a4b a 1q rg
-a4b a 1q 5el
+a4b a 1q 5ek
 a4b a 1q 4y7
-a4b a 1q 5x4
-a4c 0 1q 6yh
+a4b a 1q 5x3
+a4c 0 1q 6yg
 a4c 1 1q 4jm
-a4d 0 1q 7x4
-a4d 1 1q 6cf
+a4d 0 1q 7x3
+a4d 1 1q 6ce
 a4d 2 1q 324
-a4d 2 1q 5nr
+a4d 2 1q 5nq
 a4e 0 1q mn
 a4e 1 1q t5
-a4e 2 1q 7wl
-a4e 3 1q 7dm
-a4e 4 1q 7dq
+a4e 2 1q 7wk
+a4e 3 1q 7dl
+a4e 4 1q 7dp
 a4e 5 1q 2db
 a4e 5 1q 2aj
 a4e 5 1q q1
 a4e 5 1q am
 a4e 5 1q a4
-a4f 0 1q 7j5
-a4f 1 1q 5xo
-a4g 0 1q 8bb
-a4g 1 1q 7no
-a4g 2 1q 8ba
-a4g 3 1q 7wm
-a4g 4 1q 7sw
+a4f 0 1q 7j4
+a4f 1 1q 5xn
+a4g 0 1q 8ba
+a4g 1 1q 7nn
+a4g 2 1q 8b9
+a4g 3 1q 7wl
+a4g 4 1q 7sv
 a4g 5 1q 403
 a4g 5 1q 38m
 a4g 5 1q 407
 a4g 5 1q q7
 a4g 5 1q 2ak
-a4h 0 1q 8bc
+a4h 0 1q 8bb
 a4h 1 1q 405
-a4i 0 1q 87q
-a4i 1 1q 7xg
-a4i 2 1q 87n
-a4i 3 1q 87k
-a4i 4 1q 7xf
+a4i 0 1q 87p
+a4i 1 1q 7xf
+a4i 2 1q 87m
+a4i 3 1q 87j
+a4i 4 1q 7xe
 a4i 5 1q 2lv
-a4i 5 1q 5jp
+a4i 5 1q 5jo
 a4i 5 1q 2m1
 a4i 5 1q 2lu
-a4i 5 1q 5jr
-a4j 0 1q 87s
-a4j 1 1q 7xg
-a4j 2 1q 87n
-a4j 3 1q 87k
-a4j 4 1q 7xf
+a4i 5 1q 5jq
+a4j 0 1q 87r
+a4j 1 1q 7xf
+a4j 2 1q 87m
+a4j 3 1q 87j
+a4j 4 1q 7xe
 a4j 5 1q 2ly
-a4j 5 1q 5jp
+a4j 5 1q 5jo
 a4j 5 1q 2m1
 a4j 5 1q 2lu
-a4j 5 1q 5jr
-a4k 0 1q 62j
-a4k 1 1q 7wg
+a4j 5 1q 5jq
+a4k 0 1q 62i
+a4k 1 1q 7wf
 a4k 2 1q 4kf
 a4k 2 1q q0
-a4l 0 1q 8dg
-a4l 1 1q 7d1
-a4l 2 1q 62h
-a4l 3 1q 6u1
-a4l 4 1q 6yd
-a4l 5 1q 6f4
-a4l 6 1q 5g9
+a4l 0 1q 8df
+a4l 1 1q 7d0
+a4l 2 1q 62g
+a4l 3 1q 6u0
+a4l 4 1q 6yc
+a4l 5 1q 6f3
+a4l 6 1q 5g8
 a4l 6 1q ae
 a4l 6 1q 1dm
-a4l 6 1q 5t7
+a4l 6 1q 5t6
 a4l 6 1q 4jp
-a4m 0 1q 674
-a4m 1 1q 7d1
-a4m 2 1q 62h
-a4m 3 1q 6u1
-a4m 4 1q 6yd
-a4m 5 1q 6f4
+a4m 0 1q 673
+a4m 1 1q 7d0
+a4m 2 1q 62g
+a4m 3 1q 6u0
+a4m 4 1q 6yc
+a4m 5 1q 6f3
 a4m 6 1q 1dm
 a4m 6 1q ae
-a4m 6 1q 5t7
+a4m 6 1q 5t6
 a4m 6 1q 4jp
-a4n 0 1q 6r5
-a4n 1 1q 87a
-a4n 2 1q 8ct
+a4n 0 1q 6r4
+a4n 1 1q 879
+a4n 2 1q 8cs
 a4n 3 1q 3xk
-a4n 4 1q 69d
-a4n 5 1q 78j
-a4n 6 1q 7h4
+a4n 4 1q 69c
+a4n 5 1q 78i
+a4n 6 1q 7h3
 a4n 7 1q 46f
 a4n 7 1q 2kx
 a4n 7 1q 1jz
 a4n 7 1q 3gj
 a4n 7 1q fv
 a4n 7 1q 4tc
-a4o 0 1q 6bx
-a4o 1 1q 87a
-a4o 2 1q 8ct
+a4o 0 1q 6bw
+a4o 1 1q 879
+a4o 2 1q 8cs
 a4o 3 1q 3xk
-a4o 4 1q 69d
-a4o 5 1q 78j
-a4o 6 1q 7h4
+a4o 4 1q 69c
+a4o 5 1q 78i
+a4o 6 1q 7h3
 a4o 7 1q 4vx
 a4o 7 1q 2kx
 a4o 7 1q 1jz
 a4o 7 1q 3gj
 a4o 7 1q fv
 a4o 7 1q 4tc
-a4p 0 1q 6v3
-a4p 1 1q 87a
-a4p 2 1q 8ct
+a4p 0 1q 6v2
+a4p 1 1q 879
+a4p 2 1q 8cs
 a4p 3 1q 3xk
-a4p 4 1q 69d
-a4p 5 1q 78j
-a4p 6 1q 7h4
+a4p 4 1q 69c
+a4p 5 1q 78i
+a4p 6 1q 7h3
 a4p 7 1q 2zn
 a4p 7 1q 2kx
 a4p 7 1q 1jz
 a4p 7 1q 3gj
 a4p 7 1q fv
 a4p 7 1q 4tc
-a4q 0 1q 7w3
-a4q 1 1q 87a
-a4q 2 1q 8ct
+a4q 0 1q 7w2
+a4q 1 1q 879
+a4q 2 1q 8cs
 a4q 3 1q 3xk
-a4q 4 1q 69d
-a4q 5 1q 78j
-a4q 6 1q 7h4
+a4q 4 1q 69c
+a4q 5 1q 78i
+a4q 6 1q 7h3
 a4q 7 1q 2nv
 a4q 7 1q 2kx
 a4q 7 1q 1jz
@@ -23333,185 +23333,185 @@ a4q 7 1q 3gj
 a4q 7 1q fv
 a4q 7 1q 4tc
 a4r 0 1q 3xk
-a4r 1 1q 87a
-a4r 2 1q 8ct
-a4r 4 1q 69d
-a4r 5 1q 78j
-a4r 6 1q 7h4
+a4r 1 1q 879
+a4r 2 1q 8cs
+a4r 4 1q 69c
+a4r 5 1q 78i
+a4r 6 1q 7h3
 a4r 7 1q 3gj
 a4r 7 1q 2kx
 a4r 7 1q 1jz
 a4r 7 1q fv
 a4r 7 1q 4tc
-a4s 0 1q 7p7
-a4s 1 1q 6hs
-a4s 2 1q 686
+a4s 0 1q 7p6
+a4s 1 1q 6hr
+a4s 2 1q 685
 a4s 3 1q 16b
-a4s 4 1q 7bo
-a4s 5 1q 78v
-a4s 6 1q 7sg
-a4s 7 1q 8m4
-a4s 8 1q 6gr
+a4s 4 1q 7bn
+a4s 5 1q 78u
+a4s 6 1q 7sf
+a4s 7 1q 8m3
+a4s 8 1q 6gq
 a4s 9 1q 17m
 a4s 9 1q 2bf
 a4s 9 1q 4g8
-a4s 9 1q 59p
+a4s 9 1q 59o
 a4s 9 1q 2ar
 a4s 9 1q 23v
-a4t 0 1q 7sq
+a4t 0 1q 7sp
 a4t 1 1q 16b
-a4t 2 1q 7sg
-a4t 3 1q 6kz
-a4t 4 1q 6kc
+a4t 2 1q 7sf
+a4t 3 1q 6ky
+a4t 4 1q 6kb
 a4t 5 1q 2au
-a4t 5 1q 5h1
+a4t 5 1q 5h0
 a4t 5 1q 2ar
-a4t 5 1q 5h3
-a4t 5 1q 5gt
-a4u 0 1q 6y0
-a4u 1 1q 6y1
+a4t 5 1q 5h2
+a4t 5 1q 5gs
+a4u 0 1q 6xz
+a4u 1 1q 6y0
 a4u 2 1q 4j5
 a4u 2 1q 4j4
-a4v 0 1q 7te
-a4v 1 1q 88t
-a4v 2 1q 7cd
-a4v 3 1q 67g
-a4v 4 1q 7cc
-a4v 5 1q 7jj
+a4v 0 1q 7td
+a4v 1 1q 88s
+a4v 2 1q 7cc
+a4v 3 1q 67f
+a4v 4 1q 7cb
+a4v 5 1q 7ji
 a4v 6 1q 2l8
 a4v 6 1q 2v4
 a4v 6 1q 2x8
 a4v 6 1q 2v2
 a4v 6 1q 27s
-a4w 0 1q 79f
-a4w 1 1q 88t
-a4w 2 1q 7cd
-a4w 3 1q 67g
-a4w 4 1q 7cc
-a4w 5 1q 5tp
+a4w 0 1q 79e
+a4w 1 1q 88s
+a4w 2 1q 7cc
+a4w 3 1q 67f
+a4w 4 1q 7cb
+a4w 5 1q 5to
 a4w 5 1q 2l8
 a4w 5 1q 2v4
 a4w 5 1q 2x8
 a4w 5 1q 2v2
-a4x 0 1q 86q
-a4x 1 1q 6m7
-a4x 2 1q 8ao
-a4x 3 1q 6l1
-a4x 4 1q 86n
-a4x 5 1q 7ff
-a4x 6 1q 86o
-a4x 7 1q 5nm
+a4x 0 1q 86p
+a4x 1 1q 6m6
+a4x 2 1q 8an
+a4x 3 1q 6l0
+a4x 4 1q 86m
+a4x 5 1q 7fe
+a4x 6 1q 86n
+a4x 7 1q 5nl
 a4x 7 1q 4et
 a4x 7 1q 40w
-a4x 7 1q 5h8
-a4x 7 1q 5nt
+a4x 7 1q 5h7
+a4x 7 1q 5ns
 a4x 7 1q 1fj
-a4x 7 1q 5nn
-a4y 0 1q 89z
-a4y 1 1q 6vw
-a4y 2 1q 6k7
-a4y 3 1q 6ch
-a4y 4 1q 6jj
-a4y 5 1q 8db
-a4y 6 1q 6po
-a4y 7 1q 8d4
-a4y 8 1q 65u
-a4y 9 1q 7a2
+a4x 7 1q 5nm
+a4y 0 1q 89y
+a4y 1 1q 6vv
+a4y 2 1q 6k6
+a4y 3 1q 6cg
+a4y 4 1q 6ji
+a4y 5 1q 8da
+a4y 6 1q 6pn
+a4y 7 1q 8d3
+a4y 8 1q 65t
+a4y 9 1q 7a1
 a4y a 1q 4th
 a4y a 1q 4ib
 a4y a 1q 264
 a4y a 1q 7h
-a4y a 1q 5fk
+a4y a 1q 5fj
 a4y a 1q 41z
-a4y a 1q 5g8
+a4y a 1q 5g7
 a4y a 1q 1pi
-a4z 0 1q 7d6
-a4z 1 1q 819
-a4z 2 1q 6xj
+a4z 0 1q 7d5
+a4z 1 1q 818
+a4z 2 1q 6xi
 a4z 3 1q b3
 a4z 3 1q 4gs
 a4z 3 1q 35j
-a50 0 1q 7mj
-a50 1 1q 819
-a50 2 1q 6xj
+a50 0 1q 7mi
+a50 1 1q 818
+a50 2 1q 6xi
 a50 3 1q 32h
 a50 3 1q 4gs
 a50 3 1q 35j
-a51 0 1q 62i
-a51 1 1q 7wf
-a51 2 1q 7hg
-a51 3 1q 6y6
+a51 0 1q 62h
+a51 1 1q 7we
+a51 2 1q 7hf
+a51 3 1q 6y5
 a51 4 1q pz
 a51 4 1q 3an
 a51 4 1q 4j2
-a52 0 1q 6w3
-a52 1 1q 72t
-a52 2 1q 69h
-a52 3 1q 69f
-a52 4 1q 836
-a52 5 1q 6ny
-a52 6 1q 8a2
-a52 7 1q 87z
-a52 8 1q 8d8
+a52 0 1q 6w2
+a52 1 1q 72s
+a52 2 1q 69g
+a52 3 1q 69e
+a52 4 1q 835
+a52 5 1q 6nx
+a52 6 1q 8a1
+a52 7 1q 87y
+a52 8 1q 8d7
 a52 9 1q 2wy
 a52 9 1q 3r4
 a52 9 1q 4h6
 a52 9 1q 4hj
 a52 9 1q 2is
 a52 9 1q 1ya
-a52 9 1q 5rs
+a52 9 1q 5rr
 a52 9 1q 2la
-a52 9 1q 5ff
-a53 0 1q 7th
-a53 1 1q 7wf
-a53 2 1q 7hg
-a53 3 1q 6y6
+a52 9 1q 5fe
+a53 0 1q 7tg
+a53 1 1q 7we
+a53 2 1q 7hf
+a53 3 1q 6y5
 a53 4 1q 3t8
 a53 4 1q pz
 a53 4 1q 3an
 a53 4 1q 4j2
-a54 0 1q 855
-a54 1 1q 7q9
-a54 2 1q 6od
-a54 3 1q 6vs
-a54 4 1q 85z
-a54 5 1q 7b1
-a54 6 1q 7ne
-a54 7 1q 7gh
-a54 8 1q 7bo
-a54 9 1q 7d1
-a54 a 1q 8b1
-a54 b 1q 7ed
-a54 c 1q 5qt
-a54 c 1q 5lp
+a54 0 1q 854
+a54 1 1q 7q8
+a54 2 1q 6oc
+a54 3 1q 6vr
+a54 4 1q 85y
+a54 5 1q 7b0
+a54 6 1q 7nd
+a54 7 1q 7gg
+a54 8 1q 7bn
+a54 9 1q 7d0
+a54 a 1q 8b0
+a54 b 1q 7ec
+a54 c 1q 5qs
+a54 c 1q 5lo
 a54 c 1q 4fe
 a54 c 1q 4zp
-a54 c 1q 5l6
+a54 c 1q 5l5
 a54 c 1q 4g8
 a54 c 1q ae
 a54 c 1q 400
 a54 c 1q bl
-a55 0 1q 7yo
-a55 1 1q 6p5
-a55 2 1q 7ym
-a55 3 1q 7xw
-a55 4 1q 7a0
-a55 5 1q 6i1
-a55 6 1q 8nm
+a55 0 1q 7yn
+a55 1 1q 6p4
+a55 2 1q 7yl
+a55 3 1q 7xv
+a55 4 1q 79z
+a55 5 1q 6i0
+a55 6 1q 8nl
 a55 7 1q hb
 a55 7 1q 2dx
 a55 7 1q 3se
 a55 7 1q 4zp
 a55 7 1q 308
-a56 0 1q 7sy
-a56 1 1q 6p5
-a56 2 1q 7ym
-a56 3 1q 79z
-a56 4 1q 697
-a56 5 1q 7xw
-a56 6 1q 7a0
-a56 7 1q 6i1
-a56 8 1q 8nm
+a56 0 1q 7sx
+a56 1 1q 6p4
+a56 2 1q 7yl
+a56 3 1q 79y
+a56 4 1q 696
+a56 5 1q 7xv
+a56 6 1q 79z
+a56 7 1q 6i0
+a56 8 1q 8nl
 a56 9 1q 2cu
 a56 9 1q hb
 a56 9 1q 3om
@@ -23519,285 +23519,285 @@ a56 9 1q 2dx
 a56 9 1q 3se
 a56 9 1q 4zp
 a56 9 1q 308
-a57 0 1q 7xw
-a57 1 1q 6p5
-a57 2 1q 7ym
-a57 3 1q 79z
-a57 4 1q 697
-a57 6 1q 7a0
-a57 7 1q 6i1
-a57 8 1q 8nm
+a57 0 1q 7xv
+a57 1 1q 6p4
+a57 2 1q 7yl
+a57 3 1q 79y
+a57 4 1q 696
+a57 6 1q 79z
+a57 7 1q 6i0
+a57 8 1q 8nl
 a57 9 1q 2dx
 a57 9 1q hb
 a57 9 1q 3om
 a57 9 1q 3se
 a57 9 1q 4zp
 a57 9 1q 308
-a58 0 1q 8ka
+a58 0 1q 8k9
 a58 1 1q 2cq
-a59 0 1q 7mh
+a59 0 1q 7mg
 a59 1 1q 32s
-a5a 0 1q 6ue
-a5a 1 1q 6ud
-a5a 2 1q 6f8
-a5a 3 1q 7a9
-a5a 4 1q 6tb
-a5a 5 1q 6uc
-a5a 6 1q 7td
-a5a 7 1q 82e
-a5a 8 1q 6i3
+a5a 0 1q 6ud
+a5a 1 1q 6uc
+a5a 2 1q 6f7
+a5a 3 1q 7a8
+a5a 4 1q 6ta
+a5a 5 1q 6ub
+a5a 6 1q 7tc
+a5a 7 1q 82d
+a5a 8 1q 6i2
 a5a 9 1q 1wp
 a5a 9 1q 1c2
 a5a 9 1q 4zw
-a5b 0 1q 898
-a5b 1 1q 7to
-a5b 2 1q 7ke
-a5b 3 1q 7kz
-a5b 4 1q 7xj
-a5b 5 1q 6rv
-a5b 6 1q 7iz
-a5b 7 1q 860
-a5b 8 1q 6l3
-a5b 9 1q 897
+a5b 0 1q 897
+a5b 1 1q 7tn
+a5b 2 1q 7kd
+a5b 3 1q 7ky
+a5b 4 1q 7xi
+a5b 5 1q 6ru
+a5b 6 1q 7iy
+a5b 7 1q 85z
+a5b 8 1q 6l2
+a5b 9 1q 896
 a5b a 1q ui
 a5b a 1q 3zf
 a5b a 1q 28k
 a5b a 1q 28n
 a5b a 1q 2uf
-a5b a 1q 5he
+a5b a 1q 5hd
 a5b a 1q ul
-a5c 0 1q 6ea
-a5c 1 1q 7ke
-a5c 2 1q 7kz
-a5c 3 1q 7to
-a5c 4 1q 7xj
-a5c 5 1q 6rw
-a5c 6 1q 5qa
+a5c 0 1q 6e9
+a5c 1 1q 7kd
+a5c 2 1q 7ky
+a5c 3 1q 7tn
+a5c 4 1q 7xi
+a5c 5 1q 6rv
+a5c 6 1q 5q9
 a5c 6 1q 28k
 a5c 6 1q 28n
 a5c 6 1q 3zf
 a5c 6 1q 2ug
-a5d 0 1q 758
-a5d 1 1q 82y
-a5d 2 1q 7qk
-a5d 3 1q 6l6
-a5d 4 1q 7ky
-a5d 5 1q 6xo
+a5d 0 1q 757
+a5d 1 1q 82x
+a5d 2 1q 7qj
+a5d 3 1q 6l5
+a5d 4 1q 7kx
+a5d 5 1q 6xn
 a5d 6 1q 3ix
-a5d 6 1q 5ig
+a5d 6 1q 5if
 a5d 6 1q z5
-a5d 6 1q 5h5
+a5d 6 1q 5h4
 a5d 6 1q 28p
 a5d 6 1q 35c
-a5e 0 1q 7kd
-a5e 1 1q 82y
-a5e 2 1q 7qk
-a5e 3 1q 6l6
-a5e 4 1q 7ky
-a5e 5 1q 6xo
+a5e 0 1q 7kc
+a5e 1 1q 82x
+a5e 2 1q 7qj
+a5e 3 1q 6l5
+a5e 4 1q 7kx
+a5e 5 1q 6xn
 a5e 6 1q 27i
-a5e 6 1q 5ig
+a5e 6 1q 5if
 a5e 6 1q z5
-a5e 6 1q 5h5
+a5e 6 1q 5h4
 a5e 6 1q 28p
 a5e 6 1q 35c
-a5f 0 1q 6ve
-a5f 1 1q 82y
-a5f 2 1q 7qk
-a5f 3 1q 6l6
-a5f 4 1q 7ky
-a5f 5 1q 6xo
+a5f 0 1q 6vd
+a5f 1 1q 82x
+a5f 2 1q 7qj
+a5f 3 1q 6l5
+a5f 4 1q 7kx
+a5f 5 1q 6xn
 a5f 6 1q 4x0
-a5f 6 1q 5ig
+a5f 6 1q 5if
 a5f 6 1q z5
-a5f 6 1q 5h5
+a5f 6 1q 5h4
 a5f 6 1q 28p
 a5f 6 1q 35c
-a5g 0 1q 6gt
-a5g 1 1q 6ug
-a5g 2 1q 7ui
-a5g 3 1q 7qk
-a5g 4 1q 529
-a5g 5 1q 6l6
-a5g 6 1q 7bz
-a5g 7 1q 670
-a5g 8 1q 7ky
-a5g 9 1q 6xo
+a5g 0 1q 6gs
+a5g 1 1q 6uf
+a5g 2 1q 7uh
+a5g 3 1q 7qj
+a5g 4 1q 528
+a5g 5 1q 6l5
+a5g 6 1q 7by
+a5g 7 1q 66z
+a5g 8 1q 7kx
+a5g 9 1q 6xn
 a5g a 1q 17e
 a5g a 1q 1ss
 a5g a 1q rt
 a5g a 1q z5
-a5g a 1q 5ih
-a5g a 1q 5h5
+a5g a 1q 5ig
+a5g a 1q 5h4
 a5g a 1q 1kf
 a5g a 1q 2zf
 a5g a 1q 28p
 a5g a 1q 35c
-a5h 0 1q 8kf
-a5h 1 1q 82y
-a5h 2 1q 7qk
-a5h 3 1q 6l6
-a5h 4 1q 7ky
-a5h 5 1q 6xo
+a5h 0 1q 8ke
+a5h 1 1q 82x
+a5h 2 1q 7qj
+a5h 3 1q 6l5
+a5h 4 1q 7kx
+a5h 5 1q 6xn
 a5h 6 1q 2ba
-a5h 6 1q 5ig
+a5h 6 1q 5if
 a5h 6 1q z5
-a5h 6 1q 5h5
+a5h 6 1q 5h4
 a5h 6 1q 28p
 a5h 6 1q 35c
-a5i 0 1q 7ht
-a5i 1 1q 82y
-a5i 2 1q 7qk
-a5i 3 1q 6l6
-a5i 4 1q 7ky
+a5i 0 1q 7hs
+a5i 1 1q 82x
+a5i 2 1q 7qj
+a5i 3 1q 6l5
+a5i 4 1q 7kx
 a5i 5 1q 1mo
-a5i 5 1q 5ig
+a5i 5 1q 5if
 a5i 5 1q z5
-a5i 5 1q 5h5
+a5i 5 1q 5h4
 a5i 5 1q 28p
-a5j 0 1q 8lw
-a5j 1 1q 82y
-a5j 2 1q 7qk
-a5j 3 1q 6l6
-a5j 4 1q 7ky
-a5j 5 1q 6xo
+a5j 0 1q 8lv
+a5j 1 1q 82x
+a5j 2 1q 7qj
+a5j 3 1q 6l5
+a5j 4 1q 7kx
+a5j 5 1q 6xn
 a5j 6 1q 24l
-a5j 6 1q 5ig
+a5j 6 1q 5if
 a5j 6 1q z5
-a5j 6 1q 5h5
+a5j 6 1q 5h4
 a5j 6 1q 28p
 a5j 6 1q 35c
-a5k 0 1q 7mi
-a5k 1 1q 82y
-a5k 2 1q 7qk
-a5k 3 1q 6l6
-a5k 4 1q 7ky
-a5k 5 1q 6xo
+a5k 0 1q 7mh
+a5k 1 1q 82x
+a5k 2 1q 7qj
+a5k 3 1q 6l5
+a5k 4 1q 7kx
+a5k 5 1q 6xn
 a5k 6 1q 31p
-a5k 6 1q 5ig
+a5k 6 1q 5if
 a5k 6 1q z5
-a5k 6 1q 5h5
+a5k 6 1q 5h4
 a5k 6 1q 28p
 a5k 6 1q 35c
-a5l 0 1q 6ew
-a5l 1 1q 82y
-a5l 2 1q 7qk
-a5l 3 1q 6l6
-a5l 4 1q 7ky
-a5l 5 1q 6xo
+a5l 0 1q 6ev
+a5l 1 1q 82x
+a5l 2 1q 7qj
+a5l 3 1q 6l5
+a5l 4 1q 7kx
+a5l 5 1q 6xn
 a5l 6 1q 4gc
-a5l 6 1q 5ig
+a5l 6 1q 5if
 a5l 6 1q z5
-a5l 6 1q 5h5
+a5l 6 1q 5h4
 a5l 6 1q 28p
 a5l 6 1q 35c
-a5m 0 1q 83a
-a5m 1 1q 82y
-a5m 2 1q 7qk
-a5m 3 1q 6l6
-a5m 4 1q 7ky
-a5m 5 1q 6xo
+a5m 0 1q 839
+a5m 1 1q 82x
+a5m 2 1q 7qj
+a5m 3 1q 6l5
+a5m 4 1q 7kx
+a5m 5 1q 6xn
 a5m 6 1q 4h5
-a5m 6 1q 5ig
+a5m 6 1q 5if
 a5m 6 1q z5
-a5m 6 1q 5h5
+a5m 6 1q 5h4
 a5m 6 1q 28p
 a5m 6 1q 35c
-a5n 0 1q 6wx
-a5n 1 1q 82y
-a5n 2 1q 7qk
-a5n 3 1q 6l6
-a5n 4 1q 7ky
-a5n 5 1q 6xo
-a5n 6 1q 5or
-a5n 6 1q 5ig
+a5n 0 1q 6ww
+a5n 1 1q 82x
+a5n 2 1q 7qj
+a5n 3 1q 6l5
+a5n 4 1q 7kx
+a5n 5 1q 6xn
+a5n 6 1q 5oq
+a5n 6 1q 5if
 a5n 6 1q z5
-a5n 6 1q 5h5
+a5n 6 1q 5h4
 a5n 6 1q 28p
 a5n 6 1q 35c
-a5o 1 1q 6ug
-a5o 2 1q 7ui
-a5o 3 1q 7qk
-a5o 0 1q 529
-a5o 5 1q 6l6
-a5o 6 1q 7bz
-a5o 7 1q 670
-a5o 8 1q 7ky
-a5o 9 1q 6xo
-a5o a 1q 5gw
+a5o 1 1q 6uf
+a5o 2 1q 7uh
+a5o 3 1q 7qj
+a5o 0 1q 528
+a5o 5 1q 6l5
+a5o 6 1q 7by
+a5o 7 1q 66z
+a5o 8 1q 7kx
+a5o 9 1q 6xn
+a5o a 1q 5gv
 a5o a 1q 1ss
 a5o a 1q rt
 a5o a 1q z5
-a5o a 1q 5ih
-a5o a 1q 5h5
+a5o a 1q 5ig
+a5o a 1q 5h4
 a5o a 1q 1kf
 a5o a 1q 2zf
 a5o a 1q 28p
 a5o a 1q 35c
-a5p 0 1q 8l0
-a5p 1 1q 82y
-a5p 2 1q 7qk
-a5p 3 1q 6l6
-a5p 4 1q 7ky
-a5p 5 1q 6xo
+a5p 0 1q 8kz
+a5p 1 1q 82x
+a5p 2 1q 7qj
+a5p 3 1q 6l5
+a5p 4 1q 7kx
+a5p 5 1q 6xn
 a5p 6 1q 2bt
-a5p 6 1q 5ig
+a5p 6 1q 5if
 a5p 6 1q z5
-a5p 6 1q 5h5
+a5p 6 1q 5h4
 a5p 6 1q 28p
 a5p 6 1q 35c
-a5q 0 1q 871
-a5q 1 1q 82y
-a5q 2 1q 7qk
-a5q 3 1q 6l6
-a5q 4 1q 7ky
-a5q 5 1q 6xo
+a5q 0 1q 870
+a5q 1 1q 82x
+a5q 2 1q 7qj
+a5q 3 1q 6l5
+a5q 4 1q 7kx
+a5q 5 1q 6xn
 a5q 6 1q 2ld
-a5q 6 1q 5ig
+a5q 6 1q 5if
 a5q 6 1q z5
-a5q 6 1q 5h5
+a5q 6 1q 5h4
 a5q 6 1q 28p
 a5q 6 1q 35c
-a5r 0 1q 8kz
-a5r 1 1q 82y
-a5r 2 1q 7qk
-a5r 3 1q 6l6
-a5r 4 1q 7ky
-a5r 5 1q 6xo
+a5r 0 1q 8ky
+a5r 1 1q 82x
+a5r 2 1q 7qj
+a5r 3 1q 6l5
+a5r 4 1q 7kx
+a5r 5 1q 6xn
 a5r 6 1q 2br
-a5r 6 1q 5ig
+a5r 6 1q 5if
 a5r 6 1q z5
-a5r 6 1q 5h5
+a5r 6 1q 5h4
 a5r 6 1q 28p
 a5r 6 1q 35c
-a5s 0 1q 6x3
-a5s 1 1q 82y
-a5s 2 1q 7qk
-a5s 3 1q 6l6
-a5s 4 1q 7ky
-a5s 5 1q 6xo
+a5s 0 1q 6x2
+a5s 1 1q 82x
+a5s 2 1q 7qj
+a5s 3 1q 6l5
+a5s 4 1q 7kx
+a5s 5 1q 6xn
 a5s 6 1q w9
-a5s 6 1q 5ig
+a5s 6 1q 5if
 a5s 6 1q z5
-a5s 6 1q 5h5
+a5s 6 1q 5h4
 a5s 6 1q 28p
 a5s 6 1q 35c
-a5t 0 1q 8dd
-a5t 1 1q 8dc
-a5t 2 1q 6a7
-a5t 3 1q 5fj
+a5t 0 1q 8dc
+a5t 1 1q 8db
+a5t 2 1q 6a6
 a5t 3 1q 5fi
+a5t 3 1q 5fh
 a5t 3 1q 3gr
-a5u 0 1q 6ks
-a5u 1 1q 7ay
-a5u 2 1q 7b2
-a5u 3 1q 6gc
-a5u 4 1q 7c4
-a5u 5 1q 739
-a5u 6 1q 7bp
-a5u 7 1q 766
-a5u 8 1q 7aa
-a5u 9 1q 5hr
+a5u 0 1q 6kr
+a5u 1 1q 7ax
+a5u 2 1q 7b1
+a5u 3 1q 6gb
+a5u 4 1q 7c3
+a5u 5 1q 738
+a5u 6 1q 7bo
+a5u 7 1q 765
+a5u 8 1q 7a9
+a5u 9 1q 5hq
 a5u 9 1q 4zu
 a5u 9 1q 4zn
 a5u 9 1q 19q
@@ -23806,15 +23806,15 @@ a5u 9 1q 1b1
 a5u 9 1q 4g7
 a5u 9 1q 4hv
 a5u 9 1q 1sb
-a5v 0 1q 8eh
-a5v 1 1q 7ay
-a5v 2 1q 7b2
-a5v 3 1q 6gc
-a5v 4 1q 7c4
-a5v 5 1q 739
-a5v 6 1q 7bp
-a5v 7 1q 766
-a5v 8 1q 7aa
+a5v 0 1q 8eg
+a5v 1 1q 7ax
+a5v 2 1q 7b1
+a5v 3 1q 6gb
+a5v 4 1q 7c3
+a5v 5 1q 738
+a5v 6 1q 7bo
+a5v 7 1q 765
+a5v 8 1q 7a9
 a5v 9 1q 1t2
 a5v 9 1q 4zu
 a5v 9 1q 4zn
@@ -23824,15 +23824,15 @@ a5v 9 1q 1b1
 a5v 9 1q 4g7
 a5v 9 1q 4hv
 a5v 9 1q 1sb
-a5w 0 1q 7ay
-a5w 2 1q 8br
-a5w 3 1q 6gc
-a5w 4 1q 7c4
-a5w 5 1q 739
-a5w 6 1q 7bp
-a5w 7 1q 766
-a5w 8 1q 7aa
-a5w 9 1q 7bn
+a5w 0 1q 7ax
+a5w 2 1q 8bq
+a5w 3 1q 6gb
+a5w 4 1q 7c3
+a5w 5 1q 738
+a5w 6 1q 7bo
+a5w 7 1q 765
+a5w 8 1q 7a9
+a5w 9 1q 7bm
 a5w a 1q 4zu
 a5w a 1q 40c
 a5w a 1q 40d
@@ -23843,665 +23843,665 @@ a5w a 1q 4g7
 a5w a 1q 4hv
 a5w a 1q 1sb
 a5w a 1q 4gb
-a5x 0 1q 835
-a5x 1 1q 85f
-a5x 2 1q 7c1
-a5x 3 1q 7bx
-a5x 4 1q 7q0
+a5x 0 1q 834
+a5x 1 1q 85e
+a5x 2 1q 7c0
+a5x 3 1q 7bw
+a5x 4 1q 7pz
 a5x 5 1q 2it
 a5x 5 1q 2v6
 a5x 5 1q 1k1
 a5x 5 1q 1ko
-a5y 0 1q 89e
-a5y 1 1q 85f
-a5y 2 1q 7c1
-a5y 3 1q 7bx
-a5y 4 1q 7q0
+a5y 0 1q 89d
+a5y 1 1q 85e
+a5y 2 1q 7c0
+a5y 3 1q 7bw
+a5y 4 1q 7pz
 a5y 5 1q uf
 a5y 5 1q 2v6
 a5y 5 1q 1k1
 a5y 5 1q 1ko
-a5z 0 1q 7ih
-a5z 1 1q 85f
-a5z 2 1q 7c1
-a5z 3 1q 7bx
+a5z 0 1q 7ig
+a5z 1 1q 85e
+a5z 2 1q 7c0
+a5z 3 1q 7bw
 a5z 4 1q 3kz
 a5z 4 1q 2v6
 a5z 4 1q 1k1
 a5z 4 1q 1ko
-a60 0 1q 8br
-a60 1 1q 85f
-a60 2 1q 7c1
-a60 3 1q 7bx
-a60 4 1q 7ng
+a60 0 1q 8bq
+a60 1 1q 85e
+a60 2 1q 7c0
+a60 3 1q 7bw
+a60 4 1q 7nf
 a60 5 1q 40d
 a60 5 1q 2v6
 a60 5 1q 1k1
 a60 5 1q 1ko
-a60 5 1q 5l7
-a61 0 1q 8kh
-a61 1 1q 7ge
-a61 2 1q 7nf
-a61 3 1q 8kv
-a61 4 1q 8cr
-a61 5 1q 668
-a61 6 1q 8ku
+a60 5 1q 5l6
+a61 0 1q 8kg
+a61 1 1q 7gd
+a61 2 1q 7ne
+a61 3 1q 8ku
+a61 4 1q 8cq
+a61 5 1q 667
+a61 6 1q 8kt
 a61 7 1q 2ca
 a61 7 1q 41e
-a61 7 1q 5l5
+a61 7 1q 5l4
 a61 7 1q 2ce
 a61 7 1q 4hp
 a61 7 1q 2j8
 a61 7 1q 2by
-a62 0 1q 8bd
-a62 1 1q 8b9
-a62 2 1q 8be
-a62 3 1q 7sv
+a62 0 1q 8bc
+a62 1 1q 8b8
+a62 2 1q 8bd
+a62 3 1q 7su
 a62 4 1q 406
 a62 4 1q 408
 a62 4 1q 404
 a62 4 1q 2am
-a63 0 1q 7tc
-a63 1 1q 7tb
+a63 0 1q 7tb
+a63 1 1q 7ta
 a63 2 1q 3fp
 a63 2 1q 3fq
-a64 0 1q 7j1
-a64 1 1q 5xc
-a65 0 1q 8ky
-a65 1 1q 6hl
+a64 0 1q 7j0
+a64 1 1q 5xb
+a65 0 1q 8kx
+a65 1 1q 6hk
 a65 2 1q 2b8
 a65 2 1q 17c
-a66 0 1q 8mt
+a66 0 1q 8ms
 a66 1 1q 23q
-a67 0 1q 7y3
+a67 0 1q 7y2
 a67 1 1q 2u1
-a68 0 1q 7ms
-a68 1 1q 83w
-a68 2 1q 83y
-a68 3 1q 7mt
+a68 0 1q 7mr
+a68 1 1q 83v
+a68 2 1q 83x
+a68 3 1q 7ms
 a68 4 1q 31o
 a68 4 1q 1eu
 a68 4 1q 1e7
 a68 4 1q 31k
-a69 0 1q 849
-a69 1 1q 848
+a69 0 1q 848
+a69 1 1q 847
+a69 2 1q 59l
 a69 2 1q 59m
-a69 2 1q 59n
-a6a 0 1q 7zl
-a6a 1 1q 648
-a6a 2 1q 7sz
-a6a 3 1q 7uv
+a6a 0 1q 7zk
+a6a 1 1q 647
+a6a 2 1q 7sy
+a6a 3 1q 7uu
 a6a 4 1q 3za
-a6a 4 1q 5ea
+a6a 4 1q 5e9
 a6a 4 1q 2cv
-a6b 0 1q 7x7
-a6b 1 1q 7x5
-a6b 2 1q 7wc
-a6b 3 1q 84f
+a6b 0 1q 7x6
+a6b 1 1q 7x4
+a6b 2 1q 7wb
+a6b 3 1q 84e
 a6b 4 1q 323
 a6b 4 1q 325
 a6b 4 1q qa
 a6b 4 1q g2
-a6c 0 1q 6m6
-a6c 1 1q 6m5
-a6c 2 1q 8gw
-a6c 3 1q 6m2
-a6c 4 1q 6mi
-a6c 5 1q 6pr
+a6c 0 1q 6m5
+a6c 1 1q 6m4
+a6c 2 1q 8gv
+a6c 3 1q 6m1
+a6c 4 1q 6mh
+a6c 5 1q 6pq
 a6c 6 1q 4f1
 a6c 6 1q 4f2
 a6c 6 1q 3i6
 a6c 6 1q 4el
 a6c 6 1q v2
-a6c 6 1q 5sr
-a6d 0 1q 72z
-a6d 1 1q 6mh
-a6d 2 1q 72g
-a6d 3 1q 67d
-a6d 4 1q 63q
+a6c 6 1q 5sq
+a6d 0 1q 72y
+a6d 1 1q 6mg
+a6d 2 1q 72f
+a6d 3 1q 67c
+a6d 4 1q 63p
 a6d 5 1q 2eg
 a6d 5 1q zf
 a6d 5 1q 3zy
 a6d 5 1q 2ww
-a6d 5 1q 5eg
-a6e 0 1q 7fp
-a6e 1 1q 7vq
+a6d 5 1q 5ef
+a6e 0 1q 7fo
+a6e 1 1q 7vp
 a6e 2 1q 4hc
 a6e 2 1q 2xk
-a6f 0 1q 8bi
-a6f 1 1q 86u
-a6f 2 1q 8h1
-a6f 3 1q 7h7
-a6f 4 1q 7uf
+a6f 0 1q 8bh
+a6f 1 1q 86t
+a6f 2 1q 8h0
+a6f 3 1q 7h6
+a6f 4 1q 7ue
 a6f 5 1q 40v
-a6f 5 1q 5nl
+a6f 5 1q 5nk
 a6f 5 1q 2ka
 a6f 5 1q hs
 a6f 5 1q rk
-a6g 0 1q 669
-a6g 1 1q 6ee
-a6g 2 1q 6ep
-a6g 3 1q 6x6
-a6g 4 1q 62g
-a6g 5 1q 6bf
+a6g 0 1q 668
+a6g 1 1q 6ed
+a6g 2 1q 6eo
+a6g 3 1q 6x5
+a6g 4 1q 62f
+a6g 5 1q 6be
 a6g 6 1q 2j6
-a6g 6 1q 55c
-a6g 6 1q 54m
+a6g 6 1q 55b
+a6g 6 1q 54l
 a6g 6 1q 1dq
 a6g 6 1q r3
-a6h 0 1q 85j
-a6h 1 1q 7zp
-a6h 2 1q 8cq
+a6h 0 1q 85i
+a6h 1 1q 7zo
+a6h 2 1q 8cp
 a6h 3 1q 1zm
 a6h 3 1q 2nq
 a6h 3 1q 4hr
-a6i 0 1q 7z4
+a6i 0 1q 7z3
 a6i 1 1q 4gm
-a6j 0 1q 8nq
-a6j 1 1q 6ye
-a6j 2 1q 86s
-a6j 3 1q 88l
-a6j 4 1q 6y9
-a6j 5 1q 687
-a6j 6 1q 6aq
+a6j 0 1q 8np
+a6j 1 1q 6yd
+a6j 2 1q 86r
+a6j 3 1q 88k
+a6j 4 1q 6y8
+a6j 5 1q 686
+a6j 6 1q 6ap
 a6j 7 1q 30b
 a6j 7 1q 4jg
-a6j 7 1q 5no
-a6j 7 1q 5ow
+a6j 7 1q 5nn
+a6j 7 1q 5ov
 a6j 7 1q 4jj
 a6j 7 1q 10q
 a6j 7 1q 2nj
-a6k 0 1q 7zu
-a6k 1 1q 655
-a6k 2 1q 69o
-a6k 3 1q 6a8
-a6k 4 1q 6g3
-a6k 5 1q 86t
-a6k 6 1q 6qi
+a6k 0 1q 7zt
+a6k 1 1q 654
+a6k 2 1q 69n
+a6k 3 1q 6a7
+a6k 4 1q 6g2
+a6k 5 1q 86s
+a6k 6 1q 6qh
 a6k 7 1q 45h
 a6k 7 1q 4gf
 a6k 7 1q 3gg
-a6k 7 1q 5o0
-a6k 7 1q 5nf
-a6k 7 1q 5ip
-a6l 0 1q 7zr
-a6l 1 1q 8g0
-a6l 2 1q 7qp
-a6l 3 1q 7qr
-a6l 4 1q 7ql
-a6l 5 1q 6pc
-a6l 6 1q 5s0
+a6k 7 1q 5nz
+a6k 7 1q 5ne
+a6k 7 1q 5io
+a6l 0 1q 7zq
+a6l 1 1q 8fz
+a6l 2 1q 7qo
+a6l 3 1q 7qq
+a6l 4 1q 7qk
+a6l 5 1q 6pb
+a6l 6 1q 5rz
 a6l 6 1q z7
 a6l 6 1q z3
 a6l 6 1q yx
 a6l 6 1q 4ie
-a6m 0 1q 7s1
-a6m 1 1q 6aa
-a6n 0 1q 7ee
+a6m 0 1q 7s0
+a6m 1 1q 6a9
+a6n 0 1q 7ed
 a6n 1 1q 2bc
-a6o 0 1q 8dh
-a6o 1 1q 5g6
-a6p 0 1q 7v9
+a6o 0 1q 8dg
+a6o 1 1q 5g5
+a6p 0 1q 7v8
 a6p 1 1q 259
-a6q 0 1q 6b1
-a6r 0 1q 63b
-a6r 1 1q 5o8
-a6s 0 1q 8nb
+a6q 0 1q 6b0
+a6r 0 1q 63a
+a6r 1 1q 5o7
+a6s 0 1q 8na
 a6s 1 1q 30p
-a6t 0 1q 8by
-a6t 1 1q 86i
-a6t 2 1q 8e0
+a6t 0 1q 8bx
+a6t 1 1q 86h
+a6t 2 1q 8dz
 a6t 3 1q 3a1
 a6t 3 1q 4h4
 a6t 3 1q 330
-a6u 0 1q 67a
-a6u 1 1q 67b
-a6u 2 1q 6xu
-a6u 3 1q 677
+a6u 0 1q 679
+a6u 1 1q 67a
+a6u 2 1q 6xt
+a6u 3 1q 676
 a6u 4 1q i1
 a6u 4 1q hz
 a6u 4 1q 4ja
 a6u 4 1q i6
-a6v 0 1q 6su
-a6v 1 1q 6st
-a6v 2 1q 689
-a6v 3 1q 6ih
-a6v 4 1q 6sv
+a6v 0 1q 6st
+a6v 1 1q 6ss
+a6v 2 1q 688
+a6v 3 1q 6ig
+a6v 4 1q 6su
 a6v 5 1q 3el
 a6v 5 1q 3em
 a6v 5 1q 10b
 a6v 5 1q 1rh
 a6v 5 1q 3ek
-a6w 0 1q 6br
-a6w 1 1q 6ii
-a6w 2 1q 7k1
-a6w 4 1q 53c
+a6w 0 1q 6bq
+a6w 1 1q 6ih
+a6w 2 1q 7k0
+a6w 4 1q 53b
 a6w 4 1q 28d
-a6x 0 1q 8jo
-a6x 1 1q 8jn
-a6x 2 1q 720
-a6x 3 1q 71g
+a6x 0 1q 8jn
+a6x 1 1q 8jm
+a6x 2 1q 71z
+a6x 3 1q 71f
 a6x 4 1q 3zi
 a6x 4 1q 3zj
 a6x 4 1q 210
 a6x 4 1q 213
-a6y 0 1q 6np
-a6y 1 1q 6no
-a6y 2 1q 6ni
-a6y 3 1q 6nh
+a6y 0 1q 6no
+a6y 1 1q 6nn
+a6y 2 1q 6nh
+a6y 3 1q 6ng
 a6y 4 1q 3yu
 a6y 4 1q 3yv
 a6y 4 1q 3yp
 a6y 4 1q 3yq
-a6z 0 1q 7g2
+a6z 0 1q 7g1
 a6z 1 1q 2iv
-a70 0 1q 714
-a70 1 1q 6yr
-a70 2 1q 6rz
-a70 3 1q 71b
+a70 0 1q 713
+a70 1 1q 6yq
+a70 2 1q 6ry
+a70 3 1q 71a
 a70 4 1q 20e
 a70 4 1q 2hq
 a70 4 1q 2u8
 a70 4 1q 20m
-a71 0 1q 718
-a71 1 1q 6yt
-a71 2 1q 6s1
-a71 3 1q 71d
+a71 0 1q 717
+a71 1 1q 6ys
+a71 2 1q 6s0
+a71 3 1q 71c
 a71 4 1q 20g
 a71 4 1q 2hs
 a71 4 1q 2ua
 a71 4 1q 20o
-a72 0 1q 716
-a72 1 1q 715
+a72 0 1q 715
+a72 1 1q 714
 a72 2 1q 20d
 a72 2 1q 20c
-a73 0 1q 717
-a73 1 1q 6ys
-a73 2 1q 6s0
-a73 3 1q 71c
+a73 0 1q 716
+a73 1 1q 6yr
+a73 2 1q 6rz
+a73 3 1q 71b
 a73 4 1q 20f
 a73 4 1q 2hr
 a73 4 1q 2u9
 a73 4 1q 20n
-a74 0 1q 713
-a74 1 1q 6yq
-a74 2 1q 6ry
-a74 3 1q 71a
+a74 0 1q 712
+a74 1 1q 6yp
+a74 2 1q 6rx
+a74 3 1q 719
 a74 4 1q 20h
 a74 4 1q 2ht
 a74 4 1q 2ub
 a74 4 1q 20p
-a75 0 1q 712
-a75 1 1q 6yp
-a75 2 1q 6rx
-a75 3 1q 719
+a75 0 1q 711
+a75 1 1q 6yo
+a75 2 1q 6rw
+a75 3 1q 718
 a75 4 1q 20b
 a75 4 1q 2hp
 a75 4 1q 20l
-a76 0 1q 7xm
-a76 1 1q 8a3
-a76 2 1q 6f0
-a76 3 1q 6f6
-a76 4 1q 6f3
-a76 5 1q 7uk
-a76 6 1q 6ou
+a76 0 1q 7xl
+a76 1 1q 8a2
+a76 2 1q 6ez
+a76 3 1q 6f5
+a76 4 1q 6f2
+a76 5 1q 7uj
+a76 6 1q 6ot
 a76 7 1q 1ue
-a76 7 1q 5r7
+a76 7 1q 5r6
 a76 7 1q 1c9
 a76 7 1q 1ct
 a76 7 1q 1ck
 a76 7 1q rr
 a76 7 1q 40q
-a77 0 1q 899
-a77 1 1q 71n
+a77 0 1q 898
+a77 1 1q 71m
 a77 2 1q ue
 a77 2 1q 20z
-a78 0 1q 6sr
-a78 1 1q 8ls
-a78 2 1q 6vi
-a78 3 1q 7de
+a78 0 1q 6sq
+a78 1 1q 8lr
+a78 2 1q 6vh
+a78 3 1q 7dd
 a78 4 1q 24e
 a78 4 1q 4al
 a78 4 1q a0
-a79 0 1q 88j
-a79 1 1q 7cp
-a79 2 1q 8a6
+a79 0 1q 88i
+a79 1 1q 7co
+a79 2 1q 8a5
 a79 3 1q az
-a7a 0 1q 7cv
-a7a 1 1q 8a4
+a7a 0 1q 7cu
+a7a 1 1q 8a3
 a7a 2 1q aw
-a7a 2 1q 5k7
-a7b 0 1q 7uo
-a7b 1 1q 84j
-a7b 2 1q 69w
-a7b 3 1q 6o2
+a7a 2 1q 5k6
+a7b 0 1q 7un
+a7b 1 1q 84i
+a7b 2 1q 69v
+a7b 3 1q 6o1
 a7b 4 1q 1w4
 a7b 4 1q 3gl
 a7b 4 1q 1y8
-a7c 0 1q 8hz
-a7c 1 1q 8ia
-a7c 2 1q 6fm
+a7c 0 1q 8hy
+a7c 1 1q 8i9
+a7c 2 1q 6fl
 a7c 3 1q 2ml
 a7c 3 1q 2jl
 a7c 3 1q 3e1
-a7d 0 1q 6to
-a7d 1 1q 6bz
-a7d 2 1q 6tl
-a7d 3 1q 6h8
-a7d 4 1q 6tr
+a7d 0 1q 6tn
+a7d 1 1q 6by
+a7d 2 1q 6tk
+a7d 3 1q 6h7
+a7d 4 1q 6tq
 a7d 5 1q 4nh
 a7d 5 1q 4w0
 a7d 5 1q 4ng
 a7d 5 1q 17l
 a7d 5 1q 4nl
-a7e 0 1q 8a5
-a7e 1 1q 7nv
-a7e 2 1q 7d7
-a7e 3 1q 5jw
+a7e 0 1q 8a4
+a7e 1 1q 7nu
+a7e 2 1q 7d6
+a7e 3 1q 5jv
 a7e 3 1q 38g
 a7e 3 1q ap
-a7f 0 1q 6uq
-a7f 1 1q 6up
-a7f 2 1q 7u8
-a7f 3 1q 6ti
+a7f 0 1q 6up
+a7f 1 1q 6uo
+a7f 2 1q 7u7
+a7f 3 1q 6th
 a7f 4 1q 2zc
 a7f 4 1q 2zd
 a7f 4 1q vj
-a7f 4 1q 5ll
-a7g 0 1q 7su
-a7g 1 1q 6w8
-a7g 2 1q 6ci
-a7g 3 1q 5vg
+a7f 4 1q 5lk
+a7g 0 1q 7st
+a7g 1 1q 6w7
+a7g 2 1q 6ch
+a7g 3 1q 5vf
 a7h 0 1q 3fe
-a7h 1 1q 6w8
-a7h 2 1q 6ci
-a7h 3 1q 5fg
-a7h 3 1q 5vg
-a7i 0 1q 6j2
-a7i 1 1q 6j3
-a7i 2 1q 6mx
-a7i 3 1q 6uf
-a7i 4 1q 6kl
+a7h 1 1q 6w7
+a7h 2 1q 6ch
+a7h 3 1q 5ff
+a7h 3 1q 5vf
+a7i 0 1q 6j1
+a7i 1 1q 6j2
+a7i 2 1q 6mw
+a7i 3 1q 6ue
+a7i 4 1q 6kk
 a7i 5 1q 2mi
 a7i 5 1q 2mh
 a7i 5 1q f0
 a7i 5 1q bb
-a7i 5 1q 5hp
-a7j 0 1q 85y
-a7j 1 1q 6gn
-a7j 2 1q 6go
-a7j 3 1q 6cb
-a7j 4 1q 77h
+a7i 5 1q 5ho
+a7j 0 1q 85x
+a7j 1 1q 6gm
+a7j 2 1q 6gn
+a7j 3 1q 6ca
+a7j 4 1q 77g
 a7j 5 1q 2mm
 a7j 5 1q 176
 a7j 5 1q 175
-a7j 5 1q 5nu
-a7j 5 1q 5v6
-a7k 0 1q 7g9
-a7k 1 1q 6nr
-a7k 2 1q 6kh
-a7k 3 1q 65x
-a7k 4 1q 811
-a7k 5 1q 5je
+a7j 5 1q 5nt
+a7j 5 1q 5v5
+a7k 0 1q 7g8
+a7k 1 1q 6nq
+a7k 2 1q 6kg
+a7k 3 1q 65w
+a7k 4 1q 810
+a7k 5 1q 5jd
 a7k 5 1q 3t3
-a7k 5 1q 5hk
+a7k 5 1q 5hj
 a7k 5 1q td
-a7l 0 1q 6hw
+a7l 0 1q 6hv
 a7l 1 1q 50i
-a7m 0 1q 7dv
+a7m 0 1q 7du
 a7m 1 1q aj
-a7n 0 1q 78y
-a7n 1 1q 7j9
-a7n 2 1q 6vg
-a7n 3 1q 7jp
-a7n 4 1q 7hw
+a7n 0 1q 78x
+a7n 1 1q 7j8
+a7n 2 1q 6vf
+a7n 3 1q 7jo
+a7n 4 1q 7hv
 a7n 5 1q 38h
 a7n 5 1q 277
 a7n 5 1q 4wy
 a7n 5 1q 28m
 a7n 5 1q 1mi
-a7o 0 1q 6t6
-a7o 1 1q 8d0
-a7o 2 1q 8a7
-a7o 3 1q 6n5
-a7o 4 1q 6ns
-a7o 5 1q 5j2
-a7o 5 1q 5g2
-a7o 5 1q 5k4
+a7o 0 1q 6t5
+a7o 1 1q 8cz
+a7o 2 1q 8a6
+a7o 3 1q 6n4
+a7o 4 1q 6nr
+a7o 5 1q 5j1
+a7o 5 1q 5g1
+a7o 5 1q 5k3
 a7o 5 1q 1cy
 a7o 5 1q 3t5
-a7p 0 1q 6t8
-a7p 1 1q 67k
-a7p 2 1q 8a7
-a7p 3 1q 6n5
-a7p 4 1q 6ns
-a7p 5 1q 812
-a7p 6 1q 6nk
-a7p 7 1q 688
-a7p 8 1q 63a
-a7p 9 1q 63c
-a7p a 1q 6t7
-a7p b 1q 82p
-a7p c 1q 5ir
+a7p 0 1q 6t7
+a7p 1 1q 67j
+a7p 2 1q 8a6
+a7p 3 1q 6n4
+a7p 4 1q 6nr
+a7p 5 1q 811
+a7p 6 1q 6nj
+a7p 7 1q 687
+a7p 8 1q 639
+a7p 9 1q 63b
+a7p a 1q 6t6
+a7p b 1q 82o
+a7p c 1q 5iq
 a7p c 1q 1me
-a7p c 1q 5k4
+a7p c 1q 5k3
 a7p c 1q 1cy
 a7p c 1q 3t5
 a7p c 1q 226
 a7p c 1q 1s3
 a7p c 1q 10l
+a7p c 1q 5o4
 a7p c 1q 5o5
-a7p c 1q 5o6
-a7p c 1q 5is
-a7p c 1q 5jj
-a7q 0 1q 793
-a7q 1 1q 882
-a7q 2 1q 881
-a7q 3 1q 6wj
-a7q 4 1q 8l4
-a7q 5 1q 7i1
-a7q 6 1q 6th
+a7p c 1q 5ir
+a7p c 1q 5ji
+a7q 0 1q 792
+a7q 1 1q 881
+a7q 2 1q 880
+a7q 3 1q 6wi
+a7q 4 1q 8l3
+a7q 5 1q 7i0
+a7q 6 1q 6tg
 a7q 7 1q 4er
 a7q 7 1q 2kp
 a7q 7 1q 2kq
-a7q 7 1q 5r1
+a7q 7 1q 5r0
 a7q 7 1q 2bn
 a7q 7 1q 16j
-a7q 7 1q 5l9
-a7r 0 1q 811
-a7r 1 1q 6nr
-a7r 2 1q 6rg
-a7r 3 1q 7id
-a7r 4 1q 8m0
-a7r 5 1q 8me
+a7q 7 1q 5l8
+a7r 0 1q 810
+a7r 1 1q 6nq
+a7r 2 1q 6rf
+a7r 3 1q 7ic
+a7r 4 1q 8lz
+a7r 5 1q 8md
 a7r 6 1q 3t3
 a7r 6 1q 468
 a7r 6 1q rq
 a7r 6 1q 24d
 a7r 6 1q 24a
-a7s 0 1q 8g5
-a7s 1 1q 6ft
-a7s 2 1q 8eo
-a7s 3 1q 6by
-a7s 4 1q 8me
+a7s 0 1q 8g4
+a7s 1 1q 6fs
+a7s 2 1q 8en
+a7s 3 1q 6bx
+a7s 4 1q 8md
 a7s 5 1q e0
-a7s 5 1q 5f2
+a7s 5 1q 5f1
 a7s 5 1q 1t5
 a7s 5 1q 4vy
 a7s 5 1q 24a
-a7t 0 1q 87o
-a7t 1 1q 86v
-a7t 2 1q 87i
-a7t 3 1q 7gd
-a7t 4 1q 6t0
-a7t 5 1q 6xk
+a7t 0 1q 87n
+a7t 1 1q 86u
+a7t 2 1q 87h
+a7t 3 1q 7gc
+a7t 4 1q 6sz
+a7t 5 1q 6xj
 a7t 6 1q 2lz
 a7t 6 1q 2lk
 a7t 6 1q 2kz
 a7t 6 1q 41c
 a7t 6 1q 3y8
 a7t 6 1q 357
-a7u 0 1q 69t
-a7u 1 1q 72m
+a7u 0 1q 69s
+a7u 1 1q 72l
 a7u 2 1q 2an
 a7u 2 1q 352
-a7v 0 1q 72l
-a7v 1 1q 79g
-a7v 2 1q 72j
-a7v 3 1q 72k
-a7v 4 1q 66g
-a7v 5 1q 5to
+a7v 0 1q 72k
+a7v 1 1q 79f
+a7v 2 1q 72i
+a7v 3 1q 72j
+a7v 4 1q 66f
+a7v 5 1q 5tn
 a7v 5 1q 2dj
 a7v 5 1q 1ye
-a7w 0 1q 7qw
-a7w 1 1q 7qv
-a7w 2 1q 73a
-a7w 3 1q 6ca
-a7w 4 1q 6v4
-a7w 5 1q 69i
-a7w 6 1q 7vt
-a7w 7 1q 5ec
+a7w 0 1q 7qv
+a7w 1 1q 7qu
+a7w 2 1q 739
+a7w 3 1q 6c9
+a7w 4 1q 6v3
+a7w 5 1q 69h
+a7w 6 1q 7vs
+a7w 7 1q 5eb
 a7w 7 1q 2dr
-a7w 7 1q 5ni
+a7w 7 1q 5nh
 a7w 7 1q 2zm
 a7w 7 1q 3yh
 a7w 7 1q 2xb
-a7x 0 1q 8j3
-a7x 1 1q 7jg
-a7x 2 1q 7f3
-a7x 3 1q 6q9
-a7x 4 1q 78u
-a7x 5 1q 7ph
-a7x 6 1q 82a
-a7x 7 1q 71x
-a7x 8 1q 66a
-a7x 9 1q 6tq
-a7x a 1q 6wi
-a7x b 1q 73e
-a7x c 1q 8m7
+a7x 0 1q 8j2
+a7x 1 1q 7jf
+a7x 2 1q 7f2
+a7x 3 1q 6q8
+a7x 4 1q 78t
+a7x 5 1q 7pg
+a7x 6 1q 829
+a7x 7 1q 71w
+a7x 8 1q 669
+a7x 9 1q 6tp
+a7x a 1q 6wh
+a7x b 1q 73d
+a7x c 1q 8m6
 a7x d 1q 29g
-a7x d 1q 5tc
+a7x d 1q 5tb
 a7x d 1q dd
 a7x d 1q 2j3
-a7x d 1q 5ia
+a7x d 1q 5i9
 a7x d 1q 218
 a7x d 1q 2j9
 a7x d 1q 4nj
 a7x d 1q 2yp
 a7x d 1q 24z
-a7y 0 1q 70k
-a7y 1 1q 5l1
-a7z 0 1q 789
-a7z 1 1q 78b
-a7z 2 1q 68a
-a7z 3 1q 823
-a7z 4 1q 7sx
-a7z 5 1q 6e4
-a7z 6 1q 89n
-a7z 7 1q 6k5
+a7y 0 1q 70j
+a7y 1 1q 5l0
+a7z 0 1q 788
+a7z 1 1q 78a
+a7z 2 1q 689
+a7z 3 1q 822
+a7z 4 1q 7sw
+a7z 5 1q 6e3
+a7z 6 1q 89m
+a7z 7 1q 6k4
 a7z 8 1q 2ad
 a7z 8 1q 2af
 a7z 8 1q 10p
-a7z 8 1q 5aj
+a7z 8 1q 5ai
 a7z 8 1q 2al
-a7z 8 1q 5qe
-a7z 8 1q 5oz
+a7z 8 1q 5qd
+a7z 8 1q 5oy
 a7z 8 1q 1fn
-a80 0 1q 6tp
+a80 0 1q 6to
 a80 1 1q 4ni
-a81 0 1q 870
+a81 0 1q 86z
 a81 1 1q 2lr
-a82 0 1q 6di
-a82 1 1q 5ik
-a83 0 1q 6k0
+a82 0 1q 6dh
+a82 1 1q 5ij
+a83 0 1q 6jz
 a83 1 1q 1rq
-a84 0 1q 6bq
+a84 0 1q 6bp
 a84 1 1q 1la
-a85 0 1q 8ms
+a85 0 1q 8mr
 a85 2 1q 23o
 a85 2 1q 1em
-a86 0 1q 845
-a86 1 1q 89d
-a86 2 1q 89a
-a86 3 1q 840
+a86 0 1q 844
+a86 1 1q 89c
+a86 2 1q 899
+a86 3 1q 83z
 a86 4 1q 2hw
 a86 4 1q ua
 a86 4 1q u9
 a86 4 1q 1ej
-a87 0 1q 7vo
-a87 1 1q 7eg
-a87 2 1q 7ei
-a87 3 1q 7co
-a87 4 1q 831
-a87 5 1q 8ab
-a87 6 1q 6hq
-a87 7 1q 7m4
+a87 0 1q 7vn
+a87 1 1q 7ef
+a87 2 1q 7eh
+a87 3 1q 7cn
+a87 4 1q 830
+a87 5 1q 8aa
+a87 6 1q 6hp
+a87 7 1q 7m3
 a87 8 1q 2v1
 a87 8 1q 2b6
 a87 8 1q 2bb
 a87 8 1q a1
 a87 8 1q 1yk
-a87 8 1q 5k0
+a87 8 1q 5jz
 a87 8 1q 18j
-a87 8 1q 5io
-a88 0 1q 7i0
-a88 1 1q 7wq
-a88 2 1q 6dt
-a88 3 1q 64r
+a87 8 1q 5in
+a88 0 1q 7hz
+a88 1 1q 7wp
+a88 2 1q 6ds
+a88 3 1q 64q
 a88 4 1q 1lz
 a88 4 1q py
 a88 4 1q 4kh
-a88 4 1q 5rm
-a89 0 1q 6px
-a89 1 1q 7wq
-a89 2 1q 6dt
-a89 3 1q 64r
+a88 4 1q 5rl
+a89 0 1q 6pw
+a89 1 1q 7wp
+a89 2 1q 6ds
+a89 3 1q 64q
 a89 4 1q 3be
 a89 4 1q py
 a89 4 1q 4kh
-a89 4 1q 5rm
-a8a 0 1q 7wp
-a8a 1 1q 6dt
-a8a 2 1q 64r
+a89 4 1q 5rl
+a8a 0 1q 7wo
+a8a 1 1q 6ds
+a8a 2 1q 64q
 a8a 3 1q px
 a8a 3 1q 4kh
-a8a 3 1q 5rm
-a8b 0 1q 6xq
-a8b 1 1q 6hj
-a8b 2 1q 8an
-a8b 3 1q 8b5
+a8a 3 1q 5rl
+a8b 0 1q 6xp
+a8b 1 1q 6hi
+a8b 2 1q 8am
+a8b 3 1q 8b4
 a8b 4 1q 359
 a8b 4 1q 3zs
 a8b 4 1q 40k
-a8c 0 1q 6xr
-a8c 1 1q 6hj
-a8c 2 1q 8an
-a8c 3 1q 8b5
+a8c 0 1q 6xq
+a8c 1 1q 6hi
+a8c 2 1q 8am
+a8c 3 1q 8b4
 a8c 4 1q 358
 a8c 4 1q 3zs
 a8c 4 1q 40k
-a8d 0 1q 83o
+a8d 0 1q 83n
 a8d 2 1q 1eg
 a8d 2 1q 1em
-a8e 0 1q 66s
-a8e 1 1q 8eq
-a8e 2 1q 8ep
+a8e 0 1q 66r
+a8e 1 1q 8ep
+a8e 2 1q 8eo
 a8e 3 1q 41x
 a8e 3 1q 1t6
 a8e 3 1q 1t7
-a8f 0 1q 846
-a8f 1 1q 7vd
-a8f 2 1q 7v4
-a8f 3 1q 7v8
-a8f 4 1q 7st
-a8f 5 1q 8cn
-a8f 6 1q 8bo
-a8f 7 1q 7pb
-a8f 8 1q 6xh
-a8f 9 1q 6jo
-a8f a 1q 6jc
-a8f b 1q 635
-a8f c 1q 59k
+a8f 0 1q 845
+a8f 1 1q 7vc
+a8f 2 1q 7v3
+a8f 3 1q 7v7
+a8f 4 1q 7ss
+a8f 5 1q 8cm
+a8f 6 1q 8bn
+a8f 7 1q 7pa
+a8f 8 1q 6xg
+a8f 9 1q 6jn
+a8f a 1q 6jb
+a8f b 1q 634
+a8f c 1q 59j
 a8f c 1q 25f
 a8f c 1q 25u
 a8f c 1q 25a
@@ -24511,21 +24511,21 @@ a8f c 1q 3zv
 a8f c 1q 2dn
 a8f c 1q hk
 a8f c 1q 4t7
-a8g 0 1q 84b
-a8g 1 1q 7vc
-a8g 2 1q 7v3
-a8g 3 1q 7v7
-a8g 4 1q 7ss
-a8g 5 1q 8cm
-a8g 6 1q 8bp
-a8g 7 1q 7pc
-a8g 8 1q 6xi
-a8g 9 1q 6jp
-a8g a 1q 6jd
-a8g b 1q 636
-a8g c 1q 7bv
-a8g d 1q 6ow
-a8g e 1q 59i
+a8g 0 1q 84a
+a8g 1 1q 7vb
+a8g 2 1q 7v2
+a8g 3 1q 7v6
+a8g 4 1q 7sr
+a8g 5 1q 8cl
+a8g 6 1q 8bo
+a8g 7 1q 7pb
+a8g 8 1q 6xh
+a8g 9 1q 6jo
+a8g a 1q 6jc
+a8g b 1q 635
+a8g c 1q 7bu
+a8g d 1q 6ov
+a8g e 1q 59h
 a8g e 1q 25e
 a8g e 1q 25t
 a8g e 1q 258
@@ -24537,20 +24537,20 @@ a8g e 1q hj
 a8g e 1q 4t6
 a8g e 1q 2z9
 a8g e 1q 480
-a8h 0 1q 8eg
-a8h 1 1q 7vc
-a8h 2 1q 7v3
-a8h 3 1q 7v7
-a8h 4 1q 7ss
-a8h 5 1q 8cm
-a8h 6 1q 8bp
-a8h 7 1q 7pc
-a8h 8 1q 6xi
-a8h 9 1q 6jp
-a8h a 1q 6jd
-a8h b 1q 636
-a8h c 1q 7bv
-a8h d 1q 6ow
+a8h 0 1q 8ef
+a8h 1 1q 7vb
+a8h 2 1q 7v2
+a8h 3 1q 7v6
+a8h 4 1q 7sr
+a8h 5 1q 8cl
+a8h 6 1q 8bo
+a8h 7 1q 7pb
+a8h 8 1q 6xh
+a8h 9 1q 6jo
+a8h a 1q 6jc
+a8h b 1q 635
+a8h c 1q 7bu
+a8h d 1q 6ov
 a8h e 1q 1t1
 a8h e 1q 25e
 a8h e 1q 25t
@@ -24560,778 +24560,778 @@ a8h e 1q 1ln
 a8h e 1q 3zu
 a8h e 1q 2dm
 a8h e 1q hj
-a8h e 1q 59i
+a8h e 1q 59h
 a8h e 1q 4t6
 a8h e 1q 2z9
 a8h e 1q 480
-a8i 0 1q 7be
-a8i 1 1q 7b5
-a8i 2 1q 7b7
-a8i 3 1q 7b6
+a8i 0 1q 7bd
+a8i 1 1q 7b4
+a8i 2 1q 7b6
+a8i 3 1q 7b5
 a8i 4 1q 50f
 a8i 4 1q 4zm
 a8i 4 1q 4zq
 a8i 4 1q 4zr
-a8j 0 1q 8jf
-a8j 1 1q 89w
-a8j 2 1q 7qj
+a8j 0 1q 8je
+a8j 1 1q 89v
+a8j 2 1q 7qi
 a8j 3 1q 42d
-a8j 3 1q 5p2
+a8j 3 1q 5p1
 a8j 3 1q 3r5
-a8k 0 1q 7ob
-a8l 0 1q 6i7
+a8k 0 1q 7oa
+a8l 0 1q 6i6
 a8l 1 1q 4zf
-a8m 0 1q 6ba
-a8m 1 1q 7oz
-a8m 2 1q 6ky
+a8m 0 1q 6b9
+a8m 1 1q 7oy
+a8m 2 1q 6kx
 a8m 3 1q 42k
 a8m 3 1q 1ls
-a8m 3 1q 5h9
-a8n 0 1q 6nf
-a8n 1 1q 74p
+a8m 3 1q 5h8
+a8n 0 1q 6ne
+a8n 1 1q 74o
 a8n 2 1q 17s
 a8n 2 1q 3k1
-a8o 0 1q 6r2
-a8o 1 1q 5dr
-a8p 0 1q 752
-a8p 1 1q 7oz
-a8p 2 1q 6ky
-a8p 3 1q 74p
+a8o 0 1q 6r1
+a8o 1 1q 5dq
+a8p 0 1q 751
+a8p 1 1q 7oy
+a8p 2 1q 6kx
+a8p 3 1q 74o
 a8p 4 1q 3jw
 a8p 4 1q 1ls
-a8p 4 1q 5h9
+a8p 4 1q 5h8
 a8p 4 1q 3k1
-a8q 0 1q 75m
-a8q 1 1q 7qd
-a8q 2 1q 6tf
+a8q 0 1q 75l
+a8q 1 1q 7qc
+a8q 2 1q 6te
 a8q 3 1q 3j3
 a8q 3 1q 3gt
 a8q 3 1q 50q
-a8r 0 1q 6z1
-a8r 1 1q 86j
-a8r 2 1q 6hm
-a8r 3 1q 7ou
+a8r 0 1q 6z0
+a8r 1 1q 86i
+a8r 2 1q 6hl
+a8r 3 1q 7ot
 a8r 4 1q 4ed
 a8r 4 1q 18g
 a8r 4 1q 2wo
-a8s 0 1q 74s
-a8s 1 1q 7oz
+a8s 0 1q 74r
+a8s 1 1q 7oy
 a8s 2 1q 3jj
 a8s 2 1q 1ls
-a8t 0 1q 74r
-a8t 1 1q 6b8
-a8t 2 1q 75p
+a8t 0 1q 74q
+a8t 1 1q 6b7
+a8t 2 1q 75o
 a8t 3 1q 3ji
 a8t 3 1q 42m
 a8t 3 1q 3jc
-a8u 0 1q 74q
-a8u 1 1q 663
-a8u 2 1q 662
+a8u 0 1q 74p
+a8u 1 1q 662
+a8u 2 1q 661
 a8u 3 1q 3jy
+a8u 3 1q 5jb
 a8u 3 1q 5jc
-a8u 3 1q 5jd
-a8v 0 1q 6bb
-a8v 1 1q 6fw
-a8v 2 1q 82j
-a8v 3 1q 6b9
+a8v 0 1q 6ba
+a8v 1 1q 6fv
+a8v 2 1q 82i
+a8v 3 1q 6b8
 a8v 4 1q 42l
-a8v 4 1q 599
-a8v 4 1q 5il
+a8v 4 1q 598
+a8v 4 1q 5ik
 a8v 4 1q 42n
-a8w 0 1q 7qb
-a8w 1 1q 7x0
-a8w 2 1q 755
-a8w 3 1q 6l5
-a8w 4 1q 7qe
-a8w 5 1q 6b6
-a8w 6 1q 66k
+a8w 0 1q 7qa
+a8w 1 1q 7wz
+a8w 2 1q 754
+a8w 3 1q 6l4
+a8w 4 1q 7qd
+a8w 5 1q 6b5
+a8w 6 1q 66j
 a8w 7 1q 1ll
 a8w 7 1q 3j5
-a8w 7 1q 5hb
-a8w 7 1q 5ms
+a8w 7 1q 5ha
+a8w 7 1q 5mr
 a8w 7 1q 434
 a8w 7 1q 420
-a8x 0 1q 74t
+a8x 0 1q 74s
 a8x 1 1q 3j0
-a8y 0 1q 74u
-a8y 1 1q 6cx
-a8y 2 1q 75w
+a8y 0 1q 74t
+a8y 1 1q 6cw
+a8y 2 1q 75v
 a8y 3 1q 3iy
 a8y 3 1q 25x
 a8y 3 1q 3j4
-a8z 0 1q 74v
-a8z 1 1q 75q
-a8z 2 1q 7qh
+a8z 0 1q 74u
+a8z 1 1q 75p
+a8z 2 1q 7qg
 a8z 3 1q 3iz
 a8z 3 1q 3j1
 a8z 3 1q 2ii
-a90 0 1q 74o
+a90 0 1q 74n
 a90 1 1q 3jv
-a91 0 1q 75e
+a91 0 1q 75d
 a91 1 1q 3je
-a92 0 1q 756
+a92 0 1q 755
 a92 1 1q 3j6
-a93 0 1q 751
+a93 0 1q 750
 a93 1 1q 3jd
-a94 0 1q 75i
+a94 0 1q 75h
 a94 1 1q 3jm
-a95 0 1q 75o
-a95 1 1q 7e7
-a95 2 1q 6xn
-a95 3 1q 759
-a95 4 1q 75a
+a95 0 1q 75n
+a95 1 1q 7e6
+a95 2 1q 6xm
+a95 3 1q 758
+a95 4 1q 759
 a95 5 1q 3iw
 a95 5 1q bp
 a95 5 1q 3it
-a96 0 1q 75n
-a96 1 1q 7e7
-a96 2 1q 6xn
-a96 3 1q 759
-a96 4 1q 75a
+a96 0 1q 75m
+a96 1 1q 7e6
+a96 2 1q 6xm
+a96 3 1q 758
+a96 4 1q 759
 a96 5 1q bp
 a96 5 1q 3it
-a97 0 1q 75d
-a97 1 1q 856
+a97 0 1q 75c
+a97 1 1q 855
 a97 2 1q 3j2
-a98 0 1q 6m1
+a98 0 1q 6m0
 a98 1 1q 4f5
-a99 0 1q 6lz
+a99 0 1q 6ly
 a99 1 1q 4f7
-a9a 0 1q 6m0
+a9a 0 1q 6lz
 a9a 1 1q 4f6
-a9b 0 1q 7mc
+a9b 0 1q 7mb
 a9b 1 1q 3a5
-a9c 0 1q 6zy
-a9c 1 1q 7nc
-a9c 2 1q 7n8
+a9c 0 1q 6zx
+a9c 1 1q 7nb
+a9c 2 1q 7n7
 a9c 3 1q 1l2
-a9c 3 1q 5l8
-a9c 3 1q 5lr
-a9d 0 1q 6bc
+a9c 3 1q 5l7
+a9c 3 1q 5lq
+a9d 0 1q 6bb
 a9d 1 1q 42j
-a9e 0 1q 6kx
-a9e 1 1q 6bd
-a9e 2 1q 5hu
+a9e 0 1q 6kw
+a9e 1 1q 6bc
+a9e 2 1q 5ht
 a9e 2 1q 42o
-a9f 0 1q 7md
-a9f 1 1q 64w
+a9f 0 1q 7mc
+a9f 1 1q 64v
 a9f 2 1q 3a4
-a9f 2 1q 5du
-a9g 0 1q 76a
-a9g 1 1q 68e
-a9g 2 1q 5wv
+a9f 2 1q 5dt
+a9g 0 1q 769
+a9g 1 1q 68d
+a9g 2 1q 5wu
 a9g 2 1q 3yx
-a9h 0 1q 769
-a9h 1 1q 68d
-a9h 2 1q 5ww
+a9h 0 1q 768
+a9h 1 1q 68c
+a9h 2 1q 5wv
 a9h 2 1q 3yy
-a9i 0 1q 768
-a9i 1 1q 6vr
-a9i 2 1q 5wl
+a9i 0 1q 767
+a9i 1 1q 6vq
+a9i 2 1q 5wk
 a9i 2 1q 38r
-a9j 0 1q 77l
-a9j 1 1q 7p5
-a9j 2 1q 5vk
+a9j 0 1q 77k
+a9j 1 1q 7p4
+a9j 2 1q 5vj
 a9j 2 1q 2jc
-a9k 0 1q 77k
-a9k 1 1q 62s
-a9k 2 1q 5vj
-a9k 2 1q 5ue
-a9l 0 1q 76d
-a9l 1 1q 77u
-a9l 2 1q 7qi
-a9l 3 1q 5w4
-a9l 3 1q 5vh
+a9k 0 1q 77j
+a9k 1 1q 62r
+a9k 2 1q 5vi
+a9k 2 1q 5ud
+a9l 0 1q 76c
+a9l 1 1q 77t
+a9l 2 1q 7qh
+a9l 3 1q 5w3
+a9l 3 1q 5vg
 a9l 3 1q 2ij
-a9m 0 1q 76g
-a9m 1 1q 77u
-a9m 2 1q 6fx
-a9m 3 1q 5vf
-a9m 3 1q 5vh
-a9m 3 1q 598
-a9n 0 1q 76i
-a9n 1 1q 5vd
-a9o 0 1q 76h
-a9o 1 1q 5ve
-a9p 0 1q 76l
-a9p 1 1q 7p3
-a9p 2 1q 86l
-a9p 3 1q 5v3
+a9m 0 1q 76f
+a9m 1 1q 77t
+a9m 2 1q 6fw
+a9m 3 1q 5ve
+a9m 3 1q 5vg
+a9m 3 1q 597
+a9n 0 1q 76h
+a9n 1 1q 5vc
+a9o 0 1q 76g
+a9o 1 1q 5vd
+a9p 0 1q 76k
+a9p 1 1q 7p2
+a9p 2 1q 86k
+a9p 3 1q 5v2
 a9p 3 1q fz
 a9p 3 1q 2y0
-a9q 0 1q 76j
-a9q 1 1q 7p2
-a9q 2 1q 6ng
-a9q 3 1q 5v5
+a9q 0 1q 76i
+a9q 1 1q 7p1
+a9q 2 1q 6nf
+a9q 3 1q 5v4
 a9q 3 1q 17r
-a9r 0 1q 76n
-a9r 1 1q 86k
-a9r 2 1q 7ot
-a9r 3 1q 7ov
-a9r 4 1q 5x0
+a9r 0 1q 76m
+a9r 1 1q 86j
+a9r 2 1q 7os
+a9r 3 1q 7ou
+a9r 4 1q 5wz
 a9r 4 1q 2y1
 a9r 4 1q 2wn
 a9r 4 1q 2wm
-a9s 0 1q 66c
-a9s 1 1q 7g8
+a9s 0 1q 66b
+a9s 1 1q 7g7
 a9s 2 1q 4di
 a9s 2 1q 2zj
-a9t 0 1q 76p
-a9t 1 1q 7qe
-a9t 2 1q 5wz
-a9t 2 1q 5ms
-a9u 0 1q 76e
-a9u 1 1q 6b3
-a9u 2 1q 6b2
-a9u 3 1q 5w5
+a9t 0 1q 76o
+a9t 1 1q 7qd
+a9t 2 1q 5wy
+a9t 2 1q 5mr
+a9u 0 1q 76d
+a9u 1 1q 6b2
+a9u 2 1q 6b1
+a9u 3 1q 5w4
 a9u 3 1q 433
 a9u 3 1q 432
-a9v 0 1q 76r
-a9v 1 1q 6nb
-a9v 2 1q 6na
-a9v 3 1q 5v2
+a9v 0 1q 76q
+a9v 1 1q 6na
+a9v 2 1q 6n9
+a9v 3 1q 5v1
 a9v 3 1q 182
 a9v 3 1q 181
-a9w 0 1q 77v
-a9w 1 1q 7qc
-a9w 2 1q 7oj
-a9w 3 1q 6kj
-a9w 4 1q 5v7
+a9w 0 1q 77u
+a9w 1 1q 7qb
+a9w 2 1q 7oi
+a9w 3 1q 6ki
+a9w 4 1q 5v6
 a9w 4 1q 3gs
 a9w 4 1q 48l
-a9w 4 1q 5hj
-a9x 0 1q 77j
-a9x 1 1q 7ow
-a9x 2 1q 89y
-a9x 3 1q 5v9
+a9w 4 1q 5hi
+a9x 0 1q 77i
+a9x 1 1q 7ov
+a9x 2 1q 89x
+a9x 3 1q 5v8
 a9x 3 1q 1sg
 a9x 3 1q 1uf
-a9y 0 1q 785
-a9y 1 1q 77x
-a9y 2 1q 7w4
-a9y 3 1q 5vp
-a9y 3 1q 5wo
+a9y 0 1q 784
+a9y 1 1q 77w
+a9y 2 1q 7w3
+a9y 3 1q 5vo
+a9y 3 1q 5wn
 a9y 3 1q 2nw
-a9z 0 1q 784
-a9z 1 1q 6ts
-a9z 2 1q 5vt
+a9z 0 1q 783
+a9z 1 1q 6tr
+a9z 2 1q 5vs
 a9z 2 1q 4nc
-aa0 0 1q 770
-aa0 1 1q 5vo
-aa1 0 1q 76s
-aa1 1 1q 5x1
-aa2 0 1q 76w
-aa2 1 1q 5uw
-aa3 0 1q 76x
-aa4 0 1q 771
-aa5 0 1q 77w
-aa5 1 1q 5wm
-aa6 0 1q 77z
-aa6 1 1q 5x2
-aa7 0 1q 76q
-aa7 1 1q 5wu
-aa8 0 1q 77i
-aa8 1 1q 5v8
-aa9 0 1q 77g
-aa9 1 1q 77o
-aa9 2 1q 5wu
-aaa 0 1q 74a
-aaa 1 1q 77o
+aa0 0 1q 76z
+aa0 1 1q 5vn
+aa1 0 1q 76r
+aa1 1 1q 5x0
+aa2 0 1q 76v
+aa2 1 1q 5uv
+aa3 0 1q 76w
+aa4 0 1q 770
+aa5 0 1q 77v
+aa5 1 1q 5wl
+aa6 0 1q 77y
+aa6 1 1q 5x1
+aa7 0 1q 76p
+aa7 1 1q 5wt
+aa8 0 1q 77h
+aa8 1 1q 5v7
+aa9 0 1q 77f
+aa9 1 1q 77n
+aa9 2 1q 5wt
+aaa 0 1q 749
+aaa 1 1q 77n
 aaa 2 1q 4k1
-aaa 2 1q 5wu
-aab 0 1q 76u
-aab 1 1q 5x7
-aac 0 1q 76m
-aac 1 1q 8ei
-aac 2 1q 5v1
+aaa 2 1q 5wt
+aab 0 1q 76t
+aab 1 1q 5x6
+aac 0 1q 76l
+aac 1 1q 8eh
+aac 2 1q 5v0
 aac 2 1q 1t3
-aad 0 1q 77f
-aad 1 1q 8ei
-aad 2 1q 6la
-aad 3 1q 7hb
-aad 4 1q 676
-aad 5 1q 6pv
-aad 6 1q 5vx
+aad 0 1q 77e
+aad 1 1q 8eh
+aad 2 1q 6l9
+aad 3 1q 7ha
+aad 4 1q 675
+aad 5 1q 6pu
+aad 6 1q 5vw
 aad 6 1q 1t3
-aad 6 1q 5gz
+aad 6 1q 5gy
 aad 6 1q 3yz
 aad 6 1q i7
-aad 6 1q 5ty
-aae 0 1q 77m
-aae 1 1q 8ei
-aae 2 1q 5vi
+aad 6 1q 5tx
+aae 0 1q 77l
+aae 1 1q 8eh
+aae 2 1q 5vh
 aae 2 1q 1t3
-aaf 0 1q 786
-aaf 1 1q 8ei
-aaf 2 1q 5va
+aaf 0 1q 785
+aaf 1 1q 8eh
+aaf 2 1q 5v9
 aaf 2 1q 1t3
-aag 0 1q 783
-aag 1 1q 5wk
-aah 0 1q 77n
-aah 1 1q 7qf
-aah 2 1q 5wn
-aai 0 1q 77t
-aai 1 1q 7qg
-aai 2 1q 5w2
-aai 2 1q 5mo
-aaj 0 1q 76k
-aaj 1 1q 5v0
-aak 0 1q 76o
-aak 1 1q 5wy
-aal 0 1q 76z
-aal 1 1q 7hy
-aal 2 1q 5vv
+aag 0 1q 782
+aag 1 1q 5wj
+aah 0 1q 77m
+aah 1 1q 7qe
+aah 2 1q 5wm
+aai 0 1q 77s
+aai 1 1q 7qf
+aai 2 1q 5w1
+aai 2 1q 5mn
+aaj 0 1q 76j
+aaj 1 1q 5uz
+aak 0 1q 76n
+aak 1 1q 5wx
+aal 0 1q 76y
+aal 1 1q 7hx
+aal 2 1q 5vu
 aal 2 1q 1lx
-aam 0 1q 76c
-aam 1 1q 77q
-aam 2 1q 781
-aam 3 1q 7fe
-aam 4 1q 5w3
-aam 4 1q 5vl
+aam 0 1q 76b
+aam 1 1q 77p
+aam 2 1q 780
+aam 3 1q 7fd
+aam 4 1q 5w2
+aam 4 1q 5vk
 aam 4 1q 1fi
-aan 0 1q 76f
-aan 1 1q 77q
-aan 2 1q 781
-aan 3 1q 896
-aan 4 1q 5vc
-aan 4 1q 5vl
+aan 0 1q 76e
+aan 1 1q 77p
+aan 2 1q 780
+aan 3 1q 895
+aan 4 1q 5vb
+aan 4 1q 5vk
 aan 4 1q ub
-aao 0 1q 782
-aao 1 1q 77q
-aao 2 1q 857
-aao 3 1q 6eb
-aao 4 1q 5ws
-aao 4 1q 5vl
+aao 0 1q 781
+aao 1 1q 77p
+aao 2 1q 856
+aao 3 1q 6ea
+aao 4 1q 5wr
+aao 4 1q 5vk
 aao 4 1q 50v
-aao 4 1q 5qd
-aap 0 1q 77s
-aap 1 1q 856
-aap 2 1q 894
-aap 3 1q 5vn
+aao 4 1q 5qc
+aap 0 1q 77r
+aap 1 1q 855
+aap 2 1q 893
+aap 3 1q 5vm
 aap 3 1q ud
-aaq 0 1q 77p
-aaq 1 1q 5w0
-aar 0 1q 6et
-aar 1 1q 6pw
-aar 2 1q 851
+aaq 0 1q 77o
+aaq 1 1q 5vz
+aar 0 1q 6es
+aar 1 1q 6pv
+aar 2 1q 850
 aar 3 1q 1jw
-aar 3 1q 5xy
-aas 0 1q 7os
-aas 1 1q 8cu
+aar 3 1q 5xx
+aas 0 1q 7or
+aas 1 1q 8ct
 aas 2 1q 4kk
-aat 0 1q 63x
-aat 1 1q 7go
-aat 2 1q 62k
-aat 3 1q 6xe
-aat 4 1q 647
-aat 5 1q 5dm
-aat 5 1q 5wp
+aat 0 1q 63w
+aat 1 1q 7gn
+aat 2 1q 62j
+aat 3 1q 6xd
+aat 4 1q 646
+aat 5 1q 5dl
+aat 5 1q 5wo
 aat 5 1q 4l1
-aat 5 1q 5ed
-aau 0 1q 86l
+aat 5 1q 5ec
+aau 0 1q 86k
 aau 1 1q 2y0
-aav 0 1q 6nd
+aav 0 1q 6nc
 aav 1 1q 17t
-aaw 0 1q 6ne
+aaw 0 1q 6nd
 aaw 1 1q 17q
-aax 0 1q 6b5
+aax 0 1q 6b4
 aax 1 1q 430
-aay 0 1q 8ea
-aaz 0 1q 72e
+aay 0 1q 8e9
+aaz 0 1q 72d
 aaz 1 1q 40t
-ab0 0 1q 6w0
+ab0 0 1q 6vz
 ab0 1 1q cx
-ab1 0 1q 8hd
-ab2 0 1q 6b4
+ab1 0 1q 8hc
+ab2 0 1q 6b3
 ab2 1 1q 431
-ab3 0 1q 64n
+ab3 0 1q 64m
 ab3 1 1q 1ic
-ab4 0 1q 626
+ab4 0 1q 625
 ab4 1 1q 4ay
-ab5 0 1q 7o1
-ab5 1 1q 6lc
+ab5 0 1q 7o0
+ab5 1 1q 6lb
 ab5 2 1q xz
-ab5 2 1q 5h6
-ab6 0 1q 8ho
+ab5 2 1q 5h5
+ab6 0 1q 8hn
 ab6 1 1q 2kc
-ab7 0 1q 8hc
-ab9 0 1q 8h9
-ab9 1 1q 8ha
+ab7 0 1q 8hb
+ab9 0 1q 8h8
+ab9 1 1q 8h9
 ab9 2 1q 2mx
 ab9 2 1q 2m7
-aba 0 1q 8ht
-abb 0 1q 8hw
-abb 1 1q 8hu
+aba 0 1q 8hs
+abb 0 1q 8hv
+abb 1 1q 8ht
 abb 2 1q 2n2
 abb 2 1q 2n4
-abc 0 1q 8hx
-abc 1 1q 8ib
+abc 0 1q 8hw
+abc 1 1q 8ia
 abc 2 1q 2my
 abc 2 1q 2k7
-abd 0 1q 8hm
-abd 1 1q 8h8
-abd 2 1q 8hb
-abd 3 1q 8hv
-abd 4 1q 8gz
+abd 0 1q 8hl
+abd 1 1q 8h7
+abd 2 1q 8ha
+abd 3 1q 8hu
+abd 4 1q 8gy
 abd 5 1q 2n0
-abe 0 1q 8hy
-abe 1 1q 8hj
-abe 2 1q 67r
+abe 0 1q 8hx
+abe 1 1q 8hi
+abe 2 1q 67q
 abe 3 1q 2kb
 abe 3 1q 2n3
 abe 3 1q 1mh
-abf 0 1q 8i0
-abf 1 1q 8i8
+abf 0 1q 8hz
+abf 1 1q 8i7
 abf 2 1q 2mz
 abf 2 1q 2mc
-abg 0 1q 8hk
-abh 0 1q 6ie
+abg 0 1q 8hj
+abh 0 1q 6id
 abh 1 1q 4vm
-abi 0 1q 7c7
-abi 1 1q 8jp
-abi 2 1q 7lq
+abi 0 1q 7c6
+abi 1 1q 8jo
+abi 2 1q 7lp
 abi 3 1q 4g1
 abi 3 1q 28i
-abj 0 1q 6eh
-abj 1 1q 54l
-abk 0 1q 6x0
-abk 1 1q 5os
+abj 0 1q 6eg
+abj 1 1q 54k
+abk 0 1q 6wz
+abk 1 1q 5or
 abl 0 1q 1fl
-abm 0 1q 8is
-abn 0 1q 8im
-abn 1 1q 8il
+abm 0 1q 8ir
+abn 0 1q 8il
+abn 1 1q 8ik
+abn 2 1q 5nb
 abn 2 1q 5nc
-abn 2 1q 5nd
-abo 0 1q 6be
+abo 0 1q 6bd
 abo 1 1q 42p
-abq 0 1q 8ik
-abq 1 1q 5kh
-abr 0 1q 8ij
-abt 0 1q 8if
-abu 0 1q 8io
-abv 0 1q 8j6
-abw 0 1q 8jb
+abq 0 1q 8ij
+abq 1 1q 5kg
+abr 0 1q 8ii
+abt 0 1q 8ie
+abu 0 1q 8in
+abv 0 1q 8j5
+abw 0 1q 8ja
 abw 1 1q 1iz
-abx 0 1q 8jc
+abx 0 1q 8jb
 abx 1 1q 1in
-aby 0 1q 8j5
-abz 0 1q 8j7
-ac0 0 1q 8ja
-ac0 1 1q 8j9
-ac1 0 1q 8j8
+aby 0 1q 8j4
+abz 0 1q 8j6
+ac0 0 1q 8j9
+ac0 1 1q 8j8
+ac1 0 1q 8j7
 ac1 1 1q 1gr
-ac2 0 1q 738
-ac2 1 1q 61r
-ac2 2 1q 6cl
+ac2 0 1q 737
+ac2 1 1q 61q
+ac2 2 1q 6ck
 ac2 3 1q 2ea
 ac2 3 1q 3zm
-ac2 3 1q 55m
-ac3 0 1q 8j0
-ac3 1 1q 8iz
-ac3 2 1q 8j1
-ac3 3 1q 54y
+ac2 3 1q 55l
+ac3 0 1q 8iz
+ac3 1 1q 8iy
+ac3 2 1q 8j0
 ac3 3 1q 54x
-ac3 3 1q 54z
-ac4 0 1q 8iy
-ac4 1 1q 550
-ac5 0 1q 8ix
-ac5 1 1q 6ls
-ac5 2 1q 65i
-ac5 3 1q 54u
+ac3 3 1q 54w
+ac3 3 1q 54y
+ac4 0 1q 8ix
+ac4 1 1q 54z
+ac5 0 1q 8iw
+ac5 1 1q 6lr
+ac5 2 1q 65h
+ac5 3 1q 54t
 ac5 3 1q 4gk
-ac6 0 1q 8iw
-ac6 1 1q 54v
-ac7 0 1q 6lw
-ac7 1 1q 6lv
+ac6 0 1q 8iv
+ac6 1 1q 54u
+ac7 0 1q 6lv
+ac7 1 1q 6lu
 ac7 2 1q 4fc
 ac7 2 1q 4fb
-ac8 0 1q 808
-ac8 1 1q 807
-ac8 2 1q 80a
-ac8 3 1q 6yk
-ac8 4 1q 7bu
-ac8 5 1q 6c3
+ac8 0 1q 807
+ac8 1 1q 806
+ac8 2 1q 809
+ac8 3 1q 6yj
+ac8 4 1q 7bt
+ac8 5 1q 6c2
 ac8 6 1q 2ek
 ac8 6 1q 2dk
 ac8 6 1q 2em
 ac8 6 1q 4j7
 ac8 6 1q 4zt
 ac8 6 1q 4vz
-ac9 0 1q 81b
+ac9 0 1q 81a
 ac9 1 1q 4gq
-aca 0 1q 6bo
-aca 1 1q 75x
-aca 3 1q 6bn
+aca 0 1q 6bn
+aca 1 1q 75w
+aca 3 1q 6bm
 aca 4 1q 4in
 aca 4 1q 35i
 aca 4 1q 4im
-acb 0 1q 6bp
-acb 1 1q 75x
-acb 2 1q 6bo
-acb 3 1q 6bn
+acb 0 1q 6bo
+acb 1 1q 75w
+acb 2 1q 6bn
+acb 3 1q 6bm
 acb 4 1q 4io
 acb 4 1q 35i
 acb 4 1q 4in
 acb 4 1q 4im
-acc 0 1q 8gg
-acc 1 1q 6zc
+acc 0 1q 8gf
+acc 1 1q 6zb
 acc 2 1q 4fx
-acd 0 1q 8fn
-acd 1 1q 5ka
-ace 0 1q 8f0
-ace 1 1q 8f3
+acd 0 1q 8fm
+acd 1 1q 5k9
+ace 0 1q 8ez
+ace 1 1q 8f2
 ace 2 1q 29o
 ace 2 1q 1k0
-acf 0 1q 6rm
-acf 1 1q 7e5
-acf 2 1q 6rl
-acf 3 1q 6xd
-acf 4 1q 7e6
-acf 5 1q 8gq
+acf 0 1q 6rl
+acf 1 1q 7e4
+acf 2 1q 6rk
+acf 3 1q 6xc
+acf 4 1q 7e5
+acf 5 1q 8gp
 acf 6 1q 46d
 acf 6 1q au
 acf 6 1q 46c
-acf 6 1q 5t4
+acf 6 1q 5t3
 acf 6 1q ba
-acg 0 1q 73c
-acg 1 1q 80e
-acg 2 1q 71z
+acg 0 1q 73b
+acg 1 1q 80d
+acg 2 1q 71y
 acg 3 1q 2dq
 acg 3 1q 20v
-ach 0 1q 8f2
-ach 1 1q 8f1
+ach 0 1q 8f1
+ach 1 1q 8f0
 ach 2 1q 3ee
-aci 0 1q 8fp
-aci 1 1q 88a
-aci 2 1q 8fo
-aci 3 1q 6k4
-aci 4 1q 5my
-aci 4 1q 5te
+aci 0 1q 8fo
+aci 1 1q 889
+aci 2 1q 8fn
+aci 3 1q 6k3
 aci 4 1q 5mx
+aci 4 1q 5td
+aci 4 1q 5mw
 aci 4 1q 2xl
-acj 0 1q 6rh
-acj 1 1q 888
-acj 2 1q 61l
-acj 3 1q 8f1
-acj 4 1q 61j
-acj 5 1q 8fo
-acj 6 1q 73b
+acj 0 1q 6rg
+acj 1 1q 887
+acj 2 1q 61k
+acj 3 1q 8f0
+acj 4 1q 61i
+acj 5 1q 8fn
+acj 6 1q 73a
 acj 7 1q 46i
-acj 7 1q 5tx
+acj 7 1q 5tw
 acj 7 1q 1cf
 acj 7 1q 1cd
-acj 7 1q 5mx
+acj 7 1q 5mw
 acj 7 1q 2dp
-ack 0 1q 6ri
-ack 1 1q 888
-ack 2 1q 61l
-ack 3 1q 8f1
-ack 4 1q 61j
-ack 5 1q 8fo
-ack 6 1q 73b
+ack 0 1q 6rh
+ack 1 1q 887
+ack 2 1q 61k
+ack 3 1q 8f0
+ack 4 1q 61i
+ack 5 1q 8fn
+ack 6 1q 73a
 ack 7 1q 46j
-ack 7 1q 5tx
+ack 7 1q 5tw
 ack 7 1q 1cf
 ack 7 1q 1cd
-ack 7 1q 5mx
+ack 7 1q 5mw
 ack 7 1q 2dp
-acl 0 1q 80f
-acl 1 1q 8jy
-acl 2 1q 80j
-acl 3 1q 71m
-acl 4 1q 6jk
+acl 0 1q 80e
+acl 1 1q 8jx
+acl 2 1q 80i
+acl 3 1q 71l
+acl 4 1q 6jj
 acl 5 1q 4hf
 acl 5 1q 36o
 acl 5 1q 4he
 acl 5 1q 209
 acl 5 1q 7j
-acm 0 1q 80i
+acm 0 1q 80h
 acm 1 1q 4hh
-acn 0 1q 7ut
-acn 1 1q 6yv
-acn 2 1q 7uj
+acn 0 1q 7us
+acn 1 1q 6yu
+acn 2 1q 7ui
 acn 3 1q rx
 acn 3 1q ri
-aco 0 1q 7us
-aco 1 1q 6yv
-aco 2 1q 7uj
+aco 0 1q 7ur
+aco 1 1q 6yu
+aco 2 1q 7ui
 aco 3 1q ri
-acp 0 1q 8f6
-acp 1 1q 6ez
-acp 2 1q 84k
+acp 0 1q 8f5
+acp 1 1q 6ey
+acp 2 1q 84j
 acp 3 1q za
-acp 3 1q 5s7
+acp 3 1q 5s6
 acp 3 1q q6
-acq 0 1q 8n2
-acq 1 1q 7t9
+acq 0 1q 8n1
+acq 1 1q 7t8
 acq 2 1q 247
 acq 2 1q 2b0
-acr 0 1q 7pd
-acr 1 1q 7p6
-acr 2 1q 6eg
-acr 3 1q 6sw
-acr 4 1q 6fh
+acr 0 1q 7pc
+acr 1 1q 7p5
+acr 2 1q 6ef
+acr 3 1q 6sv
+acr 4 1q 6fg
 acr 5 1q 2e5
 acr 5 1q 2en
 acr 5 1q gm
 acr 5 1q 4wq
-acs 0 1q 6q6
-acs 1 1q 6oy
-acs 2 1q 6ox
-acs 3 1q 88g
-acs 4 1q 7da
-acs 5 1q 7qq
-acs 6 1q 7bi
-acs 7 1q 8gp
-acs 8 1q 6jw
+acs 0 1q 6q5
+acs 1 1q 6ox
+acs 2 1q 6ow
+acs 3 1q 88f
+acs 4 1q 7d9
+acs 5 1q 7qp
+acs 6 1q 7bh
+acs 7 1q 8go
+acs 8 1q 6jv
 acs 9 1q d3
 acs 9 1q wc
 acs 9 1q wb
-acs 9 1q 5od
+acs 9 1q 5oc
 acs 9 1q b6
 acs 9 1q z4
 acs 9 1q 4gg
 acs 9 1q 350
 acs 9 1q ib
-act 0 1q 88w
-act 1 1q 6uo
+act 0 1q 88v
+act 1 1q 6un
 act 2 1q us
 act 2 1q 2ze
-acu 0 1q 8do
-acu 1 1q 6nv
-acu 2 1q 5g7
+acu 0 1q 8dn
+acu 1 1q 6nu
+acu 2 1q 5g6
 acu 2 1q 3i5
-acv 0 1q 88m
-acv 1 1q 6xz
-acv 2 1q 6l7
+acv 0 1q 88l
+acv 1 1q 6xy
+acv 2 1q 6l6
 acv 3 1q 4je
-acv 3 1q 5hw
-acw 0 1q 7dd
+acv 3 1q 5hv
+acw 0 1q 7dc
 acw 1 1q b7
-acx 0 1q 7kn
+acx 0 1q 7km
 acx 1 1q 28s
-acy 0 1q 6hg
+acy 0 1q 6hf
 acy 1 1q 1a6
-acz 0 1q 6hh
+acz 0 1q 6hg
 acz 1 1q 1a7
-ad0 0 1q 6hi
+ad0 0 1q 6hh
 ad0 1 1q 1a5
-ad1 0 1q 6hf
+ad1 0 1q 6he
 ad1 1 1q 1a4
-ad2 0 1q 8jq
-ad2 1 1q 8fm
-ad2 2 1q 80k
-ad2 3 1q 8jr
+ad2 0 1q 8jp
+ad2 1 1q 8fl
+ad2 2 1q 80j
+ad2 3 1q 8jq
 ad2 4 1q 33s
 ad2 4 1q 29u
 ad2 4 1q 33t
-ad3 0 1q 6j4
-ad3 1 1q 659
-ad3 2 1q 761
-ad3 3 1q 6yn
-ad3 4 1q 5gi
+ad3 0 1q 6j3
+ad3 1 1q 658
+ad3 2 1q 760
+ad3 3 1q 6ym
+ad3 4 1q 5gh
 ad3 4 1q 4eq
-ad4 0 1q 6al
-ad4 1 1q 6y5
-ad4 2 1q 7hu
-ad4 3 1q 85r
-ad4 4 1q 85q
-ad4 5 1q 5of
+ad4 0 1q 6ak
+ad4 1 1q 6y4
+ad4 2 1q 7ht
+ad4 3 1q 85q
+ad4 4 1q 85p
+ad4 5 1q 5oe
 ad4 5 1q 4j1
 ad4 5 1q 1mn
 ad4 5 1q 3g2
-ad5 0 1q 763
-ad5 1 1q 762
-ad5 2 1q 761
+ad5 0 1q 762
+ad5 1 1q 761
+ad5 2 1q 760
 ad5 3 1q 1wo
 ad5 3 1q 1wn
-ad6 0 1q 8f7
+ad6 0 1q 8f6
 ad6 1 1q 7d
-ad7 0 1q 661
-ad7 1 1q 6x7
-ad7 2 1q 643
-ad7 3 1q 6x8
-ad7 4 1q 6dz
-ad7 5 1q 5t9
-ad7 5 1q 5t6
+ad7 0 1q 660
+ad7 1 1q 6x6
+ad7 2 1q 642
+ad7 3 1q 6x7
+ad7 4 1q 6dy
+ad7 5 1q 5t8
+ad7 5 1q 5t5
 ad7 5 1q 2ds
-ad8 0 1q 8fb
-ad8 1 1q 661
-ad8 2 1q 6x7
-ad8 3 1q 643
-ad8 4 1q 6x8
-ad8 5 1q 6dz
-ad8 6 1q 5xl
-ad8 6 1q 5t9
-ad8 6 1q 5t6
+ad8 0 1q 8fa
+ad8 1 1q 660
+ad8 2 1q 6x6
+ad8 3 1q 642
+ad8 4 1q 6x7
+ad8 5 1q 6dy
+ad8 6 1q 5xk
+ad8 6 1q 5t8
+ad8 6 1q 5t5
 ad8 6 1q 2ds
-ad9 0 1q 6rk
+ad9 0 1q 6rj
 ad9 1 1q 46m
-ada 0 1q 6qe
-ada 1 1q 6kb
-ada 2 1q 8ci
+ada 0 1q 6qd
+ada 1 1q 6ka
+ada 2 1q 8ch
 ada 3 1q d8
-ada 3 1q 5hs
-adb 0 1q 6qd
-adb 1 1q 82g
-adb 2 1q 6yi
-adb 3 1q 7vg
+ada 3 1q 5hr
+adb 0 1q 6qc
+adb 1 1q 82f
+adb 2 1q 6yh
+adb 3 1q 7vf
 adb 4 1q df
 adb 4 1q pb
 adb 4 1q 4jo
 adb 4 1q 4fu
-adc 0 1q 8gn
-adc 1 1q 8ap
-adc 2 1q 6jh
-adc 3 1q 7ci
+adc 0 1q 8gm
+adc 1 1q 8ao
+adc 2 1q 6jg
+adc 3 1q 7ch
 adc 4 1q 1iy
 adc 4 1q 40o
-adc 4 1q 5k6
+adc 4 1q 5k5
 adc 4 1q bf
-add 0 1q 885
+add 0 1q 884
 add 1 1q 2l7
-ade 0 1q 8gu
-ade 1 1q 8e6
-ade 2 1q 8dw
-ade 3 1q 6u9
-ade 4 1q 734
-ade 5 1q 68c
+ade 0 1q 8gt
+ade 1 1q 8e5
+ade 2 1q 8dv
+ade 3 1q 6u8
+ade 4 1q 733
+ade 5 1q 68b
 ade 6 1q 2ys
 ade 6 1q 32z
 ade 6 1q 3yi
 ade 6 1q 2e8
-adf 0 1q 8lf
-adf 1 1q 8gr
-adf 2 1q 7bt
-adf 3 1q 7bs
-adf 4 1q 89f
-adf 5 1q 82f
-adf 6 1q 7n3
-adf 7 1q 6r3
+adf 0 1q 8le
+adf 1 1q 8gq
+adf 2 1q 7bs
+adf 3 1q 7br
+adf 4 1q 89e
+adf 5 1q 82e
+adf 6 1q 7n2
+adf 7 1q 6r2
 adf 8 1q 2cd
 adf 8 1q 4f9
 adf 8 1q 50a
 adf 8 1q 501
 adf 8 1q uu
-adf 8 1q 5e5
-adg 0 1q 7fl
-adg 1 1q 7fi
-adg 2 1q 7lu
+adf 8 1q 5e4
+adg 0 1q 7fk
+adg 1 1q 7fh
+adg 2 1q 7lt
 adg 3 1q 4h1
 adg 3 1q 4ho
 adg 3 1q 284
-adh 0 1q 791
-adh 1 1q 8np
-adh 2 1q 767
-adh 3 1q 892
-adh 4 1q 8ez
-adh 5 1q 6e3
-adh 6 1q 7fm
-adh 7 1q 80d
-adh 8 1q 8h0
-adh 9 1q 7l9
-adh a 1q 730
-adh b 1q 7fi
+adh 0 1q 790
+adh 1 1q 8no
+adh 2 1q 766
+adh 3 1q 891
+adh 4 1q 8ey
+adh 5 1q 6e2
+adh 6 1q 7fl
+adh 7 1q 80c
+adh 8 1q 8gz
+adh 9 1q 7l8
+adh a 1q 72z
+adh b 1q 7fh
 adh c 1q 2cs
 adh c 1q 30n
 adh c 1q 4hw
@@ -25342,375 +25342,375 @@ adh c 1q 2k8
 adh c 1q 27x
 adh c 1q 2e9
 adh c 1q 4ho
-adi 0 1q 72d
-adi 1 1q 72c
-adi 2 1q 8i7
-adi 3 1q 834
+adi 0 1q 72c
+adi 1 1q 72b
+adi 2 1q 8i6
+adi 3 1q 833
 adi 4 1q 4gi
 adi 4 1q 4gh
 adi 4 1q 2kb
 adi 4 1q 2j4
-adj 0 1q 6lm
-adj 1 1q 87c
-adj 2 1q 7ey
-adj 3 1q 6p4
+adj 0 1q 6ll
+adj 1 1q 87b
+adj 2 1q 7ex
+adj 3 1q 6p3
 adj 4 1q 2im
 adj 4 1q 2lc
 adj 4 1q 34o
 adj 4 1q h7
-adk 0 1q 6rd
-adk 1 1q 61o
-adk 2 1q 7t8
-adk 3 1q 8bu
+adk 0 1q 6rc
+adk 1 1q 61n
+adk 2 1q 7t7
+adk 3 1q 8bt
 adk 5 1q 46a
 adk 5 1q 41k
 adk 5 1q 40f
-adl 0 1q 7e3
-adm 0 1q 6te
+adl 0 1q 7e2
+adm 0 1q 6td
 adm 1 1q 50r
-adn 0 1q 7d9
-adn 1 1q 89j
-adn 2 1q 85k
-adn 3 1q 7fk
+adn 0 1q 7d8
+adn 1 1q 89i
+adn 2 1q 85j
+adn 3 1q 7fj
 adn 4 1q bt
 adn 4 1q 2ul
 adn 4 1q 4gu
-ado 0 1q 8ar
-ado 1 1q 7lt
-ado 2 1q 7jy
-ado 3 1q 85k
-ado 4 1q 7fk
-ado 5 1q 6tg
-ado 6 1q 7jv
+ado 0 1q 8aq
+ado 1 1q 7ls
+ado 2 1q 7jx
+ado 3 1q 85j
+ado 4 1q 7fj
+ado 5 1q 6tf
+ado 6 1q 7ju
 ado 7 1q 40y
 ado 7 1q 283
 ado 7 1q 27o
 ado 7 1q 4gu
 ado 7 1q 50o
 ado 7 1q 295
-adp 0 1q 8aq
-adp 1 1q 61n
-adp 2 1q 7jy
-adp 3 1q 7fk
-adp 4 1q 6tg
-adp 5 1q 8as
-adp 6 1q 657
-adp 7 1q 6fv
+adp 0 1q 8ap
+adp 1 1q 61m
+adp 2 1q 7jx
+adp 3 1q 7fj
+adp 4 1q 6tf
+adp 5 1q 8ar
+adp 6 1q 656
+adp 7 1q 6fu
 adp 8 1q 40x
 adp 8 1q 41j
 adp 8 1q 27o
 adp 8 1q 4gu
 adp 8 1q 50o
 adp 8 1q 40z
-adp 8 1q 5s9
-adp 8 1q 5ii
-adq 0 1q 6q5
-adq 1 1q 7fk
-adq 2 1q 85k
-adq 3 1q 7my
-adq 4 1q 7gx
-adq 5 1q 6pn
+adp 8 1q 5s8
+adp 8 1q 5ih
+adq 0 1q 6q4
+adq 1 1q 7fj
+adq 2 1q 85j
+adq 3 1q 7mx
+adq 4 1q 7gw
+adq 5 1q 6pm
 adq 6 1q cr
 adq 6 1q 4gu
-adq 6 1q 59t
-adq 6 1q 5vs
+adq 6 1q 59s
+adq 6 1q 5vr
 adq 6 1q 3ir
-adr 0 1q 8nk
-adr 1 1q 8nj
-adr 2 1q 6my
-adr 3 1q 79i
-adr 4 1q 80b
+adr 0 1q 8nj
+adr 1 1q 8ni
+adr 2 1q 6mx
+adr 3 1q 79h
+adr 4 1q 80a
 adr 5 1q 30d
 adr 5 1q 30c
 adr 5 1q cl
-adr 5 1q 5tq
-ads 0 1q 6q7
-ads 1 1q 7f8
-ads 2 1q 85k
-ads 3 1q 7fk
-ads 4 1q 6zr
-ads 5 1q 8az
-ads 6 1q 8n0
+adr 5 1q 5tp
+ads 0 1q 6q6
+ads 1 1q 7f7
+ads 2 1q 85j
+ads 3 1q 7fj
+ads 4 1q 6zq
+ads 5 1q 8ay
+ads 6 1q 8mz
 ads 7 1q cu
-ads 7 1q 5kt
+ads 7 1q 5ks
 ads 7 1q 4gu
-ads 7 1q 5ps
+ads 7 1q 5pr
 ads 7 1q 40h
 ads 7 1q 246
-adt 0 1q 6w1
-adt 1 1q 7od
-adt 2 1q 85k
-adt 3 1q 5xx
+adt 0 1q 6w0
+adt 1 1q 7oc
+adt 2 1q 85j
+adt 3 1q 5xw
 adt 3 1q 2vn
-adu 0 1q 8c1
-adu 1 1q 8ng
-adu 2 1q 85k
-adu 3 1q 6u8
-adu 4 1q 665
-adu 5 1q 8iv
+adu 0 1q 8c0
+adu 1 1q 8nf
+adu 2 1q 85j
+adu 3 1q 6u7
+adu 4 1q 664
+adu 5 1q 8iu
 adu 6 1q 73
 adu 6 1q 309
 adu 6 1q 3yj
 adu 6 1q 19g
-adu 6 1q 5qn
-adv 0 1q 8e9
-adv 1 1q 7of
-adv 2 1q 8fj
-adv 3 1q 63e
-adv 4 1q 6ll
-adv 5 1q 832
-adv 6 1q 54t
+adu 6 1q 5qm
+adv 0 1q 8e8
+adv 1 1q 7oe
+adv 2 1q 8fi
+adv 3 1q 63d
+adv 4 1q 6lk
+adv 5 1q 831
+adv 6 1q 54s
 adv 6 1q 2vq
-adv 6 1q 5ei
+adv 6 1q 5eh
 adv 6 1q 2il
 adv 6 1q 1yl
-adw 0 1q 6wv
-adw 1 1q 6wu
-adw 2 1q 85k
-adw 3 1q 7fk
-adw 4 1q 8m3
-adw 5 1q 8li
-adw 6 1q 7h2
+adw 0 1q 6wu
+adw 1 1q 6wt
+adw 2 1q 85j
+adw 3 1q 7fj
+adw 4 1q 8m2
+adw 5 1q 8lh
+adw 6 1q 7h1
 adw 7 1q 25l
 adw 7 1q 25j
 adw 7 1q 4gu
 adw 7 1q 249
 adw 7 1q 24m
-adw 7 1q 5vw
-adx 0 1q 6ga
-adx 1 1q 8n1
-adx 2 1q 68p
-adx 3 1q 726
+adw 7 1q 5vv
+adx 0 1q 6g9
+adx 1 1q 8n0
+adx 2 1q 68o
+adx 3 1q 725
 adx 4 1q 18a
 adx 4 1q 2ji
 adx 4 1q 199
-ady 0 1q 6rc
-ady 1 1q 7kg
-ady 2 1q 62l
+ady 0 1q 6rb
+ady 1 1q 7kf
+ady 2 1q 62k
 ady 3 1q 469
 ady 3 1q 28j
-ady 3 1q 5lc
-adz 0 1q 82d
-adz 1 1q 7kg
-adz 2 1q 62l
-adz 3 1q 5jx
+ady 3 1q 5lb
+adz 0 1q 82c
+adz 1 1q 7kf
+adz 2 1q 62k
+adz 3 1q 5jw
 adz 3 1q 28j
-adz 3 1q 5lc
-ae0 0 1q 6g2
-ae0 1 1q 6z8
+adz 3 1q 5lb
+ae0 0 1q 6g1
+ae0 1 1q 6z7
 ae0 2 1q 1fy
 ae0 2 1q 4dy
-ae1 0 1q 6rj
-ae1 1 1q 8dr
-ae1 2 1q 6ql
-ae1 3 1q 6cp
-ae1 4 1q 7jo
-ae1 5 1q 6co
-ae1 6 1q 7lr
+ae1 0 1q 6ri
+ae1 1 1q 8dq
+ae1 2 1q 6qk
+ae1 3 1q 6co
+ae1 4 1q 7jn
+ae1 5 1q 6cn
+ae1 6 1q 7lq
 ae1 7 1q 46e
 ae1 7 1q 1jy
 ae1 7 1q 297
 ae1 7 1q c9
 ae1 7 1q 28f
-ae2 0 1q 7e1
-ae2 1 1q 8dr
-ae2 2 1q 6ql
-ae2 5 1q 7e0
+ae2 0 1q 7e0
+ae2 1 1q 8dq
+ae2 2 1q 6qk
+ae2 5 1q 7dz
 ae2 6 1q ay
 ae2 6 1q 1jy
 ae2 6 1q ax
-ae3 0 1q 8ex
-ae3 1 1q 8fq
-ae3 2 1q 61v
-ae3 3 1q 8cj
-ae3 4 1q 61t
+ae3 0 1q 8ew
+ae3 1 1q 8fp
+ae3 2 1q 61u
+ae3 3 1q 8ci
+ae3 4 1q 61s
 ae3 5 1q 1z1
 ae3 5 1q 1lt
-ae3 5 1q 59y
-ae4 0 1q 8ew
-ae4 1 1q 8fq
-ae4 2 1q 61v
-ae4 3 1q 8cj
-ae4 4 1q 61t
+ae3 5 1q 59x
+ae4 0 1q 8ev
+ae4 1 1q 8fp
+ae4 2 1q 61u
+ae4 3 1q 8ci
+ae4 4 1q 61s
 ae4 5 1q 1z0
 ae4 5 1q 1lt
-ae4 5 1q 59y
-ae5 0 1q 71t
-ae5 1 1q 70y
-ae5 2 1q 673
-ae5 3 1q 721
-ae5 4 1q 8mz
-ae5 5 1q 71v
-ae5 6 1q 88s
+ae4 5 1q 59x
+ae5 0 1q 71s
+ae5 1 1q 70x
+ae5 2 1q 672
+ae5 3 1q 720
+ae5 4 1q 8my
+ae5 5 1q 71u
+ae5 6 1q 88r
 ae5 7 1q 20s
 ae5 7 1q 2o9
 ae5 7 1q 20t
 ae5 7 1q 23x
 ae5 7 1q 21b
-ae5 7 1q 5ij
-ae6 0 1q 71u
-ae6 1 1q 70y
-ae6 2 1q 673
-ae6 3 1q 721
-ae6 4 1q 8mz
-ae6 5 1q 71v
-ae6 6 1q 88s
+ae5 7 1q 5ii
+ae6 0 1q 71t
+ae6 1 1q 70x
+ae6 2 1q 672
+ae6 3 1q 720
+ae6 4 1q 8my
+ae6 5 1q 71u
+ae6 6 1q 88r
 ae6 7 1q 20r
 ae6 7 1q 20s
 ae6 7 1q 2o9
 ae6 7 1q 20t
 ae6 7 1q 23x
 ae6 7 1q 21b
-ae6 7 1q 5ij
-ae7 0 1q 6g8
-ae7 1 1q 61m
-ae7 2 1q 6w2
-ae7 3 1q 8ey
-ae7 4 1q 8ns
-ae7 5 1q 8nr
+ae6 7 1q 5ii
+ae7 0 1q 6g7
+ae7 1 1q 61l
+ae7 2 1q 6w1
+ae7 3 1q 8ex
+ae7 4 1q 8nr
+ae7 5 1q 8nq
 ae7 6 1q 18c
 ae7 6 1q 41l
 ae7 6 1q 2jm
 ae7 6 1q 1yz
 ae7 6 1q 1yu
 ae7 6 1q 1yv
-ae8 0 1q 6gs
-ae8 1 1q 88b
-ae8 2 1q 6p1
-ae8 3 1q 6gw
+ae8 0 1q 6gr
+ae8 1 1q 88a
+ae8 2 1q 6p0
+ae8 3 1q 6gv
 ae8 5 1q 186
 ae8 5 1q 50y
 ae8 5 1q h8
 ae8 5 1q 18l
-ae9 0 1q 6rb
-ae9 1 1q 6mw
-ae9 2 1q 7gy
-ae9 3 1q 79v
-ae9 4 1q 7f5
-ae9 5 1q 6mu
-ae9 6 1q 79y
-ae9 7 1q 8lq
+ae9 0 1q 6ra
+ae9 1 1q 6mv
+ae9 2 1q 7gx
+ae9 3 1q 79u
+ae9 4 1q 7f4
+ae9 5 1q 6mt
+ae9 6 1q 79x
+ae9 7 1q 8lp
 ae9 8 1q 46l
 ae9 8 1q ck
-ae9 8 1q 5vq
+ae9 8 1q 5vp
 ae9 8 1q 1yr
-ae9 8 1q 5th
+ae9 8 1q 5tg
 ae9 8 1q 24t
-aea 0 1q 6n0
-aea 1 1q 874
-aea 2 1q 884
-aea 3 1q 7ju
-aea 4 1q 7k2
-aea 5 1q 89h
+aea 0 1q 6mz
+aea 1 1q 873
+aea 2 1q 883
+aea 3 1q 7jt
+aea 4 1q 7k1
+aea 5 1q 89g
 aea 6 1q or
 aea 6 1q 2le
 aea 6 1q 2kn
 aea 6 1q 290
 aea 6 1q 28z
 aea 6 1q uj
-aeb 0 1q 6ta
-aeb 1 1q 7ka
-aeb 2 1q 7kc
-aeb 3 1q 7gq
-aeb 4 1q 6ym
+aeb 0 1q 6t9
+aeb 1 1q 7k9
+aeb 2 1q 7kb
+aeb 3 1q 7gp
+aeb 4 1q 6yl
 aeb 5 1q 1g5
 aeb 5 1q 27k
 aeb 5 1q 27l
 aeb 5 1q 4f4
-aec 0 1q 89g
-aec 1 1q 6zj
-aec 2 1q 8k6
-aec 3 1q 7a4
-aec 4 1q 6oz
-aec 5 1q 6p0
-aec 6 1q 6ut
+aec 0 1q 89f
+aec 1 1q 6zi
+aec 2 1q 8k5
+aec 3 1q 7a3
+aec 4 1q 6oy
+aec 5 1q 6oz
+aec 6 1q 6us
 aec 7 1q uk
-aec 7 1q 5pr
+aec 7 1q 5pq
 aec 7 1q 2cg
 aec 7 1q 1sr
 aec 7 1q hd
 aec 7 1q h6
 aec 7 1q tv
-aed 0 1q 7tn
-aed 1 1q 7a5
+aed 0 1q 7tm
+aed 1 1q 7a4
 aed 2 1q 1kg
 aed 2 1q 1st
-aee 0 1q 70a
-aee 1 1q 7fw
+aee 0 1q 709
+aee 1 1q 7fv
 aee 2 1q 4vh
-aee 2 1q 5ot
-aef 0 1q 646
-aef 1 1q 63m
-aef 2 1q 627
-aef 3 1q 6s2
-aef 4 1q 8n3
-aef 5 1q 6sj
-aef 6 1q 8n5
-aef 7 1q 74f
-aef 8 1q 5dj
+aee 2 1q 5os
+aef 0 1q 645
+aef 1 1q 63l
+aef 2 1q 626
+aef 3 1q 6s1
+aef 4 1q 8n2
+aef 5 1q 6si
+aef 6 1q 8n4
+aef 7 1q 74e
+aef 8 1q 5di
 aef 8 1q 4av
 aef 8 1q ur
 aef 8 1q 23j
 aef 8 1q 6t
-aef 8 1q 5m5
-aeg 0 1q 6qw
-aeg 1 1q 7k9
-aeg 2 1q 6mw
-aeg 3 1q 7jr
-aeg 4 1q 84o
-aeg 5 1q 8du
-aeg 6 1q 7k8
-aeg 7 1q 5di
+aef 8 1q 5m4
+aeg 0 1q 6qv
+aeg 1 1q 7k8
+aeg 2 1q 6mv
+aeg 3 1q 7jq
+aeg 4 1q 84n
+aeg 5 1q 8dt
+aeg 6 1q 7k7
+aeg 7 1q 5dh
 aeg 7 1q 27r
 aeg 7 1q ck
 aeg 7 1q 273
 aeg 7 1q y1
 aeg 7 1q 377
 aeg 7 1q 27q
-aeh 0 1q 7yu
-aeh 1 1q 7fw
-aeh 2 1q 6o3
-aeh 3 1q 7a6
-aeh 4 1q 6dx
-aeh 5 1q 6mw
-aeh 6 1q 887
-aeh 7 1q 6cq
+aeh 0 1q 7yt
+aeh 1 1q 7fv
+aeh 2 1q 6o2
+aeh 3 1q 7a5
+aeh 4 1q 6dw
+aeh 5 1q 6mv
+aeh 6 1q 886
+aeh 7 1q 6cp
 aeh 8 1q 2vl
-aeh 8 1q 5ot
+aeh 8 1q 5os
 aeh 8 1q 1yj
 aeh 8 1q 1sa
 aeh 8 1q ck
 aeh 8 1q d7
-aei 0 1q 6bh
-aei 1 1q 71l
-aei 2 1q 6pj
+aei 0 1q 6bg
+aei 1 1q 71k
+aei 2 1q 6pi
 aei 3 1q 4il
 aei 3 1q 208
-aej 0 1q 7f9
-aej 1 1q 7ek
-aej 3 1q 6ob
-aej 4 1q 7em
-aej 5 1q 7w8
-aej 6 1q 5lw
+aej 0 1q 7f8
+aej 1 1q 7ej
+aej 3 1q 6oa
+aej 4 1q 7el
+aej 5 1q 7w7
+aej 6 1q 5lv
 aej 6 1q 3ol
 aej 6 1q 3tl
 aej 6 1q pw
-aek 0 1q 6qf
-aek 1 1q 72b
-aek 2 1q 8mx
-aek 3 1q 8m6
+aek 0 1q 6qe
+aek 1 1q 72a
+aek 2 1q 8mw
+aek 3 1q 8m5
 aek 4 1q 4kx
 aek 4 1q 4gj
 aek 4 1q 23t
 aek 4 1q 24h
-ael 0 1q 6c8
-ael 1 1q 7lx
-ael 2 1q 7kk
-ael 3 1q 7jh
-ael 4 1q 7jf
-ael 5 1q 7lw
-ael 6 1q 7dc
-ael 7 1q 7km
+ael 0 1q 6c7
+ael 1 1q 7lw
+ael 2 1q 7kj
+ael 3 1q 7jg
+ael 4 1q 7je
+ael 5 1q 7lv
+ael 6 1q 7db
+ael 7 1q 7kl
 ael 8 1q 4hm
 ael 8 1q 286
 ael 8 1q 28q
@@ -25719,79 +25719,79 @@ ael 8 1q 27a
 ael 8 1q 29q
 ael 8 1q b9
 ael 8 1q 28u
-aem 0 1q 6n2
-aem 1 1q 88o
-aem 2 1q 6pz
-aem 3 1q 7lw
-aem 4 1q 7kp
-aem 5 1q 7dc
-aem 6 1q 5j9
+aem 0 1q 6n1
+aem 1 1q 88n
+aem 2 1q 6py
+aem 3 1q 7lv
+aem 4 1q 7ko
+aem 5 1q 7db
+aem 6 1q 5j8
 aem 6 1q 29q
 aem 6 1q 279
 aem 6 1q b9
-aen 0 1q 850
-aen 1 1q 7ly
-aen 2 1q 84s
-aen 3 1q 84t
-aen 4 1q 84r
-aen 5 1q 7lv
+aen 0 1q 84z
+aen 1 1q 7lx
+aen 2 1q 84r
+aen 3 1q 84s
+aen 4 1q 84q
+aen 5 1q 7lu
 aen 6 1q xv
 aen 6 1q 282
 aen 6 1q x8
 aen 6 1q x7
 aen 6 1q 29o
-aeo 0 1q 6je
-aeo 1 1q 84u
+aeo 0 1q 6jd
+aeo 1 1q 84t
 aeo 2 1q 39j
 aeo 2 1q wq
-aep 0 1q 68f
-aep 1 1q 84u
+aep 0 1q 68e
+aep 1 1q 84t
 aep 2 1q 3yt
 aep 2 1q wq
-aeq 0 1q 8dy
-aeq 1 1q 84r
-aeq 2 1q 84u
+aeq 0 1q 8dx
+aeq 1 1q 84q
+aeq 2 1q 84t
 aeq 3 1q 342
 aeq 3 1q x7
 aeq 3 1q wq
-aer 0 1q 69u
-aer 1 1q 73l
-aer 2 1q 8lz
-aer 3 1q 8kj
-aer 4 1q 84u
-aer 5 1q 73k
+aer 0 1q 69t
+aer 1 1q 73k
+aer 2 1q 8ly
+aer 3 1q 8ki
+aer 4 1q 84t
+aer 5 1q 73j
 aer 6 1q 18q
 aer 6 1q 1bj
 aer 6 1q 23l
 aer 6 1q 2b5
 aer 6 1q wq
 aer 6 1q 1bk
-aes 0 1q 8k8
-aes 1 1q 8lg
-aes 2 1q 68z
-aes 3 1q 84i
-aes 4 1q 8ko
+aes 0 1q 8k7
+aes 1 1q 8lf
+aes 2 1q 68y
+aes 3 1q 84h
+aes 4 1q 8kn
 aes 5 1q 2c3
 aes 5 1q 2bw
 aes 5 1q dj
 aes 5 1q 1w8
 aes 5 1q 2bk
-aet 0 1q 6c9
-aet 1 1q 6as
-aet 2 1q 7lv
-aet 3 1q 5ng
+aet 0 1q 6c8
+aet 1 1q 6ar
+aet 2 1q 7lu
+aet 3 1q 5nf
 aet 3 1q 2a7
 aet 3 1q 29o
-aeu 0 1q 6tv
-aeu 1 1q 6pe
-aeu 2 1q 6ub
-aeu 3 1q 7fs
-aeu 4 1q 7fb
-aeu 5 1q 6o9
-aeu 6 1q 6e0
-aeu 7 1q 70z
-aeu 8 1q 6a0
-aeu 9 1q 710
+aeu 0 1q 6tu
+aeu 1 1q 6pd
+aeu 2 1q 6ua
+aeu 3 1q 7fr
+aeu 4 1q 7fa
+aeu 5 1q 6o8
+aeu 6 1q 6dz
+aeu 7 1q 70y
+aeu 8 1q 69z
+aeu 9 1q 70z
 aeu a 1q 4ne
 aeu a 1q 19p
 aeu a 1q 4jn
@@ -25799,15 +25799,15 @@ aeu a 1q 2u6
 aeu a 1q 20y
 aeu a 1q 3gv
 aeu a 1q 216
-aev 0 1q 624
-aev 1 1q 625
-aev 2 1q 8lg
-aev 3 1q 8gy
-aev 4 1q 7bw
-aev 5 1q 8k1
-aev 6 1q 8lh
-aev 7 1q 623
-aev 8 1q 8b7
+aev 0 1q 623
+aev 1 1q 624
+aev 2 1q 8lf
+aev 3 1q 8gx
+aev 4 1q 7bv
+aev 5 1q 8k0
+aev 6 1q 8lg
+aev 7 1q 622
+aev 8 1q 8b6
 aev 9 1q 4b4
 aev 9 1q 4b5
 aev 9 1q 2bw
@@ -25817,105 +25817,105 @@ aev 9 1q 2be
 aev 9 1q 2bv
 aev 9 1q 4b9
 aev 9 1q 3zo
-aew 0 1q 6sb
-aew 1 1q 8gy
-aew 2 1q 7fr
-aew 3 1q 6au
-aew 4 1q 5iv
+aew 0 1q 6sa
+aew 1 1q 8gx
+aew 2 1q 7fq
+aew 3 1q 6at
+aew 4 1q 5iu
 aew 4 1q 2n1
-aex 0 1q 6jx
-aex 1 1q 8gy
-aex 2 1q 68q
-aex 3 1q 6li
+aex 0 1q 6jw
+aex 1 1q 8gx
+aex 2 1q 68p
+aex 3 1q 6lh
 aex 4 1q 3ag
 aex 4 1q 2n1
 aex 4 1q 2jg
 aex 4 1q 4ff
-aey 0 1q 87f
-aey 1 1q 87g
-aey 2 1q 8ki
-aey 3 1q 7ju
+aey 0 1q 87e
+aey 1 1q 87f
+aey 2 1q 8kh
+aey 3 1q 7jt
 aey 4 1q 2lq
 aey 4 1q 2lp
 aey 4 1q 2ch
 aey 4 1q 290
-aez 0 1q 8al
-aez 1 1q 8na
-aez 2 1q 8n9
-aez 3 1q 8ak
+aez 0 1q 8ak
+aez 1 1q 8n9
+aez 2 1q 8n8
+aez 3 1q 8aj
 aez 4 1q 416
 aez 4 1q 30e
 aez 4 1q 30r
 aez 4 1q 417
-af0 0 1q 7mx
-af0 1 1q 8na
-af0 2 1q 59s
+af0 0 1q 7mw
+af0 1 1q 8n9
+af0 2 1q 59r
 af0 2 1q 30e
-af1 0 1q 6nt
-af1 1 1q 8l6
-af1 2 1q 6u0
+af1 0 1q 6ns
+af1 1 1q 8l5
+af1 2 1q 6tz
 af1 3 1q 3t2
 af1 3 1q 2cj
 af1 3 1q 1jx
-af2 0 1q 89t
-af2 1 1q 84z
-af2 2 1q 89u
+af2 0 1q 89s
+af2 1 1q 84y
+af2 2 1q 89t
 af2 3 1q 4f
 af2 3 1q y5
 af2 3 1q 4e
-af3 0 1q 7f6
-af3 1 1q 6dn
-af3 2 1q 6xc
-af3 3 1q 68w
-af3 4 1q 68x
-af3 5 1q 68y
-af3 7 1q 68l
-af3 8 1q 88d
-af3 9 1q 5sz
+af3 0 1q 7f5
+af3 1 1q 6dm
+af3 2 1q 6xb
+af3 3 1q 68v
+af3 4 1q 68w
+af3 5 1q 68x
+af3 7 1q 68k
+af3 8 1q 88c
+af3 9 1q 5sy
 af3 9 1q 2hk
-af3 9 1q 5t1
+af3 9 1q 5t0
 af3 9 1q 2j7
 af3 9 1q 2hi
-af3 9 1q 52g
-af4 0 1q 8ld
-af4 1 1q 8le
-af4 2 1q 8lc
-af4 3 1q 84w
-af4 4 1q 84v
-af4 5 1q 7t2
+af3 9 1q 52f
+af4 0 1q 8lc
+af4 1 1q 8ld
+af4 2 1q 8lb
+af4 3 1q 84v
+af4 4 1q 84u
+af4 5 1q 7t1
 af4 6 1q 2c8
 af4 6 1q 2c7
 af4 6 1q 2c6
 af4 6 1q wu
 af4 6 1q wt
 af4 6 1q 2cw
-af5 0 1q 8ly
-af5 1 1q 8n4
-af5 2 1q 63n
-af5 3 1q 8lx
-af5 4 1q 6ar
-af5 5 1q 63p
-af5 6 1q 642
+af5 0 1q 8lx
+af5 1 1q 8n3
+af5 2 1q 63m
+af5 3 1q 8lw
+af5 4 1q 6aq
+af5 5 1q 63o
+af5 6 1q 641
 af5 7 1q 242
 af5 7 1q 23m
 af5 7 1q 2a6
-af5 7 1q 5e2
-af6 0 1q 6g1
-af6 1 1q 6do
-af6 2 1q 6dw
-af6 3 1q 7gq
-af6 4 1q 6g6
-af6 5 1q 69p
+af5 7 1q 5e1
+af6 0 1q 6g0
+af6 1 1q 6dn
+af6 2 1q 6dv
+af6 3 1q 7gp
+af6 4 1q 6g5
+af6 5 1q 69o
 af6 6 1q 1fz
 af6 6 1q 4ky
 af6 6 1q 4l3
-af7 0 1q 6hu
-af7 1 1q 8la
+af7 0 1q 6ht
+af7 1 1q 8l9
 af7 2 1q 16b
-af7 3 1q 8kq
-af7 4 1q 8k2
-af7 5 1q 72y
-af7 6 1q 6ht
+af7 3 1q 8kp
+af7 4 1q 8k1
+af7 5 1q 72x
+af7 6 1q 6hs
 af7 7 1q 17o
 af7 7 1q 2cn
 af7 7 1q 2bf
@@ -25923,339 +25923,339 @@ af7 7 1q 2bi
 af7 7 1q 2bx
 af7 7 1q 2ec
 af7 7 1q 17n
-af8 0 1q 6lg
-af8 1 1q 8la
+af8 0 1q 6lf
+af8 1 1q 8l9
 af8 2 1q 16b
-af8 3 1q 6av
-af8 4 1q 8k2
-af8 5 1q 8l8
-af8 7 1q 7k7
-af8 8 1q 5h2
-af8 8 1q 2cn
+af8 3 1q 6au
+af8 4 1q 8k1
+af8 5 1q 8l7
+af8 7 1q 7k6
 af8 8 1q 5h1
+af8 8 1q 2cn
+af8 8 1q 5h0
 af8 8 1q 2a9
 af8 8 1q 2bx
 af8 8 1q 2cf
 af8 8 1q 2bf
 af8 8 1q 27p
-af9 0 1q 7cj
-af9 1 1q 7ch
-af9 2 1q 6n3
-af9 3 1q 8l8
+af9 0 1q 7ci
+af9 1 1q 7cg
+af9 2 1q 6n2
+af9 3 1q 8l7
 af9 4 1q ah
 af9 4 1q ar
 af9 4 1q 2cf
-afa 0 1q 7f7
-afa 1 1q 7m0
-afa 2 1q 5ku
+afa 0 1q 7f6
+afa 1 1q 7lz
+afa 2 1q 5kt
 afa 2 1q 27u
-afb 0 1q 8k4
-afb 1 1q 6sf
-afb 2 1q 66b
-afb 3 1q 8k5
+afb 0 1q 8k3
+afb 1 1q 6se
+afb 2 1q 66a
+afb 3 1q 8k4
 afb 4 1q 2bg
 afb 4 1q zx
 afb 4 1q 2hh
 afb 4 1q 2c5
-afc 0 1q 8lk
-afc 1 1q 63h
-afc 2 1q 68s
-afc 3 1q 63f
-afc 4 1q 8lo
-afc 5 1q 7qt
+afc 0 1q 8lj
+afc 1 1q 63g
+afc 2 1q 68r
+afc 3 1q 63e
+afc 4 1q 8ln
+afc 5 1q 7qs
 afc 6 1q 245
 afc 6 1q 2jf
-afc 6 1q 5dx
+afc 6 1q 5dw
 afc 6 1q 23y
 afc 6 1q z8
-afd 0 1q 8f9
-afd 1 1q 6py
-afd 2 1q 7hr
-afd 3 1q 6yj
+afd 0 1q 8f8
+afd 1 1q 6px
+afd 2 1q 7hq
+afd 3 1q 6yi
 afd 4 1q 3a7
 afd 4 1q 4jh
-afe 0 1q 8gv
-afe 1 1q 6sf
+afe 0 1q 8gu
+afe 1 1q 6se
 afe 2 1q 2yt
 afe 2 1q zx
-aff 0 1q 8lr
-aff 1 1q 7gc
-aff 2 1q 8cc
+aff 0 1q 8lq
+aff 1 1q 7gb
+aff 2 1q 8cb
 aff 3 1q 23i
-afg 0 1q 6q8
-afg 1 1q 88e
-afg 2 1q 88v
-afg 3 1q 87y
-afg 4 1q 6jn
-afg 5 1q 6d5
+afg 0 1q 6q7
+afg 1 1q 88d
+afg 2 1q 88u
+afg 3 1q 87x
+afg 4 1q 6jm
+afg 5 1q 6d4
 afg 6 1q ct
-afg 6 1q 52f
+afg 6 1q 52e
 afg 6 1q 2kr
 afg 6 1q 2l4
 afg 6 1q 1cc
-afg 6 1q 5mu
-afh 0 1q 7t5
-afh 1 1q 7t3
-afh 2 1q 6q4
-afh 3 1q 8gy
-afh 4 1q 621
+afg 6 1q 5mt
+afh 0 1q 7t4
+afh 1 1q 7t2
+afh 2 1q 6q3
+afh 3 1q 8gx
+afh 4 1q 620
 afh 6 1q 2d8
 afh 6 1q 2d9
 afh 6 1q 2n1
 afh 6 1q 4b9
-afi 0 1q 7s9
-afi 1 1q 6d6
-afi 2 1q 620
-afi 3 1q 87h
-afi 4 1q 61s
+afi 0 1q 7s8
+afi 1 1q 6d5
+afi 2 1q 61z
+afi 3 1q 87g
+afi 4 1q 61r
 afi 5 1q 2da
-afi 5 1q 5mt
+afi 5 1q 5ms
 afi 5 1q 4az
 afi 5 1q 2l1
-afi 5 1q 59x
-afj 0 1q 6lp
-afj 1 1q 6a1
-afj 2 1q 6lq
+afi 5 1q 59w
+afj 0 1q 6lo
+afj 1 1q 6a0
+afj 2 1q 6lp
 afj 3 1q 3ii
 afj 3 1q 3gu
 afj 3 1q 3ij
-afk 0 1q 7t4
-afk 1 1q 79c
-afk 2 1q 724
-afk 3 1q 8dx
+afk 0 1q 7t3
+afk 1 1q 79b
+afk 2 1q 723
+afk 3 1q 8dw
 afk 4 1q 2cx
-afk 4 1q 5tt
+afk 4 1q 5ts
 afk 4 1q 19a
 afk 4 1q 345
-afl 0 1q 7kq
-afl 1 1q 7kr
-afl 2 1q 6j5
-afl 3 1q 7jd
-afl 4 1q 72o
+afl 0 1q 7kp
+afl 1 1q 7kq
+afl 2 1q 6j4
+afl 3 1q 7jc
+afl 4 1q 72n
 afl 5 1q 28y
 afl 5 1q 28w
 afl 5 1q 2jt
 afl 5 1q 29a
 afl 5 1q hx
-afm 0 1q 6c7
+afm 0 1q 6c6
 afm 1 1q 4vr
-afn 0 1q 6c6
+afn 0 1q 6c5
 afn 1 1q 4vs
-afo 0 1q 7vj
-afo 1 1q 8bx
-afo 2 1q 6a1
-afo 3 1q 6ey
+afo 0 1q 7vi
+afo 1 1q 8bw
+afo 2 1q 6a0
+afo 3 1q 6ex
 afo 4 1q 3dy
 afo 4 1q 1lv
 afo 4 1q 3gu
-afo 4 1q 5s8
-afp 0 1q 7zc
-afp 1 1q 7zb
-afp 2 1q 6p2
-afp 3 1q 7jk
-afp 4 1q 7js
-afp 5 1q 7gm
-afp 6 1q 7pf
-afp 7 1q 839
-afp 8 1q 6nq
-afp 9 1q 7z8
-afp a 1q 7z9
-afp b 1q 7za
+afo 4 1q 5s7
+afp 0 1q 7zb
+afp 1 1q 7za
+afp 2 1q 6p1
+afp 3 1q 7jj
+afp 4 1q 7jr
+afp 5 1q 7gl
+afp 6 1q 7pe
+afp 7 1q 838
+afp 8 1q 6np
+afp 9 1q 7z7
+afp a 1q 7z8
+afp b 1q 7z9
 afp c 1q 3yn
 afp c 1q 3yl
 afp c 1q h9
 afp c 1q 27t
 afp c 1q 29i
 afp c 1q 4jy
-afp c 1q 5me
+afp c 1q 5md
 afp c 1q 2iu
 afp c 1q 3t1
 afp c 1q 3yo
 afp c 1q 3ym
 afp c 1q 3yk
-afq 0 1q 7yz
-afq 1 1q 7fo
-afq 2 1q 6dy
-afq 3 1q 830
-afq 4 1q 6n4
-afq 5 1q 6k3
+afq 0 1q 7yy
+afq 1 1q 7fn
+afq 2 1q 6dx
+afq 3 1q 82z
+afq 4 1q 6n3
+afq 5 1q 6k2
 afq 6 1q 2vm
 afq 6 1q 4hb
 afq 6 1q 4k5
 afq 6 1q 2xi
 afq 6 1q 21w
-afr 0 1q 7g6
-afr 1 1q 7lz
-afr 2 1q 8bv
-afr 3 1q 8bn
-afr 4 1q 7k4
-afr 5 1q 7je
+afr 0 1q 7g5
+afr 1 1q 7ly
+afr 2 1q 8bu
+afr 3 1q 8bm
+afr 4 1q 7k3
+afr 5 1q 7jd
 afr 6 1q 1rk
 afr 6 1q 29n
 afr 6 1q 411
 afr 6 1q 410
 afr 6 1q 27w
 afr 6 1q 29k
-afs 0 1q 6ww
-afs 1 1q 8jm
+afs 0 1q 6wv
+afs 1 1q 8jl
 afs 2 1q 25m
-afs 2 1q 5oj
-aft 0 1q 7yy
-aft 1 1q 8jm
-aft 2 1q 8kw
-aft 3 1q 7le
+afs 2 1q 5oi
+aft 0 1q 7yx
+aft 1 1q 8jl
+aft 2 1q 8kv
+aft 3 1q 7ld
 aft 4 1q 2vd
-aft 4 1q 5oj
+aft 4 1q 5oi
 aft 4 1q 2cm
 aft 4 1q 290
-afu 0 1q 87w
-afu 1 1q 6bs
-afu 2 1q 887
+afu 0 1q 87v
+afu 1 1q 6br
+afu 2 1q 886
 afu 3 1q 2lf
 afu 3 1q hc
-afv 0 1q 82i
-afv 1 1q 7qo
-afv 2 1q 84e
-afv 3 1q 6v0
-afv 4 1q 7nh
-afv 5 1q 7c9
-afv 6 1q 7tp
+afv 0 1q 82h
+afv 1 1q 7qn
+afv 2 1q 84d
+afv 3 1q 6uz
+afv 4 1q 7ng
+afv 5 1q 7c8
+afv 6 1q 7to
 afv 7 1q 23e
 afv 7 1q yy
-afv 7 1q 5g7
-afv 7 1q 5l3
+afv 7 1q 5g6
+afv 7 1q 5l2
 afv 7 1q 4jz
 afv 7 1q 3zc
-afw 0 1q 6t9
-afw 1 1q 7fa
-afw 2 1q 7i2
+afw 0 1q 6t8
+afw 1 1q 7f9
+afw 2 1q 7i1
 afw 3 1q 1g4
-afw 3 1q 5m6
+afw 3 1q 5m5
 afw 3 1q 16o
-afx 0 1q 6ck
-afx 1 1q 664
-afx 2 1q 7i2
-afx 3 1q 69r
+afx 0 1q 6cj
+afx 1 1q 663
+afx 2 1q 7i1
+afx 3 1q 69q
 afx 4 1q 2a8
 afx 4 1q 19d
 afx 4 1q 16o
 afx 4 1q da
-afy 0 1q 88u
-afy 1 1q 8m2
-afy 2 1q 8lp
-afy 3 1q 6pe
-afy 4 1q 68i
+afy 0 1q 88t
+afy 1 1q 8m1
+afy 2 1q 8lo
+afy 3 1q 6pd
+afy 4 1q 68h
 afy 5 1q 2oj
 afy 5 1q 256
 afy 5 1q 241
 afy 5 1q 19p
 afy 5 1q dq
-afz 0 1q 6gz
-afz 1 1q 889
-afz 2 1q 7gt
-afz 3 1q 6mv
+afz 0 1q 6gy
+afz 1 1q 888
+afz 2 1q 7gs
+afz 3 1q 6mu
 afz 4 1q 1aa
-afz 4 1q 5ti
-afz 4 1q 5wr
+afz 4 1q 5th
+afz 4 1q 5wq
 afz 4 1q cb
-ag0 0 1q 8gt
-ag0 1 1q 6zs
-ag0 2 1q 7m5
-ag0 3 1q 78i
-ag0 4 1q 7d0
+ag0 0 1q 8gs
+ag0 1 1q 6zr
+ag0 2 1q 7m4
+ag0 3 1q 78h
+ag0 4 1q 7cz
 ag0 5 1q 2yw
-ag0 5 1q 5im
-ag0 5 1q 5ru
+ag0 5 1q 5il
+ag0 5 1q 5rt
 ag0 5 1q bv
-ag1 0 1q 8gs
-ag1 1 1q 6zs
-ag1 2 1q 7m5
-ag1 3 1q 78i
-ag1 4 1q 7d0
+ag1 0 1q 8gr
+ag1 1 1q 6zr
+ag1 2 1q 7m4
+ag1 3 1q 78h
+ag1 4 1q 7cz
 ag1 5 1q 2yv
-ag1 5 1q 5im
-ag1 5 1q 5ru
+ag1 5 1q 5il
+ag1 5 1q 5rt
 ag1 5 1q bv
-ag2 0 1q 7cn
-ag2 1 1q 7e2
-ag2 2 1q 82h
-ag2 3 1q 7ox
-ag2 4 1q 6zd
-ag2 5 1q 6i2
+ag2 0 1q 7cm
+ag2 1 1q 7e1
+ag2 2 1q 82g
+ag2 3 1q 7ow
+ag2 4 1q 6zc
+ag2 5 1q 6i1
 ag2 7 1q a7
 ag2 7 1q 42y
 ag2 7 1q 1li
-ag2 7 1q 5pp
+ag2 7 1q 5po
 ag2 7 1q 50l
-ag3 0 1q 6gx
-ag3 1 1q 6gv
-ag3 2 1q 6h0
-ag3 3 1q 6gu
-ag3 4 1q 7fd
+ag3 0 1q 6gw
+ag3 1 1q 6gu
+ag3 2 1q 6gz
+ag3 3 1q 6gt
+ag3 4 1q 7fc
 ag3 5 1q 18n
 ag3 5 1q 18o
 ag3 5 1q 1ac
 ag3 5 1q 18m
 ag3 5 1q 1fh
-ag4 0 1q 6xb
-ag4 1 1q 73n
-ag4 2 1q 73m
-ag4 3 1q 6ka
-ag4 4 1q 6uu
-ag4 5 1q 7oy
-ag4 6 1q 73p
-ag4 7 1q 5t3
-ag4 7 1q 5mc
-ag4 7 1q 5ma
-ag4 7 1q 5gs
+ag4 0 1q 6xa
+ag4 1 1q 73m
+ag4 2 1q 73l
+ag4 3 1q 6k9
+ag4 4 1q 6ut
+ag4 5 1q 7ox
+ag4 6 1q 73o
+ag4 7 1q 5t2
+ag4 7 1q 5mb
+ag4 7 1q 5m9
+ag4 7 1q 5gr
 ag4 7 1q tw
 ag4 7 1q 1lu
-ag4 7 1q 5md
-ag5 0 1q 7sr
-ag5 1 1q 7t7
-ag5 2 1q 8bq
+ag4 7 1q 5mc
+ag5 0 1q 7sq
+ag5 1 1q 7t6
+ag5 2 1q 8bp
 ag5 3 1q 2aq
 ag5 3 1q 2ap
 ag5 3 1q 409
-ag6 0 1q 8ed
-ag6 1 1q 7fv
-ag6 2 1q 89i
-ag6 3 1q 89l
-ag6 4 1q 8ee
+ag6 0 1q 8ec
+ag6 1 1q 7fu
+ag6 2 1q 89h
+ag6 3 1q 89k
+ag6 4 1q 8ed
 ag6 5 1q 1sz
 ag6 5 1q 2ui
 ag6 5 1q 2uj
 ag6 5 1q 1sy
-ag7 0 1q 6of
-ag7 1 1q 6eq
-ag7 2 1q 8dq
-ag7 3 1q 8e7
-ag7 4 1q 6vx
-ag7 5 1q 6ij
-ag7 6 1q 6ef
-ag7 7 1q 6og
+ag7 0 1q 6oe
+ag7 1 1q 6ep
+ag7 2 1q 8dp
+ag7 3 1q 8e6
+ag7 4 1q 6vw
+ag7 5 1q 6ii
+ag7 6 1q 6ee
+ag7 7 1q 6of
 ag7 8 1q 2ps
 ag7 8 1q 33x
 ag7 8 1q 4to
-ag7 8 1q 53f
+ag7 8 1q 53e
 ag7 8 1q 2pr
-ag8 0 1q 6c4
-ag8 1 1q 7cg
-ag8 2 1q 7dg
+ag8 0 1q 6c3
+ag8 1 1q 7cf
+ag8 2 1q 7df
 ag8 3 1q 4vw
 ag8 3 1q 9z
 ag8 3 1q ad
-ag9 0 1q 8g9
-ag9 1 1q 5aq
+ag9 0 1q 8g8
+ag9 1 1q 5ap
 aga 0 1q 33a
 aga 1 1q 413
-agb 0 1q 6qn
-agb 1 1q 7o2
-agb 2 1q 7db
-agb 3 1q 89k
-agb 4 1q 7gl
-agb 5 1q 7d3
-agb 6 1q 7d4
+agb 0 1q 6qm
+agb 1 1q 7o1
+agb 2 1q 7da
+agb 3 1q 89j
+agb 4 1q 7gk
+agb 5 1q 7d2
+agb 6 1q 7d3
 agb 7 1q 41r
 agb 7 1q 3z1
 agb 7 1q b8
@@ -26263,13 +26263,13 @@ agb 7 1q 2uk
 agb 7 1q 2xo
 agb 7 1q b0
 agb 7 1q b2
-agc 0 1q 6qr
-agc 1 1q 7o2
-agc 2 1q 7db
-agc 3 1q 89k
-agc 4 1q 7gl
-agc 5 1q 7d3
-agc 6 1q 7d4
+agc 0 1q 6qq
+agc 1 1q 7o1
+agc 2 1q 7da
+agc 3 1q 89j
+agc 4 1q 7gk
+agc 5 1q 7d2
+agc 6 1q 7d3
 agc 7 1q 41p
 agc 7 1q 3z1
 agc 7 1q b8
@@ -26277,1855 +26277,1855 @@ agc 7 1q 2uk
 agc 7 1q 2xo
 agc 7 1q b0
 agc 7 1q b2
-agd 0 1q 68b
-agd 1 1q 7op
-agd 2 1q 7or
-agd 3 1q 6ej
-agd 4 1q 7oq
-agd 5 1q 79w
+agd 0 1q 68a
+agd 1 1q 7oo
+agd 2 1q 7oq
+agd 3 1q 6ei
+agd 4 1q 7op
+agd 5 1q 79v
 agd 7 1q 108
 agd 7 1q 48j
 agd 7 1q 1yq
-age 0 1q 6s9
-age 1 1q 5iq
-agf 0 1q 88n
-agf 1 1q 7e4
-agf 2 1q 8gm
-agf 3 1q 8n5
-agf 4 1q 858
-agf 5 1q 5oc
+age 0 1q 6s8
+age 1 1q 5ip
+agf 0 1q 88m
+agf 1 1q 7e3
+agf 2 1q 8gl
+agf 3 1q 8n4
+agf 4 1q 857
+agf 5 1q 5ob
 agf 5 1q a6
 agf 5 1q uv
 agf 5 1q 2oe
-agg 0 1q 6qc
-agg 1 1q 8f5
-agg 2 1q 8ah
-agg 3 1q 6a9
-agg 4 1q 6c2
-agg 5 1q 6c5
+agg 0 1q 6qb
+agg 1 1q 8f4
+agg 2 1q 8ag
+agg 3 1q 6a8
+agg 4 1q 6c1
+agg 5 1q 6c4
 agg 6 1q 1yt
 agg 6 1q 4vv
 agg 6 1q 4w2
-agh 0 1q 6g9
-agh 1 1q 6d7
-agh 2 1q 6mj
-agh 3 1q 6p6
-agh 4 1q 7eh
-agh 5 1q 6xg
+agh 0 1q 6g8
+agh 1 1q 6d6
+agh 2 1q 6mi
+agh 3 1q 6p5
+agh 4 1q 7eg
+agh 5 1q 6xf
 agh 6 1q 18b
-agh 6 1q 5mr
-agh 6 1q 5y3
+agh 6 1q 5mq
+agh 6 1q 5y2
 agh 6 1q he
 agh 6 1q 2b7
 agh 6 1q hw
-agi 0 1q 8ff
+agi 0 1q 8fe
 agi 1 1q 1bv
-agj 0 1q 6bj
-agj 1 1q 75r
-agj 2 1q 8nh
-agj 3 1q 6p6
-agj 4 1q 7eh
-agj 5 1q 6xg
+agj 0 1q 6bi
+agj 1 1q 75q
+agj 2 1q 8ng
+agj 3 1q 6p5
+agj 4 1q 7eg
+agj 5 1q 6xf
 agj 6 1q 4is
 agj 6 1q 3jt
 agj 6 1q 30k
 agj 6 1q he
 agj 6 1q 2b7
 agj 6 1q hw
-agk 0 1q 69v
-agk 1 1q 7dw
-agk 2 1q 61i
-agk 3 1q 7zs
-agk 4 1q 66e
-agk 5 1q 68k
-agk 6 1q 6pf
+agk 0 1q 69u
+agk 1 1q 7dv
+agk 2 1q 61h
+agk 3 1q 7zr
+agk 4 1q 66d
+agk 5 1q 68j
+agk 6 1q 6pe
 agk 7 1q 192
 agk 7 1q a8
-agk 7 1q 5o9
+agk 7 1q 5o8
 agk 7 1q dz
 agk 7 1q 1yd
 agk 7 1q dp
 agk 7 1q 4ba
-agl 0 1q 66h
-agl 1 1q 8gk
-agl 2 1q 73o
-agl 3 1q 8lb
-agl 4 1q 645
-agl 5 1q 8b6
-agl 6 1q 87e
-agl 7 1q 833
+agl 0 1q 66g
+agl 1 1q 8gj
+agl 2 1q 73n
+agl 3 1q 8la
+agl 4 1q 644
+agl 5 1q 8b5
+agl 6 1q 87d
+agl 7 1q 832
 agl 8 1q 2rl
 agl 8 1q 402
-agl 8 1q 5mb
+agl 8 1q 5ma
 agl 8 1q 2co
-agl 8 1q 5em
+agl 8 1q 5el
 agl 8 1q 40n
 agl 8 1q 2m4
 agl 8 1q 1z5
-agm 0 1q 7o7
-agm 1 1q 7o9
-agm 2 1q 81o
-agm 3 1q 81p
+agm 0 1q 7o6
+agm 1 1q 7o8
+agm 2 1q 81n
+agm 3 1q 81o
 agm 4 1q 1k3
 agm 4 1q 1k5
-agm 4 1q 5sx
-agn 0 1q 75y
-agn 1 1q 69y
-agn 2 1q 7nx
-agn 3 1q 8m1
+agm 4 1q 5sw
+agn 0 1q 75x
+agn 1 1q 69x
+agn 2 1q 7nw
+agn 3 1q 8m0
 agn 4 1q 421
 agn 4 1q 3gn
 agn 4 1q 38u
 agn 4 1q 23u
-ago 0 1q 65j
+ago 0 1q 65i
 ago 1 1q 1cz
-agp 0 1q 7gb
-agp 1 1q 7gp
-agp 2 1q 6lx
+agp 0 1q 7ga
+agp 1 1q 7go
+agp 2 1q 6lw
 agp 3 1q 41b
-agp 3 1q 5v4
+agp 3 1q 5v3
 agp 3 1q 4ex
-agq 0 1q 6xs
-agq 1 1q 6dj
-agq 2 1q 6g0
+agq 0 1q 6xr
+agq 1 1q 6di
+agq 2 1q 6fz
 agq 3 1q 35d
-agq 3 1q 5jh
+agq 3 1q 5jg
 agq 3 1q 1fw
-agr 0 1q 6qb
-agr 1 1q 8ln
-agr 2 1q 63g
-agr 3 1q 7h3
-agr 4 1q 64q
-agr 5 1q 6es
-agr 6 1q 7gs
+agr 0 1q 6qa
+agr 1 1q 8lm
+agr 2 1q 63f
+agr 3 1q 7h2
+agr 4 1q 64p
+agr 5 1q 6er
+agr 6 1q 7gr
 agr 7 1q cq
 agr 7 1q 23w
-agr 7 1q 5dq
+agr 7 1q 5dp
 agr 7 1q 4td
-agr 7 1q 5rj
-agr 7 1q 5vu
-ags 0 1q 6ed
-ags 1 1q 5ql
-agt 0 1q 72r
+agr 7 1q 5ri
+agr 7 1q 5vt
+ags 0 1q 6ec
+ags 1 1q 5qk
+agt 0 1q 72q
 agt 1 1q v1
-agu 0 1q 8gj
-agu 1 1q 8fv
+agu 0 1q 8gi
+agu 1 1q 8fu
 agu 2 1q 4fv
-agv 0 1q 8fw
-agv 1 1q 5qq
-agw 0 1q 7o8
-agw 1 1q 6sk
-agw 2 1q 7oa
+agv 0 1q 8fv
+agv 1 1q 5qp
+agw 0 1q 7o7
+agw 1 1q 6sj
+agw 2 1q 7o9
 agw 3 1q 1k4
 agw 3 1q 34l
 agw 3 1q 1k6
-agx 0 1q 8gi
+agx 0 1q 8gh
 agx 1 1q 4fw
-agy 0 1q 8fu
-agy 1 1q 5r2
-agz 0 1q 8fa
+agy 0 1q 8ft
+agy 1 1q 5r1
+agz 0 1q 8f9
 agz 1 1q 3a6
-ah0 0 1q 8fc
-ah0 1 1q 644
-ah0 2 1q 5xu
-ah0 2 1q 5en
-ah1 0 1q 8fe
-ah1 1 1q 6er
+ah0 0 1q 8fb
+ah0 1 1q 643
+ah0 2 1q 5xt
+ah0 2 1q 5em
+ah1 0 1q 8fd
+ah1 1 1q 6eq
 ah1 2 1q zw
-ah1 2 1q 55n
-ah2 0 1q 8fk
+ah1 2 1q 55m
+ah2 0 1q 8fj
 ah2 1 1q 2if
-ah3 0 1q 8fd
-ah3 1 1q 5xt
-ah4 0 1q 8f8
+ah3 0 1q 8fc
+ah3 1 1q 5xs
+ah4 0 1q 8f7
 ah4 1 1q 7e
-ah5 0 1q 6qq
+ah5 0 1q 6qp
 ah5 1 1q 41o
-ah6 0 1q 8ga
-ah6 1 1q 5ap
-ah7 0 1q 6lb
-ah7 1 1q 5hx
-ah8 0 1q 6p7
+ah6 0 1q 8g9
+ah6 1 1q 5ao
+ah7 0 1q 6la
+ah7 1 1q 5hw
+ah8 0 1q 6p6
 ah8 1 1q hf
-ah9 0 1q 6uv
+ah9 0 1q 6uu
 ah9 1 1q tx
-aha 0 1q 7n0
-aha 1 1q 70c
-aha 2 1q 70d
-aha 3 1q 725
+aha 0 1q 7mz
+aha 1 1q 70b
+aha 2 1q 70c
+aha 3 1q 724
 aha 4 1q 32g
 aha 4 1q 4vl
 aha 4 1q 4vk
 aha 4 1q 198
-ahb 0 1q 69a
-ahb 1 1q 69c
-ahb 2 1q 69b
-ahb 3 1q 67c
+ahb 0 1q 699
+ahb 1 1q 69b
+ahb 2 1q 69a
+ahb 3 1q 67b
 ahb 4 1q fu
 ahb 4 1q g1
 ahb 4 1q g0
 ahb 4 1q 2wz
-ahc 0 1q 62f
-ahc 1 1q 7hn
-ahc 2 1q 88c
-ahc 3 1q 80r
-ahc 4 1q 6gh
+ahc 0 1q 62e
+ahc 1 1q 7hm
+ahc 2 1q 88b
+ahc 3 1q 80q
+ahc 4 1q 6gg
 ahc 5 1q 1dl
 ahc 5 1q 3bs
 ahc 5 1q 50z
 ahc 5 1q 19u
-ahd 0 1q 7pg
-ahd 1 1q 5mf
-ahe 0 1q 6r8
-ahe 1 1q 6xx
-ahe 2 1q 7ce
+ahd 0 1q 7pf
+ahd 1 1q 5me
+ahe 0 1q 6r7
+ahe 1 1q 6xw
+ahe 2 1q 7cd
 ahe 3 1q 464
 ahe 3 1q 4jd
 ahe 3 1q a9
-ahf 0 1q 7f0
-ahf 1 1q 7f1
-ahf 2 1q 6lh
-ahf 3 1q 88c
-ahf 4 1q 838
-ahf 5 1q 80t
+ahf 0 1q 7ez
+ahf 1 1q 7f0
+ahf 2 1q 6lg
+ahf 3 1q 88b
+ahf 4 1q 837
+ahf 5 1q 80s
+ahf 6 1q 5fs
 ahf 6 1q 5ft
-ahf 6 1q 5fu
-ahf 6 1q 5hd
+ahf 6 1q 5hc
 ahf 6 1q 50z
 ahf 6 1q 2j2
-ahf 6 1q 5ez
-ahg 0 1q 62o
-ahg 1 1q 5u9
-ahh 0 1q 6r6
-ahh 1 1q 6qa
-ahh 2 1q 8ag
-ahh 3 1q 6s7
-ahh 4 1q 64f
+ahf 6 1q 5ey
+ahg 0 1q 62n
+ahg 1 1q 5u8
+ahh 0 1q 6r5
+ahh 1 1q 6q9
+ahh 2 1q 8af
+ahh 3 1q 6s6
+ahh 4 1q 64e
 ahh 5 1q 466
 ahh 5 1q d4
 ahh 5 1q 2wl
 ahh 5 1q 3bl
 ahh 5 1q 2mv
-ahi 0 1q 7ck
-ahi 1 1q 6a6
-ahi 2 1q 7nr
-ahi 3 1q 6a5
-ahi 4 1q 7du
+ahi 0 1q 7cj
+ahi 1 1q 6a5
+ahi 2 1q 7nq
+ahi 3 1q 6a4
+ahi 4 1q 7dt
 ahi 5 1q aa
 ahi 5 1q 3gp
 ahi 5 1q 394
 ahi 5 1q 3go
 ahi 5 1q bh
-ahj 0 1q 6dg
-ahj 1 1q 89c
-ahj 2 1q 68h
-ahj 3 1q 7fx
+ahj 0 1q 6df
+ahj 1 1q 89b
+ahj 2 1q 68g
+ahj 3 1q 7fw
 ahj 4 1q 22o
 ahj 4 1q uc
 ahj 4 1q 2id
-ahj 4 1q 5om
-ahk 0 1q 7ug
+ahj 4 1q 5ol
+ahk 0 1q 7uf
 ahk 1 1q rh
-ahl 0 1q 7yw
-ahl 1 1q 7z0
+ahl 0 1q 7yv
+ahl 1 1q 7yz
 ahl 2 1q 2vf
 ahl 2 1q 2vk
-ahm 0 1q 8ce
-ahm 1 1q 8cd
-ahm 2 1q 731
-ahm 3 1q 764
-ahm 4 1q 6g7
-ahm 5 1q 5ju
+ahm 0 1q 8cd
+ahm 1 1q 8cc
+ahm 2 1q 730
+ahm 3 1q 763
+ahm 4 1q 6g6
 ahm 5 1q 5jt
+ahm 5 1q 5js
 ahm 5 1q 2ee
 ahm 5 1q 1ws
 ahm 5 1q 17k
-ahn 0 1q 6h3
-ahn 1 1q 6or
-ahn 2 1q 6ge
-ahn 3 1q 6gh
-ahn 4 1q 7j8
-ahn 5 1q 7xz
+ahn 0 1q 6h2
+ahn 1 1q 6oq
+ahn 2 1q 6gd
+ahn 3 1q 6gg
+ahn 4 1q 7j7
+ahn 5 1q 7xy
 ahn 6 1q 17f
-ahn 6 1q 5pz
+ahn 6 1q 5py
 ahn 6 1q 19t
 ahn 6 1q 19u
 ahn 6 1q 29s
 ahn 6 1q 138
-aho 0 1q 89v
-aho 1 1q 6ge
-aho 2 1q 6gh
-aho 3 1q 7lb
-aho 4 1q 7xz
+aho 0 1q 89u
+aho 1 1q 6gd
+aho 2 1q 6gg
+aho 3 1q 7la
+aho 4 1q 7xy
 aho 5 1q 30g
 aho 5 1q 19t
 aho 5 1q 19u
 aho 5 1q 29b
 aho 5 1q 138
-ahp 0 1q 824
-ahp 1 1q 80w
-ahp 2 1q 80t
-ahp 3 1q 80p
+ahp 0 1q 823
+ahp 1 1q 80v
+ahp 2 1q 80s
+ahp 3 1q 80o
 ahp 4 1q 4wn
-ahp 4 1q 5ez
 ahp 4 1q 5ey
-ahq 0 1q 6rn
+ahp 4 1q 5ex
+ahq 0 1q 6rm
 ahq 1 1q 46b
-ahr 0 1q 6x9
-ahr 1 1q 6x1
-ahr 2 1q 7s8
-ahr 3 1q 6wz
-ahr 4 1q 78z
-ahr 5 1q 5ta
-ahr 5 1q 5ol
+ahr 0 1q 6x8
+ahr 1 1q 6x0
+ahr 2 1q 7s7
+ahr 3 1q 6wy
+ahr 4 1q 78y
+ahr 5 1q 5t9
+ahr 5 1q 5ok
 ahr 5 1q 2az
-ahr 5 1q 5oq
+ahr 5 1q 5op
 ahr 5 1q 38j
-ahs 0 1q 6xa
-ahs 1 1q 6x1
-ahs 2 1q 7s8
-ahs 3 1q 6wz
-ahs 4 1q 78z
-ahs 5 1q 5tb
-ahs 5 1q 5ol
+ahs 0 1q 6x9
+ahs 1 1q 6x0
+ahs 2 1q 7s7
+ahs 3 1q 6wy
+ahs 4 1q 78y
+ahs 5 1q 5ta
+ahs 5 1q 5ok
 ahs 5 1q 2az
-ahs 5 1q 5oq
+ahs 5 1q 5op
 ahs 5 1q 38j
-aht 0 1q 6gi
+aht 0 1q 6gh
 aht 1 1q 19v
-ahu 0 1q 6s8
+ahu 0 1q 6s7
 ahu 1 1q 3bm
-ahv 0 1q 7lc
+ahv 0 1q 7lb
 ahv 1 1q 29f
-ahw 0 1q 71w
+ahw 0 1q 71v
 ahw 1 1q 20u
-ahx 0 1q 7ur
+ahx 0 1q 7uq
 ahx 1 1q rw
-ahy 0 1q 67l
+ahy 0 1q 67k
 ahy 1 1q 1mf
-ahz 0 1q 8cf
-ahz 1 1q 732
-ahz 2 1q 5jv
+ahz 0 1q 8ce
+ahz 1 1q 731
+ahz 2 1q 5ju
 ahz 2 1q 2ef
-ai0 0 1q 80u
-ai1 0 1q 80v
-ai2 0 1q 87u
-ai2 1 1q 71h
-ai2 2 1q 6p3
-ai2 3 1q 6oi
+ai0 0 1q 80t
+ai1 0 1q 80u
+ai2 0 1q 87t
+ai2 1 1q 71g
+ai2 2 1q 6p2
+ai2 3 1q 6oh
 ai2 4 1q 2kv
 ai2 4 1q ha
 ai2 4 1q 2pb
-ai3 0 1q 7ld
-ai3 1 1q 7wo
+ai3 0 1q 7lc
+ai3 1 1q 7wn
 ai3 2 1q 29j
 ai3 2 1q qc
-ai4 0 1q 81m
-ai4 1 1q 6rp
-ai4 2 1q 80q
-ai4 3 1q 667
-ai4 4 1q 7lo
-ai4 5 1q 71j
-ai4 6 1q 82k
-ai4 7 1q 5a9
-ai4 7 1q 5ex
+ai4 0 1q 81l
+ai4 1 1q 6ro
+ai4 2 1q 80p
+ai4 3 1q 666
+ai4 4 1q 7ln
+ai4 5 1q 71i
+ai4 6 1q 82j
+ai4 7 1q 5a8
+ai4 7 1q 5ew
 ai4 7 1q 2a5
 ai4 7 1q 28h
 ai4 7 1q 20a
-ai4 7 1q 5if
-ai5 0 1q 82b
-ai5 1 1q 5i6
-ai6 0 1q 7h1
-ai6 1 1q 7h0
-ai6 2 1q 7gz
-ai6 3 1q 828
-ai6 4 1q 7gw
-ai6 5 1q 5uy
-ai6 5 1q 5vb
+ai4 7 1q 5ie
+ai5 0 1q 82a
+ai5 1 1q 5i5
+ai6 0 1q 7h0
+ai6 1 1q 7gz
+ai6 2 1q 7gy
+ai6 3 1q 827
+ai6 4 1q 7gv
+ai6 5 1q 5ux
+ai6 5 1q 5va
 ai6 5 1q wa
-ai6 5 1q 5vr
-ai7 0 1q 6n7
-ai7 1 1q 813
+ai6 5 1q 5vq
+ai7 0 1q 6n6
+ai7 1 1q 812
 ai7 2 1q 17x
-ai8 0 1q 7f4
-ai8 1 1q 813
-ai8 2 1q 5tf
-ai9 0 1q 8n7
-ai9 1 1q 7fq
+ai8 0 1q 7f3
+ai8 1 1q 812
+ai8 2 1q 5te
+ai9 0 1q 8n6
+ai9 1 1q 7fp
 ai9 2 1q 23k
-aia 0 1q 80o
-aia 1 1q 6p9
-aia 2 1q 7gk
-aia 3 1q 6n1
-aia 4 1q 5i3
+aia 0 1q 80n
+aia 1 1q 6p8
+aia 2 1q 7gj
+aia 3 1q 6n0
+aia 4 1q 5i2
 aia 4 1q 4ej
 aia 4 1q 2xr
 aia 4 1q 1k7
-aib 0 1q 7mg
-aib 1 1q 6jb
-aib 2 1q 729
-aib 3 1q 7o6
+aib 0 1q 7mf
+aib 1 1q 6ja
+aib 2 1q 728
+aib 3 1q 7o5
 aib 4 1q 31r
 aib 4 1q 2t7
 aib 4 1q 18s
 aib 4 1q 1lh
-aic 0 1q 82l
-aic 1 1q 7j7
-aic 2 1q 82z
-aic 3 1q 7ix
-aic 4 1q 6bi
-aic 5 1q 765
-aic 6 1q 82n
-aic 7 1q 5jb
-aic 7 1q 5i5
-aic 7 1q 5xd
+aic 0 1q 82k
+aic 1 1q 7j6
+aic 2 1q 82y
+aic 3 1q 7iw
+aic 4 1q 6bh
+aic 5 1q 764
+aic 6 1q 82m
+aic 7 1q 5ja
+aic 7 1q 5i4
+aic 7 1q 5xc
 aic 7 1q 4ir
 aic 7 1q 4gx
-aic 7 1q 5j8
-aid 0 1q 6gm
-aid 1 1q 6q2
-aid 2 1q 6si
+aic 7 1q 5j7
+aid 0 1q 6gl
+aid 1 1q 6q1
+aid 2 1q 6sh
 aid 3 1q 19z
 aid 3 1q 3y6
-aie 0 1q 6q2
-aie 1 1q 7hz
-aie 2 1q 818
-aie 3 1q 638
-aie 4 1q 6si
+aie 0 1q 6q1
+aie 1 1q 7hy
+aie 2 1q 817
+aie 3 1q 637
+aie 4 1q 6sh
 aie 5 1q 1ml
 aie 5 1q 225
 aie 5 1q 2zi
 aie 5 1q 3y6
-aif 0 1q 705
+aif 0 1q 704
 aif 1 1q l9
-aig 0 1q 7x1
-aig 1 1q 7x2
-aig 2 1q 7t0
+aig 0 1q 7x0
+aig 1 1q 7x1
+aig 2 1q 7sz
 aig 3 1q 1lr
 aig 3 1q 1lq
-aih 0 1q 790
-aih 1 1q 84m
-aih 2 1q 84l
-aih 3 1q 8bm
-aih 4 1q 71o
-aih 5 1q 66y
+aih 0 1q 78z
+aih 1 1q 84l
+aih 2 1q 84k
+aih 3 1q 8bl
+aih 4 1q 71n
+aih 5 1q 66x
 aih 6 1q 2cr
 aih 6 1q y6
 aih 6 1q y7
 aih 6 1q 401
 aih 6 1q 217
 aih 6 1q 1w3
-aii 0 1q 6nj
-aii 1 1q 66d
-aii 2 1q 79t
+aii 0 1q 6ni
+aii 1 1q 66c
+aii 2 1q 79s
 aii 3 1q 1s2
-aii 3 1q 5q7
-aii 3 1q 5mz
-aij 0 1q 79l
-aij 1 1q 79a
-aij 2 1q 5ux
-aij 2 1q 5tn
-aik 0 1q 7f2
+aii 3 1q 5q6
+aii 3 1q 5my
+aij 0 1q 79k
+aij 1 1q 799
+aij 2 1q 5uw
+aij 2 1q 5tm
+aik 0 1q 7f1
 aik 1 1q 4po
-aik 2 1q 6fp
-aik 3 1q 86w
-aik 4 1q 641
-aik 5 1q 6fl
-aik 6 1q 5tj
+aik 2 1q 6fo
+aik 3 1q 86v
+aik 4 1q 640
+aik 5 1q 6fk
+aik 6 1q 5ti
 aik 6 1q 2dc
 aik 6 1q 2ln
 aik 6 1q 3cz
-ail 0 1q 7gn
-ail 1 1q 6at
-ail 2 1q 7fj
-ail 3 1q 66x
-ail 4 1q 6fa
-ail 5 1q 7fh
-ail 6 1q 6so
-ail 7 1q 6xf
-ail 8 1q 5st
+ail 0 1q 7gm
+ail 1 1q 6as
+ail 2 1q 7fi
+ail 3 1q 66w
+ail 4 1q 6f9
+ail 5 1q 7fg
+ail 6 1q 6sn
+ail 7 1q 6xe
+ail 8 1q 5ss
 ail 8 1q 2ag
 ail 8 1q f6
-ail 8 1q 5y4
-ail 8 1q 59o
-aim 0 1q 89q
-aim 1 1q 89p
+ail 8 1q 5y3
+ail 8 1q 59n
+aim 0 1q 89p
+aim 1 1q 89o
 aim 2 1q 50
 aim 2 1q 4z
-ain 0 1q 701
+ain 0 1q 700
 ain 1 1q 3oo
-aio 0 1q 6c1
-aio 1 1q 88p
+aio 0 1q 6c0
+aio 1 1q 88o
 aio 2 1q 4w1
 aio 2 1q 4tp
-aip 0 1q 6lk
-aip 1 1q 83b
-aip 2 1q 6lj
+aip 0 1q 6lj
+aip 1 1q 83a
+aip 2 1q 6li
 aip 3 1q 2ih
 aip 3 1q 4gw
 aip 3 1q 2ig
-aiq 0 1q 85b
-aiq 1 1q 7vm
-aiq 2 1q 85c
-aiq 3 1q 709
-aiq 4 1q 6pm
-aiq 5 1q 6uh
+aiq 0 1q 85a
+aiq 1 1q 7vl
+aiq 2 1q 85b
+aiq 3 1q 708
+aiq 4 1q 6pl
+aiq 5 1q 6ug
 aiq 6 1q 48v
 aiq 6 1q 2v5
 aiq 6 1q 48u
 aiq 6 1q 3k3
 aiq 6 1q 3k2
-air 0 1q 6kf
-air 1 1q 8a9
-air 2 1q 5hq
-air 2 1q 5k2
-ais 0 1q 84c
-ais 1 1q 84d
+air 0 1q 6ke
+air 1 1q 8a8
+air 2 1q 5hp
+air 2 1q 5k1
+ais 0 1q 84b
+ais 1 1q 84c
+ais 2 1q 5g2
 ais 2 1q 5g3
-ais 2 1q 5g4
-ait 0 1q 708
-ait 1 1q 8kc
+ait 0 1q 707
+ait 1 1q 8kb
 ait 2 1q 2c2
-aiu 0 1q 8a9
-aiu 1 1q 5k2
-aiv 0 1q 64d
+aiu 0 1q 8a8
+aiu 1 1q 5k1
+aiv 0 1q 64c
 aiv 1 1q 2mw
-aiw 0 1q 81q
-aiw 1 1q 5cy
-aix 0 1q 63v
-aix 1 1q 5eo
-aiy 0 1q 6kd
-aiy 1 1q 5h7
-aiz 0 1q 7cy
-aiz 1 1q 71p
-aiz 2 1q 6z5
+aiw 0 1q 81p
+aiw 1 1q 5cx
+aix 0 1q 63u
+aix 1 1q 5en
+aiy 0 1q 6kc
+aiy 1 1q 5h6
+aiz 0 1q 7cx
+aiz 1 1q 71o
+aiz 2 1q 6z4
 aiz 3 1q ai
 aiz 3 1q 211
 aiz 3 1q 4e3
-aj0 0 1q 65e
-aj0 1 1q 685
+aj0 0 1q 65d
+aj0 1 1q 684
 aj0 2 1q 1ju
-aj1 0 1q 6a4
+aj1 0 1q 6a3
 aj1 1 1q 3gq
-aj2 0 1q 7k3
+aj2 0 1q 7k2
 aj2 1 1q 27v
-aj3 0 1q 8lj
+aj3 0 1q 8li
 aj3 1 1q 24u
-aj4 0 1q 71r
-aj4 1 1q 79r
-aj4 2 1q 71q
-aj4 3 1q 8f4
+aj4 0 1q 71q
+aj4 1 1q 79q
+aj4 2 1q 71p
+aj4 3 1q 8f3
 aj4 4 1q 21c
 aj4 4 1q 2cn
 aj4 4 1q 214
 aj5 0 1q 1gz
-aj6 0 1q 6ev
-aj6 1 1q 54n
-aj7 0 1q 63y
-aj7 1 1q 5dn
-aj8 0 1q 683
+aj6 0 1q 6eu
+aj6 1 1q 54m
+aj7 0 1q 63x
+aj7 1 1q 5dm
+aj8 0 1q 682
 aj8 1 1q zk
-aj9 0 1q 8i2
+aj9 0 1q 8i1
 aj9 1 1q 2jn
-aja 0 1q 63z
-aja 1 1q 5do
-ajb 0 1q 8i6
+aja 0 1q 63y
+aja 1 1q 5dn
+ajb 0 1q 8i5
 ajb 1 1q 2js
-ajc 0 1q 640
-ajc 1 1q 5dp
-ajd 0 1q 72i
-ajd 1 1q 5b2
-aje 0 1q 8hf
+ajc 0 1q 63z
+ajc 1 1q 5do
+ajd 0 1q 72h
+ajd 1 1q 5b1
+aje 0 1q 8he
 aje 1 1q 2me
-ajf 0 1q 8hg
+ajf 0 1q 8hf
 ajf 1 1q 2mf
-ajg 0 1q 8hh
+ajg 0 1q 8hg
 ajg 1 1q 2mg
-ajh 0 1q 7u5
+ajh 0 1q 7u4
 ajh 1 1q vk
-aji 0 1q 7u6
+aji 0 1q 7u5
 aji 1 1q vl
-ajj 0 1q 7u7
+ajj 0 1q 7u6
 ajj 1 1q vm
-ajk 0 1q 8hl
+ajk 0 1q 8hk
 ajk 1 1q 2m6
-ajl 0 1q 6eu
-ajl 1 1q 54o
-ajm 0 1q 8h3
+ajl 0 1q 6et
+ajl 1 1q 54n
+ajm 0 1q 8h2
 ajm 1 1q 2kg
-ajn 0 1q 6ad
-ajo 0 1q 8h4
+ajn 0 1q 6ac
+ajo 0 1q 8h3
 ajo 1 1q 2kh
-ajp 0 1q 6ae
+ajp 0 1q 6ad
 ajp 1 1q 31i
-ajq 0 1q 8h5
+ajq 0 1q 8h4
 ajq 1 1q 2ki
-ajr 0 1q 6af
+ajr 0 1q 6ae
 ajr 1 1q 31j
-ajs 0 1q 8i9
+ajs 0 1q 8i8
 ajs 1 1q 2mj
-ajt 0 1q 8he
+ajt 0 1q 8hd
 ajt 1 1q 2md
 aju 1 1q 23d
-ajv 0 1q 745
+ajv 0 1q 744
 ajv 1 1q 2ho
 ajw 1 1q v0
-ajx 0 1q 7yt
-ajx 1 1q 5t0
-ajy 0 1q 8ip
-ajz 0 1q 7lp
+ajx 0 1q 7ys
+ajx 1 1q 5sz
+ajy 0 1q 8io
+ajz 0 1q 7lo
 ajz 1 1q 28g
-ak0 0 1q 8iq
-ak0 1 1q 5ki
-ak1 0 1q 8ir
-ak1 1 1q 5kj
-ak2 0 1q 8ii
-ak2 1 1q 5n0
-ak3 0 1q 8ih
-ak3 1 1q 5n6
-ak4 0 1q 8ig
-ak4 1 1q 5n7
-ak5 0 1q 8id
-ak5 1 1q 5n9
-ak6 0 1q 8ie
-ak6 1 1q 5na
-ak7 0 1q 8jk
-ak7 1 1q 8gx
+ak0 0 1q 8ip
+ak0 1 1q 5kh
+ak1 0 1q 8iq
+ak1 1 1q 5ki
+ak2 0 1q 8ih
+ak2 1 1q 5mz
+ak3 0 1q 8ig
+ak3 1 1q 5n5
+ak4 0 1q 8if
+ak4 1 1q 5n6
+ak5 0 1q 8ic
+ak5 1 1q 5n8
+ak6 0 1q 8id
+ak6 1 1q 5n9
+ak7 0 1q 8jj
+ak7 1 1q 8gw
 ak7 2 1q 6w
 ak7 2 1q 3i7
-ak8 0 1q 8ji
-ak8 1 1q 8gx
+ak8 0 1q 8jh
+ak8 1 1q 8gw
 ak8 2 1q 6z
 ak8 2 1q 3i7
-ak9 0 1q 8jj
-ak9 1 1q 8gx
+ak9 0 1q 8ji
+ak9 1 1q 8gw
 ak9 2 1q 6y
 ak9 2 1q 3i7
-aka 0 1q 8jh
-aka 1 1q 8gx
+aka 0 1q 8jg
+aka 1 1q 8gw
 aka 2 1q 71
 aka 2 1q 3i7
-akb 0 1q 8jg
-akb 1 1q 8gx
+akb 0 1q 8jf
+akb 1 1q 8gw
 akb 2 1q 6x
 akb 2 1q 3i7
-akc 0 1q 8jl
-akc 1 1q 8gx
+akc 0 1q 8jk
+akc 1 1q 8gw
 akc 2 1q 70
 akc 2 1q 3i7
-akd 0 1q 8j2
-akd 1 1q 8gx
+akd 0 1q 8j1
+akd 1 1q 8gw
 akd 2 1q 3i7
-ake 0 1q 8je
-akf 0 1q 8eu
+ake 0 1q 8jd
+akf 0 1q 8et
 akf 1 1q 3aw
 akf 3 1q 1tf
-akg 0 1q 66r
+akg 0 1q 66q
 akg 1 1q 3aw
 akg 3 1q 427
-akh 0 1q 631
+akh 0 1q 630
 akh 1 1q 3aw
-akh 3 1q 5un
-aki 0 1q 65p
+akh 3 1q 5um
+aki 0 1q 65o
 aki 1 1q 3aw
 aki 3 1q 1d5
-akj 0 1q 8et
+akj 0 1q 8es
 akj 1 1q 3aw
 akj 3 1q 1te
-akk 0 1q 62w
+akk 0 1q 62v
 akk 1 1q 3aw
-akk 3 1q 5ul
-akl 0 1q 65l
+akk 3 1q 5uk
+akl 0 1q 65k
 akl 1 1q 3aw
 akl 3 1q 1d4
-akm 0 1q 7px
+akm 0 1q 7pw
 akm 1 1q 3aw
-akm 3 1q 558
-akn 0 1q 62y
+akm 3 1q 557
+akn 0 1q 62x
 akn 1 1q 3aw
-akn 3 1q 5ui
-ako 0 1q 65n
+akn 3 1q 5uh
+ako 0 1q 65m
 ako 1 1q 3aw
 ako 3 1q 1d0
-akp 0 1q 8er
+akp 0 1q 8eq
 akp 1 1q 3aw
 akp 3 1q 1tc
-akq 0 1q 66l
+akq 0 1q 66k
 akq 1 1q 3aw
 akq 3 1q 422
-akr 0 1q 62u
+akr 0 1q 62t
 akr 1 1q 3aw
-akr 3 1q 5uf
-aks 0 1q 65k
+akr 3 1q 5ue
+aks 0 1q 65j
 aks 1 1q 3aw
 aks 3 1q 1d3
-akt 0 1q 62z
+akt 0 1q 62y
 akt 1 1q 3aw
-akt 3 1q 5ug
-aku 0 1q 66n
-aku 1 1q 64i
+akt 3 1q 5uf
+aku 0 1q 66m
+aku 1 1q 64h
 aku 2 1q 423
-akv 0 1q 85u
-akv 1 1q 64i
+akv 0 1q 85t
+akv 1 1q 64h
 akv 2 1q np
-akw 0 1q 85t
-akw 1 1q 64i
+akw 0 1q 85s
+akw 1 1q 64h
 akw 2 1q no
-akx 0 1q 7pv
-akx 1 1q 64i
-akx 2 1q 554
-aky 0 1q 66o
-aky 1 1q 64i
+akx 0 1q 7pu
+akx 1 1q 64h
+akx 2 1q 553
+aky 0 1q 66n
+aky 1 1q 64h
 aky 2 1q 426
-akz 0 1q 85v
-akz 1 1q 64i
+akz 0 1q 85u
+akz 1 1q 64h
 akz 2 1q nq
-al0 0 1q 7pw
-al0 1 1q 64i
-al0 2 1q 557
-al1 0 1q 85w
-al1 1 1q 64i
+al0 0 1q 7pv
+al0 1 1q 64h
+al0 2 1q 556
+al1 0 1q 85v
+al1 1 1q 64h
 al1 2 1q nn
-al2 0 1q 7pz
-al2 1 1q 70w
-al2 2 1q 559
+al2 0 1q 7py
+al2 1 1q 70v
+al2 2 1q 558
 al2 2 1q 2eb
-al3 0 1q 66p
-al3 1 1q 65f
+al3 0 1q 66o
+al3 1 1q 65e
 al3 2 1q 425
-al3 2 1q 5pt
-al4 0 1q 62x
-al4 1 1q 65f
-al4 2 1q 5uk
-al4 2 1q 5pt
-al5 0 1q 65m
-al5 1 1q 65f
+al3 2 1q 5ps
+al4 0 1q 62w
+al4 1 1q 65e
+al4 2 1q 5uj
+al4 2 1q 5ps
+al5 0 1q 65l
+al5 1 1q 65e
 al5 2 1q 1d2
-al5 2 1q 5pt
-al6 0 1q 7py
-al6 1 1q 65f
-al6 2 1q 556
-al6 2 1q 5pt
-al7 0 1q 8es
-al7 1 1q 5p9
+al5 2 1q 5ps
+al6 0 1q 7px
+al6 1 1q 65e
+al6 2 1q 555
+al6 2 1q 5ps
+al7 0 1q 8er
+al7 1 1q 5p8
 al7 2 1q 1td
-al8 0 1q 66m
-al8 1 1q 5p9
+al8 0 1q 66l
+al8 1 1q 5p8
 al8 2 1q 424
-al9 0 1q 62v
-al9 1 1q 5p9
-al9 2 1q 5uj
-ala 0 1q 7pu
-ala 1 1q 5p9
-ala 2 1q 555
-alb 0 1q 7pt
-alb 1 1q 64l
-alb 2 1q 553
+al9 0 1q 62u
+al9 1 1q 5p8
+al9 2 1q 5ui
+ala 0 1q 7pt
+ala 1 1q 5p8
+ala 2 1q 554
+alb 0 1q 7ps
+alb 1 1q 64k
+alb 2 1q 552
 alb 2 1q 49d
-alc 0 1q 7ps
-alc 1 1q 65y
-alc 2 1q 552
+alc 0 1q 7pr
+alc 1 1q 65x
+alc 2 1q 551
 alc 2 1q dn
-ald 0 1q 727
-ald 1 1q 7yr
-ald 2 1q 6in
+ald 0 1q 726
+ald 1 1q 7yq
+ald 2 1q 6im
 ald 3 1q 194
-ald 3 1q 5t2
+ald 3 1q 5t1
 ald 3 1q 3g9
-ale 0 1q 68v
+ale 0 1q 68u
 ale 1 1q 2ja
-alf 0 1q 67y
+alf 0 1q 67x
 alf 1 1q vt
 alf 2 1q 3ze
-alg 0 1q 684
+alg 0 1q 683
 alg 1 1q vt
 alg 2 1q 3on
-alh 0 1q 6nn
-alh 1 1q 852
+alh 0 1q 6nm
+alh 1 1q 851
 alh 2 1q 3ys
 alh 2 1q 418
-ali 0 1q 8gc
-ali 1 1q 6mm
-ali 2 1q 89o
-ali 3 1q 5gh
+ali 0 1q 8gb
+ali 1 1q 6ml
+ali 2 1q 89n
+ali 3 1q 5gg
 ali 3 1q 3z6
 ali 3 1q 56
-alj 0 1q 6sq
+alj 0 1q 6sp
 alj 1 1q 3ey
-alk 0 1q 8ev
-alk 1 1q 7n6
+alk 0 1q 8eu
+alk 1 1q 7n5
 alk 2 1q 1tg
-alk 2 1q 5lb
-all 0 1q 632
-all 1 1q 7n6
-all 2 1q 5uo
-all 2 1q 5lb
-alm 0 1q 660
-alm 1 1q 7n6
+alk 2 1q 5la
+all 0 1q 631
+all 1 1q 7n5
+all 2 1q 5un
+all 2 1q 5la
+alm 0 1q 65z
+alm 1 1q 7n5
 alm 2 1q dm
-alm 2 1q 5lb
-aln 0 1q 630
-aln 1 1q 7n6
-aln 2 1q 5uh
-aln 2 1q 5lb
-alo 0 1q 66q
-alo 1 1q 7n5
+alm 2 1q 5la
+aln 0 1q 62z
+aln 1 1q 7n5
+aln 2 1q 5ug
+aln 2 1q 5la
+alo 0 1q 66p
+alo 1 1q 7n4
 alo 2 1q 428
-alo 2 1q 5lh
-alp 0 1q 757
+alo 2 1q 5lg
+alp 0 1q 756
 alp 1 1q 3k0
-alq 0 1q 76t
-alq 1 1q 5x5
-alr 0 1q 8el
+alq 0 1q 76s
+alq 1 1q 5x4
+alr 0 1q 8ek
 alr 1 1q 1ta
-als 0 1q 8hi
-alt 0 1q 6io
+als 0 1q 8hh
+alt 0 1q 6in
 alt 1 1q 3gb
-alu 0 1q 654
-alu 1 1q 6w6
+alu 0 1q 653
+alu 1 1q 6w5
 alu 2 1q 45l
-alu 2 1q 5u5
-alv 0 1q 62t
-alv 1 1q 6w6
-alv 2 1q 5um
-alv 2 1q 5u5
-alw 0 1q 6hk
-alw 1 1q 8kx
-alw 2 1q 6yz
+alu 2 1q 5u4
+alv 0 1q 62s
+alv 1 1q 6w5
+alv 2 1q 5ul
+alv 2 1q 5u4
+alw 0 1q 6hj
+alw 1 1q 8kw
+alw 2 1q 6yy
 alw 3 1q 17d
 alw 3 1q 2b9
 alw 3 1q 4ef
-alx 0 1q 78k
-alx 1 1q 7i3
-alx 2 1q 78o
-alx 3 1q 5rh
+alx 0 1q 78j
+alx 1 1q 7i2
+alx 2 1q 78n
+alx 3 1q 5rg
 alx 3 1q 4sz
-alx 3 1q 5rf
-aly 0 1q 7he
-aly 1 1q 7hj
-aly 2 1q 78e
-aly 3 1q 7p4
+alx 3 1q 5re
+aly 0 1q 7hd
+aly 1 1q 7hi
+aly 2 1q 78d
+aly 3 1q 7p3
 aly 4 1q 3aq
-aly 4 1q 5js
+aly 4 1q 5jr
 aly 4 1q 3qt
-alz 0 1q 64y
-alz 1 1q 5kq
-am0 0 1q 7di
+alz 0 1q 64x
+alz 1 1q 5kp
+am0 0 1q 7dh
 am0 1 1q bz
-am1 0 1q 8ml
+am1 0 1q 8mk
 am1 1 1q 255
-am2 0 1q 83e
+am2 0 1q 83d
 am2 1 1q 1bn
-am3 0 1q 7sk
+am3 0 1q 7sj
 am3 1 1q 2d7
-am4 0 1q 83f
+am4 0 1q 83e
 am4 1 1q 1bm
-am5 0 1q 6zn
-am5 1 1q 5pl
-am6 0 1q 7rs
-am6 1 1q 7rt
-am6 2 1q 7wh
+am5 0 1q 6zm
+am5 1 1q 5pk
+am6 0 1q 7rr
+am6 1 1q 7rs
+am6 2 1q 7wg
 am6 3 1q 2jv
 am6 3 1q 2jw
 am6 3 1q qf
-am7 0 1q 6a2
+am7 0 1q 6a1
 am7 1 1q 3gk
-am8 0 1q 7ku
+am8 0 1q 7kt
 am8 1 1q 27z
-am9 0 1q 8em
+am9 0 1q 8el
 am9 1 1q 1t8
-ama 0 1q 6v6
+ama 0 1q 6v5
 ama 1 1q 25y
-amb 0 1q 6zk
-amb 1 1q 6m8
-amb 2 1q 6i4
-amb 3 1q 6gp
-amb 4 1q 5pm
+amb 0 1q 6zj
+amb 1 1q 6m7
+amb 2 1q 6i3
+amb 3 1q 6go
+amb 4 1q 5pl
 amb 4 1q 4ek
 amb 4 1q 500
 amb 4 1q 17h
-amc 0 1q 749
-amc 1 1q 6m8
-amc 2 1q 6i4
-amc 3 1q 6gp
+amc 0 1q 748
+amc 1 1q 6m7
+amc 2 1q 6i3
+amc 3 1q 6go
 amc 4 1q 4k0
 amc 4 1q 4ek
 amc 4 1q 500
 amc 4 1q 17h
-amd 0 1q 8ek
+amd 0 1q 8ej
 amd 1 1q 1tb
-ame 0 1q 6wc
-ame 1 1q 5o3
-amf 0 1q 7y2
+ame 0 1q 6wb
+ame 1 1q 5o2
+amf 0 1q 7y1
 amf 1 1q 2u2
-amg 0 1q 8en
+amg 0 1q 8em
 amg 1 1q 1t9
-amh 0 1q 7xu
+amh 0 1q 7xt
 amh 1 1q 3y3
-ami 0 1q 6x2
+ami 0 1q 6x1
 ami 1 1q 1sf
-amj 0 1q 73v
+amj 0 1q 73u
 amj 1 1q 2q1
-amk 0 1q 83d
-amk 1 1q 7z6
+amk 0 1q 83c
+amk 1 1q 7z5
 amk 2 1q 1bo
 amk 2 1q 4iu
-aml 0 1q 633
-aml 1 1q 5ud
-amm 0 1q 7kh
-amm 1 1q 7ki
+aml 0 1q 632
+aml 1 1q 5uc
+amm 0 1q 7kg
+amm 1 1q 7kh
 amm 2 1q 291
 amm 2 1q 293
-amn 0 1q 8m8
-amn 1 1q 8m9
+amn 0 1q 8m7
+amn 1 1q 8m8
 amn 2 1q 24k
 amn 2 1q 24o
-amo 0 1q 6ua
+amo 0 1q 6u9
 amo 1 1q 1mc
 amp 0 1q 26z
 amp 1 1q 1m9
-amq 0 1q 8mb
+amq 0 1q 8ma
 amq 1 1q 24r
-amr 0 1q 82u
-amr 1 1q 5ie
-ams 0 1q 7s5
+amr 0 1q 82t
+amr 1 1q 5id
+ams 0 1q 7s4
 ams 1 1q cg
-amt 0 1q 6ur
+amt 0 1q 6uq
 amt 1 1q 2z7
-amu 0 1q 63o
-amu 1 1q 5eb
-amv 0 1q 6tk
-amv 1 1q 5lo
-amw 0 1q 7xt
+amu 0 1q 63n
+amu 1 1q 5ea
+amv 0 1q 6tj
+amv 1 1q 5ln
+amw 0 1q 7xs
 amw 1 1q 3y2
-amx 0 1q 67o
+amx 0 1q 67n
 amx 1 1q 1m8
-amy 0 1q 7z3
+amy 0 1q 7z2
 amy 1 1q 354
-amz 0 1q 7ti
+amz 0 1q 7th
 amz 1 1q 3t9
-an0 0 1q 7zf
+an0 0 1q 7ze
 an0 1 1q 1ke
-an1 0 1q 65c
-an1 1 1q 5f8
-an2 0 1q 8nt
+an1 0 1q 65b
+an1 1 1q 5f7
+an2 0 1q 8ns
 an2 1 1q 1yw
-an3 0 1q 8n6
+an3 0 1q 8n5
 an3 1 1q 248
-an4 0 1q 68u
+an4 0 1q 68t
 an4 1 1q 2jd
-an5 0 1q 6yy
+an5 0 1q 6yx
 an5 1 1q 4fq
 an6 0 1q 6j
 an6 1 1q 390
-an7 0 1q 6qy
-an7 1 1q 5ef
-an8 0 1q 6pp
-an8 1 1q 6d4
+an7 0 1q 6qx
+an7 1 1q 5ee
+an8 0 1q 6po
+an8 1 1q 6d3
 an8 2 1q 3h8
 an8 2 1q 2p1
 an9 0 1q 11v
-an9 1 1q 6d4
+an9 1 1q 6d3
 an9 2 1q 2p1
-ana 0 1q 64b
-ana 1 1q 5e6
-anb 0 1q 8ge
-anb 1 1q 7l0
-anb 2 1q 5gg
+ana 0 1q 64a
+ana 1 1q 5e5
+anb 0 1q 8gd
+anb 1 1q 7kz
+anb 2 1q 5gf
 anb 2 1q 278
-anc 0 1q 6is
+anc 0 1q 6ir
 anc 1 1q 3g3
-and 0 1q 64a
-and 1 1q 5e8
-ane 0 1q 798
-ane 1 1q 5ts
-anf 0 1q 6fz
+and 0 1q 649
+and 1 1q 5e7
+ane 0 1q 797
+ane 1 1q 5tr
+anf 0 1q 6fy
 anf 1 1q 1fx
-ang 0 1q 64l
+ang 0 1q 64k
 ang 1 1q 49d
-anh 0 1q 6wa
-ani 0 1q 6mb
+anh 0 1q 6w9
+ani 0 1q 6ma
 ani 1 1q 4eu
-anj 0 1q 70o
-anj 1 1q 5kw
-ank 0 1q 7df
+anj 0 1q 70n
+anj 1 1q 5kv
+ank 0 1q 7de
 ank 1 1q an
-anl 0 1q 7ko
+anl 0 1q 7kn
 anl 1 1q 280
-anm 0 1q 8mh
+anm 0 1q 8mg
 anm 1 1q 23z
-ann 0 1q 7v2
+ann 0 1q 7v1
 ann 1 1q 1ek
-ano 0 1q 7yd
+ano 0 1q 7yc
 ano 1 1q 4rt
-anp 0 1q 6j1
+anp 0 1q 6j0
 anp 1 1q 2i0
-anq 0 1q 6iy
+anq 0 1q 6ix
 anq 1 1q 2hx
-anr 0 1q 6z9
+anr 0 1q 6z8
 anr 1 1q 4dw
-ans 0 1q 842
-ant 0 1q 6d2
+ans 0 1q 841
+ant 0 1q 6d1
 ant 1 1q 2pj
-anu 0 1q 6d1
+anu 0 1q 6d0
 anu 1 1q 2pk
-anv 0 1q 6zp
-anv 1 1q 5pn
-anw 0 1q 6vq
+anv 0 1q 6zo
+anv 1 1q 5pm
+anw 0 1q 6vp
 anw 1 1q 395
-anx 0 1q 6wd
-anx 1 1q 5o2
-any 0 1q 7ya
+anx 0 1q 6wc
+anx 1 1q 5o1
+any 0 1q 7y9
 any 1 1q 4s3
-anz 0 1q 7i8
+anz 0 1q 7i7
 anz 1 1q 4wl
-ao0 0 1q 6we
-ao0 1 1q 5nk
-ao1 0 1q 8kk
+ao0 0 1q 6wd
+ao0 1 1q 5nj
+ao1 0 1q 8kj
 ao1 1 1q 2c9
-ao2 0 1q 6mg
-ao2 1 1q 5m9
-ao3 0 1q 65q
+ao2 0 1q 6mf
+ao2 1 1q 5m8
+ao3 0 1q 65p
 ao3 1 1q 1ca
-ao4 0 1q 8gf
-ao4 1 1q 5gc
-ao5 0 1q 8fl
+ao4 0 1q 8ge
+ao4 1 1q 5gb
+ao5 0 1q 8fk
 ao5 1 1q 2ie
-ao6 0 1q 8ej
+ao6 0 1q 8ei
 ao6 1 1q 1t4
-ao7 0 1q 8ei
+ao7 0 1q 8eh
 ao7 1 1q 1t3
-ao8 0 1q 65o
+ao8 0 1q 65n
 ao8 1 1q 1d1
-ao9 0 1q 7is
+ao9 0 1q 7ir
 ao9 1 1q 4ua
-aoa 0 1q 7ij
+aoa 0 1q 7ii
 aoa 1 1q 3kw
-aob 0 1q 7lm
-aob 1 1q 7ll
+aob 0 1q 7ll
+aob 1 1q 7lk
 aob 2 1q 27c
-aoc 0 1q 63w
-aod 0 1q 8mv
-aod 1 1q 8mu
-aod 2 1q 7ux
+aoc 0 1q 63v
+aod 0 1q 8mu
+aod 1 1q 8mt
+aod 2 1q 7uw
 aod 3 1q 23p
 aod 3 1q 23r
-aod 3 1q 5p0
-aoe 0 1q 728
+aod 3 1q 5oz
+aoe 0 1q 727
 aoe 1 1q 197
-aof 0 1q 8mr
-aof 1 1q 7uy
+aof 0 1q 8mq
+aof 1 1q 7ux
 aof 2 1q 23s
-aof 2 1q 5p1
-aog 0 1q 7zt
+aof 2 1q 5p0
+aog 0 1q 7zs
 aog 1 1q dy
-aoh 0 1q 6cv
-aoh 1 1q 7hp
-aoh 2 1q 7hq
-aoh 3 1q 5ak
-aoi 0 1q 8gb
-aoi 1 1q 5gn
-aoj 0 1q 810
+aoh 0 1q 6cu
+aoh 1 1q 7ho
+aoh 2 1q 7hp
+aoh 3 1q 5aj
+aoi 0 1q 8ga
+aoi 1 1q 5gm
+aoj 0 1q 80z
 aoj 1 1q 227
-aok 0 1q 8g2
-aol 0 1q 7lk
+aok 0 1q 8g1
+aol 0 1q 7lj
 aol 1 1q 285
-aom 0 1q 80s
-aom 1 1q 5i4
-aon 0 1q 6nm
+aom 0 1q 80r
+aom 1 1q 5i3
+aon 0 1q 6nl
 aon 1 1q 1s4
-aoo 0 1q 75j
+aoo 0 1q 75i
 aoo 1 1q 3jn
-aop 0 1q 7om
+aop 0 1q 7ol
 aop 1 1q 48q
-aoq 0 1q 7in
+aoq 0 1q 7im
 aoq 1 1q 4u5
-aor 0 1q 63d
-aor 1 1q 5p4
-aos 0 1q 73i
-aos 1 1q 5so
-aot 0 1q 7iq
+aor 0 1q 63c
+aor 1 1q 5p3
+aos 0 1q 73h
+aos 1 1q 5sn
+aot 0 1q 7ip
 aot 1 1q 4ue
-aou 0 1q 71k
+aou 0 1q 71j
 aou 1 1q 215
-aov 0 1q 8k0
-aov 1 1q 7rn
+aov 0 1q 8jz
+aov 1 1q 7rm
 aov 2 1q 33w
-aov 2 1q 5tz
-aow 0 1q 85p
+aov 2 1q 5ty
+aow 0 1q 85o
 aow 1 1q 4ub
-aox 0 1q 7dx
+aox 0 1q 7dw
 aox 1 1q ao
-aoy 0 1q 8bs
+aoy 0 1q 8br
 aoy 1 1q 40a
-aoz 0 1q 7ze
+aoz 0 1q 7zd
 aoz 1 1q 1kd
-ap0 0 1q 64s
-ap0 1 1q 5ej
-ap1 0 1q 754
+ap0 0 1q 64r
+ap0 1 1q 5ei
+ap1 0 1q 753
 ap1 1 1q 3jf
-ap2 0 1q 7nb
-ap2 1 1q 5lg
-ap3 0 1q 6za
+ap2 0 1q 7na
+ap2 1 1q 5lf
+ap3 0 1q 6z9
 ap3 1 1q 4dx
-ap4 0 1q 7il
+ap4 0 1q 7ik
 ap4 1 1q 4u8
-ap5 0 1q 8kp
+ap5 0 1q 8ko
 ap5 1 1q 2bl
-ap6 0 1q 6mc
-ap6 1 1q 7ru
+ap6 0 1q 6mb
+ap6 1 1q 7rt
 ap6 2 1q 4ev
 ap6 2 1q 2jz
-ap7 0 1q 877
+ap7 0 1q 876
 ap7 1 1q 2l5
-ap8 0 1q 71y
+ap8 0 1q 71x
 ap8 1 1q 219
-ap9 0 1q 73s
+ap9 0 1q 73r
 ap9 1 1q 2q0
-apa 0 1q 6pt
+apa 0 1q 6ps
 apa 1 1q 3ns
-apb 0 1q 7bf
+apb 0 1q 7be
 apb 1 1q 4zz
-apc 0 1q 7bh
+apc 0 1q 7bg
 apc 1 1q 502
-apd 0 1q 6sp
+apd 0 1q 6so
 apd 1 1q v3
-ape 0 1q 8mi
+ape 0 1q 8mh
 ape 1 1q 240
-apf 0 1q 6r4
+apf 0 1q 6r3
 apf 1 1q 477
-apg 0 1q 7yg
+apg 0 1q 7yf
 apg 1 1q 4s1
-aph 0 1q 85h
+aph 0 1q 85g
 aph 1 1q 2vw
-api 0 1q 85g
+api 0 1q 85f
 api 1 1q 2v7
-apj 0 1q 7y0
+apj 0 1q 7xz
 apj 1 1q 136
-apk 0 1q 7ic
+apk 0 1q 7ib
 apk 1 1q 4wk
-apl 0 1q 7zg
+apl 0 1q 7zf
 apl 1 1q 1kc
-apm 0 1q 6j0
+apm 0 1q 6iz
 apm 1 1q 2i4
-apn 0 1q 804
+apn 0 1q 803
 apn 1 1q 3d0
-apo 0 1q 7ho
+apo 0 1q 7hn
 apo 1 1q 3ai
-app 0 1q 7y8
+app 0 1q 7y7
 app 1 1q 4s4
-apq 0 1q 843
+apq 0 1q 842
 apq 1 1q 1es
-apr 0 1q 83s
+apr 0 1q 83r
 apr 1 1q 1e4
-aps 0 1q 85i
+aps 0 1q 85h
 aps 1 1q 2uv
-apt 0 1q 7jt
+apt 0 1q 7js
 apt 1 1q 28o
-apu 0 1q 8c4
+apu 0 1q 8c3
 apu 1 1q 2mt
-apv 0 1q 8d3
-apv 1 1q 5fe
-apw 0 1q 8jv
+apv 0 1q 8d2
+apv 1 1q 5fd
+apw 0 1q 8ju
 apw 1 1q 35m
-apx 0 1q 80x
-apx 1 1q 5f0
+apx 0 1q 80w
+apx 1 1q 5ez
 apy 1 1q 4ec
-apz 0 1q 6r1
-apz 1 1q 5dk
-aq0 0 1q 69l
+apz 0 1q 6r0
+apz 1 1q 5dj
+aq0 0 1q 69k
 aq0 1 1q 3yg
-aq1 0 1q 6cz
+aq1 0 1q 6cy
 aq1 1 1q 23g
-aq2 0 1q 67t
+aq2 0 1q 67s
 aq2 1 1q 2p6
-aq3 0 1q 6cu
-aq3 1 1q 5ah
-aq4 0 1q 6zx
+aq3 0 1q 6ct
+aq3 1 1q 5ag
+aq4 0 1q 6zw
 aq4 1 1q 1ky
-aq5 0 1q 6mo
+aq5 0 1q 6mn
 aq5 1 1q 3z4
-aq6 0 1q 7um
+aq6 0 1q 7ul
 aq6 1 1q rn
-aq7 0 1q 7xs
+aq7 0 1q 7xr
 aq7 1 1q 3xy
-aq8 0 1q 6uj
-aq8 1 1q 5q5
-aq9 0 1q 6vl
+aq8 0 1q 6ui
+aq8 1 1q 5q4
+aq9 0 1q 6vk
 aq9 1 1q 4at
-aqa 0 1q 7dk
+aqa 0 1q 7dj
 aqa 1 1q bx
-aqb 0 1q 8mo
+aqb 0 1q 8mn
 aqb 1 1q 252
 aqc 1 1q 2d1
-aqd 0 1q 70p
-aqd 1 1q 5kx
-aqe 0 1q 6zz
+aqd 0 1q 70o
+aqd 1 1q 5kw
+aqe 0 1q 6zy
 aqe 1 1q 1l1
-aqf 0 1q 6qz
-aqf 1 1q 5ee
-aqg 0 1q 723
-aqg 1 1q 6iq
-aqg 2 1q 5nw
+aqf 0 1q 6qy
+aqf 1 1q 5ed
+aqg 0 1q 722
+aqg 1 1q 6ip
+aqg 2 1q 5nv
 aqg 2 1q 3g5
-aqh 0 1q 6ir
-aqh 1 1q 6iq
-aqh 2 1q 6w7
+aqh 0 1q 6iq
+aqh 1 1q 6ip
+aqh 2 1q 6w6
 aqh 3 1q 3g6
 aqh 3 1q 3g5
-aqh 3 1q 5u4
-aqi 0 1q 73h
-aqi 1 1q 5sv
-aqj 0 1q 73j
-aqj 1 1q 5sp
-aqk 0 1q 7ys
-aqk 1 1q 5t5
-aql 0 1q 741
+aqh 3 1q 5u3
+aqi 0 1q 73g
+aqi 1 1q 5su
+aqj 0 1q 73i
+aqj 1 1q 5so
+aqk 0 1q 7yr
+aqk 1 1q 5t4
+aql 0 1q 740
 aql 1 1q 457
-aqm 0 1q 8bz
+aqm 0 1q 8by
 aqm 1 1q 3a0
-aqn 0 1q 869
+aqn 0 1q 868
 aqn 1 1q 2ix
-aqo 0 1q 6ji
+aqo 0 1q 6jh
 aqo 1 1q 3im
-aqp 0 1q 7at
+aqp 0 1q 7as
 aqp 1 1q 505
-aqq 0 1q 6o6
+aqq 0 1q 6o5
 aqq 1 1q 1yi
-aqr 0 1q 6o7
-aqr 1 1q 7wb
+aqr 0 1q 6o6
+aqr 1 1q 7wa
 aqr 2 1q 1yh
 aqr 2 1q q9
-aqs 0 1q 696
+aqs 0 1q 695
 aqs 1 1q ds
-aqt 0 1q 6df
-aqt 1 1q 5gd
-aqu 0 1q 7r1
-aqu 1 1q 5s6
-aqv 0 1q 6sn
-aqv 1 1q 5qs
-aqw 0 1q 7mp
-aqw 1 1q 7mq
+aqt 0 1q 6de
+aqt 1 1q 5gc
+aqu 0 1q 7r0
+aqu 1 1q 5s5
+aqv 0 1q 6sm
+aqv 1 1q 5qr
+aqw 0 1q 7mo
+aqw 1 1q 7mp
 aqw 2 1q 31n
 aqw 2 1q 31l
-aqx 0 1q 7zi
+aqx 0 1q 7zh
 aqx 1 1q 1kj
-aqy 0 1q 859
+aqy 0 1q 858
 aqy 1 1q 2o3
-aqz 0 1q 6ig
+aqz 0 1q 6if
 aqz 1 1q 4w3
-ar0 0 1q 75s
+ar0 0 1q 75r
 ar0 1 1q 3ju
-ar1 0 1q 81k
+ar1 0 1q 81j
 ar1 1 1q 18y
-ar2 0 1q 81l
+ar2 0 1q 81k
 ar2 1 1q 18x
-ar3 0 1q 67p
+ar3 0 1q 67o
 ar3 1 1q 1m7
-ar4 0 1q 7x8
+ar4 0 1q 7x7
 ar4 1 1q 322
-ar5 0 1q 67s
+ar5 0 1q 67r
 ar5 1 1q 1mg
-ar6 0 1q 7hi
-ar6 1 1q 76v
-ar6 2 1q 5x6
+ar6 0 1q 7hh
+ar6 1 1q 76u
+ar6 2 1q 5x5
 ar7 0 1q 15h
 ar7 1 1q 2rm
-ar8 0 1q 700
-ar9 0 1q 81d
-ara 0 1q 594
+ar8 0 1q 6zz
+ar9 0 1q 81c
+ara 0 1q 593
 ara 1 1q 4nd
-arb 0 1q 8dz
+arb 0 1q 8dy
 arb 1 1q 343
-arc 0 1q 88f
-arc 1 1q 52e
-ard 0 1q 8e2
+arc 0 1q 88e
+arc 1 1q 52d
+ard 0 1q 8e1
 ard 1 1q 370
-are 0 1q 64j
+are 0 1q 64i
 are 1 1q 492
-arf 0 1q 71i
+arf 0 1q 71h
 arf 1 1q 20w
 arg 0 1q 51k
 arg 1 1q 514
-arh 0 1q 81n
+arh 0 1q 81m
 arh 1 1q 1ma
-ari 1 1q 6mp
+ari 1 1q 6mo
 ari 2 1q 24j
 ari 2 1q 3z8
 arj 0 1q 51t
-ark 0 1q 7lf
+ark 0 1q 7le
 ark 1 1q 27h
-arm 0 1q 6iu
+arm 0 1q 6it
 arm 1 1q 3ga
-arn 0 1q 7ok
+arn 0 1q 7oj
 arn 1 1q 48m
-aro 0 1q 81z
+aro 0 1q 81y
 aro 1 1q 3c8
-arp 0 1q 7i9
+arp 0 1q 7i8
 arp 1 1q 4wo
-arq 0 1q 7wt
+arq 0 1q 7ws
 arq 1 1q kg
-arr 0 1q 7xr
+arr 0 1q 7xq
 arr 1 1q 3y1
 ars 0 1q oi
 ars 1 1q 21s
-art 0 1q 8cs
+art 0 1q 8cr
 art 1 1q r2
-aru 0 1q 6bk
+aru 0 1q 6bj
 aru 1 1q 4ik
-arv 0 1q 65b
-arv 1 1q 5f7
-arw 0 1q 6d3
+arv 0 1q 65a
+arv 1 1q 5f6
+arw 0 1q 6d2
 arw 1 1q 2p0
-arx 0 1q 7hv
+arx 0 1q 7hu
 arx 1 1q 1md
-ary 0 1q 8gd
-ary 1 1q 7cm
-ary 2 1q 5gf
+ary 0 1q 8gc
+ary 1 1q 7cl
+ary 2 1q 5ge
 ary 2 1q a2
-arz 0 1q 73r
+arz 0 1q 73q
 arz 1 1q 2pv
-as0 0 1q 8k7
-as0 1 1q 8i1
+as0 0 1q 8k6
+as0 1 1q 8i0
 as0 2 1q 2b4
 as0 2 1q 2jo
-as1 0 1q 83v
+as1 0 1q 83u
 as1 1 1q 1ef
-as2 0 1q 65h
+as2 0 1q 65g
 as2 1 1q zh
-as3 0 1q 7na
-as3 1 1q 5l0
-as4 0 1q 6mk
+as3 0 1q 7n9
+as3 1 1q 5kz
+as4 0 1q 6mj
 as4 1 1q 3z3
-as5 0 1q 8di
-as5 1 1q 5fc
-as6 0 1q 7lh
+as5 0 1q 8dh
+as5 1 1q 5fb
+as6 0 1q 7lg
 as6 1 1q 27e
-as7 0 1q 7si
+as7 0 1q 7sh
 as7 1 1q 2d4
-as8 0 1q 6qk
-as8 1 1q 6ot
+as8 0 1q 6qj
+as8 1 1q 6os
 as8 3 1q 1jv
 as8 3 1q 1hs
-as9 0 1q 6ik
+as9 0 1q 6ij
 as9 1 1q 2jb
-asa 0 1q 6ap
+asa 0 1q 6ao
 asa 1 1q 2nn
-asb 0 1q 81c
+asb 0 1q 81b
 asb 1 1q 193
-asc 0 1q 746
+asc 0 1q 745
 asc 1 1q 2hm
-asd 0 1q 7xe
-asd 1 1q 5ou
+asd 0 1q 7xd
+asd 1 1q 5ot
 ase 0 1q 4a6
 ase 1 1q 4sg
-asf 0 1q 78q
-asf 1 1q 5rb
-asg 1 1q 5lu
-ash 0 1q 8g1
-asj 0 1q 8af
+asf 0 1q 78p
+asf 1 1q 5ra
+asg 1 1q 5lt
+ash 0 1q 8g0
+asj 0 1q 8ae
 asj 1 1q 2yl
-ask 0 1q 8ad
-ask 1 1q 5jy
-asl 0 1q 6yw
+ask 0 1q 8ac
+ask 1 1q 5jx
+asl 0 1q 6yv
 asl 1 1q 4fk
-asm 0 1q 74x
+asm 0 1q 74w
 asm 1 1q 3ja
-asn 0 1q 7sl
+asn 0 1q 7sk
 asn 1 1q 2d3
-aso 0 1q 6wk
-aso 1 1q 5t8
-asp 0 1q 7ib
+aso 0 1q 6wj
+aso 1 1q 5t7
+asp 0 1q 7ia
 asp 1 1q 4ws
-asq 0 1q 7cl
+asq 0 1q 7ck
 asq 1 1q b4
 asr 1 1q 24i
-ass 0 1q 7dj
+ass 0 1q 7di
 ass 1 1q by
-asu 0 1q 8mn
+asu 0 1q 8mm
 asu 1 1q 253
-asv 0 1q 7sn
+asv 0 1q 7sm
 asv 1 1q 2d5
-asw 0 1q 7so
+asw 0 1q 7sn
 asw 1 1q 2d0
-asx 0 1q 75v
+asx 0 1q 75u
 asx 1 1q 3jz
-asz 0 1q 6v5
+asz 0 1q 6v4
 asz 1 1q 263
-at0 0 1q 6y2
+at0 0 1q 6y1
 at0 1 1q 4j3
-at1 0 1q 750
+at1 0 1q 74z
 at1 1 1q 3jb
-at2 0 1q 6mn
+at2 0 1q 6mm
 at2 1 1q 3z7
-at3 0 1q 6ib
+at3 0 1q 6ia
 at3 1 1q 4vi
-at4 0 1q 7vx
+at4 0 1q 7vw
 at4 1 1q 2xf
-at5 0 1q 6tz
+at5 0 1q 6ty
 at5 1 1q 3td
-at6 0 1q 7tf
+at6 0 1q 7te
 at6 1 1q 2tx
-at7 0 1q 6iz
+at7 0 1q 6iy
 at7 1 1q 2i5
-at8 0 1q 6ml
+at8 0 1q 6mk
 at8 1 1q 3z5
-at9 0 1q 86a
+at9 0 1q 869
 at9 1 1q 2iy
-ata 0 1q 64k
+ata 0 1q 64j
 ata 1 1q 49c
-atb 0 1q 7n4
-atb 1 1q 5li
-atc 0 1q 7li
+atb 0 1q 7n3
+atb 1 1q 5lh
+atc 0 1q 7lh
 atc 1 1q 27g
-atd 0 1q 7mr
+atd 0 1q 7mq
 atd 1 1q 31m
-ate 0 1q 6vy
+ate 0 1q 6vx
 ate 1 1q 3a3
-atf 0 1q 7am
+atf 0 1q 7al
 atf 1 1q 1sn
-atg 0 1q 7rh
+atg 0 1q 7rg
 atg 1 1q 34s
-ath 0 1q 7s4
+ath 0 1q 7s3
 ath 1 1q cf
-ati 0 1q 67n
+ati 0 1q 67m
 ati 1 1q 1m5
-atj 0 1q 6uk
+atj 0 1q 6uj
 atj 1 1q 3ip
-atk 0 1q 83j
+atk 0 1q 83i
 atk 1 1q 1ea
-atl 0 1q 83l
+atl 0 1q 83k
 atl 1 1q 1eb
-atm 0 1q 6mz
+atm 0 1q 6my
 atm 1 1q nk
-atn 0 1q 679
+atn 0 1q 678
 atn 1 1q i3
-ato 0 1q 853
+ato 0 1q 852
 ato 1 1q 419
-atp 0 1q 6nz
+atp 0 1q 6ny
 atp 1 1q 1yc
-atq 0 1q 735
+atq 0 1q 734
 atq 1 1q 2eh
-atr 0 1q 80m
-atr 1 1q 5i0
-ats 0 1q 629
+atr 0 1q 80l
+atr 1 1q 5hz
+ats 0 1q 628
 ats 1 1q 4aw
-att 0 1q 7ik
+att 0 1q 7ij
 att 1 1q 3kx
 atu 0 1q 4u9
-atu 1 1q 7gi
+atu 1 1q 7gh
 atu 2 1q 4id
 atu 2 1q 19e
-atv 0 1q 7on
+atv 0 1q 7om
 atv 1 1q 48r
-atw 0 1q 7g0
+atw 0 1q 7fz
 atw 1 1q 2ik
-atx 0 1q 7ha
-atx 1 1q 52i
-aty 0 1q 780
-aty 1 1q 7hm
-aty 2 1q 5x3
+atx 0 1q 7h9
+atx 1 1q 52h
+aty 0 1q 77z
+aty 1 1q 7hl
+aty 2 1q 5x2
 aty 2 1q 3cj
-atz 0 1q 8it
-atz 1 1q 7hm
-atz 2 1q 5nb
+atz 0 1q 8is
+atz 1 1q 7hl
+atz 2 1q 5na
 atz 2 1q 3cj
-au0 0 1q 7oi
-au0 1 1q 7oh
+au0 0 1q 7oh
+au0 1 1q 7og
 au0 2 1q 48p
 au0 2 1q 48n
-au1 0 1q 72f
-au1 1 1q 7oh
+au1 0 1q 72e
+au1 1 1q 7og
 au1 2 1q 415
 au1 2 1q 48n
-au2 0 1q 7bg
+au2 0 1q 7bf
 au2 1 1q 4zx
-au3 0 1q 7j2
-au3 1 1q 5xg
-au4 0 1q 7rm
-au4 1 1q 5u0
-au5 0 1q 7sj
+au3 0 1q 7j1
+au3 1 1q 5xf
+au4 0 1q 7rl
+au4 1 1q 5tz
+au5 0 1q 7si
 au5 1 1q 2d6
-au6 0 1q 776
-au6 1 1q 5wi
-au7 0 1q 66i
+au6 0 1q 775
+au6 1 1q 5wh
+au7 0 1q 66h
 au7 1 1q 3a8
-au8 0 1q 7hh
-au8 1 1q 7nt
+au8 0 1q 7hg
+au8 1 1q 7ns
 au8 2 1q 3a9
 au8 2 1q 38w
-au9 0 1q 7hk
+au9 0 1q 7hj
 au9 1 1q 3c7
-aua 0 1q 7i4
+aua 0 1q 7i3
 aua 1 1q 1zp
-aub 0 1q 7hf
+aub 0 1q 7he
 aub 1 1q 3ap
-auc 0 1q 65z
+auc 0 1q 65y
 auc 1 1q dl
-aud 0 1q 7ie
+aud 0 1q 7id
 aud 1 1q rp
-aue 0 1q 7if
+aue 0 1q 7ie
 aue 1 1q rv
-auf 0 1q 7ii
+auf 0 1q 7ih
 auf 1 1q 3ky
-aug 0 1q 8md
+aug 0 1q 8mc
 aug 1 1q 24f
-auh 1 1q 5ly
-aui 0 1q 78n
-aui 1 1q 5re
-auj 0 1q 78p
-auj 1 1q 5rc
-auk 0 1q 8c0
+auh 1 1q 5lx
+aui 0 1q 78m
+aui 1 1q 5rd
+auj 0 1q 78o
+auj 1 1q 5rb
+auk 0 1q 8bz
 auk 1 1q 3a2
-aul 0 1q 6se
+aul 0 1q 6sd
 aul 1 1q zr
-aum 0 1q 6ai
-aum 1 1q 5an
-aun 0 1q 880
+aum 0 1q 6ah
+aum 1 1q 5am
+aun 0 1q 87z
 aun 1 1q 2l9
-auo 0 1q 567
-auo 1 1q 5e7
-aup 0 1q 88q
+auo 0 1q 566
+auo 1 1q 5e6
+aup 0 1q 88p
 aup 1 1q 1zo
-auq 0 1q 7zm
+auq 0 1q 7zl
 auq 1 1q 3z9
-aur 0 1q 73f
+aur 0 1q 73e
 aur 1 1q uz
-aus 0 1q 6pi
+aus 0 1q 6ph
 aus 1 1q 19c
-aut 0 1q 75g
+aut 0 1q 75f
 aut 1 1q 3jo
-auu 0 1q 774
-auu 1 1q 5wd
-auv 0 1q 77d
-auv 1 1q 5w9
-auw 0 1q 77a
-auw 1 1q 5wj
-aux 0 1q 8dm
-aux 1 1q 5fm
-auy 0 1q 7ip
+auu 0 1q 773
+auu 1 1q 5wc
+auv 0 1q 77c
+auv 1 1q 5w8
+auw 0 1q 779
+auw 1 1q 5wi
+aux 0 1q 8dl
+aux 1 1q 5fl
+auy 0 1q 7io
 auy 1 1q 4uc
-auz 0 1q 8g8
-auz 1 1q 5ar
-av0 0 1q 777
-av0 1 1q 5we
-av1 0 1q 7ir
+auz 0 1q 8g7
+auz 1 1q 5aq
+av0 0 1q 776
+av0 1 1q 5wd
+av1 0 1q 7iq
 av1 1 1q 4ud
-av2 0 1q 675
-av2 1 1q 64p
+av2 0 1q 674
+av2 1 1q 64o
 av2 2 1q 1dj
-av2 2 1q 5ro
-av3 0 1q 77e
-av3 1 1q 64p
-av3 2 1q 5w8
-av3 2 1q 5ro
-av4 0 1q 7wi
-av4 1 1q 64p
+av2 2 1q 5rn
+av3 0 1q 77d
+av3 1 1q 64o
+av3 2 1q 5w7
+av3 2 1q 5rn
+av4 0 1q 7wh
+av4 1 1q 64o
 av4 2 1q q4
-av4 2 1q 5ro
-av5 0 1q 72h
-av5 1 1q 6hp
-av5 2 1q 5b7
+av4 2 1q 5rn
+av5 0 1q 72g
+av5 1 1q 6ho
+av5 2 1q 5b6
 av5 2 1q 17p
-av6 0 1q 77c
-av6 1 1q 5w7
-av7 0 1q 748
+av6 0 1q 77b
+av6 1 1q 5w6
+av7 0 1q 747
 av7 1 1q 4jw
-av8 0 1q 83n
+av8 0 1q 83m
 av8 1 1q 1eq
-av9 0 1q 775
-av9 1 1q 5wh
-ava 0 1q 6kt
-ava 1 1q 5hc
-avb 0 1q 7io
+av9 0 1q 774
+av9 1 1q 5wg
+ava 0 1q 6ks
+ava 1 1q 5hb
+avb 0 1q 7in
 avb 1 1q 4sd
-avc 0 1q 7gu
-avc 1 1q 5wq
-avd 0 1q 7dz
+avc 0 1q 7gt
+avc 1 1q 5wp
+avd 0 1q 7dy
 avd 1 1q av
-ave 0 1q 7r7
-ave 1 1q 5rx
-avf 0 1q 7s7
+ave 0 1q 7r6
+ave 1 1q 5rw
+avf 0 1q 7s6
 avf 1 1q 2ay
-avg 0 1q 8mc
+avg 0 1q 8mb
 avg 1 1q 24q
 avh 0 1q 3tn
-avi 0 1q 81i
+avi 0 1q 81h
 avi 1 1q 18r
-avj 0 1q 8c5
+avj 0 1q 8c4
 avj 1 1q 2mo
-avk 0 1q 6y4
+avk 0 1q 6y3
 avk 1 1q 4j8
-avl 0 1q 75k
+avl 0 1q 75j
 avl 1 1q 3jp
-avm 0 1q 740
+avm 0 1q 73z
 avm 1 1q 4fg
-avn 0 1q 6xv
+avn 0 1q 6xu
 avn 1 1q 4j9
-avo 0 1q 6xy
+avo 0 1q 6xx
 avo 1 1q 4jc
-avp 0 1q 6ze
-avp 1 1q 5py
-avq 0 1q 6sd
+avp 0 1q 6zd
+avp 1 1q 5px
+avq 0 1q 6sc
 avq 1 1q zq
-avr 0 1q 814
+avr 0 1q 813
 avr 1 1q 2ru
-avs 0 1q 6w5
+avs 0 1q 6w4
 avs 1 1q 1y5
-avt 0 1q 6zq
-avt 1 1q 89r
-avt 2 1q 5pq
-avu 0 1q 6bu
+avt 0 1q 6zp
+avt 1 1q 89q
+avt 2 1q 5pp
+avu 0 1q 6bt
 avu 1 1q 2qy
-avv 0 1q 7r3
-avv 1 1q 5s5
-avw 0 1q 7ak
+avv 0 1q 7r2
+avv 1 1q 5s4
+avw 0 1q 7aj
 avw 2 1q 1so
 avw 2 1q 4jx
-avx 0 1q 8e4
+avx 0 1q 8e3
 avx 2 1q 34a
 avx 2 1q 4jx
-avy 0 1q 6bw
+avy 0 1q 6bv
 avy 1 1q 4vp
-avz 0 1q 8l2
+avz 0 1q 8l1
 avz 1 1q 2bq
-aw0 0 1q 8c3
+aw0 0 1q 8c2
 aw0 1 1q 223
-aw1 0 1q 7sh
+aw1 0 1q 7sg
 aw1 1 1q 2as
-aw2 0 1q 7qa
-aw2 1 1q 68j
-aw2 2 1q 5lx
+aw2 0 1q 7q9
+aw2 1 1q 68i
+aw2 2 1q 5lw
 aw2 2 1q do
-aw3 0 1q 6vd
+aw3 0 1q 6vc
 aw3 1 1q 1z7
-aw4 0 1q 7zo
-aw4 1 1q 7zv
-aw4 2 1q 737
-aw4 3 1q 7zk
-aw4 4 1q 8aj
-aw4 5 1q 7zj
-aw4 6 1q 6bt
+aw4 0 1q 7zn
+aw4 1 1q 7zu
+aw4 2 1q 736
+aw4 3 1q 7zj
+aw4 4 1q 8ai
+aw4 5 1q 7zi
+aw4 6 1q 6bs
 aw4 7 1q 32j
-aw4 7 1q 5i8
+aw4 7 1q 5i7
 aw4 7 1q 2e7
 aw4 7 1q 3z2
 aw4 7 1q 31q
 aw4 7 1q 3zb
 aw4 7 1q 2j1
-aw5 0 1q 7af
-aw5 1 1q 8eb
+aw5 0 1q 7ae
+aw5 1 1q 8ea
 aw5 2 1q 1sd
 aw5 2 1q 1sw
-aw6 0 1q 86c
-aw6 1 1q 86e
+aw6 0 1q 86b
+aw6 1 1q 86d
 aw6 2 1q 4ru
 aw6 2 1q 4rv
-aw7 0 1q 6wl
-aw7 1 1q 6wm
-aw7 2 1q 6dv
-aw7 3 1q 7ca
-aw7 4 1q 6w4
-aw7 5 1q 7h5
-aw7 6 1q 8d9
-aw7 7 1q 7cb
+aw7 0 1q 6wk
+aw7 1 1q 6wl
+aw7 2 1q 6du
+aw7 3 1q 7c9
+aw7 4 1q 6w3
+aw7 5 1q 7h4
+aw7 6 1q 8d8
+aw7 7 1q 7ca
+aw7 8 1q 5sl
 aw7 8 1q 5sm
-aw7 8 1q 5sn
 aw7 8 1q 4k7
 aw7 8 1q 1tx
 aw7 8 1q 2wx
 aw7 8 1q hq
-aw7 8 1q 5fs
+aw7 8 1q 5fr
 aw7 8 1q 2z5
-aw8 0 1q 86d
-aw8 1 1q 6db
-aw8 2 1q 7g1
-aw8 3 1q 6gd
-aw8 4 1q 6dc
+aw8 0 1q 86c
+aw8 1 1q 6da
+aw8 2 1q 7g0
+aw8 3 1q 6gc
+aw8 4 1q 6db
 aw8 5 1q 4rs
-aw8 5 1q 5f4
+aw8 5 1q 5f3
 aw8 5 1q 2hn
 aw8 5 1q 1a1
-aw8 5 1q 5f5
-aw9 0 1q 7q2
-aw9 1 1q 7d1
-aw9 2 1q 62h
-aw9 3 1q 6u1
-aw9 4 1q 6yd
-aw9 5 1q 6f4
-aw9 6 1q 5mg
+aw8 5 1q 5f4
+aw9 0 1q 7q1
+aw9 1 1q 7d0
+aw9 2 1q 62g
+aw9 3 1q 6u0
+aw9 4 1q 6yc
+aw9 5 1q 6f3
+aw9 6 1q 5mf
 aw9 6 1q ae
 aw9 6 1q 1dm
-aw9 6 1q 5t7
+aw9 6 1q 5t6
 aw9 6 1q 4jp
-awa 0 1q 7q4
+awa 0 1q 7q3
 awa 1 1q 16b
-awa 2 1q 7sg
-awa 3 1q 6kz
-awa 4 1q 6kr
-awa 5 1q 6kc
-awa 6 1q 6yc
-awa 7 1q 5mi
-awa 7 1q 5h1
+awa 2 1q 7sf
+awa 3 1q 6ky
+awa 4 1q 6kq
+awa 5 1q 6kb
+awa 6 1q 6yb
+awa 7 1q 5mh
+awa 7 1q 5h0
 awa 7 1q 2ar
-awa 7 1q 5h3
-awa 7 1q 5gy
-awa 7 1q 5gt
+awa 7 1q 5h2
+awa 7 1q 5gx
+awa 7 1q 5gs
 awa 7 1q 4j6
-awb 0 1q 7q5
-awb 1 1q 7q9
-awb 2 1q 6od
-awb 3 1q 6vs
-awb 4 1q 85z
-awb 5 1q 7b1
-awb 6 1q 7ne
-awb 7 1q 7gh
-awb 8 1q 7bo
-awb 9 1q 7d1
-awb a 1q 8b1
-awb b 1q 7ed
-awb c 1q 5mn
-awb c 1q 5lp
+awb 0 1q 7q4
+awb 1 1q 7q8
+awb 2 1q 6oc
+awb 3 1q 6vr
+awb 4 1q 85y
+awb 5 1q 7b0
+awb 6 1q 7nd
+awb 7 1q 7gg
+awb 8 1q 7bn
+awb 9 1q 7d0
+awb a 1q 8b0
+awb b 1q 7ec
+awb c 1q 5mm
+awb c 1q 5lo
 awb c 1q 4fe
 awb c 1q 4zp
-awb c 1q 5l6
+awb c 1q 5l5
 awb c 1q 4g8
 awb c 1q ae
 awb c 1q 400
 awb c 1q bl
-awc 0 1q 88k
-awc 1 1q 7cp
-awc 2 1q 8a6
-awc 3 1q 5oh
+awc 0 1q 88j
+awc 1 1q 7co
+awc 2 1q 8a5
+awc 3 1q 5og
 awc 3 1q az
-awd 0 1q 7up
-awd 1 1q 671
-awd 2 1q 7nj
-awd 3 1q 695
-awd 4 1q 62r
-awd 5 1q 69w
+awd 0 1q 7uo
+awd 1 1q 670
+awd 2 1q 7ni
+awd 3 1q 694
+awd 4 1q 62q
+awd 5 1q 69v
 awd 6 1q rj
 awd 6 1q 2vh
 awd 6 1q 391
 awd 6 1q dk
-awd 6 1q 5ub
+awd 6 1q 5ua
 awd 6 1q 3gl
-awe 0 1q 7q6
-awe 1 1q 6w8
-awe 2 1q 6ci
-awe 3 1q 5mk
-awe 3 1q 5vg
-awf 0 1q 7ga
-awf 1 1q 6nr
-awf 2 1q 6kh
-awf 3 1q 65x
-awf 4 1q 811
-awf 5 1q 5jf
+awe 0 1q 7q5
+awe 1 1q 6w7
+awe 2 1q 6ch
+awe 3 1q 5mj
+awe 3 1q 5vf
+awf 0 1q 7g9
+awf 1 1q 6nq
+awf 2 1q 6kg
+awf 3 1q 65w
+awf 4 1q 810
+awf 5 1q 5je
 awf 5 1q 3t3
-awf 5 1q 5hk
+awf 5 1q 5hj
 awf 5 1q td
-awg 0 1q 87p
-awg 1 1q 86v
-awg 2 1q 87i
-awg 3 1q 7gd
-awg 4 1q 6t0
-awg 5 1q 6xk
+awg 0 1q 87o
+awg 1 1q 86u
+awg 2 1q 87h
+awg 3 1q 7gc
+awg 4 1q 6sz
+awg 5 1q 6xj
 awg 6 1q 2m0
 awg 6 1q 2lk
 awg 6 1q 2kz
 awg 6 1q 41c
 awg 6 1q 3y8
 awg 6 1q 357
-awh 0 1q 70l
-awh 1 1q 5l2
-awi 0 1q 78a
-awi 1 1q 78b
-awi 2 1q 68a
-awi 3 1q 823
-awi 4 1q 7sx
-awi 5 1q 6e4
-awi 6 1q 89n
-awi 7 1q 6k5
+awh 0 1q 70k
+awh 1 1q 5l1
+awi 0 1q 789
+awi 1 1q 78a
+awi 2 1q 689
+awi 3 1q 822
+awi 4 1q 7sw
+awi 5 1q 6e3
+awi 6 1q 89m
+awi 7 1q 6k4
 awi 8 1q 2ae
 awi 8 1q 2af
 awi 8 1q 10p
-awi 8 1q 5aj
+awi 8 1q 5ai
 awi 8 1q 2al
-awi 8 1q 5qe
-awi 8 1q 5oz
+awi 8 1q 5qd
+awi 8 1q 5oy
 awi 8 1q 1fn
-awj 0 1q 83k
+awj 0 1q 83j
 awj 1 1q 1ec
-awk 0 1q 64x
-awk 1 1q 5ek
-awl 0 1q 6kk
-awl 1 1q 5gv
-awm 0 1q 8mq
+awk 0 1q 64w
+awk 1 1q 5ej
+awl 0 1q 6kj
+awl 1 1q 5gu
+awm 0 1q 8mp
 awm 1 1q 23n
-awn 0 1q 83u
-awn 1 1q 83t
+awn 0 1q 83t
+awn 1 1q 83s
 awn 2 1q 1e9
-awo 0 1q 841
-awo 1 1q 7uz
+awo 0 1q 840
+awo 1 1q 7uy
 awo 2 1q 1e8
-awo 2 1q 5oe
-awp 0 1q 7eb
-awp 1 1q 69m
+awo 2 1q 5od
+awp 0 1q 7ea
+awp 1 1q 69l
 awp 2 1q bo
 awp 2 1q 3z0
-awq 0 1q 65g
-awq 1 1q 6tx
+awq 0 1q 65f
+awq 1 1q 6tw
 awq 2 1q zg
 awq 2 1q cw
 awr 0 1q 523
-awr 1 1q 67e
+awr 1 1q 67d
 awr 2 1q 1dk
-aws 0 1q 6k9
-aws 1 1q 5hm
-awt 0 1q 6ja
+aws 0 1q 6k8
+aws 1 1q 5hl
+awt 0 1q 6j9
 awt 1 1q 3hi
-awu 0 1q 8i5
+awu 0 1q 8i4
 awu 1 1q 2jp
-awv 0 1q 8jw
+awv 0 1q 8jv
 awv 1 1q 37d
-aww 0 1q 7im
-awx 0 1q 7it
+aww 0 1q 7il
+awx 0 1q 7is
 awx 1 1q 4so
-awy 0 1q 7sp
+awy 0 1q 7so
 awy 1 1q 2d2
-awz 0 1q 8dk
-awz 1 1q 5fn
-ax0 0 1q 7t1
-ax0 1 1q 7kv
+awz 0 1q 8dj
+awz 1 1q 5fm
+ax0 0 1q 7t0
+ax0 1 1q 7ku
 ax0 2 1q 2ao
 ax0 2 1q 27y
-ax1 0 1q 7lj
-ax1 1 1q 6l4
-ax1 2 1q 84n
-ax1 3 1q 84y
-ax1 4 1q 85o
-ax1 5 1q 6kv
-ax1 6 1q 7jn
+ax1 0 1q 7li
+ax1 1 1q 6l3
+ax1 2 1q 84m
+ax1 3 1q 84x
+ax1 4 1q 85n
+ax1 5 1q 6ku
+ax1 6 1q 7jm
 ax1 7 1q 27d
-ax1 7 1q 5gu
+ax1 7 1q 5gt
 ax1 7 1q y3
 ax1 7 1q x3
-ax1 7 1q 52b
-ax1 7 1q 5h0
+ax1 7 1q 52a
+ax1 7 1q 5gz
 ax1 7 1q 29e
-ax2 0 1q 847
-ax2 1 1q 7vd
-ax2 2 1q 7v4
-ax2 3 1q 7v8
-ax2 4 1q 7st
-ax2 5 1q 8cn
-ax2 6 1q 8bo
-ax2 7 1q 7pb
-ax2 8 1q 6xh
-ax2 9 1q 6jo
-ax2 a 1q 6jc
-ax2 b 1q 635
-ax2 c 1q 59l
+ax2 0 1q 846
+ax2 1 1q 7vc
+ax2 2 1q 7v3
+ax2 3 1q 7v7
+ax2 4 1q 7ss
+ax2 5 1q 8cm
+ax2 6 1q 8bn
+ax2 7 1q 7pa
+ax2 8 1q 6xg
+ax2 9 1q 6jn
+ax2 a 1q 6jb
+ax2 b 1q 634
+ax2 c 1q 59k
 ax2 c 1q 25f
 ax2 c 1q 25u
 ax2 c 1q 25a
@@ -28134,322 +28134,322 @@ ax2 c 1q 1lp
 ax2 c 1q 3zv
 ax2 c 1q 2dn
 ax2 c 1q hk
-ax2 c 1q 59k
+ax2 c 1q 59j
 ax2 c 1q 4t7
-ax3 0 1q 8i4
-ax3 1 1q 8i3
+ax3 0 1q 8i3
+ax3 1 1q 8i2
 ax3 2 1q 2jq
 ax3 2 1q 2jr
-ax4 0 1q 6dd
-ax4 1 1q 5f9
-ax5 0 1q 83p
-ax5 1 1q 83h
+ax4 0 1q 6dc
+ax4 1 1q 5f8
+ax5 0 1q 83o
+ax5 1 1q 83g
 ax5 2 1q 1ei
 ax5 2 1q 1eo
-ax6 0 1q 83q
-ax6 1 1q 83i
+ax6 0 1q 83p
+ax6 1 1q 83h
 ax6 2 1q 1eh
 ax6 2 1q 1en
-ax7 0 1q 6bg
+ax7 0 1q 6bf
 ax7 1 1q vi
-ax8 0 1q 67z
-ax8 1 1q 622
-ax8 2 1q 736
+ax8 0 1q 67y
+ax8 1 1q 621
+ax8 2 1q 735
 ax8 3 1q 3zd
 ax8 3 1q 4b0
 ax8 3 1q 2ei
-ax9 0 1q 6tc
+ax9 0 1q 6tb
 ax9 1 1q 50s
-axa 0 1q 865
-axa 1 1q 866
-axa 2 1q 862
+axa 0 1q 864
+axa 1 1q 865
+axa 2 1q 861
 axa 3 1q 2ia
 axa 3 1q 2i9
 axa 3 1q 2i8
 axb 0 1q 9q
-axb 1 1q 61z
+axb 1 1q 61y
 axb 2 1q 3qs
 axb 2 1q 4ah
-axc 0 1q 7q1
-axd 0 1q 6ab
-axd 1 1q 6ag
+axc 0 1q 7q0
+axd 0 1q 6aa
+axd 1 1q 6af
 axd 2 1q 320
 axd 2 1q 32m
-axe 0 1q 6ac
+axe 0 1q 6ab
 axe 1 1q 32t
-axf 0 1q 7q8
-axf 1 1q 5m8
-axg 0 1q 7p1
-axg 1 1q 6d9
-axg 2 1q 7hx
-axg 3 1q 6us
+axf 0 1q 7q7
+axf 1 1q 5m7
+axg 0 1q 7p0
+axg 1 1q 6d8
+axg 2 1q 7hw
+axg 3 1q 6ur
 axg 4 1q 18u
-axg 4 1q 5gp
+axg 4 1q 5go
 axg 4 1q 1m0
 axg 4 1q tu
-axh 0 1q 74j
-axh 1 1q 75f
+axh 0 1q 74i
+axh 1 1q 75e
 axh 2 1q 3sd
 axh 2 1q 3jk
-axi 0 1q 6td
-axi 1 1q 772
+axi 0 1q 6tc
+axi 1 1q 771
 axi 3 1q 50t
-axi 3 1q 5wb
-axi 3 1q 5w6
-axj 0 1q 75l
+axi 3 1q 5wa
+axi 3 1q 5w5
+axj 0 1q 75k
 axj 1 1q 3jq
 axk 0 1q 4bo
-axk 1 1q 5fd
-axl 0 1q 7yk
+axk 1 1q 5fc
+axl 0 1q 7yj
 axl 1 1q 2og
-axm 0 1q 6kg
-axm 1 1q 6l8
-axm 2 1q 5hl
-axm 2 1q 5ht
-axn 0 1q 8hs
+axm 0 1q 6kf
+axm 1 1q 6l7
+axm 2 1q 5hk
+axm 2 1q 5hs
+axn 0 1q 8hr
 axn 1 1q 2mb
 axo 0 1q 2a3
-axp 0 1q 6oq
+axp 0 1q 6op
 axp 1 1q 1ar
-axq 0 1q 6l8
-axq 1 1q 5ht
-axr 0 1q 796
-axr 1 1q 5tv
-axs 0 1q 84h
+axq 0 1q 6l7
+axq 1 1q 5hs
+axr 0 1q 795
+axr 1 1q 5tu
+axs 0 1q 84g
 axs 1 1q 1w7
-axt 0 1q 8hp
+axt 0 1q 8ho
 axt 1 1q 2ma
-axu 0 1q 75h
+axu 0 1q 75g
 axu 1 1q 3jl
 axv 1 1q 2ke
-axw 0 1q 779
-axw 1 1q 778
-axw 2 1q 5wa
-axw 2 1q 5wc
-axx 0 1q 77b
-axx 1 1q 773
-axx 2 1q 5wg
+axw 0 1q 778
+axw 1 1q 777
+axw 2 1q 5w9
+axw 2 1q 5wb
+axx 0 1q 77a
+axx 1 1q 772
 axx 2 1q 5wf
-axy 0 1q 8hr
-axy 1 1q 8hq
+axx 2 1q 5we
+axy 0 1q 8hq
+axy 1 1q 8hp
 axy 2 1q 2m9
 axy 2 1q 2m8
-axz 0 1q 7oo
+axz 0 1q 7on
 axz 1 1q 48h
-ay0 0 1q 6d0
+ay0 0 1q 6cz
 ay0 1 1q 1zc
-ay1 0 1q 77r
-ay1 1 1q 5vm
-ay2 0 1q 7sa
+ay1 0 1q 77q
+ay1 1 1q 5vl
+ay2 0 1q 7s9
 ay2 1 1q 2di
-ay3 0 1q 80g
+ay3 0 1q 80f
 ay3 1 1q 4hi
-ay4 0 1q 6q3
-ay4 1 1q 5b1
-ay5 0 1q 6qm
+ay4 0 1q 6q2
+ay4 1 1q 5b0
+ay5 0 1q 6ql
 ay5 1 1q 41t
-ay6 0 1q 8go
-ay6 1 1q 5k5
-ay7 0 1q 80l
-ay7 1 1q 5i1
-ay8 0 1q 7sc
+ay6 0 1q 8gn
+ay6 1 1q 5k4
+ay7 0 1q 80k
+ay7 1 1q 5i0
+ay8 0 1q 7sb
 ay8 1 1q 2dh
-ay9 0 1q 8g7
-ay9 1 1q 5am
-aya 0 1q 80z
-aya 1 1q 5ev
-ayb 0 1q 6nl
+ay9 0 1q 8g6
+ay9 1 1q 5al
+aya 0 1q 80y
+aya 1 1q 5eu
+ayb 0 1q 6nk
 ayb 1 1q 1s5
-ayc 0 1q 7sb
+ayc 0 1q 7sa
 ayc 1 1q 2dg
-ayd 0 1q 6qo
+ayd 0 1q 6qn
 ayd 1 1q 41q
-aye 0 1q 817
+aye 0 1q 816
 aye 1 1q 2qt
-ayf 0 1q 8fs
-ayf 1 1q 5r5
-ayg 0 1q 80n
-ayg 1 1q 5f3
-ayh 0 1q 8g4
-ayh 1 1q 5q1
-ayi 0 1q 7sf
+ayf 0 1q 8fr
+ayf 1 1q 5r4
+ayg 0 1q 80m
+ayg 1 1q 5f2
+ayh 0 1q 8g3
+ayh 1 1q 5q0
+ayi 0 1q 7se
 ayi 1 1q 2df
-ayj 0 1q 8dl
-ayj 1 1q 5fl
-ayk 0 1q 81h
+ayj 0 1q 8dk
+ayj 1 1q 5fk
+ayk 0 1q 81g
 ayk 1 1q 191
-ayl 0 1q 8aa
-ayl 1 1q 5k3
-aym 0 1q 8g3
-aym 1 1q 5r3
-ayn 0 1q 80y
-ayn 1 1q 5f1
-ayo 0 1q 74g
-ayo 1 1q 5lv
-ayp 0 1q 829
-ayp 2 1q 5i9
-ayp 2 1q 5i7
-ayq 0 1q 8fr
-ayq 1 1q 5r8
-ayr 0 1q 8ft
-ays 0 1q 6hx
-ays 1 1q 7as
+ayl 0 1q 8a9
+ayl 1 1q 5k2
+aym 0 1q 8g2
+aym 1 1q 5r2
+ayn 0 1q 80x
+ayn 1 1q 5f0
+ayo 0 1q 74f
+ayo 1 1q 5lu
+ayp 0 1q 828
+ayp 2 1q 5i8
+ayp 2 1q 5i6
+ayq 0 1q 8fq
+ayq 1 1q 5r7
+ayr 0 1q 8fs
+ays 0 1q 6hw
+ays 1 1q 7ar
 ays 2 1q 4zo
 ays 2 1q 4zh
-ayt 0 1q 7sd
+ayt 0 1q 7sc
 ayt 1 1q 2de
-ayu 0 1q 7se
+ayu 0 1q 7sd
 ayu 1 1q 2dd
-ayv 0 1q 8fy
-ayv 1 1q 5rp
-ayw 0 1q 8gl
+ayv 0 1q 8fx
+ayv 1 1q 5ro
+ayw 0 1q 8gk
 ayw 1 1q 414
-ayx 0 1q 8fx
-ayx 1 1q 8fz
+ayx 0 1q 8fw
+ayx 1 1q 8fy
+ayx 2 1q 5rp
 ayx 2 1q 5rq
-ayx 2 1q 5rr
-ayy 0 1q 6qp
+ayy 0 1q 6qo
 ayy 1 1q 41s
-ayz 0 1q 8g6
+ayz 0 1q 8g5
 ayz 1 1q 1z4
-az0 0 1q 8df
-az0 1 1q 5g0
-az1 0 1q 7tq
+az0 0 1q 8de
+az0 1 1q 5fz
+az1 0 1q 7tp
 az1 1 1q 3zg
-az2 0 1q 7y7
-az2 1 1q 7y6
+az2 0 1q 7y6
+az2 1 1q 7y5
 az2 2 1q 4s5
 az2 2 1q 4s6
-az3 0 1q 6t4
-az3 1 1q 6t2
-az3 2 1q 6t3
-az3 3 1q 5iz
+az3 0 1q 6t3
+az3 1 1q 6t1
+az3 2 1q 6t2
 az3 3 1q 5iy
 az3 3 1q 5ix
-az4 0 1q 81x
+az3 3 1q 5iw
+az4 0 1q 81w
 az4 1 1q 3cn
-az5 0 1q 7eu
-az5 1 1q 6fs
-az5 2 1q 5m3
-az5 2 1q 5i2
-az6 0 1q 7aw
+az5 0 1q 7et
+az5 1 1q 6fr
+az5 2 1q 5m2
+az5 2 1q 5i1
+az6 0 1q 7av
 az6 1 1q 4zs
-az7 0 1q 7i7
+az7 0 1q 7i6
 az7 1 1q 4wj
-az8 0 1q 81y
+az8 0 1q 81x
 az8 1 1q 3co
-az9 0 1q 78h
-az9 1 1q 5qx
-aza 0 1q 863
+az9 0 1q 78g
+az9 1 1q 5qw
+aza 0 1q 862
 aza 1 1q 2i6
-azb 0 1q 7ev
+azb 0 1q 7eu
 azb 1 1q 3vt
-azb 2 1q 893
-azb 3 1q 7xi
-azb 4 1q 5lz
+azb 2 1q 892
+azb 3 1q 7xh
+azb 4 1q 5ly
 azb 4 1q um
 azb 4 1q 328
-azc 0 1q 7q3
+azc 0 1q 7q2
 azc 1 1q 3vt
-azc 2 1q 893
-azc 3 1q 7xi
-azc 4 1q 5mj
+azc 2 1q 892
+azc 3 1q 7xh
+azc 4 1q 5mi
 azc 4 1q um
 azc 4 1q 328
-azd 0 1q 7i5
+azd 0 1q 7i4
 azd 1 1q 3vt
-azd 2 1q 893
-azd 3 1q 7xi
+azd 2 1q 892
+azd 3 1q 7xh
 azd 4 1q 4wt
 azd 4 1q um
 azd 4 1q 328
-aze 0 1q 6zi
+aze 0 1q 6zh
 aze 1 1q 3vt
-aze 2 1q 893
-aze 3 1q 7xi
-aze 4 1q 5q3
+aze 2 1q 892
+aze 3 1q 7xh
+aze 4 1q 5q2
 aze 4 1q um
 aze 4 1q 328
-azf 0 1q 81g
+azf 0 1q 81f
 azf 1 1q 3vt
-azf 2 1q 893
-azf 3 1q 7xi
+azf 2 1q 892
+azf 3 1q 7xh
 azf 4 1q 19b
 azf 4 1q um
 azf 4 1q 328
-azg 0 1q 7ew
+azg 0 1q 7ev
 azg 1 1q 3vt
-azg 2 1q 893
-azg 3 1q 7xi
-azg 4 1q 5m0
+azg 2 1q 892
+azg 3 1q 7xh
+azg 4 1q 5lz
 azg 4 1q um
 azg 4 1q 328
-azh 0 1q 83g
-azh 1 1q 7d2
+azh 0 1q 83f
+azh 1 1q 7d1
 azh 2 1q 1bq
 azh 2 1q af
-azi 0 1q 7ad
+azi 0 1q 7ac
 azi 1 1q 1s8
-azj 0 1q 7ex
-azj 1 1q 5m2
-azk 0 1q 7i6
+azj 0 1q 7ew
+azj 1 1q 5m1
+azk 0 1q 7i5
 azk 1 1q 4wu
-azl 0 1q 73x
-azl 1 1q 6pa
+azl 0 1q 73w
+azl 1 1q 6p9
 azl 2 1q 4ia
-azm 0 1q 73y
+azm 0 1q 73x
 azm 1 1q 2px
-azn 0 1q 8iu
-azn 1 1q 5n5
-azo 0 1q 7u9
-azp 0 1q 74e
+azn 0 1q 8it
+azn 1 1q 5n4
+azo 0 1q 7u8
+azp 0 1q 74d
 azp 1 1q 4iv
-azq 0 1q 8gh
+azq 0 1q 8gg
 azq 1 1q 4fy
-azr 0 1q 7et
-azr 1 1q 7qn
-azr 2 1q 8fg
-azr 3 1q 6e8
-azr 4 1q 8fi
-azr 5 1q 8fh
-azr 6 1q 7pi
-azr 7 1q 7qm
-azr 8 1q 5mm
+azr 0 1q 7es
+azr 1 1q 7qm
+azr 2 1q 8ff
+azr 3 1q 6e7
+azr 4 1q 8fh
+azr 5 1q 8fg
+azr 6 1q 7ph
+azr 7 1q 7ql
+azr 8 1q 5ml
 azr 8 1q z2
+azr 8 1q 5b3
+azr 8 1q 5qo
 azr 8 1q 5b4
-azr 8 1q 5qp
-azr 8 1q 5b5
-azr 8 1q 5u6
+azr 8 1q 5u5
 azr 8 1q z1
-azs 0 1q 6zt
-azs 1 1q 6zu
-azs 2 1q 5q0
-azs 2 1q 5q2
-azt 0 1q 6ec
-azt 1 1q 5qk
-azu 0 1q 7q7
-azu 1 1q 5mh
-azv 0 1q 8dp
-azv 1 1q 5ga
-azw 0 1q 8nl
+azs 0 1q 6zs
+azs 1 1q 6zt
+azs 2 1q 5pz
+azs 2 1q 5q1
+azt 0 1q 6eb
+azt 1 1q 5qj
+azu 0 1q 7q6
+azu 1 1q 5mg
+azv 0 1q 8do
+azv 1 1q 5g9
+azw 0 1q 8nk
 azw 1 1q 30l
-azx 0 1q 82c
+azx 0 1q 82b
 azx 1 1q 47z
-azy 0 1q 6d8
-azy 1 1q 6de
-azy 2 1q 7es
-azy 3 1q 5go
-azy 3 1q 5gk
-azy 3 1q 5ml
-azz 0 1q 6k1
-azz 1 1q 6xw
+azy 0 1q 6d7
+azy 1 1q 6dd
+azy 2 1q 7er
+azy 3 1q 5gn
+azy 3 1q 5gj
+azy 3 1q 5mk
+azz 0 1q 6k0
+azz 1 1q 6xv
 azz 2 1q 224
 azz 2 1q 4jb
-b00 0 1q 7bk
+b00 0 1q 7bj
 b00 1 1q 4gd
-b01 0 1q 8hn
+b01 0 1q 8hm
 b01 1 1q 2kd
-850 3 n 2xw & 1q4 5p9
+850 3 n 2xw & 1q4 5p8
 1q 0 1q v5 , j
 11y 1 1q 3lt , 3o2
 18f 1 1q 2ux , 4px
@@ -28457,14 +28457,14 @@ b01 1 1q 2kd
 16x 0 1q yc , 1jt & 1n6
 8ik 1 n 4y0 1xe wy 3u3
 8ik 2 n 4y0 1xe 4q4 3u3
-ey 0 1q y9 y9 , k3 + 56s 5a4
+ey 0 1q y9 y9 , k3 + 56r 5a3
 2yp 0 r 2fm 7 n + 3m8
 307 0 r 2fm 7 c + 3m8
 z 0 1q 26t 3ny
 z 1 1q 3ny , 26t
 12 0 1q 26t 3p0
 12 1 1q 3p0 , 26t
-1m 0 1q 5bv lw
+1m 0 1q 5bu lw
 5i 0 1q 26t 3xv
 5i 1 1q 3xv , 26t
 5y 0 1q 3f5 lw
@@ -28472,10 +28472,10 @@ z 1 1q 3ny , 26t
 64 0 1q 26t 1fr
 64 1 1q 1fr , 26t
 6c 0 1q mx lw
-6m 0 1q 5c7 lw
+6m 0 1q 5c6 lw
 6y 0 1q 45r 3or
 6y 1 1q 3or , 45r
-8a 0 1q 5bv vt
+8a 0 1q 5bu vt
 bj 0 1q 22a vt
 bl 0 1q 26t 2u4
 bl 1 1q 2u4 , 26t
@@ -28487,10 +28487,10 @@ h2 0 1q c3 4x4
 h2 1 1q 4x4 , c3
 h4 0 1q 4q7 4x4
 h4 1 1q 4x4 , 4q7
-hd 0 1q c3 5kp
-hd 1 1q 5kp , c3
-he 0 1q 4q7 5kp
-he 1 1q 5kp , 4q7
+hd 0 1q c3 5ko
+hd 1 1q 5ko , c3
+he 0 1q 4q7 5ko
+he 1 1q 5ko , 4q7
 ka 0 1q c3 3m8
 ka 1 1q 3m8 , c3
 ll 0 1q 4q7 8v
@@ -28520,7 +28520,7 @@ t0 0 1q 26t 36i
 t0 1 1q 36i , 26t
 t4 0 1q 51v 5z
 t4 1 1q 5z , 51v
-tz 0 1q 1xp 57s
+tz 0 1q 1xp 57r
 wt 0 1q 1xp 26m
 wt 1 1q 26m , 1xp
 xi 0 1q 1xp 4l8
@@ -28533,30 +28533,30 @@ ye 0 1q k3 11l
 ye 1 1q 11l , k3
 yi 0 1q 4q7 4bx
 yi 1 1q 4bx , 4q7
-yl 0 1q k3 5bn
-yl 1 1q 5bn , k3
-ym 0 1q k3 5co
-ym 1 1q 5co , k3
+yl 0 1q k3 5bm
+yl 1 1q 5bm , k3
+ym 0 1q k3 5cn
+ym 1 1q 5cn , k3
 yp 0 1q k3 2zu
 yp 1 1q 2zu , k3
 10f 0 1q k3 2vg
 10f 1 1q 2vg , k3
-11n 0 1q 56s p8
-11n 1 1q p8 , 56s
+11n 0 1q 56r p8
+11n 1 1q p8 , 56r
 11q 0 1q 4ih 4sh
 11q 1 1q 4sh , 4ih
 12b 0 1q mx 4si
 12b 1 1q 4si , mx
-12e 0 1q 5bv 4si
-12e 1 1q 4si , 5bv
-12j 0 1q 5bv yc
-12j 1 1q yc , 5bv
+12e 0 1q 5bu 4si
+12e 1 1q 4si , 5bu
+12j 0 1q 5bu yc
+12j 1 1q yc , 5bu
 12m 0 1q k3 4um
 12m 1 1q 4um , k3
 14b 0 1q 4mb 3fm
 14b 1 1q 3fm , 4mb
-14c 0 1q 5c7 3fm
-14c 1 1q 3fm , 5c7
+14c 0 1q 5c6 3fm
+14c 1 1q 3fm , 5c6
 14n 0 1q 3tv yc
 14n 1 1q yc , 3tv
 152 0 1q 1xe 3rx
@@ -28565,16 +28565,16 @@ yp 1 1q 2zu , k3
 153 1 1q 3rx , 44m
 15n 0 1q 3cc 520
 15n 1 1q 520 , 3cc
-164 0 1q 56s ox
-164 1 1q ox , 56s
+164 0 1q 56r ox
+164 1 1q ox , 56r
 16r 0 1q 26t 1r5
 16r 1 1q 1r5 , 26t
 16s 0 1q 4a5 ox
 16s 1 1q ox , 4a5
 16z 0 1q 4a5 3v6
 17a 0 1q e6 4bk
-18i 0 1q 44m 5ci
-18i 1 1q 5ci , 44m
+18i 0 1q 44m 5ch
+18i 1 1q 5ch , 44m
 19k 0 1q 26t 1y4
 19k 1 1q 1y4 , 26t
 19u 0 1q 26t 2ws
@@ -28585,10 +28585,10 @@ yp 1 1q 2zu , k3
 19z 1 1q 3km , 26t
 1a7 0 1q 4rf 109
 1a7 1 1q 109 , 4rf
-1ab 0 1q iu 53r
-1ab 1 1q 53r , iu
-1ip 0 1q 47g 57y
-1ip 1 1q 57y , 47g
+1ab 0 1q iu 53q
+1ab 1 1q 53q , iu
+1ip 0 1q 47g 57x
+1ip 1 1q 57x , 47g
 1l0 0 1q k3 207
 1l0 1 1q 207 , k3
 1mh 0 1q 21o , 45r
@@ -28597,8 +28597,8 @@ a5w 1 1q 1xe 3rb
 ajw 0 1q 4ce 1gz
 asr 0 1q 19i yc
 80p 1 n 26y + 48c xp
-6k 0 1q 5bv lw , 3wc
-6k 1 1q lw , 5bv , 3wc
+6k 0 1q 5bu lw , 3wc
+6k 1 1q lw , 5bu , 3wc
 7t 0 1q 14w , 1q9 , 4ku
 i4 1 1q so , 3lv , 3ae
 zn 1 1q 3fk , 3xq 13i
@@ -28608,7 +28608,7 @@ zn 1 1q 3fk , 3xq 13i
 1m6 1 1q 4bo , 3wc , 1xp
 9gt 1 1q 4oc , 4oc 3ms
 7ot 0 n 39 3o6 3bn 3o6
-7qc 0 n g4 594 118 594
+7qc 0 n g4 593 118 593
 7yq 2 n 1wr oi 2so oi
 85m 0 n 33c 3na 1ee 1ee
 8bo 0 n 3vs & 118 yc 3vs
@@ -28616,23 +28616,23 @@ zn 1 1q 3fk , 3xq 13i
 tv 0 1q 126 , s
 zh 1 1q 4ii , 4px , 3xq 13i
 157 1 1q 4bk , 2fd 13h , 3my
-a 0 1q 51v 5bv lw
+a 0 1q 51v 5bu lw
 1e 0 1q 51v mx lw
-6n 0 1q 51v 5c7 lw
+6n 0 1q 51v 5c6 lw
 ia 0 1q 4q7 1xe mn
-11b 0 1q c3 5cc 4a0
-11c 0 1q 1xp 5cc 4a0
-11d 0 1q 4q7 5cc 4a0
+11b 0 1q c3 5cb 4a0
+11c 0 1q 1xp 5cb 4a0
+11d 0 1q 4q7 5cb 4a0
 16i 0 1q 1j5 4rf 2ux
 18x 0 1q 26t e6 4bk
-1nx 0 1q 4q7 mx 54b
-a 1 1q lw , 5bv , 51v
+1nx 0 1q 4q7 mx 54a
+a 1 1q lw , 5bu , 51v
 1e 1 1q lw , mx , 51v
 5b 0 1q 3tv 14f , 13i
 5b 1 1q 14f , 3tv , 13i
-6l 0 1q 5bv lw , 4lq
-6l 1 1q lw , 5bv , 4lq
-6n 1 1q lw , 5c7 , 51v
+6l 0 1q 5bu lw , 4lq
+6l 1 1q lw , 5bu , 4lq
+6n 1 1q lw , 5c6 , 51v
 6z 0 1q 3tv 479 , 26t
 6z 1 1q 479 , 3tv , 26t
 7q 0 1q 4yx 3az , 45r
@@ -28650,20 +28650,20 @@ iy 0 1q 1qv 3qc , 3ae
 iy 1 1q 3qc , 1qv , 3ae
 sc 0 1q 3qg , 47g & 4a5
 so 0 1q 5z , 1ny & 1xw
-ss 0 1q 36i , 5bv & 5nq
-11b 1 1q 4a0 , 5cc , c3
-11c 1 1q 4a0 , 5cc , 1xp
-11d 1 1q 4a0 , 5cc , 4q7
+ss 0 1q 36i , 5bu & 5np
+11b 1 1q 4a0 , 5cb , c3
+11c 1 1q 4a0 , 5cb , 1xp
+11d 1 1q 4a0 , 5cb , 4q7
 16i 1 1q 2ux , 1j5 4rf
-18m 0 1q 5bv 5ci , 4oi
-18m 1 1q 5ci , 5bv , 4oi
+18m 0 1q 5bu 5ch , 4oi
+18m 1 1q 5ch , 5bu , 4oi
 18x 1 1q e6 4bk , 26t
 1a6 0 1q 4eo , l1 & r9
-1nx 1 1q 54b , mx , 4q7
+1nx 1 1q 54a , mx , 4q7
 1yv 0 r en + 4mp 4t5
 4id 0 r 3ot + 14w 4n0
 4ie 0 r 3ot + 484 fo
-2kl 0 r 5n3 33l 33l
+2kl 0 r 5n2 33l 33l
 zm 0 1q 2sh 4ii , 3xq 13i
 zm 1 1q 4ii , 2sh , 3xq 13i
 106 0 1q 4a0 , 4m8 , 123 4m8
@@ -28673,12 +28673,12 @@ nq 0 1q ix , 4qf 18
 nt 0 1q iy , 4qf 18
 nx 0 1q wd , 4qf 18
 o5 0 1q 18k , 4qf 18
-ot 0 1q 5c5 2wq , y
-ot 1 1q 2wq , 5c5 , y
+ot 0 1q 5c4 2wq , y
+ot 1 1q 2wq , 5c4 , y
 oy 0 1q 2zy , 4qf 18
 pz 0 1q 440 , 4qf 18
 q2 0 1q 44n , 4qf 18
-qc 0 1q 5by , 4qf 18
+qc 0 1q 5bx , 4qf 18
 rj 0 1q 3qh , 4qf 18
 36b 0 r 2fm 7 h h 8 + 3m8
 5x 1 n oh 4o6 & 1oc
@@ -28687,14 +28687,14 @@ rj 0 1q 3qh , 4qf 18
 7yb 0 n 1qf 3ng + ek
 oi 1 1q 1wg , 13j , 4qf 18
 1h 0 1q 13i 1nz 3pu , 26t
-63 0 1q 13i 5c7 3pu , 26t
+63 0 1q 13i 5c6 3pu , 26t
 5cc 0 r 4yo + 1j5 vt , 6i
 1h 1 1q 3pu , 1nz , 13i , 26t
 1p 0 1q 3tv 3pl , 1q9 , k3
 1p 1 1q 3pl , 3tv , 1q9 , k3
-63 1 1q 3pu , 5c7 , 13i , 26t
-373 0 r 1ay 55e 1ay , 161
-374 0 r 1ay 55e 1ay , 4n2
+63 1 1q 3pu , 5c6 , 13i , 26t
+373 0 r 1ay 55d 1ay , 161
+374 0 r 1ay 55d 1ay , 4n2
 w6 0 1q 4q7 xn 4a5 1nm , kn 45d
 w6 1 1q 4a5 1nm , xn , kn 45d , 4q7
 7y9 2 n 1qf 178 + iu f9
@@ -28757,12 +28757,12 @@ is 1 1q 8k , 448
 k3 0 1q 448 pi
 l7 0 1q 448 2wf
 l7 1 1q 2wf , 448
-la 0 1q 448 5y1
-la 1 1q 5y1 , 448
+la 0 1q 448 5y0
+la 1 1q 5y0 , 448
 lj 0 1q 448 tf
 lj 1 1q tf , 448
-me 0 1q 448 5a5
-me 1 1q 5a5 , 448
+me 0 1q 448 5a4
+me 1 1q 5a4 , 448
 nr 0 1q 448 iy
 nr 1 1q iy , 448
 ol 0 1q 448 1xf
@@ -28771,8 +28771,8 @@ ow 0 1q 448 2zy
 ow 1 1q 2zy , 448
 q0 0 1q 448 44n
 q0 1 1q 44n , 448
-qa 0 1q 448 5by
-qa 1 1q 5by , 448
+qa 0 1q 448 5bx
+qa 1 1q 5bx , 448
 qu 0 1q 448 4r2
 qu 1 1q 4r2 , 448
 rn 0 1q 448 440
@@ -28837,30 +28837,30 @@ yj 1 1q 4po , 448
 11j 1 1q 3fk , 448
 13k 0 1q 1fg 109
 13k 1 1q 109 , 1fg
-13r 0 1q 1fg 583
-13r 1 1q 583 , 1fg
+13r 0 1q 1fg 582
+13r 1 1q 582 , 1fg
 1hv 0 1q 448 3ne
 1hv 1 1q 3ne , 448
 i2 1 1q so , 3lv , 448
-in 1 1q 529 , 4px , 448
+in 1 1q 528 , 4px , 448
 og 1 1q 1wg , 13j , 448
 oj 1 1q 1wg , 1b8 , 448
 1f8 1 1q wy , 4lb , 448
-1gf 1 1q 55e , 4lb , 448
+1gf 1 1q 55d , 4lb , 448
 1no 1 1q 4bo , 3wc , 448
-ao 0 1q 4p8 vt , 5c5 , 4n2 , 5bv
-ao 1 1q vt , 4p8 , 5c5 , 4n2 , 5bv
+ao 0 1q 4p8 vt , 5c4 , 4n2 , 5bu
+ao 1 1q vt , 4p8 , 5c4 , 4n2 , 5bu
 3 1 1q ng , 1xt
 4 1 1q 13y , 4kd
 6 1 1q 1on , 46p
 s 1 1q 1on , 13t
-14 0 1q 3lh + 5a4
+14 0 1q 3lh + 5a3
 56 1 1q 1on , 1rr
 57 1 1q 1on , 49g
 58 1 1q 1on , 4o6
-5f 1 1q ln , 5bf
+5f 1 1q ln , 5be
 6b 1 1q lw , 106
-6g 1 1q lw , 5bj
+6g 1 1q lw , 5bi
 6t 0 1q v5 + 1l5
 73 1 1q vt , po
 74 1 1q vt , 1b4
@@ -28873,13 +28873,13 @@ s 1 1q 1on , 13t
 8n 1 1q 302 + 2ev
 8o 1 1q 4np , 1qw
 8w 1 1q vt , 2vc
-8x 1 1q vt , 5b3
+8x 1 1q vt , 5b2
 90 1 1q vt , 1hl
 92 1 1q vt , 3o9
 9w 1 1q vt , 1ms
 e2 1 1q 4x , 1f6
 kt 1 1q 13t , 1f6
-md 1 1q 5y1 , 1f6
+md 1 1q 5y0 , 1f6
 mm 1 1q we , 1f6
 mr 1 1q 1c5 , 1f6
 mu 1 1q 360 , 1f6
@@ -28894,7 +28894,7 @@ s2 1 1q 3t0 , 1f6
 s8 1 1q wg , 1f6
 sq 1 1q 11r , 1b5
 sx 0 1q 3qg & 43e
-tt 1 1q 4u9 , 57t
+tt 1 1q 4u9 , 57s
 xy 1 1q 25v , 3sl
 y4 1 1q 4p5 , 1qf
 yd 1 1q 4ii , 1f6
@@ -28910,16 +28910,16 @@ yk 1 1q 4po , 1f6
 122 1 1q 3lt , 4dr
 123 1 1q 3lt , 4o6
 124 1 1q 3lt , 4ta
-125 1 1q 3lt , 59h
-126 1 1q 3lt , 5bj
+125 1 1q 3lt , 59g
+126 1 1q 3lt , 5bi
 129 0 1q 26z & 12j
 12c 1 1q 4si , 1b0
 12d 1 1q 4si , 2f1
 13m 1 1q 109 , 4um
 13q 1 1q 4gr , 389
-143 1 1q 102 , 529
-14g 1 1q 5a4 , 1cx
-14i 1 1q 5ne , 1f6
+143 1 1q 102 , 528
+14g 1 1q 5a3 , 1cx
+14i 1 1q 5nd , 1f6
 14j 1 1q 3fe , 1f6
 14k 1 1q 4os , 1f6
 14l 1 1q 1fa , fl
@@ -28954,15 +28954,15 @@ ps 0 1q 3x8 , 1od & 4lb
 pw 0 1q 42t , 1od 3m9
 px 0 1q 43l , 1od 3m9
 q5 0 1q 4bb , 1od 3m9
-qk 0 1q 5a6 , 1od 3m9
+qk 0 1q 5a5 , 1od 3m9
 qo 0 1q cp , 1od 3m9
 qx 0 1q 3mk , 1od 3m9
 re 0 1q 39b , 1od 3m9
 sr 0 1q 22y , 2rk 3m9
-sv 0 1q 59h , 2rk 3m9
+sv 0 1q 59g , 2rk 3m9
 11a 1 1q 4ii , 4px , 1f6
 11u 1 1q 3lt , 1is 3ws
-14h 1 1q 5ne , c4 , 12v
+14h 1 1q 5nd , c4 , 12v
 15p 1 1q 4um , wj 4um
 15v 1 1q 37c , 4px , 45s
 1fo 1 1q wy , 4lb , sz
@@ -28974,9 +28974,9 @@ jw 1 1q 42z , 3sp , 8m 3xq
 966 1 1q gy , 1hx 1f8 , 6n
 969 1 1q gy , 1hx 1f8 , 47j
 9c1 2 1q 14k , 4mh , 1wt 14k 3o
-9gu 1 1q 4oc , 4oc 51r 5xz
-4k 0 1q 448 5cc 46p
-4k 1 1q 46p , 5cc , 448
+9gu 1 1q 4oc , 4oc 51r 5xy
+4k 0 1q 448 5cb 46p
+4k 1 1q 46p , 5cb , 448
 4o 0 1q 448 44m 46p
 4o 1 1q 46p , 44m , 448
 5a 0 1q 3tv 14f , 448
@@ -28989,10 +28989,10 @@ es 0 1q 1qv sx , 448
 es 1 1q sx , 1qv , 448
 i8 0 1q 448 1xe mn
 i8 1 1q mn , 1xe , 448
-ib 0 1q 448 5bv 3fe
-ib 1 1q 3fe , 5bv , 448
-if 0 1q 448 5bv pi
-if 1 1q pi , 5bv , 448
+ib 0 1q 448 5bu 3fe
+ib 1 1q 3fe , 5bu , 448
+if 0 1q 448 5bu pi
+if 1 1q pi , 5bu , 448
 ig 0 1q 448 1xe pi
 ig 1 1q pi , 1xe , 448
 ik 0 1q 448 1xe f9
@@ -29007,57 +29007,57 @@ su 0 1q 1fg 47g 3qg
 su 1 1q 3qg , 1fg 47g
 x5 0 1q 448 iu 3uy
 x5 1 1q 3uy , iu , 448
-x6 0 1q 448 5bv 3uy
-x6 1 1q 3uy , 5bv , 448
-xv 0 1q 448 5nq 1gy
-xv 1 1q 1gy , 5nq , 448
-y7 0 1q 448 mx 54b
-y7 1 1q 54b , mx , 448
+x6 0 1q 448 5bu 3uy
+x6 1 1q 3uy , 5bu , 448
+xv 0 1q 448 5np 1gy
+xv 1 1q 1gy , 5np , 448
+y7 0 1q 448 mx 54a
+y7 1 1q 54a , mx , 448
 zk 0 1q 448 2sh 4ii
 zk 1 1q 4ii , 2sh , 448
-18k 0 1q 1fg 5bv 5ci
-18k 1 1q 5ci , 5bv , 1fg
-1gg 0 1q 448 5c5 55e
-1gg 1 1q 55e , 5c5 , 448
+18k 0 1q 1fg 5bu 5ch
+18k 1 1q 5ch , 5bu , 1fg
+1gg 0 1q 448 5c4 55d
+1gg 1 1q 55d , 5c4 , 448
 1i6 0 1q 448 2wb fl
 1ki 0 1q 448 2wb 3vh
 1kw 0 1q 448 iu 3xa
 1kw 1 1q iu 3xa , 448
 967 1 1q gy , 1hx 1f8 , 1rb 4za
 4m 1 1q 46p , 4yq 1pr , 448
-1gp 1 1q 55e , 4lb , 1fg , 47g
+1gp 1 1q 55d , 4lb , 1fg , 47g
 1id 0 1q 448 2va , 2wb 3m9
 2 1 1q ec , 3qi , k3
 r 0 1q d6 + gp , 26t
-15 0 1q 3lh + 5c5 3aw
+15 0 1q 3lh + 5c4 3aw
 1b 1 1q 4x9 , 4r2 , 26t
-1m 1 1q lw , 5bv , 9a
-4z 1 1q 1on , 5bf , 5c7
-52 1 1q 1on , 5bf , mx
-54 1 1q 1on , v5 , 5bv
+1m 1 1q lw , 5bu , 9a
+4z 1 1q 1on , 5be , 5c6
+52 1 1q 1on , 5be , mx
+54 1 1q 1on , v5 , 5bu
 55 1 1q 1on , v5 , mx
-5n 1 1q 530 , 5bf , 4n2
+5n 1 1q 52z , 5be , 4n2
 6c 1 1q lw , mx , 9a
-6f 1 1q lw , 3th , 5bv
-6m 1 1q lw , 5c7 , 9a
+6f 1 1q lw , 3th , 5bu
+6m 1 1q lw , 5c6 , 9a
 72 1 1q 14w , 21f , 1q9
 76 1 1q vt , 3wx , 4m8
-77 1 1q vt , 44m 5ch
-7b 1 1q vt , 4qm , 5bv
-7k 0 1q 5c5 3aw , 568
-7k 1 1q 3aw , 5c5 , 568
-7u 0 1q 14w , 1q9 , 5br
+77 1 1q vt , 44m 5cg
+7b 1 1q vt , 4qm , 5bu
+7k 0 1q 5c4 3aw , 567
+7k 1 1q 3aw , 5c4 , 567
+7u 0 1q 14w , 1q9 , 5bq
 83 1 1q vt , vn , 1hz
-8a 1 1q vt , 5bv , 9a
+8a 1 1q vt , 5bu , 9a
 8p 0 1q 3wz + 4bk , 1qv
 8t 1 1q vt , 44m 2wk
-8u 1 1q vt , 5bv wf
-9t 1 1q 3aw , 1ir , 5c5
+8u 1 1q vt , 5bu wf
+9t 1 1q 3aw , 1ir , 5c4
 9x 1 1q vt , 3p8 , 1q9
 9y 1 1q vt , 3wx , 3tv
 a9 1 1q 3aw , 2e0 , 375
 ac 1 1q vt , 149 , 3tv
-be 0 1q 5c5 3aw , 3pp
+be 0 1q 5c4 3aw , 3pp
 bj 1 1q vt , 22a , 9a
 c5 1 1q 3m6 , vt , 26t
 ca 1 1q 42q , 30w , 26t
@@ -29084,15 +29084,15 @@ np 0 1q ix , 4qf + 4si
 ns 0 1q iy , 4qf + 4si
 nw 0 1q wd , 4qf + 4si
 o4 0 1q 18k , 4qf + 4si
-o9 1 1q 1hc , 5c5 1qw
+o9 1 1q 1hc , 5c4 1qw
 om 0 1q 1xf , 4qf + 4si
 ox 0 1q 2zy , 4qf + 4si
 py 0 1q 440 , 4qf + 4si
 q1 0 1q 44n , 4qf + 4si
-qb 0 1q 5by , 4qf + 4si
+qb 0 1q 5bx , 4qf + 4si
 ri 0 1q 3qh , 4qf + 4si
-t3 1 1q 5z , 5c5 2rk
-tz 1 1q 57s , 45s , 1xp
+t3 1 1q 5z , 5c4 2rk
+tz 1 1q 57r , 45s , 1xp
 yq 1 1q 16v , 4ii , 45r
 z3 0 1q c3 11s + eu
 z3 1 1q 11s + eu , c3
@@ -29102,43 +29102,43 @@ z4 1 1q 11s + lx , c3
 100 1 1q 3tu + lx , c3
 113 1 1q 3sv , 4ii , 26t
 12f 1 1q 4v0 , 13t , 19i
-12l 1 1q 54d , 3cs , 26t
+12l 1 1q 54c , 3cs , 26t
 12u 1 1q 11v , 2fi , 4rf
-12v 1 1q 11v , 2fi , 5ab
+12v 1 1q 11v , 2fi , 5aa
 134 0 1q iu 4xn , 2fi
 13a 0 1q 1xe 4xn , 2fi
 13a 1 1q 4xn , 1xe , 2fi
 13j 1 1q 2ux , 5o 1q4
-13n 0 1q 5bv 5ci , 4um
-13n 1 1q 5ci , 5bv , 4um
-13v 0 1q 4ow , 2g 58y
+13n 0 1q 5bu 5ch , 4um
+13n 1 1q 5ch , 5bu , 4um
+13v 0 1q 4ow , 2g 58x
 14u 1 1q 2f1 , 1v3 , 26t
 159 1 1q 4bk , xn 4qq
 16z 1 1q 3v6 , 4a5 , 45s
 17g 1 1q 4nw , 3bg , r9
-18l 0 1q 5bv 5ci , 389
-18l 1 1q 5ci , 5bv , 389
+18l 0 1q 5bu 5ch , 389
+18l 1 1q 5ch , 5bu , 389
 198 1 1q 2f1 , ox , 26t
 199 1 1q 102 , 7w , 26t
-19a 1 1q 102 , 529 , 26t
+19a 1 1q 102 , 528 , 26t
 19c 1 1q 1f5 , 1q6 , 26t
-19e 1 1q 1f5 , 5p9 , 26t
+19e 1 1q 1f5 , 5p8 , 26t
 19l 1 1q 21l , so , 26t
 19m 1 1q 21l , 4df , 26t
 19r 1 1q 2f1 , 1p2 , 26t
 19s 1 1q 2f1 , 48s , 26t
 1aj 0 1q 26t 4dt , 1sq
 1aj 1 1q 4dt , 1sq , 26t
-1ak 1 1q 54d , 493 , 26t
-1aw 1 1q 3bc , 57u , 26t
+1ak 1 1q 54c , 493 , 26t
+1aw 1 1q 3bc , 57t , 26t
 1bt 1 1q fl , 3ba , 3ae
-1d5 1 1q 57o , 3ba , 4qf
+1d5 1 1q 57n , 3ba , 4qf
 1e7 1 1q 2va , 3ba , 4qf
 1f5 1 1q 3vh , 14n , 13i
-1gh 1 1q 55e , 3ba , 4qf
+1gh 1 1q 55d , 3ba , 4qf
 1h7 1 1q lk , 2va , k3
 1h9 1 1q 1ut , wy , k3
-1ha 1 1q 1ut , 55e , k3
+1ha 1 1q 1ut , 55d , k3
 1hd 1 1q 235 , 3nd , 4qf
 1hf 1 1q 235 , 3sq , 4qf
 1hi 1 1q 2se , 3nd , 4qf
@@ -29149,31 +29149,31 @@ z4 1 1q 11s + lx , c3
 1iq 1 1q 235 , 2va , 47g
 1kh 1 1q 3vh , 3ba , 4qf
 1l3 1 1q oi , wy , 45r
-1l5 1 1q 4br , 56c , 45r
+1l5 1 1q 4br , 56b , 45r
 1lj 1 1q 4bo , fl , 1xp
-1m8 1 1q oi , 5c9 , 45r
+1m8 1 1q oi , 5c8 , 45r
 1mh 1 1q oi , 21o , 45r
 1mj 1 1q oi , vu , 45r
-9bb 1 1q 2qo , 57k 593
-9ca 1 1q 2qa , 3ms 594
+9bb 1 1q 2qo , 57j 592
+9ca 1 1q 2qa , 3ms 593
 9gz 0 1q 4oc + 4lq 1py
-9q5 1 1q 3fa , 57k 593
+9q5 1 1q 3fa , 57j 592
 4i 0 1q 448 mx 46p , 1gk 13h
 4i 1 1q 46p , mx , 1gk 13h , 448
-c 0 1q 5bv lw + 4q 1my
-c 1 1q lw , 5bv + 4q 1my
-i 1 1q 3tn , 1nm 52q , 45r
-6h 0 1q 5bv lw , 190 4ro
-6h 1 1q lw , 5bv , 190 4ro
-ar 0 1q 3tv 5p9 , 1xd 4ro
-ar 1 1q 5p9 , 1xd 4ro , 3tv
+c 0 1q 5bu lw + 4q 1my
+c 1 1q lw , 5bu + 4q 1my
+i 1 1q 3tn , 1nm 52p , 45r
+6h 0 1q 5bu lw , 190 4ro
+6h 1 1q lw , 5bu , 190 4ro
+ar 0 1q 3tv 5p8 , 1xd 4ro
+ar 1 1q 5p8 , 1xd 4ro , 3tv
 jg 1 1q 3vt , 3lv , 36n + ox
 kl 1 1q 3vt , 3lv , 47g + 2vs
 oh 1 1q 1wg , 13j , 4qf + 4si
 ou 0 1q 3qq 2wq , 1od 3m9
 ou 1 1q 2wq , 3qq , 1od 3m9
 s9 0 1q 11r , 1od 3m9 , 1q9
-tu 1 1q 3ny , 57t , 45r & 45r
+tu 1 1q 3ny , 57s , 45r & 45r
 w5 0 1q 4q7 t1 , 1od 3m9
 w5 1 1q t1 , 1od 3m9 , 4q7
 we 0 1q 4q7 1om , 1od 3m9
@@ -29185,10 +29185,10 @@ wq 1 1q 21h , 1od 3m9 , 1xp
 wr 0 1q 21h , 1od 3m9 , 3uc
 wz 0 1q 1xp 3de , 1od 3m9
 wz 1 1q 3de , 1od 3m9 , 1xp
-xl 0 1q 1xp 55b , 1od 3m9
-xl 1 1q 55b , 1od 3m9 , 1xp
-xo 0 1q 4q7 5c1 , 1od 3m9
-xo 1 1q 5c1 , 1od 3m9 , 4q7
+xl 0 1q 1xp 55a , 1od 3m9
+xl 1 1q 55a , 1od 3m9 , 1xp
+xo 0 1q 4q7 5c0 , 1od 3m9
+xo 1 1q 5c0 , 1od 3m9 , 4q7
 xt 0 1q 1xp jd , 1od 3m9
 xt 1 1q jd , 1od 3m9 , 1xp
 xx 0 1q 1xp 25v , 1od 3m9
@@ -29206,8 +29206,8 @@ zr 0 1q 1xp 33a , 1od 3m9
 zr 1 1q 33a , 1od 3m9 , 1xp
 zu 0 1q 1xp 2sj , 1od 3m9
 zu 1 1q 2sj , 1od 3m9 , 1xp
-zx 0 1q c3 54s , 1od 3m9
-zx 1 1q 54s , 1od 3m9 , c3
+zx 0 1q c3 54r , 1od 3m9
+zx 1 1q 54r , 1od 3m9 , c3
 10j 0 1q c3 127 , 1od 3m9
 10j 1 1q 127 , 1od 3m9 , c3
 10k 0 1q 1xp 127 , 1od 3m9
@@ -29229,8 +29229,8 @@ zx 1 1q 54s , 1od 3m9 , c3
 117 0 1q 4q7 127 , 1od 3m9
 117 1 1q 127 , 1od 3m9 , 4q7
 118 0 1q 206 , 1od 3m9 , 3uc
-19x 1 1q 5ci , 3f1 5ci , 26t
-1gq 1 1q 55e , 4lb , 3d1 , 47g
+19x 1 1q 5ch , 3f1 5ch , 26t
+1gq 1 1q 55d , 4lb , 3d1 , 47g
 1gv 0 1q 47g 1fl , 37y 3m9
 1gv 1 1q 1fl , 47g , 37y 3m9
 1gz 0 1q 47g 1y0 , 37y 3m9
@@ -29251,83 +29251,83 @@ zx 1 1q 54s , 1od 3m9 , c3
 9l2 1 1q 2qo , 7c , 2ew 13k
 9ln 1 1q 2qo , 114 , 3f5 14k
 9lo 1 1q 2qo , 114 , 3ms 14k
-al 0 1q vt , vn 560 , 2a j
+al 0 1q vt , vn 55z , 2a j
 hv 1 1q 3vt , 3lv , c3 , 1od & 4lb
 i0 1 1q 3vt , 3lv , 3ae , 1od & 4lb
 l5 1 1q 3vt , 3lv , c3 , 1od 3m9
-qy 1 1q 39b , 5nq 1od , 1od 3m9
+qy 1 1q 39b , 5np 1od , 1od 3m9
 tv 1 1q 126 , s , 45s
 15u 1 1q 4nw , 2fo , 1f6 , 8m 3xq
 163 1 1q 4nw , 2fo , 1f6 , 8m 4dp
 94i 1 1q gy , 1hx 1f8 , 44m o3
 9hd 1 1q 4oc , 4oc 3ms , 1gk 3mf
-9no 1 1q 2qo , 53h 2aa , 3ms 14k
-4g 0 1q 448 mx 46p , 5c7
-4g 1 1q 46p , mx , 5c7 , 448
+9no 1 1q 2qo , 53g 2aa , 3ms 14k
+4g 0 1q 448 mx 46p , 5c6
+4g 1 1q 46p , mx , 5c6 , 448
 zl 0 1q 2sh 4ii , 1xp 448
 zl 1 1q 4ii , 2sh , 1xp 448
 1jm 0 1q 448 1bs 3vh , 2wb
 1jm 1 1q 3vh , 1bs , 448 , 2wb
-9nk 1 1q 2qo , 53h 2aa , in 3f5 14k
+9nk 1 1q 2qo , 53g 2aa , in 3f5 14k
 1g1 1 1q wy , 4lb , 47g , 1xp , 1fg
 1z2 0 r en + 4mp 2b gc
-h 0 1q 5c7 3pu , 56f , 26t
-h 1 1q 3pu , 5c7 , 56f , 26t
+h 0 1q 5c6 3pu , 56e , 26t
+h 1 1q 3pu , 5c6 , 56e , 26t
 v 1 1q 3pu , z6 , 13i , 26t
 w 1 1q 3pu , 4i7 , 13i , 26t
-1i 0 1q 1nz 3pu , 56f , 26t
-1i 1 1q 3pu , 1nz , 56f , 26t
+1i 0 1q 1nz 3pu , 56e , 26t
+1i 1 1q 3pu , 1nz , 56e , 26t
 6a 1 1q 46p , 3sv , 3tv , 26t
-7c 1 1q 5p9 , 5c5 3aw , 3tv
+7c 1 1q 5p8 , 5c4 3aw , 3tv
 bo 1 1q 1gz , 1fl , k3 & 4a5
-by 1 1q 1gz , wy , 5c5 , k3
-bz 1 1q 1gz , wy , 5bv , k3
-c1 1 1q 1gz , wy , 5c5 , 3uc
-cd 1 1q 42q , 3fe , 5c7 , 26t
+by 1 1q 1gz , wy , 5c4 , k3
+bz 1 1q 1gz , wy , 5bu , k3
+c1 1 1q 1gz , wy , 5c4 , 3uc
+cd 1 1q 42q , 3fe , 5c6 , 26t
 e3 1 1q 4x , 1f6 , 4mw & 1f1
-e8 0 1q 8c , k3 + 56s 5a4
-ei 0 1q lz , k3 + 56s 5a4
-eq 0 1q sx , k3 + 56s 5a4
-fp 0 1q 365 , k3 + 56s 5a4
-h3 0 1q 4x4 , k3 + 56s 5a4
-h9 0 1q 55i , k3 + 56s 5a4
-hj 0 1q 3qc , k3 + 56s 5a4
-i6 0 1q 3m8 , k3 + 56s 5a4
-ij 0 1q t5 , k3 + 56s 5a4
-j0 0 1q r9 529 , 5c5 13c
-j0 1 1q 529 , r9 , 5c5 13c
-k2 0 1q pi , k3 + 56s 5a4
-k6 0 1q te , k3 + 56s 5a4
-k9 0 1q 371 , k3 + 56s 5a4
-l8 0 1q 2wf , k3 + 56s 5a4
-lb 0 1q 5y1 , k3 + 56s 5a4
-le 0 1q 3pc , k3 + 56s 5a4
-lg 0 1q fp , 13i + 56s 5a4
-lk 0 1q tf , k3 + 56s 5a4
-ly 0 1q 3lu , k3 + 56s 5a4
+e8 0 1q 8c , k3 + 56r 5a3
+ei 0 1q lz , k3 + 56r 5a3
+eq 0 1q sx , k3 + 56r 5a3
+fp 0 1q 365 , k3 + 56r 5a3
+h3 0 1q 4x4 , k3 + 56r 5a3
+h9 0 1q 55h , k3 + 56r 5a3
+hj 0 1q 3qc , k3 + 56r 5a3
+i6 0 1q 3m8 , k3 + 56r 5a3
+ij 0 1q t5 , k3 + 56r 5a3
+j0 0 1q r9 528 , 5c4 13c
+j0 1 1q 528 , r9 , 5c4 13c
+k2 0 1q pi , k3 + 56r 5a3
+k6 0 1q te , k3 + 56r 5a3
+k9 0 1q 371 , k3 + 56r 5a3
+l8 0 1q 2wf , k3 + 56r 5a3
+lb 0 1q 5y0 , k3 + 56r 5a3
+le 0 1q 3pc , k3 + 56r 5a3
+lg 0 1q fp , 13i + 56r 5a3
+lk 0 1q tf , k3 + 56r 5a3
+ly 0 1q 3lu , k3 + 56r 5a3
 p0 0 1q 307 , r9 + 4v0 , 1f1
-ss 1 1q 36i , 5bv & 5nq , 45s
-xm 1 1q 5bv 1nm , 1f6 , 4a5
+ss 1 1q 36i , 5bu & 5np , 45s
+xm 1 1q 5bu 1nm , 1f6 , 4a5
 yb 0 1q 4ii , r9 + mf , 1f1
-108 0 1q 54s , r9 + mf , 1f1
+108 0 1q 54r , r9 + mf , 1f1
 10e 0 1q 4be , r9 + mf , 1f1
 110 0 1q 6v , r9 + 3lt , 1f1
 111 0 1q 14j , r9 + mf , 1f1
 11e 1 1q 11s , 1f6 , 4a5 , k3
-135 0 1q iu 4xn , 2fi , 5ab
-135 1 1q 4xn , iu , 2fi , 5ab
+135 0 1q iu 4xn , 2fi , 5aa
+135 1 1q 4xn , iu , 2fi , 5aa
 136 0 1q iu 4xn , 2fi , 4rf
 136 1 1q 4xn , iu , 2fi , 4rf
 16k 1 1q mx 4bk , 318 , 4si
 18p 0 1q 4eo , 2m 2ux , 26t
 1b9 1 1q fl , mi , k3 , 2wb
 1bu 1 1q fl , 3ba , 1qv , 4qf
-1cy 1 1q fl , 52t , 3ae , 2wb
+1cy 1 1q fl , 52s , 3ae , 2wb
 1dh 1 1q 2va , m7 , 47g , 2wb
 1ef 1 1q 2va , 437 , 2wb , 47g
 1eu 1 1q 2va , 4qg , 4qf , 2wb
 1fy 1 1q wy , 19i 37y , 47g
-1gl 1 1q 55e , 19i 37y , 47g
+1gl 1 1q 55d , 19i 37y , 47g
 1jk 0 1q 1bs 3vh , sz , 2wb
 1jk 1 1q 3vh , 1bs , sz , 2wb
 1m1 1 1q 4bo , 3vh , xh , 1xp
@@ -29336,39 +29336,39 @@ yb 0 1q 4ii , r9 + mf , 1f1
 1nm 1 1q 4bo , 3vh , 1qv , 1xp
 8sa 0 1q 3nk , 4yx & zt 4a2
 9t3 1 1q 3nk , 1bs 1xe xj
-8y4 1 1q tm , 41w , 5c7 3h9 tm , 1fg
-d 0 1q 51v 5bv lw + 4q 1my
-d 1 1q lw , 5bv + 4q 1my , 51v
-i3 1 1q so , 3lv , k3 + 56s 5a4
-st 0 1q 3tv 3qg , 2rk 3m9 , 56s
-st 1 1q 3qg , 2rk 3m9 , 3tv , 56s
+8y4 1 1q tm , 41w , 5c6 3h9 tm , 1fg
+d 0 1q 51v 5bu lw + 4q 1my
+d 1 1q lw , 5bu + 4q 1my , 51v
+i3 1 1q so , 3lv , k3 + 56r 5a3
+st 0 1q 3tv 3qg , 2rk 3m9 , 56r
+st 1 1q 3qg , 2rk 3m9 , 3tv , 56r
 x3 0 1q 1xp 44m 3f3 , 1od 3m9
 x3 1 1q 3f3 , 44m , 1od 3m9 , 1xp
 zo 1 1q 14j , mx 37y , 3xq 13i
-zp 1 1q 14j , 5bv 37y , 3xq 13i
+zp 1 1q 14j , 5bu 37y , 3xq 13i
 zz 0 1q 4m8 206 , 1od 3m9 , 3uc
 zz 1 1q 206 , 1od 3m9 , 4m8 , 3uc
 11h 0 1q 4m8 206 , 1od 3m9 , 4q7
 11h 1 1q 206 , 1od 3m9 , 4m8 , 4q7
 1g2 1 1q wy , 4lb , 47g , 1xp , 3d1
-1g7 0 1q 47g 5c5 wy , 37y & 4lb
-1g7 1 1q wy , 5c5 , 47g , 37y & 4lb
-1gt 0 1q 47g 5c5 55e , 37y & 4lb
-1gt 1 1q 55e , 5c5 , 47g , 37y & 4lb
+1g7 0 1q 47g 5c4 wy , 37y & 4lb
+1g7 1 1q wy , 5c4 , 47g , 37y & 4lb
+1gt 0 1q 47g 5c4 55d , 37y & 4lb
+1gt 1 1q 55d , 5c4 , 47g , 37y & 4lb
 4u 1 1q 46p , 44d 13i , 3tv , 44c 239
 nm 1 1q 80 , 1f6 , 4qf 18
 oe 1 1q 1n4 , 1f6 , 4qf 18
-pn 1 1q 3u9 , 588 , 4qf 18
+pn 1 1q 3u9 , 587 , 4qf 18
 rg 0 1q ix & 7w , 4qf 18
 rj 1 1q 3qh , 9a , 4qf 18
-15b 0 1q 4bk , 53l 13h , 5bv 4bk ei
-1d2 1 1q fl , 52t , 47g 5au 1dh , 2wb
+15b 0 1q 4bk , 53k 13h , 5bu 4bk ei
+1d2 1 1q fl , 52s , 47g 5at 1dh , 2wb
 1io 0 1q 15d 1fl , xn 4ro , 37y & 4lb
 1io 1 1q 1fl , 15d , xn 4ro , 37y & 4lb
 92d 0 1q r9 7y , 4up , 12
-1t 0 n 3q1 57f 1tr
-1t 1 n 3q1 57f 4lp
-1t 2 n 3q1 57f qh
+1t 0 n 3q1 57e 1tr
+1t 1 n 3q1 57e 4lp
+1t 2 n 3q1 57e qh
 2f 0 n 3eu 3et
 2y 1 n 1qw & 1my tm
 2z 0 n 2oi 46x tm
@@ -29376,17 +29376,17 @@ rj 1 1q 3qh , 9a , 4qf 18
 3q 0 n 1rt qh
 3w 0 n fj 4qn qh
 3x 0 n 146 c7
-3y 0 n 363 5ri
+3y 0 n 363 5rh
 5s 0 n 2nf 14c 15a
 5x 0 n oh 4o6 2yb
-8d 1 n 184 1kw 5p9
-8d 2 n 1v0 184 5p9
-8e 0 n 196 56a
+8d 1 n 184 1kw 5p8
+8d 2 n 1v0 184 5p8
+8e 0 n 196 569
 9f 0 n sq 1du 2ev
 9i 1 n 33j 1e5 s7
-a0 0 n 4se 5p9 3w0
-a4 0 n gg 5p9 1f8
-aq 0 n 1kw 56m 5p9
+a0 0 n 4se 5p8 3w0
+a4 0 n gg 5p8 1f8
+aq 0 n 1kw 56l 5p8
 c7 0 n 269 42q
 cn 0 n 3mg xp
 cn 1 n 44r xp
@@ -29394,8 +29394,8 @@ cn 2 n 1hf xp
 cn 3 n 4c2 xp
 cn 4 n vb xp
 cn 5 n 3mg xp 3e 3b 3v 42 43 46
-cq 0 n 5bc xp
-cq 3 n 5bc xp 3e 3b 3v 42 43 46
+cq 0 n 5bb xp
+cq 3 n 5bb xp 3e 3b 3v 42 43 46
 13h 2 n 51e 4xk 2ve
 13h 4 n 3lv 4om 25h
 14y 0 n 31c 1xv 4bk
@@ -29407,14 +29407,14 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 1iv 1 n 2rw 4y0
 1kp 0 n 4r4 9q 43y
 1ks 0 n 21m 26k 4yj
-1l8 0 n 5b8 141 3pv
-1lb 0 n 59g 4bo 47r
-1lb 1 n 5b6 4bo 47r
-1le 0 n 5xv 2vv
+1l8 0 n 5b7 141 3pv
+1lb 0 n 59f 4bo 47r
+1lb 1 n 5b5 4bo 47r
+1le 0 n 5xu 2vv
 1le 1 n 8u 2vv
 1le 2 n 3wk 2vv
 1le 3 n 3to 2vv
-1le 4 n 5xv 2vv 3e 3b 3v 42 43 46
+1le 4 n 5xu 2vv 3e 3b 3v 42 43 46
 1lf 0 n vd 2vv
 1m7 0 n 37k 37n
 1m7 2 n 37k 37n 3e 3b 3v 42 43 46
@@ -29430,7 +29430,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 1qr 0 n 2ft 356 e2
 1r4 0 n 3p5 15j
 1r4 1 n 3p5 15j 3e 3b 3v 42 43 46
-1rl 0 n 55y qh
+1rl 0 n 55x qh
 1rn 1 n 2w3 lw
 1rn 2 n 1jr lw
 7oi 0 n 4dv gl
@@ -29445,7 +29445,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7op 2 n 1jr 49w
 7oq 0 n 4dv 4md
 7or 0 n 4dv 4x2
-7ov 1 n 4rq 3o5 5x8
+7ov 1 n 4rq 3o5 5x7
 7oy 0 n 57 22h 14f
 7p2 0 n 5b 1zb 7u
 7p2 1 n 1zb 7u 2ev
@@ -29469,19 +29469,19 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7q5 1 n fg 3pg 3xl
 7q8 0 n fq vt 4lp
 7q8 2 n vq vt 4lp
-7qc 0 n g4 594 118
+7qc 0 n g4 593 118
 7qd 1 n 112 34 e2
 7qf 0 n gr ux qh
 7qm 1 n m4 114 3o6
 7qo 0 n i2 33c 79
 7qp 0 n id 3hp 1f8
 7qw 0 n iv 1x8 2h5
-7r0 3 n 2ol 25 5p9
+7r0 3 n 2ol 25 5p8
 7r2 0 n k7 18d 3vs
 7r2 2 n k7 3w5 4nw
-7r3 2 n 1xd 5p9 43n
+7r3 2 n 1xd 5p8 43n
 7r5 0 n kn 17b 43m
-7r5 1 n 2pq 5kf 43m
+7r5 1 n 2pq 5ke 43m
 7r7 2 n 34u 4wp 162
 7r9 0 n kr 3x6 4md
 7r9 1 n kr 1zw 2od
@@ -29491,10 +29491,10 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7rd 2 n 1oz 1ag uy
 7re 1 n m2 1ol
 7re 0 n m2 1ok
-7rg 1 n 53j mu
+7rg 1 n 53i mu
 7rh 0 n mr 3x6 3w0
 7rh 2 n 3au 3x6 3w0
-7rh 3 n 3x6 5p9 3w0
+7rh 3 n 3x6 5p8 3w0
 7rh 5 n 1wx 3x6 3w0
 7rj 0 n n6 3x6 e2
 7rj 2 n 95 k0 e2
@@ -29506,7 +29506,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7rw 1 n pe vu
 7rw 2 n pe oi 3e 3b 3v 42 43 46
 7rz 0 n pn 26b
-7s5 2 n 1yp 5ns 36x
+7s5 2 n 1yp 5nr 36x
 7s6 0 n ry 4d3 47r
 7s6 2 n ry 4d3 2zs
 7s8 1 n 2oh 2zt 4uh
@@ -29523,7 +29523,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7sw 0 n vw vv
 7sw 1 n vw 4lp
 7sx 0 n w8 1gz 3o6
-7sy 0 n ws 53h 3tn
+7sy 0 n ws 53g 3tn
 7t3 2 n 2pg 15u 49w
 7t9 0 n wy 2oc 4al
 7ta 0 n wy 2zg 4l9
@@ -29533,10 +29533,10 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7ti 1 n xq 4v9 3e 3b 3v 42 43 46
 7tl 1 n yc lt 3l3
 7to 0 n yp 3kd lc
-7to 2 n 5cu 51r 59e
-7tp 0 n yq 5dd
-7tp 2 n 2oi 49w 5dd
-7tp 4 n yq 5dd 3e 3b 3v 42 43 46
+7to 2 n 5ct 51r 59d
+7tp 0 n yq 5dc
+7tp 2 n 2oi 49w 5dc
+7tp 4 n yq 5dc 3e 3b 3v 42 43 46
 7tv 0 n 10w 4dr wy
 7tv 0 n 4dr wy 10w
 7tx 1 n 110 nv e2
@@ -29544,7 +29544,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7u1 0 n 11n 1bh 34g
 7u5 0 n 11r 128 3vs
 7u7 0 n 124 2ev
-7ua 0 n 12w 2xm 5dd
+7ua 0 n 12w 2xm 5dc
 7uf 0 n 13s 3w5 1he
 7uh 0 n 146 s1
 7uh 1 n 146 s1 3e 3b 3v 42 43 46
@@ -29583,8 +29583,8 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7vk 2 n 1by vt 3tn
 7vm 0 n 1ci 16b
 7vr 0 n 1ci 1fr
-7vs 0 n 1ci 5hc
-7vs 1 n 1ci 5hc 3e 3b 3v 42 43 46
+7vs 0 n 1ci 5hb
+7vs 1 n 1ci 5hb 3e 3b 3v 42 43 46
 7vy 0 n 1cw 3fw
 7vy 2 n 1cw 3fw 3e 3b 3v 42 43 46
 7w0 0 n vt op 3tn
@@ -29613,27 +29613,27 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7wx 0 n 1gx 2vy
 7wx 1 n 1gx 2vy 3e 3b 3v 42 43 46
 7wz 0 n 1gz 37c 1n7
-7x0 0 n 1gz 3xa 52s
+7x0 0 n 1gz 3xa 52r
 7x2 0 n 1hf oi
 7x2 1 n 1hf oi 3e 3b 3v 42 43 46
 7x4 0 n 1ha 3di 4x2
 7x9 1 n 1hn 14w 3xb
-7xc 1 n 1i7 57y e2
+7xc 1 n 1i7 57x e2
 7xe 0 n 1ie 46p 3kd
 7xh 0 n 1jf 10j o7
 7xk 0 n 1jr 1q2
 7xm 1 n 1jr 2ev
-7xm 2 n 1jr 8ai
+7xm 2 n 1jr 8ah
 7xn 0 n 1jr 4n3
 7xp 1 n 2ro 1l5 kh
-7xv 0 n 1mv 53v 2xw
-7xw 0 n 1mv 53v 52j
+7xv 0 n 1mv 53u 2xw
+7xw 0 n 1mv 53u 52i
 7xx 0 n 1mw 3m7 mz
 7y0 2 n 2wi 3x6 3pu
 7y4 2 n 1je & 2ev 4n0
 7y5 0 n 1pc 3x6 3w3
 7y7 0 n 1po 23c 2sh
-7y8 0 n 1po 53s 46p
+7y8 0 n 1po 53r 46p
 7ya 0 n 1qf 1ed 470
 7yc 0 n 1qf 4si 3ct
 7yh 0 n 1rt 15h
@@ -29647,7 +29647,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7yq 0 n 1tu vu
 7yq 1 n 1tu oi
 7yq 4 n 1tu vu 3e 3b 3v 42 43 46
-7yr 3 n 1vv 4px 5bo
+7yr 3 n 1vv 4px 5bn
 7yu 1 n 1vc xi
 7yw 0 n 1vn 4bo 3q8
 7yy 0 n 4r2 4i6 e2
@@ -29661,14 +29661,14 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 7z6 2 n 1xg 2vy 3e 3b 3v 42 43 46
 7z9 0 n 1xg 3pl
 7z9 3 n 1xg 3pl 3e 3b 3v 42 43 46
-7zc 0 n 1xg 5ad
-7zc 2 n 1xg 5ad 3e 3b 3v 42 43 46
+7zc 0 n 1xg 5ac
+7zc 2 n 1xg 5ac 3e 3b 3v 42 43 46
 7zd 0 n 1xh 3x6 4e7
 7ze 0 n 1xn xp
 7ze 2 n 1xn xp 3e 3b 3v 42 43 46
 7zg 0 n 1xn 49w
 7zg 2 n 1xn 49w 3e 3b 3v 42 43 46
-7zl 0 n 1y3 5xf vv
+7zl 0 n 1y3 5xe vv
 7zq 0 n 1zv 1hp
 7zq 1 n 1zv 1hp 3e 3b 3v 42 43 46
 7zr 0 n 1zv 1r3
@@ -29691,9 +29691,9 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 80b 0 n 233 2uu ch
 80c 0 n 23b & 1gh 2gy
 80q 1 n 26x wy oi
-80r 0 n 26y 53y
-80r 2 n 26y 53y 3e 3b 3v 42 43 46
-80t 0 n 26z 4qo 594
+80r 0 n 26y 53x
+80r 2 n 26y 53x 3e 3b 3v 42 43 46
+80t 0 n 26z 4qo 593
 80v 0 n 2ah 449 4al
 80x 0 n oj 4qw
 812 0 n 2f0 2oz
@@ -29703,7 +29703,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 814 1 n 2f4 8p 44h
 815 0 n 2f6 37z
 816 1 n f2 10o 1vs
-816 2 n 5w 58e 4al
+816 2 n 5w 58d 4al
 81b 0 n 2fs fc wy
 81b 1 n 3i1 zd 1rs
 81d 0 n 2g8 dg
@@ -29716,10 +29716,10 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 81l 0 n 2gn 44b
 81l 4 n 2gn 44b 3e 3b 3v 42 43 46
 81o 0 n 2gb 118 1ee
-81s 2 n 5a7 4l5
+81s 2 n 5a6 4l5
 81t 0 n 2kk 1aw
-81u 0 n 2kl 56w
-81u 2 n 2kl 56w 3e 3b 3v 42 43 46
+81u 0 n 2kl 56v
+81u 2 n 2kl 56v 3e 3b 3v 42 43 46
 81y 0 n 2n9 4e7
 81z 1 n 2n9 4al
 81z 2 n 2n9 4dn
@@ -29734,12 +29734,12 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 82a 2 n 3gd 3kd 3vs
 82b 2 n 2ot 2ty 44h
 82c 2 n 3qg r6 47r
-82h 2 n 5d1 2pi
-82l 2 n 1b8 3p6 594
+82h 2 n 5d0 2pi
+82l 2 n 1b8 3p6 593
 82n 0 n 2qp 1qf 4al
 82o 1 n 2qu 11z 3d1
 82s 0 n 2r8 3et
-82w 1 n 2ri 564 3qn
+82w 1 n 2ri 563 3qn
 82x 2 n 2rr yc 4e7
 82y 0 n 2rw 3uf
 830 0 n 2rw 3od
@@ -29747,18 +29747,18 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 833 0 n 2rw y8
 833 2 n 2rw y8 3e 3b 3v 42 43 46
 835 0 n 2rw 134
-835 1 n 2rw 7el
+835 1 n 2rw 7ek
 835 2 n 2rw 134 3e 3b 3v 42 43 46
 839 0 n 2rw oi
 83a 0 n 2rw 3nm
 83a 1 n 2rw 3nm 3e 3b 3v 42 43 46
 83b 0 n 2rw 1xb
 83b 1 n 2rw 1xb 3e 3b 3v 42 43 46
-83c 1 n 2rw 6eo
-83i 2 n 1n8 53g oi
-83i 3 n 5xj 53g oi
-83k 0 n 2rw 5py
-83k 2 n 2rw 5py 3e 3b 3v 42 43 46
+83c 1 n 2rw 6en
+83i 2 n 1n8 53f oi
+83i 3 n 5xi 53f oi
+83k 0 n 2rw 5px
+83k 2 n 2rw 5px 3e 3b 3v 42 43 46
 83n 0 n 2sf m4 e2
 83p 0 n 2sk 14y 4n0
 83r 1 n 2st 16m 4nw
@@ -29772,10 +29772,10 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 849 2 n 1f6 xe 1qp
 84a 0 n 2uc 3ub wy
 84b 1 n 2un 2s6 48e
-84c 0 n 2up 59g 1lc
-84d 0 n 2ur 5cj
-84d 2 n 2ur 5cj 3e 3b 3v 42 43 46
-84e 0 n 2ut 5y5 4nw
+84c 0 n 2up 59f 1lc
+84d 0 n 2ur 5ci
+84d 2 n 2ur 5ci 3e 3b 3v 42 43 46
+84e 0 n 2ut 5y4 4nw
 84i 2 n 2v9 4nw 3kd
 84j 0 n 2va 1p9 ym
 84j 2 n 2va 2zz ym
@@ -29814,9 +29814,9 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 86n 2 n 37k 37u 3e 3b 3v 42 43 46
 86s 3 n 153 1gz 37o
 86u 1 n 37k 131
-86x 1 n 57t 4u6 oi
-86y 0 n 37k 5dd
-86y 3 n 37k 5dd 3e 3b 3v 42 43 46
+86x 1 n 57s 4u6 oi
+86y 0 n 37k 5dc
+86y 3 n 37k 5dc 3e 3b 3v 42 43 46
 870 0 n 38e 2vy
 870 2 n 38e 2vy 3e 3b 3v 42 43 46
 873 1 n 39h 4al
@@ -29826,7 +29826,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 877 0 n 39y 4d0 1wj
 87a 0 n 3ay 5z 3aw
 87e 0 n 3c0 sa cc
-87e 2 n 3lz 5jo 5aw
+87e 2 n 3lz 5jn 5av
 87i 1 n 3c3 3vt 15a
 87k 0 n 3cg 131
 87l 0 n 3cg 2ws
@@ -29842,17 +29842,17 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 87z 3 n 3dz wy 3b 3v 42 43 46
 882 0 n 3dz 4yg
 882 2 n 3dz 4yg 3e 3b 3v 42 43 46
-883 1 n 3dx 5n4 oi
+883 1 n 3dx 5n3 oi
 884 1 n 3dz vu
 887 0 n 3ei 1h4
 887 2 n 3ei 1h4 3e 3b 3v 42 43 46
-88b 2 n 5ai 5a3 37x
+88b 2 n 5ah 5a2 37x
 88c 0 n 363 49w
 88e 0 n 3ew 4i9 3pl
 88f 1 n 2x5 14w 4al
 88k 2 n 3ft wy 3kd
-88l 1 n 10y 5bo 4c8
-88m 3 n 54c 3x6 5bo
+88l 1 n 10y 5bn 4c8
+88m 3 n 54b 3x6 5bn
 88n 0 n 3fu mz
 88o 1 n 3g1 75 37x
 88p 2 n 3gd 3al 34u
@@ -29863,10 +29863,10 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 88v 0 n 3gi 36m
 88z 0 n 3gi mn
 892 2 n 3gi 3nq
-895 1 n 16b 5de 47r
+895 1 n 16b 5dd 47r
 89b 2 n 3hs tm 1f8
 89j 0 n 3kl o9 qh
-89l 1 n 5z 3aw 5p9
+89l 1 n 5z 3aw 5p8
 89m 0 n 3l4 9j 44d
 89n 1 n 3l7 4o6 3aw
 89o 1 n 3f9 3lf 2tq
@@ -29877,10 +29877,10 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 89w 0 n 3m2 49w
 89w 2 n 3m2 49w 3e 3b 3v 42 43 46
 89x 2 n 3md 49k
-89y 0 n 3mg 5dd
+89y 0 n 3mg 5dc
 89y 1 n 3mg 43u
-89y 2 n 3mg 5dd 3e 3b 3v 42 43 46
-8a6 0 n 3np 5d2 4dh
+89y 2 n 3mg 5dc 3e 3b 3v 42 43 46
+8a6 0 n 3np 5d1 4dh
 8a7 0 n 3nt 6j
 8a7 1 n 3nt 11v
 8a7 2 n 3nt 6j 3e 3b 3v 42 43 46
@@ -29901,7 +29901,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8at 2 n 380 1ah 26f
 8au 0 n 3q6 21m 9x
 8au 2 n 3q6 4al 3ce
-8au 3 n 56z 164 9x
+8au 3 n 56y 164 9x
 8av 0 n 3qg ox jn
 8b3 0 n 3sx ih
 8b7 0 n 3to 1ng
@@ -29910,7 +29910,7 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8b9 0 n 3uq 4o 8z
 8ba 0 n 3to 49w
 8ba 2 n 3to 3ib
-8ba 3 n 5xv 49w
+8ba 3 n 5xu 49w
 8ba 4 n 3to 49w 3e 3b 3v 42 43 46
 8bg 0 n 3um la
 8bg 2 n 3um la 3e 3b 3v 42 43 46
@@ -29918,9 +29918,9 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8bi 1 n 3v7 1r3 3e 3b 3v 42 43 46
 8bk 0 n 3vh 4lb 2h5
 8bl 2 n 3vn 452
-8bn 0 n 3vu 5df
+8bn 0 n 3vu 5de
 8bn 1 n 3vu 4al
-8bn 2 n 3vu 5df 3e 3b 3v 42 43 46
+8bn 2 n 3vu 5de 3e 3b 3v 42 43 46
 8bo 0 n 3vs & 118 yc
 8bw 0 n 3wi ic
 8bx 0 n 3wi mz
@@ -29932,9 +29932,9 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8cm 1 n 3wi 3v6 3e 3b 3v 42 43 46
 8cn 0 n 3wi 3lh
 8cn 1 n 3wi 3lh 3e 3b 3v 42 43 46
-8cw 0 n 3wi 5p9
+8cw 0 n 3wi 5p8
 8cy 0 n 3wk 3tn
-8cy 1 n 5xv 3tn
+8cy 1 n 5xu 3tn
 8cy 2 n 8u 3tn
 8cy 3 n g7 3tn
 8cy 4 n 3wk 3tn 3e 3b 3v 42 43 46
@@ -29942,19 +29942,19 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8cz 1 n 3wo 2so pp
 8cz 2 n 3wo 2so 43n
 8d1 1 n 2ou 34u iq
-8d6 0 n 3xp 589 5dd
+8d6 0 n 3xp 588 5dc
 8d7 1 n 2u0 3y4 9f
 8db 0 n 42c 2om 38c
 8db 1 n 2s5 2om 38c
 8dj 0 n 43h 4bk
 8dj 2 n 43h 4bk 3e 3b 3v 42 43 46
-8dn 1 n 445 3x6 5p9
+8dn 1 n 445 3x6 5p8
 8do 1 n 44e 1wa 3ku
 8dq 0 n 44r 47r
 8dq 3 n 44r 47r 3e 3b 3v 42 43 46
-8dr 1 n 54h 517 2tp
-8dx 0 n 46r 57u 4bo
-8e0 1 n 47b 5a4 2et
+8dr 1 n 54g 517 2tp
+8dx 0 n 46r 57t 4bo
+8e0 1 n 47b 5a3 2et
 8e1 0 n 47q 1ku 4md
 8e1 2 n 47q 3x6 4md
 8e3 0 n 48a 3np 4yq
@@ -29969,9 +29969,9 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8en 0 n 4an zd l8
 8en 1 n 4an yh dg
 8ep 0 n 4bd 36j 4aa
-8er 0 n 4c2 5dd
+8er 0 n 4c2 5dc
 8er 1 n 4c2 47r
-8er 2 n 4c2 5dd 3e 3b 3v 42 43 46
+8er 2 n 4c2 5dc 3e 3b 3v 42 43 46
 8es 0 n 4cn 11r 1b8
 8et 0 n 4cn 4a4 11v
 8f2 2 n 1e5 4m3 oi
@@ -29981,13 +29981,13 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8fa 0 n 4k3 4z7 43x
 8fa 1 n 2f4 4z7 43x
 8fa 2 n 2f4 36l 34z
-8fb 1 n 5z 1on 530
+8fb 1 n 5z 1on 52z
 8fc 0 n 4kr 38f 1rd
 8fg 0 n 4mc 1v6
 8fg 1 n 4mc 1v6 3e 3b 3v 42 43 46
 8fp 0 n 4nv 9x
 8fp 1 n 4nv 47r
-8fp 2 n 4nv 5dd
+8fp 2 n 4nv 5dc
 8fp 3 n 4nv 9x 3e 3b 3v 42 43 46
 8fq 0 n 4nv 49w
 8fq 1 n 4nv 49w 3e 3b 3v 42 43 46
@@ -30006,20 +30006,20 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8gl 2 n 4pz 4q8 3e 3b 3v 42 43 46
 8go 0 n 4q4 93 3uj
 8gr 0 n 4qx 2vv
-8gs 1 n s7 594 ih
+8gs 1 n s7 593 ih
 8gu 0 n 4sc 13k
-8gw 0 n 4sc 55e
+8gw 0 n 4sc 55d
 8gy 0 n 4sm 16m 3kd
 8h3 0 n 4st 1zz
 8h3 1 n 372 201
 8h3 2 n 4st 1zz 3e 3b 3v 42 43 46
 8ha 1 n 4c5 52
 8hb 3 n 11n 29 1zt
-8hc 2 n 36r 5bf 1ua
+8hc 2 n 36r 5be 1ua
 8hg 1 n 47s 11a 4mh
 8hh 1 n 49w 91 la
 8hh 2 n 2ut 2nz la
-8hj 0 n 4u0 3x6 593
+8hj 0 n 4u0 3x6 592
 8hn 0 n 4ul 25i o7
 8hs 0 n c0 j2 1q5
 8ht 0 n fm 2j 2w5
@@ -30043,121 +30043,121 @@ cq 3 n 5bc xp 3e 3b 3v 42 43 46
 8j0 0 n 51h 1x5 4n0
 8j4 0 n 51z 47g
 8j4 2 n 51z 47g 3e 3b 3v 42 43 46
-8j6 0 n 52a 1ti 3l3
+8j6 0 n 529 1ti 3l3
 8j7 3 n 13o 3o1 5r
-8j8 0 n 52u 3yc 5kn
-8j9 0 n 53a 3pg 3tn
+8j8 0 n 52t 3yc 5km
+8j9 0 n 539 3pg 3tn
 8jc 1 n 3n6 5c 4z0
-8jf 0 n 53j 1zx
-8jf 2 n 53j 3vy
-8jt 0 n 53j 4ac
-8k0 0 n 53j 4oe
-8k4 0 n 53x 51j 4al
+8jf 0 n 53i 1zx
+8jf 2 n 53i 3vy
+8jt 0 n 53i 4ac
+8k0 0 n 53i 4oe
+8k4 0 n 53w 51j 4al
 8k5 4 n 1o8 2fv 4q4
 8k6 0 n 9y 34g 4md
-8k7 1 n 54s 16b jv
-8kd 0 n 561 57t 15a
-8ke 0 n 565 1wj 4yd
-8ke 2 n 565 th 4yd
-8kf 0 n 56d 4yl vv
-8ki 0 n 56q 11r e2
-8kj 0 n 573 1qw 34u
-8km 0 n 57t 1vv 11x
-8kn 0 n 57t 1xc 3et
-8kr 0 n 58z 53b 1qw
+8k7 1 n 54r 16b jv
+8kd 0 n 560 57s 15a
+8ke 0 n 564 1wj 4yd
+8ke 2 n 564 th 4yd
+8kf 0 n 56c 4yl vv
+8ki 0 n 56p 11r e2
+8kj 0 n 572 1qw 34u
+8km 0 n 57s 1vv 11x
+8kn 0 n 57s 1xc 3et
+8kr 0 n 58y 53a 1qw
 8ks 2 n 1o0 mp la
-8kv 0 n 596 1dg
-8kv 3 n 596 1dg 3e 3b 3v 42 43 46
-8kw 0 n 596 1gu
-8kw 1 n 596 1gu 3e 3b 3v 42 43 46
-8ky 2 n 596 4ww
-8kz 0 n 596 49w
-8kz 3 n 596 49w 3e 3b 3v 42 43 46
-8l0 1 n 596 57r
-8l1 0 n 597 4v9
-8l1 1 n 597 4v9 3e 3b 3v 42 43 46
-8l3 0 n 59z 3x6 9v
-8l4 0 n 5a1 22f 4ds
-8l4 1 n 5a1 21r 4ds
-8l4 2 n 5a1 43b 4ds
-8l4 3 n 5a1 zl 4ds
-8l5 0 n 5a1 523 16v
+8kv 0 n 595 1dg
+8kv 3 n 595 1dg 3e 3b 3v 42 43 46
+8kw 0 n 595 1gu
+8kw 1 n 595 1gu 3e 3b 3v 42 43 46
+8ky 2 n 595 4ww
+8kz 0 n 595 49w
+8kz 3 n 595 49w 3e 3b 3v 42 43 46
+8l0 1 n 595 57q
+8l1 0 n 596 4v9
+8l1 1 n 596 4v9 3e 3b 3v 42 43 46
+8l3 0 n 59y 3x6 9v
+8l4 0 n 5a0 22f 4ds
+8l4 1 n 5a0 21r 4ds
+8l4 2 n 5a0 43b 4ds
+8l4 3 n 5a0 zl 4ds
+8l5 0 n 5a0 523 16v
 8l9 0 n 19x 4ku
 8la 0 n 2ni 9q vu
-8ld 0 n 5bc oi
-8le 0 n 5bc 16v
-8le 2 n 5bc 16v 3e 3b 3v 42 43 46
-8lh 0 n 5bc 3fz
-8lh 1 n 5bc 3fz 3e 3b 3v 42 43 46
-8li 0 n 5bc 3tn
-8li 2 n 5bc 3tn 3e 3b 3v 42 43 46
-8lj 0 n 5bc 5dd
-8lj 1 n 5bc 3od
-8lj 2 n 5bc 5dd 3e 3b 3v 42 43 46
-8lp 0 n 5cv 567
-8lp 1 n 5cv 43m
-8lp 2 n 5cv 567 3e 3b 3v 42 43 46
-8lq 0 n 5db 3d9 3cr
-8lr 0 n 5j3 3fw lw
-8lv 0 n 5ph ov
-8lv 2 n 5ph ov 3e 3b 3v 42 43 46
-8lw 0 n 5sa 3fz
+8ld 0 n 5bb oi
+8le 0 n 5bb 16v
+8le 2 n 5bb 16v 3e 3b 3v 42 43 46
+8lh 0 n 5bb 3fz
+8lh 1 n 5bb 3fz 3e 3b 3v 42 43 46
+8li 0 n 5bb 3tn
+8li 2 n 5bb 3tn 3e 3b 3v 42 43 46
+8lj 0 n 5bb 5dc
+8lj 1 n 5bb 3od
+8lj 2 n 5bb 5dc 3e 3b 3v 42 43 46
+8lp 0 n 5cu 566
+8lp 1 n 5cu 43m
+8lp 2 n 5cu 566 3e 3b 3v 42 43 46
+8lq 0 n 5da 3d9 3cr
+8lr 0 n 5j2 3fw lw
+8lv 0 n 5pg ov
+8lv 2 n 5pg ov 3e 3b 3v 42 43 46
+8lw 0 n 5s9 3fz
 8lw 1 n 33f 3fz
-8lw 2 n 5sa 3fz 3e 3b 3v 42 43 46
-8lz 0 n 5xv sc
+8lw 2 n 5s9 3fz 3e 3b 3v 42 43 46
+8lz 0 n 5xu sc
 8lz 1 n 8u sc
 8lz 2 n 3wk sc
 8lz 3 n g7 sc
-8lz 4 n 5xv sc 3e 3b 3v 42 43 46
-8m0 0 n 5xv 3pl
+8lz 4 n 5xu sc 3e 3b 3v 42 43 46
+8m0 0 n 5xu 3pl
 8m0 1 n 3wk 3pl
 8m0 2 n 8u 3pl
 8m0 3 n g7 3pl
 8m0 4 n 3to 3pl
-8m0 6 n 5xv 3pl 3e 3b 3v 42 43 46
-8m1 0 n 57x 153 2vy
+8m0 6 n 5xu 3pl 3e 3b 3v 42 43 46
+8m1 0 n 57w 153 2vy
 8m3 1 n h0 2om 1ds
-93c 2 n 564 2qj 44h
+93c 2 n 563 2qj 44h
 93f 2 n 235 3o2 3pl
 9dr 0 n 1m 1wz e2
 ab8 0 n wy 4vn 4l9
-1ax 0 1q 448 2wb fl , 1j5 541
+1ax 0 1q 448 2wb fl , 1j5 540
 on 1 1q 1xf , 4qu , 45d , 4qf 18
 pu 0 1q 3x8 , 1od & 4lb , 4qf 18
 qn 0 1q 3u9 , 1od & 4lb , 4qf 18
 rv 0 1q 461 , 4qc 3m9 , 4qf 18
-1d6 0 1q 448 2va , 2wb 3m9 , 1j5 541
+1d6 0 1q 448 2va , 2wb 3m9 , 1j5 540
 1jw 0 1q 1xp 1bs 3vh , 2qm , 2wb
 207 0 r en + 4mp 4n2 4do 3p4
-4l 0 1q 5cc 46p , k3 + 56s 5a4
-4l 1 1q 46p , 5cc , k3 + 56s 5a4
-4p 0 1q 44m 46p , k3 + 56s 5a4
-4w 1 1q 1on , 5bf , 5bv , 3tv , 4n2
-hm 0 1q 1qv 4os , k3 + 56s 5a4
-hm 1 1q 4os , 1qv , k3 + 56s 5a4
-i9 0 1q 1xe mn , k3 + 56s 5a4
-i9 1 1q mn , 1xe , k3 + 56s 5a4
-ic 0 1q 5bv 3fe , 4qf + 56s 5a4
-ic 1 1q 3fe , 5bv , 4qf + 56s 5a4
-ih 0 1q 1xe pi , k3 + 56s 5a4
-ih 1 1q pi , 1xe , k3 + 56s 5a4
-il 0 1q 1xe f9 , k3 + 56s 5a4
-il 1 1q f9 , 1xe , k3 + 56s 5a4
-j6 0 1q 1qv 3qc , k3 + 56s 5a4
-j6 1 1q 3qc , 1qv , k3 + 56s 5a4
-j8 0 1q 44m pi , k3 + 56s 5a4
-j8 1 1q pi , 44m , k3 + 56s 5a4
-jf 0 1q 9l 4os , k3 + 56s 5a4
-jf 1 1q 4os , 9l , k3 + 56s 5a4
-jv 0 1q 375 4os , k3 + 56s 5a4
-jv 1 1q 4os , 375 , k3 + 56s 5a4
+4l 0 1q 5cb 46p , k3 + 56r 5a3
+4l 1 1q 46p , 5cb , k3 + 56r 5a3
+4p 0 1q 44m 46p , k3 + 56r 5a3
+4w 1 1q 1on , 5be , 5bu , 3tv , 4n2
+hm 0 1q 1qv 4os , k3 + 56r 5a3
+hm 1 1q 4os , 1qv , k3 + 56r 5a3
+i9 0 1q 1xe mn , k3 + 56r 5a3
+i9 1 1q mn , 1xe , k3 + 56r 5a3
+ic 0 1q 5bu 3fe , 4qf + 56r 5a3
+ic 1 1q 3fe , 5bu , 4qf + 56r 5a3
+ih 0 1q 1xe pi , k3 + 56r 5a3
+ih 1 1q pi , 1xe , k3 + 56r 5a3
+il 0 1q 1xe f9 , k3 + 56r 5a3
+il 1 1q f9 , 1xe , k3 + 56r 5a3
+j6 0 1q 1qv 3qc , k3 + 56r 5a3
+j6 1 1q 3qc , 1qv , k3 + 56r 5a3
+j8 0 1q 44m pi , k3 + 56r 5a3
+j8 1 1q pi , 44m , k3 + 56r 5a3
+jf 0 1q 9l 4os , k3 + 56r 5a3
+jf 1 1q 4os , 9l , k3 + 56r 5a3
+jv 0 1q 375 4os , k3 + 56r 5a3
+jv 1 1q 4os , 375 , k3 + 56r 5a3
 jz 0 1q c3 f9 , r9 + e6 4bk
-k4 0 1q 1xe mn , k3 + 4a5 5a4
-k4 1 1q mn , 1xe , k3 + 4a5 5a4
-k5 0 1q 5bv pi , k3 + 56s 5a4
-k5 1 1q pi , 5bv , k3 + 56s 5a4
-lh 0 1q 9l 13t , k3 + 56s 5a4
-lh 1 1q 13t , 9l , k3 + 56s 5a4
+k4 0 1q 1xe mn , k3 + 4a5 5a3
+k4 1 1q mn , 1xe , k3 + 4a5 5a3
+k5 0 1q 5bu pi , k3 + 56r 5a3
+k5 1 1q pi , 5bu , k3 + 56r 5a3
+lh 0 1q 9l 13t , k3 + 56r 5a3
+lh 1 1q 13t , 9l , k3 + 56r 5a3
 qq 1 1q 7w , 13j , 4qf 18 , 1od 3m9
 ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 10a 0 1q 44m 4a0 , r9 + mf , 1f1
@@ -30165,24 +30165,24 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 10c 0 1q 3ta 4a0 , r9 + mf , 1f1
 10c 1 1q 4a0 , 3ta , r9 + mf , 1f1
 1c8 1 1q fl , 4ko , 4a5 , k3 , 2wb
-1ep 1 1q 2va , 4ic , 5c5 , 47g , 2wb
+1ep 1 1q 2va , 4ic , 5c4 , 47g , 2wb
 1j1 1 1q fl , 3ba , 1j5 2wb , 4qf
 1jw 1 1q 3vh , 1bs , 2qm , 1xp , 2wb
-88b 0 n 363 3sp + 576 37x
+88b 0 n 363 3sp + 575 37x
 8fe 1 n 3kc 1cn 16m
-4n 1 1q 46p , 4yq 1pr , k3 + 56s 5a4
-1ih 1 1q 2va , 2wh , 5c5 , 47g , 2wb 3m9
+4n 1 1q 46p , 4yq 1pr , k3 + 56r 5a3
+1ih 1 1q 2va , 2wh , 5c4 , 47g , 2wb 3m9
 90k 1 1q tm , 41w , 2fo 3lh 3mp , 458
 1s0 0 r 7x xe
 1va 0 r 7x 3rk
-1wt 0 r 5cl 126
+1wt 0 r 5ck 126
 21e 0 r 185 vu
 243 0 r oj 4pd
 260 0 r 1h8 26z
 262 0 r 1h8 2e1
 268 0 r 1h8 3l4
 26e 0 r 1h8 1kx
-26f 0 r 1h8 530
+26f 0 r 1h8 52z
 27r 0 r qq 3aw
 29e 0 r qq 11v
 2ag 0 r 3v7 3ku
@@ -30191,15 +30191,15 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 2at 0 r 2gg 19k
 2aw 0 r 2gg 1km
 2b5 0 r 2gg 3w6
-2b9 0 r 2gg 58q
+2b9 0 r 2gg 58p
 2de 0 r 4yo 126
-2ew 0 r 5cl 43n
-2k1 0 r 5n3 46n
-2ki 0 r 5n3 ef
-2kj 0 r 5n3 144
-2kk 0 r 5n3 1xz
-2km 0 r 5n3 3me
-2kr 0 r 5n3 21m
+2ew 0 r 5ck 43n
+2k1 0 r 5n2 46n
+2ki 0 r 5n2 ef
+2kj 0 r 5n2 144
+2kk 0 r 5n2 1xz
+2km 0 r 5n2 3me
+2kr 0 r 5n2 21m
 2lh 0 r xf vv
 2ll 0 r xf 4pd
 2mf 0 r xf 2ws
@@ -30210,7 +30210,7 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 2mq 0 r xq xp
 2mw 0 r xq 1y4
 2n1 0 r xq 4q4
-2n2 0 r xq 58d
+2n2 0 r xq 58c
 2p2 0 r 3oa 2vy
 2p3 0 r 3oa 3cs
 2p4 0 r 3oa s1
@@ -30228,7 +30228,7 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 2x3 0 r 3yd 1v6
 2xc 0 r 185 9q
 2zp 0 r 1b2 1xs
-30o 0 r 1b2 5p9
+30o 0 r 1b2 5p8
 30r 0 r 1b2 mn
 30x 0 r 1b2 15o
 319 0 r 1b2 11v
@@ -30243,7 +30243,7 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 38y 0 r 2gg 21o
 3b2 0 r 2f3 2ev
 3bq 0 r 2to 2vy
-3c1 0 r 5az xe
+3c1 0 r 5ay xe
 3dz 0 r 3oa 2g2
 3f2 0 r 2gg vu
 3fy 0 r 3tp vt
@@ -30268,22 +30268,22 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 3ky 0 r 4sc 1wk
 3l1 0 r 4sc 4z5
 3l7 0 r 4yo 3rs
-3la 0 r 4yo 58q
-3n2 0 r 5n3 sm
-3n7 0 r 5n3 iz
+3la 0 r 4yo 58p
+3n2 0 r 5n2 sm
+3n7 0 r 5n2 iz
 3p4 0 r 7x 4pd
 3pw 0 r 83 11v
 3se 0 r qq u0
-3so 0 r qq 5d4
+3so 0 r qq 5d3
 3sr 0 r qq 22w
 3sx 0 r qq 3ri
 3t0 0 r qq 4k8
-3t1 0 r qq 533
+3t1 0 r qq 532
 3t3 0 r qq 35v
 3v2 0 r xf 4a2
 3v4 0 r xq jr
 3v7 0 r xq 42h
-3v8 0 r 2f3 5cj
+3v8 0 r 2f3 5ci
 3ye 0 r 2f3 4ch
 419 0 r 1fu mz
 44x 0 r 2f3 4oy
@@ -30321,12 +30321,12 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 4pi 0 r 3ot 4bn
 4qd 0 r 3ot 4v9
 4qk 0 r 3ot 1n2
-4rh 0 r 3ot 5bv
+4rh 0 r 3ot 5bu
 4rl 0 r 37k vu
 4sw 0 r 3v7 2go
 4ta 0 r 3vu 126
 4ug 0 r 3vu 3rk
-4vg 0 r 3vu 5df
+4vg 0 r 3vu 5de
 4wm 0 r 3vu 2g2
 4wq 0 r 3vu 37z
 4ws 0 r 3vu 388
@@ -30361,13 +30361,13 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 5a5 0 r 4yo 3rk
 5bl 0 r 4yo 3lh
 5cb 0 r 4yo xe
-5fz 0 r 5n3 11v
-5g5 0 r 5n3 11y
-5g6 0 r 5n3 4pd
-5gc 0 r 5n3 2ws
-5gg 0 r 5n3 s1
-5gk 0 r 5n3 2vy
-5gr 0 r 5n3 3cs
+5fz 0 r 5n2 11v
+5g5 0 r 5n2 11y
+5g6 0 r 5n2 4pd
+5gc 0 r 5n2 2ws
+5gg 0 r 5n2 s1
+5gk 0 r 5n2 2vy
+5gr 0 r 5n2 3cs
 5iq 0 r 2rw 3rk
 5jc 0 r 2rw 2y
 5jn 0 r 37k 37l
@@ -30375,7 +30375,7 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 5ka 0 r 37k 2vy
 5l6 0 r 3m2 qj
 5ll 0 r 3m2 51k
-5ln 0 r 3m2 5sg
+5ln 0 r 3m2 5sf
 5lr 0 r 3m2 4pd
 5lu 0 r 3m2 2vy
 5lv 0 r 3m2 3cs
@@ -30396,31 +30396,31 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 5sh 0 r 4pz s1
 5tk 0 r 4sc jo
 5u6 0 r 4sc 9b
-5u9 0 r 2z4 57t
+5u9 0 r 2z4 57s
 5uc 0 r 4sc vn
 5ud 0 r 4sc 3lt
 5uf 0 r 4sc 3rf
 5ug 0 r 4sc 3x7
 5uh 0 r 4sc 4uw
-5ui 0 r 4sc 529
-5um 0 r 4sc 58g
+5ui 0 r 4sc 528
+5um 0 r 4sc 58f
 5ux 0 r 3ot vt
 5uz 0 r 3ot 3ri
 5v9 0 r 3ot 4bo
 5vp 0 r 4yo 43n
 5vy 0 r 4yo 4pd
 5w1 0 r 3ot 37y
-5w8 0 r 3ot 5d4
+5w8 0 r 3ot 5d3
 5x0 0 r 4va 3rk
 5xm 0 r 51c 35t
 5xo 0 r 51c ox
 5y1 0 r 51c 2vy
 5y3 0 r 51c s1
-5ya 0 r 5az 9r
-5yh 0 r 5az 4pd
-5yk 0 r 5az 11v
-5yz 0 r 5bx 11v
-5zi 0 r 5bx 4pd
+5ya 0 r 5ay 9r
+5yh 0 r 5ay 4pd
+5yk 0 r 5ay 11v
+5yz 0 r 5bw 11v
+5zi 0 r 5bw 4pd
 5zt 0 r 3tp 4u2
 5zz 0 r 3tp 3ri
 607 0 r 4sc vt
@@ -30436,7 +30436,7 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 65u 0 r 185 7y
 661 0 r 83 2rn
 66h 0 r 1b2 2x4
-66j 0 r 1b2 529
+66j 0 r 1b2 528
 66l 0 r 1b2 3sk
 66n 0 r 1b2 37c
 68n 0 r 1hj 1xb
@@ -30464,10 +30464,10 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 6yy 0 r 3cq 1nm
 6zq 0 r 3cq 42h
 6zr 0 r 3cq 49w
-6zv 0 r 3cq 528
+6zv 0 r 3cq 527
 6zx 0 r 3cq 2p8
 70p 0 r 185 2a3
-70w 0 r 5n3 2e1
+70w 0 r 5n2 2e1
 73t 0 r qq 4pd
 74b 0 r xq 4n1
 74c 0 r 185 cp
@@ -30483,11 +30483,11 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 797 0 r 3tp 3rk
 7a2 0 r 4sc 1y4
 7d6 0 r 3kf 4ob
-7dx 0 r 4sc 54s
+7dx 0 r 4sc 54r
 7dz 0 r oj 21o
 7e4 0 r 94 11v
 7e9 0 r 94 4pd
-7em 0 r 2kl 57u
+7em 0 r 2kl 57t
 7f1 0 r oj vu
 7ie 0 r 1fu 1o9
 7ig 0 r 1fu s1
@@ -30498,19 +30498,19 @@ ra 1 1q 7w , 13j , c3 18 , 1od 3m9
 7kf 0 r 2f3 3ak
 7kr 0 r 2gg ih
 7kw 0 r 2gg 4v9
-9sk 1 1q 3re , 5bv lw
-4j 0 1q mx 46p , 1gk 13h , k3 + 56s 5a4
-4j 1 1q 46p , mx , 1gk 13h , k3 + 56s 5a4
-cl 1 1q 1gz , wy , 5c5 , 4ce , t
-pb 1 1q 3f0 , 5c5 1qw , 4qf 18
-1dx 1 1q 2va , 2wh , 5c5 , 47g 5au 1dh , 2wb
+9sk 1 1q 3re , 5bu lw
+4j 0 1q mx 46p , 1gk 13h , k3 + 56r 5a3
+4j 1 1q 46p , mx , 1gk 13h , k3 + 56r 5a3
+cl 1 1q 1gz , wy , 5c4 , 4ce , t
+pb 1 1q 3f0 , 5c4 1qw , 4qf 18
+1dx 1 1q 2va , 2wh , 5c4 , 47g 5at 1dh , 2wb
 3b 0 n kv 19i yc 1uv
 7ps 0 n c3 pd 397 16n
-7r8 0 n kr 2sh 5ce yc
+7r8 0 n kr 2sh 5cd yc
 7v5 0 n 177 mx 4si 3aw
 7zk 0 n 1xp 4um 3vt 4g0
 80s 0 n 26z 47g 3l3 sp
-81c 2 n 4a5 57t 1fl 4nw
+81c 2 n 4a5 57s 1fl 4nw
 85s 0 n 34w 2fo fl 3kd
 89c 0 n 3ia & 3h9 3l3 e2
 8gf 0 n 2ew 3xk 14w tt
@@ -30523,8 +30523,8 @@ asi 0 n 9l 4py 43m 4mh
 7ok 1 n 1jr 123 3kd
 7on 0 n 4dv 3cc 4al
 7oq 1 n 2w3 1xe 4md
-7rt 0 n oj 15d 57t
-7rt 2 n oj 15d 57t 3e 3b 3v 42 43
+7rt 0 n oj 15d 57s
+7rt 2 n oj 15d 57s 3e 3b 3v 42 43
 7s2 0 n qk 2a1 & 4op
 7sv 0 n vw mx lw
 7sv 1 n vw mx lw 3e 3b 3v 42 43 46
@@ -30549,14 +30549,14 @@ asi 0 n 9l 4py 43m 4mh
 81j 1 n 2g8 15d 4cx
 81x 0 n 2n9 1xe 4gz
 81x 3 n 2n9 1xe 4gz 3e 3b 3v 42 43 46
-81z 0 n 2n9 4op 54s
-81z 3 n 2n9 4op 54s 3e 3b 3v 42 43 46
-823 0 n 2ne & 58i 4op 1rm
+81z 0 n 2n9 4op 54r
+81z 3 n 2n9 4op 54r 3e 3b 3v 42 43 46
+823 0 n 2ne & 58h 4op 1rm
 82z 0 n 2rw ko d9
 82z 1 n 2rw ko d9 3e 3b 3v 42 43 46
 83c 0 n 2rw 36n 3vt
 83c 3 n 2rw 36n 3vt 3e 3b 3v 42 43 46
-84d 1 n 2ur 3ms 5cj
+84d 1 n 2ur 3ms 5ci
 84k 0 n 2va 4ou 2a1 3vs
 84z 1 n 2x1 c3 1r3
 86j 0 n 37k 2ew 11v
@@ -30582,21 +30582,21 @@ asi 0 n 9l 4py 43m 4mh
 8i1 0 n 4va 4n2 4v9
 8i1 1 n 4va 4n2 4v9 3e 3b 3v 42 43 46
 8j3 0 n 51u 4yx 51t
-8k2 0 n 53j 4vt 3o6
-8l3 0 n 59z 3x6 4z0 9v
-8l7 0 n 5az c3 3vt
-8l7 1 n 5az c3 3vt 3e 3b 3v 42 43 46
-8lt 0 n 5p6 wn 1qv 5p9
+8k2 0 n 53i 4vt 3o6
+8l3 0 n 59y 3x6 4z0 9v
+8l7 0 n 5ay c3 3vt
+8l7 1 n 5ay c3 3vt 3e 3b 3v 42 43 46
+8lt 0 n 5p5 wn 1qv 5p8
 2j4 0 r 2rw 2rw 1v2
 2j8 0 r 2rw 2rw 2zg
 2qs 0 r 4sc 4sc 39c
-4yx 0 r 3vu 3vu 58d
+4yx 0 r 3vu 3vu 58c
 7dg 0 r 4sc 4sc 114
-2ap 0 r 2gg 11y , 57h
+2ap 0 r 2gg 11y , 57g
 5l5 0 r 3m2 37z , 2sd
-69n 0 r 2gg 4pd , 57h
+69n 0 r 2gg 4pd , 57g
 1 1 1q ec , 3qi , 448
-5d 1 1q 5bf , o1 , 448
+5d 1 1q 5be , o1 , 448
 5e 1 1q 3uo , 2ep , 448
 7s 1 1q 3aw , 4fz , 448
 da 1 1q f9 , 117 , 448
@@ -30622,14 +30622,14 @@ gu 1 1q 4pj , 4m , 448
 gw 1 1q 4pj , p7 , 448
 gx 1 1q 4pj , 4ob , 448
 hh 1 1q fc , 3do , 448
-hk 1 1q so , 5pv , 448
-ip 1 1q 529 , wd , 448
+hk 1 1q so , 5pu , 448
+ip 1 1q 528 , wd , 448
 iq 1 1q 2x4 , 9a , 448
 k3 1 1q pi , 9a , 448
 kb 1 1q 3m8 , 1f6 , 448
 l6 1 1q 13t , 2rk , 448
 w3 1 1q m6 , 4cn , 448
-1d4 1 1q 57o , 3ba , 448
+1d4 1 1q 57n , 3ba , 448
 1h8 1 1q 1ut , wy , 448
 1hb 1 1q 235 , 2va , 448
 1hc 1 1q 235 , 3nd , 448
@@ -30643,18 +30643,18 @@ w3 1 1q m6 , 4cn , 448
 1hr 1 1q 2zg , 3nd , 448
 1ht 1 1q 2zg , 3sq , 448
 1hx 1 1q 4un , 2va , 448
-1hz 1 1q 52h , 2va , 448
-1i4 1 1q 543 , 1f4 , 448
+1hz 1 1q 52g , 2va , 448
+1i4 1 1q 542 , 1f4 , 448
 1i7 1 1q fl , 3ba , 448
 1ij 1 1q 2va , 3ba , 448
-1ik 1 1q 57o , 1if , 448
+1ik 1 1q 57n , 1if , 448
 1kg 1 1q 3vh , 3ba , 448
 1m2 1 1q 4bo , 3vh , 448
 1nn 1 1q 4bo , fl , 448
-8vl 1 1q tm , 5bi , 1fg
+8vl 1 1q tm , 5bh , 1fg
 9kh 1 1q 2r2 , 4kq 1h0 , 3ms
-2rs 0 r 2f3 3qd + 5bq 52s
-3b3 0 r 2f3 440 + 5bq 52s
+2rs 0 r 2f3 3qd + 5bp 52r
+3b3 0 r 2f3 440 + 5bp 52r
 3 0 1q 1xt ng
 4 0 1q 4kd 13y
 6 0 1q 46p 1on
@@ -30665,10 +30665,10 @@ s 0 1q 13t 1on
 56 0 1q 1rr 1on
 57 0 1q 49g 1on
 58 0 1q 4o6 1on
-5f 0 1q 5bf ln
+5f 0 1q 5be ln
 6b 0 1q 106 lw
 6e 0 1q 3fw lw
-6g 0 1q 5bj lw
+6g 0 1q 5bi lw
 73 0 1q po vt
 74 0 1q 1b4 vt
 75 0 1q 1y1 vt
@@ -30680,18 +30680,18 @@ s 0 1q 13t 1on
 8n 0 1q 2ev 302
 8o 0 1q 1qw 4np
 8w 0 1q 2vc vt
-8x 0 1q 5b3 vt
+8x 0 1q 5b2 vt
 90 0 1q 1hl vt
 92 0 1q 3o9 vt
 9w 0 1q 1ms vt
 ah 0 1q 11o 3w3
-c8 0 1q 57t 42q
+c8 0 1q 57s 42q
 e2 0 1q 1f6 4x
-h7 0 1q 529 2nx
-j1 0 1q 529 3xs
+h7 0 1q 528 2nx
+j1 0 1q 528 3xs
 kr 0 1q so 2nx
 kt 0 1q 1f6 13t
-md 0 1q 1f6 5y1
+md 0 1q 1f6 5y0
 mm 0 1q 1f6 we
 mr 0 1q 1f6 1c5
 ms 0 1q 1tn 3w3
@@ -30715,10 +30715,10 @@ sg 0 1q 3xk 4d3
 si 0 1q 4dr 4d3
 sj 0 1q 4ta 4d3
 sl 0 1q 4vf 3pn
-sn 0 1q 53m 3cb
+sn 0 1q 53l 3cb
 sq 0 1q 1b5 11r
-tm 0 1q 57t 4ac
-tt 0 1q 57t 4u9
+tm 0 1q 57s 4ac
+tt 0 1q 57s 4u9
 w2 0 1q ki 1fl
 xy 0 1q 3sl 25v
 y4 0 1q 1qf 4p5
@@ -30737,26 +30737,26 @@ yk 0 1q 1f6 4po
 122 0 1q 4dr 3lt
 123 0 1q 4o6 3lt
 124 0 1q 4ta 3lt
-125 0 1q 59h 3lt
-126 0 1q 5bj 3lt
+125 0 1q 59g 3lt
+126 0 1q 5bi 3lt
 12c 0 1q 1b0 4si
 12d 0 1q 2f1 4si
 12t 0 1q 3vh 4cj
 13m 0 1q 4um 109
 13q 0 1q 389 4gr
 13x 0 1q 2a0 4bk
-143 0 1q 529 102
+143 0 1q 528 102
 145 0 1q c8 3w3
 146 0 1q hi 4n0
 147 0 1q 14w 4x7
 149 0 1q 3fm 3w3
-14g 0 1q 1cx 5a4
-14i 0 1q 1f6 5ne
+14g 0 1q 1cx 5a3
+14i 0 1q 1f6 5nd
 14j 0 1q 1f6 3fe
 14k 0 1q 1f6 4os
 14l 0 1q fl 1fa
 14s 0 1q fl 1j6
-14t 0 1q 5ne 1j6
+14t 0 1q 5nd 1j6
 14w 0 1q 2fu 11v
 15h 0 1q ox 1uj
 15k 0 1q 3vt 470
@@ -30766,21 +30766,21 @@ yk 0 1q 1f6 4po
 15v 0 1q 4px 37c
 162 0 1q yc 4p7
 16n 0 1q 4qs 1ty
-16t 0 1q 57t 3lt
+16t 0 1q 57s 3lt
 16y 0 1q r5 3v6
 175 0 1q 1q6 1f5
 177 0 1q 49w 14w
 17c 0 1q 3br 4bk
-17e 0 1q 529 2rn
+17e 0 1q 528 2rn
 17k 0 1q 4z5 1f5
 17l 0 1q 4um 3sk
 17m 0 1q xe 4bk
 17o 0 1q 4x7 4bk
-17p 0 1q 5d3 4bk
+17p 0 1q 5d2 4bk
 17v 0 1q 29y 3w3
 17x 0 1q 3az 3w3
 17y 0 1q 3n8 3w3
-181 0 1q 52j 5a4
+181 0 1q 52i 5a3
 18f 0 1q 4px 2ux
 18h 0 1q 3wc 2ux
 18r 0 1q 153 1gz
@@ -30797,7 +30797,7 @@ yk 0 1q 1f6 4po
 1lz 0 1q 37y 4p7
 1m0 0 1q 49y 4mh
 1mf 0 1q wy 4lp
-1mg 0 1q 55e 4lp
+1mg 0 1q 55d 4lp
 9gt 0 1q 4oc 3ms
 9u6 2 1q 4um 3vt
 9u7 2 1q 4um 3vt
@@ -30811,7 +30811,7 @@ a2k 2 1q k5 zd
 a2l 2 1q k5 zd
 a2m 2 1q k5 zd
 a2o 0 1q k5 zd
-a5o 0 1q wd 529
+a5o 0 1q wd 528
 a85 1 1q 4o6 3aw
 a8d 1 1q 4o6 3aw
 adk 4 1q 4cn ep
@@ -30825,20 +30825,20 @@ avx 1 1q 1q6 1r3
 axv 0 1q wy 3ku
 ayp 1 1q 14j 4qh
 dy 1 1q 3qc , 4p0 , 1f6 , 448
-ew 1 1q x2 , 3o1 57m , 448
+ew 1 1q x2 , 3o1 57l , 448
 ge 0 1q 448 3xk , 1od 3m9
 ge 1 1q 3xk , 1od 3m9 , 448
 gj 0 1q 448 4a3 , 1od 3m9
 gj 1 1q 4a3 , 1od 3m9 , 448
 gz 0 1q 448 49e , 1od 3m9
 gz 1 1q 49e , 1od 3m9 , 448
-h8 0 1q 448 55i , 1od 3m9
-h8 1 1q 55i , 1od 3m9 , 448
-hc 0 1q 448 5kp , 1od 3m9
-hc 1 1q 5kp , 1od 3m9 , 448
+h8 0 1q 448 55h , 1od 3m9
+h8 1 1q 55h , 1od 3m9 , 448
+hc 0 1q 448 5ko , 1od 3m9
+hc 1 1q 5ko , 1od 3m9 , 448
 it 0 1q 448 16b , 1od & 4lb
 it 1 1q 16b , 448 , 1od & 4lb
-ja 0 1q 1qv 3cc 57t , k3 + 56s 5a4
+ja 0 1q 1qv 3cc 57s , k3 + 56r 5a3
 nh 0 1q 448 80 , 1od & 4lb
 nh 1 1q 80 , 448 , 1od & 4lb
 o3 0 1q 448 18k , 1od & 4lb
@@ -30878,10 +30878,10 @@ wp 0 1q 448 21h , 1od 3m9
 wp 1 1q 21h , 1od 3m9 , 448
 wy 0 1q 448 3de , 1od 3m9
 wy 1 1q 3de , 1od 3m9 , 448
-xk 0 1q 448 55b , 1od 3m9
-xk 1 1q 55b , 1od 3m9 , 448
-xn 0 1q 448 5c1 , 1od 3m9
-xn 1 1q 5c1 , 1od 3m9 , 448
+xk 0 1q 448 55a , 1od 3m9
+xk 1 1q 55a , 1od 3m9 , 448
+xn 0 1q 448 5c0 , 1od 3m9
+xn 1 1q 5c0 , 1od 3m9 , 448
 xw 0 1q 448 25v , 1od 3m9
 xw 1 1q 25v , 1od 3m9 , 448
 y5 0 1q 448 4uy , 1od 3m9
@@ -30898,88 +30898,88 @@ zg 0 1q 448 127 , 1od 3m9
 zg 1 1q 127 , 1od 3m9 , 448
 zq 0 1q 448 33a , 1od 3m9
 zq 1 1q 33a , 1od 3m9 , 448
-zw 0 1q 448 54s , 1od 3m9
-zw 1 1q 54s , 1od 3m9 , 448
+zw 0 1q 448 54r , 1od 3m9
+zw 1 1q 54r , 1od 3m9 , 448
 zy 0 1q 448 4be , 1od 3m9
 zy 1 1q 4be , 1od 3m9 , 448
-194 0 1q 4bt 5bv 4bk + 5c5 3aw , 26t
+194 0 1q 4bt 5bu 4bk + 5c4 3aw , 26t
 1fh 0 1q 448 3w2 , 37y & 4lb
 1fh 1 1q 3w2 , 448 , 37y & 4lb
 1h4 0 1q 448 435 , 37y 3m9
 1h4 1 1q 435 , 448 , 37y 3m9
-1h6 0 1q 448 57y , 37y 3m9
-1h6 1 1q 57y , 37y 3m9 , 448
+1h6 0 1q 448 57x , 37y 3m9
+1h6 1 1q 57x , 37y 3m9 , 448
 1in 0 1q 448 1fl , 37y 3m9
 1in 1 1q 1fl , 37y 3m9 , 448
 1nh 0 1q 448 9q , 1l5 3m9
-11 0 1q 4bt 3o6 , 5c7 + 5c5 3aw , 26t
-11 1 1q 3o6 , 4bt , 5c7 + 5c5 3aw , 26t
-4h 0 1q mx 46p , 5c7 , k3 + 56s 5a4
-4h 1 1q 46p , mx , 5c7 , k3 + 56s 5a4
-ja 1 1q 57t , 3cc , 1qv , k3 + 56s 5a4
-194 1 1q 5bv 4bk , 4bt + 5c5 3aw , 26t
+11 0 1q 4bt 3o6 , 5c6 + 5c4 3aw , 26t
+11 1 1q 3o6 , 4bt , 5c6 + 5c4 3aw , 26t
+4h 0 1q mx 46p , 5c6 , k3 + 56r 5a3
+4h 1 1q 46p , mx , 5c6 , k3 + 56r 5a3
+ja 1 1q 57s , 3cc , 1qv , k3 + 56r 5a3
+194 1 1q 5bu 4bk , 4bt + 5c4 3aw , 26t
 5 1 1q 1on , 3b3 , 1pq
 k 0 1q 3tn , 21m & 3t0
-13 0 1q 3lh + 3aw & 5a4
+13 0 1q 3lh + 3aw & 5a3
 1s 1 1q lw , 34c , 1qy
 59 0 1q 1tm , sx 1on
-5o 0 1q 3tn , vt & 529
+5o 0 1q 3tn , vt & 528
 5p 0 1q lw , 1tn & 25q
-6d 1 1q lw , 34e 5bf
+6d 1 1q lw , 34e 5be
 6e 1 1q lw , 3fw , 45s
 6t 1 1q v5 + 1l5 , 45s
 70 1 1q 3aw , 2e0 , 12g
-71 1 1q 3aw , 2e0 , 53o
+71 1 1q 3aw , 2e0 , 53n
 7a 1 1q vt , 49r 1b4
-7j 1 1q 3aw , 4dd , 568
+7j 1 1q 3aw , 4dd , 567
 7r 1 1q 3aw , 1vo , 3pp
 85 1 1q vt , 190 jq
 89 1 1q vt , 4qm , jq
 8v 1 1q vt , 1e5 1ve
-98 0 1q 1uj + 57t 3lt
-c8 1 1q 42q , 57t , 45s
+98 0 1q 1uj + 57s 3lt
+c8 1 1q 42q , 57s , 45s
 hf 0 1q 1h1 , 1qf + ox
-hg 0 1q 5y1 , 1qf + ox
+hg 0 1q 5y0 , 1qf + ox
 ke 0 1q 3m8 , 1qf + 2vs
 kv 0 1q 3m8 , 1qf + ox
 oo 0 1q 1xi , 1od & 4d3
 pd 0 1q 3pk , 1od & 3tc
 pp 0 1q 3uw , 1od & 3tc
 q8 0 1q 4wc , 1od & 4d3
-tm 1 1q 4ac , 57t , 45s
+tm 1 1q 4ac , 57s , 45s
 tr 0 1q 2s1 + ox 1uj
-ts 0 1q 2s1 + 57t 3lt
-y8 1 1q 5bw + 1on , 1qf
+ts 0 1q 2s1 + 57s 3lt
+y8 1 1q 5bv + 1on , 1qf
 yx 1 1q 4u9 , 4a0 3id
-yy 1 1q 4u9 , 54s 3id
+yy 1 1q 4u9 , 54r 3id
 11z 0 1q 3lt , 3qg , 1xx
 13b 1 1q 4xn , 25r , 2fi
 13l 1 1q 109 , 315 5o
 13s 1 1q 2yz , 26a 4r6
 142 1 1q 102 , 34u , 4um
-144 1 1q 45b , 529 ei
+144 1 1q 45b , 528 ei
 14m 1 1q 3lt , 11s 2zg
 15c 1 1q 11v , s1 , 2vy
-16t 1 1q 3lt , 57t , 9a
+16t 1 1q 3lt , 57s , 9a
 16v 1 1q 2gk , 4qu 1qw
 17i 1 1q 1f5 , jq vt
 18g 1 1q 2ux , 315 5o
-18j 1 1q 5ci , 48b , 389
+18j 1 1q 5ch , 48b , 389
 1ah 1 1q 11v , 2fi , 9a
 1hk 1 1q 2se , 3sq , 1qf
 1my 1 1q 4bk , 1fl 30u
 8s4 1 1q 3nk , 1hp 4bk
 8s8 1 1q 3nk , 3sg 4bk
-946 1 1q gy , 5sl , 120
-9c8 1 1q 2qa , jr 594
-9ea 1 1q r6 , 5pe iq
+946 1 1q gy , 5sk , 120
+9c8 1 1q 2qa , jr 593
+9ea 1 1q r6 , 5pd iq
 9ec 1 1q r6 , 44v iq
 9ef 1 1q r6 , 23a iq
 9gv 0 1q 4oc + 37y 4bk
 9ha 0 1q 4uj , wy & 1fr
-9jf 1 1q 3nk , 4a2 580
-9o1 1 1q 2qo , 594 la
-9o2 1 1q 2qo , 594 131
+9jf 1 1q 3nk , 4a2 57z
+9o1 1 1q 2qo , 593 la
+9o2 1 1q 2qo , 593 131
 9pe 1 1q 3e4 , 334 13k
 9r0 1 1q 2qo , 3lh 13k
 9r4 1 1q 2qo , 4si 131
@@ -30988,90 +30988,90 @@ ag 1 1q 14w 4sb , 4ku
 ht 1 1q 3vt , 3lv , 448 , 1od 3m9
 qp 1 1q 7w , 1gn , 448 , 1od & 4lb
 rm 1 1q 3u9 , 1b8 , 1od & 4lb , 448
-ty 0 1q 57t 3ny , 3ny
-14a 0 1q 3fm 3w3 , 56x
+ty 0 1q 57s 3ny , 3ny
+14a 0 1q 3fm 3w3 , 56w
 16o 0 1q wy 4qs , 44d
-16p 0 1q 3vs 4bt , 56x
+16p 0 1q 3vs 4bt , 56w
 8xt 1 1q tm , 41w , 42r 3lf , 1fg
-j 1 1q 3tn , wy 52q , 45s
+j 1 1q 3tn , wy 52p , 45s
 59 1 1q 1on , 1tm , sx 1on
-8h 0 1q 5p9 , 1xd 4ro , 1qw
+8h 0 1q 5p8 , 1xd 4ro , 1qw
 8y 1 1q vt , n5 , 46z 3m9
 91 1 1q vt , 1db , 46z 45d
 nn 1 1q 9b , 1r8 , 1od 3m9
 oz 1 1q 307 , 1od 3m9 , 1f6
 p8 1 1q 39b , 1rw , 1od 3m9
-qk 1 1q 39b , 5a6 , 1od 3m9
+qk 1 1q 39b , 5a5 , 1od 3m9
 re 1 1q 39b , 1od 3m9 , 9a
 rt 1 1q 9b , 22q , 1od 3m9
 s0 1 1q 19o , 1f6 , 1od & 4lb
-ty 1 1q 3ny , 3ny , 57t , 45s
-155 1 1q 4bk , 3pl , sc 560
+ty 1 1q 3ny , 3ny , 57s , 45s
+155 1 1q 4bk , 3pl , sc 55z
 16o 1 1q 4qs , wy , 44d , 45s
-2kn 0 r 5n1 44m 5ci 1nm
-5gf 0 r 5n1 44m 5ci o3
-9cx 1 1q 52s , 4mg 33i 4g4
+2kn 0 r 5n0 44m 5ch 1nm
+5gf 0 r 5n0 44m 5ch o3
+9cx 1 1q 52r , 4mg 33i 4g4
 9d5 1 1q r6 , s9 r6 e2
 9dp 1 1q r6 , 3e7 r6 e2
 9dy 1 1q r6 , 44v 3sp r6
-9e7 1 1q r6 , 5be r6 e2
+9e7 1 1q r6 , 5bd r6 e2
 9gv 1 1q 4oc , 4oc + 37y 4bk
 9gw 1 1q 4oc , 4oc 3ua ql
 9he 0 1q 4oc + 37z 1gk 3mf
 9l1 1 1q 2qo , 7c , 1qt 13k
-9lt 1 1q 2qo , 190 5ac 13k
+9lt 1 1q 2qo , 190 5ab 13k
 9mq 1 1q 2qo , 26q 2ku 13k
 9p5 1 1q 3e4 , 10m 7c 13k
 9pd 1 1q 3e4 , 2ob 7c 13k
 1si 0 r 7x 10t oi
-1t0 0 r 4pz 57k 2vy
+1t0 0 r 4pz 57j 2vy
 1ta 0 r 7x 10t 1r3
 1tm 0 r 7x c3 3vt
 1tw 0 r 4yo 15d 4ii
-1u4 0 r 4va 4op 533
-1wi 0 r 5bx 5bv 3aw
-1wk 0 r 5bx l1 5a4
-1x3 0 r 5n3 4q7 57t
-210 0 r en 57k 3az
-247 0 r oj 57k 3az
+1u4 0 r 4va 4op 532
+1wi 0 r 5bw 5bu 3aw
+1wk 0 r 5bw l1 5a3
+1x3 0 r 5n2 4q7 57s
+210 0 r en 57j 3az
+247 0 r oj 57j 3az
 25v 0 r 1h8 1qv 3cs
 265 0 r 1h8 2a1 2vy
 267 0 r 1h8 3f5 47r
-27z 0 r 7x ko 5cj
-299 0 r 7x l1 5a4
-2ae 0 r 1b2 57k 3az
+27z 0 r 7x ko 5ci
+299 0 r 7x l1 5a3
+2ae 0 r 1b2 57j 3az
 2bt 0 r 3o8 15d 4ii
-2ce 0 r 4bv c3 5xq
-2cl 0 r 4bv 5nq 46p
-2cu 0 r 2rw 2a1 5cj
+2ce 0 r 4bv c3 5xp
+2cl 0 r 4bv 5np 46p
+2cu 0 r 2rw 2a1 5ci
 2cx 0 r 4pz 10t 3lh
-2e4 0 r sh 57k 4e7
-2e8 0 r sh 57k 34c
-2ez 0 r 5cl 4cu 1r3
+2e4 0 r sh 57j 4e7
+2e8 0 r sh 57j 34c
+2ez 0 r 5ck 4cu 1r3
 2h9 0 r x0 4op 4al
-2i6 0 r x0 57k 3az
+2i6 0 r x0 57j 3az
 2iz 0 r xf 3ms 15b
 2j0 0 r xf 15d 15b
 2jf 0 r xf 10t 46n
 2jr 0 r xf 1q9 3t0
-2js 0 r 5n3 10t 4lr
+2js 0 r 5n2 10t 4lr
 2kv 0 r xf 4q7 mn
 2ky 0 r xf 36n 3vt
 2l2 0 r xf iu f9
 2mm 0 r xq iu f9
-2mr 0 r xq 5bv 46p
+2mr 0 r xq 5bu 46p
 2n9 0 r 1h8 2a1 s1
 2na 0 r 1h8 1qv 2vy
 2ne 0 r 1h8 2a1 11o
 2ni 0 r 3oa 2ew 2vy
 2nj 0 r 3oa 2ew 3cs
 2pe 0 r 3oa 2a1 4xn
-2pg 0 r xf l1 5a4
+2pg 0 r xf l1 5a3
 2qt 0 r 3yd 4m8 9q
 2ra 0 r 2f3 3uc 1gz
 2rb 0 r 2f3 4ce 1gz
 2ro 0 r 2f3 36n 3vt
-2sa 0 r 1b2 57k 2ev
+2sa 0 r 1b2 57j 2ev
 2sf 0 r 1b2 mx 1xb
 2so 0 r 1b2 2ew s1
 2sw 0 r 1h8 2a1 3cs
@@ -31081,12 +31081,12 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 2tb 0 r 1fu 3w4 4qh
 2ts 0 r 1fu 2a1 335
 2u2 0 r 1fu 2ew 335
-2wb 0 r 4yo 5a0 3wj
+2wb 0 r 4yo 59z 3wj
 2x8 0 r 3yd 3bb 3m8
-2yb 0 r 185 57k 131
-2ym 0 r 185 57k 4e7
-2yn 0 r 185 l1 5a4
-2yr 0 r 185 57k 3dl
+2yb 0 r 185 57j 131
+2ym 0 r 185 57j 4e7
+2yn 0 r 185 l1 5a3
+2yr 0 r 185 57j 3dl
 2z6 0 r 1ay 3aw , 1z
 2zd 0 r 1b2 1hz 3et
 30h 0 r 1b2 4cu 1r3
@@ -31103,21 +31103,21 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 38n 0 r 1fu 3w4 3f8
 38o 0 r 1fu 1qv 1fs
 38t 0 r 1fu 2a1 6j
-38v 0 r 1df e6 54h
-396 0 r 1fu 57k tt
+38v 0 r 1df e6 54g
+396 0 r 1fu 57j tt
 3aj 0 r 2f3 1xe 4xn
 3c5 0 r 37k 2a1 yc
 3ez 0 r 3ot 4z0 164
 3hd 0 r 1h8 2ew 2vy
 3i9 0 r 1hj iu f9
-3is 0 r 4pz 57k 153
+3is 0 r 4pz 57j 153
 3j6 0 r 1ns 2a1 4bk
 3j9 0 r 1ns 1xe 3rb
 3l4 0 r 4yo 44m o3
 3qi 0 r 2f3 4m8 4bo
 3rh 0 r 2f3 4m9 12l
 3sp 0 r qq 4yq wy
-3sq 0 r qq 5cc 3fe
+3sq 0 r qq 5cb 3fe
 3tk 0 r 2f3 10t 4la
 3y0 0 r 1b2 1gz , k3
 3y1 0 r 1b2 1gz , 4ce
@@ -31128,11 +31128,11 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 42j 0 r 1h8 2ew s1
 43x 0 r 1hj mx 46p
 45d 0 r 2f3 1z 3aw
-45h 0 r 2f3 57k 3az
+45h 0 r 2f3 57j 3az
 45i 0 r 2f3 2a1 yc
 46d 0 r 2fm 2a1 11o
-48c 0 r 2f3 l1 5a4
-4aa 0 r 2fm 57k 4e7
+48c 0 r 2f3 l1 5a3
+4aa 0 r 2fm 57j 4e7
 4az 0 r 2to 2a1 yc
 4b2 0 r 2to 2ew 11v
 4c1 0 r 2z4 2g2 4bo
@@ -31143,49 +31143,49 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 4cz 0 r 37k 2ew 2vy
 4ec 0 r 2gg 458 4v9
 4es 0 r 3kf 4yq wy
-4m8 0 r 3ot 57k 3rk
+4m8 0 r 3ot 57j 3rk
 4p0 0 r 3ot 2g2 4bo
-4rh 0 r 3ot 5bv 3tn
-4rm 0 r 3ot 5bv 57t
+4rh 0 r 3ot 5bu 3tn
+4rm 0 r 3ot 5bu 57s
 4s3 0 r 3ot 2g2 4al
-4tp 0 r 3vu 5c5 3sk
+4tp 0 r 3vu 5c4 3sk
 4tr 0 r 3vu 9v , 3tv
-4uq 0 r 3vu 57k 4e7
-4ur 0 r 3vu 57k 4md
+4uq 0 r 3vu 57j 4e7
+4ur 0 r 3vu 57j 4md
 4w0 0 r 3vu vu , 3ms
 4w6 0 r 3vu 115 , 3ms
 4x6 0 r 3vu 47g fl
 4xc 0 r 3vu 4k8 , 3ms
 4xe 0 r 3vu 4m8 21m
-4xt 0 r 3vu 57u , 3ms
+4xt 0 r 3vu 57t , 3ms
 4yg 0 r 3vu mx 3fm
 4yp 0 r 3vu 2a1 3rb
 4yq 0 r 3vu 2g2 4cv
 4ys 0 r 3vu 37z , 1j5
 4yu 0 r 3vu 3pt , 1j5
 4z1 0 r 3vu 4ih 2x4
-4zs 0 r 4bv 3cc 57t
+4zs 0 r 4bv 3cc 57s
 50b 0 r 4bv 1q9 2ws
 52b 0 r 4bv 4ce 1gz
-543 0 r 2gg 57k 4e7
+543 0 r 2gg 57j 4e7
 554 0 r 4pz 3ta 1f8
 57p 0 r 4sc 1hz 3et
 592 0 r 4yo 4q7 4os
-59l 0 r 4yo 1q2 , 57k
+59l 0 r 4yo 1q2 , 57j
 59q 0 r 4yo 2ew 2vy
-59y 0 r 4yo 2vy , 57k
+59y 0 r 4yo 2vy , 57j
 5cd 0 r 4yo e6 43n
 5ce 0 r 4yo 1xe 1vr
 5cj 0 r 4va 4cu 46p
-5gh 0 r 5n3 2a1 yc
-5gl 0 r 5n3 53l 3d2
-5h6 0 r 5n3 yo 49w
-5i5 0 r 2rw 15d 55t
-5ju 0 r 37k 57k 131
+5gh 0 r 5n2 2a1 yc
+5gl 0 r 5n2 53k 3d2
+5h6 0 r 5n2 yo 49w
+5i5 0 r 2rw 15d 55s
+5ju 0 r 37k 57j 131
 5k6 0 r 37k 2ew 4xn
 5kc 0 r 3v7 1xe f9
 5kg 0 r 3v7 qg 46p
-5nx 0 r 3s3 5bv 46p
+5nx 0 r 3s3 5bu 46p
 5ox 0 r 3oa 1qv s7
 5oy 0 r 3oa 1qv 3cs
 5pg 0 r 3ot 4op 2g2
@@ -31203,13 +31203,13 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 5xq 0 r 51c 2a1 yc
 5xv 0 r 51c 2ew 2vy
 5y2 0 r 51c 1ob 2vy
-5yj 0 r 5az 458 11v
-5ym 0 r 5az 2a1 4xn
-5yo 0 r 5az 1f 3aw
-5yq 0 r 5az 57k 1qu
-5yt 0 r 5bx 3ms 4lr
-5z1 0 r 5bx 2a1 yc
-5z2 0 r 5bx 2a1 4xn
+5yj 0 r 5ay 458 11v
+5ym 0 r 5ay 2a1 4xn
+5yo 0 r 5ay 1f 3aw
+5yq 0 r 5ay 57j 1qu
+5yt 0 r 5bw 3ms 4lr
+5z1 0 r 5bw 2a1 yc
+5z2 0 r 5bw 2a1 4xn
 60j 0 r 1h8 2ew 11v
 611 0 r 1fu hn & 51v
 61w 0 r 1fu 2a1 11v
@@ -31220,7 +31220,7 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 63g 0 r 1hj 36n 3vt
 654 0 r x0 1xp 3ku
 65j 0 r xq mx 46p
-66d 0 r 1b2 5c7 o7
+66d 0 r 1b2 5c6 o7
 66k 0 r 1b2 44m 3m8
 66m 0 r 1b2 4lq 2gj
 66o 0 r 1b2 e6 4bk
@@ -31228,25 +31228,25 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 66u 0 r 1b2 36n 3vt
 678 0 r 1b2 1q9 9b
 689 0 r 1fu 2a1 2vy
-690 0 r 1hj l1 5a4
+690 0 r 1hj l1 5a3
 6ay 0 r 3o8 2a1 3fm
 6bx 0 r 3yd iu f9
 6c0 0 r 3yd 4ih vt
 6c5 0 r 3yd 4ih 2x4
 6c6 0 r 3yd mx 46p
 6cn 0 r 3yd 4cu 3vt
-6cp 0 r 3oa 5c7 2zs
+6cp 0 r 3oa 5c6 2zs
 6d5 0 r 1fu 3tv 9v
-6d9 0 r 1fu 5c7 9v
+6d9 0 r 1fu 5c6 9v
 6da 0 r 1fu 3f5 9v
 6dn 0 r 1h8 3tv 9v
 6dx 0 r 3oa 3tv 9v
-6e6 0 r 3oa 5c7 9v
+6e6 0 r 3oa 5c6 9v
 6e7 0 r 4pz 3tv 9v
-6e9 0 r 4pz 57k 1q3
+6e9 0 r 4pz 57j 1q3
 6ei 0 r 1fu 3tv 15h
 6fb 0 r 4va iu f9
-6fz 0 r 5bx 3tv 1ee
+6fz 0 r 5bw 3tv 1ee
 6gb 0 r 1fu 1hz 3et
 6h0 0 r 94 3ms 3wj
 6k7 0 r 51c 3tv 9v
@@ -31255,7 +31255,7 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 6y0 0 r 2to 2ew 2vy
 6y2 0 r 2to 2a1 3cs
 6y4 0 r 2to 2ew 3cs
-6yc 0 r 2to 57k 2vy
+6yc 0 r 2to 57j 2vy
 6yu 0 r 3cq 1xp 4q4
 6yw 0 r 3cq 1xw fl
 6yx 0 r 3cq 3mp 523
@@ -31263,7 +31263,7 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 6z2 0 r 3cq 4ih 2x4
 6z3 0 r 3cq iu 3m1
 6z6 0 r 3cq 1xp 3rb
-6z7 0 r 3cq 1bs 529
+6z7 0 r 3cq 1bs 528
 6z8 0 r 3cq 1q9 2gj
 6z9 0 r 3cq 4ih vt
 6zc 0 r 3cq 1xp 3fe
@@ -31275,16 +31275,16 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 70f 0 r 3kf 35y 4q4
 70g 0 r 3kf 4bq 4ii
 70u 0 r 1df 2g2 4al
-71g 0 r 5n3 57k 2ev
+71g 0 r 5n2 57j 2ev
 71k 0 r 4sc 4op 2g2
 722 0 r 4sc 2g2 jt
-73a 0 r 83 57k 4e7
+73a 0 r 83 57j 4e7
 73f 0 r oj 2ew 11v
 741 0 r xf 10t 3fz
-74t 0 r 1ay l1 5a4
-756 0 r 1b2 5c7 46p
+74t 0 r 1ay l1 5a3
+756 0 r 1b2 5c6 46p
 75u 0 r 1h8 2a1 4xn
-781 0 r 37k 57k 4e7
+781 0 r 37k 57j 4e7
 785 0 r 37k 2ew 3cs
 78q 0 r 3o8 8t wy
 79x 0 r 4sc 150 2g2
@@ -31296,7 +31296,7 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 7d1 0 r 4sc 47g fl
 7d3 0 r 3cq yo 47w
 7ee 0 r 94 2a1 4xn
-7eq 0 r 5n3 10t vu
+7eq 0 r 5n2 10t vu
 7f4 0 r 7x 2a1 4xn
 7fj 0 r 94 1qv 2ws
 7gz 0 r xf 39t 46p
@@ -31304,11 +31304,11 @@ ty 1 1q 3ny , 3ny , 57t , 45s
 7nc 0 r 3m2 2a1 yc
 7ni 0 r 3s3 mx 46p
 7nz 0 r 3oa 2ew 11v
-7o1 0 r 3oa l1 5a4
+7o1 0 r 3oa l1 5a3
 jw 0 1q 3sp 42z , 8m 3xq
 13i 0 1q ir fo , gu , 3wc
 7z0 2 n 1xg 4op e6 iq
-86j 1 n 37k 57k 2ew 11v
+86j 1 n 37k 57j 2ew 11v
 12h 0 1q 319 2gk
 12h 1 1q 2gk , 319
 14q 0 1q 1bu 120
@@ -31318,62 +31318,62 @@ jw 0 1q 3sp 42z , 8m 3xq
 17v 1 1q 29y , 3w3
 17x 1 1q 3az , 3w3
 17y 1 1q 3n8 , 3w3
-r7 0 1q 39b , re 560 , 1od 3m9
-16c 0 1q 52p , 4mp & 3nc lo 1ia
-1x9 0 r 83 57k 4e7 , 4mh
+r7 0 1q 39b , re 55z , 1od 3m9
+16c 0 1q 52o , 4mp & 3nc lo 1ia
+1x9 0 r 83 57j 4e7 , 4mh
 39y 0 r 1hj zt 1y4 , 2ff
 5i6 0 r 2rw 36n 3vt , 2ff
 5k0 0 r 2rw 1xe f9 , 2ff
 93q 1 1q gy , 3df 1hx 1f8 , 316
-9h0 1 1q 4oc , 4oc 51r 5xz + 37z
+9h0 1 1q 4oc , 4oc 51r 5xy + 37z
 9he 1 1q 4oc , 4oc + 37z 1gk 3mf
-9nu 1 1q 2qo , 53h 2aa , 5bf 14k
+9nu 1 1q 2qo , 53g 2aa , 5be 14k
 9p9 0 1q 3e4 , 21k 10m 7c 13k
 9pa 0 1q 3e4 , 26q 10m 7c 13k
 9qp 1 1q 4tn , w3 2g1 , 4mh 3cb
-1v 1 1q 3pl , 5bv , 1f6 , 448
+1v 1 1q 3pl , 5bu , 1f6 , 448
 25 1 1q 3pl , 1gz , 1q9 , 448
-45 0 1q 448 5bv 46p , eo
-45 1 1q 46p , 5bv , eo , 448
-4d 0 1q 448 5bv 46p , 3xa
-4d 1 1q 46p , 5bv , 3xa , 448
+45 0 1q 448 5bu 46p , eo
+45 1 1q 46p , 5bu , eo , 448
+4d 0 1q 448 5bu 46p , 3xa
+4d 1 1q 46p , 5bu , 3xa , 448
 4e 0 1q 448 mx 46p , eo
 4e 1 1q 46p , mx , eo , 448
-bp 1 1q 1gz , 41v , 5c5 , 448
-bq 1 1q 1gz , 55e , 5c5 , 448
-bt 1 1q 1gz , 1fl , 5c5 , 448
-bv 1 1q 1gz , wy , 5c5 , 448
-bw 1 1q 1gz , wy , 5bv , 448
-d4 1 1q f9 , mm , 5c5 , 448
+bp 1 1q 1gz , 41v , 5c4 , 448
+bq 1 1q 1gz , 55d , 5c4 , 448
+bt 1 1q 1gz , 1fl , 5c4 , 448
+bv 1 1q 1gz , wy , 5c4 , 448
+bw 1 1q 1gz , wy , 5bu , 448
+d4 1 1q f9 , mm , 5c4 , 448
 ej 1 1q mn , 3xx 4pg , 448
 fs 1 1q 3fe , xn , 1f6 , 448
 gb 1 1q 3rb , s5 , 1xe , 448
 gc 1 1q 3u1 , 1xe 1od , 448
-gg 1 1q 439 , 5bv , 3dm , 448
+gg 1 1q 439 , 5bu , 3dm , 448
 iu 1 1q 3rb , s5 , 44m , 448
-iw 1 1q 3rb , s5 , 5nq , 448
-os 1 1q 2u7 , 5c5 1qw , 448
-p9 1 1q 3f0 , 5c5 1qw , 448
+iw 1 1q 3rb , s5 , 5np , 448
+os 1 1q 2u7 , 5c4 1qw , 448
+p9 1 1q 3f0 , 5c4 1qw , 448
 yn 1 1q 47n , 11s , 22a , 448
 yo 1 1q 47n , 25v , 4n2 , 448
-130 0 1q 2fo 11v , 1fg + 5a4
-130 1 1q 11v , 2fo , 1fg + 5a4
+130 0 1q 2fo 11v , 1fg + 5a3
+130 1 1q 11v , 2fo , 1fg + 5a3
 1b7 1 1q fl , mi , 448 , 2wb
 1bj 1 1q fl , 1o4 , 448 , 2wb
 1c2 1 1q fl , 4ko , 448 , 2wb
-1cw 1 1q fl , 52t , 448 , 2wb
+1cw 1 1q fl , 52s , 448 , 2wb
 1df 1 1q 2va , m7 , 448 , 2wb
 1f6 1 1q wy , 19i 37y , 448
-1gc 1 1q 55e , 19i 37y , 448
+1gc 1 1q 55d , 19i 37y , 448
 1i6 1 1q fl , 2wb , 9a , 448
 1ig 0 1q 448 2va , 2wb & 1l5
 1ki 1 1q 3vh , 2wb , 9a , 448
 1kx 1 1q iu 3xa , 1fg 1qf
-9se 0 1q 3re , 5c7 1n 5c7 lw
+9se 0 1q 3re , 5c6 1n 5c6 lw
 rx 1 1q 3x8 , 44d 51r 1gl , 4dc 1f6
 ry 1 1q 80 , 44d 51r 1gl , 4dc 1f6
 s1 1 1q 1n4 , 44d 51r 1gl , 4dc 1f6
-14a 1 1q 3fm , 3w3 , 56x
+14a 1 1q 3fm , 3w3 , 56w
 2 0 1q k3 3qi ec
 q 0 1q 45r 4ii 14k
 q 1 1q 4ii 14k , 45r
@@ -31382,29 +31382,29 @@ x 1 1q 3aw lw , 26t
 1b 0 1q 4r2 4x9 , 26t
 41 0 1q 13i 4i7 3pu
 44 0 1q 13i 1na 3pu
-49 0 1q 448 5bv 46p , 306 1wy
-4z 0 1q 5bf 1on , 5c7
-52 0 1q 5bf 1on , mx
-54 0 1q v5 1on , 5bv
+49 0 1q 448 5bu 46p , 306 1wy
+4z 0 1q 5be 1on , 5c6
+52 0 1q 5be 1on , mx
+54 0 1q v5 1on , 5bu
 55 0 1q v5 1on , mx
 5j 0 1q 26t 3dm 3p0
 5j 1 1q 3dm 3p0 , 26t
-5n 0 1q 5bf 530 , 4n2
+5n 0 1q 5be 52z , 4n2
 60 0 1q 26t 333 vt
 60 1 1q 333 vt , 26t
-6f 0 1q 3th lw , 5bv
-6s 0 1q 5c7 lw 47r
-6s 1 1q lw 47r , 5c7
+6f 0 1q 3th lw , 5bu
+6s 0 1q 5c6 lw 47r
+6s 1 1q lw 47r , 5c6
 72 0 1q 21f 14w , 1q9
 76 0 1q 4m8 3wx vt
-77 0 1q 44m 5ch vt
-7b 0 1q 4qm vt , 5bv
+77 0 1q 44m 5cg vt
+7b 0 1q 4qm vt , 5bu
 83 0 1q vn vt , 1hz
 8l 0 1q 1qv 2ev 1b8
 8l 1 1q 2ev 1b8 , 1qv
 8t 0 1q 44m 2wk vt
-8u 0 1q 5bv wf vt
-9t 0 1q 1ir 3aw , 5c5
+8u 0 1q 5bu wf vt
+9t 0 1q 1ir 3aw , 5c4
 9x 0 1q 3p8 vt , 1q9
 9y 0 1q 3tv 3wx vt
 a9 0 1q 2e0 3aw , 375
@@ -31417,8 +31417,8 @@ au 0 1q 26t vt 3xa
 au 1 1q vt 3xa , 26t
 bc 0 1q 26t 3qd 396
 bc 1 1q 3qd 396 , 26t
-bh 0 1q 26t 5ax 43w
-bh 1 1q 5ax 43w , 26t
+bh 0 1q 26t 5aw 43w
+bh 1 1q 5aw 43w , 26t
 bk 0 1q 26t 2ss 1vd
 bk 1 1q 2ss 1vd , 26t
 c5 0 1q vt 3m6 , 26t
@@ -31456,8 +31456,8 @@ n8 0 1q 1f6 4ze , 1xw
 n9 0 1q 1f6 3cc 25q
 nb 0 1q 10c 2wa , 1q9
 o7 0 1q 1f6 3cc 1qw
-o9 0 1q 5c5 1qw 1hc
-po 0 1q 448 5nq 3u9 , 1od & 4lb
+o9 0 1q 5c4 1qw 1hc
+po 0 1q 448 5np 3u9 , 1od & 4lb
 qf 0 1q 2wq 2nx , 1q9
 qg 0 1q 2y6 2nx , 1q9
 qz 0 1q xh 3mk 2nx
@@ -31471,7 +31471,7 @@ sy 0 1q 4a5 332 3l3
 sy 1 1q 332 3l3 , 4a5
 sz 0 1q 4mb 3qg ox
 sz 1 1q 3qg ox , 4mb
-t3 0 1q 5c5 2rk 5z
+t3 0 1q 5c4 2rk 5z
 th 0 1q 1xp 3l3 16z
 vn 0 1q 26t 3rx 4bk
 vn 1 1q 3rx 4bk , 26t
@@ -31480,16 +31480,16 @@ vy 1 1q 523 oi , c3
 x2 0 1q 448 44m 3f3 , 1od 3m9
 x7 0 1q 448 44m 4mn , 1od 3m9
 yq 0 1q 4ii 16v , 45r
-yw 0 1q 448 5cc 4a0 , 1od 3m9
+yw 0 1q 448 5cb 4a0 , 1od 3m9
 zn 0 1q 3xq 13i 3fk
 10v 0 1q 3xq 13i 14j
 113 0 1q 4ii 3sv , 26t
 12f 0 1q 13t 4v0 , 19i
-12l 0 1q 3cs 54d , 26t
+12l 0 1q 3cs 54c , 26t
 12q 0 1q 26t 3qg ml
 12q 1 1q 3qg ml , 26t
 12u 0 1q 2fi 11v , 4rf
-12v 0 1q 2fi 11v , 5ab
+12v 0 1q 2fi 11v , 5aa
 12z 0 1q 11v 3w3 , 2fo
 13j 0 1q 5o 1q4 2ux
 14u 0 1q 1v3 2f1 , 26t
@@ -31503,11 +31503,11 @@ zn 0 1q 3xq 13i 3fk
 18c 1 1q 1qw 2nx , 3cc
 198 0 1q ox 2f1 , 26t
 199 0 1q 7w 102 , 26t
-19a 0 1q 529 102 , 26t
+19a 0 1q 528 102 , 26t
 19b 0 1q 26t 11r 2et
 19b 1 1q 11r 2et , 26t
 19c 0 1q 1q6 1f5 , 26t
-19e 0 1q 5p9 1f5 , 26t
+19e 0 1q 5p8 1f5 , 26t
 19j 0 1q 26t 1gz 3k7
 19j 1 1q 1gz 3k7 , 26t
 19l 0 1q so 21l , 26t
@@ -31520,26 +31520,26 @@ zn 0 1q 3xq 13i 3fk
 19t 1 1q 2wq 16p , 26t
 19w 0 1q 26t 3br 4bk
 19w 1 1q 3br 4bk , 26t
-19x 0 1q 3f1 5ci , 26t
+19x 0 1q 3f1 5ch , 26t
 1ag 0 1q 26t 3rg 14w
 1ag 1 1q 3rg 14w , 26t
-1ak 0 1q 493 54d , 26t
+1ak 0 1q 493 54c , 26t
 1av 0 1q 26t 7w 4bk
 1av 1 1q 7w 4bk , 26t
-1aw 0 1q 57u 3bc , 26t
+1aw 0 1q 57t 3bc , 26t
 1b0 0 1q 13i 1l5 fl
 1bt 0 1q 3ba fl , 3ae
-1d5 0 1q 4qf 3ba 57o
+1d5 0 1q 4qf 3ba 57n
 1d9 0 1q 13i 1l5 2va
 1e7 0 1q 4qf 3ba 2va
 1f5 0 1q 13i 14n 3vh
-1fb 0 1q 448 5c5 wy , 37y & 4lb
+1fb 0 1q 448 5c4 wy , 37y & 4lb
 1g0 0 1q 47g 37y wy
-1gh 0 1q 4qf 3ba 55e
-1go 0 1q 47g 37y 55e
+1gh 0 1q 4qf 3ba 55d
+1go 0 1q 47g 37y 55d
 1h7 0 1q k3 2va lk
 1h9 0 1q k3 wy 1ut
-1ha 0 1q k3 55e 1ut
+1ha 0 1q k3 55d 1ut
 1hd 0 1q 4qf 3nd 235
 1hf 0 1q 4qf 3sq 235
 1hi 0 1q 4qf 3nd 2se
@@ -31554,72 +31554,72 @@ zn 0 1q 3xq 13i 3fk
 1kz 0 1q r9 13v fl
 1kz 1 1q 13v fl , r9
 1l3 0 1q wy oi , 45r
-1l5 0 1q 56c 4br , 45r
+1l5 0 1q 56b 4br , 45r
 1l6 0 1q 45r 37y 4ac
 1l6 1 1q 37y 4ac , 45r
 1lj 0 1q 1xp fl 4bo
 1m6 0 1q 1xp 3wc 4bo
-1m8 0 1q 5c9 oi , 45r
-1nv 0 1q 26t 529 4bk
-1nv 1 1q 529 4bk , 26t
+1m8 0 1q 5c8 oi , 45r
+1nv 0 1q 26t 528 4bk
+1nv 1 1q 528 4bk , 26t
 97p 0 1q 4kl 3ms 14x
-9bb 0 1q 57k 593 2qo
-9ca 0 1q 3ms 594 2qa
-9q5 0 1q 57k 593 3fa
+9bb 0 1q 57j 592 2qo
+9ca 0 1q 3ms 593 2qa
+9q5 0 1q 57j 592 3fa
 ari 0 1q iu 1pa qh
-49 1 1q 46p , 5bv , 306 1wy , 448
-cv 1 1q f9 , cm , 1hr 541 , 448
+49 1 1q 46p , 5bu , 306 1wy , 448
+cv 1 1q f9 , cm , 1hr 540 , 448
 m1 1 1q 439 , 44m , 1od & 4lb , 448
 m2 1 1q 2x0 , 44m , 4p0 , 1f6 , 448
-po 1 1q 3u9 , 5nq , 1od & 4lb , 448
+po 1 1q 3u9 , 5np , 1od & 4lb , 448
 rp 1 1q 34u , 473 , 1od 3m9 , 448
 x2 1 1q 3f3 , 44m , 1od 3m9 , 448
 x7 1 1q 44m 4mn , 1od 3m9 , 448
-yw 1 1q 4a0 , 5cc , 1od 3m9 , 448
+yw 1 1q 4a0 , 5cb , 1od 3m9 , 448
 11g 0 1q 4m8 206 , 1od 3m9 , 448
 11g 1 1q 206 , 1od 3m9 , 4m8 , 448
-1fb 1 1q wy , 5c5 , 448 , 37y & 4lb
+1fb 1 1q wy , 5c4 , 448 , 37y & 4lb
 1id 1 1q 2va , 2wb 3m9 , 448 , 9a
 10b 0 1q 44m 4a0 , r9 + mf , 4lc & ko , 1f1
 10b 1 1q 4a0 , 44m , r9 + mf , 4lc & ko , 1f1
 9 0 1q 4rm , 49r & 3m8 , 26t
-l 1 1q 3tn , 57u , 45s & 45r
-o 1 1q 3pu , 4i7 , 56f , 26t
-u 1 1q 3pu , z6 , 56f , 26t
+l 1 1q 3tn , 57t , 45s & 45r
+o 1 1q 3pu , 4i7 , 56e , 26t
+u 1 1q 3pu , z6 , 56e , 26t
 1o 1 1q 46p , 1gz 1qf , 45r
 41 1 1q 3pu , 4i7 , 45s , 13i
 42 0 1q 13i 1nz , 3xb 3pu
 44 1 1q 3pu , 1na , 45s , 13i
-5z 0 1q d6 + 5bf 1on , 26t
-6j 0 1q 5bv lw , 1q6 4qh
-6j 1 1q lw , 5bv , 1q6 4qh
+5z 0 1q d6 + 5be 1on , 26t
+6j 0 1q 5bu lw , 1q6 4qh
+6j 1 1q lw , 5bu , 1q6 4qh
 6v 1 1q 3pu , vt , 4i7 , 26t
-8c 1 1q 5p9 , 5c5 3aw , 1qw
+8c 1 1q 5p8 , 5c4 3aw , 1qw
 9l 0 1q 3aw , 1f 1l5 , 3pp
-9r 1 1q 3aw , 130 , 5c5 , 4up
+9r 1 1q 3aw , 130 , 5c4 , 4up
 a8 0 1q 1ob 3aw , 3pp , yc
 a8 1 1q 3aw , 1ob , 3pp , yc
 at 0 1q 3so , vt & 3vt , 26t
-b4 0 1q 2ev + 131 , 3kb , 57k
-b5 0 1q 2ev + 593 , 3kb , 57k
-be 1 1q 3aw , 5c5 , 3pp , 9a
-c0 1 1q 1gz , wy , 5pa , k3
+b4 0 1q 2ev + 131 , 3kb , 57j
+b5 0 1q 2ev + 592 , 3kb , 57j
+be 1 1q 3aw , 5c4 , 3pp , 9a
+c0 1 1q 1gz , wy , 5p9 , k3
 c6 0 1q 42q , vt & 1gz , 26t
-ci 1 1q 1gz , wy , 5bv , 1f6
-cj 1 1q 1gz , wy , 5c5 , 1f6
+ci 1 1q 1gz , wy , 5bu , 1f6
+cj 1 1q 1gz , wy , 5c4 , 1f6
 l9 0 1q 2wf , 47g + 43t 3lt
-lc 0 1q 5y1 , 47g + 43t 3lt
+lc 0 1q 5y0 , 47g + 43t 3lt
 lf 0 1q 3pc , 47g + 43t 3lt
 ln 0 1q 8v , 47g + 43t 3lt
 nl 1 1q 80 , 1f6 , 4qf + 4si
-oc 1 1q 1n4 , 5c5 1qw , 1f6
+oc 1 1q 1n4 , 5c4 1qw , 1f6
 od 1 1q 1n4 , 1f6 , 4qf + 4si
 rc 0 1q ix & 7w , 4qf + 4si
 ri 1 1q 3qh , 9a , 4qf + 4si
-tq 1 1q 1e1 , 1n9 , 57t , 26t
-ug 1 1q h1 , 57t + ox , 26t
+tq 1 1q 1e1 , 1n9 , 57s , 26t
+ug 1 1q h1 , 57s + ox , 26t
 v2 1 1q 16v , 1gz + ox , 26t
-vw 0 1q 4bk , 529 & 3fe , 26t
+vw 0 1q 4bk , 528 & 3fe , 26t
 yz 1 1q 16v , 4ii h4 , 45r
 z0 1 1q 16v , 4ii 33h , 45r
 z2 1 1q 11s + eu , 1qf , 45r
@@ -31631,31 +31631,31 @@ z2 1 1q 11s + eu , 1qf , 45r
 139 1 1q 4xn , xn , 2wa , 2fi
 140 0 1q 4bk , 4um & 4ny , 45r
 15e 1 1q 4nw , 3fe , sr , xh
-15f 1 1q 4nw , 529 , sr , xh
+15f 1 1q 4nw , 528 , sr , xh
 16k 0 1q 318 , 4si mx 4bk
 197 0 1q 26t wh , wi , wk
 197 1 1q wh , wi , wk , 26t
 19d 0 1q 1f5 , 3lt & 2wq , 26t
-1ai 1 1q 4bk , 529 ei , 26t
+1ai 1 1q 4bk , 528 ei , 26t
 1b0 1 1q fl , 1l5 , 9a , 13i
 1bv 1 1q fl , 3ba 3q5 , e6
 1d9 1 1q 2va , 1l5 , 9a , 13i
 1g0 1 1q wy , 37y , 9a , 47g
-1go 1 1q 55e , 37y , 9a , 47g
+1go 1 1q 55d , 37y , 9a , 47g
 1k9 1 1q 3vh , 1l5 , 9a , 13i
 1kt 1 1q 21m , 1s1 2nc , k3
 1ln 1 1q oi , hn 331 , 45r
 1ly 1 1q 21m , 1s1 43y , 1xp
-1nw 1 1q 543 , 1f4 , 4qf + 3aw
+1nw 1 1q 542 , 1f4 , 4qf + 3aw
 8s3 1 1q 3nk , 10c zt 4a2
 8s5 1 1q 3nk , 1xe 4v9 4bk
 8s7 1 1q 3nk , 3mp 3sg 4bk
 8s9 1 1q 3nk , 44m 4v9 4bk
-8vm 1 1q tm , 5bi , 13i + 5a4
+8vm 1 1q tm , 5bh , 13i + 5a3
 94x 1 1q gy , 6f , 22a 109
-959 1 1q gy , 5a4 , l1 , 3rs
-96p 1 1q 3nk , 53l 450 f9
-9gd 2 1q 5bf , 2pp 2s3 , 13i 3n
+959 1 1q gy , 5a3 , l1 , 3rs
+96p 1 1q 3nk , 53k 450 f9
+9gd 2 1q 5be , 2pp 2s3 , 13i 3n
 9h9 0 1q 4uj , wy 2ut 2sh
 9hc 0 1q 2wb 3ue , 21m & vn
 9j1 1 1q 4mh , cc , 3ms e2
@@ -31667,37 +31667,37 @@ z2 1 1q 11s + eu , 1qf , 45r
 9nh 1 1q 2qo , 51v , 3m8 14k
 9ni 0 1q 51v 2qo , 4dr 14k
 9ni 1 1q 2qo , 51v , 4dr 14k
-9nj 0 1q 51v 2qo , 5bf 14k
-9nj 1 1q 2qo , 51v , 5bf 14k
+9nj 0 1q 51v 2qo , 5be 14k
+9nj 1 1q 2qo , 51v , 5be 14k
 9pb 1 1q 3e4 , 2ew 2ws 13k
 9pc 1 1q 3e4 , 2ew 3lh 13k
-9po 1 1q 3fa , 2gc 57k 593
-9q4 1 1q 3fa , 57k 4si 593
+9po 1 1q 3fa , 2gc 57j 592
+9q4 1 1q 3fa , 57j 4si 592
 9qz 1 1q 2qo , 1wx , 10j 15a
-9r6 1 1q 3e4 , 57k 4al 13k
-9rj 1 1q 2qo , 5sj , 4a6 , 3ms
-9rk 1 1q 2qo , 5sj , 4a6 + 5c7
-47 0 1q 448 5bv 46p , eo , 1gk 13h
-47 1 1q 46p , 5bv , eo , 1gk 13h , 448
+9r6 1 1q 3e4 , 57j 4al 13k
+9rj 1 1q 2qo , 5si , 4a6 , 3ms
+9rk 1 1q 2qo , 5si , 4a6 + 5c6
+47 0 1q 448 5bu 46p , eo , 1gk 13h
+47 1 1q 46p , 5bu , eo , 1gk 13h , 448
 jk 1 1q 3vt xp , 3ac , 13i
 rf 1 1q 7w , 13j , 448 , 1od 3m9 , 3qq
-tu 0 1q 57t 3ny , 45r & 45r
+tu 0 1q 57s 3ny , 45r & 45r
 zh 0 1q 4px 4ii , 3xq 13i
 1lw 1 1q 9q 43y , 3af , 1xp
 1m9 0 1q c3 wy 3so , 2ff
 8vy 1 1q tm , 41w , 41w 3f5 3lh , 1fg
 7qb 0 n 9v c2 14w vt 9v
-7qc 2 n g4 594 118 3l4 594
+7qc 2 n g4 593 118 3l4 593
 81l 3 n 2gn 34u 1vm 1vm
-8l8 2 n 5az 2d 1p7 2d
-m 1 1q 3tn , 37y 52q , 45s & 45r
-6i 0 1q 5bv lw , 1kx & 4p0 51f
-6i 1 1q lw , 5bv , 1kx & 4p0 51f
+8l8 2 n 5ay 2d 1p7 2d
+m 1 1q 3tn , 37y 52p , 45s & 45r
+6i 0 1q 5bu lw , 1kx & 4p0 51f
+6i 1 1q lw , 5bu , 1kx & 4p0 51f
 7v 0 1q 14w , 1q9 , 1e5 + 2h8 14w
-ck 1 1q 1gz , wy , 5c5 , 1qf , j
+ck 1 1q 1gz , wy , 5c4 , 1qf , j
 j4 1 1q 3vt , 3lv , 47g + 43t 3lt
 kk 1 1q 3vt , 3lv , 47g + 13t 3lt
-ny 1 1q wd , 5b8 2fd , 1od 3m9
+ny 1 1q wd , 5b7 2fd , 1od 3m9
 pt 0 1q 3x8 , 1od & 4lb , 4qf + 4si
 q4 0 1q 461 , 4qc 3m9 , 4qf + 4si
 qm 0 1q 3u9 , 4qf + 4si , 1od & 4lb
@@ -31707,135 +31707,135 @@ yt 1 1q 4a0 , 1kv , 1od 3m9 , 1xp
 yu 1 1q 4a0 , 1kv , 1od 3m9 , 4q7
 yv 1 1q 4a0 , 1kv , 1od 3m9 , c3
 zj 1 1q ep , 4cn , 1od 3m9 , c3
-zt 1 1q 54b , 43b , 1od 3m9 , c3
+zt 1 1q 54a , 43b , 1od 3m9 , c3
 10q 1 1q 3ur , 5l , 1od 3m9 , c3
 10r 1 1q 3ur , 5l , 1od 3m9 , 4q7
 158 0 1q 4bk , xn 13h , 4um & 4ny
-15a 0 1q 4bk , 53l 13h , 529 ei
+15a 0 1q 4bk , 53k 13h , 528 ei
 1fv 1 1q wy , m7 , 1xp , 37y & 4lb
 1g3 1 1q wy , 1fe , 47g , 37y 3m9
 1g4 1 1q wy , 1fe , 47g , 37y & 4lb
-1gr 1 1q 55e , 1fe , 47g , 37y 3m9
-1gs 1 1q 55e , 1fe , 47g , 37y & 4lb
+1gr 1 1q 55d , 1fe , 47g , 37y 3m9
+1gs 1 1q 55d , 1fe , 47g , 37y & 4lb
 1gw 0 1q 47g 1fl , 37y , 1l5 & 4lb
 1gw 1 1q 1fl , 47g , 37y , 1l5 & 4lb
 1gy 1 1q 1wf , 37y , 47g , 1l5 & 4lb
-1i2 1 1q 52h , 3nd , 37y 3m9 , 4qf
-1i3 1 1q 52h , 4fz , 37y 3m9 , 4qf
+1i2 1 1q 52g , 3nd , 37y 3m9 , 4qf
+1i3 1 1q 52g , 4fz , 37y 3m9 , 4qf
 1me 1 1q 9q , 1l5 3m9 , 9a , 13i
 8n9 1 1q wy , mp , 48g , e6 , 4lb
-9kw 0 1q 2gh , 3lv 1l0 57k 593
+9kw 0 1q 2gh , 3lv 1l0 57j 592
 9ll 1 1q 2qo , 114 , 3bn 3ms 14k
 9lm 1 1q 2qo , 114 , 3bn 3f5 14k
-9qh 1 1q 4tn , w3 2g1 , 14k + 5c7
+9qh 1 1q 4tn , w3 2g1 , 14k + 5c6
 9rg 1 1q 4tn , w3 2g1 , 3ms 14k
 9rl 0 1q 76 , 1vi 4n2 1cg 47r
-9s4 1 1q 566 , 1vi , 5c7 1cg 47r
-9s5 1 1q 57j , 1vi , 539 3ms 3o6
-9s6 1 1q 57j , 1vi , 539 3ms 594
+9s4 1 1q 565 , 1vi , 5c6 1cg 47r
+9s5 1 1q 57i , 1vi , 538 3ms 3o6
+9s6 1 1q 57i , 1vi , 538 3ms 593
 1tf 0 r 4sc 4op 2g2 1oa
 1v8 0 r 51c 3ms 1qv 2ws
 1vb 0 r 51c 1qv 2a1 yc
 1vk 0 r 7x mb 2ew 4xn
-1wx 0 r 5n3 2a1 & 4op 1gu
-25x 0 r 1h8 1qv 57k 2vy
-26l 0 r 1h8 2a1 57k 2vy
+1wx 0 r 5n2 2a1 & 4op 1gu
+25x 0 r 1h8 1qv 57j 2vy
+26l 0 r 1h8 2a1 57j 2vy
 27l 0 r qq 15d 4z0 164
 2ak 0 r 2gg 10t pa 2gc
 2d8 0 r 4va 2ew 458 11v
-2et 0 r 5az 57k 2ew 11v
-2ft 0 r 5cl 15d 4y0 , 3tv
+2et 0 r 5ay 57j 2ew 11v
+2ft 0 r 5ck 15d 4y0 , 3tv
 2l1 0 r xf e6 4bk , 3ms
 2n4 0 r 7x 1q9 mb 11v
-2qp 0 r 5cl ko 5cj , 3tv
+2qp 0 r 5ck ko 5ci , 3tv
 2r9 0 r 2f3 22a & k3 1gz
 2ri 0 r 2f3 150 2g2 1f5
-2ss 0 r 1b2 57k 1ob 4i9
-2w0 0 r en 57k 4n2 4do
+2ss 0 r 1b2 57j 1ob 4i9
+2w0 0 r en 57j 4n2 4do
 33y 0 r oj 10t 1xp 1d8
 351 0 r x0 1q9 4pn 2ws
 38p 0 r 1fu 1qv 2a1 yc
-39k 0 r 1fu 1qv 57k tt
+39k 0 r 1fu 1qv 57j tt
 3aa 0 r 1hj 10t 161 4v9
-3co 0 r 3m2 1qv s1 , 57k
-3cq 0 r 3m2 2ew 11v , 53l
-3cr 0 r 3m2 2ew 11v , 57k
+3co 0 r 3m2 1qv s1 , 57j
+3cq 0 r 3m2 2ew 11v , 53k
+3cr 0 r 3m2 2ew 11v , 57j
 3da 0 r 3s3 15d 1xe f9
-3hc 0 r 1h8 2a1 5bv yc
-3hf 0 r 1h8 2ew 57k 2vy
+3hc 0 r 1h8 2a1 5bu yc
+3hf 0 r 1h8 2ew 57j 2vy
 3lv 0 r 51c 19i 47g 11v
 3sn 0 r qq 3ms e6 wy
 428 0 r 1h8 3tv 4z0 9v
-42b 0 r 1h8 5c7 4z0 9v
-42o 0 r 1h8 57k 123 ma
+42b 0 r 1h8 5c6 4z0 9v
+42o 0 r 1h8 57j 123 ma
 44s 0 r 2f3 2ew 11v , 3ms
-44u 0 r 2f3 2ew 11v , 57k
+44u 0 r 2f3 2ew 11v , 57j
 4aw 0 r 2to 19i 47g 11v
 4eo 0 r 3kf 4yq 1xe 16v
-4f5 0 r 3m2 2g2 l1 5a4
+4f5 0 r 3m2 2g2 l1 5a3
 4h1 0 r 3oa 19i 47g 11v
 4wd 0 r 3vu 1xp vt , 3ms
 4z2 0 r 3vu 4lq 3ri , 1j5
-587 0 r 4yo e6 5cj , ko
-589 0 r 4yo e6 5cj , 53l
-59t 0 r 4yo 2ew 2vy , 57k
-5dm 0 r 4va 57k 1ob 4i9
-5ly 0 r 3m2 1qv s1 , 53l
+587 0 r 4yo e6 5ci , ko
+589 0 r 4yo e6 5ci , 53k
+59t 0 r 4yo 2ew 2vy , 57j
+5dm 0 r 4va 57j 1ob 4i9
+5ly 0 r 3m2 1qv s1 , 53k
 5ow 0 r 3oa mb 2ew 4xn
-5p7 0 r 3oa 3mp 5bv 3aw
+5p7 0 r 3oa 3mp 5bu 3aw
 5pg 0 r 3ot 4op 2g2 3tn
 5pn 0 r 3ot 163 44m 3rb
-5t4 0 r 4pz 2ew 57k 2vy
+5t4 0 r 4pz 2ew 57j 2vy
 5tf 0 r 4sc 4op 2g2 49w
 5xx 0 r 51c 1ob 2ew 2vy
 63i 0 r 3yd 1xp 35y wy
 64w 0 r qq 2g2 yo 49w
 65h 0 r 37k 4wr e6 4bk
-6b1 0 r 3oa 10t 5bv 2zs
-6b2 0 r 3oa 10t 5bv 3aa
+6b1 0 r 3oa 10t 5bu 2zs
+6b2 0 r 3oa 10t 5bu 3aa
 6b9 0 r 3oa 10t 1xp vt
 6c2 0 r 3yd 4cu 1xw fl
 6ca 0 r 3yd 1xp 35y 4q4
-6m4 0 r 3o8 5bv 4q7 46p
-6ye 0 r 2to 2ew 57k 2vy
-6yg 0 r 2to 2ew 57k 11v
+6m4 0 r 3o8 5bu 4q7 46p
+6ye 0 r 2to 2ew 57j 2vy
+6yg 0 r 2to 2ew 57j 11v
 71k 0 r 4sc 4op 2g2 4s9
-73e 0 r oj 2ew 11v , 57k
+73e 0 r oj 2ew 11v , 57j
 76l 0 r 2gg 2ew 11v , 3ms
 78n 0 r 3o8 mx 4q7 46p
 78o 0 r 3o8 1xp 8t wy
-4b 0 1q 448 5bv 46p , 306 1wy , 1gk 13h
-qy 0 1q 5nq 1od 39b , 1od 3m9
-12s 0 1q 55f 1aw , w
+4b 0 1q 448 5bu 46p , 306 1wy , 1gk 13h
+qy 0 1q 5np 1od 39b , 1od 3m9
+12s 0 1q 55e 1aw , w
 15u 0 1q 1f6 2fo 4nw , 8m 3xq
 163 0 1q 1f6 2fo 4nw , 8m 4dp
-4b 1 1q 46p , 5bv , 306 1wy , 1gk 13h , 448
-8i 0 1q 3tv 317 5p9
+4b 1 1q 46p , 5bu , 306 1wy , 1gk 13h , 448
+8i 0 1q 3tv 317 5p8
 39 0 1q 3tv ih , 44u
 39 1 1q ih , 3tv , 44u
-8i 1 1q 5p9 , 317 , 3tv
+8i 1 1q 5p8 , 317 , 3tv
 12z 1 1q 11v , 3w3 , 2fo
-io 1 1q 529 , 4px , 1xp , 1od & 4d3 3m9
+io 1 1q 528 , 4px , 1xp , 1od & 4d3 3m9
 r2 1 1q 7w , 13j , 4qf + 4si , 1od 3m9
 rb 1 1q 7w , 13j , c3 + 4si , 1od 3m9
 1hw 0 1q 3ne , 37y 3m9 , 4qf + 4q 4a4
 5ie 0 r 2rw e6 c3 f9 , 2ff
 5tw 0 r 2z4 vt , 2a1 & 44d 10t
 5tx 0 r 2z4 3ri , 2a1 & 44d 10t
-96b 1 1q gy , 1hx 1f8 , 57n , 10n 1ob
+96b 1 1q gy , 1hx 1f8 , 57m , 10n 1ob
 9lr 1 1q 2qo , 114 14k , 4mh 4qh , 3ms
-9ns 1 1q 2qo , 53h 2aa , 52r , 3f5 14k
-9nt 1 1q 2qo , 53h 2aa , 52r , 3ms 14k
-ob 1 1q 1n4 , 5c5 1xe 1qw , 448
+9ns 1 1q 2qo , 53g 2aa , 52q , 3f5 14k
+9nt 1 1q 2qo , 53g 2aa , 52q , 3ms 14k
+ob 1 1q 1n4 , 5c4 1xe 1qw , 448
 1c6 1 1q fl , 4ko , 4a5 , 448 , 2wb
 1j2 1 1q fl , 3ba , 448 , 1j5 2wb
 1jn 0 1q 448 1bs 3vh , 2wb & 1l5
 1jn 1 1q 3vh , 1bs , 448 , 2wb & 1l5
-8p4 1 1q 4nw , 234 yi 1ti 57t 4nw , r9
-588 0 r 4yo e6 5cj , ko , 1qe 12l
-58a 0 r 4yo e6 5cj , 53l , 1qe 12l
-e 0 1q 5bv lw 47r , 4n2
-e 1 1q lw 47r , 5bv , 4n2
+8p4 1 1q 4nw , 234 yi 1ti 57s 4nw , r9
+588 0 r 4yo e6 5ci , ko , 1qe 12l
+58a 0 r 4yo e6 5ci , 53k , 1qe 12l
+e 0 1q 5bu lw 47r , 4n2
+e 1 1q lw 47r , 5bu , 4n2
 v 0 1q 13i z6 3pu , 26t
 w 0 1q 13i 4i7 3pu , 26t
 1l 0 1q mx lw 47r , 166
@@ -31843,30 +31843,30 @@ w 0 1q 13i 4i7 3pu , 26t
 6a 0 1q 3tv 3sv 46p , 26t
 6o 0 1q mx lw 47r , 4n2
 6o 1 1q lw 47r , mx , 4n2
-6r 0 1q 5bv lw 47r , 166
-6r 1 1q lw 47r , 5bv , 166
-7c 0 1q 3tv 5c5 3aw 5p9
-bi 0 1q 5c7 5ax 43w , 26t
-bi 1 1q 5ax 43w , 5c7 , 26t
+6r 0 1q 5bu lw 47r , 166
+6r 1 1q lw 47r , 5bu , 166
+7c 0 1q 3tv 5c4 3aw 5p8
+bi 0 1q 5c6 5aw 43w , 26t
+bi 1 1q 5aw 43w , 5c6 , 26t
 bo 0 1q 1fl 1gz , k3 & 4a5
-by 0 1q k3 wy 1gz , 5c5
-c1 0 1q wy 1gz , 5c5 , 3uc
-cd 0 1q 3fe 42q , 5c7 , 26t
+by 0 1q k3 wy 1gz , 5c4
+c1 0 1q wy 1gz , 5c4 , 3uc
+cd 0 1q 3fe 42q , 5c6 , 26t
 e3 0 1q 1f6 4x , 4mw & 1f1
 mp 0 1q 3cc 1ob 16v 3w3
 mp 1 1q 16v 3w3 , 3cc 1ob
 rk 0 1q 1qa 4pn 3mk 2nx
 rk 1 1q 3mk 2nx , 1qa 4pn
-xm 0 1q 1f6 5bv 1nm , 4a5
+xm 0 1q 1f6 5bu 1nm , 4a5
 11e 0 1q 1f6 11s , 4a5 , k3
 1b9 0 1q k3 fl mi , 2wb
 1bu 0 1q 1qv 3ba fl , 4qf
-1cy 0 1q 52t fl , 3ae , 2wb
+1cy 0 1q 52s fl , 3ae , 2wb
 1dh 0 1q 47g 2va m7 , 2wb
 1ef 0 1q 47g 437 2va , 2wb
 1eu 0 1q 4qf 4qg 2va , 2wb
 1fy 0 1q 47g 19i 37y wy
-1gl 0 1q 47g 19i 37y 55e
+1gl 0 1q 47g 19i 37y 55d
 1l1 0 1q 4q7 xn 31y 37y
 1l1 1 1q 31y 37y , xn , 4q7
 1m1 0 1q 1xp 3vh 4bo , xh
@@ -31880,41 +31880,41 @@ jh 1 1q 3vt , 3lv , 36n + 44u 4p7
 1yn 0 r en + 32x & 3ej 2b gc
 1yz 0 r en + 32x & 3ej 2b gc
 4vb 0 r 3vu wy 49w 49w
-17 1 1q lw , 4n0 + 5bv 1on , 26t
+17 1 1q lw , 4n0 + 5bu 1on , 26t
 42 1 1q 3pu , 1nz , 3xb , 45s , 13i
-4x 1 1q 1on , 5bf , lw , 4rf , 5bv
-50 1 1q 1on , 5bf , 5c7 , lw , 4rf
-53 1 1q 1on , 5bf , mx , lw , 4rf
+4x 1 1q 1on , 5be , lw , 4rf , 5bu
+50 1 1q 1on , 5be , 5c6 , lw , 4rf
+53 1 1q 1on , 5be , mx , lw , 4rf
 62 0 1q 4bt 3o6 + 4dd 3aw , 26t
 62 1 1q 3o6 , 4bt + 4dd 3aw , 26t
-6w 0 1q 42q , vt & 1gz , 5c7 , 26t
-9e 1 1q 2ev , 184 , 57k , 4n2 4c8
-9h 1 1q 2ev , 3kb , 57k , 4n2 4c8
-cb 1 1q 42q , 30w , 5c7 3pu , 26t
-dx 1 1q 3qc , 1f6 , k3 + 56s 5a4
-ev 1 1q v9 , 4uw , k3 + 56s 5a4
-hl 1 1q so , 5pv , k3 + 56s 5a4
-j2 0 1q c3 f9 , r9 + 529 4bk
-j9 1 1q 1mm , 1og , k3 + 56s 5a4
-jb 0 1q 5bv 3fe , 1qf + 4a5 ox
-jb 1 1q 3fe , 5bv , 1qf + 4a5 ox
-k1 1 1q fc , 3do , k3 + 56s 5a4
-k2 1 1q pi , 9a , k3 + 56s 5a4
-lo 1 1q 3qc , 4mv , k3 + 56s 5a4
-lq 1 1q 4pj , p7 , k3 + 56s 5a4
-lz 1 1q f9 , 495 , k3 + 56s 5a4
-ok 0 1q 1x5 , r9 + 2nx , 5c5 13c
-p1 0 1q 307 , r9 + 4v0 , 5c5 13c
-pa 1 1q 3f0 , 5c5 1qw , 4qf + 4si
-pe 0 1q 3qd , r9 + 2nx , 5c5 13c
-pf 0 1q 3qd , r9 + 4v0 , 5c5 13c
-ph 0 1q 3qh , r9 + 2nx , 5c5 13c
-pk 0 1q 3t0 , r9 + 2nx , 5c5 13c
-pl 0 1q 3t0 , r9 + 4v0 , 5c5 13c
-pv 0 1q 3x8 , r9 + 2nx , 5c5 13c
-uu 1 1q 15t , 57t + 5bv 4bk , 26t
-105 0 1q 3fk + 5bv 5ci 4bk , 13i
-109 0 1q 54s , r9 + 4ta 3lt , 1f1
+6w 0 1q 42q , vt & 1gz , 5c6 , 26t
+9e 1 1q 2ev , 184 , 57j , 4n2 4c8
+9h 1 1q 2ev , 3kb , 57j , 4n2 4c8
+cb 1 1q 42q , 30w , 5c6 3pu , 26t
+dx 1 1q 3qc , 1f6 , k3 + 56r 5a3
+ev 1 1q v9 , 4uw , k3 + 56r 5a3
+hl 1 1q so , 5pu , k3 + 56r 5a3
+j2 0 1q c3 f9 , r9 + 528 4bk
+j9 1 1q 1mm , 1og , k3 + 56r 5a3
+jb 0 1q 5bu 3fe , 1qf + 4a5 ox
+jb 1 1q 3fe , 5bu , 1qf + 4a5 ox
+k1 1 1q fc , 3do , k3 + 56r 5a3
+k2 1 1q pi , 9a , k3 + 56r 5a3
+lo 1 1q 3qc , 4mv , k3 + 56r 5a3
+lq 1 1q 4pj , p7 , k3 + 56r 5a3
+lz 1 1q f9 , 495 , k3 + 56r 5a3
+ok 0 1q 1x5 , r9 + 2nx , 5c4 13c
+p1 0 1q 307 , r9 + 4v0 , 5c4 13c
+pa 1 1q 3f0 , 5c4 1qw , 4qf + 4si
+pe 0 1q 3qd , r9 + 2nx , 5c4 13c
+pf 0 1q 3qd , r9 + 4v0 , 5c4 13c
+ph 0 1q 3qh , r9 + 2nx , 5c4 13c
+pk 0 1q 3t0 , r9 + 2nx , 5c4 13c
+pl 0 1q 3t0 , r9 + 4v0 , 5c4 13c
+pv 0 1q 3x8 , r9 + 2nx , 5c4 13c
+uu 1 1q 15t , 57s + 5bu 4bk , 26t
+105 0 1q 3fk + 5bu 5ch 4bk , 13i
+109 0 1q 54r , r9 + 4ta 3lt , 1f1
 10t 0 1q 4be , r9 + 4ta 3lt , 1f1
 10u 0 1q 4be , r9 + 3m1 3lt , 1f1
 15w 0 1q ox , 4p8 , 2w 31 1l5
@@ -31926,7 +31926,7 @@ uu 1 1q 15t , 57t + 5bv 4bk , 26t
 1c4 1 1q fl , 4ko , 3vs 47g , 2wb
 1ca 1 1q fl , 4kw 2nc , 47g , 2wb
 1cs 1 1q fl , 4qg 4q4 , 4qf , 2wb
-1cz 1 1q fl , 52t , 3ae , 2wb & 1l5
+1cz 1 1q fl , 52s , 3ae , 2wb & 1l5
 1di 1 1q 2va , m7 , 47g , 2wb & 1l5
 1dt 1 1q 2va , 2wh 2nc , 47g , 2wb
 1dv 1 1q 2va , 2wh 4q4 , 1xp , 2wb
@@ -31947,7 +31947,7 @@ uu 1 1q 15t , 57t + 5bv 4bk , 26t
 1kf 1 1q 3vh , 2zz 4q4 , 4qf , 2wb
 1km 1 1q 3vh , 2zz ym , 47g , 2wb
 1mo 1 1q oi , fl + o7 , 1xp , 26t
-1mt 0 1q wy + 5bv 4bk + 5c5 3aw
+1mt 0 1q wy + 5bu 4bk + 5c4 3aw
 9c5 1 1q 2qa , 51q , 3ms 3f5 14k
 9iu 1 1q 4mh , 110 e2 , 3cc 1ob
 9jo 0 1q e6 4bk , o3 1jb , 3ms
@@ -31957,30 +31957,30 @@ uu 1 1q 15t , 57t + 5bv 4bk , 26t
 9jq 0 1q e6 4bk , 3mf 3tg , 3ms
 9jq 1 1q 4bk , e6 , 3mf 3tg , 3ms
 9jt 1 1q 1cj , 1qk , f9 , 3ms 1ob
-9rz 1 1q 4bz , 1vi , 10t 5bv 47r
+9rz 1 1q 4bz , 1vi , 10t 5bu 47r
 zo 0 1q mx 37y 14j , 3xq 13i
-zp 0 1q 5bv 37y 14j , 3xq 13i
-96i 0 1q r9 450 f9 , 53l 4ro
-dz 1 1q 3qc , 4p0 , 1f6 , k3 + 56s 5a4
-gd 0 1q 3u1 , k3 + 56s 5a4 , 1od 3m9
-gk 0 1q 4cq , 4qc 3m9 , k3 + 56s 5a4
-je 0 1q 3xk , 1od 3m9 , k3 + 56s 5a4
+zp 0 1q 5bu 37y 14j , 3xq 13i
+96i 0 1q r9 450 f9 , 53k 4ro
+dz 1 1q 3qc , 4p0 , 1f6 , k3 + 56r 5a3
+gd 0 1q 3u1 , k3 + 56r 5a3 , 1od 3m9
+gk 0 1q 4cq , 4qc 3m9 , k3 + 56r 5a3
+je 0 1q 3xk , 1od 3m9 , k3 + 56r 5a3
 jm 1 1q f9 , ox , r9 , 44c 239 , 1f1
 jn 1 1q 3qc , 366 , r9 , 44c 239 , 1f1
-jo 0 1q 3qc , r9 + 5a4 , 44c 239 , 1f1
-k7 1 1q x2 , 3o1 57m , k3 + 56s 5a4
-km 0 1q 4a3 , 1od 3m9 , k3 + 56s 5a4
+jo 0 1q 3qc , r9 + 5a3 , 44c 239 , 1f1
+k7 1 1q x2 , 3o1 57l , k3 + 56r 5a3
+km 0 1q 4a3 , 1od 3m9 , k3 + 56r 5a3
 l4 1 1q 3vt , 3hu , 1qv , 47g + 13t 3lt
-lw 0 1q 49e , 1od 3m9 , k3 + 56s 5a4
-lx 0 1q 1h1 , 1od & 4lb , k3 + 56s 5a4
-m0 0 1q 5kp , 1od 3m9 , k3 + 56s 5a4
+lw 0 1q 49e , 1od 3m9 , k3 + 56r 5a3
+lx 0 1q 1h1 , 1od & 4lb , k3 + 56r 5a3
+m0 0 1q 5ko , 1od 3m9 , k3 + 56r 5a3
 ma 1 1q f9 , 22c , r9 , 44c 239 , 1f1
 mb 1 1q f9 , ra , r9 , 44c 239 , 1f1
 mf 1 1q f9 , x1 , r9 , 44c 239 , 1f1
 r8 0 1q 1xe 3m1 + mf , 1f1 , 1od & 4lb
 r8 1 1q 3m1 , 1xe + mf , 1f1 , 1od & 4lb
 1b3 1 1q fl , lm 4q4 , ll , 2wb 3m9
-1f2 1 1q 2va , 3hu 5se , 3ba , 1qv , 4qf
+1f2 1 1q 2va , 3hu 5sd , 3ba , 1qv , 4qf
 1ft 1 1q wy , m7 , 1xp 4lc , 37y 3m9
 1fu 1 1q wy , m7 , 1xp 4lf , 37y 3m9
 1ic 1 1q fl , 494 4q4 , 1xp , 2wb 3m9
@@ -31990,26 +31990,26 @@ r8 1 1q 3m1 , 1xe + mf , 1f1 , 1od & 4lb
 9qf 1 1q 4tn , w3 2g1 , 2a1 & 4op 14k
 9rm 0 1q 3f5 15a 15y , 4mh 14k , 1vi
 9rm 1 1q 15y , 3f5 15a , 4mh 14k , 1vi
-9s3 1 1q 566 , 1vi , 4n2 & 237 5c7 lw
+9s3 1 1q 565 , 1vi , 4n2 & 237 5c6 lw
 27v 0 r qq 3ms 1ob 1qv 2ws
 477 0 r 2f3 1qa mb 2ew 4xn
 5lt 0 r 3m2 1q9 mb 2ew 4xn
-6ac 0 r 4sc 3fm , 5nq & 1au mx
+6ac 0 r 4sc 3fm , 5np & 1au mx
 nm 0 1q 1f6 80 , 4qf 18
 oe 0 1q 1f6 1n4 , 4qf 18
 oi 0 1q 13j 1wg , 4qf 18
-pn 0 1q 588 3u9 , 4qf 18
-1d2 0 1q 52t fl , 47g 5au 1dh , 2wb
+pn 0 1q 587 3u9 , 4qf 18
+1d2 0 1q 52s fl , 47g 5at 1dh , 2wb
 9o8 1 1q 2r2 , 13x 15s
 9sh 1 1q 3re , 3xj lw
 9sp 1 1q 3re , 21o o7
-9ss 1 1q qw , 529 2nx
+9ss 1 1q qw , 528 2nx
 5k 0 1q 3o6 , 3ua 15d 1fl , 3o6 3m9 , 45r
-hu 1 1q 3vt , 3lv , k3 + 56s 5a4 , 1od 3m9
-kq 1 1q 3vt , 3lv , k3 + 4a5 5a4 , 1od 3m9
+hu 1 1q 3vt , 3lv , k3 + 56r 5a3 , 1od 3m9
+kq 1 1q 3vt , 3lv , k3 + 4a5 5a3 , 1od 3m9
 1br 1 1q fl , 1p8 462 , 462 47g , 47g , 2wb
-1ck 1 1q fl , 4kw 4q4 , 1xp 5au 1dh , 2wb
-1d3 1 1q fl , 52t , 47g 5au 1dh , 2wb & 1l5
+1ck 1 1q fl , 4kw 4q4 , 1xp 5at 1dh , 2wb
+1d3 1 1q fl , 52s , 47g 5at 1dh , 2wb & 1l5
 1db 0 1q 2va , gu 1hr 3he 16z , e6 , 2wb
 1dd 0 1q 1xp 2va , gu 1hr 3he 16z , 2wb
 1dd 1 1q 2va , gu 1hr 3he 16z , 1xp , 2wb
@@ -32030,8 +32030,8 @@ kq 1 1q 3vt , 3lv , k3 + 4a5 5a4 , 1od 3m9
 83e 2 n 2rw 3vt & 1xb 3e 3b 3v 42 43 46
 86f 0 n 37k wy & vt
 86f 1 n 37k wy & vt 3b 3v 42 43 46
-87y 0 n 3ds 5cj & xp
-87y 2 n 3ds 5cj & xp 3e 3b 3v 42 43 46
+87y 0 n 3ds 5ci & xp
+87y 2 n 3ds 5ci & xp 3e 3b 3v 42 43 46
 88u 0 n 3gi 13t + 11e
 88u 2 n 3gi 13t + 11e 3e 3b 3v 42 43 46
 88y 0 n 3gi 2e1 & 3th
@@ -32041,71 +32041,71 @@ kq 1 1q 3vt , 3lv , k3 + 4a5 5a4 , 1od 3m9
 8cj 0 n 3wi 331 & vt
 8cj 1 n 3wi 331 & vt 3e 3b 3v 42 43 46
 8hv 0 n 4va xp & vt
-8jr 2 n 53j fl & mn
-8js 0 n 53j 331 & vt
-8ld 0 n 5bc oi & xp
-8ld 2 n 5bc oi & xp 3e 3b 3v 42 43 46
-8lf 0 n 5bc 1nm & xp
-8lf 1 n 5bc 1nm & xp 3e 3b 3v 42 43 46
-dd 1 1q 2x0 , 1xe & mx , 5c5 , 1f6 , 448
+8jr 2 n 53i fl & mn
+8js 0 n 53i 331 & vt
+8ld 0 n 5bb oi & xp
+8ld 2 n 5bb oi & xp 3e 3b 3v 42 43 46
+8lf 0 n 5bb 1nm & xp
+8lf 1 n 5bb 1nm & xp 3e 3b 3v 42 43 46
+dd 1 1q 2x0 , 1xe & mx , 5c4 , 1f6 , 448
 on 0 1q 4qu 1xf , 45d , 4qf 18
-1ax 1 1q fl , 2wb , 9a , 448 , 1j5 541
+1ax 1 1q fl , 2wb , 9a , 448 , 1j5 540
 9d5 0 1q s9 r6 e2 r6
 9dp 0 1q 3e7 r6 e2 r6
 9dy 0 1q 44v 3sp r6 r6
-9e7 0 1q 5be r6 e2 r6
+9e7 0 1q 5bd r6 e2 r6
 qn 1 1q 3u9 , 9a , 1od & 4lb , 4qf 18
 9bh 1 1q 3fy , 3fy 1wx 14k
 9bj 1 1q 3fy , 3fy 47c 14k
-4w 0 1q 3tv 5bf 1on , 5bv , 4n2
+4w 0 1q 3tv 5be 1on , 5bu , 4n2
 hr 1 1q 3vt xp , 3n9 44d , 4 , c3
 1c8 0 1q k3 4ko fl , 4a5 , 2wb
-1ep 0 1q 47g 4ic 2va , 5c5 , 2wb
+1ep 0 1q 47g 4ic 2va , 5c4 , 2wb
 1j1 0 1q 4qf 3ba fl , 1j5 2wb
-1d6 1 1q 2va , 2wb 3m9 , 448 , 9a , 1j5 541
-168 0 1q 4bt 5bv 4bk + 4dd 3aw , 26t
+1d6 1 1q 2va , 2wb 3m9 , 448 , 9a , 1j5 540
+168 0 1q 4bt 5bu 4bk + 4dd 3aw , 26t
 1jx 0 1q 1xp 1bs 3vh , 2qm , 2wb & 1l5
 206 0 r en + 32x & 3ej 4n2 4do 3p4
-1c 1 1q 3pl , 5bv , 1f6 , k3 + 56s 5a4
-46 0 1q 5bv 46p , eo , k3 + 56s 5a4
-46 1 1q 46p , 5bv , eo , k3 + 56s 5a4
-4f 0 1q mx 46p , eo , k3 + 56s 5a4
-4f 1 1q 46p , mx , eo , k3 + 56s 5a4
+1c 1 1q 3pl , 5bu , 1f6 , k3 + 56r 5a3
+46 0 1q 5bu 46p , eo , k3 + 56r 5a3
+46 1 1q 46p , 5bu , eo , k3 + 56r 5a3
+4f 0 1q mx 46p , eo , k3 + 56r 5a3
+4f 1 1q 46p , mx , eo , k3 + 56r 5a3
 7x 1 1q 14w , 184 , 1j5 4yx , 26 1l5
-ab 0 1q 4p8 vt , 389 1l5 , 4n2 , 5bv
-ab 1 1q vt , 4p8 , 389 1l5 , 4n2 , 5bv
-ek 1 1q mn , 3xx 4pg , k3 + 56s 5a4
-iv 1 1q 3rb , s5 , 44m , k3 + 56s 5a4
-j7 1 1q 3rb , s5 , 5nq , k3 + 56s 5a4
-jd 1 1q 3rb , s5 , 1xe , k3 + 56s 5a4
-lu 1 1q f9 , mm , 5c5 , k3 + 56s 5a4
-mc 1 1q f9 , 1gu , 1qv , k3 + 56s 5a4
-uq 0 1q t5 + 5bv 4bk + 5c5 3aw , 26t
-uv 1 1q 15t , 57t + 5bv 4bk , 5c7 , 26t
-168 1 1q 5bv 4bk , 4bt + 4dd 3aw , 26t
-1an 1 1q 5bv 4bk , 4um + 5c5 3aw , 26t
+ab 0 1q 4p8 vt , 389 1l5 , 4n2 , 5bu
+ab 1 1q vt , 4p8 , 389 1l5 , 4n2 , 5bu
+ek 1 1q mn , 3xx 4pg , k3 + 56r 5a3
+iv 1 1q 3rb , s5 , 44m , k3 + 56r 5a3
+j7 1 1q 3rb , s5 , 5np , k3 + 56r 5a3
+jd 1 1q 3rb , s5 , 1xe , k3 + 56r 5a3
+lu 1 1q f9 , mm , 5c4 , k3 + 56r 5a3
+mc 1 1q f9 , 1gu , 1qv , k3 + 56r 5a3
+uq 0 1q t5 + 5bu 4bk + 5c4 3aw , 26t
+uv 1 1q 15t , 57s + 5bu 4bk , 5c6 , 26t
+168 1 1q 5bu 4bk , 4bt + 4dd 3aw , 26t
+1an 1 1q 5bu 4bk , 4um + 5c4 3aw , 26t
 1c9 1 1q fl , 4ko , 4a5 , k3 , 2wb & 1l5
 1cu 1 1q fl , 4qg 4q4 , 1qv , 4qf , 2wb
-1eq 1 1q 2va , 4ic , 5c5 , 47g , 2wb & 1l5
-1ii 1 1q 2va , 2wh , 5c5 , 47g , 2wb & 1l5
+1eq 1 1q 2va , 4ic , 5c4 , 47g , 2wb & 1l5
+1ii 1 1q 2va , 2wh , 5c4 , 47g , 2wb & 1l5
 1jx 1 1q 3vh , 1bs , 2qm , 1xp , 2wb & 1l5
-8wj 1 1q tm , 41w , 41w 3f5 3lh + 5a4 , 12
+8wj 1 1q tm , 41w , 41w 3f5 3lh + 5a3 , 12
 9jn 0 1q e6 4bk , 4um 9l 449 , 3ms
 9jn 1 1q 4bk , e6 , 4um 9l 449 , 3ms
-1ih 0 1q 47g 2va 2wh , 5c5 , 2wb 3m9
-4a 0 1q 5bv 46p , 306 1wy , k3 + 56s 5a4
-4a 1 1q 46p , 5bv , 306 1wy , k3 + 56s 5a4
-m3 1 1q 2x0 , 44m , 4p0 , 1f6 , k3 + 56s 5a4
+1ih 0 1q 47g 2va 2wh , 5c4 , 2wb 3m9
+4a 0 1q 5bu 46p , 306 1wy , k3 + 56r 5a3
+4a 1 1q 46p , 5bu , 306 1wy , k3 + 56r 5a3
+m3 1 1q 2x0 , 44m , 4p0 , 1f6 , k3 + 56r 5a3
 1bp 1 1q fl , 1p8 462 , 462 47g , 3ae , 2wb
 9id 1 1q 4mh , 1ql , 4t4 , 3f5 4mh , 3ms 1ob
-cl 0 1q wy 1gz , 5c5 , 4ce , t
-pb 0 1q 5c5 1qw 3f0 , 4qf 18
-1dx 0 1q 2va 2wh , 5c5 , 47g 5au 1dh , 2wb
-9sk 0 1q 5bv lw 3re
-1su 0 r 4pz 1ij , 544
+cl 0 1q wy 1gz , 5c4 , 4ce , t
+pb 0 1q 5c4 1qw 3f0 , 4qf 18
+1dx 0 1q 2va 2wh , 5c4 , 47g 5at 1dh , 2wb
+9sk 0 1q 5bu lw 3re
+1su 0 r 4pz 1ij , 543
 1sv 0 r 4pz 1ij , 41u
 1u2 0 r 4va 42g + fl
-1x5 0 r 5n3 46n & 4ii
+1x5 0 r 5n2 46n & 4ii
 234 0 r 2gn 1xe & 1uv
 270 0 r oj 3so + 4mp
 2ci 0 r sh ih & 1xb
@@ -32116,14 +32116,14 @@ pb 0 1q 5c5 1qw 3f0 , 4qf 18
 2l4 0 r xf vt , 6i
 2l5 0 r xf vt , vn
 2l6 0 r xf vt , 3x7
-2ls 0 r 3ot wy & 57t
+2ls 0 r 3ot wy & 57s
 2mj 0 r xf 2ws , 4r2
 2pc 0 r 51c 4bo & ih
 2qh 0 r 4va 42g + 4q4
 2va 0 r 7x xp & 4a2
 2vf 0 r 7x xe & vt
 2we 0 r 4va 42g + wy
-2ww 0 r 3s3 4u4 & 55d
+2ww 0 r 3s3 4u4 & 55c
 2y2 0 r 2fm 21o + 3m8
 2yy 0 r 2fm vu + 3m8
 348 0 r sh 1y4 , 4k9
@@ -32153,9 +32153,9 @@ pb 0 1q 5c5 1qw 3f0 , 4qf 18
 4tc 0 r 3vu 126 , 45p
 4td 0 r 3vu 126 , 47y
 4te 0 r 3vu 126 , 4ak
-4ts 0 r 3vu 9v , 5bf
+4ts 0 r 3vu 9v , 5be
 4v2 0 r 3vu 331 & vt
-4vh 0 r 3vu 5df , hn
+4vh 0 r 3vu 5de , hn
 4vz 0 r 3vu vu , hn
 4w5 0 r 3vu 115 , hn
 4wn 0 r 3vu 2g2 , hn
@@ -32164,7 +32164,7 @@ pb 0 1q 5c5 1qw 3f0 , 4qf 18
 4wv 0 r 3vu 388 , hn
 4x1 0 r 3vu 3pt , hn
 4xb 0 r 3vu 4k8 , hn
-4xs 0 r 3vu 57u , hn
+4xs 0 r 3vu 57t , hn
 4y3 0 r 3vu xe , 4k9
 4zp 0 r 4bv 9q , 4k9
 50t 0 r 4bv 3bv , 4r2
@@ -32176,15 +32176,15 @@ pb 0 1q 5c5 1qw 3f0 , 4qf 18
 53t 0 r 2gg 4e7 , 4r2
 56o 0 r 4sc ih & 1xb
 56t 0 r 4sc mz , 1vi
-57f 0 r 4sc 55e & 9q
+57f 0 r 4sc 55d & 9q
 58e 0 r 4yo xp & 4a2
 58y 0 r 4yo 37z + 15n
 59j 0 r 4yo 1q2 , yc
 59w 0 r 4yo 2vy , yc
 5aq 0 r 4yo 331 & vu
-5b5 0 r 4yo wy & 594
+5b5 0 r 4yo wy & 593
 5bb 0 r 4yo 1nm & xp
-5f6 0 r 5bx 594 + 4v0
+5f6 0 r 5bw 593 + 4v0
 5kh 0 r 4va 3tb & vt
 5mt 0 r 3s3 fl + mn
 5oh 0 r 3oa 331 & vt
@@ -32197,9 +32197,9 @@ pb 0 1q 5c5 1qw 3f0 , 4qf 18
 5xk 0 r 51c 3lh , 35l
 623 0 r 1fu 1ij + 4si
 65l 0 r xq xp & 1y4
-69f 0 r 2f3 wy & 594
+69f 0 r 2f3 wy & 593
 6er 0 r 4sc mn & vn
-6eu 0 r 4sc 3lt & 58g
+6eu 0 r 4sc 3lt & 58f
 6f3 0 r 4va xp & 1y4
 6j1 0 r 37k 2a2 & 4bo
 6l7 0 r 185 ih & 1xb
@@ -32207,31 +32207,31 @@ pb 0 1q 5c5 1qw 3f0 , 4qf 18
 6za 0 r 3cq 1y4 , 4k9
 6zo 0 r 3cq 1nm , 4v9
 709 0 r 3kf 4ob & 37z
-70y 0 r 5n3 1y4 & xp
-71t 0 r 5n3 3r6 + wy
-71w 0 r 5n3 1nm & xp
-726 0 r 5n3 21m & 3t0
-727 0 r 5n3 3ri & 3fe
+70y 0 r 5n2 1y4 & xp
+71t 0 r 5n2 3r6 + wy
+71w 0 r 5n2 1nm & xp
+726 0 r 5n2 21m & 3t0
+727 0 r 5n2 3ri & 3fe
 75w 0 r 1ns 1r3 , 2z3
 76b 0 r 2f3 ih + ox
 7ih 0 r 1fu s1 + 4si
-af 0 1q 4p8 vt , 4n2 5bv , 317
-af 1 1q vt , 4p8 , 4n2 5bv , 317
+af 0 1q 4p8 vt , 4n2 5bu , 317
+af 1 1q vt , 4p8 , 4n2 5bu , 317
 9sj 0 1q 3re , 1au 4uv lw
-9so 0 1q 3re , 5bv 4s9 47r
-9sr 0 1q 3re , 5c7 3lh lw
-9st 1 1q qw , 529 2nx , 318
-9sv 1 1q qw , 3mp 529 2nx
-48 0 1q 5bv 46p , eo , 1gk 13h , k3 + 56s 5a4
-48 1 1q 46p , 5bv , eo , 1gk 13h , k3 + 56s 5a4
-1dy 1 1q 2va , 2wh , 5c5 , 47g 5au 1dh , 2wb & 1l5
+9so 0 1q 3re , 5bu 4s9 47r
+9sr 0 1q 3re , 5c6 3lh lw
+9st 1 1q qw , 528 2nx , 318
+9sv 1 1q qw , 3mp 528 2nx
+48 0 1q 5bu 46p , eo , 1gk 13h , k3 + 56r 5a3
+48 1 1q 46p , 5bu , eo , 1gk 13h , k3 + 56r 5a3
+1dy 1 1q 2va , 2wh , 5c4 , 47g 5at 1dh , 2wb & 1l5
 8g8 2 n 1e5 4m8 9q vn & 1gz
 7zf 0 n 1xn 15d 9q & vt
 7zf 1 n 1xn 15d 9q & vt 3e 3b 3v 42 43 46
 1 0 1q 448 3qi ec
 n 0 1q 448 3tn eh
 n 1 1q 3tn eh , 448
-5d 0 1q 448 o1 5bf
+5d 0 1q 448 o1 5be
 5e 0 1q 448 2ep 3uo
 7s 0 1q 448 4fz 3aw
 da 0 1q 448 117 f9
@@ -32266,8 +32266,8 @@ fh 0 1q 448 4ml 1wq
 fi 0 1q 448 51g 1wq
 fl 0 1q 448 2sz 436
 fl 1 1q 2sz 436 , 448
-fm 0 1q 448 30z 54k
-fm 1 1q 30z 54k , 448
+fm 0 1q 448 30z 54j
+fm 1 1q 30z 54j , 448
 fq 0 1q 448 3ph 365
 fx 0 1q 448 3ng 3fe
 g1 0 1q 448 3fm 2wa
@@ -32285,13 +32285,13 @@ gw 0 1q 448 p7 4pj
 gx 0 1q 448 4ob 4pj
 h5 0 1q 448 4x4 2wa
 h5 1 1q 4x4 2wa , 448
-hb 0 1q 448 5a4 wg
-hb 1 1q 5a4 wg , 448
+hb 0 1q 448 5a3 wg
+hb 1 1q 5a3 wg , 448
 hh 0 1q 448 3do fc
-hk 0 1q 448 5pv so
+hk 0 1q 448 5pu so
 i2 0 1q 448 3lv so
-in 0 1q 448 4px 529
-ip 0 1q 448 wd 529
+in 0 1q 448 4px 528
+ip 0 1q 448 wd 528
 kb 0 1q 1f6 3m8 , 448
 l6 0 1q 448 2rk 13t
 og 0 1q 448 13j 1wg
@@ -32308,11 +32308,11 @@ x4 1 1q 3pa 1nm , 448
 y2 0 1q 448 3mk 48i
 y2 1 1q 3mk 48i , 448
 1ay 0 1q 448 1l5 fl
-1d4 0 1q 448 3ba 57o
+1d4 0 1q 448 3ba 57n
 1d7 0 1q 448 1l5 2va
 1f8 0 1q 448 4lb wy
-1ge 0 1q 448 37y 55e
-1gf 0 1q 448 4lb 55e
+1ge 0 1q 448 37y 55d
+1gf 0 1q 448 4lb 55d
 1h8 0 1q 448 wy 1ut
 1hb 0 1q 448 2va 235
 1hc 0 1q 448 3nd 235
@@ -32326,54 +32326,54 @@ y2 1 1q 3mk 48i , 448
 1hr 0 1q 448 3nd 2zg
 1ht 0 1q 448 3sq 2zg
 1hx 0 1q 448 2va 4un
-1hz 0 1q 448 2va 52h
-1i4 0 1q 448 1f4 543
+1hz 0 1q 448 2va 52g
+1i4 0 1q 448 1f4 542
 1i7 0 1q 448 3ba fl
 1ij 0 1q 448 3ba 2va
-1ik 0 1q 448 1if 57o
+1ik 0 1q 448 1if 57n
 1im 0 1q 448 37y wy
 1ka 0 1q 448 1l5 3vh
 1kg 0 1q 448 3ba 3vh
 1m2 0 1q 448 3vh 4bo
 1nn 0 1q 448 fl 4bo
 1no 0 1q 448 3wc 4bo
-8vl 0 1q 1fg 5bi tm
+8vl 0 1q 1fg 5bh tm
 2r5 0 r 2gg 21g , 3f9 37x
 37o 0 r 1b2 14x , 21f & 21f
 5k5 0 r 2rw 13t + 11e , 2ff
-5ki 0 r 3m2 m1 + 1tn 52s
+5ki 0 r 3m2 m1 + 1tn 52r
 5m2 0 r 2rw 333 & vt , 2ff
-5m8 0 r 3m2 s1 + 5bq 14w
+5m8 0 r 3m2 s1 + 5bp 14w
 5mr 0 r 3s3 fl + mn , 31x
 1y 1 1q 3kd , 1gz , 1f6 , 448
-4c 0 1q 5bv 46p , 306 1wy , 1gk 13h , k3 + 56s 5a4
-4c 1 1q 46p , 5bv , 306 1wy , 1gk 13h , k3 + 56s 5a4
+4c 0 1q 5bu 46p , 306 1wy , 1gk 13h , k3 + 56r 5a3
+4c 1 1q 46p , 5bu , 306 1wy , 1gk 13h , k3 + 56r 5a3
 9q 0 1q 16x , 1fg + 4dd 3aw
-bx 1 1q 1gz , wy , 5pa , 448
+bx 1 1q 1gz , wy , 5p9 , 448
 d5 1 1q f9 , mm , 1f6 , 448
 d6 1 1q f9 , ox , 1f6 , 448
 dm 1 1q f9 , 3tb , 1f6 , 448
 dr 1 1q f9 , 4o6 , 1f6 , 448
 e0 1 1q 3qc , 4si 4mm , 448
 fy 1 1q 3fe , 4h2 , 1f6 , 448
-gg 0 1q 448 5bv , 3dm 439
+gg 0 1q 448 5bu , 3dm 439
 gl 1 1q 4cx , 2fu 3e2 , 448
 gm 1 1q 4cx , 2t4 , 1f6 , 448
 gn 1 1q 4cx , 3kg , 1f6 , 448
-go 1 1q 4cx , 59a , 1f6 , 448
+go 1 1q 4cx , 599 , 1f6 , 448
 13y 0 1q 1fg 4bk , sy 3cb
 13y 1 1q 4bk , 1fg , sy 3cb
 1ay 1 1q fl , 1l5 , 9a , 448
 1d7 1 1q 2va , 1l5 , 9a , 448
-1ge 1 1q 55e , 37y , 9a , 448
+1ge 1 1q 55d , 37y , 9a , 448
 1im 1 1q wy , 37y , 9a , 448
 1ka 1 1q 3vh , 1l5 , 9a , 448
 1kr 1 1q 21m , 1s1 2nc , 448
 8v9 1 1q tm , 14w 46p , 1fg
-92s 1 1q 2sp , 5si 4tb , 448 3k
+92s 1 1q 2sp , 5sh 4tb , 448 3k
 9o7 1 1q 2r2 , 5v ln , 3f5 14k
-9sc 0 1q 3re , 1kx 237 5bv lw
-9sq 0 1q 3re , 5c7 26z 5c7 lw
+9sc 0 1q 3re , 1kx 237 5bu lw
+9sq 0 1q 3re , 5c6 26z 5c6 lw
 6aj 0 r 3o8 2yy q 6 x
 1ng 1 1q 9q 43y , 3af , 448
 3ug 0 r xf 4pd , 51r 1vm 16m
@@ -32384,100 +32384,100 @@ go 1 1q 4cx , 59a , 1f6 , 448
 5 0 1q 3b3 1on , 1pq
 g 1 1q 16t o7 , 45s
 1s 0 1q 34c lw , 1qy
-33 1 1q 3lh 3lf , 56i
-3l 0 1q vt 4r1 , 55s
-3z 0 1q 4i7 3pu , 56f
-43 0 1q 1na 3pu , 56f
+33 1 1q 3lh 3lf , 56h
+3l 0 1q vt 4r1 , 55r
+3z 0 1q 4i7 3pu , 56e
+43 0 1q 1na 3pu , 56e
 70 0 1q 2e0 3aw , 12g
-71 0 1q 2e0 3aw , 53o
+71 0 1q 2e0 3aw , 53n
 7i 0 1q 4dd 3aw , 3pp
-7j 0 1q 4dd 3aw , 568
+7j 0 1q 4dd 3aw , 567
 7r 0 1q 1vo 3aw , 3pp
 80 1 1q 14w 4sb , 1e5
 89 0 1q 4qm vt , jq
 mk 1 1q f2 2wa , 1f6
 mn 1 1q 10c 2wa , 1f6
 pi 1 1q 3qh , 3h4 , 1od & 4lb , 448
-pm 1 1q 3u9 , 588 , 1od & 4lb , 448
+pm 1 1q 3u9 , 587 , 1od & 4lb , 448
 rh 1 1q 3qh , 9a , 448 , 1od 3m9
 t2 1 1q m0 4d3 , 1f6
 w9 1 1q 1gy , 135 , 1od 3m9 , 448
 x0 1 1q 3f3 , 1xk , 1od 3m9 , 448
-y8 0 1q 1qf 5bw + 1on
+y8 0 1q 1qf 5bv + 1on
 ys 1 1q 4a0 , 1kv , 1od 3m9 , 448
 zb 1 1q 3ur , 5l , 1od 3m9 , 448
 zi 1 1q ep , 4cn , 1od 3m9 , 448
-zs 1 1q 54b , 43b , 1od 3m9 , 448
+zs 1 1q 54a , 43b , 1od 3m9 , 448
 127 1 1q 1vg 2z0 , lg
 12n 0 1q 1qw 1ze , 2h5
 13b 0 1q 25r 4xn , 2fi
-13z 0 1q 1fg 4bk , sy 3cb , 56x
-13z 1 1q 4bk , 1fg , sy 3cb , 56x
+13z 0 1q 1fg 4bk , sy 3cb , 56w
+13z 1 1q 4bk , 1fg , sy 3cb , 56w
 142 0 1q 34u 102 , 4um
 14e 1 1q 4rm 3cb , 1f6
-14h 0 1q c4 5ne , 12v
+14h 0 1q c4 5nd , 12v
 16f 1 1q 1hx 1f8 , sd
-189 1 1q ec 5a4 , 56h
-18j 0 1q 48b 5ci , 389
-1ao 1 1q ec 5a4 , 1c7
+189 1 1q ec 5a3 , 56g
+18j 0 1q 48b 5ch , 389
+1ao 1 1q ec 5a3 , 1c7
 1fo 0 1q 4lb wy , sz
 1gu 0 1q 448 1fl , 37y , 1l5 & 4lb
 1gu 1 1q 1fl , 448 , 37y , 1l5 & 4lb
 1gx 1 1q 1wf , 37y , 448 , 1l5 & 4lb
 1nh 1 1q 9q , 1l5 3m9 , 9a , 448
-8o0 1 1q 578 12p , 4a2
-946 0 1q 5sl gy , 120
+8o0 1 1q 577 12p , 4a2
+946 0 1q 5sk gy , 120
 970 1 1q 4kl 3tv , 4o9
-971 1 1q 4kl 57k , 4o9
+971 1 1q 4kl 57j , 4o9
 972 1 1q 4kl yc , 4o9
-979 1 1q 4kl 56v , 4o9
+979 1 1q 4kl 56u , 4o9
 97b 1 1q 4kl 3k7 , 4o9
 97c 1 1q 4kl tt , 4o9
 97d 1 1q 4kl 3cs , 4o9
 97e 1 1q 4kl 11v , 4o9
 9l0 0 1q 7c 2qo , 13k
 9l3 0 1q 7c 2qo , 14k
-6o2 0 r 2h9 4s9 4tt 4s9 + 5bv 458
-6on 0 r 2h9 4s9 114 4s9 + 5bv 458
+6o2 0 r 2h9 4s9 4tt 4s9 + 5bu 458
+6on 0 r 2h9 4s9 114 4s9 + 5bu 458
 k 1 1q 3tn , 21m & 3t0 , 45s
-3z 1 1q 3pu , 4i7 , 45s , 56f
-40 0 1q 1nz , 3xb 3pu , 56f
-43 1 1q 3pu , 1na , 45s , 56f
-5o 1 1q 3tn , vt & 529 , 45s
+3z 1 1q 3pu , 4i7 , 45s , 56e
+40 0 1q 1nz , 3xb 3pu , 56e
+43 1 1q 3pu , 1na , 45s , 56e
+5o 1 1q 3tn , vt & 528 , 45s
 5p 1 1q lw , 1tn & 25q , 45s
 7i 1 1q 3aw , 4dd , 3pp , 9a
 8m 0 1q 302 + 44e 1qw 2nx
 ee 0 1q 1h1 , 1qf + 13t 3lt
-f0 0 1q 5y1 , 1qf + 13t 3lt
+f0 0 1q 5y0 , 1qf + 13t 3lt
 g4 0 1q 3lu , 4qq + 13t 3lt
 i7 0 1q 3m8 , 1qf + 4ta 3lt
 jy 0 1q 1h1 , 1qf + 43t 3lt
-k8 0 1q 5y1 , 1qf + 43t 3lt
+k8 0 1q 5y0 , 1qf + 43t 3lt
 kc 0 1q 3m8 , 1qf + 43t 3lt
 kd 0 1q 3m8 , 1qf + 13t 3lt
 t1 0 1q 3qg , 43e & yc xp
-t9 1 1q h1 , 57t , 3xn + ox
+t9 1 1q h1 , 57s , 3xn + ox
 wh 0 1q 206 + eu , 1qf + 1fa
-xq 0 1q 5c1 + 15s , 1qf + 1fa
+xq 0 1q 5c0 + 15s , 1qf + 1fa
 12g 0 1q 2gk , 1qw + 1gv 4d3
 13u 1 1q 2yz , 315 389 4r6
 154 1 1q 4bk , 3pl , 1po vt
 17d 0 1q 13t , 16b , 3m8 45b
 17d 1 1q 45b , 13t , 16b , 3m8
 1au 1 1q 4nw , wy 3kd , 1f6
-8sd 1 1q 4nw , 4uj , 57t mv
+8sd 1 1q 4nw , 4uj , 57s mv
 935 0 1q 29z , 16q 32 21m
 96q 1 1q 3nk , 4a2 450 f9
 9c2 2 1q 14k , 14w , 1s0 49m 3o
 9cu 1 1q 4c0 , 511 3aw e2
-9d2 1 1q r6 , 55w wd iq
-9d7 1 1q r6 , 5pe 3rg 3q5
+9d2 1 1q r6 , 55v wd iq
+9d7 1 1q r6 , 5pd 3rg 3q5
 9dd 1 1q r6 , 2tg yc e2
 9g9 1 1q r6 , 25w , 3qa e2
-9gc 2 1q 5bf , 2pp 2s3 , 56f 3n
+9gc 2 1q 5be , 2pp 2s3 , 56e 3n
 9je 1 1q 3nk , 3sm 1ag 1ry
 9jg 1 1q 3nk , 4yf 2y6 4a2
-9jh 1 1q 3nk , 544 3rb 4a2
+9jh 1 1q 3nk , 543 3rb 4a2
 9mj 1 1q 2qo , 10j 51t 1wx
 9nd 1 1q 2qo , 4um 153 13k
 9p4 1 1q 3e4 , yc xp 13k
@@ -32503,22 +32503,22 @@ sd 0 1q 3qm 3l3 , 2rk 3m9
 se 0 1q 3sz 3l3 , 2rk 3m9
 sp 0 1q lt 3l3 , 2rk 3m9
 12w 0 1q 2fi 11v + 4ku 14w
-155 0 1q 3pl 4bk , sc 560
-1ew 1 1q 2va , 3hu 5se , 2wh , 5c5 , xh , 47g , 2wb
-1ey 1 1q 2va , 3hu 5se , 2wh , 5c5 , 1qv , 47g , 2wb
-1f3 1 1q 2va , 3hu 5se , 4ic , 5c5 , 1qv , 47g , 2wb
+155 0 1q 3pl 4bk , sc 55z
+1ew 1 1q 2va , 3hu 5sd , 2wh , 5c4 , xh , 47g , 2wb
+1ey 1 1q 2va , 3hu 5sd , 2wh , 5c4 , 1qv , 47g , 2wb
+1f3 1 1q 2va , 3hu 5sd , 4ic , 5c4 , 1qv , 47g , 2wb
 1ff 1 1q wy , 13t 1le , 448 , 4lb 3m9
 8y3 1 1q tm , 41w , 42r 3lf + 2fv , 1fg 48 3w
 9c1 0 1q 4mh 14k , 1wt 14k
 9hd 0 1q 4oc 3ms , 1gk 3mf
 81 1 1q vt , n5 + 3n6 46z 45d
 do 1 1q f9 , 3tb , 44c 1qf f9
-kn 1 1q 529 , 4px , 1qf + 43t 3lt
-ko 1 1q 529 , 4px , 1qf + 13t 3lt
-ta 1 1q h1 , 57t , 3xn + 57t 3lt
-vs 1 1q 47a , 57t , 1qf + 57t 3lt
+kn 1 1q 528 , 4px , 1qf + 43t 3lt
+ko 1 1q 528 , 4px , 1qf + 13t 3lt
+ta 1 1q h1 , 57s , 3xn + 57s 3lt
+vs 1 1q 47a , 57s , 1qf + 57s 3lt
 wg 0 1q 206 + eu , 1qf + j7 3lt
-xp 0 1q 5c1 + 15s , 1qf + j7 3lt
+xp 0 1q 5c0 + 15s , 1qf + j7 3lt
 11k 0 1q 3tu + eu , 1qf + j7 3lt
 12w 1 1q 11v , 2fi , 9a + 4ku 14w
 1fi 1 1q wy , m7 , sz , 37y 3m9
@@ -32526,11 +32526,11 @@ xp 0 1q 5c1 + 15s , 1qf + j7 3lt
 1fk 1 1q wy , 1fe , sz , 37y 3m9
 1fl 1 1q wy , 1fe , sz , 37y & 4lb
 1fp 1 1q wy , 4yz , sz , 37y & 4lb
-1ns 1 1q 4bo , 3wc , 1qf + 57t 3lt
+1ns 1 1q 4bo , 3wc , 1qf + 57s 3lt
 94f 1 1q gy , 3bt 33p , 2wr , 2y7
 9ba 1 1q 2qo , 2qo yc 1wx 4d8
 9d1 0 1q r6 , 5z 2nh r6 e2
-9df 0 1q r6 , 55w 4r2 55s r6
+9df 0 1q r6 , 55v 4r2 55r r6
 9ed 0 1q r6 , 44v 3l5 r6 e2
 9l7 0 1q 2qo , 114 & vn 4al 14k
 9lk 1 1q 2qo , 114 , 19l 4a4 14k
@@ -32552,15 +32552,15 @@ xp 0 1q 5c1 + 15s , 1qf + j7 3lt
 22g 0 r 1hj 10t 49w + wy
 22h 0 r 1hj 10t 49w + 4ii
 25z 0 r 1h8 21m & 4uw , 1au
-26h 0 r 1h8 55e & vn , 1au
+26h 0 r 1h8 55d & vn , 1au
 271 0 r qq 15d 331 & vt
 2ld 0 r xf 1xb , iu 3rb
-2ln 0 r 3ot 5cj + e6 4bk
+2ln 0 r 3ot 5ci + e6 4bk
 2mi 0 r xf 2ew 4xn , 34u
 2o2 0 r 51c 2ew s0 + 14w
 2o6 0 r 51c 1qv 4r2 & 14w
-2o7 0 r 51c 1qv 57k & 14w
-2pk 0 r xf kn + 5cj , 4m8
+2o7 0 r 51c 1qv 57j & 14w
+2pk 0 r xf kn + 5ci , 4m8
 2s3 0 r 1b2 1hz 3et + 35t
 330 0 r 94 3ms 4qr + ox
 33q 0 r oj 2ew 11v , 3cs
@@ -32572,8 +32572,8 @@ xp 0 1q 5c1 + 15s , 1qf + j7 3lt
 34v 0 r sh 1xp oo , fl
 34y 0 r sh 1xe 4bk , 4k9
 350 0 r sh 4ih vt , 4k9
-37p 0 r 1b2 14x , 22y & 57k
-3at 0 r 2f3 47g 55e & 1nt
+37p 0 r 1b2 14x , 22y & 57j
+3at 0 r 2f3 47g 55d & 1nt
 3cn 0 r 3m2 1qv s1 , s7
 3cp 0 r 3m2 2ew 11v , s7
 3fe 0 r 3tp m1 + 1j5 vt
@@ -32584,7 +32584,7 @@ xp 0 1q 5c1 + 15s , 1qf + j7 3lt
 44t 0 r 2f3 2ew 11v , 3cs
 46e 0 r 2fm 2a1 11o + 369
 46h 0 r 2gg 2ew 11v , s7
-4b0 0 r 2to 2a1 yc + 5a4
+4b0 0 r 2to 2a1 yc + 5a3
 4b3 0 r 2to 2ew 4xn , 4um
 4bd 0 r 2to 1ij , 1j5 4i9
 4bo 0 r 2z4 4z0 164 , 3ri
@@ -32601,7 +32601,7 @@ xp 0 1q 5c1 + 15s , 1qf + j7 3lt
 4x7 0 r 3vu 47g fl , hn
 4xf 0 r 3vu 4m8 21m , hn
 52c 0 r 4bv 4ce 1gz + 37y
-52d 0 r 4bv 4ce 1gz + 57t
+52d 0 r 4bv 4ce 1gz + 57s
 58k 0 r 4yo 1q9 1qw , 4k9
 594 0 r 4yo 3f5 51t , 4k9
 59k 0 r 4yo 1q2 , 4a5 s7
@@ -32609,13 +32609,13 @@ xp 0 1q 5c1 + 15s , 1qf + j7 3lt
 59x 0 r 4yo 2vy , 4a5 s7
 5c2 0 r 4yo 1xp lp , 3b8
 5c3 0 r 4yo 1xp lp , 3sa
-5ed 0 r 5bx 2a1 yc , 12i
+5ed 0 r 5bw 2a1 yc , 12i
 5kn 0 r 3v7 44m f9 & 46p
-5kq 0 r 3m2 ll fl & 52z
+5kq 0 r 3m2 ll fl & 52y
 5wj 0 r 4va 4n2 4v9 + wy
 5xl 0 r 51c 3lh , 3cc gr
 5xy 0 r 51c 2ew s0 + 3aw
-5yp 0 r 5az 57k 1qu , 2ni
+5yp 0 r 5ay 57j 1qu , 2ni
 60r 0 r 1fu 2a1 11v + 14w
 613 0 r 1fu 2a1 11v + 4oz
 62c 0 r 4va 4n2 4v9 + fl
@@ -32628,72 +32628,72 @@ xp 0 1q 5c1 + 15s , 1qf + j7 3lt
 6gz 0 r 94 3ms 3wj + 4a4
 6h1 0 r 94 3ms 3wj + ox
 6h5 0 r 94 3ms 4qr + 4a4
-6hq 0 r 94 2ey , 5cc wd
-6m6 0 r 3o8 3cc 57t , 4k9
-6m7 0 r 3o8 3cc 57t , 1i5
+6hq 0 r 94 2ey , 5cb wd
+6m6 0 r 3o8 3cc 57s , 4k9
+6m7 0 r 3o8 3cc 57s , 1i5
 6mn 0 r 3o8 15d 4ii , 1i5
-6ys 0 r 3cq 5c7 530 , 1p +
+6ys 0 r 3cq 5c6 52z , 1p +
 6zk 0 r 3cq 1xp 4q4 , 4v9
 6zm 0 r 3cq 1xw fl , 4v9
 6zn 0 r 3cq 3mp 523 , 4v9
-72w 0 r 7x 57k 5p9 + 4r2
+72w 0 r 7x 57j 5p8 + 4r2
 742 0 r xf 2ew 4xn , ix
 75l 0 r 1fu 2ew 11v + 4oz
 76a 0 r 2f3 1hz 3et + ox
 76m 0 r 2gg 2ew 11v , 3cs
 7a4 0 r 4va iu f9 & 46p
-7av 0 r 5bx wy & 594 , 15d
-7gt 0 r xf ko 5cj , nr
+7av 0 r 5bw wy & 593 , 15d
+7gt 0 r xf ko 5ci , nr
 7hb 0 r xf 1jn , 1xp wy
 7iw 0 r 1fu 2ew 11v + 4si
 7iz 0 r 1fu 2ew 11v & 4si
 7j7 0 r 1fu 2ew 2vy & 4si
-2t 0 1q m4 tm , ln 560 tm
-9s8 0 1q 3re , 1n 5c7 21o o7
-9sn 0 1q 3re , 1kx 1n 5c7 lw
-1v 0 1q 1f6 5bv 3pl , 448
+2t 0 1q m4 tm , ln 55z tm
+9s8 0 1q 3re , 1n 5c6 21o o7
+9sn 0 1q 3re , 1kx 1n 5c6 lw
+1v 0 1q 1f6 5bu 3pl , 448
 25 0 1q 448 1gz 3pl , 1q9
 4m 0 1q 448 4yq 1pr 46p
 7e 0 1q 2h5 + 3kc 3aw
 7f 0 1q 3kc 3aw , 3pp
 7o 1 1q 3aw , 1ir , 2xw
-8j 0 1q 317 5p9 , 1qw
-8j 1 1q 5p9 , 317 , 1qw
-ai 1 1q 11w , 5c0 3w3
-ap 0 1q 3kc 3aw , 568
-ap 1 1q 3aw , 3kc , 568
-bp 0 1q 448 41v 1gz , 5c5
-bq 0 1q 448 55e 1gz , 5c5
-br 0 1q 317 5p9 , 22y
-br 1 1q 5p9 , 317 , 22y
-bs 0 1q 317 5p9 , 520
-bs 1 1q 5p9 , 317 , 520
-bt 0 1q 448 1fl 1gz , 5c5
-bv 0 1q 448 wy 1gz , 5c5
-d4 0 1q 448 mm f9 , 5c5
+8j 0 1q 317 5p8 , 1qw
+8j 1 1q 5p8 , 317 , 1qw
+ai 1 1q 11w , 5bz 3w3
+ap 0 1q 3kc 3aw , 567
+ap 1 1q 3aw , 3kc , 567
+bp 0 1q 448 41v 1gz , 5c4
+bq 0 1q 448 55d 1gz , 5c4
+br 0 1q 317 5p8 , 22y
+br 1 1q 5p8 , 317 , 22y
+bs 0 1q 317 5p8 , 520
+bs 1 1q 5p8 , 317 , 520
+bt 0 1q 448 1fl 1gz , 5c4
+bv 0 1q 448 wy 1gz , 5c4
+d4 0 1q 448 mm f9 , 5c4
 ej 0 1q 448 3xx 4pg mn
 fs 0 1q 1f6 xn 3fe , 448
 gb 0 1q 448 s5 3rb , 1xe
 gc 0 1q 448 1xe 1od 3u1
 iu 0 1q 448 s5 3rb , 44m
-iw 0 1q 448 s5 3rb , 5nq
+iw 0 1q 448 s5 3rb , 5np
 kj 0 1q 448 2fo 3vt 3w3
 kj 1 1q 3vt 3w3 , 2fo , 448
-os 0 1q 448 5c5 1qw 2u7
-p9 0 1q 448 5c5 1qw 3f0
+os 0 1q 448 5c4 1qw 2u7
+p9 0 1q 448 5c4 1qw 3f0
 tw 0 1q 126 + 2xw 1f5
 yn 0 1q 448 11s 47n , 22a
 yo 0 1q 448 25v 47n , 4n2
 17j 1 1q 1f5 , 1q6 , 3kc
-18o 1 1q 4sh , 57t , 44u
+18o 1 1q 4sh , 57s , 44u
 1b7 0 1q 448 fl mi , 2wb
 1bj 0 1q 448 1o4 fl , 2wb
 1c2 0 1q 448 4ko fl , 2wb
-1cw 0 1q 448 52t fl , 2wb
+1cw 0 1q 448 52s fl , 2wb
 1df 0 1q 448 2va m7 , 2wb
 1f6 0 1q 448 19i 37y wy
-1gc 0 1q 448 19i 37y 55e
-1gp 0 1q 1fg 4lb 55e , 47g
+1gc 0 1q 448 19i 37y 55d
+1gp 0 1q 1fg 4lb 55d , 47g
 1kx 0 1q 1fg 1qf iu 3xa
 1l2 1 1q 3pw , 37y , 44u
 40d 0 r 1fu 1qv 1fu 11v + 3aw
@@ -32701,7 +32701,7 @@ yo 0 1q 448 25v 47n , 4n2
 17h 1 1q 4nw , wy 3kd , 1f6 , 8m 4dp
 39x 0 r 1hj zt 1y4 & xp , 2ff
 3ni 0 r 2rw 36n 3vt + 1xb , 2ff
-4rj 0 r 3ot 5bv 3tn + 3o5 164
+4rj 0 r 3ot 5bu 3tn + 3o5 164
 5as 0 r 4yo 331 & vu , 1xe 4ro
 5ba 0 r 4yo 15d 4ii , 21u ly
 5v0 0 r 4yo e6 462 , 1rb 437
@@ -32709,14 +32709,14 @@ yo 0 1q 448 25v 47n , 4n2
 8nz 1 1q 4bk , 44d 51r 4do , 3rb , 4v4
 9mt 1 1q 2qo , 44d 164 , yc 3so 164
 9mu 1 1q 2qo , 44d 164 , 4i5 3so 164
-1x 1 1q 3pl , 5c7 , 4ob , 1f6 , 448
-ct 1 1q f9 , 4t , 5c5 , 1f6 , 448
-d2 1 1q f9 , j0 , 5c5 , 1f6 , 448
-db 1 1q f9 , 22c , 5c5 , 1f6 , 448
-de 1 1q f9 , 3do , 5c5 , 1f6 , 448
+1x 1 1q 3pl , 5c6 , 4ob , 1f6 , 448
+ct 1 1q f9 , 4t , 5c4 , 1f6 , 448
+d2 1 1q f9 , j0 , 5c4 , 1f6 , 448
+db 1 1q f9 , 22c , 5c4 , 1f6 , 448
+de 1 1q f9 , 3do , 5c4 , 1f6 , 448
 dp 1 1q f9 , 44m 2se , 1f6 , 448
-fn 1 1q 34u , 56r , 1xe 1od , 448
-g6 1 1q 3ou , 56r , 1xe 1od , 448
+fn 1 1q 34u , 56q , 1xe 1od , 448
+g6 1 1q 3ou , 56q , 1xe 1od , 448
 g9 1 1q 3rb , s5 , xe , 1xe , 448
 ga 1 1q 3rb , s5 , xe , 44m , 448
 wl 0 1q 1qv 206 , 11c + 15s , 448
@@ -32728,7 +32728,7 @@ wl 1 1q 206 , 11c + 15s , 1qv , 448
 1c3 1 1q fl , 4ko , 448 , 2wb & 1l5
 1cc 1 1q fl , 4kw 4q4 , 448 , 2wb
 1co 1 1q fl , 4qg 4q4 , 448 , 2wb
-1cx 1 1q fl , 52t , 448 , 2wb & 1l5
+1cx 1 1q fl , 52s , 448 , 2wb & 1l5
 1dg 1 1q 2va , m7 , 448 , 2wb & 1l5
 1e8 1 1q 2va , 3he 1n8 , 448 , 2wb
 1ee 1 1q 2va , 437 , 448 , 2wb & 1l5
@@ -32739,141 +32739,141 @@ wl 1 1q 206 , 11c + 15s , 1qv , 448
 1j5 1 1q 3vh , 2wh 2nc , 448 , 2wb
 1jb 1 1q 3vh , 2zz 385 , 448 , 2wb
 1je 1 1q 3vh , 2zz 4q4 , 448 , 2wb
-8vf 1 1q tm , 14w 5bf , 2fo , 1fg
-92c 0 1q r9 7y , 56v , 2 3 1
+8vf 1 1q tm , 14w 5be , 2fo , 1fg
+92c 0 1q r9 7y , 56u , 2 3 1
 9ru 1 1q 3re , 1vx , c3 4mh 14k , 3ms
-84 0 1q vt , vn 560 , 44u
-cv 0 1q 448 cm f9 , 1hr 541
+84 0 1q vt , vn 55z , 44u
+cv 0 1q 448 cm f9 , 1hr 540
 m2 0 1q 1f6 44m 2x0 , 4p0 , 448
 93u 1 1q gy , 171 , 3fd 3aw , 44d 51r 1f8
 95l 1 1q gy , 89 , 4xn , 44d 51r 1f8 , 2wq
 9lp 1 1q 2qo , 114 , 44u 14k
 9tu 1 1q gy , 4b , 1i3 3ua , 44d 51r 1f8
-36a 0 r xf 5bv 42h & 3sm , 31x 12l
+36a 0 r xf 5bu 42h & 3sm , 31x 12l
 4cd 0 r 2z4 2g2 4bo , 1ao 1ao 1cv
 4cg 0 r 2z4 1xe 3rb , 1ao 1ao 1cv
 4ci 0 r 2z4 3fe , r9 , 1ao 1ao 1cv
 4cj 0 r 2z4 3fe , 1q9 , 1ao 1ao 1cv
 4ck 0 r 2z4 iu 3m1 , 1ao 1ao 1cv
-4ri 0 r 3ot 5bv 3tn , 3tn 1p7 3m7
-l 0 1q 57u 3tn , 45s & 45r
-o 0 1q 4i7 3pu , 56f , 26t
-u 0 1q z6 3pu , 56f , 26t
-1n 0 1q 5pg 3xa + 5c5 3aw
+4ri 0 r 3ot 5bu 3tn , 3tn 1p7 3m7
+l 0 1q 57t 3tn , 45s & 45r
+o 0 1q 4i7 3pu , 56e , 26t
+u 0 1q z6 3pu , 56e , 26t
+1n 0 1q 5pf 3xa + 5c4 3aw
 2g 1 1q m4 tm , 13x , 1pf
 6v 0 1q vt 3pu , 4i7 , 26t
-8c 0 1q 5c5 3aw 5p9 , 1qw
-9r 0 1q 130 3aw , 5c5 , 4up
-c0 0 1q k3 wy 1gz , 5pa
+8c 0 1q 5c4 3aw 5p8 , 1qw
+9r 0 1q 130 3aw , 5c4 , 4up
+c0 0 1q k3 wy 1gz , 5p9
 jg 0 1q 3lv 3vt , 36n + ox
 kl 0 1q 3lv 3vt , 47g + 2vs
 nl 0 1q 1f6 80 , 4qf + 4si
 od 0 1q 1f6 1n4 , 4qf + 4si
 oh 0 1q 13j 1wg , 4qf + 4si
 th 1 1q 3l3 16z , 45s , 1xp
-tq 0 1q 1n9 1e1 , 57t , 26t
-ug 0 1q 57t h1 + ox , 26t
+tq 0 1q 1n9 1e1 , 57s , 26t
+ug 0 1q 57s h1 + ox , 26t
 v2 0 1q 1gz 16v + ox , 26t
 ww 1 1q 2wq 4n5 , 1wm , c3
-yr 0 1q 4v1 4ii + 57t , 45r
+yr 0 1q 4v1 4ii + 57s , 45r
 z2 0 1q 1qf 11s + eu , 45r
-12x 0 1q 2fi 11v + 5c5 3aw
-137 0 1q 2fi 4xn + 5c5 3aw
-14v 0 1q 55f 1aw + 3l3 , 26t
+12x 0 1q 2fi 11v + 5c4 3aw
+137 0 1q 2fi 4xn + 5c4 3aw
+14v 0 1q 55e 1aw + 3l3 , 26t
 15e 0 1q 3fe 4nw , sr , xh
-15f 0 1q 529 4nw , sr , xh
+15f 0 1q 528 4nw , sr , xh
 17t 0 1q 12r 3w3 , 3ms & 4um
-1gq 0 1q 47g 4lb 55e , 3d1
+1gq 0 1q 47g 4lb 55d , 3d1
 1iw 1 1q wy 3sp , 11c , 45r
 1kb 1 1q 3vh , 21u , 4ic 2nc , 448 , 2wb
 1kq 1 1q 9q 43y , 4r4 , 1xp
 1lm 1 1q oi , fl , 37 3a fl , 448
 1lv 1 1q 9q 43y , 9o , 3ae
 1ni 1 1q oi , fl , 2r 33 fl , 448
-1nw 0 1q 1f4 543 , 4qf + 3aw
+1nw 0 1q 1f4 542 , 4qf + 3aw
 8sj 0 1q 4m1 4nw , 3dw x1
 8te 0 1q 3mv 37b , 49y , 22a
-8vm 0 1q 13i 5bi tm + 5a4
+8vm 0 1q 13i 5bh tm + 5a3
 8wb 1 1q tm , 41w , 3lf ln , 41w , 3e4 3lf ln , 1fg
-930 1 1q 578 12p , 3vh , r9
-93i 1 1q 578 12p , fl , r9
+930 1 1q 577 12p , 3vh , r9
+93i 1 1q 577 12p , fl , r9
 94x 0 1q 6f gy , 22a 109
-959 0 1q 5a4 gy , l1 , 3rs
-98a 0 1q r9 5d8 xe , 56p
-98a 1 1q 5d8 xe , r9 , 56p
-98b 0 1q r9 5d8 yn , 56p
-98b 1 1q 5d8 yn , r9 , 56p
-98i 0 1q r9 5d8 4bl , 56p
-98i 1 1q 5d8 4bl , r9 , 56p
-98s 0 1q 1qv 5d8 1qh , 56p
-98s 1 1q 5d8 1qh , 1qv , 56p
-98w 0 1q 1qv 5d8 4pw , 56p
-98w 1 1q 5d8 4pw , 1qv , 56p
-98x 0 1q 1qv 5d8 4rc , 56p
-98x 1 1q 5d8 4rc , 1qv , 56p
-99f 0 1q 1qv 1tj 3ms , 56p
-99f 1 1q 1tj 3ms , 1qv , 56p
-99n 0 1q 1qv 5d8 2wc , 56p
-99n 1 1q 5d8 2wc , 1qv , 56p
+959 0 1q 5a3 gy , l1 , 3rs
+98a 0 1q r9 5d7 xe , 56o
+98a 1 1q 5d7 xe , r9 , 56o
+98b 0 1q r9 5d7 yn , 56o
+98b 1 1q 5d7 yn , r9 , 56o
+98i 0 1q r9 5d7 4bl , 56o
+98i 1 1q 5d7 4bl , r9 , 56o
+98s 0 1q 1qv 5d7 1qh , 56o
+98s 1 1q 5d7 1qh , 1qv , 56o
+98w 0 1q 1qv 5d7 4pw , 56o
+98w 1 1q 5d7 4pw , 1qv , 56o
+98x 0 1q 1qv 5d7 4rc , 56o
+98x 1 1q 5d7 4rc , 1qv , 56o
+99f 0 1q 1qv 1tj 3ms , 56o
+99f 1 1q 1tj 3ms , 1qv , 56o
+99n 0 1q 1qv 5d7 2wc , 56o
+99n 1 1q 5d7 2wc , 1qv , 56o
 9j1 0 1q cc 4mh , 3ms e2
 9l2 0 1q 7c 2qo , 2ew 13k
 9ln 0 1q 114 2qo , 3f5 14k
 9lo 0 1q 114 2qo , 3ms 14k
 9qz 0 1q 1wx 2qo , 10j 15a
-9rj 0 1q 5sj 2qo , 4a6 , 3ms
-9rk 0 1q 5sj 2qo , 4a6 + 5c7
-48n 0 r 2h9 4s9 1xp wy 4s9 + 5bv 458
-m6 1 1q 2x0 , 1xe & mx , 5c5 , 1f6 , k3 + 56s 5a4
+9rj 0 1q 5si 2qo , 4a6 , 3ms
+9rk 0 1q 5si 2qo , 4a6 + 5c6
+48n 0 r 2h9 4s9 1xp wy 4s9 + 5bu 458
+m6 1 1q 2x0 , 1xe & mx , 5c4 , 1f6 , k3 + 56r 5a3
 968 1 1q gy , 1hx 1f8 , 6n , 4sl
 96a 1 1q gy , 1hx 1f8 , 47j , 4sl
-9np 1 1q 2qo , 53h 2aa , 44u 14k
+9np 1 1q 2qo , 53g 2aa , 44u 14k
 t 1 1q qh , yc + ox 2f1 , 26t
 18 1 1q qh , 4p1 + ox 2f1 , 26t
 19 1 1q 3xa , 4p1 + 1f6 1qw , 26t
 1k 1 1q 3o6 , 4um + 4dd 3aw , 26t
-2d 1 1q 3pl , 4ob , r9 + 529 4bk
-40 1 1q 3pu , 1nz , 3xb , 45s , 56f
-4y 1 1q 1on , 5bf , 5bv , 4da 43g
-51 1 1q 1on , 5bf , 5c7 , 4da 43g
-66 1 1q 4al , 5bv lw , wy 49w
-67 1 1q 4al , 5bv lw , 21m 49w
-68 1 1q 4al , 5bv lw , 1gz 37c
-69 1 1q 4al , 5bv lw , 54s 37c
-7l 1 1q 3aw , uw 2fx , 5c5 , 3pp
-7m 1 1q 3aw , uw 2fx , 5c5 , 4t0
-7n 1 1q 3aw , uw 2fx , 5c5 , 5cp
+2d 1 1q 3pl , 4ob , r9 + 528 4bk
+40 1 1q 3pu , 1nz , 3xb , 45s , 56e
+4y 1 1q 1on , 5be , 5bu , 4da 43g
+51 1 1q 1on , 5be , 5c6 , 4da 43g
+66 1 1q 4al , 5bu lw , wy 49w
+67 1 1q 4al , 5bu lw , 21m 49w
+68 1 1q 4al , 5bu lw , 1gz 37c
+69 1 1q 4al , 5bu lw , 54r 37c
+7l 1 1q 3aw , uw 2fx , 5c4 , 3pp
+7m 1 1q 3aw , uw 2fx , 5c4 , 4t0
+7n 1 1q 3aw , uw 2fx , 5c4 , 5co
 7p 0 1q 1ob 3aw , 3pp , 4r2 , cp
 7p 1 1q 3aw , 1ob , 3pp , 4r2 , cp
 9n 1 1q 3xa , 46p , 26t + 4dd 3aw
-bd 0 1q 43i , 5p9 & 1rr 1on , 26t
-bf 0 1q 5c5 3aw , 3pp , 5cp & 4p9
-bf 1 1q 3aw , 5c5 , 3pp , 5cp & 4p9
-bg 0 1q 5c5 3aw , 3pp , 4t0 & 97
-bg 1 1q 3aw , 5c5 , 3pp , 4t0 & 97
+bd 0 1q 43i , 5p8 & 1rr 1on , 26t
+bf 0 1q 5c4 3aw , 3pp , 5co & 4p9
+bf 1 1q 3aw , 5c4 , 3pp , 5co & 4p9
+bg 0 1q 5c4 3aw , 3pp , 4t0 & 97
+bg 1 1q 3aw , 5c4 , 3pp , 4t0 & 97
 c3 1 1q 1gz , wy , 4ce + 4dd 3aw
-id 0 1q 5bv 3fe , 1qf + 43t 3lt
-id 1 1q 3fe , 5bv , 1qf + 43t 3lt
-jc 0 1q 5bv 3fe , 1qf + 13t 3lt
-jc 1 1q 3fe , 5bv , 1qf + 13t 3lt
+id 0 1q 5bu 3fe , 1qf + 43t 3lt
+id 1 1q 3fe , 5bu , 1qf + 43t 3lt
+jc 0 1q 5bu 3fe , 1qf + 13t 3lt
+jc 1 1q 3fe , 5bu , 1qf + 13t 3lt
 js 0 1q 473 3u1 , 1qf + 43t 3lt
 js 1 1q 3u1 , 473 , 1qf + 43t 3lt
 jt 1 1q 523 , 4o6 f9 , 4q7 , 1qf
 li 0 1q 9l 13t , 4qq + 43t 3lt
 li 1 1q 13t , 9l , 4qq + 43t 3lt
 t7 1 1q h1 , 2q8 + ox 1uj , 26t
-t8 1 1q h1 , 2q8 + 57t 3lt , 26t
+t8 1 1q h1 , 2q8 + 57s 3lt , 26t
 u8 0 1q h1 , pi & 3vt + ox , 26t
 ue 1 1q h1 , 3vt + ox 1uj , 26t
-uf 1 1q h1 , 3vt + 57t 3lt , 26t
-uh 1 1q h1 , 57t + 43t 3lt , 26t
+uf 1 1q h1 , 3vt + 57s 3lt , 26t
+uh 1 1q h1 , 57s + 43t 3lt , 26t
 v3 1 1q 16v , 1gz + 43t 3lt , 26t
 vb 0 1q 1jo , 1qf + 43t 3lt , 26t
 vt 1 1q 4bk , 16v , 3m8 + ox , 26t
-vv 1 1q 4bk , 16v , 529 & 3m8 , 26t
+vv 1 1q 4bk , 16v , 528 & 3m8 , 26t
 10h 0 1q 11s + eu , 1qf + 1fa , 45r
-114 0 1q 16v , 1nm & 57t , d0 , 26t
-12x 1 1q 11v , 2fi , 9a + 5c5 3aw
-137 1 1q 4xn , 2fi , 9a + 5c5 3aw
+114 0 1q 16v , 1nm & 57s , d0 , 26t
+12x 1 1q 11v , 2fi , 9a + 5c4 3aw
+137 1 1q 4xn , 2fi , 9a + 5c4 3aw
 14r 1 1q fo , ir , 9a , 2e 4g
 15d 0 1q 4nw , so & 10c , sr , xh
 15g 0 1q 4nw , mn & 4qm , sr , xh
@@ -32881,41 +32881,41 @@ vv 1 1q 4bk , 16v , 529 & 3m8 , 26t
 1bh 1 1q fl , 1n8 4q4 , 4q5 , 2wb
 1cm 1 1q fl , 4kw 4q4 , 4q5 , 2wb
 1dk 1 1q 2va , zm ym , 1qf , 2wb
-1ix 0 1q 1xp wy , 55e oi , 11c
-1iy 1 1q wy , 55e 3sp , 11c , c3
-1lg 0 1q 3pl + 37y & 529 4bk , 26t
+1ix 0 1q 1xp wy , 55d oi , 11c
+1iy 1 1q wy , 55d 3sp , 11c , c3
+1lg 0 1q 3pl + 37y & 528 4bk , 26t
 1li 0 1q oi , 42a 3w1 + vt , 45r
-1mr 0 1q wy + 5bv 4bk + 4dd 3aw
+1mr 0 1q wy + 5bu 4bk + 4dd 3aw
 1n6 0 1q 3pl + 21m & 3fe 4bk , 26t
 5ty 0 r 2z4 3ri , 2a1 & 44d 1ao 1ao 1cv
 5tz 0 r 2z4 vt , 2a1 & 44d 1ao 1ao 1cv
 8s6 0 1q 3nk , 2y6 & 1tn zt 4a2
 8sc 1 1q 4nw , 4uj , fl mv , 318
-8vt 1 1q tm , 5bi , 13i + 5a4 + 4a4
-94k 1 1q gy , 3w6 , 5sh , 3cc gr
-95a 1 1q gy , 5a4 , l1 , 3un 4p9
-95g 0 1q l1 5a4 , 3ka sd , 3hc
-95g 1 1q 5a4 , l1 , 3ka sd , 3hc
+8vt 1 1q tm , 5bh , 13i + 5a3 + 4a4
+94k 1 1q gy , 3w6 , 5sg , 3cc gr
+95a 1 1q gy , 5a3 , l1 , 3un 4p9
+95g 0 1q l1 5a3 , 3ka sd , 3hc
+95g 1 1q 5a3 , l1 , 3ka sd , 3hc
 96r 0 1q 3nk , 4op 2gj 450 f9
 9c7 1 1q 2qa , 51q , 51v 8s 14k
 9d6 0 1q r6 , 25w 1vw 5z 4n7
 9e8 0 1q r6 , 4ok 19i yc e2
 9hj 1 1q 2qa , wy 1oh , 1qv 1i5
-9ho 1 1q 2qa , 3su , 2u 5c7 , 56p
-9nw 1 1q 2qo , 53k , 2ew 2ws 13k
-9nx 1 1q 2qo , 53k , 2ew 3lh 13k
-9ny 1 1q 2qo , 57k 593 3bn , 43b
+9ho 1 1q 2qa , 3su , 2u 5c6 , 56o
+9nw 1 1q 2qo , 53j , 2ew 2ws 13k
+9nx 1 1q 2qo , 53j , 2ew 3lh 13k
+9ny 1 1q 2qo , 57j 592 3bn , 43b
 9p8 0 1q 3e4 , 1hz 4xn 4al 13k
 9pk 0 1q 3fa , yd xp 4z0 13k
-9r9 0 1q 3fa , 57k 153 4al 13k
-9ro 1 1q 1vj , 1vi 13k , 57k 153
-9rp 1 1q 1vj , 1vi 593 , 2wq 1ob
+9r9 0 1q 3fa , 57j 153 4al 13k
+9ro 1 1q 1vj , 1vi 13k , 57j 153
+9rp 1 1q 1vj , 1vi 592 , 2wq 1ob
 9t2 0 1q 3nk , 2gj 3fz 4lq 3rb
-2v 0 1q m4 tm , 4ih 5bf 560
+2v 0 1q m4 tm , 4ih 5be 55z
 hv 0 1q c3 3lv 3vt , 1od & 4lb
 i0 0 1q 3lv 3vt , 3ae , 1od & 4lb
 l5 0 1q c3 3lv 3vt , 1od 3m9
-ny 0 1q 5b8 2fd wd , 1od 3m9
+ny 0 1q 5b7 2fd wd , 1od 3m9
 s5 0 1q 3tv sv 3l3 , 2rk 3m9
 s5 1 1q sv 3l3 , 2rk 3m9 , 3tv
 wa 0 1q 1xp 135 1gy , 1od 3m9
@@ -32926,7 +32926,7 @@ yv 0 1q c3 1kv 4a0 , 1od 3m9
 zd 0 1q 1xp 2wq 4n5 , 1od 3m9
 zd 1 1q 2wq 4n5 , 1od 3m9 , 1xp
 zj 0 1q c3 4cn ep , 1od 3m9
-zt 0 1q c3 43b 54b , 1od 3m9
+zt 0 1q c3 43b 54a , 1od 3m9
 10q 0 1q c3 5l 3ur , 1od 3m9
 10r 0 1q 4q7 5l 3ur , 1od 3m9
 119 0 1q 4q7 2wq 4n5 , 1od 3m9
@@ -32934,36 +32934,36 @@ zt 0 1q c3 43b 54b , 1od 3m9
 1fv 0 1q 1xp wy m7 , 37y & 4lb
 1g3 0 1q 47g 1fe wy , 37y 3m9
 1g4 0 1q 47g 1fe wy , 37y & 4lb
-1gr 0 1q 47g 1fe 55e , 37y 3m9
-1gs 0 1q 47g 1fe 55e , 37y & 4lb
+1gr 0 1q 47g 1fe 55d , 37y 3m9
+1gs 0 1q 47g 1fe 55d , 37y & 4lb
 1gy 0 1q 47g 37y 1wf , 1l5 & 4lb
-1i2 0 1q 4qf 3nd 52h , 37y 3m9
-1i3 0 1q 4qf 4fz 52h , 37y 3m9
-8x2 1 1q tm , 41w , 26w 1xs , 5bv , 42r , 1fg
-9s4 0 1q 1vi 566 , 5c7 1cg 47r
-9s5 0 1q 1vi 57j , 539 3ms 3o6
-9s6 0 1q 1vi 57j , 539 3ms 594
+1i2 0 1q 4qf 3nd 52g , 37y 3m9
+1i3 0 1q 4qf 4fz 52g , 37y 3m9
+8x2 1 1q tm , 41w , 26w 1xs , 5bu , 42r , 1fg
+9s4 0 1q 1vi 565 , 5c6 1cg 47r
+9s5 0 1q 1vi 57i , 538 3ms 3o6
+9s6 0 1q 1vi 57i , 538 3ms 593
 5h 1 1q lw , 3fw , 3rw 3fw , 45r & 45s
 qm 1 1q 3u9 , 9a , 4qf + 4si , 1od & 4lb
-v0 1 1q 4bk , 16v , 4um , 569 560 , 26t
+v0 1 1q 4bk , 16v , 4um , 568 55z , 26t
 156 0 1q 4bk , 2fd 13h , 2tb , 513 36k
 1by 1 1q fl , 494 4q4 , 4q5 , 2wb 3m9
 1fq 1 1q wy , 4yz , sz , 37y 3m9 , 1bs
 1g5 1 1q wy , 2wh 42a , 47g , 37y & 4lb
-1g6 1 1q wy , 5cj 42a , 47g , 37y & 4lb
+1g6 1 1q wy , 5ci 42a , 47g , 37y & 4lb
 1ga 1 1q wy , 13t 1le , 47g , 37y 3m9
-1gi 1 1q 55e , 4yz , 1bs , sz , 37y 3m9
-1gj 1 1q 55e , m7 , 1n8 , 1xp , 37y 3m9
-1i1 1 1q 52h , 3nd , 37y 3m9 , 3sl , 4qf
-1i5 0 1q 3vh , 54a & 4vn , k3 + 4q 4a4
+1gi 1 1q 55d , 4yz , 1bs , sz , 37y 3m9
+1gj 1 1q 55d , m7 , 1n8 , 1xp , 37y 3m9
+1i1 1 1q 52g , 3nd , 37y 3m9 , 3sl , 4qf
+1i5 0 1q 3vh , 549 & 4vn , k3 + 4q 4a4
 1mp 0 1q 3so , 4q4 & 2se , 4ku 164 , 26t
 8mx 0 1q 3lt , 13j & 49w , 1i1 , 31 1bz
 8o3 0 1q qw , 27 16 d v 17 , 130
 8o5 0 1q qw , 27 16 g u 17 , 130
-9d0 1 1q r6 , 52m 47r , yc 1ob 47r
-9ff 0 1q 1qv 3kp , 2nx 560 , 3vf 4cl
+9d0 1 1q r6 , 52l 47r , yc 1ob 47r
+9ff 0 1q 1qv 3kp , 2nx 55z , 3vf 4cl
 9hs 0 1q 2qa , 4o4 4ro wy , 1qv 1i5
-9ke 1 1q 2qa , 51q , 3th 15a , 5sk 4a2
+9ke 1 1q 2qa , 51q , 3th 15a , 5sj 4a2
 9mb 1 1q 2qo , 1r5 4i2 , 1r5 4ra , 3ms
 9ng 0 1q 51v 2qo , 3pg 3nm 14k 8y
 9ng 1 1q 2qo , 51v , 3pg 3nm 14k 8y
@@ -32972,121 +32972,121 @@ v0 1 1q 4bk , 16v , 4um , 569 560 , 26t
 9ps 1 1q 3fa , 4o3 2so , 2ew 3lh 13k
 9q7 1 1q 4tn , w3 2g1 , 9l 4uw 14k
 9r7 1 1q 3fa , 13k 2gw 10t , ox 13k
-9s1 1 1q 566 , 1vi , 10t 1q6 1cg 47r
+9s1 1 1q 565 , 1vi , 10t 1q6 1cg 47r
 1vf 0 r 51c 1ob 2ew s0 + 14w
 1vg 0 r 51c 1ob 2ew 11v + 14w
-2ee 0 r 5az 1q9 c3 ih + 4bo
-2fh 0 r 5cl ko 5cj , qg 4bk
-2fj 0 r 5cl ko 5cj , 3av 4bk
-2fw 0 r 5cl 15d 4y0 , qg 4bk
-2fy 0 r 5cl 15d 4y0 , 3av 4bk
+2ee 0 r 5ay 1q9 c3 ih + 4bo
+2fh 0 r 5ck ko 5ci , qg 4bk
+2fj 0 r 5ck ko 5ci , 3av 4bk
+2fw 0 r 5ck 15d 4y0 , qg 4bk
+2fy 0 r 5ck 15d 4y0 , 3av 4bk
 2ix 0 r xf qg 3pl + 1xp wy
 2iy 0 r xf qg 3pl + 4cr 4ii
-2jc 0 r 3tp c3 5cj , 4bm e6
+2jc 0 r 3tp c3 5ci , 4bm e6
 38q 0 r 1fu 1qv 2a1 yc , 3br
-3lz 0 r 51c 4qa 4xn + 5c5 2wa
-3mu 0 r 5n3 1q9 c3 mz + s7
+3lz 0 r 51c 4qa 4xn + 5c4 2wa
+3mu 0 r 5n2 1q9 c3 mz + s7
 4et 0 r 3kf 4yq 1xe 16v + 4ii
 4zh 0 r 2gg 2ew 4xn , 34u 1ob
 4zi 0 r 2gg 2ew 4xn , 3qd 1ob
 4zj 0 r 2gg 2ew 4xn , 440 1ob
-582 0 r 4yo 53l 5cj , 25q 47g
-593 0 r 4yo 5a0 3wj , 236 c3
+582 0 r 4yo 53k 5ci , 25q 47g
+593 0 r 4yo 59z 3wj , 236 c3
 59s 0 r 4yo 2ew 2vy , 4a5 s7
 5oc 0 r 3oa 4op 4yq 49w + wy
 5qt 0 r 3v7 36n 3vt + qg 1xb
 64x 0 r qq 2g2 yo 49w , 1g
-754 0 r 1b2 1q9 4q7 5y1 & 4pj
-755 0 r 1b2 1q9 4bq 5y1 & 4pj
-7aw 0 r 5bx wy & 594 , 4bs 1xp
+754 0 r 1b2 1q9 4q7 5y0 & 4pj
+755 0 r 1b2 1q9 4bq 5y0 & 4pj
+7aw 0 r 5bw wy & 593 , 4bs 1xp
 7h7 0 r xf 10t 4kw + 1xp 9b
-2t 1 1q m4 tm , ln 560 tm , 1pf
+2t 1 1q m4 tm , ln 55z tm , 1pf
 97 1 1q 13j 1l5 , 12u , z
 hq 1 1q 3vt xp , 1nc 16y , 1l4 3n7
 hs 1 1q 3vt xp , 3n9 44d + eu , c3
-9kk 1 1q 2r2 , 1h0 , 4yx & 1or , 594 , 3ms
+9kk 1 1q 2r2 , 1h0 , 4yx & 1or , 593 , 3ms
 9s 1 1q 3aw , 3kc , 1f6 , 1pf
 an 1 1q vt , 149 , 3tv , 44u
-ob 0 1q 448 5c5 1xe 1qw 1n4
-1az 0 1q 448 1l5 fl , 1j5 541
+ob 0 1q 448 5c4 1xe 1qw 1n4
+1az 0 1q 448 1l5 fl , 1j5 540
 1c6 0 1q 448 4ko fl , 4a5 , 2wb
-1d8 0 1q 448 1l5 2va , 1j5 541
+1d8 0 1q 448 1l5 2va , 1j5 540
 1fz 1 1q wy , 2xw 37y , 47g
 1g1 0 1q 1fg 4lb wy , 47g , 1xp
-1gm 1 1q 55e , 2xw 37y , 47g
+1gm 1 1q 55d , 2xw 37y , 47g
 1j2 0 1q 448 3ba fl , 1j5 2wb
 1ld 1 1q 16v , fl , 44u , 26t
 1m3 1 1q 4bo , 3vh , 44u , 1xp
 1n2 1 1q 2s0 , 2va , 44u , 26t
 8mj 0 1q 3tv 317 2qs , 2xu
 8mj 1 1q 2qs , 317 , 3tv , 2xu
-9fr 1 1q 2ev , mc , 56v , 57k
-9q3 0 1q 4sl 3fa , 57k 593
-9q3 1 1q 3fa , 4sl , 57k 593
+9fr 1 1q 2ev , mc , 56u , 57j
+9q3 0 1q 4sl 3fa , 57j 592
+9q3 1 1q 3fa , 4sl , 57j 592
 hy 1 1q 3vt , 3lv , 47g + 4ta 3lt , 1od 3m9
 2j5 0 r xf 3ms e6 462 , 1rb 437
 3en 0 r 3ot 4op 2g2 3tn + 3o5 164
 4yf 0 r 3vu lw , 3f5 , 4z0 16y , hn
 8p2 1 1q 4nw , 234 yi wy 3kd 4nw , r9
 8p3 1 1q 4nw , 234 yi wy & 46p 4nw , r9
-8wk 1 1q tm , 41w , 41w 3f5 3lh + 5a4 , 4a4
-91u 1 1q tm , 41w , 2fo 3lh , 5ai 13f , 10j
-9dk 1 1q r6 , 35n 4mi 576 , 3b0 5aa e2
+8wk 1 1q tm , 41w , 41w 3f5 3lh + 5a3 , 4a4
+91u 1 1q tm , 41w , 2fo 3lh , 5ah 13f , 10j
+9dk 1 1q r6 , 35n 4mi 575 , 3b0 5a9 e2
 9iz 1 1q 4mh , 1x2 e2 , 41w , 1cl , 5v 1ob
-9nn 1 1q 2qo , 53h 2aa , 1oe , 3wj 14k , 3ms
-9qq 1 1q 4tn , w3 2g1 , 4mh 3cb , 5bv vn
-4q 0 1q 448 5bv 46p , 2g2 82 479
-4q 1 1q 46p , 5bv , 2g2 82 479 , 448
-131 0 1q 2fo 11v , 1fg + 5a4 & 5c5 3aw
-131 1 1q 11v , 2fo , 1fg + 5a4 & 5c5 3aw
-1az 1 1q fl , 1l5 , 9a , 448 , 1j5 541
+9nn 1 1q 2qo , 53g 2aa , 1oe , 3wj 14k , 3ms
+9qq 1 1q 4tn , w3 2g1 , 4mh 3cb , 5bu vn
+4q 0 1q 448 5bu 46p , 2g2 82 479
+4q 1 1q 46p , 5bu , 2g2 82 479 , 448
+131 0 1q 2fo 11v , 1fg + 5a3 & 5c4 3aw
+131 1 1q 11v , 2fo , 1fg + 5a3 & 5c4 3aw
+1az 1 1q fl , 1l5 , 9a , 448 , 1j5 540
 1c7 1 1q fl , 4ko , 4a5 , 448 , 2wb & 1l5
-1d8 1 1q 2va , 1l5 , 448 , 9a , 1j5 541
+1d8 1 1q 2va , 1l5 , 448 , 9a , 1j5 540
 1fx 1 1q wy , 3vm , e , 1qf , 37y & 4lb
-8y4 0 1q 1fg 41w tm , 5c7 3h9 tm
+8y4 0 1q 1fg 41w tm , 5c6 3h9 tm
 94g 1 1q gy , 3hq , 4xn , iu , 44d 51r 1f8 , 2wq
-9tj 1 1q r6 , 35n 4mi 576 , 3b0 5aa 3ah e2
+9tj 1 1q r6 , 35n 4mi 575 , 3b0 5a9 3ah e2
 5ph 0 r 3ot 4op 2g2 3tn , 3tn 1p7 3m7
 p 1 1q m4 tm , 3f5 29w , 1pf
-17 0 1q 4n0 lw + 5bv 1on , 26t
-4x 0 1q 5bf 1on , lw , 4rf , 5bv
-50 0 1q 5bf 1on , 5c7 , lw , 4rf
-53 0 1q 5bf 1on , mx , lw , 4rf
-9e 0 1q 184 2ev , 57k , 4n2 4c8
-9h 0 1q 3kb 2ev , 57k , 4n2 4c8
-cb 0 1q 30w 42q , 5c7 3pu , 26t
-cw 1 1q iu 1rr , 572 1rr , 5c5 , 1f6 , 448
-dx 0 1q 1f6 3qc , k3 + 56s 5a4
-e6 0 1q 6b 2wa , k3 + 56s 5a4
-ev 0 1q 4uw v9 , k3 + 56s 5a4
-f3 0 1q 1fe 2wa , k3 + 56s 5a4
-f5 0 1q 1fe 3ug , k3 + 56s 5a4
-g2 0 1q 3fm 2wa , k3 + 56s 5a4
-gr 0 1q 4p9 1xe , k3 + 56s 5a4
-ha 0 1q 55i 52o , k3 + 56s 5a4
-hl 0 1q 5pv so , k3 + 56s 5a4
-i3 0 1q 3lv so , k3 + 56s 5a4
-iz 0 1q 13t 2rk , r9 + 5a4 , 1f1
+17 0 1q 4n0 lw + 5bu 1on , 26t
+4x 0 1q 5be 1on , lw , 4rf , 5bu
+50 0 1q 5be 1on , 5c6 , lw , 4rf
+53 0 1q 5be 1on , mx , lw , 4rf
+9e 0 1q 184 2ev , 57j , 4n2 4c8
+9h 0 1q 3kb 2ev , 57j , 4n2 4c8
+cb 0 1q 30w 42q , 5c6 3pu , 26t
+cw 1 1q iu 1rr , 571 1rr , 5c4 , 1f6 , 448
+dx 0 1q 1f6 3qc , k3 + 56r 5a3
+e6 0 1q 6b 2wa , k3 + 56r 5a3
+ev 0 1q 4uw v9 , k3 + 56r 5a3
+f3 0 1q 1fe 2wa , k3 + 56r 5a3
+f5 0 1q 1fe 3ug , k3 + 56r 5a3
+g2 0 1q 3fm 2wa , k3 + 56r 5a3
+gr 0 1q 4p9 1xe , k3 + 56r 5a3
+ha 0 1q 55h 52n , k3 + 56r 5a3
+hl 0 1q 5pu so , k3 + 56r 5a3
+i3 0 1q 3lv so , k3 + 56r 5a3
+iz 0 1q 13t 2rk , r9 + 5a3 , 1f1
 j3 1 1q 3vt 3wy , 4fj , 1qv , c3
-j9 0 1q 1og 1mm , k3 + 56s 5a4
-jx 0 1q 2sz 436 , k3 + 56s 5a4
-k1 0 1q 3do fc , k3 + 56s 5a4
-ld 0 1q n4 4pe , k3 + 56s 5a4
-lo 0 1q 4mv 3qc , k3 + 56s 5a4
-lq 0 1q p7 4pj , k3 + 56s 5a4
-lv 0 1q 16s 2pg , k3 + 56s 5a4
-lz 0 1q 495 f9 , k3 + 56s 5a4
-pa 0 1q 5c5 1qw 3f0 , 4qf + 4si
-uu 0 1q 57t 15t + 5bv 4bk , 26t
+j9 0 1q 1og 1mm , k3 + 56r 5a3
+jx 0 1q 2sz 436 , k3 + 56r 5a3
+k1 0 1q 3do fc , k3 + 56r 5a3
+ld 0 1q n4 4pe , k3 + 56r 5a3
+lo 0 1q 4mv 3qc , k3 + 56r 5a3
+lq 0 1q p7 4pj , k3 + 56r 5a3
+lv 0 1q 16s 2pg , k3 + 56r 5a3
+lz 0 1q 495 f9 , k3 + 56r 5a3
+pa 0 1q 5c4 1qw 3f0 , 4qf + 4si
+uu 0 1q 57s 15t + 5bu 4bk , 26t
 18e 0 1q ir fo , 4rf , 2k 4g
-18z 0 1q lw 4bk + 5c5 3aw , 26t
-191 0 1q vt 4bk + 5c5 3aw , 26t
-1a2 0 1q 3m8 4bk + 5c5 3aw , 26t
+18z 0 1q lw 4bk + 5c4 3aw , 26t
+191 0 1q vt 4bk + 5c4 3aw , 26t
+1a2 0 1q 3m8 4bk + 5c4 3aw , 26t
 1ba 0 1q k3 fl mi , 2wb & 1l5
 1bl 0 1q 1o4 fl , 3vs 47g , 2wb
 1bn 1 1q fl , 1p8 462 , 462 47g , 448 , 2wb
 1c4 0 1q 4ko fl , 3vs 47g , 2wb
-1cz 0 1q 52t fl , 3ae , 2wb & 1l5
+1cz 0 1q 52s fl , 3ae , 2wb & 1l5
 1di 0 1q 47g 2va m7 , 2wb & 1l5
 1eg 0 1q 47g 437 2va , 2wb & 1l5
 1es 0 1q 4qg 2va , 3wh 13i , 2wb
@@ -33100,46 +33100,46 @@ uu 0 1q 57t 15t + 5bv 4bk , 26t
 8v5 1 1q tm , 41w , 13t 1xs , 2fo , 3tv , 1fg 3s
 8vh 1 1q tm , 34c 3le 37x , 3ms , 3tv , 1fg
 8w8 1 1q tm , 41w , 2fo 1xs , ox 1ob , 1fg
-8x3 1 1q tm , 41w , 26w 1xs , 5bv , 458 , 1fg 3i
+8x3 1 1q tm , 41w , 26w 1xs , 5bu , 458 , 1fg 3i
 90k 0 1q 41w tm , 2fo 3lh 3mp
-98c 0 1q r9 5d8 1bs x9 , 56p
-98c 1 1q 5d8 1bs x9 , r9 , 56p
-98g 0 1q r9 5d8 3f5 16z , 56p
-98g 1 1q 5d8 3f5 16z , r9 , 56p
+98c 0 1q r9 5d7 1bs x9 , 56o
+98c 1 1q 5d7 1bs x9 , r9 , 56o
+98g 0 1q r9 5d7 3f5 16z , 56o
+98g 1 1q 5d7 3f5 16z , r9 , 56o
 9c5 0 1q 51q 2qa , 3ms 3f5 14k
 9jt 0 1q 1qk 1cj , f9 , 3ms 1ob
-9rz 0 1q 1vi 4bz , 10t 5bv 47r
-93j 1 2f 574 23
-93k 1 2f 574 1r
-93l 1 2f 574 24
-93m 1 2f 574 1d
+9rz 0 1q 1vi 4bz , 10t 5bu 47r
+93j 1 2f 573 23
+93k 1 2f 573 1r
+93l 1 2f 573 24
+93m 1 2f 573 1d
 9bz 1 2f 2vx 1p5
 9c1 1 2f 2vx 1p5
 9c2 1 2f 2vx 1p5
-9gc 1 2f 2s4 5bf
-9gd 1 2f 2s4 5bf
-9i4 1 2f 574 1x
-9i5 1 2f 574 1o
+9gc 1 2f 2s4 5be
+9gd 1 2f 2s4 5be
+9i4 1 2f 573 1x
+9i5 1 2f 573 1o
 1yt 0 r en + 4mp 2ev , 21 3nh 4c8
 1yu 0 r en + 4mp 2ev , 2d 3nh 4c8
-6nw 0 r 2h9 4s9 4tt 4s9 + 54h
-6oi 0 r 2h9 4s9 114 4s9 + 54h
-1f 0 1q 5bv lw , 4lq , 1qf + 43t 3lt
-1f 1 1q lw , 5bv , 4lq , 1qf + 43t 3lt
-a2 1 1q 5p9 , 5c5 3aw , 2fh , 1qw 1ob
-dn 1 1q f9 , 3tb , 1f6 , k3 + 56s 5a4
-ds 1 1q f9 , 4o6 , 1f6 , k3 + 56s 5a4
-ie 1 1q 13t , 2rk , k3 + 11e + 56s 5a4
-kf 1 1q 3qc , 4si 4mm , k3 + 56s 5a4
-m8 1 1q f9 , ox , 1f6 , k3 + 56s 5a4
-uk 0 1q mn + vt 4bk + 5c5 3aw , 26t
-uo 0 1q t5 + 5bv 4bk + 4dd 3aw , 26t
-ve 0 1q 2wf + vt 4bk + 5c5 3aw , 26t
-102 1 1q 1no , 5bv 1nm , 11c + lx , c3
-10d 0 1q 4be , r9 + 529 4bk , 5c5 13c
+6nw 0 r 2h9 4s9 4tt 4s9 + 54g
+6oi 0 r 2h9 4s9 114 4s9 + 54g
+1f 0 1q 5bu lw , 4lq , 1qf + 43t 3lt
+1f 1 1q lw , 5bu , 4lq , 1qf + 43t 3lt
+a2 1 1q 5p8 , 5c4 3aw , 2fh , 1qw 1ob
+dn 1 1q f9 , 3tb , 1f6 , k3 + 56r 5a3
+ds 1 1q f9 , 4o6 , 1f6 , k3 + 56r 5a3
+ie 1 1q 13t , 2rk , k3 + 11e + 56r 5a3
+kf 1 1q 3qc , 4si 4mm , k3 + 56r 5a3
+m8 1 1q f9 , ox , 1f6 , k3 + 56r 5a3
+uk 0 1q mn + vt 4bk + 5c4 3aw , 26t
+uo 0 1q t5 + 5bu 4bk + 4dd 3aw , 26t
+ve 0 1q 2wf + vt 4bk + 5c4 3aw , 26t
+102 1 1q 1no , 5bu 1nm , 11c + lx , c3
+10d 0 1q 4be , r9 + 528 4bk , 5c4 13c
 13w 1 1q 1cj , 4ny 14w ei , 8x 1ob
-1ac 1 1q 4bk , 3pl , 5bv + 21m & 3fe , 26t
-1al 1 1q 5bv 4bk , 4um + 4dd 3aw , 26t
+1ac 1 1q 4bk , 3pl , 5bu + 21m & 3fe , 26t
+1al 1 1q 5bu 4bk , 4um + 4dd 3aw , 26t
 1b4 1 1q fl , lm 4q4 , ll , 2wb & 1l5
 1b5 1 1q fl , lm 4q4 , 4lv 13i , 2wb
 1bg 1 1q fl , 1n8 4q4 , 1xp , 2wb & 1l5
@@ -33150,7 +33150,7 @@ ve 0 1q 2wf + vt 4bk + 5c5 3aw , 26t
 1cg 1 1q fl , 4kw 4q4 , 1xp 43v , 2wb
 1cq 1 1q fl , 4qg 4q4 , 3wh 13i , 2wb
 1ct 1 1q fl , 4qg 4q4 , 4qf , 2wb & 1l5
-1d0 1 1q fl , 52t , 47g 389 43v , 2wb
+1d0 1 1q fl , 52s , 47g 389 43v , 2wb
 1do 1 1q 2va , 2wh ym , 1xp , 2wb & 1l5
 1dp 1 1q 2va , 2wh , 21f 1n8 , ll , 2wb
 1du 1 1q 2va , 2wh 2nc , 47g , 2wb & 1l5
@@ -33182,39 +33182,39 @@ mb 0 1q r9 ra f9 , 44c 239 , 1f1
 mf 0 1q r9 x1 f9 , 44c 239 , 1f1
 s6 0 1q sv 3l3 , 2rk 3m9 , 47g & 4a5
 sf 0 1q 3tf 3l3 , 2rk 3m9 , 47g & 4a5
-14f 1 1q 4rm 3cb , 1f6 , 8x 1ob , 56x
+14f 1 1q 4rm 3cb , 1f6 , 8x 1ob , 56w
 1ft 0 1q wy m7 , 1xp 4lc , 37y 3m9
 1fu 0 1q 1xp wy m7 , 4lf , 37y 3m9
 1ll 0 1q 1xp fl oi , 37 3a fl
 1mk 0 1q 1xp fl oi , 2r 33 , fl
-9s3 0 1q 1vi 566 , 4n2 & 237 5c7 lw
-24 1 1q 3kd , 46p , 1nc , 1f6 , k3 + 56s 5a4
-5v 1 1q 3kd , 1gz , 1nc , 1f6 , k3 + 56s 5a4
-7y 1 1q 14w , 184 , 568 , r9 4p6 , 33 14w
-eb 1 1q 8g , 2hb , k3 + 56s 5a4 , 1od 3m9
-jp 1 1q so , 5pv , r9 + 5a4 , 44c 239 , 1f1
+9s3 0 1q 1vi 565 , 4n2 & 237 5c6 lw
+24 1 1q 3kd , 46p , 1nc , 1f6 , k3 + 56r 5a3
+5v 1 1q 3kd , 1gz , 1nc , 1f6 , k3 + 56r 5a3
+7y 1 1q 14w , 184 , 567 , r9 4p6 , 33 14w
+eb 1 1q 8g , 2hb , k3 + 56r 5a3 , 1od 3m9
+jp 1 1q so , 5pu , r9 + 5a3 , 44c 239 , 1f1
 1g8 1 1q wy , 13t 1le , 47g , 19i 37y 3m9
-1gb 0 1q 47g 5c5 wy , 13t 1le , 37y & 4lb
-1gb 1 1q wy , 5c5 , 13t 1le , 47g , 37y & 4lb
+1gb 0 1q 47g 5c4 wy , 13t 1le , 37y & 4lb
+1gb 1 1q wy , 5c4 , 13t 1le , 47g , 37y & 4lb
 1ke 1 1q 3vh , 21u , 4ic 2nc , 47g , 2wb & 1l5
-9fv 1 1q 1qv 3kp , 2sr , 4ls fe 57k 4al
-9s2 1 1q 566 , 1vi , 4n2 & 1av 5bv 4al lw
+9fv 1 1q 1qv 3kp , 2sr , 4ls fe 57j 4al
+9s2 1 1q 565 , 1vi , 4n2 & 1av 5bu 4al lw
 287 0 r qq 1qa mb 2ew 4xn , 4r2
 289 0 r qq 1qa mb 2ew 4xn , 3qd
 28b 0 r qq 1qa mb 2ew 4xn , 440
 28c 0 r qq 1qa mb 2ew 4xn , 34u
-2fi 0 r 5cl ko 5cj , 3ms 2a1 4bk
-2fx 0 r 5cl 15d 4y0 , 3ms 2a1 4bk
+2fi 0 r 5ck ko 5ci , 3ms 2a1 4bk
+2fx 0 r 5ck 15d 4y0 , 3ms 2a1 4bk
 2i7 0 r x0 1qa mb 2ew 4xn , 4up
 38r 0 r 1fu 1qv 2a1 yc , 4a5 s7
 5pm 0 r 3ot 4op 2g2 3tn + 4z0 164
-71f 0 r 5n3 1q9 c3 mz + 57k 2ev
+71f 0 r 5n2 1q9 c3 mz + 57j 2ev
 1br 0 1q 47g 1p8 462 , 462 47g fl , 2wb
-1d3 0 1q 52t fl , 47g 5au 1dh , 2wb & 1l5
+1d3 0 1q 52s fl , 47g 5at 1dh , 2wb & 1l5
 b 0 n 265 1my 2zq 1un
 2z 1 n 2r2 2oi 46x
 38 0 n 1xg 1uw 34j
-3a 0 n 1vm 54 5p9 m3
+3a 0 n 1vm 54 5p8 m3
 3c 1 n 37w 1vv e2
 3e 1 n 1e5 11b 517 4wa
 3o 0 n 1rt 26z qh
@@ -33227,10 +33227,10 @@ b 0 n 265 1my 2zq 1un
 3v 0 n 3wi 10j 190
 3x 0 n 146 c7 4x6
 3x 2 n 146 wd c7
-8e 0 n 196 56a 5p9
-a1 0 n 4wb 57g 5p9 3w0
-aq 0 n 1kw 56m 1xd 5p9
-cq 2 n 5bc la xp
+8e 0 n 196 569 5p8
+a1 0 n 4wb 57f 5p8 3w0
+aq 0 n 1kw 56l 1xd 5p8
+cq 2 n 5bb la xp
 104 0 n vd 1nm 3so
 174 1 n 24g hn 4nw
 1iu 0 n 1df wy 2sb
@@ -33252,7 +33252,7 @@ cq 2 n 5bc la xp
 1qu 0 n 38s yc e2
 1ra 0 n 38s 5z yc
 1rk 0 n 3p5 14w qh
-1rl 0 n 55y 4r2 qh
+1rl 0 n 55x 4r2 qh
 1rn 0 n 2w3 4um o7
 7oj 0 n 4dv wy m7
 7oj 1 n 1jr wy m7
@@ -33263,16 +33263,16 @@ cq 2 n 5bc la xp
 7oo 0 n 4dv 3pl 49w
 7oo 1 n 2w3 3pl 49w
 7oo 2 n 1jr 3pl 49w
-7os 0 n 4dv 54s 4al
-7os 1 n 2w3 54s 4al
-7os 2 n 1jr 54s 4al
+7os 0 n 4dv 54r 4al
+7os 1 n 2w3 54r 4al
+7os 2 n 1jr 54r 4al
 7p8 0 n 67 yc 1b8
 7pc 1 n 6s vt 1hp
 7pi 0 n 7w 3so 2ut 3cw
 7pk 0 n 85 3lk 3mk 4n0
 7pt 0 n c5 w1 4cm
 7pt 2 n c5 w1 4cm 3e 3b 3v 42 43 46
-7q2 1 n 1r4 zj 5nj 33n
+7q2 1 n 1r4 zj 5ni 33n
 7qz 1 n 3n5 jl 3m8
 7r2 3 n k7 3m7 3vs 37x
 7re 0 n m2 1ok o7
@@ -33280,12 +33280,12 @@ cq 2 n 5bc la xp
 7rh 1 n 5q 3x6 3w0
 7rj 3 n 95 k0 2zq sa
 7rj 5 n 2qr 2g1 10x e2
-7ro 0 n ni 2o8 3na 59g
+7ro 0 n ni 2o8 3na 59f
 7rq 2 n oe 10j o7
 7rs 0 n oj wy 48t
 7rs 3 n oj wy 48t 3b 3v 42 43 46
-7ru 0 n oj 2fa 5c9
-7ru 2 n oj 2fa 5c9 3e 3b 3v 42 43 46
+7ru 0 n oj 2fa 5c8
+7ru 2 n oj 2fa 5c8 3e 3b 3v 42 43 46
 7s0 1 n pr 16v fl
 7s0 2 n pr fl 16v
 7s1 1 n pr vh 46p
@@ -33296,7 +33296,7 @@ cq 2 n 5bc la xp
 7sn 0 n vb wy 47r
 7sn 2 n vb wy 47r 3b 3v 42 43 46
 7sr 1 n vt & 3m8 4al 1n7
-7sy 1 n ws 53h 3bn 3tn
+7sy 1 n ws 53g 3bn 3tn
 7sz 1 n x0 wy 3bn
 7t0 0 n x0 11f 49w
 7t0 1 n x0 11f 49w 3e 3b 3v 42 43 46
@@ -33310,8 +33310,8 @@ cq 2 n 5bc la xp
 7t5 1 n x0 361 49w 3e 3b 3v 42 43 46
 7t6 0 n x0 3uu 4bk
 7t6 2 n x0 3uu 4bk 3e 3b 3v 42 43 46
-7tb 0 n xf 544 1co
-7tb 2 n xf 544 1co 3e 3b 3v 42 43 46
+7tb 0 n xf 543 1co
+7tb 2 n xf 543 1co 3e 3b 3v 42 43 46
 7tc 0 n xq e4 la
 7tc 1 n xq sk la
 7tc 2 n xq mi la
@@ -33321,14 +33321,14 @@ cq 2 n 5bc la xp
 7tf 0 n xq 2sd 42f
 7tf 1 n xq 2sd 42f 3e 3b 3v 42 43 46
 7th 0 n xq 4n1 la
-7th 1 n xq 57t la
+7th 1 n xq 57s la
 7th 3 n xq 4n1 la 3e 3b 3v 42 43 46
-7tp 3 n yq pp 5dd
+7tp 3 n yq pp 5dc
 7u1 0 n 11n 1bh 34g 3pl
 7u3 0 n 11q vt 16v
 7u3 1 n 11q vt 16v 3e 3b 3v 42 43 46
-7u4 0 n 11q 57t 16v
-7u4 1 n 11q 57t 16v 3e 3b 3v 42 43
+7u4 0 n 11q 57s 16v
+7u4 1 n 11q 57s 16v 3e 3b 3v 42 43
 7u5 0 n 11r 128 yc 3vs
 7u6 0 n 11v f9 2et j7
 7u7 1 n 124 2y2 2g1
@@ -33337,12 +33337,12 @@ cq 2 n 5bc la xp
 7ug 1 n 146 9q 47r 3e 3b 3v 42 43 46
 7ui 0 n 146 tt 2vy
 7ui 2 n 146 tt 2vy 3e 3b 3v 42 43 46
-7uj 0 n 146 1o8 5bv
-7uj 1 n 146 1o8 5bv 3e 3b 3v 42 43 46
+7uj 0 n 146 1o8 5bu
+7uj 1 n 146 1o8 5bu 3e 3b 3v 42 43 46
 7uk 0 n 146 1qw 13n
 7uk 2 n 146 34u 13n
 7uk 4 n 146 1qw 13n 3e 3b 3v 42 43 46
-7un 2 n 146 54s 39c
+7un 2 n 146 54r 39c
 7uq 0 n 147 wy c2
 7us 1 n 147 4qv 13k
 7vh 0 n 1bt 1qf wy
@@ -33365,14 +33365,14 @@ cq 2 n 5bc la xp
 7w0 0 n 1df vt op
 7w2 1 n 1df 1kx 3tn
 7w2 2 n 1df 3rj 3o9
-7w2 3 n 1df 57t 1j8
+7w2 3 n 1df 57s 1j8
 7w4 0 n 1df 1tn m1
 7w4 1 n 1df 1tn m1 3e 3b 3v 42 43 46
 7w5 0 n 1df 2vz qh
-7w7 0 n 1df 57t 4u2
-7w7 1 n 1df 57t 4u2 3e 3b 3v 42 43
-7w8 0 n 1df 5xk 3p3
-7w8 2 n 1df 5xk 3p3 3e 3b 3v 42 43 46
+7w7 0 n 1df 57s 4u2
+7w7 1 n 1df 57s 4u2 3e 3b 3v 42 43
+7w8 0 n 1df 5xj 3p3
+7w8 2 n 1df 5xj 3p3 3e 3b 3v 42 43 46
 7wc 0 n 1et 1uc 1d8
 7wc 2 n 1et 1uc 1d8 3e 3b 3v 42 43 46
 7wd 0 n 1et 3at 4al
@@ -33406,7 +33406,7 @@ cq 2 n 5bc la xp
 7yl 1 n 1rt 4bo 47r 3e 3b 3v 42 43 46
 7z0 0 n 1xg wy iq
 7z1 2 n 1xg wy c2
-7z1 5 n 1xg 57t c2
+7z1 5 n 1xg 57s c2
 7z2 0 n 1xg wy 1wm
 7z2 1 n 1xg wy 1wm 3b 3v 42 43 46
 7z4 1 n 1xg 2gk 1ee
@@ -33416,26 +33416,26 @@ cq 2 n 5bc la xp
 7z8 2 n 1xg 3m6 47r 3e 3b 3v 42 43 46
 7z9 1 n 1xg wy 3pl
 7zb 1 n 1xg wy 9x
-7zc 1 n 1xg 3vt 5ad
+7zc 1 n 1xg 3vt 5ac
 7zg 1 n 1xn 4tz 49w
-7zi 0 n 1xn 5y1 xp
-7zi 1 n 1xn 5y1 xp 3e 3b 3v 42 43 46
+7zi 0 n 1xn 5y0 xp
+7zi 1 n 1xn 5y0 xp 3e 3b 3v 42 43 46
 7zp 0 n 1zv m4 oo
 7zp 1 n 1zv m9 oo
 7zp 2 n 1zv m4 oo 3e 3b 3v 42 43 46
 7zs 0 n 1zv 3bn la
 7zs 2 n 1zv 3bn la 3e 3b 3v 42 43 46
 800 3 n 2u 4yp 4r5 oi
-803 0 n 20i 529 4nw
-803 1 n 20i 529 4nw 3e 3b 3v 42 43 46
-806 1 n 22e 22j 11r 5a4
+803 0 n 20i 528 4nw
+803 1 n 20i 528 4nw 3e 3b 3v 42 43 46
+806 1 n 22e 22j 11r 5a3
 807 0 n 22k 21f wy
 807 1 n 22k 48g wy
 807 2 n 22k 21f wy 3b 3v 42 43 46
 80d 0 n 25g 4u9 lc
 80g 0 n 25r 3vh 462 4nw
 80i 0 n 262 1x4 4xn
-80i 1 n 262 585 1x4
+80i 1 n 262 584 1x4
 80i 2 n 262 1x4 4xn 3e 3b 3v 42 43 46
 80j 0 n 262 2pg 4md
 80j 5 n 262 2pg 4md 3e 3b 3v 42 43 46
@@ -33447,7 +33447,7 @@ cq 2 n 5bc la xp
 80q 2 n 26y wy oi 3b 3v 42 43 46
 80w 0 n oj 9q 1az
 80w 1 n oj 9q 1az 3e 3b 3v 42 43 46
-80z 0 n 2eq 313 5pc 3lh
+80z 0 n 2eq 313 5pb 3lh
 813 1 n 2f3 p6 3o6
 815 1 n 2f6 37z 3u3
 817 0 n 2fm 1ov 1g8
@@ -33458,7 +33458,7 @@ cq 2 n 5bc la xp
 81d 0 n 2g8 dg o7
 81d 2 n 2g8 dg o7 3e 3b 3v 42 43 46
 81e 1 n 2g8 1b9 3kd
-81e 2 n 2g8 wy 567
+81e 2 n 2g8 wy 566
 81g 0 n 2g8 3bz 4nw
 81g 2 n 2g8 3bz 4nw 3e 3b 3v 42 43 46
 81h 0 n 2g8 4ii 14k
@@ -33471,11 +33471,11 @@ cq 2 n 5bc la xp
 81k 4 n 2g8 1ez 47r
 81k 5 n 2g8 4u9 lc 3e 3b 3v 42 43 46
 81l 2 n 2gn sf 3pj
-81q 0 n 2h9 3ar 5aa
-81q 2 n 2h9 3ar 5aa 3e 3b 3v 42 43 46
+81q 0 n 2h9 3ar 5a9
+81q 2 n 2h9 3ar 5a9 3e 3b 3v 42 43 46
 81s 0 n 2kk m4 4al
 81t 1 n 2kk 1aw 4al
-81u 1 n 2kl 55e 56w
+81u 1 n 2kl 55d 56v
 81w 0 n 2n9 9b 4al
 81w 1 n 2n9 9b 4al 3e 3b 3v 42 43 46
 81y 0 n 2n9 3w5 4e7
@@ -33503,18 +33503,18 @@ cq 2 n 5bc la xp
 839 3 n 2rw 1n8 oi 3e 3b 3v 42 43 46
 83d 0 n 2rw 3v6 wy
 83d 1 n 2rw 3v6 wy 3b 3v 42 43 46
-83e 1 n 2rw 5bq 3vt
+83e 1 n 2rw 5bp 3vt
 83f 0 n 2rw 46p la
 83f 1 n 2rw 46p lb
 83f 3 n 2rw 46p la 3e 3b 3v 42 43 46
 83g 0 n 2rw 46p lc
 83g 1 n 2rw 46p lc 3e 3b 3v 42 43 46
-83h 0 n 2rw 4aj 5dd
-83h 3 n 2rw 4aj 5dd 3e 3b 3v 42 43 46
-83i 0 n 2rw 53g oi
-83i 5 n 2rw 53g oi 3e 3b 3v 42 43 46
-83l 0 n 2rw 5xj 4pt
-83l 2 n 2rw 5xj 4pt 3e 3b 3v 42 43 46
+83h 0 n 2rw 4aj 5dc
+83h 3 n 2rw 4aj 5dc 3e 3b 3v 42 43 46
+83i 0 n 2rw 53f oi
+83i 5 n 2rw 53f oi 3e 3b 3v 42 43 46
+83l 0 n 2rw 5xi 4pt
+83l 2 n 2rw 5xi 4pt 3e 3b 3v 42 43 46
 83x 0 n 2t1 2qh 16v
 83x 3 n 2t1 2qh 16v 3e 3b 3v 42 43 46
 83y 0 n 2t5 1gz 4al
@@ -33527,10 +33527,10 @@ cq 2 n 5bc la xp
 84n 0 n 2w3 ln lw
 84o 0 n 2x2 9b 51t
 84o 2 n 2x2 9b 51t 3e 3b 3v 42 43 46
-84s 0 n 2x1 wy 5dd
-84s 1 n 2x1 21j 5dd
-84s 2 n 2x1 1jo 5dd
-84s 4 n 2x1 wy 5dd 3b 3v 42 43 46
+84s 0 n 2x1 wy 5dc
+84s 1 n 2x1 21j 5dc
+84s 2 n 2x1 1jo 5dc
+84s 4 n 2x1 wy 5dc 3b 3v 42 43 46
 84t 0 n 2x1 1gz 3et
 84t 1 n 2x1 4bo 3et
 84t 2 n 2x1 9q 3et
@@ -33545,8 +33545,8 @@ cq 2 n 5bc la xp
 84w 3 n 2x1 2x0 36k 3e 3b 3v 42 43 46
 84y 0 n 2x1 4tu 49w
 84y 3 n 2x1 4tu 49w 3e 3b 3v 42 43 46
-84z 0 n 2x1 594 1r3
-84z 3 n 2x1 594 1r3 3e 3b 3v 42 43 46
+84z 0 n 2x1 593 1r3
+84z 3 n 2x1 593 1r3 3e 3b 3v 42 43 46
 857 0 n 2z4 14v lw
 857 2 n 2z4 14v lw 3e 3b 3v 42 43 46
 85a 0 n 306 2na 4kn 12l
@@ -33562,32 +33562,32 @@ cq 2 n 5bc la xp
 85i 1 n 31f 36v 2vy 3e 3b 3v 42 43 46
 85j 0 n 31f 3mk 6j
 85j 1 n 31f 3mk 6j 3e 3b 3v 42 43 46
-85k 0 n 31f 57x 2vy
+85k 0 n 31f 57w 2vy
 85k 1 n 31f 3hv 2vy
-85k 3 n 31f 57x 2vy 3e 3b 3v 42 43 46
+85k 3 n 31f 57w 2vy 3e 3b 3v 42 43 46
 85t 1 n 36f qs wy 3vx
 85v 0 n 367 3h6 2wp
 85v 3 n 11r 114 3h6 2wp
 85v 4 n 367 3h6 2wp 3e 3b 3v 42 43 46
-85y 0 n 36c 2pn 567
-85y 2 n 36c 2pn 567 3e 3b 3v 42 43 46
+85y 0 n 36c 2pn 566
+85y 2 n 36c 2pn 566 3e 3b 3v 42 43 46
 85z 0 n 36c 2qb 4xy
 85z 1 n 36c 2qb 4xz
 85z 2 n 36c wy 4xy
 85z 3 n 36c 2qb 4xy 3e 3b 3v 42 43 46
-860 0 n 36c 3if 567
-860 1 n 36c fl 567
-860 2 n 36c 3if 567 3e 3b 3v 42 43 46
+860 0 n 36c 3if 566
+860 1 n 36c fl 566
+860 2 n 36c 3if 566 3e 3b 3v 42 43 46
 863 0 n 372 1rv 4ds
-863 1 n 372 5km 4ds
+863 1 n 372 5kl 4ds
 863 2 n 372 1rv 4ds 3e 3b 3v 42 43 46
 868 0 n 37k 9c 1wj
 868 1 n 37k 1qf wy
 868 2 n 37k 9c 1wj 3e 3b 3v 42 43 46
 86b 0 n 37k hn 4xd
 86b 1 n 37k hn 4xd 3e 3b 3v 42 43 46
-86c 0 n 37k m4 5dd
-86c 1 n 37k m4 5dd 3e 3b 3v 42 43 46
+86c 0 n 37k m4 5dc
+86c 1 n 37k m4 5dc 3e 3b 3v 42 43 46
 86d 0 n 37k nb 9c
 86d 1 n 37k wy 3lh
 86d 3 n 37k nb 9c 3e 3b 3v 42 43 46
@@ -33600,7 +33600,7 @@ cq 2 n 5bc la xp
 86h 2 n 37k 1e5 37v 3e 3b 3v 42 43 46
 86k 0 n 37k 33k 331
 86k 1 n 37k wy 33k
-86k 2 n 37k 57t 33k
+86k 2 n 37k 57s 33k
 86k 3 n 37k 33k 331 3e 3b 3v 42 43 46
 86l 0 n 37k 37j wy
 86l 4 n 37k 37j wy 3b 3v 42 43 46
@@ -33611,19 +33611,19 @@ cq 2 n 5bc la xp
 86q 0 n 37k 4ae oi
 86q 2 n 37k 4ae oi 3e 3b 3v 42 43 46
 86s 0 n 37k 4m2 37o
-86t 0 n 37k 4mh 5dd
-86t 2 n 37k 4mh 5dd 3e 3b 3v 42 43 46
+86t 0 n 37k 4mh 5dc
+86t 2 n 37k 4mh 5dc 3e 3b 3v 42 43 46
 86u 2 n 37k 2ev 131
 86v 0 n 37k 4yg oi
 86v 3 n 37k 4yg oi 3e 3b 3v 42 43 46
-86w 0 n 37k 54f oi
-86w 4 n 37k 54f oi 3e 3b 3v 42 43 46
-86x 0 n 37k 57t 4u6
-86x 2 n 37k 57t 4u6 3e 3b 3v 42 43
-86y 1 n 37k wy 5dd
+86w 0 n 37k 54e oi
+86w 4 n 37k 54e oi 3e 3b 3v 42 43 46
+86x 0 n 37k 57s 4u6
+86x 2 n 37k 57s 4u6 3e 3b 3v 42 43
+86y 1 n 37k wy 5dc
 871 0 n 38e 3v0 162
 871 2 n 38e 3v0 162 3e 3b 3v 42 43 46
-87e 1 n 3c0 sa cc 530
+87e 1 n 3c0 sa cc 52z
 87f 0 n 3c4 77 14w
 87g 0 n 3c4 yc 1kz
 87h 0 n 3c4 3lv 1l0
@@ -33638,20 +33638,20 @@ cq 2 n 5bc la xp
 87x 1 n 3ds wy oi
 881 1 n 3dx 4yg wy oi
 882 1 n 3dz 4yg wy
-883 0 n 3dz 57t oi
-883 2 n 3dz 57t oi 3e 3b 3v 42 43
+883 0 n 3dz 57s oi
+883 2 n 3dz 57s oi 3e 3b 3v 42 43
 889 0 n 3ei 4o6 2ev
 88a 0 n 3ei 4o6 3aw
 88a 2 n 3ei 4o6 3aw 3e 3b 3v 42 43 46
-88b 3 n 4lu 5d7 44d 37x
-88b 4 n cd 1p7 5pi 37x
-88l 0 n 3fu 10y 5bo
-88m 0 n 3fu 2f9 5bo
+88b 3 n 4lu 5d6 44d 37x
+88b 4 n cd 1p7 5ph 37x
+88l 0 n 3fu 10y 5bn
+88m 0 n 3fu 2f9 5bn
 88n 0 n 3fu 3x6 mz
-88r 0 n 3gi fd 5dd
+88r 0 n 3gi fd 5dc
 88r 1 n 3gi fd oi
-88r 2 n 3gi 57t 5dd
-88r 5 n 3gi fd 5dd 3e 3b 3v 42 43 46
+88r 2 n 3gi 57s 5dc
+88r 5 n 3gi fd 5dc 3e 3b 3v 42 43 46
 88s 0 n 3gi wy 49w
 88s 2 n 3gi pp 49w
 88s 3 n 3gi 388 49w
@@ -33672,7 +33672,7 @@ cq 2 n 5bc la xp
 89j 0 n 3kl o9 qh oa
 89p 0 n 3li 2e1 51r 1vm
 89r 0 n 3lw so qh
-89r 1 n 3lw 5kp qh
+89r 1 n 3lw 5ko qh
 89r 2 n 3lw so qh 3e 3b 3v 42 43 46
 89s 1 n 3lw wy 3ff
 89t 0 n 3lw 4nr 3ma
@@ -33726,14 +33726,14 @@ cq 2 n 5bc la xp
 8c2 3 n 3wi wy 49w 3b 3v 42 43 46
 8c3 0 n 3wi wy 4nw
 8c3 2 n 3wi wy 4nw 3b 3v 42 43 46
-8c4 0 n 3wi wy 5dd
-8c4 2 n 3wi wy 5dd 3b 3v 42 43 46
+8c4 0 n 3wi wy 5dc
+8c4 2 n 3wi wy 5dc 3b 3v 42 43 46
 8c5 0 n 3wi yc 15h
 8c6 0 n 3wi yc 3e9
 8c7 0 n 3wi ze 4al
 8ca 1 n 3wi 49g 47r
-8cb 0 n 3wi 1jo 5dd
-8cb 0 n 3wi 21j 5dd
+8cb 0 n 3wi 1jo 5dc
+8cb 0 n 3wi 21j 5dc
 8cc 0 n 3wi 1jo 39w
 8cc 1 n 3wi 1jo 49w
 8cc 3 n 3wi 1jo 39w 3e 3b 3v 42 43 46
@@ -33742,8 +33742,8 @@ cq 2 n 5bc la xp
 8cd 3 n 3wi 1qw 49w 3e 3b 3v 42 43 46
 8ce 2 n 3wi 3x3 9x
 8cg 0 n 3wi vt 51x
-8ci 0 n 3wi 2e1 5dd
-8ci 3 n 3wi 2e1 5dd 3e 3b 3v 42 43 46
+8ci 0 n 3wi 2e1 5dc
+8ci 3 n 3wi 2e1 5dc 3e 3b 3v 42 43 46
 8ck 0 n 3wi 3bz 4nw
 8ck 1 n 3wi 3bz 4nw 3e 3b 3v 42 43 46
 8cl 0 n 3wi 3fe 4nw
@@ -33751,14 +33751,14 @@ cq 2 n 5bc la xp
 8cs 0 n 3wi 4tt 114
 8cs 2 n 3wi 114 4al
 8cs 3 n 3wi 4tt 114 3e 3b 3v 42 43 46
-8ct 0 n 3wi 529 4nw
-8ct 1 n 3wi 529 4nw 3e 3b 3v 42 43 46
-8cu 0 n 3wi 54s 3ib
-8cu 2 n 3wi 54s 3ib 3e 3b 3v 42 43 46
-8cv 0 n 3wi 54s 4al
-8cv 2 n 3wi 54s 4al 3e 3b 3v 42 43 46
-8cw 0 n 3wi 5p9 3vs
-8cw 2 n 3wi 5p9 3vs 3e 3b 3v 42 43 46
+8ct 0 n 3wi 528 4nw
+8ct 1 n 3wi 528 4nw 3e 3b 3v 42 43 46
+8cu 0 n 3wi 54r 3ib
+8cu 2 n 3wi 54r 3ib 3e 3b 3v 42 43 46
+8cv 0 n 3wi 54r 4al
+8cv 2 n 3wi 54r 4al 3e 3b 3v 42 43 46
+8cw 0 n 3wi 5p8 3vs
+8cw 2 n 3wi 5p8 3vs 3e 3b 3v 42 43 46
 8d0 0 n 3x0 wy 3kd
 8d0 1 n qw wy 3kd
 8df 2 n 42z 4o3 1qf oi
@@ -33778,7 +33778,7 @@ cq 2 n 5bc la xp
 8ei 0 n 49u 4x3 4ob
 8ei 1 n 49u 4x3 4ob 3e 3b 3v 42 43 46
 8ep 3 n 2f4 4bd 36j 4aa
-8eq 0 n 4bi fl 46p 581
+8eq 0 n 4bi fl 46p 580
 8ew 0 n 4cz yc 2fg
 8f1 0 n 4ea vt 1r3
 8f1 1 n 4ea vt 1r3 3e 3b 3v 42 43 46
@@ -33794,8 +33794,8 @@ cq 2 n 5bc la xp
 8fs 0 n 4nx 3fe 4rd
 8fs 1 n 4nx 3fe 4nw
 8fs 2 n 4nx 3fe 4rd 3e 3b 3v 42 43 46
-8fw 2 n 53j 4o6 yu
-8fx 0 n 4ob 5x 590 h5
+8fw 2 n 53i 4o6 yu
+8fx 0 n 4ob 5x 58z h5
 8fy 0 n 4ok 2ol 3pu 15a
 8g2 0 n 4pz 1gz iq
 8g3 0 n 4pz qh 3v4
@@ -33807,13 +33807,13 @@ cq 2 n 5bc la xp
 8gj 0 n 4pz 3st 3tt
 8gj 2 n 4pz 3st 3tt 3e 3b 3v 42 43 46
 8gk 0 n 4pz 3vt c2
-8gm 0 n 4pz 529 3eg
-8gn 0 n 4pz 55e 3rx
+8gm 0 n 4pz 528 3eg
+8gn 0 n 4pz 55d 3rx
 8gt 0 n 4sc wy 10t
 8gt 1 n 4sc wy 4c3
 8gt 2 n 4sc wy 10t 3b 3v 42 43 46
-8gw 0 n 4sc 55e 4s9
-8gw 3 n 4sc 55e 4s9 3e 3b 3v 42 43 46
+8gw 0 n 4sc 55d 4s9
+8gw 3 n 4sc 55d 4s9 3e 3b 3v 42 43 46
 8h2 0 n 4st vt 1zz
 8h2 1 n 4st vt 1zz 3e 3b 3v 42 43 46
 8h4 0 n 4st 3bn 1zz
@@ -33822,99 +33822,99 @@ cq 2 n 5bc la xp
 8h5 3 n 4st 3hg 1zz 3e 3b 3v 42 43 46
 8h6 0 n 4sw 34u i4
 8h7 0 n 4sw 4r2 i4
-8h9 1 n mj 53t ih
+8h9 1 n mj 53s ih
 8hp 0 n 4ut 475 1r3
 8hp 1 n 4ut 475 1r3 3e 3b 3v 42 43 46
 8hq 0 n 4ut 4q4 la
 8hq 2 n 4ut 4q4 la 3e 3b 3v 43 46
 8hr 1 n 4ut 2e1 15u
 8ht 2 n fm 1nr 2w5 oo
-8hx 0 n 4va 10j 55s
+8hx 0 n 4va 10j 55r
 8i0 0 n 4va 3fz 1r3
 8i0 1 n 4va 3fz 1r3 3e 3b 3v 42 43 46
 8i9 1 n 4wx 2oy 3k8 4cx
 8ic 0 n 4xe 33h 2x0
 8iv 0 n 4yv 3nb mz
-8iv 2 n 4yv 59h mz
+8iv 2 n 4yv 59g mz
 8iz 0 n 51d 3vh o7
-8jb 2 n 53j 1wk 1vl
-8jc 0 n 53j t5 4z0
-8je 1 n hg 3bn 5cz
-8jf 0 n 53j wy 1zx
-8jf 3 n 53j 3vh 1zx
-8jh 0 n 53j 1hi xp
+8jb 2 n 53i 1wk 1vl
+8jc 0 n 53i t5 4z0
+8je 1 n hg 3bn 5cy
+8jf 0 n 53i wy 1zx
+8jf 3 n 53i 3vh 1zx
+8jh 0 n 53i 1hi xp
 8ji 0 n 1iv ou 9v 1cj
-8jj 0 n 53j 1tn 4p7
-8jk 0 n 53j 1uo f9
-8jl 0 n 53j 1w0 cp
-8jn 0 n 53j 22j xe
-8jn 1 n 53j 55e xe
-8jp 0 n 53j 2ku 2gu
-8jq 0 n 53j 2n8 2n7
-8jr 1 n 53j 4yg wy
-8jt 0 n 53j 3bn 4ac
-8ju 0 n 53j 3bn 4v9
-8jv 0 n 53j 3o0 3o9
-8jw 1 n 53j 2va 58f
-8jx 0 n 53j 3x6 3o6
-8jz 0 n 53j wy 4ft
-8k2 1 n 53j 4bw 3o6
-8k3 0 n 53j 55e oi
-8k6 0 n 548 4md 9y 34g
-8k9 0 n 55k f2 2h7 wy
-8ks 0 n 592 1xl wy la
-8kt 0 n 596 dg o7
-8kt 1 n 596 26h o7
-8kt 2 n 596 dg o7 3e 3b 3v 42 43 46
-8ku 0 n 596 xe 4po
-8ku 1 n 596 xe 4po 3e 3b 3v 42 43 46
-8kx 1 n 596 4yg 4mx
-8ky 0 n 596 2q7 om
-8ky 3 n 596 2q7 304
-8ky 4 n 596 2q7 om 3e 3b 3v 42 43 46
-8l5 1 n 5a1 523 16v gl
-8l5 2 n 5a1 wy 16v gl
-8l8 0 n 5az ho 9u
-8l8 3 n 5az ho 9u 3e 3b 3v 42 43 46
-8lg 0 n 5bc 2vt m4
-8lg 1 n 5bc 2vt m4 3e 3b 3v 42 43 46
-8lo 0 n 5cv 1qf 46p
-8lo 3 n 5cv 1qf 46p 3e 3b 3v 42 43 46
-8ls 0 n 5ko 2qi 51t
+8jj 0 n 53i 1tn 4p7
+8jk 0 n 53i 1uo f9
+8jl 0 n 53i 1w0 cp
+8jn 0 n 53i 22j xe
+8jn 1 n 53i 55d xe
+8jp 0 n 53i 2ku 2gu
+8jq 0 n 53i 2n8 2n7
+8jr 1 n 53i 4yg wy
+8jt 0 n 53i 3bn 4ac
+8ju 0 n 53i 3bn 4v9
+8jv 0 n 53i 3o0 3o9
+8jw 1 n 53i 2va 58e
+8jx 0 n 53i 3x6 3o6
+8jz 0 n 53i wy 4ft
+8k2 1 n 53i 4bw 3o6
+8k3 0 n 53i 55d oi
+8k6 0 n 547 4md 9y 34g
+8k9 0 n 55j f2 2h7 wy
+8ks 0 n 591 1xl wy la
+8kt 0 n 595 dg o7
+8kt 1 n 595 26h o7
+8kt 2 n 595 dg o7 3e 3b 3v 42 43 46
+8ku 0 n 595 xe 4po
+8ku 1 n 595 xe 4po 3e 3b 3v 42 43 46
+8kx 1 n 595 4yg 4mx
+8ky 0 n 595 2q7 om
+8ky 3 n 595 2q7 304
+8ky 4 n 595 2q7 om 3e 3b 3v 42 43 46
+8l5 1 n 5a0 523 16v gl
+8l5 2 n 5a0 wy 16v gl
+8l8 0 n 5ay ho 9u
+8l8 3 n 5ay ho 9u 3e 3b 3v 42 43 46
+8lg 0 n 5bb 2vt m4
+8lg 1 n 5bb 2vt m4 3e 3b 3v 42 43 46
+8lo 0 n 5cu 1qf 46p
+8lo 3 n 5cu 1qf 46p 3e 3b 3v 42 43 46
+8ls 0 n 5kn 2qi 51t
 8ls 1 n 51u 2qi 51t
-8ls 2 n 5ko 2qi 51t 3e 3b 3v 42 43 46
-8lv 1 n 5ph 3vh la
+8ls 2 n 5kn 2qi 51t 3e 3b 3v 42 43 46
+8lv 1 n 5pg 3vh la
 8m0 5 n 3to 3uq 3rx
 10 0 1q 4bt 3o6 + 3kc 3aw , 26t
 10 1 1q 3o6 , 4bt + 3kc 3aw , 26t
-dd 0 1q 1f6 2x0 , 1xe & mx , 5c5 , 448
+dd 0 1q 1f6 2x0 , 1xe & mx , 5c4 , 448
 15x 0 1q 4p8 ox , 2xw , 2q 1l5
 15x 1 1q ox , 4p8 , 2xw , 2q 1l5
-8qb 1 1q qw , 529 4nw , 130
-9fm 1 1q 2ev , mc , 38 3kc 57k
+8qb 1 1q qw , 528 4nw , 130
+9fm 1 1q 2ev , mc , 38 3kc 57j
 9jx 1 1q 2r2 , 1h0 , 3o6 , jr
-9k3 1 1q 2r2 , 1h0 , 594 , jr
-9k4 1 1q 2r2 , 1h0 , 594 , p6
-9k9 1 1q 2r2 , 1h0 , 594 , 26v
-9ki 1 1q 2r2 , 1h0 , 594 , 4r2
+9k3 1 1q 2r2 , 1h0 , 593 , jr
+9k4 1 1q 2r2 , 1h0 , 593 , p6
+9k9 1 1q 2r2 , 1h0 , 593 , 26v
+9ki 1 1q 2r2 , 1h0 , 593 , 4r2
 9s9 0 1q 3re , 10j 4uv lw
 9sd 0 1q 3re , 1kx 3lh lw
 9sf 0 1q 3re , 1kx 4nz lw
 9si 0 1q 3re , 21o o7 + 4dr
-9o 1 1q 5p9 , 5c5 3aw , 55q 3vs , l
-i1 0 1q 3vt , 3hu & 49w , k3 + 56s 5a4 , 1od & 4lb
-ku 0 1q 3vt , 3hu & 49w , k3 + 4a5 5a4 , 1od & 4lb
+9o 1 1q 5p8 , 5c4 3aw , 55p 3vs , l
+i1 0 1q 3vt , 3hu & 49w , k3 + 56r 5a3 , 1od & 4lb
+ku 0 1q 3vt , 3hu & 49w , k3 + 4a5 5a3 , 1od & 4lb
 1bs 1 1q fl , 1p8 462 , 462 47g , 47g , 2wb & 1l5
-1cl 1 1q fl , 4kw 4q4 , 1xp 5au 1dh , 2wb & 1l5
+1cl 1 1q fl , 4kw 4q4 , 1xp 5at 1dh , 2wb & 1l5
 1dc 0 1q 2va , gu 1hr 3he 16z , e6 , 2wb & 1l5
 1de 0 1q 1xp 2va , gu 1hr 3he 16z , 2wb & 1l5
 1de 1 1q 2va , gu 1hr 3he 16z , 1xp , 2wb & 1l5
-8va 1 1q tm , 14w 46p , 13i + 5a4 , 12
-8vg 1 1q tm , 14w 5bf , 2fo + 5a4 , 12
+8va 1 1q tm , 14w 46p , 13i + 5a3 , 12
+8vg 1 1q tm , 14w 5be , 2fo + 5a3 , 12
 88y 1 n 3gi 2e1 + 3rq 1fc
-8ca 0 n 3wi 1gz & 529 + 49g
-8ca 2 n 3wi 1gz & 529 + 49g 3e 3b 3v 42 43 46
-5q 0 1q m4 tm , 161 117 560 , w
+8ca 0 n 3wi 1gz & 528 + 49g
+8ca 2 n 3wi 1gz & 528 + 49g 3e 3b 3v 42 43 46
+5q 0 1q m4 tm , 161 117 55z , w
 qq 0 1q 13j 7w , 4qf 18 , 1od 3m9
 ra 0 1q 13j 7w , c3 18 , 1od 3m9
 9ig 0 1q 3w5 e2 1pd e2 , yc
@@ -33923,61 +33923,61 @@ ra 0 1q 13j 7w , c3 18 , 1od 3m9
 7vq 1 n 1ci 18p 18p 3kd
 86r 0 n 37k 4e5 4e5 wy
 86r 3 n 37k 4e5 4e5 wy 3b 3v 42 43 46
-8wc 1 1q tm , 41w , 3lf ln , 41w , 3e4 3lf ln + 5a4 , 12
-92d 1 1q 7y , r9 , 4up , 12 , 2fc 578 12p 3f
+8wc 1 1q tm , 41w , 3lf ln , 41w , 3e4 3lf ln + 5a3 , 12
+92d 1 1q 7y , r9 , 4up , 12 , 2fc 577 12p 3f
 9am 1 1q 2r2 , 2r2 1h0 , p6 3o6
-9fk 1 1q 2ev , mc , 5v 3h9 2xw 57k
-1c 0 1q 1f6 5bv 3pl , k3 + 56s 5a4
+9fk 1 1q 2ev , mc , 5v 3h9 2xw 57j
+1c 0 1q 1f6 5bu 3pl , k3 + 56r 5a3
 2j 1 1q m4 tm , 46p , 51v , 15a , 1pf
-4n 0 1q 4yq 1pr 46p , k3 + 56s 5a4
+4n 0 1q 4yq 1pr 46p , k3 + 56r 5a3
 7x 0 1q 184 14w , 1j5 4yx , 26 1l5
-ek 0 1q 3xx 4pg mn , k3 + 56s 5a4
-iv 0 1q s5 3rb , 44m , k3 + 56s 5a4
-j7 0 1q s5 3rb , 5nq , k3 + 56s 5a4
-jd 0 1q s5 3rb , 1xe , k3 + 56s 5a4
-lu 0 1q mm f9 , 5c5 , k3 + 56s 5a4
-mc 0 1q 1qv 1gu f9 , k3 + 56s 5a4
-uv 0 1q 57t 15t + 5bv 4bk , 5c7 , 26t
-1an 0 1q 4um 5bv 4bk + 5c5 3aw , 26t
+ek 0 1q 3xx 4pg mn , k3 + 56r 5a3
+iv 0 1q s5 3rb , 44m , k3 + 56r 5a3
+j7 0 1q s5 3rb , 5np , k3 + 56r 5a3
+jd 0 1q s5 3rb , 1xe , k3 + 56r 5a3
+lu 0 1q mm f9 , 5c4 , k3 + 56r 5a3
+mc 0 1q 1qv 1gu f9 , k3 + 56r 5a3
+uv 0 1q 57s 15t + 5bu 4bk , 5c6 , 26t
+1an 0 1q 4um 5bu 4bk + 5c4 3aw , 26t
 1c9 0 1q k3 4ko fl , 4a5 , 2wb & 1l5
-1eq 0 1q 47g 4ic 2va , 5c5 , 2wb & 1l5
-1ii 0 1q 47g 2va 2wh , 5c5 , 2wb & 1l5
-47s 0 r 2h9 4s9 1xp wy 4s9 + 54h
-6ny 0 r 2h9 4s9 4tt 4s9 + 5bf 458
-6o1 0 r 2h9 4s9 4tt 4s9 + 5bv 3bn
-6o3 0 r 2h9 4s9 4tt 4s9 + 5bv 1uo
-6ok 0 r 2h9 4s9 114 4s9 + 5bf 458
-6om 0 r 2h9 4s9 114 4s9 + 5bv 3bn
-7bs 0 r 2h9 4s9 114 4s9 + 5bv 1uo
-21 1 1q 3pl , 5bv , 4ob , 1f6 , k3 + 56s 5a4
-22 1 1q 3pl , 5c7 , 4ob , 1f6 , k3 + 56s 5a4
-5l 0 1q 5bv lw , 166 jk , 56u , 1q9 , 2vt
-5l 1 1q lw , 5bv , 166 jk , 56u , 1q9 , 2vt
-5w 1 1q 3kd , 1gz , 4yx , 1f6 , k3 + 56s 5a4
-87 1 1q vt , 1vo 3aw , 5c5 , 4n2 , 5bv 46z
-cu 1 1q f9 , 4t , 5c5 , 1f6 , k3 + 56s 5a4
-d3 1 1q f9 , j0 , 5c5 , 1f6 , k3 + 56s 5a4
-dc 1 1q f9 , 22c , 5c5 , 1f6 , k3 + 56s 5a4
-m4 1 1q f9 , 44m 2se , 1f6 , k3 + 56s 5a4
-m9 1 1q f9 , 3do , 5c5 , 1f6 , k3 + 56s 5a4
+1eq 0 1q 47g 4ic 2va , 5c4 , 2wb & 1l5
+1ii 0 1q 47g 2va 2wh , 5c4 , 2wb & 1l5
+47s 0 r 2h9 4s9 1xp wy 4s9 + 54g
+6ny 0 r 2h9 4s9 4tt 4s9 + 5be 458
+6o1 0 r 2h9 4s9 4tt 4s9 + 5bu 3bn
+6o3 0 r 2h9 4s9 4tt 4s9 + 5bu 1uo
+6ok 0 r 2h9 4s9 114 4s9 + 5be 458
+6om 0 r 2h9 4s9 114 4s9 + 5bu 3bn
+7bs 0 r 2h9 4s9 114 4s9 + 5bu 1uo
+21 1 1q 3pl , 5bu , 4ob , 1f6 , k3 + 56r 5a3
+22 1 1q 3pl , 5c6 , 4ob , 1f6 , k3 + 56r 5a3
+5l 0 1q 5bu lw , 166 jk , 56t , 1q9 , 2vt
+5l 1 1q lw , 5bu , 166 jk , 56t , 1q9 , 2vt
+5w 1 1q 3kd , 1gz , 4yx , 1f6 , k3 + 56r 5a3
+87 1 1q vt , 1vo 3aw , 5c4 , 4n2 , 5bu 46z
+cu 1 1q f9 , 4t , 5c4 , 1f6 , k3 + 56r 5a3
+d3 1 1q f9 , j0 , 5c4 , 1f6 , k3 + 56r 5a3
+dc 1 1q f9 , 22c , 5c4 , 1f6 , k3 + 56r 5a3
+m4 1 1q f9 , 44m 2se , 1f6 , k3 + 56r 5a3
+m9 1 1q f9 , 3do , 5c4 , 1f6 , k3 + 56r 5a3
 1cv 1 1q fl , 4qg 4q4 , 1qv , 4qf , 2wb & 1l5
 1ei 1 1q 2va , 4ic , 1bs , 2qm , 1xp , 2wb & 1l5
-1j9 1 1q 3vh , 2wh 2nc , 47g , 2wb & 1l5 , 541
-1ji 1 1q 3vh , 2zz 4q4 , 1xp , 2wb & 1l5 , 541
-9s0 1 1q 4bz , 1vi , 5bf 1q4 , 10t 5bv lw
-7xv 0 n 1mv 53v 2xw 52j
+1j9 1 1q 3vh , 2wh 2nc , 47g , 2wb & 1l5 , 540
+1ji 1 1q 3vh , 2zz 4q4 , 1xp , 2wb & 1l5 , 540
+9s0 1 1q 4bz , 1vi , 5be 1q4 , 10t 5bu lw
+7xv 0 n 1mv 53u 2xw 52i
 8md 1 n 3kc 14h 2ev 4al
-m3 0 1q 1f6 44m 2x0 , 4p0 , k3 + 56s 5a4
+m3 0 1q 1f6 44m 2x0 , 4p0 , k3 + 56r 5a3
 1bp 0 1q 1p8 462 , 462 47g fl , 3ae , 2wb
-96x 0 1q 58r 577 , 58r 3mp 150 3ms 4o9
-96y 0 1q 58r 577 , 58r 3mp 10t 3ms 4o9
+96x 0 1q 58q 576 , 58q 3mp 150 3ms 4o9
+96y 0 1q 58q 576 , 58q 3mp 10t 3ms 4o9
 9id 0 1q 1ql 4mh , 4t4 , 3f5 4mh , 3ms 1ob
-29 1 1q 3pl , 1gz , 1q9 , 1n6 + 3fe , k3 + 56s 5a4
-2b 1 1q 3pl , 1gz , 1q9 , 1n6 + 37y , k3 + 56s 5a4
-hz 1 1q 3vt , 3lv , 5ad , 4lf , 26t , 13i + 43t 3lt
-m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
+29 1 1q 3pl , 1gz , 1q9 , 1n6 + 3fe , k3 + 56r 5a3
+2b 1 1q 3pl , 1gz , 1q9 , 1n6 + 37y , k3 + 56r 5a3
+hz 1 1q 3vt , 3lv , 5ac , 4lf , 26t , 13i + 43t 3lt
+m5 1 1q f9 , 44m 2se , r9 + 5a3 , 44c 239 , 1f1
 1bq 1 1q fl , 1p8 462 , 462 47g , 3ae , 2wb & 1l5
-1f0 1 1q 2va , 3hu 5se , 2zz ym , 1qv , 1xp , 2wb
+1f0 1 1q 2va , 3hu 5sd , 2zz ym , 1qv , 1xp , 2wb
 1s2 0 r 7x 2aa 49w
 1s4 0 r 7x pp 49w
 1sa 0 r 7x 116 1xo
@@ -33991,33 +33991,33 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 1sm 0 r 7x 1qf 4ii
 1sq 0 r 7x 3eg 4qh
 1st 0 r 4pz jg 47g
-1sw 0 r 4pz 1o8 5bv
+1sw 0 r 4pz 1o8 5bu
 1t4 0 r 4pz 1uv 5r
 1t5 0 r 4pz 2wq 5r
 1td 0 r 4sc vt 1oa
 1te 0 r 4sc 3ri 1oa
-1tg 0 r 4sc 57t 1oa
-1tk 0 r 4sc 529 ek
+1tg 0 r 4sc 57s 1oa
+1tk 0 r 4sc 528 ek
 1tt 0 r 4yo 4k9 49w
 1tu 0 r 4yo 1q6 1cj
 1ty 0 r 4va 355 4n4
-1u6 0 r 4va 1e5 533
+1u6 0 r 4va 1e5 532
 1v5 0 r 51c 4ol 4xn
 1vd 0 r 7x 3e8 1be
 1vi 0 r 7x 4kb 3c2
 1vq 0 r 7x 1ey 3rb
 1w1 0 r 83 wy ih
 1w9 0 r 83 4bo ih
-1wj 0 r 5bx yc 3aw
-1wl 0 r 5bx 3qd 4md
-1wn 0 r 5bx vt 4lr
-1wu 0 r 5cl 3vt 49w
-1wv 0 r 5cl 5ne 47r
+1wj 0 r 5bw yc 3aw
+1wl 0 r 5bw 3qd 4md
+1wn 0 r 5bw vt 4lr
+1wu 0 r 5ck 3vt 49w
+1wv 0 r 5ck 5nd 47r
 1x0 0 r 83 3mk 2nx
-1x1 0 r 5n3 42h 1cj
-1x4 0 r 5n3 2va oi
-1x8 0 r 5n3 57i 4v9
-1xa 0 r 5n3 61 4bk
+1x1 0 r 5n2 42h 1cj
+1x4 0 r 5n2 2va oi
+1x8 0 r 5n2 57h 4v9
+1xa 0 r 5n2 61 4bk
 1xe 0 r 83 s3 4t2
 1xh 0 r en qh 131
 1xi 0 r en 4si 131
@@ -34030,13 +34030,13 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 21f 0 r x0 4tu 4k9
 21i 0 r 2to 2ws xi
 21m 0 r 2f3 qp 3m6
-21q 0 r 2f3 55l 3m6
+21q 0 r 2f3 55k 3m6
 22z 0 r 2gn 3mk 4u2
-230 0 r 2gn 57t 58n
+230 0 r 2gn 57s 58m
 231 0 r 2gn 1xc 1xe
-23p 0 r oj 5c9 4al
+23p 0 r oj 5c8 4al
 23s 0 r 185 1az vu
-23t 0 r 5bx wy 470
+23t 0 r 5bw wy 470
 23v 0 r oj s7 4t5
 244 0 r oj 1ey 3rb
 248 0 r oj yc 3az
@@ -34068,8 +34068,8 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 28q 0 r 7x 3uw 2ws
 28r 0 r 7x 440 2ws
 28x 0 r 7x 1uv 5r
-291 0 r 7x 3mk 55t
-297 0 r 7x 549 2ws
+291 0 r 7x 3mk 55s
+297 0 r 7x 548 2ws
 29j 0 r sh 3df ih
 29o 0 r sh 2gj 3vb
 29s 0 r 37k wy 37s
@@ -34079,13 +34079,13 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2ac 0 r 1b2 3mo 3az
 2ad 0 r 1b2 4r2 3az
 2aj 0 r 2gg 1e5 2gc
-2ar 0 r 2gg 11y 5sh
-2ax 0 r 2gg 1km 5sh
+2ar 0 r 2gg 11y 5sg
+2ax 0 r 2gg 1km 5sg
 2ay 0 r 2gg 1r0 1nv
 2az 0 r 2gg 265 pf
-2b0 0 r 2gg 398 5np
-2b6 0 r 2gg 3w6 5sh
-2b8 0 r 2gg 4pd 5sh
+2b0 0 r 2gg 398 5no
+2b6 0 r 2gg 3w6 5sg
+2b8 0 r 2gg 4pd 5sg
 2bc 0 r 3m2 wy 3p9
 2bd 0 r 3m2 wy 3si
 2bh 0 r 3m2 1qf 3eg
@@ -34102,22 +34102,22 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2e6 0 r sh 4r2 4e7
 2e9 0 r sh yc 34c
 2ea 0 r sh 4r2 34c
-2ek 0 r 5az 3lh e2
-2eo 0 r 5az 4bo ih
-2er 0 r 5az 3mk 2nx
-2ex 0 r 5cl jq vt
-2ey 0 r 5cl 26z 3fm
+2ek 0 r 5ay 3lh e2
+2eo 0 r 5ay 4bo ih
+2er 0 r 5ay 3mk 2nx
+2ex 0 r 5ck jq vt
+2ey 0 r 5ck 26z 3fm
 2h4 0 r x0 4k9 49w
 2h5 0 r 2rw 3v6 3ku
 2h7 0 r x0 1az 4al
-2hb 0 r x0 594 1r3
+2hb 0 r x0 593 1r3
 2hc 0 r xq 34n 3mk
 2hd 0 r x0 1qw 16m
 2hx 0 r qq 388 49w
 2i3 0 r x0 yc 3az
 2i4 0 r x0 3mo 3az
 2i5 0 r x0 4r2 3az
-2i8 0 r 1ns 5bq 14w
+2i8 0 r 1ns 5bp 14w
 2if 0 r x0 11j 120
 2ig 0 r x0 1ey 3rb
 2ij 0 r xf 4yh xe
@@ -34125,8 +34125,8 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2j2 0 r xf vt 42f
 2ja 0 r 2rw wy 3vx
 2jh 0 r xf 26v 1r3
-2kh 0 r 5n3 8f v6
-2ks 0 r 5n3 43n 49w
+2kh 0 r 5n2 8f v6
+2ks 0 r 5n2 43n 49w
 2kx 0 r xf 34n 3mk
 2l0 0 r xf 9b 4lp
 2lb 0 r xf 26z 3fm
@@ -34135,14 +34135,14 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2lm 0 r xf 1ey 3rb
 2lu 0 r 3ot wy 3vb
 2m0 0 r 3ot 22w wy
-2m3 0 r 3ot 388 57t
+2m3 0 r 3ot 388 57s
 2m8 0 r 3ot hn kl
-2mb 0 r 3ot 548 31d
+2mb 0 r 3ot 547 31d
 2me 0 r 3ot 1tn 2su
 2mg 0 r xf 11j 120
 2mh 0 r oj 1e5 21o
-2ms 0 r xq 1jn 57t
-2mt 0 r xq 1on 530
+2ms 0 r xq 1jn 57s
+2mt 0 r xq 1on 52z
 2mx 0 r xq 3tb f9
 2n0 0 r xq 4ny 14w
 2ny 0 r 3oa 22y 11v
@@ -34153,17 +34153,17 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2py 0 r xf 4b1 1lb
 2q2 0 r xf oi o7
 2qm 0 r 4bv 37y 2vv
-2qq 0 r 5bx 398 5np
+2qq 0 r 5bw 398 5no
 2qu 0 r 3yd 148 vt
 2r1 0 r 3kf 46p 15d
-2r7 0 r 2f3 3qd 52s
+2r7 0 r 2f3 3qd 52r
 2r8 0 r 2f3 1qf 1gz
 2rm 0 r 2f3 4z5 1f5
 2rp 0 r 2f3 3e5 7y
 2rq 0 r 2f3 p6 3o6
 2rt 0 r 2f3 4kn 2j
-2ru 0 r 2f3 1gz 5bv
-2rv 0 r 2f3 55e 9q
+2ru 0 r 2f3 1gz 5bu
+2rv 0 r 2f3 55d 9q
 2s6 0 r 1b2 p6 ih
 2s8 0 r 1b2 yc 2ev
 2s9 0 r 1b2 4r2 2ev
@@ -34171,7 +34171,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2sh 0 r 1b2 14c 1xb
 2sk 0 r 1b2 43n 1f5
 2sm 0 r 1b2 4z5 1f5
-2sn 0 r 1b2 529 4bk
+2sn 0 r 1b2 528 4bk
 2sp 0 r 1b2 7w 2nx
 2t5 0 r 1fu 10j 4qh
 2t6 0 r 1fu 2wq 1ee
@@ -34192,11 +34192,11 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2ve 0 r 7x 6i vt
 2vv 0 r en 3sp qh
 2wh 0 r 51c 440 519
-2x0 0 r 3yd k1 57t
-2x1 0 r 3yd 1ff 5n2
+2x0 0 r 3yd k1 57s
+2x1 0 r 3yd 1ff 5n1
 2x2 0 r 3yd 33c 43o
-2x4 0 r 3yd 544 4z6
-2x5 0 r 3yd 55x 51b
+2x4 0 r 3yd 543 4z6
+2x5 0 r 3yd 55w 51b
 2x9 0 r 3yd 3sg 43n
 2xd 0 r 185 ot e2
 2xe 0 r 185 cp 4p0
@@ -34214,7 +34214,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 2ys 0 r 185 3cs 3dl
 2yw 0 r 1ay 10j 101
 2zc 0 r 1b2 p6 ih
-2ze 0 r 1b2 1on 530
+2ze 0 r 1b2 1on 52z
 2zg 0 r 1b2 1ti 49w
 2zh 0 r 1b2 1e5 vu
 2zi 0 r 1b2 114 4al
@@ -34226,25 +34226,25 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 30d 0 r 1b2 22m mx
 30g 0 r 1b2 1q6 1r3
 30i 0 r 1b2 9q 4r9
-30j 0 r 1b2 1gz 5bv
+30j 0 r 1b2 1gz 5bu
 30l 0 r 1b2 4bo 2yq
 30m 0 r 1b2 4ct 1qw
 30v 0 r 1b2 4ny 14w
-30w 0 r 1b2 5bq 35t
-30y 0 r 1b2 s7 52s
+30w 0 r 1b2 5bp 35t
+30y 0 r 1b2 s7 52r
 311 0 r 1b2 1va 3qm
-313 0 r 1b2 4r2 52s
+313 0 r 1b2 4r2 52r
 314 0 r 1b2 cp 4p0
 31e 0 r 1b2 4r2 2ws
 320 0 r 7x 4r2 4oh
 324 0 r 7x 4kw 4qq
 326 0 r 7x 4q4 42f
 32v 0 r 83 2zr 2g2
-32x 0 r 83 55e 1zy
+32x 0 r 83 55d 1zy
 33p 0 r oj 3mo 4e7
 33s 0 r oj 26v vu
-33v 0 r oj w0 537
-343 0 r qq 58q 5kd
+33v 0 r oj w0 536
+343 0 r qq 58p 5kc
 34l 0 r sh wy 4x2
 354 0 r x0 1qt 2ws
 355 0 r x0 1qt 11v
@@ -34259,13 +34259,13 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 385 0 r 1df 1j9 3tn
 386 0 r 1df 29v 22w
 387 0 r 1df 383 3tn
-389 0 r 1df 3nl 57t
+389 0 r 1df 3nl 57s
 38a 0 r 1df 3s7 vx
-38c 0 r 1df 56a 3ri
+38c 0 r 1df 569 3ri
 39t 0 r 1h8 yu 4tl
 3ay 0 r 2f3 4lp 21m
 3b0 0 r 2f3 cp 4lp
-3b4 0 r 2f3 440 52s
+3b4 0 r 2f3 440 52r
 3b8 0 r 2gg n1 oi
 3bc 0 r 2gg 26v 3vt
 3br 0 r 2to s7 2vy
@@ -34276,10 +34276,10 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 3d5 0 r 3s3 t5 4xy
 3di 0 r 3oa 4s9 47r
 3do 0 r 3oa 11r 334
-3e1 0 r 3oa 55e 4al
+3e1 0 r 3oa 55d 4al
 3f1 0 r 3ot 3o5 164
 3ff 0 r 3tp 1tn lw
-3fw 0 r 1h8 10j 55s
+3fw 0 r 1h8 10j 55r
 3fx 0 r 3tp nr wy
 3fy 0 r 3tp vt 3tn
 3ge 0 r 1h8 1tn 9v
@@ -34309,26 +34309,26 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 3kg 0 r 4sc wy 49w
 3kh 0 r 4sc 1gz 49w
 3kk 0 r 4sc 3tn 4s9
-3l2 0 r 4sc 562 4bk
-3l5 0 r 4yo 19k 5a4
+3l2 0 r 4sc 561 4bk
+3l5 0 r 4yo 19k 5a3
 3ld 0 r 4yo 50w 3ta
 3le 0 r 4yo 3oz 3xl
 3lf 0 r 4yo 3vc jw
-3m1 0 r 5az 11j 120
-3m9 0 r 5az 1km 3mk
-3ma 0 r 5az 11y 5sh
-3mb 0 r 5az 1ey 3rb
-3mc 0 r 5az 9r 1r3
-3mp 0 r 5n3 3uk 3fz
-3mv 0 r 5n3 4r2 4i6
-3mz 0 r 5n3 388 4a0
-3n0 0 r 5n3 nc sc
-3n2 0 r 5n3 sm 3tn
-3n5 0 r 5n3 qo 45t
-3n6 0 r 5n3 2fx 1xp
+3m1 0 r 5ay 11j 120
+3m9 0 r 5ay 1km 3mk
+3ma 0 r 5ay 11y 5sg
+3mb 0 r 5ay 1ey 3rb
+3mc 0 r 5ay 9r 1r3
+3mp 0 r 5n2 3uk 3fz
+3mv 0 r 5n2 4r2 4i6
+3mz 0 r 5n2 388 4a0
+3n0 0 r 5n2 nc sc
+3n2 0 r 5n2 sm 3tn
+3n5 0 r 5n2 qo 45t
+3n6 0 r 5n2 2fx 1xp
 3n9 0 r 83 16s 1r3
 3nb 0 r 83 3vt qh
-3nc 0 r 2gg 56a vu
+3nc 0 r 2gg 569 vu
 3nd 0 r oj 22m mx
 3nf 0 r x0 22m mx
 3ng 0 r 1ay 22n 4qh
@@ -34338,16 +34338,16 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 3ny 0 r 2f3 3q5 39c
 3o2 0 r 2f3 2fp 3m6
 3o7 0 r 2f3 2zw 3cu
-3oc 0 r 2f3 g4 594
+3oc 0 r 2f3 g4 593
 3od 0 r 2f3 1uc 155
 3on 0 r 7x 3uw 4oh
-3oo 0 r 7x 5cp 1be
+3oo 0 r 7x 5co 1be
 3op 0 r 2f3 7v 4ad
 3ot 0 r 7x wd 11y
 3ou 0 r 7x 11j 120
-3ov 0 r 7x 11y 5sh
-3p0 0 r 7x 399 5nq
-3p1 0 r 7x 3c2 55s
+3ov 0 r 7x 11y 5sg
+3p0 0 r 7x 399 5np
+3p1 0 r 7x 3c2 55r
 3p2 0 r 7x 3mk 1km
 3p3 0 r 7x 3sf 1j5
 3p5 0 r 7x 4r2 1km
@@ -34369,11 +34369,11 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 3s6 0 r qq 1km 3mk
 3sc 0 r qq 3q9 2yz
 3sg 0 r qq 203 1ae
-3so 0 r qq 5d4 3tn
+3so 0 r qq 5d3 3tn
 3sr 0 r qq 22w 3tn
 3su 0 r qq sj 8n
 3sv 0 r qq qo 114
-3sw 0 r qq qo 57t
+3sw 0 r qq qo 57s
 3sx 0 r qq 3ri 3tn
 3t0 0 r qq 4k8 3tn
 3t3 0 r qq 35v 3tn
@@ -34385,9 +34385,9 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 3tl 0 r sh 1e5 vu
 3tt 0 r 2f3 1rg 1jh
 3tw 0 r x0 2ex 131
-3u8 0 r xf 1on 530
+3u8 0 r xf 1on 52z
 3ui 0 r xf 3ly oi
-3v3 0 r xf 5cj 4bk
+3v3 0 r xf 5ci 4bk
 3v9 0 r 2f3 4uk 155
 3wm 0 r 2f3 vt ja
 3wr 0 r 1ay 4kq 3mk
@@ -34401,11 +34401,11 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 3yb 0 r 2f3 4kw 4q4
 3yc 0 r 2f3 3m8 470
 3yf 0 r 2f3 4lp 4od
-3yn 0 r 2f3 1on 530
+3yn 0 r 2f3 1on 52z
 3yr 0 r 1fu jr 9v
 3ys 0 r 2f3 9q 4r9
 3z1 0 r 1fu 7w 109
-3zl 0 r 2f3 13t 530
+3zl 0 r 2f3 13t 52z
 409 0 r 2f3 jr 12t
 40x 0 r 2f3 yc 4bk
 41x 0 r 1fu 3mo 3cb +
@@ -34417,14 +34417,14 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 42l 0 r 1h8 3pk 34u
 43q 0 r 1h8 10j ox
 43v 0 r 1h8 3sk 4oj
-43w 0 r 1h8 55e 9q
+43w 0 r 1h8 55d 9q
 444 0 r 1hj 3w5 la
 44q 0 r 2f3 2ev 4t5
 44z 0 r 2f3 7w 2nx
 450 0 r 2f3 1km 3mk
-451 0 r 2f3 3sf 5jn
+451 0 r 2f3 3sf 5jm
 453 0 r 2f3 1x5 2nx
-455 0 r 2f3 529 2nx
+455 0 r 2f3 528 2nx
 457 0 r 2f3 wd 11y
 458 0 r 2f3 11j 120
 45e 0 r 2f3 yc 3aw
@@ -34444,7 +34444,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4ab 0 r 2fm 4r2 4e7
 4ag 0 r 2rw 3fl 7y
 4ai 0 r 2rw 3rk 4sl
-4al 0 r 2rw 5xj 4al
+4al 0 r 2rw 5xi 4al
 4b7 0 r 2to 4r2 xi
 4be 0 r 2to 22y 4v0
 4bv 0 r 2z4 7m 49w
@@ -34456,15 +34456,15 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4cv 0 r 37k s7 2vy
 4cw 0 r 37k s7 335
 4d2 0 r 37k 9q 37l
-4d6 0 r 37k 544 vu
+4d6 0 r 37k 543 vu
 4dx 0 r 37k 2rn 3no
 4e1 0 r 37k 4ke 4bk
 4e3 0 r 37k 4x7 4bk
 4e4 0 r 3cq 10j xp
-4eb 0 r 3cq 2y6 5ad
-4ee 0 r 3cq 13t 530
-4eh 0 r 3cq 13t 530
-4ep 0 r 3kf 54d 331
+4eb 0 r 3cq 2y6 5ac
+4ee 0 r 3cq 13t 52z
+4eh 0 r 3cq 13t 52z
+4ep 0 r 3kf 54c 331
 4eu 0 r 3m2 wy 1nd
 4f0 0 r 3m2 jr 2y9
 4fd 0 r 3m2 wy 1us
@@ -34472,7 +34472,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4fs 0 r 2gg 3bn 3o6
 4fu 0 r 2gg 1q6 1r3
 4ge 0 r 3s3 4xy la
-4gs 0 r 3s3 4bk 542
+4gs 0 r 3s3 4bk 541
 4gw 0 r 3oa 3sk 4oj
 4h4 0 r 3oa 4y 2ws
 4h7 0 r 3oa 4r2 4md
@@ -34492,40 +34492,40 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4j6 0 r 3ot 162 3t0
 4j7 0 r 3ot 162 4r2
 4j8 0 r 3ot 167 3rk
-4j9 0 r 3ot 19k 5a4
-4jh 0 r 3ot 1d7 5eu
+4j9 0 r 3ot 19k 5a3
+4jh 0 r 3ot 1d7 5et
 4jj 0 r 3ot 1ey 3rb
-4jk 0 r 3ot 1ey 5bd
+4jk 0 r 3ot 1ey 5bc
 4k0 0 r 3ot 1ts 3mk
 4k1 0 r 3ot 1ts 440
 4k6 0 r 3ot 22w 3xl
 4kr 0 r 3ot 355 4n4
-4ks 0 r 3ot 3c2 55z
+4ks 0 r 3ot 3c2 55y
 4l8 0 r 3ot 3e8 1be
 4ld 0 r 3ot 3rk 378
 4le 0 r 3ot 3rk 39u
 4lf 0 r 3ot 3rk 3hx
 4lh 0 r 3ot 3rk 4sl
-4lj 0 r 3ot 3sf 5jn
+4lj 0 r 3ot 3sf 5jm
 4lm 0 r 3ot 47j 2ws
 4ln 0 r 3ot 47j 44k
 4lo 0 r 3ot 47j 4sl
-4lp 0 r 3ot 47j 5jn
-4lt 0 r 3ot 4du 56x
+4lp 0 r 3ot 47j 5jm
+4lt 0 r 3ot 4du 56w
 4m2 0 r 3ot 4te 1x4
 4m3 0 r 3ot 4te 3mk
 4m4 0 r 3ot 4te 3qd
 4m5 0 r 3ot 4te 4r2
 4me 0 r 3ot 22w qt
 4mf 0 r 3ot 37y qt
-4mi 0 r 3ot 57t qt
+4mi 0 r 3ot 57s qt
 4mj 0 r 3ot 9q vo
 4my 0 r 3ot wy e6
 4n3 0 r 3ot wy 114
 4nk 0 r 3ot 1aq 3tn
 4ny 0 r 3ot 1uq 3tn
 4oa 0 r 3ot 22w 3tn
-4of 0 r 3ot 22w 58w
+4of 0 r 3ot 22w 58v
 4os 0 r 3ot 2fx 1q9
 4pb 0 r 3ot 3ri 3tq
 4pf 0 r 3ot 3ri 4ol
@@ -34533,16 +34533,16 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4pm 0 r 3ot 4k8 10t
 4qd 0 r 3ot 4v9 3tn
 4qk 0 r 3ot 1n2 3tn
-4qp 0 r 3ot 5d5 1nh
-4r5 0 r 3ot 56a 37y
-4ra 0 r 3ot 56a 3ri
-4re 0 r 3ot 5b9 3m6
-4rq 0 r 3ot 5c4 1bf
+4qp 0 r 3ot 5d4 1nh
+4r5 0 r 3ot 569 37y
+4ra 0 r 3ot 569 3ri
+4re 0 r 3ot 5b8 3m6
+4rq 0 r 3ot 5c3 1bf
 4s1 0 r 3ot z0 4al
 4s4 0 r 3ot 37z 4al
 4s5 0 r 3ot 3fe 4s9
-4s7 0 r 3ot 57t 4al
-4s9 0 r 3tp 3c2 55s
+4s7 0 r 3ot 57s 4al
+4s9 0 r 3tp 3c2 55r
 4sa 0 r 3tp 10j 4qh
 4st 0 r 3v7 7w 4bk
 4sy 0 r 3v7 21v 4y0
@@ -34564,22 +34564,22 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4ue 0 r 3vu 3mo 4md
 4uk 0 r 3vu 4r2 4e7
 4ul 0 r 3vu 4r2 4md
-4uo 0 r 3vu 549 2ws
+4uo 0 r 3vu 548 2ws
 4ut 0 r 3vu 1f2 e2
 4uz 0 r 3vu 4si 13k
 4v4 0 r 3vu 333 49w
-4v9 0 r 3vu 5df 49w
+4v9 0 r 3vu 5de 49w
 4vd 0 r 3vu 1kx 49w
 4ve 0 r 3vu 388 49w
-4vf 0 r 3vu 571 49w
+4vf 0 r 3vu 570 49w
 4vo 0 r 3vu m4 387
 4w3 0 r 3vu wy 49w
 4x4 0 r 3vu 3tn 4al
-4xk 0 r 3vu 54s 49w
-4xo 0 r 3vu 55e m7
-4xq 0 r 3vu 55e 114
+4xk 0 r 3vu 54r 49w
+4xo 0 r 3vu 55d m7
+4xq 0 r 3vu 55d 114
 4y8 0 r 3vu 3vx 4nw
-4yd 0 r 3vu cn 58d
+4yd 0 r 3vu cn 58c
 4ye 0 r 3vu jq vt
 4yh 0 r 3vu vn vt
 4yl 0 r 3vu 14w vt
@@ -34593,28 +34593,28 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4zg 0 r 2gg 1ey 3rb
 4zo 0 r 37k 1e5 vu
 4zr 0 r 4bv 1qw 49w
-4zt 0 r 4bv 57t 46p
+4zt 0 r 4bv 57s 46p
 502 0 r 4bv qm 2t2
 50f 0 r 4bv 1ts 1x4
 50h 0 r 4bv 1ts 3mk
 50p 0 r 4bv 355 4n4
-50u 0 r 4bv 3c2 55z
+50u 0 r 4bv 3c2 55y
 50v 0 r 4bv 3e8 1be
 519 0 r 4bv 3rk 4sl
-51j 0 r 4bv 549 2ws
+51j 0 r 4bv 548 2ws
 51n 0 r 4bv 1q6 51t
 51r 0 r 4bv m4 3u5
 52f 0 r 4bv 4u3 4re
-52w 0 r 4bv 3ld 57t
+52w 0 r 4bv 3ld 57s
 53k 0 r 4bv 47x 4u3
-53m 0 r 4bv 47x 57t
+53m 0 r 4bv 47x 57s
 53r 0 r 4bv 1xd 49w
 54b 0 r 4pz jr 4c6
 54f 0 r 4pz jg 2vy
 54g 0 r 4pz jg s1
 54l 0 r 4pz 10n 1aq
 551 0 r 4pz 36v 2ws
-55s 0 r 4pz 58j 1f8
+55s 0 r 4pz 58i 1f8
 56c 0 r 4pz wy s2
 56d 0 r 4pz 169 4al
 56u 0 r 4sc 10j 47r
@@ -34626,24 +34626,24 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 579 0 r 4sc 388 wy
 57a 0 r 4sc 388 4q4
 57b 0 r 4sc 3pt 4s9
-57k 0 r 4sc wy 530
+57k 0 r 4sc wy 52z
 57v 0 r 4sc 3p8 vt
 580 0 r 4sc 4um 3rb
 58b 0 r 4yo nd kn
 598 0 r 4yo pq 525
-59e 0 r 4yo 11y 5sh
+59e 0 r 4yo 11y 5sg
 59u 0 r 4yo 2rc 11v
 59z 0 r 4yo 3e8 1be
-5a2 0 r 4yo 3eq 56a
+5a2 0 r 4yo 3eq 569
 5a6 0 r 4yo 3sy 121
 5aa 0 r 4yo 4kb 3c2
 5ab 0 r 4yo 4r2 4i6
-5ac 0 r 4yo 56a 3eq
+5ac 0 r 4yo 569 3eq
 5ae 0 r 4yo 9q vu
 5ak 0 r 4yo n1 oi
 5ay 0 r 4yo mz 3lj
 5bf 0 r 4yo 1q6 51t
-5bp 0 r 4yo 4r2 594
+5bp 0 r 4yo 4r2 593
 5c4 0 r 4yo 2o7 2a3
 5cr 0 r 4va qm 2t2
 5cs 0 r 4va wd 1q5
@@ -34651,23 +34651,23 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5d1 0 r 4va 35u 1q5
 5da 0 r 4va 3rk 1q5
 5dd 0 r 4va 3rk 4sl
-5dl 0 r 4va 549 2ws
+5dl 0 r 4va 548 2ws
 5dn 0 r 4va vt 42f
 5do 0 r 4va 4q4 42f
 5dp 0 r 4va 3fz 1r3
-5e6 0 r 5az 4si 13k
-5ec 0 r 5bx 1va 1ee
-5g0 0 r 5n3 11y 5sh
-5g7 0 r 5n3 wd 11y
-5g9 0 r 5n3 1ey 3rb
-5ge 0 r 5n3 3mk 2nx
-5gm 0 r 5n3 1pu 1of
-5gn 0 r 5n3 4qy 1of
-5go 0 r 5n3 34u 3d2
-5gp 0 r 5n3 4r2 3d2
-5gq 0 r 5n3 3uw 3d2
-5h3 0 r 5n3 3mk wy
-5hl 0 r 5n3 9q yu
+5e6 0 r 5ay 4si 13k
+5ec 0 r 5bw 1va 1ee
+5g0 0 r 5n2 11y 5sg
+5g7 0 r 5n2 wd 11y
+5g9 0 r 5n2 1ey 3rb
+5ge 0 r 5n2 3mk 2nx
+5gm 0 r 5n2 1pu 1of
+5gn 0 r 5n2 4qy 1of
+5go 0 r 5n2 34u 3d2
+5gp 0 r 5n2 4r2 3d2
+5gq 0 r 5n2 3uw 3d2
+5h3 0 r 5n2 3mk wy
+5hl 0 r 5n2 9q yu
 5hx 0 r 37k hn 331
 5hy 0 r 185 4k9 49w
 5i7 0 r 2gg 4k9 49w
@@ -34679,7 +34679,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5j3 0 r 2rw 3e8 1be
 5ja 0 r 2rw 1ey 3rb
 5je 0 r 2rw 3aw 1z
-5jw 0 r 37k 19k 5a4
+5jw 0 r 37k 19k 5a3
 5jy 0 r 37k 4um 4xn
 5jz 0 r 37k 11j 120
 5k3 0 r 37k 1ey 3rb
@@ -34687,7 +34687,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5kt 0 r 3m2 1h1 3p9
 5ku 0 r 3m2 1mt 5t
 5kw 0 r 3m2 2vv 10u
-5kz 0 r 3m2 53e 2g4
+5kz 0 r 3m2 53d 2g4
 5l3 0 r 3m2 wy 4by
 5l9 0 r 3m2 4rl 3fe
 5lb 0 r 3m2 2vv 1qm
@@ -34709,17 +34709,17 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5o9 0 r 1h8 1qw 16m
 5or 0 r 3oa r6 13k
 5p2 0 r 3oa 3e8 1be
-5p4 0 r 3oa 3c2 55s
+5p4 0 r 3oa 3c2 55r
 5pc 0 r 3ot 2na 1l9
 5pp 0 r 3ot 43n 4bk
 5pq 0 r 3ot 4ok 4cv
 5ps 0 r 3v7 3v6 4ii
 5pt 0 r 3v7 p3 4ii
-5pv 0 r 5bx 1nm 3i9
-5px 0 r sh 1qf 5y1
+5pv 0 r 5bw 1nm 3i9
+5px 0 r sh 1qf 5y0
 5py 0 r 3tp 3ri 314
 5q4 0 r 2gg 4rl 2gj
-5q5 0 r 5bx 3m8 xp
+5q5 0 r 5bw 3m8 xp
 5qc 0 r oj 3m8 470
 5qe 0 r 3v7 9q ih
 5qf 0 r sh 3m8 470
@@ -34738,15 +34738,15 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5r8 0 r 3v7 3e8 1be
 5ra 0 r 3v7 1ey 3rb
 5rd 0 r 3v7 3mk 2nx
-5re 0 r 5bx 3m8 470
+5re 0 r 5bw 3m8 470
 5rg 0 r 2gg 1gz 47r
 5rh 0 r 2gg 1gz 47r
-5rj 0 r 5az 2ni vu
+5rj 0 r 5ay 2ni vu
 5rk 0 r 4bv 3ri 4re
 5rl 0 r 4bv 3ld vt
 5rm 0 r 4bv 3ld 3fe
 5rn 0 r 4bv 3ld 4bo
-5rq 0 r 5az 1e5 4pr
+5rq 0 r 5ay 1e5 4pr
 5rt 0 r 4pz yc 15h
 5ru 0 r 4pz yl 9v
 5s7 0 r 4pz 3xk lw
@@ -34757,43 +34757,43 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5ta 0 r 4pz yc 4md
 5tb 0 r 4pz 4r2 4md
 5tk 0 r 4sc jo 4s9
-5u1 0 r 2z4 56a 4u2
+5u1 0 r 2z4 569 4u2
 5u5 0 r 4sc 6i vt
-5uj 0 r 4sc 54s 49w
-5uk 0 r 4sc 55e m7
-5ul 0 r 4sc 57t 3q5
+5uj 0 r 4sc 54r 49w
+5uk 0 r 4sc 55d m7
+5ul 0 r 4sc 57s 3q5
 5un 0 r 3ot 4os 5t
 5uo 0 r 4sc 440 vv
 5ux 0 r 3ot vt 3tn
-5uy 0 r 4yo 55e oi
+5uy 0 r 4yo 55d oi
 5uz 0 r 3ot 3ri 3tn
 5v3 0 r 4yo 1qf 4ii
 5v9 0 r 3ot 4bo 3tn
 5vm 0 r 4yo 26z 3fm
-5vq 0 r 4yo cn 58d
+5vq 0 r 4yo cn 58c
 5vr 0 r 4yo jq vt
 5vt 0 r 4yo 3mo 33g
 5vv 0 r 4yo 11j 120
 5vx 0 r 4yo 1ey 3rb
 5w1 0 r 3ot 37y 3tn
-5w8 0 r 3ot 5d4 3tn
+5w8 0 r 3ot 5d3 3tn
 5wb 0 r 4va 12l oo
 5wc 0 r 4va 2w5 oo
 5we 0 r 3ot 1ti 1q9
 5wy 0 r 4va 3e8 1be
-5x1 0 r 4va 3c2 55z
+5x1 0 r 4va 3c2 55y
 5x3 0 r 4va 1ey 3rb
 5xc 0 r 3ot 3ri 3tn ,
 5xp 0 r 51c pq 3cs
 5xt 0 r 51c 7w 109
 5y0 0 r 51c 1ij 4i9
 5y4 0 r 51c 3cs 2vy
-5yf 0 r 5az 7w iq
-5yw 0 r 5bx 1q6 1r3
-5z8 0 r 5bx hn 44m
-5zb 0 r 5bx 11y 5sh
-5zh 0 r 5bx 3sf 5jn
-5zp 0 r 3tp 57t 314
+5yf 0 r 5ay 7w iq
+5yw 0 r 5bw 1q6 1r3
+5z8 0 r 5bw hn 44m
+5zb 0 r 5bw 11y 5sg
+5zh 0 r 5bw 3sf 5jm
+5zp 0 r 3tp 57s 314
 5zt 0 r 3tp 4u2 3tn
 5zz 0 r 3tp 3ri 3tn
 603 0 r 3tp 37y 314
@@ -34801,12 +34801,12 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 608 0 r 4sc 3ri 3tn
 609 0 r 4sc 4bo 3tn
 60f 0 r 83 3e8 1be
-60g 0 r 83 3c2 55z
+60g 0 r 83 3c2 55y
 60h 0 r 83 1ey 3rb
 60x 0 r 1hj lv oo
 610 0 r 1fu 1tn 9v
 61a 0 r 4va f9 oo
-61s 0 r 1ay 57h 4v9
+61s 0 r 1ay 57g 4v9
 61v 0 r 83 3eg 4qh
 620 0 r 83 2gj iq
 62b 0 r 1fu 22y 11v
@@ -34814,7 +34814,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 630 0 r 3ot cp 3rb
 632 0 r 1ay vn 42f
 637 0 r 4va wy 42f
-63a 0 r 4sc 57t 3q5
+63a 0 r 4sc 57s 3q5
 63b 0 r 4va 160 4u2
 63c 0 r 4sc nr 4bk
 63n 0 r 2gg 22m mx
@@ -34825,17 +34825,17 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 64o 0 r oj 3cs 1q2
 64p 0 r 4sc 43n 1f5
 64q 0 r oj s7 1q2
-64r 0 r oj 398 5np
+64r 0 r oj 398 5no
 64t 0 r oj 11y 2ey
 65b 0 r xf 1y4 oi
 65g 0 r xf 4z5 1f5
 65v 0 r 185 wy 4r9
 65z 0 r 185 4r2 4md
-660 0 r 185 545 4md
+660 0 r 185 544 4md
 663 0 r 1ay 1at vu
-667 0 r 1b2 56a 3m6
+667 0 r 1b2 569 3m6
 66a 0 r 1b2 fl 3q5
-66c 0 r 1b2 57t 3q5
+66c 0 r 1b2 57s 3q5
 66e 0 r 1b2 vn o7
 66f 0 r 1b2 4uw vt
 66g 0 r 1b2 6i vt
@@ -34844,24 +34844,24 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 66y 0 r 1b2 pp 49w
 670 0 r 1b2 10r zc
 679 0 r x0 wy 4al
-67b 0 r 1df 1tn 54h
-67f 0 r 1df 43n 54h
+67b 0 r 1df 1tn 54g
+67f 0 r 1df 43n 54g
 68o 0 r 83 35x 4bk
-68p 0 r 1df 35x 54h
+68p 0 r 1df 35x 54g
 68q 0 r 3ot 3tn 4bk
 68s 0 r 1fu 4a4 9v
 68z 0 r 1h8 4mq 13k
-695 0 r 1hj 11y 5sh
+695 0 r 1hj 11y 5sg
 696 0 r 1hj wd 11y
 697 0 r 1hj 1km 3mk
 69b 0 r oj m4 4v0
 69h 0 r 2gg wy 3ku
-69t 0 r 2gn 544 45w
+69t 0 r 2gn 543 45w
 69v 0 r 2rw wy 2z3
 69y 0 r 37k 7w 4lp
 6a5 0 r 1hj 4ny 14w
 6a7 0 r 3m2 4ii 5t
-6af 0 r 3o8 549 2ws
+6af 0 r 3o8 548 2ws
 6ai 0 r 3o8 4my 2wb
 6ak 0 r 3o8 1ey 3rb
 6al 0 r 3o8 3e8 1be
@@ -34873,15 +34873,15 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 6az 0 r 3o8 3u9 4bk
 6b5 0 r 3oa 1ey 3rb
 6bc 0 r 3ot nr wy
-6be 0 r 3s3 5cz 4nw
-6bz 0 r 3yd 530 4nw
+6be 0 r 3s3 5cy 4nw
+6bz 0 r 3yd 52z 4nw
 6c7 0 r 3yd 3tb f9
 6cb 0 r 3yd 3xf 3vh
-6cd 0 r 3yd 4a2 580
+6cd 0 r 3yd 4a2 57z
 6ce 0 r 3yd 4a2 47p
 6cf 0 r 3yd 1n1 204
 6cg 0 r 3yd 34u 4a2
-6ch 0 r 3yd 1jn 57t
+6ch 0 r 3yd 1jn 57s
 6co 0 r 3yd 7w 4bk
 6cq 0 r 3oa 14c 2zs
 6cr 0 r 3oa 49g 2zs
@@ -34904,17 +34904,17 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 6eg 0 r 3oa 3mk 4c6
 6ej 0 r 3oa 1q6 15h
 6ek 0 r 4pz ox 15h
-6el 0 r 1hj 13t 530
+6el 0 r 1hj 13t 52z
 6eo 0 r 4sc nr wy
 6ew 0 r 4sc 22m mx
 6f7 0 r 4va 43c 11v
 6fa 0 r 4va 22m mx
-6fi 0 r 5az 4nb 9r
-6fw 0 r 5bx 10j 1ee
+6fi 0 r 5ay 4nb 9r
+6fw 0 r 5bw 10j 1ee
 6g1 0 r 4sc 4si 13k
-6g2 0 r 5bx 10r 4r9
-6g3 0 r 5bx 2zr 1r3
-6g4 0 r 5bx vt 1r3
+6g2 0 r 5bw 10r 4r9
+6g3 0 r 5bw 2zr 1r3
+6g4 0 r 5bw vt 1r3
 6gc 0 r 1fu jr 3et
 6gg 0 r 1fu 13t 3et
 6gi 0 r 1h8 jr 3et
@@ -34930,12 +34930,12 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 6if 0 r 1fu 2h5 1ee
 6ig 0 r 2gg 3bn 101
 6ik 0 r 1fu vt 190
-6in 0 r 4va 10j 55s
+6in 0 r 4va 10j 55r
 6io 0 r sh yc qh
-6iq 0 r 83 7w 55j
-6ir 0 r 83 wd 55j
-6it 0 r 2rw 7w 55j
-6ix 0 r 1hj 530 xp
+6iq 0 r 83 7w 55i
+6ir 0 r 83 wd 55i
+6it 0 r 2rw 7w 55i
+6ix 0 r 1hj 52z xp
 6j3 0 r 37k hn m4
 6j5 0 r 37k 4bo 37p
 6ja 0 r oj 6i vt
@@ -34974,16 +34974,16 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 6mf 0 r sh hn 21o
 6mh 0 r 3o8 fx fl
 6mi 0 r 3o8 mn fl
-6ml 0 r 2h9 4s9 5bf
-6mm 0 r 2h9 4s9 5bv
+6ml 0 r 2h9 4s9 5be
+6mm 0 r 2h9 4s9 5bu
 6ms 0 r 2h9 4s9 3rk
 6n9 0 r 3o8 wy 3vy
 6vv 0 r 2h9 4s9 3bg
 6w5 0 r 2h9 4s9 2x4
 6w8 0 r 2h9 4s9 3m8
-6w9 0 r 2h9 4s9 529
+6w9 0 r 2h9 4s9 528
 6wb 0 r 2h9 4s9 37c
-6wd 0 r 2h9 4s9 58g
+6wd 0 r 2h9 4s9 58f
 6wf 0 r 2h9 4s9 3lt
 6wh 0 r 2h9 4s9 4pc
 6x0 0 r 2to 7w 1qn
@@ -34998,9 +34998,9 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 6ze 0 r 3cq 9q 3sp
 6zg 0 r 3cq 13t 3sm
 6zp 0 r 3cq 3tb f9
-6zs 0 r 3cq 1on 530
+6zs 0 r 3cq 1on 52z
 6zu 0 r 3cq 1ha 1ym
-6zw 0 r 3cq 4o4 58d
+6zw 0 r 3cq 4o4 58c
 702 0 r 3kf 4mr 13k
 703 0 r 3kf p1 3kd
 705 0 r 3kf 3np 4yq
@@ -35011,40 +35011,40 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 70c 0 r 3kf 3fe 4rd
 70i 0 r 3kf pp 49w
 70j 0 r 3kf 389 49w
-70o 0 r 5bx 1nm 4lr
+70o 0 r 5bw 1nm 4lr
 70t 0 r 83 45t 4al
-70x 0 r 5n3 1bc 1gz
-710 0 r 5n3 wy 3fz
-711 0 r 5n3 11r 4ii
-712 0 r 5n3 1qf qj
-713 0 r 5n3 3uk 4pr
-716 0 r 5n3 2gy 46p
-717 0 r 5n3 55e oi
-71i 0 r 5n3 qo 47r
-71l 0 r 5n3 55 4bh
-724 0 r 5n3 54d 1r3
-725 0 r 5n3 1po vt
-72e 0 r 5n3 8n 4v9
-72r 0 r 5n3 10r zc
+70x 0 r 5n2 1bc 1gz
+710 0 r 5n2 wy 3fz
+711 0 r 5n2 11r 4ii
+712 0 r 5n2 1qf qj
+713 0 r 5n2 3uk 4pr
+716 0 r 5n2 2gy 46p
+717 0 r 5n2 55d oi
+71i 0 r 5n2 qo 47r
+71l 0 r 5n2 55 4bh
+724 0 r 5n2 54c 1r3
+725 0 r 5n2 1po vt
+72e 0 r 5n2 8n 4v9
+72r 0 r 5n2 10r zc
 733 0 r 7x wy 1xq
 739 0 r 7x 3mr 1f5
 73c 0 r 83 2gr 4e7
 73h 0 r oj 47m oi
 73q 0 r qq wd 11y
-73r 0 r qq 11y 5sh
+73r 0 r qq 11y 5sg
 73s 0 r qq 1ey 3rb
 73u 0 r qq 11j 120
 745 0 r xf 35v 1o9
 746 0 r xf 3ri 3tn
 74l 0 r 185 3mk 2o2
 74r 0 r 185 4r2 2o2
-74s 0 r 185 545 2o2
-751 0 r 1ay 15z 533
+74s 0 r 185 544 2o2
+751 0 r 1ay 15z 532
 75a 0 r 1b2 34u 2ws
-75b 0 r 1b2 529 2nx
+75b 0 r 1b2 528 2nx
 75d 0 r 1b2 4kw 4q4
-75e 0 r 1b2 1gz 5bv
-75h 0 r 1b2 5bq 14w
+75e 0 r 1b2 1gz 5bu
+75h 0 r 1b2 5bp 14w
 75k 0 r 1fu p7 1ee
 75s 0 r 1h8 wd 3pu
 75x 0 r 1ns 21o 3q5
@@ -35062,17 +35062,17 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 783 0 r 37k 3cs 1q2
 786 0 r 37k s7 1q2
 789 0 r 37k 4r2 4t5
-78g 0 r 3m2 11y 5sh
+78g 0 r 3m2 11y 5sg
 78p 0 r 3o8 4yg wy
-78v 0 r 3oa 55e xe
+78v 0 r 3oa 55d xe
 796 0 r 3tp 3e8 1be
 79e 0 r 2kl 3r9 4al
-79h 0 r 2kl 58s 4al
+79h 0 r 2kl 58r 4al
 79l 0 r 4pz vt 190
 79m 0 r 4pz 3qm 4x6
 7ag 0 r 51c 3wj 9v
-7an 0 r 5az 4r2 2ws
-7ao 0 r 5az 4r2 4xn
+7an 0 r 5ay 4r2 2ws
+7ao 0 r 5ay 4r2 4xn
 7ap 0 r 2kl 4ls 1e
 7ay 0 r 2kl 4ls 1y
 7az 0 r 2kl 4ls 2d
@@ -35082,16 +35082,16 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 7b7 0 r 94 3cs 2et
 7bd 0 r 2h9 4s9 11v
 7d0 0 r 2to s7 3cs
-7d2 0 r 4sc 55e m7
+7d2 0 r 4sc 55d m7
 7d5 0 r 3kf 5t 3dg
 7di 0 r 4bv 4os 4re
 7dj 0 r 4bv pp 49w
-7dn 0 r 5n3 s7 2ev
-7do 0 r 5n3 4me mz
+7dn 0 r 5n2 s7 2ev
+7do 0 r 5n2 4me mz
 7dq 0 r 4sc 37z 35x
-7dt 0 r 2kl 539 54s
+7dt 0 r 2kl 538 54r
 7du 0 r 2kl 2n6 4al
-7dx 0 r 4sc 54s 4s9
+7dx 0 r 4sc 54r 4s9
 7e1 0 r 94 wd 11y
 7e2 0 r 94 11j 120
 7e5 0 r 94 1ey 3rb
@@ -35099,7 +35099,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 7ea 0 r 94 3mk 1km
 7ei 0 r 185 3c6 4ly
 7ek 0 r 1h8 3wj 9v
-7eo 0 r 4sc 57t 1ax
+7eo 0 r 4sc 57s 1ax
 7et 0 r oj 4bo ih
 7ez 0 r x0 wy ih
 7f2 0 r 7x 1qw 3xl
@@ -35116,8 +35116,8 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 7h6 0 r xf vu iq
 7h8 0 r xf 6u 4a0
 7ha 0 r xf wy 1hp
-7hh 0 r xf 1jn 52s
-7hj 0 r xf 55e 3q5
+7hh 0 r xf 1jn 52r
+7hj 0 r xf 55d 3q5
 7id 0 r 1b2 l5 4bk
 7jl 0 r 1h8 4r2 2ws
 7jo 0 r 2gg m4 2gc
@@ -35127,7 +35127,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 7k7 0 r 2gg 4bo 15h
 7kk 0 r 2f3 3vs 47g
 7l1 0 r 2gg 43n 1f5
-7l2 0 r 2gn 548 1xe
+7l2 0 r 2gn 547 1xe
 7l3 0 r 2gn 10n 2sa
 7l4 0 r 2gn 3xu 3mk
 7l5 0 r 2gn 3xu so
@@ -35139,14 +35139,14 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 7nn 0 r 3s3 qo 47r
 7ns 0 r 3s3 4dr wy
 7nv 0 r 3oa 3qm 47r
-1dy 0 1q 2va 2wh , 5c5 , 47g 5au 1dh , 2wb & 1l5
+1dy 0 1q 2va 2wh , 5c4 , 47g 5at 1dh , 2wb & 1l5
 1th 0 r 4sc 4q4 , 1gz & vt
 21b 0 r en 1q5 + 3mk 4gp
 2bl 0 r 3m2 48f + 37y 4bk
 2jg 0 r xf 3tn , vt 4s9
-2lo 0 r 3ot 5cj + nr 4bk
+2lo 0 r 3ot 5ci + nr 4bk
 2oa 0 r 37k 37o + 3mo 13k
-2pi 0 r xf kn + 5cj , nr
+2pi 0 r xf kn + 5ci , nr
 2uq 0 r 185 4bo , 1y 3sp
 3as 0 r 2f3 333 & vt + 7y
 3lb 0 r 4yo 1xe + 3pj 4md
@@ -35169,7 +35169,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 4yt 0 r 3vu 3lt , 4o7 j6
 50q 0 r 4bv 355 , 2gl 4n4
 50r 0 r 4bv 355 , 4we 4n4
-50s 0 r 4bv 355 , 52w 4n4
+50s 0 r 4bv 355 , 52v 4n4
 538 0 r 2gg 4e7 , 3mo 13k
 58z 0 r 4yo 3fz + xe & vt
 5bo 0 r 4yo 4kw + 3p8 ox
@@ -35181,10 +35181,10 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5u7 0 r 4sc 9q , 1y 4r9
 614 0 r 4sc 4bo , 1gz & vt
 61h 0 r 1fu 1gz & vt + 15h
-68w 0 r 1h8 55e , 9q & 9b
+68w 0 r 1h8 55d , 9q & 9b
 6he 0 r 94 2ey , jq 440
 6hf 0 r 94 2ey , 11j 120
-71s 0 r 5n3 331 & vt + wy
+71s 0 r 5n2 331 & vt + wy
 7fn 0 r 94 1rp , 4um 4xn
 7fq 0 r 94 1rp , 3qd 4xn
 7fr 0 r 94 1rp , 440 4xn
@@ -35192,12 +35192,12 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 7n8 0 r 3oa 1gz & vt + 106
 7nd 0 r 3m2 48f + 35x 4bk
 7r7 0 n kr 1xe 4xn 34u 353
-842 0 n 2ta 4ro 341 5fa 1zi
+842 0 n 2ta 4ro 341 5f9 1zi
 1l9 0 n l7 4r5 c6 4bo 47r
 1pj 0 n 3p5 44m f9 lw
 1pj 1 n 3p5 44m f9 o7
 1rk 1 n 3p5 1q9 14w qh
-7rt 1 n oj 15d 57t oi
+7rt 1 n oj 15d 57s oi
 7s1 0 n pr 47g 37y 46p
 7s1 2 n pr 47g 37y 46p 3e 3b 3v 42 43 46
 7t7 0 n x0 4op 4o4 49w
@@ -35244,7 +35244,7 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 8g8 0 n 4pz 1e5 4m8 9q
 8gd 0 n 4pz 2ew wd tt
 8gd 3 n 4pz 2ew wd tt 3e 3b 3v 42 43 46
-8gw 2 n 4sc 3n9 47g 55e
+8gw 2 n 4sc 3n9 47g 55d
 8hq 1 n 4ut s8 1tn 4q4
 8hr 0 n 4ut 4tt 1xe 1vr
 8hr 2 n 4ut 4tt 1xe 1vr 3e 3b 3v 42 43 46
@@ -35252,22 +35252,22 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 8hy 1 n 4va 1xp vt oo 3e 3b 3v 42 43 46
 8iz 0 n 51d e6 3vh o7
 8j3 2 n 51u 3qg 4yx 51t
-8jk 0 n 53j 1uo c3 f9
-8jm 0 n 53j 1xe 1vr 1f5
-8kz 1 n 596 3np 4yq 49w
-8l6 0 n 5ag 2xy 5so 2fo 3kd
-193 0 1q 4bt 5bv 4bk + 3kc 3aw , 26t
-193 1 1q 5bv 4bk , 4bt + 3kc 3aw , 26t
+8jk 0 n 53i 1uo c3 f9
+8jm 0 n 53i 1xe 1vr 1f5
+8kz 1 n 595 3np 4yq 49w
+8l6 0 n 5af 2xy 5sn 2fo 3kd
+193 0 1q 4bt 5bu 4bk + 3kc 3aw , 26t
+193 1 1q 5bu 4bk , 4bt + 3kc 3aw , 26t
 9cm 1 1q 2r2 , fa , 3ms 4z8 xp
 9oz 1 1q 2r2 , 4ok 2ol , 3f5 14k
-9sb 0 1q 3re , 5c7 1t 1wy lw
+9sb 0 1q 3re , 5c6 1t 1wy lw
 9sg 0 1q 3re , 2hd 49g lw , 4d5
 9sm 0 1q 3re , 3f5 2hd 49g lw
-9sx 0 1q qw , 57c 1n 57t 2nx
+9sx 0 1q qw , 57b 1n 57s 2nx
 1so 0 r 7x wy 42f , 7v
-23h 0 r oj oj 57t oi
+23h 0 r oj oj 57s oi
 2i9 0 r 1ns 1ns 4e7 eh
-2ud 0 r 185 185 56a oi
+2ud 0 r 185 185 569 oi
 2wt 0 r 3s3 1qf 46p , 31x
 306 0 r 1b2 wy 4r9 , 1cg
 31k 0 r 1df wy 5t + 1cv
@@ -35275,14 +35275,14 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 31q 0 r 1df 3pl 3wp + 1cv
 3cv 0 r 3m2 wy 35v , 1cg
 3cy 0 r 3m2 wy 35v , 31x
-3nj 0 r 2rw 3vt 5ad , 2ff
+3nj 0 r 2rw 3vt 5ac , 2ff
 3pg 0 r 7x 7x 46o em
 3s7 0 r qq qq 3qd 2ws
 3s8 0 r qq qq 34u 2ws
 3s9 0 r qq qq 4r2 2ws
 3sa 0 r qq qq 440 2ws
 41y 0 r 1fu 32x & 32x 3cb +
-46m 0 r 2gn 5bk 6k + 1vm
+46m 0 r 2gn 5bj 6k + 1vm
 4fe 0 r 3m2 wy 3si , 31x
 4k8 0 r 3ot 2yy 1g & 1g
 51a 0 r 4bv 4bv 34u 1q5
@@ -35295,21 +35295,21 @@ m5 1 1q f9 , 44m 2se , r9 + 5a4 , 44c 239 , 1f1
 5ne 0 r 3s3 4dr wy , 31x
 5nm 0 r 3s3 1qf 46p , 12l
 5ol 0 r 3oa 3oa 2rq xp
-5qa 0 r oj 3m8 470 , 57h
+5qa 0 r oj 3m8 470 , 57g
 5tv 0 r 4sc 4sc 4co 4dj
 64d 0 r 7x 116 1xo , 31x
-69l 0 r 2gg 1ey 3rb , 57h
+69l 0 r 2gg 1ey 3rb , 57g
 6bn 0 r 3s3 3dc fl , 31x
 6em 0 r 2rw 2rw 13u 3et
 6l3 0 r 83 16s 1r3 , 4mh
-72h 0 r 5n3 sk 4v9 , 1gd
+72h 0 r 5n2 sk 4v9 , 1gd
 73g 0 r oj oj 2n8 11v
 7g5 0 r en 3mo 3mo 3az
-27 1 1q 3pl , 1gz , 1q9 , 1n6 + vt 3m9 , k3 + 56s 5a4
-jq 1 1q 3vt , 3lv , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
+27 1 1q 3pl , 1gz , 1q9 , 1n6 + vt 3m9 , k3 + 56r 5a3
+jq 1 1q 3vt , 3lv , 3vt 5ac , 4lf , 13i + 4ta 3lt , 26t
 7wn 0 n 1fu 2ew 11v + 14w & 4si
 7wn 2 n 1fu 2ew 11v + 14w & 4si 3e 3b 3v 42 43 46
-bx 0 1q 448 wy 1gz , 5pa
+bx 0 1q 448 wy 1gz , 5p9
 xb 0 1q 448 47i 4a0 , 1d9
 xb 1 1q 47i 4a0 , 1d9 , 448
 1ko 1 1q 9q 43y , 4r4 , 448
@@ -35319,46 +35319,46 @@ xb 1 1q 47i 4a0 , 1d9 , 448
 4nz 0 r 3ot 1uq , 3tn 1p7 3m7
 4ob 0 r 3ot 22w , 3tn 1p7 3m7
 4ql 0 r 3ot 1n2 , 3tn 1p7 3m7
-5b7 0 r 4yo wy & 594 , 21u ly
+5b7 0 r 4yo wy & 593 , 21u ly
 700 0 r 3kf 3vy + 4o6 1cq 4bk
 7o5 0 r 3oa 4q4 & 1gz + 1iv 9v
 bb 1 1q 4bk , vt , 3no 3cb , 1fg
 df 1 1q f9 , 3do , 18d , 1f6 , 448
 2ip 0 r xf 2aa 49w , 31x 12l
 2pu 0 r xf 1q8 49w , 31x 12l
-2rr 0 r 2f3 cp 4lp + 5bq 52s
-304 0 r 1b2 5sk 3fz , 1rb 4l2
-3md 0 r 5az 4v9 49w , 1rb 4l2
-3zt 0 r 2f3 1va 4r2 + 5bq 52s
-406 0 r 2f3 jr 12t + 5bq 52s
+2rr 0 r 2f3 cp 4lp + 5bp 52r
+304 0 r 1b2 5sj 3fz , 1rb 4l2
+3md 0 r 5ay 4v9 49w , 1rb 4l2
+3zt 0 r 2f3 1va 4r2 + 5bp 52r
+406 0 r 2f3 jr 12t + 5bp 52r
 5b8 0 r 4yo wy 42f , 7v & 4mh
 748 0 r xf 35v 1o9 , 31x 12l
 7h4 0 r xf 1e5 oi , 31x 12l
 8ml 0 1q 3nk , 1fg 4v9 4cv 3cb
-8yu 1 1q tm , 34c 3le 37x , 3ms , 3tv + 5a4 , 12
-9bt 1 1q 24g , 5ai 5a3 , yc 1gs , 1qv
+8yu 1 1q tm , 34c 3le 37x , 3ms , 3tv + 5a3 , 12
+9bt 1 1q 24g , 5ah 5a2 , yc 1gs , 1qv
 9fa 1 1q 2f1 , 1v9 , yc , 3wd 44i + p5 44i a 0 3q
 9rs 1 1q 3re , 1vx , c3 4mh 14k , vn
 9rv 1 1q 3re , 1vx , c3 4mh 14k , 3p8
 9rw 1 1q 3re , 1vx , c3 4mh 14k , 3tn
-9su 0 1q qw , 57c 57t 2nx , 3mp 57c
-9t0 0 1q qw , 57c 57t 2nx , 318 57c
+9su 0 1q qw , 57b 57s 2nx , 3mp 57b
+9t0 0 1q qw , 57b 57s 2nx , 318 57b
 7wk 0 n 1fu 123 ma + 4um 123 1ow
 7wk 1 n 1fu 123 ma + 4um 123 1ow 3e 3b 3v 42 43 46
-j 0 1q wy 52q 3tn
+j 0 1q wy 52p 3tn
 2g 0 1q 13x m4 tm
-6d 0 1q 34e 5bf lw
+6d 0 1q 34e 5be lw
 7a 0 1q 49r 1b4 vt
 80 0 1q 1e5 14w 4sb
 85 0 1q 190 jq vt
 8v 0 1q 1e5 1ve vt
 9p 0 1q yc 3l3 4t5
 ag 0 1q 4ku 14w 4sb
-c9 0 1q 1gz 1r4 5rk
+c9 0 1q 1gz 1r4 5rj
 gs 0 1q 448 4p9 3m8 , o0 3m9
 gs 1 1q 4p9 3m8 , o0 3m9 , 448
-gt 0 1q 448 4p9 3m8 , o0 & 52o
-gt 1 1q 4p9 3m8 , o0 & 52o , 448
+gt 0 1q 448 4p9 3m8 , o0 & 52n
+gt 1 1q 4p9 3m8 , o0 & 52n , 448
 hn 0 1q 448 4um 3vt , 1od 3m9
 hn 1 1q 4um 3vt , 448 , 1od 3m9
 ht 0 1q 448 3lv 3vt , 1od 3m9
@@ -35366,7 +35366,7 @@ mk 0 1q 1f6 f2 2wa
 mn 0 1q 1f6 10c 2wa
 ng 0 1q 1f6 1gn 7w
 pi 0 1q 448 3h4 3qh , 1od & 4lb
-pm 0 1q 448 588 3u9 , 1od & 4lb
+pm 0 1q 448 587 3u9 , 1od & 4lb
 qp 0 1q 448 1gn 7w , 1od & 4lb
 r9 0 1q 3uw 2nx 1f8
 rm 0 1q 448 1b8 3u9 , 1od & 4lb
@@ -35378,19 +35378,19 @@ w9 0 1q 448 135 1gy , 1od 3m9
 x0 0 1q 448 1xk 3f3 , 1od 3m9
 ys 0 1q 448 1kv 4a0 , 1od 3m9
 yx 0 1q 4a0 3id 4u9
-yy 0 1q 54s 3id 4u9
+yy 0 1q 54r 3id 4u9
 zb 0 1q 448 5l 3ur , 1od 3m9
 zc 0 1q 448 2wq 4n5 , 1od 3m9
 zc 1 1q 2wq 4n5 , 1od 3m9 , 448
 zi 0 1q 448 4cn ep , 1od 3m9
-zs 0 1q 448 43b 54b , 1od 3m9
+zs 0 1q 448 43b 54a , 1od 3m9
 11a 0 1q 1f6 4px 4ii
 11u 0 1q 1is 3ws 3lt
 127 0 1q lg 1vg 2z0
-12k 0 1q 4m2 560 4um
+12k 0 1q 4m2 55z 4um
 13l 0 1q 315 5o 109
 13s 0 1q 26a 4r6 2yz
-144 0 1q 529 ei 45b
+144 0 1q 528 ei 45b
 14e 0 1q 1f6 4rm 3cb
 14m 0 1q 11s 2zg 3lt
 14o 0 1q 1f9 yc 3w3
@@ -35398,9 +35398,9 @@ zs 0 1q 448 43b 54b , 1od 3m9
 16u 0 1q yc 3l3 4p7
 16v 0 1q 4qu 1qw 2gk
 17i 0 1q jq vt 1f5
-189 0 1q 56h ec 5a4
+189 0 1q 56g ec 5a3
 18g 0 1q 315 5o 2ux
-1ao 0 1q 1c7 ec 5a4
+1ao 0 1q 1c7 ec 5a3
 1gx 0 1q 448 37y 1wf , 1l5 & 4lb
 1hk 0 1q 1qf 3sq 2se
 1my 0 1q 1fl 30u 4bk
@@ -35411,29 +35411,29 @@ zs 0 1q 448 43b 54b , 1od 3m9
 2yo 0 r 185 1bu 11y
 3ix 0 r 1hj 1bu 11y
 3lw 0 r 51c 1ak 11v
-3m2 0 r 5az 1bu 11y
-3m5 0 r 5az 1ak 11v
+3m2 0 r 5ay 1bu 11y
+3m5 0 r 5ay 1ak 11v
 3ow 0 r 7x 1bu 11y
-3rj 0 r oj 56v 4xn
+3rj 0 r oj 56u 4xn
 45a 0 r 2f3 1bu 11y
 45b 0 r 2f3 1bu 3rk
 4b6 0 r 2to 3kc s1
 4je 0 r 3ot 1bu 3rk
 4u5 0 r 3vu 1bu 3rk
-4yn 0 r 3vu 3kc 58d
+4yn 0 r 3vu 3kc 58c
 506 0 r 4bv 1bu 3rk
 59f 0 r 4yo 1bu 3rk
-5g1 0 r 5n3 1bu 11y
+5g1 0 r 5n2 1bu 11y
 5ir 0 r 2rw 1bu 3rk
 5k1 0 r 37k 1bu 11y
 5lp 0 r 3m2 1bu 11y
 5p0 0 r 3oa 1bu 3rk
 5r9 0 r 3v7 1bu 3rk
-5rb 0 r 3v7 56v 4xn
+5rb 0 r 3v7 56u 4xn
 5vw 0 r 4yo 1bu 11y
 5x2 0 r 4va 1bu 3rk
-5z0 0 r 5bx 1ak 11v
-5zc 0 r 5bx 1bu 11y
+5z0 0 r 5bw 1ak 11v
+5zc 0 r 5bw 1bu 11y
 60e 0 r 83 1bu 3rk
 60i 0 r oj 1bu 11y
 63d 0 r 4sc 2xw 37c
@@ -35442,28 +35442,28 @@ zs 0 1q 448 43b 54b , 1od 3m9
 6b4 0 r 3oa 3kc 3cs
 73v 0 r qq 1bu 11y
 77k 0 r 2kl 1bu 11y
-8o0 0 1q 4a2 578 12p
+8o0 0 1q 4a2 577 12p
 8s4 0 1q 1hp 4bk 3nk
 8s8 0 1q 3sg 4bk 3nk
 8xt 0 1q 1fg 41w tm , 42r 3lf
 970 0 1q 4o9 4kl 3tv
-971 0 1q 4o9 4kl 57k
+971 0 1q 4o9 4kl 57j
 972 0 1q 4o9 4kl yc
-979 0 1q 4o9 4kl 56v
+979 0 1q 4o9 4kl 56u
 97b 0 1q 4o9 4kl 3k7
 97c 0 1q 4o9 4kl tt
 97d 0 1q 4o9 4kl 3cs
 97e 0 1q 4o9 4kl 11v
 97r 0 1q 4kl 22y 14x
-9c8 0 1q jr 594 2qa
-9ea 0 1q 5pe iq r6
+9c8 0 1q jr 593 2qa
+9ea 0 1q 5pd iq r6
 9ec 0 1q 44v iq r6
 9ef 0 1q 23a iq r6
-9gu 0 1q 4oc 51r 5xz
+9gu 0 1q 4oc 51r 5xy
 9gw 0 1q 4oc 3ua ql
-9jf 0 1q 4a2 580 3nk
-9o1 0 1q 594 la 2qo
-9o2 0 1q 594 131 2qo
+9jf 0 1q 4a2 57z 3nk
+9o1 0 1q 593 la 2qo
+9o2 0 1q 593 131 2qo
 9pe 0 1q 334 13k 3e4
 9r0 0 1q 3lh 13k 2qo
 9r4 0 1q 4si 131 2qo
@@ -35474,82 +35474,82 @@ zs 0 1q 448 43b 54b , 1od 3m9
 4zk 0 r 2gg 11v , 1ak
 74g 0 r 185 4r2 , 2xw
 80y 0 n 2eq rc g5 2g7 9
-3l 1 1q vt 4r1 , 55s , 45s
-6p 1 1q lw 47r , 34e 5bf
+3l 1 1q vt 4r1 , 55r , 45s
+6p 1 1q lw 47r , 34e 5be
 9m 1 1q 3aw 1f8 , 1mr + 3wv
 bu 0 1q 30w 42q , 4i7 3pu
 d8 1 1q f9 , x1 , 2or , 4p0 , 1f6 , 448
 pr 0 1q 3wl 3qh , 1od & 4d3
-r0 1 1q 3mk 2nx , 6g , 568
-t9 0 1q 57t h1 , 3xn + ox
+r0 1 1q 3mk 2nx , 6g , 567
+t9 0 1q 57s h1 , 3xn + ox
 12y 0 1q 2fi 11v + 4dd 3aw
 138 0 1q 2fi 4xn + 4dd 3aw
 154 0 1q 3pl 4bk , 1po vt
 1f9 1 1q wy , 2wh 42a , 448 , 37y & 4lb
-1fa 1 1q wy , 5cj 42a , 448 , 37y & 4lb
+1fa 1 1q wy , 5ci 42a , 448 , 37y & 4lb
 1fe 1 1q wy , 13t 1le , 448 , 37y 3m9
-1i0 1 1q 52h , 3nd , 37y 3m9 , 3sl , 448
-8mc 1 1q 1gz 3cb , 578 12p
-8sd 0 1q 4uj 4nw , 57t mv
+1i0 1 1q 52g , 3nd , 37y 3m9 , 3sl , 448
+8mc 1 1q 1gz 3cb , 577 12p
+8sd 0 1q 4uj 4nw , 57s mv
 8sg 1 1q 4m1 4nw , 1q6 2x0
 8sh 1 1q 4m1 4nw , 1xd 3bg
 8ta 0 1q 3mv 37b , kc , fl
 8vs 1 1q tm , 34c 3le 37x , yc , 1fg
-9bi 1 1q 3fy , 3fy 3mo 161 , 13k 15s 52s
+9bi 1 1q 3fy , 3fy 3mo 161 , 13k 15s 52r
 9c2 0 1q 14w 14k , 1s0 49m
 9g9 0 1q 25w r6 , 3qa e2
 9ko 1 1q 1v1 4cc , ty 13k
 9kq 1 1q 1v1 4cc , 4ab 13k
 9kr 1 1q 1v1 4cc , 4vc 13k
 9kt 0 1q 1v1 4cc , 4z1 13k
-9ku 1 1q 1v1 4cc , 53w 13k
+9ku 1 1q 1v1 4cc , 53v 13k
 9l1 0 1q 7c 2qo , 1qt 13k
-48k 0 r 2h9 4s9 1xp wy 4s9 + 5bf 458
-48m 0 r 2h9 4s9 1xp wy 4s9 + 5bv 1uo
-4r 0 1q 5bv 46p , 2g2 82 479 , k3 + 56s 5a4
-4r 1 1q 46p , 5bv , 2g2 82 479 , k3 + 56s 5a4
+48k 0 r 2h9 4s9 1xp wy 4s9 + 5be 458
+48m 0 r 2h9 4s9 1xp wy 4s9 + 5bu 1uo
+4r 0 1q 5bu 46p , 2g2 82 479 , k3 + 56r 5a3
+4r 1 1q 46p , 5bu , 2g2 82 479 , k3 + 56r 5a3
 2p0 0 r 3oa 3oa 1ak 11v
 4xd 0 r 3vu 3kc fl , 3kc
 8q 1 1q 3aw , 4dd , 3pp , 4t0 & 97
-8r 1 1q 3aw , 4dd , 3pp , 5cp & 4p9
+8r 1 1q 3aw , 4dd , 3pp , 5co & 4p9
 9k 1 1q 2ev , 184 , 32o + yc , s7
 bu 1 1q 42q , 30w , 4i7 3pu , 45s
 jr 1 1q fc , 3do , 4qq + 43t 3lt
 lp 1 1q 3qc , 4mv , 4qq + 43t 3lt
 t5 1 1q h1 , t5 , 3vt & 3qc + ox
 ti 1 1q 47a , 2x0 , 1qf + 4ta 3lt
-tj 1 1q 47a , 2x0 , 1qf + 57t 3lt
+tj 1 1q 47a , 2x0 , 1qf + 57s 3lt
 u5 1 1q fb , 4o6 , 1qf + 43t 3lt
-u9 0 1q h1 , pi & 3vt + 57t 3lt
+u9 0 1q h1 , pi & 3vt + 57s 3lt
 vp 1 1q 47a , x1 , 1qf + 4ta 3lt
-vq 1 1q 47a , x1 , 1qf + 57t 3lt
-vr 1 1q 47a , 57t , 1qf + 4ta 3lt
+vq 1 1q 47a , x1 , 1qf + 57s 3lt
+vr 1 1q 47a , 57s , 1qf + 4ta 3lt
 wi 0 1q 206 + eu , 1qf + 4ta 3lt
-xr 0 1q 5c1 + 15s , 1qf + 4ta 3lt
+xr 0 1q 5c0 + 15s , 1qf + 4ta 3lt
 10g 0 1q 11s + eu , 1qf + 43t 3lt
 11m 0 1q 3tu + eu , 1qf + 4ta 3lt
 12y 1 1q 11v , 2fi , 9a + 4dd 3aw
 138 1 1q 4xn , 2fi , 9a + 4dd 3aw
-14z 1 1q 4bk , 3pl , 529 ei , 3h0
-1gk 1 1q 55e , 4r9 , 4qq + 13t 3lt
+14z 1 1q 4bk , 3pl , 528 ei , 3h0
+1gk 1 1q 55d , 4r9 , 4qq + 13t 3lt
 1hn 1 1q 2zg , qn , 1qf + 13t 3lt
 1hp 1 1q 2zg , wy , 1qf + 13t 3lt
 1hy 1 1q 4un , 2va , 1qf + 13t 3lt
-1il 1 1q 57o , 1if , 1qf + 13t 3lt
+1il 1 1q 57n , 1if , 1qf + 13t 3lt
 1ir 1 1q 2se , 2va , 1qf + 13t 3lt
 1is 1 1q 2zg , 2va , 1qf + 13t 3lt
-1nk 1 1q 4bo , fl , 1qf + 57t 3lt
-8za 0 1q 1fg tm , 2qa 1vm 2wb 2a1 tm , 150 54e 57k
-8za 1 1q tm , 2qa 1vm 2wb 2a1 tm , 150 54e 57k , 1fg
+1nk 1 1q 4bo , fl , 1qf + 57s 3lt
+8za 0 1q 1fg tm , 2qa 1vm 2wb 2a1 tm , 150 54d 57j
+8za 1 1q tm , 2qa 1vm 2wb 2a1 tm , 150 54d 57j , 1fg
 94o 1 1q gy , 3lk 4p6 , 14o 1x4
 94v 1 1q gy , 3lk 4p6 , 14o 2ws
 94y 1 1q gy , 3lk 4p6 , 14o 3uw
 94z 1 1q gy , 3lk 4p6 , 14o wd
 9c4 1 1q 2qa , 51q , 26z 4dr 14k
 9c6 1 1q 2qa , 51q , 14c vn 14k
-9d8 0 1q r6 , 55w 3i8 wd io
+9d8 0 1q r6 , 55v 3i8 wd io
 9d9 0 1q r6 , 4uz 3aw yc e2
-9dc 0 1q r6 , 2sn 2qd 593 e2
+9dc 0 1q r6 , 2sn 2qd 592 e2
 9dl 0 1q r6 , 25w 4li 520 e2
 9dq 0 1q r6 , 3eh 1wb yc e2
 9dx 0 1q r6 , 44v 3qg ox 16m
@@ -35557,38 +35557,38 @@ xr 0 1q 5c1 + 15s , 1qf + 4ta 3lt
 9eg 1 1q r6 , 25w , 5z 2nh iq
 9f3 1 1q 4uq , 4v8 , 8w , 1i8 , 3no
 9fg 1 1q 4uq , 4v8 , 4sf , 4oz 3no
-9gs 0 1q 4oc , 4ob + 529 & vt 4bk
+9gs 0 1q 4oc , 4ob + 528 & vt 4bk
 9l6 0 1q 2qo , vt & vn 4al 14k
-9l8 0 1q 2qo , vt + 5bf 4al 14k
+9l8 0 1q 2qo , vt + 5be 4al 14k
 9lb 1 1q 2qo , xp 1az , 11r 13k
 9mn 1 1q 2qo , 1xr , 10j 1wx , 3bn
 9n6 1 1q 2qo , 4am , sv 4i5 13k
 9n9 1 1q 2qo , 4am , 3qm 4i5 13k
-9nz 0 1q 2qo , 58b 1nd + 153 1n9
-9o3 1 1q 2qo , 5bg , 26z 5bf 14k
+9nz 0 1q 2qo , 58a 1nd + 153 1n9
+9o3 1 1q 2qo , 5bf , 26z 5be 14k
 9ph 0 1q 3e4 , 3qg ox 1tt 13k
 9pm 0 1q 3fa , 1g2 153 4al 13k
 9pn 0 1q 3fa , 2wq 153 4al 13k
-9qr 1 1q 2qo , 5sj , 1j3 4n0 14k
+9qr 1 1q 2qo , 5si , 1j3 4n0 14k
 9r8 0 1q 3fa , yc 153 4al 13k
-9rq 1 1q 1vj , 1vi 593 , 3aw yc
+9rq 1 1q 1vj , 1vi 592 , 3aw yc
 1f7 1 1q wy , 2xw 37y , 448
-1gd 1 1q 55e , 2xw 37y , 448
+1gd 1 1q 55d , 2xw 37y , 448
 1np 1 1q 4bo , 3vh , 44u , 448
-3mx 0 r 5n1 44m 5ci 42v 49w
-30 0 1q m4 tm , 1qw & 1my 560
+3mx 0 r 5n0 44m 5ch 42v 49w
+30 0 1q m4 tm , 1qw & 1my 55z
 81 0 1q n5 vt + 3n6 46z 45d
 b3 0 1q 16x , 1fg + 3kc 3aw
 cs 0 1q 3vt 15j , 1qf + j7 3lt
-cw 0 1q 1f6 572 1rr iu 1rr , 5c5 , 448
-cx 1 1q iu 1rr , 572 1rr , 5c5 , 1f6 , k3 + 56s 5a4
+cw 0 1q 1f6 571 1rr iu 1rr , 5c4 , 448
+cx 1 1q iu 1rr , 571 1rr , 5c4 , 1f6 , k3 + 56r 5a3
 do 0 1q 3tb f9 , 44c 1qf f9
-ta 0 1q 57t h1 , 3xn + 57t 3lt
-vs 0 1q 57t 47a , 1qf + 57t 3lt
+ta 0 1q 57s h1 , 3xn + 57s 3lt
+vs 0 1q 57s 47a , 1qf + 57s 3lt
 15s 0 1q s7 e2 & 4um , yc 14g
-1ex 1 1q 2va , 3hu 5se , 2wh , 5c5 , xh , 47g , 2wb & 1l5
-1ez 1 1q 2va , 3hu 5se , 2wh , 5c5 , 1qv , 47g , 2wb & 1l5
-1f4 1 1q 2va , 3hu 5se , 4ic , 5c5 , 1qv , 47g , 2wb & 1l5
+1ex 1 1q 2va , 3hu 5sd , 2wh , 5c4 , xh , 47g , 2wb & 1l5
+1ez 1 1q 2va , 3hu 5sd , 2wh , 5c4 , 1qv , 47g , 2wb & 1l5
+1f4 1 1q 2va , 3hu 5sd , 4ic , 5c4 , 1qv , 47g , 2wb & 1l5
 1fi 0 1q wy m7 , sz , 37y 3m9
 1fj 0 1q wy m7 , sz , 37y & 4lb
 1fk 0 1q 1fe wy , sz , 37y 3m9
@@ -35603,11 +35603,11 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 1ux 0 r 51c 51v 11r 519
 1v2 0 r 51c 51v 11r 1ee
 1vh 0 r 51c 3cs 2ew 11v
-1vt 0 r 7x 5cc wd 3rk
+1vt 0 r 7x 5cb wd 3rk
 1w2 0 r 83 15d 1nm 4al
-1wh 0 r 5az 10t yc 1qu
-1wq 0 r 5bx 1wd ox qh
-20m 0 r en 57k 2ev 429
+1wh 0 r 5ay 10t yc 1qu
+1wq 0 r 5bw 1wd ox qh
+20m 0 r en 57j 2ev 429
 214 0 r en 3ms s1 j2
 21v 0 r 185 3ms 1e5 vu
 233 0 r 2gn 6d 1xe 4md
@@ -35618,18 +35618,18 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 23z 0 r oj 4n2 4do 131
 240 0 r oj 4n2 4do 16m
 24n 0 r qq 4yq 15u 49w
-24q 0 r qq 47g 57t 49w
+24q 0 r qq 47g 57s 49w
 254 0 r qq 10t pp 49w
-25m 0 r 1h8 e6 wy 535
+25m 0 r 1h8 e6 wy 534
 25p 0 r 1h8 wy 49w , 1au
 25u 0 r 1h8 1qv 22y 3cs
-264 0 r 1h8 2g2 wy 535
-26b 0 r 1h8 47g 57t 535
-26g 0 r 1h8 54s 49w , 1au
-26j 0 r 1h8 57k 22y j8
+264 0 r 1h8 2g2 wy 534
+26b 0 r 1h8 47g 57s 534
+26g 0 r 1h8 54r 49w , 1au
+26j 0 r 1h8 57j 22y j8
 26x 0 r oj 3e5 3h9 7y
 27i 0 r 2gg 15d wy 4r9
-27o 0 r qq 44m 57x qh
+27o 0 r qq 44m 57w qh
 27y 0 r qq 4oi 14q 13n
 28k 0 r 7x 2sp 2ew 4xn
 28l 0 r 7x 34u 2ew 4xn
@@ -35637,67 +35637,67 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 28n 0 r 7x 440 2ew 4xn
 28s 0 r 7x 34u 1qv 2ws
 28t 0 r 7x 1qv 4r2 2ws
-28u 0 r 7x 5cd 1qv 2ws
-298 0 r 7x 549 3ta 2ws
+28u 0 r 7x 5cc 1qv 2ws
+298 0 r 7x 548 3ta 2ws
 29f 0 r qq 4xl 2a1 4xn
 2a6 0 r 1b2 14v 4op 4la
 2a7 0 r 1b2 4um 2ew 4xn
 2af 0 r 1b2 3vs 47g 39c
-2am 0 r 2gg 19k l1 5a4
+2am 0 r 2gg 19k l1 5a3
 2be 0 r 3m2 15d wy 1qm
 2bq 0 r 3o8 2a1 4v1 523
-2br 0 r 3o8 1vw 53s 4ii
+2br 0 r 3o8 1vw 53r 4ii
 2bs 0 r 3o8 4q7 1uv 1nm
 2cq 0 r sh 161 fl 4v9
-2cw 0 r 2rw 22z 2a1 5cj
+2cw 0 r 2rw 22z 2a1 5ci
 2d5 0 r 4va 4ih wy oo
-2ed 0 r 5az 15d wy jo
-2ef 0 r 5az 1xp wy 4al
-2ei 0 r 5az 3cs 2ew 11v
-2f0 0 r 5cl 2o7 5cj , 3tv
+2ed 0 r 5ay 15d wy jo
+2ef 0 r 5ay 1xp wy 4al
+2ei 0 r 5ay 3cs 2ew 11v
+2f0 0 r 5ck 2o7 5ci , 3tv
 2ha 0 r x0 4op 1az 4al
 2hf 0 r qq c3 3vt 4nw
-2ho 0 r qq 1xp 57t 4al
+2ho 0 r qq 1xp 57s 4al
 2hq 0 r qq 236 47g 21h
 2ik 0 r xf 2zr c3 3vt
 2ir 0 r xf 1xp wy 49w
 2it 0 r xf 1xp vt 4al
 2j3 0 r xf 15d wy 1co
 2j9 0 r xf 35u 1xp wy
-2jm 0 r 5n3 iz wy 52x
-2jn 0 r 5n3 nr 5cj , ko
-2jo 0 r 5n3 2h7 5cj , ko
-2k0 0 r 5n3 3h5 2a1 wy
-2kb 0 r 5n3 nr 5cj , 53l
-2kc 0 r 5n3 1ni 5cj , 53l
-2kd 0 r 5n3 2h7 5cj , 53l
+2jm 0 r 5n2 iz wy 52w
+2jn 0 r 5n2 nr 5ci , ko
+2jo 0 r 5n2 2h7 5ci , ko
+2k0 0 r 5n2 3h5 2a1 wy
+2kb 0 r 5n2 nr 5ci , 53k
+2kc 0 r 5n2 1ni 5ci , 53k
+2kd 0 r 5n2 2h7 5ci , 53k
 2kf 0 r xf 46p & iu f9
 2ku 0 r xf 2zr 36n 3vt
 2l3 0 r xf iu f9 3q5
-2lq 0 r 3ot 56t 47g 5cj
-2mu 0 r xq 1q9 529 4a2
+2lq 0 r 3ot 56s 47g 5ci
+2mu 0 r xq 1q9 528 4a2
 2n3 0 r 7x 26z e6 4bk
 2n6 0 r 1h8 1qv s7 335
 2n7 0 r 1h8 2ew s7 335
 2n8 0 r 1h8 2a1 s7 335
 2nh 0 r 3oa 1xe 3pj 4md
 2nk 0 r 3oa 2ew s7 2vy
-2ob 0 r 4yo nr ko 5cj
-2oc 0 r 4yo nr 53l 5cj
+2ob 0 r 4yo nr ko 5ci
+2oc 0 r 4yo nr 53k 5ci
 2p9 0 r 4pz wl yc 13k
 2pf 0 r 1df 10t 1ti 49w
 2pl 0 r xf 15d vn iq
-2pm 0 r xf 2zr ko 5cj
-2pn 0 r xf 5bv 4os 42h
-2qc 0 r 5n3 15d 3th lw
-2qd 0 r 5n3 c3 3th lw
+2pm 0 r xf 2zr ko 5ci
+2pn 0 r xf 5bu 4os 42h
+2qc 0 r 5n2 15d 3th lw
+2qd 0 r 5n2 c3 3th lw
 2qx 0 r 2rw 1dc 10t 2ws
-2rh 0 r 2f3 44m 57x 3o6
+2rh 0 r 2f3 44m 57w 3o6
 2s4 0 r 1b2 1vi 1hz 3et
 2sr 0 r 1b2 wd 1ob 4i9
 2tg 0 r 1fu 51v 11r 1ee
-2tj 0 r 1fu 57k 232 1ee
-2tk 0 r 1fu 57k 306 2na
+2tj 0 r 1fu 57j 232 1ee
+2tk 0 r 1fu 57j 306 2na
 2u6 0 r 1fu 3br 2a1 yc
 2w7 0 r 185 3ms vu 12l
 2wr 0 r 2to 1qv s7 2vy
@@ -35705,19 +35705,19 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 2xv 0 r 185 2a1 1r5 4t5
 2yj 0 r 185 2a1 1r5 4e7
 2yt 0 r 3oa c3 3vt 4nw
-2z8 0 r 1ay 57k 3wc 4e7
+2z8 0 r 1ay 57j 3wc 4e7
 30c 0 r 1b2 1vw 1qf 4ii
 30k 0 r 1b2 1xp 21m 4lp
 30p 0 r 1b2 44m 4ld 3vt
 30s 0 r 1b2 vn 36n 3vt
-310 0 r 1b2 2a1 1r5 52s
+310 0 r 1b2 2a1 1r5 52r
 31u 0 r 7x 1to 1xe f9
 32a 0 r 7x 1xp wy m7
 32j 0 r 7x 4yq 4ii 49w
 32t 0 r 83 1nh 47g 3s7
 32w 0 r 83 47g fl 1zy
 33r 0 r oj 9q 2sh 4al
-345 0 r qq 5cc 3fe 4rh
+345 0 r qq 5cb 3fe 4rh
 346 0 r qq 4op nr t5
 34x 0 r sh wy 4n2 4v9
 35h 0 r x0 4op 4o4 49w
@@ -35726,20 +35726,20 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 35u 0 r xf 4a5 s7 3d7
 35w 0 r xf wy 1co , 1xp
 366 0 r xf 7z 4m8 9q
-37q 0 r 1df e6 wy 5cj
-37s 0 r 1df 2a1 wy 5cj
-37t 0 r 1df 3av wy 5cj
-380 0 r 1df 3tv wy 5cj
+37q 0 r 1df e6 wy 5ci
+37s 0 r 1df 2a1 wy 5ci
+37t 0 r 1df 3av wy 5ci
+380 0 r 1df 3tv wy 5ci
 388 0 r 1df 39f e6 wy
 397 0 r 1fu 123 ma 11v
-39d 0 r 1df 2sb 2a1 54h
+39d 0 r 1df 2sb 2a1 54g
 39w 0 r 1h8 3h9 4r2 2h5
 3a5 0 r 1hj 39t 11f 49w
 3ag 0 r 2f3 44m 3vt 22m
 3ah 0 r 2f3 1hz m4 4xn
 3ak 0 r 2f3 2ws 2ew 4xn
 3al 0 r 2f3 1vw u1 4xn
-3aw 0 r 2f3 47g 55e 4al
+3aw 0 r 2f3 47g 55d 4al
 3b1 0 r 2f3 267 4m8 9q
 3bg 0 r 2gn 7w & 1xe 4md
 3ch 0 r 3kf e6 3vh 331
@@ -35762,13 +35762,13 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 3kl 0 r 4sc e6 3xf 3vh
 3lp 0 r 4va m4 4n2 4v9
 3lx 0 r 51c 3ms j6 11v
-3m0 0 r 5az 3h9 16y 1r3
-3m4 0 r 5az 5v 3h9 2ws
-3m6 0 r 5az s7 2ew 11v
-3mh 0 r 5bx 55e 4lr , 3tv
-3n1 0 r 5n3 1th e6 wy
+3m0 0 r 5ay 3h9 16y 1r3
+3m4 0 r 5ay 5v 3h9 2ws
+3m6 0 r 5ay s7 2ew 11v
+3mh 0 r 5bw 55d 4lr , 3tv
+3n1 0 r 5n2 1th e6 wy
 3na 0 r 2gg 4cu 16s 1r3
-3of 0 r 4dv 5cc wd 4lx
+3of 0 r 4dv 5cb wd 4lx
 3oj 0 r 7x 1xp 4ii 4l9
 3om 0 r 7x 161 3m8 470
 3pn 0 r 7x e6 mi 4v9
@@ -35778,7 +35778,7 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 3rz 0 r qq vg 4hn 3rb
 3sh 0 r qq 15d 1nm 4v9
 3sp 0 r qq 4yq wy 3tn
-3sq 0 r qq 5cc 3fe 3tn
+3sq 0 r qq 5cb 3fe 3tn
 3sz 0 r qq 47g 1tn wy
 3t6 0 r qq 1vi e6 wy
 3tu 0 r x0 4ta 3f5 9v
@@ -35787,14 +35787,14 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 3v1 0 r xf 4ii 1jn , 4cr
 3wc 0 r 185 wy 4al , 15d
 3wi 0 r 185 wy 4al , 1xp
-3wu 0 r 1ay 57k 3bn 4e7
+3wu 0 r 1ay 57j 3bn 4e7
 3xj 0 r 1ay 3ms wy 47s
 3yq 0 r 2f3 4m8 4bo 2yq
 3z3 0 r 1fu 2ew 7w 109
 41h 0 r 1fu 2tc 1xp vt
 41o 0 r 1fu 2tc hn & 51v
 41w 0 r 1fu 4n2 4do 131
-426 0 r 1h8 26z 5c7 4z0
+426 0 r 1h8 26z 5c6 4z0
 42f 0 r 1h8 s7 123 ma
 42h 0 r 1h8 123 ma 11v
 42m 0 r 1h8 4um iu 4xn
@@ -35803,31 +35803,31 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 43t 0 r 1h8 3p1 3f5 47r
 44n 0 r 1hj 150 10c 1f5
 44o 0 r 2f3 150 pp 1f5
-45c 0 r 2f3 549 5nq 2ws
-45o 0 r 2f3 3rk 5cc wd
+45c 0 r 2f3 548 5np 2ws
+45o 0 r 2f3 3rk 5cb wd
 467 0 r 2f3 4op 3ud 3m6
-46c 0 r 2f3 3rk 5cc wd
+46c 0 r 2f3 3rk 5cb wd
 4a7 0 r 2h9 4s9 3tv 9v
 4ae 0 r 2gg 1xp wy 49w
-4ah 0 r 2rw 549 3ta 2ws
+4ah 0 r 2rw 548 3ta 2ws
 4av 0 r 2to s7 2ew 11v
 4ay 0 r 2to 1qv s7 3cs
 4bi 0 r 2gg 1xp m4 4al
 4ca 0 r 2z4 3av cp 3rb
-4cx 0 r 37k 1q6 57k s1
-4cy 0 r 37k 1q6 57k 2vy
+4cx 0 r 37k 1q6 57j s1
+4cy 0 r 37k 1q6 57j 2vy
 4d7 0 r 37k p6 15d 4y0
 4de 0 r 37k 10t wy 4al
 4e2 0 r 37k 4op nr 4bk
-4fo 0 r 3m2 4ov 57t 3pl
+4fo 0 r 3m2 4ov 57s 3pl
 4g8 0 r 3s3 4yq 22j 16v
 4gn 0 r 3s3 8t pp 49w
-4gq 0 r 3s3 58c 3kd 49w
-4gy 0 r 3oa wd 57k 9v
+4gq 0 r 3s3 58b 3kd 49w
+4gy 0 r 3oa wd 57j 9v
 4in 0 r 3ot mh 3ta 2ws
-4ix 0 r 3ot wd 57k 3rk
-4kt 0 r 3ot 3dh 4oi 5a4
-4mb 0 r 3ot 5cc wd 3rk
+4ix 0 r 3ot wd 57j 3rk
+4kt 0 r 3ot 3dh 4oi 5a3
+4mb 0 r 3ot 5cb wd 3rk
 4mc 0 r 3ot e6 wy qt
 4mo 0 r 3ot gk 2g2 fl
 4my 0 r 3ot wy e6 3tn
@@ -35836,49 +35836,49 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 4os 0 r 3ot 2fx 1q9 3tn
 4p0 0 r 3ot 2g2 4bo 3tn
 4pm 0 r 3ot 4k8 10t 3tn
-4rm 0 r 3ot 5bv 57t 3tn
+4rm 0 r 3ot 5bu 57s 3tn
 4ry 0 r 3ot e6 9q 4al
-4s8 0 r 3ot 5sk 2g2 4s9
+4s8 0 r 3ot 5sj 2g2 4s9
 4tg 0 r 3vu 2g2 3wj iq
 4tj 0 r 3vu 3tv 3wj iq
 4u7 0 r 3vu 3cc gr 4e7
 4u8 0 r 3vu 3cc gr 4md
 4un 0 r 3vu 4up 2ew 4xn
 4vr 0 r 3vu nr 1xp wy
-4vu 0 r 3vu qo 55e , 3ms
-4vw 0 r 3vu s2 55e , 3ms
-4vy 0 r 3vu s2 57t , 3ms
+4vu 0 r 3vu qo 55d , 3ms
+4vw 0 r 3vu s2 55d , 3ms
+4vy 0 r 3vu s2 57s , 3ms
 4w2 0 r 3vu wy 2g3 , 3ms
 4wb 0 r 3vu 1nh ch , 3ms
 4wh 0 r 3vu 1zy 4al , 3ms
 4wp 0 r 3vu 31g 2u , 3ms
 4wy 0 r 3vu 3dd os , 3ms
-4xv 0 r 3vu 5dg ch , 3ms
-4z0 0 r 3vu 48g 55e , 1j5
-4z4 0 r 3vu 55e m7 , 1j5
+4xv 0 r 3vu 5df ch , 3ms
+4z0 0 r 3vu 48g 55d , 1j5
+4z4 0 r 3vu 55d m7 , 1j5
 4z7 0 r 3yd 4op wy 3fz
 4zb 0 r 3yd 1nh 47g 4ii
 4zq 0 r 4bv m4 47g 3vt
 50c 0 r 4bv 1q9 4r2 2ws
 516 0 r 4bv 3pz 44m wd
-518 0 r 4bv 3rk 5cc wd
-51l 0 r 4bv 549 3ta 2ws
+518 0 r 4bv 3rk 5cb wd
+51l 0 r 4bv 548 3ta 2ws
 51q 0 r 4bv e6 wy 4re
 51v 0 r 4bv 10t 22w 4re
-528 0 r 4bv 47g 57t 4re
+528 0 r 4bv 47g 57s 4re
 52j 0 r 4bv 3ld e6 wy
 52q 0 r 4bv 3ld 2a1 & 4op
 530 0 r 4bv 47x e6 wy
 535 0 r 4bv 47x 10t 22w
 53a 0 r 4bv 47x 2a1 & 4op
-54i 0 r 4pz jg 57k 2vy
+54i 0 r 4pz jg 57j 2vy
 54o 0 r 4pz 19i 3cs 1q3
 54s 0 r 4pz 2ew jg 6j
 54t 0 r 4pz 2ew tt 2vy
 54v 0 r 4pz 2ew 2vy 335
 553 0 r 4pz 3m4 3ta 1f8
 55g 0 r 4pz 3mp tt 4xn
-55t 0 r 4pz 5px 5bv 4xn
+55t 0 r 4pz 5pw 5bu 4xn
 576 0 r 4sc 161 wy 1hp
 57r 0 r 4sc 2a1 3rb 45b
 57y 0 r 4sc 4ma 267 4bk
@@ -35887,23 +35887,23 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 59m 0 r 4yo 1qv jq 22w
 59n 0 r 4yo 1qv 2vz 1oo
 5cw 0 r 4va 2ga 4oi 10z
-5dc 0 r 4va 3rk 5cc wd
+5dc 0 r 4va 3rk 5cb wd
 5dg 0 r 4va 44m wd 1q5
-5dw 0 r 5az vt c3 3vt
-5e3 0 r 5az 4up 2ew 4xn
-5fp 0 r 5n3 1y2 4bq 8v
-5fr 0 r 5n3 1y2 1q9 1qw
-5fu 0 r 5n3 1y2 mx 46p
-5gy 0 r 5n3 3o5 4cr 55
+5dw 0 r 5ay vt c3 3vt
+5e3 0 r 5ay 4up 2ew 4xn
+5fp 0 r 5n2 1y2 4bq 8v
+5fr 0 r 5n2 1y2 1q9 1qw
+5fu 0 r 5n2 1y2 mx 46p
+5gy 0 r 5n2 3o5 4cr 55
 5i0 0 r 2kl e6 2kj xp
 5i2 0 r 2kl 458 2kj xp
 5ih 0 r 2rw 12c pa 4p7
-5is 0 r 2rw 5cc wd 3rk
+5is 0 r 2rw 5cb wd 3rk
 5ji 0 r 4sc 47g fl 49w
 5kd 0 r 37k 2ew s7 3cs
 5ld 0 r 3m2 25q 1xp 4a0
 5le 0 r 3m2 1xp wy 1o9
-5lm 0 r 3m2 5a0 7w 15m
+5lm 0 r 3m2 59z 7w 15m
 5md 0 r 3s3 2a1 & 4ny 4nw
 5mf 0 r 3s3 15d 26z wy
 5mw 0 r 3s3 15d 26z 4ii
@@ -35912,32 +35912,32 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 5p6 0 r 3oa 3mp yc 3aw
 5r2 0 r 3v7 4lq 3qm 3so
 5sp 0 r 4pz 2ew s7 335
-5st 0 r 4pz 5bv yc 3cs
+5st 0 r 4pz 5bu yc 3cs
 5td 0 r 4sc 2g2 jt 49w
 5tj 0 r 4sc e6 462 4s9
 5ua 0 r 4sc 3di vn , 4ih
 5vd 0 r 4yo 15d wy 1nd
 5vk 0 r 4yo 1xe f9 1r3
-5vs 0 r 4yo 57k f9 vv
+5vs 0 r 4yo 57j f9 vv
 5w6 0 r 3ot e6 wy 9q
 5we 0 r 3ot 1ti 1q9 3tn
 5wl 0 r 3ot 22w e6 wy
 5wr 0 r 4va kv 4bk , 2a1
 5ws 0 r 4va kv 4bk , 3av
-5wv 0 r 4va 549 3ta 2ws
+5wv 0 r 4va 548 3ta 2ws
 5xf 0 r 51c 1xp vt 3od
 5xr 0 r 51c 1hz 520 s1
-5xs 0 r 51c 1q6 57k s1
+5xs 0 r 51c 1q6 57j s1
 5xw 0 r 51c 2ew 3cs 2vy
-5yn 0 r 5az 1f yc 3aw
-5ys 0 r 5bx 1e5 3ms 4lr
-60q 0 r 1fu 57k f9 13m
-61t 0 r 1fu 2ew 4xn 56v
+5yn 0 r 5ay 1f yc 3aw
+5ys 0 r 5bw 1e5 3ms 4lr
+60q 0 r 1fu 57j f9 13m
+61t 0 r 1fu 2ew 4xn 56u
 61x 0 r 1hj 161 wy 4v9
 622 0 r 4va 161 4v9 4u2
 625 0 r 1ay 1xp wy 4v9
-629 0 r 1ay 57h 4v9 , 4n2
-62s 0 r 1fu 55a 2a1 yc
+629 0 r 1ay 57g 4v9 , 4n2
+62s 0 r 1fu 559 2a1 yc
 62u 0 r 1fu 2ew 4xn 4up
 633 0 r 1ay 4op 2gc 42f
 642 0 r 2gg 150 4o4 1f5
@@ -35949,8 +35949,8 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 65a 0 r xf 10t 9q oi
 65c 0 r xf 4o3 4m9 oi
 65k 0 r 3ot e6 1cq 4bk
-65q 0 r xq 15d 13t 530
-65r 0 r xq 4n2 1on 530
+65q 0 r xq 15d 13t 52z
+65r 0 r xq 4n2 1on 52z
 672 0 r 1b2 35l 1ob 4v0
 67d 0 r 1fu 22y 2a1 11v
 67e 0 r x0 1xp wy 4al
@@ -35960,19 +35960,19 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 6a1 0 r 1hj 2aa 4a2 , 3av
 6a4 0 r 1hj 9b 4a2 , 2a1
 6a6 0 r 1hj 2gj 2a1 4bk
-6ad 0 r 3o8 549 3ta 2ws
+6ad 0 r 3o8 548 3ta 2ws
 6at 0 r 3o8 1xp 4yg wy
 6b3 0 r 3oa 4n2 1cg 47r
 6bu 0 r 3v7 iz 43n 4bk
 6cz 0 r 2z4 2g2 vt lw
-6dl 0 r 1h8 26z 5c7 9v
+6dl 0 r 1h8 26z 5c6 9v
 6dt 0 r 1h8 1xe xe 9v
 6ea 0 r 2gg 2gc 4op wy
-6ef 0 r 3oa 5cc jr 4c6
+6ef 0 r 3oa 5cb jr 4c6
 6en 0 r 4pz 4q7 7w 2nx
 6f4 0 r 4va iu f9 oo
 6fc 0 r 4yo e6 wy 1o9
-6fy 0 r 5bx 3w4 4si 1ee
+6fy 0 r 5bw 3w4 4si 1ee
 6h2 0 r 94 3ms 3wj 3ku
 6hy 0 r 94 3ms 3wj 1d8
 6i0 0 r 94 39e vt 1cj
@@ -35981,38 +35981,38 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 6jb 0 r oj pa 1tn 15o
 6jd 0 r 2gg 4op 13t 4qh
 6js 0 r 1fu 3tv 4qh 1ee
-6jv 0 r 1fu 57k 153 1ee
-6k1 0 r 51c 2g2 5ac 4nw
-6kg 0 r 51c 5cc jr 3et
+6jv 0 r 1fu 57j 153 1ee
+6k1 0 r 51c 2g2 5ab 4nw
+6kg 0 r 51c 5cb jr 3et
 6lm 0 r 4sc 3n9 47g wy
-6m0 0 r 5az 1xp wy 5dd
-6m1 0 r 5az 4op wy 5dd
-6m8 0 r 5az 15d wy 4al
+6m0 0 r 5ay 1xp wy 5dc
+6m1 0 r 5ay 4op wy 5dc
+6m8 0 r 5ay 15d wy 4al
 6m9 0 r 3o8 iu 3rb wy
 6o9 0 r 3o8 2a1 & 4ny 4nw
-6tr 0 r 5az 4op wy 4al
+6tr 0 r 5ay 4op wy 4al
 6wt 0 r 2h9 4s9 mx 3fm
 6wu 0 r 2h9 4s9 1au 3sk
 6xs 0 r 2to 3ms 1va 1ee
 6xt 0 r 2to 3w4 jr 1n6
 6xu 0 r 2to 3w4 qh 1ee
-6xx 0 r 2to 53l qh 1ee
+6xx 0 r 2to 53k qh 1ee
 6y6 0 r 2to 2ew s7 2vy
 6ya 0 r 2to 2ew 22y 2vy
 6yh 0 r 2to 2ew 22y 11v
 704 0 r 3kf 2gv 3o5 3kd
 70d 0 r 3kf 1xp wy m7
 70h 0 r 3kf 3n9 47g 37z
-71m 0 r 5n3 4op 54s 47r
-71v 0 r 5n3 4op 2go 3pl
+71m 0 r 5n2 4op 54r 47r
+71v 0 r 5n2 4op 2go 3pl
 722 0 r 4sc 2g2 jt 4s9
-728 0 r 5n3 10t 43n 49w
-729 0 r 5n3 55 161 49w
-72a 0 r 5n3 e6 wy 49w
-72g 0 r 5n3 iz 5bz 4v9
-72m 0 r 5n3 47g fl 1cj
-72n 0 r 5n3 47g 55e 114
-72t 0 r 5n3 3mp 529 il
+728 0 r 5n2 10t 43n 49w
+729 0 r 5n2 55 161 49w
+72a 0 r 5n2 e6 wy 49w
+72g 0 r 5n2 iz 5by 4v9
+72m 0 r 5n2 47g fl 1cj
+72n 0 r 5n2 47g 55d 114
+72t 0 r 5n2 3mp 528 il
 736 0 r 7x 1xp vt 4al
 738 0 r 7x 1xe 1vr 1f5
 73d 0 r 83 4m9 mi 4al
@@ -36020,11 +36020,11 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 759 0 r 1b2 2ws 2ew 4xn
 75t 0 r 1h8 3cc gr 4md
 76r 0 r 2gg 4op wy ih
-775 0 r 2gn 4r2 5cc 4md
-77m 0 r 2kl 19k l1 5a4
+775 0 r 2gn 4r2 5cb 4md
+77m 0 r 2kl 19k l1 5a3
 788 0 r 37k 2a1 s7 4t5
 78a 0 r 37k 2a1 1r5 4t5
-78h 0 r 3m2 4r2 & 5bv yc
+78h 0 r 3m2 4r2 & 5bu yc
 78j 0 r 3s3 u7 4op wy
 78k 0 r 3s3 3np 4yq wy
 78l 0 r 3s3 3np 4yq 4ii
@@ -36037,9 +36037,9 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 7d7 0 r 3kf 1xp wy pp
 7dc 0 r 4sc iu 1pa 21m
 7df 0 r 4sc 123 16y 12l
-7dl 0 r 5n3 iu 54d vu
+7dl 0 r 5n2 iu 54c vu
 7eg 0 r 2gg 1xp vt 4al
-7fe 0 r 94 3wj 594 , 3ms
+7fe 0 r 94 3wj 593 , 3ms
 7hi 0 r xf 10t fl 3q5
 7jj 0 r 1h8 2a1 22y 3cs
 7jk 0 r 1h8 2ew 22y 3cs
@@ -36050,26 +36050,26 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 7la 0 r 2gn zt 4r2 la
 7lb 0 r 2gn 4um & 4op 1o9
 7n2 0 r 2to 2ew yc 11v
-7no 0 r 3s3 4op 54s 47r
+7no 0 r 3s3 4op 54r 47r
 7nq 0 r 3s3 2ta wy 4qq
-7nx 0 r 3oa 4pf 5c7 47r
+7nx 0 r 3oa 4pf 5c6 47r
 7od 0 r 3tp 9p e6 wy
 7oh 0 r 3v7 qg 1nm 1n8
 9ig 1 1q 1pd e2 , 3w5 e2 , yc
 9qd 0 1q 1xr 4tn , w3 2g1 14k
 9r3 0 1q 4am 2qo , 4kq 4i5 13k
-8z 1 1q vt , 3vj 4a8 , 4pq 3q7 560
-14x 1 1q 4bk , 3pl , 529 ei , 1p7 kd
-151 1 1q 4bk , 3pl , 529 ei + 4q 57t
+8z 1 1q vt , 3vj 4a8 , 4pq 3q7 55z
+14x 1 1q 4bk , 3pl , 528 ei , 1p7 kd
+151 1 1q 4bk , 3pl , 528 ei + 4q 57s
 1fm 1 1q wy , 2wh 42a , sz , 37y 3m9
 1fn 1 1q wy , 2wh 42a , sz , 37y & 4lb
-1fr 1 1q wy , 5cj 42a , sz , 37y 3m9
-1fs 1 1q wy , 5cj 42a , sz , 37y & 4lb
+1fr 1 1q wy , 5ci 42a , sz , 37y 3m9
+1fs 1 1q wy , 5ci 42a , sz , 37y & 4lb
 9da 0 1q r6 , 2j 4yp 99 r6 e2
-9e1 1 1q r6 , 35n 4mi 576 , 4mp e2
-9f5 1 1q r6 , 35n 4mi 576 , 4mp 15w
+9e1 1 1q r6 , 35n 4mi 575 , 4mp e2
+9f5 1 1q r6 , 35n 4mi 575 , 4mp 15w
 9kv 0 1q 2gh , 3lv 1l0 2wq 2o6 13k
-9kx 1 1q 2qa , 51q , 229 53m 3cb 13k
+9kx 1 1q 2qa , 51q , 229 53l 3cb 13k
 9ls 0 1q 2qo , 14c 4ro 3lh 13k + 43e
 9m1 1 1q 2qo , 1r5 4i2 , s7 1n6 13k
 9m9 1 1q 2qo , 1r5 4i2 , 1r5 4ra , 3bn
@@ -36084,28 +36084,28 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 263 0 r 1h8 2g2 wy + 3vt 47r
 26v 0 r oj 2sh 15i + 1e5 4bo
 26w 0 r oj 2sh 15i + 4bo & 9q
-2ff 0 r 5cl ko 5cj , 92 4bk
-2fp 0 r 5cl ko 5cj , 2wq 3rb
-2fq 0 r 5cl ko 5cj , 311 48x
-2fu 0 r 5cl 15d 4y0 , 92 4bk
-2g5 0 r 5cl 15d 4y0 , 311 48x
-2jb 0 r 3tp c3 5cj , 4bm nr
+2ff 0 r 5ck ko 5ci , 92 4bk
+2fp 0 r 5ck ko 5ci , 2wq 3rb
+2fq 0 r 5ck ko 5ci , 311 48x
+2fu 0 r 5ck 15d 4y0 , 92 4bk
+2g5 0 r 5ck 15d 4y0 , 311 48x
+2jb 0 r 3tp c3 5ci , 4bm nr
 2le 0 r xf 1q9 1y4 , 4m0 4k9
-2oz 0 r 3tp 53l kn + 5cj , 3gd
+2oz 0 r 3tp 53k kn + 5ci , 3gd
 2w1 0 r oj 2sh 15i + 21m & 4bo
-3u2 0 r xf ko 5cj , 1n1 3rb
-3xu 0 r 1b2 5bv 51t , 1y 4lp
+3u2 0 r xf ko 5ci , 1n1 3rb
+3xu 0 r 1b2 5bu 51t , 1y 4lp
 3zz 0 r 1fu 2a1 yc + 5z 2nh
 4bo 0 r 2z4 4z0 164 , 3ri 3tn
 4bp 0 r 2z4 4z0 164 , vt 3tn
-4rg 0 r 3ot 5bv 3tn + 1vi 164
+4rg 0 r 3ot 5bu 3tn + 1vi 164
 4sx 0 r 3v7 44m f9 & 46p , 1vi
 4wf 0 r 3vu 1xp wy & vn , hn
-5ee 0 r 5bx 2ew 4xn , 4o3 4um
-5eq 0 r 5bx 3ms 4lr + 1gz & vt
+5ee 0 r 5bw 2ew 4xn , 4o3 4um
+5eq 0 r 5bw 3ms 4lr + 1gz & vt
 5v1 0 r 4yo e6 462 , 1g 437
 5xz 0 r 51c 2ew s0 + yc 3aw
-5zl 0 r 5bx 57k 4e7 , ws 454
+5zl 0 r 5bw 57j 4e7 , ws 454
 61f 0 r 1fu 1gz & vt + 3tv 9v
 61i 0 r 1fu 1gz & vt + 1hz 3et
 669 0 r 1b2 3lh + 3aw & mx 4si
@@ -36116,7 +36116,7 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 740 0 r xf 10t 3fz + 1jn fl
 74a 0 r xf 1q9 1y4 , 2vt 4k9
 7fp 0 r 94 1rp , iu 4xn + 2wq
-7gb 0 r oj 44m , 5bv & jq 13k
+7gb 0 r oj 44m , 5bu & jq 13k
 7gw 0 r xf 10t 3fz , 1jn wy
 7ii 0 r 1fu 2a1 11v + 5z 3aw
 7in 0 r 1fu 2a1 2vy + 5z 3aw
@@ -36128,74 +36128,74 @@ vs 0 1q 57t 47a , 1qf + 57t 3lt
 8i2 2 n 4va 4op 3vt 4n2 4v9 3e 3b 3v 42 43 46
 8iz 0 n 51d c3 e6 3vh o7
 8iz 3 n 51d c3 e6 3vh o7 3e 3b 42 43 46
-8k2 0 n 53j 4vt 1xe 3m8 3o6
+8k2 0 n 53i 4vt 1xe 3m8 3o6
 7o 0 1q 1ir 3aw , 2xw
 7w 0 1q 44u 153 1pt
 7w 1 1q 153 1pt , 44u
 9s 0 1q 1f6 3kc 3aw
-ai 0 1q 5c0 3w3 11w
+ai 0 1q 5bz 3w3 11w
 o1 0 1q 16x 7w , o5 235 , 1od 3m9
-qe 0 1q 56v 1x5 2nx
-qe 1 1q 1x5 2nx , 56v
-qi 0 1q 56v 3t0 2nx
-qi 1 1q 3t0 2nx , 56v
+qe 0 1q 56u 1x5 2nx
+qe 1 1q 1x5 2nx , 56u
+qi 0 1q 56u 3t0 2nx
+qi 1 1q 3t0 2nx , 56u
 14o 1 1q 1f9 yc , 3w3
 170 0 1q 317 3vt 15a
 170 1 1q 3vt 15a , 317
 178 0 1q 44u 49w 14w
 178 1 1q 49w 14w , 44u
 17j 0 1q 1q6 1f5 , 3kc
-18b 0 1q 56v 1x4 2nx
-18b 1 1q 1x4 2nx , 56v
-18o 0 1q 57t 4sh , 44u
+18b 0 1q 56u 1x4 2nx
+18b 1 1q 1x4 2nx , 56u
+18o 0 1q 57s 4sh , 44u
 1l2 0 1q 37y 3pw , 44u
-8zi 1 1q tm , 14w 5bf , 1e 3bt 13h 51a , 1fg
+8zi 1 1q tm , 14w 5be , 1e 3bt 13h 51a , 1fg
 9j0 0 1q 1pd e2 , 4o2 f8 3x6 e2
 2nf 0 r 3oa jr 3et + 1q9 jr
 2wv 0 r 3s3 2ta wy 4qq , 31x
 31o 0 r 1df 2g2 4bo 35x + 1cv
-3d4 0 r oj 1q6 1r3 , 57h , 4a5
+3d4 0 r oj 1q6 1r3 , 57g , 4a5
 3pl 0 r 7x 4yq 4ii 49w , 49w
 5ag 0 r 4yo 9q vu , 1xe 4ro
-5ax 0 r 4yo 55e oi , 1xe 4ro
+5ax 0 r 4yo 55d oi , 1xe 4ro
 5mi 0 r 3s3 15d 26z wy , 31x
-60b 0 r 3tp 382 35x , 5c5 3o5
+60b 0 r 3tp 382 35x , 5c4 3o5
 6bi 0 r 3s3 u7 4op wy , 31x
 6bo 0 r 3s3 15d 26z 4ii , 31x
 7fa 0 r 7x 4yq 4ii 49w , 31x
-1x 0 1q 1f6 5c7 3pl , 4ob , 448
+1x 0 1q 1f6 5c6 3pl , 4ob , 448
 7f 1 1q 3aw , 3kc , 3pp , 9a
 7g 0 1q 3kc 3aw , 3pp , 4t0
 7g 1 1q 3aw , 3kc , 3pp , 4t0
-7h 0 1q 3kc 3aw , 3pp , 5cp
-7h 1 1q 3aw , 3kc , 3pp , 5cp
-8s 0 1q 2ev , 58k 3kc 69
+7h 0 1q 3kc 3aw , 3pp , 5co
+7h 1 1q 3aw , 3kc , 3pp , 5co
+8s 0 1q 2ev , 58j 3kc 69
 am 1 1q vt , 3wx , 4lp , 44u
-ax 0 1q 11o 3w3 , 1fg + 5c5 3aw
-ay 0 1q 4bt 12r 3w3 , 1fg + 5a4
-ay 1 1q 12r 3w3 , 4bt , 1fg + 5a4
-ba 0 1q 3az 3w3 , 1fg + 5c5 3aw
-fn 0 1q 448 56r 34u , 1xe 1od
-g6 0 1q 448 56r 3ou , 1xe 1od
+ax 0 1q 11o 3w3 , 1fg + 5c4 3aw
+ay 0 1q 4bt 12r 3w3 , 1fg + 5a3
+ay 1 1q 12r 3w3 , 4bt , 1fg + 5a3
+ba 0 1q 3az 3w3 , 1fg + 5c4 3aw
+fn 0 1q 448 56q 34u , 1xe 1od
+g6 0 1q 448 56q 3ou , 1xe 1od
 g9 0 1q 448 s5 3rb , xe , 1xe
 ga 0 1q 448 s5 3rb , xe , 44m
-jl 0 1q 2fo 3vt 3w3 , 1fg + 5a4
-jl 1 1q 3vt 3w3 , 2fo , 1fg + 5a4
+jl 0 1q 2fo 3vt 3w3 , 1fg + 5a3
+jl 1 1q 3vt 3w3 , 2fo , 1fg + 5a3
 tw 1 1q 126 + 2xw 1f5 , 45s
-17r 0 1q 1xb 2fo 1x3 , 1fg + 5a4
-19q 0 1q 29y 3w3 , 1fg + 5c5 3aw
-1a5 0 1q 3n8 3w3 , 1fg + 5c5 3aw
+17r 0 1q 1xb 2fo 1x3 , 1fg + 5a3
+19q 0 1q 29y 3w3 , 1fg + 5c4 3aw
+1a5 0 1q 3n8 3w3 , 1fg + 5c4 3aw
 1b8 0 1q 448 fl mi , 2wb & 1l5
 1bk 0 1q 448 1o4 fl , 2wb & 1l5
 1c3 0 1q 448 4ko fl , 2wb & 1l5
-1cx 0 1q 448 52t fl , 2wb & 1l5
+1cx 0 1q 448 52s fl , 2wb & 1l5
 1dg 0 1q 448 2va m7 , 2wb & 1l5
 1ee 0 1q 448 437 2va , 2wb & 1l5
 1eh 0 1q 448 4ic 2va , 2wb & 1l5
 1er 0 1q 448 4qg 2va , 2wb & 1l5
 8mk 0 1q 317 2qs , 4r2 , 2xu
 8mk 1 1q 2qs , 317 , 4r2 , 2xu
-947 1 1q gy , 5sl , 120 , 1ak
+947 1 1q gy , 5sk , 120 , 1ak
 9q1 0 1q 4sl 3fa , 4i5 13k
 9q1 1 1q 3fa , 4sl , 4i5 13k
 9q2 0 1q 4sl 3fa , 4i5 iq
@@ -36203,27 +36203,27 @@ tw 1 1q 126 + 2xw 1f5 , 45s
 9re 0 1q 4sl 3fa , 3lh 13k
 9re 1 1q 3fa , 4sl , 3lh 13k
 qw 0 1q 4n2 , 1gk 3qr 10n 1qw , 1od 3m9
-285 0 r 7x ko 5cj , nu 5pw 4ad
+285 0 r 7x ko 5ci , nu 5pv 4ad
 4p1 0 r 3ot 2g2 4bo , 3tn 1p7 3m7
-4rn 0 r 3ot 5bv 57t , 3tn 1p7 3m7
+4rn 0 r 3ot 5bu 57s , 3tn 1p7 3m7
 5js 0 r 37k 37o + 3mo 13k , 458 4l2
 7hg 0 r xf 1xp wy , 1jn 3cb & 36u
 9c3 1 1q 14k , 14w , 2ut 3cy 46y 14w 14k
-9ce 0 1q 96 , vn vt + vt 14k , 4al 560
-9dg 1 1q r6 , 35n 4mi 576 , 35n 5z e2
+9ce 0 1q 96 , vn vt + vt 14k , 4al 55z
+9dg 1 1q r6 , 35n 4mi 575 , 35n 5z e2
 9g8 1 1q r6 , 32x & 32x 35n 3wj yc r6
-9lq 1 1q 2qo , 114 14k , 4mh 4qh , 26z 5bf
-9m3 1 1q 2qo , 1r5 4i2 , 544 1r5 1n6 13k
+9lq 1 1q 2qo , 114 14k , 4mh 4qh , 26z 5be
+9m3 1 1q 2qo , 1r5 4i2 , 543 1r5 1n6 13k
 9m4 1 1q 2qo , 1r5 4i2 , 1r5 1cn 2ev 16m
 9m8 1 1q 2qo , 1r5 4i2 , 1r5 4ra , 26q , 4oq
-9nl 1 1q 2qo , 53h 2aa , 1oe , 3wj 14k , vt
-9nr 1 1q 2qo , 53h 2aa , 52r , 1tn 25q 14k
+9nl 1 1q 2qo , 53g 2aa , 1oe , 3wj 14k , vt
+9nr 1 1q 2qo , 53g 2aa , 52q , 1tn 25q 14k
 9ru 0 1q 1vx 3re , c3 4mh 14k , 3ms
-d7 1 1q f9 , x1 , 2or , 5c5 , 1f6 , 448
-di 1 1q f9 , 3sr 3qc , 5c5 , 1f6 , 448
+d7 1 1q f9 , x1 , 2or , 5c4 , 1f6 , 448
+di 1 1q f9 , 3sr 3qc , 5c4 , 1f6 , 448
 ft 1 1q 3fe , 2hc 1gf , 4y0 , 1f6 , 448
-132 0 1q 2fo 11v , 1fg + 5a4 & 4dd 3aw
-132 1 1q 11v , 2fo , 1fg + 5a4 & 4dd 3aw
+132 0 1q 2fo 11v , 1fg + 5a3 & 4dd 3aw
+132 1 1q 11v , 2fo , 1fg + 5a3 & 4dd 3aw
 1b2 1 1q fl , lm 4q4 , 448 , 2wb & 1l5
 1bc 1 1q fl , 1n8 4q4 , 448 , 2wb & 1l5
 1cd 1 1q fl , 4kw 4q4 , 448 , 2wb & 1l5
@@ -36240,23 +36240,23 @@ ft 1 1q 3fe , 2hc 1gf , 4y0 , 1f6 , 448
 1jf 1 1q 3vh , 2zz 4q4 , 448 , 2wb & 1l5
 1jt 1 1q 3vh , 2zz ym , 448 , 2wb & 1l5
 1kj 1 1q 3vh , 4og 462 , 448 , 2wb & 1l5
-2rz 0 r 2f3 4um 2ew 4xn , 4um 584
-58c 0 r 4yo nr 5cj , ko , 1qe 12l
-58d 0 r 4yo nr 5cj , 53l , 1qe 12l
+2rz 0 r 2f3 4um 2ew 4xn , 4um 583
+58c 0 r 4yo nr 5ci , ko , 1qe 12l
+58d 0 r 4yo nr 5ci , 53k , 1qe 12l
 5bw 0 r 4yo pp 49w 5
 5bx 0 r 4yo 2aa 49w 5
 93u 0 1q 171 gy , 3fd 3aw , 44d 51r 1f8
 95l 0 1q 89 gy , 4xn , 44d 51r 1f8 , 2wq
-9t1 0 1q qw , 57c 57t 2nx , 4op 2a1 57c
+9t1 0 1q qw , 57b 57s 2nx , 4op 2a1 57b
 9tu 0 1q 4b gy , 1i3 3ua , 44d 51r 1f8
-i 0 1q 1nm 52q 3tn , 45r
+i 0 1q 1nm 52p 3tn , 45r
 p 0 1q 3f5 29w m4 tm
 1o 0 1q 1gz 1qf 46p , 45r
-32 0 1q 3er , 4uw 4ro , 56v & 4a4
-cj 0 1q 1f6 wy 1gz , 5c5
+32 0 1q 3er , 4uw 4ro , 56u & 4a4
+cj 0 1q 1f6 wy 1gz , 5c4
 jk 0 1q 13i 3ac 3vt xp
-m6 0 1q 1f6 2x0 , 1xe & mx , 5c5 , k3 + 56s 5a4
-oc 0 1q 1f6 5c5 1qw 1n4
+m6 0 1q 1f6 2x0 , 1xe & mx , 5c4 , k3 + 56r 5a3
+oc 0 1q 1f6 5c4 1qw 1n4
 rf 0 1q 448 13j 7w , 1od 3m9 , 3qq
 ww 0 1q c3 1wm 2wq 4n5
 yz 0 1q 4ii h4 16v , 45r
@@ -36264,7 +36264,7 @@ z0 0 1q 4ii 33h 16v , 45r
 z1 0 1q 45r 4dr 4ii 51t
 z1 1 1q 4dr 4ii 51t , 45r
 1aa 0 1q 34e 2fo 1f8 3w3
-1ai 0 1q 529 ei 4bk , 26t
+1ai 0 1q 528 ei 4bk , 26t
 1bv 0 1q 3ba 3q5 fl , e6
 1iw 0 1q 11c wy 3sp , 45r
 1kq 0 1q 1xp 4r4 9q 43y
@@ -36276,62 +36276,62 @@ z1 1 1q 4dr 4ii 51t , 45r
 1ly 0 1q 1xp 1s1 43y 21m
 1n8 0 1q 4q4 & 2se 3xa , 26t
 1ni 0 1q 448 fl oi , 2r 33 fl
-2a8 0 r 1b2 56v 2ew 4xn
+2a8 0 r 1b2 56u 2ew 4xn
 2p1 0 r 3oa 2xw 47g 11v
 2si 0 r 1b2 3kc 2g2 1f5
 42g 0 r 2f3 44u 2g2 1f5
-42n 0 r 1h8 56v iu 4xn
-4bh 0 r 2to 4sl 57k 4v0
-4up 0 r 3vu 56v 2ew 4xn
-5g2 0 r 5n3 4sl 44m o3
+42n 0 r 1h8 56u iu 4xn
+4bh 0 r 2to 4sl 57j 4v0
+4up 0 r 3vu 56u 2ew 4xn
+5g2 0 r 5n2 4sl 44m o3
 5m0 0 r 3m2 1f 317 3aw
-5yl 0 r 5az mb 1ak 11v
+5yl 0 r 5ay mb 1ak 11v
 8s3 0 1q 10c zt 4a2 3nk
 8s5 0 1q 1xe 4v9 4bk 3nk
 8s7 0 1q 3mp 3sg 4bk 3nk
 8s9 0 1q 44m 4v9 4bk 3nk
 8sn 1 1q 4bk , 3rx , 10u , ek 3rx , 44d 51r 4do
 8vy 0 1q 1fg 41w tm , 41w 3f5 3lh
-930 0 1q r9 3vh 578 12p
-93i 0 1q r9 fl 578 12p
+930 0 1q r9 3vh 577 12p
+93i 0 1q r9 fl 577 12p
 943 1 1q gy , 4b , 1i3 , 3l9 4e7 , 44d 51r 1f8
-96p 0 1q 53l 450 f9 3nk
-97h 0 1q 4kl 3tv 4o6 5p9
-97q 0 1q 4kl 1q6 57k 14x
-9gd 0 1q 13i 2pp 2s3 5bf
+96p 0 1q 53k 450 f9 3nk
+97h 0 1q 4kl 3tv 4o6 5p8
+97q 0 1q 4kl 1q6 57j 14x
+9gd 0 1q 13i 2pp 2s3 5be
 9mr 0 1q 2ew 3lh 13k 2qo
 9ne 0 1q 51v 11r 13k 2qo
 9pb 0 1q 2ew 2ws 13k 3e4
 9pc 0 1q 2ew 3lh 13k 3e4
-9po 0 1q 2gc 57k 593 3fa
+9po 0 1q 2gc 57j 592 3fa
 9pu 0 1q 4sl 3fa , 1r5 1cn 1wx
 9pu 1 1q 3fa , 4sl , 1r5 1cn 1wx
-9pw 0 1q 4sl 3fa , 1r5 1cn 593
-9pw 1 1q 3fa , 4sl , 1r5 1cn 593
-9q4 0 1q 57k 4si 593 3fa
-9r6 0 1q 57k 4al 13k 3e4
+9pw 0 1q 4sl 3fa , 1r5 1cn 592
+9pw 1 1q 3fa , 4sl , 1r5 1cn 592
+9q4 0 1q 57j 4si 592 3fa
+9r6 0 1q 57j 4al 13k 3e4
 9rh 1 1q 4tn , w3 2g1 , 44u 14k
 283 0 r 7x 2g2 1f5 , 3kc
 3l9 0 r 4yo 44m o3 , 4sl
 45m 0 r 2f3 2a1 yc , 1u 3nh 51r 1vm
-4b5 0 r 2to 2ew 4xn , 56v
+4b5 0 r 2to 2ew 4xn , 56u
 4yv 0 r 2gg 3aw , 1f 317
-5ef 0 r 5bx 2ew 4xn , 56v
+5ef 0 r 5bw 2ew 4xn , 56u
 t 0 1q yc qh + ox 2f1 , 26t
 18 0 1q 4p1 qh + ox 2f1 , 26t
 19 0 1q 4p1 3xa + 1f6 1qw , 26t
 1k 0 1q 4um 3o6 + 4dd 3aw , 26t
-2d 0 1q r9 4ob 3pl + 529 4bk
+2d 0 1q r9 4ob 3pl + 528 4bk
 2i 1 1q m4 tm , 13x , 1qt , 1pf
 2p 1 1q m4 tm , 34e 1nx , 1pf
-2q 1 1q m4 tm , 34e 5bf , 1pf
+2q 1 1q m4 tm , 34e 5be , 1pf
 2s 1 1q m4 tm , ln 1nx , 1pf
-4y 0 1q 5bf 1on , 5bv , 4da 43g
-51 0 1q 5bf 1on , 5c7 , 4da 43g
-66 0 1q 5bv lw 4al , wy 49w
-67 0 1q 5bv lw 4al , 21m 49w
-68 0 1q 5bv lw 4al , 1gz 37c
-69 0 1q 5bv lw 4al , 54s 37c
+4y 0 1q 5be 1on , 5bu , 4da 43g
+51 0 1q 5be 1on , 5c6 , 4da 43g
+66 0 1q 5bu lw 4al , wy 49w
+67 0 1q 5bu lw 4al , 21m 49w
+68 0 1q 5bu lw 4al , 1gz 37c
+69 0 1q 5bu lw 4al , 54r 37c
 9n 0 1q 46p 3xa , 26t + 4dd 3aw
 a7 1 1q 1qq 1ps , 1qw , xc , 1pf
 c3 0 1q wy 1gz , 4ce + 4dd 3aw
@@ -36341,25 +36341,25 @@ kh 1 1q 3vt xp , 26t , 1qf + 1fa
 kk 0 1q 3lv 3vt , 47g + 13t 3lt
 r1 1 1q 7w 2nx , 10y , 6g & xh
 t7 0 1q 2q8 h1 + ox 1uj , 26t
-t8 0 1q 2q8 h1 + 57t 3lt , 26t
+t8 0 1q 2q8 h1 + 57s 3lt , 26t
 tx 0 1q t5 vt + 4dd 3aw , 26t
 ue 0 1q 3vt h1 + ox 1uj , 26t
-uf 0 1q 3vt h1 + 57t 3lt , 26t
-uh 0 1q 57t h1 + 43t 3lt , 26t
+uf 0 1q 3vt h1 + 57s 3lt , 26t
+uh 0 1q 57s h1 + 43t 3lt , 26t
 v3 0 1q 1gz 16v + 43t 3lt , 26t
 vt 0 1q 16v 4bk , 3m8 + ox , 26t
-vv 0 1q 16v 4bk , 529 & 3m8 , 26t
+vv 0 1q 16v 4bk , 528 & 3m8 , 26t
 14r 0 1q ir fo , 9a , 2e 4g
 165 0 1q lw 4bk + 4dd 3aw , 26t
 166 0 1q vt 4bk + 4dd 3aw , 26t
 172 0 1q r9 wy 4nw , 14w , 130
 1a0 0 1q 3m8 4bk + 4dd 3aw , 26t
-1aa 1 1q 2fo 1f8 3w3 , 34e , 56i
+1aa 1 1q 2fo 1f8 3w3 , 34e , 56h
 1fc 1 1q wy , 13t 1le , 448 , 19i 37y 3m9
-1fg 0 1q 448 5c5 wy , 13t 1le , 37y & 4lb
-1fg 1 1q wy , 5c5 , 13t 1le , 448 , 37y & 4lb
+1fg 0 1q 448 5c4 wy , 13t 1le , 37y & 4lb
+1fg 1 1q wy , 5c4 , 13t 1le , 448 , 37y & 4lb
 1it 1 1q wy 3vm , ev , 1qf , 45r
-1iy 0 1q c3 11c wy , 55e 3sp
+1iy 0 1q c3 11c wy , 55d 3sp
 1iz 1 1q wy m7 , 4q4 , 11c , c3
 1kc 1 1q 3vh , 21u , 4ic 2nc , 448 , 2wb & 1l5
 1ne 1 1q 9q 43y , 9o , 4uo , 1xp
@@ -36367,51 +36367,51 @@ vv 0 1q 16v 4bk , 529 & 3m8 , 26t
 8sc 0 1q 4uj 4nw , fl mv , 318
 8si 0 1q 4m1 4nw , 2fd f9 36k
 8sk 0 1q 4m1 4nw , 4yq 11r 16v
-8sl 0 1q 4m1 4nw , 58c so 2wt
-8t8 1 1q 578 12p , 31y 37y , r9
+8sl 0 1q 4m1 4nw , 58b so 2wt
+8t8 1 1q 577 12p , 31y 37y , r9
 8vi 1 1q tm , 41w , 2fo 3lh , 7w & 10j , 1fg
-8vt 0 1q 13i 5bi tm + 5a4 + 4a4
+8vt 0 1q 13i 5bh tm + 5a3 + 4a4
 8xv 1 1q tm , 41w , 2fo 3lh , 10j 4on , 1fg
 8xx 1 1q tm , 41w , 2fo 3lh , cp lw , 1fg
 8xz 1 1q tm , 41w , 2fo 3lh , 43e & 4on , 1fg
-93d 1 1q 578 12p , 3vt 5ad , 1qv
+93d 1 1q 577 12p , 3vt 5ac , 1qv
 93n 1 1q 5p gy , fo , 458 , nm
-94k 0 1q 3w6 gy , 5sh , 3cc gr
-95a 0 1q 5a4 gy , l1 , 3un 4p9
+94k 0 1q 3w6 gy , 5sg , 3cc gr
+95a 0 1q 5a3 gy , l1 , 3un 4p9
 96j 1 1q 3dr 3ks , 523 , 4km , 4n2
 96k 1 1q 3dr 3ks , 523 , 4km , 1nl
-96o 1 1q 578 12p , 3qg ox , 4mb
-98y 0 1q 5d8 5bd , 47r , 1qv , 56p
-9bx 0 1q c6 578 12p , 1on 3cb
-9bx 1 1q 578 12p , c6 , 1on 3cb 3f
+96o 1 1q 577 12p , 3qg ox , 4mb
+98y 0 1q 5d7 5bc , 47r , 1qv , 56o
+9bx 0 1q c6 577 12p , 1on 3cb
+9bx 1 1q 577 12p , c6 , 1on 3cb 3f
 9c7 0 1q 51q 2qa , 51v 8s 14k
-9ho 0 1q 3su 2qa , 2u 5c7 , 56p
+9ho 0 1q 3su 2qa , 2u 5c6 , 56o
 9ll 0 1q 114 2qo , 3bn 3ms 14k
 9lm 0 1q 114 2qo , 3bn 3f5 14k
-9nw 0 1q 53k 2qo , 2ew 2ws 13k
-9nx 0 1q 53k 2qo , 2ew 3lh 13k
+9nw 0 1q 53j 2qo , 2ew 2ws 13k
+9nx 0 1q 53j 2qo , 2ew 3lh 13k
 50l 0 r 4bv 2yy mb 2ew 4xn 1xe 4xn + 10n
 y 1 1q 3kd , 1gz , 1qf + 4p9 3m8 , 26t
-61 1 1q 4al , 5bv lw , 9q , 2x4 & 529
-65 1 1q 4al , 5bv lw , vn vt & 3sk
-c2 1 1q 1gz , wy , 5c5 , 1qf + 4ta 3lt
-ck 0 1q 1qf wy 1gz , 5c5 , j
+61 1 1q 4al , 5bu lw , 9q , 2x4 & 528
+65 1 1q 4al , 5bu lw , vn vt & 3sk
+c2 1 1q 1gz , wy , 5c4 , 1qf + 4ta 3lt
+ck 0 1q 1qf wy 1gz , 5c4 , j
 tk 1 1q 47a , mx 46p , 1qf + 4ta 3lt
-tl 1 1q 47a , mx 46p , 1qf + 57t 3lt
+tl 1 1q 47a , mx 46p , 1qf + 57s 3lt
 tp 0 1q h1 , pi & 3vt + 43t 3lt , 26t
 u2 1 1q fb , 4t , 1qf + 43t 3lt , 26t
 u6 0 1q h1 , pi & 3qc + ox 1uj , 26t
 u7 0 1q h1 , pi & 3qc + 43t 3lt , 26t
 ua 1 1q h1 , so , 3vt & 3qc + ox , 26t
 uc 1 1q h1 , 3lu , d0 + ox 1uj , 26t
-ud 1 1q h1 , 3lu , d0 + 57t 3lt , 26t
+ud 1 1q h1 , 3lu , d0 + 57s 3lt , 26t
 ui 0 1q mn + vt 4bk + 4dd 3aw , 26t
 ul 0 1q n8 & 4pk , 1qf + 4ta 3lt , 26t
 um 0 1q n8 & 4pk , 1qf + 43t 3lt , 26t
 uw 0 1q 16v , x1 18d & 4os + ox , 26t
 v8 1 1q 16v , 3sr 3qc 18d + ox , 26t
 vc 0 1q 2wf + vt 4bk + 4dd 3aw , 26t
-vu 1 1q 4bk , 16v , 3m8 + 57t 3lt , 26t
+vu 1 1q 4bk , 16v , 3m8 + 57s 3lt , 26t
 10i 0 1q 11s + eu , 1qf + 4ta 3lt , 45r
 10w 0 1q 1qv 4by + lx , 1qf + 43t 3lt
 10w 1 1q 4by + lx , 1qv , 1qf + 43t 3lt
@@ -36422,95 +36422,95 @@ vu 1 1q 4bk , 16v , 3m8 + 57t 3lt , 26t
 1cn 1 1q fl , 4kw 4q4 , 4q5 , 2wb & 1l5
 1dl 1 1q 2va , zm ym , 1qf , 2wb & 1l5
 1dn 1 1q 2va , zm 4q4 , 1qf , 2wb & 1l5
-1ix 1 1q oi , wy , 55e , 11c , 45s , 1xp
-1m4 1 1q 4bo , 3vh , xh , 1qf + 57t 3lt
+1ix 1 1q oi , wy , 55d , 11c , 45s , 1xp
+1m4 1 1q 4bo , 3vh , xh , 1qf + 57s 3lt
 1ml 1 1q oi , fl , 1qf + 43t 3lt , 26t
 1n4 1 1q 4ac , 2va , 1qf + 43t 3lt , 26t
-1n7 0 1q 37z , 3vh & fl + 529 4bk , 26t
-1nl 1 1q 4bo , 3vh , 1qv , 1qf + 57t 3lt
-4af 0 r 2rw 36n 3vt + 1xb , 1n5 56x 37x , 2ff
+1n7 0 1q 37z , 3vh & fl + 528 4bk , 26t
+1nl 1 1q 4bo , 3vh , 1qv , 1qf + 57s 3lt
+4af 0 r 2rw 36n 3vt + 1xb , 1n5 56w 37x , 2ff
 5ty 0 r 2z4 3ri , 2a1 & 44d 1ao 1ao 1cv 3tn
 5tz 0 r 2z4 vt , 2a1 & 44d 1ao 1ao 1cv 3tn
 8n9 0 1q 48g mp wy , e6 , 4lb
 8ph 1 1q 1xb , 1pw 6i , fl , 4lv 47g
 8pi 1 1q 1xb , 1pw 6i , wy , 4lv 47g
-8pj 1 1q 1xb , 1pw 6i , 55e , 4lv 47g
-8vq 1 1q tm , 14w 46p , 13i + 5a4 + 4a4
-949 1 1q gy , 2ez , 1v5 3h9 4p9 5a4
-951 1 1q gy , 3lk 4p6 , 5bv 14q 3qd
+8pj 1 1q 1xb , 1pw 6i , 55d , 4lv 47g
+8vq 1 1q tm , 14w 46p , 13i + 5a3 + 4a4
+949 1 1q gy , 2ez , 1v5 3h9 4p9 5a3
+951 1 1q gy , 3lk 4p6 , 5bu 14q 3qd
 953 1 1q gy , 3lk 4p6 , 48z 44m 14q
-95e 1 1q gy , 5a4 , l1 , 3ka sd , qr
-95n 1 1q gy , 5a4 , l1 , 3ka sd , 1iw
-9cb 1 1q 2qa , 51q , 1nh 47g 57t 14k
+95e 1 1q gy , 5a3 , l1 , 3ka sd , qr
+95n 1 1q gy , 5a3 , l1 , 3ka sd , 1iw
+9cb 1 1q 2qa , 51q , 1nh 47g 57s 14k
 9hk 1 1q 2qa , wy 3pl 3uz , 1qv 1i5
 9hl 1 1q 2qa , 2wt 11r wy , 1qv 1i5
 9hv 0 1q 2qa , 4um & 4ny wy , 1qv 1i5
-9hx 1 1q 2qa , 55l 57t c2 , 1qv 1i5
+9hx 1 1q 2qa , 55k 57s c2 , 1qv 1i5
 9kb 1 1q 2qa , 51q , 3th 15a , 4cn 4a4
 9ky 1 1q 2qa , 51q , 3lh 19i yc 13k
 9nc 1 1q 2qo , 4n2 et , yc xp 13k
-9rn 1 1q 1vj , 1vi 13k , yc 57k 153
-2v 1 1q m4 tm , 4ih 5bf 560 , 56i
-2w 0 1q m4 tm , 4ih 5bf 560 + 1qw
-30 1 1q m4 tm , 1qw & 1my 560 , 1pf
+9rn 1 1q 1vj , 1vi 13k , yc 57j 153
+2v 1 1q m4 tm , 4ih 5be 55z , 56h
+2w 0 1q m4 tm , 4ih 5be 55z + 1qw
+30 1 1q m4 tm , 1qw & 1my 55z , 1pf
 5h 0 1q 3fw lw , 3rw 3fw , 45r & 45s
-ba 1 1q 3az , 3w3 , 1fg + 5c5 3aw
-io 0 1q 1xp 4px 529 , 1od & 4d3 3m9
+ba 1 1q 3az , 3w3 , 1fg + 5c4 3aw
+io 0 1q 1xp 4px 528 , 1od & 4d3 3m9
 r2 0 1q 13j 7w , 4qf + 4si , 1od 3m9
 rb 0 1q 13j 7w , c3 + 4si , 1od 3m9
-v0 0 1q 16v 4bk , 4um , 569 560 , 26t
-16w 1 1q 2ev 4bk , 52s , 4r2 & yc 1ob
+v0 0 1q 16v 4bk , 4um , 568 55z , 26t
+16w 1 1q 2ev 4bk , 52r , 4r2 & yc 1ob
 1da 0 1q 448 2va , gu 1hr 3he 16z , 2wb & 1l5
 1da 1 1q 2va , gu 1hr 3he 16z , 448 , 2wb & 1l5
 1fq 0 1q 4yz wy , sz , 37y 3m9 , 1bs
-1gi 0 1q 4yz 55e , 1bs , sz , 37y 3m9
-1gj 0 1q 1xp 55e m7 , 1n8 , 37y 3m9
+1gi 0 1q 4yz 55d , 1bs , sz , 37y 3m9
+1gj 0 1q 1xp 55d m7 , 1n8 , 37y 3m9
 1ss 0 r 4pz 4e9 2ew 1xe 4xn
-1ti 0 r 4sc 150 wy & 5cc 46p
+1ti 0 r 4sc 150 wy & 5cb 46p
 1u7 0 r 4va 4op 3vt 4n2 4v9
-1xj 0 r en 1q9 c3 594 131
+1xj 0 r en 1q9 c3 593 131
 21z 0 r 2rw 1j5 15d wy m7
 220 0 r 2rw 1j5 15d wy 1fe
 221 0 r 2rw 1j5 15d wy 4yz
 224 0 r 1ay 39t yo wy 49w
 237 0 r 37k 8j 1xp wy 4al
-25w 0 r 1h8 1qv 57k 22y 2vy
-26k 0 r 1h8 2a1 57k 22y 2vy
+25w 0 r 1h8 1qv 57j 22y 2vy
+26k 0 r 1h8 2a1 57j 22y 2vy
 27l 0 r qq 15d 4z0 164 3tn
 27w 0 r qq 4r2 1ob 1qv 2ws
 27x 0 r qq 3qd 1ob 1qv 2ws
 2hl 0 r qq 10t 15d wy 4al
-2sv 0 r 1h8 1qv 5bv yc 3cs
+2sv 0 r 1h8 1qv 5bu yc 3cs
 30t 0 r 1b2 4um & 4wr e6 4bk
 38g 0 r 1df 2r4 1vw 2g2 1f5
 38l 0 r 1df 36h 1vw 2g2 1f5
 395 0 r 1fu 3mo 1ob 2a1 yc
 3ci 0 r 3kf 4op 2ta fl 3kd
-3cs 0 r 3m2 3cc gr 4oi 5a4
-3hb 0 r 1h8 2a1 5bv yc 3cs
-3he 0 r 1h8 2ew 5bv yc 3cs
-3hh 0 r 1h8 2ew 57k 22y 2vy
+3cs 0 r 3m2 3cc gr 4oi 5a3
+3hb 0 r 1h8 2a1 5bu yc 3cs
+3he 0 r 1h8 2ew 5bu yc 3cs
+3hh 0 r 1h8 2ew 57j 22y 2vy
 3j5 0 r 4pz 2ew 4m8 p9 2vy
 3pk 0 r 7x 15d wy 4y0 49w
 3sn 0 r qq 3ms e6 wy 3tn
 40m 0 r 1fu 3mo 1qv 2a1 yc
-42p 0 r 1h8 57k 22y 123 ma
+42p 0 r 1h8 57j 22y 123 ma
 469 0 r 2f3 3cc 1xe 2aa 49w
-47y 0 r 2h9 4s9 jo + 5bv 458
+47y 0 r 2h9 4s9 jo + 5bu 458
 4au 0 r 2to pq 6j , 2a1 & 2ew
 52q 0 r 4bv 3ld 2a1 & 4op 3tn
 53a 0 r 4bv 47x 2a1 & 4op 3tn
-542 0 r 4bv 1ob 5d4 4i9 , 57k
+542 0 r 4bv 1ob 5d3 4i9 , 57j
 54u 0 r 4pz 2ew 1xe 4xn 2vy
-55k 0 r 4pz 4e9 2ew 5bv 4xn
+55k 0 r 4pz 4e9 2ew 5bu 4xn
 55r 0 r 4pz 51v 11r 123 ma
-5dx 0 r 5az 1hz m4 2a1 4xn
-5fq 0 r 5n3 1y2 4q7 3cc 57t
+5dx 0 r 5ay 1hz m4 2a1 4xn
+5fq 0 r 5n2 1y2 4q7 3cc 57s
 5ib 0 r 2rw 4op 15d wy m7
 5ic 0 r 2rw 4op 15d wy 1fe
 5id 0 r 2rw 4op 15d wy 4yz
 5ml 0 r 3s3 9l ni 1lc , 4q7
-5ss 0 r 4pz 2ew 5bv yc 3cs
+5ss 0 r 4pz 2ew 5bu yc 3cs
 5t8 0 r 4pz 4e9 2ew iu 4xn
 60l 0 r 1ay 10t 1xp wy oo
 60v 0 r 1ay 4op 1xp wy oo
@@ -36518,31 +36518,31 @@ v0 0 1q 16v 4bk , 4um , 569 560 , 26t
 63h 0 r oj 4op 15d wy 2ni
 66b 0 r 1b2 1xp 4cu wy m7
 6iu 0 r 37k c3 2a1 7w 3so
-6pu 0 r 2h9 4s9 57t + 5bv 458
-6rg 0 r 2h9 4s9 4bo + 5bv 458
+6pu 0 r 2h9 4s9 57s + 5bu 458
+6rg 0 r 2h9 4s9 4bo + 5bu 458
 6wn 0 r 2h9 4s9 1vw 2g2 1f5
 70q 0 r 83 10t 47g fl 4al
 75m 0 r 1fu 4a5 s7 2a1 yc
 77y 0 r 2rw 1j5 15d wy 4y0
-7as 0 r 5bx 4bs 1xp wy 4lr
+7as 0 r 5bw 4bs 1xp wy 4lr
 7fs 0 r 94 3ms 4um 2ew 4xn
 7gr 0 r x0 123 ma 2ew 11v
 7iu 0 r 1fu 2ew 1xe 4xn 4up
-7iv 0 r 1fu 2ew 1xe 4xn 56v
-8sb 0 1q 4uj mv , tn 3mp 57t mv
-8vb 1 1q tm , 14w 5bf , 458 , 1l 3bt 13j , 1fg
-8w9 1 1q tm , 41w , 2fo 3lh , 1qw & 14w 57m , 1fg
-9ke 0 1q 51q 2qa , 3th 15a , 5sk 4a2
-9s1 0 1q 1vi 566 , 10t 1q6 1cg 47r
-9ta 1 1q 57t 2nx , ke 1ku , 17z 1xe
+7iv 0 r 1fu 2ew 1xe 4xn 56u
+8sb 0 1q 4uj mv , tn 3mp 57s mv
+8vb 1 1q tm , 14w 5be , 458 , 1l 3bt 13j , 1fg
+8w9 1 1q tm , 41w , 2fo 3lh , 1qw & 14w 57l , 1fg
+9ke 0 1q 51q 2qa , 3th 15a , 5sj 4a2
+9s1 0 1q 1vi 565 , 10t 1q6 1cg 47r
+9ta 1 1q 57s 2nx , ke 1ku , 17z 1xe
 97 0 1q 12u 13j 1l5 , z
-v1 1 1q 16v , 1gz + 4um 4bk , 569 560 , 26t
-va 1 1q 16v , 57t + 4um 4bk , 569 560 , 26t
-vg 1 1q 3ny , 3ny , 1h1 , 1qf + 57t 3lt , 26t
-vh 1 1q 3ny , 3ny , t5 , 1qf + 57t 3lt , 26t
-vi 1 1q 3ny , 3ny , 3m8 , 1qf + 57t 3lt , 26t
-vl 1 1q 3ny , 3ny , 3vt , 1qf + 57t 3lt , 26t
-vm 1 1q 3ny , 3ny , 4os , 1qf + 57t 3lt , 26t
+v1 1 1q 16v , 1gz + 4um 4bk , 568 55z , 26t
+va 1 1q 16v , 57s + 4um 4bk , 568 55z , 26t
+vg 1 1q 3ny , 3ny , 1h1 , 1qf + 57s 3lt , 26t
+vh 1 1q 3ny , 3ny , t5 , 1qf + 57s 3lt , 26t
+vi 1 1q 3ny , 3ny , 3m8 , 1qf + 57s 3lt , 26t
+vl 1 1q 3ny , 3ny , 3vt , 1qf + 57s 3lt , 26t
+vm 1 1q 3ny , 3ny , 4os , 1qf + 57s 3lt , 26t
 wm 0 1q 1qv 206 , 11c + 15s , 1qf + j7 3lt
 wm 1 1q 206 , 11c + 15s , 1qv , 1qf + j7 3lt
 x8 0 1q 44m 4mn , 1od 3m9 , 1qf + 4ta 3lt
@@ -36551,39 +36551,39 @@ zv 1 1q 2sj , 1od 3m9 , k2 + 9u + ox , 13i
 8n0 1 1q wy , mp , 48g , e6 , m7 37y 3m9
 8n1 1 1q wy , mp , 48g , e6 , 1fe , 37y 3m9
 8n2 1 1q wy , mp , 48g , e6 , 4yz , 37y 3m9
-8n6 1 1q wy , mp , 48g , e6 , 5cj , 37y 3m9
+8n6 1 1q wy , mp , 48g , e6 , 5ci , 37y 3m9
 8na 1 1q wy , mp , 48g , e6 , 9o 37y & 4lb
 8nb 1 1q wy , mp , 48g , e6 , m7 37y & 4lb
 8nc 1 1q wy , mp , 48g , e6 , 1fe 37y & 4lb
 8nd 1 1q wy , mp , 48g , e6 , 4yz 37y & 4lb
-8ne 1 1q wy , mp , 48g , e6 , 5cj 37y & 4lb
+8ne 1 1q wy , mp , 48g , e6 , 5ci 37y & 4lb
 8ng 1 1q wy , mp , 48g , e6 , 9o 37y 3m9
-8sq 1 1q 4bk , 2a1 xe , 4pp , 54w 3mx 4pp
-8we 1 1q tm , 3lf ln , 41w , 41w , 3e4 3lf ln + 5a4 , 4a4
-97f 0 1q 4kl 57k 4o6 5p9 , 1jq 4l2
-9cg 0 1q 96 , 1xp vt + 593 14k , 4al 560
-9el 1 1q r6 , 35n 4mi 576 , 1ew 19i yc
-9f8 1 1q r6 , 35n 4mi 576 , 4lh 4ny 3ms
+8sq 1 1q 4bk , 2a1 xe , 4pp , 54v 3mx 4pp
+8we 1 1q tm , 3lf ln , 41w , 41w , 3e4 3lf ln + 5a3 , 4a4
+97f 0 1q 4kl 57j 4o6 5p8 , 1jq 4l2
+9cg 0 1q 96 , 1xp vt + 592 14k , 4al 55z
+9el 1 1q r6 , 35n 4mi 575 , 1ew 19i yc
+9f8 1 1q r6 , 35n 4mi 575 , 4lh 4ny 3ms
 9fu 1 1q 1qv 3kp , 2sr , 4ls fe yc 131
 9hi 1 1q 2qa , 4q6 37x , wy 1mt , 1qv 1i5
 9hr 1 1q 2qa , 4q6 37x , 4dr wy , 1qv 1i5
-9kk 0 1q 1h0 2r2 , 4yx & 1or , 594 , 3ms
-9l4 1 1q 2qo , c4 53s , yc xp 13k , 4n2
-9l5 1 1q 2qo , c4 53s , 3lh 43e 13k , 4n2
+9kk 0 1q 1h0 2r2 , 4yx & 1or , 593 , 3ms
+9l4 1 1q 2qo , c4 53r , yc xp 13k , 4n2
+9l5 1 1q 2qo , c4 53r , 3lh 43e 13k , 4n2
 9lf 1 1q 2qo , xp 1az , 3ms yc xp 13k
 9lw 1 1q 2qo , 1r5 4i2 , vv 3af , 19i yc
 9m7 1 1q 2qo , 1r5 4i2 , 1r5 4ra , 19i yc
-9md 1 1q 2qo , 1r5 4i2 , 2o7 1r5 4qh , 57k
+9md 1 1q 2qo , 1r5 4i2 , 2o7 1r5 4qh , 57j
 9pl 1 1q 3fa , 13k 2gw 10t , 11r e2 13k
 9qg 1 1q 4tn , w3 2g1 , 2g2 1po vt 14k
 2j6 0 r xf 3ms e6 462 , 21f 437
-2op 0 r 3tp 53l kn + 5cj , nr 3av
-2ow 0 r 3tp 53l kn + 5cj , 26z e6
+2op 0 r 3tp 53k kn + 5ci , nr 3av
+2ow 0 r 3tp 53k kn + 5ci , 26z e6
 362 0 r xf 4m8 kn + e6 wy m7
 3ce 0 r 3kf 2ta e6 37z + 1vq 4bk
-3fd 0 r 3tp 53l kn + 5cj , 4op 1tn
-3l8 0 r 4yo 44m o3 , 5nq 1gw , 548
-3yk 0 r 1df 44m e6 5cj , 2d 3sp
+3fd 0 r 3tp 53k kn + 5ci , 4op 1tn
+3l8 0 r 4yo 44m o3 , 5np 1gw , 547
+3yk 0 r 1df 44m e6 5ci , 2d 3sp
 40l 0 r 1fu 1qv 2a1 yc + 5z 2nh
 4mh 0 r 3ot 4op 2g2 qt , 1e 3sp
 4pv 0 r 3ot 4op 2g2 3tn + 1vi 164
@@ -36591,11 +36591,11 @@ zv 1 1q 2sj , 1od 3m9 , k2 + 9u + ox , 13i
 aa 0 1q 3tv vt 4p7 , 44u
 aa 1 1q vt 4p7 , 3tv , 44u
 an 0 1q 3tv 149 vt , 44u
-bz 0 1q k3 wy 1gz , 5bv
+bz 0 1q k3 wy 1gz , 5bu
 qw 1 1q 10n 1qw , 4n2 , 1gk 3qr , 1od 3m9
 173 1 1q wy 4nw , 14w , r9 , 130 , 8m 4dp
 1fz 0 1q 47g 2xw 37y wy
-1gm 0 1q 47g 2xw 37y 55e
+1gm 0 1q 47g 2xw 37y 55d
 1ld 0 1q fl 16v , 44u , 26t
 1m3 0 1q 1xp 3vh 4bo , 44u
 1mq 0 1q 44u wy 1qc , 26t
@@ -36605,47 +36605,47 @@ qw 1 1q 10n 1qw , 4n2 , 1gk 3qr , 1od 3m9
 1n2 0 1q 2va 2s0 , 44u , 26t
 1nz 1 1q 3vt xp , 4r0 16y , 1qv , 1qf + 1fa
 1o1 1 1q 3vt xp , 1nc 16y , 1qv , 1qf + 1fa
-9fr 0 1q mc 2ev , 56v , 57k
-9kj 1 1q 2r2 , 1h0 , 4yx & 1or , 594 , mx 4si
-9t5 0 1q qw , 57c 57t 2nx , 318 4op 2a1
+9fr 0 1q mc 2ev , 56u , 57j
+9kj 1 1q 2r2 , 1h0 , 4yx & 1or , 593 , mx 4si
+9t5 0 1q qw , 57b 57s 2nx , 318 4op 2a1
 29r 0 r sh 1x9 5v 3h9 oi , 4ku
 3pi 0 r 7x 15d wy 4y0 49w , 31x
-60a 0 r 3tp 150 wy 5t , 5c5 3o5
+60a 0 r 3tp 150 wy 5t , 5c4 3o5
 1j 1 1q 3o6 , 4um + 3kc 3aw , 26t
-b7 0 1q 2fo 1b8 3w3 , 1fg + 5c5 3aw
+b7 0 1q 2fo 1b8 3w3 , 1fg + 5c4 3aw
 bm 1 1q 3xa , 46p , 26t + 3kc 3aw
-l2 0 1q 2fo 3vt 3w3 , 1fg + 5c5 3aw
-l2 1 1q 3vt 3w3 , 2fo , 1fg + 5c5 3aw
+l2 0 1q 2fo 3vt 3w3 , 1fg + 5c4 3aw
+l2 1 1q 3vt 3w3 , 2fo , 1fg + 5c4 3aw
 1c7 0 1q 448 4ko fl , 4a5 , 2wb & 1l5
-1mu 1 1q 16v , wy 58f , 44u , 26t
+1mu 1 1q 16v , wy 58e , 44u , 26t
 1n1 1 1q 16v , 2va ig , 44u , 26t
-8me 1 1q 5p9 , 1xd , 3kc , 57k , ya
+8me 1 1q 5p8 , 1xd , 3kc , 57j , ya
 957 1 1q gy , 3n8 , 10t 34c 3w3
-9fh 0 1q 1qv 3kp , 56v , 1r6 3v4
-9fq 1 1q 2ev , mc , 56v , 1q6 57k
-9fx 0 1q 1qv 3kp , 56v 14z 3v4
+9fh 0 1q 1qv 3kp , 56u , 1r6 3v4
+9fq 1 1q 2ev , mc , 56u , 1q6 57j
+9fx 0 1q 1qv 3kp , 56u 14z 3v4
 9fy 0 1q 4sl 1qv 3kp , 14z 3v4
 9fy 1 1q 1qv 3kp , 4sl , 14z 3v4
 9g0 1 1q 2ev , mc , 38 3kc yc
-9pj 0 1q 4sl 3fa , 57k 4si 593
-9pj 1 1q 3fa , 4sl , 57k 4si 593
+9pj 0 1q 4sl 3fa , 57j 4si 592
+9pj 1 1q 3fa , 4sl , 57j 4si 592
 9u 1 1q 3aw , 4o6 , 3kb 69 51r 3aw , 4up , 1pf
-bn 1 1q 5p9 , 4o6 , 3kb 69 51r 5p9 , 1qw , 1pf
+bn 1 1q 5p8 , 4o6 , 3kb 69 51r 5p8 , 1qw , 1pf
 w8 0 1q 11s , 1od 3m9 , 3uc + 3aw , ox & 4a4 4q
 3cf 0 r 3kf 2ta e6 37z + 1vq e6 4bk
-91n 1 1q tm , 41w , 5ai 13f 2fo 3lh , cp lw
+91n 1 1q tm , 41w , 5ah 13f 2fo 3lh , cp lw
 94h 1 1q gy , sd , 4pd , 2wq 2y6 , b 40 47 3z 3u
-9f9 1 1q r6 , 35n 4mi 576 , 4lh 3ms 3bn r6
+9f9 1 1q r6 , 35n 4mi 575 , 4lh 3ms 3bn r6
 9iv 1 1q 4mh , 1x2 e2 , 41w , wl , 35 2ql e2
-9tf 0 1q 1qv d9 , 49z 4q4 + 1xb , 1jq 4l2 , 56p
-9tf 1 1q d9 , 49z 4q4 + 1xb , 1jq 4l2 , 1qv , 56p
+9tf 0 1q 1qv d9 , 49z 4q4 + 1xb , 1jq 4l2 , 56o
+9tf 1 1q d9 , 49z 4q4 + 1xb , 1jq 4l2 , 1qv , 56o
 fu 1 1q 3fe , 2hc 1gf , 4y0 , 1f6 , 4mw , 448
 jh 0 1q 3lv 3vt , 36n + 44u 4p7
-17n 0 1q 4o6 4bk , 2xw & 19i 57m
+17n 0 1q 4o6 4bk , 2xw & 19i 57l
 1fx 0 1q 3vm wy , e , 1qf , 37y & 4lb
-1j6 1 1q 3vh , 2wh 2nc , 448 , 2wb & 1l5 , 541
-1jd 1 1q 3vh , 2zz 385 , 448 , 2wb & 1l5 , 541
-1jg 1 1q 3vh , 2zz 4q4 , 448 , 2wb & 1l5 , 541
+1j6 1 1q 3vh , 2wh 2nc , 448 , 2wb & 1l5 , 540
+1jd 1 1q 3vh , 2zz 385 , 448 , 2wb & 1l5 , 540
+1jg 1 1q 3vh , 2zz 4q4 , 448 , 2wb & 1l5 , 540
 1ny 1 1q 3vt xp , 4r0 16y , 1qv , 1qf + j7 3lt
 6h3 0 r 94 3ms 3wj 3ku 9
 94g 0 1q 3hq gy , 4xn , iu , 44d 51r 1f8 , 2wq
@@ -36676,68 +36676,68 @@ j3 0 1q 1qv 4fj 3vt 3wy , c3
 1nb 1 1q 9q 2zz 4q4 , 2wb , 1xp
 1nq 0 1q 4m8 9q 43y 9o , 1xp
 1vn 0 r 7x 1q9 mb 1ak 11v
-2eq 0 r 5az 3kc 57k 2ew 11v
-3m3 0 r 5az mb 56v 2ew 4xn
-7ft 0 r 94 3ms 56v 2ew 4xn
+2eq 0 r 5ay 3kc 57j 2ew 11v
+3m3 0 r 5ay mb 56u 2ew 4xn
+7ft 0 r 94 3ms 56u 2ew 4xn
 8oy 0 1q e6 4bk , 2th , 3ms
 8oy 1 1q 4bk , e6 , 2th , 3ms
-8yv 1 1q tm , 34c 3le 37x , yc + 5a4 , 12
+8yv 1 1q tm , 34c 3le 37x , yc + 5a3 , 12
 95m 1 1q gy , 2yy mh , 4xn , iu , 44d 51r 1f8 , 2wq
 9iu 0 1q 110 e2 4mh , 3cc 1ob
 9mf 1 1q 2qo , 1r5 4i2 , 33i 3af 1r5 1n6 13k , 3ms
 2k 1 1q m4 tm , 46p , yc 1ob , 1pf
-2r 0 1q m4 tm , 5bf & 3f5 , yc 1ob
-a2 0 1q 5c5 3aw 5p9 , 2fh , 1qw 1ob
-ie 0 1q 2rk 13t , k3 + 11e + 56s 5a4
+2r 0 1q m4 tm , 5be & 3f5 , yc 1ob
+a2 0 1q 5c4 3aw 5p8 , 2fh , 1qw 1ob
+ie 0 1q 2rk 13t , k3 + 11e + 56r 5a3
 l4 0 1q 1qv 3hu 3vt , 47g + 13t 3lt
-of 0 1q 1qw 11m , r9 + 4v0 , 5c5 13c
-p5 0 1q 34n 3mk , r9 + 2nx , 5c5 13c
-r5 0 1q 1qw 11m , r9 + 2nx , 5c5 13c
-102 0 1q c3 5bv 1nm 1no , 11c + lx
-1ac 0 1q 3pl 4bk , 5bv + 21m & 3fe , 26t
-1al 0 1q 4um 5bv 4bk + 4dd 3aw , 26t
+of 0 1q 1qw 11m , r9 + 4v0 , 5c4 13c
+p5 0 1q 34n 3mk , r9 + 2nx , 5c4 13c
+r5 0 1q 1qw 11m , r9 + 2nx , 5c4 13c
+102 0 1q c3 5bu 1nm 1no , 11c + lx
+1ac 0 1q 3pl 4bk , 5bu + 21m & 3fe , 26t
+1al 0 1q 4um 5bu 4bk + 4dd 3aw , 26t
 1bm 0 1q 1o4 fl , 3vs 47g , 2wb & 1l5
 1bo 1 1q fl , 1p8 462 , 462 47g , 448 , 2wb & 1l5
 1c5 0 1q 4ko fl , 3vs 47g , 2wb & 1l5
-1d0 0 1q 52t fl , 47g 389 43v , 2wb
+1d0 0 1q 52s fl , 47g 389 43v , 2wb
 1dp 0 1q 2va 2wh , 21f 1n8 , ll , 2wb
 1el 0 1q 4ic 2va , 21f 2sv , ll , 2wb
 1et 0 1q 4qg 2va , 3wh 13i , 2wb & 1l5
 1kd 0 1q 47g 21u 3vh , 4ic 2nc , 2wb
-1lt 1 1q 9q 43y , 9o , 1l5 541 , 1xp
+1lt 1 1q 9q 43y , 9o , 1l5 540 , 1xp
 8td 0 1q 3mv 37b , 21m , yo + 3h9 2nx
 8v8 1 1q tm , 41w , 2fo 1xs , 14c 9q 1ob , 1fg
 8vj 1 1q tm , 41w , 2fo 3lh , 35l & mx 4si , 1fg
 8y2 1 1q tm , 41w , 2fo 1xs , 21m & vt 1ob , 1fg
-92v 0 1q r9 5c5 14q 4bk , 3lk 4p6
-92v 1 1q 14q 4bk , 5c5 , r9 , 3lk 4p6
+92v 0 1q r9 5c4 14q 4bk , 3lk 4p6
+92v 1 1q 14q 4bk , 5c4 , r9 , 3lk 4p6
 96l 1 1q 3dr 3ks , 523 , 4km , 1j5 1nl
-96v 0 1q 58r 577 , 3mp 3h7 1nl 523
+96v 0 1q 58q 576 , 3mp 3h7 1nl 523
 9rx 0 1q 1vi c6 490 , 3ms 4al lw
 1ic 0 1q 1xp 494 4q4 fl , 2wb 3m9
 9hb 0 1q 1qv 2a1 3ue , 37z & 3eg 4rl 4al
-6nx 0 r 2h9 4s9 4tt 4s9 + 5bf 3bn
-6o0 0 r 2h9 4s9 4tt 4s9 + 5bf 1uo
-6oj 0 r 2h9 4s9 114 4s9 + 5bf 3bn
-6ol 0 r 2h9 4s9 114 4s9 + 5bf 1uo
-6sg 0 r 2h9 4s9 4tt 4s9 + 4os 5dd
-6sh 0 r 2h9 4s9 4tt 4s9 + 529 5dd
-6si 0 r 2h9 4s9 4tt 4s9 + 5bf 5dd
-6ss 0 r 2h9 4s9 114 4s9 + 4os 5dd
-6st 0 r 2h9 4s9 114 4s9 + 529 5dd
-6su 0 r 2h9 4s9 114 4s9 + 5bf 5dd
-23 1 1q 3kd , 1gz , 389 , 1f6 , k3 + 56s 5a4
-dg 1 1q f9 , 3do , 18d , 1f6 , k3 + 56s 5a4
-k0 0 1q c3 f9 , r9 + 529 4bk + 3vh 4bo
-tb 1 1q 16v , x1 , 5c5 & 529 , 3xn + ox , 26t
+6nx 0 r 2h9 4s9 4tt 4s9 + 5be 3bn
+6o0 0 r 2h9 4s9 4tt 4s9 + 5be 1uo
+6oj 0 r 2h9 4s9 114 4s9 + 5be 3bn
+6ol 0 r 2h9 4s9 114 4s9 + 5be 1uo
+6sg 0 r 2h9 4s9 4tt 4s9 + 4os 5dc
+6sh 0 r 2h9 4s9 4tt 4s9 + 528 5dc
+6si 0 r 2h9 4s9 4tt 4s9 + 5be 5dc
+6ss 0 r 2h9 4s9 114 4s9 + 4os 5dc
+6st 0 r 2h9 4s9 114 4s9 + 528 5dc
+6su 0 r 2h9 4s9 114 4s9 + 5be 5dc
+23 1 1q 3kd , 1gz , 389 , 1f6 , k3 + 56r 5a3
+dg 1 1q f9 , 3do , 18d , 1f6 , k3 + 56r 5a3
+k0 0 1q c3 f9 , r9 + 528 4bk + 3vh 4bo
+tb 1 1q 16v , x1 , 5c4 & 528 , 3xn + ox , 26t
 v6 1 1q 16v , 2x0 , 44m , 36q 18d + ox , 26t
-14f 0 1q 1f6 4rm 3cb , 8x 1ob , 56x
+14f 0 1q 1f6 4rm 3cb , 8x 1ob , 56w
 1b3 0 1q lm 4q4 fl , ll , 2wb 3m9
 1b6 1 1q fl , lm 4q4 , 4lv 13i , 2wb & 1l5
 1ch 1 1q fl , 4kw 4q4 , 1xp 43v , 2wb & 1l5
 1ci 1 1q fl , 4kw 4q4 , 1xp 389 43v , 2wb
 1cr 1 1q fl , 4qg 4q4 , 3wh 13i , 2wb & 1l5
-1d1 1 1q fl , 52t , 47g 389 43v , 2wb & 1l5
+1d1 1 1q fl , 52s , 47g 389 43v , 2wb & 1l5
 1dq 1 1q 2va , 2wh , 21f 1n8 , ll , 2wb & 1l5
 1dr 1 1q 2va , 2wh , 21f 2sv , 3vs 47g , 2wb
 1eb 1 1q 2va , 3he 1n8 , 4lp , 1xp , 2wb & 1l5
@@ -36748,148 +36748,148 @@ v6 1 1q 16v , 2x0 , 44m , 36q 18d + ox , 26t
 1k4 0 1q 1xp 3vh , 4ic 4q4 , 12a , 2wb & 1l5
 1k4 1 1q 3vh , 4ic 4q4 , 12a , 1xp , 2wb & 1l5
 1k7 1 1q 3vh , gb 2nc , 4lp , 1xp , 2wb & 1l5
-9cy 1 1q 4mh , 1u5 3b1 , wm 3cb , 53l 1ob
-9ev 1 1q r6 , 35n 4mi 576 , 3v5 3b0 5aa lo 3bn r6
+9cy 1 1q 4mh , 1u5 3b1 , wm 3cb , 53k 1ob
+9ev 1 1q r6 , 35n 4mi 575 , 3v5 3b0 5a9 lo 3bn r6
 9gf 1 1q 3pl , 1vi , mx 46p 1on , 13i , 51i
 9hb 1 1q 2a1 3ue , 37z & 3eg 4rl 4al , 1qv
 9ik 1 1q 4mh , 1ql , 4t4 , 3f5 , 1q6 3m8 1ob
-9o4 1 1q 2qo , 5bg , 3l3 15a 14k , 47g 5z
-9o5 1 1q 2qo , 5bg , 3l3 15a 14k , 51v 3qm
-7y 0 1q 184 14w , 568 , r9 4p6 , 33 14w
-eb 0 1q 2hb 8g , k3 + 56s 5a4 , 1od 3m9
-hu 0 1q 3lv 3vt , k3 + 56s 5a4 , 1od 3m9
-jp 0 1q 5pv so , r9 + 5a4 , 44c 239 , 1f1
-kq 0 1q 3lv 3vt , k3 + 4a5 5a4 , 1od 3m9
-ls 0 1q 4um 3vt , 1od 3m9 , k3 + 56s 5a4
+9o4 1 1q 2qo , 5bf , 3l3 15a 14k , 47g 5z
+9o5 1 1q 2qo , 5bf , 3l3 15a 14k , 51v 3qm
+7y 0 1q 184 14w , 567 , r9 4p6 , 33 14w
+eb 0 1q 2hb 8g , k3 + 56r 5a3 , 1od 3m9
+hu 0 1q 3lv 3vt , k3 + 56r 5a3 , 1od 3m9
+jp 0 1q 5pu so , r9 + 5a3 , 44c 239 , 1f1
+kq 0 1q 3lv 3vt , k3 + 4a5 5a3 , 1od 3m9
+ls 0 1q 4um 3vt , 1od 3m9 , k3 + 56r 5a3
 2hy 0 r qq 3ms e6 wy yo 49w
 2wk 0 r 2rw 1j5 15d 4y0 1vm 16m
-6pn 0 r 2h9 4s9 3ms 2g2 + 5bv 458
-6qt 0 r 2h9 4s9 e6 fl + 5bv 458
-71j 0 r 5n3 1xp 4um 2ta e6 fl
-7gs 0 r x0 123 ma 2ew 11v , 57k
-7mt 0 r 2rw 1j5 15d wy 5c5 5cj
-7mv 0 r 2rw 4op 15d wy 5c5 5cj
-9fv 0 1q 2sr 1qv 3kp , 4ls fe 57k 4al
-9s2 0 1q 1vi 566 , 4n2 & 1av 5bv 4al lw
-d9 1 1q f9 , x1 , 2or , 4p0 , 1f6 , k3 + 56s 5a4
-ea 1 1q 8g , 1vb , eh 2wa & 235 , k3 + 56s 5a4
-kp 0 1q 1qv 3cc 57t , 4qq 560 , 1qf + 43t 3lt
-kp 1 1q 57t , 3cc , 4qq 560 , 1qv , 1qf + 43t 3lt
-1ck 0 1q 4kw 4q4 fl , 1xp 5au 1dh , 2wb
+6pn 0 r 2h9 4s9 3ms 2g2 + 5bu 458
+6qt 0 r 2h9 4s9 e6 fl + 5bu 458
+71j 0 r 5n2 1xp 4um 2ta e6 fl
+7gs 0 r x0 123 ma 2ew 11v , 57j
+7mt 0 r 2rw 1j5 15d wy 5c4 5ci
+7mv 0 r 2rw 4op 15d wy 5c4 5ci
+9fv 0 1q 2sr 1qv 3kp , 4ls fe 57j 4al
+9s2 0 1q 1vi 565 , 4n2 & 1av 5bu 4al lw
+d9 1 1q f9 , x1 , 2or , 4p0 , 1f6 , k3 + 56r 5a3
+ea 1 1q 8g , 1vb , eh 2wa & 235 , k3 + 56r 5a3
+kp 0 1q 1qv 3cc 57s , 4qq 55z , 1qf + 43t 3lt
+kp 1 1q 57s , 3cc , 4qq 55z , 1qv , 1qf + 43t 3lt
+1ck 0 1q 4kw 4q4 fl , 1xp 5at 1dh , 2wb
 9il 1 1q 4mh , 1ql , 4t4 , 3f5 4mh , 22j vn 1ob
 9lj 1 1q 2qo , xp 1az , 4n2 & wl yc xp 13k
 9o8 0 1q 13x 15s 2r2
 9sh 0 1q 3xj lw 3re
 9sp 0 1q 21o o7 3re
-9ss 0 1q 529 2nx qw
-2fk 0 r 5cl ko 5cj , 2r4 267 4m8 e6
+9ss 0 1q 528 2nx qw
+2fk 0 r 5ck ko 5ci , 2r4 267 4m8 e6
 5bi 0 r 4yo 1xp 4a0 + 36n 3vt & 4q7 4os
-5t 0 1q m4 tm , 161 , 15d 3er 560 tm + 3l3
-9o 0 1q 5c5 3aw 5p9 , 55q 3vs , l
+5t 0 1q m4 tm , 161 , 15d 3er 55z tm + 3l3
+9o 0 1q 5c4 3aw 5p8 , 55p 3vs , l
 1bs 0 1q 47g 1p8 462 , 462 47g fl , 2wb & 1l5
-8ss 0 1q 3wb 3pl , 53l 2g2 4bk , 44d 51r 4do
+8ss 0 1q 3wb 3pl , 53k 2g2 4bk , 44d 51r 4do
 8z9 0 1q 1fg tm , 2qa 1vm 2wb 2a1 tm , 237 26z & 10j
 8z9 1 1q tm , 2qa 1vm 2wb 2a1 tm , 237 26z & 10j , 1fg
-96i 1 1q 450 f9 , r9 , 53l 4ro , 2fc 578 12p
-9fm 0 1q mc 2ev , 38 3kc 57k
+96i 1 1q 450 f9 , r9 , 53k 4ro , 2fc 577 12p
+9fm 0 1q mc 2ev , 38 3kc 57j
 9jx 0 1q 1h0 2r2 , 3o6 , jr
-9k3 0 1q 1h0 2r2 , 594 , jr
-9k4 0 1q 1h0 2r2 , 594 , p6
-9k9 0 1q 1h0 2r2 , 594 , 26v
-9ki 0 1q 1h0 2r2 , 594 , 4r2
+9k3 0 1q 1h0 2r2 , 593 , jr
+9k4 0 1q 1h0 2r2 , 593 , p6
+9k9 0 1q 1h0 2r2 , 593 , 26v
+9ki 0 1q 1h0 2r2 , 593 , 4r2
 8c0 1 n 3wi wy 9b & ek
-8gn 0 n 4pz 55e 3x7 & 3rx
-8gn 3 n 4pz 55e 3x7 & 3rx 3e 3b 3v 42 43 46
+8gn 0 n 4pz 55d 3x7 & 3rx
+8gn 3 n 4pz 55d 3x7 & 3rx 3e 3b 3v 42 43 46
 35 0 1q 3tv m4 tm , 2fo 2a1 3lf , 448
-up 0 1q t5 + 5bv 4bk + 3kc 3aw , 26t
-1am 1 1q 5bv 4bk , 4um + 3kc 3aw , 26t
+up 0 1q t5 + 5bu 4bk + 3kc 3aw , 26t
+1am 1 1q 5bu 4bk , 4um + 3kc 3aw , 26t
 8nk 1 1q qw , vn vt 4nw , 130
 8oz 0 1q qw , wy + 46p 4nw , 130
 8pn 0 1q qw , 14w wy 4nw , 130
 8pp 0 1q qw , 14w 3fe 4nw , 130
 8ps 0 1q qw , 14w 3vt 4nw , 130
-8qa 1 1q qw , 57t fl 4nw , 130
+8qa 1 1q qw , 57s fl 4nw , 130
 9jy 1 1q 2r2 , 1h0 , 3o6 , yc xp
-9k2 1 1q 2r2 , 1h0 , 595 , 4r2 4ri
-9k5 1 1q 2r2 , 1h0 , 594 , 10j 51t
-9k6 1 1q 2r2 , 1h0 , 1mx 594 , p6
-9k8 1 1q 2r2 , 1h0 , 594 , 1q6 51t
-9ka 1 1q 2r2 , 1h0 3x6 , 594 , 26v
+9k2 1 1q 2r2 , 1h0 , 594 , 4r2 4ri
+9k5 1 1q 2r2 , 1h0 , 593 , 10j 51t
+9k6 1 1q 2r2 , 1h0 , 1mx 593 , p6
+9k8 1 1q 2r2 , 1h0 , 593 , 1q6 51t
+9ka 1 1q 2r2 , 1h0 3x6 , 593 , 26v
 9qv 1 1q 2r2 , 1h0 3bn , 3o6 , p6
-9qw 1 1q 2r2 , 1h0 , 594 , yc xp
+9qw 1 1q 2r2 , 1h0 , 593 , yc xp
 9sa 0 1q 3re , 43e 10j 4uv lw
-cx 0 1q 1f6 572 1rr iu 1rr , 5c5 , k3 + 56s 5a4
-91m 1 1q tm , 41w , 5ai 13f 2fo 3lh , 35l & mx 4si
-9fk 0 1q mc 2ev , 5v 3h9 2xw 57k
-5q 1 1q m4 tm , 161 117 560 , w , 56i
-8wj 0 1q 41w tm , 41w 3f5 3lh + 5a4 , 12
+cx 0 1q 1f6 571 1rr iu 1rr , 5c4 , k3 + 56r 5a3
+91m 1 1q tm , 41w , 5ah 13f 2fo 3lh , 35l & mx 4si
+9fk 0 1q mc 2ev , 5v 3h9 2xw 57j
+5q 1 1q m4 tm , 161 117 55z , w , 56h
+8wj 0 1q 41w tm , 41w 3f5 3lh + 5a3 , 12
 1cu 0 1q 1qv 4qg 4q4 fl , 4qf , 2wb
 8nj 1 1q qw , 234 45n , wy + 46p , 130
-9ct 1 1q 2r2 , 1h0 , 3bn 3et 52o , jr
-9en 1 1q r6 , 35n 4mi 576 , 3b0 5aa s7 19i yc 14g
-9fl 1 1q 2ev , mc , 5v 3h9 2xw 1q6 57k
+9ct 1 1q 2r2 , 1h0 , 3bn 3et 52n , jr
+9en 1 1q r6 , 35n 4mi 575 , 3b0 5a9 s7 19i yc 14g
+9fl 1 1q 2ev , mc , 5v 3h9 2xw 1q6 57j
 9o6 1 1q 2r2 , 5v ln , 1tn & 25q 14k
-21 0 1q 1f6 5bv 3pl , 4ob , k3 + 56s 5a4
-22 0 1q 1f6 5c7 3pl , 4ob , k3 + 56s 5a4
-2r 1 1q m4 tm , 5bf & 3f5 , yc 1ob , 1pf
+21 0 1q 1f6 5bu 3pl , 4ob , k3 + 56r 5a3
+22 0 1q 1f6 5c6 3pl , 4ob , k3 + 56r 5a3
+2r 1 1q m4 tm , 5be & 3f5 , yc 1ob , 1pf
 1ei 0 1q 1xp 4ic 2va , 1bs , 2qm , 2wb & 1l5
-96u 0 1q 58r 577 , 3mp 3h7 1j5 1nl 523
-9i0 1 1q 578 12p , fl , 3q5 , 1n , 1qv , 13i
+96u 0 1q 58q 576 , 3mp 3h7 1j5 1nl 523
+9i0 1 1q 577 12p , fl , 3q5 , 1n , 1qv , 13i
 9ij 0 1q 31w e2 1pd e2 , 3lc 3na yc
-9s0 0 1q 1vi 4bz , 5bf 1q4 , 10t 5bv lw
-9sy 0 1q qw , 57c 57t 2nx , 1il 7l 57c
-48h 0 r 2h9 4s9 1xp wy 4s9 + 4os 5dd
-48i 0 r 2h9 4s9 1xp wy 4s9 + 529 5dd
-48j 0 r 2h9 4s9 1xp wy 4s9 + 5bf 1uo
-48l 0 r 2h9 4s9 1xp wy 4s9 + 5bf 5dd
-1z 1 1q 3pl , 5bv , 55s , 1rm , 1f6 , k3 + 56s 5a4
-20 1 1q 3pl , 5bv , 55s , 1rm , 1f6 , k3 + 4a5 5a4
+9s0 0 1q 1vi 4bz , 5be 1q4 , 10t 5bu lw
+9sy 0 1q qw , 57b 57s 2nx , 1il 7l 57b
+48h 0 r 2h9 4s9 1xp wy 4s9 + 4os 5dc
+48i 0 r 2h9 4s9 1xp wy 4s9 + 528 5dc
+48j 0 r 2h9 4s9 1xp wy 4s9 + 5be 1uo
+48l 0 r 2h9 4s9 1xp wy 4s9 + 5be 5dc
+1z 1 1q 3pl , 5bu , 55r , 1rm , 1f6 , k3 + 56r 5a3
+20 1 1q 3pl , 5bu , 55r , 1rm , 1f6 , k3 + 4a5 5a3
 4v 1 1q 46p , 1gz 1qf , 44d 13i , 44c 239 , 45s , 11
-a3 1 1q 5p9 , 5c5 3aw , 55q 3vs , 4yx & 150 + 1qw
-dj 1 1q f9 , 3sr 3qc , 5c5 , 1f6 , k3 + 56s 5a4
-m7 1 1q f9 , x1 , 2or , 5c5 , 1f6 , k3 + 56s 5a4
+a3 1 1q 5p8 , 5c4 3aw , 55p 3vs , 4yx & 150 + 1qw
+dj 1 1q f9 , 3sr 3qc , 5c4 , 1f6 , k3 + 56r 5a3
+m7 1 1q f9 , x1 , 2or , 5c4 , 1f6 , k3 + 56r 5a3
 9io 1 1q 4mh , 1x2 e2 , 2qa 1vy , wl , 3cc 1ob
 9iq 1 1q 4mh , 1x2 e2 , 2qa 1vy , 161 , 3cc 1ob
-9bn 1 1q 3sx , 53l 1r5 mz 3cb , 1fg
+9bn 1 1q 3sx , 53k 1r5 mz 3cb , 1fg
 55c 0 r 4pz 4pz 2ew 2vy 3xk 4on 2vy
-29 0 1q 1gz 3pl , 1q9 , 1n6 + 3fe , k3 + 56s 5a4
-2b 0 1q 1gz 3pl , 1q9 , 1n6 + 37y , k3 + 56s 5a4
-m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
+29 0 1q 1gz 3pl , 1q9 , 1n6 + 3fe , k3 + 56r 5a3
+2b 0 1q 1gz 3pl , 1q9 , 1n6 + 37y , k3 + 56r 5a3
+m5 0 1q 44m 2se f9 , r9 + 5a3 , 44c 239 , 1f1
 1bq 0 1q 1p8 462 , 462 47g fl , 3ae , 2wb & 1l5
-932 1 1q 578 12p , 3vh , 1xw , 1nc , 119 , 1qv , 13i
-96t 0 1q 58r 577 , 3mp 3h7 4tt 1nl 16a 523
-9bn 0 1q 1fg 3sx , 53l 1r5 mz 3cb
-9sv 0 1q 3mp 529 2nx qw
-28 1 1q 3pl , 1gz , 1q9 , 1n6 + vt & 529 , k3 + 56s 5a4
-1f1 1 1q 2va , 3hu 5se , 2zz ym , 1qv , 1xp , 2wb & 1l5
-1rx 0 r 3yd 1on 530 , 1q +
+932 1 1q 577 12p , 3vh , 1xw , 1nc , 119 , 1qv , 13i
+96t 0 1q 58q 576 , 3mp 3h7 4tt 1nl 16a 523
+9bn 0 1q 1fg 3sx , 53k 1r5 mz 3cb
+9sv 0 1q 3mp 528 2nx qw
+28 1 1q 3pl , 1gz , 1q9 , 1n6 + vt & 528 , k3 + 56r 5a3
+1f1 1 1q 2va , 3hu 5sd , 2zz ym , 1qv , 1xp , 2wb & 1l5
+1rx 0 r 3yd 1on 52z , 1q +
 1tq 0 r 4yo vn 331 & vt
 1ud 0 r 4va m4 160 + 4q4
-1vs 0 r 51c 5bq 52s & 1fc
-1wo 0 r 5bx 57t 4lr + 43n
+1vs 0 r 51c 5bp 52r & 1fc
+1wo 0 r 5bw 57s 4lr + 43n
 21l 0 r 2f3 cp 155 + 3l4
 21o 0 r 2f3 1qw 155 & 2ev
 22b 0 r 1hj 9b oo + 4ii
 22c 0 r 1hj 9b 42f + 4ii
 22p 0 r 1hj 43p oo + 4ii
-22r 0 r 1hj 533 49w + 4ii
-23o 0 r oj 5c9 4al + vt
+22r 0 r 1hj 532 49w + 4ii
+23o 0 r oj 5c8 4al + vt
 269 0 r 1h8 3qg ox & 2h5
-277 0 r qq 2x4 5dd + wy
-278 0 r qq 2x4 5dd + 4ii
+277 0 r qq 2x4 5dc + wy
+278 0 r qq 2x4 5dc + 4ii
 2a9 0 r 1b2 2ni 3az , 4r2
-2cg 0 r 4bv wy 3p9 + 5xq
+2cg 0 r 4bv wy 3p9 + 5xp
 2dj 0 r 4yo 2aa 49w + m1
 2dl 0 r 4yo 4l6 wy & vt
-2jq 0 r 5n3 11f 49w + wy
-2jw 0 r 5n3 2zu 331 & vt
-2k2 0 r 5n3 11f 49w + 4a0
+2jq 0 r 5n2 11f 49w + wy
+2jw 0 r 5n2 2zu 331 & vt
+2k2 0 r 5n2 11f 49w + 4a0
 2mk 0 r xf 2es 485 , l0
 2nl 0 r 3oa pp 49w + wy
 2od 0 r 4pz 1iv 9v + vt
 2p7 0 r 4bv wy 3p9 + 4ob
 2qg 0 r 4yo pp 49w + m1
-2qn 0 r 4bv wy 586 + 4ob
+2qn 0 r 4bv wy 585 + 4ob
 2rg 0 r 2f3 4kw 4q4 & 1gz
 2s2 0 r 1ay 4r5 4v9 , wy
 2u7 0 r 1ay m4 4v9 + yu
@@ -36900,7 +36900,7 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 2ux 0 r 185 3o6 3u5 + 9q
 2uy 0 r 185 3o6 3u5 + 21m
 2uz 0 r 185 3o6 3u5 + 4bo
-2x6 0 r 3yd 13t 530 , 2l +
+2x6 0 r 3yd 13t 52z , 2l +
 2xk 0 r 185 1c6 e2 , yc
 309 0 r 1b2 ms 4ob & 37z
 325 0 r 7x ow 37y & 3vt
@@ -36909,39 +36909,39 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 34b 0 r sh 4tt 3fz , 4q4
 34p 0 r sh 4v9 49w , wy
 34q 0 r sh 4v9 49w , 4q4
-39z 0 r 1hj 1on 530 , 4l0
+39z 0 r 1hj 1on 52z , 4l0
 3a1 0 r 1hj 1e5 la + 4ii
 3a8 0 r 1hj 1jn oo + wy
 3d1 0 r 3m2 4qb 4nw , 455
 3d8 0 r 3s3 1qf 46p , 4k9
 3fg 0 r 3tp 1tn lw + vt
-3gz 0 r 1h8 55e 4bo & vn
+3gz 0 r 1h8 55d 4bo & vn
 3ig 0 r 1hj 4a2 47p , 1n1
-3iz 0 r 4pz 1ij 335 , 544
+3iz 0 r 4pz 1ij 335 , 543
 3j0 0 r 4pz 1ij 335 , 41u
 3kw 0 r 4sc fl xe + f9
 3l3 0 r 4yo wy 42f + 1y4
 3lo 0 r 4va m4 42f + 4bo
 3lu 0 r 4va kv 4bk , 1bi
-3mr 0 r 5n3 1qf 331 & vt
+3mr 0 r 5n2 1qf 331 & vt
 3to 0 r sh m4 oi , 1e5
-3u4 0 r xf 533 xp & 4a2
+3u4 0 r xf 532 xp & 4a2
 3uw 0 r xf 4k9 49w + 43n
-3vj 0 r 185 4r2 2xw , 5jm
-3vk 0 r 185 4r2 4md , 5jm
-3vo 0 r 185 545 2xw , 5jm
-3vp 0 r 185 545 4md , 5jm
+3vj 0 r 185 4r2 2xw , 5jl
+3vk 0 r 185 4r2 4md , 5jl
+3vo 0 r 185 544 2xw , 5jl
+3vp 0 r 185 544 4md , 5jl
 3xh 0 r 2f3 1q6 1r3 , 4k9
 3yg 0 r 2f3 3m8 470 , 4k9
-41r 0 r 1fu 54s 39c + 15h
+41r 0 r 1fu 54r 39c + 15h
 44i 0 r 1hj 1jn oo + 4ii
 460 0 r 2f3 1q6 51t + 3l4
-47q 0 r 2h9 4s9 jo + 54h
+47q 0 r 2h9 4s9 jo + 54g
 4e5 0 r 3cq 4s wy , 1e5
 4e6 0 r 3cq 3vh sk , 1e5
-4ei 0 r 3cq 4o4 58d , 4k9
+4ei 0 r 3cq 4o4 58c , 4k9
 4fk 0 r 3m2 4a0 3si , 455
-4g6 0 r 3s3 4xy qj & 57t
+4g6 0 r 3s3 4xy qj & 57s
 4hs 0 r 3ot 9q vp , 1p6
 4ht 0 r 3ot 9q vy , 1p6
 4i1 0 r 3ot n3 vy , 1p6
@@ -36955,9 +36955,9 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 4to 0 r 3vu 3vt 49w , 4ak
 4v5 0 r 3vu 333 49w , 11i
 4v6 0 r 3vu 333 49w , 1ui
-4vt 0 r 3vu qo 55e , hn
-4vv 0 r 3vu s2 55e , hn
-4vx 0 r 3vu s2 57t , hn
+4vt 0 r 3vu qo 55d , hn
+4vv 0 r 3vu s2 55d , hn
+4vx 0 r 3vu s2 57s , hn
 4w1 0 r 3vu wy 2g3 , hn
 4w4 0 r 3vu wy 49w , hn
 4wa 0 r 3vu 1nh ch , hn
@@ -36965,13 +36965,13 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 4wo 0 r 3vu 31g 2u , hn
 4wx 0 r 3vu 3dd os , hn
 4x5 0 r 3vu 3tn 4al , hn
-4xl 0 r 3vu 54s 49w , hn
-4xp 0 r 3vu 55e m7 , hn
-4xr 0 r 3vu 55e 114 , hn
-4xu 0 r 3vu 5dg ch , hn
+4xl 0 r 3vu 54r 49w , hn
+4xp 0 r 3vu 55d m7 , hn
+4xr 0 r 3vu 55d 114 , hn
+4xu 0 r 3vu 5df ch , hn
 4y9 0 r 3vu 3vx 4nw , 4k9
-50i 0 r 4bv 2ga 55v , 10z
-50j 0 r 4bv 2ga 55v , 1x5
+50i 0 r 4bv 2ga 55u , 10z
+50j 0 r 4bv 2ga 55u , 1x5
 525 0 r 4bv 3o6 3u5 , 3b9
 53g 0 r 4bv 47x 3ri & 9q
 53i 0 r 4bv 47x 4bo & 3ri
@@ -36983,30 +36983,30 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 5by 0 r 4yo m4 4v9 + 9q
 5bz 0 r 4yo m4 4v9 , 4bo
 5du 0 r 37k 42a 3w1 + vt
-5f5 0 r 5bx 594 4t5 + 1ul
-5h0 0 r 5n3 1y2 4q4 , 46n
-5hq 0 r 5n3 1y2 3lt & 58g
-5jl 0 r oj 5c9 4al + 37c
+5f5 0 r 5bw 593 4t5 + 1ul
+5h0 0 r 5n2 1y2 4q4 , 46n
+5hq 0 r 5n2 1y2 3lt & 58f
+5jl 0 r oj 5c8 4al + 37c
 5jo 0 r 37k hn m4 + 2a2
 5mh 0 r 3s3 1uv wy + mn
 5mk 0 r 3s3 1vi fl + mn
 5n4 0 r 3s3 ni 1lc , 4qq
-5nh 0 r 3s3 59h 4ii + 39b
+5nh 0 r 3s3 59g 4ii + 39b
 5ni 0 r 3s3 1qf 46p + fl
 5nj 0 r 3s3 1qf 46p + 3vh
 5nk 0 r 3s3 1qf 46p + wy
 5nl 0 r 3s3 1qf 46p + 4ii
 5o7 0 r 3oa 1q6 9x , 4k9
-5pu 0 r 5bx 10r 4r9 , 49n
-5pw 0 r 5bx 1nm 3i9 , 49n
-5q6 0 r 5bx 3m8 xp , 49n
-5rf 0 r 5bx 3m8 470 , 49n
+5pu 0 r 5bw 10r 4r9 , 49n
+5pw 0 r 5bw 1nm 3i9 , 49n
+5q6 0 r 5bw 3m8 xp , 49n
+5rf 0 r 5bw 3m8 470 , 49n
 5sl 0 r 4pz 1ij 335 , 4n8
-5tn 0 r 4sc 1gz 5bv & vt
+5tn 0 r 4sc 1gz 5bu & vt
 5u4 0 r 2z4 2dw 22w + 21m
 5v8 0 r 4yo 4l6 wy & 4ii
 5wg 0 r 4va m4 42f + 9q
-5yv 0 r 5bx 1q6 1r3 , 49n
+5yv 0 r 5bw 1q6 1r3 , 49n
 61n 0 r 4va oo 4u2 + fl
 61o 0 r 4va oo 4u2 + wy
 61p 0 r 4va oo 4u2 + 4q4
@@ -37017,9 +37017,9 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 62w 0 r 4va tz 4u2 + wy
 62x 0 r 4va tz 4u2 + 4q4
 638 0 r 4va m4 42f + 4q4
-63f 0 r 1hj 533 49w + wy
-63k 0 r 3yd 1on 530 , 1l +
-63r 0 r 3yd 1on 530 , 2l +
+63f 0 r 1hj 532 49w + wy
+63k 0 r 3yd 1on 52z , 1l +
+63r 0 r 3yd 1on 52z , 2l +
 691 0 r 1hj 9b 42f + wy
 692 0 r 1hj 9b oo + wy
 6cw 0 r sh 1js 4py + vt
@@ -37038,23 +37038,23 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 6l8 0 r 185 ih 4al , 4bo
 6l9 0 r 185 ih 4al , 9q
 6la 0 r 185 ih 4al , 21m
-6pp 0 r 2h9 4s9 57t + 54h
+6pp 0 r 2h9 4s9 57s + 54g
 6yi 0 r 1h8 3ko 31a & 9v
-6yl 0 r 3cq 1on 530 , 1p +
-6ym 0 r 3cq 1on 530 , 1l +
+6yl 0 r 3cq 1on 52z , 1p +
+6ym 0 r 3cq 1on 52z , 1l +
 6zj 0 r 3cq 4s wy , 4v9
 6zl 0 r 3cq 3vh sk , 4v9
-6zt 0 r 3cq 1on 530 , 2z +
-70b 0 r 3kf 5cq 331 & vt
-71p 0 r 5n3 1th 331 & vt
-72x 0 r 7x 7w 1co + 5p9
+6zt 0 r 3cq 1on 52z , 2z +
+70b 0 r 3kf 5cp 331 & vt
+71p 0 r 5n2 1th 331 & vt
+72x 0 r 7x 7w 1co + 5p8
 732 0 r 7x wy 331 & vt
 74y 0 r 1ay 1o9 4v9 + wy
 750 0 r 1ay 1i7 4cf + 9q
 7aa 0 r 4va 4mf oo + 4q4
 7ab 0 r 4va 4mf oo + fl
 7dk 0 r 1h8 3tn 9v , 3ri
-7dp 0 r 5n3 11f 49w + 55e
+7dp 0 r 5n2 11f 49w + 55d
 7ed 0 r 1h8 3tn 9v , vt
 7er 0 r oj 15i 1gz & vt
 7h2 0 r xf 8b 3o3 , 34u
@@ -37066,35 +37066,35 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 7je 0 r 1fu 4um 4xn , 440
 7jz 0 r 1hj 1e5 la + wy
 7k2 0 r 1hj 43p oo + wy
-7kl 0 r 2f3 2ni wy & 594
-7lz 0 r 2h9 4s9 4bo + 54h
+7kl 0 r 2f3 2ni wy & 593
+7lz 0 r 2h9 4s9 4bo + 54g
 7mr 0 r 37k 4bo 37r + 1gz
 7n4 0 r 37k 4bo ih + 1gz
 7nb 0 r 3kf 389 49w + wy
-7np 0 r 3s3 1qf 46p + 57t
+7np 0 r 3s3 1qf 46p + 57s
 9ip 1 1q 4mh , 1x2 e2 , 2qa 51q e2 , wl , 3cc 1ob
 9is 1 1q 4mh , 1x2 e2 , 2qa 51q e2 , 161 , 3cc 1ob
 9kh 0 1q 4kq 1h0 2r2 , 3ms
-9sl 0 1q 3re , 2xw 4ro 5bf lw
-9st 0 1q 529 2nx qw , 318
-27 0 1q 1gz 3pl , 1q9 , 1n6 + vt 3m9 , k3 + 56s 5a4
+9sl 0 1q 3re , 2xw 4ro 5be lw
+9st 0 1q 528 2nx qw , 318
+27 0 1q 1gz 3pl , 1q9 , 1n6 + vt 3m9 , k3 + 56r 5a3
 8zd 0 1q 1fg tm , 2qa 235 51r 235 , 2fo 3lh , 1vw mx 35l
 8zd 1 1q tm , 2qa 235 51r 235 , 2fo 3lh , 1vw mx 35l , 1fg
 9cm 0 1q fa 2r2 , 3ms 4z8 xp
-9in 0 1q 1pd e2 , 5xw 3rn 10t 15u e2 , 3cc 1ob
+9in 0 1q 1pd e2 , 5xv 3rn 10t 15u e2 , 3cc 1ob
 1th 0 r 4sc 4q4 , 1gz & vt 4s9
 1vx 0 r 83 9q , 1gz & vt ih
 1vy 0 r 83 9q , 1gz & vt 15h
 1vz 0 r 83 9q , 1gz & vt 4nz
-1w0 0 r 83 9q , 1gz & vt 5dd
+1w0 0 r 83 9q , 1gz & vt 5dc
 1w3 0 r 83 21m , 1gz & vt ih
 1w4 0 r 83 21m , 1gz & vt 15h
 1w5 0 r 83 21m , 1gz & vt 4nz
-1w6 0 r 83 21m , 1gz & vt 5dd
+1w6 0 r 83 21m , 1gz & vt 5dc
 1wb 0 r 83 4bo , 1gz & vt ih
 1wc 0 r 83 4bo , 1gz & vt 15h
 1wd 0 r 83 4bo , 1gz & vt 4nz
-1we 0 r 83 4bo , 1gz & vt 5dd
+1we 0 r 83 4bo , 1gz & vt 5dc
 2bv 0 r sh 9q , 1gz & vt ih
 2c9 0 r sh 4bo , 1gz & vt ih
 2dw 0 r 51c 4q4 , 1gz & vt + ih
@@ -37102,7 +37102,7 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 2ti 0 r 1fu 1qt + 1af 4pb 1ee
 34e 0 r sh 46p , f9 & xp 3u5
 34w 0 r sh f9 , 46p & vt oo
-39p 0 r 1fu 55e , vn & 9q 4al
+39p 0 r 1fu 55d , vn & 9q 4al
 3ks 0 r 4sc 9q , 1gz & vt 1o9
 3ku 0 r 4sc 4bo , 1gz & vt 1o9
 3kv 0 r 4sc 4q4 , 1gz & vt 1o9
@@ -37113,9 +37113,9 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 3q0 0 r 83 21m & 1gz + ih 3u5
 3tz 0 r x0 wy , 1gz & vt 9v
 3u0 0 r x0 9q , 1gz & vt 3et
-3u3 0 r xf kn + 5cj , 1n1 3rb
+3u3 0 r xf kn + 5ci , 1n1 3rb
 3wh 0 r 185 ih & 1xb , 1g 3mn
-46a 0 r 2f3 55e , 9b & 9q 5dd
+46a 0 r 2f3 55d , 9b & 9q 5dc
 49r 0 r 2fm vu + 3m8 , 3fm & 2rn
 4a8 0 r 2fm 21o + 3m8 , 3fm & 2rn
 4fj 0 r 3m2 48f + 3p8 3rx 4bk
@@ -37137,7 +37137,7 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 6j2 0 r 37k 4bo , 1gz & vt 37p
 6j4 0 r 37k 9q , 1gz & vt 37p
 6xk 0 r 2to 1va + 2tk 1n9 1ee
-714 0 r 5n3 2zu , 14j & 8g 1cj
+714 0 r 5n2 2zu , 14j & 8g 1cj
 78b 0 r 37k 4q4 , 1gz & vt ih
 7ak 0 r 51c 4bo , 1gz & vt + ih
 7al 0 r 51c 9q , 1gz & vt + ih
@@ -37147,7 +37147,7 @@ m5 0 1q 44m 2se f9 , r9 + 5a4 , 44c 239 , 1f1
 7ey 0 r oj 4bo , 1gz & vt ih
 7f0 0 r x0 9q , 1gz & vt ih
 7gf 0 r 1fu 4bo , 1gz & vt + 15h
-7js 0 r 1h8 55e & vn + 3vt 47r
+7js 0 r 1h8 55d & vn + 3vt 47r
 7k4 0 r 2gg 9q , 1gz & vt ih
 7k9 0 r 2gg 4bo , 1gz & vt ih
 7n3 0 r 37k 9q , 1gz & vt ih
@@ -37161,39 +37161,39 @@ dm 0 1q 1f6 3tb f9 , 448
 dr 0 1q 1f6 4o6 f9 , 448
 dy 0 1q 1f6 4p0 3qc , 448
 e0 0 1q 448 4si 4mm 3qc
-ew 0 1q 448 3o1 57m x2
+ew 0 1q 448 3o1 57l x2
 fy 0 1q 1f6 4h2 3fe , 448
 gl 0 1q 448 2fu 3e2 4cx
 gm 0 1q 1f6 2t4 4cx , 448
 gn 0 1q 1f6 3kg 4cx , 448
-go 0 1q 1f6 59a 4cx , 448
-j5 0 1q c3 f9 , r9 + 529 4bk , 319 , 318
+go 0 1q 1f6 599 4cx , 448
+j5 0 1q c3 f9 , r9 + 528 4bk , 319 , 318
 1ko 0 1q 448 4r4 9q 43y
 1kr 0 1q 448 1s1 2nc 21m
 1lr 0 1q 448 9q 43y 9o
 1ng 0 1q 448 3af 9q 43y
-2ie 0 r 2rw 1bu 3rk 5cc wd 3rk
+2ie 0 r 2rw 1bu 3rk 5cb wd 3rk
 8v9 0 1q 1fg 14w 46p tm
-92s 0 1q 448 5si 4tb 2sp
+92s 0 1q 448 5sh 4tb 2sp
 9bm 1 1q 3sx , 166 1q6 2zs , 451 1ed
 9cs 1 1q 2r2 , 1h0 , 1q6 51w 4qh , 3ms
-9kf 1 1q 2r2 , 1h0 , 3l6 1wy , 594 , 3ms
+9kf 1 1q 2r2 , 1h0 , 3l6 1wy , 593 , 3ms
 9p0 1 1q 2r2 , 4ok 2ol , 4bs 25q 14k
-2by 0 r sh 1js 4py , 540 2g1
-2cd 0 r sh 1y4 4yy , 57t 2g1
-2kq 0 r 5n3 2pg 49w , 31x 4d9
+2by 0 r sh 1js 4py , 53z 2g1
+2cd 0 r sh 1y4 4yy , 57s 2g1
+2kq 0 r 5n2 2pg 49w , 31x 4d9
 2xr 0 r 185 185 48k qh , 1l +
 2xs 0 r 185 185 48k qh , 2z +
-305 0 r 1b2 5sk 3fz , 1g 4l2
+305 0 r 1b2 5sj 3fz , 1g 4l2
 316 0 r 2fm 1e5 1e5 oi + 3m8
-36d 0 r 185 3wj 4qh + 5sk 42h
+36d 0 r 185 3wj 4qh + 5sj 42h
 3e9 0 r 3ot vt 3tn + 3o5 164
 3ea 0 r 3ot 3ri 3tn + 3o5 164
 3eb 0 r 3ot 4bo 3tn + 3o5 164
-3el 0 r 3ot 5d4 3tn + 3o5 164
+3el 0 r 3ot 5d3 3tn + 3o5 164
 3em 0 r 3ot 37y 3tn + 3o5 164
-3me 0 r 5az 4v9 49w , 1g 4l2
-3w3 0 r 185 185 53u 3tn , 23a
+3me 0 r 5ay 4v9 49w , 1g 4l2
+3w3 0 r 185 185 53t 3tn , 23a
 4nm 0 r 3ot 1aq 3tn + 3o5 164
 4o0 0 r 3ot 1uq 3tn + 3o5 164
 4oc 0 r 3ot 22w 3tn + 3o5 164
@@ -37205,10 +37205,10 @@ j5 0 1q c3 f9 , r9 + 529 4bk , 319 , 318
 5n7 0 r 3s3 1vi fl + mn , 31x
 6bm 0 r 3s3 1uv wy + mn , 31x
 73x 0 r x0 11f 49w + x0 3ku
-7dy 0 r oj oj 57t oi + 37c
-7nm 0 r 3s3 59h 4ii + 39b , 31x
+7dy 0 r oj oj 57s oi + 37c
+7nm 0 r 3s3 59g 4ii + 39b , 31x
 av 0 1q 11o 3w3 , 1fg + 4dd 3aw
-az 1 1q 12r 3w3 , 4um , 1fg + 5a4
+az 1 1q 12r 3w3 , 4um , 1fg + 5a3
 b8 0 1q 3az 3w3 , 1fg + 4dd 3aw
 bb 0 1q 1fg vt 4bk , 3no 3cb
 19o 0 1q 29y 3w3 , 1fg + 4dd 3aw
@@ -37217,17 +37217,17 @@ bb 0 1q 1fg vt 4bk , 3no 3cb
 1ve 0 r 51c 4xn + 1e 3aw & 1e 4si
 2oe 0 r 4pz 9q , 1wl & 1gz m4 4al
 4nr 0 r 3ot 1gz & vt , 3tn 1p7 3m7
-500 0 r 4bv mh 56v r o 19
+500 0 r 4bv mh 56u r o 19
 53o 0 r 4bv 4bo , 21m & 9q m4 4rl
-5cq 0 r 4va mh 56v r o 19
+5cq 0 r 4va mh 56u r o 19
 7o6 0 r 4pz 4bo , vn & 1gz m4 4al
 9rs 0 1q 1vx 3re , c3 4mh 14k , vn
 9rv 0 1q 1vx 3re , c3 4mh 14k , 3p8
 9rw 0 1q 1vx 3re , c3 4mh 14k , 3tn
 dk 1 1q f9 , 3sr 3qc , 18d , 1f6 , 448
-fv 1 1q 3fe , 2hc 1gf , 53d , 1f6 , 448
-22q 0 r 1hj 533 49w + 4ii & 533 4g4
-3pp 0 r 1hj 533 49w + 533 4g4 & wy
+fv 1 1q 3fe , 2hc 1gf , 53c , 1f6 , 448
+22q 0 r 1hj 532 49w + 4ii & 532 4g4
+3pp 0 r 1hj 532 49w + 532 4g4 & wy
 3ub 0 r xf 11j 120 , 51r 1vm 16m
 3ud 0 r xf 1ey 3rb , 51r 1vm 16m
 4cf 0 r 2z4 qz 9q , 1ao 1ao 1cv
@@ -37236,29 +37236,29 @@ fv 1 1q 3fe , 2hc 1gf , 53d , 1f6 , 448
 5p9 0 r 3ot vt 3tn , 3tn 1p7 3m7
 5pe 0 r 3ot 3ri 3tn , 3tn 1p7 3m7
 5pf 0 r 3ot 4bo 3tn , 3tn 1p7 3m7
-5pi 0 r 3ot 5d4 3tn , 3tn 1p7 3m7
-8vc 1 1q tm , 14w 5bf , 458 , 1l 3bt , 13i + 5a4 , 12
-9b8 0 1q 2th , 4qz 52o 4rm 3cb wy 1ob
+5pi 0 r 3ot 5d3 3tn , 3tn 1p7 3m7
+8vc 1 1q tm , 14w 5be , 458 , 1l 3bt , 13i + 5a3 , 12
+9b8 0 1q 2th , 4qz 52n 4rm 3cb wy 1ob
 9rt 1 1q 3re , 1vx , c3 4mh 14k , 1j2 3tn
-9sz 0 1q qw , 57c 57t 2nx , ql 1i2 57c
-9t7 1 1q 4cx , qz 16k 1hk 54g , 1fg
-26 0 1q 1gz 3pl , 5bv , 4vd , 1q9 , k3 + 56s 5a4
+9sz 0 1q qw , 57b 57s 2nx , ql 1i2 57b
+9t7 1 1q 4cx , qz 16k 1hk 54f , 1fg
+26 0 1q 1gz 3pl , 5bu , 4vd , 1q9 , k3 + 56r 5a3
 2i 0 1q 13x m4 tm , 1qt
 6x 0 1q vt & 3m8 47r , 3pu
 9m 0 1q 1mr 3aw 1f8 + 3wv
 a7 0 1q 1qw 1qq 1ps , xc
-r0 0 1q 6g 3mk 2nx , 568
-133 0 1q 11v & x2 1ik + 5a4
-13f 1 1q 2y6 2nx 13q , 56h
+r0 0 1q 6g 3mk 2nx , 567
+133 0 1q 11v & x2 1ik + 5a3
+13f 1 1q 2y6 2nx 13q , 56g
 13g 1 1q 2y6 2nx 13q , 1c7
-185 1 1q 26a 2nx 1f8 , 56h
+185 1 1q 26a 2nx 1f8 , 56g
 1as 1 1q 26a 2nx 1f8 , 1c7
 5cz 0 r 4va 317 3aw , pg
 5d0 0 r 4va 317 3aw , 1lf
 8pa 0 1q qw 1xb , 3fe
 8pa 1 1q 1xb , qw , 3fe
-8pe 0 1q qw 1xb , 55e
-8pe 1 1q 1xb , qw , 55e
+8pe 0 1q qw 1xb , 55d
+8pe 1 1q 1xb , qw , 55d
 8t5 0 1q qw 1xb , fl
 8t5 1 1q 1xb , qw , fl
 8t7 0 1q qw 1xb , wy
@@ -37268,57 +37268,57 @@ r0 0 1q 6g 3mk 2nx , 568
 966 0 1q 1hx 1f8 gy , 6n
 969 0 1q 1hx 1f8 gy , 47j
 978 1 1q 4kl 3ua 1mw , 4o9
-97a 1 1q 4kl 585 57k , 4o9
+97a 1 1q 4kl 584 57j , 4o9
 9ga 0 1q 3hr 4v0 , yc
 9ga 1 1q 4v0 , 3hr , yc
-9gc 0 1q 2pp 2s3 5bf , 56f
-9h0 0 1q 4oc 51r 5xz + 37z
-436 0 r 1h8 1kx + 1gz 5bv
-615 0 r 1fu 9q , 1gz & vt 59b 56x 5dd
-616 0 r 1fu 21m , 1gz & vt 59b 56x 5dd
-617 0 r 1fu 4bo , 1gz & vt 59b 56x 5dd
+9gc 0 1q 2pp 2s3 5be , 56e
+9h0 0 1q 4oc 51r 5xy + 37z
+436 0 r 1h8 1kx + 1gz 5bu
+615 0 r 1fu 9q , 1gz & vt 59a 56w 5dc
+616 0 r 1fu 21m , 1gz & vt 59a 56w 5dc
+617 0 r 1fu 4bo , 1gz & vt 59a 56w 5dc
 6xz 0 r 2to s1 + 3kc 3aw
-7fo 0 r 94 1rp , 56v 4xn
-2n 1 1q m4 tm , 3xc 5bf , 56i
+7fo 0 r 94 1rp , 56u 4xn
+2n 1 1q m4 tm , 3xc 5be , 56h
 8q 0 1q 4dd 3aw , 3pp , 4t0 & 97
-8r 0 1q 4dd 3aw , 3pp , 5cp & 4p9
+8r 0 1q 4dd 3aw , 3pp , 5co & 4p9
 9k 0 1q 184 2ev , 32o + yc , s7
 jr 0 1q 3do fc , 4qq + 43t 3lt
-kn 0 1q 4px 529 , 1qf + 43t 3lt
-ko 0 1q 4px 529 , 1qf + 13t 3lt
+kn 0 1q 4px 528 , 1qf + 43t 3lt
+ko 0 1q 4px 528 , 1qf + 13t 3lt
 lp 0 1q 4mv 3qc , 4qq + 43t 3lt
 t5 0 1q t5 h1 , 3vt & 3qc + ox
 tf 0 1q 3l3 16z , 1qf + 4ta 3lt
-tg 0 1q 3l3 16z , 1qf + 57t 3lt
+tg 0 1q 3l3 16z , 1qf + 57s 3lt
 ti 0 1q 2x0 47a , 1qf + 4ta 3lt
-tj 0 1q 2x0 47a , 1qf + 57t 3lt
+tj 0 1q 2x0 47a , 1qf + 57s 3lt
 u5 0 1q 4o6 fb , 1qf + 43t 3lt
 vo 0 1q 3vt qh , 1qf + 43t 3lt
 vp 0 1q x1 47a , 1qf + 4ta 3lt
-vq 0 1q x1 47a , 1qf + 57t 3lt
-vr 0 1q 57t 47a , 1qf + 4ta 3lt
-vx 0 1q 4xv oi , 1qf + 57t 3lt
-14z 0 1q 3pl 4bk , 529 ei , 3h0
-151 0 1q 3pl 4bk , 529 ei + 57t
+vq 0 1q x1 47a , 1qf + 57s 3lt
+vr 0 1q 57s 47a , 1qf + 4ta 3lt
+vx 0 1q 4xv oi , 1qf + 57s 3lt
+14z 0 1q 3pl 4bk , 528 ei , 3h0
+151 0 1q 3pl 4bk , 528 ei + 57s
 16d 0 1q 3vt 15a , 1qf + 4ta 3lt
 1ff 0 1q 448 13t 1le wy , 4lb 3m9
-1gk 0 1q 4r9 55e , 4qq + 13t 3lt
+1gk 0 1q 4r9 55d , 4qq + 13t 3lt
 1hn 0 1q qn 2zg , 1qf + 13t 3lt
 1hp 0 1q wy 2zg , 1qf + 13t 3lt
 1hy 0 1q 2va 4un , 1qf + 13t 3lt
-1il 0 1q 1if 57o , 1qf + 13t 3lt
+1il 0 1q 1if 57n , 1qf + 13t 3lt
 1ir 0 1q 2va 2se , 1qf + 13t 3lt
 1is 0 1q 2va 2zg , 1qf + 13t 3lt
-1nk 0 1q fl 4bo , 1qf + 57t 3lt
-1ns 0 1q 3wc 4bo , 1qf + 57t 3lt
+1nk 0 1q fl 4bo , 1qf + 57s 3lt
+1ns 0 1q 3wc 4bo , 1qf + 57s 3lt
 8sz 1 1q 234 45n , 3bg 4nw , 130
-8t0 1 1q 234 45n , 529 4nw , 130
-8t1 1 1q 234 45n , 57t 4nw , 130
-8tg 0 1q 3mv 37b , 5cb , fl 1py
-8tg 1 1q 3mv 37b , 5cb , fl 1py 3m 3j
+8t0 1 1q 234 45n , 528 4nw , 130
+8t1 1 1q 234 45n , 57s 4nw , 130
+8tg 0 1q 3mv 37b , 5ca , fl 1py
+8tg 1 1q 3mv 37b , 5ca , fl 1py 3m 3j
 9c4 0 1q 51q 2qa , 26z 4dr 14k
 9c6 0 1q 51q 2qa , 14c vn 14k
-9cl 0 1q e5 1an , 5cp 3br 13k
+9cl 0 1q e5 1an , 5co 3br 13k
 9cn 0 1q fe 3gd , 1e5 yc 13k
 9co 0 1q fe 3gd , 1qw & 3l3 13k
 9eg 0 1q 25w r6 , 5z 2nh iq
@@ -37329,32 +37329,32 @@ vx 0 1q 4xv oi , 1qf + 57t 3lt
 9mn 0 1q 1xr 2qo , 10j 1wx , 3bn
 9n6 0 1q 4am 2qo , sv 4i5 13k
 9n9 0 1q 4am 2qo , 3qm 4i5 13k
-9o3 0 1q 5bg 2qo , 26z 5bf 14k
-9qr 0 1q 5sj 2qo , 1j3 4n0 14k
-bw 0 1q 448 wy 1gz , 5bv
+9o3 0 1q 5bf 2qo , 26z 5be 14k
+9qr 0 1q 5si 2qo , 1j3 4n0 14k
+bw 0 1q 448 wy 1gz , 5bu
 1f7 0 1q 448 2xw 37y wy
-1gd 0 1q 448 2xw 37y 55e
+1gd 0 1q 448 2xw 37y 55d
 1np 0 1q 448 3vh 4bo , 44u
 5sr 0 r 4pz 3kc 3cs + 3kc 3aw
 7mx 0 r 2to 3kc 2vy + 3kc 3aw
-t6 1 1q h1 , t5 , 3vt & 3qc + 57t 3lt
+t6 1 1q h1 , t5 , 3vt & 3qc + 57s 3lt
 10x 0 1q 4by , 11c + lx , 1qf + 4ta 3lt
 11i 0 1q 206 + eu , 1qf + 45s j6 3lt
 11l 0 1q 3tu + eu , 1qf + 45s j6 3lt
 1fw 1 1q wy , m7 , 4r9 , 4qq + 13t 3lt
-1lc 1 1q wy , 55e 3pv , 4lp , 3xb 3pu
+1lc 1 1q wy , 55d 3pv , 4lp , 3xb 3pu
 1n0 0 1q 1q1 + o7 , 2rn , 1qf 3m8 & 3fm
-94b 0 1q gy , 57c 4ox 4md , 3qd 34u
-94c 0 1q gy , 57c 4ox 4md , 4r2 cp
-94d 0 1q gy , 57c 4ox 4md , 548 121
-964 0 1q gy , 57c 57b 1rn 2nx , 548
+94b 0 1q gy , 57b 4ox 4md , 3qd 34u
+94c 0 1q gy , 57b 4ox 4md , 4r2 cp
+94d 0 1q gy , 57b 4ox 4md , 547 121
+964 0 1q gy , 57b 57a 1rn 2nx , 547
 967 0 1q 1hx 1f8 gy , 1rb 4za
 9dj 0 1q r6 , 25w 3vs 1vv 5z e2
 9eb 0 1q r6 , 25w 3aw yc + 5z iq
 9gr 0 1q 4oc , 3bn fl 446 + 37y 4bk
 9it 0 1q 4mh , 3l6 1wy 1qw & 3l3 e2
 9iz 0 1q 1x2 e2 4mh , 41w , 1cl
-9jm 1 1q 1cj , 536 , 4a2 12x 42h , 389
+9jm 1 1q 1cj , 535 , 4a2 12x 42h , 389
 9kz 1 1q 2qa , 51q , 3lh 43e 1oc 13k
 9l9 1 1q 2qo , xp 1az , yc 314 13k
 9lz 1 1q 2qo , 1r5 4i2 , 11r 1f2 13k
@@ -37367,37 +37367,37 @@ t6 1 1q h1 , t5 , 3vt & 3qc + 57t 3lt
 9qp 0 1q w3 2g1 4tn , 4mh 3cb
 9r1 0 1q 2qo , vt & 3qg ox 4al 14k
 9ri 1 1q 4tn , 2tn , 4nw & 3ng 14k , 2vt
-9t8 1 1q 4cx , qz 16k 1hk 54g , 459
-1u 1 1q 3pl , 1gz , 5bv , 1f6 , 448
+9t8 1 1q 4cx , qz 16k 1hk 54f , 459
+1u 1 1q 3pl , 1gz , 5bu , 1f6 , 448
 b8 1 1q 3az , 3w3 , 1fg + 4dd 3aw
-14x 0 1q 3pl 4bk , 529 ei , 1p7 kd
+14x 0 1q 3pl 4bk , 528 ei , 1p7 kd
 1nf 1 1q 9q 43y , 3af , 1qf + 13t 3lt
 1tc 0 r 7x 161 3m8 470 , 4k9
 1tv 0 r 7x 1tn 36n 3vt , 2zr
 1u1 0 r 4va mh 2ew 4xn & 2ws
 1ug 0 r 4va 1xp m4 oo + 9q
 1uh 0 r 4va 1xp m4 oo + 4bo
-1wy 0 r 5n3 15d n4 4pe & 3vt
+1wy 0 r 5n2 15d n4 4pe & 3vt
 22e 0 r 1hj iu f9 la + wy
 22n 0 r 1hj 39t pp la + wy
 22o 0 r 1hj 39t 11f 49w + 4ii
 22w 0 r 1hj 39t 11f 49w + wy
 24o 0 r qq 4yq 15u 49w , 1g
 24p 0 r qq 10t pp 49w , 4k9
-24r 0 r qq 47g 57t 49w , 1g
+24r 0 r qq 47g 57s 49w , 1g
 25a 0 r qq 10t pp 49w , 1g
-27m 0 r qq 5bv 13t 1y4 & xp
+27m 0 r qq 5bu 13t 1y4 & xp
 28y 0 r 7x 2yy 1xe 4xn + 10n
 2dd 0 r 4yo pp 49w + 1xp wy
 2di 0 r 4yo pp 49w + 1xp 4a0
-2ec 0 r 5az 8j 1gz 4al + 9q
-2f3 0 r 5cl 2o7 5cj , qg 4bk
-2f5 0 r 5cl 2o7 5cj , 3av 4bk
-2hp 0 r qq 1xp 57t 4al , 1g
+2ec 0 r 5ay 8j 1gz 4al + 9q
+2f3 0 r 5ck 2o7 5ci , qg 4bk
+2f5 0 r 5ck 2o7 5ci , 3av 4bk
+2hp 0 r qq 1xp 57s 4al , 1g
 2im 0 r xf sf 49w + 1xp wy
 2in 0 r xf sf 49w + 4cr 4ii
 2iu 0 r 1hj 3ms 3uq la + wy
-2k4 0 r 5n3 11f 49w + 1xp 4ii
+2k4 0 r 5n2 11f 49w + 1xp 4ii
 2s5 0 r 1b2 1vi 1hz 3et + 35t
 33x 0 r oj 1xp wy 4al + 37c
 34a 0 r sh 4tt 3fz , 1xw fl
@@ -37415,16 +37415,16 @@ b8 1 1q 3az , 3w3 , 1fg + 4dd 3aw
 43d 0 r 1h8 3ko 31a + 3tv 9v
 448 0 r 1hj 3ms 3uq la + 4ii
 449 0 r 1hj 39t pp la + 4ii
-47w 0 r 2h9 4s9 jo + 5bv 1uo
-47x 0 r 2h9 4s9 jo + 5bv 3bn
-4bj 0 r 2z4 pp 5cj , nr 2a1
+47w 0 r 2h9 4s9 jo + 5bu 1uo
+47x 0 r 2h9 4s9 jo + 5bu 3bn
+4bj 0 r 2z4 pp 5ci , nr 2a1
 4er 0 r 3kf 4yq wy 4nw , 4k9
 4f3 0 r 3m2 1xe 7w 3e0 , 1v8
 4f4 0 r 3m2 1xe 7w 3e0 , 3tk
 4g9 0 r 3s3 4yq 22j 16v + wy
 4ga 0 r 3s3 4yq 22j 16v + 3vh
 4gb 0 r 3s3 4yq 22j 16v + 4ii
-4he 0 r 3oa 1xd 5p9 + 3cc gr
+4he 0 r 3oa 1xd 5p8 + 3cc gr
 4hi 0 r 3oa 8t 4dr 49w + wy
 4i8 0 r 3ot 1xe xe vy , 1p6
 4nn 0 r 3ot 1aq 3tn + 4z0 164
@@ -37437,124 +37437,124 @@ b8 1 1q 3az , 3w3 , 1fg + 4dd 3aw
 4vs 0 r 3vu nr 1xp wy , hn
 4x3 0 r 3vu 3qg ox & 2h5 , 3ms
 4zu 0 r 4bv mh 2ew 4xn & 2ws
-53v 0 r 4bv 1ob 5d4 4i9 , wd
-53w 0 r 4bv 1ob 5d4 4i9 , 1x4
-53x 0 r 4bv 1ob 5d4 4i9 , 2wq
-53y 0 r 4bv 1ob 5d4 4i9 , 2y6
-53z 0 r 4bv 1ob 5d4 4i9 , 3qd
-540 0 r 4bv 1ob 5d4 4i9 , 440
-541 0 r 4bv 1ob 5d4 4i9 , 4r2
+53v 0 r 4bv 1ob 5d3 4i9 , wd
+53w 0 r 4bv 1ob 5d3 4i9 , 1x4
+53x 0 r 4bv 1ob 5d3 4i9 , 2wq
+53y 0 r 4bv 1ob 5d3 4i9 , 2y6
+53z 0 r 4bv 1ob 5d3 4i9 , 3qd
+540 0 r 4bv 1ob 5d3 4i9 , 440
+541 0 r 4bv 1ob 5d3 4i9 , 4r2
 58j 0 r 4yo 15d n4 4pe , 4k9
-5e9 0 r 5az 3h9 16y 1r3 , 2ni
-5er 0 r 5bx iu f9 4lr + 43n
-5gu 0 r 5n3 1y2 oi , 10t vt
-5nu 0 r 3s3 5cu 4cr 4os + 1tn
+5e9 0 r 5ay 3h9 16y 1r3 , 2ni
+5er 0 r 5bw iu f9 4lr + 43n
+5gu 0 r 5n2 1y2 oi , 10t vt
+5nu 0 r 3s3 5ct 4cr 4os + 1tn
 5tp 0 r 4sc 38d 39c + 458 1gz
 5tr 0 r 4sc 3pt 39c , hn 2a1
 5v2 0 r 3ot 3ri 3tn + 4z0 164
 5vi 0 r 3ot vt 3tn + 4z0 164
 5vu 0 r 3ot 4bo 3tn , 4z0 164
 5w5 0 r 3ot 37y 3tn + 4z0 164
-5wn 0 r 3ot 5d4 3tn + 4z0 164
+5wn 0 r 3ot 5d3 3tn + 4z0 164
 5xu 0 r 51c 3cs 2ew s0 + 14w
-5yg 0 r 5az 10t yc 1qu , 2ni
+5yg 0 r 5ay 10t yc 1qu , 2ni
 621 0 r 4va 1q8 161 4v9 + fl
 62g 0 r 4va 1q8 4n2 4v9 + fl
 62l 0 r 4va 1q8 4n2 4v9 + 4q4
 62n 0 r 4va 4n2 4v9 4u2 + fl
 63t 0 r oj 3ms wy 4al + 37c
 63z 0 r oj 15d wy 4al + 37c
-68h 0 r 1fu 2ew 4xn 56v , 3qd
+68h 0 r 1fu 2ew 4xn 56u , 3qd
 68i 0 r 1fu 2ew 4xn 4up , 3qd
 68j 0 r 1fu 2ew 4xn 4up , 440
-68k 0 r 1fu 2ew 4xn 56v , 440
-6c1 0 r 3yd 5c7 1on 530 , 1q +
+68k 0 r 1fu 2ew 4xn 56u , 440
+6c1 0 r 3yd 5c6 1on 52z , 1q +
 6eh 0 r 2gg 2gc 4op wy + vt
 6es 0 r 4sc 2zr c3 3vt + 9q
 6hh 0 r 94 1qv 2ws 3cd , 34u
 6hi 0 r 94 1qv 2ws 3cd , 4r2
-6hn 0 r 94 2ws 3cd , 5cc wd
+6hn 0 r 94 2ws 3cd , 5cb wd
 6hx 0 r 94 3ms 3wj 1d8 + ox
-6pi 0 r 2h9 4s9 3ms 2g2 + 54h
-6pr 0 r 2h9 4s9 57t + 5bf 458
-6pt 0 r 2h9 4s9 57t + 5bv 3bn
-6pv 0 r 2h9 4s9 57t + 5bv 1uo
-6rf 0 r 2h9 4s9 4bo + 5bf 458
-6ri 0 r 2h9 4s9 4bo + 5bv 1uo
+6pi 0 r 2h9 4s9 3ms 2g2 + 54g
+6pr 0 r 2h9 4s9 57s + 5be 458
+6pt 0 r 2h9 4s9 57s + 5bu 3bn
+6pv 0 r 2h9 4s9 57s + 5bu 1uo
+6rf 0 r 2h9 4s9 4bo + 5be 458
+6ri 0 r 2h9 4s9 4bo + 5bu 1uo
 6w1 0 r 2h9 4s9 4op xe + f9
-6w6 0 r 2h9 4s9 2x4 , 458 & 54h
-6w7 0 r 2h9 4s9 3m8 , 458 & 54h
-6wa 0 r 2h9 4s9 529 , 458 & 54h
-6wc 0 r 2h9 4s9 37c , 458 & 54h
-6we 0 r 2h9 4s9 58g , 458 & 54h
-6wg 0 r 2h9 4s9 3lt , 458 & 54h
-6wi 0 r 2h9 4s9 4pc , 458 & 54h
-791 0 r 3oa 3tv 14w vt , 54h
+6w6 0 r 2h9 4s9 2x4 , 458 & 54g
+6w7 0 r 2h9 4s9 3m8 , 458 & 54g
+6wa 0 r 2h9 4s9 528 , 458 & 54g
+6wc 0 r 2h9 4s9 37c , 458 & 54g
+6we 0 r 2h9 4s9 58f , 458 & 54g
+6wg 0 r 2h9 4s9 3lt , 458 & 54g
+6wi 0 r 2h9 4s9 4pc , 458 & 54g
+791 0 r 3oa 3tv 14w vt , 54g
 7a9 0 r 4va 4mf oo + 4ih wy
 7e7 0 r 94 1vv 3qf , 1xe 4xn
-7fg 0 r 94 3wj 594 , 3w4 4si
+7fg 0 r 94 3wj 593 , 3w4 4si
 7g4 0 r en 11y 1of + 4n2 4do
 7is 0 r 1fu 2ew 4xn 4up , jr
-7it 0 r 1fu 2ew 4xn 56v , jr
-7lo 0 r 2h9 4s9 e6 fl + 54h
-8zk 1 1q tm , 14w 5bf , 1e 3bt 13h 51a , 13i + 5a4 , 3ae , 12
+7it 0 r 1fu 2ew 4xn 56u , jr
+7lo 0 r 2h9 4s9 e6 fl + 54g
+8zk 1 1q tm , 14w 5be , 1e 3bt 13h 51a , 13i + 5a3 , 3ae , 12
 9kp 1 1q 1v1 4cc , 1d6 4k2 1e0 13k
-9kx 0 1q 51q 2qa , 229 53m 3cb 13k
+9kx 0 1q 51q 2qa , 229 53l 3cb 13k
 wj 1 1q 206 , 1n8 , 1od 3m9 + 1on , 1qf + 1fa
-1w8 0 r 83 47g 55e , 43n & 9q 5dd
-20k 0 r en 57k 2ev , 21 3nh 4c8
-20l 0 r en 57k 2ev , 2d 3nh 4c8
+1w8 0 r 83 47g 55d , 43n & 9q 5dc
+20k 0 r en 57j 2ev , 21 3nh 4c8
+20l 0 r en 57j 2ev , 2d 3nh 4c8
 2ds 0 r 51c 4q4 , 1gz & vt + 1hz 3et
-2fg 0 r 5cl ko 5cj , 34u 204 4bk
-2fm 0 r 5cl ko 5cj , 1tn 3p8 4bk
-2fn 0 r 5cl ko 5cj , 2r4 22w 4bk
-2fo 0 r 5cl ko 5cj , 45i 22w 4bk
-2fr 0 r 5cl ko 5cj , 2r4 4yg 4bk
-2fs 0 r 5cl ko 5cj , 45i 4yg 4bk
-2fv 0 r 5cl 15d 4y0 , 34u 204 4bk
-2g1 0 r 5cl 15d 4y0 , 1tn 3p8 4bk
-2g2 0 r 5cl 15d 4y0 , 2r4 22w 4bk
-2g3 0 r 5cl 15d 4y0 , 45i 22w 4bk
-2g4 0 r 5cl 15d 4y0 , 2wq 3rb 4bk
-2g6 0 r 5cl 15d 4y0 , 2r4 4yg 4bk
-2g7 0 r 5cl 15d 4y0 , 45i 4yg 4bk
-2oo 0 r 3tp 53l kn + 5cj , nr 389
-3dx 0 r 3oa 47g 55e , 7w & vn 4al
+2fg 0 r 5ck ko 5ci , 34u 204 4bk
+2fm 0 r 5ck ko 5ci , 1tn 3p8 4bk
+2fn 0 r 5ck ko 5ci , 2r4 22w 4bk
+2fo 0 r 5ck ko 5ci , 45i 22w 4bk
+2fr 0 r 5ck ko 5ci , 2r4 4yg 4bk
+2fs 0 r 5ck ko 5ci , 45i 4yg 4bk
+2fv 0 r 5ck 15d 4y0 , 34u 204 4bk
+2g1 0 r 5ck 15d 4y0 , 1tn 3p8 4bk
+2g2 0 r 5ck 15d 4y0 , 2r4 22w 4bk
+2g3 0 r 5ck 15d 4y0 , 45i 22w 4bk
+2g4 0 r 5ck 15d 4y0 , 2wq 3rb 4bk
+2g6 0 r 5ck 15d 4y0 , 2r4 4yg 4bk
+2g7 0 r 5ck 15d 4y0 , 45i 4yg 4bk
+2oo 0 r 3tp 53k kn + 5ci , nr 389
+3dx 0 r 3oa 47g 55d , 7w & vn 4al
 3f0 0 r 1fu 4bo , 1gz & vt + 1hz 3et
-3f9 0 r 3tp 53l kn + 5cj , 22w 4yg
-3xt 0 r 1b2 5bv 51t + 35t , 1y 4lp
-56i 0 r 4pz 4cr 4q4 , 1gz & 528 5dd
-5f3 0 r 5bx 3ms 4lr + 1gz & 2gj vt
-5f4 0 r 5bx 3ms 4lr + 1gz & vn vt
+3f9 0 r 3tp 53k kn + 5ci , 22w 4yg
+3xt 0 r 1b2 5bu 51t + 35t , 1y 4lp
+56i 0 r 4pz 4cr 4q4 , 1gz & 527 5dc
+5f3 0 r 5bw 3ms 4lr + 1gz & 2gj vt
+5f4 0 r 5bw 3ms 4lr + 1gz & vn vt
 5xd 0 r 51c 4bo , 1gz & vt + 1hz 3et
 5xe 0 r 51c 9q , 1gz & vt + 1hz 3et
 61e 0 r 1fu 9q , 1gz & vt + 1hz 3et
 61j 0 r 1fu 21m , 1gz & vt + 3tv 9v
 61l 0 r 1fu 21m , 1gz & vt + 1hz 3et
-765 0 r 2f3 5c7 51t + ox & 2gk & 2h5
-768 0 r 2f3 5bv 51t + ox & 2gk & 2h5
+765 0 r 2f3 5c6 51t + ox & 2gk & 2h5
+768 0 r 2f3 5bu 51t + ox & 2gk & 2h5
 7g2 0 r 1fu 9q , 1gz & vt + 3tv 9v
 7g6 0 r 1fu 4bo , 1gz & vt + 3tv 9v
 94l 1 1q gy , 11j 120 12q , 3bt 33p , 2ws
 94u 1 1q gy , 3lk 4p6 , 14o 440 2nx 1f8
-95t 0 1q gy , 57c 4ox 2nx 1f8 , gr j6
-95u 0 1q gy , 57c 4ox 2nx 1f8 , 1qw 38b
-95v 0 1q gy , 57c 4ox 2nx 1f8 , 1yo 3pk
-95w 0 1q gy , 57c 4ox 2nx 1f8 , 34u 3qd
-95x 0 1q gy , 57c 4ox 2nx 1f8 , 3mk 3t0
-95y 0 1q gy , 57c 4ox 2nx 1f8 , 3mm j6
-95z 0 1q gy , 57c 4ox 2nx 1f8 , 4r2 cp
-960 0 1q gy , 57c 4ox 2nx 1f8 , 4r2 2sp
-961 0 1q gy , 57c 4ox 2nx 1f8 , 548 j6
-9cd 0 1q 96 , vn vt + 5bf 14k , 4al 560
-9cf 0 1q 96 , yd 3qg ox 14k , 4al 560
-9ck 0 1q 96 , 3qg ox & 2h5 14k , 4al 560
-9e4 1 1q r6 , 35n 4mi 576 , 29 3fi e2
+95t 0 1q gy , 57b 4ox 2nx 1f8 , gr j6
+95u 0 1q gy , 57b 4ox 2nx 1f8 , 1qw 38b
+95v 0 1q gy , 57b 4ox 2nx 1f8 , 1yo 3pk
+95w 0 1q gy , 57b 4ox 2nx 1f8 , 34u 3qd
+95x 0 1q gy , 57b 4ox 2nx 1f8 , 3mk 3t0
+95y 0 1q gy , 57b 4ox 2nx 1f8 , 3mm j6
+95z 0 1q gy , 57b 4ox 2nx 1f8 , 4r2 cp
+960 0 1q gy , 57b 4ox 2nx 1f8 , 4r2 2sp
+961 0 1q gy , 57b 4ox 2nx 1f8 , 547 j6
+9cd 0 1q 96 , vn vt + 5be 14k , 4al 55z
+9cf 0 1q 96 , yd 3qg ox 14k , 4al 55z
+9ck 0 1q 96 , 3qg ox & 2h5 14k , 4al 55z
+9e4 1 1q r6 , 35n 4mi 575 , 29 3fi e2
 9ei 1 1q r6 , 25w , 2sn 2qd hn 2qd e2
-9ek 1 1q r6 , 35n 4mi 576 , 1ew 3aw yc
-9es 1 1q r6 , 35n 4mi 576 , 4mp 3f7 e2
-9et 1 1q r6 , 35n 4mi 576 , 4mp 5z e2
-9f0 1 1q r6 , 35n 4mi 576 , 11p yc e2
+9ek 1 1q r6 , 35n 4mi 575 , 1ew 3aw yc
+9es 1 1q r6 , 35n 4mi 575 , 4mp 3f7 e2
+9et 1 1q r6 , 35n 4mi 575 , 4mp 5z e2
+9f0 1 1q r6 , 35n 4mi 575 , 11p yc e2
 9gx 1 1q 4oc , 4oc 447 fl 446 + 37y 4bk
 9ld 1 1q 2qo , xp 1az , 3bn yc xp 13k
 9le 1 1q 2qo , xp 1az , 3lh yc xp 13k
@@ -37564,17 +37564,17 @@ wj 1 1q 206 , 1n8 , 1od 3m9 + 1on , 1qf + 1fa
 9mg 1 1q 2qo , 1r5 4i2 , 39o 3br 3q5 , 26q
 9mi 1 1q 2qo , 1r5 4i2 , 1r5 4qh , 3qg ox
 9p3 0 1q 3e4 , 2d 4yp 2o4 10m 7c 13k
-9qs 0 1q 96 , 3qg ox + vt 14k , 4al 560
-9qt 0 1q 96 , 3qg ox + 51x 14k , 4al 560
-9qu 0 1q 96 , vn vt + 593 14k , 4al 560
-1u 0 1q 1f6 1gz 3pl , 5bv , 448
+9qs 0 1q 96 , 3qg ox + vt 14k , 4al 55z
+9qt 0 1q 96 , 3qg ox + 51x 14k , 4al 55z
+9qu 0 1q 96 , vn vt + 592 14k , 4al 55z
+1u 0 1q 1f6 1gz 3pl , 5bu , 448
 9u 0 1q 4o6 3aw , 3kb 69 51r 3aw , 4up
 am 0 1q 3wx vt , 4lp , 44u
-bn 0 1q 4o6 5p9 , 3kb 69 51r 5p9 , 1qw
-ct 0 1q 1f6 4t f9 , 5c5 , 448
-d2 0 1q 1f6 j0 f9 , 5c5 , 448
-db 0 1q 1f6 22c f9 , 5c5 , 448
-de 0 1q 1f6 3do f9 , 5c5 , 448
+bn 0 1q 4o6 5p8 , 3kb 69 51r 5p8 , 1qw
+ct 0 1q 1f6 4t f9 , 5c4 , 448
+d2 0 1q 1f6 j0 f9 , 5c4 , 448
+db 0 1q 1f6 22c f9 , 5c4 , 448
+de 0 1q 1f6 3do f9 , 5c4 , 448
 dp 0 1q 1f6 44m 2se f9 , 448
 1b1 0 1q 448 lm 4q4 fl , 2wb
 1bb 0 1q 448 1n8 4q4 fl , 2wb
@@ -37586,9 +37586,9 @@ dp 0 1q 1f6 44m 2se f9 , 448
 1jb 0 1q 448 2zz 385 3vh , 2wb
 1je 0 1q 448 2zz 4q4 3vh , 2wb
 295 0 r 7x 21f & 21f 2ew 4xn & 2ws
-2kp 0 r 5n3 53l pp 49w , 31x 4d9
-2s0 0 r 2f3 4um 2ew 4xn , 4ur 584
-33k 0 r en 5a0 13k 4t5 , 4ku 4c8
+2kp 0 r 5n2 53k pp 49w , 31x 4d9
+2s0 0 r 2f3 4um 2ew 4xn , 4ur 583
+33k 0 r en 59z 13k 4t5 , 4ku 4c8
 359 0 r x0 1xp 361 49w + 1xp 3ku
 35z 0 r xf 2aa e6 462 , 1rb 437
 3eh 0 r 3ot 1ti 1q9 3tn + 3o5 164
@@ -37598,41 +37598,41 @@ dp 0 1q 1f6 44m 2se f9 , 448
 4ou 0 r 3ot 2fx 1q9 3tn + 3o5 164
 4p2 0 r 3ot 2g2 4bo 3tn + 3o5 164
 4po 0 r 3ot 4k8 10t 3tn + 3o5 164
-4ro 0 r 3ot 5bv 57t 3tn + 3o5 164
+4ro 0 r 3ot 5bu 57s 3tn + 3o5 164
 4vq 0 r 3vu m4 387 , 3ms m4 4al
 5b9 0 r 4yo 15d wy 1nd , 21u ly
 5bt 0 r 4yo e6 wy 1o9 , 21u ly
-5fo 0 r 5n3 1y2 xh 1gu , 1y2 4k9
+5fo 0 r 5n2 1y2 xh 1gu , 1y2 4k9
 5zs 0 r 3tp 4u2 3tn + 3ms 3o5 164
 5zw 0 r 3tp 3ri 3tn + 3ms 3o5 164
-72c 0 r 5n3 10t 43n 49w , 31x 4d9
-8nq 0 1q qw , 44m & 5bv , wy 3kd 4nw , 130
-8vf 0 1q 1fg 14w 5bf tm , 2fo
-8zf 1 1q tm , 14w 5bf , 1y 1g 3bt 13h 51a , 1fg
-947 0 1q 5sl gy , 120 , 1ak
+72c 0 r 5n2 10t 43n 49w , 31x 4d9
+8nq 0 1q qw , 44m & 5bu , wy 3kd 4nw , 130
+8vf 0 1q 1fg 14w 5be tm , 2fo
+8zf 1 1q tm , 14w 5be , 1y 1g 3bt 13h 51a , 1fg
+947 0 1q 5sk gy , 120 , 1ak
 973 1 1q 4kl 2xw 3tv , 4o9
-974 1 1q 4kl 2xw 57k , 4o9
+974 1 1q 4kl 2xw 57j , 4o9
 975 1 1q 4kl 2xw yc , 4o9
 9c3 0 1q 14w 14k , 2ut 3cy 46y 14w 14k
 9ij 1 1q 1pd e2 , 31w e2 , 3lc 3na yc
 9lp 0 1q 114 2qo , 44u 14k
 1w 1 1q 3pl 4fi , 12h , 1ob , 1f6 , 448
 34 0 1q 13i 3lh 3lf , 1fg + 4dd 3aw
-b2 1 1q 12r 3w3 , 4um , 1fg + 5c5 3aw
+b2 1 1q 12r 3w3 , 4um , 1fg + 5c4 3aw
 l0 0 1q 2fo 3vt 3w3 , 1fg + 4dd 3aw
 l0 1 1q 3vt 3w3 , 2fo , 1fg + 4dd 3aw
-150 1 1q 4bk , 3pl , 529 ei , 44u
+150 1 1q 4bk , 3pl , 528 ei , 44u
 16j 1 1q 1cj , 4ny 14w ei , 44u
 1kb 0 1q 448 21u 3vh , 4ic 2nc , 2wb
 1nc 1 1q 9q 43y , 9o , 1fg 16r , 1xp
-1nd 1 1q 9q 43y , 9o , 1l5 541 , 448
-8mi 1 1q 5p9 , 1xd , 3kc , 4r2 , ya
+1nd 1 1q 9q 43y , 9o , 1l5 540 , 448
+8mi 1 1q 5p8 , 1xd , 3kc , 4r2 , ya
 8wb 0 1q 1fg 41w tm , 3lf ln , 41w , 3e4 3lf ln
-8x3 0 1q 1fg 41w tm , 26w 1xs , 5bv
+8x3 0 1q 1fg 41w tm , 26w 1xs , 5bu
 950 1 1q gy , 3lk 4p6 , 2xw 14q
 958 1 1q gy , 3n8 , yc 34c 3w3
-9fp 1 1q 2ev , mc , 56v , ox 3qm
-9g1 1 1q 2ev , mc , 56v , yc s7
+9fp 1 1q 2ev , mc , 56u , ox 3qm
+9g1 1 1q 2ev , mc , 56u , yc s7
 9px 0 1q 4sl 3fa , 3qg ox 13k
 9px 1 1q 3fa , 4sl , 3qg ox 13k
 9py 0 1q 4sl 3fa , 3qm 4i5 13k
@@ -37641,15 +37641,15 @@ l0 1 1q 3vt 3w3 , 2fo , 1fg + 4dd 3aw
 9rd 1 1q 3fa , 4sl , yc xp 13k
 180 1 1q 1qw 2nx 1f8 , sd , 44d 51r 1f8
 186 0 1q 1qw 2nx 1f8 , 4pj , 44d 51r 1f8
-46u 0 r 2gn 47g 529 , 4os & 1ms m4 4al
-46v 0 r 2gn 9q , 47g 529 & 4os m4 4al
+46u 0 r 2gn 47g 528 , 4os & 1ms m4 4al
+46v 0 r 2gn 9q , 47g 528 & 4os m4 4al
 4ps 0 r 3ot 4m9 9q & 21m , 3tn 1p7 3m7
 5jr 0 r 37k 37o + 32x & 3ej r6 , 458 4l2
-9f7 1 1q r6 , 35n 4mi 576 , 4lh 548 3bn r6
-9g3 1 1q r6 , 35n 4mi 576 , 11p yc 14g 5z
+9f7 1 1q r6 , 35n 4mi 575 , 4lh 547 3bn r6
+9g3 1 1q r6 , 35n 4mi 575 , 11p yc 14g 5z
 9ir 0 1q 1x2 e2 4mh , 41w 3lh 51r 1vm
-9nm 1 1q 2qo , 53h 2aa , 1oe , 3wj 14k , 1tn 25q
-fw 1 1q 3fe , 2hc 1gf , 53d , 1f6 , 4mw , 448
+9nm 1 1q 2qo , 53g 2aa , 1oe , 3wj 14k , 1tn 25q
+fw 1 1q 3fe , 2hc 1gf , 53c , 1f6 , 4mw , 448
 1k0 0 1q 448 3vh , 4ic ym , 12a , 2wb & 1l5
 1k0 1 1q 3vh , 4ic ym , 12a , 448 , 2wb & 1l5
 1k3 0 1q 448 3vh , 4ic 2nc , 12a , 2wb & 1l5
@@ -37662,12 +37662,12 @@ fw 1 1q 3fe , 2hc 1gf , 53d , 1f6 , 4mw , 448
 5pb 0 r 3ot 1ti 1q9 3tn , 3tn 1p7 3m7
 8sn 0 1q 3rx 4bk , 10u , ek 3rx , 44d 51r 4do
 943 0 1q 4b gy , 1i3 , 3l9 4e7 , 44d 51r 1f8
-m 0 1q 37y 52q 3tn , 45s & 45r
+m 0 1q 37y 52p 3tn , 45s & 45r
 2k 0 1q 46p m4 tm , yc 1ob
-32 1 1q 3er , 4uw 4ro , 56v & 4a4 , 56i
-7l 0 1q uw 2fx 3aw , 5c5 , 3pp
-7m 0 1q uw 2fx 3aw , 5c5 , 4t0
-7n 0 1q uw 2fx 3aw , 5c5 , 5cp
+32 1 1q 3er , 4uw 4ro , 56u & 4a4 , 56h
+7l 0 1q uw 2fx 3aw , 5c4 , 3pp
+7m 0 1q uw 2fx 3aw , 5c4 , 4t0
+7n 0 1q uw 2fx 3aw , 5c4 , 5co
 jt 0 1q 4q7 4o6 f9 523 , 1qf
 r1 0 1q 10y 7w 2nx , 6g & xh
 1bh 0 1q 1n8 4q4 fl , 4q5 , 2wb
@@ -37682,54 +37682,54 @@ r1 0 1q 10y 7w 2nx , 6g & xh
 8sm 1 1q 4bk , 3rx , nw , 3rx + ek , 44d 51r 4do , 451
 8t6 0 1q qw 1xb , mx + 3m8
 8t6 1 1q 1xb , qw , mx + 3m8
-8x2 0 1q 1fg 41w tm , 26w 1xs , 5bv , 42r
+8x2 0 1q 1fg 41w tm , 26w 1xs , 5bu , 42r
 92t 0 1q 2wq 2nx 12y , l1 , 12z
 93v 1 1q gy , 3lk 4p6 , 14o 1hx , 14q 1hx 2nx 1f8
 94i 0 1q 1hx 1f8 gy , 44m o3
 96j 0 1q 523 3dr 3ks , 4km , 4n2
 96k 0 1q 523 3dr 3ks , 4km , 1nl
-97y 0 1q 58r 577 9i , 1nl 523
-989 0 1q r9 303 2yd 2yr , 56p
-989 1 1q 303 2yd 2yr , r9 , 56p
-98d 0 1q r9 5d8 1qd 3ms , 56p
-98d 1 1q 5d8 1qd 3ms , r9 , 56p
-98h 0 1q r9 5d8 3wq 4pv , 56p
-98h 1 1q 5d8 3wq 4pv , r9 , 56p
-98j 0 1q r9 5d8 4tt 2yq , 56p
-98j 1 1q 5d8 4tt 2yq , r9 , 56p
-98k 0 1q r9 5d8 57t 4l7 , 56p
-98k 1 1q 5d8 57t 4l7 , r9 , 56p
-98l 0 1q r9 5d8 57t 4q4 , 56p
-98l 1 1q 5d8 57t 4q4 , r9 , 56p
-98m 0 1q r9 5d8 57u oi , 56p
-98m 1 1q 5d8 57u oi , r9 , 56p
-98n 0 1q r9 5d8 57v 2yq , 56p
-98n 1 1q 5d8 57v 2yq , r9 , 56p
-98o 0 1q 1qv 5d8 wr 2rp , 56p
-98o 1 1q 5d8 wr 2rp , 1qv , 56p
-98r 0 1q 1qv 5d8 1cg 47g , 56p
-98r 1 1q 5d8 1cg 47g , 1qv , 56p
-98t 0 1q 1qv 5d8 3x2 2yq , 56p
-98t 1 1q 5d8 3x2 2yq , 1qv , 56p
-98u 0 1q 1qv 5d8 3x2 47r , 56p
-98u 1 1q 5d8 3x2 47r , 1qv , 56p
+97y 0 1q 58q 576 9i , 1nl 523
+989 0 1q r9 303 2yd 2yr , 56o
+989 1 1q 303 2yd 2yr , r9 , 56o
+98d 0 1q r9 5d7 1qd 3ms , 56o
+98d 1 1q 5d7 1qd 3ms , r9 , 56o
+98h 0 1q r9 5d7 3wq 4pv , 56o
+98h 1 1q 5d7 3wq 4pv , r9 , 56o
+98j 0 1q r9 5d7 4tt 2yq , 56o
+98j 1 1q 5d7 4tt 2yq , r9 , 56o
+98k 0 1q r9 5d7 57s 4l7 , 56o
+98k 1 1q 5d7 57s 4l7 , r9 , 56o
+98l 0 1q r9 5d7 57s 4q4 , 56o
+98l 1 1q 5d7 57s 4q4 , r9 , 56o
+98m 0 1q r9 5d7 57t oi , 56o
+98m 1 1q 5d7 57t oi , r9 , 56o
+98n 0 1q r9 5d7 57u 2yq , 56o
+98n 1 1q 5d7 57u 2yq , r9 , 56o
+98o 0 1q 1qv 5d7 wr 2rp , 56o
+98o 1 1q 5d7 wr 2rp , 1qv , 56o
+98r 0 1q 1qv 5d7 1cg 47g , 56o
+98r 1 1q 5d7 1cg 47g , 1qv , 56o
+98t 0 1q 1qv 5d7 3x2 2yq , 56o
+98t 1 1q 5d7 3x2 2yq , 1qv , 56o
+98u 0 1q 1qv 5d7 3x2 47r , 56o
+98u 1 1q 5d7 3x2 47r , 1qv , 56o
 9cw 0 1q 3tv 2th 4mh , 13z
 9cw 1 1q 4mh , 2th , 13z , 3tv
 9cz 1 1q 4mh , 32x & 32x 35n , 12l 4mh vn vt 3wj
 9di 0 1q 3hr r6 , zt e2
 9di 1 1q r6 , 3hr , zt e2
-9eu 1 1q r6 , 35n 4mi 576 , 3v5 4mp lo 3bn r6
+9eu 1 1q r6 , 35n 4mi 575 , 3v5 4mp lo 3bn r6
 9g5 0 1q 3hr r6 , p2 15a
 9g5 1 1q r6 , 3hr , p2 15a
 9hj 0 1q wy 1oh 2qa , 1qv 1i5
-9no 0 1q 53h 2aa 2qo , 3ms 14k
-9ny 0 1q 57k 593 3bn 2qo , 43b
+9no 0 1q 53g 2aa 2qo , 3ms 14k
+9ny 0 1q 57j 592 3bn 2qo , 43b
 9pv 0 1q 4sl 3fa , 1r5 1cn 3br 13k
 9pv 1 1q 3fa , 4sl , 1r5 1cn 3br 13k
-9qh 0 1q w3 2g1 4tn , 14k + 5c7
+9qh 0 1q w3 2g1 4tn , 14k + 5c6
 9rg 0 1q w3 2g1 4tn , 3ms 14k
-9ro 0 1q 1vi 13k 1vj , 57k 153
-9rp 0 1q 1vi 593 1vj , 2wq 1ob
+9ro 0 1q 1vi 13k 1vj , 57j 153
+9rp 0 1q 1vi 592 1vj , 2wq 1ob
 2tr 0 r 1fu 2a1 335 + 3kc 3aw
 2u1 0 r 1fu 2ew 335 + 3kc 3aw
 3c6 0 r 37k 2ew 11v + 2xw 14w
@@ -37740,12 +37740,12 @@ r1 0 1q 10y 7w 2nx , 6g & xh
 6y1 0 r 2to 2ew 2vy + 3kc 3aw
 6y3 0 r 2to 2a1 3cs + 3kc 3aw
 6y5 0 r 2to 2ew 3cs + 3kc 3aw
-6yd 0 r 2to 57k 2vy + 3kc 3aw
-61 0 1q 5bv lw 4al , 9q , 2x4 & 529
-65 0 1q 5bv lw 4al , vn vt & 3sk
-c2 0 1q wy 1gz , 5c5 , 1qf + 4ta 3lt
-cy 1 1q iu 1rr , xg 572 18d , 4p0 , 1f6 , 448
-d0 1 1q iu 1rr , 1fm 572 18d , 4p0 , 1f6 , 448
+6yd 0 r 2to 57j 2vy + 3kc 3aw
+61 0 1q 5bu lw 4al , 9q , 2x4 & 528
+65 0 1q 5bu lw 4al , vn vt & 3sk
+c2 0 1q wy 1gz , 5c4 , 1qf + 4ta 3lt
+cy 1 1q iu 1rr , xg 571 18d , 4p0 , 1f6 , 448
+d0 1 1q iu 1rr , 1fm 571 18d , 4p0 , 1f6 , 448
 ji 0 1q 26t 3vt xp , 1qf + 43t 3lt
 ji 1 1q 3vt xp , 26t , 1qf + 43t 3lt
 kg 0 1q 26t 3vt xp , 1qf + 13t 3lt
@@ -37753,82 +37753,82 @@ kg 1 1q 3vt xp , 26t , 1qf + 13t 3lt
 ki 0 1q 26t 3vt xp , 1qf + 4ta 3lt
 ki 1 1q 3vt xp , 26t , 1qf + 4ta 3lt
 td 0 1q 3l3 15j , 1qf + 4ta 3lt , 26t
-te 0 1q 3l3 15j , 1qf + 57t 3lt , 26t
+te 0 1q 3l3 15j , 1qf + 57s 3lt , 26t
 tk 0 1q mx 46p 47a , 1qf + 4ta 3lt
-tl 0 1q mx 46p 47a , 1qf + 57t 3lt
+tl 0 1q mx 46p 47a , 1qf + 57s 3lt
 u2 0 1q 4t fb , 1qf + 43t 3lt , 26t
 ua 0 1q so h1 , 3vt & 3qc + ox , 26t
 uc 0 1q 3lu h1 , d0 + ox 1uj , 26t
-ud 0 1q 3lu h1 , d0 + 57t 3lt , 26t
+ud 0 1q 3lu h1 , d0 + 57s 3lt , 26t
 us 0 1q 11n 1qn , 1qf + 43t 3lt , 26t
 ut 0 1q 13t 1qn , 1qf + 43t 3lt , 26t
-vf 0 1q 2x0 16z , 1qf + 57t 3lt , 26t
-vu 0 1q 16v 4bk , 3m8 + 57t 3lt , 26t
-1m4 0 1q 3vh 4bo , xh , 1qf + 57t 3lt
+vf 0 1q 2x0 16z , 1qf + 57s 3lt , 26t
+vu 0 1q 16v 4bk , 3m8 + 57s 3lt , 26t
+1m4 0 1q 3vh 4bo , xh , 1qf + 57s 3lt
 1ml 0 1q fl oi , 1qf + 43t 3lt , 26t
 1n4 0 1q 2va 4ac , 1qf + 43t 3lt , 26t
-1nl 0 1q 1qv 3vh 4bo , 1qf + 57t 3lt
-8n7 0 1q 1qv 578 12p , wy 1jn 4r9
-8n7 1 1q 578 12p , wy 1jn 4r9 , 1qv
-8nw 1 1q 578 12p , 4ob 4bk , 57u , r9
+1nl 0 1q 1qv 3vh 4bo , 1qf + 57s 3lt
+8n7 0 1q 1qv 577 12p , wy 1jn 4r9
+8n7 1 1q 577 12p , wy 1jn 4r9 , 1qv
+8nw 1 1q 577 12p , 4ob 4bk , 57t , r9
 8tb 0 1q 3mv 37b , lq 2zg 4bo , 4lq
-8wa 1 1q tm , 41w , 2fo 3lh , 43e , 19o & 59h , 1fg
-92c 1 1q 7y , r9 , 56v , 2 3 1 , 2fc 578 12p 3f
+8wa 1 1q tm , 41w , 2fo 3lh , 43e , 19o & 59g , 1fg
+92c 1 1q 7y , r9 , 56u , 2 3 1 , 2fc 577 12p 3f
 92w 1 1q 14q 4bk , 2h4 , r9 , 3lk 4p6
-949 0 1q 2ez gy , 1v5 3h9 4p9 5a4
-95e 0 1q 5a4 gy , l1 , 3ka sd , qr
-95n 0 1q 5a4 gy , l1 , 3ka sd , 1iw
-96w 0 1q 58r 577 , 3mp 3h7 4km 523
-9cb 0 1q 51q 2qa , 1nh 47g 57t 14k
+949 0 1q 2ez gy , 1v5 3h9 4p9 5a3
+95e 0 1q 5a3 gy , l1 , 3ka sd , qr
+95n 0 1q 5a3 gy , l1 , 3ka sd , 1iw
+96w 0 1q 58q 576 , 3mp 3h7 4km 523
+9cb 0 1q 51q 2qa , 1nh 47g 57s 14k
 9kb 0 1q 51q 2qa , 3th 15a , 4cn 4a4
 9ky 0 1q 51q 2qa , 3lh 19i yc 13k
 9nc 0 1q 4n2 et 2qo , yc xp 13k
-9qy 0 1q 1js 6m , 57k 4al 153 13k
-9ry 0 1q 49r 57g , 1vi 57k 4al 13k
+9qy 0 1q 1js 6m , 57j 4al 153 13k
+9ry 0 1q 49r 57f , 1vi 57j 4al 13k
 1g5 0 1q 47g 2wh 42a wy , 37y & 4lb
-1g6 0 1q 47g 5cj 42a wy , 37y & 4lb
+1g6 0 1q 47g 5ci 42a wy , 37y & 4lb
 1ga 0 1q 47g 13t 1le wy , 37y 3m9
-9nq 1 1q 2qo , 53h 2aa , 1oe , 3wj 14k , 44u
-2e 1 1q 3pl , 446 , 37y 1n9 , r9 + 529 4bk
+9nq 1 1q 2qo , 53g 2aa , 1oe , 3wj 14k , 44u
+2e 1 1q 3pl , 446 , 37y 1n9 , r9 + 528 4bk
 u3 1 1q fb , ox f9 , 1qf + 43t 3lt , 26t
 u4 1 1q fb , 44m 2se f9 , 1qf + 43t 3lt
-ub 1 1q h1 , so , 3vt & 3qc + 57t 3lt , 26t
-ux 0 1q 16v , x1 18d & 4os + 57t 3lt , 26t
-v9 1 1q 16v , 3sr 3qc 18d + 57t 3lt , 26t
+ub 1 1q h1 , so , 3vt & 3qc + 57s 3lt , 26t
+ux 0 1q 16v , x1 18d & 4os + 57s 3lt , 26t
+v9 1 1q 16v , 3sr 3qc 18d + 57s 3lt , 26t
 1bd 1 1q fl , 1n8 4q4 , 1qf + 13t 3lt , 2wb
 1by 0 1q 494 4q4 fl , 4q5 , 2wb 3m9
 1ce 1 1q fl , 4kw 4q4 , 1qf + 13t 3lt , 2wb
-1i1 0 1q 3sl 3nd 52h , 37y 3m9 , 4qf
+1i1 0 1q 3sl 3nd 52g , 37y 3m9 , 4qf
 1jq 1 1q 3vh , 1n8 4r9 , 4qq + 43t 3lt , 2wb
 1ju 1 1q 3vh , 2zz 4q4 , 1qf + 43t 3lt , 2wb
 1mm 1 1q oi , fl + o7 , 1qf + 43t 3lt , 26t
 40a 0 r 1fu 1qv 1fu 11v + 3kc 3aw
 54y 0 r 4pz 2ew 3kc 3cs + 3kc 3aw
-7mz 0 r 2to 3kc 57k 2vy + 3kc 3aw
+7mz 0 r 2to 3kc 57j 2vy + 3kc 3aw
 91a 1 1q tm , 44d 51r 1gl , 34c 3le 37x , jr 3bn 4p3
 92u 0 1q 2wq 2nx 12y , l1 , 44e 2wq
-95c 1 1q gy , 5a4 , l1 , 3ka sd , 3rk , 81
-95f 1 1q gy , 5a4 , l1 , 3ka sd , 167 1ug
-9d0 0 1q 52m 47r r6 , yc 1ob 47r
+95c 1 1q gy , 5a3 , l1 , 3ka sd , 3rk , 81
+95f 1 1q gy , 5a3 , l1 , 3ka sd , 167 1ug
+9d0 0 1q 52l 47r r6 , yc 1ob 47r
 9hh 0 1q 2qa , wy 1hp + 6u 4bk , 1qv 1i5
 9lc 1 1q 2qo , xp 1az , 19i yc zs 13k
 9lr 0 1q 114 14k 2qo , 4mh 4qh , 3ms
 9lu 1 1q 2qo , 1gc 2us 1r5 , ox 1ob 13k
 9mb 0 1q 1r5 4i2 2qo , 1r5 4ra , 3ms
 9n8 1 1q 2qo , 4am , 19i yc 5z 4i5 13k
-9nk 0 1q 53h 2aa 2qo , in 3f5 14k
+9nk 0 1q 53g 2aa 2qo , in 3f5 14k
 9r7 0 1q 13k 2gw 10t 3fa , ox 13k
-2w 1 1q m4 tm , 4ih 5bf 560 + 1qw , 56i
+2w 1 1q m4 tm , 4ih 5be 55z + 1qw , 56h
 hy 0 1q 3lv 3vt , 47g + 4ta 3lt , 1od 3m9
 ur 0 1q y9 y9 1qn , 1qf + 43t 3lt , 26t
-v1 0 1q 1gz 16v + 4um 4bk , 569 560 , 26t
-va 0 1q 57t 16v + 4um 4bk , 569 560 , 26t
-vg 0 1q 1h1 3ny , 3ny , 1qf + 57t 3lt , 26t
-vh 0 1q t5 3ny , 3ny , 1qf + 57t 3lt , 26t
-vi 0 1q 3m8 3ny , 3ny , 1qf + 57t 3lt , 26t
-vl 0 1q 3vt 3ny , 3ny , 1qf + 57t 3lt , 26t
-vm 0 1q 4os 3ny , 3ny , 1qf + 57t 3lt , 26t
-2f4 0 r 5cl 2o7 5cj , 3ms 2a1 4bk
+v1 0 1q 1gz 16v + 4um 4bk , 568 55z , 26t
+va 0 1q 57s 16v + 4um 4bk , 568 55z , 26t
+vg 0 1q 1h1 3ny , 3ny , 1qf + 57s 3lt , 26t
+vh 0 1q t5 3ny , 3ny , 1qf + 57s 3lt , 26t
+vi 0 1q 3m8 3ny , 3ny , 1qf + 57s 3lt , 26t
+vl 0 1q 3vt 3ny , 3ny , 1qf + 57s 3lt , 26t
+vm 0 1q 4os 3ny , 3ny , 1qf + 57s 3lt , 26t
+2f4 0 r 5ck 2o7 5ci , 3ms 2a1 4bk
 2hm 0 r qq 10t 15d wy 4al , 1g
 35f 0 r x0 4op 4o4 49w + 1xp 1n8
 35g 0 r x0 4op 4o4 49w + 1xp 3ku
@@ -37838,58 +37838,58 @@ vm 0 1q 4os 3ny , 3ny , 1qf + 57t 3lt , 26t
 4ov 0 r 3ot 2fx 1q9 3tn + 4z0 164
 4p3 0 r 3ot 2g2 4bo 3tn + 4z0 164
 4pp 0 r 3ot 4k8 10t 3tn + 4z0 164
-4rp 0 r 3ot 5bv 57t 3tn + 4z0 164
+4rp 0 r 3ot 5bu 57s 3tn + 4z0 164
 5wm 0 r 4va 1q8 4n2 4v9 + 4ih wy
 5wt 0 r 3ot 1ti 1q9 3tn + 4z0 164
 5zy 0 r 3tp 4u2 3tn + 4z0 & 15d 164
 605 0 r 3tp 3ri 3tn + 4z0 & 15d 164
-6hj 0 r 94 1qv 2ws 3cd , 5cc wd
-6pk 0 r 2h9 4s9 3ms 2g2 + 5bf 458
-6pm 0 r 2h9 4s9 3ms 2g2 + 5bv 3bn
-6po 0 r 2h9 4s9 3ms 2g2 + 5bv 1uo
-6q5 0 r 2h9 4s9 37z & vt + 5bv 458
-6qr 0 r 2h9 4s9 e6 fl + 5bf 458
-6qu 0 r 2h9 4s9 e6 fl + 5bv 1uo
-6qx 0 r 2h9 4s9 3pt & 4uw + 5bv 458
-6w3 0 r 2h9 4s9 5cc & mx 46p + wy
+6hj 0 r 94 1qv 2ws 3cd , 5cb wd
+6pk 0 r 2h9 4s9 3ms 2g2 + 5be 458
+6pm 0 r 2h9 4s9 3ms 2g2 + 5bu 3bn
+6po 0 r 2h9 4s9 3ms 2g2 + 5bu 1uo
+6q5 0 r 2h9 4s9 37z & vt + 5bu 458
+6qr 0 r 2h9 4s9 e6 fl + 5be 458
+6qu 0 r 2h9 4s9 e6 fl + 5bu 1uo
+6qx 0 r 2h9 4s9 3pt & 4uw + 5bu 458
+6w3 0 r 2h9 4s9 5cb & mx 46p + wy
 6wo 0 r 2h9 4s9 1vw 2g2 1f5 , 3no
-7mo 0 r 2h9 4s9 jo + 5bv 458 + 37c
-8n4 1 1q 578 12p , wy , r9 , 37y 3m9 + 5a4 3d
-8n5 1 1q 578 12p , wy , r9 , 37y 3m9 + mv
-8sq 0 1q 2a1 xe 4bk , 4pp , 54w 3mx 4pp
-8v6 1 1q tm , 41w , 13t 1xs , 2fo , 3tv , 3wd , 3ae & k4 5a4 4q , 12
-8wk 0 1q 41w tm , 41w 3f5 3lh + 5a4 , 4a4
-8yg 1 1q tm , 34c 3le 37x , 1ks 2a1 5bf tm , 1fg
-91u 0 1q 41w tm , 2fo 3lh , 5ai 13f , 10j
-96g 1 1q 578 12p , 4a0 3ku , ly , 1qv , 239
+7mo 0 r 2h9 4s9 jo + 5bu 458 + 37c
+8n4 1 1q 577 12p , wy , r9 , 37y 3m9 + 5a3 3d
+8n5 1 1q 577 12p , wy , r9 , 37y 3m9 + mv
+8sq 0 1q 2a1 xe 4bk , 4pp , 54v 3mx 4pp
+8v6 1 1q tm , 41w , 13t 1xs , 2fo , 3tv , 3wd , 3ae & k4 5a3 4q , 12
+8wk 0 1q 41w tm , 41w 3f5 3lh + 5a3 , 4a4
+8yg 1 1q tm , 34c 3le 37x , 1ks 2a1 5be tm , 1fg
+91u 0 1q 41w tm , 2fo 3lh , 5ah 13f , 10j
+96g 1 1q 577 12p , 4a0 3ku , ly , 1qv , 239
 9fu 0 1q 2sr 1qv 3kp , 4ls fe yc 131
-vj 0 1q 3ny , 3ny , 3vt & t5 , 1qf + 57t 3lt , 26t
+vj 0 1q 3ny , 3ny , 3vt & t5 , 1qf + 57s 3lt , 26t
 173 0 1q r9 14w wy 4nw , 130 , 8m 4dp
 1ib 1 1q fl , 494 4q4 , 1qf + 13t 3lt , 2wb 3m9
-1lk 1 1q oi , fl , 37 3a fl , 1qf + 57t 3lt
-2on 0 r 3tp 53l kn + 5cj , nr ol 2a1
+1lk 1 1q oi , fl , 37 3a fl , 1qf + 57s 3lt
+2on 0 r 3tp 53k kn + 5ci , nr ol 2a1
 76j 0 r 2f3 4os , 47g 44m 3rb & vt 39c
-8rv 0 1q qw 4nw + 1vm , 10t 529 4nw
+8rv 0 1q qw 4nw + 1vm , 10t 528 4nw
 8rw 0 1q qw 4nw + 1vm , 150 mn 4nw
 8rx 0 1q qw 4nw + 1vm , 150 wy 4nw
-8ry 0 1q qw 4nw + 1vm , 150 529 4nw
+8ry 0 1q qw 4nw + 1vm , 150 528 4nw
 8sp 1 1q 4bk , 2a1 xe , 4pp , tp pd 4ym 3ry
 8su 0 1q 1xb , 24g 26s 4ro , 4bs fl
 91o 1 1q tm , 41w , 2fo 3lh , 10j 4uv , 26a 1mw
 92m 0 1q 1qw 2nx 4md , 3gd 2nx , 1xe 337
 94p 1 1q gy , 3lk 4p6 , 14q 7w 2nx 1f8 , l1
-97g 0 1q 4kl 57k 4o6 5p9 , 4ku 4dq 4l2
-9c9 0 1q 2qa , 202 1y 202 5da 5bf 14k , 3ms
-9f2 1 1q r6 , 35n 4mi 576 , 11p 15d yc e2
-9g6 0 1q r6 , 32x & 32x 35n 29 3fi 54d 15a
+97g 0 1q 4kl 57j 4o6 5p8 , 4ku 4dq 4l2
+9c9 0 1q 2qa , 202 1y 202 5d9 5be 14k , 3ms
+9f2 1 1q r6 , 35n 4mi 575 , 11p 15d yc e2
+9g6 0 1q r6 , 32x & 32x 35n 29 3fi 54c 15a
 9jr 0 1q 1xb , 24g 26s 4ro , 10t wy
-9kj 0 1q 1h0 2r2 , 4yx & 1or , 594 , mx 4si
+9kj 0 1q 1h0 2r2 , 4yx & 1or , 593 , mx 4si
 9lx 1 1q 2qo , 1r5 4i2 , vv 3af , 3ms 1wx 13k
 9qb 1 1q 4tn , w3 2g1 , 1g1 4fp vn 3p8 14k
-1d 0 1q 5pg 3xa + 3kc 3aw , 26t
+1d 0 1q 5pf 3xa + 3kc 3aw , 26t
 1j 0 1q 4um 3o6 + 3kc 3aw , 26t
-9z 0 1q 1qq 1ps , 58k 3kc , 3h9
-a6 0 1q 3tv 58k 3kc , 1bu 5p9
+9z 0 1q 1qq 1ps , 58j 3kc , 3h9
+a6 0 1q 3tv 58j 3kc , 1bu 5p8
 bm 0 1q 46p 3xa , 26t + 3kc 3aw
 co 1 1q 3vt xp , 4r0 16y , 1qv , 1qf + 13t 3lt
 cp 1 1q 3vt xp , 1nc 16y , 1qv , 1qf + 13t 3lt
@@ -37902,45 +37902,45 @@ un 0 1q t5 vt + 3kc 3aw , 26t
 3un 0 r xf 4ym 3ms e6 462 , 1rb 437
 4b9 0 r 2to s7 4bk , 1j5 4i9 , 1qv 1f8
 4bb 0 r 2to yc 4bk , 1j5 4i9 , 1qv 1f8
-72d 0 r 5n3 3cc 1mz 1xe 49w , 31x 4d9
-8me 0 1q 1xd 5p9 , 3kc , 57k , ya
+72d 0 r 5n2 3cc 1mz 1xe 49w , 31x 4d9
+8me 0 1q 1xd 5p8 , 3kc , 57j , ya
 8oc 0 1q 3wb 3pl + 37y 2g2 4bk , 44d 51r 4do
 8zc 0 1q 1fg tm , 2qa 235 51r 235 , 2fo 3lh , 7w 10j
 8zc 1 1q tm , 2qa 235 51r 235 , 2fo 3lh , 7w 10j , 1fg
 94h 0 1q sd gy , 4pd , 2wq 2y6 , b
 957 0 1q 3n8 gy , 10t 34c 3w3
-96h 1 1q 578 12p , 4a0 3ku , 13i 8m 3xq , 56k
-9fq 0 1q mc 2ev , 56v , 1q6 57k
+96h 1 1q 577 12p , 4a0 3ku , 13i 8m 3xq , 56j
+9fq 0 1q mc 2ev , 56u , 1q6 57j
 9g0 0 1q mc 2ev , 38 3kc yc
-7z 1 1q 14w , 184 , 568 , 44u , r9 4p6
+7z 1 1q 14w , 184 , 567 , 44u , r9 4p6
 uj 0 1q mn + vt 4bk + 3kc 3aw , 26t
 vd 0 1q 2wf + vt 4bk + 3kc 3aw , 26t
-1gn 1 1q 55e , 4da er , 2xw 37y , 47g
+1gn 1 1q 55d , 4da er , 2xw 37y , 47g
 8st 0 1q 4nw , 4uj wy mv 3a 3kc
 8v5 0 1q 3tv 41w tm , 13t 1xs , 2fo , 1fg
 8w8 0 1q 1fg 41w tm , 2fo 1xs , ox 1ob
-9fs 1 1q 2ev , mc , 56v , 57k 1r5 55r
-9ft 1 1q 2ev , mc , 56v , 57k yc 4r2
-9i2 1 1q 578 12p , fl , 3q5 , 1n , 1qv , 448
-9q0 0 1q 4sl 3fa , 57k 153 4al 13k
-9q0 1 1q 3fa , 4sl , 57k 153 4al 13k
-9e2 1 1q r6 , 35n 4mi 576 , 4q0 1qw wj , 3ms 1qw
-9er 1 1q r6 , 35n 4mi 576 , 32x & 3ej 15d yc r6
-9f6 1 1q r6 , 35n 4mi 576 , 4lh 5cc gr 3bn r6
-9n5 1 1q 2qo , 1m 2ql 46x iq , 5bv 1r5 1cn 3wj
-96z 0 1q 58r 577 , 58r 2xw 57k 4o9
+9fs 1 1q 2ev , mc , 56u , 57j 1r5 55q
+9ft 1 1q 2ev , mc , 56u , 57j yc 4r2
+9i2 1 1q 577 12p , fl , 3q5 , 1n , 1qv , 448
+9q0 0 1q 4sl 3fa , 57j 153 4al 13k
+9q0 1 1q 3fa , 4sl , 57j 153 4al 13k
+9e2 1 1q r6 , 35n 4mi 575 , 4q0 1qw wj , 3ms 1qw
+9er 1 1q r6 , 35n 4mi 575 , 32x & 3ej 15d yc r6
+9f6 1 1q r6 , 35n 4mi 575 , 4lh 5cb gr 3bn r6
+9n5 1 1q 2qo , 1m 2ql 46x iq , 5bu 1r5 1cn 3wj
+96z 0 1q 58q 576 , 58q 2xw 57j 4o9
 kw 0 1q 3vt xp , 1qf + 3o2 3lt , 45r 1nm & xp 4i1
-1o0 1 1q 3vt xp , 1nc 16y , 1qv , 1qf + j7 57t 3lt
-8oq 0 1q 3wb 3pl , 5sk 3fe 2g2 4bk , 44d 51r 4do
-9jj 0 1q 3wb 3pl , 235 4m1 53l 4bk , 44d 51r 4do
-dn 0 1q 1f6 3tb f9 , k3 + 56s 5a4
-ds 0 1q 1f6 4o6 f9 , k3 + 56s 5a4
-dz 0 1q 1f6 4p0 3qc , k3 + 56s 5a4
-k7 0 1q 3o1 57m x2 , k3 + 56s 5a4
-kf 0 1q 4si 4mm 3qc , k3 + 56s 5a4
-m8 0 1q 1f6 ox f9 , k3 + 56s 5a4
-17s 1 1q nu 56x 3w3 , 4nw , 8x 1ob
-1a8 0 1q nu 56x 3w3 , 4e7 , 8x 1ob
+1o0 1 1q 3vt xp , 1nc 16y , 1qv , 1qf + j7 57s 3lt
+8oq 0 1q 3wb 3pl , 5sj 3fe 2g2 4bk , 44d 51r 4do
+9jj 0 1q 3wb 3pl , 235 4m1 53k 4bk , 44d 51r 4do
+dn 0 1q 1f6 3tb f9 , k3 + 56r 5a3
+ds 0 1q 1f6 4o6 f9 , k3 + 56r 5a3
+dz 0 1q 1f6 4p0 3qc , k3 + 56r 5a3
+k7 0 1q 3o1 57l x2 , k3 + 56r 5a3
+kf 0 1q 4si 4mm 3qc , k3 + 56r 5a3
+m8 0 1q 1f6 ox f9 , k3 + 56r 5a3
+17s 1 1q nu 56w 3w3 , 4nw , 8x 1ob
+1a8 0 1q nu 56w 3w3 , 4e7 , 8x 1ob
 1b4 0 1q lm 4q4 fl , ll , 2wb & 1l5
 1b5 0 1q lm 4q4 fl , 4lv 13i , 2wb
 1bg 0 1q 1xp 1n8 4q4 fl , 2wb & 1l5
@@ -37958,7 +37958,7 @@ m8 0 1q 1f6 ox f9 , k3 + 56s 5a4
 1e6 0 1q 47g 2zz 2nc 2va , 2wb & 1l5
 1ea 0 1q 1xp 3he 1n8 2va , 4lp , 2wb
 1eo 0 1q 47g 4ic 2nc 2va , 2wb & 1l5
-1f2 0 1q 1qv 3hu 5se 2va , 3ba , 4qf
+1f2 0 1q 1qv 3hu 5sd 2va , 3ba , 4qf
 1g9 1 1q wy , 13t 1le , 47g , 2xw 37y 3m9
 1if 0 1q 1xp 2zz ym 2va , 2wb & 1l5
 1ja 0 1q 47g 2wh 2nc 3vh , 2wb & 1l5
@@ -37968,33 +37968,33 @@ m8 0 1q 1f6 ox f9 , k3 + 56s 5a4
 1k6 0 1q 47g gb 2nc 3vh , 2wb & 1l5
 1kk 0 1q 47g 2zz ym 3vh , 2wb & 1l5
 1kl 0 1q 4qf 2zz 4q4 3vh , 2wb & 1l5
-1lt 0 1q 1xp 9q 43y 9o , 1l5 541
+1lt 0 1q 1xp 9q 43y 9o , 1l5 540
 90j 1 1q tm , 41w , 2fo 3lh , 10j 4on , 319
 90m 1 1q tm , 41w , 2fo 3lh , 7w & 10j , 319
-934 1 1q 578 12p , 3vh , 1xw , 1nc , 119 , 1qv , 448
+934 1 1q 577 12p , 3vh , 1xw , 1nc , 119 , 1qv , 448
 95k 1 1q gy , 11j 120 , 3w6 , 2wq 2y6 1ob , 44d 51r 1f8 3x
 96l 0 1q 523 3dr 3ks , 4km , 1j5 1nl
-97s 0 1q 58r 577 3mp 3h7 , 4n2 523
-97x 0 1q 58r 577 9i , 1j5 1nl 523
-988 0 1q r9 303 2yd 4y0 io , 56p
-988 1 1q 303 2yd 4y0 io , r9 , 56p
-98v 0 1q 1qv 5d8 4m8 55e 47r , 56p
-98v 1 1q 5d8 4m8 55e 47r , 1qv , 56p
-99g 0 1q 1qv 1tj 1o0 1xp oi , 56p
-99g 1 1q 1tj 1o0 1xp oi , 1qv , 56p
-9em 1 1q r6 , 35n 4mi 576 , 3b0 5aa s7 , 3aw yc 14g
+97s 0 1q 58q 576 3mp 3h7 , 4n2 523
+97x 0 1q 58q 576 9i , 1j5 1nl 523
+988 0 1q r9 303 2yd 4y0 io , 56o
+988 1 1q 303 2yd 4y0 io , r9 , 56o
+98v 0 1q 1qv 5d7 4m8 55d 47r , 56o
+98v 1 1q 5d7 4m8 55d 47r , 1qv , 56o
+99g 0 1q 1qv 1tj 1o0 1xp oi , 56o
+99g 1 1q 1tj 1o0 1xp oi , 1qv , 56o
+9em 1 1q r6 , 35n 4mi 575 , 3b0 5a9 s7 , 3aw yc 14g
 9fz 1 1q 2ev , mc , 5v 3h9 2xw 1q6 yc
-9ge 0 1q 13i mx 46p , 3p2 , 56e
-9ge 1 1q 46p , mx , 3p2 , 13i , 56e
-9hf 0 1q 1qv 2qa iu f9 34u , 56p
-9hf 1 1q 2qa iu f9 34u , 1qv , 56p
+9ge 0 1q 13i mx 46p , 3p2 , 56d
+9ge 1 1q 46p , mx , 3p2 , 13i , 56d
+9hf 0 1q 1qv 2qa iu f9 34u , 56o
+9hf 1 1q 2qa iu f9 34u , 1qv , 56o
 9hp 0 1q 44m 16v wy 2qa , 1qv 1i5
 9qf 0 1q w3 2g1 4tn , 2a1 & 4op 14k
-9ql 1 1q 4tn , w3 2g1 , 5bv vn , 44u 14k
-6yf 0 r 2to 2ew 57k 2vy + 3kc 3aw
-tb 0 1q x1 16v , 5c5 & 529 , 3xn + ox , 26t
+9ql 1 1q 4tn , w3 2g1 , 5bu vn , 44u 14k
+6yf 0 r 2to 2ew 57j 2vy + 3kc 3aw
+tb 0 1q x1 16v , 5c4 & 528 , 3xn + ox , 26t
 v6 0 1q 2x0 16v , 44m , 36q 18d + ox , 26t
-1d1 0 1q 52t fl , 47g 389 43v , 2wb & 1l5
+1d1 0 1q 52s fl , 47g 389 43v , 2wb & 1l5
 1dq 0 1q 2va 2wh , 21f 1n8 , ll , 2wb & 1l5
 1dr 0 1q 2va 2wh , 21f 2sv , 3vs 47g , 2wb
 1ej 0 1q 4ic 2va , 21f j1 , 3vs 47g , 2wb
@@ -38003,80 +38003,80 @@ v6 0 1q 2x0 16v , 44m , 36q 18d + ox , 26t
 1ke 0 1q 47g 21u 3vh , 4ic 2nc , 2wb & 1l5
 1l7 0 1q 4qq fl + 1xe 3rb & iw 4bk , 45r
 1mv 0 1q 4qq wy + 3rb + iu f9 4bk , 26t
-8n8 0 1q 1qv 578 12p , 55e 4v9 37y , 13i
-8n8 1 1q 578 12p , 55e 4v9 37y , 1qv , 13i
+8n8 0 1q 1qv 577 12p , 55d 4v9 37y , 13i
+8n8 1 1q 577 12p , 55d 4v9 37y , 1qv , 13i
 8v7 1 1q tm , 41w , 13t 1xs , 2fo , vn vt 1ob , 1fg
 8xw 1 1q tm , 41w , 2fo 3lh , 1ch 1gz , mx 4si , 1fg
 8y1 1 1q tm , 41w , 2fo 1xs 3wy + 6i vt 1ob , 1fg
 93h 0 1q 3cc 3l3 , 1fg 47g + 3qg , 4a4 4q , yw 47h
 9c0 1 2f 2vx 46p 13k
 9gf 0 1q 13i 1vi 3pl , mx 46p 1on , 51i
-9hy 0 1q 1qv 578 12p , fl 3q5 + 591 , 13i
-9hy 1 1q 578 12p , fl 3q5 + 591 , 1qv , 13i
+9hy 0 1q 1qv 577 12p , fl 3q5 + 590 , 13i
+9hy 1 1q 577 12p , fl 3q5 + 590 , 1qv , 13i
 9ik 0 1q 1ql 4mh , 4t4 , 3f5 , 1q6 3m8 1ob
-9o4 0 1q 5bg 2qo , 3l3 15a 14k , 47g 5z
-9o5 0 1q 5bg 2qo , 3l3 15a 14k , 51v 3qm
-9v 1 1q 3aw , 4o6 , 3kb 69 51r 3aw , 56v , 1pf
-a6 1 1q 5p9 , 58k 3kc , 1bu , 3tv
+9o4 0 1q 5bf 2qo , 3l3 15a 14k , 47g 5z
+9o5 0 1q 5bf 2qo , 3l3 15a 14k , 51v 3qm
+9v 1 1q 3aw , 4o6 , 3kb 69 51r 3aw , 56u , 1pf
+a6 1 1q 5p8 , 58j 3kc , 1bu , 3tv
 1g8 0 1q 47g 13t 1le wy , 19i 37y 3m9
-8n3 0 1q r9 578 12p wy , 37y 3m9 , 1f1
-96c 1 1q gy , 1hx 1f8 , 57n 5sh , 4sl , 10n 1ob
-24 0 1q 1f6 46p 3kd , 1nc , k3 + 56s 5a4
-5v 0 1q 1f6 1gz 3kd , 1nc , k3 + 56s 5a4
-dl 1 1q f9 , 3sr 3qc , 18d , 1f6 , k3 + 56s 5a4
-tc 1 1q 16v , x1 , 5c5 & 529 , 3xn + 57t 3lt , 26t
-uy 1 1q 16v , x1 , 5c5 & 529 , 1z9 + ox 1uj , 26t
-uz 1 1q 16v , x1 , 5c5 & 529 , 1z9 + 57t 3lt , 26t
-v4 1 1q 16v , 2x0 , 44m , 36q 18d & 529 + ox , 26t
-v7 1 1q 16v , 2x0 , 44m , 36q 18d + 57t 3lt , 26t
+8n3 0 1q r9 577 12p wy , 37y 3m9 , 1f1
+96c 1 1q gy , 1hx 1f8 , 57m 5sg , 4sl , 10n 1ob
+24 0 1q 1f6 46p 3kd , 1nc , k3 + 56r 5a3
+5v 0 1q 1f6 1gz 3kd , 1nc , k3 + 56r 5a3
+dl 1 1q f9 , 3sr 3qc , 18d , 1f6 , k3 + 56r 5a3
+tc 1 1q 16v , x1 , 5c4 & 528 , 3xn + 57s 3lt , 26t
+uy 1 1q 16v , x1 , 5c4 & 528 , 1z9 + ox 1uj , 26t
+uz 1 1q 16v , x1 , 5c4 & 528 , 1z9 + 57s 3lt , 26t
+v4 1 1q 16v , 2x0 , 44m , 36q 18d & 528 + ox , 26t
+v7 1 1q 16v , 2x0 , 44m , 36q 18d + 57s 3lt , 26t
 1cj 1 1q fl , 4kw 4q4 , 1xp 389 43v , 2wb & 1l5
 1ds 1 1q 2va , 2wh , 21f 2sv , 3vs 47g , 2wb & 1l5
 1ek 1 1q 2va , 4ic , 21f j1 , 3vs 47g , 2wb & 1l5
 1k2 0 1q 3vh , 4ic 2nc , 12a , 3vs 47g , 2wb & 1l5
 1mv 1 1q wy , 4qp 1qf + 3rb + iu f9 4bk , 26t
 2rf 0 r 2f3 wy 1qf wy & 1gz + 14c 1xb
-6sf 0 r 2h9 4s9 4tt 4s9 + 1on 530 5dd
-6sr 0 r 2h9 4s9 114 4s9 + 1on 530 5dd
-7n0 0 r 2to 2ew 3kc 57k 2vy + 3kc 3aw
-8n3 1 1q 578 12p wy , r9 , 37y 3m9 , 1f1
-8r5 0 1q qw zt 4nw , 4bs 57t 4nw
+6sf 0 r 2h9 4s9 4tt 4s9 + 1on 52z 5dc
+6sr 0 r 2h9 4s9 114 4s9 + 1on 52z 5dc
+7n0 0 r 2to 2ew 3kc 57j 2vy + 3kc 3aw
+8n3 1 1q 577 12p wy , r9 , 37y 3m9 , 1f1
+8r5 0 1q qw zt 4nw , 4bs 57s 4nw
 9f4 1 1q 4v0 , yc , 25w 1u8 yc 1ob 2xw 4v0
 9rr 0 1q 36f 1w0 14k , 3ms 14k , 3mp 1vi
 96 0 1q c8 1l5 & 35t , 2w 36 1l5 , 22a je
 cr 1 1q 3vt xp , 4yx 16y , 1qv , 1qf + 13t 3lt
-ea 0 1q 1vb 8g , eh 2wa & 235 , k3 + 56s 5a4
+ea 0 1q 1vb 8g , eh 2wa & 235 , k3 + 56r 5a3
 2hz 0 r qq 3ms e6 wy yo 49w , 1g
 4dt 0 r 37k 4um e6 9q + 8j 1xp wy
-6oa 0 r 2h9 4s9 47g fl & 3x7 + 5bv 458
-931 1 1q 578 12p , 3vh , 16r , 21m , ko , 13i , 239
+6oa 0 r 2h9 4s9 47g fl & 3x7 + 5bu 458
+931 1 1q 577 12p , 3vh , 16r , 21m , ko , 13i , 239
 93h 1 1q 3l3 , 3cc 3l3 , 1fg 47g + 3qg , 4a4 4q , yw 47h
 9il 0 1q 1ql 4mh , 4t4 , 3f5 4mh , 22j vn 1ob
-4t 1 1q 46p , 4bt + wy , fl , 3fe & 57t 57m , 1f6 , 13i
-1cl 0 1q 4kw 4q4 fl , 1xp 5au 1dh , 2wb & 1l5
-2fl 0 r 5cl ko 5cj , 45i 267 4m8 e6 4bk
-2fz 0 r 5cl 15d 4y0 , 2r4 267 4m8 e6 4bk
-2g0 0 r 5cl 15d 4y0 , 45i 267 4m8 e6 4bk
-8qb 0 1q 529 4nw qw , 130
-8va 0 1q 13i 14w 46p tm + 5a4 , 12
-8vg 0 1q 14w 5bf tm , 2fo + 5a4 , 12
-8vr 1 1q tm , 14w 5bf , 458 , 1l 3bt , 13i + 5a4 + 4a4
-94s 1 1q gy , 3lk 4p6 , 5bv 14q 4r2 1ob 2nx 1f8
+4t 1 1q 46p , 4bt + wy , fl , 3fe & 57s 57l , 1f6 , 13i
+1cl 0 1q 4kw 4q4 fl , 1xp 5at 1dh , 2wb & 1l5
+2fl 0 r 5ck ko 5ci , 45i 267 4m8 e6 4bk
+2fz 0 r 5ck 15d 4y0 , 2r4 267 4m8 e6 4bk
+2g0 0 r 5ck 15d 4y0 , 45i 267 4m8 e6 4bk
+8qb 0 1q 528 4nw qw , 130
+8va 0 1q 13i 14w 46p tm + 5a3 , 12
+8vg 0 1q 14w 5be tm , 2fo + 5a3 , 12
+8vr 1 1q tm , 14w 5be , 458 , 1l 3bt , 13i + 5a3 + 4a4
+94s 1 1q gy , 3lk 4p6 , 5bu 14q 4r2 1ob 2nx 1f8
 9hq 1 1q 2qa , 4q6 37x , 47g 1tn wy 1kr , 1qv 1i5
 b 0 n 265 1my 2zq 1un lw
 1md 0 n vd wy 513 36k
 1qu 0 n 38s 3aw yc e2
-1rl 0 n 55y 4r2 yc qh
+1rl 0 n 55x 4r2 yc qh
 1rv 0 n 3ez ox wy 16v
 7pp 1 n vw 9b 1gz 47r
-7qf 1 n 5c6 gr ux qh
+7qf 1 n 5c5 gr ux qh
 7s0 0 n pr 16v mi 46p
 7s0 3 n pr 16v mi 46p 3e 3b 3v 42 43 46
 7s6 1 n c5 ry 4d3 47r
-7sy 0 n ws 53h 1ao 1cv 3tn
-7tp 1 n yq 2qm 11f 5dd
+7sy 0 n ws 53g 1ao 1cv 3tn
+7tp 1 n yq 2qm 11f 5dc
 7u2 0 n 11n 4z7 mw 3aw 4xn
 7u2 2 n 11n 29 1zt 3aw 4xn
-7un 1 n 146 3eg & 529 3od
+7un 1 n 146 3eg & 528 3od
 7up 1 n 146 21m & vt 51x
 7vn 1 n 1ci 4ii 1qf 46p
 7vn 2 n 1ci 1gz 1qf 46p
@@ -38088,8 +38088,8 @@ b 0 n 265 1my 2zq 1un lw
 7w6 2 n 1df 4rl 1tn lw 3e 3b 3v 42 43 46
 7wq 0 n 1fu 4rl 9v 3bn
 7wq 2 n 1fu 4rl 9v 3bn 3e 3b 3v 42 43 46
-7wr 0 n 1fu 55e 4bo 4al
-7wr 2 n 1fu 55e 4bo 4al 3e 3b 3v 42 43 46
+7wr 0 n 1fu 55d 4bo 4al
+7wr 2 n 1fu 55d 4bo 4al 3e 3b 3v 42 43 46
 7wy 0 n 1gx 520 3l3 2vy
 7wy 1 n 1gx 520 3l3 2vy 3e 3b 3v 42 43 46
 7xd 0 n 1ib 11r 112 4md
@@ -38105,13 +38105,13 @@ b 0 n 265 1my 2zq 1un lw
 7z1 7 n 1xg vt & 3m8 c2 3e 3b 3v 42 43 46
 7z4 2 n 1xg s7 16x 1ee
 7z8 1 n 1xg 3m6 m4 47r
-7z9 2 n 1xg 1ms & 529 3pl
+7z9 2 n 1xg 1ms & 528 3pl
 7za 0 n 1xg 4bo m4 47r
 7za 1 n 1xg 9q & 4bo 47r
 7za 2 n 1xg 4bo m4 47r 3e 3b 3v 42 43 46
-7zb 0 n 1xg 54s 15u 9x
+7zb 0 n 1xg 54r 15u 9x
 7zb 3 n 1xg 21m & vt 9x
-7zb 4 n 1xg 54s 15u 9x 3e 3b 3v 42 43 46
+7zb 4 n 1xg 54r 15u 9x 3e 3b 3v 42 43 46
 7ze 1 n 1xn 4um 3vt xp
 7zh 0 n 1xn 4um xe wy
 7zh 1 n 1xn 4um xe wy 3b 3v 42 43 46
@@ -38120,32 +38120,32 @@ b 0 n 265 1my 2zq 1un lw
 80m 2 n 262 4r2 vt 4xn 3e 3b 3v 42 43 46
 80n 0 n 269 4os & 1ms 3so
 81e 0 n 2g8 wy 3kd 4nw
-81e 3 n 2g8 xe wy 567
+81e 3 n 2g8 xe wy 566
 81e 4 n 2g8 wy 3kd 4nw 3b 3v 42 43 46
-81i 2 n 2g8 5sh 46p 49w
+81i 2 n 2g8 5sg 46p 49w
 81k 3 n 2g8 4a0 & 9b 47r
-81q 1 n 2h9 4s9 3ar 5aa
+81q 1 n 2h9 4s9 3ar 5a9
 822 0 n 2nd 3qd 34u 3so
 82t 0 n 2r8 42a wy 37x
 82t 3 n 2r8 42a wy 37x 3b 3v 42 43 46
 836 1 n 2rw 29 3sp 37x
 83f 2 n 2rw 3v6 46p la
-83j 0 n 2rw 55x 3sp 37x
+83j 0 n 2rw 55w 3sp 37x
 83j 1 n 2rw 1y 3sp 37x
-83j 2 n 2rw 55x 3sp 37x 3e 3b 3v 42 43 46
+83j 2 n 2rw 55w 3sp 37x 3e 3b 3v 42 43 46
 83w 2 n 1w2 3aw 1ow 4xn
 83x 1 n 2t1 wy 2qh 16v
-84s 3 n 2x1 1nm 1nd 5dd
+84s 3 n 2x1 1nm 1nd 5dc
 84t 4 n 2x1 1gz & 3fe 3et
 84y 2 n 2x1 wy pp 49w
 85e 1 n 31f 2z3 ox 2vy
-85f 1 n 31f 11r 5a4 6j
+85f 1 n 31f 11r 5a3 6j
 85h 0 n 31f 2gy 3aw 4xn
 85h 2 n 31f 2gy 3aw 4xn 3e 3b 3v 42 43 46
 869 0 n 37k hn m4 2a2
 86a 0 n 37k hn m9 oi
 86a 1 n 37k hn m9 oi 3e 3b 3v 42 43 46
-86t 1 n 37k 43n 4mh 5dd
+86t 1 n 37k 43n 4mh 5dc
 87j 1 n 3cg 3qi 3aw 4xn
 880 0 n 3dz 4co 46p oi
 880 3 n 3dz 4co 46p oi 3e 3b 3v 42 43 46
@@ -38154,12 +38154,12 @@ b 0 n 265 1my 2zq 1un lw
 888 0 n 3ei 3qj 4o6 3aw
 888 1 n 3ei 3qj 4o6 3aw 3e 3b 3v 42 43 46
 88c 2 n 363 3lb 1wy 49w
-88r 3 n 3gi 21j & 3fe 5dd
-88r 4 n 3gi 1xc 2f7 5dd
+88r 3 n 3gi 21j & 3fe 5dc
+88r 4 n 3gi 1xc 2f7 5dc
 88z 0 n 3gi 306 4qc mn
 88z 2 n 3gi 306 4qc mn 3e 3b 3v 42 43 46
-894 0 n 3gi 4um 3vt 5ad
-894 1 n 3gi 4um 3vt 5ad 3e 3b 3v 42 43 46
+894 0 n 3gi 4um 3vt 5ac
+894 1 n 3gi 4um 3vt 5ac 3e 3b 3v 42 43 46
 89s 0 n 3lw wy 3fe 3xb
 89s 2 n 3lw wy 3fe 3xb 3b 3v 42 43 46
 89t 3 n 3lw 4nr 231 3ma
@@ -38170,10 +38170,10 @@ b 0 n 265 1my 2zq 1un lw
 8ae 0 n 3oa la mn vn
 8ah 0 n 3oa 4r2 3ve 49w
 8ah 2 n 3oa 4r2 3ve 49w 3e 3b 3v 42 43 46
-8ai 0 n 3oa 5pi 3sj 55x
-8ai 1 n 3oa 5pi 3sj 55x 3e 3b 3v 42 43 46
-8b0 0 n 3nj 1je u7 2x4 5dd
-8b0 1 n 3s3 wy 2x4 5dd
+8ai 0 n 3oa 5ph 3sj 55w
+8ai 1 n 3oa 5ph 3sj 55w 3e 3b 3v 42 43 46
+8b0 0 n 3nj 1je u7 2x4 5dc
+8b0 1 n 3s3 wy 2x4 5dc
 8b9 0 n 3to 3uq 4o 8z
 8b9 3 n 3to 3uq 4o 8z 3e 3b 3v 42 43 46
 8bv 1 n 3wi 9q & 1gz 47r
@@ -38187,30 +38187,30 @@ b 0 n 265 1my 2zq 1un lw
 8c2 2 n 3wi wy 3rx 49w
 8c7 0 n 3wi ze 31x 4al
 8c7 2 n 3wi ze 31x 4al 3e 3b 3v 42 43 46
-8c9 0 n 3wi 1gz & 529 9x
+8c9 0 n 3wi 1gz & 528 9x
 8c9 1 n 3wi 1gz 37c 9x
 8c9 2 n 3wi 1gz & 9b 9x
-8c9 3 n 3wi 1gz & 529 9x 3e 3b 3v 42 43 46
-8cb 0 n 3wi 1jo & 21j 5dd
-8cb 3 n 3wi 1jo & 21j 5dd 3e 3b 3v 42 43 46
+8c9 3 n 3wi 1gz & 528 9x 3e 3b 3v 42 43 46
+8cb 0 n 3wi 1jo & 21j 5dc
+8cb 3 n 3wi 1jo & 21j 5dc 3e 3b 3v 42 43 46
 8cc 2 n 3wi 2e1 & 1jo 39w
 8ce 0 n 3wi 21m & vt 9x
 8ce 1 n 3wi 21m & 1xj 9x
 8ce 3 n 3wi 21m & vt 9x 3e 3b 3v 42 43 46
 8cf 0 n 3wi 21m & vt 15h
-8cf 1 n 3wi 3eg & 529 15h
+8cf 1 n 3wi 3eg & 528 15h
 8cg 0 n 3wi 21m & vt 51x
 8cg 3 n 3wi 21m & vt 51x 3e 3b 3v 42 43 46
-8ch 0 n 3wi 26l 1fl 5dd
-8ch 1 n 3wi 26l 1fl 5dd 3e 3b 3v 42 43 46
-8ci 2 n 3wi 9b & 25q 5dd
+8ch 0 n 3wi 26l 1fl 5dc
+8ch 1 n 3wi 26l 1fl 5dc 3e 3b 3v 42 43 46
+8ci 2 n 3wi 9b & 25q 5dc
 8cl 0 n 3wi 3fe 479 4nw
 8cl 2 n 3wi 3fe 479 4nw 3e 3b 3v 42 43 46
 8cp 0 n 3wi 4a0 & 1gz 3vs
 8cp 2 n 3wi 4a0 & 1gz 3vs 3e 3b 3v 42 43 46
 8cq 1 n 3wi 4a0 & 1gz 9x
-8cu 1 n 3wi 54s 3ib 49w
-8cv 1 n 3wi 54s & 16b 4al
+8cu 1 n 3wi 54r 3ib 49w
+8cv 1 n 3wi 54r & 16b 4al
 8dh 0 n 43h 29 1nd 12l
 8dh 2 n 43h 29 1nd 12l 3e 3b 3v 42 43 46
 8eg 1 n 49u 4m0 4ii 49w
@@ -38230,14 +38230,14 @@ b 0 n 265 1my 2zq 1un lw
 8gb 0 n 4pz 21m & 4uw 15h
 8gb 1 n 4pz 21m & vt 15h
 8gb 2 n 4pz 21m & 4uw 15h 3e 3b 3v 42 43 46
-8gc 0 n 26z 5z 3aw 1o8 5bv
+8gc 0 n 26z 5z 3aw 1o8 5bu
 8gg 0 n 4pz 2gj wy 3ue
 8gg 2 n 4pz 2gj wy 3ue 3b 3v 42 43 46
 8gk 0 n 4pz 3vt y0 c2
-8gm 0 n 4pz 529 & 3eg 1ox
-8gm 2 n 4pz 529 3eg 3od
-8gm 3 n 4pz 529 & 3eg 1ox 3e 3b 3v 42 43 46
-8gn 2 n 4pz 55e 3rx 3od
+8gm 0 n 4pz 528 & 3eg 1ox
+8gm 2 n 4pz 528 3eg 3od
+8gm 3 n 4pz 528 & 3eg 1ox 3e 3b 3v 42 43 46
+8gn 2 n 4pz 55d 3rx 3od
 8gv 0 n 4sc 3o9 513 4s9
 8gv 1 n 4sc 62 3q5 4s9
 8gv 2 n 4sc wy 513 4s9
@@ -38255,100 +38255,100 @@ b 0 n 265 1my 2zq 1un lw
 8hw 0 n 4va 10i 1aw
 8ib 0 n 4xc 3qu 1fl oi
 8ib 2 n 4xc 3qu 1fl oi 3e 3b 3v 42 43 46
-8ja 0 n 53j nr wy 1cj
-8jb 0 n 53j pl 1gc 3r9
-8jb 1 n 53j 4um 3vt 1vl
-8jd 0 n 53j wy oo la
-8jd 1 n 53j 168 10n la
-8jh 0 n 53j 1hi 13t xp
-8jr 0 n 53j 2uc 3ok wy
-8jt 1 n 53j wy 513 4ac
-8ju 1 n 53j 3bn wy 4v9
-8jw 0 n 53j 3o9 513 36k
-8jz 0 n 53j 4ft wy 4yz
-8k1 0 n 53j 4sa 2ev 4al
-8kc 0 n 55y 2et lc qh
-8kv 1 n 596 4yg wy 1dg
-8kv 2 n 596 4yg fl 1dg
-8kx 0 n 596 1uv wy 567
-8kx 2 n 596 1uv wy 567 3b 3v 42 43 46
-8l0 0 n 596 5n4 2qh 16v
-8l0 2 n 596 5n4 2qh 16v 3e 3b 3v 42 43 46
-8l9 0 n 5az 19x 4ku
-8l9 2 n 5az 19x 4ku 3e 3b 3v 42 43 46
-8la 0 n 5az 2ni 9q vu
-8la 2 n 5az 2ni 9q vu 3e 3b 3v 42 43 46
-8le 1 n 5bc wy 513 36k
-8ln 0 n 5ca 3do f9 3kd 49w
-8lo 2 n 5cv 1gz 1qf 46p
-8m1 0 n 5y6 57x 153 2vy
-8m1 2 n 5y6 57x 153 2vy 3e 3b 3v 42 43 46
-5t 1 1q m4 tm , 161 , 15d 3er 560 tm + 3l3 , 56i
-1a8 1 1q nu 56x , 3w3 , 4e7 , 8x 1ob
-1am 0 1q 4um 5bv 4bk + 3kc 3aw , 26t
+8ja 0 n 53i nr wy 1cj
+8jb 0 n 53i pl 1gc 3r9
+8jb 1 n 53i 4um 3vt 1vl
+8jd 0 n 53i wy oo la
+8jd 1 n 53i 168 10n la
+8jh 0 n 53i 1hi 13t xp
+8jr 0 n 53i 2uc 3ok wy
+8jt 1 n 53i wy 513 4ac
+8ju 1 n 53i 3bn wy 4v9
+8jw 0 n 53i 3o9 513 36k
+8jz 0 n 53i 4ft wy 4yz
+8k1 0 n 53i 4sa 2ev 4al
+8kc 0 n 55x 2et lc qh
+8kv 1 n 595 4yg wy 1dg
+8kv 2 n 595 4yg fl 1dg
+8kx 0 n 595 1uv wy 566
+8kx 2 n 595 1uv wy 566 3b 3v 42 43 46
+8l0 0 n 595 5n3 2qh 16v
+8l0 2 n 595 5n3 2qh 16v 3e 3b 3v 42 43 46
+8l9 0 n 5ay 19x 4ku
+8l9 2 n 5ay 19x 4ku 3e 3b 3v 42 43 46
+8la 0 n 5ay 2ni 9q vu
+8la 2 n 5ay 2ni 9q vu 3e 3b 3v 42 43 46
+8le 1 n 5bb wy 513 36k
+8ln 0 n 5c9 3do f9 3kd 49w
+8lo 2 n 5cu 1gz 1qf 46p
+8m1 0 n 5y5 57w 153 2vy
+8m1 2 n 5y5 57w 153 2vy 3e 3b 3v 42 43 46
+5t 1 1q m4 tm , 161 , 15d 3er 55z tm + 3l3 , 56h
+1a8 1 1q nu 56w , 3w3 , 4e7 , 8x 1ob
+1am 0 1q 4um 5bu 4bk + 3kc 3aw , 26t
 4ba 0 r 2to s7 4bk , 1j5 4i9 , 2a1 & 2ew 1f8
 4bc 0 r 2to yc 4bk , 1j5 4i9 , 2a1 & 2ew 1f8
 8od 0 1q 3wb 3pl , 1q9 3fe 2g2 4bk , 44d 51r 4do
 8oj 0 1q 3wb 3pl , 3mp 3fe 2g2 4bk , 44d 51r 4do
-8wc 0 1q 41w tm , 3lf ln , 41w , 3e4 3lf ln + 5a4 , 12
+8wc 0 1q 41w tm , 3lf ln , 41w , 3e4 3lf ln + 5a3 , 12
 9jy 0 1q 1h0 2r2 , 3o6 , yc xp
-9k2 0 1q 1h0 2r2 , 595 , 4r2 4ri
-9k5 0 1q 1h0 2r2 , 594 , 10j 51t
-9k6 0 1q 1h0 2r2 , 1mx 594 , p6
-9k8 0 1q 1h0 2r2 , 594 , 1q6 51t
-9qw 0 1q 1h0 2r2 , 594 , yc xp
+9k2 0 1q 1h0 2r2 , 594 , 4r2 4ri
+9k5 0 1q 1h0 2r2 , 593 , 10j 51t
+9k6 0 1q 1h0 2r2 , 1mx 593 , p6
+9k8 0 1q 1h0 2r2 , 593 , 1q6 51t
+9qw 0 1q 1h0 2r2 , 593 , yc xp
 8po 0 1q qw , 14w wy + 25q 4nw , 130
 8q3 0 1q qw , 26v wy 3kd 4nw , 130
 9bl 1 1q 3sx , yc xp 13k , 451 1ed
 9bq 0 1q 3sx , 10j 47r + 2f1 , 451 1ed
 9cq 1 1q 2r2 , 1h0 , ih 4cf , 1gz & vt
 9cr 1 1q 2r2 , 1h0 , 1q6 51w 4qh , 10j
-9k7 1 1q 2r2 , 1h0 , 1mx 594 , yc xp
-9kc 1 1q 2r2 , 1h0 , 3l6 1wy , 594 , jr
-9kg 1 1q 2r2 , 1h0 4cs , 594 , 3xk 4on
+9k7 1 1q 2r2 , 1h0 , 1mx 593 , yc xp
+9kc 1 1q 2r2 , 1h0 , 3l6 1wy , 593 , jr
+9kg 1 1q 2r2 , 1h0 4cs , 593 , 3xk 4on
 9ov 1 1q 2r2 , 4ok 2ol , 14k xp , vn
 9p1 1 1q 2r2 , 3v4 4x6 , 1uw 51w 3pu
 1nu 1 1q 3vh , 4og 462 + iu f9 4bk , 37y & 4bk 3m9 , 26t
 5j0 0 r 2rw 2yy mh q x o m 19
-9bz 2 1q qh , 2w7 , hv c6 577 , 3og su , 26s c3 4ro 3o
-9fl 0 1q mc 2ev , 5v 3h9 2xw 1q6 57k
+9bz 2 1q qh , 2w7 , hv c6 576 , 3og su , 26s c3 4ro 3o
+9fl 0 1q mc 2ev , 5v 3h9 2xw 1q6 57j
 8t2 0 1q 3wb 3pl , zt 1ti 12k 2g2 4bk , 44d 51r 4do
-9ct 0 1q 1h0 2r2 , 3bn 3et 52o , jr
+9ct 0 1q 1h0 2r2 , 3bn 3et 52n , jr
 4v 0 1q 1gz 1qf 46p , 44d 13i , 44c 239 , 11
-5w 0 1q 1f6 1gz 3kd , 4yx , k3 + 56s 5a4
-87 0 1q 1vo 3aw vt , 5c5 , 4n2 , 5bv 46z
-cu 0 1q 1f6 4t f9 , 5c5 , k3 + 56s 5a4
-d3 0 1q 1f6 j0 f9 , 5c5 , k3 + 56s 5a4
-dc 0 1q 1f6 22c f9 , 5c5 , k3 + 56s 5a4
-m4 0 1q 1f6 44m 2se f9 , k3 + 56s 5a4
-m9 0 1q 1f6 3do f9 , 5c5 , k3 + 56s 5a4
+5w 0 1q 1f6 1gz 3kd , 4yx , k3 + 56r 5a3
+87 0 1q 1vo 3aw vt , 5c4 , 4n2 , 5bu 46z
+cu 0 1q 1f6 4t f9 , 5c4 , k3 + 56r 5a3
+d3 0 1q 1f6 j0 f9 , 5c4 , k3 + 56r 5a3
+dc 0 1q 1f6 22c f9 , 5c4 , k3 + 56r 5a3
+m4 0 1q 1f6 44m 2se f9 , k3 + 56r 5a3
+m9 0 1q 1f6 3do f9 , 5c4 , k3 + 56r 5a3
 1cv 0 1q 1qv 4qg 4q4 fl , 4qf , 2wb & 1l5
-1j9 0 1q 47g 2wh 2nc 3vh , 2wb & 1l5 , 541
-1ji 0 1q 1xp 2zz 4q4 3vh , 2wb & 1l5 , 541
+1j9 0 1q 47g 2wh 2nc 3vh , 2wb & 1l5 , 540
+1ji 0 1q 1xp 2zz 4q4 3vh , 2wb & 1l5 , 540
 8o1 1 1q qw , 234 45n , 14w wy 4nw , 130
-9fn 1 1q 2ev , mc , 5v 3h9 2xw 57k yc 4r2
-9ht 0 1q 1qv 2qa 4op iu f9 1hp , 56p
-9ht 1 1q 2qa 4op iu f9 1hp , 1qv , 56p
-9i0 0 1q 1qv fl 578 12p , 3q5 , 1n , 13i
-9ju 1 1q 2r2 , 1h0 , 3bn 3et 52o , yc xp
-9t6 0 1q qw , 57c 57t 2nx , 26a 1mw 57c
-1z 0 1q 1f6 5bv 3pl , 55s , 1rm , k3 + 56s 5a4
-20 0 1q 1f6 5bv 3pl , 55s , 1rm , k3 + 4a5 5a4
+9fn 1 1q 2ev , mc , 5v 3h9 2xw 57j yc 4r2
+9ht 0 1q 1qv 2qa 4op iu f9 1hp , 56o
+9ht 1 1q 2qa 4op iu f9 1hp , 1qv , 56o
+9i0 0 1q 1qv fl 577 12p , 3q5 , 1n , 13i
+9ju 1 1q 2r2 , 1h0 , 3bn 3et 52n , yc xp
+9t6 0 1q qw , 57b 57s 2nx , 26a 1mw 57b
+1z 0 1q 1f6 5bu 3pl , 55r , 1rm , k3 + 56r 5a3
+20 0 1q 1f6 5bu 3pl , 55r , 1rm , k3 + 4a5 5a3
 9a 0 1q 1l5 4p7 , 44u , 2h 2s , z
 9c 0 1q 1l5 4p7 , 44u , 2r 2x , z
-a3 0 1q 5c5 3aw 5p9 , 55q 3vs , 4yx & 150 + 1qw
-hz 0 1q 3lv 3vt , 5ad , 4lf , 26t , 13i + 43t 3lt
-8nf 1 1q 578 12p , 55e 21m , 19i 37y , 4m8 , 1qv
-90l 1 1q tm , 41w , 2fo 3lh , 1qw & 14w , 57m 1ob , 319
-932 0 1q 1xw 3vh 578 12p , 1nc , 119 , 1qv , 13i
-9ao 1 1q 2r2 , 1h0 , 594 , 26v , 317
-48g 0 r 2h9 4s9 1xp wy 4s9 + 1on 530 5dd
+a3 0 1q 5c4 3aw 5p8 , 55p 3vs , 4yx & 150 + 1qw
+hz 0 1q 3lv 3vt , 5ac , 4lf , 26t , 13i + 43t 3lt
+8nf 1 1q 577 12p , 55d 21m , 19i 37y , 4m8 , 1qv
+90l 1 1q tm , 41w , 2fo 3lh , 1qw & 14w , 57l 1ob , 319
+932 0 1q 1xw 3vh 577 12p , 1nc , 119 , 1qv , 13i
+9ao 1 1q 2r2 , 1h0 , 593 , 26v , 317
+48g 0 r 2h9 4s9 1xp wy 4s9 + 1on 52z 5dc
 8r4 0 1q qw zt 4nw , 4bs 3vs 47g 4nw
-28 0 1q 1gz 3pl , 1q9 , 1n6 + vt & 529 , k3 + 56s 5a4
-jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
+28 0 1q 1gz 3pl , 1q9 , 1n6 + vt & 528 , k3 + 56r 5a3
+jq 0 1q 3lv 3vt , 3vt 5ac , 4lf , 13i + 4ta 3lt , 26t
 1ry 0 r 7x 1q6 3m8 4nw
-1rz 0 r 7x 529 ek 4nw
-1s1 0 r 7x wy 530 4nw
+1rz 0 r 7x 528 ek 4nw
+1s1 0 r 7x wy 52z 4nw
 1s5 0 r 7x 3mr wy 49w
 1s8 0 r 4bv 3ld 37y 3wr
 1sj 0 r 7x wy 1jn 47u
@@ -38357,10 +38357,10 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 1sz 0 r 7x 4ii & 3p8 4kw
 1t2 0 r 7x 1n2 2y6 wy
 1t7 0 r 7x 1e5 15u 4ii
-1tb 0 r 4pz 55e 3rx 3od
-1tn 0 r 4yo 544 gr 4md
+1tb 0 r 4pz 55d 3rx 3od
+1tn 0 r 4yo 543 gr 4md
 1to 0 r 4yo 4r2 3pk 4xn
-1tp 0 r 4yo 548 440 4xn
+1tp 0 r 4yo 547 440 4xn
 1u5 0 r 4va fm 3bn 42f
 1u8 0 r 4va fm 1qk oo
 1ui 0 r 7x j9 vt 1f5
@@ -38370,14 +38370,14 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 1uq 0 r 51c if qh 519
 1ut 0 r 51c 26z 15r 519
 1uy 0 r 51c 440 1n6 1ee
-1v1 0 r 7x 544 yc 39d
+1v1 0 r 7x 543 yc 39d
 1v4 0 r 7x jq 463 mz
 1vr 0 r 51c mn vn 4nw
 1vw 0 r 7x 3ew 484 fo
 1wa 0 r 83 4bo 1xb ih
 1wg 0 r 83 4q5 3m8 470
-1wm 0 r 5bx 4r2 cp 4md
-1x6 0 r 5n3 4lg 4q4 49w
+1wm 0 r 5bw 4r2 cp 4md
+1x6 0 r 5n2 4lg 4q4 49w
 1xk 0 r en cp 48t 4t5
 1xo 0 r en mz 2ut 3cw
 1y4 0 r en yc 2ev 429
@@ -38391,19 +38391,19 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 1zi 0 r en 3mo 2w6 4t5
 1zo 0 r 1ay 1gz & vt oo
 200 0 r en 43b 4gp 429
-20i 0 r 1h8 4b1 1lb 5dd
-20j 0 r en 55x 4c8 4t5
+20i 0 r 1h8 4b1 1lb 5dc
+20j 0 r en 55w 4c8 4t5
 20z 0 r en yc xp 3az
 212 0 r en s7 s1 j2
 213 0 r en 3cs s1 j2
-215 0 r en 55k s1 j2
+215 0 r en 55j s1 j2
 219 0 r en 4r2 cp 4md
 21g 0 r 2to 10j 4si 1ee
 222 0 r 1ay sj 8n 1r3
 225 0 r 1ay 4ke 4v9 49w
-22a 0 r 1ay 9b 57t la
-22u 0 r 1hj 58p 5a4 5kd
-22v 0 r 1hj 58p 5a4 5sh
+22a 0 r 1ay 9b 57s la
+22u 0 r 1hj 58o 5a3 5kc
+22v 0 r 1hj 58o 5a3 5sg
 22x 0 r 2gn 2fx 3ti la
 232 0 r 2gn xe 34u 4md
 235 0 r 2gn 3xk 4d3 kr
@@ -38413,7 +38413,7 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 23d 0 r 83 2zr 16s 1r3
 23f 0 r oj 1ti 4k9 49w
 23j 0 r oj 9q 1e5 vu
-23l 0 r oj 1e5 5c9 4al
+23l 0 r oj 1e5 5c8 4al
 23r 0 r oj 3o6 & 4bo 3u5
 23u 0 r oj 4r2 & 1x4 2gk
 23w 0 r oj yc xp 13k
@@ -38422,9 +38422,9 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 242 0 r oj 11j 120 10t
 24a 0 r oj ee 484 fo
 24h 0 r oj 4cw gu 11v
-24i 0 r qq 4d1 530 4nw
+24i 0 r qq 4d1 52z 4nw
 24k 0 r qq 8v & 8k 49w
-24l 0 r qq 59d wy 49w
+24l 0 r qq 59c wy 49w
 251 0 r 1fu yc p7 1ee
 252 0 r 1fu yc 153 1ee
 255 0 r 1fu yc 232 1ee
@@ -38437,8 +38437,8 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 25h 0 r 1fu 1va yc 4qh
 25i 0 r 1fu 1va 2h5 4qh
 25o 0 r 1h8 2gj vn 9v
-26i 0 r 1h8 55e 114 535
-26y 0 r oj 3ld 56a 3u5
+26i 0 r 1h8 55d 114 534
+26y 0 r oj 3ld 569 3u5
 275 0 r qq 4os 8g 1cj
 27a 0 r qq wy 4yf 1mt
 27b 0 r 185 wy 4r9 em
@@ -38446,10 +38446,10 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 27d 0 r qq 2uc 3ok 4ob
 27e 0 r qq 1tn 14w 1mt
 27p 0 r qq 2rs 2y6 3so
-27s 0 r oj 5c9 2ni 4al
-281 0 r 7x xe 2y6 58d
+27s 0 r oj 5c8 2ni 4al
+281 0 r 7x xe 2y6 58c
 282 0 r 7x 26z 1q6 1f5
-28e 0 r 7x 4ii 5cz 4qq
+28e 0 r 7x 4ii 5cy 4qq
 28h 0 r 7x 3di 2gc vt
 28i 0 r 7x ix 42e 2ws
 28j 0 r 7x 4r2 42e 2ws
@@ -38458,79 +38458,79 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 29c 0 r 94 3ru vt 3wj
 29d 0 r 94 3ru 3ri 3wj
 29n 0 r sh 4q4 & 1gz oo
-2a0 0 r 185 544 yc mz
-2a1 0 r 185 55e jo 4al
+2a0 0 r 185 543 yc mz
+2a1 0 r 185 55d jo 4al
 2a2 0 r 1b2 qo 114 4al
 2a3 0 r 1b2 wy 3s7 39c
 2a4 0 r 1b2 14c 1qf 4q4
-2b1 0 r 2gg 398 5np 5sh
+2b1 0 r 2gg 398 5no 5sg
 2b7 0 r 2gg 4cp 1uv 5r
 2bk 0 r 3m2 2sp 39b 2y9
 2bm 0 r 3m2 4ct 4k8 vv
 2c5 0 r 3s3 2zu 9b 47r
 2cf 0 r sh f9 & vt oo
-2cn 0 r 4bv 529 16b 49w
+2cn 0 r 4bv 528 16b 49w
 2cy 0 r 4pz 1e5 yc mz
 2db 0 r 4yo l5 eg wy
 2df 0 r 4yo 15p 7w 13n
 2dk 0 r 4yo 2gc 18z wy
 2e7 0 r sh 3mo 13k 4e7
 2eb 0 r sh 3mo 13k 34c
-2en 0 r 5az 4bo & 1gz oo
-2es 0 r 5az 4q9 16y 3lh
-2eu 0 r 5cl tf 57t 4qh
-2ev 0 r 5cl so 57t 4qh
+2en 0 r 5ay 4bo & 1gz oo
+2es 0 r 5ay 4q9 16y 3lh
+2eu 0 r 5ck tf 57s 4qh
+2ev 0 r 5ck so 57s 4qh
 2h2 0 r 1ay 1e5 1at vu
-2h3 0 r x0 wy 530 4nw
+2h3 0 r x0 wy 52z 4nw
 2hu 0 r qq 42v & 8k 49w
 2i1 0 r 1df 35q 13k mz
 2ih 0 r x0 4kq 3mk 2nx
 2ii 0 r xf wy 1hp 4nw
 2iq 0 r xf 42f 1j1 49w
 2iw 0 r xf 14c 1qf 4q4
-2j7 0 r xf qo 55e 114
-2ji 0 r 5n3 1th nr 5cj
-2jj 0 r 5n3 1th 1ni 5cj
-2jk 0 r 5n3 1th 2h7 5cj
-2jt 0 r 5n3 1qf wy 4r9
-2jv 0 r 5n3 2pg pp 49w
-2jy 0 r 5n3 376 3t0 wy
-2jz 0 r 5n3 3bn 153 n0
-2k8 0 r 5n3 4os vt 1cj
-2ko 0 r 5n3 1tn k5 zd
-2kt 0 r 5n3 3mo 15u 3v4
+2j7 0 r xf qo 55d 114
+2ji 0 r 5n2 1th nr 5ci
+2jj 0 r 5n2 1th 1ni 5ci
+2jk 0 r 5n2 1th 2h7 5ci
+2jt 0 r 5n2 1qf wy 4r9
+2jv 0 r 5n2 2pg pp 49w
+2jy 0 r 5n2 376 3t0 wy
+2jz 0 r 5n2 3bn 153 n0
+2k8 0 r 5n2 4os vt 1cj
+2ko 0 r 5n2 1tn k5 zd
+2kt 0 r 5n2 3mo 15u 3v4
 2l7 0 r xf 6u xe 43n
 2l8 0 r xf 9b 43n 1f5
 2la 0 r xf 26z 2y6 1f5
 2li 0 r xf 3d7 yc qh
-2lk 0 r xf 11j 120 5sh
-2ls 0 r 3ot wy & 57t 3tn
+2lk 0 r xf 11j 120 5sg
+2ls 0 r 3ot wy & 57s 3tn
 2m0 0 r 3ot 22w wy 3tn
-2m3 0 r 3ot 388 57t 3tn
+2m3 0 r 3ot 388 57s 3tn
 2m8 0 r 3ot hn kl 3tn
-2mb 0 r 3ot 548 31d 3tn
+2mb 0 r 3ot 547 31d 3tn
 2nm 0 r 3oa 4q4 & 8k 4al
-2nn 0 r 3oa 529 3eg 1o9
-2no 0 r 3oa 529 3eg 1o9
+2nn 0 r 3oa 528 3eg 1o9
+2no 0 r 3oa 528 3eg 1o9
 2nr 0 r 3oa 4af 3qx 3mk
 2of 0 r 4pz 4r2 & 153 1q3
 2og 0 r 4pz 10j 3du o7
-2pw 0 r xf 26z 2y6 58d
+2pw 0 r xf 26z 2y6 58c
 2q1 0 r xf 43p wy 4v9
 2q3 0 r xf 1tn 1c5 3sk
-2q4 0 r 4sc ss 55e 4al
-2q7 0 r 4sc 55e & 9q 9b
+2q4 0 r 4sc ss 55d 4al
+2q7 0 r 4sc 55d & 9q 9b
 2qr 0 r 4sc hn 3s7 vx
 2qv 0 r 3yd 4yf 2y6 wy
 2qy 0 r 2rw 1dc 4r2 2ws
 2rk 0 r 2f3 1q6 & t0 1f5
-2rl 0 r 2f3 440 58d 1f5
-2rw 0 r 2f3 55e 4bo 2yq
-2rx 0 r 2f3 55e 4bo 3q5
+2rl 0 r 2f3 440 58c 1f5
+2rw 0 r 2f3 55d 4bo 2yq
+2rx 0 r 2f3 55d 4bo 3q5
 2sb 0 r 1b2 yc 2vz qh
 2se 0 r 1b2 jq vt 1f5
 2sl 0 r 1b2 26z 3fm 1f5
-2st 0 r 1h8 2e1 57t 3n4
+2st 0 r 1h8 2e1 57s 3n4
 2su 0 r 1h8 4z3 nr wy
 2td 0 r 1fu 4r2 306 2na
 2th 0 r 1fu 1af 1qt 1ee
@@ -38541,20 +38541,20 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 2uc 0 r 185 3vh 4y1 4al
 2uf 0 r 185 xe vt 1r3
 2uh 0 r 185 9q vt 1d8
-2v6 0 r 185 3ml 5jo 4md
+2v6 0 r 185 3ml 5jn 4md
 2v9 0 r x0 wy 3kd 4nw
 2vc 0 r 7x 3mo 13k 4e7
 2vg 0 r en 183 2et 1q5
 2vh 0 r en 43b 4gp 1q5
 2vr 0 r en 3m7 4c8 4t5
 2vz 0 r en 4z7 4c8 4t5
-2w4 0 r x0 1xd 5p9 3p4
+2w4 0 r x0 1xd 5p8 3p4
 2w6 0 r xf hn 3eb iq
 2wz 0 r 3yd yc zs 13k
 2xf 0 r 185 cp 4p0 jc
-2xi 0 r 185 p2 jc 53t
+2xi 0 r 185 p2 jc 53s
 2xq 0 r 185 yc 1cn 131
-2xy 0 r 185 23a jc 53t
+2xy 0 r 185 23a jc 53s
 2y4 0 r 185 3qg ot 3p4
 2y9 0 r 185 3qg ox 4t5
 2yd 0 r 185 wd 3c6 4ly
@@ -38565,33 +38565,33 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 2z7 0 r 1ay 44e 4r2 2ws
 2z9 0 r 1ay yc 3wc 4e7
 2za 0 r 1ay 4r2 3wc 4e7
-2zf 0 r 1b2 57t fl 4nw
-2zr 0 r 1b2 237 5bf 3o6
+2zf 0 r 1b2 57s fl 4nw
+2zr 0 r 1b2 237 5be 3o6
 2zs 0 r 1b2 5v 6i 4lk
-2zt 0 r 1b2 g4 594 4lk
+2zt 0 r 1b2 g4 593 4lk
 2zv 0 r 1b2 1q6 51t 4lk
 300 0 r 1b2 4b1 1lb 4la
 303 0 r 1b2 3eg vt 4qh
 30b 0 r 1b2 4v3 kn 4q4
 30f 0 r 1b2 1iv 22m mx
-30n 0 r 1b2 55e 9q 4r9
+30n 0 r 1b2 55d 9q 4r9
 30u 0 r 1b2 3sm 1ag 1ry
 312 0 r 1b2 3mo 13k 3sp
 31f 0 r 1b2 1xu 34u 4md
 31h 0 r 1df nr wy 4al
-31i 0 r 1df 388 57t 4al
+31i 0 r 1df 388 57s 4al
 31r 0 r 7x vu 1gz 47r
 31z 0 r 7x 1be gr op
 32c 0 r 7x l5 4r5 4q4
 32g 0 r 7x 4o5 wy 49w
 32h 0 r 7x 4o5 4q4 49w
 32n 0 r 7x 3vp 10r zc
-32o 0 r 83 53v 52o 7y
-32p 0 r 83 544 yc 13k
+32o 0 r 83 53u 52n 7y
+32p 0 r 83 543 yc 13k
 32r 0 r 83 1q6 51t 4qh
 32s 0 r 83 4z7 vx 4al
 32u 0 r 83 nr wy 4lr
-32y 0 r 83 55e & vt 4lr
+32y 0 r 83 55d & vt 4lr
 337 0 r en 1e5 1r5 13k
 33o 0 r oj yc 3mo 4e7
 33u 0 r oj 3mo 13k vv
@@ -38608,19 +38608,19 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 36j 0 r 185 48s 3mo jc
 36o 0 r 185 s7 1rf qh
 36q 0 r 185 4r2 1rf qh
-376 0 r 1b2 9q vn 537
+376 0 r 1b2 9q vn 536
 37a 0 r 1b2 jr 3o6 3xo
 37g 0 r 1b2 jr 3o6 m4
 37n 0 r 1b2 14w vt 2f1
-37r 0 r 1df 1nh wy 5cj
+37r 0 r 1df 1nh wy 5ci
 37x 0 r 1df 3p8 lw iq
 382 0 r 1df nr wy 3tn
 386 0 r 1df 29v 22w 3tn
-389 0 r 1df 3nl 57t 3tn
+389 0 r 1df 3nl 57s 3tn
 38a 0 r 1df 3s7 vx 3tn
 38b 0 r 1df 4os & 1ms 3tn
-38c 0 r 1df 56a 3ri 3tn
-38d 0 r 1df 5cq 2o vt
+38c 0 r 1df 569 3ri 3tn
+38d 0 r 1df 5cp 2o vt
 38e 0 r 1df wy 204 4al
 38f 0 r 1df 2r4 pp 1f5
 38i 0 r 1df 2r4 43n 1f5
@@ -38628,7 +38628,7 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 39m 0 r 1fu wy 9q 4al
 39n 0 r 1fu 21m & vn 4al
 39r 0 r 1h8 1q6 51t 9v
-39v 0 r 1h8 4o4 1gz 5bv
+39v 0 r 1h8 4o4 1gz 5bu
 3a6 0 r 1hj 2zw 4k9 49w
 3am 0 r 2f3 1b3 3m6 oi
 3ax 0 r 2f3 10r zc 4nw
@@ -38638,9 +38638,9 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 3bf 0 r 1fu 7w vt 190
 3bj 0 r 2gn yc 3x6 4md
 3bn 0 r 2h9 4s9 4z5 1f5
-3bp 0 r 2to 3hu 5pe vv
+3bp 0 r 2to 3hu 5pd vv
 3cg 0 r 3kf nr wy 331
-3cj 0 r 3kf wy 57z 49w
+3cj 0 r 3kf wy 57y 49w
 3ct 0 r 3m2 4r2 cp 4md
 3cu 0 r 3m2 1tn 3fk 35x
 3cw 0 r 3m2 2ym 1bh 35s
@@ -38650,8 +38650,8 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 3dp 0 r 3oa 2so 4kv 13k
 3dq 0 r 3oa 21m & 4uw 4ns
 3e2 0 r 3oa 21m & 4uw 4al
-3e3 0 r 3oa 54s 49w 4al
-3es 0 r 3ot 5sk 2gj 37y
+3e3 0 r 3oa 54r 49w 4al
+3es 0 r 3ot 5sj 2gj 37y
 3ew 0 r 3ot 3ri & 4bo 3tn
 3f1 0 r 3ot 3o5 164 3tn
 3f6 0 r 3tp 4rl 1tn 2su
@@ -38663,17 +38663,17 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 3gr 0 r 3tp m1 1cq 4bk
 3gv 0 r 2gg 2ni 9q vu
 3h0 0 r 1h8 21m & 4uw 4al
-3h2 0 r 1h8 1qw & 5p9 3p4
+3h2 0 r 1h8 1qw & 5p8 3p4
 3h3 0 r 1h8 yc zs 13k
 3h7 0 r 4bv 3ld 3ri 3tn
 3h8 0 r 4bv 3ld 4u3 3tn
-3hl 0 r 4pz gr 542 5p9
-3hm 0 r 4pz 2wq x5 5p9
+3hl 0 r 4pz gr 541 5p8
+3hm 0 r 4pz 2wq x5 5p8
 3ho 0 r 4pz yc zs 3et
 3hp 0 r 4pz yc 22y 15h
 3hq 0 r 4pz 10j 43e 9v
 3hu 0 r 4pz 21m & vt 15h
-3hw 0 r 1hj wy 530 4nw
+3hw 0 r 1hj wy 52z 4nw
 3hx 0 r 4pz 3mk 14w 4n0
 3hz 0 r 1ay 159 16y 1r3
 3i1 0 r 4pz tt 153 1q3
@@ -38699,20 +38699,20 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 3lj 0 r 4yo 388 4ii 3fw
 3ln 0 r 4va 3bn 4la la
 3lt 0 r 4va 4bo 1o9 42f
-3m8 0 r 5az ee 484 fo
-3mf 0 r 5bx 4r2 2ws 4md
-3mg 0 r 5bx 3df 1hx 1f8
-3mi 0 r 5bx 4um 3vt 1r3
-3mk 0 r 5bx in 55e 4lr
-3mm 0 r 5n3 wy 2x4 5dd
-3mn 0 r 5n3 4ii 2x4 5dd
-3mq 0 r 5n3 34u 3ou 4a2
-3ms 0 r 5n3 2um 3vh oi
-3mt 0 r 5n3 1th 57q oi
-3mw 0 r 5n3 jr cp 15t
-3n4 0 r 5n3 1qf wy 4al
-3n8 0 r 5n3 332 3l3 165
-3ne 0 r 2gg 9q 56a vu
+3m8 0 r 5ay ee 484 fo
+3mf 0 r 5bw 4r2 2ws 4md
+3mg 0 r 5bw 3df 1hx 1f8
+3mi 0 r 5bw 4um 3vt 1r3
+3mk 0 r 5bw in 55d 4lr
+3mm 0 r 5n2 wy 2x4 5dc
+3mn 0 r 5n2 4ii 2x4 5dc
+3mq 0 r 5n2 34u 3ou 4a2
+3ms 0 r 5n2 2um 3vh oi
+3mt 0 r 5n2 1th 57p oi
+3mw 0 r 5n2 jr cp 15t
+3n4 0 r 5n2 1qf wy 4al
+3n8 0 r 5n2 332 3l3 165
+3ne 0 r 2gg 9q 569 vu
 3nk 0 r 4va w0 1n2 3vt
 3nr 0 r 2f3 4k9 pp 49w
 3nt 0 r 2f3 3s7 vx 4pt
@@ -38724,11 +38724,11 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 3og 0 r 4dv 11j 120 4lx
 3oh 0 r 4dv 3sy 121 4lx
 3oi 0 r 4dv jq 440 4lx
-3ok 0 r 7x 4kw 5cz 4v9
+3ok 0 r 7x 4kw 5cy 4v9
 3oq 0 r 7x ee 484 fo
 3oy 0 r 2f3 3df 3ef 4qh
 3p6 0 r 7x s2 3eg oi
-3p7 0 r 7x 5bt 9q oi
+3p7 0 r 7x 5bs 9q oi
 3p9 0 r 7x 4r2 4t5 4i0
 3pa 0 r 7x s2 3eg wy
 3pc 0 r 7x 1ni 4ii t8
@@ -38753,12 +38753,12 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 3sk 0 r qq 4b1 1lb la
 3su 0 r qq sj 8n 3tn
 3sv 0 r qq qo 114 3tn
-3sw 0 r qq qo 57t 3tn
+3sw 0 r qq qo 57s 3tn
 3sy 0 r qq 3fe 3ri 4bo
 3t4 0 r qq 2gm 2h7 wy
 3t7 0 r qq 1vi 3ri 3tn
 3t9 0 r qq 1vi 35v 3tn
-3tg 0 r qq 529 ek il
+3tg 0 r qq 528 ek il
 3tp 0 r sh 1q6 51t 1cj
 3tq 0 r 2f3 wy 1oh 155
 3ts 0 r 2f3 151 1jh 3o6
@@ -38788,20 +38788,20 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 3xx 0 r 1b2 9q 1wl oi
 3yd 0 r 2f3 3vh 4bo 3q5
 3yi 0 r 2f3 4r2 cp 3o6
-3yj 0 r 1df 3fz vt 54h
+3yj 0 r 1df 3fz vt 54g
 3yv 0 r 2f3 3vh 4bo 2yq
 3zq 0 r 1fu 4r2 13m 1of
 404 0 r 1fu 11v 13m 1of
 405 0 r 1fu jq 440 13m
-40b 0 r 1fu 548 34u 4md
+40b 0 r 1fu 547 34u 4md
 416 0 r 1fu 4mt 1ou 1ee
 417 0 r 1fu 153 1aw 1ee
-418 0 r 1fu 3hu 5pf 1ee
+418 0 r 1fu 3hu 5pe 1ee
 41p 0 r 1fu 4od m4 4al
 41v 0 r 1fu 4r2 14w vt
 422 0 r 1h8 72 1wy 9v
 423 0 r 1h8 72 1wy 4z0
-425 0 r 1h8 10j 55s 3vb
+425 0 r 1h8 10j 55r 3vb
 427 0 r 1h8 2wq 3vd 4d3
 429 0 r 1h8 4dr 4d3 9v
 42e 0 r 1h8 j7 4r2 2ws
@@ -38809,7 +38809,7 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 42s 0 r 1h8 yc 2vz 13k
 43n 0 r 1h8 mn vt 4nw
 43o 0 r 1h8 wy 3kd 4nw
-43p 0 r 1h8 57u xe 4nw
+43p 0 r 1h8 57t xe 4nw
 43r 0 r 1h8 14c 3rb 4hy
 43u 0 r 1h8 3p1 3vt 47r
 445 0 r 1hj 4ii 9b 3u3
@@ -38819,23 +38819,23 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 44m 0 r 2f3 jq vt 1f5
 44p 0 r 2f3 26z 3fm 1f5
 44r 0 r 2f3 2ni 2ev 4t5
-44y 0 r 2f3 548 2fx 55s
+44y 0 r 2f3 547 2fx 55r
 456 0 r 2f3 3bt 33p 2ws
-459 0 r 2f3 11j 120 5sh
+459 0 r 2f3 11j 120 5sg
 45j 0 r 2f3 ee 484 fo
 45n 0 r 2f3 3ew 484 fo
-45r 0 r 2f3 vu 4lr 542
+45r 0 r 2f3 vu 4lr 541
 45s 0 r 2f3 10h 4pr 3o6
 45t 0 r 2f3 10g 4pr 3o6
 46g 0 r 1df wy pp 49w
-46i 0 r 2f3 549 1qw 3xl
+46i 0 r 2f3 548 1qw 3xl
 46j 0 r 2gn wd 5z e2
-46l 0 r 2gn 1uv 17z 5xi
-46n 0 r 2gn 55h 4wf 1o0
-46o 0 r 2gn 2ut 589 3cs
-46r 0 r 2gn 5a6 m8 4md
+46l 0 r 2gn 1uv 17z 5xh
+46n 0 r 2gn 55g 4wf 1o0
+46o 0 r 2gn 2ut 588 3cs
+46r 0 r 2gn 5a5 m8 4md
 46s 0 r 2gn 3v2 1np 4md
-46t 0 r 2f3 549 3mk 55t
+46t 0 r 2f3 548 3mk 55s
 46x 0 r 2gn ok 2g1 kr
 471 0 r 2h9 4s9 1ey 3rb
 475 0 r 2h9 4s9 1ts 3mk
@@ -38847,16 +38847,16 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4at 0 r 2to j7 4r2 xi
 4b1 0 r 2to 2aa j6 11v
 4bk 0 r 2z4 3ri vt lw
-4bl 0 r 2z4 5sk vt lw
+4bl 0 r 2z4 5sj vt lw
 4bx 0 r 2z4 1ti 3cb 49w
 4c2 0 r 2z4 2o1 16y 21m
 4dv 0 r 37k hn 331 4bk
 4dw 0 r 37k 26z 3fm 4bk
 4ed 0 r 3cq 4ca 3rb 4a2
-4ee 0 r 3cq 13t 530 4s9
-4eh 0 r 3cq 13t 530 4s9
-4ex 0 r 3m2 3p8 165 5y1
-4ey 0 r 3m2 3p8 5y1 iq
+4ee 0 r 3cq 13t 52z 4s9
+4eh 0 r 3cq 13t 52z 4s9
+4ex 0 r 3m2 3p8 165 5y0
+4ey 0 r 3m2 3p8 5y0 iq
 4ez 0 r 3m2 4os 8g 1cj
 4f9 0 r 3m2 s7 oz qh
 4fb 0 r 3m2 vt 4rl 1vl
@@ -38864,7 +38864,7 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4fm 0 r 3m2 4co 2vv 4bp
 4fv 0 r 3s3 cp 4p9 47r
 4fw 0 r 3s3 3bz p9 3xa
-4fx 0 r 3s3 544 yc 228
+4fx 0 r 3s3 543 yc 228
 4fy 0 r 3s3 1wa 1pg vv
 4g0 0 r 3s3 26o 4r5 3kd
 4g1 0 r 3s3 3bz 1va 4a0
@@ -38872,20 +38872,20 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4gf 0 r 3s3 3dc fl la
 4gm 0 r 3s3 p7 4pj 1fr
 4go 0 r 3s3 34n 15u 49w
-4gt 0 r 3o8 53s wy m7
+4gt 0 r 3o8 53r wy m7
 4gx 0 r 3oa 3xk 3so 9v
-4gz 0 r 3oa 14q 59h 3aa
+4gz 0 r 3oa 14q 59g 3aa
 4h0 0 r 3oa 3xk 4on 2vy
 4h2 0 r 3oa ji 3mk 2ws
 4h8 0 r 3oa 4r2 cp 4md
 4ha 0 r 3oa 2wq 1fd 13k
-4hp 0 r 3ot 1tn 3p8 5cj
+4hp 0 r 3ot 1tn 3p8 5ci
 4ij 0 r 3ot ee 484 fo
 4il 0 r 3ot mh 1qw 3xl
 4io 0 r 3ot mh 4r2 39b
 4iq 0 r 3ot mh 4xn 440
 4iu 0 r 3ot wd 1ey 3rb
-4iv 0 r 3ot wd 4du 56x
+4iv 0 r 3ot wd 4du 56w
 4j0 0 r 3ot 14d 4r2 2ws
 4j2 0 r 3ot 162 14w 4n0
 4ji 0 r 3ot 1ey 3rb 1l
@@ -38897,13 +38897,13 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4jw 0 r 3ot 1ts 1v5 1q5
 4jx 0 r 3ot 1ts 2wq 2y6
 4jy 0 r 3ot 1ts 2y6 16b
-4jz 0 r 3ot 1ts 34u 5jo
+4jz 0 r 3ot 1ts 34u 5jn
 4k2 0 r 3ot 1ts 476 496
-4k3 0 r 3ot 1ts 548 34u
+4k3 0 r 3ot 1ts 547 34u
 4k5 0 r 3ot 22w 1qw 3xl
 4kj 0 r 3ot 2yy 3xt 2wq
 4l6 0 r 3ot 3e8 1be 2zh
-4l7 0 r 3ot 3e8 1be 58x
+4l7 0 r 3ot 3e8 1be 58w
 4la 0 r 3ot 3e8 1be 4zb
 4lb 0 r 3ot 3ew 14w 4n0
 4lc 0 r 3ot 3ew 484 fo
@@ -38914,8 +38914,8 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4lw 0 r 3ot 4my 3uw wd
 4lx 0 r 3ot 4my 4r2 19h
 4ly 0 r 3ot 4my 4r2 2sp
-4m6 0 r 3ot 549 55z 3mk
-4m9 0 r 3ot 5at 1x4 4n0
+4m6 0 r 3ot 548 55y 3mk
+4m9 0 r 3ot 5as 1x4 4n0
 4md 0 r 3ot wy 3p8 qt
 4mg 0 r 3ot 4du vt qt
 4mj 0 r 3ot 9q vo 3tn
@@ -38923,21 +38923,21 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4n3 0 r 3ot wy 114 3tn
 4nf 0 r 3ot 1a0 2w7 1az
 4nq 0 r 3ot 1gz & vt 3tn
-4nu 0 r 3ot 1ti 4ok 5bv
-4of 0 r 3ot 22w 58w 3tn
+4nu 0 r 3ot 1ti 4ok 5bu
+4of 0 r 3ot 22w 58v 3tn
 4p4 0 r 3ot 2gc 3le 2vj
 4p5 0 r 3ot 3op 4pq 310
 4pf 0 r 3ot 3ri 4ol 3tn
 4py 0 r 3ot 4os 5t 1aw
 4q3 0 r 3ot 4os 5t 1az
-4qp 0 r 3ot 5d5 1nh 3tn
-4qv 0 r 3ot 55l 1ti 4ok
-4r0 0 r 3ot 55l 1tn wy
-4r5 0 r 3ot 56a 37y 3tn
-4ra 0 r 3ot 56a 3ri 3tn
-4re 0 r 3ot 5b9 3m6 3tn
-4rq 0 r 3ot 5c4 1bf 3tn
-4ru 0 r 3ot 2o7 1e5 52s
+4qp 0 r 3ot 5d4 1nh 3tn
+4qv 0 r 3ot 55k 1ti 4ok
+4r0 0 r 3ot 55k 1tn wy
+4r5 0 r 3ot 569 37y 3tn
+4ra 0 r 3ot 569 3ri 3tn
+4re 0 r 3ot 5b8 3m6 3tn
+4rq 0 r 3ot 5c3 1bf 3tn
+4ru 0 r 3ot 2o7 1e5 52r
 4rx 0 r 3ot 3op 1ti 49w
 4rz 0 r 3ot nr wy 4s9
 4s0 0 r 3ot wy 3p8 4al
@@ -38946,14 +38946,14 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4sz 0 r 3v7 kk wy m7
 4t0 0 r 3v7 kk wy 2wh
 4t1 0 r 3v7 kk wy 4yz
-4t2 0 r 3v7 kk wy 5cj
+4t2 0 r 3v7 kk wy 5ci
 4t9 0 r 3vu vt 3wj iq
 4th 0 r 3vu 2zr 3wj iq
 4tv 0 r 3vu if qh 4e7
 4tx 0 r 3vu yc cp 4e7
 4ty 0 r 3vu yc cp 4md
 4uc 0 r 3vu 3ew 484 fo
-4uf 0 r 3vu 3rg 55s 4e7
+4uf 0 r 3vu 3rg 55r 4e7
 4uh 0 r 3vu 440 2ws 4md
 4ui 0 r 3vu 4r2 cp 4e7
 4uj 0 r 3vu 4r2 cp 4md
@@ -38962,57 +38962,57 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 4v0 0 r 3vu ly wy 1i5
 4v1 0 r 3vu ly wy 4mh
 4va 0 r 3vu ly wy 49w
-4vc 0 r 3vu x1 57t 49w
+4vc 0 r 3vu x1 57s 49w
 4vl 0 r 3vu jr 35l 4pi
 4w7 0 r 3vu 1gz & vn vt
 4xw 0 r 3vu mn vn 4nw
 4xy 0 r 3vu wy 1hp 4nw
 4y0 0 r 3vu wy 3kd 4nw
-4y4 0 r 3vu 1ti 57t 4nw
+4y4 0 r 3vu 1ti 57s 4nw
 4ym 0 r 2gg ee 484 fo
 4z5 0 r 3yd wy 1jn 3fz
-4z9 0 r 3yd 548 4ii 4v9
+4z9 0 r 3yd 547 4ii 4v9
 4zm 0 r 2gg 3bt 33p 2ws
 507 0 r 4bv 1dc 7w 2nx
 508 0 r 4bv 1dc 14q 2nx
 50e 0 r 4bv 1ts 1qw 3xl
 50g 0 r 4bv 1ts 2wq 2y6
-50k 0 r 4bv 2xt 5ra 3uw
+50k 0 r 4bv 2xt 5r9 3uw
 512 0 r 4bv 3ew 484 fo
 514 0 r 4bv 3pz 1uv 5r
-515 0 r 4bv 3pz 42u 52j
+515 0 r 4bv 3pz 42u 52i
 51c 0 r 4bv 4my 10n 1hx
-51i 0 r 4bv 549 1qw 3xl
+51i 0 r 4bv 548 1qw 3xl
 51t 0 r 4bv nr wy 4re
 520 0 r 4bv 34g 37z 4re
 522 0 r 4bv 37y 3wr 4re
 527 0 r 4bv 3pl 3wp 49w
-52g 0 r 4bv 57t m4 4re
+52g 0 r 4bv 57s m4 4re
 52l 0 r 4bv 3ld nr wy
 52s 0 r 4bv 3ld 34g 37z
-52w 0 r 4bv 3ld 57t 3tn
+52w 0 r 4bv 3ld 57s 3tn
 532 0 r 4bv 47x nr wy
 537 0 r 4bv 47x 1e5 1fv
 53c 0 r 4bv 47x 34g 37z
 53e 0 r 4bv 47x 37y 3wr
 53k 0 r 4bv 47x 4u3 3tn
-53m 0 r 4bv 47x 57t 3tn
-53p 0 r 4bv 57t m4 4rl
-547 0 r 2gn 4um g4 594
+53m 0 r 4bv 47x 57s 3tn
+53p 0 r 4bv 57s m4 4rl
+547 0 r 2gn 4um g4 593
 548 0 r 2gn 1po vt 1o9
-54h 0 r 4pz jg 1o8 5bv
-54j 0 r 4pz ze 53v 1q3
+54h 0 r 4pz jg 1o8 5bu
+54j 0 r 4pz ze 53u 1q3
 54k 0 r 4pz 10j 47r 1q3
 552 0 r 4pz 3is yc 153
 555 0 r 2gn 4o6 3x6 kr
-55d 0 r 2gn 5bo 3x6 kr
+55d 0 r 2gn 5bn 3x6 kr
 55u 0 r 4pz 1q3 13k 4r1
-55w 0 r 4pz 440 5c8 3so
+55w 0 r 4pz 440 5c7 3so
 55x 0 r 4pz 4r2 qh 3v4
 56n 0 r 4sc cp lw 3et
 56p 0 r 4sc jr 15s 3et
 56q 0 r 4sc yc zs 3et
-56r 0 r 4sc 544 gr 3et
+56r 0 r 4sc 543 gr 3et
 56y 0 r 4sc hn w0 4s9
 572 0 r 4sc m4 jt 4s9
 573 0 r 4sc pp wy 39c
@@ -39020,9 +39020,9 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 575 0 r 4sc 13v fl 45t
 579 0 r 4sc 388 wy 4s9
 57a 0 r 4sc 388 4q4 4s9
-57e 0 r 4sc 55e & 9q 1y4
-57f 0 r 4sc 55e & 9q 4s9
-57g 0 r 4sc 55e 2g3 39c
+57e 0 r 4sc 55d & 9q 1y4
+57f 0 r 4sc 55d & 9q 4s9
+57g 0 r 4sc 55d 2g3 39c
 57l 0 r 4sc 1q6 3m8 4nw
 57s 0 r 4sc 2ab 1c5 3sk
 57w 0 r 4sc 3sm 1ag 1ry
@@ -39032,69 +39032,69 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 58x 0 r 4yo 2zr wy 3fz
 590 0 r 4yo 4os & 42h 1cj
 59p 0 r 4yo 1yy 4qy 4e7
-5a0 0 r 4yo 3eh 3sf 5jn
+5a0 0 r 4yo 3eh 3sf 5jm
 5a3 0 r 4yo 3ew 484 fo
 5a4 0 r 4yo 3lb 2fu 11v
-5ad 0 r 4yo 5xa 11r 5a4
-5al 0 r 4yo nr 5ck oi
+5ad 0 r 4yo 5x9 11r 5a3
+5al 0 r 4yo nr 5cj oi
 5at 0 r 4yo 44f 1wa vu
-5az 0 r 4yo 4yb 5bt qh
+5az 0 r 4yo 4yb 5bs qh
 5bj 0 r 4yo 2gc 18z 46n
 5bm 0 r 4yo 3p8 ox 46n
 5br 0 r 4yo m4 3vt 4lb
 5bs 0 r 4yo 4k9 m4 3vt
 5c0 0 r 4yo xe vt 1d8
-5c8 0 r 4yo 55e & 9b jo
-5cf 0 r 4yo 2wq 4o6 58d
+5c8 0 r 4yo 55d & 9b jo
+5cf 0 r 4yo 2wq 4o6 58c
 5cg 0 r 4va 3gd wy xp
 5ch 0 r 4va w0 2gj 1co
 5ci 0 r 4va 3bn 42f 3fz
 5cl 0 r 4va jq 440 1q5
 5d5 0 r 4va 3e8 1be 1q5
 5de 0 r 4va 3sy 121 1q5
-5dk 0 r 4va 549 1qw 3xl
+5dk 0 r 4va 548 1qw 3xl
 5dq 0 r 4va 3fz 1r3 g8
 5dr 0 r 4va 3fz 1r3 4u2
 5dt 0 r 4va w0 3vt 1xq
-5e2 0 r 5az 4r2 4um 4xn
-5e4 0 r 5az yc zs 13k
-5e7 0 r 5az 3sp wy 4y0
-5e8 0 r 5az 3sp wy 4y0 ,
-5ei 0 r 5bx 3bt 33p 2ws
-5ek 0 r 5bx 3w6 1qw 3xl
-5em 0 r 5bx 58p 5a4 5kd
-5et 0 r 5bx vn vt 4lr
-5fw 0 r 5n3 1y2 2gy 46p
-5g3 0 r 5n3 58p 5a4 5kd
-5g4 0 r 5n3 4cp 1uv 5r
-5g8 0 r 5n3 16b gr 4n0
-5ga 0 r 5n3 34u gr 4n0
-5gb 0 r 5n3 ee 484 fo
-5gj 0 r 5n3 1dc 3t0 2nx
-5gx 0 r 5n3 1y2 388 4a0
-5h4 0 r 5n3 1th 3mk wy
-5hm 0 r 5n3 1y2 cn 58d
-5ho 0 r 5n3 1y2 pp 1f5
-5hp 0 r 5n3 1y2 1tn 58
-5hs 0 r 5n3 1y2 43n 1f5
-5hv 0 r 5n3 1y2 4x7 4bk
+5e2 0 r 5ay 4r2 4um 4xn
+5e4 0 r 5ay yc zs 13k
+5e7 0 r 5ay 3sp wy 4y0
+5e8 0 r 5ay 3sp wy 4y0 ,
+5ei 0 r 5bw 3bt 33p 2ws
+5ek 0 r 5bw 3w6 1qw 3xl
+5em 0 r 5bw 58o 5a3 5kc
+5et 0 r 5bw vn vt 4lr
+5fw 0 r 5n2 1y2 2gy 46p
+5g3 0 r 5n2 58o 5a3 5kc
+5g4 0 r 5n2 4cp 1uv 5r
+5g8 0 r 5n2 16b gr 4n0
+5ga 0 r 5n2 34u gr 4n0
+5gb 0 r 5n2 ee 484 fo
+5gj 0 r 5n2 1dc 3t0 2nx
+5gx 0 r 5n2 1y2 388 4a0
+5h4 0 r 5n2 1th 3mk wy
+5hm 0 r 5n2 1y2 cn 58c
+5ho 0 r 5n2 1y2 pp 1f5
+5hp 0 r 5n2 1y2 1tn 58
+5hs 0 r 5n2 1y2 43n 1f5
+5hv 0 r 5n2 1y2 4x7 4bk
 5i1 0 r 2kl 2gj 2kj xp
 5i4 0 r 2kl 4z2 2kj xp
 5if 0 r 2rw pp 4k9 49w
 5ig 0 r 2rw 2aa 4k9 49w
 5il 0 r 2rw 26z 4bk 3no
-5j7 0 r 2rw 549 1qw 3xl
-5j8 0 r 2rw 549 55t 3mk
+5j7 0 r 2rw 548 1qw 3xl
+5j8 0 r 2rw 548 55s 3mk
 5j9 0 r 2rw 3ew 484 fo
-5jf 0 r 4sc 57t 1ax 49w
-5jj 0 r 4sc 55e m7 49w
+5jf 0 r 4sc 57s 1ax 49w
+5jj 0 r 4sc 55d m7 49w
 5jp 0 r 37k 1qw & 35l 3lh
-5jq 0 r 37k 1qw & 5p9 3p4
+5jq 0 r 37k 1qw & 5p8 3p4
 5kb 0 r 3v7 125 4lo
 5ke 0 r 37k 4r2 cp 4md
 5kf 0 r 37k 34u 3t0 4md
 5kj 0 r 3m2 wy & 1vl 4nw
-5km 0 r 3m2 5y5 531 4nw
+5km 0 r 3m2 5y4 530 4nw
 5kp 0 r 3m2 1js 2aa 49w
 5ky 0 r 3m2 446 1bh 3vo
 5l1 0 r 3m2 wy & 4ii sc
@@ -39107,13 +39107,13 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 5mg 0 r 3s3 3mk 3qp wy
 5mj 0 r 3s3 1vi 3dc fl
 5mv 0 r 3s3 fl 2ut 4k6
-5n5 0 r 3s3 11r 16v 57t
+5n5 0 r 3s3 11r 16v 57s
 5n6 0 r 3s3 32y 3ub 523
 5nf 0 r 3s3 4um & 4ny wy
 5ng 0 r 3s3 3mk 3qp 4ii
 5nw 0 r 3s3 4k6 4ro 8v
-5o0 0 r 3s3 1xc 59g yc
-5o2 0 r 3o8 26z 59h 4ii
+5o0 0 r 3s3 1xc 59f yc
+5o2 0 r 3o8 26z 59g 4ii
 5o3 0 r 3o8 4us wy m7
 5o4 0 r 3oa 7w 15u 3et
 5o6 0 r 3oa 14q 3mk 3et
@@ -39123,12 +39123,12 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 5ok 0 r 3oa 4ct 1qw 16m
 5os 0 r 3oa 1e5 1r5 mz
 5ou 0 r 3oa tt 4xn 2vy
-5p5 0 r 3oa 548 1qw 3xl
+5p5 0 r 3oa 547 1qw 3xl
 5pa 0 r 3ot wy 13r j9
 5pc 0 r 3ot 2na 1l9 3tn
-5pr 0 r 5bx 3eg vt 4qh
+5pr 0 r 5bw 3eg vt 4qh
 5py 0 r 3tp 3ri 314 3tn
-5pz 0 r 3tp 56a vt 314
+5pz 0 r 3tp 569 vt 314
 5qg 0 r 3v7 1gz & 4bo ih
 5qi 0 r 3v7 4bo & 1xb ih
 5qp 0 r 2gg 3oe 3m8 470
@@ -39138,11 +39138,11 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 5rl 0 r 4bv 3ld vt 3tn
 5rm 0 r 4bv 3ld 3fe 3tn
 5rn 0 r 4bv 3ld 4bo 3tn
-5rp 0 r 5az 2ni 9q vu
-5rr 0 r 5az 2ni vu 1az
+5rp 0 r 5ay 2ni 9q vu
+5rr 0 r 5ay 2ni vu 1az
 5rs 0 r 4pz 2z 1wy 47r
 5rv 0 r 4pz 14q 3mk 4c6
-5ry 0 r 4pz 529 & 3eg 3od
+5ry 0 r 4pz 528 & 3eg 3od
 5s3 0 r 4pz if qh 3v4
 5sd 0 r 4pz 3st 3tt 47g
 5t0 0 r 4pz 2h0 xp 1q3
@@ -39151,13 +39151,13 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 5tl 0 r 4sc wy 3ts 39c
 5tm 0 r 4sc 1gz & vt 4s9
 5tt 0 r 4sc 4q4 & vt 4s9
-5u1 0 r 2z4 56a 4u2 3tn
-5u2 0 r 2z4 29 37y 53t
+5u1 0 r 2z4 569 4u2 3tn
+5u2 0 r 2z4 29 37y 53s
 5un 0 r 3ot 4os 5t 3tn
 5uq 0 r 4yo 1q6 3m8 4nw
-5us 0 r 4yo 529 ek 4nw
+5us 0 r 4yo 528 ek 4nw
 5uw 0 r 4yo 2gc 18z oi
-5v6 0 r 3ot 55l 4kz vt
+5v6 0 r 3ot 55k 4kz vt
 5v7 0 r 4yo 2gc 18z 4ad
 5va 0 r 4yo n3 wy 3pl
 5vc 0 r 4yo 3p8 165 wy
@@ -39174,24 +39174,24 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 5x4 0 r 51c qz 35l 1ee
 5x5 0 r 51c 1e5 yc 1ee
 5x8 0 r 51c 10j 4si 1ee
-5xh 0 r 51c 55l wy 3od
-5y5 0 r 5bx 2gj vt 4lr
-5y8 0 r 5az 1ti 4k9 49w
-5yb 0 r 5az 19x 1e5
-5yc 0 r 5az 19x 4ku
-5yd 0 r 5az 19x 544
-5ye 0 r 5bx 9q vt 4lr
-5yr 0 r 5bx 1e5 vt 4lr
-5yu 0 r 5bx 4u4 & 55d 4lr
-5yx 0 r 5bx 22m 48k 3i9
-5z7 0 r 5bx ee 484 fo
-5z9 0 r 5bx wd 11j 120
-5za 0 r 5bx 11j 120 10t
-5ze 0 r 5bx 1km 1x4 4n0
-5zf 0 r 5bx 1km 3mk 4n0
-5zg 0 r 5bx 1km 4r2 4n0
-5zj 0 r 5bx 14s 13n 11y
-5zp 0 r 3tp 57t 314 3tn
+5xh 0 r 51c 55k wy 3od
+5y5 0 r 5bw 2gj vt 4lr
+5y8 0 r 5ay 1ti 4k9 49w
+5yb 0 r 5ay 19x 1e5
+5yc 0 r 5ay 19x 4ku
+5yd 0 r 5ay 19x 543
+5ye 0 r 5bw 9q vt 4lr
+5yr 0 r 5bw 1e5 vt 4lr
+5yu 0 r 5bw 4u4 & 55c 4lr
+5yx 0 r 5bw 22m 48k 3i9
+5z7 0 r 5bw ee 484 fo
+5z9 0 r 5bw wd 11j 120
+5za 0 r 5bw 11j 120 10t
+5ze 0 r 5bw 1km 1x4 4n0
+5zf 0 r 5bw 1km 3mk 4n0
+5zg 0 r 5bw 1km 4r2 4n0
+5zj 0 r 5bw 14s 13n 11y
+5zp 0 r 3tp 57s 314 3tn
 603 0 r 3tp 37y 314 3tn
 60k 0 r 1ay 1at fl oo
 60o 0 r 1fu 4r2 1qw 13m
@@ -39199,21 +39199,21 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 61b 0 r 4va 1q8 f9 oo
 634 0 r 1ay wy vn 42f
 635 0 r 2gg wy 4yg la
-63a 0 r 4sc 57t 3q5 4s9
-63s 0 r 3yd 13t 530 xp
-63u 0 r 3oa 4r2 4pl 5p9
+63a 0 r 4sc 57s 3q5 4s9
+63s 0 r 3yd 13t 52z xp
+63u 0 r 3oa 4r2 4pl 5p8
 63x 0 r sh jq vt 1f5
 64c 0 r 7x ox 3qm jh
-64e 0 r 83 1wz 55e 114
+64e 0 r 83 1wz 55d 114
 64f 0 r en 34u cp 4md
-64g 0 r en 548 cp 4md
-64i 0 r en 548 1qw j2
+64g 0 r en 547 cp 4md
+64i 0 r en 547 1qw j2
 64m 0 r oj 4r2 cp 4md
-64n 0 r oj 548 34u 4md
+64n 0 r oj 547 34u 4md
 64s 0 r oj 3bt 33p 2ws
-64y 0 r qq 4ii 4by 5y1
+64y 0 r qq 4ii 4by 5y0
 64z 0 r qq tc 3tz 4a0
-650 0 r qq 3s1 5ad 49w
+650 0 r qq 3s1 5ac 49w
 653 0 r x0 yc zs 13k
 657 0 r xf 34u xe wy
 65d 0 r xf j9 vt 1f5
@@ -39239,20 +39239,20 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 67o 0 r 2z4 43n pp 1cj
 67s 0 r 37k 4um & 4ny 4bk
 67x 0 r 3tp 43n 1cq 4bk
-681 0 r 1df jq vt 54h
+681 0 r 1df jq vt 54g
 68d 0 r 3ot vt 1cq 4bk
 68v 0 r 1h8 4r2 cp 4md
 68x 0 r 1h8 4r2 wy 49w
 68y 0 r 1h8 wy pp 49w
 69a 0 r 83 mq gr 4bk
-69c 0 r 1df 4um 2f1 54h
+69c 0 r 1df 4um 2f1 54g
 69g 0 r 2gg 2ni 2o7 2gc
 69i 0 r 2gg 2zr m4 4al
 69q 0 r 2gn 4z7 vt 4al
 69s 0 r 2gn 3mk gr 7l
-69u 0 r 2gn 548 2sa 4q1
+69u 0 r 2gn 547 2sa 4q1
 6a2 0 r 37k 1q2 yc xp
-6ae 0 r 3o8 549 1qw 3xl
+6ae 0 r 3o8 548 1qw 3xl
 6ah 0 r 3o8 2yy mh 440
 6ao 0 r 3o8 3ew 484 fo
 6ap 0 r 1df wy 3p8 4al
@@ -39267,8 +39267,8 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 6cc 0 r 3yd 3sm 1ag 1ry
 6cj 0 r 3yd 10c 2y6 1f5
 6cu 0 r 3oa 8s vt 2zs
-6cv 0 r 3oa 26z 5bf 2zs
-6cx 0 r 2gn vn 529 55s
+6cv 0 r 3oa 26z 5be 2zs
+6cx 0 r 2gn vn 528 55r
 6d1 0 r 4pz 10j 1da 2vy
 6d2 0 r 4pz 13l 2y6 44z
 6d3 0 r 4pz 1gz 49w 4al
@@ -39290,23 +39290,23 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 6eo 0 r 4sc nr wy 4s9
 6et 0 r sh yc xp 13k
 6ev 0 r 4sc 4um 3m8 4bk
-6f6 0 r 4va 549 3mk 2nx
-6fe 0 r 4yo 529 3eg 49w
+6f6 0 r 4va 548 3mk 2nx
+6fe 0 r 4yo 528 3eg 49w
 6fj 0 r 2kl yc zs 13k
-6fk 0 r 5az 3sp wy 3ku
+6fk 0 r 5ay 3sp wy 3ku
 6fl 0 r 2kl 43e 3lh 13k
 6fm 0 r 2rw 3lh 43e 13k
 6fn 0 r 2rw yc xp 13k
 6fo 0 r 37k yc xp 13k
 6fp 0 r 37k 3lh 43e 13k
-6fq 0 r 5bx 1r5 1cn mz
-6fr 0 r 5bx 1r5 1cn vv
-6fx 0 r 5bx yc 14g 1ee
+6fq 0 r 5bw 1r5 1cn mz
+6fr 0 r 5bw 1r5 1cn vv
+6fx 0 r 5bw yc 14g 1ee
 6g0 0 r 4sc yc zs 13k
 6g5 0 r 4sc yc xp 13k
 6g8 0 r 4sc 3lh 43e 13k
 6g9 0 r 4sc 3qg ox 13k
-6ga 0 r sh 5b9 9q vu
+6ga 0 r sh 5b8 9q vu
 6ge 0 r 1fu yc xp 3et
 6gf 0 r 1fu 11v qh 3et
 6gk 0 r 3oa yc xp 3ev
@@ -39326,7 +39326,7 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 6ic 0 r 1fu ky 2tk 1ee
 6id 0 r 1fu yc 1qt 1ee
 6il 0 r 1fu 4r2 vt 190
-6im 0 r 1h8 10j 59h 4ri
+6im 0 r 1h8 10j 59g 4ri
 6ip 0 r 2gg yc 3nb qh
 6is 0 r oj 1g6 7w 3so
 6iv 0 r 4va s7 7w 1hm
@@ -39339,12 +39339,12 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 6j9 0 r 3oa 4os & 9q 4ns
 6je 0 r 2rw 3p8 1tn 15o
 6jf 0 r 2rw 14c 1qf 4q4
-6jh 0 r 3v7 2zr wy 5dd
+6jh 0 r 3v7 2zr wy 5dc
 6jo 0 r 1fu 2h5 1n6 3f8
 6jq 0 r 1fu 35l 1qt 1ee
 6jt 0 r 1fu 4r2 1qt 1ee
 6jy 0 r 51c wy 3kd 4nw
-6jz 0 r 51c 237 57t 4nw
+6jz 0 r 51c 237 57s 4nw
 6ka 0 r 51c 10j 43e 9v
 6ke 0 r 51c yc zs 13k
 6kh 0 r 51c yc xp 3et
@@ -39369,40 +39369,40 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 6lk 0 r 3oa 4nz 2o7 2zs
 6lr 0 r 3oa yc xr 13k
 6ls 0 r 3oa 3s1 yc xr
-6lx 0 r 4va w0 47r 56x
+6lx 0 r 4va w0 47r 56w
 6ly 0 r 4va 1e5 1am 4v9
 6ma 0 r 3o8 2uc 3ok wy
-6mj 0 r 2h9 4s9 5bf 3bn
-6mk 0 r 2h9 4s9 5bf 458
+6mj 0 r 2h9 4s9 5be 3bn
+6mk 0 r 2h9 4s9 5be 458
 6mo 0 r 2h9 4s9 3e8 1be
 6mu 0 r 2h9 4s9 4kb 3c2
 6my 0 r 2h9 4s9 yc mz
 6n0 0 r 3o8 wy 1gz 47r
-6n3 0 r 2h9 4s9 532 49w
+6n3 0 r 2h9 4s9 531 49w
 6n4 0 r 2h9 4s9 w6 49w
-6n6 0 r 2h9 4s9 54s 49w
+6n6 0 r 2h9 4s9 54r 49w
 6nd 0 r 3o8 14w vt 43r
-6no 0 r 3o8 57t 4p9 47r
+6no 0 r 3o8 57s 4p9 47r
 6p4 0 r 3o8 4um & 4ny 4bk
-6rj 0 r 5az 26v wy 4al
+6rj 0 r 5ay 26v wy 4al
 6vi 0 r 2h9 4s9 wy 1zf
 6vj 0 r 2h9 4s9 wy 3kd
 6vk 0 r 2h9 4s9 wy 3vx
-6vl 0 r 2h9 4s9 wy 530
+6vl 0 r 2h9 4s9 wy 52z
 6vm 0 r 2h9 4s9 14w mn
 6vn 0 r 2h9 4s9 14w 3vt
 6vp 0 r 2h9 4s9 1q6 3m8
-6vz 0 r 2h9 4s9 529 1oh
-6w2 0 r 2h9 4s9 57u 57t
-6w4 0 r 2h9 4s9 5cq vt
+6vz 0 r 2h9 4s9 528 1oh
+6w2 0 r 2h9 4s9 57t 57s
+6w4 0 r 2h9 4s9 5cp vt
 6wl 0 r 2h9 4s9 pp 1f5
 6wr 0 r 2h9 4s9 43n 1f5
 6ws 0 r 2h9 4s9 499 1f5
 6wv 0 r 2h9 4s9 cp 3rb
 6ww 0 r 2h9 4s9 2gj 3rb
-6wy 0 r 5bx wy 470 4lr
-6wz 0 r 5bx wy m7 4lr
-6xa 0 r 2to 10j 55s 1ee
+6wy 0 r 5bw wy 470 4lr
+6wz 0 r 5bw wy m7 4lr
+6xa 0 r 2to 10j 55r 1ee
 6xg 0 r 2to 1va jr qh
 6xi 0 r 2to 1va 10j 1ee
 6yn 0 r 3cq yc zs 13k
@@ -39410,39 +39410,39 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 6yr 0 r 3cq c0 1hp 4nw
 6z5 0 r 3cq xq 43n
 6zb 0 r 3cq 3sm 1ag 1ry
-6zs 0 r 3cq 1on 530 4s9
+6zs 0 r 3cq 1on 52z 4s9
 701 0 r 3kf yc zs 13k
 70l 0 r 3kf wy 3kd 4nw
-70m 0 r 3kf 529 ek il
+70m 0 r 3kf 528 ek il
 70n 0 r 37k 1n8 3le 1nm
 70v 0 r 1df 3s7 vx 4al
-70z 0 r 5n3 jq 14j qh
-715 0 r 5n3 3m8 470 53g
-71a 0 r 5n3 3rb 2gc oi
-71h 0 r 5n3 4h2 1tn 3kd
-71q 0 r 5n3 wy 1hp 4pr
-71r 0 r 5n3 wy 46p la
-71x 0 r 5n3 1uv 165 4a0
-71y 0 r 5n3 2zu 1tn 3kd
-71z 0 r 5n3 3vg 165 21h
-720 0 r 5n3 58v 4ii 3pl
-721 0 r 5n3 3rb 165 1n8
-723 0 r 5n3 4um 3vt 1r3
-725 0 r 5n3 1po vt 3tn
-726 0 r 5n3 21m & 3t0 3tn
-727 0 r 5n3 3ri & 3fe 3tn
-72f 0 r 5n3 c0 1nm 4v9
-72q 0 r 5n3 wy 530 4nw
-72s 0 r 5n3 1q6 3m8 4nw
+70z 0 r 5n2 jq 14j qh
+715 0 r 5n2 3m8 470 53f
+71a 0 r 5n2 3rb 2gc oi
+71h 0 r 5n2 4h2 1tn 3kd
+71q 0 r 5n2 wy 1hp 4pr
+71r 0 r 5n2 wy 46p la
+71x 0 r 5n2 1uv 165 4a0
+71y 0 r 5n2 2zu 1tn 3kd
+71z 0 r 5n2 3vg 165 21h
+720 0 r 5n2 58u 4ii 3pl
+721 0 r 5n2 3rb 165 1n8
+723 0 r 5n2 4um 3vt 1r3
+725 0 r 5n2 1po vt 3tn
+726 0 r 5n2 21m & 3t0 3tn
+727 0 r 5n2 3ri & 3fe 3tn
+72f 0 r 5n2 c0 1nm 4v9
+72q 0 r 5n2 wy 52z 4nw
+72s 0 r 5n2 1q6 3m8 4nw
 72y 0 r 7x 7w xk vv
 737 0 r 7x 26z cn 1f5
-73b 0 r 83 56a yc 4e7
+73b 0 r 83 569 yc 4e7
 73k 0 r oj hn 1nm 4al
 73o 0 r qq 4cp 1uv 5r
 73p 0 r qq ee 484 fo
 746 0 r xf 3ri 3tn 4s9
 74d 0 r 185 3sy 121 2o2
-74m 0 r 185 547 121 4md
+74m 0 r 185 546 121 4md
 74n 0 r 185 4r2 cp 2o2
 74q 0 r 185 34u 3t0 2o2
 74u 0 r 1ay 3bn 9q 42f
@@ -39451,15 +39451,15 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 75i 0 r 1fu 1va 4r2 1ee
 75j 0 r 1fu 35l 153 1ee
 75r 0 r 1h8 7w 10j 9v
-760 0 r 2f3 55e 4bo 3q5
-761 0 r 2f3 55e 4bo 2yq
-762 0 r 2f3 55e 9q 4r9
+760 0 r 2f3 55d 4bo 3q5
+761 0 r 2f3 55d 4bo 2yq
+762 0 r 2f3 55d 9q 4r9
 76f 0 r 2f3 1qf wy 1cg
 76k 0 r 2f3 26z cn 1f5
 76w 0 r 2gn 3uw 3oz 4md
-76x 0 r 2gn gr 56y 4md
+76x 0 r 2gn gr 56x 4md
 770 0 r 2gn 3qd 3ro 4md
-771 0 r 2gn 4r2 5bs 4md
+771 0 r 2gn 4r2 5br 4md
 772 0 r 2gn 3qd 34u 4md
 774 0 r 2gn sf 3pj 4md
 778 0 r 2gn 61 3t0 4md
@@ -39467,17 +39467,17 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 77a 0 r 2gn cp gr 4md
 77c 0 r 2gn 38d 34u 4md
 77d 0 r 2gn yc 3dk 4md
-77h 0 r 2gn 1xd 5p9 kr
+77h 0 r 2gn 1xd 5p8 kr
 77i 0 r 2gn wo 4d3 kr
 77t 0 r 2rw yc 3aw 1f
 78d 0 r 37k 204 43n 4bk
 78e 0 r 3m2 4r2 3pk 2y9
 78f 0 r 3m2 3bt 33p 2y7
 78s 0 r 3oa 10j 15u 4c6
-78u 0 r 3oa wy 52y 5t
+78u 0 r 3oa wy 52x 5t
 794 0 r 3ot yc xp 13k
 79f 0 r 2kl hn 2na 4al
-79g 0 r 2kl 55e 527 4al
+79g 0 r 2kl 55d 528 4al
 79j 0 r 2kl hu 114 4al
 79n 0 r 2kl 2e6 114 4al
 79o 0 r 2kl 14c 114 4al
@@ -39485,12 +39485,12 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 79q 0 r 4pz 4e9 4um 4xn
 79r 0 r 4pz yc qh 3v4
 79s 0 r 4pz yc xp 13k
-79u 0 r 4pz 55e & 22u 4al
+79u 0 r 4pz 55d & 22u 4al
 79v 0 r 2kl kt 114 4al
 79w 0 r 4sc xq 4o4
 7a3 0 r 2kl 114 31s 4al
 7ah 0 r 51c 2wq 3ve 3et
-7aj 0 r 2kl 56a 3vi 4al
+7aj 0 r 2kl 569 3vi 4al
 7b1 0 r 2kl 2n5 1tl 4al
 7b8 0 r 94 3bn 3wj 1d8
 7bb 0 r 2h9 4s9 3p8 48c
@@ -39498,18 +39498,18 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 7bn 0 r 2h9 4s9 3ar 49w
 7bo 0 r 2h9 4s9 1ms 49w
 7cu 0 r 2h9 4s9 vu zc
-7d2 0 r 4sc 55e m7 4s9
+7d2 0 r 4sc 55d m7 4s9
 7d4 0 r 3kf 3ha 43d 3vh
-7dm 0 r 5n3 3bn 542 4ad
+7dm 0 r 5n2 3bn 541 4ad
 7dq 0 r 4sc 37z 35x 4s9
-7dv 0 r 2kl 114 54s 4al
+7dv 0 r 2kl 114 54r 4al
 7e3 0 r 94 11j 120 1bu
 7ej 0 r 1fu 2et 4xn 4up
-7en 0 r 2kl 1wr 57t 114
-7eo 0 r 4sc 57t 1ax 4s9
-7ep 0 r 4va 544 2w5 3fz
+7en 0 r 2kl 1wr 57s 114
+7eo 0 r 4sc 57s 1ax 4s9
+7ep 0 r 4va 543 2w5 3fz
 7f5 0 r 7x 6i 4px oi
-7f6 0 r 7x 544 9q oi
+7f6 0 r 7x 543 9q oi
 7f9 0 r 7x 4um 3vt 1r3
 7fb 0 r 7x 1tn pp 1f5
 7fi 0 r 94 m4 4bo 4qr
@@ -39523,7 +39523,7 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 7i2 0 r 1ay 9q m4 4v9
 7i4 0 r 1b2 l5 9q oi
 7i7 0 r 1b2 21m & vt 3m6
-7i8 0 r 1b2 2zr 57t 3m6
+7i8 0 r 1b2 2zr 57s 3m6
 7i9 0 r 1b2 l5 wy 4la
 7ic 0 r 1b2 wy 9q 10t
 7if 0 r 1fu 4ny 14w 1ee
@@ -39533,44 +39533,44 @@ jq 0 1q 3lv 3vt , 3vt 5ad , 4lf , 13i + 4ta 3lt , 26t
 7jq 0 r 1h8 4z3 wy 3rx
 7jr 0 r 1h8 4b1 1lb 4al
 7jt 0 r 1h8 3m8 & y0 4hy
-7k0 0 r 1hj wy 530 47r
+7k0 0 r 1hj wy 52z 47r
 7k6 0 r 2gg 4nz m4 4al
 7k8 0 r 2gg 1ja 4bo 4al
-7ka 0 r 2gg 56a m4 4al
+7ka 0 r 2gg 569 m4 4al
 7ki 0 r 2f3 4r2 & 14w 155
 7ky 0 r 2gg 3fz 3df 4v9
-7l6 0 r 2gn 3mk so 55s
+7l6 0 r 2gn 3mk so 55r
 7l7 0 r 2gn 2pg 3mk 3w5
 7l8 0 r 2gn 4q9 16y 3lh
 7l9 0 r 2gn 4h 3wr la
-7le 0 r 2h9 4s9 4os 5dd
-7lf 0 r 2h9 4s9 529 5dd
-7lg 0 r 2h9 4s9 5bf 5dd
+7le 0 r 2h9 4s9 4os 5dc
+7lf 0 r 2h9 4s9 528 5dc
+7lg 0 r 2h9 4s9 5be 5dc
 7lh 0 r 2h9 4s9 jh mz
-7ng 0 r 3s3 57t 4p9 47r
+7ng 0 r 3s3 57s 4p9 47r
 7nk 0 r 3s3 2uc 3ok 4ii
 7nl 0 r 3s3 2uc 3ok wy
 7nr 0 r 3s3 4a4 & 3rb 4ii
 7oc 0 r 3tp wy 9q 3p8
-9hz 1 1q 578 12p , fl , 1xw o2 , 119 1xw , 1qv , 13i 3l
-cz 1 1q iu 1rr , xg 572 18d , 1f6 , 4p0 , k3 + 56s 5a4
-d1 1 1q iu 1rr , 1fm 572 18d , 4p0 , 1f6 , k3 + 56s 5a4
+9hz 1 1q 577 12p , fl , 1xw o2 , 119 1xw , 1qv , 13i 3l
+cz 1 1q iu 1rr , xg 571 18d , 1f6 , 4p0 , k3 + 56r 5a3
+d1 1 1q iu 1rr , 1fm 571 18d , 4p0 , 1f6 , k3 + 56r 5a3
 1tl 0 r 4yo 3eg 4qh + 35x 4bk
-1x2 0 r 5n3 so 4qh + 43n 1f5
-1xl 0 r 5bx m4 4lr + 1gz & vt
+1x2 0 r 5n2 so 4qh + 43n 1f5
+1xl 0 r 5bw m4 4lr + 1gz & vt
 229 0 r 1ay 3uq 8o + 9b la
 26z 0 r oj 10j 47r , 3mz 4ph
-279 0 r qq 2x4 5dd + wy & 4ii
+279 0 r qq 2x4 5dc + wy & 4ii
 29p 0 r sh 316 4yy , 1vh 4dk
-2f1 0 r 5cl 2o7 5cj , 92 4bk
-2fc 0 r 5cl 2o7 5cj , 311 48x
+2f1 0 r 5ck 2o7 5ci , 92 4bk
+2fc 0 r 5ck 2o7 5ci , 311 48x
 2ht 0 r qq 3ri 3tn , 2u 2fb
-2k6 0 r 5n3 11f 49w + 4lg 4q4
-2ns 0 r 3oa 55e xe , lw la
-2p8 0 r 4pz jr 3et + 5p9 & 26z
+2k6 0 r 5n2 11f 49w + 4lg 4q4
+2ns 0 r 3oa 55d xe , lw la
+2p8 0 r 4pz jr 3et + 5p8 & 26z
 2s1 0 r 1ay 4r5 4v9 , sj 8n
 301 0 r 1b2 wy 4r9 + nr 4bk
-30q 0 r 1b2 1cm 57t + 43n 1f5
+30q 0 r 1b2 1cm 57s + 43n 1f5
 31j 0 r 1df wy 5t + lw la
 31l 0 r 1df wy sc + lw la
 31p 0 r 1df 3pl 3wp + lw la
@@ -39582,15 +39582,15 @@ d1 1 1q iu 1rr , 1fm 572 18d , 4p0 , 1f6 , k3 + 56s 5a4
 3wg 0 r 185 45b 1d8 , 3mk 2o2
 3x0 0 r 1ay 3vt 3vb , 2d 3sp
 3x1 0 r 1ay 3vt 3vb , 2o 3sp
-3xr 0 r 1b2 5bf 51t , 1y 4lp
+3xr 0 r 1b2 5be 51t , 1y 4lp
 433 0 r 1h8 yu 4tl + 1y 1gz
 45z 0 r 2f3 wy 3ku + 3e5 7y
 46b 0 r 2f3 2zr 3vt + 9q 4nw
-47t 0 r 2h9 4s9 jo + 5bf 1uo
-47u 0 r 2h9 4s9 jo + 5bf 3bn
+47t 0 r 2h9 4s9 jo + 5be 1uo
+47u 0 r 2h9 4s9 jo + 5be 3bn
 4a2 0 r 2h9 4s9 3vt + 9q 4nw
 4bu 0 r 2z4 2dw 22w , qz 9q
-4eq 0 r 3kf 5cq 331 & vt , 4k9
+4eq 0 r 3kf 5cp 331 & vt , 4k9
 4ev 0 r 3m2 2vv 1qm , 4ad 3vm
 4fi 0 r 3m2 2zu 446 + 4ii & 4bx
 4hd 0 r 2gg 7w iq + s7 1cj
@@ -39606,64 +39606,64 @@ d1 1 1q iu 1rr , 1fm 572 18d , 4p0 , 1f6 , k3 + 56s 5a4
 4pj 0 r 3ot 4bo 3tn + 1vi 164
 4qc 0 r 3ot 4v9 3tn + 1vi 164
 4qo 0 r 3ot 37y 3tn + 1vi 164
-4qt 0 r 3ot 5d4 3tn + 1vi 164
+4qt 0 r 3ot 5d3 3tn + 1vi 164
 4uw 0 r 3vu 2ev 4al + 4si 13k
 4x2 0 r 3vu 3qg ox & 2h5 , hn
 50d 0 r 4bv 1rr 1y , 1qw 3xl
 51h 0 r 4bv 4rj 4n0 , 2wq gr
 53q 0 r 4bv 1xd 49w , 1p 3nh
 5af 0 r 4yo 9q vu + 1vi o7
-5aw 0 r 4yo 55e oi + 1vi o7
+5aw 0 r 4yo 55d oi + 1vi o7
 5bd 0 r 4yo 1o8 2fv + 3p8 ox
-5cy 0 r 4va 2ws 1q5 , 2vu 57p
-5d2 0 r 4va 35u 1q5 , 2vu 57p
-5db 0 r 4va 3rk 1q5 , 2vu 57p
-5ew 0 r 5bx 57t 4lr + 26z 3fm
-5gv 0 r 5n3 1y2 oi , 2um 3vh
-5h1 0 r 5n3 1y2 4q4 , 46n & 4ii
+5cy 0 r 4va 2ws 1q5 , 2vu 57o
+5d2 0 r 4va 35u 1q5 , 2vu 57o
+5db 0 r 4va 3rk 1q5 , 2vu 57o
+5ew 0 r 5bw 57s 4lr + 26z 3fm
+5gv 0 r 5n2 1y2 oi , 2um 3vh
+5h1 0 r 5n2 1y2 4q4 , 46n & 4ii
 5kr 0 r 3m2 vt 446 + 35x 4bk
 5ks 0 r 3m2 vt 446 + 37y 4bk
 5l8 0 r 3m2 1qf 3eg , 4ad 3vm
 5n8 0 r 3s3 1vi 4ii + 2zu 4bk
 5po 0 r 3ot 3p8 vt , 1e 3no
-5ri 0 r oj 5c9 4al + vt & 37c
-5to 0 r 4sc 1gz 5bv & vt + 21m
+5ri 0 r oj 5c8 4al + vt & 37c
+5to 0 r 4sc 1gz 5bu & vt + 21m
 5u3 0 r 4sc 7w 4lp , 1e 3nn
 5u8 0 r 2z4 2dw 22w + qz 9q
-5zm 0 r 5bx 4r2 4e7 , ws 454
+5zm 0 r 5bw 4r2 4e7 , ws 454
 6gu 0 r 94 2gj 3wj + ox & 4a4
 6hk 0 r 94 2ws 3cd , jq 440
-6lb 0 r 185 4bo ih , 55q 3nw
-6pq 0 r 2h9 4s9 57t + 5bf 3bn
-6ps 0 r 2h9 4s9 57t + 5bf 1uo
-6rh 0 r 2h9 4s9 4bo + 5bf 1uo
-6tf 0 r 2h9 4s9 57t + 4os 5dd
-6tg 0 r 2h9 4s9 57t + 529 5dd
-6th 0 r 2h9 4s9 57t + 5bf 5dd
-6ux 0 r 2h9 4s9 4bo + 4os 5dd
-6uy 0 r 2h9 4s9 4bo + 529 5dd
-6uz 0 r 2h9 4s9 4bo + 5bf 5dd
+6lb 0 r 185 4bo ih , 55p 3nw
+6pq 0 r 2h9 4s9 57s + 5be 3bn
+6ps 0 r 2h9 4s9 57s + 5be 1uo
+6rh 0 r 2h9 4s9 4bo + 5be 1uo
+6tf 0 r 2h9 4s9 57s + 4os 5dc
+6tg 0 r 2h9 4s9 57s + 528 5dc
+6th 0 r 2h9 4s9 57s + 5be 5dc
+6ux 0 r 2h9 4s9 4bo + 4os 5dc
+6uy 0 r 2h9 4s9 4bo + 528 5dc
+6uz 0 r 2h9 4s9 4bo + 5be 5dc
 6x5 0 r 2to yc 2ew + 2tk 1n9
-73m 0 r 1h8 4xd 55e + 8s 9v
+73m 0 r 1h8 4xd 55d + 8s 9v
 75n 0 r 1fu 22m mx , 2o 3sp
 792 0 r 3ot 9q vy , 1l 2fb
 79b 0 r 3tp 3ri 3tn + 44l 164
 7es 0 r oj 15i 9q , 1gz & vt
 7eu 0 r oj 15i 21m , 1gz & vt
 7ew 0 r oj 15i 4bo , 1gz & vt
-7ff 0 r 94 3wj 594 , 10j 4si
+7ff 0 r 94 3wj 593 , 10j 4si
 7fl 0 r 94 1vv 3qf , 3qd 4xn
 7fm 0 r 94 1vv 3qf , 440 4xn
-7li 0 r 2h9 4s9 jo + 54h + 37c
-7lk 0 r 2h9 4s9 37z & vt + 54h
-7lq 0 r 2h9 4s9 3pt & 4uw + 54h
+7li 0 r 2h9 4s9 jo + 54g + 37c
+7lk 0 r 2h9 4s9 37z & vt + 54g
+7lq 0 r 2h9 4s9 3pt & 4uw + 54g
 955 1 1q gy , 4mo , 4xn , iu & 1xe , 44d 51r 1f8 , 3qd , 1bu
 956 1 1q gy , 4mo , 4xn , iu & 1xe , 44d 51r 1f8 , 2wq , 1bu
 9k0 0 1q 10i 2r2 , 3o6 , 3ms
 9k0 1 1q 2r2 , 10i , 3o6 , 3ms
 9o7 0 1q 5v ln 2r2 , 3f5 14k
 9oz 0 1q 4ok 2ol 2r2 , 3f5 14k
-7wr 1 n 1fu 55e 4bo 1hz 3et
+7wr 1 n 1fu 55d 4bo 1hz 3et
 80h 0 n 262 mx 4si jw 3aw
 80h 4 n 262 mx 4si jw 3aw 3e 3b 3v 42 43 46
 83v 0 n 2t0 1vw n8 3aw 4xn
@@ -39676,18 +39676,18 @@ d1 1 1q iu 1rr , 1fm 572 18d , 4p0 , 1f6 , k3 + 56s 5a4
 8gf 0 n 4pz 2ew 3xk 14w tt
 8gf 3 n 4pz 2ew 3xk 14w tt 3e 3b 3v 42 43 46
 8j3 1 n 51u 3qg ox 4yx 51t
-8kz 2 n 596 5a0 xe wy 49w
+8kz 2 n 595 59z xe wy 49w
 1s3 0 r 7x 3mr wy 49w , 31x
 1sb 0 r 7x wy 1jn 47u , 31x
 1zh 0 r en 3mo 3mo 2ev 429
-23q 0 r oj oj 56a m4 3u5
+23q 0 r oj oj 569 m4 3u5
 2do 0 r 51c 9q , 1gz & vt + 35l 1o9
 2dq 0 r 51c 4q4 , 1gz & vt + 35l 1o9
 2mc 0 r xf xf 3wc j6 11v
-2q8 0 r 4sc 4sc 58d 49w 1f5
+2q8 0 r 4sc 4sc 58c 49w 1f5
 2qa 0 r 51c 4bo , 1gz & vt + 35l 1o9
 2wp 0 r 2to 3w4 + 4r2 2tk 1n9 1ee
-2wu 0 r 3s3 57t 4p9 47r , 31x
+2wu 0 r 3s3 57s 4p9 47r , 31x
 32d 0 r 7x 1po vt 331 & vt
 32i 0 r 7x 4o5 wy 49w , 31x
 3d9 0 r 3s3 1vi 1qf 46p , 31x
@@ -39698,12 +39698,12 @@ d1 1 1q iu 1rr , 1fm 572 18d , 4p0 , 1f6 , k3 + 56s 5a4
 43g 0 r 1h8 4os , 3fe & 4uw + 72 1wy
 4g5 0 r 3s3 3bz 1va 4a0 , 31x
 4wi 0 r 3vu 21m , 3fe , 1gz & 4uw vt
-4yi 0 r 2gg ee 484 fo , 57h
+4yi 0 r 2gg ee 484 fo , 57g
 55a 0 r 4pz 4pz 1e6 1ij 169
 5k9 0 r 2rw 4um 2rk 13t , 2ff
 5ns 0 r 3s3 4ke 2zq 38v , 12l
 5s8 0 r 4pz 4pz 1e6 1ij 1f8
-69m 0 r 2gg 3bt 33p 2ws , 57h
+69m 0 r 2gg 3bt 33p 2ws , 57g
 6bg 0 r 3s3 1vi 3dc fl , 31x
 6bj 0 r 3s3 2uc 3ok wy , 31x
 6bk 0 r 3s3 4um & 4ny wy , 31x
@@ -39713,37 +39713,37 @@ d1 1 1q iu 1rr , 1fm 572 18d , 4p0 , 1f6 , k3 + 56s 5a4
 77b 0 r 2gn 34u 1vm 1vm 4md
 7da 0 r 3kf pp 4k9 49w , 4k9
 9cs 0 1q 1h0 2r2 , 1q6 51w 4qh , 3ms
-9kf 0 1q 1h0 2r2 , 3l6 1wy , 594 , 3ms
-26 1 1q 3pl , 1gz , 5bv , 4vd , 1q9 , k3 + 56s 5a4
+9kf 0 1q 1h0 2r2 , 3l6 1wy , 593 , 3ms
+26 1 1q 3pl , 1gz , 5bu , 4vd , 1q9 , k3 + 56r 5a3
 2c 0 1q 3pl & 4bk 3cb , 1f6 , 448
-az 0 1q 4um 12r 3w3 , 1fg + 5a4
+az 0 1q 4um 12r 3w3 , 1fg + 5a3
 df 0 1q 1f6 3do f9 , 18d , 448
 1ls 0 1q 9q 43y 9o , 1fg 1qf
 2ot 0 r 3tp 4u2 3tn + 3o5 164 , 3ru
 3g4 0 r 3tp vt 3tn + 3o5 164 , 3ru
-3w2 0 r 185 185 53u 3tn , yc mz
+3w2 0 r 185 185 53t 3tn , yc mz
 4ih 0 r 3ot 9q vo , 3tn 1p7 3m7
 4mz 0 r 3ot wy e6 , 3tn 1p7 3m7
 4n4 0 r 3ot wy 114 , 3tn 1p7 3m7
-4og 0 r 3ot 22w 58w , 3tn 1p7 3m7
+4og 0 r 3ot 22w 58v , 3tn 1p7 3m7
 4ot 0 r 3ot 2fx 1q9 , 3tn 1p7 3m7
 4pc 0 r 3ot 3ri 3tq , 3tn 1p7 3m7
 4pn 0 r 3ot 4k8 10t , 3tn 1p7 3m7
 4qi 0 r 3ot hn kl , 3tn 1p7 3m7
-4qq 0 r 3ot 5d5 1nh , 3tn 1p7 3m7
-4r6 0 r 3ot 56a 37y , 3tn 1p7 3m7
-4rb 0 r 3ot 56a 3ri , 3tn 1p7 3m7
-4rf 0 r 3ot 5b9 3m6 , 3tn 1p7 3m7
-4rr 0 r 3ot 5c4 1bf , 3tn 1p7 3m7
+4qq 0 r 3ot 5d4 1nh , 3tn 1p7 3m7
+4r6 0 r 3ot 569 37y , 3tn 1p7 3m7
+4rb 0 r 3ot 569 3ri , 3tn 1p7 3m7
+4rf 0 r 3ot 5b8 3m6 , 3tn 1p7 3m7
+4rr 0 r 3ot 5c3 1bf , 3tn 1p7 3m7
 4vp 0 r 3vu m4 387 , hn m4 4al
-586 0 r 4yo yi 1gz , 4tg 4k9 56x
+586 0 r 4yo yi 1gz , 4tg 4k9 56w
 8pq 0 1q qw , 14w 3fe + 47g 1tn 4nw , 130
 9bk 1 1q 3sx , p6 ih , 8h 1ob , 451 1ed
-9k1 1 1q 2r2 , 1h0 , 595 , mx 4si 10j 47r
-8zj 1 1q tm , 14w 5bf , 1e 3bt 13h 51a , 13i + 5a4 , 4qz 52o , 12
+9k1 1 1q 2r2 , 1h0 , 594 , mx 4si 10j 47r
+8zj 1 1q tm , 14w 5be , 1e 3bt 13h 51a , 13i + 5a3 , 4qz 52n , 12
 b0 1 1q 12r 3w3 , 4um , 1fg + 4dd 3aw
 2je 0 r xf hn 3eb iq , 31x 12l
-3o5 0 r 2f3 yc xp 3o6 , yc 584
+3o5 0 r 2f3 yc xp 3o6 , yc 583
 5ca 0 r 4yo wy 3kd 4nw , 4nw 1a9
 42y 0 r 1h8 9q & 4os + 4os 1oh + 1y 1gz
 4mm 0 r 3ot 9q , 1gz & vt , 3tn 1p7 3m7
@@ -39760,91 +39760,91 @@ b0 1 1q 12r 3w3 , 4um , 1fg + 4dd 3aw
 28w 0 r 7x 1bu 4kb 3c2
 2nx 0 r 3oa 1bu 3e8 1be
 2ql 0 r 4va 1bu 3e8 1be
-2sd 0 r 1b2 cn 58d , 317
+2sd 0 r 1b2 cn 58c , 317
 2sj 0 r 1b2 3kc 43n 1f5
 2xa 0 r 3yd 2xw 4ny 14w
 318 0 r 1b2 yc 3aw , 44u
 353 0 r x0 1qt 2ws , 1bu
-36n 0 r 185 1c6 e2 , 56v
+36n 0 r 185 1c6 e2 , 56u
 3or 0 r 7x 1ak 11j 120
 4ja 0 r 3ot 1bu 1ey 3rb
-4jb 0 r 3ot 1bu 3c2 55z
+4jb 0 r 3ot 1bu 3c2 55y
 4jc 0 r 3ot 1bu 3e8 1be
 4jd 0 r 3ot 1bu 3rk 378
-4jf 0 r 3ot 1bu 4du 56x
+4jf 0 r 3ot 1bu 4du 56w
 4u4 0 r 3vu 1bu 1ey 3rb
-4um 0 r 3vu 4sl 549 2ws
+4um 0 r 3vu 4sl 548 2ws
 4wz 0 r 3vu 3fe 39c , 3kc
 4xg 0 r 3vu 51o 4u2 , 3kc
 4zf 0 r 2gg 1bu 1ey 3rb
 503 0 r 4bv 1bu qm 2t2
-504 0 r 4bv 1bu 3c2 55z
+504 0 r 4bv 1bu 3c2 55y
 505 0 r 4bv 1bu 3e8 1be
 5ct 0 r 4va 1bu 1ey 3rb
 5iv 0 r 2rw 1bu 4kb 3c2
 5j4 0 r 2rw 1bu 3e8 1be
 5jb 0 r 2rw 1bu 1ey 3rb
 5k2 0 r 37k 1bu 1ey 3rb
-5vn 0 r 4yo 317 cn 58d
-693 0 r 1hj 317 10n 58d
+5vn 0 r 4yo 317 cn 58c
+693 0 r 1hj 317 10n 58c
 6gd 0 r 1fu 44u jr 3et
-74f 0 r 185 547 121 , 2xw
-74k 0 r 185 545 4md , 2xw
-764 0 r 2f3 317 4r2 5p9
-2n 0 1q 3xc 5bf m4 tm
+74f 0 r 185 546 121 , 2xw
+74k 0 r 185 544 4md , 2xw
+764 0 r 2f3 317 4r2 5p8
+2n 0 1q 3xc 5be m4 tm
 2p 0 1q 34e 1nx m4 tm
-2q 0 1q 34e 5bf m4 tm
+2q 0 1q 34e 5be m4 tm
 2s 0 1q ln 1nx m4 tm
-6p 0 1q 34e 5bf lw 47r
-9d 0 1q 13w 560 2ev 131
+6p 0 1q 34e 5be lw 47r
+9d 0 1q 13w 55z 2ev 131
 d8 0 1q 1f6 x1 f9 , 2or , 4p0 , 448
-13f 0 1q 56h 2y6 2nx 13q
+13f 0 1q 56g 2y6 2nx 13q
 13g 0 1q 1c7 2y6 2nx 13q
 13u 0 1q 315 389 4r6 2yz
-185 0 1q 56h 26a 2nx 1f8
+185 0 1q 56g 26a 2nx 1f8
 18a 0 1q 14q 1qw 2nx 1f8
 1as 0 1q 1c7 26a 2nx 1f8
 1au 0 1q 1f6 wy 3kd 4nw
-1ew 0 1q 47g 3hu 5se 2va , 2wh , 5c5 , xh , 2wb
-1ey 0 1q 1qv 3hu 5se 2va , 2wh , 5c5 , 47g , 2wb
-1f3 0 1q 1qv 3hu 5se 2va , 4ic , 5c5 , 47g , 2wb
+1ew 0 1q 47g 3hu 5sd 2va , 2wh , 5c4 , xh , 2wb
+1ey 0 1q 1qv 3hu 5sd 2va , 2wh , 5c4 , 47g , 2wb
+1f3 0 1q 1qv 3hu 5sd 2va , 4ic , 5c4 , 47g , 2wb
 1f9 0 1q 448 2wh 42a wy , 37y & 4lb
-1fa 0 1q 448 5cj 42a wy , 37y & 4lb
+1fa 0 1q 448 5ci 42a wy , 37y & 4lb
 1fe 0 1q 448 13t 1le wy , 37y 3m9
-1i0 0 1q 3sl 3nd 52h , 37y 3m9 , 448
+1i0 0 1q 3sl 3nd 52g , 37y 3m9 , 448
 266 0 r 1h8 35l 44u 4hy
 2qf 0 r 4yo 3eg 4qh + 35x 4bk , 1qe 12l
-35k 0 r x0 1gz 5bv 1xl
-51k 0 r 4bv 549 2xw 2ws
-5j6 0 r 2rw 549 2xw 2ws
+35k 0 r x0 1gz 5bu 1xl
+51k 0 r 4bv 548 2xw 2ws
+5j6 0 r 2rw 548 2xw 2ws
 6mt 0 r 2h9 4s9 1bu 3rk
-8mc 0 1q 578 12p 1gz 3cb
+8mc 0 1q 577 12p 1gz 3cb
 8sg 0 1q 1q6 2x0 4m1 4nw
 8sh 0 1q 1xd 3bg 4m1 4nw
 93b 0 1q 29z qz 4ro 9q
 96q 0 1q 4a2 450 f9 3nk
 978 0 1q 4o9 4kl 3ua 1mw
-97a 0 1q 4o9 4kl 585 57k
-97i 0 1q 4kl 4r2 4o6 5p9
-97j 0 1q 4kl 440 4o6 5p9
-97k 0 1q 4kl 3qd 4o6 5p9
-97m 0 1q 4kl jr 4o6 5p9
+97a 0 1q 4o9 4kl 584 57j
+97i 0 1q 4kl 4r2 4o6 5p8
+97j 0 1q 4kl 440 4o6 5p8
+97k 0 1q 4kl 3qd 4o6 5p8
+97m 0 1q 4kl jr 4o6 5p8
 9ba 0 1q 2qo yc 1wx 4d8
 9bh 0 1q 3fy 1wx 14k
 9bj 0 1q 3fy 47c 14k
 9cu 0 1q 511 3aw e2 4c0
-9cx 0 1q 4mg 33i 4g4 52s
-9d2 0 1q 55w wd iq r6
-9d7 0 1q 5pe 3rg 3q5 r6
+9cx 0 1q 4mg 33i 4g4 52r
+9d2 0 1q 55v wd iq r6
+9d7 0 1q 5pd 3rg 3q5 r6
 9dd 0 1q 2tg yc e2 r6
 9je 0 1q 3sm 1ag 1ry 3nk
 9jg 0 1q 4yf 2y6 4a2 3nk
-9jh 0 1q 544 3rb 4a2 3nk
+9jh 0 1q 543 3rb 4a2 3nk
 9ko 0 1q ty 13k 1v1 4cc
 9kq 0 1q 4ab 13k 1v1 4cc
 9kr 0 1q 4vc 13k 1v1 4cc
-9ku 0 1q 53w 13k 1v1 4cc
-9lt 0 1q 190 5ac 13k 2qo
+9ku 0 1q 53v 13k 1v1 4cc
+9lt 0 1q 190 5ab 13k 2qo
 9mj 0 1q 10j 51t 1wx 2qo
 9mq 0 1q 26q 2ku 13k 2qo
 9nd 0 1q 4um 153 13k 2qo
@@ -39853,22 +39853,22 @@ d8 0 1q 1f6 x1 f9 , 2or , 4p0 , 448
 9p6 0 1q 11r 11k 13k 3e4
 9pd 0 1q 2ob 7c 13k 3e4
 9pi 0 1q 4vb 4al 13k 3e4
-9sw 0 1q 234 45n 529 2nx
-9tg 1 1q 2kk , 4bo , 1gz & vt m4 ih , 1qv , 56p
+9sw 0 1q 234 45n 528 2nx
+9tg 1 1q 2kk , 4bo , 1gz & vt m4 ih , 1qv , 56o
 6x 1 1q vt & 3m8 47r , 3pu , 45s
-15l 0 1q 530 xp 1qf + 4ta 3lt
+15l 0 1q 52z xp 1qf + 4ta 3lt
 161 0 1q yc 14g e2 + s7 & tm
-182 1 1q iy 2nx 1f8 , 4pj , 56h
-183 1 1q 1qw 2nx 1f8 , 4pj , 56h
+182 1 1q iy 2nx 1f8 , 4pj , 56g
+183 1 1q 1qw 2nx 1f8 , 4pj , 56g
 1ap 1 1q iy 2nx 1f8 , 4pj , 1c7
 1ar 1 1q 1qw 2nx 1f8 , 4pj , 1c7
-21k 0 r 2f3 yc yc xp 3o6 , yc 584
+21k 0 r 2f3 yc yc xp 3o6 , yc 583
 8pc 0 1q qw 1xb , fl , 3ab
 8pc 1 1q 1xb , qw , fl , 3ab
 8pd 0 1q qw 1xb , wy , 3ab
 8pd 1 1q 1xb , qw , wy , 3ab
-8pk 0 1q qw 1xb , 55e , 3ab
-8pk 1 1q 1xb , qw , 55e , 3ab
+8pk 0 1q qw 1xb , 55d , 3ab
+8pk 1 1q 1xb , qw , 55d , 3ab
 8t4 0 1q qw 1xb , 93 2oh
 8t4 1 1q 1xb , qw , 93 2oh
 94f 0 1q 3bt 33p gy , 2wr , 2y7
@@ -39876,41 +39876,41 @@ d8 0 1q 1f6 x1 f9 , 2or , 4p0 , 448
 94v 0 1q 3lk 4p6 gy , 14o 2ws
 94y 0 1q 3lk 4p6 gy , 14o 3uw
 94z 0 1q 3lk 4p6 gy , 14o wd
-97z 0 1q 58r 577 9i , 4km 523
+97z 0 1q 58q 576 9i , 4km 523
 9am 0 1q 2r2 1h0 , p6 3o6
 9d4 0 1q 3hr r6 , p2 e2
 9d4 1 1q r6 , 3hr , p2 e2
 9lb 0 1q xp 1az 2qo , 11r 13k
-9nu 0 1q 53h 2aa 2qo , 5bf 14k
+9nu 0 1q 53g 2aa 2qo , 5be 14k
 9pr 0 1q 4o3 2so 3fa , 11r 13k
 9q6 0 1q w3 2g1 4tn , 8s 14k
 9q8 0 1q w3 2g1 4tn , hn 14k
 9qa 0 1q w3 2g1 4tn , 122 14k
 9qi 0 1q w3 2g1 4tn , 3eg 14k
 9rc 0 1q 4o3 2so 3fa , 3lh 13k
-9rq 0 1q 1vi 593 1vj , 3aw yc
-5ti 0 r 4sc 9q , 1gz 5bv & vt
-5ts 0 r 4sc 4bo , 1gz 5bv & vt
-5tu 0 r 4sc 4q4 , 1gz 5bv & vt
-t6 0 1q t5 h1 , 3vt & 3qc + 57t 3lt
+9rq 0 1q 1vi 592 1vj , 3aw yc
+5ti 0 r 4sc 9q , 1gz 5bu & vt
+5ts 0 r 4sc 4bo , 1gz 5bu & vt
+5tu 0 r 4sc 4q4 , 1gz 5bu & vt
+t6 0 1q t5 h1 , 3vt & 3qc + 57s 3lt
 tf 1 1q 3l3 16z , 45s , 1qf + 4ta 3lt
-tg 1 1q 3l3 16z , 45s , 1qf + 57t 3lt
+tg 1 1q 3l3 16z , 45s , 1qf + 57s 3lt
 xd 0 1q 47i 4a0 , 1d9 + eu , 1qf + 1fa
 10y 1 1q 1nm 1nd , 11s , 1qf + 43t 3lt
 10z 1 1q 1nm 1nd , 11s , 1qf + 4ta 3lt
 1fw 0 1q wy m7 , 4r9 , 4qq + 13t 3lt
 1lx 1 1q 9q 43y , 4r4 , 1qf + 13t 3lt
-69j 0 r 2gg 1bu 1ey 3rb , 57h
+69j 0 r 2gg 1bu 1ey 3rb , 57g
 8sf 0 1q 4m1 4nw , 4b1 1lb 13t zc
 8sw 0 1q 234 45n , 14w tf 4nw , 130
 8tc 0 1q 3mv 37b , wy m7 , 26z 1va
-8vb 0 1q 1fg 14w 5bf tm , 1l 3bt 13j
+8vb 0 1q 1fg 14w 5be tm , 1l 3bt 13j
 91p 1 1q tm , 41w , 3lh , 44e 38b , jr 22y , 1fg
-91q 1 1q tm , 41w , 3lh , 44e 38b , 7w 59h , 1fg
+91q 1 1q tm , 41w , 3lh , 44e 38b , 7w 59g , 1fg
 91r 1 1q tm , 41w , 3lh , 44e 38b , 4t0 gr , 1fg
 91s 1 1q tm , 41w , 3lh , 44e 38b , 3qd 5z , 1fg
 91t 1 1q tm , 41w , 3lh , 44e 38b , wd 3tf , 1fg
-9jm 0 1q 536 1cj , 4a2 12x 42h , 389
+9jm 0 1q 535 1cj , 4a2 12x 42h , 389
 9km 0 1q 1js 6m , yc xp 3qm 13k
 9kz 0 1q 51q 2qa , 3lh 43e 1oc 13k
 9mm 0 1q 1xr 2qo , yc xp 1wx , 3bn
@@ -39919,35 +39919,35 @@ xd 0 1q 47i 4a0 , 1d9 + eu , 1qf + 1fa
 9na 0 1q 4am 2qo , 3qm 4i5 13k , 3bn
 9qx 0 1q 1js 6m , yc 4al 153 13k
 9ri 0 1q 2tn 4tn , 4nw & 3ng 14k , 2vt
-9t9 1 1q 57t 4md , 3gd 2nx , 2pg j5
-58f 0 r 4yo yi 1gz , 1gz 5bv
+9t9 1 1q 57s 4md , 3gd 2nx , 2pg j5
+58f 0 r 4yo yi 1gz , 1gz 5bu
 aw 0 1q 11o 3w3 , 1fg + 3kc 3aw
 b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 19p 0 1q 29y 3w3 , 1fg + 3kc 3aw
 1a4 0 1q 3n8 3w3 , 1fg + 3kc 3aw
-8z 0 1q 3vj 4a8 vt , 4pq 3q7 560
+8z 0 1q 3vj 4a8 vt , 4pq 3q7 55z
 1fm 0 1q 2wh 42a wy , sz , 37y 3m9
 1fn 0 1q 2wh 42a wy , sz , 37y & 4lb
-1fr 0 1q 5cj 42a wy , sz , 37y 3m9
-1fs 0 1q 5cj 42a wy , sz , 37y & 4lb
+1fr 0 1q 5ci 42a wy , sz , 37y 3m9
+1fs 0 1q 5ci 42a wy , sz , 37y & 4lb
 1s6 0 r 7x 3mr 1xp wy 49w
 1s7 0 r 4bv 3ld 10t 22w 3tn
-1sp 0 r 7x 1xp wy 5cz 4v9
+1sp 0 r 7x 1xp wy 5cy 4v9
 1u0 0 r 4va mh 34u 2ew 4xn
 1u3 0 r 4va 4ih wy 3bn 42f
 1um 0 r 51c 2rq 13i 3vt xp
 1uv 0 r 51c 4ny 14w 3tv 519
-1uz 0 r 51c 4r2 57k 1n6 1ee
-1w7 0 r 83 47g 55e & 4uw 5dd
-1ww 0 r 5cl 2a1 vn vt 4bk
-1wz 0 r 5n3 3tb f9 & 4op 46p
+1uz 0 r 51c 4r2 57j 1n6 1ee
+1w7 0 r 83 47g 55d & 4uw 5dc
+1ww 0 r 5ck 2a1 vn vt 4bk
+1wz 0 r 5n2 3tb f9 & 4op 46p
 204 0 r en 3mo 4n2 4do 3p4
 205 0 r en 44v 4n2 4do 3p4
 20e 0 r en 4n2 4do 13k 4al
-218 0 r en 5cc 34u 1qw j2
+218 0 r en 5cb 34u 1qw j2
 21r 0 r 1hj 1nh 1xp wy 2wh
 21s 0 r 1hj 1nh 1xp wy 4yz
-21t 0 r 1hj 1nh 1xp wy 5cj
+21t 0 r 1hj 1nh 1xp wy 5ci
 21u 0 r 1hj 1nh 1xp wy m7
 21w 0 r 2rw 3ms 44i wy m7
 21x 0 r 2rw 3ms 44i wy 1fe
@@ -39955,48 +39955,48 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 23a 0 r 83 15d 1nm 1o9 4al
 23c 0 r 83 2gj 47g fl 4lr
 23e 0 r 83 47g fl & vt 4lr
-25c 0 r 1fu 1qt 57k 153 1ee
+25c 0 r 1fu 1qt 57j 153 1ee
 25q 0 r 1h8 1gp e6 2rq xp
 25s 0 r 1h8 1gp 3ms 2rq xp
 26p 0 r oj vu 2sh 2ni 37x
-27j 0 r qq 21u 532 3ms 164
+27j 0 r qq 21u 531 3ms 164
 28v 0 r 7x mh 440 2ew 4xn
 28z 0 r 7x 2yy 3qd 2ew 4xn
 2al 0 r 2gg 9q & 4uw pa 2gc
-2as 0 r 2gg 19k 4oi 4db 5a4
+2as 0 r 2gg 19k 4oi 4db 5a3
 2b2 0 r 2gg 3bt 33p 3ta 2ws
 2bb 0 r 3m2 2g2 37z m1 4al
 2bg 0 r 3m2 1nr 2g2 vt 1p3
 2bi 0 r 3m2 1xp wy & vt 3sc
-2bj 0 r 3m2 1xp 57t & vt 3sc
+2bj 0 r 3m2 1xp 57s & vt 3sc
 2c2 0 r 3s3 21x 3vh 1fr , 4q7
 2c4 0 r 3s3 21x 4ii 1fr , 4q7
-2d4 0 r 2rw 1n1 nr 2a1 5cj
-2dy 0 r 51c wy 1jn 1xp 5dd
+2d4 0 r 2rw 1n1 nr 2a1 5ci
+2dy 0 r 51c wy 1jn 1xp 5dc
 2e0 0 r 51c 2g3 1xp 9v 4al
-2eg 0 r 5az 26x 548 1xe 4xn
-2ep 0 r 5az 4cu 26s 4ro 3vt
+2eg 0 r 5ay 26x 547 1xe 4xn
+2ep 0 r 5ay 4cu 26s 4ro 3vt
 2il 0 r xf 2zr c3 3vt 4nw
 2is 0 r xf ko nr wy 49w
 2iv 0 r xf 1l 3nh 10t 4kw
-2jl 0 r 5n3 1th iz wy 52x
-2kz 0 r 5n3 1th 1ni 5cj , ko
+2jl 0 r 5n2 1th iz wy 52w
+2kz 0 r 5n2 1th 1ni 5ci , ko
 2lx 0 r 3ot 1xp wy & qz 9q
-2mv 0 r xq 528 1xe xe 4a2
-2my 0 r xq 528 44m xe 4a2
+2mv 0 r xq 527 1xe xe 4a2
+2my 0 r xq 527 44m xe 4a2
 2mz 0 r xq 47g xe 13t 4a2
 2nb 0 r 1h8 1qv tt 4xn 2vy
 2nc 0 r 1h8 2ew tt 4xn 2vy
 2nd 0 r 1h8 2a1 tt 4xn 2vy
-2o5 0 r 51c 1kw m4 1xp 5dd
+2o5 0 r 51c 1kw m4 1xp 5dc
 2pb 0 r 4pz 1xe 4xn 153 1q3
-2q0 0 r xf 8v & 1tn 47g 529
+2q0 0 r xf 8v & 1tn 47g 528
 2r2 0 r 37k p6 15d wy 4al
 2t0 0 r 1fu 3cs 4uv 2a1 11v
-2t2 0 r 1fu 5a0 yc xp 13k
-2t3 0 r 1fu 5a0 3lh 43e 13k
-2t8 0 r 1fu 35l 57k 153 1ee
-2to 0 r 1fu 1q6 57k 4uv 335
+2t2 0 r 1fu 59z yc xp 13k
+2t3 0 r 1fu 59z 3lh 43e 13k
+2t8 0 r 1fu 35l 57j 153 1ee
+2to 0 r 1fu 1q6 57j 4uv 335
 2tu 0 r 1fu 3cs 4uv 2a1 335
 2tw 0 r 1fu s7 4uv 2ew 335
 2u0 0 r 1fu 22y 4uv 2ew 335
@@ -40008,14 +40008,14 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 2wm 0 r 2to 1e5 19i yc 1ee
 2wn 0 r 2to 3w4 10j qh 1ee
 2wq 0 r 2to 4r2 2ew 1va 1ee
-2yx 0 r 3oa 57u 150 529 4nw
+2yx 0 r 3oa 57t 150 528 4nw
 308 0 r 1b2 4lv 13i 3vs 47g
-31w 0 r 7x 5d0 1nj 1xp 57t
+31w 0 r 7x 5cz 1nj 1xp 57s
 322 0 r 7x 3qd 42e 2ew 4xn
-32k 0 r 7x 1xp wy 9q 5dd
+32k 0 r 7x 1xp wy 9q 5dc
 32q 0 r 83 4a5 s7 & yc 13k
 336 0 r en 19i yc zs 13k
-33m 0 r en 5a0 2vz qh 4t5
+33m 0 r en 59z 2vz qh 4t5
 33z 0 r oj xe vt 1xp 1d8
 34d 0 r sh qo 10t 1e5 vu
 361 0 r xf 2gj vn 4m8 4bo
@@ -40023,19 +40023,19 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 36p 0 r 185 2a1 1r5 1rf qh
 36v 0 r 1ay 1qa f9 & vt 16m
 37d 0 r 1b2 4ql o7 3o6 m4
-37h 0 r 1b2 5cc 5k 4a0 4la
+37h 0 r 1b2 5cb 5k 4a0 4la
 388 0 r 1df 39f e6 wy 3tn
 392 0 r 1fu s7 4uv 2a1 2vy
 399 0 r 1fu s7 4uv 2ew 11v
 39f 0 r 1fu s7 4uv 2ew 2vy
 3ai 0 r 2f3 1q6 51t 2a1 yc
 3ao 0 r 2f3 mg 1q6 51t , 3tv
-3bm 0 r 1fu 5bv vn 9v 55s
+3bm 0 r 1fu 5bu vn 9v 55r
 3cl 0 r 3m2 4op qi wy 4y0
 3d0 0 r 3m2 4op wy qi 4al
-3d7 0 r 3s3 5cu vg n4 4pe
-3db 0 r 3s3 58c yc 2vz qh
-3e0 0 r 3oa 4q4 & 5bv vn 3od
+3d7 0 r 3s3 5ct vg n4 4pe
+3db 0 r 3s3 58b yc 2vz qh
+3e0 0 r 3oa 4q4 & 5bu vn 3od
 3fi 0 r 3tp 25w 51v 4me 13k
 3gq 0 r sh 3h9 16y 1q6 1r3
 3i2 0 r 4pz 3mp yc 3aw lc
@@ -40043,16 +40043,16 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 3j4 0 r 1ns 1e 3ms 4q4 4bk
 3jx 0 r 4pz 48s 1hz m4 4xn
 3k7 0 r 4pz e6 wy 3x6 lc
-3k8 0 r 4pz 4m8 55e 3x6 lc
+3k8 0 r 4pz 4m8 55d 3x6 lc
 3kc 0 r 4pz wy & 1e5 4m8 9q
 3kl 0 r 4sc e6 3xf 3vh 4s9
-3kx 0 r 4sc 1nh 47g 529 4bk
-3n1 0 r 5n3 1th e6 wy 3tn
-3n3 0 r 5n3 3h5 2a1 wy 4al
+3kx 0 r 4sc 1nh 47g 528 4bk
+3n1 0 r 5n2 1th e6 wy 3tn
+3n3 0 r 5n2 3h5 2a1 wy 4al
 3nn 0 r 2f3 47g wy 3kd 4nw
 3np 0 r 2f3 1xp wy pp 49w
-3nq 0 r 5az 9q vt c3 3vt
-3nu 0 r 5az mn vt c3 3vt
+3nq 0 r 5ay 9q vt c3 3vt
+3nu 0 r 5ay mn vt c3 3vt
 3ob 0 r 2f3 3n3 3ms 1q6 51t
 3oz 0 r 7x 1rp 440 2ew 4xn
 3q2 0 r 83 3h5 2a1 1nm 4al
@@ -40060,10 +40060,10 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 3q7 0 r 83 1e5 47g fl 4al
 3q9 0 r 83 3h5 2a1 1nm 1o9
 3rk 0 r oj 9q 2sh 2ni 4al
-3rn 0 r oj e6 9q 5c9 4al
+3rn 0 r oj e6 9q 5c8 4al
 3sb 0 r qq 3pk 34u 2ew 4xn
-3sl 0 r qq 15d 55 54s 47r
-3ss 0 r qq 1nr vt & 1q9 529
+3sl 0 r qq 15d 55 54r 47r
+3ss 0 r qq 1nr vt & 1q9 528
 3st 0 r qq 4op xq wy
 3sz 0 r qq 47g 1tn wy 3tn
 3t5 0 r qq 47g 8g & 4os 3tn
@@ -40071,45 +40071,45 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 3te 0 r qq 4m4 wy 37z 3sc
 3tx 0 r x0 22m mx 3m6 la
 3u1 0 r x0 22m mx 3m6 oo
-3u9 0 r xf 5v 3h9 13t 530
+3u9 0 r xf 5v 3h9 13t 52z
 3ur 0 r xf 15d nr j9 15b
 3us 0 r xf 15d 1n1 3rb 15b
-3uy 0 r xf iu f9 & 57t 1jn
+3uy 0 r xf iu f9 & 57s 1jn
 3wa 0 r 185 4a5 s7 jh jc
 3wv 0 r 1ay 3wn 2h0 2ew 11v
 3yt 0 r 1fu ix 1qy 2ew 4xn
 42u 0 r 1h8 26z 47g 3qg 13k
-43b 0 r 1h8 2e1 57t 3n4 + 3f5
-468 0 r 2f3 1xp wy & 57t 49w
-47n 0 r 2h9 4s9 5cc wd 3rk
+43b 0 r 1h8 2e1 57s 3n4 + 3f5
+468 0 r 2f3 1xp wy & 57s 49w
+47n 0 r 2h9 4s9 5cb wd 3rk
 481 0 r 2f3 mh 440 2ew 4xn
-4a6 0 r 2h9 4s9 5bv 2p8 47r
-4ef 0 r 3cq 528 2a1 1qg 4a2
+4a6 0 r 2h9 4s9 5bu 2p8 47r
+4ef 0 r 3cq 527 2a1 1qg 4a2
 4en 0 r 3kf 4op xq 4s
 4fp 0 r 3m2 2g2 37y & vt 3sc
 4g3 0 r 3s3 4kr iu 3rb wy
 4gg 0 r 3s3 u7 4op wy la
 4h5 0 r 3oa 3pj 3ou 1xe 4xn
-4hj 0 r 3oa 47g 55e 14q 1o9
-4hk 0 r 3oa 47g 55e 14q 1o9
-4iw 0 r 3ot wd 57k 1ey 3rb
+4hj 0 r 3oa 47g 55d 14q 1o9
+4hk 0 r 3oa 47g 55d 14q 1o9
+4iw 0 r 3ot wd 57j 1ey 3rb
 4jo 0 r 3ot 1ts 1n0 1xe 7w
 4k9 0 r 3ot 2yy 1xe 4xn 10n
 4ka 0 r 3ot 2yy 1xe 4xn 26z
 4ki 0 r 3ot 2yy 3xt 1xe 4xn
 4kq 0 r 3ot 2yy 4oi 4xn 440
-4m7 0 r 3ot 57k 3rk 44e 4si
+4m7 0 r 3ot 57j 3rk 44e 4si
 4mo 0 r 3ot gk 2g2 fl 3tn
-4nu 0 r 3ot 1ti 4ok 5bv 3tn
+4nu 0 r 3ot 1ti 4ok 5bu 3tn
 4oo 0 r 3ot 237 2g2 37y 3tn
 4pr 0 r 3ot 4m9 9q & 21m 3tn
 4vn 0 r 3vu ly wy 4al , 3ms
-4xj 0 r 3vu 51x 55e jo , 3ms
-4xn 0 r 3vu 55e 9q vn , 3ms
+4xj 0 r 3vu 51x 55d jo , 3ms
+4xn 0 r 3vu 55d 9q vn , 3ms
 4y6 0 r 3vu 2zr c3 3vt 4nw
 4yj 0 r 3vu wy m7 1n8 , 1j5
 4yk 0 r 3vu wy 49w 3cf , 1j5
-4z3 0 r 3vu 54s 49w 3cf , 1j5
+4z3 0 r 3vu 54r 49w 3cf , 1j5
 4z6 0 r 3yd 204 e6 mi 3fz
 4zv 0 r 4bv mh 2wq 2ew 4xn
 4zw 0 r 4bv mh 34u 2ew 4xn
@@ -40117,38 +40117,38 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 4zz 0 r 4bv mh 4um 2ew 4xn
 50o 0 r 4bv 2yy 3qd 2ew 4xn
 51d 0 r 4bv 4my 2wb 14q 1x5
-51p 0 r 4bv 2d vt 5bv 4re
+51p 0 r 4bv 2d vt 5bu 4re
 52j 0 r 4bv 3ld e6 wy 3tn
 530 0 r 4bv 47x e6 wy 3tn
 535 0 r 4bv 47x 10t 22w 3tn
 544 0 r 37k 4o4 1xp wy 49w
-54m 0 r 4pz 12m 5aw mb 4xn
+54m 0 r 4pz 12m 5av mb 4xn
 54n 0 r 4pz 19i 3cs 153 1q3
 55e 0 r 4pz 1gg 1xk mb 4xn
-55y 0 r 4pz 57k f9 5c8 3so
+55y 0 r 4pz 57j f9 5c7 3so
 565 0 r 4pz 1xe 1vr 9b 49w
 56h 0 r 4pz 4cr 4q4 & vn 4al
 576 0 r 4sc 161 wy 1hp 4s9
-58l 0 r 4yo 1tn 3p8 5cj , ko
-58n 0 r 4yo 1tn 3p8 5cj , 53l
-58s 0 r 4yo 2gc 18z 5cj , ko
-58u 0 r 4yo 2gc 18z 5cj , 53l
+58l 0 r 4yo 1tn 3p8 5ci , ko
+58n 0 r 4yo 1tn 3p8 5ci , 53k
+58s 0 r 4yo 2gc 18z 5ci , ko
+58u 0 r 4yo 2gc 18z 5ci , 53k
 5ah 0 r 4yo iu f9 & 9b oi
 5ck 0 r 4va 81 4oi gr m8
 5co 0 r 4va mh 440 2ew 4xn
 5cp 0 r 4va mh 4um 2ew 4xn
-5dv 0 r 5az xe & vt c3 3vt
-5dy 0 r 5az 2wq 1x8 2a1 4xn
-5eb 0 r 5az 4op 8s 43n 114
-5fs 0 r 5n3 1y2 1tn 36n 3vt
-5ft 0 r 5n3 1y2 3p8 36n 3vt
-5fv 0 r 5n3 1y2 5a1 36n 3vt
-5fx 0 r 5n3 1y2 4os 36n 3vt
-5gs 0 r 5n3 22a 484 fo 1of
+5dv 0 r 5ay xe & vt c3 3vt
+5dy 0 r 5ay 2wq 1x8 2a1 4xn
+5eb 0 r 5ay 4op 8s 43n 114
+5fs 0 r 5n2 1y2 1tn 36n 3vt
+5ft 0 r 5n2 1y2 3p8 36n 3vt
+5fv 0 r 5n2 1y2 5a0 36n 3vt
+5fx 0 r 5n2 1y2 4os 36n 3vt
+5gs 0 r 5n2 22a 484 fo 1of
 5gt 0 r 4sc 3n9 47g wy 49w
-5hf 0 r 5n3 1y2 4op 54s 47r
-5hk 0 r 5n3 1y2 3mp 529 il
-5ht 0 r 5n3 1y2 4oo cn 58d
+5hf 0 r 5n2 1y2 4op 54r 47r
+5hk 0 r 5n2 1y2 3mp 528 il
+5ht 0 r 5n2 1y2 4oo cn 58c
 5i8 0 r 2rw 2rb 1xp wy m7
 5i9 0 r 2rw 2rb 1xp wy 1fe
 5j5 0 r 2rw 11u 44m 3e8 1be
@@ -40159,20 +40159,20 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 5mo 0 r 3s3 u7 e6 4og 462
 5na 0 r 3s3 1vi u7 4op wy
 5nv 0 r 3s3 xe 1tn 1xe f9
-5o8 0 r 3oa 5cc jr 3bn 4c6
+5o8 0 r 3oa 5cb jr 3bn 4c6
 5ov 0 r 3oa 2ew tt 4xn 2vy
-5rw 0 r 4pz 3s1 57k f9 4c6
+5rw 0 r 4pz 3s1 57j f9 4c6
 5s5 0 r 4pz 2ew 2wq 2w7 qh
 5sq 0 r 4pz 2ew 10j 1da 2vy
-5t6 0 r 4pz 57k f9 153 1q3
-5t7 0 r 4pz 5bv yc 3cs 1q3
+5t6 0 r 4pz 57j f9 153 1q3
+5t7 0 r 4pz 5bu yc 3cs 1q3
 5tc 0 r 4sc 123 16y 12l 49w
 5v5 0 r 4yo 3o5 4cr 3vs 4qj
 5vb 0 r 4yo qg 4ii & wy 3pl
 5w3 0 r 4yo 44m o3 3pj 4ly
 5w6 0 r 3ot e6 wy 9q 3tn
 5wl 0 r 3ot 22w e6 wy 3tn
-5z6 0 r 5bx ee 44m 14w 4n0
+5z6 0 r 5bw ee 44m 14w 4n0
 60n 0 r 1fu 3cs 4uv 2ew 2vy
 60z 0 r 1fu 4ym 51t 1xp vt
 636 0 r 1ay wy 4op 2gc 42f
@@ -40180,7 +40180,7 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 649 0 r sh v7 e6 wy 4al
 64u 0 r oj 1qv 1km wd 2ey
 658 0 r xf 2o 3nh 10t 4kw
-65p 0 r xq xp & 1q9 529 4a2
+65p 0 r xq xp & 1q9 528 4a2
 671 0 r 1b2 2zr c3 3vt 4nw
 67n 0 r 2z4 2a1 & 44d 14v 4bk
 67q 0 r 2z4 pa 1tn pp 1cj
@@ -40189,53 +40189,53 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 6a8 0 r 3m2 4op 4ii 4by 1qm
 6a9 0 r 3m2 10t 4ii 4by 1qm
 6aq 0 r 3o8 xm 3c2 2ew 4xn
-6b0 0 r 3oa 47g 55e & 9b jo
+6b0 0 r 3oa 47g 55d & 9b jo
 6c4 0 r 3yd 6u xe e6 4bk
 6c8 0 r 3yd 47g xe 13t 4a2
-6c9 0 r 3yd 15d 13t 530 4r9
-6ci 0 r 3yd 161 1on 530 la
+6c9 0 r 3yd 15d 13t 52z 4r9
+6ci 0 r 3yd 161 1on 52z la
 6ck 0 r 3yd iu f9 13t 4a2
 6cy 0 r 2z4 2a1 & 44d 14v lw
-6e1 0 r 2gg wy 1jn 3th + 5c7
+6e1 0 r 2gg wy 1jn 3th + 5c6
 6e8 0 r 2gg 4nz 1xp wy 114
 6i2 0 r 94 2a1 4a2 vt 1cj
 6k4 0 r 51c 3tv 14w vt 4p7
 6kq 0 r 51c 3lv 1kz 3tv 1ee
 6ku 0 r 51c 3lv 1kz 3tv 519
 6lm 0 r 4sc 3n9 47g wy 4s9
-6vo 0 r 2h9 4s9 150 529 il
-6vq 0 r 2h9 4s9 2g2 4ro 5ac
-6vr 0 r 2h9 4s9 31v 3cc 57t
-6wj 0 r 2h9 4s9 3ar 3ms 5aa
+6vo 0 r 2h9 4s9 150 528 il
+6vq 0 r 2h9 4s9 2g2 4ro 5ab
+6vr 0 r 2h9 4s9 31v 3cc 57s
+6wj 0 r 2h9 4s9 3ar 3ms 5a9
 6x1 0 r 2to yc 2ew qh 1ee
 6x3 0 r 2to yc 2ew 1va 1ee
 6xo 0 r 2to 35l 2ew 1va 1ee
 6xr 0 r 2to 3bn 3ms 1va 1ee
 6xv 0 r 2to 3w4 4r2 1n6 1ee
 70r 0 r 83 10t fl & vn 4al
-718 0 r 5n3 e6 9q vn oi
-72b 0 r 5n3 1th e6 wy 49w
-72k 0 r 5n3 1xp wy & 9b 4al
-72o 0 r 5n3 4cr 55 4q4 4al
-72u 0 r 83 47g 55e & 4uw 4al
-734 0 r 7x 1xe 1vr 5ad 49w
+718 0 r 5n2 e6 9q vn oi
+72b 0 r 5n2 1th e6 wy 49w
+72k 0 r 5n2 1xp wy & 9b 4al
+72o 0 r 5n2 4cr 55 4q4 4al
+72u 0 r 83 47g 55d & 4uw 4al
+734 0 r 7x 1xe 1vr 5ac 49w
 73l 0 r oj 47m 15d wy 4al
-73y 0 r x0 1xp wy 13l 5dd
+73y 0 r x0 1xp wy 13l 5dc
 744 0 r xf qo 1xp wy 1o9
 757 0 r 1b2 48z 44m 1x5 2nx
 75g 0 r 1b2 1xp wy 11f 49w
 76h 0 r 2f3 cp & mx 4si 3lh
-77r 0 r 2rw 2a1 5cj 1vm 16m
+77r 0 r 2rw 2a1 5ci 1vm 16m
 79k 0 r 2kl 2g2 3ic 114 4al
-7aq 0 r 5bx 3e5 1n 7w 2nx
+7aq 0 r 5bw 3e5 1n 7w 2nx
 7b3 0 r 94 47g 1tn & 3p8 3wj
 7dc 0 r 4sc iu 1pa 21m 4s9
 7df 0 r 4sc 123 16y 12l 4s9
 7dr 0 r 1h8 22j wy 49w + 3f5
-7ds 0 r 1h8 5m 54s 49w + 3f5
+7ds 0 r 1h8 5m 54r 49w + 3f5
 7e0 0 r 94 3hr 2a1 11o
 7ef 0 r 94 2a1 4xn 1u 3nh
-7f7 0 r 7x 3rb 165 4kw & 5c7
+7f7 0 r 7x 3rb 165 4kw & 5c6
 7f8 0 r 7x tc 1xp 2wq wy
 7fu 0 r 94 3qd 4um 2ew 4xn
 7fw 0 r 94 440 4um 2ew 4xn
@@ -40252,15 +40252,15 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 7jb 0 r 1fu 22y 4uv 2ew 2vy
 7kp 0 r 2f3 4op wy 43n 4al
 7mw 0 r 2to 3ms 1va 1ee 26p
-7o0 0 r 3oa 4af 3qx 4oi 5a4
+7o0 0 r 3oa 4af 3qx 4oi 5a3
 7od 0 r 3tp 9p e6 wy 3tn
 8p6 0 1q qw 1xb , 14c 4ro 14w
 8p6 1 1q 1xb , qw , 14c 4ro 14w
 8p7 0 1q qw 1xb , 14c 4ro 4bo
 8p7 1 1q 1xb , qw , 14c 4ro 4bo
-962 0 1q gy , 57c 57b 1rn 2nx , 3qd 34u
-963 0 1q gy , 57c 57b 1rn 2nx , 4r2 cp
-965 0 1q gy , 57c 57b 1rn 2nx , 4h gr
+962 0 1q gy , 57b 57a 1rn 2nx , 3qd 34u
+963 0 1q gy , 57b 57a 1rn 2nx , 4r2 cp
+965 0 1q gy , 57b 57a 1rn 2nx , 4h gr
 9cv 1 1q r6 , 51y , 3aw yc + 26z & 5z 3km
 9dh 0 1q 3hr r6 , 3lr 25n e2
 9dh 1 1q r6 , 3hr , 3lr 25n e2
@@ -40277,82 +40277,82 @@ b9 0 1q 3az 3w3 , 1fg + 3kc 3aw
 9mt 0 1q 44d 164 2qo , yc 3so 164
 9mu 0 1q 44d 164 2qo , 4i5 3so 164
 9n7 1 1q 2qo , 4am , yc xp & 3qm 4i5 13k
-2a 1 1q 3pl , 1gz , 1q9 , 1n6 + 1xe 57t , 25q & vt , k3 + 56s 5a4
-2u 1 1q m4 tm , 5bf ih , 5af 560 , 56i
+2a 1 1q 3pl , 1gz , 1q9 , 1n6 + 1xe 57s , 25q & vt , k3 + 56r 5a3
+2u 1 1q m4 tm , 5be ih , 5ae 55z , 56h
 9j 0 1q 2ev e2 , yc 2et , yc 11c , 32o
 wj 0 1q 1n8 206 , 1od 3m9 + 1on , 1qf + 1fa
 xc 0 1q 47i 4a0 , 1d9 + eu , 1qf + j7 3lt
-15i 0 1q 3vt 4mh , 3wu 560 , 1qf + 57t 3lt
+15i 0 1q 3vt 4mh , 3wu 55z , 1qf + 57s 3lt
 17h 0 1q 1f6 wy 3kd 4nw , 8m 4dp
-1wp 0 r 5bx 57t 4lr + 4um 4yq 4bk
+1wp 0 r 5bw 57s 4lr + 4um 4yq 4bk
 23g 0 r oj 9q vu , 1o1 1xp oi
 2nt 0 r 3oa c3 3vt 4nw , lw la
 31n 0 r 1df 2g2 4bo 35x + lw la
-33l 0 r en 5a0 13k 4t5 , 1e5 4c8
-344 0 r qq 47g 1tn wy + 4ct 57t
+33l 0 r en 59z 13k 4t5 , 1e5 4c8
+344 0 r qq 47g 1tn wy + 4ct 57s
 358 0 r x0 1xp 361 49w + wv & 4r9
 35a 0 r x0 1xp 361 49w + wy 3ku
 35e 0 r x0 4op 4o4 49w + wv & 4r9
 360 0 r xf 2aa e6 462 , 21f 437
-3c9 0 r 37k 1j5 57h 37x + 4bo 37r
-3ca 0 r 37k 1j5 57h 37x + 1gz 37r
-3cb 0 r 37k 1j5 57h 37x + 4bo ih
-3cc 0 r 37k 1j5 57h 37x + 4bo 37p
+3c9 0 r 37k 1j5 57g 37x + 4bo 37r
+3ca 0 r 37k 1j5 57g 37x + 1gz 37r
+3cb 0 r 37k 1j5 57g 37x + 4bo ih
+3cc 0 r 37k 1j5 57g 37x + 4bo 37p
 3fs 0 r 3tp vt 3tn + 3ms 4rl 164
 3jn 0 r 4pz 3is 123 ma + 4um 14w
 3lq 0 r 4va m4 4n2 4v9 + 1gz & vt
 3z4 0 r 1fu 123 ma 11v + 14w & 4si
 41g 0 r 1fu 2tc 1gz & vt + 1hz 3et
-41k 0 r 1fu 2tc 1xp vt + 57t 9q
-446 0 r 1hj 4lc m7 37x + 13t 530
-447 0 r 1hj 4lc m7 37x + 1on 530
+41k 0 r 1fu 2tc 1xp vt + 57s 9q
+446 0 r 1hj 4lc m7 37x + 13t 52z
+447 0 r 1hj 4lc m7 37x + 1on 52z
 497 0 r 2h9 4s9 3m6 + 21m + 3tv 9v
 49e 0 r 2h9 4s9 3m6 + 9q + 3tv 9v
 4ds 0 r 37k 3sm 1y4 + p6 15d wy
 4i7 0 r 3ot 1xe xe vy , 1l 2fb
 4ns 0 r 3ot 1ti 1q9 3tn + 1vi 164
-4rk 0 r 3ot 5bv 57t 3tn + 1vi 164
-51e 0 r 4bv 4rj 4n0 , 4y 57k 14w
+4rk 0 r 3ot 5bu 57s 3tn + 1vi 164
+51e 0 r 4bv 4rj 4n0 , 4y 57j 14w
 51f 0 r 4bv 4rj 4n0 , iu wd + 4x5
 51g 0 r 4bv 4rj 4n0 , 10t 484 fo
 571 0 r 4sc m4 jt + 458 1gz + 1o9
 5di 0 r 4va 4rj 4n0 , iu wd 4x5
 5dj 0 r 4va 4rj 4n0 , 10t 484 fo
-5gw 0 r 5n3 1y2 oi , e6 9q vn
-5hh 0 r 5n3 1y2 4al , 1xp wy & 9b
+5gw 0 r 5n2 1y2 oi , e6 9q vn
+5hh 0 r 5n2 1y2 4al , 1xp wy & 9b
 5tp 0 r 4sc 38d 39c + 458 1gz 4s9
 5tr 0 r 4sc 3pt 39c , hn 2a1 4s9
 5xg 0 r 3ot 4bo 3tn , 3ms 164 + 2o7
 5zv 0 r 3tp 4u2 3tn + 3ms 4rl 164
 602 0 r 3tp 3ri 3tn + 3ms 4rl 164
-6fg 0 r 51c 57k 1cj 1ee + 12e 4pb
+6fg 0 r 51c 57j 1cj 1ee + 12e 4pb
 6hg 0 r 94 1qv 2ws 3cd , jq 440
-6o4 0 r 2h9 4s9 47g fl & 3x7 + 54h
-6pj 0 r 2h9 4s9 3ms 2g2 + 5bf 3bn
-6pl 0 r 2h9 4s9 3ms 2g2 + 5bf 1uo
-6q3 0 r 2h9 4s9 37z & vt + 5bf 458
-6q6 0 r 2h9 4s9 37z & vt + 5bv 1uo
-6qs 0 r 2h9 4s9 e6 fl + 5bf 1uo
-6qv 0 r 2h9 4s9 3pt & 4uw + 5bf 458
-6qy 0 r 2h9 4s9 3pt & 4uw + 5bv 1uo
-6tb 0 r 2h9 4s9 3ms 2g2 + 4os 5dd
-6tc 0 r 2h9 4s9 3ms 2g2 + 529 5dd
-6td 0 r 2h9 4s9 3ms 2g2 + 5bf 5dd
-6u9 0 r 2h9 4s9 e6 fl + 4os 5dd
-6ua 0 r 2h9 4s9 e6 fl + 529 5dd
-6ub 0 r 2h9 4s9 e6 fl + 5bf 5dd
-7c2 0 r 2h9 4s9 jo + 5bf 458 + 37c
-7c5 0 r 2h9 4s9 jo + 5bv 3bn + 37c
-7c8 0 r 2h9 4s9 jo + 5bv 1uo + 37c
-7cs 0 r 2h9 4s9 wy + 5cc 46p 4nw
+6o4 0 r 2h9 4s9 47g fl & 3x7 + 54g
+6pj 0 r 2h9 4s9 3ms 2g2 + 5be 3bn
+6pl 0 r 2h9 4s9 3ms 2g2 + 5be 1uo
+6q3 0 r 2h9 4s9 37z & vt + 5be 458
+6q6 0 r 2h9 4s9 37z & vt + 5bu 1uo
+6qs 0 r 2h9 4s9 e6 fl + 5be 1uo
+6qv 0 r 2h9 4s9 3pt & 4uw + 5be 458
+6qy 0 r 2h9 4s9 3pt & 4uw + 5bu 1uo
+6tb 0 r 2h9 4s9 3ms 2g2 + 4os 5dc
+6tc 0 r 2h9 4s9 3ms 2g2 + 528 5dc
+6td 0 r 2h9 4s9 3ms 2g2 + 5be 5dc
+6u9 0 r 2h9 4s9 e6 fl + 4os 5dc
+6ua 0 r 2h9 4s9 e6 fl + 528 5dc
+6ub 0 r 2h9 4s9 e6 fl + 5be 5dc
+7c2 0 r 2h9 4s9 jo + 5be 458 + 37c
+7c5 0 r 2h9 4s9 jo + 5bu 3bn + 37c
+7c8 0 r 2h9 4s9 jo + 5bu 1uo + 37c
+7cs 0 r 2h9 4s9 wy + 5cb 46p 4nw
 7e6 0 r 94 1vv 3qf , 4up iu 4xn
-8zh 1 1q tm , 14w 5bf , 1y 1g 3bt 13h 51a , 13i + 5a4 , 3ae , 12
-8zi 0 1q 1fg 14w 5bf tm , 1e 3bt 13h 51a
+8zh 1 1q tm , 14w 5be , 1y 1g 3bt 13h 51a , 13i + 5a3 , 3ae , 12
+8zi 0 1q 1fg 14w 5be tm , 1e 3bt 13h 51a
 9ei 0 1q 25w r6 , 2sn 2qd hn 2qd e2
-9ks 0 1q 1v1 4cc , 4ys 563 gr 3f7 13k
+9ks 0 1q 1v1 4cc , 4ys 562 gr 3f7 13k
 851 0 n 2xz mx 4si 3qi 1q9 3aw
 851 2 n 2xz mx 4si 3qi 1q9 3aw 3e 3b 3v 42 43 46
-ci 0 1q 1f6 wy 1gz , 5bv
+ci 0 1q 1f6 wy 1gz , 5bu
 wk 1 1q 206 , 1n8 , 1od 3m9 + 1on , 1qf + 4ta 3lt
 14p 0 1q 1f9 yc 3w3 , 44u
 1vv 0 r 7x 1ak 1bu 3rk
@@ -40362,7 +40362,7 @@ wk 1 1q 206 , 1n8 , 1od 3m9 + 1on , 1qf + 4ta 3lt
 2ao 0 r 2gg 1ak 1bu 11y
 3ns 0 r 2f3 wy & 4os 49w + 1xp wy
 3os 0 r 7x 1ak 1bu 11y
-3r1 0 r en jz mz 5a0 mz 4t5
+3r1 0 r en jz mz 59z mz 4t5
 40q 0 r 1fu s7 4uv 1qv 1fu 11v
 40s 0 r 1fu 22y 4uv 1qv 1fu 11v
 40t 0 r 1fu 3cs 4uv 1qv 1fu 11v
@@ -40370,12 +40370,12 @@ wk 1 1q 206 , 1n8 , 1od 3m9 + 1on , 1qf + 4ta 3lt
 4ft 0 r 2gg wy 114 49w + 15d wy
 4on 0 r 3ot 22w + 14w vt 3tn + 4z0 164
 501 0 r 4bv 1ak 1bu 3rk
-5an 0 r 4yo nr 5ck oi , 1xe 4ro
+5an 0 r 4yo nr 5cj oi , 1xe 4ro
 5ap 0 r 4yo 2gc 18z oi , 1xe 4ro
 5av 0 r 4yo 44f 1wa vu , 1xe 4ro
 5im 0 r 2rw 2rw 150 3p8 pp 1f5
 5oz 0 r 3oa 1ak 1bu 3rk
-5zd 0 r 5bx 1ak 1bu 11y
+5zd 0 r 5bw 1ak 1bu 11y
 69p 0 r 2gn 47g wy , vn & 26z 1c4 4al
 6bf 0 r 3s3 1vi u7 4op wy , 31x
 735 0 r 7x 1xp wy pp 49w , 31x
@@ -40383,31 +40383,31 @@ wk 1 1q 206 , 1n8 , 1od 3m9 + 1on , 1qf + 4ta 3lt
 76q 0 r 2gg 4o4 wy 49w + 15d wy
 7km 0 r 2f3 wy & 4os 49w + 15d wy
 8rt 0 1q qw 4nw + 1vm , wy & 4py 4nw
-8s0 0 1q qw 4nw + 1vm , 57t fl 4nw
+8s0 0 1q qw 4nw + 1vm , 57s fl 4nw
 92n 0 1q 1qw 2nx 4md , 3gd 2nx , jq 337
 973 0 1q 4o9 4kl 2xw 3tv
-974 0 1q 4o9 4kl 2xw 57k
+974 0 1q 4o9 4kl 2xw 57j
 975 0 1q 4o9 4kl 2xw yc
-9dt 0 1q 3hr r6 , 15u e2 & 1b8 52s
-9dt 1 1q r6 , 3hr , 15u e2 & 1b8 52s
-9e5 1 1q r6 , 35n 4mi 576 , 55u s7 13k e2
-9ez 1 1q r6 , 35n 4mi 576 , 4q0 4ny 1qw wj
-9im 1 1q 4mh , 57t xp , 20x tg 1xy , 4yi xp
+9dt 0 1q 3hr r6 , 15u e2 & 1b8 52r
+9dt 1 1q r6 , 3hr , 15u e2 & 1b8 52r
+9e5 1 1q r6 , 35n 4mi 575 , 55t s7 13k e2
+9ez 1 1q r6 , 35n 4mi 575 , 4q0 4ny 1qw wj
+9im 1 1q 4mh , 57s xp , 20x tg 1xy , 4yi xp
 9li 1 1q 2qo , xp 1az , 43b yc xp 13k , 3bn
-9m3 0 1q 1r5 4i2 2qo , 544 1r5 1n6 13k
+9m3 0 1q 1r5 4i2 2qo , 543 1r5 1n6 13k
 9m4 0 1q 1r5 4i2 2qo , 1r5 1cn 2ev 16m
 9m8 0 1q 1r5 4i2 2qo , 1r5 4ra , 26q , 4oq
 9me 1 1q 2qo , 1r5 4i2 , 2o7 1r5 4qh , 3qg ox
 9mk 1 1q 2qo , 1xr , xp 1az , yc xp 13k , 3bn
 9n4 1 1q 2qo , 1m 2ql 46x iq , 4am 4i5 13k
 9qe 1 1q 4tn , 1xr , w3 2g1 3ck & w0 3tn 14k
-8b 0 1q 1qq 1ps , 58k 3kc , 1qw
-a5 0 1q 58k 3kc , 1bu 5p9 , 1qw
-b2 0 1q 4um 12r 3w3 , 1fg + 5c5 3aw
-d7 0 1q 1f6 x1 f9 , 2or , 5c5 , 448
-150 0 1q 3pl 4bk , 529 ei , 44u
+8b 0 1q 1qq 1ps , 58j 3kc , 1qw
+a5 0 1q 58j 3kc , 1bu 5p8 , 1qw
+b2 0 1q 4um 12r 3w3 , 1fg + 5c4 3aw
+d7 0 1q 1f6 x1 f9 , 2or , 5c4 , 448
+150 0 1q 3pl 4bk , 528 ei , 44u
 180 0 1q sd 1qw 2nx 1f8 , 44d 51r 1f8
-19i 0 1q 1f9 yc 3w3 , 1fg + 5c5 3aw
+19i 0 1q 1f9 yc 3w3 , 1fg + 5c4 3aw
 1b2 0 1q 448 lm 4q4 fl , 2wb & 1l5
 1bc 0 1q 448 1n8 4q4 fl , 2wb & 1l5
 1cd 0 1q 448 4kw 4q4 fl , 2wb & 1l5
@@ -40426,46 +40426,46 @@ d7 0 1q 1f6 x1 f9 , 2or , 5c5 , 448
 1jt 0 1q 448 2zz ym 3vh , 2wb & 1l5
 1kj 0 1q 448 4og 462 3vh , 2wb & 1l5
 1nc 0 1q 1xp 9q 43y 9o , 1fg 16r
-1nd 0 1q 448 9q 43y 9o , 1l5 541
+1nd 0 1q 448 9q 43y 9o , 1l5 540
 2wc 0 r 4yo pp 49w + 1xp wy , 31x 3vm
 3li 0 r 4yo e6 wy 49w + e6 43n 1f5
-49c 0 r 2h9 4s9 3m6 + 21m + 5bv 4s9 47r
-49j 0 r 2h9 4s9 3m6 + 9q + 5bv 4s9 47r
+49c 0 r 2h9 4s9 3m6 + 21m + 5bu 4s9 47r
+49j 0 r 2h9 4s9 3m6 + 9q + 5bu 4s9 47r
 4mp 0 r 3ot gk 2g2 fl , 3tn 1p7 3m7
 4op 0 r 3ot 237 2g2 37y , 3tn 1p7 3m7
 57h 0 r 4sc 4tl 4sc 39c + 458 1gz + 1o9
 5be 0 r 4yo 1oh 3m6 + m4 3vt & 3f5 51t
 5zx 0 r 3tp 3ri 3tn + 3ms 3o5 164 , 3ru
-8m4 1 1q 578 12p , vt , vn , 44u
-8mi 0 1q 1xd 5p9 , 3kc , 4r2 , ya
-8xy 0 1q tm 44d 51r 1gl , 56d 4a9 tm
+8m4 1 1q 577 12p , vt , vn , 44u
+8mi 0 1q 1xd 5p8 , 3kc , 4r2 , ya
+8xy 0 1q tm 44d 51r 1gl , 56c 4a9 tm
 958 0 1q 3n8 gy , yc 34c 3w3
-9fp 0 1q mc 2ev , 56v , ox 3qm
-9g1 0 1q mc 2ev , 56v , yc s7
-9gb 0 1q 1fg mx 46p , 3p2 , 56e
-9gb 1 1q 46p , mx , 3p2 , 1fg , 56e
-34 1 1q 3lh 3lf , 56i , 13i , 1fg + 4dd 3aw
+9fp 0 1q mc 2ev , 56u , ox 3qm
+9g1 0 1q mc 2ev , 56u , yc s7
+9gb 0 1q 1fg mx 46p , 3p2 , 56d
+9gb 1 1q 46p , mx , 3p2 , 1fg , 56d
+34 1 1q 3lh 3lf , 56h , 13i , 1fg + 4dd 3aw
 1k8 0 1q 448 gb 2nc , 4lp 3vh , 2wb & 1l5
 1kc 0 1q 448 21u 3vh , 4ic 2nc , 2wb & 1l5
-1nt 1 1q 4bo , 3vh , 44u , 1qf + 57t 3lt
-2zb 0 r 1ay 3wn 2h0 2ew 11v , 57h 4l2
-58m 0 r 4yo 1tn 3p8 5cj , ko , 1qe 12l
-58o 0 r 4yo 1tn 3p8 5cj , 53l , 1qe 12l
-58t 0 r 4yo 2gc 18z 5cj , ko , 1qe 12l
-58v 0 r 4yo 2gc 18z 5cj , 53l , 1qe 12l
+1nt 1 1q 4bo , 3vh , 44u , 1qf + 57s 3lt
+2zb 0 r 1ay 3wn 2h0 2ew 11v , 57g 4l2
+58m 0 r 4yo 1tn 3p8 5ci , ko , 1qe 12l
+58o 0 r 4yo 1tn 3p8 5ci , 53k , 1qe 12l
+58t 0 r 4yo 2gc 18z 5ci , ko , 1qe 12l
+58v 0 r 4yo 2gc 18z 5ci , 53k , 1qe 12l
 747 0 r xf qo 1xp wy 1o9 , 31x 12l
 8vi 0 1q 1fg 41w tm , 2fo 3lh , 7w & 10j
 8xv 0 1q 1fg 41w tm , 2fo 3lh , 10j 4on
 8xx 0 1q 1fg 41w tm , 2fo 3lh , cp lw
 8xz 0 1q 1fg 41w tm , 2fo 3lh , 43e & 4on
-93s 1 1q gy , 4b , 1gj 5bo 3x6 3w3
+93s 1 1q gy , 4b , 1gj 5bn 3x6 3w3
 93t 1 1q gy , 4b , 1gj 4o6 3x6 3w3
 94q 1 1q gy , 3lk 4p6 , 1bu 14q 2nx
 94w 1 1q gy , 3lk 4p6 , 1bu 14o wd
-9i1 0 1q 1qv 578 12p , fl 3q5 + 591 , 448
-9i1 1 1q 578 12p , fl 3q5 + 591 , 1qv , 448
+9i1 0 1q 1qv 577 12p , fl 3q5 + 590 , 448
+9i1 1 1q 577 12p , fl 3q5 + 590 , 1qv , 448
 9nb 1 1q 2qo , 4am , 3qm 4i5 13k , 44u
-9o0 0 1q 2qo , 58b 1nd + 153 1n9 , 44u
+9o0 0 1q 2qo , 58a 1nd + 153 1n9 , 44u
 9pt 0 1q 4sl 3fa , yc xp & 3qm 13k
 9pt 1 1q 3fa , 4sl , yc xp & 3qm 13k
 9pz 0 1q 4sl 3fa , 2wq 153 4al 13k
@@ -40475,100 +40475,100 @@ d7 0 1q 1f6 x1 f9 , 2or , 5c5 , 448
 4vk 0 r 3vu 9q , 1gz & vn vt , 3ms m4 4al
 4xa 0 r 3vu 4bo , 1gz & vn vt , 3ms m4 4al
 56l 0 r 4pz 4op yu , 3di 2gc & 1gz m4 4al
-9dn 1 1q r6 , 35n 4mi 576 , 32x & 3ej 3qg yc r6
-9do 1 1q r6 , 35n 4mi 576 , 32x & 3ej 3aw yc r6
-9ep 1 1q 4mh , 1kt r6 , 1kt 1qw 4mh + 58p , pf & 1gc
-9ex 1 1q r6 , 35n 4mi 576 , 4q0 1qw wj , 1qw & 153
-9ey 1 1q r6 , 35n 4mi 576 , 4q0 1qw wj , 548 1qw
-9tk 1 1q r6 , 35n 4mi 576 , 32x & 3ej 5z yc r6
+9dn 1 1q r6 , 35n 4mi 575 , 32x & 3ej 3qg yc r6
+9do 1 1q r6 , 35n 4mi 575 , 32x & 3ej 3aw yc r6
+9ep 1 1q 4mh , 1kt r6 , 1kt 1qw 4mh + 58o , pf & 1gc
+9ex 1 1q r6 , 35n 4mi 575 , 4q0 1qw wj , 1qw & 153
+9ey 1 1q r6 , 35n 4mi 575 , 4q0 1qw wj , 547 1qw
+9tk 1 1q r6 , 35n 4mi 575 , 32x & 3ej 5z yc r6
 b9 1 1q 3az , 3w3 , 1fg + 3kc 3aw
-16a 0 1q 3b0 5aa & 3nc lo 1ia
+16a 0 1q 3b0 5a9 & 3nc lo 1ia
 18n 0 1q 3wa 3cc 4ow ei 1f8
 246 0 r oj 1f 317 yc 3aw
 3hv 0 r 4pz 3kc s7 335 , l1
-4jg 0 r 3ot 1bu 5cc wd 3rk
+4jg 0 r 3ot 1bu 5cb wd 3rk
 5jv 0 r 37k 1f 317 3aw 2ns
 5m1 0 r 3m2 1f 317 yc 3aw
 63o 0 r 3oa 44u 3tv 14w vt
 640 0 r 1hj 2xw 150 10c 1f5
 673 0 r 1b2 4sl 35l 1ob 4v0
-8t8 0 1q r9 31y 37y 578 12p
-93d 0 1q 1qv 3vt 5ad 578 12p
-97l 0 1q 4kl iu wd 4o6 5p9
+8t8 0 1q r9 31y 37y 577 12p
+93d 0 1q 1qv 3vt 5ac 577 12p
+97l 0 1q 4kl iu wd 4o6 5p8
 1dk 0 1q 1qf zm ym 2va , 2wb
 1fc 0 1q 448 13t 1le wy , 19i 37y 3m9
-290 0 r 7x 2yy 56v 2ew 4xn
+290 0 r 7x 2yy 56u 2ew 4xn
 54p 0 r 4pz 19i 3cs 2xw 1q3
 5in 0 r 2rw 36h 2xw 2g2 1f5
 6wq 0 r 2h9 4s9 2g2 3kc 1f5
-7fv 0 r 94 3qd 56v 2ew 4xn
-7fx 0 r 94 440 56v 2ew 4xn
+7fv 0 r 94 3qd 56u 2ew 4xn
+7fx 0 r 94 440 56u 2ew 4xn
 8s2 0 1q xq zt 4a2 3nk
 8sm 0 1q 3rx 4bk , nw , 3rx + ek , 44d 51r 4do , 451
 93p 1 1q 5p gy , fo , 2xw , nh 2xw
-96o 0 1q 3qg ox 578 12p , 4mb
+96o 0 1q 3qg ox 577 12p , 4mb
 980 0 1q 2aa 1p5 3wc 4n2 523
 981 0 1q 2aa 1p5 3wc 1nl 523
-9if 0 1q 1pd e2 , 35n 4mi 576 , 4mp 35o 1hx e2
+9if 0 1q 1pd e2 , 35n 4mi 575 , 4mp 35o 1hx e2
 y 0 1q 1qf 1gz 3kd + 4p9 3m8 , 26t
-cy 0 1q 1f6 iu 1rr , xg 572 18d , 4p0 , 448
-d0 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , 448
-16w 0 1q 52s 2ev 4bk , 4r2 & yc 1ob
+cy 0 1q 1f6 iu 1rr , xg 571 18d , 4p0 , 448
+d0 0 1q 1f6 iu 1rr , 1fm 571 18d , 4p0 , 448
+16w 0 1q 52r 2ev 4bk , 4r2 & yc 1ob
 1bi 0 1q 1n8 4q4 fl , 4q5 , 2wb & 1l5
 1bz 0 1q 494 4q4 fl , 4q5 , 2wb & 1l5
 1cn 0 1q 4kw 4q4 fl , 4q5 , 2wb & 1l5
 8ph 0 1q 1pw 6i 1xb , fl , 4lv 47g
 8pi 0 1q 1pw 6i 1xb , wy , 4lv 47g
-8pj 0 1q 1pw 6i 1xb , 55e , 4lv 47g
+8pj 0 1q 1pw 6i 1xb , 55d , 4lv 47g
 8ra 0 1q qw 318 4nw , wy mv
-8vq 0 1q 13i 14w 46p tm + 5a4 + 4a4
-8w9 0 1q 1fg 41w tm , 2fo 3lh , 1qw & 14w 57m
+8vq 0 1q 13i 14w 46p tm + 5a3 + 4a4
+8w9 0 1q 1fg 41w tm , 2fo 3lh , 1qw & 14w 57l
 92o 1 1q 1qw 2nx 4md , 3ln , 3ms 4tu
 92w 0 1q r9 2h4 14q 4bk , 3lk 4p6
-951 0 1q 3lk 4p6 gy , 5bv 14q 3qd
+951 0 1q 3lk 4p6 gy , 5bu 14q 3qd
 953 0 1q 3lk 4p6 gy , 48z 44m 14q
-96b 0 1q 1hx 1f8 gy , 57n , 10n 1ob
+96b 0 1q 1hx 1f8 gy , 57m , 10n 1ob
 96d 1 1q gy , 3rl 41w , 1ts 1rr 1y , 2xw
-9bs 0 1q 1u9 5ba c6 , 4z4 1hz 3et
+9bs 0 1q 1u9 5b9 c6 , 4z4 1hz 3et
 9de 0 1q 3hr r6 , 9l 49f e2
 9de 1 1q r6 , 3hr , 9l 49f e2
-9ew 1 1q r6 , 35n 4mi 576 , 3v5 29 3fi lo 3bn r6
+9ew 1 1q r6 , 35n 4mi 575 , 3v5 29 3fi lo 3bn r6
 9mh 1 1q 2qo , 1r5 4i2 , 33i 3af 1r5 1n6 13k , 3qg ox
 9mx 1 1q 2qo , 1m 2ql 46x iq , 1r5 4i2 , 1r5 14g 3wj
-9ns 0 1q 53h 2aa 2qo , 52r , 3f5 14k
-9nt 0 1q 53h 2aa 2qo , 52r , 3ms 14k
+9ns 0 1q 53g 2aa 2qo , 52q , 3f5 14k
+9nt 0 1q 53g 2aa 2qo , 52q , 3ms 14k
 9ps 0 1q 4o3 2so 3fa , 2ew 3lh 13k
 9q7 0 1q w3 2g1 4tn , 9l 4uw 14k
-9rn 0 1q 1vi 13k 1vj , yc 57k 153
+9rn 0 1q 1vi 13k 1vj , yc 57j 153
 612 0 r 1fu 2a1 11v + 3kc 3aw & 4oz
 62e 0 r 1fu 2ew 11v + 3kc 3aw & 4oz
 67i 0 r 1fu 2a1 11v + 3kc 3aw & 4si
 68c 0 r 1fu 2a1 2vy + 3kc 3aw & 4si
 7iy 0 r 1fu 2ew 11v + 3kc 3aw & 4si
 7j6 0 r 1fu 2ew 2vy + 3kc 3aw & 4si
-2e 0 1q 446 3pl , 37y 1n9 , r9 + 529 4bk
-2o 1 1q m4 tm , 3xc 5bf , 26z 11c , 1pf
-9v 0 1q 4o6 3aw , 3kb 69 51r 3aw , 56v
-ub 0 1q so h1 , 3vt & 3qc + 57t 3lt , 26t
+2e 0 1q 446 3pl , 37y 1n9 , r9 + 528 4bk
+2o 1 1q m4 tm , 3xc 5be , 26z 11c , 1pf
+9v 0 1q 4o6 3aw , 3kb 69 51r 3aw , 56u
+ub 0 1q so h1 , 3vt & 3qc + 57s 3lt , 26t
 14p 1 1q 1f9 yc , 3w3 , 44u
 1mm 0 1q fl oi + o7 , 1qf + 43t 3lt , 26t
-95c 0 1q 5a4 gy , l1 , 3ka sd , 3rk , 81
-95f 0 1q 5a4 gy , l1 , 3ka sd , 167 1ug
+95c 0 1q 5a3 gy , l1 , 3ka sd , 3rk , 81
+95f 0 1q 5a3 gy , l1 , 3ka sd , 167 1ug
 9n8 0 1q 4am 2qo , 19i yc 5z 4i5 13k
-9te 0 1q 1qv 2e4 34j , 49z 4q4 + 1xb , 56p
-9te 1 1q 2e4 34j , 49z 4q4 + 1xb , 1qv , 56p
-a5 1 1q 5p9 , 58k 3kc , 1bu , 1qw
+9te 0 1q 1qv 2e4 34j , 49z 4q4 + 1xb , 56o
+9te 1 1q 2e4 34j , 49z 4q4 + 1xb , 1qv , 56o
+a5 1 1q 5p8 , 58j 3kc , 1bu , 1qw
 b6 0 1q 2fo 1b8 3w3 , 1fg + 3kc 3aw
 l1 0 1q 2fo 3vt 3w3 , 1fg + 3kc 3aw
 l1 1 1q 3vt 3w3 , 2fo , 1fg + 3kc 3aw
-8n4 0 1q r9 wy 578 12p , 37y 3m9 + 5a4
-8n5 0 1q r9 wy 578 12p , 37y 3m9 + mv
-9bf 0 1q 1fg 36a 5bv 1p5 , 36a 5bv p6 ih 3cb
-9bf 1 1q 36a 5bv 1p5 , 36a 5bv p6 ih 3cb , 1fg
-9ch 0 1q 96 , vn vt + vt 14k , 4al 560 , 44u
+8n4 0 1q r9 wy 577 12p , 37y 3m9 + 5a3
+8n5 0 1q r9 wy 577 12p , 37y 3m9 + mv
+9bf 0 1q 1fg 36a 5bu 1p5 , 36a 5bu p6 ih 3cb
+9bf 1 1q 36a 5bu 1p5 , 36a 5bu p6 ih 3cb , 1fg
+9ch 0 1q 96 , vn vt + vt 14k , 4al 55z , 44u
 9m5 1 1q 2qo , 1r5 4i2 , 1r5 1wx , 1g 1cn , 44u
 9qn 1 1q 4tn , w3 2g1 , 1m 2ql 46x iq , 44u
-188 0 1q 1qw 2nx 1f8 , 56v , 44d 51r 1f8
+188 0 1q 1qw 2nx 1f8 , 56u , 44d 51r 1f8
 1be 1 1q fl , 1n8 4q4 , 1qf + 13t 3lt , 2wb & 1l5
 1c0 1 1q fl , 494 4q4 , 4r9 , 4qq + 13t 3lt , 2wb
 1cf 1 1q fl , 4kw 4q4 , 1qf + 13t 3lt , 2wb & 1l5
@@ -40576,73 +40576,73 @@ l1 1 1q 3vt 3w3 , 2fo , 1fg + 3kc 3aw
 1ia 1 1q fl , 494 4q4 , 1qf + 13t 3lt , 2wb & 1l5
 1jv 1 1q 3vh , 2zz 4q4 , 1qf + 43t 3lt , 2wb & 1l5
 2d1 0 r 4pz 1ix 1q9 3mp 1uv 2y7
-2ty 0 r 1fu 1q6 57k 4uv 2ew 335
+2ty 0 r 1fu 1q6 57j 4uv 2ew 335
 2um 0 r 185 c3 2w4 3ms 3vt 15a
 381 0 r 1df 10t 2a1 nr 4ol wy
-3bu 0 r 2z4 2a1 & 44d pp 5cj , e6
-3ij 0 r 4pz 57k 4um 14w 123 ma
+3bu 0 r 2z4 2a1 & 44d pp 5ci , e6
+3ij 0 r 4pz 57j 4um 14w 123 ma
 3ik 0 r 4pz 4e9 2ew iu 4xn 2ws
 3il 0 r 4pz 4e9 2ew 1xe 4xn 2ws
 3pj 0 r 7x 15d wy 4y0 49w 1xp
 3rt 0 r oj e6 9q 15d wy 4al
-3sm 0 r qq 5cc t3 4dr 4cr 55
-3yz 0 r 1fu 5cp 5bv yc 2a1 11v
-40v 0 r 1fu 5cp 5bv yc 1qv 11v
+3sm 0 r qq 5cb t3 4dr 4cr 55
+3yz 0 r 1fu 5co 5bu yc 2a1 11v
+40v 0 r 1fu 5co 5bu yc 1qv 11v
 4kp 0 r 3ot 2yy 4oi 2ew 4xn 3qd
 50m 0 r 4bv 2yy mb 2ew 4xn 4up
-50n 0 r 4bv 2yy mb 2ew 4xn 56v
-55j 0 r 4pz 4e9 2ew 5bv 4xn 2ws
+50n 0 r 4bv 2yy mb 2ew 4xn 56u
+55j 0 r 4pz 4e9 2ew 5bu 4xn 2ws
 56k 0 r 4pz 4m8 3eg & 47g 3rb 4al
-5c7 0 r 4yo 4op 2ta wy 2x4 5dd
-5h5 0 r 5n3 1y2 3cc 1mz 1xe 49w
+5c7 0 r 4yo 4op 2ta wy 2x4 5dc
+5h5 0 r 5n2 1y2 3cc 1mz 1xe 49w
 5ww 0 r 4va 2yy mb 4up 2ew 4xn
 62f 0 r 1fu 10t 3tv 14w vt 4p7
-6nn 0 r 2h9 4s9 6i 10t + 5bv 458
-6nu 0 r 2h9 4s9 3kv 1po + 5bv 458
-6ou 0 r 2h9 4s9 114 4u2 + 5bv 458
-6p1 0 r 2h9 4s9 54s 49w + 5bv 458
-6p9 0 r 2h9 4s9 4qi 4ok + 5bv 458
-6pg 0 r 2h9 4s9 r4 4ok + 5bv 458
-6q1 0 r 2h9 4s9 wy 49w + 5bv 458
-6ru 0 r 2h9 4s9 qo vx + 5bv 458
+6nn 0 r 2h9 4s9 6i 10t + 5bu 458
+6nu 0 r 2h9 4s9 3kv 1po + 5bu 458
+6ou 0 r 2h9 4s9 114 4u2 + 5bu 458
+6p1 0 r 2h9 4s9 54r 49w + 5bu 458
+6p9 0 r 2h9 4s9 4qi 4ok + 5bu 458
+6pg 0 r 2h9 4s9 r4 4ok + 5bu 458
+6q1 0 r 2h9 4s9 wy 49w + 5bu 458
+6ru 0 r 2h9 4s9 qo vx + 5bu 458
 6zy 0 r 3cq 22a 47i & 47r 2a1 4bk
-7c7 0 r 2h9 4s9 qo 1f3 + 5bv 458
-7ce 0 r 2h9 4s9 qo 114 + 5bv 458
+7c7 0 r 2h9 4s9 qo 1f3 + 5bu 458
+7ce 0 r 2h9 4s9 qo 114 + 5bu 458
 7hr 0 r 185 wy 1ti 1xe 49w , 1xp
-7ij 0 r 1fu 1q6 57k 4uv 2a1 11v
-7ip 0 r 1fu 1q6 57k 4uv 2a1 2vy
-7j1 0 r 1fu 1q6 57k 4uv 2ew 11v
-7j9 0 r 1fu 1q6 57k 4uv 2ew 2vy
-7ms 0 r 2rw 3ms 44i wy 5c5 5cj
-7mu 0 r 2rw 2rb 1xp wy 5c5 5cj
+7ij 0 r 1fu 1q6 57j 4uv 2a1 11v
+7ip 0 r 1fu 1q6 57j 4uv 2a1 2vy
+7j1 0 r 1fu 1q6 57j 4uv 2ew 11v
+7j9 0 r 1fu 1q6 57j 4uv 2ew 2vy
+7ms 0 r 2rw 3ms 44i wy 5c4 5ci
+7mu 0 r 2rw 2rb 1xp wy 5c4 5ci
 8n0 0 1q 48g mp wy , e6 , m7 37y 3m9
 8n1 0 1q 48g mp wy , e6 , 1fe , 37y 3m9
 8n2 0 1q 48g mp wy , e6 , 4yz , 37y 3m9
-8n6 0 1q 48g mp wy , e6 , 5cj , 37y 3m9
+8n6 0 1q 48g mp wy , e6 , 5ci , 37y 3m9
 8na 0 1q 48g mp wy , e6 , 9o 37y & 4lb
 8nb 0 1q 48g mp wy , e6 , m7 37y & 4lb
 8nc 0 1q 48g mp wy , e6 , 1fe 37y & 4lb
 8nd 0 1q 48g mp wy , e6 , 4yz 37y & 4lb
-8ne 0 1q 48g mp wy , e6 , 5cj 37y & 4lb
+8ne 0 1q 48g mp wy , e6 , 5ci 37y & 4lb
 8ng 0 1q 48g mp wy , e6 , 9o 37y 3m9
 8r9 0 1q qw zt 4nw , 4q4 & 3vt 4nw
 8rb 0 1q qw 318 4nw , wy + 3kd 4nw
 8rc 0 1q qw 318 4nw , 14w 3fe 4nw
-8so 1 1q 4bk , 3rx , 39x , 3gz 57g in , ek 3rx , 44d 51r 4do
-8we 0 1q 3lf ln tm , 41w , 41w , 3e4 3lf ln + 5a4 , 4a4
+8so 1 1q 4bk , 3rx , 39x , 3gz 57f in , ek 3rx , 44d 51r 4do
+8we 0 1q 3lf ln tm , 41w , 41w , 3e4 3lf ln + 5a3 , 4a4
 92q 0 1q 1qw 2nx 4md , ke 1ku , 1xe 1wc
 95j 1 1q gy , 3rl 41w , 1ts , 1rr 3rp 3le 1y , 44d 51r 1f8 3x 3t
 9lf 0 1q xp 1az 2qo , 3ms yc xp 13k
 9lw 0 1q 1r5 4i2 2qo , vv 3af , 19i yc
 9m7 0 1q 1r5 4i2 2qo , 1r5 4ra , 19i yc
-9md 0 1q 1r5 4i2 2qo , 2o7 1r5 4qh , 57k
+9md 0 1q 1r5 4i2 2qo , 2o7 1r5 4qh , 57j
 9pl 0 1q 13k 2gw 10t 3fa , 11r e2 13k
-9qq 0 1q w3 2g1 4tn , 4mh 3cb , 5bv vn
+9qq 0 1q w3 2g1 4tn , 4mh 3cb , 5bu vn
 8k 0 1q 2ev e2 , yc 2et , 3kb + yc 1ob 11d
 cm 1 1q 3vt xp , 159 16y , 1qv , 1qf + 13t 3lt
-lt 1 1q 4um 3vt , 5ad , 1od & 4lb , c3 + 43t 3lt
-1lk 0 1q fl oi , 37 3a fl , 1qf + 57t 3lt
-21h 0 r 2to 5bv 2ew 1va 1ee + yc 1fc
+lt 1 1q 4um 3vt , 5ac , 1od & 4lb , c3 + 43t 3lt
+1lk 0 1q fl oi , 37 3a fl , 1qf + 57s 3lt
+21h 0 r 2to 5bu 2ew 1va 1ee + yc 1fc
 2i0 0 r qq 3ms e6 wy 3tn , 2u 2fb
 302 0 r 1b2 wy 4r9 + 4um & 4wr e6 4bk
 39l 0 r 1fu 3f5 mx 4si 3lh + 1f6 1qw
@@ -40650,57 +40650,57 @@ lt 1 1q 4um 3vt , 5ad , 1od & 4lb , c3 + 43t 3lt
 4du 0 r 37k 4um e6 9q + p6 15d wy
 52r 0 r 4bv 3ld 2a1 & 4op 3tn , 1v 2fb
 53b 0 r 4bv 47x 2a1 & 4op 3tn , 1u 2fb
-5es 0 r 5bx iu f9 4lr + 4um 4yq 4bk
-6o6 0 r 2h9 4s9 47g fl & 3x7 + 5bf 458
-6o8 0 r 2h9 4s9 47g fl & 3x7 + 5bv 3bn
-6ob 0 r 2h9 4s9 47g fl & 3x7 + 5bv 1uo
+5es 0 r 5bw iu f9 4lr + 4um 4yq 4bk
+6o6 0 r 2h9 4s9 47g fl & 3x7 + 5be 458
+6o8 0 r 2h9 4s9 47g fl & 3x7 + 5bu 3bn
+6ob 0 r 2h9 4s9 47g fl & 3x7 + 5bu 1uo
 8sp 0 1q 2a1 xe 4bk , 4pp , tp pd 4ym 3ry
-91n 0 1q 41w tm , 5ai 13f 2fo 3lh , cp lw
+91n 0 1q 41w tm , 5ah 13f 2fo 3lh , cp lw
 17w 0 1q yc 2fo 1f8 3w3 , 2xw
-4s 1 1q 46p , 4bt + wy , fl , 3fe & 57t 57m , 1f6 , 56f
-vk 1 1q 3ny , 3ny , 3vt , so & 3qc , 1qf + 57t 3lt , 26t
-1mu 0 1q wy 58f 16v , 44u , 26t
+4s 1 1q 46p , 4bt + wy , fl , 3fe & 57s 57l , 1f6 , 56e
+vk 1 1q 3ny , 3ny , 3vt , so & 3qc , 1qf + 57s 3lt , 26t
+1mu 0 1q wy 58e 16v , 44u , 26t
 1n1 0 1q 2va ig 16v , 44u , 26t
-3bt 0 r 2z4 2a1 & 44d pp 5cj , 3n9 47g
+3bt 0 r 2z4 2a1 & 44d pp 5ci , 3n9 47g
 3ph 0 r 7x 15d wy 4y0 49w 1xp , 31x
-40r 0 r 1fu 1q6 57k 4uv 1qv 1fu 11v
+40r 0 r 1fu 1q6 57j 4uv 1qv 1fu 11v
 5aj 0 r 4yo iu f9 & 9b oi , 1xe 4ro
 5bh 0 r 4yo 1xp 4a0 + 2gy 46p 3su & 4q7 4os
-6qd 0 r 2h9 4s9 2h9 1js 3s7 + 5bv 458
-71d 0 r 5n3 1q9 c3 mz + 3br yc xp 2ev
+6qd 0 r 2h9 4s9 2h9 1js 3s7 + 5bu 458
+71d 0 r 5n2 1q9 c3 mz + 3br yc xp 2ev
 7ko 0 r 2f3 15d wy 11f 49w + 1xp wy
-8qt 0 1q qw zt 4nw , 234 45n 57t 4nw
+8qt 0 1q qw zt 4nw , 234 45n 57s 4nw
 8qu 0 1q qw zt 4nw , 237 f9 & 21m 4nw
 8qv 0 1q qw zt 4nw , 237 fl ec 4nw
-8qw 0 1q qw zt 4nw , 237 wy + 57t 4nw
+8qw 0 1q qw zt 4nw , 237 wy + 57s 4nw
 8r8 0 1q qw zt 4nw , 4p0 3qc & 21m 4nw
-9cc 0 1q 2qa , 202 1y 202 5da 5bf 14k , 47g 1tn
-9fd 1 1q 4mh , 32x & 32x 35n , 2tz 5c7 e2 , yc xp
+9cc 0 1q 2qa , 202 1y 202 5d9 5be 14k , 47g 1tn
+9fd 1 1q 4mh , 32x & 32x 35n , 2tz 5c6 e2 , yc xp
 9gg 1 1q 3pl , 1vi , 13t 1on & 42v 1on , 13i , 72 22j
-9i9 1 1q 4mh , 32x & 32x 35n , 2tz 5c7 e2 , 3qg ox
+9i9 1 1q 4mh , 32x & 32x 35n , 2tz 5c6 e2 , 3qg ox
 9qc 1 1q 4tn , w3 2g1 , 1g1 4m8 vn 3di 2gc 14k
-7z 0 1q 184 14w , 568 , 44u , r9 4p6
+7z 0 1q 184 14w , 567 , 44u , r9 4p6
 95 0 1q 1l5 4p7 , 317 , 28 2c , 3uv
 99 0 1q 1l5 4p7 , 44u , 2h 2s , 3uv
 hp 0 1q 3vt xp , 1qf + 12n 3lt , 45r 1nm & xp 4i1
 kx 0 1q 3vt xp , 1qf + fl 1fa , 45r 1nm & xp 4i1
 kz 0 1q 3vt xp , 1qf + 43t 3lt , 45r 1nm & xp 4i1
 17f 0 1q 1l5 4p7 , 44u , 2r 2x , 3uv
-1j6 0 1q 448 2wh 2nc 3vh , 2wb & 1l5 , 541
-1jd 0 1q 448 2zz 385 3vh , 2wb & 1l5 , 541
-1jg 0 1q 448 2zz 4q4 3vh , 2wb & 1l5 , 541
+1j6 0 1q 448 2wh 2nc 3vh , 2wb & 1l5 , 540
+1jd 0 1q 448 2zz 385 3vh , 2wb & 1l5 , 540
+1jg 0 1q 448 2zz 4q4 3vh , 2wb & 1l5 , 540
 8oe 0 1q 3wb 3pl , 1tn 4u2 2g2 4bk , 44d 51r 4do
 8og 0 1q 3wb 3pl , 3bn 37z 2g2 4bk , 44d 51r 4do
 8oh 0 1q 3wb 3pl , 3fe & 1tn 2g2 4bk , 44d 51r 4do
 8oi 0 1q 3wb 3pl , 3fe & 3p8 2g2 4bk , 44d 51r 4do
 96m 1 1q 3dr 3ks , 523 , 4km , 2xw 1nl
-96s 0 1q 58r 577 , 3h7 2xw 1nl 523
-9by 0 1q c6 578 12p , 1on 3cb 317
-9by 1 1q 578 12p , c6 , 1on 3cb 317 3f
-9fs 0 1q mc 2ev , 56v , 57k 1r5 55r
-9ft 0 1q mc 2ev , 56v , 57k yc 4r2
-9i2 0 1q 1qv fl 578 12p , 3q5 , 1n , 448
-196 1 1q vt 4bk , 3no 3cb , 1fg + 5c5 3aw , 26t
+96s 0 1q 58q 576 , 3h7 2xw 1nl 523
+9by 0 1q c6 577 12p , 1on 3cb 317
+9by 1 1q 577 12p , c6 , 1on 3cb 317 3f
+9fs 0 1q mc 2ev , 56u , 57j 1r5 55q
+9ft 0 1q mc 2ev , 56u , 57j yc 4r2
+9i2 0 1q 1qv fl 577 12p , 3q5 , 1n , 448
+196 1 1q vt 4bk , 3no 3cb , 1fg + 5c4 3aw , 26t
 8pf 1 1q 1xb , 1pw 6i , fl , 4lv 47g , 3kc
 8pg 1 1q 1xb , 1pw 6i , wy , 4lv 47g , 3kc
 8v8 0 1q 1fg 41w tm , 2fo 1xs , 14c 9q 1ob
@@ -40708,127 +40708,127 @@ kz 0 1q 3vt xp , 1qf + 43t 3lt , 45r 1nm & xp 4i1
 8y2 0 1q 1fg 41w tm , 2fo 1xs , 21m & vt 1ob
 95m 0 1q 2yy mh gy , 4xn , iu , 44d 51r 1f8 , 2wq
 9ej 1 1q r6 , 44v , 1l3 m3 , 3aw yc 3qg ox & 4n2 3km
-9jd 0 1q qw 4nw + 1vm , 234 45n 10t 529 4nw
+9jd 0 1q qw 4nw + 1vm , 234 45n 10t 528 4nw
 9mf 0 1q 1r5 4i2 2qo , 33i 3af 1r5 1n6 13k , 3ms
-9nv 1 1q 2qo , 53h 2aa , 1o9 15a , 4cn 4a4 & 3m1 3lt 14k
-934 0 1q 1xw 3vh 578 12p , 1nc , 119 , 1qv , 448
+9nv 1 1q 2qo , 53g 2aa , 1o9 15a , 4cn 4a4 & 3m1 3lt 14k
+934 0 1q 1xw 3vh 577 12p , 1nc , 119 , 1qv , 448
 9fz 0 1q mc 2ev , 5v 3h9 2xw 1q6 yc
 13w 0 1q 4ny 14w ei 1cj , 8x 1ob
-17s 0 1q 4nw nu 56x 3w3 , 8x 1ob
-2d9 0 r 4va 2yy mb 56v 2ew 4xn
+17s 0 1q 4nw nu 56w 3w3 , 8x 1ob
+2d9 0 r 4va 2yy mb 56u 2ew 4xn
 8of 0 1q 3wb 3pl , 2g2 4bo & 1tn 2g2 4bk , 44d 51r 4do
-23 0 1q 1f6 1gz 3kd , 389 , k3 + 56s 5a4
-dg 0 1q 1f6 3do f9 , 18d , k3 + 56s 5a4
-ez 1 1q 125 2wa , 1f6 , k3 + 56s 5a4
-u0 0 1q 57t & vt 1xl , oi + 15s , c3 , 1xp
+23 0 1q 1f6 1gz 3kd , 389 , k3 + 56r 5a3
+dg 0 1q 1f6 3do f9 , 18d , k3 + 56r 5a3
+ez 1 1q 125 2wa , 1f6 , k3 + 56r 5a3
+u0 0 1q 57s & vt 1xl , oi + 15s , c3 , 1xp
 1b6 0 1q lm 4q4 fl , 4lv 13i , 2wb & 1l5
 1ch 0 1q 4kw 4q4 fl , 1xp 43v , 2wb & 1l5
 1ci 0 1q 4kw 4q4 fl , 1xp 389 43v , 2wb
 1cr 0 1q 4qg 4q4 fl , 3wh 13i , 2wb & 1l5
 1eb 0 1q 1xp 3he 1n8 2va , 4lp , 2wb & 1l5
-92j 0 1q r9 578 12p 3qh , 2nx 3nm , 1f1
-92j 1 1q 578 12p 3qh , r9 , 2nx 3nm , 1f1 3f
-97v 0 1q 58r 577 3mp 3h7 , 523 3ua 1nl
-984 0 1q 303 2yd 4y0 48k + 1xb , r9 , 56p
-9cy 0 1q 1u5 3b1 4mh , wm 3cb , 53l 1ob
+92j 0 1q r9 577 12p 3qh , 2nx 3nm , 1f1
+92j 1 1q 577 12p 3qh , r9 , 2nx 3nm , 1f1 3f
+97v 0 1q 58q 576 3mp 3h7 , 523 3ua 1nl
+984 0 1q 303 2yd 4y0 48k + 1xb , r9 , 56o
+9cy 0 1q 1u5 3b1 4mh , wm 3cb , 53k 1ob
 9fo 1 1q 2ev , mc , 5v 3h9 2xw 3br yc xp
-9fw 1 1q 1qv 3kp , 2sr , 4ls fe , 56v , 4qk e2
-9i3 1 1q 578 12p , fl , 1xw , o2 , 119 1xw , 1qv , 448 3l
+9fw 1 1q 1qv 3kp , 2sr , 4ls fe , 56u , 4qk e2
+9i3 1 1q 577 12p , fl , 1xw , o2 , 119 1xw , 1qv , 448 3l
 9iv 0 1q 1x2 e2 4mh , 41w , wl , 317 e2
 9qm 1 1q 4tn , w3 2g1 , 1m 2ql 46x iq , 1j5 w0 3pg 3cb
 2h 1 1q m4 tm , 13x , 161 , 26z 3l3 11c , 1pf
-tc 0 1q x1 16v , 5c5 & 529 , 3xn + 57t 3lt , 26t
-uy 0 1q x1 16v , 5c5 & 529 , 1z9 + ox 1uj , 26t
-uz 0 1q x1 16v , 5c5 & 529 , 1z9 + 57t 3lt , 26t
-v4 0 1q 2x0 16v , 44m , 36q 18d & 529 + ox , 26t
-v7 0 1q 2x0 16v , 44m , 36q 18d + 57t 3lt , 26t
+tc 0 1q x1 16v , 5c4 & 528 , 3xn + 57s 3lt , 26t
+uy 0 1q x1 16v , 5c4 & 528 , 1z9 + ox 1uj , 26t
+uz 0 1q x1 16v , 5c4 & 528 , 1z9 + 57s 3lt , 26t
+v4 0 1q 2x0 16v , 44m , 36q 18d & 528 + ox , 26t
+v7 0 1q 2x0 16v , 44m , 36q 18d + 57s 3lt , 26t
 1ds 0 1q 2va 2wh , 21f 2sv , 3vs 47g , 2wb & 1l5
 1ek 0 1q 4ic 2va , 21f j1 , 3vs 47g , 2wb & 1l5
 8uv 1 1q tm 44d 51r 1gl , 3vq , 1vw 15a
 8y0 1 1q tm , 41w , 2fo 1xs , 44o 1xb & 14c 21m 1ob , 1fg
-92e 0 1q r9 4ny wd , 44m , 5a4 3nm , 4n6 & 2z0
-933 1 1q 578 12p , 3vh , 16r , 21m , ko , 13i , 56k
+92e 0 1q r9 4ny wd , 44m , 5a3 3nm , 4n6 & 2z0
+933 1 1q 577 12p , 3vh , 16r , 21m , ko , 13i , 56j
 93g 0 1q 3cc 3l3 , 1fg 47g + 3qg , 4a4 4q , 3u2 3tf j6
 9f4 0 1q yc 4v0 , 25w 1u8 yc 1ob 2xw 4v0
-9if 1 1q 1pd e2 , 35n 4mi 576 , 4mp 35o 1hx e2 , 5v 1ob
-559 0 r 4pz 4pz l1 123 ma iu , 56v
-931 0 1q 13i 3vh 578 12p , 16r , 21m , ko , 239
+9if 1 1q 1pd e2 , 35n 4mi 575 , 4mp 35o 1hx e2 , 5v 1ob
+559 0 r 4pz 4pz l1 123 ma iu , 56u
+931 0 1q 13i 3vh 577 12p , 16r , 21m , ko , 239
 95i 1 1q gy , 1f8 3cb , 41w 3lf , 1ts , 3mk 1ob , 3w3
-9be 0 1q 1fg 36a 5bv 1p5 , 36a 5bv wl 1r5 mz 3cb
-9be 1 1q 36a 5bv 1p5 , 36a 5bv wl 1r5 mz 3cb , 1fg
-d9 0 1q 1f6 x1 f9 , 2or , 4p0 , k3 + 56s 5a4
-v5 1 1q 16v , 2x0 , 44m , 36q 18d & 529 + 57t 3lt , 26t
-3z0 0 r 1fu 5cp 5bv yc 1ob 2ew 11v
-3zr 0 r 1fu 5cp 5bv yc 1ob 2a1 335
-3zs 0 r 1fu 5cp 5bv yc 1ob 2ew 335
-400 0 r 1fu 5cp 5bv yc 1ob 2ew 2vy
-6qp 0 r 2h9 4s9 1xp wy 3p8 + 5bv 458
-6r1 0 r 2h9 4s9 1xp 3pt 45t + 5bv 458
-72i 0 r 5n3 1xp 2ta fl 4i4 462 4v9
+9be 0 1q 1fg 36a 5bu 1p5 , 36a 5bu wl 1r5 mz 3cb
+9be 1 1q 36a 5bu 1p5 , 36a 5bu wl 1r5 mz 3cb , 1fg
+d9 0 1q 1f6 x1 f9 , 2or , 4p0 , k3 + 56r 5a3
+v5 1 1q 16v , 2x0 , 44m , 36q 18d & 528 + 57s 3lt , 26t
+3z0 0 r 1fu 5co 5bu yc 1ob 2ew 11v
+3zr 0 r 1fu 5co 5bu yc 1ob 2a1 335
+3zs 0 r 1fu 5co 5bu yc 1ob 2ew 335
+400 0 r 1fu 5co 5bu yc 1ob 2ew 2vy
+6qp 0 r 2h9 4s9 1xp wy 3p8 + 5bu 458
+6r1 0 r 2h9 4s9 1xp 3pt 45t + 5bu 458
+72i 0 r 5n2 1xp 2ta fl 4i4 462 4v9
 93a 0 1q 29z 6a 4y0 , ko 3vh 2zz , 1q9 3vh
-94t 0 1q 2th gy , 11v , 2fo , 1q6 57k pq
-94t 1 1q gy , 2th , 11v , 2fo , 1q6 57k pq
+94t 0 1q 2th gy , 11v , 2fo , 1q6 57j pq
+94t 1 1q gy , 2th , 11v , 2fo , 1q6 57j pq
 9lj 0 1q xp 1az 2qo , 4n2 & wl yc xp 13k
 hr 0 1q c3 3n9 44d 3vt xp , 4
-4t 0 1q 1f6 4bt 46p + wy , fl , 3fe & 57t 57m , 13i
-8o4 0 1q qw 44m & 5bv , 27 16 1a 17 , 130
+4t 0 1q 1f6 4bt 46p + wy , fl , 3fe & 57s 57l , 13i
+8o4 0 1q qw 44m & 5bu , 27 16 1a 17 , 130
 8tl 0 1q r9 31y 37y , 3vh + 21m , 3bb , 2fc 4od , 29z
 8tl 1 1q 31y 37y , 3vh + 21m , 3bb , r9 , 2fc 4od , 29z
-8yh 1 1q tm , 34c 3le 37x , 35l & mx 4si 2a1 5bf tm , 1fg
-91m 0 1q 41w tm , 5ai 13f 2fo 3lh , 35l & mx 4si
+8yh 1 1q tm , 34c 3le 37x , 35l & mx 4si 2a1 5be tm , 1fg
+91m 0 1q 41w tm , 5ah 13f 2fo 3lh , 35l & mx 4si
 93g 1 1q 3l3 , 3cc 3l3 , 1fg 47g + 3qg , 4a4 4q , 3u2 3tf j6
 9gp 0 1q 1qv 2a1 3ue , 15h 3ue wy , mn & vn 4rl 4al
 9gp 1 1q 2a1 3ue , 15h 3ue wy , mn & vn 4rl 4al , 1qv
-9j6 0 1q qw 44m & 5bv , 2g2 4ro 5ac 4nw , 130
+9j6 0 1q qw 44m & 5bu , 2g2 4ro 5ab 4nw , 130
 9js 0 1q 3lx 4bk , 1hp , 44m , 3av , 44d 51r 4do
 9js 1 1q 4bk , 3lx , 1hp , 44m , 3av , 44d 51r 4do
 9jz 0 1q 10i 2r2 , 3o6 , s7
 9jz 1 1q 2r2 , 10i , 3o6 , s7
-9ka 0 1q 1h0 3x6 2r2 , 594 , 26v
+9ka 0 1q 1h0 3x6 2r2 , 593 , 26v
 9qv 0 1q 1h0 3bn 2r2 , 3o6 , p6
-8js 1 n 53j 22s xe 331 & vt
-8js 2 n 53j p7 4pj 331 & vt
-8jy 0 n 53j 44t 1yx 331 & vt
+8js 1 n 53i 22s xe 331 & vt
+8js 2 n 53i p7 4pj 331 & vt
+8jy 0 n 53i 44t 1yx 331 & vt
 8ob 0 1q 3wb 3pl , 1bs 3m8 & 1tn 2g2 4bk , 44d 51r 4do
-8ok 0 1q 3wb 3pl , 3mp 529 & ek 2g2 4bk , 44d 51r 4do
+8ok 0 1q 3wb 3pl , 3mp 528 & ek 2g2 4bk , 44d 51r 4do
 8on 0 1q 3wb 3pl , 47g 1tn 3p8 2g2 4bk , 44d 51r 4do
-8vd 1 1q tm , 1ks , 1i2 , 8x lo + 14w 5bf , 42r , 1e 29 3bt , 1fg
-92f 0 1q 5bv 1x5 2nx , l1 , 56v , 3lk 4p6
-92f 1 1q 1x5 2nx , 5bv , l1 , 56v , 3lk 4p6
+8vd 1 1q tm , 1ks , 1i2 , 8x lo + 14w 5be , 42r , 1e 29 3bt , 1fg
+92f 0 1q 5bu 1x5 2nx , l1 , 56u , 3lk 4p6
+92f 1 1q 1x5 2nx , 5bu , l1 , 56u , 3lk 4p6
 96n 1 1q 3dr 3ks , 523 , 4km , 2xw 1j5 1nl
-9bz 0 1q 2w7 qh , hv c6 577 , 3og su , 26s c3 4ro
+9bz 0 1q 2w7 qh , hv c6 576 , 3og su , 26s c3 4ro
 9cq 0 1q 1h0 2r2 , ih 4cf , 1gz & vt
 9cr 0 1q 1h0 2r2 , 1q6 51w 4qh , 10j
-9k7 0 1q 1h0 2r2 , 1mx 594 , yc xp
-9kc 0 1q 1h0 2r2 , 3l6 1wy , 594 , jr
+9k7 0 1q 1h0 2r2 , 1mx 593 , yc xp
+9kc 0 1q 1h0 2r2 , 3l6 1wy , 593 , jr
 9cp 1 1q 2r2 , 1h0 , ih 4cf , 9q , 1gz & vt
-9kd 1 1q 2r2 , 1h0 , 3l6 1wy , 594 , 26z 3lf
+9kd 1 1q 2r2 , 1h0 , 3l6 1wy , 593 , 26z 3lf
 9ow 1 1q 2r2 , 4ok 2ol , 14k xp , 4cn 4a4
 9oy 1 1q 2r2 , 4ok 2ol , 14k xp , 4o4 43n
-9fn 0 1q mc 2ev , 5v 3h9 2xw 57k yc 4r2
+9fn 0 1q mc 2ev , 5v 3h9 2xw 57j yc 4r2
 8oa 0 1q 3wb 3pl , zt 1ti 3fe 4u2 2g2 4bk , 44d 51r 4do
-9ju 0 1q 1h0 2r2 , 3bn 3et 52o , yc xp
-m7 0 1q 1f6 x1 f9 , 2or , 5c5 , k3 + 56s 5a4
-1f0 0 1q 1qv 3hu 5se 2va , 2zz ym , 1xp , 2wb
-97u 0 1q 58r 577 3mp 3h7 , 523 3ua 1j5 1nl
+9ju 0 1q 1h0 2r2 , 3bn 3et 52n , yc xp
+m7 0 1q 1f6 x1 f9 , 2or , 5c4 , k3 + 56r 5a3
+1f0 0 1q 1qv 3hu 5sd 2va , 2zz ym , 1xp , 2wb
+97u 0 1q 58q 576 3mp 3h7 , 523 3ua 1j5 1nl
 9io 0 1q 1x2 e2 4mh , 2qa 1vy , wl , 3cc 1ob
 9iq 0 1q 1x2 e2 4mh , 2qa 1vy , 161 , 3cc 1ob
 364 0 r xf 4ym 1fg 48x , 21f 437
 3uq 0 r xf 1fg 48x 462 , 21f 437
 8w5 1 1q tm 44d 51r 1gl , 41w , 51v 3f5 15a 3r 3c
-9ao 0 1q 1h0 2r2 , 594 , 26v , 317
-9ap 1 1q 2r2 , 1h0 , 3l6 1wy , 594 , 317
-9hz 0 1q 1qv fl 578 12p , 1xw o2 , 119 1xw , 13i
+9ao 0 1q 1h0 2r2 , 593 , 26v , 317
+9ap 1 1q 2r2 , 1h0 , 3l6 1wy , 593 , 317
+9hz 0 1q 1qv fl 577 12p , 1xw o2 , 119 1xw , 13i
 2dh 0 r 4yo 1qa mb 1vv 3qf iu 2ew 4xn
-8mw 0 1q 35t , 31 1l5 , 54h , rb 22j 4n2 4p7 , rb , 3o2 & 3o2 2rk 3lt
-8qi 0 1q qw zt 4nw , fl + 5bv & 5cc 46p 4nw
+8mw 0 1q 35t , 31 1l5 , 54g , rb 22j 4n2 4p7 , rb , 3o2 & 3o2 2rk 3lt
+8qi 0 1q qw zt 4nw , fl + 5bu & 5cb 46p 4nw
 9ip 0 1q 1x2 e2 4mh , 2qa 51q e2 , wl , 3cc 1ob
 9is 0 1q 1x2 e2 4mh , 2qa 51q e2 , 161 , 3cc 1ob
 955 0 1q 4mo gy , 4xn , iu & 1xe , 44d 51r 1f8 , 3qd , 1bu
 956 0 1q 4mo gy , 4xn , iu & 1xe , 44d 51r 1f8 , 2wq , 1bu
-93 0 1q 1l5 4p7 , 317 , 28 2c , z + 184 560
-cz 0 1q 1f6 iu 1rr , xg 572 18d , 4p0 , k3 + 56s 5a4
-d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
+93 0 1q 1l5 4p7 , 317 , 28 2c , z + 184 55z
+cz 0 1q 1f6 iu 1rr , xg 571 18d , 4p0 , k3 + 56r 5a3
+d1 0 1q 1f6 iu 1rr , 1fm 571 18d , 4p0 , k3 + 56r 5a3
 1sl 0 r 7x 2th 333 & vt
 1t1 0 r 7x l5 4r5 wy & 4ii
 1t8 0 r 7x 21u ev 1nm & xp
@@ -40842,25 +40842,25 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 22k 0 r 1hj 1wz 9b la + 4ii
 22l 0 r 1hj 1x0 9b 4v9 + wy
 22m 0 r 1hj 1x0 9b 4v9 + 4ii
-22t 0 r 1hj 1e5 533 49w + wy
-23k 0 r oj 1e5 5c9 4al + vt
-24m 0 r qq 59d wy 49w , 1g
-280 0 r 7x 1e5 15u kn + 5cj
+22t 0 r 1hj 1e5 532 49w + wy
+23k 0 r oj 1e5 5c8 4al + vt
+24m 0 r qq 59c wy 49w , 1g
+280 0 r 7x 1e5 15u kn + 5ci
 28d 0 r 7x 21u ly 1nm & xp
 2c1 0 r 3s3 21x 3vh 1fr , 1qf
 2c3 0 r 3s3 21x 4ii 1fr , 1qf
 2c6 0 r 3s3 306 2xs 3kd & 4ii
 2hg 0 r qq qo 114 4al + wy
-2hh 0 r qq qo 114 4al + 55e
+2hh 0 r qq qo 114 4al + 55d
 2jd 0 r xf 2th 333 & vt
-2ju 0 r 5n3 2pg pp 49w + wy
-2k3 0 r 5n3 2pg pp 49w + 4a0
-2k5 0 r 5n3 2pg pp 49w + 4ii
-2ng 0 r 3oa 544 yc 13k + 59h
-2oy 0 r 3tp kn 3n4 5cj , 3gd
-2uu 0 r 185 56a 22n 3u5 + 9q
-2uv 0 r 185 56a 22n 3u5 + 21m
-2uw 0 r 185 56a 22n 3u5 + 4bo
+2ju 0 r 5n2 2pg pp 49w + wy
+2k3 0 r 5n2 2pg pp 49w + 4a0
+2k5 0 r 5n2 2pg pp 49w + 4ii
+2ng 0 r 3oa 543 yc 13k + 59g
+2oy 0 r 3tp kn 3n4 5ci , 3gd
+2uu 0 r 185 569 22n 3u5 + 9q
+2uv 0 r 185 569 22n 3u5 + 21m
+2uw 0 r 185 569 22n 3u5 + 4bo
 2y0 0 r 185 3mo jc qh , 1l +
 2y1 0 r 185 3mo jc qh , 2z +
 2z0 0 r 1ay 42h 2zr 3fz + wy
@@ -40868,34 +40868,34 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 2zl 0 r 1b2 14c 1qf 4q4 & 1gz
 2zn 0 r 1b2 4v3 kn 4q4 & 1gz
 30a 0 r 1b2 4v3 kn 4q4 & 4ii
-338 0 r en 1jt 594 131 + 5z
-339 0 r en 1jt 594 131 + 4pb
+338 0 r en 1jt 593 131 + 5z
+339 0 r en 1jt 593 131 + 4pb
 3a0 0 r 1hj 1jn 9b 42f + wy
 3a2 0 r 1hj 1jn 9b 42f + 4ii
 3a4 0 r 1hj 2zw 4k9 49w + 1f5
 3a7 0 r 1hj 1e5 9b 49w + 4ii
 3ac 0 r 1hj 4v9 5j sb + 4ii
-3ad 0 r 1hj 9b 530 5dd + 4ii
+3ad 0 r 1hj 9b 52z 5dc + 4ii
 3b9 0 r 2gg 4o4 4cf 3u3 + 9q
 3ba 0 r 2gg 4o4 4cf 3u3 + 4bo
 3dd 0 r 3s3 1vi 3np 4yq + wy
 3de 0 r 3s3 1vi 3np 4yq + 4ii
 3ds 0 r 3oa 3cx 1xd 49w + 42v
 3i3 0 r 1ay 159 16y 1r3 , 339
-3mj 0 r 5bx 4um 3vt 1r3 , 49n
+3mj 0 r 5bw 4um 3vt 1r3 , 49n
 3tj 0 r 4va 1n2 4v9 49w + wy
-3vb 0 r 185 34u 3t0 2xw , 5jm
-3vc 0 r 185 34u 3t0 4md , 5jm
-3vd 0 r 185 3ml 5jo 2xw , 5jm
-3ve 0 r 185 3ml 5jo 4md , 5jm
-3vh 0 r 185 4r2 cp 2xw , 5jm
-3vi 0 r 185 4r2 cp 4md , 5jm
-3vl 0 r 185 4tn 3mk 2xw , 5jm
-3vm 0 r 185 4tn 3mk 4md , 5jm
-3vq 0 r 185 547 121 2xw , 5jm
-3vr 0 r 185 547 121 4md , 5jm
-41m 0 r 1fu 2tc 54s 39c + 15h
-44g 0 r 1hj 1e5 533 49w + 4ii
+3vb 0 r 185 34u 3t0 2xw , 5jl
+3vc 0 r 185 34u 3t0 4md , 5jl
+3vd 0 r 185 3ml 5jn 2xw , 5jl
+3ve 0 r 185 3ml 5jn 4md , 5jl
+3vh 0 r 185 4r2 cp 2xw , 5jl
+3vi 0 r 185 4r2 cp 4md , 5jl
+3vl 0 r 185 4tn 3mk 2xw , 5jl
+3vm 0 r 185 4tn 3mk 4md , 5jl
+3vq 0 r 185 546 121 2xw , 5jl
+3vr 0 r 185 546 121 4md , 5jl
+41m 0 r 1fu 2tc 54r 39c + 15h
+44g 0 r 1hj 1e5 532 49w + 4ii
 4ej 0 r 3cq xq 43n , 4k9
 4fq 0 r 2gg 2o7 m4 3u5 + 9q
 4fr 0 r 2gg 2o7 m4 3u5 + 4bo
@@ -40904,25 +40904,25 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 4i6 0 r 3ot 1tn 3p8 vy , 1p6
 4ib 0 r 3ot 4kz vt vy , 1p6
 4vm 0 r 3vu ly wy 4al , hn
-4xi 0 r 3vu 51x 55e jo , hn
-4xm 0 r 3vu 55e 9q vn , hn
+4xi 0 r 3vu 51x 55d jo , hn
+4xm 0 r 3vu 55d 9q vn , hn
 4xx 0 r 3vu mn vn 4nw , 4k9
 4xz 0 r 3vu wy 1hp 4nw , 4k9
 4y1 0 r 3vu wy 3kd 4nw , 4k9
-4y5 0 r 3vu 1ti 57t 4nw , 4k9
+4y5 0 r 3vu 1ti 57s 4nw , 4k9
 50a 0 r 4bv 1dc 3mk 2nx + 3xg
-51m 0 r 4bv 549 55s 4n0 , 3mk
+51m 0 r 4bv 548 55r 4n0 , 3mk
 54a 0 r 3oa 1r9 7w 49w + wy
 58q 0 r 4yo 1uo 3m8 470 , 4k9
 591 0 r 4yo 4os & 42h 1cj + 1y4
-5h7 0 r 5n3 1y2 2pg pp , 4ii
-5h8 0 r 5n3 1y2 2pg pp + 55
-5h9 0 r 5n3 1y2 2pg pp + wy
-5hb 0 r 5n3 1y2 2pg pp + 4a0
-5hd 0 r 5n3 1y2 4r5 4v9 , sk
-5he 0 r 5n3 1y2 4r5 4v9 , 8n
-5hi 0 r 5n3 1y2 4v9 12l , sk
-5hj 0 r 5n3 1y2 4v9 12l , 8n
+5h7 0 r 5n2 1y2 2pg pp , 4ii
+5h8 0 r 5n2 1y2 2pg pp + 55
+5h9 0 r 5n2 1y2 2pg pp + wy
+5hb 0 r 5n2 1y2 2pg pp + 4a0
+5hd 0 r 5n2 1y2 4r5 4v9 , sk
+5he 0 r 5n2 1y2 4r5 4v9 , 8n
+5hi 0 r 5n2 1y2 4v9 12l , sk
+5hj 0 r 5n2 1y2 4v9 12l , 8n
 5hz 0 r 37k 1e5 42a 3w1 + vt
 5mz 0 r 3s3 1vi 1qf 46p + fl
 5n0 0 r 3s3 1vi 1qf 46p + 3vh
@@ -40933,14 +40933,14 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 5no 0 r 3s3 4ke 2zq 38v + 3vh
 5np 0 r 3s3 4ke 2zq 38v + wy
 5nq 0 r 3s3 4ke 2zq 38v + 4ii
-5nr 0 r 3s3 4ke 2zq 38v + 57t
+5nr 0 r 3s3 4ke 2zq 38v + 57s
 5nt 0 r 3s3 306 2xs 3kd , 4k9
-5og 0 r 3oa 388 1gz 5bv + 106
+5og 0 r 3oa 388 1gz 5bu + 106
 5sk 0 r 4pz 1ij 12x 3of , 4n8
 5w7 0 r 4va 1n2 4v9 49w + fl
 5w9 0 r 4va 1n2 4v9 49w + 4q4
-5yy 0 r 5bx 22m 48k 3i9 , 49n
-5zu 0 r oj 1e5 5c9 4al + 37c
+5yy 0 r 5bw 22m 48k 3i9 , 49n
+5zu 0 r oj 1e5 5c8 4al + 37c
 61g 0 r 4va 1q8 oo 4u2 + wy
 61m 0 r 4va 1q8 oo 4u2 + 4q4
 62i 0 r 1fu wy 49w 4al + 15h
@@ -40948,9 +40948,9 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 687 0 r 1fu yc 1qt 1ee + 4pb
 6ex 0 r 4va 3w5 39l la + wy
 6ey 0 r 4va 3w5 39l la + 4q4
-6ez 0 r 4va 3w5 39l la , 57t
+6ez 0 r 4va 3w5 39l la , 57s
 6f0 0 r 4va 3w5 39l oo + 4q4
-6f1 0 r 4va 3w5 39l oo , 57t
+6f1 0 r 4va 3w5 39l oo , 57s
 6f2 0 r 4va 3w5 39l oo + wy
 6gm 0 r 94 4um 5z 3wj + ox
 6go 0 r 94 10j 4si 3wj + ox
@@ -40959,41 +40959,41 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 6hr 0 r 94 vt 3wj 1d8 + ox
 6hv 0 r 94 2o7 3wj 1d8 + ox
 6n1 0 r 2h9 4s9 4si 13k , 19y
-6ni 0 r 2h9 4s9 6i 10t + 54h
-6np 0 r 2h9 4s9 3kv 1po + 54h
-6oo 0 r 2h9 4s9 114 4u2 + 54h
-6ow 0 r 2h9 4s9 54s 49w + 54h
-6p3 0 r 2h9 4s9 4qi 4ok + 54h
-6pb 0 r 2h9 4s9 r4 4ok + 54h
-6pw 0 r 2h9 4s9 wy 49w + 54h
+6ni 0 r 2h9 4s9 6i 10t + 54g
+6np 0 r 2h9 4s9 3kv 1po + 54g
+6oo 0 r 2h9 4s9 114 4u2 + 54g
+6ow 0 r 2h9 4s9 54r 49w + 54g
+6p3 0 r 2h9 4s9 4qi 4ok + 54g
+6pb 0 r 2h9 4s9 r4 4ok + 54g
+6pw 0 r 2h9 4s9 wy 49w + 54g
 6vg 0 r 2h9 4s9 mn vt + 1oi
 6vu 0 r 2h9 4s9 36s wy & 1fr
 6vx 0 r 2h9 4s9 4p0 3qc + 21m
 6vy 0 r 2h9 4s9 518 xe + f9
-6w0 0 r 2h9 4s9 57t fl & ec
+6w0 0 r 2h9 4s9 57s fl & ec
 7b9 0 r 94 3bn 3wj 1d8 + ox
-7bh 0 r 2h9 4s9 qo 114 + 54h
+7bh 0 r 2h9 4s9 qo 114 + 54g
 7bi 0 r 2h9 4s9 1wk 49w + wy
 7bj 0 r 2h9 4s9 3ar 49w + wy
-7bk 0 r 2h9 4s9 qo 1f3 + 54h
+7bk 0 r 2h9 4s9 qo 1f3 + 54g
 7bl 0 r 2h9 4s9 1ms 49w + wy
-7db 0 r 3kf 529 ek il , 4k9
+7db 0 r 3kf 528 ek il , 4k9
 7dd 0 r 3kf wy 3kd 4nw , 4k9
 7fh 0 r 94 m4 4bo 4qr + ox
-7hx 0 r 185 56a m4 oo , 21m
-7hy 0 r 185 56a m4 oo , 4bo
-7hz 0 r 185 56a m4 oo , 9q
-7jm 0 r 1h8 1xd 5p9 3p4 + 26z
+7hx 0 r 185 569 m4 oo , 21m
+7hy 0 r 185 569 m4 oo , 4bo
+7hz 0 r 185 569 m4 oo , 9q
+7jm 0 r 1h8 1xd 5p8 3p4 + 26z
 7kd 0 r 2f3 13v fl 22m & 1gz
-7lw 0 r 2h9 4s9 qo vx + 54h
+7lw 0 r 2h9 4s9 qo vx + 54g
 7na 0 r 3kf w0 1tn lw + 35x
 7nj 0 r 3s3 1vi 1qf 46p , 4k9
-7nt 0 r 3s3 1vi 1qf 46p + 57t
+7nt 0 r 3s3 1vi 1qf 46p + 57s
 9bm 0 1q 166 1q6 2zs 3sx , 451 1ed
-9bt 0 1q 1qv 5ai 5a3 24g , yc 1gs
-1wr 0 r 5bx m4 4lr + 4bo , 1gz & vt
-1xf 0 r 5bx m4 4lr + 9q , 1gz & vt
-1xg 0 r 5bx m4 4lr + kc , 1gz & vt
+9bt 0 1q 1qv 5ah 5a2 24g , yc 1gs
+1wr 0 r 5bw m4 4lr + 4bo , 1gz & vt
+1xf 0 r 5bw m4 4lr + 9q , 1gz & vt
+1xg 0 r 5bw m4 4lr + kc , 1gz & vt
 1y2 0 r en yc 2ev , 21 3nh 4c8
 1y3 0 r en yc 2ev , 2d 3nh 4c8
 1yl 0 r en 2gq 2ev , 21 3nh 4c8
@@ -41003,72 +41003,72 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 1zy 0 r en 43b 4gp , 21 3nh 4c8
 1zz 0 r en 43b 4gp , 2d 3nh 4c8
 2bz 0 r sh 1js 4py + vt , 1vh 4dk
-2f2 0 r 5cl 2o7 5cj , 34u 204 4bk
-2f8 0 r 5cl 2o7 5cj , 1tn 3p8 4bk
-2f9 0 r 5cl 2o7 5cj , 2r4 22w 4bk
-2fa 0 r 5cl 2o7 5cj , 45i 22w 4bk
-2fb 0 r 5cl 2o7 5cj , 2wq 3rb 4bk
-2fd 0 r 5cl 2o7 5cj , 2r4 4yg 4bk
-2fe 0 r 5cl 2o7 5cj , 45i 4yg 4bk
-2jx 0 r 5n3 1th 331 & vt + wy 4m0
+2f2 0 r 5ck 2o7 5ci , 34u 204 4bk
+2f8 0 r 5ck 2o7 5ci , 1tn 3p8 4bk
+2f9 0 r 5ck 2o7 5ci , 2r4 22w 4bk
+2fa 0 r 5ck 2o7 5ci , 45i 22w 4bk
+2fb 0 r 5ck 2o7 5ci , 2wq 3rb 4bk
+2fd 0 r 5ck 2o7 5ci , 2r4 4yg 4bk
+2fe 0 r 5ck 2o7 5ci , 45i 4yg 4bk
+2jx 0 r 5n2 1th 331 & vt + wy 4m0
 2vn 0 r en 2wq 4np , 21 3nh 4c8
 2vo 0 r en 2wq 4np , 2d 3nh 4c8
 32b 0 r 7x tc 4a0 + 35l 3fm 1v9
-3fn 0 r 3tp vt 3tn + 566 1vi 164
-3fp 0 r 3tp 3ri 3tn + 566 1vi 164
-3fq 0 r 3tp 4u2 3tn + 566 1vi 164
+3fn 0 r 3tp vt 3tn + 565 1vi 164
+3fp 0 r 3tp 3ri 3tn + 565 1vi 164
+3fq 0 r 3tp 4u2 3tn + 565 1vi 164
 3kb 0 r 4pz wy 8g + 72 1wy 1o9
-3xs 0 r 1b2 5bf 51t , 1y 4lp + 35t
+3xs 0 r 1b2 5be 51t , 1y 4lp + 35t
 42w 0 r 1h8 7z 9q & vn + 1y 1gz
-43m 0 r 1h8 55e 4bo & vn + 1y 1gz
-498 0 r 2h9 4s9 3m6 + 21m + 4os 5dd
-499 0 r 2h9 4s9 3m6 + 21m + 529 5dd
-49b 0 r 2h9 4s9 3m6 + 21m + 5bf 5dd
-49f 0 r 2h9 4s9 3m6 + 9q + 4os 5dd
-49g 0 r 2h9 4s9 3m6 + 9q + 529 5dd
-49i 0 r 2h9 4s9 3m6 + 9q + 5bf 5dd
+43m 0 r 1h8 55d 4bo & vn + 1y 1gz
+498 0 r 2h9 4s9 3m6 + 21m + 4os 5dc
+499 0 r 2h9 4s9 3m6 + 21m + 528 5dc
+49b 0 r 2h9 4s9 3m6 + 21m + 5be 5dc
+49f 0 r 2h9 4s9 3m6 + 9q + 4os 5dc
+49g 0 r 2h9 4s9 3m6 + 9q + 528 5dc
+49i 0 r 2h9 4s9 3m6 + 9q + 5be 5dc
 4uu 0 r 3vu 2ev 4al + yc mz 13k
 51x 0 r 4bv 1j4 3u5 + 1gz , 37y & ih
-51y 0 r 4bv 1j4 3u5 + 1gz , 57t & ih
+51y 0 r 4bv 1j4 3u5 + 1gz , 57s & ih
 569 0 r 4pz 5z ox , 4r2 & 2gk 4al
 5bc 0 r 4yo 1o8 2fv + 2gc 18z 1v9
-5ex 0 r 5bx m4 4lr + 1gz & 2gj vt
-5ey 0 r 5bx m4 4lr + 1gz & vn vt
-5to 0 r 4sc 1gz 5bv & vt + 21m 4s9
+5ex 0 r 5bw m4 4lr + 1gz & 2gj vt
+5ey 0 r 5bw m4 4lr + 1gz & vn vt
+5to 0 r 4sc 1gz 5bu & vt + 21m 4s9
 68t 0 r 1fu 7b 4q4 , 1gz & vt 4al
-6q4 0 r 2h9 4s9 37z & vt + 5bf 1uo
-6qw 0 r 2h9 4s9 3pt & 4uw + 5bf 1uo
-6te 0 r 2h9 4s9 57t + 1on 530 5dd
-6tk 0 r 2h9 4s9 37z & vt + 4os 5dd
-6tl 0 r 2h9 4s9 37z & vt + 529 5dd
-6tm 0 r 2h9 4s9 37z & vt + 5bf 5dd
-6ud 0 r 2h9 4s9 3pt & 4uw + 4os 5dd
-6ue 0 r 2h9 4s9 3pt & 4uw + 529 5dd
-6uf 0 r 2h9 4s9 3pt & 4uw + 5bf 5dd
-6uw 0 r 2h9 4s9 4bo + 1on 530 5dd
+6q4 0 r 2h9 4s9 37z & vt + 5be 1uo
+6qw 0 r 2h9 4s9 3pt & 4uw + 5be 1uo
+6te 0 r 2h9 4s9 57s + 1on 52z 5dc
+6tk 0 r 2h9 4s9 37z & vt + 4os 5dc
+6tl 0 r 2h9 4s9 37z & vt + 528 5dc
+6tm 0 r 2h9 4s9 37z & vt + 5be 5dc
+6ud 0 r 2h9 4s9 3pt & 4uw + 4os 5dc
+6ue 0 r 2h9 4s9 3pt & 4uw + 528 5dc
+6uf 0 r 2h9 4s9 3pt & 4uw + 5be 5dc
+6uw 0 r 2h9 4s9 4bo + 1on 52z 5dc
 74w 0 r 1ay 1i7 4cf + sj 8n 4q4
 74z 0 r 1ay 1o9 4v9 + sj 8n 4q4
-766 0 r 2f3 5bh 51t + ox & 2gk & 2h5
+766 0 r 2f3 5bg 51t + ox & 2gk & 2h5
 767 0 r 2f3 4nz 51t + ox & 2gk & 2h5
-7ai 0 r 51c 55e 4bo , 1gz & vt + ih
-7c3 0 r 2h9 4s9 jo + 5bf 1uo + 37c
-7c4 0 r 2h9 4s9 jo + 5bf 3bn + 37c
+7ai 0 r 51c 55d 4bo , 1gz & vt + ih
+7c3 0 r 2h9 4s9 jo + 5be 1uo + 37c
+7c4 0 r 2h9 4s9 jo + 5be 3bn + 37c
 7i3 0 r 1ay m4 4v9 + sj 8n 4q4
-7m5 0 r 2h9 4s9 jo + 4os 5dd + 37c
-7m6 0 r 2h9 4s9 jo + 529 5dd + 37c
-7m7 0 r 2h9 4s9 jo + 5bf 5dd + 37c
+7m5 0 r 2h9 4s9 jo + 4os 5dc + 37c
+7m6 0 r 2h9 4s9 jo + 528 5dc + 37c
+7m7 0 r 2h9 4s9 jo + 5be 5dc + 37c
 9p0 0 1q 4ok 2ol 2r2 , 4bs 25q 14k
-9s7 0 1q 57j , 3rn 1l , 15d 4kz 5c7 1po 4d3 c3 14k , 1vi
+9s7 0 1q 57i , 3rn 1l , 15d 4kz 5c6 1po 4d3 c3 14k , 1vi
 1yg 0 r en 2f1 + qh 2ev , 21 3nh 4c8
 1yh 0 r en 2f1 + qh 2ev , 2d 3nh 4c8
 2qe 0 r 4yo 2zr 3vt 4lb , 1hu 7v
 2re 0 r 2f3 ih & 1xb 12l + 14c 1xb
-2y6 0 r 1hj wy 530 4nw + 530 4r9
+2y6 0 r 1hj wy 52z 4nw + 52z 4r9
 36i 0 r 185 1h 2w7 1e5 + vt 31x
 3ec 0 r 3ot 2na 1l9 3tn + 3o5 164
-3ed 0 r 3ot 388 57t 3tn + 3o5 164
-3ee 0 r 3ot wy & 57t 3tn + 3o5 164
-3eg 0 r 3ot 548 31d 3tn + 3o5 164
+3ed 0 r 3ot 388 57s 3tn + 3o5 164
+3ee 0 r 3ot wy & 57s 3tn + 3o5 164
+3eg 0 r 3ot 547 31d 3tn + 3o5 164
 3ei 0 r 3ot 4os 5t 3tn + 3o5 164
 3er 0 r 3ot 22w wy 3tn + 3o5 164
 3eu 0 r 3ot nr wy 3tn + 3o5 164
@@ -41079,100 +41079,100 @@ d1 0 1q 1f6 iu 1rr , 1fm 572 18d , 4p0 , k3 + 56s 5a4
 465 0 r 2f3 14c 1qf 4q4 + 14c 1xb
 4ii 0 r 3ot 9q vo 3tn + 3o5 164
 4n5 0 r 3ot wy 114 3tn + 3o5 164
-4nb 0 r 3ot wy 57t 2xw , wy 1aw
-4o2 0 r 3ot 21m 57t 2xw , 21m 1aw
-4oh 0 r 3ot 22w 58w 3tn + 3o5 164
+4nb 0 r 3ot wy 57s 2xw , wy 1aw
+4o2 0 r 3ot 21m 57s 2xw , 21m 1aw
+4oh 0 r 3ot 22w 58v 3tn + 3o5 164
 4oj 0 r 3ot 22w + 14w vt 3tn + 1vi 164
 4pg 0 r 3ot 3ri 4ol 3tn + 3o5 164
 4qj 0 r 3ot hn kl 3tn + 3o5 164
-4qr 0 r 3ot 5d5 1nh 3tn + 3o5 164
-4r7 0 r 3ot 56a 37y 3tn + 3o5 164
-4rc 0 r 3ot 56a 3ri 3tn + 3o5 164
-4rs 0 r 3ot 5c4 1bf 3tn + 3o5 164
+4qr 0 r 3ot 5d4 1nh 3tn + 3o5 164
+4r7 0 r 3ot 569 37y 3tn + 3o5 164
+4rc 0 r 3ot 569 3ri 3tn + 3o5 164
+4rs 0 r 3ot 5c3 1bf 3tn + 3o5 164
 58r 0 r 4yo 2gc 18z 4ad , 21u ly
 5bu 0 r 4yo 4os 1oh 1o9 , 21u ly
 5c1 0 r 4yo 1gz jo 4al + m4 3vt
 6bh 0 r 3s3 1vi 1uv wy + mn , 31x
 6fd 0 r 4yo 2gc 18z 462 , 1rb 437
 73i 0 r oj yc xp 13k + 4na 86
-7lm 0 r 2h9 4s9 2h9 1js 3s7 + 54h
-9k1 0 1q 1h0 2r2 , 595 , mx 4si 10j 47r
+7lm 0 r 2h9 4s9 2h9 1js 3s7 + 54g
+9k1 0 1q 1h0 2r2 , 594 , mx 4si 10j 47r
 36 1 1q m4 tm , 3lf , 2fo , 3tv , 1pf , 13i , 1fg + 4dd 3aw
 b0 0 1q 4um 12r 3w3 , 1fg + 4dd 3aw
 19f 0 1q 1f9 yc 3w3 , 1fg + 4dd 3aw
 1zg 0 r en 3mo 3mo 2ev , 2d 3nh 4c8
 1zj 0 r en 3mo 3mo 2ev , 21 3nh 4c8
-2d2 0 r 4pz 3qg ox & 2h5 + 5bf in lc
-49a 0 r 2h9 4s9 3m6 + 21m + 5bf 4s9 47r
-49h 0 r 2h9 4s9 3m6 + 9q + 5bf 4s9 47r
+2d2 0 r 4pz 3qg ox & 2h5 + 5be in lc
+49a 0 r 2h9 4s9 3m6 + 21m + 5be 4s9 47r
+49h 0 r 2h9 4s9 3m6 + 9q + 5be 4s9 47r
 4a5 0 r 2fm 1e5 1e5 oi + 3m8 , 3fm & 2rn
 4ox 0 r 3ot 2fx 1q9 + wy , 3tn 1p7 3m7
 4oy 0 r 3ot 2fx 1q9 + wy 3tn + 3o5 164
-5iy 0 r 2rw 2yy mh 56v r o 19
+5iy 0 r 2rw 2yy mh 56u r o 19
 5l0 0 r 3m2 wy 3p9 + 1y ly wy m7
-8vc 0 1q 13i 14w 5bf tm , 458 , 1l 3bt + 5a4 , 12
+8vc 0 1q 13i 14w 5be tm , 458 , 1l 3bt + 5a3 , 12
 9an 0 1q 2r2 , 2r1 3l6 1wy tm e2 , 3cc gr
 9bw 1 1q 3fy , 3fy 4mk 3kc 1bb 1p5 13k qh
-9ol 1 1q 2r2 , 3v4 4x6 , 1qt 5cc 1x4 51w 3pu
-9om 1 1q 2r2 , 3v4 4x6 , 1qt 5cc 4r2 51w 3pu
-8zg 1 1q tm , 14w 5bf , 1y 1g 3bt 13h 51a , 13i + 5a4 , 4qz 52o , 12
-21j 0 r 2f3 yc yc xp 3o6 , p6 584
-22s 0 r 1hj 1e5 533 49w + 4ii & 533 4g4
-2lr 0 r 3ot wy & 57t 3tn , 3tn 1p7 3m7
+9ol 1 1q 2r2 , 3v4 4x6 , 1qt 5cb 1x4 51w 3pu
+9om 1 1q 2r2 , 3v4 4x6 , 1qt 5cb 4r2 51w 3pu
+8zg 1 1q tm , 14w 5be , 1y 1g 3bt 13h 51a , 13i + 5a3 , 4qz 52n , 12
+21j 0 r 2f3 yc yc xp 3o6 , p6 583
+22s 0 r 1hj 1e5 532 49w + 4ii & 532 4g4
+2lr 0 r 3ot wy & 57s 3tn , 3tn 1p7 3m7
 2lz 0 r 3ot 22w wy 3tn , 3tn 1p7 3m7
-2m2 0 r 3ot 388 57t 3tn , 3tn 1p7 3m7
-2ma 0 r 3ot 548 31d 3tn , 3tn 1p7 3m7
+2m2 0 r 3ot 388 57s 3tn , 3tn 1p7 3m7
+2ma 0 r 3ot 547 31d 3tn , 3tn 1p7 3m7
 3ev 0 r 3ot 3ri & 4bo 3tn , 3tn 1p7 3m7
-3uc 0 r xf 11j 120 5sh , 51r 1vm 16m
+3uc 0 r xf 11j 120 5sg , 51r 1vm 16m
 3uf 0 r xf 3bt 33p 2ws , 51r 1vm 16m
 3zx 0 r 1fu 4r2 1fu 1hx 3xl + 3df 1hx
-45x 0 r 2f3 yc xp 3o6 , p6 584 , 3o6
+45x 0 r 2f3 yc xp 3o6 , p6 583 , 3o6
 462 0 r 2f3 wy , 14c 1qf 4q4 & 1gz + 14c 1xb
 4ce 0 r 2z4 2o1 16y 21m , 1ao 1ao 1cv ,
 4vj 0 r 3vu 9q , 1gz & vn vt , hn m4 4al
 4x9 0 r 3vu 4bo , 1gz & vn vt , hn m4 4al
 5pd 0 r 3ot 2na 1l9 3tn , 3tn 1p7 3m7
 61q 0 r 3ot 4os 5t 3tn , 3tn 1p7 3m7
-7jy 0 r 1hj 1e5 533 49w + wy & 533 4g4
+7jy 0 r 1hj 1e5 532 49w + wy & 532 4g4
 7nf 0 r 3m2 4ob + 37y 4bk 3bn 3pl la , 31x
 8o9 0 1q 3wb 3pl , zt 1ti 3fe & 1xe 3rb 2g2 4bk , 44d 51r 4do
-9tg 0 1q 1qv 4bo 2kk , 1gz & vt m4 ih , 56p
+9tg 0 1q 1qv 4bo 2kk , 1gz & vt m4 ih , 56o
 2l 1 1q m4 tm , 46s , 2r2
-3ap 0 r 2f3 qp 3m6 + 1gz 5bv
-3au 0 r 2f3 55l 3m6 + 1gz 5bv
+3ap 0 r 2f3 qp 3m6 + 1gz 5bu
+3au 0 r 2f3 55k 3m6 + 1gz 5bu
 3bs 0 r 2to s7 2vy + 3kc 3aw
-434 0 r 1h8 yu 4tl + 1gz 5bv
-570 0 r 4sc m4 jt + 1gz 5bv
-5tq 0 r 4sc 38d 39c + 1gz 5bv
+434 0 r 1h8 yu 4tl + 1gz 5bu
+570 0 r 4sc m4 jt + 1gz 5bu
+5tq 0 r 4sc 38d 39c + 1gz 5bu
 6y9 0 r 2to 22y 2vy + 3kc 3aw
 7cz 0 r 2to s7 3cs + 3kc 3aw
-182 0 1q 56h iy 2nx 1f8 , 4pj
-183 0 1q 56h 1qw 2nx 1f8 , 4pj
+182 0 1q 56g iy 2nx 1f8 , 4pj
+183 0 1q 56g 1qw 2nx 1f8 , 4pj
 1ap 0 1q 1c7 iy 2nx 1f8 , 4pj
 1ar 0 1q 1c7 1qw 2nx 1f8 , 4pj
-1ex 0 1q 47g 3hu 5se 2va , 2wh , 5c5 , xh , 2wb & 1l5
-1ez 0 1q 1qv 3hu 5se 2va , 2wh , 5c5 , 47g , 2wb & 1l5
-1f4 0 1q 1qv 3hu 5se 2va , 4ic , 5c5 , 47g , 2wb & 1l5
+1ex 0 1q 47g 3hu 5sd 2va , 2wh , 5c4 , xh , 2wb & 1l5
+1ez 0 1q 1qv 3hu 5sd 2va , 2wh , 5c4 , 47g , 2wb & 1l5
+1f4 0 1q 1qv 3hu 5sd 2va , 4ic , 5c4 , 47g , 2wb & 1l5
 8sz 0 1q 3bg 4nw 234 45n , 130
-8t0 0 1q 529 4nw 234 45n , 130
-8t1 0 1q 57t 4nw 234 45n , 130
+8t0 0 1q 528 4nw 234 45n , 130
+8t1 0 1q 57s 4nw 234 45n , 130
 93q 0 1q 3df 1hx 1f8 gy , 316
 9az 0 1q 84 26s 4ro 13k , 3d4
 9b0 0 1q 84 26s 4ro 13k , 3lh
-9p2 1 1q 2r2 , 3v4 4x6 , 5r9 9g 57k 3az 51w 3pu
+9p2 1 1q 2r2 , 3v4 4x6 , 5r8 9g 57j 3az 51w 3pu
 9tq 1 1q tm 44d 51r 1gl , 63 3p
 9tr 1 1q tm 44d 51r 1gl , 1jp 3p
-tn 0 1q 57t 4qq 3cb , 1qf + 13t 3lt
-to 0 1q 57t 4qq 3cb , 1qf + 4ta 3lt
-u1 0 1q 57t 4qq 3cb , 1qf + 43t 3lt
+tn 0 1q 57s 4qq 3cb , 1qf + 13t 3lt
+to 0 1q 57s 4qq 3cb , 1qf + 4ta 3lt
+u1 0 1q 57s 4qq 3cb , 1qf + 43t 3lt
 10y 0 1q 11s 1nm 1nd , 1qf + 43t 3lt
 10z 0 1q 11s 1nm 1nd , 1qf + 4ta 3lt
-1lc 0 1q 3xb 3pu wy , 55e 3pv , 4lp
+1lc 0 1q 3xb 3pu wy , 55d 3pv , 4lp
 1lx 0 1q 4r4 9q 43y , 1qf + 13t 3lt
 1nf 0 1q 3af 9q 43y , 1qf + 13t 3lt
-8mf 1 1q 5p9 , 1xd , 4r2 , 195 3ls
+8mf 1 1q 5p8 , 1xd , 4r2 , 195 3ls
 92y 1 1q 1qw 2nx 4md , 3ln , 4r2 cp
-9bu 0 1q 2fq lo 143 , 5cw 21o 47r
+9bu 0 1q 2fq lo 143 , 5cv 21o 47r
 9jl 0 1q 3lx 1cj , vt & 4a2 , 389
 9jl 1 1q 1cj , 3lx , vt & 4a2 , 389
 9l9 0 1q xp 1az 2qo , yc 314 13k
@@ -41183,44 +41183,44 @@ u1 0 1q 57t 4qq 3cb , 1qf + 43t 3lt
 9qj 0 1q w3 2g1 4tn , 3p8 1tn 14k
 9qk 0 1q w3 2g1 4tn , 3rb 2gc 14k
 9qo 0 1q w3 2g1 4tn , 4cd 2ni 14k
-1vo 0 r 51c 9q , 1gz 5bv & vt + ih
-1vp 0 r 51c 4bo , 1gz 5bv & vt + ih
-2dx 0 r 51c 4q4 , 1gz 5bv & vt + ih
-3ko 0 r 4sc 9q , 1gz 5bv & vt 1o9
-3kp 0 r 4sc 4bo , 1gz 5bv & vt 1o9
-3kq 0 r 4sc 4q4 , 1gz 5bv & vt 1o9
-5ti 0 r 4sc 9q , 1gz 5bv & vt 4s9
-5ts 0 r 4sc 4bo , 1gz 5bv & vt 4s9
-5tu 0 r 4sc 4q4 , 1gz 5bv & vt 4s9
-2u 0 1q 5bf ih m4 tm , 5af 560
+1vo 0 r 51c 9q , 1gz 5bu & vt + ih
+1vp 0 r 51c 4bo , 1gz 5bu & vt + ih
+2dx 0 r 51c 4q4 , 1gz 5bu & vt + ih
+3ko 0 r 4sc 9q , 1gz 5bu & vt 1o9
+3kp 0 r 4sc 4bo , 1gz 5bu & vt 1o9
+3kq 0 r 4sc 4q4 , 1gz 5bu & vt 1o9
+5ti 0 r 4sc 9q , 1gz 5bu & vt 4s9
+5ts 0 r 4sc 4bo , 1gz 5bu & vt 4s9
+5tu 0 r 4sc 4q4 , 1gz 5bu & vt 4s9
+2u 0 1q 5be ih m4 tm , 5ae 55z
 xf 0 1q 47i 4a0 , 1d9 + eu , 1qf + 4ta 3lt
 8o2 0 1q qw , 38 3kc 14w mn 4nw , 130
 8o6 0 1q qw , 38 3kc mn vt 4nw , 130
 8o7 0 1q qw , 38 3kc 14w tf 4nw , 130
 8o8 0 1q qw , 38 3kc 14w wy 4nw , 130
-8zk 0 1q 13i 14w 5bf tm , 1e 3bt 13h 51a + 5a4 , 3ae , 12
+8zk 0 1q 13i 14w 5be tm , 1e 3bt 13h 51a + 5a3 , 3ae , 12
 9b5 0 1q 84 26s 4ro 13k , 440 1n6
 9b6 0 1q 84 26s 4ro 13k , 4r2 1n6
 9cv 0 1q 51y r6 , 3aw yc + 26z & 5z 3km
 9jk 0 1q qw , 38 3kc 14w 3fe 4nw , 130
 9kn 0 1q 1v1 4cc , s7 1fp 1ag 2we 13k
 9n7 0 1q 4am 2qo , yc xp & 3qm 4i5 13k
-57d 0 r 4sc 4tl 4sc 39c + 1gz 5bv
-8r3 0 1q qw zt 4nw , 4bs wy + 5bv & 5cc 46p 4nw
+57d 0 r 4sc 4tl 4sc 39c + 1gz 5bu
+8r3 0 1q qw zt 4nw , 4bs wy + 5bu & 5cb 46p 4nw
 b1 1 1q 12r 3w3 , 4um , 1fg + 3kc 3aw
-2a 0 1q 1gz 3pl , 1q9 , 1n6 + 1xe 57t , 25q & vt , k3 + 56s 5a4
+2a 0 1q 1gz 3pl , 1q9 , 1n6 + 1xe 57s , 25q & vt , k3 + 56r 5a3
 29k 0 r sh 1xp vt m4 4al , 4bo
 29l 0 r sh 1xp vt m4 4al , 9q
 29m 0 r sh 1xp vt m4 4al , 21m
-2jp 0 r 5n3 2pg pp 49w , 4cr 55
-2lt 0 r 3ot wy & 57t 3tn + 4z0 164
+2jp 0 r 5n2 2pg pp 49w , 4cr 55
+2lt 0 r 3ot wy & 57s 3tn + 4z0 164
 2m1 0 r 3ot 22w wy 3tn + 4z0 164
-2m4 0 r 3ot 388 57t 3tn + 4z0 164
+2m4 0 r 3ot 388 57s 3tn + 4z0 164
 2m9 0 r 3ot hn kl 3tn + 4z0 164
-2md 0 r 3ot 548 31d 3tn + 4z0 164
-2om 0 r 3tp kn 3n4 5cj , nr 3av
-2ov 0 r 3tp kn 3n4 5cj , 26z e6
-2ph 0 r xf ko 5cj , 26z xq
+2md 0 r 3ot 547 31d 3tn + 4z0 164
+2om 0 r 3tp kn 3n4 5ci , nr 3av
+2ov 0 r 3tp kn 3n4 5ci , 26z e6
+2ph 0 r xf ko 5ci , 26z xq
 2t1 0 r 1fu 3cs 4uv 2a1 11v + 14w
 331 0 r en s1 j2 s7 + 4n2 4do
 332 0 r en s1 j2 3cs + 4n2 4do
@@ -41230,83 +41230,83 @@ b1 1 1q 12r 3w3 , 4um , 1fg + 3kc 3aw
 3bo 0 r 2to 4r2 2ew 1va 1ee + 4pb
 3dt 0 r 3oa xn 10n sv 49w + wy
 3ey 0 r 3ot 3ri & 4bo 3tn + 4z0 164
-3f3 0 r 1fu 54s 49w 4al + 3tv 9v
-3f7 0 r 3tp kn 3n4 5cj , qg 48x
-3fc 0 r 3tp kn 3n4 5cj , 4op 1tn
+3f3 0 r 1fu 54r 49w 4al + 3tv 9v
+3f7 0 r 3tp kn 3n4 5ci , qg 48x
+3fc 0 r 3tp kn 3n4 5ci , 4op 1tn
 3kt 0 r 4sc 38d 39c 1o9 + 458 1gz
 3s2 0 r qq 1q9 4r2 34u 13n , 22v
 3ue 0 r xf 3bt 33p 2ws , 458 16m
-41f 0 r 1fu 57t 1gz 5bv + 1hz 3et
-41i 0 r 1fu 2tc 54s 49w + 3tv 9v
-41j 0 r 1fu 55e 4bo 4al + 1hz 3et
-42z 0 r 1h8 9q & 4os + 4os 1oh + 1gz 5bv
-4b4 0 r 2gg wy 1jn 3th + 5c7 & 4a2
+41f 0 r 1fu 57s 1gz 5bu + 1hz 3et
+41i 0 r 1fu 2tc 54r 49w + 3tv 9v
+41j 0 r 1fu 55d 4bo 4al + 1hz 3et
+42z 0 r 1h8 9q & 4os + 4os 1oh + 1gz 5bu
+4b4 0 r 2gg wy 1jn 3th + 5c6 & 4a2
 4el 0 r 3kf 4op xq 4s + wy
 4em 0 r 3kf 4op xq 4s + 3vh
 4fc 0 r 3m2 vt 4rl 1vl + 1xp wy
 4hv 0 r 3ot 9q 1xe xe vy , 1p6
 4mk 0 r 3ot 9q vo 3tn + 4z0 164
 4n6 0 r 3ot wy 114 3tn + 4z0 164
-4oi 0 r 3ot 22w 58w 3tn + 4z0 164
+4oi 0 r 3ot 22w 58v 3tn + 4z0 164
 4ph 0 r 3ot 3ri 4ol 3tn + 4z0 164
-4qs 0 r 3ot 5d5 1nh 3tn + 4z0 164
-4r8 0 r 3ot 56a 37y 3tn + 4z0 164
-4rd 0 r 3ot 56a 3ri 3tn + 4z0 164
-4rt 0 r 3ot 5c4 1bf 3tn + 4z0 164
+4qs 0 r 3ot 5d4 1nh 3tn + 4z0 164
+4r8 0 r 3ot 569 37y 3tn + 4z0 164
+4rd 0 r 3ot 569 3ri 3tn + 4z0 164
+4rt 0 r 3ot 5c3 1bf 3tn + 4z0 164
 4y7 0 r 3vu 2zr c3 3vt 4nw , 4k9
 50y 0 r 4bv 3e8 1be 2sc , iu wd
-5a8 0 r 4yo 44m o3 3pj 4ly , 548
-5c9 0 r 4yo 55e & 9b jo + 4cu 1r3
-5hc 0 r 5n3 1y2 4r5 4v9 , iz 5bz
-5hg 0 r 5n3 1y2 4v9 12l , iz 5bz
+5a8 0 r 4yo 44m o3 3pj 4ly , 547
+5c9 0 r 4yo 55d & 9b jo + 4cu 1r3
+5hc 0 r 5n2 1y2 4r5 4v9 , iz 5by
+5hg 0 r 5n2 1y2 4v9 12l , iz 5by
 5pl 0 r 3ot 2na 1l9 3tn + 4z0 164
 5ue 0 r 3ot 4os 5t 3tn + 4z0 164
-5wo 0 r 4va 5kc 1xp 4rn oo + fl
-5wp 0 r 4va 5kc 1xp 4rn oo + wy
-5wq 0 r 4va 5kc 1xp 4rn oo + 4q4
+5wo 0 r 4va 5kb 1xp 4rn oo + fl
+5wp 0 r 4va 5kb 1xp 4rn oo + wy
+5wq 0 r 4va 5kb 1xp 4rn oo + 4q4
 60t 0 r 1ay 1at 12l oo + 4cu fl
 61c 0 r 1fu 3cs 4uv 2ew 11v + 14w
 6b7 0 r 3oa 1xe 1vr 11f 49w + wy
 6bd 0 r 3ot nr wy 3tn + 4z0 164
-6nk 0 r 2h9 4s9 6i 10t + 5bf 458
-6nm 0 r 2h9 4s9 6i 10t + 5bv 3bn
-6nr 0 r 2h9 4s9 3kv 1po + 5bf 458
-6nt 0 r 2h9 4s9 3kv 1po + 5bv 3bn
-6nv 0 r 2h9 4s9 3kv 1po + 5bv 1uo
-6nz 0 r 2h9 4s9 6i 10t + 5bv 1uo
-6or 0 r 2h9 4s9 114 4u2 + 5bf 458
-6ot 0 r 2h9 4s9 114 4u2 + 5bv 3bn
-6ov 0 r 2h9 4s9 114 4u2 + 5bv 1uo
-6oy 0 r 2h9 4s9 54s 49w + 5bf 458
-6p0 0 r 2h9 4s9 54s 49w + 5bv 3bn
-6p2 0 r 2h9 4s9 54s 49w + 5bv 1uo
-6p6 0 r 2h9 4s9 4qi 4ok + 5bf 458
-6p8 0 r 2h9 4s9 4qi 4ok + 5bv 3bn
-6pa 0 r 2h9 4s9 4qi 4ok + 5bv 1uo
-6pd 0 r 2h9 4s9 r4 4ok + 5bf 458
-6pf 0 r 2h9 4s9 r4 4ok + 5bv 3bn
-6ph 0 r 2h9 4s9 r4 4ok + 5bv 1uo
-6py 0 r 2h9 4s9 wy 49w + 5bf 458
-6q0 0 r 2h9 4s9 wy 49w + 5bv 3bn
-6q2 0 r 2h9 4s9 wy 49w + 5bv 1uo
-6rs 0 r 2h9 4s9 qo vx + 5bf 458
-6rv 0 r 2h9 4s9 qo vx + 5bv 1uo
-70k 0 r 3kf 532 1xe 4k9 49w + cn
+6nk 0 r 2h9 4s9 6i 10t + 5be 458
+6nm 0 r 2h9 4s9 6i 10t + 5bu 3bn
+6nr 0 r 2h9 4s9 3kv 1po + 5be 458
+6nt 0 r 2h9 4s9 3kv 1po + 5bu 3bn
+6nv 0 r 2h9 4s9 3kv 1po + 5bu 1uo
+6nz 0 r 2h9 4s9 6i 10t + 5bu 1uo
+6or 0 r 2h9 4s9 114 4u2 + 5be 458
+6ot 0 r 2h9 4s9 114 4u2 + 5bu 3bn
+6ov 0 r 2h9 4s9 114 4u2 + 5bu 1uo
+6oy 0 r 2h9 4s9 54r 49w + 5be 458
+6p0 0 r 2h9 4s9 54r 49w + 5bu 3bn
+6p2 0 r 2h9 4s9 54r 49w + 5bu 1uo
+6p6 0 r 2h9 4s9 4qi 4ok + 5be 458
+6p8 0 r 2h9 4s9 4qi 4ok + 5bu 3bn
+6pa 0 r 2h9 4s9 4qi 4ok + 5bu 1uo
+6pd 0 r 2h9 4s9 r4 4ok + 5be 458
+6pf 0 r 2h9 4s9 r4 4ok + 5bu 3bn
+6ph 0 r 2h9 4s9 r4 4ok + 5bu 1uo
+6py 0 r 2h9 4s9 wy 49w + 5be 458
+6q0 0 r 2h9 4s9 wy 49w + 5bu 3bn
+6q2 0 r 2h9 4s9 wy 49w + 5bu 1uo
+6rs 0 r 2h9 4s9 qo vx + 5be 458
+6rv 0 r 2h9 4s9 qo vx + 5bu 1uo
+70k 0 r 3kf 531 1xe 4k9 49w + cn
 75p 0 r 1fu 4ym 51t 1xp vt + 9q
 75q 0 r 1fu 4ym 51t 1xp vt + 21m
 7b5 0 r 94 47g 1tn & 3p8 3wj + ox
-7c6 0 r 2h9 4s9 qo 1f3 + 5bf 458
-7ca 0 r 2h9 4s9 qo 1f3 + 5bv 1uo
-7cc 0 r 2h9 4s9 qo 1f3 + 5bv 3bn
-7cd 0 r 2h9 4s9 qo 114 + 5bf 458
-7cg 0 r 2h9 4s9 qo 114 + 5bv 1uo
-7ci 0 r 2h9 4s9 qo 114 + 5bv 3bn
-7d9 0 r 3kf 532 1xe 4k9 49w + pp
+7c6 0 r 2h9 4s9 qo 1f3 + 5be 458
+7ca 0 r 2h9 4s9 qo 1f3 + 5bu 1uo
+7cc 0 r 2h9 4s9 qo 1f3 + 5bu 3bn
+7cd 0 r 2h9 4s9 qo 114 + 5be 458
+7cg 0 r 2h9 4s9 qo 114 + 5bu 1uo
+7ci 0 r 2h9 4s9 qo 114 + 5bu 3bn
+7d9 0 r 3kf 531 1xe 4k9 49w + pp
 7fd 0 r 94 47g 1tn & 3p8 3wj + 4a4
 7im 0 r 1fu 22y 4uv 2a1 11v + 14w
 7j4 0 r 1fu 22y 4uv 2ew 11v + 14w
-7ln 0 r 2h9 4s9 1xp wy 3p8 + 54h
-7lp 0 r 2h9 4s9 1xp 3pt 45t + 54h
+7ln 0 r 2h9 4s9 1xp wy 3p8 + 54g
+7lp 0 r 2h9 4s9 1xp 3pt 45t + 54g
 8mu 0 1q 35t 2y2 4p7 , 4m1 ff 4m1 4pm
 8qy 0 1q qw zt , 3hu 1hy 10r zc
 92l 0 1q 1qw 2nx 4md , 3gd 2nx , 3al 34u
@@ -41321,26 +41321,26 @@ b1 1 1q 12r 3w3 , 4um , 1fg + 3kc 3aw
 9ld 0 1q xp 1az 2qo , 3bn yc xp 13k
 9le 0 1q xp 1az 2qo , 3lh yc xp 13k
 9lh 0 1q xp 1az 2qo , 43b yc xp 13k
-9lq 0 1q 114 14k 2qo , 4mh 4qh , 26z 5bf
+9lq 0 1q 114 14k 2qo , 4mh 4qh , 26z 5be
 9m2 0 1q 1r5 4i2 2qo , 3qg 153 1n6 13k
 9mc 0 1q 1r5 4i2 2qo , 1xa 13k , 1r5 3br
 9mg 0 1q 1r5 4i2 2qo , 39o 3br 3q5 , 26q
 9mi 0 1q 1r5 4i2 2qo , 1r5 4qh , 3qg ox
-9t4 0 1q qw , 57c 2q 57t 2nx , 57c 57b 2xw
+9t4 0 1q qw , 57b 2q 57s 2nx , 57b 57a 2xw
 2m 0 1q m4 tm , 26z 30s & 29w + 26z & 3l3 vr
 wk 0 1q 1n8 206 , 1od 3m9 + 1on , 1qf + 4ta 3lt
-1vj 0 r 51c 44m 57x 13k + 14w vt 1n9
-1ws 0 r 5cl l5 c3 f9 , 2o 3nh 16m
-1xm 0 r en iu 59h 2ev , 21 3nh 4c8
-1xn 0 r en iu 59h 2ev , 2d 3nh 4c8
-20q 0 r en 5cc & 44j 4gp , 21 3nh 4c8
-20r 0 r en 5cc & 44j 4gp , 2d 3nh 4c8
+1vj 0 r 51c 44m 57w 13k + 14w vt 1n9
+1ws 0 r 5ck l5 c3 f9 , 2o 3nh 16m
+1xm 0 r en iu 59g 2ev , 21 3nh 4c8
+1xn 0 r en iu 59g 2ev , 2d 3nh 4c8
+20q 0 r en 5cb & 44j 4gp , 21 3nh 4c8
+20r 0 r en 5cb & 44j 4gp , 2d 3nh 4c8
 2cz 0 r 4pz 1e5 4m8 9q , vn & 1gz 4al
-2du 0 r 51c 55e 4bo , 1gz & vt + 1hz 3et
-2vx 0 r en 4r2 1qv 5p9 , 21 3nh 4c8
-2vy 0 r en 4r2 1qv 5p9 , 2d 3nh 4c8
-33a 0 r en 1q6 57k 2ev , 21 3nh 4c8
-33b 0 r en 1q6 57k 2ev , 2d 3nh 4c8
+2du 0 r 51c 55d 4bo , 1gz & vt + 1hz 3et
+2vx 0 r en 4r2 1qv 5p8 , 21 3nh 4c8
+2vy 0 r en 4r2 1qv 5p8 , 2d 3nh 4c8
+33a 0 r en 1q6 57j 2ev , 21 3nh 4c8
+33b 0 r en 1q6 57j 2ev , 2d 3nh 4c8
 33e 0 r en 3ta n9 2ev , 21 3nh 4c8
 33f 0 r en 3ta n9 2ev , 2d 3nh 4c8
 33g 0 r en 4a7 s7 2ev , 21 3nh 4c8
@@ -41348,27 +41348,27 @@ wk 0 1q 1n8 206 , 1od 3m9 + 1on , 1qf + 4ta 3lt
 35l 0 r x0 4op 1az 4al + 122 2gc vt
 3qo 0 r en 1xe 4xn 2ev , 21 3nh 4c8
 3qp 0 r en 1xe 4xn 2ev , 2d 3nh 4c8
-47v 0 r 2h9 4s9 jo + 5bf 458 5cs 37c
+47v 0 r 2h9 4s9 jo + 5be 458 5cr 37c
 49l 0 r 2h9 4s9 3m6 + 21m & 9q + 3tv 9v
 4oz 0 r 3ot 2fx 1q9 + wy 3tn + 4z0 164
 56x 0 r 4sc iu 1pa 21m , 1gz & vt + 1o9
-6o5 0 r 2h9 4s9 47g fl & 3x7 + 5bf 3bn
-6o7 0 r 2h9 4s9 47g fl & 3x7 + 5bf 1uo
-6tj 0 r 2h9 4s9 3ms 2g2 + 1on 530 5dd
+6o5 0 r 2h9 4s9 47g fl & 3x7 + 5be 3bn
+6o7 0 r 2h9 4s9 47g fl & 3x7 + 5be 1uo
+6tj 0 r 2h9 4s9 3ms 2g2 + 1on 52z 5dc
 8ud 1 1q tm 44d 51r 1gl , 3vq , 270 tm
 8xr 0 1q tm 44d 51r 1gl , 2qa 1wa 1qg
 8z5 1 1q tm 44d 51r 1gl , 41w , ze 15u
-8zf 0 1q 1fg 14w 5bf tm , 1y 1g 3bt 13h 51a
+8zf 0 1q 1fg 14w 5be tm , 1y 1g 3bt 13h 51a
 9mk 0 1q 1xr 2qo , xp 1az , yc xp 13k , 3bn
 9qe 0 1q 1xr 4tn , w3 2g1 3ck & w0 3tn 14k
 1w 0 1q 1f6 12h 3pl 4fi , 1ob , 448
-di 0 1q 1f6 3sr 3qc f9 , 5c5 , 448
+di 0 1q 1f6 3sr 3qc f9 , 5c4 , 448
 ft 0 1q 1f6 2hc 1gf 3fe , 4y0 , 448
-qd 0 1q 56v 7w 2nx 12y , 12o
-qd 1 1q 7w 2nx 12y , 56v , 12o
-16h 0 1q 26a 2nx 1f8 , 56v , 56h
-2cc 0 r sh v7 e6 wy 4al , 540 2g1
-33i 0 r en 5a0 13k 2ev 4al , 4ku 4c8
+qd 0 1q 56u 7w 2nx 12y , 12o
+qd 1 1q 7w 2nx 12y , 56u , 12o
+16h 0 1q 26a 2nx 1f8 , 56u , 56g
+2cc 0 r sh v7 e6 wy 4al , 53z 2g1
+33i 0 r en 59z 13k 2ev 4al , 4ku 4c8
 3eo 0 r 3ot e6 wy 9q 3tn + 3o5 164
 3eq 0 r 3ot 22w e6 wy 3tn + 3o5 164
 3g0 0 r 3tp 22w wy 3tn + 3ms 3o5 164
@@ -41377,54 +41377,54 @@ qd 1 1q 7w 2nx 12y , 56v , 12o
 40z 0 r 1fu s7 4uv 1qv 1fu 11v + 14w
 411 0 r 1fu 22y 4uv 1qv 1fu 11v + 14w
 412 0 r 1fu 3cs 4uv 1qv 1fu 11v + 14w
-48y 0 r 2h9 4s9 1xp 57t 5dd + 4os 5dd
-48z 0 r 2h9 4s9 1xp 57t 5dd + 529 5dd
-490 0 r 2h9 4s9 1xp 57t 5dd + 5bf 5dd
+48y 0 r 2h9 4s9 1xp 57s 5dc + 4os 5dc
+48z 0 r 2h9 4s9 1xp 57s 5dc + 528 5dc
+490 0 r 2h9 4s9 1xp 57s 5dc + 5be 5dc
 4mq 0 r 3ot gk 2g2 fl 3tn + 3o5 164
-4nw 0 r 3ot 1ti 4ok 5bv 3tn + 3o5 164
+4nw 0 r 3ot 1ti 4ok 5bu 3tn + 3o5 164
 4oq 0 r 3ot 237 2g2 37y 3tn + 3o5 164
 4pt 0 r 3ot 4m9 9q & 21m 3tn + 3o5 164
 4w9 0 r 3vu 1gz & vn vt , 3ms m4 4al
 5ko 0 r 3m2 1js 2aa 49w + 4ke 2g2 1f5
 5q0 0 r 3tp 3ri 314 3tn + 3ms 3o5 164
-5zn 0 r 3tp 57t 314 3tn + 3ms 3o5 164
+5zn 0 r 3tp 57s 314 3tn + 3ms 3o5 164
 600 0 r 3tp 37y 314 3tn + 3ms 3o5 164
-6qb 0 r 2h9 4s9 2h9 1js 3s7 + 5bf 458
-6qe 0 r 2h9 4s9 2h9 1js 3s7 + 5bv 1uo
+6qb 0 r 2h9 4s9 2h9 1js 3s7 + 5be 458
+6qe 0 r 2h9 4s9 2h9 1js 3s7 + 5bu 1uo
 7kn 0 r 2f3 15d wy 11f 49w + 1qf wy
 7o7 0 r 3tp nr wy 3tn + 3ms 3o5 164
-8m4 0 1q vt 578 12p , vn , 44u
+8m4 0 1q vt 577 12p , vn , 44u
 8p5 0 1q qw 1xb , fl , 3kc
 8p5 1 1q 1xb , qw , fl , 3kc
 8p8 0 1q qw 1xb , wy , 3kc
 8p8 1 1q 1xb , qw , wy , 3kc
-8pb 0 1q qw 1xb , 55e , 3kc
-8pb 1 1q 1xb , qw , 55e , 3kc
+8pb 0 1q qw 1xb , 55d , 3kc
+8pb 1 1q 1xb , qw , 55d , 3kc
 8ru 0 1q qw 4nw + 1vm , wy + 3bn 3kd 4nw
 8rz 0 1q qw 4nw + 1vm , 3hu 1hy 10r zc
 944 1 1q gy , 11j 120 12q , 265 pf 1o6 1qw 3xl
 950 0 1q 3lk 4p6 gy , 2xw 14q
 968 0 1q 1hx 1f8 gy , 6n , 4sl
 96a 0 1q 1hx 1f8 gy , 47j , 4sl
-9e6 1 1q r6 , 35n 4mi 576 , 55u 3qg ox 13k e2
-9eq 1 1q 4mh , 4te , 4te 1qw 47r , 4r2 + 58p , pf & 1gc
-9f1 1 1q r6 , 35n 4mi 576 , 11p jr & 5z yc e2
-9fb 0 1q 2r2 4mh , 2r2 46p 2tn 53t 4pi
-9fb 1 1q 4mh , 2r2 , 2r2 46p 2tn 53t 4pi
+9e6 1 1q r6 , 35n 4mi 575 , 55t 3qg ox 13k e2
+9eq 1 1q 4mh , 4te , 4te 1qw 47r , 4r2 + 58o , pf & 1gc
+9f1 1 1q r6 , 35n 4mi 575 , 11p jr & 5z yc e2
+9fb 0 1q 2r2 4mh , 2r2 46p 2tn 53s 4pi
+9fb 1 1q 4mh , 2r2 , 2r2 46p 2tn 53s 4pi
 9ly 1 1q 2qo , 1r5 4i2 , 3br 153 3af , yc 1wx 13k
 9ml 1 1q 2qo , 1xr , xp 1az , 43b yc xp 13k , 3bn
 9my 1 1q 2qo , 1m 2ql 46x iq , 1r5 4i2 , 13k & 153
 9mz 1 1q 2qo , 1m 2ql 46x iq , 1r5 4i2 , 3bn mz
-9np 0 1q 53h 2aa 2qo , 44u 14k
+9np 0 1q 53g 2aa 2qo , 44u 14k
 9rh 0 1q w3 2g1 4tn , 44u 14k
-9ti 1 1q r6 , 35n 4mi 576 , 55u yc 1r5 13k e2
-1nt 0 1q 3vh 4bo , 44u , 1qf + 57t 3lt
+9ti 1 1q r6 , 35n 4mi 575 , 55t yc 1r5 13k e2
+1nt 0 1q 3vh 4bo , 44u , 1qf + 57s 3lt
 2pd 0 r 51c 3ms j6 11v + 1e 14w & 1e 4si
 3ke 0 r 4sc iu 1pa 21m , 1gz & vt + 1gz + 1o9
-46w 0 r 2gn 55e 4bo , 47g 3rb & 1wl m4 4al
-49q 0 r 2h9 4s9 3m6 + 21m & 9q + 5bv 4s9 47r
+46w 0 r 2gn 55d 4bo , 47g 3rb & 1wl m4 4al
+49q 0 r 2h9 4s9 3m6 + 21m & 9q + 5bu 4s9 47r
 93o 1 1q 5p gy , fo , 2xw , nm 4d8
-93s 0 1q 4b gy , 1gj 5bo 3x6 3w3
+93s 0 1q 4b gy , 1gj 5bn 3x6 3w3
 93t 0 1q 4b gy , 1gj 4o6 3x6 3w3
 9nb 0 1q 4am 2qo , 3qm 4i5 13k , 44u
 9ot 1 1q 2r2 , 3v4 4x6 3bn 15a , 1qt yc c3 iq
@@ -41433,63 +41433,63 @@ qd 1 1q 7w 2nx 12y , 56v , 12o
 3ep 0 r 3ot 22w e6 wy 3tn , 3tn 1p7 3m7
 4wk 0 r 3vu 21m , 3fe , 1gz & 4uw vt , 3ms m4 4al
 5p8 0 r 3ot e6 wy 9q 3tn , 3tn 1p7 3m7
-8wa 0 1q 1fg 41w tm , 2fo 3lh , 43e , 19o & 59h
+8wa 0 1q 1fg 41w tm , 2fo 3lh , 43e , 19o & 59g
 952 1 1q gy , 3lk 4p6 , 2xw 14q , 12z 1x4
 9cz 0 1q 32x & 32x 35n 4mh , 12l 4mh vn vt 3wj
 8my 0 1q 35t 2y2 4p7 , gg 2xw 4p7
-8rs 0 1q qw 4nw + 1vm , 57t + 3bn 48k 3kd 4nw
+8rs 0 1q qw 4nw + 1vm , 57s + 3bn 48k 3kd 4nw
 93p 0 1q fo 5p gy , 2xw , nh 2xw
 93v 0 1q 3lk 4p6 gy , 14o 1hx , 14q 1hx 2nx 1f8
-9e3 1 1q r6 , 35n 4mi 576 , 32x & 3ej 3bn 3aw yc r6
+9e3 1 1q r6 , 35n 4mi 575 , 32x & 3ej 3bn 3aw yc r6
 9mv 1 1q 2qo , 1m 2ql 46x iq , xp 1az , yc xp 13k
 9n3 1 1q 2qo , 1m 2ql 46x iq , 4am 4i5 13k , 1r5 1cn
-9th 1 1q r6 , 35n 4mi 576 , 32x & 3ej 3qg ox yc r6
+9th 1 1q r6 , 35n 4mi 575 , 32x & 3ej 3qg ox yc r6
 hs 0 1q c3 3n9 44d 3vt xp + eu
 5bv 0 r 4yo e6 wy 49w + e6 43n 1f5 , 31x 3vm
 5k4 0 r 37k s7 2ew 11v + 2xw 14w
 6wp 0 r 2h9 4s9 2g2 2xw 1f5 , 3no
 6y7 0 r 2to 2ew s7 2vy + 3kc 3aw
 6yb 0 r 2to 2ew 22y 2vy + 3kc 3aw
-790 0 r 3oa 44u 3tv 14w vt , 54h
+790 0 r 3oa 44u 3tv 14w vt , 54g
 7cx 0 r 2to 2ew s7 3cs + 3kc 3aw
-7eb 0 r 94 1vv 3qf , 56v iu 4xn
-8nw 0 1q r9 4ob 4bk 578 12p , 57u
-982 0 1q r9 303 2yd 2z3 2yq , 56p
-986 0 1q r9 303 2yd 57t oi , 56p
-987 0 1q r9 303 2yd 44q oi , 56p
-98p 0 1q 1qv 5d8 57u wy 47r , 56p
-99j 0 1q 1qv 1tj 57t 38b oi , 56p
-9go 0 1q r9 303 2yd hn 1py , 56p
-9hm 0 1q 1qv 2qa 37a 22j c2 , 56p
-9hn 0 1q 1qv 2qa 3rx 3pl 3wp , 56p
-9hu 0 1q 1qv 2qa 4os 8g 3pl , 56p
-9hw 0 1q 1qv 2qa 4z7 vt 3r6 , 56p
-9tc 0 1q 1qv 2qa 3fe & 8v 479 , 56p
+7eb 0 r 94 1vv 3qf , 56u iu 4xn
+8nw 0 1q r9 4ob 4bk 577 12p , 57t
+982 0 1q r9 303 2yd 2z3 2yq , 56o
+986 0 1q r9 303 2yd 57s oi , 56o
+987 0 1q r9 303 2yd 44q oi , 56o
+98p 0 1q 1qv 5d7 57t wy 47r , 56o
+99j 0 1q 1qv 1tj 57s 38b oi , 56o
+9go 0 1q r9 303 2yd hn 1py , 56o
+9hm 0 1q 1qv 2qa 37a 22j c2 , 56o
+9hn 0 1q 1qv 2qa 3rx 3pl 3wp , 56o
+9hu 0 1q 1qv 2qa 4os 8g 3pl , 56o
+9hw 0 1q 1qv 2qa 4z7 vt 3r6 , 56o
+9tc 0 1q 1qv 2qa 3fe & 8v 479 , 56o
 hq 0 1q 1nc 16y 3vt xp , 1l4 3n7
 v8 0 1q 3sr 3qc 18d 16v + ox , 26t
 1dl 0 1q 1qf zm ym 2va , 2wb & 1l5
 1dn 0 1q 1qf zm 4q4 2va , 2wb & 1l5
 92o 0 1q 3ln 1qw 2nx 4md , 3ms 4tu
-982 1 1q 303 2yd 2z3 2yq , r9 , 56p
-986 1 1q 303 2yd 57t oi , r9 , 56p
-987 1 1q 303 2yd 44q oi , r9 , 56p
-98p 1 1q 5d8 57u wy 47r , 1qv , 56p
-99j 1 1q 1tj 57t 38b oi , 1qv , 56p
+982 1 1q 303 2yd 2z3 2yq , r9 , 56o
+986 1 1q 303 2yd 57s oi , r9 , 56o
+987 1 1q 303 2yd 44q oi , r9 , 56o
+98p 1 1q 5d7 57t wy 47r , 1qv , 56o
+99j 1 1q 1tj 57s 38b oi , 1qv , 56o
 9ax 0 1q 84 26s 4ro 13k , 2ew 3d4
 9ay 0 1q 84 26s 4ro 13k , 2ew 3lh
-9go 1 1q 303 2yd hn 1py , r9 , 56p
+9go 1 1q 303 2yd hn 1py , r9 , 56o
 9hk 0 1q wy 3pl 3uz 2qa , 1qv 1i5
 9hl 0 1q 2wt 11r wy 2qa , 1qv 1i5
-9hm 1 1q 2qa 37a 22j c2 , 1qv , 56p
-9hn 1 1q 2qa 3rx 3pl 3wp , 1qv , 56p
-9hu 1 1q 2qa 4os 8g 3pl , 1qv , 56p
-9hw 1 1q 2qa 4z7 vt 3r6 , 1qv , 56p
-9hx 0 1q 55l 57t c2 2qa , 1qv 1i5
-9ic 0 1q 1pd e2 , 35n 4mi 576 , 11p , yc 5z 4mh e2
-9ih 0 1q 1pd e2 , 35n 4mi 576 , 11p , yc jr 4mh e2
+9hm 1 1q 2qa 37a 22j c2 , 1qv , 56o
+9hn 1 1q 2qa 3rx 3pl 3wp , 1qv , 56o
+9hu 1 1q 2qa 4os 8g 3pl , 1qv , 56o
+9hw 1 1q 2qa 4z7 vt 3r6 , 1qv , 56o
+9hx 0 1q 55k 57s c2 2qa , 1qv 1i5
+9ic 0 1q 1pd e2 , 35n 4mi 575 , 11p , yc 5z 4mh e2
+9ih 0 1q 1pd e2 , 35n 4mi 575 , 11p , yc jr 4mh e2
 9ii 0 1q 1pd e2 , 4ls 1l3 3mi 37x e2 , 3aw yc 3qg
-9ta 0 1q ke 1ku 57t 2nx , 17z 1xe
-9tc 1 1q 2qa 3fe & 8v 479 , 1qv , 56p
+9ta 0 1q ke 1ku 57s 2nx , 17z 1xe
+9tc 1 1q 2qa 3fe & 8v 479 , 1qv , 56o
 2h 0 1q 13x m4 tm , 161 , 26z 3l3 11c
 u3 0 1q ox f9 fb , 1qf + 43t 3lt , 26t
 u4 0 1q 44m 2se f9 fb , 1qf + 43t 3lt
@@ -41497,188 +41497,188 @@ u4 0 1q 44m 2se f9 fb , 1qf + 43t 3lt
 1ce 0 1q 4kw 4q4 fl , 1qf + 13t 3lt , 2wb
 1jq 0 1q 1n8 4r9 3vh , 4qq + 43t 3lt , 2wb
 1ju 0 1q 2zz 4q4 3vh , 1qf + 43t 3lt , 2wb
-8no 0 1q qw 44m & 5bv , wy mv , 130
-8nt 0 1q qw 44m & 5bv , fl mv , 130
-8nu 0 1q qw 44m & 5bv , fl 13a , 130
-8q6 0 1q qw 44m & 5bv , 3bg 4nw , 130
-8q9 0 1q qw 44m & 5bv , 57t 4nw , 130
-8qc 0 1q qw 44m & 5bv , 529 il , 130
+8no 0 1q qw 44m & 5bu , wy mv , 130
+8nt 0 1q qw 44m & 5bu , fl mv , 130
+8nu 0 1q qw 44m & 5bu , fl 13a , 130
+8q6 0 1q qw 44m & 5bu , 3bg 4nw , 130
+8q9 0 1q qw 44m & 5bu , 57s 4nw , 130
+8qc 0 1q qw 44m & 5bu , 528 il , 130
 8qj 0 1q qw zt , 150 wy & 1fr 4nw
 8ql 0 1q qw zt 4nw , wy 13t zc
 8qm 0 1q qw zt , 10t wy 3kd 4nw
 8qx 0 1q qw zt 4nw , 34y 10r zc
-8v6 0 1q 3tv 41w tm , 13t 1xs , 2fo , 3wd , 3ae & k4 5a4 4q , 12
+8v6 0 1q 3tv 41w tm , 13t 1xs , 2fo , 3wd , 3ae & k4 5a3 4q , 12
 936 0 1q 29z 6a 4y0 , 3vh 4y1 , 4yg 1ob
 937 0 1q 29z 6a 4y0 , 3vh 4y1 , 3rc 1ob
 93w 0 1q 3hr gy , kr 3ua , 3l9 1f8 , 44d 51r 1f8
 93w 1 1q gy , 3hr , kr 3ua , 3l9 1f8 , 44d 51r 1f8
-95b 1 1q gy , 5a4 , l1 , 3ka sd , 195
-95p 0 1q gy , 57c 4ox 2nx 1f8 , 1bu gr j6
-95q 0 1q gy , 57c 4ox 2nx 1f8 , 1bu 1qw 38b
-95r 0 1q gy , 57c 4ox 2nx 1f8 , 1bu 4r2 2sp
-95s 0 1q gy , 57c 4ox 2nx 1f8 , 1bu 548 j6
-9ci 0 1q 96 , 3qg ox + vt 14k , 4al 560 , 44u
-9cj 0 1q 96 , 3qg ox + 51x 14k , 4al 560 , 44u
+95b 1 1q gy , 5a3 , l1 , 3ka sd , 195
+95p 0 1q gy , 57b 4ox 2nx 1f8 , 1bu gr j6
+95q 0 1q gy , 57b 4ox 2nx 1f8 , 1bu 1qw 38b
+95r 0 1q gy , 57b 4ox 2nx 1f8 , 1bu 4r2 2sp
+95s 0 1q gy , 57b 4ox 2nx 1f8 , 1bu 547 j6
+9ci 0 1q 96 , 3qg ox + vt 14k , 4al 55z , 44u
+9cj 0 1q 96 , 3qg ox + 51x 14k , 4al 55z , 44u
 9hi 0 1q 4q6 37x 2qa , wy 1mt , 1qv 1i5
 9hr 0 1q 4q6 37x 2qa , 4dr wy , 1qv 1i5
-9ji 0 1q qw 44m & 5bv , 2x0 4nw , 130
-9l4 0 1q c4 53s 2qo , yc xp 13k , 4n2
-9l5 0 1q c4 53s 2qo , 3lh 43e 13k , 4n2
+9ji 0 1q qw 44m & 5bu , 2x0 4nw , 130
+9l4 0 1q c4 53r 2qo , yc xp 13k , 4n2
+9l5 0 1q c4 53r 2qo , 3lh 43e 13k , 4n2
 9lc 0 1q xp 1az 2qo , 19i yc zs 13k
-9nn 0 1q 53h 2aa 2qo , 1oe , 3wj 14k , 3ms
+9nn 0 1q 53g 2aa 2qo , 1oe , 3wj 14k , 3ms
 9qg 0 1q w3 2g1 4tn , 2g2 1po vt 14k
-2dt 0 r 51c 4q4 , 1gz 5bv & vt + 1hz 3et
-2wi 0 r 51c 4bo , 1gz 5bv & vt + 1hz 3et
-6fh 0 r 51c 9q , 1gz 5bv & vt + 1hz 3et
+2dt 0 r 51c 4q4 , 1gz 5bu & vt + 1hz 3et
+2wi 0 r 51c 4bo , 1gz 5bu & vt + 1hz 3et
+6fh 0 r 51c 9q , 1gz 5bu & vt + 1hz 3et
 7n1 0 r 2to 2ew 3kc s7 2vy + 3kc 3aw
-8so 0 1q 3rx 4bk , 39x , 3gz 57g in , ek 3rx , 44d 51r 4do
-8tf 0 1q 3mv 37b , 4ma 4bo 2z3 vt , 3vh , 55e
-8ue 1 1q tm 44d 51r 1gl , 41w , 2sh 58o
+8so 0 1q 3rx 4bk , 39x , 3gz 57f in , ek 3rx , 44d 51r 4do
+8tf 0 1q 3mv 37b , 4ma 4bo 2z3 vt , 3vh , 55d
+8ue 1 1q tm 44d 51r 1gl , 41w , 2sh 58n
 91o 0 1q 41w tm , 2fo 3lh , 10j 4uv , 26a 1mw
-96g 0 1q 1qv 4a0 3ku 578 12p , ly , 239
-9dk 0 1q 35n 4mi 576 r6 , 3b0 5aa e2
-9tl 0 1q tm 44d 51r 1gl , 5af 5c7 tm
+96g 0 1q 1qv 4a0 3ku 577 12p , ly , 239
+9dk 0 1q 35n 4mi 575 r6 , 3b0 5a9 e2
+9tl 0 1q tm 44d 51r 1gl , 5ae 5c6 tm
 3jj 0 r 4pz 4pz 1e6 2ew gy + 3kc 3aw
 478 0 r 2h9 4s9 2yy mh q x m 19
-95o 0 1q 5az gy , 4xn , 44d 51r 1f8 , 56v
-95o 1 1q gy , 5az , 4xn , 44d 51r 1f8 , 56v
+95o 0 1q 5ay gy , 4xn , 44d 51r 1f8 , 56u
+95o 1 1q gy , 5ay , 4xn , 44d 51r 1f8 , 56u
 9r2 1 1q 2qo , 44d 164 , 1wx 3so 164 , 1l 2fb , 44u
-lt 0 1q 5ad 4um 3vt , 1od & 4lb , c3 + 43t 3lt
-16g 1 1q 1qw 2nx 1f8 , sd , 56v , 44d 51r 1f8
+lt 0 1q 5ac 4um 3vt , 1od & 4lb , c3 + 43t 3lt
+16g 1 1q 1qw 2nx 1f8 , sd , 56u , 44d 51r 1f8
 1c1 1 1q fl , 494 4q4 , 4r9 , 4qq + 13t 3lt , 2wb & 1l5
 1ed 1 1q 2va , 3he 1n8 , 4r9 , 4qq + 13t 3lt , 2wb & 1l5
 1ib 0 1q 494 4q4 fl , 1qf + 13t 3lt , 2wb 3m9
 3bx 0 r 2z4 10t 48k 4ol 3tn , 2g2 4bo
 3g3 0 r 3tp 22w wy 3tn + 4z0 & 15d 164
 3gn 0 r 3tp 3wr 37y 3tn + 4z0 & 15d 164
-3zd 0 r 1fu 5cp 5bv yc 2a1 11v + 14w
-413 0 r 1fu 5cp 5bv yc 1qv 11v + 14w
+3zd 0 r 1fu 5co 5bu yc 2a1 11v + 14w
+413 0 r 1fu 5co 5bu yc 1qv 11v + 14w
 4mr 0 r 3ot gk 2g2 fl 3tn + 4z0 164
-4nx 0 r 3ot 1ti 4ok 5bv 3tn + 4z0 164
+4nx 0 r 3ot 1ti 4ok 5bu 3tn + 4z0 164
 4or 0 r 3ot 237 2g2 37y 3tn + 4z0 164
 4pu 0 r 3ot 4m9 9q & 21m 3tn + 4z0 164
 5q2 0 r 3tp 3ri 314 3tn + 4z0 & 15d 164
 5wf 0 r 3ot e6 wy 9q 3tn + 4z0 164
 5wu 0 r 3ot 22w e6 wy 3tn + 4z0 164
-5zr 0 r 3tp 57t 314 3tn + 4z0 & 15d 164
+5zr 0 r 3tp 57s 314 3tn + 4z0 & 15d 164
 606 0 r 3tp 37y 314 3tn + 4z0 & 15d 164
-6oh 0 r 2h9 4s9 55e m7 & 3x7 + 5bv 458
-6qn 0 r 2h9 4s9 1xp wy 3p8 + 5bf 458
-6qq 0 r 2h9 4s9 1xp wy 3p8 + 5bv 1uo
-6qz 0 r 2h9 4s9 1xp 3pt 45t + 5bf 458
-6r2 0 r 2h9 4s9 1xp 3pt 45t + 5bv 1uo
-7ik 0 r 1fu 1q6 57k 4uv 2a1 11v + 14w
-7j2 0 r 1fu 1q6 57k 4uv 2ew 11v + 14w
+6oh 0 r 2h9 4s9 55d m7 & 3x7 + 5bu 458
+6qn 0 r 2h9 4s9 1xp wy 3p8 + 5be 458
+6qq 0 r 2h9 4s9 1xp wy 3p8 + 5bu 1uo
+6qz 0 r 2h9 4s9 1xp 3pt 45t + 5be 458
+6r2 0 r 2h9 4s9 1xp 3pt 45t + 5bu 1uo
+7ik 0 r 1fu 1q6 57j 4uv 2a1 11v + 14w
+7j2 0 r 1fu 1q6 57j 4uv 2ew 11v + 14w
 7o9 0 r 3tp nr wy 3tn + 4z0 & 15d 164
-8qh 0 1q qw zt 4nw , fl + 14c 57t 4nw
+8qh 0 1q qw zt 4nw , fl + 14c 57s 4nw
 939 0 1q 29z 6a 4y0 , tk 16y ym , 1q9 3vh
 94p 0 1q 3lk 4p6 gy , 14q 7w 2nx 1f8 , l1
-95d 1 1q gy , 11j 120 12q , 19k , 5a4 , l1 , 3ka sd
-9eh 1 1q r6 , 25w , 44w 15d 593 , 3qg ox , 3aw yc
+95d 1 1q gy , 11j 120 12q , 19k , 5a3 , l1 , 3ka sd
+9eh 1 1q r6 , 25w , 44w 15d 592 , 3qg ox , 3aw yc
 9lx 0 1q 1r5 4i2 2qo , vv 3af , 3ms 1wx 13k
-9e9 0 1q 1fg 3w3 11o , 56v , 25w 1iq 4ro 11o
-9e9 1 1q 11o , 1fg 3w3 , 56v , 25w 1iq 4ro 11o
+9e9 0 1q 1fg 3w3 11o , 56u , 25w 1iq 4ro 11o
+9e9 1 1q 11o , 1fg 3w3 , 56u , 25w 1iq 4ro 11o
 2m 1 1q m4 tm , 26z 30s & 29w + 26z & 3l3 vr , 1pf
-4s 0 1q 1f6 4bt 46p + wy , fl , 3fe & 57t 57m , 56f
-vk 0 1q 3vt 3ny , 3ny , so & 3qc , 1qf + 57t 3lt , 26t
-1ul 0 r 51c 57k 1xd 5p9 + 3cc gr & 5z 1x2
-2dv 0 r 51c 55e 4bo , 5bv 1gz & vt + 1hz 3et
-2f6 0 r 5cl 2o7 5cj , 2r4 267 4m8 e6 4bk
-2f7 0 r 5cl 2o7 5cj , 45i 267 4m8 e6 4bk
+4s 0 1q 1f6 4bt 46p + wy , fl , 3fe & 57s 57l , 56e
+vk 0 1q 3vt 3ny , 3ny , so & 3qc , 1qf + 57s 3lt , 26t
+1ul 0 r 51c 57j 1xd 5p8 + 3cc gr & 5z 1x2
+2dv 0 r 51c 55d 4bo , 5bu 1gz & vt + 1hz 3et
+2f6 0 r 5ck 2o7 5ci , 2r4 267 4m8 e6 4bk
+2f7 0 r 5ck 2o7 5ci , 45i 267 4m8 e6 4bk
 8ty 1 1q tm 44d 51r 1gl , 41w , 41w 161 ln
-8ve 1 1q tm , 1ks , 1i2 , 8x lo + 14w 5bf , 42r , 1e 29 3bt , 13i + 5a4 , 12
-96h 0 1q 4a0 3ku 578 12p , 13i 8m 3xq , 56k
-9bg 0 1q 3c0 1p5 , 3c0 1on 530 , 4n2 4v9 , 2z 2fb
+8ve 1 1q tm , 1ks , 1i2 , 8x lo + 14w 5be , 42r , 1e 29 3bt , 13i + 5a3 , 12
+96h 0 1q 4a0 3ku 577 12p , 13i 8m 3xq , 56j
+9bg 0 1q 3c0 1p5 , 3c0 1on 52z , 4n2 4v9 , 2z 2fb
 9gg 0 1q 13i 1vi 3pl , 13t 1on & 42v 1on , 72 22j
-9tj 0 1q 35n 4mi 576 r6 , 3b0 5aa 3ah e2
-1gn 0 1q 47g 4da er 55e , 2xw 37y
+9tj 0 1q 35n 4mi 575 r6 , 3b0 5a9 3ah e2
+1gn 0 1q 47g 4da er 55d , 2xw 37y
 8vh 0 1q 3tv 34c 3le 37x tm , 3ms , 1fg
 fu 0 1q 1f6 2hc 1gf 3fe , 4y0 , 4mw , 448
-410 0 r 1fu 1q6 57k 4uv 1qv 1fu 11v + 14w
-5su 0 r 4pz 57k 2xw 1q3 + 3kc 3aw
+410 0 r 1fu 1q6 57j 4uv 1qv 1fu 11v + 14w
+5su 0 r 4pz 57j 2xw 1q3 + 3kc 3aw
 7o8 0 r 3tp 9p e6 wy 3tn + 3ms 3o5 164
-8r0 0 1q qw zt 4nw , 3lv 1l0 57t fl 4nw
+8r0 0 1q qw zt 4nw , 3lv 1l0 57s fl 4nw
 8s1 0 1q qw 4nw + 1vm , w0 3vt + 9q 1ob 4nw
-8sr 0 1q 3x0 4nw , fl ec , 53l , 44d 51r 4do
-8sr 1 1q 4nw , 3x0 , fl ec , 53l , 44d 51r 4do
-8vd 0 1q 1fg 1ks tm , 8x lo + 14w 5bf , 42r , 1e 29 3bt
+8sr 0 1q 3x0 4nw , fl ec , 53k , 44d 51r 4do
+8sr 1 1q 4nw , 3x0 , fl ec , 53k , 44d 51r 4do
+8vd 0 1q 1fg 1ks tm , 8x lo + 14w 5be , 42r , 1e 29 3bt
 96m 0 1q 523 3dr 3ks , 4km , 2xw 1nl
-98e 0 1q r9 5d8 317 1qb x9 , 56p
-98e 1 1q 5d8 317 1qb x9 , r9 , 56p
-98f 0 1q r9 5d8 317 57v 2yq , 56p
-98f 1 1q 5d8 317 57v 2yq , r9 , 56p
+98e 0 1q r9 5d7 317 1qb x9 , 56o
+98e 1 1q 5d7 317 1qb x9 , r9 , 56o
+98f 0 1q r9 5d7 317 57u 2yq , 56o
+98f 1 1q 5d7 317 57u 2yq , r9 , 56o
 9gh 1 1q 3pl , 1vi , 46p 1on & 46p ln 1j6 , 13i , 1ag k9
 37 0 1q 3lf m4 tm , 2fo , 1ob , 1fg + 4dd 3aw
-6u8 0 r 2h9 4s9 e6 fl + 1on 530 5dd , 2a1 4s9
-8op 1 1q 3wb 3pl , 529 , ek & 1tn 2g2 4bk , 44d 51r 4do
+6u8 0 r 2h9 4s9 e6 fl + 1on 52z 5dc , 2a1 4s9
+8op 1 1q 3wb 3pl , 528 , ek & 1tn 2g2 4bk , 44d 51r 4do
 90j 0 1q 41w tm , 2fo 3lh , 10j 4on , 319
 90m 0 1q 41w tm , 2fo 3lh , 7w & 10j , 319
-91l 0 1q tm 44d 51r 1gl , 41w 5c5 235 3lf tm
+91l 0 1q tm 44d 51r 1gl , 41w 5c4 235 3lf tm
 94n 0 1q 3hr 11o 3cb , 46q yc 2a1 11o 3cb
 94n 1 1q 11o 3cb , 3hr , 46q yc 2a1 11o 3cb
 9ej 0 1q 44v r6 , 1l3 m3 , 3aw yc 3qg ox & 4n2 3km
-9i7 0 1q 1pd e2 , 35n 4mi 576 , 4mp 35o 3f5 15u e2
+9i7 0 1q 1pd e2 , 35n 4mi 575 , 4mp 35o 3f5 15u e2
 9os 1 1q 2r2 , 3v4 4x6 3bn 15a , 10j mx 4si c3 iq
-37 1 1q m4 tm , 3lf , 2fo , 1ob , 56i , 1fg + 4dd 3aw
+37 1 1q m4 tm , 3lf , 2fo , 1ob , 56h , 1fg + 4dd 3aw
 1g9 0 1q 47g 13t 1le wy , 2xw 37y 3m9
 8v7 0 1q 1fg 41w tm , 13t 1xs , 2fo , vn vt 1ob
 8xw 0 1q 1fg 41w tm , 2fo 3lh , 1ch 1gz , mx 4si
 8y1 0 1q 1fg 41w tm , 2fo 1xs 3wy + 6i vt 1ob
 94r 1 1q gy , 3lk 4p6 , 2xw 14q & 440 1ob 2nx
-954 1 1q gy , 3e5 , 7w 2nx 2xw , 1pf + 58p pf
+954 1 1q gy , 3e5 , 7w 2nx 2xw , 1pf + 58o pf
 95k 0 1q 11j 120 gy , 3w6 , 2wq 2y6 1ob , 44d 51r 1f8
-9ib 1 1q 4mh , 32x & 32x 35n , 2tz 5c7 e2 , 32x & 3ej 3aw yc
-787 0 r 37k 1q6 57k 2ew 11v + 2xw 14w
-99h 0 1q 1qv 1tj 4bs 3vk 57t oi , 56p
-99h 1 1q 1tj 4bs 3vk 57t oi , 1qv , 56p
+9ib 1 1q 4mh , 32x & 32x 35n , 2tz 5c6 e2 , 32x & 3ej 3aw yc
+787 0 r 37k 1q6 57j 2ew 11v + 2xw 14w
+99h 0 1q 1qv 1tj 4bs 3vk 57s oi , 56o
+99h 1 1q 1tj 4bs 3vk 57s oi , 1qv , 56o
 9fo 0 1q mc 2ev , 5v 3h9 2xw 3br yc xp
-9fw 0 1q 2sr 1qv 3kp , 4ls fe , 56v , 4qk e2
-9i3 0 1q 1xw fl 578 12p , o2 , 119 1xw , 1qv , 448
-9td 0 1q 1qv 2qa 2g2 57t 38b 3pl , 56p
-9td 1 1q 2qa 2g2 57t 38b 3pl , 1qv , 56p
-ez 0 1q 1f6 125 2wa , k3 + 56s 5a4
+9fw 0 1q 2sr 1qv 3kp , 4ls fe , 56u , 4qk e2
+9i3 0 1q 1xw fl 577 12p , o2 , 119 1xw , 1qv , 448
+9td 0 1q 1qv 2qa 2g2 57s 38b 3pl , 56o
+9td 1 1q 2qa 2g2 57s 38b 3pl , 1qv , 56o
+ez 0 1q 1f6 125 2wa , k3 + 56r 5a3
 8ol 0 1q 3wb 3pl , 235 4m1 46t 3p8 2g2 4bk , 44d 51r 4do
-99m 0 1q 1qv 3dv 1ku e6 46o , 56p
-99m 1 1q 3dv 1ku e6 46o , 1qv , 56p
-1yb 0 r en 3kc 57k 1qv 5p9 , 21 3nh 4c8
-1yc 0 r en 3kc 57k 1qv 5p9 , 2d 3nh 4c8
+99m 0 1q 1qv 3dv 1ku e6 46o , 56o
+99m 1 1q 3dv 1ku e6 46o , 1qv , 56o
+1yb 0 r en 3kc 57j 1qv 5p8 , 21 3nh 4c8
+1yc 0 r en 3kc 57j 1qv 5p8 , 2d 3nh 4c8
 cr 0 1q 1qv 4yx 16y 3vt xp , 1qf + 13t 3lt
 1cj 0 1q 4kw 4q4 fl , 1xp 389 43v , 2wb & 1l5
-8q0 0 1q qw 44m & 5bv , 1vw 3fe 4nw , 130
-8q2 0 1q qw 44m & 5bv , 1xe 3qc 4nw , 130
-933 0 1q 13i 3vh 578 12p , 16r , 21m , ko , 56k
+8q0 0 1q qw 44m & 5bu , 1vw 3fe 4nw , 130
+8q2 0 1q qw 44m & 5bu , 1xe 3qc 4nw , 130
+933 0 1q 13i 3vh 577 12p , 16r , 21m , ko , 56j
 9g2 1 1q r6 , 44v 1l3 m3 , 3aw yc , 3qg ox , 4n2 3km , r6 e2
 4bf 0 r 2to 4sl s7 4bk , 1j5 4i9 , 1qv 1f8
-v5 0 1q 2x0 16v , 44m , 36q 18d & 529 + 57t 3lt , 26t
-8ti 1 1q 578 12p , 3vh , 4bo , o2 , 2yq , 3q5 , 1qv , 13i
+v5 0 1q 2x0 16v , 44m , 36q 18d & 528 + 57s 3lt , 26t
+8ti 1 1q 577 12p , 3vh , 4bo , o2 , 2yq , 3q5 , 1qv , 13i
 1n9 0 1q 51s + 26p + 3kc 3aw & 44u 4bo , 26t
-8vr 0 1q 13i 14w 5bf tm , 458 , 1l 3bt + 5a4 + 4a4
-3zi 0 r 1fu 5cp 5bv yc 1ob 2ew 11v + 14w
-44v 0 r 2f3 2fp 2aa 47g 1ob 11v , 1q6 57k
+8vr 0 1q 13i 14w 5be tm , 458 , 1l 3bt + 5a3 + 4a4
+3zi 0 r 1fu 5co 5bu yc 1ob 2ew 11v + 14w
+44v 0 r 2f3 2fp 2aa 47g 1ob 11v , 1q6 57j
 7ob 0 r 3tp 9p e6 wy 3tn + 4z0 & 15d 164
 8qf 0 1q qw zt 4nw , c3 3vt + 4q4 & vt 4nw
 8qp 0 1q qw zt 4nw , 1xp wy & 4bo 1zf 4nw
-8qq 0 1q qw zt 4nw , 1xp wy + 57t & 3pl 4nw
+8qq 0 1q qw zt 4nw , 1xp wy + 57s & 3pl 4nw
 8r6 0 1q qw zt 4nw , 1xp 4q4 4q4 xe + f9
 8r7 0 1q qw zt 4nw , 4lv 47g fl + 3fe 4nw
-93y 1 1q gy , 56l , 4lt , 37x 45m , 458 , 44d 51r 1f8 , 29 1y 1e 3ty
-94s 0 1q 3lk 4p6 gy , 5bv 14q 4r2 1ob 2nx 1f8
+93y 1 1q gy , 56k , 4lt , 37x 45m , 458 , 44d 51r 1f8 , 29 1y 1e 3ty
+94s 0 1q 3lk 4p6 gy , 5bu 14q 4r2 1ob 2nx 1f8
 8nk 0 1q vn vt 4nw qw , 130
-8qa 0 1q 57t fl 4nw qw , 130
+8qa 0 1q 57s fl 4nw qw , 130
 7sk 0 n ts 3qd 3mb 3aw 4xn
 7sk 4 n ts 3qd 3mb 3aw 4xn 3e 3b 3v 42 43 46
 7w5 1 n 1df yc 2vz 15u qh
 7xa 1 n 1hq 4wg wy 16z 16v 46p
 7z1 1 n 1xg 4bo f9 & vt 39c
 81s 1 n 2kk 4bo 1gz & vt 15h
-86y 2 n 37k 4um xe wy 5dd
+86y 2 n 37k 4um xe wy 5dc
 8ae 0 n 3oa mn vn lw la
 8ae 3 n 3oa mn vn lw la 3e 3b 3v 42 43 46
 8bs 1 n 3wi 4h & 5z ox la
-8bu 1 n 3wi 9b 3m1 & 529 9x
-8bu 3 n 3wi n5 529 & ek 9x
-8c4 1 n 3wi xq wy 5dd
-8ci 1 n 3wi 2e1 & xq 5dd
+8bu 1 n 3wi 9b 3m1 & 528 9x
+8bu 3 n 3wi n5 528 & ek 9x
+8c4 1 n 3wi xq wy 5dc
+8ci 1 n 3wi 2e1 & xq 5dc
 8co 0 n 3wi 4a0 & 9b 3x6 lc
 8co 2 n 3wi 4a0 & 9b 3x6 lc 3e 3b 3v 42 43 46
 8g2 0 n 4pz 9q 1y1 1gz iq
@@ -41691,25 +41691,25 @@ v5 0 1q 2x0 16v , 44m , 36q 18d & 529 + 57t 3lt , 26t
 8gk 3 n 4pz 3vt vn & y0 c2 3e 3b 3v 42 43 46
 8ht 0 n 4va fm 2j 2w5 oo
 8ht 3 n 4va fm 2j 2w5 oo 3e 3b 3v 42 43 46
-8je 0 n 53j wy 10c 3bn 5cz
-8jg 0 n 53j xe 2y6 wy oi
-8ji 0 n 53j 1iv ou 9v 1cj
-92i 0 1q r9 578 12p 3qd , 2xw 4v0 , 1f1
-92k 0 1q r9 578 12p 3qh , 2xw 4v0 , 1f1
+8je 0 n 53i wy 10c 3bn 5cy
+8jg 0 n 53i xe 2y6 wy oi
+8ji 0 n 53i 1iv ou 9v 1cj
+92i 0 1q r9 577 12p 3qd , 2xw 4v0 , 1f1
+92k 0 1q r9 577 12p 3qh , 2xw 4v0 , 1f1
 1nu 0 1q 4og 462 3vh + iu f9 4bk , 37y & 4bk 3m9 , 26t
 4b8 0 r 2to s7 3cs 4bk , 1j5 4i9 , 2a1 & 2ew 1f8
 8nj 0 1q 234 45n qw , wy + 46p , 130
-8qr 0 1q qw zt 4nw , 1xp 4kw 4q4 + 237 57t 4nw
-92i 1 1q 578 12p 3qd , r9 , 2xw 4v0 , 1f1 3f
-92k 1 1q 578 12p 3qh , r9 , 2xw 4v0 , 1f1 3f
+8qr 0 1q qw zt 4nw , 1xp 4kw 4q4 + 237 57s 4nw
+92i 1 1q 577 12p 3qd , r9 , 2xw 4v0 , 1f1 3f
+92k 1 1q 577 12p 3qh , r9 , 2xw 4v0 , 1f1 3f
 96n 0 1q 523 3dr 3ks , 4km , 2xw 1j5 1nl
-9kg 0 1q 1h0 4cs 2r2 , 594 , 3xk 4on
+9kg 0 1q 1h0 4cs 2r2 , 593 , 3xk 4on
 9o6 0 1q 5v ln 2r2 , 1tn & 25q 14k
 9ov 0 1q 4ok 2ol 2r2 , 14k xp , vn
 9p1 0 1q 3v4 4x6 2r2 , 1uw 51w 3pu
 36 0 1q 3tv 3lf m4 tm , 2fo , 13i , 1fg + 4dd 3aw
 9cp 0 1q 1h0 2r2 , ih 4cf , 9q , 1gz & vt
-9kd 0 1q 1h0 2r2 , 3l6 1wy , 594 , 26z 3lf
+9kd 0 1q 1h0 2r2 , 3l6 1wy , 593 , 26z 3lf
 9g7 1 1q 4v0 , yc , 25w 4sl , 1u8 yc 1ob , 2xw 4v0
 9o9 1 1q 2r2 , 3v4 4x6 , 1qt 7w 4ri 51w 3pu
 9oa 1 1q 2r2 , 3v4 4x6 , 1qt jr 3et 51w 3pu
@@ -41720,19 +41720,19 @@ v5 0 1q 2x0 16v , 44m , 36q 18d & 529 + 57t 3lt , 26t
 9og 1 1q 2r2 , 3v4 4x6 , 1qt 3xk 3so 51w 3pu
 9oh 1 1q 2r2 , 3v4 4x6 , 1qt 4p9 gr 51w 3pu
 9oi 1 1q 2r2 , 3v4 4x6 , 1qt 4si 13k 51w 3pu
-9oj 1 1q 2r2 , 3v4 4x6 , 1qt 594 131 51w 3pu
+9oj 1 1q 2r2 , 3v4 4x6 , 1qt 593 131 51w 3pu
 9ox 1 1q 2r2 , 4ok 2ol , 14k xp , 4ny 14w & 3m8
-8nf 0 1q 4m8 55e 21m 578 12p , 19i 37y , 1qv
+8nf 0 1q 4m8 55d 21m 577 12p , 19i 37y , 1qv
 8tm 0 1q r9 31y 37y , 3vh & wy , 3bb , 2fc 4od 2xw
 8tm 1 1q 31y 37y , 3vh & wy , 3bb , r9 , 2fc 4od 2xw
-90l 0 1q 41w tm , 2fo 3lh , 1qw & 14w , 57m 1ob , 319
-dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
-8t3 0 1q 3wb 3pl , zt 1ti 529 , 3m8 & 1tn 2g2 4bk , 44d 51r 4do
-1f1 0 1q 1qv 3hu 5se 2va , 2zz ym , 1xp , 2wb & 1l5
+90l 0 1q 41w tm , 2fo 3lh , 1qw & 14w , 57l 1ob , 319
+dj 0 1q 1f6 3sr 3qc f9 , 5c4 , k3 + 56r 5a3
+8t3 0 1q 3wb 3pl , zt 1ti 528 , 3m8 & 1tn 2g2 4bk , 44d 51r 4do
+1f1 0 1q 1qv 3hu 5sd 2va , 2zz ym , 1xp , 2wb & 1l5
 4bg 0 r 2to 4sl s7 4bk , 1j5 4i9 , 2a1 & 2ew 1f8
 94 0 1q 1l5 4p7 , 317 , 28 2c , z + 3m1 3lt
 9b 0 1q 1l5 4p7 , 44u , 2h 2s , z + 3m1 3lt
-9ap 0 1q 1h0 2r2 , 3l6 1wy , 594 , 317
+9ap 0 1q 1h0 2r2 , 3l6 1wy , 593 , 317
 1s8 0 r 4bv 3ld 37y 3wr 3tn
 1s9 0 r 7x 3qm 165 wy 49w
 1tz 0 r 4va 3e8 1be 4ap j2
@@ -41741,35 +41741,35 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 1uw 0 r 7x yc xp 13k 4t5
 1vl 0 r 51c 7b 4q4 & vt 3od
 1wf 0 r 83 3wq 16y wy 4y0
-1x7 0 r 5n3 xq wy 4v9
+1x7 0 r 5n2 xq wy 4v9
 1xz 0 r en yc xp 2ev 429
 1zs 0 r en 3w9 & 14w 2ev 429
 20b 0 r en 47k 47d 2ev 429
 20f 0 r 185 1i 2w7 1o2 1xm
-20w 0 r en 5d7 10s yc 3az
+20w 0 r en 5d6 10s yc 3az
 20x 0 r en 3br yc xp 3az
 216 0 r en 3mo & 13k s1 j2
 217 0 r en 4r2 10n 1qw j2
-21n 0 r 2f3 151 5pw 486 2ni
+21n 0 r 2f3 151 5pv 486 2ni
 223 0 r 1ay wy 9q 9b 49w
 226 0 r 1ay 1i7 sj 8n oo
-22d 0 r 1hj wy 9b 530 5dd
-22y 0 r 2gn 1qw & 1xd 5p9 la
+22d 0 r 1hj wy 9b 52z 5dc
+22y 0 r 2gn 1qw & 1xd 5p8 la
 24c 0 r oj 265 pf 1qw 3xl
 253 0 r 1fu yc 1cn 1q6 15r
 25j 0 r 1fu 1va 3lv 1l0 3f8
 25r 0 r 1h8 1gp 2gj 2rq xp
 25t 0 r 1h8 1q6 51t 1gz 4al
-26m 0 r oj 9q & vt 5c9 4al
+26m 0 r oj 9q & vt 5c8 4al
 26r 0 r oj wy 1r3 1cq 4bk
 276 0 r qq 9b 114 1gz 47r
 27n 0 r qq g4 yc 4ns qh
-284 0 r 7x 2wq 3m1 3lt 58d
+284 0 r 7x 2wq 3m1 3lt 58c
 29a 0 r 7x 5v 1a9 n1 oi
 29c 0 r 94 3ru vt 3wj 3tn
 29d 0 r 94 3ru 3ri 3wj 3tn
 29g 0 r en 3qg ox & yc 3az
-29h 0 r en 585 gr 4r2 3az
+29h 0 r en 584 gr 4r2 3az
 29u 0 r 185 wy nr 4mh 39c
 29x 0 r 185 wy 9q 43n 4al
 2a5 0 r 1b2 14q 7w wy 49w
@@ -41783,36 +41783,36 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 2cp 0 r sh 21u ly wy 4y0
 2cs 0 r sh p6 43n 1cq 4bk
 2ct 0 r sh 26z 3fm 1cq 4bk
-2d3 0 r 4pz 582 35l 59h 3et
+2d3 0 r 4pz 581 35l 59g 3et
 2da 0 r 4va 3fz vt 1dx xp
-2eh 0 r 5az 26z ox wy ih
-2el 0 r 5az 3w5 388 wy 49w
+2eh 0 r 5ay 26z ox wy ih
+2el 0 r 5ay 3w5 388 wy 49w
 2he 0 r 1ay 9q 1e5 1at vu
 2hw 0 r qq 4tt 4os & 42v 49w
 2i2 0 r 1df wy 7w 3qm 49w
-2ia 0 r 2rw 4my 2xt 5ra 3uw
-2ke 0 r 5n3 55e & 9q 39c 20
-2kg 0 r 5n3 5cq 1qf vt 16p
-2l9 0 r xf 10n cn 58d 1f5
+2ia 0 r 2rw 4my 2xt 5r9 3uw
+2ke 0 r 5n2 55d & 9q 39c 20
+2kg 0 r 5n2 5cp 1qf vt 16p
+2l9 0 r xf 10n cn 58c 1f5
 2lf 0 r xf 26z xq 4bk
 2lv 0 r 3ot 1e5 yc xp mz
-2m6 0 r 3ot 4os 5t wy 529
-2n5 0 r 1h8 55e 114 39r 5dd
+2m6 0 r 3ot 4os 5t wy 528
+2n5 0 r 1h8 55d 114 39r 5dc
 2o9 0 r 51c 3vt 9q vn 4nw
-2oh 0 r 4pz 585 gr 266 44z
+2oh 0 r 4pz 584 gr 266 44z
 2oj 0 r 3oa 4cn 4a4 1ox lw
 2pr 0 r xf 9q 43n wy 42f
 2ps 0 r xf 9q 43n fl 42f
-2q4 0 r 4sc ss 55e 4al 4s9
+2q4 0 r 4sc ss 55d 4al 4s9
 2q5 0 r 4sc 48g 4ro wy 4al
 2q6 0 r 4sc 48g 4ro wy 49w
-2q7 0 r 4sc 55e & 9q 9b 4s9
+2q7 0 r 4sc 55d & 9q 9b 4s9
 2qr 0 r 4sc hn 3s7 vx 4s9
 2r3 0 r 2gg 1x0 4bo m4 oo
 2r4 0 r 2gg 37y 314 m4 oo
 2rc 0 r 2f3 2d 3nh 3vh ym
 2rd 0 r 2f3 2o 3nh 3vh ym
-2ry 0 r 2f3 4my 5ra 3uw 2xt
+2ry 0 r 2f3 4my 5r9 3uw 2xt
 2s7 0 r 1b2 1tn 51t 1cg lw
 2tc 0 r 1fu 4r2 1qt 4pb 1ee
 2u9 0 r 185 5l 3nl 11s 4al
@@ -41821,69 +41821,69 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 2vl 0 r en 1e5 yc xp qh
 2vm 0 r en 23a 2b gc 3so
 2vs 0 r en 3mo 2b gc 3so
-2w9 0 r 185 55e jo 4al 12l
+2w9 0 r 185 55d jo 4al 12l
 2wa 0 r 2f3 4um 14w vt 155
 2wl 0 r 2rw 3v6 3ku 1vm 16m
 2wx 0 r 3tp 1tn 1cq 4bk 16m
-2xg 0 r 185 cp 4p0 jc 53t
-2xm 0 r 185 yc 5jo jc 53t
-2y3 0 r 185 3mo 13k jc 53t
+2xg 0 r 185 cp 4p0 jc 53s
+2xm 0 r 185 yc 5jn jc 53s
+2y3 0 r 185 3mo 13k jc 53s
 2yc 0 r 185 jq 440 3c6 4ly
 2yf 0 r 185 4r2 2sp 3c6 4ly
 2zj 0 r 1b2 3wq 462 3s7 39c
 2zm 0 r 1b2 3dn 3na 3fr 21q
 2zo 0 r 1b2 cp 3qm 3o6 m4
 2zy 0 r 3oa 3hu 1hy 10r zc
-2zz 0 r 1b2 1np 1kq 57t 4la
+2zz 0 r 1b2 1np 1kq 57s 4la
 30e 0 r 1b2 vn vt 22m mx
 315 0 r 1b2 s7 7w 3so 15a
-317 0 r 1b2 3hu 5pe 4ro vv
+317 0 r 1b2 3hu 5pd 4ro vv
 31g 0 r 1b2 4r2 cp jb 4md
-31s 0 r 7x 4a2 580 fl 3fz
+31s 0 r 7x 4a2 57z fl 3fz
 323 0 r 7x 4z7 vt wy t8
 32m 0 r 7x 3hu 1hy 10r zc
-333 0 r en yc 1cn 594 131
+333 0 r en yc 1cn 593 131
 33c 0 r en 3mo & qh 2ev 429
 33d 0 r en 3qg ox yc 13k
-33t 0 r oj 3hu 5pe 4ro vv
+33t 0 r oj 3hu 5pd 4ro vv
 35n 0 r x0 1tn & 25q 43n 1f5
-35s 0 r xf 56a 9q fl oi
+35s 0 r xf 569 9q fl oi
 35t 0 r xf 3bn 3d7 yc qh
 35v 0 r xf 26z xq 15b
 363 0 r xf 4ym 1fg 48x 462 , 1rb 437
 36h 0 r 185 2wq 2y6 3c6 4ly
 36l 0 r 185 48s 44v mz jc
 36s 0 r 185 3mo 3bn jc qh
-375 0 r 1b2 2zr 9q vn 537
+375 0 r 1b2 2zr 9q vn 536
 377 0 r 1b2 26z 2gj 9q 4r9
-379 0 r 1b2 2d 4fl 55k 4t5
+379 0 r 1b2 2d 4fl 55j 4t5
 37b 0 r 1b2 2z 4o3 wy 4lw
 37c 0 r 1b2 2z 1q6 51t 4lw
 37e 0 r 1b2 26z 2gj 9q 4lk
 37l 0 r 1b2 2o 2zr m4 4al
 383 0 r 1df qo wy 9q 43n
-38d 0 r 1df 5cq 2o vt 3tn
+38d 0 r 1df 5cp 2o vt 3tn
 38j 0 r 1df 36h 1ti 43n 1f5
 38k 0 r 1df 36h se pp 1f5
-38m 0 r 1df 36h cn 58d 1f5
-39o 0 r 1fu 4mh & 1vm 4q4 5dd
+38m 0 r 1df 36h cn 58c 1f5
+39o 0 r 1fu 4mh & 1vm 4q4 5dc
 39s 0 r 1h8 vn vt 1gz 4al
-3ae 0 r 1df 4um 34u 204 54h
+3ae 0 r 1df 4um 34u 204 54g
 3af 0 r 1df yc 2vz 15u qh
 3b6 0 r 2gg 3mk & 14q 3bn 3et
 3b7 0 r 2gg ji 3mk 1qw 13n
 3bd 0 r 2gg 9q & 1gz wy 4al
 3bh 0 r 2gn 13k & 153 3x6 4md
-3bk 0 r 2gn 3x6 gr 5d6 4md
+3bk 0 r 2gn 3x6 gr 5d5 4md
 3bl 0 r 2h9 4s9 26z 3fm 1f5
 3bw 0 r 2z4 10j 2zr 14v iq
 3d6 0 r 3s3 2aa wy 1gz 47r
-3dg 0 r 3s3 5cu 1nj 1n8 3am
+3dg 0 r 3s3 5ct 1nj 1n8 3am
 3dj 0 r 3oa s7 7w 4zd 4c6
 3dl 0 r 3oa 4ot 440 2y6 4db
 3dm 0 r 3oa 440 5z 4zd 13k
-3e4 0 r 3oa 4o4 wy 530 la
-3es 0 r 3ot 5sk 2gj 37y 3tn
+3e4 0 r 3oa 4o4 wy 52z la
+3es 0 r 3ot 5sj 2gj 37y 3tn
 3fz 0 r 3tp 1po 3rb 3ri 3tn
 3gy 0 r 1h8 21m & 4uw 1gz 4al
 3hr 0 r 4pz 1it 1l9 db 9v
@@ -41893,20 +41893,20 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 3js 0 r 4pz 26z 10n 3br 4xn
 3ju 0 r 4pz 3br 33v 25r 4xn
 3jv 0 r 4pz 3pj 4wp 25r 4xn
-3jw 0 r 4pz 3qd 53n 25r 4xn
+3jw 0 r 4pz 3qd 53m 25r 4xn
 3k1 0 r 4pz yc 35p 2zs qh
 3k2 0 r 4pz 1e5 yc 2zs qh
 3k3 0 r 4pz 2ev 131 4si 13k
-3k9 0 r 4pz wy 5dd 3x6 lc
-3ki 0 r 4sc 347 1ti 57t 3q5
+3k9 0 r 4pz wy 5dc 3x6 lc
+3ki 0 r 4sc 347 1ti 57s 3q5
 3kj 0 r 4sc 3mm wy 49w 4s9
 3lk 0 r 4va xp & 3sm 1ag 1ry
 3lm 0 r 4va 5a jq 440 1q5
-3ml 0 r 5n3 3dj 4ij 1gz 47r
-3my 0 r 5n3 3p8 165 3vh 2zz
-3nh 0 r 2gg 9q vn 3vt 5ad
+3ml 0 r 5n2 3dj 4ij 1gz 47r
+3my 0 r 5n2 3p8 165 3vh 2zz
+3nh 0 r 2gg 9q vn 3vt 5ac
 3nx 0 r 2f3 wy 116 4tt 4pt
-3o3 0 r 2f3 3hu 5pe vv 3o6
+3o3 0 r 2f3 3hu 5pd vv 3o6
 3o6 0 r 2f3 22j 1wy & 3l3 3o6
 3oa 0 r 2f3 4r2 cp 1q6 51t
 3ox 0 r 7x 1qw 3xl 265 pf
@@ -41914,7 +41914,7 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 3pd 0 r 7x 4os & 8g wy t8
 3q5 0 r 83 1e5 fl & vn 4al
 3qf 0 r 83 1e5 4bo 1xb ih
-3r5 0 r 2f3 151 5pw 3nc 3m6
+3r5 0 r 2f3 151 5pv 3nc 3m6
 3r7 0 r 4va 1j4 1n2 4v9 49w
 3re 0 r oj 10j 51t 15u 4e7
 3rs 0 r oj wy 13r j9 4al
@@ -41932,18 +41932,18 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 3wy 0 r 2f3 237 21m & vt 3m6
 3wz 0 r 1ay 2do 43p 1i7 4cf
 3x5 0 r 1ay sj 8n m4 oo
-3x7 0 r 1ay sj 8n 5bb oo
-3x8 0 r 1ay wy 580 5bb oo
+3x7 0 r 1ay sj 8n 5ba oo
+3x8 0 r 1ay wy 57z 5ba oo
 3x9 0 r 1ay xq wy 47s
 3xd 0 r 1ay 1gz & vt m4 47s
 3xg 0 r 1ay 1i7 42h wy oo
 3xq 0 r 1b2 3wc wy 7w 4bo
 3xw 0 r 1b2 3qg ox cp 3az
-3xy 0 r 1b2 2d 1iu 57h 4lk
+3xy 0 r 1b2 2d 1iu 57g 4lk
 3y5 0 r 1b2 14q 3mk 3o6 m4
 3yp 0 r 1df 1cn yc zs 13k
 41s 0 r 1fu 1e5 4bo m4 4al
-41t 0 r 1fu 1ti 57t 14w vt
+41t 0 r 1fu 1ti 57s 14w vt
 41u 0 r 1fu y0 & 3m8 14w vt
 42r 0 r 1h8 yc xp 13k 3vb
 42t 0 r 1h8 23c yc xp 13k
@@ -41953,14 +41953,14 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 442 0 r 1hj wy 9b 4v9 3u5
 443 0 r 1hj 1e5 wy 1hp 3u5
 45k 0 r 2f3 265 pf 1qw 3xl
-45p 0 r 2f3 4my 5ra 3uw 2xt
+45p 0 r 2f3 4my 5r9 3uw 2xt
 464 0 r 2f3 2ni 16n 3o6 12l
 46k 0 r 2gn 440 4h 3lf e2
 472 0 r 2h9 4s9 1ts 1qw 3xl
 474 0 r 2h9 4s9 1ts 2wq 2y6
 47e 0 r 2h9 4s9 311 4um 4xn
 47i 0 r 2h9 4s9 440 2yy mh
-47l 0 r 2h9 4s9 549 1qw 3xl
+47l 0 r 2h9 4s9 548 1qw 3xl
 4ar 0 r 2to 3mo 13k & 2tk 1ee
 4ew 0 r 3m2 37z 4rl 3tn 1qm
 4f6 0 r 3m2 s7 7w ox s1
@@ -41971,10 +41971,10 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 4gh 0 r 3s3 u7 26z wy la
 4gk 0 r 3s3 wp 33n 3kd la
 4gp 0 r 3s3 34n 15u 4k9 49w
-4gr 0 r 3s3 u7 57u 2x4 5dd
+4gr 0 r 3s3 u7 57t 2x4 5dc
 4h3 0 r 3oa 3wl 3qh 266 1q7
 4hb 0 r 3oa 4r2 461 3bn qh
-4hl 0 r 3oa 57u 97 4pj 4nw
+4hl 0 r 3oa 57t 97 4pj 4nw
 4ip 0 r 3ot mh 4um 4xn 2wq
 4jm 0 r 3ot 1ts 1n0 jq wd
 4jt 0 r 3ot 1ts 1rr 1y 1x4
@@ -41995,14 +41995,14 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 4py 0 r 3ot 4os 5t 1aw 3tn
 4q3 0 r 3ot 4os 5t 1az 3tn
 4q8 0 r 3ot 4os 5t 4kz vt
-4qv 0 r 3ot 55l 1ti 4ok 3tn
-4r0 0 r 3ot 55l 1tn wy 3tn
-4ru 0 r 3ot 2o7 1e5 52s 3tn
+4qv 0 r 3ot 55k 1ti 4ok 3tn
+4r0 0 r 3ot 55k 1tn wy 3tn
+4ru 0 r 3ot 2o7 1e5 52r 3tn
 4t4 0 r 3v7 t1 3ub le 4al
 4tw 0 r 3vu mh 440 2et 4xn
 4ux 0 r 3vu 3lh yc xp 13k
-4yb 0 r 2gg 3hu 5pe 4ro vv
-4z8 0 r 3yd 4u4 & 55d oo la
+4yb 0 r 2gg 3hu 5pd 4ro vv
+4z8 0 r 3yd 4u4 & 55c oo la
 509 0 r 4bv 1dc 3lv 1l0 2ws
 50w 0 r 4bv 3e8 1be c0 j2
 50x 0 r 4bv 3e8 1be 11u 44m
@@ -42018,18 +42018,18 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 52l 0 r 4bv 3ld nr wy 3tn
 52n 0 r 4bv 3ld 1e5 1fv 3ri
 52s 0 r 4bv 3ld 34g 37z 3tn
-52y 0 r 4bv 47x 2d vt 5bv
+52y 0 r 4bv 47x 2d vt 5bu
 532 0 r 4bv 47x nr wy 3tn
 537 0 r 4bv 47x 1e5 1fv 3tn
 53c 0 r 4bv 47x 34g 37z 3tn
 53e 0 r 4bv 47x 37y 3wr 3tn
 53g 0 r 4bv 47x 3ri & 9q 3tn
 53i 0 r 4bv 47x 4bo & 3ri 3tn
-53p 0 r 4bv 57t m4 4rl 3tn
-546 0 r 2gn 4os & vt m4 5dd
+53p 0 r 4bv 57s m4 4rl 3tn
+546 0 r 2gn 4os & vt m4 5dc
 54c 0 r 4pz 3xk 14w vt 3et
-54d 0 r 4pz 4pf 1wy 57q 9v
-54e 0 r 2gn 17z 58p & 5xh kr
+54d 0 r 4pz 4pf 1wy 57p 9v
+54e 0 r 2gn 17z 58o & 5xg kr
 54z 0 r 4pz 2wq e2 153 1q3
 550 0 r 4pz 2xx 4um tt 2vy
 55f 0 r 4pz 305 1oy 4xn 2vy
@@ -42040,8 +42040,8 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 56m 0 r 4sc 7w 10j 3qm 3et
 573 0 r 4sc pp wy 39c 4s9
 575 0 r 4sc 13v fl 45t 4s9
-57e 0 r 4sc 55e & 9q 1y4 4s9
-57g 0 r 4sc 55e 2g3 39c 4s9
+57e 0 r 4sc 55d & 9q 1y4 4s9
+57g 0 r 4sc 55d 2g3 39c 4s9
 5a9 0 r 4yo 4fl 15p 7w 13n
 5c6 0 r 4yo 4o3 1qf wy 4al
 5cu 0 r 4va 1rr 1y 1qw 3xl
@@ -42049,20 +42049,20 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 5d7 0 r 4va 3e8 1be 4or 2ws
 5d9 0 r 4va 3mk 14w 3v4 1q5
 5ds 0 r 4va w0 1wi 15u 4u2
-5dz 0 r 5az 34u 3qd 1qx xi
-5e1 0 r 5az 4r2 3pj 1qx xi
-5e5 0 r 5az 1e5 yc zs 13k
-5eg 0 r 5bx 3bt 33p 7w 2nx
-5eh 0 r 5bx 3bt 33p 2ws 2xw
-5ej 0 r 5bx 3w6 3e8 gr j2
-5el 0 r 5bx 58p 5a4 3w5 pf
-5fy 0 r 5n3 1y2 4os vt 1cj
-5gi 0 r 5n3 3lk 4p6 14q 2nx
-5gz 0 r 5n3 3bz 1va 4cn ep
-5h2 0 r 5n3 3hu 5pe 4r9 4q4
-5hr 0 r 5n3 1y2 3vg 3fe 4bk
-5hu 0 r 5n3 1y2 4um xe 4bk
-5i3 0 r 2kl 4a4 & 58g 2kj xp
+5dz 0 r 5ay 34u 3qd 1qx xi
+5e1 0 r 5ay 4r2 3pj 1qx xi
+5e5 0 r 5ay 1e5 yc zs 13k
+5eg 0 r 5bw 3bt 33p 7w 2nx
+5eh 0 r 5bw 3bt 33p 2ws 2xw
+5ej 0 r 5bw 3w6 3e8 gr j2
+5el 0 r 5bw 58o 5a3 3w5 pf
+5fy 0 r 5n2 1y2 4os vt 1cj
+5gi 0 r 5n2 3lk 4p6 14q 2nx
+5gz 0 r 5n2 3bz 1va 4cn ep
+5h2 0 r 5n2 3hu 5pd 4r9 4q4
+5hr 0 r 5n2 1y2 3vg 3fe 4bk
+5hu 0 r 5n2 1y2 4um xe 4bk
+5i3 0 r 2kl 4a4 & 58f 2kj xp
 5ii 0 r 2rw 24g p6 1f5
 5io 0 r 2rw 3mo 13k & 153 3so
 5ip 0 r 2rw 44v 3qg ox 3so
@@ -42075,24 +42075,24 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 5mm 0 r 3s3 3ki 4ro 4og 462
 5mp 0 r 3s3 2aa 3vh 1gz 47r
 5mx 0 r 3s3 3mb xd 4cn ep
-5nc 0 r 3s3 u7 wy 2x4 5dd
-5nz 0 r 3s3 3hu 5pe 4ro vv
+5nc 0 r 3s3 u7 wy 2x4 5dc
+5nz 0 r 3s3 3hu 5pd 4ro vv
 5o5 0 r 3oa 10j 4uv & 43e 9v
 5p1 0 r 3oa 2yy mh 440 4xn
 5pa 0 r 3ot wy 13r j9 3tn
-5pz 0 r 3tp 56a vt 314 3tn
-5ro 0 r 4bv 3ld 2d vt 5bv
+5pz 0 r 3tp 569 vt 314 3tn
+5ro 0 r 4bv 3ld 2d vt 5bu
 5s1 0 r 4pz vt & 1qw 3x6 lc
 5s2 0 r 4pz 1gz & vt 3x6 lc
 5s4 0 r 4pz 1e5 yc zs mz
 5s6 0 r 4pz 1vi 369 1f2 e2
 5tl 0 r 4sc wy 3ts 39c 4s9
-5u2 0 r 2z4 29 37y 53t 3tn
+5u2 0 r 2z4 29 37y 53s 3tn
 5ur 0 r 4yo 3hu 1hy 10r zc
 5uu 0 r 4yo 3qm 165 wy 49w
 5uv 0 r 4yo 2gc 18z wy 4al
 5v4 0 r 4yo 4dr 2gc wy 4r9
-5v6 0 r 3ot 55l 4kz vt 3tn
+5v6 0 r 3ot 55k 4kz vt 3tn
 5w2 0 r 4yo 34u 3qd 2ws 4ly
 5wd 0 r 4va fm 2j 2w5 oo
 5wh 0 r 4va w0 f9 & 46p oo
@@ -42101,9 +42101,9 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 5x9 0 r 51c 3lv 1kz 1cj 1ee
 5xa 0 r 51c 4ny 14w 1va 1ee
 5xn 0 r 51c 4r2 14w vt 4p7
-5z3 0 r 5bx 3bt 33p 3mk 2nx
-5z5 0 r 5bx 265 pf 3mk 2w0
-60p 0 r 1ay 2z 2w5 57t oo
+5z3 0 r 5bw 3bt 33p 3mk 2nx
+5z5 0 r 5bw 265 pf 3mk 2w0
+60p 0 r 1ay 2z 2w5 57s oo
 60y 0 r oj 3bt 33p 3mk 2nx
 61u 0 r 1hj wy 4v9 5j sb
 62a 0 r 1ay fo ev 1nm 4v9
@@ -42113,10 +42113,10 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 64h 0 r en 1vv 384 463 3az
 656 0 r xf 4b1 1lb wy 49w
 659 0 r xf nr wy 43n 4al
-65e 0 r xf 26z 2y6 58d 1f5
+65e 0 r xf 26z 2y6 58c 1f5
 65i 0 r xf 4la yc xp 13k
 66w 0 r 1b2 9b wy pp 49w
-675 0 r 1b2 2o 4o4 55e 4al
+675 0 r 1b2 2o 4o4 55d 4al
 67l 0 r 2gg 26z 3fm 1cq 4bk
 67m 0 r 2gg 4um & 4ny 1cq 4bk
 67p 0 r 2z4 nr 43n pp 1cj
@@ -42126,7 +42126,7 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 67y 0 r 3tp jq vt 1cq 4bk
 67z 0 r 4sc xq 4o4 4bk
 69r 0 r 2gn jr 4r2 j2 3lp
-69x 0 r 2rw pq 57g 2wq qh
+69x 0 r 2rw pq 57f 2wq qh
 6a3 0 r 1hj 3sm 1ag 1ry 4a2
 6ab 0 r 1df wy 9q 43n 4al
 6ar 0 r 3o8 yc xp zs 13k
@@ -42142,20 +42142,20 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 6hp 0 r 1h8 yc xp 11v qh
 6hu 0 r 94 2gj & vt 3wj 1d8
 6ii 0 r 4pz 3lv 1l0 1va 1ee
-6ij 0 r sh 1e5 5b9 9q vu
+6ij 0 r sh 1e5 5b8 9q vu
 6jr 0 r 1fu 3lv 1l0 qh 1ee
-6jw 0 r 51c 55e 9q 114 4al
+6jw 0 r 51c 55d 9q 114 4al
 6kf 0 r 51c 3lh 43e 4on 13k
 6kr 0 r 51c 3lv 1kz 1va 1ee
 6kv 0 r 51c 4ny 14w 1va 519
 6l6 0 r 4sc 4um 3m8 wy 4yg
 6lc 0 r 4sc wy & 9q 43n 39c
-6ll 0 r 3oa 529 ek 2o7 2zs
+6ll 0 r 3oa 528 ek 2o7 2zs
 6lz 0 r 4va 1e5 1am 4v9 4u2
 6me 0 r 3o8 4um & 4ny wy m7
 6mg 0 r 3o8 4r7 f9 wy m7
 6mq 0 r 2h9 4s9 3ew 484 fo
-6mw 0 r 2h9 4s9 549 55t 3mk
+6mw 0 r 2h9 4s9 548 55s 3mk
 6vf 0 r 2h9 4s9 ky 10r zc
 6vs 0 r 2h9 4s9 36g 4ro 14j
 6wk 0 r 2h9 4s9 jq vt 1f5
@@ -42168,15 +42168,15 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 6xl 0 r 2to 1va 2wq 1n6 1ee
 6xm 0 r 2to 1va 440 1n6 1ee
 70e 0 r 3kf 3p8 165 wy m7
-719 0 r 5n3 3rb 165 1wk oi
-71b 0 r 5n3 3bn 3qd 7w 11g
-71c 0 r 5n3 3bn yc 4ns qh
-71e 0 r 5n3 3br yc xp 2ev
-71n 0 r 5n3 1th wy 46p la
-71o 0 r 5n3 1th 1qf wy 4r9
-71u 0 r 5n3 4o3 1qf wy m7
-72j 0 r 5n3 1th wy & 9b 4al
-72l 0 r 5n3 3hu 5pe 4q4 4al
+719 0 r 5n2 3rb 165 1wk oi
+71b 0 r 5n2 3bn 3qd 7w 11g
+71c 0 r 5n2 3bn yc 4ns qh
+71e 0 r 5n2 3br yc xp 2ev
+71n 0 r 5n2 1th wy 46p la
+71o 0 r 5n2 1th 1qf wy 4r9
+71u 0 r 5n2 4o3 1qf wy m7
+72j 0 r 5n2 1th wy & 9b 4al
+72l 0 r 5n2 3hu 5pd 4q4 4al
 73j 0 r oj 41w 3lh 35l 1ob
 73z 0 r x0 9b 2y6 43n 1f5
 749 0 r xf 9q 9b wy 4al
@@ -42184,7 +42184,7 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 74x 0 r 1ay 1i7 4q4 & 3vt oo
 758 0 r 1b2 3bt 33p 3mk 2nx
 75f 0 r 1b2 3wq 462 11f 49w
-76c 0 r 2f3 549 3wc 3mk 2nx
+76c 0 r 2f3 548 3wc 3mk 2nx
 76n 0 r 2gg 2ni 2o7 2gc vu
 76t 0 r 2gn 3mk so 2q9 4md
 76u 0 r 2gn 4h 4tt 7l 4md
@@ -42200,64 +42200,64 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 79t 0 r 4pz wy jo 49w 4al
 7ac 0 r 4va 1n1 1dx 2zw 4v9
 7af 0 r 51c 4r2 1e5 yc 1ee
-7ba 0 r 3oa 9q 55e lr 4al
+7ba 0 r 3oa 9q 55d lr 4al
 7ct 0 r 2h9 4s9 3fe & n5 il
 7cv 0 r 2h9 4s9 fl ec 4nw
 7ec 0 r 94 265 pf 1qw 3xl
-7el 0 r 2h9 4s9 1on 530 5dd
+7el 0 r 2h9 4s9 1on 52z 5dc
 7gn 0 r sh 1g 2w7 oc 4yy
 7go 0 r sh 1h 2w7 oc 4yy
 7gp 0 r sh hn wy 1n8 4al
 7ho 0 r 185 1i 2w7 vt 1xm
 7hw 0 r 185 xe vt 1d8 12l
-7i0 0 r 1ay 1at 55e 12l oo
+7i0 0 r 1ay 1at 55d 12l oo
 7i1 0 r 1ay 1gz & vt m4 4v9
 7i5 0 r 1b2 1y 4lp 1q6 51t
 7i6 0 r 1b2 2d ih & 1xb m4
-7jf 0 r 1fu 55e 4bo 1o9 4al
-7jg 0 r 1fu 4mh & 1vm wy 5dd
+7jf 0 r 1fu 55d 4bo 1o9 4al
+7jg 0 r 1fu 4mh & 1vm wy 5dc
 7kj 0 r 2f3 wy & 29 vt 42f
-7kq 0 r 2f3 49a w0 529 4nw
+7kq 0 r 2f3 49a w0 528 4nw
 7kx 0 r 2gg 9q 43n 3df 4v9
 7mp 0 r 2h9 4s9 xq 37c
-7nh 0 r 3s3 21u 1p1 14j 5cz
-7nu 0 r 3oa 3bn 4c6 57m 3nm
+7nh 0 r 3s3 21u 1p1 14j 5cy
+7nu 0 r 3oa 3bn 4c6 57l 3nm
 7nw 0 r 3oa 10j 15s 11v qh
 7ny 0 r 3oa 4pf 1wy 9v 1o8
 7oc 0 r 3tp wy 9q 3p8 3tn
-8yu 0 1q 3tv 34c 3le 37x tm , 3ms + 5a4 , 12
+8yu 0 1q 3tv 34c 3le 37x tm , 3ms + 5a3 , 12
 24s 0 r qq qo 11f 49w + 43n 1f5
 2bf 0 r 3m2 1js 2aa 49w , 1vh 4dk
 2ck 0 r 4bv 3ld 4bo 3tn , 1v 2fb
 2cm 0 r 4bv 3ld 4u3 3tn , 1v 2fb
-2hj 0 r qq qo 114 4al + 55e , 1g
-2hk 0 r qq qo 57t 3tn , 2u 2fb
-2k7 0 r 5n3 2pg pp 49w + 4lg 4q4
-2lp 0 r 3ot 5cj + 26z xq 4bk
+2hj 0 r qq qo 114 4al + 55d , 1g
+2hk 0 r qq qo 57s 3tn , 2u 2fb
+2k7 0 r 5n2 2pg pp 49w + 4lg 4q4
+2lp 0 r 3ot 5ci + 26z xq 4bk
 2nv 0 r 3oa mn vn 4nw , lw la
 2o8 0 r 51c 2wq 4i5 13k + 440 1n9
-2oi 0 r 3oa 4tv 3w5 4md + 1xd 5p9
-2ol 0 r 3tp kn 3n4 5cj , nr 389
-2ou 0 r 3tp kn 3n4 5cj , 1tn 3p8
-2pj 0 r xf kn + 5cj , 26z xq
-2pq 0 r xf 52o 4g3 4v9 + 43p wy
+2oi 0 r 3oa 4tv 3w5 4md + 1xd 5p8
+2ol 0 r 3tp kn 3n4 5ci , nr 389
+2ou 0 r 3tp kn 3n4 5ci , 1tn 3p8
+2pj 0 r xf kn + 5ci , 26z xq
+2pq 0 r xf 52n 4g3 4v9 + 43p wy
 2xb 0 r 4bv 3ld vt 3tn , 1v 2fb
 2z3 0 r 1ay s7 vv iq , 1y 3sp
 36y 0 r 1ay 4r5 4v9 3u4 + sj 8n
 3e6 0 r 3ot 4kz vt vy , 1l 2fb
-3e8 0 r 3ot 10j 3xe 7r , 1e 53p
-3f8 0 r 3tp kn 3n4 5cj , 22w 4yg
-3fb 0 r 3tp kn 3n4 5cj , 43n 48x
+3e8 0 r 3ot 10j 3xe 7r , 1e 53o
+3f8 0 r 3tp kn 3n4 5ci , 22w 4yg
+3fb 0 r 3tp kn 3n4 5ci , 43n 48x
 3g7 0 r 3tp nr wy 3tn + 44l 164
 3gb 0 r 3tp 22w wy 3tn + 44l 164
-3gd 0 r 3tp 57t 314 3tn + 44l 164
+3gd 0 r 3tp 57s 314 3tn + 44l 164
 3gp 0 r 3tp 3wr 37y 3tn + 44l 164
 3wd 0 r 185 9q vt 1d8 , 3mk 2o2
 3wf 0 r 185 xe vt 1d8 , 3mk 2o2
 3wx 0 r 1ay s7 vv iq , 2d 3sp
-3yl 0 r 1df 10j lw 55s , 1y 3sp
-3ym 0 r 1df 1tn lw 55s , 1y 3sp
-3yo 0 r 1df 3p8 lw 55s , 1y 3sp
+3yl 0 r 1df 10j lw 55r , 1y 3sp
+3ym 0 r 1df 1tn lw 55r , 1y 3sp
+3yo 0 r 1df 3p8 lw 55r , 1y 3sp
 43e 0 r 1h8 4b1 1lb 4al + 1y 1gz
 463 0 r 2f3 2ni vu 4lr + 3e5 7y
 466 0 r 2f3 14c 1qf 4q4 + 4bo 1xb
@@ -42269,115 +42269,115 @@ dj 0 1q 1f6 3sr 3qc f9 , 5c5 , k3 + 56s 5a4
 4i4 0 r 3ot 1tn 3p8 m1 , 1s 2fb
 4i5 0 r 3ot 1tn 3p8 vy , 1l 2fb
 4n2 0 r 3ot wy 114 3tn + 1vi 164
-4oe 0 r 3ot 22w 58w 3tn + 1vi 164
+4oe 0 r 3ot 22w 58v 3tn + 1vi 164
 4p9 0 r 3ot 3ri & 4bo 3tn + 1vi 164
 4q7 0 r 3ot 4os 5t 3tn + 1vi 164
 4qh 0 r 3ot hn kl 3tn + 1vi 164
-4r9 0 r 3ot 56a 3ri 3tn + 1vi 164
+4r9 0 r 3ot 569 3ri 3tn + 1vi 164
 50z 0 r 4bv 3e8 1be 2sc , 3mk 10n
 513 0 r 4bv 3ew 484 fo + 44e 4si
 52v 0 r 4bv 3ld 3ri 3tn , 1v 2fb
-52x 0 r 4bv 3ld 57t 3tn , 1v 2fb
+52x 0 r 4bv 3ld 57s 3tn , 1v 2fb
 534 0 r 4bv 47x vt 3tn , 1u 2fb
 53l 0 r 4bv 47x 4u3 3tn , 1u 2fb
-53n 0 r 4bv 47x 57t 3tn , 1u 2fb
-5am 0 r 4yo nr 5ck oi + 1vi o7
+53n 0 r 4bv 47x 57s 3tn , 1u 2fb
+5am 0 r 4yo nr 5cj oi + 1vi o7
 5ao 0 r 4yo 2gc 18z oi + 1vi o7
 5au 0 r 4yo 44f 1wa vu + 1vi o7
 5b3 0 r 4yo n3 wy 3pl , 1g 3vm
 5bk 0 r 4yo 2gc 18z 462 , 1g 437
-5cm 0 r 4va jq 440 1q5 , 2vu 57p
-5df 0 r 4va 3sy 121 1q5 , 2vu 57p
-5ha 0 r 5n3 1y2 2pg pp + 4lg 4q4
+5cm 0 r 4va jq 440 1q5 , 2vu 57o
+5df 0 r 4va 3sy 121 1q5 , 2vu 57o
+5ha 0 r 5n2 1y2 2pg pp + 4lg 4q4
 5oi 0 r 3oa 4q9 16y 3lh + 4r2 & 3qm
-63p 0 r oj 1e5 5c9 4al + vt & 37c
-6fu 0 r 5bx m4 51t 4al + 1gz & vt
-6n8 0 r 2h9 4s9 qo vx + 4os 5dd
-6nj 0 r 2h9 4s9 6i 10t + 5bf 3bn
-6nq 0 r 2h9 4s9 3kv 1po + 5bf 3bn
-6ns 0 r 2h9 4s9 3kv 1po + 5bf 1uo
-6oc 0 r 2h9 4s9 55e m7 & 3x7 + 54h
-6oq 0 r 2h9 4s9 114 4u2 + 5bf 3bn
-6os 0 r 2h9 4s9 114 4u2 + 5bf 1uo
-6ox 0 r 2h9 4s9 54s 49w + 5bf 3bn
-6oz 0 r 2h9 4s9 54s 49w + 5bf 1uo
-6p5 0 r 2h9 4s9 4qi 4ok + 5bf 3bn
-6p7 0 r 2h9 4s9 4qi 4ok + 5bf 1uo
-6pc 0 r 2h9 4s9 r4 4ok + 5bf 3bn
-6pe 0 r 2h9 4s9 r4 4ok + 5bf 1uo
-6px 0 r 2h9 4s9 wy 49w + 5bf 3bn
-6pz 0 r 2h9 4s9 wy 49w + 5bf 1uo
-6rt 0 r 2h9 4s9 qo vx + 5bf 1uo
-6s4 0 r 2h9 4s9 6i 10t + 4os 5dd
-6s5 0 r 2h9 4s9 6i 10t + 529 5dd
-6s6 0 r 2h9 4s9 6i 10t + 5bf 5dd
-6s8 0 r 2h9 4s9 3kv 1po + 4os 5dd
-6s9 0 r 2h9 4s9 3kv 1po + 529 5dd
-6se 0 r 2h9 4s9 3kv 1po + 5bf 5dd
-6sw 0 r 2h9 4s9 114 4u2 + 4os 5dd
-6sx 0 r 2h9 4s9 114 4u2 + 529 5dd
-6sy 0 r 2h9 4s9 114 4u2 + 5bf 5dd
-6sz 0 r 2h9 4s9 54s 1nm + 5bf 5dd
-6t1 0 r 2h9 4s9 54s 1nm + 4os 5dd
-6t2 0 r 2h9 4s9 54s 1nm + 529 5dd
-6t4 0 r 2h9 4s9 4qi 4ok + 4os 5dd
-6t5 0 r 2h9 4s9 4qi 4ok + 529 5dd
-6t6 0 r 2h9 4s9 4qi 4ok + 5bf 5dd
-6t8 0 r 2h9 4s9 r4 4ok + 4os 5dd
-6t9 0 r 2h9 4s9 r4 4ok + 529 5dd
-6ta 0 r 2h9 4s9 r4 4ok + 5bf 5dd
-6v8 0 r 2h9 4s9 qo vx + 529 5dd
-6v9 0 r 2h9 4s9 qo vx + 5bf 5dd
+63p 0 r oj 1e5 5c8 4al + vt & 37c
+6fu 0 r 5bw m4 51t 4al + 1gz & vt
+6n8 0 r 2h9 4s9 qo vx + 4os 5dc
+6nj 0 r 2h9 4s9 6i 10t + 5be 3bn
+6nq 0 r 2h9 4s9 3kv 1po + 5be 3bn
+6ns 0 r 2h9 4s9 3kv 1po + 5be 1uo
+6oc 0 r 2h9 4s9 55d m7 & 3x7 + 54g
+6oq 0 r 2h9 4s9 114 4u2 + 5be 3bn
+6os 0 r 2h9 4s9 114 4u2 + 5be 1uo
+6ox 0 r 2h9 4s9 54r 49w + 5be 3bn
+6oz 0 r 2h9 4s9 54r 49w + 5be 1uo
+6p5 0 r 2h9 4s9 4qi 4ok + 5be 3bn
+6p7 0 r 2h9 4s9 4qi 4ok + 5be 1uo
+6pc 0 r 2h9 4s9 r4 4ok + 5be 3bn
+6pe 0 r 2h9 4s9 r4 4ok + 5be 1uo
+6px 0 r 2h9 4s9 wy 49w + 5be 3bn
+6pz 0 r 2h9 4s9 wy 49w + 5be 1uo
+6rt 0 r 2h9 4s9 qo vx + 5be 1uo
+6s4 0 r 2h9 4s9 6i 10t + 4os 5dc
+6s5 0 r 2h9 4s9 6i 10t + 528 5dc
+6s6 0 r 2h9 4s9 6i 10t + 5be 5dc
+6s8 0 r 2h9 4s9 3kv 1po + 4os 5dc
+6s9 0 r 2h9 4s9 3kv 1po + 528 5dc
+6se 0 r 2h9 4s9 3kv 1po + 5be 5dc
+6sw 0 r 2h9 4s9 114 4u2 + 4os 5dc
+6sx 0 r 2h9 4s9 114 4u2 + 528 5dc
+6sy 0 r 2h9 4s9 114 4u2 + 5be 5dc
+6sz 0 r 2h9 4s9 54r 1nm + 5be 5dc
+6t1 0 r 2h9 4s9 54r 1nm + 4os 5dc
+6t2 0 r 2h9 4s9 54r 1nm + 528 5dc
+6t4 0 r 2h9 4s9 4qi 4ok + 4os 5dc
+6t5 0 r 2h9 4s9 4qi 4ok + 528 5dc
+6t6 0 r 2h9 4s9 4qi 4ok + 5be 5dc
+6t8 0 r 2h9 4s9 r4 4ok + 4os 5dc
+6t9 0 r 2h9 4s9 r4 4ok + 528 5dc
+6ta 0 r 2h9 4s9 r4 4ok + 5be 5dc
+6v8 0 r 2h9 4s9 qo vx + 528 5dc
+6v9 0 r 2h9 4s9 qo vx + 5be 5dc
 799 0 r 3tp 3ri 314 3tn + 44l 164
 79a 0 r 3tp 37y 314 3tn + 44l 164
-7c9 0 r 2h9 4s9 qo 1f3 + 5bf 1uo
-7cb 0 r 2h9 4s9 qo 1f3 + 5bf 3bn
-7cf 0 r 2h9 4s9 qo 114 + 5bf 1uo
-7ch 0 r 2h9 4s9 qo 114 + 5bf 3bn
-7eh 0 r 3oa 388 57t 4al + 529 ek
-7f3 0 r 7x 4my 2xs 5a4 , 5ra 3uw
-7m9 0 r 2h9 4s9 wy 49w + 4os 5dd
-7ma 0 r 2h9 4s9 wy 49w + 529 5dd
-7mb 0 r 2h9 4s9 wy 49w + 5bf 5dd
-7md 0 r 2h9 4s9 qo 114 + 4os 5dd
-7me 0 r 2h9 4s9 qo 114 + 529 5dd
-7mf 0 r 2h9 4s9 qo 114 + 5bf 5dd
-7mh 0 r 2h9 4s9 qo 1f3 + 4os 5dd
-7mi 0 r 2h9 4s9 qo 1f3 + 529 5dd
-7mj 0 r 2h9 4s9 qo 1f3 + 5bf 5dd
+7c9 0 r 2h9 4s9 qo 1f3 + 5be 1uo
+7cb 0 r 2h9 4s9 qo 1f3 + 5be 3bn
+7cf 0 r 2h9 4s9 qo 114 + 5be 1uo
+7ch 0 r 2h9 4s9 qo 114 + 5be 3bn
+7eh 0 r 3oa 388 57s 4al + 528 ek
+7f3 0 r 7x 4my 2xs 5a3 , 5r9 3uw
+7m9 0 r 2h9 4s9 wy 49w + 4os 5dc
+7ma 0 r 2h9 4s9 wy 49w + 528 5dc
+7mb 0 r 2h9 4s9 wy 49w + 5be 5dc
+7md 0 r 2h9 4s9 qo 114 + 4os 5dc
+7me 0 r 2h9 4s9 qo 114 + 528 5dc
+7mf 0 r 2h9 4s9 qo 114 + 5be 5dc
+7mh 0 r 2h9 4s9 qo 1f3 + 4os 5dc
+7mi 0 r 2h9 4s9 qo 1f3 + 528 5dc
+7mj 0 r 2h9 4s9 qo 1f3 + 5be 5dc
 9g4 1 1q r6 , yc , 19i , 2i 2n pj 4n6 36 , 2p 2t pj 4n6 2k , 2v 33 pj 4n6 2k 3q
 8c3 1 n 3wi wy mn & mx 46p 4nw
 8c8 0 n 3wi 19i yc & 5z ox 13k
 8gd 1 n 4pz 2ew 1uw 3lf 3aw tt
 32e 0 r 7x 4z7 vt wy t8 , 31x
 4ke 0 r 3ot 2yy 3xr 2wa 1g & 1g
-5nd 0 r 3s3 u7 57u 2x4 5dd , 31x
+5nd 0 r 3s3 u7 57t 2x4 5dc , 31x
 731 0 r 7x 26z 3rb wy 4y0 , 31x
-2qb 0 r 51c 55e 4bo , 1gz & vt + 35l 1o9
-496 0 r 2h9 4s9 3m6 + 21m + 1on 530 5dd
-49d 0 r 2h9 4s9 3m6 + 9q + 1on 530 5dd
-49m 0 r 2h9 4s9 3m6 + 21m & 9q + 4os 5dd
-49n 0 r 2h9 4s9 3m6 + 21m & 9q + 529 5dd
-49p 0 r 2h9 4s9 3m6 + 21m & 9q + 5bf 5dd
-49y 0 r 2h9 4s9 55e , 1gz & vt 4al + 9v
+2qb 0 r 51c 55d 4bo , 1gz & vt + 35l 1o9
+496 0 r 2h9 4s9 3m6 + 21m + 1on 52z 5dc
+49d 0 r 2h9 4s9 3m6 + 9q + 1on 52z 5dc
+49m 0 r 2h9 4s9 3m6 + 21m & 9q + 4os 5dc
+49n 0 r 2h9 4s9 3m6 + 21m & 9q + 528 5dc
+49p 0 r 2h9 4s9 3m6 + 21m & 9q + 5be 5dc
+49y 0 r 2h9 4s9 55d , 1gz & vt 4al + 9v
 4uv 0 r 3vu 2ev 4al + 3lh yc xp 13k
-51s 0 r 4bv m4 3u5 + 1gz , 57t , 3vt & 9q
-5ep 0 r 5bx m4 4lr + 4bo , 1gz & vn vt
-5ev 0 r 5bx m4 4lr + 4bo , 1gz & 2gj vt
-5ez 0 r 5bx m4 4lr + 9q , 1gz & 2gj vt
-5f0 0 r 5bx m4 4lr + 9q , 1gz & vn vt
-5f1 0 r 5bx m4 4lr + kc , 1gz & 2gj vt
-5f2 0 r 5bx m4 4lr + kc , 1gz & vn vt
-6ti 0 r 2h9 4s9 37z & vt + 1on 530 5dd
-6uc 0 r 2h9 4s9 3pt & 4uw + 1on 530 5dd
+51s 0 r 4bv m4 3u5 + 1gz , 57s , 3vt & 9q
+5ep 0 r 5bw m4 4lr + 4bo , 1gz & vn vt
+5ev 0 r 5bw m4 4lr + 4bo , 1gz & 2gj vt
+5ez 0 r 5bw m4 4lr + 9q , 1gz & 2gj vt
+5f0 0 r 5bw m4 4lr + 9q , 1gz & vn vt
+5f1 0 r 5bw m4 4lr + kc , 1gz & 2gj vt
+5f2 0 r 5bw m4 4lr + kc , 1gz & vn vt
+6ti 0 r 2h9 4s9 37z & vt + 1on 52z 5dc
+6uc 0 r 2h9 4s9 3pt & 4uw + 1on 52z 5dc
 7hl 0 r 185 185 c2 10j 3xe 3pd
-7m3 0 r 2h9 4s9 jo + 1on 530 5dd + 37c
-8zj 0 1q 13i 14w 5bf tm , 1e 3bt 13h 51a + 5a4 , 4qz 52o , 12
+7m3 0 r 2h9 4s9 jo + 1on 52z 5dc + 37c
+8zj 0 1q 13i 14w 5be tm , 1e 3bt 13h 51a + 5a3 , 4qz 52n , 12
 9bk 0 1q p6 ih 3sx , 8h 1ob , 451 1ed
 dk 0 1q 1f6 3sr 3qc f9 , 18d , 448
-fv 0 1q 1f6 2hc 1gf 3fe , 53d , 448
-1sx 0 r 4pz 1ij 12x 3of + 5bq 14w , 544
-1sy 0 r 4pz 1ij 12x 3of + 5bq 14w , 41u
+fv 0 1q 1f6 2hc 1gf 3fe , 53c , 448
+1sx 0 r 4pz 1ij 12x 3of + 5bp 14w , 543
+1sy 0 r 4pz 1ij 12x 3of + 5bp 14w , 41u
 26d 0 r 1h8 4os 8g wy + 4os 1oh 9v
 2oq 0 r 3tp nr wy 3tn + 3o5 164 , 3ru
 2ox 0 r 3tp 3ri 314 3tn + 3o5 164 , 3ru
@@ -42388,91 +42388,91 @@ fv 0 1q 1f6 2hc 1gf 3fe , 53d , 448
 461 0 r 2f3 wy , 14c 1qf 4q4 & 1gz + 4bo 1xb
 4mv 0 r 3ot wy 9q 43n , 3tn 1p7 3m7
 4n8 0 r 3ot wy 13r j9 , 3tn 1p7 3m7
-4nb 0 r 3ot wy 57t 2xw , wy 1aw 3tn
+4nb 0 r 3ot wy 57s 2xw , wy 1aw 3tn
 4ng 0 r 3ot 1a0 2w7 1az , 3tn 1p7 3m7
-4nv 0 r 3ot 1ti 4ok 5bv , 3tn 1p7 3m7
-4o2 0 r 3ot 21m 57t 2xw , 21m 1aw 3tn
+4nv 0 r 3ot 1ti 4ok 5bu , 3tn 1p7 3m7
+4o2 0 r 3ot 21m 57s 2xw , 21m 1aw 3tn
 4p6 0 r 3ot 3op 4pq 310 , 3tn 1p7 3m7
 4pz 0 r 3ot 4os 5t 1aw , 3tn 1p7 3m7
 4q4 0 r 3ot 4os 5t 1az , 3tn 1p7 3m7
-4qw 0 r 3ot 55l 1ti 4ok , 3tn 1p7 3m7
-4r1 0 r 3ot 55l 1tn wy , 3tn 1p7 3m7
-4rv 0 r 3ot 5sk 2gj 37y , 3tn 1p7 3m7
+4qw 0 r 3ot 55k 1ti 4ok , 3tn 1p7 3m7
+4r1 0 r 3ot 55k 1tn wy , 3tn 1p7 3m7
+4rv 0 r 3ot 5sj 2gj 37y , 3tn 1p7 3m7
 4w8 0 r 3vu 1gz & vn vt , hn m4 4al
-5zo 0 r 3tp 57t 314 3tn + 3o5 164 , 3ru
+5zo 0 r 3tp 57s 314 3tn + 3o5 164 , 3ru
 601 0 r 3tp 37y 314 3tn + 3o5 164 , 3ru
-6qc 0 r 2h9 4s9 2h9 1js 3s7 + 5bf 1uo
-6tt 0 r 2h9 4s9 2h9 1js 3s7 + 4os 5dd
-6tu 0 r 2h9 4s9 2h9 1js 3s7 + 529 5dd
-6tv 0 r 2h9 4s9 2h9 1js 3s7 + 5bf 5dd
-8t9 0 1q 44u 55e 4bo , mx & 4do , 13i , 2fc oy m4 2yq 55e 4bo
-8t9 1 1q 55e 4bo , 44u , mx & 4do , 13i , 2fc oy m4 2yq 55e 4bo
+6qc 0 r 2h9 4s9 2h9 1js 3s7 + 5be 1uo
+6tt 0 r 2h9 4s9 2h9 1js 3s7 + 4os 5dc
+6tu 0 r 2h9 4s9 2h9 1js 3s7 + 528 5dc
+6tv 0 r 2h9 4s9 2h9 1js 3s7 + 5be 5dc
+8t9 0 1q 44u 55d 4bo , mx & 4do , 13i , 2fc oy m4 2yq 55d 4bo
+8t9 1 1q 55d 4bo , 44u , mx & 4do , 13i , 2fc oy m4 2yq 55d 4bo
 8vs 0 1q 1fg 34c 3le 37x tm , yc
 2po 0 r xf 9q 9b wy 4al , 31x 12l
-5y6 0 r 5az 7w 3qm wy 49w , 1rb 4l2
+5y6 0 r 5ay 7w 3qm wy 49w , 1rb 4l2
 743 0 r xf 9q 43n wy 42f , 31x 12l
-3w4 0 r 185 185 53u 3tn , 32x & 3ej yc r6
-3w5 0 r 185 185 53u 3tn , 44v 3qg ox 16m
-49o 0 r 2h9 4s9 3m6 + 21m & 9q + 5bf 4s9 47r
+3w4 0 r 185 185 53t 3tn , 32x & 3ej yc r6
+3w5 0 r 185 185 53t 3tn , 44v 3qg ox 16m
+49o 0 r 2h9 4s9 3m6 + 21m & 9q + 5be 4s9 47r
 9jw 1 1q 2r2 , 1h0 , 3l6 1wy 1qv 1qw 3tn , 4r2 1x2
-9ok 1 1q 2r2 , 3v4 4x6 , 1qt 5cc 1qw 1rn 51w 3pu
+9ok 1 1q 2r2 , 3v4 4x6 , 1qt 5cb 1qw 1rn 51w 3pu
 2l 0 1q 46s m4 tm , 2r2
 160 0 1q yc 14g s7 & ih 1nd
 169 0 1q 35n e2 & 3nc lo 1ia
 18u 0 1q l4 e2 & 3nc lo 1ia
 24e 0 r oj 3bt 33p 2xw 2ws
 24f 0 r oj 4cw gu 11v , 1ak
-25y 0 r 1h8 1ti 57t 44u 4hy
+25y 0 r 1h8 1ti 57s 44u 4hy
 292 0 r 7x 2es 1bu 484 fo
 2au 0 r 2gg 1bu ee 484 fo
 2av 0 r 2gg 1bu 4cp 1uv 5r
 2b3 0 r 2gg 3bt 33p 2xw 2ws
-2rj 0 r 2f3 3kc 440 58d 1f5
+2rj 0 r 2f3 3kc 440 58c 1f5
 2z2 0 r 3oa 317 wy 3kd 4nw
-3aq 0 r 2f3 1gz 5bv 57t 3m6
-3km 0 r 4sc 1gz 5bv & vt 1o9
+3aq 0 r 2f3 1gz 5bu 57s 3m6
+3km 0 r 4sc 1gz 5bu & vt 1o9
 470 0 r 2h9 4s9 1bu 1ey 3rb
-47f 0 r 2h9 4s9 311 56v 4xn
-47m 0 r 2h9 4s9 549 2xw 2ws
+47f 0 r 2h9 4s9 311 56u 4xn
+47m 0 r 2h9 4s9 548 2xw 2ws
 4ax 0 r 2to 1ak 2aa j6 11v
-4ko 0 r 3ot 2yy 3xt 56v 4xn
+4ko 0 r 3ot 2yy 3xt 56u 4xn
 4wj 0 r 3vu 21m , 3fe , 1gz & 4uw vt , hn m4 4al
-4xh 0 r 3vu 4v3 2ol 5ke , 3kc
-5e0 0 r 5az 3bt 33p 2xw 2ws
-5eu 0 r 5bx vn vt 4lr , 3hu 5pe & 3hu 2h8
+4xh 0 r 3vu 4v3 2ol 5kd , 3kc
+5e0 0 r 5ay 3bt 33p 2xw 2ws
+5eu 0 r 5bw vn vt 4lr , 3hu 5pd & 3hu 2h8
 5sb 0 r 4pz 1ak 3st 3tt 47g
-5tn 0 r 4sc 1gz 5bv & vt 4s9
-63y 0 r sh 317 cn 58d 1f5
-643 0 r 2gg 317 cn 58d 1f5
+5tn 0 r 4sc 1gz 5bu & vt 4s9
+63y 0 r sh 317 cn 58c 1f5
+643 0 r 2gg 317 cn 58c 1f5
 680 0 r 4sc 4um 3m8 4bk , 3kc
 69z 0 r 37k 3kc yc 3aw 2ns
 6aa 0 r 4sc 26z 3fm 4bk , 3kc
 6i3 0 r 94 2xw 14w vt 1cj
 6mp 0 r 2h9 4s9 1bu 3e8 1be
 6mv 0 r 2h9 4s9 1bu 4kb 3c2
-74e 0 r 185 3ml 5jo 4md , 2xw
+74e 0 r 185 3ml 5jn 4md , 2xw
 74h 0 r 185 4tn 3mk 4md , 2xw
 74i 0 r 185 4r2 cp 4md , 2xw
 74j 0 r 185 34u 3t0 4md , 2xw
-78c 0 r 37k 1gz 5bv 1aw 37r
+78c 0 r 37k 1gz 5bu 1aw 37r
 8rn 0 1q qw 26v 3bg 4nw
 91p 0 1q 1fg 41w tm , 3lh , 44e 38b , jr 22y
-91q 0 1q 1fg 41w tm , 3lh , 44e 38b , 7w 59h
+91q 0 1q 1fg 41w tm , 3lh , 44e 38b , 7w 59g
 91r 0 1q 1fg 41w tm , 3lh , 44e 38b , 4t0 gr
 91s 0 1q 1fg 41w tm , 3lh , 44e 38b , 3qd 5z
 91t 0 1q 1fg 41w tm , 3lh , 44e 38b , wd 3tf
-97n 0 1q 4kl 2rs 2y6 4o6 5p9
-97o 0 1q 4kl cp 4r2 4o6 5p9
+97n 0 1q 4kl 2rs 2y6 4o6 5p8
+97o 0 1q 4kl cp 4r2 4o6 5p8
 9tq 0 1q 63 tm 44d 51r 1gl
 9tr 0 1q 1jp tm 44d 51r 1gl
 8oo 0 1q 3wb 3pl , 235 4m1 47g 44m 3rb & 1tn 2g2 4bk , 44d 51r 4do
-42x 0 r 1h8 7z 9q & vn + 1gz 5bv
-56z 0 r 4sc m4 jt + 1gz 5bv + 1o9
-570 0 r 4sc m4 jt + 1gz 5bv 4s9
-5tq 0 r 4sc 38d 39c + 1gz 5bv 4s9
-7bt 0 r 2h9 4s9 21m , vt & vt 4al + 5bf 4s9 47r
-8mf 0 1q 1xd 5p9 , 4r2 , 195 3ls
-2o 0 1q 3xc 5bf m4 tm , 26z 11c
+42x 0 r 1h8 7z 9q & vn + 1gz 5bu
+56z 0 r 4sc m4 jt + 1gz 5bu + 1o9
+570 0 r 4sc m4 jt + 1gz 5bu 4s9
+5tq 0 r 4sc 38d 39c + 1gz 5bu 4s9
+7bt 0 r 2h9 4s9 21m , vt & vt 4al + 5be 4s9 47r
+8mf 0 1q 1xd 5p8 , 4r2 , 195 3ls
+2o 0 1q 3xc 5be m4 tm , 26z 11c
 8nz 0 1q 44d 51r 4do 4bk , 3rb , 4v4
 8uw 1 1q tm 44d 51r 1gl , 43k 4xb 45 3g
 8xs 1 1q tm 44d 51r 1gl , 2qa 1vy
@@ -42484,37 +42484,37 @@ fv 0 1q 1f6 2hc 1gf 3fe , 53d , 448
 9aw 0 1q 84 26s 4ro 13k , 1qu 2wq
 9b1 0 1q 84 26s 4ro 13k , 3lh 43e
 9b4 0 1q 84 26s 4ro 13k , 3qg ox
-9e1 0 1q 35n 4mi 576 r6 , 4mp e2
-9f5 0 1q 35n 4mi 576 r6 , 4mp 15w
+9e1 0 1q 35n 4mi 575 r6 , 4mp e2
+9f5 0 1q 35n 4mi 575 r6 , 4mp 15w
 9gx 0 1q 4oc 447 fl 446 + 37y 4bk
-9t9 0 1q 3gd 2nx 57t 4md , 2pg j5
+9t9 0 1q 3gd 2nx 57s 4md , 2pg j5
 5s9 0 r 4pz 4pz 1e6 2xw 1ij 1f8
-8mp 1 1q 578 12p 1p5 , 3lt , 57t , 4o7 , 44y
+8mp 1 1q 577 12p 1p5 , 3lt , 57s , 4o7 , 44y
 942 0 1q 2r2 gy , 4ok 2ol 3x6 4e7
 942 1 1q gy , 2r2 , 4ok 2ol 3x6 4e7
 9bo 1 1q 3sx 1wz , p6 ih , 451 1ed
 9g8 0 1q 32x & 32x 35n 3wj yc r6
 9la 0 1q xp 1az 2qo , yc 34c zs 13k
 9lg 0 1q xp 1az 2qo , 3qg ox 16m 13k
-9nl 0 1q 53h 2aa 2qo , 1oe , 3wj 14k , vt
-9nr 0 1q 53h 2aa 2qo , 52r , 1tn 25q 14k
-2dp 0 r 51c 9q , 1gz 5bv & vt + 35l 1o9
-2dr 0 r 51c 4q4 , 1gz 5bv & vt + 35l 1o9
-2e1 0 r 51c 4bo , 1gz 5bv & vt + 35l 1o9
+9nl 0 1q 53g 2aa 2qo , 1oe , 3wj 14k , vt
+9nr 0 1q 53g 2aa 2qo , 52q , 1tn 25q 14k
+2dp 0 r 51c 9q , 1gz 5bu & vt + 35l 1o9
+2dr 0 r 51c 4q4 , 1gz 5bu & vt + 35l 1o9
+2e1 0 r 51c 4bo , 1gz 5bu & vt + 35l 1o9
 1uc 0 r 4va 1xp m4 oo 1n2 3vt
-1us 0 r 51c 5c7 3qm cp lw 3et
+1us 0 r 51c 5c6 3qm cp lw 3et
 1v0 0 r 51c yc 51v 11r qh 1ee
 1v3 0 r 7x 2a1 1r5 4t5 1b8 4i0
 208 0 r en 4r2 & 5z 4n2 4do 3p4
 227 0 r 1ay 1i7 1xp wy 9b oo
-241 0 r oj 5bv yc 332 3l3 13k
+241 0 r oj 5bu yc 332 3l3 13k
 24j 0 r qq 189 4m4 3qc & ec 4nw
-27j 0 r qq 21u 532 3ms 164 3tn
-27k 0 r qq 21u 532 5bf 5c7 164
-29b 0 r qq 4af 3qx 4oi 3bf 5a4
+27j 0 r qq 21u 531 3ms 164 3tn
+27k 0 r qq 21u 531 5be 5c6 164
+29b 0 r qq 4af 3qx 4oi 3bf 5a3
 29w 0 r 185 wy 9q e6 4mh 39c
-29z 0 r 185 4a5 s7 54d jc 53t
-2e2 0 r 51c 4q4 & vn 1xp m4 5dd
+29z 0 r 185 4a5 s7 54c jc 53s
+2e2 0 r 51c 4q4 & vn 1xp m4 5dc
 2hn 0 r qq 1p 3nh 1nh 1xp 46n
 2ib 0 r 2rw 4t1 e6 1cq 4bk 16m
 2ic 0 r 2rw 4um & 4wr 1cq 4bk 16m
@@ -42522,17 +42522,17 @@ fv 0 1q 1f6 2hc 1gf 3fe , 53d , 448
 2lx 0 r 3ot 1xp wy & qz 9q 3tn
 2np 0 r 3oa 3u9 1uv 266 2ew 4xn
 2nq 0 r 3oa 3xw 3mp 4r2 3oz 2nx
-2o3 0 r 51c 7b 4q4 1jn 1xp 5dd
+2o3 0 r 51c 7b 4q4 1jn 1xp 5dc
 2rn 0 r 2f3 2d 3nh 4bs 3vh ym
 2sz 0 r 1fu 4um iu 3rb 9q 4al
-2w2 0 r qq 3n9 47g 55e & n5 4al
-2wj 0 r 5n3 168 47g 3vh 1cj 4al
+2w2 0 r qq 3n9 47g 55d & n5 4al
+2wj 0 r 5n2 168 47g 3vh 1cj 4al
 2wo 0 r 2to 3w4 2wq 2tk 1n6 1ee
-2yv 0 r 3oa 14w wy & 5cc 46p 4nw
+2yv 0 r 3oa 14w wy & 5cb 46p 4nw
 31v 0 r 7x 35l 3qm 36n 4um 3vt
 321 0 r 7x ix 26z 42e 2ew 4xn
 32l 0 r 7x 4o4 4q4 & iu f9 4nw
-33n 0 r en 5bv zs 332 3l3 13k
+33n 0 r en 5bu zs 332 3l3 13k
 34m 0 r sh 5v 3h9 v7 wy 49w
 37i 0 r 1b2 4ma 1wl wy & mn 4la
 38w 0 r 1fu 3rg 3cs 4uv 2a1 11v
@@ -42545,69 +42545,69 @@ fv 0 1q 1f6 2hc 1gf 3fe , 53d , 448
 3it 0 r 1hj 1rp 4up 440 2ew 4xn
 3jp 0 r 4pz 1hn 112 & 3c2 1xe 4xn
 3jt 0 r 4pz 2gi 10n 3br 1xe 4xn
-3nl 0 r 5az 4ny 14w & 3m8 c3 3vt
-3pm 0 r 7x 1nh 47g wy 49w 5dd
+3nl 0 r 5ay 4ny 14w & 3m8 c3 3vt
+3pm 0 r 7x 1nh 47g wy 49w 5dc
 3po 0 r 7x 9q vn 1xp wy 4al
-3q6 0 r 2f3 486 52n 1q9 & 1r1 3o6
+3q6 0 r 2f3 486 52m 1q9 & 1r1 3o6
 3qh 0 r 2f3 2o 3nh 4bs 3vh ym
 3rv 0 r oj 9q & vt 15d wy 4al
 3sf 0 r 2f3 4kp & 1np 1y 1gz m4
-3ss 0 r qq 1nr vt & 1q9 529 3tn
+3ss 0 r qq 1nr vt & 1q9 528 3tn
 3st 0 r qq 4op xq wy 3tn
 3td 0 r qq 4m4 wy 37z 3sc 21f
 3tf 0 r qq 6u xe 4i4 462 3sc
 3u7 0 r xf 4xm 4oo 3oe 3m8 470
-3vs 0 r 185 548 1xe 4xn 5jo 2xw
-3vu 0 r 185 548 1xe 4xn 5jo 4md
+3vs 0 r 185 547 1xe 4xn 5jn 2xw
+3vu 0 r 185 547 1xe 4xn 5jn 4md
 3w7 0 r 185 3d7 2vz qh 2a1 1b8
 3yu 0 r 1fu 34u 3t0 1qy 2ew 4xn
 40c 0 r 1fu pa 520 3l3 4uv 2ew
 454 0 r 2f3 1oj 3h9 3wc 3mk 2nx
 479 0 r 2h9 4s9 2yy mh 3ta 2ws
-47b 0 r 2h9 4s9 2yy mh 5nq 2ws
+47b 0 r 2h9 4s9 2yy mh 5np 2ws
 47j 0 r 2h9 4s9 4my 2wb 14q 1x5
 4e0 0 r 37k 3hw 3nc 150 1q6 1f5
 4f7 0 r 3m2 s7 7w ox 2ew 11v
 4kb 0 r 3ot 2yy 1xe 4xn 3pk 34u
 4kx 0 r 3ot 3e8 1be 2sc iu wd
-4ma 0 r 3ot 5cc wd 3rk 44e 4si
+4ma 0 r 3ot 5cb wd 3rk 44e 4si
 4t3 0 r 3v7 qg 1nm 3ub le 4al
 4t5 0 r 3v7 wy 4y0 3ub le 4al
 4v8 0 r 3vu 4q9 16y 3lh & mx 4si
 4zn 0 r 37k 9q 43n 1xp wy 49w
-52y 0 r 4bv 47x 2d vt 5bv 3tn
+52y 0 r 4bv 47x 2d vt 5bu 3tn
 545 0 r 37k 4o4 p6 15d wy 49w
 54w 0 r 4pz 2ew 2xx 4um tt 2vy
-556 0 r 4pz 44m 57x qh 153 1q3
-557 0 r 4pz 45u 56x 5aw mb 4xn
+556 0 r 4pz 44m 57w qh 153 1q3
+557 0 r 4pz 45u 56w 5av mb 4xn
 558 0 r 4pz 48s 1hz m4 4xn 2vy
 55o 0 r 4pz 4e9 3t0 iu 4xn 2fi
 55q 0 r 4pz 4e9 4r2 1xe 4xn 2fi
 566 0 r 4pz 47g so & 2pg 4k9 49w
-567 0 r 4pz 55e & 1nh 47g 13t 49w
+567 0 r 4pz 55d & 1nh 47g 13t 49w
 56f 0 r 4pz 26z e6 4pp wy 4al
-56g 0 r 4pz 47g 55e & 1c5 22u 4al
-5ea 0 r 5az 1xp 8s 43n wy 114
-5eo 0 r 5bx 9q & vn 15d wy 4lr
+56g 0 r 4pz 47g 55d & 1c5 22u 4al
+5ea 0 r 5ay 1xp 8s 43n wy 114
+5eo 0 r 5bw 9q & vn 15d wy 4lr
 5iz 0 r 2rw 2yy mh 4um 2ew 4xn
 5ls 0 r 3m2 ga 3qd 440 2ew 4xn
 5mc 0 r 3s3 u7 4op wy 3kd 4nw
-5qb 0 r 3tp 10j 4qh 5bv 2f1 54h
-5ro 0 r 4bv 3ld 2d vt 5bv 3tn
+5qb 0 r 3tp 10j 4qh 5bu 2f1 54g
+5ro 0 r 4bv 3ld 2d vt 5bu 3tn
 5t9 0 r 4pz 4e9 2ew 3pj 4wp 4xn
-5up 0 r 4yo 5bv vn mn vt 4nw
-5zk 0 r 5bx 14s 13n 1km 5cc wd
+5up 0 r 4yo 5bu vn mn vt 4nw
+5zk 0 r 5bw 14s 13n 1km 5cb wd
 618 0 r 1fu s7 3cs 4uv 2ew 11v
 61y 0 r 1fu s7 3cs 4uv 2a1 11v
 628 0 r 1fu s7 3cs 4uv 2ew 2vy
 62k 0 r 1fu s7 3cs 4uv 2a1 2vy
 631 0 r sh 4um & k8 e6 1cq 4bk
 646 0 r 37k 3hw 3nc 150 4o4 1f5
-65m 0 r xq xp & 528 44m xe 4a2
-65n 0 r xq xp & 528 1xe xe 4a2
+65m 0 r xq xp & 527 44m xe 4a2
+65n 0 r xq xp & 527 1xe xe 4a2
 65o 0 r xq xp & 47g xe 13t 4a2
 69w 0 r 2rw 150 nr 1cq 4bk 16m
-6g6 0 r 4sc 5bv xp 332 3l3 13k
+6g6 0 r 4sc 5bu xp 332 3l3 13k
 6n5 0 r 2h9 4s9 1xp wy pp 49w
 6wx 0 r 2h9 4s9 2a1 wd 3rb 45b
 6x2 0 r 2to yc 2ew 16x 1n6 1ee
@@ -42615,18 +42615,18 @@ fv 0 1q 1f6 2hc 1gf 3fe , 53d , 448
 6x7 0 r 2to yc 2ew 440 1n6 1ee
 6xp 0 r 2to 3bn yc 2ew 1va 1ee
 70s 0 r 83 10t 1q6 1cj & 4uw 4al
-72p 0 r 5n3 1xp vt 4al & 529 il
-72v 0 r 83 47g 55e 43n & 9q 4al
-73n 0 r qq 4n 3of 3h9 3bf 5a4
+72p 0 r 5n2 1xp vt 4al & 528 il
+72v 0 r 83 47g 55d 43n & 9q 4al
+73n 0 r qq 4n 3of 3h9 3bf 5a3
 773 0 r 2gn 36v 1xe 4xn j2 4md
-77q 0 r 2rw 22z 2a1 5cj 1vm 16m
+77q 0 r 2rw 22z 2a1 5ci 1vm 16m
 79d 0 r 3v7 e6 wy 3ub le 4al
 79i 0 r 2kl 1wr 4m8 21m 114 4al
-7ar 0 r 5bx 9q & vn 1xp wy 4lr
-7co 0 r 2h9 4s9 1nh 47g 57t 4nw
-7cp 0 r 2h9 4s9 529 & 44m 3rb il
+7ar 0 r 5bw 9q & vn 1xp wy 4lr
+7co 0 r 2h9 4s9 1nh 47g 57s 4nw
+7cp 0 r 2h9 4s9 528 & 44m 3rb il
 7cr 0 r 2h9 4s9 4o4 iu f9 4nw
-7de 0 r 4sc 55e m7 & iu 1pa 21m
+7de 0 r 4sc 55d m7 & iu 1pa 21m
 7fc 0 r 83 2sh 22w 1nm 1az 4al
 7g7 0 r oj s3 4t2 1n 7w 2nx
 7he 0 r xf 3rb 3nz 1xp wy iq
@@ -42640,31 +42640,31 @@ xe 0 1q 47i 4a0 , 1d9 + eu , 1qf + 45s j6 3lt
 8u4 0 1q tm 44d 51r 1gl , 3vq ln 1nx
 8u8 1 1q tm 44d 51r 1gl , 3vq , 1r1 3ql
 8w3 1 1q tm 44d 51r 1gl , 41w , 3lh 4pi
-8zh 0 1q 13i 14w 5bf tm , 1y 1g 3bt 13h 51a + 5a4 , 3ae , 12
+8zh 0 1q 13i 14w 5be tm , 1y 1g 3bt 13h 51a + 5a3 , 3ae , 12
 90o 0 1q tm 44d 51r 1gl , 2qa 2fe 3du
 90p 0 1q tm 44d 51r 1gl , 2qa 4kq 33u
 94l 0 1q 11j 120 12q gy , 3bt 33p , 2ws
 9au 0 1q 84 26s 4ro 13k , 19o 1n6 3lh
 9b2 0 1q 84 26s 4ro 13k , 3lv 1l0 3d4
-9bi 0 1q 3fy 3mo 161 , 13k 15s 52s
-9dg 0 1q 35n 4mi 576 r6 , 35n 5z e2
-57c 0 r 4sc 4tl 4sc 39c + 1gz 5bv + 1o9
-2ej 0 r 5az 3dt 39c 3od + 7z 4m8 9q
+9bi 0 1q 3fy 3mo 161 , 13k 15s 52r
+9dg 0 1q 35n 4mi 575 r6 , 35n 5z e2
+57c 0 r 4sc 4tl 4sc 39c + 1gz 5bu + 1o9
+2ej 0 r 5ay 3dt 39c 3od + 7z 4m8 9q
 2hv 0 r qq 4fs 3fe & 4os 3tn , 2u 2fb
-2o1 0 r 3oa 57u 150 529 4nw , lw la
-2ok 0 r 3tp kn 3n4 5cj , nr ol 2a1
+2o1 0 r 3oa 57t 150 528 4nw , lw la
+2ok 0 r 3tp kn 3n4 5ci , nr ol 2a1
 2p6 0 r 3tp nr wy 3tn + 3ms 4rl 164
-33j 0 r en 5a0 13k 2ev 4al , 1e5 4c8
-3bv 0 r 2z4 2a1 & 44d pp 5cj , 1tn 3p8
-3ck 0 r 3kf 532 1xe 4k9 49w + 2gj 43n
+33j 0 r en 59z 13k 2ev 4al , 1e5 4c8
+3bv 0 r 2z4 2a1 & 44d pp 5ci , 1tn 3p8
+3ck 0 r 3kf 531 1xe 4k9 49w + 2gj 43n
 3fh 0 r 3tp 25w 2a1 yc mz , 1e 4pi
 3fu 0 r 3tp 22w wy 3tn + 3ms 4rl 164
 3gk 0 r 3tp 3wr 37y 3tn + 3ms 4rl 164
 3um 0 r xf 4ym 2aa e6 462 , 21f 437
-41e 0 r 1fu 2tc 1gz 5bv & vt + 1hz 3et
+41e 0 r 1fu 2tc 1gz 5bu & vt + 1hz 3et
 4hu 0 r 3ot 9q 1xe xe vy , 1l 2fb
 4mn 0 r 3ot e6 wy 9q 3tn + 1vi 164
-4nt 0 r 3ot 1ti 4ok 5bv 3tn + 1vi 164
+4nt 0 r 3ot 1ti 4ok 5bu 3tn + 1vi 164
 4o8 0 r 3ot 22w e6 wy 3tn + 1vi 164
 4pq 0 r 3ot 4m9 9q & 21m 3tn + 1vi 164
 51u 0 r 37k 9q 43n 49w + p6 15d wy
@@ -42674,106 +42674,106 @@ xe 0 1q 47i 4a0 , 1d9 + eu , 1qf + 45s j6 3lt
 5ai 0 r 4yo iu f9 & 9b oi + 1vi o7
 5b4 0 r 4yo qg 4ii & wy 3pl , 21f 3vm
 5q7 0 r 3tp 3ri 314 3tn + 3ms 4rl 164
-5zq 0 r 3tp 57t 314 3tn + 3ms 4rl 164
+5zq 0 r 3tp 57s 314 3tn + 3ms 4rl 164
 604 0 r 3tp 37y 314 3tn + 3ms 4rl 164
-6jg 0 r 2rw 14c 1qf 4q4 + 3rd 5bv 1xb
-6oe 0 r 2h9 4s9 55e m7 & 3x7 + 5bf 458
-6og 0 r 2h9 4s9 55e m7 & 3x7 + 5bv 3bn
-6op 0 r 2h9 4s9 55e m7 & 3x7 + 5bv 1uo
-6qo 0 r 2h9 4s9 1xp wy 3p8 + 5bf 1uo
-6r0 0 r 2h9 4s9 1xp 3pt 45t + 5bf 1uo
-6u5 0 r 2h9 4s9 1xp wy 3p8 + 4os 5dd
-6u6 0 r 2h9 4s9 1xp wy 3p8 + 529 5dd
-6u7 0 r 2h9 4s9 1xp wy 3p8 + 5bf 5dd
-6uh 0 r 2h9 4s9 1xp 3pt 45t + 4os 5dd
-6ui 0 r 2h9 4s9 1xp 3pt 45t + 529 5dd
-6uj 0 r 2h9 4s9 1xp 3pt 45t + 5bf 5dd
+6jg 0 r 2rw 14c 1qf 4q4 + 3rd 5bu 1xb
+6oe 0 r 2h9 4s9 55d m7 & 3x7 + 5be 458
+6og 0 r 2h9 4s9 55d m7 & 3x7 + 5bu 3bn
+6op 0 r 2h9 4s9 55d m7 & 3x7 + 5bu 1uo
+6qo 0 r 2h9 4s9 1xp wy 3p8 + 5be 1uo
+6r0 0 r 2h9 4s9 1xp 3pt 45t + 5be 1uo
+6u5 0 r 2h9 4s9 1xp wy 3p8 + 4os 5dc
+6u6 0 r 2h9 4s9 1xp wy 3p8 + 528 5dc
+6u7 0 r 2h9 4s9 1xp wy 3p8 + 5be 5dc
+6uh 0 r 2h9 4s9 1xp 3pt 45t + 4os 5dc
+6ui 0 r 2h9 4s9 1xp 3pt 45t + 528 5dc
+6uj 0 r 2h9 4s9 1xp 3pt 45t + 5be 5dc
 6x6 0 r 2to yc 2ew 1va 1ee + 43b 4pb
 7b6 0 r 94 47g 1tn & 3p8 3wj + ox & 4a4
-7d8 0 r 3kf 532 1xe 4k9 49w + 389 1f5
-7o3 0 r 3oa 9b , 1gz 5bv & 4os m4 3w5 4al
+7d8 0 r 3kf 531 1xe 4k9 49w + 389 1f5
+7o3 0 r 3oa 9b , 1gz 5bu & 4os m4 3w5 4al
 7og 0 r 3tp 9p e6 wy 3tn + 44l 164
 8qs 0 1q qw zt , 234 45n wy 3kd 4nw
-8ve 0 1q 13i 1ks tm , 8x lo + 14w 5bf , 42r , 1e 29 3bt + 5a4 , 12
+8ve 0 1q 13i 1ks tm , 8x lo + 14w 5be , 42r , 1e 29 3bt + 5a3 , 12
 9d3 0 1q 3hr r6 , io 3le 26z r6 wj
 9d3 1 1q r6 , 3hr , io 3le 26z r6 wj
-9im 0 1q 57t xp 4mh , 20x tg 1xy , 4yi xp
-9ix 1 1q 4mh , 1x2 e2 , 1u5 3b1 , 3hb 57g + 5p9 11d
+9im 0 1q 57s xp 4mh , 20x tg 1xy , 4yi xp
+9ix 1 1q 4mh , 1x2 e2 , 1u5 3b1 , 3hb 57f + 5p8 11d
 9li 0 1q xp 1az 2qo , 43b yc xp 13k , 3bn
 9me 0 1q 1r5 4i2 2qo , 2o7 1r5 4qh , 3qg ox
-3pq 0 r 7x 1nh 47g wy 49w 5dd , 31x
+3pq 0 r 7x 1nh 47g wy 49w 5dc , 31x
 16j 0 1q 4ny 14w ei 1cj , 44u
 1fd 0 1q 448 13t 1le wy , 2xw 37y 3m9
-3c7 0 r 37k 1j5 57h 37x + 9q , 1gz & vt ih
-3c8 0 r 37k 1j5 57h 37x + 9q , 1gz & vt 37p
-3cd 0 r 37k 1j5 57h 37x + 4bo , 1gz & vt 37p
+3c7 0 r 37k 1j5 57g 37x + 9q , 1gz & vt ih
+3c8 0 r 37k 1j5 57g 37x + 9q , 1gz & vt 37p
+3cd 0 r 37k 1j5 57g 37x + 4bo , 1gz & vt 37p
 40u 0 r 1fu 3rg 3cs 4uv 1qv 1fu 11v
 48a 0 r 2h9 4s9 9q , 1gz & vt 4al + 3tv 9v
 48d 0 r 2h9 4s9 4bo , 1gz & vt 4al + 3tv 9v
 48f 0 r 2h9 4s9 21m , 1gz & vt 4al + 3tv 9v
 495 0 r 2h9 4s9 4q4 , 1gz & vt 4al + 3tv 9v
-4dh 0 r 37k 1j5 57h 37x + 1gz 37r & 389 11v
-4dn 0 r 37k 1j5 57h 37x + 4bo oo & 4m0 11v
-4do 0 r 37k 1j5 57h 37x + 4bo 37p & 389 11v
+4dh 0 r 37k 1j5 57g 37x + 1gz 37r & 389 11v
+4dn 0 r 37k 1j5 57g 37x + 4bo oo & 4m0 11v
+4do 0 r 37k 1j5 57g 37x + 4bo 37p & 389 11v
 55b 0 r 4pz 4pz 1e6 1ij 4a5 s7 14w
 8ua 1 1q tm 44d 51r 1gl , 3vq , 1x4 3l3 tm
 8un 0 1q tm 44d 51r 1gl , 3vq 43e ln tm
 8uq 1 1q tm 44d 51r 1gl , 41w , 41w 3xc 46p
-8vn 1 1q tm 44d 51r 1gl , 41w , 41w 3xc 5bf
+8vn 1 1q tm 44d 51r 1gl , 41w , 41w 3xc 5be
 8vw 0 1q tm 44d 51r 1gl , 3vq 4d8 jr 3du
 8xd 1 1q tm 44d 51r 1gl , 41w , 3e4 1wx o6
 8xe 1 1q tm 44d 51r 1gl , 41w , 3e4 11o o6
-9b3 0 1q 84 26s 4ro 13k , 3lv 1l0 5cg 13k
-9eq 0 1q 4te 4mh , 4te 1qw 47r , 4r2 + 58p , pf & 1gc
+9b3 0 1q 84 26s 4ro 13k , 3lv 1l0 5cf 13k
+9eq 0 1q 4te 4mh , 4te 1qw 47r , 4r2 + 58o , pf & 1gc
 9ml 0 1q 1xr 2qo , xp 1az , 43b yc xp 13k , 3bn
-fw 0 1q 1f6 2hc 1gf 3fe , 53d , 4mw , 448
-184 0 1q 1qw 2nx 1f8 , 4pj , 56v , 56h
-1aq 0 1q 1qw 2nx 1f8 , 4pj , 56v , 1c7
-2gx 0 r 2h9 4s9 1xp 57t 5dd + 1on 530 5dd
+fw 0 1q 1f6 2hc 1gf 3fe , 53c , 4mw , 448
+184 0 1q 1qw 2nx 1f8 , 4pj , 56u , 56g
+1aq 0 1q 1qw 2nx 1f8 , 4pj , 56u , 1c7
+2gx 0 r 2h9 4s9 1xp 57s 5dc + 1on 52z 5dc
 2os 0 r 3tp 9p e6 wy 3tn + 3o5 164 , 3ru
 5b0 0 r 4yo 9q vn 3m6 + m4 3vt & 3f5 51t
 93o 0 1q fo 5p gy , 2xw , nm 4d8
 94q 0 1q 3lk 4p6 gy , 1bu 14q 2nx
 94w 0 1q 3lk 4p6 gy , 1bu 14o wd
-97t 0 1q 58r 577 3h7 , 2xw 4km 523
-9ep 0 1q 1kt r6 4mh , 1kt 1qw 4mh + 58p , pf & 1gc
+97t 0 1q 58q 576 3h7 , 2xw 4km 523
+9ep 0 1q 1kt r6 4mh , 1kt 1qw 4mh + 58o , pf & 1gc
 59c 0 r 4yo 11v f9 & 4xn 2wa , 4xn , 1hz m4
-4a1 0 r 2h9 4s9 55e , 1gz & vt 4al + 5bv 4s9 47r
-7bp 0 r 2h9 4s9 4bo , 1gz & vt 4al + 5bv 4s9 47r
-7bw 0 r 2h9 4s9 9q , 1gz & vt 4al + 5bv 4s9 47r
-7by 0 r 2h9 4s9 4q4 , 1gz & vt 4al + 5bv 4s9 47r
-7bz 0 r 2h9 4s9 21m , 1gz & vt 4al + 5bv 4s9 47r
+4a1 0 r 2h9 4s9 55d , 1gz & vt 4al + 5bu 4s9 47r
+7bp 0 r 2h9 4s9 4bo , 1gz & vt 4al + 5bu 4s9 47r
+7bw 0 r 2h9 4s9 9q , 1gz & vt 4al + 5bu 4s9 47r
+7by 0 r 2h9 4s9 4q4 , 1gz & vt 4al + 5bu 4s9 47r
+7bz 0 r 2h9 4s9 21m , 1gz & vt 4al + 5bu 4s9 47r
 909 1 1q tm 44d 51r 1gl , 41w , rz 15u 21k 15u
 9jv 1 1q 2r2 , 1h0 , 3l6 1wy 1qv 1qw 3tn , 3cc gr 1x2
-1xd 0 r 83 4ei 1ku 317 5bv 3aw
+1xd 0 r 83 4ei 1ku 317 5bu 3aw
 2b4 0 r 2gg 3bt 33p 2xw 3ta 2ws
 5a7 0 r 4yo 44m o3 3pj 4ly , 4sl
-5oq 0 r 3oa 44u 5cc jr 14w vt
+5oq 0 r 3oa 44u 5cb jr 14w vt
 62h 0 r 1fu 44u 3tv 14w vt 4p7
 6k5 0 r 51c 2xw 3tv 14w vt 4p7
 8p2 0 1q r9 234 yi wy 3kd 4nw
 8p3 0 1q r9 234 yi wy & 46p 4nw
-8p4 0 1q r9 234 yi 1ti 57t 4nw
-8th 0 1q 29z 3sw 3nw 4lq 55e 3ri
-8tk 1 1q 578 12p , 3vh 4bo , o2 , 2yq , 3q5 , 1qv , 448
-9bv 0 1q 1fg 1u5 3b1 , gx 15f 4ty 5nq qh 3cb
-9bv 1 1q 1u5 3b1 , gx 15f 4ty 5nq qh 3cb , 1fg
+8p4 0 1q r9 234 yi 1ti 57s 4nw
+8th 0 1q 29z 3sw 3nw 4lq 55d 3ri
+8tk 1 1q 577 12p , 3vh 4bo , o2 , 2yq , 3q5 , 1qv , 448
+9bv 0 1q 1fg 1u5 3b1 , gx 15f 4ty 5np qh 3cb
+9bv 1 1q 1u5 3b1 , gx 15f 4ty 5np qh 3cb , 1fg
 9jc 0 1q qw 4nw + 1vm , 234 45n wy + 3bn 3kd 4nw
 9mh 0 1q 1r5 4i2 2qo , 33i 3af 1r5 1n6 13k , 3qg ox
 9n0 1 1q 2qo , 1m 2ql 46x iq , 1r5 4i2 , 3bn 1r5 1wx 13k
 9n1 1 1q 2qo , 1m 2ql 46x iq , 1r5 4i2 , 3bn 1r5 4ra 13k
 1nz 0 1q 1qv 4r0 16y 3vt xp , 1qf + 1fa
 1o1 0 1q 1qv 1nc 16y 3vt xp , 1qf + 1fa
-95b 0 1q 5a4 gy , l1 , 3ka sd , 195
-v9 0 1q 3sr 3qc 18d 16v + 57t 3lt , 26t
+95b 0 1q 5a3 gy , l1 , 3ka sd , 195
+v9 0 1q 3sr 3qc 18d 16v + 57s 3lt , 26t
 8u2 0 1q tm 44d 51r 1gl , 43k 15a 46p
 8u2 1 1q tm 44d 51r 1gl , 43k 15a 46p 45 3g
 8yr 0 1q tm 44d 51r 1gl , 43k 15d 25z
 8yr 1 1q tm 44d 51r 1gl , 43k 15d 25z 45 3g 3h 3y
 90w 1 1q tm 44d 51r 1gl , e5 3xd , 3ms
-985 0 1q 303 2yd 4uw 4pv + 1xb , r9 , 56p
-9el 0 1q 35n 4mi 576 r6 , 1ew 19i yc
-9f8 0 1q 35n 4mi 576 r6 , 4lh 4ny 3ms
+985 0 1q 303 2yd 4uw 4pv + 1xb , r9 , 56o
+9el 0 1q 35n 4mi 575 r6 , 1ew 19i yc
+9f8 0 1q 35n 4mi 575 r6 , 4lh 4ny 3ms
 9lu 0 1q 1gc 2us 1r5 2qo , ox 1ob 13k
 1be 0 1q 1n8 4q4 fl , 1qf + 13t 3lt , 2wb & 1l5
 1c0 0 1q 494 4q4 fl , 4r9 , 4qq + 13t 3lt , 2wb
@@ -42781,31 +42781,31 @@ v9 0 1q 3sr 3qc 18d 16v + 57t 3lt , 26t
 1ec 0 1q 3he 1n8 2va , 4r9 , 4qq + 13t 3lt , 2wb
 1ia 0 1q 494 4q4 fl , 1qf + 13t 3lt , 2wb & 1l5
 1jv 0 1q 2zz 4q4 3vh , 1qf + 43t 3lt , 2wb & 1l5
-8nh 0 1q qw 44m & 5bv , fm 3fe 4nw , 130
-8ni 0 1q qw 44m & 5bv , mn vt 4nw , 130
-8nl 0 1q qw 44m & 5bv , wy & 1fr 4nw , 130
-8nm 0 1q qw 44m & 5bv , wy & 4py 4nw , 130
-8nn 0 1q qw 44m & 5bv , wy 66 4nw , 130
-8np 0 1q qw 44m & 5bv , wy 1zf 4nw , 130
-8nr 0 1q qw 44m & 5bv , wy 3ke 4nw , 130
-8ns 0 1q qw 44m & 5bv , wy 57t 4nw , 130
-8nv 0 1q qw 44m & 5bv , f9 + 9q 4nw , 130
-8nx 0 1q qw 44m & 5bv , fl 3kd 4nw , 130
-8p0 0 1q qw 44m & 5bv , wy 5cz 4nw , 130
-8p1 0 1q qw 44m & 5bv , 14w 8v 4nw , 130
-8pl 0 1q qw 44m & 5bv , 14w mn 4nw , 130
-8pm 0 1q qw 44m & 5bv , 14w tf 4nw , 130
-8pr 0 1q qw 44m & 5bv , 14w 3m8 4nw , 130
-8pt 0 1q qw 44m & 5bv , 14w 4ii 4nw , 130
-8pv 0 1q qw 44m & 5bv , 4c7 1dr 4nw , 130
-8pz 0 1q qw 44m & 5bv , 1q6 3m8 4nw , 130
-8q4 0 1q qw 44m & 5bv , 34y 10r zc , 130
-8q8 0 1q qw 44m & 5bv , 57u 57t 4nw , 130
+8nh 0 1q qw 44m & 5bu , fm 3fe 4nw , 130
+8ni 0 1q qw 44m & 5bu , mn vt 4nw , 130
+8nl 0 1q qw 44m & 5bu , wy & 1fr 4nw , 130
+8nm 0 1q qw 44m & 5bu , wy & 4py 4nw , 130
+8nn 0 1q qw 44m & 5bu , wy 66 4nw , 130
+8np 0 1q qw 44m & 5bu , wy 1zf 4nw , 130
+8nr 0 1q qw 44m & 5bu , wy 3ke 4nw , 130
+8ns 0 1q qw 44m & 5bu , wy 57s 4nw , 130
+8nv 0 1q qw 44m & 5bu , f9 + 9q 4nw , 130
+8nx 0 1q qw 44m & 5bu , fl 3kd 4nw , 130
+8p0 0 1q qw 44m & 5bu , wy 5cy 4nw , 130
+8p1 0 1q qw 44m & 5bu , 14w 8v 4nw , 130
+8pl 0 1q qw 44m & 5bu , 14w mn 4nw , 130
+8pm 0 1q qw 44m & 5bu , 14w tf 4nw , 130
+8pr 0 1q qw 44m & 5bu , 14w 3m8 4nw , 130
+8pt 0 1q qw 44m & 5bu , 14w 4ii 4nw , 130
+8pv 0 1q qw 44m & 5bu , 4c7 1dr 4nw , 130
+8pz 0 1q qw 44m & 5bu , 1q6 3m8 4nw , 130
+8q4 0 1q qw 44m & 5bu , 34y 10r zc , 130
+8q8 0 1q qw 44m & 5bu , 57t 57s 4nw , 130
 8r1 0 1q qw zt 4nw , 47e fl & f9 xe
-9j7 0 1q qw 44m & 5bv , 3s9 & 1mq 4nw , 130
+9j7 0 1q qw 44m & 5bu , 3s9 & 1mq 4nw , 130
 9m5 0 1q 1r5 4i2 2qo , 1r5 1wx , 1g 1cn , 44u
 9qb 0 1q w3 2g1 4tn , 1g1 4fp vn 3p8 14k
-2gr 0 r 2h9 4s9 nr 4q4 vx + 5bv 458
+2gr 0 r 2h9 4s9 nr 4q4 vx + 5bu 458
 2r6 0 r 2gg 1vv 3qf 10t j6 2ew 4xn
 3yw 0 r 1fu pa 520 3l3 4uv 2a1 11v
 3yx 0 r 1fu mx 4si 10j 4uv 2a1 11v
@@ -42816,146 +42816,146 @@ v9 0 1q 3sr 3qc 18d 16v + 57t 3lt , 26t
 3zu 0 r 1fu mx 4si 10j 4uv 2a1 335
 3zv 0 r 1fu mx 4si 10j 4uv 2ew 335
 3zy 0 r 1fu pa 520 3l3 4uv 2a1 2vy
-401 0 r 1fu 5cp 5bv yc 4uv 2a1 2vy
+401 0 r 1fu 5co 5bu yc 4uv 2a1 2vy
 402 0 r 1fu mx 4si 10j 4uv 2a1 2vy
 403 0 r 1fu mx 4si 10j 4uv 2ew 2vy
 40o 0 r 1fu pa 520 3l3 4uv 1qv 11v
-486 0 r 2h9 4s9 ly wy 3p8 + 5bv 458
+486 0 r 2h9 4s9 ly wy 3p8 + 5bu 458
 4t6 0 r 3v7 wy 4y0 3ub le 4al , iz
 564 0 r 4pz 1ti 1xe & 4fs 3p8 4k9 49w
 67k 0 r 2gg 1py 44m 2a1 nr 1cq 4bk
-6ng 0 r 2h9 4s9 2h8 4i3 1l9 + 5bv 458
-6q9 0 r 2h9 4s9 wy 3s7 vx + 5bv 458
-6qh 0 r 2h9 4s9 xq vx + 5bv 458
-6r5 0 r 2h9 4s9 hn 2p2 vx + 5bv 458
-6rd 0 r 2h9 4s9 xq 55e + 5bv 458
-6rm 0 r 2h9 4s9 4yg wy vx + 5bv 458
-6rq 0 r 2h9 4s9 nr wy vx + 5bv 458
-6rx 0 r 2h9 4s9 qo wy vx + 5bv 458
-6s1 0 r 2h9 4s9 ww 3s6 481 + 5bv 458
-16g 0 1q sd 1qw 2nx 1f8 , 56v , 44d 51r 1f8
+6ng 0 r 2h9 4s9 2h8 4i3 1l9 + 5bu 458
+6q9 0 r 2h9 4s9 wy 3s7 vx + 5bu 458
+6qh 0 r 2h9 4s9 xq vx + 5bu 458
+6r5 0 r 2h9 4s9 hn 2p2 vx + 5bu 458
+6rd 0 r 2h9 4s9 xq 55d + 5bu 458
+6rm 0 r 2h9 4s9 4yg wy vx + 5bu 458
+6rq 0 r 2h9 4s9 nr wy vx + 5bu 458
+6rx 0 r 2h9 4s9 qo wy vx + 5bu 458
+6s1 0 r 2h9 4s9 ww 3s6 481 + 5bu 458
+16g 0 1q sd 1qw 2nx 1f8 , 56u , 44d 51r 1f8
 1ny 0 1q 1qv 4r0 16y 3vt xp , 1qf + j7 3lt
-8ux 1 1q tm 44d 51r 1gl , 1u5 3b1 , 5c7 538
+8ux 1 1q tm 44d 51r 1gl , 1u5 3b1 , 5c6 537
 91j 1 1q tm 44d 51r 1gl , st 1ku , 3f5 4pi
-93y 0 1q 56l gy , 4lt , 37x 45m , 44d 51r 1f8 , 29 1y 1e 3ty
-9eh 0 1q 25w r6 , 44w 15d 593 , 3qg ox , 3aw yc
-9f9 0 1q 35n 4mi 576 r6 , 4lh 3ms 3bn r6
+93y 0 1q 56k gy , 4lt , 37x 45m , 44d 51r 1f8 , 29 1y 1e 3ty
+9eh 0 1q 25w r6 , 44w 15d 592 , 3qg ox , 3aw yc
+9f9 0 1q 35n 4mi 575 r6 , 4lh 3ms 3bn r6
 195 1 1q vt 4bk , 3no 3cb , 1fg + 3kc 3aw , 26t
-9fd 0 1q 32x & 32x 35n 4mh , 2tz 5c7 e2 , yc xp
-9i9 0 1q 32x & 32x 35n 4mh , 2tz 5c7 e2 , 3qg ox
+9fd 0 1q 32x & 32x 35n 4mh , 2tz 5c6 e2 , yc xp
+9i9 0 1q 32x & 32x 35n 4mh , 2tz 5c6 e2 , 3qg ox
 44w 0 r 2f3 2fp 2aa 47g 1ob 11v , 4uw 3cs
 5b2 0 r 4yo l5 eg 4a0 + 36n 3vt & 4q7 4os
-5rz 0 r 4pz 4os , 1ms & pt 1q4 1gz 5bv m4 5dd
+5rz 0 r 4pz 4os , 1ms & pt 1q4 1gz 5bu m4 5dc
 7of 0 r 3tp 9p e6 wy 3tn + 3ms 4rl 164
-8q5 0 1q qw 44m & 5bv , 38d 3kd + wy mv , 130
-8q7 0 1q qw 44m & 5bv , 3hu 1hy 10r zc , 130
+8q5 0 1q qw 44m & 5bu , 38d 3kd + wy mv , 130
+8q7 0 1q qw 44m & 5bu , 3hu 1hy 10r zc , 130
 8qk 0 1q qw zt 4nw , wy mn vt & 3vt 4nw
 8qn 0 1q qw zt 4nw , 1jn wy + 46p & f9 4nw
 8qz 0 1q qw zt 4nw , 3lv 1l0 3vt 21m zc
 8r2 0 1q qw zt 4nw , 49z 4q4 + 3fe & 3m8 4nw
 93x 1 1q gy , 4lt , 37x 45m , 3x6 4e7 , 44d 51r 1f8 , 29 1y 1e 3ty
-940 1 1q gy , 1rp , 3mk 34u , 1pf + 58p , pf , 1gc , 9j 2o
-9iy 1 1q 4mh , 1x2 e2 , 1u5 3b1 , 3hb 57g , wl 53m 3cb
+940 1 1q gy , 1rp , 3mk 34u , 1pf + 58o , pf , 1gc , 9j 2o
+9iy 1 1q 4mh , 1x2 e2 , 1u5 3b1 , 3hb 57f , wl 53l 3cb
 40p 0 r 1fu mx 4si 10j 4uv 1qv 1fu 11v
 8ug 1 1q tm 44d 51r 1gl , 41w , 41w 3lf 2xs , 3tv
-8xg 1 1q tm 44d 51r 1gl , 41w , 4ih 5bf , 9w tm
-8yv 0 1q 34c 3le 37x tm , yc + 5a4 , 12
+8xg 1 1q tm 44d 51r 1gl , 41w , 4ih 5be , 9w tm
+8yv 0 1q 34c 3le 37x tm , yc + 5a3 , 12
 9gh 0 1q 13i 1vi 3pl , 46p 1on & 46p ln 1j6 , 1ag k9
-8mg 1 1q 5p9 , 1xd , 3kc , 57k , 195 3ls
-196 0 1q 3no 3cb vt 4bk , 1fg + 5c5 3aw , 26t
-8op 0 1q 529 3wb 3pl , ek & 1tn 2g2 4bk , 44d 51r 4do
+8mg 1 1q 5p8 , 1xd , 3kc , 57j , 195 3ls
+196 0 1q 3no 3cb vt 4bk , 1fg + 5c4 3aw , 26t
+8op 0 1q 528 3wb 3pl , ek & 1tn 2g2 4bk , 44d 51r 4do
 8pf 0 1q 1pw 6i 1xb , fl , 4lv 47g , 3kc
 8pg 0 1q 1pw 6i 1xb , wy , 4lv 47g , 3kc
-948 0 1q gy , 1ud n2 1vk & 118 2rx , 1ud 3ha 4oi 3bf 5a4
-948 1 1q gy , 1ud n2 1vk & 118 2rx , 1ud 3ha 4oi 3bf 5a4 ,
-95h 1 1q gy , 5a4 , l1 , 3ka sd , 195 1ot 51r 1vm
+948 0 1q gy , 1ud n2 1vk & 118 2rx , 1ud 3ha 4oi 3bf 5a3
+948 1 1q gy , 1ud n2 1vk & 118 2rx , 1ud 3ha 4oi 3bf 5a3 ,
+95h 1 1q gy , 5a3 , l1 , 3ka sd , 195 1ot 51r 1vm
 9j4 0 1q qw zt 4nw , 234 45n 3hu 1hy 10r zc
-9ql 0 1q w3 2g1 4tn , 5bv vn , 44u 14k
+9ql 0 1q w3 2g1 4tn , 5bu vn , 44u 14k
 8xb 1 1q tm 44d 51r 1gl , 41w , 3e4 51v 3lf ln tm
-8zt 0 1q tm 44d 51r 1gl , 2qa 235 51r 235 , 5a0 10j
-954 0 1q 3e5 gy , 7w 2nx 2xw , 1pf + 58p pf
-9ev 0 1q 35n 4mi 576 r6 , 3v5 3b0 5aa lo 3bn r6
-9i6 0 1q 1pd e2 , 35n 4mi 576 , 4mp 35o wl yc 3qg e2
+8zt 0 1q tm 44d 51r 1gl , 2qa 235 51r 235 , 59z 10j
+954 0 1q 3e5 gy , 7w 2nx 2xw , 1pf + 58o pf
+9ev 0 1q 35n 4mi 575 r6 , 3v5 3b0 5a9 lo 3bn r6
+9i6 0 1q 1pd e2 , 35n 4mi 575 , 4mp 35o wl yc 3qg e2
 9tn 1 1q tm 44d 51r 1gl , 3vq , 1xc 1wy 161 3qm tm
-3ir 0 r 1hj 1vv 3qf 1q9 mb 56v 4xn
+3ir 0 r 1hj 1vv 3qf 1q9 mb 56u 4xn
 8uv 0 1q 3vq tm 44d 51r 1gl , 1vw 15a
 8y0 0 1q 1fg 41w tm , 2fo 1xs , 44o 1xb & 14c 21m 1ob
 9gq 0 1q 1qv 2a1 3ue 21m & vt 4rl 4al
 9gq 1 1q 2a1 3ue 21m & vt 4rl 4al , 1qv
-9n5 0 1q 317 46x iq 2qo , 5bv 1r5 1cn 3wj
+9n5 0 1q 317 46x iq 2qo , 5bu 1r5 1cn 3wj
 8ms 0 1q 35t 2y2 4p7 , 4m1 cc 2xw pa 4p7
 94m 1 1q gy , 11o 3cb , 3hr , 2a1 11o 3cb 46q yc + 369
 9mw 1 1q 2qo , 1m 2ql 46x iq , 1r5 4i2 , 19i yc 1r5 4ra 13k
-dl 0 1q 1f6 3sr 3qc f9 , 18d , k3 + 56s 5a4
-8rg 0 1q qw 44m & 5bv 3ad la , 529 4nw
-8rq 0 1q qw 26v wy + 5bv & 5cc 46p 4nw
-8pu 0 1q qw 44m & 5bv , 150 wy 3kd 4nw , 130
-8ti 0 1q 1qv 3vh 578 12p , 4bo , o2 , 2yq , 3q5 , 13i
-9fi 0 1q 1qv 3kp , 2et 560 , 4sl , 3mk , wd & 1x4 3vf 3v4
+dl 0 1q 1f6 3sr 3qc f9 , 18d , k3 + 56r 5a3
+8rg 0 1q qw 44m & 5bu 3ad la , 528 4nw
+8rq 0 1q qw 26v wy + 5bu & 5cb 46p 4nw
+8pu 0 1q qw 44m & 5bu , 150 wy 3kd 4nw , 130
+8ti 0 1q 1qv 3vh 577 12p , 4bo , o2 , 2yq , 3q5 , 13i
+9fi 0 1q 1qv 3kp , 2et 55z , 4sl , 3mk , wd & 1x4 3vf 3v4
 9hg 0 1q 2qa , wy & xq e6 4bk + 34u , 1qv 1i5
 9hq 0 1q 4q6 37x 2qa , 47g 1tn wy 1kr , 1qv 1i5
-97w 0 1q 58r 577 3mp 3h7 4pf , 523 3ua 4tt 1nl
+97w 0 1q 58q 576 3mp 3h7 4pf , 523 3ua 4tt 1nl
 8mr 0 1q 35t 2y2 4p7 , 4m1 cc 458 pa 4p7 + 1oc 3lt
 8qe 0 1q qw zt 4nw , c3 3vt + vn & 9q io 4nw
 8qg 0 1q qw zt 4nw , fl 462 47g + 3vt & 25q 4nw
 9bl 0 1q yc xp 13k 3sx , 451 1ed
-8vp 1 1q tm 44d 51r 1gl , 3vq , 4ih 5bf , 3ms 4p2 4l2
-9en 0 1q 35n 4mi 576 r6 , 3b0 5aa s7 19i yc 14g
+8vp 1 1q tm 44d 51r 1gl , 3vq , 4ih 5be , 3ms 4p2 4l2
+9en 0 1q 35n 4mi 575 r6 , 3b0 5a9 s7 19i yc 14g
 8mt 0 1q 35t 2y2 4p7 , 4m1 ff 4tt 2xw 14 j
 8o1 0 1q 234 45n qw , 14w wy 4nw , 130
 8om 0 1q 3nj 456 3pl , 47g 1tn & 25q 2g2 4bk , 44d 51r 4do
-94a 0 1q gy , 1ud n2 1vk & 118 2rx , 1ud , 3ha 4oi , 3bf l1 5a4
+94a 0 1q gy , 1ud n2 1vk & 118 2rx , 1ud , 3ha 4oi , 3bf l1 5a3
 9ow 0 1q 4ok 2ol 2r2 , 14k xp , 4cn 4a4
 9oy 0 1q 4ok 2ol 2r2 , 14k xp , 4o4 43n
 9g7 0 1q yc 4v0 , 25w 4sl , 1u8 yc 1ob , 2xw 4v0
 8w5 0 1q 41w tm 44d 51r 1gl , 51v 3f5 15a
 9ob 1 1q 2r2 , 3v4 4x6 , yc xp 13k 1ed 51w 3pu
-8rf 0 1q qw 44m & 5bv 3ad la , 150 529 4nw
+8rf 0 1q qw 44m & 5bu 3ad la , 150 528 4nw
 8qo 0 1q qw zt 4nw , 1nk 2a1 & 4op fl & f9 xe
-2gp 0 r 2h9 4s9 nr 4q4 vx + 54h
-2h0 0 r 2h9 4s9 566 1vi 47r , 4l0
-2h1 0 r 2h9 4s9 566 1vi 47r , 1p6
-2xl 0 r 185 yc 5jo jc qh , 1l +
-2xn 0 r 185 yc 5jo jc qh , 2z +
+2gp 0 r 2h9 4s9 nr 4q4 vx + 54g
+2h0 0 r 2h9 4s9 565 1vi 47r , 4l0
+2h1 0 r 2h9 4s9 565 1vi 47r , 1p6
+2xl 0 r 185 yc 5jn jc qh , 1l +
+2xn 0 r 185 yc 5jn jc qh , 2z +
 3a9 0 r 1hj xq 9b oo + wy
 3ab 0 r 1hj xq 9b oo + 4ii
-3fl 0 r 3tp 5cm 4r0 16y 1r3 + 2rn
+3fl 0 r 3tp 5cl 4r0 16y 1r3 + 2rn
 3o8 0 r 2f3 2d 3nh 3vh ym & 1gz
-3u6 0 r xf 26z xq 15b & 594
+3u6 0 r xf 26z xq 15b & 593
 3ux 0 r xf 4b1 1lb wy 49w + 15b
-3vf 0 r 185 3uw gr j2 2xw , 5jm
-3vg 0 r 185 3uw gr j2 4md , 5jm
+3vf 0 r 185 3uw gr j2 2xw , 5jl
+3vg 0 r 185 3uw gr j2 4md , 5jl
 3w0 0 r 185 13k 1ed jc qh , 1l +
 3w1 0 r 185 13k 1ed jc qh , 2z +
 44e 0 r 1hj 1e5 1jn 9b 49w + wy
 44f 0 r 1hj 1e5 1jn 9b 49w + 4ii
-47o 0 r 2h9 4s9 544 yc 13k , 19y
-47r 0 r 2h9 4s9 ly wy 3p8 + 54h
+47o 0 r 2h9 4s9 543 yc 13k , 19y
+47r 0 r 2h9 4s9 ly wy 3p8 + 54g
 49s 0 r 2h9 4s9 1gz & vt 4al + 9v
-4gi 0 r 3s3 524 567 3kd la + 4q4
-4gj 0 r 3s3 524 567 3kd la + wy
+4gi 0 r 3s3 524 566 3kd la + 4q4
+4gj 0 r 3s3 524 566 3kd la + wy
 4hg 0 r 3oa 72 1wy & 8k 49w + wy
 6hb 0 r 94 4ny 14w & 3m8 3wj + 4a4
 6hd 0 r 94 4ny 14w & 3m8 3wj + ox
 6ht 0 r 94 2gj & vt 3wj 1d8 + ox
 6mz 0 r 2h9 4s9 3qg ox 13k , 19y
-6na 0 r 2h9 4s9 2h8 4i3 1l9 + 54h
+6na 0 r 2h9 4s9 2h8 4i3 1l9 + 54g
 6vt 0 r 2h9 4s9 36s mn vt + 1oi
-7ax 0 r 5bx 594 m4 4lr 5cr & vt
+7ax 0 r 5bw 593 m4 4lr 5cq & vt
 7bf 0 r 2h9 4s9 yc xp 13k , 19y
 7bg 0 r 2h9 4s9 3lh 43e 13k , 19y
 7kg 0 r 2f3 2o 3nh 3vh ym & 1gz
 7kz 0 r 2gg 1x0 4bo m4 oo + 4a2
 7l0 0 r 2gg 37y 314 m4 oo + 4a2
-7lj 0 r 2h9 4s9 xq 55e + 54h
-7ll 0 r 2h9 4s9 wy 3s7 vx + 54h
-7ls 0 r 2h9 4s9 xq vx + 54h
-7lt 0 r 2h9 4s9 hn 2p2 vx + 54h
-7lv 0 r 2h9 4s9 nr wy vx + 54h
-7lx 0 r 2h9 4s9 qo wy vx + 54h
-7ly 0 r 2h9 4s9 ww 3s6 481 + 54h
-7m0 0 r 2h9 4s9 4yg wy vx + 54h
-92e 1 1q wd , 4ny , 44m , r9 , 5a4 3nm , 4n6 & 2z0 , 2fc 578 12p 44m 4x6 wd , r9
+7lj 0 r 2h9 4s9 xq 55d + 54g
+7ll 0 r 2h9 4s9 wy 3s7 vx + 54g
+7ls 0 r 2h9 4s9 xq vx + 54g
+7lt 0 r 2h9 4s9 hn 2p2 vx + 54g
+7lv 0 r 2h9 4s9 nr wy vx + 54g
+7lx 0 r 2h9 4s9 qo wy vx + 54g
+7ly 0 r 2h9 4s9 ww 3s6 481 + 54g
+7m0 0 r 2h9 4s9 4yg wy vx + 54g
+92e 1 1q wd , 4ny , 44m , r9 , 5a3 3nm , 4n6 & 2z0 , 2fc 577 12p 44m 4x6 wd , r9
 1xq 0 r en wd 2np 2ev , 21 3nh 4c8
 1xr 0 r en wd 2np 2ev , 2d 3nh 4c8
 1xs 0 r en yc 5z 2ev , 21 3nh 4c8
@@ -42986,127 +42986,127 @@ dl 0 1q 1f6 3sr 3qc f9 , 18d , k3 + 56s 5a4
 2o4 0 r 51c 1e5 yc 13k + 3qg ox 1n9
 2vp 0 r en 3ig tt 2ev , 21 3nh 4c8
 2vq 0 r en 3ig tt 2ev , 2d 3nh 4c8
-2w5 0 r x0 1xd 5p9 3p4 + yc 13k 15t
+2w5 0 r x0 1xd 5p8 3p4 + yc 13k 15t
 2yz 0 r 1ay 42h 2zr 3fz + sj 8n 4q4
 334 0 r en 14a r6 2ev , 21 3nh 4c8
 335 0 r en 14a r6 2ev , 2d 3nh 4c8
 3dr 0 r 3oa 4q9 16y 3lh + 7w xp & 3qm
-3fa 0 r 3tp kn 3n4 5cj , 2wq 3rb 48x
-3fo 0 r 3tp 37y 314 3tn + 566 1vi 164
-3fr 0 r 3tp 57t 314 3tn + 566 1vi 164
-3gf 0 r 3tp 3ri 314 3tn + 566 1vi 164
+3fa 0 r 3tp kn 3n4 5ci , 2wq 3rb 48x
+3fo 0 r 3tp 37y 314 3tn + 565 1vi 164
+3fr 0 r 3tp 57s 314 3tn + 565 1vi 164
+3gf 0 r 3tp 3ri 314 3tn + 565 1vi 164
 3pv 0 r 83 3br yc 4e7 + 74 r6 3sp
 3qk 0 r en jz mz 2ev , 21 3nh 4c8
 3ql 0 r en jz mz 2ev , 2d 3nh 4c8
-3qu 0 r en 39z 587 4np , 21 3nh 4c8
-3qv 0 r en 39z 587 4np , 2d 3nh 4c8
+3qu 0 r en 39z 586 4np , 21 3nh 4c8
+3qv 0 r en 39z 586 4np , 2d 3nh 4c8
 3vy 0 r 185 3cp 1e 4uv + me 42s 16n
-5f9 0 r 5bx m4 51t 4al + 1gz & 2gj vt
-5fa 0 r 5bx m4 51t 4al + 1gz & vn vt
-5fg 0 r 5bx 594 m4 4lr + 1gz & 2gj vt
-5fh 0 r 5bx 594 m4 4lr + 1gz & vn vt
-5fk 0 r 5bx 594 m4 4lr + kc , 1gz & vt
-6fs 0 r 5bx m4 51t 4al + 4bo , 1gz & vt
-6ft 0 r 5bx m4 51t 4al + 9q , 1gz & vt
-6fv 0 r 5bx m4 51t 4al + kc , 1gz & vt
-6n7 0 r 2h9 4s9 qo vx + 1on 530 5dd
-6od 0 r 2h9 4s9 55e m7 & 3x7 + 5bf 3bn
-6of 0 r 2h9 4s9 55e m7 & 3x7 + 5bf 1uo
-6s3 0 r 2h9 4s9 6i 10t + 1on 530 5dd
-6s7 0 r 2h9 4s9 3kv 1po + 1on 530 5dd
-6so 0 r 2h9 4s9 55e m7 & 3x7 + 4os 5dd
-6sp 0 r 2h9 4s9 55e m7 & 3x7 + 529 5dd
-6sq 0 r 2h9 4s9 55e m7 & 3x7 + 5bf 5dd
-6sv 0 r 2h9 4s9 114 4u2 + 1on 530 5dd
-6t0 0 r 2h9 4s9 54s 1nm + 1on 530 5dd
-6t3 0 r 2h9 4s9 4qi 4ok + 1on 530 5dd
-6t7 0 r 2h9 4s9 r4 4ok + 1on 530 5dd
+5f9 0 r 5bw m4 51t 4al + 1gz & 2gj vt
+5fa 0 r 5bw m4 51t 4al + 1gz & vn vt
+5fg 0 r 5bw 593 m4 4lr + 1gz & 2gj vt
+5fh 0 r 5bw 593 m4 4lr + 1gz & vn vt
+5fk 0 r 5bw 593 m4 4lr + kc , 1gz & vt
+6fs 0 r 5bw m4 51t 4al + 4bo , 1gz & vt
+6ft 0 r 5bw m4 51t 4al + 9q , 1gz & vt
+6fv 0 r 5bw m4 51t 4al + kc , 1gz & vt
+6n7 0 r 2h9 4s9 qo vx + 1on 52z 5dc
+6od 0 r 2h9 4s9 55d m7 & 3x7 + 5be 3bn
+6of 0 r 2h9 4s9 55d m7 & 3x7 + 5be 1uo
+6s3 0 r 2h9 4s9 6i 10t + 1on 52z 5dc
+6s7 0 r 2h9 4s9 3kv 1po + 1on 52z 5dc
+6so 0 r 2h9 4s9 55d m7 & 3x7 + 4os 5dc
+6sp 0 r 2h9 4s9 55d m7 & 3x7 + 528 5dc
+6sq 0 r 2h9 4s9 55d m7 & 3x7 + 5be 5dc
+6sv 0 r 2h9 4s9 114 4u2 + 1on 52z 5dc
+6t0 0 r 2h9 4s9 54r 1nm + 1on 52z 5dc
+6t3 0 r 2h9 4s9 4qi 4ok + 1on 52z 5dc
+6t7 0 r 2h9 4s9 r4 4ok + 1on 52z 5dc
 769 0 r 2f3 35p 49g 51t + ox & 2gk & 2h5
-7at 0 r 5bx 594 m4 4al + 4bo , 1gz & vt
-7au 0 r 5bx 594 m4 4lr + 9q , 1gz & vt
+7at 0 r 5bw 593 m4 4al + 4bo , 1gz & vt
+7au 0 r 5bw 593 m4 4lr + 9q , 1gz & vt
 7g0 0 r 94 m4 3wj 4al , 9q , 1gz & vt
 7g1 0 r 94 m4 3wj 4al , 4bo , 1gz & vt
-7m8 0 r 2h9 4s9 wy 49w + 1on 530 5dd
-7mc 0 r 2h9 4s9 qo 114 + 1on 530 5dd
-7mg 0 r 2h9 4s9 qo 1f3 + 1on 530 5dd
+7m8 0 r 2h9 4s9 wy 49w + 1on 52z 5dc
+7mc 0 r 2h9 4s9 qo 114 + 1on 52z 5dc
+7mg 0 r 2h9 4s9 qo 1f3 + 1on 52z 5dc
 7o2 0 r 3oa 4q9 3lf 3lh + 5z , 42v & 26z
 1ya 0 r en 1e5 yc 3mo qh , 1j qh
-2em 0 r 5az 3w5 388 wy 49w , 1g 4l2
-3ek 0 r 3ot 55l 4kz vt 3tn + 3o5 164
+2em 0 r 5ay 3w5 388 wy 49w , 1g 4l2
+3ek 0 r 3ot 55k 4kz vt 3tn + 3o5 164
 3rb 0 r 2f3 14c 1qf 4q4 1cg + 14c 1xb
 430 0 r 1h8 vn vt 1gz 4al + 1y 1gz
 437 0 r 1h8 1q6 51t 1gz 4al + 1y 1gz
 439 0 r 1h8 21m & 4uw 1gz 4al + 1y 1gz
-48o 0 r 2h9 4s9 c0 wy 5dd + 4os 5dd
-48p 0 r 2h9 4s9 c0 wy 5dd + 529 5dd
-48q 0 r 2h9 4s9 c0 wy 5dd + 5bf 5dd
-48r 0 r 2h9 4s9 nr wy 5dd + 4os 5dd
-48s 0 r 2h9 4s9 nr wy 5dd + 529 5dd
-48t 0 r 2h9 4s9 nr wy 5dd + 5bf 5dd
-48v 0 r 2h9 4s9 wy pp 5dd + 4os 5dd
-48w 0 r 2h9 4s9 wy pp 5dd + 529 5dd
-48x 0 r 2h9 4s9 wy pp 5dd + 5bf 5dd
+48o 0 r 2h9 4s9 c0 wy 5dc + 4os 5dc
+48p 0 r 2h9 4s9 c0 wy 5dc + 528 5dc
+48q 0 r 2h9 4s9 c0 wy 5dc + 5be 5dc
+48r 0 r 2h9 4s9 nr wy 5dc + 4os 5dc
+48s 0 r 2h9 4s9 nr wy 5dc + 528 5dc
+48t 0 r 2h9 4s9 nr wy 5dc + 5be 5dc
+48v 0 r 2h9 4s9 wy pp 5dc + 4os 5dc
+48w 0 r 2h9 4s9 wy pp 5dc + 528 5dc
+48x 0 r 2h9 4s9 wy pp 5dc + 5be 5dc
 4mw 0 r 3ot wy 9q 43n 3tn + 3o5 164
 4n9 0 r 3ot wy 13r j9 3tn + 3o5 164
 4nh 0 r 3ot 1a0 2w7 1az 3tn + 3o5 164
 4p7 0 r 3ot 3op 4pq 310 3tn + 3o5 164
 4q0 0 r 3ot 4os 5t 1aw 3tn + 3o5 164
 4q5 0 r 3ot 4os 5t 1az 3tn + 3o5 164
-4qx 0 r 3ot 55l 1ti 4ok 3tn + 3o5 164
-4r2 0 r 3ot 55l 1tn wy 3tn + 3o5 164
-4rw 0 r 3ot 5sk 2gj 37y 3tn + 3o5 164
+4qx 0 r 3ot 55k 1ti 4ok 3tn + 3o5 164
+4r2 0 r 3ot 55k 1tn wy 3tn + 3o5 164
+4rw 0 r 3ot 5sj 2gj 37y 3tn + 3o5 164
 59a 0 r 4yo 11v f9 & 4xn 2wa , 4xn , 80
 59b 0 r 4yo 11v f9 & 4xn 2wa , 4xn , tt
 5bn 0 r 4yo 4dr 2gc wy 4r9 , 21u ly
-5y7 0 r 5az 7w 3qm wy 49w , 1g 4l2
-8zg 0 1q 13i 14w 5bf tm , 1y 1g 3bt 13h 51a + 5a4 , 4qz 52o , 12
-9ol 0 1q 3v4 4x6 2r2 , 1qt 5cc 1x4 51w 3pu
-9om 0 1q 3v4 4x6 2r2 , 1qt 5cc 4r2 51w 3pu
-9t7 0 1q 1fg qz 16k 1hk 54g 4cx
+5y7 0 r 5ay 7w 3qm wy 49w , 1g 4l2
+8zg 0 1q 13i 14w 5be tm , 1y 1g 3bt 13h 51a + 5a3 , 4qz 52n , 12
+9ol 0 1q 3v4 4x6 2r2 , 1qt 5cb 1x4 51w 3pu
+9om 0 1q 3v4 4x6 2r2 , 1qt 5cb 4r2 51w 3pu
+9t7 0 1q 1fg qz 16k 1hk 54f 4cx
 2dg 0 r 4yo pp 49w + 2d 3nh 1o8 2fv 4r3
 407 0 r 1fu jq 440 1fu 1hx 3xl + 3kj
 489 0 r 2h9 4s9 9q , 1gz & vt 4al + 2p8 47r
 48b 0 r 2h9 4s9 4bo , 1gz & vt 4al + 2p8 47r
 48e 0 r 2h9 4s9 21m , 1gz & vt 4al + 2p8 47r
 494 0 r 2h9 4s9 4q4 , 1gz & vt 4al + 2p8 47r
-49k 0 r 2h9 4s9 3m6 + 21m & 9q + 1on 530 5dd
-49z 0 r 2h9 4s9 55e , 1gz & vt 4al + 2p8 47r
-4bm 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 57t
+49k 0 r 2h9 4s9 3m6 + 21m & 9q + 1on 52z 5dc
+49z 0 r 2h9 4s9 55d , 1gz & vt 4al + 2p8 47r
+4bm 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 57s
 4bs 0 r 2z4 1ao 1ao 4rl 164 3tn , 3ri
 4bt 0 r 2z4 1ao 1ao 4rl 164 3tn , vt
-9fj 1 1q 1qv 3kp , 2sr , 4ls fe 1r5 e2 , 38 3kc , 56v
+9fj 1 1q 1qv 3kp , 2sr , 4ls fe 1r5 e2 , 38 3kc , 56u
 9g4 0 1q yc r6 , 19i , 3hz , 2i 2n pj 4n6 36 , 2p 2t pj 4n6 2k , 2v 33 pj 4n6 2k
-54r 0 r 4pz 29x 60 1q3 + 5z 3aw & 5bq 14w
-6ts 0 r 2h9 4s9 2h9 1js 3s7 + 1on 530 5dd
-9h8 0 1q 4u1 c2 37x 2sn , 53l 47g wy + 4rm , wy p
+54r 0 r 4pz 29x 60 1q3 + 5z 3aw & 5bp 14w
+6ts 0 r 2h9 4s9 2h9 1js 3s7 + 1on 52z 5dc
+9h8 0 1q 4u1 c2 37x 2sn , 53k 47g wy + 4rm , wy p
 9jw 0 1q 1h0 2r2 , 3l6 1wy 1qv 1qw 3tn , 4r2 1x2
-5pj 0 r 3ot 55l 4kz vt 3tn , 3tn 1p7 3m7
+5pj 0 r 3ot 55k 4kz vt 3tn , 3tn 1p7 3m7
 408 0 r 1fu jq 440 1fu 1hx 3xl + 3df 1hx
-4a0 0 r 2h9 4s9 55e , 1gz & vt 4al + 5bf 4s9 47r
-7bu 0 r 2h9 4s9 4bo , 1gz & vt 4al + 5bf 4s9 47r
-7bv 0 r 2h9 4s9 9q , 1gz & vt 4al + 5bf 4s9 47r
-7bx 0 r 2h9 4s9 4q4 , 1gz & vt 4al + 5bf 4s9 47r
-9or 1 1q 2r2 , 3v4 4x6 , 2ev 4i2 1qt 57k 3az 51w 3pu
-9p2 0 1q 3v4 4x6 2r2 , 5r9 9g 57k 3az 51w 3pu
+4a0 0 r 2h9 4s9 55d , 1gz & vt 4al + 5be 4s9 47r
+7bu 0 r 2h9 4s9 4bo , 1gz & vt 4al + 5be 4s9 47r
+7bv 0 r 2h9 4s9 9q , 1gz & vt 4al + 5be 4s9 47r
+7bx 0 r 2h9 4s9 4q4 , 1gz & vt 4al + 5be 4s9 47r
+9or 1 1q 2r2 , 3v4 4x6 , 2ev 4i2 1qt 57j 3az 51w 3pu
+9p2 0 1q 3v4 4x6 2r2 , 5r8 9g 57j 3az 51w 3pu
 2tl 0 r 1fu s7 4uv 335 + 3kc 3aw
 2tp 0 r 1fu 22y 4uv 335 + 3kc 3aw
-3kn 0 r 4sc 38d 39c 1o9 + 1gz 5bv
-43f 0 r 1h8 4b1 1lb 4al + 1gz 5bv
-4nc 0 r 3ot wy 57t 2xw , wy 1aw , 3tn 1p7 3m7
-4nd 0 r 3ot wy 57t 2xw , wy 1aw 3tn + 3o5 164
-4o3 0 r 3ot 21m 57t 2xw , 21m 1aw , 3tn 1p7 3m7
-4o4 0 r 3ot 21m 57t 2xw , 21m 1aw 3tn + 3o5 164
-5b6 0 r 4yo wy & 594 , 98 90 4d8 2zv ei + 2fk & 1i9
+3kn 0 r 4sc 38d 39c 1o9 + 1gz 5bu
+43f 0 r 1h8 4b1 1lb 4al + 1gz 5bu
+4nc 0 r 3ot wy 57s 2xw , wy 1aw , 3tn 1p7 3m7
+4nd 0 r 3ot wy 57s 2xw , wy 1aw 3tn + 3o5 164
+4o3 0 r 3ot 21m 57s 2xw , 21m 1aw , 3tn 1p7 3m7
+4o4 0 r 3ot 21m 57s 2xw , 21m 1aw 3tn + 3o5 164
+5b6 0 r 4yo wy & 593 , 98 90 4d8 2zv ei + 2fk & 1i9
 976 0 1q 4kl 3ua 3m5 29 1bg , 4o9
 977 0 1q 4kl 3ua 1p7 kn 233 , 4o9
-9t8 0 1q qz 16k 1hk 54g 4cx , 459
-2q9 0 r 51c 55e 4bo , 1gz 5bv & vt + ih
-38h 0 r 1df 2r4 2xw cn + 3m1 3lt 58d
-8mp 0 1q 3lt 578 12p 1p5 , 57t , 4o7 , 44y
+9t8 0 1q qz 16k 1hk 54f 4cx , 459
+2q9 0 r 51c 55d 4bo , 1gz 5bu & vt + ih
+38h 0 r 1df 2r4 2xw cn + 3m1 3lt 58c
+8mp 0 1q 3lt 577 12p 1p5 , 57s , 4o7 , 44y
 8tu 1 1q tm 44d 51r 1gl , 1u5 3b1 , vr
 8uf 1 1q tm 44d 51r 1gl , 1u5 3b1 , 2sq
-8uy 1 1q tm 44d 51r 1gl , 1u5 3b1 , 546
-8v4 1 1q tm 44d 51r 1gl , 1u5 3b1 , 5bl
+8uy 1 1q tm 44d 51r 1gl , 1u5 3b1 , 545
+8v4 1 1q tm 44d 51r 1gl , 1u5 3b1 , 5bk
 8wq 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1pz
 8xn 0 1q tm 44d 51r 1gl , 2qa 1vy 15u
 8yp 0 1q tm 44d 51r 1gl , 43k 13t ih
@@ -43114,30 +43114,30 @@ dl 0 1q 1f6 3sr 3qc f9 , 18d , k3 + 56s 5a4
 904 0 1q tm 44d 51r 1gl , 2qa gr jn
 905 0 1q tm 44d 51r 1gl , 2qa 26z 4tn
 91a 0 1q 34c 3le 37x tm , jr 3bn 4p3
-9e4 0 1q 35n 4mi 576 r6 , 29 3fi e2
-9ek 0 1q 35n 4mi 576 r6 , 1ew 3aw yc
-9es 0 1q 35n 4mi 576 r6 , 4mp 3f7 e2
-9et 0 1q 35n 4mi 576 r6 , 4mp 5z e2
-9f0 0 1q 35n 4mi 576 r6 , 11p yc e2
+9e4 0 1q 35n 4mi 575 r6 , 29 3fi e2
+9ek 0 1q 35n 4mi 575 r6 , 1ew 3aw yc
+9es 0 1q 35n 4mi 575 r6 , 4mp 3f7 e2
+9et 0 1q 35n 4mi 575 r6 , 4mp 5z e2
+9f0 0 1q 35n 4mi 575 r6 , 11p yc e2
 9lv 0 1q 1gc 2us 1r5 2qo , 1e5 4rl 13k
 8ud 0 1q 3vq tm 44d 51r 1gl , 270 tm
 8z5 0 1q 41w tm 44d 51r 1gl , ze 15u
-8mq 1 1q 578 12p 1p5 , 3lt , 57t , 315 4bj 1l5
+8mq 1 1q 577 12p 1p5 , 3lt , 57s , 315 4bj 1l5
 9fe 0 1q 2r2 4mh , 3l6 1wy tm e2 , 1qw
 9fe 1 1q 4mh , 2r2 , 3l6 1wy tm e2 , 1qw
-9nm 0 1q 53h 2aa 2qo , 1oe , 3wj 14k , 1tn 25q
-43i 0 r 1h8 4os , 3fe & 4uw + 72 1wy + 1gz 5bv
+9nm 0 1q 53g 2aa 2qo , 1oe , 3wj 14k , 1tn 25q
+43i 0 r 1h8 4os , 3fe & 4uw + 72 1wy + 1gz 5bu
 2dm 0 r 4yo 3b4 1dd 11f 49w + 1xp 4a0
-2gq 0 r 2h9 4s9 nr 4q4 vx + 5bf 458
-2gs 0 r 2h9 4s9 nr 4q4 vx + 5bv 1uo
-2hs 0 r qq 3n9 47g 55e & n5 4al , 1g
+2gq 0 r 2h9 4s9 nr 4q4 vx + 5be 458
+2gs 0 r 2h9 4s9 nr 4q4 vx + 5bu 1uo
+2hs 0 r qq 3n9 47g 55d & n5 4al , 1g
 38x 0 r 1fu 3rg 3cs 4uv 2a1 11v + 14w
 39c 0 r 1fu 3rg 3cs 4uv 2ew 11v + 14w
-3et 0 r 3ot 5sk 2gj 37y 3tn + 4z0 164
-3vt 0 r 185 548 1xe 4xn 5jo 2xw , 5jm
-3vv 0 r 185 548 1xe 4xn 5jo 4md , 5jm
-483 0 r 2h9 4s9 ly wy 3p8 + 5bf 458
-485 0 r 2h9 4s9 ly wy 3p8 + 5bv 1uo
+3et 0 r 3ot 5sj 2gj 37y 3tn + 4z0 164
+3vt 0 r 185 547 1xe 4xn 5jn 2xw , 5jl
+3vv 0 r 185 547 1xe 4xn 5jn 4md , 5jl
+483 0 r 2h9 4s9 ly wy 3p8 + 5be 458
+485 0 r 2h9 4s9 ly wy 3p8 + 5bu 1uo
 4bq 0 r 2z4 4rl 164 10t 48k 3tn , 3ri
 4br 0 r 2z4 10t 48k 4rl 164 3tn , vt
 4mx 0 r 3ot wy 9q 43n 3tn + 4z0 164
@@ -43145,38 +43145,38 @@ dl 0 1q 1f6 3sr 3qc f9 , 18d , k3 + 56s 5a4
 4p8 0 r 3ot 3op 4pq 310 3tn + 4z0 164
 4q1 0 r 3ot 4os 5t 1aw 3tn + 4z0 164
 4q6 0 r 3ot 4os 5t 1az 3tn + 4z0 164
-4qy 0 r 3ot 55l 1ti 4ok 3tn + 4z0 164
-4r3 0 r 3ot 55l 1tn wy 3tn + 4z0 164
-560 0 r 4pz 2x0 & 57t 3x6 la + mx 46p
+4qy 0 r 3ot 55k 1ti 4ok 3tn + 4z0 164
+4r3 0 r 3ot 55k 1tn wy 3tn + 4z0 164
+560 0 r 4pz 2x0 & 57s 3x6 la + mx 46p
 5pk 0 r 3ot wy 13r j9 3tn + 4z0 164
-5vo 0 r 3ot 55l 4kz vt 3tn + 4z0 164
+5vo 0 r 3ot 55k 4kz vt 3tn + 4z0 164
 60u 0 r 1fu s7 3cs 4uv 2a1 11v + 14w
 619 0 r 1fu s7 3cs 4uv 2ew 11v + 14w
-6nc 0 r 2h9 4s9 2h8 4i3 1l9 + 5bf 458
-6nf 0 r 2h9 4s9 2h8 4i3 1l9 + 5bv 3bn
-6nh 0 r 2h9 4s9 2h8 4i3 1l9 + 5bv 1uo
-6q7 0 r 2h9 4s9 wy 3s7 vx + 5bf 458
-6qa 0 r 2h9 4s9 wy 3s7 vx + 5bv 1uo
-6qf 0 r 2h9 4s9 xq vx + 5bf 458
-6qi 0 r 2h9 4s9 xq vx + 5bv 1uo
-6r3 0 r 2h9 4s9 hn 2p2 vx + 5bf 458
-6r6 0 r 2h9 4s9 hn 2p2 vx + 5bv 1uo
-6rb 0 r 2h9 4s9 xq 55e + 5bf 458
-6re 0 r 2h9 4s9 xq 55e + 5bv 1uo
-6rk 0 r 2h9 4s9 4yg wy vx + 5bf 458
-6rn 0 r 2h9 4s9 4yg wy vx + 5bv 1uo
-6ro 0 r 2h9 4s9 nr wy vx + 5bf 458
-6rr 0 r 2h9 4s9 nr wy vx + 5bv 1uo
-6rw 0 r 2h9 4s9 qo wy vx + 5bf 458
-6ry 0 r 2h9 4s9 qo wy vx + 5bv 1uo
-6rz 0 r 2h9 4s9 ww 3s6 481 + 5bf 458
-6s2 0 r 2h9 4s9 ww 3s6 481 + 5bv 1uo
-7m2 0 r 2h9 4s9 xq 55e + 5bv 3bn
-7mq 0 r 2h9 4s9 xq 37c , 458 & 54h
+6nc 0 r 2h9 4s9 2h8 4i3 1l9 + 5be 458
+6nf 0 r 2h9 4s9 2h8 4i3 1l9 + 5bu 3bn
+6nh 0 r 2h9 4s9 2h8 4i3 1l9 + 5bu 1uo
+6q7 0 r 2h9 4s9 wy 3s7 vx + 5be 458
+6qa 0 r 2h9 4s9 wy 3s7 vx + 5bu 1uo
+6qf 0 r 2h9 4s9 xq vx + 5be 458
+6qi 0 r 2h9 4s9 xq vx + 5bu 1uo
+6r3 0 r 2h9 4s9 hn 2p2 vx + 5be 458
+6r6 0 r 2h9 4s9 hn 2p2 vx + 5bu 1uo
+6rb 0 r 2h9 4s9 xq 55d + 5be 458
+6re 0 r 2h9 4s9 xq 55d + 5bu 1uo
+6rk 0 r 2h9 4s9 4yg wy vx + 5be 458
+6rn 0 r 2h9 4s9 4yg wy vx + 5bu 1uo
+6ro 0 r 2h9 4s9 nr wy vx + 5be 458
+6rr 0 r 2h9 4s9 nr wy vx + 5bu 1uo
+6rw 0 r 2h9 4s9 qo wy vx + 5be 458
+6ry 0 r 2h9 4s9 qo wy vx + 5bu 1uo
+6rz 0 r 2h9 4s9 ww 3s6 481 + 5be 458
+6s2 0 r 2h9 4s9 ww 3s6 481 + 5bu 1uo
+7m2 0 r 2h9 4s9 xq 55d + 5bu 3bn
+7mq 0 r 2h9 4s9 xq 37c , 458 & 54g
 9a9 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , jr
 9ag 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 4me
 9ah 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 4r2
-9f7 0 1q 35n 4mi 576 r6 , 4lh 548 3bn r6
+9f7 0 1q 35n 4mi 575 r6 , 4lh 547 3bn r6
 8ts 1 1q tm 44d 51r 1gl , 41w , rz 15u + 15v
 8ub 1 1q tm 44d 51r 1gl , 3vq , 1x4 3l3 1nx
 8ul 1 1q tm 44d 51r 1gl , 41w , 4um 15u , 42w
@@ -43185,67 +43185,67 @@ dl 0 1q 1f6 3sr 3qc f9 , 18d , k3 + 56s 5a4
 9a9 0 1q 2r2 51w 3pu , 2r2 3v4 4x6 , jr
 9ag 0 1q 2r2 51w 3pu , 2r2 3v4 4x6 , 4me
 9ah 0 1q 2r2 51w 3pu , 2r2 3v4 4x6 , 4r2
-9g3 0 1q 35n 4mi 576 r6 , 11p yc 14g 5z
+9g3 0 1q 35n 4mi 575 r6 , 11p yc 14g 5z
 9ly 0 1q 1r5 4i2 2qo , 3br 153 3af , yc 1wx 13k
-20s 0 r en 5cp 5bv yc 2ev , 21 3nh 4c8
-20t 0 r en 5cp 5bv yc 2ev , 2d 3nh 4c8
+20s 0 r en 5co 5bu yc 2ev , 21 3nh 4c8
+20t 0 r en 5co 5bu yc 2ev , 2d 3nh 4c8
 2hi 0 r qq qo 114 4al + 1xp wy m7 , 1g
 2vi 0 r en cp & 4r2 1ob 2ev , 21 3nh 4c8
 2vj 0 r en cp & 4r2 1ob 2ev , 2d 3nh 4c8
-5xi 0 r 51c 4r2 1xd 5p9 + 3cc gr & 5z 1x2
-6sk 0 r 2h9 4s9 1js 47g fl & 3x7 + 4os 5dd
-6sl 0 r 2h9 4s9 1js 47g fl & 3x7 + 529 5dd
-6sm 0 r 2h9 4s9 1js 47g fl & 3x7 + 5bf 5dd
-6u4 0 r 2h9 4s9 1xp wy 3p8 + 1on 530 5dd
-6ug 0 r 2h9 4s9 1xp 3pt 45t + 1on 530 5dd
+5xi 0 r 51c 4r2 1xd 5p8 + 3cc gr & 5z 1x2
+6sk 0 r 2h9 4s9 1js 47g fl & 3x7 + 4os 5dc
+6sl 0 r 2h9 4s9 1js 47g fl & 3x7 + 528 5dc
+6sm 0 r 2h9 4s9 1js 47g fl & 3x7 + 5be 5dc
+6u4 0 r 2h9 4s9 1xp wy 3p8 + 1on 52z 5dc
+6ug 0 r 2h9 4s9 1xp 3pt 45t + 1on 52z 5dc
 288 0 r 7x 1e5 1va 9l 9o 462 , 1rb 437
-2k9 0 r 5n3 4pq 310 4ro e6 462 , 1rb 437
+2k9 0 r 5n2 4pq 310 4ro e6 462 , 1rb 437
 35x 0 r xf 26z xq e6 462 , 1rb 437
 3ef 0 r 3ot 1xp wy & qz 9q 3tn + 3o5 164
 3gi 0 r 3tp wy 9q 3p8 3tn + 3ms 3o5 164
 3gj 0 r 3tp 1po 3rb 3ri 3tn + 3ms 3o5 164
 59d 0 r 4yo 11v f9 & 4xn 2wa , 4xn , 3br 1xe
-5q1 0 r 3tp 56a vt 314 3tn + 3ms 3o5 164
-7c1 0 r 2h9 4s9 1gz & vt 4al + 5bv 4s9 47r
+5q1 0 r 3tp 569 vt 314 3tn + 3ms 3o5 164
+7c1 0 r 2h9 4s9 1gz & vt 4al + 5bu 4s9 47r
 8w1 1 1q tm 44d 51r 1gl , 41w , 41w 3lf 10j 2xs
 8w2 1 1q tm 44d 51r 1gl , 41w , 26z 1wx 3lr 49j
 8xc 1 1q tm 44d 51r 1gl , 41w , 3e4 10j 3lf 15u
-928 1 1q tm 44d 51r 1gl , 3d8 gu , 4up 5bf 1ra
+928 1 1q tm 44d 51r 1gl , 3d8 gu , 4up 5be 1ra
 9ar 0 1q 84 26s 4ro 13k , 4sl 3lh
-9eu 0 1q 35n 4mi 576 r6 , 3v5 4mp lo 3bn r6
+9eu 0 1q 35n 4mi 575 r6 , 3v5 4mp lo 3bn r6
 415 0 r 1fu 3rg 3cs 4uv 1qv 1fu 11v + 14w
 4bn 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 2g2 4bo
-4dp 0 r 37k 1j5 57h 37x + 4bo 37r , 1gz & 389 11v
+4dp 0 r 37k 1j5 57g 37x + 4bo 37r , 1gz & 389 11v
 5sy 0 r 4pz 11v 2xw 1q3 + 3kc 3aw
 5t3 0 r 4pz 3cs 2xw 1q3 + 3kc 3aw
 5t5 0 r 4pz s7 2xw 1q3 + 3kc 3aw
 167 0 1q 3no 3cb vt 4bk , 1fg + 4dd 3aw , 26t
-8mh 1 1q 5p9 , 1xd , 3kc , 4r2 , 195 3ls
+8mh 1 1q 5p8 , 1xd , 3kc , 4r2 , 195 3ls
 9n4 0 1q 317 46x iq 2qo , 4am 4i5 13k
 2qo 0 r 4bv 3ld 10t 22w 3tn , 1v 2fb , 2o7 3ld
-4ne 0 r 3ot wy 57t 2xw , wy 1aw 3tn + 4z0 164
-4o5 0 r 3ot 21m 57t 2xw , 21m 1aw 3tn + 4z0 164
+4ne 0 r 3ot wy 57s 2xw , wy 1aw 3tn + 4z0 164
+4o5 0 r 3ot 21m 57s 2xw , 21m 1aw 3tn + 4z0 164
 730 0 r 7x 1po vt 331 & vt + 26z 3rb wy 4y0
 76o 0 r 2gg wy 114 49w + 1xp wy , 43n 1f5 & 15o
 952 0 1q 3lk 4p6 gy , 2xw 14q , 12z 1x4
 96d 0 1q 3rl 41w gy , 1ts 1rr 1y , 2xw
 9jv 0 1q 1h0 2r2 , 3l6 1wy 1qv 1qw 3tn , 3cc gr 1x2
 9n2 1 1q 2qo , 1m 2ql 46x iq , 1r5 4i2 , 3bn 3br 1xa 13k
-9nq 0 1q 53h 2aa 2qo , 1oe , 3wj 14k , 44u
+9nq 0 1q 53g 2aa 2qo , 1oe , 3wj 14k , 44u
 2lw 0 r 3ot 1xp wy & qz 9q 3tn , 3tn 1p7 3m7
 8mm 0 1q 49w 1f5 , 2th 37c 2xw 37c
 8xa 1 1q tm 44d 51r 1gl , 41w , 3e4 3qg ox o6 tm
 8z4 1 1q tm 44d 51r 1gl , 41w , 41w 26z 1wx 2xs tm
-9i8 0 1q 1pd e2 , 35n 4mi 576 , 4mp 35o 1e5 yc 3l3 e2
-9ia 0 1q 1pd e2 , 35n 4mi 576 , 4mp 35o 26z 3l3 3lf e2
-4d3 0 r 37k 1j5 57h 37x + hn 331 , 389 11y & 389 1r3
-4d5 0 r 37k 1j5 57h 37x + 42a 3w1 , 389 11y & 389 1r3
+9i8 0 1q 1pd e2 , 35n 4mi 575 , 4mp 35o 1e5 yc 3l3 e2
+9ia 0 1q 1pd e2 , 35n 4mi 575 , 4mp 35o 26z 3l3 3lf e2
+4d3 0 r 37k 1j5 57g 37x + hn 331 , 389 11y & 389 1r3
+4d5 0 r 37k 1j5 57g 37x + 42a 3w1 , 389 11y & 389 1r3
 7my 0 r 2to 3kc 4sl s7 2vy + 3kc 3aw
-8yg 0 1q 1fg 34c 3le 37x tm , 1ks 2a1 5bf tm
+8yg 0 1q 1fg 34c 3le 37x tm , 1ks 2a1 5be tm
 95j 0 1q 3rl 41w gy , 1ts , 1rr 3rp 3le 1y , 44d 51r 1f8
-98q 0 1q 1qv 5d8 57u 13v fl 47r , 56p
+98q 0 1q 1qv 5d7 57t 13v fl 47r , 56o
 2qo 0 r 4bv 3ld 10t 22w 3tn , 1v 2fb , 2o7 3ld 3tn
-2tn 0 r 1fu 1q6 57k 4uv 335 + 3kc 3aw
+2tn 0 r 1fu 1q6 57j 4uv 335 + 3kc 3aw
 2tt 0 r 1fu 3cs 4uv 2a1 335 + 3kc 3aw
 2tv 0 r 1fu s7 4uv 2ew 335 + 3kc 3aw
 2tz 0 r 1fu 22y 4uv 2ew 335 + 3kc 3aw
@@ -43256,55 +43256,55 @@ dl 0 1q 1f6 3sr 3qc f9 , 18d , k3 + 56s 5a4
 68f 0 r 1fu 3cs 4uv 2a1 2vy + 3kc 3aw
 72z 0 r 7x 1po vt 331 & vt + 26z 3rb wy 4y0 , 31x
 78i 0 r 3m2 1js 2aa 49w + 317 2g2 1f5
-78z 0 r 3oa 44u 5cc jr 14w vt , 54h
-7br 0 r 2h9 4s9 3vh 47r , 1gz & vt 4al + 5bv 4s9 47r
+78z 0 r 3oa 44u 5cb jr 14w vt , 54g
+7br 0 r 2h9 4s9 3vh 47r , 1gz & vt 4al + 5bu 4s9 47r
 7iq 0 r 1fu 22y 4uv 2a1 2vy + 3kc 3aw
 7ja 0 r 1fu 22y 4uv 2ew 2vy + 3kc 3aw
-8ue 0 1q 41w tm 44d 51r 1gl , 2sh 58o
-98q 1 1q 5d8 57u 13v fl 47r , 1qv , 56p
-992 0 1q 1qv 3dv 1ku 1xq 3ms , 56p
-992 1 1q 3dv 1ku 1xq 3ms , 1qv , 56p
-993 0 1q 1qv 3dv 1ku 1xq 3wq , 56p
-993 1 1q 3dv 1ku 1xq 3wq , 1qv , 56p
-997 0 1q 1qv 3dv 1ku nr 5cj , 56p
-997 1 1q 3dv 1ku nr 5cj , 1qv , 56p
-998 0 1q 1qv 3dv 1ku xb 3ku , 56p
-998 1 1q 3dv 1ku xb 3ku , 1qv , 56p
-999 0 1q 1qv 3dv 1ku x9 3q5 , 56p
-999 1 1q 3dv 1ku x9 3q5 , 1qv , 56p
-99b 0 1q 1qv 3dv 1ku 13t 1d8 , 56p
-99b 1 1q 3dv 1ku 13t 1d8 , 1qv , 56p
-99w 0 1q 1qv 3dv 1ku 388 x1 , 56p
-99w 1 1q 3dv 1ku 388 x1 , 1qv , 56p
-99z 0 1q 1qv 3dv 1ku m4 3q5 , 56p
-99z 1 1q 3dv 1ku m4 3q5 , 1qv , 56p
+8ue 0 1q 41w tm 44d 51r 1gl , 2sh 58n
+98q 1 1q 5d7 57t 13v fl 47r , 1qv , 56o
+992 0 1q 1qv 3dv 1ku 1xq 3ms , 56o
+992 1 1q 3dv 1ku 1xq 3ms , 1qv , 56o
+993 0 1q 1qv 3dv 1ku 1xq 3wq , 56o
+993 1 1q 3dv 1ku 1xq 3wq , 1qv , 56o
+997 0 1q 1qv 3dv 1ku nr 5ci , 56o
+997 1 1q 3dv 1ku nr 5ci , 1qv , 56o
+998 0 1q 1qv 3dv 1ku xb 3ku , 56o
+998 1 1q 3dv 1ku xb 3ku , 1qv , 56o
+999 0 1q 1qv 3dv 1ku x9 3q5 , 56o
+999 1 1q 3dv 1ku x9 3q5 , 1qv , 56o
+99b 0 1q 1qv 3dv 1ku 13t 1d8 , 56o
+99b 1 1q 3dv 1ku 13t 1d8 , 1qv , 56o
+99w 0 1q 1qv 3dv 1ku 388 x1 , 56o
+99w 1 1q 3dv 1ku 388 x1 , 1qv , 56o
+99z 0 1q 1qv 3dv 1ku m4 3q5 , 56o
+99z 1 1q 3dv 1ku m4 3q5 , 1qv , 56o
 9bc 0 1q 1fg 13e 3b1 , 2tr 5z 3ve 3et 3cb , 8i 1ob
 9bc 1 1q 13e 3b1 , 2tr 5z 3ve 3et 3cb , 8i 1ob , 1fg
-9gj 0 1q 1qv 3dv 1ku 57t 1d8 , 56p
-9gj 1 1q 3dv 1ku 57t 1d8 , 1qv , 56p
-9gl 0 1q 1qv 3dv 1ku 1xq 57q , 56p
-9gl 1 1q 3dv 1ku 1xq 57q , 1qv , 56p
+9gj 0 1q 1qv 3dv 1ku 57s 1d8 , 56o
+9gj 1 1q 3dv 1ku 57s 1d8 , 1qv , 56o
+9gl 0 1q 1qv 3dv 1ku 1xq 57p , 56o
+9gl 1 1q 3dv 1ku 1xq 57p , 1qv , 56o
 9r2 0 1q 44d 164 2qo , 1wx 3so 164 , 1l , 44u
 8mn 0 1q 49w 1f5 , 2th 37c 3kc 37c 1f5
-2x 1 1q m4 tm , 4ih 5bf , 26z 3l3 , 3hr
+2x 1 1q m4 tm , 4ih 5be , 26z 3l3 , 3hr
 cm 0 1q 1qv 159 16y 3vt xp , 1qf + 13t 3lt
 co 0 1q 1qv 4r0 16y 3vt xp , 1qf + 13t 3lt
 cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
-57j 0 r 4sc iu 1pa 21m , 1gz 5bv & vt , 4l0
-5u0 0 r 4sc iu 1pa 21m , 1gz 5bv & vt 1o9
+57j 0 r 4sc iu 1pa 21m , 1gz 5bu & vt , 4l0
+5u0 0 r 4sc iu 1pa 21m , 1gz 5bu & vt 1o9
 8mz 1 1q 49w 1f5 , 37c , 2xw , 4m1 cc , 3m5 3ua 2xw
 8tx 1 1q tm 44d 51r 1gl , 1u5 3b1 , 13k 15a
 8u9 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1vw 1wx
 8v3 1 1q tm 44d 51r 1gl , 1u5 3b1 , 3f5 vr
-8xp 0 1q tm 44d 51r 1gl , 2qa 2u 5c7 3xb
-8yt 0 1q tm 44d 51r 1gl , 578 12p 46p 15a
-8yy 0 1q tm 44d 51r 1gl , 2qa 2u 5c7 1nx
-8zb 0 1q tm 44d 51r 1gl , 2qa 2u 5c7 3ku
+8xp 0 1q tm 44d 51r 1gl , 2qa 2u 5c6 3xb
+8yt 0 1q tm 44d 51r 1gl , 577 12p 46p 15a
+8yy 0 1q tm 44d 51r 1gl , 2qa 2u 5c6 1nx
+8zb 0 1q tm 44d 51r 1gl , 2qa 2u 5c6 3ku
 90c 1 1q tm 44d 51r 1gl , 41w , rz 15u 3mc 5v gr tm
-99q 0 1q 3dv 1ku 2vv + 57t 4bo , 1qv , 56p
-9dm 0 1q c8 yc , 35n 4mi 576 , 32x & 3ej 4de yc 3bn c8 io
-9du 0 1q c8 yc , 35n 4mi 576 , 32x & 3ej 3aw yc 3bn c8 io
-9f2 0 1q 35n 4mi 576 r6 , 11p 15d yc e2
+99q 0 1q 3dv 1ku 2vv + 57s 4bo , 1qv , 56o
+9dm 0 1q c8 yc , 35n 4mi 575 , 32x & 3ej 4de yc 3bn c8 io
+9du 0 1q c8 yc , 35n 4mi 575 , 32x & 3ej 3aw yc 3bn c8 io
+9f2 0 1q 35n 4mi 575 r6 , 11p 15d yc e2
 9h2 0 1q 4u1 c2 37x 2sn , 150 4rd 4bk + 3pl
 40g 0 r 1fu s7 4uv 1qv 1fu 11v + 3kc 3aw
 40i 0 r 1fu 22y 4uv 1qv 1fu 11v + 3kc 3aw
@@ -43314,12 +43314,12 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 9mx 0 1q 317 46x iq 2qo , 1r5 4i2 , 1r5 14g 3wj
 1c1 0 1q 494 4q4 fl , 4r9 , 4qq + 13t 3lt , 2wb & 1l5
 1ed 0 1q 3he 1n8 2va , 4r9 , 4qq + 13t 3lt , 2wb & 1l5
-8ny 0 1q qw 44m & 5bv , fl + 57t & ec 4nw , 130
-8py 0 1q qw 44m & 5bv , 1n2 3fz vt 4nw , 130
+8ny 0 1q qw 44m & 5bu , fl + 57s & ec 4nw , 130
+8py 0 1q qw 44m & 5bu , 1n2 3fz vt 4nw , 130
 938 0 1q 29z 6a 4y0 , 3vh 2zz 1n8 , 2wq 1tn 1ob
-9j5 0 1q qw 44m & 5bv , wy ec + 3fe 4nw , 130
+9j5 0 1q qw 44m & 5bu , wy ec + 3fe 4nw , 130
 9qc 0 1q w3 2g1 4tn , 1g1 4m8 vn 3di 2gc 14k
-1o0 0 1q 1qv 1nc 16y 3vt xp , 1qf + j7 57t 3lt
+1o0 0 1q 1qv 1nc 16y 3vt xp , 1qf + j7 57s 3lt
 2ly 0 r 3ot 1xp wy & qz 9q 3tn + 4z0 164
 3fv 0 r 3tp 1po 3rb 3ri 3tn + 4z0 & 15d 4lp
 3g2 0 r 3tp 1po 3rb 3ri 3tn + 4z0 & 15d 164
@@ -43329,68 +43329,68 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 3zf 0 r 1fu mx 4si 10j 4uv 2ew 11v + 14w
 40y 0 r 1fu pa 520 3l3 4uv 1qv 11v + 14w
 563 0 r 4pz wy & 42v 3x6 la + iu f9 & 1xe
-5q3 0 r 3tp 56a vt 314 3tn + 4z0 & 15d 164
+5q3 0 r 3tp 569 vt 314 3tn + 4z0 & 15d 164
 7oa 0 r 3tp wy 9q 3p8 3tn + 4z0 & 15d 164
-9e2 0 1q 35n 4mi 576 r6 , 4q0 1qw wj , 3ms 1qw
-9er 0 1q 35n 4mi 576 r6 , 32x & 3ej 15d yc r6
-9f6 0 1q 35n 4mi 576 r6 , 4lh 5cc gr 3bn r6
-8uz 1 1q tm 44d 51r 1gl , 3vq , 26z 3l3 4ih 5bf
+9e2 0 1q 35n 4mi 575 r6 , 4q0 1qw wj , 3ms 1qw
+9er 0 1q 35n 4mi 575 r6 , 32x & 3ej 15d yc r6
+9f6 0 1q 35n 4mi 575 r6 , 4lh 5cb gr 3bn r6
+8uz 1 1q tm 44d 51r 1gl , 3vq , 26z 3l3 4ih 5be
 8x8 1 1q tm 44d 51r 1gl , 34c 3le 37x , 15d 46p
 8yc 1 1q tm 44d 51r 1gl , 34c 3le 37x , 1vw 3xb
 90e 0 1q tm 44d 51r 1gl , 41w 3lh 4pi , 1vw 35l
 93x 0 1q 4lt gy , 37x 45m , 3x6 4e7 , 44d 51r 1f8 , 29 1y 1e 3ty
-940 0 1q 1rp gy , 3mk 34u , 1pf + 58p , pf , 1gc , 9j 2o
+940 0 1q 1rp gy , 3mk 34u , 1pf + 58o , pf , 1gc , 9j 2o
 9br 0 1q 1fg 2th 1p5 , 4e7 & c2 3ms 44i , 11d 1p7 3vh
 9br 1 1q 2th 1p5 , 4e7 & c2 3ms 44i , 11d 1p7 3vh , 1fg
-8px 0 1q qw 44m & 5bv , 3lv 1l0 529 46p 4nw , 130
-8q1 0 1q qw 44m & 5bv , 1vx 3pl + wy + wy mv , 130
-8qd 0 1q qw 44m & 5bv , 4p0 3qc + 21m & 9q 4nw , 130
-94e 1 1q gy , 11j 120 12q , 1v4 58p 5a4 , 45x 1qw 3xl , 1pf
-9iw 1 1q 4mh , 1x2 e2 , 1u5 3b1 3hb 57g , 4um & 4a7 3l3 , 3qg
+8px 0 1q qw 44m & 5bu , 3lv 1l0 528 46p 4nw , 130
+8q1 0 1q qw 44m & 5bu , 1vx 3pl + wy + wy mv , 130
+8qd 0 1q qw 44m & 5bu , 4p0 3qc + 21m & 9q 4nw , 130
+94e 1 1q gy , 11j 120 12q , 1v4 58o 5a3 , 45x 1qw 3xl , 1pf
+9iw 1 1q 4mh , 1x2 e2 , 1u5 3b1 3hb 57f , 4um & 4a7 3l3 , 3qg
 9qn 0 1q w3 2g1 4tn , 317 46x iq , 44u
-95h 0 1q 5a4 gy , l1 , 3ka sd , 195 1ot 51r 1vm
-8mg 0 1q 1xd 5p9 , 3kc , 57k , 195 3ls
+95h 0 1q 5a3 gy , l1 , 3ka sd , 195 1ot 51r 1vm
+8mg 0 1q 1xd 5p8 , 3kc , 57j , 195 3ls
 90b 1 1q tm 44d 51r 1gl , 41w , 35l mx 4si 2xs tm
-90f 1 1q tm 44d 51r 1gl , 3vq , 26z o8 3lf + 57k o8
-983 0 1q r9 303 2yd 317 hn 1py , 56p
-983 1 1q 303 2yd 317 hn 1py , r9 , 56p
-9em 0 1q 35n 4mi 576 r6 , 3b0 5aa s7 , 3aw yc 14g
-9ts 1 1q tm 44d 51r 1gl , 3vq , 4ih 5bf & ln , 4p2 4l2
+90f 1 1q tm 44d 51r 1gl , 3vq , 26z o8 3lf + 57j o8
+983 0 1q r9 303 2yd 317 hn 1py , 56o
+983 1 1q 303 2yd 317 hn 1py , r9 , 56o
+9em 0 1q 35n 4mi 575 r6 , 3b0 5a9 s7 , 3aw yc 14g
+9ts 1 1q tm 44d 51r 1gl , 3vq , 4ih 5be & ln , 4p2 4l2
 9tv 1 1q tm 44d 51r 1gl , 3vq , 26z o8 3lf , 26z 47g
 3jo 0 r 4pz 4m8 p9 2xw 1q3 + 3kc 3aw
 414 0 r 1fu mx 4si 10j 4uv 1qv 1fu 11v + 14w
-4dm 0 r 37k 1j5 57h 37x + 458 4bo ih , 1gz & 389 11v
-9ib 0 1q 32x & 32x 35n 4mh , 2tz 5c7 e2 , 32x & 3ej 3aw yc
+4dm 0 r 37k 1j5 57g 37x + 458 4bo ih , 1gz & 389 11v
+9ib 0 1q 32x & 32x 35n 4mh , 2tz 5c6 e2 , 32x & 3ej 3aw yc
 9j2 0 1q qw zt 4nw , 234 45n 3ab la , wy 3kd 4nw
 94r 0 1q 3lk 4p6 gy , 2xw 14q & 440 1ob 2nx
-96c 0 1q 1hx 1f8 gy , 57n 5sh , 4sl , 10n 1ob
-8vv 1 1q tm 44d 51r 1gl , 3vq , 4ih 5bf , 2xx 1qt , 4p2 4l2
+96c 0 1q 1hx 1f8 gy , 57m 5sg , 4sl , 10n 1ob
+8vv 1 1q tm 44d 51r 1gl , 3vq , 4ih 5be , 2xx 1qt , 4p2 4l2
 9h1 0 1q 4u1 c2 37x 2sn , w0 wy + 3pl , wy p
 9h3 0 1q 4u1 c2 37x 2sn , 1tn wy + 3pl , wy p
 9h4 0 1q 4u1 c2 37x 2sn , 25q wy + 46p , wy p
 8xo 0 1q tm 44d 51r 1gl , 2qa 235 51r 235 , 26z 51v 3lf
-99e 0 1q 1qv 1tj iu f9 xq oi , 56p
-99e 1 1q 1tj iu f9 xq oi , 1qv , 56p
-2tx 0 r 1fu 1q6 57k 4uv 2ew 335 + 3kc 3aw
-40k 0 r 1fu 5cp 5bv yc 1qv 11v + 3kc 3aw
-7io 0 r 1fu 1q6 57k 4uv 2a1 2vy + 3kc 3aw
-7j8 0 r 1fu 1q6 57k 4uv 2ew 2vy + 3kc 3aw
+99e 0 1q 1qv 1tj iu f9 xq oi , 56o
+99e 1 1q 1tj iu f9 xq oi , 1qv , 56o
+2tx 0 r 1fu 1q6 57j 4uv 2ew 335 + 3kc 3aw
+40k 0 r 1fu 5co 5bu yc 1qv 11v + 3kc 3aw
+7io 0 r 1fu 1q6 57j 4uv 2a1 2vy + 3kc 3aw
+7j8 0 r 1fu 1q6 57j 4uv 2ew 2vy + 3kc 3aw
 95i 0 1q 1f8 3cb gy , 41w 3lf , 1ts , 3mk 1ob , 3w3
-994 0 1q 1qv 3dv 1ku 8t 57t 3q5 , 56p
-994 1 1q 3dv 1ku 8t 57t 3q5 , 1qv , 56p
-8yt 1 1q tm 44d 51r 1gl , 578 12p 46p 15a , 2fc 5v 12p lo
-8rd 0 1q qw 44m & 5bv 3ad la , wy 3kd 4nw
-8re 0 1q qw 44m & 5bv 3ad la , wy 46p 4nw
-8rh 0 1q qw 44m & 5bv 3ad la , 57t fl 4nw
-8zu 0 1q tm 44d 51r 1gl , 2qa 3mp 3x1 , 2fx 57k
+994 0 1q 1qv 3dv 1ku 8t 57s 3q5 , 56o
+994 1 1q 3dv 1ku 8t 57s 3q5 , 1qv , 56o
+8yt 1 1q tm 44d 51r 1gl , 577 12p 46p 15a , 2fc 5v 12p lo
+8rd 0 1q qw 44m & 5bu 3ad la , wy 3kd 4nw
+8re 0 1q qw 44m & 5bu 3ad la , wy 46p 4nw
+8rh 0 1q qw 44m & 5bu 3ad la , 57s fl 4nw
+8zu 0 1q tm 44d 51r 1gl , 2qa 3mp 3x1 , 2fx 57j
 9h7 0 1q 4u1 c2 37x 2sn , 4o5 4ro wy + 46p , wy p
-40h 0 r 1fu 1q6 57k 4uv 1qv 1fu 11v + 3kc 3aw
+40h 0 r 1fu 1q6 57j 4uv 1qv 1fu 11v + 3kc 3aw
 8tj 1 1q 31y 37y , 3vh , 21m & wy , 3bb , r9 , 318 , 4q 8q 4k , 2fc 4od , 27 16
 9qm 0 1q w3 2g1 4tn , 317 46x iq , 1j5 w0 3pg 3cb
-8vo 1 1q tm 44d 51r 1gl , 3vq , 4ih 5bf , 3ms hn ih
-88c 1 n 363 4tt 3lb 5c6 49w
-8gc 0 n 4pz 26z 5z 3aw 1o8 5bv
-8gc 2 n 4pz 26z 5z 3aw 1o8 5bv 3e 3b 3v 42 43 46
+8vo 1 1q tm 44d 51r 1gl , 3vq , 4ih 5be , 3ms hn ih
+88c 1 n 363 4tt 3lb 5c5 49w
+8gc 0 n 4pz 26z 5z 3aw 1o8 5bu
+8gc 2 n 4pz 26z 5z 3aw 1o8 5bu 3e 3b 3v 42 43 46
 8ot 0 1q qw zt 3ab la , 10t wy 3kd , 44d 51r 4do
 9o9 0 1q 3v4 4x6 2r2 , 1qt 7w 4ri 51w 3pu
 9oa 0 1q 3v4 4x6 2r2 , 1qt jr 3et 51w 3pu
@@ -43401,27 +43401,27 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 9og 0 1q 3v4 4x6 2r2 , 1qt 3xk 3so 51w 3pu
 9oh 0 1q 3v4 4x6 2r2 , 1qt 4p9 gr 51w 3pu
 9oi 0 1q 3v4 4x6 2r2 , 1qt 4si 13k 51w 3pu
-9oj 0 1q 3v4 4x6 2r2 , 1qt 594 131 51w 3pu
+9oj 0 1q 3v4 4x6 2r2 , 1qt 593 131 51w 3pu
 9ox 0 1q 4ok 2ol 2r2 , 14k xp , 4ny 14w & 3m8
-4df 0 r 37k 1j5 57h 37x + 8j 1xp wy 4al , 389 11y & 389 1r3
-3z9 0 r 1fu 5cp 5bv yc 1ob 2a1 335 + 3kc 3aw
-3za 0 r 1fu 5cp 5bv yc 1ob 2ew 335 + 3kc 3aw
-3zn 0 r 1fu 5cp 5bv yc 1ob 2ew 2vy + 3kc 3aw
-9a7 0 1q 1qv 3dv 1ku 4op 2fd 57t oi , 56p
-9a7 1 1q 3dv 1ku 4op 2fd 57t oi , 1qv , 56p
-9gn 0 1q 1qv 3dv 1ku 4op iu f9 oi , 56p
-9gn 1 1q 3dv 1ku 4op iu f9 oi , 1qv , 56p
+4df 0 r 37k 1j5 57g 37x + 8j 1xp wy 4al , 389 11y & 389 1r3
+3z9 0 r 1fu 5co 5bu yc 1ob 2a1 335 + 3kc 3aw
+3za 0 r 1fu 5co 5bu yc 1ob 2ew 335 + 3kc 3aw
+3zn 0 r 1fu 5co 5bu yc 1ob 2ew 2vy + 3kc 3aw
+9a7 0 1q 1qv 3dv 1ku 4op 2fd 57s oi , 56o
+9a7 1 1q 3dv 1ku 4op 2fd 57s oi , 1qv , 56o
+9gn 0 1q 1qv 3dv 1ku 4op iu f9 oi , 56o
+9gn 1 1q 3dv 1ku 4op iu f9 oi , 1qv , 56o
 9op 1 1q 2r2 , 3v4 4x6 , 2ev 4i2 1qt 43b xp 51w 3pu
 9oq 1 1q 2r2 , 3v4 4x6 , 2ev 4i2 1qt 4r2 3az 51w 3pu
 1ua 0 r 4va 1n1 1dx w0 1wi 15u
-1ur 0 r 51c 14o 7w 59h ln 3et
+1ur 0 r 51c 14o 7w 59g ln 3et
 1xw 0 r en yc xp 13k 1ed 4t5
 1yf 0 r en 1vv 384 463 2ev 429
 1yi 0 r en 2gq 5z 1r5 2ev 429
 1z6 0 r en 3br yc xp 2ev 429
 1zm 0 r en 3qg ox & yc 2ev 429
 203 0 r en 44v 3qg ox 16m 4t5
-20p 0 r en 585 gr 4r2 2ev 429
+20p 0 r en 584 gr 4r2 2ev 429
 20y 0 r en yc xp 13k 1ed 3az
 21a 0 r 185 1i 2w7 9q vt 1xm
 228 0 r 1ay 1i7 qo 4q4 & 1y4 oo
@@ -43430,36 +43430,36 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 2d6 0 r 4va xq wy 2zr 1xq
 2d7 0 r 4va 3e8 1be 2sc 3mk 10n
 2id 0 r 2rw p6 43n 1cq 4bk 16m
-2m6 0 r 3ot 4os 5t wy 529 3tn
+2m6 0 r 3ot 4os 5t wy 528 3tn
 2q5 0 r 4sc 48g 4ro wy 4al 4s9
 2qj 0 r 4va 1n1 1dx 1e5 1am 4v9
 2sq 0 r 1b2 3bt 33p 3wc gr j6
-2un 0 r 185 1dx 3fz vt 530 xp
+2un 0 r 185 1dx 3fz vt 52z xp
 2w8 0 r 185 wy 9q 43n 4al 12l
 2xp 0 r 185 yc xp 13k 1ed jc
-2ya 0 r 185 55k 3qm 117 jc 53t
-36k 0 r 185 48s 3hu 5pe vv jc
-36m 0 r 185 48s 56a yc mz jc
+2ya 0 r 185 55j 3qm 117 jc 53s
+36k 0 r 185 48s 3hu 5pd vv jc
+36m 0 r 185 48s 569 yc mz jc
 36r 0 r 185 13k 1ed 3bn jc qh
-36u 0 r 185 yc 5jo 3bn jc qh
-36w 0 r 1ay sj 8n 5bb oo 3u4
-36x 0 r 1ay wy 580 5bb oo 3u4
+36u 0 r 185 yc 5jn 3bn jc qh
+36w 0 r 1ay sj 8n 5ba oo 3u4
+36x 0 r 1ay wy 57z 5ba oo 3u4
 370 0 r 1ay fo ev 1nm 4v9 3u4
 378 0 r 1b2 26z 2gj 9q 4pp oi
 37w 0 r 1df 2gj 9q 4rl w0 lw
 37y 0 r 1df 4os & 1ms 4rl w0 lw
 383 0 r 1df qo wy 9q 43n 3tn
 3bi 0 r 2gn 3qg ox & cp 3x6 4md
-3dh 0 r 3s3 1vi u7 wy 2x4 5dd
+3dh 0 r 3s3 1vi u7 wy 2x4 5dc
 3dy 0 r 3oa xq wy 9b 39c
 3gs 0 r 3tp 24g 1cj & 4pm 2rn
 3gw 0 r 1h8 7z 9q & vn 1gz 4al
 3j1 0 r 1hj 265 pf 1o6 1qw 3xl
 3ka 0 r 4pz 6u xq wy 3od
-3ki 0 r 4sc 347 1ti 57t 3q5 4s9
+3ki 0 r 4sc 347 1ti 57s 3q5 4s9
 3ls 0 r 4va 1n1 1dx 2zw 4v9 4u2
-3m7 0 r 5az 265 pf 1o6 1qw 3xl
-3mo 0 r 5n3 4h2 & 158 3fe 2x4 5dd
+3m7 0 r 5ay 265 pf 1o6 1qw 3xl
+3mo 0 r 5n2 4h2 & 158 3fe 2x4 5dc
 3o1 0 r 2f3 13v fl 22m & vt 3m6
 3r0 0 r en 3tf 5z 1r5 2ev 429
 3t8 0 r qq 1vi 3fe 3ri 4bo 3tn
@@ -43467,59 +43467,59 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 3uv 0 r xf 3rb 3nz w0 wy 3pl
 3y7 0 r 1b2 2ni 10j 15u 3o6 m4
 3y8 0 r 1b2 3qg ox 14w 3o6 m4
-41b 0 r 1fu 1gz & vt 59b 56x 5dd
-420 0 r 1h8 21m vt 9q 59b 16m
+41b 0 r 1fu 1gz & vt 59a 56w 5dc
+420 0 r 1h8 21m vt 9q 59a 16m
 42v 0 r 1h8 3bn 23c yc xp 13k
-432 0 r 1h8 w0 59c 9q 1gz 4al
+432 0 r 1h8 w0 59b 9q 1gz 4al
 440 0 r 1hj 9b 4v9 5j sb 3u5
 476 0 r 2h9 4s9 2wq 4um 2yy mh
 47a 0 r 2h9 4s9 2yy mh 4um 4xn
 47c 0 r 2h9 4s9 2yy 2w8 4up 4xn
 47g 0 r 2h9 4s9 3e8 1be 11u 44m
 4d0 0 r 37k 1i 2w7 3sm 1y4 oi
-4fg 0 r 3m2 1nr vt 52z 5j 1pe
+4fg 0 r 3m2 1nr vt 52y 5j 1pe
 4jr 0 r 3ot 1ts 1rr 1y jr 3uw
 4js 0 r 3ot 1ts 1rr 1y 1qw 3xl
 4kd 0 r 3ot 2yy 2et 4xn 3uw jr
 4kk 0 r 3ot 2yy 3xt 3kr 3qd 4xn
 4ky 0 r 3ot 3e8 1be 2sc ji 3mk
 4kz 0 r 3ot 3e8 1be 2sc jr 3uw
-4l0 0 r 3ot 3e8 1be 2sc 1hw 5a6
+4l0 0 r 3ot 3e8 1be 2sc 1hw 5a5
 4l1 0 r 3ot 3e8 1be 2sc 1qw 3xl
 4l2 0 r 3ot 3e8 1be 2sc 2sp 4r2
 4l4 0 r 3ot 3e8 1be 2sc 3mk 10n
 4l5 0 r 3ot 3e8 1be 2sc 3t0 3mk
 4lr 0 r 3ot 4c5 1uv 5r 440
 4lu 0 r 3ot 4my 1hv 3w5 1qw 3xl
-4m0 0 r 3ot 4pz 1e6 1hx 57k
+4m0 0 r 3ot 4pz 1e6 1hx 57j
 4m1 0 r 3ot 4pz 44z 4r2 2ws
 4q8 0 r 3ot 4os 5t 4kz vt 3tn
-4sg 0 r 3tp 151 5pw 3nc 29 52s
+4sg 0 r 3tp 151 5pv 3nc 29 52r
 4t7 0 r 3v7 3v6 4ii 3ub le 4al
 52h 0 r 4bv 21m & vt m4 4rl 3tn
 52i 0 r 4bv 37y 1aw m4 4rl 3tn
 52n 0 r 4bv 3ld 1e5 1fv 3ri 3tn
 55h 0 r 4pz 4e9 gr 4ap 25r 4xn
-568 0 r 4pz 5sd wy & 2wq 4vf 49w
+568 0 r 4pz 5sc wy & 2wq 4vf 49w
 56a 0 r 4pz on & ek 3rx 4m0 4al
 5c5 0 r 4yo 4o3 1qf nr wy 4al
 5cv 0 r 4va 1ts 1rr 1y 1qw 3xl
-5dh 0 r 4va 4my 2xs 5a4 5ra 3uw
+5dh 0 r 4va 4my 2xs 5a3 5r9 3uw
 5hw 0 r 4sc 4um 3m8 wy 4yg 49w
 5ik 0 r 2rw 26z 3fm 1cq 4bk 16m
-5kv 0 r 3m2 1nr vt 5xq 5j 1pe
+5kv 0 r 3m2 1nr vt 5xp 5j 1pe
 5nb 0 r 3s3 1vi u7 1qf 46p 12l
 5sz 0 r 4pz 1e5 ye xp 153 1q3
 5x6 0 r 51c 35l 10j 1q6 51t 9v
-5xb 0 r 51c 4t8 529 8s 3p8 9v
-5y9 0 r 5az 26v 8s 43n wy 114
-5z4 0 r 5bx 265 pf 1o7 1qw 3xl
+5xb 0 r 51c 4t8 528 8s 3p8 9v
+5y9 0 r 5ay 26v 8s 43n wy 114
+5z4 0 r 5bw 265 pf 1o7 1qw 3xl
 61r 0 r 4sc wy & 9q 43n 39c 49w
 645 0 r sh v7 4b1 1lb wy 4al
-664 0 r oj 5sk 3m8 470 1cq 4bk
+664 0 r oj 5sj 3m8 470 1cq 4bk
 66s 0 r 1b2 2z wy 2zr 3vt 4la
 6ba 0 r 3ot 1e5 9q 4kz vt 3tn
-6k6 0 r 51c 1ti 57t 14w vt 4p7
+6k6 0 r 51c 1ti 57s 14w vt 4p7
 6l6 0 r 4sc 4um 3m8 wy 4yg 4s9
 6lc 0 r 4sc wy & 9q 43n 39c 4s9
 6vh 0 r 2h9 4s9 ry 11s 10r zc
@@ -43528,15 +43528,15 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 6xc 0 r 2to 1va yc qh 1ee 26p
 6xd 0 r 2to 1fp 1ag 2we 1n6 1ee
 6xn 0 r 2to 1va 4ny 14w qh 1ee
-75o 0 r 1fu 55e 4bo 59b 56x 5dd
+75o 0 r 1fu 55d 4bo 59a 56w 5dc
 76g 0 r 2f3 cp 1pk mg 1q6 51t
-77v 0 r 2rw pq 57g yc xp qh
-77w 0 r 2rw pq 57g 3bn 2wq qh
+77v 0 r 2rw pq 57f yc xp qh
+77w 0 r 2rw pq 57f 3bn 2wq qh
 7a5 0 r 4va 3e8 1be c0 j2 1q5
 7a6 0 r 4va 3e8 1be c0 j2 1q5
 7ad 0 r 4va 3fz vt 1dx 2zw 4v9
 7ae 0 r 4va 13l 43n 1dx 2zw 4v9
-7cm 0 r 2h9 4s9 w0 wy 530 4nw
+7cm 0 r 2h9 4s9 w0 wy 52z 4nw
 7cq 0 r 2h9 4s9 c0 wy 1hp 4nw
 7dw 0 r 3oa 3gz 5z wy 49w 4al
 7fz 0 r 94 2o7 2gj vt 3wj 1d8
@@ -43546,38 +43546,38 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 7ib 0 r 1b2 1qf wy 4r9 11f 49w
 7kc 0 r 2f3 1l 3nh 4v3 kn 4q4
 7ku 0 r 2gg wv & 4xf 39c 3f9 37x
-1v9 0 r 51c 4r2 cp 1qw 4md + 1xd 5p9
+1v9 0 r 51c 4r2 cp 1qw 4md + 1xd 5p8
 1yk 0 r en 2gq 5z 1r5 2ev , 2d 4c8
 29q 0 r sh 1g 2w7 1y4 4yy , 1vh 4dk
 2cj 0 r 4bv 3ld 3ri & 4bo 3tn , 1v 2fb
-2gu 0 r 2h9 4s9 nr 4q4 vx + 4os 5dd
-2gv 0 r 2h9 4s9 nr 4q4 vx + 529 5dd
-2gw 0 r 2h9 4s9 nr 4q4 vx + 5bf 5dd
+2gu 0 r 2h9 4s9 nr 4q4 vx + 4os 5dc
+2gv 0 r 2h9 4s9 nr 4q4 vx + 528 5dc
+2gw 0 r 2h9 4s9 nr 4q4 vx + 5be 5dc
 2hr 0 r qq 3fe 3ri 4bo 3tn , 2u 2fb
 2nu 0 r 3oa in 1q6 3m8 4nw , lw la
 2o0 0 r 3oa 3hu 1hy 10r zc , lw la
 3e5 0 r 3ot 9q vn 4rl vy , 1l 2fb
-3e7 0 r 3ot 5cq vt 4rl vy , 1l 2fb
+3e7 0 r 3ot 5cp vt 4rl vy , 1l 2fb
 3g9 0 r 3tp wy 9q 3p8 3tn + 44l 164
 3ga 0 r 3tp 1po 3rb 3ri 3tn + 44l 164
-3k5 0 r 4pz 4o1 58a 1gz iq + 9q & 1y1
+3k5 0 r 4pz 4o1 589 1gz iq + 9q & 1y1
 3rg 0 r 2f3 14c 1qf 4q4 1cg + 4bo 1xb
-41n 0 r 1fu 2tc 57t 4bo 1gz & vt + 15h
-47z 0 r 2h9 4s9 ly wy 3p8 + 4os 5dd
-480 0 r 2h9 4s9 ly wy 3p8 + 529 5dd
-482 0 r 2h9 4s9 ly wy 3p8 + 5bf 1uo
-484 0 r 2h9 4s9 ly wy 3p8 + 5bf 5dd
+41n 0 r 1fu 2tc 57s 4bo 1gz & vt + 15h
+47z 0 r 2h9 4s9 ly wy 3p8 + 4os 5dc
+480 0 r 2h9 4s9 ly wy 3p8 + 528 5dc
+482 0 r 2h9 4s9 ly wy 3p8 + 5be 1uo
+484 0 r 2h9 4s9 ly wy 3p8 + 5be 5dc
 49t 0 r 2h9 4s9 1gz & vt 4al + 2p8 47r
-4hm 0 r 3oa 57u 97 4pj 4nw , lw la
+4hm 0 r 3oa 57t 97 4pj 4nw , lw la
 4hq 0 r 3ot 9q vn 4rl vy , 2z 2fb
-4ic 0 r 3ot 5cq vt 4rl vy , 2z 2fb
+4ic 0 r 3ot 5cp vt 4rl vy , 2z 2fb
 4mt 0 r 3ot wy 9q 43n 3tn + 1vi 164
 4n7 0 r 3ot wy 13r j9 3tn + 1vi 164
 4px 0 r 3ot 4os 5t 1aw 3tn + 1vi 164
 4q2 0 r 3ot 4os 5t 1az 3tn + 1vi 164
-4qu 0 r 3ot 55l 1ti 4ok 3tn + 1vi 164
-4qz 0 r 3ot 55l 1tn wy 3tn + 1vi 164
-4r4 0 r 3ot 55l 4kz vt 3tn + 1vi 164
+4qu 0 r 3ot 55k 1ti 4ok 3tn + 1vi 164
+4qz 0 r 3ot 55k 1tn wy 3tn + 1vi 164
+4r4 0 r 3ot 55k 4kz vt 3tn + 1vi 164
 52m 0 r 4bv 3ld nr wy 3tn , 1v 2fb
 52t 0 r 4bv 3ld 34g 37z 3tn , 1v 2fb
 52u 0 r 4bv 3ld 37y 3wr 3tn , 1v 2fb
@@ -43589,129 +43589,129 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 53j 0 r 4bv 47x 4bo & 3ri 3tn , 1u 2fb
 53s 0 r 4bv 3fe & 4z7 3rb 49w , 1l 3nh
 53u 0 r 4bv 3fe & 4z7 3rb 49w , 1s 3nh
-596 0 r 4yo 4c jj 32l 4l9 + 1e 5cj
+596 0 r 4yo 4c jj 32l 4l9 + 1e 5ci
 5d6 0 r 4va 3e8 1be 4or 2ws , 1pn gy
-5d8 0 r 4va 3mk 14w 3v4 1q5 , 2vu 57p
+5d8 0 r 4va 3mk 14w 3v4 1q5 , 2vu 57o
 6ha 0 r 94 4ny 14w & 3m8 3wj + ox & 4a4
-6nb 0 r 2h9 4s9 2h8 4i3 1l9 + 5bf 3bn
-6ne 0 r 2h9 4s9 2h8 4i3 1l9 + 5bf 1uo
-6q8 0 r 2h9 4s9 wy 3s7 vx + 5bf 1uo
-6qg 0 r 2h9 4s9 xq vx + 5bf 1uo
-6r4 0 r 2h9 4s9 hn 2p2 vx + 5bf 1uo
-6rc 0 r 2h9 4s9 xq 55e + 5bf 1uo
-6rl 0 r 2h9 4s9 4yg wy vx + 5bf 1uo
-6rp 0 r 2h9 4s9 nr wy vx + 5bf 1uo
-6s0 0 r 2h9 4s9 ww 3s6 481 + 5bf 1uo
-6sb 0 r 2h9 4s9 2h8 4i3 1l9 + 4os 5dd
-6sc 0 r 2h9 4s9 2h8 4i3 1l9 + 529 5dd
-6sd 0 r 2h9 4s9 2h8 4i3 1l9 + 5bf 5dd
-6to 0 r 2h9 4s9 wy 3s7 vx + 4os 5dd
-6tp 0 r 2h9 4s9 wy 3s7 vx + 529 5dd
-6tq 0 r 2h9 4s9 wy 3s7 vx + 5bf 5dd
-6tx 0 r 2h9 4s9 xq vx + 4os 5dd
-6ty 0 r 2h9 4s9 xq vx + 529 5dd
-6tz 0 r 2h9 4s9 xq vx + 5bf 5dd
-6ul 0 r 2h9 4s9 hn 2p2 vx + 4os 5dd
-6um 0 r 2h9 4s9 hn 2p2 vx + 529 5dd
-6un 0 r 2h9 4s9 hn 2p2 vx + 5bf 5dd
-6ut 0 r 2h9 4s9 xq 55e + 4os 5dd
-6uu 0 r 2h9 4s9 xq 55e + 529 5dd
-6uv 0 r 2h9 4s9 xq 55e + 5bf 5dd
-6v1 0 r 2h9 4s9 4yg wy vx + 4os 5dd
-6v2 0 r 2h9 4s9 4yg wy vx + 529 5dd
-6v3 0 r 2h9 4s9 4yg wy vx + 5bf 5dd
-6v5 0 r 2h9 4s9 nr wy vx + 4os 5dd
-6v6 0 r 2h9 4s9 nr wy vx + 529 5dd
-6v7 0 r 2h9 4s9 nr wy vx + 5bf 5dd
-6vb 0 r 2h9 4s9 qo wy vx + 4os 5dd
-6vc 0 r 2h9 4s9 qo wy vx + 529 5dd
-6vd 0 r 2h9 4s9 qo wy vx + 5bf 5dd
-798 0 r 3tp 56a vt 314 3tn + 44l 164
-7m1 0 r 2h9 4s9 xq 55e + 5bf 3bn
-7ml 0 r 2h9 4s9 ww 3s6 481 + 4os 5dd
-7mm 0 r 2h9 4s9 ww 3s6 481 + 529 5dd
-7mn 0 r 2h9 4s9 ww 3s6 481 + 5bf 5dd
+6nb 0 r 2h9 4s9 2h8 4i3 1l9 + 5be 3bn
+6ne 0 r 2h9 4s9 2h8 4i3 1l9 + 5be 1uo
+6q8 0 r 2h9 4s9 wy 3s7 vx + 5be 1uo
+6qg 0 r 2h9 4s9 xq vx + 5be 1uo
+6r4 0 r 2h9 4s9 hn 2p2 vx + 5be 1uo
+6rc 0 r 2h9 4s9 xq 55d + 5be 1uo
+6rl 0 r 2h9 4s9 4yg wy vx + 5be 1uo
+6rp 0 r 2h9 4s9 nr wy vx + 5be 1uo
+6s0 0 r 2h9 4s9 ww 3s6 481 + 5be 1uo
+6sb 0 r 2h9 4s9 2h8 4i3 1l9 + 4os 5dc
+6sc 0 r 2h9 4s9 2h8 4i3 1l9 + 528 5dc
+6sd 0 r 2h9 4s9 2h8 4i3 1l9 + 5be 5dc
+6to 0 r 2h9 4s9 wy 3s7 vx + 4os 5dc
+6tp 0 r 2h9 4s9 wy 3s7 vx + 528 5dc
+6tq 0 r 2h9 4s9 wy 3s7 vx + 5be 5dc
+6tx 0 r 2h9 4s9 xq vx + 4os 5dc
+6ty 0 r 2h9 4s9 xq vx + 528 5dc
+6tz 0 r 2h9 4s9 xq vx + 5be 5dc
+6ul 0 r 2h9 4s9 hn 2p2 vx + 4os 5dc
+6um 0 r 2h9 4s9 hn 2p2 vx + 528 5dc
+6un 0 r 2h9 4s9 hn 2p2 vx + 5be 5dc
+6ut 0 r 2h9 4s9 xq 55d + 4os 5dc
+6uu 0 r 2h9 4s9 xq 55d + 528 5dc
+6uv 0 r 2h9 4s9 xq 55d + 5be 5dc
+6v1 0 r 2h9 4s9 4yg wy vx + 4os 5dc
+6v2 0 r 2h9 4s9 4yg wy vx + 528 5dc
+6v3 0 r 2h9 4s9 4yg wy vx + 5be 5dc
+6v5 0 r 2h9 4s9 nr wy vx + 4os 5dc
+6v6 0 r 2h9 4s9 nr wy vx + 528 5dc
+6v7 0 r 2h9 4s9 nr wy vx + 5be 5dc
+6vb 0 r 2h9 4s9 qo wy vx + 4os 5dc
+6vc 0 r 2h9 4s9 qo wy vx + 528 5dc
+6vd 0 r 2h9 4s9 qo wy vx + 5be 5dc
+798 0 r 3tp 569 vt 314 3tn + 44l 164
+7m1 0 r 2h9 4s9 xq 55d + 5be 3bn
+7ml 0 r 2h9 4s9 ww 3s6 481 + 4os 5dc
+7mm 0 r 2h9 4s9 ww 3s6 481 + 528 5dc
+7mn 0 r 2h9 4s9 ww 3s6 481 + 5be 5dc
 8ge 0 n 4pz 2ew 2w2 14w 3lf 3aw 36v
 8ge 3 n 4pz 2ew 2w2 14w 3lf 3aw 36v 3e 3b 3v 42 43 46
 7ne 0 r 3m2 1mt 5t 3bn 3pl la , 31x
-9fj 0 1q 2sr 1qv 3kp , 4ls fe 1r5 e2 , 38 3kc , 56v
+9fj 0 1q 2sr 1qv 3kp , 4ls fe 1r5 e2 , 38 3kc , 56u
 24v 0 r qq qo 11f 49w + j9 vt 1f5 & fp
 24x 0 r qq qo 11f 49w + 43n 1f5 & fp , 1g
 24y 0 r qq qo 11f 49w + j9 vt 1f5 , 1g
-5f7 0 r 5bx m4 51t 4al + 4bo , 1gz & vn vt
-5f8 0 r 5bx m4 51t 4al + 4bo , 1gz & 2gj vt
-5fb 0 r 5bx m4 51t 4al + 9q , 1gz & 2gj vt
-5fc 0 r 5bx m4 51t 4al + 9q , 1gz & vn vt
-5fd 0 r 5bx 594 m4 4lr + 4bo , 1gz & vn vt
-5fe 0 r 5bx m4 51t 4al + kc , 1gz & 2gj vt
-5ff 0 r 5bx m4 51t 4al + kc , 1gz & vn vt
-5fi 0 r 5bx 594 m4 4lr + 4bo , 1gz & 2gj vt
-5fj 0 r 5bx 594 m4 4lr + 9q , 1gz & vn vt
-5fl 0 r 5bx 594 m4 4lr + kc , 1gz & 2gj vt
-5fm 0 r 5bx 594 m4 4lr + kc , 1gz & vn vt
-5fn 0 r 5bx 594 m4 4lr + 9q , 1gz & 2gj vt
-6nl 0 r 2h9 4s9 6i 10t + 5bf 1uo + 21m & 3x7
-6sn 0 r 2h9 4s9 55e m7 & 3x7 + 1on 530 5dd
-2gz 0 r 2h9 4s9 nr wy 5dd + 1on 530 5dd
+5f7 0 r 5bw m4 51t 4al + 4bo , 1gz & vn vt
+5f8 0 r 5bw m4 51t 4al + 4bo , 1gz & 2gj vt
+5fb 0 r 5bw m4 51t 4al + 9q , 1gz & 2gj vt
+5fc 0 r 5bw m4 51t 4al + 9q , 1gz & vn vt
+5fd 0 r 5bw 593 m4 4lr + 4bo , 1gz & vn vt
+5fe 0 r 5bw m4 51t 4al + kc , 1gz & 2gj vt
+5ff 0 r 5bw m4 51t 4al + kc , 1gz & vn vt
+5fi 0 r 5bw 593 m4 4lr + 4bo , 1gz & 2gj vt
+5fj 0 r 5bw 593 m4 4lr + 9q , 1gz & vn vt
+5fl 0 r 5bw 593 m4 4lr + kc , 1gz & 2gj vt
+5fm 0 r 5bw 593 m4 4lr + kc , 1gz & vn vt
+5fn 0 r 5bw 593 m4 4lr + 9q , 1gz & 2gj vt
+6nl 0 r 2h9 4s9 6i 10t + 5be 1uo + 21m & 3x7
+6sn 0 r 2h9 4s9 55d m7 & 3x7 + 1on 52z 5dc
+2gz 0 r 2h9 4s9 nr wy 5dc + 1on 52z 5dc
 2or 0 r 3tp wy 9q 3p8 3tn + 3o5 164 , 3ru
 3g5 0 r 3tp 1po 3rb 3ri 3tn + 3o5 164 , 3ru
-48u 0 r 2h9 4s9 wy pp 5dd + 1on 530 5dd
+48u 0 r 2h9 4s9 wy pp 5dc + 1on 52z 5dc
 4q9 0 r 3ot 4os 5t 4kz vt , 3tn 1p7 3m7
-5q9 0 r 3tp 56a vt 314 3tn + 3o5 164 , 3ru
-76v 0 r 2gn 3x6 gr 5d6 4md + 4o6 3x6 kr
+5q9 0 r 3tp 569 vt 314 3tn + 3o5 164 , 3ru
+76v 0 r 2gn 3x6 gr 5d5 4md + 4o6 3x6 kr
 7be 0 r 2h9 4s9 yc xp 13k + 32x & 32x , 19y
-7c0 0 r 2h9 4s9 1gz & vt 4al + 5bf 4s9 47r
-9ok 0 1q 3v4 4x6 2r2 , 1qt 5cc 1qw 1rn 51w 3pu
-3bz 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 56a 4u2
+7c0 0 r 2h9 4s9 1gz & vt 4al + 5be 4s9 47r
+9ok 0 1q 3v4 4x6 2r2 , 1qt 5cb 1qw 1rn 51w 3pu
+3bz 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 569 4u2
 3c0 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 2dw 22w
 487 0 r 2h9 4s9 3vh 47r , 1gz & vt 4al + 2p8 47r
-92g 0 1q r9 578 12p , 3cc 1qw , 3qd , 3qh , 1x4 , 2xw 4v0 , 1f1
-92g 1 1q 578 12p , 3cc 1qw , 3qd , 3qh , 1x4 , r9 , 2xw 4v0 , 1f1 3f
-2sc 0 r 1b2 3hu 5pe 4ro vv + 4r2 52s & 5bq 14w
+92g 0 1q r9 577 12p , 3cc 1qw , 3qd , 3qh , 1x4 , 2xw 4v0 , 1f1
+92g 1 1q 577 12p , 3cc 1qw , 3qd , 3qh , 1x4 , r9 , 2xw 4v0 , 1f1 3f
+2sc 0 r 1b2 3hu 5pd 4ro vv + 4r2 52r & 5bp 14w
 8ri 0 1q qw 26v p7 4pj il
-8rr 0 1q qw 26v 57t 38b 4nw
+8rr 0 1q qw 26v 57s 38b 4nw
 8uw 0 1q 43k 4xb tm 44d 51r 1gl
 8xs 0 1q 2qa 1vy tm 44d 51r 1gl
 9kp 0 1q 1d6 4k2 1e0 13k 1v1 4cc
 1xb 0 r 83 4ei 1ku 317 yc 3aw
-3by 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 29 37y 53t
+3by 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 29 37y 53s
 3c0 0 r 2z4 1ao 1ao 1cv 4ol 3tn , 2dw 22w 3tn
-47d 0 r 2h9 4s9 2yy 2w8 56v 4xn
+47d 0 r 2h9 4s9 2yy 2w8 56u 4xn
 4kf 0 r 3ot 2yy 3xt 1bu 2wq 4xn
 4kg 0 r 3ot 2yy 3xt 1bu 3qd 4xn
-5bq 0 r 4yo 4r2 594 , 98 90 4d8 2zv ei + 2fk & 1i9
+5bq 0 r 4yo 4r2 593 , 98 90 4d8 2zv ei + 2fk & 1i9
 5on 0 r 3oa 44u y0 & 3m8 14w vt
-5oo 0 r 3oa 44u 26z 59h 14w vt
+5oo 0 r 3oa 44u 26z 59g 14w vt
 5rx 0 r 4pz 44u 10j 4uv 11v qh
-647 0 r 37k 3hw 3nc 317 cn 58d
+647 0 r 37k 3hw 3nc 317 cn 58c
 6mr 0 r 2h9 4s9 1bu 3ew 484 fo
-6mx 0 r 2h9 4s9 1bu 549 55t 3mk
+6mx 0 r 2h9 4s9 1bu 548 55s 3mk
 74p 0 r 185 3uw gr j2 4md , 2xw
-7hk 0 r 1fu 57t 1gz 5bv 1o9 4al
+7hk 0 r 1fu 57s 1gz 5bu 1o9 4al
 922 0 1q 1fg tm , 2r2 4ok 2ol 3kn , 14q 5z
 922 1 1q tm , 2r2 4ok 2ol 3kn , 14q 5z , 1fg
-9b9 0 1q 1fg 1u9 5ba c6 , my 49r & 3m8 4rm 3cb
-9b9 1 1q 1u9 5ba c6 , my 49r & 3m8 4rm 3cb , 1fg
+9b9 0 1q 1fg 1u9 5b9 c6 , my 49r & 3m8 4rm 3cb
+9b9 1 1q 1u9 5b9 c6 , my 49r & 3m8 4rm 3cb , 1fg
 9on 1 1q 2r2 , 3v4 4x6 , 2ev 4i2 1qt 2a1 1r5 4t5 51w 3pu
-7bq 0 r 2h9 4s9 3vh 47r , 1gz & vt 4al + 5bf 4s9 47r
+7bq 0 r 2h9 4s9 3vh 47r , 1gz & vt 4al + 5be 4s9 47r
 8to 0 1q 3vq tm 44d 51r 1gl , 65 io
 8tr 0 1q 41w tm 44d 51r 1gl , rz 15u
 8tw 0 1q 3vq tm 44d 51r 1gl , 11o 3ql
 8u8 0 1q 3vq tm 44d 51r 1gl , 1r1 3ql
 8w3 0 1q 41w tm 44d 51r 1gl , 3lh 4pi
 9bo 0 1q p6 ih 3sx 1wz , 451 1ed
-9ja 0 1q qw 26v 22j 529 + ek 4nw
-2e3 0 r 51c 55e 4bo , 1gz 5bv & vt + 35l 1o9
-431 0 r 1h8 vn vt 1gz 4al + 1gz 5bv
-438 0 r 1h8 1q6 51t 1gz 4al + 1gz 5bv
-43a 0 r 1h8 21m & 4uw 1gz 4al + 1gz 5bv
-8mq 0 1q 3lt 578 12p 1p5 , 57t , 315 4bj 1l5
+9ja 0 1q qw 26v 22j 528 + ek 4nw
+2e3 0 r 51c 55d 4bo , 1gz 5bu & vt + 35l 1o9
+431 0 r 1h8 vn vt 1gz 4al + 1gz 5bu
+438 0 r 1h8 1q6 51t 1gz 4al + 1gz 5bu
+43a 0 r 1h8 21m & 4uw 1gz 4al + 1gz 5bu
+8mq 0 1q 3lt 577 12p 1p5 , 57s , 315 4bj 1l5
 8sv 0 1q qw 234 45n , wy 3kd 4nw , 130
 8sx 0 1q qw 234 45n , 14w 3fe 4nw , 130
 8tz 1 1q tm 44d 51r 1gl , 1u5 3b1 , 13t wm
 8uh 1 1q tm 44d 51r 1gl , 1u5 3b1 , 31g ve
 8uo 1 1q tm 44d 51r 1gl , 1u5 3b1 , 46p wm
-8v0 1 1q tm 44d 51r 1gl , 1u5 3b1 , 5bf wm
+8v0 1 1q tm 44d 51r 1gl , 1u5 3b1 , 5be wm
 8vx 1 1q tm 44d 51r 1gl , 1u5 3b1 , 44v 3xb
 8wn 1 1q tm 44d 51r 1gl , 1u5 3b1 , ej 2d
 8wp 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1qt vr
@@ -43719,7 +43719,7 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 8ws 1 1q tm 44d 51r 1gl , 1u5 3b1 , 11o 3xb
 8wu 1 1q tm 44d 51r 1gl , 1u5 3b1 , kq gr
 8xi 1 1q tm 44d 51r 1gl , 1u5 3b1 , 46p 15x
-8ys 0 1q tm 44d 51r 1gl , 578 12p 13t & 46p
+8ys 0 1q tm 44d 51r 1gl , 577 12p 13t & 46p
 8zm 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1dv 1j0
 8zn 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1r1 vr
 8zw 1 1q tm 44d 51r 1gl , 1u5 3b1 , vr , yc
@@ -43727,79 +43727,79 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 8zy 1 1q tm 44d 51r 1gl , 1u5 3b1 , 10j wm
 90n 1 1q tm 44d 51r 1gl , 1u5 3b1 , 26z 2sq
 9as 0 1q 84 26s 4ro 13k , yc xp 2et lc
-9e5 0 1q 35n 4mi 576 r6 , 55u s7 13k e2
-9ez 0 1q 35n 4mi 576 r6 , 4q0 4ny 1qw wj
-1xc 0 r 83 3hr 3xr 2xs l1 5a4
-27k 0 r qq 21u 532 5bf 5c7 164 3tn
+9e5 0 1q 35n 4mi 575 r6 , 55t s7 13k e2
+9ez 0 1q 35n 4mi 575 r6 , 4q0 4ny 1qw wj
+1xc 0 r 83 3hr 3xr 2xs l1 5a3
+27k 0 r qq 21u 531 5be 5c6 164 3tn
 2an 0 r 2gg 4op 3fz wy 4al 3f9 37x
-2d0 0 r 4pz 1q9 jr & 26z 1xd 5p9 3p4
+2d0 0 r 4pz 1q9 jr & 26z 1xd 5p8 3p4
 37j 0 r 1b2 4a5 s7 & cp 14w 3o6 m4
 37k 0 r 1b2 4ma 1wl 3wq 462 & mn 4la
 3im 0 r 4pz 4e9 2ew 3pj 4wp 4xn 2ws
-3ut 0 r xf 15d 26z xq & 594 15b
+3ut 0 r xf 15d 26z xq & 593 15b
 3uu 0 r xf xq 4ii 1q9 39r la
 47h 0 r 2h9 4s9 3e8 1be 2sc iu wd
-47p 0 r 2h9 4s9 1xd 26z 57k 5p9 3p4
+47p 0 r 2h9 4s9 1xd 26z 57j 5p8 3p4
 4d1 0 r 37k 1i 2w7 4um e6 9q oi
 549 0 r 2gn 29 1rr 1hx & 1xe ps kr
 55i 0 r 4pz 4e9 2ew 3sy 121 4xn 2fi
-55m 0 r 4pz 4e9 3qd 10n 5bv 4xn 2fi
+55m 0 r 4pz 4e9 3qd 10n 5bu 4xn 2fi
 55n 0 r 4pz 4e9 3t0 iu 4xn 2fi 2ws
 55p 0 r 4pz 4e9 4r2 1xe 4xn 2fi 2ws
-5en 0 r 5bx 7w ox & 4m8 vn 55e 4lr
-5gd 0 r 5n3 3lk 4p6 48z 44m 1x5 2nx
-5yi 0 r 5az 3hr 3xr 2xs l1 5a4
-63m 0 r 5bx 3e5 4mh & 1vm 3h9 7y 3w0
+5en 0 r 5bw 7w ox & 4m8 vn 55d 4lr
+5gd 0 r 5n2 3lk 4p6 48z 44m 1x5 2nx
+5yi 0 r 5ay 3hr 3xr 2xs l1 5a3
+63m 0 r 5bw 3e5 4mh & 1vm 3h9 7y 3w0
 6ve 0 r 2h9 4s9 fl 4q4 & iu f9 4nw
-77p 0 r 2rw 1n1 nr 2a1 5cj 1vm 16m
-7ck 0 r 2h9 4s9 4o4 5bv vn & 3ud 4nw
-7cl 0 r 2h9 4s9 57u 13t 1xe xe il
-7cn 0 r 2h9 4s9 47g 5r6 1vv 3vt vn
-7de 0 r 4sc 55e m7 & iu 1pa 21m 4s9
+77p 0 r 2rw 1n1 nr 2a1 5ci 1vm 16m
+7ck 0 r 2h9 4s9 4o4 5bu vn & 3ud 4nw
+7cl 0 r 2h9 4s9 57t 13t 1xe xe il
+7cn 0 r 2h9 4s9 47g 5r5 1vv 3vt vn
+7de 0 r 4sc 55d m7 & iu 1pa 21m 4s9
 7gj 0 r sh 1g 2w7 3ms 4kz 1dd 4yy
 7gk 0 r sh 1h 2w7 3ms 4kz 1dd 4yy
 7gq 0 r sh 9q 4uw 15d wy 1n8 4al
 7hc 0 r xf xq wy 1q9 39r la
 8ua 0 1q 3vq tm 44d 51r 1gl , 1x4 3l3 tm
 8uq 0 1q 41w tm 44d 51r 1gl , 41w 3xc 46p
-8vn 0 1q 41w tm 44d 51r 1gl , 41w 3xc 5bf
+8vn 0 1q 41w tm 44d 51r 1gl , 41w 3xc 5be
 8xd 0 1q 41w tm 44d 51r 1gl , 3e4 1wx o6
 8xe 0 1q 41w tm 44d 51r 1gl , 3e4 11o o6
-9ix 0 1q 1x2 e2 4mh , 1u5 3b1 , 3hb 57g + 5p9 11d
-274 0 r qq 4yq wy 530 4p9 47r + 3qg 4bk
+9ix 0 1q 1x2 e2 4mh , 1u5 3b1 , 3hb 57f + 5p8 11d
+274 0 r qq 4yq wy 52z 4p9 47r + 3qg 4bk
 28a 0 r 7x 1e5 1va 9l 9o 462 , 21f 437
-2co 0 r 4bv 3ld 2d vt 5bv 3tn , 1v 2fb
-2ka 0 r 5n3 4pq 310 4ro e6 462 , 1g 437
-2nw 0 r 3oa 14w wy & 5cc 46p 4nw , lw la
+2co 0 r 4bv 3ld 2d vt 5bu 3tn , 1v 2fb
+2ka 0 r 5n2 4pq 310 4ro e6 462 , 1g 437
+2nw 0 r 3oa 14w wy & 5cb 46p 4nw , lw la
 35y 0 r xf 26z xq e6 462 , 21f 437
-37u 0 r 1df 15d 9q & 529 4ol wy , 2d 3sp
+37u 0 r 1df 15d 9q & 528 4ol wy , 2d 3sp
 37v 0 r 1df 4um e6 9q 4ol wy , 2d 3sp
 3ft 0 r 3tp 1po 3rb 3ri 3tn + 3ms 4rl 164
-41l 0 r 1fu 2tc 57t 9q 1gz & vt + 3tv 9v
-52z 0 r 4bv 47x 2d vt 5bv 3tn , 1u 2fb
-5q8 0 r 3tp 56a vt 314 3tn + 3ms 4rl 164
+41l 0 r 1fu 2tc 57s 9q 1gz & vt + 3tv 9v
+52z 0 r 4bv 47x 2d vt 5bu 3tn , 1u 2fb
+5q8 0 r 3tp 569 vt 314 3tn + 3ms 4rl 164
 6xq 0 r 2to 3bn yc 2ew 1va 1ee + 43b 4pb
-7o4 0 r 3oa 55e 4bo , 1gz 5bv & 4os m4 3w5 4al
+7o4 0 r 3oa 55d 4bo , 1gz 5bu & 4os m4 3w5 4al
 7oe 0 r 3tp wy 9q 3p8 3tn + 3ms 4rl 164
 8wv 1 1q tm 44d 51r 1gl , 1u5 3b1 , gr gr 2sq
 9aa 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt jr
 9ad 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt wd
 9af 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt 440
 9ai 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt 4r2
-9dn 0 1q 35n 4mi 576 r6 , 32x & 3ej 3qg yc r6
-9do 0 1q 35n 4mi 576 r6 , 32x & 3ej 3aw yc r6
-9ex 0 1q 35n 4mi 576 r6 , 4q0 1qw wj , 1qw & 153
-9ey 0 1q 35n 4mi 576 r6 , 4q0 1qw wj , 548 1qw
-9tk 0 1q 35n 4mi 576 r6 , 32x & 3ej 5z yc r6
+9dn 0 1q 35n 4mi 575 r6 , 32x & 3ej 3qg yc r6
+9do 0 1q 35n 4mi 575 r6 , 32x & 3ej 3aw yc r6
+9ex 0 1q 35n 4mi 575 r6 , 4q0 1qw wj , 1qw & 153
+9ey 0 1q 35n 4mi 575 r6 , 4q0 1qw wj , 547 1qw
+9tk 0 1q 35n 4mi 575 r6 , 32x & 3ej 5z yc r6
 8v1 1 1q tm 44d 51r 1gl , 34c 3le 37x , 13t op
 8vk 1 1q tm 44d 51r 1gl , 34c 3le 37x , 369 36y
 8w0 1 1q tm 44d 51r 1gl , 34c 3le 37x , 11n 482
-8wi 1 1q tm 44d 51r 1gl , 1u5 3b1 , 538 43e ln
+8wi 1 1q tm 44d 51r 1gl , 1u5 3b1 , 537 43e ln
 8x6 1 1q tm 44d 51r 1gl , 34c 3le 37x , 12f 15u
-8x9 1 1q tm 44d 51r 1gl , 34c 3le 37x , 52n 1r1
+8x9 1 1q tm 44d 51r 1gl , 34c 3le 37x , 52m 1r1
 8xu 1 1q tm 44d 51r 1gl , 34c 3le 37x , 1qt 1nx
 8yb 1 1q tm 44d 51r 1gl , 34c 3le 37x , 26z pc
-8yj 1 1q tm 44d 51r 1gl , 34c 3le 37x , 7w 5xi
+8yj 1 1q tm 44d 51r 1gl , 34c 3le 37x , 7w 5xh
 8yk 1 1q tm 44d 51r 1gl , 34c 3le 37x , 10j 51w
 8z7 0 1q tm 44d 51r 1gl , 3vq 4d8 35l 3qm 15u
 91k 1 1q tm 44d 51r 1gl , st 1ku , 26z 3l3 3mu
@@ -43813,12 +43813,12 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 8ma 0 1q 2th m5 44u 4ny 14w
 9ot 0 1q 3v4 4x6 3bn 15a 2r2 , 1qt yc c3 iq
 9ou 0 1q 3v4 4x6 3bn 15a 2r2 , 1qt 4r2 c3 iq
-3hy 0 r 1hj 2zw 4k9 49w + 150 10c 1f5 & 530 4r9
+3hy 0 r 1hj 2zw 4k9 49w + 150 10c 1f5 & 52z 4r9
 488 0 r 2h9 4s9 3vh 47r , 1gz & vt 4al + 3tv 9v
 5b1 0 r 4yo l5 eg 4a0 + 2gy 46p 3su & 4q7 4os
-6sj 0 r 2h9 4s9 1js 47g fl & 3x7 + 1on 530 5dd
-9ew 0 1q 35n 4mi 576 r6 , 3v5 29 3fi lo 3bn r6
-8mh 0 1q 1xd 5p9 , 3kc , 4r2 , 195 3ls
+6sj 0 r 2h9 4s9 1js 47g fl & 3x7 + 1on 52z 5dc
+9ew 0 1q 35n 4mi 575 r6 , 3v5 29 3fi lo 3bn r6
+8mh 0 1q 1xd 5p8 , 3kc , 4r2 , 195 3ls
 8tt 1 1q tm 44d 51r 1gl , 41w , rz 15u 3qg ox 15u
 8ye 1 1q tm 44d 51r 1gl , 34c 3le 37x , 43e ln tm
 8yi 1 1q tm 44d 51r 1gl , 3d8 gu , 26z 3l3 51x 3mu
@@ -43826,108 +43826,108 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 90u 1 1q tm 44d 51r 1gl , 3vq , 26z o8 3lf , 3qm o8
 913 0 1q tm 44d 51r 1gl , 3vq 26z o8 3lf + 10j o8
 9b7 0 1q 84 26s 4ro 13k , 44u 1uv 4mm
-9bd 0 1q 37q c8 , 2z3 1aj 3lb e2 , 593 + 3qg ox , yc 14g
+9bd 0 1q 37q c8 , 2z3 1aj 3lb e2 , 592 + 3qg ox , yc 14g
 9to 1 1q tm 44d 51r 1gl , 3vq , 1xc 1wy , 43e , 19o & 3qm
 9tp 0 1q tm 44d 51r 1gl , 3vq 1xc 1wy cp 3l3 15u
-4dd 0 r 37k 1j5 57h 37x + 9q , 1gz & vt 37p & 389 11v
-4dk 0 r 37k 1j5 57h 37x + 2vt 4bo ih , 1gz & 4m0 11v
-4dq 0 r 37k 1j5 57h 37x + 4bo , 1gz & vt 37p & 389 11v
+4dd 0 r 37k 1j5 57g 37x + 9q , 1gz & vt 37p & 389 11v
+4dk 0 r 37k 1j5 57g 37x + 2vt 4bo ih , 1gz & 4m0 11v
+4dq 0 r 37k 1j5 57g 37x + 4bo , 1gz & vt 37p & 389 11v
 2pp 0 r xf xq wy 1q9 39r la , 31x 12l
-49x 0 r 2h9 4s9 3vh 47r & vt 4al + 5bv 4s9 47r
-8tk 0 1q 1qv 3vh 4bo 578 12p , o2 , 2yq , 3q5 , 448
+49x 0 r 2h9 4s9 3vh 47r & vt 4al + 5bu 4s9 47r
+8tk 0 1q 1qv 3vh 4bo 577 12p , o2 , 2yq , 3q5 , 448
 9my 0 1q 317 46x iq 2qo , 1r5 4i2 , 13k & 153
 9mz 0 1q 317 46x iq 2qo , 1r5 4i2 , 3bn mz
 945 0 1q gy , 2r2 4ok 2ol 22 3x6 3w3
-8rl 0 1q qw 26v 2g2 4ro 5ac 4nw
-8yf 1 1q tm 44d 51r 1gl , 34c 3le 37x , jr 3et 52o tm
+8rl 0 1q qw 26v 2g2 4ro 5ab 4nw
+8yf 1 1q tm 44d 51r 1gl , 34c 3le 37x , jr 3et 52n tm
 90w 0 1q e5 3xd tm 44d 51r 1gl , 3ms
 2wf 0 r 4va 43c 11v + 3hr 11v 36x 4up 3ms 14x
 2z5 0 r 3oa 317 5v 3h9 wy 3kd 4nw
-4d4 0 r 37k 1j5 57h 37x + 1e5 42a 3w1 , 389 11y & 389 1r3
-4d8 0 r 37k 1j5 57h 37x + 1l 3sp 3ku , 389 11y & 389 1r3
-4d9 0 r 37k 1j5 57h 37x + 22 3sp 3ku , 389 11y & 389 1r3
-4da 0 r 37k 1j5 57h 37x + 2d 3sp 3ku , 389 11y & 389 1r3
-4db 0 r 37k 1j5 57h 37x + 2f 3sp 3ku , 389 11y & 389 1r3
-4dc 0 r 37k 1j5 57h 37x + 2o 3sp 3ku , 389 11y & 389 1r3
-4di 0 r 37k 1j5 57h 37x + 1n8 3le 1nm , 389 11y & 389 1r3
-5ij 0 r 2rw 268 57g 3ms 43n 3kc 1f5
-5op 0 r 3oa 44u 47g 57t 38b 14w vt
-686 0 r 1h8 3tv 44u 5bq 14w vt 4hy
+4d4 0 r 37k 1j5 57g 37x + 1e5 42a 3w1 , 389 11y & 389 1r3
+4d8 0 r 37k 1j5 57g 37x + 1l 3sp 3ku , 389 11y & 389 1r3
+4d9 0 r 37k 1j5 57g 37x + 22 3sp 3ku , 389 11y & 389 1r3
+4da 0 r 37k 1j5 57g 37x + 2d 3sp 3ku , 389 11y & 389 1r3
+4db 0 r 37k 1j5 57g 37x + 2f 3sp 3ku , 389 11y & 389 1r3
+4dc 0 r 37k 1j5 57g 37x + 2o 3sp 3ku , 389 11y & 389 1r3
+4di 0 r 37k 1j5 57g 37x + 1n8 3le 1nm , 389 11y & 389 1r3
+5ij 0 r 2rw 268 57f 3ms 43n 3kc 1f5
+5op 0 r 3oa 44u 47g 57s 38b 14w vt
+686 0 r 1h8 3tv 44u 5bp 14w vt 4hy
 9mv 0 1q 317 46x iq 2qo , xp 1az , yc xp 13k
 9n3 0 1q 317 46x iq 2qo , 4am 4i5 13k , 1r5 1cn
-2x 0 1q 4ih 5bf m4 tm , 26z 3l3 , 3hr
+2x 0 1q 4ih 5be m4 tm , 26z 3l3 , 3hr
 8mz 0 1q 37c 49w 1f5 , 2xw , 4m1 cc , 3m5 3ua 2xw
-93z 1 1q gy , 56l , 4lt 4e7 3cb , 3w3 , 29 1y 1e 3ty
-9a8 0 1q 1qv 3dv 1ku 55l 1xe & f9 , 56p
-9a8 1 1q 3dv 1ku 55l 1xe & f9 , 1qv , 56p
-8ys 1 1q tm 44d 51r 1gl , 578 12p 13t & 46p , 2fc 5v 12p lo
-8ux 0 1q 1u5 3b1 tm 44d 51r 1gl , 5c7 538
+93z 1 1q gy , 56k , 4lt 4e7 3cb , 3w3 , 29 1y 1e 3ty
+9a8 0 1q 1qv 3dv 1ku 55k 1xe & f9 , 56o
+9a8 1 1q 3dv 1ku 55k 1xe & f9 , 1qv , 56o
+8ys 1 1q tm 44d 51r 1gl , 577 12p 13t & 46p , 2fc 5v 12p lo
+8ux 0 1q 1u5 3b1 tm 44d 51r 1gl , 5c6 537
 599 0 r 4yo 11v f9 & 4xn 2wa , 11v , iu , 1ak
-8xq 0 1q tm 44d 51r 1gl , 2qa 2u 5c7 26z 3xb
-8y7 1 1q tm 44d 51r 1gl , 2qa , 3mp 3x1 97 5bf
+8xq 0 1q tm 44d 51r 1gl , 2qa 2u 5c6 26z 3xb
+8y7 1 1q tm 44d 51r 1gl , 2qa , 3mp 3x1 97 5be
 8y8 0 1q tm 44d 51r 1gl , 2qa 3mp 3x1 , 4r2 1mz
-8yo 0 1q tm 44d 51r 1gl , 43k 1i2 5bf ln 1nx
-8yo 1 1q tm 44d 51r 1gl , 43k 1i2 5bf ln 1nx 45 3g
+8yo 0 1q tm 44d 51r 1gl , 43k 1i2 5be ln 1nx
+8yo 1 1q tm 44d 51r 1gl , 43k 1i2 5be ln 1nx 45 3g
 8z0 0 1q tm 44d 51r 1gl , 2qa 3mp 3x1 , 10j 22j
 90q 0 1q tm 44d 51r 1gl , 2qa 1vy 15a 10j 15t
 912 0 1q tm 44d 51r 1gl , 2qa 3mp 3x1 , gr 1qz
-91x 0 1q tm 44d 51r 1gl , 2qa 3mp 3x1 , 43e 58h
-924 0 1q tm 44d 51r 1gl , 2qa 1vy 57k 1wx 117
-95d 0 1q 11j 120 12q gy , 19k , 5a4 , l1 , 3ka sd
-9ie 0 1q 1pd e2 , 35n 4mi 576 , 4mp 35o 3x6 3rp e2 , s7 3l3 496
-9tb 0 1q 2qa 4z7 vt 446 + 388 529 4bk , 1qv , 56p
+91x 0 1q tm 44d 51r 1gl , 2qa 3mp 3x1 , 43e 58g
+924 0 1q tm 44d 51r 1gl , 2qa 1vy 57j 1wx 117
+95d 0 1q 11j 120 12q gy , 19k , 5a3 , l1 , 3ka sd
+9ie 0 1q 1pd e2 , 35n 4mi 575 , 4mp 35o 3x6 3rp e2 , s7 3l3 496
+9tb 0 1q 2qa 4z7 vt 446 + 388 528 4bk , 1qv , 56o
 195 0 1q 3no 3cb vt 4bk , 1fg + 3kc 3aw , 26t
-2gb 0 r 2h9 4s9 4q4 9q 43n vx + 5bv 458
+2gb 0 r 2h9 4s9 4q4 9q 43n vx + 5bu 458
 3q3 0 r 83 2sh 22w 3h5 2a1 1nm 1az 4al
 561 0 r 4pz pt 1q4 1gz & 4cu 1wy 4k9 49w
 698 0 r 1hj 1vv 3qf 1q9 mb 34u 3pk 4xn
-6ql 0 r 2h9 4s9 xq wy vx + 5bv 458
-6r9 0 r 2h9 4s9 hn 2p2 wy vx + 5bv 458
+6ql 0 r 2h9 4s9 xq wy vx + 5bu 458
+6r9 0 r 2h9 4s9 hn 2p2 wy vx + 5bu 458
 8ug 0 1q 3tv 41w tm 44d 51r 1gl , 41w 3lf 2xs
-8xg 0 1q 41w tm 44d 51r 1gl , 4ih 5bf , 9w tm
-8pw 0 1q qw 44m & 5bv , 1e5 3kd + wy mv 4nw , 130
-9iy 0 1q 1x2 e2 4mh , 1u5 3b1 , 3hb 57g , wl 53m 3cb
-9nv 0 1q 53h 2aa 2qo , 1o9 15a , 4cn 4a4 & 3m1 3lt 14k
+8xg 0 1q 41w tm 44d 51r 1gl , 4ih 5be , 9w tm
+8pw 0 1q qw 44m & 5bu , 1e5 3kd + wy mv 4nw , 130
+9iy 0 1q 1x2 e2 4mh , 1u5 3b1 , 3hb 57f , wl 53l 3cb
+9nv 0 1q 53g 2aa 2qo , 1o9 15a , 4cn 4a4 & 3m1 3lt 14k
 3an 0 r 2f3 9q 165 1xp wy m7 + 44m 3vt 22m
 8wh 1 1q tm 44d 51r 1gl , 1u5 3b1 , 3lh 15a , 237 43e
 9ab 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , mx 4si 10j
-9aj 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt 5cc gr
+9aj 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt 5cb gr
 90a 1 1q tm 44d 51r 1gl , 41w , 3h9 1x2 7w 14q 5z
 9ab 0 1q 2r2 51w 3pu , 2r2 3v4 4x6 , mx 4si 10j
-9aj 0 1q 2r2 51w 3pu , 2r2 3v4 4x6 , 1qt 5cc gr
+9aj 0 1q 2r2 51w 3pu , 2r2 3v4 4x6 , 1qt 5cb gr
 8xb 0 1q 41w tm 44d 51r 1gl , 3e4 51v 3lf ln tm
-9j8 0 1q qw 26v 3ad la , 234 45n 2g2 5ac 4nw
-9j9 0 1q qw 26v 3ad la , 234 45n 39t 4ro 530
+9j8 0 1q qw 26v 3ad la , 234 45n 2g2 5ab 4nw
+9j9 0 1q qw 26v 3ad la , 234 45n 39t 4ro 52z
 9tn 0 1q 3vq tm 44d 51r 1gl , 1xc 1wy 161 3qm tm
 8mb 0 1q 2th m5 1q4 3kc 4ny 14w
-9eo 1 1q 4mh , 1u5 3b1 , gx 15f 1qw 47r 570 , gr 1ob + 58p pf
+9eo 1 1q 4mh , 1u5 3b1 , gx 15f 1qw 47r 56z , gr 1ob + 58o pf
 9os 0 1q 3v4 4x6 3bn 15a 2r2 , 10j mx 4si c3 iq
 8os 0 1q qw zt 3ab la , wy & 1fr 4nw , 44d 51r 4do
-4dl 0 r 37k 1j5 57h 37x + 458 9q , 1gz & vt ih & 389 11v
+4dl 0 r 37k 1j5 57g 37x + 458 9q , 1gz & vt ih & 389 11v
 94m 0 1q 11o 3cb gy , 3hr , 2a1 11o 3cb 46q yc + 369
-93j 0 1q 13i 4i4 2zz fl , 3vl 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 1l5 , 578 yi , 1xp
-93k 0 1q 13i 4i4 2zz fl , 3vl 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 1l5 , 578 4d8 , 1xp
-9i4 0 1q 13i zi fl , 57u 4y0 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 1l5 , 578 yi , 1xp
-9i5 0 1q 13i zi fl , 57u 4y0 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 1l5 , 578 4d8 , 1xp
-8mo 0 1q 49w 1f5 , 2th 3bu 5bp 1q4 3kc 1f5
+93j 0 1q 13i 4i4 2zz fl , 3vl 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 1l5 , 577 yi , 1xp
+93k 0 1q 13i 4i4 2zz fl , 3vl 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 1l5 , 577 4d8 , 1xp
+9i4 0 1q 13i zi fl , 57t 4y0 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 1l5 , 577 yi , 1xp
+9i5 0 1q 13i zi fl , 57t 4y0 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 1l5 , 577 4d8 , 1xp
+8mo 0 1q 49w 1f5 , 2th 3bu 5bo 1q4 3kc 1f5
 8ov 0 1q qw zt 3ab la , 3hu 1hy 10r zc , 44d 51r 4do
 9h5 0 1q 4u1 c2 37x 2sn , 2wq wy + 25q 46p , wy p
-4dg 0 r 37k 1j5 57h 37x + p6 15d wy 4al , 389 11y & 389 1r3
-93j 2 1q fl , 4i4 2zz , 3vl 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 2fb 1l5 , 578 yi , 13i , 1xp 44
-93k 2 1q fl , 4i4 2zz , 3vl 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 2fb 1l5 , 578 4d8 , 13i , 1xp 44
-9i4 2 1q fl , zi , 57u 4y0 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 2fb 1l5 , 578 yi , 13i , 1xp 44
-9i5 2 1q fl , zi , 57u 4y0 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 2fb 1l5 , 578 4d8 , 13i , 1xp 44
-8yh 0 1q 1fg 34c 3le 37x tm , 35l & mx 4si 2a1 5bf tm
-93l 0 1q 13i 4i4 2zz fl , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 1l5 , 578 yi , 1xp
-93m 0 1q 13i 4i4 2zz fl , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 1l5 , 578 4d8 , 1xp
-98z 0 1q 3dv 1ku m4 3q5 + 3mp 4o6 , 1qv , 56p
+4dg 0 r 37k 1j5 57g 37x + p6 15d wy 4al , 389 11y & 389 1r3
+93j 2 1q fl , 4i4 2zz , 3vl 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 2fb 1l5 , 577 yi , 13i , 1xp 44
+93k 2 1q fl , 4i4 2zz , 3vl 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 2fb 1l5 , 577 4d8 , 13i , 1xp 44
+9i4 2 1q fl , zi , 57t 4y0 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 2fb 1l5 , 577 yi , 13i , 1xp 44
+9i5 2 1q fl , zi , 57t 4y0 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 2fb 1l5 , 577 4d8 , 13i , 1xp 44
+8yh 0 1q 1fg 34c 3le 37x tm , 35l & mx 4si 2a1 5be tm
+93l 0 1q 13i 4i4 2zz fl , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 1l5 , 577 yi , 1xp
+93m 0 1q 13i 4i4 2zz fl , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 1l5 , 577 4d8 , 1xp
+98z 0 1q 3dv 1ku m4 3q5 + 3mp 4o6 , 1qv , 56o
 8tj 0 1q r9 3vh 31y 37y , 21m & wy , 3bb , 318 , 4q 8q 4k , 2fc 4od , 27 16
 8vz 1 1q tm 44d 51r 1gl , 1u5 3b1 , 3lh 15a , 161 5z
 8zs 0 1q tm 44d 51r 1gl , 2qa 1vy 15a 51v gr 15t
-93l 2 1q fl , 4i4 2zz , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 2fb 1l5 , 578 yi , 13i , 1xp 44
-93m 2 1q fl , 4i4 2zz , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 541 51r 1c 2fb 1l5 , 578 4d8 , 13i , 1xp 44
-8vp 0 1q 3vq tm 44d 51r 1gl , 4ih 5bf , 3ms 4p2 4l2
-8ui 1 1q tm 44d 51r 1gl , 41w , 1n 3h9 1x2 , 3lf , 5bf & 26z
+93l 2 1q fl , 4i4 2zz , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 2fb 1l5 , 577 yi , 13i , 1xp 44
+93m 2 1q fl , 4i4 2zz , 4v3 kn 4q4 , 4dl 2wb & 1l5 , 540 51r 1c 2fb 1l5 , 577 4d8 , 13i , 1xp 44
+8vp 0 1q 3vq tm 44d 51r 1gl , 4ih 5be , 3ms 4p2 4l2
+8ui 1 1q tm 44d 51r 1gl , 41w , 1n 3h9 1x2 , 3lf , 5be & 26z
 8ou 0 1q qw zt 3ab la , 1xp wy & 4bo 1zf , 44d 51r 4do
 9j3 0 1q qw zt 4nw , 234 45n 3ab la , 1xp wy & 4bo 1zf 4nw
 9ob 0 1q 3v4 4x6 2r2 , yc xp 13k 1ed 51w 3pu
@@ -43936,18 +43936,18 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 9fc 1 1q 4mh , 2r2 , 2r2 317 1x2 e2 , 161 5z , mx 4si
 9oo 1 1q 2r2 , 3v4 4x6 , 2ev 4i2 1qt 2et 153 4al 51w 3pu
 9h6 0 1q 4u1 c2 37x 2sn , 4bs 3vh ym + 25q 4rm , 3vh ym p
-272 0 r qq 388 57t 530 4p9 47r + 35x
-273 0 r qq c0 wy 530 4p9 47r + 1y4
-2g8 0 r 2h9 4s9 4q4 9q 43n vx + 54h
-2gh 0 r 2h9 4s9 9q 43n wy vx + 54h
+272 0 r qq 388 57s 52z 4p9 47r + 35x
+273 0 r qq c0 wy 52z 4p9 47r + 1y4
+2g8 0 r 2h9 4s9 4q4 9q 43n vx + 54g
+2gh 0 r 2h9 4s9 9q 43n wy vx + 54g
 3r9 0 r 2f3 1l 3nh 4v3 kn 4q4 & 1gz
 3ra 0 r 2f3 1p 3nh 4v3 kn 4q4 & 1gz
 49u 0 r 2h9 4s9 3vh 47r & vt 4al + 9v
 4hh 0 r 3oa 4o4 xe 2y6 43n 49w + wy
-4pw 0 r 3ot 4os 5t wy 529 3tn + 1vi
+4pw 0 r 3ot 4os 5t wy 528 3tn + 1vi
 7fy 0 r 94 2o7 2gj vt 3wj 1d8 + ox
-7lr 0 r 2h9 4s9 xq wy vx + 54h
-7lu 0 r 2h9 4s9 hn 2p2 wy vx + 54h
+7lr 0 r 2h9 4s9 xq wy vx + 54g
+7lu 0 r 2h9 4s9 hn 2p2 wy vx + 54g
 1y7 0 r en 154 14w vt 2ev , 21 3nh 4c8
 1y8 0 r en 154 14w vt 2ev , 2d 3nh 4c8
 1yd 0 r en 1vv 384 463 2ev , 21 3nh 4c8
@@ -43959,52 +43959,52 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 1z5 0 r en 3br yc xp 2ev , 2d 3nh 4c8
 1zk 0 r en 3qg ox & yc 2ev , 21 3nh 4c8
 1zl 0 r en 3qg ox & yc 2ev , 2d 3nh 4c8
-20n 0 r en 585 gr 4r2 2ev , 21 3nh 4c8
-20o 0 r en 585 gr 4r2 2ev , 2d 3nh 4c8
-20u 0 r en 5d7 10s yc 2ev , 21 3nh 4c8
-20v 0 r en 5d7 10s yc 2ev , 2d 3nh 4c8
-2gt 0 r 2h9 4s9 nr 4q4 vx + 1on 530 5dd
-3fj 0 r 3tp 25w 544 yc mz , 1k 4yp 4pi
+20n 0 r en 584 gr 4r2 2ev , 21 3nh 4c8
+20o 0 r en 584 gr 4r2 2ev , 2d 3nh 4c8
+20u 0 r en 5d6 10s yc 2ev , 21 3nh 4c8
+20v 0 r en 5d6 10s yc 2ev , 2d 3nh 4c8
+2gt 0 r 2h9 4s9 nr 4q4 vx + 1on 52z 5dc
+3fj 0 r 3tp 25w 543 yc mz , 1k 4yp 4pi
 3qm 0 r en yc 3e9 48t 2ev , 21 3nh 4c8
 3qn 0 r en yc 3e9 48t 2ev , 2d 3nh 4c8
 3qq 0 r en 332 3l3 & 14w 2ev , 21 3nh 4c8
 3qr 0 r en 332 3l3 & 14w 2ev , 2d 3nh 4c8
-3qw 0 r en 3hu 5pe vv 2ev , 21 3nh 4c8
-3qx 0 r en 3hu 5pe vv 2ev , 2d 3nh 4c8
-3vn 0 r 185 544 54d 3qg ox , s7 & 1r5 jc
-4a3 0 r 2h9 4s9 ly wy 3p8 + 1on 530 5dd
+3qw 0 r en 3hu 5pd vv 2ev , 21 3nh 4c8
+3qx 0 r en 3hu 5pd vv 2ev , 2d 3nh 4c8
+3vn 0 r 185 543 54c 3qg ox , s7 & 1r5 jc
+4a3 0 r 2h9 4s9 ly wy 3p8 + 1on 52z 5dc
 595 0 r 4yo 4c jj 32l 4l9 + 1e 2gc 4lr
-6sa 0 r 2h9 4s9 2h8 4i3 1l9 + 1on 530 5dd
-6tn 0 r 2h9 4s9 wy 3s7 vx + 1on 530 5dd
-6tw 0 r 2h9 4s9 xq vx + 1on 530 5dd
-6uk 0 r 2h9 4s9 hn 2p2 vx + 1on 530 5dd
-6us 0 r 2h9 4s9 xq 55e + 1on 530 5dd
-6v0 0 r 2h9 4s9 4yg wy vx + 1on 530 5dd
-6v4 0 r 2h9 4s9 nr wy vx + 1on 530 5dd
-6va 0 r 2h9 4s9 qo wy vx + 1on 530 5dd
-752 0 r 1ay 2gd 56x 57h f9 , 46p & vt oo
-7mk 0 r 2h9 4s9 ww 3s6 481 + 1on 530 5dd
-3ej 0 r 3ot 4os 5t wy 529 3tn + 3o5 164
-491 0 r 2h9 4s9 55e 26z 3fm 5dd + 4os 5dd
-492 0 r 2h9 4s9 55e 26z 3fm 5dd + 529 5dd
-493 0 r 2h9 4s9 55e 26z 3fm 5dd + 5bf 5dd
+6sa 0 r 2h9 4s9 2h8 4i3 1l9 + 1on 52z 5dc
+6tn 0 r 2h9 4s9 wy 3s7 vx + 1on 52z 5dc
+6tw 0 r 2h9 4s9 xq vx + 1on 52z 5dc
+6uk 0 r 2h9 4s9 hn 2p2 vx + 1on 52z 5dc
+6us 0 r 2h9 4s9 xq 55d + 1on 52z 5dc
+6v0 0 r 2h9 4s9 4yg wy vx + 1on 52z 5dc
+6v4 0 r 2h9 4s9 nr wy vx + 1on 52z 5dc
+6va 0 r 2h9 4s9 qo wy vx + 1on 52z 5dc
+752 0 r 1ay 2gd 56w 57g f9 , 46p & vt oo
+7mk 0 r 2h9 4s9 ww 3s6 481 + 1on 52z 5dc
+3ej 0 r 3ot 4os 5t wy 528 3tn + 3o5 164
+491 0 r 2h9 4s9 55d 26z 3fm 5dc + 4os 5dc
+492 0 r 2h9 4s9 55d 26z 3fm 5dc + 528 5dc
+493 0 r 2h9 4s9 55d 26z 3fm 5dc + 5be 5dc
 49v 0 r 2h9 4s9 3vh 47r & vt 4al + 2p8 47r
 4np 0 r 3ot 1e5 9q 4kz vt 3tn + 3o5 164
 4qa 0 r 3ot 4os 5t 4kz vt 3tn + 3o5 164
 24z 0 r qq qo 11f 49w + j9 vt 1f5 & fp , 1g
-1ts 0 r 4yo 3qm 165 wy 49w + cn 58d , 31x 3vm
-54q 0 r 4pz 29x 60 153 1q3 + 5z 3aw & 5bq 14w
-9or 0 1q 3v4 4x6 2r2 , 2ev 4i2 1qt 57k 3az 51w 3pu
-2m5 0 r 3ot 4os 5t wy 529 3tn , 3tn 1p7 3m7
-49w 0 r 2h9 4s9 3vh 47r & vt 4al + 5bf 4s9 47r
+1ts 0 r 4yo 3qm 165 wy 49w + cn 58c , 31x 3vm
+54q 0 r 4pz 29x 60 153 1q3 + 5z 3aw & 5bp 14w
+9or 0 1q 3v4 4x6 2r2 , 2ev 4i2 1qt 57j 3az 51w 3pu
+2m5 0 r 3ot 4os 5t wy 528 3tn , 3tn 1p7 3m7
+49w 0 r 2h9 4s9 3vh 47r & vt 4al + 5be 4s9 47r
 4no 0 r 3ot 1e5 9q 4kz vt 3tn , 3tn 1p7 3m7
 8tu 0 1q 1u5 3b1 tm 44d 51r 1gl , vr
 8uf 0 1q 1u5 3b1 tm 44d 51r 1gl , 2sq
-8uy 0 1q 1u5 3b1 tm 44d 51r 1gl , 546
-8v4 0 1q 1u5 3b1 tm 44d 51r 1gl , 5bl
+8uy 0 1q 1u5 3b1 tm 44d 51r 1gl , 545
+8v4 0 1q 1u5 3b1 tm 44d 51r 1gl , 5bk
 8wq 0 1q 1u5 3b1 tm 44d 51r 1gl , 1pz
-78x 0 r 3oa 44u y0 & 3m8 14w vt , 54h
-78y 0 r 3oa 44u 26z 59h 14w vt , 54h
+78x 0 r 3oa 44u y0 & 3m8 14w vt , 54g
+78y 0 r 3oa 44u 26z 59g 14w vt , 54g
 921 0 1q 1fg tm , 2r2 4ok 2ol 3kn , 10j 43e 3qm
 921 1 1q tm , 2r2 4ok 2ol 3kn , 10j 43e 3qm , 1fg
 8ts 0 1q 41w tm 44d 51r 1gl , rz 15u + 15v
@@ -44024,38 +44024,38 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 8wo 1 1q tm 44d 51r 1gl , 1u5 3b1 , 7w 10j vr
 8wt 1 1q tm 44d 51r 1gl , 1u5 3b1 , 10j 51t 15u
 8wy 1 1q tm 44d 51r 1gl , 2r2 , 2r2 3es
-8x0 1 1q tm 44d 51r 1gl , 233 57g , 1mw 2u 1nx
+8x0 1 1q tm 44d 51r 1gl , 233 57f , 1mw 2u 1nx
 8yw 1 1q tm 44d 51r 1gl , 1u5 3b1 , yc 31g ve
 8zv 1 1q tm 44d 51r 1gl , 1u5 3b1 , vr , cp 3l3
 914 1 1q tm 44d 51r 1gl , 1u5 3b1 , 10j op vr
 91f 1 1q tm 44d 51r 1gl , 1u5 3b1 , 7w 10j wm
 91g 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1qt 51t 15u
-9e6 0 1q 35n 4mi 576 r6 , 55u 3qg ox 13k e2
-9f1 0 1q 35n 4mi 576 r6 , 11p jr & 5z yc e2
-9ti 0 1q 35n 4mi 576 r6 , 55u yc 1r5 13k e2
-9tt 0 1q tm 44d 51r 1gl , 3lf ln 1nx , 233 57g
-2g9 0 r 2h9 4s9 4q4 9q 43n vx + 5bf 458
-2gc 0 r 2h9 4s9 4q4 9q 43n vx + 5bv 1uo
-2gi 0 r 2h9 4s9 9q 43n wy vx + 5bf 458
-2gk 0 r 2h9 4s9 9q 43n wy vx + 5bv 1uo
-2m7 0 r 3ot 4os 5t wy 529 3tn + 4z0 164
-4fh 0 r 3m2 1nr vt 52z 5j 1pe + 1xp wy
+9e6 0 1q 35n 4mi 575 r6 , 55t 3qg ox 13k e2
+9f1 0 1q 35n 4mi 575 r6 , 11p jr & 5z yc e2
+9ti 0 1q 35n 4mi 575 r6 , 55t yc 1r5 13k e2
+9tt 0 1q tm 44d 51r 1gl , 3lf ln 1nx , 233 57f
+2g9 0 r 2h9 4s9 4q4 9q 43n vx + 5be 458
+2gc 0 r 2h9 4s9 4q4 9q 43n vx + 5bu 1uo
+2gi 0 r 2h9 4s9 9q 43n wy vx + 5be 458
+2gk 0 r 2h9 4s9 9q 43n wy vx + 5bu 1uo
+2m7 0 r 3ot 4os 5t wy 528 3tn + 4z0 164
+4fh 0 r 3m2 1nr vt 52y 5j 1pe + 1xp wy
 4qb 0 r 3ot 4os 5t 4kz vt 3tn + 4z0 164
 6bb 0 r 3ot 1e5 9q 4kz vt 3tn + 4z0 164
-6n2 0 r 2h9 4s9 5bv xp 332 3l3 13k , 19y
-6qj 0 r 2h9 4s9 xq wy vx + 5bf 458
-6qm 0 r 2h9 4s9 xq wy vx + 5bv 1uo
-6r7 0 r 2h9 4s9 hn 2p2 wy vx + 5bf 458
-6ra 0 r 2h9 4s9 hn 2p2 wy vx + 5bv 1uo
+6n2 0 r 2h9 4s9 5bu xp 332 3l3 13k , 19y
+6qj 0 r 2h9 4s9 xq wy vx + 5be 458
+6qm 0 r 2h9 4s9 xq wy vx + 5bu 1uo
+6r7 0 r 2h9 4s9 hn 2p2 wy vx + 5be 458
+6ra 0 r 2h9 4s9 hn 2p2 wy vx + 5bu 1uo
 8w1 0 1q 41w tm 44d 51r 1gl , 41w 3lf 10j 2xs
 8w2 0 1q 41w tm 44d 51r 1gl , 26z 1wx 3lr 49j
 8xc 0 1q 41w tm 44d 51r 1gl , 3e4 10j 3lf 15u
-3qs 0 r en 376 mz 33g 1qv 5p9 , 21 3nh 4c8
-3qt 0 r en 376 mz 33g 1qv 5p9 , 2d 3nh 4c8
+3qs 0 r en 376 mz 33g 1qv 5p8 , 21 3nh 4c8
+3qt 0 r en 376 mz 33g 1qv 5p8 , 2d 3nh 4c8
 8wg 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1mw 3m7 ln tm
 9ae 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt yc 1r5
-9e3 0 1q 35n 4mi 576 r6 , 32x & 3ej 3bn 3aw yc r6
-9th 0 1q 35n 4mi 576 r6 , 32x & 3ej 3qg ox yc r6
+9e3 0 1q 35n 4mi 575 r6 , 32x & 3ej 3bn 3aw yc r6
+9th 0 1q 35n 4mi 575 r6 , 32x & 3ej 3qg ox yc r6
 8x7 1 1q tm 44d 51r 1gl , 34c 3le 37x , gr 12f 15u
 8yd 1 1q tm 44d 51r 1gl , 34c 3le 37x , 26z 1wx 4pi
 8yl 1 1q tm 44d 51r 1gl , 34c 3le 37x , 11o 1gb iq
@@ -44069,43 +44069,43 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 26n 0 r oj 9q vn 43n wy 49w + 15d wy & 1f5
 26o 0 r oj 9q vn 43n wy 49w + 1xp wy & 1f5
 3uj 0 r xf 4ym 26z xq e6 462 , 1rb 437
-4si 0 r 3tp 151 5pw 3nc 29 3tn + 3ms 3o5 164
+4si 0 r 3tp 151 5pv 3nc 29 3tn + 3ms 3o5 164
 8xa 0 1q 41w tm 44d 51r 1gl , 3e4 3qg ox o6 tm
 8z4 0 1q 41w tm 44d 51r 1gl , 41w 26z 1wx 2xs tm
 5sw 0 r 4pz 10j 1da 2xw 1q3 + 3kc 3aw
 5t1 0 r 4pz 2h0 xp 2xw 1q3 + 3kc 3aw
-4dj 0 r 37k 1j5 57h 37x + 2vt 9q , 1gz & vt ih & 4m0 11v
+4dj 0 r 37k 1j5 57g 37x + 2vt 9q , 1gz & vt ih & 4m0 11v
 90c 0 1q 41w tm 44d 51r 1gl , rz 15u 3mc 5v gr tm
 8tx 0 1q 1u5 3b1 tm 44d 51r 1gl , 13k 15a
 8u9 0 1q 1u5 3b1 tm 44d 51r 1gl , 1vw 1wx
 8v3 0 1q 1u5 3b1 tm 44d 51r 1gl , 3f5 vr
 91j 0 1q st 1ku tm 44d 51r 1gl , 3f5 4pi
-990 0 1q 1qv 3dv 1ku m4 9q 4r9 , 56p
-990 1 1q 3dv 1ku m4 9q 4r9 , 1qv , 56p
-991 0 1q 1qv 3dv 1ku m4 4bo 2yq , 56p
-991 1 1q 3dv 1ku m4 4bo 2yq , 1qv , 56p
-995 0 1q 1qv 3dv 1ku 3fe 314 oi , 56p
-995 1 1q 3dv 1ku 3fe 314 oi , 1qv , 56p
-99c 0 1q 1qv 3dv 1ku 13t 1d8 3bn , 56p
-99c 1 1q 3dv 1ku 13t 1d8 3bn , 1qv , 56p
-99i 0 1q 1qv 1tj 4t2 1f6 529 ek oi , 56p
-99i 1 1q 1tj 4t2 1f6 529 ek oi , 1qv , 56p
-99o 0 1q 1qv 3dv 1ku qo 55g oi , 56p
-99o 1 1q 3dv 1ku qo 55g oi , 1qv , 56p
-99s 0 1q 1qv 3dv 1ku 4dr xb 1i5 , 56p
-99s 1 1q 3dv 1ku 4dr xb 1i5 , 1qv , 56p
-99x 0 1q 1qv 3dv 1ku nr x9 3q5 , 56p
-99x 1 1q 3dv 1ku nr x9 3q5 , 1qv , 56p
-99y 0 1q 1qv 3dv 1ku x9 3q5 3ms , 56p
-99y 1 1q 3dv 1ku x9 3q5 3ms , 1qv , 56p
-9a1 0 1q 1qv 3dv 1ku 3p8 1tn 5cj , 56p
-9a1 1 1q 3dv 1ku 3p8 1tn 5cj , 1qv , 56p
-9a5 0 1q 1qv 3dv 1ku 1ti 57t 3ku , 56p
-9a5 1 1q 3dv 1ku 1ti 57t 3ku , 1qv , 56p
-9gi 0 1q 1qv 3dv 1ku 1ti 57t 3q5 , 56p
-9gi 1 1q 3dv 1ku 1ti 57t 3q5 , 1qv , 56p
-9gm 0 1q 1qv 3dv 1ku m4 4bo 3q5 , 56p
-9gm 1 1q 3dv 1ku m4 4bo 3q5 , 1qv , 56p
+990 0 1q 1qv 3dv 1ku m4 9q 4r9 , 56o
+990 1 1q 3dv 1ku m4 9q 4r9 , 1qv , 56o
+991 0 1q 1qv 3dv 1ku m4 4bo 2yq , 56o
+991 1 1q 3dv 1ku m4 4bo 2yq , 1qv , 56o
+995 0 1q 1qv 3dv 1ku 3fe 314 oi , 56o
+995 1 1q 3dv 1ku 3fe 314 oi , 1qv , 56o
+99c 0 1q 1qv 3dv 1ku 13t 1d8 3bn , 56o
+99c 1 1q 3dv 1ku 13t 1d8 3bn , 1qv , 56o
+99i 0 1q 1qv 1tj 4t2 1f6 528 ek oi , 56o
+99i 1 1q 1tj 4t2 1f6 528 ek oi , 1qv , 56o
+99o 0 1q 1qv 3dv 1ku qo 55f oi , 56o
+99o 1 1q 3dv 1ku qo 55f oi , 1qv , 56o
+99s 0 1q 1qv 3dv 1ku 4dr xb 1i5 , 56o
+99s 1 1q 3dv 1ku 4dr xb 1i5 , 1qv , 56o
+99x 0 1q 1qv 3dv 1ku nr x9 3q5 , 56o
+99x 1 1q 3dv 1ku nr x9 3q5 , 1qv , 56o
+99y 0 1q 1qv 3dv 1ku x9 3q5 3ms , 56o
+99y 1 1q 3dv 1ku x9 3q5 3ms , 1qv , 56o
+9a1 0 1q 1qv 3dv 1ku 3p8 1tn 5ci , 56o
+9a1 1 1q 3dv 1ku 3p8 1tn 5ci , 1qv , 56o
+9a5 0 1q 1qv 3dv 1ku 1ti 57s 3ku , 56o
+9a5 1 1q 3dv 1ku 1ti 57s 3ku , 1qv , 56o
+9gi 0 1q 1qv 3dv 1ku 1ti 57s 3q5 , 56o
+9gi 1 1q 3dv 1ku 1ti 57s 3q5 , 1qv , 56o
+9gm 0 1q 1qv 3dv 1ku m4 4bo 3q5 , 56o
+9gm 1 1q 3dv 1ku m4 4bo 3q5 , 1qv , 56o
 38z 0 r 1fu 3rg 3cs 4uv 2a1 335 + 3kc 3aw
 393 0 r 1fu 3rg 3cs 4uv 2a1 2vy + 3kc 3aw
 39g 0 r 1fu 3rg 3cs 4uv 2ew 2vy + 3kc 3aw
@@ -44113,42 +44113,42 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 3zh 0 r 1fu pa 520 3l3 4uv 2ew + 3kc 3aw
 627 0 r 1fu s7 3cs 4uv 2ew 2vy + 3kc 3aw
 62m 0 r 1fu s7 3cs 4uv 2a1 2vy + 3kc 3aw
-78w 0 r 3oa 44u 47g 57t 38b 14w vt , 54h
+78w 0 r 3oa 44u 47g 57s 38b 14w vt , 54g
 8yz 1 1q tm 44d 51r 1gl , 2qa , 235 51r 235 , 3lf 1nx & jr 117
 923 0 1q 1fg tm , 2r2 4ok 2ol 3kn , 35l mx 4si 15u
 923 1 1q tm , 2r2 4ok 2ol 3kn , 35l mx 4si 15u , 1fg
-93z 0 1q 56l gy , 4lt 4e7 3cb , 3w3 , 29 1y 1e 3ty
+93z 0 1q 56k gy , 4lt 4e7 3cb , 3w3 , 29 1y 1e 3ty
 9n0 0 1q 317 46x iq 2qo , 1r5 4i2 , 3bn 1r5 1wx 13k
 9n1 0 1q 317 46x iq 2qo , 1r5 4i2 , 3bn 1r5 4ra 13k
-8uz 0 1q 3vq tm 44d 51r 1gl , 26z 3l3 4ih 5bf
-8y7 0 1q 2qa tm 44d 51r 1gl , 3mp 3x1 97 5bf
+8uz 0 1q 3vq tm 44d 51r 1gl , 26z 3l3 4ih 5be
+8y7 0 1q 2qa tm 44d 51r 1gl , 3mp 3x1 97 5be
 21p 0 r 2f3 3ht 1ho 11v 3vs , 3rm 16m , 458 & 1ak
-3k6 0 r 4pz 4o1 58a 1gz iq + 1gz 5bv & 44m 3rb
+3k6 0 r 4pz 4o1 589 1gz iq + 1gz 5bu & 44m 3rb
 40n 0 r 1fu 3rg 3cs 4uv 1qv 1fu 11v + 3kc 3aw
-8xf 1 1q tm 44d 51r 1gl , 4t2 14c , 2tl 51v 5bf ln
-8xh 1 1q tm 44d 51r 1gl , 4t2 14c , 2tl 5bf 1ua , 458
+8xf 1 1q tm 44d 51r 1gl , 4t2 14c , 2tl 51v 5be ln
+8xh 1 1q tm 44d 51r 1gl , 4t2 14c , 2tl 5be 1ua , 458
 90v 1 1q tm 44d 51r 1gl , 3hb 3px , 3mp 1oc 3ua 1nx
 91i 1 1q tm 44d 51r 1gl , 1u5 3b1 , 3f5 vr , 3qg ox
 90b 0 1q 41w tm 44d 51r 1gl , 35l mx 4si 2xs tm
-90f 0 1q 3vq tm 44d 51r 1gl , 26z o8 3lf + 57k o8
-9ts 0 1q 3vq tm 44d 51r 1gl , 4ih 5bf & ln , 4p2 4l2
+90f 0 1q 3vq tm 44d 51r 1gl , 26z o8 3lf + 57j o8
+9ts 0 1q 3vq tm 44d 51r 1gl , 4ih 5be & ln , 4p2 4l2
 9tv 0 1q 3vq tm 44d 51r 1gl , 26z o8 3lf , 26z 47g
-9iw 0 1q 1x2 e2 4mh , 1u5 3b1 3hb 57g , 4um & 4a7 3l3 , 3qg
+9iw 0 1q 1x2 e2 4mh , 1u5 3b1 3hb 57f , 4um & 4a7 3l3 , 3qg
 8tn 0 1q 2r2 tm 44d 51r 1gl , 2r2 5v ln 3ms
 5ut 0 r 4yo 3b4 1dd 11f 49w + 1xp wy & 1xe 1vr 1f5
 8tn 1 1q tm 44d 51r 1gl , 2r2 , 2r2 5v ln 3ms
 9ac 1 1q 51w 3pu , 2r2 , 2r2 3v4 4x6 , 1qt mx 4si 10j
 8z8 0 1q tm 44d 51r 1gl , 2qa 1vm 2wb 15u , 26z 5z 1oc
 9ac 0 1q 2r2 51w 3pu , 2r2 3v4 4x6 , 1qt mx 4si 10j
-8vv 0 1q 3vq tm 44d 51r 1gl , 4ih 5bf , 2xx 1qt , 4p2 4l2
-4sj 0 r 3tp 151 5pw 3nc 1e , 1y 52s 3tn + 4z0 & 15d 164
-8or 0 1q qw zt 3ab la , fl + 14c 57t 4nw , 44d 51r 4do
-8zp 1 1q tm 44d 51r 1gl , 1u5 3b1 , 27 319 546
-8ow 0 1q qw zt 3ab la , 3lv 1l0 57t fl 4nw , 44d 51r 4do
-99a 0 1q 1qv 3dv 1ku 2g2 25q xb 3q5 , 56p
-99a 1 1q 3dv 1ku 2g2 25q xb 3q5 , 1qv , 56p
-9a0 0 1q 1qv 3dv 1ku 47g 1tn & 42v oi , 56p
-9a0 1 1q 3dv 1ku 47g 1tn & 42v oi , 1qv , 56p
+8vv 0 1q 3vq tm 44d 51r 1gl , 4ih 5be , 2xx 1qt , 4p2 4l2
+4sj 0 r 3tp 151 5pv 3nc 1e , 1y 52r 3tn + 4z0 & 15d 164
+8or 0 1q qw zt 3ab la , fl + 14c 57s 4nw , 44d 51r 4do
+8zp 1 1q tm 44d 51r 1gl , 1u5 3b1 , 27 319 545
+8ow 0 1q qw zt 3ab la , 3lv 1l0 57s fl 4nw , 44d 51r 4do
+99a 0 1q 1qv 3dv 1ku 2g2 25q xb 3q5 , 56o
+99a 1 1q 3dv 1ku 2g2 25q xb 3q5 , 1qv , 56o
+9a0 0 1q 1qv 3dv 1ku 47g 1tn & 42v oi , 56o
+9a0 1 1q 3dv 1ku 47g 1tn & 42v oi , 1qv , 56o
 3z5 0 r 1fu pa 520 3l3 4uv 2a1 335 + 3kc 3aw
 3z6 0 r 1fu pa 520 3l3 4uv 2ew 335 + 3kc 3aw
 3z7 0 r 1fu mx 4si 10j 4uv 2a1 335 + 3kc 3aw
@@ -44156,24 +44156,24 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 3zg 0 r 1fu pa 520 3l3 4uv 2a1 2vy + 3kc 3aw
 3zj 0 r 1fu mx 4si 10j 4uv 2a1 2vy + 3kc 3aw
 3zk 0 r 1fu mx 4si 10j 4uv 2ew 2vy + 3kc 3aw
-3zm 0 r 1fu 5cp 5bv yc 4uv 2a1 2vy + 3kc 3aw
+3zm 0 r 1fu 5co 5bu yc 4uv 2a1 2vy + 3kc 3aw
 40e 0 r 1fu pa 520 3l3 4uv 1qv 11v + 3kc 3aw
 9mw 0 1q 317 46x iq 2qo , 1r5 4i2 , 19i yc 1r5 4ra 13k
-8vo 0 1q 3vq tm 44d 51r 1gl , 4ih 5bf , 3ms hn ih
+8vo 0 1q 3vq tm 44d 51r 1gl , 4ih 5be , 3ms hn ih
 9bp 0 1q 3sx 1vw 2w5 p6 ih , 8h 1ob , 451 1ed
 40f 0 r 1fu mx 4si 10j 4uv 1qv 1fu 11v + 3kc 3aw
-8w6 1 1q tm 44d 51r 1gl , 41w , 41w 1n 3h9 1x2 + 3lf , 5bf , 26z & 43e
+8w6 1 1q tm 44d 51r 1gl , 41w , 41w 1n 3h9 1x2 + 3lf , 5be , 26z & 43e
 9op 0 1q 3v4 4x6 2r2 , 2ev 4i2 1qt 43b xp 51w 3pu
 9oq 0 1q 3v4 4x6 2r2 , 2ev 4i2 1qt 4r2 3az 51w 3pu
-99p 0 1q 3dv 1ku 2a1 & 4op 57t 4bo 3q5 , 1qv , 56p
-9a6 0 1q 1qv 3dv 1ku 4op iu f9 1hp 1i5 , 56p
-9a6 1 1q 3dv 1ku 4op iu f9 1hp 1i5 , 1qv , 56p
-92h 0 1q r9 578 12p , 3cc 1qw , 3qd , 3qh , 1x4 , 2xw 4v0 , 4n6 & 2z0
-92h 1 1q 578 12p , 3cc 1qw , 3qd , 3qh , 1x4 , r9 , 2xw 4v0 , 4n6 & 2z0 3f
-94j 1 1q gy , 1hx 1f8 , 44m o3 , 4sl + 4q ps , 3i2 , 3oj 4k , 58p 9j 2o & 9j 1p
+99p 0 1q 3dv 1ku 2a1 & 4op 57s 4bo 3q5 , 1qv , 56o
+9a6 0 1q 1qv 3dv 1ku 4op iu f9 1hp 1i5 , 56o
+9a6 1 1q 3dv 1ku 4op iu f9 1hp 1i5 , 1qv , 56o
+92h 0 1q r9 577 12p , 3cc 1qw , 3qd , 3qh , 1x4 , 2xw 4v0 , 4n6 & 2z0
+92h 1 1q 577 12p , 3cc 1qw , 3qd , 3qh , 1x4 , r9 , 2xw 4v0 , 4n6 & 2z0 3f
+94j 1 1q gy , 1hx 1f8 , 44m o3 , 4sl + 4q ps , 3i2 , 3oj 4k , 58o 9j 2o & 9j 1p
 1u9 0 r 4va 3fz vt 1dx w0 1wi 15u
 1uj 0 r 4va 13l 43n 1dx w0 1wi 15u
-1vm 0 r 51c 46x 4q1 55e 4bo m4 4al
+1vm 0 r 51c 46x 4q1 55d 4bo m4 4al
 1yx 0 r en yc xp 13k 1ed 2b gc
 1z1 0 r en 44v 3qg ox 16m 2b gc
 1za 0 r en 3lv 1l0 ox 3qm 2ev 429
@@ -44182,78 +44182,78 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 2qk 0 r 4va 3fz vt 1dx 1e5 1am 4v9
 2qw 0 r 2rw 1nd 2xp 1wa 1cq 4bk 16m
 2vk 0 r en yc xp 13k 1ed 2ev 429
-2vt 0 r en 3qg ox cp 594 la 4t5
-2vu 0 r en 3qg ox mz 594 la 4t5
-2xo 0 r 185 yc xp 13k 1ed jc 53t
-2y8 0 r 185 44v 3qg ox 16m jc 53t
-327 0 r 7x 1p 3nh ow 45q 52o 4kw
-328 0 r 7x 2z 3nh 578 yi 52o 4kw
-329 0 r 7x 2o 3nh 578 yi 52o 4kw
-37m 0 r 1b2 2o nu 5pw 3nc wy 5dd
+2vt 0 r en 3qg ox cp 593 la 4t5
+2vu 0 r en 3qg ox mz 593 la 4t5
+2xo 0 r 185 yc xp 13k 1ed jc 53s
+2y8 0 r 185 44v 3qg ox 16m jc 53s
+327 0 r 7x 1p 3nh ow 45q 52n 4kw
+328 0 r 7x 2z 3nh 577 yi 52n 4kw
+329 0 r 7x 2o 3nh 577 yi 52n 4kw
+37m 0 r 1b2 2o nu 5pv 3nc wy 5dc
 3bb 0 r 2gg 4pp 16s 1r3 oi 3f9 37x
 3pt 0 r 83 3e8 1be 1rz 1r7 10n wd
 3vz 0 r 185 3cp 1y jq 4rb 4uv 16n
 3xf 0 r 1ay 1i7 xq wy 9b oo
 3y6 0 r 1b2 1fp 1ag 2we 15u 3o6 m4
 3y9 0 r 1b2 4pr 1fp 1ag 2we 15u 3o6
-41a 0 r 1fu 2tc 1gz & vt 59b 56x 5dd
-41c 0 r 1fu 2tc 57t 4bo 59b 56x 5dd
-41d 0 r 1fu 2tc 57t 9q 59b 56x 5dd
+41a 0 r 1fu 2tc 1gz & vt 59a 56w 5dc
+41c 0 r 1fu 2tc 57s 4bo 59a 56w 5dc
+41d 0 r 1fu 2tc 57s 9q 59a 56w 5dc
 473 0 r 2h9 4s9 1ts 1rr 1y 1qw 3xl
-47k 0 r 2h9 4s9 4my 2xs 5a4 5ra 3uw
-4aj 0 r 2rw pq 57g 3bn yc xp qh
+47k 0 r 2h9 4s9 4my 2xs 5a3 5r9 3uw
+4aj 0 r 2rw pq 57f 3bn yc xp qh
 4kw 0 r 3ot 3e8 1be 1rz 1r7 10n wd
 4l9 0 r 3ot 3e8 1be 2sc 3t0 3mk 34u
-4sf 0 r 3tp 151 5pw 3nc 1e & 1y 52s
-4sg 0 r 3tp 151 5pw 3nc 29 52s 3tn
+4sf 0 r 3tp 151 5pv 3nc 1e & 1y 52r
+4sg 0 r 3tp 151 5pv 3nc 29 52r 3tn
 56e 0 r 4pz 25s wy & 1n4 4p7 4m0 4al
-5hn 0 r 5n3 1y2 ji 3mk 3m1 3lt 58d
-5jd 0 r 2rw s3 4t2 47f 5a4 548 1qw
+5hn 0 r 5n2 1y2 ji 3mk 3m1 3lt 58c
+5jd 0 r 2rw s3 4t2 47f 5a3 547 1qw
 64b 0 r 7x ma 3x9 3wj & fo vt 1cj
 75c 0 r 1b2 2z 14c 1qf 4q4 & 1gz 4la
 7a7 0 r 4va 13l 43n 1dx 2zw 4v9 4u2
 7a8 0 r 4va 3fz vt 1dx 2zw 4v9 4u2
 7cj 0 r 2h9 4s9 22j 1wy & 3vo 3fe 4nw
-7cw 0 r 2h9 4s9 3hw 3nc cn 58d 1f5
+7cw 0 r 2h9 4s9 3hw 3nc cn 58c 1f5
 7hm 0 r 185 1i 2w7 9q vt 1xm 12l
 7hn 0 r 185 1i 2w7 1o0 4zc 1xm 12l
 7hp 0 r 185 1i 2w7 3fe 4uw 1xm 12l
-2ga 0 r 2h9 4s9 4q4 9q 43n vx + 5bf 1uo
-2ge 0 r 2h9 4s9 4q4 9q 43n vx + 4os 5dd
-2gf 0 r 2h9 4s9 4q4 9q 43n vx + 529 5dd
-2gg 0 r 2h9 4s9 4q4 9q 43n vx + 5bf 5dd
-2gj 0 r 2h9 4s9 9q 43n wy vx + 5bf 1uo
-2gm 0 r 2h9 4s9 9q 43n wy vx + 4os 5dd
-2gn 0 r 2h9 4s9 9q 43n wy vx + 529 5dd
-2go 0 r 2h9 4s9 9q 43n wy vx + 5bf 5dd
-44a 0 r 1hj 3sp m7 & 5cj wy 3u5 + 13t 530
-44b 0 r 1hj 3sp m7 & 5cj wy 3u5 + 1on 530
-44c 0 r 1hj 3sp 2wh & 4yz wy 3u5 + 13t 530
-44d 0 r 1hj 3sp 2wh & 4yz wy 3u5 + 1on 530
+2ga 0 r 2h9 4s9 4q4 9q 43n vx + 5be 1uo
+2ge 0 r 2h9 4s9 4q4 9q 43n vx + 4os 5dc
+2gf 0 r 2h9 4s9 4q4 9q 43n vx + 528 5dc
+2gg 0 r 2h9 4s9 4q4 9q 43n vx + 5be 5dc
+2gj 0 r 2h9 4s9 9q 43n wy vx + 5be 1uo
+2gm 0 r 2h9 4s9 9q 43n wy vx + 4os 5dc
+2gn 0 r 2h9 4s9 9q 43n wy vx + 528 5dc
+2go 0 r 2h9 4s9 9q 43n wy vx + 5be 5dc
+44a 0 r 1hj 3sp m7 & 5ci wy 3u5 + 13t 52z
+44b 0 r 1hj 3sp m7 & 5ci wy 3u5 + 1on 52z
+44c 0 r 1hj 3sp 2wh & 4yz wy 3u5 + 13t 52z
+44d 0 r 1hj 3sp 2wh & 4yz wy 3u5 + 1on 52z
 52p 0 r 4bv 3ld 1e5 1fv 3ri 3tn , 1v 2fb
-5d3 0 r 4va 3e8 1be c0 j2 1q5 , 2vu 57p
-6qk 0 r 2h9 4s9 xq wy vx + 5bf 1uo
-6r8 0 r 2h9 4s9 hn 2p2 wy vx + 5bf 1uo
-6u1 0 r 2h9 4s9 xq wy vx + 4os 5dd
-6u2 0 r 2h9 4s9 xq wy vx + 529 5dd
-6u3 0 r 2h9 4s9 xq wy vx + 5bf 5dd
-6up 0 r 2h9 4s9 hn 2p2 wy vx + 4os 5dd
-6uq 0 r 2h9 4s9 hn 2p2 wy vx + 529 5dd
-6ur 0 r 2h9 4s9 hn 2p2 wy vx + 5bf 5dd
-2gy 0 r 2h9 4s9 55e 26z 3fm 5dd + 1on 530 5dd
+5d3 0 r 4va 3e8 1be c0 j2 1q5 , 2vu 57o
+6qk 0 r 2h9 4s9 xq wy vx + 5be 1uo
+6r8 0 r 2h9 4s9 hn 2p2 wy vx + 5be 1uo
+6u1 0 r 2h9 4s9 xq wy vx + 4os 5dc
+6u2 0 r 2h9 4s9 xq wy vx + 528 5dc
+6u3 0 r 2h9 4s9 xq wy vx + 5be 5dc
+6up 0 r 2h9 4s9 hn 2p2 wy vx + 4os 5dc
+6uq 0 r 2h9 4s9 hn 2p2 wy vx + 528 5dc
+6ur 0 r 2h9 4s9 hn 2p2 wy vx + 5be 5dc
+2gy 0 r 2h9 4s9 55d 26z 3fm 5dc + 1on 52z 5dc
 9on 0 1q 3v4 4x6 2r2 , 2ev 4i2 1qt 2a1 1r5 4t5 51w 3pu
-3f4 0 r 1fu 57t 1gz 5bv 59b 56x 5dd
-8m8 0 1q 2th 57w 3pq 3ww vt 4p7
+3f4 0 r 1fu 57s 1gz 5bu 59a 56w 5dc
+8m8 0 1q 2th 57v 3pq 3ww vt 4p7
 8ro 0 1q qw 26v 3hu 1hy 10r zc
 8rp 0 1q qw 26v 3vt mn vt 4nw
-3c3 0 r 37k 5pd 1vm 1zs 317 4r2 5p9
-421 0 r 1h8 55e 9q 1gz 5bv 59b 16m
-682 0 r 1h8 jr 44u 5bq 14w vt 4hy
-68b 0 r 1h8 4r2 44u 5bq 14w vt 4hy
+3c3 0 r 37k 5pc 1vm 1zs 317 4r2 5p8
+421 0 r 1h8 55d 9q 1gz 5bu 59a 16m
+682 0 r 1h8 jr 44u 5bp 14w vt 4hy
+68b 0 r 1h8 4r2 44u 5bp 14w vt 4hy
 8tz 0 1q 1u5 3b1 tm 44d 51r 1gl , 13t wm
 8uh 0 1q 1u5 3b1 tm 44d 51r 1gl , 31g ve
 8uo 0 1q 1u5 3b1 tm 44d 51r 1gl , 46p wm
-8v0 0 1q 1u5 3b1 tm 44d 51r 1gl , 5bf wm
+8v0 0 1q 1u5 3b1 tm 44d 51r 1gl , 5be wm
 8vx 0 1q 1u5 3b1 tm 44d 51r 1gl , 44v 3xb
 8wn 0 1q 1u5 3b1 tm 44d 51r 1gl , ej 2d
 8wp 0 1q 1u5 3b1 tm 44d 51r 1gl , 1qt vr
@@ -44271,7 +44271,7 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 91h 0 1q st 1ku tm 44d 51r 1gl , 10j 15u
 910 0 1q tm 44d 51r 1gl , 2r2 10j 2gc
 91y 0 1q tm 44d 51r 1gl , 2r2 2ti 4me
-43l 0 r 1h8 55e 4bo & vn 1gz 4al + 1gz 5bv
+43l 0 r 1h8 55d 4bo & vn 1gz 4al + 1gz 5bu
 9tm 0 1q 3vq tm 44d 51r 1gl , 26z o8 3lf + 5z
 8tp 0 1q 2r2 tm 44d 51r 1gl , 2r2 7w 2gc
 8tv 0 1q 2r2 tm 44d 51r 1gl , 2r2 11o 2tn
@@ -44283,12 +44283,12 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 8us 0 1q 2r2 tm 44d 51r 1gl , 2r2 13t 3v4
 8ut 0 1q 2r2 tm 44d 51r 1gl , 2r2 1qt 1nx
 8uu 0 1q 2r2 tm 44d 51r 1gl , 2r2 26z 4lz
-8wi 0 1q 1u5 3b1 tm 44d 51r 1gl , 538 43e ln
+8wi 0 1q 1u5 3b1 tm 44d 51r 1gl , 537 43e ln
 2wg 0 r 4va 3hr 11v 36x 4up 3ms 14x
-39q 0 r 1fu 4um iu 3rb 9q 59b 56x 5dd
+39q 0 r 1fu 4um iu 3rb 9q 59a 56w 5dc
 3wb 0 r 185 3sp 26z e6 1va wy 4r9 em
 3wj 0 r 185 2pt 10o e6 3xf 3vh 4al 12l
-55l 0 r 4pz 4e9 3qd 10n 5bv 4xn 2fi 2ws
+55l 0 r 4pz 4e9 3qd 10n 5bu 4xn 2fi 2ws
 8tp 1 1q tm 44d 51r 1gl , 2r2 , 2r2 7w 2gc
 8tv 1 1q tm 44d 51r 1gl , 2r2 , 2r2 11o 2tn
 8u5 1 1q tm 44d 51r 1gl , 2r2 , 2r2 1qs 30s
@@ -44299,7 +44299,7 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 8us 1 1q tm 44d 51r 1gl , 2r2 , 2r2 13t 3v4
 8ut 1 1q tm 44d 51r 1gl , 2r2 , 2r2 1qt 1nx
 8uu 1 1q tm 44d 51r 1gl , 2r2 , 2r2 26z 4lz
-8z6 1 1q tm 44d 51r 1gl , 1u5 3b1 , vr , 5p9 op , 4r2
+8z6 1 1q tm 44d 51r 1gl , 1u5 3b1 , vr , 5p8 op , 4r2
 8zz 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1mw 3m7 , s7 1aw
 900 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1mw 3m7 , 26z 117
 90g 1 1q tm 44d 51r 1gl , 1u5 3b1 , 3qg ox 51t 15u
@@ -44307,45 +44307,45 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 90s 0 1q tm 44d 51r 1gl , 2r2 2ti yc tm
 918 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1fp 1ag 2we vr
 925 0 1q tm 44d 51r 1gl , 2r2 4c7 1dr tm
-94e 0 1q 11j 120 12q gy , 1v4 58p 5a4 , 45x 1qw 3xl
+94e 0 1q 11j 120 12q gy , 1v4 58o 5a3 , 45x 1qw 3xl
 3uk 0 r xf 4ym 26z xq e6 462 , 21f 437
 8tt 0 1q 41w tm 44d 51r 1gl , rz 15u 3qg ox 15u
 90u 0 1q 3vq tm 44d 51r 1gl , 26z o8 3lf , 3qm o8
 9to 0 1q 3vq tm 44d 51r 1gl , 1xc 1wy , 43e , 19o & 3qm
 8tq 0 1q 2r2 tm 44d 51r 1gl , 2r2 5v ln nh
 597 0 r 4yo 4c jj 32l 4l9 + 1y 4r9 267 4m8 9q
-8wd 1 1q tm 44d 51r 1gl , 1u5 3b1 , gr op vr , 544 gr
+8wd 1 1q tm 44d 51r 1gl , 1u5 3b1 , gr op vr , 543 gr
 91c 1 1q tm 44d 51r 1gl , 34c 3le 37x , 3lf j8 + 26z & 5z
 8mv 0 1q 35t 2y2 4p7 , 4m1 cc 3m5 3ua 4p7 + 3u0 4qd & 1nm 3lt
-8wz 0 1q 2r2 tm 44d 51r 1gl , 2r2 46p 2tn 53t tm
+8wz 0 1q 2r2 tm 44d 51r 1gl , 2r2 46p 2tn 53s tm
 8tq 1 1q tm 44d 51r 1gl , 2r2 , 2r2 5v ln ln nh
-8wz 1 1q tm 44d 51r 1gl , 2r2 , 2r2 46p 2tn 53t tm
-8rm 0 1q qw 26v 39t 4ro wy 530 4nw
+8wz 1 1q tm 44d 51r 1gl , 2r2 , 2r2 46p 2tn 53s tm
+8rm 0 1q qw 26v 39t 4ro wy 52z 4nw
 8yz 0 1q 2qa tm 44d 51r 1gl , 235 51r 235 , 3lf 1nx & jr 117
 9n2 0 1q 317 46x iq 2qo , 1r5 4i2 , 3bn 3br 1xa 13k
 9al 1 1q 51w 3pu , 2r2 , 2r2 317 3v4 4x6 , 1qt 4r2
-9jb 0 1q qw 26v 234 45n wy + 5c7 3pl 4nw
+9jb 0 1q qw 26v 234 45n wy + 5c6 3pl 4nw
 2nz 0 r 3oa 317 5v 3h9 wy 3kd 4nw , lw la
 9al 0 1q 2r2 51w 3pu , 2r2 317 3v4 4x6 , 1qt 4r2
 90a 0 1q 41w tm 44d 51r 1gl , 3h9 1x2 7w 14q 5z
-941 1 1q gy , 56l , 4lt 4e7 3cb , 3x6 , 5bo 3w3 , 29 1y 1e 3ty ,
+941 1 1q gy , 56k , 4lt 4e7 3cb , 3x6 , 5bn 3w3 , 29 1y 1e 3ty ,
 8wh 0 1q 1u5 3b1 tm 44d 51r 1gl , 3lh 15a , 237 43e
 920 0 1q 2r2 tm 44d 51r 1gl , 2r2 4ok 2ol 3f5
 8ze 1 1q tm 44d 51r 1gl , 3hb 3px , 3mp 1oc 3ua , 3xk 1x2
 920 1 1q tm 44d 51r 1gl , 2r2 , 2r2 4ok 2ol 3f5
-9eo 0 1q 1u5 3b1 4mh , gx 15f 1qw 47r 570 , gr 1ob + 58p pf
+9eo 0 1q 1u5 3b1 4mh , gx 15f 1qw 47r 56z , gr 1ob + 58o pf
 9g2 0 1q 44v 1l3 m3 r6 , 3aw yc , 3qg ox , 4n2 3km , r6 e2
-8se 0 1q qw 26v 2xw 2g2 4ro 5ac 4nw
+8se 0 1q qw 26v 2xw 2g2 4ro 5ab 4nw
 2wd 0 r 4yo 3b4 1dd 11f 49w + 1xp wy & 1xe 1vr 1f5 , 31x 3vm
-8ox 0 1q qw zt 3ab la , 4kw oi + 14c 57t 4nw , 44d 51r 4do
+8ox 0 1q qw zt 3ab la , 4kw oi + 14c 57s 4nw , 44d 51r 4do
 90h 1 1q tm 44d 51r 1gl , 1u5 3b1 , 11o 3xb , 27 319
 8x4 0 1q 2r2 tm 44d 51r 1gl , 2r2 4m1 4q1 4rf 235 7l tm
 8x4 1 1q tm 44d 51r 1gl , 2r2 , 2r2 4m1 4q1 4rf 235 7l tm
 8vz 0 1q 1u5 3b1 tm 44d 51r 1gl , 3lh 15a , 161 5z
-8ui 0 1q 41w tm 44d 51r 1gl , 1n 3h9 1x2 , 3lf , 5bf & 26z
+8ui 0 1q 41w tm 44d 51r 1gl , 1n 3h9 1x2 , 3lf , 5be & 26z
 8w7 0 1q 41w tm 44d 51r 1gl , 317 1n 3h9 1x2 + 43e
-92x 0 1q 48z 44m 1x5 2nx j6 , 1x5 , 1x4 , 7w , 3lk 4p6 , l1 + 4q 58p pf
-93r 1 1q gy , 11j 120 12q , 3kj 5sh , 1hx 1f8 , 4sl + 1yn , 1pf + 58p 9j 2o & 9j 1p
+92x 0 1q 48z 44m 1x5 2nx j6 , 1x5 , 1x4 , 7w , 3lk 4p6 , l1 + 4q 58o pf
+93r 1 1q gy , 11j 120 12q , 3kj 5sg , 1hx 1f8 , 4sl + 1yn , 1pf + 58o 9j 2o & 9j 1p
 9oo 0 1q 3v4 4x6 2r2 , 2ev 4i2 1qt 2et 153 4al 51w 3pu
 2y5 0 r 185 44v 3qg ox 16m jc qh , 1l +
 2y7 0 r 185 44v 3qg ox 16m jc qh , 2z +
@@ -44355,11 +44355,11 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 1zc 0 r en 3lv 1l0 ox 3qm 2ev , 2d 3nh 4c8
 201 0 r en 44v 3qg ox 16m 2ev , 21 3nh 4c8
 202 0 r en 44v 3qg ox 16m 2ev , 2d 3nh 4c8
-2gd 0 r 2h9 4s9 4q4 9q 43n vx + 1on 530 5dd
-2gl 0 r 2h9 4s9 9q 43n wy vx + 1on 530 5dd
-3fk 0 r 3tp 56a 25w yc xp 13k , 1j 4yp 4lp
-6u0 0 r 2h9 4s9 xq wy vx + 1on 530 5dd
-6uo 0 r 2h9 4s9 hn 2p2 wy vx + 1on 530 5dd
+2gd 0 r 2h9 4s9 4q4 9q 43n vx + 1on 52z 5dc
+2gl 0 r 2h9 4s9 9q 43n wy vx + 1on 52z 5dc
+3fk 0 r 3tp 569 25w yc xp 13k , 1j 4yp 4lp
+6u0 0 r 2h9 4s9 xq wy vx + 1on 52z 5dc
+6uo 0 r 2h9 4s9 hn 2p2 wy vx + 1on 52z 5dc
 2dn 0 r 4yo 3b4 1dd 11f 49w + 2d 3nh 1o8 2fv 4q4
 8uc 0 1q 1u5 3b1 tm 44d 51r 1gl , 26z 3l3 vr
 8uj 0 1q 1u5 3b1 tm 44d 51r 1gl , 26z 3l3 wm
@@ -44367,15 +44367,15 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 8wm 0 1q 1u5 3b1 tm 44d 51r 1gl , 43e 3l3 ln
 8wo 0 1q 1u5 3b1 tm 44d 51r 1gl , 7w 10j vr
 8wt 0 1q 1u5 3b1 tm 44d 51r 1gl , 10j 51t 15u
-8x0 0 1q 233 57g tm 44d 51r 1gl , 1mw 2u 1nx
-8xh 0 1q 4t2 14c tm 44d 51r 1gl , 2tl 5bf 1ua
+8x0 0 1q 233 57f tm 44d 51r 1gl , 1mw 2u 1nx
+8xh 0 1q 4t2 14c tm 44d 51r 1gl , 2tl 5be 1ua
 8yw 0 1q 1u5 3b1 tm 44d 51r 1gl , yc 31g ve
 8zv 0 1q 1u5 3b1 tm 44d 51r 1gl , vr , cp 3l3
 914 0 1q 1u5 3b1 tm 44d 51r 1gl , 10j op vr
 91f 0 1q 1u5 3b1 tm 44d 51r 1gl , 7w 10j wm
 91g 0 1q 1u5 3b1 tm 44d 51r 1gl , 1qt 51t 15u
 91k 0 1q st 1ku tm 44d 51r 1gl , 26z 3l3 3mu
-928 0 1q 3d8 gu tm 44d 51r 1gl , 4up 5bf 1ra
+928 0 1q 3d8 gu tm 44d 51r 1gl , 4up 5be 1ra
 90t 0 1q tm 44d 51r 1gl , 2r2 46p 2tn , 1vi
 90z 0 1q tm 44d 51r 1gl , 2r2 7w 2gc + 369
 911 0 1q 3vq tm 44d 51r 1gl , 26z o8 3lf + 44e 4r2
@@ -44389,7 +44389,7 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 92b 0 1q 2r2 tm 44d 51r 1gl , 2r2 43e ln + 14q
 8u1 1 1q tm 44d 51r 1gl , 2r2 , 2r2 14m 3lf ln
 8u7 1 1q tm 44d 51r 1gl , 2r2 , 2r2 1qt 46p 2tn
-8v2 1 1q tm 44d 51r 1gl , 4t2 14c , 2tl 26z 15u 5bf 1ua
+8v2 1 1q tm 44d 51r 1gl , 4t2 14c , 2tl 26z 15u 5be 1ua
 8x1 1 1q tm 44d 51r 1gl , 2r2 , 2r2 26z 15u 13x
 8xj 1 1q tm 44d 51r 1gl , 2r2 , 2r2 369 1qs 30s
 8xk 1 1q tm 44d 51r 1gl , 2r2 , 2r2 , 43e ln 15u
@@ -44399,112 +44399,112 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 915 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1mw 3m7 , 3lb 117 & 5z
 917 1 1q tm 44d 51r 1gl , 1u5 3b1 , 26z 3l3 vr , 38b 15u
 92b 1 1q tm 44d 51r 1gl , 2r2 , 2r2 43e ln + 14q
-8x5 0 1q 2r2 tm 44d 51r 1gl , 2r2 1qt 3bn 5bf , 3bn
-8xm 0 1q 2r2 tm 44d 51r 1gl , 2r2 3bn 5bf , 56j 3bn
-4sp 0 r 3tp 151 5pw 3nc 29 52s 3tn + 3ms 3o5 164
-8x5 1 1q tm 44d 51r 1gl , 2r2 , 2r2 1qt 3bn 5bf , 3bn
-8xm 1 1q tm 44d 51r 1gl , 2r2 , 2r2 3bn 5bf , 56j 3bn
-8u3 0 1q 2r2 tm 44d 51r 1gl , 2r2 5v ln 12s 5bf 1nx
-8u3 1 1q tm 44d 51r 1gl , 2r2 , 2r2 5v ln 12s 5bf 1nx 45 3g
+8x5 0 1q 2r2 tm 44d 51r 1gl , 2r2 1qt 3bn 5be , 3bn
+8xm 0 1q 2r2 tm 44d 51r 1gl , 2r2 3bn 5be , 56i 3bn
+4sp 0 r 3tp 151 5pv 3nc 29 52r 3tn + 3ms 3o5 164
+8x5 1 1q tm 44d 51r 1gl , 2r2 , 2r2 1qt 3bn 5be , 3bn
+8xm 1 1q tm 44d 51r 1gl , 2r2 , 2r2 3bn 5be , 56i 3bn
+8u3 0 1q 2r2 tm 44d 51r 1gl , 2r2 5v ln 12s 5be 1nx
+8u3 1 1q tm 44d 51r 1gl , 2r2 , 2r2 5v ln 12s 5be 1nx 45 3g
 8x8 0 1q 34c 3le 37x tm 44d 51r 1gl , 15d 46p
 8yc 0 1q 34c 3le 37x tm 44d 51r 1gl , 1vw 3xb
-996 0 1q 1qv 3dv 1ku 529 & ek 3tn oi , 56p
-996 1 1q 3dv 1ku 529 & ek 3tn oi , 1qv , 56p
-99d 0 1q 3dv 1ku 4bo 4ro 44i 15t , 1qv , 56p
-99l 0 1q 1qv 3dv 1ku xb 1xl 57t 3q5 , 56p
-99l 1 1q 3dv 1ku xb 1xl 57t 3q5 , 1qv , 56p
-99t 0 1q 1qv 3dv 1ku 1xq xb 57t 3q5 , 56p
-99t 1 1q 3dv 1ku 1xq xb 57t 3q5 , 1qv , 56p
-99u 0 1q 1qv 3dv 1ku 37x 4q2 57t 37z , 56p
-99u 1 1q 3dv 1ku 37x 4q2 57t 37z , 1qv , 56p
-8xf 0 1q 4t2 14c tm 44d 51r 1gl , 2tl 51v 5bf ln
-8z2 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol 57k 5z
+996 0 1q 1qv 3dv 1ku 528 & ek 3tn oi , 56o
+996 1 1q 3dv 1ku 528 & ek 3tn oi , 1qv , 56o
+99d 0 1q 3dv 1ku 4bo 4ro 44i 15t , 1qv , 56o
+99l 0 1q 1qv 3dv 1ku xb 1xl 57s 3q5 , 56o
+99l 1 1q 3dv 1ku xb 1xl 57s 3q5 , 1qv , 56o
+99t 0 1q 1qv 3dv 1ku 1xq xb 57s 3q5 , 56o
+99t 1 1q 3dv 1ku 1xq xb 57s 3q5 , 1qv , 56o
+99u 0 1q 1qv 3dv 1ku 37x 4q2 57s 37z , 56o
+99u 1 1q 3dv 1ku 37x 4q2 57s 37z , 1qv , 56o
+8xf 0 1q 4t2 14c tm 44d 51r 1gl , 2tl 51v 5be ln
+8z2 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol 57j 5z
 90v 0 1q 3hb 3px tm 44d 51r 1gl , 3mp 1oc 3ua 1nx
 91i 0 1q 1u5 3b1 tm 44d 51r 1gl , 3f5 vr , 3qg ox
-99v 0 1q 1qv 3dv 1ku m4 ih 4bo , 1gz & vt , 56p
-99v 1 1q 3dv 1ku m4 ih 4bo , 1gz & vt , 1qv , 56p
-3qy 0 r en 56v 3qg pa e2 j2 2ev , 21 3nh 4c8
-3qz 0 r en 56v 3qg pa e2 j2 2ev , 2d 3nh 4c8
-8z2 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol 57k 5z
-941 0 1q 56l gy , 4lt 4e7 3cb , 3x6 , 5bo 3w3 , 29 1y 1e 3ty
+99v 0 1q 1qv 3dv 1ku m4 ih 4bo , 1gz & vt , 56o
+99v 1 1q 3dv 1ku m4 ih 4bo , 1gz & vt , 1qv , 56o
+3qy 0 r en 56u 3qg pa e2 j2 2ev , 21 3nh 4c8
+3qz 0 r en 56u 3qg pa e2 j2 2ev , 2d 3nh 4c8
+8z2 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol 57j 5z
+941 0 1q 56k gy , 4lt 4e7 3cb , 3x6 , 5bn 3w3 , 29 1y 1e 3ty
 8xl 0 1q 2r2 tm 44d 51r 1gl , 2r2 4ok 2ol 44m gr
-4sk 0 r 3tp 151 5pw 3nc 29 52s 3tn + 4z0 & 15d 164
+4sk 0 r 3tp 151 5pv 3nc 29 52r 3tn + 4z0 & 15d 164
 8xl 1 1q tm 44d 51r 1gl , 2r2 , 2r2 4ok 2ol 44m gr
-8zp 0 1q 1u5 3b1 tm 44d 51r 1gl , 27 319 546
+8zp 0 1q 1u5 3b1 tm 44d 51r 1gl , 27 319 545
 8zl 1 1q tm 44d 51r 1gl , 1u5 3b1 , 27 319 10j 51t 15u
-9a4 0 1q 1qv 3dv 1ku xq iu f9 15t , 56p
-9a4 1 1q 3dv 1ku xq iu f9 15t , 1qv , 56p
+9a4 0 1q 1qv 3dv 1ku xq iu f9 15t , 56o
+9a4 1 1q 3dv 1ku xq iu f9 15t , 1qv , 56o
 9ak 1 1q 51w 3pu , 2r2 , 2r2 317 3v4 4x6 , 1qt mx 4si 10j
 9ak 0 1q 2r2 51w 3pu , 2r2 317 3v4 4x6 , 1qt mx 4si 10j
 8vu 0 1q 2r2 tm 44d 51r 1gl , 2r2 317 1x2 10
 8vu 1 1q tm 44d 51r 1gl , 2r2 , 2r2 317 1x2 10
 907 0 1q tm 44d 51r 1gl , 2r2 161 3l3 1vw 26z 3l3 1nx
-8w6 0 1q 41w tm 44d 51r 1gl , 41w 1n 3h9 1x2 + 3lf , 5bf , 26z & 43e
+8w6 0 1q 41w tm 44d 51r 1gl , 41w 1n 3h9 1x2 + 3lf , 5be , 26z & 43e
 2vw 0 r en 44v 3qg ox 16m 2b gc 3so
-2xz 0 r 185 32x & 3ej 3aw yc r6 jc 53t
+2xz 0 r 185 32x & 3ej 3aw yc r6 jc 53s
 36t 0 r 185 44v 3qg ox 16m 3bn jc qh
-41q 0 r 1fu 2tc 4um 3rb 57t 9q m4 4al
-4sf 0 r 3tp 151 5pw 3nc 1e & 1y 52s 3tn
-4so 0 r 3tp 151 5pw 3nc 29 52s 3tn + 44l 164
-4sm 0 r 3tp 151 5pw 3nc 29 52s 3tn + 3o5 164 , 3ru
-683 0 r 1h8 1tn 25q 44u 5bq 14w vt 4hy
-684 0 r 1h8 26z 5z 44u 5bq 14w vt 4hy
-685 0 r 1h8 2gj 4a2 44u 5bq 14w vt 4hy
-8m5 0 1q 2th w3 5c3 3pq 3ww vt 4bk
+41q 0 r 1fu 2tc 4um 3rb 57s 9q m4 4al
+4sf 0 r 3tp 151 5pv 3nc 1e & 1y 52r 3tn
+4so 0 r 3tp 151 5pv 3nc 29 52r 3tn + 44l 164
+4sm 0 r 3tp 151 5pv 3nc 29 52r 3tn + 3o5 164 , 3ru
+683 0 r 1h8 1tn 25q 44u 5bp 14w vt 4hy
+684 0 r 1h8 26z 5z 44u 5bp 14w vt 4hy
+685 0 r 1h8 2gj 4a2 44u 5bp 14w vt 4hy
+8m5 0 1q 2th w3 5c2 3pq 3ww vt 4bk
 8v1 0 1q 34c 3le 37x tm 44d 51r 1gl , 13t op
 8vk 0 1q 34c 3le 37x tm 44d 51r 1gl , 369 36y
 8w0 0 1q 34c 3le 37x tm 44d 51r 1gl , 11n 482
 8x6 0 1q 34c 3le 37x tm 44d 51r 1gl , 12f 15u
-8x9 0 1q 34c 3le 37x tm 44d 51r 1gl , 52n 1r1
+8x9 0 1q 34c 3le 37x tm 44d 51r 1gl , 52m 1r1
 8xu 0 1q 34c 3le 37x tm 44d 51r 1gl , 1qt 1nx
 8yb 0 1q 34c 3le 37x tm 44d 51r 1gl , 26z pc
-8yj 0 1q 34c 3le 37x tm 44d 51r 1gl , 7w 5xi
+8yj 0 1q 34c 3le 37x tm 44d 51r 1gl , 7w 5xh
 8yk 0 1q 34c 3le 37x tm 44d 51r 1gl , 10j 51w
 8ya 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol 3x6 3ua
 8yi 0 1q 3d8 gu tm 44d 51r 1gl , 26z 3l3 51x 3mu
-8yx 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol , 1qw & 5p9
-8z6 0 1q 1u5 3b1 tm 44d 51r 1gl , vr , 5p9 op , 4r2
+8yx 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol , 1qw & 5p8
+8z6 0 1q 1u5 3b1 tm 44d 51r 1gl , vr , 5p8 op , 4r2
 8zz 0 1q 1u5 3b1 tm 44d 51r 1gl , 1mw 3m7 , s7 1aw
 900 0 1q 1u5 3b1 tm 44d 51r 1gl , 1mw 3m7 , 26z 117
 90g 0 1q 1u5 3b1 tm 44d 51r 1gl , 3qg ox 51t 15u
 90i 0 1q 1u5 3b1 tm 44d 51r 1gl , 3lf 117 vr 15u
 918 0 1q 1u5 3b1 tm 44d 51r 1gl , 1fp 1ag 2we vr
 8ya 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol 3x6 3ua
-8yx 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol , 1qw & 5p9
+8yx 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol , 1qw & 5p8
 8zo 0 1q tm 44d 51r 1gl , 2r2 4ok 2ol yd 1aw
-90y 0 1q tm 44d 51r 1gl , 2r2 1qt 1nx , yc 5y0
+90y 0 1q tm 44d 51r 1gl , 2r2 1qt 1nx , yc 5xz
 926 0 1q tm 44d 51r 1gl , 2r2 4ok 2ol yc 5z
 8ye 0 1q 34c 3le 37x tm 44d 51r 1gl , 43e ln tm
-1zt 0 r en 3wc zz 44u , 56v 3t0 11r 2ev , 21 3nh 4c8
-1zu 0 r en 3wc zz 44u , 56v 3t0 11r 2ev , 2d 3nh 4c8
+1zt 0 r en 3wc zz 44u , 56u 3t0 11r 2ev , 21 3nh 4c8
+1zu 0 r en 3wc zz 44u , 56u 3t0 11r 2ev , 2d 3nh 4c8
 56j 0 r 4pz 4lv 47g 21m & fk 1nw vt 4m0 4al
 8zr 0 1q 2r2 tm 44d 51r 1gl , 2r2 10i tm
-8wd 0 1q 1u5 3b1 tm 44d 51r 1gl , gr op vr , 544 gr
+8wd 0 1q 1u5 3b1 tm 44d 51r 1gl , gr op vr , 543 gr
 8y5 0 1q 2r2 tm 44d 51r 1gl , 2r2 4ok 2ol yd 4r2
 8zr 1 1q tm 44d 51r 1gl , 2r2 , 2r2 10i tm
 902 0 1q 2r2 tm 44d 51r 1gl , 2r2 4ok 2ol , 10j 3qm
 91w 0 1q 2r2 tm 44d 51r 1gl , 2r2 43e ln , 10j 5z
-4se 0 r 3tp 151 5pw 3nc 29 52s 3tn + 3ms 4rl 164
+4se 0 r 3tp 151 5pv 3nc 29 52r 3tn + 3ms 4rl 164
 8y5 1 1q tm 44d 51r 1gl , 2r2 , 2r2 4ok 2ol yd 4r2
 902 1 1q tm 44d 51r 1gl , 2r2 , 2r2 4ok 2ol , 10j 3qm
 90r 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1mw 3m7 30 2ql , 26z 4pi
 916 1 1q tm 44d 51r 1gl , 1u5 3b1 , 1mw 3m7 30 2ql , yc 4pi
 91w 1 1q tm 44d 51r 1gl , 2r2 , 2r2 43e ln , 10j 5z
-8yf 0 1q 34c 3le 37x tm 44d 51r 1gl , jr 3et 52o tm
+8yf 0 1q 34c 3le 37x tm 44d 51r 1gl , jr 3et 52n tm
 8rj 0 1q qw 26v 2xw 3hu 1hy 10r zc
-9aq 0 1q 2r2 1h0 317 jr 3l6 1wy 594
+9aq 0 1q 2r2 1h0 317 jr 3l6 1wy 593
 9bw 0 1q 3fy 4mk 3kc 1bb 1p5 13k qh
 8wx 0 1q 2r2 tm 44d 51r 1gl , 2r2 317 1x2 + 43e
 8y9 0 1q 2r2 tm 44d 51r 1gl , 319 1qt 1nx tm
-8rk 0 1q qw 26v 234 45n 39t 4ro wy 530
-8ww 1 1q tm 44d 51r 1gl , 1u5 3b1 , 3hb 57g 317 1qw 1x2
+8rk 0 1q qw 26v 234 45n 39t 4ro wy 52z
+8ww 1 1q tm 44d 51r 1gl , 1u5 3b1 , 3hb 57f 317 1qw 1x2
 8wx 1 1q tm 44d 51r 1gl , 2r2 , 2r2 317 1x2 + 43e
 8y9 1 1q tm 44d 51r 1gl , 2r2 , 319 1qt 1nx tm
 8ze 0 1q 3hb 3px tm 44d 51r 1gl , 3mp 1oc 3ua , 3xk 1x2
-9c0 2 1q 3o5 1fp , 2ut 46u , 4a1 1ag 8e 12x 9h , 13k 2y2 , 13b 5bf 1on & 46p 1on 3o
+9c0 2 1q 3o5 1fp , 2ut 46u , 4a1 1ag 8e 12x 9h , 13k 2y2 , 13b 5be 1on & 46p 1on 3o
 906 0 1q tm 44d 51r 1gl , 2r2 4ok 2ol 3f5 3lf & 26z
 90h 0 1q 1u5 3b1 tm 44d 51r 1gl , 11o 3xb , 27 319
-4sc 0 r 3tp 151 5pw 3nc 29 52s 3tn + 566 1vi 164
+4sc 0 r 3tp 151 5pv 3nc 29 52r 3tn + 565 1vi 164
 8x7 0 1q 34c 3le 37x tm 44d 51r 1gl , gr 12f 15u
 8yd 0 1q 34c 3le 37x tm 44d 51r 1gl , 26z 1wx 4pi
 8yl 0 1q 34c 3le 37x tm 44d 51r 1gl , 11o 1gb iq
@@ -44513,58 +44513,58 @@ cp 0 1q 1qv 1nc 16y 3vt xp , 1qf + 13t 3lt
 919 0 1q 34c 3le 37x tm 44d 51r 1gl , yc 369 36y
 91b 0 1q 34c 3le 37x tm 44d 51r 1gl , 3lf j8 + 26z
 91d 0 1q 34c 3le 37x tm 44d 51r 1gl , 26z 3l3 4c9
-8v2 0 1q 4t2 14c tm 44d 51r 1gl , 2tl 26z 15u 5bf 1ua
+8v2 0 1q 4t2 14c tm 44d 51r 1gl , 2tl 26z 15u 5be 1ua
 901 0 1q 1u5 3b1 tm 44d 51r 1gl , 1mw 3m7 , 43e ln 117
 915 0 1q 1u5 3b1 tm 44d 51r 1gl , 1mw 3m7 , 3lb 117 & 5z
 917 0 1q 1u5 3b1 tm 44d 51r 1gl , 26z 3l3 vr , 38b 15u
-8u6 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5bf , hn iq
+8u6 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5be , hn iq
 91z 0 1q tm 44d 51r 1gl , 2r2 43e ln + 3m5 29 1oc
-1zv 0 r en 3wc zz 44u , 56v s7 55k 54d 2ev , 2d 3nh 4c8
-8z1 0 1q 2r2 tm 44d 51r 1gl , 1qt 3bn 5bf 3bn 4r2 1aw
-91v 0 1q 2r2 tm 44d 51r 1gl , 2r2 1qt 3bn 5bf , 2z3 iq
-8z1 1 1q tm 44d 51r 1gl , 2r2 , 1qt 3bn 5bf 3bn 4r2 1aw
-908 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5bf 3bn jr 3et
-91v 1 1q tm 44d 51r 1gl , 2r2 , 2r2 1qt 3bn 5bf , 2z3 iq
-4sh 0 r 3tp 151 5pw 3nc 1e & 1y 52s 3tn + 3ms 3o5 164
+1zv 0 r en 3wc zz 44u , 56u s7 55j 54c 2ev , 2d 3nh 4c8
+8z1 0 1q 2r2 tm 44d 51r 1gl , 1qt 3bn 5be 3bn 4r2 1aw
+91v 0 1q 2r2 tm 44d 51r 1gl , 2r2 1qt 3bn 5be , 2z3 iq
+8z1 1 1q tm 44d 51r 1gl , 2r2 , 1qt 3bn 5be 3bn 4r2 1aw
+908 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5be 3bn jr 3et
+91v 1 1q tm 44d 51r 1gl , 2r2 , 2r2 1qt 3bn 5be , 2z3 iq
+4sh 0 r 3tp 151 5pv 3nc 1e & 1y 52r 3tn + 3ms 3o5 164
 8zq 0 1q 2r2 tm 44d 51r 1gl , 2r2 4ok 2ol 317 1x2
 8zq 1 1q tm 44d 51r 1gl , 2r2 , 2r2 4ok 2ol 317 1x2
-99k 0 1q 1qv 3dv 1ku m4 4bo 3q5 35l 1ob , 56p
-99k 1 1q 3dv 1ku m4 4bo 3q5 35l 1ob , 1qv , 56p
-99r 0 1q 1qv 3dv 1ku 1xq 42a 2w7 57t oi , 56p
-99r 1 1q 3dv 1ku 1xq 42a 2w7 57t oi , 1qv , 56p
-9gk 0 1q 3dv 1ku 1xq oi 4ro 44i 15t , 1qv , 56p
-929 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol 1vi , 53b mx 4si
-929 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol 1vi , 53b mx 4si
-4sq 0 r 3tp 151 5pw 3nc 1e & 1y 52s 3tn + 4z0 & 15d 164
-8y6 0 1q 2r2 tm 44d 51r 1gl , 1qt 3bn 5bf , 35l & mx 4si , 3bn
-8y6 1 1q tm 44d 51r 1gl , 2r2 , 1qt 3bn 5bf , 35l & mx 4si , 3bn
+99k 0 1q 1qv 3dv 1ku m4 4bo 3q5 35l 1ob , 56o
+99k 1 1q 3dv 1ku m4 4bo 3q5 35l 1ob , 1qv , 56o
+99r 0 1q 1qv 3dv 1ku 1xq 42a 2w7 57s oi , 56o
+99r 1 1q 3dv 1ku 1xq 42a 2w7 57s oi , 1qv , 56o
+9gk 0 1q 3dv 1ku 1xq oi 4ro 44i 15t , 1qv , 56o
+929 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol 1vi , 53a mx 4si
+929 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol 1vi , 53a mx 4si
+4sq 0 r 3tp 151 5pv 3nc 1e & 1y 52r 3tn + 4z0 & 15d 164
+8y6 0 1q 2r2 tm 44d 51r 1gl , 1qt 3bn 5be , 35l & mx 4si , 3bn
+8y6 1 1q tm 44d 51r 1gl , 2r2 , 1qt 3bn 5be , 35l & mx 4si , 3bn
 8zl 0 1q 1u5 3b1 tm 44d 51r 1gl , 27 319 10j 51t 15u
-94j 0 1q 1hx 1f8 gy , 44m o3 , 4sl + 4q ps , 3i2 , 3oj 4k , 58p 9j 2o & 9j 1p
-93r 0 1q 11j 120 12q gy , 3kj 5sh , 1hx 1f8 , 4sl + 1yn , 1pf + 58p 9j 2o & 9j 1p
+94j 0 1q 1hx 1f8 gy , 44m o3 , 4sl + 4q ps , 3i2 , 3oj 4k , 58o 9j 2o & 9j 1p
+93r 0 1q 11j 120 12q gy , 3kj 5sg , 1hx 1f8 , 4sl + 1yn , 1pf + 58o 9j 2o & 9j 1p
 6vw 0 r 2h9 4s9 3n3 3lv 1l0 26s 4ro wy 3kd
-4sn 0 r 3tp 151 5pw 3nc 1e & 1y 52s 3tn + 44l 164
-3av 0 r 2f3 5ae m4 4ok 1y 1gz vt 3m6 + 1y p6 3o6
-4sl 0 r 3tp 151 5pw 3nc 1e & 1y 52s 3tn + 3o5 164 , 3ru
+4sn 0 r 3tp 151 5pv 3nc 1e & 1y 52r 3tn + 44l 164
+3av 0 r 2f3 5ad m4 4ok 1y 1gz vt 3m6 + 1y p6 3o6
+4sl 0 r 3tp 151 5pv 3nc 1e & 1y 52r 3tn + 3o5 164 , 3ru
 91c 0 1q 34c 3le 37x tm 44d 51r 1gl , 3lf j8 + 26z & 5z
-90d 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5bf 2z3 iq , yc
-4sd 0 r 3tp 151 5pw 3nc 1e & 1y 52s 3tn + 3ms 4rl 164
-8m6 0 1q 2th w3 5c3 2xw 3pq 3ww vt 3wy
-91e 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5bf 53b 1qw + 3af , 440
-927 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5bf 53b 1qw + 3af , 43e
-8ww 0 1q 1u5 3b1 tm 44d 51r 1gl , 3hb 57g 317 1qw 1x2
+90d 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5be 2z3 iq , yc
+4sd 0 r 3tp 151 5pv 3nc 1e & 1y 52r 3tn + 3ms 4rl 164
+8m6 0 1q 2th w3 5c2 2xw 3pq 3ww vt 3wy
+91e 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5be 53a 1qw + 3af , 440
+927 0 1q tm 44d 51r 1gl , 2r2 1qt 3bn 5be 53a 1qw + 3af , 43e
+8ww 0 1q 1u5 3b1 tm 44d 51r 1gl , 3hb 57f 317 1qw 1x2
 90r 0 1q 1u5 3b1 tm 44d 51r 1gl , 1mw 3m7 317 , 26z 4pi
 916 0 1q 1u5 3b1 tm 44d 51r 1gl , 1mw 3m7 317 , yc 4pi
-9c0 0 1q 2ut 46u 3o5 1fp , 4a1 1ag 8e 12x 9h , 13k 2y2 , 13b 5bf 1on & 46p 1on
-8m9 0 1q 2th 57w 2xw 44u 3pq 3ww vt 3wy
+9c0 0 1q 2ut 46u 3o5 1fp , 4a1 1ag 8e 12x 9h , 13k 2y2 , 13b 5be 1on & 46p 1on
+8m9 0 1q 2th 57v 2xw 44u 3pq 3ww vt 3wy
 92a 0 1q 2r2 tm 44d 51r 1gl , 4ok 2ol 3x6 , 10j mx 4si 15u
 92a 1 1q tm 44d 51r 1gl , 2r2 , 4ok 2ol 3x6 , 10j mx 4si 15u
-5s0 0 r 4pz 44u 55e 9q & pt 1q4 1gz 5bv m4 4al
+5s0 0 r 4pz 44u 55d 9q & pt 1q4 1gz 5bu m4 4al
 8m7 0 1q 2th 1q4 4ku 6i 3kc 3pq 3ww vt 3wy
-4sb 0 r 3tp 151 5pw 3nc 1e & 1y 52s 3tn + 566 1vi 164
-9a3 0 1q 1qv 3dv 1ku m4 4al 57t 3m6 & vt 1hz 3et , 56p
-9a3 1 1q 3dv 1ku m4 4al 57t 3m6 & vt 1hz 3et , 1qv , 56p
-9a2 0 1q 1qv 3dv 1ku m4 4al 57t 4bo 1gz & vt 1hz 3et , 56p
-9a2 1 1q 3dv 1ku m4 4al 57t 4bo 1gz & vt 1hz 3et , 1qv , 56p`;
+4sb 0 r 3tp 151 5pv 3nc 1e & 1y 52r 3tn + 565 1vi 164
+9a3 0 1q 1qv 3dv 1ku m4 4al 57s 3m6 & vt 1hz 3et , 56o
+9a3 1 1q 3dv 1ku m4 4al 57s 3m6 & vt 1hz 3et , 1qv , 56o
+9a2 0 1q 1qv 3dv 1ku m4 4al 57s 4bo 1gz & vt 1hz 3et , 56o
+9a2 1 1q 3dv 1ku m4 4al 57s 4bo 1gz & vt 1hz 3et , 1qv , 56o`;
 export const TERMS = `-32
 -acid
 -added
@@ -51124,7 +51124,6 @@ tofu
 tokyo
 toledo
 toll
-tom
 tomatillo
 tomato
 tong
@@ -62374,9 +62373,8 @@ export const POSTINGS = `16853,4417
 19732,1,4715,1
 16146
 14758
-1370,19623
 11980,7059,2459,1,101,2519,1
-5133,101,5124,75,203,174,1,1107,34,187,64,1,57,26,40,112,34,306,240,57,1,58,12,5,75,104,79,109,217,1,69,1,152,70,1,267,50,38,14,253,290,1,324,1,55,83,22,1,84,174,253,557,60,349,140,27,118,337,47,1,204,57,27,44,34,29,266,3,4,1,52,58,20,1,216,91,117,1,13,1,13,58,114,137,20,1,99,48,80,3,120,32,1,1,1,29,20,29,82,3,8,36,1,1,108,3,122,41,1,247,384,13,113,23,101,21,131,94,3,212,137,18,38,17,84,33,23,133,3,66,141,162,29,1,1,1,17,33,187,45,3,15,3,12,99,224,124,108,39,26,1,51,69,354,67,92,3,3,4,2,3,2,8,3,3,3,14,46,149,63,9,27,32,3,177,24,23,105,23,3,3,150,148,88,81,40,13,39,3,3,3,3,3,3,3,5,71,72,103,69,40,2,9,43,50,1,131,4,11,3,170,1
+1370,3763,101,5124,75,203,174,1,1107,34,187,64,1,57,26,40,112,34,306,240,57,1,58,12,5,75,104,79,109,217,1,69,1,152,70,1,267,50,38,14,253,290,1,324,1,55,83,22,1,84,174,253,557,60,349,140,27,118,337,47,1,204,57,27,44,34,29,266,3,4,1,52,58,20,1,216,91,117,1,13,1,13,58,114,137,20,1,99,48,80,3,120,32,1,1,1,29,20,29,82,3,8,36,1,1,108,3,122,41,1,247,384,13,113,23,101,21,64,67,94,3,212,137,18,38,17,84,33,23,133,3,66,141,162,29,1,1,1,17,33,187,45,3,15,3,12,99,224,124,108,39,26,1,51,69,354,67,92,3,3,4,2,3,2,8,3,3,3,14,46,149,63,9,27,32,3,177,24,23,105,23,3,3,150,148,88,81,40,13,39,3,3,3,3,3,3,3,5,71,72,103,69,40,2,9,43,50,1,131,4,11,3,170,1
 1425,10134
 9626
 4447
