@@ -53,6 +53,8 @@ export const FLAVOURS = termSet(`
   matcha ginger garlic sesame pumpkin taro oreo biscoff cocoa grapefruit
 `);
 
+const FLOURS = 'flour buckwheat spelt';
+
 /** Too slight to log apart from the food that they season: "lemon pepper chicken". */
 const SEASONINGS = termSet(`
   garlic lemon lime cilantro basil herb rosemary ginger chili pepper honey maple miso soy sesame
@@ -64,8 +66,8 @@ export const MODIFIERS = new Map(
   [
     ['dish', groups(`${MAINS} vegetable nut sauce spice`), SEASONINGS],
     ['soup', groups(`${MAINS} vegetable grain potato spice`), SEASONINGS],
-    ['sweet yogurt shake sugar', groups('fruit nut spice'), FLAVOURS],
-    ['cereal snack sauce cafe drink alcohol bread powder', groups('spice'), FLAVOURS],
+    ['sweet yogurt shake sugar', groups(`fruit nut spice ${FLOURS}`), FLAVOURS],
+    ['cereal snack sauce cafe drink alcohol bread powder', groups(`spice ${FLOURS}`), FLAVOURS],
     [`${MAINS} grain potato nut fat`, groups('spice'), SEASONINGS],
   ].flatMap(([list, kinds, words]) =>
     [...groups(list)].map((group) => [group, new Set([...kinds, ...words])]),

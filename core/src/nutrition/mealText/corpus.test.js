@@ -1,11 +1,11 @@
 // Each line of a corpus file is the lowest and the highest acceptable kcal, then a meal as typed.
-// The meals and their ranges are model-labelled.
+// The meals and their ranges are model-labelled. Tune on none in unseen.txt, which the docs quote.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { readMealOnline } from '../online/index.js';
 
-const FLOORS = { city: 0.9, prose: 0.85, traps: 0.93 };
+const FLOORS = { city: 0.9, prose: 0.85, traps: 0.93, unseen: 0.8 };
 const MAX_SILENTLY_DOUBLE = 0.015;
 
 function resultOf(line) {
