@@ -19,7 +19,7 @@ const MENTIONS_SERVING =
   /(?:porti[oe]n?s?|serving|porzion[ei]|(?:ra|por)cion(?:es)?)(?:de|of|van|a|da|[=:(])\(?(?:\d|$)|\d(?:g|ml)\)?(?:serving|portion)|\dportions$/;
 const TITLE = /nutri|nahrwert|voedingsw|typical|[营營][养養]/;
 const NEGLIGIBLE =
-  /negligible|negligeable|geringfugig|verwaarloosba|insignifica|trascurabil|significant ?source/;
+  /[eg]lig(?:ible|eable)|geringfugig|verwaarloosba|insignifica|trascurabil|significant ?source/;
 const PACK_WEIGHT = /net(?:t?o|w|q|\d|:)|净含量/;
 
 const squeezed = (text) =>

@@ -35,7 +35,7 @@ const UNITS = {
   g: 'g(?:rams?|ms?|r)?|q(?![a-z])|公?克',
   percent: '%',
 };
-const LESS_THAN = '[<≤]|l?ess ?th?an|moins ?de|weniger ?als|menos ?de|meno ?di|minder ?dan';
+const LESS_THAN = '[<≤]|l?ess ?th?an|^than|moins ?de|weniger ?als|menos ?de|meno ?di|minder ?dan';
 const DIGITS = "\\d \\d{3}(?= ?k)|0[.,] \\d+|\\d+(?:[.,·']{1,2}\\d+)?(?: 9(?![\\w.,%]| g))?";
 const TRACE = '(?<![a-z])(?:t[a-z]aces?|tracce|trazas|spuren|sporen|nil|negligible)(?![a-z])';
 const UNIT = Object.entries(UNITS)
@@ -56,7 +56,7 @@ export const withDigitsCorrected = (text) =>
   text
     .replace(/(?<=^|# )o(?= ?(?:$|#))/g, asDigits)
     .replace(/(?:\d[.,]?|[il](?=oo ?[gm]))o[\do]*(?![a-fh-jn-z])/g, asDigits)
-    .replace(/(?<![a-z\d])(?:o|[il]{1,2})(?=[.,]\d)/g, asDigits)
+    .replace(/(?<![a-z\d])(?:o|[il]{1,2})(?=[.,]\d)|(?<![a-z])o[.,]o+(?=g)/g, asDigits)
     .replace(/(?<![a-z])[oilt]{1,3}(?= ?(?:m?g|ml)(?![a-z]))/g, asDigits);
 
 /** Every place where a long name nearly stands among `letters`, the closest and longest first. */

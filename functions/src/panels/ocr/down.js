@@ -1,4 +1,5 @@
 // Reads a table that has its nutrients down the side, or running text, as rows and columns.
+import { overlap } from '../../ocr/lines.js';
 import { minBy } from '../../ocr/statistics.js';
 import { closestTo } from './facing.js';
 import { headingsOf } from './headings.js';
@@ -86,9 +87,19 @@ function cellsOf(row, full) {
   });
 }
 
+/** A figure between two empty rows has nothing to line up with, so on a bent pack it may be either's. */
+const isAdrift = (row, at, rows) =>
+  row.nutrient !== 'energy' &&
+  row.amounts.every(({ isLoose }) => isLoose) &&
+  [rows[at - 1], rows[at + 1]].every(
+    (next) => next?.amounts.length === 0 && overlap(next, row) > 0,
+  );
+
 /** The `rows` on a sheet, each with its `cells`, and the `headings` of their columns, if it has any. */
 export function tableDown(sheet, serving) {
-  const filled = rowsOf(sheet).filter(({ amounts }) => amounts.length > 0);
+  const filled = rowsOf(sheet).filter(
+    (row, at, all) => row.amounts.length > 0 && !isAdrift(row, at, all),
+  );
   // If the row under an implied name is left empty, that name has taken its figures.
   const found = filled.filter(
     ({ impliedBy }) => !impliedBy || filled.some(({ nutrient }) => nutrient === impliedBy),

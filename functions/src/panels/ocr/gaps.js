@@ -11,7 +11,7 @@ const SAME_ROW = 0.6;
 
 const isNear = (item, depth) => (other) => Math.abs(other.level - item.level) < depth;
 
-/** Where the row of a macro crosses a column of figures and has none. */
+/** Where the row of a macro, or the one under it, crosses a column of figures and has none. */
 function missingFigures(rows, figures, height) {
   const gapAt = (row) => (column) => {
     const near = column.filter(isNear(row, REACH * height));
@@ -20,7 +20,7 @@ function missingFigures(rows, figures, height) {
     return { ...spanOf(near), y: guide.y + row.level - guide.owner.level };
   };
   return rows
-    .filter(({ nutrient }) => MACROS.includes(nutrient))
+    .filter((row, at) => [row, rows[at - 1]].some((each) => MACROS.includes(each?.nutrient)))
     .flatMap((row) => stacksOf(figures).flatMap(gapAt(row)));
 }
 

@@ -60,6 +60,11 @@ test('knows a lost or smudged name by the row under it', () => {
   assert.deepEqual(figuresIn(lines), LAYOUTS[name].per100g);
 });
 
+test('does not trust a figure whose neighbours above and below were missed', () => {
+  const lines = reprinted('Dutch, sugar-free', [/(?<=polyolen).*/, ''], [/(?<=Zout).*/, '']);
+  assert.deepEqual(panelIn(lines).doubts, ['proteinG']);
+});
+
 test('keeps "100 g" over its own column when headings run together', () => {
   const print = `
     Valeurs    100guneportion(40g)

@@ -76,7 +76,8 @@ export const LAYOUTS = {
       Nutrition Facts Servings: 12, Serv. size: 4 pieces
       (14g), Amount per serving: Calories 50, Total Fat
       0g (0% DV), Sodium 5mg (0% DV), Total Carb.
-      12g (4% DV), Total Sugars 9g, Protein 0g.`,
+      12g (4% DV), Total Sugars 9g, Protein less
+      than 1g, Iron (0% DV).`,
   },
   Canadian: {
     per100g: [52, 3.6, 4.8, 2],
