@@ -94,6 +94,7 @@ test('a half-written recipe outlives a restart, and its grams are a guess until 
   await typeMeal(app, '300 g of sunday dal');
   await app.button(/^Sunday dal.*Check amount/).click();
   await expect(app.text(/ingredients before cooking/)).toBeVisible();
+  await expect(app.text(/1\sportion · 120\sg/)).toBeVisible();
 });
 
 test('a favourite keeps its amounts, and a repeat follows her corrected food', async ({

@@ -4,7 +4,7 @@ import { isEstimate, portionInWords, portionsOf, steppedGrams } from '@demilune/
 import { useStore } from '@tanstack/react-form';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
@@ -24,12 +24,12 @@ import { Nutrients } from './Nutrients';
 /** How much of an item she had, in grams or in household portions. */
 export function AmountSheet({ item, onSave, close }) {
   const { t } = useTranslation('meals');
-  const [portions] = useState(() => {
+  const ownFood = useOwnFoods(isOwnItem(item)).records.find(({ id }) => id === item.foodId);
+  const firstGrams = (ownFood ?? item.basis ?? item).grams;
+  const portions = useMemo(() => {
     const known = portionsOf(item);
-    return known.length > 0
-      ? known
-      : [{ label: t('amount.first'), grams: (item.basis ?? item).grams }];
-  });
+    return known.length > 0 ? known : [{ label: t('amount.first'), grams: firstGrams }];
+  }, [item, firstGrams, t]);
   const [portion, setPortion] = useState(item.portion);
   const { form, save, edited } = useSchemaForm({
     schema: amountForm,
@@ -42,7 +42,6 @@ export function AmountSheet({ item, onSave, close }) {
       close();
     },
   });
-  const ownFood = useOwnFoods(isOwnItem(item)).records.find(({ id }) => id === item.foodId);
   const typed = useStore(form.store, ({ values }) => values.grams);
   const grams = readNumber(typed, RANGES.grams).value ?? item.grams;
 

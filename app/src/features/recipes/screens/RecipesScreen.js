@@ -51,7 +51,7 @@ export function RecipesScreen({ navigation }) {
         )
       }
     >
-      <Stack style={styles.controls}>
+      <Stack gap="gap" style={styles.controls}>
         {searching ? (
           <TextField
             autoFocus
