@@ -46,7 +46,7 @@ const CONCENTRATES = {
     /(?:(?:F,)*[FV]+,?&+)?[FVU]*(?:\(?J\(?[CKD]|J,[CD](?![FVUJ]))/,
     /(?:(?:F,)*F,?&+)?F[CK]/,
     // "reduced grape juice", "apple juice powder", "pear juice (evaporated)", "reduction of fig juice"
-    /(?:R|Po)U?F+(?:&F+)?J[CKP]?|(?:F&)?F+J(?:P|[(,]?R(?![FVUJ]))/,
+    /(?:R|Po)U?F+(?:&F+)?J[CKP]?|(?:F&)?F+J(?:P|\(R\))/,
   ],
   substancesIn(parts, before) {
     const fruits = parts.filter(({ letter }) => letter === 'F').map(({ stem }) => stem);

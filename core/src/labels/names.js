@@ -92,7 +92,7 @@ function listsItsParts(tokens, end) {
 
 /** The ketchup of "tomatoes (148 g per 100 g of ketchup)" is the product, and no part of it. */
 const isTheProduct = (tokens, at) =>
-  /\b(?:per|make) 100 ?(?:g|ml)(?: \w+){0,2}$/.test(
+  /\b(?:per|make) 100 ?(?:g|ml)(?: (?!and|with)\w+){0,2}$/.test(
     tokens
       .slice(Math.max(0, at - 5), at)
       .map(({ stem }) => stem)

@@ -38,6 +38,7 @@ const NUTRIENTS = new Set(
 const IN_AN_ALLERGEN = new Set(['seed', 'bean', 'dioxide', 'brazil', 'pine', 'solid']);
 const HARD_PART_STEMS = stemsOf(HARD_PARTS);
 const ENDS_A_NAME = new Set(['and', 'in', 'with']);
+const ENDS_A_CLAIM = new Set('but just only instead with contain use using sweetened'.split(' '));
 const MIN_ROWS_IN_A_PANEL = 3;
 const MIN_ITEMS_IN_A_LIST = 3;
 
@@ -62,7 +63,9 @@ function isAllergenLine(tokens, at) {
 
 /** A sentence such as "0 g added sugar per serving". */
 const isAZeroClaim = (tokens) =>
-  /^0 ?(?:g|%) (?:added )?sugar[^,]*$/.test(tokens.map(({ stem }) => stem).join(' '));
+  /^0 ?(?:g|%) (?:added )?sugar(?: per(?: \w+){1,3})?\W*(?:$|sweetened)/.test(
+    tokens.map(({ stem }) => stem).join(' '),
+  );
 
 function cuesIn(tokens) {
   const rows = tokens.map((_, at) => isPanelRow(tokens, at));
@@ -104,6 +107,11 @@ function reachOf(tokens, cue, isInList) {
   const nextLine = tokens.findIndex((_, at) => opensALine(tokens, at));
   const opensAList = tokens[0].stem === 'non' || (nextLine < 0 && goesOnAsAList(tokens));
   if (cue.isBrief && (isInList || opensAList)) return { end: briefLength(tokens) };
+  // "No added sugar, sweetened with aspartame" denies only the sugar.
+  const turn = tokens.findIndex(
+    ({ stem }, at) => at > (cue.words?.length ?? 0) && ENDS_A_CLAIM.has(stem),
+  );
+  if (cue.isClaim && turn > 0) return reachOf(tokens.slice(0, turn), cue, isInList);
   if (!isInList && cue.zone === 'denied' && tokens[nextLine - 1]?.isLineEnd)
     return { end: nextLine - 1 };
 
@@ -140,7 +148,9 @@ export function markNotes(tokens, isHeaded) {
       continue;
     }
     // "This product does not contain" opens its sentence, though the cue is "not contain".
-    const opensTheSentence = tokens.slice(0, start).every(({ kind }) => kind === 'plain');
+    const opensTheSentence = tokens
+      .slice(0, start)
+      .every(({ kind }) => kind === 'plain' && tokens[start].stem === 'not');
     const isInList = opensTheSentence ? isHeaded : !opensALine(tokens, start);
     const note = untilBracketCloses(tokens.slice(start));
     const { end, doubtFrom } = reachOf(note, found[start], isInList);

@@ -31,7 +31,8 @@ export const LOOKALIKES = `sugar snap/pea/pumpkin/alcohol/beet/kelp | sugar cane
   | royal/grass/pork/petroleum jelly | orange b vitamin/carotene`;
 
 /** Claims: what follows is not in the food. */
-export const CLAIMS = 'free from/of | not contain/include | contain no | made without | never';
+export const CLAIMS =
+  'free from/of | not contain/include | contain no | made without | never | not sweetened with';
 
 /** Trace warnings: what follows is not an ingredient. */
 export const TRACES = `may contain/include | may also contain | may be present | contain trace
