@@ -49,7 +49,10 @@ export const weekdayOf = (date) => new Date(date).getUTCDay();
 export const mondayOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
 /** The date that she means: a time still to come today is yesterday's, if that is within `hours`. */
-export function likelyDateOf({ date, clock }, now, hours) {
+export function likelyDateOf({ date, clock, movedFrom }, now, hours) {
+  // From 23:30, 00:10 is 40 minutes on.
+  const dayAfter = atClock(addDays(date, 1), clock);
+  if (dayAfter <= now && dayAfter - atClock(date, movedFrom) < 2 * HOUR) return dateOf(dayAfter);
   const dayBefore = addDays(date, -1);
   return date === dateOf(now) && now - atClock(dayBefore, clock) < hours * HOUR ? dayBefore : date;
 }

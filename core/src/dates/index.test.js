@@ -15,6 +15,7 @@ import {
   datesOfMonth,
   daysBetween,
   instantOf,
+  likelyDateOf,
   monthOf,
   stampOf,
   weekdayOf,
@@ -70,4 +71,13 @@ it('keeps the second, the date and the clock in a stamp', () => {
     ),
     { seed: 24, numRuns: 300 },
   );
+});
+
+it('dates a time that she picks across midnight, either way', () => {
+  const now = atClock('2027-01-08', '00:30');
+  const dateFor = (date, movedFrom, clock) => likelyDateOf({ date, movedFrom, clock }, now, 12);
+  assert.equal(dateFor('2027-01-08', '00:30', '21:30'), '2027-01-07');
+  assert.equal(dateFor('2027-01-07', '23:30', '00:10'), '2027-01-08');
+  assert.equal(dateFor('2027-01-07', '23:30', '00:45'), '2027-01-07');
+  assert.equal(dateFor('2027-01-07', '08:00', '00:10'), '2027-01-07');
 });

@@ -41,7 +41,12 @@ export function TimesSheet({
     },
   });
 
-  const startFrom = (start) => form.setFieldValue('start', timesToPick({ start }).start);
+  // Field by field, so that the date counts as her choice and no longer follows the time.
+  function startFrom(start) {
+    const { date, clock } = timesToPick({ start }).start;
+    form.setFieldValue('start.date', date);
+    form.setFieldValue('start.clock', clock);
+  }
 
   async function remove() {
     await onDelete();
