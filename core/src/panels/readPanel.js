@@ -1,6 +1,7 @@
 import { RANGES } from '../input/index.js';
 import { areDifferent, pickColumn } from './columns.js';
 import { settleFigures } from './figures.js';
+import { isSureServing } from './servingCheck.js';
 
 const FIELDS = { energy: 'kcal', protein: 'proteinG', carbs: 'carbsG', fat: 'fatG' };
 
@@ -61,6 +62,12 @@ export function readPanel(transcripts, { fromOcr = false } = {}) {
   );
 
   const serving = vote(picked.map((column) => column?.serving?.value).filter(isLoggable));
+  const wordings = transcripts
+    .filter((each, at) => each && picked[at]?.serving?.value === serving.value)
+    .map((each) => each.serving);
+  const isWeighed =
+    serving.isClear &&
+    (basis.value !== 'serving' || isSureServing(serving.value, wordings, transcripts.length));
   const grams = { '100g': 100, serving: serving.value }[basis.value];
   const { values, unsure, addsUp } = settleFigures(columns, { grams, looks: transcripts.length });
   const isWhole = Object.keys(FIELDS).every((row) => row in values);
@@ -69,7 +76,7 @@ export function readPanel(transcripts, { fromOcr = false } = {}) {
       .filter((row) => !(row in values) || unsure.includes(row) || (isWhole && !addsUp))
       .map((row) => FIELDS[row]),
     ...(isClear && basis.isClear ? [] : ['basis']),
-    ...(basis.value === 'serving' && !serving.isClear ? ['servingGrams'] : []),
+    ...(basis.value === 'serving' && !isWeighed ? ['servingGrams'] : []),
   ];
   const scaledBy = (factor) =>
     Object.fromEntries(
@@ -83,7 +90,7 @@ export function readPanel(transcripts, { fromOcr = false } = {}) {
     figures: scaledBy(1),
     basis: basis.value ?? '100g',
     unit: (lead.weight ?? lead.serving)?.unit ?? 'g',
-    ...(serving.isClear && { servingGrams: serving.value }),
+    ...(isWeighed && { servingGrams: serving.value }),
     prepared: lead.prepared,
     addsUp,
     doubts,

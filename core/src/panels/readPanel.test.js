@@ -65,6 +65,27 @@ test('asks for the weight of a serving that has none, and keeps its figures', ()
   );
 });
 
+test('doubts a serving weight that does not fit its measure, or has run into the word before', () => {
+  const doubtsWith = (serving) => readPanel([panel('Per serving', BAR, serving)], OCR).doubts;
+  for (const serving of ['2 oz (86g)', '2 Tbsp (132g)', '½ cup (440g)', '11 pie40g'])
+    assert.deepEqual(doubtsWith(serving), ['servingGrams'], serving);
+  for (const serving of [
+    '2 oz (56g)',
+    '2 Tbsp(40g)',
+    '1½ cups (440g)',
+    '8 fl oz (240mL)',
+    '1barof40g',
+  ])
+    assert.deepEqual(doubtsWith(serving), [], serving);
+});
+
+test('doubts a serving weight that only one look could read, until another reads it', () => {
+  const [read, unread] = ['1 bar (40g)', '1 bar'].map((each) => panel('Per serving', BAR, each));
+  const { servingGrams, doubts } = readPanel([read, unread], OCR);
+  assert.deepEqual([servingGrams, doubts], [undefined, ['servingGrams']]);
+  assert.deepEqual(per100g([read, unread, read], OCR), [500, 20, 40, 30]);
+});
+
 test('asks what a column is for when nothing says so', () => {
   assert.deepEqual(readPanel([panel('', OATS)]).doubts, ['basis']);
 });

@@ -111,12 +111,15 @@ export function energyReadings(cell, name) {
   ].filter(Boolean);
 }
 
-const FRACTION_OF_OUNCE = /(?:(\d+)[ -]*)?(\d)[/⁄](\d)(?= ?(?:fl|oz))/i;
+const FRACTION_OF_OUNCE = /(?:(\d+)[ -]*)?(\d)\/(\d)(?= ?(?:fl|oz))/i;
+
+/** "1½" as "1 1/2". */
+export const withPlainFractions = (text) =>
+  text.replace(/[¼½¾⅓⅔]/g, (fraction) => ` ${fraction.normalize('NFKC')}`).replace(/⁄/g, '/');
 
 /** "1½ oz" as "1.5 oz", and "33 cl" as "330 ml". */
 const inPlainMeasures = (text) =>
-  text
-    .replace(/[¼½¾⅓⅔]/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
+  withPlainFractions(text)
     .replace(FRACTION_OF_OUNCE, (_, whole = 0, over, under) => Number(whole) + over / under)
     .replace(/(\d+(?:[.,]\d)?) ?cl\b/i, (_, count) => `${10 * count.replace(',', '.')} ml`);
 

@@ -84,9 +84,11 @@ export function servingOf({ lines, height }) {
   );
   if (!stated) return { text: '' };
   const rowsBelow = ({ level }) => (level - stated.level) / Math.max(height, stated.height);
+  // In a panel of blocks side by side, what follows a nutrient's name belongs to that nutrient.
   const beside = lines
     .filter((line) => line.x > stated.right && Math.abs(rowsBelow(line)) < SAME_ROW)
-    .sort((a, b) => a.x - b.x);
+    .sort((a, b) => a.x - b.x)
+    .filter((_, at, row) => row.slice(0, at).every(({ line }) => line.labels.length === 0));
   const below = lines.filter(
     (line) =>
       rowsBelow(line) > 0 &&

@@ -64,7 +64,7 @@ export const LAYOUTS = {
     print: `
       Nutrition        Amount/serving   %DV   Amount/serving    %DV
       Facts            Total Fat 12g    15%   Total Carb. 16g    6%
-      Serving size       Sat. Fat 2g    10%     Fiber 3g        11%
+      Serving size       Sat. Fat 2g    10%     Fiber 3g        11%   Less than  65g  80g
       1 bar (40g)        Trans Fat 0g           Total Sugars 7g
       Calories  200    Cholesterol 0mg   0%   Protein 8g
       per serving      Sodium 90mg       4%`,
