@@ -62,7 +62,7 @@ function unlikeliness(typed, word, isExpected) {
     return 0.8;
   if (edits === 1 && typed.length >= MIN_LENGTH.slip && isLongEnough(MIN_LENGTH.anyLetter))
     return isFarKey(typed, word) ? Infinity : 1;
-  return edits === 2 && typed.length >= MIN_LENGTH.twoLetters ? 2 : Infinity;
+  return edits === 2 && Math.min(typed.length, word.length) >= MIN_LENGTH.twoLetters ? 2 : Infinity;
 }
 
 /**
