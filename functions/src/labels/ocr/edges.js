@@ -9,6 +9,7 @@ import {
   isHemmedIn,
   lineAt,
   MIN_NAME_LENGTH,
+  NEXT_LETTER,
   roomAt,
   ROWS_TO_SHOW_A_MARGIN,
   START,
@@ -59,11 +60,13 @@ function isSqueezed({ glyphs }, side) {
 
 /**
  * The rows that run round a can or under a thumb. All are cut alike, so they keep a false margin,
- * and only their broken words and squeezed letters tell.
+ * and only broken words, squeezed letters or a cover hard against every row tell.
  */
 function hiddenRows(list, side) {
   const { rows } = list;
   const full = rows.filter((row) => roomAt(list, row, side) <= MIN_NAME_LENGTH);
+  const isCovered = (row) => surfaceBeyond(list, row, side, NEXT_LETTER) === 'cover';
+  if (side === END && full.length >= ROWS_TO_SHOW_A_MARGIN && full.every(isCovered)) return full;
   const isHyphenated = (row) => /-$/.test(rows[rows.indexOf(row) - Number(side === START)]?.text);
   // Past the list's end, we know too few words to tell a fragment.
   const endsInOtherPrint = (row) =>

@@ -8,7 +8,7 @@ export const MIN_NAME_LENGTH = 4;
 export const CLEAR_OF_THE_INK = 1.2;
 export const ROWS_TO_SHOW_A_MARGIN = 3;
 export const LEGIBLE = 0.75;
-const NEXT_LETTER = { from: 1, to: 2.2 };
+export const NEXT_LETTER = { from: 1, to: 2.2 };
 // Half of a letter is often read as a mark: "pork (8)", "wh.".
 const CUT_AMOUNT = /[a-z] ?\((?:\d\d?\)?)?$/i;
 const CUT_LETTER = /\b(?!(?:i+|mc?g|ml)\W)[a-z]{2,4}[^\w,]$/;
