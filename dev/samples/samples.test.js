@@ -60,6 +60,25 @@ test('gives no verdict when glare hides the sugars', async () => {
   assert.deepEqual([verdict, reading], [null, 'unsure']);
 });
 
+test('gives no verdict when glare down one side leaves a whole word on every row', async () => {
+  const photo = await photoOf({
+    fillers:
+      'onion powder, garlic, sunflower oil, salt, yeast extract, potato starch, white pepper'.split(
+        ', ',
+      ),
+    worry: 'aspartame',
+    place: 0,
+    lettersInALine: 40,
+    font: 'Liberation Serif',
+    scheme: { paper: '#22406B', ink: '#F4F4F4' },
+    section: 'Keep refrigerated.',
+    reach: 'side',
+    spoil: 'glare',
+    strength: 7,
+  });
+  assert.equal((await judgePhoto(photo)).verdict, null);
+});
+
 test('gives no verdict when the photo stops above the end of the list', async () => {
   const photo = sample('label-plain-yoghurt').extract({
     left: 0,
