@@ -20,12 +20,16 @@ export const isSure = ({ confidence }) => confidence >= SURE;
 
 /**
  * Nothing more is read after `deadline` (epoch ms), nor more than `maxLines` at one look.
- * `spell` and `withChinese` are passed to `recognise`.
+ * `spell`, `withChinese` and the `firstView` are passed to `recognise`.
  */
-export const openPage = async (jpeg, { deadline, maxLines, spell, withChinese = false }) => ({
+export const openPage = async (
+  jpeg,
+  { deadline, maxLines, spell, withChinese = false, firstView = FIRST_VIEW },
+) => ({
   picture: await decode(jpeg),
   deadline,
   maxLines,
+  firstView,
   spelling: { spell, withChinese },
 });
 
@@ -42,7 +46,7 @@ export const find = (
   megapixels = OVERVIEW_MEGAPIXELS,
 ) => (Date.now() < deadline ? detect(picture, area, Math.min(megapixels, MAX_MEGAPIXELS)) : []);
 
-export async function read({ picture, deadline, spelling }, ribbons, view = FIRST_VIEW) {
+export async function read({ picture, deadline, spelling, firstView }, ribbons, view = firstView) {
   const lines = [];
   for (const ribbon of ribbons) {
     const unread = { ...ribbon, text: '', confidence: 0 };

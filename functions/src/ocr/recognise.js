@@ -6,6 +6,7 @@ const MAX_STRIP_WIDTH = 3200;
 // In pixels of a strip: what one guess stands for, and what each part shows of its neighbours.
 const [STEP, OVERLAP] = [8, 48];
 const MIN_LIKELIHOOD = 0.001;
+const GREY = 128;
 
 /** The likely characters at one step, with a letter's cases and look-alike forms taken as one. */
 function guessesFrom(likelihoods, alphabet) {
@@ -23,9 +24,10 @@ function guessesFrom(likelihoods, alphabet) {
   return [...guesses.values()];
 }
 
-function columnsOf({ data, info }, from, to) {
-  const width = to - from;
-  const part = new Uint8ClampedArray(3 * width * info.height);
+/** Some columns of a strip, filled out with grey to at least `minWidth`. */
+function columnsOf({ data, info }, from, to, minWidth) {
+  const width = Math.max(to - from, minWidth);
+  const part = new Uint8ClampedArray(3 * width * info.height).fill(GREY);
   for (let row = 0; row < info.height; row++)
     part.set(
       data.subarray(3 * (row * info.width + from), 3 * (row * info.width + to)),
@@ -35,7 +37,7 @@ function columnsOf({ data, info }, from, to) {
 }
 
 /** The guesses at each step along a strip, which is shown in overlapping parts of `partWidth`. */
-async function stepsAlong(strip, partWidth, withChinese) {
+async function stepsAlong(strip, { partWidth = MAX_STRIP_WIDTH, minWidth = 0 }, withChinese) {
   const { recogniser, alphabet, westernAlphabet } = await models();
   const characters = withChinese ? alphabet : westernAlphabet;
   const { width } = strip.info;
@@ -43,8 +45,8 @@ async function stepsAlong(strip, partWidth, withChinese) {
   const steps = [];
   for (let left = 0; left < width; left += stride) {
     const from = Math.max(0, left - OVERLAP);
-    const part = columnsOf(strip, from, Math.min(width, left + stride + OVERLAP));
-    const { data, dims } = await run(recogniser, part);
+    const to = Math.min(width, left + stride + OVERLAP);
+    const { data, dims } = await run(recogniser, columnsOf(strip, from, to, minWidth));
     const [, length, choices] = dims;
     const first = (left - from) / STEP;
     for (let step = first; step < Math.min(length, first + stride / STEP); step++)
@@ -56,23 +58,25 @@ async function stepsAlong(strip, partWidth, withChinese) {
 /**
  * Reads the print under a ribbon. The view takes in `room` times the ribbon's height. Narrow type
  * loses letters, so it is widened `stretch` times, or to a `letterWidth` if it was read before. The
- * recogniser learnt from short lines, and reads a long one better in parts of `partWidth`.
+ * recogniser learnt from strips of one size, so it reads a long line better in parts of
+ * `partWidth`, and a short one when filled out to `minWidth`.
  *
  * `spell` turns the guesses at each step along the line into `{ text, confidence }`. Specks are
  * often seen as Chinese characters, so those are dropped unless `withChinese` is set.
  */
 export async function recognise(picture, ribbon, view, { spell, withChinese }) {
-  const { room, stretch, letterWidth, partWidth = MAX_STRIP_WIDTH } = view;
+  const { room, stretch, letterWidth } = view;
   const height = room * ribbon.height;
-  const shape = letterWidth
-    ? (letterWidth * (ribbon.text.length + 2)) / STRIP_HEIGHT
-    : (stretch * lengthOf(ribbon)) / height;
+  const shape =
+    letterWidth && ribbon.text !== undefined
+      ? (letterWidth * (ribbon.text.length + 2)) / STRIP_HEIGHT
+      : (stretch * lengthOf(ribbon)) / height;
   const size = {
     width: Math.min(Math.round(Math.max(1, shape) * STRIP_HEIGHT), MAX_STRIP_WIDTH),
     height: STRIP_HEIGHT,
   };
   const strip = straighten(picture, { ...ribbon, height }, size);
   // The recogniser loses fewer letters at half the contrast.
-  const pale = { ...strip, data: strip.data.map((level) => 128 + level / 2) };
-  return { ...ribbon, ...spell(await stepsAlong(pale, partWidth, withChinese)) };
+  const pale = { ...strip, data: strip.data.map((level) => GREY + level / 2) };
+  return { ...ribbon, ...spell(await stepsAlong(pale, view, withChinese)) };
 }
