@@ -1,37 +1,39 @@
 import { readHeading } from './headings.js';
-import { energyReadings, gramReadings, weightIn } from './readings.js';
+import { energyReadings, gramReadings } from './readings.js';
+import { servingReadings } from './serving.js';
+import { joined, readingsOf, spellingsOf } from './spellings.js';
 import { amountsIn, nutrientNamed } from './terms.js';
 
-const GRAM_ROWS = ['fat', 'saturates', 'carbs', 'sugars', 'polyols', 'fibre', 'protein', 'alcohol'];
+export const GRAM_ROWS = 'fat saturates carbs sugars polyols fibre protein alcohol'.split(' ');
 const SAME_RATIO = 0.06;
 const MIN_DILUTION = 1.5;
 const MIN_ROWS_IN_RATIO = 3;
 
 const isNear = (a, b) => Math.abs(a / b - 1) <= SAME_RATIO;
-const likeliest = (readings = []) => [...readings].sort((a, b) => a.cost - b.cost)[0];
+const likeliest = ({ cells }, row) => cells[row][0]?.value;
 
 /** The readings of each nutrient's cell in one column. */
 function cellsOf(rows, at, fromOcr) {
   const rowOf = (nutrient) => rows.find((row) => row.nutrient === nutrient);
   const cellOf = (nutrient) => rowOf(nutrient)?.cells[at] ?? '';
-  const amounts = GRAM_ROWS.flatMap((nutrient) => amountsIn(cellOf(nutrient)).slice(0, 1));
+  const amounts = GRAM_ROWS.flatMap((nutrient) =>
+    amountsIn(spellingsOf(cellOf(nutrient))[0].text).slice(0, 1),
+  );
   const withUnit = amounts.filter(({ unit, digits }) => unit || /[89]$/.test(digits));
   const options = { fromOcr, expectsUnit: withUnit.length > amounts.length / 2 };
 
   const energy = rows.filter(({ nutrient }) => nutrient === 'energy');
   return {
-    energy: energyReadings(
-      energy.map(({ cells }) => cells[at]).join(' / '),
-      energy.map(({ name }) => name).join(),
+    energy: readingsOf(joined(energy.map(({ cells }) => cells[at])), (text) =>
+      energyReadings(text, energy.map(({ name }) => name).join()),
     ),
     ...Object.fromEntries(
-      GRAM_ROWS.map((nutrient) => [nutrient, gramReadings(cellOf(nutrient), options)]),
+      GRAM_ROWS.map((row) => [row, readingsOf(cellOf(row), (text) => gramReadings(text, options))]),
     ),
   };
 }
 
-const ratioIn = (nutrient, column, other) =>
-  likeliest(other.cells[nutrient])?.value / likeliest(column.cells[nutrient])?.value;
+const ratioIn = (row, column, other) => likeliest(other, row) / likeliest(column, row);
 
 /** How many times `other`'s figures are `column`'s, if enough rows agree, or the energy and the serving do. */
 function ratioBetween(column, other, serving) {
@@ -71,7 +73,7 @@ const PREFERENCES = [
 
 /** Of two columns for 100 g with no word on which is as sold, a much lighter one may be diluted. */
 function mayBeMadeUp(column, columns) {
-  const kcalOf = ({ cells }) => likeliest(cells.energy)?.value;
+  const kcalOf = (each) => likeliest(each, 'energy');
   const isRicher = (other) =>
     other.basis === '100g' && !other.prepared && kcalOf(other) > MIN_DILUTION * kcalOf(column);
   return column.basis === '100g' && !column.asSold && columns.some(isRicher);
@@ -89,7 +91,7 @@ function basisByLayout(rows, serving) {
 /** Whether two looks picked different columns: both read several figures, and they share none but 0. */
 export function areDifferent(column, other) {
   const compared = Object.keys(column.cells).filter((row) =>
-    [column, other].every(({ cells }) => likeliest(cells[row])?.value > 0),
+    [column, other].every((each) => likeliest(each, row) > 0),
   );
   const isShared = (row) =>
     column.cells[row].some(({ value }) => other.cells[row].some((each) => each.value === value));
@@ -98,8 +100,8 @@ export function areDifferent(column, other) {
 
 /**
  * The column of a transcript to log from: the food as sold, per 100 g where that is printed.
- * Beside its heading's facts it has its place `at`, its `cells`, the panel's `serving`, and `echoes`:
- * the cells of the columns that repeat it in some `ratio`.
+ * Beside its heading's facts it has its place `at`, its `cells`, what a serving may weigh
+ * (`servings`), and `echoes`: the cells of the columns that repeat it in some `ratio`.
  */
 export function pickColumn(transcript, fromOcr) {
   const rows = transcript.rows.map((row) => ({ nutrient: nutrientNamed(row.name), ...row }));
@@ -111,14 +113,18 @@ export function pickColumn(transcript, fromOcr) {
     );
   if (columns.length === 0) return undefined;
 
-  const stated = weightIn(transcript.serving);
+  const weights = servingReadings(transcript.serving);
+  const [stated] = weights;
   const headed = transcript.headings
     .map(readHeading)
     .find(({ basis, weight }) => basis === 'serving' && weight);
   // The heading "per 100 g" often stands beside the words about the serving.
   const serving = (stated?.value === 100 && headed?.weight) || (stated ?? headed?.weight);
   const proven = columns.map((column) => withProvenBasis(column, columns, serving));
-  const column = PREFERENCES.map((isWanted) => proven.find(isWanted)).find(Boolean);
+  // An American panel's first column is for the food as sold, whatever was read above it.
+  const isFirstByLaw = isAmerican(rows) && stated && !proven.some(({ basis }) => basis === '100g');
+  const preferred = PREFERENCES.map((isWanted) => proven.find(isWanted)).find(Boolean);
+  const column = isFirstByLaw ? proven[0] : preferred;
   const isAlone = columns.length === 1;
   const isFirst = column.at === 0;
   const isHeaded = column.basis === '100g' || column.basis === 'serving';
@@ -133,9 +139,8 @@ export function pickColumn(transcript, fromOcr) {
   return {
     ...column,
     basis: (!mayBeMadeUp(column, proven) && !isMisread && basis) || undefined,
-    // An American panel's second column holds only percentages, so its heading is not about these.
-    prepared: column.prepared && !(isAlone && basis === 'serving' && isAmerican(rows)),
-    serving: isMisread ? stated : ownServing,
+    prepared: column.prepared && !isFirstByLaw,
+    servings: isMisread || ownServing === stated ? weights : [{ likelihood: 1, ...ownServing }],
     echoes: proven
       .filter((other) => other !== column && other.prepared === column.prepared)
       .map((other) => ({ cells: other.cells, ratio: ratioBetween(column, other, serving) }))

@@ -1,6 +1,6 @@
 // Whether a food's energy is what its protein, carbohydrate and fat would give.
 
-const KCAL_A_GRAM = { protein: 4, carbs: 4, fat: 9 };
+export const KCAL_A_GRAM = { protein: 4, carbs: 4, fat: 9 };
 // Makers may use a food's own factors, which differ from Atwater's general ones by a few per cent.
 const USUAL_ERROR = 0.025;
 const MAX_ERROR = 0.08;
@@ -16,7 +16,7 @@ const total = (termOf) =>
 function gapOf(readings, { fibre, polyols = 0, alcohol = 0 }) {
   const plain = total((macro, kcal) => kcal * readings[macro].value);
   const carbs = readings.carbs.value;
-  const least = plain - 4 * Math.min(carbs, 0.6 * (fibre ?? 0) + polyols);
+  const least = plain - 4 * Math.min(carbs, (fibre <= carbs ? 0.6 * fibre : 0) + polyols);
   const most = plain + 2 * (fibre ?? UNPRINTED_FIBRE * carbs) + 2.4 * polyols + 7 * alcohol;
   return Math.max(0, least - readings.energy.value, readings.energy.value - most);
 }

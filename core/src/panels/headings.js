@@ -3,7 +3,7 @@ import { folded, nutrientNamed, withDigitsCorrected } from './terms.js';
 
 // These match print with its spaces taken out, since OCR keeps few of them.
 const PER_100 =
-  /(?<![\d.,])100(?:[gq克]|m|毫升|公克|[98](?!\d))|(?:per|pour|pro|por|par|je|每)100(?![\d%])/;
+  /(?<![\d.,])1\.?00(?:[gq克]|m|毫升|公克|[98](?!\d))|(?:per|pour|pro|por|par|je|每)100(?!\d\d|[1-7%])/;
 const PER_100_ML = /100(?:m|毫升)/;
 const PER_SERVING = /se[rn]v?i?ng|serve|porti[oe]|porci|porzi|racion|份|dailyvalue|%dv/;
 const PER_PIECE =
@@ -16,10 +16,10 @@ const PREPARED =
 const SERVING_SIZE =
   /(?:se[rnv][a-z.]{0,5}|ng)s[il1]?[zs2]e|serves\d+g|portionsize|portionsgr|tamano|^(?:per|pour|par)(?!100)\d.*\(\d+(?:g|9|ml)\)|份量|食用量|^por[cz]i[oó]ne?:/;
 const MENTIONS_SERVING =
-  /(?:porti[oe]n?s?|serving|porzion[ei]|(?:ra|por)cion(?:es)?)(?:de|of|van|a|da|[=:(])\(?(?:\d|$)|\d(?:g|ml)\)?(?:serving|portion)|\dportions$/;
+  /(?:porti[oe]n?s?|serving|porzion[ei]|(?:ra|por)cion(?:es)?)(?:de|of|van|a|da|[=:(])\(?(?:\d|$)|\d(?:g|ml)\)?(?:serving|portion)|\dportions$|(?:cups?|tb?sp|pieces?)\W*\(\d/;
 const TITLE = /nutri|nahrwert|voedingsw|typical|[营營][养養]/;
 const NEGLIGIBLE =
-  /[eg]lig(?:ible|eable)|geringfugig|verwaarloosba|insignifica|trascurabil|significant ?source/;
+  /[eg](?:li|[uh])g(?:ible|e?able)|geringfugig|verwaarloosba|insignifica|trascurabil|significant ?source/;
 const PACK_WEIGHT = /net(?:t?o|w|q|\d|:)|净含量/;
 
 const squeezed = (text) =>
@@ -35,14 +35,17 @@ export const mentionsServing = (line) => MENTIONS_SERVING.test(squeezed(line));
 
 export const isPanelTitle = (line) => TITLE.test(squeezed(line));
 
-/** The nutrients that a pack leaves out of its table with "Contains negligible amounts of fat and salt". */
+/** The nutrients in "Contains negligible amounts of fat and salt" or "Fat, salt - negligible". */
 export function negligibleIn(text) {
-  const [, list = ''] = folded(text).split(NEGLIGIBLE);
-  return list
-    .split(/(?<!sat)\./)[0]
-    .split(/,|and|\b(?:et|und|en|y|e|or)\b/)
-    .map(nutrientNamed)
-    .filter(Boolean);
+  const [before, after] = folded(text).split(NEGLIGIBLE);
+  if (after === undefined) return [];
+  const listed = (list) =>
+    list
+      .split(/,|(?<!sat)\.|and|\b(?:et|und|en|y|e|or)\b/)
+      .map(nutrientNamed)
+      .filter(Boolean);
+  const following = listed(after.split(/(?<!sat)\./)[0]);
+  return following.length > 0 || /\d/.test(before) ? following : listed(before);
 }
 
 export const statesPackWeight = (line) => PACK_WEIGHT.test(squeezed(line));

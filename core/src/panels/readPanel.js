@@ -1,9 +1,10 @@
 import { RANGES } from '../input/index.js';
 import { areDifferent, pickColumn } from './columns.js';
-import { settleFigures } from './figures.js';
-import { isSureServing } from './servingCheck.js';
+import { settleFigures, settleServing } from './figures.js';
 
 const FIELDS = { energy: 'kcal', protein: 'proteinG', carbs: 'carbsG', fat: 'fatG' };
+// Two looks cannot outvote each other, so they need more.
+const barFor = (looks) => (looks === 2 ? 2.5 : 1);
 
 /** The commonest of some values, leaving out the undefined. It `isClear` at over `lead` times the next. */
 function vote(values, lead = 1) {
@@ -34,7 +35,8 @@ const isLoggable = (grams) => grams >= RANGES.grams.min && grams <= RANGES.grams
 /**
  * Reads a nutrition panel from one or more transcripts of it, each
  * `{ serving, headings, rows: [{ name, cells }] }` in the pack's own words, or null for a look that
- * found none. `fromOcr` allows for the slips of OCR. It gives null if they show no panel, or else:
+ * found none. `fromOcr` allows for the slips of OCR, whose cells and serving may be spellings. It
+ * gives null if they show no panel, or else:
  *
  * - `figures`: kcal, proteinG, carbsG and fatG as printed, without those that could not be read
  * - `basis`: '100g' or 'serving', with `servingGrams` if printed, and the `unit`, 'g' or 'ml'
@@ -61,36 +63,30 @@ export function readPanel(transcripts, { fromOcr = false } = {}) {
         : column.at === lead.at),
   );
 
-  const serving = vote(picked.map((column) => column?.serving?.value).filter(isLoggable));
-  const wordings = transcripts
-    .filter((each, at) => each && picked[at]?.serving?.value === serving.value)
-    .map((each) => each.serving);
-  const isWeighed =
-    serving.isClear &&
-    (basis.value !== 'serving' || isSureServing(serving.value, wordings, transcripts.length));
+  const serving = settleServing(
+    picked.map((column) => column?.servings.filter(({ value }) => isLoggable(value)) ?? []),
+  );
+  const isSure = (read) => read?.confidence >= barFor(transcripts.length);
   const grams = { '100g': 100, serving: serving.value }[basis.value];
-  const { values, unsure, addsUp } = settleFigures(columns, { grams, looks: transcripts.length });
-  const isWhole = Object.keys(FIELDS).every((row) => row in values);
+  const { rows, addsUp } = settleFigures(columns, { grams, looks: transcripts.length });
+  const isWhole = Object.keys(FIELDS).every((row) => rows[row]);
   const doubts = [
     ...Object.keys(FIELDS)
-      .filter((row) => !(row in values) || unsure.includes(row) || (isWhole && !addsUp))
+      .filter((row) => !isSure(rows[row]) || (isWhole && !addsUp))
       .map((row) => FIELDS[row]),
     ...(isClear && basis.isClear ? [] : ['basis']),
-    ...(basis.value === 'serving' && !isWeighed ? ['servingGrams'] : []),
+    ...(basis.value === 'serving' && !isSure(serving) ? ['servingGrams'] : []),
   ];
   const scaledBy = (factor) =>
     Object.fromEntries(
-      Object.entries(values).map(([row, value]) => [
-        FIELDS[row],
-        Number((value * factor).toFixed(2)),
-      ]),
+      Object.keys(rows).map((row) => [FIELDS[row], Number((rows[row].value * factor).toFixed(2))]),
     );
 
   return {
     figures: scaledBy(1),
     basis: basis.value ?? '100g',
-    unit: (lead.weight ?? lead.serving)?.unit ?? 'g',
-    ...(isWeighed && { servingGrams: serving.value }),
+    unit: lead.weight?.unit ?? serving.unit ?? 'g',
+    ...(isSure(serving) && { servingGrams: serving.value }),
     prepared: lead.prepared,
     addsUp,
     doubts,

@@ -12,7 +12,7 @@ export const ROW_NAMES = {
   otherFat: `trans unsaturated monounsaturate polyunsaturate insatures ungesattigte onverzadigd
     insaturadas insaturi fattyacid acidesgras fettsauren vetzuren acidigrassi acidosgrasos omega
     mufa pufa 反式 不饱和 不飽和`,
-  carbs: `carbohydrate carb carbs totalcarb glucides kohlenhydrate koolhydraten hidratos decarbono
+  carbs: `carbohydrate hydrate carb carbs totalcarb glucides kohlenhydrate koolhydraten hidratos decarbono
     carbohidratos carboidrati glucidos kolhydrat kulhydrat hiilihydraat sacharidy weglowodany
     ugljikohidrati karbohidrat 碳水 化合物 炭水化物`,
   sugars: 'sugar sugars sucres zucker suikers azucares zuccheri acucares cukry gula 糖',
@@ -20,7 +20,7 @@ export const ROW_NAMES = {
     allulose 糖醇`,
   fibre:
     'fibre fibres fiber dietary dietaryfiber fibra ballaststoffe vezels 膳食 纤维 纖維 食物繊維',
-  protein: `protein proteines proteinas eiweiss eiweib eiwit eiwitten bilkoviny bialko
+  protein: `protein prot proteines proteinas eiweiss eiweib eiwit eiwitten bilkoviny bialko
     bjelancevine 蛋白 白质 白質`,
   alcohol: 'alcohol alcool alkohol',
   salt: 'salt sel salz zout sal sale',

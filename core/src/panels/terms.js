@@ -5,7 +5,7 @@ import { ROW_NAMES } from './rowNames.js';
 const LONGEST_SHORT_NAME = 4;
 
 // OCR can hardly tell these letters apart.
-const blurred = (letters) => letters.replace(/[l1]/g, 'i');
+const blurred = (letters) => letters.replace(/[l1]/g, 'i').replace(/c/g, 'e');
 
 const NAMES = Object.entries(ROW_NAMES).flatMap(([nutrient, names]) =>
   names
@@ -37,7 +37,7 @@ const UNITS = {
 };
 const LESS_THAN = '[<≤]|l?ess ?th?an|^than|moins ?de|weniger ?als|menos ?de|meno ?di|minder ?dan';
 const DIGITS = "\\d \\d{3}(?= ?k)|0[.,] \\d+|\\d+(?:[.,·']{1,2}\\d+)?(?: 9(?![\\w.,%]| g))?";
-const TRACE = '(?<![a-z])(?:t[a-z]aces?|tracce|trazas|spuren|sporen|nil|negligible)(?![a-z])';
+const TRACE = '(?<![a-z])(?:t[a-z]aces?|tracce|trazas|spuren|sporen|nil|negligible)(?![a-z]| am)';
 const UNIT = Object.entries(UNITS)
   .map(([, pattern]) => `(${pattern})`)
   .join('|');
@@ -56,7 +56,7 @@ export const withDigitsCorrected = (text) =>
   text
     .replace(/(?<=^|# )o(?= ?(?:$|#))/g, asDigits)
     .replace(/(?:\d[.,]?|[il](?=oo ?[gm]))o[\do]*(?![a-fh-jn-z])/g, asDigits)
-    .replace(/(?<![a-z\d])(?:o|[il]{1,2})(?=[.,]\d)|(?<![a-z])o[.,]o+(?=g)/g, asDigits)
+    .replace(/(?<![a-z\d])(?:o|[il]{1,2})(?=[.,]\d)|(?<![a-z])o[.,]o+(?=[g\d])/g, asDigits)
     .replace(/(?<![a-z])[oilt]{1,3}(?= ?(?:m?g|ml)(?![a-z]))/g, asDigits);
 
 /** Every place where a long name nearly stands among `letters`, the closest and longest first. */
@@ -125,7 +125,8 @@ function nutrientOf(names) {
  * between two amounts. `otherWords` is the line with a "#" for each character of those.
  */
 export function termsIn(line) {
-  const text = folded(line);
+  // A capital O after a name is its amount, as in "CaloriesO".
+  const text = folded(line.replace(/(?<=[a-z] ?)O(?![a-z]|[A-Z]{2})/g, '0'));
   const long = longNamesIn(blankedOut(text, [...text.matchAll(LOOKALIKE)].map(rangeOf)));
   const short = [...blankedOut(text, long).matchAll(SHORT_NAME)].map((match) => ({
     nutrient: SHORT_NAMES.get(match[0]),

@@ -2,7 +2,7 @@
 import { nutrientNamed } from '@demilune/core/panels';
 import { overlap, spanOf } from '../../ocr/lines.js';
 import { minBy } from '../../ocr/statistics.js';
-import { closestTo, stacksOf } from './facing.js';
+import { closestTo, stacksOf } from './owners.js';
 import { MACROS } from './terms.js';
 
 const NAME_DEPTH = 2;

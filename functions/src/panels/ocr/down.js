@@ -1,25 +1,16 @@
 // Reads a table that has its nutrients down the side, or running text, as rows and columns.
+import { GRAM_ROWS, readHeading } from '@demilune/core/panels';
 import { overlap } from '../../ocr/lines.js';
 import { minBy } from '../../ocr/statistics.js';
-import { closestTo } from './facing.js';
+import { closestTo } from './owners.js';
 import { headingsOf } from './headings.js';
 import { rowsOf } from './rows.js';
 import { MAIN_ROWS } from './terms.js';
 
-const GRAM_ROWS = [
-  'fat',
-  'saturates',
-  'carbs',
-  'sugars',
-  'polyols',
-  'fibre',
-  'protein',
-  'alcohol',
-  'salt',
-];
 // In heights of the print.
 const ENERGY_DEPTH = 3;
 const BLOCK_DEPTH = 8;
+const INDENT = 2;
 
 /**
  * One row for each nutrient, and the `energy` rows. Claims above a panel and footnotes below it name
@@ -53,8 +44,20 @@ function panelRows(all, height) {
       (row) =>
         row.nutrient === 'energy' && Math.abs(row.level - first?.level) < ENERGY_DEPTH * height,
     ),
-    grams: GRAM_ROWS.map(rowOf).filter(Boolean),
+    grams: [...GRAM_ROWS, 'salt'].map(rowOf).filter(Boolean),
   };
+}
+
+/** Each set of rows that stand under each other and give all the main figures, and lastly all of them. */
+function panelsAmong(rows, indent) {
+  const anchors = rows.filter(({ nutrient }) => nutrient === MAIN_ROWS[0]);
+  const panels = anchors.map((anchor) => {
+    const column = rows.filter((row) => !row.name || overlap(row.whole, anchor.whole) > -indent);
+    const before = column.findLastIndex((row) => anchors.includes(row) && row.level < anchor.level);
+    return column.slice(before + 1);
+  });
+  const isWhole = (some) => MAIN_ROWS.every((main) => some.some((row) => row.nutrient === main));
+  return [...panels.filter(isWhole), rows];
 }
 
 /** The rows that have an amount in every column. A stray number or two makes no column. */
@@ -95,7 +98,21 @@ const isAdrift = (row, at, rows) =>
     (next) => next?.amounts.length === 0 && overlap(next, row) > 0,
   );
 
-/** The `rows` on a sheet, each with its `cells`, and the `headings` of their columns, if it has any. */
+function tableOf(panel, sheet, serving) {
+  const { energy, grams } = panelRows(panel, sheet.height);
+  if (grams.length === 0) return [];
+  const full = fullRows(grams);
+  const rows = [...energy, ...grams].map((row) => ({ ...row, cells: cellsOf(row, full) }));
+  const main = rows.filter(({ nutrient }) => MAIN_ROWS.includes(nutrient));
+  if (main.length === 0) return [];
+  const guides = minBy(full, ({ level }) => level).amounts;
+  return { rows, headings: headingsOf(sheet, main, guides, serving) };
+}
+
+/**
+ * The `rows` on a sheet, each with its `cells`, and the `headings` of their columns, if it has any.
+ * Of several panels it takes one for 100 g, whose figures are the least rounded.
+ */
 export function tableDown(sheet, serving) {
   const filled = rowsOf(sheet).filter(
     (row, at, all) => row.amounts.length > 0 && !isAdrift(row, at, all),
@@ -104,12 +121,9 @@ export function tableDown(sheet, serving) {
   const found = filled.filter(
     ({ impliedBy }) => !impliedBy || filled.some(({ nutrient }) => nutrient === impliedBy),
   );
-  const { energy, grams } = panelRows(found, sheet.height);
-  if (grams.length === 0) return undefined;
-  const full = fullRows(grams);
-  const rows = [...energy, ...grams].map((row) => ({ ...row, cells: cellsOf(row, full) }));
-  const main = rows.filter(({ nutrient }) => MAIN_ROWS.includes(nutrient));
-  if (main.length === 0) return undefined;
-  const guides = minBy(full, ({ level }) => level).amounts;
-  return { rows, headings: headingsOf(sheet, main, guides, serving) };
+  const panels = panelsAmong(found, INDENT * sheet.height);
+  const tables = panels.flatMap((rows) => tableOf(rows, sheet, serving));
+  return (
+    tables.find(({ headings }) => readHeading(headings.join('|')).basis === '100g') ?? tables[0]
+  );
 }

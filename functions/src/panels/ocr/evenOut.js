@@ -4,7 +4,7 @@ const CONTRAST = 70;
 // In levels of grey. Anything fainter is the grain of the photo, and is left faint.
 const GRAIN = 3;
 // In heights of the print.
-const SPECK = 1 / 40;
+const SPECK = 1 / 30;
 const NEIGHBOURHOOD = 1 / 3;
 const MIN_BLUR = 0.3;
 

@@ -1,6 +1,6 @@
 // The detector often misses a short figure or a faint name. The table says where they must be.
 import { overlap, spanOf } from '../../ocr/lines.js';
-import { closestTo, stacksOf } from './facing.js';
+import { closestTo, stacksOf } from './owners.js';
 import { rowsOf } from './rows.js';
 import { MACROS, sheetOf, termCountOf } from './terms.js';
 

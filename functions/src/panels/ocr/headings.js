@@ -11,7 +11,6 @@ import { overlap, spanOf } from '../../ocr/lines.js';
 import { minBy } from '../../ocr/statistics.js';
 
 const HEADING_DEPTH = 7;
-const MAX_HEADING_LENGTH = 26;
 const SAME_ROW = 0.7;
 const NEXT_LINE = 1.8;
 const HUNDRED = /(?<![\d.,])1[0oO]{2} ?(?:[gG]|[mM][lL])/;
@@ -40,31 +39,29 @@ export function headingsOf({ lines, locate, height }, rows, guides, serving) {
   const isAHeading = ({ level, text, line }) =>
     level < top.level - height / 3 &&
     level > top.level - HEADING_DEPTH * height &&
-    line !== serving.line &&
+    !(line === serving.line && serving.isStated) &&
     !statesServing(text) &&
     !statesPackWeight(text) &&
     !rows.some(({ amounts }) => amounts.some((amount) => amount.line === line));
   const wordsOf = (line, end) =>
-    [...line.text.slice(0, end).matchAll(WORD)].map(({ 0: word, index }) =>
-      locate(line, { start: index, end: index + word.length }),
-    );
+    [...line.text.slice(0, end).matchAll(WORD)].map(({ 0: word, index }) => ({
+      ...locate(line, { start: index, end: index + word.length }),
+      line,
+    }));
   const spansColumns = (heading) =>
     guides.filter((guide) => overlap(guide, heading) > 0).length > 1 ||
     (HUNDRED.test(heading.text) && heading.line.amounts.length > 1);
 
-  // Above the panel's title, only a few words can belong to a column. The rest is other print.
   const above = lines.filter(isAHeading);
-  const titleAt = above.findIndex(({ text }) => isPanelTitle(text));
-  const headings = above.filter(
-    ({ text }, at) => at >= titleAt || text.length <= MAX_HEADING_LENGTH,
-  );
-
   const pieces = [
-    ...headings.flatMap((heading) =>
+    ...above.flatMap((heading) =>
       guides.length === 1 || spansColumns(heading) ? wordsOf(heading.line) : heading,
     ),
     ...wordsOf(top.line, top.start),
-  ].filter((piece) => overlap(piece, span) > -2 * height);
+  ].filter(
+    (piece) =>
+      overlap(piece, span) > -2 * height || (guides.length === 1 && isPanelTitle(piece.line.text)),
+  );
   const guideUnder = (piece) => minBy(guides, (guide) => -overlap(guide, piece));
   return guides.map((guide) =>
     pieces
@@ -75,8 +72,8 @@ export function headingsOf({ lines, locate, height }, rows, guides, serving) {
 }
 
 /**
- * The `text` that gives the serving. Its weight may stand further along the row, or on the next
- * line. That `line` is given too when it cannot be a column's heading.
+ * The `text` that gives the serving, and its `line`. Its weight may stand further along the row, or
+ * on the next line. Unless it `isStated` outright, that may be a column's heading too.
  */
 export function servingOf({ lines, height }) {
   const [stated] = [statesServing, mentionsServing].flatMap((says) =>
@@ -97,11 +94,15 @@ export function servingOf({ lines, height }) {
   );
   const wordings = [stated, ...beside, ...below].map(({ line }) => ({
     line,
-    text: line.text.slice(0, line.labels[0]?.start).replace(PER_100, ''),
+    text: line.text
+      .slice(0, line.labels[0]?.start)
+      .replace(PER_100, (words) => ' '.repeat(words.length)),
   }));
   const { line, text } =
-    wordings.find(({ text }) => weightIn(text) && !statesPackWeight(text)) ?? wordings[0];
-  return { text, line: statesServing(stated.text) ? line : undefined };
+    wordings.find(({ text }) => weightIn(text) && !statesPackWeight(text)) ??
+    wordings.find(({ text }) => /\(\d/.test(text)) ??
+    wordings[0];
+  return { text, line, isStated: statesServing(stated.text) };
 }
 
 /** The nutrients that a note, on one line or running on to the next, calls negligible. */

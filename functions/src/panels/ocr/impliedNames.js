@@ -2,6 +2,8 @@
 import { overlap } from '../../ocr/lines.js';
 
 const ROW_ABOVE = { fatEnergy: 'energy', saturates: 'fat', sugars: 'carbs', salt: 'protein' };
+// Only in Australia, so there must be words in its place.
+const OFTEN_ABOVE = { fat: 'protein' };
 // In heights of the print.
 const PITCH = { least: 0.5, usual: 1.2, most: 1.9 };
 
@@ -18,7 +20,7 @@ const blankAbove = (label, height) => ({
 /** The labels, given from the top down, with one for each missing main row that is `impliedBy` another. */
 export function withImpliedNames(labels, height) {
   const all = new Set(labels);
-  for (const [impliedBy, nutrient] of Object.entries(ROW_ABOVE)) {
+  for (const [impliedBy, nutrient] of Object.entries({ ...ROW_ABOVE, ...OFTEN_ABOVE })) {
     const under = labels.findLast((label) => label.nutrient === impliedBy);
     if (under?.line.labels.length !== 1 || labels.some((label) => label.nutrient === nutrient))
       continue;
@@ -26,6 +28,7 @@ export function withImpliedNames(labels, height) {
       overlap(whole, under.whole) > 0 &&
       under.level - level > PITCH.least * height &&
       under.level - level < PITCH.most * height;
+    if (impliedBy in OFTEN_ABOVE && !labels.some(isJustAbove)) continue;
     const above = labels.findLast(isJustAbove) ?? blankAbove(under, height);
     if (!above.nutrient) all.add(Object.assign(above, { nutrient, impliedBy }));
   }

@@ -1,15 +1,16 @@
-import { readPanel, weightIn } from '@demilune/core/panels';
+import { readPanel } from '@demilune/core/panels';
 import { openPage, overview } from '../../ocr/page.js';
 import { inPhoto } from '../../ocr/pictures.js';
-import { EXTRA_PASSES, searchAgain } from './passes.js';
+import { FIRST_VIEW, LATER_LOOKS, lookAgain, SEARCH } from './looks.js';
 import { spell } from './spell.js';
 import { transcriptOf } from './table.js';
-import { withTerms } from './terms.js';
+import { isEnergy, withTerms } from './terms.js';
 
 const DEFAULT_TIME_LIMIT_MS = 16_000;
 const MAX_LINES = 250;
 
-const namesRows = (lines) => lines.flatMap((line) => withTerms(line).labels).length > 1;
+const signsIn = ({ labels, amounts }) => [...labels, ...amounts.filter(isEnergy)];
+const showsPanel = (lines) => lines.map(withTerms).flatMap(signsIn).length > 1;
 
 /**
  * Reads the nutrition panel on a photo, with no hosted model. Gives core's `readPanel`, with the
@@ -17,22 +18,21 @@ const namesRows = (lines) => lines.flatMap((line) => withTerms(line).labels).len
  * photo. At `deadline` (epoch ms) it answers with its best so far.
  */
 export async function readPanelPhoto(jpeg, { deadline = Date.now() + DEFAULT_TIME_LIMIT_MS } = {}) {
-  const opened = await openPage(jpeg, { deadline, maxLines: MAX_LINES, spell, withChinese: true });
-  const { page, lines: glimpsed } = await overview(opened, { isFound: namesRows });
+  const options = { maxLines: MAX_LINES, spell, withChinese: true, firstView: FIRST_VIEW };
+  const opened = await openPage(jpeg, { ...options, deadline });
+  const { page, lines: glimpsed } = await overview(opened, { isFound: showsPanel });
 
   let lines = glimpsed.map(withTerms);
-  if (!namesRows(lines)) lines = await searchAgain(page, lines);
-  if (!namesRows(lines)) return null;
+  if (!showsPanel(lines)) lines = await lookAgain(page, lines, SEARCH);
+  if (!showsPanel(lines)) return null;
 
   const transcripts = [transcriptOf(lines)];
   let panel;
-  for (const look of EXTRA_PASSES) {
-    lines = await look(page, lines);
+  for (const look of LATER_LOOKS) {
+    lines = await lookAgain(page, lines, look);
     transcripts.push(transcriptOf(lines));
     panel = readPanel(transcripts, { fromOcr: true });
-    const lacksServing =
-      !panel?.servingGrams && transcripts.some((each) => each && weightIn(each.serving));
-    if ((panel?.per100g && !lacksServing) || Date.now() >= deadline) break;
+    if (panel?.per100g || Date.now() >= deadline) break;
   }
   if (!panel) return null;
 

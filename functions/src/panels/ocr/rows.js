@@ -1,11 +1,7 @@
 // Gathers a sheet's labels and their amounts into rows. Distances are in heights of the print.
 import { overlap } from '../../ocr/lines.js';
-import { stacksOf } from './facing.js';
 import { endsItsLine, NEXT_LINE, withOwners } from './owners.js';
 import { isEnergy, suits } from './terms.js';
-
-// "Protein Sg" had a figure of its own, so its name does not run on to the next line.
-const UNREAD_AMOUNT = /^ ?\w{2,3}$/;
 
 const inReadingOrder = (a, b) =>
   a.line === b.line ? a.start - b.start : a.lineLevel - b.lineLevel;
@@ -17,15 +13,13 @@ function joined(rows, height) {
     const above = whole.findLast(
       ({ last }) =>
         last.line !== row.line &&
-        row.level - last.level < NEXT_LINE * height &&
+        row.lineLevel - last.lineLevel < NEXT_LINE * height &&
         (overlap(endsItsLine(last) ? last.whole : last, row) > -height ||
-          (row.nutrient === 'energy' && last.nutrient === 'energy')),
+          (row.nutrient === 'energy' && last.nutrient === 'energy' && !(row.name && last.name))),
     );
     const goesOn =
       above?.nutrient &&
-      (row.nutrient
-        ? row.nutrient === above.nutrient
-        : above.amounts.length === 0 && !UNREAD_AMOUNT.test(above.line.text.slice(above.end)));
+      (row.nutrient ? row.nutrient === above.nutrient : above.amounts.length === 0);
     if (goesOn)
       Object.assign(above, {
         last: row,
@@ -42,28 +36,6 @@ const areStacked = (a, b) => a.line !== b.line && overlap(a, b) > b.height / 2;
 /** Of two amounts one above the other, only the first is the row's. */
 const unstacked = (amounts) =>
   amounts.filter((amount, at) => !amounts.slice(0, at).some((other) => areStacked(other, amount)));
-
-/** Figures can be set between two rows, so a row with two in a column hands one to a neighbour with none. */
-function shareOut(rows, height) {
-  const lacks = (row, amount) =>
-    row?.right < amount.x &&
-    suits(row, amount) &&
-    Math.min(...[row, row.last].map(({ level }) => Math.abs(level - amount.level))) <
-      NEXT_LINE * height &&
-    !row.amounts.some((other) => overlap(other, amount) > 0);
-  rows.forEach((row, at) => {
-    if (row.nutrient === 'energy') return;
-    for (const stack of stacksOf(row.amounts).filter(({ length }) => length === 2)) {
-      const neighbours = [rows[at - 1], rows[at + 1]];
-      const side = stack.findIndex(
-        (amount, end) => amount.isLoose && lacks(neighbours[end], amount),
-      );
-      if (side < 0 || !areStacked(...stack)) continue;
-      neighbours[side].amounts.push(stack[side]);
-      row.amounts = row.amounts.filter((amount) => amount !== stack[side]);
-    }
-  });
-}
 
 /** A sheet's rows in reading order, each a located label with its `nutrient`, `name` and `amounts`. */
 export function rowsOf(sheet) {
@@ -86,7 +58,6 @@ export function rowsOf(sheet) {
   const named = joined([...rows, ...unnamed].sort(inReadingOrder), height)
     .filter(({ nutrient }) => nutrient)
     .map((row) => ({ ...row, amounts: row.amounts.filter((amount) => suits(row, amount)) }));
-  shareOut(named, height);
   return named.map((row) => ({
     ...row,
     amounts: (row.nutrient === 'energy' ? row.amounts : unstacked(row.amounts)).sort(

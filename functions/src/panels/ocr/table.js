@@ -3,9 +3,8 @@ import { overlap, spanOf } from '../../ocr/lines.js';
 import { tableAcross } from './across.js';
 import { tableDown } from './down.js';
 import { negligibleOn, servingOf } from './headings.js';
+import { spellingsOfCell, spellingsOfServing } from './spellings.js';
 import { MAIN_ROWS, sheetOf } from './terms.js';
-
-const textOf = (amounts) => amounts.map(({ text }) => text).join(' / ');
 
 const boxAround = (amounts, pad) => {
   const { left, right } = spanOf(amounts);
@@ -42,10 +41,14 @@ export function transcriptOf(lines) {
 
   const { height, toPicture } = sheet;
   return {
-    serving: serving.text,
+    serving: spellingsOfServing(serving),
     headings,
     rows: [
-      ...rows.map(({ nutrient, name, cells }) => ({ nutrient, name, cells: cells.map(textOf) })),
+      ...rows.map(({ nutrient, name, cells }) => ({
+        nutrient,
+        name,
+        cells: cells.map(spellingsOfCell),
+      })),
       ...negligibleOn(sheet).map((nutrient) => ({
         nutrient,
         name: '',

@@ -60,6 +60,26 @@ test('knows a lost or smudged name by the row under it', () => {
   assert.deepEqual(figuresIn(lines), LAYOUTS[name].per100g);
 });
 
+test('keeps a column with its rows when it lies nearer to the rows above', () => {
+  const { print, per100g } = LAYOUTS['Australian, in kJ alone'];
+  const lines = linesOf(print).map((line) => ({
+    ...line,
+    path: line.path.map(({ x, y }) => ({ x, y: line.path[0].x > 500 ? y - 22 : y })),
+  }));
+  assert.deepEqual(figuresIn(lines), per100g);
+});
+
+test('takes the panel for 100 g, of two side by side', () => {
+  const print = `
+    Nutrition Facts                 Nutrition Information
+    Serving size 1 cup (30g)                       Per 100g
+    Calories 120                    Energy         412kcal
+    Total Fat 3.5g                  Protein        9.3g
+    Total Carbohydrate 21g          Fat, total     11.2g
+    Protein 3g                      Carbohydrate   68.4g`;
+  assert.deepEqual(figuresIn(linesOf(print)), [412, 9.3, 68.4, 11.2]);
+});
+
 test('does not trust a figure whose neighbours above and below were missed', () => {
   const lines = reprinted('Dutch, sugar-free', [/(?<=polyolen).*/, ''], [/(?<=Zout).*/, '']);
   assert.deepEqual(panelIn(lines).doubts, ['proteinG']);

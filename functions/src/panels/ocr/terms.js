@@ -10,13 +10,13 @@ export const MAIN_ROWS = [...MACROS, 'energy'];
 
 const MIN_PROSE_LETTERS = 20;
 const MAX_LETTERS_BEFORE_AMOUNT = 45;
-// In heights of the print.
-const COLUMN_REACH = 6;
-// A day's reference intake, which footnotes quote.
 const DAILY_ENERGY = /^(?:2\.?[05]00|8\.?[47]00)$/;
+const DAILY_LIMIT = /^(?:65|80|20|25)$/;
 const POSTCODE = /^\d{5}/;
 // The dots that lead from a name to its figure.
 const LEADER = /^000/;
+// A digit inside a word, or the "(g)" after a name.
+const MISREAD_LETTER = /^(?:[a-z]#[a-z]{2}|\(#\))/;
 const LIST = /, ?[a-z ]{3,},/;
 const WORD = /\p{L}{3}|\p{Script=Han}/u;
 const ENERGY_UNIT = /^\W*(?:kj|kcal)(?![a-z])/i;
@@ -27,7 +27,9 @@ export const isEnergy = ({ unit }) => unit === 'kJ' || unit === 'kcal';
 export const suits = (label, amount) =>
   label.nutrient === 'energy'
     ? !amount.unit || isEnergy(amount)
-    : !isEnergy(amount) && !POSTCODE.test(amount.digits);
+    : !isEnergy(amount) &&
+      !POSTCODE.test(amount.digits) &&
+      !(amount.unit === 'mg' && MACROS.includes(label.nutrient));
 
 export const namesAMainRow = ({ labels }) =>
   labels.some(({ nutrient }) => MAIN_ROWS.includes(nutrient));
@@ -44,9 +46,19 @@ const isProse = ({ otherWords, labels, amounts }) =>
 
 export function withTerms(line) {
   const terms = termsIn(line.text);
-  const amounts = terms.amounts.filter(({ digits, unit }) => unit || !LEADER.test(digits));
+  const isInAWord = ({ start, end }) =>
+    MISREAD_LETTER.test(terms.otherWords.slice(start - 1, end + 2));
+  const amounts = terms.amounts.filter(
+    (amount) => amount.unit || !(LEADER.test(amount.digits) || isInAWord(amount)),
+  );
   return { ...line, amounts, labels: isProse(terms) ? [] : terms.labels };
 }
+
+/** A day's reference intake, which footnotes quote. */
+const isDailyIntake = ({ digits, unit, isLimit }) =>
+  isLimit
+    ? DAILY_LIMIT.test(digits)
+    : DAILY_ENERGY.test(digits) && !(unit === 'kJ' && digits[0] === '2');
 
 /** A line's labels and amounts. An amount that follows a label in the line has it as its `owner`. */
 function termsOf(whole, locate) {
@@ -74,34 +86,18 @@ function termsOf(whole, locate) {
     const label = labels.find(({ start }) => start >= from && start < amount.start);
     if (label) owner = amount.start - label.end <= MAX_LETTERS_BEFORE_AMOUNT ? label : null;
     else if (WORD.test(line.text.slice(from, amount.start)) && !isEnergy(amount)) owner = null;
-    if (
-      owner === null ||
-      (DAILY_ENERGY.test(amount.digits) && !(amount.unit === 'kJ' && amount.digits[0] === '2'))
-    )
-      return [];
+    if (owner === null || isDailyIntake(amount)) return [];
     return [{ ...placed(amount), owner: isEnergy(amount) && !owner?.nutrient ? undefined : owner }];
   });
   return { labels, amounts };
 }
 
-/** Leaves out percentages, also one that lost its sign, and a "9" in a column of units. */
-function figuresAmong(amounts, lines, height) {
-  const percentages = amounts.filter(({ unit }) => unit === 'percent');
+/** Leaves out percentages, and a "9" in a column of units. */
+function figuresAmong(amounts, lines) {
   const units = lines.filter(({ text }) => LONE_UNIT.test(text));
-  const standsAmong = (others, amount, below) =>
-    others.filter(
-      (other) =>
-        other.line !== amount.line &&
-        overlap(other, amount) > 0 &&
-        other.level < amount.level + below * height &&
-        other.level > amount.level - COLUMN_REACH * height,
-    ).length > 1;
-  const isMisread = (amount) =>
-    standsAmong(percentages, amount, 1) ||
-    (amount.line.text === '9' && standsAmong(units, amount, COLUMN_REACH));
-  return amounts.filter((amount) =>
-    amount.unit ? amount.unit !== 'percent' : amount.owner || !isMisread(amount),
-  );
+  const isAUnit = (amount) =>
+    amount.line.text === '9' && units.filter((unit) => overlap(unit, amount) > 0).length > 2;
+  return amounts.filter((amount) => amount.unit !== 'percent' && !isAUnit(amount));
 }
 
 /**
@@ -127,11 +123,12 @@ export function sheetOf(read) {
   const height = median(named.map((label) => label.height));
   const nearestName = (label) =>
     minBy(named, ({ x, y }) => Math.hypot((x - label.x) / 4, y - label.y));
-  const isAName = (label) => label.nutrient || overlap(label, nearestName(label)) > 0;
+  const isAName = (label) =>
+    label.nutrient || label.line.labels.length > 0 || overlap(label, nearestName(label)) > 0;
   return {
     lines,
     labels: withImpliedNames(labels.filter(isAName), height),
-    amounts: figuresAmong(amounts, lines, height),
+    amounts: figuresAmong(amounts, lines),
     height,
     locate,
     toPicture,

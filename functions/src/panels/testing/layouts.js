@@ -134,6 +134,16 @@ export const LAYOUTS = {
       42kcal, Fat Trace (of which saturates 0g), Carbohydrate
       10.6g (of which sugars 10.6g), Protein <0.5g, Salt 0g.`,
   },
+  'British, with a note that ends in "negligible"': {
+    per100g: [19, 0, 4.6, 0],
+    print: `
+      Typical values per   100ml
+      Energy               80kJ/19kcal
+      Carbohydrate         4.6g
+      of which sugars      4.6g
+      Salt                 0.01g
+      Fat, Saturates, Protein - negligible amount`,
+  },
   'French, with a note in place of two rows': {
     per100g: [240, 0, 59, 0],
     print: `
@@ -297,6 +307,9 @@ export const linesOf = (print, bend = (point) => point) =>
       confidence: 0.99,
       height: 26,
       places: [...text].map((_, at) => (at + 0.5) / text.length),
+      steps: [...text].flatMap((each) =>
+        [each, ''].map((character) => [{ character, likelihood: 1 }]),
+      ),
       path: [0, 0.25, 0.5, 0.75, 1].map((share) =>
         bend({ x: LETTER_WIDTH * (index + share * text.length), y: ROW_PITCH * down }),
       ),

@@ -1,5 +1,6 @@
 // A serving's weight scales every figure alike, so no sum can show that it was misread.
-import { withPlainFractions } from './readings.js';
+import { weightIn, withPlainFractions } from './readings.js';
+import { readingsOf } from './spellings.js';
 import { folded } from './terms.js';
 
 // The least and most grams of each measure, from dried herbs and popcorn to honey.
@@ -10,6 +11,7 @@ const MEASURE = new RegExp(
 );
 // In "11 pie10g", glare has taken the end of the word, the bracket and perhaps a digit.
 const RUNS_INTO_WEIGHT = /\d ?[a-z]{2,}(?<!of|de|von|van|da|per|pour|size)\d[\d.]* ?(?:g|ml)/;
+const MISFIT_COST = 4.5;
 
 function fitsMeasure(grams, [, whole = 0, over, under = 1, unit]) {
   const each = grams / (Number(whole) + over / under);
@@ -27,10 +29,9 @@ function bearsOut(wording, grams) {
   );
 }
 
-/**
- * Whether to trust a serving of `grams`, given the `wordings` that it was read from in some of the
- * `looks` taken. Of several looks, two must have read it, and most of those must bear it out.
- */
-export const isSureServing = (grams, wordings, looks) =>
-  wordings.length >= Math.min(2, looks) &&
-  wordings.filter((wording) => bearsOut(wording, grams)).length > wordings.length / 2;
+/** The weights that the print about a serving could give, each with its `unit`. */
+export const servingReadings = (print) =>
+  readingsOf(print, (text) => {
+    const weight = weightIn(text);
+    return weight ? [{ ...weight, cost: bearsOut(text, weight.value) ? 0 : MISFIT_COST }] : [];
+  });
