@@ -11,6 +11,7 @@ const SUPPORT = { plain: 6, unseen: 2.8 };
 const WEIGHT = { echo: 0.7, misfit: 0.5, sum: 0.7 };
 const DISSENT = { own: 0.2, echo: 0.7 };
 const COST = { lessThanItsPart: 2, tooHeavy: 8 };
+const PLAINLY_READ = 0.9;
 const SAME = 0.025;
 const MAX_CANDIDATES = 6;
 const MAX_KCAL_PER_GRAM = 9.3;
@@ -33,9 +34,10 @@ function candidatesFor(row, columns, max, looks) {
     ),
   );
   // A cell lost to glare can be worked out from the next column, if that is printed finely enough.
+  const isLost = own.flat().every(({ likelihood }) => likelihood < PLAINLY_READ);
   const workedOut = echoed
     .flat()
-    .filter(({ value, slack }) => slack <= Math.max(0.4, 0.02 * value))
+    .filter(({ value, slack }) => isLost && slack <= Math.max(0.4, 0.02 * value))
     .map((reading) => ({ ...reading, value: Number(reading.value.toFixed(1)) }));
   const [allSaid, allEchoes] = [own, echoed].map((cells) => supportFrom(cells, Boolean, looks));
   return [...own.flat(), ...workedOut]
