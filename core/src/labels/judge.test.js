@@ -59,6 +59,7 @@ const TRAPS = [
   ['Ingredients: water, lemon. No added sugar, sweetened with aspartame.', 'caution', ['e951']],
   ['Water, lemon. No added sugar, contains aspartame.', 'caution', ['e951']],
   ['Water, lemon. 0g sugar - sweetened with sucralose', 'caution', ['e955']],
+  ['Water, lemon. 0% sugar with aspartame', 'caution', ['e951']],
   ['Apple juice, reduced fat yoghurt, banana', 'friendly', []],
   ['Pork 120g per 100g with ketchup, salt', 'caution', ['Ketchup']],
   ['Oats, nuts. Not sweetened with sugar or aspartame.', 'friendly', []],

@@ -61,11 +61,13 @@ function isAllergenLine(tokens, at) {
   );
 }
 
-/** A sentence such as "0 g added sugar per serving". */
-const isAZeroClaim = (tokens) =>
-  /^0 ?(?:g|%) (?:added )?sugar(?: per(?: \w+){1,3})?\W*(?:$|sweetened)/.test(
-    tokens.map(({ stem }) => stem).join(' '),
-  );
+/** A sentence that opens with no more than "0 g added sugar per serving". */
+function isAZeroClaim(tokens) {
+  const stems = tokens.map(({ stem }) => stem);
+  const end = stems.findIndex((stem) => ENDS_A_CLAIM.has(stem));
+  const claim = stems.slice(0, end < 0 ? undefined : end).join(' ');
+  return /^0 ?(?:g|%) (?:added )?sugar(?: per(?: \w+){1,3})?\W*$/.test(claim);
+}
 
 function cuesIn(tokens) {
   const rows = tokens.map((_, at) => isPanelRow(tokens, at));
