@@ -16,12 +16,12 @@ const isTinned = (amount) => /^(?:can|tin)$/.test(amount?.container ?? amount?.u
 /** The table's name that all these words are, or undefined. Unlike search, it does not guess. */
 export function soleName(text) {
   const catalogues = cataloguesWith();
-  const tokens = mealTokens(normalised(text), catalogues);
-  const [match, ...others] = foodMatches(tokens, catalogues);
-  const isExplained = (token) =>
-    !token.isCorrected &&
-    (match.tokens.includes(token) || /detail|measure|particle|link/.test(token.role));
-  return match?.cost <= MAX_COST && others.length === 0 && tokens.every(isExplained)
+  const words = mealTokens(normalised(text), catalogues);
+  const sentence = { mentions: [{ role: 'name', words, talk: [] }], sellers: [] };
+  const [match, ...others] = foodMatches(sentence, catalogues);
+  const isExplained = (word) =>
+    !word.isCorrected && (match.tokens.includes(word) || /detail|measure/.test(word.kind));
+  return match?.cost <= MAX_COST && others.length === 0 && words.every(isExplained)
     ? match.name
     : undefined;
 }
@@ -31,14 +31,14 @@ export function soleName(text) {
  * table, so "Fage 0%" is looked up as fat-free Greek yogurt. And 50 g of porridge is the dry oats.
  */
 export function inStatedForm(part) {
-  const { food, amount, lead, after } = part;
+  const { food, amount, notes } = part;
   if (!food || food.own) return part;
   const dry =
     /^(?:g|scoop)$/.test(amount?.unit) &&
     DRY_FORMS.find(({ made, grams }) => made.test(food.name) && amount.count <= grams);
   if (dry)
     return { ...part, food: foodCalled(dry.name), title: foodCalled(dry.name).name, isGuess: true };
-  const words = [...lead, ...after.slice(0, 1)].filter((term) => FORMS.has(term));
+  const words = notes.filter((term) => FORMS.has(term));
   if (food.group === 'bean' && food.name !== 'Baked beans' && isTinned(amount))
     words.push('canned');
   const name =
@@ -48,14 +48,14 @@ export function inStatedForm(part) {
     ...part,
     food: name.food(),
     title: titleOf(name),
-    lead: lead.filter((term) => !FORMS.has(term)),
+    notes: notes.filter((term) => !FORMS.has(term)),
   };
 }
 
 /** A recipe's rice is dry, its chicken raw and a tin of beans tinned, unless she says otherwise. */
 export function asBought(part) {
-  const { food, terms, lead, amount } = part;
-  if (!SOLD_UNCOOKED.test(food?.group) || [...terms, ...lead].some((term) => COOKED.has(term)))
+  const { food, terms, notes, amount } = part;
+  if (!SOLD_UNCOOKED.test(food?.group) || [...terms, ...notes].some((term) => COOKED.has(term)))
     return part;
   const name = soleName(`${isTinned(amount) ? 'canned' : 'uncooked'} ${terms.join(' ')}`);
   if (name?.food().group !== food.group) return part;

@@ -49,19 +49,19 @@ function splitRun({ term: run, start }, catalogues) {
   return words;
 }
 
-/** The longest whole name that starts at a token, however it is spaced: `{ words, length }`. */
+/** The longest whole name that starts at a token, however it is spaced: `{ words, length, food }`. */
 function phraseAt(tokens, at, catalogues) {
   let [key, found] = ['', undefined];
   for (let to = at; to < tokens.length; to += 1) {
     key += tokens[to].term;
     const results = catalogues.map(({ phrase }) => phrase(key));
     if (!results.some(({ goesOn }) => goesOn)) break;
-    const words = results.find(({ whole }) => whole)?.whole.words;
+    const { words, name } = results.find(({ whole }) => whole)?.whole ?? {};
     const typed = tokens.slice(at, to + 1).map(({ term }) => term);
     // "A corn" is no acorn, and "man go" no mango.
     const mayRespace = key.length >= MIN_RESPACED_LENGTH && !typed.some(PARTICLES.has, PARTICLES);
     if (words && (mayRespace || String(words) === String(typed)))
-      found = { words, length: typed.length };
+      found = { words, length: typed.length, food: () => name().food() };
   }
   return found;
 }

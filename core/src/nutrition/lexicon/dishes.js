@@ -4,7 +4,6 @@ import { termSet } from '../words.js';
 const groups = (list) => new Set(list.split(' '));
 
 const MAINS = 'meat cured fish egg bean cheese';
-const STAPLES = 'bread grain cereal potato fruit milk yogurt powder';
 
 /** The table's food groups, by the part that they play in a meal. */
 export const GROUPS = {
@@ -12,9 +11,6 @@ export const GROUPS = {
   drink: groups('cafe drink alcohol milk shake'),
   afters: groups('cafe drink alcohol milk shake yogurt sweet fruit snack'),
   main: groups(MAINS),
-  staple: groups(STAPLES),
-  ingredient: groups(`${MAINS} ${STAPLES} vegetable nut sauce sugar fat spice`),
-  mixed: groups('cafe shake alcohol cereal egg yogurt sweet potato'),
   filling: groups('meat cured fish bean cheese vegetable sauce spice'),
   host: groups('dish soup sandwich cafe sweet snack cereal'),
   side: groups('dish soup meat cured fish bean cheese sweet snack yogurt'),
@@ -40,55 +36,31 @@ export const SETS = termSet(`
   steamboat char oden 关东煮 卤味 火锅 便当 烧烤 盖饭 盖浇饭
 `);
 
-/** After a dish, these say only how it was served: "ho fun soup", "ceviche tostada". */
-export const FORMS = termSet(`
-  soup set teishoku thali bento platter tostada taco burrito pizza pie stew casserole don donburi
-  ready deopbap dosa momos dumplings bao
-`);
-
 /** Flavours, which belong to the food after them: "mango protein shake". */
 export const FLAVOURS = termSet(`
   chocolate strawberry raspberry blueberry blackberry berry cherry cranberry mango peach lemon lime
   coconut passionfruit lychee caramel toffee mint hazelnut pistachio almond cinnamon maple honey
-  matcha ginger garlic sesame pumpkin taro oreo biscoff cocoa grapefruit
+  matcha ginger garlic sesame pumpkin taro oreo biscoff cocoa grapefruit cilantro basil herb
+  rosemary chili pepper miso soy barbecue teriyaki harissa periperi masala truffle
 `);
 
-const FLOURS = 'flour buckwheat spelt';
+const SAVOURY = `${MAINS} vegetable nut sauce fat grain potato bread dish sandwich soup`;
+const SWEET = 'fruit nut sweet sugar sauce';
 
-/** Too slight to log apart from the food that they season: "lemon pepper chicken". */
-const SEASONINGS = termSet(`
-  garlic lemon lime cilantro basil herb rosemary ginger chili pepper honey maple miso soy sesame
-  barbecue teriyaki harissa periperi masala truffle
-`);
-
-/** For each group, the groups and words that only say what kind it is when they stand before it. */
-export const MODIFIERS = new Map(
+/** For each group, the groups that may be only what it is made of or flavoured with. */
+export const MAY_HOLD = new Map(
   [
-    ['dish', groups(`${MAINS} vegetable nut sauce spice`), SEASONINGS],
-    ['soup', groups(`${MAINS} vegetable grain potato spice`), SEASONINGS],
-    ['sweet yogurt shake sugar', groups(`fruit nut spice ${FLOURS}`), FLAVOURS],
-    ['cereal snack sauce cafe drink alcohol bread powder', groups(`spice ${FLOURS}`), FLAVOURS],
-    [`${MAINS} grain potato nut fat`, groups('spice'), SEASONINGS],
-  ].flatMap(([list, kinds, words]) =>
-    [...groups(list)].map((group) => [group, new Set([...kinds, ...words])]),
-  ),
+    ['dish', `${SAVOURY} other`],
+    ['snack', `${SAVOURY} ${SWEET} snack yogurt cereal`],
+    [
+      'sweet yogurt shake cereal powder',
+      `${SWEET} snack cereal yogurt shake powder milk fat grain potato vegetable`,
+    ],
+    ['cafe drink milk', `${SWEET} cafe drink milk fat vegetable`],
+    ['alcohol', `${SWEET} cafe drink alcohol fat vegetable`],
+    ['sauce sugar nut', `${SWEET} vegetable cheese yogurt`],
+  ].flatMap(([hosts, held]) => [...groups(hosts)].map((host) => [host, groups(held)])),
 );
-
-const SWEET = 'fruit nut sweet sugar spice sauce';
-const PLAIN_FLAVOURS = [...FLAVOURS].filter((word) => !/honey|maple/.test(word)).join(' ');
-
-/** For each group, the groups and words that are only its flavour when they follow it. */
-export const FLAVOURED_BY = new Map([
-  ...['sweet', 'snack', 'shake', 'powder'].map((group) => [group, groups(PLAIN_FLAVOURS)]),
-  ...['sweet', 'yogurt', 'shake', 'powder', 'drink', 'alcohol'].map((group) => [
-    `branded ${group}`,
-    groups(`${PLAIN_FLAVOURS} ${SWEET} ${group}`),
-  ]),
-  ['branded snack', groups(`${SWEET} ${MAINS} snack vegetable potato dish`)],
-  ['branded bread', groups(PLAIN_FLAVOURS)],
-  ['branded cafe', groups('cafe')],
-  ['branded dish', groups('dish grain')],
-]);
 
 /** Words that may follow a food only to say what sort it is: "Doritos chips", "tuna fish". */
 export const AISLES = termSet(`
@@ -216,6 +188,7 @@ export const BASES = new Map(
     pita: bread('pita'),
     flatbread: bread('flatbread'),
     bagel: bread('bagel'),
+    croissant: bread('croissant'),
     sub: bread('sub roll and spread'),
     baguette: bread('baguette and spread'),
     roll: bread('roll and spread'),

@@ -38,17 +38,6 @@ export const VARIANTS = termSet(`
 /** Describing words that are true of a food unless its name says otherwise. */
 export const ASSUMED = termSet('plain fresh regular classic simple original hot cold ripe');
 
-/** Describing words and makers that are a food when no food is beside them: "toast with Lurpak". */
-export const STANDS_ALONE = termSet(`
-  decaf crunchie wholemeal multigrain lurpak hellmanns jif skippy sabra gardenia hovis warburtons
-  helgas tilda dolmio nairns kallo quaker fairlife pokka
-`);
-
-/** Counted by the piece though they take no "s": "2 roti sabzi" is one plate, unlike "2 duck rice". */
-export const COUNTED = termSet(
-  'roti chapati phulka puri idli vada dosa paratha prata appam toast egg',
-);
-
 /** Versions of a food that nobody means without saying so. */
 export const LIGHTENED = termSet(
   'diet light lowfat nonfat reducedfat lowsugar sugarfree unsweetened decaf',

@@ -123,7 +123,7 @@ export const SYNONYMS = `
   skinon: skin on, with skin, with the skin, skin eaten, with skin on, with the skin on, skin and all
   tablespoon: tbsp, tbsp ., tbs, tbl, tblsp, table spoon | teaspoon: tsp, tsp ., tspn, tea spoon
   g: gram, gramme, gr, gm, grm, gms | kg: kilo, kilogram, kgs | oz: ounce, oz . | lb: pound, lbs, lb ., lbs .
-  ml: milliliter, millilitre, mls, mil, cc | l: liter, litre, ltr | floz: fl oz, fl . oz, fluid ounce, fluid oz
+  ml: milliliter, millilitre, mls, mil, cc | l: liter, litre, ltr | floz: fl oz, fl . oz, fl oz ., fl . oz ., fluid ounce, fluid oz
   1%: one percent, 1 percent | 2%: two percent, 2 percent | medium: reg, med
   banana: nanner | nugget: nug, nugg, nuggie | drummette: drumette | wing: wing drum | shepherd: shepard | tomato: tomatoe
   black: blk | egg: egs, anda | piece: pc, pcs, pce, ct, count | packet: pkt, sachet | small: sm, sml | large: lg, lrg

@@ -67,6 +67,7 @@ const SERVING = { labels: [], servings: 1, loose: true };
  * An `exact` unit is a weight or a volume. Any other is first looked for among the food's own
  * portions, by its name and then its `labels`; failing that it is so many `grams`, `ml` or
  * `servings`, or else one piece, and may weigh more `ofADish`. A `loose` unit makes the item a guess.
+ * Said with no food, a unit may be `of` one.
  */
 export const UNITS = byTerm({
   g: { exact: true, grams: 1 },
@@ -90,8 +91,8 @@ export const UNITS = byTerm({
   spoonful: SPOON,
   servingspoon: { ml: 60, loose: true },
   quart: { ml: 946 },
-  pint: { ml: 568 },
-  schooner: { ml: 425 },
+  pint: { ml: 568, of: 'beer' },
+  schooner: { ml: 425, of: 'beer' },
   glass: { ml: 240 },
   flute: { ml: 125 },
   mug: { ml: 300 },
@@ -104,8 +105,8 @@ export const UNITS = byTerm({
   bucket: { servings: 3, loose: true },
   head: {},
   trenta: { ml: 887 },
-  middy: { ml: 285 },
-  stubby: { ml: 375 },
+  middy: { ml: 285, of: 'beer' },
+  stubby: { ml: 375, of: 'beer' },
   peg: { ml: 30 },
   katori: { ml: 150 },
   shot: { ml: 35 },

@@ -87,12 +87,12 @@ function readEnergy(terms, at) {
   }
 }
 
-/** The `energy` or `amount` that starts here, with its `role` and the place of the `next` term. */
+/** The `energy` or `amount` that starts here, with its `kind` and the place of the `next` term. */
 export function readQuantity(terms, at) {
   const energy = readEnergy(terms, at);
-  if (energy) return { role: 'energy', energy, next: energy.next };
+  if (energy) return { kind: 'energy', energy, next: energy.next };
   const macro = readMacro(terms, at);
-  if (macro && !isWord(terms[macro.next] ?? '')) return { role: 'particle', next: macro.next };
+  if (macro && !isWord(terms[macro.next] ?? '')) return { kind: 'macro', next: macro.next };
   const amount = readAmount(terms, at);
-  return amount && { role: 'amount', amount, next: amount.next };
+  return amount && { kind: 'amount', amount, next: amount.next };
 }

@@ -1,45 +1,55 @@
 // What a dish is made of, for the stages that need to know.
 import { scaled } from '../items.js';
-import { COMES_WITH, CUTS, FILLED_DISHES, GROUPS } from '../lexicon/dishes.js';
-import { termsOf } from '../words.js';
+import {
+  BASES,
+  COMES_WITH,
+  CUTS,
+  FILLED_DISHES,
+  FLAVOURS,
+  GROUPS,
+  MAY_HOLD,
+} from '../lexicon/dishes.js';
+import { isExact, isStated } from './amounts.js';
 import { weigh } from './weights.js';
 
 // A serving with more grams of carbohydrate than this has come with its rice.
 const PLATE_CARBS = 65;
+// A dish of no more than this, such as a plain prata, has no room for the egg that she lists with it.
+const MAX_SNACK_KCAL = +process.env.SN || 260;
+const MAX_SPIRIT_GRAMS = 100;
 
-export const isFood = (part) => part?.type === 'food' && !part.isCounted;
+export const baseOf = ({ terms, food }) => BASES.get(terms.join(' ')) ?? BASES.get(food.name);
 
 export const isDish = ({ food, head, nouns }) =>
   GROUPS.composite.has(food.group) ||
-  FILLED_DISHES.has(head) ||
+  (FILLED_DISHES.has(head) && food.group !== 'sweet') ||
   (head === 'salad' && nouns.length > 1);
 
-export const leadsWithAmount = ({ amount, start }) => amount?.start <= start;
+export const isASpirit = ({ group, servingGrams }) =>
+  group === 'alcohol' && servingGrams < MAX_SPIRIT_GRAMS;
 
-/** Whether a food goes by a more general one's name: cheddar is cheese, and a gummy is a sweet. */
-export function isAKindOf({ food }, general) {
-  const words = [food.group, ...food.parts, ...termsOf(food.names.slice(0, 12).join(' '))];
-  return general.terms.every((term) => words.includes(term));
-}
+/** Tea has none of its milk until she adds it, nor have dry oats, nor rum its cola. */
+const isMadeUp = (food) =>
+  food.per100g.kcal > 10 &&
+  !isASpirit(food) &&
+  !(/cereal|powder/.test(food.group) && food.per100g.kcal > 300);
 
 /** How much energy, or how much of another figure, these foods have between them. */
-export const totalOf = (parts, figure = 'kcal') =>
-  parts.reduce((sum, part) => {
-    const grams = part.amount ? weigh(part.amount, part).grams : part.food.servingGrams;
-    return sum + scaled(part.food.per100g, grams / 100)[figure];
+export const totalOf = (foods, figure = 'kcal') =>
+  foods.reduce((sum, each) => {
+    const grams = each.amount ? weigh(each.amount, each).grams : each.food.servingGrams;
+    return sum + scaled(each.food.per100g, grams / 100)[figure];
   }, 0);
 
-/** Whether a dish's figures already include this part. */
+/** Whether a dish's figures are known to include this part. */
 export function includes(dish, { food, nouns, head }) {
   const hasItsRice =
     dish.food.group === 'dish' && totalOf([{ food: dish.food }], 'carbsG') > PLATE_CARBS;
-  if (food === dish.food || (hasItsRice && String(nouns) === 'rice')) return true;
+  if (food === dish.food || (hasItsRice && head === 'rice')) return true;
   const words = [
     ...[...dish.nameTerms, dish.food.group].flatMap((term) => COMES_WITH.get(term) ?? []),
-    // Strawberry yogurt with strawberries has more on top, where a recipe lists all that it has.
-    ...(isDish(dish) || dish.food.id[0] === 'r' || dish.food.group === 'alcohol'
-      ? [...dish.nameTerms, ...dish.food.parts]
-      : []),
+    ...dish.nameTerms,
+    ...dish.food.parts,
   ];
   // Cheddar is cheese, but a curry's sauce is not ketchup, nor are its vegetables a salad.
   const isOfItsGroup =
@@ -50,4 +60,16 @@ export function includes(dish, { food, nouns, head }) {
   return [head, CUTS.has(head) && nouns[0], isOfItsGroup && food.group].some((word) =>
     words.includes(word),
   );
+}
+
+/** Whether a part is likely only what its dish is made of or tastes of: "lemon chicken". */
+export function mayInclude(dish, part) {
+  const [{ group }, { isInName, isIngredient, link, head, amount }] = [part.food, part];
+  if (group === 'spice' || (isInName && FLAVOURS.has(head))) return true;
+  if (!isMadeUp(dish.food) && (link === 'with' || /milk|sugar|fat/.test(group))) return false;
+  if (isIngredient) return true;
+  if (!MAY_HOLD.get(isDish(dish) ? 'dish' : dish.food.group)?.has(group)) return false;
+  if (!isDish(dish)) return !isStated(amount);
+  const isFilling = GROUPS.main.has(group) || (!isInName && !isDish(part));
+  return !isFilling || isExact(dish.amount) || totalOf([dish]) > MAX_SNACK_KCAL;
 }

@@ -1,4 +1,4 @@
-// Stage 6: settles each food's weight, and says what about it is a guess.
+// Stage 7: settles each food's weight, and says what about it is a guess.
 import { RANGES, TEXT_LIMITS } from '../../input/index.js';
 import { Problem } from '../../problems/index.js';
 import { amountOutOfRange, GUESS, isLoggable, isPureFat, itemOf, portionOf } from '../items.js';
@@ -27,10 +27,14 @@ const PLAUSIBLE = { kcal: 1500, grams: 1000, drinkGrams: 2000, spiceGrams: 40, l
 
 export const itemName = (words) => capitalised(words).slice(0, TEXT_LIMITS.name).trim();
 
+/** Her own words, from the first of some tokens to the last. */
+export const typed = (tokens, text) => text.slice(tokens[0]?.start, tokens.at(-1)?.end ?? 0);
+
 const some = (portion) => ({ grams: portion.grams, portion, isGuess: true });
 
 /** With no amount said: a serving, one "cookie" or two "eggs", or less in or on a `host`. */
-function guessedWeight({ food, head, isPlural, isFilling, joiner }, host) {
+function guessedWeight({ food, head, isPlural, isFilling, joiners }, host) {
+  const joiner = joiners?.find((term) => /^(?:on|in|madewith)$/.test(term));
   const { group, per100g, portions, servingGrams } = food;
   if (/^(?:in|madewith)$/.test(joiner) && isPureFat(food)) return some(COOKING_FAT);
   // "Pastrami on rye" is a sandwich.
@@ -95,24 +99,19 @@ function isPlausible({ grams, kcal }, { group, servingGrams }) {
 }
 
 /** A loose match, a mended word, or a word such as "fried" that the match does not have. */
-export const isFoodInDoubt = ({ food, isGuess, isCorrected, lead }) =>
-  isGuess ||
-  isCorrected ||
-  hasAny(VARIANTS, lead) ||
-  (GROUPS.cooked.has(food.group) && hasAny(UNCOOKED, lead));
+export const isFoodInDoubt = ({ food, isGuess, notes }) =>
+  isGuess || hasAny(VARIANTS, notes) || (GROUPS.cooked.has(food.group) && hasAny(UNCOOKED, notes));
 
 /** The meal item for a food part. `earlier` are the food parts before it. */
 export function itemFor(part, earlier, context) {
-  const { food, amount, title, order = [], energy, nameStart, nameEnd } = part;
+  const { food, amount, title, order = [], energy, words } = part;
   const weight = weightOf(part, earlier, context);
   const grams = loggable(weight, part, context.text);
   const stated = energy && portionAtEnergy(part, grams);
   const { portion: nearest, ...item } = { ...itemOf(food, grams), ...stated };
   // Her own words stand where they say more than the table's name: "Carrot and parsnip soup".
   const isAsTyped = !title || (energy && part.isGuess);
-  item.name = itemName(
-    [isAsTyped ? context.text.slice(nameStart, nameEnd) : title, ...order].join(', '),
-  );
+  item.name = itemName([isAsTyped ? typed(words, context.text) : title, ...order].join(', '));
 
   const counted = weight.portion ?? (!nearest && grams === food.servingGrams && servingOf(food));
   const portion = counted ? portionOf(counted) : nearest;

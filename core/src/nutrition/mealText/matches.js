@@ -1,92 +1,88 @@
-// Stage 2: finds the foods. Each phrase between two amounts is scored whole against whole names of
+// Stage 4: finds the foods. Each phrase between two amounts is scored whole against whole names of
 // the table, and is read as several foods only where that fits better than the best single name.
 import { memoize } from '../../memoize/index.js';
-import { foodCalled } from '../catalogue.js';
 import { OWN_RARITY } from '../items.js';
-import { ALIKE, ASSUMED, COUNTED, VARIANTS } from '../lexicon/foodWords.js';
+import { ALIKE, ASSUMED, VARIANTS } from '../lexicon/foodWords.js';
 import { emptyMatch, extend, UNSAID } from '../score.js';
 import { firstOf, inAny, inBoth } from '../sets.js';
 import { isExact } from './amounts.js';
 
-const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, herSeller: 0.25 };
+const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, acrossAGap: 0.7, herSeller: 0.25 };
 // The rarer a kind of word is in talk, the more it costs to leave it out of every food.
 const UNMATCHED = { food: 2.1, detail: 0.42, measure: 0.35, chatter: 0.33 };
-const UNMATCHED_WORD = { talk: 1.25, variant: 0.9, assumed: 0.15 };
+const UNMATCHED_WORD = { variant: 0.9, assumed: 0.15 };
 // Names are indexed shortest and commonest first, so the best is among the first that have every word.
 const MAX_SCORED = 8;
 // A phrase that fits no name better than this will fit none when it is longer.
 const MAX_MISMATCH = 1.9;
 const MAX_WORDS_IN_A_NAME = 24;
 
-function unmatchedCost({ role, term, isTalk }) {
-  if (role === 'food') return isTalk ? UNMATCHED_WORD.talk : UNMATCHED.food;
+function unmatchedCost({ kind, term }, isFood) {
+  if (isFood) return UNMATCHED.food;
   if (ASSUMED.has(term)) return UNMATCHED_WORD.assumed;
-  return VARIANTS.has(term) ? UNMATCHED_WORD.variant : UNMATCHED[role];
+  return VARIANTS.has(term) ? UNMATCHED_WORD.variant : UNMATCHED[kind];
 }
 
-/** "Chicken rice broccoli" is three foods though chicken rice is a dish, and "oats milk" is two. */
-function lacksAComma(before, { term }, following) {
-  if (term === 'milk') return before?.isPlural && before.term === 'oat';
-  if (!/^(?:rice|noodle)$/.test(term) || following[0]?.link === 'with') return false;
-  const groupOf = (token) => token && token.term !== 'salad' && foodCalled(token.term)?.group;
-  return groupOf(before) === 'meat' && /vegetable|bean/.test(following.map(groupOf));
-}
+/** "Greens" and "a decaf" are foods, though "green" and "decaf" describe one. */
+const standsForAFood = ({ phrase, isPlural, term }, { role, words }) =>
+  phrase?.words[0] === term &&
+  (isPlural || (role === 'name' && words.findLast(({ term }) => term[0] !== '-')?.term === term));
 
-/** The phrases between strange words and full stops, as the words that score.js takes. */
-function phrasesOf(tokens) {
+const asInAName = (link = '') => link.replace(/comma|colon|line|stop/, ',');
+
+/** The phrases between full stops and new lines, as the words that score.js takes. */
+function phrasesOf(mentions) {
   const phrases = [[]];
-  let [link, clause, said] = ['', {}];
-  for (const [at, token] of tokens.entries()) {
-    const { role, term } = token;
-    if (lacksAComma(tokens[at - 1], token, tokens.slice(at + 1, at + 3))) link ||= ',';
-    if (role === 'amount') [link, said] = ['amount', token];
-    else if (/energy|unknown/.test(role) || (/line|stop/.test(token.link) && term !== ')')) {
-      phrases.push([]);
-      [link, clause, said] = ['', {}];
-    } else if (token.link && link !== 'amount') link = token.link.replace(/comma|colon|stop/, ',');
-    else if (role in UNMATCHED) {
-      const [terms, isFood] = [[term, ...(ALIKE.get(term) ?? [])], role === 'food'];
-      // What a dish comes with is a list too: "ramen with egg and cheese".
-      if (link) clause = { isAdded: link === 'with' };
+  let clause = {};
+  mentions.forEach((mention, at) => {
+    const { role, amount, words, talk } = mention;
+    if (/line|stop/.test(mention.link)) phrases.push([]);
+    const followsAnAmount = [amount, mentions[at - 1]?.amount].some(
+      (each) => each?.start < words[0]?.start && each.end > mentions[at - 1]?.words.at(-1)?.end,
+    );
+    const isNew = role === 'name' && (mention.link !== 'with' || talk.length > 1);
+    for (const [place, token] of words.filter(({ kind }) => kind in UNMATCHED).entries()) {
+      const isFood = token.kind === 'food' || standsForAFood(token, mention);
+      const link = asInAName((place > 0 ? token : mention).link);
+      if (link || (isNew && place === 0)) clause = {};
       clause.hasFood ||= isFood;
-      const unmatched = unmatchedCost(token);
-      phrases.at(-1).push({ token, terms, link, clause, isFood, said, unmatched });
-      link = '';
+      phrases.at(-1).push({
+        ...{ token, link, clause, isFood, mention },
+        ...(place === 0 && {
+          followsAnAmount,
+          apart: link === ',' || (isNew && link) ? COSTS.acrossAList : isNew && COSTS.acrossAGap,
+        }),
+        terms: [token.term, ...(ALIKE.get(token.term) ?? [])],
+        unmatched: unmatchedCost(token, isFood),
+      });
     }
-  }
+  });
   return phrases.filter((words) => words.some(({ isFood }) => isFood));
 }
-
-const isAPlate = (name) =>
-  name.food().portions.every(({ label }) => /plate|box|bowl|portion/.test(label));
 
 /** Offers each name that the words from `from` up to some later one may be, unless `isHopeless` there. */
 function matchFrom(words, from, { catalogue, ofHerSeller }, { isHopeless, offer }) {
   const first = words[from];
   // After "150 g of", a comma is likelier part of a name than of a list.
-  const { amount, nextTerm } = first.said ?? {};
-  const isOneFood = isExact(amount) && nextTerm === 'of';
-  const isCounted =
-    first.link === 'amount' &&
-    /^$|piece/.test(amount.unit ?? '') &&
-    amount.count > (amount.unit || first.token.isPlural || COUNTED.has(first.terms[0]) ? 1 : 2);
+  const { amount } = first.mention;
+  const isOneFood = isExact(amount) && amount.nextTerm === 'of';
   const matches = memoize((number) => emptyMatch(catalogue.nameAt(number)));
   // Every food word must be in the name, and so must the first and the last word. The names that
   // have the most words as she typed them are kept apart, so that near misses cannot crowd them out.
   let required = catalogue.namesLike(first.terms[0]);
   let closest = catalogue.namesWith(first.terms[0]);
-  let [passedOver, lastFood, hasComma, hasAmount, acrossAList] = [0];
+  let [passedOver, crossed, joining, lastFood, hasAmount] = [0, 0, 0];
 
   for (let to = from; to < Math.min(words.length, from + MAX_WORDS_IN_A_NAME); to += 1) {
-    const { token, terms, clause, isFood, unmatched } = words[to];
-    const link = to > from && words[to].link;
+    const { token, terms, mention, clause, isFood, unmatched } = words[to];
+    const { link, followsAnAmount, apart = 0 } = to > from && words[to];
     // Only a describing word reaches across an amount ("pasta 80 g dry"), and none leaves a food
     // of its own clause for that of another ("eggs scrambled, toast").
-    hasAmount ||= link === 'amount';
-    if (hasAmount && !(lastFood && token.role === 'detail')) return;
-    if (link && !lastFood && first.clause.hasFood) return;
-    hasComma ||= link === ',' || (link === 'and' && first.clause.isAdded && !token.isInAName);
-    acrossAList ||= hasComma && isFood && !isOneFood;
+    hasAmount ||= followsAnAmount;
+    if (hasAmount && !(lastFood && token.kind === 'detail' && mention.role === 'part')) return;
+    if (clause !== first.clause && !lastFood && first.clause.hasFood) return;
+    crossed = Math.max(crossed, apart);
+    if (isFood && !isOneFood) joining = crossed;
 
     const names = inBoth(required, catalogue.namesLike(terms[0]));
     const exact = inBoth(closest, catalogue.namesWith(terms[0]));
@@ -108,18 +104,15 @@ function matchFrom(words, from, { catalogue, ofHerSeller }, { isHopeless, offer 
       },
     );
     if (fitting.length === 0) return;
-    for (const number of fitting) {
-      // The four of "4 wings and chips" are not plates.
-      const isAList = acrossAList || (isCounted && to > from && isAPlate(matches(number).name));
-      offer(to, priced(matches(number), isAList, ofHerSeller.has(number)));
-    }
+    for (const number of fitting)
+      offer(to, priced(matches(number), joining, ofHerSeller.has(number)));
   }
 }
 
 /** A match with its `cost`, which is how ill it fits, and its `price` against other readings. */
-function priced(match, isAList, isOfHerSeller) {
+function priced(match, joining, isOfHerSeller) {
   const distance = match.cost - (isOfHerSeller ? UNSAID.seller : 0);
-  const cost = distance + (distance > 0.01 ? COSTS.inexact : 0) + (isAList ? COSTS.acrossAList : 0);
+  const cost = distance + (distance > 0.01 ? COSTS.inexact : 0) + joining;
   // Her chain's own dish wins over the table's, even with a word of its name unsaid.
   const isFavoured = isOfHerSeller && cost < 1 && match.places.includes(match.name.head);
   const full = cost + match.name.rarity;
@@ -153,12 +146,11 @@ function foodsIn(words, sources) {
   return foods;
 }
 
-/** The foods that the tokens name, each as its `name`, the `cost` of the match and its `tokens`. */
-export function foodMatches(tokens, catalogues) {
-  const sellers = tokens.filter(({ role }) => role === 'seller').map(({ term }) => term);
+/** The foods that she names, each as its `name`, the `cost` of the match and its `tokens`. */
+export function foodMatches({ mentions, sellers }, catalogues) {
   const sources = catalogues.map((catalogue) => ({
     catalogue,
     ofHerSeller: inAny(sellers.map(catalogue.namesWith)),
   }));
-  return phrasesOf(tokens).flatMap((words) => foodsIn(words, sources));
+  return phrasesOf(mentions).flatMap((words) => foodsIn(words, sources));
 }

@@ -56,7 +56,13 @@ function asAShare(terms, at) {
     return undefined;
   const others = /^(?:between|with)$/.test(terms[at + 1]) && readNumber(terms, at + 2);
   const eaters = others ? others.value + (terms[at + 1] === 'with') : 2;
-  return { value: 1 / eaters, next: others?.next ?? at + 1, isGuess: true, isAFew: eaters > 2 };
+  return {
+    value: 1 / eaters,
+    next: others?.next ?? at + 1,
+    isGuess: true,
+    isAFew: eaters > 2,
+    isShared: true,
+  };
 }
 
 /** "And a half" after a number or its unit, as `{ value, next }`. */

@@ -2,9 +2,8 @@
 import { foodCalled } from '../catalogue.js';
 import { GROUPS, MILKS, STAPLES_OF_DISHES, SWEETNESS } from '../lexicon/dishes.js';
 import { asBought } from '../oneFood.js';
-import { hasAny, termSet } from '../words.js';
 import { isExact } from './amounts.js';
-import { includes, isFood } from './contents.js';
+import { includes } from './contents.js';
 
 // Per 100 g. A drink's protein tells how much of it is milk, and its other carbohydrate is sugar, up
 // to the most that a full-sugar tea has: any more is pearls, fruit or chocolate.
@@ -14,9 +13,6 @@ const BUTTER_GRAMS = 15;
 const MAX_DRY_GRAMS = 90;
 // The share of a dish's carbohydrate that is its rice, noodles or bun.
 const STAPLE_SHARE = 0.8;
-const SPIRIT = { leastKcal: 200, mostGrams: 120 };
-const SHARES = { spirit: 0.22, mixed: 0.55, coated: 0.75 };
-const COATED = termSet('coated covered filled studded wrapped dipped');
 
 /** Adds to a part's 100 g so many `grams` of another food, or takes them out. */
 function mix(part, { per100g }, grams, words) {
@@ -41,7 +37,7 @@ function orderDrink(drink, next) {
     next &&
     (next.food.group === 'milk' ? next.food : !next.isPlural && milkCalled(String(next.terms)));
   if (asked) next.isCounted = true;
-  const notes = [...drink.lead, ...drink.after, ...(asked ? next.after : [])];
+  const notes = [...drink.notes, ...(asked ? next.notes : [])];
   const milk = asked || (isMilky && notes.map(milkCalled).find(Boolean));
   if (milk) {
     mix(drink, milk, milkGrams, milk.name.toLowerCase().replace(/sweetened |barista | drink/, ''));
@@ -52,7 +48,7 @@ function orderDrink(drink, next) {
   const { share, words } = notes.map((term) => SWEETNESS.get(term)).find(Boolean) ?? {};
   if (words && sugar >= SUGAR_GRAMS.min)
     mix(drink, foodCalled('sugar'), (share - 1) * sugar, words);
-  drink.lead = drink.lead.filter((term) => !SWEETNESS.has(term) && !MILKS.has(term));
+  drink.notes = drink.notes.filter((term) => !SWEETNESS.has(term) && !MILKS.has(term));
 }
 
 /** "Burrito bowl, no rice", "bento, only ate half the rice". */
@@ -61,7 +57,7 @@ function orderDish(dish, later) {
     const next = later.findLast((part) => part.head === head && !/and|line/.test(part.link));
     const share = next?.share ?? (!isExact(next?.amount) && next?.amount?.count);
     const isLess = share > 0 && share < 1;
-    const food = (isLess || dish.after.includes(`-${head}`)) && foodCalled(head);
+    const food = (isLess || dish.notes.includes(`-${head}`)) && foodCalled(head);
     if (!food || !includes(dish, { food, head, nouns: [head] })) continue;
     const grams = (100 * STAPLE_SHARE * dish.food.per100g.carbsG) / food.per100g.carbsG;
     mix(
@@ -74,49 +70,32 @@ function orderDish(dish, later) {
   }
 }
 
-/** Divides a weight that is for two foods: "a 300 g glass of rum with cola". */
-function splitWeight(part, next) {
-  const { food, amount, terms, after } = part;
-  const isMixed =
-    (food.group === 'alcohol' || (food.group === 'drink' && next.food.group === 'drink')) &&
-    amount.count > SPIRIT.mostGrams &&
-    /drink|fruit/.test(next.food.group);
-  const isCoated =
-    hasAny(COATED, [terms.at(-1), ...after]) || (food.group === 'sweet' && /ed$/.test(after));
-  if (!isMixed && !isCoated) return;
-  const share =
-    SHARES[isCoated ? 'coated' : food.per100g.kcal < SPIRIT.leastKcal ? 'mixed' : 'spirit'];
-  part.amount = next.amount = { ...amount, isGuess: true };
-  [part.share, next.share] = [share, 1 - share];
-}
-
 /** A burger "meal" or a "meal deal" comes with a side and a drink, unless she goes on to list them. */
 function sidesOf(part, later, [sideDish, drink]) {
   if (later.some(({ food, energy }) => energy || /potato|snack/.test(food?.group))) return [];
   const hasDrink = later.some(({ food }) => GROUPS.drink.has(food?.group));
-  const side = { ...part, amount: undefined, link: 'line', terms: [], isGuess: true };
+  const side = { ...part, amount: undefined, strange: [], link: 'line', terms: [], isGuess: true };
   const foods = [sideDish, ...(hasDrink ? [] : [drink])].map(foodCalled);
   return foods.map((food) => ({ ...side, food, title: food.name }));
 }
 
-export const withOrders = (parts) =>
-  parts.flatMap((part, at) => {
-    if (!isFood(part)) return part.isCounted ? [] : part;
-    const [{ food, amount, lead, after }, later] = [part, parts.slice(at + 1)];
-    const next =
-      isFood(later[0]) && !later[0].amount && !/and|line/.test(later[0].link) && later[0];
-    if (isExact(amount) && /^(?:with|in)$/.test(next.joiner)) splitWeight(part, next);
+export const withOrders = (foods) =>
+  foods.flatMap((part, at) => {
+    if (!part.food || part.isCounted) return part.isCounted ? [] : part;
+    const [{ food, amount, notes }, later] = [part, foods.slice(at + 1)];
+    const next = later[0]?.food && !later[0].amount && !/and|line/.test(later[0].link) && later[0];
     // What she weighed and then made up with water was dry.
-    if (next.head === 'water' && next.link && isExact(amount) && amount.count <= MAX_DRY_GRAMS)
-      return asBought({ ...part, terms: [part.head], lead: [] });
+    if (next?.head === 'water' && next.link && isExact(amount) && amount.count <= MAX_DRY_GRAMS)
+      return asBought({ ...part, terms: [part.head], notes: [] });
     if (food.group === 'cafe' || (food.group === 'drink' && food.parts.includes('sugar')))
       orderDrink(part, next);
     if (/dish|sandwich|soup|grain/.test(food.group)) orderDish(part, later);
-    if (food.group === 'bread' && [...lead, ...after].includes('buttered'))
+    if (food.group === 'bread' && notes.includes('buttered'))
       mix(part, foodCalled('butter'), BUTTER_GRAMS, 'buttered');
-    if (food.name === 'Meal deal' && !part.link && isFood(parts[at - 1]))
-      return sidesOf(part, later, ['crisps', 'diet cola']);
-    const isAMeal =
-      /sandwich|meat/.test(food.group) && /^(?:meal|combo)(?:$|,(?:from|at|for)\b)/.test(after);
+    if (food.name === 'Meal deal' && next?.isInName)
+      return [{ ...next, role: 'name' }, ...sidesOf(part, later, ['crisps', 'diet cola'])].filter(
+        () => (next.isCounted = true),
+      );
+    const isAMeal = /sandwich|meat/.test(food.group) && /^(?:meal|combo)$/.test(notes.at(-1));
     return isAMeal ? [part, ...sidesOf(part, later, ['fries', 'soft drink'])] : part;
   });

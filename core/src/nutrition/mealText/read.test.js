@@ -49,7 +49,7 @@ const MEALS = {
     'bread, cheese, apple': '36 Bread; 30 Cheese; 165 Apple',
     'coffee w half n half': '360 Coffee; 20 Half and half',
     '300g carrot and parsnip soup': '300 Carrot and parsnip soup',
-    '2 Big Macs, 30 g Doritos chips': '410 Big Mac; 30 Doritos',
+    '2 Big Macs, 30 g Doritos chips': '410 Big Mac; 30 Doritos chips',
   },
   'a dish and its parts once': {
     'bacon sandwich with 2 slices of bread': '140 Bacon sandwich',
@@ -57,7 +57,7 @@ const MEALS = {
       '102 American cheese sandwich, on wheat bread',
     'poke bowl: 100g raw salmon, 150g rice': '100 Raw salmon; 150 Rice',
     'porridge with 50g oats and 250g milk': '50 Oats; 250 Milk',
-    'burrito bowl chicken rice beans salsa': '460 Burrito bowl; 32 Salsa',
+    'burrito bowl chicken rice beans salsa': '460 Burrito bowl',
     'cheese omelette (3 eggs)': '195 Cheese omelette',
     'avo toast, half an avocado on one slice of sourdough': '123 Avocado toast',
     'katsu curry with rice and an extra egg': '558 Chicken katsu curry; 50 Egg',

@@ -66,13 +66,16 @@ function pieceOf({ portions, group, per100g }, mostKcal) {
 }
 
 /** What a bare number counts: "2 eggs", "half a pizza", "a three egg omelette". */
-function countedPortion({ count = 1, size }, { food, terms, nameTerms, isPlural }) {
+function countedPortion({ count = 1, size, unit: said }, { food, terms, nameTerms, isPlural }) {
   const [counted] = food.portions;
   const isOfAWhole =
     (count < 1 && !(food.group === 'sweet' && says(counted, 'slice'))) || size === 'whole';
   const noun =
     isOfAWhole && terms.at(-1) === 'chicken' ? 'chicken' : terms.findLast(WHOLES.has, WHOLES);
-  const unit = count > 1 && nameTerms[0] === 'egg' ? 'egg' : count <= (isPlural ? 2 : 1) && noun;
+  const unit =
+    said === 'egg' || (count > 1 && nameTerms[0] === 'egg')
+      ? 'egg'
+      : count <= (isPlural ? 2 : 1) && noun;
   const uncut = food.portions.filter(({ label }) => !/piece|fish|mini/.test(label));
   const named = labelled(uncut, [unit, isOfAWhole && 'whole']);
   if (named.length > 0 && size !== 'mini') return sized(named, size);
@@ -143,7 +146,8 @@ function exactWeight({ count = 1, orEach, unit, isGuess }, { food, isPlural }) {
   // "1 200 g steak" is one steak, and "1 200 g potatoes" are 1,200 g.
   const isOfThatWeight = ({ label, grams }) =>
     !/cup|serving|glass/.test(label) && Math.abs(Math.log((orEach * one) / grams)) < 0.3;
-  const isOneThing = orEach >= 100 && !isPlural && food.portions.some(isOfThatWeight);
+  const isOneThing =
+    orEach >= 100 && !isPlural && unit === 'g' && food.portions.some(isOfThatWeight);
   return {
     grams: one * (isOneThing ? orEach : count),
     isGuess: isGuess || orEach >= 100 || food.isWeighedRaw,
@@ -160,7 +164,7 @@ export function weigh(amount, part) {
     return { grams: food.servingGrams, portion: servingOf(food), isGuess: true };
 
   // "Two bits of toast" are two toasts.
-  const isCounted = !unit || unit === 'item' || (unit === 'bit' && count > 1);
+  const isCounted = !UNITS.has(unit) || unit === 'item' || (unit === 'bit' && count > 1);
   const portion = isCounted ? countedPortion(amount, part) : unitPortion(amount, food);
   const isByTheServing = isCounted && says(portion, 'serving') && !food.own;
   // "Rice 150" leaves out the grams, where "150 almonds" counts.

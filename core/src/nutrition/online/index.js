@@ -2,7 +2,7 @@
 import { catalogueOf, cataloguesWith } from '../catalogue.js';
 import { foodMatches } from '../mealText/matches.js';
 import { readMealText } from '../mealText/read.js';
-import { mealTokens } from '../mealText/tokens.js';
+import { sentenceOf } from '../mealText/sentence.js';
 import { searchIn } from '../search.js';
 import { unpacked } from '../table.js';
 import { normalised } from '../words.js';
@@ -18,7 +18,7 @@ const catalogues = [...cataloguesWith(), catalogueOf(onlineTable)];
  * text again with them as `onlineFoods`, since only it has her own foods and usual amounts.
  */
 export function onlineFoodsFor(text) {
-  const named = foodMatches(mealTokens(normalised(text), catalogues), catalogues);
+  const named = foodMatches(sentenceOf(normalised(text), catalogues), catalogues);
   const foods = [
     ...named.map(({ name }) => name.food()),
     ...searchIn(catalogues, text, MAX_SEARCH_HITS),

@@ -1,0 +1,102 @@
+// Stage 3: gathers the words of each food that she mentions, and gives it its amount and energy.
+import { NEGATIONS } from '../lexicon/chatter.js';
+import { UNITS } from '../lexicon/units.js';
+import { hasAny, termSet } from '../words.js';
+import { isExact, isNumbered, isStated } from './amounts.js';
+
+const OF_WHAT_SHE_LEFT = termSet('left saved gave binned');
+// "400 kcal (1,674 kJ)" is one energy.
+const SAME_ENERGY = 0.05;
+
+function amountOf({ amount, term, isPlural, start, end, nextTerm }) {
+  const said = amount ?? (UNITS.has(term) ? { unit: term, isPlural } : { size: term });
+  return { ...said, start, end, nextTerm };
+}
+
+/** Two amounts of one food as one: "a handful of almonds, maybe fifteen", "2 bars, 45 g each". */
+export function combined(first, later) {
+  if (!first || !later || first.isShared) return later ?? first;
+  if (isExact(first) && !isExact(later) && !later.trails)
+    return { container: later.unit, ...first };
+  if (!isNumbered(later)) return { ...later, ...first, nextTerm: later.nextTerm };
+  const { size, start, unit } = first;
+  const isOfEach = later.trails || later.nextTerm === 'each' || first.nextTerm === 'x';
+  const count = later.count * ((isOfEach && first.count) || 1);
+  return { size, unit: later.trails || !first.count ? unit : undefined, ...later, start, count };
+}
+
+/** The last dish, with its parts and all that it came with. */
+function lastDish(mentions) {
+  const opens = ({ role, link, amount }) =>
+    role === 'name' && link !== 'with' && (amount || link !== 'and');
+  return mentions.slice(Math.max(0, mentions.findLastIndex(opens)));
+}
+
+/** Gives an amount that follows its food to the first of its `owners`, or a share to them all. */
+function giveBack(amount, owners, { talk, link }) {
+  const [[first], { count, unit, isShared }] = [owners, amount];
+  // "Shared" is only a guess at her share, so what she says of it outranks that.
+  if (isShared && (first.share || first.amount?.count < 1)) return;
+  const said = first.amount?.isShared ? undefined : first.amount;
+  // "A banana and a half", "toast, then another slice".
+  const isMore = talk.includes('extra') || (link === 'and' && count < 1 && talk.length === 0);
+  const isAShare = !isMore && count < 1 && !unit && (said || talk.length > 0 || owners.length > 1);
+  const share = hasAny(OF_WHAT_SHE_LEFT, talk.slice(-2)) ? 1 - count : count;
+  for (const owner of owners) owner.share = isAShare ? share : undefined;
+  if (isMore && count && !isExact(said))
+    first.amount = { ...amount, ...said, count: (said?.count ?? 1) + count };
+  else first.amount = isAShare ? said : combined(said, amount);
+}
+
+/** Gives a quantity to the foods before it, and says whether any could take it. */
+function isGivenBack(token, mentions, ahead) {
+  const [{ role, energy }, last] = [token, mentions.at(-1)];
+  if (!last) return false;
+  const isOfADish = role === 'whole' || (energy && last.role === 'part' && !mentions.at(-2).energy);
+  const owners = isOfADish ? lastDish(mentions) : [last];
+  if (!energy) giveBack(amountOf(token), owners, ahead);
+  else if (
+    ahead.link === 'and' ||
+    Math.abs(last.energy?.energy.kcal / energy.kcal - 1) > SAME_ENERGY
+  )
+    return false;
+  else for (const owner of owners) owner.energy ??= token;
+  return true;
+}
+
+/** What a food lacks is a detail of it, such as "-cheese". A "no" reaches as far as the next link. */
+function withAbsences(words) {
+  let isAbsent;
+  return words.flatMap((word) => {
+    const goesOn = word.role === 'more' && (!word.link || word.joiners.includes('or'));
+    isAbsent = word.role === 'absent' || NEGATIONS.has(word.term) || (isAbsent && goesOn);
+    if (NEGATIONS.has(word.term)) return [];
+    return isAbsent ? { ...word, kind: 'detail', term: `-${word.term}` } : word;
+  });
+}
+
+/**
+ * Each mention is a `name` or a `part`, with its `words`, the `link` and the `talk` before it, and
+ * any `amount`, `share` and `energy`. A quantity that no food takes is a mention with no words.
+ */
+export function mentionsOf(tokens) {
+  const mentions = [];
+  const nothingYet = () => ({ role: 'name', words: [], talk: [] });
+  let ahead = nothingYet();
+  for (const token of tokens) {
+    const { role, term, link, joiners, energy, start, end } = token;
+    // The comma of "two cups of sweet, juicy melon" divides nothing.
+    if (link && !ahead.amount && ahead.link !== 'stop') Object.assign(ahead, { link, joiners });
+    if (role === 'talk') ahead.talk.push(term);
+    else if (/name|part/.test(role)) mentions.push({ start, ...ahead, role, words: [token] });
+    else if (/more|absent/.test(role)) mentions.at(-1).words.push(token);
+    else if (role === 'before' || !isGivenBack(token, mentions, ahead)) {
+      const said = energy ? { energy: token } : { amount: combined(ahead.amount, amountOf(token)) };
+      ahead = { start, ...ahead, ...said, end };
+      if (role !== 'before') mentions.push(ahead);
+    }
+    if (role !== 'talk' && role !== 'before') [mentions.at(-1).end, ahead] = [end, nothingYet()];
+  }
+  if (ahead.energy || isStated(ahead.amount)) mentions.push(ahead);
+  return mentions.map((mention) => ({ ...mention, words: withAbsences(mention.words) }));
+}
