@@ -4,17 +4,14 @@ import { servingsOf } from './traits.js';
 
 const EDGE = { word: '^', name: '^', sort: '^', shape: '^', link: '^', joiner: '^' };
 
-const numbered = (mark, clues) =>
-  clues.map((clue, at) => clue && `${mark}${at} ${clue}`).filter(Boolean);
-
 /** The clues that lie in the words round a token. */
-export function cluesAround(traits, at) {
+function cluesAround(traits, at) {
   const [farBefore, before, self, after, farAfter] = [-2, -1, 0, 1, 2].map(
     (step) => traits[at + step] ?? EDGE,
   );
   const { word, sort, shape, link, joiner } = self;
   const isAmount = self.kind === 'amount';
-  return numbered('a', [
+  return [
     word,
     `${self.name} ${self.place}`,
     `${sort} ${self.isPlural}`,
@@ -47,7 +44,7 @@ export function cluesAround(traits, at) {
     isAmount && `${self.asNext} ${shape} ${after.link}`,
     isAmount && `${self.asLast} ${shape} ${link}`,
     isAmount && `${shape} ${after.shape} ${after.isPlural || farAfter.isPlural}`,
-  ]);
+  ];
 }
 
 /** An amount hands its joiner on to its food: "made with 50 g oats". */
@@ -73,12 +70,12 @@ export function readOn(soFar, role, self) {
 }
 
 /** The clues that lie in how the tokens before this one have been read. */
-export function cluesSoFar(soFar, self) {
+function cluesSoFar(soFar, self) {
   const { open, mention, led, dish = EDGE, amount, isOwed, side } = soFar;
   const { word, name, sort, shape, link, food } = self;
   const joiner = joinerOf(soFar, self);
   const isInDish = dish.contents?.includes(word) || dish.contents?.includes(food?.group);
-  return numbered('b', [
+  return [
     `${open} ${link} ${shape}`,
     `${open} ${word}`,
     `${open} ${mention} ${led} ${joiner}`,
@@ -93,5 +90,11 @@ export function cluesSoFar(soFar, self) {
     food && `${dish.food?.group} ${name}`,
     food && `${dish.food?.group} ${mention} ${joiner} ${food.group}`,
     isInDish && `${dish.food?.group} ${mention} ${joiner}`,
-  ]);
+  ];
 }
+
+/** Each clue opens with a letter of its own, so that the same words in two of them do not mix. */
+export const cluesOf = (traits, at, soFar) =>
+  [...cluesAround(traits, at), ...cluesSoFar(soFar, traits[at])]
+    .map((clue, place) => clue && String.fromCharCode(65 + place) + clue)
+    .filter(Boolean);

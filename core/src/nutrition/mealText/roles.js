@@ -1,9 +1,10 @@
 // Stage 2: gives each token its role in the sentence. Each of its clues votes for and against each
-// role, as core/scripts/meals has learnt from marked-up meals, and the likeliest reading wins.
+// role, as core/scripts/meals has learnt from marked-up meals, and the most votes win.
+import { greatest } from 'd3-array';
 import { memoize } from '../../memoize/index.js';
 import { VOTES } from '../data/votes.generated.js';
 import { placeOf } from '../sorted.js';
-import { cluesAround, cluesSoFar, readOn } from './clues.js';
+import { cluesOf, readOn } from './clues.js';
 import { isAQuantity } from './tokens.js';
 import { traitsOf } from './traits.js';
 
@@ -13,34 +14,12 @@ import { traitsOf } from './traits.js';
  */
 export const ROLES = ['talk', 'name', 'part', 'absent', 'more', 'before', 'after', 'whole'];
 
-/** A line of VOTES is a clue, a tab and a character for each role, so many steps from `zero`. */
-export const VOTE = { zero: 80, step: 0.1, most: 46 };
-
-const READINGS_KEPT = 3;
-// A reading with less than this share of the best one's chance never catches up.
-const HOPELESS = 0.03;
-
+// A line is a clue, a tab and a character for each role. The later the character, the more votes.
 const lines = memoize(() => VOTES.split('\n'));
 const votesOf = memoize((clue) => {
   const line = lines()[placeOf(lines(), `${clue}\t`)];
   return line?.startsWith(`${clue}\t`) && line.slice(-ROLES.length);
 });
-
-function tally(clues, totals) {
-  const found = clues.map(votesOf).filter(Boolean);
-  return totals.map((total, at) => {
-    let steps = -VOTE.zero * found.length;
-    for (let n = 0; n < found.length; n += 1) steps += found[n].charCodeAt(at);
-    return total + VOTE.step * steps;
-  });
-}
-
-/** The chance of each role, from its votes. */
-export function chancesOf(totals) {
-  const odds = totals.map(Math.exp);
-  const all = odds.reduce((sum, each) => sum + each);
-  return odds.map((each) => each / all);
-}
 
 function mayBe(role, self, { open, mention }) {
   if (self.food?.own) return role === (self.place[0] === '(' ? 'name' : 'more');
@@ -50,26 +29,17 @@ function mayBe(role, self, { open, mention }) {
 }
 
 export function withRoles(tokens) {
-  let readings = [{ chance: 1, roles: [], soFar: {} }];
-  traitsOf(tokens).forEach((self, at, traits) => {
-    const around = tally(
-      cluesAround(traits, at),
-      ROLES.map(() => 0),
+  let soFar = {};
+  return traitsOf(tokens).map((self, at, traits) => {
+    const votes = cluesOf(traits, at, soFar).map(votesOf).filter(Boolean);
+    const role = greatest(
+      ROLES.filter((each) => mayBe(each, self, soFar)),
+      (each) => {
+        const place = ROLES.indexOf(each);
+        return votes.reduce((sum, line) => sum + line.charCodeAt(place), 0);
+      },
     );
-    const next = readings.flatMap((from) =>
-      chancesOf(tally(cluesSoFar(from.soFar, self), around))
-        .map((chance, n) => ({ from, role: ROLES[n], chance: chance * from.chance }))
-        .filter(({ role }) => mayBe(role, self, from.soFar)),
-    );
-    const [best] = next.sort((a, b) => b.chance - a.chance);
-    readings = next
-      .filter(({ chance }, place) => place < READINGS_KEPT && chance >= HOPELESS * best.chance)
-      .map(({ from, role, chance }) => ({
-        chance: chance / best.chance,
-        roles: [...from.roles, role],
-        soFar: readOn(from.soFar, role, self),
-      }));
+    soFar = readOn(soFar, role, self);
+    return { ...tokens[at], role };
   });
-  const { roles } = readings.find(({ soFar }) => soFar.mention && !soFar.isOwed) ?? readings[0];
-  return tokens.map((token, at) => ({ ...token, role: roles[at] }));
 }
