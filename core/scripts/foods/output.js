@@ -9,8 +9,11 @@ import { weighedName } from '../../src/nutrition/score.js';
 import { isEnglishWord } from '../../src/nutrition/spelling.js';
 import { termsOf } from '../../src/nutrition/words.js';
 import { roundToTenth } from '../../src/units/index.js';
+import { textModule } from '../textModule.js';
 import { orderedPortions } from './portions.js';
 
+const HEADING =
+  'Written by core/scripts/foods/build.js. docs/credits.md names the sources and their licences.';
 const MAX_KEYWORDS = 12;
 const MAX_NOTE_WORDS = 3;
 const MIN_PINYIN_LENGTH = 6;
@@ -210,9 +213,5 @@ export function tableModule(unsorted) {
     ),
     PHRASES: phrases,
   };
-  const exported = Object.entries(lists).map(
-    ([name, lines]) =>
-      `export const ${name} = \`${lines.join('\n').replace(/[`\\$]/g, '\\$&')}\`;\n`,
-  );
-  return `// Written by core/scripts/foods/build.js. docs/credits.md names the sources and their licences.\n${exported.join('')}`;
+  return textModule(HEADING, lists);
 }

@@ -5,6 +5,7 @@ import { shuffler, sort, sum } from 'd3-array';
 import { cluesOf, readOn } from '../../src/nutrition/mealText/clues.js';
 import { ROLES } from '../../src/nutrition/mealText/roles.js';
 import { traitsOf } from '../../src/nutrition/mealText/traits.js';
+import { textModule } from '../textModule.js';
 import { allExamples } from './examples.js';
 
 const OUTPUT = new URL('../../src/nutrition/data/votes.generated.js', import.meta.url);
@@ -72,12 +73,8 @@ const lessons = lessonsOf(allExamples());
 const tried = learnt(lessons, ({ seen }) => seen >= MIN_TIMES_SEEN, PASSES.toChoose);
 const strongest = new Set(sort(tried, ({ votes }) => -Math.hypot(...votes)).slice(0, CLUES_KEPT));
 const lines = learnt(lessons, (clue) => strongest.has(clue), PASSES.toLearn).map(lineOf);
-const escaped = lines
-  .sort()
-  .join('\n')
-  .replace(/[`\\$]/g, '\\$&');
 writeFileSync(
   OUTPUT,
-  `// Written by core/scripts/meals/train.js.\nexport const VOTES = \`${escaped}\`;\n`,
+  textModule('Written by core/scripts/meals/train.js.', { VOTES: lines.sort() }),
 );
 console.log(`Kept ${lines.length} of ${tried.length} clues, from ${lessons.length} tokens.`);

@@ -10,6 +10,7 @@ export const GROUPS = {
   composite: groups('dish sandwich soup'),
   drink: groups('cafe drink alcohol milk shake'),
   afters: groups('cafe drink alcohol milk shake yogurt sweet fruit snack'),
+  made: groups('cafe drink alcohol shake yogurt sweet snack cereal powder'),
   main: groups(MAINS),
   filling: groups('meat cured fish bean cheese vegetable sauce spice'),
   host: groups('dish soup sandwich cafe sweet snack cereal'),

@@ -72,6 +72,7 @@ export const ALIKE = new Map(
     crumbed: 'breaded coated',
     dry: 'uncooked dried raw',
     dried: 'dry',
+    raw: 'uncooked dry',
     uncooked: 'dry raw',
     vegan: 'vegetarian nondairy',
     restaurant: 'fastfood',

@@ -5,7 +5,7 @@ export const SYNONYMS = `
   filled with: stuffed with | without: wo, w/o
   madewith: made with, made from, made of, made using, prepared with, flavoured with, flavored with, consisting of, using
   vada: vade | pani: paani | with: dengan | without: tanpa, tak nak, bina | extra: tambah | regular: biasa
-  fried: over medium, over hard | iced: on the rocks | dozen: doz | pack of: tube of | shared with: share with
+  fried: over medium, over hard | iced: on the rocks | dozen: doz | shared with: share with
   scoop whey: scoop of protein, scoop protein | quarter: suku | ladle: senduk | spoon: sudu | cup: cawan
   1 pack: 1 bungkus | 2 pack: 2 bungkus | 1 slice: 1 potong | 2 slice: 2 potong
   baguette: bocadillo | salami: saucisson | tomato: toms | vodka: voddy
@@ -48,7 +48,7 @@ export const SYNONYMS = `
   omelette: omelet, scramble, scramble egg | barbecue: bbq, barbeque, barbecued
   yogurt: yoghurt, yog, yogourt, yoghourt | parmesan: parm, parmigiano | mozzarella: mozz
   halloumi: haloumi | soy: soya | margarine: marge | mayonnaise: mayo
-  hummus: houmous, hommus, humous, hoummos | falafel: felafel | guacamole: guac
+  hummus: houmous, hommus, humous, hoummos | falafel: felafel | panini: panino | guacamole: guac
   pita: pitta | chapati: chapathi, chappatti, chapatti, chappati | dal: dhal, daal, dahl | lasagna: lasagne
   sabzi: sabji, subzi, subji, sabjee | paratha: parantha | puri: poori | dosa: thosai, dosai | idli: idly
   biryani: briyani, biriyani | pulao: pulav, pilao | khichdi: khichri, kitchari, khichadi | aloo: alu
@@ -86,10 +86,10 @@ export const SYNONYMS = `
   layer: seven layer, 7 layer
   thousandisland: thousand island, 1000 island | multigrain: 7 grain, 9 grain, 12 grain, seven grain, nine grain
   oreo: cookie and cream, cookie n cream, cookie & cream | cream and onion: cream and chive, cream & chive
-  700 g of: loaf of | sharebag: share bag, sharing bag, family bag, family size bag, party bag
+  grabbag: grab bag | sharebag: share bag, sharing bag, family bag, family size bag, party bag
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
   scoop of protein powder: scoop of vanilla whey, scoop of vanilla protein, scoop of vanilla protein powder
-  roll: bap, barm, barm cake, stottie | sub: hero, hoagie | cobb salad: cob salad | protein shake: whey shake, whey protein shake
+  sausage sandwich: sausage bap, sausage barm | roll: bap, barm, barm cake, stottie | sub: hero, hoagie | cobb salad: cob salad | protein shake: whey shake, whey protein shake
   no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the
   half: aadha, adha, aadhi, separuh, setengah | handful: mutthi, muthi, fistful
   left three quarter: left most | pandaexpress bowl: panda bowl | pandaexpress plate: panda plate
@@ -107,7 +107,7 @@ export const SYNONYMS = `
   store: third wave
   store: coffee bean and tea leaf, borough market
   store: bubble tea shop, coffee shop, kebab shop, food court, hawker centre
-  toast: bread toast | bagel: beigel | pint of lager: pint of larger | 200 g of pringle: tube of pringle
+  toast: bread toast | bagel: beigel | pint of lager: pint of larger
   iced lemon: ice lemon | iced milo: ice milo | half rice: less rice | half noodle: less noodle
   diet: slimline | lowcarb: low carb | kj: kilojoule | kcal: cal, cals, calorie, kilocalorie
   semiskimmed: semi skimmed, semi skim, semi - skimmed | whole: entire, full fat, full cream

@@ -1,5 +1,5 @@
 import { KJ_PER_KCAL } from '../../units/index.js';
-import { stemOf } from '../words.js';
+import { stemOf, termSet } from '../words.js';
 
 const byTerm = (entries) =>
   new Map(Object.entries(entries).map(([word, value]) => [stemOf(word), value]));
@@ -53,6 +53,12 @@ export const MACROS = byTerm({
   carbohydrate: 'carbsG',
   fat: 'fatG',
 });
+
+/** A number before one of these is no amount of food. */
+export const OTHER_UNITS = termSet(`
+  cm inch am pm o oclock hour hr min minute day week year km k mile step rs rupee dollar quid cent yen
+  topping filling layer
+`);
 
 export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 };
 
@@ -198,6 +204,9 @@ export const UNITS = byTerm({
   pouch: PACKET,
   box: PACKET,
   tray: PACKET,
+  tube: { labels: ['pack'], grams: 160, loose: true },
+  loaf: { labels: ['whole'], grams: 700, loose: true },
+  grabbag: { grams: 48 },
   sharebag: { grams: 150, loose: true },
   punnet: { grams: 200, loose: true },
   pot: POT,

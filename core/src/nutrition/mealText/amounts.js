@@ -1,5 +1,5 @@
 // Reads an amount or an energy. An amount is `{ count, unit, size }`, each of them optional.
-import { ENERGY_UNITS, MACROS, SIZES, UNITS } from '../lexicon/units.js';
+import { ENERGY_UNITS, MACROS, OTHER_UNITS, SIZES, UNITS } from '../lexicon/units.js';
 import { isWord } from '../words.js';
 import { addedFraction, isArticle, readNumber } from './numbers.js';
 
@@ -92,7 +92,12 @@ export function readQuantity(terms, at) {
   const energy = readEnergy(terms, at);
   if (energy) return { kind: 'energy', energy, next: energy.next };
   const macro = readMacro(terms, at);
-  if (macro && !isWord(terms[macro.next] ?? '')) return { kind: 'macro', next: macro.next };
+  if (macro && !isWord(terms[macro.next] ?? '')) return { kind: 'figure', next: macro.next };
   const amount = readAmount(terms, at);
+  const isOfOtherThings = amount?.unit
+    ? amount.unit === 'side' && amount.count > 1
+    : OTHER_UNITS.has(terms[amount?.next]);
+  if (isOfOtherThings || (amount && /^[$£€₹¥#]$/.test(terms[at - 1])))
+    return { kind: 'figure', next: at + 1 };
   return amount && { kind: 'amount', amount, next: amount.next };
 }

@@ -15,7 +15,7 @@ import { weigh } from './weights.js';
 // A serving with more grams of carbohydrate than this has come with its rice.
 const PLATE_CARBS = 65;
 // A dish of no more than this, such as a plain prata, has no room for the egg that she lists with it.
-const MAX_SNACK_KCAL = +process.env.SN || 260;
+const MAX_SNACK_KCAL = 300;
 const MAX_SPIRIT_GRAMS = 100;
 
 export const baseOf = ({ terms, food }) => BASES.get(terms.join(' ')) ?? BASES.get(food.name);
@@ -71,5 +71,10 @@ export function mayInclude(dish, part) {
   if (!MAY_HOLD.get(isDish(dish) ? 'dish' : dish.food.group)?.has(group)) return false;
   if (!isDish(dish)) return !isStated(amount);
   const isFilling = GROUPS.main.has(group) || (!isInName && !isDish(part));
-  return !isFilling || isExact(dish.amount) || totalOf([dish]) > MAX_SNACK_KCAL;
+  return (
+    !isFilling ||
+    dish.amount ||
+    (dish.food.id[0] === 'r' && !isInName && link !== 'with') ||
+    totalOf([dish]) > MAX_SNACK_KCAL
+  );
 }

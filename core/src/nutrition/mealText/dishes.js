@@ -8,7 +8,7 @@ import { hasPortion } from './weights.js';
 
 const ADDED = termSet('extra more side added double');
 // Parts that come to this share of a dish's energy and carbohydrate are the dish, spelt out.
-const SPELT_OUT = { kcal: +process.env.SK || 0.55, carbsG: 0.4 };
+const SPELT_OUT = { kcal: 0.55, carbsG: 0.4 };
 // "On rye" leaves a sandwich its own bread, where a naan takes the place of it.
 const MAX_SLICE_GRAMS = 55;
 const COATING_SHARE = 0.25;
@@ -37,7 +37,7 @@ function isSpeltOut(dish, parts) {
   if (isNumbered(dish.amount) && !isASet) return false;
   if (measured.length > 1 && measured.length >= parts.length / 2) return true;
   return (
-    (isASet || measured.some(({ amount }) => amount.unit)) &&
+    (isASet || (parts.length > 1 && measured.some(({ amount }) => amount.unit))) &&
     Object.entries(SPELT_OUT).every(addsUp)
   );
 }
@@ -60,16 +60,23 @@ function sharingAWeight(foods) {
 /** The table's dish, and beside it those of its parts that it cannot include. */
 function withOtherParts(dish, parts) {
   const isApart = (part) => isAdded(part) || (isExact(dish.amount) && isExact(part.amount));
+  const isDescribed =
+    dish.food.id[0] === 'r' && parts.some((part) => !part.isInName && includes(dish, part));
   const inside = parts.filter(
-    (part) => !isApart(part) && (includes(dish, part) || mayInclude(dish, part)),
+    (part) =>
+      !isApart(part) &&
+      (includes(dish, part) ||
+        mayInclude(dish, part) ||
+        (isDescribed && !GROUPS.afters.has(part.food.group))),
   );
   const others = parts.filter((part) => !inside.includes(part));
   // The eggs of an omelette, or the slices of French toast, say how large it is.
   const pieces = inside.find(
     ({ amount, head, food }) =>
       isNumbered(amount) &&
-      /egg|bread/.test(food.group) &&
-      hasPortion(dish.food, amount.unit ?? head),
+      (food.group === 'milk'
+        ? GROUPS.drink.has(dish.food.group) && isExact(amount)
+        : /egg|bread/.test(food.group) && hasPortion(dish.food, amount.unit ?? head)),
   );
   const whole = {
     ...dish,
@@ -87,6 +94,7 @@ function counted({ dish, parts: all }) {
   // "Soup for dinner, chicken tortilla soup".
   const exactly =
     dish.terms.length === 1 &&
+    !isExact(dish.amount) &&
     listed.find((part) => part.head === dish.head && part.terms.length > 1);
   if (exactly)
     return counted({

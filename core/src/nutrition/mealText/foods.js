@@ -1,6 +1,6 @@
 // Stage 5: makes each mention a food of the table, or sets its words aside as unread.
 import { foodCalled, nameCalled, titleOf } from '../catalogue.js';
-import { AISLES, GROUPS } from '../lexicon/dishes.js';
+import { AISLES, FLAVOURS, GROUPS } from '../lexicon/dishes.js';
 import { SENSES } from '../lexicon/foodWords.js';
 import { SELLERS, SIGNATURE_DISHES } from '../lexicon/sellers.js';
 import { SIZES, UNITS } from '../lexicon/units.js';
@@ -35,7 +35,14 @@ function impliedFood({ words, amount }, matches) {
     .map((said) => said && nameCalled(said))
     .find(Boolean);
   if (!name) return undefined;
-  const fillings = GROUPS[/cafe|shake|sweet/.test(name.food().group) ? 'sweetFilling' : 'filling'];
+  const fillings =
+    GROUPS[
+      /cafe|shake|sweet/.test(name.food().group)
+        ? 'sweetFilling'
+        : matches.length > 1
+          ? 'filling'
+          : 'main'
+    ];
   const isAFilling = (match) =>
     amount?.unit === 'slice'
       ? !/pizza|bread|toast|cake/i.test(match.name.food().name)
@@ -95,11 +102,11 @@ function foodOf(match, tokens) {
 function headOf(foods) {
   const added = foods.findIndex(({ named }, at) => at > 0 && named[0].link === 'with');
   const rank = (each) => {
-    if (each.food.group === 'sandwich') return 3;
-    if (baseOf(each) || isDish(each) || /shake|cafe/.test(each.food.group))
-      return AISLES.has(String(each.terms)) ? 1.5 : 2;
-    if (each.food.group === 'snack') return 1;
-    return Number(each.isBrand && GROUPS.afters.has(each.food.group));
+    const [{ group }, said] = [each.food, String(each.terms)];
+    if (baseOf(each)) return said === 'bowl' ? 1 : 2;
+    if (FLAVOURS.has(said) || AISLES.has(said) || !(GROUPS.made.has(group) || isDish(each)))
+      return 0;
+    return group === 'sandwich' || (each.isBrand && !isDish(each)) ? 3 : 2;
   };
   return foods
     .slice(0, added < 0 ? undefined : added)

@@ -4,7 +4,7 @@ import { quickItem } from '../../meals/index.js';
 import { Problem } from '../../problems/index.js';
 import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { cataloguesWith } from '../catalogue.js';
-import { MEAL_TYPE_BY_TERM, NEGATIONS } from '../lexicon/chatter.js';
+import { CHATTER, MEAL_TYPE_BY_TERM, NEGATIONS } from '../lexicon/chatter.js';
 import { GROUPS } from '../lexicon/dishes.js';
 import { RESTAURANTS } from '../lexicon/sellers.js';
 import { asBought, inStatedForm } from '../oneFood.js';
@@ -113,7 +113,10 @@ export function readMealText(typedText, { usualGrams = {}, uncooked, ...known } 
   // Two foods with nothing between them may be one that only the server knows.
   const mayBeOneName = earlier.slice(1).some(({ link, amount }) => !link && !amount);
   const isInDoubt =
-    mayBeOneName || shown.length > 0 || items.some(({ doubts }) => doubts?.includes('food'));
+    mayBeOneName ||
+    earlier.some(({ notes }) => hasAny(CHATTER, notes)) ||
+    shown.length > 0 ||
+    items.some(({ doubts }) => doubts?.includes('food'));
   const namesASeller = sellers.length > 0;
   return { items, unread: shown, mealType, namesASeller, wantsLookUp: namesASeller || isInDoubt };
 }

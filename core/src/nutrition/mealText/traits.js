@@ -52,7 +52,7 @@ export function traitsOf(tokens) {
       ? [shapeOfAmount(token), '']
       : shapeOfWord(token, tokens[at - 1], later[0]);
     const unit = amount?.unit ?? (amount?.count < 1 || amount?.isAFew ? term : '');
-    const word = amount || /energy|macro/.test(kind) ? form + unit : term;
+    const word = amount || /energy|figure/.test(kind) ? form + unit : term;
     const isRunOn = isCjk(term) && start === tokens[at - 1]?.end;
     if (at === 0 || (link && link !== 'with')) opener = kind === 'chatter' ? word : form;
     const traits = {

@@ -47,7 +47,8 @@ function sized(portions, size, usual = portions.find(isUsualSize) ?? portions[0]
   const { labels = [], factor = 1 } = SIZES.get(size) ?? {};
   // A "large pack" is no large biscuit.
   const fits = ({ grams }) =>
-    grams < 1.8 * factor * usual.grams && 3 * grams > factor * usual.grams;
+    (grams < 1.8 * factor * usual.grams || A_HELPING.test(usual.label)) &&
+    3 * grams > factor * usual.grams;
   const match = labelled(portions, labels).find(fits);
   if (match || factor === 1) return match ?? usual;
   const word = factor < 1 ? 'small' : 'large';
