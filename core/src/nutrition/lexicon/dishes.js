@@ -250,6 +250,8 @@ export const GRAMS_PER_ML = {
   potato: 0.7,
   bean: 0.75,
   dish: 0.85,
+  milk: 1.03,
+  drink: 1.04,
 };
 
 /** What a piece of something in each group weighs, where the table does not say. */

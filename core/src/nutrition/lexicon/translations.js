@@ -69,5 +69,13 @@ export const TRANSLATIONS = `
   one whole: 한 마리
   large iced latte: 大冰拿 | medium iced latte: 中冰拿 | large latte: 大热拿 | medium latte: 中热拿 | large iced americano: 大冰美 | medium iced americano: 中冰美 | large americano: 大热美 | medium americano: 中热美
   cereal: 시리얼, シリアル
+  ferrero rocher: 费列罗 | protein powder: 乳清, 乳清蛋白, 프로틴 | corn on the cob: 粟米 | digestive biscuit: 消化饼 | horlicks: 好立克 | ovaltine: 阿华田
+  beer: 台啤, 青岛啤酒, 雪花啤酒, 생맥주, nama biru | cinnamon roll: 肉桂卷 | nonfat milk: 脱脂奶 | strawberry: 士多啤梨 | black coffee: 斋啡 | boiled: 烚 | mousse: 慕斯 | apple pie: 苹果派 | energy bar: 能量棒, 坚果棒
+  kj: 千焦 | kcal: キロカロリー | kg: キロ, 키로 | two thirds: 三分之二 | quarter: 四分一 | sixinch: 6 寸 | tablespoon: 大さじ | teaspoon: 小さじ | quartersugar: san fen tang, 3 fen tang, 一分糖 | halfsugar: wu fen tang, 5 fen tang
+  cornflakes: コーンフレーク | nori: のり | wakame: わかめ | beansprout: もやし | okra: オクラ | lettuce: レタス, 양상추 | carrot: にんじん, 당근 | onion: 玉ねぎ, 양파 | green pepper: ピーマン | bell pepper: 파프리카 | cabbage: 양배추 | broccoli: 브로콜리 | spinach: 시금치 | avocado: 아보카도
+  watermelon: スイカ | melon: メロン, 멜론 | peach: もも | persimmon: 柿, 감 | pineapple: パイナップル, 파인애플 | pear: 배 | orange: オレンジ, 오렌지 | mango: 망고 | cherry: 체리 | grapefruit: 자몽 | chestnut: 밤 | nut: ナッツ
+  scallop: ホタテ | oyster: カキ | octopus: たこ | roast beef: ローストビーフ | fried chicken: フライドチキン | hotdog: ホットドッグ | taco: タコス, 타코 | lasagna: ラザニア | paella: パエリア | pad thai: パッタイ, 팟타이 | naan: ナン | glass noodle: 春雨 | clam chowder: クラムチャウダー | burrito: 부리또 | banh mi: 반미 | bacon: 베이컨 | scrambled egg: 스크램블
+  oatmeal: 오트밀 | oat: 오트 | wholemeal: 통밀 | rye: 호밀 | baguette: 바게트 | ciabatta: 치아바타 | peanut butter: 땅콩버터 | jam: ジャム, 잼 | honey: 꿀 | ssamjang: 쌈장 | doenjang: 된장 | mayonnaise: 마요 | kombucha: 콤부차 | popcorn: 팝콘 | nachos: 나쵸
+  muffin: マフィン, 머핀 | tart: 타르트 | churro: 츄러스 | madeleine: 마들렌 | chocolate: チョコレート | mille crepe: ミルクレープ | candy: 饴, 사탕 | mochi: もち
   chili crisp: lao gan ma, laoganma, 老干妈
 `;

@@ -59,7 +59,10 @@ function sharingAWeight(foods) {
 
 /** The table's dish, and beside it those of its parts that it cannot include. */
 function withOtherParts(dish, parts) {
-  const isApart = (part) => isAdded(part) || (isExact(dish.amount) && isExact(part.amount));
+  const isApart = (part) =>
+    isAdded(part) ||
+    (isExact(part.amount) &&
+      (isExact(dish.amount) || !(part.isIngredient || includes(dish, part))));
   const isDescribed =
     dish.food.id[0] === 'r' && parts.some((part) => !part.isInName && includes(dish, part));
   const inside = parts.filter(

@@ -70,7 +70,7 @@ function pieceOf({ portions, group, per100g }, mostKcal) {
 function countedPortion({ count = 1, size, unit: said }, { food, terms, nameTerms, isPlural }) {
   const [counted] = food.portions;
   const isOfAWhole =
-    (count < 1 && !(food.group === 'sweet' && says(counted, 'slice'))) || size === 'whole';
+    count < (food.group === 'sweet' && says(counted, 'slice') ? 0.5 : 1) || size === 'whole';
   const noun =
     isOfAWhole && terms.at(-1) === 'chicken' ? 'chicken' : terms.findLast(WHOLES.has, WHOLES);
   const unit =
@@ -107,7 +107,8 @@ function gramsOfUnit(unit, food) {
     return grams ?? (servings ? servings * servingGrams : portions[0].grams);
 
   const measures = ml < 60 ? ['tablespoon', 'teaspoon', 'floz', 'cup'] : Object.keys(ML);
-  const [measured] = labelled(portions, measures);
+  // A café's cup is no measure.
+  const [measured] = GROUPS.drink.has(group) ? [] : labelled(portions, measures);
   const gramsPerMl = measured && measured.grams / ML[termsOfLabel(measured.label)[1]];
   const byVolume = ml * (gramsPerMl || (GRAMS_PER_ML[group] ?? 1));
   if (unit === 'handful' && per100g.kcal > HANDFUL.richAboveKcal) return HANDFUL.rich;
