@@ -15,7 +15,7 @@ const SENTENCES = [
   'When I got home I enjoyed [>90 g] of [@] for dinner',
   'Lunch was [>a 200 gram serving] of [@].',
 ];
-const LISTED = [['[@]'], ['[>#g] [@]'], ['[@] [<#g]'], ['[@]', '[>#g] [@]', '[@] [<#g]']];
+const LISTED = [['[@]'], ['[>#g] [@]'], ['[@] [<#g]'], ['[>#g] [@]', '[>2] [@]', '[>1 tbsp] [@]'], ['[@]', '[>#g] [@]', '[@] [<#g]']];
 const SEPARATORS = [', ', ', ', '\\n', '; ', ' + ', ' / ', ', then '];
 
 const random = Alea(1);

@@ -70,7 +70,7 @@ export function readOn(soFar, role, self) {
 }
 
 /** The clues that lie in how the tokens before this one have been read. */
-function cluesSoFar(soFar, self) {
+function cluesSoFar(soFar, self, { link: after } = EDGE) {
   const { open, mention, led, dish = EDGE, amount, isOwed, side } = soFar;
   const { word, name, sort, shape, link, food } = self;
   const joiner = joinerOf(soFar, self);
@@ -84,6 +84,7 @@ function cluesSoFar(soFar, self) {
     `${isOwed || ''} ${link} ${!mention} ${shape}`,
     `${dish.word} ${mention} ${joiner}`,
     self.amount && mention && `${servingsOf(self.amount, dish)} ${self.asLast} ${led} ${shape}`,
+    self.amount && `${self.endsInAnAmount} ${!amount} ${mention} ${link} ${after} ${shape}`,
     !mention && `${self.toCome} ${shape}`,
     food && `${dish.word} ${food.group}`,
     food && `${dish.word} ${name}`,
@@ -95,6 +96,6 @@ function cluesSoFar(soFar, self) {
 
 /** Each clue opens with a letter of its own, so that the same words in two of them do not mix. */
 export const cluesOf = (traits, at, soFar) =>
-  [...cluesAround(traits, at), ...cluesSoFar(soFar, traits[at])]
+  [...cluesAround(traits, at), ...cluesSoFar(soFar, traits[at], traits[at + 1])]
     .map((clue, place) => clue && String.fromCharCode(65 + place) + clue)
     .filter(Boolean);

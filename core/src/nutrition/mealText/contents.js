@@ -25,6 +25,10 @@ export const isDish = ({ food, head, nouns }) =>
   (FILLED_DISHES.has(head) && food.group !== 'sweet') ||
   (head === 'salad' && nouns.length > 1);
 
+/** An ingredient, as against something that is made of ingredients. */
+export const isPlain = (each) =>
+  !(isDish(each) || baseOf(each) || GROUPS.made.has(each.food.group));
+
 export const isASpirit = ({ group, servingGrams }) =>
   group === 'alcohol' && servingGrams < MAX_SPIRIT_GRAMS;
 

@@ -35,6 +35,7 @@ function isSpeltOut(dish, parts) {
   const measured = parts.filter(({ amount }) => isStated(amount) && amount.unit !== 'slice');
   const addsUp = ([figure, share]) => totalOf(parts, figure) >= share * totalOf([dish], figure);
   if (isNumbered(dish.amount) && !isASet) return false;
+  if (isPlain(dish) && !parts.some((part) => includes(dish, part))) return false;
   if (measured.length > 1 && measured.length >= parts.length / 2) return true;
   return (
     (isASet || (parts.length > 1 && measured.some(({ amount }) => amount.unit))) &&
@@ -88,7 +89,9 @@ function withOtherParts(dish, parts) {
     isGuess: dish.isGuess || inside.some((part) => part.isInName || !includes(dish, part)),
   };
   const isOneWeight =
-    isExact(dish.amount) && others.every(({ amount, head }) => !amount && head !== 'water');
+    isExact(dish.amount) &&
+    !/and|comma/.test(others[0]?.link) &&
+    others.every(({ amount, head }) => !amount && head !== 'water');
   return isOneWeight && others.length > 0 ? sharingAWeight([whole, ...others]) : [whole, ...others];
 }
 
@@ -124,8 +127,15 @@ function counted({ dish, parts: all }) {
 }
 
 /** Some foods are parts however she puts it: the egg of "nasi lemak with egg", the cola of "300 g rum with cola". */
-function mustBePartOf(dish, each) {
-  if (isExact(each.amount) || isAdded(each)) return false;
+function mustBePartOf({ dish, parts }, each, isWith) {
+  if (baseOf(dish) && parts.length > 0)
+    return (
+      isPlain(each) &&
+      !/stop|line/.test(each.link) &&
+      !parts.at(-1).isInName &&
+      !/fruit|potato/.test(each.food.group)
+    );
+  if (!isWith || isExact(each.amount) || isAdded(each)) return false;
   if (isASpirit(dish.food)) return isExact(dish.amount) && dish.amount.count >= MIXER_GRAMS;
   return isDish(dish) && !isDish(each) && includes(dish, each);
 }
@@ -137,12 +147,13 @@ export function withDishes(foods) {
     // "Made with" and "with" go on over the list that follows them.
     if (each.link === 'with' || (each.role === 'name' && each.link !== 'and'))
       joiners = each.link === 'with' && (each.joiners ?? []);
-    const owner = each.role === 'part' ? dishes.findLast(({ dish }) => dish.food) : joiners && host;
+    const owner = each.role === 'part' ? dishes.findLast(({ dish }) => dish.food) : host;
     const canHold = each.food && owner && !owner.dish.food.own && !each.food.own;
-    if (canHold && (each.role === 'part' || mustBePartOf(owner.dish, each)))
+    if (canHold && (each.role === 'part' || mustBePartOf(owner, each, joiners)))
       owner.parts.push({ ...each, isIngredient: joiners && joiners.includes('madewith') });
     else dishes.push({ dish: each, parts: [] });
-    if (each.food && each.role === 'name' && (!joiners || isDish(each))) host = dishes.at(-1);
+    if (each === dishes.at(-1).dish && each.food && (!joiners || isDish(each)))
+      host = dishes.at(-1);
   }
   return dishes.flatMap((each) =>
     each.parts.length > 0

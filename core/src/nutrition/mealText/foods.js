@@ -1,4 +1,5 @@
 // Stage 5: makes each mention a food of the table, or sets its words aside as unread.
+import { greatest } from 'd3-array';
 import { foodCalled, nameCalled, titleOf } from '../catalogue.js';
 import { AISLES, FLAVOURS, GROUPS } from '../lexicon/dishes.js';
 import { SENSES } from '../lexicon/foodWords.js';
@@ -6,13 +7,13 @@ import { SELLERS, SIGNATURE_DISHES } from '../lexicon/sellers.js';
 import { SIZES, UNITS } from '../lexicon/units.js';
 import { isEnglishWord } from '../spelling.js';
 import { hasAny, isCjk } from '../words.js';
-import { baseOf, isDish } from './contents.js';
+import { baseOf, isDish, isPlain } from './contents.js';
 import { combined } from './mentions.js';
 
 // Past the first a match is a guess, and past the second she has not said what the food is.
 const MAX_SURE_COST = 0.6;
 const MAX_LIKELY_COST = 1.15;
-const CUE_DISTANCE = 3;
+const CUE_DISTANCE = 4;
 
 const couldBeFood = ({ kind }) => kind === 'food' || kind === 'unknown';
 
@@ -98,19 +99,21 @@ function foodOf(match, tokens) {
   };
 }
 
+/** How surely a food is what a name is of, and not its flavour or its sort. */
+function rankOf(each) {
+  const [{ group }, said] = [each.food, String(each.terms)];
+  if (baseOf(each)) return said === 'bowl' ? 1 : 2;
+  if (FLAVOURS.has(said) || AISLES.has(said) || isPlain(each)) return 0;
+  return group === 'sandwich' || (each.isBrand && !isDish(each)) ? 3 : 2;
+}
+
 /** Which of the foods in one name says what it is: the last, but for "Doritos chips" or "curry rice". */
 function headOf(foods) {
-  const added = foods.findIndex(({ named }, at) => at > 0 && named[0].link === 'with');
-  const rank = (each) => {
-    const [{ group }, said] = [each.food, String(each.terms)];
-    if (baseOf(each)) return said === 'bowl' ? 1 : 2;
-    if (FLAVOURS.has(said) || AISLES.has(said) || !(GROUPS.made.has(group) || isDish(each)))
-      return 0;
-    return group === 'sandwich' || (each.isBrand && !isDish(each)) ? 3 : 2;
-  };
-  return foods
-    .slice(0, added < 0 ? undefined : added)
-    .reduce((best, each) => (rank(each) >= rank(best) ? each : best));
+  const isAdded = (each, at) =>
+    at > 0 &&
+    (each.named[0].link === 'with' || (each.named[0].link && foods.slice(at).every(isPlain)));
+  const end = foods.findIndex(isAdded);
+  return greatest(foods.slice(0, end < 0 ? undefined : end).reverse(), rankOf);
 }
 
 /** A mention as the food at its head. Any other foods in its name follow that as its parts. */
@@ -121,7 +124,12 @@ function asFoods(mention, foods, unmatched) {
   const amount = combined(head.amount ?? mention.amount, size && { size });
   const asPart = (each) => ({
     ...{ ...mention, ...each, role: 'part', isInName: true, words: each.named },
-    ...{ amount: undefined, talk: [], notes: [], link: each.named[0].link === 'with' && 'with' },
+    ...{
+      amount: undefined,
+      talk: [],
+      notes: [],
+      link: each.named[0].start > head.named[0].start && each.named[0].link,
+    },
   });
   return [
     { ...mention, ...head, amount, notes, strange, isGuess: head.isGuess || strange.length > 0 },

@@ -34,7 +34,7 @@ function shapeOfWord({ term, kind, phrase }, before, after) {
 export function servingsOf(amount, { phrase } = {}) {
   if (!amount || !phrase) return '';
   const [food, terms] = [phrase.food(), phrase.words];
-  const { grams } = weigh(amount, { food, terms, nameTerms: terms, isPlural: true });
+  const { grams } = weigh(amount, { food, terms, isPlural: true });
   return band(grams / food.servingGrams, 0.15, 0.4, 2.2, 4.5);
 }
 
@@ -72,6 +72,9 @@ export function traitsOf(tokens) {
             /amount|energy|chatter/.test(later[n + 1]?.kind ?? 'amount') || later[n + 1].link,
         ) ?? token
       ).term,
+      endsInAnAmount: Boolean(
+        tokens.find((_, n) => n >= at && (tokens[n + 1]?.link ?? !tokens[n + 1])).amount,
+      ),
       nextTalk: later.find((each) => each.kind === 'chatter')?.term,
       toCome: `${band(later.filter(hasAFood).length, 1, 3, 5)} ${later.some((each) => each.amount)}`,
       asNext: servingsOf(amount, later.slice(0, NEAR).find(hasAFood)),

@@ -67,14 +67,14 @@ function pieceOf({ portions, group, per100g }, mostKcal) {
 }
 
 /** What a bare number counts: "2 eggs", "half a pizza", "a three egg omelette". */
-function countedPortion({ count = 1, size, unit: said }, { food, terms, nameTerms, isPlural }) {
+function countedPortion({ count = 1, size, unit: said }, { food, terms, isPlural }) {
   const [counted] = food.portions;
   const isOfAWhole =
     count < (food.group === 'sweet' && says(counted, 'slice') ? 0.5 : 1) || size === 'whole';
   const noun =
     isOfAWhole && terms.at(-1) === 'chicken' ? 'chicken' : terms.findLast(WHOLES.has, WHOLES);
   const unit =
-    said === 'egg' || (count > 1 && nameTerms[0] === 'egg')
+    said === 'egg' || (count > 1 && terms[0] === 'egg')
       ? 'egg'
       : count <= (isPlural ? 2 : 1) && noun;
   const uncut = food.portions.filter(({ label }) => !/piece|fish|mini/.test(label));
