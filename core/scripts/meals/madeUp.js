@@ -1,10 +1,10 @@
 // Examples made from the table's names, for what people seldom type but must always be read: a long
 // name pasted from another app, and a plain list of any foods with any separator.
 import Alea from 'alea';
-import { range } from 'd3-array';
+import { group, range } from 'd3-array';
 import { phoneTable } from '../../src/nutrition/table.js';
 
-const COUNTS = { pasted: 4000, lists: 2500 };
+const COUNTS = { pasted: 4000, lists: 3500 };
 const MAX_RARITY_IN_A_LIST = 0.15;
 const SENTENCES = [
   '[@]',
@@ -15,8 +15,19 @@ const SENTENCES = [
   'When I got home I enjoyed [>90 g] of [@] for dinner',
   'Lunch was [>a 200 gram serving] of [@].',
 ];
-const LISTED = [['[@]'], ['[>#g] [@]'], ['[@] [<#g]'], ['[>#g] [@]', '[>2] [@]', '[>1 tbsp] [@]'], ['[@]', '[>#g] [@]', '[@] [<#g]']];
-const SEPARATORS = [', ', ', ', '\\n', '; ', ' + ', ' / ', ', then '];
+const WAYS_TO_LIST = [
+  ['[@]'],
+  ['[@]', '[@]', '[>a] [@]', '[>2] [@]'],
+  ['[>#g] [@]'],
+  ['[@] [<#g]'],
+  ['[>#g] [@]', '[>2] [@]', '[>0.5] [@]', '[>1.5] [@]', '[>1 tbsp] [@]'],
+  ['[@]', '[>#g] [@]', '[@] [<#g]', '[@] [<# kcal]'],
+];
+const SEPARATORS = [', ', ', ', ', ', '\\n', '; ', ' + ', ' / ', ', then '];
+const DISHES_OF_TWO = {
+  vegetable: 'soup soup curry salad risotto',
+  fruit: 'cake crumble juice jam',
+};
 
 const random = Alea(1);
 const below = (limit) => Math.floor(limit * random());
@@ -27,22 +38,28 @@ export function madeUpExamples() {
   const everyday = foods.filter(
     ({ rarity, name }) => rarity <= MAX_RARITY_IN_A_LIST && !/,/.test(name),
   );
-  const plain = everyday.filter(({ id }) => id[0] !== 'r');
+  const byGroup = group(everyday, (food) => food.group);
   const strangeWord = () =>
     range(7)
-      .map(() => oneOf('abdegiklmnoprtuz'))
+      .map(() => oneOf('abdegiklmnoprtuxz'))
       .join('');
-  const name = () => (below(12) === 0 ? strangeWord() : oneOf(oneOf([everyday, plain])).name);
-  const list = (forms) =>
-    range(2 + below(4))
+  const ofTwo = ([kind, dishes]) =>
+    `${oneOf(byGroup.get(kind)).name} and ${oneOf(byGroup.get(kind)).name} ${oneOf(dishes.split(' '))}`;
+  function name() {
+    const draw = below(20);
+    if (draw < 3) return draw < 2 ? strangeWord() : ofTwo(oneOf(Object.entries(DISHES_OF_TWO)));
+    return oneOf(draw < 10 ? everyday : oneOf([...byGroup.values()])).name;
+  }
+  const list = (ways) =>
+    range(1 + below(5))
       .map(() =>
-        oneOf(forms)
-          .replace('#', 1 + below(oneOf([30, 300, 300, 3000])))
+        oneOf(ways)
+          .replace('#', 1 + below(oneOf([30, 300, 3000])))
           .replace('@', name()),
       )
-      .join(oneOf(forms.includes('[@]') ? SEPARATORS : [...SEPARATORS, ' ', ' ', ' and ']));
+      .join(oneOf(ways.includes('[@]') ? SEPARATORS : [...SEPARATORS, ' ', ' ', ' and ']));
   return [
     ...range(COUNTS.pasted).map(() => oneOf(SENTENCES).replace('@', oneOf(foods).name)),
-    ...range(COUNTS.lists).map(() => list(oneOf(LISTED))),
+    ...range(COUNTS.lists).map(() => list(oneOf(WAYS_TO_LIST))),
   ];
 }

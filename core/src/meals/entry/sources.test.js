@@ -5,9 +5,9 @@ import { anItem } from '../testing/items.js';
 import { countedAs, foodsToKeep, isEstimate } from './index.js';
 
 test('an item names the food that it was counted as, and whether that is an estimate', () => {
-  const { items } = readMealText('an egg, a twix, parsnip and fennel soup, laksa');
-  assert.deepEqual(items.map(countedAs), [undefined, 'Kit Kat', 'Soup', undefined]);
-  assert.deepEqual(items.map(isEstimate), [false, false, false, true]);
+  const { items } = readMealText('an egg, Quavers, parsnip and fennel soup, laksa');
+  assert.deepEqual(items.map(countedAs), [undefined, 'Wotsits', 'Soup', undefined]);
+  assert.deepEqual(items.map(isEstimate), [false, true, false, true]);
 });
 
 test('of the AI’s foods she keeps those that the table lacks, a lone one under her own name', () => {

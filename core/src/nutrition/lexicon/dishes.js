@@ -12,15 +12,12 @@ export const GROUPS = {
   afters: groups('cafe drink alcohol milk shake yogurt sweet fruit snack'),
   made: groups('cafe drink alcohol shake yogurt sweet snack cereal powder'),
   main: groups(MAINS),
-  filling: groups('meat cured fish bean cheese vegetable sauce spice'),
   host: groups('dish soup sandwich cafe sweet snack cereal'),
   side: groups('dish soup meat cured fish bean cheese sweet snack yogurt'),
   topping: groups('cereal nut sugar sauce'),
   condiment: groups('sauce sugar spice fat'),
-  sweetFilling: groups('fruit nut sugar spice potato vegetable'),
   cooked: groups('grain bean meat cured'),
-  bagged: groups('snack sweet'),
-  hadOneAtATime: groups('bread sweet snack shake alcohol soup'),
+  soldByThePiece: groups('yogurt sweet snack bread sandwich meat fish cheese'),
 };
 
 /** Dishes named after what is in them, so that "soup with leek" is leek soup. */

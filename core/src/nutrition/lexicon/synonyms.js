@@ -90,12 +90,12 @@ export const SYNONYMS = `
   pump syrup: pump vanilla, pump of vanilla, pump caramel, pump of caramel, pump vanilla syrup, pump of vanilla syrup, pump caramel syrup
   scoop of protein powder: scoop of vanilla whey, scoop of vanilla protein, scoop of vanilla protein powder
   sausage sandwich: sausage bap, sausage barm | roll: bap, barm, barm cake, stottie | sub: hero, hoagie | cobb salad: cob salad | protein shake: whey shake, whey protein shake
-  no bun: protein style, lettuce bun | bunless: lettuce wrapped | no: left the
+  no bun: protein style, lettuce bun, bunless, lettuce wrapped | no: left the
   half: aadha, adha, aadhi, separuh, setengah | handful: mutthi, muthi, fistful
   left three quarter: left most | pandaexpress bowl: panda bowl | pandaexpress plate: panda plate
   hello panda: hello panda | salad: salad bowl
   dry: before cooking, before boiling, precooked weight | dry with: made up with | battered: fried in batter
-  ninety nine cone: 99 flake, 99 cone | century egg: 1000 year egg, thousand year egg | lager: 1664 | steak sauce: a 1 sauce
+  ninety nine cone: 99 flake, 99 cone | century egg: 1000 year egg, thousand year egg | lager: kronenbourg 1664 | steak sauce: a 1 sauce
   extra a: another | one: ek | two roti: do roti | two chapati: do chapati | two aloo: do aloo
   two paratha: do paratha | three roti: teen roti
   bottle of red wine: bottle of red, bottle of red wine | bottle of white wine: bottle of white, bottle of white wine

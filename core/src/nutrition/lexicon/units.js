@@ -57,7 +57,7 @@ export const MACROS = byTerm({
 /** A number before one of these is no amount of food. */
 export const OTHER_UNITS = termSet(`
   cm inch am pm o oclock hour hr min minute day week year km k mile step rs rupee dollar quid cent yen
-  topping filling layer
+  topping filling layer st nd rd th
 `);
 
 export const ML = { cup: 236.6, floz: 29.57, tablespoon: 14.79, teaspoon: 4.93 };

@@ -3,7 +3,7 @@ import { ENERGY_UNITS, MACROS, OTHER_UNITS, SIZES, UNITS } from '../lexicon/unit
 import { isWord } from '../words.js';
 import { addedFraction, isArticle, readNumber } from './numbers.js';
 
-// Units that are added together: "1 lb 4 oz", but not "rice 1 cup 2 tbsp soy sauce".
+// Units that are added together: "1 lb 4 oz".
 const UNIT_PAIRS =
   /^(?:kg g|lb oz|l ml|pint (?:ml|oz|floz)|quart cup|cup (?:floz|tablespoon)|tablespoon teaspoon)$/;
 const ENERGY_BASIS = /^(?:(?:per|\/) (100) (?:g|ml)|each|per (?:piece|slice|bar|serving|pot))\b/;
@@ -30,16 +30,14 @@ function plainAmount(terms, from) {
   for (; SIZES.has(terms[at]); amount.next = at += 1) amount.size ??= terms[at];
   // A "6 pack" is one pack.
   const unit = terms[at]?.replace(/^c$/, 'cup').replace(/^pack$/, count < 4 ? 'pack' : 'piece');
-  if (!UNITS.has(unit)) return { ...amount, count };
+  if (!UNITS.has(unit) || (amount.isArticle && `${unit} ${terms[at + 1]}` === 'bowl with'))
+    return { ...amount, count };
 
-  const startsAFood = !isWord(terms[from - 1] ?? '');
-  const isJoined =
-    /^(?:and|plus|\+)$/.test(terms[at + 1]) || (startsAFood && terms[at + 1] === ',');
-  const rest = readNumber(terms, isJoined ? at + 2 : at + 1);
+  const rest = readNumber(terms, /^(?:and|plus|\+|,)$/.test(terms[at + 1]) ? at + 2 : at + 1);
   const lesser = terms[rest?.next];
   const ratio = UNIT_PAIRS.test(`${unit} ${lesser}`) && sizeOf(unit) / sizeOf(lesser);
   const { value, next } =
-    rest?.value < ratio && (UNITS.get(unit).exact || startsAFood)
+    rest?.value < ratio && (terms[at + 1] !== ',' || !isWord(terms[from - 1] ?? ''))
       ? { value: rest.value / ratio, next: rest.next + 1 }
       : addedFraction(terms, at + 1);
   return { ...amount, unit, count: count + value, next };
@@ -48,14 +46,11 @@ function plainAmount(terms, from) {
 function readAmount(terms, at) {
   const trails = terms[at] === 'x' || terms[at] === '*';
   const amount = plainAmount(terms, trails ? at + 1 : at);
-  // "A cup (240 g) of rice".
-  const aside = terms[amount?.next] === '(' && plainAmount(terms, amount.next + 1);
-  if (isExact(aside) && terms[aside.next] === ')') return { ...aside, next: aside.next + 1 };
   if (!amount || amount.unit || trails) return amount && { ...amount, trails };
   // "2 x 125 g", "half a 400 g tin".
   const next = terms[amount.next] === 'x' ? amount.next + 1 : amount.next;
   const each = plainAmount(terms, next);
-  if (!isExact(each)) return { ...amount, next };
+  if (!isExact(each) && !(each?.unit && next > amount.next)) return { ...amount, next };
   const isGuess = each.isGuess || /^\d \d{3}$/.test(`${terms[at]} ${terms[at + 1]}`);
   return { ...each, count: amount.count * each.count, isGuess };
 }
@@ -94,10 +89,7 @@ export function readQuantity(terms, at) {
   const macro = readMacro(terms, at);
   if (macro && !isWord(terms[macro.next] ?? '')) return { kind: 'figure', next: macro.next };
   const amount = readAmount(terms, at);
-  const isOfOtherThings = amount?.unit
-    ? amount.unit === 'side' && amount.count > 1
-    : OTHER_UNITS.has(terms[amount?.next]);
-  if (isOfOtherThings || (amount && /^[$£€₹¥#]$/.test(terms[at - 1])))
-    return { kind: 'figure', next: at + 1 };
+  const isOfOtherThings = amount?.count >= 1 && !amount.unit && OTHER_UNITS.has(terms[amount.next]);
+  if (isOfOtherThings || (amount && /^[$£€₹¥#]$/.test(terms[at - 1]))) return { kind: 'figure' };
   return amount && { kind: 'amount', amount, next: amount.next };
 }

@@ -23,7 +23,7 @@ function cluesAround(traits, at) {
     `${after.joiner} ${after.word}`,
     farBefore.word,
     farAfter.word,
-    `${before.word} ${joiner} ${word}`,
+    `${before.word}${before.isPlural ? 's' : ''} ${joiner} ${word}`,
     `${word} ${after.joiner} ${after.word}`,
     `${before.sort} ${link} ${sort}`,
     `${sort} ${after.link} ${after.sort}`,

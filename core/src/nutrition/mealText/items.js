@@ -4,7 +4,6 @@ import { Problem } from '../../problems/index.js';
 import { amountOutOfRange, GUESS, isLoggable, isPureFat, itemOf, portionOf } from '../items.js';
 import { FILLING_GRAMS, GROUPS } from '../lexicon/dishes.js';
 import { VARIANTS } from '../lexicon/foodWords.js';
-import { isEnglishWord } from '../spelling.js';
 import { capitalised, hasAny, stemOf, termSet } from '../words.js';
 import { isExact, isStated } from './amounts.js';
 import { totalOf } from './contents.js';
@@ -14,12 +13,10 @@ import { servingOf, weigh } from './weights.js';
 const CONFIDENCE = { weighed: 0.95, counted: 0.8 };
 const UNCOOKED = termSet('dry raw');
 const SPLASH = { label: '1 splash', grams: 30 };
-const POURED = { label: '1 small glass', grams: 170 };
 const COOKING_FAT = { label: '1 teaspoon', grams: 5 };
 const MAX_PAIRED_GRAMS = 130;
 // What comes with another food is less than a serving: cheese on crackers, or granola on yogurt.
 const SIDE_SHARE = 0.6;
-const LEAST_OF_A_FILLING = 0.7;
 const MAX_TOPPING_KCAL = 130;
 // A survey's main dish is this much larger at a chain, up to a full meal.
 const RESTAURANT = { factor: 1.25, mostKcal: { dish: 520, sandwich: 400 } };
@@ -34,35 +31,16 @@ const some = (portion) => ({ grams: portion.grams, portion, isGuess: true });
 
 /** With no amount said: a serving, one "cookie" or two "eggs", or less in or on a `host`. */
 function guessedWeight({ food, head, isPlural, isFilling, joiners }, host) {
-  const joiner = joiners?.find((term) => /^(?:on|in|madewith)$/.test(term));
   const { group, per100g, portions, servingGrams } = food;
-  if (/^(?:in|madewith)$/.test(joiner) && isPureFat(food)) return some(COOKING_FAT);
-  // "Pastrami on rye" is a sandwich.
-  if (
-    joiner === 'on' &&
-    /cured|meat|fish|cheese|vegetable|sauce/.test(host) &&
-    /bread$/.test(food.name)
-  )
-    return { ...some(portions[0]), grams: 2 * portions[0].grams };
-  if (GROUPS.drink.has(group) && /cereal|alcohol/.test(host) && servingGrams > POURED.grams)
-    return some(POURED);
+  if (joiners?.includes('in') && isPureFat(food)) return some(COOKING_FAT);
   const piece = stemOf(portions[0].label.slice(2)) === head && portions[0].grams;
-  const isOne =
-    !isPlural &&
-    !isFilling &&
-    piece >= servingGrams / 5 &&
-    (/sweet|meat/.test(group) || (/dish|sandwich|bread|snack/.test(group) && isEnglishWord(head)));
-  const serving = isOne
-    ? Math.min(piece, servingGrams)
-    : Math.max(servingGrams, isPlural && piece <= MAX_PAIRED_GRAMS ? 2 * piece : 0);
-  const isASide = !isFilling && GROUPS.host.has(host) && GROUPS.side.has(group);
-  const isATopping = host && GROUPS.topping.has(group) && servingGrams < 100;
-  const most = isFilling
-    ? FILLING_GRAMS[group]
-    : isATopping && (100 * MAX_TOPPING_KCAL) / per100g.kcal;
-  const least = isFilling && GROUPS.main.has(group) ? LEAST_OF_A_FILLING * most : 0;
-  const grams = Math.max(least, Math.min(serving * (isASide ? SIDE_SHARE : 1), most || Infinity));
-  return { grams: Math.round(grams), isGuess: true };
+  const isOne = !isPlural && piece >= servingGrams / 5 && /sweet|meat|sandwich|bread/.test(group);
+  const pair = isPlural && piece <= MAX_PAIRED_GRAMS ? 2 * piece : 0;
+  const serving = isOne ? Math.min(piece, servingGrams) : Math.max(pair, servingGrams);
+  const isASide = GROUPS.host.has(host) && GROUPS.side.has(group);
+  const asATopping = host && GROUPS.topping.has(group) && (100 * MAX_TOPPING_KCAL) / per100g.kcal;
+  const most = isFilling ? FILLING_GRAMS[group] : asATopping || (isASide && SIDE_SHARE * serving);
+  return { grams: Math.round(Math.min(serving, most || Infinity)), isGuess: true };
 }
 
 function weightOf(part, earlier, { usualGrams, isAtAChain }) {

@@ -1,98 +1,84 @@
-// Stage 4: finds the foods. Each phrase between two amounts is scored whole against whole names of
-// the table, and is read as several foods only where that fits better than the best single name.
+// Stage 4: finds the foods. Her words are scored whole against whole names of the table, and are
+// read as several foods only where that fits better than the best single name.
 import { memoize } from '../../memoize/index.js';
 import { OWN_RARITY } from '../items.js';
 import { ALIKE, ASSUMED, VARIANTS } from '../lexicon/foodWords.js';
 import { emptyMatch, extend, UNSAID } from '../score.js';
 import { firstOf, inAny, inBoth } from '../sets.js';
 import { isExact } from './amounts.js';
+import { couldBeFood } from './tokens.js';
 
-const COSTS = { food: 0.6, inexact: 0.12, acrossAList: 0.9, acrossAGap: 0.7, herSeller: 0.25 };
+const COSTS = { food: 0.6, inexact: 0.12, herSeller: 0.25, joiningTwo: 0.9 };
 // The rarer a kind of word is in talk, the more it costs to leave it out of every food.
 const UNMATCHED = { food: 2.1, detail: 0.42, measure: 0.35, chatter: 0.33 };
-const UNMATCHED_WORD = { variant: 0.9, assumed: 0.15 };
+const UNMATCHED_DETAIL = { variant: 0.9, assumed: 0.15 };
 // Names are indexed shortest and commonest first, so the best is among the first that have every word.
 const MAX_SCORED = 8;
 // A phrase that fits no name better than this will fit none when it is longer.
 const MAX_MISMATCH = 1.9;
 const MAX_WORDS_IN_A_NAME = 24;
 
-function unmatchedCost({ kind, term }, isFood) {
-  if (isFood) return UNMATCHED.food;
-  if (ASSUMED.has(term)) return UNMATCHED_WORD.assumed;
-  return VARIANTS.has(term) ? UNMATCHED_WORD.variant : UNMATCHED[kind];
+function unmatchedCost({ kind, term }) {
+  if (ASSUMED.has(term)) return UNMATCHED_DETAIL.assumed;
+  return VARIANTS.has(term) ? UNMATCHED_DETAIL.variant : UNMATCHED[kind];
 }
 
-/** "Greens" and "a decaf" are foods, though "green" and "decaf" describe one. */
-const standsForAFood = ({ phrase, isPlural, term }, { role, words }) =>
-  phrase?.words[0] === term &&
-  (isPlural || (role === 'name' && words.findLast(({ term }) => term[0] !== '-')?.term === term));
+/** What it costs for one name to run on into a mention. Only a detail lies past an amount. */
+function joiningCost({ role, link, amount, words }, before) {
+  const isBetween = (each) => each?.start < words[0].start && each.end > before?.words.at(-1)?.end;
+  const isPastAnAmount = [amount, before?.amount].some(isBetween);
+  if (link === 'line' || (isPastAnAmount && words.some(couldBeFood))) return Infinity;
+  // After "150 g of", a comma is likelier part of a name than of a list.
+  if (isExact(before?.amount) && before.amount.nextTerm === 'of') return 0;
+  return link === 'comma' || (role === 'name' && link !== 'with') ? COSTS.joiningTwo : 0;
+}
 
-const asInAName = (link = '') => link.replace(/comma|colon|line|stop/, ',');
-
-/** The phrases between full stops and new lines, as the words that score.js takes. */
-function phrasesOf(mentions) {
-  const phrases = [[]];
-  let clause = {};
-  mentions.forEach((mention, at) => {
-    const { role, amount, words, talk } = mention;
-    if (/line|stop/.test(mention.link)) phrases.push([]);
-    const followsAnAmount = [amount, mentions[at - 1]?.amount].some(
-      (each) => each?.start < words[0]?.start && each.end > mentions[at - 1]?.words.at(-1)?.end,
-    );
-    const isNew = role === 'name' && (mention.link !== 'with' || talk.length > 1);
-    for (const [place, token] of words.filter(({ kind }) => kind in UNMATCHED).entries()) {
-      const isFood = token.kind === 'food' || standsForAFood(token, mention);
-      const link = asInAName((place > 0 ? token : mention).link);
-      if (link || (isNew && place === 0)) clause = {};
-      clause.hasFood ||= isFood;
-      phrases.at(-1).push({
-        ...{ token, link, clause, isFood, mention },
-        ...(place === 0 && {
-          followsAnAmount,
-          apart: link === ',' || (isNew && link) ? COSTS.acrossAList : isNew && COSTS.acrossAGap,
-        }),
-        terms: [token.term, ...(ALIKE.get(token.term) ?? [])],
-        unmatched: unmatchedCost(token, isFood),
-      });
-    }
+/** A mention's words as score.js takes them. "Greens" and "decaf" are foods where they end a name. */
+function wordsOf(mention, at, mentions) {
+  const last = mention.role === 'name' && mention.words.findLast(({ term }) => term[0] !== '-');
+  const said = mention.words.filter(({ kind }) => kind in UNMATCHED);
+  return said.map((token, place) => {
+    const isFood = token.kind === 'food' || (token === last && token.phrase);
+    return {
+      token,
+      isFood,
+      terms: [token.term, ...(ALIKE.get(token.term) ?? [])],
+      link: (place > 0 ? token : mention).link?.replace(/comma|colon|line|stop/, ',') ?? '',
+      unmatched: isFood ? UNMATCHED.food : unmatchedCost(token),
+      joining: place > 0 ? 0 : joiningCost(mention, mentions[at - 1]),
+    };
   });
-  return phrases.filter((words) => words.some(({ isFood }) => isFood));
+}
+
+/** A match with its `cost`, which is how ill it fits, and its `price` against other readings. */
+function priced(match, joining, isOfHerSeller) {
+  const distance = match.cost - (isOfHerSeller ? UNSAID.seller : 0);
+  const cost = distance + (distance > 0.01 ? COSTS.inexact : 0) + joining;
+  // Her chain's own dish wins over the table's, even with a word of its name unsaid.
+  const isFavoured = isOfHerSeller && cost < 1 && match.places.includes(match.name.head);
+  const full = cost + match.name.rarity;
+  const price = COSTS.food + match.unmatched + (isFavoured ? full / 5 - COSTS.herSeller : full);
+  return { match, cost, price };
 }
 
 /** Offers each name that the words from `from` up to some later one may be, unless `isHopeless` there. */
 function matchFrom(words, from, { catalogue, ofHerSeller }, { isHopeless, offer }) {
-  const first = words[from];
-  // After "150 g of", a comma is likelier part of a name than of a list.
-  const { amount } = first.mention;
-  const isOneFood = isExact(amount) && amount.nextTerm === 'of';
   const matches = memoize((number) => emptyMatch(catalogue.nameAt(number)));
   // Every food word must be in the name, and so must the first and the last word. The names that
   // have the most words as she typed them are kept apart, so that near misses cannot crowd them out.
-  let required = catalogue.namesLike(first.terms[0]);
-  let closest = catalogue.namesWith(first.terms[0]);
-  let [passedOver, crossed, joining, lastFood, hasAmount] = [0, 0, 0];
+  let required = catalogue.namesLike(words[from].terms[0]);
+  let closest = catalogue.namesWith(words[from].terms[0]);
+  let [crossed, joining] = [0];
 
   for (let to = from; to < Math.min(words.length, from + MAX_WORDS_IN_A_NAME); to += 1) {
-    const { token, terms, mention, clause, isFood, unmatched } = words[to];
-    const { link, followsAnAmount, apart = 0 } = to > from && words[to];
-    // Only a describing word reaches across an amount ("pasta 80 g dry"), and none leaves a food
-    // of its own clause for that of another ("eggs scrambled, toast").
-    hasAmount ||= followsAnAmount;
-    if (hasAmount && !(lastFood && token.kind === 'detail' && mention.role === 'part')) return;
-    if (clause !== first.clause && !lastFood && first.clause.hasFood) return;
-    crossed = Math.max(crossed, apart);
-    if (isFood && !isOneFood) joining = crossed;
-
+    const { terms, isFood } = words[to];
     const names = inBoth(required, catalogue.namesLike(terms[0]));
     const exact = inBoth(closest, catalogue.namesWith(terms[0]));
-    if (isFood) [required, lastFood] = [names, words[to]];
-    if (names.size > 0) closest = exact.size > 0 ? exact : names;
-    else passedOver += unmatched;
-    if (required.size === 0 || passedOver > MAX_MISMATCH) return;
-    const leadsOn = !isFood && words[to + 1]?.isFood && !words[to + 1].link && !isOneFood;
-    const canEnd = lastFood && (lastFood.clause === clause || !clause.hasFood) && !leadsOn;
-    if (!canEnd || names.size === 0 || isHopeless(to)) continue;
+    if (to > from) crossed = Math.max(crossed, words[to].joining);
+    if (isFood) [required, joining] = [names, crossed];
+    if (required.size === 0 || crossed === Infinity) return;
+    if (exact.size > 0) closest = exact;
+    if (joining === undefined || names.size === 0 || isHopeless(to)) continue;
 
     const lists = [names, exact, inBoth(names, ofHerSeller)];
     const fitting = [...new Set(lists.flatMap((list) => firstOf(list, MAX_SCORED)))].filter(
@@ -109,19 +95,13 @@ function matchFrom(words, from, { catalogue, ofHerSeller }, { isHopeless, offer 
   }
 }
 
-/** A match with its `cost`, which is how ill it fits, and its `price` against other readings. */
-function priced(match, joining, isOfHerSeller) {
-  const distance = match.cost - (isOfHerSeller ? UNSAID.seller : 0);
-  const cost = distance + (distance > 0.01 ? COSTS.inexact : 0) + joining;
-  // Her chain's own dish wins over the table's, even with a word of its name unsaid.
-  const isFavoured = isOfHerSeller && cost < 1 && match.places.includes(match.name.head);
-  const full = cost + match.name.rarity;
-  const price = COSTS.food + match.unmatched + (isFavoured ? full / 5 - COSTS.herSeller : full);
-  return { match, cost, price };
-}
-
-/** The cheapest way to read a phrase as foods, with the other words left unmatched. */
-function foodsIn(words, sources) {
+/** The foods in the cheapest reading, each as its `name`, the `cost` of the match and its `tokens`. */
+export function foodMatches({ mentions, sellers }, catalogues) {
+  const words = mentions.flatMap(wordsOf);
+  const sources = catalogues.map((catalogue) => ({
+    catalogue,
+    ofHerSeller: inAny(sellers.map(catalogue.namesWith)),
+  }));
   // `best[n]` is the last step of the cheapest reading of the first n words.
   const best = [{ total: 0 }];
   words.forEach((word, from) => {
@@ -133,7 +113,7 @@ function foodsIn(words, sources) {
     }
     offer(from, { price: word.unmatched });
     // No name starts in the middle of a long one that fits.
-    if (!isHopeless(from + 1) || !isHopeless(from + 2))
+    if (!isHopeless(from + 1))
       for (const source of sources) matchFrom(words, from, source, { isHopeless, offer });
   });
 
@@ -144,13 +124,4 @@ function foodsIn(words, sources) {
     if (match) foods.unshift({ name: match.name, cost, tokens: matched.map(({ token }) => token) });
   }
   return foods;
-}
-
-/** The foods that she names, each as its `name`, the `cost` of the match and its `tokens`. */
-export function foodMatches({ mentions, sellers }, catalogues) {
-  const sources = catalogues.map((catalogue) => ({
-    catalogue,
-    ofHerSeller: inAny(sellers.map(catalogue.namesWith)),
-  }));
-  return phrasesOf(mentions).flatMap((words) => foodsIn(words, sources));
 }

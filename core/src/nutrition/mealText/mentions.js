@@ -8,7 +8,7 @@ const OF_WHAT_SHE_LEFT = termSet('left saved gave binned');
 // "400 kcal (1,674 kJ)" is one energy.
 const SAME_ENERGY = 0.05;
 
-function amountOf({ amount, term, isPlural, start, end, nextTerm }) {
+export function amountOf({ amount, term, isPlural, start, end, nextTerm }) {
   const said = amount ?? (UNITS.has(term) ? { unit: term, isPlural } : { size: term });
   return { ...said, start, end, nextTerm };
 }
@@ -20,7 +20,7 @@ export function combined(first, later) {
     return { container: later.unit, ...first };
   if (!isNumbered(later)) return { ...later, ...first, nextTerm: later.nextTerm };
   const { size, start, unit } = first;
-  const isOfEach = later.trails || later.nextTerm === 'each' || first.nextTerm === 'x';
+  const isOfEach = later.trails || later.nextTerm === 'each';
   const count = later.count * ((isOfEach && first.count) || 1);
   return { size, unit: later.trails || !first.count ? unit : undefined, ...later, start, count };
 }
@@ -36,31 +36,25 @@ function lastDish(mentions) {
 function giveBack(amount, owners, { talk, link }) {
   const [[first], { count, unit, isShared }] = [owners, amount];
   // "Shared" is only a guess at her share, so what she says of it outranks that.
-  if (isShared && (first.share || first.amount?.count < 1)) return;
+  if (isShared && first.amount?.count < 1) return;
   const said = first.amount?.isShared ? undefined : first.amount;
+  const eaten = count < 1 && hasAny(OF_WHAT_SHE_LEFT, talk.slice(-2)) ? 1 - count : count;
   // "A banana and a half", "toast, then another slice".
-  const isMore = talk.includes('extra') || (link === 'and' && count < 1 && talk.length === 0);
-  const isAShare = !isMore && count < 1 && !unit && (said || talk.length > 0 || owners.length > 1);
-  const share = hasAny(OF_WHAT_SHE_LEFT, talk.slice(-2)) ? 1 - count : count;
-  for (const owner of owners) owner.share = isAShare ? share : undefined;
+  const isMore = talk.includes('extra') || (link === 'and' && talk.length === 0);
   if (isMore && count && !isExact(said))
     first.amount = { ...amount, ...said, count: (said?.count ?? 1) + count };
-  else first.amount = isAShare ? said : combined(said, amount);
+  else if (count < 1 && !unit && (said || (owners.at(-1).role === 'name' && owners.length > 1)))
+    for (const owner of owners) owner.share = eaten;
+  else first.amount = combined(said, { ...amount, count: eaten });
 }
 
 /** Gives a quantity to the foods before it, and says whether any could take it. */
 function isGivenBack(token, mentions, ahead) {
-  const [{ role, energy }, last] = [token, mentions.at(-1)];
-  if (!last) return false;
-  const isOfADish = role === 'whole' || (energy && last.role === 'part' && !mentions.at(-2).energy);
-  const owners = isOfADish ? lastDish(mentions) : [last];
-  if (!energy) giveBack(amountOf(token), owners, ahead);
-  else if (
-    ahead.link === 'and' ||
-    Math.abs(last.energy?.energy.kcal / energy.kcal - 1) > SAME_ENERGY
-  )
-    return false;
-  else for (const owner of owners) owner.energy ??= token;
+  const owners = token.role === 'whole' ? lastDish(mentions) : mentions.slice(-1);
+  const isAnother = Math.abs(owners[0]?.energy?.energy.kcal / token.energy?.kcal - 1) > SAME_ENERGY;
+  if (owners.length === 0 || isAnother) return false;
+  if (token.energy) for (const owner of owners) owner.energy ??= token;
+  else giveBack(amountOf(token), owners, ahead);
   return true;
 }
 

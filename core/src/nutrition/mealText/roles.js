@@ -6,7 +6,7 @@ import { VOTES } from '../data/votes.generated.js';
 import { placeOf } from '../sorted.js';
 import { cluesOf, readOn } from './clues.js';
 import { isAQuantity } from './tokens.js';
-import { traitsOf } from './traits.js';
+import { servingsOf, traitsOf } from './traits.js';
 
 /**
  * `name` starts a food that she ate, `part` what that is made of, and `absent` what it lacks; `more`
@@ -21,24 +21,38 @@ const votesOf = memoize((clue) => {
   return line?.startsWith(`${clue}\t`) && line.slice(-ROLES.length);
 });
 
-function mayBe(role, self, { open, mention }) {
-  if (self.food?.own) return role === (self.place[0] === '(' ? 'name' : 'more');
-  if (role === 'more') return /name|part|absent/.test(open) && self.link !== 'line';
-  if (role === 'part' || role === 'absent') return Boolean(mention);
-  return role === 'talk' || role === 'name' || isAQuantity(self);
+/** A weight that is run together with foods belongs to the one that has none: "oats 50g milk 200g". */
+function sidesOf(self, { amount, open, dish }, after) {
+  const [follows, leads] = [!self.link && /name|part/.test(open), after?.food && !after.link];
+  if (follows && leads && (amount === '#exact' || self.endsInAnAmount))
+    return [amount ? 'before' : 'after'];
+  if (leads && !follows && open !== 'talk') return ['before'];
+  // The 7 g of "toast with butter 7 g" cannot be the toast's.
+  return follows && servingsOf(self.amount, dish) < 2 ? ['before', 'after'] : undefined;
+}
+
+/** The roles that a token can have at all. The votes choose only among these. */
+function possibleRoles(self, soFar, after) {
+  if (self.food?.own || self.isOfTheOnlyName) return [self.place[0] === '(' ? 'name' : 'more'];
+  const sides = self.shape === '#exact' && sidesOf(self, soFar, after);
+  return (
+    sides || [
+      ...['talk', 'name'],
+      ...(soFar.mention && self.link !== 'stop' ? ['part', 'absent'] : []),
+      ...(/name|part|absent/.test(soFar.open) && self.link !== 'line' ? ['more'] : []),
+      ...(isAQuantity(self) ? ['before', 'after', 'whole'] : []),
+    ]
+  );
 }
 
 export function withRoles(tokens) {
   let soFar = {};
   return traitsOf(tokens).map((self, at, traits) => {
     const votes = cluesOf(traits, at, soFar).map(votesOf).filter(Boolean);
-    const role = greatest(
-      ROLES.filter((each) => mayBe(each, self, soFar)),
-      (each) => {
-        const place = ROLES.indexOf(each);
-        return votes.reduce((sum, line) => sum + line.charCodeAt(place), 0);
-      },
-    );
+    const role = greatest(possibleRoles(self, soFar, traits[at + 1]), (each) => {
+      const place = ROLES.indexOf(each);
+      return votes.reduce((sum, line) => sum + line.charCodeAt(place), 0);
+    });
     soFar = readOn(soFar, role, self);
     return { ...tokens[at], role };
   });

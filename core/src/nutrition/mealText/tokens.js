@@ -22,21 +22,21 @@ const FOOD_EMOJI = /^[\u{1f32d}-\u{1f37f}\u{1f950}-\u{1f96f}\u{1f9c0}-\u{1f9cb}]
 
 export const isAQuantity = ({ kind }) => /amount|energy|measure/.test(kind);
 
+export const couldBeFood = ({ kind }) => kind === 'food' || kind === 'unknown';
+
 /** Words of a name are no amount: "half and half", "big mac". But "2 cups noodles" are not Cup Noodles. */
 function isInAName({ phrase, term }, before, after) {
-  const isAMeasure =
-    ((term in ML || term === 'g') && /\d/.test(before?.term)) ||
-    (UNITS.has(term) && after?.term === 'of' && after.phrase !== phrase);
-  return phrase?.words.length > 1 && !isAMeasure;
+  const isAMeasure = (number, unit) => /\d/.test(number) && (unit in ML || unit === 'g');
+  return (
+    phrase?.words.length > 1 && !isAMeasure(before?.term, term) && !isAMeasure(term, after?.term)
+  );
 }
 
 /** The first words of "oat milk iced latte" say how it was made, which orders.js sees to. */
 function isMilkOfADrink(words, at) {
-  const from = words[at].term === 'milk' ? at - 1 : at;
-  if (!MILKS.has(words[from]?.term) || words[from].isPlural || VARIANTS.has(words[at].term))
-    return false;
-  const isDrink = ({ term }) => term !== 'milk' && !DESCRIPTORS.has(term);
-  return MILKY_DRINKS.has(words.slice(from + 1, from + 4).find(isDrink)?.term);
+  const [milk, ...later] = words.slice(words[at].term === 'milk' ? at - 1 : at, at + 4);
+  const drink = later.find(({ term }) => term !== 'milk' && !DESCRIPTORS.has(term));
+  return MILKS.has(milk?.term) && !milk.isPlural && MILKY_DRINKS.has(drink?.term);
 }
 
 function kindOf(words, at, catalogues) {

@@ -75,6 +75,7 @@ export function traitsOf(tokens) {
       endsInAnAmount: Boolean(
         tokens.find((_, n) => n >= at && (tokens[n + 1]?.link ?? !tokens[n + 1])).amount,
       ),
+      isOfTheOnlyName: food && phrase === tokens[0].phrase && phrase === tokens.at(-1).phrase,
       nextTalk: later.find((each) => each.kind === 'chatter')?.term,
       toCome: `${band(later.filter(hasAFood).length, 1, 3, 5)} ${later.some((each) => each.amount)}`,
       asNext: servingsOf(amount, later.slice(0, NEAR).find(hasAFood)),

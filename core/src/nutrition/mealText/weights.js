@@ -7,13 +7,10 @@ import { termSet, termsOf } from '../words.js';
 // Counted by the slice or piece, yet "a pizza" and "half a baguette" speak of the whole.
 const WHOLES = termSet('pizza roll baguette');
 const MIN_BARE_WEIGHT = 25;
-const HANDFUL = { richAboveKcal: 250, rich: 28, least: 20 };
-const SPIRIT_KCAL = 100;
+const HANDFUL = { richAboveKcal: 250, rich: 28 };
 const MAX_HELPINGS = 2;
 const MIN_PIECES = 4;
 const MAX_PIECES = 30;
-const PACK = { grams: 250, servings: 8 };
-const MAX_KCAL = { piece: 420, counted: 1800 };
 // The least share of a serving that "a few", or her share, can be.
 const A_FEW = 0.4;
 const A_HELPING = /serving|pack|plate|bowl|portion|basket|meal|order|\bbag|katori/;
@@ -46,9 +43,7 @@ const isUsualSize = ({ label }) =>
 function sized(portions, size, usual = portions.find(isUsualSize) ?? portions[0]) {
   const { labels = [], factor = 1 } = SIZES.get(size) ?? {};
   // A "large pack" is no large biscuit.
-  const fits = ({ grams }) =>
-    (grams < 1.8 * factor * usual.grams || A_HELPING.test(usual.label)) &&
-    3 * grams > factor * usual.grams;
+  const fits = ({ grams }) => grams < 1.8 * factor * usual.grams || A_HELPING.test(usual.label);
   const match = labelled(portions, labels).find(fits);
   if (match || factor === 1) return match ?? usual;
   const word = factor < 1 ? 'small' : 'large';
@@ -57,52 +52,45 @@ function sized(portions, size, usual = portions.find(isUsualSize) ?? portions[0]
 }
 
 /** One piece of a food that is served by the plate or the pack. Nobody has five plates of it. */
-function pieceOf({ portions, group, per100g }, mostKcal) {
-  const [{ label, grams: whole }] = portions;
-  const isTooMuch = (whole * per100g.kcal) / 100 > mostKcal;
-  if (!(A_HELPING.test(label) || isTooMuch) || !(group in PIECE_GRAMS)) return undefined;
-  const grams = Math.min(PIECE_GRAMS[group], whole / MIN_PIECES);
-  const [own] = labelled(portions, ['piece', 'mini', 'slice']);
-  return own ?? { label: '1 piece', grams, isGuess: true };
+function pieceOf({ portions, group }) {
+  if (!A_HELPING.test(portions[0].label) || !(group in PIECE_GRAMS)) return undefined;
+  const grams = Math.min(PIECE_GRAMS[group], portions[0].grams / MIN_PIECES);
+  return (
+    labelled(portions, ['piece', 'mini', 'slice'])[0] ?? { label: '1 piece', grams, isGuess: true }
+  );
 }
 
 /** What a bare number counts: "2 eggs", "half a pizza", "a three egg omelette". */
-function countedPortion({ count = 1, size, unit: said }, { food, terms, isPlural }) {
+function countedPortion({ count = 1, size, unit }, { food, terms, isPlural }) {
   const [counted] = food.portions;
+  // Half a cake is half a slice, where a quarter is of the whole.
   const isOfAWhole =
     count < (food.group === 'sweet' && says(counted, 'slice') ? 0.5 : 1) || size === 'whole';
   const noun =
-    isOfAWhole && terms.at(-1) === 'chicken' ? 'chicken' : terms.findLast(WHOLES.has, WHOLES);
-  const unit =
-    said === 'egg' || (count > 1 && terms[0] === 'egg')
-      ? 'egg'
-      : count <= (isPlural ? 2 : 1) && noun;
+    (count <= 1 && terms.findLast(WHOLES.has, WHOLES)) ||
+    (isOfAWhole && terms.at(-1) === 'chicken' && 'chicken');
   const uncut = food.portions.filter(({ label }) => !/piece|fish|mini/.test(label));
-  const named = labelled(uncut, [unit, isOfAWhole && 'whole']);
-  if (named.length > 0 && size !== 'mini') return sized(named, size);
+  const named = labelled(uncut, [
+    unit,
+    count > 1 && terms[0] === 'egg' && 'egg',
+    noun,
+    isOfAWhole && 'whole',
+  ]);
+  if (named.length > 0) return sized(named, size);
 
   // "Half the fries" and "a small popcorn" speak of a serving, not of one fry or kernel.
   const most = isPlural ? 1 : count < 1 || size ? MAX_HELPINGS : MAX_PIECES;
   const serving = count <= 1 && food.servingGrams > most * counted.grams && servingOf(food);
-  // A menu's "Soft Taco" is one of her "3 soft tacos".
-  const isOneItem =
-    says(counted, terms.at(-1)) ||
-    (isPlural && food.id[0] === 'm' && food.name.toLowerCase().split(' ').includes(terms.at(-1)));
-  const areMany = count > (hasPortion(food, 'piece') ? 1 : MAX_HELPINGS) && !isOneItem;
-  const usual = serving || (areMany && pieceOf(food, MAX_KCAL.counted / count)) || counted;
+  const areMany = count > (hasPortion(food, 'piece') ? 1 : MAX_HELPINGS);
   const sameCut = food.portions.filter((each) => says(each, 'slice') === says(counted, 'slice'));
-  return sized(sameCut, size, usual);
+  return sized(sameCut, size, serving || (areMany && pieceOf(food)) || counted);
 }
 
 /** The weight of a unit that is not among the food's own portions. */
-function gramsOfUnit(unit, food) {
+function gramsOfUnit(unit, { group, portions, servingGrams, per100g }) {
   const { grams, ml, servings, ofADish } = UNITS.get(unit);
-  const { group, portions, servingGrams, per100g } = food;
   const isDish = GROUPS.composite.has(group) || /sweet|egg/.test(group);
-  if (isDish && unit === 'slice') return portions[0].grams / (group === 'sandwich' ? 2 : 1);
-  if (isDish && (ofADish || unit === 'carton')) return ofADish ?? servingGrams;
-  if (group === 'alcohol' && per100g.kcal > SPIRIT_KCAL && /glass|can|cup/.test(unit))
-    return servingGrams;
+  if (isDish && (ofADish || unit === 'slice')) return ofADish ?? portions[0].grams;
   if (!ml || (grams && !GROUPS.drink.has(group)))
     return grams ?? (servings ? servings * servingGrams : portions[0].grams);
 
@@ -112,54 +100,42 @@ function gramsOfUnit(unit, food) {
   const gramsPerMl = measured && measured.grams / ML[termsOfLabel(measured.label)[1]];
   const byVolume = ml * (gramsPerMl || (GRAMS_PER_ML[group] ?? 1));
   if (unit === 'handful' && per100g.kcal > HANDFUL.richAboveKcal) return HANDFUL.rich;
-  if (unit === 'handful') return Math.max(HANDFUL.least, byVolume, servingGrams * A_FEW);
   if (unit !== 'bowl' && unit !== 'plate') return byVolume;
-  if (group === 'cereal' || (isDish && !measured && !/portion|serving/.test(portions[0].label)))
-    return servingGrams;
-  return Math.max(servingGrams, Math.min(byVolume, MAX_HELPINGS * servingGrams));
+  const most = (group === 'cereal' ? 1 : MAX_HELPINGS) * servingGrams;
+  return Math.max(servingGrams, Math.min(byVolume, most));
 }
 
 function unitPortion({ count, unit, size }, food) {
   const isAPiece =
     /piece|ball|slice|skewer|chunk/.test(unit) && count > 1 && !hasPortion(food, unit);
-  const own = isAPiece ? [pieceOf(food, MAX_KCAL.piece)].filter(Boolean) : portionsIn(food, unit);
+  const own = isAPiece ? [pieceOf(food)].filter(Boolean) : portionsIn(food, unit);
   const { servings, grams, ml, loose } = UNITS.get(unit);
   // Half a pack is of a large one. With no word for its size, a bag of snacks is the small one.
-  const isLarge = (each) => says(each, 'large');
-  const isOfALargeOne = servings && (count < 1 || size === 'whole');
-  if (isOfALargeOne && own.some(isLarge)) return own.find(isLarge);
-  if (isOfALargeOne && own.length === 0 && /pack|box/.test(unit) && GROUPS.bagged.has(food.group))
-    return {
-      label: `1 ${unit}`,
-      grams: Math.min(PACK.grams, PACK.servings * food.servingGrams),
-      isGuess: true,
-    };
+  const large = servings && own.find((each) => says(each, 'large'));
+  if (large && (count < 1 || size === 'whole')) return large;
   const likely =
-    servings && !size ? own.filter((each) => !isLarge(each) && !says(each, 'medium')) : own;
+    servings && !size ? own.filter((each) => each !== large && !says(each, 'medium')) : own;
   const general = { label: `1 ${unit}`, grams: gramsOfUnit(unit, food) };
-  const isGuess =
-    (loose && !says(food.portions[0], unit)) ||
-    (unit !== 'piece' && (food.isWeighedRaw || !(grams || ml)) && own.length === 0);
+  const isUnknown = own.length === 0 && unit !== 'piece' && (food.isWeighedRaw || !(grams || ml));
+  const isGuess = isUnknown || (loose && !says(food.portions[0], unit));
   return { isGuess, ...sized(likely.length > 0 ? likely : [general], size) };
 }
 
 function exactWeight({ count = 1, orEach, unit, isGuess }, { food, isPlural }) {
   const one = gramsOfUnit(unit === 'oz' && GROUPS.drink.has(food.group) ? 'floz' : unit, food);
   // "1 200 g steak" is one steak, and "1 200 g potatoes" are 1,200 g.
-  const isOfThatWeight = ({ label, grams }) =>
-    !/cup|serving|glass/.test(label) && Math.abs(Math.log((orEach * one) / grams)) < 0.3;
   const isOneThing =
-    orEach >= 100 && !isPlural && unit === 'g' && food.portions.some(isOfThatWeight);
+    orEach >= 100 && unit === 'g' && !isPlural && GROUPS.soldByThePiece.has(food.group);
   return {
     grams: one * (isOneThing ? orEach : count),
     isGuess: isGuess || orEach >= 100 || food.isWeighedRaw,
   };
 }
 
-/** An amount of a part's food as `{ grams, portion, isGuess }`. A weight or volume has no portion. */
-export function weigh(amount, part) {
-  const [{ count = 1, unit }, { food }] = [amount, part];
-  if (UNITS.get(unit)?.exact) return exactWeight(amount, part);
+/** An amount of a food as `{ grams, portion, isGuess }`. A weight or volume has no portion. */
+export function weigh(amount, each) {
+  const [{ count = 1, unit }, { food }] = [amount, each];
+  if (UNITS.get(unit)?.exact) return exactWeight(amount, each);
   // Neither "latte, 2 shots" nor "apple slices" says how much.
   const isStrength = unit === 'shot' && food.group === 'cafe' && food.servingGrams > 100;
   if (isStrength || (amount.isPlural && !amount.count))
@@ -167,10 +143,10 @@ export function weigh(amount, part) {
 
   // "Two bits of toast" are two toasts.
   const isCounted = !UNITS.has(unit) || unit === 'item' || (unit === 'bit' && count > 1);
-  const portion = isCounted ? countedPortion(amount, part) : unitPortion(amount, food);
+  const portion = isCounted ? countedPortion(amount, each) : unitPortion(amount, food);
   const isByTheServing = isCounted && says(portion, 'serving') && !food.own;
   // "Rice 150" leaves out the grams, where "150 almonds" counts.
-  if (count >= MIN_BARE_WEIGHT && !amount.trails && !unit && (isByTheServing || !part.isPlural))
+  if (count >= MIN_BARE_WEIGHT && !unit && (isByTheServing || !each.isPlural))
     return { grams: count, isGuess: true };
   // "A few chips" are more than three, and what four people share is more than one serving.
   if (isCounted && amount.isAFew && count * portion.grams < A_FEW * food.servingGrams)
