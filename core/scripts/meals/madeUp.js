@@ -4,7 +4,7 @@ import Alea from 'alea';
 import { group, range } from 'd3-array';
 import { phoneTable } from '../../src/nutrition/table.js';
 
-const COUNTS = { pasted: 4000, lists: 3500 };
+const COUNTS = { pasted: 5000, lists: 3500 };
 const MAX_RARITY_IN_A_LIST = 0.15;
 const SENTENCES = [
   '[@]',
@@ -15,6 +15,7 @@ const SENTENCES = [
   'When I got home I enjoyed [>90 g] of [@] for dinner',
   'Lunch was [>a 200 gram serving] of [@].',
 ];
+const UNSPECIFIED = ['', '', '', '', '', '', ', NFS', ', NS as to type', ', from restaurant'];
 const WAYS_TO_LIST = [
   ['[@]'],
   ['[@]', '[@]', '[>a] [@]', '[>2] [@]'],
@@ -33,11 +34,23 @@ const random = Alea(1);
 const below = (limit) => Math.floor(limit * random());
 const oneOf = (list) => list[below(list.length)];
 
+/** A name as the index has it, which for most foods is also its source's wordy description. */
+const wordingOf = ({ terms }) =>
+  terms
+    .filter((term) => term[0] !== '?')
+    .map(
+      (term) => ({ '+': 'with', '&': 'and' })[term] ?? term.replace('~', '').replace(/^-/, 'no '),
+    )
+    .join(' ');
+
 export function madeUpExamples() {
   const foods = range(phoneTable.size()).map(phoneTable.foodAt);
   const everyday = foods.filter(
     ({ rarity, name }) => rarity <= MAX_RARITY_IN_A_LIST && !/,/.test(name),
   );
+  const wordy = range(phoneTable.nameCount())
+    .map(phoneTable.nameAt)
+    .filter(({ terms }) => terms.includes(','));
   const byGroup = group(everyday, (food) => food.group);
   const strangeWord = () =>
     range(7)
@@ -59,7 +72,12 @@ export function madeUpExamples() {
       )
       .join(oneOf(ways.includes('[@]') ? SEPARATORS : [...SEPARATORS, ' ', ' ', ' and ']));
   return [
-    ...range(COUNTS.pasted).map(() => oneOf(SENTENCES).replace('@', oneOf(foods).name)),
+    ...range(COUNTS.pasted).map(() =>
+      oneOf(SENTENCES).replace(
+        '@',
+        oneOf([oneOf(foods).name, wordingOf(oneOf(wordy)) + oneOf(UNSPECIFIED)]),
+      ),
+    ),
     ...range(COUNTS.lists).map(() => list(oneOf(WAYS_TO_LIST))),
   ];
 }

@@ -10,7 +10,7 @@ import { allExamples } from './examples.js';
 
 const OUTPUT = new URL('../../src/nutrition/data/votes.generated.js', import.meta.url);
 // More clues read a little better, and take more of the phone's memory.
-const CLUES_KEPT = 40000;
+const CLUES_KEPT = 34000;
 const MIN_TIMES_SEEN = 2;
 const PASSES = { toChoose: 2, toLearn: 5 };
 const RATE = 0.3;

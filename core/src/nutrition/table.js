@@ -39,6 +39,7 @@ export function unpacked(generated) {
 
   return {
     size: () => lines('ROWS').length,
+    nameCount: () => lines('NAMES').length,
     foodAt,
     terms: () => lines('TERMS'),
     phrases: () => lines('PHRASES'),

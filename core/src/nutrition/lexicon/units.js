@@ -207,7 +207,7 @@ export const UNITS = byTerm({
   tube: { labels: ['pack'], grams: 160, loose: true },
   loaf: { labels: ['whole'], grams: 700, loose: true },
   grabbag: { grams: 48 },
-  sharebag: { grams: 150, loose: true },
+  sharebag: { labels: ['large'], grams: 150, loose: true },
   punnet: { grams: 200, loose: true },
   pot: POT,
   tub: POT,

@@ -1,5 +1,6 @@
 // The clues to a token's role, each a line of its own and its neighbours' traits.
 // Retrain after a change here or in traits.js: see docs/foods.md.
+import { includes } from './contents.js';
 import { servingsOf } from './traits.js';
 
 const EDGE = { word: '^', name: '^', sort: '^', shape: '^', link: '^', joiner: '^' };
@@ -16,7 +17,6 @@ function cluesAround(traits, at) {
     `${self.name} ${self.place}`,
     `${sort} ${self.isPlural}`,
     `${shape} ${word.slice(-3)}`,
-    `${joiner} ${word}`,
     `${word} ${after.joiner}`,
     `${link} ${shape} ${after.link}`,
     `${before.word} ${joiner}`,
@@ -28,19 +28,11 @@ function cluesAround(traits, at) {
     `${before.sort} ${link} ${sort}`,
     `${sort} ${after.link} ${after.sort}`,
     `${before.sort} ${link} ${word}`,
-    `${before.word} ${link} ${sort}`,
     `${before.shape} ${link} ${shape} ${after.link} ${after.shape}`,
-    `${farBefore.shape} ${before.link} ${before.shape} ${link} ${shape}`,
-    `${link} ${shape} ${after.link} ${after.shape} ${farAfter.link} ${farAfter.shape}`,
     `${link} ${shape} ${after.link} ${after.word}`,
-    `${link} ${shape} ${after.link} ${farAfter.link} ${farAfter.word}`,
     `${before.isPlural} ${before.shape} ${link} ${shape}`,
-    `${self.opener} ${shape}`,
     `${self.lastTalk} ${shape}`,
-    `${self.nextTalk} ${shape}`,
     `${self.toCome} ${shape}`,
-    self.food && `${before.sort} ${link} ${after.link} ${self.runsTo}`,
-    self.food && `${before.shape} ${link} ${after.link} ${self.runsTo}`,
     isAmount && `${self.asNext} ${shape} ${after.link}`,
     isAmount && `${self.asLast} ${shape} ${link}`,
     isAmount && `${shape} ${after.shape} ${after.isPlural || farAfter.isPlural}`,
@@ -74,7 +66,10 @@ function cluesSoFar(soFar, self, { link: after } = EDGE) {
   const { open, mention, led, dish = EDGE, amount, isOwed, side } = soFar;
   const { word, name, sort, shape, link, food } = self;
   const joiner = joinerOf(soFar, self);
-  const isInDish = dish.contents?.includes(word) || dish.contents?.includes(food?.group);
+  const isInDish =
+    food &&
+    dish.food &&
+    includes({ food: dish.food, nameTerms: dish.phrase.words }, { food, head: word, terms: [] });
   return [
     `${open} ${link} ${shape}`,
     `${open} ${word}`,

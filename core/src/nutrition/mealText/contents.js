@@ -45,7 +45,11 @@ export function mayInclude(dish, part) {
     part,
     dish.food,
   ];
-  if (food.group === 'spice' || (isInName && (FLAVOURS.has(head) || hasPortion(dish.food, head))))
+  if (
+    food.group === 'spice' ||
+    (isInName &&
+      (FLAVOURS.has(head) || (food.group === group && !link) || hasPortion(dish.food, head)))
+  )
     return true;
   // Tea has none of its milk until she adds it, nor have dry oats, nor rum its cola.
   const isUnmade =

@@ -41,6 +41,7 @@ function isSpeltOut(dish, all) {
     (parts.length > 1 && measured.length > 0 && measured.length >= parts.length / 2);
   const addsUp = ([figure, share]) => totalOf(parts, figure) >= share * totalOf([dish], figure);
   return (
+    measured.length > 2 ||
     measured.filter(({ amount }) => amount.unit).length > 1 ||
     (isListed && Object.entries(SPELT_OUT).every(addsUp))
   );
@@ -90,9 +91,12 @@ function withOtherParts(dish, parts) {
   const size = !isStated(dish.amount) && inside.find(isItsSize);
   if (size) whole.amount = { ...size.amount, unit: size.amount.unit ?? size.head };
 
-  const sharesIt = ({ amount, head, link }) => !amount && head !== 'water' && link !== 'comma';
+  const sharesIt = ({ amount, head, food }) => !amount && head !== 'water' && food.group !== 'fat';
   const isOneWeight =
-    isExact(dish.amount) && others.length > 0 && others[0].link !== 'and' && others.every(sharesIt);
+    isExact(dish.amount) &&
+    others.length > 0 &&
+    !/and|comma/.test(others[0].link) &&
+    others.every(sharesIt);
   return isOneWeight ? sharingAWeight([whole, ...others]) : [whole, ...others];
 }
 
@@ -109,6 +113,7 @@ function counted(dish, all) {
 
 /** Some foods are parts however she puts it: "nasi lemak with egg", "300 g of rum with cola". */
 function mustBePartOf(dish, each) {
+  if (baseOf(dish) && isDish(dish) && GROUPS.main.has(each.food.group)) return true;
   if (isExact(each.amount) || isAdded(each)) return false;
   if (isASpirit(dish)) return isExact(dish.amount) && dish.amount.count >= MIXER_GRAMS;
   return isDish(dish) && !isDish(each) && includes(dish, each);

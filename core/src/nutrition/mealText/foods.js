@@ -87,7 +87,8 @@ function asFoods(mention, foods, unmatched) {
   const strange = unmatched.filter(couldBeFood);
   // "Starbucks tall latte", "Wendy's 6 pc nuggets".
   const size = unmatched.find(
-    ({ kind, amount, isPlural }) => (kind === 'measure' && !isPlural) || amount?.unit === 'piece',
+    ({ kind, term, amount }) =>
+      (kind === 'measure' && !UNITS.get(term)?.loose) || amount?.unit === 'piece',
   );
   const amount = combined(head.amount ?? mention.amount, size && amountOf(size));
   const parts = foods
@@ -113,8 +114,10 @@ export function withFoods({ mentions, tokens }, found) {
   mentions.forEach((mention, at) => {
     const [{ words, role, amount }, next] = [mention, mentions[at + 1]];
     // "Nando's, half a chicken".
-    const isAHeading = words.length === 1 && words[0].kind === 'seller' && next?.role === 'name';
-    if (isAHeading && !/and|with/.test(next.link)) return;
+    const isAHeading =
+      words.length === 1 && words[0].kind === 'seller' && next && !/and|with/.test(next.link);
+    if (isAHeading && (next.role === 'name' || next.amount || amount?.start > words[0].start))
+      return Object.assign(next, { role: 'name', amount: next.amount ?? amount });
     const matched = found
       .filter((match) => words.includes(match.tokens[0]) && !isAFragment(match, words))
       .map((match) => foodOf(match, tokens));

@@ -28,8 +28,6 @@ function joiningCost({ role, link, amount, words }, before) {
   const isBetween = (each) => each?.start < words[0].start && each.end > before?.words.at(-1)?.end;
   const isPastAnAmount = [amount, before?.amount].some(isBetween);
   if (link === 'line' || (isPastAnAmount && words.some(couldBeFood))) return Infinity;
-  // After "150 g of", a comma is likelier part of a name than of a list.
-  if (isExact(before?.amount) && before.amount.nextTerm === 'of') return 0;
   return link === 'comma' || (role === 'name' && link !== 'with') ? COSTS.joiningTwo : 0;
 }
 
@@ -42,6 +40,7 @@ function wordsOf(mention, at, mentions) {
     return {
       token,
       isFood,
+      amount: mention.amount,
       terms: [token.term, ...(ALIKE.get(token.term) ?? [])],
       link: (place > 0 ? token : mention).link?.replace(/comma|colon|line|stop/, ',') ?? '',
       unmatched: isFood ? UNMATCHED.food : unmatchedCost(token),
@@ -69,13 +68,15 @@ function matchFrom(words, from, { catalogue, ofHerSeller }, { isHopeless, offer 
   let required = catalogue.namesLike(words[from].terms[0]);
   let closest = catalogue.namesWith(words[from].terms[0]);
   let [crossed, joining] = [0];
+  // After "150 g of", a comma is likelier part of a name than of a list.
+  const isOneFood = isExact(words[from].amount) && words[from].amount.nextTerm === 'of';
 
   for (let to = from; to < Math.min(words.length, from + MAX_WORDS_IN_A_NAME); to += 1) {
     const { terms, isFood } = words[to];
     const names = inBoth(required, catalogue.namesLike(terms[0]));
     const exact = inBoth(closest, catalogue.namesWith(terms[0]));
     if (to > from) crossed = Math.max(crossed, words[to].joining);
-    if (isFood) [required, joining] = [names, crossed];
+    if (isFood) [required, joining] = [names, isOneFood ? 0 : crossed];
     if (required.size === 0 || crossed === Infinity) return;
     if (exact.size > 0) closest = exact;
     if (joining === undefined || names.size === 0 || isHopeless(to)) continue;

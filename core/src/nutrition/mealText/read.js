@@ -15,6 +15,7 @@ import { isFoodInDoubt, itemFor, itemName, typed } from './items.js';
 import { foodMatches } from './matches.js';
 import { withOrders } from './orders.js';
 import { mealTypeOf, passedOver, sentenceOf } from './sentence.js';
+import { mealTokens } from './tokens.js';
 
 const MAX_QUICK_KCAL = 5000;
 
@@ -25,8 +26,7 @@ export function mealFoods(text, catalogues) {
   return { ...sentence, foods: withEnergies(withDishes(withOrders(named))) };
 }
 
-export const mealTypeIn = (text) =>
-  mealTypeOf(sentenceOf(normalised(text), cataloguesWith()).tokens);
+export const mealTypeIn = (text) => mealTypeOf(mealTokens(normalised(text), cataloguesWith()));
 
 /** "Lunch 600 calories", or a name that the table lacks with its energy. */
 function quickAdd({ energy, amount, words, talk }, text, mealType) {

@@ -32,8 +32,11 @@ function sidesOf(self, { amount, open, dish }, after) {
 }
 
 /** The roles that a token can have at all. The votes choose only among these. */
-function possibleRoles(self, soFar, after) {
-  if (self.food?.own || self.isOfTheOnlyName) return [self.place[0] === '(' ? 'name' : 'more'];
+function possibleRoles(traits, at, soFar) {
+  const [self, after] = traits.slice(at, at + 2);
+  const isTheWholeText = traits[0].phrase === self.phrase && traits.at(-1).phrase === self.phrase;
+  if (self.food && (self.food.own || isTheWholeText))
+    return [self.place[0] === '(' ? 'name' : 'more'];
   const sides = self.shape === '#exact' && sidesOf(self, soFar, after);
   return (
     sides || [
@@ -49,11 +52,11 @@ export function withRoles(tokens) {
   let soFar = {};
   return traitsOf(tokens).map((self, at, traits) => {
     const votes = cluesOf(traits, at, soFar).map(votesOf).filter(Boolean);
-    const role = greatest(possibleRoles(self, soFar, traits[at + 1]), (each) => {
+    const role = greatest(possibleRoles(traits, at, soFar), (each) => {
       const place = ROLES.indexOf(each);
       return votes.reduce((sum, line) => sum + line.charCodeAt(place), 0);
     });
     soFar = readOn(soFar, role, self);
-    return { ...tokens[at], role };
+    return Object.assign(tokens[at], { role });
   });
 }

@@ -1,4 +1,6 @@
 // Runs stages 1 to 3, and reads what is left in her talk.
+import { Problem } from '../../problems/index.js';
+import { MAX_MEAL_ITEMS } from '../../records/index.js';
 import { MEAL_TYPE_BY_TERM, NEGATIONS } from '../lexicon/chatter.js';
 import { GROUPS } from '../lexicon/dishes.js';
 import { isEnglishWord } from '../spelling.js';
@@ -7,11 +9,15 @@ import { mentionsOf } from './mentions.js';
 import { withRoles } from './roles.js';
 import { couldBeFood, mealTokens } from './tokens.js';
 
+// No text within the limit has more, but for a list of too many foods.
+const MAX_WORDS = 240;
 const OF_ANOTHER_MEAL = termSet('after before since until till from pre post time no skipped');
 
 /** A normalised text as its `tokens`, the `mentions` of foods and the `sellers` named. */
 export function sentenceOf(text, catalogues) {
-  const tokens = withRoles(mealTokens(text, catalogues));
+  const words = mealTokens(text, catalogues);
+  if (words.length > MAX_WORDS) throw new Problem('tooManyItems', { max: MAX_MEAL_ITEMS });
+  const tokens = withRoles(words);
   const sellers = tokens.filter(({ kind }) => kind === 'seller').map(({ term }) => term);
   return { tokens, sellers, mentions: mentionsOf(tokens) };
 }

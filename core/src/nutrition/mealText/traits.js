@@ -1,8 +1,8 @@
 // What is known of a token before the sentence is read. clues.js makes its clues of these.
-import { COMES_WITH } from '../lexicon/dishes.js';
 import { isCommonWord, isEnglishWord } from '../spelling.js';
 import { isCjk } from '../words.js';
 import { isExact } from './amounts.js';
+import { couldBeFood } from './tokens.js';
 import { weigh } from './weights.js';
 
 const NEAR = 4;
@@ -19,15 +19,15 @@ function shapeOfAmount({ term, amount }) {
   return `${number}${amount.size ? 'size' : ''}`;
 }
 
-/** Its kind, and whether it opens or closes one of the table's names, or else how strange it is. */
-function shapeOfWord({ term, kind, phrase }, before, after) {
-  if (phrase)
-    return [
-      kind,
-      `${before?.phrase === phrase ? '-' : '('}${after?.phrase === phrase ? '-' : ')'}`,
-    ];
-  if (kind !== 'food' && kind !== 'unknown') return [kind, ''];
-  return [`${kind}${isCommonWord(term) ? 1 : isEnglishWord(term) ? 2 : 3}`, ''];
+/** A word's kind, and how strange it is if it is no whole name. */
+function shapeOfWord({ term, kind, phrase }) {
+  if (phrase || !couldBeFood({ kind })) return kind;
+  return `${kind}${isCommonWord(term) ? 'Common' : isEnglishWord(term) ? 'English' : ''}`;
+}
+
+/** Brackets show that a token opens or closes one of the table's names, and a dash that this goes on. */
+function placeInName({ phrase }, before, after) {
+  return `${before?.phrase === phrase ? '-' : '('}${after?.phrase === phrase ? '-' : ')'}`;
 }
 
 /** Roughly how many servings of a token's food an amount would be: "8" after a latte is the time. */
@@ -39,49 +39,43 @@ export function servingsOf(amount, { phrase } = {}) {
 }
 
 /** From the most exact to the least, a token is a `word`, a `name`, a `sort` of food and a `shape`. */
+function ownTraits(token, at, tokens) {
+  const { term, kind, amount, phrase, joiners, link = '', start } = token;
+  const food = hasAFood(token) ? phrase.food() : undefined;
+  const place = food ? placeInName(token, tokens[at - 1], tokens[at + 1]) : '';
+  const form = amount ? shapeOfAmount(token) : shapeOfWord(token);
+  const unit = amount?.unit ?? (amount?.count < 1 || amount?.isAFew ? term : '');
+  const word = /amount|energy|figure/.test(kind) ? form + unit : term;
+  const isRunOn = isCjk(term) && start === tokens[at - 1]?.end;
+  return {
+    ...{ ...token, word, place, link, food },
+    name: food ? phrase.words.join('') : word,
+    sort: (food?.group ?? form) + place,
+    shape: form + place,
+    joiner: joiners.slice(-2).join(' ').replaceAll('\n', 'line') || (isRunOn ? '_' : ''),
+  };
+}
+
+/** The tokens with their own traits, and with those of the words round them. */
 export function traitsOf(tokens) {
-  let [opener, lastTalk] = [];
-  return tokens.map((token, at) => {
-    const { term, kind, amount, phrase, joiners, link = '', isPlural, start } = token;
+  let lastTalk;
+  return tokens.map(ownTraits).map((self, at) => {
     const [earlier, later] = [
       tokens.slice(Math.max(0, at - NEAR), at),
       tokens.slice(at + 1, at + FAR),
     ];
-    const food = hasAFood(token) ? phrase.food() : undefined;
-    const [form, place] = amount
-      ? [shapeOfAmount(token), '']
-      : shapeOfWord(token, tokens[at - 1], later[0]);
-    const unit = amount?.unit ?? (amount?.count < 1 || amount?.isAFew ? term : '');
-    const word = amount || /energy|figure/.test(kind) ? form + unit : term;
-    const isRunOn = isCjk(term) && start === tokens[at - 1]?.end;
-    if (at === 0 || (link && link !== 'with')) opener = kind === 'chatter' ? word : form;
-    const traits = {
-      ...{ word, kind, place, amount, phrase, link, food, isPlural, opener, lastTalk },
-      name: food ? phrase.words.join('') : word,
-      sort: (food?.group ?? form) + place,
-      shape: form + place,
-      joiner: joiners.slice(-2).join(' ').replaceAll('\n', '¶') || (isRunOn ? '_' : ''),
-      contents:
-        food &&
-        [...phrase.words, food.group]
-          .flatMap((each) => COMES_WITH.get(each) ?? [])
-          .concat(food.parts, phrase.words),
-      runsTo: (
-        later.find(
-          (each, n) =>
-            /amount|energy|chatter/.test(later[n + 1]?.kind ?? 'amount') || later[n + 1].link,
-        ) ?? token
-      ).term,
-      endsInAnAmount: Boolean(
-        tokens.find((_, n) => n >= at && (tokens[n + 1]?.link ?? !tokens[n + 1])).amount,
-      ),
-      isOfTheOnlyName: food && phrase === tokens[0].phrase && phrase === tokens.at(-1).phrase,
-      nextTalk: later.find((each) => each.kind === 'chatter')?.term,
-      toCome: `${band(later.filter(hasAFood).length, 1, 3, 5)} ${later.some((each) => each.amount)}`,
-      asNext: servingsOf(amount, later.slice(0, NEAR).find(hasAFood)),
-      asLast: servingsOf(amount, earlier.findLast(hasAFood)),
-    };
-    if (kind === 'chatter' || (form.endsWith('1') && !amount)) lastTalk = word;
-    return traits;
+    const hasLaterAmount = later.some(({ amount }) => amount);
+    Object.assign(self, {
+      lastTalk,
+      toCome: `${band(later.filter(hasAFood).length, 1, 3, 5)} ${hasLaterAmount}`,
+    });
+    if (/chatter|Common/.test(self.shape)) lastTalk = self.word;
+    if (!self.amount) return self;
+    const nextLink = tokens.findIndex(({ link }, place) => place > at && link);
+    return Object.assign(self, {
+      endsInAnAmount: Boolean(tokens.at(nextLink < 0 ? -1 : nextLink - 1).amount),
+      asNext: servingsOf(self.amount, later.slice(0, NEAR).find(hasAFood)),
+      asLast: servingsOf(self.amount, earlier.findLast(hasAFood)),
+    });
   });
 }
