@@ -3,19 +3,20 @@ import { writeFileSync } from 'node:fs';
 import Alea from 'alea';
 import { shuffler, sort, sum } from 'd3-array';
 import { cluesOf, readOn } from '../../src/nutrition/mealText/clues.js';
-import { ROLES } from '../../src/nutrition/mealText/roles.js';
+import { placeOfClue, ROLES, VOTE_LINES } from '../../src/nutrition/mealText/roles.js';
 import { traitsOf } from '../../src/nutrition/mealText/traits.js';
 import { textModule } from '../textModule.js';
 import { allExamples } from './examples.js';
 
 const OUTPUT = new URL('../../src/nutrition/data/votes.generated.js', import.meta.url);
 // More clues read a little better, and take more of the phone's memory.
-const CLUES_KEPT = 34000;
+const CLUES_KEPT = 80000;
 const MIN_TIMES_SEEN = 2;
 const PASSES = { toChoose: 2, toLearn: 5 };
 const RATE = 0.3;
 // The right role is handicapped by this much, so that it learns to win clearly.
 const MARGIN = 3;
+// A vote is written as the character so many steps from `zero`.
 const VOTE = { zero: 80, step: 0.1, most: 46 };
 
 const shuffle = shuffler(Alea(1));
@@ -63,18 +64,20 @@ function learnt(allLessons, isWanted, passes) {
   return wanted;
 }
 
-function lineOf({ text, votes }) {
-  const steps = votes.map((vote) => Math.round(vote / VOTE.step));
-  const codes = steps.map((step) => VOTE.zero + Math.max(-VOTE.most, Math.min(VOTE.most, step)));
-  return `${text}\t${String.fromCharCode(...codes)}`;
+function linesOf(clues) {
+  const lines = Array(VOTE_LINES).fill('');
+  for (const { text, votes } of clues) {
+    const { line, key } = placeOfClue(text);
+    const steps = votes.map((vote) => Math.round(vote / VOTE.step));
+    const codes = steps.map((step) => VOTE.zero + Math.max(-VOTE.most, Math.min(VOTE.most, step)));
+    lines[line] += key + String.fromCharCode(...codes);
+  }
+  return lines;
 }
 
 const lessons = lessonsOf(allExamples());
 const tried = learnt(lessons, ({ seen }) => seen >= MIN_TIMES_SEEN, PASSES.toChoose);
 const strongest = new Set(sort(tried, ({ votes }) => -Math.hypot(...votes)).slice(0, CLUES_KEPT));
-const lines = learnt(lessons, (clue) => strongest.has(clue), PASSES.toLearn).map(lineOf);
-writeFileSync(
-  OUTPUT,
-  textModule('Written by core/scripts/meals/train.js.', { VOTES: lines.sort() }),
-);
-console.log(`Kept ${lines.length} of ${tried.length} clues, from ${lessons.length} tokens.`);
+const kept = learnt(lessons, (clue) => strongest.has(clue), PASSES.toLearn);
+writeFileSync(OUTPUT, textModule('Written by core/scripts/meals/train.js.', { VOTES: linesOf(kept) }));
+console.log(`Kept ${kept.length} of ${tried.length} clues, from ${lessons.length} tokens.`);

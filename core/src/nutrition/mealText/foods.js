@@ -1,7 +1,7 @@
 // Stage 5: makes each mention a food of the table, or leaves it without one, to be shown as unread.
 import { greatest } from 'd3-array';
 import { foodCalled, nameCalled, titleOf } from '../catalogue.js';
-import { AISLES, FLAVOURS } from '../lexicon/dishes.js';
+import { AISLES, FLAVOURS, GROUPS } from '../lexicon/dishes.js';
 import { SENSES } from '../lexicon/foodWords.js';
 import { SELLERS, SIGNATURE_DISHES } from '../lexicon/sellers.js';
 import { UNITS } from '../lexicon/units.js';
@@ -55,8 +55,9 @@ function impliedFood(words, foods, tokens) {
   const meaning = ({ term, kind, amount }) =>
     kind === 'seller' ? (SIGNATURE_DISHES.get(term) ?? term) : UNITS.get(amount?.unit ?? term)?.of;
   const name = nameCalled(words.map(meaning).find(Boolean) ?? '');
-  if (!name || foods.some((each) => !isPlain(each) || each.isSold || each.isPlural))
-    return undefined;
+  const isOrdered = foods.some((each) => !isPlain(each) || each.isSold || each.isPlural);
+  const isAFilling = ({ food, head }) => GROUPS.main.has(food.group) || FLAVOURS.has(head);
+  if (!name || isOrdered || (foods.length > 0 && !foods.some(isAFilling))) return undefined;
   const implied = foodOf(
     { name, cost: 1, tokens: words.filter(({ kind }) => kind !== 'detail') },
     tokens,

@@ -1,9 +1,9 @@
 // Stage 2: gives each token its role in the sentence. Each of its clues votes for and against each
 // role, as core/scripts/meals has learnt from marked-up meals, and the most votes win.
 import { greatest } from 'd3-array';
+import murmurHash from 'imurmurhash';
 import { memoize } from '../../memoize/index.js';
 import { VOTES } from '../data/votes.generated.js';
-import { placeOf } from '../sorted.js';
 import { cluesOf, readOn } from './clues.js';
 import { isAQuantity } from './tokens.js';
 import { servingsOf, traitsOf } from './traits.js';
@@ -14,12 +14,20 @@ import { servingsOf, traitsOf } from './traits.js';
  */
 export const ROLES = ['talk', 'name', 'part', 'absent', 'more', 'before', 'after', 'whole'];
 
-// A line is a clue, a tab and a character for each role. The later the character, the more votes.
+export const VOTE_LINES = 4096;
+
+/** A clue's hash gives its `line` of VOTES, and its `key` there. A character for each role follows. */
+export function placeOfClue(clue) {
+  const hash = murmurHash(clue).result();
+  return { line: hash % VOTE_LINES, key: ` ${Math.floor(hash / VOTE_LINES).toString(36)}!` };
+}
+
 const lines = memoize(() => VOTES.split('\n'));
-const votesOf = memoize((clue) => {
-  const line = lines()[placeOf(lines(), `${clue}\t`)];
-  return line?.startsWith(`${clue}\t`) && line.slice(-ROLES.length);
-});
+
+function votesOf(clue) {
+  const { line, key } = placeOfClue(clue);
+  return lines()[line].split(key, 2)[1];
+}
 
 /** A weight that is run together with foods belongs to the one that has none: "oats 50g milk 200g". */
 function sidesOf(self, { amount, open, dish }, after) {
@@ -54,7 +62,7 @@ export function withRoles(tokens) {
     const votes = cluesOf(traits, at, soFar).map(votesOf).filter(Boolean);
     const role = greatest(possibleRoles(traits, at, soFar), (each) => {
       const place = ROLES.indexOf(each);
-      return votes.reduce((sum, line) => sum + line.charCodeAt(place), 0);
+      return votes.reduce((sum, vote) => sum + vote.charCodeAt(place), 0);
     });
     soFar = readOn(soFar, role, self);
     return Object.assign(tokens[at], { role });
