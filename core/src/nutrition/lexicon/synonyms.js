@@ -103,7 +103,7 @@ export const SYNONYMS = `
   piece nugget: pack of nugget, pack nugget, pack of mcnugget, pack mcnugget | durian: seed durian, seed of durian
   tartar sauce: tartare sauce
   store: sushi hub, four leave, bengawan solo
-  store: vital protein, hi life, blue tokai, blue bottle
+  store: hi life, blue tokai, blue bottle
   store: third wave
   store: coffee bean and tea leaf, borough market
   store: bubble tea shop, coffee shop, kebab shop, food court, hawker centre
