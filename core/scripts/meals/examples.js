@@ -1,4 +1,9 @@
-// The meals that the reader learns from. docs/foods.md explains their marks.
+// The meals that the reader learns from, one a line and model-labelled. What has no mark is talk.
+//
+//   [>a] [cheese sandwich] on [:rye], no [-mayo], and [grapes] [<80 g], ate [=half]
+//
+// [name] is a food that counts by itself, [:part] what the food before it is made of or like, and
+// [-absent] what that lacks. An amount is of the next food [>], the last [<], or a whole dish [=].
 import { readdirSync, readFileSync } from 'node:fs';
 import { cataloguesWith } from '../../src/nutrition/catalogue.js';
 import { isAQuantity, mealTokens } from '../../src/nutrition/mealText/tokens.js';
@@ -40,6 +45,8 @@ export function readExample(marked) {
   }
   const tokens = mealTokens(text, cataloguesWith());
   const roles = marksOf(tokens, marks).map((mark, at, all) => {
+    // "No skin" has become "skinless", which the food does not lack.
+    if (mark?.role === 'absent' && tokens[at].start < mark.start) return 'part';
     if (isOfWords(mark)) return mark === all[at - 1] ? 'more' : mark.role;
     if (tokens[at].amount?.isShared) return all.slice(0, at).some(isOfWords) ? 'whole' : 'before';
     return mark && isAQuantity(tokens[at]) ? mark.role : 'talk';

@@ -79,5 +79,8 @@ const lessons = lessonsOf(allExamples());
 const tried = learnt(lessons, ({ seen }) => seen >= MIN_TIMES_SEEN, PASSES.toChoose);
 const strongest = new Set(sort(tried, ({ votes }) => -Math.hypot(...votes)).slice(0, CLUES_KEPT));
 const kept = learnt(lessons, (clue) => strongest.has(clue), PASSES.toLearn);
-writeFileSync(OUTPUT, textModule('Written by core/scripts/meals/train.js.', { VOTES: linesOf(kept) }));
+writeFileSync(
+  OUTPUT,
+  textModule('Written by core/scripts/meals/train.js.', { VOTES: linesOf(kept) }),
+);
 console.log(`Kept ${kept.length} of ${tried.length} clues, from ${lessons.length} tokens.`);

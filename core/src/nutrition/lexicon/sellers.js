@@ -5,7 +5,7 @@ import { RESTAURANT_NAMES, SHOP_AND_MAKER_NAMES } from './sellerNames.js';
 export const SIGNATURE_DISHES = new Map(
   Object.entries({
     cheeseburger: 'burgerking carlsjr innout jackinthebox lotteria mosburger wendys whitecastle',
-    'pub burger': 'fiveguy grilld honestburger gbk byron',
+    'pub burger': 'fiveguy honestburger gbk byron',
     'smash burger': 'shakeshack',
     'chicken burger': 'chickfila oporto',
     'fried chicken': 'kfc marrybrown popeyes jollibee kyochon bonchon',

@@ -33,6 +33,7 @@ function cluesAround(traits, at) {
     `${before.isPlural} ${before.shape} ${link} ${shape}`,
     `${self.lastTalk} ${shape}`,
     `${self.toCome} ${shape}`,
+    self.isBeforeHer && `${self.lastTalk} ${self.kind}`,
     isAmount && `${self.asNext} ${shape} ${after.link}`,
     isAmount && `${self.asLast} ${shape} ${link}`,
     isAmount && `${shape} ${after.shape} ${after.isPlural || farAfter.isPlural}`,

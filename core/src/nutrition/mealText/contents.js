@@ -48,7 +48,8 @@ export function mayInclude(dish, part) {
   if (
     food.group === 'spice' ||
     (isInName &&
-      (FLAVOURS.has(head) || (food.group === group && !link) || hasPortion(dish.food, head)))
+      ((food.group === group ? CUTS.has(dish.head) : FLAVOURS.has(head)) ||
+        hasPortion(dish.food, head)))
   )
     return true;
   // Tea has none of its milk until she adds it, nor have dry oats, nor rum its cola.
@@ -56,6 +57,8 @@ export function mayInclude(dish, part) {
     per100g.kcal < 10 || isASpirit(dish) || (/cereal|powder/.test(group) && per100g.kcal > 300);
   if (isUnmade && link === 'with') return false;
   if (isIngredient) return true;
+  // A chain sells its extras apart.
+  if (isInName ? link === 'and' : part.isSold) return false;
   if (!MAY_HOLD.get(isDish(dish) ? 'dish' : group)?.has(food.group)) return false;
   if (!isDish(dish)) return !isStated(amount);
   const isOnTop = isInName ? GROUPS.main.has(food.group) : link === 'with' && !isDish(part);

@@ -36,14 +36,13 @@ function isSpeltOut(dish, all) {
   const measured = parts.filter(({ amount }) => isStated(amount) && amount.unit !== 'slice');
   if (isNumbered(dish.amount) || (isPlain(dish) && !parts.some((part) => includes(dish, part))))
     return false;
+  const inUnits = measured.filter(({ amount }) => amount.unit).length;
   const isListed =
     hasAny(SETS, [dish.head, ...dish.notes]) ||
-    (parts.length > 1 && measured.length > 0 && measured.length >= parts.length / 2);
+    (parts.length > 1 && (measured.length > 1 || inUnits > 0));
   const addsUp = ([figure, share]) => totalOf(parts, figure) >= share * totalOf([dish], figure);
   return (
-    measured.length > 2 ||
-    measured.filter(({ amount }) => amount.unit).length > 1 ||
-    (isListed && Object.entries(SPELT_OUT).every(addsUp))
+    measured.length > 2 || inUnits > 1 || (isListed && Object.entries(SPELT_OUT).every(addsUp))
   );
 }
 
@@ -83,11 +82,13 @@ function withOtherParts(dish, parts) {
     order: [...(dish.order ?? []), ...listed],
   };
   if (listed.length < supposed.length) whole.title = undefined;
-  // The eggs of an omelette, or the slices of French toast, say how large it is.
-  const isItsSize = ({ amount, head, food }) =>
-    isNumbered(amount) &&
-    /egg|bread/.test(food.group) &&
-    hasPortion(dish.food, amount.unit ?? head);
+  // The eggs of an omelette say how large it is, as does a weight that she gives last of all.
+  const isItsSize = ({ amount, head, food, words }) =>
+    isExact(amount)
+      ? amount.start > words[0].start && amount.count >= dish.food.servingGrams / 2
+      : isNumbered(amount) &&
+        /egg|bread/.test(food.group) &&
+        hasPortion(dish.food, amount.unit ?? head);
   const size = !isStated(dish.amount) && inside.find(isItsSize);
   if (size) whole.amount = { ...size.amount, unit: size.amount.unit ?? size.head };
 
@@ -112,7 +113,10 @@ function counted(dish, all) {
 }
 
 /** Some foods are parts however she puts it: "nasi lemak with egg", "300 g of rum with cola". */
-function mustBePartOf(dish, each) {
+function mustBePartOf({ dish, parts }, each, isWith) {
+  const isItsBase = isStated(each.amount) && baseOf(dish)?.unless.has(each.food.group);
+  if (isItsBase && parts.some(({ amount }) => amount)) return true;
+  if (!isWith) return false;
   if (baseOf(dish) && isDish(dish) && GROUPS.main.has(each.food.group)) return true;
   if (isExact(each.amount) || isAdded(each)) return false;
   if (isASpirit(dish)) return isExact(dish.amount) && dish.amount.count >= MIXER_GRAMS;
@@ -127,9 +131,9 @@ export function withDishes(foods) {
     const isAPart = each.role === 'part';
     if (each.link === 'with') joiners = each.joiners ?? [];
     else if (!isAPart && each.link !== 'and') joiners = undefined;
-    const owner = isAPart ? dishes.findLast(({ dish }) => dish.food) : joiners && host;
+    const owner = isAPart ? dishes.findLast(({ dish }) => dish.food) : host;
     const canHold = each.food && owner && !owner.dish.food.own && !each.food.own;
-    if (canHold && (isAPart || mustBePartOf(owner.dish, each)))
+    if (canHold && (isAPart || mustBePartOf(owner, each, joiners)))
       owner.parts.push({ ...each, isIngredient: joiners?.includes('madewith') });
     else dishes.push({ dish: each, parts: [] });
     if (each.food && !isAPart && !joiners) host = dishes.at(-1);

@@ -68,7 +68,8 @@ function impliedFood(words, foods, tokens) {
 /** Which of the foods in one name says what it is: the last, but for "Doritos chips" or "curry rice". */
 function headOf(foods) {
   const isAdded = ({ named: [{ link }] }, at) =>
-    at > 0 && (link === 'with' || (link && foods.slice(at).every(isPlain)));
+    at > 0 &&
+    (link === 'with' || (link && (isDish(foods[at - 1]) || foods.slice(at).every(isPlain))));
   const rankOf = (each) => {
     const said = String(each.terms);
     const isOnlyItsSort =

@@ -45,6 +45,8 @@ function possibleRoles(traits, at, soFar) {
   const isTheWholeText = traits[0].phrase === self.phrase && traits.at(-1).phrase === self.phrase;
   if (self.food && (self.food.own || isTheWholeText))
     return [self.place[0] === '(' ? 'name' : 'more'];
+  const isInALongName = self.place[0] === '-' && !self.link && self.phrase.words.length > 3;
+  if (isInALongName && soFar.open === 'name') return ['more'];
   const sides = self.shape === '#exact' && sidesOf(self, soFar, after);
   return (
     sides || [

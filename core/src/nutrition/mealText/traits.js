@@ -9,6 +9,7 @@ const NEAR = 4;
 const FAR = 12;
 
 const band = (value, ...limits) => limits.filter((limit) => value >= limit).length;
+const isHer = (tokens) => tokens.some(({ term }) => term === 'i');
 const hasAFood = ({ phrase, amount }) => phrase && !amount;
 
 /** "7.30" looks like a time, and "2" like a count. */
@@ -67,13 +68,17 @@ export function traitsOf(tokens) {
     const hasLaterAmount = later.some(({ amount }) => amount);
     Object.assign(self, {
       lastTalk,
+      // "Ben had fries, and I had soup."
+      isBeforeHer: !isHer(earlier) && isHer(later),
       toCome: `${band(later.filter(hasAFood).length, 1, 3, 5)} ${hasLaterAmount}`,
     });
     if (/chatter|Common/.test(self.shape)) lastTalk = self.word;
     if (!self.amount) return self;
-    const nextLink = tokens.findIndex(({ link }, place) => place > at && link);
+    const end = tokens.findIndex(
+      ({ link, amount }, n) => n > at && (link || (amount && tokens[n - 1].amount)),
+    );
     return Object.assign(self, {
-      endsInAnAmount: Boolean(tokens.at(nextLink < 0 ? -1 : nextLink - 1).amount),
+      endsInAnAmount: Boolean(tokens.at(end < 0 ? -1 : end - 1).amount),
       asNext: servingsOf(self.amount, later.slice(0, NEAR).find(hasAFood)),
       asLast: servingsOf(self.amount, earlier.findLast(hasAFood)),
     });

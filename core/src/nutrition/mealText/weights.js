@@ -61,7 +61,7 @@ function pieceOf({ portions, group }) {
 }
 
 /** What a bare number counts: "2 eggs", "half a pizza", "a three egg omelette". */
-function countedPortion({ count = 1, size, unit }, { food, terms, isPlural }) {
+function countedPortion({ count = 1, size, unit }, { food, terms, words, isPlural }) {
   const [counted] = food.portions;
   // Half a cake is half a slice, where a quarter is of the whole.
   const isOfAWhole =
@@ -72,7 +72,7 @@ function countedPortion({ count = 1, size, unit }, { food, terms, isPlural }) {
   const uncut = food.portions.filter(({ label }) => !/piece|fish|mini/.test(label));
   const named = labelled(uncut, [
     unit,
-    count > 1 && terms[0] === 'egg' && 'egg',
+    count > 1 && words?.[0].term === 'egg' && 'egg',
     noun,
     isOfAWhole && 'whole',
   ]);
