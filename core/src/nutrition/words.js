@@ -46,7 +46,7 @@ export const normalised = (text) =>
     .replace(/。/g, '. ')
     .replace(/×/g, 'x')
     .replace(/(?<=\d)(?:["”]|′′)/g, ' inch')
-    .replace(/(?<=\dO?)O(?=O?(?:\d| ?(?:g|ml)\b))/g, '0')
+    .replace(/(?<=\dO?)O(?=O?(?:[\d ]|g\b|ml\b))/g, '0')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/(?<=\b[1-3]) \/ (?=[2-48] )/g, '/');
 

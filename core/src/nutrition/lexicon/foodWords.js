@@ -109,6 +109,7 @@ export const SENSES = [
   ['caesar', 'tablespoon teaspoon packet', 'caesar dressing'],
   ['caesar salad', '-dressing tablespoon undressed', 'undressed caesar salad'],
   ['chicken caesar salad', '-dressing tablespoon undressed', 'undressed chicken caesar salad'],
+  ['chicken caesar', '-dressing undressed', 'undressed chicken caesar salad'],
   ['greek salad', 'dressing undressed vinaigrette oil', 'undressed greek salad'],
   ['cobb salad', 'dressing undressed vinaigrette ranch', 'undressed cobb salad'],
   ['turkey', 'slice sandwich wrap bagel baguette', 'deli turkey'],

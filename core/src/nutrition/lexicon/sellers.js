@@ -30,6 +30,7 @@ export const SIGNATURE_DISHES = new Map(
     'Krispy Kreme Original Glazed': 'krispykreme',
     'bakery cookie': 'crumbl',
     'soft pretzel': 'auntieanne',
+    'cinnamon roll': 'cinnabon',
     'poke bowl': 'pokeworks',
     'acai bowl': 'playabowls oakberry',
     'chicken and chips': 'morleys',

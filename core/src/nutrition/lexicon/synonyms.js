@@ -146,6 +146,6 @@ export const SYNONYMS = `
   karaage: kara age, karage | onigiri: onigri | espresso: spro | cappuccino: cappucino, capuccino | chai poh: chye poh
   kangkong: kang kong, kangkung | youtiao: you tiao, you char kway, yau char kwai | yong tau foo: yong tow foo, yong tau fu
   small: kecil, chota, chhota | large: besar, bada, oomori, omori | regular: namimori, nami
-  piece: keping, tukda, ketul | item: biji | skewer: cucuk | bowl: mangkuk | plate: pinggan | glass: gelas
+  piece: keping, tukda, ketul | item: biji, nos | 1 with: 1 more with, one more with | weak: half strength | skewer: cucuk | bowl: mangkuk | plate: pinggan | glass: gelas
   tteokguk: ddeokguk | two: dua | one: satu | three: tiga
 `;

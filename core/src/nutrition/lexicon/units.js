@@ -32,6 +32,7 @@ export const SIZES = byTerm({
   regular: { labels: ['regular', 'medium'], factor: 1 },
   whole: { labels: ['whole', 'fruit'], factor: 1 },
   sixinch: { labels: ['sixinch'], factor: 1 },
+  single: { labels: [], factor: 1 },
   level: { labels: [], factor: 1 },
   thick: { labels: ['thick'], factor: 1.4 },
   large: { labels: ['large'], factor: 1.25 },

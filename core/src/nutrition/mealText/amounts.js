@@ -56,12 +56,15 @@ function readAmount(terms, at) {
 }
 
 /** "32 g protein" as `{ proteinG: 32, next }`, or undefined. */
-function readMacro(terms, at) {
+function readMacro(terms, at, isAfterEnergy) {
   const number = readNumber(terms, at);
   if (!number || terms[number.next] !== 'g') return undefined;
   const word = terms[number.next + 1] === 'of' ? number.next + 2 : number.next + 1;
   const macro = MACROS.get(terms[word]);
-  return macro && { [macro]: number.value, next: word + 1 };
+  if (macro) return { [macro]: number.value, next: word + 1 };
+  return isAfterEnergy && /^(?:sugar|fib(?:re|er)|salt)$/.test(terms[word])
+    ? { next: word + 1 }
+    : undefined;
 }
 
 /** "450 kcal each, 32 g protein" or "calories: 450", as `{ kcal, per, macros, next }`. */
@@ -76,7 +79,7 @@ function readEnergy(terms, at) {
   const energy = { kcal: number.value * kcalPerUnit, per: basis && (hundred ? '100g' : 'each') };
   for (let next = end + (basis?.split(' ').length ?? 0); ;) {
     const from = /^(?:,|and|with)$/.test(terms[next]) ? next + 1 : next;
-    const { next: after, ...macro } = readMacro(terms, from) ?? {};
+    const { next: after, ...macro } = readMacro(terms, from, true) ?? {};
     if (!after) return { ...energy, next };
     [energy.macros, next] = [{ ...energy.macros, ...macro }, after];
   }

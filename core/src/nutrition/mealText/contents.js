@@ -56,7 +56,7 @@ export function mayInclude(dish, part) {
   const isUnmade =
     per100g.kcal < 10 || isASpirit(dish) || (/cereal|powder/.test(group) && per100g.kcal > 300);
   if (isUnmade && link === 'with') return false;
-  if (isIngredient) return true;
+  if (isIngredient || part.notes.includes('flavored')) return true;
   // A chain sells its extras apart.
   if (isInName ? link === 'and' : part.isSold) return false;
   if (!MAY_HOLD.get(isDish(dish) ? 'dish' : group)?.has(food.group)) return false;

@@ -92,7 +92,8 @@ function withOtherParts(dish, parts) {
   const size = !isStated(dish.amount) && inside.find(isItsSize);
   if (size) whole.amount = { ...size.amount, unit: size.amount.unit ?? size.head };
 
-  const sharesIt = ({ amount, head, food }) => !amount && head !== 'water' && food.group !== 'fat';
+  const sharesIt = ({ amount, food }) =>
+    !amount && (GROUPS.drink.has(dish.food.group) || !/drink|fat/.test(food.group));
   const isOneWeight =
     isExact(dish.amount) &&
     others.length > 0 &&
@@ -118,7 +119,7 @@ function mustBePartOf({ dish, parts }, each, isWith) {
   if (isItsBase && parts.some(({ amount }) => amount)) return true;
   if (!isWith) return false;
   if (baseOf(dish) && isDish(dish) && GROUPS.main.has(each.food.group)) return true;
-  if (isExact(each.amount) || isAdded(each)) return false;
+  if (isAdded(each)) return false;
   if (isASpirit(dish)) return isExact(dish.amount) && dish.amount.count >= MIXER_GRAMS;
   return isDish(dish) && !isDish(each) && includes(dish, each);
 }

@@ -9,7 +9,9 @@ const OF_WHAT_SHE_LEFT = termSet('left saved gave binned');
 const SAME_ENERGY = 0.05;
 
 export function amountOf({ amount, term, isPlural, start, end, nextTerm }) {
-  const said = amount ?? (UNITS.has(term) ? { unit: term, isPlural } : { size: term });
+  const said =
+    amount ??
+    (UNITS.has(term) && !UNITS.get(term).exact ? { unit: term, isPlural } : { size: term });
   return { ...said, start, end, nextTerm };
 }
 
@@ -20,7 +22,9 @@ export function combined(first, later) {
     return { container: later.unit, ...first };
   if (!isNumbered(later)) return { ...later, ...first, nextTerm: later.nextTerm };
   const { size, start, unit } = first;
-  const isOfEach = later.trails || later.nextTerm === 'each';
+  // "2 of the 10 biscuits" are two, and "half of 1 melon" is a half.
+  if (first.nextTerm === 'of' && first.count >= 1 && !unit && !later.unit) return first;
+  const isOfEach = later.trails || later.nextTerm === 'each' || (first.nextTerm === 'of' && !unit);
   const count = later.count * ((isOfEach && first.count) || 1);
   return { size, unit: later.trails || !first.count ? unit : undefined, ...later, start, count };
 }
@@ -58,6 +62,18 @@ function isGivenBack(token, mentions, ahead) {
   return true;
 }
 
+/** "Toast with jam, and another with honey" leaves its dish unsaid the second time. */
+function oneMore(token, { link, talk }, mentions) {
+  if (!token.amount || isExact(token.amount) || token.nextTerm !== 'with') return undefined;
+  const [dish] = lastDish(mentions);
+  const isNew = /and|comma|stop/.test(link) && talk.every((term) => /^(?:extra|other)$/.test(term));
+  if (!dish || !isNew || dish.amount?.count > 1) return undefined;
+  return {
+    words: dish.words.map((word) => ({ ...word })),
+    amount: { unit: dish.amount?.unit, ...amountOf(token) },
+  };
+}
+
 /** What a food lacks is a detail of it, such as "-cheese". A "no" reaches as far as the next link. */
 function withAbsences(words) {
   let isAbsent;
@@ -78,10 +94,13 @@ export function mentionsOf(tokens) {
   const nothingYet = () => ({ role: 'name', words: [], talk: [] });
   let ahead = nothingYet();
   for (const token of tokens) {
-    const { role, term, link, joiners, energy, start, end } = token;
+    const { term, link, joiners, energy, start, end } = token;
     // The comma of "two cups of sweet, juicy melon" divides nothing.
     if (link && !ahead.amount && ahead.link !== 'stop') Object.assign(ahead, { link, joiners });
-    if (role === 'talk') ahead.talk.push(term);
+    const again = oneMore(token, ahead, mentions);
+    const role = again ? 'name' : token.role;
+    if (again) mentions.push({ ...ahead, start, ...again });
+    else if (role === 'talk') ahead.talk.push(term);
     else if (/name|part/.test(role)) mentions.push({ start, ...ahead, role, words: [token] });
     else if (/more|absent/.test(role)) mentions.at(-1).words.push(token);
     else if (role === 'before' || !isGivenBack(token, mentions, ahead)) {
