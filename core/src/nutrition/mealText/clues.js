@@ -41,7 +41,7 @@ function cluesAround(traits, at) {
 }
 
 /** An amount hands its joiner on to its food: "made with 50 g oats". */
-const joinerOf = ({ isOwed, lastJoiner }, { link, joiner }) =>
+export const joinerOf = ({ isOwed, lastJoiner }, { link, joiner }) =>
   isOwed ? lastJoiner : link === 'with' ? joiner.replace(/\W+ | the/, '') : link;
 
 /** What a reading remembers after one more token: above all the last dish, and who has an amount. */

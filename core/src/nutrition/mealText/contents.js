@@ -32,35 +32,37 @@ export function includes(dish, { food, terms, head }) {
   const usual = [...dish.nameTerms, dish.food.group].flatMap((term) => COMES_WITH.get(term) ?? []);
   const contents = [...usual, ...dish.nameTerms, ...dish.food.parts];
   // Cheddar is cheese and a chicken breast chicken, but a curry's sauce is not ketchup.
-  const sorts = [
-    CUTS.has(head) && terms.at(-2),
-    food.group !== 'sauce' && head !== 'salad' && food.group,
-  ];
-  return food === dish.food || [head, ...sorts].some((word) => contents.includes(word));
+  const group = !/sauce|grain/.test(food.group) && head !== 'salad' && food.group;
+  const names = [head, group, CUTS.has(head) && terms.at(-2)];
+  return food === dish.food || names.some((word) => contents.includes(word));
 }
 
-/** Whether a part is likely only what its dish is made of, tastes of or comes in: "lemon chicken". */
+const isASnack = (dish) => !dish.amount && totalOf([dish]) <= MAX_SNACK_KCAL;
+
+const mayHold = (dish, { food }) =>
+  MAY_HOLD.get(isDish(dish) ? 'dish' : dish.food.group)?.has(food.group);
+
+/** Whether a food in a dish's name is only its flavour or form: "lemon chicken", "bison patty". */
+function isItsSort(dish, part) {
+  const { food, head, link } = part;
+  const isAFlavour = food.group === dish.food.group ? CUTS.has(dish.head) : FLAVOURS.has(head);
+  if (isAFlavour || hasPortion(dish.food, head)) return true;
+  const isAFilling = isDish(dish) && isASnack(dish) && GROUPS.main.has(food.group);
+  return !/and|comma/.test(link) && !isAFilling && mayHold(dish, part);
+}
+
+/** Whether a part is likely in its dish, though the table does not say so. */
 export function mayInclude(dish, part) {
-  const [{ food, isInName, isIngredient, link, head, amount }, { group, per100g }] = [
-    part,
-    dish.food,
-  ];
-  if (
-    food.group === 'spice' ||
-    (isInName &&
-      ((food.group === group ? CUTS.has(dish.head) : FLAVOURS.has(head)) ||
-        hasPortion(dish.food, head)))
-  )
-    return true;
+  const { group, per100g } = dish.food;
   // Tea has none of its milk until she adds it, nor have dry oats, nor rum its cola.
   const isUnmade =
     per100g.kcal < 10 || isASpirit(dish) || (/cereal|powder/.test(group) && per100g.kcal > 300);
-  if (isUnmade && link === 'with') return false;
-  if (isIngredient || part.notes.includes('flavored')) return true;
+  if (isUnmade && part.link === 'with') return false;
+  if (part.food.group === 'spice' || part.isIngredient || part.notes.includes('flavored'))
+    return true;
+  if (part.isInName) return isItsSort(dish, part);
   // A chain sells its extras apart.
-  if (isInName ? link === 'and' : part.isSold) return false;
-  if (!MAY_HOLD.get(isDish(dish) ? 'dish' : group)?.has(food.group)) return false;
-  if (!isDish(dish)) return !isStated(amount);
-  const isOnTop = isInName ? GROUPS.main.has(food.group) : link === 'with' && !isDish(part);
-  return !isOnTop || dish.amount || totalOf([dish]) > MAX_SNACK_KCAL;
+  if (part.isSold || !mayHold(dish, part)) return false;
+  if (!isDish(dish)) return !isStated(part.amount);
+  return part.link !== 'with' || isDish(part) || !isASnack(dish);
 }

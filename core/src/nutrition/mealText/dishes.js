@@ -1,5 +1,5 @@
 // Stage 6: counts a dish and its parts once, and builds a dish that the table lacks from its parts.
-import { sort, sum } from 'd3-array';
+import { difference, sort, sum } from 'd3-array';
 import { foodCalled } from '../catalogue.js';
 import { GROUPS, SETS } from '../lexicon/dishes.js';
 import { hasAny, termSet } from '../words.js';
@@ -33,73 +33,71 @@ function builtFromBase(dish, parts, { base, unless, bare, isFilled }) {
 /** "Meal deal: a wrap, crisps and a Coke", "porridge with 50 g oats and 200 ml milk". */
 function isSpeltOut(dish, all) {
   const parts = all.filter((part) => !part.isInName && !isAdded(part));
-  const measured = parts.filter(({ amount }) => isStated(amount) && amount.unit !== 'slice');
-  if (isNumbered(dish.amount) || (isPlain(dish) && !parts.some((part) => includes(dish, part))))
-    return false;
-  const inUnits = measured.filter(({ amount }) => amount.unit).length;
-  const isListed =
-    hasAny(SETS, [dish.head, ...dish.notes]) ||
-    (parts.length > 1 && (measured.length > 1 || inUnits > 0));
-  const addsUp = ([figure, share]) => totalOf(parts, figure) >= share * totalOf([dish], figure);
-  return (
-    measured.length > 2 || inUnits > 1 || (isListed && Object.entries(SPELT_OUT).every(addsUp))
+  const isMadeOfThem = !isPlain(dish) || parts.some((part) => includes(dish, part));
+  if (isNumbered(dish.amount) || !isMadeOfThem) return false;
+  // A count says less than a measure does.
+  const measured = sum(
+    parts,
+    ({ amount }) => isStated(amount) && amount.unit !== 'slice' && (amount.unit ? 1 : 2 / 3),
   );
+  const isListed = hasAny(SETS, [dish.head, ...dish.notes]) || (parts.length > 1 && measured >= 1);
+  const addsUp = ([figure, share]) => totalOf(parts, figure) >= share * totalOf([dish], figure);
+  return measured >= 2 || (isListed && Object.entries(SPELT_OUT).every(addsUp));
 }
 
 /** Divides a weight that is for several foods: "a 300 g glass of rum with cola". */
-function sharingAWeight(foods) {
-  const amount = { ...foods[0].amount, isGuess: true };
-  const weights = GROUPS.drink.has(foods[0].food.group)
+function sharingAWeight(dish, others) {
+  const [foods, isADrink] = [[dish, ...others], GROUPS.drink.has(dish.food.group)];
+  const isApart = ({ amount, food }) => amount || (!isADrink && /drink|fat/.test(food.group));
+  const isAList = others.length === 0 || /and|comma/.test(others[0].link);
+  if (!isExact(dish.amount) || isAList || others.some(isApart)) return foods;
+  const weights = isADrink
     ? foods.map(({ food }) => Math.min(food.servingGrams, MIXER_GRAMS))
-    : foods.map((_, at) => (at > 0 ? COATING_SHARE : 1 - COATING_SHARE));
+    : foods.map((each) => (each === dish ? 1 - COATING_SHARE : COATING_SHARE));
+  const amount = { ...dish.amount, isGuess: true };
   return foods.map((each, at) => ({ ...each, amount, share: weights[at] / sum(weights) }));
+}
+
+function isInside(dish, part) {
+  const areBothWeighed = isExact(dish.amount) && isExact(part.amount);
+  if (isAdded(part) || areBothWeighed || (dish.food === part.food && part.amount && dish.amount))
+    return false;
+  return (
+    includes(dish, part) || (isExact(part.amount) ? part.isIngredient : mayInclude(dish, part))
+  );
+}
+
+/** The eggs of an omelette say how large it is, as does a weight that she gives last of all. */
+function sizeFrom(inside, dish) {
+  const isItsSize = ({ amount, head, food, words }) =>
+    isExact(amount)
+      ? amount.start > words[0].start && 2 * amount.count >= dish.food.servingGrams
+      : /egg|bread/.test(food.group) && hasPortion(dish.food, amount.unit ?? head);
+  const part = inside.find((each) => isNumbered(each.amount) && isItsSize(each));
+  return part && !isStated(dish.amount)
+    ? { ...part.amount, unit: part.amount.unit ?? part.head }
+    : dish.amount;
 }
 
 /** The table's dish, and beside it those of its parts that it cannot include. */
 function withOtherParts(dish, parts) {
-  const isInside = (part) =>
-    isExact(part.amount) || (part.amount && isPlain(dish))
-      ? !(isPlain(dish) ? dish.amount : isExact(dish.amount)) &&
-        (part.isIngredient || includes(dish, part))
-      : includes(dish, part) || mayInclude(dish, part);
-  // "Sushi, salmon" and "sushi, rice, cake" are lists.
-  const isAList =
-    parts[0]?.link === 'comma' &&
-    isDish(dish) &&
-    isPlain(parts[0]) &&
-    (parts.length === 1 ||
-      parts.some((part) => GROUPS.afters.has(part.food.group) && !isInside(part)));
-  const inside = parts.filter((part) => !isAList && !isAdded(part) && isInside(part));
-  const others = parts.filter((part) => !inside.includes(part));
+  // Foods between bare commas are her list, "sushi, salmon", but for several that the dish has.
+  const isBare = ({ link, talk, words }) =>
+    /comma|line/.test(link) && talk.length === 0 && !words.slice(1).some((word) => word.link);
+  const known = parts.filter((part) => includes(dish, part));
+  const possible = parts.every(isBare) ? known.filter(() => known.length > 1) : parts;
+  const inside = possible.filter((part) => isInside(dish, part));
   // What is only supposed to be in the dish stays in its name, so that she sees where it went.
-  const supposed = inside.filter((part) => part.isInName || !includes(dish, part));
-  const listed = supposed
-    .filter(({ isInName }) => !isInName)
-    .map(({ food, title = food.name }) => title.toLowerCase());
+  const supposed = inside.filter((part) => !part.isInName && !includes(dish, part));
+  const isAsTyped = inside.some(({ isInName }) => isInName);
   const whole = {
     ...dish,
-    isGuess: dish.isGuess || supposed.length > 0,
-    order: [...(dish.order ?? []), ...listed],
+    amount: sizeFrom(inside, dish),
+    title: isAsTyped ? undefined : dish.title,
+    order: [...(dish.order ?? []), ...supposed.map(({ food }) => food.name.toLowerCase())],
+    isGuess: dish.isGuess || isAsTyped || supposed.length > 0,
   };
-  if (listed.length < supposed.length) whole.title = undefined;
-  // The eggs of an omelette say how large it is, as does a weight that she gives last of all.
-  const isItsSize = ({ amount, head, food, words }) =>
-    isExact(amount)
-      ? amount.start > words[0].start && amount.count >= dish.food.servingGrams / 2
-      : isNumbered(amount) &&
-        /egg|bread/.test(food.group) &&
-        hasPortion(dish.food, amount.unit ?? head);
-  const size = !isStated(dish.amount) && inside.find(isItsSize);
-  if (size) whole.amount = { ...size.amount, unit: size.amount.unit ?? size.head };
-
-  const sharesIt = ({ amount, food }) =>
-    !amount && (GROUPS.drink.has(dish.food.group) || !/drink|fat/.test(food.group));
-  const isOneWeight =
-    isExact(dish.amount) &&
-    others.length > 0 &&
-    !/and|comma/.test(others[0].link) &&
-    others.every(sharesIt);
-  return isOneWeight ? sharingAWeight([whole, ...others]) : [whole, ...others];
+  return sharingAWeight(whole, [...difference(parts, inside)]);
 }
 
 function counted(dish, all) {
@@ -117,9 +115,7 @@ function counted(dish, all) {
 function mustBePartOf({ dish, parts }, each, isWith) {
   const isItsBase = isStated(each.amount) && baseOf(dish)?.unless.has(each.food.group);
   if (isItsBase && parts.some(({ amount }) => amount)) return true;
-  if (!isWith) return false;
-  if (baseOf(dish) && isDish(dish) && GROUPS.main.has(each.food.group)) return true;
-  if (isAdded(each)) return false;
+  if (!isWith || isAdded(each)) return false;
   if (isASpirit(dish)) return isExact(dish.amount) && dish.amount.count >= MIXER_GRAMS;
   return isDish(dish) && !isDish(each) && includes(dish, each);
 }

@@ -58,56 +58,44 @@ function impliedFood(words, foods, tokens) {
   const isOrdered = foods.some((each) => !isPlain(each) || each.isSold || each.isPlural);
   const isAFilling = ({ food, head }) => GROUPS.main.has(food.group) || FLAVOURS.has(head);
   if (!name || isOrdered || (foods.length > 0 && !foods.some(isAFilling))) return undefined;
-  const implied = foodOf(
-    { name, cost: 1, tokens: words.filter(({ kind }) => kind !== 'detail') },
-    tokens,
-  );
-  return [{ ...implied, title: undefined, amount: words[0].amount }];
+  const match = { name, cost: 1, tokens: words.filter(({ kind }) => kind !== 'detail') };
+  return [{ ...foodOf(match, tokens), title: undefined, amount: words[0].amount }];
+}
+
+/** How surely a food is what a name is of, and not its flavour, its sort or the piece that it comes in. */
+function rankOf(each, first) {
+  const said = String(each.terms);
+  const isAPiece = each !== first && isDish(first) && hasPortion(first.food, said);
+  if (isPlain(each) || isAPiece || FLAVOURS.has(said) || AISLES.has(said)) return 0;
+  return each.food.group === 'sandwich' || (each.isBrand && !isDish(each)) ? 2 : 1;
 }
 
 /** Which of the foods in one name says what it is: the last, but for "Doritos chips" or "curry rice". */
 function headOf(foods) {
-  const isAdded = ({ named: [{ link }] }, at) =>
-    at > 0 &&
-    (link === 'with' || (link && (isDish(foods[at - 1]) || foods.slice(at).every(isPlain))));
-  const rankOf = (each) => {
-    const said = String(each.terms);
-    const isOnlyItsSort =
-      FLAVOURS.has(said) ||
-      AISLES.has(said) ||
-      (each !== foods[0] && isDish(foods[0]) && hasPortion(foods[0].food, said));
-    if (isPlain(each) || isOnlyItsSort) return 0;
-    return each.food.group === 'sandwich' || (each.isBrand && !isDish(each)) ? 2 : 1;
-  };
-  const end = foods.findIndex(isAdded);
-  return greatest(foods.slice(0, end < 0 ? undefined : end).reverse(), rankOf);
+  const isBeside = (at) => isDish(foods[at - 1]) || foods.slice(at).every(isPlain);
+  const end = foods.findIndex(
+    ({ named: [{ link }] }, at) => at && link && (link === 'with' || isBeside(at)),
+  );
+  const named = foods.slice(0, end < 0 ? undefined : end);
+  return greatest(named.reverse(), (each) => rankOf(each, foods[0]));
 }
+
+/** The size within "Starbucks tall latte" or "Wendy's 6 pc nuggets". */
+const isASize = ({ kind, term, amount }) =>
+  kind === 'measure' ? !UNITS.get(term)?.loose : amount?.unit === 'piece';
 
 /** A mention as the food at its head. Any other foods in its name follow that as its parts. */
 function asFoods(mention, foods, unmatched) {
   const [head, notes] = [headOf(foods), unmatched.map(({ term }) => term)];
-  const strange = unmatched.filter(couldBeFood);
-  // "Starbucks tall latte", "Wendy's 6 pc nuggets".
-  const size = unmatched.find(
-    ({ kind, term, amount }) =>
-      (kind === 'measure' && !UNITS.get(term)?.loose) || amount?.unit === 'piece',
-  );
+  const [strange, size] = [unmatched.filter(couldBeFood), unmatched.find(isASize)];
   const amount = combined(head.amount ?? mention.amount, size && amountOf(size));
-  const parts = foods
-    .filter((each) => each !== head)
-    .map((each) => ({
-      ...{ ...mention, ...each, role: 'part', isInName: true, words: each.named },
-      ...{
-        amount: undefined,
-        talk: [],
-        notes: [],
-        link: foods.indexOf(each) > foods.indexOf(head) && each.named[0].link,
-      },
-    }));
-  return [
-    { ...mention, ...head, amount, notes, strange, isGuess: head.isGuess || strange.length > 0 },
-    ...parts,
-  ];
+  const isGuess = head.isGuess || strange.length > 0;
+  const part = { ...mention, role: 'part', isInName: true, amount: undefined, talk: [], notes: [] };
+  const parts = foods.flatMap((each, at) => {
+    const link = at > foods.indexOf(head) && each.named[0].link;
+    return each === head ? [] : { ...part, ...each, words: each.named, link };
+  });
+  return [{ ...mention, ...head, amount, notes, strange, isGuess }, ...parts];
 }
 
 /** The mentions, each with its `food` if it has one, and the `notes` that describe it beyond its name. */

@@ -8,7 +8,7 @@ import { firstOf, inAny, inBoth } from '../sets.js';
 import { isExact } from './amounts.js';
 import { couldBeFood } from './tokens.js';
 
-const COSTS = { food: 0.6, inexact: 0.12, herSeller: 0.25, joiningTwo: 0.9, splittingOne: 0.5 };
+const COSTS = { food: 0.6, inexact: 0.12, herSeller: 0.25, joiningTwo: 0.9 };
 // The rarer a kind of word is in talk, the more it costs to leave it out of every food.
 const UNMATCHED = { food: 2.1, detail: 0.42, measure: 0.35, chatter: 0.33 };
 const UNMATCHED_DETAIL = { variant: 0.9, assumed: 0.15 };
@@ -31,7 +31,7 @@ function joiningCost({ role, link, amount, words }, before) {
   return link === 'comma' || (role === 'name' && link !== 'with') ? COSTS.joiningTwo : 0;
 }
 
-/** A mention's words as score.js takes them. "Greens" and "decaf" are foods where they end a name. */
+/** A mention's words as score.js takes them. "Decaf" is a food where it ends a name. */
 function wordsOf(mention, at, mentions) {
   const last = mention.role === 'name' && mention.words.findLast(({ term }) => term[0] !== '-');
   const said = mention.words.filter(({ kind }) => kind in UNMATCHED);
@@ -40,7 +40,6 @@ function wordsOf(mention, at, mentions) {
     return {
       token,
       isFood,
-      splitsAName: place > 0 && token.phrase && token.phrase === said[place - 1].phrase,
       amount: mention.amount,
       terms: [token.term, ...(ALIKE.get(token.term) ?? [])],
       link: (place > 0 ? token : mention).link?.replace(/comma|colon|line|stop/, ',') ?? '',
@@ -107,7 +106,7 @@ export function foodMatches({ mentions, sellers }, catalogues) {
   // `best[n]` is the last step of the cheapest reading of the first n words.
   const best = [{ total: 0 }];
   words.forEach((word, from) => {
-    const total = best[from].total + (word.splitsAName ? COSTS.splittingOne : 0);
+    const { total } = best[from];
     const isHopeless = (to) => best[to + 1]?.total <= total + COSTS.food + OWN_RARITY;
     function offer(to, step) {
       if (!(best[to + 1]?.total <= total + step.price))

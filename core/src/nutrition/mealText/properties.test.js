@@ -67,9 +67,8 @@ test('an unknown word is reported and changes nothing else', () => {
 
 const APART =
   `apple; banana; hummus; olives; almonds; latte; orange juice; kimchi; laksa; croissant; dark chocolate;
-  miso soup; edamame; popcorn; samosa; sushi; omelette; salmon; broccoli; rice; feta; cola; flapjack`.split(
-    /;\s+/,
-  );
+  miso soup; edamame; popcorn; samosa; sushi; omelette; salmon; broccoli; rice; feta; cola; flapjack;
+  bread; cheese; pasta; chicken; egg; tomato; yogurt; honey`.split(/;\s+/);
 
 test('every food in a list is an item, and every strange word is unread', () => {
   const strange = fc.constantFrom('zorblax', 'glorp snarfle', 'kwyjibo', '蚂蚁上山', 'котлета');

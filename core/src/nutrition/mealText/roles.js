@@ -4,7 +4,9 @@ import { greatest } from 'd3-array';
 import murmurHash from 'imurmurhash';
 import { memoize } from '../../memoize/index.js';
 import { VOTES } from '../data/votes.generated.js';
-import { cluesOf, readOn } from './clues.js';
+import { AISLES } from '../lexicon/dishes.js';
+import { cluesOf, joinerOf, readOn } from './clues.js';
+import { isPlain } from './contents.js';
 import { isAQuantity } from './tokens.js';
 import { servingsOf, traitsOf } from './traits.js';
 
@@ -39,23 +41,29 @@ function sidesOf(self, { amount, open, dish }, after) {
   return follows && servingsOf(self.amount, dish) < 2 ? ['before', 'after'] : undefined;
 }
 
+/** A plain food has no parts, so the next in its list is a food of its own: "bread, cheese". */
+function mayHaveParts({ dish, led, mention }, { food }) {
+  const isItsSort = AISLES.has(dish.word) && dish.food.group === food.group;
+  const asAFood = { food: dish.food, head: dish.word, terms: dish.phrase.words };
+  return isItsSort || (mention === 'part' && /colon|with/.test(led)) || !isPlain(asAFood);
+}
+
 /** The roles that a token can have at all. The votes choose only among these. */
 function possibleRoles(traits, at, soFar) {
   const [self, after] = traits.slice(at, at + 2);
   const isTheWholeText = traits[0].phrase === self.phrase && traits.at(-1).phrase === self.phrase;
   if (self.food && (self.food.own || isTheWholeText))
     return [self.place[0] === '(' ? 'name' : 'more'];
-  const isInALongName = self.place[0] === '-' && !self.link && self.phrase.words.length > 3;
-  if (isInALongName && soFar.open === 'name') return ['more'];
+  const startsAFood = self.place[0] === '(' && self.shape !== 'detail()' && soFar.dish?.food;
+  // A name that is pasted after its weight has commas of its own.
+  if (startsAFood && soFar.amount !== '#exact' && /comma|line/.test(joinerOf(soFar, self)))
+    return mayHaveParts(soFar, self) ? ['talk', 'name', 'part'] : ['talk', 'name'];
   const sides = self.shape === '#exact' && sidesOf(self, soFar, after);
-  return (
-    sides || [
-      ...['talk', 'name'],
-      ...(soFar.mention && self.link !== 'stop' ? ['part', 'absent'] : []),
-      ...(/name|part|absent/.test(soFar.open) && self.link !== 'line' ? ['more'] : []),
-      ...(isAQuantity(self) ? ['before', 'after', 'whole'] : []),
-    ]
-  );
+  if (sides) return sides;
+  const roles = ['talk', 'name'];
+  if (soFar.mention && self.link !== 'stop') roles.push('part', 'absent');
+  if (/name|part|absent/.test(soFar.open) && self.link !== 'line') roles.push('more');
+  return isAQuantity(self) ? [...roles, 'before', 'after', 'whole'] : roles;
 }
 
 export function withRoles(tokens) {

@@ -40,12 +40,14 @@ function isMilkOfADrink(words, at) {
 }
 
 function kindOf(words, at, catalogues) {
-  const { term, phrase, isInAName } = words[at];
+  const { term, phrase, isInAName, isPlural } = words[at];
   if (isMilkOfADrink(words, at)) return 'milk';
   if (isInAName && words[at + 1]?.phrase !== phrase) return 'food';
   if (SELLERS.has(term)) return 'seller';
   if (UNITS.has(term) || SIZES.has(term)) return 'measure';
-  if (DESCRIPTORS.has(term) || VARIANTS.has(term) || term.endsWith('%')) return 'detail';
+  const describes = DESCRIPTORS.has(term) || VARIANTS.has(term) || term.endsWith('%');
+  // "Green" describes a food, and "greens" are one.
+  if (describes) return phrase && isPlural && !isInAName ? 'food' : 'detail';
   if (CHATTER.has(term)) return 'chatter';
   return isFoodTerm(catalogues, term) ? 'food' : 'unknown';
 }

@@ -11,7 +11,9 @@ export function foodNamed(text) {
   const food = soleName(text)?.food();
   const words = text.split(' ');
   // "Chicken rice" is two things in a fridge, and not the dish.
-  const isTwoThings = food?.group === 'dish' && words.length > 1 && words.every(soleName);
+  const splitsAt = (at) =>
+    [words.slice(0, at), words.slice(at)].every((some) => soleName(some.join(' ')));
+  const isTwoThings = food?.group === 'dish' && words.some((_, at) => at > 0 && splitsAt(at));
   return isTwoThings ? undefined : food;
 }
 
