@@ -12,10 +12,10 @@ test('a typed meal shows its portions and guesses, and her words outrank her his
   const oneLine = await heightOfField();
   await app
     .field(SEARCH)
-    .fill('2 eggs for breakfast, then 300g parsnip and fennel soup, a twix and 两碗米饭');
+    .fill('2 eggs for breakfast, then 300g parsnip and fennel soup, Quavers and 两碗米饭');
   expect(await heightOfField()).toBeGreaterThan(oneLine);
   await expect(app.text(/^2 eggs, 100.g/)).toBeVisible();
-  await expect(app.text(/Counted as Kit Kat/)).toBeVisible();
+  await expect(app.text(/Counted as Wotsits/)).toBeVisible();
   await expect(app.text('Check food')).toBeVisible();
   await app.field(SEARCH).press('Enter');
   await app.button('Add food').click();
@@ -25,7 +25,7 @@ test('a typed meal shows its portions and guesses, and her words outrank her his
   const items = [
     { grams: 100 },
     { grams: 300 },
-    { name: 'Twix' },
+    { name: 'Quavers' },
     { name: 'Rice' },
     { kcal: 150, unweighed: true },
   ];

@@ -9,7 +9,7 @@ test('Typed meals and Ask AI', async ({ app }) => {
   await app.shot('typed-search');
   await app
     .field(SEARCH)
-    .fill('for lunch 2 eggs, parsnip soup, 珍珠奶茶半糖, a twix and chakapuli');
+    .fill('for lunch 2 eggs, parsnip soup, 珍珠奶茶半糖, Quavers and chakapuli');
   await app.shot('typed-sentence');
   await app.button('Add these 4 foods').click();
   await app.shot('typed-review');

@@ -35,7 +35,7 @@ function marksOf(tokens, marks) {
 }
 
 /** A marked-up meal as its plain `text`, its `tokens` and the right role of each. */
-export function readExample(marked) {
+function readExample(marked) {
   let text = '';
   const marks = [];
   for (const [all, sign, inside] of normalised(marked.replaceAll('\\n', '\n')).matchAll(MARK)) {

@@ -116,7 +116,7 @@ export const nameCalled = (name) => table.phrase(termsOf(name).join('')).whole?.
 /** The table's everyday food that goes by exactly this name. */
 export const foodCalled = (name) => nameCalled(name)?.food();
 
-/** What to call a food that was found by this name: Twix, not Kit Kat, but not slang or pinyin. */
+/** What to call a food that was found by this name: Quavers, not Wotsits, but not slang or pinyin. */
 export function titleOf(name) {
   const food = name.food();
   const written = food.names[name.written] ?? food.name;

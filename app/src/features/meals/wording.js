@@ -40,7 +40,7 @@ export function amountsOf(items, maxNamed = 2) {
 export const portionAndWeightOf = (items) =>
   weightOf(items) && [portionInWords(items[0]), weightOf(items)].filter(Boolean).join(', ');
 
-/** Where a lone item's figures came from, if its name does not say: Counted as Kit Kat. */
+/** Where a lone item's figures came from, if its name does not say: Counted as Wotsits. */
 export function sourceOf([item, ...others]) {
   if (others.length > 0) return '';
   const food = countedAs(item);

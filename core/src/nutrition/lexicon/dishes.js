@@ -9,7 +9,6 @@ const MAINS = 'meat cured fish egg bean cheese';
 export const GROUPS = {
   composite: groups('dish sandwich soup'),
   drink: groups('cafe drink alcohol milk shake'),
-  afters: groups('cafe drink alcohol milk shake yogurt sweet fruit snack'),
   made: groups('cafe drink alcohol shake yogurt sweet snack cereal powder'),
   main: groups(MAINS),
   host: groups('dish soup sandwich cafe sweet snack cereal'),
@@ -134,7 +133,7 @@ for (const [dishes, parts] of [
   ['spritz mimosa bellini', 'prosecco champagne soda juice'],
   ['cake cupcake doughnut brownie', 'icing buttercream sprinkles'],
   ['gyro souvlaki kebab', 'meat'],
-  ['sandwich wrap taco burrito fajita quesadilla', 'bread'],
+  ['sandwich toast wrap taco burrito fajita quesadilla', 'bread'],
   ['burger hamburger cheeseburger', 'patty beef'],
   ['latte cappuccino mocha cortado chai milkshake frappuccino', 'milk espresso coffee'],
   ['icecream gelato', 'cone'],

@@ -123,7 +123,7 @@ export const SENSES = [
   ]),
   ['cocoa', 'teaspoon tablespoon smoothie oats oatmeal banana yogurt', 'cocoa powder'],
   ['squash', 'glass pint ml', 'cordial'],
-  ['pepper', 'pinch teaspoon salt', 'black pepper'],
+  ['pepper', 'pinch teaspoon salt cayenne', 'black pepper'],
   [
     'chili',
     'pinch teaspoon garlic ginger lime avocado fried extra noodles pav coriander mee mian sambal salt cucumber',

@@ -8,7 +8,7 @@ export const SYNONYMS = `
   fried: over medium, over hard | iced: on the rocks | dozen: doz | shared with: share with
   scoop whey: scoop of protein, scoop protein | quarter: suku | ladle: senduk | spoon: sudu | cup: cawan
   1 pack: 1 bungkus | 2 pack: 2 bungkus | 1 slice: 1 potong | 2 slice: 2 potong
-  baguette: bocadillo | squeezed: juice of | tomato: toms | vodka: voddy
+  baguette: bocadillo | the: juice of | rasher of bacon: rasher bacon | tomato: toms | vodka: voddy
   thousand island: 1000 island | eight treasure: 8 treasure | large tomato: beef tomato
   salad madewith: salad of | soup madewith: soup of | soup of the day: soup of the day
   curry madewith: curry of | stew madewith: stew of

@@ -63,7 +63,7 @@ function isInside(dish, part) {
   if (isAdded(part) || areBothWeighed || (dish.food === part.food && part.amount && dish.amount))
     return false;
   return (
-    includes(dish, part) || (isExact(part.amount) ? part.isIngredient : mayInclude(dish, part))
+    includes(dish, part) || (isNumbered(part.amount) ? part.isIngredient : mayInclude(dish, part))
   );
 }
 

@@ -59,7 +59,8 @@ function impliedFood(words, foods, tokens) {
   const isAFilling = ({ food, head }) => GROUPS.main.has(food.group) || FLAVOURS.has(head);
   if (!name || isOrdered || (foods.length > 0 && !foods.some(isAFilling))) return undefined;
   const match = { name, cost: 1, tokens: words.filter(({ kind }) => kind !== 'detail') };
-  return [{ ...foodOf(match, tokens), title: undefined, amount: words[0].amount }];
+  const [implied, { amount }] = [foodOf(match, tokens), words[0]];
+  return [{ ...implied, amount, title: amount && implied.title }];
 }
 
 /** How surely a food is what a name is of, and not its flavour, its sort or the piece that it comes in. */

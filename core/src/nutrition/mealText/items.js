@@ -30,9 +30,10 @@ export const typed = (tokens, text) => text.slice(tokens[0]?.start, tokens.at(-1
 const some = (portion) => ({ grams: portion.grams, portion, isGuess: true });
 
 /** With no amount said: a serving, one "cookie" or two "eggs", or less in or on a `host`. */
-function guessedWeight({ food, head, isPlural, isFilling, joiners }, host) {
+function guessedWeight({ food, head, isPlural, isFilling, joiners, named }, host) {
   const { group, per100g, portions, servingGrams } = food;
-  if (joiners?.includes('in') && isPureFat(food)) return some(COOKING_FAT);
+  if (isPureFat(food) && [...(joiners ?? []), ...named[0].joiners].includes('in'))
+    return some(COOKING_FAT);
   const piece = stemOf(portions[0].label.slice(2)) === head && portions[0].grams;
   const isOne = !isPlural && piece >= servingGrams / 5 && /sweet|meat|sandwich|bread/.test(group);
   const pair = isPlural && piece <= MAX_PAIRED_GRAMS ? 2 * piece : 0;

@@ -19,14 +19,21 @@ export function amountOf({ amount, term, isPlural, start, end, nextTerm }) {
 export function combined(first, later) {
   if (!first || !later || first.isShared) return later ?? first;
   if (isExact(first) && !isExact(later) && !later.trails)
-    return { container: later.unit, ...first };
+    return { ...first, container: later.unit };
   if (!isNumbered(later)) return { ...later, ...first, nextTerm: later.nextTerm };
-  const { size, start, unit } = first;
+  const { size, start, unit, count, nextTerm } = first;
   // "2 of the 10 biscuits" are two, and "half of 1 melon" is a half.
-  if (first.nextTerm === 'of' && first.count >= 1 && !unit && !later.unit) return first;
-  const isOfEach = later.trails || later.nextTerm === 'each' || (first.nextTerm === 'of' && !unit);
-  const count = later.count * ((isOfEach && first.count) || 1);
-  return { size, unit: later.trails || !first.count ? unit : undefined, ...later, start, count };
+  if (nextTerm === 'of' && count >= 1 && !unit && !later.unit) return first;
+  const isOfEach = later.trails || later.nextTerm === 'each' || (nextTerm === 'of' && !unit);
+  const amount = {
+    size,
+    container: unit,
+    unit: later.trails || !count ? unit : undefined,
+    ...later,
+    start,
+  };
+  if (isOfEach) return { ...amount, count: later.count * (count ?? 1) };
+  return count > 1 && !isExact(first) ? { ...amount, pieces: first } : amount;
 }
 
 /** The last dish, with its parts and all that it came with. */
@@ -37,19 +44,20 @@ function lastDish(mentions) {
 }
 
 /** Gives an amount that follows its food to the first of its `owners`, or a share to them all. */
-function giveBack(amount, owners, { talk, link }) {
+function isAmountGiven(amount, owners, { talk, link }) {
   const [[first], { count, unit, isShared }] = [owners, amount];
-  // "Shared" is only a guess at her share, so what she says of it outranks that.
-  if (isShared && first.amount?.count < 1) return;
   const said = first.amount?.isShared ? undefined : first.amount;
   const eaten = count < 1 && hasAny(OF_WHAT_SHE_LEFT, talk.slice(-2)) ? 1 - count : count;
   // "A banana and a half", "toast, then another slice".
-  const isMore = talk.includes('extra') || (link === 'and' && talk.length === 0);
-  if (isMore && count && !isExact(said))
-    first.amount = { ...amount, ...said, count: (said?.count ?? 1) + count };
-  else if (count < 1 && !unit && (said || (owners.at(-1).role === 'name' && owners.length > 1)))
-    for (const owner of owners) owner.share = eaten;
-  else first.amount = combined(said, { ...amount, count: eaten });
+  const isMore = count && (talk.includes('extra') || (link === 'and' && talk.length === 0));
+  if (isMore && (isExact(said) || isExact(amount)) && said?.unit !== unit) return false;
+  const isForAll = owners.length > 1 && owners.at(-1).role === 'name';
+  if (isMore) first.amount = { ...amount, ...said, count: (said?.count ?? 1) + count };
+  else if (count >= 1 || unit || !(said || isForAll) || !count)
+    first.amount = combined(said, { ...amount, count: eaten });
+  // "Shared" is only a guess at her share, so what she says of it outranks that.
+  else if (!(isShared && said?.count < 1)) for (const owner of owners) owner.share = eaten;
+  return true;
 }
 
 /** Gives a quantity to the foods before it, and says whether any could take it. */
@@ -57,8 +65,8 @@ function isGivenBack(token, mentions, ahead) {
   const owners = token.role === 'whole' ? lastDish(mentions) : mentions.slice(-1);
   const isAnother = Math.abs(owners[0]?.energy?.energy.kcal / token.energy?.kcal - 1) > SAME_ENERGY;
   if (owners.length === 0 || isAnother) return false;
-  if (token.energy) for (const owner of owners) owner.energy ??= token;
-  else giveBack(amountOf(token), owners, ahead);
+  if (!token.energy) return isAmountGiven(amountOf(token), owners, ahead);
+  for (const owner of owners) owner.energy ??= token;
   return true;
 }
 

@@ -1,6 +1,7 @@
 // Makes a food as she ordered it: a drink's milk and sweetness, a dish's rice, a meal's fries.
 import { foodCalled } from '../catalogue.js';
 import { GROUPS, MILKS, STAPLES_OF_DISHES, SWEETNESS } from '../lexicon/dishes.js';
+import { isExact } from './amounts.js';
 import { includes, isDish } from './contents.js';
 
 // Per 100 g. A drink's protein tells how much of it is milk, and its other carbohydrate is sugar, up
@@ -45,7 +46,10 @@ function orderDrink(drink, next) {
 /** "Burrito bowl, no rice", "bento, only ate half the rice". */
 function orderDish(dish, later) {
   for (const head of STAPLES_OF_DISHES) {
-    const less = later.find((each) => each.head === head && each.amount?.count < 1);
+    const less = later.find(
+      ({ amount, ...each }) =>
+        each.head === head && amount?.count < 1 && !isExact(amount) && !(amount.unit && each.link),
+    );
     const food = (less || dish.notes.includes(`-${head}`)) && foodCalled(head);
     if (!food || !includes(dish, { food, head, terms: [] })) continue;
     const grams = (100 * STAPLE_SHARE * dish.food.per100g.carbsG) / food.per100g.carbsG;

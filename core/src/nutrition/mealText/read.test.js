@@ -31,6 +31,16 @@ const MEALS = {
     '1 200 g potatoes; ,5 cup rice; 1 lb 4 oz steak': '1200 Potato; 79 Rice; 567 Steak',
     '2 150 g yoghurts, 1 150 g yoghurt': '300 Yogurt; 150 Yogurt',
   },
+  'second helpings and packs': {
+    '200g chicken, then another 100g': '300 Chicken',
+    '2 beers, then another 3': '1800 Beer',
+    '2 cans of coke 330ml, 3 eggs 150g': '686 Coke; 150 Egg',
+    'curry and 2 pints': '340 Curry; 1136 Beer',
+    'oats 50, milk 200, banana 120': '50 Oats; 200 Milk; 120 Banana',
+    'burger with 2 eggs': '180 Burger; 100 Egg',
+    '2 eggs and 30 g': '100 Egg',
+    'toast with jam and another with honey': '33 Toast; 20 Jam; 25 Toast; 14 Honey',
+  },
   'household measures and sizes': {
     '2 tbsp peanut butter, 2 oz. cheddar, 12 oz latte': '32 Peanut butter; 57 Cheddar; 355 Latte',
     'a large apple, 2 slices of pizza, half a pizza':
@@ -211,6 +221,7 @@ test('an energy that she states stands', () => {
     'pizza 1 200 kcal': '1200 Cheese pizza',
     'toast with butter 200 calories': '200 Toast with butter',
     'tuna and cucumber baguette 540 kcal': '540 Tuna and cucumber baguette',
+    'chicken, rice, broccoli 550 kcal': '550 Chicken, rice, broccoli',
     'zorblax 180 kcal': '180 Zorblax',
   })) {
     const { items, unread } = readMealText(text);
@@ -261,6 +272,8 @@ test('her own food is preferred to the table’s', () => {
     ['a1 105', 'a2 210', 'a3 210'],
   );
   assert.equal(summary('100g green beans', { ownFoods }), '100 Green beans');
+  const hers = { ownFoods: [own('a4', 'Milk'), own('a5', 'Fage 170g')] };
+  assert.equal(summary('tea no milk, 2 Fage 170g', hers), '360 Tea; 800 Fage 170g');
 });
 
 test('her usual amount fills only an amount left unsaid, and is marked', () => {

@@ -42,7 +42,10 @@ export function passedOver(tokens, foods) {
   tokens.forEach((token, at) => {
     const [{ role, phrase, term, isInAName, link }, before] = [token, tokens[at - 1]];
     const isStrange = !isEnglishWord(term) && !/^(?:at|from)$/.test(before?.term);
-    const isNamed = isInAName ? !NEGATIONS.has(term) : couldBeFood(token) && (phrase || isStrange);
+    const isAServing = token.amount?.unit && link === 'and';
+    const isNamed =
+      !NEGATIONS.has(term) &&
+      (isInAName || isAServing || (couldBeFood(token) && (phrase || isStrange)));
     if (role !== 'talk' || !(isBare || isNamed)) return;
     if (runs.at(-1)?.includes(before) && (isInAName || !link)) runs.at(-1).push(token);
     else runs.push([token]);

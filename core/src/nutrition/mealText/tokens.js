@@ -27,9 +27,8 @@ export const couldBeFood = ({ kind }) => kind === 'food' || kind === 'unknown';
 /** Words of a name are no amount: "half and half", "big mac". But "2 cups noodles" are not Cup Noodles. */
 function isInAName({ phrase, term }, before, after) {
   const isAMeasure = (number, unit) => /\d/.test(number) && (unit in ML || unit === 'g');
-  return (
-    phrase?.words.length > 1 && !isAMeasure(before?.term, term) && !isAMeasure(term, after?.term)
-  );
+  const isInAMeasure = isAMeasure(before?.term, term) || isAMeasure(term, after?.term);
+  return phrase?.words.length > 1 && (!isInAMeasure || phrase.food().own);
 }
 
 /** The first words of "oat milk iced latte" say how it was made, which orders.js sees to. */

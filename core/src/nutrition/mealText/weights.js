@@ -13,6 +13,8 @@ const MIN_PIECES = 4;
 const MAX_PIECES = 30;
 // The least share of a serving that "a few", or her share, can be.
 const A_FEW = 0.4;
+// A weight is that of each piece if it is nearer to one piece's than to all of theirs, by this power.
+const NEARER_TO_ONE = 0.65;
 const A_HELPING = /serving|pack|plate|bowl|portion|basket|meal|order|\bbag|katori/;
 
 const termsOfLabel = memoize(termsOf);
@@ -121,14 +123,18 @@ function unitPortion({ count, unit, size }, food) {
   return { isGuess, ...sized(likely.length > 0 ? likely : [general], size) };
 }
 
-function exactWeight({ count = 1, orEach, unit, isGuess }, { food, isPlural }) {
-  const one = gramsOfUnit(unit === 'oz' && GROUPS.drink.has(food.group) ? 'floz' : unit, food);
+function exactWeight({ count = 1, orEach, unit, pieces, isGuess }, each) {
+  const { food, isPlural } = each;
   // "1 200 g steak" is one steak, and "1 200 g potatoes" are 1,200 g.
   const isOneThing =
     orEach >= 100 && unit === 'g' && !isPlural && GROUPS.soldByThePiece.has(food.group);
+  const measure = unit === 'oz' && GROUPS.drink.has(food.group) ? 'floz' : unit;
+  const grams = gramsOfUnit(measure, food) * (isOneThing ? orEach : count);
+  // "3 beers 500 ml" gives the size of each, and "3 eggs 150 g" that of them all.
+  const isOfEach = pieces && grams * pieces.count ** NEARER_TO_ONE < weigh(pieces, each).grams;
   return {
-    grams: one * (isOneThing ? orEach : count),
-    isGuess: isGuess || orEach >= 100 || food.isWeighedRaw,
+    grams: isOfEach ? grams * pieces.count : grams,
+    isGuess: isGuess || isOfEach || orEach >= 100 || food.isWeighedRaw,
   };
 }
 
