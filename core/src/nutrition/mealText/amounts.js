@@ -93,7 +93,7 @@ export function readQuantity(terms, at) {
   if (macro && !isWord(terms[macro.next] ?? '')) return { kind: 'figure', next: macro.next };
   const amount = readAmount(terms, at);
   const isOfOtherThings = amount?.count >= 1 && !amount.unit && OTHER_UNITS.has(terms[amount.next]);
-  if (isOfOtherThings || (amount && /^[$£€₹¥#] | 0\d{3}/.test(`${terms[at - 1]} ${terms[at]}`)))
-    return { kind: 'figure' };
+  const isAPriceOrTime = /^[$£€₹¥#]$/.test(terms[at - 1]) || /^0\d{3}/.test(terms[at]);
+  if (isOfOtherThings || (amount && isAPriceOrTime)) return { kind: 'figure' };
   return amount && { kind: 'amount', amount, next: amount.next };
 }

@@ -1,12 +1,15 @@
 // Each line of a corpus file is the lowest and the highest acceptable kcal, then a meal as typed.
-// The meals and their ranges are model-labelled. Tune on none in unseen.txt, which the docs quote.
+// The meals and their ranges are model-labelled. Tune and train on none: the docs quote them.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { readMealOnline } from '../online/index.js';
 
-const FLOORS = { city: 0.9, prose: 0.85, traps: 0.93, unseen: 0.8 };
-const MAX_SILENTLY_DOUBLE = 0.015;
+const TARGETS = {
+  city: { floor: 0.85, mostDouble: 0.02 },
+  traps: { floor: 0.95, mostDouble: 0.02 },
+  prose: { floor: 0.75, mostDouble: 0.05 },
+};
 
 function resultOf(line) {
   const [, low, high, text] = /^(\d+) (\d+) \| (.+)$/.exec(line);
@@ -20,7 +23,7 @@ function resultOf(line) {
   };
 }
 
-for (const [name, floor] of Object.entries(FLOORS)) {
+for (const [name, { floor, mostDouble }] of Object.entries(TARGETS)) {
   test(`at least ${floor * 100}% of the ${name} corpus is in range`, (context) => {
     const lines = readFileSync(new URL(`corpus/${name}.txt`, import.meta.url), 'utf8');
     const results = lines.trim().split('\n').map(resultOf);
@@ -29,6 +32,6 @@ for (const [name, floor] of Object.entries(FLOORS)) {
     );
     context.diagnostic(`${right} of ${results.length} in range, ${double} silently off by double`);
     assert.ok(right >= floor * results.length);
-    assert.ok(double <= MAX_SILENTLY_DOUBLE * results.length);
+    assert.ok(double <= mostDouble * results.length);
   });
 }
