@@ -135,10 +135,14 @@ export function pickColumn(transcript, fromOcr) {
   const ownWeight = column.weight ?? (isFirst ? serving : undefined);
   // One of a European panel's columns is for 100 g by law, so here a heading was misread.
   const isMisread = fromOcr && basis === 'serving' && !isAlone && isEuropean(rows);
+  // The "100 g prepared" above an American column may be no more than what its serving makes.
+  const isOnlyItsYield =
+    basis === '100g' && column.prepared && isAlone && stated && isAmerican(rows);
+  const isInDoubt = isMisread || isOnlyItsYield || mayBeMadeUp(column, proven);
   const ownServing = basis === 'serving' && !(isAlone && isFirst) ? ownWeight : serving;
   return {
     ...column,
-    basis: (!mayBeMadeUp(column, proven) && !isMisread && basis) || undefined,
+    basis: (!isInDoubt && basis) || undefined,
     prepared: column.prepared && !isFirstByLaw,
     servings: isMisread || ownServing === stated ? weights : [{ likelihood: 1, ...ownServing }],
     echoes: proven

@@ -112,6 +112,11 @@ test('says when the only figures are for the food once prepared', () => {
   assert.equal(readPanel([panel('Per 100 g, uncooked', OATS)]).prepared, false);
 });
 
+test('asks what an American column is for when its serving makes 100 g', () => {
+  const mix = panel('(100 g prepared) Amount per serving', BAR, '2 tbsp (40 g)');
+  assert.deepEqual(readPanel([mix]).doubts, ['basis']);
+});
+
 test('leaves a figure that it could not read blank, though the rest would give it away', () => {
   const { figures, doubts } = readPanel([oats({ Fat: '' })], OCR);
   assert.deepEqual([figures, doubts], [{ kcal: 375, proteinG: 11, carbsG: 60 }, ['fatG']]);
