@@ -18,6 +18,35 @@ export const isNumbered = (amount) => amount?.count !== undefined && !amount.isA
 /** More than "a" or "large". */
 export const isStated = (amount) => Boolean(amount?.unit) || isNumbered(amount);
 
+/** The amount of a quantity token, or of a lone "handful" or "large". */
+export function amountOf({ amount, term, isPlural, start, end, nextTerm }) {
+  const said =
+    amount ??
+    (UNITS.has(term) && !UNITS.get(term).exact ? { unit: term, isPlural } : { size: term });
+  return { ...said, start, end, nextTerm };
+}
+
+/** Two amounts of one food as one: "a handful of almonds, maybe fifteen", "2 bars, 45 g each". */
+export function combined(first, later) {
+  if (!first || !later || first.isShared) return later ?? first;
+  if (isExact(first) && !isExact(later) && !later.trails)
+    return { ...first, container: later.unit };
+  if (!isNumbered(later)) return { ...later, ...first, nextTerm: later.nextTerm };
+  const { size, start, unit, count, nextTerm } = first;
+  // "2 of the 10 biscuits" are two, and "half of 1 melon" is a half.
+  if (nextTerm === 'of' && count >= 1 && !unit && !later.unit) return first;
+  const isOfEach = later.trails || later.nextTerm === 'each' || (nextTerm === 'of' && !unit);
+  const amount = {
+    size,
+    container: unit,
+    unit: later.trails || !count ? unit : undefined,
+    ...later,
+    start,
+  };
+  if (isOfEach) return { ...amount, count: later.count * (count ?? 1) };
+  return count > 1 && !isExact(first) ? { ...amount, pieces: first } : amount;
+}
+
 /** A number or "a", with any size and unit: "half of a large bowl". */
 function plainAmount(terms, from) {
   const start = isArticle(terms[from]) ? from + 1 : from;

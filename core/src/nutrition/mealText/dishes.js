@@ -85,7 +85,8 @@ function withOtherParts(dish, parts) {
   const isBare = ({ link, talk, words }) =>
     /comma|line/.test(link) && talk.length === 0 && !words.slice(1).some((word) => word.link);
   const known = parts.filter((part) => includes(dish, part));
-  const possible = parts.every(isBare) ? known.filter(() => known.length > 1) : parts;
+  const ofAList = known.length > 1 ? known : [];
+  const possible = parts.every(isBare) ? ofAList : parts;
   const inside = possible.filter((part) => isInside(dish, part));
   // What is only supposed to be in the dish stays in its name, so that she sees where it went.
   const supposed = inside.filter((part) => !part.isInName && !includes(dish, part));

@@ -1,47 +1,38 @@
 // An energy that she states, "protein bar 210 kcal", stands in place of the table's.
-import { sort } from 'd3-array';
 import { roundToTenth } from '../../units/index.js';
 import { isLoggable, rounded, scaled } from '../items.js';
 import { isExact } from './amounts.js';
 import { totalOf } from './contents.js';
 
 const MAX_KCAL_PER_GRAM = 9;
+// An energy of this many times a food's own is for the foods before it too.
 const FAR_MORE = 1.8;
 
-/** The foods from the first that an energy is for. Far more than they could hold speaks of those before too. */
-function covered(foods, at) {
-  const { energy } = foods[at];
-  const own = foods.filter((each) => each.energy === energy);
-  for (
-    let from = at - 1;
-    foods[from]?.food && !foods[from].energy && !energy.energy.per;
-    from -= 1
-  ) {
-    if (
-      own[0].link === 'line' ||
-      !own[0].food ||
-      FAR_MORE * totalOf(own.filter(({ food }) => food)) >= energy.energy.kcal
-    )
-      break;
-    own.unshift(foods[from]);
-  }
-  return own;
+function covers({ energy }, [first, ...others], before) {
+  if (before?.energy) return before.energy.energy === energy;
+  const isTooMuch = () => FAR_MORE * totalOf([first, ...others]) < energy.kcal;
+  return before?.food && first && first.link !== 'line' && !energy.per && isTooMuch();
 }
 
 /** Foods that share one energy become one, under her own words: "toast with butter 200 kcal". */
 export function withEnergies(foods) {
-  const groups = foods.flatMap(({ energy }, at) =>
-    energy && energy !== foods[at - 1]?.energy ? [covered(foods, at)] : [],
-  );
-  return foods.flatMap((each) => {
-    const group = groups.find((some) => some.length > 1 && some.includes(each));
-    if (each !== group?.[0]) return group ? [] : each;
-    const words = sort(
-      group.flatMap((one) => one.words),
-      ({ start }) => start,
-    );
-    return { ...each, words, title: undefined, energy: group.at(-1).energy };
+  const result = [];
+  foods.forEach((each, at) => {
+    const [{ energy }, group] = [each, [each]];
+    const isItsLast = energy && energy !== foods[at + 1]?.energy;
+    while (
+      isItsLast &&
+      covers(
+        energy,
+        group.filter(({ food }) => food),
+        result.at(-1),
+      )
+    )
+      group.unshift(result.pop());
+    const words = group.flatMap((one) => one.words).sort((a, b) => a.start - b.start);
+    result.push(group.length > 1 ? { ...group[0], words, title: undefined, energy } : each);
   });
+  return result;
 }
 
 /** The `grams` and figures of a food at her stated energy, or undefined if her weight cannot hold it. */

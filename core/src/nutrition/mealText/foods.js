@@ -7,8 +7,8 @@ import { SELLERS, SIGNATURE_DISHES } from '../lexicon/sellers.js';
 import { UNITS } from '../lexicon/units.js';
 import { isEnglishWord } from '../spelling.js';
 import { hasAny, isCjk } from '../words.js';
+import { amountOf, combined } from './amounts.js';
 import { isDish, isPlain } from './contents.js';
-import { amountOf, combined } from './mentions.js';
 import { couldBeFood } from './tokens.js';
 import { hasPortion } from './weights.js';
 

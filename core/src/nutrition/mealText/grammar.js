@@ -10,7 +10,11 @@ import { servingsOf } from './traits.js';
 const isTalkative = ({ shape, word }) =>
   /chatter|unknown|figure|Common|English/.test(shape) && !NEGATIONS.has(word);
 
-function rolesOfAnAmount(self, { amount, open, dish }, before, after) {
+const opensAName = ({ place }) => place[0] === '(';
+const startsAFood = (self) => opensAName(self) && (self.kind === 'food' || self.isInAName);
+
+function rolesOfAnAmount(traits, at, { amount, open, dish }) {
+  const [before, self, after] = [traits[at - 1], traits[at], traits[at + 1]];
   const [follows, leads] = [!self.link && /name|part/.test(open), after?.food && !after.link];
   // "Then another 3", "curry and 2 pints".
   if (!after && before?.word === 'extra') return ['after'];
@@ -32,33 +36,35 @@ function mayHaveParts({ dish, led, mention }, { food }) {
   return isItsSort || (mention === 'part' && /colon|with/.test(led)) || !isPlain(asAFood);
 }
 
+/** Her own food, or a name that is all she typed, is one food. A food after "no" is none. */
+function rolesOfAFood(traits, at, { open, mention }) {
+  const [self, before] = [traits[at], traits[at - 1]];
+  const isDenied = [before, traits[at - 2]].some((each) => NEGATIONS.has(each?.word));
+  const isHers = self.food.own && (opensAName(self) ? !isDenied : open === 'name');
+  if (isHers || traits.every(({ phrase }) => phrase === self.phrase))
+    return [opensAName(self) ? 'name' : 'more'];
+  const followsNo =
+    startsAFood(self) && !self.link && NEGATIONS.has(before?.word) && !before.isInAName;
+  return followsNo ? ['talk', ...(mention ? ['absent'] : [])] : undefined;
+}
+
 export function possibleRoles(traits, at, soFar) {
   const self = traits[at];
-  const isDenied = [1, 2].some((step) => NEGATIONS.has(traits[at - step]?.word));
-  const isTheWholeText = traits[0].phrase === self.phrase && traits.at(-1).phrase === self.phrase;
-  const isAName =
-    self.food &&
-    (isTheWholeText ||
-      (self.food.own && (self.place[0] === '-' ? soFar.open === 'name' : !isDenied)));
-  if (isAName) return [self.place[0] === '(' ? 'name' : 'more'];
-  const startsAFood = self.place[0] === '(' && (self.kind === 'food' || self.isInAName);
-  if (startsAFood && !self.link && NEGATIONS.has(traits[at - 1]?.word) && !traits[at - 1].isInAName)
-    return soFar.mention ? ['talk', 'absent'] : ['talk'];
+  const settled = self.food
+    ? rolesOfAFood(traits, at, soFar)
+    : self.amount && rolesOfAnAmount(traits, at, soFar);
+  if (settled) return settled;
   // A name that is pasted after its weight has commas of its own.
-  const isListed =
-    startsAFood &&
-    soFar.dish?.food &&
-    soFar.amount !== '#exact' &&
-    /comma|line/.test(joinerOf(soFar, self));
+  const followsAnEntry = soFar.dish?.food && soFar.amount !== '#exact';
+  const isListed = startsAFood(self) && followsAnEntry && /comma|line/.test(joinerOf(soFar, self));
   const isOpen = soFar.mention && self.link !== 'stop';
   const allowed = {
-    talk: !(isListed || (startsAFood && at === 0)) || traits.some(isTalkative),
+    talk: !(isListed || (startsAFood(self) && at === 0)) || traits.some(isTalkative),
     name: true,
     part: isOpen && (!isListed || mayHaveParts(soFar, self)),
     absent: isOpen && !isListed,
     more: /name|part|absent/.test(soFar.open) && self.link !== 'line' && !isListed,
     ...(isAQuantity(self) && { before: true, after: true, whole: true }),
   };
-  const forced = self.amount && rolesOfAnAmount(self, soFar, traits[at - 1], traits[at + 1]);
-  return forced ?? Object.keys(allowed).filter((role) => allowed[role]);
+  return Object.keys(allowed).filter((role) => allowed[role]);
 }

@@ -1,40 +1,11 @@
 // Stage 3: gathers the words of each food that she mentions, and gives it its amount and energy.
 import { NEGATIONS } from '../lexicon/chatter.js';
-import { UNITS } from '../lexicon/units.js';
 import { hasAny, termSet } from '../words.js';
-import { isExact, isNumbered, isStated } from './amounts.js';
+import { amountOf, combined, isExact, isStated } from './amounts.js';
 
 const OF_WHAT_SHE_LEFT = termSet('left saved gave binned');
 // "400 kcal (1,674 kJ)" is one energy.
 const SAME_ENERGY = 0.05;
-
-export function amountOf({ amount, term, isPlural, start, end, nextTerm }) {
-  const said =
-    amount ??
-    (UNITS.has(term) && !UNITS.get(term).exact ? { unit: term, isPlural } : { size: term });
-  return { ...said, start, end, nextTerm };
-}
-
-/** Two amounts of one food as one: "a handful of almonds, maybe fifteen", "2 bars, 45 g each". */
-export function combined(first, later) {
-  if (!first || !later || first.isShared) return later ?? first;
-  if (isExact(first) && !isExact(later) && !later.trails)
-    return { ...first, container: later.unit };
-  if (!isNumbered(later)) return { ...later, ...first, nextTerm: later.nextTerm };
-  const { size, start, unit, count, nextTerm } = first;
-  // "2 of the 10 biscuits" are two, and "half of 1 melon" is a half.
-  if (nextTerm === 'of' && count >= 1 && !unit && !later.unit) return first;
-  const isOfEach = later.trails || later.nextTerm === 'each' || (nextTerm === 'of' && !unit);
-  const amount = {
-    size,
-    container: unit,
-    unit: later.trails || !count ? unit : undefined,
-    ...later,
-    start,
-  };
-  if (isOfEach) return { ...amount, count: later.count * (count ?? 1) };
-  return count > 1 && !isExact(first) ? { ...amount, pieces: first } : amount;
-}
 
 /** The last dish, with its parts and all that it came with. */
 function lastDish(mentions) {
@@ -43,8 +14,8 @@ function lastDish(mentions) {
   return mentions.slice(Math.max(0, mentions.findLastIndex(opens)));
 }
 
-/** Gives an amount that follows its food to the first of its `owners`, or a share to them all. */
-function isAmountGiven(amount, owners, { talk, link }) {
+/** Gives an amount that follows its food to the first of its `owners`, or a share to all, if it can. */
+function giveAmount(amount, owners, { talk, link }) {
   const [[first], { count, unit, isShared }] = [owners, amount];
   const said = first.amount?.isShared ? undefined : first.amount;
   const eaten = count < 1 && hasAny(OF_WHAT_SHE_LEFT, talk.slice(-2)) ? 1 - count : count;
@@ -52,20 +23,20 @@ function isAmountGiven(amount, owners, { talk, link }) {
   const isMore = count && (talk.includes('extra') || (link === 'and' && talk.length === 0));
   if (isMore && (isExact(said) || isExact(amount)) && said?.unit !== unit) return false;
   const isForAll = owners.length > 1 && owners.at(-1).role === 'name';
+  const isAShare = count < 1 && !unit && (said || isForAll);
   if (isMore) first.amount = { ...amount, ...said, count: (said?.count ?? 1) + count };
-  else if (count >= 1 || unit || !(said || isForAll) || !count)
-    first.amount = combined(said, { ...amount, count: eaten });
+  else if (!isAShare) first.amount = combined(said, { ...amount, count: eaten });
   // "Shared" is only a guess at her share, so what she says of it outranks that.
   else if (!(isShared && said?.count < 1)) for (const owner of owners) owner.share = eaten;
   return true;
 }
 
 /** Gives a quantity to the foods before it, and says whether any could take it. */
-function isGivenBack(token, mentions, ahead) {
+function giveBack(token, mentions, ahead) {
   const owners = token.role === 'whole' ? lastDish(mentions) : mentions.slice(-1);
   const isAnother = Math.abs(owners[0]?.energy?.energy.kcal / token.energy?.kcal - 1) > SAME_ENERGY;
   if (owners.length === 0 || isAnother) return false;
-  if (!token.energy) return isAmountGiven(amountOf(token), owners, ahead);
+  if (!token.energy) return giveAmount(amountOf(token), owners, ahead);
   for (const owner of owners) owner.energy ??= token;
   return true;
 }
@@ -111,7 +82,7 @@ export function mentionsOf(tokens) {
     else if (role === 'talk') ahead.talk.push(term);
     else if (/name|part/.test(role)) mentions.push({ start, ...ahead, role, words: [token] });
     else if (/more|absent/.test(role)) mentions.at(-1).words.push(token);
-    else if (role === 'before' || !isGivenBack(token, mentions, ahead)) {
+    else if (role === 'before' || !giveBack(token, mentions, ahead)) {
       const said = energy ? { energy: token } : { amount: combined(ahead.amount, amountOf(token)) };
       ahead = { start, ...ahead, ...said, end };
       if (role !== 'before') mentions.push(ahead);

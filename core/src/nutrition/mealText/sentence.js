@@ -9,7 +9,7 @@ import { mentionsOf } from './mentions.js';
 import { withRoles } from './roles.js';
 import { couldBeFood, mealTokens } from './tokens.js';
 
-// No text within the limit has more, but for a list of too many foods.
+// More words than this are slow to read, and within the text's limit only a huge list has them.
 const MAX_WORDS = 240;
 const OF_ANOTHER_MEAL = termSet('after before since until till from pre post time no skipped');
 

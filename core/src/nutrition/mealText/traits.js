@@ -31,7 +31,7 @@ function placeInName({ phrase }, before, after) {
   return `${before?.phrase === phrase ? '-' : '('}${after?.phrase === phrase ? '-' : ')'}`;
 }
 
-/** Roughly how many servings of a token's food an amount would be: "8" after a latte is the time. */
+/** An amount of a token's food from 0, a crumb, by 2, a serving, to 4: "8" after a latte is the time. */
 export function servingsOf(amount, { phrase } = {}) {
   if (!amount || !phrase) return '';
   const [food, terms] = [phrase.food(), phrase.words];
