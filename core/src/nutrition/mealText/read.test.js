@@ -99,6 +99,7 @@ const MEALS = {
     '4 pieces sweet and sour pork': '140 Sweet and sour pork',
     'a few chips, a corner of a brownie, 250g flour': '60 French fries; 18 Brownie; 250 Flour',
     '4 wings and chips, a large biscuit': '140 Chicken wings; 150 French fries; 16 Biscuit',
+    '1 cabbage, 2 cabbage leaves': '900 Cabbage; 50 Cabbage',
     'pad thai, left a third': '300 Pad Thai',
     'nachos shared between 4': '120 Nachos',
     'yogurt with granola': '170 Yogurt; 31 Granola',
@@ -181,6 +182,7 @@ test('a food that is only spoken of, or a strange word in a name, is shown and n
   for (const [text, eaten, unread] of [
     ['Grandma cut fruit as her way of saying sorry, so I ate one pear', '170 Pear', 'cut fruit'],
     ['2 blorp samosas', '150 Samosa', 'blorp'],
+    ['leftovers and an apple', '165 Apple', 'leftovers'],
     ['the usual with gravy', '60 Gravy', 'usual'],
   ])
     assert.deepEqual([summary(text), readMealText(text).unread], [eaten, [unread]]);

@@ -11,6 +11,7 @@ import { couldBeFood, mealTokens } from './tokens.js';
 
 // More words than this are slow to read, and within the text's limit only a huge list has them.
 const MAX_WORDS = 240;
+const UNNAMED_FOODS = termSet('takeaway leftovers dessert starter snacks drinks');
 const OF_ANOTHER_MEAL = termSet('after before since until till from pre post time no skipped');
 
 /** A normalised text as its `tokens`, the `mentions` of foods and the `sellers` named. */
@@ -40,9 +41,12 @@ export function passedOver(tokens, foods) {
   );
   const runs = [];
   tokens.forEach((token, at) => {
-    const [{ role, phrase, term, isInAName, link }, before] = [token, tokens[at - 1]];
+    const { role, phrase, term, isInAName, link } = token;
+    const [before, after] = [tokens[at - 1], tokens[at + 1]];
     const isStrange = !isEnglishWord(term) && !/^(?:at|from)$/.test(before?.term);
-    const isAServing = token.amount?.unit && link === 'and';
+    // "A banana and a bar", "leftovers and an apple".
+    const standsAlone = before ? link === 'and' && (!after || after.link) : after?.link === 'and';
+    const isAServing = standsAlone && (token.amount?.unit || UNNAMED_FOODS.has(term));
     const isNamed =
       !NEGATIONS.has(term) &&
       (isInAName || isAServing || (couldBeFood(token) && (phrase || isStrange)));

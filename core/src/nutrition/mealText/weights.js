@@ -71,12 +71,15 @@ function countedPortion({ count = 1, size, unit }, { food, terms, words, isPlura
   const noun =
     (count <= 1 && terms.findLast(WHOLES.has, WHOLES)) ||
     (isOfAWhole && terms.at(-1) === 'chicken' && 'chicken');
+  // "1 cabbage" is no leaf.
+  const isOnePlant =
+    count === 1 && /^vegetable .*(?:leaf|floret|piece)/.test(`${food.group} ${counted.label}`);
   const uncut = food.portions.filter(({ label }) => !/piece|fish|mini/.test(label));
   const named = labelled(uncut, [
     unit,
     count > 1 && words?.[0].term === 'egg' && 'egg',
     noun,
-    isOfAWhole && 'whole',
+    ...(isOfAWhole || isOnePlant ? ['whole', 'head'] : []),
   ]);
   if (named.length > 0) return sized(named, size);
 
