@@ -34,7 +34,7 @@ function marksOf(tokens, marks) {
   });
 }
 
-/** A marked-up meal as its plain `text`, its `tokens` and the right role of each. */
+/** A marked-up meal as its `tokens` and the right role of each. */
 function readExample(marked) {
   let text = '';
   const marks = [];
@@ -51,7 +51,7 @@ function readExample(marked) {
     if (tokens[at].amount?.isShared) return all.slice(0, at).some(isOfWords) ? 'whole' : 'before';
     return mark && isAQuantity(tokens[at]) ? mark.role : 'talk';
   });
-  return { text, tokens, roles };
+  return { tokens, roles };
 }
 
 export function allExamples() {

@@ -1,5 +1,6 @@
 // Weighs all that a column's cells could say against each other. A value's `support` is the evidence
 // for it from every look, and its `confidence` is its lead over any other, both as logs of odds.
+import { sum } from 'd3-array';
 import { checkEnergy, KCAL_A_GRAM } from './energyCheck.js';
 
 const MAIN_ROWS = ['energy', 'protein', 'carbs', 'fat'];
@@ -16,7 +17,6 @@ const SAME = 0.025;
 const MAX_CANDIDATES = 6;
 const MAX_KCAL_PER_GRAM = 9.3;
 
-const sum = (items, of) => items.reduce((total, item) => total + of(item), 0);
 const bySupport = (a, b) => b.support - a.support;
 
 /** The support for what `agrees` accepts in a cell. The `looks` share their slips, so each adds less. */

@@ -42,6 +42,7 @@ export function passedOver(tokens, foods) {
   const runs = [];
   tokens.forEach((token, at) => {
     const { role, phrase, term, isInAName, link } = token;
+    if (role !== 'talk') return;
     const [before, after] = [tokens[at - 1], tokens[at + 1]];
     const isStrange = !isEnglishWord(term) && !/^(?:at|from)$/.test(before?.term);
     // "A banana and a bar", "leftovers and an apple".
@@ -50,7 +51,7 @@ export function passedOver(tokens, foods) {
     const isNamed =
       !NEGATIONS.has(term) &&
       (isInAName || isAServing || (couldBeFood(token) && (phrase || isStrange)));
-    if (role !== 'talk' || !(isBare || isNamed)) return;
+    if (!isBare && !isNamed) return;
     if (runs.at(-1)?.includes(before) && (isInAName || !link)) runs.at(-1).push(token);
     else runs.push([token]);
   });
